@@ -1,0 +1,18 @@
+// Runs `node --test` on an explicit file list, the one form that works on Node 20 to 24.
+
+import { spawnSync } from 'node:child_process'
+import { readdirSync } from 'node:fs'
+import { join } from 'node:path'
+
+export function findTestFiles (directory) {
+  return readdirSync(directory, { recursive: true })
+    .filter((path) => path.endsWith('.test.js'))
+    .map((path) => join(directory, path))
+    .sort()
+}
+
+/** Returns true if every test passed. */
+export function runTestFiles ({ files, concurrency, environment = {} }) {
+  const args = ['--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`, ...files]
+  return spawnSync(process.execPath, args, { stdio: 'inherit', env: { ...process.env, ...environment } }).status === 0
+}

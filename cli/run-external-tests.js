@@ -1,0 +1,21 @@
+// `npm run test:external -- <directory>`: checks the app against reference files that belong to others.
+
+import { existsSync } from 'node:fs'
+import { availableParallelism } from 'node:os'
+import { resolve } from 'node:path'
+
+import { findTestFiles, runTestFiles } from './node-test-runner.js'
+
+const [dataDirectory] = process.argv.slice(2)
+
+if (!dataDirectory || !existsSync(dataDirectory)) {
+  console.error(`usage: npm run test:external -- <directory>; directory ${JSON.stringify(dataDirectory)} does not exist`)
+  process.exit(2)
+}
+
+const hasPassed = runTestFiles({
+  files: findTestFiles('test/external'),
+  concurrency: availableParallelism(),
+  environment: { EXTERNAL_DATA_DIRECTORY: resolve(dataDirectory) }
+})
+process.exit(hasPassed ? 0 : 1)

@@ -1,0 +1,27 @@
+// `npm test [-- unit integration e2e]`: runs the named suites, or all of them.
+
+import { availableParallelism } from 'node:os'
+
+import { findTestFiles, runTestFiles } from './node-test-runner.js'
+
+// One browser with four phones already uses two cores.
+const SUITE_CONCURRENCY = { unit: availableParallelism(), integration: availableParallelism(), e2e: 1 }
+
+const knownSuites = Object.keys(SUITE_CONCURRENCY)
+const suites = process.argv.length > 2 ? process.argv.slice(2) : knownSuites
+const unknownSuite = suites.find((suite) => !knownSuites.includes(suite))
+
+if (unknownSuite) {
+  console.error(`suite "${unknownSuite}" is not one of ${knownSuites.join(', ')}`)
+  process.exit(2)
+}
+
+const failedSuites = suites.filter((suite) => !runTestFiles({
+  files: findTestFiles(`test/${suite}`),
+  concurrency: SUITE_CONCURRENCY[suite]
+}))
+
+if (failedSuites.length > 0) {
+  console.error(`failed suites: ${failedSuites.join(', ')}`)
+  process.exit(1)
+}
