@@ -1,0 +1,105 @@
+// The `mediaStore` service in memory, for the simulator and for tests. It can simulate a full disk and a pulled drive.
+
+import { AppError } from '#core/common/app-error.js'
+import { concatBytes } from '#core/common/bytes.js'
+import { assertValidPath, getPathVolume } from '#core/services/media-store.js'
+
+const DEFAULT_FREE_BYTES = { internal: 64e9, ssd: 512e9 }
+
+const getChunkEnd = (chunk) => chunk ? chunk.offset + chunk.bytes.length : 0
+const getFileSize = (chunks) => getChunkEnd(chunks?.at(-1))
+
+function sliceChunks (chunks, start, end) {
+  return chunks
+    .filter((chunk) => chunk.offset < end && getChunkEnd(chunk) > start)
+    .map(({ offset, bytes }) => ({
+      offset: Math.max(offset, start),
+      bytes: bytes.subarray(Math.max(0, start - offset), end - offset)
+    }))
+}
+
+/**
+ * @param {object} [options]
+ * @param {Map<string, { offset: number, bytes: Uint8Array }[]>} [options.files] Each file's chunks, in order.
+ * @param {(path: string, chunks: object[] | null, firstChangedIndex: number) => unknown} [options.onFileChange] Called
+ *   after each write, with null `chunks` for a removal. The write waits for a returned promise.
+ */
+export function createMemoryMediaStore ({ files = new Map(), onFileChange } = {}) {
+  const freeBytesByVolume = { ...DEFAULT_FREE_BYTES }
+  let isDriveMounted = false
+
+  function assertMounted (volume) {
+    if (volume === 'ssd' && !isDriveMounted) throw new AppError('storage/drive-missing', 'volume ssd is not mounted')
+  }
+
+  function findChunks (path) {
+    assertValidPath(path)
+    assertMounted(getPathVolume(path))
+    return files.get(path)
+  }
+
+  function requireChunks (path) {
+    const chunks = findChunks(path)
+    if (!chunks) throw new AppError('storage/not-found', `path ${path} does not exist`)
+    return chunks
+  }
+
+  function listPaths (directory) {
+    findChunks(directory)
+    return [...files.keys()].filter((path) => path.startsWith(`${directory}/`))
+  }
+
+  async function replaceChunks (path, chunks, firstChangedIndex = 0) {
+    const volume = getPathVolume(path)
+    const growthBytes = getFileSize(chunks) - getFileSize(findChunks(path))
+    if (growthBytes > freeBytesByVolume[volume]) {
+      throw new AppError('storage/full', `path ${path} needs ${growthBytes} of ${freeBytesByVolume[volume]} free bytes`)
+    }
+    freeBytesByVolume[volume] -= growthBytes
+    if (chunks) files.set(path, chunks)
+    else files.delete(path)
+    await onFileChange?.(path, chunks, firstChangedIndex)
+  }
+
+  async function readRange (path, offset, length) {
+    return concatBytes(...sliceChunks(requireChunks(path), offset, offset + length).map(({ bytes }) => bytes))
+  }
+
+  return {
+    readRange,
+    get: (path) => readRange(path, 0, Infinity),
+    put: async (path, bytes) => replaceChunks(path, [{ offset: 0, bytes: new Uint8Array(bytes) }]),
+    list: async (directory) => listPaths(directory).map((path) => ({ path, sizeBytes: getFileSize(files.get(path)) })),
+    getSizeBytes: async (path) => findChunks(path) ? getFileSize(files.get(path)) : null,
+    async flush (path) { requireChunks(path) },
+    async remove (path) {
+      await Promise.all([path, ...listPaths(path)].map((filePath) => replaceChunks(filePath, null)))
+    },
+    async freeBytes (volume = 'internal') {
+      assertMounted(volume)
+      return freeBytesByVolume[volume]
+    },
+    async append (path, bytes) {
+      const chunks = findChunks(path) ?? []
+      const chunk = { offset: getFileSize(chunks), bytes: new Uint8Array(bytes) }
+      await replaceChunks(path, [...chunks, chunk], chunks.length)
+    },
+    async truncate (path, sizeBytes) {
+      const chunks = sliceChunks(requireChunks(path), 0, sizeBytes)
+      await replaceChunks(path, chunks, Math.max(0, chunks.length - 1))
+    },
+    async move (sourcePath, destinationPath) {
+      const chunks = requireChunks(sourcePath)
+      findChunks(destinationPath)
+      await Promise.all([replaceChunks(sourcePath, null), replaceChunks(destinationPath, chunks)])
+    },
+    async openUri (path) {
+      const uri = URL.createObjectURL(new Blob(requireChunks(path).map(({ bytes }) => bytes)))
+      return { uri, release: () => URL.revokeObjectURL(uri) }
+    },
+
+    // Simulator and test controls.
+    setFreeBytes (byteCount, volume = 'internal') { freeBytesByVolume[volume] = byteCount },
+    setDriveMounted (isMounted) { isDriveMounted = isMounted }
+  }
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const cameraSlice = createSlice({ name: 'camera', initialState: {}, reducers: {} })

@@ -1,0 +1,1 @@
+export const CLOCK_MESSAGE_TYPES = {}

@@ -1,0 +1,3 @@
+export function createClockSync () {
+  return { dispose () {} }
+}

@@ -1,0 +1,11 @@
+// Small numeric utilities.
+
+export const clampValue = (value, minimum, maximum) => Math.min(Math.max(value, minimum), maximum)
+
+/** Returns the percentile at `fraction` (0 to 1) with linear interpolation, so 0.5 is the median. */
+export function computePercentile (values, fraction) {
+  const sorted = [...values].sort((left, right) => left - right)
+  const position = (sorted.length - 1) * fraction
+  const lower = sorted[Math.floor(position)]
+  return lower + (sorted[Math.ceil(position)] - lower) * (position % 1)
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const deviceStatusSlice = createSlice({ name: 'deviceStatus', initialState: {}, reducers: {} })

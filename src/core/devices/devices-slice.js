@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const devicesSlice = createSlice({ name: 'devices', initialState: {}, reducers: {} })

@@ -1,0 +1,6 @@
+// What each tier allows. In a shoot the host's tier counts, as it was when the take started.
+
+const FREE_LIMITS = Object.freeze({ maxCameraCount: 1, maxTakeDurationMs: 180_000, canLead: false })
+const PRO_LIMITS = Object.freeze({ maxCameraCount: 4, maxTakeDurationMs: null, canLead: true })
+
+export const getTierLimits = (tier) => tier === 'pro' || tier === 'lent' ? PRO_LIMITS : FREE_LIMITS

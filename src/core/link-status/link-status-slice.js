@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const linkStatusSlice = createSlice({ name: 'linkStatus', initialState: {}, reducers: {} })

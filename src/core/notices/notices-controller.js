@@ -1,0 +1,26 @@
+// Reports events and failures to the user. A repeated notice replaces its earlier copy.
+
+import { AppError, serializeError } from '#core/common/app-error.js'
+
+import { noticesSlice } from './notices-slice.js'
+
+const { addNotice, removeNotice } = noticesSlice.actions
+
+export function createNoticesController ({ store, services: { logger } }) {
+  function showNotice (code, params = {}) {
+    store.dispatch(addNotice({ id: JSON.stringify([code, params]), code, params }))
+  }
+
+  return {
+    showNotice,
+    dismissNotice: (noticeId) => { store.dispatch(removeNotice(noticeId)) },
+
+    /** Logs `error` and shows it. Anything but an AppError is a defect and shows `app/unexpected`. */
+    reportError (error) {
+      const { code, params } = serializeError(error)
+      if (error instanceof AppError) logger.warn(code, error)
+      else logger.error(code, error)
+      showNotice(code, params)
+    }
+  }
+}

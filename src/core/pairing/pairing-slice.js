@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const pairingSlice = createSlice({ name: 'pairing', initialState: {}, reducers: {} })

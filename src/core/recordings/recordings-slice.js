@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const recordingsSlice = createSlice({ name: 'recordings', initialState: {}, reducers: {} })

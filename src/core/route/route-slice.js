@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const routeSlice = createSlice({ name: 'route', initialState: {}, reducers: {} })

@@ -1,0 +1,81 @@
+// Builds the store and every controller from a set of services. It is the whole app without its screens, and it
+// outlives them: a rendering error never stops a recording.
+
+import { createCameraController } from './camera/camera-controller.js'
+import { createClockSync } from './clock/clock-sync.js'
+import { createDeviceStatusController } from './device-status/device-status-controller.js'
+import { createDevicesController } from './devices/devices-controller.js'
+import { createEditorController } from './editor/editor-controller.js'
+import { createEntitlementController } from './entitlement/entitlement-controller.js'
+import { createExportController } from './export/export-controller.js'
+import { createLinkStatusController } from './link-status/link-status-controller.js'
+import { createPeerHub } from './link/peer-hub.js'
+import { createMembershipController } from './membership/membership-controller.js'
+import { MESSAGE_TYPES } from './message-types.js'
+import { createNoticesController } from './notices/notices-controller.js'
+import { createPairingController } from './pairing/pairing-controller.js'
+import { createRecordingsController } from './recordings/recordings-controller.js'
+import { createRouteController } from './route/route-controller.js'
+import { createSessionController } from './session/session-controller.js'
+import { createRecordStore } from './storage/record-store.js'
+import { createStore } from './store.js'
+import { createTakesController } from './takes/takes-controller.js'
+import { createTransfersController } from './transfers/transfers-controller.js'
+
+// In dependency order: each factory also receives the controllers above it.
+const CONTROLLER_FACTORIES = {
+  notices: createNoticesController,
+  entitlement: createEntitlementController,
+  deviceStatus: createDeviceStatusController,
+  devices: createDevicesController,
+  membership: createMembershipController,
+  pairing: createPairingController,
+  route: createRouteController,
+  linkStatus: createLinkStatusController,
+  takes: createTakesController,
+  camera: createCameraController,
+  recordings: createRecordingsController,
+  transfers: createTransfersController,
+  session: createSessionController,
+  editor: createEditorController,
+  exporter: createExportController
+}
+
+export function createRuntime ({ services }) {
+  const { clock, crypto, keyValueStore, logger } = services
+  const controllers = {}
+  const reportError = (error) => controllers.notices.reportError(error)
+
+  const store = createStore()
+  const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: reportError })
+  const hub = createPeerHub({ clock, crypto, logger, messageTypes: MESSAGE_TYPES })
+  const clockSync = createClockSync({ clock, hub })
+
+  for (const [name, createController] of Object.entries(CONTROLLER_FACTORIES)) {
+    controllers[name] = createController({ store, services, recordStore, hub, clockSync, ...controllers })
+  }
+
+  return {
+    store,
+    services,
+    controllers,
+    hub,
+
+    /** Loads stored state. A feature that fails to load is reported, and the others still start. */
+    async initialize () {
+      for (const controller of Object.values(controllers)) {
+        try {
+          await controller.initialize?.()
+        } catch (error) {
+          reportError(error)
+        }
+      }
+    },
+
+    dispose () {
+      for (const controller of Object.values(controllers).reverse()) controller.dispose?.()
+      clockSync.dispose()
+      hub.dispose()
+    }
+  }
+}

@@ -1,0 +1,25 @@
+// Keeps a feature's preferences in one record, so that they survive a restart.
+
+/**
+ * The store changes at once and the record follows, so a control never waits for storage. A failed write is reported,
+ * and the next one saves the whole value again.
+ *
+ * @param {object} options
+ * @param {string} options.key
+ * @param {import('./record-store.js').RecordFormat} options.format
+ * @param {(state: object) => object} options.selectValue
+ * @param {(changes: object) => object} options.createUpdateAction An action creator whose reducer merges `changes`.
+ */
+export function createPersistedState ({ store, recordStore, notices, key, format, selectValue, createUpdateAction }) {
+  return {
+    async loadState () {
+      const value = await recordStore.loadRecord(key, format)
+      if (value) store.dispatch(createUpdateAction(value))
+    },
+
+    async updateState (changes) {
+      store.dispatch(createUpdateAction(changes))
+      await recordStore.saveRecord(key, format, selectValue(store.getState())).catch(notices.reportError)
+    }
+  }
+}

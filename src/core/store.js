@@ -1,0 +1,40 @@
+// The Redux store. Preview frames, audio and the running timecode bypass it.
+
+import { combineSlices, configureStore } from '@reduxjs/toolkit'
+
+import { cameraSlice } from './camera/camera-slice.js'
+import { deviceStatusSlice } from './device-status/device-status-slice.js'
+import { devicesSlice } from './devices/devices-slice.js'
+import { editorSlice } from './editor/editor-slice.js'
+import { entitlementSlice } from './entitlement/entitlement-slice.js'
+import { exportSlice } from './export/export-slice.js'
+import { linkStatusSlice } from './link-status/link-status-slice.js'
+import { membershipSlice } from './membership/membership-slice.js'
+import { noticesSlice } from './notices/notices-slice.js'
+import { pairingSlice } from './pairing/pairing-slice.js'
+import { recordingsSlice } from './recordings/recordings-slice.js'
+import { routeSlice } from './route/route-slice.js'
+import { sessionSlice } from './session/session-slice.js'
+import { takesSlice } from './takes/takes-slice.js'
+import { transfersSlice } from './transfers/transfers-slice.js'
+
+const reducer = combineSlices(
+  cameraSlice,
+  deviceStatusSlice,
+  devicesSlice,
+  editorSlice,
+  entitlementSlice,
+  exportSlice,
+  linkStatusSlice,
+  membershipSlice,
+  noticesSlice,
+  pairingSlice,
+  recordingsSlice,
+  routeSlice,
+  sessionSlice,
+  takesSlice,
+  transfersSlice
+)
+
+// Controllers hold every side effect, so there is no middleware.
+export const createStore = () => configureStore({ reducer, middleware: () => [], devTools: false })

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const takesSlice = createSlice({ name: 'takes', initialState: {}, reducers: {} })

@@ -1,0 +1,40 @@
+// The `logger`, `haptics` and `system` services, each recording its calls.
+
+import { createEmitter } from '#core/common/emitter.js'
+
+export function createFakeLogger () {
+  const warnings = []
+  const errors = []
+
+  return {
+    warn: (message, error) => { warnings.push({ message, error }) },
+    error: (message, error) => { errors.push({ message, error }) },
+    warnings,
+    errors
+  }
+}
+
+export function createFakeHaptics () {
+  const feedbackKinds = []
+  return { triggerFeedback: (kind) => { feedbackKinds.push(kind) }, feedbackKinds }
+}
+
+export function createFakeSystem ({ name = 'Phone', kind = 'phone', platform = 'ios' } = {}) {
+  const foregroundChange = createEmitter()
+  const state = { isInForeground: true, isKeptAwake: false, settingsOpenCount: 0 }
+
+  return {
+    getDeviceInfo: () => ({ name, kind, platform }),
+    isInForeground: () => state.isInForeground,
+    onForegroundChange: foregroundChange.subscribe,
+    async openAppSettings () { state.settingsOpenCount++ },
+    setKeepAwake (isEnabled) { state.isKeptAwake = isEnabled },
+
+    // Test controls.
+    state,
+    setForeground (isInForeground) {
+      state.isInForeground = isInForeground
+      foregroundChange.emit(isInForeground)
+    }
+  }
+}

@@ -1,0 +1,80 @@
+// One deterministic timeline for a whole test. Each device gets a `clock` on it with its own offset and skew.
+
+import { setImmediate as flushMicrotasks } from 'node:timers/promises'
+
+import TinyQueue from 'tinyqueue'
+
+const START_WALL_TIME_MS = Date.UTC(2027, 0, 8, 14, 2, 31)
+
+export function createVirtualTime () {
+  const timers = new TinyQueue([], (left, right) => left.dueUs - right.dueUs || left.sequence - right.sequence)
+  let trueUs = 0
+  let sequence = 0
+
+  function scheduleTimeout (callback, delayMs) {
+    const timer = { dueUs: trueUs + Math.max(0, Math.ceil(delayMs * 1000)), sequence: sequence++, callback }
+    timers.push(timer)
+    return () => { timer.callback = null }
+  }
+
+  // Promise continuations settle after each timer, before time moves on.
+  async function runTimers (endUs, isDone) {
+    await flushMicrotasks()
+    while (!isDone()) {
+      while (timers.length > 0 && !timers.peek().callback) timers.pop()
+      if (timers.length === 0 || timers.peek().dueUs > endUs) {
+        trueUs = endUs
+        return isDone()
+      }
+      const { dueUs, callback } = timers.pop()
+      trueUs = dueUs
+      callback()
+      await flushMicrotasks()
+    }
+    return true
+  }
+
+  async function advanceUntil (predicate, { timeoutMs = 60_000 } = {}) {
+    if (await runTimers(trueUs + timeoutMs * 1000, predicate)) return
+    throw new Error(`predicate is still false after timeoutMs ${timeoutMs} of virtual time: ${predicate}`)
+  }
+
+  return {
+    scheduleTimeout,
+    advanceUntil,
+    getTrueUs: () => trueUs,
+    advanceClock: (durationMs) => runTimers(trueUs + Math.round(durationMs * 1000), () => false),
+
+    /** Advances time until `promise` settles, and settles as it does. */
+    async advanceUntilSettled (promise, options) {
+      let isSettled = false
+      const markSettled = () => { isSettled = true }
+      promise.then(markSettled, markSettled)
+      await advanceUntil(() => isSettled, options)
+      return promise
+    },
+
+    createClock ({ offsetUs = 0, skewPpm = 0, wallOffsetMs = 0 } = {}) {
+      const rate = 1 + skewPpm / 1e6
+      const convertTrueToLocalUs = (instantUs) => Math.floor(offsetUs + instantUs * rate)
+      let generation = 0
+
+      return {
+        getMonotonicUs: () => convertTrueToLocalUs(trueUs),
+        getWallTimeMs: () => START_WALL_TIME_MS + wallOffsetMs + Math.floor(trueUs / 1000),
+        convertEventTimestampToUs: (timestampMs) => Math.round(timestampMs * 1000),
+        scheduleTimeout (callback, delayMs) {
+          const timerGeneration = generation
+          return scheduleTimeout(() => { if (timerGeneration === generation) callback() }, delayMs / rate)
+        },
+
+        // Test controls.
+        convertTrueToLocalUs,
+        convertLocalToTrueUs: (localUs) => Math.round((localUs - offsetUs) / rate),
+        stepMonotonicClock (deltaUs) { offsetUs += deltaUs },
+        stepWallClock (deltaMs) { wallOffsetMs += deltaMs },
+        cancelAllTimeouts () { generation++ }
+      }
+    }
+  }
+}
