@@ -1,0 +1,65 @@
+// The app as a function of its services. Nothing below it knows whether they are real, stand-ins or fakes.
+
+import { Suspense, use, useEffect, useRef } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { Provider } from 'react-redux'
+
+import { createRuntime } from '#core/runtime.js'
+import { RenderErrorFallback } from '#views/components/app/render-error-fallback.jsx'
+import { NoticeOverlay } from '#views/components/notices/notice-overlay.jsx'
+import { RuntimeContext } from '#views/hooks/use-runtime.js'
+import { RootNavigator } from '#views/navigation/root-navigator.jsx'
+import { createStylesHook } from '#views/styles/theme.js'
+
+// Android can remount the root view in a running process, and a recording must outlive that.
+const runtimePromises = new WeakMap()
+
+function loadRuntime (services) {
+  if (!runtimePromises.has(services)) {
+    const runtime = createRuntime({ services })
+    runtimePromises.set(services, runtime.initialize().then(() => runtime))
+  }
+  return runtimePromises.get(services)
+}
+
+/**
+ * The entry point wraps this in a safe-area provider.
+ *
+ * @param {object} props
+ * @param {object} props.services One object for the life of the process; `src/core/services/` has the contracts.
+ * @param {(app: { runtime: object, navigationRef: object }) => void} [props.onReady] Called once stored state is loaded.
+ */
+export function App ({ services, onReady }) {
+  const styles = useStyles()
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <ErrorBoundary FallbackComponent={RenderErrorFallback} onError={(error) => services.logger.error('render failed', error)}>
+        <Suspense>
+          <LoadedApp runtimePromise={loadRuntime(services)} onReady={onReady} />
+        </Suspense>
+      </ErrorBoundary>
+    </GestureHandlerRootView>
+  )
+}
+
+function LoadedApp ({ runtimePromise, onReady }) {
+  const runtime = use(runtimePromise)
+  const navigationRef = useRef(null)
+
+  useEffect(() => { onReady?.({ runtime, navigationRef }) }, [onReady, runtime])
+
+  return (
+    <RuntimeContext value={runtime}>
+      <Provider store={runtime.store}>
+        <RootNavigator navigationRef={navigationRef} />
+        <NoticeOverlay />
+      </Provider>
+    </RuntimeContext>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  root: { flex: 1, backgroundColor: colors.surface }
+}))

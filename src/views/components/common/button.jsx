@@ -1,0 +1,71 @@
+import { ActivityIndicator, Pressable } from 'react-native'
+
+import { createStylesHook, useColors } from '#views/styles/theme.js'
+import { BORDER_WIDTH, DISABLED_OPACITY, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
+
+import { AppText } from './app-text.jsx'
+
+const CONTENT_COLORS = { secondary: 'text', primary: 'surface', tally: 'onTally', danger: 'error', plain: 'text' }
+
+/**
+ * `label` is the accessible name, and is drawn unless `isIconOnly`. `icon` is a lucide component. `isSelected` makes
+ * the button a toggle. `isCompact` narrows the padding for a row of several buttons.
+ */
+export function Button ({
+  label, icon: Icon, variant = 'secondary', isIconOnly, isCompact, isSelected, isBusy, disabled, style, ...pressableProps
+}) {
+  const styles = useStyles()
+  const colors = useColors()
+  const shownVariant = isSelected ? 'primary' : variant
+  const contentColor = CONTENT_COLORS[shownVariant]
+
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'switch'}
+      aria-label={label}
+      aria-checked={isSelected}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      style={({ pressed }) => [
+        styles.button,
+        styles[shownVariant],
+        (isCompact || isIconOnly) && styles.compact,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled
+      ]}
+      {...pressableProps}
+    >
+      {isBusy && <ActivityIndicator size='small' color={colors[contentColor]} aria-hidden />}
+      {Icon && !isBusy && <Icon size={isIconOnly ? 20 : 16} color={colors[contentColor]} />}
+      {!isIconOnly && (
+        <AppText variant='button' color={contentColor} maxFontSizeMultiplier={isCompact ? 1.2 : 2} style={styles.label}>
+          {label}
+        </AppText>
+      )}
+    </Pressable>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderWidth: BORDER_WIDTH
+  },
+  secondary: { backgroundColor: colors.surfaceRaised, borderColor: colors.border },
+  primary: { backgroundColor: colors.text, borderColor: colors.text },
+  tally: { backgroundColor: colors.tally, borderColor: colors.tally },
+  danger: { backgroundColor: colors.surfaceRaised, borderColor: colors.error },
+  plain: { borderColor: 'transparent' },
+  compact: { paddingHorizontal: SPACING.sm },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: DISABLED_OPACITY },
+  label: { flexShrink: 1, textAlign: 'center' }
+}))

@@ -1,0 +1,47 @@
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
+
+import { createStylesHook } from '#views/styles/theme.js'
+import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+
+import { AppText } from './app-text.jsx'
+import { ButtonRow } from './button-row.jsx'
+import { Button } from './button.jsx'
+
+/** The app's one modal question, shown while it is mounted. Without `onConfirm` it has the cancel button only. */
+export function Dialog ({
+  title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, onConfirm, onCancel, children
+}) {
+  const styles = useStyles()
+
+  return (
+    <Modal transparent statusBarTranslucent supportedOrientations={['portrait', 'landscape']} onRequestClose={onCancel}>
+      <KeyboardAvoidingView behavior='padding' style={styles.backdrop}>
+        <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.scrollContent}>
+          <View style={styles.dialog}>
+            <AppText role='heading' variant='heading'>{title}</AppText>
+            {Boolean(message) && <AppText color='textSecondary'>{message}</AppText>}
+            {children}
+            <ButtonRow>
+              <Button label={cancelLabel} onPress={onCancel} />
+              {onConfirm && <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />}
+            </ButtonRow>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
+  dialog: {
+    width: '100%',
+    maxWidth: 440,
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surface
+  }
+}))

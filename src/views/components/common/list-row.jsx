@@ -1,0 +1,46 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { Pressable, View } from 'react-native'
+
+import { createStylesHook, useColors } from '#views/styles/theme.js'
+import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
+
+import { AppText } from './app-text.jsx'
+
+/** A framed row. With `onPress` it is a button, and shows a chevron unless it has a `trailing` element. */
+export function ListRow ({ title, description, leading, trailing, onPress, ...viewProps }) {
+  const styles = useStyles()
+  const colors = useColors()
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant='heading' numberOfLines={2}>{title}</AppText>
+        {Boolean(description) && <AppText color='textSecondary'>{description}</AppText>}
+      </View>
+      {trailing || (onPress && <ChevronRight size={16} color={colors.text} />)}
+    </>
+  )
+
+  if (!onPress) return <View style={styles.row} {...viewProps}>{content}</View>
+
+  return (
+    <Pressable role='button' onPress={onPress} style={({ pressed }) => [styles.row, pressed && styles.pressed]} {...viewProps}>
+      {content}
+    </Pressable>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised
+  },
+  pressed: { backgroundColor: colors.surfacePressed },
+  text: { flex: 1 }
+}))

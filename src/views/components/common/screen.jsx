@@ -1,0 +1,48 @@
+import { useIsFocused } from '@react-navigation/native'
+import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+
+import { SchemeContext, useScheme } from '#views/styles/theme.js'
+import { COLORS_BY_SCHEME, MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.js'
+
+import { ScreenHeader } from './screen-header.jsx'
+
+export const TAB_SCREEN_EDGES = ['top', 'left', 'right']
+
+/**
+ * The root of every page. `title` adds a header with Back. `edges` are the safe-area insets to apply. The content is a
+ * scrolling column unless `isScrollable` is false, and `footer` stays below it.
+ */
+export function Screen ({ title, headerAction, scheme, edges, isScrollable = true, footer, children }) {
+  const inheritedScheme = useScheme()
+  const isFocused = useIsFocused()
+  const shownScheme = scheme ?? inheritedScheme
+
+  return (
+    <SchemeContext value={shownScheme}>
+      <SafeAreaView edges={edges} style={[styles.fill, { backgroundColor: COLORS_BY_SCHEME[shownScheme].surface }]}>
+        {isFocused && <StatusBar barStyle={shownScheme === 'dark' ? 'light-content' : 'dark-content'} />}
+        <KeyboardAvoidingView behavior='padding' enabled={isScrollable} style={styles.fill}>
+          {title !== undefined && <ScreenHeader title={title} action={headerAction} />}
+          {isScrollable
+            ? <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.column}>{children}</ScrollView>
+            : children}
+          {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        </KeyboardAvoidingView>
+      </SafeAreaView>
+    </SchemeContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md
+  },
+  footer: { flexGrow: 0, gap: SPACING.sm, paddingTop: SPACING.sm }
+})

@@ -1,0 +1,41 @@
+import Slider from '@react-native-community/slider'
+import { StyleSheet, View } from 'react-native'
+
+import { useColors } from '#views/styles/theme.js'
+import { MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
+
+import { AppText } from './app-text.jsx'
+
+export function SliderField ({ label, value, valueText = String(value), minimum, maximum, step = 1, onChange, ...sliderProps }) {
+  const colors = useColors()
+
+  return (
+    <View>
+      <View style={styles.labels}>
+        <AppText color='textSecondary' style={styles.label}>{label}</AppText>
+        <AppText>{valueText}</AppText>
+      </View>
+      <Slider
+        aria-label={label}
+        aria-valuetext={valueText}
+        value={value}
+        minimumValue={minimum}
+        maximumValue={maximum}
+        step={step}
+        tapToSeek
+        minimumTrackTintColor={colors.text}
+        maximumTrackTintColor={colors.border}
+        thumbTintColor={colors.text}
+        style={styles.slider}
+        onValueChange={onChange}
+        {...sliderProps}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  labels: { flexDirection: 'row', gap: SPACING.sm },
+  label: { flex: 1 },
+  slider: { height: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE }
+})

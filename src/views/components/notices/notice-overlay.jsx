@@ -1,0 +1,38 @@
+import { useEffect } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSelector } from 'react-redux'
+
+import { selectNotices } from '#core/notices/notices-slice.js'
+import { useControllers, useServices } from '#views/hooks/use-runtime.js'
+import { SPACING } from '#views/styles/tokens.js'
+import { getCodeText } from '#views/texts/code-texts.js'
+
+import { ProblemAlert } from './problem-alert.jsx'
+
+const INFO_DURATION_MS = 4000
+
+/** Shows the newest notice. Information dismisses itself; a warning or an error waits for the user. */
+export function NoticeOverlay () {
+  const { notices } = useControllers()
+  const { clock } = useServices()
+  const insets = useSafeAreaInsets()
+  const notice = useSelector(selectNotices).at(-1)
+
+  useEffect(() => {
+    if (!notice || getCodeText(notice).tone !== 'info') return
+    return clock.scheduleTimeout(() => notices.dismissNotice(notice.id), INFO_DURATION_MS)
+  }, [clock, notices, notice])
+
+  if (!notice) return null
+
+  return (
+    <View style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
+      <ProblemAlert problem={notice} onDismiss={() => notices.dismissNotice(notice.id)} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', width: '100%', maxWidth: 480, alignSelf: 'center', paddingHorizontal: SPACING.sm }
+})

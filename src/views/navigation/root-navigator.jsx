@@ -1,0 +1,44 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+
+import { CameraPage } from '#views/pages/camera-page.jsx'
+import { DeckPage } from '#views/pages/deck-page.jsx'
+import { DevicesPage } from '#views/pages/devices-page.jsx'
+import { EditorPage } from '#views/pages/editor-page.jsx'
+import { HostPairingPage } from '#views/pages/host-pairing-page.jsx'
+import { JoinPairingPage } from '#views/pages/join-pairing-page.jsx'
+import { LeadPage } from '#views/pages/lead-page.jsx'
+import { RecordingsPage } from '#views/pages/recordings-page.jsx'
+import { RemotePage } from '#views/pages/remote-page.jsx'
+import { useColors } from '#views/styles/theme.js'
+
+import { HomeTabs } from './home-tabs.jsx'
+
+const Stack = createNativeStackNavigator()
+
+// An edge swipe must not leave a live screen while a thumb rests on the switcher.
+const LIVE_OPTIONS = { gestureEnabled: false, autoHideHomeIndicator: true }
+
+export function RootNavigator ({ navigationRef }) {
+  const colors = useColors()
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } }
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name='Home' component={HomeTabs} />
+        <Stack.Group screenOptions={LIVE_OPTIONS}>
+          <Stack.Screen name='Camera' component={CameraPage} />
+          <Stack.Screen name='Lead' component={LeadPage} />
+          <Stack.Screen name='Deck' component={DeckPage} />
+          <Stack.Screen name='Remote' component={RemotePage} />
+        </Stack.Group>
+        <Stack.Screen name='HostPairing' component={HostPairingPage} />
+        <Stack.Screen name='JoinPairing' component={JoinPairingPage} />
+        <Stack.Screen name='Editor' component={EditorPage} options={{ gestureEnabled: false }} />
+        <Stack.Screen name='Devices' component={DevicesPage} />
+        <Stack.Screen name='Recordings' component={RecordingsPage} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,41 @@
+import { Pressable, View } from 'react-native'
+
+import { AppText } from '#views/components/common/app-text.jsx'
+import { createStylesHook, useColors } from '#views/styles/theme.js'
+import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+
+export function TabBar ({ state, descriptors, navigation, insets, icons }) {
+  const styles = useStyles()
+  const colors = useColors()
+
+  return (
+    <View role='tablist' style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      {state.routes.map(({ key, name }, index) => {
+        const isSelected = index === state.index
+        const color = isSelected ? 'text' : 'textSecondary'
+        const Icon = icons[name]
+
+        return (
+          <Pressable
+            key={key}
+            role='tab'
+            aria-selected={isSelected}
+            style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+            onPress={() => navigation.navigate(name)}
+          >
+            <Icon size={18} strokeWidth={isSelected ? 2.5 : 1.5} color={colors[color]} />
+            <AppText variant={isSelected ? 'button' : 'body'} color={color} maxFontSizeMultiplier={1.2}>
+              {descriptors[key].options.title ?? name}
+            </AppText>
+          </Pressable>
+        )
+      })}
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: { flexDirection: 'row', borderTopWidth: BORDER_WIDTH, borderColor: colors.border, backgroundColor: colors.surface },
+  tab: { flex: 1, height: 56, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  pressed: { backgroundColor: colors.surfacePressed }
+}))

@@ -1,0 +1,5 @@
+import { Screen } from '#views/components/common/screen.jsx'
+
+export function CameraPage () {
+  return <Screen title='Camera' />
+}

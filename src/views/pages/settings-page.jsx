@@ -1,0 +1,27 @@
+import { AppText } from '#views/components/common/app-text.jsx'
+import { ListRow } from '#views/components/common/list-row.jsx'
+import { Screen, TAB_SCREEN_EDGES } from '#views/components/common/screen.jsx'
+import { Section } from '#views/components/common/section.jsx'
+
+export function SettingsPage ({ navigation }) {
+  return (
+    <Screen edges={TAB_SCREEN_EDGES}>
+      <AppText role='heading' variant='title'>Settings</AppText>
+      <Section title='This device'>
+        <ListRow
+          title='Devices'
+          description='This device’s name, and the devices paired with it.'
+          onPress={() => navigation.navigate('Devices')}
+        />
+        <ListRow
+          title='Recordings'
+          description='The full-quality files on this device.'
+          onPress={() => navigation.navigate('Recordings')}
+        />
+      </Section>
+      <AppText variant='caption' color='textSecondary'>
+        No sign-up and no tracking. Your recordings stay on your devices.
+      </AppText>
+    </Screen>
+  )
+}

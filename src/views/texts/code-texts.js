@@ -1,0 +1,29 @@
+// Turns the `domain/reason` code of an error or notice into the user's words.
+//
+// A table entry is `{ title, message, tone, hasSettingsLink }`, or a function from `params` to one. `title` says what
+// happened and `message` what to do next. `tone` is `error` (the default), `warning` or `info`.
+
+import { APP_TEXTS } from './app-texts.js'
+import { CAMERA_TEXTS } from './camera-texts.js'
+import { EDITOR_TEXTS } from './editor-texts.js'
+import { LINK_TEXTS } from './link-texts.js'
+import { PAIRING_TEXTS } from './pairing-texts.js'
+import { ROUTE_TEXTS } from './route-texts.js'
+import { SESSION_TEXTS } from './session-texts.js'
+import { TRANSFER_TEXTS } from './transfer-texts.js'
+
+const CODE_TEXTS = {
+  ...APP_TEXTS,
+  ...CAMERA_TEXTS,
+  ...EDITOR_TEXTS,
+  ...LINK_TEXTS,
+  ...PAIRING_TEXTS,
+  ...ROUTE_TEXTS,
+  ...SESSION_TEXTS,
+  ...TRANSFER_TEXTS
+}
+
+export function getCodeText ({ code, params = {} }) {
+  const entry = CODE_TEXTS[Object.hasOwn(CODE_TEXTS, code) ? code : 'app/unexpected']
+  return typeof entry === 'function' ? entry(params) : entry
+}

@@ -1,0 +1,36 @@
+// Quantities in the user's words.
+
+const padTwoDigits = (value) => String(value).padStart(2, '0')
+
+/** `4:12`, or `1:04:12` from one hour. */
+export function formatDuration (durationMs) {
+  const secondCount = Math.max(0, Math.floor(durationMs / 1000))
+  const hours = Math.floor(secondCount / 3600)
+  const minutes = Math.floor(secondCount / 60) % 60
+  const seconds = padTwoDigits(secondCount % 60)
+  return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`
+}
+
+/** `45 min`, `2 h 10 min`, or `31 h` from ten hours. */
+export function formatMinutes (minuteCount) {
+  const hours = Math.floor(minuteCount / 60)
+  const minutes = Math.floor(minuteCount % 60)
+  if (hours === 0) return `${minutes} min`
+  return hours >= 10 || minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`
+}
+
+/** Decimal units, as the phones' own storage screens use. */
+export function formatBytes (byteCount) {
+  const [unitBytes, unit] = [[1e12, 'TB'], [1e9, 'GB'], [1e6, 'MB']].find(([size]) => byteCount >= size) ?? [1e3, 'KB']
+  const value = byteCount / unitBytes
+  return `${value < 10 ? Math.floor(value * 10) / 10 : Math.floor(value)} ${unit}`
+}
+
+export const formatCount = (count, singular, plural = `${singular}s`) => `${count} ${count === 1 ? singular : plural}`
+
+const dateFormat = new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'short', day: 'numeric' })
+const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' })
+
+/** `instant` is an ISO 8601 string or milliseconds since the Unix epoch. */
+export const formatDate = (instant) => dateFormat.format(new Date(instant))
+export const formatDateTime = (instant) => `${formatDate(instant)}, ${timeFormat.format(new Date(instant))}`
