@@ -1,0 +1,72 @@
+// The `crypto` service on any library with the interface of node:crypto. No byte passes through a JavaScript loop.
+
+import { concatBytes, decodeHex } from '#core/common/bytes.js'
+
+const CIPHER_NAME = 'chacha20-poly1305'
+const TAG_BYTES = 16
+const CIPHER_OPTIONS = { authTagLength: TAG_BYTES }
+
+// The DER headers of RFC 8410 that precede a raw X25519 key.
+const PKCS8_HEADER = decodeHex('302e020100300506032b656e04220420')
+const SPKI_HEADER = decodeHex('302a300506032b656e032100')
+
+// A Buffer's `slice` and `toJSON` differ from a Uint8Array's, so no Buffer leaves this module.
+const convertToBytes = (buffer) => new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.byteLength)
+
+/** Returns the `base64` option of `createCryptoService` for Node's `Buffer` class. */
+export const createBufferBase64 = (BufferClass) => ({
+  fromByteArray: (bytes) => BufferClass.from(bytes.buffer, bytes.byteOffset, bytes.byteLength).toString('base64'),
+  toByteArray: (text) => convertToBytes(BufferClass.from(text, 'base64'))
+})
+
+/**
+ * @param {object} options
+ * @param {object} options.library node:crypto or react-native-quick-crypto.
+ * @param {{ fromByteArray: Function, toByteArray: Function }} options.base64 As react-native-quick-base64 has them.
+ * @returns {import('#core/services/crypto.js').Crypto}
+ */
+export function createCryptoService ({ library, base64 }) {
+  const importPrivateKey = (key) =>
+    library.createPrivateKey({ key: concatBytes(PKCS8_HEADER, key), format: 'der', type: 'pkcs8' })
+  const importPublicKey = (key) =>
+    library.createPublicKey({ key: concatBytes(SPKI_HEADER, key), format: 'der', type: 'spki' })
+
+  return {
+    getRandomBytes: (byteCount) => convertToBytes(library.randomBytes(byteCount)),
+
+    derivePublicKey (privateKey) {
+      const spki = library.createPublicKey(importPrivateKey(privateKey)).export({ format: 'der', type: 'spki' })
+      return convertToBytes(spki).slice(SPKI_HEADER.length)
+    },
+
+    deriveSharedSecret: ({ privateKey, publicKey }) => convertToBytes(
+      library.diffieHellman({ privateKey: importPrivateKey(privateKey), publicKey: importPublicKey(publicKey) })
+    ),
+
+    encrypt ({ key, nonce, plaintext, associatedData }) {
+      const cipher = library.createCipheriv(CIPHER_NAME, key, nonce, CIPHER_OPTIONS)
+      if (associatedData.length > 0) cipher.setAAD(associatedData)
+      return concatBytes(cipher.update(plaintext), cipher.final(), cipher.getAuthTag())
+    },
+
+    decrypt ({ key, nonce, ciphertext, associatedData }) {
+      const decipher = library.createDecipheriv(CIPHER_NAME, key, nonce, CIPHER_OPTIONS)
+      if (associatedData.length > 0) decipher.setAAD(associatedData)
+      decipher.setAuthTag(ciphertext.subarray(-TAG_BYTES))
+      const plaintext = decipher.update(ciphertext.subarray(0, -TAG_BYTES))
+      decipher.final()
+      return convertToBytes(plaintext)
+    },
+
+    computeSha256: (bytes) => convertToBytes(library.createHash('sha256').update(bytes).digest()),
+
+    createSha256 () {
+      const hash = library.createHash('sha256')
+      return { update: (bytes) => { hash.update(bytes) }, digest: () => convertToBytes(hash.digest()) }
+    },
+
+    computeHmac: ({ key, data }) => convertToBytes(library.createHmac('sha256', key).update(data).digest()),
+    encodeBase64: (bytes) => base64.fromByteArray(bytes),
+    decodeBase64: (text) => base64.toByteArray(text)
+  }
+}
