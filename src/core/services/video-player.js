@@ -1,0 +1,21 @@
+/**
+ * The `videoPlayer` service: silent video. Players share no clock, so the caller steers each one.
+ *
+ * @typedef {object} VideoPlayer
+ * @property {(props: PlayerProps) => unknown} Player A component that shows one file, muted and scaled to fit. It starts
+ *   paused.
+ *
+ * @typedef {object} PlayerProps
+ * @property {string} uri From `mediaStore.openUri`; constant while the component is mounted.
+ * @property {object} style
+ * @property {(handle: PlayerHandle) => void} onLoad Called once the file can seek.
+ * @property {(cause: unknown) => void} onError The file cannot be opened or decoded.
+ *
+ * @typedef {object} PlayerHandle Its methods have no effect after the component unmounts.
+ * @property {(frame: number, fps: number) => Promise<void>} seekToFrame Resolves once exactly that frame is showing.
+ *   One seek runs at a time.
+ * @property {(rate: number) => void} setRate 1 is normal speed, and 0 pauses.
+ * @property {() => Promise<number>} getPositionUs
+ */
+
+export {}
