@@ -1,0 +1,95 @@
+// Names what is wrong with the shoot, as `{ code, params }` lists with the most urgent first.
+
+import { createSelector } from '@reduxjs/toolkit'
+
+import { getTierLimits } from '#core/entitlement/tier-limits.js'
+
+import { selectCameras, selectIsRolling, selectOnAirSlot, selectSharedState } from './session-selectors.js'
+
+const STORAGE_WARNING_MB = 1000
+const STORAGE_REFUSAL_MB = 200
+const LOW_STORAGE_MINUTES = 15
+const LOW_BATTERY_PCT = 20
+
+const isBelow = (value, threshold) => value !== null && value < threshold
+const isConnected = ({ connection }) => connection === 'connected'
+const isStorageFull = ({ storageFreeMB }) => isBelow(storageFreeMB, STORAGE_REFUSAL_MB)
+
+const isStorageLow = (device) => !isStorageFull(device) &&
+  (isBelow(device.storageFreeMB, STORAGE_WARNING_MB) || isBelow(device.minutesLeft, LOW_STORAGE_MINUTES))
+
+const RESOURCE_CHECKS = {
+  'session/camera-hot': ({ thermalState }) => thermalState === 'serious' || thermalState === 'critical',
+  'session/camera-battery-low': ({ batteryPct, isCharging }) => !isCharging && isBelow(batteryPct, LOW_BATTERY_PCT),
+  'session/camera-storage-low': isStorageLow
+}
+
+const RECORDING_CHECKS = {
+  'session/camera-storage-full': isStorageFull,
+  'session/camera-not-ready': ({ isReady }) => !isReady
+}
+
+const PREFLIGHT_CHECKS = {
+  ...RECORDING_CHECKS,
+  'session/camera-not-synced': ({ isSynced }) => !isSynced,
+  'session/camera-fps-unsupported': ({ isFpsSupported }) => !isFpsSupported,
+  ...RESOURCE_CHECKS
+}
+
+const ALERT_CHECKS = {
+  'session/camera-unconfirmed': ({ recordingState }) => recordingState === 'unconfirmed',
+  'session/camera-stopped': ({ recordingState }) => recordingState === 'stopped',
+  'session/camera-interrupted': ({ recordingState }) => recordingState === 'interrupted',
+  'session/camera-microphone-lost': ({ isMicrophoneLost }) => isMicrophoneLost,
+  ...RESOURCE_CHECKS
+}
+
+function createCameraProblem (code, { slot, name, batteryPct, minutesLeft, problemCode }) {
+  return { code, params: { slot, name, batteryPct, minutesLeft, problemCode } }
+}
+
+const findCameraProblems = (cameras, checks) => Object.entries(checks).flatMap(([code, hasProblem]) =>
+  cameras.filter(hasProblem).map((camera) => createCameraProblem(code, camera)))
+
+/** Returns the reason why the host cannot start a take, or null. One camera's problem never blocks the others. */
+export function findStartRefusal ({ session, tier, storageFreeMB, cameras }) {
+  const { canLead, maxCameraCount } = getTierLimits(tier)
+  const connectedCameras = cameras.filter(isConnected)
+  if (session.role === 'lead' && !canLead) return { code: 'session/lead-locked', params: {} }
+  if (connectedCameras.length > maxCameraCount) return { code: 'session/camera-limit', params: { maxCameraCount } }
+  if (connectedCameras.length === 0) return { code: 'session/no-cameras', params: {} }
+  if (isStorageFull({ storageFreeMB })) return { code: 'session/host-storage-full', params: { role: session.role } }
+  const problems = connectedCameras.map((camera) => findCameraProblems([camera], RECORDING_CHECKS)[0])
+  return problems.every(Boolean) ? problems[0] : null
+}
+
+function findPreflightProblems (shared) {
+  const { session, storageFreeMB, cameras } = shared
+  const refusal = findStartRefusal(shared)
+  const isDeckStorageLow = session.role === 'deck' && isStorageLow({ storageFreeMB, minutesLeft: null })
+  return [
+    ...refusal && !(refusal.code in RECORDING_CHECKS) ? [refusal] : [],
+    ...findCameraProblems(cameras, { 'session/camera-disconnected': (camera) => !isConnected(camera) }),
+    ...findCameraProblems(cameras.filter(isConnected), PREFLIGHT_CHECKS),
+    ...isDeckStorageLow ? [{ code: 'session/deck-storage-low', params: {} }] : []
+  ]
+}
+
+/** Empty while a take is rolling. */
+export const selectPreflightProblems = createSelector(
+  [selectSharedState, selectIsRolling],
+  (shared, isRolling) => shared && !isRolling ? findPreflightProblems(shared) : []
+)
+
+const selectLostOnAirCamera = (state) =>
+  selectCameras(state).find((camera) => camera.slot === selectOnAirSlot(state) && !isConnected(camera))
+
+/** Empty unless a take is rolling. */
+export const selectAlerts = createSelector(
+  [selectCameras, selectIsRolling, selectLostOnAirCamera],
+  (cameras, isRolling, lostOnAirCamera) => {
+    if (!isRolling) return []
+    const alerts = findCameraProblems(cameras.filter(isConnected), ALERT_CHECKS)
+    return lostOnAirCamera ? [createCameraProblem('session/on-air-camera-lost', lostOnAirCamera), ...alerts] : alerts
+  }
+)
