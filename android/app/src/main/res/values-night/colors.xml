@@ -1,0 +1,3 @@
+<resources>
+    <color name="surface">#0d0b0a</color>
+</resources>
