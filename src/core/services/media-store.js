@@ -20,9 +20,12 @@ import { AppError } from '#core/common/app-error.js'
  * @property {(path: string, bytes: Uint8Array) => Promise<void>} append Creates the file if needed.
  * @property {(path: string) => Promise<void>} flush Resolves once the file's bytes survive a power loss.
  * @property {(path: string, sizeBytes: number) => Promise<void>} truncate
- * @property {(sourcePath: string, destinationPath: string) => Promise<void>} move Atomic, within one volume.
+ * @property {(sourcePath: string, destinationPath: string) => Promise<void>} move Within one volume; atomic on
+ *   internal storage.
  * @property {(path: string) => Promise<{ uri: string, release: () => void }>} openUri A URI that players, the photo
  *   library and the share sheet can read until `release` is called.
+ * @property {() => Promise<void>} selectDrive Asks the user for a directory on an external drive, which is `ssd/` from
+ *   then on whenever that drive is plugged in. Cancelling changes nothing.
  */
 
 export const SSD_DIRECTORY = 'ssd'

@@ -1,0 +1,50 @@
+// Binds each adapter to its device library or native module.
+
+import * as fileSystem from '@dr.pogodin/react-native-fs'
+import { createAsyncStorage } from '@react-native-async-storage/async-storage'
+import * as picker from '@react-native-documents/picker'
+import { AppState, Dimensions, Linking, NativeEventEmitter, NativeModules, Platform } from 'react-native'
+import hapticFeedback from 'react-native-haptic-feedback'
+import * as keychain from 'react-native-keychain'
+import { fromByteArray, toByteArray } from 'react-native-quick-base64'
+import QuickCrypto from 'react-native-quick-crypto'
+
+import { createCryptoService } from '#core/crypto/crypto-service.js'
+
+import { createKeychainSecretStore } from './crypto/keychain-secret-store.js'
+import { createNativeModuleLoader } from './native/native-module.js'
+import { pickDrive } from './storage/drive-picker.js'
+import { FILES_MODULE } from './storage/files-module.js'
+import { createKeyValueStore } from './storage/key-value-store.js'
+import { createMediaStore } from './storage/media-store.js'
+import { SYSTEM_MODULE } from './system/system-module.js'
+import { createClock, createDeviceStatus, createHaptics, createSystem } from './system/system-services.js'
+
+export function createPlatformServices () {
+  const platform = Platform.OS
+  const logger = console
+  const loadNativeModule = createNativeModuleLoader({ NativeModules, NativeEventEmitter, Platform })
+  const systemModule = loadNativeModule(SYSTEM_MODULE)
+
+  const clock = createClock({ systemModule })
+  const system = createSystem({ systemModule, reactNative: { AppState, Dimensions, Linking, Platform }, logger })
+  const crypto = createCryptoService({ library: QuickCrypto, base64: { fromByteArray, toByteArray } })
+  const mediaStore = createMediaStore({
+    fileSystem,
+    filesModule: loadNativeModule(FILES_MODULE),
+    crypto,
+    pickDrive: () => pickDrive({ picker, platform })
+  })
+
+  return {
+    clock,
+    crypto,
+    logger,
+    mediaStore,
+    system,
+    deviceStatus: createDeviceStatus({ systemModule }),
+    haptics: createHaptics({ hapticFeedback }),
+    keyValueStore: createKeyValueStore({ asyncStorage: createAsyncStorage('tallycut') }),
+    secretStore: createKeychainSecretStore({ keychain })
+  }
+}

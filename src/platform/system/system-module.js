@@ -1,0 +1,7 @@
+export const SYSTEM_MODULE = {
+  name: 'TallycutSystem',
+  platforms: ['ios', 'android'],
+  methods: { setKeepAwake: ['isEnabled'], getDeviceStatus: [] },
+  syncMethods: { getMonotonicUs: [], convertEventTimestampToUs: ['timestampMs'] },
+  events: ['deviceStatusChanged']
+}

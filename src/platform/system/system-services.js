@@ -1,0 +1,69 @@
+// The `clock`, `deviceStatus`, `haptics` and `system` services on a phone.
+
+const HAPTIC_TYPES = {
+  selection: 'selection',
+  impact: 'impactHeavy',
+  success: 'notificationSuccess',
+  warning: 'notificationWarning'
+}
+
+export const createClock = ({ systemModule }) => ({
+  getMonotonicUs: systemModule.getMonotonicUs,
+  convertEventTimestampToUs: systemModule.convertEventTimestampToUs,
+  getWallTimeMs: Date.now,
+  scheduleTimeout (callback, delayMs) {
+    const timeoutId = setTimeout(callback, delayMs)
+    return () => clearTimeout(timeoutId)
+  }
+})
+
+export const createDeviceStatus = ({ systemModule }) => ({
+  getStatus: () => systemModule.getDeviceStatus(),
+  onStatusChange: (listener) => systemModule.addEventListener('deviceStatusChanged', listener)
+})
+
+export const createHaptics = ({ hapticFeedback }) => ({
+  // The switcher is used without looking, so its feedback does not follow Android's setting for keyboard taps.
+  triggerFeedback: (kind) => hapticFeedback.trigger(HAPTIC_TYPES[kind], { ignoreAndroidSystemSettings: kind === 'impact' })
+})
+
+export function createSystem ({ systemModule, reactNative: { AppState, Dimensions, Linking, Platform }, logger }) {
+  let isKeptAwake = false
+
+  // `inactive` is a system prompt or Control Centre over the app, which keeps running.
+  const isInForeground = () => AppState.currentState !== 'background'
+
+  function applyKeepAwake () {
+    systemModule.setKeepAwake(isKeptAwake).catch((error) => logger.warn(`setKeepAwake(${isKeptAwake}) failed`, error))
+  }
+
+  // iOS can reset the idle timer on activation, and Android may have a new activity.
+  AppState.addEventListener('change', (appState) => { if (appState === 'active') applyKeepAwake() })
+
+  return {
+    isInForeground,
+    openAppSettings: () => Linking.openSettings(),
+
+    getDeviceInfo () {
+      const { width, height } = Dimensions.get('screen')
+      const kind = Math.min(width, height) >= 600 ? 'tablet' : 'phone'
+      const iosName = kind === 'tablet' ? 'iPad' : 'iPhone'
+      return { platform: Platform.OS, kind, name: Platform.OS === 'ios' ? iosName : Platform.constants.Model }
+    },
+
+    onForegroundChange (listener) {
+      let wasInForeground = isInForeground()
+      const subscription = AppState.addEventListener('change', () => {
+        if (wasInForeground === isInForeground()) return
+        wasInForeground = !wasInForeground
+        listener(wasInForeground)
+      })
+      return () => subscription.remove()
+    },
+
+    setKeepAwake (isEnabled) {
+      isKeptAwake = isEnabled
+      applyKeepAwake()
+    }
+  }
+}
