@@ -1,0 +1,48 @@
+// Which cameras have a picture on each frame of a take.
+
+import { convertUsToFrame } from '#core/timecode/frame-rate.js'
+
+import { createPlacement } from './clip-placement.js'
+
+// Cameras never start and stop together. Within these bounds the difference is left out, because filling it from
+// another camera would open or close the video with a flash of the wrong angle.
+const MAX_START_DELAY_US = 1_000_000
+const MAX_STOP_SPREAD_US = 125_000
+
+/**
+ * Returns the ranges of take frames on which at least one camera has a picture, in order. `placements` holds one clip
+ * for each such camera, lowest slot first.
+ *
+ * @returns {{ startFrame: number, endFrame: number, placements: import('./clip-placement.js').Placement[] }[]}
+ */
+export function buildCoverage ({ clips, fps, frameCount, initialSlot }) {
+  const allPlacements = clips
+    .map((clip) => createPlacement(clip, fps))
+    .sort((left, right) => left.clip.slot - right.clip.slot || left.startFrame - right.startFrame)
+  const [firstBoundary, lastBoundary] = findUsableRange({ placements: allPlacements, fps, frameCount, initialSlot })
+  const clipBoundaries = allPlacements.flatMap(({ startFrame, endFrame }) => [startFrame, endFrame])
+  const boundaries = [...new Set([firstBoundary, lastBoundary, ...clipBoundaries])]
+    .filter((frame) => frame >= firstBoundary && frame <= lastBoundary)
+    .sort((left, right) => left - right)
+
+  return boundaries.slice(1)
+    .map((endFrame, index) => ({
+      startFrame: boundaries[index],
+      endFrame,
+      placements: allPlacements
+        .filter((placement) => placement.startFrame < endFrame && placement.endFrame >= endFrame)
+        .filter(({ clip }, placementIndex, placements) => clip.slot !== placements[placementIndex - 1]?.clip.slot)
+    }))
+    .filter(({ placements }) => placements.length > 0)
+}
+
+function findUsableRange ({ placements, fps, frameCount, initialSlot }) {
+  const openingFrame = placements.find(({ clip }) => clip.slot === initialSlot)?.startFrame ?? 0
+  const endFrames = placements.map(({ endFrame }) => Math.min(endFrame, frameCount))
+  const minimumEndFrame = Math.max(...endFrames) - convertUsToFrame(MAX_STOP_SPREAD_US, fps)
+
+  return [
+    openingFrame <= convertUsToFrame(MAX_START_DELAY_US, fps) ? Math.max(0, openingFrame) : 0,
+    Math.min(frameCount, ...endFrames.filter((endFrame) => endFrame >= minimumEndFrame))
+  ]
+}

@@ -1,0 +1,35 @@
+// Which clips are heard, and how loudly. The gains of one moment never add up to more than 1, so a mix cannot clip.
+
+export const MAX_MIX_LEVEL = 100
+
+export const getMixLevel = (mixLevels, slot) => mixLevels[slot] ?? MAX_MIX_LEVEL
+
+/** Returns the slot of the `single` sound mode: the user's choice, else an external microphone, else the lowest. */
+export function getSoundSlot ({ soundCameraSlot, clips }) {
+  const externalClips = clips.filter((clip) => clip.hasExternalMic)
+  return soundCameraSlot ?? Math.min(...(externalClips.length > 0 ? externalClips : clips).map(({ slot }) => slot))
+}
+
+const findFallback = (placements) => placements.find(({ clip }) => clip.hasExternalMic) ?? placements[0]
+
+function listMixSources ({ mixLevels, clips }, placements) {
+  const levels = placements.map(({ clip }) => getMixLevel(mixLevels, clip.slot))
+  const levelSum = levels.reduce((sum, level) => sum + level)
+  if (levelSum === 0) {
+    const highestLevel = Math.max(...clips.map(({ slot }) => getMixLevel(mixLevels, slot)))
+    return [{ placement: findFallback(placements), gain: highestLevel / MAX_MIX_LEVEL }]
+  }
+  return placements.map((placement, index) => ({ placement, gain: levels[index] / Math.max(MAX_MIX_LEVEL, levelSum) }))
+}
+
+/**
+ * Returns which of `placements` are heard in the `single` or `mix` mode. Another camera fills a gap in the chosen sound.
+ *
+ * @param {{ soundMode: string, soundCameraSlot: number | null, mixLevels: object, clips: object[] }} sound
+ * @returns {{ placement: import('./clip-placement.js').Placement, gain: number }[]}
+ */
+export function listSoundSources (sound, placements) {
+  if (sound.soundMode === 'mix') return listMixSources(sound, placements).filter(({ gain }) => gain > 0)
+  const slot = getSoundSlot(sound)
+  return [{ placement: placements.find(({ clip }) => clip.slot === slot) ?? findFallback(placements), gain: 1 }]
+}

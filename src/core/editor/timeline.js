@@ -1,0 +1,81 @@
+// The edit as it plays: its segments, less the frames that no camera has, laid end to end as output frames.
+
+import { convertUsToFrame } from '#core/timecode/frame-rate.js'
+
+import { buildCoverage } from './coverage.js'
+import { buildSegments } from './segments.js'
+import { findFloorIndex } from './sorted-search.js'
+
+/**
+ * @typedef {object} Timeline
+ * @property {number} fps
+ * @property {number} frameCount Output frames.
+ * @property {number} switchCount Changes of chosen slot.
+ * @property {Segment[]} segments
+ * @property {Span[]} spans The segments, divided wherever a clip starts or ends.
+ *
+ * @typedef {object} Segment
+ * @property {number} slot The chosen slot.
+ * @property {number} startFrame A take frame, as `endFrame` is.
+ * @property {number} endFrame
+ * @property {number} outputStartFrame
+ * @property {number} outputEndFrame
+ *
+ * @typedef {Segment & { placements: Placement[], picture: Placement }} Span `picture` is the chosen slot's clip, or else
+ *   that of the lowest slot that has one.
+ * @typedef {import('./clip-placement.js').Placement} Placement
+ */
+
+/** `clips` are those whose media is at hand. @returns {Timeline} */
+export function buildTimeline ({ clips, fps, frameCount, initialSlot, switches, edits }) {
+  const coverage = buildCoverage({ clips, fps, frameCount, initialSlot })
+  const timeline = { fps, frameCount: 0, switchCount: 0, segments: [], spans: [] }
+  let coverageIndex = 0
+  let previousSlot = null
+
+  for (const { slot, startFrame, endFrame } of buildSegments({ frameCount, initialSlot, switches, edits })) {
+    const outputStartFrame = timeline.frameCount
+    while (coverage[coverageIndex]?.endFrame <= startFrame) coverageIndex++
+    for (let index = coverageIndex; coverage[index]?.startFrame < endFrame; index++) {
+      appendSpan(timeline, coverage[index], slot, startFrame, endFrame)
+    }
+    if (timeline.frameCount === outputStartFrame) continue
+    if (previousSlot !== null && previousSlot !== slot) timeline.switchCount++
+    previousSlot = slot
+    timeline.segments.push({ slot, startFrame, endFrame, outputStartFrame, outputEndFrame: timeline.frameCount })
+  }
+  return timeline
+}
+
+function appendSpan (timeline, range, slot, segmentStartFrame, segmentEndFrame) {
+  const { placements } = range
+  const startFrame = Math.max(segmentStartFrame, range.startFrame)
+  const endFrame = Math.min(segmentEndFrame, range.endFrame)
+  const outputStartFrame = timeline.frameCount
+  const outputEndFrame = outputStartFrame + endFrame - startFrame
+  const picture = placements.find((placement) => placement.clip.slot === slot) ?? placements[0]
+  timeline.spans.push({ slot, startFrame, endFrame, outputStartFrame, outputEndFrame, placements, picture })
+  timeline.frameCount = outputEndFrame
+}
+
+/** Returns the segment, span or video item of `ranges` that contains `outputFrame`. */
+export const findAtOutputFrame = (ranges, outputFrame) => ranges[findFloorIndex(ranges, 'outputStartFrame', outputFrame)]
+
+export function convertToTakeFrame ({ spans }, outputFrame) {
+  const span = findAtOutputFrame(spans, outputFrame)
+  return span.startFrame + outputFrame - span.outputStartFrame
+}
+
+/** Returns the output frame of `takeFrame`, or of the next frame that remains. Past the end that is `frameCount`. */
+export function convertToOutputFrame ({ spans }, takeFrame) {
+  const span = spans[findFloorIndex(spans, 'startFrame', takeFrame)]
+  return span ? Math.min(span.outputStartFrame + takeFrame - span.startFrame, span.outputEndFrame) : 0
+}
+
+/** Returns `markers` in order, each with its `outputFrame`. One in a removed part sits where that part was. */
+export function locateMarkers (timeline, markers) {
+  return [...markers].sort((left, right) => left.atMs - right.atMs).map((marker) => {
+    const outputFrame = convertToOutputFrame(timeline, convertUsToFrame(marker.atMs * 1000, timeline.fps))
+    return { ...marker, outputFrame: Math.min(outputFrame, timeline.frameCount - 1) }
+  })
+}

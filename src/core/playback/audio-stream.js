@@ -1,0 +1,67 @@
+// Plays a render plan's sound from one position, decoding a little ahead. Its position is playback's only clock: it
+// never runs backwards, and it waits whenever decoding falls behind.
+
+import { createDisposer } from '#core/common/disposer.js'
+import { clampValue } from '#core/common/numbers.js'
+import { waitForDelay } from '#core/common/timers.js'
+import { AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
+
+import { decodeAudioWindow, scheduleAudioWindow } from './audio-window.js'
+
+const WINDOW_SAMPLE_COUNT = AUDIO_SAMPLE_RATE
+const LOOKAHEAD_SAMPLE_COUNT = 2 * AUDIO_SAMPLE_RATE
+const START_DELAY_SAMPLE_COUNT = 0.05 * AUDIO_SAMPLE_RATE
+const REFILL_INTERVAL_MS = 200
+
+export function startAudioStream ({ services: { audio, clock, transcoder }, audioPlan, startSample, onError }) {
+  const disposer = createDisposer()
+  let context = null
+  let isStopped = false
+  let originSample = -Infinity
+  let positionSample = startSample
+  let scheduledSample = startSample
+
+  function getPositionSample () {
+    if (!context) return positionSample
+    const audibleSample = (context.currentTime - (context.outputLatency ?? 0)) * AUDIO_SAMPLE_RATE - originSample
+    positionSample = clampValue(audibleSample, positionSample, scheduledSample)
+    return positionSample
+  }
+
+  async function scheduleNextWindow (destination) {
+    const endSample = Math.min(scheduledSample + WINDOW_SAMPLE_COUNT, audioPlan.sampleCount)
+    const { decodeAudio } = transcoder
+    const chunks = await decodeAudioWindow({ decodeAudio, audioPlan, startSample: scheduledSample, endSample })
+    if (isStopped) return
+    const earliestSample = Math.ceil(context.currentTime * AUDIO_SAMPLE_RATE) + START_DELAY_SAMPLE_COUNT
+    originSample = Math.max(originSample, earliestSample - scheduledSample)
+    scheduleAudioWindow({ context, destination, chunks, originSample })
+    scheduledSample = endSample
+  }
+
+  async function runStream () {
+    const lease = await audio.acquireContext()
+    if (isStopped) return lease.release()
+    context = lease.context
+    const outputNode = context.createGain()
+    outputNode.connect(context.destination)
+    disposer.add(lease.release, () => outputNode.disconnect())
+
+    while (scheduledSample < audioPlan.sampleCount) {
+      if (isStopped) return
+      if (scheduledSample - getPositionSample() < LOOKAHEAD_SAMPLE_COUNT) await scheduleNextWindow(outputNode)
+      else await waitForDelay(clock, REFILL_INTERVAL_MS)
+    }
+  }
+
+  runStream().catch((error) => { if (!isStopped) onError(error) })
+
+  return {
+    getPositionSample,
+    hasStarted: () => positionSample > startSample,
+    stop () {
+      isStopped = true
+      disposer.dispose()
+    }
+  }
+}

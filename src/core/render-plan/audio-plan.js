@@ -1,0 +1,78 @@
+// The sound of a render plan. Each item reaches half a fade past its cut, so neighbours crossfade linearly: a cut does
+// not click, and the summed gain stays at or below 1.
+
+import { getSourcePosition } from '#core/editor/clip-placement.js'
+import { AUDIO_CHANNEL_COUNT, AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
+import { getFrameRate } from '#core/timecode/frame-rate.js'
+
+// 10 ms, which is shorter than a frame at every take rate.
+const FADE_SAMPLE_COUNT = 480
+// An item is aligned at its middle, and is short enough for clock skew to move its ends by no more than this.
+const MAX_DRIFT_SECONDS = 0.002
+
+export const getSamplesPerFrame = ({ numerator, denominator }) => AUDIO_SAMPLE_RATE * denominator / numerator
+
+/** @param {{ runs: import('#core/editor/clip-runs.js').ClipRun[], fps: number, frameCount: number }} options */
+export function buildAudioPlan ({ runs, fps, frameCount }) {
+  const samplesPerFrame = getSamplesPerFrame(getFrameRate(fps))
+  const sampleCount = Math.round(frameCount * samplesPerFrame)
+  const items = []
+
+  for (const run of runs) {
+    const maxFrameCount = Math.ceil(2 * MAX_DRIFT_SECONDS * fps / Math.abs(run.placement.timeScale - 1))
+    for (let startFrame = run.startFrame; startFrame < run.endFrame; startFrame += maxFrameCount) {
+      const endFrame = Math.min(startFrame + maxFrameCount, run.endFrame)
+      const item = createItem(run, startFrame, endFrame, samplesPerFrame, sampleCount)
+      if (item.sampleCount >= 2 * FADE_SAMPLE_COUNT) items.push(item)
+    }
+  }
+
+  return {
+    sampleRate: AUDIO_SAMPLE_RATE,
+    channelCount: AUDIO_CHANNEL_COUNT,
+    sampleCount,
+    bitsPerSecond: 192_000,
+    fadeSampleCount: FADE_SAMPLE_COUNT,
+    tracks: assignTracks(items)
+  }
+}
+
+function createItem (run, startFrame, endFrame, samplesPerFrame, outputSampleCount) {
+  const { placement, gain } = run
+  const outputOffsetFrames = run.outputStartFrame - run.startFrame
+  const middleFrame = (startFrame + endFrame) / 2
+  // The output position of the source's first sample.
+  const originFrame = middleFrame + outputOffsetFrames - getSourcePosition(placement, middleFrame)
+  const originSample = Math.round(originFrame * samplesPerFrame)
+  const outputStartSample = Math.max(
+    Math.round((startFrame + outputOffsetFrames) * samplesPerFrame) - FADE_SAMPLE_COUNT / 2,
+    originSample,
+    0
+  )
+  const outputEndSample = Math.min(
+    Math.round((endFrame + outputOffsetFrames) * samplesPerFrame) + FADE_SAMPLE_COUNT / 2,
+    originSample + Math.floor(placement.sourceFrameCount * samplesPerFrame),
+    outputSampleCount
+  )
+
+  return {
+    path: placement.clip.proxyPath,
+    outputStartSample,
+    sourceStartSample: outputStartSample - originSample,
+    sampleCount: outputEndSample - outputStartSample,
+    gain
+  }
+}
+
+function assignTracks (items) {
+  const tracks = []
+  const endSamples = []
+  for (const item of items.sort((left, right) => left.outputStartSample - right.outputStartSample)) {
+    let index = 0
+    while (endSamples[index] > item.outputStartSample) index++
+    if (index === tracks.length) tracks.push([])
+    tracks[index].push(item)
+    endSamples[index] = item.outputStartSample + item.sampleCount
+  }
+  return tracks
+}
