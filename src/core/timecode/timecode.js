@@ -2,7 +2,7 @@
 
 import Timecode from 'smpte-timecode'
 
-import { convertUsToFrame, getFrameRate } from './frame-rate.js'
+import { getFrameRate } from './frame-rate.js'
 
 /** Returns the label of a zero-based `frame`, for example `00:01:00;02`. */
 export function formatTimecode ({ frame, fps }) {
@@ -11,9 +11,8 @@ export function formatTimecode ({ frame, fps }) {
   return new Timecode(frame, [numerator, denominator], isDropFrame).toString()
 }
 
-/** Returns the local time of day at `wallTimeMs` as a frame count, which is a take's `startTC`. */
-export function convertWallTimeToFrame ({ wallTimeMs, fps }) {
+/** Returns the microseconds since local midnight at `wallTimeMs`. */
+export function getTimeOfDayUs (wallTimeMs) {
   const date = new Date(wallTimeMs)
-  const secondOfDay = date.getHours() * 3600 + date.getMinutes() * 60 + date.getSeconds()
-  return convertUsToFrame(secondOfDay * 1e6 + date.getMilliseconds() * 1000, fps)
+  return (date.getHours() * 3600 + date.getMinutes() * 60 + date.getSeconds()) * 1e6 + date.getMilliseconds() * 1000
 }
