@@ -72,6 +72,7 @@ export function createMemoryMediaStore ({ files = new Map(), onFileChange } = {}
     list: async (directory) => listPaths(directory).map((path) => ({ path, sizeBytes: getFileSize(files.get(path)) })),
     getSizeBytes: async (path) => findChunks(path) ? getFileSize(files.get(path)) : null,
     async flush (path) { requireChunks(path) },
+    async selectDrive () { assertMounted('ssd') },
     async remove (path) {
       await Promise.all([path, ...listPaths(path)].map((filePath) => replaceChunks(filePath, null)))
     },

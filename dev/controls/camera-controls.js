@@ -1,0 +1,32 @@
+import { SelectInput, ToggleInput } from './inputs.jsx'
+
+export const CAMERA_CONTROLS = {
+  title: 'Camera',
+  getDefaults: (phoneNumber) => ({
+    usesWebcam: false,
+    cameraProfile: phoneNumber === 4 ? 'basic' : 'highEnd',
+    hasLiveProxy: true,
+    deniedPermission: null,
+    isCameraInUse: false,
+    hasUsbMicrophone: false
+  }),
+  controls: [
+    { name: 'usesWebcam', label: 'Picture', Input: SelectInput, options: new Map([[false, 'Drawn scene'], [true, 'Webcam']]) },
+    {
+      name: 'cameraProfile',
+      label: 'Hardware',
+      Input: SelectInput,
+      options: new Map([['highEnd', 'High-end'], ['basic', 'Basic']]),
+      restartsApp: true
+    },
+    { name: 'hasLiveProxy', label: 'Proxy', Input: SelectInput, options: new Map([[true, 'Live'], [false, 'After stop']]) },
+    {
+      name: 'deniedPermission',
+      label: 'Permission',
+      Input: SelectInput,
+      options: new Map([[null, 'Allowed'], ['camera', 'Camera denied'], ['microphone', 'Mic denied']])
+    },
+    { name: 'isCameraInUse', label: 'Taken by a video call', Input: ToggleInput },
+    { name: 'hasUsbMicrophone', label: 'USB microphone', Input: ToggleInput }
+  ]
+}

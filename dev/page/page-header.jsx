@@ -1,0 +1,39 @@
+import { FastForward, Images, Plus } from 'lucide-react'
+import { useTransition } from 'react'
+import { useSelector } from 'react-redux'
+
+import { ConfirmButton } from './confirm-button.jsx'
+import { useSimulator } from './simulator-context.js'
+import { MAX_PHONE_COUNT, selectLibraryItems, selectPhones } from './simulator-slice.js'
+
+const SKIP_SECONDS = 30
+
+export function PageHeader () {
+  const { actions, sceneClock, resetAll } = useSimulator()
+  const [isSkipping, startSkip] = useTransition()
+  const isFull = useSelector((state) => selectPhones(state).length >= MAX_PHONE_COUNT)
+  const itemCount = useSelector((state) => selectLibraryItems(state).length)
+  const isLibraryOpen = useSelector((state) => state.panel?.type === 'library')
+  const addButtonProps = { disabled: isFull, title: isFull ? `The simulator runs up to ${MAX_PHONE_COUNT} devices` : undefined }
+
+  return (
+    <header className='page-header'>
+      <h1>Tallycut<i className='tally-mark' /> <span>simulator</span></h1>
+      <button aria-label='Add phone' {...addButtonProps} onClick={() => actions.addPhone('phone')}><Plus />Phone</button>
+      <button aria-label='Add tablet' {...addButtonProps} onClick={() => actions.addPhone('tablet')}><Plus />Tablet</button>
+      <button
+        title='Move the clock of every phone ahead'
+        disabled={isSkipping}
+        onClick={() => startSkip(() => sceneClock.skipAhead(SKIP_SECONDS * 1000))}
+      >
+        <FastForward />Skip {SKIP_SECONDS} s
+      </button>
+      <button aria-expanded={isLibraryOpen} onClick={() => actions.showPanel(isLibraryOpen ? null : { type: 'library' })}>
+        <Images />Photo library ({itemCount})
+      </button>
+      <ConfirmButton label='Reset' question='Reset the simulator?' onConfirm={resetAll}>
+        Every phone loses its paired devices, takes and photo library.
+      </ConfirmButton>
+    </header>
+  )
+}

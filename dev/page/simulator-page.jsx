@@ -1,0 +1,21 @@
+import { useSelector } from 'react-redux'
+
+import { ControlsPanel } from './controls-panel.jsx'
+import { LibraryPanel } from './library-panel.jsx'
+import { PageHeader } from './page-header.jsx'
+import { PhoneGrid } from './phone-grid.jsx'
+
+export function SimulatorPage () {
+  const panel = useSelector((state) => state.panel)
+
+  return (
+    <div className='page'>
+      <PageHeader />
+      <div className='workspace'>
+        <PhoneGrid />
+        {panel?.type === 'controls' && <ControlsPanel phoneNumber={panel.phoneNumber} />}
+        {panel?.type === 'library' && <LibraryPanel />}
+      </div>
+    </div>
+  )
+}

@@ -1,0 +1,17 @@
+import { useMemo } from 'react'
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context'
+
+import { getScreenMetrics } from '#dev/device-models.js'
+import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
+
+/** Reports the notch and the home bar that the page draws over this frame. */
+export function SimulatedSafeArea ({ model, children }) {
+  const { width, height, insets } = getScreenMetrics(model, useIsLandscape())
+  const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height])
+
+  return (
+    <SafeAreaFrameContext value={frame}>
+      <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
+    </SafeAreaFrameContext>
+  )
+}

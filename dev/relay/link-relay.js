@@ -1,0 +1,75 @@
+// Accepts the simulated devices' WebSockets. Only the simulator's own origin on loopback may connect.
+
+import { WebSocketServer } from 'ws'
+
+import { BOOLEAN_SCHEMA, defineNullable, defineObject, defineString, findSchemaViolation } from '#core/common/schema.js'
+import { MAX_MESSAGE_BYTES } from '#core/transport/connection.js'
+
+import { createRadioMedium } from './radio-medium.js'
+import { CONNECTION_ID_BYTES, RELAY_PATH } from './relay-protocol.js'
+
+const LOOPBACK_HOST_PATTERN = /^(127\.0\.0\.1|localhost):\d+$/
+const POLICY_VIOLATION_CODE = 1008
+const ID_SCHEMA = { type: 'integer', minimum: 0, maximum: 2 ** 32 - 1 }
+
+const MESSAGE_SCHEMA = {
+  anyOf: [
+    defineObject({
+      type: { const: 'state' },
+      advertisement: defineNullable({ type: 'object' }),
+      isDiscovering: BOOLEAN_SCHEMA,
+      serviceName: defineNullable(defineString(255)),
+      conditions: defineObject({
+        isOutOfRange: BOOLEAN_SCHEMA,
+        bluetooth: { enum: ['on', 'off', 'denied'] },
+        wifi: { enum: ['on', 'lost', 'off'] },
+        wifiBitsPerSecond: { type: 'number', minimum: 1000 },
+        delayMs: { type: 'number', minimum: 0, maximum: 60_000 }
+      })
+    }),
+    defineObject({ type: { const: 'connect' }, id: ID_SCHEMA, transport: { enum: ['ble', 'wifi'] }, target: defineString(255) }),
+    defineObject({ type: { const: 'close' }, id: ID_SCHEMA })
+  ]
+}
+
+// The Host check refuses DNS rebinding, where another site's Origin does match its Host.
+const isOwnOrigin = ({ host, origin }) => LOOPBACK_HOST_PATTERN.test(host) && origin === `http://${host}`
+
+function parseMessage (data) {
+  const message = JSON.parse(data)
+  const violation = findSchemaViolation(MESSAGE_SCHEMA, message)
+  if (violation) throw new TypeError(violation)
+  return message
+}
+
+function attachSocket (medium, socket) {
+  const device = medium.addDevice((data) => socket.send(data))
+
+  socket.on('message', (data, isBinary) => {
+    try {
+      if (isBinary) device.forwardData(data.readUInt32BE(0), data)
+      else device.handleMessage(parseMessage(data))
+    } catch (error) {
+      socket.close(POLICY_VIOLATION_CODE, `invalid message: ${error.name}`)
+    }
+  })
+  socket.on('error', () => socket.terminate())
+  socket.on('close', device.remove)
+}
+
+/** Serves the relay at RELAY_PATH. Returns the function that disconnects every device. */
+export function attachLinkRelay (httpServer) {
+  const medium = createRadioMedium()
+  const server = new WebSocketServer({ noServer: true, maxPayload: CONNECTION_ID_BYTES + MAX_MESSAGE_BYTES })
+
+  httpServer.on('upgrade', (request, socket, head) => {
+    if (request.url !== RELAY_PATH) return
+    if (isOwnOrigin(request.headers)) {
+      server.handleUpgrade(request, socket, head, (webSocket) => attachSocket(medium, webSocket))
+    } else {
+      socket.on('error', () => socket.destroy()).end('HTTP/1.1 403 Forbidden\r\nConnection: close\r\n\r\n')
+    }
+  })
+
+  return () => server.clients.forEach((client) => client.terminate())
+}

@@ -1,0 +1,28 @@
+// The protocol between a simulated device and the link relay, on one WebSocket.
+//
+// Text messages are JSON with a `type`:
+//   to the relay    state { advertisement, isDiscovering, serviceName, conditions }, connect { id, transport, target },
+//                   close { id }
+//   to the device   peer { address, advertisement }, open { id, transport, isInitiator }, close { id, isLost }
+// A binary message is a connection id (uint32, big-endian) followed by one Link message.
+
+export const RELAY_PATH = '/link-relay'
+export const CONNECTION_ID_BYTES = 4
+
+/**
+ * @typedef {object} LinkConditions
+ * @property {boolean} isOutOfRange
+ * @property {'on' | 'off' | 'denied'} bluetooth
+ * @property {'on' | 'lost' | 'off'} wifi With `lost` the radio is on, and it carries nothing.
+ * @property {number} wifiBitsPerSecond
+ * @property {number} delayMs Added to each message that this device sends or receives.
+ */
+
+/** @type {LinkConditions} */
+export const DEFAULT_LINK_CONDITIONS = {
+  isOutOfRange: false,
+  bluetooth: 'on',
+  wifi: 'on',
+  wifiBitsPerSecond: 100e6,
+  delayMs: 0
+}

@@ -1,0 +1,73 @@
+// A device's Link connections, multiplexed on its relay socket.
+
+import { AppError } from '#core/common/app-error.js'
+import { createDataView } from '#core/common/bytes.js'
+import { createConnection } from '#core/transport/connection.js'
+import { CONNECTION_ID_BYTES } from '#dev/relay/relay-protocol.js'
+
+/** `getAcceptor(transport)` returns the listener for incoming connections, if there is one. */
+export function createRelayConnections ({ clock, sendData, getAcceptor }) {
+  const attempts = new Map()
+  const endpoints = new Map()
+  const sendClose = (id) => sendData(JSON.stringify({ type: 'close', id }))
+
+  function createEndpoint (id, transport) {
+    const endpoint = createConnection({
+      transport,
+      writeMessage (bytes) {
+        const frame = new Uint8Array(CONNECTION_ID_BYTES + bytes.length)
+        createDataView(frame).setUint32(0, id)
+        frame.set(bytes, CONNECTION_ID_BYTES)
+        sendData(frame)
+      },
+      closeTransport () {
+        endpoints.delete(id)
+        sendClose(id)
+      }
+    })
+    endpoints.set(id, endpoint)
+    return endpoint
+  }
+
+  function handleClose ({ id, isLost }) {
+    attempts.get(id)?.rejectAttempt('link/connect-failed')
+    endpoints.get(id)?.closeConnection(isLost ? new AppError('link/connection-lost', `connection ${id} was lost`) : undefined)
+  }
+
+  function connect ({ transport, target, signal }) {
+    const [id] = crypto.getRandomValues(new Uint32Array(1))
+
+    return new Promise((resolve, reject) => {
+      const rejectAttempt = (code) => finishAttempt(reject, new AppError(code, `${transport} target ${target} was not connected`))
+      const cancelAttempt = () => rejectAttempt('link/cancelled')
+
+      function finishAttempt (settle, result) {
+        attempts.delete(id)
+        signal?.removeEventListener('abort', cancelAttempt)
+        settle(result)
+      }
+
+      attempts.set(id, { rejectAttempt, resolveAttempt: (connection) => finishAttempt(resolve, connection) })
+      signal?.addEventListener('abort', cancelAttempt)
+      if (signal?.aborted) cancelAttempt()
+      else if (!sendData(JSON.stringify({ type: 'connect', id, transport, target }))) rejectAttempt('link/connect-failed')
+    })
+  }
+
+  return {
+    connect,
+    handleClose,
+    handleOpen ({ id, transport, isInitiator }) {
+      const acceptConnection = isInitiator ? attempts.get(id)?.resolveAttempt : getAcceptor(transport)
+      if (acceptConnection) acceptConnection(createEndpoint(id, transport).connection)
+      else sendClose(id)
+    },
+    handleData (buffer) {
+      const endpoint = endpoints.get(new DataView(buffer).getUint32(0))
+      endpoint?.deliverMessage(new Uint8Array(buffer, CONNECTION_ID_BYTES), clock.getMonotonicUs())
+    },
+    dropAll () {
+      for (const id of [...attempts.keys(), ...endpoints.keys()]) handleClose({ id, isLost: true })
+    }
+  }
+}

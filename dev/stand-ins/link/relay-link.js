@@ -1,0 +1,131 @@
+// The `link` service over the loopback relay. Like an iPhone, it connects over BLE and offers peer-to-peer Wi-Fi, so
+// the app's own route controller moves each peer to Wi-Fi and back.
+
+import { AppError } from '#core/common/app-error.js'
+import { createEmitter } from '#core/common/emitter.js'
+
+import { createRelayConnections } from './relay-connections.js'
+
+const RECONNECT_DELAY_MS = 1000
+const LISTENER_PORT = 49152
+
+/**
+ * @param {object} options
+ * @param {() => WebSocket} options.openSocket
+ * @param {import('#dev/relay/relay-protocol.js').LinkConditions} options.conditions
+ */
+export function createRelayLink ({ openSocket, clock, conditions }) {
+  const [radioStateChange, peerEvent] = [createEmitter(), createEmitter()]
+  let advertiser = null
+  let wifiListener = null
+  let socket
+
+  const connections = createRelayConnections({
+    clock,
+    sendData,
+    getAcceptor: (transport) => (transport === 'ble' ? advertiser : wifiListener)?.onConnection
+  })
+  const messageHandlers = {
+    peer: ({ address, advertisement }) => peerEvent.emit({ address, advertisement }),
+    open: connections.handleOpen,
+    close: connections.handleClose
+  }
+  const getRadioState = () => ({ bluetooth: conditions.bluetooth, wifi: conditions.wifi === 'off' ? 'off' : 'on' })
+
+  /** Returns false while the relay is unreachable. */
+  function sendData (data) {
+    const isOpen = socket.readyState === socket.OPEN
+    if (isOpen) socket.send(data)
+    return isOpen
+  }
+
+  function publishState () {
+    sendData(JSON.stringify({
+      type: 'state',
+      advertisement: advertiser?.advertisement ?? null,
+      isDiscovering: peerEvent.getListenerCount() > 0,
+      serviceName: wifiListener?.serviceName ?? null,
+      conditions
+    }))
+  }
+
+  function connectSocket () {
+    socket = openSocket()
+    socket.binaryType = 'arraybuffer'
+    socket.onopen = publishState
+    socket.onmessage = ({ data }) => {
+      if (typeof data !== 'string') return connections.handleData(data)
+      const message = JSON.parse(data)
+      messageHandlers[message.type](message)
+    }
+    socket.onclose = () => {
+      connections.dropAll()
+      clock.scheduleTimeout(connectSocket, RECONNECT_DELAY_MS)
+    }
+  }
+
+  function setAdvertiser (nextAdvertiser) {
+    advertiser = nextAdvertiser
+    publishState()
+  }
+
+  function setWifiListener (nextListener) {
+    wifiListener = nextListener
+    publishState()
+  }
+
+  const rejectWith = (code) => async () => { throw new AppError(code, 'the simulated radio has no Wi-Fi Direct') }
+
+  const wifi = {
+    getNetworkInfo: async () => ({ canCreateGroup: false, hasPeerToPeer: true, is5GhzSupported: true, addresses: [] }),
+    onNetworkChange: radioStateChange.subscribe,
+    listen (listener) {
+      setWifiListener(listener)
+      queueMicrotask(() => listener.onListening(LISTENER_PORT))
+      return { stop () { if (wifiListener === listener) setWifiListener(null) } }
+    },
+    connect: ({ endpoint, signal }) => connections.connect({ transport: 'wifi', target: endpoint.serviceName, signal }),
+    createGroup: rejectWith('link/group-failed'),
+    joinGroup: rejectWith('link/join-failed'),
+    async leaveGroup () {}
+  }
+
+  connectSocket()
+
+  return {
+    wifi,
+    getRadioState,
+    onRadioStateChange: radioStateChange.subscribe,
+    requestPermissions: async () => getRadioState(),
+    connect: ({ address, signal }) => connections.connect({ transport: 'ble', target: address, signal }),
+    advertise ({ advertisement, onConnection }) {
+      const entry = { advertisement, onConnection }
+      setAdvertiser(entry)
+      return {
+        update (nextAdvertisement) {
+          entry.advertisement = nextAdvertisement
+          publishState()
+        },
+        stop () { if (advertiser === entry) setAdvertiser(null) }
+      }
+    },
+    discover ({ onPeer }) {
+      const unsubscribe = peerEvent.subscribe(onPeer)
+      publishState()
+      return {
+        stop () {
+          unsubscribe()
+          publishState()
+        }
+      }
+    },
+
+    // Simulator control.
+    updateConditions (changes) {
+      const previousState = JSON.stringify(getRadioState())
+      conditions = { ...conditions, ...changes }
+      publishState()
+      if (JSON.stringify(getRadioState()) !== previousState) radioStateChange.emit(getRadioState())
+    }
+  }
+}

@@ -1,0 +1,35 @@
+// The in-memory `mediaStore`, mirrored chunk by chunk to the phone's database under the key [path, chunkIndex].
+
+import { createMemoryMediaStore } from './memory-media-store.js'
+import { throwWriteError } from './phone-database.js'
+
+async function loadFiles (database) {
+  const { store } = database.transaction('mediaChunks')
+  const [keys, chunks] = await Promise.all([store.getAllKeys(), store.getAll()])
+  const files = new Map()
+  keys.forEach(([path], index) => {
+    if (!files.has(path)) files.set(path, [])
+    files.get(path).push(chunks[index])
+  })
+  return files
+}
+
+function saveFileChange (database, path, chunks, firstChangedIndex) {
+  const { store, done } = database.transaction('mediaChunks', 'readwrite', { durability: 'relaxed' })
+  const changedChunks = chunks?.slice(firstChangedIndex) ?? []
+  return Promise.all([
+    store.delete(IDBKeyRange.bound([path, firstChangedIndex], [path, Infinity])),
+    ...changedChunks.map((chunk, index) => store.put(chunk, [path, firstChangedIndex + index])),
+    done
+  ]).catch(throwWriteError)
+}
+
+export async function createPersistedMediaStore ({ database, controls }) {
+  const mediaStore = createMemoryMediaStore({
+    files: await loadFiles(database),
+    onFileChange: (...change) => saveFileChange(database, ...change)
+  })
+  controls.watchValue('freeBytes', mediaStore.setFreeBytes)
+  controls.watchValue('isSsdMounted', mediaStore.setDriveMounted)
+  return mediaStore
+}

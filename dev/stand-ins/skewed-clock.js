@@ -1,0 +1,46 @@
+// The `clock` service: the scene's true time with this phone's own offset and skew.
+
+export function createSkewedClock ({ sceneClock, offsetUs, skewPpm }) {
+  const rate = 1 + skewPpm / 1e6
+  const timers = new Set()
+  const convertSceneToLocalUs = (sceneUs) => Math.round(offsetUs + sceneUs * rate)
+  const getMonotonicUs = () => convertSceneToLocalUs(sceneClock.getSceneUs())
+
+  function cancelTimer (timer) {
+    clearTimeout(timer.handle)
+    timers.delete(timer)
+  }
+
+  function armTimer (timer) {
+    clearTimeout(timer.handle)
+    timer.handle = setTimeout(checkTimer, Math.ceil((timer.dueUs - getMonotonicUs()) / 1000), timer)
+  }
+
+  function checkTimer (timer) {
+    if (!timers.has(timer)) return
+    if (timer.dueUs > getMonotonicUs()) return armTimer(timer)
+    cancelTimer(timer)
+    timer.callback()
+  }
+
+  // A microtask each, so that one callback that throws does not stop the other phones' timers.
+  sceneClock.onTick(() => {
+    for (const timer of [...timers].sort((left, right) => left.dueUs - right.dueUs)) queueMicrotask(() => checkTimer(timer))
+  })
+
+  return {
+    getMonotonicUs,
+    getWallTimeMs: sceneClock.getWallTimeMs,
+    convertEventTimestampToUs: (timestampMs) => getMonotonicUs() - Math.round((performance.now() - timestampMs) * 1000),
+    scheduleTimeout (callback, delayMs) {
+      const timer = { callback, dueUs: getMonotonicUs() + delayMs * 1000 }
+      timers.add(timer)
+      armTimer(timer)
+      return () => cancelTimer(timer)
+    },
+
+    // For the stand-in camera, which films in scene time.
+    convertSceneToLocalUs,
+    convertLocalToSceneUs: (localUs) => Math.round((localUs - offsetUs) / rate)
+  }
+}

@@ -1,0 +1,18 @@
+// The `system`, `logger` and `haptics` services. What a phone would do outside the app is shown beside the phone.
+
+export const consoleLogger = {
+  warn: (...args) => console.info(`[${window.name}]`, ...args),
+  error: (...args) => console.error(`[${window.name}]`, ...args)
+}
+
+export const createHaptics = ({ phone }) => ({
+  triggerFeedback: (kind) => phone.showActivity(`Haptic: ${kind}`)
+})
+
+export const createSystem = ({ phone: { name, kind, controls, showActivity, setIndicators } }) => ({
+  getDeviceInfo: () => ({ platform: 'ios', kind, name }),
+  isInForeground: () => !controls.getValue('isInBackground'),
+  onForegroundChange: (listener) => controls.onChange('isInBackground', (isInBackground) => listener(!isInBackground)),
+  async openAppSettings () { showActivity('System settings: use More controls') },
+  setKeepAwake: (isKeptAwake) => setIndicators({ isKeptAwake })
+})

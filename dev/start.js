@@ -1,0 +1,32 @@
+// `npm run dev [-- --port 5173] [-- --no-open]`: serves the simulator and its link relay on loopback.
+
+import { fileURLToPath } from 'node:url'
+import { parseArgs } from 'node:util'
+
+import { createServer } from 'vite'
+
+import { attachLinkRelay } from './relay/link-relay.js'
+
+const USAGE = 'usage: npm run dev -- [--port <0-65535>] [--no-open]'
+
+function parseOptions () {
+  const { values } = parseArgs({ options: { port: { type: 'string', default: '5173' }, 'no-open': { type: 'boolean' } } })
+  if (!/^\d+$/.test(values.port) || Number(values.port) > 65535) {
+    throw new RangeError(`port ${JSON.stringify(values.port)} is not an integer from 0 to 65535`)
+  }
+  return { port: Number(values.port), open: !values['no-open'] && Boolean(process.stdout.isTTY) }
+}
+
+let serverOptions
+try {
+  serverOptions = parseOptions()
+} catch (error) {
+  console.error(`${error.message}\n${USAGE}`)
+  process.exit(2)
+}
+
+const configFile = fileURLToPath(new URL('../vite.config.js', import.meta.url))
+const server = await createServer({ configFile, server: serverOptions })
+attachLinkRelay(server.httpServer)
+await server.listen()
+console.log(`\nTallycut simulator: ${server.resolvedUrls.local[0]}\nOpen it in Chrome or Edge. Ctrl+C stops it.\n`)

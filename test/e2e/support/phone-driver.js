@@ -1,0 +1,57 @@
+// Drives one simulated phone from a test.
+
+const FULL_SIZE_VIEWPORT = { width: 2600, height: 2000 }
+
+export function createPhoneDriver ({ page, phoneNumber, waitUntilReady }) {
+  const frameName = `phone-${phoneNumber}`
+  const iframe = page.locator(`iframe[name="${frameName}"]`)
+  const screen = iframe.contentFrame()
+  const getFrame = () => page.frame(frameName)
+  const dispatchAction = (name, payload) =>
+    page.evaluate(([name, payload]) => { window.simulator.actions[name](payload) }, [name, payload])
+  const waitForPaint = () =>
+    page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))))
+
+  /** Runs `callback({ runtime, navigationRef }, argument)` in the phone's frame. */
+  async function evaluateApp (callback, argument) {
+    const app = await getFrame().evaluateHandle(() => window.app)
+    return app.evaluate(callback, argument)
+  }
+
+  /** Sets controls by name; dev/controls/ lists them. */
+  async function setControls (values) {
+    await dispatchAction('setControls', { phoneNumber, values })
+    await waitUntilReady()
+    await waitForPaint()
+  }
+
+  return {
+    number: phoneNumber,
+    /** A Playwright FrameLocator for the app. It stays valid across restarts. */
+    screen,
+    getFrame,
+    evaluateApp,
+    setControls,
+    getState: () => evaluateApp(({ runtime }) => runtime.store.getState()),
+    /** A string `name` is the button's whole accessible name. */
+    pressButton: (name) => screen.getByRole('button', { name, exact: true }).click(),
+    waitForText: (text) => screen.getByText(text).filter({ visible: true }).first().waitFor(),
+    openRoute: (...route) => evaluateApp(({ navigationRef }, route) => navigationRef.current.navigate(...route), route),
+
+    /** Kills the app without warning and waits until it has started again. */
+    async restartApp () {
+      await dispatchAction('restartApp', phoneNumber)
+      await waitUntilReady()
+    },
+
+    /** Saves the screen at full size, with its notch and home bar. */
+    async saveScreenshot (path) {
+      const viewport = page.viewportSize()
+      await page.setViewportSize(FULL_SIZE_VIEWPORT)
+      await waitForPaint()
+      await iframe.screenshot({ path })
+      await page.setViewportSize(viewport)
+      await waitForPaint()
+    }
+  }
+}

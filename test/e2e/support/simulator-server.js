@@ -1,0 +1,60 @@
+// Serves the simulator for tests on a free loopback port. Each script is bundled in memory by esbuild on its first
+// request, which takes about a second and is never stale; Vite would serve every module to every frame separately.
+
+import { once } from 'node:events'
+import { createServer } from 'node:http'
+import { join } from 'node:path'
+import { fileURLToPath } from 'node:url'
+
+import { build } from 'esbuild'
+import sirv from 'sirv'
+
+import { ESBUILD_OPTIONS, GLOBAL_DEFINITIONS } from '#dev/bundler-options.js'
+import { attachLinkRelay } from '#dev/relay/link-relay.js'
+
+const PROJECT_DIRECTORY = fileURLToPath(new URL('../../../', import.meta.url))
+const bundlePromises = new Map()
+
+/** A path under /test/ is a module of the tests, which they can import in the browser. Others are under dev/. */
+async function bundleScript (pathname) {
+  const { outputFiles } = await build({
+    ...ESBUILD_OPTIONS,
+    entryPoints: [join(PROJECT_DIRECTORY, pathname.startsWith('/test/') ? '' : 'dev', pathname)],
+    absWorkingDir: PROJECT_DIRECTORY,
+    alias: { 'react-native': 'react-native-web' },
+    loader: { ...ESBUILD_OPTIONS.loader, '.png': 'dataurl' },
+    define: GLOBAL_DEFINITIONS,
+    bundle: true,
+    format: 'esm',
+    write: false,
+    logLevel: 'silent'
+  })
+  return outputFiles[0].contents
+}
+
+async function serveScript (pathname, response) {
+  // A build failure becomes a script that throws it, so it reaches the test as a page error.
+  const formatFailure = (error) => `throw new Error(${JSON.stringify(error.message)})`
+  if (!bundlePromises.has(pathname)) bundlePromises.set(pathname, bundleScript(pathname).catch(formatFailure))
+  const script = await bundlePromises.get(pathname)
+  response.writeHead(200, { 'Content-Type': 'text/javascript; charset=utf-8', 'Cache-Control': 'max-age=3600' }).end(script)
+}
+
+export async function startSimulatorServer () {
+  const [serveDev, serveAssets] = ['dev', 'assets'].map((name) => sirv(join(PROJECT_DIRECTORY, name)))
+  const server = createServer((request, response) => {
+    const { pathname } = new URL(request.url, 'http://127.0.0.1')
+    if (/\.jsx?$/.test(pathname)) serveScript(pathname, response)
+    else serveDev(request, response, () => serveAssets(request, response))
+  })
+  const disconnectDevices = attachLinkRelay(server)
+  await once(server.listen(0, '127.0.0.1'), 'listening')
+
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    close () {
+      disconnectDevices()
+      server.close().closeAllConnections()
+    }
+  }
+}

@@ -1,0 +1,78 @@
+// Opens the simulator in Chromium for a test. Closing it fails if the console showed an error.
+
+import assert from 'node:assert/strict'
+
+import { PHONES_STORAGE_KEY } from '#dev/page/storage-keys.js'
+
+import { launchChromium } from './chromium.js'
+import { createPhoneDriver } from './phone-driver.js'
+import { startSimulatorServer } from './simulator-server.js'
+
+const LAPTOP_VIEWPORT = { width: 1440, height: 820 }
+const ACTION_TIMEOUT_MS = 60_000
+
+function createStorageState (origin, phones) {
+  const storedPhones = phones.map(({ model, ...controls }, index) => ({ number: index + 1, model, controls }))
+  return { cookies: [], origins: [{ origin, localStorage: [{ name: PHONES_STORAGE_KEY, value: JSON.stringify(storedPhones) }] }] }
+}
+
+/** Returns an array that collects the page's console errors and uncaught exceptions. */
+export function collectConsoleErrors (page) {
+  const consoleErrors = []
+  page.on('console', (message) => { if (message.type() === 'error') consoleErrors.push(message.text()) })
+  page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message))
+  return consoleErrors
+}
+
+/** Waits until every phone's app has started. An uncaught exception rejects at once. */
+export function waitForPhones (page) {
+  return new Promise((resolve, reject) => {
+    page.once('pageerror', reject)
+    page.waitForFunction(() => window.simulator?.store.getState().phones.every(({ indicators }) => indicators.isReady))
+      .then(resolve, reject)
+      .finally(() => page.off('pageerror', reject))
+  })
+}
+
+/**
+ * @param {object} [options] Other keys go to Playwright's `newContext`, such as `viewport` and `colorScheme`.
+ * @param {object[]} [options.phones] One entry for each device: its initial control values, and optionally `model`
+ *   (`phone`, `smallPhone` or `tablet`).
+ */
+export async function openSimulator ({ phones = [{}, {}, {}, {}], ...contextOptions } = {}) {
+  const browser = await launchChromium()
+  const server = await startSimulatorServer()
+  const storageState = createStorageState(server.url, phones)
+  const context = await browser.newContext({ viewport: LAPTOP_VIEWPORT, storageState, ...contextOptions })
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS)
+  const page = await context.newPage()
+  const consoleErrors = collectConsoleErrors(page)
+  const waitUntilReady = () => waitForPhones(page)
+
+  async function close () {
+    await browser.close()
+    server.close()
+    assert.ok(consoleErrors.length === 0, `console errors:\n${[...new Set(consoleErrors)].join('\n')}`)
+  }
+
+  try {
+    await Promise.all([page.goto(server.url), waitUntilReady()])
+  } catch (error) {
+    await close()
+    throw error
+  }
+
+  return {
+    url: server.url,
+    page,
+    phones: phones.map((_, index) => createPhoneDriver({ page, phoneNumber: index + 1, waitUntilReady })),
+    consoleErrors,
+    close,
+    /** Moves every phone's clock ahead, at up to 30 times real time. Connections and recordings continue. */
+    skipAhead: (durationMs) => page.evaluate((durationMs) => window.simulator.sceneClock.skipAhead(durationMs), durationMs),
+    async reloadPage () {
+      await page.reload()
+      await waitUntilReady()
+    }
+  }
+}
