@@ -33,10 +33,9 @@
  * @property {(options: { maxEdgePx: number, fps: number, quality: number }, listener: (frame: { jpegBytes: Uint8Array,
  *   width: number, height: number, capturedAtUs: number }) => void) => () => void} subscribePreviewFrames Upright
  *   frames; `quality` is 0 to 1. Frames are dropped rather than queued, so they never delay a recording.
- * @property {(options: { maxEdgePx: number, fps: number }, listener: (frame: { rgbaBytes: Uint8Array, width: number,
- *   height: number, capturedAtUs: number }) => void) => () => void} subscribePixelFrames For scopes: the same frames as
- *   packed 8-bit RGBA, in the recording's own transfer function.
- * @property {(listener: (frame: MonitorFrame) => void) => () => void} subscribeMonitorFrames For Skia monitoring.
+ * @property {(listener: (frame: MonitorFrame) => void) => () => void} subscribeMonitorFrames For Skia monitoring, and
+ *   for scopes, which draw the frame on a small surface and read it back. Android delivers neither these nor preview
+ *   frames above 60 fps, and takes no photo during such a recording.
  * @property {(listener: (level: { rmsDbfs: number, peakDbfs: number }) => void) => () => void} subscribeAudioLevel One
  *   level for each AUDIO_LEVEL_INTERVAL_MS of sound, from SILENCE_DBFS to 0.
  * @property {(listener: (chunk: { pcmBytes: Uint8Array, capturedAtUs: number }) => void) => () => void}
@@ -53,7 +52,7 @@
  * @property {number} startAtUs The file starts near this instant, or at once if it has passed.
  *
  * @typedef {{ firstFrameUs: number, width: number, height: number, fps: number }} RecordingStart `firstFrameUs` is the
- *   capture time of the file's first frame, which can be a second after `startAtUs`. The size is as displayed.
+ *   capture time of the file's first frame, from 0.2 s before `startAtUs` to a second after. The size is as displayed.
  * @typedef {{ durationUs: number, isProxyComplete: boolean }} RecordingResult An incomplete proxy is left on disk.
  *
  * @typedef {{ id: string, name: string, kind: 'builtIn' | 'usb' | 'wired' | 'bluetooth' }} Microphone A USB-C or
@@ -69,7 +68,8 @@
  *   causes; the camera stays open and resumes by itself. `microphoneChanged`: the list or the input in use changed. An
  *   unplugged input falls back to the built-in one, the recording continues, and `micId` is used again when it returns.
  *
- * @typedef {object} MonitorFrame A full-size frame without a copy. No other arrives until `release` is called.
+ * @typedef {object} MonitorFrame A frame of about 1080p in the recording's own transfer function, without a copy.
+ *   Call `release` promptly: until then no other monitor or preview frame arrives.
  * @property {unknown} nativeBuffer The argument of `Skia.Image.MakeImageFromNativeBuffer`.
  * @property {number} width Before rotation.
  * @property {number} height

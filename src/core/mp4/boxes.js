@@ -1,0 +1,64 @@
+// ISO base media boxes. A file of any size is walked with small ranged reads that skip its media data.
+
+import { createDataView } from '#core/common/bytes.js'
+
+const HEADER_BYTES = 8
+const LARGE_HEADER_BYTES = 16
+// Holds a one-second `moof` and the headers after it, so a fragment costs one read.
+const READ_AHEAD_BYTES = 8192
+
+export const readUint64 = (view, offset) => view.getUint32(offset) * 2 ** 32 + view.getUint32(offset + 4)
+
+/** Returns null for a cut header, and for size 0, which marks a box that was still being written. */
+function parseHeader (bytes) {
+  if (bytes.length < HEADER_BYTES) return null
+  const view = createDataView(bytes)
+  const isLarge = view.getUint32(0) === 1
+  const headerBytes = isLarge ? LARGE_HEADER_BYTES : HEADER_BYTES
+  if (bytes.length < headerBytes) return null
+  const sizeBytes = isLarge ? readUint64(view, HEADER_BYTES) : view.getUint32(0)
+  return sizeBytes < headerBytes ? null : { type: readFourCc(bytes, 4), headerBytes, sizeBytes }
+}
+
+export const readFourCc = (bytes, offset) => String.fromCharCode(...bytes.subarray(offset, offset + 4))
+
+/** Returns the bodies of the boxes of `type` that are direct children of `parentBody`. */
+export function findBoxes (parentBody, type) {
+  const bodies = []
+  let remainder = parentBody
+  for (let header = parseHeader(remainder); header; header = parseHeader(remainder)) {
+    if (header.type === type) bodies.push(remainder.subarray(header.headerBytes, header.sizeBytes))
+    remainder = remainder.subarray(header.sizeBytes)
+  }
+  return bodies
+}
+
+/** Returns the body of the first box at `typePath`, for example `mdia/hdlr`. Throws a RangeError if it is absent. */
+export function getBox (parentBody, typePath) {
+  return typePath.split('/').reduce((body, type) => {
+    const [childBody] = findBoxes(body, type)
+    if (!childBody) throw new RangeError(`box ${type} of typePath ${typePath} is missing`)
+    return childBody
+  }, parentBody)
+}
+
+export function createBoxReader ({ mediaStore, path, sizeBytes }) {
+  let cache = { offset: 0, bytes: new Uint8Array(0) }
+
+  async function readBytes (offset, length) {
+    if (offset < cache.offset || offset + length > cache.offset + cache.bytes.length) {
+      cache = { offset, bytes: await mediaStore.readRange(path, offset, Math.max(length, READ_AHEAD_BYTES)) }
+    }
+    return cache.bytes.subarray(offset - cache.offset, offset - cache.offset + length)
+  }
+
+  return {
+    /** Returns the top-level box at `offset`, or null unless all of it is in the file. */
+    async readBox (offset) {
+      const header = offset < sizeBytes ? parseHeader(await readBytes(offset, LARGE_HEADER_BYTES)) : null
+      if (!header || offset + header.sizeBytes > sizeBytes) return null
+      return { type: header.type, offset, bodyOffset: offset + header.headerBytes, endOffset: offset + header.sizeBytes }
+    },
+    readBody: ({ bodyOffset, endOffset }) => readBytes(bodyOffset, endOffset - bodyOffset)
+  }
+}

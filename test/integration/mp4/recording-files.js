@@ -1,0 +1,67 @@
+// Real recordings from ffmpeg, in the box layouts that the phones' writers use.
+
+import { execFileSync, spawnSync } from 'node:child_process'
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+
+export const FRAMES_PER_FRAGMENT = 30
+export const FRAGMENT_COUNT = 5
+
+const WIDE_BOX = Buffer.from('\0\0\0\x08wide', 'latin1')
+
+function useTemporaryFile (callback) {
+  const directory = mkdtempSync(join(tmpdir(), 'tallycut-mp4-'))
+  try {
+    return callback(join(directory, 'recording'))
+  } finally {
+    rmSync(directory, { recursive: true })
+  }
+}
+
+/** Returns a 128x72 file at 29.97 fps with AAC sound, which is delayed by its priming so that both tracks start at 0. */
+export const encodeRecording = (outputOptions) => useTemporaryFile((filePath) => {
+  const options = `-v error -f lavfi -i testsrc2=size=128x72:rate=30000/1001 -f lavfi -i sine=sample_rate=48000 -c:a aac
+    -af asetpts=PTS+1024 -frames:v ${FRAMES_PER_FRAGMENT * FRAGMENT_COUNT} -g ${FRAMES_PER_FRAGMENT} ${outputOptions}`
+  execFileSync('ffmpeg', [...options.split(/\s+/), filePath])
+  return readFileSync(filePath)
+})
+
+/** Decodes every frame of both tracks. */
+export const probeRecording = (bytes) => useTemporaryFile((filePath) => {
+  writeFileSync(filePath, bytes)
+  const options = '-v error -count_frames -show_entries stream=codec_type,nb_read_frames -of json'
+  const { status, stdout, stderr } = spawnSync('ffprobe', [...options.split(' '), filePath], { encoding: 'utf8' })
+  const video = JSON.parse(stdout).streams?.find((stream) => stream.codec_type === 'video')
+  return { status, errorOutput: stderr, frameCount: Number(video?.nb_read_frames) }
+})
+
+export function listBoxes (file) {
+  const boxes = []
+  for (let offset = 0; offset < file.length; offset = boxes.at(-1).endOffset) {
+    const endOffset = offset + file.readUInt32BE(offset)
+    boxes.push({ type: file.toString('latin1', offset + 4, offset + 8), offset, endOffset })
+  }
+  return boxes
+}
+
+/** Rewrites `ftyp (index mdat)*` in AVAssetWriter's order, `ftyp (wide mdat index)*`. */
+export function moveIndexesAfterSamples (file) {
+  const boxes = listBoxes(file)
+  const copyBox = ({ offset, endOffset }) => Buffer.from(file.subarray(offset, endOffset))
+  const indexBoxes = boxes.filter(({ type }) => type === 'moov' || type === 'moof')
+  return boxes.filter(({ type }) => type === 'mdat').reduce((output, mdat, fragmentIndex) => {
+    const indexBytes = copyBox(indexBoxes[fragmentIndex])
+    shiftSampleOffsets(indexBytes, output.length + WIDE_BOX.length - mdat.offset)
+    return Buffer.concat([output, WIDE_BOX, copyBox(mdat), indexBytes])
+  }, copyBox(boxes[0]))
+}
+
+function shiftSampleOffsets (indexBytes, deltaBytes) {
+  for (const { 0: type, index } of indexBytes.toString('latin1').matchAll(/stco|tfhd/g)) {
+    const fieldOffsets = type === 'tfhd'
+      ? [index + 16]
+      : Array.from({ length: indexBytes.readUInt32BE(index + 8) }, (_, chunkIndex) => index + 12 + 4 * chunkIndex)
+    for (const offset of fieldOffsets) indexBytes.writeUInt32BE(indexBytes.readUInt32BE(offset) + deltaBytes, offset)
+  }
+}

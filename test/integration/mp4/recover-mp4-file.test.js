@@ -1,0 +1,129 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { recoverMp4File } from '#core/mp4/recover-mp4-file.js'
+import { createMemoryMediaStore } from '#dev/stand-ins/memory-media-store.js'
+import { createSeededRandom } from '#test/fakes/seeded-random.js'
+
+import {
+  encodeRecording, FRAGMENT_COUNT, FRAMES_PER_FRAGMENT, listBoxes, moveIndexesAfterSamples, probeRecording
+} from './recording-files.js'
+
+const PATH = 'recordings/clip.mp4'
+const FRAGMENT_US = 1_001_000
+const HEVC = '-c:v libx265 -preset ultrafast -x265-params log-level=none:bframes=0:open-gop=0:pools=none -tag:v hvc1'
+const H264 = '-c:v libx264 -preset ultrafast'
+const PRORES = `-c:v prores -profile:v 0 -min_frag_duration ${FRAGMENT_US}`
+const FRAGMENTED = '-movflags frag_keyframe+skip_trailer'
+
+const androidFile = encodeRecording(`${HEVC} ${FRAGMENTED}+empty_moov -f mp4`)
+const iosFile = moveIndexesAfterSamples(encodeRecording(`${HEVC} ${FRAGMENTED} -f mp4`))
+const LAYOUTS = {
+  'Android HEVC': { file: androidFile, lastBoxPattern: /mdat/ },
+  'iOS HEVC': { file: iosFile, lastBoxPattern: /moov|moof/ },
+  'iOS ProRes': {
+    file: moveIndexesAfterSamples(encodeRecording(`${PRORES} ${FRAGMENTED} -f mov`)),
+    lastBoxPattern: /moov|moof/
+  },
+  proxy: { file: encodeRecording(`${H264} ${FRAGMENTED}+empty_moov+default_base_moof -f mp4`), lastBoxPattern: /mdat/ }
+}
+
+async function recoverBytes (bytes) {
+  const mediaStore = createMemoryMediaStore()
+  await mediaStore.put(PATH, bytes)
+  const result = await recoverMp4File({ mediaStore, path: PATH })
+  return { result, recoveredFile: Buffer.from(await mediaStore.get(PATH)) }
+}
+
+for (const [name, { file, lastBoxPattern }] of Object.entries(LAYOUTS)) {
+  test(`${name}: a file cut at 100 seeded offsets keeps every whole fragment and decodes without error`, async () => {
+    const random = createSeededRandom(name)
+    const fragmentEnds = listBoxes(file).filter(({ type }) => lastBoxPattern.test(type)).map((box) => box.endOffset)
+    assert.equal(fragmentEnds.length, FRAGMENT_COUNT)
+    const probesBySize = new Map()
+
+    for (let cutIndex = 0; cutIndex < 100; cutIndex++) {
+      const cutOffset = random.getInteger(0, file.length)
+      const fragmentCount = fragmentEnds.filter((endOffset) => endOffset <= cutOffset).length
+      const { result, recoveredFile } = await recoverBytes(file.subarray(0, cutOffset))
+      if (fragmentCount === 0) {
+        assert.deepEqual([result, recoveredFile.length], [null, cutOffset])
+        continue
+      }
+      const sizeBytes = recoveredFile.length
+      assert.deepEqual(result, { durationUs: fragmentCount * FRAGMENT_US, width: 128, height: 72, sizeBytes })
+      assert.ok(recoveredFile.equals(file.subarray(0, sizeBytes)))
+      if (!probesBySize.has(sizeBytes)) probesBySize.set(sizeBytes, probeRecording(recoveredFile))
+      const expectedProbe = { status: 0, errorOutput: '', frameCount: fragmentCount * FRAMES_PER_FRAGMENT }
+      assert.deepEqual(probesBySize.get(sizeBytes), expectedProbe)
+    }
+  })
+}
+
+test('ffprobe reports errors in a cut file that was not recovered', () => {
+  assert.notEqual(probeRecording(androidFile.subarray(0, -3000)).errorOutput, '')
+})
+
+test('an open mdat, a zero-filled tail and a malformed index are removed', async () => {
+  const tails = ['\0\0\0\0mdat unindexed samples', '\0'.repeat(5000), '\0\0\0\x10moof\0\0\0\x08traf']
+  for (const tail of tails) {
+    const { result, recoveredFile } = await recoverBytes(Buffer.concat([iosFile, Buffer.from(tail, 'latin1')]))
+    assert.equal(result.durationUs, FRAGMENT_COUNT * FRAGMENT_US)
+    assert.ok(recoveredFile.equals(iosFile))
+  }
+})
+
+test('a finished file is left unchanged, and its size is reported as displayed', async () => {
+  const file = encodeRecording(`${H264} -f mov`)
+  const quarterTurnMatrix = [0, 0x10000, 0, -0x10000, 0]
+  quarterTurnMatrix.forEach((value, index) => file.writeInt32BE(value, file.indexOf('tkhd') + 44 + 4 * index))
+  const { result, recoveredFile } = await recoverBytes(file)
+  assert.deepEqual(result, { durationUs: FRAGMENT_COUNT * FRAGMENT_US, width: 72, height: 128, sizeBytes: file.length })
+  assert.ok(recoveredFile.equals(file))
+})
+
+test('a missing file and a file that is not an MP4 give null', async () => {
+  assert.equal(await recoverMp4File({ mediaStore: createMemoryMediaStore(), path: PATH }), null)
+  const { result, recoveredFile } = await recoverBytes(createSeededRandom('noise').getBytes(2000))
+  assert.deepEqual([result, recoveredFile.length], [null, 2000])
+})
+
+/** Returns a store with one file of `sizeBytes` that is zero outside `chunks`, and that counts the bytes read. */
+function createSparseStore ({ chunks, sizeBytes }) {
+  const store = {
+    readByteCount: 0,
+    getSizeBytes: async () => sizeBytes,
+    async truncate (path, newSizeBytes) { sizeBytes = newSizeBytes },
+    async flush () {},
+    async readRange (path, offset, length) {
+      const range = Buffer.alloc(Math.min(length, sizeBytes - offset))
+      const chunk = chunks.findLast((other) => other.offset <= offset)
+      chunk.bytes.subarray(offset - chunk.offset).copy(range)
+      store.readByteCount += range.length
+      return range
+    }
+  }
+  return store
+}
+
+test('a file that crosses 2^32 bytes is recovered without reading its samples', async () => {
+  const { file } = LAYOUTS.proxy
+  const firstMdat = listBoxes(file).find(({ type }) => type === 'mdat')
+  const largeHeader = Buffer.from('000000016d6461740000000200000000', 'hex')
+  const remainder = { offset: firstMdat.offset + 2 ** 33, bytes: file.subarray(firstMdat.endOffset, -1) }
+  const mediaStore = createSparseStore({
+    chunks: [{ offset: 0, bytes: Buffer.concat([file.subarray(0, firstMdat.offset), largeHeader]) }, remainder],
+    sizeBytes: remainder.offset + remainder.bytes.length
+  })
+  const { durationUs } = await recoverMp4File({ mediaStore, path: PATH })
+  assert.equal(durationUs, (FRAGMENT_COUNT - 1) * FRAGMENT_US)
+  const lastMoof = listBoxes(file).at(-2)
+  assert.equal(await mediaStore.getSizeBytes(), remainder.offset + lastMoof.offset - firstMdat.endOffset)
+  assert.ok(mediaStore.readByteCount < 100_000)
+})
+
+test('damage far from the end removes nothing', async () => {
+  const mediaStore = createSparseStore({ chunks: [{ offset: 0, bytes: androidFile }], sizeBytes: 1e9 })
+  const { durationUs } = await recoverMp4File({ mediaStore, path: PATH })
+  assert.deepEqual([durationUs, await mediaStore.getSizeBytes()], [FRAGMENT_COUNT * FRAGMENT_US, 1e9])
+})
