@@ -1,3 +1,28 @@
+// This device's battery, heat and free space. A null `freeBytes.ssd` means that no drive is mounted.
+
 import { createSlice } from '@reduxjs/toolkit'
 
-export const deviceStatusSlice = createSlice({ name: 'deviceStatus', initialState: {}, reducers: {} })
+export const LOW_STORAGE_BYTES = 1e9
+export const MIN_RECORDING_BYTES = 200e6
+
+export const deviceStatusSlice = createSlice({
+  name: 'deviceStatus',
+  initialState: { batteryPct: null, isCharging: false, thermalState: 'nominal', freeBytes: { internal: null, ssd: null } },
+  reducers: { updateStatus: (status, { payload }) => ({ ...status, ...payload }) }
+})
+
+export const selectDeviceStatus = (state) => state.deviceStatus
+export const selectIsDriveMounted = (state) => state.deviceStatus.freeBytes.ssd !== null
+
+/** While this is true, previews and the second encoder stay off. */
+export const selectIsOverheated = (state) => ['serious', 'critical'].includes(state.deviceStatus.thermalState)
+
+/** An unknown level is never low: a failed measurement must not stop a take. */
+export function selectIsBatteryAtMost (state, thresholdPct) {
+  const { batteryPct, isCharging } = state.deviceStatus
+  return batteryPct !== null && batteryPct <= thresholdPct && !isCharging
+}
+
+/** Unknown free space counts as enough, for the same reason. */
+export const selectHasFreeBytes = (state, byteCount, volume = 'internal') =>
+  (state.deviceStatus.freeBytes[volume] ?? Infinity) >= byteCount

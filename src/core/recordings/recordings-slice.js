@@ -1,3 +1,30 @@
-import { createSlice } from '@reduxjs/toolkit'
+// This device's full-quality files, and the take that it is recording.
 
-export const recordingsSlice = createSlice({ name: 'recordings', initialState: {}, reducers: {} })
+import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit'
+
+const adapter = createEntityAdapter()
+
+export const recordingsSlice = createSlice({
+  name: 'recordings',
+  initialState: adapter.getInitialState({
+    /**
+     * Null, or `{ takeId, state, problem, isMicrophoneLost }`. `state` is `starting`, `recording`, `interrupted` (the
+     * camera is unavailable) or `stopped` (no storage, drive or battery).
+     */
+    active: null
+  }),
+  reducers: {
+    setEntities: adapter.setMany,
+    removeEntity: adapter.removeOne,
+    setActive: (recordings, { payload }) => ({ ...recordings, active: payload })
+  }
+})
+
+export const { selectAll: selectAllRecordings, selectById: selectRecordingById } =
+  adapter.getSelectors((state) => state.recordings)
+
+export const selectRecordingsNewestFirst = createSelector([selectAllRecordings], (recordings) =>
+  [...recordings].sort((left, right) => left.createdAt < right.createdAt ? 1 : -1))
+
+export const selectActiveRecording = (state) => state.recordings.active
+export const selectIsRecording = (state) => ['starting', 'recording'].includes(state.recordings.active?.state)

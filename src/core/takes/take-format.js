@@ -1,0 +1,72 @@
+// The stored form of a Take. docs/transfers.md describes each field.
+
+import {
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA
+} from '#core/common/schema.js'
+import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
+
+const NUMBER_SCHEMA = { type: 'number' }
+const STRING_SCHEMA = { type: 'string' }
+
+const EDIT_SCHEMA = defineObject(
+  { type: { enum: ['cut', 'delete', 'trimStart', 'trimEnd', 'reswitch'] }, startFrame: COUNT_SCHEMA, endFrame: COUNT_SCHEMA },
+  { slot: SLOT_SCHEMA }
+)
+
+const MARKER_SCHEMA = defineObject(
+  { id: STRING_SCHEMA, atMs: NUMBER_SCHEMA, source: { enum: ['voice', 'button', 'watch'] } },
+  { label: STRING_SCHEMA }
+)
+
+const CAMERA_SCHEMA = defineObject(
+  { slot: SLOT_SCHEMA, deviceId: UUID_SCHEMA, name: STRING_SCHEMA },
+  { wasLost: BOOLEAN_SCHEMA, isClipListFinal: BOOLEAN_SCHEMA, isSkipped: BOOLEAN_SCHEMA }
+)
+
+const CLIP_SCHEMA = defineObject({
+  id: UUID_SCHEMA,
+  slot: SLOT_SCHEMA,
+  deviceId: UUID_SCHEMA,
+  fullFilePath: STRING_SCHEMA,
+  proxyPath: defineNullable(STRING_SCHEMA),
+  proxyBytesReceived: COUNT_SCHEMA,
+  proxyBytesTotal: COUNT_SCHEMA,
+  offsetMs: NUMBER_SCHEMA,
+  skewPpm: NUMBER_SCHEMA,
+  durationMs: NUMBER_SCHEMA,
+  width: COUNT_SCHEMA,
+  height: COUNT_SCHEMA,
+  hasExternalMic: BOOLEAN_SCHEMA
+}, {
+  proxyId: defineNullable(UUID_SCHEMA),
+  verifiedPath: defineNullable(STRING_SCHEMA)
+})
+
+export const TAKE_FORMAT = {
+  version: 1,
+  schema: defineObject({
+    id: UUID_SCHEMA,
+    sessionId: UUID_SCHEMA,
+    number: COUNT_SCHEMA,
+    createdAt: STRING_SCHEMA,
+    hostRole: { enum: ['lead', 'deck'] },
+    fps: { enum: TAKE_FPS_VALUES },
+    orientation: { enum: ['landscape', 'portrait'] },
+    startTC: COUNT_SCHEMA,
+    isStopped: BOOLEAN_SCHEMA,
+    durationMs: NUMBER_SCHEMA,
+    frameCount: COUNT_SCHEMA,
+    status: { enum: ['recording', 'receiving', 'ready', 'exported'] },
+    exportedAt: defineNullable(STRING_SCHEMA),
+    initialSlot: SLOT_SCHEMA,
+    switches: defineArray(defineObject({ atFrame: COUNT_SCHEMA, slot: SLOT_SCHEMA })),
+    edits: defineArray(EDIT_SCHEMA),
+    redoEdits: defineArray(EDIT_SCHEMA),
+    markers: defineArray(MARKER_SCHEMA),
+    soundMode: { enum: ['single', 'follow', 'mix'] },
+    soundCameraSlot: defineNullable(SLOT_SCHEMA),
+    mixLevels: { type: 'object', additionalProperties: NUMBER_SCHEMA },
+    cameras: defineArray(CAMERA_SCHEMA),
+    clips: defineArray(CLIP_SCHEMA)
+  })
+}

@@ -1,0 +1,81 @@
+// One recording of the fake camera: a fragment each second, to the full file and to the live proxy.
+
+import { AppError } from '#core/common/app-error.js'
+import { scheduleInterval, waitForDelay } from '#core/common/timers.js'
+import { convertFrameToUs, convertUsToFrame } from '#core/timecode/frame-rate.js'
+
+import { createFakeMediaWriter } from './fake-media-file.js'
+import { getProxyMetadata } from './fake-transcoder.js'
+
+const FULL_BYTES_PER_SECOND = 3000
+const END_REASONS = { 'storage/full': 'storageFull', 'storage/drive-missing': 'driveRemoved' }
+
+export function startFakeRecording ({
+  clock, mediaStore, path, proxyPath, proxyFps, format, firstFrameUs, proxyBytesPerSecond, onProxyComplete, emitEvent
+}) {
+  const metadata = { ...format, firstFrameTrueUs: clock.convertLocalToTrueUs(firstFrameUs) }
+  const writer = createFakeMediaWriter({ mediaStore, path, metadata, bytesPerSecond: FULL_BYTES_PER_SECOND })
+  let proxyWriter = proxyPath && createFakeMediaWriter({
+    mediaStore, path: proxyPath, metadata: getProxyMetadata(metadata, proxyFps), bytesPerSecond: proxyBytesPerSecond
+  })
+  let phase = 'starting'
+  let isStopping = false
+  let endError, cancelTimer, rejectStart
+
+  const getDelayMs = (instantUs) => (instantUs - clock.getMonotonicUs()) / 1000
+  const countFrames = (fps) => convertUsToFrame(Math.max(0, clock.getMonotonicUs() - firstFrameUs), fps) + 1
+
+  const started = new Promise((resolve, reject) => {
+    rejectStart = reject
+    cancelTimer = clock.scheduleTimeout(() => {
+      phase = 'recording'
+      const handleFault = (error) => abortRecording(END_REASONS[error.code] ?? 'failed')
+      cancelTimer = scheduleInterval(clock, () => writeFragments().catch(handleFault), 1000)
+      resolve({ firstFrameUs, ...format })
+    }, getDelayMs(firstFrameUs))
+  })
+
+  function failLiveProxy () {
+    proxyWriter = null
+    emitEvent({ type: 'liveProxyFailed' })
+  }
+
+  async function writeFragments () {
+    await writer.appendFrames(countFrames(format.fps))
+    await proxyWriter?.appendFrames(countFrames(proxyFps)).catch(failLiveProxy)
+  }
+
+  function endRecording (error) {
+    cancelTimer()
+    phase = 'ended'
+    endError = error
+    rejectStart(error)
+  }
+
+  function abortRecording (reason) {
+    const isReported = phase === 'recording' && !isStopping
+    endRecording(new AppError('camera/recording-failed', `path ${path} ended with reason ${reason}`))
+    if (isReported) emitEvent({ type: 'recordingEnded', reason })
+  }
+
+  return {
+    started,
+    abortRecording,
+    failLiveProxy,
+    isActive: () => phase !== 'ended',
+    hasLiveProxy: () => Boolean(proxyWriter),
+    stopLiveProxy () { proxyWriter = null },
+
+    async stopRecording (stopAtUs) {
+      isStopping = true
+      await waitForDelay(clock, getDelayMs(stopAtUs))
+      if (phase === 'starting') endRecording(new AppError('camera/not-recording', `path ${path} has no frame`))
+      if (phase === 'ended') throw endError
+      endRecording()
+      const durationUs = convertFrameToUs(countFrames(format.fps), format.fps)
+      await writeFragments()
+      if (proxyWriter) await onProxyComplete?.(proxyPath)
+      return { durationUs, isProxyComplete: Boolean(proxyWriter) }
+    }
+  }
+}

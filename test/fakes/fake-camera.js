@@ -1,0 +1,154 @@
+// The `camera` service on virtual time, with a start delay and scripted faults. Cancelling the clock's timers stops
+// it as a kill does. `readFakeMedia` gives the true capture time of any file's first frame.
+
+import { AppError } from '#core/common/app-error.js'
+import { encodeUtf8 } from '#core/common/bytes.js'
+import { createEmitter } from '#core/common/emitter.js'
+import {
+  assertPhotoSupported, BUILT_IN_MICROPHONE_ID, findLens, findVideoFormat, FORMAT_KEYS, RESOLUTIONS, resolveCameraSettings
+} from '#core/services/camera-settings.js'
+import { CAMERA_FPS_VALUES } from '#core/timecode/frame-rate.js'
+
+import { startFakeRecording } from './fake-camera-recording.js'
+import { FAKE_PROXY_BYTES_PER_SECOND } from './fake-transcoder.js'
+
+const BUILT_IN_MICROPHONE = { id: BUILT_IN_MICROPHONE_ID, name: 'Built-in microphone', kind: 'builtIn' }
+const STREAM_NAMES = ['PreviewFrames', 'PixelFrames', 'MonitorFrames', 'AudioLevel', 'AudioSamples']
+
+export const createFakeCapabilities = ({ supportsLiveProxy = true, fpsValues = CAMERA_FPS_VALUES } = {}) => ({
+  lenses: [{
+    id: 'wide',
+    kind: 'wide',
+    videoFormats: RESOLUTIONS.flatMap((resolution) =>
+      fpsValues.map((fps) => ({ resolution, fps, colour: 'SDR', codec: 'HEVC', supportsLiveProxy }))),
+    photoFormats: ['HEIF', 'JPEG'].map((format) => ({ format, mp: 12, isAvailableWhileRecording: true })),
+    manualExposure: { minIso: 50, maxIso: 3200, minShutterUs: 125, maxShutterUs: 1e6 },
+    supportsManualWhiteBalance: true,
+    supportsManualFocus: true
+  }]
+})
+
+/** `onProxyComplete(proxyPath)` is awaited, so a test can read the whole file. */
+export function createFakeCamera ({
+  clock, mediaStore, startDelayMs = 0, supportsLiveProxy, capabilities = createFakeCapabilities({ supportsLiveProxy }),
+  proxyBytesPerSecond = FAKE_PROXY_BYTES_PER_SECOND, onProxyComplete
+}) {
+  const events = createEmitter()
+  const subscribers = Object.fromEntries(STREAM_NAMES.map((name) => [name, new Set()]))
+  /** Tests may assign to every property but `settings`, which is null while the camera is closed. */
+  const state = {
+    settings: null, startDelayMs, orientation: 'landscape', permissions: { camera: true, microphone: true }, startError: null
+  }
+  let microphones = [BUILT_IN_MICROPHONE]
+  let requestedMicId = null
+  let isInterrupted = false
+  let recording = null
+
+  const isRecording = () => Boolean(recording?.isActive())
+  const getLens = () => findLens(capabilities, state.settings.lensId)
+
+  function assertAvailable ({ needsOpen }) {
+    if (needsOpen && !state.settings) throw new AppError('camera/not-open', 'the camera is closed')
+    if (isInterrupted) throw new AppError('camera/unavailable', 'the camera is interrupted')
+  }
+
+  async function applySettings (settings) {
+    const nextSettings = resolveCameraSettings({ settings, capabilities, microphones })
+    if (isRecording() && FORMAT_KEYS.some((key) => nextSettings[key] !== state.settings[key])) {
+      throw new AppError('camera/busy', 'the format cannot change during a recording')
+    }
+    requestedMicId = settings.micId
+    state.settings = nextSettings
+    return nextSettings
+  }
+
+  function getFormat () {
+    const edges = state.settings.resolution === '4K' ? [3840, 2160] : [1920, 1080]
+    const [width, height] = state.orientation === 'landscape' ? edges : edges.reverse()
+    return { width, height, fps: state.settings.fps }
+  }
+
+  function subscribeToStream (name, args) {
+    const subscriber = { listener: args.pop(), options: args.pop() }
+    subscribers[name].add(subscriber)
+    return () => { subscribers[name].delete(subscriber) }
+  }
+
+  return {
+    ...Object.fromEntries(STREAM_NAMES.map((name) => [`subscribe${name}`, (...args) => subscribeToStream(name, args)])),
+    requestPermissions: async () => state.permissions,
+    getCapabilities: async () => capabilities,
+    listMicrophones: async () => microphones,
+    getOrientation: () => state.orientation,
+    configure: applySettings,
+    onEvent: events.subscribe,
+    stopLiveProxy: () => recording?.stopLiveProxy(),
+
+    async open (settings) {
+      assertAvailable({ needsOpen: false })
+      return applySettings(settings)
+    },
+
+    async close () {
+      recording?.abortRecording('interrupted')
+      state.settings = null
+    },
+
+    async startRecording ({ path, proxyPath, proxyFps, startAtUs }) {
+      assertAvailable({ needsOpen: true })
+      if (isRecording()) throw new AppError('camera/busy', 'a recording is active')
+      if (state.startError) throw state.startError
+      recording = startFakeRecording({
+        clock,
+        mediaStore,
+        path,
+        proxyPath: findVideoFormat(getLens(), state.settings).supportsLiveProxy ? proxyPath : null,
+        proxyFps,
+        proxyBytesPerSecond,
+        onProxyComplete,
+        format: getFormat(),
+        firstFrameUs: Math.max(startAtUs, clock.getMonotonicUs()) + Math.round(state.startDelayMs * 1000),
+        emitEvent: events.emit
+      })
+      return recording.started
+    },
+
+    async stopRecording ({ stopAtUs }) {
+      if (!isRecording()) throw new AppError('camera/not-recording', 'no recording is active')
+      return recording.stopRecording(stopAtUs)
+    },
+
+    async capturePhoto ({ path, settings }) {
+      assertAvailable({ needsOpen: true })
+      assertPhotoSupported({ lens: getLens(), settings, isRecording: isRecording() })
+      await mediaStore.put(path, encodeUtf8(JSON.stringify({ path, settings })))
+      return { width: 4032, height: 3024 }
+    },
+
+    // Test controls.
+    state,
+    /** For each of STREAM_NAMES, a Set of `{ options, listener }`. */
+    subscribers,
+    isRecording,
+    hasLiveProxy: () => isRecording() && recording.hasLiveProxy(),
+    failRecording: () => recording?.abortRecording('failed'),
+    failLiveProxy: () => recording?.failLiveProxy(),
+
+    beginInterruption (reason = 'inUse') {
+      isInterrupted = true
+      if (state.settings) events.emit({ type: 'interruptionBegan', reason })
+      recording?.abortRecording('interrupted')
+    },
+
+    endInterruption () {
+      isInterrupted = false
+      if (state.settings) events.emit({ type: 'interruptionEnded' })
+    },
+
+    setExternalMicrophones (externalMicrophones) {
+      microphones = [BUILT_IN_MICROPHONE, ...externalMicrophones]
+      const microphone = microphones.find(({ id }) => id === requestedMicId) ?? BUILT_IN_MICROPHONE
+      if (state.settings) events.emit({ type: 'microphoneChanged', microphone, microphones })
+    }
+  }
+}

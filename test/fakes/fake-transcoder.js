@@ -1,0 +1,82 @@
+// The `transcoder` service on virtual time, over the files of fake-media-file.js. A remux copies the bytes unchanged.
+
+import { AppError } from '#core/common/app-error.js'
+import { encodeUtf8 } from '#core/common/bytes.js'
+import { waitForDelay } from '#core/common/timers.js'
+import { convertUsToFrame } from '#core/timecode/frame-rate.js'
+
+import { createFakeMediaWriter, readFakeMedia } from './fake-media-file.js'
+
+export const FAKE_PROXY_BYTES_PER_SECOND = 6000
+
+const COPY_CHUNK_BYTES = 4e6
+const EXPORT_STEP_COUNT = 4
+
+export function getProxyMetadata ({ width, height, firstFrameTrueUs }, fps) {
+  return { ...width > height ? { width: 1920, height: 1080 } : { width: 1080, height: 1920 }, fps, firstFrameTrueUs }
+}
+
+/**
+ * @param {object} options
+ * @param {number} [options.speed] Seconds of media for each second of work.
+ * @param {(proxyPath: string) => unknown} [options.onProxyComplete] Awaited, so a test can read the whole file.
+ */
+export function createFakeTranscoder ({
+  clock, mediaStore, speed = 5, remuxDelayMs = 20, proxyBytesPerSecond = FAKE_PROXY_BYTES_PER_SECOND, onProxyComplete
+}) {
+  const calls = []
+  const errorsByMethod = {}
+
+  async function runStep (method, delayMs, signal) {
+    await waitForDelay(clock, delayMs)
+    if (signal?.aborted) throw new AppError('transcoder/cancelled', `${method} was aborted`)
+    if (errorsByMethod[method]) throw errorsByMethod[method]
+  }
+
+  return {
+    async createProxy ({ sourcePath, proxyPath, fps, signal, onProgress }) {
+      calls.push({ method: 'createProxy', sourcePath, proxyPath, fps })
+      const source = await readFakeMedia(mediaStore, sourcePath)
+      const metadata = getProxyMetadata(source, fps)
+      const writer = createFakeMediaWriter({ mediaStore, path: proxyPath, metadata, bytesPerSecond: proxyBytesPerSecond })
+      const frameCount = Math.max(1, convertUsToFrame(source.durationUs, fps))
+      for (let endFrame = 0; endFrame < frameCount;) {
+        await runStep('createProxy', 1000 / speed, signal)
+        endFrame = Math.min(frameCount, endFrame + Math.round(fps))
+        await writer.appendFrames(endFrame)
+        onProgress?.(endFrame / frameCount)
+      }
+      await onProxyComplete?.(proxyPath)
+    },
+
+    async remuxProxy ({ sourcePath, outputPath }) {
+      calls.push({ method: 'remuxProxy', sourcePath, outputPath })
+      await runStep('remuxProxy', remuxDelayMs)
+      await readFakeMedia(mediaStore, sourcePath)
+      const sizeBytes = await mediaStore.getSizeBytes(sourcePath)
+      for (let offset = 0; offset < sizeBytes; offset += COPY_CHUNK_BYTES) {
+        await mediaStore.append(outputPath, await mediaStore.readRange(sourcePath, offset, COPY_CHUNK_BYTES))
+      }
+    },
+
+    async probeMedia (path) {
+      const { durationUs, width, height } = await readFakeMedia(mediaStore, path)
+      return { durationUs, width, height }
+    },
+
+    /** The output holds the plan as JSON. */
+    async exportVideo ({ plan, outputPath, signal, onProgress }) {
+      calls.push({ method: 'exportVideo', plan, outputPath })
+      await mediaStore.put(outputPath, encodeUtf8(JSON.stringify(plan)))
+      for (let step = 1; step <= EXPORT_STEP_COUNT; step++) {
+        await runStep('exportVideo', plan.durationUs / 1000 / speed / EXPORT_STEP_COUNT, signal)
+        onProgress?.(step / EXPORT_STEP_COUNT)
+      }
+    },
+
+    // Test controls.
+    calls,
+    /** `method` rejects with `error` at its next step, until `error` is set to null. */
+    setError (method, error) { errorsByMethod[method] = error }
+  }
+}
