@@ -12,7 +12,7 @@
  *   accepted connections open. `onError` receives `link/advertise-failed`.
  * @property {(options: { onPeer: (peer: { address: string, advertisement: Advertisement }) => void,
  *   onError: (error: Error) => void }) => { stop: () => void }} discover Any number may run at once. `onPeer` repeats
- *   at least every 2 s while a peer is in range. `onError` receives `link/discovery-failed`.
+ *   at least every 2 s while a peer is in range. `onError` receives `link/discovery-failed` or `link/location-off`.
  * @property {(options: { address: string, signal?: AbortSignal }) => Promise<Connection>} connect `address` is an
  *   opaque value from `discover`. Rejects with `link/connect-failed`, or `link/cancelled` once `signal` aborts.
  * @property {Wifi} [wifi] Absent where `connect` already gives a fast connection.
@@ -49,7 +49,8 @@
  * @property {(listener: (bytes: Uint8Array, receivedAtUs: number) => void) => () => void} onMessage `receivedAtUs` is
  *   local time. Messages that arrive while there is no listener are buffered, and delivered during the next call.
  * @property {(listener: (error?: Error) => void) => () => void} onClose Fires once, whichever side closed, and during
- *   the call when the connection is already closed. `error` is absent after an orderly close.
+ *   the call when the connection is already closed. `error` is absent after an orderly close, and is
+ *   `link/connection-lost` when the transport failed.
  * @property {() => void} close Idempotent. Messages already sent are still transmitted.
  */
 
@@ -57,30 +58,33 @@
  * What the route controller needs to move a peer from BLE to Wi-Fi.
  *
  * @typedef {object} Wifi
- * @property {() => Promise<NetworkInfo>} getNetworkInfo
- * @property {(listener: () => void) => () => void} onNetworkChange Fires when `getNetworkInfo` may have changed.
- * @property {(options: { serviceName: string, onConnection: (connection: Connection) => void,
- *   onListening: (port: number) => void, onError: (error: Error) => void }) => { stop: () => void }} listen Accepts
- *   TCP on every interface and publishes `serviceName` by mDNS. One listener at a time. It is created again after a
- *   failure and on each return to the foreground, and `onListening` fires each time. `onError` receives
- *   `link/listen-failed`.
+ * @property {() => NetworkInfo | null} getNetworkInfo Null until the Link is first used.
+ * @property {(listener: (networkInfo: NetworkInfo) => void) => () => void} onNetworkChange
+ * @property {(options: { serviceName: string, includesPeerToPeer: boolean, onListening: (port: number) => void,
+ *   onConnection: (connection: Connection) => void, onError: (error: Error) => void }) => { stop: () => void }} listen
+ *   Accepts TCP on every interface and publishes `serviceName` by mDNS. One listener at a time. It is created again
+ *   after a failure and on each return to the foreground, and `onListening` fires each time. `stop` leaves accepted
+ *   connections open. `onError` receives `link/listen-failed`.
  * @property {(options: { endpoint: { ipAddress: string, port: number } | { serviceName: string },
  *   signal: AbortSignal }) => Promise<Connection>} connect A `serviceName` is reached over peer-to-peer Wi-Fi. It has
  *   no timeout. Rejects with `link/connect-failed`, `link/local-network-denied` or `link/cancelled`.
- * @property {(options: { ssid: string, passphrase: string, band: '2.4' | '5' }) => Promise<void>} createGroup Makes
- *   this device the owner of a Wi-Fi Direct group. Rejects with `link/group-failed`.
- * @property {(options: { ssid: string, passphrase: string }) => Promise<void>} joinGroup It may resolve before the
- *   device has an address. Rejects with `link/join-failed`, or `link/join-denied` when the user declined.
- * @property {() => Promise<void>} leaveGroup Removes or leaves the group, if any.
+ * @property {(options: { mode: 'direct-5' | 'direct-2.4' | 'hotspot', ssid: string, passphrase: string,
+ *   signal: AbortSignal }) => Promise<{ ssid: string, passphrase: string, ownerAddress: string }>} createGroup Makes
+ *   this device the access point of a Wi-Fi Direct group on that band in GHz, or of a local-only hotspot, for which the
+ *   system chooses other credentials. Rejects with `link/group-failed` or `link/cancelled`.
+ * @property {(options: { ssid: string, passphrase: string, signal: AbortSignal }) => Promise<void>} joinGroup It may
+ *   wait on a system prompt, and may resolve although the device never gets an address. Rejects with
+ *   `link/join-failed`, `link/join-denied` or `link/cancelled`.
+ * @property {() => void} leaveGroup Removes or leaves the group, if any.
  */
 
 /**
  * @typedef {object} NetworkInfo
+ * @property {boolean} isWifiOn On iOS this is inferred, so it must never prevent an attempt.
  * @property {boolean} canCreateGroup Wi-Fi Direct, which Android has.
  * @property {boolean} hasPeerToPeer Apple's peer-to-peer Wi-Fi.
  * @property {boolean} is5GhzSupported
- * @property {{ ipAddress: string, prefixLength: number, isGroup: boolean }[]} addresses IPv4 addresses on Wi-Fi and
- *   Ethernet. `isGroup` marks an address in the group that this device created or joined.
+ * @property {{ ipAddress: string, prefixLength: number }[]} addresses IPv4 addresses on Wi-Fi and Ethernet.
  */
 
 export {}

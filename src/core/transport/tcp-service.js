@@ -1,0 +1,5 @@
+// Where a phone's TCP listener is found. A client on a cable or with a typed address has no mDNS, so the port is fixed;
+// the listener takes another only when it is in use. It lies below both platforms' ephemeral port ranges.
+
+export const SERVICE_TYPE = '_tallycut._tcp'
+export const PREFERRED_PORT = 28257

@@ -1,0 +1,28 @@
+// Android's runtime permissions for each radio. iOS prompts by itself on first use, and reports through the radios.
+
+function listPermissionNames ({ OS: platform, Version: apiLevel }) {
+  if (platform !== 'android') return { bluetooth: [], wifi: [] }
+  // Android 12 ignores a request for precise location that comes without approximate location.
+  const locationNames = ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION']
+  return {
+    bluetooth: apiLevel >= 31 ? ['BLUETOOTH_SCAN', 'BLUETOOTH_ADVERTISE', 'BLUETOOTH_CONNECT'] : locationNames,
+    wifi: apiLevel >= 33 ? ['NEARBY_WIFI_DEVICES'] : locationNames
+  }
+}
+
+export function createLinkPermissions ({ Platform, PermissionsAndroid }) {
+  const permissionNames = listPermissionNames(Platform)
+  const listPermissions = (radio) => permissionNames[radio].map((name) => PermissionsAndroid.PERMISSIONS[name])
+
+  return {
+    async isGranted (radio) {
+      const results = await Promise.all(listPermissions(radio).map((permission) => PermissionsAndroid.check(permission)))
+      return results.every(Boolean)
+    },
+
+    async requestPermissions () {
+      const permissions = [...new Set([...listPermissions('bluetooth'), ...listPermissions('wifi')])]
+      if (permissions.length > 0) await PermissionsAndroid.requestMultiple(permissions)
+    }
+  }
+}

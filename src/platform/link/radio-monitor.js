@@ -1,0 +1,79 @@
+// Follows the state of Bluetooth, Wi-Fi and their permissions. It starts on first use, because creating a BleManager
+// shows iOS's Bluetooth prompt. Wi-Fi is polled: iOS has no event for its switch, nor Android for a hotspot's address.
+
+import { createEmitter } from '#core/common/emitter.js'
+import { scheduleInterval } from '#core/common/timers.js'
+
+const POLL_INTERVAL_MS = 2000
+const BLUETOOTH_STATES = { PoweredOn: 'on', PoweredOff: 'off', Unauthorized: 'denied', Unsupported: 'unsupported' }
+
+function createObservedValue (value) {
+  const change = createEmitter()
+
+  return {
+    getValue: () => value,
+    onChange: change.subscribe,
+    setValue (nextValue) {
+      if (JSON.stringify(nextValue) === JSON.stringify(value)) return
+      value = nextValue
+      change.emit(value)
+    }
+  }
+}
+
+export function createRadioMonitor ({ getBleManager, wifiModule, permissions, clock, system, logger }) {
+  const radioState = createObservedValue({ bluetooth: 'unknown', wifi: 'unknown' })
+  const networkInfo = createObservedValue(null)
+  let bluetoothState = 'unknown'
+  let hasRequestedPermissions = false
+  let firstBluetoothState = null
+
+  async function refreshState () {
+    try {
+      const [isBluetoothGranted, isWifiGranted, network] = await Promise.all([
+        permissions.isGranted('bluetooth'), permissions.isGranted('wifi'), wifiModule.getNetworkInfo()
+      ])
+      const ungrantedState = hasRequestedPermissions ? 'denied' : 'unknown'
+      const wifiState = network.isWifiOn ? 'on' : 'off'
+      networkInfo.setValue(network)
+      radioState.setValue({
+        bluetooth: isBluetoothGranted ? bluetoothState : ungrantedState,
+        wifi: isWifiGranted ? wifiState : ungrantedState
+      })
+    } catch (error) {
+      logger.warn('reading the radio state failed', error)
+    }
+  }
+
+  function startMonitoring () {
+    firstBluetoothState ??= new Promise((resolve) => {
+      getBleManager().onStateChange((state) => {
+        bluetoothState = BLUETOOTH_STATES[state] ?? 'unknown'
+        if (bluetoothState !== 'unknown') resolve()
+        refreshState()
+      }, true)
+      system.onForegroundChange(refreshState)
+      scheduleInterval(clock, refreshState, POLL_INTERVAL_MS)
+    })
+  }
+
+  return {
+    startMonitoring,
+    refreshState,
+    getRadioState: radioState.getValue,
+    onRadioStateChange: radioState.onChange,
+    getNetworkInfo: networkInfo.getValue,
+    onNetworkChange: networkInfo.onChange,
+    isBluetoothOn: () => radioState.getValue().bluetooth === 'on',
+
+    async requestPermissions () {
+      await permissions.requestPermissions()
+      hasRequestedPermissions = true
+      startMonitoring()
+      // The state stays unknown until the user has answered iOS's prompt.
+      await firstBluetoothState
+      await refreshState()
+      return radioState.getValue()
+    }
+  }
+}

@@ -1,0 +1,52 @@
+// Keeps an advertiser, a scan or a listener running while it is required. The system can end one without an event
+// while the screen is locked, so it is restarted on each return to the foreground as well as after a failure.
+
+import { createSerialQueue } from '#core/common/serial-queue.js'
+import { applyTimeout } from '#core/common/timers.js'
+
+import { createTimeoutError } from './link-error.js'
+
+const RESTART_TIMEOUT_MS = 10_000
+
+export function createSupervisor ({ clock, system, retryDelayMs, isRequired, startResource, stopResource, onError }) {
+  const queue = createSerialQueue()
+  let isStarted = false
+  let cancelRetry = null
+
+  async function replaceResource () {
+    if (isStarted) {
+      isStarted = false
+      await stopResource()
+    }
+    if (isRequired()) {
+      isStarted = true
+      await startResource()
+    }
+  }
+
+  function enqueueRestart (isNecessary) {
+    const createError = () => createTimeoutError('restart', RESTART_TIMEOUT_MS)
+    queue.enqueueTask(async () => {
+      if (!isNecessary()) return
+      cancelRetry?.()
+      await applyTimeout(replaceResource(), { clock, timeoutMs: RESTART_TIMEOUT_MS, createError })
+    }).catch(handleFailure)
+  }
+
+  const restartResource = () => enqueueRestart(() => true)
+
+  function handleFailure (error) {
+    cancelRetry?.()
+    cancelRetry = clock.scheduleTimeout(restartResource, retryDelayMs)
+    onError(error)
+  }
+
+  system.onForegroundChange((isInForeground) => { if (isInForeground) restartResource() })
+
+  return {
+    restartResource,
+    handleFailure,
+    /** Starts or stops the resource when `isRequired()` has changed. */
+    reconcileResource: () => enqueueRestart(() => isRequired() !== isStarted)
+  }
+}

@@ -1,0 +1,83 @@
+// The `createGroup`, `joinGroup` and `leaveGroup` of `link.wifi`. They run one at a time, and each first leaves the
+// previous group: Android refuses a second group, and iOS ignores a configuration that it already has.
+
+import { createSerialQueue } from '#core/common/serial-queue.js'
+import { waitForDelay } from '#core/common/timers.js'
+import { rejectOnAbort } from '#core/transport/cancellation.js'
+import { convertToLinkError, createTimeoutError } from '#platform/link/link-error.js'
+
+const FORMATION_TIMEOUT_MS = 30_000
+const POLL_INTERVAL_MS = 250
+
+/** `groupModule` is null on iOS. */
+export function createWifiGroups ({ wifiModule, groupModule, radioMonitor, clock, logger }) {
+  const queue = createSerialQueue()
+
+  async function leaveCurrentGroup () {
+    await Promise.all([wifiModule.leaveNetwork(), groupModule?.removeGroup()])
+    await radioMonitor.refreshState()
+  }
+
+  function replaceGroup ({ errorCode, signal }, enterGroup) {
+    return queue.enqueueTask(async () => {
+      try {
+        await rejectOnAbort(leaveCurrentGroup(), signal)
+        const group = await rejectOnAbort(enterGroup(), signal)
+        await radioMonitor.refreshState()
+        return group
+      } catch (error) {
+        throw convertToLinkError(errorCode, error)
+      }
+    })
+  }
+
+  async function pollAddress (findAddress, signal) {
+    for (let elapsedMs = 0; elapsedMs < FORMATION_TIMEOUT_MS; elapsedMs += POLL_INTERVAL_MS) {
+      await rejectOnAbort(waitForDelay(clock, POLL_INTERVAL_MS), signal)
+      const ipAddress = await findAddress()
+      if (ipAddress) return ipAddress
+    }
+    throw createTimeoutError('group formation', FORMATION_TIMEOUT_MS)
+  }
+
+  // No API gives the hotspot's address, so it is the one that appears.
+  async function startHotspot ({ signal }) {
+    const listAddresses = async () => (await wifiModule.getNetworkInfo()).addresses.map(({ ipAddress }) => ipAddress)
+    const previousAddresses = await listAddresses()
+    const credentials = await groupModule.startHotspot()
+    const findNewAddress = async () => (await listAddresses()).find((ipAddress) => !previousAddresses.includes(ipAddress))
+    return { ...credentials, ownerAddress: await pollAddress(findNewAddress, signal) }
+  }
+
+  async function createDirectGroup ({ mode, ssid, passphrase, signal }) {
+    await groupModule.createGroup(ssid, passphrase, mode === 'direct-5')
+    return { ssid, passphrase, ownerAddress: await pollAddress(groupModule.getGroupOwnerAddress, signal) }
+  }
+
+  // A Wi-Fi Direct client needs no prompt, so Android tries that before it joins as a station.
+  async function joinGroup ({ ssid, passphrase, signal }) {
+    if (groupModule && ssid.startsWith('DIRECT-')) {
+      try {
+        await groupModule.joinGroup(ssid, passphrase)
+        await pollAddress(groupModule.getGroupOwnerAddress, signal)
+        return
+      } catch (error) {
+        if (signal.aborted) throw error
+        logger.warn(`joining ${ssid} as a Wi-Fi Direct client failed`, error)
+        await rejectOnAbort(groupModule.removeGroup(), signal)
+      }
+    }
+    await wifiModule.joinNetwork(ssid, passphrase)
+  }
+
+  return {
+    createGroup (options) {
+      const createGroup = options.mode === 'hotspot' ? startHotspot : createDirectGroup
+      return replaceGroup({ errorCode: 'link/group-failed', signal: options.signal }, () => createGroup(options))
+    },
+    joinGroup: (options) => replaceGroup({ errorCode: 'link/join-failed', signal: options.signal }, () => joinGroup(options)),
+    leaveGroup () {
+      queue.enqueueTask(leaveCurrentGroup).catch((error) => logger.warn('leaving the Wi-Fi group failed', error))
+    }
+  }
+}

@@ -1,0 +1,72 @@
+// The `listen` and `connect` of `link.wifi`.
+
+import { createUuid } from '#core/common/uuid.js'
+import { rejectOnAbort } from '#core/transport/cancellation.js'
+import { PREFERRED_PORT, SERVICE_TYPE } from '#core/transport/tcp-service.js'
+import { convertToLinkError } from '#platform/link/link-error.js'
+import { createSupervisor } from '#platform/link/supervisor.js'
+
+import { createSocketConnection } from './socket-connection.js'
+
+const MAX_ACCEPTED_SOCKET_COUNT = 32
+const RETRY_DELAY_MS = 2000
+
+export function createWifiSockets ({ socketsModule, clock, crypto, system, logger }) {
+  const wrapSocket = (socketId, transport) => createSocketConnection({ socketsModule, socketId, transport, clock, crypto, logger })
+  let listener = null
+  let acceptedSocketCount = 0
+
+  const supervisor = createSupervisor({
+    clock,
+    system,
+    retryDelayMs: RETRY_DELAY_MS,
+    isRequired: () => listener !== null,
+    async startResource () {
+      const startedListener = listener
+      const { serviceName, includesPeerToPeer } = startedListener
+      const bindPort = (port) => socketsModule.startListener(port, SERVICE_TYPE, serviceName, includesPeerToPeer)
+      const port = await bindPort(PREFERRED_PORT).catch(() => bindPort(0))
+      if (listener === startedListener) listener.onListening(port)
+    },
+    stopResource: () => socketsModule.stopListener(),
+    onError: (error) => listener?.onError(convertToLinkError('link/listen-failed', error))
+  })
+
+  socketsModule.addEventListener('socketListenerFailed', ({ message }) => supervisor.handleFailure(new Error(message)))
+  socketsModule.addEventListener('socketAccepted', ({ socketId, isLoopback }) => {
+    if (!listener || acceptedSocketCount === MAX_ACCEPTED_SOCKET_COUNT) {
+      socketsModule.closeSocket(socketId)
+      return
+    }
+    // usbmuxd and adb both connect from the phone's own loopback address.
+    const connection = wrapSocket(socketId, isLoopback ? 'usb' : 'wifi')
+    acceptedSocketCount++
+    connection.onClose(() => { acceptedSocketCount-- })
+    listener.onConnection(connection)
+  })
+
+  return {
+    listen (options) {
+      listener = options
+      supervisor.restartResource()
+
+      return {
+        stop () {
+          if (listener === options) listener = null
+          supervisor.reconcileResource()
+        }
+      }
+    },
+
+    async connect ({ endpoint, signal }) {
+      const socketId = createUuid(crypto)
+      try {
+        await rejectOnAbort(socketsModule.connectSocket(socketId, { ...endpoint, serviceType: SERVICE_TYPE }), signal)
+        return wrapSocket(socketId, 'wifi')
+      } catch (error) {
+        socketsModule.closeSocket(socketId)
+        throw convertToLinkError('link/connect-failed', error)
+      }
+    }
+  }
+}

@@ -1,0 +1,86 @@
+// The TallycutWifi and TallycutWifiGroup modules.
+
+import { AppError } from '#core/common/app-error.js'
+import { waitForDelay } from '#core/common/timers.js'
+
+import { addNetwork, associateStation, isWifiReachable, leaveNetworks, listNetworks } from './simulated-network.js'
+
+function findNetwork (medium, device, { ssid, passphrase }) {
+  return [...medium.networks].find((network) => network.ssid === ssid && network.passphrase === passphrase &&
+    isWifiReachable(device, network.owner) && (!network.is5Ghz || device.is5GhzSupported))
+}
+
+export function createSimulatedWifiModule ({ medium, app: { device } }) {
+  let joinedSsid = null
+
+  return {
+    getNetworkInfo: async () => ({
+      isWifiOn: device.isWifiOn,
+      canCreateGroup: device.platform === 'android',
+      hasPeerToPeer: device.platform === 'ios',
+      is5GhzSupported: device.is5GhzSupported,
+      addresses: listNetworks(medium, device).map(({ addresses }) => ({ ipAddress: addresses.get(device), prefixLength: 24 }))
+    }),
+
+    // iOS resolves once the user has approved, before association and whether or not that succeeds.
+    async joinNetwork (ssid, passphrase) {
+      device.joinPromptCount++
+      if (device.declinesJoinPrompt) throw new AppError('link/join-denied', `the user declined to join ${ssid}`)
+      joinedSsid = ssid
+      const association = waitForDelay(medium.time, medium.wifi.joinDurationMs).then(() => {
+        const network = joinedSsid === ssid && findNetwork(medium, device, { ssid, passphrase })
+        if (network) associateStation(medium, device, network)
+        return network
+      })
+      if (device.platform === 'android' && !await association) throw new Error(`${ssid} is unavailable`)
+    },
+
+    async leaveNetwork () {
+      leaveNetworks(medium, device, ({ ssid }) => ssid === joinedSsid)
+      joinedSsid = null
+    }
+  }
+}
+
+export function createSimulatedGroupModule ({ medium, app: { device } }) {
+  const { time, wifi } = medium
+  let cancelFormation = null
+
+  function assertAvailable (operation) {
+    const isRefused = !device.isWifiOn || device.directGroup?.addresses.has(device) || device.failingGroupOperations.includes(operation)
+    if (isRefused) throw new Error(`${operation} failed`)
+  }
+
+  return {
+    async createGroup (ssid, passphrase, is5Ghz) {
+      assertAvailable(is5Ghz ? 'direct-5' : 'direct-2.4')
+      const options = { subnet: '192.168.49', owner: device, isIsolated: device.isolatesClients, ssid, passphrase, is5Ghz }
+      cancelFormation = time.scheduleTimeout(() => { device.directGroup = addNetwork(medium, options) }, wifi.groupDurationMs)
+    },
+
+    async joinGroup (ssid, passphrase) {
+      assertAvailable('join')
+      cancelFormation = time.scheduleTimeout(() => {
+        device.directGroup = findNetwork(medium, device, { ssid, passphrase })
+        device.directGroup?.addStation(device)
+      }, wifi.groupDurationMs)
+    },
+
+    async getGroupOwnerAddress () {
+      const { addresses, owner } = device.directGroup ?? {}
+      return addresses?.has(device) ? addresses.get(owner) : null
+    },
+
+    async startHotspot () {
+      assertAvailable('hotspot')
+      const credentials = { ssid: medium.createId('AndroidShare'), passphrase: medium.createId('passphrase') }
+      addNetwork(medium, { subnet: '10.83.17', owner: device, isIsolated: device.isolatesClients, ...credentials })
+      return credentials
+    },
+
+    async removeGroup () {
+      cancelFormation?.()
+      leaveNetworks(medium, device, (network) => network === device.directGroup || network.owner === device)
+    }
+  }
+}

@@ -1,0 +1,33 @@
+import { createSimulatedRadios } from '#test/fakes/simulated-radios.js'
+import { createVirtualTime } from '#test/fakes/virtual-time.js'
+import { testLinkContract } from '#test/support/link-contract.js'
+
+function createPhones ({ hostPlatform, joinerPlatform, mtu = 185 }) {
+  const time = createVirtualTime()
+  const radios = createSimulatedRadios({ time, ble: { mtu } })
+  const hostClock = time.createClock({ offsetUs: 5_000_000 })
+  const host = radios.addPhone({ platform: hostPlatform, clock: hostClock })
+  const joiner = radios.addPhone({ platform: joinerPlatform })
+  return { hostLink: host.link, joinerLink: joiner.link, hostClock, waitForPromise: time.advanceUntilSettled }
+}
+
+for (const [hostPlatform, joinerPlatform, mtu] of [['ios', 'ios', 185], ['android', 'ios', 23], ['ios', 'android', 517]]) {
+  const linkName = `BLE from ${joinerPlatform} to ${hostPlatform} at MTU ${mtu}`
+  testLinkContract(linkName, () => createPhones({ hostPlatform, joinerPlatform, mtu }))
+}
+
+testLinkContract('the phones’ TCP sockets', () => {
+  const { hostLink, joinerLink, ...others } = createPhones({ hostPlatform: 'ios', joinerPlatform: 'ios' })
+  const serviceName = 'host'
+
+  function advertise (options) {
+    hostLink.wifi.listen({ ...options, serviceName, includesPeerToPeer: true, onListening: () => {} })
+    return hostLink.advertise(options)
+  }
+
+  return {
+    ...others,
+    hostLink: { ...hostLink, advertise },
+    joinerLink: { ...joinerLink, connect: ({ signal }) => joinerLink.wifi.connect({ endpoint: { serviceName }, signal }) }
+  }
+})
