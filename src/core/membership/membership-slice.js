@@ -1,3 +1,103 @@
-import { createSlice } from '@reduxjs/toolkit'
+// This device's role, who else is in the shoot, and what is remembered for the next one.
 
-export const membershipSlice = createSlice({ name: 'membership', initialState: {}, reducers: {} })
+import { createSelector, createSlice } from '@reduxjs/toolkit'
+
+import { isHostRole } from './roles.js'
+
+const NO_SHOOT = { role: null, localSlot: null, host: null, members: [], problem: null }
+
+const omitMember = (members, deviceId) => members.filter((member) => member.deviceId !== deviceId)
+const findMember = (members, deviceId) => members.find((member) => member.deviceId === deviceId)
+
+function removeFromLastShoot (state, deviceId) {
+  if (!state.lastShoot) return
+  const { host, cameraIds } = state.lastShoot
+  state.lastShoot.cameraIds = cameraIds.filter((cameraId) => cameraId !== deviceId)
+  if (host ? host.deviceId === deviceId : state.lastShoot.cameraIds.length === 0) state.lastShoot = null
+}
+
+export const membershipSlice = createSlice({
+  name: 'membership',
+  initialState: {
+    ...NO_SHOOT,
+    radioState: { bluetooth: 'unknown', wifi: 'unknown' },
+    /** `{ role, host: { deviceId, name, role } | null, cameraIds }` of the latest shoot with another device. */
+    lastShoot: null,
+    /** By device id, the slot that a camera last had on this host, and the name that this host's user gave it. */
+    slots: {},
+    labels: {}
+  },
+  reducers: {
+    updateMembership: (state, { payload }) => ({ ...state, ...payload }),
+
+    setRole: (state, { payload: { role, members = [] } }) =>
+      ({ ...state, ...NO_SHOOT, role, members, localSlot: role === 'lead' ? 1 : null }),
+
+    setHost (state, { payload: { deviceId, name, role, slot = null } }) {
+      const connection = state.host?.deviceId === deviceId ? state.host.connection : 'connecting'
+      Object.assign(state, { host: { deviceId, name, role, connection }, localSlot: slot, problem: null })
+      state.lastShoot = { role: state.role, host: { deviceId, name, role }, cameraIds: [] }
+    },
+
+    clearHost: (state, { payload: problem = null }) => ({ ...state, host: null, localSlot: null, problem }),
+
+    addMember (state, { payload: { deviceId, name, role, slot } }) {
+      const connection = findMember(state.members, deviceId)?.connection ?? 'connecting'
+      const member = { deviceId, role, slot, name: state.labels[deviceId] ?? name, connection, isLocal: false }
+      state.members = [...omitMember(state.members, deviceId), member]
+        .sort((left, right) => (left.slot ?? Number.MAX_VALUE) - (right.slot ?? Number.MAX_VALUE))
+      if (slot === null) return
+      const cameras = state.members.filter((other) => other.role === 'camera')
+      state.slots[deviceId] = slot
+      state.lastShoot = { role: state.role, host: null, cameraIds: cameras.map((camera) => camera.deviceId) }
+    },
+
+    setConnection (state, { payload: { deviceId, connection } }) {
+      const peer = state.host?.deviceId === deviceId ? state.host : findMember(state.members, deviceId)
+      if (peer) peer.connection = connection
+    },
+
+    setMemberLabel (state, { payload: { deviceId, name } }) {
+      const member = findMember(state.members, deviceId)
+      if (member) member.name = state.labels[deviceId] = name
+    },
+
+    /** The member left by itself, so the last shoot still includes it. */
+    releaseMember (state, { payload: deviceId }) { state.members = omitMember(state.members, deviceId) },
+
+    deleteMember (state, { payload: deviceId }) {
+      state.members = omitMember(state.members, deviceId)
+      delete state.slots[deviceId]
+      delete state.labels[deviceId]
+      removeFromLastShoot(state, deviceId)
+    }
+  }
+})
+
+export const selectRole = (state) => state.membership.role
+export const selectIsHost = (state) => isHostRole(selectRole(state))
+export const selectLocalSlot = (state) => state.membership.localSlot
+export const selectHost = (state) => state.membership.host
+export const selectMembers = (state) => state.membership.members
+export const selectRadioState = (state) => state.membership.radioState
+
+const BLUETOOTH_PROBLEMS = {
+  off: { code: 'pairing/bluetooth-off', params: {} },
+  denied: { code: 'pairing/bluetooth-denied', params: {} },
+  unsupported: { code: 'pairing/bluetooth-unsupported', params: {} }
+}
+
+export const selectBluetoothProblem = (state) => BLUETOOTH_PROBLEMS[selectRadioState(state).bluetooth] ?? null
+
+/** Why this device cannot reach its host or be reached, or null. A solo camera needs no radio. */
+export function selectMembershipProblem (state) {
+  const needsRadio = selectIsHost(state) || selectHost(state) !== null
+  return (needsRadio ? selectBluetoothProblem(state) : null) ?? state.membership.problem
+}
+
+/** `{ role, hostName, cameraCount }`, or null. A Lead counts as a camera. */
+export const selectLastShoot = createSelector([(state) => state.membership.lastShoot], (lastShoot) => lastShoot && {
+  role: lastShoot.role,
+  hostName: lastShoot.host?.name ?? null,
+  cameraCount: lastShoot.cameraIds.length + (lastShoot.role === 'lead' ? 1 : 0)
+})

@@ -1,0 +1,42 @@
+// What identifies a device: its static key, and the id derived from that key. A name is only a label.
+
+import { decodeHex, encodeHex } from '#core/common/bytes.js'
+import { defineString, findSchemaViolation } from '#core/common/schema.js'
+import { formatUuid } from '#core/common/uuid.js'
+import { createKeyPair } from '#core/crypto/noise-handshake.js'
+import { PEER_ROLES } from '#core/membership/roles.js'
+
+export const MAX_NAME_LENGTH = 40
+export const NAME_SCHEMA = defineString(MAX_NAME_LENGTH)
+export const KIND_SCHEMA = { enum: ['phone', 'tablet', 'watch', 'desktop'] }
+
+const SECRET_NAME = 'identity-key'
+export const METADATA_SCHEMA = {
+  type: 'object',
+  properties: { name: NAME_SCHEMA, kind: KIND_SCHEMA, role: { enum: PEER_ROLES } },
+  required: ['name', 'kind', 'role']
+}
+// Control characters, white space, and the bidirectional controls with which a name could reorder the text around it.
+const SEPARATOR_PATTERN = /[\p{Cc}\s\u202a-\u202e\u2066-\u2069]+/gu
+
+export const deriveDeviceId = (crypto, publicKey) => formatUuid(crypto.computeSha256(publicKey), 8)
+
+/** Returns `name` as one line of at most MAX_NAME_LENGTH code points. It may be empty. */
+export const normalizeName = (name) =>
+  Array.from(name.replace(SEPARATOR_PATTERN, ' ').trim()).slice(0, MAX_NAME_LENGTH).join('').trim()
+
+/** Returns the `{ name, kind, role }` that a peer sent, or throws. Other properties are ignored. */
+export function parseDeviceMetadata (metadata) {
+  const violation = findSchemaViolation(METADATA_SCHEMA, metadata)
+  if (violation) throw new TypeError(`metadata: ${violation}`)
+  return { name: normalizeName(metadata.name) || metadata.kind, kind: metadata.kind, role: metadata.role }
+}
+
+/** Resolves to this device's static key pair, created on first use. A key that cannot be read is never replaced. */
+export async function loadIdentityKeyPair ({ secretStore, crypto }) {
+  const storedKey = await secretStore.getSecret(SECRET_NAME)
+  if (storedKey !== null) return createKeyPair(crypto, decodeHex(storedKey))
+  const keyPair = createKeyPair(crypto)
+  await secretStore.setSecret(SECRET_NAME, encodeHex(keyPair.privateKey))
+  return keyPair
+}

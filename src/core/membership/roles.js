@@ -1,0 +1,7 @@
+// The roles that a device can have in a shoot.
+
+export const HOST_ROLES = ['lead', 'deck']
+export const MEMBER_ROLES = ['camera', 'remote']
+export const PEER_ROLES = [...HOST_ROLES, ...MEMBER_ROLES, 'desktop']
+
+export const isHostRole = (role) => HOST_ROLES.includes(role)
