@@ -5,7 +5,10 @@
 //
 // A new attempt can start from `open`, `failed` or `paired`.
 
-import { createSlice } from '@reduxjs/toolkit'
+import { createSelector, createSlice } from '@reduxjs/toolkit'
+
+import { selectTrustedDevices } from '#core/devices/devices-slice.js'
+import { isHostRole } from '#core/membership/roles.js'
 
 const INITIAL_STATE = {
   phase: 'closed',
@@ -29,3 +32,16 @@ export const pairingSlice = createSlice({
 })
 
 export const selectPairing = (state) => state.pairing
+
+const selectNearbyDevices = createSelector(
+  [(state) => selectPairing(state).nearbyDevices, selectTrustedDevices],
+  (nearbyDevices, trustedDevices) => nearbyDevices.map((device) =>
+    ({ ...device, isTrusted: trustedDevices.some(({ id, trusted }) => trusted && id === device.deviceId) }))
+)
+
+export const selectNearbyHosts = createSelector([selectNearbyDevices], (devices) =>
+  devices.filter(({ role }) => isHostRole(role)))
+
+/** Devices whose join screen is open, and paired devices in range. */
+export const selectNearbyJoiners = createSelector([selectNearbyDevices], (devices) =>
+  devices.filter(({ role, isPairing, isTrusted }) => isTrusted || (isPairing && !isHostRole(role))))

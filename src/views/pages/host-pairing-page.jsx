@@ -1,5 +1,51 @@
+import { useSelector } from 'react-redux'
+
+import { selectLocalDevice } from '#core/devices/devices-slice.js'
+import { selectNearbyJoiners } from '#core/pairing/pairing-slice.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { Badge } from '#views/components/common/badge.jsx'
+import { ListRow } from '#views/components/common/list-row.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
+import { Section } from '#views/components/common/section.jsx'
+import { StatusMessage } from '#views/components/common/status-message.jsx'
+import { CodeDisplay } from '#views/components/pairing/code-display.jsx'
+import { ConfirmationScreen } from '#views/components/pairing/confirmation-screen.jsx'
+import { MemberList } from '#views/components/pairing/member-list.jsx'
+import { PairingProblems } from '#views/components/pairing/pairing-problems.jsx'
+import { usePairingScreen } from '#views/components/pairing/use-pairing-screen.js'
+import { formatShortId, quoteName, ROLE_LABELS } from '#views/texts/device-labels.js'
+
+const TITLE = 'Add a device'
 
 export function HostPairingPage () {
-  return <Screen title='Add a device' />
+  const pairingState = usePairingScreen()
+  const localDevice = useSelector(selectLocalDevice)
+  const nearbyDevices = useSelector(selectNearbyJoiners)
+
+  if (pairingState.isComparingCodes) return <ConfirmationScreen title={TITLE} pairingState={pairingState} />
+
+  return (
+    <Screen title={TITLE}>
+      <PairingProblems>
+        <Section title='Host code'>
+          {pairingState.hostCode && <CodeDisplay label='Host code' code={pairingState.hostCode} />}
+          <AppText color='textSecondary'>
+            On the other device, open Camera or Remote, tap Join a shoot, and pick {quoteName(localDevice.name)} with this code.
+          </AppText>
+        </Section>
+        <Section title='Nearby devices'>
+          {nearbyDevices.length === 0 && <StatusMessage isBusy message='Looking for devices with Join a shoot open' />}
+          {nearbyDevices.map(({ deviceId, name, role, isTrusted }) => (
+            <ListRow
+              key={deviceId}
+              title={name}
+              description={`${ROLE_LABELS[role]} · ${formatShortId(deviceId)}`}
+              trailing={<Badge label={isTrusted ? 'Paired' : 'New'} />}
+            />
+          ))}
+        </Section>
+      </PairingProblems>
+      <MemberList />
+    </Screen>
+  )
 }

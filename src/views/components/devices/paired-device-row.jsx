@@ -1,0 +1,35 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+
+import { Button } from '#views/components/common/button.jsx'
+import { Dialog } from '#views/components/common/dialog.jsx'
+import { ListRow } from '#views/components/common/list-row.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
+import { formatShortId, KIND_LABELS, quoteName } from '#views/texts/device-labels.js'
+import { formatDate } from '#views/texts/format.js'
+
+export function PairedDeviceRow ({ device: { id, name, kind, pairedAt, trusted } }) {
+  const { devices } = useControllers()
+  const [isDialogOpen, setIsDialogOpen] = useState(false)
+  const status = trusted ? `Trusted since ${formatDate(pairedAt)}` : 'Pair again in your next shoot'
+
+  return (
+    <View>
+      <ListRow
+        title={name}
+        description={`${KIND_LABELS[kind]} · ${formatShortId(id)}\n${status}`}
+        trailing={<Button label='Forget' aria-label={`Forget ${name}`} isCompact onPress={() => setIsDialogOpen(true)} />}
+      />
+      {isDialogOpen && (
+        <Dialog
+          title={`Forget ${quoteName(name)}?`}
+          message='It is disconnected now, and needs a new code to connect again. Your takes and recordings are kept.'
+          confirmLabel='Forget'
+          isDestructive
+          onConfirm={() => devices.deleteTrustedDevice(id)}
+          onCancel={() => setIsDialogOpen(false)}
+        />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,31 @@
+import { View } from 'react-native'
+
+import { AppText } from '#views/components/common/app-text.jsx'
+import { createStylesHook } from '#views/styles/theme.js'
+import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+
+/** A screen reader speaks this as six digits, not as one number. */
+export const formatSpokenCode = (code) => Array.from(code).join(', ')
+export const formatGroupedCode = (code) => `${code.slice(0, 3)}\u00a0${code.slice(3)}`
+
+export function CodeDisplay ({ label, code, isTall }) {
+  const styles = useStyles()
+
+  return (
+    <View accessible role='img' aria-label={`${label}: ${formatSpokenCode(code)}`} style={[styles.box, isTall && styles.tall]}>
+      <AppText variant='display' numberOfLines={1} maxFontSizeMultiplier={1.2}>{formatGroupedCode(code)}</AppText>
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  box: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACING.md,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised
+  },
+  tall: { minHeight: 160 }
+}))

@@ -1,0 +1,28 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
+import { useCallback, useEffect } from 'react'
+import { useSelector } from 'react-redux'
+
+import { selectPairing } from '#core/pairing/pairing-slice.js'
+import { useControllers, useServices } from '#views/hooks/use-runtime.js'
+
+/** Keeps pairing open while the screen has focus, and goes back on success unless another joiner is waiting. */
+export function usePairingScreen () {
+  const navigation = useNavigation()
+  const { pairing } = useControllers()
+  const { haptics } = useServices()
+  const state = useSelector(selectPairing)
+  const isFinished = state.phase === 'paired' && state.queuedCount === 0
+
+  useFocusEffect(useCallback(() => {
+    pairing.openPairing()
+    return pairing.closePairing
+  }, [pairing]))
+
+  useEffect(() => {
+    if (!isFinished) return
+    haptics.triggerFeedback('success')
+    navigation.goBack()
+  }, [haptics, isFinished, navigation])
+
+  return { ...state, isComparingCodes: state.phase === 'confirming' || state.phase === 'confirmed' }
+}
