@@ -13,7 +13,8 @@ const LOOKAHEAD_SAMPLE_COUNT = 2 * AUDIO_SAMPLE_RATE
 const START_DELAY_SAMPLE_COUNT = 0.05 * AUDIO_SAMPLE_RATE
 const REFILL_INTERVAL_MS = 200
 
-export function startAudioStream ({ services: { audio, clock, transcoder }, audioPlan, startSample, onError }) {
+export function startAudioStream ({ services, isCameraOpen, audioPlan, startSample, onError }) {
+  const { audio, clock, transcoder: { decodeAudio } } = services
   const disposer = createDisposer()
   let context = null
   let isStopped = false
@@ -30,7 +31,6 @@ export function startAudioStream ({ services: { audio, clock, transcoder }, audi
 
   async function scheduleNextWindow (destination) {
     const endSample = Math.min(scheduledSample + WINDOW_SAMPLE_COUNT, audioPlan.sampleCount)
-    const { decodeAudio } = transcoder
     const chunks = await decodeAudioWindow({ decodeAudio, audioPlan, startSample: scheduledSample, endSample })
     if (isStopped) return
     const earliestSample = Math.ceil(context.currentTime * AUDIO_SAMPLE_RATE) + START_DELAY_SAMPLE_COUNT
@@ -40,7 +40,7 @@ export function startAudioStream ({ services: { audio, clock, transcoder }, audi
   }
 
   async function runStream () {
-    const lease = await audio.acquireContext()
+    const lease = await audio.acquireContext({ isCameraOpen })
     if (isStopped) return lease.release()
     context = lease.context
     const outputNode = context.createGain()

@@ -14,7 +14,7 @@ import { createPlayerPool } from './player-pool.js'
 const TICK_INTERVAL_MS = 16
 
 /** It holds nothing but its state while paused. `frame` is an output frame. */
-export function createPlayback ({ services, fps, onError }) {
+export function createPlayback ({ services, fps, isCameraOpen, onError }) {
   const { audio, clock, system } = services
   const stateChange = createEmitter()
   const streamDisposer = createDisposer()
@@ -46,6 +46,7 @@ export function createPlayback ({ services, fps, onError }) {
     const samplesPerFrame = getSamplesPerFrame(plan.video.frameRate)
     const stream = startAudioStream({
       services,
+      isCameraOpen: isCameraOpen(),
       audioPlan: plan.audio,
       startSample: Math.round(state.frame * samplesPerFrame),
       onError (error) {

@@ -4,7 +4,7 @@
 import { clampValue } from '#core/common/numbers.js'
 import { getFrameRate } from '#core/timecode/frame-rate.js'
 
-const DRIFT_CHECK_INTERVAL_US = 150_000
+const DRIFT_CHECK_INTERVAL_US = 250_000
 const MAX_DRIFT_SECONDS = 0.3
 const CORRECTION_SECONDS = 0.5
 const MAX_RATE_CHANGE = 0.3

@@ -2,9 +2,10 @@
  * The `audio` service: sound output through the Web Audio API. It is stereo, and has no ChannelMergerNode.
  *
  * @typedef {object} Audio
- * @property {() => Promise<{ context: AudioContext, release: () => void }>} acquireContext The app's one context, running
- *   at AUDIO_SAMPLE_RATE until every holder has called `release`. A holder disconnects its own nodes and never closes or
- *   suspends the context. Rejects with `audio/unavailable`.
+ * @property {(options: { isCameraOpen: boolean }) => Promise<{ context: AudioContext, release: () => void }>}
+ *   acquireContext The app's one context, running at AUDIO_SAMPLE_RATE until every holder has called `release` once. A
+ *   holder disconnects its own nodes and never closes or suspends the context. With `isCameraOpen` the system's audio
+ *   session is left as the camera set it, so that the microphone keeps recording. Rejects with `audio/unavailable`.
  * @property {(listener: () => void) => () => void} onInterruption A call or another app took the output, or the
  *   headphones were unplugged.
  */

@@ -2,12 +2,12 @@
  * The `videoPlayer` service: silent video. Players share no clock, so the caller steers each one.
  *
  * @typedef {object} VideoPlayer
- * @property {(props: PlayerProps) => unknown} Player A component that shows one file, muted and scaled to fit. It starts
- *   paused.
+ * @property {(props: PlayerProps) => unknown} Player A component that covers its parent and shows one file, muted and
+ *   scaled to fit. It starts paused.
  *
  * @typedef {object} PlayerProps
  * @property {string} uri From `mediaStore.openUri`; constant while the component is mounted.
- * @property {object} style
+ * @property {boolean} isVisible A hidden player keeps decoding.
  * @property {(handle: PlayerHandle) => void} onLoad Called once the file can seek.
  * @property {(cause: unknown) => void} onError The file cannot be opened or decoded.
  *

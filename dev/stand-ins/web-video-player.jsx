@@ -1,0 +1,44 @@
+// The `videoPlayer` service on a video element.
+
+import { getFrameRate } from '#core/timecode/frame-rate.js'
+
+// Chromium shows a neighbouring frame after a seek to the start or the middle of a frame.
+const SEEK_BIAS_FRAMES = 0.25
+const VIDEO_STYLE = { position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: 'contain' }
+
+function createHandle (video, onError) {
+  return {
+    getPositionUs: async () => Math.round(video.currentTime * 1e6),
+
+    seekToFrame: (frame, fps) => new Promise((resolve) => {
+      const { numerator, denominator } = getFrameRate(fps)
+      video.addEventListener('seeked', resolve, { once: true })
+      video.currentTime = (frame + SEEK_BIAS_FRAMES) * denominator / numerator
+    }),
+
+    setRate (rate) {
+      // `play` would rewind a video that has ended.
+      if (rate === 0 || video.ended) return video.pause()
+      video.playbackRate = rate
+      // A pause before playback has begun rejects with AbortError.
+      video.play().catch((error) => { if (error.name !== 'AbortError') onError(error) })
+    }
+  }
+}
+
+function Player ({ uri, isVisible, onLoad, onError }) {
+  return (
+    <video
+      src={uri}
+      muted
+      playsInline
+      preload='auto'
+      aria-hidden={!isVisible}
+      style={{ ...VIDEO_STYLE, opacity: isVisible ? 1 : 0 }}
+      onLoadedData={({ target }) => onLoad(createHandle(target, onError))}
+      onError={({ target }) => onError(target.error)}
+    />
+  )
+}
+
+export const webVideoPlayer = { Player }

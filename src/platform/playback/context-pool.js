@@ -1,0 +1,34 @@
+// One reference-counted AudioContext: created on first use, and suspended while nothing holds it.
+
+import { AppError } from '#core/common/app-error.js'
+import { createSerialQueue } from '#core/common/serial-queue.js'
+import { AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
+
+export function createContextPool ({ AudioContext, logger, onActiveChange }) {
+  const queue = createSerialQueue()
+  let context = null
+  let holderCount = 0
+
+  async function removeHolder () {
+    if (--holderCount > 0) return
+    onActiveChange?.(false)
+    await context.suspend()
+  }
+
+  function release () {
+    queue.enqueueTask(removeHolder).catch((error) => logger.warn('AudioContext.suspend failed', error))
+  }
+
+  return {
+    acquireContext: () => queue.enqueueTask(async () => {
+      try {
+        context ??= new AudioContext({ sampleRate: AUDIO_SAMPLE_RATE })
+        await context.resume()
+      } catch (cause) {
+        throw new AppError('audio/unavailable', `AudioContext did not start: ${cause.message}`, { cause })
+      }
+      if (++holderCount === 1) onActiveChange?.(true)
+      return { context, release }
+    })
+  }
+}
