@@ -1,0 +1,55 @@
+// A Kalman filter of offset and skew. A measurement counts by how close its delay is to the path's minimum, because
+// only the excess can be one-sided. Queues, stalls and a spell on BLE therefore barely move the estimate.
+
+const INITIAL_SKEW_VARIANCE = 100e-6 ** 2
+// The skew is modelled as a random walk of 1 ppm in a minute, which covers a phone that is warming up.
+const SKEW_VARIANCE_PER_US = 1e-6 ** 2 / 60e6
+const TIMESTAMP_NOISE_US = 10
+// The distance from the lowest delay to the one of this rank shows how well the minimum itself is known.
+const NOISE_RANK = 3
+
+/** Returns `state` carried forward to `atUs`. */
+export function predictState (state, atUs) {
+  const { offsetUs, skew, offsetVariance, covariance, skewVariance } = state
+  const elapsedUs = atUs - state.atUs
+  const wanderVariance = SKEW_VARIANCE_PER_US * Math.abs(elapsedUs)
+  return {
+    atUs,
+    offsetUs: offsetUs + skew * elapsedUs,
+    skew,
+    offsetVariance: offsetVariance + elapsedUs * (2 * covariance + elapsedUs * (skewVariance + wanderVariance / 3)),
+    covariance: covariance + elapsedUs * (skewVariance + wanderVariance / 2),
+    skewVariance: skewVariance + wanderVariance
+  }
+}
+
+function correctState ({ atUs, offsetUs, skew, offsetVariance, covariance, skewVariance }, measuredUs, variance) {
+  const offsetGain = offsetVariance / (offsetVariance + variance)
+  const skewGain = covariance / (offsetVariance + variance)
+  return {
+    atUs,
+    offsetUs: offsetUs + offsetGain * (measuredUs - offsetUs),
+    skew: skew + skewGain * (measuredUs - offsetUs),
+    offsetVariance: offsetGain * variance,
+    covariance: skewGain * variance,
+    skewVariance: skewVariance - skewGain * covariance
+  }
+}
+
+/**
+ * @param {{ atUs: number, offsetUs: number, delayUs: number }[]} midpoints In time order; at least one.
+ * @param {{ skew: number, skewVariance: number }} [prior] What was known of the skew before them.
+ */
+export function filterMidpoints (midpoints, { skew = 0, skewVariance = INITIAL_SKEW_VARIANCE } = {}) {
+  const delaysUs = Float64Array.from(midpoints, ({ delayUs }) => delayUs).sort()
+  const [minDelayUs] = delaysUs
+  const noiseUs = TIMESTAMP_NOISE_US + delaysUs[Math.min(NOISE_RANK, delaysUs.length - 1)] - minDelayUs
+  let state = null
+  for (const { atUs, offsetUs, delayUs } of midpoints) {
+    const variance = (delayUs - minDelayUs + noiseUs) ** 2
+    state = state
+      ? correctState(predictState(state, atUs), offsetUs, variance)
+      : { atUs, offsetUs, skew, offsetVariance: variance, covariance: 0, skewVariance }
+  }
+  return { ...state, minDelayUs, noiseUs }
+}
