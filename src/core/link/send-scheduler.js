@@ -46,7 +46,7 @@ export function createSendScheduler ({ clock, getRoundTripUs, transmitFrame }) {
   }
 
   function flushQueue (nowUs) {
-    while (sentBytes - ackedBytes < windowBytes) { // eslint-disable-line no-unmodified-loop-condition
+    while (sentBytes - ackedBytes < windowBytes) {
       const message = queue.dequeueMessage(nowUs, filePause !== null)
       if (!message) break
       transmitMessage(message)
