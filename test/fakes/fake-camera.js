@@ -13,7 +13,7 @@ import { startFakeRecording } from './fake-camera-recording.js'
 import { FAKE_PROXY_BYTES_PER_SECOND } from './fake-transcoder.js'
 
 const BUILT_IN_MICROPHONE = { id: BUILT_IN_MICROPHONE_ID, name: 'Built-in microphone', kind: 'builtIn' }
-const STREAM_NAMES = ['PreviewFrames', 'PixelFrames', 'MonitorFrames', 'AudioLevel', 'AudioSamples']
+const STREAM_NAMES = ['PreviewFrames', 'MonitorFrames', 'AudioLevel', 'AudioSamples']
 
 export const createFakeCapabilities = ({ supportsLiveProxy = true, fpsValues = CAMERA_FPS_VALUES } = {}) => ({
   lenses: [{

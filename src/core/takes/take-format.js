@@ -39,7 +39,9 @@ const CLIP_SCHEMA = defineObject({
   hasExternalMic: BOOLEAN_SCHEMA
 }, {
   proxyId: defineNullable(UUID_SCHEMA),
-  verifiedPath: defineNullable(STRING_SCHEMA)
+  rejectedProxyId: UUID_SCHEMA,
+  isProxyComplete: BOOLEAN_SCHEMA,
+  isProxyVerified: BOOLEAN_SCHEMA
 })
 
 export const TAKE_FORMAT = {

@@ -1,0 +1,42 @@
+// The stored form of a Recording: one full-quality file on this device. docs/transfers.md describes each field.
+
+import {
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA
+} from '#core/common/schema.js'
+import { CODECS, COLOURS } from '#core/services/camera-settings.js'
+import { CAMERA_FPS_VALUES } from '#core/timecode/frame-rate.js'
+
+const FILE_PROPERTIES = {
+  id: UUID_SCHEMA,
+  createdAt: { type: 'string' },
+  path: { type: 'string' },
+  status: { enum: ['recording', 'unrecovered', 'complete', 'damaged'] },
+  sizeBytes: COUNT_SCHEMA,
+  width: COUNT_SCHEMA,
+  height: COUNT_SCHEMA,
+  hasCopy: BOOLEAN_SCHEMA
+}
+
+const VIDEO_PROPERTIES = {
+  type: { const: 'video' },
+  fps: { enum: CAMERA_FPS_VALUES },
+  colour: { enum: COLOURS },
+  codec: { enum: CODECS },
+  hasExternalMic: BOOLEAN_SCHEMA,
+  durationMs: { type: 'number' },
+  offsetMs: { type: 'number' },
+  skewPpm: { type: 'number' },
+  take: defineObject({
+    id: UUID_SCHEMA,
+    number: COUNT_SCHEMA,
+    createdAt: { type: 'string' },
+    hostDeviceId: defineNullable(UUID_SCHEMA),
+    slot: defineNullable(SLOT_SCHEMA),
+    fps: { enum: CAMERA_FPS_VALUES },
+    startTC: COUNT_SCHEMA
+  }),
+  isProxyNeeded: BOOLEAN_SCHEMA,
+  proxy: defineNullable(defineObject({ id: UUID_SCHEMA, sizeBytes: defineNullable(COUNT_SCHEMA) }))
+}
+
+export const RECORDING_FORMAT = { version: 1, schema: defineObject({ ...FILE_PROPERTIES, ...VIDEO_PROPERTIES }) }
