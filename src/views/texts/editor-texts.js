@@ -1,1 +1,50 @@
-export const EDITOR_TEXTS = {}
+import { formatBytes } from './format.js'
+
+export const EDITOR_TEXTS = {
+  'editor/no-picture': ({ slot }) => ({
+    tone: 'info',
+    title: `Camera ${slot} has no picture here`,
+    message: 'Choose another camera, or move to a part that it recorded.'
+  }),
+  'editor/empty-edit': {
+    tone: 'info',
+    title: 'That would delete the whole video',
+    message: 'Split it or select a range first, then delete that part.'
+  },
+  'editor/damaged-proxy': ({ slot }) => ({
+    title: `The copy from camera ${slot} is damaged`,
+    message: `Use another camera for its picture and sound. Your edit is kept, and so is the full file on camera ${slot}.`
+  }),
+  'audio/unavailable': { title: 'Sound is not available', message: 'End any call that is using it, then try again.' },
+
+  'export/no-video': { title: 'There is no video to export', message: 'Bring the cameras nearby to collect their copies.' },
+  'export/no-space': ({ requiredBytes, freeBytes }) => ({
+    title: 'Not enough storage to export',
+    message: `The video needs about ${formatBytes(requiredBytes)}, and as much again in your photo library. ` +
+      `${formatBytes(freeBytes)} is free. Free up space, then try again. Your edit is kept.`
+  }),
+  'export/recording': { tone: 'warning', title: 'This phone is recording', message: 'Export once the take has stopped.' },
+  'transcoder/cancelled': { tone: 'info', title: 'Export cancelled', message: 'No file was saved. Your edit is kept.' },
+  'transcoder/damaged-source': {
+    title: 'A video file is damaged',
+    message: 'Use another camera for that part. The full files on the cameras are not changed.'
+  },
+  'transcoder/interrupted': {
+    title: 'The video was interrupted',
+    message: 'Try again, and keep Tallycut on screen until it finishes. Nothing is lost.'
+  },
+  'transcoder/failed': { title: 'The video could not be made', message: 'Close other apps, then try again. Nothing is lost.' },
+
+  'photo-library/denied': {
+    title: 'Tallycut cannot add to your photo library',
+    message: 'Allow it to add photos in the system settings, then try again.',
+    hasSettingsLink: true
+  },
+  'photo-library/save-failed': {
+    title: 'Could not save to your photo library',
+    message: 'Check the free space on this device, then try again.'
+  },
+  'documents/save-failed': { title: 'Could not save to Files', message: 'Check the free space there, or choose another place.' },
+  'documents/read-failed': { title: 'That file could not be opened', message: 'Download it to this device, then choose it again.' },
+  'share/failed': { title: 'Could not share', message: 'Check the free space on this device, then try again.' }
+}

@@ -1,0 +1,38 @@
+// Runs a take's render plan into a file. An export that cannot fit is refused before it starts, and one that would
+// compete with a recording for the encoder gives way.
+
+import { AppError } from '#core/common/app-error.js'
+import { subscribeToSelector } from '#core/common/store-subscription.js'
+import { selectRenderPlan } from '#core/editor/editor-selectors.js'
+import { attributeProxyError } from '#core/editor/proxy-errors.js'
+import { selectIsRecording } from '#core/recordings/recordings-slice.js'
+import { estimateOutputBytes } from '#core/render-plan/render-plan.js'
+
+export const EXPORT_DIRECTORY = 'exports'
+
+/** @returns {Promise<{ path: string, fileName: string, sizeBytes: number }>} */
+export async function renderTake ({ store, services: { mediaStore, transcoder }, take, abortController, onProgress }) {
+  const plan = selectRenderPlan(take)
+  if (plan.video.frameCount === 0) throw new AppError('export/no-video', `take ${take.id} has frameCount 0`)
+
+  await mediaStore.remove(EXPORT_DIRECTORY)
+  const params = { requiredBytes: estimateOutputBytes(plan), freeBytes: await mediaStore.freeBytes() }
+  if (params.requiredBytes > params.freeBytes) {
+    throw new AppError('export/no-space', `requiredBytes ${params.requiredBytes} exceeds ${params.freeBytes}`, { params })
+  }
+
+  const createRecordingError = () => new AppError('export/recording', `take ${take.id} cannot render during a recording`)
+  if (selectIsRecording(store.getState())) throw createRecordingError()
+  const unsubscribe = subscribeToSelector(store, selectIsRecording, () => abortController.abort())
+
+  const fileName = `Tallycut-Take-${take.number}.mp4`
+  const path = `${EXPORT_DIRECTORY}/${fileName}`
+  try {
+    await transcoder.exportVideo({ plan, outputPath: path, signal: abortController.signal, onProgress })
+  } catch (error) {
+    throw selectIsRecording(store.getState()) ? createRecordingError() : attributeProxyError(error, take)
+  } finally {
+    unsubscribe()
+  }
+  return { path, fileName, sizeBytes: await mediaStore.getSizeBytes(path) }
+}

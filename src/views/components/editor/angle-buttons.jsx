@@ -1,0 +1,65 @@
+import { Pressable, View } from 'react-native'
+
+import { findAtOutputFrame } from '#core/editor/timeline.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { createStylesHook, useColors } from '#views/styles/theme.js'
+import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+
+import { usePlaybackValue } from './use-playback.js'
+
+/** One button for each camera. The one chosen at the playhead is outlined, and one with no picture there is dashed. */
+export function AngleButtons ({ cameras, playback, timeline, onSelect }) {
+  const styles = useStyles()
+  const colors = useColors()
+  const span = usePlaybackValue(playback, ({ frame }) => findAtOutputFrame(timeline.spans, frame))
+
+  return (
+    <View style={styles.row}>
+      {cameras.map(({ slot, name }) => {
+        const hasPicture = span.placements.some(({ clip }) => clip.slot === slot)
+        const color = hasPicture ? 'text' : 'textSecondary'
+        return (
+          <Pressable
+            key={slot}
+            role='button'
+            aria-label={`Switch to camera ${slot}, ${hasPicture ? name : 'no picture here'}`}
+            aria-selected={slot === span.slot}
+            style={({ pressed }) => [
+              styles.button,
+              !hasPicture && styles.missing,
+              slot === span.slot && styles.selected,
+              pressed && styles.pressed
+            ]}
+            onPress={() => onSelect(slot)}
+          >
+            <AppText variant='title' color={color} maxFontSizeMultiplier={1.2}>{slot}</AppText>
+            <View style={styles.caption}>
+              <View style={[styles.swatch, { backgroundColor: colors.slotColors[slot - 1] }]} />
+              <AppText variant='label' color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
+                {hasPicture ? name : 'None'}
+              </AppText>
+            </View>
+          </Pressable>
+        )
+      })}
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    padding: SPACING.xs - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised
+  },
+  missing: { borderStyle: 'dashed', backgroundColor: colors.surface },
+  selected: { padding: SPACING.xs - 2 * BORDER_WIDTH, borderWidth: 2 * BORDER_WIDTH, borderColor: colors.text },
+  pressed: { backgroundColor: colors.surfacePressed },
+  caption: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  swatch: { width: SPACING.sm, height: SPACING.sm },
+  name: { flexShrink: 1 }
+}))

@@ -1,0 +1,70 @@
+import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line'
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line'
+import { useState } from 'react'
+
+import { canRedoEdit, canUndoEdit } from '#core/editor/edit-history.js'
+import { findAtOutputFrame } from '#core/editor/timeline.js'
+import { formatTimecode } from '#core/timecode/timecode.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { ButtonRow } from '#views/components/common/button-row.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { Dialog } from '#views/components/common/dialog.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
+
+import { usePlaybackValue } from './use-playback.js'
+
+/** `onEdit` receives the type of an edit at the playhead. */
+export function EditButtons ({ playback, timeline, isSelecting, onToggleSelection, onEdit }) {
+  const [isTrimDialogOpen, setIsTrimDialogOpen] = useState(false)
+  const canSplit = usePlaybackValue(playback, ({ frame, isPlaying }) =>
+    isPlaying || frame > findAtOutputFrame(timeline.segments, frame).outputStartFrame)
+
+  function openTrimDialog () {
+    playback.pause()
+    setIsTrimDialogOpen(true)
+  }
+
+  function closeTrimDialog (type) {
+    setIsTrimDialogOpen(false)
+    if (type) onEdit(type)
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        <Button label='Range' isCompact isSelected={isSelecting} onPress={onToggleSelection} />
+        <Button label='Split' isCompact disabled={isSelecting || !canSplit} onPress={() => onEdit('cut')} />
+        <Button label='Delete' isCompact onPress={() => onEdit('delete')} />
+        <Button label='Trim' isCompact disabled={isSelecting} onPress={openTrimDialog} />
+      </ButtonRow>
+      {isSelecting && (
+        <AppText variant='caption' color='textSecondary'>Move the playhead to the other end, then tap a camera or Delete.</AppText>
+      )}
+      {isTrimDialogOpen && <TrimDialog frame={playback.getState().frame} timeline={timeline} onClose={closeTrimDialog} />}
+    </>
+  )
+}
+
+function TrimDialog ({ frame, timeline: { fps, frameCount }, onClose }) {
+  return (
+    <Dialog
+      title={`Trim to ${formatTimecode({ frame, fps })}`}
+      message='Remove everything before the playhead, or everything after it.'
+      onCancel={() => onClose()}
+    >
+      <Button label='Trim start' icon={ArrowRightToLine} disabled={frame === 0} onPress={() => onClose('trimStart')} />
+      <Button label='Trim end' icon={ArrowLeftToLine} disabled={frame === frameCount - 1} onPress={() => onClose('trimEnd')} />
+    </Dialog>
+  )
+}
+
+export function HistoryButtons ({ take }) {
+  const { editor } = useControllers()
+
+  return (
+    <ButtonRow>
+      <Button label='Undo' disabled={!canUndoEdit(take)} onPress={() => editor.undoEdit(take.id)} />
+      <Button label='Redo' disabled={!canRedoEdit(take)} onPress={() => editor.redoEdit(take.id)} />
+    </ButtonRow>
+  )
+}

@@ -1,0 +1,81 @@
+import { useState } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { selectTimeline } from '#core/editor/editor-selectors.js'
+import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
+import { useControllers, useServices } from '#views/hooks/use-runtime.js'
+import { SPACING } from '#views/styles/tokens.js'
+
+import { AngleButtons } from './angle-buttons.jsx'
+import { EditButtons, HistoryButtons } from './edit-buttons.jsx'
+import { Picture } from './picture.jsx'
+import { SoundSection } from './sound-section.jsx'
+import { TimelinePanel } from './timeline-panel.jsx'
+import { TransportBar } from './transport-bar.jsx'
+
+/** The Editor for a take that has video. One tree serves both orientations, so a rotation keeps the players and zoom. */
+export function EditorWorkspace ({ take, playback }) {
+  const { editor } = useControllers()
+  const { haptics } = useServices()
+  const isLandscape = useIsLandscape()
+  const timeline = selectTimeline(take)
+  const cameras = [...take.cameras].sort((left, right) => left.slot - right.slot)
+
+  // A selection belongs to one timeline, so any edit, undo or redo ends it.
+  const [selection, setSelection] = useState(null)
+  const anchorFrame = selection?.timeline === timeline ? selection.anchorFrame : null
+  const toggleSelection = () => setSelection(anchorFrame === null ? { timeline, anchorFrame: playback.getState().frame } : null)
+
+  function applyEdit (type, slot) {
+    haptics.triggerFeedback('selection')
+    editor.applyEdit(take.id, { type, slot, anchorFrame, frame: playback.getState().frame })
+  }
+
+  const layout = isLandscape ? landscapeStyles : portraitStyles
+  const transportBar = <TransportBar playback={playback} timeline={timeline} anchorFrame={anchorFrame} />
+
+  return (
+    <View style={layout.workspace}>
+      <View style={layout.viewer}>
+        <Picture playback={playback} clips={take.clips} style={layout.picture} />
+        <View style={layout.timeline}>
+          {!isLandscape && transportBar}
+          <TimelinePanel take={take} playback={playback} timeline={timeline} anchorFrame={anchorFrame} />
+        </View>
+      </View>
+      <ScrollView style={layout.controls} contentContainerStyle={styles.controlsContent}>
+        {isLandscape && transportBar}
+        <AngleButtons cameras={cameras} playback={playback} timeline={timeline} onSelect={(slot) => applyEdit('reswitch', slot)} />
+        <EditButtons
+          playback={playback}
+          timeline={timeline}
+          isSelecting={anchorFrame !== null}
+          onToggleSelection={toggleSelection}
+          onEdit={applyEdit}
+        />
+        {isLandscape && <HistoryButtons take={take} />}
+        <SoundSection take={take} cameras={cameras} />
+        {!isLandscape && <HistoryButtons take={take} />}
+      </ScrollView>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  controlsContent: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm }
+})
+
+const portraitStyles = StyleSheet.create({
+  workspace: { flex: 1 },
+  viewer: { flexGrow: 1 },
+  picture: { flexGrow: 1, minHeight: 160 },
+  timeline: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  controls: { flexGrow: 0 }
+})
+
+const landscapeStyles = StyleSheet.create({
+  workspace: { flex: 1, flexDirection: 'row' },
+  viewer: { flex: 1, paddingLeft: SPACING.md },
+  picture: { flex: 1 },
+  controls: { flexGrow: 0, width: 352 }
+})

@@ -1,0 +1,62 @@
+import FolderDown from 'lucide-react-native/icons/folder-down'
+import Share from 'lucide-react-native/icons/share'
+import { useSelector } from 'react-redux'
+
+import { selectRenderPlan } from '#core/editor/editor-selectors.js'
+import { selectExport, selectIsExportBusy } from '#core/export/export-slice.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { ButtonRow } from '#views/components/common/button-row.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { ProgressBar } from '#views/components/common/progress-bar.jsx'
+import { Sheet } from '#views/components/common/sheet.jsx'
+import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+import { useKeepAwake } from '#views/hooks/use-keep-awake.js'
+import { useControllers } from '#views/hooks/use-runtime.js'
+import { formatBytes, formatDuration } from '#views/texts/format.js'
+
+/** The progress and the result of the export of `take`. It cannot be dismissed while the export is busy. */
+export function ExportSheet ({ take }) {
+  const { exporter } = useControllers()
+  const exportState = useSelector(selectExport)
+  const isBusy = useSelector(selectIsExportBusy)
+  const { status, takeId, fraction, file, problem } = exportState
+  useKeepAwake(isBusy)
+  if (takeId !== take.id) return null
+
+  const { durationUs, video } = selectRenderPlan(take)
+  const facts = [`${video.width}×${video.height}`, formatDuration(durationUs / 1000), file && formatBytes(file.sizeBytes)]
+
+  return (
+    <Sheet title={`Export Take ${take.number}`} onClose={isBusy ? undefined : exporter.closeExport}>
+      <AppText color='textSecondary'>{facts.filter(Boolean).join(' · ')}</AppText>
+      {problem && <ProblemAlert problem={problem} />}
+      {status === 'rendering' && (
+        <>
+          <AppText variant='title'>{Math.round(fraction * 100)}%</AppText>
+          <ProgressBar label='Export progress' fraction={fraction} />
+          <AppText color='textSecondary'>Keep Tallycut on screen until it finishes.</AppText>
+          <Button label='Cancel' onPress={() => exporter.cancelExport()} />
+        </>
+      )}
+      {status === 'failed' && <Button label='Export again' variant='primary' onPress={() => exporter.startExport(take.id)} />}
+      {file && <Destinations {...exportState} isBusy={isBusy} />}
+    </Sheet>
+  )
+}
+
+function Destinations ({ isInPhotoLibrary, isInFiles, isBusy }) {
+  const { exporter } = useControllers()
+  const destinationText = [isInPhotoLibrary && 'your photo library', isInFiles && 'Files'].filter(Boolean).join(' and ')
+  const unsavedText = isBusy ? 'Saving…' : 'The video is ready, but not saved yet'
+
+  return (
+    <>
+      <AppText variant='heading' aria-live='polite'>{destinationText ? `Saved to ${destinationText}` : unsavedText}</AppText>
+      {!isInPhotoLibrary && <Button label='Save to photo library' disabled={isBusy} onPress={() => exporter.saveToPhotoLibrary()} />}
+      <ButtonRow>
+        <Button label='Save to Files' icon={FolderDown} disabled={isBusy} onPress={() => exporter.saveToFiles()} />
+        <Button label='Share' icon={Share} variant='primary' disabled={isBusy} onPress={() => exporter.shareExport()} />
+      </ButtonRow>
+    </>
+  )
+}

@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
+
+import { StatusMessage } from '#views/components/common/status-message.jsx'
+import { useServices } from '#views/hooks/use-runtime.js'
+import { createStylesHook, useColors } from '#views/styles/theme.js'
+import { getCodeText } from '#views/texts/code-texts.js'
+
+import { usePlaybackValue } from './use-playback.js'
+
+/** The picture at the playhead: a stack of players, of which playback shows one. */
+export function Picture ({ playback, clips, style }) {
+  const styles = useStyles()
+  const colors = useColors()
+  const players = usePlaybackValue(playback, (state) => state.players)
+  const visiblePlayer = players.find(({ isVisible }) => isVisible)
+  const damagedClip = visiblePlayer?.hasFailed && clips.find(({ proxyPath }) => proxyPath === visiblePlayer.path)
+
+  return (
+    <View style={[styles.picture, style]}>
+      {players.map((player) => <ProxyPlayer key={player.id} playback={playback} {...player} />)}
+      {!visiblePlayer && <ActivityIndicator aria-label='Loading the video' color={colors.text} />}
+      {damagedClip && (
+        <View style={[StyleSheet.absoluteFill, styles.picture]}>
+          <StatusMessage {...getCodeText({ code: 'editor/damaged-proxy', params: { slot: damagedClip.slot } })} />
+        </View>
+      )}
+    </View>
+  )
+}
+
+function ProxyPlayer ({ playback, id, path, isVisible }) {
+  const { mediaStore, videoPlayer: { Player } } = useServices()
+  const [uri, setUri] = useState(null)
+
+  useEffect(() => {
+    const opening = mediaStore.openUri(path).catch((error) => playback.reportPlayerError(id, error))
+    opening.then((file) => setUri(file?.uri))
+    return () => { opening.then((file) => file?.release()) }
+  }, [mediaStore, playback, id, path])
+
+  return uri && (
+    <Player
+      uri={uri}
+      isVisible={isVisible}
+      onLoad={(handle) => playback.attachPlayer(id, handle)}
+      onError={(cause) => playback.reportPlayerError(id, cause)}
+    />
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  picture: { justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.letterbox }
+}))
