@@ -1,6 +1,7 @@
 // The one table of messages that peers exchange. A type that is absent here is refused.
 
 import { CLOCK_MESSAGE_TYPES } from './clock/clock-message-types.js'
+import { FILE_MESSAGE_TYPES } from './file-transfer/file-message-types.js'
 import { MEMBERSHIP_MESSAGE_TYPES } from './membership/membership-message-types.js'
 import { ROUTE_MESSAGE_TYPES } from './route/route-message-types.js'
 import { SESSION_MESSAGE_TYPES } from './session/session-message-types.js'
@@ -8,6 +9,7 @@ import { TRANSFER_MESSAGE_TYPES } from './transfers/transfer-message-types.js'
 
 export const MESSAGE_TYPES = {
   ...CLOCK_MESSAGE_TYPES,
+  ...FILE_MESSAGE_TYPES,
   ...MEMBERSHIP_MESSAGE_TYPES,
   ...ROUTE_MESSAGE_TYPES,
   ...SESSION_MESSAGE_TYPES,
