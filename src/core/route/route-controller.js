@@ -1,3 +1,85 @@
-export function createRouteController () {
-  return {}
+// Moves the shoot from BLE to Wi-Fi and keeps it there. The hub falls back to BLE by itself; this controller notices
+// and restores Wi-Fi. Every event leads to one reconciliation from the current facts, so none can be missed or misordered.
+
+import { createDisposer } from '#core/common/disposer.js'
+import { subscribeToSelector } from '#core/common/store-subscription.js'
+import { selectLocalDevice } from '#core/devices/devices-slice.js'
+import { selectHost, selectIsHost, selectMembers } from '#core/membership/membership-slice.js'
+import { selectIsRolling } from '#core/session/session-selectors.js'
+
+import { createHostRoute } from './host-route.js'
+import { createMemberRoute } from './member-route.js'
+import { MAX_ADDRESS_COUNT } from './route-message-types.js'
+import { routeSlice, selectRouteState } from './route-slice.js'
+
+const RADIO_PROBLEM_CODES = { off: 'route/wifi-off', denied: 'route/wifi-denied' }
+const PROGRESS_CODES = ['route/connecting', 'route/joining', 'route/after-take']
+
+const selectHostId = (state) => selectIsHost(state) ? selectLocalDevice(state).id : selectHost(state)?.deviceId
+
+export function createRouteController ({ store, services, hub, membership }) {
+  const { link } = services
+  const disposer = createDisposer()
+  let roleRoute = null
+  let retryCount = 0
+
+  const isRolling = () => selectIsRolling(store.getState())
+
+  function publishState (routeState) {
+    if (JSON.stringify(routeState) === JSON.stringify(selectRouteState(store.getState()))) return
+    store.dispatch(routeSlice.actions.setRouteState(routeState))
+  }
+
+  function buildProblem ({ deviceId, code, plan: { route, group } }) {
+    const state = store.getState()
+    const isLocal = deviceId === selectLocalDevice(state).id
+    const params = {
+      name: isLocal ? null : selectMembers(state).find((member) => member.deviceId === deviceId)?.name,
+      ssid: group?.ssid,
+      passphrase: group?.passphrase,
+      isForwarded: route?.kind === 'group' && ![deviceId, selectHostId(state)].includes(route.ownerId)
+    }
+    return { deviceId, isLocal, isProgress: PROGRESS_CODES.includes(code), code, params }
+  }
+
+  function reconcileRoute () {
+    const networkInfo = roleRoute && link.wifi.getNetworkInfo()
+    if (!networkInfo) return publishState(routeSlice.getInitialState())
+    const radioProblemCode = RADIO_PROBLEM_CODES[link.getRadioState().wifi] ?? null
+    const network = { ...networkInfo, isWifiOn: !radioProblemCode, addresses: networkInfo.addresses.slice(0, MAX_ADDRESS_COUNT) }
+    const { plan, problemCodes } = roleRoute.reconcileRoute({ network, radioProblemCode, retryCount, isRolling })
+    const problems = Object.entries(problemCodes).flatMap(([deviceId, code]) => code ? buildProblem({ deviceId, code, plan }) : [])
+    publishState({ kind: plan.route?.kind ?? null, problems })
+  }
+
+  function handleHostChange (hostId) {
+    const localDeviceId = selectLocalDevice(store.getState()).id
+    const createRoute = hostId === localDeviceId ? createHostRoute : createMemberRoute
+    roleRoute?.dispose()
+    roleRoute = hostId ? createRoute({ services, hub, membership, hostId, localDeviceId, onChange: reconcileRoute }) : null
+    reconcileRoute()
+  }
+
+  if (link.wifi) {
+    disposer.add(
+      subscribeToSelector(store, selectHostId, handleHostChange),
+      subscribeToSelector(store, selectIsRolling, reconcileRoute),
+      ...[link.wifi.onNetworkChange, link.onRadioStateChange, hub.onPeerLost, hub.onTransportChange]
+        .map((subscribe) => subscribe(reconcileRoute))
+    )
+  }
+
+  return {
+    /** Forgets every failure and tries again at once, which may repeat a prompt that the user declined. */
+    retryWifi () {
+      retryCount++
+      reconcileRoute()
+    },
+
+    dispose () {
+      disposer.dispose()
+      roleRoute?.dispose()
+      roleRoute = null
+    }
+  }
 }

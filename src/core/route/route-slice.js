@@ -1,3 +1,25 @@
+// Which Wi-Fi path the shoot uses, and why a connected device is not on it yet.
+
 import { createSlice } from '@reduxjs/toolkit'
 
-export const routeSlice = createSlice({ name: 'route', initialState: {}, reducers: {} })
+export const routeSlice = createSlice({
+  name: 'route',
+  initialState: {
+    /** Null, 'shared-network', 'peer-to-peer' or 'group'. */
+    kind: null,
+    /** `{ deviceId, isLocal, isProgress, code, params }` for each device that has only BLE. */
+    problems: []
+  },
+  reducers: {
+    setRouteState: (state, { payload }) => payload
+  }
+})
+
+export const selectRouteState = (state) => state.route
+export const selectRouteKind = (state) => state.route.kind
+export const selectWifiProblems = (state) => state.route.problems
+
+/** Why the connection to the peer `deviceId` is on BLE, or null. */
+export function selectWifiProblem (state, deviceId) {
+  return selectWifiProblems(state).find((problem) => problem.isLocal || problem.deviceId === deviceId) ?? null
+}

@@ -72,9 +72,10 @@
  *   signal: AbortSignal }) => Promise<{ ssid: string, passphrase: string, ownerAddress: string }>} createGroup Makes
  *   this device the access point of a Wi-Fi Direct group on that band in GHz, or of a local-only hotspot, for which the
  *   system chooses other credentials. Rejects with `link/group-failed` or `link/cancelled`.
- * @property {(options: { ssid: string, passphrase: string, signal: AbortSignal }) => Promise<void>} joinGroup It may
- *   wait on a system prompt, and may resolve although the device never gets an address. Rejects with
- *   `link/join-failed`, `link/join-denied` or `link/cancelled`.
+ * @property {(options: { ssid: string, passphrase: string, isRecording: () => boolean, signal: AbortSignal }) =>
+ *   Promise<void>} joinGroup It may wait on a system prompt, though never on one that pauses the app while
+ *   `isRecording()`, and may resolve although the device never gets an address. Rejects with `link/join-failed`,
+ *   `link/join-denied` or `link/cancelled`.
  * @property {() => void} leaveGroup Removes or leaves the group, if any.
  */
 

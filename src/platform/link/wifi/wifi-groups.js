@@ -55,7 +55,7 @@ export function createWifiGroups ({ wifiModule, groupModule, radioMonitor, clock
   }
 
   // A Wi-Fi Direct client needs no prompt, so Android tries that before it joins as a station.
-  async function joinGroup ({ ssid, passphrase, signal }) {
+  async function joinGroup ({ ssid, passphrase, isRecording, signal }) {
     if (groupModule && ssid.startsWith('DIRECT-')) {
       try {
         await groupModule.joinGroup(ssid, passphrase)
@@ -67,6 +67,7 @@ export function createWifiGroups ({ wifiModule, groupModule, radioMonitor, clock
         await rejectOnAbort(groupModule.removeGroup(), signal)
       }
     }
+    if (groupModule && isRecording()) throw new Error('the station prompt would pause the activity during a recording')
     await wifiModule.joinNetwork(ssid, passphrase)
   }
 

@@ -1,0 +1,48 @@
+// Opens and authenticates a member's TCP connection to its host, again and again while the hub has none in use.
+// Only members dial, so two devices never cross connections.
+
+import { createRetryTask } from './retry-task.js'
+import { findReachableAddress, partitionAddresses } from './subnet.js'
+
+// A first peer-to-peer connection takes up to 20 s.
+const CONNECT_TIMEOUT_MS = 25_000
+const TOLERATED_DURATION_MS = 20_000
+
+/** Returns where the host listens on the plan's route, or null when this device has no path to it. */
+export function findHostEndpoint ({ plan: { route, group, network, port }, hostId, localNetwork, isInGroup }) {
+  if (!route || (route.kind === 'group' && !isInGroup)) return null
+  if (route.kind === 'peer-to-peer') return localNetwork.hasPeerToPeer ? { serviceName: hostId } : null
+  const { groupAddresses, otherAddresses } = partitionAddresses(network.addresses, group)
+  const remoteAddresses = route.kind === 'group' ? groupAddresses : otherAddresses
+  const ipAddress = findReachableAddress({ localAddresses: localNetwork.addresses, remoteAddresses })
+  return ipAddress && port ? { ipAddress, port } : null
+}
+
+export function createHostDialer ({ services, membership, hostId, onFailure }) {
+  const { clock, link: { wifi } } = services
+  const task = createRetryTask({ services, maxRetryDelayMs: 4000, onFailure })
+
+  async function connectHost (endpoint, signal) {
+    const connectController = new AbortController()
+    const abortConnect = () => connectController.abort()
+    const cancelTimeout = clock.scheduleTimeout(abortConnect, CONNECT_TIMEOUT_MS)
+    signal.addEventListener('abort', abortConnect)
+    const connection = await wifi.connect({ endpoint, signal: connectController.signal }).finally(() => {
+      cancelTimeout()
+      signal.removeEventListener('abort', abortConnect)
+    })
+    await membership.authenticateConnection({ connection, isInitiator: true, deviceId: hostId })
+    await new Promise((resolve) => connection.onClose(resolve))
+  }
+
+  return {
+    /** A null `endpoint` stops dialing. A new `restartKey` starts afresh. Returns a problem code or null. */
+    dialEndpoint (endpoint, restartKey) {
+      task.setTask(endpoint && ['connect', endpoint, restartKey], (signal) => connectHost(endpoint, signal))
+      const failure = task.getFailure()
+      if (failure?.code === 'link/local-network-denied') return 'route/local-network-denied'
+      return failure?.durationMs > TOLERATED_DURATION_MS ? 'route/connect-failed' : null
+    },
+    dispose: () => task.setTask(null)
+  }
+}

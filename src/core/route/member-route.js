@@ -1,0 +1,87 @@
+// A camera's or Remote's side: follows the host's plan and reports how far it got. It keeps the last plan while the
+// host is lost, because Wi-Fi reaches further than BLE.
+
+import { createDisposer } from '#core/common/disposer.js'
+import { scheduleInterval } from '#core/common/timers.js'
+
+import { createGroupConnection } from './group-connection.js'
+import { createHostDialer, findHostEndpoint } from './host-dialer.js'
+
+const STATUS_INTERVAL_MS = 3000
+const EMPTY_PLAN = { revision: 0, route: null, group: null, isGroupActive: false }
+
+export function createMemberRoute ({ services, hub, membership, hostId, localDeviceId, onChange }) {
+  const disposer = createDisposer()
+  const groupConnection = createGroupConnection({ services, localDeviceId, onChange })
+  const dialer = createHostDialer({ services, membership, hostId, onFailure: handleDialFailure })
+  let plan = EMPTY_PLAN
+  let sentStatus = null
+  let hasConnectFailed = false
+
+  function handleDialFailure () {
+    groupConnection.invalidateAssumedAddress()
+    onChange()
+  }
+
+  function repeatStatus () {
+    sentStatus = null
+    onChange()
+  }
+
+  function findWaitingCode ({ endpoint, isRolling }) {
+    if (plan.revision > 0 && !plan.route) return 'route/unavailable'
+    if (plan.route && plan.route.kind !== 'group' && !endpoint && isRolling()) return 'route/after-take'
+    // The advice stays on screen while the host tries its other routes.
+    return hasConnectFailed ? 'route/connect-failed' : 'route/connecting'
+  }
+
+  function reconcileRoute (conditions) {
+    const { network, radioProblemCode, retryCount, isRolling } = conditions
+    const transport = hub.getPeer(hostId)?.transport
+    const isOnBle = transport === 'ble'
+    // While the host is lost its group may be gone, and each attempt to join could show a prompt.
+    const groupState = groupConnection.followPlan({ ...plan, isGroupActive: plan.isGroupActive && Boolean(transport) }, conditions)
+    const { isInGroup, ownedGroup } = groupState
+    const endpoint = findHostEndpoint({ plan, hostId, localNetwork: network, isInGroup })
+    const dialProblemCode = dialer.dialEndpoint(isOnBle || !transport ? endpoint : null, [isOnBle, network.isWifiOn, retryCount])
+    const isConnectFailing = dialProblemCode === 'route/connect-failed'
+    hasConnectFailed = isOnBle && (hasConnectFailed || isConnectFailing)
+    if (!transport) return { plan, problemCodes: {} }
+
+    const hostProblemCode = plan.network?.isWifiOn === false ? 'route/host-wifi-off' : null
+    const problemCode = isOnBle
+      ? radioProblemCode ?? hostProblemCode ?? groupState.problemCode ?? dialProblemCode ?? findWaitingCode({ endpoint, isRolling })
+      : null
+    const status = {
+      revision: plan.revision,
+      network,
+      route: plan.route,
+      group: ownedGroup ?? plan.group,
+      isGroupActive: isInGroup,
+      failedStage: groupState.failedStage ?? (isConnectFailing ? 'connect' : null),
+      problemCode
+    }
+    if (JSON.stringify(status) !== sentStatus) hub.sendMessage(hostId, 'route/status', status)
+    sentStatus = JSON.stringify(status)
+    return { plan, problemCodes: { [localDeviceId]: problemCode } }
+  }
+
+  disposer.add(
+    groupConnection.dispose,
+    dialer.dispose,
+    scheduleInterval(services.clock, repeatStatus, STATUS_INTERVAL_MS),
+    // A host that restarted counts its revisions from the start.
+    hub.onPeerConnected(() => {
+      plan = { ...plan, revision: 0 }
+      repeatStatus()
+    }),
+    // A plan on BLE can be overtaken by a later one on Wi-Fi.
+    hub.onMessage('route/plan', ({ body }) => {
+      if (body.revision <= plan.revision) return
+      plan = body
+      onChange()
+    })
+  )
+
+  return { reconcileRoute, dispose: disposer.dispose }
+}
