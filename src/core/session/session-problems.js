@@ -2,21 +2,20 @@
 
 import { createSelector } from '@reduxjs/toolkit'
 
+import { LOW_STORAGE_BYTES, MIN_RECORDING_BYTES } from '#core/device-status/device-status-slice.js'
 import { getTierLimits } from '#core/entitlement/tier-limits.js'
 
 import { selectCameras, selectIsRolling, selectOnAirSlot, selectSharedState } from './session-selectors.js'
 
-const STORAGE_WARNING_MB = 1000
-const STORAGE_REFUSAL_MB = 200
 const LOW_STORAGE_MINUTES = 15
 const LOW_BATTERY_PCT = 20
 
 const isBelow = (value, threshold) => value !== null && value < threshold
 const isConnected = ({ connection }) => connection === 'connected'
-const isStorageFull = ({ storageFreeMB }) => isBelow(storageFreeMB, STORAGE_REFUSAL_MB)
+const isStorageFull = ({ storageFreeMB }) => isBelow(storageFreeMB, MIN_RECORDING_BYTES / 1e6)
 
 const isStorageLow = (device) => !isStorageFull(device) &&
-  (isBelow(device.storageFreeMB, STORAGE_WARNING_MB) || isBelow(device.minutesLeft, LOW_STORAGE_MINUTES))
+  (isBelow(device.storageFreeMB, LOW_STORAGE_BYTES / 1e6) || isBelow(device.minutesLeft, LOW_STORAGE_MINUTES))
 
 const RESOURCE_CHECKS = {
   'session/camera-hot': ({ thermalState }) => thermalState === 'serious' || thermalState === 'critical',

@@ -2,9 +2,9 @@
 
 import { createSelector } from '@reduxjs/toolkit'
 
+import { selectLocalDevice } from '#core/devices/devices-slice.js'
 import { getTierLimits } from '#core/entitlement/tier-limits.js'
-
-import { getOnAirSlot, isTakeRolling, listSwitches } from './take-state.js'
+import { getOnAirSlot, isTakeRolling, listSwitches } from '#core/journal/take-state.js'
 
 const EMPTY_LIST = Object.freeze([])
 
@@ -12,6 +12,7 @@ export const selectSharedState = (state) => state.session.shared
 export const selectTakeState = (state) => state.session.take
 export const selectSessionPreferences = (state) => state.session.preferences
 export const selectCanUndoSwitch = (state) => state.session.canUndoSwitch
+export const selectLocallyStoppedTakeId = (state) => state.session.locallyStoppedTakeId
 export const selectIsRolling = (state) => isTakeRolling(selectTakeState(state))
 
 /** On a camera or Remote: null, or `{ action: 'start' | 'stop' | 'marker', status: 'pending' | 'unconfirmed' }`. */
@@ -25,7 +26,7 @@ export function selectSessionState (state) {
 /** The rolling take, or the last one: `{ id, number, startUs, startTC, fps, orientation, initialSlot, limitMs }`. */
 export const selectCurrentTake = (state) => selectTakeState(state)?.header ?? null
 
-const selectRollingTake = (state) => selectIsRolling(state) ? selectCurrentTake(state) : null
+export const selectRollingTake = (state) => selectIsRolling(state) ? selectCurrentTake(state) : null
 
 export const selectTakeFps = (state) =>
   (selectRollingTake(state) ?? selectSharedState(state) ?? selectSessionPreferences(state)).fps
@@ -47,9 +48,12 @@ export const selectSwitches = createSelector([(state) => selectTakeState(state)?
 
 export const selectMarkers = (state) => selectTakeState(state)?.markers ?? EMPTY_LIST
 
-/** By slot; session-message-types.js has the fields. */
-export const selectCameras = (state) => selectSharedState(state)?.cameras ?? EMPTY_LIST
+/** By slot. Each has `isLocal` and the fields in session-message-types.js. */
+export const selectCameras = createSelector(
+  [(state) => selectSharedState(state)?.cameras ?? EMPTY_LIST, selectLocalDevice],
+  (cameras, localDevice) => cameras.map((camera) => ({ ...camera, isLocal: camera.deviceId === localDevice.id }))
+)
 
 /** True on a camera that was stopped on its own screen while the take rolls on. */
 export const selectIsLocallyStopped = (state) =>
-  selectIsRolling(state) && state.session.locallyStoppedTakeId === selectCurrentTake(state).id
+  selectIsRolling(state) && selectLocallyStoppedTakeId(state) === selectCurrentTake(state).id

@@ -1,7 +1,7 @@
 // The state of a take as a pure function of its journal events. Switches form a persistent linked list, so applying
 // one takes constant time however many precede it.
 
-import { convertUsToFrame } from '#core/timecode/frame-rate.js'
+import { convertFrameToUs, convertUsToFrame } from '#core/timecode/frame-rate.js'
 
 /**
  * @typedef {object} TakeState
@@ -56,3 +56,9 @@ export const getLimitUs = ({ startUs, limitMs }) => limitMs === null ? Infinity 
 
 /** Returns the take frame that is showing at `sessionUs`, or 0 before the take starts. */
 export const getTakeFrame = ({ startUs, fps }, sessionUs) => convertUsToFrame(Math.max(0, sessionUs - startUs), fps)
+
+/** Returns the end of the frame that is showing at `sessionUs`, but no later than the take's limit. */
+export function computeStopUs (header, sessionUs) {
+  const frameCount = getTakeFrame(header, sessionUs) + 1
+  return Math.min(header.startUs + convertFrameToUs(frameCount, header.fps), getLimitUs(header))
+}

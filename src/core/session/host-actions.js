@@ -1,0 +1,88 @@
+// What a host or solo camera does for Roll, Cut, Mark and the switcher, whoever asked. Roll and Cut are idempotent.
+// An action that is refused throws an AppError.
+
+import { AppError } from '#core/common/app-error.js'
+import { clampValue } from '#core/common/numbers.js'
+import { createUuid } from '#core/common/uuid.js'
+import { getTierLimits } from '#core/entitlement/tier-limits.js'
+import { computeStopUs, isTakeRolling } from '#core/journal/take-state.js'
+import { selectRecordingBlocker } from '#core/recordings/recording-policy.js'
+
+import { findStartRefusal } from './session-problems.js'
+import { selectCameras } from './session-selectors.js'
+import { convertSessionUsToTimecodeFrame } from './session-timecode.js'
+
+const START_DELAY_US = 500_000
+// Phones that hear one word date it within this time of each other.
+const VOICE_MERGE_WINDOW_MS = 1000
+
+const isSameUtterance = (left, right) =>
+  left.source === 'voice' && right.source === 'voice' && Math.abs(left.atMs - right.atMs) < VOICE_MERGE_WINDOW_MS
+
+export function createHostActions ({ store, services: { clock, crypto }, time, hostJournal, hostState, switcher }) {
+  const { getTake, appendEvent } = hostJournal
+
+  function createTakeHeader ({ session, tier, fps, openingSlot, nextTakeNumber, cameras }) {
+    const startUs = time.getNowUs() + START_DELAY_US
+    return {
+      id: createUuid(crypto),
+      sessionId: session.id,
+      hostDeviceId: session.leadDeviceId,
+      hostRole: session.role,
+      number: nextTakeNumber,
+      createdAt: new Date(clock.getWallTimeMs()).toISOString(),
+      startUs,
+      startTC: convertSessionUsToTimecodeFrame(session, startUs, fps),
+      fps,
+      orientation: cameras.find(({ slot }) => slot === openingSlot).orientation,
+      initialSlot: openingSlot,
+      tier,
+      limitMs: getTierLimits(tier).maxTakeDurationMs,
+      cameras: cameras
+        .filter(({ connection }) => connection === 'connected')
+        .map(({ deviceId, slot, name }) => ({ deviceId, slot, name }))
+    }
+  }
+
+  /** `atUs` is session time. A marker that was pressed before Cut still counts when it arrives after it. */
+  function insertMarker ({ markerId, atUs, source }) {
+    const { header, markers, stopUs } = getTake()
+    if (stopUs !== null && atUs >= stopUs) {
+      throw new AppError('session/not-rolling', `atUs ${atUs} is not before stopUs ${stopUs}`)
+    }
+    const elapsedUs = clampValue(atUs - header.startUs, 0, Math.max(0, time.getNowUs() - header.startUs))
+    const marker = { id: markerId, atMs: Math.floor(elapsedUs / 1000), source }
+    const isDuplicate = markers.some((other) => other.id === markerId || isSameUtterance(other, marker))
+    if (!isDuplicate) appendEvent({ type: 'marker', marker })
+  }
+
+  return {
+    insertMarker,
+
+    startTake () {
+      if (isTakeRolling(getTake())) return
+      const shared = hostState.refreshState()
+      const localBlocker = shared.session.role === 'deck' ? null : selectRecordingBlocker(store.getState())
+      const refusal = localBlocker ?? findStartRefusal(shared)
+      if (refusal) throw new AppError(refusal.code, `take number ${shared.nextTakeNumber} is refused`, refusal)
+      // Session time must not be corrected under a new take.
+      time.finishRecovery()
+      appendEvent({ type: 'start', take: createTakeHeader(shared) })
+    },
+
+    stopTake () {
+      if (isTakeRolling(getTake())) appendEvent({ type: 'stop', stopUs: computeStopUs(getTake().header, time.getNowUs()) })
+    },
+
+    addMarker ({ source, atLocalUs }) {
+      insertMarker({ markerId: createUuid(crypto), atUs: time.convertToSessionUs(atLocalUs), source })
+    },
+
+    switchAngle ({ slot, atLocalUs }) {
+      const camera = selectCameras(store.getState()).find((other) => other.slot === slot)
+      if (camera?.connection !== 'connected') return false
+      if (!isTakeRolling(getTake())) return hostState.chooseOpeningSlot(slot)
+      return switcher.switchAngle({ slot, touchUs: time.convertToSessionUs(atLocalUs), nowUs: time.getNowUs() })
+    }
+  }
+}

@@ -1,0 +1,63 @@
+// The host's journal of the current take, and its replication. A new event goes to every member and to the store
+// before any disk write. The host keeps no state for a member: each report says what that member holds, and whatever
+// either side lacks is sent in answer.
+
+import { createDisposer } from '#core/common/disposer.js'
+import { isTakeRolling } from '#core/journal/take-state.js'
+
+import { sessionSlice } from './session-slice.js'
+
+const { updateSession } = sessionSlice.actions
+
+/** @param {object | null} options.journal The journal that a restarted host resumes. */
+export function createHostJournal ({ store, hub, hostJournalStore, pastTakes, session, journal }) {
+  const disposer = createDisposer()
+  const getTake = () => journal?.getTake() ?? null
+  const publishTake = () => store.dispatch(updateSession({ take: getTake() }))
+
+  function appendEvent (event) {
+    if (event.type === 'start') journal = hostJournalStore.createJournal(event.take.id)
+    const body = { takeId: journal.takeId, batch: journal.appendEvent(event), hasMore: false }
+    for (const { deviceId } of hub.listPeers()) hub.sendMessage(deviceId, 'session/events', body)
+    publishTake()
+  }
+
+  /** Resumes a take that this host started but died before storing. Returns false if it has moved on since. */
+  function adoptJournal (restoredJournal) {
+    const { header } = restoredJournal.getTake()
+    const isLatest = !isTakeRolling(getTake()) && header.startUs > (getTake()?.header.startUs ?? -Infinity)
+    if (header.sessionId !== session.id || !isLatest) return false
+    journal = restoredJournal
+    publishTake()
+    return true
+  }
+
+  function synchronizeJournal (deviceId, versionVector) {
+    const missingEvents = journal.findMissingEvents(versionVector)
+    if (missingEvents) hub.sendMessage(deviceId, 'session/events', missingEvents)
+    if (journal.isBehind(versionVector)) hub.sendMessage(deviceId, 'session/events-request', journal.getVersion())
+  }
+
+  function handleReport ({ peer: { deviceId }, body: { journals } }) {
+    const currentVersion = journals.find(({ takeId }) => takeId === journal?.takeId)
+    if (journal) synchronizeJournal(deviceId, currentVersion?.versionVector ?? [])
+    for (const version of journals) {
+      if (version !== currentVersion) pastTakes.synchronizeCopy(deviceId, version)
+    }
+  }
+
+  function handleEvents ({ body: { takeId, batch } }) {
+    if (takeId !== journal?.takeId) pastTakes.mergeCopy({ takeId, batch, adoptJournal })
+    else if (journal.mergeBatch(batch)) publishTake()
+  }
+
+  disposer.add(hub.onMessage('session/report', handleReport), hub.onMessage('session/events', handleEvents))
+  publishTake()
+
+  return {
+    getTake,
+    appendEvent,
+    flushEvents: async () => { await journal?.flushEvents() },
+    dispose: disposer.dispose
+  }
+}

@@ -1,0 +1,92 @@
+// The session on a Lead or a Deck, and on a solo camera, which is a host with no members and no Take records.
+
+import { createDisposer } from '#core/common/disposer.js'
+import { subscribeToSelector } from '#core/common/store-subscription.js'
+import { createUuid } from '#core/common/uuid.js'
+import { selectLocalDevice } from '#core/devices/devices-slice.js'
+import { selectMembers } from '#core/membership/membership-slice.js'
+import { isHostRole } from '#core/membership/roles.js'
+import { selectActiveRecording } from '#core/recordings/recordings-slice.js'
+import { createSwitcher } from '#core/switcher/switcher.js'
+
+import { createHostActions } from './host-actions.js'
+import { acceptMemberCommands } from './host-commands.js'
+import { createHostJournal } from './host-journal.js'
+import { createHostState } from './host-state.js'
+import { createHostTime } from './host-time.js'
+import { followTakeRecording } from './local-recording.js'
+import { maintainCheckpoint } from './session-checkpoint.js'
+import { selectIsRolling } from './session-selectors.js'
+import { sessionSlice } from './session-slice.js'
+import { createTimecodeOrigin } from './session-timecode.js'
+import { recordCameraChanges } from './take-cameras.js'
+import { watchTakeLimit } from './take-limit.js'
+import { maintainTakeRecord } from './take-record.js'
+
+function createSession ({ store, services: { clock, crypto }, role }) {
+  const wallTimeMs = clock.getWallTimeMs()
+  return {
+    id: createUuid(crypto),
+    leadDeviceId: selectLocalDevice(store.getState()).id,
+    role,
+    timecodeOrigin: createTimecodeOrigin(wallTimeMs),
+    createdAt: new Date(wallTimeMs).toISOString()
+  }
+}
+
+/** `checkpoint` and `journal` are those of an earlier run, or null. */
+export function startHostSession ({ checkpoint, ...dependencies }) {
+  const { store, services: { clock }, role } = dependencies
+  const disposer = createDisposer()
+  const session = checkpoint?.session ?? createSession(dependencies)
+  const time = createHostTime({ ...dependencies, session, anchor: checkpoint?.anchor ?? null })
+  const context = { ...dependencies, session, time }
+
+  const hostJournal = createHostJournal(context)
+  const hostState = createHostState(context)
+  const switcher = createSwitcher({
+    clock,
+    getTake: hostJournal.getTake,
+    appendEvent: hostJournal.appendEvent,
+    onUndoChange: (canUndoSwitch) => store.dispatch(sessionSlice.actions.updateSession({ canUndoSwitch }))
+  })
+  const actions = createHostActions({ ...context, hostJournal, hostState, switcher })
+
+  function handleMembersChange () {
+    if (selectIsRolling(store.getState())) recordCameraChanges({ store, hostJournal })
+  }
+
+  function handleSoloRecordingChange (activeRecording) {
+    if (activeRecording?.state === 'stopped') actions.stopTake()
+  }
+
+  // Subscribers run in this order, so the checkpoint is stored before the Take record, and that before any clip.
+  disposer.add(time.dispose, hostJournal.dispose, hostState.dispose, maintainCheckpoint(context))
+  if (isHostRole(role)) {
+    disposer.add(
+      maintainTakeRecord(context),
+      acceptMemberCommands({ ...context, hostJournal, actions }),
+      subscribeToSelector(store, selectMembers, handleMembersChange),
+      subscribeToSelector(store, selectIsRolling, handleMembersChange)
+    )
+  } else {
+    disposer.add(subscribeToSelector(store, selectActiveRecording, handleSoloRecordingChange))
+  }
+  if (role !== 'deck') disposer.add(followTakeRecording(context))
+  disposer.add(
+    subscribeToSelector(store, selectIsRolling, switcher.clearUndo),
+    watchTakeLimit({ ...context, onLimit: actions.stopTake }),
+    actions.stopTake
+  )
+
+  return {
+    getTime: () => time,
+    startTake: actions.startTake,
+    stopTake: actions.stopTake,
+    stopLocalRecording: actions.stopTake,
+    addMarker: actions.addMarker,
+    switchAngle: actions.switchAngle,
+    undoSwitch: switcher.undoSwitch,
+    dispose: disposer.dispose
+  }
+}

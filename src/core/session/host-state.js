@@ -1,0 +1,110 @@
+// The part of the session that every member mirrors: the frame rate, the opening angle and the cameras. Each change is
+// sent whole under a new revision, and sent again to any member that reports another, so it converges after any loss.
+
+import { createDisposer } from '#core/common/disposer.js'
+import { subscribeToSelector } from '#core/common/store-subscription.js'
+import { selectCamera, selectCameraSettings } from '#core/camera/camera-slice.js'
+import { selectDeviceStatus } from '#core/device-status/device-status-slice.js'
+import { selectLocalDevice } from '#core/devices/devices-slice.js'
+import { selectTier } from '#core/entitlement/entitlement-slice.js'
+import { selectMembers } from '#core/membership/membership-slice.js'
+import { selectActiveRecording } from '#core/recordings/recordings-slice.js'
+import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
+
+import { convertBytesToMB, IDLE_RECORDING_STATUS, readCameraStatus, UNKNOWN_CAMERA_STATUS } from './camera-status.js'
+import { createConfirmationTimers } from './confirmation-timers.js'
+import { selectRollingTake, selectSessionPreferences, selectSharedState } from './session-selectors.js'
+import { sessionSlice } from './session-slice.js'
+
+// A switch changes none of these.
+const INPUT_SELECTORS = [
+  selectMembers, selectTier, selectSessionPreferences, selectRollingTake, selectDeviceStatus, selectCamera,
+  selectActiveRecording
+]
+
+export function createHostState ({ store, services, hub, takes, session }) {
+  const { clock } = services
+  const disposer = createDisposer()
+  const confirmationTimers = createConfirmationTimers({ clock, onTimeout: refreshState })
+  const statusesByDeviceId = new Map()
+  const isSolo = session.role === 'camera'
+  // Starts from the wall time, so that it differs from any revision of an earlier run.
+  let revision = Math.floor(clock.getWallTimeMs())
+  let chosenSlot = null
+
+  const getShared = () => selectSharedState(store.getState())
+
+  function listCameraMembers (state) {
+    if (!isSolo) return selectMembers(state).filter(({ slot }) => slot !== null)
+    return [{ deviceId: session.leadDeviceId, slot: 1, name: selectLocalDevice(state).name, connection: 'connected' }]
+  }
+
+  function describeCamera ({ deviceId, slot, name, connection }) {
+    const status = deviceId === session.leadDeviceId
+      ? readCameraStatus({ store, services, isSynced: true })
+      : statusesByDeviceId.get(deviceId) ?? UNKNOWN_CAMERA_STATUS
+    const camera = { deviceId, slot, name, connection, ...status }
+    const takeId = selectRollingTake(store.getState())?.id ?? null
+    if (status.takeId === takeId) return camera
+    const isAwaited = takeId !== null && connection === 'connected'
+    return { ...camera, ...IDLE_RECORDING_STATUS, ...isAwaited && { takeId, recordingState: 'starting' } }
+  }
+
+  function buildState (state) {
+    const { fps, soloTakeCount } = selectSessionPreferences(state)
+    const cameras = confirmationTimers.markUnconfirmedCameras(listCameraMembers(state).map(describeCamera))
+    const connectedSlots = cameras.filter(({ connection }) => connection === 'connected').map(({ slot }) => slot)
+    return {
+      session,
+      tier: selectTier(state),
+      // A solo camera follows its own setting; at high speed its timecode runs at the highest take rate.
+      fps: isSolo ? Math.min(selectCameraSettings(state).fps, TAKE_FPS_VALUES.at(-1)) : fps,
+      openingSlot: connectedSlots.includes(chosenSlot) ? chosenSlot : connectedSlots[0] ?? null,
+      nextTakeNumber: isSolo ? soloTakeCount + 1 : takes.getNextTakeNumber(),
+      storageFreeMB: isSolo ? null : convertBytesToMB(selectDeviceStatus(state).freeBytes.internal),
+      cameras
+    }
+  }
+
+  function refreshState () {
+    const shared = buildState(store.getState())
+    if (JSON.stringify(shared) === JSON.stringify(getShared())) return shared
+    revision++
+    for (const { deviceId } of hub.listPeers()) hub.sendMessage(deviceId, 'session/state', { revision, shared })
+    store.dispatch(sessionSlice.actions.updateSession({ shared }))
+    return shared
+  }
+
+  const sendState = ({ deviceId }) => hub.sendMessage(deviceId, 'session/state', { revision, shared: getShared() })
+
+  function handleReport ({ peer, body }) {
+    const previousRevision = revision
+    if (body.cameraStatus) {
+      statusesByDeviceId.set(peer.deviceId, body.cameraStatus)
+      refreshState()
+    }
+    if (revision === previousRevision && body.revision !== revision) sendState(peer)
+  }
+
+  refreshState()
+  disposer.add(
+    confirmationTimers.dispose,
+    hub.onMessage('session/report', handleReport),
+    hub.onPeerConnected(sendState),
+    ...INPUT_SELECTORS.map((selector) => subscribeToSelector(store, selector, refreshState))
+  )
+
+  return {
+    /** Returns the shared state. */
+    refreshState,
+    dispose: disposer.dispose,
+
+    /** Returns true if the opening angle changed. */
+    chooseOpeningSlot (slot) {
+      const hasChanged = slot !== getShared().openingSlot
+      chosenSlot = slot
+      refreshState()
+      return hasChanged
+    }
+  }
+}

@@ -1,0 +1,68 @@
+// Roll, Cut and Mark on a camera or Remote, as commands to the host. The host refuses a command after its deadline,
+// and the sender waits longer than that, so nothing fires once the user has been told "Not confirmed".
+
+import { AppError } from '#core/common/app-error.js'
+import { createUuid } from '#core/common/uuid.js'
+
+import { selectRecordedTake } from './local-recording.js'
+import { selectCommandStatus, selectCurrentTake, selectIsLocallyStopped, selectIsRolling } from './session-selectors.js'
+import { sessionSlice } from './session-slice.js'
+
+const DEADLINE_MS = 2000
+const TIMEOUT_MS = DEADLINE_MS + 500
+
+const isUnconfirmed = (error) => error.code === 'session/command-expired' || /^link\//.test(error.code)
+
+export function createMemberActions ({ store, services: { crypto }, hub, hostDeviceId, getSession, getTime }) {
+  const updateSession = (changes) => store.dispatch(sessionSlice.actions.updateSession(changes))
+  const getTakeId = () => selectCurrentTake(store.getState())?.id ?? null
+
+  function requireTime () {
+    if (getTime()) return getTime()
+    throw new AppError('session/not-synced', `session time of hostDeviceId ${hostDeviceId} is unknown`)
+  }
+
+  async function sendCommand (action, fields) {
+    const body = { ...fields, deadlineUs: requireTime().getNowUs() + DEADLINE_MS * 1000, sessionId: getSession().id }
+    const pendingStatus = { action, status: 'pending' }
+    let finalStatus = null
+    updateSession({ commandStatus: pendingStatus })
+    try {
+      await hub.sendCommand(hostDeviceId, `session/${action}`, body, { timeoutMs: TIMEOUT_MS })
+    } catch (error) {
+      if (!isUnconfirmed(error)) throw error
+      finalStatus = { action, status: 'unconfirmed' }
+      throw new AppError('session/not-confirmed', `action ${action} failed`, { params: { action }, cause: error })
+    } finally {
+      // The status follows the latest command only.
+      if (selectCommandStatus(store.getState()) === pendingStatus) updateSession({ commandStatus: finalStatus })
+    }
+  }
+
+  function stopLocalRecording () {
+    if (selectIsRolling(store.getState())) updateSession({ locallyStoppedTakeId: getTakeId() })
+  }
+
+  return {
+    stopLocalRecording,
+    switchAngle: () => false,
+    undoSwitch: () => false,
+
+    async startTake () {
+      if (selectIsLocallyStopped(store.getState())) updateSession({ locallyStoppedTakeId: null })
+      else if (!selectIsRolling(store.getState())) await sendCommand('start', { previousTakeId: getTakeId() })
+    },
+
+    async stopTake () {
+      if (selectRecordedTake(store.getState()) && !hub.getPeer(hostDeviceId)) stopLocalRecording()
+      else if (selectIsRolling(store.getState())) await sendCommand('stop', { takeId: getTakeId() })
+    },
+
+    addMarker: ({ source, atLocalUs }) => sendCommand('marker', {
+      takeId: getTakeId(),
+      markerId: createUuid(crypto),
+      atUs: requireTime().convertToSessionUs(atLocalUs),
+      source
+    })
+  }
+}

@@ -1,0 +1,77 @@
+// Runs the host's side of a session, the member's side, or neither, according to this device's role and host.
+
+import { selectLocalDevice } from '#core/devices/devices-slice.js'
+import { createJournalStore } from '#core/journal/journal-store.js'
+import { selectHost, selectRole } from '#core/membership/membership-slice.js'
+import { getTakeDirectory } from '#core/takes/take.js'
+
+import { startHostSession } from './host-session.js'
+import { createJournalCopies } from './journal-copies.js'
+import { selectRecordedTake } from './local-recording.js'
+import { startMemberSession } from './member-session.js'
+import { createPastTakes } from './past-takes.js'
+import { resumeShoot } from './session-resumption.js'
+import { sessionSlice } from './session-slice.js'
+
+const NO_RESUMPTION = { checkpoint: null, journal: null }
+
+export const getHostJournalPath = (takeId) => `${getTakeDirectory(takeId)}/journal.jsonl`
+
+export function createSessionLifecycle (controllerDependencies) {
+  const { store, services, notices } = controllerDependencies
+  const hostJournalStore = createJournalStore({ services, notices, getPath: getHostJournalPath })
+  const journalCopies = createJournalCopies({ services, notices })
+  const pastTakes = createPastTakes({ ...controllerDependencies, hostJournalStore })
+  const dependencies = { ...controllerDependencies, hostJournalStore, journalCopies, pastTakes }
+  let active = { role: null, hostDeviceId: null, session: null }
+  let resumption = null
+  let isTransitioning = false
+  let unsubscribe = null
+
+  function selectHostDeviceId (state) {
+    if (selectRole(state) === null) return null
+    // A camera that is removed from its shoot, or stops reconnecting, still finishes the take that it is recording.
+    const recordedTake = selectRole(state) === active.role ? selectRecordedTake(state) : null
+    return selectHost(state)?.deviceId ?? recordedTake?.hostDeviceId ?? selectLocalDevice(state).id
+  }
+
+  function startSession (role, hostDeviceId) {
+    const isResumed = resumption?.checkpoint.role === role && resumption.checkpoint.session.leadDeviceId === hostDeviceId
+    const options = { ...dependencies, ...isResumed ? resumption : NO_RESUMPTION, role, hostDeviceId }
+    resumption = null
+    return hostDeviceId === selectLocalDevice(store.getState()).id ? startHostSession(options) : startMemberSession(options)
+  }
+
+  function applyMembership () {
+    const role = selectRole(store.getState())
+    const hostDeviceId = selectHostDeviceId(store.getState())
+    if (isTransitioning || (role === active.role && hostDeviceId === active.hostDeviceId)) return
+    isTransitioning = true
+    try {
+      active.session?.dispose()
+      active = { role, hostDeviceId, session: null }
+      store.dispatch(sessionSlice.actions.resetSession())
+      if (role) active.session = startSession(role, hostDeviceId)
+    } finally {
+      isTransitioning = false
+    }
+  }
+
+  return {
+    getActiveSession: () => active.session,
+
+    async initialize () {
+      // Stored state that fails to load must not prevent a new shoot.
+      await journalCopies.loadCopies().catch(notices.reportError)
+      resumption = await resumeShoot(dependencies).catch(notices.reportError)
+      unsubscribe = store.subscribe(applyMembership)
+      applyMembership()
+      await pastTakes.closeOpenTakes()
+    },
+
+    dispose () {
+      unsubscribe?.()
+      active.session?.dispose()
+    }
+  }
+}

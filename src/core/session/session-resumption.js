@@ -1,0 +1,49 @@
+// Decides, at start-up, what survives from a run that was killed in a role.
+
+import { selectLocalDevice } from '#core/devices/devices-slice.js'
+import { isTakeRolling } from '#core/journal/take-state.js'
+import { selectLastShoot } from '#core/membership/membership-slice.js'
+import { isHostRole } from '#core/membership/roles.js'
+import { selectTakeById } from '#core/takes/takes-slice.js'
+
+import { isCheckpointRecent, loadCheckpoint } from './session-checkpoint.js'
+
+async function loadRollingJournal ({ store, takes, hostJournalStore }, header) {
+  if (selectTakeById(store.getState(), header.id)?.isStopped || await takes.isTakeDeleted(header.id)) return null
+  const journal = await hostJournalStore.loadJournal(header.id)
+  // Adds nothing unless the app died before the journal's first write.
+  journal.mergeBatch({ segmentId: 0, startIndex: 0, events: [{ type: 'start', take: header }] })
+  return isTakeRolling(journal.getTake()) ? journal : null
+}
+
+function enterHostRole ({ store, membership }, role, take) {
+  const hasMembers = take.cameras.some(({ deviceId }) => deviceId !== take.header.hostDeviceId)
+  // An expiry never stops a take.
+  const options = { ignoresTier: true }
+  if (hasMembers && selectLastShoot(store.getState())?.role === role) membership.resumeLastShoot(options)
+  else membership.enterRole(role, options)
+}
+
+/**
+ * Enters the stored role again if a take was rolling. A Lead or Deck always does, because its cameras may have recorded
+ * all the while. Any other device does so only soon afterwards, so that it never starts filming days later.
+ *
+ * @returns {Promise<{ checkpoint: object, journal: object | null } | null>} What the next session continues from.
+ */
+export async function resumeShoot (dependencies) {
+  const { store, services: { clock }, recordStore, membership } = dependencies
+  const checkpoint = await loadCheckpoint(recordStore)
+  if (!checkpoint) return null
+  const { role, session, rollingTake } = checkpoint
+  const isRecent = isCheckpointRecent(checkpoint, clock)
+  if (!isRecent && !isHostRole(role)) return null
+
+  const wasHost = session.leadDeviceId === selectLocalDevice(store.getState()).id
+  const journal = wasHost && rollingTake ? await loadRollingJournal(dependencies, rollingTake) : null
+  if (journal) enterHostRole(dependencies, role, journal.getTake())
+  if (!wasHost && rollingTake) {
+    membership.enterRole(role)
+    membership.joinHost(session.leadDeviceId)
+  }
+  return journal || isRecent ? { checkpoint, journal } : null
+}
