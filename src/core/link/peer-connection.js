@@ -6,6 +6,7 @@ import { AppError } from '#core/common/app-error.js'
 import { createFloodGuard } from './flood-guard.js'
 import { HEADER_BYTES, decodeFrame, encodeFrame } from './frame-codec.js'
 import { assertValidMessage } from './message-validation.js'
+import { createRoundTripEstimator } from './round-trip-estimator.js'
 import { ACK_INTERVAL_BYTES, createSendScheduler } from './send-scheduler.js'
 
 export const HEARTBEAT_INTERVAL_MS = 500
@@ -14,9 +15,13 @@ const UNRESPONSIVE_TICK_COUNT = 4
 const TIMEOUT_TICK_COUNT = 10
 const RATE_SMOOTHING_GAIN = 0.3
 
-export function createPeerConnection ({ secureConnection, localIdentity, clock, flow, messageTypes, listeners }) {
+export function createPeerConnection ({
+  secureConnection, localIdentity, clock, windowAllocator, messageTypes, listeners
+}) {
   const { transport, remote: { deviceId, name, kind, role } } = secureConnection
-  const scheduler = createSendScheduler({ clock, getRoundTripUs: flow.getRoundTripUs, transmitFrame })
+  const roundTrip = createRoundTripEstimator()
+  const flow = windowAllocator.createFlow(roundTrip)
+  const scheduler = createSendScheduler({ clock, roundTrip, transmitFrame })
   const floodGuard = createFloodGuard()
   let echoOffsetUs = null
   let receivedBytes = 0
@@ -51,7 +56,7 @@ export function createPeerConnection ({ secureConnection, localIdentity, clock, 
     echoOffsetUs = frame.sentAtUs - nowUs
     receivedBytes += (frame.sentBytes - receivedBytes) >>> 0
     const roundTripUs = frame.echoUs === null ? -1 : (nowUs - frame.echoUs) | 0
-    if (roundTripUs >= 0) flow.recordRoundTrip(roundTripUs, nowUs)
+    if (roundTripUs >= 0) roundTrip.addSample(roundTripUs, nowUs)
     if (channel !== 'control') flow.recordDelivery(bytes.length - HEADER_BYTES, nowUs)
     if (frame.isAckRequested) transmitFrame(null, false)
 
@@ -94,7 +99,7 @@ export function createPeerConnection ({ secureConnection, localIdentity, clock, 
     scheduler,
     close,
     isResponsive: () => idleTickCount < UNRESPONSIVE_TICK_COUNT,
-    getStats: () => ({ roundTripUs: flow.getRoundTripUs(), bytesPerSecond, isResponsive: connection.isResponsive() }),
+    getStats: () => ({ roundTripUs: roundTrip.getSmoothedUs(), bytesPerSecond, isResponsive: connection.isResponsive() }),
 
     start () {
       transmitFrame(null, true)

@@ -50,8 +50,8 @@ export function createPeerTable ({ clock, crypto, logger, messageTypes, listener
     const connection = createPeerConnection({
       secureConnection,
       localIdentity: { epoch: entry.epoch, connectionNumber: ++entry.connectionCount & 0xffff },
-      flow: windowAllocator.createFlow(),
       clock,
+      windowAllocator,
       messageTypes,
       listeners: {
         onMessage: listeners.onMessage,

@@ -4,6 +4,7 @@
 import { clampValue } from '#core/common/numbers.js'
 
 import { createViolationError } from './link-errors.js'
+import { createPacer } from './pacer.js'
 import { createSendQueue } from './send-queue.js'
 import { MAX_WINDOW_BYTES, MIN_WINDOW_BYTES } from './window-allocator.js'
 
@@ -13,8 +14,9 @@ const MAX_CONTROL_BACKLOG_BYTES = 512 * 1024
 const MIN_PROBE_TIMEOUT_MS = 50
 
 /** `transmitFrame(message, isAckRequested)` writes one frame; `message` is null for a probe. */
-export function createSendScheduler ({ clock, getRoundTripUs, transmitFrame }) {
+export function createSendScheduler ({ clock, roundTrip, transmitFrame }) {
   const queue = createSendQueue()
+  const pacer = createPacer({ clock, onReady: () => flushQueue(clock.getMonotonicUs()) })
   const fileQueueWaiters = []
   let sentBytes = 0
   let ackedBytes = 0
@@ -25,6 +27,9 @@ export function createSendScheduler ({ clock, getRoundTripUs, transmitFrame }) {
   let cancelProbeTimer = null
 
   const isAwaitingAck = () => ackedBytes < ackRequestedBytes
+  // Capped, because a radio stall inflates the smoothed value just when the sender should catch up.
+  const getPacingRoundTripUs = () =>
+    Math.min(roundTrip.getSmoothedUs(), roundTrip.getBaseUs() + roundTrip.getQueueBudgetUs())
 
   function transmitMessage (message) {
     sentBytes += message.contentBytes
@@ -42,16 +47,20 @@ export function createSendScheduler ({ clock, getRoundTripUs, transmitFrame }) {
       const isStalled = ackedBytes === previousAckedBytes
       scheduleProbe(isStalled ? backoffFactor * 2 : 1)
       if (isStalled) transmitFrame(null, true)
-    }, backoffFactor * Math.max(MIN_PROBE_TIMEOUT_MS, 2 * getRoundTripUs() / 1000))
+    }, backoffFactor * Math.max(MIN_PROBE_TIMEOUT_MS, 2 * roundTrip.getSmoothedUs() / 1000))
   }
 
   function flushQueue (nowUs) {
+    let isPaced = false
     while (sentBytes - ackedBytes < windowBytes) {
-      const message = queue.dequeueMessage(nowUs, filePause !== null)
+      isPaced = !filePause && queue.hasFileMessages() && !pacer.canSend(nowUs)
+      const message = queue.dequeueMessage(nowUs, filePause !== null || isPaced)
       if (!message) break
+      if (message.channel === 'file') pacer.recordChunk(message.contentBytes / windowBytes * getPacingRoundTripUs())
       transmitMessage(message)
       mediaEndBytes = sentBytes
     }
+    if (!isPaced) pacer.recordIdle()
     if (!queue.hasFileMessages()) while (fileQueueWaiters.length > 0) fileQueueWaiters.shift()(windowBytes)
     if (!isAwaitingAck()) filePause?.resolveDrained()
     else if (!cancelProbeTimer) scheduleProbe()
@@ -104,6 +113,7 @@ export function createSendScheduler ({ clock, getRoundTripUs, transmitFrame }) {
 
     dispose () {
       cancelProbeTimer?.()
+      pacer.dispose()
       filePause = null
       ackedBytes = sentBytes
       windowBytes = 0

@@ -1,0 +1,39 @@
+// Spreads a window's file chunks over the round trip. Sent in one burst they delay their own acknowledgements on a
+// half-duplex channel, which then idles for a round trip after every burst.
+
+// Above 1, so that the window and not the pacer limits the rate.
+const PACING_GAIN = 1.4
+// Timers are no finer than this, so a chunk may leave this early.
+const TIMER_RESOLUTION_US = 1000
+
+export function createPacer ({ clock, onReady }) {
+  let debtUs = 0
+  let updatedAtUs = 0
+  let isLimiting = false
+  let cancelTimer = null
+
+  function handleTimer () {
+    cancelTimer = null
+    onReady()
+  }
+
+  return {
+    /** If it returns false, `onReady` follows. */
+    canSend (nowUs) {
+      debtUs -= Math.max(0, nowUs - updatedAtUs)
+      updatedAtUs = nowUs
+      // Time lost to a late timer is made up. Time in which something else held the sender back is not.
+      if (!isLimiting) debtUs = Math.max(0, debtUs)
+      if (debtUs <= TIMER_RESOLUTION_US) return true
+      isLimiting = true
+      cancelTimer ??= clock.scheduleTimeout(handleTimer, debtUs / 1000)
+      return false
+    },
+
+    /** `shareUs` is the chunk's share of the window, times the round trip. */
+    recordChunk (shareUs) { debtUs += shareUs / PACING_GAIN },
+    /** The sender has stopped for another reason than `canSend`. */
+    recordIdle () { isLimiting = false },
+    dispose: () => cancelTimer?.()
+  }
+}

@@ -1,0 +1,40 @@
+// A connection's smoothed round trip, and its base: the round trip without a queue of ours. A standing queue would hide
+// the base, so each period starts with a few round trips in which the receiver shrinks every window.
+
+const SMOOTHING_GAIN = 0.25
+const PERIOD_US = 3_000_000
+const DRAIN_ROUND_TRIP_COUNT = 3
+const MIN_QUEUE_BUDGET_US = 15_000
+
+export function createRoundTripEstimator () {
+  let smoothedUs = null
+  let periodStartUs = null
+  let periodMinimumUs = Infinity
+  let previousMinimumUs = Infinity
+
+  // The minimum of the smoothed value, not of single samples, so that the path's usual jitter is part of the base.
+  const getBaseUs = () => smoothedUs === null ? 0 : Math.min(periodMinimumUs, previousMinimumUs)
+  // On a long path the budget is the base itself, so that the window still doubles in each round trip.
+  const getQueueBudgetUs = () => Math.max(MIN_QUEUE_BUDGET_US, getBaseUs())
+
+  return {
+    /** Null before the first sample. */
+    getSmoothedUs: () => smoothedUs,
+    getBaseUs,
+    /** The delay that media may add to the base. */
+    getQueueBudgetUs,
+    isDraining: (nowUs) => nowUs - periodStartUs < getQueueBudgetUs() + DRAIN_ROUND_TRIP_COUNT * getBaseUs(),
+
+    addSample (sampleUs, nowUs) {
+      smoothedUs = smoothedUs === null ? sampleUs : smoothedUs + SMOOTHING_GAIN * (sampleUs - smoothedUs)
+      // Periods are aligned to the clock, so all of a host's connections drain together.
+      const startUs = Math.floor(nowUs / PERIOD_US) * PERIOD_US
+      if (startUs !== periodStartUs) {
+        periodStartUs = startUs
+        previousMinimumUs = periodMinimumUs
+        periodMinimumUs = Infinity
+      }
+      periodMinimumUs = Math.min(periodMinimumUs, smoothedUs)
+    }
+  }
+}
