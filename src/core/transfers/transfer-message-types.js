@@ -1,1 +1,52 @@
-export const TRANSFER_MESSAGE_TYPES = {}
+// The two commands with which a host and a camera agree on a take's clips. docs/transfers.md describes them.
+
+import {
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, defineString, UUID_SCHEMA
+} from '#core/common/schema.js'
+
+export const MAX_LISTED_CLIP_COUNT = 16
+export const MAX_CAMERA_CLIP_COUNT = 500
+
+const MAX_TIME_MS = 1e10
+const defineNumber = (minimum, maximum) => ({ type: 'number', minimum, maximum })
+
+const CLIP_SCHEMA = defineObject({
+  id: UUID_SCHEMA,
+  fullFilePath: defineString(128),
+  offsetMs: defineNumber(-MAX_TIME_MS, MAX_TIME_MS),
+  skewPpm: defineNumber(-10_000, 10_000),
+  durationMs: defineNumber(0, MAX_TIME_MS),
+  width: COUNT_SCHEMA,
+  height: COUNT_SCHEMA,
+  hasExternalMic: BOOLEAN_SCHEMA,
+  proxyId: defineNullable(UUID_SCHEMA),
+  proxyBytesTotal: COUNT_SCHEMA,
+  isProxyComplete: BOOLEAN_SCHEMA
+})
+
+export const TRANSFER_MESSAGE_TYPES = {
+  'transfer/list-clips': {
+    channel: 'control',
+    senders: ['lead', 'deck'],
+    isCommand: true,
+    maxBodyBytes: 48_000,
+    schema: defineObject({
+      takeId: UUID_SCHEMA,
+      durationMs: defineNullable(defineNumber(0, MAX_TIME_MS)),
+      receivedClipIds: defineArray(UUID_SCHEMA, MAX_CAMERA_CLIP_COUNT),
+      rejectedProxyIds: defineArray(UUID_SCHEMA, MAX_CAMERA_CLIP_COUNT)
+    }),
+    resultSchema: defineObject({
+      isFinal: BOOLEAN_SCHEMA,
+      clips: defineArray(CLIP_SCHEMA, MAX_LISTED_CLIP_COUNT),
+      delayReason: { enum: [null, 'recording', 'overheated', 'driveMissing', 'storageFull', 'failed'] }
+    })
+  },
+  'transfer/clips-changed': {
+    channel: 'control',
+    senders: ['camera'],
+    isCommand: true,
+    schema: defineObject({ takeId: UUID_SCHEMA }),
+    resultSchema: defineObject({ isTakeDeleted: BOOLEAN_SCHEMA })
+  }
+}

@@ -2,7 +2,7 @@
 
 import { AppError } from '#core/common/app-error.js'
 
-// Without a `sound`, notifee plays none on either platform.
+// Without a `sound`, notifee plays none on either platform. At its default importance, Android shows no banner.
 const CHANNEL = { id: 'transfers', name: 'Arriving copies', vibration: false }
 
 function throwAppError (error) {
@@ -10,10 +10,11 @@ function throwAppError (error) {
 }
 
 export function createNotifeeNotifications ({ notifee }) {
-  async function displayNotification ({ id, title, body }) {
+  async function displayNotification ({ id, title, body, isQuiet }) {
     await notifee.createChannel(CHANNEL)
     const android = { channelId: CHANNEL.id, smallIcon: 'ic_notification', pressAction: { id: 'default' } }
-    await notifee.displayNotification({ id, title, body, android })
+    const ios = { foregroundPresentationOptions: { alert: !isQuiet, banner: !isQuiet, list: true, sound: false } }
+    await notifee.displayNotification({ id, title, body, android, ios })
   }
 
   return {

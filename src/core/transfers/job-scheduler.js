@@ -1,0 +1,78 @@
+// Runs the jobs that the current state calls for. A job is aborted when it is no longer listed and retried with
+// backoff when it fails, so callers describe only what should be running, and a restart needs no stored queue.
+
+const MIN_RETRY_DELAY_MS = 1000
+const MAX_RETRY_DELAY_MS = 60_000
+
+/**
+ * @param {object} options
+ * @param {() => { key: string, queueId: string }[]} options.listJobs In order of priority. Each queue runs one job at
+ *   a time, and skips a job that is waiting for its retry.
+ * @param {(job: object, signal: AbortSignal) => Promise<void>} options.runJob A job that succeeds must leave the list,
+ *   or it runs again at once.
+ * @param {(job: object, error: unknown) => void} [options.onFailure]
+ */
+export function createJobScheduler ({ services: { clock, logger }, listJobs, runJob, onFailure }) {
+  const runsByKey = new Map()
+  const retriesByKey = new Map()
+  let isUpdatePending = false
+  let isDisposed = false
+
+  function scheduleRetry (key) {
+    const delayMs = Math.min(MAX_RETRY_DELAY_MS, (retriesByKey.get(key)?.delayMs ?? MIN_RETRY_DELAY_MS / 2) * 2)
+    const retry = { delayMs, isWaiting: true }
+    retry.cancelTimeout = clock.scheduleTimeout(() => {
+      retry.isWaiting = false
+      requestUpdate()
+    }, delayMs)
+    retriesByKey.set(key, retry)
+  }
+
+  async function startJob (job) {
+    const abortController = new AbortController()
+    runsByKey.set(job.key, { abortController, queueId: job.queueId })
+    try {
+      await runJob(job, abortController.signal)
+    } catch (error) {
+      if (!abortController.signal.aborted) {
+        logger.warn(`job ${job.key} failed`, error)
+        scheduleRetry(job.key)
+        onFailure?.(job, error)
+      }
+    }
+    runsByKey.delete(job.key)
+    requestUpdate()
+  }
+
+  function updateJobs () {
+    isUpdatePending = false
+    const jobsByKey = new Map(isDisposed ? [] : listJobs().map((job) => [job.key, job]))
+    for (const [key, run] of runsByKey) {
+      if (jobsByKey.has(key)) run.queueId = jobsByKey.get(key).queueId
+      else run.abortController.abort()
+    }
+    for (const [key, retry] of retriesByKey) {
+      if (jobsByKey.has(key)) continue
+      retry.cancelTimeout()
+      retriesByKey.delete(key)
+    }
+    for (const job of jobsByKey.values()) {
+      const isQueueBusy = [...runsByKey.values()].some(({ queueId }) => queueId === job.queueId)
+      if (!isQueueBusy && !retriesByKey.get(job.key)?.isWaiting) startJob(job)
+    }
+  }
+
+  // Deferred, so that it never runs inside a store dispatch and several changes share one update.
+  function requestUpdate () {
+    if (!isUpdatePending) Promise.resolve().then(updateJobs)
+    isUpdatePending = true
+  }
+
+  return {
+    requestUpdate,
+    dispose () {
+      isDisposed = true
+      updateJobs()
+    }
+  }
+}

@@ -1,0 +1,102 @@
+// On a host: downloads each proxy, then remuxes it into the take. Each camera sends its finished takes one at a time,
+// oldest first, beside the proxy of a rolling take. Both steps wait rather than use the space that recording needs.
+
+import { AppError, serializeError } from '#core/common/app-error.js'
+import { createDisposer } from '#core/common/disposer.js'
+import { subscribeToSelector } from '#core/common/store-subscription.js'
+import { createFileReceiver } from '#core/file-transfer/file-receiver.js'
+
+import {
+  createClipUpdate, getClipPaths, isReadyToRemux, isSameProxy, selectHasSpaceToDownload, selectPendingClips,
+  selectRemuxReserveBytes
+} from './incoming-clips.js'
+import { createJobScheduler } from './job-scheduler.js'
+import { getPeerTakeKey, selectLocalDeviceId, transfersSlice } from './transfers-slice.js'
+
+export function createProxyCollector ({ store, services, hub, takes }) {
+  const { clock, crypto, logger, mediaStore, transcoder } = services
+  const disposer = createDisposer()
+  const receiver = createFileReceiver({ hub, clock, crypto, mediaStore })
+  const localDeviceId = selectLocalDeviceId(store.getState())
+
+  const isLocal = (clip) => clip.deviceId === localDeviceId
+  const getPaths = ({ take, clip }) => getClipPaths({ crypto, localDeviceId, take, clip })
+  const updateClip = ({ take, clip }, changes) => takes.updateTake(take.id, createClipUpdate(clip, changes))
+  const removeFile = (path) => mediaStore.remove(path).catch((error) => logger.warn(`path ${path} was not removed`, error))
+  const isPending = ({ take, clip }) =>
+    selectPendingClips(store.getState()).some((other) => other.take.id === take.id && isSameProxy(other.clip, clip))
+  const setProblem = ({ take, clip }, value) =>
+    store.dispatch(transfersSlice.actions.setProblem({ key: getPeerTakeKey(clip.deviceId, take.id), value }))
+
+  async function downloadProxy (job, signal) {
+    const { deviceId, proxyId: fileId } = job.clip
+    const path = getPaths(job).fragmentedPath
+    try {
+      const { sizeBytes } = await receiver.receiveFile({ deviceId, fileId, path, signal })
+      updateClip(job, { isProxyVerified: true, proxyBytesReceived: sizeBytes })
+    } finally {
+      if (!isPending(job)) await removeFile(path)
+    }
+  }
+
+  async function remuxProxy (job) {
+    const { clip } = job
+    const { fragmentedPath, proxyPath } = getPaths(job)
+    const sizeBytes = await mediaStore.getSizeBytes(fragmentedPath) ?? 0
+    const requiredBytes = sizeBytes + selectRemuxReserveBytes(store.getState())
+    if (await mediaStore.freeBytes() < requiredBytes) throw new AppError('storage/full', `a remux needs ${requiredBytes} bytes`)
+    try {
+      await mediaStore.remove(proxyPath)
+      await transcoder.remuxProxy({ sourcePath: fragmentedPath, outputPath: proxyPath })
+      const { durationUs, width, height } = await transcoder.probeMedia(proxyPath)
+      await mediaStore.flush(proxyPath)
+      if (!isPending(job)) return await removeFile(proxyPath)
+      const byteCounts = { proxyBytesReceived: sizeBytes, proxyBytesTotal: sizeBytes }
+      await updateClip(job, { ...byteCounts, proxyPath, durationMs: durationUs / 1000, width, height })
+    } catch (error) {
+      await removeFile(proxyPath)
+      // The camera is asked for a new encode once; a second failure is not the file's fault.
+      if (error.code !== 'transcoder/damaged-source' || clip.rejectedProxyId) throw error
+      await updateClip(job, { rejectedProxyId: clip.proxyId, proxyId: null, isProxyComplete: false, isProxyVerified: false })
+    }
+  }
+
+  function listJobs () {
+    const state = store.getState()
+    return selectPendingClips(state).flatMap(({ take, clip }) => {
+      const key = `${take.id} ${clip.deviceId} ${clip.id} ${clip.proxyId}`
+      if (isReadyToRemux(clip)) return { key: `remux ${key}`, queueId: 'remux', take, clip, runStep: remuxProxy }
+      if (isLocal(clip) || clip.isProxyVerified || !selectHasSpaceToDownload(state)) return []
+      const queueId = take.isStopped ? clip.deviceId : `${clip.deviceId} rolling`
+      return { key: `download ${key}`, queueId, take, clip, runStep: downloadProxy }
+    })
+  }
+
+  /** A downloaded file goes once its clip is playable, replaced or deleted, and storage knows it. */
+  function removeObsoleteFiles (previousClips) {
+    previousClips.filter((entry) => !isLocal(entry.clip) && !isPending(entry)).forEach(async (entry) => {
+      if (await takes.flushTake(entry.take.id)) await removeFile(getPaths(entry).fragmentedPath)
+    })
+  }
+
+  const scheduler = createJobScheduler({
+    services,
+    listJobs,
+    runJob (job, signal) {
+      setProblem(job, null)
+      return job.runStep(job, signal)
+    },
+    onFailure: (job, error) => setProblem(job, serializeError(error))
+  })
+  disposer.add(
+    receiver.dispose,
+    scheduler.dispose,
+    subscribeToSelector(store, selectHasSpaceToDownload, scheduler.requestUpdate),
+    subscribeToSelector(store, selectPendingClips, (pendingClips, previousClips) => {
+      removeObsoleteFiles(previousClips)
+      scheduler.requestUpdate()
+    })
+  )
+  scheduler.requestUpdate()
+  return { dispose: disposer.dispose }
+}

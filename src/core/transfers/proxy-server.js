@@ -1,0 +1,92 @@
+// On a camera: lists a take's clips and serves their proxies, to that take's host only. A proxy is kept until the host
+// confirms it or has deleted the take.
+
+import { createDisposer } from '#core/common/disposer.js'
+import { subscribeToSelector } from '#core/common/store-subscription.js'
+import { selectDeviceStatus } from '#core/device-status/device-status-slice.js'
+import { createFileSender } from '#core/file-transfer/file-sender.js'
+import { getProxyPath, isProxyComplete } from '#core/recordings/recording.js'
+import { selectAllRecordings } from '#core/recordings/recordings-slice.js'
+
+import { isInTake, selectClipList, selectUnsentRecordings } from './outgoing-clips.js'
+import { createTakeRequestQueue } from './take-request-queue.js'
+import { getPeerTakeKey, selectTranscodes } from './transfers-slice.js'
+
+// A rolling clip's timing changes at every checkpoint, and the host needs only its final value.
+const getSignature = (list) => JSON.stringify(list.isFinal
+  ? list
+  : [list.delayReason, list.clips.map(({ id, proxyId, isProxyComplete }) => [id, proxyId, isProxyComplete])])
+
+export function createProxyServer ({ store, services, hub, commands, library }) {
+  const { clock, crypto, mediaStore } = services
+  const disposer = createDisposer()
+  /** By `getPeerTakeKey`, each list that can still change: `{ hostDeviceId, takeId, signature }`. */
+  const watchedLists = new Map()
+  const announcements = createTakeRequestQueue({ store, services, sendRequest: announceChange })
+
+  const listRecordings = (scope) => selectAllRecordings(store.getState()).filter((recording) => isInTake(recording, scope))
+
+  // A rolling clip's encoder still writes its proxy, so that clip is released by a later request.
+  async function setProxyNeeded ({ id, status, isProxyNeeded: wasProxyNeeded }, isProxyNeeded) {
+    if (isProxyNeeded === wasProxyNeeded || status === 'recording' || status === 'damaged') return
+    await (isProxyNeeded ? library.updateRecording(id, { isProxyNeeded }) : library.discardProxy(id, { isProxyNeeded }))
+  }
+
+  async function announceChange ({ deviceId: hostDeviceId, takeId }, signal) {
+    const { isTakeDeleted } = await commands.sendCommand(hostDeviceId, 'transfer/clips-changed', { takeId }, { signal })
+    if (!isTakeDeleted) return
+    await Promise.all(listRecordings({ hostDeviceId, takeId }).map((recording) => setProxyNeeded(recording, false)))
+  }
+
+  function detectChanges () {
+    for (const { take } of selectUnsentRecordings(store.getState())) {
+      const key = getPeerTakeKey(take.hostDeviceId, take.id)
+      if (!watchedLists.has(key)) watchedLists.set(key, { hostDeviceId: take.hostDeviceId, takeId: take.id, signature: null })
+    }
+    for (const scope of watchedLists.values()) {
+      if (getSignature(watchList(scope)) !== scope.signature) announcements.enqueueRequest(scope.hostDeviceId, scope.takeId)
+    }
+  }
+
+  function watchList ({ hostDeviceId, takeId }) {
+    const list = selectClipList(store.getState(), { hostDeviceId, takeId })
+    const key = getPeerTakeKey(hostDeviceId, takeId)
+    if (list.isFinal && list.clips.length === 0) watchedLists.delete(key)
+    else watchedLists.set(key, { hostDeviceId, takeId, signature: getSignature(list) })
+    return list
+  }
+
+  async function handleListRequest ({ peer, body: { takeId, durationMs, receivedClipIds, rejectedProxyIds } }) {
+    const scope = { hostDeviceId: peer.deviceId, takeId }
+    await Promise.all(listRecordings(scope).map((recording) => {
+      const { id, offsetMs, proxy } = recording
+      if (isProxyComplete(proxy) && rejectedProxyIds.includes(proxy.id)) return library.discardProxy(id)
+      return setProxyNeeded(recording, !receivedClipIds.includes(id) && offsetMs < (durationMs ?? Infinity))
+    }))
+    return watchList(scope)
+  }
+
+  function resolveSource ({ peer, fileId }) {
+    const findProxy = () => selectUnsentRecordings(store.getState())
+      .find(({ proxy, take }) => proxy?.id === fileId && take.hostDeviceId === peer.deviceId)?.proxy
+    const proxy = findProxy()
+    return proxy ? { path: getProxyPath(proxy.id), isComplete: () => isProxyComplete(findProxy()) } : null
+  }
+
+  function announceAllLists (peer) {
+    for (const { hostDeviceId, takeId } of watchedLists.values()) {
+      if (hostDeviceId === peer.deviceId) announcements.enqueueRequest(hostDeviceId, takeId)
+    }
+  }
+
+  disposer.add(
+    announcements.dispose,
+    createFileSender({ hub, clock, crypto, mediaStore, resolveSource }).dispose,
+    commands.onCommand('transfer/list-clips', handleListRequest),
+    hub.onPeerConnected(announceAllLists),
+    ...[(state) => state.recordings, selectDeviceStatus, selectTranscodes]
+      .map((selector) => subscribeToSelector(store, selector, detectChanges))
+  )
+  detectChanges()
+  return { dispose: disposer.dispose }
+}

@@ -1,0 +1,71 @@
+// What the screens and notifications show about the proxies that are arriving.
+
+import { createSelector } from '@reduxjs/toolkit'
+
+import { canCarryMedia } from '#core/link/connection-selection.js'
+import { isCameraComplete, listCameraClips } from '#core/takes/take.js'
+
+import { isReadyToRemux, selectHasSpaceToDownload, selectPendingTakes } from './incoming-clips.js'
+import { getPeerTakeKey, selectLocalDeviceId } from './transfers-slice.js'
+
+// 100 % means playable, and a total can be an estimate.
+const MAX_PENDING_FRACTION = 0.99
+
+const sumValues = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0)
+
+function findProblem ({ take, camera: { slot, deviceId, isClipListFinal }, transfers, localDeviceId, hasSpace }) {
+  const key = getPeerTakeKey(deviceId, take.id)
+  const transport = transfers.transports[deviceId]
+  const needsLink = deviceId !== localDeviceId && !(isClipListFinal && listCameraClips(take, deviceId).every(isReadyToRemux))
+  const failureCode = transfers.problems[key]?.code
+  const reason = transfers.delayReasons[key]
+
+  if (failureCode === 'storage/full' || (needsLink && !hasSpace)) return { code: 'transfers/host-storage-low', params: {} }
+  if (needsLink && !transport) return { code: 'transfers/camera-disconnected', params: { slot } }
+  if (needsLink && !canCarryMedia(transport)) return { code: 'transfers/no-wifi', params: { slot } }
+  if (reason) return { code: 'transfers/proxy-delayed', params: { slot, reason } }
+  return failureCode ? { code: 'transfers/failed', params: { slot } } : null
+}
+
+function describeCamera (context) {
+  const { take, camera, transfers: { progress } } = context
+  const { slot, deviceId, isSkipped = false } = camera
+  const identity = { slot, deviceId, isSkipped }
+  if (isCameraComplete(take, camera)) {
+    return { ...identity, isComplete: true, fraction: 1, remainingBytes: 0, bytesPerSecond: 0, problem: null }
+  }
+  const clips = listCameraClips(take, deviceId)
+  const totalBytes = sumValues(clips, (clip) => clip.proxyBytesTotal)
+  const receivedBytes = sumValues(clips, (clip) => Math.max(clip.proxyBytesReceived, progress[clip.proxyId]?.receivedBytes ?? 0))
+  return {
+    ...identity,
+    isComplete: false,
+    fraction: Math.min(MAX_PENDING_FRACTION, receivedBytes / Math.max(1, totalBytes)),
+    remainingBytes: Math.max(0, totalBytes - receivedBytes),
+    bytesPerSecond: sumValues(clips, (clip) => progress[clip.proxyId]?.bytesPerSecond ?? 0),
+    problem: findProblem(context)
+  }
+}
+
+// Cameras share one radio channel, so those that finish leave their share to the others.
+function estimateSecondsLeft (cameras) {
+  const bytesPerSecond = sumValues(cameras, (camera) => camera.bytesPerSecond)
+  if (bytesPerSecond === 0 || cameras.some(({ problem }) => problem)) return null
+  return Math.ceil(sumValues(cameras, (camera) => camera.remainingBytes) / bytesPerSecond)
+}
+
+/**
+ * Each stopped take that lacks a proxy, oldest first: `{ take, secondsLeft, cameras }`. A camera is `{ slot, deviceId,
+ * isSkipped, isComplete, fraction, problem }`. `secondsLeft` is null while it is unknown.
+ */
+export const selectIncomingTransfers = createSelector(
+  [selectPendingTakes, (state) => state.transfers, selectLocalDeviceId, selectHasSpaceToDownload],
+  (takes, transfers, localDeviceId, hasSpace) => takes.filter(({ isStopped }) => isStopped).map((take) => {
+    const cameras = take.cameras
+      .map((camera) => describeCamera({ take, camera, transfers, localDeviceId, hasSpace }))
+      .sort((left, right) => left.slot - right.slot)
+    return { take, cameras, secondsLeft: estimateSecondsLeft(cameras.filter(({ isSkipped }) => !isSkipped)) }
+  })
+)
+
+export const selectIncomingTransfer = (state, takeId) => selectIncomingTransfers(state).find(({ take }) => take.id === takeId)
