@@ -1,7 +1,7 @@
 // What a camera tells its host about itself. A Lead or solo camera reads its own row the same way.
 
 import { selectCamera, selectFreeBytes, selectIsTakeFpsSupported, selectMinutesLeft } from '#core/camera/camera-slice.js'
-import { selectDeviceStatus } from '#core/device-status/device-status-slice.js'
+import { LOW_STORAGE_BYTES, selectDeviceStatus } from '#core/device-status/device-status-slice.js'
 import { selectRecordingBlocker } from '#core/recordings/recording-policy.js'
 import { selectActiveRecording } from '#core/recordings/recordings-slice.js'
 
@@ -24,7 +24,12 @@ export const UNKNOWN_CAMERA_STATUS = {
   ...IDLE_RECORDING_STATUS
 }
 
-export const convertBytesToMB = (byteCount) => byteCount === null ? null : Math.floor(byteCount / 1e6)
+/** Rounds down, to 100 MB above the low-storage threshold, so that a recording seldom changes the shared state. */
+export function convertBytesToMB (byteCount) {
+  if (byteCount === null) return null
+  const stepMB = byteCount < LOW_STORAGE_BYTES ? 1 : 100
+  return Math.floor(byteCount / 1e6 / stepMB) * stepMB
+}
 
 function readRecordingStatus (state) {
   if (selectIsLocallyStopped(state)) {

@@ -1,9 +1,9 @@
-// The part of the session that every member mirrors: the frame rate, the opening angle and the cameras. Each change is
-// sent whole under a new revision, and sent again to any member that reports another, so it converges after any loss.
+// Builds the part of the session that every member mirrors: the frame rate, the opening angle and the cameras.
 
+import { selectCamera, selectCameraSettings } from '#core/camera/camera-slice.js'
 import { createDisposer } from '#core/common/disposer.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
-import { selectCamera, selectCameraSettings } from '#core/camera/camera-slice.js'
+import { scheduleInterval } from '#core/common/timers.js'
 import { selectDeviceStatus } from '#core/device-status/device-status-slice.js'
 import { selectLocalDevice } from '#core/devices/devices-slice.js'
 import { selectTier } from '#core/entitlement/entitlement-slice.js'
@@ -14,8 +14,10 @@ import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
 import { convertBytesToMB, IDLE_RECORDING_STATUS, readCameraStatus, UNKNOWN_CAMERA_STATUS } from './camera-status.js'
 import { createConfirmationTimers } from './confirmation-timers.js'
 import { selectRollingTake, selectSessionPreferences, selectSharedState } from './session-selectors.js'
-import { sessionSlice } from './session-slice.js'
+import { createStatePublisher } from './state-publisher.js'
 
+// For the inputs that have no change event, such as a connection falling silent.
+const POLL_INTERVAL_MS = 500
 // A switch changes none of these.
 const INPUT_SELECTORS = [
   selectMembers, selectTier, selectSessionPreferences, selectRollingTake, selectDeviceStatus, selectCamera,
@@ -25,14 +27,11 @@ const INPUT_SELECTORS = [
 export function createHostState ({ store, services, hub, takes, session }) {
   const { clock } = services
   const disposer = createDisposer()
+  const publisher = createStatePublisher({ store, hub })
   const confirmationTimers = createConfirmationTimers({ clock, onTimeout: refreshState })
   const statusesByDeviceId = new Map()
   const isSolo = session.role === 'camera'
-  // Starts from the wall time, so that it differs from any revision of an earlier run.
-  let revision = Math.floor(clock.getWallTimeMs())
   let chosenSlot = null
-
-  const getShared = () => selectSharedState(store.getState())
 
   function listCameraMembers (state) {
     if (!isSolo) return selectMembers(state).filter(({ slot }) => slot !== null)
@@ -43,7 +42,8 @@ export function createHostState ({ store, services, hub, takes, session }) {
     const status = deviceId === session.leadDeviceId
       ? readCameraStatus({ store, services, isSynced: true })
       : statusesByDeviceId.get(deviceId) ?? UNKNOWN_CAMERA_STATUS
-    const camera = { deviceId, slot, name, connection, ...status }
+    const isSilent = hub.getPeerStats(deviceId)?.isResponsive === false
+    const camera = { deviceId, slot, name, connection, isSilent, ...status }
     const takeId = selectRollingTake(store.getState())?.id ?? null
     if (status.takeId === takeId) return camera
     const isAwaited = takeId !== null && connection === 'connected'
@@ -67,30 +67,22 @@ export function createHostState ({ store, services, hub, takes, session }) {
   }
 
   function refreshState () {
-    const shared = buildState(store.getState())
-    if (JSON.stringify(shared) === JSON.stringify(getShared())) return shared
-    revision++
-    for (const { deviceId } of hub.listPeers()) hub.sendMessage(deviceId, 'session/state', { revision, shared })
-    store.dispatch(sessionSlice.actions.updateSession({ shared }))
-    return shared
+    publisher.publishState(buildState(store.getState()))
+    return selectSharedState(store.getState())
   }
 
-  const sendState = ({ deviceId }) => hub.sendMessage(deviceId, 'session/state', { revision, shared: getShared() })
-
-  function handleReport ({ peer, body }) {
-    const previousRevision = revision
-    if (body.cameraStatus) {
-      statusesByDeviceId.set(peer.deviceId, body.cameraStatus)
-      refreshState()
-    }
-    if (revision === previousRevision && body.revision !== revision) sendState(peer)
+  function handleReport ({ peer, body: { cameraStatus } }) {
+    if (!cameraStatus) return
+    statusesByDeviceId.set(peer.deviceId, cameraStatus)
+    refreshState()
   }
 
   refreshState()
   disposer.add(
+    publisher.dispose,
     confirmationTimers.dispose,
     hub.onMessage('session/report', handleReport),
-    hub.onPeerConnected(sendState),
+    scheduleInterval(clock, refreshState, POLL_INTERVAL_MS),
     ...INPUT_SELECTORS.map((selector) => subscribeToSelector(store, selector, refreshState))
   )
 
@@ -101,7 +93,7 @@ export function createHostState ({ store, services, hub, takes, session }) {
 
     /** Returns true if the opening angle changed. */
     chooseOpeningSlot (slot) {
-      const hasChanged = slot !== getShared().openingSlot
+      const hasChanged = slot !== selectSharedState(store.getState()).openingSlot
       chosenSlot = slot
       refreshState()
       return hasChanged

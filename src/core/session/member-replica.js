@@ -2,11 +2,14 @@
 // with whatever is missing, so no lost message matters for longer than that.
 
 import { createDisposer } from '#core/common/disposer.js'
+import { findSchemaViolation } from '#core/common/schema.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { scheduleInterval } from '#core/common/timers.js'
 import { selectActiveRecording } from '#core/recordings/recordings-slice.js'
 
-import { MAX_REPORTED_JOURNALS } from './session-message-types.js'
+import { MAX_REPORTED_JOURNALS, SHARED_STATE_SCHEMA } from './session-message-types.js'
+import { selectSharedState } from './session-selectors.js'
+import { applyStatePatch } from './state-patch.js'
 
 const REPORT_INTERVAL_MS = 500
 
@@ -42,6 +45,13 @@ export function startMemberReplica ({
     onState(body.shared)
   }
 
+  function handlePatch ({ body }) {
+    if (revision === null || body.revision !== revision + 1) return
+    const shared = applyStatePatch(selectSharedState(store.getState()), body.patch)
+    if (findSchemaViolation(SHARED_STATE_SCHEMA, shared)) revision = null
+    else handleState({ body: { revision: body.revision, shared } })
+  }
+
   function handleEvents ({ body: { takeId, batch, hasMore } }) {
     if (!journalCopies.mergeBatch(takeId, batch)) return
     if (hasMore) sendReport()
@@ -61,6 +71,7 @@ export function startMemberReplica ({
 
   disposer.add(
     hub.onMessage('session/state', handleState),
+    hub.onMessage('session/patch', handlePatch),
     hub.onMessage('session/events', handleEvents),
     hub.onMessage('session/events-request', handleEventsRequest),
     hub.onMessage('session/release', handleRelease),

@@ -18,7 +18,7 @@ function selectImposedFps (state) {
 const isSameAlert = (left, right) => left.code === right.code && left.params.slot === right.params.slot
 
 /** Returns the function that stops the effects. */
-export function startSessionEffects ({ store, services: { haptics, system }, notices, camera, preferences }) {
+export function startSessionEffects ({ store, services: { haptics }, notices, camera, preferences }) {
   const disposer = createDisposer()
 
   function handleTakeChange (take, previousTake) {
@@ -38,7 +38,6 @@ export function startSessionEffects ({ store, services: { haptics, system }, not
   }
 
   disposer.add(
-    subscribeToSelector(store, (state) => selectRole(state) !== null, (hasRole) => system.setKeepAwake(hasRole)),
     subscribeToSelector(store, selectImposedFps, (fps) => camera.applyTakeFps(fps)),
     subscribeToSelector(store, selectTakeState, handleTakeChange),
     subscribeToSelector(store, selectAlerts, handleAlertsChange)

@@ -38,24 +38,31 @@ const CAMERA_STATUS_PROPERTIES = {
   problemCode: defineNullable(defineString(64))
 }
 
-const SHARED_STATE_SCHEMA = defineObject({
+const CAMERA_PROPERTIES = {
+  ...CAMERA_IDENTITY_PROPERTIES,
+  ...CAMERA_STATUS_PROPERTIES,
+  connection: { enum: ['connecting', 'connected', 'lost'] },
+  // Still connected, but missing its heartbeats.
+  isSilent: BOOLEAN_SCHEMA
+}
+
+const SHARED_PROPERTIES = {
   session: SESSION_SCHEMA,
   tier: TIER_SCHEMA,
   fps: TAKE_FPS_SCHEMA,
   openingSlot: defineNullable(SLOT_SCHEMA),
   nextTakeNumber: COUNT_SCHEMA,
-  storageFreeMB: defineNullable(COUNT_SCHEMA),
-  cameras: defineArray(defineObject({
-    ...CAMERA_IDENTITY_PROPERTIES,
-    ...CAMERA_STATUS_PROPERTIES,
-    connection: { enum: ['connecting', 'connected', 'lost'] }
-  }), 4)
-})
+  storageFreeMB: defineNullable(COUNT_SCHEMA)
+}
+
+export const SHARED_STATE_SCHEMA =
+  defineObject({ ...SHARED_PROPERTIES, cameras: defineArray(defineObject(CAMERA_PROPERTIES), 4) })
+
+const PATCH_SCHEMA = defineObject({ cameras: defineArray(defineObject({}, CAMERA_PROPERTIES), 4) }, SHARED_PROPERTIES)
 
 const JOURNAL_VERSION_PROPERTIES = { takeId: UUID_SCHEMA, versionVector: VERSION_VECTOR_SCHEMA }
 
-const defineMessage = (senders, properties) =>
-  ({ channel: 'control', senders, schema: defineObject(properties), maxBodyBytes: 16_384 })
+const defineMessage = (senders, properties) => ({ channel: 'control', senders, schema: defineObject(properties) })
 
 const defineCommand = (properties) => ({
   ...defineMessage(MEMBER_ROLES, { sessionId: UUID_SCHEMA, deadlineUs: INSTANT_SCHEMA, ...properties }),
@@ -64,6 +71,7 @@ const defineCommand = (properties) => ({
 
 export const SESSION_MESSAGE_TYPES = {
   'session/state': defineMessage(HOST_ROLES, { revision: COUNT_SCHEMA, shared: SHARED_STATE_SCHEMA }),
+  'session/patch': defineMessage(HOST_ROLES, { revision: COUNT_SCHEMA, patch: PATCH_SCHEMA }),
   'session/report': defineMessage(MEMBER_ROLES, {
     revision: defineNullable(COUNT_SCHEMA),
     journals: defineArray(defineObject(JOURNAL_VERSION_PROPERTIES), MAX_REPORTED_JOURNALS),

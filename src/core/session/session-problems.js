@@ -80,8 +80,8 @@ export const selectPreflightProblems = createSelector(
   (shared, isRolling) => shared && !isRolling ? findPreflightProblems(shared) : []
 )
 
-const selectLostOnAirCamera = (state) =>
-  selectCameras(state).find((camera) => camera.slot === selectOnAirSlot(state) && !isConnected(camera))
+const selectLostOnAirCamera = (state) => selectCameras(state)
+  .find((camera) => camera.slot === selectOnAirSlot(state) && (camera.isSilent || !isConnected(camera)))
 
 /** Empty unless a take is rolling. */
 export const selectAlerts = createSelector(

@@ -7,9 +7,10 @@ const UNDO_WINDOW_MS = 5000
 function findSwitchEvent (take, { slot, touchUs, nowUs }) {
   if (slot === getOnAirSlot(take)) return null
   const { header, lastSwitch } = take
-  // A touch that was delivered after a later automatic switch must still end up on air.
-  const earliestFrame = Math.max(getTakeFrame(header, touchUs), lastSwitch?.atFrame ?? 0)
-  const atFrame = Math.min(earliestFrame, getTakeFrame(header, nowUs))
+  const touchFrame = getTakeFrame(header, touchUs)
+  // A request that is dated before the last switch follows it, so that the edit ends on the angle that the tally shows.
+  const orderedFrame = touchFrame < lastSwitch?.atFrame ? lastSwitch.atFrame + 1 : touchFrame
+  const atFrame = Math.min(orderedFrame, getTakeFrame(header, nowUs))
   const isReverted = lastSwitch?.atFrame === atFrame && slot === getOnAirSlot({ header, lastSwitch: lastSwitch.previous })
   return isReverted ? { type: 'undo', atFrame } : { type: 'switch', atFrame, slot }
 }
