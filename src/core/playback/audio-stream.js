@@ -9,6 +9,8 @@ import { AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
 import { decodeAudioWindow, scheduleAudioWindow } from './audio-window.js'
 
 const WINDOW_SAMPLE_COUNT = AUDIO_SAMPLE_RATE
+// Web Audio implementations round a start time differently, so windows crossfade: an abutting join could click.
+const OVERLAP_SAMPLE_COUNT = 240
 const LOOKAHEAD_SAMPLE_COUNT = 2 * AUDIO_SAMPLE_RATE
 const START_DELAY_SAMPLE_COUNT = 0.05 * AUDIO_SAMPLE_RATE
 const REFILL_INTERVAL_MS = 200
@@ -31,7 +33,13 @@ export function startAudioStream ({ services, isCameraOpen, audioPlan, startSamp
 
   async function scheduleNextWindow (destination) {
     const endSample = Math.min(scheduledSample + WINDOW_SAMPLE_COUNT, audioPlan.sampleCount)
-    const chunks = await decodeAudioWindow({ decodeAudio, audioPlan, startSample: scheduledSample, endSample })
+    const chunks = await decodeAudioWindow({
+      decodeAudio,
+      audioPlan,
+      startSample: scheduledSample,
+      endSample: endSample + OVERLAP_SAMPLE_COUNT,
+      windowFadeSampleCount: OVERLAP_SAMPLE_COUNT
+    })
     if (isStopped) return
     const earliestSample = Math.ceil(context.currentTime * AUDIO_SAMPLE_RATE) + START_DELAY_SAMPLE_COUNT
     originSample = Math.max(originSample, earliestSample - scheduledSample)

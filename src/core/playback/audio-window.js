@@ -1,36 +1,41 @@
-// Plays one window of a render plan's sound through Web Audio. Consecutive windows join without a seam.
+// Plays one window of a render plan's sound through Web Audio.
 
 import { sliceByRange } from '#core/editor/sorted-search.js'
 import { AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
 
-// Keeps an implementation that truncates time * sampleRate from starting one sample early.
-const ROUNDING_MARGIN_SECONDS = 1e-9
-
-/** Resolves to the part of each audio item that lies in the window of output samples, decoded and with its fades. */
-export function decodeAudioWindow ({ decodeAudio, audioPlan, startSample, endSample }) {
+/**
+ * Resolves to the part of each audio item that lies in the window of output samples, decoded and with its fades.
+ * The window itself fades in and out over `windowFadeSampleCount`.
+ */
+export function decodeAudioWindow ({ decodeAudio, audioPlan, startSample, endSample, windowFadeSampleCount = 0 }) {
   const items = audioPlan.tracks
     .flatMap((track) => sliceByRange(track, 'outputStartSample', startSample, endSample - 1))
     .filter((item) => item.outputStartSample + item.sampleCount > startSample)
 
   return Promise.all(items.map(async (item) => {
-    const itemOffset = Math.max(0, startSample - item.outputStartSample)
+    const outputStartSample = Math.max(startSample, item.outputStartSample)
+    const itemOffset = outputStartSample - item.outputStartSample
     const channels = await decodeAudio({
       path: item.path,
       startSample: item.sourceStartSample + itemOffset,
-      sampleCount: Math.min(item.sampleCount, endSample - item.outputStartSample) - itemOffset
+      sampleCount: Math.min(item.sampleCount - itemOffset, endSample - outputStartSample)
     })
-    for (const samples of channels) applyFades(samples, itemOffset, item.sampleCount, audioPlan.fadeSampleCount)
-    return { outputStartSample: item.outputStartSample + itemOffset, gain: item.gain, channels }
+    for (const samples of channels) {
+      applyFades(samples, itemOffset, item.sampleCount, audioPlan.fadeSampleCount)
+      applyFades(samples, outputStartSample - startSample, endSample - startSample, windowFadeSampleCount)
+    }
+    return { outputStartSample, gain: item.gain, channels }
   }))
 }
 
-function applyFades (samples, itemOffset, itemSampleCount, fadeSampleCount) {
-  const itemEndIndex = itemSampleCount - itemOffset
-  for (let index = 0; index < Math.min(samples.length, fadeSampleCount - itemOffset); index++) {
-    samples[index] *= (itemOffset + index) / fadeSampleCount
+// `samples` start at `offset` in a range of `rangeSampleCount` samples, whose two ends fade.
+function applyFades (samples, offset, rangeSampleCount, fadeSampleCount) {
+  const endIndex = rangeSampleCount - offset
+  for (let index = 0; index < Math.min(samples.length, fadeSampleCount - offset); index++) {
+    samples[index] *= (offset + index) / fadeSampleCount
   }
-  for (let index = Math.max(0, itemEndIndex - fadeSampleCount); index < samples.length; index++) {
-    samples[index] *= (itemEndIndex - index) / fadeSampleCount
+  for (let index = Math.max(0, endIndex - fadeSampleCount); index < samples.length; index++) {
+    samples[index] *= (endIndex - index) / fadeSampleCount
   }
 }
 
@@ -45,6 +50,6 @@ export function scheduleAudioWindow ({ context, destination, chunks, originSampl
     const sourceNode = context.createBufferSource()
     sourceNode.buffer = buffer
     sourceNode.connect(gainNode)
-    sourceNode.start((originSample + outputStartSample) / AUDIO_SAMPLE_RATE + ROUNDING_MARGIN_SECONDS)
+    sourceNode.start((originSample + outputStartSample) / AUDIO_SAMPLE_RATE)
   }
 }

@@ -1,0 +1,19 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { layOutBlocks, layOutMarkers } from '#views/components/editor/lane-layout.js'
+
+const RANGES = Array.from({ length: 2000 }, (_, index) => ({ outputStartFrame: index * 100, outputEndFrame: (index + 1) * 100 }))
+
+test('a tile holds the visible part of each range', () => {
+  const blocks = layOutBlocks(RANGES, { startFrame: 150, endFrame: 320, frameWidth: 2 })
+  assert.deepEqual(blocks.map(({ left, width, isRangeEnd }) => [left, width, isRangeEnd]), [[0, 100, true], [100, 200, true], [300, 40, false]])
+})
+
+test('the width of a tile bounds its blocks and markers', () => {
+  const tile = { startFrame: 0, endFrame: 200_000, frameWidth: 320 / 200_000 }
+  const blocks = layOutBlocks(RANGES, tile)
+  assert.equal(blocks.length, 160)
+  assert.equal(Math.round(blocks.at(-1).left + blocks.at(-1).width), 320)
+  assert.equal(layOutMarkers(RANGES.map((range) => ({ outputFrame: range.outputStartFrame })), tile).length, 40)
+})

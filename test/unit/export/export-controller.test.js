@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { AppError } from '#core/common/app-error.js'
+import { decodeUtf8 } from '#core/common/bytes.js'
+import { selectRenderPlan } from '#core/editor/editor-selectors.js'
+import { selectExport } from '#core/export/export-slice.js'
+import { recordingsSlice } from '#core/recordings/recordings-slice.js'
+import { createEditorRig } from '#test/support/editor-rig.js'
+import { buildReadyTake } from '#test/support/editor-takes.js'
+import { getCodeText } from '#views/texts/code-texts.js'
+
+const TAKE = buildReadyTake({ number: 3, edits: [{ type: 'reswitch', startFrame: 50, endFrame: 100, slot: 2 }] })
+
+async function createExportRig (take = TAKE) {
+  const rig = await createEditorRig(take)
+  const { mediaStore } = rig.services
+  for (const { proxyPath } of take.clips) await mediaStore.put(proxyPath, Uint8Array.of(1))
+  return {
+    ...rig,
+    getExport: () => selectExport(rig.store.getState()),
+    runExport: () => rig.time.advanceUntilSettled(rig.exporter.startExport(take.id)),
+    countFiles: async (directory) => (await mediaStore.list(directory)).length
+  }
+}
+
+test('an export reaches the photo library, Files and the share sheet, and leaves only the proxies', async () => {
+  const { exporter, services, getExport, getTake, runExport, countFiles } = await createExportRig()
+  await runExport()
+  assert.equal(getTake().status, 'exported')
+  await exporter.saveToFiles()
+  await exporter.shareExport()
+  for (const { files } of [services.photoLibrary, services.documentPicker, services.shareSheet]) {
+    assert.deepEqual(files.map(({ bytes }) => JSON.parse(decodeUtf8(bytes))), [selectRenderPlan(TAKE)])
+  }
+  assert.equal(services.shareSheet.files[0].fileName, 'Tallycut-Take-3.mp4')
+  assert.ok(getExport().isInPhotoLibrary && getExport().isInFiles)
+
+  await exporter.closeExport()
+  assert.deepEqual([getExport().status, await countFiles('exports'), await countFiles('takes')], ['idle', 0, 3])
+})
+
+test('a running export reports progress, and ignores a second start and a close', async () => {
+  const { exporter, services, time, getExport } = await createExportRig()
+  const completion = exporter.startExport(TAKE.id)
+  await time.advanceUntil(() => getExport().fraction === 0.5)
+  await exporter.startExport(TAKE.id)
+  await exporter.closeExport()
+  await time.advanceUntilSettled(completion)
+  assert.deepEqual([services.transcoder.calls.length, services.photoLibrary.files.length], [1, 1])
+})
+
+const failTranscoder = (error) => ({ services }) => services.transcoder.setError('exportVideo', error)
+const setRecording = (active) => ({ store }) => store.dispatch(recordingsSlice.actions.setActive(active))
+const DAMAGED_ERROR = new AppError('transcoder/damaged-source', 'scripted', { params: { path: TAKE.clips[1].proxyPath } })
+
+for (const [name, injectFault, code, params = {}] of [
+  ['Cancel', ({ exporter }) => exporter.cancelExport(), 'transcoder/cancelled'],
+  ['a disk that fills', failTranscoder(new AppError('storage/full', 'scripted')), 'storage/full'],
+  ['a damaged proxy', failTranscoder(DAMAGED_ERROR), 'editor/damaged-proxy', { slot: 2 }],
+  ['an unexpected error', failTranscoder(new Error('scripted')), 'transcoder/failed'],
+  ['a recording that starts', setRecording({ state: 'starting' }), 'export/recording']
+]) {
+  test(`${name} during an export gives a message, leaves no partial file, loses no edit and allows a retry`, async () => {
+    const rig = await createExportRig()
+    const completion = rig.exporter.startExport(TAKE.id)
+    await rig.time.advanceUntil(() => rig.getExport().fraction > 0)
+    assert.equal(await rig.countFiles('exports'), 1)
+    injectFault(rig)
+    await rig.time.advanceUntilSettled(completion)
+
+    assert.deepEqual([rig.getExport().status, rig.getExport().problem], ['failed', { code, params }])
+    assert.notEqual(getCodeText({ code, params }), getCodeText({ code: 'app/unexpected' }))
+    assert.deepEqual([await rig.countFiles('exports'), rig.services.photoLibrary.files.length], [0, 0])
+    assert.deepEqual(rig.getTake(), TAKE)
+
+    for (const clearFault of [failTranscoder(null), setRecording(null)]) clearFault(rig)
+    await rig.runExport()
+    assert.equal(rig.services.photoLibrary.files.length, 1)
+  })
+}
+
+for (const [code, take, prepareRig] of [
+  ['export/no-space', TAKE, ({ services }) => services.mediaStore.setFreeBytes(5e6)],
+  ['export/recording', TAKE, setRecording({ state: 'recording' })],
+  ['export/no-video', buildReadyTake({ clips: [] })]
+]) {
+  test(`${code} refuses an export before it renders`, async () => {
+    const rig = await createExportRig(take)
+    prepareRig?.(rig)
+    await rig.runExport()
+    assert.deepEqual([rig.getExport().problem.code, rig.services.transcoder.calls], [code, []])
+  })
+}
+
+test('after a denied permission the video can still be saved, without rendering again', async () => {
+  const { exporter, services: { photoLibrary, transcoder }, getExport, getTake, runExport } = await createExportRig()
+  photoLibrary.setError(new AppError('photo-library/denied', 'scripted'))
+  await runExport()
+  assert.deepEqual([getExport().problem.code, getTake().status], ['photo-library/denied', 'ready'])
+
+  photoLibrary.setError(null)
+  await exporter.saveToPhotoLibrary()
+  assert.deepEqual([getExport().problem, getTake().status], [null, 'exported'])
+  assert.deepEqual([photoLibrary.files.length, transcoder.calls.length], [1, 1])
+})
+
+test('start-up removes the partial file of a killed export', async () => {
+  const { exporter, services, countFiles } = await createExportRig()
+  await services.mediaStore.put('exports/Tallycut-Take-3.mp4', Uint8Array.of(1))
+  await exporter.initialize()
+  assert.equal(await countFiles('exports'), 0)
+})
