@@ -22,6 +22,7 @@ export function createSceneClock () {
   return {
     getSceneUs: () => Math.round((loadedAtMs + performance.now() + stored.skippedMs) * 1000),
     getWallTimeMs: () => Date.now() + stored.skippedMs,
+    getSkippedMs: () => stored.skippedMs,
     /** Fires whenever time has advanced without the browser's timers following it. */
     onTick: tick.subscribe,
 

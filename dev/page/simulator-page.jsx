@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux'
 
 import { ControlsPanel } from './controls-panel.jsx'
 import { LibraryPanel } from './library-panel.jsx'
+import { NotificationList } from './notification-list.jsx'
 import { PageHeader } from './page-header.jsx'
 import { PhoneGrid } from './phone-grid.jsx'
 
@@ -16,6 +17,7 @@ export function SimulatorPage () {
         {panel?.type === 'controls' && <ControlsPanel phoneNumber={panel.phoneNumber} />}
         {panel?.type === 'library' && <LibraryPanel />}
       </div>
+      <NotificationList />
     </div>
   )
 }

@@ -12,7 +12,7 @@ export const createPhone = ({ number, model = 'phone', controls }) => ({
   model,
   controls: { ...getDefaultControls(number), ...controls },
   launchCount: 0,
-  // Set by the running app: isReady, isKeptAwake, activity, notifications, libraryItems.
+  // Set by the running app: isReady, isKeptAwake, activity, notification, libraryItems.
   indicators: {}
 })
 

@@ -6,6 +6,7 @@ import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { deletePhoneDatabase } from '#dev/stand-ins/phone-database.js'
 
 import { createSceneClock } from './scene-clock.js'
+import { setUpShoot } from './shoot-setup.js'
 import { createPhone, DEFAULT_PHONE_NUMBERS, selectPhones, simulatorSlice } from './simulator-slice.js'
 import { CLOCK_STORAGE_KEY, PHONES_STORAGE_KEY } from './storage-keys.js'
 
@@ -24,6 +25,9 @@ function createSimulatorStore () {
   return store
 }
 
+/** Returns `{ runtime, navigationRef }` once the phone's `isReady` indicator is set. */
+const getApp = (phoneNumber) => window.frames[`phone-${phoneNumber}`]?.app
+
 export function createSimulator () {
   const store = createSimulatorStore()
   const actions = bindActionCreators(simulatorSlice.actions, store.dispatch)
@@ -38,9 +42,8 @@ export function createSimulator () {
     actions,
     sceneClock: createSceneClock(),
     removePhone,
-
-    /** Returns `{ runtime, navigationRef }` once the phone's `isReady` indicator is set. */
-    getApp: (phoneNumber) => window.frames[`phone-${phoneNumber}`]?.app,
+    getApp,
+    setUpShoot: (roles) => setUpShoot({ store, getApp }, roles),
 
     async resetAll () {
       await Promise.all(selectPhones(store.getState()).map(({ number }) => removePhone(number)))

@@ -2,6 +2,8 @@
 
 import { createRoot } from 'react-dom/client'
 
+import { subscribeToSelector } from '#core/common/store-subscription.js'
+import { selectLocalSlot } from '#core/membership/membership-slice.js'
 import { App } from '#src/app.jsx'
 
 import { connectPhone } from './phone-connection.js'
@@ -13,6 +15,8 @@ async function startApp (simulator) {
   const [services] = await Promise.all([createStandInServices(phone), ...[...document.fonts].map((font) => font.load())])
 
   function handleReady (app) {
+    services.camera.setSlot(selectLocalSlot(app.runtime.store.getState()))
+    subscribeToSelector(app.runtime.store, selectLocalSlot, services.camera.setSlot)
     window.app = app
     phone.setIndicators({ isReady: true })
   }

@@ -1,10 +1,11 @@
 // The `clock` service: the scene's true time with this phone's own offset and skew.
 
-export function createSkewedClock ({ sceneClock, offsetUs, skewPpm }) {
-  const rate = 1 + skewPpm / 1e6
+const convertSceneToLocalUs = (sceneUs, { offsetUs, skewPpm }) => Math.round(offsetUs + sceneUs * (1 + skewPpm / 1e6))
+export const convertLocalToSceneUs = (localUs, { offsetUs, skewPpm }) => (localUs - offsetUs) / (1 + skewPpm / 1e6)
+
+export function createSkewedClock ({ sceneClock, timing }) {
   const timers = new Set()
-  const convertSceneToLocalUs = (sceneUs) => Math.round(offsetUs + sceneUs * rate)
-  const getMonotonicUs = () => convertSceneToLocalUs(sceneClock.getSceneUs())
+  const getMonotonicUs = () => convertSceneToLocalUs(sceneClock.getSceneUs(), timing)
 
   function cancelTimer (timer) {
     clearTimeout(timer.handle)
@@ -37,10 +38,6 @@ export function createSkewedClock ({ sceneClock, offsetUs, skewPpm }) {
       timers.add(timer)
       armTimer(timer)
       return () => cancelTimer(timer)
-    },
-
-    // For the stand-in camera, which films in scene time.
-    convertSceneToLocalUs,
-    convertLocalToSceneUs: (localUs) => Math.round((localUs - offsetUs) / rate)
+    }
   }
 }

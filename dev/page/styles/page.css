@@ -49,6 +49,10 @@ dialog form { display: flex; justify-content: flex-end; gap: 8px; }
 .guide p { flex: 1; }
 .guide p[role='alert'] { color: var(--error); }
 
+.notifications { position: fixed; right: 16px; bottom: 16px; display: grid; gap: 8px; width: 280px; pointer-events: none; }
+.notifications article { display: grid; gap: 2px; padding: 8px 12px; border: 1px solid var(--text); background: var(--surfaceRaised); }
+.notifications span { color: var(--textSecondary); }
+
 .page-message { max-width: 560px; margin: 20vh auto 0; padding: 16px; font-size: 14px; line-height: 20px; }
 .page-message p { margin-top: 8px; color: var(--textSecondary); }
 

@@ -8,6 +8,7 @@ import { createRelayConnections } from './relay-connections.js'
 
 const RECONNECT_DELAY_MS = 1000
 const LISTENER_PORT = 49152
+const WIFI_HARDWARE = { canCreateGroup: false, hasPeerToPeer: true, is5GhzSupported: true }
 
 /**
  * @param {object} options
@@ -77,8 +78,8 @@ export function createRelayLink ({ openSocket, clock, conditions }) {
   const rejectWith = (code) => async () => { throw new AppError(code, 'the simulated radio has no Wi-Fi Direct') }
 
   const wifi = {
-    getNetworkInfo: async () => ({ canCreateGroup: false, hasPeerToPeer: true, is5GhzSupported: true, addresses: [] }),
-    onNetworkChange: radioStateChange.subscribe,
+    getNetworkInfo: () => ({ ...WIFI_HARDWARE, isWifiOn: getRadioState().wifi === 'on', addresses: [] }),
+    onNetworkChange: (listener) => radioStateChange.subscribe(() => listener(wifi.getNetworkInfo())),
     listen (listener) {
       setWifiListener(listener)
       queueMicrotask(() => listener.onListening(LISTENER_PORT))
@@ -87,7 +88,7 @@ export function createRelayLink ({ openSocket, clock, conditions }) {
     connect: ({ endpoint, signal }) => connections.connect({ transport: 'wifi', target: endpoint.serviceName, signal }),
     createGroup: rejectWith('link/group-failed'),
     joinGroup: rejectWith('link/join-failed'),
-    async leaveGroup () {}
+    leaveGroup () {}
   }
 
   connectSocket()

@@ -68,6 +68,9 @@ export async function openSimulator ({ phones = [{}, {}, {}, {}], ...contextOpti
     phones: phones.map((_, index) => createPhoneDriver({ page, phoneNumber: index + 1, waitUntilReady })),
     consoleErrors,
     close,
+    /** Opens each phone's role screen and pairs it with phone 1. By default phone 1 leads and the others are cameras. */
+    setUpShoot: ({ roles = phones.map((_, index) => index === 0 ? 'lead' : 'camera') } = {}) =>
+      page.evaluate((roles) => window.simulator.setUpShoot(roles), roles),
     /** Moves every phone's clock ahead, at up to 30 times real time. Connections and recordings continue. */
     skipAhead: (durationMs) => page.evaluate((durationMs) => window.simulator.sceneClock.skipAhead(durationMs), durationMs),
     async reloadPage () {

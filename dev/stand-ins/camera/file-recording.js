@@ -1,0 +1,87 @@
+// One recording on the page's side: stores the sensor's bytes, and settles the start and the stop as the `camera`
+// contract requires.
+
+import { proxy } from 'comlink'
+
+import { AppError } from '#core/common/app-error.js'
+import { getPathVolume } from '#core/services/media-store.js'
+
+const END_REASONS = { 'storage/full': 'storageFull', 'storage/drive-missing': 'driveRemoved', 'camera/unavailable': 'interrupted' }
+
+/** A proxy at the recording's own rate would be an identical encode, so it receives the same bytes. */
+function listFiles ({ path, fps, proxyPath, proxyFps }) {
+  if (!proxyPath) return [{ fps, paths: [path] }]
+  return proxyFps === fps ? [{ fps, paths: [path, proxyPath] }] : [{ fps, paths: [path] }, { fps: proxyFps, paths: [proxyPath] }]
+}
+
+/** `onFinish` is called once nothing writes to the files any more, before any promise settles or event is emitted. */
+export function startFileRecording ({ sensor, mediaStore, options, emitEvent, onFinish }) {
+  const { path, proxyPath, startAtUs, isLandscape } = options
+  const start = Promise.withResolvers()
+  let stop = null
+  let hasStarted = false
+  let isProxyActive = Boolean(proxyPath)
+  let fault = null
+
+  function abortRecording (error) {
+    fault ??= error.code in END_REASONS ? error : new AppError('camera/recording-failed', error.message, { cause: error })
+    sensor.requestStop(0)
+  }
+
+  async function assertWritable () {
+    if (await mediaStore.freeBytes(getPathVolume(path)) === 0) throw new AppError('storage/full', `path ${path} has 0 free bytes`)
+  }
+
+  // After a failed write, later fragments would leave a hole in the file.
+  let isFileWritable = true
+
+  function handleFileError (error) {
+    isFileWritable = isProxyActive = false
+    abortRecording(error)
+  }
+
+  function handleProxyError () {
+    isProxyActive = false
+    emitEvent({ type: 'liveProxyFailed' })
+  }
+
+  const sink = {
+    handleStart (recordingStart) {
+      hasStarted = !fault
+      if (hasStarted) start.resolve(recordingStart)
+    },
+    async appendBytes (paths, bytes) {
+      if (isFileWritable && paths.includes(path)) await mediaStore.append(path, bytes).catch(handleFileError)
+      if (isProxyActive && paths.includes(proxyPath)) await mediaStore.append(proxyPath, bytes).catch(handleProxyError)
+    }
+  }
+
+  async function runRecording () {
+    assertWritable().catch(handleFileError)
+    const durationUs = await sensor.runRecording({ startAtUs, isLandscape, files: listFiles(options) }, proxy(sink))
+      .catch(abortRecording)
+    const error = fault ?? (hasStarted ? null : new AppError('camera/not-recording', 'stopped before the first frame'))
+    onFinish()
+    if (!error) return stop.resolve({ durationUs, isProxyComplete: isProxyActive })
+    start.reject(error)
+    stop?.reject(error)
+    if (hasStarted && !stop) emitEvent({ type: 'recordingEnded', reason: END_REASONS[error.code] ?? 'failed' })
+  }
+
+  const finishPromise = runRecording()
+
+  return {
+    isLandscape,
+    startPromise: start.promise,
+    requestStop (stopAtUs) {
+      stop ??= Promise.withResolvers()
+      sensor.requestStop(stopAtUs)
+      return stop.promise
+    },
+    stopLiveProxy () { isProxyActive = false },
+    interruptRecording () {
+      abortRecording(new AppError('camera/unavailable', `the recording of ${path} was interrupted`))
+      return finishPromise
+    }
+  }
+}

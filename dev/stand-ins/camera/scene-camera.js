@@ -1,0 +1,136 @@
+// The `camera` service on a simulated sensor. The phone's controls stand for its hardware and its operating system.
+
+import { AppError } from '#core/common/app-error.js'
+import { createEmitter } from '#core/common/emitter.js'
+import {
+  assertPhotoSupported, findLens, findVideoFormat, FORMAT_KEYS, resolveCameraSettings
+} from '#core/services/camera-settings.js'
+
+import { createCameraOutputs } from './camera-outputs.jsx'
+import { buildCapabilities, BUILT_IN_MICROPHONE, computePhotoSize, USB_MICROPHONE } from './camera-profiles.js'
+import { startFileRecording } from './file-recording.js'
+import { createSensorClient } from './sensor-client.js'
+import { orientSize } from './sensor/picture.js'
+import { createWebcam } from './webcam.js'
+
+const PERMISSION_ERROR_CODES = { camera: 'camera/permission-denied', microphone: 'camera/microphone-denied' }
+
+export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
+  const { controls } = phone
+  const events = createEmitter()
+  const { getSensor, addOutput, updateState } = createSensorClient({ phone, clock, timing })
+  const webcam = createWebcam({ phone, getSensor })
+  let settings = null
+  let requestedMicId = null
+  let interruptionReason = null
+  let recording = null
+  let slot = 0
+
+  const getCapabilities = () => buildCapabilities(controls.getValues(['cameraProfile', 'hasLiveProxy']))
+  const getLens = () => findLens(getCapabilities(), settings.lensId)
+  const listMicrophones = () => [BUILT_IN_MICROPHONE, ...(controls.getValue('hasUsbMicrophone') ? [USB_MICROPHONE] : [])]
+  const isLandscape = () => recording?.isLandscape ?? controls.getValue('isLandscape')
+
+  function findInterruptionReason () {
+    if (controls.getValue('isInBackground')) return 'background'
+    return controls.getValue('isCameraInUse') ? 'inUse' : null
+  }
+
+  function updateSensor () {
+    const previousReason = interruptionReason
+    interruptionReason = settings && findInterruptionReason()
+    const isRunning = Boolean(settings) && !interruptionReason
+    updateState({ isRunning, slot, isLandscape: controls.getValue('isLandscape'), ...(settings && { settings }) })
+    webcam.setEnabled(isRunning && controls.getValue('usesWebcam'))
+    if (!settings || Boolean(interruptionReason) === Boolean(previousReason)) return
+    if (interruptionReason) recording?.interruptRecording()
+    events.emit(interruptionReason ? { type: 'interruptionBegan', reason: interruptionReason } : { type: 'interruptionEnded' })
+  }
+
+  function handleMicrophoneChange () {
+    const microphones = listMicrophones()
+    const microphone = microphones.find(({ id }) => id === requestedMicId) ?? BUILT_IN_MICROPHONE
+    if (settings) events.emit({ type: 'microphoneChanged', microphone, microphones })
+  }
+
+  function assertOpen () {
+    if (!settings) throw new AppError('camera/not-open', 'open has not been called')
+  }
+
+  function assertRunning () {
+    assertOpen()
+    if (interruptionReason) throw new AppError('camera/unavailable', `the camera is interrupted: ${interruptionReason}`)
+  }
+
+  function applySettings (requested) {
+    const applied = resolveCameraSettings({ settings: requested, capabilities: getCapabilities(), microphones: listMicrophones() })
+    const changedKey = recording && FORMAT_KEYS.find((key) => applied[key] !== settings?.[key])
+    if (changedKey) throw new AppError('camera/busy', `${changedKey} cannot change during a recording`)
+    settings = applied
+    requestedMicId = requested.micId
+    updateSensor()
+    return applied
+  }
+
+  controls.onValuesChange(['isLandscape', 'isInBackground', 'isCameraInUse', 'usesWebcam'], updateSensor)
+  controls.onChange('hasUsbMicrophone', handleMicrophoneChange)
+
+  return {
+    ...createCameraOutputs({ addOutput }),
+    onEvent: events.subscribe,
+    getCapabilities: async () => getCapabilities(),
+    listMicrophones: async () => listMicrophones(),
+    getOrientation: () => isLandscape() ? 'landscape' : 'portrait',
+    stopLiveProxy: () => recording?.stopLiveProxy(),
+    async requestPermissions () {
+      const deniedPermission = controls.getValue('deniedPermission')
+      return { camera: deniedPermission !== 'camera', microphone: deniedPermission !== 'microphone' }
+    },
+    async open (requested) {
+      const deniedPermission = controls.getValue('deniedPermission')
+      if (deniedPermission) throw new AppError(PERMISSION_ERROR_CODES[deniedPermission], `${deniedPermission} access is denied`)
+      return applySettings(requested)
+    },
+    async configure (requested) {
+      assertOpen()
+      return applySettings(requested)
+    },
+    async close () {
+      await recording?.interruptRecording()
+      settings = null
+      updateSensor()
+    },
+    async startRecording ({ path, proxyPath, proxyFps, startAtUs }) {
+      assertRunning()
+      if (recording) throw new AppError('camera/busy', `path ${path} cannot start during another recording`)
+      const options = {
+        path,
+        proxyFps,
+        fps: settings.fps,
+        proxyPath: findVideoFormat(getLens(), settings).supportsLiveProxy ? proxyPath : null,
+        startAtUs: Math.max(startAtUs, clock.getMonotonicUs()) + timing.startDelayUs,
+        isLandscape: isLandscape()
+      }
+      const onFinish = () => { recording = null }
+      recording = startFileRecording({ sensor: getSensor(), mediaStore, options, emitEvent: events.emit, onFinish })
+      return recording.startPromise
+    },
+    async stopRecording ({ stopAtUs }) {
+      if (!recording) throw new AppError('camera/not-recording', 'no recording is active')
+      return recording.requestStop(stopAtUs)
+    },
+    async capturePhoto ({ path, settings: photoSettings }) {
+      assertRunning()
+      assertPhotoSupported({ lens: getLens(), settings: photoSettings, isRecording: Boolean(recording) })
+      const size = orientSize(computePhotoSize(photoSettings, recording && settings.resolution), isLandscape())
+      await mediaStore.put(path, await getSensor().renderPhoto(size))
+      return size
+    },
+
+    /** Simulator control: the slot that each frame's strip carries. */
+    setSlot (nextSlot) {
+      slot = nextSlot ?? 0
+      updateSensor()
+    }
+  }
+}

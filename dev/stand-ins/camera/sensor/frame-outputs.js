@@ -1,0 +1,56 @@
+// Where monitored frames go: the Preview component's canvas, JPEG previews and monitor frames. An output that is still
+// busy with its last frame skips the next.
+
+import { transfer } from 'comlink'
+
+import { createContext, encodeJpeg, resizeCanvas } from './picture.js'
+
+function createViewOutput ({ canvas }) {
+  const context = canvas.getContext('2d', { alpha: false })
+  return function drawView (picture) {
+    resizeCanvas(canvas, picture)
+    context.drawImage(picture, 0, 0)
+  }
+}
+
+function createPreviewOutput ({ maxEdgePx, fps, quality }, listener) {
+  const context = createContext(1, 1)
+  let lastIntervalIndex = null
+
+  return async function sendPreview (picture, capturedAtUs) {
+    const intervalIndex = Math.floor(capturedAtUs * fps / 1e6)
+    if (intervalIndex === lastIntervalIndex) return
+    lastIntervalIndex = intervalIndex
+    const scale = Math.min(1, maxEdgePx / Math.max(picture.width, picture.height))
+    const size = { width: Math.round(picture.width * scale), height: Math.round(picture.height * scale) }
+    resizeCanvas(context.canvas, size)
+    context.drawImage(picture, 0, 0, size.width, size.height)
+    await listener({ jpegBytes: await encodeJpeg(context.canvas, quality), ...size, capturedAtUs })
+  }
+}
+
+function createMonitorOutput (options, listener) {
+  return async function sendBitmap (picture) {
+    const bitmap = await createImageBitmap(picture)
+    await listener(transfer(bitmap, [bitmap]))
+  }
+}
+
+const OUTPUT_FACTORIES = { view: createViewOutput, preview: createPreviewOutput, monitor: createMonitorOutput }
+
+export function createFrameOutput (options, listener) {
+  const sendFrame = OUTPUT_FACTORIES[options.kind](options, listener)
+  let isBusy = false
+
+  return {
+    async deliverFrame (picture, capturedAtUs) {
+      if (isBusy) return
+      isBusy = true
+      try {
+        await sendFrame(picture, capturedAtUs)
+      } finally {
+        isBusy = false
+      }
+    }
+  }
+}

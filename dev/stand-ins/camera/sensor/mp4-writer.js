@@ -1,0 +1,40 @@
+// Encodes one fragmented MP4 with H.264 and Opus. Times are microseconds since the recording's first frame.
+
+import { AudioSample, AudioSampleSource, Output, Quality, VideoSample, VideoSampleSource } from 'mediabunny'
+
+import { convertFrameToUs, convertUsToFrame, getFrameRate } from '#core/timecode/frame-rate.js'
+import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
+import { createCallbackTarget, createFragmentedFormat, VIDEO_ENCODING } from '#dev/stand-ins/media-io.js'
+
+async function addSample (source, sample) {
+  try {
+    await source.add(sample)
+  } finally {
+    sample.close()
+  }
+}
+
+export async function openMp4Writer ({ fps, appendBytes }) {
+  const { numerator, denominator } = getFrameRate(fps)
+  const frameRate = numerator / denominator
+  const output = new Output({ format: createFragmentedFormat(), target: createCallbackTarget(appendBytes) })
+  const videoSource = new VideoSampleSource(VIDEO_ENCODING)
+  const audioSource = new AudioSampleSource({ codec: 'opus', quality: new Quality({ bitrate: 64_000 }) })
+  output.addVideoTrack(videoSource, { frameRate })
+  output.addAudioTrack(audioSource)
+  await output.start()
+
+  return {
+    /** Adds `canvas` as every frame of this file that begins from `startUs` up to `endUs`, which converts the rate. */
+    async addPicture (canvas, startUs, endUs) {
+      for (let frame = convertUsToFrame(startUs - 1, fps) + 1; convertFrameToUs(frame, fps) < endUs; frame++) {
+        await addSample(videoSource, new VideoSample(canvas, { timestamp: frame / frameRate, duration: 1 / frameRate }))
+      }
+    },
+    addSound: (data, startUs) => addSample(audioSource, new AudioSample({
+      data, format: 'f32', numberOfChannels: 1, sampleRate: SCENE_SAMPLE_RATE_HZ, timestamp: startUs / 1e6
+    })),
+    finalize: () => output.finalize(),
+    cancel: () => output.cancel()
+  }
+}

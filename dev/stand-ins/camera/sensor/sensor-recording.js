@@ -1,0 +1,84 @@
+// One recording inside the sensor: which frames and samples belong to it, and the files that they go to.
+
+import { convertFrameToUs } from '#core/timecode/frame-rate.js'
+import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
+
+import { openMp4Writer } from './mp4-writer.js'
+
+const convertUsToSamples = (durationUs) => Math.round(durationUs * SCENE_SAMPLE_RATE_HZ / 1e6)
+
+/**
+ * @param {object} options `files` is a list of `{ fps, paths }`, the full-quality one first. The paths of one entry
+ *   receive the same bytes.
+ * @param {object} sink Has `handleStart(recordingStart)` and `appendBytes(paths, bytes)`.
+ */
+export function createSensorRecording ({ startAtUs, isLandscape, files }, sink) {
+  const { fps } = files[0]
+  const { promise, resolve, reject } = Promise.withResolvers()
+  let writers = []
+  let firstFrameUs = null
+  let firstFrameIndex = null
+  let durationUs = 0
+  let stopAtUs = Infinity
+  let isPictureComplete = false
+  let pendingChunks = []
+  let soundEndUs = -Infinity
+
+  async function openFiles ({ width, height }, frameIndex, capturedAtUs) {
+    firstFrameUs = capturedAtUs
+    firstFrameIndex = frameIndex
+    writers = await Promise.all(files.map(({ fps, paths }) =>
+      openMp4Writer({ fps, appendBytes: (bytes) => sink.appendBytes(paths, bytes) })))
+    sink.handleStart({ firstFrameUs, width, height, fps })
+  }
+
+  // Sound is held back until the picture covers it, so that both tracks end together.
+  async function writeSound () {
+    const endUs = firstFrameUs + durationUs
+    const dueChunks = pendingChunks.filter((chunk) => isPictureComplete || chunk.endUs <= endUs)
+    pendingChunks = pendingChunks.slice(dueChunks.length)
+    for (const chunk of dueChunks) {
+      const startUs = Math.max(chunk.startUs, firstFrameUs)
+      const range = [startUs, endUs].map((instantUs) => Math.max(0, convertUsToSamples(instantUs - chunk.startUs)))
+      const samples = chunk.samples.slice(...range)
+      if (samples.length > 0) await Promise.all(writers.map((writer) => writer.addSound(samples, startUs - firstFrameUs)))
+    }
+  }
+
+  return {
+    isLandscape,
+    /** Resolves with `durationUs` once the files are closed: 0 if it stopped before its first frame. */
+    durationPromise: promise,
+    requestStop (instantUs) { stopAtUs = Math.min(stopAtUs, instantUs) },
+
+    /** Returns the canvas from `renderFrame()` if the frame was recorded. */
+    async addFrame ({ frameIndex, capturedAtUs, renderFrame }) {
+      isPictureComplete ||= capturedAtUs >= stopAtUs
+      if (isPictureComplete || capturedAtUs < startAtUs) return null
+      const canvas = renderFrame()
+      if (firstFrameUs === null) await openFiles(canvas, frameIndex, capturedAtUs)
+      const startUs = convertFrameToUs(frameIndex - firstFrameIndex, fps)
+      durationUs = convertFrameToUs(frameIndex + 1 - firstFrameIndex, fps)
+      await Promise.all(writers.map((writer) => writer.addPicture(canvas, startUs, durationUs)))
+      return canvas
+    },
+
+    addSound (chunk) {
+      soundEndUs = chunk.endUs
+      if (chunk.endUs > startAtUs) pendingChunks.push(chunk)
+    },
+
+    /** Writes the pending sound, and returns true once the recording has ended. */
+    async advance () {
+      if (firstFrameUs !== null) await writeSound()
+      if (!isPictureComplete || soundEndUs < firstFrameUs + durationUs) return false
+      Promise.all(writers.map((writer) => writer.finalize())).then(() => resolve(durationUs), reject)
+      return true
+    },
+
+    async fail (error) {
+      await Promise.allSettled(writers.map((writer) => writer.cancel()))
+      reject(error)
+    }
+  }
+}

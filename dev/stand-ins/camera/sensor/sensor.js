@@ -1,0 +1,114 @@
+// The simulated image sensor and microphone. Frames and sound lie on fixed grids of the phone's clock, and each shows
+// the scene at exactly its own instant, so a busy machine delays a recording without changing it.
+
+import { AUDIO_LEVEL_INTERVAL_MS } from '#core/services/camera.js'
+import { convertFrameToUs, convertUsToFrame } from '#core/timecode/frame-rate.js'
+import { renderSceneSound, SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
+import { getPhoneAngle } from '#dev/scene/scene.js'
+import { convertLocalToSceneUs } from '#dev/stand-ins/skewed-clock.js'
+
+import { createFrameOutput } from './frame-outputs.js'
+import { createPictureRenderer } from './picture.js'
+import { createSensorRecording } from './sensor-recording.js'
+import { SOUND_CONVERTERS } from './sound-outputs.js'
+import { createWebcamReader } from './webcam-reader.js'
+
+const CHUNK_US = AUDIO_LEVEL_INTERVAL_MS * 1000
+const CHUNK_SAMPLE_COUNT = SCENE_SAMPLE_RATE_HZ * CHUNK_US / 1e6
+const MAX_MONITOR_FPS = 30
+// Further behind than this, as after a system sleep, the sensor drops frames.
+const MAX_BACKLOG_US = 20e6
+
+export function createSensor ({ phoneNumber, timing }) {
+  // Set by `updateState`: isRunning, settings, isLandscape, slot and clockReading.
+  const state = { isRunning: false, slot: 0 }
+  const angle = getPhoneAngle(phoneNumber)
+  const webcam = createWebcamReader()
+  const renderer = createPictureRenderer({ state, angle, webcam })
+  const outputs = new Map()
+  let recording = null
+  let isLoopActive = false
+
+  // `Date.now()` is truncated at both readings; subtracting 1 ms keeps the result from running ahead of the phone.
+  const getNowUs = () => state.clockReading.localUs + (Date.now() - state.clockReading.wallMs - 1) * 1000
+  const getFrameIndex = (localUs) => convertUsToFrame(localUs - timing.offsetUs - timing.framePhaseUs, state.settings.fps)
+  const getFrameUs = (frameIndex) => convertFrameToUs(frameIndex, state.settings.fps) + timing.offsetUs + timing.framePhaseUs
+
+  function renderFrame (frameIndex, destination) {
+    const sceneUs = convertLocalToSceneUs(getFrameUs(frameIndex), timing)
+    return renderer.renderFrame({ sceneUs, destination, isLandscape: (recording ?? state).isLandscape })
+  }
+
+  function captureSound (fromUs, toUs) {
+    for (let startUs = fromUs - fromUs % CHUNK_US; startUs + CHUNK_US <= toUs; startUs += CHUNK_US) {
+      const samples = webcam.readSamples(CHUNK_SAMPLE_COUNT) ??
+        renderSceneSound({ angle, startSceneUs: convertLocalToSceneUs(startUs, timing), sampleCount: CHUNK_SAMPLE_COUNT })
+      const chunk = { samples, startUs, endUs: startUs + CHUNK_US }
+      recording?.addSound(chunk)
+      for (const output of outputs.values()) output.deliverSound?.(chunk)
+    }
+  }
+
+  async function captureFrames (fromUs, toUs) {
+    const [firstIndex, lastIndex] = [getFrameIndex(fromUs) + 1, getFrameIndex(toUs)]
+    let recordedCanvas = null
+    for (let frameIndex = firstIndex; frameIndex <= lastIndex; frameIndex++) {
+      const capturedAtUs = getFrameUs(frameIndex)
+      recordedCanvas = await recording?.addFrame({ frameIndex, capturedAtUs, renderFrame: () => renderFrame(frameIndex, 'file') })
+    }
+    if (firstIndex > lastIndex) return
+    const picture = (state.settings.colour === 'SDR' && recordedCanvas) || renderFrame(lastIndex, 'monitor')
+    for (const output of outputs.values()) output.deliverFrame?.(picture, getFrameUs(lastIndex))
+  }
+
+  async function captureInterval (fromUs, toUs) {
+    try {
+      captureSound(fromUs, toUs)
+      await captureFrames(fromUs, toUs)
+      if (await recording?.advance()) recording = null
+    } catch (error) {
+      if (!recording) throw error
+      await recording.fail(error)
+      recording = null
+    }
+  }
+
+  async function runCaptureLoop () {
+    isLoopActive = true
+    let capturedUntilUs = getNowUs()
+    let { skippedMs } = state.clockReading
+    const isNeeded = () => state.isRunning || recording
+
+    while (isNeeded()) {
+      const nowUs = Math.max(getNowUs(), capturedUntilUs)
+      const hasGap = skippedMs !== state.clockReading.skippedMs || nowUs - capturedUntilUs > MAX_BACKLOG_US
+      skippedMs = state.clockReading.skippedMs
+      await captureInterval(hasGap ? Math.max(capturedUntilUs, nowUs - CHUNK_US) : capturedUntilUs, nowUs)
+      capturedUntilUs = nowUs
+      const nextFrameUs = getFrameUs(getFrameIndex(nowUs) + Math.ceil(state.settings.fps / MAX_MONITOR_FPS))
+      await new Promise((resolve) => setTimeout(resolve, Math.ceil((nextFrameUs - getNowUs()) / 1000)))
+    }
+    isLoopActive = false
+  }
+
+  return {
+    updateState (changes) {
+      Object.assign(state, changes)
+      if (state.isRunning && !isLoopActive) runCaptureLoop()
+    },
+    addOutput (id, options, listener) {
+      const convertSound = SOUND_CONVERTERS[options.kind]
+      const deliverSound = (chunk) => listener(convertSound(chunk))
+      outputs.set(id, convertSound ? { deliverSound } : createFrameOutput(options, listener))
+    },
+    removeOutput: (id) => outputs.delete(id),
+    setWebcamStreams: webcam.setStreams,
+    renderPhoto: (size) => renderer.renderPhoto({ ...size, sceneUs: convertLocalToSceneUs(getNowUs(), timing) }),
+    /** See `createSensorRecording`. Resolves with the duration when the recording has ended. */
+    runRecording (options, sink) {
+      recording = createSensorRecording(options, sink)
+      return recording.durationPromise
+    },
+    requestStop: (stopAtUs) => recording?.requestStop(stopAtUs)
+  }
+}

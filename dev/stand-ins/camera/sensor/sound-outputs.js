@@ -1,0 +1,29 @@
+// Converts a chunk of the microphone's sound for the level and sample subscriptions.
+
+import { clampValue } from '#core/common/numbers.js'
+import { AUDIO_SAMPLE_RATE_HZ, SILENCE_DBFS } from '#core/services/camera.js'
+import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
+
+const DECIMATION_FACTOR = SCENE_SAMPLE_RATE_HZ / AUDIO_SAMPLE_RATE_HZ
+
+const convertToDbfs = (amplitude) => clampValue(20 * Math.log10(amplitude), SILENCE_DBFS, 0)
+
+function measureLevel ({ samples }) {
+  let sumOfSquares = 0
+  let peak = 0
+  for (const sample of samples) {
+    sumOfSquares += sample * sample
+    peak = Math.max(peak, Math.abs(sample))
+  }
+  return { rmsDbfs: convertToDbfs(Math.sqrt(sumOfSquares / samples.length)), peakDbfs: convertToDbfs(peak) }
+}
+
+function convertToPcm ({ samples, startUs }) {
+  const pcmSamples = new Int16Array(samples.length / DECIMATION_FACTOR)
+  samples.forEach((sample, index) => {
+    pcmSamples[Math.floor(index / DECIMATION_FACTOR)] += clampValue(sample, -1, 1) * 32767 / DECIMATION_FACTOR
+  })
+  return { pcmBytes: new Uint8Array(pcmSamples.buffer), capturedAtUs: startUs }
+}
+
+export const SOUND_CONVERTERS = { level: measureLevel, samples: convertToPcm }

@@ -1,0 +1,37 @@
+// Feeds the computer's webcam and microphone to the sensor. If they cannot be opened, the phone returns to the scene.
+
+import { transfer } from 'comlink'
+
+import { createSerialQueue } from '#core/common/serial-queue.js'
+
+const FAILURE_DURATION_MS = 8000
+const FAILURE_TEXTS = { NotAllowedError: 'Allow the webcam in the browser', NotFoundError: 'No webcam or microphone found' }
+
+export function createWebcam ({ phone, getSensor }) {
+  const queue = createSerialQueue()
+  let tracks = []
+
+  async function openWebcam () {
+    const stream = await navigator.mediaDevices.getUserMedia({ video: { width: 640, height: 360 }, audio: true })
+    tracks = stream.getTracks()
+    const entries = tracks.map((track) => [track.kind, new MediaStreamTrackProcessor({ track }).readable])
+    const streams = Object.fromEntries(entries)
+    await getSensor().setWebcamStreams(transfer(streams, Object.values(streams)))
+  }
+
+  async function closeWebcam () {
+    for (const track of tracks.splice(0)) track.stop()
+    await getSensor().setWebcamStreams(null)
+  }
+
+  function handleFailure (error) {
+    phone.showActivity(FAILURE_TEXTS[error.name] ?? `Webcam unavailable (${error.name})`, FAILURE_DURATION_MS)
+    phone.controls.setValue('usesWebcam', false)
+  }
+
+  return {
+    setEnabled: (isEnabled) => queue.enqueueTask(async () => {
+      if (isEnabled !== (tracks.length > 0)) await (isEnabled ? openWebcam().catch(handleFailure) : closeWebcam())
+    })
+  }
+}

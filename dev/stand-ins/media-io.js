@@ -1,0 +1,34 @@
+// Connects mediabunny to the `mediaStore` service.
+
+import { AppendOnlyStreamTarget, CustomSource, Input, MP4, Mp4OutputFormat, QTFF, Quality } from 'mediabunny'
+
+import { AppError } from '#core/common/app-error.js'
+
+/** How recordings and proxies are encoded. The bitrate suits the stand-in camera's 360p. */
+export const VIDEO_ENCODING = { codec: 'avc', quality: new Quality({ bitrate: 1e6 }), keyFrameInterval: 1 }
+
+/** The caller disposes the returned Input. */
+export function openMediaInput ({ mediaStore, path }) {
+  const source = new CustomSource({
+    async getSize () {
+      const sizeBytes = await mediaStore.getSizeBytes(path)
+      if (sizeBytes === null) throw new AppError('storage/not-found', `path ${path} does not exist`)
+      return sizeBytes
+    },
+    read: (start, end) => mediaStore.readRange(path, start, end - start),
+    prefetchProfile: 'fileSystem'
+  })
+  return new Input({ source, formats: [MP4, QTFF] })
+}
+
+export const createDamagedSourceError = (path, cause) =>
+  new AppError('transcoder/damaged-source', `path ${path}: ${cause.message}`, { params: { path }, cause })
+
+export const createCallbackTarget = (appendBytes) =>
+  new AppendOnlyStreamTarget(new WritableStream({ write: (bytes) => appendBytes(bytes) }))
+
+export const createAppendTarget = ({ mediaStore, path }) => createCallbackTarget((bytes) => mediaStore.append(path, bytes))
+
+/** One fragment for each group of pictures. */
+export const createFragmentedFormat = () =>
+  new Mp4OutputFormat({ fastStart: 'fragmented', minimumFragmentDuration: VIDEO_ENCODING.keyFrameInterval / 2 })

@@ -1,0 +1,53 @@
+// The transcoder's `createProxy`, `remuxProxy` and `probeMedia` on mediabunny and WebCodecs.
+
+import { Conversion, Mp4OutputFormat, Output } from 'mediabunny'
+
+import { AppError } from '#core/common/app-error.js'
+import { getFrameRate } from '#core/timecode/frame-rate.js'
+
+import {
+  createAppendTarget, createDamagedSourceError, createFragmentedFormat, openMediaInput, VIDEO_ENCODING
+} from './media-io.js'
+
+/** Runs `readVideo({ input, track })` on the file's video track, and gives every failure its `transcoder/*` code. */
+async function readSource ({ mediaStore, path, signal }, readVideo) {
+  const input = openMediaInput({ mediaStore, path })
+  let track = null
+  try {
+    track = await input.getPrimaryVideoTrack()
+    if (!track) throw new Error('the file has no video track')
+    return await readVideo({ input, track })
+  } catch (error) {
+    if (signal?.aborted) throw new AppError('transcoder/cancelled', `the job on path ${path} was aborted`)
+    if (!track) throw createDamagedSourceError(path, error)
+    throw error instanceof AppError ? error : new AppError('transcoder/failed', error.message, { cause: error })
+  } finally {
+    input.dispose()
+  }
+}
+
+function convertFile ({ mediaStore, sourcePath, outputPath, format, video, signal, onProgress }) {
+  return readSource({ mediaStore, path: sourcePath, signal }, async ({ input }) => {
+    const output = new Output({ format, target: createAppendTarget({ mediaStore, path: outputPath }) })
+    const conversion = await Conversion.init({ input, output, video })
+    const cancelConversion = () => conversion.cancel()
+    conversion.onProgress = (fraction) => onProgress?.(fraction)
+    signal?.throwIfAborted()
+    signal?.addEventListener('abort', cancelConversion)
+    await conversion.execute().finally(() => signal?.removeEventListener('abort', cancelConversion))
+  })
+}
+
+export function createProxy ({ proxyPath, fps, ...options }) {
+  const { numerator, denominator } = getFrameRate(fps)
+  const video = { ...VIDEO_ENCODING, frameRate: numerator / denominator }
+  return convertFile({ ...options, outputPath: proxyPath, format: createFragmentedFormat(), video })
+}
+
+export const remuxProxy = (options) => convertFile({ ...options, format: new Mp4OutputFormat({ fastStart: 'in-memory' }) })
+
+export const probeMedia = (options) => readSource(options, async ({ track }) => ({
+  durationUs: Math.round(1e6 * await track.computeDuration()),
+  width: await track.getDisplayWidth(),
+  height: await track.getDisplayHeight()
+}))
