@@ -3,10 +3,10 @@
 import { getSpeech, SPEAKER_INDICES } from './conversation.js'
 
 export const SCENE_SAMPLE_RATE_HZ = 48000
+export const HUM_AMPLITUDE = 0.005
 
 const VOICE_PITCHES_HZ = [205, 118]
 const HARMONIC_GAINS = [0.16, 0.1, 0.08, 0.04, 0.015]
-const ROOM_NOISE_GAIN = 0.002
 
 const VOICE_WAVETABLE = Float32Array.from({ length: 2048 }, (_, index) => HARMONIC_GAINS
   .reduce((sum, gain, harmonic) => sum + gain * Math.sin(2 * Math.PI * (harmonic + 1) * index / 2048), 0))
@@ -15,7 +15,7 @@ export function renderSceneSound ({ angle, startSceneUs, sampleCount }) {
   const samples = new Float32Array(sampleCount)
   for (let index = 0; index < sampleCount; index++) {
     const sceneSeconds = startSceneUs / 1e6 + index / SCENE_SAMPLE_RATE_HZ
-    samples[index] = ROOM_NOISE_GAIN * (Math.random() - 0.5)
+    samples[index] = HUM_AMPLITUDE * Math.sin(2 * Math.PI * angle.humHz * sceneSeconds)
     for (const speakerIndex of SPEAKER_INDICES) {
       const { loudness, pitchRatio, elapsedSeconds } = getSpeech(speakerIndex, sceneSeconds)
       const phase = VOICE_PITCHES_HZ[speakerIndex] * pitchRatio * elapsedSeconds % 1

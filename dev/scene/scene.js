@@ -4,12 +4,13 @@ import { drawFrontView } from './front-view.js'
 import { createPainter } from './painter.js'
 import { drawTopView } from './top-view.js'
 
-// `voiceGains` is how loud each speaker is at this camera's microphone.
+// `voiceGains` is how loud each speaker is at this camera's microphone. `humHz` is a faint steady tone
+// by which tests tell the microphones apart.
 const ANGLES = [
-  { drawView: drawFrontView, x: 0, y: 0, zoom: 1, voiceGains: [0.35, 0.35] },
-  { drawView: drawFrontView, x: -235, y: -25, zoom: 2.2, voiceGains: [1, 0.12] },
-  { drawView: drawFrontView, x: 235, y: -25, zoom: 2.2, voiceGains: [0.12, 1] },
-  { drawView: drawTopView, voiceGains: [0.25, 0.25] }
+  { drawView: drawFrontView, x: 0, y: 0, zoom: 1, voiceGains: [0.35, 0.35], humHz: 40 },
+  { drawView: drawFrontView, x: -235, y: -25, zoom: 2.2, voiceGains: [1, 0.12], humHz: 50 },
+  { drawView: drawFrontView, x: 235, y: -25, zoom: 2.2, voiceGains: [0.12, 1], humHz: 60 },
+  { drawView: drawTopView, voiceGains: [0.25, 0.25], humHz: 70 }
 ]
 
 export const getPhoneAngle = (phoneNumber) => ANGLES[(phoneNumber - 1) % ANGLES.length]

@@ -8,6 +8,7 @@ export const SPEAKERS = [
 ]
 
 const FEATURE_COLOR = '#241814'
+const MOUTH_COLOR = '#5e2622'
 const BLINK_PERIOD_SECONDS = 3.7
 
 /** Returns how far the speaker's hand is raised, from 0 to 1. It follows the recent loudness. */
@@ -20,16 +21,18 @@ function drawHead ({ fillRectangle, fillEllipse, drawLine }, speakerIndex, scene
   const { skin, shade, hair, hairHeight } = SPEAKERS[speakerIndex]
   const { loudness } = getSpeech(speakerIndex, sceneSeconds)
   const isBlinking = (sceneSeconds + speakerIndex) % BLINK_PERIOD_SECONDS < 0.12
+  const browY = -137 - 4 * loudness
   fillRectangle(hair, -88, -222, 172, hairHeight, [86, 86, 24, 24])
   fillRectangle(shade, -26, -50, 52, 78, 24)
   fillEllipse(skin, 2, -112, 74, 90)
-  fillEllipse(hair, -8, -184, 70, 34)
+  fillEllipse(hair, -2, -186, 62, 28)
   for (const eyeX of [-12, 42]) {
     fillEllipse(FEATURE_COLOR, eyeX, -118, 7, isBlinking ? 1.5 : 8)
-    drawLine(hair, 5, [eyeX - 12, -138 - 4 * loudness], [eyeX + 12, -139 - 4 * loudness])
+    drawLine(hair, 5, [eyeX - 12, browY], [eyeX, browY - 4], [eyeX + 12, browY])
   }
   drawLine(shade, 6, [18, -108], [25, -88], [15, -85])
-  fillEllipse('#5e2622', 15, -60, 21 - 4 * loudness, 3 + 13 * loudness)
+  drawLine(MOUTH_COLOR, 5, [-10, -69], [1, -62], [15, -60], [29, -62], [40, -69])
+  fillRectangle(MOUTH_COLOR, -4, -64, 38, 22 * loudness, [2, 2, 19, 19])
 }
 
 export function drawSpeaker (painter, speakerIndex, sceneSeconds) {

@@ -1,5 +1,8 @@
 // Drives one simulated phone from a test.
 
+import { mkdir, writeFile } from 'node:fs/promises'
+import { dirname } from 'node:path'
+
 const FULL_SIZE_VIEWPORT = { width: 2600, height: 2000 }
 
 export function createPhoneDriver ({ page, phoneNumber, waitUntilReady }) {
@@ -42,6 +45,13 @@ export function createPhoneDriver ({ page, phoneNumber, waitUntilReady }) {
     async restartApp () {
       await dispatchAction('restartApp', phoneNumber)
       await waitUntilReady()
+    },
+
+    /** Copies a file from the phone's `mediaStore` to `outputPath`. */
+    async saveMediaFile (path, outputPath) {
+      const bytes = await evaluateApp(({ runtime }, path) => runtime.services.mediaStore.get(path), path)
+      await mkdir(dirname(outputPath), { recursive: true })
+      await writeFile(outputPath, bytes)
     },
 
     /** Saves the screen at full size, with its notch and home bar. */

@@ -73,6 +73,16 @@ export async function openSimulator ({ phones = [{}, {}, {}, {}], ...contextOpti
       page.evaluate((roles) => window.simulator.setUpShoot(roles), roles),
     /** Moves every phone's clock ahead, at up to 30 times real time. Connections and recordings continue. */
     skipAhead: (durationMs) => page.evaluate((durationMs) => window.simulator.sceneClock.skipAhead(durationMs), durationMs),
+    /** Downloads the newest item through the page's photo library panel. */
+    async downloadLibraryItem (outputPath) {
+      await page.getByRole('button', { name: 'Photo library' }).click()
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        page.getByRole('link', { name: 'Download' }).first().click()
+      ])
+      await download.saveAs(outputPath)
+      await page.getByRole('button', { name: 'Close panel' }).click()
+    },
     async reloadPage () {
       await page.reload()
       await waitUntilReady()

@@ -3,8 +3,11 @@
 import { execFileSync } from 'node:child_process'
 
 import { decodeFrameStrip } from '#dev/scene/frame-strip.js'
+import { HUM_AMPLITUDE } from '#dev/scene/scene-sound.js'
+import { getPhoneAngle } from '#dev/scene/scene.js'
 
 const DECODED_LONG_EDGE_PX = 320
+const HUM_SAMPLE_RATE_HZ = 2000
 
 const runTool = (command, args) => execFileSync(command, ['-v', 'error', ...args], { maxBuffer: 2 ** 30 })
 
@@ -27,8 +30,19 @@ export function readFrameStrips (path) {
     decodeFrameStrip({ width, height, getLuma: (x, y) => lumaBytes[(frame * height + y) * width + x] }))
 }
 
-/** Returns the highest sample magnitude of the sound, from 0 to 1. */
-export function measurePeakAmplitude (path) {
-  const bytes = runTool('ffmpeg', ['-i', path, '-vn', '-ac', '1', '-f', 'f32le', '-'])
-  return new Float32Array(new Uint8Array(bytes).buffer).reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0)
+/**
+ * Returns the gain with which the microphone of each of phones 1 to 4 is in the sound, from its hum: about 1 for a
+ * microphone at full level, and about 0 for an absent one. The range should be 0.3 s or longer.
+ */
+export function measureMicrophoneGains (path, { startSeconds, endSeconds }) {
+  const bytes = runTool('ffmpeg', ['-i', path, '-af', 'pan=mono|c0=c0', '-ar', HUM_SAMPLE_RATE_HZ, '-f', 'f32le', '-'])
+  const samples = new Float32Array(new Uint8Array(bytes).buffer)
+    .subarray(startSeconds * HUM_SAMPLE_RATE_HZ, endSeconds * HUM_SAMPLE_RATE_HZ)
+    .map((sample, index, { length }) => sample * (1 - Math.cos(2 * Math.PI * index / length)))
+
+  return [1, 2, 3, 4].map((phoneNumber) => {
+    const radiansPerSample = 2 * Math.PI * getPhoneAngle(phoneNumber).humHz / HUM_SAMPLE_RATE_HZ
+    const correlateWith = (wave) => samples.reduce((sum, sample, index) => sum + sample * wave(radiansPerSample * index), 0)
+    return 2 * Math.hypot(correlateWith(Math.sin), correlateWith(Math.cos)) / samples.length / HUM_AMPLITUDE
+  })
 }
