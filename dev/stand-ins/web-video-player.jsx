@@ -41,4 +41,8 @@ function Player ({ uri, isVisible, onLoad, onError }) {
   )
 }
 
-export const webVideoPlayer = { Player }
+function FilePlayer ({ uri, onError }) {
+  return <video src={uri} controls autoPlay playsInline style={VIDEO_STYLE} onError={({ target }) => onError(target.error)} />
+}
+
+export const webVideoPlayer = { Player, FilePlayer }

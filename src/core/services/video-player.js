@@ -1,9 +1,11 @@
 /**
- * The `videoPlayer` service: silent video. Players share no clock, so the caller steers each one.
+ * The `videoPlayer` service. Players share no clock, so the caller steers each one.
  *
  * @typedef {object} VideoPlayer
  * @property {(props: PlayerProps) => unknown} Player A component that covers its parent and shows one file, muted and
  *   scaled to fit. It starts paused.
+ * @property {(props: { uri: string, onError: (cause: unknown) => void }) => unknown} FilePlayer A component that covers
+ *   its parent and plays one file with sound and the system's controls. Not for use while the camera is open.
  *
  * @typedef {object} PlayerProps
  * @property {string} uri From `mediaStore.openUri`; constant while the component is mounted.

@@ -1,6 +1,6 @@
 // The `videoPlayer` service on react-native-video. The `audio` service owns the audio session and focus.
 
-import { useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { Platform, StyleSheet } from 'react-native'
 import Video, { SelectedTrackType } from 'react-native-video'
 
@@ -17,7 +17,7 @@ const BUFFER_CONFIG = {
   bufferForPlaybackAfterRebufferMs: 100
 }
 
-export function createVideoPlayer ({ clock }) {
+export function createVideoPlayer ({ clock, audio, logger }) {
   function Player ({ uri, isVisible, onLoad, onError }) {
     const videoRef = useRef(null)
     const handleRef = useRef(null)
@@ -53,5 +53,15 @@ export function createVideoPlayer ({ clock }) {
     )
   }
 
-  return { Player }
+  function FilePlayer ({ uri, onError }) {
+    useEffect(() => {
+      const leasePromise = audio.acquireContext({ isCameraOpen: false })
+        .catch((error) => { logger.warn('FilePlayer has no audio session', error) })
+      return () => { leasePromise.then((lease) => lease?.release()) }
+    }, [])
+
+    return <Video source={{ uri }} style={StyleSheet.absoluteFill} resizeMode='contain' controls disableFocus onError={onError} />
+  }
+
+  return { Player, FilePlayer }
 }

@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import { StatusMessage } from '#views/components/common/status-message.jsx'
+import { useMediaUri } from '#views/hooks/use-media-uri.js'
 import { useServices } from '#views/hooks/use-runtime.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { getCodeText } from '#views/texts/code-texts.js'
@@ -30,21 +30,16 @@ export function Picture ({ playback, clips, style }) {
 }
 
 function ProxyPlayer ({ playback, id, path, isVisible }) {
-  const { mediaStore, videoPlayer: { Player } } = useServices()
-  const [uri, setUri] = useState(null)
-
-  useEffect(() => {
-    const opening = mediaStore.openUri(path).catch((error) => playback.reportPlayerError(id, error))
-    opening.then((file) => setUri(file?.uri))
-    return () => { opening.then((file) => file?.release()) }
-  }, [mediaStore, playback, id, path])
+  const { Player } = useServices().videoPlayer
+  const handleError = (cause) => playback.reportPlayerError(id, cause)
+  const uri = useMediaUri(path, handleError)
 
   return uri && (
     <Player
       uri={uri}
       isVisible={isVisible}
       onLoad={(handle) => playback.attachPlayer(id, handle)}
-      onError={(cause) => playback.reportPlayerError(id, cause)}
+      onError={handleError}
     />
   )
 }
