@@ -1,18 +1,27 @@
 // Binds each adapter to its device library or native module.
 
 import * as fileSystem from '@dr.pogodin/react-native-fs'
+import notifee from '@notifee/react-native'
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
+import { CameraRoll } from '@react-native-camera-roll/camera-roll'
 import * as picker from '@react-native-documents/picker'
 import { AppState, Dimensions, Linking, NativeEventEmitter, NativeModules, Platform } from 'react-native'
+import { AudioContext, AudioManager } from 'react-native-audio-api'
 import hapticFeedback from 'react-native-haptic-feedback'
 import * as keychain from 'react-native-keychain'
 import { fromByteArray, toByteArray } from 'react-native-quick-base64'
 import QuickCrypto from 'react-native-quick-crypto'
+import share from 'react-native-share'
 
 import { createCryptoService } from '#core/crypto/crypto-service.js'
 
 import { createKeychainSecretStore } from './crypto/keychain-secret-store.js'
 import { createNativeModuleLoader } from './native/native-module.js'
+import { createNotifeeNotifications } from './notifications/notifee-notifications.js'
+import { createAudio } from './playback/audio.js'
+import { createVideoPlayer } from './playback/video-player.jsx'
+import { createFileDialogs } from './sharing/file-dialogs.js'
+import { createPhotoLibrary } from './sharing/photo-library.js'
 import { pickDrive } from './storage/drive-picker.js'
 import { FILES_MODULE } from './storage/files-module.js'
 import { createKeyValueStore } from './storage/key-value-store.js'
@@ -42,9 +51,14 @@ export function createPlatformServices () {
     logger,
     mediaStore,
     system,
+    audio: createAudio({ AudioContext, AudioManager, logger }),
     deviceStatus: createDeviceStatus({ systemModule }),
     haptics: createHaptics({ hapticFeedback }),
     keyValueStore: createKeyValueStore({ asyncStorage: createAsyncStorage('tallycut') }),
-    secretStore: createKeychainSecretStore({ keychain })
+    notifications: createNotifeeNotifications({ notifee }),
+    photoLibrary: createPhotoLibrary({ CameraRoll, mediaStore }),
+    secretStore: createKeychainSecretStore({ keychain }),
+    videoPlayer: createVideoPlayer({ clock }),
+    ...createFileDialogs({ share, picker, fileSystem, mediaStore, crypto, platform })
   }
 }
