@@ -1,6 +1,8 @@
 // Builds the store and every controller from a set of services. It is the whole app without its screens, and it
 // outlives them: a rendering error never stops a recording.
 
+import { createAudioLevelsController } from './audio-levels/audio-levels-controller.js'
+import { createAutoSwitchController } from './auto-switch/auto-switch-controller.js'
 import { createCameraController } from './camera/camera-controller.js'
 import { createClockSync } from './clock/clock-sync.js'
 import { createDeviceStatusController } from './device-status/device-status-controller.js'
@@ -14,13 +16,16 @@ import { createMembershipController } from './membership/membership-controller.j
 import { MESSAGE_TYPES } from './message-types.js'
 import { createNoticesController } from './notices/notices-controller.js'
 import { createPairingController } from './pairing/pairing-controller.js'
+import { createPreviewsController } from './previews/previews-controller.js'
 import { createRecordingsController } from './recordings/recordings-controller.js'
 import { createRouteController } from './route/route-controller.js'
 import { createSessionController } from './session/session-controller.js'
 import { createRecordStore } from './storage/record-store.js'
 import { createStore } from './store.js'
+import { createSwitcherSettingsController } from './switcher-settings/switcher-settings-controller.js'
 import { createTakesController } from './takes/takes-controller.js'
 import { createTransfersController } from './transfers/transfers-controller.js'
+import { createWakeLockController } from './wake-lock/wake-lock-controller.js'
 
 // In dependency order: each factory also receives the controllers above it.
 const CONTROLLER_FACTORIES = {
@@ -29,6 +34,7 @@ const CONTROLLER_FACTORIES = {
   deviceStatus: createDeviceStatusController,
   devices: createDevicesController,
   membership: createMembershipController,
+  wakeLock: createWakeLockController,
   pairing: createPairingController,
   route: createRouteController,
   linkStatus: createLinkStatusController,
@@ -37,6 +43,10 @@ const CONTROLLER_FACTORIES = {
   recordings: createRecordingsController,
   transfers: createTransfersController,
   session: createSessionController,
+  switcherSettings: createSwitcherSettingsController,
+  previews: createPreviewsController,
+  audioLevels: createAudioLevelsController,
+  autoSwitch: createAutoSwitchController,
   editor: createEditorController,
   exporter: createExportController
 }

@@ -2,36 +2,36 @@
 
 import { combineSlices, configureStore } from '@reduxjs/toolkit'
 
+import { autoSwitchSlice } from './auto-switch/auto-switch-slice.js'
 import { cameraSlice } from './camera/camera-slice.js'
 import { deviceStatusSlice } from './device-status/device-status-slice.js'
 import { devicesSlice } from './devices/devices-slice.js'
-import { editorSlice } from './editor/editor-slice.js'
 import { entitlementSlice } from './entitlement/entitlement-slice.js'
 import { exportSlice } from './export/export-slice.js'
-import { linkStatusSlice } from './link-status/link-status-slice.js'
 import { membershipSlice } from './membership/membership-slice.js'
 import { noticesSlice } from './notices/notices-slice.js'
 import { pairingSlice } from './pairing/pairing-slice.js'
 import { recordingsSlice } from './recordings/recordings-slice.js'
 import { routeSlice } from './route/route-slice.js'
 import { sessionSlice } from './session/session-slice.js'
+import { switcherSettingsSlice } from './switcher-settings/switcher-settings-slice.js'
 import { takesSlice } from './takes/takes-slice.js'
 import { transfersSlice } from './transfers/transfers-slice.js'
 
 const reducer = combineSlices(
+  autoSwitchSlice,
   cameraSlice,
   deviceStatusSlice,
   devicesSlice,
-  editorSlice,
   entitlementSlice,
   exportSlice,
-  linkStatusSlice,
   membershipSlice,
   noticesSlice,
   pairingSlice,
   recordingsSlice,
   routeSlice,
   sessionSlice,
+  switcherSettingsSlice,
   takesSlice,
   transfersSlice
 )

@@ -1,16 +1,9 @@
 import { useEffect } from 'react'
 
-import { useServices } from './use-runtime.js'
+import { useControllers } from './use-runtime.js'
 
-let holderCount = 0
-
-/** Keeps the screen on while any mounted caller passes true. */
+/** Keeps the screen on while `isEnabled`. */
 export function useKeepAwake (isEnabled) {
-  const { system } = useServices()
-
-  useEffect(() => {
-    if (!isEnabled) return
-    system.setKeepAwake(++holderCount > 0)
-    return () => system.setKeepAwake(--holderCount > 0)
-  }, [system, isEnabled])
+  const { wakeLock } = useControllers()
+  useEffect(() => isEnabled ? wakeLock.acquireLock() : undefined, [isEnabled, wakeLock])
 }

@@ -1,0 +1,11 @@
+import { defineObject, SLOT_SCHEMA } from '#core/common/schema.js'
+import { HOST_ROLES } from '#core/membership/roles.js'
+import { SILENCE_DBFS } from '#core/services/camera.js'
+
+const DBFS_SCHEMA = { type: 'number', minimum: SILENCE_DBFS, maximum: 0 }
+const LEVEL_PROPERTIES = { rmsDbfs: DBFS_SCHEMA, peakDbfs: DBFS_SCHEMA }
+
+export const AUDIO_LEVEL_MESSAGE_TYPES = {
+  'level/report': { channel: 'control', senders: ['camera'], schema: defineObject(LEVEL_PROPERTIES) },
+  'level/relay': { channel: 'control', senders: HOST_ROLES, schema: defineObject({ slot: SLOT_SCHEMA, ...LEVEL_PROPERTIES }) }
+}

@@ -1,3 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit'
-
-export const editorSlice = createSlice({ name: 'editor', initialState: {}, reducers: {} })

@@ -1,3 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit'
-
-export const linkStatusSlice = createSlice({ name: 'linkStatus', initialState: {}, reducers: {} })

@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { MANUAL_OVERRIDE_MS } from '#core/auto-switch/auto-switch-controller.js'
+import { AUDIO_LEVEL_INTERVAL_MS } from '#core/services/camera.js'
+import { selectOnAirSlot, selectSwitches, selectTakeFps } from '#core/session/session-selectors.js'
+import { selectSwitcherSettings } from '#core/switcher-settings/switcher-settings-slice.js'
+import { generateConversation } from '#test/support/conversation-levels.js'
+import { createTestRig } from '#test/support/test-rig.js'
+
+// The detector's constants were chosen on seeds 1 to 20, at 100 ms intervals.
+const UNTUNED_SEEDS = [101, 102, 103]
+
+async function startTake (context, { cameraCount, settings = {}, isAutoEnabled = true }) {
+  const rig = createTestRig({ delayMs: 5 })
+  const { host, cameras } = await rig.setUpShoot({ cameras: Array(cameraCount - 1).fill({}) })
+  context.after(rig.assertNoErrors)
+  await host.controllers.switcherSettings.updateSettings(settings)
+  if (isAutoEnabled) host.controllers.autoSwitch.setEnabled(true)
+  host.controllers.session.startTake()
+  await rig.time.advanceUntil(() => host.controllers.session.getElapsedUs() > 0)
+
+  async function playLevels (levelsDbfs, durationMs = AUDIO_LEVEL_INTERVAL_MS) {
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += AUDIO_LEVEL_INTERVAL_MS) {
+      for (const [index, { services }] of [host, ...cameras].entries()) {
+        const level = { rmsDbfs: levelsDbfs[index], peakDbfs: levelsDbfs[index] }
+        for (const { listener } of services.camera.subscribers.AudioLevel) listener(level)
+      }
+      await rig.time.advanceClock(AUDIO_LEVEL_INTERVAL_MS)
+    }
+  }
+
+  /** Plays `samples`, and returns each with the slot that the Switch records give it. */
+  async function playConversation (samples) {
+    const frames = []
+    for (const { levelsDbfs } of samples) {
+      frames.push(host.controllers.session.getElapsedUs() / 1e6 * host.select(selectTakeFps))
+      await playLevels([...levelsDbfs, Math.max(...levelsDbfs)])
+    }
+    const switches = host.select(selectSwitches)
+    return samples.map((sample, index) => ({ ...sample, slot: switches.findLast(({ atFrame }) => atFrame <= frames[index])?.slot ?? 1 }))
+  }
+
+  return { host, playLevels, playConversation }
+}
+
+const computeShare = (samples, predicate) => samples.filter(predicate).length / samples.length
+const generateSamples = (options) => generateConversation({ durationMs: 120_000, intervalMs: AUDIO_LEVEL_INTERVAL_MS, ...options })
+
+for (const speakerCount of [2, 3]) {
+  for (const seed of UNTUNED_SEEDS) {
+    test(`Auto shows the speaker at least 90% of the time: ${speakerCount} speakers, seed ${seed}`, async (context) => {
+      const { playConversation } = await startTake(context, { cameraCount: speakerCount })
+      const samples = await playConversation(generateSamples({ seed, speakerCount }))
+
+      const speechSamples = samples.filter(({ speakerIndexes }) => speakerIndexes.length === 1)
+      const accuracy = computeShare(speechSamples, ({ slot, speakerIndexes }) => slot === speakerIndexes[0] + 1)
+      context.diagnostic(`accuracy ${accuracy.toFixed(3)}`)
+      assert.ok(accuracy >= 0.9, `accuracy ${accuracy}`)
+    })
+  }
+}
+
+test('Auto uses the wide camera when several speak, and rarely otherwise', async (context) => {
+  const { playConversation } = await startTake(context, { cameraCount: 3, settings: { wideSlot: 3 } })
+  const samples = await playConversation(generateSamples({ seed: 104, speakerCount: 2, overlapProbability: 0.4 }))
+  const computeWideShare = (speakerCount) =>
+    computeShare(samples.filter(({ speakerIndexes }) => speakerIndexes.length === speakerCount), ({ slot }) => slot === 3)
+
+  assert.ok(computeWideShare(2) > 0.6, `wide share ${computeWideShare(2)} while two speak`)
+  assert.ok(computeWideShare(1) < 0.1, `wide share ${computeWideShare(1)} while one speaks`)
+})
+
+test('no shot is shorter than the minimum, which survives a restart', async (context) => {
+  const { host, playConversation } = await startTake(context, { cameraCount: 2, settings: { minShotMs: 8000 } })
+  await playConversation(generateSamples({ seed: 105, speakerCount: 2, durationMs: 60_000 }))
+
+  const frames = host.select(selectSwitches).map(({ atFrame }) => atFrame)
+  assert.ok(frames.length >= 3)
+  assert.ok(frames.slice(1).every((frame, index) => frame - frames[index] >= 8 * host.select(selectTakeFps)), `frames ${frames}`)
+
+  await host.restartApp()
+  assert.equal(host.select(selectSwitcherSettings).minShotMs, 8000)
+})
+
+test('Auto is off by default, and a tap overrides it for ten seconds', async (context) => {
+  const { host, playLevels } = await startTake(context, { cameraCount: 2, isAutoEnabled: false })
+  const secondSpeakerLevels = [-38, -20]
+  await playLevels(secondSpeakerLevels, 3000)
+  assert.equal(host.select(selectOnAirSlot), 1)
+
+  host.controllers.autoSwitch.setEnabled(true)
+  await playLevels(secondSpeakerLevels, 1500)
+  assert.equal(host.select(selectOnAirSlot), 2)
+
+  host.controllers.session.switchAngle({ slot: 1 })
+  await playLevels(secondSpeakerLevels, MANUAL_OVERRIDE_MS - 100)
+  assert.equal(host.select(selectOnAirSlot), 1)
+  await playLevels(secondSpeakerLevels, 300)
+  assert.equal(host.select(selectOnAirSlot), 2)
+})
