@@ -54,7 +54,7 @@ function LoadedApp ({ runtimePromise, onReady }) {
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
         <RootNavigator navigationRef={navigationRef} />
-        <NoticeOverlay />
+        <NoticeOverlay navigationRef={navigationRef} />
       </Provider>
     </RuntimeContext>
   )

@@ -1,6 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useStore } from 'react-redux'
 
+import { selectRole } from '#core/membership/membership-slice.js'
+import { ROLE_OPTIONS } from '#views/components/shoot/role-options.js'
 import { CameraPage } from '#views/pages/camera-page.jsx'
 import { DeckPage } from '#views/pages/deck-page.jsx'
 import { DevicesPage } from '#views/pages/devices-page.jsx'
@@ -22,9 +25,12 @@ const LIVE_OPTIONS = { gestureEnabled: false, autoHideHomeIndicator: true }
 export function RootNavigator ({ navigationRef }) {
   const colors = useColors()
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } }
+  // After a restart or a rendering error in a take, the role is already held, and its page opens at once.
+  const role = selectRole(useStore().getState())
+  const initialState = role ? { routes: [{ name: 'Home' }, { name: ROLE_OPTIONS[role].routeName }] } : undefined
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigationRef} theme={theme} initialState={initialState} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name='Home' component={HomeTabs} />
         <Stack.Group screenOptions={LIVE_OPTIONS}>

@@ -1,5 +1,40 @@
+import { StyleSheet } from 'react-native'
+
+import { CameraBadges } from '#views/components/camera/camera-badges.jsx'
+import { CameraBar } from '#views/components/camera/camera-bar.jsx'
+import { CameraPicture, CameraProblemBoundary } from '#views/components/camera/camera-picture.jsx'
+import { RecordButton } from '#views/components/camera/record-button.jsx'
+import { TallyLabel } from '#views/components/camera/tally-frame.jsx'
+import { ViewfinderLayout } from '#views/components/camera/viewfinder-layout.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
+import { HostBadge } from '#views/components/live/host-badge.jsx'
+import { JoinButton } from '#views/components/live/join-button.jsx'
+import { RoleGuard } from '#views/components/live/role-guard.jsx'
+import { ShootAlerts } from '#views/components/live/shoot-alerts.jsx'
+import { ShootToolbar } from '#views/components/live/shoot-toolbar.jsx'
 
 export function CameraPage () {
-  return <Screen title='Camera' />
+  return (
+    <Screen scheme='dark' edges={[]} isScrollable={false}>
+      <RoleGuard role='camera' />
+      <ViewfinderLayout
+        picture={<CameraPicture />}
+        toolbar={<ShootToolbar />}
+        badges={<><HostBadge /><CameraBadges /></>}
+        overlay={
+          <CameraProblemBoundary>
+            <TallyLabel isLarge />
+            <ShootAlerts />
+            <JoinButton style={styles.joinButton} />
+          </CameraProblemBoundary>
+        }
+        rail={<RecordButton />}
+        bar={<CameraBar />}
+      />
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({
+  joinButton: { alignSelf: 'flex-start' }
+})

@@ -1,5 +1,36 @@
+import { StyleSheet, View } from 'react-native'
+
 import { Screen } from '#views/components/common/screen.jsx'
+import { ConsoleLayout } from '#views/components/live/console-layout.jsx'
+import { RoleGuard } from '#views/components/live/role-guard.jsx'
+import { ShootAlerts } from '#views/components/live/shoot-alerts.jsx'
+import { SegmentStrip } from '#views/components/switcher/segment-strip.jsx'
+import { SwitcherControls } from '#views/components/switcher/switcher-controls.jsx'
+import { SwitcherGrid } from '#views/components/switcher/switcher-grid.jsx'
+import { SPACING } from '#views/styles/tokens.js'
 
 export function DeckPage () {
-  return <Screen title='Deck' />
+  return (
+    <Screen scheme='dark' isScrollable={false}>
+      <RoleGuard role='deck' />
+      <ConsoleLayout
+        roleText='DECK'
+        panel={
+          <>
+            <View style={styles.status}>
+              <ShootAlerts />
+              <SegmentStrip />
+            </View>
+            <SwitcherControls isStacked />
+          </>
+        }
+      >
+        <SwitcherGrid />
+      </ConsoleLayout>
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end', gap: SPACING.sm }
+})

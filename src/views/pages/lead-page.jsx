@@ -1,5 +1,80 @@
+import Grid2x2 from 'lucide-react-native/icons/grid-2x2'
+import X from 'lucide-react-native/icons/x'
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectSwitcherSettings } from '#core/switcher-settings/switcher-settings-slice.js'
+import { CameraBadges } from '#views/components/camera/camera-badges.jsx'
+import { CameraBar } from '#views/components/camera/camera-bar.jsx'
+import { CameraPicture, CameraProblemBoundary } from '#views/components/camera/camera-picture.jsx'
+import { RecordButton } from '#views/components/camera/record-button.jsx'
+import { TallyLabel } from '#views/components/camera/tally-frame.jsx'
+import { ViewfinderLayout } from '#views/components/camera/viewfinder-layout.jsx'
+import { Button } from '#views/components/common/button.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
+import { RoleGuard } from '#views/components/live/role-guard.jsx'
+import { ShootAlerts } from '#views/components/live/shoot-alerts.jsx'
+import { ShootToolbar } from '#views/components/live/shoot-toolbar.jsx'
+import { EnlargedPreview } from '#views/components/switcher/enlarged-preview.jsx'
+import { PreviewTile } from '#views/components/switcher/preview-tile.jsx'
+import { SegmentStrip } from '#views/components/switcher/segment-strip.jsx'
+import { SwitcherControls } from '#views/components/switcher/switcher-controls.jsx'
+import { SwitcherRail } from '#views/components/switcher/switcher-rail.jsx'
+import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
+import { useControllers } from '#views/hooks/use-runtime.js'
+
+const PREVIEW_SLOTS = [2, 3, 4]
 
 export function LeadPage () {
-  return <Screen title='Lead Camera' />
+  const { switcherSettings } = useControllers()
+  const { side, isVisible } = useSelector(selectSwitcherSettings)
+  const isLandscape = useIsLandscape()
+  const [enlargedSlot, setEnlargedSlot] = useState(null)
+
+  function handleSwitcherToggle () {
+    setEnlargedSlot(null)
+    switcherSettings.updateSettings({ isVisible: !isVisible })
+  }
+
+  return (
+    <Screen scheme='dark' edges={[]} isScrollable={false}>
+      <RoleGuard role='lead' />
+      <ViewfinderLayout
+        side={side}
+        picture={<><CameraPicture />{enlargedSlot && <EnlargedPreview slot={enlargedSlot} />}</>}
+        toolbar={
+          <>
+            <ShootToolbar />
+            <Button label='Switcher' icon={Grid2x2} isIconOnly isSelected={isVisible} onPress={handleSwitcherToggle} />
+          </>
+        }
+        badges={<CameraBadges />}
+        previews={isVisible && PREVIEW_SLOTS.map((slot) => (
+          <PreviewTile
+            key={slot}
+            slot={slot}
+            isEnlarged={slot === enlargedSlot}
+            onPress={() => setEnlargedSlot(slot === enlargedSlot ? null : slot)}
+          />
+        ))}
+        overlay={
+          <CameraProblemBoundary>
+            <TallyLabel />
+            {enlargedSlot && (
+              <Button label={`Close preview ${enlargedSlot}`} icon={X} style={styles.closeButton} onPress={() => setEnlargedSlot(null)} />
+            )}
+            <ShootAlerts />
+          </CameraProblemBoundary>
+        }
+        rail={isVisible ? <SwitcherRail /> : <RecordButton />}
+        strip={isVisible && <SegmentStrip />}
+        bar={isVisible ? <SwitcherControls side={side} isStacked={!isLandscape} /> : <CameraBar />}
+      />
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({
+  closeButton: { alignSelf: 'flex-start' }
+})

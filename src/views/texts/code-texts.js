@@ -1,7 +1,8 @@
 // Turns the `domain/reason` code of an error or notice into the user's words.
 //
 // A table entry is `{ title, message, tone, hasSettingsLink }`, or a function from `params` to one. `title` says what
-// happened and `message` what to do next. `tone` is `error` (the default), `warning` or `info`.
+// happened and `message` what to do next. `tone` is `error` (the default), `warning` or `info`. A notice may also have
+// `action: { label, routeName }`, a button to a page that is reached from a role screen.
 
 import { APP_TEXTS } from './app-texts.js'
 import { CAMERA_TEXTS } from './camera-texts.js'

@@ -26,6 +26,8 @@ export function formatBytes (byteCount) {
   return `${value < 10 ? Math.floor(value * 10) / 10 : Math.floor(value)} ${unit}`
 }
 
+export const formatFps = (fps) => fps === 23.976 ? '23.98' : String(fps)
+
 export const formatCount = (count, singular, plural = `${singular}s`) => `${count} ${count === 1 ? singular : plural}`
 
 const dateFormat = new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'short', day: 'numeric' })

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 
+import { selectRole } from '#core/membership/membership-slice.js'
 import { selectNotices } from '#core/notices/notices-slice.js'
+import { Button } from '#views/components/common/button.jsx'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'
@@ -13,11 +15,12 @@ import { ProblemAlert } from './problem-alert.jsx'
 const INFO_DURATION_MS = 4000
 
 /** Shows the newest notice. Information dismisses itself; a warning or an error waits for the user. */
-export function NoticeOverlay () {
+export function NoticeOverlay ({ navigationRef }) {
   const { notices } = useControllers()
   const { clock } = useServices()
   const insets = useSafeAreaInsets()
   const notice = useSelector(selectNotices).at(-1)
+  const hasRole = useSelector((state) => selectRole(state) !== null)
 
   useEffect(() => {
     if (!notice || getCodeText(notice).tone !== 'info') return
@@ -26,9 +29,19 @@ export function NoticeOverlay () {
 
   if (!notice) return null
 
+  const { action } = getCodeText(notice)
+  const handleDismiss = () => notices.dismissNotice(notice.id)
+
+  function handleAction () {
+    handleDismiss()
+    navigationRef.current.navigate(action.routeName)
+  }
+
   return (
     <View style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
-      <ProblemAlert problem={notice} onDismiss={() => notices.dismissNotice(notice.id)} />
+      <ProblemAlert problem={notice} onDismiss={handleDismiss}>
+        {action && hasRole && <Button label={action.label} onPress={handleAction} />}
+      </ProblemAlert>
     </View>
   )
 }

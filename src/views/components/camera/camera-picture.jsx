@@ -1,0 +1,42 @@
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectCamera } from '#core/camera/camera-slice.js'
+import { Button } from '#views/components/common/button.jsx'
+import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+import { useControllers, useServices } from '#views/hooks/use-runtime.js'
+import { useColors } from '#views/styles/theme.js'
+
+/** This device's own picture. */
+export function CameraPicture () {
+  const colors = useColors()
+  const { camera: { Preview } } = useServices()
+  const status = useSelector((state) => selectCamera(state).status)
+
+  return (
+    <>
+      <Preview style={StyleSheet.absoluteFill} />
+      {status === 'opening' && <ActivityIndicator aria-label='Starting the camera' color={colors.text} style={StyleSheet.absoluteFill} />}
+    </>
+  )
+}
+
+/** Says why there is no picture, in place of `children`. */
+export function CameraProblemBoundary ({ children }) {
+  const { camera } = useControllers()
+  const problem = useSelector((state) => selectCamera(state).problem)
+  const isInterrupted = useSelector((state) => selectCamera(state).status === 'ready')
+  if (!problem) return children
+
+  return (
+    <ScrollView style={styles.problem}>
+      <ProblemAlert problem={problem}>
+        {!isInterrupted && <Button label='Try again' onPress={() => camera.openCamera()} />}
+      </ProblemAlert>
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  problem: { flexGrow: 0 }
+})

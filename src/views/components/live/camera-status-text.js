@@ -1,0 +1,22 @@
+import { formatMinutes } from '#views/texts/format.js'
+
+export const CONNECTION_TEXTS = { connecting: 'Connecting', connected: 'Connected', lost: 'Lost' }
+
+const RECORDING_TEXTS = {
+  idle: 'Ready',
+  starting: 'Starting',
+  unconfirmed: 'Not confirmed',
+  recording: 'Recording',
+  interrupted: 'Interrupted',
+  stopped: 'Stopped'
+}
+
+/** Battery and recording time left, as far as the camera has reported them. */
+export function listCameraResources ({ batteryPct, minutesLeft }) {
+  return [batteryPct !== null && `${batteryPct}%`, minutesLeft !== null && formatMinutes(minutesLeft)].filter(Boolean)
+}
+
+export function formatCameraStatus (camera) {
+  if (camera.connection !== 'connected') return CONNECTION_TEXTS[camera.connection]
+  return [camera.isSynced ? RECORDING_TEXTS[camera.recordingState] : 'Syncing', ...listCameraResources(camera)].join(' · ')
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native'
+import Plus from 'lucide-react-native/icons/plus'
+import { useSelector } from 'react-redux'
+
+import { selectMembers } from '#core/membership/membership-slice.js'
+import { selectIsRolling, selectTakeFps } from '#core/session/session-selectors.js'
+import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
+import { ButtonRow } from '#views/components/common/button-row.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { OptionGroup } from '#views/components/common/option-group.jsx'
+import { Section } from '#views/components/common/section.jsx'
+import { Sheet } from '#views/components/common/sheet.jsx'
+import { SwitcherSettings } from '#views/components/switcher/switcher-settings.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
+import { formatFps } from '#views/texts/format.js'
+
+import { MemberRow } from './member-row.jsx'
+
+const FPS_OPTIONS = TAKE_FPS_VALUES.map((value) => ({ value, label: formatFps(value) }))
+
+export function HostSheet ({ onClose }) {
+  const navigation = useNavigation()
+  const { session } = useControllers()
+  const members = useSelector(selectMembers)
+  const fps = useSelector(selectTakeFps)
+  const isRolling = useSelector(selectIsRolling)
+
+  function handleAddDevice () {
+    onClose()
+    navigation.navigate('HostPairing')
+  }
+
+  return (
+    <Sheet title='Shoot setup' onClose={onClose}>
+      <ButtonRow>
+        <Button label='Add a device' icon={Plus} variant='primary' onPress={handleAddDevice} />
+      </ButtonRow>
+      {members.length > 0 && (
+        <Section title='In this shoot'>
+          {members.map((member) => <MemberRow key={member.deviceId} member={member} />)}
+        </Section>
+      )}
+      <Section title={isRolling ? 'Frame rate (fixed until Cut)' : 'Frame rate of every camera'}>
+        <OptionGroup
+          label='Frame rate'
+          options={FPS_OPTIONS}
+          value={fps}
+          disabled={isRolling}
+          onChange={(value) => session.setTakeFps(value)}
+        />
+      </Section>
+      <SwitcherSettings />
+    </Sheet>
+  )
+}

@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react'
+import { Animated, View } from 'react-native'
+
+import { clampValue } from '#core/common/numbers.js'
+import { useControllers } from '#views/hooks/use-runtime.js'
+import { createStylesHook } from '#views/styles/theme.js'
+
+const RANGE_DB = 60
+
+/** One camera's peak level from −60 to 0 dBFS. A new level moves the bar without a render. */
+export function LevelMeter ({ slot, isVertical, style }) {
+  const styles = useStyles()
+  const { audioLevels } = useControllers()
+  const [fraction] = useState(() => new Animated.Value(0))
+
+  useEffect(() => audioLevels.onLevel((level) => {
+    if (level.slot === slot) fraction.setValue(clampValue(1 + level.peakDbfs / RANGE_DB, 0, 1))
+  }), [audioLevels, fraction, slot])
+
+  const transformStyle = isVertical
+    ? { transformOrigin: 'bottom', transform: [{ scaleY: fraction }] }
+    : { transformOrigin: 'left', transform: [{ scaleX: fraction }] }
+
+  return (
+    <View aria-hidden style={[isVertical ? styles.verticalTrack : styles.horizontalTrack, style]}>
+      <Animated.View style={[styles.bar, transformStyle]} />
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  verticalTrack: { width: 4, backgroundColor: colors.backdrop },
+  horizontalTrack: { height: 4, backgroundColor: colors.backdrop },
+  bar: { flex: 1, backgroundColor: colors.text }
+}))

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native'
+import { useSelector } from 'react-redux'
+
+import { selectHost } from '#core/membership/membership-slice.js'
+import { selectIsRecording } from '#core/recordings/recordings-slice.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { ButtonRow } from '#views/components/common/button-row.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { ListRow } from '#views/components/common/list-row.jsx'
+import { Sheet } from '#views/components/common/sheet.jsx'
+import { ROLE_OPTIONS } from '#views/components/shoot/role-options.js'
+import { useControllers } from '#views/hooks/use-runtime.js'
+
+import { CONNECTION_TEXTS } from './camera-status-text.js'
+
+/** The shoot as a camera or Remote sees it. */
+export function MemberSheet ({ onClose }) {
+  const navigation = useNavigation()
+  const { membership } = useControllers()
+  const host = useSelector(selectHost)
+  const isRecording = useSelector(selectIsRecording)
+
+  function handleJoin () {
+    onClose()
+    navigation.navigate('JoinPairing')
+  }
+
+  return (
+    <Sheet title='Shoot setup' onClose={onClose}>
+      {host
+        ? <ListRow title={host.name} description={`Hosting as ${ROLE_OPTIONS[host.role].title} · ${CONNECTION_TEXTS[host.connection]}`} />
+        : <AppText color='textSecondary'>This device is not in a shoot. Join a Lead Camera or a Deck nearby.</AppText>}
+      {isRecording && <AppText color='textSecondary'>Stop recording before you join or leave a shoot.</AppText>}
+      <ButtonRow>
+        {host
+          ? <Button label='Leave the shoot' disabled={isRecording} onPress={() => membership.leaveHost()} />
+          : <Button label='Find a shoot' variant='primary' disabled={isRecording} onPress={handleJoin} />}
+      </ButtonRow>
+    </Sheet>
+  )
+}

@@ -1,0 +1,75 @@
+import { View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectIsRolling, selectNextTakeNumber, selectTakeFps, selectTakeLimitMs } from '#core/session/session-selectors.js'
+import { formatTimecode } from '#core/timecode/timecode.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { usePolledValue } from '#views/hooks/use-polled-value.js'
+import { useControllers } from '#views/hooks/use-runtime.js'
+import { createStylesHook } from '#views/styles/theme.js'
+import { SPACING } from '#views/styles/tokens.js'
+import { formatDuration } from '#views/texts/format.js'
+
+// Faster than this, the frame digits are a blur that only costs battery.
+const TIMECODE_INTERVAL_MS = 75
+const ELAPSED_INTERVAL_MS = 200
+const LIMIT_WARNING_MS = 30_000
+
+/** The shared timecode, above the elapsed time or the next take's number. A tick renders one text only. */
+export function RunningTimecode ({ isLarge, style }) {
+  const styles = useStyles()
+  const isRolling = useSelector(selectIsRolling)
+
+  return (
+    <View role='timer' aria-label='Timecode' style={[styles.container, style]}>
+      <TimecodeText style={isLarge && styles.largeTimecode} />
+      <View style={styles.status}>
+        {isRolling && <View style={styles.recordingDot} />}
+        {isRolling ? <ElapsedText /> : <NextTakeText />}
+      </View>
+    </View>
+  )
+}
+
+function TimecodeText ({ style }) {
+  const { session } = useControllers()
+  const fps = useSelector(selectTakeFps)
+  const frame = usePolledValue(() => session.getTimecodeFrame(), TIMECODE_INTERVAL_MS)
+
+  return (
+    <AppText variant='timecode' maxFontSizeMultiplier={1} style={style}>
+      {frame === null ? '--:--:--:--' : formatTimecode({ frame, fps })}
+    </AppText>
+  )
+}
+
+function ElapsedText () {
+  const { session } = useControllers()
+  const limitMs = useSelector(selectTakeLimitMs)
+  const elapsedMs = usePolledValue(() => Math.floor((session.getElapsedUs() ?? 0) / 1e6) * 1000, ELAPSED_INTERVAL_MS)
+  const isNearLimit = limitMs !== null && limitMs - elapsedMs <= LIMIT_WARNING_MS
+
+  return (
+    <AppText variant='caption' color={isNearLimit ? 'warning' : 'text'} maxFontSizeMultiplier={1.2}>
+      {limitMs === null ? `REC ${formatDuration(elapsedMs)}` : `REC ${formatDuration(limitMs - elapsedMs)} left`}
+    </AppText>
+  )
+}
+
+function NextTakeText () {
+  const takeNumber = useSelector(selectNextTakeNumber)
+  const limitMs = useSelector(selectTakeLimitMs)
+
+  return (
+    <AppText variant='caption' color='textSecondary' maxFontSizeMultiplier={1.2}>
+      {limitMs === null ? `Take ${takeNumber}` : `Take ${takeNumber} · ${formatDuration(limitMs)} max`}
+    </AppText>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { alignItems: 'center', justifyContent: 'center' },
+  largeTimecode: { fontSize: 40, lineHeight: 48 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  recordingDot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.tally }
+}))

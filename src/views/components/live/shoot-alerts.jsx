@@ -1,0 +1,60 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { useState } from 'react'
+import { Pressable, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { AppText } from '#views/components/common/app-text.jsx'
+import { Sheet } from '#views/components/common/sheet.jsx'
+import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+import { createStylesHook, useColors } from '#views/styles/theme.js'
+import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
+import { getCodeText } from '#views/texts/code-texts.js'
+
+import { selectShootProblems } from './shoot-problems.js'
+
+/** The most urgent problem in one line. A tap lists them all, each with its next step. */
+export function ShootAlerts () {
+  const problems = useSelector(selectShootProblems)
+  return problems.length > 0 && <ProblemSummary problems={problems} />
+}
+
+function ProblemSummary ({ problems }) {
+  const styles = useStyles()
+  const colors = useColors()
+  const [isListOpen, setIsListOpen] = useState(false)
+  const { title, tone = 'error' } = getCodeText(problems[0])
+  const color = tone === 'error' ? 'error' : 'warning'
+
+  return (
+    <View role='alert' aria-live='assertive'>
+      <Pressable
+        role='button'
+        style={({ pressed }) => [styles.summary, { borderColor: colors[color] }, pressed && styles.pressed]}
+        onPress={() => setIsListOpen(true)}
+      >
+        <TriangleAlert size={16} color={colors[color]} />
+        <AppText variant='caption' color={color} numberOfLines={2} style={styles.title}>{title}</AppText>
+        {problems.length > 1 && <AppText variant='caption'>+{problems.length - 1}</AppText>}
+      </Pressable>
+      {isListOpen && (
+        <Sheet title='Needs attention' onClose={() => setIsListOpen(false)}>
+          {problems.map((problem) => <ProblemAlert key={`${problem.code} ${problem.params?.slot}`} problem={problem} />)}
+        </Sheet>
+      )}
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  summary: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    borderWidth: BORDER_WIDTH,
+    backgroundColor: colors.surface
+  },
+  pressed: { backgroundColor: colors.surfacePressed },
+  title: { flex: 1 }
+}))

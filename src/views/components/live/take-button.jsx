@@ -1,0 +1,36 @@
+import Circle from 'lucide-react-native/icons/circle'
+import Square from 'lucide-react-native/icons/square'
+import { useSelector } from 'react-redux'
+
+import { selectCommandStatus, selectIsRolling } from '#core/session/session-selectors.js'
+import { Button } from '#views/components/common/button.jsx'
+import { useControllers, useServices } from '#views/hooks/use-runtime.js'
+import { useToggleGuard } from '#views/hooks/use-toggle-guard.js'
+
+const StartIcon = ({ color }) => <Circle size={12} color={color} fill={color} />
+const StopIcon = ({ color }) => <Square size={12} color={color} fill={color} />
+
+/** Roll, and Cut during a take. */
+export function TakeButton (buttonProps) {
+  const { session } = useControllers()
+  const { haptics } = useServices()
+  const isRolling = useSelector(selectIsRolling)
+  const commandStatus = useSelector(selectCommandStatus)
+  const handlePress = useToggleGuard(() => {
+    haptics.triggerFeedback('success')
+    if (isRolling) session.stopTake()
+    else session.startTake()
+  })
+
+  return (
+    <Button
+      label={isRolling ? 'Cut' : 'Roll'}
+      icon={isRolling ? StopIcon : StartIcon}
+      variant={isRolling ? 'tally' : 'primary'}
+      isBusy={commandStatus?.status === 'pending' && commandStatus.action !== 'marker'}
+      isCompact
+      onPress={handlePress}
+      {...buttonProps}
+    />
+  )
+}

@@ -1,0 +1,56 @@
+import { Pressable, StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectIsRolling, selectOnAirSlot } from '#core/session/session-selectors.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { SlotChip } from '#views/components/common/slot-chip.jsx'
+import { LevelMeter } from '#views/components/live/level-meter.jsx'
+import { useSlotCamera } from '#views/hooks/use-slot-camera.js'
+import { createStylesHook } from '#views/styles/theme.js'
+import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+
+import { PreviewImage } from './preview-image.jsx'
+
+const CAPTION_PROPS = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1 }
+
+/** A small preview. While `isEnlarged`, its picture is in the viewfinder instead. */
+export function PreviewTile ({ slot, isEnlarged, onPress }) {
+  const styles = useStyles()
+  const camera = useSlotCamera(slot)
+  const isOnAir = useSelector((state) => selectIsRolling(state) && selectOnAirSlot(state) === slot)
+  if (!camera) return <View style={styles.cell} />
+
+  const isConnected = camera.connection === 'connected'
+
+  return (
+    <Pressable
+      role='button'
+      aria-label={`Preview ${slot}, ${camera.name}${isOnAir ? ', on air' : ''}`}
+      aria-expanded={isEnlarged}
+      style={({ pressed }) => [styles.cell, styles.tile, pressed && styles.pressed]}
+      onPress={onPress}
+    >
+      {isEnlarged ? <AppText {...CAPTION_PROPS} color='textSecondary'>Enlarged</AppText> : <PreviewImage camera={camera} />}
+      <SlotChip slot={slot} style={styles.chip} />
+      <AppText {...CAPTION_PROPS} style={[styles.caption, styles.name]}>{camera.name}</AppText>
+      {isConnected && camera.batteryPct !== null && (
+        <AppText {...CAPTION_PROPS} style={[styles.caption, styles.battery]}>{camera.batteryPct}%</AppText>
+      )}
+      {isConnected && <LevelMeter slot={slot} isVertical style={styles.meter} />}
+      <View style={[StyleSheet.absoluteFill, styles.border, isOnAir && styles.tallyBorder]} />
+    </Pressable>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  cell: { flex: 1, aspectRatio: 16 / 9 },
+  tile: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.letterbox },
+  pressed: { opacity: 0.65 },
+  border: { borderWidth: BORDER_WIDTH, borderColor: colors.border, pointerEvents: 'none' },
+  tallyBorder: { margin: -3, borderWidth: 3, borderColor: colors.tally },
+  chip: { position: 'absolute', top: 0, left: 0, width: 18, height: 18 },
+  caption: { position: 'absolute', paddingHorizontal: SPACING.xs, fontSize: 11, backgroundColor: colors.backdrop },
+  name: { bottom: 0, left: 0, maxWidth: '85%' },
+  battery: { top: 0, right: 0 },
+  meter: { position: 'absolute', top: 20, right: SPACING.xs, bottom: SPACING.xs }
+}))

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native'
+import { Pressable, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectIsRolling, selectOnAirSlot } from '#core/session/session-selectors.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { listCameraResources } from '#views/components/live/camera-status-text.js'
+import { LevelMeter } from '#views/components/live/level-meter.jsx'
+import { useControllers, useServices } from '#views/hooks/use-runtime.js'
+import { useSlotCamera } from '#views/hooks/use-slot-camera.js'
+import { useTouchDown } from '#views/hooks/use-touch-down.js'
+import { createStylesHook, useColors } from '#views/styles/theme.js'
+import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+
+export const SLOTS = [1, 2, 3, 4]
+const MIN_BUTTON_SIZE = 64
+
+function getStatusText ({ camera, isSelected, isRolling }) {
+  if (!camera) return 'empty'
+  if (camera.connection !== 'connected') return 'lost'
+  if (isSelected) return isRolling ? 'on air' : 'opens'
+  if (!isRolling) return 'ready'
+  return { starting: 'starting', recording: 'rec' }[camera.recordingState] ?? 'not rec'
+}
+
+/** One slot's button. It switches as the touch lands. An empty one opens pairing. */
+export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
+  const styles = useStyles()
+  const colors = useColors()
+  const navigation = useNavigation()
+  const { session } = useControllers()
+  const { haptics } = useServices()
+  const camera = useSlotCamera(slot)
+  const isSelected = useSelector((state) => selectOnAirSlot(state) === slot)
+  const isRolling = useSelector(selectIsRolling)
+
+  const isConnected = camera?.connection === 'connected'
+  const touchDownProps = useTouchDown(isConnected, (atLocalUs) => {
+    if (session.switchAngle({ slot, atLocalUs })) haptics.triggerFeedback('impact')
+  })
+  const handleAddCamera = () => navigation.navigate('HostPairing')
+
+  const statusText = getStatusText({ camera, isSelected, isRolling })
+  const isFilled = isSelected && isConnected
+  const captionProps = { variant: 'caption', color: isFilled ? 'onTally' : 'textSecondary', numberOfLines: 1, maxFontSizeMultiplier: 1 }
+  const color = isConnected && !isFilled ? 'text' : captionProps.color
+
+  return (
+    <Pressable
+      role='button'
+      aria-label={`Camera ${slot}, ${camera?.name ?? 'add a camera'}, ${statusText}`}
+      style={({ pressed }) => [
+        styles.button,
+        !isConnected && styles.unavailable,
+        pressed && styles.pressed,
+        isFilled && (isRolling ? styles.onAir : styles.opening),
+        isSelected && isRolling && styles.onAirBorder,
+        style
+      ]}
+      {...(camera ? touchDownProps : { onPress: handleAddCamera })}
+    >
+      <View style={[styles.swatch, { backgroundColor: isConnected ? colors.slotColors[slot - 1] : colors.border }]} />
+      <AppText variant='display' color={color} allowFontScaling={false} style={{ fontSize: numberSize, lineHeight: numberSize * 1.1 }}>
+        {slot}
+      </AppText>
+      <AppText {...captionProps} color={color} style={styles.text}>{camera?.name ?? '+ Add'}</AppText>
+      <AppText {...captionProps} variant='label' style={styles.text}>{statusText}</AppText>
+      {hasDetails && isConnected && (
+        <>
+          <AppText {...captionProps} style={styles.text}>{listCameraResources(camera).join(' · ')}</AppText>
+          <LevelMeter slot={slot} isVertical style={styles.meter} />
+        </>
+      )}
+    </Pressable>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    flex: 1,
+    minWidth: MIN_BUTTON_SIZE,
+    minHeight: MIN_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
+    userSelect: 'none'
+  },
+  unavailable: { borderStyle: 'dashed', backgroundColor: colors.surface },
+  pressed: { backgroundColor: colors.surfacePressed },
+  opening: { borderColor: colors.text, backgroundColor: colors.text },
+  onAir: { backgroundColor: colors.tally },
+  onAirBorder: { borderColor: colors.tally },
+  swatch: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, width: 10, height: 10 },
+  text: { maxWidth: '100%' },
+  meter: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm }
+}))

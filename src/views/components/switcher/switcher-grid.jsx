@@ -1,0 +1,30 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { clampValue } from '#core/common/numbers.js'
+import { SPACING } from '#views/styles/tokens.js'
+
+import { SLOTS, SwitcherButton } from './switcher-button.jsx'
+
+const ROWS = [SLOTS.slice(0, 2), SLOTS.slice(2)]
+
+/** The Deck's buttons, which fill the space that they are given. */
+export function SwitcherGrid () {
+  const [height, setHeight] = useState(0)
+  const numberSize = clampValue(Math.round(height / 7), 28, 120)
+
+  return (
+    <View role='group' aria-label='Switcher' style={styles.grid} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      {ROWS.map((slots) => (
+        <View key={slots[0]} style={styles.row}>
+          {slots.map((slot) => <SwitcherButton key={slot} slot={slot} numberSize={numberSize} hasDetails />)}
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1, minHeight: 200, gap: SPACING.sm },
+  row: { flex: 1, flexDirection: 'row', gap: SPACING.sm }
+})
