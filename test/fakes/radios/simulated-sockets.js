@@ -69,7 +69,7 @@ export function createSimulatedSocketsModule ({ medium, app }) {
 
   return {
     async startListener (port, serviceType, serviceName, includesPeerToPeer) {
-      if (app.listener || (port !== 0 && device.isPortInUse)) throw new Error(`port ${port} is in use`)
+      if (port !== 0 && (app.listener || device.isPortInUse)) throw new AppError('link/port-in-use', `port ${port} is in use`)
       app.listener = { port: port || 50_000, serviceName, includesPeerToPeer }
       return app.listener.port
     },

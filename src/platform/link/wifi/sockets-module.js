@@ -4,11 +4,11 @@ export const SOCKETS_MODULE = {
   name: 'TallycutSockets',
   platforms: ['ios', 'android'],
   methods: {
-    // Resolves with the bound port. `port` 0 binds any.
+    // Resolves with the bound port, or rejects with `link/port-in-use`. `port` 0 binds any.
     startListener: ['port', 'serviceType', 'serviceName', 'includesPeerToPeer'],
     // Accepted sockets stay open.
     stopListener: [],
-    // `endpoint` is { ipAddress, port }, or on iOS { serviceName, serviceType }. Pending until `closeSocket`.
+    // `endpoint` is { ipAddress, port }, or on iOS { serviceName, serviceType }. `closeSocket` cancels it.
     connectSocket: ['socketId', 'endpoint'],
     // Resolves with { data, receivedAtUs }, or null at the end of the stream. Concurrent reads complete in order.
     readSocket: ['socketId'],

@@ -25,7 +25,8 @@ export function createWifiSockets ({ socketsModule, clock, crypto, system, logge
       const startedListener = listener
       const { serviceName, includesPeerToPeer } = startedListener
       const bindPort = (port) => socketsModule.startListener(port, SERVICE_TYPE, serviceName, includesPeerToPeer)
-      const port = await bindPort(PREFERRED_PORT).catch(() => bindPort(0))
+      const port = await bindPort(PREFERRED_PORT)
+        .catch((error) => error.code === 'link/port-in-use' ? bindPort(0) : Promise.reject(error))
       if (listener === startedListener) listener.onListening(port)
     },
     stopResource: () => socketsModule.stopListener(),
