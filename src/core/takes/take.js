@@ -8,6 +8,8 @@ export const listCameraClips = (take, deviceId) => take.clips.filter((clip) => c
 export const isCameraComplete = (take, { deviceId, isClipListFinal = false }) =>
   isClipListFinal && listCameraClips(take, deviceId).every((clip) => clip.proxyPath)
 
+export const isTakeEditable = ({ status }) => status === 'ready' || status === 'exported'
+
 function deriveStatus (take) {
   if (!take.isStopped) return 'recording'
   if (!take.cameras.every((camera) => camera.isSkipped || isCameraComplete(take, camera))) return 'receiving'

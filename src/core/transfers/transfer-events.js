@@ -9,9 +9,7 @@ import { selectIncomingTransfers } from './transfer-selectors.js'
 
 const STALL_DELAY_MS = 10_000
 
-// Waiting for the end of another take is the normal order of work.
-const findStall = ({ cameras }) =>
-  cameras.find(({ problem, isSkipped }) => problem && !isSkipped && problem.params.reason !== 'recording')?.problem
+const findStall = ({ cameras }) => cameras.find(({ isStalled }) => isStalled)?.problem
 
 /** @param {(notification: { id: string, code: string, params: object, isQuiet: boolean }) => void} options.onNotification */
 export function createTransferEvents ({ store, services: { clock, logger, notifications }, onNotification }) {

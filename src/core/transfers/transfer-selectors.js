@@ -32,18 +32,21 @@ function describeCamera (context) {
   const { slot, deviceId, isSkipped = false } = camera
   const identity = { slot, deviceId, isSkipped }
   if (isCameraComplete(take, camera)) {
-    return { ...identity, isComplete: true, fraction: 1, remainingBytes: 0, bytesPerSecond: 0, problem: null }
+    return { ...identity, isComplete: true, fraction: 1, remainingBytes: 0, bytesPerSecond: 0, problem: null, isStalled: false }
   }
   const clips = listCameraClips(take, deviceId)
   const totalBytes = sumValues(clips, (clip) => clip.proxyBytesTotal)
   const receivedBytes = sumValues(clips, (clip) => Math.max(clip.proxyBytesReceived, progress[clip.proxyId]?.receivedBytes ?? 0))
+  const problem = findProblem(context)
   return {
     ...identity,
     isComplete: false,
     fraction: Math.min(MAX_PENDING_FRACTION, receivedBytes / Math.max(1, totalBytes)),
     remainingBytes: Math.max(0, totalBytes - receivedBytes),
     bytesPerSecond: sumValues(clips, (clip) => progress[clip.proxyId]?.bytesPerSecond ?? 0),
-    problem: findProblem(context)
+    problem,
+    // Waiting for the end of another take is the normal order of work.
+    isStalled: problem !== null && !isSkipped && problem.params.reason !== 'recording'
   }
 }
 
@@ -56,7 +59,7 @@ function estimateSecondsLeft (cameras) {
 
 /**
  * Each stopped take that lacks a proxy, oldest first: `{ take, secondsLeft, cameras }`. A camera is `{ slot, deviceId,
- * isSkipped, isComplete, fraction, problem }`. `secondsLeft` is null while it is unknown.
+ * isSkipped, isComplete, fraction, problem, isStalled }`. `secondsLeft` is null while it is unknown.
  */
 export const selectIncomingTransfers = createSelector(
   [selectPendingTakes, (state) => state.transfers, selectLocalDeviceId, selectHasSpaceToDownload],

@@ -1,1 +1,69 @@
-export const CAMERA_TEXTS = {}
+const RESUME_HINT = 'Recording starts again by itself.'
+
+const INTERRUPTION_TEXTS = {
+  background: { title: 'The camera is paused', message: `Keep Tallycut in front and the screen on. ${RESUME_HINT}` },
+  inUse: { title: 'The camera or microphone is in use', message: `End the call or close the other app. ${RESUME_HINT}` },
+  overheated: { title: 'Too hot to film', message: `Move this device into the shade and take off its case. ${RESUME_HINT}` },
+  unknown: { title: 'The camera was interrupted', message: RESUME_HINT }
+}
+
+export const CAMERA_TEXTS = {
+  'camera/permission-denied': {
+    title: 'Camera access is off',
+    message: 'Allow Tallycut to use the camera, then come back.',
+    hasSettingsLink: true
+  },
+  'camera/microphone-denied': {
+    title: 'Microphone access is off',
+    message: 'Allow Tallycut to use the microphone, then come back.',
+    hasSettingsLink: true
+  },
+  'camera/unavailable': { title: 'The camera is not available', message: 'Close any other app that is using it.' },
+  'camera/interrupted': ({ reason }) => ({ tone: 'warning', ...INTERRUPTION_TEXTS[reason] ?? INTERRUPTION_TEXTS.unknown }),
+  'camera/not-open': { title: 'The camera is not ready', message: 'Wait for the picture, then try again.' },
+  'camera/format-unsupported': { title: 'This camera does not have that format', message: 'Choose another one.' },
+  'camera/invalid-settings': { title: 'That value is out of range', message: 'The previous setting is kept.' },
+  'camera/busy': { tone: 'warning', title: 'Not while recording', message: 'Try again after the take.' },
+  'camera/not-recording': { title: 'The camera did not start', message: 'It is trying again. If it keeps failing, restart Tallycut.' },
+  'camera/recording-failed': { title: 'The recording was interrupted', message: `What was recorded is kept. ${RESUME_HINT}` },
+  'camera/photo-failed': { title: 'The photo was not taken', message: 'Try again.' },
+
+  'recordings/storage-low': {
+    tone: 'warning',
+    title: 'Less than 1 GB of storage left',
+    message: 'Recording stops at 200 MB. Free up space before a long take.'
+  },
+  'recordings/storage-full': {
+    title: 'Not enough storage to record',
+    message: 'Free up space to go on. Anything already recorded is kept.'
+  },
+  'recordings/drive-missing': {
+    title: 'The SSD is not connected',
+    message: 'Plug it in, or record to this device instead. Anything already recorded is kept on the SSD.'
+  },
+  'recordings/battery-empty': {
+    title: 'The battery is too low to record',
+    message: 'Plug this device in to go on. Anything already recorded is kept.'
+  },
+  'recordings/microphone-lost': {
+    tone: 'warning',
+    title: 'The microphone was unplugged',
+    message: 'Recording goes on with the built-in one. Plug it back in to use it again.'
+  },
+  'recordings/damaged': {
+    title: 'A recording could not be repaired',
+    message: 'It is listed in Settings, under Recordings, where you can save it for a repair tool.'
+  },
+  'recordings/unrecovered': {
+    tone: 'warning',
+    title: 'This recording was cut short',
+    message: 'It plays once it has been repaired. If it is on an SSD, plug that SSD in.'
+  },
+  'recordings/unplayable': { title: 'This recording cannot be played here', message: 'Save it to Files and open it on a computer.' },
+  'recordings/saved': { tone: 'info', title: 'Saved to your photo library' },
+  'recordings/no-space-for-copy': {
+    tone: 'warning',
+    title: 'No room for a copy in your photo library',
+    message: 'The recording is safe. Free up space, then save it from Settings, under Recordings.'
+  }
+}

@@ -1,1 +1,37 @@
-export const TRANSFER_TEXTS = {}
+const getDelayTexts = (slot) => ({
+  recording: { tone: 'info', title: `Camera ${slot} sends after this take`, message: 'Its recording comes first.' },
+  overheated: { title: `Camera ${slot} is too hot`, message: 'It makes its copy once it has cooled down.' },
+  driveMissing: { title: `Plug the SSD into camera ${slot}`, message: 'Its copy is made from the recording on that SSD.' },
+  storageFull: { title: `Free up space on camera ${slot}`, message: 'It has no room to make its copy. Its recording is safe.' },
+  failed: { title: `Camera ${slot} could not make its copy`, message: 'Keep Tallycut open on it. It tries again by itself.' }
+})
+
+export const TRANSFER_TEXTS = {
+  'takes/still-recording': { tone: 'warning', title: 'This take is still recording', message: 'Stop it first.' },
+  'transfers/complete': ({ number }) => ({
+    tone: 'info',
+    title: `Take ${number} is ready to edit`,
+    message: 'All its copies have arrived.'
+  }),
+  'transfers/camera-disconnected': ({ slot }) => ({
+    tone: 'warning',
+    title: `Keep camera ${slot} nearby`,
+    message: 'With the shoot open on both devices, its copy goes on from where it stopped.'
+  }),
+  'transfers/no-wifi': ({ slot }) => ({
+    tone: 'warning',
+    title: `Keep camera ${slot} nearby, with Wi-Fi on`,
+    message: 'Copies are too big for Bluetooth. No network is needed.'
+  }),
+  'transfers/host-storage-low': {
+    tone: 'warning',
+    title: 'Copies paused: free up space here',
+    message: 'The storage left on this device is kept for recording. The cameras keep their copies until there is room.'
+  },
+  'transfers/proxy-delayed': ({ slot, reason = 'failed' }) => ({ tone: 'warning', ...getDelayTexts(slot)[reason] }),
+  'transfers/failed': ({ slot }) => ({
+    tone: 'warning',
+    title: `Retrying camera ${slot}`,
+    message: 'Its copy did not arrive whole. The recording is safe on the camera.'
+  })
+}

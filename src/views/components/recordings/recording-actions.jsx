@@ -1,0 +1,53 @@
+import FolderDown from 'lucide-react-native/icons/folder-down'
+import Images from 'lucide-react-native/icons/images'
+import Share from 'lucide-react-native/icons/share'
+import Trash2 from 'lucide-react-native/icons/trash-2'
+import { useState } from 'react'
+
+import { ButtonRow } from '#views/components/common/button-row.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { Dialog } from '#views/components/common/dialog.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
+
+import { getDeleteWarning } from './recording-description.js'
+
+const COPY_ACTIONS = [
+  { name: 'saveToPhotoLibrary', label: 'Save to Photos', icon: Images },
+  { name: 'saveToFiles', label: 'Save to Files', icon: FolderDown },
+  { name: 'shareRecording', label: 'Share', icon: Share }
+]
+
+export function RecordingActions ({ recording }) {
+  const { recordings } = useControllers()
+  const [busyActionName, setBusyActionName] = useState(null)
+  const [isConfirming, setIsConfirming] = useState(false)
+  const isBusy = busyActionName !== null
+
+  async function runAction (name) {
+    setIsConfirming(false)
+    setBusyActionName(name)
+    await recordings[name](recording.id)
+    setBusyActionName(null)
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        {COPY_ACTIONS.map(({ name, ...buttonProps }) => (
+          <Button key={name} {...buttonProps} isBusy={busyActionName === name} disabled={isBusy} onPress={() => runAction(name)} />
+        ))}
+        <Button label='Delete' icon={Trash2} variant='danger' disabled={isBusy} onPress={() => setIsConfirming(true)} />
+      </ButtonRow>
+      {isConfirming && (
+        <Dialog
+          title='Delete this recording?'
+          message={getDeleteWarning(recording)}
+          confirmLabel='Delete recording'
+          isDestructive
+          onConfirm={() => runAction('deleteRecording')}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,33 @@
+// A Recording in the user's words. Only `describeRecording` depends on its `type`.
+
+import { getPathVolume } from '#core/services/media-store.js'
+import { formatBytes, formatDuration } from '#views/texts/format.js'
+
+const STATUS_BADGES = {
+  recording: { label: 'Recording', tone: 'tally' },
+  unrecovered: { label: 'To be repaired', tone: 'warning' },
+  damaged: { label: 'Damaged', tone: 'error' }
+}
+
+export function describeRecording ({ take, status, durationMs, width, height, fps, colour, sizeBytes }) {
+  const shortEdgePx = Math.min(width, height)
+  const formatText = `${shortEdgePx === 2160 ? '4K' : `${shortEdgePx}p`} ${fps} ${colour}`
+  return {
+    title: take.hostDeviceId ? `Take ${take.number}, camera ${take.slot}` : `Solo take ${take.number}`,
+    details: [formatDuration(durationMs), ...status === 'complete' ? [formatText, formatBytes(sizeBytes)] : []].join(' · ')
+  }
+}
+
+export const listBadges = ({ status, path, isProxyNeeded, hasCopy }) => [
+  STATUS_BADGES[status],
+  isProxyNeeded && status !== 'recording' && { label: 'Copy not sent', tone: 'warning' },
+  getPathVolume(path) === 'ssd' && { label: 'SSD' },
+  hasCopy && { label: 'Saved' }
+].filter(Boolean)
+
+export const getDeleteWarning = ({ hasCopy, isProxyNeeded }) => [
+  hasCopy
+    ? 'The copy that you saved to your photo library or to Files stays there.'
+    : 'This is the only full-quality copy. It cannot be brought back.',
+  isProxyNeeded && 'Its 1080p copy has not reached the Lead or Deck, so the take will lose this angle.'
+].filter(Boolean).join('\n\n')

@@ -1,0 +1,49 @@
+import { memo } from 'react'
+import { useSelector } from 'react-redux'
+
+import { selectIsDriveMounted } from '#core/device-status/device-status-slice.js'
+import { selectIsRecording } from '#core/recordings/recordings-slice.js'
+import { getPathVolume } from '#core/services/media-store.js'
+import { MediaSummary } from '#views/components/lists/media-summary.jsx'
+import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+
+import { RecordingActions } from './recording-actions.jsx'
+import { describeRecording, listBadges } from './recording-description.js'
+import { RecordingPlayer } from './recording-player.jsx'
+
+const STATUS_PROBLEM_CODES = {
+  recording: 'takes/still-recording',
+  unrecovered: 'recordings/unrecovered',
+  damaged: 'recordings/unplayable'
+}
+
+function selectPlaybackProblemCode (state, { path, status }) {
+  if (getPathVolume(path) === 'ssd' && !selectIsDriveMounted(state)) return 'storage/drive-missing'
+  // The microphone would record the playback.
+  return STATUS_PROBLEM_CODES[status] ?? (selectIsRecording(state) ? 'camera/busy' : null)
+}
+
+export const RecordingRow = memo(function RecordingRow ({ recording, isExpanded, onExpand }) {
+  return (
+    <MediaSummary
+      {...describeRecording(recording)}
+      badges={listBadges(recording)}
+      createdAt={recording.createdAt}
+      aria-expanded={isExpanded}
+      onPress={() => onExpand(isExpanded ? null : recording.id)}
+    >
+      {isExpanded && <RecordingDetail recording={recording} />}
+    </MediaSummary>
+  )
+})
+
+function RecordingDetail ({ recording }) {
+  const code = useSelector((state) => selectPlaybackProblemCode(state, recording))
+
+  return (
+    <>
+      {code ? <ProblemAlert problem={{ code }} /> : <RecordingPlayer recording={recording} />}
+      {recording.status !== 'recording' && <RecordingActions recording={recording} />}
+    </>
+  )
+}

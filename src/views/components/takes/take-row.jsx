@@ -1,0 +1,46 @@
+import Trash2 from 'lucide-react-native/icons/trash-2'
+import { memo, useRef } from 'react'
+import { useSelector } from 'react-redux'
+
+import { selectIncomingTransfer } from '#core/transfers/transfer-selectors.js'
+import { Button } from '#views/components/common/button.jsx'
+import { MediaSummary } from '#views/components/lists/media-summary.jsx'
+import { CameraTransfers } from '#views/components/transfers/camera-transfers.jsx'
+import { formatTimeLeft } from '#views/components/transfers/time-left-text.js'
+import { formatCount, formatDuration } from '#views/texts/format.js'
+
+import { SwipeToDelete } from './swipe-to-delete.jsx'
+
+const STATUS_BADGES = {
+  recording: { label: 'Recording', tone: 'tally' },
+  receiving: { label: 'Receiving', tone: 'warning' },
+  ready: { label: 'Ready' },
+  exported: { label: 'Exported' }
+}
+
+export const TakeRow = memo(function TakeRow ({ take, onOpen, onDelete }) {
+  const transfer = useSelector((state) => selectIncomingTransfer(state, take.id))
+  // A browser reports a click at the end of a drag.
+  const isSwipeRef = useRef(false)
+  const requestDelete = () => onDelete(take.id)
+  const cameraCount = new Set(take.cameras.map(({ slot }) => slot)).size
+  const details = [
+    take.isStopped && formatDuration(take.durationMs), formatCount(cameraCount, 'camera'), formatTimeLeft(transfer?.secondsLeft)
+  ]
+
+  return (
+    <SwipeToDelete onSwipeStart={() => { isSwipeRef.current = true }} onDelete={requestDelete}>
+      <MediaSummary
+        title={`Take ${take.number}`}
+        badges={[STATUS_BADGES[take.status]]}
+        details={details.filter(Boolean).join(' · ')}
+        createdAt={take.createdAt}
+        action={<Button label={`Delete take ${take.number}`} icon={Trash2} variant='plain' isIconOnly onPress={requestDelete} />}
+        onPressIn={() => { isSwipeRef.current = false }}
+        onPress={() => { if (!isSwipeRef.current) onOpen(take.id) }}
+      >
+        {transfer && <CameraTransfers transfer={transfer} />}
+      </MediaSummary>
+    </SwipeToDelete>
+  )
+})

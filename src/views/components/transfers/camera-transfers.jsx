@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native'
+
+import { AppText } from '#views/components/common/app-text.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { ProgressBar } from '#views/components/common/progress-bar.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
+import { SPACING } from '#views/styles/tokens.js'
+import { getCodeText } from '#views/texts/code-texts.js'
+
+function listProblemTexts (cameras) {
+  const texts = cameras.filter(({ problem }) => problem).map(({ problem }) => getCodeText(problem))
+  return [...new Map(texts.map((text) => [text.title, text])).values()]
+}
+
+/** Each camera's progress for one take. `isCompact` leaves out the advice, and offers to skip only a stalled camera. */
+export function CameraTransfers ({ transfer: { take, cameras }, isCompact }) {
+  const { takes } = useControllers()
+  const skippableCameras = cameras.filter(({ isComplete, isSkipped, isStalled }) => isCompact ? isStalled : !isComplete && !isSkipped)
+
+  return (
+    <View style={styles.column}>
+      {cameras.map(({ deviceId, slot, fraction, isComplete }) => (
+        <View key={deviceId} style={styles.row}>
+          <AppText variant='caption'>{slot}</AppText>
+          <ProgressBar label={`Take ${take.number}, camera ${slot}`} fraction={fraction} style={styles.bar} />
+          <AppText variant='caption' color='textSecondary' style={styles.value}>
+            {isComplete ? 'Done' : `${Math.floor(fraction * 100)}%`}
+          </AppText>
+        </View>
+      ))}
+      {listProblemTexts(cameras).map(({ title, message, tone }) => (
+        <View key={title} aria-live='polite'>
+          <AppText variant={isCompact ? 'caption' : 'body'} color={tone === 'info' ? 'textSecondary' : 'warning'}>{title}</AppText>
+          {!isCompact && <AppText variant='caption' color='textSecondary'>{message}</AppText>}
+        </View>
+      ))}
+      {[...new Set(skippableCameras.map(({ slot }) => slot))].map((slot) => (
+        <Button
+          key={slot}
+          label={`Continue without camera ${slot}`}
+          isCompact
+          onPress={() => takes.continueWithoutCamera({ takeId: take.id, slot })}
+        />
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  column: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  bar: { flex: 1 },
+  value: { minWidth: SPACING.xl, textAlign: 'right' }
+})

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectCurrentTake } from '#core/session/session-selectors.js'
+import { isTakeEditable } from '#core/takes/take.js'
+import { selectTakeById } from '#core/takes/takes-slice.js'
+import { selectIncomingTransfers } from '#core/transfers/transfer-selectors.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { SPACING } from '#views/styles/tokens.js'
+
+import { CameraTransfers } from './camera-transfers.jsx'
+import { formatTimeLeft } from './time-left-text.js'
+
+const selectLastTake = (state) => selectTakeById(state, selectCurrentTake(state)?.id)
+
+/** A host's arrivals: the last take once it can be edited, then each take that is still receiving, newest first. */
+export function TransferList () {
+  const navigation = useNavigation()
+  const lastTake = useSelector(selectLastTake)
+  const transfers = useSelector(selectIncomingTransfers)
+
+  return (
+    <View style={styles.list}>
+      {lastTake && isTakeEditable(lastTake) && (
+        <View style={styles.header}>
+          <View style={styles.title}>
+            <AppText variant='button'>Take {lastTake.number} is ready</AppText>
+            <AppText variant='caption' color='textSecondary'>
+              {transfers.some(({ take }) => take.id === lastTake.id) ? 'A copy is missing' : '100% arrived'}
+            </AppText>
+          </View>
+          <Button
+            label='Edit'
+            aria-label={`Edit take ${lastTake.number}`}
+            variant='primary'
+            onPress={() => navigation.navigate('Editor', { takeId: lastTake.id })}
+          />
+        </View>
+      )}
+      {transfers.filter(({ take }) => !isTakeEditable(take)).reverse().map((transfer) => (
+        <View key={transfer.take.id} style={styles.transfer}>
+          <View style={styles.header}>
+            <AppText variant='label' color='textSecondary' style={styles.title}>Take {transfer.take.number}</AppText>
+            <AppText variant='caption' color='textSecondary'>{formatTimeLeft(transfer.secondsLeft)}</AppText>
+          </View>
+          <CameraTransfers transfer={transfer} isCompact />
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.md },
+  transfer: { gap: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 }
+})
