@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux'
 
 import { ControlsPanel } from './controls-panel.jsx'
+import { GuideBar } from './guide-bar.jsx'
 import { LibraryPanel } from './library-panel.jsx'
 import { NotificationList } from './notification-list.jsx'
 import { PageHeader } from './page-header.jsx'
@@ -12,6 +13,7 @@ export function SimulatorPage () {
   return (
     <div className='page'>
       <PageHeader />
+      <GuideBar />
       <div className='workspace'>
         <PhoneGrid />
         {panel?.type === 'controls' && <ControlsPanel phoneNumber={panel.phoneNumber} />}

@@ -12,7 +12,7 @@ export const createPhone = ({ number, model = 'phone', controls }) => ({
   model,
   controls: { ...getDefaultControls(number), ...controls },
   launchCount: 0,
-  // Set by the running app: isReady, isKeptAwake, activity, notification, libraryItems.
+  // Set by the running app: isReady, isRolling, guideStep, isKeptAwake, activity, notification, libraryItems.
   indicators: {}
 })
 
@@ -34,8 +34,7 @@ export const simulatorSlice = createSlice({
   initialState: {
     phones: [],
     // null, { type: 'controls', phoneNumber } or { type: 'library' }
-    panel: null,
-    setup: { isRunning: false, failure: null }
+    panel: null
   },
   reducers: {
     addPhone (state, { payload: model }) {
@@ -59,7 +58,6 @@ export const simulatorSlice = createSlice({
     setIndicators (state, { payload: { phoneNumber, values } }) {
       Object.assign(selectPhone(state, phoneNumber)?.indicators ?? {}, values)
     },
-    showPanel (state, { payload: panel }) { state.panel = panel },
-    setSetup (state, { payload: setup }) { state.setup = setup }
+    showPanel (state, { payload: panel }) { state.panel = panel }
   }
 })

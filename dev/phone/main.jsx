@@ -2,10 +2,9 @@
 
 import { createRoot } from 'react-dom/client'
 
-import { subscribeToSelector } from '#core/common/store-subscription.js'
-import { selectLocalSlot } from '#core/membership/membership-slice.js'
 import { App } from '#src/app.jsx'
 
+import { observeApp } from './app-observer.js'
 import { connectPhone } from './phone-connection.js'
 import { createStandInServices } from './services.js'
 import { SimulatedSafeArea } from './simulated-safe-area.jsx'
@@ -15,8 +14,7 @@ async function startApp (simulator) {
   const [services] = await Promise.all([createStandInServices(phone), ...[...document.fonts].map((font) => font.load())])
 
   function handleReady (app) {
-    services.camera.setSlot(selectLocalSlot(app.runtime.store.getState()))
-    subscribeToSelector(app.runtime.store, selectLocalSlot, services.camera.setSlot)
+    observeApp({ phone, runtime: app.runtime })
     window.app = app
     phone.setIndicators({ isReady: true })
   }

@@ -1,25 +1,26 @@
-// Runs deliveries in the order of scheduling, each no earlier than its due time on `performance.now()`.
+// Runs deliveries in the order of scheduling, each at its due time or after the one before it.
 
 // A shorter timeout would only add the timer's own granularity to the delay.
 const TIMER_RESOLUTION_MS = 1
 
-export function createDeliveryQueue () {
+export function createDeliveryQueue ({ clock }) {
   const deliveries = []
-  let timer = null
+  let cancelTimeout = null
 
   function runDueDeliveries () {
-    while (deliveries[0]?.dueMs - performance.now() < TIMER_RESOLUTION_MS) deliveries.shift().deliver()
-    timer = deliveries.length > 0 ? setTimeout(runDueDeliveries, deliveries[0].dueMs - performance.now()) : null
+    cancelTimeout = null
+    while (deliveries.length > 0 && !cancelTimeout) {
+      const remainingMs = (deliveries[0].dueUs - clock.getMonotonicUs()) / 1000
+      if (remainingMs < TIMER_RESOLUTION_MS) deliveries.shift().deliver()
+      else cancelTimeout = clock.scheduleTimeout(runDueDeliveries, remainingMs)
+    }
   }
 
   return {
-    scheduleDelivery (dueMs, deliver) {
-      deliveries.push({ dueMs, deliver })
-      if (!timer) runDueDeliveries()
+    scheduleDelivery (dueUs, deliver) {
+      deliveries.push({ dueUs, deliver })
+      if (!cancelTimeout) runDueDeliveries()
     },
-    clear () {
-      clearTimeout(timer)
-      deliveries.length = 0
-    }
+    cancelDeliveries: () => cancelTimeout?.()
   }
 }

@@ -32,6 +32,14 @@ const MESSAGE_SCHEMA = {
   ]
 }
 
+const REAL_TIME_CLOCK = {
+  getMonotonicUs: () => Math.round(performance.now() * 1000),
+  scheduleTimeout (callback, delayMs) {
+    const timer = setTimeout(callback, delayMs)
+    return () => clearTimeout(timer)
+  }
+}
+
 // The Host check refuses DNS rebinding, where another site's Origin does match its Host.
 const isOwnOrigin = ({ host, origin }) => LOOPBACK_HOST_PATTERN.test(host) && origin === `http://${host}`
 
@@ -59,7 +67,7 @@ function attachSocket (medium, socket) {
 
 /** Serves the relay at RELAY_PATH. Returns the function that disconnects every device. */
 export function attachLinkRelay (httpServer) {
-  const medium = createRadioMedium()
+  const medium = createRadioMedium({ clock: REAL_TIME_CLOCK })
   const server = new WebSocketServer({ noServer: true, maxPayload: CONNECTION_ID_BYTES + MAX_MESSAGE_BYTES })
 
   httpServer.on('upgrade', (request, socket, head) => {

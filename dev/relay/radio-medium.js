@@ -3,6 +3,8 @@
 
 import { randomUUID } from 'node:crypto'
 
+import { scheduleInterval } from '#core/common/timers.js'
+
 import { createDeliveryQueue } from './delivery-queue.js'
 import { DEFAULT_LINK_CONDITIONS } from './relay-protocol.js'
 
@@ -16,15 +18,15 @@ const canReach = (pair, transport) => pair.every((device) => hasSignal(device, t
 const sendJson = (device, message) => device.send(JSON.stringify(message))
 
 /** Occupies both radios for the length of a transmission, so a host's cameras share its rate. */
-function computeArrivalMs ({ pair, transport }, byteCount) {
+function computeArrivalUs ({ pair, transport }, byteCount, nowUs) {
   const rates = pair.map(({ conditions }) => transport === 'ble' ? BLE_BITS_PER_SECOND : conditions.wifiBitsPerSecond)
-  const startMs = Math.max(performance.now(), ...pair.map(({ busyUntilMs }) => busyUntilMs[transport]))
-  const endMs = startMs + 8000 * byteCount / Math.min(...rates)
-  for (const { busyUntilMs } of pair) busyUntilMs[transport] = endMs
-  return endMs + pair[0].conditions.delayMs + pair[1].conditions.delayMs
+  const startUs = Math.max(nowUs, ...pair.map(({ busyUntilUs }) => busyUntilUs[transport]))
+  const endUs = startUs + 8e6 * byteCount / Math.min(...rates)
+  for (const { busyUntilUs } of pair) busyUntilUs[transport] = endUs
+  return endUs + 1000 * (pair[0].conditions.delayMs + pair[1].conditions.delayMs)
 }
 
-export function createRadioMedium () {
+export function createRadioMedium ({ clock }) {
   const devices = new Set()
   const connections = new Map()
 
@@ -44,7 +46,7 @@ export function createRadioMedium () {
       sendJson(initiator, { type: 'close', id, isLost: true })
       return
     }
-    connections.set(id, { pair, transport, queue: createDeliveryQueue() })
+    connections.set(id, { pair, transport, queue: createDeliveryQueue({ clock }) })
     for (const device of pair) sendJson(device, { type: 'open', id, transport, isInitiator: device === initiator })
   }
 
@@ -57,7 +59,7 @@ export function createRadioMedium () {
   function forwardData (sender, id, data) {
     const route = findRoute(sender, id)
     if (!route || !canReach(route.pair, route.transport)) return
-    route.queue.scheduleDelivery(computeArrivalMs(route, data.length), () => {
+    route.queue.scheduleDelivery(computeArrivalUs(route, data.length, clock.getMonotonicUs()), () => {
       if (canReach(route.pair, route.transport)) route.receiver.send(data)
     })
   }
@@ -74,7 +76,7 @@ export function createRadioMedium () {
     for (const [id, { pair, transport, queue }] of connections) {
       if (!pair.includes(device) || !isAffected(transport)) continue
       connections.delete(id)
-      queue.clear()
+      queue.cancelDeliveries()
       for (const member of pair) sendJson(member, { type: 'close', id, isLost: true })
     }
   }
@@ -89,15 +91,15 @@ export function createRadioMedium () {
 
   /** `send` writes one text or binary message to the device. */
   function addDevice (send) {
-    const device = { send, address: randomUUID(), conditions: DEFAULT_LINK_CONDITIONS, busyUntilMs: { ble: 0, wifi: 0 } }
-    const scanTimer = setInterval(reportPeers, ADVERTISING_INTERVAL_MS, device)
+    const device = { send, address: randomUUID(), conditions: DEFAULT_LINK_CONDITIONS, busyUntilUs: { ble: 0, wifi: 0 } }
+    const stopScanning = scheduleInterval(clock, () => reportPeers(device), ADVERTISING_INTERVAL_MS)
     devices.add(device)
 
     return {
       handleMessage: (message) => messageHandlers[message.type](device, message),
       forwardData: (id, data) => forwardData(device, id, data),
       remove () {
-        clearInterval(scanTimer)
+        stopScanning()
         devices.delete(device)
         dropConnections(device, () => true)
       }

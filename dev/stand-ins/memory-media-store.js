@@ -9,9 +9,20 @@ const DEFAULT_FREE_BYTES = { internal: 64e9, ssd: 512e9 }
 const getChunkEnd = (chunk) => chunk ? chunk.offset + chunk.bytes.length : 0
 const getFileSize = (chunks) => getChunkEnd(chunks?.at(-1))
 
+/** Binary search for the first chunk that satisfies `predicate`, which also holds for every later chunk. */
+function findFirstIndex (chunks, predicate) {
+  let [low, high] = [0, chunks.length]
+  while (low < high) {
+    const middle = (low + high) >>> 1
+    if (predicate(chunks[middle])) high = middle
+    else low = middle + 1
+  }
+  return low
+}
+
 function sliceChunks (chunks, start, end) {
   return chunks
-    .filter((chunk) => chunk.offset < end && getChunkEnd(chunk) > start)
+    .slice(findFirstIndex(chunks, (chunk) => getChunkEnd(chunk) >= start), findFirstIndex(chunks, ({ offset }) => offset >= end))
     .map(({ offset, bytes }) => ({
       offset: Math.max(offset, start),
       bytes: bytes.subarray(Math.max(0, start - offset), end - offset)
@@ -49,13 +60,16 @@ export function createMemoryMediaStore ({ files = new Map(), onFileChange } = {}
     return [...files.keys()].filter((path) => path.startsWith(`${directory}/`))
   }
 
-  async function replaceChunks (path, chunks, firstChangedIndex = 0) {
+  function allocateBytes (path, growthBytes) {
     const volume = getPathVolume(path)
-    const growthBytes = getFileSize(chunks) - getFileSize(findChunks(path))
     if (growthBytes > freeBytesByVolume[volume]) {
       throw new AppError('storage/full', `path ${path} needs ${growthBytes} of ${freeBytesByVolume[volume]} free bytes`)
     }
     freeBytesByVolume[volume] -= growthBytes
+  }
+
+  async function replaceChunks (path, chunks, firstChangedIndex = 0) {
+    allocateBytes(path, getFileSize(chunks) - getFileSize(findChunks(path)))
     if (chunks) files.set(path, chunks)
     else files.delete(path)
     await onFileChange?.(path, chunks, firstChangedIndex)
@@ -82,8 +96,10 @@ export function createMemoryMediaStore ({ files = new Map(), onFileChange } = {}
     },
     async append (path, bytes) {
       const chunks = findChunks(path) ?? []
-      const chunk = { offset: getFileSize(chunks), bytes: new Uint8Array(bytes) }
-      await replaceChunks(path, [...chunks, chunk], chunks.length)
+      allocateBytes(path, bytes.length)
+      chunks.push({ offset: getFileSize(chunks), bytes: new Uint8Array(bytes) })
+      files.set(path, chunks)
+      await onFileChange?.(path, chunks, chunks.length - 1)
     },
     async truncate (path, sizeBytes) {
       const chunks = sliceChunks(requireChunks(path), 0, sizeBytes)

@@ -7,9 +7,10 @@ async function loadFiles (database) {
   const { store } = database.transaction('mediaChunks')
   const [keys, chunks] = await Promise.all([store.getAllKeys(), store.getAll()])
   const files = new Map()
-  keys.forEach(([path], index) => {
+  keys.forEach(([path, chunkIndex], index) => {
     if (!files.has(path)) files.set(path, [])
-    files.get(path).push(chunks[index])
+    // A chunk that the browser refused to store ends the file there.
+    if (chunkIndex === files.get(path).length) files.get(path).push(chunks[index])
   })
   return files
 }

@@ -15,11 +15,11 @@ import { attachLinkRelay } from '#dev/relay/link-relay.js'
 const PROJECT_DIRECTORY = fileURLToPath(new URL('../../../', import.meta.url))
 const bundlePromises = new Map()
 
-/** A path under /test/ is a module of the tests, which they can import in the browser. Others are under dev/. */
+/** Tests and benchmarks can import their own modules in the browser, as /test/… and /bench/…. Others are in dev/. */
 async function bundleScript (pathname) {
   const { outputFiles } = await build({
     ...ESBUILD_OPTIONS,
-    entryPoints: [join(PROJECT_DIRECTORY, pathname.startsWith('/test/') ? '' : 'dev', pathname)],
+    entryPoints: [join(PROJECT_DIRECTORY, /^\/(test|bench)\//.test(pathname) ? '' : 'dev', pathname)],
     absWorkingDir: PROJECT_DIRECTORY,
     alias: { 'react-native': 'react-native-web' },
     loader: { ...ESBUILD_OPTIONS.loader, '.png': 'dataurl' },

@@ -1,0 +1,27 @@
+// Reads from a running app what the simulator needs: the slot for the frame strip, and the step for the page's guide.
+
+import { subscribeToSelector } from '#core/common/store-subscription.js'
+import { selectIsHost, selectLocalSlot, selectMembers } from '#core/membership/membership-slice.js'
+import { selectIsRolling, selectSwitches } from '#core/session/session-selectors.js'
+import { selectTakesNewestFirst } from '#core/takes/takes-slice.js'
+
+const STEPS_BY_TAKE_STATUS = { receiving: 'collect', ready: 'edit', exported: 'play' }
+
+function selectGuideStep (state) {
+  if (selectIsRolling(state)) return selectSwitches(state).length < 2 && selectMembers(state).length > 2 ? 'switch' : 'cut'
+  const hasMembers = selectIsHost(state) && selectMembers(state).some(({ isLocal }) => !isLocal)
+  const [newestTake] = selectTakesNewestFirst(state)
+  if (!hasMembers && newestTake?.status !== 'ready') return 'pair'
+  return STEPS_BY_TAKE_STATUS[newestTake?.status] ?? 'roll'
+}
+
+export function observeApp ({ phone, runtime: { store, services } }) {
+  function watchSelector (selector, listener) {
+    listener(selector(store.getState()))
+    subscribeToSelector(store, selector, listener)
+  }
+
+  watchSelector(selectLocalSlot, services.camera.setSlot)
+  watchSelector(selectIsRolling, (isRolling) => phone.setIndicators({ isRolling }))
+  watchSelector(selectGuideStep, (guideStep) => phone.setIndicators({ guideStep }))
+}
