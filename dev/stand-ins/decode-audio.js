@@ -2,16 +2,12 @@
 
 import { AudioBufferSink } from 'mediabunny'
 
-import { AppError } from '#core/common/app-error.js'
 import { AUDIO_CHANNEL_COUNT, AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
 
-import { openMediaInput } from './media-io.js'
+import { createDamagedSourceError, openMediaInput } from './media-io.js'
 
 // An Opus decoder needs this much earlier sound before its output is exact.
 const PREROLL_SECONDS = 0.2
-
-export const createDamagedSourceError = (path, cause) =>
-  new AppError('transcoder/damaged-source', `path ${path}: ${cause.message}`, { params: { path }, cause })
 
 export async function readAudioSamples (input, { path, startSample, sampleCount }) {
   const channels = Array.from({ length: AUDIO_CHANNEL_COUNT }, () => new Float32Array(sampleCount))

@@ -8,8 +8,8 @@ import {
 import { AppError } from '#core/common/app-error.js'
 import { decodeAudioWindow, scheduleAudioWindow } from '#core/playback/audio-window.js'
 
-import { createDamagedSourceError, readAudioSamples } from './decode-audio.js'
-import { createAppendTarget, openMediaInput } from './media-io.js'
+import { readAudioSamples } from './decode-audio.js'
+import { createAppendTarget, createDamagedSourceError, openMediaInput } from './media-io.js'
 
 const AUDIO_WINDOW_SECONDS = 5
 

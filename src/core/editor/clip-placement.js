@@ -11,6 +11,8 @@ import { getFrameRate } from '#core/timecode/frame-rate.js'
  * @property {number} sourceFrameCount
  * @property {number} startFrame The first take frame for which the clip has a picture.
  * @property {number} endFrame
+ * @property {{ startFrame: number, endFrame: number, sourceOffset: number }[]} sections The clip's take frames, divided
+ *   wherever skew reaches half a frame. In a section, the source frame is the take frame plus `sourceOffset`.
  */
 
 /** @returns {Placement} */
@@ -20,7 +22,7 @@ export function createPlacement (clip, fps) {
   const timing = { offsetFrames: clip.offsetMs / frameMs, timeScale: 1 + clip.skewPpm / 1e6 }
   const sourceFrameCount = Math.round(clip.durationMs / frameMs)
   const [startFrame, endFrame] = [0, sourceFrameCount].map((sourceFrame) => findFirstTakeFrame(timing, sourceFrame))
-  return { clip, ...timing, sourceFrameCount, startFrame, endFrame }
+  return { clip, ...timing, sourceFrameCount, startFrame, endFrame, sections: listSections(timing, startFrame, endFrame) }
 }
 
 /** Returns the fractional source frame at `takeFrame`. */
@@ -34,25 +36,19 @@ function findFirstTakeFrame (placement, sourceFrame) {
   return takeFrame
 }
 
-/**
- * Divides a range of take frames wherever skew reaches half a frame, so that each part is consecutive source frames.
- *
- * @returns {{ startFrame: number, endFrame: number, sourceStartFrame: number }[]}
- */
-export function splitAtSkew (placement, startFrame, endFrame) {
-  const parts = []
+function listSections (timing, startFrame, endFrame) {
+  const sections = []
   while (startFrame < endFrame) {
-    const sourceStartFrame = getSourceFrame(placement, startFrame)
-    const frameOffset = sourceStartFrame - startFrame
-    let low = getSourceFrame(placement, endFrame - 1) === endFrame - 1 + frameOffset ? endFrame : startFrame + 1
+    const sourceOffset = getSourceFrame(timing, startFrame) - startFrame
+    let low = startFrame + 1
     let high = endFrame
     while (low < high) {
       const middle = (low + high) >> 1
-      if (getSourceFrame(placement, middle) === middle + frameOffset) low = middle + 1
+      if (getSourceFrame(timing, middle) === middle + sourceOffset) low = middle + 1
       else high = middle
     }
-    parts.push({ startFrame, endFrame: low, sourceStartFrame })
+    sections.push({ startFrame, endFrame: low, sourceOffset })
     startFrame = low
   }
-  return parts
+  return sections
 }

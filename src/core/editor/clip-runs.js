@@ -14,8 +14,13 @@ import { listSoundSources } from './sound-sources.js'
 const createRun = ({ startFrame, endFrame, outputStartFrame }, placement, gain) =>
   ({ placement, startFrame, endFrame, outputStartFrame, gain })
 
-/** @returns {ClipRun[]} In output order. */
-export function listPictureRuns ({ spans }) {
+/** @returns {{ pictureRuns: ClipRun[], soundRuns: ClipRun[] }} In order of their start. The runs of a mix overlap. */
+export function listClipRuns (timeline, sound) {
+  const pictureRuns = listPictureRuns(timeline)
+  return { pictureRuns, soundRuns: sound.soundMode === 'follow' ? pictureRuns : listSoundRuns(timeline, sound) }
+}
+
+function listPictureRuns ({ spans }) {
   const runs = []
   let run = null
   for (const span of spans) {
@@ -25,10 +30,7 @@ export function listPictureRuns ({ spans }) {
   return runs
 }
 
-/** @returns {ClipRun[]} In order of their start. The runs of a mix overlap. */
-export function listSoundRuns (timeline, sound) {
-  if (sound.soundMode === 'follow') return listPictureRuns(timeline)
-
+function listSoundRuns (timeline, sound) {
   const runs = []
   let openRuns = []
   let previous = null

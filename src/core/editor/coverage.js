@@ -13,7 +13,7 @@ const MAX_STOP_SPREAD_US = 125_000
  * Returns the ranges of take frames on which at least one camera has a picture, in order. `placements` holds one clip
  * for each such camera, lowest slot first.
  *
- * @returns {{ startFrame: number, endFrame: number, placements: import('./clip-placement.js').Placement[] }[]}
+ * @returns {{ startFrame: number, endFrame: number, placements: object[], placementsBySlot: object }[]}
  */
 export function buildCoverage ({ clips, fps, frameCount, initialSlot }) {
   const allPlacements = clips
@@ -25,15 +25,13 @@ export function buildCoverage ({ clips, fps, frameCount, initialSlot }) {
     .filter((frame) => frame >= firstBoundary && frame <= lastBoundary)
     .sort((left, right) => left - right)
 
-  return boundaries.slice(1)
-    .map((endFrame, index) => ({
-      startFrame: boundaries[index],
-      endFrame,
-      placements: allPlacements
-        .filter((placement) => placement.startFrame < endFrame && placement.endFrame >= endFrame)
-        .filter(({ clip }, placementIndex, placements) => clip.slot !== placements[placementIndex - 1]?.clip.slot)
-    }))
-    .filter(({ placements }) => placements.length > 0)
+  return boundaries.slice(1).flatMap((endFrame, index) => {
+    const placementsBySlot = Object.fromEntries(allPlacements
+      .filter((placement) => placement.startFrame < endFrame && placement.endFrame >= endFrame)
+      .map((placement) => [placement.clip.slot, placement]))
+    const placements = Object.values(placementsBySlot)
+    return placements.length > 0 ? { startFrame: boundaries[index], endFrame, placements, placementsBySlot } : []
+  })
 }
 
 function findUsableRange ({ placements, fps, frameCount, initialSlot }) {

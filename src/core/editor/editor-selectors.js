@@ -1,11 +1,13 @@
 // A take's timeline and render plan on its proxies. Each is rebuilt only when a field that it depends on changes.
 
-import { createSelector } from '@reduxjs/toolkit'
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit'
 
 import { buildRenderPlan } from '#core/render-plan/render-plan.js'
 
 import { buildTimeline } from './timeline.js'
 
+// One cached result: the default cache would keep the timeline and plan of every take that was ever opened.
+const createSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize })
 const selectFields = (...names) => names.map((name) => (take) => take[name])
 const hasSameItems = (left, right) => left.length === right.length && left.every((item, index) => item === right[index])
 

@@ -3,8 +3,7 @@
 
 import { findFloorIndex } from './sorted-search.js'
 
-const REMOVAL_TYPES = ['delete', 'trimStart', 'trimEnd']
-const EDIT_TYPES = ['cut', 'reswitch', ...REMOVAL_TYPES]
+const EDIT_TYPES = ['cut', 'reswitch', 'delete', 'trimStart', 'trimEnd']
 const REMOVED_SLOT = null
 
 /**
@@ -19,17 +18,26 @@ export function buildSegments ({ frameCount, initialSlot, switches = [], edits =
   }
   edits.forEach(assertValidEdit)
 
-  const slotChanges = [{ atFrame: -Infinity, slot: initialSlot }, ...switches]
-    .sort((left, right) => left.atFrame - right.atFrame)
-  for (const edit of edits) if (edit.type === 'reswitch') assignSlot(slotChanges, edit, edit.slot)
-  for (const edit of edits) if (REMOVAL_TYPES.includes(edit.type)) assignSlot(slotChanges, edit, REMOVED_SLOT)
+  const slotChanges = [...switches].sort((left, right) => left.atFrame - right.atFrame)
+  const openingChange = slotChanges.splice(0, findFloorIndex(slotChanges, 'atFrame', 0) + 1).at(-1)
+  slotChanges.unshift({ atFrame: 0, slot: openingChange?.slot ?? initialSlot })
 
-  const cutFrames = new Set(edits.filter(({ type }) => type === 'cut').flatMap((cut) => [cut.startFrame, cut.endFrame]))
+  const cutFrames = new Set()
+  const removals = []
+  for (const edit of edits) {
+    if (edit.type === 'reswitch') assignSlot(slotChanges, edit, edit.slot)
+    else if (edit.type === 'cut') cutFrames.add(edit.startFrame).add(edit.endFrame)
+    else removals.push(edit)
+  }
+  for (const removal of removals) assignSlot(slotChanges, removal, REMOVED_SLOT)
   for (const atFrame of cutFrames) {
     const index = findFloorIndex(slotChanges, 'atFrame', atFrame)
-    slotChanges.splice(index + 1, 0, { atFrame, slot: slotChanges[index].slot })
+    if (index >= 0) slotChanges.splice(index + 1, 0, { atFrame, slot: slotChanges[index].slot })
   }
-  return collectSegments({ slotChanges, cutFrames, frameCount })
+
+  slotChanges.length = findFloorIndex(slotChanges, 'atFrame', frameCount) + 1
+  slotChanges.push({ atFrame: frameCount, slot: REMOVED_SLOT })
+  return collectSegments(slotChanges, cutFrames)
 }
 
 function assertValidEdit (edit, index) {
@@ -39,26 +47,28 @@ function assertValidEdit (edit, index) {
 }
 
 function assignSlot (slotChanges, { startFrame, endFrame }, slot) {
-  if (startFrame >= endFrame) return
-  const firstIndex = findFloorIndex(slotChanges, 'atFrame', startFrame - 1) + 1
+  const atFrame = Math.max(0, startFrame)
+  if (atFrame >= endFrame) return
   const lastIndex = findFloorIndex(slotChanges, 'atFrame', endFrame)
+  let firstIndex = lastIndex + 1
+  while (firstIndex > 0 && slotChanges[firstIndex - 1].atFrame >= atFrame) firstIndex--
   const closingChange = { atFrame: endFrame, slot: slotChanges[lastIndex].slot }
-  slotChanges.splice(firstIndex, lastIndex + 1 - firstIndex, { atFrame: startFrame, slot }, closingChange)
+  slotChanges.splice(firstIndex, lastIndex + 1 - firstIndex, { atFrame, slot }, closingChange)
 }
 
-function collectSegments ({ slotChanges, cutFrames, frameCount }) {
+function collectSegments (slotChanges, cutFrames) {
   const segments = []
   let previous = null
-  slotChanges.forEach(({ atFrame, slot }, index) => {
-    const startFrame = Math.max(atFrame, 0)
-    const endFrame = Math.min(slotChanges[index + 1]?.atFrame ?? frameCount, frameCount)
-    if (slot === REMOVED_SLOT || startFrame >= endFrame) return
+  for (let index = 1; index < slotChanges.length; index++) {
+    const { atFrame: startFrame, slot } = slotChanges[index - 1]
+    const endFrame = slotChanges[index].atFrame
+    if (slot === REMOVED_SLOT || startFrame === endFrame) continue
     if (previous?.slot === slot && previous.endFrame === startFrame && !cutFrames.has(startFrame)) {
       previous.endFrame = endFrame
     } else {
       previous = { slot, startFrame, endFrame }
       segments.push(previous)
     }
-  })
+  }
   return segments
 }

@@ -29,33 +29,44 @@ import { findFloorIndex } from './sorted-search.js'
 /** `clips` are those whose media is at hand. @returns {Timeline} */
 export function buildTimeline ({ clips, fps, frameCount, initialSlot, switches, edits }) {
   const coverage = buildCoverage({ clips, fps, frameCount, initialSlot })
-  const timeline = { fps, frameCount: 0, switchCount: 0, segments: [], spans: [] }
+  const segments = []
+  const spans = []
+  let outputFrame = 0
   let coverageIndex = 0
+  let switchCount = 0
   let previousSlot = null
 
-  for (const { slot, startFrame, endFrame } of buildSegments({ frameCount, initialSlot, switches, edits })) {
-    const outputStartFrame = timeline.frameCount
+  for (const segment of buildSegments({ frameCount, initialSlot, switches, edits })) {
+    const { slot, startFrame, endFrame } = segment
+    const outputStartFrame = outputFrame
+    let span = null
     while (coverage[coverageIndex]?.endFrame <= startFrame) coverageIndex++
-    for (let index = coverageIndex; coverage[index]?.startFrame < endFrame; index++) {
-      appendSpan(timeline, coverage[index], slot, startFrame, endFrame)
+    for (let index = coverageIndex; index < coverage.length && coverage[index].startFrame < endFrame; index++) {
+      span = createSpan(segment, coverage[index], outputFrame)
+      spans.push(span)
+      outputFrame = span.outputEndFrame
     }
-    if (timeline.frameCount === outputStartFrame) continue
-    if (previousSlot !== null && previousSlot !== slot) timeline.switchCount++
+    if (!span) continue
+    if (previousSlot !== null && previousSlot !== slot) switchCount++
     previousSlot = slot
-    timeline.segments.push({ slot, startFrame, endFrame, outputStartFrame, outputEndFrame: timeline.frameCount })
+    const isWholeSpan = span.startFrame === startFrame && span.endFrame === endFrame
+    segments.push(isWholeSpan ? span : { ...segment, outputStartFrame, outputEndFrame: outputFrame })
   }
-  return timeline
+  return { fps, frameCount: outputFrame, switchCount, segments, spans }
 }
 
-function appendSpan (timeline, range, slot, segmentStartFrame, segmentEndFrame) {
-  const { placements } = range
-  const startFrame = Math.max(segmentStartFrame, range.startFrame)
-  const endFrame = Math.min(segmentEndFrame, range.endFrame)
-  const outputStartFrame = timeline.frameCount
-  const outputEndFrame = outputStartFrame + endFrame - startFrame
-  const picture = placements.find((placement) => placement.clip.slot === slot) ?? placements[0]
-  timeline.spans.push({ slot, startFrame, endFrame, outputStartFrame, outputEndFrame, placements, picture })
-  timeline.frameCount = outputEndFrame
+function createSpan (segment, range, outputStartFrame) {
+  const startFrame = segment.startFrame > range.startFrame ? segment.startFrame : range.startFrame
+  const endFrame = segment.endFrame < range.endFrame ? segment.endFrame : range.endFrame
+  return {
+    slot: segment.slot,
+    startFrame,
+    endFrame,
+    outputStartFrame,
+    outputEndFrame: outputStartFrame + endFrame - startFrame,
+    placements: range.placements,
+    picture: range.placementsBySlot[segment.slot] ?? range.placements[0]
+  }
 }
 
 /** Returns the segment, span or video item of `ranges` that contains `outputFrame`. */

@@ -1,7 +1,7 @@
 // Builds the render plan (services/transcoder.js) that both playback and export run.
 
-import { splitAtSkew } from '#core/editor/clip-placement.js'
-import { listPictureRuns, listSoundRuns } from '#core/editor/clip-runs.js'
+import { listClipRuns } from '#core/editor/clip-runs.js'
+import { findFloorIndex } from '#core/editor/sorted-search.js'
 import { convertFrameToUs, getFrameRate } from '#core/timecode/frame-rate.js'
 
 import { buildAudioPlan } from './audio-plan.js'
@@ -13,6 +13,7 @@ export function buildRenderPlan ({ timeline, orientation, sound }) {
   const { fps, frameCount } = timeline
   const size = OUTPUT_SIZES[orientation]
   const { numerator, denominator } = getFrameRate(fps)
+  const { pictureRuns, soundRuns } = listClipRuns(timeline, sound)
 
   return {
     durationUs: convertFrameToUs(frameCount, fps),
@@ -22,29 +23,33 @@ export function buildRenderPlan ({ timeline, orientation, sound }) {
       frameCount,
       bitsPerSecond: fps > 30 ? 12_000_000 : 8_000_000,
       keyFrameIntervalSeconds: 2,
-      items: buildVideoItems(timeline, size)
+      items: buildVideoItems(pictureRuns, size)
     },
-    audio: buildAudioPlan({ runs: listSoundRuns(timeline, sound), fps, frameCount })
+    audio: buildAudioPlan({ runs: soundRuns, fps, frameCount })
   }
 }
 
 export const estimateOutputBytes = ({ durationUs, video, audio }) =>
   Math.ceil(durationUs / 1e6 * (video.bitsPerSecond + audio.bitsPerSecond) / 8)
 
-function buildVideoItems (timeline, size) {
+function buildVideoItems (runs, size) {
   const items = []
   const rectanglesByClip = new Map()
-  for (const run of listPictureRuns(timeline)) {
-    const { clip } = run.placement
-    if (!rectanglesByClip.has(clip)) rectanglesByClip.set(clip, fitRectangle(clip, size))
-    for (const { startFrame, endFrame, sourceStartFrame } of splitAtSkew(run.placement, run.startFrame, run.endFrame)) {
+  for (const run of runs) {
+    const { clip, sections } = run.placement
+    let rectangle = rectanglesByClip.get(clip)
+    if (!rectangle) rectanglesByClip.set(clip, rectangle = fitRectangle(clip, size))
+    let sectionIndex = findFloorIndex(sections, 'startFrame', run.startFrame)
+    for (let frame = run.startFrame; frame < run.endFrame; sectionIndex++) {
+      const { endFrame, sourceOffset } = sections[sectionIndex]
       items.push({
         path: clip.proxyPath,
-        outputStartFrame: run.outputStartFrame + startFrame - run.startFrame,
-        sourceStartFrame,
-        frameCount: endFrame - startFrame,
-        rectangle: rectanglesByClip.get(clip)
+        outputStartFrame: run.outputStartFrame + frame - run.startFrame,
+        sourceStartFrame: frame + sourceOffset,
+        frameCount: Math.min(endFrame, run.endFrame) - frame,
+        rectangle
       })
+      frame = endFrame
     }
   }
   return items
