@@ -48,16 +48,16 @@ export function createSimulatedRadios ({ time, ble, wifi }) {
 
   const disconnectGattLinks = (predicate) => [...medium.gattLinks.values()].filter(predicate).forEach(({ disconnect }) => disconnect())
 
-  function addPhone ({ clock = time.createClock(), system = createFakeSystem(), ...deviceOptions } = {}) {
-    const device = { ...DEVICE_DEFAULTS, ...deviceOptions, id: medium.createId('device') }
+  function addPhone ({ clock = time.createClock(), system = createFakeSystem(), logger = createFakeLogger(), ...options } = {}) {
+    const device = { ...DEVICE_DEFAULTS, ...options, id: medium.createId('device') }
     const phone = {
       device,
 
       /** Starts the app, after killing a running one, and returns its Link. A Wi-Fi Direct group outlives the app. */
-      startApp (services) {
+      startApp () {
         if (phone.app) phone.killApp()
-        const defaults = { clock, system, crypto: createSeededCrypto(medium.createId('seed')), logger: createFakeLogger() }
-        phone.app = startSimulatedApp({ medium, device, services: { ...defaults, ...services } })
+        const services = { clock, system, logger, crypto: createSeededCrypto(medium.createId('seed')) }
+        phone.app = startSimulatedApp({ medium, device, services })
         phone.link = phone.app.link
         return phone.link
       },

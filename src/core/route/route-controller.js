@@ -14,6 +14,7 @@ import { routeSlice, selectRouteState } from './route-slice.js'
 
 const RADIO_PROBLEM_CODES = { off: 'route/wifi-off', denied: 'route/wifi-denied' }
 const PROGRESS_CODES = ['route/connecting', 'route/joining', 'route/after-take']
+const RETRYABLE_CODES = ['route/connect-failed', 'route/join-failed', 'route/group-failed']
 
 const selectHostId = (state) => selectIsHost(state) ? selectLocalDevice(state).id : selectHost(state)?.deviceId
 
@@ -39,7 +40,7 @@ export function createRouteController ({ store, services, hub, membership }) {
       passphrase: group?.passphrase,
       isForwarded: route?.kind === 'group' && ![deviceId, selectHostId(state)].includes(route.ownerId)
     }
-    return { deviceId, isLocal, isProgress: PROGRESS_CODES.includes(code), code, params }
+    return { deviceId, isLocal, isProgress: PROGRESS_CODES.includes(code), canRetry: RETRYABLE_CODES.includes(code), code, params }
   }
 
   function reconcileRoute () {

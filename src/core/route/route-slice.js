@@ -7,7 +7,7 @@ export const routeSlice = createSlice({
   initialState: {
     /** Null, 'shared-network', 'peer-to-peer' or 'group'. */
     kind: null,
-    /** `{ deviceId, isLocal, isProgress, code, params }` for each device that has only BLE. */
+    /** `{ deviceId, isLocal, isProgress, canRetry, code, params }` for each device that has only BLE. */
     problems: []
   },
   reducers: {
@@ -22,4 +22,10 @@ export const selectWifiProblems = (state) => state.route.problems
 /** Why the connection to the peer `deviceId` is on BLE, or null. */
 export function selectWifiProblem (state, deviceId) {
   return selectWifiProblems(state).find((problem) => problem.isLocal || problem.deviceId === deviceId) ?? null
+}
+
+/** The first problem that needs the user, else the first that is only progress, else null. */
+export function selectMainWifiProblem (state) {
+  const problems = selectWifiProblems(state)
+  return problems.find(({ isProgress }) => !isProgress) ?? problems[0] ?? null
 }

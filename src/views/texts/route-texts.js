@@ -50,7 +50,7 @@ export const ROUTE_TEXTS = {
   }),
   'route/local-network-denied': ({ name }) => ({
     title: `Allow Local Network on ${getDeviceName(name)}`,
-    message: `Switch it on for Tallycut in Settings, and turn off any VPN. ${BLUETOOTH_NOTE}`,
+    message: `Switch on Local Network for Tallycut in Settings, and turn off any VPN. ${BLUETOOTH_NOTE}`,
     tone: 'warning',
     hasSettingsLink: !name
   }),
