@@ -5,12 +5,13 @@
 import { createDisposer } from '#core/common/disposer.js'
 import { isTakeRolling } from '#core/journal/take-state.js'
 
+import { selectSharedState } from './session-selectors.js'
 import { sessionSlice } from './session-slice.js'
 
 const { updateSession } = sessionSlice.actions
 
 /** @param {object | null} options.journal The journal that a restarted host resumes. */
-export function createHostJournal ({ store, hub, hostJournalStore, pastTakes, session, journal }) {
+export function createHostJournal ({ store, hub, hostJournalStore, pastTakes, journal }) {
   const disposer = createDisposer()
   const getTake = () => journal?.getTake() ?? null
   const publishTake = () => store.dispatch(updateSession({ take: getTake() }))
@@ -26,7 +27,7 @@ export function createHostJournal ({ store, hub, hostJournalStore, pastTakes, se
   function adoptJournal (restoredJournal) {
     const { header } = restoredJournal.getTake()
     const isLatest = !isTakeRolling(getTake()) && header.startUs > (getTake()?.header.startUs ?? -Infinity)
-    if (header.sessionId !== session.id || !isLatest) return false
+    if (header.sessionId !== selectSharedState(store.getState())?.session.id || !isLatest) return false
     journal = restoredJournal
     publishTake()
     return true
@@ -42,12 +43,12 @@ export function createHostJournal ({ store, hub, hostJournalStore, pastTakes, se
     const currentVersion = journals.find(({ takeId }) => takeId === journal?.takeId)
     if (journal) synchronizeJournal(deviceId, currentVersion?.versionVector ?? [])
     for (const version of journals) {
-      if (version !== currentVersion) pastTakes.synchronizeCopy(deviceId, version)
+      if (version !== currentVersion) pastTakes.synchronizeCopy({ ...version, deviceId, adoptJournal })
     }
   }
 
   function handleEvents ({ body: { takeId, batch } }) {
-    if (takeId !== journal?.takeId) pastTakes.mergeCopy({ takeId, batch, adoptJournal })
+    if (takeId !== journal?.takeId) pastTakes.mergeCopy({ takeId, batch })
     else if (journal.mergeBatch(batch)) publishTake()
   }
 

@@ -6,7 +6,7 @@ import { computeStopUs, isTakeRolling } from '#core/journal/take-state.js'
 import { selectAllTakes, selectTakeById } from '#core/takes/takes-slice.js'
 
 import { selectCurrentTake } from './session-selectors.js'
-import { createTakeRecord, updateTakeRecord } from './take-record.js'
+import { createTakeRecord, listRecordEvents, updateTakeRecord } from './take-record.js'
 
 export function createPastTakes ({ store, services: { clock }, hub, notices, takes, hostJournalStore }) {
   const queue = createSerialQueue()
@@ -17,27 +17,27 @@ export function createPastTakes ({ store, services: { clock }, hub, notices, tak
     if (takeId !== selectCurrentTake(store.getState())?.id) await task(await hostJournalStore.loadJournal(takeId))
   }).catch(notices.reportError)
 
-  function saveRecord (take) {
-    createTakeRecord(takes, take)
-    return updateTakeRecord(takes, take)
-  }
-
   // Without a recorded stop, the take lasted until the next one began, or until now.
-  function estimateDurationMs ({ id, createdAt }) {
-    if (findRecord(id)?.isStopped) return findRecord(id).durationMs
+  function estimateDurationMs ({ createdAt }) {
     const laterTakes = selectAllTakes(store.getState()).filter((take) => take.createdAt > createdAt)
     const endMs = Math.min(clock.getWallTimeMs(), ...laterTakes.map((take) => Date.parse(take.createdAt)))
     return endMs - Date.parse(createdAt)
   }
 
   async function closeTake (journal) {
-    if (!journal.getTake()) return
-    const { header } = journal.getTake()
-    if (isTakeRolling(journal.getTake())) {
-      const stopUs = computeStopUs(header, header.startUs + estimateDurationMs(header) * 1000)
-      journal.appendEvent({ type: 'stop', stopUs })
+    const take = journal.getTake()
+    if (!take) return
+    const { header } = take
+    const record = findRecord(header.id)
+    if (isTakeRolling(take)) {
+      const events = record?.isStopped
+        ? listRecordEvents(record, header)
+        : [{ type: 'stop', stopUs: computeStopUs(header, header.startUs + estimateDurationMs(header) * 1000) }]
+      for (const event of events) journal.appendEvent(event)
     }
-    if (!findRecord(header.id)?.isStopped) await saveRecord(journal.getTake())
+    if (record?.isStopped) return
+    createTakeRecord(takes, journal.getTake())
+    await updateTakeRecord(takes, journal.getTake())
   }
 
   return {
@@ -47,19 +47,20 @@ export function createPastTakes ({ store, services: { clock }, hub, notices, tak
       await Promise.all(openTakes.map(({ id }) => enqueueJournalTask(id, closeTake)))
     },
 
-    synchronizeCopy: (deviceId, { takeId, versionVector }) => enqueueJournalTask(takeId, async (journal) => {
+    /** `adoptJournal(journal)` returns true if it has resumed a take of which this host had no record. */
+    synchronizeCopy: ({ deviceId, takeId, versionVector, adoptJournal }) => enqueueJournalTask(takeId, async (journal) => {
       if (!await takes.isTakeDeleted(takeId)) {
         if (journal.isBehind(versionVector)) {
           return hub.sendMessage(deviceId, 'session/events-request', journal.getVersion())
         }
+        if (journal.getTake() && !findRecord(takeId) && adoptJournal(journal)) return
         await closeTake(journal)
       }
       hub.sendMessage(deviceId, 'session/release', { takeId })
     }),
 
-    mergeCopy: ({ takeId, batch, adoptJournal }) => enqueueJournalTask(takeId, async (journal) => {
-      if (await takes.isTakeDeleted(takeId) || !journal.mergeBatch(batch)) return
-      if (findRecord(takeId) || !adoptJournal(journal)) await saveRecord(journal.getTake())
+    mergeCopy: ({ takeId, batch }) => enqueueJournalTask(takeId, async (journal) => {
+      if (!await takes.isTakeDeleted(takeId) && journal.mergeBatch(batch)) await updateTakeRecord(takes, journal.getTake())
     })
   }
 }

@@ -3,7 +3,7 @@
 
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { isTakeRolling, listSwitches } from '#core/journal/take-state.js'
-import { convertUsToFrame } from '#core/timecode/frame-rate.js'
+import { convertFrameToUs, convertUsToFrame } from '#core/timecode/frame-rate.js'
 
 import { selectTakeState } from './session-selectors.js'
 
@@ -13,11 +13,16 @@ export function createTakeRecord (takes, { header, cameras }) {
   return takes.createTake({ id, sessionId, number, createdAt, hostRole, fps, orientation, startTC, initialSlot, cameras })
 }
 
+function mergeCameras (recordCameras, cameras) {
+  const camerasById = new Map(recordCameras.map((camera) => [camera.deviceId, camera]))
+  for (const camera of cameras) camerasById.set(camera.deviceId, { ...camerasById.get(camera.deviceId), ...camera })
+  return [...camerasById.values()].sort((left, right) => left.slot - right.slot)
+}
+
 /** Keeps what others have added to a camera or marker, such as its label. */
 export function updateTakeRecord (takes, { header, cameras, lastSwitch, markers, stopUs }) {
   return takes.updateTake(header.id, (record) => ({
-    cameras: cameras.map((camera) =>
-      ({ ...record.cameras.find(({ deviceId }) => deviceId === camera.deviceId), ...camera })),
+    cameras: mergeCameras(record.cameras, cameras),
     ...stopUs !== null && {
       isStopped: true,
       durationMs: Math.round((stopUs - header.startUs) / 1000),
@@ -27,6 +32,13 @@ export function updateTakeRecord (takes, { header, cameras, lastSwitch, markers,
     }
   }))
 }
+
+/** Returns the events that complete a journal whose last writes failed, from the take's stopped record. */
+export const listRecordEvents = ({ switches, markers, frameCount }, { startUs, fps }) => [
+  ...switches.map((entry) => ({ type: 'switch', ...entry })),
+  ...markers.map(({ id, atMs, source }) => ({ type: 'marker', marker: { id, atMs, source } })),
+  { type: 'stop', stopUs: startUs + convertFrameToUs(frameCount, fps) }
+]
 
 /** Keeps the current take's record up to date. Returns the function that stops it. */
 export function maintainTakeRecord ({ store, takes }) {

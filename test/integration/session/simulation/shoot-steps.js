@@ -1,0 +1,72 @@
+// The random steps of a simulated shoot: what its users do, and what goes wrong.
+
+import { isDeepStrictEqual } from 'node:util'
+
+import { selectRole } from '#core/membership/membership-slice.js'
+import { getHostJournalPath } from '#core/session/session-lifecycle.js'
+import { selectIsRolling, selectTakeState } from '#core/session/session-selectors.js'
+
+export function createShootSteps ({ random, oracle, host, devices }) {
+  const members = devices.filter((device) => device !== host)
+  const pickDevice = () => random.pickItem(devices)
+
+  /** Starts the app if it is not running, and taps Resume if it does not re-enter its role by itself. */
+  async function startApp (device) {
+    if (device.isRunning()) return
+    await device.startApp()
+    if (device === host) oracle.observeHost(host)
+    if (!device.select(selectRole)) device.controllers.membership.resumeLastShoot()
+  }
+
+  function pressButton (actionName) {
+    const device = random.getBoolean() ? host : pickDevice()
+    if (device.isRunning()) device.controllers.session[actionName]()
+  }
+
+  function operateSwitcher (runAction) {
+    if (host.isRunning()) oracle.observeSwitches(host, () => runAction(host.controllers.session))
+  }
+
+  // The host dies and loses the end of its journal, possibly all of it, while some member holds a full copy.
+  async function truncateHostJournal () {
+    const take = host.isRunning() && host.select(selectTakeState)
+    if (!take || !members.some((member) => isDeepStrictEqual(member.select(selectTakeState), take))) return
+    const { mediaStore } = host.services
+    const path = getHostJournalPath(take.header.id)
+    host.killApp()
+    await mediaStore.truncate(path, random.getInteger(0, await mediaStore.getSizeBytes(path)))
+    await startApp(host)
+  }
+
+  function restartApp () {
+    const device = pickDevice()
+    device.killApp()
+    return startApp(device)
+  }
+
+  async function endFaults () {
+    for (const device of devices) {
+      device.services.link.setInRange(true)
+      await startApp(device)
+    }
+  }
+
+  const weightedSteps = [
+    [14, () => operateSwitcher((session) => session.switchAngle({ slot: random.getInteger(1, 4) }))],
+    [2, () => operateSwitcher((session) => session.undoSwitch())],
+    [5, () => pressButton('addMarker')],
+    [2, () => pressButton('stopTake')],
+    [2, () => pickDevice().services.link.dropConnections()],
+    [2, () => pickDevice().services.link.setInRange(false)],
+    [1, () => pickDevice().killApp()],
+    [3, restartApp],
+    [1, truncateHostJournal],
+    [5, endFaults]
+  ].flatMap(([weight, step]) => Array(weight).fill(step))
+
+  return {
+    endFaults,
+    runRandomStep: () =>
+      !host.select(selectIsRolling) && random.getBoolean(0.3) ? pressButton('startTake') : random.pickItem(weightedSteps)()
+  }
+}
