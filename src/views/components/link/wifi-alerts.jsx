@@ -11,7 +11,7 @@ export function WifiAlert ({ problem }) {
 
   return (
     <ProblemAlert problem={problem}>
-      {problem.canRetry && <Button label='Try again' onPress={route.retryWifi} />}
+      {problem.canRetry && <Button label='Try again' onPress={() => route.retryWifi()} />}
     </ProblemAlert>
   )
 }
