@@ -19,7 +19,7 @@ export function PhoneCard ({ phone, scale, bezelWidth, isHidden }) {
           className='phone-body'
           data-model={model}
           data-orientation={controls.isLandscape ? 'landscape' : 'portrait'}
-          style={{ width, height, borderWidth: bezelWidth, scale }}
+          style={{ width, height, borderWidth: bezelWidth, transform: `scale(${scale})` }}
         >
           <iframe
             key={launchCount}
