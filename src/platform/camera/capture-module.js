@@ -1,0 +1,41 @@
+/**
+ * What vision-camera lacks: the recorder, the microphone, exact formats, manual controls and the photo crop.
+ * Instants are local time, and `path` is a `mediaStore` path.
+ *
+ * `recordVideo` emits `captureFirstFrame` ({ firstFrameUs, width, height }), and settles only once its files are closed:
+ * with { durationUs, isProxyComplete } after `scheduleStop`, with null if no frame was written, or with the fault.
+ * `listMicrophones` lists the external inputs, and `selectMicrophone` takes any other id as the built-in one.
+ *
+ * @typedef {object} NativeCamera An element of the result of `listCameras`.
+ * @property {string} id vision-camera's id of the device.
+ * @property {string} kind As in Lens, like `manualExposure`, `supportsManualWhiteBalance` and `supportsManualFocus`.
+ * @property {{ height: number, minFps: number, maxFps: number, colour: string, pixelFormat?: string }[]} videoModes
+ *   `pixelFormat` is a FourCC, on iOS.
+ * @property {string[]} codecs FourCCs of the phone's encoders.
+ * @property {number} photoPixelCount Of the largest photo.
+ * @property {number} rawPixelCount 0 without RAW.
+ * @property {number[]} [zoomRatios] Android: the zoom ratios at which this camera uses its other physical lenses.
+ * @property {boolean} [isNaturallyLandscape] Android: the device's unrotated orientation.
+ * @property {{ illuminant: number, colorMatrix: number[], forwardMatrix: number[] }[]} [colorCalibrations] Android.
+ */
+
+export const CAPTURE_MODULE = {
+  name: 'TallycutCapture',
+  platforms: ['ios', 'android'],
+  methods: {
+    listCameras: [],
+    applyControls: ['controls'],
+    recordVideo: ['options'],
+    scheduleStop: ['stopAtUs'],
+    stopLiveProxy: [],
+    savePhoto: ['options'],
+    startMicrophone: [],
+    stopMicrophone: [],
+    listMicrophones: [],
+    selectMicrophone: ['microphoneId'],
+    setAudioSamplesEnabled: ['isEnabled']
+  },
+  events: [
+    'captureFirstFrame', 'captureProxyFailed', 'captureMicrophonesChanged', 'captureAudioLevel', 'captureAudioSamples'
+  ]
+}

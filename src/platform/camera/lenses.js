@@ -1,0 +1,80 @@
+// Turns the phone's cameras into lenses and their capabilities. Only a combination that one sensor mode and an encoder
+// both support is listed.
+
+import { COLOURS } from '#core/services/camera-settings.js'
+import { CAMERA_FPS_VALUES, TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
+
+export const VIDEO_SIZES = { '1080p': { width: 1920, height: 1080 }, '4K': { width: 3840, height: 2160 } }
+export const CODEC_FOURCCS = {
+  HEVC: 'hvc1',
+  ProRes422Proxy: 'apco',
+  ProRes422LT: 'apcs',
+  ProRes422: 'apcn',
+  ProRes422HQ: 'apch',
+  ProRes4444: 'ap4h',
+  ProRes4444XQ: 'ap4x'
+}
+
+const LENS_KINDS = ['wide', 'ultraWide', 'telephoto', 'front', 'external']
+const MIN_48_MP_PIXEL_COUNT = 45e6
+const MAX_TAKE_FPS = Math.max(...TAKE_FPS_VALUES)
+// From the smallest buffers to the largest. Android reports no pixel format.
+const HEVC_PIXEL_FORMATS = [undefined, '420v', 'x420', 'x422']
+const PRORES_PIXEL_FORMATS = ['x422']
+
+const ALL_VIDEO_FORMATS = Object.keys(VIDEO_SIZES).flatMap((resolution) => CAMERA_FPS_VALUES.flatMap((fps) =>
+  COLOURS.flatMap((colour) => Object.keys(CODEC_FOURCCS).map((codec) => ({ resolution, fps, colour, codec })))))
+
+/** Android's high-speed session has no frame output and ignores manual controls. */
+export const isHighSpeedSession = ({ platform, fps }) => platform === 'android' && fps > MAX_TAKE_FPS
+
+export function findVideoMode (camera, { resolution, fps, colour, codec }) {
+  if (!camera.codecs.includes(CODEC_FOURCCS[codec])) return undefined
+  const modes = camera.videoModes.filter((mode) =>
+    mode.height === VIDEO_SIZES[resolution].height && mode.colour === colour && mode.minFps <= fps && fps <= mode.maxFps)
+  const pixelFormats = codec === 'HEVC' ? HEVC_PIXEL_FORMATS : PRORES_PIXEL_FORMATS
+  return pixelFormats.map((pixelFormat) => modes.find((mode) => mode.pixelFormat === pixelFormat)).find(Boolean)
+}
+
+/** Returns `{ lens, camera, zoomRatio }` for each Lens, with the NativeCamera and the zoom that give it. */
+export function listLensSources ({ cameras, platform }) {
+  const sources = cameras
+    .map((camera) => ({ lens: describeLens(camera, platform), camera, zoomRatio: 1 }))
+    .filter(({ lens }) => lens.videoFormats.length > 0)
+  const zoomSources = sources.filter(({ lens }) => lens.kind === 'wide').flatMap(listZoomSources)
+  return LENS_KINDS.flatMap((kind) => [...sources, ...zoomSources].find(({ lens }) => lens.kind === kind) ?? [])
+}
+
+// Many Android phones expose their other back lenses only as zoom ratios of the main camera.
+function listZoomSources ({ lens, camera }) {
+  return (camera.zoomRatios ?? []).map((zoomRatio) => {
+    const kind = zoomRatio < 1 ? 'ultraWide' : 'telephoto'
+    return { lens: { ...lens, id: `${lens.id}-${kind}`, kind }, camera, zoomRatio }
+  })
+}
+
+function describeLens (camera, platform) {
+  const { id, kind, manualExposure = null, supportsManualWhiteBalance, supportsManualFocus } = camera
+  const formats = ALL_VIDEO_FORMATS.filter((format) => findVideoMode(camera, format))
+  // The fastest format shows what the encoder sustains; a recording and its proxy must fit in that together.
+  const maxPixelRate = Math.max(...formats.map(computePixelRate))
+  const videoFormats = formats.map((format) => {
+    const proxyPixelRate = computePixelRate({ resolution: '1080p', fps: Math.min(format.fps, MAX_TAKE_FPS) })
+    const hasCapacity = computePixelRate(format) + proxyPixelRate <= maxPixelRate
+    return { ...format, supportsLiveProxy: platform === 'ios' && format.colour === 'SDR' && hasCapacity }
+  })
+  const photoFormats = [
+    ...listPhotoFormats('HEIF', camera.photoPixelCount),
+    ...listPhotoFormats('JPEG', camera.photoPixelCount),
+    ...listPhotoFormats('RAW', camera.rawPixelCount)
+  ]
+  return { id, kind, videoFormats, photoFormats, manualExposure, supportsManualWhiteBalance, supportsManualFocus }
+}
+
+const computePixelRate = ({ resolution, fps }) => VIDEO_SIZES[resolution].width * VIDEO_SIZES[resolution].height * fps
+
+function listPhotoFormats (format, pixelCount) {
+  if (pixelCount === 0) return []
+  const sizes = pixelCount >= MIN_48_MP_PIXEL_COUNT ? [12, 48] : [12]
+  return sizes.map((mp) => ({ format, mp, isAvailableWhileRecording: format !== 'RAW' && mp === 12 }))
+}

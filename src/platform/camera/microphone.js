@@ -1,0 +1,63 @@
+// The microphone's input choice, level and samples. The requested input is used whenever it is present.
+
+import { createEmitter } from '#core/common/emitter.js'
+import { clampValue } from '#core/common/numbers.js'
+import { BUILT_IN_MICROPHONE_ID } from '#core/services/camera-settings.js'
+import { SILENCE_DBFS } from '#core/services/camera.js'
+
+const BUILT_IN_MICROPHONE = { id: BUILT_IN_MICROPHONE_ID, name: 'Built-in microphone', kind: 'builtIn' }
+
+const convertToDbfs = (amplitude) => clampValue(20 * Math.log10(amplitude), SILENCE_DBFS, 0)
+const joinIds = (microphones) => microphones.map(({ id }) => id).join('\n')
+
+export function createMicrophone ({ captureModule, crypto, logger, emitEvent }) {
+  const levels = createEmitter()
+  const chunks = createEmitter()
+  let selection = null
+
+  const listMicrophones = async () => [BUILT_IN_MICROPHONE, ...await captureModule.listMicrophones()]
+
+  async function selectInput (requestedId) {
+    const previous = selection
+    const microphones = await listMicrophones()
+    const microphone = microphones.find(({ id }) => id === requestedId) ?? BUILT_IN_MICROPHONE
+    // Both systems move to a newly attached input by themselves, so a changed list also renews the choice.
+    const signature = joinIds([microphone, ...microphones])
+    const isChanged = signature !== previous?.signature
+    if (isChanged) await captureModule.selectMicrophone(microphone.id)
+    selection = { requestedId, signature }
+    if (isChanged && previous) emitEvent({ type: 'microphoneChanged', microphone, microphones })
+  }
+
+  function updateSampleDelivery () {
+    captureModule.setAudioSamplesEnabled(chunks.getListenerCount() > 0)
+      .catch((error) => logger.error('setAudioSamplesEnabled failed', error))
+  }
+
+  captureModule.addEventListener('captureAudioLevel', ({ rms, peak }) => {
+    if (selection) levels.emit({ rmsDbfs: convertToDbfs(rms), peakDbfs: convertToDbfs(peak) })
+  })
+  captureModule.addEventListener('captureAudioSamples', ({ pcmBase64, capturedAtUs }) => {
+    if (selection) chunks.emit({ pcmBytes: crypto.decodeBase64(pcmBase64), capturedAtUs })
+  })
+
+  return {
+    listMicrophones,
+    selectInput,
+    refreshInput: () => selectInput(selection.requestedId),
+    start: () => captureModule.startMicrophone(),
+    stop () {
+      selection = null
+      return captureModule.stopMicrophone()
+    },
+    subscribeAudioLevel: levels.subscribe,
+    subscribeAudioSamples (listener) {
+      const unsubscribe = chunks.subscribe(listener)
+      updateSampleDelivery()
+      return () => {
+        unsubscribe()
+        updateSampleDelivery()
+      }
+    }
+  }
+}

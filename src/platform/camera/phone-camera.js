@@ -1,0 +1,146 @@
+// The `camera` service on a phone: vision-camera runs the session, and the capture module records it. Calls that change
+// the session run one at a time, in the order in which they were made.
+
+import { createElement } from 'react'
+
+import { AppError } from '#core/common/app-error.js'
+import { createEmitter } from '#core/common/emitter.js'
+import { createSerialQueue } from '#core/common/serial-queue.js'
+import { assertPhotoSupported, FORMAT_KEYS } from '#core/services/camera-settings.js'
+
+import { createCameraAccess } from './camera-access.js'
+import { createCaptureSession } from './capture-session.js'
+import { createFrameSource } from './frame-source.js'
+import { createFrameSubscriptions } from './frame-subscriptions.js'
+import { observeInterruptions } from './interruptions.js'
+import { createMicrophone } from './microphone.js'
+import { createPhotoCapture } from './photo-capture.js'
+import { createRecorder } from './recorder.js'
+
+/**
+ * @param {object} dependencies The libraries `visionCamera`, `worklets` and `frameThreads` (the `provider` of
+ *   react-native-vision-camera-worklets), `captureModule`, `platform`, and the services `clock`, `crypto`, `logger` and
+ *   `mediaStore`.
+ */
+export function createPhoneCamera (dependencies) {
+  const { visionCamera: { VisionCamera: cameraFactory, NativePreviewView }, captureModule, logger } = dependencies
+  const events = createEmitter()
+  const queue = createSerialQueue()
+  const frameSource = createFrameSource(dependencies)
+  const context = { ...dependencies, cameraFactory, frameSource, emitEvent: events.emit }
+  const access = createCameraAccess(context)
+  const microphone = createMicrophone(context)
+  const photoCapture = createPhotoCapture(context)
+  const recorder = createRecorder({ ...context, onActiveChange: (isActive) => captureSession.setOrientationLocked(isActive) })
+  const previewOutput = cameraFactory.createPreviewOutput()
+  let captureSession = null
+  let interruptions = null
+  let setup = null
+
+  const enqueueTask = (task) => queue.enqueueTask(task).catch((error) => {
+    if (error instanceof AppError && error.code !== 'native/failed') throw error
+    throw new AppError('camera/unavailable', `the camera session failed: ${error.message}`, { cause: error })
+  })
+  /** Begins `task` in its turn, without making later calls wait for its result. */
+  const beginInOrder = async (task) => (await enqueueTask(() => ({ result: task() }))).result
+  const runWhileOpen = (task) => enqueueTask(() => setup && task())
+    .catch((error) => logger.warn('a camera update failed', error))
+
+  function assertOpen () {
+    if (!setup) throw new AppError('camera/not-open', 'the camera is not open')
+  }
+
+  function assertRunning () {
+    assertOpen()
+    if (interruptions.isInterrupted()) throw new AppError('camera/unavailable', 'the camera session is interrupted')
+  }
+
+  function handleInterruptionBegin (reason) {
+    recorder.interruptRecording()
+    events.emit({ type: 'interruptionBegan', reason })
+  }
+
+  function handleInterruptionEnd () {
+    // CameraX clears the zoom and the Camera2 options when its camera closes.
+    runWhileOpen(() => Promise.all([captureSession.applyControls(setup), microphone.start()]))
+    events.emit({ type: 'interruptionEnded' })
+  }
+
+  async function applySettings (requestedSettings) {
+    const nextSetup = await access.resolveSetup(requestedSettings, await microphone.listMicrophones())
+    const changedKey = FORMAT_KEYS.find((key) => nextSetup.settings[key] !== setup?.settings[key])
+    if (changedKey && recorder.isActive()) throw new AppError('camera/busy', `${changedKey} is fixed during a recording`)
+    const applySetup = changedKey ? captureSession.bindVideoOutput : captureSession.applyControls
+    try {
+      await applySetup(nextSetup)
+      await microphone.selectInput(requestedSettings.micId)
+    } catch (error) {
+      if (setup) await applySetup(setup)
+      throw error
+    }
+    setup = nextSetup
+    return setup.settings
+  }
+
+  async function openSession (settings) {
+    access.assertPermissions()
+    try {
+      await microphone.start()
+      captureSession = await createCaptureSession({ ...context, previewOutput, frameOutput: frameSource.getOutput() })
+      const handlers = { onBegin: handleInterruptionBegin, onEnd: handleInterruptionEnd }
+      interruptions = observeInterruptions({ ...context, ...handlers, session: captureSession.session })
+      return await applySettings(settings)
+    } catch (error) {
+      await closeSession()
+      throw error
+    }
+  }
+
+  async function closeSession () {
+    await recorder.interruptRecording()
+    interruptions?.dispose()
+    const closing = Promise.all([captureSession?.close(), microphone.stop()])
+    captureSession = interruptions = setup = null
+    await closing
+  }
+
+  async function capturePhoto ({ path, settings }) {
+    const { result } = await enqueueTask(async () => {
+      assertRunning()
+      assertPhotoSupported({ lens: setup.source.lens, settings, isRecording: recorder.isActive() })
+      if (recorder.isActive()) return { result: photoCapture.captureVideoFrame({ path, settings, setup }) }
+      return { result: await photoCapture.captureStill({ path, settings, setup, captureSession }) }
+    })
+    return result
+  }
+
+  captureModule.addEventListener('captureMicrophonesChanged', () => runWhileOpen(microphone.refreshInput))
+
+  return {
+    ...createFrameSubscriptions(context),
+    capturePhoto,
+    Preview: ({ style }) => createElement(NativePreviewView, { style, previewOutput, resizeMode: 'contain' }),
+    requestPermissions: access.requestPermissions,
+    getCapabilities: () => enqueueTask(access.getCapabilities),
+    listMicrophones: microphone.listMicrophones,
+    subscribeAudioLevel: microphone.subscribeAudioLevel,
+    subscribeAudioSamples: microphone.subscribeAudioSamples,
+    onEvent: events.subscribe,
+    open: (settings) => enqueueTask(() => setup ? applySettings(settings) : openSession(settings)),
+    close: () => enqueueTask(async () => { if (setup) await closeSession() }),
+    configure: (settings) => enqueueTask(() => {
+      assertOpen()
+      return applySettings(settings)
+    }),
+    getOrientation () {
+      const isLandscape = setup && captureSession.isRotatedQuarterTurn() === !setup.source.camera.isNaturallyLandscape
+      return isLandscape ? 'landscape' : 'portrait'
+    },
+    startRecording: (options) => beginInOrder(() => {
+      assertRunning()
+      return recorder.startRecording(options, setup)
+    }),
+    stopRecording: (options) => beginInOrder(() => recorder.stopRecording(options)),
+    stopLiveProxy () { runWhileOpen(captureModule.stopLiveProxy) }
+  }
+}

@@ -1,0 +1,61 @@
+// Photos. Between recordings the session changes to the sensor's photo mode for one exposure; during a recording the
+// photo is a video frame, so the recording's streams are never touched.
+
+import { AppError } from '#core/common/app-error.js'
+import { applyTimeout, waitForDelay } from '#core/common/timers.js'
+
+import { isHighSpeedSession } from './lenses.js'
+import { buildPhotoOutputOptions } from './session-options.js'
+import { diagnoseWriteFailure } from './write-failure.js'
+
+const SENSOR_ASPECT = '4:3'
+const METERING_DELAY_MS = 400
+const CAPTURE_TIMEOUT_MS = 10_000
+
+export function createPhotoCapture ({ captureModule, frameSource, mediaStore, platform, clock }) {
+  /** `captureFile` resolves with a temporary file, which `savePhoto` copies or encodes, and then deletes. */
+  async function writePhoto ({ path, settings: { format, aspect }, captureFile, needsEncoding }) {
+    const [longSide, shortSide] = aspect.split(':')
+    const encoding = needsEncoding && { encoding: { format, aspectRatio: longSide / shortSide } }
+    const createError = () => new Error(`no photo arrived within timeoutMs ${CAPTURE_TIMEOUT_MS}`)
+    try {
+      const sourceFile = await applyTimeout(captureFile(), { clock, timeoutMs: CAPTURE_TIMEOUT_MS, createError })
+      return await captureModule.savePhoto({ sourceFile, path, ...encoding })
+    } catch (error) {
+      throw await diagnoseWriteFailure({ mediaStore, path, error, fallbackCode: 'camera/photo-failed' })
+    }
+  }
+
+  async function captureFrameFile () {
+    const { image } = await frameSource.captureImage()
+    return image.saveToTemporaryFileAsync('jpg', 100).finally(() => image.dispose())
+  }
+
+  return {
+    async captureVideoFrame ({ path, settings, setup }) {
+      const { fps } = setup.settings
+      if (isHighSpeedSession({ platform, fps })) throw new AppError('camera/busy', `fps ${fps} has no frame output`)
+      return writePhoto({ path, settings, captureFile: captureFrameFile, needsEncoding: true })
+    },
+
+    async captureStill ({ path, settings, setup, captureSession }) {
+      // CameraX has no HEIF output.
+      const format = platform === 'android' && settings.format === 'HEIF' ? 'JPEG' : settings.format
+      const needsEncoding = format !== 'RAW' && (format !== settings.format || settings.aspect !== SENSOR_ASPECT)
+      const isExposureManual = platform === 'ios' && setup.settings.iso !== 'auto'
+
+      async function captureFile () {
+        const options = buildPhotoOutputOptions({ format, mp: settings.mp, isExposureManual })
+        const photoOutput = await captureSession.bindPhotoOutput(setup, options)
+        await waitForDelay(clock, METERING_DELAY_MS)
+        return (await photoOutput.capturePhotoToFile({ enableShutterSound: false }, {})).filePath
+      }
+
+      try {
+        return await writePhoto({ path, settings, captureFile, needsEncoding })
+      } finally {
+        await captureSession.bindVideoOutput(setup)
+      }
+    }
+  }
+}

@@ -1,0 +1,94 @@
+// One recording at a time. Its end is reported exactly once: by a rejected start, by the stop, or by `recordingEnded`.
+
+import { AppError } from '#core/common/app-error.js'
+import { findVideoFormat } from '#core/services/camera-settings.js'
+import { getFrameRate } from '#core/timecode/frame-rate.js'
+
+import { CODEC_FOURCCS } from './lenses.js'
+import { diagnoseWriteFailure } from './write-failure.js'
+
+const FIRST_FRAME_TIMEOUT_MS = 5000
+const END_REASONS = { 'storage/full': 'storageFull', 'storage/drive-missing': 'driveRemoved' }
+
+function buildNativeOptions ({ path, proxyPath, proxyFps, startAtUs }, { source, settings }) {
+  const options = { path, startAtUs, codec: CODEC_FOURCCS[settings.codec], frameDurationUs: 1e6 / settings.fps }
+  if (!proxyPath || !findVideoFormat(source.lens, settings).supportsLiveProxy) return options
+  const { numerator, denominator } = getFrameRate(proxyFps)
+  return { ...options, proxy: { path: proxyPath, numerator, denominator } }
+}
+
+export function createRecorder ({ captureModule, mediaStore, clock, logger, emitEvent, onActiveChange }) {
+  let active = null
+
+  /** Ends the recording now. `code` is the error of its start, if it has no frame yet. */
+  function abortRecording (code) {
+    active.abortCode ??= code
+    captureModule.scheduleStop(clock.getMonotonicUs()).catch((error) => logger.error('scheduleStop failed', error))
+  }
+
+  /** Resolves with `{ result }` or `{ error }` once the files are closed. */
+  async function runRecording (recording, options, onStart) {
+    const delayMs = Math.max(0, options.startAtUs - clock.getMonotonicUs()) / 1000 + FIRST_FRAME_TIMEOUT_MS
+    const cancelTimeout = clock.scheduleTimeout(() => abortRecording('camera/recording-failed'), delayMs)
+    const unsubscribe = captureModule.addEventListener('captureFirstFrame', (start) => {
+      cancelTimeout()
+      recording.isStarted = true
+      onStart(start)
+    })
+    try {
+      const result = await captureModule.recordVideo(options)
+      const code = recording.abortCode ?? 'camera/not-recording'
+      return result ? { result } : { error: new AppError(code, `path ${options.path} received no frame`) }
+    } catch (error) {
+      const fallbackCode = 'camera/recording-failed'
+      return { error: await diagnoseWriteFailure({ mediaStore, path: options.path, error, fallbackCode }) }
+    } finally {
+      cancelTimeout()
+      unsubscribe()
+      active = null
+      onActiveChange(false)
+    }
+  }
+
+  function reportEnd ({ abortCode }, error) {
+    if (error) logger.warn('the recording failed', error)
+    const isInterrupted = abortCode === 'camera/unavailable'
+    emitEvent({ type: 'recordingEnded', reason: END_REASONS[error?.code] ?? (isInterrupted ? 'interrupted' : 'failed') })
+  }
+
+  captureModule.addEventListener('captureProxyFailed', ({ message }) => {
+    logger.warn(`the live proxy failed: ${message}`)
+    emitEvent({ type: 'liveProxyFailed' })
+  })
+
+  return {
+    isActive: () => active !== null,
+
+    startRecording: (options, setup) => new Promise((resolve, reject) => {
+      if (active) throw new AppError('camera/busy', `path ${options.path} cannot start during another recording`)
+      const nativeOptions = buildNativeOptions(options, setup)
+      const recording = { isStarted: false, isStopRequested: false, abortCode: null }
+      active = recording
+      onActiveChange(true)
+      recording.outcome = runRecording(recording, nativeOptions, (start) => resolve({ ...start, fps: setup.settings.fps }))
+      recording.outcome.then(({ error }) => {
+        if (!recording.isStarted) reject(error)
+        else if (!recording.isStopRequested) reportEnd(recording, error)
+      })
+    }),
+
+    async stopRecording ({ stopAtUs }) {
+      if (!active) throw new AppError('camera/not-recording', `no recording is active at stopAtUs ${stopAtUs}`)
+      active.isStopRequested = true
+      const [{ result, error }] = await Promise.all([active.outcome, captureModule.scheduleStop(stopAtUs)])
+      if (error) throw error
+      return result
+    },
+
+    async interruptRecording () {
+      if (!active) return
+      abortRecording('camera/unavailable')
+      await active.outcome
+    }
+  }
+}

@@ -1,0 +1,59 @@
+// Translates settings into the options of vision-camera and of the capture module.
+
+import { computeShutterUs } from '#core/services/camera-settings.js'
+import { getFrameRate } from '#core/timecode/frame-rate.js'
+
+import { findVideoMode } from './lenses.js'
+import { computeColorCorrection } from './white-balance.js'
+
+const COLOR_SPACES = { SDR: 'srgb', HLG: 'hlg-bt2020', Log: 'apple-log', Log2: 'apple-log-2' }
+const PIXEL_FORMATS = { '420v': 'yuv-420-8-bit-video', x420: 'yuv-420-10-bit-video', x422: 'yuv-422-10-bit-video' }
+const PHOTO_SIZES = { 12: { width: 4032, height: 3024 }, 48: { width: 8064, height: 6048 } }
+const PHOTO_CONTAINERS = { HEIF: 'heic', JPEG: 'jpeg', RAW: 'dng' }
+
+/** Returns the constraints of a video format, and a check of their result: vision-camera downgrades silently. */
+export function buildVideoConstraints ({ camera, settings, videoOutput }) {
+  const { numerator, denominator } = getFrameRate(settings.fps)
+  const fps = numerator / denominator
+  const colorSpace = COLOR_SPACES[settings.colour]
+  const pixelFormat = PIXEL_FORMATS[findVideoMode(camera, settings).pixelFormat]
+  const isTenBit = pixelFormat ? pixelFormat.includes('10-bit') : settings.colour !== 'SDR'
+
+  return {
+    constraints: [
+      { resolutionBias: videoOutput },
+      { fps },
+      ...(pixelFormat ? [{ pixelFormat }] : []),
+      { videoDynamicRange: { colorSpace, bitDepth: isTenBit ? 'hdr-10-bit' : 'sdr-8-bit', colorRange: 'video' } },
+      // Stabilisation delays frames by up to a second, and would crop the file but not the preview.
+      { videoStabilizationMode: 'off' }
+    ],
+    isSatisfiedBy: (config) => config.selectedFPS === fps &&
+      (config.selectedVideoDynamicRange?.colorSpace ?? COLOR_SPACES.SDR) === colorSpace &&
+      (!pixelFormat || config.nativePixelFormat === pixelFormat)
+  }
+}
+
+export function buildPhotoOutputOptions ({ format, mp, isExposureManual }) {
+  // 48 MP needs `quality`. Above `speed`, iOS may fuse frames at an exposure of its own choice.
+  const standardPrioritization = isExposureManual ? 'speed' : 'balanced'
+  return {
+    targetResolution: PHOTO_SIZES[mp],
+    containerFormat: PHOTO_CONTAINERS[format],
+    quality: 0.95,
+    qualityPrioritization: mp === 48 ? 'quality' : standardPrioritization
+  }
+}
+
+/** Returns the argument of `applyControls`, in which an absent control is automatic. */
+export function buildControls ({ source: { camera: { colorCalibrations }, zoomRatio }, settings }) {
+  const { iso, wbKelvin: kelvin, tint, focus, fps } = settings
+  const controls = { zoomRatio }
+  if (iso !== 'auto') controls.exposure = { iso, shutterUs: computeShutterUs(settings), frameDurationUs: 1e6 / fps }
+  if (focus !== 'auto') controls.focus = focus
+  if (kelvin !== 'auto') {
+    const light = { kelvin, tint }
+    controls.whiteBalance = colorCalibrations ? computeColorCorrection({ ...light, colorCalibrations }) : light
+  }
+  return controls
+}
