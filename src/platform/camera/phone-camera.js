@@ -62,7 +62,7 @@ export function createPhoneCamera (dependencies) {
 
   function handleInterruptionEnd () {
     // CameraX clears the zoom and the Camera2 options when its camera closes.
-    runWhileOpen(() => Promise.all([captureSession.applyControls(setup), microphone.start()]))
+    runWhileOpen(() => captureSession.applyControls(setup))
     events.emit({ type: 'interruptionEnded' })
   }
 

@@ -37,6 +37,7 @@ export function createRecorder ({ captureModule, mediaStore, clock, logger, emit
     })
     try {
       const result = await captureModule.recordVideo(options)
+      if (result) await mediaStore.flush(options.path)
       const code = recording.abortCode ?? 'camera/not-recording'
       return result ? { result } : { error: new AppError(code, `path ${options.path} received no frame`) }
     } catch (error) {

@@ -46,9 +46,9 @@ export function buildPhotoOutputOptions ({ format, mp, isExposureManual }) {
 }
 
 /** Returns the argument of `applyControls`, in which an absent control is automatic. */
-export function buildControls ({ source: { camera: { colorCalibrations }, zoomRatio }, settings }) {
+export function buildControls ({ source: { camera: { id: cameraId, colorCalibrations }, zoomRatio }, settings }) {
   const { iso, wbKelvin: kelvin, tint, focus, fps } = settings
-  const controls = { zoomRatio }
+  const controls = { cameraId, zoomRatio }
   if (iso !== 'auto') controls.exposure = { iso, shutterUs: computeShutterUs(settings), frameDurationUs: 1e6 / fps }
   if (focus !== 'auto') controls.focus = focus
   if (kelvin !== 'auto') {
