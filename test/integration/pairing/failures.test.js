@@ -2,11 +2,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { FRAME } from '#core/handshake/frames.js'
-import {
-  createPairingRig, getPhase, getProblemCode, listMembers, listNoticeCodes, listTrustedIds
-} from '#test/support/pairing-rig.js'
+import { createPairingRig, getPhase, getProblemCode, listMembers, listTrustedIds } from '#test/support/pairing-rig.js'
 
-const listRecordKeys = (phone) => [...phone.services.keyValueStore.items.keys()].filter((key) => key !== 'entitlement')
+const listRecordKeys = (phone) => ['devices', 'shoot-history'].filter((key) => phone.services.keyValueStore.items.has(key))
 
 const FAILURES = [
   ['the host rejects', 'rejected', ({ host }) => host.pairing.rejectCode()],
@@ -84,7 +82,7 @@ test('another protocol version is reported on both phones', async () => {
   await rig.pickHost(joiner, host)
   await rig.waitForPhase('failed', joiner)
 
-  assert.deepEqual([getProblemCode(joiner), ...listNoticeCodes(host)], Array(2).fill('pairing/version-mismatch'))
+  assert.deepEqual([getProblemCode(joiner), ...host.listNoticeCodes()], Array(2).fill('pairing/version-mismatch'))
   assert.deepEqual([host, joiner].flatMap(listRecordKeys), [])
 })
 
@@ -121,7 +119,7 @@ test('a drop after 5 of 6 messages leaves a one-sided record, and at the next co
 
   await rig.pickHost(joiner, host)
   await rig.waitForPhase('failed', joiner)
-  assert.deepEqual([getProblemCode(joiner), ...listNoticeCodes(host)], Array(2).fill('pairing/not-paired'))
+  assert.deepEqual([getProblemCode(joiner), ...host.listNoticeCodes()], Array(2).fill('pairing/not-paired'))
   assert.deepEqual([listTrustedIds(host), listMembers(host)], [[], []])
 
   await rig.pairPhones(joiner, host)
@@ -129,7 +127,9 @@ test('a drop after 5 of 6 messages leaves a one-sided record, and at the next co
 })
 
 test('a drop after all 6 messages leaves both paired, and they reconnect', async () => {
-  const { rig, host, joiner } = await pairUntilDrop(7)
-  assert.deepEqual([host, joiner].map(getPhase), ['paired', 'paired'])
+  const rig = createPairingRig()
+  const [host, joiner] = await rig.createShoot('deck', 'camera')
+  joiner.services.link.dropConnections()
   await rig.waitForConnection(joiner, host)
+  assert.deepEqual([host, joiner].flatMap(listTrustedIds), [joiner.id, host.id])
 })

@@ -5,7 +5,7 @@ import { selectBluetoothProblem, selectMembershipProblem } from '#core/membershi
 import { selectNearbyHosts } from '#core/pairing/pairing-slice.js'
 import { createSimulatedRadios } from '#test/fakes/simulated-radios.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
-import { createPairingRig, getPhase, listMembers, listNoticeCodes, listTrustedIds } from '#test/support/pairing-rig.js'
+import { createPairingRig, getPhase, listMembers, listTrustedIds } from '#test/support/pairing-rig.js'
 import { formatShortId } from '#views/texts/device-labels.js'
 
 const listHostNames = (phone) => selectNearbyHosts(phone.getState()).map(({ name }) => name)
@@ -14,8 +14,8 @@ function createRadioRig ({ ble, devices }) {
   const time = createVirtualTime()
   const radios = createSimulatedRadios({ time, ble })
   const radioPhones = []
-  function createLink (services) {
-    radioPhones.push(radios.addPhone({ ...services, ...devices[radioPhones.length] }))
+  function createLink ({ clock }) {
+    radioPhones.push(radios.addPhone({ clock, ...devices[radioPhones.length] }))
     return radioPhones.at(-1).link
   }
   return { ...createPairingRig({ time, createLink }), radioPhones }
@@ -67,8 +67,8 @@ test('a reinstalled peer with the same name and a new key, retrying every 5 s, c
     await rig.restartApp(camera)
     camera.membership.resumeLastShoot()
     await rig.time.advanceClock(5000)
-    assert.deepEqual([listNoticeCodes(camera), host.hub.getPeer(camera.id)], [['pairing/not-paired'], null])
-    noticeCodes.push(...listNoticeCodes(host))
+    assert.deepEqual([camera.listNoticeCodes(), host.hub.getPeer(camera.id)], [['pairing/not-paired'], null])
+    noticeCodes.push(...host.listNoticeCodes())
     for (const { id } of host.getState().notices) host.notices.dismissNotice(id)
   }
   assert.deepEqual([noticeCodes, getPhase(host)], [['pairing/not-paired'], 'open'])
@@ -89,7 +89,7 @@ for (const deletingRole of ['deck', 'camera']) {
     await rig.time.advanceClock(10_000)
 
     const cameraProblem = camera.getState().pairing.problem ?? selectMembershipProblem(camera.getState())
-    assert.deepEqual([cameraProblem.code, ...listNoticeCodes(host)], Array(2).fill('pairing/not-paired'))
+    assert.deepEqual([cameraProblem.code, ...host.listNoticeCodes()], Array(2).fill('pairing/not-paired'))
     assert.deepEqual([host, camera].flatMap(listTrustedIds), [])
     await rig.pairPhones(camera, host)
     assert.deepEqual(listMembers(host), [[1, 'Phone 2', 'connected']])

@@ -2,9 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectNearbyHosts, selectNearbyJoiners } from '#core/pairing/pairing-slice.js'
-import {
-  createPairingRig, getPhase, getProblemCode, listMembers, listNoticeCodes, listTrustedIds
-} from '#test/support/pairing-rig.js'
+import { createPairingRig, getPhase, getProblemCode, listMembers, listTrustedIds } from '#test/support/pairing-rig.js'
 
 test('both screens list each other and show one code, and both confirmations save a trusted Device on each', async () => {
   const rig = createPairingRig()
@@ -65,7 +63,7 @@ test('a late Confirm for a failed attempt does not confirm the next joiner', asy
   await rig.waitForPhase('confirming', second)
   second.pairing.confirmCode()
   await rig.time.advanceClock(1000)
-  assert.deepEqual([getPhase(host), listTrustedIds(host), listNoticeCodes(host)], ['confirming', [], ['pairing/rejected']])
+  assert.deepEqual([getPhase(host), listTrustedIds(host), host.listNoticeCodes()], ['confirming', [], ['pairing/rejected']])
 })
 
 test('the queue holds four joiners, drops one that cancels, and is refused when the screen closes', async () => {
