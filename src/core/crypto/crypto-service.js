@@ -26,8 +26,16 @@ export const createBufferBase64 = (BufferClass) => ({
  * @returns {import('#core/services/crypto.js').Crypto}
  */
 export function createCryptoService ({ library, base64 }) {
-  const importPrivateKey = (key) =>
-    library.createPrivateKey({ key: concatBytes(PKCS8_HEADER, key), format: 'der', type: 'pkcs8' })
+  // Parsing PKCS #8 costs several times as much as the curve operation, and a handshake uses each key repeatedly.
+  const privateKeyObjects = new WeakMap()
+
+  function importPrivateKey (key) {
+    const keyObject = privateKeyObjects.get(key) ??
+      library.createPrivateKey({ key: concatBytes(PKCS8_HEADER, key), format: 'der', type: 'pkcs8' })
+    privateKeyObjects.set(key, keyObject)
+    return keyObject
+  }
+
   const importPublicKey = (key) =>
     library.createPublicKey({ key: concatBytes(SPKI_HEADER, key), format: 'der', type: 'spki' })
 
