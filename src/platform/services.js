@@ -5,8 +5,9 @@ import notifee from '@notifee/react-native'
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
 import { CameraRoll } from '@react-native-camera-roll/camera-roll'
 import * as picker from '@react-native-documents/picker'
-import { AppState, Dimensions, Linking, NativeEventEmitter, NativeModules, Platform } from 'react-native'
+import { AppState, Dimensions, Linking, NativeEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native'
 import { AudioContext, AudioManager } from 'react-native-audio-api'
+import { BleManager } from 'react-native-ble-plx'
 import hapticFeedback from 'react-native-haptic-feedback'
 import * as keychain from 'react-native-keychain'
 import { fromByteArray, toByteArray } from 'react-native-quick-base64'
@@ -16,6 +17,7 @@ import share from 'react-native-share'
 import { createCryptoService } from '#core/crypto/crypto-service.js'
 
 import { createKeychainSecretStore } from './crypto/keychain-secret-store.js'
+import { createRadioLink } from './link/radio-link.js'
 import { createNativeModuleLoader } from './native/native-module.js'
 import { createNotifeeNotifications } from './notifications/notifee-notifications.js'
 import { createAudio } from './playback/audio.js'
@@ -38,6 +40,7 @@ export function createPlatformServices () {
   const clock = createClock({ systemModule })
   const system = createSystem({ systemModule, reactNative: { AppState, Dimensions, Linking, Platform }, logger })
   const crypto = createCryptoService({ library: QuickCrypto, base64: { fromByteArray, toByteArray } })
+  const audio = createAudio({ AudioContext, AudioManager, logger })
   const mediaStore = createMediaStore({
     fileSystem,
     filesModule: loadNativeModule(FILES_MODULE),
@@ -46,19 +49,28 @@ export function createPlatformServices () {
   })
 
   return {
+    audio,
     clock,
     crypto,
     logger,
     mediaStore,
     system,
-    audio: createAudio({ AudioContext, AudioManager, logger }),
     deviceStatus: createDeviceStatus({ systemModule }),
     haptics: createHaptics({ hapticFeedback }),
     keyValueStore: createKeyValueStore({ asyncStorage: createAsyncStorage('tallycut') }),
+    link: createRadioLink({
+      createBleManager: () => new BleManager(),
+      loadNativeModule,
+      reactNative: { PermissionsAndroid, Platform },
+      clock,
+      crypto,
+      system,
+      logger
+    }),
     notifications: createNotifeeNotifications({ notifee }),
     photoLibrary: createPhotoLibrary({ CameraRoll, mediaStore }),
     secretStore: createKeychainSecretStore({ keychain }),
-    videoPlayer: createVideoPlayer({ clock }),
+    videoPlayer: createVideoPlayer({ clock, audio, logger }),
     ...createFileDialogs({ share, picker, fileSystem, mediaStore, crypto, platform })
   }
 }
