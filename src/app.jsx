@@ -8,6 +8,7 @@ import { Provider } from 'react-redux'
 import { createRuntime } from '#core/runtime.js'
 import { RenderErrorFallback } from '#views/components/app/render-error-fallback.jsx'
 import { NoticeOverlay } from '#views/components/notices/notice-overlay.jsx'
+import { TransferNotifier } from '#views/components/transfers/transfer-notifier.jsx'
 import { RuntimeContext } from '#views/hooks/use-runtime.js'
 import { RootNavigator } from '#views/navigation/root-navigator.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
@@ -55,6 +56,7 @@ function LoadedApp ({ runtimePromise, onReady }) {
       <Provider store={runtime.store}>
         <RootNavigator navigationRef={navigationRef} />
         <NoticeOverlay navigationRef={navigationRef} />
+        <TransferNotifier />
       </Provider>
     </RuntimeContext>
   )

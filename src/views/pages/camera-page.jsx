@@ -10,6 +10,7 @@ import { Screen } from '#views/components/common/screen.jsx'
 import { HostBadge } from '#views/components/live/host-badge.jsx'
 import { JoinButton } from '#views/components/live/join-button.jsx'
 import { RoleGuard } from '#views/components/live/role-guard.jsx'
+import { SendingBadge } from '#views/components/live/sending-badge.jsx'
 import { ShootAlerts } from '#views/components/live/shoot-alerts.jsx'
 import { ShootToolbar } from '#views/components/live/shoot-toolbar.jsx'
 
@@ -20,7 +21,7 @@ export function CameraPage () {
       <ViewfinderLayout
         picture={<CameraPicture />}
         toolbar={<ShootToolbar />}
-        badges={<><HostBadge /><CameraBadges /></>}
+        badges={<><HostBadge /><CameraBadges /><SendingBadge /></>}
         overlay={
           <CameraProblemBoundary>
             <TallyLabel isLarge />

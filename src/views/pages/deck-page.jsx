@@ -4,6 +4,7 @@ import { Screen } from '#views/components/common/screen.jsx'
 import { ConsoleLayout } from '#views/components/live/console-layout.jsx'
 import { RoleGuard } from '#views/components/live/role-guard.jsx'
 import { ShootAlerts } from '#views/components/live/shoot-alerts.jsx'
+import { TransferTray } from '#views/components/live/transfer-tray.jsx'
 import { SegmentStrip } from '#views/components/switcher/segment-strip.jsx'
 import { SwitcherControls } from '#views/components/switcher/switcher-controls.jsx'
 import { SwitcherGrid } from '#views/components/switcher/switcher-grid.jsx'
@@ -18,6 +19,7 @@ export function DeckPage () {
         panel={
           <>
             <View style={styles.status}>
+              <TransferTray />
               <ShootAlerts />
               <SegmentStrip />
             </View>

@@ -16,6 +16,7 @@ import { Screen } from '#views/components/common/screen.jsx'
 import { RoleGuard } from '#views/components/live/role-guard.jsx'
 import { ShootAlerts } from '#views/components/live/shoot-alerts.jsx'
 import { ShootToolbar } from '#views/components/live/shoot-toolbar.jsx'
+import { TransferTray } from '#views/components/live/transfer-tray.jsx'
 import { EnlargedPreview } from '#views/components/switcher/enlarged-preview.jsx'
 import { PreviewTile } from '#views/components/switcher/preview-tile.jsx'
 import { SegmentStrip } from '#views/components/switcher/segment-strip.jsx'
@@ -64,6 +65,7 @@ export function LeadPage () {
             {enlargedSlot && (
               <Button label={`Close preview ${enlargedSlot}`} icon={X} style={styles.closeButton} onPress={() => setEnlargedSlot(null)} />
             )}
+            {!enlargedSlot && <TransferTray />}
             <ShootAlerts />
           </CameraProblemBoundary>
         }

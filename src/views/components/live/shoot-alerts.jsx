@@ -47,6 +47,8 @@ function ProblemSummary ({ problems }) {
 
 const useStyles = createStylesHook((colors) => ({
   summary: {
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
@@ -56,5 +58,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface
   },
   pressed: { backgroundColor: colors.surfacePressed },
-  title: { flex: 1 }
+  title: { flexShrink: 1 }
 }))

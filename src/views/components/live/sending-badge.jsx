@@ -1,0 +1,14 @@
+import Upload from 'lucide-react-native/icons/upload'
+import { useSelector } from 'react-redux'
+
+import { selectHost } from '#core/membership/membership-slice.js'
+import { selectUnsentRecordings } from '#core/transfers/outgoing-clips.js'
+import { Badge } from '#views/components/common/badge.jsx'
+
+const selectIsSending = (state) => selectUnsentRecordings(state)
+  .some(({ status, take }) => status !== 'recording' && take.hostDeviceId === selectHost(state)?.deviceId)
+
+/** Tells a camera's operator that the host is still waiting for a copy. */
+export function SendingBadge () {
+  return useSelector(selectIsSending) && <Badge label='Sending copy · stay nearby' icon={Upload} tone='warning' />
+}

@@ -1,0 +1,48 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronUp from 'lucide-react-native/icons/chevron-up'
+import { useState } from 'react'
+import { ScrollView, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectCurrentTake, selectSessionState } from '#core/session/session-selectors.js'
+import { selectAllTakes } from '#core/takes/takes-slice.js'
+import { Button } from '#views/components/common/button.jsx'
+import { TransferList } from '#views/components/transfers/transfer-list.jsx'
+import { createStylesHook } from '#views/styles/theme.js'
+import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+
+const selectHasTransfers = (state) => selectAllTakes(state)
+  .some(({ id, status, isStopped }) => status === 'receiving' || (isStopped && id === selectCurrentTake(state)?.id))
+
+/** The Lead's arrivals. It opens by itself at Cut, and closes at Roll to leave the picture clear. */
+export function TransferTray () {
+  const sessionState = useSelector(selectSessionState)
+  return useSelector(selectHasTransfers) && <Tray key={sessionState} isInitiallyOpen={sessionState !== 'rolling'} />
+}
+
+function Tray ({ isInitiallyOpen }) {
+  const styles = useStyles()
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen)
+
+  return (
+    <View style={[styles.tray, !isOpen && styles.closed]}>
+      <Button
+        label='Arrivals'
+        icon={isOpen ? ChevronDown : ChevronUp}
+        variant='plain'
+        isCompact
+        aria-expanded={isOpen}
+        style={styles.toggle}
+        onPress={() => setIsOpen(!isOpen)}
+      />
+      {isOpen && <ScrollView contentContainerStyle={styles.list}><TransferList /></ScrollView>}
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  tray: { flexShrink: 1, borderWidth: BORDER_WIDTH, borderColor: colors.border, backgroundColor: colors.surfaceOverlay },
+  closed: { alignSelf: 'flex-start' },
+  toggle: { justifyContent: 'flex-start' },
+  list: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm }
+}))
