@@ -48,6 +48,9 @@ export function createClipListClient ({ store, services, hub, commands, takes })
   const findCamera = (take, deviceId) => take?.cameras.find((camera) => camera.deviceId === deviceId)
 
   async function requestClipList ({ deviceId, takeId }, signal) {
+    if (await takes.isTakeDeleted(takeId)) {
+      return commands.sendCommand(deviceId, 'transfer/take-deleted', { takeId }, { signal })
+    }
     const camera = findCamera(getTake(takeId), deviceId)
     if (!camera) return
     const request = buildListRequest(getTake(takeId), deviceId)
@@ -68,8 +71,8 @@ export function createClipListClient ({ store, services, hub, commands, takes })
     const encodeRequest = (take, deviceId) => findCamera(take, deviceId) && JSON.stringify(buildListRequest(take, deviceId))
     for (const takeId of new Set([...previousTakesById.keys(), ...pendingTakes.map(({ id }) => id)])) {
       const [take, previousTake] = [getTake(takeId), previousTakesById.get(takeId)]
-      if (!take || take === previousTake) continue
-      for (const { deviceId } of take.cameras) {
+      if (take === previousTake) continue
+      for (const { deviceId } of (take ?? previousTake).cameras) {
         if (encodeRequest(take, deviceId) !== encodeRequest(previousTake, deviceId)) requests.enqueueRequest(deviceId, takeId)
       }
     }
@@ -83,8 +86,8 @@ export function createClipListClient ({ store, services, hub, commands, takes })
   }
 
   async function handleClipsChanged ({ peer: { deviceId }, body: { takeId } }) {
-    if (findCamera(getTake(takeId), deviceId)) requests.enqueueRequest(deviceId, takeId)
-    return { isTakeDeleted: await takes.isTakeDeleted(takeId) }
+    const isKnown = findCamera(getTake(takeId), deviceId) || await takes.isTakeDeleted(takeId)
+    if (isKnown) requests.enqueueRequest(deviceId, takeId)
   }
 
   disposer.add(

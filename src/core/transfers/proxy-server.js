@@ -22,7 +22,12 @@ export function createProxyServer ({ store, services, hub, commands, library }) 
   const disposer = createDisposer()
   /** By `getPeerTakeKey`, each list that can still change: `{ hostDeviceId, takeId, signature }`. */
   const watchedLists = new Map()
-  const announcements = createTakeRequestQueue({ store, services, sendRequest: announceChange })
+  const announcements = createTakeRequestQueue({
+    store,
+    services,
+    sendRequest: ({ deviceId, takeId }, signal) =>
+      commands.sendCommand(deviceId, 'transfer/clips-changed', { takeId }, { signal })
+  })
 
   const listRecordings = (scope) => selectAllRecordings(store.getState()).filter((recording) => isInTake(recording, scope))
 
@@ -32,9 +37,7 @@ export function createProxyServer ({ store, services, hub, commands, library }) 
     await (isProxyNeeded ? library.updateRecording(id, { isProxyNeeded }) : library.discardProxy(id, { isProxyNeeded }))
   }
 
-  async function announceChange ({ deviceId: hostDeviceId, takeId }, signal) {
-    const { isTakeDeleted } = await commands.sendCommand(hostDeviceId, 'transfer/clips-changed', { takeId }, { signal })
-    if (!isTakeDeleted) return
+  async function handleTakeDeleted ({ peer: { deviceId: hostDeviceId }, body: { takeId } }) {
     await Promise.all(listRecordings({ hostDeviceId, takeId }).map((recording) => setProxyNeeded(recording, false)))
   }
 
@@ -83,6 +86,7 @@ export function createProxyServer ({ store, services, hub, commands, library }) 
     announcements.dispose,
     createFileSender({ hub, clock, crypto, mediaStore, resolveSource }).dispose,
     commands.onCommand('transfer/list-clips', handleListRequest),
+    commands.onCommand('transfer/take-deleted', handleTakeDeleted),
     hub.onPeerConnected(announceAllLists),
     ...[(state) => state.recordings, selectDeviceStatus, selectTranscodes]
       .map((selector) => subscribeToSelector(store, selector, detectChanges))

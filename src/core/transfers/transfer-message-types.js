@@ -1,14 +1,17 @@
-// The two commands with which a host and a camera agree on a take's clips. docs/transfers.md describes them.
+// The commands with which a host and a camera agree on a take's clips. docs/transfers.md describes them.
 
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, defineString, UUID_SCHEMA
 } from '#core/common/schema.js'
+import { HOST_ROLES } from '#core/membership/roles.js'
 
 export const MAX_LISTED_CLIP_COUNT = 16
 export const MAX_CAMERA_CLIP_COUNT = 500
 
 const MAX_TIME_MS = 1e10
 const defineNumber = (minimum, maximum) => ({ type: 'number', minimum, maximum })
+
+const TAKE_ID_SCHEMA = defineObject({ takeId: UUID_SCHEMA })
 
 const CLIP_SCHEMA = defineObject({
   id: UUID_SCHEMA,
@@ -27,7 +30,7 @@ const CLIP_SCHEMA = defineObject({
 export const TRANSFER_MESSAGE_TYPES = {
   'transfer/list-clips': {
     channel: 'control',
-    senders: ['lead', 'deck'],
+    senders: HOST_ROLES,
     isCommand: true,
     maxBodyBytes: 48_000,
     schema: defineObject({
@@ -42,11 +45,6 @@ export const TRANSFER_MESSAGE_TYPES = {
       delayReason: { enum: [null, 'recording', 'overheated', 'driveMissing', 'storageFull', 'failed'] }
     })
   },
-  'transfer/clips-changed': {
-    channel: 'control',
-    senders: ['camera'],
-    isCommand: true,
-    schema: defineObject({ takeId: UUID_SCHEMA }),
-    resultSchema: defineObject({ isTakeDeleted: BOOLEAN_SCHEMA })
-  }
+  'transfer/clips-changed': { channel: 'control', senders: ['camera'], isCommand: true, schema: TAKE_ID_SCHEMA },
+  'transfer/take-deleted': { channel: 'control', senders: HOST_ROLES, isCommand: true, schema: TAKE_ID_SCHEMA }
 }

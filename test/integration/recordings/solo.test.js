@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { AppError } from '#core/common/app-error.js'
+import { selectIsRolling } from '#core/session/session-selectors.js'
+import { createSoloRig, listFiles, listRecordings } from '#test/support/recording-rig.js'
+
+test('a solo take goes to the photo library, gets no proxy, and survives a restart', async (t) => {
+  const { device, recordTake } = await createSoloRig(t)
+  const recording = await recordTake(3000)
+
+  const { mediaStore, photoLibrary } = device.services
+  assert.deepEqual(photoLibrary.files, [{ path: recording.path, type: 'video', bytes: await mediaStore.get(recording.path) }])
+  assert.equal(recording.hasCopy, true)
+  assert.deepEqual(await listFiles(device, 'proxies'), [])
+  await device.restartApp()
+  assert.deepEqual(listRecordings(device), [recording])
+})
+
+test('a denied photo library is reported, and the recording can be saved later', async (t) => {
+  const { device, recordTake } = await createSoloRig(t)
+  device.services.photoLibrary.setError(new AppError('photo-library/denied', 'scripted denial'))
+  const { id, hasCopy } = await recordTake(2000)
+  assert.deepEqual([hasCopy, device.listNoticeCodes()], [false, ['photo-library/denied']])
+
+  device.services.photoLibrary.setError(null)
+  await device.controllers.recordings.saveToPhotoLibrary(id)
+  assert.equal(listRecordings(device)[0].hasCopy, true)
+})
+
+test('sharing does not count as a copy, saving to Files does, and deleting removes the file', async (t) => {
+  const { device, recordTake } = await createSoloRig(t)
+  const { mediaStore, photoLibrary, shareSheet } = device.services
+  mediaStore.setDriveMounted(true)
+  await device.controllers.camera.updateSettings({ destination: 'ssd' })
+  const { id } = await recordTake(2000)
+  const { shareRecording, saveToFiles, deleteRecording } = device.controllers.recordings
+
+  await shareRecording(id)
+  assert.match(shareSheet.files[0].fileName, /^2027-01-08_take1_[0-9a-f]{8}\.mp4$/)
+  assert.deepEqual([listRecordings(device)[0].hasCopy, photoLibrary.files], [false, []])
+  await saveToFiles(id)
+  assert.equal(listRecordings(device)[0].hasCopy, true)
+
+  mediaStore.setDriveMounted(false)
+  await deleteRecording(id)
+  assert.deepEqual([listRecordings(device).length, device.listNoticeCodes()], [1, ['storage/drive-missing']])
+  mediaStore.setDriveMounted(true)
+  await deleteRecording(id)
+  await device.restartApp()
+  assert.deepEqual([listRecordings(device), await listFiles(device, 'ssd')], [[], []])
+})
+
+test('under 1 GB a take starts with a warning', async (t) => {
+  const { device, recordTake } = await createSoloRig(t, { prepareDevice: ({ services }) => services.mediaStore.setFreeBytes(999e6) })
+  assert.equal((await recordTake(2000)).status, 'complete')
+  assert.ok(device.listNoticeCodes().includes('recordings/storage-low'))
+})
+
+test('under 200 MB a take is refused', async (t) => {
+  const { device, recordTake } = await createSoloRig(t, { prepareDevice: ({ services }) => services.mediaStore.setFreeBytes(199e6) })
+  assert.equal(await recordTake(2000), undefined)
+  assert.match(device.listNoticeCodes().join(), /storage-full$/)
+})
+
+test('a full disk ends a solo take, and no copy is attempted', async (t) => {
+  const { device, time } = await createSoloRig(t)
+  await device.controllers.session.startTake()
+  await time.advanceClock(3000)
+  device.services.mediaStore.setFreeBytes(150e6)
+  await time.advanceClock(3000)
+
+  assert.equal(device.select(selectIsRolling), false)
+  assert.equal(listRecordings(device)[0].status, 'complete')
+  assert.deepEqual(device.listNoticeCodes(), ['recordings/storage-full', 'recordings/no-space-for-copy'])
+})
+
+test('a solo take that a kill cut short is repaired and saved at the next launch', async (t) => {
+  const { device, time } = await createSoloRig(t)
+  await device.controllers.session.startTake()
+  await time.advanceClock(5700)
+  await device.restartApp()
+  await time.advanceClock(100)
+
+  const [{ status, hasCopy, durationMs }] = listRecordings(device)
+  assert.deepEqual([status, hasCopy, Math.round(durationMs / 1000)], ['complete', true, 5])
+})
+
+test('a long file that cannot be repaired is kept and reported', async (t) => {
+  const { device, time } = await createSoloRig(t)
+  await device.controllers.session.startTake()
+  await time.advanceClock(12_000)
+  device.killApp()
+  const [{ path }] = listRecordings(device)
+  await device.services.mediaStore.put(path, new Uint8Array(5000))
+  await device.startApp()
+  await time.advanceClock(100)
+
+  assert.equal(listRecordings(device)[0].status, 'damaged')
+  assert.equal(await device.services.mediaStore.getSizeBytes(path), 5000)
+  assert.ok(device.listNoticeCodes().includes('recordings/damaged'))
+})

@@ -1,0 +1,97 @@
+// A paired shoot with shortcuts for tests of recordings and transfers. A Deck hosts by default.
+
+import assert from 'node:assert/strict'
+
+import { selectRecordingsNewestFirst } from '#core/recordings/recordings-slice.js'
+import { selectTakesNewestFirst } from '#core/takes/takes-slice.js'
+import { selectIncomingTransfers } from '#core/transfers/transfer-selectors.js'
+import { readFakeMedia } from '#test/fakes/fake-media-file.js'
+
+import { createTestRig } from './test-rig.js'
+
+const MAX_ALIGNMENT_ERROR_MS = 2
+
+/** Oldest first. */
+export const listRecordings = (device) => [...device.select(selectRecordingsNewestFirst)].reverse()
+export const listFiles = (device, directory) => device.services.mediaStore.list(directory)
+export const listTranscodes = (device) => device.services.transcoder.calls.filter(({ method }) => method === 'createProxy')
+
+/** `network` holds the fake network's conditions; the other options are those of `setUpShoot`. */
+export async function createRecordingRig (testContext, { network, ...options } = {}) {
+  const rig = createTestRig(network)
+  const { host, cameras } = await rig.setUpShoot({ hostRole: 'deck', ...options })
+  const { time } = rig
+  testContext.after(rig.assertNoErrors)
+
+  /** The newest take unless `number` is given. */
+  const getTake = (number) => host.select(selectTakesNewestFirst).find((take) => take.number === (number ?? take.number))
+
+  async function startTake (durationMs) {
+    await host.controllers.session.startTake()
+    await time.advanceClock(500 + durationMs)
+  }
+
+  async function stopTake () {
+    await host.controllers.session.stopTake()
+    await time.advanceUntil(() => getTake().isStopped)
+  }
+
+  return {
+    ...rig,
+    host,
+    cameras,
+    camera: cameras[0],
+    getTake,
+    startTake,
+    stopTake,
+    /** Of the oldest take that lacks a proxy. */
+    getTransfer: (slot = 1) => host.select(selectIncomingTransfers)[0]?.cameras.find((camera) => camera.slot === slot),
+
+    async recordTake (durationMs) {
+      await startTake(durationMs)
+      await stopTake()
+    },
+
+    /** Also lets the confirmations arrive. */
+    async waitUntilReady (number) {
+      await time.advanceUntil(() => getTake(number).status === 'ready', { timeoutMs: 120_000 })
+      await time.advanceClock(100)
+      return getTake(number)
+    },
+
+    /** Compares each clip's offset with the true capture time that its proxy carries. */
+    async assertAligned ({ clips }) {
+      const startsMs = await Promise.all(clips.map(async ({ proxyPath, offsetMs }) =>
+        (await readFakeMedia(host.services.mediaStore, proxyPath)).firstFrameTrueUs / 1000 - offsetMs))
+      const errorMs = Math.max(...startsMs) - Math.min(...startsMs)
+      assert.ok(clips.length > 1 && errorMs < MAX_ALIGNMENT_ERROR_MS, `${clips.length} clips differ by ${errorMs} ms`)
+    }
+  }
+}
+
+/** One Pro phone on the Camera screen, with no host. `prepareDevice` runs before the role is entered. */
+export async function createSoloRig (testContext, { prepareDevice, ...options } = {}) {
+  const { time, addDevice, assertNoErrors } = createTestRig()
+  const device = await addDevice({ tier: 'pro', ...options })
+  testContext.after(assertNoErrors)
+
+  async function enterCameraRole () {
+    device.controllers.membership.enterRole('camera')
+    await time.advanceClock(2000)
+  }
+  prepareDevice?.(device)
+  await enterCameraRole()
+
+  return {
+    time,
+    device,
+    enterCameraRole,
+    async recordTake (durationMs) {
+      await device.controllers.session.startTake()
+      await time.advanceClock(durationMs)
+      await device.controllers.session.stopTake()
+      await time.advanceClock(500)
+      return listRecordings(device).at(-1)
+    }
+  }
+}
