@@ -10,6 +10,8 @@ export const INITIAL_SAMPLE_COUNT = 10
 
 const BUCKET_DURATION_US = 8_000_000
 const MAX_BUCKET_COUNT = 128
+// Early buckets are shorter, so that a skew is known soon.
+const MAX_BUCKET_SHARE = 1 / 4
 const MIN_STEP_US = 2000
 const STEP_DEVIATION_COUNT = 4
 const STEP_SAMPLE_COUNT = 2
@@ -42,10 +44,17 @@ export function createClockEstimator () {
     return Math.abs(getResidualUs(midpoint)) > delayUs + toleranceUs
   }
 
+  function isBucketComplete (localUs) {
+    return localUs - bucketStartUs >= Math.min(BUCKET_DURATION_US, MAX_BUCKET_SHARE * (localUs - buckets[0].lower.atUs))
+  }
+
   function acceptBounds (bounds) {
     const isInitial = ++sampleCount <= INITIAL_SAMPLE_COUNT
-    if (isInitial || bounds.lower.atUs - bucketStartUs >= BUCKET_DURATION_US) {
-      if (buckets.push(bounds) > MAX_BUCKET_COUNT) buckets.shift()
+    if (isInitial || isBucketComplete(bounds.lower.atUs)) {
+      if (buckets.push(bounds) > MAX_BUCKET_COUNT) {
+        buckets.shift()
+        skewPrior = { skew: model.skew }
+      }
       bucketStartUs = isInitial ? -Infinity : bounds.lower.atUs
     } else {
       buckets.push(mergeBounds(buckets.pop(), bounds))

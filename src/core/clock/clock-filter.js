@@ -7,6 +7,9 @@ const SKEW_VARIANCE_PER_US = 1e-6 ** 2 / 60e6
 const TIMESTAMP_NOISE_US = 10
 // The distance from the lowest delay to the one of this rank shows how well the minimum itself is known.
 const NOISE_RANK = 3
+const SYMMETRIC_ERROR_US = 500
+const RESIDUAL_GAIN = 4
+const PERSISTENT_ERROR_US = 2000
 
 /** Returns `state` carried forward to `atUs`. */
 export function predictState (state, atUs) {
@@ -36,19 +39,28 @@ function correctState ({ atUs, offsetUs, skew, offsetVariance, covariance, skewV
   }
 }
 
+function estimateVariance ({ excessDelayUs, residualUs, noiseUs }) {
+  // Excess delay that leaves the midpoint where it was predicted is symmetric, as after a change of route.
+  const errorUs = Math.min(excessDelayUs, Math.max(SYMMETRIC_ERROR_US, RESIDUAL_GAIN * Math.abs(residualUs)))
+  // A large error tends to persist over many measurements, so it must not average out as noise would.
+  return (errorUs + noiseUs) ** 2 * Math.max(1, errorUs / (PERSISTENT_ERROR_US + noiseUs)) ** 2
+}
+
 /**
  * @param {{ atUs: number, offsetUs: number, delayUs: number }[]} midpoints In time order; at least one.
  * @param {{ skew: number, skewVariance: number }} [prior] What was known of the skew before them.
  */
 export function filterMidpoints (midpoints, { skew = 0, skewVariance = INITIAL_SKEW_VARIANCE } = {}) {
-  const delaysUs = Float64Array.from(midpoints, ({ delayUs }) => delayUs).sort()
-  const [minDelayUs] = delaysUs
+  const delaysUs = new Float64Array(midpoints.map(({ delayUs }) => delayUs)).sort()
+  const minDelayUs = delaysUs[0]
   const noiseUs = TIMESTAMP_NOISE_US + delaysUs[Math.min(NOISE_RANK, delaysUs.length - 1)] - minDelayUs
   let state = null
   for (const { atUs, offsetUs, delayUs } of midpoints) {
-    const variance = (delayUs - minDelayUs + noiseUs) ** 2
-    state = state
-      ? correctState(predictState(state, atUs), offsetUs, variance)
+    const predicted = state && predictState(state, atUs)
+    const residualUs = predicted ? offsetUs - predicted.offsetUs : Infinity
+    const variance = estimateVariance({ excessDelayUs: delayUs - minDelayUs, residualUs, noiseUs })
+    state = predicted
+      ? correctState(predicted, offsetUs, variance)
       : { atUs, offsetUs, skew, offsetVariance: variance, covariance: 0, skewVariance }
   }
   return { ...state, minDelayUs, noiseUs }
