@@ -1,0 +1,39 @@
+import Unplug from 'lucide-react-native/icons/unplug'
+import { useSelector } from 'react-redux'
+
+import { selectIsHost } from '#core/membership/membership-slice.js'
+import { selectRouteKind } from '#core/route/route-slice.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { Sheet } from '#views/components/common/sheet.jsx'
+import { StatusMessage } from '#views/components/common/status-message.jsx'
+import { usePolledValue } from '#views/hooks/use-polled-value.js'
+import { useControllers } from '#views/hooks/use-runtime.js'
+
+import { ConnectionCard } from './connection-card.jsx'
+
+const REFRESH_INTERVAL_MS = 1000
+
+const ROUTE_TEXTS = {
+  'shared-network': 'Using the Wi-Fi network that these devices share.',
+  'peer-to-peer': 'Using direct Wi-Fi between the devices. No router is needed.',
+  group: 'Using a Wi-Fi network made by an Android phone in this shoot. No router is needed.'
+}
+
+export function ConnectionSheet ({ onClose }) {
+  const { linkStatus } = useControllers()
+  const connections = usePolledValue(linkStatus.listConnections, REFRESH_INTERVAL_MS)
+  const routeKind = useSelector(selectRouteKind)
+  const nextStep = useSelector(selectIsHost) ? 'Add a device' : 'Join a shoot'
+
+  return (
+    <Sheet title='Connections' onClose={onClose}>
+      {connections.length === 0 && (
+        <StatusMessage icon={Unplug} title='No connections yet' message={`Choose “${nextStep}” to connect one.`} />
+      )}
+      {connections.map((connection) => <ConnectionCard key={connection.deviceId} {...connection} />)}
+      {routeKind && connections.some(({ stats }) => stats?.transport === 'wifi') && (
+        <AppText variant='caption' color='textSecondary'>{ROUTE_TEXTS[routeKind]}</AppText>
+      )}
+    </Sheet>
+  )
+}
