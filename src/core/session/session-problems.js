@@ -25,7 +25,7 @@ const RESOURCE_CHECKS = {
 
 const RECORDING_CHECKS = {
   'session/camera-storage-full': isStorageFull,
-  'session/camera-not-ready': ({ isReady }) => !isReady
+  'session/camera-not-ready': (camera) => !camera.isReady && !isStorageFull(camera)
 }
 
 const PREFLIGHT_CHECKS = {

@@ -4,11 +4,12 @@ import { isDeepStrictEqual } from 'node:util'
 
 import { selectRole } from '#core/membership/membership-slice.js'
 import { getHostJournalPath } from '#core/session/session-lifecycle.js'
-import { selectIsRolling, selectTakeState } from '#core/session/session-selectors.js'
+import { selectCameras, selectIsRolling, selectTakeState } from '#core/session/session-selectors.js'
 
 export function createShootSteps ({ random, oracle, host, devices }) {
   const members = devices.filter((device) => device !== host)
   const pickDevice = () => random.pickItem(devices)
+  const pickCamera = () => random.pickItem(host.select(selectCameras))
 
   /** Starts the app if it is not running, and taps Resume if it does not re-enter its role by itself. */
   async function startApp (device) {
@@ -52,8 +53,8 @@ export function createShootSteps ({ random, oracle, host, devices }) {
   }
 
   const weightedSteps = [
-    [14, () => operateSwitcher((session) => session.switchAngle({ slot: random.getInteger(1, 4) }))],
-    [2, () => operateSwitcher((session) => session.undoSwitch())],
+    [24, () => operateSwitcher((session) => session.switchAngle({ slot: pickCamera()?.slot }))],
+    [3, () => operateSwitcher((session) => session.undoSwitch())],
     [5, () => pressButton('addMarker')],
     [2, () => pressButton('stopTake')],
     [2, () => pickDevice().services.link.dropConnections()],

@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { selectCommandStatus, selectMarkers, selectSessionState } from '#core/session/session-selectors.js'
+import { selectAllTakes } from '#core/takes/takes-slice.js'
+
+import { collectTake, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
+
+const WITH_REMOTE = { remotes: [{}] }
+
+const listMarkerTenths = (markers) => markers.map(({ atMs }) => Math.round(atMs / 100))
+
+function delayUplink ({ rig, remote }, delayMs) {
+  rig.network.setConditions({ delayMs: ({ source }) => source === remote.services.link ? delayMs : 2 })
+}
+
+test('Roll and Cut from every device at once make one take', async (context) => {
+  const { rig, time, host, remote } = await setUpShoot(context, { remotes: [{}, {}] })
+  const members = rig.devices.slice(1)
+
+  for (const device of members) device.controllers.session.startTake()
+  assert.deepEqual(remote.select(selectCommandStatus), { action: 'start', status: 'pending' })
+  await time.advanceClock(2000)
+  assert.equal(host.select(selectSessionState), 'rolling')
+  for (const device of members) device.controllers.session.stopTake()
+  await time.advanceClock(100)
+
+  assert.deepEqual(host.select(selectAllTakes).map(({ isStopped }) => isStopped), [true])
+  assert.equal(remote.select(selectCommandStatus), null)
+  assert.deepEqual(rig.devices.flatMap((device) => device.listNoticeCodes()), [])
+})
+
+test('a marker is dated when it was pressed, even if it arrives after Cut', async (context) => {
+  const shoot = await setUpRollingShoot(context, WITH_REMOTE)
+  delayUplink(shoot, 1200)
+  shoot.remote.controllers.session.addMarker({ source: 'watch' })
+  await shoot.time.advanceClock(600)
+  await shoot.host.controllers.session.stopTake()
+  await shoot.time.advanceClock(1000)
+
+  const { markers } = await collectTake(shoot)
+  assert.deepEqual(listMarkerTenths(markers), [10])
+  assert.equal(markers[0].source, 'watch')
+})
+
+test('a command that arrives after its deadline never fires, and shows "Not confirmed"', async (context) => {
+  const shoot = await setUpShoot(context, WITH_REMOTE)
+  const { time, host, remote } = shoot
+  delayUplink(shoot, 2200)
+  remote.controllers.session.startTake()
+  await time.advanceClock(10_000)
+
+  assert.equal(host.select(selectSessionState), 'idle')
+  assert.deepEqual(remote.select(selectCommandStatus), { action: 'start', status: 'unconfirmed' })
+  assert.deepEqual(remote.listNoticeCodes(), ['session/not-confirmed'])
+})
+
+test('a Cut pressed out of range does not fire on reconnecting', async (context) => {
+  const { time, host, remote } = await setUpRollingShoot(context, WITH_REMOTE)
+  remote.services.link.setInRange(false)
+  await time.advanceUntilSettled(remote.controllers.session.stopTake())
+  remote.services.link.setInRange(true)
+  await time.advanceClock(10_000)
+
+  assert.equal(host.select(selectSessionState), 'rolling')
+  assert.deepEqual(remote.listNoticeCodes(), ['session/not-confirmed'])
+})
+
+test('a delayed Cut does not stop the next take', async (context) => {
+  const shoot = await setUpRollingShoot(context, WITH_REMOTE)
+  delayUplink(shoot, 1000)
+  shoot.remote.controllers.session.stopTake()
+  await shoot.host.controllers.session.stopTake()
+  await shoot.host.controllers.session.startTake()
+  await shoot.time.advanceClock(3000)
+
+  assert.equal(shoot.host.select(selectSessionState), 'rolling')
+})
+
+test('a delayed Roll does not start a second take', async (context) => {
+  const shoot = await setUpShoot(context, WITH_REMOTE)
+  delayUplink(shoot, 1000)
+  shoot.remote.controllers.session.startTake()
+  await shoot.host.controllers.session.startTake()
+  await shoot.host.controllers.session.stopTake()
+  await shoot.time.advanceClock(3000)
+
+  assert.equal(shoot.host.select(selectAllTakes).length, 1)
+})
+
+test('a Remote shows why the host refused its Roll', async (context) => {
+  const { time, remote } = await setUpShoot(context, { ...WITH_REMOTE, hostRole: 'deck', cameras: [] })
+  await time.advanceUntilSettled(remote.controllers.session.startTake())
+
+  assert.deepEqual(remote.listNoticeCodes(), ['session/no-cameras'])
+  assert.equal(remote.select(selectCommandStatus), null)
+})
+
+test('one utterance heard by several phones is one marker, but button presses never merge', async (context) => {
+  const { rig, time, host } = await setUpRollingShoot(context, WITH_REMOTE)
+
+  for (const source of ['voice', 'voice', 'button']) {
+    for (const device of rig.devices) {
+      device.controllers.session.addMarker({ source, atLocalUs: device.services.clock.getMonotonicUs() - 400_000 })
+      await time.advanceClock(200)
+    }
+    await time.advanceClock(1400)
+  }
+
+  assert.deepEqual(listMarkerTenths(host.select(selectMarkers)), [6, 26, 46, 48, 50])
+})
+
+test('Mark between takes says to roll first', async (context) => {
+  const { host } = await setUpShoot(context, { cameras: [] })
+  await host.controllers.session.addMarker()
+  assert.deepEqual(host.listNoticeCodes(), ['session/not-rolling'])
+})
