@@ -1,10 +1,10 @@
 // Keeps this device in the plan's Wi-Fi group, as its owner or as a client, and out of any earlier one. A group that is
 // created again keeps its credentials, so its clients can return without new ones.
 
-import { encodeHex } from '#core/common/bytes.js'
 import { waitForDelay } from '#core/common/timers.js'
 
 import { isSameRoute } from './choose-route.js'
+import { createGroupCredentials } from './group-credentials.js'
 import { createRetryTask } from './retry-task.js'
 import { isOnLink } from './subnet.js'
 
@@ -20,19 +20,17 @@ export function createGroupConnection ({ services, localDeviceId, onChange }) {
   // Every Wi-Fi Direct group has the same subnet, so an address from before this device's own join is only `assumed`.
   let addressOrigin = 'assumed'
 
-  const createHex = (byteCount) => encodeHex(crypto.getRandomBytes(byteCount))
-
   async function createGroup ({ route, group }, signal) {
-    const { ssid, passphrase } = ownedGroup ?? group ?? { ssid: `DIRECT-${createHex(2)}-Tallycut`, passphrase: createHex(6) }
+    const { ssid, passphrase } = ownedGroup ?? group ?? createGroupCredentials(crypto)
     const createdGroup = await wifi.createGroup({ mode: route.mode, ssid, passphrase, signal })
     if (signal.aborted) return
     ownedGroup = createdGroup
     onChange()
   }
 
-  async function joinGroup ({ group: { ssid, passphrase }, isRolling }, signal) {
+  async function joinGroup ({ route, group: { ssid, passphrase }, isRolling }, signal) {
     await wifi.joinGroup({ ssid, passphrase, isRecording: isRolling, signal }).finally(() => {
-      if (!signal.aborted) addressOrigin = 'joined'
+      if (isSameRoute(route, currentRoute)) addressOrigin = 'joined'
     })
     onChange()
     await waitForDelay(clock, ADDRESS_TIMEOUT_MS)
@@ -41,7 +39,8 @@ export function createGroupConnection ({ services, localDeviceId, onChange }) {
   function changeRoute (route) {
     if (isSameRoute(route, currentRoute)) return
     task.setTask(null)
-    if (currentRoute?.kind === 'group') {
+    // A group can outlive the app, so the first route also ends one that it has no use for.
+    if (currentRoute ? currentRoute.kind === 'group' : route.kind !== 'group') {
       wifi.leaveGroup()
       ownedGroup = null
       addressOrigin = 'stale'
@@ -60,7 +59,8 @@ export function createGroupConnection ({ services, localDeviceId, onChange }) {
   function followAsClient (options) {
     const { network, retryCount, group, isGroupActive } = options
     const isInGroup = group !== null && addressOrigin !== 'stale' && isOnLink(network.addresses, group.ownerAddress)
-    const isJoining = group !== null && isGroupActive && !isInGroup
+    // A join under way outlasts a short drop of the host, because starting again would repeat its prompt.
+    const isJoining = group !== null && !isInGroup && (isGroupActive || task.isAttempting())
     task.setTask(isJoining ? ['join', group.ssid, network.isWifiOn, retryCount] : null, (signal) => joinGroup(options, signal))
     const failure = task.getFailure()
     if (failure?.code === 'link/join-denied') return { problemCode: 'route/join-failed' }

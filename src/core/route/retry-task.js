@@ -9,6 +9,7 @@ export function createRetryTask ({ services: { clock, logger }, maxRetryDelayMs,
   let cancelTimeout = null
   let lastAttemptUs = -Infinity
   let failure = null
+  let isAttempting = false
 
   function startAttempts (runAttempt) {
     const { signal } = abortController = new AbortController()
@@ -16,8 +17,10 @@ export function createRetryTask ({ services: { clock, logger }, maxRetryDelayMs,
 
     async function attempt () {
       lastAttemptUs = clock.getMonotonicUs()
+      isAttempting = true
       const error = await runAttempt(signal).then(() => new Error('the attempt ended with its goal unmet'), (error) => error)
       if (signal.aborted) return
+      isAttempting = false
       logger.warn(`Wi-Fi attempt ${currentKey} failed`, error)
       const count = (failure?.count ?? 0) + 1
       failure = { code: error.code, count, durationMs: (clock.getMonotonicUs() - startUs) / 1000 }
@@ -38,12 +41,14 @@ export function createRetryTask ({ services: { clock, logger }, maxRetryDelayMs,
       if (nextKey === currentKey) return
       currentKey = nextKey
       failure = null
+      isAttempting = false
       abortController?.abort()
       cancelTimeout?.()
       if (key !== null) startAttempts(runAttempt)
     },
 
     /** Null, or `{ code, count, durationMs }`: the last error's code, and the failures and time since the task began. */
-    getFailure: () => failure
+    getFailure: () => failure,
+    isAttempting: () => isAttempting
   }
 }

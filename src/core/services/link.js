@@ -76,7 +76,7 @@
  *   Promise<void>} joinGroup It may wait on a system prompt, though never on one that pauses the app while
  *   `isRecording()`, and may resolve although the device never gets an address. Rejects with `link/join-failed`,
  *   `link/join-denied` or `link/cancelled`.
- * @property {() => void} leaveGroup Removes or leaves the group, if any.
+ * @property {() => void} leaveGroup Removes or leaves this app's group, if any.
  */
 
 /**

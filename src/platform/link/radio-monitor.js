@@ -25,21 +25,28 @@ export function createRadioMonitor ({ getBleManager, wifiModule, permissions, cl
   const radioState = createObservedValue({ bluetooth: 'unknown', wifi: 'unknown' })
   const networkInfo = createObservedValue(null)
   let bluetoothState = 'unknown'
+  let grants = null
   let hasRequestedPermissions = false
   let firstBluetoothState = null
 
+  function publishRadioState () {
+    if (!grants) return
+    const ungrantedState = hasRequestedPermissions ? 'denied' : 'unknown'
+    const wifiState = networkInfo.getValue().isWifiOn ? 'on' : 'off'
+    radioState.setValue({
+      bluetooth: grants.bluetooth ? bluetoothState : ungrantedState,
+      wifi: grants.wifi ? wifiState : ungrantedState
+    })
+  }
+
   async function refreshState () {
     try {
-      const [isBluetoothGranted, isWifiGranted, network] = await Promise.all([
+      const [bluetooth, wifi, network] = await Promise.all([
         permissions.isGranted('bluetooth'), permissions.isGranted('wifi'), wifiModule.getNetworkInfo()
       ])
-      const ungrantedState = hasRequestedPermissions ? 'denied' : 'unknown'
-      const wifiState = network.isWifiOn ? 'on' : 'off'
+      grants = { bluetooth, wifi }
       networkInfo.setValue(network)
-      radioState.setValue({
-        bluetooth: isBluetoothGranted ? bluetoothState : ungrantedState,
-        wifi: isWifiGranted ? wifiState : ungrantedState
-      })
+      publishRadioState()
     } catch (error) {
       logger.warn('reading the radio state failed', error)
     }
@@ -50,10 +57,11 @@ export function createRadioMonitor ({ getBleManager, wifiModule, permissions, cl
       getBleManager().onStateChange((state) => {
         bluetoothState = BLUETOOTH_STATES[state] ?? 'unknown'
         if (bluetoothState !== 'unknown') resolve()
-        refreshState()
+        publishRadioState()
       }, true)
       system.onForegroundChange(refreshState)
       scheduleInterval(clock, refreshState, POLL_INTERVAL_MS)
+      refreshState()
     })
   }
 
@@ -69,6 +77,7 @@ export function createRadioMonitor ({ getBleManager, wifiModule, permissions, cl
     async requestPermissions () {
       await permissions.requestPermissions()
       hasRequestedPermissions = true
+      grants = null
       startMonitoring()
       // The state stays unknown until the user has answered iOS's prompt.
       await firstBluetoothState

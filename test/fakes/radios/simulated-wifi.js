@@ -71,6 +71,8 @@ export function createSimulatedGroupModule ({ medium, app: { device } }) {
       return addresses?.has(device) ? addresses.get(owner) : null
     },
 
+    getGroupSsid: async () => device.directGroup?.addresses.has(device) ? device.directGroup.ssid : null,
+
     async startHotspot () {
       assertAvailable('hotspot')
       const credentials = { ssid: medium.createId('AndroidShare'), passphrase: medium.createId('passphrase') }

@@ -6,11 +6,16 @@ import { convertToLinkError } from '#platform/link/link-error.js'
 
 import { createGattClient } from './gatt-client.js'
 
+// Android allows about seven GATT links in all, including those on which it is the peripheral.
+const MAX_CLIENT_COUNT = 3
+
 export function createBleCentral ({ getBleManager, clock, crypto }) {
   const clients = new Map()
   const pendingDisconnects = new Map()
 
   function createClient (address) {
+    // The newest go first, because discovery keeps polling the hosts that it found earliest.
+    for (const client of [...clients.values()].reverse()) if (clients.size >= MAX_CLIENT_COUNT) client.closeIfIdle()
     const client = createGattClient({
       bleManager: getBleManager(),
       address,

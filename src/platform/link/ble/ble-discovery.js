@@ -12,7 +12,6 @@ const REPORT_INTERVAL_US = 500_000
 const QUERY_RETRY_DELAY_US = 2_000_000
 const RECORD_LIFETIME_US = 30_000_000
 const MAX_RECORD_COUNT = 128
-// Android allows about seven GATT links in all.
 const MAX_CONCURRENT_QUERY_COUNT = 3
 const RESPONSE_SCHEMA = defineNullable(defineObject({ token: defineString(8), advertisement: { type: 'object' } }))
 

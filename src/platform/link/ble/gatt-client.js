@@ -76,7 +76,11 @@ export function createGattClient ({ bleManager, address, previousDisconnect, clo
   }
 
   function closeIfIdle () {
-    if (!wasUsed && !cancelDeadline && session.isIdle()) session.closeSession(new Error(`${address} is idle`))
+    if (!cancelDeadline && session.isIdle()) session.closeSession(new Error(`${address} is idle`))
+  }
+
+  function checkActivity () {
+    if (!wasUsed) closeIfIdle()
     wasUsed = !session.isIdle()
   }
 
@@ -93,7 +97,7 @@ export function createGattClient ({ bleManager, address, previousDisconnect, clo
       bleManager.monitorCharacteristicForDevice(address, SERVICE_UUID, NOTIFY_UUID, handleNotification)
     ]
     disposer.add(...subscriptions.map((subscription) => () => subscription.remove()))
-    disposer.add(scheduleInterval(clock, closeIfIdle, IDLE_CHECK_INTERVAL_MS))
+    disposer.add(scheduleInterval(clock, checkActivity, IDLE_CHECK_INTERVAL_MS))
     clearDeadline()
     await queryAdvertisement()
   }
@@ -105,6 +109,7 @@ export function createGattClient ({ bleManager, address, previousDisconnect, clo
     /** Resolves once the link carries packets in both directions. */
     firstAdvertisement,
     queryAdvertisement: () => firstAdvertisement.then(queryAdvertisement),
+    closeIfIdle,
 
     openChannel () {
       if (closeError) throw closeError

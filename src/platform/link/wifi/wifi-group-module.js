@@ -7,8 +7,9 @@ export const WIFI_GROUP_MODULE = {
     // These two resolve when the request is accepted, seconds before the group has formed.
     createGroup: ['ssid', 'passphrase', 'is5Ghz'],
     joinGroup: ['ssid', 'passphrase'],
-    // Resolves with null until a group has formed.
+    // These two resolve with null until a group has formed.
     getGroupOwnerAddress: [],
+    getGroupSsid: [],
     // Resolves with the { ssid, passphrase } that the system chose.
     startHotspot: [],
     // Ends the group, a pending join and the hotspot, whichever exist.

@@ -3,6 +3,7 @@
 
 import { createSerialQueue } from '#core/common/serial-queue.js'
 import { waitForDelay } from '#core/common/timers.js'
+import { isAppGroupSsid } from '#core/route/group-credentials.js'
 import { rejectOnAbort } from '#core/transport/cancellation.js'
 import { convertToLinkError, createTimeoutError } from '#platform/link/link-error.js'
 
@@ -16,6 +17,12 @@ export function createWifiGroups ({ wifiModule, groupModule, radioMonitor, clock
   async function leaveCurrentGroup () {
     await Promise.all([wifiModule.leaveNetwork(), groupModule?.removeGroup()])
     await radioMonitor.refreshState()
+  }
+
+  // Screen casting is a Wi-Fi Direct group too.
+  async function leaveAppGroup () {
+    const ssid = await groupModule?.getGroupSsid()
+    if (!ssid || isAppGroupSsid(ssid)) await leaveCurrentGroup()
   }
 
   function replaceGroup ({ errorCode, signal }, enterGroup) {
@@ -56,7 +63,7 @@ export function createWifiGroups ({ wifiModule, groupModule, radioMonitor, clock
 
   // A Wi-Fi Direct client needs no prompt, so Android tries that before it joins as a station.
   async function joinGroup ({ ssid, passphrase, isRecording, signal }) {
-    if (groupModule && ssid.startsWith('DIRECT-')) {
+    if (groupModule && isAppGroupSsid(ssid)) {
       try {
         await groupModule.joinGroup(ssid, passphrase)
         await pollAddress(groupModule.getGroupOwnerAddress, signal)
@@ -78,7 +85,7 @@ export function createWifiGroups ({ wifiModule, groupModule, radioMonitor, clock
     },
     joinGroup: (options) => replaceGroup({ errorCode: 'link/join-failed', signal: options.signal }, () => joinGroup(options)),
     leaveGroup () {
-      queue.enqueueTask(leaveCurrentGroup).catch((error) => logger.warn('leaving the Wi-Fi group failed', error))
+      queue.enqueueTask(leaveAppGroup).catch((error) => logger.warn('leaving the Wi-Fi group failed', error))
     }
   }
 }
