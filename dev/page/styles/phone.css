@@ -1,6 +1,7 @@
 /* The phone grid. Sizes that the layout computes are in phone-layout.js. */
 
 .phone-grid {
+  --bezel: #2b2825;
   position: relative;
   display: flex;
   flex: 1;
@@ -33,7 +34,7 @@
 }
 
 .phone-viewport { overflow: clip; }
-.phone-body { position: relative; border: solid #2b2825; border-radius: 10px; background: var(--surface); transform-origin: 0 0; }
+.phone-body { position: relative; border: solid var(--bezel); border-radius: 10px; background: var(--bezel); transform-origin: 0 0; }
 .phone-body iframe { display: block; width: 100%; height: 100%; border: 0; }
 .phone-cover {
   position: absolute;
@@ -47,7 +48,7 @@
 .phone-cover button { height: 48px; }
 
 .notch, .home-bar { position: absolute; margin: auto; pointer-events: none; }
-.notch { inset: 0 0 auto; width: 144px; height: 26px; border-radius: 0 0 12px 12px; background: #2b2825; }
+.notch { inset: 0 0 auto; width: 144px; height: 26px; border-radius: 0 0 12px 12px; background: var(--bezel); }
 [data-orientation='landscape'] .notch { inset: 0 auto 0 0; width: 26px; height: 144px; border-radius: 0 12px 12px 0; }
 [data-model='tablet'] .notch { display: none; }
 .home-bar { inset: auto 0 6px; width: 128px; height: 4px; border-radius: 2px; background: #8a847b; }

@@ -9,7 +9,7 @@ import { createPhoneDriver } from './phone-driver.js'
 import { startSimulatorServer } from './simulator-server.js'
 
 const LAPTOP_VIEWPORT = { width: 1440, height: 820 }
-const ACTION_TIMEOUT_MS = 60_000
+const ACTION_TIMEOUT_MS = 30_000
 
 function createStorageState (origin, phones) {
   const storedPhones = phones.map(({ model, ...controls }, index) => ({ number: index + 1, model, controls }))
