@@ -1,0 +1,58 @@
+// What `listCameras` reports on a high-end iPhone and on a high-end Android phone.
+
+const CONTROLS = {
+  manualExposure: { minIso: 55, maxIso: 5280, minShutterUs: 15, maxShutterUs: 500_000 },
+  supportsManualWhiteBalance: true,
+  supportsManualFocus: true
+}
+const NO_CONTROLS = { supportsManualWhiteBalance: false, supportsManualFocus: false }
+const MAIN_PHOTOS = { photoPixelCount: 8064 * 6048, rawPixelCount: 4032 * 3024 }
+const FRONT_PHOTOS = { photoPixelCount: 4032 * 3024, rawPixelCount: 0 }
+const IOS_CODECS = ['avc1', 'hvc1', 'apco', 'apcs', 'apcn', 'apch']
+
+/** A sensor with sRGB's primaries: XYZ to linear sRGB, and linear sRGB to XYZ under D50. */
+export const SRGB_CALIBRATION = {
+  illuminant: 21,
+  colorMatrix: [3.2404542, -1.5371385, -0.4985314, -0.969266, 1.8760108, 0.041556, 0.0556434, -0.2040259, 1.0572252],
+  forwardMatrix: [0.4360747, 0.3850649, 0.1430804, 0.2225045, 0.7168786, 0.0606169, 0.0139322, 0.0971045, 0.7141733]
+}
+
+const listIosModes = (height, maxFps, pixelFormat, colours) =>
+  colours.map((colour) => ({ height, minFps: 1, maxFps, pixelFormat, colour }))
+const listAndroidModes = (height, colour, rates) => rates.map((fps) => ({ height, minFps: fps, maxFps: fps, colour }))
+
+export const PHONE_CAMERAS = {
+  ios: [
+    { id: 'front', kind: 'front', ...NO_CONTROLS, ...FRONT_PHOTOS, videoModes: listIosModes(1080, 60, '420v', ['SDR']) },
+    {
+      id: 'back',
+      kind: 'wide',
+      ...CONTROLS,
+      ...MAIN_PHOTOS,
+      videoModes: [
+        ...listIosModes(1080, 60, 'x422', ['SDR', 'HLG', 'Log']),
+        ...listIosModes(1080, 60, 'x420', ['HLG']),
+        ...listIosModes(1080, 240, '420v', ['SDR']),
+        ...listIosModes(2160, 30, 'x422', ['HLG', 'Log']),
+        ...listIosModes(2160, 60, '420v', ['SDR'])
+      ]
+    }
+  ].map((camera) => ({ ...camera, codecs: IOS_CODECS })),
+  android: [
+    {
+      id: '0',
+      kind: 'wide',
+      ...CONTROLS,
+      ...MAIN_PHOTOS,
+      zoomRatios: [0.6, 5],
+      colorCalibrations: [SRGB_CALIBRATION],
+      videoModes: [
+        ...listAndroidModes(1080, 'SDR', [15, 24, 30, 60, 120]),
+        ...listAndroidModes(1080, 'HLG', [30]),
+        ...listAndroidModes(2160, 'SDR', [24, 30])
+      ]
+    },
+    { id: '1', kind: 'front', ...NO_CONTROLS, ...FRONT_PHOTOS, videoModes: listAndroidModes(1080, 'SDR', [30]) },
+    { id: 'depth', kind: 'wide', ...NO_CONTROLS, photoPixelCount: 0, rawPixelCount: 0, videoModes: [] }
+  ].map((camera) => ({ ...camera, codecs: ['hvc1'] }))
+}
