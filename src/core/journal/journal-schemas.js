@@ -8,7 +8,8 @@ import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
 
 /** Keeps one batch small enough for BLE. */
 export const MAX_BATCH_EVENTS = 50
-const MAX_SEGMENTS = 256
+/** One for each run of the host during a take. */
+export const MAX_SEGMENTS = 128
 
 export const TIER_SCHEMA = { enum: ['free', 'pro', 'lent'] }
 export const TAKE_FPS_SCHEMA = { enum: TAKE_FPS_VALUES }

@@ -30,7 +30,7 @@ export function createJournalStore ({ services: { clock, logger, mediaStore }, n
 
     async function writePendingBatches () {
       const lines = pendingBatches.map((batch) => `\n${encodeRecord(LINE_FORMAT, batch)}`)
-      if (lines.length === 0) return true
+      if (lines.length === 0) return
       try {
         await mediaStore.append(getPath(takeId), encodeUtf8(lines.join('')))
         await mediaStore.flush(getPath(takeId))
@@ -40,10 +40,9 @@ export function createJournalStore ({ services: { clock, logger, mediaStore }, n
         if (!hasWriteFailed) notices.reportError(error)
         hasWriteFailed = true
       }
-      return !hasWriteFailed
     }
 
-    /** Resolves to true once every event is durable, or to false after a failure. The next call tries again. */
+    /** Resolves once every event is durable, or after reporting a failure. The next call tries again. */
     const flushEvents = () => queue.enqueueTask(writePendingBatches)
 
     function handleBatch (batch) {

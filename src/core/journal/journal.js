@@ -3,7 +3,7 @@
 
 import { AppError } from '#core/common/app-error.js'
 
-import { MAX_BATCH_EVENTS } from './journal-schemas.js'
+import { MAX_BATCH_EVENTS, MAX_SEGMENTS } from './journal-schemas.js'
 import { reduceTakeEvents } from './take-state.js'
 
 const getEventCount = (versionVector, segmentId) =>
@@ -19,11 +19,14 @@ export function createJournal ({ takeId, clock, onBatch }) {
   const findSegment = (segmentId) => segments.find(({ id }) => id === segmentId)
   const getSegmentLength = (segmentId) => findSegment(segmentId)?.events.length ?? 0
 
+  /** Checks what no schema can state. */
   function assertValidEvents (segmentId, events) {
-    const isValid = events.every((event, index) =>
-      !take && index === 0 ? event.take?.id === takeId : event.type !== 'start')
-    if (isValid) return
-    throw new AppError('session/invalid-journal', `segmentId ${segmentId} misplaces the start event of takeId ${takeId}`)
+    const header = take?.header ?? events[0].take
+    const isValidEvent = ({ type, stopUs }) => type !== 'start' && (type !== 'stop' || stopUs > header.startUs)
+    const isValid = header?.id === takeId && !Number.isNaN(Date.parse(header.createdAt)) &&
+      events.slice(take ? 0 : 1).every(isValidEvent) &&
+      (segments.length < MAX_SEGMENTS - 1 || segmentId === ownSegmentId || findSegment(segmentId))
+    if (!isValid) throw new AppError('session/invalid-journal', `segmentId ${segmentId} does not fit takeId ${takeId}`)
   }
 
   function insertSegment (id) {
@@ -60,7 +63,10 @@ export function createJournal ({ takeId, clock, onBatch }) {
     isBehind: (versionVector) =>
       versionVector.some(({ segmentId, eventCount }) => eventCount > getSegmentLength(segmentId)),
 
-    /** Returns true if the batch added events. A repeated batch, or one that follows a gap, adds none. */
+    /**
+     * Returns true if the batch added events. A repeated batch, or one that follows a gap, adds none. Throws
+     * `session/invalid-journal` without changing anything.
+     */
     mergeBatch,
 
     /** Host only. Returns the batch. */

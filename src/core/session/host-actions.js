@@ -3,6 +3,7 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { clampValue } from '#core/common/numbers.js'
+import { waitForDelay } from '#core/common/timers.js'
 import { createUuid } from '#core/common/uuid.js'
 import { getTierLimits } from '#core/entitlement/tier-limits.js'
 import { computeStopUs, isTakeRolling } from '#core/journal/take-state.js'
@@ -15,6 +16,8 @@ import { convertSessionUsToTimecodeFrame } from './session-timecode.js'
 const START_DELAY_US = 500_000
 // Phones that hear one word date it within this time of each other.
 const VOICE_MERGE_WINDOW_MS = 1000
+const REPLICATION_POLL_INTERVAL_MS = 50
+const MAX_REPLICATION_POLL_COUNT = 30
 
 const isSameUtterance = (left, right) =>
   left.source === 'voice' && right.source === 'voice' && Math.abs(left.atMs - right.atMs) < VOICE_MERGE_WINDOW_MS
@@ -56,8 +59,13 @@ export function createHostActions ({ store, services: { clock, crypto }, time, h
     if (!isDuplicate) appendEvent({ type: 'marker', marker })
   }
 
+  function stopTake () {
+    if (isTakeRolling(getTake())) appendEvent({ type: 'stop', stopUs: computeStopUs(getTake().header, time.getNowUs()) })
+  }
+
   return {
     insertMarker,
+    stopTake,
 
     startTake () {
       if (isTakeRolling(getTake())) return
@@ -70,8 +78,13 @@ export function createHostActions ({ store, services: { clock, crypto }, time, h
       appendEvent({ type: 'start', take: createTakeHeader(shared) })
     },
 
-    stopTake () {
-      if (isTakeRolling(getTake())) appendEvent({ type: 'stop', stopUs: computeStopUs(getTake().header, time.getNowUs()) })
+    /** A camera that missed the Cut of a host that then left would record until someone stopped it. */
+    async prepareToLeave () {
+      for (let pollCount = 0; pollCount < MAX_REPLICATION_POLL_COUNT; pollCount++) {
+        stopTake()
+        if (hostJournal.isReplicated()) return
+        await waitForDelay(clock, REPLICATION_POLL_INTERVAL_MS)
+      }
     },
 
     addMarker ({ source, atLocalUs }) {

@@ -1,9 +1,10 @@
 // The host's journal of the current take, and its replication. A new event goes to every member and to the store
-// before any disk write. The host keeps no state for a member: each report says what that member holds, and whatever
-// either side lacks is sent in answer.
+// before any disk write. Each report says what its member holds, and whatever either side lacks is sent in answer.
 
+import { AppError } from '#core/common/app-error.js'
 import { createDisposer } from '#core/common/disposer.js'
 import { isTakeRolling } from '#core/journal/take-state.js'
+import { isHostRole } from '#core/membership/roles.js'
 
 import { selectSharedState } from './session-selectors.js'
 import { sessionSlice } from './session-slice.js'
@@ -11,8 +12,9 @@ import { sessionSlice } from './session-slice.js'
 const { updateSession } = sessionSlice.actions
 
 /** @param {object | null} options.journal The journal that a restarted host resumes. */
-export function createHostJournal ({ store, hub, hostJournalStore, pastTakes, journal }) {
+export function createHostJournal ({ store, hub, hostJournalStore, pastTakes, hostDeviceId, journal }) {
   const disposer = createDisposer()
+  const upToDateDeviceIds = new Set()
   const getTake = () => journal?.getTake() ?? null
   const publishTake = () => store.dispatch(updateSession({ take: getTake() }))
 
@@ -20,6 +22,7 @@ export function createHostJournal ({ store, hub, hostJournalStore, pastTakes, jo
     if (event.type === 'start') journal = hostJournalStore.createJournal(event.take.id)
     const body = { takeId: journal.takeId, batch: journal.appendEvent(event), hasMore: false }
     for (const { deviceId } of hub.listPeers()) hub.sendMessage(deviceId, 'session/events', body)
+    upToDateDeviceIds.clear()
     publishTake()
   }
 
@@ -36,6 +39,7 @@ export function createHostJournal ({ store, hub, hostJournalStore, pastTakes, jo
   function synchronizeJournal (deviceId, versionVector) {
     const missingEvents = journal.findMissingEvents(versionVector)
     if (missingEvents) hub.sendMessage(deviceId, 'session/events', missingEvents)
+    else upToDateDeviceIds.add(deviceId)
     if (journal.isBehind(versionVector)) hub.sendMessage(deviceId, 'session/events-request', journal.getVersion())
   }
 
@@ -47,9 +51,24 @@ export function createHostJournal ({ store, hub, hostJournalStore, pastTakes, jo
     }
   }
 
-  function handleEvents ({ body: { takeId, batch } }) {
-    if (takeId !== journal?.takeId) pastTakes.mergeCopy({ takeId, batch })
-    else if (journal.mergeBatch(batch)) publishTake()
+  function assertOwnTake ({ take: header }) {
+    if (!header || (header.hostDeviceId === hostDeviceId && isHostRole(header.hostRole))) return
+    throw new AppError('session/invalid-journal', `takeId ${header.id} was not hosted by deviceId ${hostDeviceId}`)
+  }
+
+  function handleEvents ({ body: { takeId, batch }, closeConnection }) {
+    function mergeEvents (targetJournal) {
+      try {
+        batch.events.forEach(assertOwnTake)
+        return targetJournal.mergeBatch(batch)
+      } catch (error) {
+        closeConnection(error)
+        return false
+      }
+    }
+
+    if (takeId !== journal?.takeId) pastTakes.mergeCopy(takeId, mergeEvents)
+    else if (mergeEvents(journal)) publishTake()
   }
 
   disposer.add(hub.onMessage('session/report', handleReport), hub.onMessage('session/events', handleEvents))
@@ -58,6 +77,8 @@ export function createHostJournal ({ store, hub, hostJournalStore, pastTakes, jo
   return {
     getTake,
     appendEvent,
+    /** True once every connected member has reported the last appended event. */
+    isReplicated: () => !journal || hub.listPeers().every(({ deviceId }) => upToDateDeviceIds.has(deviceId)),
     flushEvents: async () => { await journal?.flushEvents() },
     dispose: disposer.dispose
   }

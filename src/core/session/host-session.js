@@ -4,7 +4,6 @@ import { createDisposer } from '#core/common/disposer.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { createUuid } from '#core/common/uuid.js'
 import { selectLocalDevice } from '#core/devices/devices-slice.js'
-import { selectMembers } from '#core/membership/membership-slice.js'
 import { isHostRole } from '#core/membership/roles.js'
 import { selectActiveRecording } from '#core/recordings/recordings-slice.js'
 import { createSwitcher } from '#core/switcher/switcher.js'
@@ -19,7 +18,7 @@ import { maintainCheckpoint } from './session-checkpoint.js'
 import { selectIsRolling } from './session-selectors.js'
 import { sessionSlice } from './session-slice.js'
 import { createTimecodeOrigin } from './session-timecode.js'
-import { recordCameraChanges } from './take-cameras.js'
+import { trackTakeCameras } from './take-cameras.js'
 import { watchTakeLimit } from './take-limit.js'
 import { maintainTakeRecord } from './take-record.js'
 
@@ -52,10 +51,6 @@ export function startHostSession ({ checkpoint, ...dependencies }) {
   })
   const actions = createHostActions({ ...context, hostJournal, hostState, switcher })
 
-  function handleMembersChange () {
-    if (selectIsRolling(store.getState())) recordCameraChanges({ store, hostJournal })
-  }
-
   function handleSoloRecordingChange (activeRecording) {
     if (activeRecording?.state === 'stopped') actions.stopTake()
   }
@@ -66,8 +61,7 @@ export function startHostSession ({ checkpoint, ...dependencies }) {
     disposer.add(
       maintainTakeRecord(context),
       acceptMemberCommands({ ...context, hostJournal, actions }),
-      subscribeToSelector(store, selectMembers, handleMembersChange),
-      subscribeToSelector(store, selectIsRolling, handleMembersChange)
+      trackTakeCameras({ ...context, hostJournal })
     )
   } else {
     disposer.add(subscribeToSelector(store, selectActiveRecording, handleSoloRecordingChange))
@@ -81,6 +75,7 @@ export function startHostSession ({ checkpoint, ...dependencies }) {
 
   return {
     getTime: () => time,
+    prepareToLeave: actions.prepareToLeave,
     startTake: actions.startTake,
     stopTake: actions.stopTake,
     stopLocalRecording: actions.stopTake,

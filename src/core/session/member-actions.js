@@ -45,6 +45,7 @@ export function createMemberActions ({ store, services: { crypto }, hub, hostDev
 
   return {
     stopLocalRecording,
+    prepareToLeave: stopLocalRecording,
     switchAngle: () => false,
     undoSwitch: () => false,
 

@@ -8,14 +8,26 @@ import { selectAllTakes, selectTakeById } from '#core/takes/takes-slice.js'
 import { selectCurrentTake } from './session-selectors.js'
 import { createTakeRecord, listRecordEvents, updateTakeRecord } from './take-record.js'
 
+const MAX_PENDING_TASK_COUNT = 64
+
 export function createPastTakes ({ store, services: { clock }, hub, notices, takes, hostJournalStore }) {
   const queue = createSerialQueue()
+  let pendingTaskCount = 0
+
   const findRecord = (takeId) => selectTakeById(store.getState(), takeId)
 
   const enqueueJournalTask = (takeId, task) => queue.enqueueTask(async () => {
     // An earlier task may have made it the current take.
     if (takeId !== selectCurrentTake(store.getState())?.id) await task(await hostJournalStore.loadJournal(takeId))
   }).catch(notices.reportError)
+
+  // A member repeats its report, so a task that is dropped here is only delayed.
+  async function enqueueMemberTask (takeId, task) {
+    if (pendingTaskCount === MAX_PENDING_TASK_COUNT) return
+    pendingTaskCount++
+    await enqueueJournalTask(takeId, task)
+    pendingTaskCount--
+  }
 
   // Without a recorded stop, the take lasted until the next one began, or until now.
   function estimateDurationMs ({ createdAt }) {
@@ -48,7 +60,7 @@ export function createPastTakes ({ store, services: { clock }, hub, notices, tak
     },
 
     /** `adoptJournal(journal)` returns true if it has resumed a take of which this host had no record. */
-    synchronizeCopy: ({ deviceId, takeId, versionVector, adoptJournal }) => enqueueJournalTask(takeId, async (journal) => {
+    synchronizeCopy: ({ deviceId, takeId, versionVector, adoptJournal }) => enqueueMemberTask(takeId, async (journal) => {
       if (!await takes.isTakeDeleted(takeId)) {
         if (journal.isBehind(versionVector)) {
           return hub.sendMessage(deviceId, 'session/events-request', journal.getVersion())
@@ -59,8 +71,9 @@ export function createPastTakes ({ store, services: { clock }, hub, notices, tak
       hub.sendMessage(deviceId, 'session/release', { takeId })
     }),
 
-    mergeCopy: ({ takeId, batch }) => enqueueJournalTask(takeId, async (journal) => {
-      if (!await takes.isTakeDeleted(takeId) && journal.mergeBatch(batch)) await updateTakeRecord(takes, journal.getTake())
+    /** `mergeEvents(journal)` returns true if it added any. */
+    mergeCopy: (takeId, mergeEvents) => enqueueMemberTask(takeId, async (journal) => {
+      if (!await takes.isTakeDeleted(takeId) && mergeEvents(journal)) await updateTakeRecord(takes, journal.getTake())
     })
   }
 }

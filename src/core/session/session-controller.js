@@ -20,7 +20,7 @@ function assertValid (name, schema, value) {
 }
 
 export function createSessionController (controllerDependencies) {
-  const { store, services, recordStore, notices, camera } = controllerDependencies
+  const { store, services, recordStore, notices, membership, camera } = controllerDependencies
   const { clock } = services
   const disposer = createDisposer()
   const preferences = createPersistedState({
@@ -58,6 +58,12 @@ export function createSessionController (controllerDependencies) {
     stopTake: guardAction(() => getActiveSession()?.stopTake()),
     /** Stops this camera alone; `startTake` starts it again. On a host it stops the take. */
     stopLocalRecording: guardAction(() => getActiveSession()?.stopLocalRecording()),
+
+    /** Leaves the role. A host first stops its take, and waits up to 1.5 s for its members to learn of it. */
+    leaveShoot: guardAction(async () => {
+      await getActiveSession()?.prepareToLeave()
+      membership.leaveRole()
+    }),
 
     /** `atLocalUs` is the local time of the press or of the spoken word. */
     addMarker: guardAction(({ source = 'button', atLocalUs = clock.getMonotonicUs() } = {}) => {

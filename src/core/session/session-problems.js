@@ -5,7 +5,9 @@ import { createSelector } from '@reduxjs/toolkit'
 import { LOW_STORAGE_BYTES, MIN_RECORDING_BYTES } from '#core/device-status/device-status-slice.js'
 import { getTierLimits } from '#core/entitlement/tier-limits.js'
 
-import { selectCameras, selectIsRolling, selectOnAirSlot, selectSharedState } from './session-selectors.js'
+import {
+  selectCameras, selectIsRolling, selectOnAirSlot, selectSharedState, selectTakeState
+} from './session-selectors.js'
 
 const LOW_STORAGE_MINUTES = 15
 const LOW_BATTERY_PCT = 20
@@ -80,8 +82,12 @@ export const selectPreflightProblems = createSelector(
   (shared, isRolling) => shared && !isRolling ? findPreflightProblems(shared) : []
 )
 
-const selectLostOnAirCamera = (state) => selectCameras(state)
-  .find((camera) => camera.slot === selectOnAirSlot(state) && (camera.isSilent || !isConnected(camera)))
+function selectLostOnAirCamera (state) {
+  const isOnAir = ({ slot }) => slot === selectOnAirSlot(state)
+  // A camera that left the shoot is listed only in the take.
+  const camera = selectCameras(state).find(isOnAir) ?? selectTakeState(state)?.cameras.find(isOnAir)
+  return camera && (camera.isSilent || !isConnected(camera)) ? camera : null
+}
 
 /** Empty unless a take is rolling. */
 export const selectAlerts = createSelector(

@@ -1,7 +1,11 @@
 // Keeps the rolling take's list of cameras in its journal. A camera records only once it is listed, so the host waits
 // for the clips of every camera that may have any, and for no other.
 
+import { createDisposer } from '#core/common/disposer.js'
+import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { selectMembers } from '#core/membership/membership-slice.js'
+
+import { selectIsRolling } from './session-selectors.js'
 
 function findChangedCamera (cameras, members) {
   const isConnected = ({ deviceId }) =>
@@ -14,10 +18,31 @@ function findChangedCamera (cameras, members) {
   return lostCamera && { ...lostCamera, wasLost: true }
 }
 
-/** Appends an event for each camera that joined, was renamed or was lost since the last call. */
-export function recordCameraChanges ({ store, hostJournal }) {
-  const camera = findChangedCamera(hostJournal.getTake().cameras, selectMembers(store.getState()))
-  if (!camera) return
-  hostJournal.appendEvent({ type: 'camera', camera })
-  recordCameraChanges({ store, hostJournal })
+/** Returns the function that stops tracking. */
+export function trackTakeCameras ({ store, notices, hostJournal }) {
+  const disposer = createDisposer()
+
+  function recordCameraChanges () {
+    const state = store.getState()
+    const camera = selectIsRolling(state) && findChangedCamera(hostJournal.getTake().cameras, selectMembers(state))
+    if (!camera) return
+    hostJournal.appendEvent({ type: 'camera', camera })
+    recordCameraChanges()
+  }
+
+  function handleMembersChange (members, previousMembers) {
+    if (!selectIsRolling(store.getState())) return
+    recordCameraChanges()
+    for (const { deviceId, slot, name, connection } of previousMembers) {
+      const hasLeft = connection === 'connected' && members.every((member) => member.deviceId !== deviceId)
+      if (hasLeft && slot !== null) notices.showNotice('session/camera-left', { slot, name })
+    }
+  }
+
+  disposer.add(
+    subscribeToSelector(store, selectMembers, handleMembersChange),
+    // A take that is resumed from a member's copy may lack cameras that have connected since.
+    subscribeToSelector(store, selectIsRolling, recordCameraChanges)
+  )
+  return disposer.dispose
 }

@@ -73,6 +73,10 @@ export const SESSION_TEXTS = {
       ? `Check the storage and battery of ${name}. It starts again when it can.`
       : `It was stopped on its own screen. Press record on ${name} to start it again.`
   }),
+  'session/camera-left': ({ slot, name }) => ({
+    title: `Camera ${slot} left the shoot`,
+    message: `The take goes on without it. Join again on ${name} to send what it recorded.`
+  }),
   'session/camera-interrupted': ({ slot, name }) => ({
     title: `Camera ${slot} was interrupted`,
     message: `Bring Tallycut back to the front on ${name}. It starts again by itself.`

@@ -128,3 +128,13 @@ test('a silent camera raises an alert only while it is on air, before its connec
   host.controllers.session.switchAngle({ slot: 1 })
   assert.deepEqual(host.select(selectAlerts), [])
 })
+
+test('the host is told when the on-air camera leaves the shoot', async (context) => {
+  const { time, host, camera } = await setUpRollingShoot(context)
+  host.controllers.session.switchAngle({ slot: 2 })
+  await camera.controllers.session.leaveShoot()
+  await time.advanceClock(10)
+
+  assert.deepEqual(host.listNoticeCodes(), ['session/camera-left'])
+  assert.deepEqual(listProblems(host, selectAlerts), [['session/on-air-camera-lost', 2]])
+})

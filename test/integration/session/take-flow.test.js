@@ -152,6 +152,18 @@ test('a host that leaves its role closes the take', async (context) => {
   assert.equal(host.select(selectAllTakes)[0].frameCount, 31)
 })
 
+test('leaving a shoot waits until the cameras have the Cut', async (context) => {
+  const { rig, time, host, camera } = await setUpRollingShoot(context)
+  rig.network.setConditions({ lossRate: 1 })
+  const leavePromise = host.controllers.session.leaveShoot()
+  rig.network.setConditions({ lossRate: 0 })
+
+  await time.advanceUntilSettled(leavePromise)
+
+  assert.deepEqual(host.runtime.hub.listPeers(), [])
+  assert.equal(camera.services.camera.isRecording(), false)
+})
+
 test('a solo camera numbers its own takes, saves them to the photo library and collects none', async (context) => {
   const { time, addDevice } = createCheckedRig(context)
   const device = await addDevice()
