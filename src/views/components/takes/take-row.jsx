@@ -22,6 +22,7 @@ export const TakeRow = memo(function TakeRow ({ take, onOpen, onDelete }) {
   const transfer = useSelector((state) => selectIncomingTransfer(state, take.id))
   // A browser reports a click at the end of a drag.
   const isSwipeRef = useRef(false)
+  const resetSwipe = () => { isSwipeRef.current = false }
   const requestDelete = () => onDelete(take.id)
   const cameraCount = new Set(take.cameras.map(({ slot }) => slot)).size
   const details = [
@@ -36,7 +37,8 @@ export const TakeRow = memo(function TakeRow ({ take, onOpen, onDelete }) {
         details={details.filter(Boolean).join(' · ')}
         createdAt={take.createdAt}
         action={<Button label={`Delete take ${take.number}`} icon={Trash2} variant='plain' isIconOnly onPress={requestDelete} />}
-        onPressIn={() => { isSwipeRef.current = false }}
+        onPointerDown={resetSwipe}
+        onTouchStart={resetSwipe}
         onPress={() => { if (!isSwipeRef.current) onOpen(take.id) }}
       >
         {transfer && <CameraTransfers transfer={transfer} />}

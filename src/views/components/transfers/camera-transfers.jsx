@@ -12,28 +12,33 @@ function listProblemTexts (cameras) {
   return [...new Map(texts.map((text) => [text.title, text])).values()]
 }
 
-/** Each camera's progress for one take. `isCompact` leaves out the advice, and offers to skip only a stalled camera. */
+/**
+ * Each camera's progress for one take. Problems come first, so that a short tray shows them without scrolling.
+ * `isCompact` leaves out the advice, and offers to skip only a stalled camera.
+ */
 export function CameraTransfers ({ transfer: { take, cameras }, isCompact }) {
   const { takes } = useControllers()
   const skippableCameras = cameras.filter(({ isComplete, isSkipped, isStalled }) => isCompact ? isStalled : !isComplete && !isSkipped)
 
   return (
-    <View style={styles.column}>
-      {cameras.map(({ deviceId, slot, fraction, isComplete }) => (
-        <View key={deviceId} style={styles.row}>
-          <AppText variant='caption'>{slot}</AppText>
-          <ProgressBar label={`Take ${take.number}, camera ${slot}`} fraction={fraction} style={styles.bar} />
-          <AppText variant='caption' color='textSecondary' style={styles.value}>
-            {isComplete ? 'Done' : `${Math.floor(fraction * 100)}%`}
-          </AppText>
-        </View>
-      ))}
+    <View style={{ gap: isCompact ? SPACING.xs : SPACING.sm }}>
       {listProblemTexts(cameras).map(({ title, message, tone }) => (
         <View key={title} aria-live='polite'>
           <AppText variant={isCompact ? 'caption' : 'body'} color={tone === 'info' ? 'textSecondary' : 'warning'}>{title}</AppText>
           {!isCompact && <AppText variant='caption' color='textSecondary'>{message}</AppText>}
         </View>
       ))}
+      <View style={styles.bars}>
+        {cameras.map(({ deviceId, slot, fraction, isComplete }) => (
+          <View key={deviceId} style={styles.row}>
+            <AppText variant='caption'>{slot}</AppText>
+            <ProgressBar label={`Take ${take.number}, camera ${slot}`} fraction={fraction} style={styles.bar} />
+            <AppText variant='caption' color='textSecondary' style={styles.value}>
+              {isComplete ? 'Done' : `${Math.floor(fraction * 100)}%`}
+            </AppText>
+          </View>
+        ))}
+      </View>
       {[...new Set(skippableCameras.map(({ slot }) => slot))].map((slot) => (
         <Button
           key={slot}
@@ -47,7 +52,7 @@ export function CameraTransfers ({ transfer: { take, cameras }, isCompact }) {
 }
 
 const styles = StyleSheet.create({
-  column: { gap: SPACING.sm },
+  bars: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   bar: { flex: 1 },
   value: { minWidth: SPACING.xl, textAlign: 'right' }

@@ -54,7 +54,7 @@ export function TransferList () {
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.md },
-  transfer: { gap: SPACING.sm },
+  transfer: { gap: SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 }
 })
