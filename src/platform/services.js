@@ -13,9 +13,14 @@ import * as keychain from 'react-native-keychain'
 import { fromByteArray, toByteArray } from 'react-native-quick-base64'
 import QuickCrypto from 'react-native-quick-crypto'
 import share from 'react-native-share'
+import * as visionCamera from 'react-native-vision-camera'
+import { provider as frameThreads } from 'react-native-vision-camera-worklets'
+import * as worklets from 'react-native-worklets'
 
 import { createCryptoService } from '#core/crypto/crypto-service.js'
 
+import { CAPTURE_MODULE } from './camera/capture-module.js'
+import { createPhoneCamera } from './camera/phone-camera.js'
 import { createKeychainSecretStore } from './crypto/keychain-secret-store.js'
 import { createRadioLink } from './link/radio-link.js'
 import { createNativeModuleLoader } from './native/native-module.js'
@@ -55,6 +60,17 @@ export function createPlatformServices () {
     logger,
     mediaStore,
     system,
+    camera: createPhoneCamera({
+      visionCamera,
+      frameThreads,
+      worklets,
+      captureModule: loadNativeModule(CAPTURE_MODULE),
+      platform,
+      clock,
+      crypto,
+      logger,
+      mediaStore
+    }),
     deviceStatus: createDeviceStatus({ systemModule }),
     haptics: createHaptics({ hapticFeedback }),
     keyValueStore: createKeyValueStore({ asyncStorage: createAsyncStorage('tallycut') }),
