@@ -22,14 +22,14 @@ export function CameraPage () {
         picture={<CameraPicture />}
         toolbar={<ShootToolbar />}
         badges={<><HostBadge /><CameraBadges /><SendingBadge /></>}
+        heading={<TallyLabel isLarge />}
         overlay={
           <CameraProblemBoundary>
-            <TallyLabel isLarge />
-            <ShootAlerts />
             <JoinButton style={styles.joinButton} />
+            <ShootAlerts />
           </CameraProblemBoundary>
         }
-        rail={<RecordButton />}
+        shutter={<RecordButton />}
         bar={<CameraBar />}
       />
     </Screen>
@@ -37,5 +37,5 @@ export function CameraPage () {
 }
 
 const styles = StyleSheet.create({
-  joinButton: { alignSelf: 'flex-start' }
+  joinButton: { maxWidth: 160 }
 })

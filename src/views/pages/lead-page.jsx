@@ -59,9 +59,9 @@ export function LeadPage () {
             onPress={() => setEnlargedSlot(slot === enlargedSlot ? null : slot)}
           />
         ))}
+        heading={<TallyLabel />}
         overlay={
           <CameraProblemBoundary>
-            <TallyLabel />
             {enlargedSlot && (
               <Button label={`Close preview ${enlargedSlot}`} icon={X} style={styles.closeButton} onPress={() => setEnlargedSlot(null)} />
             )}
@@ -69,7 +69,8 @@ export function LeadPage () {
             <ShootAlerts />
           </CameraProblemBoundary>
         }
-        rail={isVisible ? <SwitcherRail /> : <RecordButton />}
+        rail={isVisible && <SwitcherRail />}
+        shutter={!isVisible && <RecordButton />}
         strip={isVisible && <SegmentStrip />}
         bar={isVisible ? <SwitcherControls side={side} isStacked={!isLandscape} /> : <CameraBar />}
       />
@@ -78,5 +79,5 @@ export function LeadPage () {
 }
 
 const styles = StyleSheet.create({
-  closeButton: { alignSelf: 'flex-start' }
+  closeButton: { maxWidth: 200 }
 })

@@ -38,5 +38,5 @@ export function CameraProblemBoundary ({ children }) {
 }
 
 const styles = StyleSheet.create({
-  problem: { flexGrow: 0 }
+  problem: { flexGrow: 0, maxWidth: 480, maxHeight: '100%' }
 })

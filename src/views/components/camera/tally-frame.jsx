@@ -32,7 +32,6 @@ const useStyles = createStylesHook((colors) => ({
   frame: { borderWidth: TALLY_FRAME_WIDTH, borderColor: colors.tally, pointerEvents: 'none' },
   label: {
     alignSelf: 'flex-start',
-    marginBottom: 'auto',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     backgroundColor: colors.tally,

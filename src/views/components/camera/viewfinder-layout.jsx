@@ -11,9 +11,12 @@ const EDGE_PADDING = TALLY_FRAME_WIDTH + SPACING.xs
 
 /**
  * Lays controls over the picture, clear of the notch and the home bar. `rail` is on the thumb's `side`: beside the
- * picture in landscape, over its lower part in portrait. `overlay` takes the space that is left, above `strip` and `bar`.
+ * picture in landscape, over its lower part in portrait. `shutter` replaces it, and is centred in portrait. `heading` and
+ * `overlay` share the space that is left, above `strip` and `bar`.
  */
-export function ViewfinderLayout ({ side = 'right', picture, toolbar, badges, previews, overlay, rail, strip, bar }) {
+export function ViewfinderLayout ({
+  side = 'right', picture, toolbar, badges, previews, heading, overlay, rail, shutter, strip, bar
+}) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const isLandscape = useIsLandscape()
@@ -41,15 +44,19 @@ export function ViewfinderLayout ({ side = 'right', picture, toolbar, badges, pr
             </View>
             {!isLandscape && previewRow}
             <View style={[styles.controls, styles.body, rowStyle]}>
-              <View style={styles.overlay}>{overlay}</View>
+              <View style={[styles.controls, styles.overlayColumn]}>
+                {heading}
+                <View style={[styles.controls, isLandscape ? styles.landscapeOverlay : styles.overlay]}>{overlay}</View>
+              </View>
               {!isLandscape && rail}
             </View>
+            {!isLandscape && shutter && <View style={styles.shutter}>{shutter}</View>}
           </View>
         </View>
         <View style={[styles.strip, stagePadding]}>{strip}</View>
         <View style={[styles.bar, stagePadding, { paddingBottom }]}>{bar}</View>
       </View>
-      {isLandscape && <View style={[styles.railColumn, railPadding]}>{rail}</View>}
+      {isLandscape && <View style={[styles.railColumn, railPadding]}>{rail || shutter}</View>}
       <TallyFrame />
     </View>
   )
@@ -66,8 +73,11 @@ const useStyles = createStylesHook((colors) => ({
   badges: { flex: 1, minWidth: 96, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.xs },
   previews: { maxWidth: 640, flexDirection: 'row', gap: SPACING.sm },
   landscapePreviews: { width: '62%', minWidth: 304 },
-  body: { alignItems: 'flex-end', justifyContent: 'space-between' },
-  overlay: { flex: 1, maxWidth: 360, height: '100%', justifyContent: 'flex-end', gap: SPACING.sm, pointerEvents: 'box-none' },
+  body: { alignItems: 'flex-end' },
+  overlayColumn: { alignSelf: 'stretch' },
+  overlay: { maxWidth: 360, justifyContent: 'flex-end' },
+  landscapeOverlay: { flexDirection: 'row', alignItems: 'flex-end' },
+  shutter: { alignSelf: 'center' },
   strip: { minHeight: SPACING.sm },
   bar: { gap: SPACING.sm, paddingTop: SPACING.sm, backgroundColor: colors.surfaceOverlay },
   railColumn: { justifyContent: 'center', paddingLeft: SPACING.sm, paddingRight: SPACING.sm }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { BORDER_WIDTH } from '#views/styles/tokens.js'
+import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 
 import { Button } from './button.jsx'
 
@@ -27,5 +27,11 @@ export function OptionGroup ({ label, options, value, disabled, onChange }) {
 // Adjacent options share one hairline.
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: BORDER_WIDTH, paddingLeft: BORDER_WIDTH },
-  option: { flexGrow: 1, maxWidth: '100%', marginTop: -BORDER_WIDTH, marginLeft: -BORDER_WIDTH }
+  option: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    marginTop: -BORDER_WIDTH,
+    marginLeft: -BORDER_WIDTH,
+    paddingHorizontal: SPACING.xs
+  }
 })

@@ -13,7 +13,8 @@ const RECORDING_TEXTS = {
 
 /** Battery and recording time left, as far as the camera has reported them. */
 export function listCameraResources ({ batteryPct, minutesLeft }) {
-  return [batteryPct !== null && `${batteryPct}%`, minutesLeft !== null && formatMinutes(minutesLeft)].filter(Boolean)
+  const timeLeftText = minutesLeft !== null && formatMinutes(minutesLeft).replaceAll(' ', '\u00a0')
+  return [batteryPct !== null && `${batteryPct}%`, timeLeftText].filter(Boolean)
 }
 
 export function formatCameraStatus (camera) {

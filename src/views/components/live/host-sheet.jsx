@@ -9,7 +9,9 @@ import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { OptionGroup } from '#views/components/common/option-group.jsx'
 import { Section } from '#views/components/common/section.jsx'
+import { SheetButton } from '#views/components/common/sheet-button.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
+import { ConnectionSheet } from '#views/components/link/connection-sheet.jsx'
 import { SwitcherSettings } from '#views/components/switcher/switcher-settings.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatFps } from '#views/texts/format.js'
@@ -34,6 +36,7 @@ export function HostSheet ({ onClose }) {
     <Sheet title='Shoot setup' onClose={onClose}>
       <ButtonRow>
         <Button label='Add a device' icon={Plus} variant='primary' onPress={handleAddDevice} />
+        <SheetButton label='Connections' sheet={ConnectionSheet} />
       </ButtonRow>
       {members.length > 0 && (
         <Section title='In this shoot'>

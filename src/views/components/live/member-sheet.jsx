@@ -7,7 +7,9 @@ import { AppText } from '#views/components/common/app-text.jsx'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
+import { SheetButton } from '#views/components/common/sheet-button.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
+import { ConnectionSheet } from '#views/components/link/connection-sheet.jsx'
 import { ROLE_OPTIONS } from '#views/components/shoot/role-options.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
@@ -32,6 +34,7 @@ export function MemberSheet ({ onClose }) {
         : <AppText color='textSecondary'>This device is not in a shoot. Join a Lead Camera or a Deck nearby.</AppText>}
       {isRecording && <AppText color='textSecondary'>Stop recording before you join or leave a shoot.</AppText>}
       <ButtonRow>
+        {host && <SheetButton label='Connections' sheet={ConnectionSheet} />}
         {host
           ? <Button label='Leave the shoot' disabled={isRecording} onPress={() => membership.leaveHost()} />
           : <Button label='Find a shoot' variant='primary' disabled={isRecording} onPress={handleJoin} />}

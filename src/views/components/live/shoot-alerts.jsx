@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
-import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+import { WifiAlert } from '#views/components/link/wifi-alerts.jsx'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'
@@ -26,19 +26,19 @@ function ProblemSummary ({ problems }) {
   const color = tone === 'error' ? 'error' : 'warning'
 
   return (
-    <View role='alert' aria-live='assertive'>
+    <View role='alert' aria-live='assertive' style={styles.container}>
       <Pressable
         role='button'
         style={({ pressed }) => [styles.summary, { borderColor: colors[color] }, pressed && styles.pressed]}
         onPress={() => setIsListOpen(true)}
       >
         <TriangleAlert size={16} color={colors[color]} />
-        <AppText variant='caption' color={color} numberOfLines={2} style={styles.title}>{title}</AppText>
+        <AppText variant='caption' color={color} numberOfLines={3} style={styles.title}>{title}</AppText>
         {problems.length > 1 && <AppText variant='caption'>+{problems.length - 1}</AppText>}
       </Pressable>
       {isListOpen && (
         <Sheet title='Needs attention' onClose={() => setIsListOpen(false)}>
-          {problems.map((problem) => <ProblemAlert key={`${problem.code} ${problem.params?.slot}`} problem={problem} />)}
+          {problems.map((problem) => <WifiAlert key={`${problem.code} ${problem.params?.slot}`} problem={problem} />)}
         </Sheet>
       )}
     </View>
@@ -46,6 +46,7 @@ function ProblemSummary ({ problems }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  container: { flexShrink: 1, minHeight: MIN_TARGET_SIZE },
   summary: {
     maxWidth: '100%',
     alignSelf: 'flex-start',

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { selectIsHost, selectLocalSlot, selectMembershipProblem, selectRole } from '#core/membership/membership-slice.js'
+import { selectMainWifiProblem } from '#core/route/route-slice.js'
 import { selectAlerts, selectPreflightProblems } from '#core/session/session-problems.js'
 
 // A camera's operator can do nothing about another camera.
@@ -9,9 +10,10 @@ const selectRelevantSlot = (state) =>
 
 /** Everything that a role screen warns about, most urgent first. */
 export const selectShootProblems = createSelector(
-  [selectAlerts, selectMembershipProblem, selectPreflightProblems, selectRelevantSlot],
-  (alerts, membershipProblem, preflightProblems, relevantSlot) => {
+  [selectAlerts, selectMembershipProblem, selectPreflightProblems, selectMainWifiProblem, selectRelevantSlot],
+  (alerts, membershipProblem, preflightProblems, wifiProblem, relevantSlot) => {
     const isRelevant = ({ params }) => relevantSlot === null || params.slot === relevantSlot
-    return [...alerts.filter(isRelevant), membershipProblem, ...preflightProblems.filter(isRelevant)].filter(Boolean)
+    return [...alerts.filter(isRelevant), membershipProblem, ...preflightProblems.filter(isRelevant), wifiProblem]
+      .filter(Boolean)
   }
 )

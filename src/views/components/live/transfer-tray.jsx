@@ -41,8 +41,15 @@ function Tray ({ isInitiallyOpen }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  tray: { flexShrink: 1, borderWidth: BORDER_WIDTH, borderColor: colors.border, backgroundColor: colors.surfaceOverlay },
-  closed: { alignSelf: 'flex-start' },
+  tray: {
+    flexShrink: 1,
+    minWidth: '60%',
+    maxHeight: '100%',
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceOverlay
+  },
+  closed: { flexShrink: 0, minWidth: 0, maxWidth: 128 },
   toggle: { justifyContent: 'flex-start' },
   list: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm }
 }))
