@@ -20,21 +20,17 @@ export function RoleGuard ({ role }) {
 
   useEffect(() => { membership.enterRole(role) }, [membership, role])
 
-  function leavePage (action) {
-    membership.leaveRole()
-    navigation.dispatch(action)
+  async function leavePage (action) {
+    setPendingAction(null)
+    await session.leaveShoot()
+    // A second Back during the wait has nothing left to remove.
+    if (navigation.isFocused()) navigation.dispatch(action)
   }
 
   usePreventRemove(true, ({ data: { action } }) => {
     if (isRolling && role !== 'remote') setPendingAction(action)
     else leavePage(action)
   })
-
-  async function handleConfirm () {
-    setPendingAction(null)
-    await (isMember ? session.stopLocalRecording() : session.stopTake())
-    leavePage(pendingAction)
-  }
 
   if (!pendingAction) return null
 
@@ -47,7 +43,7 @@ export function RoleGuard ({ role }) {
       cancelLabel='Keep recording'
       confirmLabel='Stop and leave'
       isDestructive
-      onConfirm={handleConfirm}
+      onConfirm={() => leavePage(pendingAction)}
       onCancel={() => setPendingAction(null)}
     />
   )
