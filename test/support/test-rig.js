@@ -3,11 +3,11 @@
 //   const rig = createTestRig()
 //   const { host, cameras } = await rig.setUpShoot({ cameras: [{}, { skewPpm: 40 }] })
 
+import { selectCameras } from '#core/session/session-selectors.js'
 import { createFakeNetwork } from '#test/fakes/fake-link.js'
 import { createFakeServices } from '#test/fakes/fake-services.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
-import { selectCameras } from '#core/session/session-selectors.js'
 
 import { createTestDevice } from './test-device.js'
 
@@ -26,8 +26,8 @@ export function createTestRig ({ seed = 1, time = createVirtualTime(), createLin
     const { name = `Phone ${number}`, platform } = options
     const clock = time.createClock({ offsetUs: number * 1_234_567_891, ...options })
     const link = (createLink ?? network.createLink)({ clock, name, platform })
-    const services = { ...createFakeServices({ ...options, clock, link, name, seed: `${seed}/${number}` }), ...overrides }
-    const device = createTestDevice({ name, services, cameraOptions, transcoderOptions })
+    const fakes = createFakeServices({ ...options, clock, link, name, seed: `${seed}/${number}` })
+    const device = createTestDevice({ name, services: { ...fakes, ...overrides }, cameraOptions, transcoderOptions })
     devices.push(device)
     await device.startApp()
     return device
@@ -36,7 +36,8 @@ export function createTestRig ({ seed = 1, time = createVirtualTime(), createLin
   /** `host` must already be a Lead or a Deck. */
   async function pairDevice (host, joiner, role = 'camera') {
     const pair = [host, joiner]
-    const advanceToPhase = (phase) => time.advanceUntil(() => pair.every((device) => device.getState().pairing.phase === phase))
+    const advanceToPhase = (phase) =>
+      time.advanceUntil(() => pair.every((device) => device.getState().pairing.phase === phase))
     joiner.controllers.membership.enterRole(role)
     for (const device of pair) device.controllers.pairing.openPairing()
     await time.advanceUntil(() =>

@@ -1,6 +1,8 @@
 // What a camera tells its host about itself. A Lead or solo camera reads its own row the same way.
 
-import { selectCamera, selectFreeBytes, selectIsTakeFpsSupported, selectMinutesLeft } from '#core/camera/camera-slice.js'
+import {
+  selectCamera, selectFreeBytes, selectIsTakeFpsSupported, selectMinutesLeft
+} from '#core/camera/camera-slice.js'
 import { LOW_STORAGE_BYTES, selectDeviceStatus } from '#core/device-status/device-status-slice.js'
 import { selectRecordingBlocker } from '#core/recordings/recording-policy.js'
 import { selectActiveRecording } from '#core/recordings/recordings-slice.js'

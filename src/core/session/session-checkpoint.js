@@ -31,7 +31,7 @@ const RECORD_FORMAT = {
 export const loadCheckpoint = (recordStore) => recordStore.loadRecord(RECORD_KEY, RECORD_FORMAT)
 
 /** False once the shoot has probably been packed up. */
-export const isCheckpointRecent = (checkpoint, clock) => clock.getWallTimeMs() - checkpoint.anchor.wallTimeMs < MAX_AGE_MS
+export const isCheckpointRecent = ({ anchor }, clock) => clock.getWallTimeMs() - anchor.wallTimeMs < MAX_AGE_MS
 
 /** Keeps the record current. Returns the function that removes it. */
 export function maintainCheckpoint ({ store, services: { clock, logger }, recordStore, role, session, time }) {

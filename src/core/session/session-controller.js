@@ -80,8 +80,9 @@ export function createSessionController (controllerDependencies) {
     /** Sets the rate of the takes that this device hosts, and remembers it. */
     setTakeFps: guardAction((fps) => {
       assertValid('fps', TAKE_FPS_SCHEMA, fps)
-      if (selectIsRolling(store.getState())) throw new AppError('session/fps-locked', `fps ${fps} was set during a take`)
-      const isSolo = selectSharedState(store.getState())?.session.role === 'camera'
+      const state = store.getState()
+      if (selectIsRolling(state)) throw new AppError('session/fps-locked', `fps ${fps} was set during a take`)
+      const isSolo = selectSharedState(state)?.session.role === 'camera'
       return isSolo ? camera.updateSettings({ fps }) : preferences.updateState({ fps })
     }),
 

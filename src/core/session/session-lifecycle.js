@@ -5,11 +5,11 @@ import { createJournalStore } from '#core/journal/journal-store.js'
 import { selectHost, selectRole } from '#core/membership/membership-slice.js'
 import { getTakeDirectory } from '#core/takes/take.js'
 
-import { startHostSession } from './host-session.js'
-import { createJournalCopies } from './journal-copies.js'
+import { startHostSession } from './host/host-session.js'
+import { createPastTakes } from './host/past-takes.js'
 import { selectRecordedTake } from './local-recording.js'
-import { startMemberSession } from './member-session.js'
-import { createPastTakes } from './past-takes.js'
+import { createJournalCopies } from './member/journal-copies.js'
+import { startMemberSession } from './member/member-session.js'
 import { resumeShoot } from './session-resumption.js'
 import { sessionSlice } from './session-slice.js'
 
@@ -36,10 +36,12 @@ export function createSessionLifecycle (controllerDependencies) {
   }
 
   function startSession (role, hostDeviceId) {
-    const isResumed = resumption?.checkpoint.role === role && resumption.checkpoint.session.leadDeviceId === hostDeviceId
+    const checkpoint = resumption?.checkpoint
+    const isResumed = checkpoint?.role === role && checkpoint.session.leadDeviceId === hostDeviceId
     const options = { ...dependencies, ...isResumed ? resumption : NO_RESUMPTION, role, hostDeviceId }
     resumption = null
-    return hostDeviceId === selectLocalDevice(store.getState()).id ? startHostSession(options) : startMemberSession(options)
+    const isHost = hostDeviceId === selectLocalDevice(store.getState()).id
+    return isHost ? startHostSession(options) : startMemberSession(options)
   }
 
   function applyMembership () {

@@ -11,7 +11,8 @@ function findSwitchEvent (take, { slot, touchUs, nowUs }) {
   // A request that is dated before the last switch follows it, so that the edit ends on the angle that the tally shows.
   const orderedFrame = touchFrame < lastSwitch?.atFrame ? lastSwitch.atFrame + 1 : touchFrame
   const atFrame = Math.min(orderedFrame, getTakeFrame(header, nowUs))
-  const isReverted = lastSwitch?.atFrame === atFrame && slot === getOnAirSlot({ header, lastSwitch: lastSwitch.previous })
+  const isReverted = lastSwitch?.atFrame === atFrame &&
+    slot === getOnAirSlot({ header, lastSwitch: lastSwitch.previous })
   return isReverted ? { type: 'undo', atFrame } : { type: 'switch', atFrame, slot }
 }
 

@@ -3,7 +3,7 @@ import { formatCount, formatDuration, formatMinutes } from './format.js'
 const ACTION_LABELS = { start: 'Roll', stop: 'Cut', marker: 'Mark' }
 
 export const SESSION_TEXTS = {
-  'session/no-cameras': { tone: 'info', title: 'No camera is connected', message: 'Pair a camera, or bring one closer.' },
+  'session/no-cameras': { tone: 'info', title: 'No camera is connected', message: 'Add one, or bring one closer.' },
   'session/lead-locked': {
     title: 'Lead Camera needs Pro',
     message: 'Your recordings are kept. Get Pro in Settings, or shoot with the Deck and one camera.'
@@ -93,9 +93,9 @@ export const SESSION_TEXTS = {
   }),
   'session/not-confirmed': ({ action }) => ({
     title: 'Not confirmed',
-    message: `${ACTION_LABELS[action]} got no answer in time, and will not happen later. Move closer and check the take.`
+    message: `${ACTION_LABELS[action]} got no answer, and will not happen later. Move closer and check the take.`
   }),
   'session/not-synced': { title: 'Not connected yet', message: 'Wait for the Lead or Deck, then try again.' },
   'session/not-rolling': { tone: 'info', title: 'No take is rolling', message: 'Roll first, then mark.' },
-  'session/fps-locked': { tone: 'info', title: 'The frame rate is fixed during a take', message: 'Change it after Cut.' }
+  'session/fps-locked': { tone: 'info', title: 'The frame rate is locked', message: 'Change it after Cut.' }
 }

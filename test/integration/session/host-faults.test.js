@@ -115,7 +115,9 @@ test('a host killed before it stored the stopped Take completes it at start-up',
 test('a journal that cannot be written is reported, and no shorter copy replaces the Take record', async (context) => {
   const shoot = await setUpRollingShoot(context, DECK)
   const { time, host, cameras } = shoot
-  context.mock.method(host.services.mediaStore, 'append', async () => { throw new AppError('storage/write-failed', 'EIO') })
+  context.mock.method(host.services.mediaStore, 'append', async (path) => {
+    throw new AppError('storage/write-failed', `path ${path} is not writable`)
+  })
   await switchAngle(shoot, 2)
   for (const { services } of cameras) services.link.setInRange(false)
   await switchAngle(shoot, 3)

@@ -83,7 +83,8 @@ test('a solo take ends when its storage runs out', async (context) => {
 test('the host shows which cameras confirmed recording, and alerts for one that has not', async (context) => {
   const cameras = [900, 4000].map((startDelayMs) => ({ cameraOptions: { startDelayMs } }))
   const { time, host } = await setUpRollingShoot(context, { cameras })
-  assert.deepEqual(host.select(selectCameras).map((camera) => camera.recordingState), ['recording', 'recording', 'starting'])
+  const recordingStates = host.select(selectCameras).map((camera) => camera.recordingState)
+  assert.deepEqual(recordingStates, ['recording', 'recording', 'starting'])
   assert.deepEqual(host.select(selectAlerts), [])
 
   await time.advanceClock(500)

@@ -8,7 +8,7 @@ import { simulateShoot } from './simulation/simulate-shoot.js'
 const shootCount = Number(process.env.SHOOT_COUNT ?? 100)
 const firstSeed = Number(process.env.FIRST_SHOOT_SEED ?? 1)
 
-test(`${shootCount} faulty shoots keep every switch, marker and proxy, and leave no camera recording`, async (context) => {
+test(`${shootCount} faulty shoots keep every switch, marker and proxy, and stop every camera`, async (context) => {
   assert.ok(Number.isInteger(shootCount) && shootCount > 0, `SHOOT_COUNT ${shootCount} is not a positive integer`)
   assert.ok(Number.isInteger(firstSeed), `FIRST_SHOOT_SEED ${firstSeed} is not an integer`)
   const totals = { switchCount: 0, markerCount: 0, clipCount: 0 }

@@ -44,7 +44,7 @@ test('a free Deck take lasts exactly 180 s, although Pro is bought during it', a
   assert.deepEqual([durationMs, frameCount], [180_000, 5400])
 })
 
-test('a restarted camera stops at the limit without its host, and so does the host when it returns', async (context) => {
+test('a restarted camera stops at the limit without its host, and so does the returning host', async (context) => {
   const shoot = await setUpRollingShoot(context, FREE_DECK)
   const { time, host, camera } = shoot
   host.killApp()

@@ -20,7 +20,8 @@ function setUpStore () {
     notices: { reportError: ({ code }) => errorCodes.push(code) },
     getPath: () => PATH
   })
-  return { mediaStore, errorCodes, journal: journalStore.createJournal(TAKE_ID), loadJournal: () => journalStore.loadJournal(TAKE_ID) }
+  const loadJournal = () => journalStore.loadJournal(TAKE_ID)
+  return { mediaStore, errorCodes, journal: journalStore.createJournal(TAKE_ID), loadJournal }
 }
 
 test('a file cut at any byte keeps its whole lines and accepts the rest again', async () => {

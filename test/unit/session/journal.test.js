@@ -41,7 +41,9 @@ test('a repeated batch and a batch after a gap change nothing', () => {
   const [source, copy] = [createTestJournal(), createTestJournal()]
   const batches = [START_EVENT, createSwitchEvent(1), createSwitchEvent(2)].map(source.appendEvent)
 
-  assert.deepEqual([1, 0, 0, 2, 1, 2].map((index) => copy.mergeBatch(batches[index])), [false, true, false, false, true, true])
+  const results = [1, 0, 0, 2, 1, 2].map((index) => copy.mergeBatch(batches[index]))
+
+  assert.deepEqual(results, [false, true, false, false, true, true])
   assert.deepEqual(copy.getTake(), source.getTake())
 })
 
@@ -66,7 +68,8 @@ test('events that cannot form a take are refused whole', () => {
   ]
   for (const events of invalidEventLists) {
     const journal = createTestJournal()
-    assert.throws(() => journal.mergeBatch({ segmentId: 0, startIndex: 0, events }), { code: 'session/invalid-journal' })
+    const batch = { segmentId: 0, startIndex: 0, events }
+    assert.throws(() => journal.mergeBatch(batch), { code: 'session/invalid-journal' })
     assert.equal(journal.getTake(), null)
   }
 })

@@ -21,7 +21,8 @@ export function createShootOracle ({ time }) {
   async function assertClip ({ host, take, clip }) {
     const { mediaStore } = host.services
     const label = `take ${take.number}, slot ${clip.slot}, clip ${clip.id}`
-    assert.equal(await hashFile(mediaStore, clip.proxyPath), proxyHashes.get(getProxyPath(clip.proxyId)), `${label}: bytes`)
+    const expectedHash = proxyHashes.get(getProxyPath(clip.proxyId))
+    assert.equal(await hashFile(mediaStore, clip.proxyPath), expectedHash, `${label}: SHA-256 differs`)
     const { firstFrameTrueUs } = await readFakeMedia(mediaStore, clip.proxyPath)
     const errorMs = clip.offsetMs - (firstFrameTrueUs - expectedTakes.get(take.id).startTrueUs) / 1000
     assert.ok(Math.abs(errorMs) < 1000 / take.fps, `${label}: offsetMs is off by ${errorMs}`)
@@ -29,7 +30,8 @@ export function createShootOracle ({ time }) {
 
   function assertClipsCollected (take, devices) {
     const expectedIds = devices.flatMap((device) => device.select(selectAllRecordings))
-      .filter(({ take: { id }, status, offsetMs }) => id === take.id && status !== 'damaged' && offsetMs < take.durationMs)
+      .filter((recording) => recording.take.id === take.id)
+      .filter(({ status, offsetMs }) => status !== 'damaged' && offsetMs < take.durationMs)
       .map(({ id }) => id)
     const missingIds = expectedIds.filter((id) => !take.clips.some((clip) => clip.id === id))
     assert.deepEqual(missingIds, [], `take ${take.number} lacks clips ${missingIds}`)
@@ -51,11 +53,12 @@ export function createShootOracle ({ time }) {
     observeSwitches (host, runAction) {
       const previousSwitches = host.select(selectSwitches)
       runAction()
+      const switches = host.select(selectSwitches)
       const expected = getExpectedTake(host)?.switches
       const subtractSwitches = (left, right) =>
         left.filter(({ atFrame, slot }) => !right.some((other) => other.atFrame === atFrame && other.slot === slot))
-      for (const { atFrame } of subtractSwitches(previousSwitches, host.select(selectSwitches))) expected.delete(atFrame)
-      for (const entry of subtractSwitches(host.select(selectSwitches), previousSwitches)) expected.set(entry.atFrame, entry)
+      for (const { atFrame } of subtractSwitches(previousSwitches, switches)) expected.delete(atFrame)
+      for (const entry of subtractSwitches(switches, previousSwitches)) expected.set(entry.atFrame, entry)
     },
 
     async observeProxy (mediaStore, proxyPath) { proxyHashes.set(proxyPath, await hashFile(mediaStore, proxyPath)) },

@@ -67,7 +67,9 @@ export function createShootSteps ({ random, oracle, host, devices }) {
 
   return {
     endFaults,
-    runRandomStep: () =>
-      !host.select(selectIsRolling) && random.getBoolean(0.3) ? pressButton('startTake') : random.pickItem(weightedSteps)()
+    runRandomStep () {
+      const startsTake = !host.select(selectIsRolling) && random.getBoolean(0.3)
+      return startsTake ? pressButton('startTake') : random.pickItem(weightedSteps)()
+    }
   }
 }

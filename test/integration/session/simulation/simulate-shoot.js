@@ -4,7 +4,7 @@
 import assert from 'node:assert/strict'
 
 import { waitForDelay } from '#core/common/timers.js'
-import { selectIsRolling } from '#core/session/session-selectors.js'
+import { selectCommandStatus, selectIsRolling } from '#core/session/session-selectors.js'
 import { selectAllTakes } from '#core/takes/takes-slice.js'
 import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
 import { selectUnsentRecordings } from '#core/transfers/outgoing-clips.js'
@@ -40,7 +40,7 @@ function delayRecordWrites ({ services: { clock, keyValueStore } }, delayMs) {
 }
 
 const isIdle = (device) => !device.select(selectIsRolling) && !device.services.camera.isRecording() &&
-  device.select(selectUnsentRecordings).length === 0
+  device.select(selectUnsentRecordings).length === 0 && device.select(selectCommandStatus)?.status !== 'pending'
 
 /** Resolves to the counts of what was checked, or rejects with the violated invariant. */
 export async function simulateShoot (seed) {

@@ -2,8 +2,7 @@
 // camera that restarted or slept out of range can still place a new clip on the take.
 
 import { createDisposer } from '#core/common/disposer.js'
-
-import { createAnchoredClock } from './anchored-clock.js'
+import { createAnchoredClock } from '#core/session/anchored-clock.js'
 
 /**
  * @param {import('./anchored-clock.js').TimeAnchor | null} options.anchor Null for a session that the host has just

@@ -9,11 +9,11 @@ import { selectLocalDevice } from '#core/devices/devices-slice.js'
 import { selectTier } from '#core/entitlement/entitlement-slice.js'
 import { selectMembers } from '#core/membership/membership-slice.js'
 import { selectActiveRecording } from '#core/recordings/recordings-slice.js'
+import { convertBytesToMB, IDLE_RECORDING_STATUS, readCameraStatus, UNKNOWN_CAMERA_STATUS } from '#core/session/camera-status.js'
+import { selectRollingTake, selectSessionPreferences, selectSharedState } from '#core/session/session-selectors.js'
 import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
 
-import { convertBytesToMB, IDLE_RECORDING_STATUS, readCameraStatus, UNKNOWN_CAMERA_STATUS } from './camera-status.js'
 import { createConfirmationTimers } from './confirmation-timers.js'
-import { selectRollingTake, selectSessionPreferences, selectSharedState } from './session-selectors.js'
 import { createStatePublisher } from './state-publisher.js'
 
 // For the inputs that have no change event, such as a connection falling silent.

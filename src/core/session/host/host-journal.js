@@ -5,9 +5,8 @@ import { AppError } from '#core/common/app-error.js'
 import { createDisposer } from '#core/common/disposer.js'
 import { isTakeRolling } from '#core/journal/take-state.js'
 import { isHostRole } from '#core/membership/roles.js'
-
-import { selectSharedState } from './session-selectors.js'
-import { sessionSlice } from './session-slice.js'
+import { selectSharedState } from '#core/session/session-selectors.js'
+import { sessionSlice } from '#core/session/session-slice.js'
 
 const { updateSession } = sessionSlice.actions
 

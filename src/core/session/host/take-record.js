@@ -3,14 +3,15 @@
 
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { isTakeRolling, listSwitches } from '#core/journal/take-state.js'
+import { selectTakeState } from '#core/session/session-selectors.js'
 import { convertFrameToUs, convertUsToFrame } from '#core/timecode/frame-rate.js'
-
-import { selectTakeState } from './session-selectors.js'
 
 /** Idempotent. */
 export function createTakeRecord (takes, { header, cameras }) {
   const { id, sessionId, number, createdAt, hostRole, fps, orientation, startTC, initialSlot } = header
-  return takes.createTake({ id, sessionId, number, createdAt, hostRole, fps, orientation, startTC, initialSlot, cameras })
+  return takes.createTake({
+    id, sessionId, number, createdAt, hostRole, fps, orientation, startTC, initialSlot, cameras
+  })
 }
 
 function mergeCameras (recordCameras, cameras) {

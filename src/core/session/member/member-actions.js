@@ -3,10 +3,9 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { createUuid } from '#core/common/uuid.js'
-
-import { selectRecordedTake } from './local-recording.js'
-import { selectCommandStatus, selectCurrentTake, selectIsLocallyStopped, selectIsRolling } from './session-selectors.js'
-import { sessionSlice } from './session-slice.js'
+import { selectRecordedTake } from '#core/session/local-recording.js'
+import { selectCommandStatus, selectCurrentTake, selectIsLocallyStopped, selectIsRolling } from '#core/session/session-selectors.js'
+import { sessionSlice } from '#core/session/session-slice.js'
 
 const DEADLINE_MS = 2000
 const TIMEOUT_MS = DEADLINE_MS + 500

@@ -5,8 +5,7 @@
 import { createDisposer } from '#core/common/disposer.js'
 import { scheduleInterval } from '#core/common/timers.js'
 import { isHostRole } from '#core/membership/roles.js'
-
-import { createAnchoredClock } from './anchored-clock.js'
+import { createAnchoredClock } from '#core/session/anchored-clock.js'
 
 const QUERY_INTERVAL_MS = 50
 const MAX_QUERY_COUNT = 40

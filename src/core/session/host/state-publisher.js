@@ -1,9 +1,9 @@
 // Replicates the host's shared state. A change goes out at once as a patch on the previous revision, and a member that
 // keeps reporting another revision gets the whole state, so every member converges after any loss.
 
-import { selectSharedState } from './session-selectors.js'
-import { sessionSlice } from './session-slice.js'
-import { createStatePatch } from './state-patch.js'
+import { selectSharedState } from '#core/session/session-selectors.js'
+import { sessionSlice } from '#core/session/session-slice.js'
+import { createStatePatch } from '#core/session/state-patch.js'
 
 export function createStatePublisher ({ store, hub }) {
   const staleRevisions = new Map()

@@ -3,9 +3,9 @@
 
 import { createSerialQueue } from '#core/common/serial-queue.js'
 import { computeStopUs, isTakeRolling } from '#core/journal/take-state.js'
+import { selectCurrentTake } from '#core/session/session-selectors.js'
 import { selectAllTakes, selectTakeById } from '#core/takes/takes-slice.js'
 
-import { selectCurrentTake } from './session-selectors.js'
 import { createTakeRecord, listRecordEvents, updateTakeRecord } from './take-record.js'
 
 const MAX_PENDING_TASK_COUNT = 64
@@ -60,7 +60,8 @@ export function createPastTakes ({ store, services: { clock }, hub, notices, tak
     },
 
     /** `adoptJournal(journal)` returns true if it has resumed a take of which this host had no record. */
-    synchronizeCopy: ({ deviceId, takeId, versionVector, adoptJournal }) => enqueueMemberTask(takeId, async (journal) => {
+    synchronizeCopy: (request) => enqueueMemberTask(request.takeId, async (journal) => {
+      const { deviceId, takeId, versionVector, adoptJournal } = request
       if (!await takes.isTakeDeleted(takeId)) {
         if (journal.isBehind(versionVector)) {
           return hub.sendMessage(deviceId, 'session/events-request', journal.getVersion())

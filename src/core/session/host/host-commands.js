@@ -20,7 +20,7 @@ export function acceptMemberCommands ({ hub, session, time, hostJournal, actions
       assertCurrent('sessionId', body.sessionId, session.id)
       const nowUs = time.getNowUs()
       if (nowUs > body.deadlineUs) {
-        throw new AppError('session/command-expired', `${type} arrived at ${nowUs}, after deadlineUs ${body.deadlineUs}`)
+        throw new AppError('session/command-expired', `${type} at ${nowUs} is past deadlineUs ${body.deadlineUs}`)
       }
       applyCommand(body)
       await hostJournal.flushEvents()

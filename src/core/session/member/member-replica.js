@@ -6,10 +6,9 @@ import { findSchemaViolation } from '#core/common/schema.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { scheduleInterval } from '#core/common/timers.js'
 import { selectActiveRecording } from '#core/recordings/recordings-slice.js'
-
-import { MAX_REPORTED_JOURNALS, SHARED_STATE_SCHEMA } from './session-message-types.js'
-import { selectSharedState } from './session-selectors.js'
-import { applyStatePatch } from './state-patch.js'
+import { MAX_REPORTED_JOURNALS, SHARED_STATE_SCHEMA } from '#core/session/session-message-types.js'
+import { selectSharedState } from '#core/session/session-selectors.js'
+import { applyStatePatch } from '#core/session/state-patch.js'
 
 const REPORT_INTERVAL_MS = 500
 

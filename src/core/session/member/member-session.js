@@ -3,15 +3,15 @@
 
 import { createDisposer } from '#core/common/disposer.js'
 import { getLimitUs, isTakeRolling } from '#core/journal/take-state.js'
+import { readCameraStatus } from '#core/session/camera-status.js'
+import { followTakeRecording } from '#core/session/local-recording.js'
+import { maintainCheckpoint } from '#core/session/session-checkpoint.js'
+import { sessionSlice } from '#core/session/session-slice.js'
+import { watchTakeLimit } from '#core/session/take-limit.js'
 
-import { readCameraStatus } from './camera-status.js'
-import { followTakeRecording } from './local-recording.js'
 import { createMemberActions } from './member-actions.js'
 import { startMemberReplica } from './member-replica.js'
 import { createMemberTime } from './member-time.js'
-import { maintainCheckpoint } from './session-checkpoint.js'
-import { sessionSlice } from './session-slice.js'
-import { watchTakeLimit } from './take-limit.js'
 
 const { updateSession } = sessionSlice.actions
 
@@ -66,5 +66,6 @@ export function startMemberSession ({ checkpoint, ...dependencies }) {
   )
 
   const getTime = () => time
-  return { ...createMemberActions({ ...dependencies, getSession: () => session, getTime }), getTime, dispose: disposer.dispose }
+  const actions = createMemberActions({ ...dependencies, getSession: () => session, getTime })
+  return { ...actions, getTime, dispose: disposer.dispose }
 }

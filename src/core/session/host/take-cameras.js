@@ -4,8 +4,7 @@
 import { createDisposer } from '#core/common/disposer.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { selectMembers } from '#core/membership/membership-slice.js'
-
-import { selectIsRolling } from './session-selectors.js'
+import { selectIsRolling } from '#core/session/session-selectors.js'
 
 function findChangedCamera (cameras, members) {
   const isConnected = ({ deviceId }) =>
@@ -33,8 +32,8 @@ export function trackTakeCameras ({ store, notices, hostJournal }) {
   function handleMembersChange (members, previousMembers) {
     if (!selectIsRolling(store.getState())) return
     recordCameraChanges()
-    for (const { deviceId, slot, name, connection } of previousMembers) {
-      const hasLeft = connection === 'connected' && members.every((member) => member.deviceId !== deviceId)
+    for (const { deviceId, slot, name } of previousMembers) {
+      const hasLeft = members.every((member) => member.deviceId !== deviceId)
       if (hasLeft && slot !== null) notices.showNotice('session/camera-left', { slot, name })
     }
   }

@@ -8,10 +8,9 @@ import { createUuid } from '#core/common/uuid.js'
 import { getTierLimits } from '#core/entitlement/tier-limits.js'
 import { computeStopUs, isTakeRolling } from '#core/journal/take-state.js'
 import { selectRecordingBlocker } from '#core/recordings/recording-policy.js'
-
-import { findStartRefusal } from './session-problems.js'
-import { selectCameras } from './session-selectors.js'
-import { convertSessionUsToTimecodeFrame } from './session-timecode.js'
+import { findStartRefusal } from '#core/session/session-problems.js'
+import { selectCameras } from '#core/session/session-selectors.js'
+import { convertSessionUsToTimecodeFrame } from '#core/session/session-timecode.js'
 
 const START_DELAY_US = 500_000
 // Phones that hear one word date it within this time of each other.
@@ -60,7 +59,8 @@ export function createHostActions ({ store, services: { clock, crypto }, time, h
   }
 
   function stopTake () {
-    if (isTakeRolling(getTake())) appendEvent({ type: 'stop', stopUs: computeStopUs(getTake().header, time.getNowUs()) })
+    if (!isTakeRolling(getTake())) return
+    appendEvent({ type: 'stop', stopUs: computeStopUs(getTake().header, time.getNowUs()) })
   }
 
   return {
