@@ -9,7 +9,9 @@ import { selectLocalDevice } from '#core/devices/devices-slice.js'
 import { selectTier } from '#core/entitlement/entitlement-slice.js'
 import { selectMembers } from '#core/membership/membership-slice.js'
 import { selectActiveRecording } from '#core/recordings/recordings-slice.js'
-import { convertBytesToMB, IDLE_RECORDING_STATUS, readCameraStatus, UNKNOWN_CAMERA_STATUS } from '#core/session/camera-status.js'
+import {
+  convertBytesToMB, IDLE_RECORDING_STATUS, readCameraStatus, UNKNOWN_CAMERA_STATUS
+} from '#core/session/camera-status.js'
 import { selectRollingTake, selectSessionPreferences, selectSharedState } from '#core/session/session-selectors.js'
 import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
 
