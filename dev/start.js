@@ -1,4 +1,4 @@
-// `npm run dev [-- --port 5173] [-- --no-open]`: serves the simulator and its link relay on loopback.
+// `npm run dev -- [--port 5173] [--no-open]`: serves the simulator and its link relay on loopback.
 
 import { fileURLToPath } from 'node:url'
 import { parseArgs } from 'node:util'
@@ -7,12 +7,12 @@ import { createServer } from 'vite'
 
 import { attachLinkRelay } from './relay/link-relay.js'
 
-const USAGE = 'usage: npm run dev -- [--port <0-65535>] [--no-open]'
+const USAGE = 'usage: npm run dev -- [--port <1-65535>] [--no-open]'
 
 function parseOptions () {
   const { values } = parseArgs({ options: { port: { type: 'string', default: '5173' }, 'no-open': { type: 'boolean' } } })
-  if (!/^\d+$/.test(values.port) || Number(values.port) > 65535) {
-    throw new RangeError(`port ${JSON.stringify(values.port)} is not an integer from 0 to 65535`)
+  if (!/^[1-9]\d*$/.test(values.port) || Number(values.port) > 65535) {
+    throw new RangeError(`port ${JSON.stringify(values.port)} is not an integer from 1 to 65535`)
   }
   return { port: Number(values.port), open: !values['no-open'] && Boolean(process.stdout.isTTY) }
 }

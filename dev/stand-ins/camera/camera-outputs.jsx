@@ -4,6 +4,8 @@ import { useCallback } from 'react'
 import { View } from 'react-native'
 
 const CANVAS_STYLE = 'position: absolute; width: 100%; height: 100%; object-fit: contain'
+// Compositing four viewfinders costs about as much as encoding them, so a small machine shows every second frame.
+const VIEWFINDER_FPS = navigator.hardwareConcurrency > 4 ? 30 : 15
 
 export function createCameraOutputs ({ addOutput }) {
   // The worker draws on the canvas, so the viewfinder costs the page's thread nothing.
@@ -11,7 +13,7 @@ export function createCameraOutputs ({ addOutput }) {
     const attachCanvas = useCallback((element) => {
       const canvas = element.appendChild(document.createElement('canvas'))
       canvas.style.cssText = CANVAS_STYLE
-      const removeOutput = addOutput({ kind: 'view', canvas: canvas.transferControlToOffscreen() })
+      const removeOutput = addOutput({ kind: 'view', fps: VIEWFINDER_FPS, canvas: canvas.transferControlToOffscreen() })
       return () => {
         removeOutput()
         canvas.remove()
@@ -29,7 +31,7 @@ export function createCameraOutputs ({ addOutput }) {
       rotationDegrees: 0,
       release: () => resolve(bitmap.close())
     }))
-    return addOutput({ kind: 'monitor' }, deliverBitmap, (bitmap) => bitmap.close())
+    return addOutput({ kind: 'monitor', fps: VIEWFINDER_FPS }, deliverBitmap, (bitmap) => bitmap.close())
   }
 
   return {

@@ -13,14 +13,10 @@ function createViewOutput ({ canvas }) {
   }
 }
 
-function createPreviewOutput ({ maxEdgePx, fps, quality }, listener) {
+function createPreviewOutput ({ maxEdgePx, quality }, listener) {
   const context = createContext(1, 1)
-  let lastIntervalIndex = null
 
   return async function sendPreview (picture, capturedAtUs) {
-    const intervalIndex = Math.floor(capturedAtUs * fps / 1e6)
-    if (intervalIndex === lastIntervalIndex) return
-    lastIntervalIndex = intervalIndex
     const scale = Math.min(1, maxEdgePx / Math.max(picture.width, picture.height))
     const size = { width: Math.round(picture.width * scale), height: Math.round(picture.height * scale) }
     resizeCanvas(context.canvas, size)
@@ -41,13 +37,17 @@ const OUTPUT_FACTORIES = { view: createViewOutput, preview: createPreviewOutput,
 export function createFrameOutput (options, listener) {
   const sendFrame = OUTPUT_FACTORIES[options.kind](options, listener)
   let isBusy = false
+  let lastIntervalIndex = null
 
   return {
-    async deliverFrame (picture, capturedAtUs) {
-      if (isBusy) return
+    /** Calls `getPicture` only if a frame is due at `options.fps`. */
+    async deliverFrame (getPicture, capturedAtUs) {
+      const intervalIndex = Math.floor(capturedAtUs * options.fps / 1e6)
+      if (isBusy || intervalIndex === lastIntervalIndex) return
+      lastIntervalIndex = intervalIndex
       isBusy = true
       try {
-        await sendFrame(picture, capturedAtUs)
+        await sendFrame(getPicture(), capturedAtUs)
       } finally {
         isBusy = false
       }

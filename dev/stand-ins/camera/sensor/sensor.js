@@ -57,8 +57,9 @@ export function createSensor ({ phoneNumber, timing }) {
       recordedCanvas = await recording?.addFrame({ frameIndex, capturedAtUs, renderFrame: () => renderFrame(frameIndex, 'file') })
     }
     if (firstIndex > lastIndex) return
-    const picture = (state.settings.colour === 'SDR' && recordedCanvas) || renderFrame(lastIndex, 'monitor')
-    for (const output of outputs.values()) output.deliverFrame?.(picture, getFrameUs(lastIndex))
+    let picture = state.settings.colour === 'SDR' ? recordedCanvas : null
+    const getPicture = () => (picture ??= renderFrame(lastIndex, 'monitor'))
+    for (const output of outputs.values()) output.deliverFrame?.(getPicture, getFrameUs(lastIndex))
   }
 
   async function captureInterval (fromUs, toUs) {

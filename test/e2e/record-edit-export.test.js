@@ -1,0 +1,142 @@
+// The main job through the UI on four phones: pair, roll, switch, cut, collect, edit, export. Each step continues the
+// one before it, and the exported file stays in test-results/.
+
+import assert from 'node:assert/strict'
+import { rm } from 'node:fs/promises'
+import { after, before, describe, test } from 'node:test'
+import { fileURLToPath } from 'node:url'
+
+import { openSimulator } from './support/simulator.js'
+import { measureMicrophoneGains, probeStreams, readFrameStrips } from './support/video-probe.js'
+
+const EXPORT_PATH = fileURLToPath(new URL('../../test-results/record-edit-export/export.mp4', import.meta.url))
+const SEGMENT_DURATION_US = 800_000
+const EXPORT_TIMEOUT_MS = 180_000
+
+async function pairCamera (lead, camera) {
+  await lead.pressButton(new RegExp(`^Camera ${camera.number},.*empty$`))
+  await camera.pressButton(/^Camera/)
+  await camera.pressButton('Join a shoot')
+  await camera.pressButton(/^Phone 1, host code/)
+  for (const phone of [camera, lead]) await phone.pressButton('Confirm')
+  await camera.waitForText('In sync')
+}
+
+/** Waits until the take is SEGMENT_DURATION_US longer than it is now. */
+async function recordSegment (lead) {
+  const elapsedUs = await lead.evaluateApp(({ runtime }) => runtime.controllers.session.getElapsedUs())
+  await lead.getFrame().waitForFunction(
+    (targetUs) => window.app.runtime.controllers.session.getElapsedUs() >= targetUs,
+    Math.max(0, elapsedUs) + SEGMENT_DURATION_US
+  )
+}
+
+const getTake = async (phone) => Object.values((await phone.getState()).takes.entities)[0]
+const getLane = (phone) => phone.screen.getByRole('group', { name: 'Angles' })
+const getSegment = (phone, slot) => getLane(phone).getByRole('img', { name: `Camera ${slot},` })
+
+async function assertLaneSlots (phone, expectedSlots) {
+  for (const slot of expectedSlots) await getSegment(phone, slot).waitFor()
+  const labels = await getLane(phone).getByRole('img').evaluateAll((segments) => segments.map(({ ariaLabel }) => ariaLabel))
+  assert.deepEqual(labels.map((label) => Number(label.match(/\d/))), expectedSlots)
+}
+
+describe('record, edit and export', () => {
+  let simulator, lead, cameras, take
+
+  before(async () => {
+    await rm(EXPORT_PATH, { force: true })
+    // Phone 4 makes its proxy after the stop, so that both proxy paths reach the export.
+    const phones = [true, true, true, false].map((hasLiveProxy) => ({ isLandscape: true, hasLiveProxy }))
+    simulator = await openSimulator({ phones })
+    ;[lead, ...cameras] = simulator.phones
+  })
+  after(() => simulator?.close())
+
+  test('three cameras pair with the Lead', async () => {
+    await lead.pressButton(/^Lead Camera/)
+    for (const camera of cameras) await pairCamera(lead, camera)
+    const { members } = (await lead.getState()).membership
+    assert.deepEqual(members.map(({ slot, name }) => [slot, name]), [1, 2, 3, 4].map((slot) => [slot, `Phone ${slot}`]))
+  })
+
+  test('check 5: tap 2, then 3, then Cut, and the Editor shows two switch segments once the proxies arrive', async () => {
+    await lead.pressButton('Roll')
+    for (const buttonName of [/^Camera 2,/, /^Camera 3,/, 'Cut']) {
+      await recordSegment(lead)
+      await lead.pressButton(buttonName)
+    }
+    await lead.pressButton('Edit take 1')
+    await lead.waitForText('2 switches')
+    await assertLaneSlots(lead, [1, 2, 3])
+
+    take = await getTake(lead)
+    assert.deepEqual(take.switches.map(({ slot }) => slot), [2, 3])
+    const startFrames = take.clips.map(({ offsetMs }) => Math.floor(offsetMs * take.fps / 1000))
+    assert.equal(new Set(startFrames).size, 4, `the cameras started at frames ${startFrames}`)
+  })
+
+  test('the Editor re-switches the last segment, and undoes a deletion', async () => {
+    await getSegment(lead, 3).click({ force: true })
+    await lead.pressButton(/^Switch to camera 4/)
+    await assertLaneSlots(lead, [1, 2, 3, 4])
+    await getSegment(lead, 2).click({ force: true })
+    await lead.pressButton('Delete')
+    await getSegment(lead, 2).waitFor({ state: 'detached' })
+    await lead.pressButton('Undo')
+    await assertLaneSlots(lead, [1, 2, 3, 4])
+    take = await getTake(lead)
+  })
+
+  test('the export is 1920×1080 with sound, and plays in the photo library', async () => {
+    await lead.pressButton('Export')
+    await lead.screen.getByText('Saved to your photo library').waitFor({ timeout: EXPORT_TIMEOUT_MS })
+    await simulator.downloadLibraryItem(EXPORT_PATH)
+
+    const { video, audio } = probeStreams(EXPORT_PATH)
+    assert.deepEqual([video.codec_name, video.width, video.height], ['h264', 1920, 1080])
+    assert.ok(Math.abs(audio.duration - video.duration) < 1 / take.fps, `audio ${audio.duration} s, video ${video.duration} s`)
+    const gains = measureMicrophoneGains(EXPORT_PATH, { startSeconds: 0, endSeconds: video.duration })
+    assert.deepEqual(gains.map(Math.round), [1, 0, 0, 0])
+
+    await simulator.page.getByRole('button', { name: 'Photo library' }).click()
+    await simulator.page.locator('video').evaluate((player) => player.play())
+    await simulator.page.waitForFunction(() => document.querySelector('video').currentTime > 0)
+  })
+
+  test('every frame shows the slot that the edit names', () => {
+    const slotChanges = [...take.switches, { atFrame: take.edits[0].startFrame, slot: 4 }]
+    const expectedSlots = Array.from({ length: take.frameCount }, (_, frame) =>
+      slotChanges.findLast(({ atFrame }) => atFrame <= frame)?.slot ?? take.initialSlot)
+    // The edit omits frames for which no camera has a picture, which the sensors' phases can leave at either end.
+    const startFrame = Math.round(Math.min(...take.clips.map(({ offsetMs }) => offsetMs)) * take.fps / 1000)
+    const slots = readFrameStrips(EXPORT_PATH).map((strip) => strip?.slot)
+    assert.deepEqual(slots, expectedSlots.slice(startFrame, startFrame + slots.length))
+    assert.ok(startFrame + slots.length >= take.frameCount - 1, `${slots.length} of ${take.frameCount} frames were exported`)
+  })
+
+  test('scene time is continuous within one frame across each switch', () => {
+    const frameMs = 1000 / take.fps
+    const strips = readFrameStrips(EXPORT_PATH)
+    strips.slice(1).forEach(({ slot, sceneMs }, previousFrame) => {
+      const errorMs = sceneMs - strips[previousFrame].sceneMs - frameMs
+      const toleranceMs = slot === strips[previousFrame].slot ? 1 : frameMs
+      assert.ok(Math.abs(errorMs) <= toleranceMs, `frame ${previousFrame + 1} of slot ${slot} is ${errorMs} ms off`)
+    })
+  })
+
+  test('restarting the app, then the page, keeps the devices, the take, its edit and its video', async () => {
+    for (const restart of [lead.restartApp, simulator.reloadPage]) {
+      await restart()
+      await lead.screen.getByRole('tab', { name: 'Settings' }).click()
+      await lead.pressButton(/^Devices/)
+      for (const { number } of cameras) await lead.waitForText(`Phone ${number}`)
+      await lead.pressButton('Back')
+      await lead.screen.getByRole('tab', { name: 'Editor' }).click()
+      await lead.pressButton(/^Take 1/)
+      await assertLaneSlots(lead, [1, 2, 3, 4])
+      await lead.getFrame().waitForFunction(() => document.querySelector('video')?.videoWidth > 0)
+      await simulator.page.getByRole('button', { name: 'Photo library (1)' }).waitFor()
+    }
+  })
+})
