@@ -46,9 +46,12 @@ export function createSimulatedRadios ({ time, ble, wifi }) {
     listApps: () => phones.map(({ app }) => app).filter(({ isRunning }) => isRunning)
   }
 
-  const disconnectGattLinks = (predicate) => [...medium.gattLinks.values()].filter(predicate).forEach(({ disconnect }) => disconnect())
+  const disconnectGattLinks = (predicate) =>
+    [...medium.gattLinks.values()].filter(predicate).forEach(({ disconnect }) => disconnect())
 
-  function addPhone ({ clock = time.createClock(), system = createFakeSystem(), logger = createFakeLogger(), ...options } = {}) {
+  function addPhone ({
+    clock = time.createClock(), system = createFakeSystem(), logger = createFakeLogger(), ...options
+  } = {}) {
     const device = { ...DEVICE_DEFAULTS, ...options, id: medium.createId('device') }
     const phone = {
       device,
@@ -88,7 +91,7 @@ export function createSimulatedRadios ({ time, ble, wifi }) {
         device.bluetoothState = state
         phone.app.scanResult = null
         phone.app.emitEvent('bluetoothState', state)
-        disconnectGattLinks(({ centralApp, peripheralApp }) => [centralApp.device, peripheralApp.device].includes(device))
+        disconnectGattLinks((gattLink) => [gattLink.centralApp.device, gattLink.peripheralApp.device].includes(device))
       },
 
       setWifiOn (isWifiOn) {

@@ -61,7 +61,8 @@ export function testLinkContract (linkName, createLinks) {
     await waitForPromise(Promise.all([hostLink.requestPermissions(), joinerLink.requestPermissions()]))
     const [accepted, peers] = [createCallRecorder(), createCallRecorder()]
     const onError = assert.ifError
-    const advertiser = hostLink.advertise({ advertisement: HOST_ADVERTISEMENT, onConnection: accepted.listener, onError })
+    const advertiser =
+      hostLink.advertise({ advertisement: HOST_ADVERTISEMENT, onConnection: accepted.listener, onError })
     cleanups.push(advertiser.stop, joinerLink.discover({ onPeer: peers.listener, onError }).stop)
     const [peer] = await waitForPromise(peers.waitForCall())
 
@@ -141,7 +142,7 @@ export function testLinkContract (linkName, createLinks) {
       await waitForPromise(recordEvent(host.onClose).waitForCall())
     })
 
-    test('a second connection to the same peer works, and outlives the first and the advertisement', async (context) => {
+    test('a second connection to a peer outlives the first and the advertisement', async (context) => {
       const { advertiser, connectPair, waitForPromise } = await discoverHost(context)
       const first = await connectPair()
       const second = await connectPair()

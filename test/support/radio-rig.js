@@ -37,9 +37,11 @@ export async function setUpRadioShoot ({ phones: phoneOptions, router: routerOpt
   }
 
   const rig = createTestRig({ time, seed, createLink })
-  const { host, cameras } = await rig.setUpShoot({ hostRole: 'deck', host: deviceOptions[0], cameras: deviceOptions.slice(1) })
+  const { host, cameras } =
+    await rig.setUpShoot({ hostRole: 'deck', host: deviceOptions[0], cameras: deviceOptions.slice(1) })
   rig.devices.forEach((device, index) => { device.phone = phones[index] })
-  const isOnTransport = (camera, transport) => [getTransport(camera, host), getTransport(host, camera)].every((value) => value === transport)
+  const isOnTransport = (camera, transport) =>
+    [getTransport(camera, host), getTransport(host, camera)].every((value) => value === transport)
   const isRecording = (camera) => camera.getState().recordings.active?.state === 'recording'
 
   return {

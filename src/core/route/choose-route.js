@@ -18,13 +18,15 @@ function listRoutes ({ host, members, group }) {
   const enabledMembers = members.filter(({ isWifiOn }) => isWifiOn)
   const remoteAddresses = partitionAddresses(host.addresses, group).otherAddresses
   const isOnHostNetwork = ({ addresses }) => findReachableAddress({ localAddresses: addresses, remoteAddresses })
-  const ownerIds = [host, ...enabledMembers].filter(({ canCreateGroup }) => canCreateGroup).map(({ deviceId }) => deviceId)
-  const listGroups = (modes) => ownerIds.flatMap((ownerId) => modes.map((mode) => ({ kind: 'group', ownerId, mode })))
+  const owners = [host, ...enabledMembers].filter(({ canCreateGroup }) => canCreateGroup)
+  const canUse5Ghz = devices.every(({ is5GhzSupported }) => is5GhzSupported)
+  const listGroups = (modes) =>
+    owners.flatMap(({ deviceId: ownerId }) => modes.map((mode) => ({ kind: 'group', ownerId, mode })))
 
   return [
     ...remoteAddresses.length > 0 && enabledMembers.every(isOnHostNetwork) ? [{ kind: 'shared-network' }] : [],
     ...devices.every(({ hasPeerToPeer }) => hasPeerToPeer) ? [{ kind: 'peer-to-peer' }] : [],
-    ...listGroups(devices.every(({ is5GhzSupported }) => is5GhzSupported) ? ['direct-5', 'direct-2.4'] : ['direct-2.4']),
+    ...listGroups(canUse5Ghz ? ['direct-5', 'direct-2.4'] : ['direct-2.4']),
     ...listGroups(['hotspot'])
   ]
 }
@@ -49,7 +51,7 @@ function chooseFailedRoute (routes, failures) {
  * @param {RigDevice} rig.host
  * @param {RigDevice[]} rig.members In order of preference as the group's owner.
  * @param {Route | null} rig.currentRoute
- * @param {{ ownerAddress: string } | null} rig.group The current route's group, which is not a shared network.
+ * @param {{ ownerAddress: string } | null} rig.group The latest group, which is not a shared network.
  * @param {RouteFailure[]} rig.failures
  * @returns {Route | null} Null when the devices have no Wi-Fi path in common.
  */

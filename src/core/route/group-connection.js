@@ -11,10 +11,11 @@ import { isOnLink } from './subnet.js'
 // iOS reports a join before association and DHCP, which take 8 to 14 s.
 const ADDRESS_TIMEOUT_MS = 18_000
 const TOLERATED_FAILURE_COUNT = 1
+const DENIED_CODE = 'link/join-denied'
 
 export function createGroupConnection ({ services, localDeviceId, onChange }) {
   const { clock, crypto, link: { wifi } } = services
-  const task = createRetryTask({ services, maxRetryDelayMs: 30_000, finalErrorCode: 'link/join-denied', onFailure: onChange })
+  const task = createRetryTask({ services, maxRetryDelayMs: 30_000, finalErrorCode: DENIED_CODE, onFailure: onChange })
   let currentRoute = null
   let ownedGroup = null
   // Every Wi-Fi Direct group has the same subnet, so an address from before this device's own join is only `assumed`.
@@ -61,19 +62,20 @@ export function createGroupConnection ({ services, localDeviceId, onChange }) {
     const isInGroup = group !== null && addressOrigin !== 'stale' && isOnLink(network.addresses, group.ownerAddress)
     // A join under way outlasts a short drop of the host, because starting again would repeat its prompt.
     const isJoining = group !== null && !isInGroup && (isGroupActive || task.isAttempting())
-    task.setTask(isJoining ? ['join', group.ssid, network.isWifiOn, retryCount] : null, (signal) => joinGroup(options, signal))
+    const key = isJoining ? ['join', group.ssid, network.isWifiOn, retryCount] : null
+    task.setTask(key, (signal) => joinGroup(options, signal))
     const failure = task.getFailure()
-    if (failure?.code === 'link/join-denied') return { problemCode: 'route/join-failed' }
+    if (failure?.code === DENIED_CODE) return { problemCode: 'route/join-failed' }
     if (failure?.count > TOLERATED_FAILURE_COUNT) return { failedStage: 'join', problemCode: 'route/join-failed' }
     return { isInGroup, ...isJoining && { problemCode: 'route/joining' } }
   }
 
   return {
-    /** `isRolling` is a function. Returns `{ isInGroup, ownedGroup, failedStage, problemCode }`. */
-    followPlan ({ route, group, isGroupActive }, { network, retryCount, isRolling }) {
+    /** Returns `{ isInGroup, ownedGroup, failedStage, problemCode }`. */
+    followPlan ({ route, group, isGroupActive }, conditions) {
       changeRoute(route)
       const followRoute = route?.ownerId === localDeviceId ? followAsOwner : followAsClient
-      const state = route?.kind === 'group' && followRoute({ route, group, isGroupActive, network, retryCount, isRolling })
+      const state = route?.kind === 'group' && followRoute({ route, group, isGroupActive, ...conditions })
       return { isInGroup: false, ownedGroup: null, failedStage: null, problemCode: null, ...state }
     },
 

@@ -16,10 +16,11 @@ export function createHostListener ({ services: { link: { wifi }, logger }, memb
   }
 
   return {
-    /** Returns `{ port, problemCode }`. Peer-to-peer Wi-Fi takes radio time from any other route, so only it has that. */
+    /** Returns the port, or null while there is no listener. */
     followRoute (route) {
+      // Peer-to-peer Wi-Fi would take radio time from any other route.
       const includesPeerToPeer = route?.kind === 'peer-to-peer'
-      if (includesPeerToPeer === isPeerToPeer) return state
+      if (includesPeerToPeer === isPeerToPeer) return state.port
       isPeerToPeer = includesPeerToPeer
       listener?.stop()
       listener = wifi.listen({
@@ -32,8 +33,9 @@ export function createHostListener ({ services: { link: { wifi }, logger }, memb
           setState({ port: null, problemCode: 'route/listen-failed' })
         }
       })
-      return state
+      return state.port
     },
+    getProblemCode: () => state.problemCode,
     dispose: () => listener?.stop()
   }
 }

@@ -1,4 +1,4 @@
-// A Lead's or Deck's side: collects the members' statuses, plans the route, takes its own part in it and sends the plan.
+// A Lead's or Deck's side: collects the members' statuses, plans the route, follows the plan and sends it.
 
 import { createDisposer } from '#core/common/disposer.js'
 
@@ -8,6 +8,9 @@ import { createRoutePlanner } from './route-planner.js'
 
 // A short drop, above all of the group's owner, must not move everyone to another network.
 const LOST_MEMBER_TIMEOUT_MS = 15_000
+
+// A Remote is carried around, so a camera makes the better owner.
+const compareOwnerPreference = (left, right) => (left.role === 'remote') - (right.role === 'remote')
 
 export function createHostRoute ({ services, hub, membership, localDeviceId, onChange }) {
   const disposer = createDisposer()
@@ -19,17 +22,18 @@ export function createHostRoute ({ services, hub, membership, localDeviceId, onC
   let lastRetryCount = 0
 
   const sendPlan = (deviceId) => hub.sendMessage(deviceId, 'route/plan', plan)
-  const listStatuses = (transport) => [...statuses.values()].filter(({ deviceId }) => hub.getPeer(deviceId)?.transport === transport)
+  const listStatuses = (transport) =>
+    [...statuses.values()].filter(({ deviceId }) => hub.getPeer(deviceId)?.transport === transport)
 
   function buildPlan ({ network, isRolling }, { isInGroup, ownedGroup, failedStage }) {
+    const groupStatus = { group: ownedGroup, isGroupActive: isInGroup, failedStage }
     const { route, group, isGroupActive } = planner.updatePlan({
-      hostStatus: { deviceId: localDeviceId, network, route: plan.route, group: ownedGroup, isGroupActive: isInGroup, failedStage },
-      // A Remote is carried around, so a camera makes the better owner.
-      memberStatuses: [...statuses.values()].sort((left, right) => (left.role === 'remote') - (right.role === 'remote')),
+      hostStatus: { deviceId: localDeviceId, network, route: plan.route, ...groupStatus },
+      memberStatuses: [...statuses.values()].sort(compareOwnerPreference),
       connectedCount: listStatuses('wifi').length,
       isRolling: isRolling()
     })
-    return { revision: plan.revision, route, group, isGroupActive, network, port: listener.followRoute(route).port }
+    return { revision: plan.revision, route, group, isGroupActive, network, port: listener.followRoute(route) }
   }
 
   function reconcileRoute (conditions) {
@@ -43,11 +47,11 @@ export function createHostRoute ({ services, hub, membership, localDeviceId, onC
       return reconcileRoute(conditions)
     }
 
+    const bleStatuses = listStatuses('ble')
+    const problemCode = conditions.radioProblemCode ?? listener.getProblemCode() ?? groupState.problemCode
     // The host's own problem explains every member's.
-    const waitingStatuses = listStatuses('ble')
-    const problemCode = conditions.radioProblemCode ?? listener.followRoute(plan.route).problemCode ?? groupState.problemCode
-    const reportedStatuses = problemCode && waitingStatuses.length > 0 ? [{ deviceId: localDeviceId, problemCode }] : waitingStatuses
-    return { plan, problemCodes: Object.fromEntries(reportedStatuses.map((status) => [status.deviceId, status.problemCode])) }
+    if (problemCode && bleStatuses.length > 0) return { plan, statuses: [{ deviceId: localDeviceId, problemCode }] }
+    return { plan, statuses: bleStatuses }
   }
 
   function handleStatus ({ peer: { deviceId, role }, body }) {

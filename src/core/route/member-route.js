@@ -28,7 +28,15 @@ export function createMemberRoute ({ services, hub, membership, hostId, localDev
     onChange()
   }
 
-  function findWaitingCode ({ endpoint, isRolling }) {
+  function sendStatus (status) {
+    if (JSON.stringify(status) !== sentStatus) hub.sendMessage(hostId, 'route/status', status)
+    sentStatus = JSON.stringify(status)
+  }
+
+  function findProblemCode ({ radioProblemCode, isRolling }, { attemptProblemCode, endpoint }) {
+    if (radioProblemCode) return radioProblemCode
+    if (plan.network?.isWifiOn === false) return 'route/host-wifi-off'
+    if (attemptProblemCode) return attemptProblemCode
     if (plan.revision > 0 && !plan.route) return 'route/unavailable'
     if (plan.route && plan.route.kind !== 'group' && !endpoint && isRolling()) return 'route/after-take'
     // The advice stays on screen while the host tries its other routes.
@@ -36,34 +44,30 @@ export function createMemberRoute ({ services, hub, membership, hostId, localDev
   }
 
   function reconcileRoute (conditions) {
-    const { network, radioProblemCode, retryCount, isRolling } = conditions
+    const { network, retryCount } = conditions
     const transport = hub.getPeer(hostId)?.transport
     const isOnBle = transport === 'ble'
     // While the host is lost its group may be gone, and each attempt to join could show a prompt.
-    const groupState = groupConnection.followPlan({ ...plan, isGroupActive: plan.isGroupActive && Boolean(transport) }, conditions)
-    const { isInGroup, ownedGroup } = groupState
-    const endpoint = findHostEndpoint({ plan, hostId, localNetwork: network, isInGroup })
-    const dialProblemCode = dialer.dialEndpoint(isOnBle || !transport ? endpoint : null, [isOnBle, network.isWifiOn, retryCount])
+    const isGroupActive = plan.isGroupActive && Boolean(transport)
+    const groupState = groupConnection.followPlan({ ...plan, isGroupActive }, conditions)
+    const endpoint = findHostEndpoint({ plan, hostId, localNetwork: network, isInGroup: groupState.isInGroup })
+    const restartKey = [isOnBle, network.isWifiOn, retryCount]
+    const dialProblemCode = dialer.dialEndpoint(isOnBle || !transport ? endpoint : null, restartKey)
     const isConnectFailing = dialProblemCode === 'route/connect-failed'
     hasConnectFailed = isOnBle && (hasConnectFailed || isConnectFailing)
-    if (!transport) return { plan, problemCodes: {} }
 
-    const hostProblemCode = plan.network?.isWifiOn === false ? 'route/host-wifi-off' : null
-    const problemCode = isOnBle
-      ? radioProblemCode ?? hostProblemCode ?? groupState.problemCode ?? dialProblemCode ?? findWaitingCode({ endpoint, isRolling })
-      : null
-    const status = {
+    const attemptProblemCode = groupState.problemCode ?? dialProblemCode
+    const problemCode = isOnBle ? findProblemCode(conditions, { attemptProblemCode, endpoint }) : null
+    sendStatus({
       revision: plan.revision,
       network,
       route: plan.route,
-      group: ownedGroup ?? plan.group,
-      isGroupActive: isInGroup,
+      group: groupState.ownedGroup ?? plan.group,
+      isGroupActive: groupState.isInGroup,
       failedStage: groupState.failedStage ?? (isConnectFailing ? 'connect' : null),
       problemCode
-    }
-    if (JSON.stringify(status) !== sentStatus) hub.sendMessage(hostId, 'route/status', status)
-    sentStatus = JSON.stringify(status)
-    return { plan, problemCodes: { [localDeviceId]: problemCode } }
+    })
+    return { plan, statuses: [{ deviceId: localDeviceId, problemCode }] }
   }
 
   disposer.add(

@@ -18,14 +18,15 @@ export function createRetryTask ({ services: { clock, logger }, maxRetryDelayMs,
     async function attempt () {
       lastAttemptUs = clock.getMonotonicUs()
       isAttempting = true
-      const error = await runAttempt(signal).then(() => new Error('the attempt ended with its goal unmet'), (error) => error)
+      const error = await runAttempt(signal).then(() => new Error('the goal is still unmet'), (error) => error)
       if (signal.aborted) return
       isAttempting = false
       logger.warn(`Wi-Fi attempt ${currentKey} failed`, error)
       const count = (failure?.count ?? 0) + 1
       failure = { code: error.code, count, durationMs: (clock.getMonotonicUs() - startUs) / 1000 }
       const isFinal = finalErrorCode && error.code === finalErrorCode
-      if (!isFinal) cancelTimeout = clock.scheduleTimeout(attempt, Math.min(MIN_RETRY_DELAY_MS * 2 ** (count - 1), maxRetryDelayMs))
+      const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** (count - 1), maxRetryDelayMs)
+      if (!isFinal) cancelTimeout = clock.scheduleTimeout(attempt, delayMs)
       onFailure()
     }
 
@@ -47,7 +48,7 @@ export function createRetryTask ({ services: { clock, logger }, maxRetryDelayMs,
       if (key !== null) startAttempts(runAttempt)
     },
 
-    /** Null, or `{ code, count, durationMs }`: the last error's code, and the failures and time since the task began. */
+    /** Null, or `{ code, count, durationMs }`: the last error's code, and totals since the task was set. */
     getFailure: () => failure,
     isAttempting: () => isAttempting
   }

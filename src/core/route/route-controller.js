@@ -1,5 +1,5 @@
 // Moves the shoot from BLE to Wi-Fi and keeps it there. The hub falls back to BLE by itself; this controller notices
-// and restores Wi-Fi. Every event leads to one reconciliation from the current facts, so none can be missed or misordered.
+// and restores Wi-Fi. Every event leads to a reconciliation from the current state, so their order never matters.
 
 import { createDisposer } from '#core/common/disposer.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
@@ -31,7 +31,7 @@ export function createRouteController ({ store, services, hub, membership }) {
     store.dispatch(routeSlice.actions.setRouteState(routeState))
   }
 
-  function buildProblem ({ deviceId, code, plan: { route, group } }) {
+  function buildProblem ({ deviceId, problemCode: code }, { route, group }) {
     const state = store.getState()
     const isLocal = deviceId === selectLocalDevice(state).id
     const params = {
@@ -40,16 +40,18 @@ export function createRouteController ({ store, services, hub, membership }) {
       passphrase: group?.passphrase,
       isForwarded: route?.kind === 'group' && ![deviceId, selectHostId(state)].includes(route.ownerId)
     }
-    return { deviceId, isLocal, isProgress: PROGRESS_CODES.includes(code), canRetry: RETRYABLE_CODES.includes(code), code, params }
+    const isProgress = PROGRESS_CODES.includes(code)
+    return { deviceId, isLocal, isProgress, canRetry: RETRYABLE_CODES.includes(code), code, params }
   }
 
   function reconcileRoute () {
     const networkInfo = roleRoute && link.wifi.getNetworkInfo()
     if (!networkInfo) return publishState(routeSlice.getInitialState())
     const radioProblemCode = RADIO_PROBLEM_CODES[link.getRadioState().wifi] ?? null
-    const network = { ...networkInfo, isWifiOn: !radioProblemCode, addresses: networkInfo.addresses.slice(0, MAX_ADDRESS_COUNT) }
-    const { plan, problemCodes } = roleRoute.reconcileRoute({ network, radioProblemCode, retryCount, isRolling })
-    const problems = Object.entries(problemCodes).flatMap(([deviceId, code]) => code ? buildProblem({ deviceId, code, plan }) : [])
+    const addresses = networkInfo.addresses.slice(0, MAX_ADDRESS_COUNT)
+    const network = { ...networkInfo, isWifiOn: !radioProblemCode, addresses }
+    const { plan, statuses } = roleRoute.reconcileRoute({ network, radioProblemCode, retryCount, isRolling })
+    const problems = statuses.filter(({ problemCode }) => problemCode).map((status) => buildProblem(status, plan))
     publishState({ kind: plan.route?.kind ?? null, problems })
   }
 
@@ -57,7 +59,7 @@ export function createRouteController ({ store, services, hub, membership }) {
     const localDeviceId = selectLocalDevice(store.getState()).id
     const createRoute = hostId === localDeviceId ? createHostRoute : createMemberRoute
     roleRoute?.dispose()
-    roleRoute = hostId ? createRoute({ services, hub, membership, hostId, localDeviceId, onChange: reconcileRoute }) : null
+    roleRoute = hostId && createRoute({ services, hub, membership, hostId, localDeviceId, onChange: reconcileRoute })
     reconcileRoute()
   }
 

@@ -1,6 +1,8 @@
 // A member repeats its status, and the host answers with its plan until the member has the latest revision.
 
-import { BOOLEAN_SCHEMA, COUNT_SCHEMA, UUID_SCHEMA, defineArray, defineNullable, defineObject } from '#core/common/schema.js'
+import {
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, UUID_SCHEMA, defineArray, defineNullable, defineObject
+} from '#core/common/schema.js'
 import { HOST_ROLES, MEMBER_ROLES } from '#core/membership/roles.js'
 
 export const MAX_ADDRESS_COUNT = 8
@@ -8,6 +10,8 @@ export const MAX_ADDRESS_COUNT = 8
 const definePattern = (pattern) => ({ type: 'string', pattern })
 
 const IP_ADDRESS_SCHEMA = definePattern('^((25[0-5]|2[0-4]\\d|1\\d\\d|[1-9]?\\d)(\\.(?!$)|$)){4}$')
+const PORT_SCHEMA = { type: 'integer', minimum: 1, maximum: 65_535 }
+const GROUP_MODE_SCHEMA = { enum: ['direct-5', 'direct-2.4', 'hotspot'] }
 
 const NETWORK_SCHEMA = defineObject({
   isWifiOn: BOOLEAN_SCHEMA,
@@ -23,7 +27,7 @@ const NETWORK_SCHEMA = defineObject({
 const ROUTE_SCHEMA = {
   anyOf: [
     defineObject({ kind: { enum: ['shared-network', 'peer-to-peer'] } }),
-    defineObject({ kind: { const: 'group' }, ownerId: UUID_SCHEMA, mode: { enum: ['direct-5', 'direct-2.4', 'hotspot'] } })
+    defineObject({ kind: { const: 'group' }, ownerId: UUID_SCHEMA, mode: GROUP_MODE_SCHEMA })
   ]
 }
 
@@ -52,6 +56,6 @@ export const ROUTE_MESSAGE_TYPES = {
   'route/plan': {
     channel: 'control',
     senders: HOST_ROLES,
-    schema: defineObject({ ...COMMON_PROPERTIES, port: defineNullable({ type: 'integer', minimum: 1, maximum: 65_535 }) })
+    schema: defineObject({ ...COMMON_PROPERTIES, port: defineNullable(PORT_SCHEMA) })
   }
 }

@@ -17,15 +17,14 @@ export const routeSlice = createSlice({
 
 export const selectRouteState = (state) => state.route
 export const selectRouteKind = (state) => state.route.kind
-export const selectWifiProblems = (state) => state.route.problems
 
 /** Why the connection to the peer `deviceId` is on BLE, or null. */
 export function selectWifiProblem (state, deviceId) {
-  return selectWifiProblems(state).find((problem) => problem.isLocal || problem.deviceId === deviceId) ?? null
+  return state.route.problems.find((problem) => problem.isLocal || problem.deviceId === deviceId) ?? null
 }
 
 /** The first problem that needs the user, else the first that is only progress, else null. */
 export function selectMainWifiProblem (state) {
-  const problems = selectWifiProblems(state)
+  const { problems } = state.route
   return problems.find(({ isProgress }) => !isProgress) ?? problems[0] ?? null
 }

@@ -16,8 +16,8 @@ export function createLinkPermissions ({ Platform, PermissionsAndroid }) {
 
   return {
     async isGranted (radio) {
-      const results = await Promise.all(listPermissions(radio).map((permission) => PermissionsAndroid.check(permission)))
-      return results.every(Boolean)
+      const checks = listPermissions(radio).map((permission) => PermissionsAndroid.check(permission))
+      return (await Promise.all(checks)).every(Boolean)
     },
 
     async requestPermissions () {

@@ -6,7 +6,9 @@ import { createSimulatedGattLink, isBleReachable } from './simulated-gatt-link.j
 
 const ADVERTISING_INTERVAL_MS = 250
 const ANDROID_SCAN_LIMIT = { startCount: 5, windowUs: 30_000_000 }
-const ERROR_CODES = { OperationCancelled: 2, DeviceNotConnected: 205, ScanStartFailed: 600, LocationServicesDisabled: 601 }
+const ERROR_CODES = {
+  OperationCancelled: 2, DeviceNotConnected: 205, ScanStartFailed: 600, LocationServicesDisabled: 601
+}
 
 const createBleError = (name) => Object.assign(new Error(name), { errorCode: ERROR_CODES[name] })
 
@@ -35,7 +37,8 @@ export function createSimulatedBleManager ({ medium, app }) {
   let cancelScan = null
 
   const addSubscription = (eventName, listener) => ({ remove: app.addEventListener(eventName, listener) })
-  const listAdvertisers = () => medium.listApps().filter((other) => other !== app && other.scanResult && isBleReachable(device, other.device))
+  const listAdvertisers = () => medium.listApps()
+    .filter((other) => other !== app && other.scanResult && isBleReachable(device, other.device))
 
   function getGattLink (address) {
     if (!gattLinks.has(address)) throw createBleError('DeviceNotConnected')
@@ -50,10 +53,12 @@ export function createSimulatedBleManager ({ medium, app }) {
 
     async startDeviceScan (serviceUuids, options, listener) {
       scanStartsUs.push(time.getTrueUs())
-      const startCount = scanStartsUs.filter((startUs) => time.getTrueUs() - startUs < ANDROID_SCAN_LIMIT.windowUs).length
+      const { startCount, windowUs } = ANDROID_SCAN_LIMIT
+      const isThrottled = time.getTrueUs() - scanStartsUs.at(-startCount - 1) < windowUs
       if (device.isLocationOff) return listener(createBleError('LocationServicesDisabled'), null)
-      if (device.platform === 'android' && startCount > ANDROID_SCAN_LIMIT.startCount) return listener(createBleError('ScanStartFailed'), null)
-      const reportResults = () => listAdvertisers().forEach(({ scanResult }) => app.isRunning && listener(null, scanResult))
+      if (device.platform === 'android' && isThrottled) return listener(createBleError('ScanStartFailed'), null)
+      const reportResults = () =>
+        listAdvertisers().forEach(({ scanResult }) => app.isRunning && listener(null, scanResult))
       cancelScan = scheduleInterval(app.clock, reportResults, ADVERTISING_INTERVAL_MS)
     },
     async stopDeviceScan () { cancelScan?.() },

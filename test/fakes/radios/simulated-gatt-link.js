@@ -8,7 +8,8 @@ const SUPERVISION_TIMEOUT_MS = 4000
 const SUPERVISION_INTERVAL_MS = 1000
 const ATT_HEADER_BYTES = 3
 
-export const isBleReachable = (...devices) => devices.every((device) => device.isInRange && device.bluetoothState === 'PoweredOn')
+export const isBleReachable = (...devices) =>
+  devices.every((device) => device.isInRange && device.bluetoothState === 'PoweredOn')
 
 export function createSimulatedGattLink ({ medium, centralApp, peripheralApp, onDisconnect }) {
   const { time, ble } = medium
@@ -27,7 +28,7 @@ export function createSimulatedGattLink ({ medium, centralApp, peripheralApp, on
 
   async function transmitValue (pipe, value, onArrival) {
     const byteCount = Buffer.byteLength(value, 'base64')
-    if (byteCount > Math.min(mtu - ATT_HEADER_BYTES, 512)) throw new Error(`${byteCount} bytes are too many at mtu ${mtu}`)
+    if (byteCount > Math.min(mtu - ATT_HEADER_BYTES, 512)) throw new Error(`${byteCount} bytes exceed mtu ${mtu}`)
     if (busyPipes.has(pipe)) throw new Error('the previous value has not been transmitted')
     busyPipes.add(pipe)
     await pipe.transmitBytes(ATT_HEADER_BYTES + byteCount, onArrival)
@@ -40,7 +41,8 @@ export function createSimulatedGattLink ({ medium, centralApp, peripheralApp, on
     negotiateMtu: () => (mtu = ble.mtu),
     subscribe: (listener) => uplink.transmitBytes(ATT_HEADER_BYTES, () => { notificationListener = listener }),
     writeValue: (value) => transmitValue(uplink, value, () => {
-      peripheralApp.emitEvent('centralWrote', { centralId, value, mtu, receivedAtUs: peripheralApp.clock.getMonotonicUs() })
+      const receivedAtUs = peripheralApp.clock.getMonotonicUs()
+      peripheralApp.emitEvent('centralWrote', { centralId, value, mtu, receivedAtUs })
     }),
     async notifyValue (value) {
       if (!notificationListener) throw new Error(`${centralId} is not subscribed`)

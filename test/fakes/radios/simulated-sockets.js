@@ -63,13 +63,15 @@ export function createSimulatedSocketsModule ({ medium, app }) {
       : listener?.port === port && network?.addresses.get(remoteDevice) === ipAddress)
     const isRouted = () => network.addresses.get(device) === localAddress &&
       network.addresses.get(remoteApp.device) === ipAddress && network.canForward(device, remoteApp.device)
-    const isReachable = () => !device.isVpnActive && isWifiReachable(device, remoteApp.device) && (serviceName || isRouted())
+    const isReachable = () =>
+      !device.isVpnActive && isWifiReachable(device, remoteApp.device) && (serviceName || isRouted())
     return remoteApp && isReachable() ? { remoteApp, isReachable } : null
   }
 
   return {
     async startListener (port, serviceType, serviceName, includesPeerToPeer) {
-      if (port !== 0 && (app.listener || device.isPortInUse)) throw new AppError('link/port-in-use', `port ${port} is in use`)
+      const isInUse = port !== 0 && (app.listener || device.isPortInUse)
+      if (isInUse) throw new AppError('link/port-in-use', `port ${port} is in use`)
       app.listener = { port: port || 50_000, serviceName, includesPeerToPeer }
       return app.listener.port
     },

@@ -19,7 +19,8 @@ export function createSimulatedWifiModule ({ medium, app: { device } }) {
       canCreateGroup: device.platform === 'android',
       hasPeerToPeer: device.platform === 'ios',
       is5GhzSupported: device.is5GhzSupported,
-      addresses: listNetworks(medium, device).map(({ addresses }) => ({ ipAddress: addresses.get(device), prefixLength: 24 }))
+      addresses: listNetworks(medium, device)
+        .map(({ addresses }) => ({ ipAddress: addresses.get(device), prefixLength: 24 }))
     }),
 
     // iOS resolves once the user has approved, before association and whether or not that succeeds.
@@ -44,23 +45,25 @@ export function createSimulatedWifiModule ({ medium, app: { device } }) {
 
 export function createSimulatedGroupModule ({ medium, app: { device } }) {
   const { time, wifi } = medium
-  let cancelFormation = null
 
   function assertAvailable (operation) {
-    const isRefused = !device.isWifiOn || device.directGroup?.addresses.has(device) || device.failingGroupOperations.includes(operation)
+    const isBusy = device.directGroup?.addresses.has(device)
+    const isRefused = isBusy || !device.isWifiOn || device.failingGroupOperations.includes(operation)
     if (isRefused) throw new Error(`${operation} failed`)
   }
 
   return {
     async createGroup (ssid, passphrase, is5Ghz) {
       assertAvailable(is5Ghz ? 'direct-5' : 'direct-2.4')
-      const options = { subnet: '192.168.49', owner: device, isIsolated: device.isolatesClients, ssid, passphrase, is5Ghz }
-      cancelFormation = time.scheduleTimeout(() => { device.directGroup = addNetwork(medium, options) }, wifi.groupDurationMs)
+      const options = { owner: device, isIsolated: device.isolatesClients, ssid, passphrase, is5Ghz }
+      device.cancelFormation = time.scheduleTimeout(() => {
+        device.directGroup = addNetwork(medium, { subnet: '192.168.49', ...options })
+      }, wifi.groupDurationMs)
     },
 
     async joinGroup (ssid, passphrase) {
       assertAvailable('join')
-      cancelFormation = time.scheduleTimeout(() => {
+      device.cancelFormation = time.scheduleTimeout(() => {
         device.directGroup = findNetwork(medium, device, { ssid, passphrase })
         device.directGroup?.addStation(device)
       }, wifi.groupDurationMs)
@@ -81,7 +84,7 @@ export function createSimulatedGroupModule ({ medium, app: { device } }) {
     },
 
     async removeGroup () {
-      cancelFormation?.()
+      device.cancelFormation?.()
       leaveNetworks(medium, device, (network) => network === device.directGroup || network.owner === device)
     }
   }

@@ -19,9 +19,10 @@ async function setUpPhones ({ ble, joinerOptions } = {}) {
     return phone.link.advertise({ advertisement: { ...HOST_ADVERTISEMENT, ...changes }, onConnection, onError })
   }
 
-  async function connectHost (phone = joiner) {
-    const { address } = await time.advanceUntilSettled(new Promise((resolve) => phone.link.discover({ onPeer: resolve, onError })))
-    return time.advanceUntilSettled(phone.link.connect({ address }))
+  async function connectHost () {
+    const peer = new Promise((resolve) => joiner.link.discover({ onPeer: resolve, onError }))
+    const { address } = await time.advanceUntilSettled(peer)
+    return time.advanceUntilSettled(joiner.link.connect({ address }))
   }
 
   function exchangeMessage (connection) {
@@ -29,7 +30,8 @@ async function setUpPhones ({ ble, joinerOptions } = {}) {
     return time.advanceUntilSettled(new Promise((resolve) => connection.onMessage(resolve)), { timeoutMs: 1000 })
   }
 
-  const waitForClose = (connection) => time.advanceUntilSettled(new Promise((resolve) => connection.onClose(resolve)), { timeoutMs: 7000 })
+  const waitForClose = (connection) =>
+    time.advanceUntilSettled(new Promise((resolve) => connection.onClose(resolve)), { timeoutMs: 7000 })
 
   advertise(host)
   await joiner.link.requestPermissions()
@@ -74,7 +76,11 @@ test('restarting discovery every second stays within Android’s limit on scans'
 
 for (const [faultName, applyFault, clearFault] of [
   ['goes out of range', ({ host }) => host.setInRange(false), ({ host }) => host.setInRange(true)],
-  ['switches Bluetooth off', ({ host }) => host.setBluetoothState('PoweredOff'), ({ host }) => host.setBluetoothState('PoweredOn')],
+  [
+    'switches Bluetooth off',
+    ({ host }) => host.setBluetoothState('PoweredOff'),
+    ({ host }) => host.setBluetoothState('PoweredOn')
+  ],
   ['is killed while its radio link stays up', ({ host }) => host.startApp(), ({ host, advertise }) => advertise(host)]
 ]) {
   test(`a connection closes when the host ${faultName}, and a new one works afterwards`, async () => {
@@ -94,8 +100,9 @@ test('random values from one central leave another central’s connection workin
   const connection = await connectHost()
   const random = createSeededRandom(1)
   for (let index = 0; index < 3000; index++) {
-    const bytes = [random.getInteger(0, 255), random.getInteger(0, 7), ...random.getBytes(3)].slice(0, random.getInteger(0, 5))
-    host.app.emitEvent('centralWrote', { centralId: 'other', value: Buffer.from(bytes).toString('base64'), mtu: 23, receivedAtUs: 0 })
+    const bytes = [random.getInteger(0, 255), random.getInteger(0, 7), ...random.getBytes(3)]
+    const value = Buffer.from(bytes.slice(0, random.getInteger(0, 5))).toString('base64')
+    host.app.emitEvent('centralWrote', { centralId: 'other', value, mtu: 23, receivedAtUs: 0 })
   }
   await time.advanceClock(1000)
   assert.deepEqual(await exchangeMessage(connection), Uint8Array.of(1))
@@ -109,8 +116,11 @@ test('a sender that outruns the radio is closed with link/queue-overflow', async
 })
 
 test('each Android version is asked for its own permissions', async () => {
-  const [location, bluetooth] = [['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION'], ['BLUETOOTH_SCAN', 'BLUETOOTH_ADVERTISE', 'BLUETOOTH_CONNECT']]
-  for (const [apiLevel, expectedPermissions] of [[29, location], [31, [...bluetooth, ...location]], [33, [...bluetooth, 'NEARBY_WIFI_DEVICES']]]) {
+  const location = ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION']
+  const bluetooth = ['BLUETOOTH_SCAN', 'BLUETOOTH_ADVERTISE', 'BLUETOOTH_CONNECT']
+  for (const [apiLevel, expectedPermissions] of [
+    [29, location], [31, [...bluetooth, ...location]], [33, [...bluetooth, 'NEARBY_WIFI_DEVICES']]
+  ]) {
     const { joiner } = await setUpPhones({ joinerOptions: { apiLevel } })
     assert.deepEqual(joiner.device.grantedPermissions, expectedPermissions)
     assert.deepEqual(joiner.link.getRadioState(), { bluetooth: 'on', wifi: 'on' })

@@ -11,7 +11,9 @@ function createPhones ({ hostPlatform, joinerPlatform, mtu = 185 }) {
   return { hostLink: host.link, joinerLink: joiner.link, hostClock, waitForPromise: time.advanceUntilSettled }
 }
 
-for (const [hostPlatform, joinerPlatform, mtu] of [['ios', 'ios', 185], ['android', 'ios', 23], ['ios', 'android', 517]]) {
+for (const [hostPlatform, joinerPlatform, mtu] of [
+  ['ios', 'ios', 185], ['android', 'ios', 23], ['ios', 'android', 517]
+]) {
   const linkName = `BLE from ${joinerPlatform} to ${hostPlatform} at MTU ${mtu}`
   testLinkContract(linkName, () => createPhones({ hostPlatform, joinerPlatform, mtu }))
 }
@@ -19,6 +21,7 @@ for (const [hostPlatform, joinerPlatform, mtu] of [['ios', 'ios', 185], ['androi
 testLinkContract('the phones’ TCP sockets', () => {
   const { hostLink, joinerLink, ...others } = createPhones({ hostPlatform: 'ios', joinerPlatform: 'ios' })
   const serviceName = 'host'
+  const connect = ({ signal }) => joinerLink.wifi.connect({ endpoint: { serviceName }, signal })
 
   function advertise (options) {
     hostLink.wifi.listen({ ...options, serviceName, includesPeerToPeer: true, onListening: () => {} })
@@ -28,6 +31,6 @@ testLinkContract('the phones’ TCP sockets', () => {
   return {
     ...others,
     hostLink: { ...hostLink, advertise },
-    joinerLink: { ...joinerLink, connect: ({ signal }) => joinerLink.wifi.connect({ endpoint: { serviceName }, signal }) }
+    joinerLink: { ...joinerLink, connect }
   }
 })

@@ -27,7 +27,7 @@ function clearFaults ({ phone, services }) {
 }
 
 for (let seed = 1; seed <= SEED_COUNT; seed++) {
-  test(`a random rig returns to Wi-Fi and stays there after random radio faults and restarts, seed ${seed}`, async () => {
+  test(`a random rig returns to Wi-Fi after random radio faults and restarts, seed ${seed}`, async () => {
     const random = createSeededRandom(seed)
     const phones = Array.from({ length: random.getInteger(2, 4) }, () => random.pickItem([IPHONE, ANDROID]))
     const shoot = await setUpRadioShoot({ phones, seed })

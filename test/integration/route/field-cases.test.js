@@ -60,8 +60,10 @@ test('a BLE connection that takes 18 s succeeds at the first attempt, with progr
   assert.deepEqual(listWarnings(camera), [])
 })
 
-for (const [fault, code] of [['isVpnActive', 'route/connect-failed'], ['isLocalNetworkDenied', 'route/local-network-denied']]) {
-  test(`when Wi-Fi joins but TCP never connects (${fault}), both devices name both causes after a bounded wait`, async () => {
+for (const [fault, code] of [
+  ['isVpnActive', 'route/connect-failed'], ['isLocalNetworkDenied', 'route/local-network-denied']
+]) {
+  test(`when Wi-Fi joins but TCP never connects (${fault}), both causes are named after a bounded wait`, async () => {
     const shoot = await setUpRadioShoot({ phones: [ANDROID, { ...IPHONE, [fault]: true }] })
     const { host, cameras: [camera] } = shoot
     await shoot.advanceToProblem(host, code, 45_000)

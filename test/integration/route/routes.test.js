@@ -5,23 +5,27 @@ import { selectRouteKind } from '#core/route/route-slice.js'
 import { selectAllTakes } from '#core/takes/takes-slice.js'
 import { ANDROID, IPHONE, getTransport, listWifiProblemCodes, setUpRadioShoot } from '#test/support/radio-rig.js'
 
-const addRouter = (phone) => ({ ...phone, isOnRouter: true })
+const ISOLATING_ANDROID = { ...ANDROID, isolatesClients: true }
+const IPHONE_ON_ROUTER = { ...IPHONE, isOnRouter: true }
+const IPHONES_ON_ROUTER = [IPHONE_ON_ROUTER, IPHONE_ON_ROUTER]
+
 const createFailingAndroid = (...failingGroupOperations) => ({ ...ANDROID, failingGroupOperations })
 
 function describeRoute ({ host, devices, radios }) {
   const groups = radios.listGroups().map(({ owner, ssid, is5Ghz }) => {
     const ownerIndex = devices.findIndex(({ phone }) => phone.device === owner)
-    return ssid.startsWith('DIRECT-') ? `${is5Ghz ? 5 : 2.4} GHz of phone ${ownerIndex}` : `hotspot of phone ${ownerIndex}`
+    const band = is5Ghz ? '5 GHz' : '2.4 GHz'
+    return `${ssid.startsWith('DIRECT-') ? band : 'hotspot'} of phone ${ownerIndex}`
   })
-  return [host.select(selectRouteKind), ...groups].join(', ')
+  return groups.join(', ') || host.select(selectRouteKind)
 }
 
 for (const [rigName, phones, expectedRoute, expectedPromptCounts] of [
   ['an all-iPhone rig', [IPHONE, IPHONE, IPHONE], 'peer-to-peer', [0, 0, 0]],
-  ['an all-Android rig', [ANDROID, ANDROID, ANDROID], 'group, 5 GHz of phone 0', [0, 0, 0]],
-  ['a mixed rig with an Android host', [ANDROID, IPHONE, ANDROID], 'group, 5 GHz of phone 0', [0, 1, 0]],
-  ['a mixed rig with an iPhone host', [IPHONE, IPHONE, ANDROID, ANDROID], 'group, 5 GHz of phone 2', [1, 1, 0, 0]],
-  ['a mixed rig on one router', [IPHONE, ANDROID, IPHONE].map(addRouter), 'shared-network', [0, 0, 0]]
+  ['an all-Android rig', [ANDROID, ANDROID, ANDROID], '5 GHz of phone 0', [0, 0, 0]],
+  ['a mixed rig with an Android host', [ANDROID, IPHONE, ANDROID], '5 GHz of phone 0', [0, 1, 0]],
+  ['a mixed rig with an iPhone host', [IPHONE, IPHONE, ANDROID, ANDROID], '5 GHz of phone 2', [1, 1, 0, 0]],
+  ['a mixed rig on one router', [...IPHONES_ON_ROUTER, { ...ANDROID, isOnRouter: true }], 'shared-network', [0, 0, 0]]
 ]) {
   test(`${rigName} moves to Wi-Fi and collects a take`, async () => {
     const shoot = await setUpRadioShoot({ phones })
@@ -39,12 +43,12 @@ for (const [rigName, phones, expectedRoute, expectedPromptCounts] of [
 }
 
 for (const [faultName, options, expectedRoute] of [
-  ['the router isolates its clients', { phones: [IPHONE, IPHONE].map(addRouter), router: { isIsolated: true } }, 'peer-to-peer'],
-  ['the fixed port is in use', { phones: [{ ...ANDROID, isPortInUse: true }, ANDROID] }, 'group, 5 GHz of phone 0'],
-  ['5 GHz is refused', { phones: [createFailingAndroid('direct-5'), IPHONE] }, 'group, 2.4 GHz of phone 0'],
-  ['Wi-Fi Direct is refused', { phones: [createFailingAndroid('direct-5', 'direct-2.4'), IPHONE] }, 'group, hotspot of phone 0'],
-  ['a phone cannot be a Wi-Fi Direct client', { phones: [ANDROID, createFailingAndroid('join')] }, 'group, 5 GHz of phone 0'],
-  ['the owner does not forward between clients', { phones: [IPHONE, { ...ANDROID, isolatesClients: true }, ANDROID] }, 'group, 5 GHz of phone 2']
+  ['the router isolates clients', { phones: IPHONES_ON_ROUTER, router: { isIsolated: true } }, 'peer-to-peer'],
+  ['the fixed port is in use', { phones: [{ ...ANDROID, isPortInUse: true }, ANDROID] }, '5 GHz of phone 0'],
+  ['5 GHz is refused', { phones: [createFailingAndroid('direct-5'), IPHONE] }, '2.4 GHz of phone 0'],
+  ['Wi-Fi Direct is refused', { phones: [createFailingAndroid('direct-5', 'direct-2.4'), IPHONE] }, 'hotspot of phone 0'],
+  ['a Wi-Fi Direct join fails', { phones: [ANDROID, createFailingAndroid('join')] }, '5 GHz of phone 0'],
+  ['the owner isolates clients', { phones: [IPHONE, ISOLATING_ANDROID, ANDROID] }, '5 GHz of phone 2']
 ]) {
   test(`the rig reaches Wi-Fi when ${faultName}`, async () => {
     const shoot = await setUpRadioShoot(options)
@@ -68,10 +72,19 @@ test('a camera that needs another network waits on BLE until the take has stoppe
 
   await shoot.stopTake()
   await shoot.advanceToTransport('wifi', [android])
-  assert.equal(describeRoute(shoot), 'group, 5 GHz of phone 2')
+  assert.equal(describeRoute(shoot), '5 GHz of phone 2')
 })
 
-test('when the owner leaves during a take, control continues on BLE and another phone takes over afterwards', async () => {
+test('iPhones whose router fails during a take move to peer-to-peer Wi-Fi, which changes no network', async () => {
+  const shoot = await setUpRadioShoot({ phones: IPHONES_ON_ROUTER })
+  await shoot.advanceToTransport('wifi')
+  await shoot.startTake()
+  shoot.router.addresses.clear()
+  await shoot.time.advanceClock(8000)
+  assert.deepEqual([describeRoute(shoot), getTransport(shoot.host, shoot.cameras[0])], ['peer-to-peer', 'wifi'])
+})
+
+test('when the owner leaves during a take, BLE carries control and another phone owns the next group', async () => {
   const shoot = await setUpRadioShoot({ phones: [IPHONE, ANDROID, ANDROID] })
   const { host, cameras: [owner, camera], time } = shoot
   await shoot.advanceToTransport('wifi')
@@ -79,13 +92,13 @@ test('when the owner leaves during a take, control continues on BLE and another 
   owner.phone.setInRange(false)
   await time.advanceClock(40_000)
   assert.equal(getTransport(host, camera), 'ble')
-  assert.equal(describeRoute(shoot), 'group, 5 GHz of phone 1')
+  assert.equal(describeRoute(shoot), '5 GHz of phone 1')
 
   host.controllers.session.stopTake()
   await shoot.advanceToTransport('wifi', [camera])
   owner.phone.setInRange(true)
   await shoot.advanceToTransport('wifi')
-  assert.equal(describeRoute(shoot), 'group, 5 GHz of phone 2')
+  assert.equal(describeRoute(shoot), '5 GHz of phone 2')
   shoot.assertNoErrors()
 })
 
@@ -98,7 +111,8 @@ for (const [deviceName, phones, deviceIndex] of [
   test(`${deviceName} that restarts during a take returns to the same network`, async () => {
     const shoot = await setUpRadioShoot({ phones })
     const device = shoot.devices[deviceIndex]
-    const describeNetwork = () => [shoot.radios.listGroups().map(({ ssid }) => ssid), device.phone.device.joinPromptCount]
+    const describeNetwork = () =>
+      [shoot.radios.listGroups().map(({ ssid }) => ssid), device.phone.device.joinPromptCount]
     await shoot.advanceToTransport('wifi')
     await shoot.startTake()
     const expectedNetwork = describeNetwork()
@@ -110,7 +124,8 @@ for (const [deviceName, phones, deviceIndex] of [
 }
 
 test('leaving the shoot releases the group, the listener and the BLE link', async () => {
-  const { host, cameras: [camera], radios, time, advanceToTransport } = await setUpRadioShoot({ phones: [ANDROID, IPHONE] })
+  const { host, cameras: [camera], radios, time, advanceToTransport } =
+    await setUpRadioShoot({ phones: [ANDROID, IPHONE] })
   await advanceToTransport('wifi')
   camera.controllers.membership.leaveRole()
   await time.advanceClock(10_000)

@@ -32,8 +32,11 @@ export function createBleCentral ({ getBleManager, clock, crypto }) {
   }
 
   return {
+    hasClient: (address) => clients.has(address),
+
     /** Resolves with the payload of the peripheral's advertisement packet. */
-    queryAdvertisement: (address) => clients.get(address)?.queryAdvertisement() ?? createClient(address).firstAdvertisement,
+    queryAdvertisement: (address) =>
+      clients.get(address)?.queryAdvertisement() ?? createClient(address).firstAdvertisement,
 
     async connect ({ address, signal }) {
       try {

@@ -1,5 +1,5 @@
 // Turns scan results into peers. An advertising packet has room only for a token, so each new token costs one GATT
-// query. A host that is pairing is queried every second, which keeps its link open for the moment that the user picks it.
+// query. A host that is pairing is queried every second, which keeps its link open until the user picks it.
 
 import { decodeUtf8 } from '#core/common/bytes.js'
 import { defineNullable, defineObject, defineString, findSchemaViolation } from '#core/common/schema.js'
@@ -13,6 +13,7 @@ const QUERY_RETRY_DELAY_US = 2_000_000
 const RECORD_LIFETIME_US = 30_000_000
 const MAX_RECORD_COUNT = 128
 const MAX_CONCURRENT_QUERY_COUNT = 3
+const MAX_POLLED_HOST_COUNT = 2
 const RESPONSE_SCHEMA = defineNullable(defineObject({ token: defineString(8), advertisement: { type: 'object' } }))
 
 function parseResponse (payload) {
@@ -35,15 +36,21 @@ export function createBleDiscovery ({ central, logger, ...dependencies }) {
       if (subscribers.size === 0) return
       const record = updateRecord({ address, token })
       if (record.advertisement) reportPeer(record)
-      else queryPeer(record)
+      if (!record.advertisement || canStartPolling(record)) queryPeer(record)
     },
     onError: (error) => subscribers.forEach(({ onError }) => onError(error))
   })
 
+  const listPolledRecords = () => [...recordsByToken.values()].filter(({ isPolled }) => isPolled)
+
+  function canStartPolling ({ advertisement, isPolled }) {
+    return Boolean(advertisement.hostCode) && !isPolled && listPolledRecords().length < MAX_POLLED_HOST_COUNT
+  }
+
   function updateRecord ({ address, token }) {
     const record = recordsByToken.get(token) ?? { nextReportUs: -Infinity, nextQueryUs: -Infinity }
     // Private addresses rotate, while an open link keeps the address that it was made with.
-    if (!record.isPolled) record.address = address
+    if (!record.isPolled || !central.hasClient(record.address)) record.address = address
     record.seenAtUs = clock.getMonotonicUs()
     recordsByToken.set(token, record)
     if (recordsByToken.size > MAX_RECORD_COUNT) recordsByToken.delete(recordsByToken.keys().next().value)
@@ -68,18 +75,17 @@ export function createBleDiscovery ({ central, logger, ...dependencies }) {
     if (!response) return
 
     const { token, advertisement } = response
-    const isPolled = Boolean(advertisement.hostCode)
-    reportPeer(Object.assign(updateRecord({ address, token }), { advertisement, isPolled, nextQueryUs: -Infinity }))
+    const currentRecord = Object.assign(updateRecord({ address, token }), { advertisement, nextQueryUs: -Infinity })
+    currentRecord.isPolled ||= canStartPolling(currentRecord)
+    reportPeer(currentRecord)
   }
 
   function pollRecords () {
     for (const [token, record] of recordsByToken) {
       if (clock.getMonotonicUs() - record.seenAtUs > RECORD_LIFETIME_US) recordsByToken.delete(token)
+      record.isPolled &&= central.hasClient(record.address)
     }
-    // One query stays free for peers that are not known yet.
-    const polledRecords = [...recordsByToken.values()].filter(({ isPolled }) => isPolled)
-    for (const record of polledRecords.splice(MAX_CONCURRENT_QUERY_COUNT - 1)) record.isPolled = false
-    polledRecords.forEach(queryPeer)
+    listPolledRecords().forEach(queryPeer)
   }
 
   return {
@@ -95,7 +101,6 @@ export function createBleDiscovery ({ central, logger, ...dependencies }) {
           if (!subscribers.delete(subscriber) || subscribers.size > 0) return
           scanner.stopScan()
           cancelPolling()
-          for (const record of recordsByToken.values()) record.isPolled = false
         }
       }
     }

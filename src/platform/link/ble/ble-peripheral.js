@@ -22,7 +22,8 @@ export function createBlePeripheral ({ peripheralModule, radioMonitor, clock, cr
     system,
     retryDelayMs: RETRY_DELAY_MS,
     isRequired: () => advertiser !== null && radioMonitor.isBluetoothOn(),
-    startResource: () => peripheralModule.startAdvertising(SERVICE_UUID, WRITE_UUID, NOTIFY_UUID, advertiser.response.token),
+    startResource: () =>
+      peripheralModule.startAdvertising(SERVICE_UUID, WRITE_UUID, NOTIFY_UUID, advertiser.response.token),
     stopResource: () => peripheralModule.stopAdvertising(),
     onError: (error) => advertiser?.onError(convertToLinkError('link/advertise-failed', error))
   })
@@ -53,7 +54,9 @@ export function createBlePeripheral ({ peripheralModule, radioMonitor, clock, cr
     return central
   }
 
-  const removeCentral = (centralId) => centrals.get(centralId)?.session.closeSession(new Error(`${centralId} disconnected`))
+  function removeCentral (centralId) {
+    centrals.get(centralId)?.session.closeSession(new Error(`${centralId} disconnected`))
+  }
 
   peripheralModule.addEventListener('centralWrote', ({ centralId, value, mtu, receivedAtUs }) => {
     const central = centrals.get(centralId) ?? addCentral(centralId)
@@ -72,7 +75,8 @@ export function createBlePeripheral ({ peripheralModule, radioMonitor, clock, cr
 
       function updateAdvertisement (nextAdvertisement) {
         if (JSON.stringify(nextAdvertisement) === JSON.stringify(ownAdvertiser.response?.advertisement)) return
-        ownAdvertiser.response = { token: encodeHex(crypto.getRandomBytes(TOKEN_BYTES)), advertisement: nextAdvertisement }
+        const token = encodeHex(crypto.getRandomBytes(TOKEN_BYTES))
+        ownAdvertiser.response = { token, advertisement: nextAdvertisement }
         supervisor.restartResource()
       }
 

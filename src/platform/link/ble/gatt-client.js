@@ -30,7 +30,8 @@ export function createGattClient ({ bleManager, address, previousDisconnect, clo
   const session = createGattSession({
     crypto,
     getMtu: () => mtu,
-    writeValue: (value) => bleManager.writeCharacteristicWithoutResponseForDevice(address, SERVICE_UUID, WRITE_UUID, value),
+    writeValue: (value) =>
+      bleManager.writeCharacteristicWithoutResponseForDevice(address, SERVICE_UUID, WRITE_UUID, value),
     onPacket ({ type, payload }) {
       wasUsed = true
       clearDeadline()

@@ -16,7 +16,8 @@ export function createSocketConnection ({ socketsModule, socketId, transport, cl
   let lastWrite = null
   let isClosed = false
 
-  const { connection, deliverChunk, closeConnection } = createStreamConnection({ transport, writeChunk, closeTransport })
+  const { connection, deliverChunk, closeConnection } =
+    createStreamConnection({ transport, writeChunk, closeTransport })
   const handleSocketError = (error) => closeConnection(convertToLinkError('link/connection-lost', error))
 
   function writeChunk (chunk) {

@@ -52,7 +52,8 @@ export function createWifiGroups ({ wifiModule, groupModule, radioMonitor, clock
     const listAddresses = async () => (await wifiModule.getNetworkInfo()).addresses.map(({ ipAddress }) => ipAddress)
     const previousAddresses = await listAddresses()
     const credentials = await groupModule.startHotspot()
-    const findNewAddress = async () => (await listAddresses()).find((ipAddress) => !previousAddresses.includes(ipAddress))
+    const findNewAddress = async () =>
+      (await listAddresses()).find((ipAddress) => !previousAddresses.includes(ipAddress))
     return { ...credentials, ownerAddress: await pollAddress(findNewAddress, signal) }
   }
 
@@ -83,7 +84,8 @@ export function createWifiGroups ({ wifiModule, groupModule, radioMonitor, clock
       const createGroup = options.mode === 'hotspot' ? startHotspot : createDirectGroup
       return replaceGroup({ errorCode: 'link/group-failed', signal: options.signal }, () => createGroup(options))
     },
-    joinGroup: (options) => replaceGroup({ errorCode: 'link/join-failed', signal: options.signal }, () => joinGroup(options)),
+    joinGroup: (options) =>
+      replaceGroup({ errorCode: 'link/join-failed', signal: options.signal }, () => joinGroup(options)),
     leaveGroup () {
       queue.enqueueTask(leaveAppGroup).catch((error) => logger.warn('leaving the Wi-Fi group failed', error))
     }

@@ -12,7 +12,8 @@ const MAX_ACCEPTED_SOCKET_COUNT = 32
 const RETRY_DELAY_MS = 2000
 
 export function createWifiSockets ({ socketsModule, clock, crypto, system, logger }) {
-  const wrapSocket = (socketId, transport) => createSocketConnection({ socketsModule, socketId, transport, clock, crypto, logger })
+  const wrapSocket = (socketId, transport) =>
+    createSocketConnection({ socketsModule, socketId, transport, clock, crypto, logger })
   let listener = null
   let acceptedSocketCount = 0
 
