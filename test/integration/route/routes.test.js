@@ -46,7 +46,7 @@ for (const [faultName, options, expectedRoute] of [
   ['the router isolates clients', { phones: IPHONES_ON_ROUTER, router: { isIsolated: true } }, 'peer-to-peer'],
   ['the fixed port is in use', { phones: [{ ...ANDROID, isPortInUse: true }, ANDROID] }, '5 GHz of phone 0'],
   ['5 GHz is refused', { phones: [createFailingAndroid('direct-5'), IPHONE] }, '2.4 GHz of phone 0'],
-  ['Wi-Fi Direct is refused', { phones: [createFailingAndroid('direct-5', 'direct-2.4'), IPHONE] }, 'hotspot of phone 0'],
+  ['both bands fail', { phones: [createFailingAndroid('direct-5', 'direct-2.4'), IPHONE] }, 'hotspot of phone 0'],
   ['a Wi-Fi Direct join fails', { phones: [ANDROID, createFailingAndroid('join')] }, '5 GHz of phone 0'],
   ['the owner isolates clients', { phones: [IPHONE, ISOLATING_ANDROID, ANDROID] }, '5 GHz of phone 2']
 ]) {
