@@ -50,7 +50,7 @@ export function requestPairing ({ channel, crypto, identity, hostCode, onQueued,
       }
       const confirmation = startConfirmation({ channel, crypto, session, requestConfirmation, hostNonce, joinerNonce })
       await session.waitForConfirmation(confirmation)
-      session.sendMessage(FRAME.confirm)
+      session.sendMessage(FRAME.confirm, Uint8Array.of(0))
       return session.receiveAdmission()
     }
   })
@@ -78,7 +78,7 @@ export function acceptPairing ({ request, crypto, identity, hostCode, checkPeer,
       checkPeer(session.remote)
       session.sendMessage(FRAME.nonce, hostNonce)
       const confirmation = startConfirmation({ channel, crypto, session, requestConfirmation, hostNonce, joinerNonce })
-      await session.receiveMessage(FRAME.confirm, 0)
+      await session.receiveMessage(FRAME.confirm, 1)
       await session.waitForConfirmation(confirmation)
       return session.sendAdmission(registerPeer)
     }

@@ -14,7 +14,7 @@ export function createSetupSession ({ channel, crypto, noise, isInitiator, local
   const { handshakeHash, ...keys } = noise.deriveTransportKeys()
   const cipher = createFrameCipher({ crypto, ...keys })
 
-  const sendMessage = (type, body = new Uint8Array(0)) => channel.sendFrame(cipher.encryptFrame(type, body))
+  const sendMessage = (type, body) => channel.sendFrame(cipher.encryptFrame(type, body))
   const openConnection = () =>
     createSecureConnection({ channel, cipher, isInitiator, handshakeHash, localRole, remote })
 
@@ -36,6 +36,7 @@ export function createSetupSession ({ channel, crypto, noise, isInitiator, local
     /** Waits for the local user. The peer may send nothing but Reject in that time. */
     async waitForConfirmation (confirmation) {
       const hasInput = await Promise.race([channel.waitForInput().then(() => true), confirmation.then(() => false)])
+      // No frame satisfies this call: it throws the peer's reason, the channel's failure or a protocol error.
       if (hasInput) await receiveMessage(FRAME.reject)
     },
 

@@ -52,8 +52,8 @@ export function createMembershipController ({ store, services, recordStore, hub,
     const device = selectDeviceById(state, deviceId)
     if (!MEMBER_ROLES.includes(getRole())) return
     if (!device?.trusted) return notices.showNotice('pairing/not-paired', { name: device?.name })
-    const lastHost = state.membership.lastShoot?.host
-    hostConnection.joinHost({ deviceId, name: device.name, role: lastHost?.deviceId === deviceId ? lastHost.role : null })
+    // The handshake reports the host's role. Until then it is assumed to be the last host's.
+    hostConnection.joinHost({ deviceId, name: device.name, role: state.membership.lastShoot?.host?.role ?? 'lead' })
     requestRadioAccess()
   }
 

@@ -9,7 +9,7 @@ import { membershipSlice } from './membership-slice.js'
 import { HOST_ROLES, MEMBER_ROLES } from './roles.js'
 
 const RECORD_KEY = 'shoot-history'
-const HOST_SCHEMA = defineObject({ deviceId: UUID_SCHEMA, name: NAME_SCHEMA, role: { enum: [...HOST_ROLES, null] } })
+const HOST_SCHEMA = defineObject({ deviceId: UUID_SCHEMA, name: NAME_SCHEMA, role: { enum: HOST_ROLES } })
 const RECORD_FORMAT = {
   version: 1,
   schema: defineObject({

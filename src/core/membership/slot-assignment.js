@@ -5,7 +5,7 @@ import { createHandshakeError } from '#core/handshake/handshake-error.js'
 import { MEMBER_ROLES } from './roles.js'
 
 export const SLOTS = [1, 2, 3, 4]
-export const MAX_REMOTE_COUNT = 4
+const MAX_REMOTE_COUNT = 4
 
 /**
  * Returns the camera's slot, or null for a Remote. A lost camera keeps its slot until it is removed, and returns to it

@@ -6,7 +6,7 @@ import { CONNECT_TIMEOUT_MS } from '#core/handshake/open-channel.js'
 import { CONFIRMATION_TIMEOUT_MS } from '#core/handshake/pairing-exchange.js'
 
 // Each attempt gives a relay one chance in a million of matching codes.
-export const MAX_FAILURE_COUNT = 5
+const MAX_FAILURE_COUNT = 5
 
 export function createAttemptRunner ({ services: { clock, logger }, isHost, updateState, onFailure, onLimitReached }) {
   let failureCount = 0

@@ -1,5 +1,5 @@
 // The pairing screens' actions. A device pairs only between `openPairing` and `closePairing`, and after
-// MAX_FAILURE_COUNT failed attempts only once its user has opened the screen again.
+// too many failed attempts only once its user has opened the screen again.
 
 import { serializeError } from '#core/common/app-error.js'
 import { createDisposer } from '#core/common/disposer.js'

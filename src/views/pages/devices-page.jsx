@@ -3,14 +3,15 @@ import Smartphone from 'lucide-react-native/icons/smartphone'
 import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
+import { MAX_NAME_LENGTH } from '#core/devices/device-identity.js'
 import { selectLocalDevice, selectTrustedDevices } from '#core/devices/devices-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
+import { TextInputDialog } from '#views/components/common/text-input-dialog.jsx'
 import { PairedDeviceRow } from '#views/components/devices/paired-device-row.jsx'
-import { RenameDialog } from '#views/components/devices/rename-dialog.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatShortId, KIND_LABELS } from '#views/texts/device-labels.js'
 
@@ -19,6 +20,11 @@ export function DevicesPage () {
   const { id, name, kind } = useSelector(selectLocalDevice)
   const trustedDevices = useSelector(selectTrustedDevices)
   const [isRenaming, setIsRenaming] = useState(false)
+
+  function handleRename (newName) {
+    setIsRenaming(false)
+    devices.renameLocalDevice(newName)
+  }
 
   return (
     <Screen title='Devices'>
@@ -40,11 +46,14 @@ export function DevicesPage () {
         )}
       </Section>
       {isRenaming && (
-        <RenameDialog
+        <TextInputDialog
           title='Name that nearby devices see'
-          name={name}
-          onRename={(newName) => devices.renameLocalDevice(newName)}
-          onClose={() => setIsRenaming(false)}
+          label='Name'
+          initialValue={name}
+          maxLength={MAX_NAME_LENGTH}
+          emptyErrorText='Type a name.'
+          onSave={handleRename}
+          onCancel={() => setIsRenaming(false)}
         />
       )}
     </Screen>

@@ -30,11 +30,12 @@ export function HostPairingPage () {
         <Section title='Host code'>
           {pairingState.hostCode && <CodeDisplay label='Host code' code={pairingState.hostCode} />}
           <AppText color='textSecondary'>
-            On the other device, open Camera or Remote, tap Join a shoot, and pick {quoteName(localDevice.name)} with this code.
+            On the other device, open Camera or Remote, tap Join a shoot, and pick {quoteName(localDevice.name)} with
+            this code.
           </AppText>
         </Section>
         <Section title='Nearby devices'>
-          {nearbyDevices.length === 0 && <StatusMessage isBusy message='Looking for devices with Join a shoot open' />}
+          {nearbyDevices.length === 0 && <StatusMessage isBusy message='Looking for devices' />}
           {nearbyDevices.map(({ deviceId, name, role, isTrusted }) => (
             <ListRow
               key={deviceId}

@@ -28,11 +28,7 @@ export function JoinPairingPage () {
   return (
     <Screen title={TITLE}>
       <PairingProblems>
-        <AppText role='heading' variant='title'>Pick your host</AppText>
-        <AppText color='textSecondary'>
-          Match the code on the host’s screen. It lists this device as {quoteName(localDevice.name)},
-          {' '}{formatShortId(localDevice.id)}.
-        </AppText>
+        {!pairingState.problem && <AppText role='heading' variant='title'>Pick your host</AppText>}
         <Section title='Nearby hosts'>
           {hosts.map((host) => <HostRow key={host.deviceId} host={host} />)}
           {hosts.length === 0 && (
@@ -43,6 +39,10 @@ export function JoinPairingPage () {
             />
           )}
         </Section>
+        <AppText color='textSecondary'>
+          Match the code on the host’s screen. It lists this device as {quoteName(localDevice.name)},
+          {' '}{formatShortId(localDevice.id)}.
+        </AppText>
       </PairingProblems>
     </Screen>
   )

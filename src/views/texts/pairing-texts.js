@@ -56,10 +56,12 @@ export const PAIRING_TEXTS = {
   }),
 
   'pairing/shoot-full':
-    defineRefusalText('Four cameras have already joined', 'remove a camera first. A Remote can still join.'),
-  'pairing/free-limit':
-    defineRefusalText('The free tier allows one camera', 'get Pro or remove the other camera. A Remote can still join.'),
-  'pairing/remotes-full': defineRefusalText('Four Remotes have already joined', 'remove a Remote first.'),
+    defineRefusalText('Four cameras have already joined', 'remove a camera in Shoot setup. A Remote can still join.'),
+  'pairing/free-limit': defineRefusalText(
+    'The free tier allows one camera',
+    'get Pro, or remove the other camera in Shoot setup. A Remote can still join.'
+  ),
+  'pairing/remotes-full': defineRefusalText('Four Remotes have already joined', 'remove a Remote in Shoot setup.'),
   'pairing/wrong-role': {
     title: 'These two roles cannot connect',
     message: 'Open one device as Lead Camera or Deck, and the other as Camera or Remote.'
@@ -69,8 +71,8 @@ export const PAIRING_TEXTS = {
     tone: 'warning',
     title: `Not paired with ${formatObject(name)}`,
     message: isHost
-      ? 'The pairing is missing on one of the two devices. Open Add a device here, then pick this host on the other.'
-      : 'The pairing is missing on one of the two devices. Open Add a device on the host, then pick it here.',
+      ? 'It is new, or one device has forgotten the other. Open Add a device here, then pick this host on it.'
+      : 'It is new, or one device has forgotten the other. Open Add a device on it, then pick it here.',
     action: { label: 'Pair again', routeName: isHost ? 'HostPairing' : 'JoinPairing' }
   }),
   'pairing/removed': ({ name }) => ({

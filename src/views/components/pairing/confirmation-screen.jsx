@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { CONFIRMATION_TIMEOUT_MS } from '#core/handshake/pairing-exchange.js'
 import { isHostRole } from '#core/membership/roles.js'
@@ -16,11 +16,15 @@ import { formatCount } from '#views/texts/format.js'
 import { CodeDisplay } from './code-display.jsx'
 import { CountdownBar } from './countdown-bar.jsx'
 
+// Below this, a tall code box would push the time left under the buttons.
+const MIN_TALL_WINDOW_HEIGHT = 720
+
 const formatRequest = ({ name, role }) => isHostRole(role)
   ? `You are joining the ${ROLE_LABELS[role]} ${quoteName(name)}.`
   : `${quoteName(name)} wants to join as a ${ROLE_LABELS[role]}.`
 
-function ConfirmationActions ({ peerName, hasConfirmed, isLandscape }) {
+function ConfirmationActions ({ peerName, hasConfirmed }) {
+  const isLandscape = useIsLandscape()
   const { pairing } = useControllers()
   const colors = useColors()
 
@@ -48,21 +52,21 @@ function ConfirmationActions ({ peerName, hasConfirmed, isLandscape }) {
 /** The same screen on the host and the joiner. */
 export function ConfirmationScreen ({ title, pairingState: { phase, attempt, queuedCount } }) {
   const isLandscape = useIsLandscape()
+  const { height } = useWindowDimensions()
   const { peer, code, expiresAtUs } = attempt
-  const footer = <ConfirmationActions peerName={peer.name} hasConfirmed={phase === 'confirmed'} isLandscape={isLandscape} />
 
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={title} footer={<ConfirmationActions peerName={peer.name} hasConfirmed={phase === 'confirmed'} />}>
       <View style={isLandscape ? styles.columns : styles.rows}>
         <View style={[styles.group, isLandscape && styles.column]}>
           <AppText role='heading' variant='title'>Same code on both screens?</AppText>
           <AppText color='textSecondary'>{formatRequest(peer)} Confirm only if it shows exactly this code.</AppText>
         </View>
         <View style={[styles.group, isLandscape && styles.column]}>
-          <CodeDisplay label='Confirmation code' code={code} isTall={!isLandscape} />
+          <CodeDisplay label='Confirmation code' code={code} isTall={height >= MIN_TALL_WINDOW_HEIGHT} />
           <CountdownBar expiresAtUs={expiresAtUs} durationMs={CONFIRMATION_TIMEOUT_MS} />
           {queuedCount > 0 && (
-            <AppText color='textSecondary'>{formatCount(queuedCount, 'more device is', 'more devices are')} waiting.</AppText>
+            <AppText color='textSecondary'>{formatCount(queuedCount, 'more device')} waiting</AppText>
           )}
         </View>
       </View>
@@ -76,6 +80,12 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   group: { gap: SPACING.md },
   actions: { gap: SPACING.md },
-  waiting: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  waiting: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm
+  },
   waitingText: { flexShrink: 1 }
 })
