@@ -1,5 +1,5 @@
 // Makes a recording that was cut short playable, by removing what follows its last whole fragment. A fragment is an
-// index box (`moov` or `moof`) with its `mdat`: Android and proxies write the index first, AVAssetWriter writes it last.
+// index box (`moov` or `moof`) with its `mdat`, in either order: AVAssetWriter can write an index after its samples.
 
 import { createBoxReader } from './boxes.js'
 import { parseFragment, parseVideoTrack } from './video-index.js'

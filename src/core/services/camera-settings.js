@@ -19,7 +19,8 @@ import { clampValue } from '#core/common/numbers.js'
  * @property {string} micId
  *
  * @typedef {{ format: 'HEIF' | 'JPEG' | 'RAW', mp: 12 | 48, aspect: '4:3' | '3:2' | '16:9' | '1:1' }} PhotoSettings
- *   `aspect` is a centred crop of the `mp` picture. A RAW file (DNG) always holds the whole sensor.
+ *   `aspect` is a centred crop of the `mp` picture. A RAW file (DNG) always holds the whole sensor. `mp` is nominal:
+ *   12 selects the sensor's size that is nearest to it.
  *
  * @typedef {{ lenses: Lens[] }} CameraCapabilities The main back lens is first. Each lens has a video format.
  *

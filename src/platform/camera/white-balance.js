@@ -27,7 +27,7 @@ export function computeColorCorrection ({ kelvin, tint, colorCalibrations }) {
   const weight = firstMired === secondMired ? 0 : clampValue((1e6 / kelvin - firstMired) / (secondMired - firstMired), 0, 1)
   const interpolateMatrix = (key) => first[key].map((value, index) => value + weight * (second[key][index] - value))
 
-  // Below 2300 K a magenta tint leaves the sensor's gamut, where the blue response would be zero or less.
+  // The warmest settings can leave the sensor's gamut, where the blue response would be zero or less.
   const neutral = transformVector(interpolateMatrix('colorMatrix'), computeWhitePoint(kelvin, tint))
     .map((response) => Math.max(response, 0.05))
   return {

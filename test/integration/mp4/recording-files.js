@@ -45,16 +45,24 @@ export function listBoxes (file) {
   return boxes
 }
 
-/** Rewrites `ftyp (index mdat)*` in AVAssetWriter's order, `ftyp (wide mdat index)*`. */
-export function moveIndexesAfterSamples (file) {
+/** Rewrites each `index mdat` pair whose index is one of `movedTypes` in AVAssetWriter's order, `wide mdat index`. */
+export function moveIndexesAfterSamples (file, movedTypes) {
   const boxes = listBoxes(file)
   const copyBox = ({ offset, endOffset }) => Buffer.from(file.subarray(offset, endOffset))
   const indexBoxes = boxes.filter(({ type }) => type === 'moov' || type === 'moof')
   return boxes.filter(({ type }) => type === 'mdat').reduce((output, mdat, fragmentIndex) => {
     const indexBytes = copyBox(indexBoxes[fragmentIndex])
-    shiftSampleOffsets(indexBytes, output.length + WIDE_BOX.length - mdat.offset)
-    return Buffer.concat([output, WIDE_BOX, copyBox(mdat), indexBytes])
+    const [leadingBox, ...trailingBoxes] = movedTypes.includes(indexBoxes[fragmentIndex].type) ? [WIDE_BOX, indexBytes] : [indexBytes]
+    shiftSampleOffsets(indexBytes, output.length + leadingBox.length - mdat.offset)
+    return Buffer.concat([output, leadingBox, copyBox(mdat), ...trailingBoxes])
   }, copyBox(boxes[0]))
+}
+
+/** Returns, for each fragment, the offset by which both its index and its samples are written. */
+export function listFragmentEnds (file) {
+  const listEnds = (pattern) => listBoxes(file).filter(({ type }) => pattern.test(type)).map((box) => box.endOffset)
+  const indexEnds = listEnds(/moov|moof/).slice(-FRAGMENT_COUNT)
+  return listEnds(/mdat/).map((endOffset, fragmentIndex) => Math.max(endOffset, indexEnds[fragmentIndex]))
 }
 
 function shiftSampleOffsets (indexBytes, deltaBytes) {

@@ -6,7 +6,8 @@ import { createMemoryMediaStore } from '#dev/stand-ins/memory-media-store.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 
 import {
-  encodeRecording, FRAGMENT_COUNT, FRAMES_PER_FRAGMENT, listBoxes, moveIndexesAfterSamples, probeRecording
+  encodeRecording, FRAGMENT_COUNT, FRAMES_PER_FRAGMENT, listBoxes, listFragmentEnds, moveIndexesAfterSamples,
+  probeRecording
 } from './recording-files.js'
 
 const PATH = 'recordings/clip.mp4'
@@ -17,15 +18,14 @@ const PRORES = `-c:v prores -profile:v 0 -min_frag_duration ${FRAGMENT_US}`
 const FRAGMENTED = '-movflags frag_keyframe+skip_trailer'
 
 const androidFile = encodeRecording(`${HEVC} ${FRAGMENTED}+empty_moov -f mp4`)
-const iosFile = moveIndexesAfterSamples(encodeRecording(`${HEVC} ${FRAGMENTED} -f mp4`))
-const LAYOUTS = {
-  'Android HEVC': { file: androidFile, lastBoxPattern: /mdat/ },
-  'iOS HEVC': { file: iosFile, lastBoxPattern: /moov|moof/ },
-  'iOS ProRes': {
-    file: moveIndexesAfterSamples(encodeRecording(`${PRORES} ${FRAGMENTED} -f mov`)),
-    lastBoxPattern: /moov|moof/
-  },
-  proxy: { file: encodeRecording(`${H264} ${FRAGMENTED}+empty_moov+default_base_moof -f mp4`), lastBoxPattern: /mdat/ }
+const hevcFile = encodeRecording(`${HEVC} ${FRAGMENTED} -f mp4`)
+const iosFile = moveIndexesAfterSamples(hevcFile, ['moov', 'moof'])
+const FILES = {
+  'Android HEVC': androidFile,
+  'iOS HEVC': iosFile,
+  'iOS HEVC with each moof first': moveIndexesAfterSamples(hevcFile, ['moov']),
+  'iOS ProRes': moveIndexesAfterSamples(encodeRecording(`${PRORES} ${FRAGMENTED} -f mov`), ['moov', 'moof']),
+  proxy: encodeRecording(`${H264} ${FRAGMENTED}+empty_moov+default_base_moof -f mp4`)
 }
 
 async function recoverBytes (bytes) {
@@ -35,10 +35,10 @@ async function recoverBytes (bytes) {
   return { result, recoveredFile: Buffer.from(await mediaStore.get(PATH)) }
 }
 
-for (const [name, { file, lastBoxPattern }] of Object.entries(LAYOUTS)) {
+for (const [name, file] of Object.entries(FILES)) {
   test(`${name}: a file cut at 100 seeded offsets keeps every whole fragment and decodes without error`, async () => {
     const random = createSeededRandom(name)
-    const fragmentEnds = listBoxes(file).filter(({ type }) => lastBoxPattern.test(type)).map((box) => box.endOffset)
+    const fragmentEnds = listFragmentEnds(file)
     assert.equal(fragmentEnds.length, FRAGMENT_COUNT)
     const probesBySize = new Map()
 
@@ -107,7 +107,7 @@ function createSparseStore ({ chunks, sizeBytes }) {
 }
 
 test('a file that crosses 2^32 bytes is recovered without reading its samples', async () => {
-  const { file } = LAYOUTS.proxy
+  const file = FILES.proxy
   const firstMdat = listBoxes(file).find(({ type }) => type === 'mdat')
   const largeHeader = Buffer.from('000000016d6461740000000200000000', 'hex')
   const remainder = { offset: firstMdat.offset + 2 ** 33, bytes: file.subarray(firstMdat.endOffset, -1) }
