@@ -85,5 +85,5 @@ const useStyles = createStylesHook((colors) => ({
   content: { height: MARKER_ROW_HEIGHT + BLOCK_HEIGHT },
   playhead: { position: 'absolute', top: SPACING.xs, bottom: 0, width: PLAYHEAD_WIDTH, backgroundColor: colors.text },
   selection: { position: 'absolute', bottom: -2, height: BLOCK_HEIGHT + 4, borderWidth: 2, borderColor: colors.text },
-  selectionFill: { flex: 1, opacity: 0.45, backgroundColor: colors.text }
+  selectionFill: { flex: 1, opacity: 0.3, backgroundColor: colors.text }
 }))

@@ -5,7 +5,6 @@ import { useState } from 'react'
 import { canRedoEdit, canUndoEdit } from '#core/editor/edit-history.js'
 import { findAtOutputFrame } from '#core/editor/timeline.js'
 import { formatTimecode } from '#core/timecode/timecode.js'
-import { AppText } from '#views/components/common/app-text.jsx'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Dialog } from '#views/components/common/dialog.jsx'
@@ -37,9 +36,6 @@ export function EditButtons ({ playback, timeline, isSelecting, onToggleSelectio
         <Button label='Delete' isCompact onPress={() => onEdit('delete')} />
         <Button label='Trim' isCompact disabled={isSelecting} onPress={openTrimDialog} />
       </ButtonRow>
-      {isSelecting && (
-        <AppText variant='caption' color='textSecondary'>Move the playhead to the other end, then tap a camera or Delete.</AppText>
-      )}
       {isTrimDialogOpen && <TrimDialog frame={playback.getState().frame} timeline={timeline} onClose={closeTrimDialog} />}
     </>
   )

@@ -13,6 +13,8 @@ import { SoundSection } from './sound-section.jsx'
 import { TimelinePanel } from './timeline-panel.jsx'
 import { TransportBar } from './transport-bar.jsx'
 
+const RANGE_HINT = 'Move the playhead to the other end of the range, then tap a camera or Delete.'
+
 /** The Editor for a take that has video. One tree serves both orientations, so a rotation keeps the players and zoom. */
 export function EditorWorkspace ({ take, playback }) {
   const { editor } = useControllers()
@@ -37,7 +39,7 @@ export function EditorWorkspace ({ take, playback }) {
   return (
     <View style={layout.workspace}>
       <View style={layout.viewer}>
-        <Picture playback={playback} clips={take.clips} style={layout.picture} />
+        <Picture playback={playback} clips={take.clips} hint={anchorFrame !== null && RANGE_HINT} style={layout.picture} />
         <View style={layout.timeline}>
           {!isLandscape && transportBar}
           <TimelinePanel take={take} playback={playback} timeline={timeline} anchorFrame={anchorFrame} />

@@ -1,15 +1,17 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
+import { AppText } from '#views/components/common/app-text.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { useMediaUri } from '#views/hooks/use-media-uri.js'
 import { useServices } from '#views/hooks/use-runtime.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
+import { SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 
 import { usePlaybackValue } from './use-playback.js'
 
 /** The picture at the playhead: a stack of players, of which playback shows one. */
-export function Picture ({ playback, clips, style }) {
+export function Picture ({ playback, clips, hint, style }) {
   const styles = useStyles()
   const colors = useColors()
   const players = usePlaybackValue(playback, (state) => state.players)
@@ -25,6 +27,7 @@ export function Picture ({ playback, clips, style }) {
           <StatusMessage {...getCodeText({ code: 'editor/damaged-proxy', params: { slot: damagedClip.slot } })} />
         </View>
       )}
+      {hint && <AppText variant='caption' aria-live='polite' style={styles.hint}>{hint}</AppText>}
     </View>
   )
 }
@@ -45,5 +48,13 @@ function ProxyPlayer ({ playback, id, path, isVisible }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  picture: { justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.letterbox }
+  picture: { justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.letterbox },
+  hint: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    backgroundColor: colors.surfaceOverlay
+  }
 }))

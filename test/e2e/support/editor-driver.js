@@ -1,0 +1,36 @@
+// Drives the Editor on one simulated phone.
+
+export function createEditorDriver (phone) {
+  const { screen } = phone
+  const page = phone.getFrame().page()
+  const importSceneModule = () => page.evaluateHandle((url) => import(url), '/test/e2e/support/scene-take.js')
+  const lane = screen.getByRole('group', { name: 'Angles' })
+
+  return {
+    lane,
+    async storeTake (take) {
+      const module = await importSceneModule()
+      await module.evaluate(({ storeTake }, args) => storeTake(...args), [phone.number, take])
+    },
+    async openTake (take) {
+      await phone.openRoute('Editor', { takeId: take.id })
+      await screen.getByRole('heading', { name: `Take ${take.number} ` }).waitFor()
+    },
+    /** The accessible name of each segment that is wide enough to show its number. */
+    listSegments: () => lane.getByRole('img').evaluateAll((elements) => elements.map((element) => element.ariaLabel)),
+    getTitle: () => screen.getByRole('heading', { name: /^Take/ }).innerText(),
+
+    async tapLane (fraction) {
+      const width = await lane.evaluate((element) => element.clientWidth)
+      await lane.click({ position: { x: fraction * width, y: 40 } })
+    },
+
+    /** Waits until the picture is from `slot`, and within `toleranceMs` of `sceneMs`. */
+    async waitForPicture (expected) {
+      await page.waitForFunction(({ module, phoneNumber, slot, sceneMs, toleranceMs }) => {
+        const strip = module.readVisibleStrip(phoneNumber)
+        return strip?.slot === slot && Math.abs(strip.sceneMs - sceneMs) <= toleranceMs
+      }, { module: await importSceneModule(), phoneNumber: phone.number, ...expected })
+    }
+  }
+}
