@@ -4,6 +4,8 @@ import { CAMERA_CASE_NAMES } from '#test/support/camera-contract/camera-contract
 
 import { openSimulator } from './support/simulator.js'
 
+const CONTRACT_URL = '/test/support/camera-contract/camera-contract.js'
+
 let simulator
 
 before(async () => { simulator = await openSimulator({ phones: [{ cameraProfile: 'highEnd', hasLiveProxy: true }] }) })
@@ -17,5 +19,5 @@ async function runCaseInPhone ({ runtime }, { name, contractUrl }) {
 
 for (const name of CAMERA_CASE_NAMES) {
   test(`stand-in camera: ${name}`, () =>
-    simulator.phones[0].evaluateApp(runCaseInPhone, { name, contractUrl: '/test/support/camera-contract/camera-contract.js' }))
+    simulator.phones[0].evaluateApp(runCaseInPhone, { name, contractUrl: CONTRACT_URL }))
 }

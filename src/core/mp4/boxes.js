@@ -57,7 +57,8 @@ export function createBoxReader ({ mediaStore, path, sizeBytes }) {
     async readBox (offset) {
       const header = offset < sizeBytes ? parseHeader(await readBytes(offset, LARGE_HEADER_BYTES)) : null
       if (!header || offset + header.sizeBytes > sizeBytes) return null
-      return { type: header.type, offset, bodyOffset: offset + header.headerBytes, endOffset: offset + header.sizeBytes }
+      const bodyOffset = offset + header.headerBytes
+      return { type: header.type, offset, bodyOffset, endOffset: offset + header.sizeBytes }
     },
     readBody: ({ bodyOffset, endOffset }) => readBytes(bodyOffset, endOffset - bodyOffset)
   }

@@ -37,7 +37,9 @@ import { clampValue } from '#core/common/numbers.js'
 
 export const RESOLUTIONS = ['1080p', '4K']
 export const COLOURS = ['SDR', 'HLG', 'Log', 'Log2']
-export const CODECS = ['HEVC', 'ProRes422Proxy', 'ProRes422LT', 'ProRes422', 'ProRes422HQ', 'ProRes4444', 'ProRes4444XQ']
+export const CODECS = [
+  'HEVC', 'ProRes422Proxy', 'ProRes422LT', 'ProRes422', 'ProRes422HQ', 'ProRes4444', 'ProRes4444XQ'
+]
 export const PHOTO_EXTENSIONS = { HEIF: 'heic', JPEG: 'jpg', RAW: 'dng' }
 export const BUILT_IN_MICROPHONE_ID = 'built-in'
 

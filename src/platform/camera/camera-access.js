@@ -43,7 +43,7 @@ export function createCameraAccess ({ cameraFactory, captureModule, platform }) 
       const settings = resolveCameraSettings({ settings: requestedSettings, capabilities, microphones })
       return {
         source: (await loadSources()).find(({ lens }) => lens.id === settings.lensId),
-        settings: isHighSpeedSession({ platform, fps: settings.fps }) ? { ...settings, ...AUTOMATIC_CONTROLS } : settings
+        settings: { ...settings, ...(isHighSpeedSession({ platform, fps: settings.fps }) && AUTOMATIC_CONTROLS) }
       }
     }
   }

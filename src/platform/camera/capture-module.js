@@ -2,7 +2,7 @@
  * What vision-camera lacks: the recorder, the microphone, exact formats, manual controls and the photo crop.
  * Instants are local time, and `path` is a `mediaStore` path.
  *
- * `recordVideo` emits `captureFirstFrame` ({ firstFrameUs, width, height }), and settles only once its files are closed:
+ * `recordVideo` emits `captureFirstFrame` ({ firstFrameUs, width, height }), and settles once its files are closed:
  * with { durationUs, isProxyComplete } after `scheduleStop`, with null if no frame was written, or with the fault.
  * `listMicrophones` lists the external inputs, and `selectMicrophone` takes any other id as the built-in one.
  *

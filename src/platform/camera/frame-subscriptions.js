@@ -36,7 +36,8 @@ export function createFrameSubscriptions ({ frameSource, clock, logger }) {
       return repeatUntilUnsubscribed((subscription) => frameSource.processNextFrame(async (frame) => {
         if (!subscription.isActive) return
         const buffer = frame.getNativeBuffer()
-        const picture = { width: frame.width, height: frame.height, rotationDegrees: ROTATION_DEGREES[frame.orientation] }
+        const { width, height, orientation } = frame
+        const picture = { width, height, rotationDegrees: ROTATION_DEGREES[orientation] }
         await new Promise((resolve) => listener({ ...picture, nativeBuffer: buffer.pointer, release: resolve }))
           .finally(() => buffer.release())
       }))

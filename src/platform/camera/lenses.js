@@ -30,8 +30,9 @@ export const isHighSpeedSession = ({ platform, fps }) => platform === 'android' 
 
 export function findVideoMode (camera, { resolution, fps, colour, codec }) {
   if (!camera.codecs.includes(CODEC_FOURCCS[codec])) return undefined
+  const { height } = VIDEO_SIZES[resolution]
   const modes = camera.videoModes.filter((mode) =>
-    mode.height === VIDEO_SIZES[resolution].height && mode.colour === colour && mode.minFps <= fps && fps <= mode.maxFps)
+    mode.height === height && mode.colour === colour && mode.minFps <= fps && fps <= mode.maxFps)
   const pixelFormats = codec === 'HEVC' ? HEVC_PIXEL_FORMATS : PRORES_PIXEL_FORMATS
   return pixelFormats.map((pixelFormat) => modes.find((mode) => mode.pixelFormat === pixelFormat)).find(Boolean)
 }

@@ -31,7 +31,8 @@ export function createPhoneCamera (dependencies) {
   const access = createCameraAccess(context)
   const microphone = createMicrophone(context)
   const photoCapture = createPhotoCapture(context)
-  const recorder = createRecorder({ ...context, onActiveChange: (isActive) => captureSession.setOrientationLocked(isActive) })
+  const onActiveChange = (isRecording) => captureSession.setOrientationLocked(isRecording)
+  const recorder = createRecorder({ ...context, onActiveChange })
   const previewOutput = cameraFactory.createPreviewOutput()
   let captureSession = null
   let interruptions = null
@@ -69,7 +70,7 @@ export function createPhoneCamera (dependencies) {
   async function applySettings (requestedSettings) {
     const nextSetup = await access.resolveSetup(requestedSettings, await microphone.listMicrophones())
     const changedKey = FORMAT_KEYS.find((key) => nextSetup.settings[key] !== setup?.settings[key])
-    if (changedKey && recorder.isActive()) throw new AppError('camera/busy', `${changedKey} is fixed during a recording`)
+    if (changedKey && recorder.isActive()) throw new AppError('camera/busy', `${changedKey} is fixed while recording`)
     const applySetup = changedKey ? captureSession.bindVideoOutput : captureSession.applyControls
     try {
       await applySetup(nextSetup)

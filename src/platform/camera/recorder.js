@@ -53,8 +53,8 @@ export function createRecorder ({ captureModule, mediaStore, clock, logger, emit
 
   function reportEnd ({ abortCode }, error) {
     if (error) logger.warn('the recording failed', error)
-    const isInterrupted = abortCode === 'camera/unavailable'
-    emitEvent({ type: 'recordingEnded', reason: END_REASONS[error?.code] ?? (isInterrupted ? 'interrupted' : 'failed') })
+    const fallbackReason = abortCode === 'camera/unavailable' ? 'interrupted' : 'failed'
+    emitEvent({ type: 'recordingEnded', reason: END_REASONS[error?.code] ?? fallbackReason })
   }
 
   captureModule.addEventListener('captureProxyFailed', ({ message }) => {
@@ -71,7 +71,8 @@ export function createRecorder ({ captureModule, mediaStore, clock, logger, emit
       const recording = { isStarted: false, isStopRequested: false, abortCode: null }
       active = recording
       onActiveChange(true)
-      recording.outcome = runRecording(recording, nativeOptions, (start) => resolve({ ...start, fps: setup.settings.fps }))
+      const handleStart = (start) => resolve({ ...start, fps: setup.settings.fps })
+      recording.outcome = runRecording(recording, nativeOptions, handleStart)
       recording.outcome.then(({ error }) => {
         if (!recording.isStarted) reject(error)
         else if (!recording.isStopRequested) reportEnd(recording, error)

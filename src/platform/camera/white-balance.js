@@ -15,7 +15,8 @@ const XYZ_D50_TO_SRGB = [
 const AXES = [0, 1, 2]
 
 const sumOverAxes = (getTerm) => getTerm(0) + getTerm(1) + getTerm(2)
-const transformVector = (matrix, vector) => AXES.map((row) => sumOverAxes((axis) => matrix[3 * row + axis] * vector[axis]))
+const transformVector = (matrix, vector) => AXES.map((row) =>
+  sumOverAxes((axis) => matrix[3 * row + axis] * vector[axis]))
 const multiplyMatrices = (left, right) => AXES.flatMap((row) => AXES.map((column) =>
   sumOverAxes((axis) => left[3 * row + axis] * right[3 * axis + column])))
 
@@ -24,7 +25,8 @@ export function computeColorCorrection ({ kelvin, tint, colorCalibrations }) {
   const [first, second = first] = colorCalibrations
   const [firstMired, secondMired] = [first, second].map(({ illuminant }) =>
     1e6 / (ILLUMINANT_KELVINS[illuminant] ?? D55_KELVIN))
-  const weight = firstMired === secondMired ? 0 : clampValue((1e6 / kelvin - firstMired) / (secondMired - firstMired), 0, 1)
+  const miredSpan = secondMired - firstMired
+  const weight = miredSpan === 0 ? 0 : clampValue((1e6 / kelvin - firstMired) / miredSpan, 0, 1)
   const interpolateMatrix = (key) => first[key].map((value, index) => value + weight * (second[key][index] - value))
 
   // The warmest settings can leave the sensor's gamut, where the blue response would be zero or less.

@@ -15,7 +15,7 @@ export function createScriptedCameraFactory (phone) {
     const output = createOutput('photo', options)
     return Object.assign(output, {
       async capturePhotoToFile ({ enableShutterSound = true }, callbacks) {
-        assert.ok(callbacks && phone.session.outputs.photo === output, 'PhotoOutput is not yet connected to the CameraSession!')
+        assert.ok(callbacks && phone.session.outputs.photo === output, 'PhotoOutput is not yet connected')
         const size = output.outputOrientation === 'up' ? { width: height, height: width } : { width, height }
         return { filePath: phone.writeTemporaryFile({ format, ...size, enableShutterSound, controls: phone.controls }) }
       }

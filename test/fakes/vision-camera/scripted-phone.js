@@ -47,7 +47,8 @@ export async function runOnScriptedPhone (platform, scenario) {
   const phone = createHardware({ platform, ...services })
   const captureModule = createScriptedCaptureModule(phone)
   const { HybridFrameConverter, ...frameLibraries } = createScriptedFrames(phone)
-  const visionCamera = { VisionCamera: createScriptedCameraFactory(phone), HybridFrameConverter, NativePreviewView: 'PreviewView' }
+  const VisionCamera = createScriptedCameraFactory(phone)
+  const visionCamera = { VisionCamera, HybridFrameConverter, NativePreviewView: 'PreviewView' }
   const camera = createPhoneCamera({ visionCamera, ...frameLibraries, captureModule, platform, ...services })
 
   function setControls (values) {

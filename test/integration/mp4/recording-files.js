@@ -52,7 +52,8 @@ export function moveIndexesAfterSamples (file, movedTypes) {
   const indexBoxes = boxes.filter(({ type }) => type === 'moov' || type === 'moof')
   return boxes.filter(({ type }) => type === 'mdat').reduce((output, mdat, fragmentIndex) => {
     const indexBytes = copyBox(indexBoxes[fragmentIndex])
-    const [leadingBox, ...trailingBoxes] = movedTypes.includes(indexBoxes[fragmentIndex].type) ? [WIDE_BOX, indexBytes] : [indexBytes]
+    const isMoved = movedTypes.includes(indexBoxes[fragmentIndex].type)
+    const [leadingBox, ...trailingBoxes] = isMoved ? [WIDE_BOX, indexBytes] : [indexBytes]
     shiftSampleOffsets(indexBytes, output.length + leadingBox.length - mdat.offset)
     return Buffer.concat([output, leadingBox, copyBox(mdat), ...trailingBoxes])
   }, copyBox(boxes[0]))

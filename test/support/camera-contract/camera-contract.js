@@ -7,7 +7,12 @@ import { SETTINGS_CASES } from './settings-cases.js'
 
 const CASES = { ...SETTINGS_CASES, ...RECORDING_CASES, ...OUTPUT_CASES }
 const INITIAL_CONTROLS = {
-  isLandscape: true, isCameraInUse: false, hasUsbMicrophone: false, isSsdMounted: false, freeBytes: 64e9, deniedPermission: null
+  isLandscape: true,
+  isCameraInUse: false,
+  hasUsbMicrophone: false,
+  isSsdMounted: false,
+  freeBytes: 64e9,
+  deniedPermission: null
 }
 
 export const CAMERA_CASE_NAMES = Object.keys(CASES)

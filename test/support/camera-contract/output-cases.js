@@ -66,7 +66,8 @@ export const OUTPUT_CASES = {
   async 'a photo never interrupts a recording' ({ camera, events, startRecording, stopRecording }) {
     await camera.open(SETTINGS)
     await startRecording()
-    const capturePhoto = (format) => camera.capturePhoto({ path: 'contract/photo', settings: { format, mp: 12, aspect: '1:1' } })
+    const capturePhoto = (format) =>
+      camera.capturePhoto({ path: 'contract/photo', settings: { format, mp: 12, aspect: '1:1' } })
     assert.deepEqual(await capturePhoto('JPEG'), { width: 1080, height: 1080 })
     await assertRejection(capturePhoto('RAW'), 'camera/busy')
     await stopRecording()

@@ -1,18 +1,20 @@
 import assert from 'node:assert/strict'
 
-import { findVideoFormat } from '#core/services/camera-settings.js'
+import { CODECS, findVideoFormat } from '#core/services/camera-settings.js'
 import { assertRejection, SETTINGS } from '#test/support/camera-contract/contract-rig.js'
 
 import { testOnPhone } from './phone-test.js'
 
-const MANUAL_SETTINGS = { ...SETTINGS, fps: 24, iso: 800, shutterMode: 'angle', shutter: 90, wbKelvin: 3200, tint: 5, focus: 0.25 }
+const MANUAL_SETTINGS = {
+  ...SETTINGS, fps: 24, iso: 800, shutterMode: 'angle', shutter: 90, wbKelvin: 3200, tint: 5, focus: 0.25
+}
 
 const listValues = (items, key) => [...new Set(items.map((item) => item[key]))]
 
 testOnPhone('ios', 'capabilities hold only what one sensor format and an encoder support together', async ({ camera }) => {
   const { lenses: [wide, front] } = await camera.getCapabilities()
   const findFormat = (format) => findVideoFormat(wide, { ...SETTINGS, ...format })
-  assert.deepEqual(listValues(wide.videoFormats, 'codec'), ['HEVC', 'ProRes422Proxy', 'ProRes422LT', 'ProRes422', 'ProRes422HQ'])
+  assert.deepEqual(listValues(wide.videoFormats, 'codec'), CODECS.filter((codec) => !codec.includes('4444')))
   assert.deepEqual(listValues(front.videoFormats, 'codec'), ['HEVC'])
   assert.deepEqual([{ resolution: '4K', fps: 120 }, { colour: 'Log', fps: 120 }, { colour: 'Log2' }].filter(findFormat), [])
   const formats = [{ resolution: '4K' }, { fps: 120 }, { resolution: '4K', fps: 60 }, { colour: 'HLG' }, { colour: 'Log' }]
@@ -29,7 +31,7 @@ testOnPhone('android', 'capabilities have no fractional rate, and a lens can be 
   assert.deepEqual(phone.controls, { cameraId: '0', zoomRatio: 0.6 })
 })
 
-testOnPhone('ios', 'the exact rate, colour and codec reach the session and the recorder', async ({ camera, phone, ...rig }) => {
+testOnPhone('ios', 'the exact rate, colour and codec reach the recording', async ({ camera, phone, ...rig }) => {
   await camera.open({ ...SETTINGS, resolution: '4K', fps: 23.976, colour: 'Log', codec: 'ProRes422HQ' })
   const { mode, selectedFPS } = phone.session.config
   assert.deepEqual([mode.height, mode.colour, mode.pixelFormat, selectedFPS], [2160, 'Log', 'x422', 24000 / 1001])
@@ -39,7 +41,7 @@ testOnPhone('ios', 'the exact rate, colour and codec reach the session and the r
   assert.deepEqual([phone.recording.codec, phone.recording.proxy], ['apch', undefined])
 })
 
-testOnPhone('ios', 'a fast camera writes its proxy at the rate of the take', async ({ camera, phone, captureModule, ...rig }) => {
+testOnPhone('ios', 'a live proxy has the rate of the take', async ({ camera, phone, captureModule, ...rig }) => {
   await camera.open({ ...SETTINGS, fps: 120 })
   await rig.startRecording({ proxyPath: 'contract/proxy.mp4', proxyFps: 29.97 })
   assert.deepEqual(phone.recording.proxy, { path: 'contract/proxy.mp4', numerator: 30000, denominator: 1001 })
@@ -73,7 +75,7 @@ testOnPhone('ios', 'a format that the library would downgrade is refused', async
   }
 })
 
-testOnPhone('android', 'the built-in microphone stays selected when another is attached', async ({ camera, phone, ...rig }) => {
+testOnPhone('android', 'attaching a microphone does not select it', async ({ camera, phone, ...rig }) => {
   await camera.open(SETTINGS)
   rig.setControls({ hasUsbMicrophone: true, microphoneId: 'usb-audio' })
   await rig.waitUntil(() => rig.events.length > 0)
@@ -92,6 +94,7 @@ for (const [platform, settings, { container, encodedAs, ...expectedSize }] of PH
     await camera.open(MANUAL_SETTINGS)
     assert.deepEqual(await camera.capturePhoto({ path: 'contract/photo', settings }), expectedSize)
     const { source: { format, enableShutterSound, controls }, encoding } = phone.lastPhoto
-    assert.deepEqual([format, encoding?.format, enableShutterSound, controls.exposure.iso], [container, encodedAs, false, 800])
+    assert.deepEqual([format, encoding?.format], [container, encodedAs])
+    assert.deepEqual([enableShutterSound, controls.exposure.iso], [false, 800])
   })
 }
