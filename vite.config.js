@@ -14,8 +14,9 @@ export default defineConfig({
   publicDir: resolvePath('assets'),
   appType: 'mpa',
   clearScreen: false,
-  server: { host: '127.0.0.1', cors: false },
-  plugins: [react({ babel: { plugins: BABEL_PLUGINS } })],
+  server: { host: '127.0.0.1', cors: false, warmup: { clientFiles: ['*.html'] } },
+  // Only views need Babel, which is most of the start-up time.
+  plugins: [react({ include: [/\.jsx$/, /\/src\/views\//], babel: { plugins: BABEL_PLUGINS } })],
   define: GLOBAL_DEFINITIONS,
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

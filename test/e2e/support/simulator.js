@@ -10,6 +10,7 @@ import { startSimulatorServer } from './simulator-server.js'
 
 const LAPTOP_VIEWPORT = { width: 1440, height: 820 }
 const ACTION_TIMEOUT_MS = 30_000
+const START_TIMEOUT_MS = 120_000
 
 function createStorageState (origin, phones) {
   const storedPhones = phones.map(({ model, ...controls }, index) => ({ number: index + 1, model, controls }))
@@ -17,7 +18,7 @@ function createStorageState (origin, phones) {
 }
 
 /** Returns an array that collects the page's console errors and uncaught exceptions. */
-export function collectConsoleErrors (page) {
+function collectConsoleErrors (page) {
   const consoleErrors = []
   page.on('console', (message) => { if (message.type() === 'error') consoleErrors.push(message.text()) })
   page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message))
@@ -25,10 +26,11 @@ export function collectConsoleErrors (page) {
 }
 
 /** Waits until every phone's app has started. An uncaught exception rejects at once. */
-export function waitForPhones (page) {
+function waitForPhones (page) {
+  const areAppsReady = () => window.simulator?.store.getState().phones.every(({ indicators }) => indicators.isReady)
   return new Promise((resolve, reject) => {
     page.once('pageerror', reject)
-    page.waitForFunction(() => window.simulator?.store.getState().phones.every(({ indicators }) => indicators.isReady))
+    page.waitForFunction(areAppsReady, null, { timeout: START_TIMEOUT_MS })
       .then(resolve, reject)
       .finally(() => page.off('pageerror', reject))
   })
@@ -38,13 +40,18 @@ export function waitForPhones (page) {
  * @param {object} [options] Other keys go to Playwright's `newContext`, such as `viewport` and `colorScheme`.
  * @param {object[]} [options.phones] One entry for each device: its initial control values, and optionally `model`
  *   (`phone`, `smallPhone` or `tablet`).
+ * @param {() => Promise<{ url: string, close: () => void }>} [options.startServer]
  */
-export async function openSimulator ({ phones = [{}, {}, {}, {}], ...contextOptions } = {}) {
-  const browser = await launchChromium()
-  const server = await startSimulatorServer()
+export async function openSimulator ({ phones = [{}, {}, {}, {}], startServer = startSimulatorServer, ...contextOptions } = {}) {
+  const server = await startServer()
+  const browser = await launchChromium().catch((error) => {
+    server.close()
+    throw error
+  })
   const storageState = createStorageState(server.url, phones)
   const context = await browser.newContext({ viewport: LAPTOP_VIEWPORT, storageState, ...contextOptions })
   context.setDefaultTimeout(ACTION_TIMEOUT_MS)
+  context.setDefaultNavigationTimeout(START_TIMEOUT_MS)
   const page = await context.newPage()
   const consoleErrors = collectConsoleErrors(page)
   const waitUntilReady = () => waitForPhones(page)

@@ -1,0 +1,138 @@
+// The simulator page itself: its start command, its controls and its layout.
+
+import assert from 'node:assert/strict'
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { createServer } from 'node:net'
+import { test } from 'node:test'
+import { fileURLToPath } from 'node:url'
+
+import { openSimulator } from './support/simulator.js'
+
+const START_SCRIPT_PATH = fileURLToPath(new URL('../../dev/start.js', import.meta.url))
+
+async function findFreePort () {
+  const server = createServer()
+  await once(server.listen(0, '127.0.0.1'), 'listening')
+  const { port } = server.address()
+  await once(server.close(), 'close')
+  return port
+}
+
+async function startDevServer () {
+  const child = spawn(process.execPath, [START_SCRIPT_PATH, '--port', await findFreePort()], { stdio: ['pipe', 'pipe', 'inherit'] })
+  const url = await new Promise((resolve, reject) => {
+    child.stdout.on('data', (text) => String(text).match(/http:\/\/[\d.:]+/)?.forEach(resolve))
+    child.on('exit', (code) => reject(new Error(`dev/start.js exited with code ${code}`)))
+  })
+  return { url, close: () => child.kill() }
+}
+
+const clickButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click()
+const getCard = (page, name) => page.getByRole('region', { name, exact: true })
+const waitForGuide = (page, text) => page.getByRole('status').getByText(text).waitFor()
+
+test('npm run dev serves four phones', async (context) => {
+  const { page, phones, close } = await openSimulator({ startServer: startDevServer })
+  context.after(close)
+
+  await context.test('one button pairs them as a four-camera shoot', async () => {
+    await clickButton(page, 'Set up a four-camera shoot')
+    await waitForGuide(page, 'Press Roll')
+    for (const camera of phones.slice(1)) await camera.waitForText(`CAMERA ${camera.number}`)
+  })
+
+  await context.test('a tablet is added, rotated, given Pro and removed', async () => {
+    await clickButton(page, 'Add tablet')
+    const tablet = getCard(page, 'Tablet 5')
+    await tablet.frameLocator('iframe').getByText('FREE').waitFor()
+    await clickButton(tablet, 'Rotate')
+    await page.frame('phone-5').waitForFunction(() => innerWidth === 1133)
+    await clickButton(tablet, 'More controls')
+    await page.getByLabel('Pro purchased').check()
+    await tablet.frameLocator('iframe').getByText('FREE').waitFor({ state: 'detached' })
+    await clickButton(page, 'Remove')
+    await clickButton(page.getByRole('dialog'), 'Remove')
+    await tablet.waitFor({ state: 'detached' })
+  })
+})
+
+test('the controls outside the phones', async (context) => {
+  const { page, phones: [lead, camera], setUpShoot, skipAhead, close } = await openSimulator({ phones: [{}, {}] })
+  context.after(close)
+  const card = getCard(page, 'Phone 2')
+  const selectOption = (name, label) => page.getByRole('combobox', { name }).selectOption({ label })
+  await setUpShoot()
+  await clickButton(card, 'More controls')
+
+  await context.test('battery and range reach the Lead', async () => {
+    await page.getByRole('slider', { name: 'Battery' }).fill('37')
+    await lead.waitForText('37%')
+    await clickButton(card, 'Out of range')
+    await lead.screen.getByRole('button', { name: /^Camera 2,.*lost$/ }).waitFor()
+    await clickButton(card, 'Out of range')
+    await lead.screen.getByRole('button', { name: /^Camera 2,.*ready$/ }).waitFor()
+  })
+
+  await context.test('with Wi-Fi lost, a take runs over Bluetooth through a skip, and its copy waits for Wi-Fi', async () => {
+    const getTake = async () => Object.values((await lead.getState()).takes.entities)[0]
+    await selectOption('Wi-Fi', 'Signal lost')
+    await lead.getFrame().waitForFunction(() => window.app.runtime.hub.listPeers()[0].transport === 'ble')
+    await camera.waitForText('In sync')
+    await lead.pressButton('Roll')
+    for (const phone of [lead, camera]) {
+      await phone.getFrame().waitForFunction(() => window.app.runtime.store.getState().recordings.active?.state === 'recording')
+    }
+    await skipAhead(20_000)
+    await lead.pressButton('Cut')
+    await lead.waitForText('Continue without camera 2')
+    assert.equal((await getTake()).status, 'receiving')
+
+    await selectOption('Wi-Fi', 'On')
+    await waitForGuide(page, 'press Export')
+    assert.deepEqual((await getTake()).clips.map(({ durationMs }) => durationMs > 19_000), [true, true])
+  })
+
+  await context.test('the webcam replaces the scene', async () => {
+    await selectOption('Picture', 'Webcam')
+    // Chromium's test webcam is green, and the wall behind this angle is brown.
+    await camera.getFrame().waitForFunction(() => {
+      const context = new OffscreenCanvas(1, 1).getContext('2d')
+      context.drawImage(document.querySelector('canvas'), -4, -100)
+      const [red, green] = context.getImageData(0, 0, 1, 1).data
+      return green > red + 80
+    })
+  })
+
+  await context.test('a narrow window shows one phone at full size', async () => {
+    await page.setViewportSize({ width: 390, height: 844 })
+    await clickButton(page, 'Phone 2')
+    const screen = page.locator('iframe:visible')
+    assert.deepEqual([await screen.getAttribute('name'), (await screen.boundingBox()).width], ['phone-2', 390])
+  })
+
+  await context.test('Reset gives four new phones', async () => {
+    const previousId = (await lead.getState()).devices.localDevice.id
+    await clickButton(page, 'Reset')
+    await clickButton(page.getByRole('dialog'), 'Reset')
+    await page.getByRole('button', { name: 'Phone 4' }).waitFor()
+    await lead.waitForText('Use this phone as')
+    const { devices, takes } = await lead.getState()
+    assert.notEqual(devices.localDevice.id, previousId)
+    assert.deepEqual(takes.ids, [])
+  })
+})
+
+test('a second tab and a browser without WebCodecs are each told what to do', async (context) => {
+  const { page, url, close } = await openSimulator({ phones: [] })
+  context.after(close)
+  const secondPage = await page.context().newPage()
+  await secondPage.goto(url)
+  assert.match(await secondPage.getByRole('alert').innerText(), /Close the other tab/)
+  await page.close()
+  await waitForGuide(secondPage, 'Pair them')
+
+  await secondPage.addInitScript(() => { delete window.VideoEncoder })
+  await secondPage.reload()
+  assert.match(await secondPage.getByRole('alert').innerText(), /need WebCodecs.*Chrome or Edge/)
+})
