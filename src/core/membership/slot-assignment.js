@@ -4,7 +4,7 @@ import { createHandshakeError } from '#core/handshake/handshake-error.js'
 
 import { MEMBER_ROLES } from './roles.js'
 
-export const SLOTS = [1, 2, 3, 4]
+const SLOTS = [1, 2, 3, 4]
 const MAX_REMOTE_COUNT = 4
 
 /**

@@ -83,7 +83,7 @@ test('a restarted camera replaces its old connection only after authenticating, 
   assert.deepEqual([events, camera.getState().membership.localSlot], [['connected'], 2])
 })
 
-test('a connection that takes 18 s succeeds at the first attempt with progress shown, to pair and to reconnect', async (context) => {
+test('an 18 s connect shows progress and succeeds first time, to pair and to reconnect', async (context) => {
   const rig = createPairingRig({ connectDelayMs: 18_000 })
   const [host, camera] = await rig.addPhones('deck', 'camera')
   const connect = context.mock.method(camera.services.link, 'connect')

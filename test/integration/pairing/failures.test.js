@@ -27,7 +27,8 @@ for (const [name, reason, causeFailure] of FAILURES) {
     await rig.waitForPhase('failed', host, joiner)
 
     for (const phone of [host, joiner]) {
-      assert.deepEqual([getProblemCode(phone), listRecordKeys(phone), phone.hub.listPeers()], [`pairing/${reason}`, [], []])
+      assert.equal(getProblemCode(phone), `pairing/${reason}`)
+      assert.deepEqual([listRecordKeys(phone), phone.hub.listPeers()], [[], []])
     }
     joiner.services.link.setInRange(true)
     await rig.time.advanceClock(30_000)
@@ -107,12 +108,14 @@ async function pairUntilDrop (deliveredCount) {
 for (const deliveredCount of [1, 2, 3, 4]) {
   test(`a drop after ${deliveredCount} of 6 messages ends at once on both sides, with nothing stored`, async () => {
     const { rig, host, joiner } = await pairUntilDrop(deliveredCount)
-    for (const phone of [host, joiner]) assert.deepEqual([getProblemCode(phone), listRecordKeys(phone)], ['pairing/link-dropped', []])
+    for (const phone of [host, joiner]) {
+      assert.deepEqual([getProblemCode(phone), listRecordKeys(phone)], ['pairing/link-dropped', []])
+    }
     await rig.pairPhones(joiner, host)
   })
 }
 
-test('a drop after 5 of 6 messages leaves a one-sided record, and at the next contact both offer to pair again', async () => {
+test('a drop after 5 of 6 messages leaves a one-sided record, which the next contact reports to both', async () => {
   const { rig, host, joiner } = await pairUntilDrop(5)
   assert.deepEqual([listTrustedIds(host), listRecordKeys(joiner)], [[joiner.id], []])
   host.pairing.closePairing()

@@ -54,7 +54,7 @@ test('a peer that leaves or is renamed while discovery is stopped leaves no stal
   assert.deepEqual(listHostNames(joiner), ['Studio'])
 })
 
-test('a reinstalled peer with the same name and a new key, retrying every 5 s, causes one notice and pairs again', async () => {
+test('a reinstalled peer (same name, new key) retrying every 5 s causes one notice, and pairs again', async () => {
   const rig = createPairingRig()
   const [host, camera] = await rig.createShoot('deck', 'camera')
   const restoredRecord = await camera.services.keyValueStore.getItem('devices')
@@ -82,7 +82,8 @@ for (const deletingRole of ['deck', 'camera']) {
     const rig = createPairingRig()
     const [host, camera] = await rig.createShoot('deck', 'camera')
     camera.services.link.setInRange(false)
-    await (deletingRole === 'deck' ? host.devices.deleteTrustedDevice(camera.id) : camera.devices.deleteTrustedDevice(host.id))
+    if (deletingRole === 'deck') await host.devices.deleteTrustedDevice(camera.id)
+    else await camera.devices.deleteTrustedDevice(host.id)
     await rig.time.advanceClock(10_000)
     camera.services.link.setInRange(true)
     if (deletingRole === 'camera') await rig.pickHost(camera, host)
@@ -142,7 +143,8 @@ test('a malformed advertisement is not listed, and a name cannot carry control c
   const joiner = await rig.addPhone('camera')
   const valid = { deviceId: joiner.id, name: 'A\u202e\nB', kind: 'phone', role: 'deck', hostCode: null, isPairing: false }
   const invalidFields = [{ deviceId: '../takes' }, { name: 'x'.repeat(41) }, { hostCode: '12' }, { role: 'admin' }]
-  for (const advertisement of [valid, null, ...invalidFields.map((fields) => ({ ...valid, name: 'Invalid', ...fields }))]) {
+  const invalidAdvertisements = invalidFields.map((fields) => ({ ...valid, name: 'Invalid', ...fields }))
+  for (const advertisement of [valid, null, ...invalidAdvertisements]) {
     rig.network.createLink({ clock: rig.time.createClock() }).advertise({ advertisement })
   }
   joiner.pairing.openPairing()

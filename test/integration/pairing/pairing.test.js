@@ -63,7 +63,8 @@ test('a late Confirm for a failed attempt does not confirm the next joiner', asy
   await rig.waitForPhase('confirming', second)
   second.pairing.confirmCode()
   await rig.time.advanceClock(1000)
-  assert.deepEqual([getPhase(host), listTrustedIds(host), host.listNoticeCodes()], ['confirming', [], ['pairing/rejected']])
+  assert.deepEqual([getPhase(host), listTrustedIds(host)], ['confirming', []])
+  assert.deepEqual(host.listNoticeCodes(), ['pairing/rejected'])
 })
 
 test('the queue holds four joiners, drops one that cancels, and is refused when the screen closes', async () => {
@@ -105,7 +106,9 @@ test('after 5 failed attempts, each side pairs only once its screen is opened ag
     else joiner.pairing.rejectCode()
     await rig.waitForPhase('failed', host, joiner)
   }
-  for (const phone of [host, joiner]) assert.equal(phone.getState().pairing.blockingProblem.code, 'pairing/too-many-attempts')
+  for (const phone of [host, joiner]) {
+    assert.equal(phone.getState().pairing.blockingProblem.code, 'pairing/too-many-attempts')
+  }
 
   lateJoiner.pairing.selectHost(host.id)
   await rig.waitForPhase('failed', lateJoiner)
@@ -115,7 +118,7 @@ test('after 5 failed attempts, each side pairs only once its screen is opened ag
   await rig.pairPhones(joiner, host)
 })
 
-test('no name, key or message appears on the link in plaintext, and no private key is stored outside the keychain', async () => {
+test('no plaintext appears on the link, and no private key is stored outside the keychain', async () => {
   const rig = createPairingRig()
   const frames = []
   rig.network.onBytes(({ bytes }) => frames.push(bytes))
@@ -126,7 +129,8 @@ test('no name, key or message appears on the link in plaintext, and no private k
   await rig.time.advanceUntil(() => listMembers(host).length === 0)
 
   const wireBytes = Buffer.concat(frames)
-  const publicKeys = [host, camera].map((phone) => Buffer.from(phone.getState().devices.trustedDevices[0].publicKey, 'hex'))
+  const publicKeys = [host, camera]
+    .map((phone) => Buffer.from(phone.getState().devices.trustedDevices[0].publicKey, 'hex'))
   for (const plaintext of ['Phone', 'camera', 'membership/leave', '"type"', ...publicKeys]) {
     assert.equal(wireBytes.includes(plaintext), false, String(plaintext))
   }

@@ -53,7 +53,8 @@ for (const sideName of ['joiner', 'host']) {
     const rig = createHandshakeRig()
     const sides = await rig.startPairing({ [sideName]: { confirms: false } })
     await rig.time.advanceClock(59_000)
-    assert.deepEqual([sides.joiner.admission, sides.host.admission, sides.host.isRegistered], [undefined, undefined, false])
+    assert.deepEqual([sides.joiner.admission, sides.host.admission], [undefined, undefined])
+    assert.equal(sides.host.isRegistered, false)
 
     sides[sideName].confirmCode()
     await rig.waitForSides(sides.joiner, sides.host)
@@ -68,13 +69,19 @@ test('a Reject that follows the joiner’s Confirm still ends the attempt', asyn
   joiner.channel.abortSetup(createHandshakeError('rejected', 'test'))
   await rig.waitForSides(joiner, host)
 
-  assert.deepEqual([host.error.code, host.error.params, host.isRegistered], ['pairing/rejected', { isRemote: true }, false])
+  assert.deepEqual([host.error.code, host.error.params], ['pairing/rejected', { isRemote: true }])
+  assert.equal(host.isRegistered, false)
 })
 
 test('pairing completes when the first two copies of every frame are lost', async () => {
   function createLossySide () {
     const copyCounts = new Map()
-    return { rewriteFrame: (frame) => copyCounts.set(frame, (copyCounts.get(frame) ?? 0) + 1).get(frame) > 2 ? [frame] : [] }
+    return {
+      rewriteFrame (frame) {
+        copyCounts.set(frame, (copyCounts.get(frame) ?? 0) + 1)
+        return copyCounts.get(frame) > 2 ? [frame] : []
+      }
+    }
   }
   const { joiner, host } = await createHandshakeRig().runPairing({ joiner: createLossySide(), host: createLossySide() })
 

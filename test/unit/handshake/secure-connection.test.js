@@ -32,7 +32,8 @@ async function runReconnect (rig, { joinerIdentity, hostIdentity, expectedIdenti
   const deviceId = deriveDeviceId(createNodeCrypto(), expectedIdentity.keyPair.publicKey)
   const isTrusted = () => true
   const runJoiner = (options) => requestReconnect({ ...options, deviceId, isTrusted, isResuming: true })
-  const runHost = async (options) => acceptReconnect({ ...options, request: await receiveRequest(options.channel), isTrusted })
+  const runHost = async (options) =>
+    acceptReconnect({ ...options, request: await receiveRequest(options.channel), isTrusted })
   const joiner = rig.startSide(runJoiner, joinerEnd, { role: 'camera', identity: joinerIdentity })
   const host = rig.startSide(runHost, hostEnd, { role: 'deck', identity: hostIdentity })
   await rig.waitForSides(joiner, host)

@@ -10,9 +10,10 @@ export const formatGroupedCode = (code) => `${code.slice(0, 3)}\u00a0${code.slic
 
 export function CodeDisplay ({ label, code, isTall }) {
   const styles = useStyles()
+  const spokenLabel = `${label}: ${formatSpokenCode(code)}`
 
   return (
-    <View accessible role='img' aria-label={`${label}: ${formatSpokenCode(code)}`} style={[styles.box, isTall && styles.tall]}>
+    <View accessible role='img' aria-label={spokenLabel} style={[styles.box, isTall && styles.tall]}>
       <AppText variant='display' numberOfLines={1} maxFontSizeMultiplier={1.2}>{formatGroupedCode(code)}</AppText>
     </View>
   )
