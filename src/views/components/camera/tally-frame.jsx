@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectLocalSlot } from '#core/membership/membership-slice.js'
+import { selectHost, selectLocalSlot } from '#core/membership/membership-slice.js'
 import { selectIsRolling, selectOnAirSlot } from '#core/session/session-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
@@ -9,7 +9,9 @@ import { SPACING } from '#views/styles/tokens.js'
 
 export const TALLY_FRAME_WIDTH = 8
 
-const selectIsOnAir = (state) => selectIsRolling(state) && selectOnAirSlot(state) === selectLocalSlot(state)
+// A camera that has lost its host no longer knows which slot is on air.
+const selectIsOnAir = (state) =>
+  selectIsRolling(state) && selectOnAirSlot(state) === selectLocalSlot(state) && selectHost(state)?.connection !== 'lost'
 
 /** The red frame around the screen of the phone that is on air. */
 export function TallyFrame () {

@@ -1,10 +1,13 @@
-import Slider from '@react-native-community/slider'
+import sliderModule from '@react-native-community/slider'
 import { StyleSheet, View } from 'react-native'
 
 import { useColors } from '#views/styles/theme.js'
 import { MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 
 import { AppText } from './app-text.jsx'
+
+// The package is CommonJS, and bundlers differ on whether its default export is unwrapped.
+const Slider = sliderModule.default ?? sliderModule
 
 export function SliderField ({ label, value, valueText = String(value), minimum, maximum, step = 1, onChange, ...sliderProps }) {
   const colors = useColors()

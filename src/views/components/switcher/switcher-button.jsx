@@ -68,7 +68,7 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
       {hasDetails && isConnected && (
         <>
           <AppText {...captionProps} style={styles.text}>{listCameraResources(camera).join(' · ')}</AppText>
-          <LevelMeter slot={slot} isVertical style={styles.meter} />
+          <LevelMeter slot={slot} style={styles.meter} />
         </>
       )}
     </Pressable>
@@ -95,5 +95,5 @@ const useStyles = createStylesHook((colors) => ({
   onAirBorder: { borderColor: colors.tally },
   swatch: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, width: 10, height: 10 },
   text: { maxWidth: '100%' },
-  meter: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm }
+  meter: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs, left: SPACING.xs }
 }))
