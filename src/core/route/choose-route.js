@@ -14,18 +14,18 @@ import { findReachableAddress, partitionAddresses } from './subnet.js'
 export const isSameRoute = (left, right) => ['kind', 'ownerId', 'mode'].every((key) => left?.[key] === right?.[key])
 
 function listRoutes ({ host, members, group }) {
-  const devices = [host, ...members]
   const enabledMembers = members.filter(({ isWifiOn }) => isWifiOn)
+  const enabledDevices = [host, ...enabledMembers]
   const remoteAddresses = partitionAddresses(host.addresses, group).otherAddresses
   const isOnHostNetwork = ({ addresses }) => findReachableAddress({ localAddresses: addresses, remoteAddresses })
-  const owners = [host, ...enabledMembers].filter(({ canCreateGroup }) => canCreateGroup)
-  const canUse5Ghz = devices.every(({ is5GhzSupported }) => is5GhzSupported)
+  const owners = enabledDevices.filter(({ canCreateGroup }) => canCreateGroup)
+  const canUse5Ghz = [host, ...members].every(({ is5GhzSupported }) => is5GhzSupported)
   const listGroups = (modes) =>
     owners.flatMap(({ deviceId: ownerId }) => modes.map((mode) => ({ kind: 'group', ownerId, mode })))
 
   return [
     ...remoteAddresses.length > 0 && enabledMembers.every(isOnHostNetwork) ? [{ kind: 'shared-network' }] : [],
-    ...devices.every(({ hasPeerToPeer }) => hasPeerToPeer) ? [{ kind: 'peer-to-peer' }] : [],
+    ...enabledDevices.every(({ hasPeerToPeer }) => hasPeerToPeer) ? [{ kind: 'peer-to-peer' }] : [],
     ...listGroups(canUse5Ghz ? ['direct-5', 'direct-2.4'] : ['direct-2.4']),
     ...listGroups(['hotspot'])
   ]

@@ -19,13 +19,12 @@ export function createHostRoute ({ services, hub, membership, localDeviceId, onC
   const listener = createHostListener({ services, membership, localDeviceId, onChange })
   const statuses = new Map()
   let plan = { revision: 0, route: null, group: null, isGroupActive: false }
-  let lastRetryCount = 0
 
   const sendPlan = (deviceId) => hub.sendMessage(deviceId, 'route/plan', plan)
   const listStatuses = (transport) =>
     [...statuses.values()].filter(({ deviceId }) => hub.getPeer(deviceId)?.transport === transport)
 
-  function buildPlan ({ network, isRolling }, { isInGroup, ownedGroup, failedStage }) {
+  function buildPlan ({ network, retryCount, isRolling }, { isInGroup, ownedGroup, failedStage }) {
     const groupStatus = { group: ownedGroup, isGroupActive: isInGroup, failedStage }
     const { route, group, isGroupActive } = planner.updatePlan({
       hostStatus: { deviceId: localDeviceId, network, route: plan.route, ...groupStatus },
@@ -33,12 +32,12 @@ export function createHostRoute ({ services, hub, membership, localDeviceId, onC
       connectedCount: listStatuses('wifi').length,
       isRolling: isRolling()
     })
-    return { revision: plan.revision, route, group, isGroupActive, network, port: listener.followRoute(route) }
+    const port = listener.followRoute(route)
+    return { revision: plan.revision, route, group, isGroupActive, network, port, retryCount }
   }
 
   function reconcileRoute (conditions) {
-    if (conditions.retryCount !== lastRetryCount) planner.clearFailures()
-    lastRetryCount = conditions.retryCount
+    if (conditions.retryCount !== plan.retryCount) planner.clearFailures()
     const groupState = groupConnection.followPlan(plan, conditions)
     const nextPlan = buildPlan(conditions, groupState)
     if (JSON.stringify(nextPlan) !== JSON.stringify(plan)) {

@@ -8,7 +8,7 @@ import { createGroupConnection } from './group-connection.js'
 import { createHostDialer, findHostEndpoint } from './host-dialer.js'
 
 const STATUS_INTERVAL_MS = 3000
-const EMPTY_PLAN = { revision: 0, route: null, group: null, isGroupActive: false }
+const EMPTY_PLAN = { revision: 0, route: null, group: null, isGroupActive: false, retryCount: 0 }
 
 export function createMemberRoute ({ services, hub, membership, hostId, localDeviceId, onChange }) {
   const disposer = createDisposer()
@@ -16,7 +16,7 @@ export function createMemberRoute ({ services, hub, membership, hostId, localDev
   const dialer = createHostDialer({ services, membership, hostId, onFailure: handleDialFailure })
   let plan = EMPTY_PLAN
   let sentStatus = null
-  let hasConnectFailed = false
+  let retryCountAtFailure = null
 
   function handleDialFailure () {
     groupConnection.invalidateAssumedAddress()
@@ -33,17 +33,18 @@ export function createMemberRoute ({ services, hub, membership, hostId, localDev
     sentStatus = JSON.stringify(status)
   }
 
-  function findProblemCode ({ radioProblemCode, isRolling }, { attemptProblemCode, endpoint }) {
+  function findProblemCode ({ radioProblemCode, retryCount, isRolling }, { attemptProblemCode, endpoint }) {
     if (radioProblemCode) return radioProblemCode
     if (plan.network?.isWifiOn === false) return 'route/host-wifi-off'
     if (attemptProblemCode) return attemptProblemCode
     if (plan.revision > 0 && !plan.route) return 'route/unavailable'
     if (plan.route && plan.route.kind !== 'group' && !endpoint && isRolling()) return 'route/after-take'
     // The advice stays on screen while the host tries its other routes.
-    return hasConnectFailed ? 'route/connect-failed' : 'route/connecting'
+    return retryCountAtFailure === retryCount ? 'route/connect-failed' : 'route/connecting'
   }
 
-  function reconcileRoute (conditions) {
+  function reconcileRoute (localConditions) {
+    const conditions = { ...localConditions, retryCount: localConditions.retryCount + plan.retryCount }
     const { network, retryCount } = conditions
     const transport = hub.getPeer(hostId)?.transport
     const isOnBle = transport === 'ble'
@@ -54,7 +55,8 @@ export function createMemberRoute ({ services, hub, membership, hostId, localDev
     const restartKey = [isOnBle, network.isWifiOn, retryCount]
     const dialProblemCode = dialer.dialEndpoint(isOnBle || !transport ? endpoint : null, restartKey)
     const isConnectFailing = dialProblemCode === 'route/connect-failed'
-    hasConnectFailed = isOnBle && (hasConnectFailed || isConnectFailing)
+    if (isConnectFailing) retryCountAtFailure = retryCount
+    if (!isOnBle) retryCountAtFailure = null
 
     const attemptProblemCode = groupState.problemCode ?? dialProblemCode
     const problemCode = isOnBle ? findProblemCode(conditions, { attemptProblemCode, endpoint }) : null

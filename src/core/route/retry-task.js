@@ -1,5 +1,5 @@
 // Repeats an attempt with backoff for as long as its owner says that the goal is unmet. An attempt that ends while the
-// task is still set has failed. Changing the key aborts the attempt and forgets its failures.
+// task is still set has failed. Changing the key aborts the attempt and clears its failures.
 
 const MIN_RETRY_DELAY_MS = 1000
 

@@ -73,7 +73,7 @@ export function createRouteController ({ store, services, hub, membership }) {
   }
 
   return {
-    /** Forgets every failure and tries again at once, which may repeat a prompt that the user declined. */
+    /** Clears the failures and tries again at once, on a host for every member too. It may repeat a declined prompt. */
     retryWifi () {
       retryCount++
       reconcileRoute()

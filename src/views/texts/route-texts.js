@@ -56,7 +56,7 @@ export const ROUTE_TEXTS = {
   }),
   'route/connect-failed': ({ name, isForwarded }) => ({
     title: `Wi-Fi isn’t getting through to ${getDeviceName(name)}`,
-    message: 'On both devices, turn off any VPN and allow Local Network for Tallycut in Settings. ' +
+    message: 'Move closer. On both devices, turn off any VPN and allow Local Network for Tallycut in Settings. ' +
       (isForwarded ? 'If that doesn’t help, run the shoot from an Android device.' : BLUETOOTH_NOTE),
     tone: 'warning',
     hasSettingsLink: true

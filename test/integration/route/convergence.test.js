@@ -13,6 +13,7 @@ const FAULTS = [
   ({ phone }) => phone.setBluetoothState(phone.device.bluetoothState === 'PoweredOn' ? 'PoweredOff' : 'PoweredOn'),
   ({ phone, services }) => phone.setScreenLocked(services.system.isInForeground()),
   ({ phone }, { router }) => phone.device.isWifiOn && phone.joinNetwork(router),
+  (_, { host }) => { host.controllers.session.startTake() },
   async (device) => {
     await device.restartApp()
     device.controllers.membership.resumeLastShoot()
@@ -27,7 +28,7 @@ function clearFaults ({ phone, services }) {
 }
 
 for (let seed = 1; seed <= SEED_COUNT; seed++) {
-  test(`a random rig returns to Wi-Fi after random radio faults and restarts, seed ${seed}`, async () => {
+  test(`a random rig returns to Wi-Fi after random radio faults, takes and restarts, seed ${seed}`, async () => {
     const random = createSeededRandom(seed)
     const phones = Array.from({ length: random.getInteger(2, 4) }, () => random.pickItem([IPHONE, ANDROID]))
     const shoot = await setUpRadioShoot({ phones, seed })
@@ -36,6 +37,8 @@ for (let seed = 1; seed <= SEED_COUNT; seed++) {
       await random.pickItem(FAULTS)(random.pickItem(shoot.devices), shoot)
     }
     shoot.devices.forEach(clearFaults)
+    await shoot.time.advanceClock(5000)
+    shoot.host.controllers.session.stopTake()
 
     await shoot.time.advanceClock(90_000)
     assert.deepEqual(shoot.cameras.map((camera) => getTransport(shoot.host, camera)), shoot.cameras.map(() => 'wifi'))

@@ -90,8 +90,11 @@ test('a declined prompt is not repeated until Try again, and the credentials all
   assert.match(getProblemText(manualCamera, host).message, new RegExp(`${group.ssid}.*${group.passphrase}`))
 
   manualCamera.phone.joinNetwork(group)
-  retryingCamera.phone.device.declinesJoinPrompt = false
   retryingCamera.controllers.route.retryWifi()
+  await shoot.time.advanceClock(3000)
+  assert.equal(retryingCamera.phone.device.joinPromptCount, 2)
+  retryingCamera.phone.device.declinesJoinPrompt = false
+  host.controllers.route.retryWifi()
   await shoot.advanceToTransport('wifi', shoot.cameras, 15_000)
 })
 

@@ -37,6 +37,7 @@ for (const [rigName, devices, expectedRoute] of [
   ['both platforms and an iPhone host', [IPHONE_1, IPHONE_2, ANDROID_2, ANDROID_1], createGroup('android2')],
   ['one 2.4 GHz phone', [ANDROID_1, { ...ANDROID_2, is5GhzSupported: false }], createGroup('android1', 'direct-2.4')],
   ['Wi-Fi off on one phone', [IPHONE_1, { ...ANDROID_1, isWifiOn: false }, ANDROID_2], createGroup('android2')],
+  ['Wi-Fi off on its only Android phone', [IPHONE_1, IPHONE_2, { ...ANDROID_1, isWifiOn: false }], PEER_TO_PEER],
   ['no Wi-Fi Direct', [IPHONE_1, { ...ANDROID_1, canCreateGroup: false }], null],
   ['one subnet', [createDevice('iphone1', '10.0.4.9'), createDevice('android1', '10.0.7.250')], SHARED_NETWORK],
   ['adjacent subnets', [createDevice('iphone1', '10.0.4.9'), createDevice('iphone2', '10.0.8.9')], PEER_TO_PEER],

@@ -1,6 +1,3 @@
-import { useSelector } from 'react-redux'
-
-import { selectMainWifiProblem } from '#core/route/route-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
@@ -14,10 +11,4 @@ export function WifiAlert ({ problem }) {
       {problem.canRetry && <Button label='Try again' onPress={() => route.retryWifi()} />}
     </ProblemAlert>
   )
-}
-
-/** The shoot's most important Wi-Fi problem, if it has one. */
-export function WifiAlerts () {
-  const problem = useSelector(selectMainWifiProblem)
-  return problem && <WifiAlert problem={problem} />
 }
