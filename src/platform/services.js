@@ -8,6 +8,7 @@ import * as picker from '@react-native-documents/picker'
 import { AppState, Dimensions, Linking, NativeEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native'
 import { AudioContext, AudioManager } from 'react-native-audio-api'
 import { BleManager } from 'react-native-ble-plx'
+import encryptedStorage from 'react-native-encrypted-storage'
 import hapticFeedback from 'react-native-haptic-feedback'
 import * as keychain from 'react-native-keychain'
 import { fromByteArray, toByteArray } from 'react-native-quick-base64'
@@ -30,6 +31,7 @@ import { createVideoPlayer } from './playback/video-player.jsx'
 import { createFileDialogs } from './sharing/file-dialogs.js'
 import { createPhotoLibrary } from './sharing/photo-library.js'
 import { pickDrive } from './storage/drive-picker.js'
+import { createEncryptedStore } from './storage/encrypted-store.js'
 import { FILES_MODULE } from './storage/files-module.js'
 import { createKeyValueStore } from './storage/key-value-store.js'
 import { createMediaStore } from './storage/media-store.js'
@@ -72,6 +74,7 @@ export function createPlatformServices () {
       mediaStore
     }),
     deviceStatus: createDeviceStatus({ systemModule }),
+    encryptedStore: createEncryptedStore({ encryptedStorage }),
     haptics: createHaptics({ hapticFeedback }),
     keyValueStore: createKeyValueStore({ asyncStorage: createAsyncStorage('tallycut') }),
     link: createRadioLink({
