@@ -7,11 +7,11 @@ import { after, before, describe, test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 
 import { openSimulator } from './support/simulator.js'
+import { assertFrameSlots, exportTake, getTake, recordSegment } from './support/take-driver.js'
 import { measureMicrophoneGains, probeStreams, readFrameStrips } from './support/video-probe.js'
 
 const EXPORT_PATH = fileURLToPath(new URL('../../test-results/record-edit-export/export.mp4', import.meta.url))
 const SEGMENT_DURATION_US = 800_000
-const EXPORT_TIMEOUT_MS = 180_000
 
 async function pairCamera (lead, camera) {
   await lead.pressButton(new RegExp(`^Camera ${camera.number},.*empty$`))
@@ -22,16 +22,6 @@ async function pairCamera (lead, camera) {
   await camera.waitForText('In sync')
 }
 
-/** Waits until the take is SEGMENT_DURATION_US longer than it is now. */
-async function recordSegment (lead) {
-  const elapsedUs = await lead.evaluateApp(({ runtime }) => runtime.controllers.session.getElapsedUs())
-  await lead.getFrame().waitForFunction(
-    (targetUs) => window.app.runtime.controllers.session.getElapsedUs() >= targetUs,
-    Math.max(0, elapsedUs) + SEGMENT_DURATION_US
-  )
-}
-
-const getTake = async (phone) => Object.values((await phone.getState()).takes.entities)[0]
 const getLane = (phone) => phone.screen.getByRole('group', { name: 'Angles' })
 const getSegment = (phone, slot) => getLane(phone).getByRole('img', { name: `Camera ${slot},` })
 
@@ -63,7 +53,7 @@ describe('record, edit and export', () => {
   test('check 5: tap 2, then 3, then Cut, and the Editor shows two switch segments once the proxies arrive', async () => {
     await lead.pressButton('Roll')
     for (const buttonName of [/^Camera 2,/, /^Camera 3,/, 'Cut']) {
-      await recordSegment(lead)
+      await recordSegment(lead, SEGMENT_DURATION_US)
       await lead.pressButton(buttonName)
     }
     await lead.pressButton('Edit take 1')
@@ -89,10 +79,7 @@ describe('record, edit and export', () => {
   })
 
   test('the export is 1920×1080 with sound, and plays in the photo library', async () => {
-    await lead.pressButton('Export')
-    await lead.screen.getByText('Saved to your photo library').waitFor({ timeout: EXPORT_TIMEOUT_MS })
-    await simulator.downloadLibraryItem(EXPORT_PATH)
-
+    await exportTake({ simulator, phone: lead, outputPath: EXPORT_PATH })
     const { video, audio } = probeStreams(EXPORT_PATH)
     assert.deepEqual([video.codec_name, video.width, video.height], ['h264', 1920, 1080])
     assert.ok(Math.abs(audio.duration - video.duration) < 1 / take.fps, `audio ${audio.duration} s, video ${video.duration} s`)
@@ -105,14 +92,8 @@ describe('record, edit and export', () => {
   })
 
   test('every frame shows the slot that the edit names', () => {
-    const slotChanges = [...take.switches, { atFrame: take.edits[0].startFrame, slot: 4 }]
-    const expectedSlots = Array.from({ length: take.frameCount }, (_, frame) =>
-      slotChanges.findLast(({ atFrame }) => atFrame <= frame)?.slot ?? take.initialSlot)
-    // The edit omits frames for which no camera has a picture, which the sensors' phases can leave at either end.
-    const startFrame = Math.round(Math.min(...take.clips.map(({ offsetMs }) => offsetMs)) * take.fps / 1000)
-    const slots = readFrameStrips(EXPORT_PATH).map((strip) => strip?.slot)
-    assert.deepEqual(slots, expectedSlots.slice(startFrame, startFrame + slots.length))
-    assert.ok(startFrame + slots.length >= take.frameCount - 1, `${slots.length} of ${take.frameCount} frames were exported`)
+    const switches = [...take.switches, { atFrame: take.edits[0].startFrame, slot: 4 }]
+    assertFrameSlots({ path: EXPORT_PATH, take, switches })
   })
 
   test('scene time is continuous within one frame across each switch', () => {

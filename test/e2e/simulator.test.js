@@ -8,6 +8,7 @@ import { test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 
 import { openSimulator } from './support/simulator.js'
+import { getTake } from './support/take-driver.js'
 
 const START_SCRIPT_PATH = fileURLToPath(new URL('../../dev/start.js', import.meta.url))
 
@@ -75,7 +76,6 @@ test('the controls outside the phones', async (context) => {
   })
 
   await context.test('with Wi-Fi lost, a take runs over Bluetooth through a skip, and its copy waits for Wi-Fi', async () => {
-    const getTake = async () => Object.values((await lead.getState()).takes.entities)[0]
     await selectOption('Wi-Fi', 'Signal lost')
     await lead.getFrame().waitForFunction(() => window.app.runtime.hub.listPeers()[0].transport === 'ble')
     await camera.waitForText('In sync')
@@ -86,11 +86,11 @@ test('the controls outside the phones', async (context) => {
     await skipAhead(20_000)
     await lead.pressButton('Cut')
     await lead.waitForText('Continue without camera 2')
-    assert.equal((await getTake()).status, 'receiving')
+    assert.equal((await getTake(lead)).status, 'receiving')
 
     await selectOption('Wi-Fi', 'On')
     await waitForGuide(page, 'press Export')
-    assert.deepEqual((await getTake()).clips.map(({ durationMs }) => durationMs > 19_000), [true, true])
+    assert.deepEqual((await getTake(lead)).clips.map(({ durationMs }) => durationMs > 19_000), [true, true])
   })
 
   await context.test('the webcam replaces the scene', async () => {

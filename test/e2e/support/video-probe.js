@@ -30,14 +30,18 @@ export function readFrameStrips (path) {
     decodeFrameStrip({ width, height, getLuma: (x, y) => lumaBytes[(frame * height + y) * width + x] }))
 }
 
+/** Returns the left channel from `startSeconds` to `endSeconds`. */
+export function decodeSound (path, { startSeconds, endSeconds, sampleRateHz }) {
+  const bytes = runTool('ffmpeg', ['-i', path, '-af', 'pan=mono|c0=c0', '-ar', sampleRateHz, '-f', 'f32le', '-'])
+  return new Float32Array(new Uint8Array(bytes).buffer).subarray(startSeconds * sampleRateHz, endSeconds * sampleRateHz)
+}
+
 /**
  * Returns the gain with which the microphone of each of phones 1 to 4 is in the sound, from its hum: about 1 for a
  * microphone at full level, and about 0 for an absent one. The range should be 0.3 s or longer.
  */
 export function measureMicrophoneGains (path, { startSeconds, endSeconds }) {
-  const bytes = runTool('ffmpeg', ['-i', path, '-af', 'pan=mono|c0=c0', '-ar', HUM_SAMPLE_RATE_HZ, '-f', 'f32le', '-'])
-  const samples = new Float32Array(new Uint8Array(bytes).buffer)
-    .subarray(startSeconds * HUM_SAMPLE_RATE_HZ, endSeconds * HUM_SAMPLE_RATE_HZ)
+  const samples = decodeSound(path, { startSeconds, endSeconds, sampleRateHz: HUM_SAMPLE_RATE_HZ })
     .map((sample, index, { length }) => sample * (1 - Math.cos(2 * Math.PI * index / length)))
 
   return [1, 2, 3, 4].map((phoneNumber) => {
