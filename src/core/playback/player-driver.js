@@ -60,6 +60,8 @@ export function createPlayerDriver ({ handle, clock, fps, getTarget, onAligned, 
   }
 
   return {
+    isPausedOnTarget: () => !isBusy && pausedFrame === Math.floor(getTarget().position),
+
     steerPlayer () {
       const target = getTarget()
       if (!target?.isRunning) {

@@ -37,7 +37,8 @@ export function createPlayerPool ({ services: { clock, logger }, fps, onChange }
       if (assignedPlayers.length < MAX_ACTIVE_PLAYER_COUNT) assignPlayer(item, assignedPlayers)
     }
     activePlayers = assignedPlayers
-    if (activePlayers[0]?.isAligned || activePlayers[0]?.hasFailed) visiblePlayer = activePlayers[0]
+    for (const player of activePlayers) player.isAligned ||= player.hasFailed || player.driver?.isPausedOnTarget()
+    if (activePlayers[0]?.isAligned) visiblePlayer = activePlayers[0]
     players = [...new Set([...activePlayers, visiblePlayer, ...players])].filter(Boolean).slice(0, MAX_PLAYER_COUNT)
     for (const player of players) player.driver?.steerPlayer()
     publishPlayers()

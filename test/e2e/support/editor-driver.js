@@ -6,12 +6,15 @@ export function createEditorDriver (phone) {
   const importSceneModule = () => page.evaluateHandle((url) => import(url), '/test/e2e/support/scene-take.js')
   const lane = screen.getByRole('group', { name: 'Angles' })
 
+  async function callSceneModule (name, ...args) {
+    const module = await importSceneModule()
+    return module.evaluate((exports, [name, ...args]) => exports[name](...args), [name, phone.number, ...args])
+  }
+
   return {
     lane,
-    async storeTake (take) {
-      const module = await importSceneModule()
-      await module.evaluate(({ storeTake }, args) => storeTake(...args), [phone.number, take])
-    },
+    storeTake: (take) => callSceneModule('storeTake', take),
+    measureReencodeFps: (path, plan) => callSceneModule('measureReencodeFps', path, plan),
     async openTake (take) {
       await phone.openRoute('Editor', { takeId: take.id })
       await screen.getByRole('heading', { name: `Take ${take.number} ` }).waitFor()
@@ -21,8 +24,8 @@ export function createEditorDriver (phone) {
     getTitle: () => screen.getByRole('heading', { name: /^Take/ }).innerText(),
 
     async tapLane (fraction) {
-      const width = await lane.evaluate((element) => element.clientWidth)
-      await lane.click({ position: { x: fraction * width, y: 40 } })
+      const { x, y, width, height } = await lane.boundingBox()
+      await page.mouse.click(x + fraction * width, y + height / 2)
     },
 
     /** Waits until the picture is from `slot`, and within `toleranceMs` of `sceneMs`. */

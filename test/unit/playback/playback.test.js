@@ -32,7 +32,7 @@ test('across switches and a delete, the picture stays within a frame of the audi
 
 test('after fast scrubbing, and after each step, exactly the frame at the playhead shows', async () => {
   const { playback, time, getPictureError } = await createPlaybackRig(TAKE)
-  for (const frames of [[300, 20, 105, 140, 60, 249], [250], [49], [50], [-5], [9999]]) {
+  for (const frames of [[300, 20, 105, 140, 60, 249], [250], [49], [50], [49], [-5], [9999]]) {
     for (const frame of frames) {
       playback.seekToFrame(frame)
       await time.advanceClock(16)

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { selectTimeline } from '#core/editor/editor-selectors.js'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
@@ -13,6 +13,8 @@ import { SoundSection } from './sound-section.jsx'
 import { TimelinePanel } from './timeline-panel.jsx'
 import { TransportBar } from './transport-bar.jsx'
 
+// Below this height the controls scroll, so Undo moves above Sound to stay in view.
+const FULL_LAYOUT_HEIGHT = 720
 const RANGE_HINT = 'Move the playhead to the other end of the range, then tap a camera or Delete.'
 
 /** The Editor for a take that has video. One tree serves both orientations, so a rotation keeps the players and zoom. */
@@ -20,6 +22,7 @@ export function EditorWorkspace ({ take, playback }) {
   const { editor } = useControllers()
   const { haptics } = useServices()
   const isLandscape = useIsLandscape()
+  const isShort = useWindowDimensions().height < FULL_LAYOUT_HEIGHT
   const timeline = selectTimeline(take)
   const cameras = [...take.cameras].sort((left, right) => left.slot - right.slot)
 
@@ -55,9 +58,9 @@ export function EditorWorkspace ({ take, playback }) {
           onToggleSelection={toggleSelection}
           onEdit={applyEdit}
         />
-        {isLandscape && <HistoryButtons take={take} />}
+        {isShort && <HistoryButtons take={take} />}
         <SoundSection take={take} cameras={cameras} />
-        {!isLandscape && <HistoryButtons take={take} />}
+        {!isShort && <HistoryButtons take={take} />}
       </ScrollView>
     </View>
   )

@@ -1,0 +1,52 @@
+// The frames of a render plan, in output order. Each source has one decoder for the whole export.
+
+import { VideoSample, VideoSampleSink } from 'mediabunny'
+
+import { createDamagedSourceError } from './media-io.js'
+
+/**
+ * Yields `{ frame, sample }`; the caller closes `sample`. Frame 0 has the output's size. A later frame that fills the
+ * output keeps its source's size, because the encoder scales it much faster than a canvas does.
+ */
+export async function * renderVideoSamples ({ inputs, video: { width, height, items }, frameSeconds }) {
+  const context = new OffscreenCanvas(width, height).getContext('2d', { alpha: false })
+  const readers = new Map([...Map.groupBy(items, ({ path }) => path)].map(([path, pathItems]) =>
+    [path, readVideoSamples({ input: inputs.get(path), path, items: pathItems, frameSeconds })]))
+  try {
+    for (const { path, outputStartFrame, frameCount, rectangle } of items) {
+      const hasMargins = rectangle.width < width || rectangle.height < height
+      for (let frame = outputStartFrame; frame < outputStartFrame + frameCount; frame++) {
+        const { value: source } = await readers.get(path).next()
+        const needsCanvas = hasMargins || source.rotation !== 0 || (frame === 0 && source.codedWidth !== width)
+        const sample = needsCanvas ? drawSample(context, source, rectangle) : source
+        sample.setTimestamp(frame * frameSeconds)
+        sample.setDuration(frameSeconds)
+        yield { frame, sample }
+      }
+    }
+  } finally {
+    await Promise.all([...readers.values()].map((reader) => reader.return()))
+  }
+}
+
+function drawSample (context, source, { x, y, width, height }) {
+  context.fillRect(0, 0, context.canvas.width, context.canvas.height)
+  source.draw(context, x, y, width, height)
+  source.close()
+  return new VideoSample(context.canvas, { timestamp: 0 })
+}
+
+async function * readVideoSamples ({ input, path, items, frameSeconds }) {
+  const timestamps = items.flatMap(({ sourceStartFrame, frameCount }) =>
+    Array.from({ length: frameCount }, (_, index) => (sourceStartFrame + index + 0.5) * frameSeconds))
+  try {
+    const track = await input.getPrimaryVideoTrack()
+    if (await track.computeDuration() < timestamps.at(-1) - frameSeconds) throw new Error('the video track ends early')
+    for await (const sample of new VideoSampleSink(track).samplesAtTimestamps(timestamps)) {
+      if (!sample) throw new Error('a video frame is missing')
+      yield sample
+    }
+  } catch (error) {
+    throw createDamagedSourceError(path, error)
+  }
+}

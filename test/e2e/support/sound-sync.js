@@ -1,0 +1,33 @@
+// Measures how far a file's sound is from its picture, by finding that sound in the scene's own.
+
+import { renderSceneSound, SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
+import { getPhoneAngle } from '#dev/scene/scene.js'
+
+import { decodeSound } from './video-probe.js'
+
+const SEARCH_RANGE_MS = 500
+const SAMPLE_STEP = 8
+
+/** Returns the scene time of the sound at `startSeconds`, less `sceneMs`, the scene time of the picture there. */
+export function measureSoundOffsetMs (path, { startSeconds, endSeconds, sceneMs }) {
+  const samplesPerMs = SCENE_SAMPLE_RATE_HZ / 1000
+  const samples = decodeSound(path, { startSeconds, endSeconds, sampleRateHz: SCENE_SAMPLE_RATE_HZ })
+  const lagCount = 2 * SEARCH_RANGE_MS * samplesPerMs
+  const reference = renderSceneSound({
+    angle: getPhoneAngle(1),
+    startSceneUs: (sceneMs - SEARCH_RANGE_MS) * 1000,
+    sampleCount: samples.length + lagCount
+  })
+
+  let best = { score: 0, lag: NaN }
+  for (let lag = 0; lag < lagCount; lag += SAMPLE_STEP) {
+    let [product, energy] = [0, 0]
+    for (let index = 0; index < samples.length; index += SAMPLE_STEP) {
+      product += samples[index] * reference[lag + index]
+      energy += reference[lag + index] ** 2
+    }
+    const score = product / Math.sqrt(energy)
+    if (score > best.score) best = { score, lag }
+  }
+  return best.lag / samplesPerMs - SEARCH_RANGE_MS
+}
