@@ -1,0 +1,144 @@
+// The Lead's switcher through the UI. Each step continues the one before it.
+
+import assert from 'node:assert/strict'
+import { after, before, describe, test } from 'node:test'
+
+import { convertUsToFrame } from '#core/timecode/frame-rate.js'
+
+import { assertControlLayout, measureGap, readControlBoxes } from './support/layout-check.js'
+import { installRenderRecorder } from './support/render-recorder.js'
+import { openSimulator } from './support/simulator.js'
+import { assertFrameSlots, exportTake, getTake, recordSegment } from './support/take-driver.js'
+
+const EXPORT_PATH = 'test-results/switcher/export.mp4'
+const TALLY_COLOR = 'rgb(255, 74, 48)'
+
+const getButton = (phone, name) => phone.screen.getByRole('button', { name, exact: true })
+const getTally = (phone) => phone.screen.getByRole('status').getByText('On air')
+
+describe('the live switcher', () => {
+  let simulator, lead, camera
+
+  before(async () => {
+    simulator = await openSimulator({ phones: [{ isLandscape: true }, { isLandscape: true, batteryPct: 9 }] })
+    ;[lead, camera] = simulator.phones
+    await simulator.page.addInitScript(installRenderRecorder)
+    await lead.restartApp()
+    await simulator.setUpShoot()
+  })
+  after(() => simulator?.close())
+
+  test('before Roll, the Lead names a problem, renames a camera and sets its frame rate', async () => {
+    await lead.waitForText('Camera 2 has 9% battery')
+    await lead.pressButton('Shoot setup')
+    await lead.pressButton('Rename Phone 2')
+    await lead.screen.getByLabel('Name', { exact: true }).fill('Guest')
+    await lead.pressButton('Save')
+    await lead.screen.getByRole('radio', { name: '23.98' }).click()
+    await lead.pressButton('Close')
+
+    await getButton(lead, 'Camera 2, Guest, ready').waitFor()
+    await camera.waitForText('4K 23.98')
+  })
+
+  test('a tap on a preview enlarges it without switching', async () => {
+    await lead.pressButton('Preview 2, Guest')
+    await lead.getFrame().waitForFunction(() => [...document.images].some((image) => image.complete && image.width > 400))
+    await lead.pressButton('Close preview 2')
+    await getButton(lead, 'Camera 1, Phone 1, opens').waitFor()
+  })
+
+  test('preview frames and timecode ticks render no other component', async () => {
+    await lead.screen.getByText('Not live').waitFor({ state: 'detached' })
+    await lead.getFrame().evaluate(() => { window.renderedNames = [] })
+    await lead.getFrame().waitForFunction(() => window.renderedNames.filter((name) => name === 'PreviewImage').length >= 10)
+
+    const names = new Set(await lead.getFrame().evaluate(() => window.renderedNames))
+    // The first is the preview's own "Not live" mark, and the second is inside react-native-web's Text.
+    for (const name of ['StaleOverlay', 'LocaleProvider']) names.delete(name)
+    assert.deepEqual([...names].sort(), ['AppText', 'PreviewImage', 'TimecodeText'])
+  })
+
+  test('a switch is recorded at the frame of the touch-down while JavaScript is busy, and is red in the next paint', async () => {
+    await lead.pressButton('Roll')
+    await getTally(lead).waitFor()
+    const button = getButton(lead, 'Camera 2, Guest, rec')
+    await button.evaluate((element) => {
+      window.touchResult = new Promise((resolve) => window.addEventListener('mousedown', ({ timeStamp }) => {
+        const { controllers, services } = window.app.runtime
+        const touchUs = controllers.session.convertToSessionUs(services.clock.convertEventTimestampToUs(timeStamp))
+        while (performance.now() < timeStamp + 200);
+        requestAnimationFrame(() => resolve({ touchUs, color: getComputedStyle(element).backgroundColor }))
+      }, { capture: true, once: true }))
+    })
+    await button.hover()
+    await simulator.page.mouse.down()
+    const { touchUs, color } = await lead.getFrame().evaluate(() => window.touchResult)
+    await getTally(camera).waitFor()
+    await simulator.page.mouse.up()
+
+    const { header, lastSwitch } = (await lead.getState()).session.take
+    assert.equal(lastSwitch.atFrame, convertUsToFrame(touchUs - header.startUs, header.fps))
+    assert.equal(color, TALLY_COLOR)
+    assert.equal(await getTally(lead).count(), 0)
+  })
+
+  test('Undo takes a switch back, and leaving asks first', async () => {
+    for (const name of [/^Camera 1,/, 'Undo', 'Mark', 'Back', 'Keep recording']) await lead.pressButton(name)
+    await lead.screen.getByRole('img', { name: 'The cut so far: 1 switch, 1 marker' }).waitFor()
+  })
+
+  test('a camera that is lost on air raises an alert and is greyed out until it returns', async () => {
+    await camera.setControls({ bluetooth: 'off', wifi: 'off' })
+    await lead.screen.getByRole('alert').getByText(/Camera 2.*on air/).waitFor()
+    assert.equal(await getButton(lead, 'Camera 2, Guest, lost').isDisabled(), true)
+    await lead.waitForText('Reconnecting')
+    await lead.pressButton(/^Camera 1,/)
+
+    await camera.setControls({ bluetooth: 'on', wifi: 'on' })
+    await lead.pressButton('Camera 2, Guest, rec')
+    await getTally(camera).waitFor()
+  })
+
+  test('the export changes angle on exactly the recorded frames', async () => {
+    await recordSegment(lead, 300_000)
+    await lead.pressButton('Cut')
+    await lead.pressButton('Edit take 1')
+    await exportTake({ simulator, phone: lead, outputPath: EXPORT_PATH })
+
+    const take = await getTake(lead)
+    assert.deepEqual(take.switches.map(({ slot }) => slot), [2, 1, 2])
+    assertFrameSlots({ path: EXPORT_PATH, take })
+  })
+})
+
+test('the switcher fits a 360 dp phone and a tablet, on both sides and in both orientations', async (context) => {
+  const phones = ['smallPhone', 'tablet'].map((model) => ({ model, isPro: true, batteryPct: 9 }))
+  const simulator = await openSimulator({ phones })
+  context.after(simulator.close)
+
+  for (const lead of simulator.phones) {
+    await lead.pressButton(/^Lead Camera/)
+    for (const side of ['Right', 'Left']) {
+      await lead.pressButton('Shoot setup')
+      await lead.screen.getByRole('radio', { name: side }).click()
+      await lead.pressButton('Close')
+
+      for (const isLandscape of [true, false]) {
+        await lead.setControls({ isLandscape })
+        await assertControlLayout(lead)
+        const boxes = await readControlBoxes(lead)
+        const takeButton = boxes.find(({ name }) => name === 'Roll')
+        const switcherButtons = boxes.filter(({ name }) => /^Camera \d,/.test(name))
+
+        assert.equal(switcherButtons.length, 4)
+        for (const button of switcherButtons) {
+          assert.ok(Math.min(button.width, button.height) >= 64, `"${button.name}" is ${button.width}×${button.height}`)
+          assert.ok(measureGap(button, takeButton) >= 144, `"${button.name}" is near Roll`)
+          assert.equal(button.left < takeButton.left, side === 'Left')
+        }
+      }
+    }
+    await lead.pressButton('Back')
+  }
+})
