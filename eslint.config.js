@@ -30,20 +30,20 @@ export default [
   ...neostandard({ ignores: resolveIgnoresFromGitignore() }),
   { files: ['**/*.jsx', 'src/views/**/*.js'], ...reactHooks.configs.flat.recommended },
   { files: ['dev/**', 'test/e2e/**', 'desktop/page/**'], languageOptions: { globals: globals.browser } },
-  restrictImports({ files: ['index.js', 'src/*.{js,jsx}'], layers: ['desktop', 'dev', 'test', 'bench'] }),
+  restrictImports({ files: ['index.js', 'src/*.{js,jsx}'], layers: ['desktop', 'functions', 'dev', 'test', 'bench'] }),
   restrictImports({
     files: ['src/core/**'],
-    layers: ['src', 'platform', 'views', 'desktop', 'dev', 'test', 'bench'],
+    layers: ['src', 'platform', 'views', 'desktop', 'functions', 'dev', 'test', 'bench'],
     libraries: [NODE_MODULES, UI_LIBRARIES, DEVICE_LIBRARIES]
   }),
   restrictImports({
     files: ['src/views/**'],
-    layers: ['src', 'platform', 'desktop', 'dev', 'test', 'bench'],
+    layers: ['src', 'platform', 'desktop', 'functions', 'dev', 'test', 'bench'],
     libraries: [NODE_MODULES, DEVICE_LIBRARIES]
   }),
   restrictImports({
     files: ['src/platform/**'],
-    layers: ['src', 'views', 'desktop', 'dev', 'test', 'bench'],
+    layers: ['src', 'views', 'desktop', 'functions', 'dev', 'test', 'bench'],
     libraries: [NODE_MODULES]
   }),
   restrictImports({ files: ['desktop/**'], layers: ['src', 'platform', 'dev', 'test', 'bench'] }),

@@ -2,6 +2,8 @@
 
 import { availableParallelism } from 'node:os'
 
+import { startEmulators } from '#dev/firebase/emulators.js'
+
 import { findTestFiles, runTestFiles } from './node-test-runner.js'
 
 // One browser with four phones already uses two cores.
@@ -15,6 +17,9 @@ if (unknownSuite) {
   console.error(`suite "${unknownSuite}" is not one of ${knownSuites.join(', ')}`)
   process.exit(2)
 }
+
+// They start while the first tests run, and stop when this process exits.
+if (suites.some((suite) => suite !== 'unit')) await startEmulators()
 
 const failedSuites = suites.filter((suite) => !runTestFiles({
   files: findTestFiles(`test/${suite}`),

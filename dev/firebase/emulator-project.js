@@ -1,0 +1,73 @@
+// Writes a copy of the Firebase project for one run of the emulators: the real rules and functions, with free ports and
+// the dev store's public keys. Runs share no file or port, and nothing in functions/ trusts a dev key.
+
+import { execFileSync } from 'node:child_process'
+import { once } from 'node:events'
+import { copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { createServer } from 'node:net'
+import { join } from 'node:path'
+import { fileURLToPath } from 'node:url'
+
+import { DEV_STORE_SETTINGS } from '#dev/stand-ins/store/purchase-signer.js'
+
+// The Firebase tools never contact a real service for a project id that starts with `demo-`.
+export const EMULATOR_PROJECT_ID = 'demo-tallycut'
+
+const ROOT_DIRECTORY = fileURLToPath(new URL('../../', import.meta.url))
+// Inside the repository, so that the functions resolve their dependencies.
+const RUNS_DIRECTORY = join(ROOT_DIRECTORY, 'build', 'emulators')
+const HOST = '127.0.0.1'
+
+const readConfig = (directory) => JSON.parse(readFileSync(join(directory, 'firebase.json'), 'utf8'))
+
+async function findFreePorts (portCount) {
+  const servers = Array.from({ length: portCount }, () => createServer().listen(0, HOST))
+  await Promise.all(servers.map((server) => once(server, 'listening')))
+  const ports = servers.map((server) => server.address().port)
+  await Promise.all(servers.map((server) => once(server.close(), 'close')))
+  return ports
+}
+
+function isOtherProcessRunning (processId) {
+  try {
+    return processId !== process.pid && process.kill(processId, 0)
+  } catch {
+    return false
+  }
+}
+
+/** Each run's directory is named after the process that started it, and is kept for its logs until the next run. */
+function removeFinishedRuns () {
+  mkdirSync(RUNS_DIRECTORY, { recursive: true })
+  for (const name of readdirSync(RUNS_DIRECTORY)) {
+    if (!isOtherProcessRunning(Number(name))) rmSync(join(RUNS_DIRECTORY, name), { recursive: true, force: true })
+  }
+}
+
+/** Returns the project's directory. */
+export async function writeEmulatorProject () {
+  removeFinishedRuns()
+  const directory = join(RUNS_DIRECTORY, String(process.pid))
+  const config = readConfig(ROOT_DIRECTORY)
+
+  execFileSync(process.execPath, ['cli/build-functions.js', join(directory, 'functions')], { cwd: ROOT_DIRECTORY })
+  for (const path of ['functions/package.json', config.firestore.rules, config.firestore.indexes]) {
+    copyFileSync(join(ROOT_DIRECTORY, path), join(directory, path))
+  }
+  const settingLines = Object.entries(DEV_STORE_SETTINGS).map(([name, value]) => `${name}=${value}\n`)
+  writeFileSync(join(directory, 'functions', '.env.local'), settingLines.join(''))
+
+  // The last four start together with the first two.
+  const names = ['firestore', 'functions', 'hub', 'logging', 'eventarc', 'tasks']
+  const [websocketPort, ...ports] = await findFreePorts(names.length + 1)
+  names.forEach((name, index) => { config.emulators[name] = { host: HOST, port: ports[index] } })
+  config.emulators.firestore.websocketPort = websocketPort
+  writeFileSync(join(directory, 'firebase.json'), JSON.stringify(config, null, 2))
+  return directory
+}
+
+/** Returns the settings that point the `seatLoans` adapter at the emulators of the project in `directory`. */
+export function readEmulatorSettings (directory) {
+  const { firestore, functions } = readConfig(directory).emulators
+  return { projectId: EMULATOR_PROJECT_ID, emulators: { firestore, functions } }
+}

@@ -1,0 +1,68 @@
+// Starts the Firestore and Functions emulators for the life of this process. Their output goes to a log file, so any
+// process can wait for them, also while this one is blocked.
+
+import { appendFileSync, closeSync, openSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { setTimeout as waitForDelay } from 'node:timers/promises'
+import { stripVTControlCharacters } from 'node:util'
+
+import spawn from 'cross-spawn'
+
+import { EMULATOR_PROJECT_ID, readEmulatorSettings, writeEmulatorProject } from './emulator-project.js'
+
+// The first start also downloads the Firestore emulator.
+const START_TIMEOUT_MS = 300_000
+const POLL_INTERVAL_MS = 200
+// It reads a pipe from this process to its end, so the emulators shut down even if this process is killed.
+const KEEP_ALIVE_SCRIPT = 'node -e "process.stdin.resume()"'
+// Both save look-ups that delay the start on a machine with no network.
+const OFFLINE_ENVIRONMENT = { METADATA_SERVER_DETECTION: 'none', npm_config_offline: 'true' }
+
+const getLogPath = (directory) => join(directory, 'emulators.log')
+
+function spawnEmulators (directory) {
+  const logError = (message) => appendFileSync(getLogPath(directory), `\nError: ${message}\n`)
+  if (spawn.sync('java', ['-version']).status !== 0) return logError('Java is not installed (no `java` on PATH)')
+
+  const logDescriptor = openSync(getLogPath(directory), 'a')
+  const args = ['emulators:exec', '--only', 'firestore,functions', '--project', EMULATOR_PROJECT_ID, KEEP_ALIVE_SCRIPT]
+  const cliProcess = spawn('firebase', args, {
+    cwd: directory,
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT, FUNCTIONS_DISCOVERY_TIMEOUT: String(START_TIMEOUT_MS / 1000) },
+    stdio: ['pipe', logDescriptor, logDescriptor]
+  })
+  closeSync(logDescriptor)
+  cliProcess.on('error', (error) => logError(
+    error.code === 'ENOENT' ? 'the Firebase CLI is not installed (no `firebase` on PATH)' : error.message))
+  cliProcess.on('exit', (exitCode, signal) => logError(`firebase exited with ${signal ?? exitCode}`))
+  cliProcess.stdin?.unref()
+  cliProcess.unref()
+}
+
+let startPromise = process.env.TALLYCUT_EMULATOR_DIRECTORY ? Promise.resolve() : null
+
+/** Starts the emulators without waiting for them, unless a parent process has. Child processes then share them. */
+export function startEmulators () {
+  startPromise ??= writeEmulatorProject().then((directory) => {
+    spawnEmulators(directory)
+    process.env.TALLYCUT_EMULATOR_DIRECTORY = directory
+  })
+  return startPromise
+}
+
+/** Starts the emulators if necessary. Resolves to their settings for the `seatLoans` adapter once they are ready. */
+export async function waitForEmulators () {
+  await startEmulators()
+  const directory = process.env.TALLYCUT_EMULATOR_DIRECTORY
+  const logPath = getLogPath(directory)
+
+  for (let elapsedMs = 0; elapsedMs < START_TIMEOUT_MS; elapsedMs += POLL_INTERVAL_MS) {
+    const log = stripVTControlCharacters(readFileSync(logPath, 'utf8'))
+    const [startupLog, runningLog] = log.split('Running script')
+    const [failure] = startupLog.match(/(?<=^Error: ).*|Failed to load function.*/m) ?? []
+    if (failure) throw new Error(`${failure}; the log is ${logPath}`)
+    if (runningLog !== undefined) return readEmulatorSettings(directory)
+    await waitForDelay(POLL_INTERVAL_MS)
+  }
+  throw new Error(`the emulators did not start within ${START_TIMEOUT_MS} ms; the log is ${logPath}`)
+}

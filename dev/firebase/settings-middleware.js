@@ -1,0 +1,13 @@
+// Gives the simulated phones the emulators' settings. A request waits until the emulators are ready.
+
+import { waitForEmulators } from './emulators.js'
+import { FIREBASE_SETTINGS_PATH } from './settings-path.js'
+
+const UNCONFIGURED_SETTINGS = { projectId: '' }
+
+export async function serveFirebaseSettings (request, response, next) {
+  if (request.url !== FIREBASE_SETTINGS_PATH) return next()
+  // Whoever started the emulators reports their failure.
+  const settings = await waitForEmulators().catch(() => UNCONFIGURED_SETTINGS)
+  response.writeHead(200, { 'Content-Type': 'application/json', 'Cache-Control': 'no-store' }).end(JSON.stringify(settings))
+}

@@ -1,0 +1,42 @@
+// Validates each request, and replaces its secrets with their hashes, so that no handler can store one.
+
+import { createHash } from 'node:crypto'
+
+import { defineObject, defineString, findSchemaViolation, UUID_SCHEMA } from '../src/core/common/schema.js'
+import { CODE_LENGTH, MAX_LOAN_DAYS, MIN_LOAN_DAYS, parseLoanCode } from '../src/core/entitlement/loan-rules.js'
+
+import { createRefusal } from './refusal.js'
+
+const CALLER_PROPERTIES = { installId: UUID_SCHEMA, requestId: UUID_SCHEMA }
+
+const CREATE_SCHEMA = defineObject({
+  ...CALLER_PROPERTIES,
+  days: { type: 'integer', minimum: MIN_LOAN_DAYS, maximum: MAX_LOAN_DAYS },
+  signedPurchase: {
+    anyOf: [
+      defineObject({ store: { const: 'app-store' }, signedTransaction: defineString(16_384) }),
+      defineObject({ store: { const: 'play' }, purchaseData: defineString(4096), signature: defineString(1024) })
+    ]
+  }
+})
+
+const REDEEM_SCHEMA = defineObject({ ...CALLER_PROPERTIES, code: defineString(64) })
+
+export const computeHash = (...parts) => createHash('sha256').update(parts.join('/')).digest('hex')
+
+function parseCaller (schema, data) {
+  const violation = findSchemaViolation(schema, data)
+  if (violation) throw createRefusal('invalid-request', violation)
+  return { installHash: computeHash(data.installId), requestHash: computeHash(data.installId, data.requestId) }
+}
+
+export function parseCreateRequest (data) {
+  return { ...parseCaller(CREATE_SCHEMA, data), days: data.days, signedPurchase: data.signedPurchase }
+}
+
+export function parseRedeemRequest (data) {
+  const caller = parseCaller(REDEEM_SCHEMA, data)
+  const code = parseLoanCode(data.code)
+  if (!code) throw createRefusal('invalid-request', `data/code is not ${CODE_LENGTH} base 32 characters`)
+  return { ...caller, code }
+}
