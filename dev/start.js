@@ -1,10 +1,12 @@
-// `npm run dev -- [--port 5173] [--no-open]`: serves the simulator and its link relay on loopback.
+// `npm run dev -- [--port 5173] [--no-open]`: serves the simulator, its link relay and the Firebase emulators on loopback.
 
 import { fileURLToPath } from 'node:url'
 import { parseArgs } from 'node:util'
 
 import { createServer } from 'vite'
 
+import { waitForEmulators } from './firebase/emulators.js'
+import { serveFirebaseSettings } from './firebase/settings-middleware.js'
 import { attachLinkRelay } from './relay/link-relay.js'
 
 const USAGE = 'usage: npm run dev -- [--port <1-65535>] [--no-open]'
@@ -26,7 +28,16 @@ try {
 }
 
 const configFile = fileURLToPath(new URL('../vite.config.js', import.meta.url))
-const server = await createServer({ configFile, server: serverOptions })
+const settingsPlugin = {
+  name: 'firebase-settings',
+  configureServer ({ middlewares }) { middlewares.use(serveFirebaseSettings) }
+}
+const server = await createServer({ configFile, server: serverOptions, plugins: [settingsPlugin] })
 attachLinkRelay(server.httpServer)
 await server.listen()
 console.log(`\nTallycut simulator: ${server.resolvedUrls.local[0]}\nOpen it in Chrome or Edge. Ctrl+C stops it.\n`)
+
+console.log(await waitForEmulators().then(
+  () => 'The Firebase emulators are ready for seat loans.',
+  (error) => `Seat loans are off, and everything else works: ${error.message}`
+))

@@ -7,9 +7,11 @@ import { CAMERA_CONTROLS } from './camera-controls.js'
 import { LINK_CONTROLS } from './link-controls.js'
 import { POWER_CONTROLS } from './power-controls.js'
 import { STORAGE_CONTROLS } from './storage-controls.js'
+import { STORE_CONTROLS } from './store-controls.js'
 
 export const CONTROL_GROUPS = [
   APP_CONTROLS,
+  STORE_CONTROLS,
   LINK_CONTROLS,
   CAMERA_CONTROLS,
   POWER_CONTROLS,

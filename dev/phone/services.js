@@ -1,8 +1,7 @@
 // The stand-in for each service of one simulated phone.
 
-import { createBilling } from '#dev/stand-ins/billing.js'
 import { createSceneCamera } from '#dev/stand-ins/camera/scene-camera.js'
-import { createKeyValueStore, createSecretStore } from '#dev/stand-ins/database-stores.js'
+import { createEncryptedStore, createKeyValueStore, createSecretStore } from '#dev/stand-ins/database-stores.js'
 import { createDeviceStatus } from '#dev/stand-ins/device-status.js'
 import { createDocumentPicker, createPhotoLibrary, createShareSheet } from '#dev/stand-ins/file-destinations.js'
 import { openLibraryStorage } from '#dev/stand-ins/library-storage.js'
@@ -11,11 +10,14 @@ import { createNobleCrypto } from '#dev/stand-ins/noble-crypto.js'
 import { createNotifications } from '#dev/stand-ins/notifications.js'
 import { createPersistedMediaStore } from '#dev/stand-ins/persisted-media-store.js'
 import { openPhoneDatabase } from '#dev/stand-ins/phone-database.js'
+import { createSeatLoans } from '#dev/stand-ins/seat-loans.js'
 import { createSkewedClock } from '#dev/stand-ins/skewed-clock.js'
+import { createDevStore } from '#dev/stand-ins/store/dev-store.js'
 import { consoleLogger, createHaptics, createSystem } from '#dev/stand-ins/system.js'
 import { createTranscoder } from '#dev/stand-ins/transcoder.js'
 import { createWebAudio } from '#dev/stand-ins/web-audio.js'
 import { webVideoPlayer } from '#dev/stand-ins/web-video-player.jsx'
+import { createStoreBilling } from '#platform/billing/store-billing.js'
 
 import { getPhoneTiming } from './phone-timing.js'
 
@@ -26,16 +28,19 @@ export async function createStandInServices (phone) {
   const database = await openPhoneDatabase(phone.number)
   const mediaStore = await createPersistedMediaStore({ database, controls })
   const saveLibraryItem = await openLibraryStorage({ database, phone })
+  const billingModule = await createDevStore({ controls, database })
+  const system = createSystem({ phone })
   const isLibraryDenied = () => controls.getValue('isPhotoLibraryDenied')
 
   return {
     audio: createWebAudio({ logger: consoleLogger }),
-    billing: createBilling({ controls }),
+    billing: createStoreBilling({ billingModule, system, logger: consoleLogger }),
     camera: createSceneCamera({ phone, clock, timing, mediaStore }),
     clock,
     crypto: createNobleCrypto(),
     deviceStatus: createDeviceStatus({ controls }),
     documentPicker: createDocumentPicker({ mediaStore }),
+    encryptedStore: createEncryptedStore({ database }),
     haptics: createHaptics({ phone }),
     keyValueStore: createKeyValueStore({ database }),
     link: createPhoneLink({ clock, controls }),
@@ -43,9 +48,10 @@ export async function createStandInServices (phone) {
     mediaStore,
     notifications: createNotifications({ phone }),
     photoLibrary: createPhotoLibrary({ mediaStore, isDenied: isLibraryDenied, onSave: saveLibraryItem }),
+    seatLoans: createSeatLoans({ controls }),
     secretStore: createSecretStore({ database }),
     shareSheet: createShareSheet({ mediaStore }),
-    system: createSystem({ phone }),
+    system,
     transcoder: createTranscoder({ mediaStore }),
     videoPlayer: webVideoPlayer
   }

@@ -1,4 +1,4 @@
-// The `keyValueStore` and `secretStore` services on the phone's database.
+// The `keyValueStore`, `secretStore` and `encryptedStore` services on the phone's database.
 
 import { throwWriteError } from './phone-database.js'
 
@@ -13,3 +13,8 @@ export const createSecretStore = ({ database }) => ({
   getSecret: async (name) => await database.get('secrets', name) ?? null,
   async setSecret (name, value) { await database.put('secrets', value, name) }
 })
+
+export function createEncryptedStore ({ database }) {
+  const { getSecret, setSecret } = createSecretStore({ database })
+  return { getItem: (key) => getSecret(`encrypted/${key}`), setItem: (key, value) => setSecret(`encrypted/${key}`, value) }
+}

@@ -20,6 +20,8 @@ import * as worklets from 'react-native-worklets'
 
 import { createCryptoService } from '#core/crypto/crypto-service.js'
 
+import { BILLING_MODULE } from './billing/billing-module.js'
+import { createStoreBilling } from './billing/store-billing.js'
 import { CAPTURE_MODULE } from './camera/capture-module.js'
 import { createPhoneCamera } from './camera/phone-camera.js'
 import { createKeychainSecretStore } from './crypto/keychain-secret-store.js'
@@ -28,6 +30,8 @@ import { createNativeModuleLoader } from './native/native-module.js'
 import { createNotifeeNotifications } from './notifications/notifee-notifications.js'
 import { createAudio } from './playback/audio.js'
 import { createVideoPlayer } from './playback/video-player.jsx'
+import { createFirebaseSeatLoans } from './seat-loans/firebase-seat-loans.js'
+import firebaseSettings from './seat-loans/firebase-settings.json'
 import { createFileDialogs } from './sharing/file-dialogs.js'
 import { createPhotoLibrary } from './sharing/photo-library.js'
 import { pickDrive } from './storage/drive-picker.js'
@@ -62,6 +66,7 @@ export function createPlatformServices () {
     logger,
     mediaStore,
     system,
+    billing: createStoreBilling({ billingModule: loadNativeModule(BILLING_MODULE), system, logger }),
     camera: createPhoneCamera({
       visionCamera,
       frameThreads,
@@ -88,6 +93,7 @@ export function createPlatformServices () {
     }),
     notifications: createNotifeeNotifications({ notifee }),
     photoLibrary: createPhotoLibrary({ CameraRoll, mediaStore }),
+    seatLoans: createFirebaseSeatLoans({ loadSettings: async () => firebaseSettings }),
     secretStore: createKeychainSecretStore({ keychain }),
     videoPlayer: createVideoPlayer({ clock, audio, logger }),
     ...createFileDialogs({ share, picker, fileSystem, mediaStore, crypto, platform })

@@ -1,16 +1,47 @@
-// This device's tier.
+// This device's tier and seat loans, and the progress of each request to the store or the server.
 
-import { createSlice } from '@reduxjs/toolkit'
+import { createSelector, createSlice } from '@reduxjs/toolkit'
 
+import { getRemainingMs } from './seat-time.js'
 import { getTierLimits } from './tier-limits.js'
+
+const IDLE_REQUEST = { isBusy: false, outcome: null }
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
-  initialState: { tier: 'free' },
+  initialState: {
+    // See entitlement-cache.js.
+    cache: { purchaseState: 'none', seat: null, lentCodes: [], createRequestId: null, redeemRequests: [] },
+    product: null,
+    // By request name. `outcome` is the `{ code, params }` of a success or a failure.
+    requests: {}
+  },
   reducers: {
-    updateEntitlement: (entitlement, { payload }) => ({ ...entitlement, ...payload })
+    updateCache (entitlement, { payload }) { Object.assign(entitlement.cache, payload) },
+    setProduct (entitlement, { payload }) { entitlement.product = payload },
+    setRequest (entitlement, { payload: { name, ...request } }) {
+      entitlement.requests[name] = { ...IDLE_REQUEST, ...request }
+    }
   }
 })
 
-export const selectTier = (state) => state.entitlement.tier
+export const selectEntitlementCache = (state) => state.entitlement.cache
+export const selectProduct = (state) => state.entitlement.product
+
+/** `name` is `product`, `purchase`, `restore`, `lend`, `redeem` or `verify`. */
+export const selectRequest = (state, name) => state.entitlement.requests[name] ?? IDLE_REQUEST
+
+/** `expiresAt` is that of the last borrowed seat, also once it has expired. */
+export const selectEntitlement = createSelector(selectEntitlementCache, ({ purchaseState, seat, lentCodes }) => {
+  const borrowedTier = seat && getRemainingMs(seat) > 0 ? 'lent' : 'free'
+  return { tier: purchaseState === 'purchased' ? 'pro' : borrowedTier, expiresAt: seat?.expiresAt ?? null, lentCodes }
+})
+
+export const selectTier = (state) => selectEntitlement(state).tier
 export const selectTierLimits = (state) => getTierLimits(selectTier(state))
+
+/** Whether only this device's clocks, and not the server, have ended the seat. */
+export function selectIsExpiryUnverified (state) {
+  const { seat } = selectEntitlementCache(state)
+  return selectTier(state) === 'free' && seat !== null && seat.verifiedAt < seat.expiresAt
+}

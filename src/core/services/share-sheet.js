@@ -4,6 +4,7 @@
  * @typedef {object} ShareSheet
  * @property {(options: { path: string, fileName: string }) => Promise<void>} shareFile Offers a `mediaStore` file under
  *   `fileName`, which is one path segment. Resolves when the sheet closes, shared or not; the file may then be removed.
+ * @property {(text: string) => Promise<void>} shareText
  */
 
 export {}

@@ -1,0 +1,61 @@
+// The `seatLoans` service on callable functions and Firestore listeners.
+
+import { AppError } from '#core/common/app-error.js'
+import { convertLoanSnapshot, LOAN_COLLECTION } from '#core/entitlement/loan-rules.js'
+
+import { openFirebaseConnection } from './firebase-connection.js'
+
+const FUNCTIONS_CODE_PREFIX = 'functions/'
+
+// The SDK also reports a network failure and a captive portal's page as `internal`. Only an exception in the function
+// has the status in capitals as its message.
+const isUnreachable = (errorCode, message) =>
+  ['deadline-exceeded', 'unavailable'].includes(errorCode) || (errorCode === 'internal' && !message.startsWith('INTERNAL'))
+
+function convertCallError (error, functionName) {
+  if (!error.code?.startsWith(FUNCTIONS_CODE_PREFIX)) return error
+  const errorCode = error.code.slice(FUNCTIONS_CODE_PREFIX.length)
+  const message = `${functionName}: ${error.message}`
+  if (isUnreachable(errorCode, error.message)) return new AppError('seat-loan/unreachable', message, { cause: error })
+  const params = { errorCode, reason: error.details?.reason ?? null }
+  return new AppError('seat-loan/refused', message, { params, cause: error })
+}
+
+/**
+ * @param {{ loadSettings: () => Promise<import('./firebase-connection.js').FirebaseSettings> }} options
+ * @returns {import('#core/services/seat-loans.js').SeatLoans}
+ */
+export function createFirebaseSeatLoans ({ loadSettings }) {
+  const openConnection = () => loadSettings().then(openFirebaseConnection)
+
+  async function callFunction (name, request) {
+    const connection = await openConnection()
+    try {
+      return await connection.callFunction(name, request)
+    } catch (error) {
+      throw convertCallError(error, name)
+    } finally {
+      await connection.close()
+    }
+  }
+
+  return {
+    createSeatLoan: (request) => callFunction('createSeatLoan', request),
+    redeemSeatLoan: (request) => callFunction('redeemSeatLoan', request),
+
+    watchLoans ({ codes, onLoan, onError }) {
+      const observer = { next: (snapshot) => snapshot.exists() && onLoan(convertLoanSnapshot(snapshot)), error: onError }
+      let stopWatching
+      const stopRequest = new Promise((resolve) => { stopWatching = resolve })
+
+      openConnection().then(async (connection) => {
+        const subscriptions = codes.map((code) => connection.watchDocument(`${LOAN_COLLECTION}/${code}`, observer))
+        await stopRequest
+        for (const unsubscribe of subscriptions) unsubscribe()
+        await connection.close()
+      }).catch(onError)
+
+      return stopWatching
+    }
+  }
+}

@@ -1,0 +1,30 @@
+import { useState } from 'react'
+
+import { CODE_LIFETIME_DAYS, MAX_ACTIVE_LOAN_COUNT } from '#core/entitlement/loan-rules.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
+
+import { DayStepper } from './day-stepper.jsx'
+import { useRequest } from './entitlement-hooks.js'
+
+const DEFAULT_DAYS = 7
+
+export function LendForm () {
+  const { entitlement } = useControllers()
+  const { isBusy, outcome } = useRequest('lend')
+  const [days, setDays] = useState(DEFAULT_DAYS)
+
+  return (
+    <>
+      <AppText color='textSecondary'>
+        A code gives one device Pro, and you keep yours. It works once, within {CODE_LIFETIME_DAYS} days, and the loan
+        starts when it is redeemed. You can lend {MAX_ACTIVE_LOAN_COUNT} seats at a time.
+      </AppText>
+      <DayStepper days={days} disabled={isBusy} onChange={setDays} />
+      <Button label='Create code' variant='primary' isBusy={isBusy} onPress={() => entitlement.lendSeat(days)} />
+      {outcome && <ProblemAlert problem={outcome} />}
+    </>
+  )
+}

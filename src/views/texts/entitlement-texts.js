@@ -1,0 +1,87 @@
+import { CODE_LENGTH, CODE_LIFETIME_DAYS, MAX_ACTIVE_LOAN_COUNT } from '#core/entitlement/loan-rules.js'
+
+import { formatCount, formatDateTime } from './format.js'
+
+const REFUSAL_TEXTS = new Map(Object.entries({
+  'invalid-request': ['The server did not understand the request', 'Update Tallycut, then try again.'],
+  'invalid-purchase': ['Your purchase could not be verified', 'Use Restore purchase on the Pro screen, then try again.'],
+  'store-not-configured': ['Lending is not set up for your store', 'Your own Pro is not affected.'],
+  'too-many-loans': [`You have lent ${MAX_ACTIVE_LOAN_COUNT} seats`, 'You can lend another when one of them ends.'],
+  'unknown-code': ['There is no such code', 'Check each character with the person who lent the seat.'],
+  'code-used': ['This code has already been used', 'A code works once. Ask for a new one.'],
+  'code-lapsed': ['This code has expired', `It was not used within ${CODE_LIFETIME_DAYS} days. Ask for a new one.`],
+  'own-code': ['This is your own code', 'Redeem it on the device that borrows the seat.']
+}))
+const OTHER_REFUSAL_TEXT = ['The server could not handle the loan', 'Try again later.']
+
+export const ENTITLEMENT_TEXTS = {
+  'billing/purchased': { tone: 'info', title: 'Thank you for buying Pro', message: 'Lead Camera is unlocked.' },
+  'billing/cancelled': { tone: 'info', title: 'Cancelled', message: 'You have not been charged.' },
+  'billing/pending': {
+    tone: 'warning',
+    title: 'Your purchase is waiting for approval',
+    message: 'Pro turns on by itself once the store confirms the payment. You can leave this screen.'
+  },
+  'billing/refused': {
+    title: 'The store declined the purchase',
+    message: 'Check the payment method and any purchase restrictions on your store account, then try again.'
+  },
+  'billing/restored': { tone: 'info', title: 'Pro is restored', message: 'The store confirmed your purchase.' },
+  'billing/not-purchased': {
+    tone: 'warning',
+    title: 'No purchase to restore',
+    message: 'Sign in to the store with the account that bought Pro, then try again.'
+  },
+  'billing/revoked': {
+    tone: 'warning',
+    title: 'The store no longer lists your Pro purchase',
+    message: 'It was refunded, or another store account is signed in. Your recordings are kept.'
+  },
+  'billing/unavailable': { title: 'The store cannot be reached', message: 'Connect to the internet, then try again.' },
+  'billing/not-for-sale': { title: 'Pro is not on sale in your store', message: 'Try again later, or borrow a seat.' },
+
+  'seat-loan/created': { tone: 'info', title: 'Your code is ready', message: 'Read it out, or share it.' },
+  'seat-loan/recovered': ({ days }) => ({
+    tone: 'info',
+    title: 'Your earlier attempt had worked',
+    message: `Its code, for ${formatCount(days, 'day')}, is below. No second code was made.`
+  }),
+  'seat-loan/redeemed': ({ expiresAt }) => ({
+    tone: 'info',
+    title: `Pro until ${formatDateTime(expiresAt)}`,
+    message: 'The seat is yours, and needs no connection from here on.'
+  }),
+  'seat-loan/expired': ({ expiresAt }) => ({
+    tone: 'warning',
+    title: `Your borrowed seat ended on ${formatDateTime(expiresAt)}`,
+    message: 'Your recordings are kept.'
+  }),
+  'seat-loan/refused': ({ errorCode, reason }) => {
+    const [title, advice] = REFUSAL_TEXTS.get(reason) ?? OTHER_REFUSAL_TEXT
+    return { title, message: `${advice}\nError code: ${errorCode}` }
+  },
+  'seat-loan/unreachable': {
+    title: 'A seat loan needs a connection',
+    message: 'Nothing has changed. Connect to the internet, then try again.'
+  },
+  'seat-loan/timeout': {
+    title: 'The server did not answer in time',
+    message: 'A seat loan needs a connection. Trying again is safe: no seat is lost or lent twice.'
+  },
+  'seat-loan/malformed-code': {
+    title: 'That is not a seat code',
+    message: `A code has ${CODE_LENGTH} letters and digits, and no U.`
+  },
+  'seat-loan/purchase-required': {
+    title: 'The store has not confirmed your purchase',
+    message: 'Connect to the internet and use Restore purchase on the Pro screen, then try again.'
+  },
+  'seat-loan/not-configured': {
+    title: 'Seat loans are not set up in this build',
+    message: 'This copy of Tallycut has no loan server. Everything else works.'
+  },
+  'storage/encrypted-unavailable': {
+    title: 'Secure storage could not be opened',
+    message: 'Unlock or restart this device, then try again. Nothing was changed.'
+  }
+}
