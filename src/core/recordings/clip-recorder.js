@@ -8,7 +8,7 @@ import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { scheduleInterval, waitForDelay } from '#core/common/timers.js'
 
 import { createClipTiming } from './clip-timing.js'
-import { selectCanEncodeLiveProxy } from './recording-policy.js'
+import { selectCanStartLiveProxy, selectHasLiveProxyResources } from './recording-policy.js'
 import { buildRecording, getProxyPath } from './recording.js'
 
 const CHECKPOINT_INTERVAL_MS = 10_000
@@ -56,7 +56,7 @@ export function startClip ({
   }
 
   async function runCamera () {
-    const hasLiveProxy = take.hostDeviceId !== null && selectCanEncodeLiveProxy(store.getState())
+    const hasLiveProxy = take.hostDeviceId !== null && selectCanStartLiveProxy(store.getState())
     const nowUs = clock.getMonotonicUs()
     const startAtUs = Math.max(nowUs, limitInstantUs(timeBase.convertToLocalUs(take.startUs)))
     recording = buildRecording({ clock, crypto, take, settings: selectCameraSettings(store.getState()), hasLiveProxy })
@@ -65,7 +65,7 @@ export function startClip ({
     const proxyPath = recording.proxy && getProxyPath(recording.proxy.id)
     const start = cameraService.startRecording({ path: recording.path, proxyPath, proxyFps: take.fps, startAtUs })
     library.addRecording({ ...recording, ...createTiming(startAtUs).measureTiming(nowUs) })
-    if (hasLiveProxy) disposer.add(subscribeToSelector(store, selectCanEncodeLiveProxy, abandonLiveProxy))
+    if (hasLiveProxy) disposer.add(subscribeToSelector(store, selectHasLiveProxyResources, abandonLiveProxy))
 
     const { firstFrameUs, width, height } = await start
     cancelStartTimeout()

@@ -1,6 +1,6 @@
 // What storage, battery and heat allow. The full-quality recording is the last thing to stop.
 
-import { selectCamera, selectCameraConstraints, selectCameraSettings } from '#core/camera/camera-slice.js'
+import { selectCameraConstraints, selectCameraSettings } from '#core/camera/camera-slice.js'
 import { estimateRecordingBytesPerSecond } from '#core/camera/data-rates.js'
 import {
   LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectHasFreeBytes, selectIsBatteryAtMost, selectIsDriveMounted, selectIsOverheated
@@ -32,10 +32,12 @@ export function selectNextBlocker (state, currentBlocker) {
   return selectRecordingBlocker(state) ?? (isStillFull ? STORAGE_FULL : null)
 }
 
-export function selectCanEncodeLiveProxy (state) {
-  const format = findVideoFormat(selectCameraConstraints(state).lens, selectCamera(state).settings)
-  return Boolean(format?.supportsLiveProxy) &&
-    !selectIsOverheated(state) &&
-    !selectIsBatteryAtMost(state, LIVE_PROXY_BATTERY_PCT) &&
-    selectHasFreeBytes(state, LOW_STORAGE_BYTES)
+export const selectHasLiveProxyResources = (state) =>
+  !selectIsOverheated(state) &&
+  !selectIsBatteryAtMost(state, LIVE_PROXY_BATTERY_PCT) &&
+  selectHasFreeBytes(state, LOW_STORAGE_BYTES)
+
+export function selectCanStartLiveProxy (state) {
+  const format = findVideoFormat(selectCameraConstraints(state).lens, selectCameraSettings(state))
+  return Boolean(format?.supportsLiveProxy) && selectHasLiveProxyResources(state)
 }

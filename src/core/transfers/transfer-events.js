@@ -15,6 +15,8 @@ const findStall = ({ cameras }) => cameras.find(({ isStalled }) => isStalled)?.p
 export function createTransferEvents ({ store, services: { clock, logger, notifications }, onNotification }) {
   const disposer = createDisposer()
   const cancelStallByTakeId = new Map()
+  let hasRequestedPermission = false
+
   const getTransfers = () => selectIncomingTransfers(store.getState())
   const isRolling = () => selectPendingTakes(store.getState()).some(({ isStopped }) => !isStopped)
 
@@ -37,8 +39,9 @@ export function createTransferEvents ({ store, services: { clock, logger, notifi
 
   function handleTransfers (transfers, previousTransfers) {
     // The first Cut is when the question makes sense, and when a system prompt disturbs no take.
-    if (transfers.length > previousTransfers.length) {
-      notifications.requestPermission().catch((error) => logger.warn('the notification permission is unavailable', error))
+    if (!hasRequestedPermission && transfers.length > previousTransfers.length && !isRolling()) {
+      hasRequestedPermission = true
+      notifications.requestPermission().catch((error) => logger.warn('requestPermission failed', error))
     }
     for (const { take: { id, number } } of previousTransfers) {
       const hasArrived = !transfers.some(({ take }) => take.id === id) && selectTakeById(store.getState(), id)

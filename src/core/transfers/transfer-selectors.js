@@ -11,12 +11,16 @@ import { getPeerTakeKey, selectLocalDeviceId } from './transfers-slice.js'
 // 100 % means playable, and a total can be an estimate.
 const MAX_PENDING_FRACTION = 0.99
 
+const COMPLETE_TRANSFER = {
+  isComplete: true, isReceived: true, fraction: 1, remainingBytes: 0, bytesPerSecond: 0, problem: null, isStalled: false
+}
+
 const sumValues = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0)
 
-function findProblem ({ take, camera: { slot, deviceId, isClipListFinal }, transfers, localDeviceId, hasSpace }) {
+function findProblem ({ take, camera: { slot, deviceId }, transfers, localDeviceId, hasSpace, isReceived }) {
   const key = getPeerTakeKey(deviceId, take.id)
   const transport = transfers.transports[deviceId]
-  const needsLink = deviceId !== localDeviceId && !(isClipListFinal && listCameraClips(take, deviceId).every(isReadyToRemux))
+  const needsLink = deviceId !== localDeviceId && !isReceived
   const failureCode = transfers.problems[key]?.code
   const reason = transfers.delayReasons[key]
 
@@ -31,16 +35,16 @@ function describeCamera (context) {
   const { take, camera, transfers: { progress } } = context
   const { slot, deviceId, isSkipped = false } = camera
   const identity = { slot, deviceId, isSkipped }
-  if (isCameraComplete(take, camera)) {
-    return { ...identity, isComplete: true, fraction: 1, remainingBytes: 0, bytesPerSecond: 0, problem: null, isStalled: false }
-  }
+  if (isCameraComplete(take, camera)) return { ...identity, ...COMPLETE_TRANSFER }
   const clips = listCameraClips(take, deviceId)
   const totalBytes = sumValues(clips, (clip) => clip.proxyBytesTotal)
   const receivedBytes = sumValues(clips, (clip) => Math.max(clip.proxyBytesReceived, progress[clip.proxyId]?.receivedBytes ?? 0))
-  const problem = findProblem(context)
+  const isReceived = Boolean(camera.isClipListFinal) && clips.every(isReadyToRemux)
+  const problem = findProblem({ ...context, isReceived })
   return {
     ...identity,
     isComplete: false,
+    isReceived,
     fraction: Math.min(MAX_PENDING_FRACTION, receivedBytes / Math.max(1, totalBytes)),
     remainingBytes: Math.max(0, totalBytes - receivedBytes),
     bytesPerSecond: sumValues(clips, (clip) => progress[clip.proxyId]?.bytesPerSecond ?? 0),
@@ -59,7 +63,8 @@ function estimateSecondsLeft (cameras) {
 
 /**
  * Each stopped take that lacks a proxy, oldest first: `{ take, secondsLeft, cameras }`. A camera is `{ slot, deviceId,
- * isSkipped, isComplete, fraction, problem, isStalled }`. `secondsLeft` is null while it is unknown.
+ * isSkipped, isReceived, isComplete, fraction, problem, isStalled }`; it is received before its remux and complete
+ * after it. `secondsLeft` is null while it is unknown.
  */
 export const selectIncomingTransfers = createSelector(
   [selectPendingTakes, (state) => state.transfers, selectLocalDeviceId, selectHasSpaceToDownload],

@@ -128,6 +128,7 @@ test('a Roll interrupts a transcode and starts on time; the takes then arrive ol
   await rig.waitUntilReady(1)
   assert.deepEqual([rig.getTake(2).status, rig.getTake(3).status], ['receiving', 'receiving'])
   for (const number of [2, 3]) assert.ok(Math.abs((await rig.waitUntilReady(number)).clips[0].offsetMs) < 5)
+  assert.equal(rig.host.services.notifications.state.permissionRequestCount, 1)
 })
 
 test('an earlier take arrives while the next one is rolling', async (t) => {

@@ -6,7 +6,15 @@ const Separator = () => <View style={styles.separator} />
 
 /** The virtualised content of a `Screen` that is not scrollable itself. Items are keyed by `id`. */
 export function PageList (listProps) {
-  return <FlatList windowSize={7} ItemSeparatorComponent={Separator} contentContainerStyle={styles.content} {...listProps} />
+  return (
+    <FlatList
+      windowSize={7}
+      maxToRenderPerBatch={3}
+      ItemSeparatorComponent={Separator}
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  )
 }
 
 const styles = StyleSheet.create({

@@ -29,12 +29,12 @@ export function CameraTransfers ({ transfer: { take, cameras }, isCompact }) {
         </View>
       ))}
       <View style={styles.bars}>
-        {cameras.map(({ deviceId, slot, fraction, isComplete }) => (
+        {cameras.map(({ deviceId, slot, fraction, isComplete, isReceived }) => (
           <View key={deviceId} style={styles.row}>
             <AppText variant='caption'>{slot}</AppText>
             <ProgressBar label={`Take ${take.number}, camera ${slot}`} fraction={fraction} style={styles.bar} />
             <AppText variant='caption' color='textSecondary' style={styles.value}>
-              {isComplete ? 'Done' : `${Math.floor(fraction * 100)}%`}
+              {isReceived ? (isComplete ? 'Done' : 'Checking') : `${Math.floor(fraction * 100)}%`}
             </AppText>
           </View>
         ))}

@@ -1,0 +1,100 @@
+// One shoot of a Lead and two cameras. Each test continues from the state that the previous one left.
+
+import assert from 'node:assert/strict'
+import { after, before, test } from 'node:test'
+
+import { openSimulator } from './support/simulator.js'
+
+const FAST_WIFI = { wifiBitsPerSecond: 100e6 }
+const SLOW_WIFI = { wifiBitsPerSecond: 0.25e6 }
+
+let simulator, lead, thirdCamera
+
+const locateProgress = (name, selector) => lead.screen.getByRole('progressbar', { name }).and(lead.screen.locator(selector))
+const locateTakeRow = (number, status) => lead.screen.getByRole('button', { name: new RegExp(`^Take ${number} ?${status}`) })
+const countFiles = (phone, directory) =>
+  phone.evaluateApp(async ({ runtime }, directory) => (await runtime.services.mediaStore.list(directory)).length, directory)
+
+async function startTake () {
+  await lead.pressButton('Roll')
+  await thirdCamera.getFrame().waitForFunction(() => window.app.runtime.store.getState().recordings.active?.state === 'recording')
+  await lead.getFrame().waitForFunction(() => window.app.runtime.controllers.session.getElapsedUs() > 3e6)
+}
+
+async function swipeLeft (row) {
+  const { x, y, width, height } = await row.boundingBox()
+  const { mouse } = simulator.page
+  await mouse.move(x + width * 0.9, y + height / 2)
+  await mouse.down()
+  await mouse.move(x + width * 0.2, y + height / 2, { steps: 12 })
+  await mouse.up()
+}
+
+before(async () => {
+  simulator = await openSimulator({ phones: [{}, {}, { hasLiveProxy: false }] })
+  ;[lead, , thirdCamera] = simulator.phones
+  await simulator.setUpShoot()
+})
+
+after(() => simulator.close())
+
+test('check 6: camera 3 out of range shows "Keep camera 3 nearby", and its return resumes the transfer to 100 %', async () => {
+  await startTake()
+  await thirdCamera.setControls(SLOW_WIFI)
+  await lead.pressButton('Cut')
+  const partialProgress = locateProgress('Take 1, camera 3', ':not([aria-valuenow="0"], [aria-valuenow="100"])')
+  await partialProgress.waitFor()
+
+  await thirdCamera.setControls({ isOutOfRange: true })
+  await lead.screen.getByText('Keep camera 3 nearby', { exact: true }).waitFor()
+  assert.equal(await partialProgress.count(), 1)
+
+  await thirdCamera.setControls({ isOutOfRange: false, ...FAST_WIFI })
+  await lead.waitForText('100% arrived')
+  const [{ status, clips }] = Object.values((await lead.getState()).takes.entities)
+  assert.deepEqual([status, ...clips.map((clip) => clip.proxyBytesReceived / clip.proxyBytesTotal)], ['ready', 1, 1, 1])
+  await simulator.page.getByText('Take 1 is ready to edit').waitFor()
+})
+
+test('a take continues without camera 3, whose copy joins it later', async () => {
+  await startTake()
+  await thirdCamera.setControls({ isOutOfRange: true })
+  await lead.pressButton('Cut')
+  await lead.pressButton('Continue without camera 3')
+  await lead.screen.getByRole('button', { name: 'Edit take 2' }).waitFor()
+  await lead.waitForText('A copy is missing')
+
+  await thirdCamera.setControls({ isOutOfRange: false })
+  await lead.waitForText('100% arrived')
+})
+
+test('a swipe deletes a take and its proxies after a confirmation, and so does a button', async () => {
+  await lead.pressButton('Back')
+  await lead.screen.getByRole('tab', { name: 'Editor' }).click()
+  await locateTakeRow(2, 'Ready').hover()
+  await swipeLeft(locateTakeRow(2, 'Ready'))
+  await lead.waitForText('Delete take 2?')
+  await lead.pressButton('Delete')
+  await locateTakeRow(2, 'Ready').waitFor({ state: 'detached' })
+
+  await lead.pressButton('Delete take 1')
+  await lead.pressButton('Cancel')
+  assert.ok(await countFiles(lead, 'takes') >= 3)
+  await lead.pressButton('Delete take 1')
+  await lead.pressButton('Delete')
+  await lead.waitForText('No takes yet — record with a Deck or Lead to collect takes here.')
+  assert.deepEqual([await countFiles(lead, 'takes'), await countFiles(lead, 'recordings')], [0, 2])
+})
+
+test('a recording plays, and deleting it warns that it is the only copy', async () => {
+  await lead.screen.getByRole('tab', { name: 'Settings' }).click()
+  await lead.pressButton(/^Recordings/)
+  await lead.pressButton(/^Take 1, camera 1/)
+  await lead.getFrame().waitForFunction(() => document.querySelector('video')?.currentTime > 0)
+
+  await lead.pressButton('Delete')
+  await lead.waitForText('This is the only full-quality copy.')
+  await lead.pressButton('Delete recording')
+  await lead.waitForText('1 file')
+  assert.equal(await countFiles(lead, 'recordings'), 1)
+})
