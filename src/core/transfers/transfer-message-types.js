@@ -13,12 +13,16 @@ const defineNumber = (minimum, maximum) => ({ type: 'number', minimum, maximum }
 
 const TAKE_ID_SCHEMA = defineObject({ takeId: UUID_SCHEMA })
 
+export const CLIP_TIMING_PROPERTIES = {
+  offsetMs: defineNumber(-MAX_TIME_MS, MAX_TIME_MS),
+  skewPpm: defineNumber(-10_000, 10_000),
+  durationMs: defineNumber(0, MAX_TIME_MS)
+}
+
 const CLIP_SCHEMA = defineObject({
   id: UUID_SCHEMA,
   fullFilePath: defineString(128),
-  offsetMs: defineNumber(-MAX_TIME_MS, MAX_TIME_MS),
-  skewPpm: defineNumber(-10_000, 10_000),
-  durationMs: defineNumber(0, MAX_TIME_MS),
+  ...CLIP_TIMING_PROPERTIES,
   width: COUNT_SCHEMA,
   height: COUNT_SCHEMA,
   hasExternalMic: BOOLEAN_SCHEMA,
