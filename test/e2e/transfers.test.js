@@ -10,14 +10,19 @@ const SLOW_WIFI = { wifiBitsPerSecond: 0.25e6 }
 
 let simulator, lead, thirdCamera
 
-const locateProgress = (name, selector) => lead.screen.getByRole('progressbar', { name }).and(lead.screen.locator(selector))
-const locateTakeRow = (number, status) => lead.screen.getByRole('button', { name: new RegExp(`^Take ${number} ?${status}`) })
+const locateProgress = (name, selector) =>
+  lead.screen.getByRole('progressbar', { name }).and(lead.screen.locator(selector))
+const locateTakeRow = (number, status) =>
+  lead.screen.getByRole('button', { name: new RegExp(`^Take ${number} ?${status}`) })
 const countFiles = (phone, directory) =>
-  phone.evaluateApp(async ({ runtime }, directory) => (await runtime.services.mediaStore.list(directory)).length, directory)
+  phone.evaluateApp(async ({
+    runtime
+  }, directory) => (await runtime.services.mediaStore.list(directory)).length, directory)
 
 async function startTake () {
   await lead.pressButton('Roll')
-  await thirdCamera.getFrame().waitForFunction(() => window.app.runtime.store.getState().recordings.active?.state === 'recording')
+  await thirdCamera.getFrame()
+    .waitForFunction(() => window.app.runtime.store.getState().recordings.active?.state === 'recording')
   await lead.getFrame().waitForFunction(() => window.app.runtime.controllers.session.getElapsedUs() > 3e6)
 }
 
@@ -38,7 +43,7 @@ before(async () => {
 
 after(() => simulator.close())
 
-test('check 6: camera 3 out of range shows "Keep camera 3 nearby", and its return resumes the transfer to 100 %', async () => {
+test('check 6: "Keep camera 3 nearby" shows while it is out of range, then the transfer resumes to 100 %', async () => {
   await startTake()
   await thirdCamera.setControls(SLOW_WIFI)
   await lead.pressButton('Cut')

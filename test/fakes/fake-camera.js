@@ -5,7 +5,8 @@ import { AppError } from '#core/common/app-error.js'
 import { encodeUtf8 } from '#core/common/bytes.js'
 import { createEmitter } from '#core/common/emitter.js'
 import {
-  assertPhotoSupported, BUILT_IN_MICROPHONE_ID, findLens, findVideoFormat, FORMAT_KEYS, RESOLUTIONS, resolveCameraSettings
+  assertPhotoSupported, BUILT_IN_MICROPHONE_ID, findLens, findVideoFormat, FORMAT_KEYS, RESOLUTIONS,
+  resolveCameraSettings
 } from '#core/services/camera-settings.js'
 import { CAMERA_FPS_VALUES } from '#core/timecode/frame-rate.js'
 
@@ -37,7 +38,11 @@ export function createFakeCamera ({
   const subscribers = Object.fromEntries(STREAM_NAMES.map((name) => [name, new Set()]))
   /** Tests may assign to every property but `settings`, which is null while the camera is closed. */
   const state = {
-    settings: null, startDelayMs, orientation: 'landscape', permissions: { camera: true, microphone: true }, startError: null
+    settings: null,
+    startDelayMs,
+    orientation: 'landscape',
+    permissions: { camera: true, microphone: true },
+    startError: null
   }
   let microphones = [BUILT_IN_MICROPHONE]
   let requestedMicId = null

@@ -85,6 +85,8 @@ export async function readFakeMedia (mediaStore, path) {
     if (lastType !== 'mdat') throw new Error(`the last box is ${lastType}, not mdat`)
     return { ...metadata, frameCount, durationUs: convertFrameToUs(frameCount, metadata.fps) }
   } catch (error) {
-    throw new AppError('transcoder/damaged-source', `path ${path}: ${error.message}`, { params: { path }, cause: error })
+    throw new AppError('transcoder/damaged-source', `path ${path}: ${error.message}`, {
+      params: { path }, cause: error
+    })
   }
 }

@@ -38,7 +38,9 @@ export function createFakeTranscoder ({
       calls.push({ method: 'createProxy', sourcePath, proxyPath, fps })
       const source = await readFakeMedia(mediaStore, sourcePath)
       const metadata = getProxyMetadata(source, fps)
-      const writer = createFakeMediaWriter({ mediaStore, path: proxyPath, metadata, bytesPerSecond: proxyBytesPerSecond })
+      const writer = createFakeMediaWriter({
+        mediaStore, path: proxyPath, metadata, bytesPerSecond: proxyBytesPerSecond
+      })
       const frameCount = Math.max(1, convertUsToFrame(source.durationUs, fps))
       for (let endFrame = 0; endFrame < frameCount;) {
         await runStep('createProxy', 1000 / speed, signal)

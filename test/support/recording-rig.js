@@ -14,7 +14,8 @@ const MAX_ALIGNMENT_ERROR_MS = 2
 /** Oldest first. */
 export const listRecordings = (device) => [...device.select(selectRecordingsNewestFirst)].reverse()
 export const listFiles = (device, directory) => device.services.mediaStore.list(directory)
-export const listTranscodes = (device) => device.services.transcoder.calls.filter(({ method }) => method === 'createProxy')
+export const listTranscodes = (device) =>
+  device.services.transcoder.calls.filter(({ method }) => method === 'createProxy')
 
 /** `network` holds the fake network's conditions; the other options are those of `setUpShoot`. */
 export async function createRecordingRig (testContext, { network, ...options } = {}) {
@@ -24,7 +25,8 @@ export async function createRecordingRig (testContext, { network, ...options } =
   testContext.after(rig.assertNoErrors)
 
   /** The newest take unless `number` is given. */
-  const getTake = (number) => host.select(selectTakesNewestFirst).find((take) => take.number === (number ?? take.number))
+  const getTake = (number) =>
+    host.select(selectTakesNewestFirst).find((take) => take.number === (number ?? take.number))
 
   async function startTake (durationMs) {
     await host.controllers.session.startTake()

@@ -30,13 +30,16 @@ export function createCameraController ({ store, services, recordStore, notices,
   async function assertDriveMounted () {
     if (!selectIsDriveMounted(store.getState())) await mediaStore.selectDrive()
     await deviceStatus.refreshFreeBytes()
-    if (!selectIsDriveMounted(store.getState())) throw new AppError('storage/drive-missing', 'volume ssd is not mounted')
+    if (!selectIsDriveMounted(store.getState())) {
+      throw new AppError('storage/drive-missing', 'volume ssd is not mounted')
+    }
   }
 
   function assertChangesAllowed (changes) {
     const violation = findSchemaViolation(CAMERA_SETTINGS_FORMAT.schema, { ...getCamera().preferences, ...changes })
     if (violation) throw new AppError('camera/invalid-settings', violation)
-    const lockedKey = KEYS_LOCKED_WHILE_RECORDING.find((key) => key in changes && changes[key] !== getCamera().settings[key])
+    const lockedKey =
+      KEYS_LOCKED_WHILE_RECORDING.find((key) => key in changes && changes[key] !== getCamera().settings[key])
     if (lockedKey && selectIsRecording(store.getState())) {
       throw new AppError('camera/busy', `${lockedKey} cannot change during a recording`)
     }

@@ -35,7 +35,8 @@ export const selectCameraPreferences = (state) => state.camera.preferences
 /** The result of `constrainCameraSettings`, or null until the capabilities are known. */
 export const selectCameraConstraints = createSelector(
   [selectCameraPreferences, (state) => state.camera.capabilities, (state) => state.camera.takeFps],
-  (preferences, capabilities, takeFps) => capabilities && constrainCameraSettings({ preferences, capabilities, takeFps })
+  (preferences, capabilities, takeFps) =>
+    capabilities && constrainCameraSettings({ preferences, capabilities, takeFps })
 )
 
 /** False if the lens lacks the host's rate, so that the camera records at another one. */
@@ -47,7 +48,8 @@ export function selectIsTakeFpsSupported (state) {
 /** Of the chosen destination; null if that is a drive that is not mounted. */
 export const selectFreeBytes = (state) => selectDeviceStatus(state).freeBytes[state.camera.settings.destination]
 
-export const selectIsStorageLow = (state) => !selectHasFreeBytes(state, LOW_STORAGE_BYTES, state.camera.settings.destination)
+export const selectIsStorageLow = (state) =>
+  !selectHasFreeBytes(state, LOW_STORAGE_BYTES, state.camera.settings.destination)
 
 /** Whole minutes until a recording would stop. In a shoot, internal storage must also hold the proxy. */
 export function selectMinutesLeft (state) {

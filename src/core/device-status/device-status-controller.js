@@ -31,7 +31,8 @@ export function createDeviceStatusController ({ store, services: { clock, device
     refreshFreeBytes,
     dispose: disposer.dispose,
     async initialize () {
-      disposer.add(deviceStatus.onStatusChange(updateStatus), scheduleInterval(clock, refreshFreeBytes, POLL_INTERVAL_MS))
+      disposer.add(deviceStatus.onStatusChange(updateStatus))
+      disposer.add(scheduleInterval(clock, refreshFreeBytes, POLL_INTERVAL_MS))
       await refreshFreeBytes()
       updateStatus(await deviceStatus.getStatus())
     }

@@ -7,7 +7,9 @@ export const MIN_RECORDING_BYTES = 200e6
 
 export const deviceStatusSlice = createSlice({
   name: 'deviceStatus',
-  initialState: { batteryPct: null, isCharging: false, thermalState: 'nominal', freeBytes: { internal: null, ssd: null } },
+  initialState: {
+    batteryPct: null, isCharging: false, thermalState: 'nominal', freeBytes: { internal: null, ssd: null }
+  },
   reducers: { updateStatus: (status, { payload }) => ({ ...status, ...payload }) }
 })
 

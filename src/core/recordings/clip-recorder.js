@@ -102,7 +102,9 @@ export function startClip ({
   }
 
   async function finalizeRecording (result) {
-    if (result) await completeRecording(result).catch((error) => logger.warn(`path ${recording.path} needs recovery`, error))
+    if (result) {
+      await completeRecording(result).catch((error) => logger.warn(`path ${recording.path} needs recovery`, error))
+    }
     if (library.getRecording(recording.id)?.status === 'recording') {
       await library.updateRecording(recording.id, { status: 'unrecovered', proxy: null })
       await recovery.recoverRecordings()

@@ -5,8 +5,10 @@ import { createPersistedCollection } from '#core/storage/persisted-collection.js
 import { RECORDING_FORMAT } from './recording-format.js'
 import { getProxyPath, PROXY_DIRECTORY } from './recording.js'
 import { recordingsSlice, selectAllRecordings, selectRecordingById } from './recordings-slice.js'
+import { removeWorkingFile } from './working-files.js'
 
-export function createRecordingLibrary ({ store, services: { clock, logger, mediaStore }, recordStore, notices }) {
+export function createRecordingLibrary ({ store, services, recordStore, notices }) {
+  const { clock, mediaStore } = services
   const collection = createPersistedCollection({
     store,
     clock,
@@ -25,7 +27,7 @@ export function createRecordingLibrary ({ store, services: { clock, logger, medi
   }
 
   // The next launch removes a file that this leaves behind.
-  const removeProxyFile = (path) => mediaStore.remove(path).catch((error) => logger.warn(`path ${path} was not removed`, error))
+  const removeProxyFile = (path) => removeWorkingFile(services, path)
 
   async function discardProxy (recordingId, changes = {}) {
     const proxy = getRecording(recordingId)?.proxy

@@ -3,7 +3,8 @@
 import { selectCameraConstraints, selectCameraSettings } from '#core/camera/camera-slice.js'
 import { estimateRecordingBytesPerSecond } from '#core/camera/data-rates.js'
 import {
-  LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectHasFreeBytes, selectIsBatteryAtMost, selectIsDriveMounted, selectIsOverheated
+  LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectHasFreeBytes, selectIsBatteryAtMost, selectIsDriveMounted,
+  selectIsOverheated
 } from '#core/device-status/device-status-slice.js'
 import { findVideoFormat } from '#core/services/camera-settings.js'
 

@@ -13,10 +13,13 @@ const MAX_FRAGMENT_SECONDS = 2
 export function createRecordingRecovery ({ store, services: { mediaStore }, notices, library, onRecordingComplete }) {
   const queue = createSerialQueue()
 
-  async function handleUnreadableFile ({ id, path, durationMs, fps, codec }) {
+  async function handleUnreadableFile ({ id, path, durationMs, width, height, fps, codec }) {
     const sizeBytes = await mediaStore.getSizeBytes(path)
-    const maxFragmentBytes = estimateRecordingBytesPerSecond({ resolution: '4K', fps, codec }) * MAX_FRAGMENT_SECONDS
-    if (durationMs < MAX_FRAGMENT_SECONDS * 1000 && (sizeBytes ?? 0) < maxFragmentBytes) return library.removeRecording(id)
+    const resolution = Math.min(width, height) > 1080 ? '4K' : '1080p'
+    const maxFragmentBytes = estimateRecordingBytesPerSecond({ resolution, fps, codec }) * MAX_FRAGMENT_SECONDS
+    if (durationMs < MAX_FRAGMENT_SECONDS * 1000 && (sizeBytes ?? 0) < maxFragmentBytes) {
+      return library.removeRecording(id)
+    }
     // The mounted drive is another one.
     if (sizeBytes === null && getPathVolume(path) === 'ssd') return
     await library.updateRecording(id, { status: 'damaged', sizeBytes: sizeBytes ?? 0, isProxyNeeded: false })

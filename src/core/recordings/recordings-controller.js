@@ -3,7 +3,9 @@
 import { AppError } from '#core/common/app-error.js'
 import { createDisposer } from '#core/common/disposer.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
-import { MIN_RECORDING_BYTES, selectHasFreeBytes, selectIsDriveMounted } from '#core/device-status/device-status-slice.js'
+import {
+  MIN_RECORDING_BYTES, selectHasFreeBytes, selectIsDriveMounted
+} from '#core/device-status/device-status-slice.js'
 import { getPathVolume } from '#core/services/media-store.js'
 
 import { startClip } from './clip-recorder.js'
@@ -33,7 +35,7 @@ export function createRecordingsController ({ store, services, recordStore, noti
 
   const saveToPhotoLibrary = createFileAction(async ({ id, path, type, sizeBytes }) => {
     if (!selectHasFreeBytes(store.getState(), sizeBytes + MIN_RECORDING_BYTES)) {
-      throw new AppError('recordings/no-space-for-copy', `a copy of sizeBytes ${sizeBytes} would leave no space to record`)
+      throw new AppError('recordings/no-space-for-copy', `sizeBytes ${sizeBytes} would leave no space to record`)
     }
     await photoLibrary.saveMedia({ path, type })
     await library.updateRecording(id, { hasCopy: true })
@@ -43,7 +45,9 @@ export function createRecordingsController ({ store, services, recordStore, noti
   // A drive is chosen to keep large files off the phone, so its recordings are not copied.
   function saveSoloRecording (recordingId) {
     const recording = library.getRecording(recordingId)
-    if (recording?.take.hostDeviceId === null && getPathVolume(recording.path) === 'internal') saveToPhotoLibrary(recordingId)
+    if (recording?.take.hostDeviceId === null && getPathVolume(recording.path) === 'internal') {
+      saveToPhotoLibrary(recordingId)
+    }
   }
 
   return {

@@ -77,7 +77,9 @@ export function createTakeRecorder ({ store, services: { clock }, notices, devic
     if (isChanged) store.dispatch(recordingsSlice.actions.setActive(active))
   }
 
-  for (const selector of [selectCamera, selectDeviceStatus]) disposer.add(subscribeToSelector(store, selector, updateRecorder))
+  for (const selector of [selectCamera, selectDeviceStatus]) {
+    disposer.add(subscribeToSelector(store, selector, updateRecorder))
+  }
 
   return {
     dispose () {
@@ -88,7 +90,9 @@ export function createTakeRecorder ({ store, services: { clock }, notices, devic
     startTakeRecording ({ take, timeBase }) {
       if (request?.take.id === take.id) return
       if (request) stopClip(clock.getMonotonicUs())
-      request = { take, timeBase, clip: null, blocker: null, problem: null, hadExternalMic: false, noticeCodes: new Set() }
+      request = {
+        take, timeBase, clip: null, blocker: null, problem: null, hadExternalMic: false, noticeCodes: new Set()
+      }
       updateRecorder()
     },
 

@@ -12,7 +12,9 @@ const RETRY_DELAY_MS = 5000
  * @param {(state: object, id: string) => object | undefined} options.selectById
  * @param {{ setEntities: Function, removeEntity: Function }} options.actions The slice's `setMany` and `removeOne`.
  */
-export function createPersistedCollection ({ store, clock, recordStore, notices, keyPrefix, format, selectById, actions }) {
+export function createPersistedCollection ({
+  store, clock, recordStore, notices, keyPrefix, format, selectById, actions
+}) {
   const queue = createSerialQueue()
   const dirtyIds = new Set()
   const cancelRetryById = new Map()

@@ -5,11 +5,12 @@ import {
 } from '#core/common/schema.js'
 import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
 
+const EDIT_TYPES = ['cut', 'delete', 'trimStart', 'trimEnd', 'reswitch']
 const NUMBER_SCHEMA = { type: 'number' }
 const STRING_SCHEMA = { type: 'string' }
 
 const EDIT_SCHEMA = defineObject(
-  { type: { enum: ['cut', 'delete', 'trimStart', 'trimEnd', 'reswitch'] }, startFrame: COUNT_SCHEMA, endFrame: COUNT_SCHEMA },
+  { type: { enum: EDIT_TYPES }, startFrame: COUNT_SCHEMA, endFrame: COUNT_SCHEMA },
   { slot: SLOT_SCHEMA }
 )
 

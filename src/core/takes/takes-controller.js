@@ -35,9 +35,11 @@ export function createTakesController ({ store, services: { clock, mediaStore },
     flushTake: collection.flushEntity,
     updateTake,
 
-    createTake: (fields) => getTake(fields.id) ? collection.flushEntity(fields.id) : collection.saveEntity(buildTake(fields)),
+    createTake: (fields) =>
+      getTake(fields.id) ? collection.flushEntity(fields.id) : collection.saveEntity(buildTake(fields)),
 
-    getNextTakeNumber: () => selectAllTakes(store.getState()).reduce((next, take) => Math.max(next, take.number + 1), 1),
+    getNextTakeNumber: () =>
+      selectAllTakes(store.getState()).reduce((next, take) => Math.max(next, take.number + 1), 1),
 
     /** The take stops waiting for `slot`. Its proxies are still collected, and join the take when they arrive. */
     continueWithoutCamera: ({ takeId, slot }) => updateTake(takeId, ({ cameras }) => ({

@@ -36,8 +36,10 @@ function mergeClipList ({ take, camera: { deviceId, slot }, listedClips, isFinal
   }
   const otherClips = take.clips.filter((clip) => clip.deviceId !== deviceId)
   return {
-    clips: [...otherClips, ...clipsById.values()].sort((left, right) => left.slot - right.slot || left.offsetMs - right.offsetMs),
-    cameras: take.cameras.map((other) => isFinal && other.deviceId === deviceId ? { ...other, isClipListFinal: true } : other)
+    clips: [...otherClips, ...clipsById.values()]
+      .sort((left, right) => left.slot - right.slot || left.offsetMs - right.offsetMs),
+    cameras: take.cameras.map((other) =>
+      isFinal && other.deviceId === deviceId ? { ...other, isClipListFinal: true } : other)
   }
 }
 
@@ -58,7 +60,8 @@ export function createClipListClient ({ store, services, hub, commands, takes })
       throw new AppError('storage/write-failed', `take ${takeId} is not stored, so its clips cannot be confirmed`)
     }
     const list = await commands.sendCommand(deviceId, 'transfer/list-clips', request, { signal })
-    store.dispatch(transfersSlice.actions.setDelayReason({ key: getPeerTakeKey(deviceId, takeId), value: list.delayReason }))
+    const key = getPeerTakeKey(deviceId, takeId)
+    store.dispatch(transfersSlice.actions.setDelayReason({ key, value: list.delayReason }))
     // Until the take has stopped, a camera may start another clip.
     const isFinal = list.isFinal && request.durationMs !== null
     const isLocal = deviceId === selectLocalDeviceId(store.getState())
@@ -68,12 +71,15 @@ export function createClipListClient ({ store, services, hub, commands, takes })
   /** Sends a request whenever its content changes, which includes the confirmation that ends a take's transfers. */
   function handlePendingTakes (pendingTakes, previousTakes) {
     const previousTakesById = new Map(previousTakes.map((take) => [take.id, take]))
-    const encodeRequest = (take, deviceId) => findCamera(take, deviceId) && JSON.stringify(buildListRequest(take, deviceId))
+    const encodeRequest = (take, deviceId) =>
+      findCamera(take, deviceId) && JSON.stringify(buildListRequest(take, deviceId))
     for (const takeId of new Set([...previousTakesById.keys(), ...pendingTakes.map(({ id }) => id)])) {
       const [take, previousTake] = [getTake(takeId), previousTakesById.get(takeId)]
       if (take === previousTake) continue
       for (const { deviceId } of (take ?? previousTake).cameras) {
-        if (encodeRequest(take, deviceId) !== encodeRequest(previousTake, deviceId)) requests.enqueueRequest(deviceId, takeId)
+        if (encodeRequest(take, deviceId) !== encodeRequest(previousTake, deviceId)) {
+          requests.enqueueRequest(deviceId, takeId)
+        }
       }
     }
   }

@@ -12,8 +12,9 @@ import { MAX_LISTED_CLIP_COUNT } from './transfer-message-types.js'
 import { selectTranscodes } from './transfers-slice.js'
 
 /** The recordings whose proxy no host has confirmed, oldest first. */
-export const selectUnsentRecordings = createSelector([selectAllRecordings], (recordings) =>
-  recordings.filter(({ isProxyNeeded }) => isProxyNeeded).sort((left, right) => left.createdAt < right.createdAt ? -1 : 1))
+export const selectUnsentRecordings = createSelector([selectAllRecordings], (recordings) => recordings
+  .filter(({ isProxyNeeded }) => isProxyNeeded)
+  .sort((left, right) => left.createdAt < right.createdAt ? -1 : 1))
 
 export const isInTake = (recording, { hostDeviceId, takeId }) =>
   recording.take.id === takeId && recording.take.hostDeviceId === hostDeviceId
@@ -30,7 +31,8 @@ function selectDelayReason (state, recording) {
   if (recording.proxy) return null
   if (recording.status === 'unrecovered' && getPathVolume(recording.path) === 'ssd') return 'driveMissing'
   const problem = selectTranscodes(state)[recording.id]?.problem
-  return selectTranscodeBlocker(state, recording) ?? (problem && (problem.code === 'storage/full' ? 'storageFull' : 'failed'))
+  const failureReason = problem && (problem.code === 'storage/full' ? 'storageFull' : 'failed')
+  return selectTranscodeBlocker(state, recording) ?? failureReason
 }
 
 function describeClip (state, { id, path, offsetMs, skewPpm, durationMs, width, height, hasExternalMic, proxy }) {
@@ -53,7 +55,8 @@ function describeClip (state, { id, path, offsetMs, skewPpm, durationMs, width, 
 export function selectClipList (state, { hostDeviceId, takeId }) {
   const recordings = selectUnsentRecordings(state).filter((recording) => isInTake(recording, { hostDeviceId, takeId }))
   const startedRecordings = recordings.filter(({ width }) => width > 0)
-  const isRecording = selectActiveRecording(state)?.takeId === takeId || recordings.some(({ status }) => status === 'recording')
+  const isRecording =
+    selectActiveRecording(state)?.takeId === takeId || recordings.some(({ status }) => status === 'recording')
   return {
     isFinal: !isRecording && startedRecordings.length <= MAX_LISTED_CLIP_COUNT,
     clips: startedRecordings.slice(0, MAX_LISTED_CLIP_COUNT).map((recording) => describeClip(state, recording)),

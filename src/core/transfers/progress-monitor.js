@@ -16,7 +16,8 @@ export function createProgressMonitor ({ store, services: { clock, crypto, logge
   async function measureClip ({ take, clip }) {
     const previous = getProgress()[clip.proxyId]
     if (previous && !selectTransport(store.getState(), clip.deviceId)) return { ...previous, bytesPerSecond: 0 }
-    const receivedBytes = await mediaStore.getSizeBytes(getClipPaths({ crypto, localDeviceId, take, clip }).fragmentedPath) ?? 0
+    const { fragmentedPath } = getClipPaths({ crypto, localDeviceId, take, clip })
+    const receivedBytes = await mediaStore.getSizeBytes(fragmentedPath) ?? 0
     if (!previous || clip.isProxyVerified) return { receivedBytes, bytesPerSecond: 0 }
     const currentRate = Math.max(0, receivedBytes - previous.receivedBytes) * 1000 / POLL_INTERVAL_MS
     const weight = previous.bytesPerSecond === 0 ? 1 : RATE_SMOOTHING
@@ -27,7 +28,9 @@ export function createProgressMonitor ({ store, services: { clock, crypto, logge
     const pendingClips = selectPendingClips(store.getState()).filter(({ take }) => take.isStopped)
     const entries = await Promise.all(pendingClips.map(async (entry) => [entry.clip.proxyId, await measureClip(entry)]))
     const progress = Object.fromEntries(entries)
-    if (JSON.stringify(progress) !== JSON.stringify(getProgress())) store.dispatch(transfersSlice.actions.setProgress(progress))
+    if (JSON.stringify(progress) !== JSON.stringify(getProgress())) {
+      store.dispatch(transfersSlice.actions.setProgress(progress))
+    }
   }
 
   const logFailure = (error) => logger.warn('transfer progress is unavailable', error)

@@ -1,10 +1,11 @@
 // On a host: downloads each proxy, then remuxes it into the take. Each camera sends its finished takes one at a time,
 // oldest first, beside the proxy of a rolling take. Both steps wait rather than use the space that recording needs.
 
-import { AppError, serializeError } from '#core/common/app-error.js'
+import { serializeError } from '#core/common/app-error.js'
 import { createDisposer } from '#core/common/disposer.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { createFileReceiver } from '#core/file-transfer/file-receiver.js'
+import { assertFreeBytes, removeWorkingFile } from '#core/recordings/working-files.js'
 
 import {
   createClipUpdate, getClipPaths, isReadyToRemux, isSameProxy, selectHasSpaceToDownload, selectPendingClips,
@@ -14,7 +15,7 @@ import { createJobScheduler } from './job-scheduler.js'
 import { getPeerTakeKey, selectLocalDeviceId, transfersSlice } from './transfers-slice.js'
 
 export function createProxyCollector ({ store, services, hub, takes }) {
-  const { clock, crypto, logger, mediaStore, transcoder } = services
+  const { clock, crypto, mediaStore, transcoder } = services
   const disposer = createDisposer()
   const receiver = createFileReceiver({ hub, clock, crypto, mediaStore })
   const localDeviceId = selectLocalDeviceId(store.getState())
@@ -22,7 +23,7 @@ export function createProxyCollector ({ store, services, hub, takes }) {
   const isLocal = (clip) => clip.deviceId === localDeviceId
   const getPaths = ({ take, clip }) => getClipPaths({ crypto, localDeviceId, take, clip })
   const updateClip = ({ take, clip }, changes) => takes.updateTake(take.id, createClipUpdate(clip, changes))
-  const removeFile = (path) => mediaStore.remove(path).catch((error) => logger.warn(`path ${path} was not removed`, error))
+  const removeFile = (path) => removeWorkingFile(services, path)
   const isPending = ({ take, clip }) =>
     selectPendingClips(store.getState()).some((other) => other.take.id === take.id && isSameProxy(other.clip, clip))
   const setProblem = ({ take, clip }, value) =>
@@ -43,8 +44,7 @@ export function createProxyCollector ({ store, services, hub, takes }) {
     const { clip } = job
     const { fragmentedPath, proxyPath } = getPaths(job)
     const sizeBytes = await mediaStore.getSizeBytes(fragmentedPath) ?? 0
-    const requiredBytes = sizeBytes + selectRemuxReserveBytes(store.getState())
-    if (await mediaStore.freeBytes() < requiredBytes) throw new AppError('storage/full', `a remux needs ${requiredBytes} bytes`)
+    await assertFreeBytes(mediaStore, sizeBytes + selectRemuxReserveBytes(store.getState()))
     try {
       await mediaStore.remove(proxyPath)
       await transcoder.remuxProxy({ sourcePath: fragmentedPath, outputPath: proxyPath })
@@ -57,7 +57,9 @@ export function createProxyCollector ({ store, services, hub, takes }) {
       await removeFile(proxyPath)
       // The camera is asked for a new encode once; a second failure is not the file's fault.
       if (error.code !== 'transcoder/damaged-source' || clip.rejectedProxyId) throw error
-      await updateClip(job, { rejectedProxyId: clip.proxyId, proxyId: null, isProxyComplete: false, isProxyVerified: false })
+      await updateClip(job, {
+        rejectedProxyId: clip.proxyId, proxyId: null, isProxyComplete: false, isProxyVerified: false
+      })
     }
   }
 

@@ -29,7 +29,8 @@ export function createProxyServer ({ store, services, hub, commands, library }) 
       commands.sendCommand(deviceId, 'transfer/clips-changed', { takeId }, { signal })
   })
 
-  const listRecordings = (scope) => selectAllRecordings(store.getState()).filter((recording) => isInTake(recording, scope))
+  const listRecordings = (scope) =>
+    selectAllRecordings(store.getState()).filter((recording) => isInTake(recording, scope))
 
   // A rolling clip's encoder still writes its proxy, so that clip is released by a later request.
   async function setProxyNeeded ({ id, status, isProxyNeeded: wasProxyNeeded }, isProxyNeeded) {
@@ -44,10 +45,14 @@ export function createProxyServer ({ store, services, hub, commands, library }) 
   function detectChanges () {
     for (const { take } of selectUnsentRecordings(store.getState())) {
       const key = getPeerTakeKey(take.hostDeviceId, take.id)
-      if (!watchedLists.has(key)) watchedLists.set(key, { hostDeviceId: take.hostDeviceId, takeId: take.id, signature: null })
+      if (!watchedLists.has(key)) {
+        watchedLists.set(key, { hostDeviceId: take.hostDeviceId, takeId: take.id, signature: null })
+      }
     }
     for (const scope of watchedLists.values()) {
-      if (getSignature(watchList(scope)) !== scope.signature) announcements.enqueueRequest(scope.hostDeviceId, scope.takeId)
+      if (getSignature(watchList(scope)) !== scope.signature) {
+        announcements.enqueueRequest(scope.hostDeviceId, scope.takeId)
+      }
     }
   }
 

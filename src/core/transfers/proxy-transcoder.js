@@ -8,6 +8,7 @@ import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { scheduleInterval } from '#core/common/timers.js'
 import { MIN_RECORDING_BYTES, selectDeviceStatus } from '#core/device-status/device-status-slice.js'
 import { buildProxy, getProxyPath, isProxyComplete } from '#core/recordings/recording.js'
+import { assertFreeBytes } from '#core/recordings/working-files.js'
 
 import { createJobScheduler } from './job-scheduler.js'
 import { selectTranscodeBlocker, selectUnsentRecordings } from './outgoing-clips.js'
@@ -20,7 +21,8 @@ const MIN_ESTIMATE_CHANGE = 0.05
 export function createProxyTranscoder ({ store, services, library }) {
   const { clock, crypto, logger, mediaStore, transcoder } = services
   const disposer = createDisposer()
-  const setTranscode = (recordingId, value) => store.dispatch(transfersSlice.actions.setTranscode({ key: recordingId, value }))
+  const setTranscode = (recordingId, value) =>
+    store.dispatch(transfersSlice.actions.setTranscode({ key: recordingId, value }))
 
   function listJobs () {
     const state = store.getState()
@@ -56,8 +58,7 @@ export function createProxyTranscoder ({ store, services, library }) {
   }
 
   async function runJob ({ recording: { id, path, durationMs, take } }, signal) {
-    const requiredBytes = estimateProxyBytes(durationMs) + MIN_RECORDING_BYTES
-    if (await mediaStore.freeBytes() < requiredBytes) throw new AppError('storage/full', `a proxy needs ${requiredBytes} bytes`)
+    await assertFreeBytes(mediaStore, estimateProxyBytes(durationMs) + MIN_RECORDING_BYTES)
     const proxy = buildProxy(crypto)
     const proxyPath = getProxyPath(proxy.id)
     const { onProgress, stopTracking } = trackEstimate(id, proxyPath)
@@ -65,7 +66,9 @@ export function createProxyTranscoder ({ store, services, library }) {
       await library.updateRecording(id, { proxy })
       await transcoder.createProxy({ sourcePath: path, proxyPath, fps: take.fps, signal, onProgress })
       const completeProxy = await library.finalizeProxy(proxy)
-      if (!library.getRecording(id)?.isProxyNeeded) throw new AppError('transcoder/cancelled', `recording ${id} needs no proxy`)
+      if (!library.getRecording(id)?.isProxyNeeded) {
+        throw new AppError('transcoder/cancelled', `recording ${id} needs no proxy`)
+      }
       await library.updateRecording(id, { proxy: completeProxy })
     } catch (error) {
       await library.updateRecording(id, { proxy: null })

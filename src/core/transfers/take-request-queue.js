@@ -6,7 +6,7 @@ import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { createJobScheduler } from './job-scheduler.js'
 import { getPeerTakeKey, selectTransport, selectTransports } from './transfers-slice.js'
 
-/** @param {(request: { deviceId: string, takeId: string }, signal: AbortSignal) => Promise<void>} options.sendRequest */
+/** @param {(request: { deviceId: string, takeId: string }, signal: AbortSignal) => Promise} options.sendRequest */
 export function createTakeRequestQueue ({ store, services, sendRequest }) {
   const requestsByKey = new Map()
   const scheduler = createJobScheduler({

@@ -11,7 +11,6 @@ const STALL_DELAY_MS = 10_000
 
 const findStall = ({ cameras }) => cameras.find(({ isStalled }) => isStalled)?.problem
 
-/** @param {(notification: { id: string, code: string, params: object, isQuiet: boolean }) => void} options.onNotification */
 export function createTransferEvents ({ store, services: { clock, logger, notifications }, onNotification }) {
   const disposer = createDisposer()
   const cancelStallByTakeId = new Map()

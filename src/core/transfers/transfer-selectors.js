@@ -24,7 +24,9 @@ function findProblem ({ take, camera: { slot, deviceId }, transfers, localDevice
   const failureCode = transfers.problems[key]?.code
   const reason = transfers.delayReasons[key]
 
-  if (failureCode === 'storage/full' || (needsLink && !hasSpace)) return { code: 'transfers/host-storage-low', params: {} }
+  if (failureCode === 'storage/full' || (needsLink && !hasSpace)) {
+    return { code: 'transfers/host-storage-low', params: {} }
+  }
   if (needsLink && !transport) return { code: 'transfers/camera-disconnected', params: { slot } }
   if (needsLink && !canCarryMedia(transport)) return { code: 'transfers/no-wifi', params: { slot } }
   if (reason) return { code: 'transfers/proxy-delayed', params: { slot, reason } }
@@ -38,7 +40,8 @@ function describeCamera (context) {
   if (isCameraComplete(take, camera)) return { ...identity, ...COMPLETE_TRANSFER }
   const clips = listCameraClips(take, deviceId)
   const totalBytes = sumValues(clips, (clip) => clip.proxyBytesTotal)
-  const receivedBytes = sumValues(clips, (clip) => Math.max(clip.proxyBytesReceived, progress[clip.proxyId]?.receivedBytes ?? 0))
+  const receivedBytes =
+    sumValues(clips, (clip) => Math.max(clip.proxyBytesReceived, progress[clip.proxyId]?.receivedBytes ?? 0))
   const isReceived = Boolean(camera.isClipListFinal) && clips.every(isReadyToRemux)
   const problem = findProblem({ ...context, isReceived })
   return {
@@ -76,4 +79,5 @@ export const selectIncomingTransfers = createSelector(
   })
 )
 
-export const selectIncomingTransfer = (state, takeId) => selectIncomingTransfers(state).find(({ take }) => take.id === takeId)
+export const selectIncomingTransfer = (state, takeId) =>
+  selectIncomingTransfers(state).find(({ take }) => take.id === takeId)

@@ -50,7 +50,11 @@ export function createTransfersController ({ store, services, hub, takes, record
     dispose: disposer.dispose,
 
     initialize () {
-      disposer.add(hub.onPeerConnected(updateTransport), hub.onPeerLost(updateTransport), hub.onTransportChange(updateTransport))
+      disposer.add(
+        hub.onPeerConnected(updateTransport),
+        hub.onPeerLost(updateTransport),
+        hub.onTransportChange(updateTransport)
+      )
       const context = { store, services, hub, commands, takes, library, onNotification: notification.emit }
       for (const createPart of PART_FACTORIES) disposer.add(createPart(context).dispose)
     }

@@ -22,7 +22,9 @@ export function RecordingsPage () {
       <PageList
         data={recordings}
         extraData={expandedId}
-        renderItem={({ item }) => <RecordingRow recording={item} isExpanded={item.id === expandedId} onExpand={setExpandedId} />}
+        renderItem={({ item }) => (
+          <RecordingRow recording={item} isExpanded={item.id === expandedId} onExpand={setExpandedId} />
+        )}
         ListHeaderComponent={recordings.length > 0 ? <StorageSummary recordings={recordings} /> : null}
         ListEmptyComponent={(
           <StatusMessage
@@ -42,7 +44,8 @@ function StorageSummary ({ recordings }) {
 
   return (
     <AppText variant='label' color='textSecondary' style={styles.summary}>
-      {formatCount(recordings.length, 'file')} · {formatBytes(usedBytes)}{freeBytes !== null && ` · ${formatBytes(freeBytes)} free`}
+      {formatCount(recordings.length, 'file')} · {formatBytes(usedBytes)}
+      {freeBytes !== null && ` · ${formatBytes(freeBytes)} free`}
     </AppText>
   )
 }

@@ -2,8 +2,14 @@ const RESUME_HINT = 'Recording starts again by itself.'
 
 const INTERRUPTION_TEXTS = {
   background: { title: 'The camera is paused', message: `Keep Tallycut in front and the screen on. ${RESUME_HINT}` },
-  inUse: { title: 'The camera or microphone is in use', message: `End the call or close the other app. ${RESUME_HINT}` },
-  overheated: { title: 'Too hot to film', message: `Move this device into the shade and take off its case. ${RESUME_HINT}` },
+  inUse: {
+    title: 'The camera or microphone is in use',
+    message: `End the call or close the other app. ${RESUME_HINT}`
+  },
+  overheated: {
+    title: 'Too hot to film',
+    message: `Move this device into the shade and take off its case. ${RESUME_HINT}`
+  },
   unknown: { title: 'The camera was interrupted', message: RESUME_HINT }
 }
 
@@ -19,13 +25,21 @@ export const CAMERA_TEXTS = {
     hasSettingsLink: true
   },
   'camera/unavailable': { title: 'The camera is not available', message: 'Close any other app that is using it.' },
-  'camera/interrupted': ({ reason }) => ({ tone: 'warning', ...INTERRUPTION_TEXTS[reason] ?? INTERRUPTION_TEXTS.unknown }),
+  'camera/interrupted': ({ reason }) => ({
+    tone: 'warning', ...INTERRUPTION_TEXTS[reason] ?? INTERRUPTION_TEXTS.unknown
+  }),
   'camera/not-open': { title: 'The camera is not ready', message: 'Wait for the picture, then try again.' },
   'camera/format-unsupported': { title: 'This camera does not have that format', message: 'Choose another one.' },
   'camera/invalid-settings': { title: 'That value is out of range', message: 'The previous setting is kept.' },
   'camera/busy': { tone: 'warning', title: 'Not while recording', message: 'Try again after the take.' },
-  'camera/not-recording': { title: 'The camera did not start', message: 'It is trying again. If it keeps failing, restart Tallycut.' },
-  'camera/recording-failed': { title: 'The recording was interrupted', message: `What was recorded is kept. ${RESUME_HINT}` },
+  'camera/not-recording': {
+    title: 'The camera did not start',
+    message: 'It is trying again. If it keeps failing, restart Tallycut.'
+  },
+  'camera/recording-failed': {
+    title: 'The recording was interrupted',
+    message: `What was recorded is kept. ${RESUME_HINT}`
+  },
   'camera/photo-failed': { title: 'The photo was not taken', message: 'Try again.' },
 
   'recordings/storage-low': {
@@ -59,7 +73,10 @@ export const CAMERA_TEXTS = {
     title: 'This recording was cut short',
     message: 'It plays once it has been repaired. If it is on an SSD, plug that SSD in.'
   },
-  'recordings/unplayable': { title: 'This recording cannot be played here', message: 'Save it to Files and open it on a computer.' },
+  'recordings/unplayable': {
+    title: 'This recording cannot be played here',
+    message: 'Save it to Files and open it on a computer.'
+  },
   'recordings/saved': { tone: 'info', title: 'Saved to your photo library' },
   'recordings/no-space-for-copy': {
     tone: 'warning',

@@ -1,9 +1,18 @@
 const getDelayTexts = (slot) => ({
   recording: { tone: 'info', title: `Camera ${slot} sends after this take`, message: 'Its recording comes first.' },
   overheated: { title: `Camera ${slot} is too hot`, message: 'It makes its copy once it has cooled down.' },
-  driveMissing: { title: `Plug the SSD into camera ${slot}`, message: 'Its copy is made from the recording on that SSD.' },
-  storageFull: { title: `Free up space on camera ${slot}`, message: 'It has no room to make its copy. Its recording is safe.' },
-  failed: { title: `Camera ${slot} could not make its copy`, message: 'Keep Tallycut open on it. It tries again by itself.' }
+  driveMissing: {
+    title: `Plug the SSD into camera ${slot}`,
+    message: 'Its copy is made from the recording on that SSD.'
+  },
+  storageFull: {
+    title: `Free up space on camera ${slot}`,
+    message: 'It has no room to make its copy. Its recording is safe.'
+  },
+  failed: {
+    title: `Camera ${slot} could not make its copy`,
+    message: 'Keep Tallycut open on it. It tries again by itself.'
+  }
 })
 
 export const TRANSFER_TEXTS = {

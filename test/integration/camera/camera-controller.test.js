@@ -37,7 +37,9 @@ test('a denied permission is asked for again only on the return from the system 
 })
 
 test('a camera that another app holds opens by itself once it is free', async (t) => {
-  const { device, time } = await createSoloRig(t, { prepareDevice: ({ services }) => services.camera.beginInterruption() })
+  const { device, time } = await createSoloRig(t, {
+    prepareDevice: ({ services }) => services.camera.beginInterruption()
+  })
   assert.equal(device.select(selectCamera).status, 'failed')
 
   device.services.camera.endInterruption()
@@ -66,7 +68,9 @@ test('a dragged slider configures the camera once, with its last value', async (
 const REFUSALS = {
   'camera/invalid-settings': { changes: { wbKelvin: 100 } },
   'storage/drive-missing': { changes: { destination: 'ssd' } },
-  'camera/busy': { changes: { resolution: '1080p' }, prepareDevice: ({ controllers }) => controllers.session.startTake() },
+  'camera/busy': {
+    changes: { resolution: '1080p' }, prepareDevice: ({ controllers }) => controllers.session.startTake()
+  },
   'camera/format-unsupported': {
     changes: { fps: 60 },
     prepareDevice ({ services: { camera } }) {

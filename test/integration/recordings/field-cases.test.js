@@ -20,7 +20,8 @@ async function assertPlayable (device) {
 }
 
 test('cameras that deliver their first frame 0 to 900 ms late still align', async (t) => {
-  const cameras = [0, 130, 470, 900].map((startDelayMs, index) => ({ skewPpm: 30 * index - 50, cameraOptions: { startDelayMs } }))
+  const cameras =
+    [0, 130, 470, 900].map((startDelayMs, index) => ({ skewPpm: 30 * index - 50, cameraOptions: { startDelayMs } }))
   const rig = await createRecordingRig(t, { cameras })
   await rig.recordTake(3000)
 
@@ -126,7 +127,9 @@ test('a disk that fills between two polls keeps what was recorded', async (t) =>
 test('overheating stops previews and the second encoder, not the recording, and the host is told', async (t) => {
   const { host, camera, time, ...rig } = await createRecordingRig(t, { hostRole: 'lead' })
   const { hasLiveProxy, isRecording, subscribers } = camera.services.camera
-  host.controllers.previews.subscribeFrames({ deviceId: camera.id, isEnlarged: false, onFrame () {}, onLiveChange () {} })
+  host.controllers.previews.subscribeFrames({
+    deviceId: camera.id, isEnlarged: false, onFrame () {}, onLiveChange () {}
+  })
   await rig.startTake(3000)
   assert.deepEqual([hasLiveProxy(), subscribers.PreviewFrames.size], [true, 1])
 
@@ -192,7 +195,7 @@ test('a Cut before the first frame gives a ready take with no clip from that cam
   assert.deepEqual(listRecordings(rig.camera), [])
 })
 
-test('a pulled drive stops the clip; it is repaired and sent when the drive returns, also after a restart', async (t) => {
+test('a pulled drive stops the clip, which is repaired and sent when the drive returns', async (t) => {
   const { camera, time, ...rig } = await createRecordingRig(t)
   const { mediaStore } = camera.services
   mediaStore.setDriveMounted(true)
@@ -203,7 +206,9 @@ test('a pulled drive stops the clip; it is repaired and sent when the drive retu
   assert.deepEqual(camera.listNoticeCodes(), ['recordings/drive-missing'])
   await rig.stopTake()
   await time.advanceClock(1000)
-  assert.deepEqual(rig.getTransfer().problem, { code: 'transfers/proxy-delayed', params: { slot: 1, reason: 'driveMissing' } })
+  assert.deepEqual(rig.getTransfer().problem, {
+    code: 'transfers/proxy-delayed', params: { slot: 1, reason: 'driveMissing' }
+  })
 
   await camera.restartApp()
   camera.controllers.membership.resumeLastShoot()

@@ -10,7 +10,9 @@ test('a solo take goes to the photo library, gets no proxy, and survives a resta
   const recording = await recordTake(3000)
 
   const { mediaStore, photoLibrary } = device.services
-  assert.deepEqual(photoLibrary.files, [{ path: recording.path, type: 'video', bytes: await mediaStore.get(recording.path) }])
+  assert.deepEqual(photoLibrary.files, [{
+    path: recording.path, type: 'video', bytes: await mediaStore.get(recording.path)
+  }])
   assert.equal(recording.hasCopy, true)
   assert.deepEqual(await listFiles(device, 'proxies'), [])
   await device.restartApp()
@@ -52,13 +54,17 @@ test('sharing does not count as a copy, saving to Files does, and deleting remov
 })
 
 test('under 1 GB a take starts with a warning', async (t) => {
-  const { device, recordTake } = await createSoloRig(t, { prepareDevice: ({ services }) => services.mediaStore.setFreeBytes(999e6) })
+  const { device, recordTake } = await createSoloRig(t, {
+    prepareDevice: ({ services }) => services.mediaStore.setFreeBytes(999e6)
+  })
   assert.equal((await recordTake(2000)).status, 'complete')
   assert.ok(device.listNoticeCodes().includes('recordings/storage-low'))
 })
 
 test('under 200 MB a take is refused', async (t) => {
-  const { device, recordTake } = await createSoloRig(t, { prepareDevice: ({ services }) => services.mediaStore.setFreeBytes(199e6) })
+  const { device, recordTake } = await createSoloRig(t, {
+    prepareDevice: ({ services }) => services.mediaStore.setFreeBytes(199e6)
+  })
   assert.equal(await recordTake(2000), undefined)
   assert.match(device.listNoticeCodes().join(), /storage-full$/)
 })

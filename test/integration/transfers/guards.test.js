@@ -113,7 +113,9 @@ test('another paired host can neither list, release nor fetch a proxy', async (t
 })
 
 test('no path holds an id or a name that came from a peer', async (t) => {
-  const { host, camera, ...rig } = await createRecordingRig(t, { host: { name: 'HostName' }, cameras: [{ name: '../CameraName' }] })
+  const { host, camera, ...rig } = await createRecordingRig(t, {
+    host: { name: 'HostName' }, cameras: [{ name: '../CameraName' }]
+  })
   await rig.startTake(3000)
   const { id: takeId, clips: [clip] } = rig.getTake()
   const joinPaths = async (device, directory) => (await listFiles(device, directory)).map(({ path }) => path).join()

@@ -32,8 +32,10 @@ test('a live proxy is sent during the take, and the Lead makes its own with no t
   assert.equal(status, 'ready')
   assert.deepEqual(clips.map(({ deviceId }) => deviceId), [host.id, camera.id])
   assert.ok(partialFiles.length === 1 && partialFiles[0].sizeBytes > 0.8 * clips[1].proxyBytesTotal)
-  assert.deepEqual(host.services.transcoder.calls.map(({ outputPath }) => outputPath), clips.map(({ proxyPath }) => proxyPath))
-  assert.deepEqual([await listPartialFiles(host), await listFiles(host, 'proxies'), await listFiles(camera, 'proxies')], [[], [], []])
+  const remuxedPaths = host.services.transcoder.calls.map(({ outputPath }) => outputPath)
+  assert.deepEqual(remuxedPaths, clips.map(({ proxyPath }) => proxyPath))
+  assert.deepEqual(await listPartialFiles(host), [])
+  assert.deepEqual([await listFiles(host, 'proxies'), await listFiles(camera, 'proxies')], [[], []])
   assert.deepEqual([listTranscodes(camera), camera.services.photoLibrary.files], [[], []])
 })
 
@@ -132,7 +134,9 @@ test('a Roll interrupts a transcode and starts on time; the takes then arrive ol
 })
 
 test('an earlier take arrives while the next one is rolling', async (t) => {
-  const rig = await createRecordingRig(t, { network: { bytesPerSecond: 150e3 }, cameras: [{ cameraOptions: PROXY_OPTIONS }] })
+  const rig = await createRecordingRig(t, {
+    network: { bytesPerSecond: 150e3 }, cameras: [{ cameraOptions: PROXY_OPTIONS }]
+  })
   const notifications = []
   rig.host.controllers.transfers.onNotification((notification) => notifications.push(notification))
   await rig.recordTake(5000)

@@ -16,11 +16,14 @@ const formatArbitrary = fc.record({
 })
 
 const constrainChoice = (videoFormats, choice, takeFps = null) => constrainCameraSettings({
-  preferences: { ...DEFAULT_CAMERA_SETTINGS, ...choice }, capabilities: { lenses: [{ id: 'wide', videoFormats }] }, takeFps
+  preferences: { ...DEFAULT_CAMERA_SETTINGS, ...choice },
+  capabilities: { lenses: [{ id: 'wide', videoFormats }] },
+  takeFps
 })
 
 test('the result is a format of the lens, and choosing any offered option gives that value', () => {
-  const arbitraries = [fc.array(formatArbitrary, { minLength: 1 }), formatArbitrary, fc.constantFrom(null, ...TAKE_FPS_VALUES)]
+  const arbitraries =
+    [fc.array(formatArbitrary, { minLength: 1 }), formatArbitrary, fc.constantFrom(null, ...TAKE_FPS_VALUES)]
   fc.assert(fc.property(...arbitraries, (videoFormats, choice, takeFps) => {
     const { settings, options, lens } = constrainChoice(videoFormats, choice, takeFps)
     assert.ok(findVideoFormat(lens, settings))

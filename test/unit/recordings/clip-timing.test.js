@@ -6,7 +6,9 @@ import { createClipTiming } from '#core/recordings/clip-timing.js'
 const HOUR_US = 3600e6
 
 function createTiming (overrides) {
-  const timeBase = { isSynced: () => true, convertToSessionUs: (localUs) => localUs + 250_000, getSkewPpm: () => 0, ...overrides }
+  const timeBase = {
+    isSynced: () => true, convertToSessionUs: (localUs) => localUs + 250_000, getSkewPpm: () => 0, ...overrides
+  }
   const timing = createClipTiming({ timeBase, takeStartUs: 0, firstFrameUs: 0 })
   timing.measureTiming(0)
   return { timeBase, timing }

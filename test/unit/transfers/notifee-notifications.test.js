@@ -17,5 +17,6 @@ test('a quiet notification has no sound, vibration or banner', async (t) => {
 
 test('a rejection becomes notifications/failed', async () => {
   const notifee = { createChannel: () => Promise.reject(new Error('scripted failure')) }
-  await assert.rejects(createNotifeeNotifications({ notifee }).showNotification(NOTIFICATION), { code: 'notifications/failed' })
+  const notifications = createNotifeeNotifications({ notifee })
+  await assert.rejects(notifications.showNotification(NOTIFICATION), { code: 'notifications/failed' })
 })

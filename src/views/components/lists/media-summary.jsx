@@ -7,13 +7,13 @@ import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 import { formatDateTime } from '#views/texts/format.js'
 
 /** A take or recording in a list. `action` is a button beside the pressable summary, and `children` go below it. */
-export function MediaSummary ({ title, badges, details, createdAt, action, children, ...pressableProps }) {
+export function MediaSummary ({ title, badges, details, createdAt, action, children, ...pressProps }) {
   const styles = useStyles()
 
   return (
     <View style={styles.frame}>
       <View style={styles.row}>
-        <Pressable role='button' style={({ pressed }) => [styles.summary, pressed && styles.pressed]} {...pressableProps}>
+        <Pressable role='button' style={({ pressed }) => [styles.summary, pressed && styles.pressed]} {...pressProps}>
           <View style={styles.titleRow}>
             <AppText variant='heading'>{title}</AppText>
             {badges.map((badge) => <Badge key={badge.label} {...badge} />)}

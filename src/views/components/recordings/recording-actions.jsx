@@ -34,7 +34,13 @@ export function RecordingActions ({ recording }) {
     <>
       <ButtonRow>
         {COPY_ACTIONS.map(({ name, ...buttonProps }) => (
-          <Button key={name} {...buttonProps} isBusy={busyActionName === name} disabled={isBusy} onPress={() => runAction(name)} />
+          <Button
+            key={name}
+            {...buttonProps}
+            isBusy={busyActionName === name}
+            disabled={isBusy}
+            onPress={() => runAction(name)}
+          />
         ))}
         <Button label='Delete' icon={Trash2} variant='danger' disabled={isBusy} onPress={() => setIsConfirming(true)} />
       </ButtonRow>

@@ -12,9 +12,10 @@ const STATUS_BADGES = {
 export function describeRecording ({ take, status, durationMs, width, height, fps, colour, sizeBytes }) {
   const shortEdgePx = Math.min(width, height)
   const formatText = `${shortEdgePx === 2160 ? '4K' : `${shortEdgePx}p`} ${fps} ${colour}`
+  const fileDetails = status === 'complete' ? [formatText, formatBytes(sizeBytes)] : []
   return {
     title: take.hostDeviceId ? `Take ${take.number}, camera ${take.slot}` : `Solo take ${take.number}`,
-    details: [formatDuration(durationMs), ...status === 'complete' ? [formatText, formatBytes(sizeBytes)] : []].join(' · ')
+    details: [formatDuration(durationMs), ...fileDetails].join(' · ')
   }
 }
 
@@ -27,7 +28,7 @@ export const listBadges = ({ status, path, isProxyNeeded, hasCopy }) => [
 
 export const getDeleteWarning = ({ hasCopy, isProxyNeeded }) => [
   hasCopy
-    ? 'The copy that you saved to your photo library or to Files stays there.'
+    ? 'The copy that you saved elsewhere stays there.'
     : 'This is the only full-quality copy. It cannot be brought back.',
   isProxyNeeded && 'Its 1080p copy has not reached the Lead or Deck, so the take will lose this angle.'
 ].filter(Boolean).join('\n\n')

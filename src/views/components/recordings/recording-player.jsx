@@ -18,7 +18,7 @@ export function RecordingPlayer ({ recording: { path, width, height } }) {
   if (problem) return <ProblemAlert problem={problem} />
 
   return (
-    <View style={{ width: '100%', maxHeight, aspectRatio: width / height, alignSelf: 'center', backgroundColor: colors.letterbox }}>
+    <View style={{ width: '100%', maxHeight, aspectRatio: width / height, backgroundColor: colors.letterbox }}>
       {uri && <FilePlayer uri={uri} onError={reportError} />}
     </View>
   )

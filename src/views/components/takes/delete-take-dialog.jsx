@@ -4,7 +4,9 @@ import { getCodeText } from '#views/texts/code-texts.js'
 
 export function DeleteTakeDialog ({ take, onClose }) {
   const { takes } = useControllers()
-  if (!take.isStopped) return <Dialog {...getCodeText({ code: 'takes/still-recording' })} cancelLabel='OK' onCancel={onClose} />
+  if (!take.isStopped) {
+    return <Dialog {...getCodeText({ code: 'takes/still-recording' })} cancelLabel='OK' onCancel={onClose} />
+  }
 
   function deleteTake () {
     takes.deleteTake(take.id)

@@ -24,9 +24,12 @@ export const TakeRow = memo(function TakeRow ({ take, onOpen, onDelete }) {
   const isSwipeRef = useRef(false)
   const resetSwipe = () => { isSwipeRef.current = false }
   const requestDelete = () => onDelete(take.id)
+  const deleteLabel = `Delete take ${take.number}`
   const cameraCount = new Set(take.cameras.map(({ slot }) => slot)).size
   const details = [
-    take.isStopped && formatDuration(take.durationMs), formatCount(cameraCount, 'camera'), formatTimeLeft(transfer?.secondsLeft)
+    take.isStopped && formatDuration(take.durationMs),
+    formatCount(cameraCount, 'camera'),
+    formatTimeLeft(transfer?.secondsLeft)
   ]
 
   return (
@@ -36,7 +39,7 @@ export const TakeRow = memo(function TakeRow ({ take, onOpen, onDelete }) {
         badges={[STATUS_BADGES[take.status]]}
         details={details.filter(Boolean).join(' · ')}
         createdAt={take.createdAt}
-        action={<Button label={`Delete take ${take.number}`} icon={Trash2} variant='plain' isIconOnly onPress={requestDelete} />}
+        action={<Button label={deleteLabel} icon={Trash2} variant='plain' isIconOnly onPress={requestDelete} />}
         onPointerDown={resetSwipe}
         onTouchStart={resetSwipe}
         onPress={() => { if (!isSwipeRef.current) onOpen(take.id) }}

@@ -18,13 +18,16 @@ function listProblemTexts (cameras) {
  */
 export function CameraTransfers ({ transfer: { take, cameras }, isCompact }) {
   const { takes } = useControllers()
-  const skippableCameras = cameras.filter(({ isComplete, isSkipped, isStalled }) => isCompact ? isStalled : !isComplete && !isSkipped)
+  const skippableCameras =
+    cameras.filter(({ isComplete, isSkipped, isStalled }) => isCompact ? isStalled : !isComplete && !isSkipped)
 
   return (
     <View style={{ gap: isCompact ? SPACING.xs : SPACING.sm }}>
       {listProblemTexts(cameras).map(({ title, message, tone }) => (
         <View key={title} aria-live='polite'>
-          <AppText variant={isCompact ? 'caption' : 'body'} color={tone === 'info' ? 'textSecondary' : 'warning'}>{title}</AppText>
+          <AppText variant={isCompact ? 'caption' : 'body'} color={tone === 'info' ? 'textSecondary' : 'warning'}>
+            {title}
+          </AppText>
           {!isCompact && <AppText variant='caption' color='textSecondary'>{message}</AppText>}
         </View>
       ))}
