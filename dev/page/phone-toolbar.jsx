@@ -12,7 +12,7 @@ function ToolbarButton ({ Icon, label, shortLabel = label, ...props }) {
 
 function describePhone ({ controls, indicators }) {
   if (!indicators.isReady) return 'Starting…'
-  const facts = [controls.isPro ? 'Pro' : 'Free', `${controls.batteryPct}%`, indicators.isKeptAwake && 'Kept awake']
+  const facts = [controls.isPro ? 'Pro' : 'Free', `${controls.batteryPct}%`, indicators.isKeptAwake && 'Awake']
   return indicators.activity ?? facts.filter(Boolean).join(' · ')
 }
 

@@ -1,8 +1,10 @@
 // Connects mediabunny to the `mediaStore` service.
 
-import { AppendOnlyStreamTarget, CustomSource, Input, MP4, Mp4OutputFormat, QTFF, Quality } from 'mediabunny'
+import { CustomSource, Input, MP4, Mp4OutputFormat, QTFF, Quality, StreamTarget } from 'mediabunny'
 
 import { AppError } from '#core/common/app-error.js'
+
+const WRITE_BUFFER_BYTES = 128 * 1024
 
 /** How recordings and proxies are encoded. The bitrate suits the stand-in camera's 360p. */
 export const VIDEO_ENCODING = { codec: 'avc', quality: new Quality({ bitrate: 1e6 }), keyFrameInterval: 1 }
@@ -24,10 +26,11 @@ export function openMediaInput ({ mediaStore, path }) {
 export const createDamagedSourceError = (path, cause) =>
   new AppError('transcoder/damaged-source', `path ${path}: ${cause.message}`, { params: { path }, cause })
 
-export const createCallbackTarget = (appendBytes) =>
-  new AppendOnlyStreamTarget(new WritableStream({ write: (bytes) => appendBytes(bytes) }))
-
-export const createAppendTarget = ({ mediaStore, path }) => createCallbackTarget((bytes) => mediaStore.append(path, bytes))
+/** For a format that never seeks. Unbuffered, an indexed MP4 would take one database transaction for each sample. */
+export function createAppendTarget ({ mediaStore, path }) {
+  const stream = new WritableStream({ write: ({ data }) => mediaStore.append(path, data) })
+  return new StreamTarget(stream, { chunked: true, chunkSize: WRITE_BUFFER_BYTES })
+}
 
 /** One fragment for each group of pictures. */
 export const createFragmentedFormat = () =>

@@ -25,11 +25,15 @@
 .phone-buttons { display: flex; gap: 4px; }
 .phone-buttons button { flex: auto; height: 28px; padding: 0 6px; }
 
-@container (272px <= width < 560px) {
+@container (236px <= width < 560px) {
   .phone-buttons svg { display: none; }
 }
 
-@container (width < 272px) {
+@container (width < 280px) {
+  .phone-buttons button { padding: 0 2px; font-size: 11px; }
+}
+
+@container (width < 236px) {
   .phone-buttons span { display: none; }
 }
 

@@ -1,10 +1,12 @@
 // Encodes one fragmented MP4 with H.264 and Opus. Times are microseconds since the recording's first frame.
 
-import { AudioSample, AudioSampleSource, Output, Quality, VideoSample, VideoSampleSource } from 'mediabunny'
+import {
+  AppendOnlyStreamTarget, AudioSample, AudioSampleSource, Output, Quality, VideoSample, VideoSampleSource
+} from 'mediabunny'
 
 import { convertFrameToUs, convertUsToFrame, getFrameRate } from '#core/timecode/frame-rate.js'
 import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
-import { createCallbackTarget, createFragmentedFormat, VIDEO_ENCODING } from '#dev/stand-ins/media-io.js'
+import { createFragmentedFormat, VIDEO_ENCODING } from '#dev/stand-ins/media-io.js'
 
 async function addSample (source, sample) {
   try {
@@ -17,7 +19,8 @@ async function addSample (source, sample) {
 export async function openMp4Writer ({ fps, appendBytes }) {
   const { numerator, denominator } = getFrameRate(fps)
   const frameRate = numerator / denominator
-  const output = new Output({ format: createFragmentedFormat(), target: createCallbackTarget(appendBytes) })
+  const target = new AppendOnlyStreamTarget(new WritableStream({ write: (bytes) => appendBytes(bytes) }))
+  const output = new Output({ format: createFragmentedFormat(), target })
   const videoSource = new VideoSampleSource(VIDEO_ENCODING)
   const audioSource = new AudioSampleSource({ codec: 'opus', quality: new Quality({ bitrate: 64_000 }) })
   output.addVideoTrack(videoSource, { frameRate })
