@@ -11,6 +11,7 @@ import { createFakeDeviceStatus } from './fake-device-status.js'
 import { createFakeDocumentPicker, createFakePhotoLibrary, createFakeShareSheet } from './fake-file-destinations.js'
 import { createFakeKeyValueStore } from './fake-key-value-store.js'
 import { createFakeNotifications } from './fake-notifications.js'
+import { createFakeSeatLoans } from './fake-seat-loans.js'
 import { createFakeSecretStore } from './fake-secret-store.js'
 import { createFakeHaptics, createFakeLogger, createFakeSystem } from './fake-system.js'
 import { createFakeTranscoder } from './fake-transcoder.js'
@@ -24,11 +25,13 @@ export function createFakeServices ({ clock, link, seed, tier, mediaStore = crea
     crypto: createSeededCrypto(seed),
     deviceStatus: createFakeDeviceStatus(),
     documentPicker: createFakeDocumentPicker({ mediaStore }),
+    encryptedStore: createFakeKeyValueStore(),
     haptics: createFakeHaptics(),
     keyValueStore: createFakeKeyValueStore(),
     logger: createFakeLogger(),
     notifications: createFakeNotifications(),
     photoLibrary: createFakePhotoLibrary({ mediaStore }),
+    seatLoans: createFakeSeatLoans({ clock }),
     secretStore: createFakeSecretStore(),
     shareSheet: createFakeShareSheet({ mediaStore }),
     system: createFakeSystem(deviceInfo)
@@ -45,7 +48,7 @@ const KILLED_CALLS = {
   discover: () => ({ stop: ignoreCall }),
   connect: blockForever
 }
-const STORAGE_SERVICES = ['keyValueStore', 'mediaStore', 'secretStore']
+const STORAGE_SERVICES = ['encryptedStore', 'keyValueStore', 'mediaStore', 'secretStore']
 const PROCESS_BOUND_SERVICES = [...STORAGE_SERVICES, 'billing', 'clock', 'deviceStatus', 'link', 'system']
 
 /** Returns the services of one run of the app. After `killProcess` it has no timer, listener, connection or write. */
