@@ -1,6 +1,7 @@
 import { useActionState } from 'react'
 import { useSelector } from 'react-redux'
 
+import { isWindowNarrow } from './phone-layout.js'
 import { useSimulator } from './simulator-context.js'
 import { DEFAULT_PHONE_NUMBERS, selectPhone, selectPhones } from './simulator-slice.js'
 
@@ -17,7 +18,7 @@ const GUIDE_STEPS = {
   play: { title: 'Play', hint: 'Open Photo library to play or download the video. On the next take, try Out of range or Restart.' }
 }
 
-const SHOOT_CONTROLS = { isLandscape: true, isOutOfRange: false, isInBackground: false, bluetooth: 'on' }
+const REACHABLE_CONTROLS = { isOutOfRange: false, isInBackground: false, bluetooth: 'on' }
 
 /** Names the next step of the main job, as phone 1 goes through it. */
 export function GuideBar () {
@@ -26,8 +27,9 @@ export function GuideBar () {
   const isRolling = useSelector((state) => selectPhones(state).some(({ indicators }) => indicators.isRolling))
 
   const [failure, submitSetup, isPending] = useActionState(async () => {
+    const values = { ...REACHABLE_CONTROLS, isLandscape: !isWindowNarrow() }
     actions.setControls({ phoneNumber: 1, values: { isPro: true } })
-    for (const phoneNumber of DEFAULT_PHONE_NUMBERS) actions.setControls({ phoneNumber, values: SHOOT_CONTROLS })
+    for (const phoneNumber of DEFAULT_PHONE_NUMBERS) actions.setControls({ phoneNumber, values })
     return setUpShoot(['lead', 'camera', 'camera', 'camera']).then(() => null, (error) => error.message)
   }, null)
 

@@ -4,11 +4,8 @@ import { useSelector } from 'react-redux'
 import { getDeviceName } from '#dev/device-models.js'
 
 import { PhoneCard } from './phone-card.jsx'
-import { BEZEL_WIDTH, CARD_GAP, computeGridScale, getBodySize } from './phone-layout.js'
+import { BEZEL_WIDTH, CARD_GAP, computeGridScale, getBodySize, isWindowNarrow } from './phone-layout.js'
 import { selectPhones } from './simulator-slice.js'
-
-// The style sheets have the same breakpoint.
-const NARROW_WINDOW = window.matchMedia('(max-width: 720px)')
 
 /** Shows every phone at one scale, or in a narrow window one phone at full size while the others keep running. */
 export function PhoneGrid () {
@@ -19,7 +16,7 @@ export function PhoneGrid () {
 
   const observeArea = useCallback((element) => {
     const observer = new ResizeObserver(([{ contentRect: { width, height } }]) =>
-      setArea({ width, height, isNarrow: NARROW_WINDOW.matches }))
+      setArea({ width, height, isNarrow: isWindowNarrow() }))
     observer.observe(element)
     return () => observer.disconnect()
   }, [])

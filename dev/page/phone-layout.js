@@ -4,7 +4,10 @@ import { getScreenMetrics } from '#dev/device-models.js'
 
 export const CARD_GAP = 16
 export const BEZEL_WIDTH = 10
-const MIN_SCALE_PERCENT = 50
+const MIN_SCALE_PERCENT = 45
+
+/** The style sheets have the same breakpoint. */
+export const isWindowNarrow = () => window.matchMedia('(max-width: 720px)').matches
 
 /** A portrait card has its name and its buttons on separate rows. */
 export const getToolbarHeight = (phone) => phone.controls.isLandscape ? 36 : 60

@@ -2,10 +2,17 @@
 
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { selectIsHost, selectLocalSlot, selectMembers } from '#core/membership/membership-slice.js'
+import { selectActiveRecording, selectAllRecordings } from '#core/recordings/recordings-slice.js'
 import { selectIsRolling, selectSwitches } from '#core/session/session-selectors.js'
 import { selectTakesNewestFirst } from '#core/takes/takes-slice.js'
 
 const STEPS_BY_TAKE_STATUS = { receiving: 'collect', ready: 'edit', exported: 'play' }
+
+// A camera that restarted during a take records before it has reached its host again.
+function selectCameraSlot (state) {
+  const isOfActiveTake = ({ take }) => take.id === selectActiveRecording(state)?.takeId
+  return selectLocalSlot(state) ?? selectAllRecordings(state).find(isOfActiveTake)?.take.slot
+}
 
 function selectGuideStep (state) {
   if (selectIsRolling(state)) return selectSwitches(state).length < 2 && selectMembers(state).length > 2 ? 'switch' : 'cut'
@@ -21,7 +28,7 @@ export function observeApp ({ phone, runtime: { store, services } }) {
     subscribeToSelector(store, selector, listener)
   }
 
-  watchSelector(selectLocalSlot, services.camera.setSlot)
+  watchSelector(selectCameraSlot, services.camera.setSlot)
   watchSelector(selectIsRolling, (isRolling) => phone.setIndicators({ isRolling }))
   watchSelector(selectGuideStep, (guideStep) => phone.setIndicators({ guideStep }))
 }

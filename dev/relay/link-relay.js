@@ -6,7 +6,7 @@ import { BOOLEAN_SCHEMA, defineNullable, defineObject, defineString, findSchemaV
 import { MAX_MESSAGE_BYTES } from '#core/transport/connection.js'
 
 import { createRadioMedium } from './radio-medium.js'
-import { CONNECTION_ID_BYTES, RELAY_PATH } from './relay-protocol.js'
+import { ARRIVAL_TIME_OFFSET, HEADER_BYTES, RELAY_PATH } from './relay-protocol.js'
 
 const LOOPBACK_HOST_PATTERN = /^(127\.0\.0\.1|localhost):\d+$/
 const POLICY_VIOLATION_CODE = 1008
@@ -50,12 +50,20 @@ function parseMessage (data) {
   return message
 }
 
+function parseConnectionId (data) {
+  if (data.length < HEADER_BYTES) throw new RangeError(`message length ${data.length} is below ${HEADER_BYTES}`)
+  return data.readUInt32BE(0)
+}
+
 function attachSocket (medium, socket) {
-  const device = medium.addDevice((data) => socket.send(data))
+  const device = medium.addDevice((data) => {
+    if (typeof data !== 'string') data.writeDoubleBE(Date.now(), ARRIVAL_TIME_OFFSET)
+    socket.send(data)
+  })
 
   socket.on('message', (data, isBinary) => {
     try {
-      if (isBinary) device.forwardData(data.readUInt32BE(0), data)
+      if (isBinary) device.forwardData(parseConnectionId(data), data)
       else device.handleMessage(parseMessage(data))
     } catch (error) {
       socket.close(POLICY_VIOLATION_CODE, `invalid message: ${error.name}`)
@@ -68,7 +76,7 @@ function attachSocket (medium, socket) {
 /** Serves the relay at RELAY_PATH. Returns the function that disconnects every device. */
 export function attachLinkRelay (httpServer) {
   const medium = createRadioMedium({ clock: REAL_TIME_CLOCK })
-  const server = new WebSocketServer({ noServer: true, maxPayload: CONNECTION_ID_BYTES + MAX_MESSAGE_BYTES })
+  const server = new WebSocketServer({ noServer: true, maxPayload: HEADER_BYTES + MAX_MESSAGE_BYTES })
 
   httpServer.on('upgrade', (request, socket, head) => {
     if (request.url !== RELAY_PATH) return

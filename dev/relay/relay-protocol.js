@@ -4,10 +4,13 @@
 //   to the relay    state { advertisement, isDiscovering, serviceName, conditions }, connect { id, transport, target },
 //                   close { id }
 //   to the device   peer { address, advertisement }, open { id, transport, isInitiator }, close { id, isLost }
-// A binary message is a connection id (uint32, big-endian) followed by one Link message.
+// A binary message is a big-endian header followed by one Link message. The header has the connection id (uint32) and
+// the arrival time (float64, `Date.now()`), which the relay fills in. Like a phone's native timestamp, that keeps a
+// busy JavaScript thread out of the clock sync.
 
 export const RELAY_PATH = '/link-relay'
-export const CONNECTION_ID_BYTES = 4
+export const ARRIVAL_TIME_OFFSET = 4
+export const HEADER_BYTES = 12
 
 /**
  * @typedef {object} LinkConditions

@@ -3,21 +3,22 @@
 import { AppError } from '#core/common/app-error.js'
 import { createDataView } from '#core/common/bytes.js'
 import { createConnection } from '#core/transport/connection.js'
-import { CONNECTION_ID_BYTES } from '#dev/relay/relay-protocol.js'
+import { ARRIVAL_TIME_OFFSET, HEADER_BYTES } from '#dev/relay/relay-protocol.js'
 
 /** `getAcceptor(transport)` returns the listener for incoming connections, if there is one. */
 export function createRelayConnections ({ clock, sendData, getAcceptor }) {
   const attempts = new Map()
   const endpoints = new Map()
   const sendClose = (id) => sendData(JSON.stringify({ type: 'close', id }))
+  let receivedAtUs = 0
 
   function createEndpoint (id, transport) {
     const endpoint = createConnection({
       transport,
       writeMessage (bytes) {
-        const frame = new Uint8Array(CONNECTION_ID_BYTES + bytes.length)
+        const frame = new Uint8Array(HEADER_BYTES + bytes.length)
         createDataView(frame).setUint32(0, id)
-        frame.set(bytes, CONNECTION_ID_BYTES)
+        frame.set(bytes, HEADER_BYTES)
         sendData(frame)
       },
       closeTransport () {
@@ -63,8 +64,11 @@ export function createRelayConnections ({ clock, sendData, getAcceptor }) {
       else sendClose(id)
     },
     handleData (buffer) {
-      const endpoint = endpoints.get(new DataView(buffer).getUint32(0))
-      endpoint?.deliverMessage(new Uint8Array(buffer, CONNECTION_ID_BYTES), clock.getMonotonicUs())
+      const header = new DataView(buffer)
+      // Both times are truncated, so 1 ms less never dates a message before its arrival.
+      const ageMs = Math.max(0, Date.now() - header.getFloat64(ARRIVAL_TIME_OFFSET) - 1)
+      receivedAtUs = Math.max(receivedAtUs, clock.getMonotonicUs() - 1000 * ageMs)
+      endpoints.get(header.getUint32(0))?.deliverMessage(new Uint8Array(buffer, HEADER_BYTES), receivedAtUs)
     },
     dropAll () {
       for (const id of [...attempts.keys(), ...endpoints.keys()]) handleClose({ id, isLost: true })
