@@ -2,6 +2,7 @@
 // confirmation codes before it confirms.
 
 import { selectLocalDevice } from '#core/devices/devices-slice.js'
+import { selectTierLimits } from '#core/entitlement/entitlement-slice.js'
 import { selectHost, selectRole } from '#core/membership/membership-slice.js'
 import { selectPairing } from '#core/pairing/pairing-slice.js'
 import { ROLE_OPTIONS } from '#views/components/shoot/role-options.js'
@@ -69,6 +70,7 @@ async function openRoleScreen (simulator, phoneNumber, role) {
   await waitForState(simulator.store, isReady, `phone ${phoneNumber} to start`)
   const { runtime, navigationRef: { current: navigation } } = simulator.getApp(phoneNumber)
   const { routeName } = ROLE_OPTIONS[role]
+  if (role === 'lead') await waitForState(runtime.store, (state) => selectTierLimits(state).canLead, 'Pro on the Lead')
   if (navigation.getCurrentRoute().name !== routeName) {
     navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: routeName }] })
   }

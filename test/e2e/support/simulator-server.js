@@ -10,6 +10,7 @@ import { build } from 'esbuild'
 import sirv from 'sirv'
 
 import { ESBUILD_OPTIONS, GLOBAL_DEFINITIONS } from '#dev/bundler-options.js'
+import { serveFirebaseSettings } from '#dev/firebase/settings-middleware.js'
 import { attachLinkRelay } from '#dev/relay/link-relay.js'
 
 const PROJECT_DIRECTORY = fileURLToPath(new URL('../../../', import.meta.url))
@@ -44,8 +45,9 @@ export async function startSimulatorServer () {
   const [serveDev, serveAssets] = ['dev', 'assets'].map((name) => sirv(join(PROJECT_DIRECTORY, name)))
   const server = createServer((request, response) => {
     const { pathname } = new URL(request.url, 'http://127.0.0.1')
+    const serveFile = () => serveDev(request, response, () => serveAssets(request, response))
     if (/\.jsx?$/.test(pathname)) serveScript(pathname, response)
-    else serveDev(request, response, () => serveAssets(request, response))
+    else serveFirebaseSettings(request, response, serveFile)
   })
   const disconnectDevices = attachLinkRelay(server)
   await once(server.listen(0, '127.0.0.1'), 'listening')
