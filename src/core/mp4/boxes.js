@@ -22,16 +22,19 @@ function parseHeader (bytes) {
 
 export const readFourCc = (bytes, offset) => String.fromCharCode(...bytes.subarray(offset, offset + 4))
 
-/** Returns the bodies of the boxes of `type` that are direct children of `parentBody`. */
-export function findBoxes (parentBody, type) {
-  const bodies = []
+/** Returns `{ type, body }` for each direct child of `parentBody`. */
+export function listBoxes (parentBody) {
+  const boxes = []
   let remainder = parentBody
   for (let header = parseHeader(remainder); header; header = parseHeader(remainder)) {
-    if (header.type === type) bodies.push(remainder.subarray(header.headerBytes, header.sizeBytes))
+    boxes.push({ type: header.type, body: remainder.subarray(header.headerBytes, header.sizeBytes) })
     remainder = remainder.subarray(header.sizeBytes)
   }
-  return bodies
+  return boxes
 }
+
+/** Returns the bodies of the boxes of `type` that are direct children of `parentBody`. */
+export const findBoxes = (parentBody, type) => listBoxes(parentBody).flatMap((box) => box.type === type ? [box.body] : [])
 
 /** Returns the body of the first box at `typePath`, for example `mdia/hdlr`. Throws a RangeError if it is absent. */
 export function getBox (parentBody, typePath) {
@@ -41,6 +44,14 @@ export function getBox (parentBody, typePath) {
     return childBody
   }, parentBody)
 }
+
+export const getBoxView = (parentBody, typePath) => createDataView(getBox(parentBody, typePath))
+
+/** Version 1 of `mvhd`, `tkhd` and `mdhd` widens two dates and the duration to 64 bits. */
+export const hasWideFields = (view) => view.getUint8(0) === 1
+
+/** The track id of a `tkhd`, or the timescale of an `mvhd` or `mdhd`. */
+export const readFieldAfterDates = (view) => view.getUint32(hasWideFields(view) ? 20 : 12)
 
 export function createBoxReader ({ mediaStore, path, sizeBytes }) {
   let cache = { offset: 0, bytes: new Uint8Array(0) }

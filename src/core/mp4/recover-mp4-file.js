@@ -26,13 +26,17 @@ export async function recoverMp4File ({ mediaStore, path }) {
     await mediaStore.truncate(path, endOffset)
     await mediaStore.flush(path)
   }
-  return {
-    durationUs: Math.round(durationTicks * 1e6 / track.timescale),
-    width: track.width,
-    height: track.height,
-    sizeBytes: isCut ? endOffset : sizeBytes
-  }
+  return { ...describeVideo({ track, durationTicks }), sizeBytes: isCut ? endOffset : sizeBytes }
 }
+
+/** Returns the playable video as `recoverMp4File` does, without `sizeBytes`, and never changes the file. */
+export async function probeMp4File ({ mediaStore, path }) {
+  const scan = await scanFragments({ mediaStore, path, sizeBytes: await mediaStore.getSizeBytes(path) ?? 0 })
+  return scan.durationTicks === 0 ? null : describeVideo(scan)
+}
+
+const describeVideo = ({ track: { timescale, width, height }, durationTicks }) =>
+  ({ durationUs: Math.round(durationTicks * 1e6 / timescale), width, height })
 
 async function scanFragments (file) {
   const reader = createBoxReader(file)
