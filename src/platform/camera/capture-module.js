@@ -5,6 +5,7 @@
  * `recordVideo` emits `captureFirstFrame` ({ firstFrameUs, width, height }), and settles once its files are closed:
  * with { durationUs, isProxyComplete } after `scheduleStop`, with null if no frame was written, or with the fault.
  * `listMicrophones` lists the external inputs, and `selectMicrophone` takes any other id as the built-in one.
+ * A started microphone emits `captureMicrophoneState` ({ isInterrupted }) about once a second.
  *
  * @typedef {object} NativeCamera An element of the result of `listCameras`.
  * @property {string} id vision-camera's id of the device.
@@ -36,6 +37,7 @@ export const CAPTURE_MODULE = {
     setAudioSamplesEnabled: ['isEnabled']
   },
   events: [
-    'captureFirstFrame', 'captureProxyFailed', 'captureMicrophonesChanged', 'captureAudioLevel', 'captureAudioSamples'
+    'captureFirstFrame', 'captureProxyFailed', 'captureMicrophonesChanged', 'captureMicrophoneState',
+    'captureAudioLevel', 'captureAudioSamples'
   ]
 }
