@@ -35,20 +35,34 @@ export async function exportVideo ({ mediaStore, plan: { video, audio }, outputP
   const frameSeconds = video.frameRate.denominator / video.frameRate.numerator
   output.addVideoTrack(videoSource, { frameRate: 1 / frameSeconds })
   output.addAudioTrack(audioSource)
+  let hasEnded = false
+
+  function assertRunning () {
+    if (signal?.aborted || hasEnded) throw new AppError('transcoder/cancelled', `export to ${outputPath} was aborted`)
+  }
+
+  async function encodeVideo () {
+    for await (const { frame, sample } of renderVideoSamples({ inputs, video, frameSeconds })) {
+      await videoSource.add(sample).finally(() => sample.close())
+      assertRunning()
+      onProgress?.(frame / video.frameCount)
+    }
+  }
+
+  async function encodeAudio () {
+    for (let startSample = 0; startSample < audio.sampleCount; startSample += AUDIO_WINDOW_SECONDS * audio.sampleRate) {
+      assertRunning()
+      await audioSource.add(await renderAudioWindow({ inputs, audioPlan: audio, startSample }))
+    }
+  }
 
   try {
     await output.start()
-    let sampleCount = 0
-    for await (const { frame, sample } of renderVideoSamples({ inputs, video, frameSeconds })) {
-      await videoSource.add(sample).finally(() => sample.close())
-      if (signal?.aborted) throw new AppError('transcoder/cancelled', `export was aborted at frame ${frame}`)
-      if (sampleCount < Math.min(audio.sampleCount, (frame + 2) * frameSeconds * audio.sampleRate)) {
-        const buffer = await renderAudioWindow({ inputs, audioPlan: audio, startSample: sampleCount })
-        await audioSource.add(buffer)
-        sampleCount += buffer.length
-      }
-      onProgress?.(frame / video.frameCount)
-    }
+    const tasks = [encodeVideo(), encodeAudio()]
+    await Promise.all(tasks).finally(() => {
+      hasEnded = true
+      return Promise.allSettled(tasks)
+    })
     await output.finalize()
   } catch (error) {
     if (output.state === 'started') await output.cancel()

@@ -26,7 +26,9 @@ function pickFile () {
     input.addEventListener('cancel', () => resolve(null))
     input.addEventListener('change', () => {
       const [file] = input.files
-      resolve({ name: file.name, sizeBytes: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) })
+      resolve(
+        { name: file.name, sizeBytes: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) }
+      )
     })
     input.click()
   })

@@ -42,7 +42,16 @@ function Player ({ uri, isVisible, onLoad, onError }) {
 }
 
 function FilePlayer ({ uri, onError }) {
-  return <video src={uri} controls autoPlay playsInline style={VIDEO_STYLE} onError={({ target }) => onError(target.error)} />
+  return (
+    <video
+      src={uri}
+      controls
+      autoPlay
+      playsInline
+      style={VIDEO_STYLE}
+      onError={({ target }) => onError(target.error)}
+    />
+  )
 }
 
 export const webVideoPlayer = { Player, FilePlayer }

@@ -8,6 +8,7 @@ import { buildReadyTake } from '#test/support/editor-takes.js'
 import { createEditorDriver } from './support/editor-driver.js'
 import { openSimulator } from './support/simulator.js'
 import { measureSoundOffsetMs } from './support/sound-sync.js'
+import { exportTake } from './support/take-driver.js'
 import { measureMicrophoneGains, probeStreams, readFrameStrips } from './support/video-probe.js'
 
 const FRAME_MS = 40
@@ -45,13 +46,11 @@ async function seekToFrame (frame, frameCount) {
   await phone.waitForText(`00:00:0${Math.floor(frame / 25)}:${String(frame % 25).padStart(2, '0')}`)
 }
 
-async function exportTake (name) {
-  const path = `test-results/editor/${name}.mp4`
-  await phone.pressButton('Export')
-  await phone.waitForText('Saved to your photo library')
+async function exportOpenTake (name) {
+  const outputPath = `test-results/editor/${name}.mp4`
+  await exportTake({ simulator, phone, outputPath })
   await phone.pressButton('Close')
-  await simulator.downloadLibraryItem(path)
-  return path
+  return outputPath
 }
 
 /** `expectedGains` has the gains of microphones 1 to 3 for each of the three segments. */
@@ -62,7 +61,10 @@ function assertSound (path, expectedGains) {
     const lastFrame = strips.findLastIndex(({ slot }) => slot === index + 1)
     const range = { startSeconds: firstFrame * FRAME_MS / 1000, endSeconds: (lastFrame + 1) * FRAME_MS / 1000 }
     const actualGains = measureMicrophoneGains(path, range)
-    assert.ok(gains.every((gain, slotIndex) => Math.abs(gain - actualGains[slotIndex]) < 0.15), `segment ${index} gains ${actualGains}`)
+    assert.ok(
+      gains.every((gain, slotIndex) => Math.abs(gain - actualGains[slotIndex]) < 0.15),
+      `segment ${index} gains ${actualGains}`
+    )
     const offsetMs = measureSoundOffsetMs(path, { ...range, sceneMs: strips[firstFrame].sceneMs })
     assert.ok(Math.abs(offsetMs) <= FRAME_MS / 2, `segment ${index} offsetMs ${offsetMs}`)
   })
@@ -83,7 +85,10 @@ test('check 7: re-switch a range, delete a segment, then undo restores the segme
 
   await seekToFrame(30, 75)
   await phone.pressButton('Delete')
-  assert.deepEqual(await editor.listSegments(), ['Camera 1, 0:00 to 0:01', 'Camera 1, 0:01 to 0:01', 'Camera 3, 0:01 to 0:02'])
+  assert.deepEqual(
+    await editor.listSegments(),
+    ['Camera 1, 0:00 to 0:01', 'Camera 1, 0:01 to 0:01', 'Camera 3, 0:01 to 0:02']
+  )
   assert.equal(await editor.getTitle(), `Take ${take.number} 0:02`)
   await phone.pressButton('Undo')
   assert.deepEqual(await editor.listSegments(), expectedSegments)
@@ -115,7 +120,8 @@ test('a split, trims, a marker label and the undo history survive a restart', as
 
 test('playback, frame stepping, the scrubber and a zoomed lane show the picture at the playhead', async () => {
   await openNewTake()
-  const waitForFrame = (slot, frame) => editor.waitForPicture({ slot, sceneMs: frame * FRAME_MS, toleranceMs: FRAME_MS / 2 })
+  const waitForFrame = (slot, frame) =>
+    editor.waitForPicture({ slot, sceneMs: frame * FRAME_MS, toleranceMs: FRAME_MS / 2 })
   await seekToFrame(24, 75)
   await waitForFrame(1, 24)
   await phone.pressButton('Next frame')
@@ -133,10 +139,10 @@ test('playback, frame stepping, the scrubber and a zoomed lane show the picture 
   await waitForFrame(3, 57)
 })
 
-test('check 8: an export with follow sound saves a 1080p file to the photo library, and the take still opens', async () => {
+test('check 8: a follow export saves 1080p to the photo library, and the take still opens', async () => {
   const take = await openNewTake({ segmentFrameCount: 20, edits: [{ type: 'delete', startFrame: 20, endFrame: 25 }] })
   await selectOption('Follow picture')
-  const path = await exportTake('follow')
+  const path = await exportOpenTake('follow')
 
   const { video, audio } = probeStreams(path)
   assert.deepEqual([video.width, video.height, video.r_frame_rate, audio.channels], [1920, 1080, '25/1', 2])
@@ -157,17 +163,19 @@ test('single sound is the chosen camera in every segment, in sync', async () => 
   await phone.pressButton('Sound camera')
   await selectOption('2 · Phone 2')
   await phone.pressButton('Close')
-  assertSound(await exportTake('single'), Array(3).fill([0, 1, 0]))
+  assertSound(await exportOpenTake('single'), Array(3).fill([0, 1, 0]))
 })
 
 test('a vertical take exports as 1080×1920, and a mix has each camera at its level, in sync', async () => {
   const edits = [{ type: 'trimStart', startFrame: 0, endFrame: 7 }]
-  await openNewTake({ segmentFrameCount: 20, edits, orientation: 'portrait', size: { width: 360, height: 640 }, mixLevels: { 1: 0 } })
+  await openNewTake(
+    { segmentFrameCount: 20, edits, orientation: 'portrait', size: { width: 360, height: 640 }, mixLevels: { 1: 0 } }
+  )
   await selectOption('Mix')
   await phone.pressButton('Mix levels')
   await phone.screen.getByRole('slider', { name: '2 · Phone 2' }).click()
   await phone.pressButton('Close')
-  const path = await exportTake('vertical-mix')
+  const path = await exportOpenTake('vertical-mix')
 
   const { video } = probeStreams(path)
   assert.deepEqual([video.width, video.height], [1080, 1920])
@@ -186,7 +194,10 @@ test('a full disk, Cancel and a damaged proxy each say what happened and leave n
   await phone.waitForText('Export cancelled')
   assert.deepEqual(await listExportFiles(), [])
 
-  await phone.evaluateApp(({ runtime }, path) => runtime.services.mediaStore.truncate(path, 20_000), take.clips[0].proxyPath)
+  await phone.evaluateApp(
+    ({ runtime }, path) => runtime.services.mediaStore.truncate(path, 20_000),
+    take.clips[0].proxyPath
+  )
   await phone.pressButton('Export again')
   await phone.waitForText('The copy from camera 1 is damaged')
   assert.deepEqual(await listExportFiles(), [])

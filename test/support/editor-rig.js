@@ -9,7 +9,9 @@ import { createStore } from '#core/store.js'
 import { createTakesController } from '#core/takes/takes-controller.js'
 import { selectTakeById } from '#core/takes/takes-slice.js'
 import { createMemoryMediaStore } from '#dev/stand-ins/memory-media-store.js'
-import { createFakeDocumentPicker, createFakePhotoLibrary, createFakeShareSheet } from '#test/fakes/fake-file-destinations.js'
+import {
+  createFakeDocumentPicker, createFakePhotoLibrary, createFakeShareSheet
+} from '#test/fakes/fake-file-destinations.js'
 import { createFakeKeyValueStore } from '#test/fakes/fake-key-value-store.js'
 import { createFakeLogger, createFakeSystem } from '#test/fakes/fake-system.js'
 import { createFakeTranscoder } from '#test/fakes/fake-transcoder.js'

@@ -6,7 +6,13 @@ import { convertFrameToUs } from '#core/timecode/frame-rate.js'
 const formatTestUuid = (index) => `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`
 
 /** Each of `clips` needs only its `slot`; by default it covers the whole take. Other `fields` go into the take. */
-export function buildReadyTake ({ number = 1, fps = 25, frameCount = 250, clips = [{ slot: 1 }, { slot: 2 }, { slot: 3 }], ...fields } = {}) {
+export function buildReadyTake ({
+  number = 1,
+  fps = 25,
+  frameCount = 250,
+  clips = [{ slot: 1 }, { slot: 2 }, { slot: 3 }],
+  ...fields
+} = {}) {
   const id = formatTestUuid(number)
   const durationMs = convertFrameToUs(frameCount, fps) / 1000
   const slots = [...new Set(clips.map(({ slot }) => slot))]
@@ -23,7 +29,8 @@ export function buildReadyTake ({ number = 1, fps = 25, frameCount = 250, clips 
     durationMs,
     frameCount,
     initialSlot: 1,
-    cameras: slots.map((slot) => ({ slot, deviceId: formatTestUuid(slot), name: `Phone ${slot}`, isClipListFinal: true })),
+    cameras: slots
+      .map((slot) => ({ slot, deviceId: formatTestUuid(slot), name: `Phone ${slot}`, isClipListFinal: true })),
     clips: clips.map((clip, index) => ({
       id: formatTestUuid(index),
       deviceId: formatTestUuid(clip.slot),

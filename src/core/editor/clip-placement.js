@@ -22,7 +22,14 @@ export function createPlacement (clip, fps) {
   const timing = { offsetFrames: clip.offsetMs / frameMs, timeScale: 1 + clip.skewPpm / 1e6 }
   const sourceFrameCount = Math.round(clip.durationMs / frameMs)
   const [startFrame, endFrame] = [0, sourceFrameCount].map((sourceFrame) => findFirstTakeFrame(timing, sourceFrame))
-  return { clip, ...timing, sourceFrameCount, startFrame, endFrame, sections: listSections(timing, startFrame, endFrame) }
+  return {
+    clip,
+    ...timing,
+    sourceFrameCount,
+    startFrame,
+    endFrame,
+    sections: listSections(timing, startFrame, endFrame)
+  }
 }
 
 /** Returns the fractional source frame at `takeFrame`. */

@@ -7,5 +7,11 @@ export const canUndoEdit = ({ edits, redoEdits }) => edits.length > 0 && redoEdi
 export const canRedoEdit = ({ redoEdits }) => redoEdits.length > 0
 
 export const appendEdit = ({ edits }, edit) => ({ edits: [...edits, edit], redoEdits: [] })
-export const undoEdit = ({ edits, redoEdits }) => ({ edits: edits.slice(0, -1), redoEdits: [...redoEdits, edits.at(-1)] })
-export const redoEdit = ({ edits, redoEdits }) => ({ edits: [...edits, redoEdits.at(-1)], redoEdits: redoEdits.slice(0, -1) })
+export const undoEdit = ({ edits, redoEdits }) => ({
+  edits: edits.slice(0, -1),
+  redoEdits: [...redoEdits, edits.at(-1)]
+})
+export const redoEdit = ({ edits, redoEdits }) => ({
+  edits: [...edits, redoEdits.at(-1)],
+  redoEdits: redoEdits.slice(0, -1)
+})

@@ -32,7 +32,8 @@ export function createEditorController ({ store, services, notices, takes }) {
 
     setSoundMode: (takeId, soundMode) => changeTake(takeId, () => ({ soundMode })),
     setSoundSlot: (takeId, soundCameraSlot) => changeTake(takeId, () => ({ soundCameraSlot })),
-    setMixLevel: (takeId, slot, level) => changeTake(takeId, (take) => ({ mixLevels: { ...take.mixLevels, [slot]: level } })),
+    setMixLevel: (takeId, slot, level) =>
+      changeTake(takeId, (take) => ({ mixLevels: { ...take.mixLevels, [slot]: level } })),
 
     /** An empty `label` removes the label. */
     labelMarker: (takeId, markerId, label) => changeTake(takeId, ({ markers }) => ({

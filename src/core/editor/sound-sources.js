@@ -23,7 +23,8 @@ function listMixSources ({ mixLevels, clips }, placements) {
 }
 
 /**
- * Returns which of `placements` are heard in the `single` or `mix` mode. Another camera fills a gap in the chosen sound.
+ * Returns which of `placements` are heard in the `single` or `mix` mode.
+ * Another camera fills a gap in the chosen sound.
  *
  * @param {{ soundMode: string, soundCameraSlot: number | null, mixLevels: object, clips: object[] }} sound
  * @returns {{ placement: import('./clip-placement.js').Placement, gain: number }[]}

@@ -21,8 +21,8 @@ import { findFloorIndex } from './sorted-search.js'
  * @property {number} outputStartFrame
  * @property {number} outputEndFrame
  *
- * @typedef {Segment & { placements: Placement[], picture: Placement }} Span `picture` is the chosen slot's clip, or else
- *   that of the lowest slot that has one.
+ * @typedef {Segment & { placements: Placement[], picture: Placement }} Span `picture` is the chosen slot's clip,
+ *   or else that of the lowest slot that has one.
  * @typedef {import('./clip-placement.js').Placement} Placement
  */
 
@@ -70,7 +70,8 @@ function createSpan (segment, range, outputStartFrame) {
 }
 
 /** Returns the segment, span or video item of `ranges` that contains `outputFrame`. */
-export const findAtOutputFrame = (ranges, outputFrame) => ranges[findFloorIndex(ranges, 'outputStartFrame', outputFrame)]
+export const findAtOutputFrame = (ranges, outputFrame) =>
+  ranges[findFloorIndex(ranges, 'outputStartFrame', outputFrame)]
 
 export function convertToTakeFrame ({ spans }, outputFrame) {
   const span = findAtOutputFrame(spans, outputFrame)

@@ -51,7 +51,8 @@ export function createExportController ({ store, services, notices, takes }) {
     dispose: cancelExport,
     cancelExport,
     saveToPhotoLibrary,
-    saveToFiles: () => deliverFile(async (file) => (await documentPicker.saveFile(file)).isSaved && { isInFiles: true }),
+    saveToFiles: () =>
+      deliverFile(async (file) => (await documentPicker.saveFile(file)).isSaved && { isInFiles: true }),
     shareExport: () => deliverFile(async (file) => { await shareSheet.shareFile(file) }),
 
     async startExport (takeId) {

@@ -18,10 +18,12 @@ export async function renderTake ({ store, services: { mediaStore, transcoder },
   await mediaStore.remove(EXPORT_DIRECTORY)
   const params = { requiredBytes: estimateOutputBytes(plan), freeBytes: await mediaStore.freeBytes() }
   if (params.requiredBytes > params.freeBytes) {
-    throw new AppError('export/no-space', `requiredBytes ${params.requiredBytes} exceeds ${params.freeBytes}`, { params })
+    const message = `requiredBytes ${params.requiredBytes} exceeds freeBytes ${params.freeBytes}`
+    throw new AppError('export/no-space', message, { params })
   }
 
-  const createRecordingError = () => new AppError('export/recording', `take ${take.id} cannot render during a recording`)
+  const createRecordingError = () =>
+    new AppError('export/recording', `take ${take.id} cannot render during a recording`)
   if (selectIsRecording(store.getState())) throw createRecordingError()
   const unsubscribe = subscribeToSelector(store, selectIsRecording, () => abortController.abort())
 

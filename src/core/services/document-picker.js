@@ -4,7 +4,7 @@
  *
  * @typedef {object} DocumentPicker
  * @property {(options: { path: string, fileName: string }) => Promise<{ isSaved: boolean }>} saveFile Copies a
- *   `mediaStore` file to where the user chooses. `fileName` is one path segment. `isSaved` is false if the user cancels.
+ *   `mediaStore` file to where the user chooses. `fileName` is one path segment. `isSaved` is false after a cancel.
  * @property {() => Promise<PickedFile | null>} pickFile Any type of file; null if the user cancels.
  *
  * @typedef {object} PickedFile Nothing is read until `readBytes`, so the caller can refuse a file by name or size.

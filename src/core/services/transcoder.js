@@ -1,16 +1,16 @@
 /**
  * The `transcoder` service: decodes and encodes media files. Every path is a `mediaStore` path.
  *
- * Errors: `transcoder/cancelled` (`signal` aborted), `transcoder/damaged-source` (a source is missing, cannot be decoded
- * or ends early; `params.path` names it where known), `transcoder/interrupted` (the system took the codec away, as it
- * does in the background), `transcoder/failed`, `storage/full`. After a rejection nothing more is written, and the
- * caller removes the output. `onProgress` receives a fraction from 0 to 1.
+ * Errors: `transcoder/cancelled` (`signal` aborted), `transcoder/damaged-source` (a source is missing, cannot be
+ * decoded or ends early; `params.path` names it where known), `transcoder/interrupted` (the system took the codec away,
+ * as it does in the background), `transcoder/failed`, `storage/full`. After a rejection nothing more is written, and
+ * the caller removes the output. `onProgress` receives a fraction from 0 to 1.
  *
  * A proxy is a Rec.709 MP4 at the take's frame rate. Its first frame is at time 0, on the same time axis as its sound.
  *
  * @typedef {object} Transcoder
- * @property {(options: { sourcePath: string, proxyPath: string, fps: number } & JobOptions) => Promise<void>} createProxy
- *   Writes a fragmented proxy by appending only, so that it can be sent while it grows.
+ * @property {(options: { sourcePath: string, proxyPath: string, fps: number } & JobOptions) => Promise<void>}
+ *   createProxy Writes a fragmented proxy by appending only, so that it can be sent while it grows.
  * @property {(options: { sourcePath: string, outputPath: string }) => Promise<void>} remuxProxy Copies the samples of a
  *   fragmented proxy into an indexed MP4 that players can seek.
  * @property {(path: string) => Promise<{ durationUs: number, width: number, height: number }>} probeMedia The video

@@ -18,7 +18,10 @@ export function createAudio ({ AudioContext, AudioManager, logger }) {
     onInterruption (listener) {
       const subscriptions = [
         AudioManager.addSystemEventListener('interruption', ({ type }) => type === 'began' && listener()),
-        AudioManager.addSystemEventListener('routeChange', ({ reason }) => reason === 'OldDeviceUnavailable' && listener())
+        AudioManager.addSystemEventListener(
+          'routeChange',
+          ({ reason }) => reason === 'OldDeviceUnavailable' && listener()
+        )
       ]
       return () => subscriptions.forEach((subscription) => subscription.remove())
     }

@@ -60,7 +60,16 @@ export function createVideoPlayer ({ clock, audio, logger }) {
       return () => { leasePromise.then((lease) => lease?.release()) }
     }, [])
 
-    return <Video source={{ uri }} style={StyleSheet.absoluteFill} resizeMode='contain' controls disableFocus onError={onError} />
+    return (
+      <Video
+        source={{ uri }}
+        style={StyleSheet.absoluteFill}
+        resizeMode='contain'
+        controls
+        disableFocus
+        onError={onError}
+      />
+    )
   }
 
   return { Player, FilePlayer }

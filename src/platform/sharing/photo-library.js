@@ -22,7 +22,9 @@ export function createPhotoLibrary ({ CameraRoll, mediaStore }) {
       try {
         await CameraRoll.saveAsset(uri, { type })
       } catch (cause) {
-        if (!isReadBackFailure(cause)) throw new AppError(getErrorCode(cause), `path ${path}: ${cause.message}`, { cause })
+        if (!isReadBackFailure(cause)) {
+          throw new AppError(getErrorCode(cause), `path ${path}: ${cause.message}`, { cause })
+        }
       } finally {
         release()
       }

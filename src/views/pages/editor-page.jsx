@@ -15,7 +15,10 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 
 const WAITING_TEXTS = {
   recording: { title: 'Still recording', message: 'This take opens once it has stopped and its copies have arrived.' },
-  receiving: { title: 'Waiting for the copies', message: 'Keep the cameras nearby. This take opens once they have arrived.' }
+  receiving: {
+    title: 'Waiting for the copies',
+    message: 'Keep the cameras nearby. This take opens once they have arrived.'
+  }
 }
 
 export function EditorPage ({ route }) {
@@ -31,7 +34,7 @@ export function EditorPage ({ route }) {
         <StatusMessage
           icon={Film}
           title='No video in this take'
-          message='No camera has sent a picture for it. If one recorded, bring it nearby and open the same shoot on both.'
+          message='No camera has sent a picture. If one recorded, bring it nearby and open the shoot on both.'
         />
       )}
     </Screen>

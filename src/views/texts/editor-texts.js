@@ -13,17 +13,24 @@ export const EDITOR_TEXTS = {
   },
   'editor/damaged-proxy': ({ slot }) => ({
     title: `The copy from camera ${slot} is damaged`,
-    message: `Use another camera for its picture and sound. Your edit is kept, and so is the full file on camera ${slot}.`
+    message: 'Use another camera for its picture and sound. Your edit and the camera’s own file are kept.'
   }),
   'audio/unavailable': { title: 'Sound is not available', message: 'End any call that is using it, then try again.' },
 
-  'export/no-video': { title: 'There is no video to export', message: 'Bring the cameras nearby to collect their copies.' },
+  'export/no-video': {
+    title: 'There is no video to export',
+    message: 'Bring the cameras nearby to collect their copies.'
+  },
   'export/no-space': ({ requiredBytes, freeBytes }) => ({
     title: 'Not enough storage to export',
     message: `The video needs about ${formatBytes(requiredBytes)}, and as much again in your photo library. ` +
       `${formatBytes(freeBytes)} is free. Free up space, then try again. Your edit is kept.`
   }),
-  'export/recording': { tone: 'warning', title: 'This phone is recording', message: 'Export once the take has stopped.' },
+  'export/recording': {
+    tone: 'warning',
+    title: 'This phone is recording',
+    message: 'Export once the take has stopped.'
+  },
   'transcoder/cancelled': { tone: 'info', title: 'Export cancelled', message: 'No file was saved. Your edit is kept.' },
   'transcoder/damaged-source': {
     title: 'A video file is damaged',
@@ -33,7 +40,10 @@ export const EDITOR_TEXTS = {
     title: 'The video was interrupted',
     message: 'Try again, and keep Tallycut on screen until it finishes. Nothing is lost.'
   },
-  'transcoder/failed': { title: 'The video could not be made', message: 'Close other apps, then try again. Nothing is lost.' },
+  'transcoder/failed': {
+    title: 'The video could not be made',
+    message: 'Close other apps, then try again. Nothing is lost.'
+  },
 
   'photo-library/denied': {
     title: 'Tallycut cannot add to your photo library',
@@ -44,7 +54,13 @@ export const EDITOR_TEXTS = {
     title: 'Could not save to your photo library',
     message: 'Check the free space on this device, then try again.'
   },
-  'documents/save-failed': { title: 'Could not save to Files', message: 'Check the free space there, or choose another place.' },
-  'documents/read-failed': { title: 'That file could not be opened', message: 'Download it to this device, then choose it again.' },
+  'documents/save-failed': {
+    title: 'Could not save to Files',
+    message: 'Check the free space there, or choose another place.'
+  },
+  'documents/read-failed': {
+    title: 'That file could not be opened',
+    message: 'Download it to this device, then choose it again.'
+  },
   'share/failed': { title: 'Could not share', message: 'Check the free space on this device, then try again.' }
 }

@@ -1,7 +1,9 @@
 // Gives a phone a take with real proxies of the scene, without waiting for a shoot. It runs in the simulator's own
 // page, because a phone's frame already has a copy of mediabunny.
 
-import { AudioBufferSink, BlobSource, BufferTarget, Input, MP4, Mp4OutputFormat, Output, VideoSampleSink } from 'mediabunny'
+import {
+  AudioBufferSink, BlobSource, BufferTarget, Input, MP4, Mp4OutputFormat, Output, VideoSampleSink
+} from 'mediabunny'
 
 import { convertFrameToUs, convertUsToFrame } from '#core/timecode/frame-rate.js'
 import { decodeFrameStrip, drawFrameStrip } from '#dev/scene/frame-strip.js'
@@ -21,7 +23,9 @@ export async function storeTake (phoneNumber, take) {
   for (const { slot, proxyPath, offsetMs, durationMs, width, height } of take.clips) {
     const angle = getPhoneAngle(slot)
     const context = createContext(width, height)
-    const writer = await openMp4Writer({ fps: take.fps, appendBytes: (bytes) => mediaStore.append(FRAGMENTED_PATH, bytes) })
+    const writer = await openMp4Writer(
+      { fps: take.fps, appendBytes: (bytes) => mediaStore.append(FRAGMENTED_PATH, bytes) }
+    )
     const sampleCount = Math.round(durationMs / 1000 * SCENE_SAMPLE_RATE_HZ)
     await writer.addSound(renderSceneSound({ angle, startSceneUs: offsetMs * 1000, sampleCount }), 0)
     for (let frame = 0; frame <= convertUsToFrame(durationMs * 1000, take.fps); frame++) {
@@ -68,7 +72,9 @@ export async function measureReencodeFps (phoneNumber, path, plan) {
     }
   }
   async function copyAudio () {
-    for await (const { buffer } of new AudioBufferSink(await input.getPrimaryAudioTrack()).buffers()) await audioEncoder.add(buffer)
+    for await (const { buffer } of new AudioBufferSink(await input.getPrimaryAudioTrack()).buffers()) {
+      await audioEncoder.add(buffer)
+    }
   }
   await Promise.all([copyVideo(), copyAudio()])
   await output.finalize()

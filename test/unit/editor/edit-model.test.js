@@ -31,7 +31,8 @@ const commandArbitrary = fc.record({
 
 function isSegmentStart (frames, index) {
   const [previous, current] = [frames[index - 1], frames[index]]
-  return !previous || !current || current.isCut || previous.slot !== current.slot || previous.takeFrame + 1 !== current.takeFrame
+  if (!previous || !current) return true
+  return current.isCut || previous.slot !== current.slot || previous.takeFrame + 1 !== current.takeFrame
 }
 
 function applyModelEdit (frames, { type, frame, anchorFrame, slot }) {
@@ -86,10 +87,17 @@ async function checkCommands ({ fps, switches, timings, commands }) {
       historyIndex = Math.min(history.length - 1, historyIndex + 1)
     } else {
       const frames = history[historyIndex]
-      const command = { type, slot, frame: frame % frames.length, anchorFrame: anchorFrame && anchorFrame % frames.length }
+      const command = {
+        type,
+        slot,
+        frame: frame % frames.length,
+        anchorFrame: anchorFrame && anchorFrame % frames.length
+      }
       await rig.editor.applyEdit(take.id, command)
       const nextFrames = applyModelEdit(frames, command)
-      if (nextFrames.length > 0 && !isDeepStrictEqual(nextFrames, frames)) history.splice(++historyIndex, Infinity, nextFrames)
+      if (nextFrames.length > 0 && !isDeepStrictEqual(nextFrames, frames)) {
+        history.splice(++historyIndex, Infinity, nextFrames)
+      }
     }
     assertMatchesModel(rig, history[historyIndex])
   }

@@ -42,7 +42,8 @@ test('a late proxy takes over its segments and reveals no remnant of a deleted o
   await editor.applyEdit(TAKE.id, { type: 'delete', frame: 160 })
   assert.deepEqual(listPictures(), [[1, 50], [1, 150]])
 
-  const changeLateClip = (changes) => takes.updateTake(TAKE.id, ({ clips }) => ({ clips: clips.with(1, { ...clips[1], ...changes }) }))
+  const changeLateClip = (changes) =>
+    takes.updateTake(TAKE.id, ({ clips }) => ({ clips: clips.with(1, { ...clips[1], ...changes }) }))
   const timelineBeforeProgress = getTimeline()
   await changeLateClip({ proxyBytesReceived: 0 })
   assert.equal(getTimeline(), timelineBeforeProgress)
@@ -67,7 +68,10 @@ test('sound settings and marker labels are saved', async () => {
 test('markers move with the edit', async () => {
   const { editor, getTimeline } = await createEditorRig(TAKE)
   await editor.applyEdit(TAKE.id, { type: 'delete', frame: 60 })
-  assert.deepEqual(locateMarkers(getTimeline(), MARKERS).map(({ id, outputFrame }) => [id, outputFrame]), [['early', 50], ['late', 100]])
+  assert.deepEqual(
+    locateMarkers(getTimeline(), MARKERS).map(({ id, outputFrame }) => [id, outputFrame]),
+    [['early', 50], ['late', 100]]
+  )
 })
 
 test('an edit that cannot be saved is reported, kept, and saved once there is space', async () => {

@@ -3,11 +3,17 @@ import { test } from 'node:test'
 
 import { layOutBlocks, layOutMarkers } from '#views/components/editor/lane-layout.js'
 
-const RANGES = Array.from({ length: 2000 }, (_, index) => ({ outputStartFrame: index * 100, outputEndFrame: (index + 1) * 100 }))
+const RANGES = Array.from(
+  { length: 2000 },
+  (_, index) => ({ outputStartFrame: index * 100, outputEndFrame: (index + 1) * 100 })
+)
 
 test('a tile holds the visible part of each range', () => {
   const blocks = layOutBlocks(RANGES, { startFrame: 150, endFrame: 320, frameWidth: 2 })
-  assert.deepEqual(blocks.map(({ left, width, isRangeEnd }) => [left, width, isRangeEnd]), [[0, 100, true], [100, 200, true], [300, 40, false]])
+  assert.deepEqual(
+    blocks.map(({ left, width, isRangeEnd }) => [left, width, isRangeEnd]),
+    [[0, 100, true], [100, 200, true], [300, 40, false]]
+  )
 })
 
 test('the width of a tile bounds its blocks and markers', () => {

@@ -47,7 +47,7 @@ test('a vertical take is 1080×1920, and a landscape angle is fitted into it', (
 })
 
 for (const fps of [23.976, 25, 29.97, 59.94]) {
-  test(`with 50 ppm of skew at ${fps} fps, picture stays within half a frame and sound within 2 ms for 76 minutes`, () => {
+  test(`76 minutes at ${fps} fps with 50 ppm of skew keep picture within half a frame and sound within 2 ms`, () => {
     const clips = [{ slot: 1, offsetMs: -123.4, skewPpm: 50, durationMs: 5e6 }]
     const { video, audio } = buildPlan({ fps, frameCount: Math.round(76 * 60 * fps), clips })
     const frameSeconds = video.frameRate.denominator / video.frameRate.numerator
@@ -57,7 +57,9 @@ for (const fps of [23.976, 25, 29.97, 59.94]) {
       assert.ok(Math.abs(item.sourceStartFrame + frame - item.outputStartFrame - expectedSeconds / frameSeconds) <= 0.5)
       const sample = frame * frameSeconds * audio.sampleRate
       const [{ sourceStartSample, outputStartSample }] = listItemsAt(audio, sample)
-      assert.ok(Math.abs((sourceStartSample + sample - outputStartSample) / audio.sampleRate - expectedSeconds) < 0.00202)
+      assert.ok(
+        Math.abs((sourceStartSample + sample - outputStartSample) / audio.sampleRate - expectedSeconds) < 0.00202
+      )
     }
   })
 }
@@ -73,13 +75,23 @@ test('single sound is one unbroken item across switches', () => {
 })
 
 test('follow sound comes from the camera that is really shown', () => {
-  const fields = { soundMode: 'follow', switches: [{ atFrame: 50, slot: 2 }], clips: [{ slot: 1 }, { slot: 2, durationMs: 4000 }] }
+  const fields = {
+    soundMode: 'follow',
+    switches: [{ atFrame: 50, slot: 2 }],
+    clips: [{ slot: 1 }, { slot: 2, durationMs: 4000 }]
+  }
   assert.deepEqual(listGains(fields, [1, 3, 5]), [{ 0: 1 }, { 1: 1 }, { 0: 1 }])
 })
 
 test('a mix keeps the ratio of its levels, and a muted camera is heard only in a gap', () => {
-  const fields = { soundMode: 'mix', clips: [{ slot: 1, durationMs: 6000 }, { slot: 2, durationMs: 4000 }, { slot: 3 }] }
-  assert.deepEqual(listGains({ ...fields, mixLevels: { 2: 25, 3: 0 } }, [1, 5, 7]), [{ 0: 0.8, 1: 0.2 }, { 0: 1 }, { 2: 1 }])
+  const fields = {
+    soundMode: 'mix',
+    clips: [{ slot: 1, durationMs: 6000 }, { slot: 2, durationMs: 4000 }, { slot: 3 }]
+  }
+  assert.deepEqual(
+    listGains({ ...fields, mixLevels: { 2: 25, 3: 0 } }, [1, 5, 7]),
+    [{ 0: 0.8, 1: 0.2 }, { 0: 1 }, { 2: 1 }]
+  )
   assert.deepEqual(listGains({ ...fields, mixLevels: { 1: 30, 2: 20, 3: 0 } }, [1]), [{ 0: 0.3, 1: 0.2 }])
   assert.deepEqual(listGains({ ...fields, mixLevels: { 1: 0, 2: 0, 3: 0 } }, [1]), [{}])
 })
@@ -93,7 +105,8 @@ test('every plan keeps the guarantees of the transcoder contract, and its summed
     durationMs: fc.nat(12_000),
     skewPpm: fc.integer({ min: -2000, max: 2000 })
   })
-  const removal = fc.tuple(frame, fc.nat(20)).map(([startFrame, count]) => ({ type: 'delete', startFrame, endFrame: startFrame + count }))
+  const removal = fc.tuple(frame, fc.nat(20))
+    .map(([startFrame, count]) => ({ type: 'delete', startFrame, endFrame: startFrame + count }))
   const takeFields = fc.record({
     fps: fc.constantFrom(23.976, 25, 29.97, 60),
     clips: fc.array(clip),
@@ -107,7 +120,8 @@ test('every plan keeps the guarantees of the transcoder contract, and its summed
     const plan = buildPlan(fields)
     const { video, audio, audio: { fadeSampleCount } } = plan
     const frameSeconds = video.frameRate.denominator / video.frameRate.numerator
-    const getSourceFrameCount = (item) => Math.round(fields.clips[getClipIndex(item)].durationMs / 1000 / frameSeconds + 1e-9)
+    const getSourceFrameCount = (item) =>
+      Math.round(fields.clips[getClipIndex(item)].durationMs / 1000 / frameSeconds + 1e-9)
     assert.deepEqual(JSON.parse(JSON.stringify(plan)), plan)
 
     assert.equal(video.items.reduce((endFrame, item) => {
@@ -120,8 +134,12 @@ test('every plan keeps the guarantees of the transcoder contract, and its summed
     for (const track of audio.tracks) {
       let endSample = 0
       for (const item of track) {
-        assert.ok(item.outputStartSample >= endSample && item.sourceStartSample >= 0 && item.sampleCount >= 2 * fadeSampleCount)
-        assert.ok(item.sourceStartSample + item.sampleCount < getSourceFrameCount(item) * frameSeconds * audio.sampleRate + 1)
+        assert.ok(
+          item.outputStartSample >= endSample && item.sourceStartSample >= 0 && item.sampleCount >= 2 * fadeSampleCount
+        )
+        assert.ok(
+          item.sourceStartSample + item.sampleCount < getSourceFrameCount(item) * frameSeconds * audio.sampleRate + 1
+        )
         endSample = item.outputStartSample + item.sampleCount
         assert.ok(endSample <= audio.sampleCount)
         // The sum is piecewise linear, so its maximum is at the top of some ramp.

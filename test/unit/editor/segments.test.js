@@ -18,7 +18,10 @@ test('two switches give an opening segment and two switch segments', () => {
 })
 
 test('a cut divides a segment and removes nothing', () => {
-  assert.deepEqual(listRows([{ type: 'cut', startFrame: 40, endFrame: 40 }]), [[1, 0, 30], [2, 30, 40], [2, 40, 60], [3, 60, 100]])
+  assert.deepEqual(
+    listRows([{ type: 'cut', startFrame: 40, endFrame: 40 }]),
+    [[1, 0, 30], [2, 30, 40], [2, 40, 60], [3, 60, 100]]
+  )
 })
 
 test('a re-switch to the slot of a neighbour joins the two segments', () => {
@@ -46,7 +49,8 @@ test('unsorted, repeated, reversed and out-of-range input matches a frame-by-fra
   fc.assert(fc.property(input, (take) => {
     const sortedSwitches = take.switches.toSorted((left, right) => left.atFrame - right.atFrame)
     const expectedSlots = Array.from({ length: take.frameCount }, (_, index) => {
-      const edits = take.edits.filter((edit) => edit.type !== 'cut' && edit.startFrame <= index && index < edit.endFrame)
+      const edits = take.edits
+        .filter((edit) => edit.type !== 'cut' && edit.startFrame <= index && index < edit.endFrame)
       if (edits.some((edit) => edit.type !== 'reswitch')) return null
       return (edits.at(-1) ?? sortedSwitches.findLast(({ atFrame }) => atFrame <= index))?.slot ?? take.initialSlot
     })

@@ -52,7 +52,11 @@ test('a running export reports progress, and ignores a second start and a close'
 
 const failTranscoder = (error) => ({ services }) => services.transcoder.setError('exportVideo', error)
 const setRecording = (active) => ({ store }) => store.dispatch(recordingsSlice.actions.setActive(active))
-const DAMAGED_ERROR = new AppError('transcoder/damaged-source', 'scripted', { params: { path: TAKE.clips[1].proxyPath } })
+const DAMAGED_ERROR = new AppError(
+  'transcoder/damaged-source',
+  'scripted',
+  { params: { path: TAKE.clips[1].proxyPath } }
+)
 
 for (const [name, injectFault, code, params = {}] of [
   ['Cancel', ({ exporter }) => exporter.cancelExport(), 'transcoder/cancelled'],
@@ -61,7 +65,7 @@ for (const [name, injectFault, code, params = {}] of [
   ['an unexpected error', failTranscoder(new Error('scripted')), 'transcoder/failed'],
   ['a recording that starts', setRecording({ state: 'starting' }), 'export/recording']
 ]) {
-  test(`${name} during an export gives a message, leaves no partial file, loses no edit and allows a retry`, async () => {
+  test(`${name} gives a message, leaves no partial file, loses no edit and allows a retry`, async () => {
     const rig = await createExportRig()
     const completion = rig.exporter.startExport(TAKE.id)
     await rig.time.advanceUntil(() => rig.getExport().fraction > 0)

@@ -32,7 +32,10 @@ function createAudioRig ({ resumeError } = {}) {
 
 test('holders share one context, which runs until the last release', async () => {
   const { audio, AudioManager } = createAudioRig()
-  const leases = [await audio.acquireContext({ isCameraOpen: false }), await audio.acquireContext({ isCameraOpen: false })]
+  const leases = [
+    await audio.acquireContext({ isCameraOpen: false }),
+    await audio.acquireContext({ isCameraOpen: false })
+  ]
   assert.equal(leases[0].context, leases[1].context)
   for (const [index, expectedState] of ['running', 'suspended'].entries()) {
     leases[index].release()

@@ -34,7 +34,8 @@ function createFakeAudio (clock) {
 
 function createFakeHandle (clock) {
   let motion = { positionUs: 0, sinceUs: 0, rate: 0 }
-  const readPositionUs = () => motion.positionUs + (clock.getMonotonicUs() - motion.sinceUs) * motion.rate * PLAYER_SPEED
+  const readPositionUs = () =>
+    motion.positionUs + (clock.getMonotonicUs() - motion.sinceUs) * motion.rate * PLAYER_SPEED
   const setMotion = (positionUs, rate) => { motion = { positionUs, rate, sinceUs: clock.getMonotonicUs() } }
 
   return {
@@ -75,7 +76,8 @@ export async function createPlaybackRig (take) {
     ...rig,
     playback,
     decoder,
-    applyEdit: (command) => rig.editor.applyEdit(take.id, { frame: playback.getState().frame, ...command }).then(loadEdit),
+    applyEdit: (command) =>
+      rig.editor.applyEdit(take.id, { frame: playback.getState().frame, ...command }).then(loadEdit),
 
     /** Frames between the visible picture and the plan's picture at the playhead; Infinity for the wrong file. */
     getPictureError () {
@@ -83,7 +85,8 @@ export async function createPlaybackRig (take) {
       const item = findAtOutputFrame(selectRenderPlan(rig.getTake()).video.items, frame)
       const { id, path } = players.find(({ isVisible }) => isVisible)
       const shownFrame = Math.floor(handles.get(id).readPositionUs() / 1e6 * take.fps)
-      return path === item.path ? Math.abs(shownFrame - item.sourceStartFrame - frame + item.outputStartFrame) : Infinity
+      if (path !== item.path) return Infinity
+      return Math.abs(shownFrame - item.sourceStartFrame - frame + item.outputStartFrame)
     }
   }
 }

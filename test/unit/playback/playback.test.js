@@ -9,7 +9,8 @@ import { createPlaybackRig } from './playback-rig.js'
 const TAKE = buildReadyTake({
   frameCount: 500,
   clips: [1, 2, 3, 4].map((slot) => ({ slot, offsetMs: -170 * slot, durationMs: 30_000 })),
-  switches: [[50, 2], [100, 3], [110, 2], [130, 4], [150, 1], [170, 3], [400, 1]].map(([atFrame, slot]) => ({ atFrame, slot })),
+  switches: [[50, 2], [100, 3], [110, 2], [130, 4], [150, 1], [170, 3], [400, 1]]
+    .map(([atFrame, slot]) => ({ atFrame, slot })),
   edits: [{ type: 'delete', startFrame: 250, endFrame: 300 }]
 })
 

@@ -12,7 +12,8 @@ const STAGED_LOCATION = '/cache/outgoing/Take 3.mp4'
 
 const mediaStore = { openUri: async (path) => ({ uri: `file:///Application%20Support/${path}`, release () {} }) }
 const rejectWith = (fields) => async () => { throw Object.assign(new Error('scripted'), fields) }
-const saveVideo = (saveAsset) => createPhotoLibrary({ CameraRoll: { saveAsset }, mediaStore }).saveMedia({ ...FILE, type: 'video' })
+const saveVideo = (saveAsset) =>
+  createPhotoLibrary({ CameraRoll: { saveAsset }, mediaStore }).saveMedia({ ...FILE, type: 'video' })
 
 function createDialogRig ({ platform, share, ...pickerMethods }) {
   const files = new Map([[SOURCE_LOCATION, 'AQI=']])
@@ -32,7 +33,10 @@ function createDialogRig ({ platform, share, ...pickerMethods }) {
 test('the false failure after an add-only save counts as saved, once', async () => {
   const saveAsset = mock.fn(rejectWith({ code: 'E_UNABLE_TO_SAVE', domain: 'RCTErrorDomain' }))
   await saveVideo(saveAsset)
-  assert.deepEqual(saveAsset.mock.calls.map((call) => call.arguments), [[encodeURI(`file://${SOURCE_LOCATION}`), { type: 'video' }]])
+  assert.deepEqual(
+    saveAsset.mock.calls.map((call) => call.arguments),
+    [[encodeURI(`file://${SOURCE_LOCATION}`), { type: 'video' }]]
+  )
 })
 
 test('real failures of the photo library get their codes', async () => {
@@ -48,7 +52,10 @@ for (const [platform, isCopyKept] of [['ios', false], ['android', true]]) {
     const open = mock.fn(async () => assert.equal(files.get(STAGED_LOCATION), 'AQI='))
     const { shareSheet, files } = createDialogRig({ platform, share: { open } })
     await shareSheet.shareFile(FILE)
-    assert.deepEqual(open.mock.calls[0].arguments, [{ url: encodeURI(`file://${STAGED_LOCATION}`), type: 'video/mp4', failOnCancel: false }])
+    assert.deepEqual(
+      open.mock.calls[0].arguments,
+      [{ url: encodeURI(`file://${STAGED_LOCATION}`), type: 'video/mp4', failOnCancel: false }]
+    )
     assert.equal(files.has(STAGED_LOCATION), isCopyKept)
     await assert.rejects(shareSheet.shareFile({ ...FILE, fileName: '../a.mp4' }), { code: 'share/failed' })
   })
@@ -67,5 +74,8 @@ test('a picked file gives its name and size before its bytes are read', async ()
   const { name, sizeBytes, readBytes } = await documentPicker.pickFile()
   assert.deepEqual([name, sizeBytes, fileSystem.readFile.mock.callCount()], ['look.cube', 2, 0])
   assert.deepEqual(await readBytes(), Uint8Array.of(1, 2))
-  assert.equal(await createDialogRig({ pick: rejectWith({ code: 'OPERATION_CANCELED' }) }).documentPicker.pickFile(), null)
+  assert.equal(
+    await createDialogRig({ pick: rejectWith({ code: 'OPERATION_CANCELED' }) }).documentPicker.pickFile(),
+    null
+  )
 })

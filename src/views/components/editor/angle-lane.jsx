@@ -24,7 +24,8 @@ export function AngleLane ({ playback, timeline, markers, anchorFrame, zoom, onP
   const isZoomed = zoom > 1
   const gesture = useLaneGesture({ playback, width, frameWidth, isZoomed, onPinch })
   const tileIndex = usePlaybackValue(playback, ({ frame }) => Math.floor(frame * zoom / timeline.frameCount))
-  const tileIndexes = [tileIndex - 1, tileIndex, tileIndex + 1].filter((index) => width > 0 && index >= 0 && index < zoom)
+  const tileIndexes = [tileIndex - 1, tileIndex, tileIndex + 1]
+    .filter((index) => width > 0 && index >= 0 && index < zoom)
 
   const sharedFrame = useSharedFrame(playback)
   const contentStyle = useAnimatedStyle(() => ({
@@ -36,10 +37,22 @@ export function AngleLane ({ playback, timeline, markers, anchorFrame, zoom, onP
 
   return (
     <GestureDetector gesture={gesture}>
-      <View role='group' aria-label='Angles' style={styles.lane} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View
+        role='group'
+        aria-label='Angles'
+        style={styles.lane}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
         <Animated.View style={[styles.content, contentStyle]}>
           {tileIndexes.map((index) => (
-            <LaneTile key={index} timeline={timeline} markers={markers} index={index} width={width} frameWidth={frameWidth} />
+            <LaneTile
+              key={index}
+              timeline={timeline}
+              markers={markers}
+              index={index}
+              width={width}
+              frameWidth={frameWidth}
+            />
           ))}
           {anchorFrame !== null && (
             <Selection sharedFrame={sharedFrame} anchorFrame={anchorFrame} frameWidth={frameWidth} laneWidth={width} />
@@ -61,8 +74,9 @@ function useLaneGesture ({ playback, width, frameWidth, isZoomed, onPinch }) {
       runOnJS: true,
       maxPointers: 1,
       onActivate: () => { dragStartFrameRef.current = playback.getState().frame },
-      onUpdate: ({ x, translationX }) =>
-        playback.seekToFrame(isZoomed ? Math.round(dragStartFrameRef.current - translationX / frameWidth) : getFrameAt(x))
+      onUpdate: ({ x, translationX }) => playback.seekToFrame(
+        isZoomed ? Math.round(dragStartFrameRef.current - translationX / frameWidth) : getFrameAt(x)
+      )
     }),
     useTapGesture({ runOnJS: true, onActivate: ({ x }) => playback.seekToFrame(getFrameAt(x)) })
   )

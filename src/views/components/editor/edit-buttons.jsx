@@ -36,7 +36,9 @@ export function EditButtons ({ playback, timeline, isSelecting, onToggleSelectio
         <Button label='Delete' isCompact onPress={() => onEdit('delete')} />
         <Button label='Trim' isCompact disabled={isSelecting} onPress={openTrimDialog} />
       </ButtonRow>
-      {isTrimDialogOpen && <TrimDialog frame={playback.getState().frame} timeline={timeline} onClose={closeTrimDialog} />}
+      {isTrimDialogOpen && (
+        <TrimDialog frame={playback.getState().frame} timeline={timeline} onClose={closeTrimDialog} />
+      )}
     </>
   )
 }
@@ -49,7 +51,12 @@ function TrimDialog ({ frame, timeline: { fps, frameCount }, onClose }) {
       onCancel={() => onClose()}
     >
       <Button label='Trim start' icon={ArrowRightToLine} disabled={frame === 0} onPress={() => onClose('trimStart')} />
-      <Button label='Trim end' icon={ArrowLeftToLine} disabled={frame === frameCount - 1} onPress={() => onClose('trimEnd')} />
+      <Button
+        label='Trim end'
+        icon={ArrowLeftToLine}
+        disabled={frame === frameCount - 1}
+        onPress={() => onClose('trimEnd')}
+      />
     </Dialog>
   )
 }

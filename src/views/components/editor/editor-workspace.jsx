@@ -17,7 +17,7 @@ import { TransportBar } from './transport-bar.jsx'
 const FULL_LAYOUT_HEIGHT = 720
 const RANGE_HINT = 'Move the playhead to the other end of the range, then tap a camera or Delete.'
 
-/** The Editor for a take that has video. One tree serves both orientations, so a rotation keeps the players and zoom. */
+/** One tree serves both orientations, so a rotation keeps the players and zoom. */
 export function EditorWorkspace ({ take, playback }) {
   const { editor } = useControllers()
   const { haptics } = useServices()
@@ -29,7 +29,8 @@ export function EditorWorkspace ({ take, playback }) {
   // A selection belongs to one timeline, so any edit, undo or redo ends it.
   const [selection, setSelection] = useState(null)
   const anchorFrame = selection?.timeline === timeline ? selection.anchorFrame : null
-  const toggleSelection = () => setSelection(anchorFrame === null ? { timeline, anchorFrame: playback.getState().frame } : null)
+  const toggleSelection = () =>
+    setSelection(anchorFrame === null ? { timeline, anchorFrame: playback.getState().frame } : null)
 
   function applyEdit (type, slot) {
     haptics.triggerFeedback('selection')
@@ -42,7 +43,12 @@ export function EditorWorkspace ({ take, playback }) {
   return (
     <View style={layout.workspace}>
       <View style={layout.viewer}>
-        <Picture playback={playback} clips={take.clips} hint={anchorFrame !== null && RANGE_HINT} style={layout.picture} />
+        <Picture
+          playback={playback}
+          clips={take.clips}
+          hint={anchorFrame !== null && RANGE_HINT}
+          style={layout.picture}
+        />
         <View style={layout.timeline}>
           {!isLandscape && transportBar}
           <TimelinePanel take={take} playback={playback} timeline={timeline} anchorFrame={anchorFrame} />
@@ -50,7 +56,12 @@ export function EditorWorkspace ({ take, playback }) {
       </View>
       <ScrollView style={layout.controls} contentContainerStyle={styles.controlsContent}>
         {isLandscape && transportBar}
-        <AngleButtons cameras={cameras} playback={playback} timeline={timeline} onSelect={(slot) => applyEdit('reswitch', slot)} />
+        <AngleButtons
+          cameras={cameras}
+          playback={playback}
+          timeline={timeline}
+          onSelect={(slot) => applyEdit('reswitch', slot)}
+        />
         <EditButtons
           playback={playback}
           timeline={timeline}

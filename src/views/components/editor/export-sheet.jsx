@@ -24,7 +24,11 @@ export function ExportSheet ({ take }) {
   if (takeId !== take.id) return null
 
   const { durationUs, video } = selectRenderPlan(take)
-  const facts = [`${video.width}×${video.height}`, formatDuration(durationUs / 1000), file && formatBytes(file.sizeBytes)]
+  const facts = [
+    `${video.width}×${video.height}`,
+    formatDuration(durationUs / 1000),
+    file && formatBytes(file.sizeBytes)
+  ]
 
   return (
     <Sheet title={`Export Take ${take.number}`} onClose={isBusy ? undefined : exporter.closeExport}>
@@ -38,7 +42,9 @@ export function ExportSheet ({ take }) {
           <Button label='Cancel' onPress={() => exporter.cancelExport()} />
         </>
       )}
-      {status === 'failed' && <Button label='Export again' variant='primary' onPress={() => exporter.startExport(take.id)} />}
+      {status === 'failed' && (
+        <Button label='Export again' variant='primary' onPress={() => exporter.startExport(take.id)} />
+      )}
       {file && <Destinations {...exportState} isBusy={isBusy} />}
     </Sheet>
   )
@@ -51,8 +57,12 @@ function Destinations ({ isInPhotoLibrary, isInFiles, isBusy }) {
 
   return (
     <>
-      <AppText variant='heading' aria-live='polite'>{destinationText ? `Saved to ${destinationText}` : unsavedText}</AppText>
-      {!isInPhotoLibrary && <Button label='Save to photo library' disabled={isBusy} onPress={() => exporter.saveToPhotoLibrary()} />}
+      <AppText variant='heading' aria-live='polite'>
+        {destinationText ? `Saved to ${destinationText}` : unsavedText}
+      </AppText>
+      {!isInPhotoLibrary && (
+        <Button label='Save to photo library' disabled={isBusy} onPress={() => exporter.saveToPhotoLibrary()} />
+      )}
       <ButtonRow>
         <Button label='Save to Files' icon={FolderDown} disabled={isBusy} onPress={() => exporter.saveToFiles()} />
         <Button label='Share' icon={Share} variant='primary' disabled={isBusy} onPress={() => exporter.shareExport()} />

@@ -27,12 +27,13 @@ function formatBlockPath (blocks, height) {
 const formatMarkerPath = ({ left }) =>
   `M${left.toFixed(1)} 12l${-MARKER_RADIUS} ${-2 * MARKER_RADIUS}h${2 * MARKER_RADIUS}z`
 
-/** One lane width of segments and markers. A strip under a segment shows which camera stands in for its missing picture. */
+/** One lane width of segments and markers. A strip under a segment has the colour of its fallback camera. */
 export const LaneTile = memo(function LaneTile ({ timeline, markers, index, width, frameWidth }) {
   const colors = useColors()
   const tile = { startFrame: index * width / frameWidth, endFrame: (index + 1) * width / frameWidth, frameWidth }
   const blocks = layOutBlocks(timeline.segments, tile)
-  const fallbackBlocks = layOutBlocks(timeline.spans, tile).filter(({ range }) => range.picture.clip.slot !== range.slot)
+  const fallbackBlocks = layOutBlocks(timeline.spans, tile)
+    .filter(({ range }) => range.picture.clip.slot !== range.slot)
   const markerItems = layOutMarkers(markers, tile)
   const listSlotPaths = (slotBlocks, getSlot, height) => colors.slotColors.map((fill, slotIndex) => ({
     fill,
@@ -53,7 +54,9 @@ export const LaneTile = memo(function LaneTile ({ timeline, markers, index, widt
           {paths.map((path, pathIndex) => path.d !== '' && <Path key={pathIndex} {...path} />)}
         </Svg>
       </View>
-      {blocks.map((block) => block.width >= MIN_NUMBER_WIDTH && <SegmentNumber key={block.left} fps={timeline.fps} {...block} />)}
+      {blocks.map((block) => block.width >= MIN_NUMBER_WIDTH && (
+        <SegmentNumber key={block.left} fps={timeline.fps} {...block} />
+      ))}
       {markerItems.map((item) => item.width >= MIN_LABEL_WIDTH && <MarkerLabel key={item.marker.id} {...item} />)}
     </View>
   )
@@ -61,9 +64,10 @@ export const LaneTile = memo(function LaneTile ({ timeline, markers, index, widt
 
 function SegmentNumber ({ range: { slot, outputStartFrame, outputEndFrame }, left, width, fps }) {
   const [startText, endText] = [outputStartFrame, outputEndFrame].map((frame) => formatFrameDuration(frame, fps))
+  const label = `Camera ${slot}, ${startText} to ${endText}`
 
   return (
-    <View accessible role='img' aria-label={`Camera ${slot}, ${startText} to ${endText}`} style={[styles.block, { left, width }]}>
+    <View accessible role='img' aria-label={label} style={[styles.block, { left, width }]}>
       <AppText variant='button' color='onSlot' maxFontSizeMultiplier={1.2}>{slot}</AppText>
     </View>
   )
@@ -71,7 +75,11 @@ function SegmentNumber ({ range: { slot, outputStartFrame, outputEndFrame }, lef
 
 function MarkerLabel ({ marker, left, width }) {
   const bounds = { left, width: Math.min(width, MAX_LABEL_WIDTH) }
-  return <AppText variant='caption' numberOfLines={1} maxFontSizeMultiplier={1} style={[styles.label, bounds]}>{marker.label}</AppText>
+  return (
+    <AppText variant='caption' numberOfLines={1} maxFontSizeMultiplier={1} style={[styles.label, bounds]}>
+      {marker.label}
+    </AppText>
+  )
 }
 
 const styles = StyleSheet.create({

@@ -32,7 +32,7 @@ export function MarkerSheet ({ take, markers, playback, onClose }) {
   return (
     <Sheet title='Markers' onClose={onClose}>
       {markers.length === 0 && (
-        <StatusMessage icon={Bookmark} message='No markers in this take. Tap Mark or say “mark” while recording to add one.' />
+        <StatusMessage icon={Bookmark} message='No markers in this take. Tap Mark while recording to add one.' />
       )}
       {markers.map((marker, index) => (
         <View key={marker.id} style={styles.row}>
@@ -43,7 +43,12 @@ export function MarkerSheet ({ take, markers, playback, onClose }) {
               onPress={() => seekToMarker(marker)}
             />
           </View>
-          <Button label={`Label marker ${index + 1}`} icon={Pencil} isIconOnly onPress={() => setEditedMarker(marker)} />
+          <Button
+            label={`Label marker ${index + 1}`}
+            icon={Pencil}
+            isIconOnly
+            onPress={() => setEditedMarker(marker)}
+          />
         </View>
       ))}
       {editedMarker && (

@@ -34,7 +34,12 @@ export function SoundSection ({ take, cameras }) {
     <Section title={soundMode === 'single' ? `Sound · camera ${soundSlot}` : 'Sound'}>
       <View style={styles.row}>
         <View style={styles.modes}>
-          <OptionGroup label='Sound' options={MODE_OPTIONS} value={soundMode} onChange={(mode) => editor.setSoundMode(takeId, mode)} />
+          <OptionGroup
+            label='Sound'
+            options={MODE_OPTIONS}
+            value={soundMode}
+            onChange={(mode) => editor.setSoundMode(takeId, mode)}
+          />
         </View>
         <Button
           label={sheetTitle}

@@ -21,11 +21,19 @@ export function TimelinePanel ({ take, playback, timeline, anchorFrame }) {
   const markers = useMemo(() => locateMarkers(timeline, take.markers), [timeline, take.markers])
   const maxZoom = Math.max(1, timeline.frameCount / (MIN_VISIBLE_SECONDS * timeline.fps))
   const zoom = Math.min(requestedZoom, maxZoom)
-  const scaleZoom = (factor) => setRequestedZoom((previous) => clampValue(Math.min(previous, maxZoom) * factor, 1, maxZoom))
+  const scaleZoom = (factor) =>
+    setRequestedZoom((previous) => clampValue(Math.min(previous, maxZoom) * factor, 1, maxZoom))
 
   return (
     <View>
-      <AngleLane playback={playback} timeline={timeline} markers={markers} anchorFrame={anchorFrame} zoom={zoom} onPinch={scaleZoom} />
+      <AngleLane
+        playback={playback}
+        timeline={timeline}
+        markers={markers}
+        anchorFrame={anchorFrame}
+        zoom={zoom}
+        onPinch={scaleZoom}
+      />
       <View style={styles.toolbar}>
         <Scrubber playback={playback} timeline={timeline} />
         <ToolButton label='Zoom out' icon={ZoomOut} disabled={zoom === 1} onPress={() => scaleZoom(1 / ZOOM_STEP)} />

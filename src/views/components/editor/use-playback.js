@@ -2,18 +2,22 @@
 
 import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react'
 import { useSharedValue } from 'react-native-reanimated'
+import { useSelector } from 'react-redux'
 
 import { selectRenderPlan, selectTimeline } from '#core/editor/editor-selectors.js'
+import { selectIsRecording } from '#core/recordings/recordings-slice.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 export function usePlayback (take) {
   const { editor } = useControllers()
   const [playback] = useState(() => editor.createPlayback(take.id))
+  const isRecording = useSelector(selectIsRecording)
   const timeline = selectTimeline(take)
   const plan = selectRenderPlan(take)
 
   useLayoutEffect(() => playback.loadEdit({ timeline, plan }), [playback, timeline, plan])
-  useEffect(() => playback.pause, [playback])
+  // It also pauses when this phone starts recording, so that its sound stays out of the new take.
+  useEffect(() => playback.pause, [playback, isRecording])
   return playback
 }
 
