@@ -41,7 +41,7 @@ before(async () => {
   await simulator.setUpShoot()
 })
 
-after(() => simulator.close())
+after(() => simulator?.close())
 
 test('check 6: "Keep camera 3 nearby" shows while it is out of range, then the transfer resumes to 100 %', async () => {
   await startTake()

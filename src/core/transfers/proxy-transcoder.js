@@ -57,14 +57,14 @@ export function createProxyTranscoder ({ store, services, library }) {
     }
   }
 
-  async function runJob ({ recording: { id, path, durationMs, take } }, signal) {
+  async function runJob ({ recording: { id, path, colour, durationMs, take } }, signal) {
     await assertFreeBytes(mediaStore, estimateProxyBytes(durationMs) + MIN_RECORDING_BYTES)
     const proxy = buildProxy(crypto)
     const proxyPath = getProxyPath(proxy.id)
     const { onProgress, stopTracking } = trackEstimate(id, proxyPath)
     try {
       await library.updateRecording(id, { proxy })
-      await transcoder.createProxy({ sourcePath: path, proxyPath, fps: take.fps, signal, onProgress })
+      await transcoder.createProxy({ sourcePath: path, proxyPath, fps: take.fps, colour, signal, onProgress })
       const completeProxy = await library.finalizeProxy(proxy)
       if (!library.getRecording(id)?.isProxyNeeded) {
         throw new AppError('transcoder/cancelled', `recording ${id} needs no proxy`)
