@@ -5,6 +5,7 @@ import { createAudioLevelsController } from './audio-levels/audio-levels-control
 import { createAutoSwitchController } from './auto-switch/auto-switch-controller.js'
 import { createCameraController } from './camera/camera-controller.js'
 import { createClockSync } from './clock/clock-sync.js'
+import { createDesktopAccessController } from './desktop-access/desktop-access-controller.js'
 import { createDeviceStatusController } from './device-status/device-status-controller.js'
 import { createDevicesController } from './devices/devices-controller.js'
 import { createEditorController } from './editor/editor-controller.js'
@@ -48,7 +49,8 @@ const CONTROLLER_FACTORIES = {
   audioLevels: createAudioLevelsController,
   autoSwitch: createAutoSwitchController,
   editor: createEditorController,
-  exporter: createExportController
+  exporter: createExportController,
+  desktopAccess: createDesktopAccessController
 }
 
 export function createRuntime ({ services }) {

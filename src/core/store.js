@@ -4,6 +4,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit'
 
 import { autoSwitchSlice } from './auto-switch/auto-switch-slice.js'
 import { cameraSlice } from './camera/camera-slice.js'
+import { desktopAccessSlice } from './desktop-access/desktop-access-slice.js'
 import { deviceStatusSlice } from './device-status/device-status-slice.js'
 import { devicesSlice } from './devices/devices-slice.js'
 import { entitlementSlice } from './entitlement/entitlement-slice.js'
@@ -21,6 +22,7 @@ import { transfersSlice } from './transfers/transfers-slice.js'
 const reducer = combineSlices(
   autoSwitchSlice,
   cameraSlice,
+  desktopAccessSlice,
   deviceStatusSlice,
   devicesSlice,
   entitlementSlice,

@@ -5,9 +5,9 @@ import Timecode from 'smpte-timecode'
 import { getFrameRate } from './frame-rate.js'
 
 /** Returns the label of a zero-based `frame`, for example `00:01:00;02`. */
-export function formatTimecode ({ frame, fps }) {
+export function formatTimecode ({ frame, fps, isDropFrame = getFrameRate(fps).isDropFrame }) {
   if (!Number.isSafeInteger(frame) || frame < 0) throw new RangeError(`frame ${frame} is not a non-negative integer`)
-  const { numerator, denominator, isDropFrame } = getFrameRate(fps)
+  const { numerator, denominator } = getFrameRate(fps)
   return new Timecode(frame, [numerator, denominator], isDropFrame).toString()
 }
 

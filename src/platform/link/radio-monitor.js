@@ -27,6 +27,7 @@ export function createRadioMonitor ({ getBleManager, wifiModule, permissions, cl
   let bluetoothState = 'unknown'
   let grants = null
   let hasRequestedPermissions = false
+  let isPolling = false
   let firstBluetoothState = null
 
   function publishRadioState () {
@@ -52,6 +53,15 @@ export function createRadioMonitor ({ getBleManager, wifiModule, permissions, cl
     }
   }
 
+  /** Follows Wi-Fi alone, which shows no prompt. */
+  function startPolling () {
+    if (isPolling) return
+    isPolling = true
+    system.onForegroundChange(refreshState)
+    scheduleInterval(clock, refreshState, POLL_INTERVAL_MS)
+    refreshState()
+  }
+
   function startMonitoring () {
     firstBluetoothState ??= new Promise((resolve) => {
       getBleManager().onStateChange((state) => {
@@ -59,14 +69,13 @@ export function createRadioMonitor ({ getBleManager, wifiModule, permissions, cl
         if (bluetoothState !== 'unknown') resolve()
         publishRadioState()
       }, true)
-      system.onForegroundChange(refreshState)
-      scheduleInterval(clock, refreshState, POLL_INTERVAL_MS)
-      refreshState()
+      startPolling()
     })
   }
 
   return {
     startMonitoring,
+    startPolling,
     refreshState,
     getRadioState: radioState.getValue,
     onRadioStateChange: radioState.onChange,

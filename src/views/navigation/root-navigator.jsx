@@ -6,6 +6,7 @@ import { selectRole } from '#core/membership/membership-slice.js'
 import { ROLE_OPTIONS } from '#views/components/shoot/role-options.js'
 import { CameraPage } from '#views/pages/camera-page.jsx'
 import { DeckPage } from '#views/pages/deck-page.jsx'
+import { DesktopPage } from '#views/pages/desktop-page.jsx'
 import { DevicesPage } from '#views/pages/devices-page.jsx'
 import { EditorPage } from '#views/pages/editor-page.jsx'
 import { HostPairingPage } from '#views/pages/host-pairing-page.jsx'
@@ -44,6 +45,7 @@ export function RootNavigator ({ navigationRef }) {
         <Stack.Screen name='Editor' component={EditorPage} options={{ gestureEnabled: false }} />
         <Stack.Screen name='Devices' component={DevicesPage} />
         <Stack.Screen name='Recordings' component={RecordingsPage} />
+        <Stack.Screen name='Desktop' component={DesktopPage} />
       </Stack.Navigator>
     </NavigationContainer>
   )

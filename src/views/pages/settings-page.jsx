@@ -18,6 +18,11 @@ export function SettingsPage ({ navigation }) {
           description='The full-quality files on this device.'
           onPress={() => navigation.navigate('Recordings')}
         />
+        <ListRow
+          title='Desktop'
+          description='Pair a computer, and import full-quality files to it.'
+          onPress={() => navigation.navigate('Desktop')}
+        />
       </Section>
       <AppText variant='caption' color='textSecondary'>
         No sign-up and no tracking. Your recordings stay on your devices.

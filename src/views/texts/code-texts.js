@@ -6,6 +6,7 @@
 
 import { APP_TEXTS } from './app-texts.js'
 import { CAMERA_TEXTS } from './camera-texts.js'
+import { DESKTOP_TEXTS } from './desktop-texts.js'
 import { EDITOR_TEXTS } from './editor-texts.js'
 import { LINK_TEXTS } from './link-texts.js'
 import { PAIRING_TEXTS } from './pairing-texts.js'
@@ -16,6 +17,7 @@ import { TRANSFER_TEXTS } from './transfer-texts.js'
 const CODE_TEXTS = {
   ...APP_TEXTS,
   ...CAMERA_TEXTS,
+  ...DESKTOP_TEXTS,
   ...EDITOR_TEXTS,
   ...LINK_TEXTS,
   ...PAIRING_TEXTS,

@@ -1,14 +1,16 @@
 // Pairing failures, worded for the screen that shows them. `name` is the other device, `isHost` is true on the host's
-// screen, and `isRemote` is true when the other device ended the attempt.
+// screen, and `isRemote` is true when the other device ended the attempt. `isDesktopPairing` is true between a phone
+// and the desktop companion.
 
 import { quoteName } from './device-labels.js'
 
 const formatSubject = (name) => name ? quoteName(name) : 'The other device'
 const formatObject = (name) => name ? quoteName(name) : 'the other device'
 
-const formatRetryStep = ({ name, isHost }) => isHost
-  ? `To try again, pick this host on ${formatObject(name)}.`
-  : `To try again, pick ${formatObject(name)} below.`
+function formatRetryStep ({ name, isHost, isDesktopPairing }) {
+  if (isDesktopPairing) return 'To try again, click Pair on the computer.'
+  return `To try again, pick ${isHost ? `this host on ${formatObject(name)}` : `${formatObject(name)} below`}.`
+}
 
 const defineRetryText = (title, formatCause) => (params) =>
   ({ title, message: `${formatCause(params)} Nothing was saved. ${formatRetryStep(params)}` })
@@ -24,8 +26,9 @@ const defineRefusalText = (title, step) => ({ name, isHost }) => ({
 export const PAIRING_TEXTS = {
   'pairing/rejected': defineRetryText('Pairing was rejected', ({ name, isRemote }) =>
     `Reject was tapped on ${isRemote ? formatObject(name) : 'this device'}.`),
-  'pairing/codes-differ': defineRetryText('The codes did not match', () =>
-    'A different device may have answered. Hold the two side by side, and check the host code.'),
+  'pairing/codes-differ': defineRetryText('The codes did not match', ({ isDesktopPairing }) =>
+    'A different device may have answered. Hold the two side by side, and check the ' +
+    (isDesktopPairing ? 'device’s ID.' : 'host code.')),
   'pairing/timeout': defineRetryText('Time ran out', () => 'Both devices must confirm within 60 seconds.'),
   'pairing/link-dropped': defineRetryText('The connection dropped', () =>
     'Keep both devices close together, with Tallycut open.'),

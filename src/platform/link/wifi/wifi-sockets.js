@@ -11,7 +11,7 @@ import { createSocketConnection } from './socket-connection.js'
 const MAX_ACCEPTED_SOCKET_COUNT = 32
 const RETRY_DELAY_MS = 2000
 
-export function createWifiSockets ({ socketsModule, clock, crypto, system, logger }) {
+export function createWifiSockets ({ socketsModule, radioMonitor, clock, crypto, system, logger }) {
   const wrapSocket = (socketId, transport) =>
     createSocketConnection({ socketsModule, socketId, transport, clock, crypto, logger })
   let listener = null
@@ -50,6 +50,7 @@ export function createWifiSockets ({ socketsModule, clock, crypto, system, logge
   return {
     listen (options) {
       listener = options
+      radioMonitor.startPolling()
       supervisor.restartResource()
 
       return {

@@ -19,13 +19,15 @@ import { CountdownBar } from './countdown-bar.jsx'
 // Below this, a tall code box would push the time left under the buttons.
 const MIN_TALL_WINDOW_HEIGHT = 720
 
-const formatRequest = ({ name, role }) => isHostRole(role)
-  ? `You are joining the ${ROLE_LABELS[role]} ${quoteName(name)}.`
-  : `${quoteName(name)} wants to join as a ${ROLE_LABELS[role]}.`
+function formatRequest ({ name, role }) {
+  if (role === 'desktop') return `${quoteName(name)} wants to import this device’s recordings.`
+  return isHostRole(role)
+    ? `You are joining the ${ROLE_LABELS[role]} ${quoteName(name)}.`
+    : `${quoteName(name)} wants to join as a ${ROLE_LABELS[role]}.`
+}
 
-function ConfirmationActions ({ peerName, hasConfirmed }) {
+function ConfirmationActions ({ pairing, peerName, hasConfirmed }) {
   const isLandscape = useIsLandscape()
-  const { pairing } = useControllers()
   const colors = useColors()
 
   return (
@@ -49,14 +51,17 @@ function ConfirmationActions ({ peerName, hasConfirmed }) {
   )
 }
 
-/** The same screen on the host and the joiner. */
-export function ConfirmationScreen ({ title, pairingState: { phase, attempt, queuedCount } }) {
+/** The same screen on the host and the joiner. `controller` takes the answer in place of the pairing controller. */
+export function ConfirmationScreen ({ title, pairingState: { phase, attempt, queuedCount }, controller }) {
+  const { pairing } = useControllers()
   const isLandscape = useIsLandscape()
   const { height } = useWindowDimensions()
   const { peer, code, expiresAtUs } = attempt
+  const footer =
+    <ConfirmationActions pairing={controller ?? pairing} peerName={peer.name} hasConfirmed={phase === 'confirmed'} />
 
   return (
-    <Screen title={title} footer={<ConfirmationActions peerName={peer.name} hasConfirmed={phase === 'confirmed'} />}>
+    <Screen title={title} footer={footer}>
       <View style={isLandscape ? styles.columns : styles.rows}>
         <View style={[styles.group, isLandscape && styles.column]}>
           <AppText role='heading' variant='title'>Same code on both screens?</AppText>
