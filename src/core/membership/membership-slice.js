@@ -76,6 +76,7 @@ export const membershipSlice = createSlice({
 
 export const selectRole = (state) => state.membership.role
 export const selectIsHost = (state) => isHostRole(selectRole(state))
+export const selectNeedsCamera = (state) => ['camera', 'lead'].includes(selectRole(state))
 export const selectLocalSlot = (state) => state.membership.localSlot
 export const selectHost = (state) => state.membership.host
 export const selectMembers = (state) => state.membership.members

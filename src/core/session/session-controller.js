@@ -1,5 +1,5 @@
 // The only path for Roll, Cut, Mark and the switcher, from a button, the voice or the watch, on any role.
-// No action throws or rejects: a refusal becomes a notice.
+// Only `applyCommand` rejects: any other refusal becomes a notice.
 
 import { AppError } from '#core/common/app-error.js'
 import { createDisposer } from '#core/common/disposer.js'
@@ -9,7 +9,7 @@ import { createPersistedState } from '#core/storage/persisted-state.js'
 
 import { startSessionEffects } from './session-effects.js'
 import { createSessionLifecycle } from './session-lifecycle.js'
-import { selectIsRolling, selectSessionPreferences, selectSharedState } from './session-selectors.js'
+import { selectCurrentTake, selectIsRolling, selectSessionPreferences, selectSharedState } from './session-selectors.js'
 import { sessionSlice } from './session-slice.js'
 import { computeElapsedUs, computeTimecodeFrame } from './session-timecode.js'
 
@@ -65,12 +65,15 @@ export function createSessionController (controllerDependencies) {
       membership.leaveRole()
     }),
 
-    /** `atLocalUs` is the local time of the press or of the spoken word. */
+    /** `atLocalUs` is the local time of the press or of the spoken word. One from before Cut counts after it too. */
     addMarker: guardAction(({ source = 'button', atLocalUs = clock.getMonotonicUs() } = {}) => {
       assertValid('source', MARKER_SOURCE_SCHEMA, source)
-      if (!selectIsRolling(store.getState())) throw new AppError('session/not-rolling', 'no take is rolling')
+      if (!selectCurrentTake(store.getState())) throw new AppError('session/not-rolling', 'no take is rolling')
       return getActiveSession().addMarker({ source, atLocalUs })
     }),
+
+    /** Applies a valid link command, or passes it to the host with its own deadline. Requires a role. */
+    applyCommand: (command) => getActiveSession().applyCommand(command),
 
     /** Host only. `atLocalUs` is the local time of the touch. Returns true if the angle changed. */
     switchAngle: ({ slot, atLocalUs = clock.getMonotonicUs() }) =>

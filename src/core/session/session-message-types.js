@@ -11,6 +11,8 @@ import {
 import { HOST_ROLES, MEMBER_ROLES } from '#core/membership/roles.js'
 
 export const MAX_REPORTED_JOURNALS = 4
+export const COMMAND_DEADLINE_MS = 2000
+export const COMMAND_TIMEOUT_MS = COMMAND_DEADLINE_MS + 500
 
 export const SESSION_SCHEMA = defineObject({
   id: UUID_SCHEMA,
@@ -99,3 +101,5 @@ export const SESSION_MESSAGE_TYPES = {
     source: MARKER_SOURCE_SCHEMA
   })
 }
+
+export const SESSION_COMMAND_TYPES = Object.keys(SESSION_MESSAGE_TYPES).filter((type) => SESSION_MESSAGE_TYPES[type].isCommand)

@@ -8,6 +8,7 @@ import { isHostRole } from '#core/membership/roles.js'
 import { selectActiveRecording } from '#core/recordings/recordings-slice.js'
 import { followTakeRecording } from '#core/session/local-recording.js'
 import { maintainCheckpoint } from '#core/session/session-checkpoint.js'
+import { SESSION_COMMAND_TYPES } from '#core/session/session-message-types.js'
 import { selectIsRolling } from '#core/session/session-selectors.js'
 import { sessionSlice } from '#core/session/session-slice.js'
 import { createTimecodeOrigin } from '#core/session/session-timecode.js'
@@ -15,7 +16,7 @@ import { watchTakeLimit } from '#core/session/take-limit.js'
 import { createSwitcher } from '#core/switcher/switcher.js'
 
 import { createHostActions } from './host-actions.js'
-import { acceptMemberCommands } from './host-commands.js'
+import { createCommandHandler } from './host-commands.js'
 import { createHostJournal } from './host-journal.js'
 import { createHostState } from './host-state.js'
 import { createHostTime } from './host-time.js'
@@ -35,7 +36,7 @@ function createSession ({ store, services: { clock, crypto }, role }) {
 
 /** `checkpoint` and `journal` are those of an earlier run, or null. */
 export function startHostSession ({ checkpoint, ...dependencies }) {
-  const { store, services: { clock }, role } = dependencies
+  const { store, services: { clock }, hub, role } = dependencies
   const disposer = createDisposer()
   const session = checkpoint?.session ?? createSession(dependencies)
   const time = createHostTime({ ...dependencies, session, anchor: checkpoint?.anchor ?? null })
@@ -50,6 +51,7 @@ export function startHostSession ({ checkpoint, ...dependencies }) {
     onUndoChange: (canUndoSwitch) => store.dispatch(sessionSlice.actions.updateSession({ canUndoSwitch }))
   })
   const actions = createHostActions({ ...context, hostJournal, hostState, switcher })
+  const applyCommand = createCommandHandler({ ...context, hostJournal, actions })
 
   function handleSoloRecordingChange (activeRecording) {
     if (activeRecording?.state === 'stopped') actions.stopTake()
@@ -60,7 +62,7 @@ export function startHostSession ({ checkpoint, ...dependencies }) {
   if (isHostRole(role)) {
     disposer.add(
       maintainTakeRecord(context),
-      acceptMemberCommands({ ...context, hostJournal, actions }),
+      ...SESSION_COMMAND_TYPES.map((type) => hub.onCommand(type, ({ body }) => applyCommand({ type, body }))),
       trackTakeCameras({ ...context, hostJournal })
     )
   } else {
@@ -74,6 +76,7 @@ export function startHostSession ({ checkpoint, ...dependencies }) {
   )
 
   return {
+    applyCommand,
     getTime: () => time,
     prepareToLeave: actions.prepareToLeave,
     startTake: actions.startTake,

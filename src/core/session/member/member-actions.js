@@ -4,11 +4,9 @@
 import { AppError } from '#core/common/app-error.js'
 import { createUuid } from '#core/common/uuid.js'
 import { selectRecordedTake } from '#core/session/local-recording.js'
+import { COMMAND_DEADLINE_MS, COMMAND_TIMEOUT_MS } from '#core/session/session-message-types.js'
 import { selectCommandStatus, selectCurrentTake, selectIsLocallyStopped, selectIsRolling } from '#core/session/session-selectors.js'
 import { sessionSlice } from '#core/session/session-slice.js'
-
-const DEADLINE_MS = 2000
-const TIMEOUT_MS = DEADLINE_MS + 500
 
 const isUnconfirmed = (error) => error.code === 'session/command-expired' || /^link\//.test(error.code)
 
@@ -22,12 +20,13 @@ export function createMemberActions ({ store, services: { crypto }, hub, hostDev
   }
 
   async function sendCommand (action, fields) {
-    const body = { ...fields, deadlineUs: requireTime().getNowUs() + DEADLINE_MS * 1000, sessionId: getSession().id }
+    const deadlineUs = requireTime().getNowUs() + COMMAND_DEADLINE_MS * 1000
+    const body = { deadlineUs, sessionId: getSession().id, ...fields }
     const pendingStatus = { action, status: 'pending' }
     let finalStatus = null
     updateSession({ commandStatus: pendingStatus })
     try {
-      await hub.sendCommand(hostDeviceId, `session/${action}`, body, { timeoutMs: TIMEOUT_MS })
+      await hub.sendCommand(hostDeviceId, `session/${action}`, body, { timeoutMs: COMMAND_TIMEOUT_MS })
     } catch (error) {
       if (!isUnconfirmed(error)) throw error
       finalStatus = { action, status: 'unconfirmed' }
@@ -47,6 +46,7 @@ export function createMemberActions ({ store, services: { crypto }, hub, hostDev
     prepareToLeave: stopLocalRecording,
     switchAngle: () => false,
     undoSwitch: () => false,
+    applyCommand: ({ type, body }) => sendCommand(type.replace('session/', ''), body),
 
     async startTake () {
       if (selectIsLocallyStopped(store.getState())) updateSession({ locallyStoppedTakeId: null })
