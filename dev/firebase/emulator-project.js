@@ -20,7 +20,7 @@ const HOST = '127.0.0.1'
 
 const readConfig = (directory) => JSON.parse(readFileSync(join(directory, 'firebase.json'), 'utf8'))
 
-async function findFreePorts (portCount) {
+export async function findFreePorts (portCount) {
   const servers = Array.from({ length: portCount }, () => createServer().listen(0, HOST))
   await Promise.all(servers.map((server) => once(server, 'listening')))
   const ports = servers.map((server) => server.address().port)
