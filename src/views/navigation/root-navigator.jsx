@@ -12,7 +12,10 @@ import { EditorPage } from '#views/pages/editor-page.jsx'
 import { HostPairingPage } from '#views/pages/host-pairing-page.jsx'
 import { JoinPairingPage } from '#views/pages/join-pairing-page.jsx'
 import { LeadPage } from '#views/pages/lead-page.jsx'
+import { LendSeatPage } from '#views/pages/lend-seat-page.jsx'
+import { ProPage } from '#views/pages/pro-page.jsx'
 import { RecordingsPage } from '#views/pages/recordings-page.jsx'
+import { RedeemSeatPage } from '#views/pages/redeem-seat-page.jsx'
 import { RemotePage } from '#views/pages/remote-page.jsx'
 import { useColors } from '#views/styles/theme.js'
 
@@ -46,6 +49,9 @@ export function RootNavigator ({ navigationRef }) {
         <Stack.Screen name='Devices' component={DevicesPage} />
         <Stack.Screen name='Recordings' component={RecordingsPage} />
         <Stack.Screen name='Desktop' component={DesktopPage} />
+        <Stack.Screen name='Pro' component={ProPage} />
+        <Stack.Screen name='LendSeat' component={LendSeatPage} />
+        <Stack.Screen name='RedeemSeat' component={RedeemSeatPage} />
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -2,11 +2,13 @@ import { AppText } from '#views/components/common/app-text.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
 import { Screen, TAB_SCREEN_EDGES } from '#views/components/common/screen.jsx'
 import { Section } from '#views/components/common/section.jsx'
+import { ProSettingsSection } from '#views/components/entitlement/pro-settings-section.jsx'
 
 export function SettingsPage ({ navigation }) {
   return (
     <Screen edges={TAB_SCREEN_EDGES}>
       <AppText role='heading' variant='title'>Settings</AppText>
+      <ProSettingsSection />
       <Section title='This device'>
         <ListRow
           title='Devices'

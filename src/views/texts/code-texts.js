@@ -8,6 +8,7 @@ import { APP_TEXTS } from './app-texts.js'
 import { CAMERA_TEXTS } from './camera-texts.js'
 import { DESKTOP_TEXTS } from './desktop-texts.js'
 import { EDITOR_TEXTS } from './editor-texts.js'
+import { ENTITLEMENT_TEXTS } from './entitlement-texts.js'
 import { LINK_TEXTS } from './link-texts.js'
 import { PAIRING_TEXTS } from './pairing-texts.js'
 import { ROUTE_TEXTS } from './route-texts.js'
@@ -19,6 +20,7 @@ const CODE_TEXTS = {
   ...CAMERA_TEXTS,
   ...DESKTOP_TEXTS,
   ...EDITOR_TEXTS,
+  ...ENTITLEMENT_TEXTS,
   ...LINK_TEXTS,
   ...PAIRING_TEXTS,
   ...ROUTE_TEXTS,
