@@ -53,7 +53,7 @@ export function createClockEstimator () {
     if (isInitial || isBucketComplete(bounds.lower.atUs)) {
       if (buckets.push(bounds) > MAX_BUCKET_COUNT) {
         buckets.shift()
-        skewPrior = { skew: model.skew }
+        skewPrior = model
       }
       bucketStartUs = isInitial ? -Infinity : bounds.lower.atUs
     } else {
