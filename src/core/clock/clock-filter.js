@@ -7,8 +7,9 @@ const SKEW_VARIANCE_PER_US = 1e-6 ** 2 / 60e6
 const TIMESTAMP_NOISE_US = 10
 // The distance from the lowest delay to the one of this rank shows how well the minimum itself is known.
 const NOISE_RANK = 3
-const SYMMETRIC_ERROR_US = 500
+const MIN_ASYMMETRY_US = 500
 const RESIDUAL_GAIN = 4
+// A larger error tends to persist over many measurements, so it must not average out as noise would.
 const PERSISTENT_ERROR_US = 2000
 
 /** Returns `state` carried forward to `atUs`. */
@@ -39,11 +40,11 @@ function correctState ({ atUs, offsetUs, skew, offsetVariance, covariance, skewV
   }
 }
 
-function estimateVariance ({ excessDelayUs, residualUs, noiseUs }) {
-  // Excess delay that leaves the midpoint where it was predicted is symmetric, as after a change of route.
-  const errorUs = Math.min(excessDelayUs, Math.max(SYMMETRIC_ERROR_US, RESIDUAL_GAIN * Math.abs(residualUs)))
-  // A large error tends to persist over many measurements, so it must not average out as noise would.
-  return (errorUs + noiseUs) ** 2 * Math.max(1, errorUs / (PERSISTENT_ERROR_US + noiseUs)) ** 2
+// Excess delay that leaves a midpoint where it was predicted is symmetric, as after a change of route.
+function estimateAsymmetryUs (predicted, measuredUs) {
+  const uncertaintyUs = 2 * Math.sqrt(predicted.offsetVariance)
+  const unexplainedUs = Math.abs(measuredUs - predicted.offsetUs) - uncertaintyUs
+  return Math.max(MIN_ASYMMETRY_US, uncertaintyUs, RESIDUAL_GAIN * unexplainedUs)
 }
 
 /**
@@ -57,8 +58,8 @@ export function filterMidpoints (midpoints, { skew = 0, skewVariance = INITIAL_S
   let state = null
   for (const { atUs, offsetUs, delayUs } of midpoints) {
     const predicted = state && predictState(state, atUs)
-    const residualUs = predicted ? offsetUs - predicted.offsetUs : Infinity
-    const variance = estimateVariance({ excessDelayUs: delayUs - minDelayUs, residualUs, noiseUs })
+    const errorUs = Math.min(delayUs - minDelayUs, predicted ? estimateAsymmetryUs(predicted, offsetUs) : Infinity)
+    const variance = ((errorUs + noiseUs) * Math.max(1, errorUs / (PERSISTENT_ERROR_US + noiseUs))) ** 2
     state = predicted
       ? correctState(predicted, offsetUs, variance)
       : { atUs, offsetUs, skew, offsetVariance: variance, covariance: 0, skewVariance }
