@@ -1,9 +1,6 @@
 // Both ends of one in-memory Connection. Messages and the close event stay in order, whatever their delays.
 
-import { AppError } from '#core/common/app-error.js'
-import { createEmitter } from '#core/common/emitter.js'
-
-const MAX_MESSAGE_BYTES = 65_535
+import { createConnection } from '#core/transport/connection.js'
 
 /**
  * @param {object} options
@@ -16,59 +13,36 @@ export function createFakeConnectionPair ({ time, clocks, transport, getTransitU
   let isSevered = false
 
   function createEnd (clock, index) {
-    const messageEmitter = createEmitter()
-    const closeEmitter = createEmitter()
-    let bufferedMessages = []
     let isClosed = false
     let lastArrivalUs = 0
 
-    function transmitEvent (bytes, deliverEvent) {
-      const transitUs = getTransitUs(index, bytes)
+    const { connection, deliverMessage, closeConnection } = createConnection({
+      transport,
+      writeMessage: transmitEvent,
+      closeTransport () {
+        transmitEvent(null)
+        isClosed = true
+      }
+    })
+
+    function transmitEvent (bytes) {
+      const transitUs = isClosed ? null : getTransitUs(index, bytes)
       if (transitUs === null) return
       lastArrivalUs = Math.max(lastArrivalUs, time.getTrueUs() + Math.ceil(transitUs))
       // Virtual time rounds a delay up, so half a microsecond less gives exactly `lastArrivalUs`.
-      const delayMs = (lastArrivalUs - time.getTrueUs() - 0.5) / 1000
-      time.scheduleTimeout(() => { if (!isSevered && isReachable()) deliverEvent(ends[1 - index]) }, delayMs)
-    }
-
-    function handleClose (error) {
-      if (isClosed) return
-      isClosed = true
-      closeEmitter.emit(error)
-    }
-
-    function closeConnection (error) {
-      if (isClosed) return
-      transmitEvent(null, (remoteEnd) => remoteEnd.handleClose())
-      handleClose(error)
+      time.scheduleTimeout(() => ends[1 - index].receiveEvent(bytes), (lastArrivalUs - time.getTrueUs() - 0.5) / 1000)
     }
 
     return {
-      handleClose,
+      connection,
       isClosed: () => isClosed,
+      closeWithError (error) { if (!isClosed) closeConnection(error) },
       closeSilently () { isClosed = true },
       severPath () { isSevered = true },
-      handleMessage (bytes) {
-        if (isClosed) return
-        if (bufferedMessages) bufferedMessages.push([bytes, clock.getMonotonicUs()])
-        else messageEmitter.emit(bytes, clock.getMonotonicUs())
-      },
-      connection: {
-        transport,
-        send (bytes) {
-          if (isClosed) return
-          if (bytes.length <= MAX_MESSAGE_BYTES) transmitEvent(bytes, (remoteEnd) => remoteEnd.handleMessage(bytes))
-          else closeConnection(new AppError('link/message-too-large', `length ${bytes.length} exceeds ${MAX_MESSAGE_BYTES}`))
-        },
-        onMessage (listener) {
-          const unsubscribe = messageEmitter.subscribe(listener)
-          const messages = bufferedMessages ?? []
-          bufferedMessages = null
-          for (const message of messages) messageEmitter.emit(...message)
-          return unsubscribe
-        },
-        onClose: closeEmitter.subscribe,
-        close: () => closeConnection()
+      receiveEvent (bytes) {
+        if (isClosed || isSevered || !isReachable()) return
+        if (bytes) deliverMessage(bytes, clock.getMonotonicUs())
+        else closeConnection()
       }
     }
   }

@@ -124,8 +124,8 @@ export function createFakeNetwork ({ time, random = createSeededRandom(1), trans
       dropConnections () {
         const error = new AppError('link/connection-lost', `address ${address} dropped its connections`)
         for (const { localEnd, remoteEnd } of node.sockets.splice(0)) {
-          localEnd.handleClose(error)
-          remoteEnd.handleClose(error)
+          localEnd.closeWithError(error)
+          remoteEnd.closeWithError(error)
         }
       },
       /** The app is killed: none of its callbacks runs again and its peers get no close event. The link is reusable. */

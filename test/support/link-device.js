@@ -1,0 +1,41 @@
+// The link's production stack without the app: identity, handshake, encryption, hub and clock sync.
+
+import { CLOCK_MESSAGE_TYPES } from '#core/clock/clock-message-types.js'
+import { createClockSync } from '#core/clock/clock-sync.js'
+import { createKeyPair } from '#core/crypto/noise-handshake.js'
+import { deriveDeviceId } from '#core/devices/device-identity.js'
+import { FILE_MESSAGE_TYPES } from '#core/file-transfer/file-message-types.js'
+import { receiveRequest } from '#core/handshake/key-exchange.js'
+import { acceptReconnect, requestReconnect } from '#core/handshake/reconnect-exchange.js'
+import { createSetupChannel } from '#core/handshake/setup-channel.js'
+import { createPeerHub } from '#core/link/peer-hub.js'
+import { createFakeLogger } from '#test/fakes/fake-system.js'
+
+/** The result also serves as the options of `createFileSender`, of `createFileReceiver`, and of this after a restart. */
+export function createLinkDevice (options) {
+  const { clock, crypto, role, keyPair = createKeyPair(crypto), logger = createFakeLogger() } = options
+  const messageTypes = { ...CLOCK_MESSAGE_TYPES, ...FILE_MESSAGE_TYPES, ...options.messageTypes }
+  const hub = createPeerHub({ clock, crypto, logger, messageTypes })
+
+  return {
+    ...options,
+    id: deriveDeviceId(crypto, keyPair.publicKey),
+    identity: { keyPair, name: role, kind: 'phone', role },
+    keyPair,
+    logger,
+    hub,
+    clockSync: createClockSync({ clock, hub })
+  }
+}
+
+/** Runs the reconnect handshake. Resolves to the camera's and the host's SecureConnection, not yet attached. */
+export async function authenticateConnections ({ camera, host, cameraConnection, hostConnection }) {
+  const cameraChannel = createSetupChannel({ connection: cameraConnection, clock: camera.clock })
+  const hostChannel = createSetupChannel({ connection: hostConnection, clock: host.clock })
+  const isTrusted = () => true
+  const admissions = await Promise.all([
+    requestReconnect({ ...camera, channel: cameraChannel, deviceId: host.id, isTrusted }),
+    receiveRequest(hostChannel).then((request) => acceptReconnect({ ...host, request, isTrusted, registerPeer: () => 2 }))
+  ])
+  return admissions.map(({ connection }) => connection)
+}
