@@ -8,8 +8,7 @@ import { createFileHasher, readBlock } from './file-hasher.js'
 import { MAX_CHUNK_BYTES } from './file-message-types.js'
 
 const MIN_CHUNK_BYTES = 8 * 1024
-const CHUNKS_PER_WINDOW = 3
-const CHUNKS_PER_BLOCK = 4
+const CHUNKS_PER_WINDOW = 5
 
 export function createOutgoingFile ({ hub, clock, crypto, mediaStore, deviceId, fileId, resolveSource }) {
   let hasher = null
@@ -54,7 +53,7 @@ export function createOutgoingFile ({ hub, clock, crypto, mediaStore, deviceId, 
 
     // The next block is read while the hub still sends the previous one.
     while (!isSuperseded()) {
-      const length = clampValue(endOffset - offset, 0, CHUNKS_PER_BLOCK * chunkBytes)
+      const length = clampValue(endOffset - offset, 0, CHUNKS_PER_WINDOW * chunkBytes)
       const bytes = await readBlock(mediaStore, path, offset, length)
       if (length > 0) hasher.hashBlock(offset, bytes)
       const windowBytes = await hub.waitForFileQueue(deviceId)

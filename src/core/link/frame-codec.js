@@ -13,10 +13,16 @@ export const MAX_CONTENT_BYTES = 65_400
 const FLAG_ACK_REQUESTED = 1
 const FLAG_HAS_ECHO = 2
 
-/** Timestamps and byte counts are written modulo 2^32. A frame without a `message` is only a header. */
+const encoderBytes = new Uint8Array(HEADER_BYTES + MAX_CONTENT_BYTES)
+const encoderView = createDataView(encoderBytes)
+
+/**
+ * Timestamps and byte counts are written modulo 2^32, and a frame without a `message` is only a header. The next call
+ * overwrites the result, which suits a SecureConnection: it encrypts before `send` returns.
+ */
 export function encodeFrame (header, message) {
-  const bytes = new Uint8Array(HEADER_BYTES + (message?.contentBytes ?? 0))
-  const view = createDataView(bytes)
+  const bytes = encoderBytes.subarray(0, HEADER_BYTES + (message?.contentBytes ?? 0))
+  const view = encoderView
   view.setUint8(0, (header.isAckRequested ? FLAG_ACK_REQUESTED : 0) | (header.echoUs === null ? 0 : FLAG_HAS_ECHO))
   view.setUint32(1, header.epoch)
   view.setUint16(5, header.connectionNumber)
@@ -25,8 +31,8 @@ export function encodeFrame (header, message) {
   view.setUint32(15, header.sentBytes)
   view.setUint32(19, header.ackedBytes)
   view.setUint32(23, header.windowBytes)
+  view.setUint16(27, message?.envelopeBytes.length ?? 0)
   if (!message) return bytes
-  view.setUint16(27, message.envelopeBytes.length)
   bytes.set(message.envelopeBytes, HEADER_BYTES)
   if (message.payload) bytes.set(message.payload, HEADER_BYTES + message.envelopeBytes.length)
   return bytes

@@ -6,7 +6,7 @@ const PACING_GAIN = 1.4
 // Timers are no finer than this, so a chunk may leave this early.
 const TIMER_RESOLUTION_US = 1000
 
-export function createPacer ({ clock, onReady }) {
+export function createPacer ({ clock, roundTrip, onReady }) {
   let debtUs = 0
   let updatedAtUs = 0
   let isLimiting = false
@@ -30,8 +30,12 @@ export function createPacer ({ clock, onReady }) {
       return false
     },
 
-    /** `shareUs` is the chunk's share of the window, times the round trip. */
-    recordChunk (shareUs) { debtUs += shareUs / PACING_GAIN },
+    recordChunk (windowFraction) {
+      // Capped, because a radio stall inflates the smoothed value just when the sender should catch up.
+      const roundTripUs = Math.min(roundTrip.getSmoothedUs(), roundTrip.getBaseUs() + roundTrip.getQueueBudgetUs())
+      debtUs += Math.min(1, windowFraction) * roundTripUs / PACING_GAIN
+    },
+
     /** The sender has stopped for another reason than `canSend`. */
     recordIdle () { isLimiting = false },
     dispose: () => cancelTimer?.()

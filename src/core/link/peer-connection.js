@@ -7,7 +7,8 @@ import { createFloodGuard } from './flood-guard.js'
 import { HEADER_BYTES, decodeFrame, encodeFrame } from './frame-codec.js'
 import { assertValidMessage } from './message-validation.js'
 import { createRoundTripEstimator } from './round-trip-estimator.js'
-import { ACK_INTERVAL_BYTES, createSendScheduler } from './send-scheduler.js'
+import { createSendScheduler } from './send-scheduler.js'
+import { MIN_ACK_INTERVAL_BYTES } from './send-window.js'
 
 export const HEARTBEAT_INTERVAL_MS = 500
 // Counted in ticks, not in time, so that a stall of this device's own thread never counts against the peer.
@@ -62,7 +63,7 @@ export function createPeerConnection ({
 
     // The rate of file data and of its acknowledgements is the link's own, so only other frames are rationed.
     const isAck = scheduler.handleFrame(frame, nowUs) && !frame.envelope
-    const isFileData = channel === 'file' && frame.payload.length >= ACK_INTERVAL_BYTES
+    const isFileData = channel === 'file' && frame.payload.length >= MIN_ACK_INTERVAL_BYTES
     if (!isAck && !isFileData) floodGuard.chargeFrame(frame, nowUs)
     return frame
   }

@@ -1,123 +1,95 @@
 // The sending half of a connection. Control messages leave at once. Media waits here until the peer's window admits
 // it, so the queues below, which cannot be reordered, stay short.
 
-import { clampValue } from '#core/common/numbers.js'
-
-import { createViolationError } from './link-errors.js'
 import { createPacer } from './pacer.js'
 import { createSendQueue } from './send-queue.js'
-import { MAX_WINDOW_BYTES, MIN_WINDOW_BYTES } from './window-allocator.js'
+import { createSendWindow } from './send-window.js'
 
-// Below the smallest window, so that a sender never waits for an acknowledgement that it did not request.
-export const ACK_INTERVAL_BYTES = MIN_WINDOW_BYTES / 2
-const MAX_CONTROL_BACKLOG_BYTES = 512 * 1024
-const MIN_PROBE_TIMEOUT_MS = 50
+// Control messages past this are dropped, as lost ones, rather than queued on a transport that cannot keep up.
+const MAX_CONTROL_BACKLOG_BYTES = 128 * 1024
 
 /** `transmitFrame(message, isAckRequested)` writes one frame; `message` is null for a probe. */
 export function createSendScheduler ({ clock, roundTrip, transmitFrame }) {
   const queue = createSendQueue()
-  const pacer = createPacer({ clock, onReady: () => flushQueue(clock.getMonotonicUs()) })
+  const sendWindow = createSendWindow({ clock, roundTrip, transmitFrame })
+  const pacer = createPacer({ clock, roundTrip, onReady: flushQueue })
   const fileQueueWaiters = []
-  let sentBytes = 0
-  let ackedBytes = 0
-  let ackRequestedBytes = 0
-  let mediaEndBytes = 0
-  let windowBytes = MIN_WINDOW_BYTES
+  let controlBytesSinceMedia = 0
   let filePause = null
-  let cancelProbeTimer = null
+  let isDisposed = false
 
-  const isAwaitingAck = () => ackedBytes < ackRequestedBytes
-  // Capped, because a radio stall inflates the smoothed value just when the sender should catch up.
-  const getPacingRoundTripUs = () =>
-    Math.min(roundTrip.getSmoothedUs(), roundTrip.getBaseUs() + roundTrip.getQueueBudgetUs())
-
-  function transmitMessage (message) {
-    sentBytes += message.contentBytes
-    const isAckRequested = sentBytes - Math.max(ackRequestedBytes, ackedBytes) >= ACK_INTERVAL_BYTES
-    if (isAckRequested) ackRequestedBytes = sentBytes
-    transmitFrame(message, isAckRequested)
-  }
-
-  // Frames arrive in order, so the answer to a probe also releases the window that lost frames were holding.
-  function scheduleProbe (backoffFactor = 1) {
-    const previousAckedBytes = ackedBytes
-    cancelProbeTimer = clock.scheduleTimeout(() => {
-      cancelProbeTimer = null
-      if (!isAwaitingAck()) return
-      const isStalled = ackedBytes === previousAckedBytes
-      scheduleProbe(isStalled ? backoffFactor * 2 : 1)
-      if (isStalled) transmitFrame(null, true)
-    }, backoffFactor * Math.max(MIN_PROBE_TIMEOUT_MS, 2 * roundTrip.getSmoothedUs() / 1000))
-  }
-
-  function flushQueue (nowUs) {
+  function transmitQueuedMessages (nowUs) {
     let isPaced = false
-    while (sentBytes - ackedBytes < windowBytes) {
+    while (sendWindow.isOpen()) {
       isPaced = !filePause && queue.hasFileMessages() && !pacer.canSend(nowUs)
       const message = queue.dequeueMessage(nowUs, filePause !== null || isPaced)
       if (!message) break
-      if (message.channel === 'file') pacer.recordChunk(message.contentBytes / windowBytes * getPacingRoundTripUs())
-      transmitMessage(message)
-      mediaEndBytes = sentBytes
+      if (message.channel === 'file') pacer.recordChunk(message.contentBytes / sendWindow.getWindowBytes())
+      controlBytesSinceMedia = 0
+      sendWindow.transmitMessage(message)
     }
     if (!isPaced) pacer.recordIdle()
-    if (!queue.hasFileMessages()) while (fileQueueWaiters.length > 0) fileQueueWaiters.shift()(windowBytes)
-    if (!isAwaitingAck()) filePause?.resolveDrained()
-    else if (!cancelProbeTimer) scheduleProbe()
+  }
+
+  function releaseFileQueueWaiters (windowBytes) {
+    while (fileQueueWaiters.length > 0) fileQueueWaiters.shift()(windowBytes)
+  }
+
+  function flushQueue (nowUs = clock.getMonotonicUs()) {
+    if (isDisposed) return
+    transmitQueuedMessages(nowUs)
+    if (!queue.hasFileMessages()) releaseFileQueueWaiters(sendWindow.getWindowBytes())
+    if (sendWindow.isDrained()) filePause?.resolveDrained()
+    else if (filePause || !sendWindow.isOpen()) sendWindow.ensureAck()
   }
 
   return {
-    getSentBytes: () => sentBytes,
-    getAckedBytes: () => ackedBytes,
+    getSentBytes: sendWindow.getSentBytes,
+    getAckedBytes: () => sendWindow.getSentBytes() - sendWindow.getInFlightBytes(),
 
     sendMessage (message) {
       if (message.channel !== 'control') {
         const nowUs = clock.getMonotonicUs()
         queue.enqueueMessage(message, nowUs)
         flushQueue(nowUs)
-      } else if (sentBytes - Math.max(ackedBytes, mediaEndBytes) < MAX_CONTROL_BACKLOG_BYTES) {
-        transmitMessage(message)
+      } else if (Math.min(controlBytesSinceMedia, sendWindow.getInFlightBytes()) < MAX_CONTROL_BACKLOG_BYTES) {
+        controlBytesSinceMedia += message.contentBytes
+        sendWindow.transmitMessage(message)
       }
     },
 
-    /** Applies a frame's acknowledgement and window. Returns true if it acknowledges new bytes. */
+    /** Returns true if the frame acknowledges new bytes. */
     handleFrame (frame, nowUs) {
-      const newlyAckedBytes = (frame.ackedBytes - ackedBytes) >>> 0
-      if (newlyAckedBytes > sentBytes - ackedBytes) {
-        throw createViolationError(`ackedBytes ${frame.ackedBytes} is outside ${ackedBytes} to ${sentBytes}`)
-      }
-      ackedBytes += newlyAckedBytes
-      windowBytes = clampValue(frame.windowBytes, MIN_WINDOW_BYTES, MAX_WINDOW_BYTES)
+      const hasAdvanced = sendWindow.handleFrame(frame)
       flushQueue(nowUs)
-      return newlyAckedBytes > 0
+      return hasAdvanced
     },
 
     /** Resolves to the window once no file message is queued, or to 0 when the connection closes. */
     async waitForFileQueue () {
-      return queue.hasFileMessages() ? new Promise((resolve) => fileQueueWaiters.push(resolve)) : windowBytes
+      if (!queue.hasFileMessages()) return sendWindow.getWindowBytes()
+      return new Promise((resolve) => fileQueueWaiters.push(resolve))
     },
 
     /** Holds file messages back until `resume()` or the next pause. `drained` resolves once none is in flight. */
     pauseFiles () {
       const pause = filePause = {}
       const drained = new Promise((resolve) => { pause.resolveDrained = resolve })
-      if (!isAwaitingAck()) pause.resolveDrained()
+      flushQueue()
 
       function resume () {
         if (filePause !== pause) return
         filePause = null
-        flushQueue(clock.getMonotonicUs())
+        flushQueue()
       }
       return { drained, resume }
     },
 
     dispose () {
-      cancelProbeTimer?.()
+      isDisposed = true
+      sendWindow.dispose()
       pacer.dispose()
-      filePause = null
-      ackedBytes = sentBytes
-      windowBytes = 0
-      while (fileQueueWaiters.length > 0) fileQueueWaiters.shift()(0)
+      releaseFileQueueWaiters(0)
     }
   }
 }
