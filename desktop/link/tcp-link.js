@@ -19,10 +19,22 @@ const ADDRESS_PATTERN = /^(?:\[([^\]]+)\]|([^:\s]+)):(\d{1,5})$/
  * @property {import('#core/services/link.js').Link['discover']} discover
  */
 
-function parseAddress (address) {
+export function parseAddress (address) {
   const [, ipv6Host, host = ipv6Host, port] = ADDRESS_PATTERN.exec(address) ?? []
   if (host && port > 0 && port <= 65_535) return { host, port: Number(port) }
   throw new AppError('link/connect-failed', `address ${JSON.stringify(address)} is not host:port`)
+}
+
+export async function connectTcp ({ clock, address, signal }) {
+  const socket = connect(parseAddress(address))
+  try {
+    await rejectOnAbort(once(socket, 'connect'), signal)
+    return createTcpConnection({ socket, clock, transport: 'wifi' })
+  } catch (cause) {
+    socket.destroy()
+    if (cause instanceof AppError) throw cause
+    throw new AppError('link/connect-failed', `address ${address}: ${cause.message}`, { cause })
+  }
 }
 
 /**
@@ -30,17 +42,16 @@ function parseAddress (address) {
  * @returns {import('#core/services/link.js').Link}
  */
 export function createTcpLink ({ clock, discovery, listenHost }) {
-  const wrapSocket = (socket) => createTcpConnection({ socket, clock, transport: 'wifi' })
-
   return {
     getRadioState: () => RADIO_STATE,
     onRadioStateChange: () => () => {},
     requestPermissions: async () => RADIO_STATE,
     discover: discovery.discover,
+    connect: (options) => connectTcp({ ...options, clock }),
 
     advertise ({ advertisement, onConnection, onError }) {
       const abortController = new AbortController()
-      const server = createServer((socket) => onConnection(wrapSocket(socket)))
+      const server = createServer((socket) => onConnection(createTcpConnection({ socket, clock, transport: 'wifi' })))
       let publication = null
       server.on('error', (cause) => onError(new AppError('link/advertise-failed', cause.message, { cause })))
       server.listen({ host: listenHost, port: 0, signal: abortController.signal }, () => {
@@ -56,18 +67,6 @@ export function createTcpLink ({ clock, discovery, listenHost }) {
           abortController.abort()
           publication?.stop()
         }
-      }
-    },
-
-    async connect ({ address, signal }) {
-      const socket = connect(parseAddress(address))
-      try {
-        await rejectOnAbort(once(socket, 'connect'), signal)
-        return wrapSocket(socket)
-      } catch (cause) {
-        socket.destroy()
-        if (cause instanceof AppError) throw cause
-        throw new AppError('link/connect-failed', `address ${address}: ${cause.message}`, { cause })
       }
     }
   }
