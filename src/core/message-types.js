@@ -8,6 +8,7 @@ import { PREVIEW_MESSAGE_TYPES } from './previews/preview-message-types.js'
 import { ROUTE_MESSAGE_TYPES } from './route/route-message-types.js'
 import { SESSION_MESSAGE_TYPES } from './session/session-message-types.js'
 import { TRANSFER_MESSAGE_TYPES } from './transfers/transfer-message-types.js'
+import { VOICE_MESSAGE_TYPES } from './voice/voice-message-types.js'
 
 export const MESSAGE_TYPES = {
   ...AUDIO_LEVEL_MESSAGE_TYPES,
@@ -17,5 +18,6 @@ export const MESSAGE_TYPES = {
   ...PREVIEW_MESSAGE_TYPES,
   ...ROUTE_MESSAGE_TYPES,
   ...SESSION_MESSAGE_TYPES,
-  ...TRANSFER_MESSAGE_TYPES
+  ...TRANSFER_MESSAGE_TYPES,
+  ...VOICE_MESSAGE_TYPES
 }

@@ -18,6 +18,7 @@ import { sessionSlice } from './session/session-slice.js'
 import { switcherSettingsSlice } from './switcher-settings/switcher-settings-slice.js'
 import { takesSlice } from './takes/takes-slice.js'
 import { transfersSlice } from './transfers/transfers-slice.js'
+import { voiceSlice } from './voice/voice-slice.js'
 
 const reducer = combineSlices(
   autoSwitchSlice,
@@ -35,7 +36,8 @@ const reducer = combineSlices(
   sessionSlice,
   switcherSettingsSlice,
   takesSlice,
-  transfersSlice
+  transfersSlice,
+  voiceSlice
 )
 
 // Controllers hold every side effect, so there is no middleware.

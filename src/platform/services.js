@@ -24,6 +24,7 @@ import { BILLING_MODULE } from './billing/billing-module.js'
 import { createStoreBilling } from './billing/store-billing.js'
 import { CAPTURE_MODULE } from './camera/capture-module.js'
 import { createPhoneCamera } from './camera/phone-camera.js'
+import { shareMicrophone } from './camera/shared-microphone.js'
 import { createKeychainSecretStore } from './crypto/keychain-secret-store.js'
 import { createRadioLink } from './link/radio-link.js'
 import { createNativeModuleLoader } from './native/native-module.js'
@@ -34,6 +35,8 @@ import { createFirebaseSeatLoans } from './seat-loans/firebase-seat-loans.js'
 import firebaseSettings from './seat-loans/firebase-settings.json'
 import { createFileDialogs } from './sharing/file-dialogs.js'
 import { createPhotoLibrary } from './sharing/photo-library.js'
+import { createPhoneSpeech } from './speech/phone-speech.js'
+import { SPEECH_MODULE } from './speech/speech-module.js'
 import { pickDrive } from './storage/drive-picker.js'
 import { createEncryptedStore } from './storage/encrypted-store.js'
 import { FILES_MODULE } from './storage/files-module.js'
@@ -41,12 +44,14 @@ import { createKeyValueStore } from './storage/key-value-store.js'
 import { createMediaStore } from './storage/media-store.js'
 import { SYSTEM_MODULE } from './system/system-module.js'
 import { createClock, createDeviceStatus, createHaptics, createSystem } from './system/system-services.js'
+import { createPhoneWatch } from './watch/phone-watch.js'
 
 export function createPlatformServices () {
   const platform = Platform.OS
   const logger = console
   const loadNativeModule = createNativeModuleLoader({ NativeModules, NativeEventEmitter, Platform })
   const systemModule = loadNativeModule(SYSTEM_MODULE)
+  const createCaptureClient = shareMicrophone(loadNativeModule(CAPTURE_MODULE))
 
   const clock = createClock({ systemModule })
   const system = createSystem({ systemModule, reactNative: { AppState, Dimensions, Linking, Platform }, logger })
@@ -71,7 +76,7 @@ export function createPlatformServices () {
       visionCamera,
       frameThreads,
       worklets,
-      captureModule: loadNativeModule(CAPTURE_MODULE),
+      captureModule: createCaptureClient(),
       platform,
       clock,
       crypto,
@@ -95,7 +100,15 @@ export function createPlatformServices () {
     photoLibrary: createPhotoLibrary({ CameraRoll, mediaStore }),
     seatLoans: createFirebaseSeatLoans({ loadSettings: async () => firebaseSettings }),
     secretStore: createKeychainSecretStore({ keychain }),
+    speech: createPhoneSpeech({
+      speechModule: loadNativeModule(SPEECH_MODULE),
+      captureModule: createCaptureClient(),
+      reactNative: { PermissionsAndroid, Platform },
+      crypto
+    }),
     videoPlayer: createVideoPlayer({ clock, audio, logger }),
+    // Importing this library throws on Android, where its native module is not linked.
+    watch: createPhoneWatch({ watchEvents: Platform.OS === 'ios' ? require('react-native-watch-connectivity').watchEvents : null }),
     ...createFileDialogs({ share, picker, fileSystem, mediaStore, crypto, platform })
   }
 }

@@ -3,6 +3,7 @@
 
 import { createDisposer } from '#core/common/disposer.js'
 import { createMemoryMediaStore } from '#dev/stand-ins/memory-media-store.js'
+import { createWatchConnectivity } from '#dev/stand-ins/watch/watch-connectivity.js'
 
 import { createFakeBilling } from './fake-billing.js'
 import { createFakeCamera } from './fake-camera.js'
@@ -13,6 +14,7 @@ import { createFakeKeyValueStore } from './fake-key-value-store.js'
 import { createFakeNotifications } from './fake-notifications.js'
 import { createFakeSeatLoans } from './fake-seat-loans.js'
 import { createFakeSecretStore } from './fake-secret-store.js'
+import { createFakeSpeech } from './fake-speech.js'
 import { createFakeHaptics, createFakeLogger, createFakeSystem } from './fake-system.js'
 import { createFakeTranscoder } from './fake-transcoder.js'
 
@@ -34,7 +36,9 @@ export function createFakeServices ({ clock, link, seed, tier, mediaStore = crea
     seatLoans: createFakeSeatLoans({ clock }),
     secretStore: createFakeSecretStore(),
     shareSheet: createFakeShareSheet({ mediaStore }),
-    system: createFakeSystem(deviceInfo)
+    speech: createFakeSpeech({ clock }),
+    system: createFakeSystem(deviceInfo),
+    watch: createWatchConnectivity()
   }
 }
 
@@ -49,7 +53,7 @@ const KILLED_CALLS = {
   connect: blockForever
 }
 const STORAGE_SERVICES = ['encryptedStore', 'keyValueStore', 'mediaStore', 'secretStore']
-const PROCESS_BOUND_SERVICES = [...STORAGE_SERVICES, 'billing', 'clock', 'deviceStatus', 'link', 'system']
+const PROCESS_BOUND_SERVICES = [...STORAGE_SERVICES, 'billing', 'clock', 'deviceStatus', 'link', 'system', 'watch']
 
 /** Returns the services of one run of the app. After `killProcess` it has no timer, listener, connection or write. */
 export function createProcessServices (deviceServices, { cameraOptions, transcoderOptions }) {

@@ -14,6 +14,8 @@ import { PAIRING_TEXTS } from './pairing-texts.js'
 import { ROUTE_TEXTS } from './route-texts.js'
 import { SESSION_TEXTS } from './session-texts.js'
 import { TRANSFER_TEXTS } from './transfer-texts.js'
+import { VOICE_TEXTS } from './voice-texts.js'
+import { WATCH_TEXTS } from './watch-texts.js'
 
 const CODE_TEXTS = {
   ...APP_TEXTS,
@@ -25,7 +27,9 @@ const CODE_TEXTS = {
   ...PAIRING_TEXTS,
   ...ROUTE_TEXTS,
   ...SESSION_TEXTS,
-  ...TRANSFER_TEXTS
+  ...TRANSFER_TEXTS,
+  ...VOICE_TEXTS,
+  ...WATCH_TEXTS
 }
 
 export function getCodeText ({ code, params = {} }) {

@@ -1,0 +1,66 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
+
+import { scheduleInterval, waitForDelay } from '#core/common/timers.js'
+import { createSkewedClock } from '#dev/stand-ins/skewed-clock.js'
+import { createWatchModel } from '#dev/stand-ins/watch/watch-model.js'
+import { formatCount, formatDuration } from '#views/texts/format.js'
+
+import { useSimulator } from './simulator-context.js'
+
+const REDRAW_INTERVAL_MS = 100
+const WATCH_TIMING = { offsetUs: 3_141_592_653, skewPpm: -27 }
+const UNAVAILABLE_TEXTS = {
+  connecting: ['Connecting', 'Looking for your iPhone.'],
+  unreachable: ['iPhone unreachable', 'Move closer and open Tallycut on it. A rolling take goes on.'],
+  noShoot: ['Not in a shoot', 'Start or join one on your iPhone.'],
+  hostLost: ['Lead or Deck lost', 'Bring your iPhone closer to it. A rolling take goes on.']
+}
+const FEEDBACK_TEXTS = { pending: 'Sending…', marked: 'Marked', unconfirmed: 'Not confirmed', refused: 'Refused: see iPhone' }
+
+/** The stand-in for the watch app. `delayMs` applies in each direction, and Infinity is out of range. */
+export function WatchScreen ({ phoneNumber, delayMs }) {
+  const { getApp, sceneClock } = useSimulator()
+  const modelRef = useRef(null)
+  const [{ availability, cameraCount, elapsedSeconds, feedback }, setScreen] = useState({ availability: 'connecting' })
+  const isRolling = elapsedSeconds !== null
+
+  const deliverMessage = useEffectEvent(async (clock, message) => {
+    if (delayMs === Infinity) throw new Error(`phoneNumber ${phoneNumber} is out of range`)
+    await waitForDelay(clock, delayMs)
+    const reply = await getApp(phoneNumber).runtime.services.watch.sendMessage(message)
+    await waitForDelay(clock, delayMs)
+    return reply
+  })
+
+  useEffect(() => {
+    // Its timers need not follow a skip, so it takes no tick subscription.
+    const clock = createSkewedClock({ sceneClock: { ...sceneClock, onTick: () => {} }, timing: WATCH_TIMING })
+    const sendMessage = (message) => deliverMessage(clock, message)
+    const model = modelRef.current = createWatchModel({ clock, createId: () => crypto.randomUUID(), sendMessage })
+    const cancellations = [model.startPolling(), scheduleInterval(clock, () => setScreen(model.getScreen()), REDRAW_INTERVAL_MS)]
+    return () => cancellations.forEach((cancel) => cancel())
+  }, [sceneClock])
+
+  return (
+    <section className='watch' aria-label='Watch screen'>
+      {availability === 'ready'
+        ? (
+          <>
+            <header>
+              <span className={isRolling ? 'tally' : 'secondary'}>{isRolling ? '■ REC' : 'Ready'}</span>
+              <span>{formatCount(cameraCount, 'camera')}</span>
+            </header>
+            <b role='timer'>{formatDuration(elapsedSeconds * 1000)}</b>
+            <footer>
+              <button className='primary' onClick={() => modelRef.current.sendCommand(isRolling ? 'stop' : 'start')}>
+                {isRolling ? 'Stop' : 'Roll'}
+              </button>
+              <button disabled={!isRolling} onClick={() => modelRef.current.sendCommand('marker')}>Mark</button>
+            </footer>
+          </>
+          )
+        : <><b className='warning'>{UNAVAILABLE_TEXTS[availability][0]}</b><p>{UNAVAILABLE_TEXTS[availability][1]}</p></>}
+      <output className={['unconfirmed', 'refused'].includes(feedback) ? 'warning' : undefined}>{FEEDBACK_TEXTS[feedback]}</output>
+    </section>
+  )
+}

@@ -1,0 +1,92 @@
+// The watch app without its screen. It follows ios/TallycutWatch/WatchModel.swift and SessionClock.swift.
+
+import { applyTimeout, scheduleInterval } from '#core/common/timers.js'
+
+const POLL_INTERVAL_MS = 1000
+const DEADLINE_US = 2_000_000
+const DOUBLE_TAP_US = 500_000
+const REPLY_TIMEOUT_MS = 3000
+const FEEDBACK_DURATION_US = 3_000_000
+const MAX_CLOCK_SAMPLES = 8
+const UNCONFIRMED_CODES = ['session/command-expired', 'session/not-confirmed']
+
+function describeOutcome (action, reply) {
+  if (!reply || UNCONFIRMED_CODES.includes(reply.errorCode)) return 'unconfirmed'
+  if (reply.errorCode) return 'refused'
+  return action === 'marker' ? 'marked' : null
+}
+
+/** `sendMessage(message)` resolves to the phone's reply, and rejects if the phone is unreachable. */
+export function createWatchModel ({ clock, createId, sendMessage }) {
+  let status = { availability: 'connecting' }
+  let statusRequestedAtUs = -Infinity
+  let clockSamples = []
+  let nextToggleUs = -Infinity
+  let feedback = { kind: null }
+
+  const getBestSample = () => clockSamples.reduce((best, sample) => sample.roundTripUs < best.roundTripUs ? sample : best)
+  const getEarliestSessionUs = () => clock.getMonotonicUs() + getBestSample().offsetUs
+  const getSessionUs = () => getEarliestSessionUs() + Math.floor(getBestSample().roundTripUs / 2)
+
+  function applyReply (reply, sentAtUs) {
+    if (sentAtUs < statusRequestedAtUs) return
+    statusRequestedAtUs = sentAtUs
+    if (reply?.shoot?.sessionId !== status.shoot?.sessionId) clockSamples = []
+    status = reply ?? { availability: 'unreachable' }
+    if (!status.shoot) return
+    const nowUs = clock.getMonotonicUs()
+    const sample = { offsetUs: status.shoot.sessionUs - nowUs, roundTripUs: nowUs - sentAtUs }
+    clockSamples = [sample, ...clockSamples].slice(0, MAX_CLOCK_SAMPLES)
+  }
+
+  /** Resolves to null without a reply. */
+  async function sendRequest (type, body) {
+    const sentAtUs = clock.getMonotonicUs()
+    const reply = await applyTimeout(sendMessage({ json: JSON.stringify({ type, body }) }), {
+      clock,
+      timeoutMs: REPLY_TIMEOUT_MS,
+      createError: () => new Error(`${type} has no reply after ${REPLY_TIMEOUT_MS} ms`)
+    }).then(({ json }) => JSON.parse(json), () => null)
+    applyReply(reply, sentAtUs)
+    return reply
+  }
+
+  function createCommandFields (action, takeId) {
+    if (action === 'start') return { previousTakeId: takeId }
+    return action === 'stop' ? { takeId } : { takeId, markerId: createId(), atUs: getSessionUs(), source: 'watch' }
+  }
+
+  return {
+    /** Returns the function that stops polling. */
+    startPolling () {
+      const requestStatus = () => sendRequest('watch/status', {})
+      requestStatus()
+      return scheduleInterval(clock, requestStatus, POLL_INTERVAL_MS)
+    },
+
+    /** `action` is `start`, `stop` or `marker`. */
+    async sendCommand (action) {
+      if (!status.shoot) return
+      if (action !== 'marker') {
+        if (clock.getMonotonicUs() < nextToggleUs) return
+        nextToggleUs = clock.getMonotonicUs() + DOUBLE_TAP_US
+      }
+      const { sessionId, takeId } = status.shoot
+      const body = { sessionId, deadlineUs: getEarliestSessionUs() + DEADLINE_US, ...createCommandFields(action, takeId) }
+      feedback = { kind: 'pending', expiresAtUs: Infinity }
+      const kind = describeOutcome(action, await sendRequest(`session/${action}`, body))
+      feedback = { kind, expiresAtUs: clock.getMonotonicUs() + FEEDBACK_DURATION_US }
+    },
+
+    getScreen () {
+      const { availability, shoot } = status
+      const rollingSinceUs = shoot?.rollingSinceUs ?? null
+      return {
+        availability,
+        cameraCount: shoot?.cameraCount ?? null,
+        elapsedSeconds: rollingSinceUs === null ? null : Math.max(0, Math.floor((getSessionUs() - rollingSinceUs) / 1e6)),
+        feedback: clock.getMonotonicUs() < feedback.expiresAtUs ? feedback.kind : null
+      }
+    }
+  }
+}

@@ -1,0 +1,11 @@
+import { useSelector } from 'react-redux'
+
+import { VOICE_LANGUAGES } from '#core/voice/voice-languages.js'
+import { selectVoice } from '#core/voice/voice-slice.js'
+import { ListRow } from '#views/components/common/list-row.jsx'
+
+export function VoiceSettingsRow ({ onPress }) {
+  const { isEnabled, locale } = useSelector(selectVoice)
+  const description = isEnabled ? `On, in ${VOICE_LANGUAGES[locale].name}.` : 'Off. Roll, cut and mark hands-free.'
+  return <ListRow title='Voice commands' description={description} onPress={onPress} />
+}

@@ -1,0 +1,33 @@
+const MODEL_INSTRUCTIONS = {
+  ios: 'In the system settings, open General, then Keyboard. Add a keyboard for it and turn on Dictation while online.',
+  android: 'Download it under On-device speech recognition in the system settings.'
+}
+
+export const VOICE_TEXTS = {
+  'voice/permission-denied': {
+    title: 'Voice commands are off',
+    message: 'Allow Tallycut to use the microphone and speech recognition, then turn them on again.',
+    hasSettingsLink: true
+  },
+  'voice/model-missing': ({ language, platform }) => ({
+    tone: 'warning',
+    title: `No offline speech model for ${language}`,
+    message: `${MODEL_INSTRUCTIONS[platform]} Or choose another language. Tallycut never sends sound to a server.`
+  }),
+  'voice/unsupported': {
+    tone: 'info',
+    title: 'This device cannot listen',
+    message: 'Voice commands need Android 13 or later with on-device speech recognition. Turn them on for another device in the shoot.'
+  },
+  'voice/failed': {
+    tone: 'warning',
+    title: 'Voice commands were interrupted',
+    message: 'Tallycut keeps trying during a shoot. Use the buttons meanwhile.'
+  },
+  'voice/expired': { tone: 'warning', title: 'That command was recognised too late', message: 'Nothing happened. Say it again.' },
+  'voice/photo-unconfirmed': ({ name }) => ({
+    tone: 'warning',
+    title: `${name} did not confirm the photo`,
+    message: 'Bring it closer, then say the word again.'
+  })
+}
