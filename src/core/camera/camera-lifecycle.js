@@ -5,14 +5,12 @@ import { AppError, serializeError } from '#core/common/app-error.js'
 import { createDisposer } from '#core/common/disposer.js'
 import { createSerialQueue } from '#core/common/serial-queue.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
-import { selectRole } from '#core/membership/membership-slice.js'
+import { selectNeedsCamera } from '#core/membership/membership-slice.js'
 
 import { cameraSlice, selectCamera, selectCameraConstraints } from './camera-slice.js'
 
 const REOPEN_DELAY_MS = 2000
 const DENIED_CODES = ['camera/permission-denied', 'camera/microphone-denied']
-
-const selectNeedsCamera = (state) => ['camera', 'lead'].includes(selectRole(state))
 
 export function createCameraLifecycle ({ store, services: { camera, clock, logger, system }, notices }) {
   const disposer = createDisposer()
