@@ -1,0 +1,38 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { membershipSlice } from '#core/membership/membership-slice.js'
+import { createStore } from '#core/store.js'
+import { startVoiceListener } from '#core/voice/voice-listener.js'
+import { voiceSlice } from '#core/voice/voice-slice.js'
+import { createFakeSpeech } from '#test/fakes/fake-speech.js'
+import { createFakeSystem } from '#test/fakes/fake-system.js'
+import { createVirtualTime } from '#test/fakes/virtual-time.js'
+
+const MINUTE_COUNT = 75
+const CONVERSATION = "so let's cut to the chase, thanks, Mark, and ".repeat(13)
+
+test('through 75 minutes of talk, only the spoken marks are transcribed, and each is dated within a chunk', async (context) => {
+  const time = createVirtualTime()
+  const clock = time.createClock({ skewPpm: 50 })
+  const speech = createFakeSpeech({ clock })
+  const transcribeAudio = context.mock.method(speech, 'transcribeAudio')
+  const store = createStore()
+  const updateVoice = (changes) => store.dispatch(voiceSlice.actions.updateVoice(changes))
+  const commands = []
+  store.dispatch(membershipSlice.actions.setRole({ role: 'deck' }))
+  updateVoice({ isEnabled: true })
+  const services = { clock, speech, system: createFakeSystem() }
+  startVoiceListener({ store, services, updateVoice, onCommand: (command) => commands.push(command), onError: assert.ifError })
+
+  for (let minute = 0; minute < MINUTE_COUNT; minute++) {
+    speech.speakPhrase(CONVERSATION)
+    await time.advanceClock(57_000)
+    const expectedUs = clock.getMonotonicUs()
+    speech.speakPhrase('mark')
+    await time.advanceClock(3000)
+    const results = commands.splice(0).map(({ command, spokenAtLocalUs }) => [command, Math.abs(spokenAtLocalUs - expectedUs) <= 50_000])
+    assert.deepEqual(results, [['marker', true]], `minute ${minute}`)
+  }
+  assert.equal(transcribeAudio.mock.callCount(), MINUTE_COUNT)
+})
