@@ -13,16 +13,18 @@ const MAX_CHUNK_GAP_US = 100_000
 // A pause is 15 dB below the sound's own peak, so neither the gain nor a steady background needs calibration.
 const PAUSE_POWER_RATIO = 10 ** (-15 / 10)
 const MIN_PEAK_POWER = 32768 ** 2 * 10 ** (-75 / 10)
-// Suppresses hum and rumble.
-const PRE_EMPHASIS = 0.9
+// A one-pole high-pass filter at about 500 Hz suppresses hum and rumble.
+const HIGH_PASS_COEFFICIENT = 0.82
 
 function measurePower (pcmBytes) {
   const view = createDataView(pcmBytes)
   let previousSample = view.getInt16(0, true)
+  let filteredSample = 0
   let squareSum = 0
   for (let offset = 2; offset < pcmBytes.length; offset += 2) {
     const sample = view.getInt16(offset, true)
-    squareSum += (sample - PRE_EMPHASIS * previousSample) ** 2
+    filteredSample = HIGH_PASS_COEFFICIENT * (filteredSample + sample - previousSample)
+    squareSum += filteredSample * filteredSample
     previousSample = sample
   }
   return squareSum / (pcmBytes.length / 2)
