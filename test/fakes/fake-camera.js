@@ -139,6 +139,8 @@ export function createFakeCamera ({
     failRecording: () => recording?.abortRecording('failed'),
     failLiveProxy: () => recording?.failLiveProxy(),
 
+    setMicrophoneInterrupted: (value) => events.emit({ type: 'microphoneInterruptionChanged', isInterrupted: value }),
+
     beginInterruption (reason = 'inUse') {
       isInterrupted = true
       if (state.settings) events.emit({ type: 'interruptionBegan', reason })

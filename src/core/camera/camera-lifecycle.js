@@ -51,7 +51,7 @@ export function createCameraLifecycle ({ store, services: { camera, clock, logge
 
   async function closeService () {
     requestedSettings = null
-    updateCamera({ status: 'closed', problem: null })
+    updateCamera({ status: 'closed', problem: null, isMicrophoneInterrupted: false })
     await camera.close()
   }
 
@@ -66,10 +66,14 @@ export function createCameraLifecycle ({ store, services: { camera, clock, logge
     if (!needsCamera && getCamera().status !== 'closed') await closeService()
   }).catch(notices.reportError)
 
-  function handleEvent ({ type, reason, microphone }) {
+  function handleEvent ({ type, reason, microphone, isInterrupted }) {
     if (type === 'interruptionBegan') updateCamera({ problem: { code: 'camera/interrupted', params: { reason } } })
     if (type === 'interruptionEnded') updateCamera({ problem: null })
     if (type === 'microphoneChanged') updateCamera({ settings: { ...getCamera().settings, micId: microphone.id } })
+    if (type === 'microphoneInterruptionChanged') {
+      updateCamera({ isMicrophoneInterrupted: isInterrupted })
+      if (isInterrupted) notices.showNotice('camera/microphone-interrupted')
+    }
   }
 
   // Android's permission prompt also leaves the foreground, so only a visit that began after the denial asks again.

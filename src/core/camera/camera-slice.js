@@ -17,6 +17,8 @@ export const cameraSlice = createSlice({
     status: 'closed',
     /** Why the camera is denied or failed or, while it is ready, what is interrupting it. */
     problem: null,
+    /** A call or another app has the microphone, so a recording gets silence. */
+    isMicrophoneInterrupted: false,
     preferences: DEFAULT_CAMERA_SETTINGS,
     settings: DEFAULT_CAMERA_SETTINGS,
     capabilities: null,

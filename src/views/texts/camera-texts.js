@@ -19,6 +19,11 @@ export const CAMERA_TEXTS = {
     message: 'Allow Tallycut to use the camera, then come back.',
     hasSettingsLink: true
   },
+  'camera/microphone-interrupted': {
+    tone: 'warning',
+    title: 'This camera has no sound',
+    message: 'End the call or close the app that is using the microphone. The picture is not affected.'
+  },
   'camera/microphone-denied': {
     title: 'Microphone access is off',
     message: 'Allow Tallycut to use the microphone, then come back.',
