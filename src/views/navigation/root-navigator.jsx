@@ -17,6 +17,7 @@ import { ProPage } from '#views/pages/pro-page.jsx'
 import { RecordingsPage } from '#views/pages/recordings-page.jsx'
 import { RedeemSeatPage } from '#views/pages/redeem-seat-page.jsx'
 import { RemotePage } from '#views/pages/remote-page.jsx'
+import { VoicePage } from '#views/pages/voice-page.jsx'
 import { useColors } from '#views/styles/theme.js'
 
 import { HomeTabs } from './home-tabs.jsx'
@@ -52,6 +53,7 @@ export function RootNavigator ({ navigationRef }) {
         <Stack.Screen name='Pro' component={ProPage} />
         <Stack.Screen name='LendSeat' component={LendSeatPage} />
         <Stack.Screen name='RedeemSeat' component={RedeemSeatPage} />
+        <Stack.Screen name='Voice' component={VoicePage} />
       </Stack.Navigator>
     </NavigationContainer>
   )

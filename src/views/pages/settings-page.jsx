@@ -3,12 +3,16 @@ import { ListRow } from '#views/components/common/list-row.jsx'
 import { Screen, TAB_SCREEN_EDGES } from '#views/components/common/screen.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { ProSettingsSection } from '#views/components/entitlement/pro-settings-section.jsx'
+import { VoiceSettingsRow } from '#views/components/voice/voice-settings-row.jsx'
 
 export function SettingsPage ({ navigation }) {
   return (
     <Screen edges={TAB_SCREEN_EDGES}>
       <AppText role='heading' variant='title'>Settings</AppText>
       <ProSettingsSection />
+      <Section title='Shooting'>
+        <VoiceSettingsRow onPress={() => navigation.navigate('Voice')} />
+      </Section>
       <Section title='This device'>
         <ListRow
           title='Devices'

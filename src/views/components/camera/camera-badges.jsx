@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux'
 import { selectCameraSettings, selectFreeBytes, selectIsStorageLow, selectMinutesLeft } from '#core/camera/camera-slice.js'
 import { selectLocalSlot, selectRole } from '#core/membership/membership-slice.js'
 import { Badge } from '#views/components/common/badge.jsx'
+import { VoiceBadge } from '#views/components/voice/voice-badge.jsx'
 import { formatBytes, formatFps, formatMinutes } from '#views/texts/format.js'
 
 function selectRoleText (state) {
@@ -34,6 +35,7 @@ export function CameraBadges () {
       <Badge label={roleText} />
       <Badge label={formatText} />
       {storageText && <Badge label={storageText} tone={isStorageLow ? 'warning' : 'text'} />}
+      <VoiceBadge />
     </>
   )
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { Badge } from '#views/components/common/badge.jsx'
+import { VoiceBadge } from '#views/components/voice/voice-badge.jsx'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { SPACING } from '#views/styles/tokens.js'
 
@@ -12,7 +13,10 @@ export function ConsoleLayout ({ roleText, panel, children }) {
   const header = (
     <View style={styles.header}>
       <ShootToolbar />
-      <Badge label={roleText} style={styles.badge} />
+      <View style={styles.badges}>
+        <Badge label={roleText} />
+        <VoiceBadge />
+      </View>
     </View>
   )
 
@@ -32,7 +36,7 @@ const styles = StyleSheet.create({
   container: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   landscapeContainer: { flexDirection: 'row-reverse', gap: SPACING.md, paddingHorizontal: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  badge: { marginLeft: 'auto' },
+  badges: { flex: 1, flexDirection: 'row-reverse', flexWrap: 'wrap', columnGap: SPACING.xs },
   main: { flex: 1, gap: SPACING.sm },
   panel: { maxHeight: '55%', gap: SPACING.sm },
   landscapePanel: { width: 312, maxHeight: '100%' }
