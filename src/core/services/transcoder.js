@@ -9,8 +9,9 @@
  * A proxy is a Rec.709 MP4 at the take's frame rate. Its first frame is at time 0, on the same time axis as its sound.
  *
  * @typedef {object} Transcoder
- * @property {(options: { sourcePath: string, proxyPath: string, fps: number } & JobOptions) => Promise<void>}
- *   createProxy Writes a fragmented proxy by appending only, so that it can be sent while it grows.
+ * @property {(options: { sourcePath: string, proxyPath: string, fps: number, colour: string } & JobOptions) =>
+ *   Promise<void>} createProxy Writes a fragmented proxy by appending only, so that it can be sent while it grows.
+ *   `colour` is the source's `CameraSettings.colour`.
  * @property {(options: { sourcePath: string, outputPath: string }) => Promise<void>} remuxProxy Copies the samples of a
  *   fragmented proxy into an indexed MP4 that players can seek.
  * @property {(path: string) => Promise<{ durationUs: number, width: number, height: number }>} probeMedia The video

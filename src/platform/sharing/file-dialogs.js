@@ -53,6 +53,10 @@ export function createFileDialogs ({ share, picker, fileSystem, mediaStore, cryp
     await share.open({ url: await stageFile(uri, fileName), type: getMimeType(fileName), failOnCancel: false })
   })
 
+  async function shareText (message) {
+    await runDialog('share/failed', () => share.open({ message, failOnCancel: false }))
+  }
+
   async function saveFile ({ path, fileName }) {
     const document = await sendFile(path, 'documents/save-failed', async (uri) => {
       const sourceUris = [platform === 'ios' ? await stageFile(uri, fileName) : uri]
@@ -70,5 +74,5 @@ export function createFileDialogs ({ share, picker, fileSystem, mediaStore, cryp
     return { name, sizeBytes: size, readBytes: () => runDialog('documents/read-failed', readFile) }
   })
 
-  return { shareSheet: { shareFile }, documentPicker: { saveFile, pickFile } }
+  return { shareSheet: { shareFile, shareText }, documentPicker: { saveFile, pickFile } }
 }
