@@ -23,6 +23,7 @@ import { createCryptoService } from '#core/crypto/crypto-service.js'
 import { BILLING_MODULE } from './billing/billing-module.js'
 import { createStoreBilling } from './billing/store-billing.js'
 import { CAPTURE_MODULE } from './camera/capture-module.js'
+import { addRecordingIndexes } from './camera/indexed-recordings.js'
 import { createPhoneCamera } from './camera/phone-camera.js'
 import { shareMicrophone } from './camera/shared-microphone.js'
 import { createKeychainSecretStore } from './crypto/keychain-secret-store.js'
@@ -44,6 +45,8 @@ import { createKeyValueStore } from './storage/key-value-store.js'
 import { createMediaStore } from './storage/media-store.js'
 import { SYSTEM_MODULE } from './system/system-module.js'
 import { createClock, createDeviceStatus, createHaptics, createSystem } from './system/system-services.js'
+import { createPhoneTranscoder } from './transcoder/phone-transcoder.js'
+import { TRANSCODER_MODULE } from './transcoder/transcoder-module.js'
 import { createPhoneWatch } from './watch/phone-watch.js'
 
 export function createPlatformServices () {
@@ -63,6 +66,18 @@ export function createPlatformServices () {
     crypto,
     pickDrive: () => pickDrive({ picker, platform })
   })
+  const mediaServices = { transcoderModule: loadNativeModule(TRANSCODER_MODULE), mediaStore, crypto, logger }
+  const camera = createPhoneCamera({
+    visionCamera,
+    frameThreads,
+    worklets,
+    captureModule: createCaptureClient(),
+    platform,
+    clock,
+    crypto,
+    logger,
+    mediaStore
+  })
 
   return {
     audio,
@@ -72,17 +87,7 @@ export function createPlatformServices () {
     mediaStore,
     system,
     billing: createStoreBilling({ billingModule: loadNativeModule(BILLING_MODULE), system, logger }),
-    camera: createPhoneCamera({
-      visionCamera,
-      frameThreads,
-      worklets,
-      captureModule: createCaptureClient(),
-      platform,
-      clock,
-      crypto,
-      logger,
-      mediaStore
-    }),
+    camera: platform === 'android' ? addRecordingIndexes({ ...mediaServices, camera, clock }) : camera,
     deviceStatus: createDeviceStatus({ systemModule }),
     encryptedStore: createEncryptedStore({ encryptedStorage }),
     haptics: createHaptics({ hapticFeedback }),
@@ -106,6 +111,7 @@ export function createPlatformServices () {
       reactNative: { PermissionsAndroid, Platform },
       crypto
     }),
+    transcoder: createPhoneTranscoder({ ...mediaServices, system, platform }),
     videoPlayer: createVideoPlayer({ clock, audio, logger }),
     // Importing this library throws on Android, where its native module is not linked.
     watch: createPhoneWatch({ watchEvents: Platform.OS === 'ios' ? require('react-native-watch-connectivity').watchEvents : null }),

@@ -14,6 +14,7 @@ export function createMicrophone ({ captureModule, crypto, logger, emitEvent }) 
   const levels = createEmitter()
   const chunks = createEmitter()
   let selection = null
+  let wasInterrupted = false
 
   const listMicrophones = async () => [BUILT_IN_MICROPHONE, ...await captureModule.listMicrophones()]
 
@@ -34,6 +35,11 @@ export function createMicrophone ({ captureModule, crypto, logger, emitEvent }) 
       .catch((error) => logger.error('setAudioSamplesEnabled failed', error))
   }
 
+  captureModule.addEventListener('captureMicrophoneState', ({ isInterrupted }) => {
+    if (!selection || isInterrupted === wasInterrupted) return
+    wasInterrupted = isInterrupted
+    emitEvent({ type: 'microphoneInterruptionChanged', isInterrupted })
+  })
   captureModule.addEventListener('captureAudioLevel', ({ rms, peak }) => {
     if (selection) levels.emit({ rmsDbfs: convertToDbfs(rms), peakDbfs: convertToDbfs(peak) })
   })
@@ -48,6 +54,7 @@ export function createMicrophone ({ captureModule, crypto, logger, emitEvent }) 
     start: () => captureModule.startMicrophone(),
     stop () {
       selection = null
+      wasInterrupted = false
       return captureModule.stopMicrophone()
     },
     subscribeAudioLevel: levels.subscribe,

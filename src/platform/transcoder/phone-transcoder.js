@@ -1,0 +1,117 @@
+// The `transcoder` service on a phone. JavaScript reads and writes the MP4 indexes and describes each job; the native
+// module only decodes, draws, mixes and encodes. A job that fails leaves no output.
+
+import { AppError } from '#core/common/app-error.js'
+import { createMp4Indexer } from '#core/mp4/mp4-indexer.js'
+import { probeMp4File } from '#core/mp4/recover-mp4-file.js'
+import { AUDIO_CHANNEL_COUNT } from '#core/services/audio.js'
+import { assertValidPath } from '#core/services/media-store.js'
+import { diagnoseWriteFailure } from '#platform/camera/write-failure.js'
+
+import { buildProxyJob } from './proxy-job.js'
+import { writeIndex } from './write-index.js'
+
+const CONTRACT_CODE_PATTERN = /^transcoder\/|^storage\/full$/
+
+const createDamagedSourceError = (path, cause) =>
+  new AppError('transcoder/damaged-source', `path ${path}: ${cause.message}`, { params: { path }, cause })
+
+/** Gives the module's `transcoder/damaged-source` its `params.path`. */
+function attributeError (error, sourcePaths) {
+  if (error.code !== 'transcoder/damaged-source') return error
+  return createDamagedSourceError(sourcePaths.find((path) => error.message.includes(`path ${path}:`)), error)
+}
+
+/** @returns {import('#core/services/transcoder.js').Transcoder} */
+export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, system, logger, platform }) {
+  let nextJobId = 1
+
+  const buildIndex = (path) => createMp4Indexer({ mediaStore, path }).buildIndex()
+  const applyIndex = (path, index) => writeIndex({ transcoderModule, mediaStore, crypto }, path, index)
+
+  async function probeMedia (path) {
+    const source = await probeMp4File({ mediaStore, path }).catch((error) => { throw createDamagedSourceError(path, error) })
+    if (!source) throw createDamagedSourceError(path, new Error('the file is missing or has no playable video'))
+    return source
+  }
+
+  async function assertSourcesComplete ({ items, frameRate: { numerator, denominator } }) {
+    for (const path of new Set(items.map((item) => item.path))) {
+      const frameCount = Math.ceil((await probeMedia(path)).durationUs * numerator / (denominator * 1e6))
+      if (items.some((item) => item.path === path && item.sourceStartFrame + item.frameCount > frameCount)) {
+        throw createDamagedSourceError(path, new Error(`the video track ends early, at frameCount ${frameCount}`))
+      }
+    }
+  }
+
+  async function writeOutput (path, writeFile) {
+    try {
+      await mediaStore.remove(path)
+      await writeFile()
+    } catch (error) {
+      const failure = CONTRACT_CODE_PATTERN.test(error.code)
+        ? error
+        : await diagnoseWriteFailure({ mediaStore, path, error, fallbackCode: 'transcoder/failed' })
+      await mediaStore.remove(path).catch((cause) => logger.warn(`path ${path} was not removed`, cause))
+      throw failure
+    }
+  }
+
+  async function renderFile (job, { signal, onProgress }) {
+    const jobId = nextJobId++
+    const createError = (code, cause) => new AppError(code, `outputPath ${job.outputPath} was not finished`, { cause })
+    const cancelJob = () => transcoderModule.cancelJob(jobId).catch((error) => logger.error('cancelJob failed', error))
+    let wasInBackground = !system.isInForeground()
+    const subscriptions = [
+      system.onForegroundChange(() => { wasInBackground = true }),
+      transcoderModule.addEventListener('transcoderProgress', (event) => event.jobId === jobId && onProgress?.(event.fraction))
+    ]
+    signal?.addEventListener('abort', cancelJob)
+    try {
+      if (!signal?.aborted) await transcoderModule.renderFile(jobId, JSON.stringify(job))
+    } catch (error) {
+      // A codec that the system takes away fails in the same ways as one that is given a damaged file.
+      const isInterrupted = wasInBackground && error.code !== 'storage/full'
+      const sourcePaths = [...job.video.items, ...job.audio.tracks.flat()].map(({ path }) => path)
+      if (!signal?.aborted) throw isInterrupted ? createError('transcoder/interrupted', error) : attributeError(error, sourcePaths)
+    } finally {
+      signal?.removeEventListener('abort', cancelJob)
+      for (const unsubscribe of subscriptions) unsubscribe()
+    }
+    if (signal?.aborted) throw createError('transcoder/cancelled')
+  }
+
+  return {
+    probeMedia,
+
+    createProxy: ({ sourcePath: path, proxyPath, fps, colour, ...options }) => writeOutput(proxyPath, async () => {
+      const job = buildProxyJob({ crypto, path, source: await probeMedia(path), fps, colour })
+      await renderFile({ ...job, outputPath: proxyPath }, options)
+    }),
+
+    exportVideo: ({ plan: { video, audio }, outputPath, ...options }) => writeOutput(outputPath, async () => {
+      await assertSourcesComplete(video)
+      // Media3's own index lacks the sample group without which Apple's players shift the sound.
+      const isFragmented = platform === 'android'
+      await renderFile({ video, audio, outputPath, isFragmented }, options)
+      if (isFragmented) await applyIndex(outputPath, await buildIndex(outputPath))
+    }),
+
+    remuxProxy: ({ sourcePath, outputPath }) => writeOutput(outputPath, async () => {
+      const index = await buildIndex(sourcePath).catch((error) => { throw createDamagedSourceError(sourcePath, error) })
+      await transcoderModule.copyFile(sourcePath, outputPath)
+      await applyIndex(outputPath, index)
+    }),
+
+    async decodeAudio ({ path, startSample, sampleCount }) {
+      assertValidPath(path)
+      const bytes = crypto.decodeBase64(await transcoderModule.decodeAudio(path, startSample, sampleCount).catch((error) => {
+        if (CONTRACT_CODE_PATTERN.test(error.code)) throw attributeError(error, [path])
+        throw new AppError('transcoder/failed', error.message, { cause: error })
+      }))
+      const channelBytes = sampleCount * Float32Array.BYTES_PER_ELEMENT
+      return Array.from({ length: AUDIO_CHANNEL_COUNT }, (_, index) =>
+        new Float32Array(new Uint8Array(bytes.subarray(index * channelBytes, (index + 1) * channelBytes)).buffer))
+    }
+  }
+}

@@ -1,0 +1,38 @@
+// A proxy as a render job with one video item and one audio item, so that native code has a single way to encode.
+
+import { PROXY_BYTES_PER_SECOND } from '#core/camera/data-rates.js'
+import { buildRec709Lut } from '#core/colour/rec709-lut.js'
+import { buildAudioPlan } from '#core/render-plan/audio-plan.js'
+import { getFrameRate } from '#core/timecode/frame-rate.js'
+import { VIDEO_SIZES } from '#platform/camera/lenses.js'
+
+/** `source` is the result of `probeMedia` for `path`, a 16:9 or 9:16 recording. */
+export function buildProxyJob ({ crypto, path, source, fps, colour }) {
+  const { numerator, denominator } = getFrameRate(fps)
+  const frameCount = Math.max(1, Math.round(source.durationUs * numerator / (denominator * 1e6)))
+  const { width, height } = VIDEO_SIZES['1080p']
+  const size = source.height > source.width ? { width: height, height: width } : { width, height }
+  const audio = buildAudioPlan({ runs: [], fps, frameCount })
+  const audioItem = { path, outputStartSample: 0, sourceStartSample: 0, sampleCount: audio.sampleCount, gain: 1 }
+  const lut = buildRec709Lut(colour)
+
+  return {
+    isFragmented: true,
+    video: {
+      ...size,
+      frameRate: { numerator, denominator },
+      frameCount,
+      bitsPerSecond: 8 * PROXY_BYTES_PER_SECOND,
+      keyFrameIntervalSeconds: 1,
+      items: [{ path, outputStartFrame: 0, sourceStartFrame: 0, frameCount, rectangle: { x: 0, y: 0, ...size } }]
+    },
+    audio: { ...audio, fadeSampleCount: 0, tracks: [[audioItem]] },
+    ...(lut && { lut: { size: lut.size, rgbaBase64: crypto.encodeBase64(convertToRgbaBytes(lut.table)) } })
+  }
+}
+
+function convertToRgbaBytes (table) {
+  const values = new Float32Array(table.length / 3 * 4).fill(1)
+  for (let index = 0; index < table.length; index++) values[index + Math.floor(index / 3)] = table[index]
+  return new Uint8Array(values.buffer)
+}

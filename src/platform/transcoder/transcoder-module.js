@@ -1,0 +1,26 @@
+/**
+ * The codecs. Paths are `mediaStore` paths.
+ *
+ * `renderFile` runs a RenderJob, given as JSON, and settles once nothing writes to its output any more. It emits
+ * `transcoderProgress` ({ jobId, fraction }). `decodeAudio` resolves with base64 of the left and then the right channel,
+ * as little-endian 32-bit floats. The message of `transcoder/damaged-source` begins with `path <path>:`.
+ *
+ * @typedef {object} RenderJob
+ * @property {object} video As in a RenderPlan, like `audio`. A source may have any frame rate.
+ * @property {string} outputPath
+ * @property {boolean} isFragmented Append-only, with one fragment for each key frame. Always true on Android.
+ * @property {{ size: number, rgbaBase64: string }} [lut] Applied to every source: 32-bit floats in .cube order.
+ */
+
+export const TRANSCODER_MODULE = {
+  name: 'TallycutTranscoder',
+  platforms: ['ios', 'android'],
+  methods: {
+    renderFile: ['jobId', 'jobJson'],
+    cancelJob: ['jobId'],
+    decodeAudio: ['path', 'startSample', 'sampleCount'],
+    copyFile: ['sourcePath', 'outputPath'],
+    overwriteBytes: ['path', 'offset', 'bytesBase64']
+  },
+  events: ['transcoderProgress']
+}

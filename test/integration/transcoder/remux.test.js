@@ -1,0 +1,115 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { AppError } from '#core/common/app-error.js'
+import { createEmitter } from '#core/common/emitter.js'
+import { getBoxView, listBoxes } from '#core/mp4/boxes.js'
+import { recoverMp4File } from '#core/mp4/recover-mp4-file.js'
+import { createSampleTable } from '#core/mp4/sample-table.js'
+import { addRecordingIndexes } from '#platform/camera/indexed-recordings.js'
+import { createVirtualTime } from '#test/fakes/virtual-time.js'
+import { encodeRecording, listFragmentEnds } from '#test/integration/mp4/recording-files.js'
+
+import { createTranscoderRig, encodeFragmentedFile } from './transcoder-rig.js'
+
+const [sourcePath, outputPath] = ['incoming/proxy.mp4', 'proxies/proxy.mp4']
+const VIDEO = { durationUs: 5_005_000, width: 128, height: 72 }
+const FILE = encodeFragmentedFile()
+const LAYOUTS = {
+  'absolute offsets, as on Android': FILE,
+  'offsets from the moof, as on iOS': encodeFragmentedFile('+default_base_moof'),
+  'implicit offsets': encodeFragmentedFile('+omit_tfhd_offset'),
+  'a moof for each track': encodeFragmentedFile('+separate_moof')
+}
+
+const listBoxTypes = async ({ mediaStore }, path) => listBoxes(await mediaStore.get(path)).map(({ type }) => type)
+const isKeyFrame = ({ flags }) => flags.startsWith('K')
+
+for (const [name, file] of Object.entries(LAYOUTS)) {
+  test(`a proxy with ${name} is remuxed to an indexed file with the same frames`, async (t) => {
+    const { transcoder, mediaStore, runFfprobe, hashFrames } = await createTranscoderRig(t)
+    await mediaStore.put(sourcePath, file)
+    await transcoder.remuxProxy({ sourcePath, outputPath })
+
+    assert.equal(hashFrames(outputPath), hashFrames(sourcePath))
+    assert.deepEqual(await listBoxTypes({ mediaStore }, outputPath), ['ftyp', 'mdat', 'moov'])
+    assert.deepEqual(await transcoder.probeMedia(outputPath), VIDEO)
+    const { packets } = runFfprobe('-fflags noparse -select_streams v -read_intervals 3.5% -show_packets', outputPath)
+    assert.deepEqual(packets.filter(isKeyFrame).map((packet) => Number(packet.pts_time)), [3.003, 4.004])
+    assert.equal(packets.length, 60)
+  })
+}
+
+test('a chunk beyond 4 GB keeps its offset', () => {
+  const table = createSampleTable()
+  table.addRun({ dataOffset: 5e9, durationTicks: 1, samples: [{ durationTicks: 1, sizeBytes: 9, isSync: true }] })
+  assert.equal(getBoxView(Buffer.concat(table.buildBoxes()), 'co64').getBigUint64(8), 5_000_000_000n)
+})
+
+test('a missing, cut, foreign or unfragmented proxy is a damaged source and gives no output', async (t) => {
+  const { transcoder, mediaStore } = await createTranscoderRig(t)
+  const lastMdatOffset = FILE.lastIndexOf('mdat') - 4
+  const hugeRun = Buffer.from(FILE)
+  hugeRun.writeUInt32BE(2 ** 32 - 1, FILE.indexOf('trun') + 8)
+  const unfragmented = encodeRecording('-c:v libx264 -preset ultrafast -f mp4')
+  for (const file of [null, FILE.subarray(0, -1), FILE.subarray(0, lastMdatOffset), Buffer.from('text'), hugeRun, unfragmented]) {
+    if (file) await mediaStore.put(sourcePath, file)
+    const expected = { code: 'transcoder/damaged-source', params: { path: sourcePath } }
+    await assert.rejects(transcoder.remuxProxy({ sourcePath, outputPath }), expected)
+    assert.equal(await mediaStore.getSizeBytes(outputPath), null)
+  }
+})
+
+test('a remux on a full disk gives no output and keeps its source', async (t) => {
+  const { transcoder, mediaStore, volume } = await createTranscoderRig(t)
+  await mediaStore.put(sourcePath, FILE)
+  volume.freeBytes = 0
+  await assert.rejects(transcoder.remuxProxy({ sourcePath, outputPath }), { code: 'storage/full' })
+  assert.equal(await mediaStore.getSizeBytes(outputPath), null)
+  assert.ok(FILE.equals(await mediaStore.get(sourcePath)))
+})
+
+/** Records FILE with one scan in the middle of its fourth fragment. Returns the rig and the stop. */
+async function startIndexedRecording (t) {
+  const rig = await createTranscoderRig(t)
+  const time = createVirtualTime()
+  const service = { onEvent: createEmitter().subscribe, startRecording: async () => ({}), stopRecording: async () => VIDEO }
+  const camera = addRecordingIndexes({ ...rig, camera: service, clock: time.createClock() })
+  const splitOffset = listFragmentEnds(FILE)[3] - 100
+  await camera.startRecording({ path: sourcePath })
+  await rig.mediaStore.append(sourcePath, FILE.subarray(0, splitOffset))
+  t.mock.method(rig.mediaStore, 'getSizeBytes', async () => splitOffset, { times: 1 })
+  const { mock: reads } = t.mock.method(rig.mediaStore, 'readRange')
+  await time.advanceClock(5000)
+  assert.ok(reads.callCount() > 0)
+  await rig.mediaStore.append(sourcePath, FILE.subarray(splitOffset))
+  return { ...rig, expectedHashes: rig.hashFrames(sourcePath), stopRecording: () => camera.stopRecording({ stopAtUs: 0 }) }
+}
+
+test('a recording that was scanned as it grew is indexed at its stop', async (t) => {
+  const rig = await startIndexedRecording(t)
+  assert.equal(await rig.stopRecording(), VIDEO)
+  assert.deepEqual(await listBoxTypes(rig, sourcePath), ['ftyp', 'mdat', 'moov'])
+  assert.equal(rig.hashFrames(sourcePath), rig.expectedHashes)
+  assert.deepEqual(rig.logger.warnings, [])
+})
+
+test('a recording whose index does not fit stops normally and is unchanged', async (t) => {
+  const { mediaStore, stopRecording, logger } = await startIndexedRecording(t)
+  const { append } = mediaStore
+  t.mock.method(mediaStore, 'append', async (path, bytes) => {
+    await append(path, bytes.subarray(0, 100))
+    throw new AppError('storage/full', 'ENOSPC')
+  })
+  assert.equal(await stopRecording(), VIDEO)
+  assert.ok(FILE.equals(await mediaStore.get(sourcePath)))
+  assert.equal(logger.warnings.length, 1)
+})
+
+test('a recording whose indexing ends between its two writes still plays and recovers whole', async (t) => {
+  const { mediaStore, transcoderModule, ...rig } = await startIndexedRecording(t)
+  transcoderModule.overwriteBytes = () => Promise.reject(new Error('the drive was removed'))
+  await rig.stopRecording()
+  assert.equal((await recoverMp4File({ mediaStore, path: sourcePath })).durationUs, VIDEO.durationUs)
+  assert.equal(rig.hashFrames(sourcePath), rig.expectedHashes)
+})
