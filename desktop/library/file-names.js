@@ -1,0 +1,58 @@
+// Names of directories and files. They are ASCII letters, digits, hyphens and underscores, whatever a phone is called.
+
+import { mkdir, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+
+const MAX_LABEL_LENGTH = 32
+
+const padTwoDigits = (value) => String(value).padStart(2, '0')
+const joinParts = (...parts) => parts.filter(Boolean).join('_')
+
+/** `Zoë’s iPhone` gives `Zoes-iPhone`. A name without Latin letters or digits gives an empty label. */
+const formatLabel = (name) => (name.normalize('NFKD').replace(/[\p{M}'’]/gu, '').match(/[A-Za-z0-9]+/g) ?? [])
+  .join('-').slice(0, MAX_LABEL_LENGTH)
+
+/** The date in this computer's time zone, as `2027-01-08`. */
+export function formatLocalDate (instant) {
+  const date = new Date(instant)
+  return [date.getFullYear(), date.getMonth() + 1, date.getDate()].map(padTwoDigits).join('-')
+}
+
+function formatLocalTime (instant) {
+  const date = new Date(instant)
+  return [date.getHours(), date.getMinutes(), date.getSeconds()].map(padTwoDigits).join('-')
+}
+
+/** `header` is a group's `{ createdAt, number }`. Photos have a null `number`. */
+export const formatGroupName = ({ createdAt, number }) =>
+  joinParts(formatLocalDate(createdAt), number === null ? 'Photos' : `Take-${number}`)
+
+export function formatRecordingName ({ createdAt, clip }, deviceName) {
+  if (!clip) return joinParts(formatLocalDate(createdAt), formatLocalTime(createdAt), formatLabel(deviceName))
+  const { hostDeviceId, slot } = clip.take
+  return joinParts(formatGroupName(clip.take), hostDeviceId && `Cam-${slot}`, formatLabel(deviceName))
+}
+
+/**
+ * Resolves to the first of `stem`, `stem_2`, `stem_3`… (each with `suffix`) that `createEntry(name)` creates.
+ * `createEntry` must reject with EEXIST for a name in use, so the file system itself prevents an overwrite.
+ */
+async function reserveName ({ stem, suffix = '', createEntry }) {
+  for (let number = 1; ; number++) {
+    const name = joinParts(stem, number > 1 && number) + suffix
+    try {
+      await createEntry(name)
+      return name
+    } catch (error) {
+      if (error.code !== 'EEXIST') throw error
+    }
+  }
+}
+
+/** Creates an empty file, and resolves to its name. */
+export const reserveFileName = ({ directory, stem, extension }) =>
+  reserveName({ stem, suffix: `.${extension}`, createEntry: (name) => writeFile(join(directory, name), '', { flag: 'wx' }) })
+
+/** Creates an empty directory, and resolves to its name. */
+export const reserveDirectoryName = ({ directory, stem }) =>
+  reserveName({ stem, createEntry: (name) => mkdir(join(directory, name)) })

@@ -1,0 +1,14 @@
+// Conversions between the frame rates of a take and of its files.
+
+import { getFrameRate } from '#core/timecode/frame-rate.js'
+
+export function getExactFps (fps) {
+  const { numerator, denominator } = getFrameRate(fps)
+  return numerator / denominator
+}
+
+/** Rounds down, so a converted position or length never leaves the file. */
+export function convertFrameCount (frameCount, sourceFps, targetFps) {
+  const [source, target] = [sourceFps, targetFps].map(getFrameRate)
+  return Math.floor(frameCount * source.denominator * target.numerator / (source.numerator * target.denominator))
+}

@@ -1,0 +1,49 @@
+// How Premiere Pro's and DaVinci Resolve's xmeml differ. `childNames` lists an element's children in the order of that
+// program's own exports, and a child that is not listed is left out.
+
+import { formatFileUrl, formatPremiereUrl } from './file-url.js'
+
+export const PREMIERE_DIALECT = {
+  version: 4,
+  formatUrl: formatPremiereUrl,
+  // Premiere shows a clip at its own pixel size, where Resolve fits it to the frame.
+  needsScaleFilter: true,
+  childNames: {
+    sequence: ['@id', '@explodedTracks', 'duration', 'rate', 'name', 'media', 'timecode', 'marker'],
+    video: ['format', 'track'],
+    audio: ['numOutputChannels', 'track'],
+    track: [
+      '@currentExplodedTrackIndex', '@totalExplodedTrackCount', '@premiereTrackType', 'clipitem', 'enabled', 'locked',
+      'outputchannelindex'
+    ],
+    clipitem: [
+      '@id', '@premiereChannelType', 'masterclipid', 'name', 'enabled', 'duration', 'rate', 'start', 'end', 'in', 'out',
+      'file', 'sourcetrack', 'filter'
+    ],
+    file: ['@id', 'name', 'pathurl', 'rate', 'duration', 'timecode', 'media'],
+    fileAudio: ['samplecharacteristics', 'channelcount'],
+    fileTimecode: ['rate', 'string', 'frame', 'displayformat'],
+    filePicture: ['rate', 'width', 'height', 'pixelaspectratio'],
+    timecode: ['rate', 'string', 'frame', 'displayformat'],
+    picture: ['rate', 'width', 'height', 'pixelaspectratio']
+  }
+}
+
+export const RESOLVE_DIALECT = {
+  version: 5,
+  formatUrl: formatFileUrl,
+  needsScaleFilter: false,
+  childNames: {
+    sequence: ['name', 'duration', 'rate', 'timecode', 'media'],
+    video: ['track', 'format'],
+    audio: ['track'],
+    track: ['clipitem', 'enabled', 'locked'],
+    clipitem: ['@id', 'name', 'duration', 'rate', 'start', 'end', 'enabled', 'in', 'out', 'file', 'sourcetrack', 'filter'],
+    file: ['@id', 'duration', 'rate', 'name', 'pathurl', 'timecode', 'media'],
+    fileAudio: ['channelcount'],
+    fileTimecode: ['string', 'displayformat', 'rate'],
+    filePicture: ['width', 'height'],
+    timecode: ['string', 'frame', 'displayformat', 'rate'],
+    picture: ['width', 'height', 'pixelaspectratio', 'rate']
+  }
+}

@@ -1,0 +1,131 @@
+// Writes a Sequence as xmeml: a video track for each camera with the cut above them, and every microphone's tracks.
+
+import { getFrameRate } from '#core/timecode/frame-rate.js'
+import { formatTimecode } from '#core/timecode/timecode.js'
+
+import { getFileName } from './file-url.js'
+import { convertFrameCount } from './frame-math.js'
+import { serializeXml } from './xml-document.js'
+
+const formatBoolean = (value) => value ? 'TRUE' : 'FALSE'
+const buildRate = (fps) => ({ timebase: Math.round(fps), ntsc: formatBoolean(!Number.isInteger(fps)) })
+
+const buildFilter = ({ name, effectid, type, mediatype }, parameter) =>
+  ({ effect: { name, effectid, effectcategory: type, effecttype: type, mediatype, parameter } })
+
+const buildLevelFilter = (gain) => buildFilter(
+  { name: 'Audio Levels', effectid: 'audiolevels', type: 'audiolevels', mediatype: 'audio' },
+  { parameterid: 'level', name: 'Level', valuemin: 0, valuemax: 3.98109, value: gain.toFixed(5) }
+)
+
+const buildScaleFilter = (scale) => buildFilter(
+  { name: 'Basic Motion', effectid: 'basic', type: 'motion', mediatype: 'video' },
+  { parameterid: 'scale', name: 'Scale', valuemin: 0, valuemax: 1000, value: (100 * scale).toFixed(3) }
+)
+
+/**
+ * @param {import('./sequence.js').Sequence} sequence
+ * @param {object} dialect See xmeml-dialects.js.
+ */
+export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, childNames }) {
+  const { fps, clips, cameras } = sequence
+  const definedClips = new Set()
+  let itemCount = 0
+
+  const selectChildren = (kind, content) => Object.fromEntries(childNames[kind].map((name) => [name, content[name]]))
+
+  const buildPicture = (kind, { fps, width, height }) => ({
+    samplecharacteristics: selectChildren(kind, { rate: buildRate(fps), width, height, pixelaspectratio: 'square' })
+  })
+
+  const buildTimecode = (kind, { frame, fps, isDropFrame }) => selectChildren(kind, {
+    rate: buildRate(fps), string: formatTimecode({ frame, fps, isDropFrame }), frame, displayformat: isDropFrame ? 'DF' : 'NDF'
+  })
+
+  // Resolve drops the clips of a file that is defined twice, so each later use is a reference.
+  function buildFile (clip) {
+    const reference = { '@id': `file-${clips.indexOf(clip) + 1}` }
+    if (definedClips.has(clip)) return reference
+    definedClips.add(clip)
+    const { path, media } = clip
+    const audio = media.audio && selectChildren('fileAudio', {
+      samplecharacteristics: { depth: 16, samplerate: media.audio.sampleRateHz }, channelcount: media.audio.channelCount
+    })
+    return selectChildren('file', {
+      ...reference,
+      name: getFileName(path),
+      pathurl: formatUrl(path),
+      rate: buildRate(media.fps),
+      duration: media.frameCount,
+      timecode: buildTimecode('fileTimecode', { ...media, frame: media.startFrame }),
+      media: { video: buildPicture('filePicture', media), audio: audio ?? undefined }
+    })
+  }
+
+  const buildClipItem = ({ clip, startFrame, frameCount, sourceStartFrame, gain }, content) => selectChildren('clipitem', {
+    '@id': `clipitem-${++itemCount}`,
+    masterclipid: `masterclip-${clips.indexOf(clip) + 1}`,
+    name: getFileName(clip.path),
+    enabled: formatBoolean(gain !== 0),
+    duration: convertFrameCount(clip.media.frameCount, clip.media.fps, fps),
+    rate: buildRate(fps),
+    start: startFrame,
+    end: startFrame + frameCount,
+    in: sourceStartFrame,
+    out: sourceStartFrame + frameCount,
+    file: buildFile(clip),
+    ...content
+  })
+
+  function buildVideoTrack (items, isEnabled) {
+    const clipitem = items.map((item) => {
+      const scale = Math.min(sequence.width / item.clip.media.width, sequence.height / item.clip.media.height)
+      return buildClipItem(item, { filter: needsScaleFilter && scale !== 1 ? buildScaleFilter(scale) : undefined })
+    })
+    return { clipitem, enabled: formatBoolean(isEnabled), locked: 'FALSE' }
+  }
+
+  /** xmeml has one track for each channel. Premiere joins a pair into one stereo track. */
+  const buildAudioTracks = (items, channelCount) => Array.from({ length: channelCount }, (_, channelIndex) => {
+    const isStereo = channelCount === 2
+    return selectChildren('track', {
+      '@currentExplodedTrackIndex': isStereo ? channelIndex : 0,
+      '@totalExplodedTrackCount': isStereo ? 2 : 1,
+      '@premiereTrackType': 'Stereo',
+      clipitem: items.map((item) => buildClipItem(item, {
+        '@premiereChannelType': isStereo ? 'stereo' : 'mono',
+        sourcetrack: { mediatype: 'audio', trackindex: channelIndex + 1 },
+        filter: item.gain > 0 && item.gain < 1 ? buildLevelFilter(item.gain) : undefined
+      })),
+      enabled: 'TRUE',
+      locked: 'FALSE',
+      outputchannelindex: isStereo ? channelIndex + 1 : undefined
+    })
+  })
+
+  function buildMicrophoneTracks ({ audioItems }) {
+    const getChannelCount = ({ clip }) => clip.media.audio.channelCount
+    return [...new Set(audioItems.map(getChannelCount))].flatMap((channelCount) =>
+      buildAudioTracks(audioItems.filter((item) => getChannelCount(item) === channelCount), channelCount))
+  }
+
+  // The camera tracks are hidden, because they would show in the margins of a fitted angle.
+  const cameraTracks = cameras.map(({ videoItems }) => buildVideoTrack(videoItems, false))
+  const cutTrack = buildVideoTrack(sequence.cutItems, true)
+  const video = { format: buildPicture('picture', sequence), track: [...cameraTracks, cutTrack] }
+  const audio = { numOutputChannels: 2, track: cameras.flatMap(buildMicrophoneTracks) }
+
+  return serializeXml('xmeml', {
+    '@version': version,
+    sequence: selectChildren('sequence', {
+      '@id': 'sequence-1',
+      '@explodedTracks': true,
+      name: sequence.name,
+      duration: sequence.frameCount,
+      rate: buildRate(fps),
+      timecode: buildTimecode('timecode', { ...getFrameRate(fps), fps, frame: sequence.startTC }),
+      media: { video: selectChildren('video', video), audio: selectChildren('audio', audio) },
+      marker: sequence.markers.map(({ frame, name }) => ({ comment: '', name, in: frame, out: -1 }))
+    })
+  })
+}

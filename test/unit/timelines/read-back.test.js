@@ -1,0 +1,138 @@
+// Every timeline is read back and compared with what the Editor plays.
+
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import fc from 'fast-check'
+import Timecode from 'smpte-timecode'
+
+import { selectTimeline } from '#core/editor/editor-selectors.js'
+import { locateMarkers } from '#core/editor/timeline.js'
+import { getFrameRate } from '#core/timecode/frame-rate.js'
+import { getExactFps } from '#desktop/timelines/frame-math.js'
+import { buildReadyTake } from '#test/support/editor-takes.js'
+import { assertSamePicture, assertSameSound, TIMELINE_READERS } from '#test/support/timelines/timeline-assertions.js'
+import {
+  buildLongTake, createClipFinder, formatTimelines, SPECIAL_NAME, TIMELINE_FPS_VALUES
+} from '#test/support/timelines/timeline-fixtures.js'
+import { findAll, parseXml, readText } from '#test/support/timelines/xml-elements.js'
+
+const readTimelines = (texts) => Object.entries(TIMELINE_READERS).map(([label, readTimeline]) => readTimeline(texts[label]))
+
+function assertSameAsEditor (take) {
+  for (const played of readTimelines(formatTimelines(take))) {
+    assert.equal(played.startTC, take.startTC)
+    assertSamePicture(played, take, createClipFinder(take))
+    assertSameSound(played, take, createClipFinder(take))
+  }
+}
+
+function readEdlMarkers (text, { fps, startTC }) {
+  const { numerator, denominator } = getFrameRate(fps)
+  return Array.from(text.matchAll(/^\d+ +001 +V +C +(\S+).*\n \|C:\w+ \|M:(.*) \|D:1$/gm), ([, label, name]) =>
+    ({ frame: new Timecode(label, [numerator, denominator]).frameCount - startTC, name }))
+}
+
+for (const fps of TIMELINE_FPS_VALUES) {
+  test(`at ${fps} fps, 80 minutes with 50 ppm of skew have the Editor's frames and sound in every sound mode`, () => {
+    for (const soundMode of ['single', 'follow', 'mix']) {
+      assertSameAsEditor(buildLongTake(fps, { soundMode, mixLevels: { 1: 100, 2: 60, 3: 0 } }))
+    }
+  })
+
+  test(`at ${fps} fps, a skewed camera is within half a frame of true time at both ends of each piece`, () => {
+    const take = buildLongTake(fps, { edits: [], switches: [{ atFrame: 100, slot: 2 }] })
+    const { offsetMs, skewPpm } = take.clips[1]
+    for (const { pictureItems } of readTimelines(formatTimelines(take))) {
+      const items = pictureItems.filter(({ url }) => createClipFinder(take)(url).slot === 2)
+      assert.ok(Math.abs(items.length - take.frameCount * skewPpm / 1e6) <= 2, `the clip has ${items.length} pieces`)
+      for (const { startFrame, frameCount, sourceStartFrame } of items) {
+        for (const index of [0, frameCount - 1]) {
+          const trueFrame = offsetMs * getExactFps(fps) / 1000 + (sourceStartFrame + index) * (1 + skewPpm / 1e6)
+          assert.ok(Math.abs(trueFrame - startFrame - index) <= 0.5001)
+        }
+      }
+    }
+  })
+
+  test(`at ${fps} fps, markers are on the Editor's frames, and Resolve has them in an EDL`, () => {
+    const take = buildLongTake(fps)
+    const texts = formatTimelines(take)
+    const expectedMarkers = locateMarkers(selectTimeline(take), take.markers)
+      .map(({ outputFrame, label = 'Marker 1' }) => ({ frame: outputFrame, name: label }))
+    const [finalCut, premiere] = readTimelines(texts)
+    for (const markers of [finalCut.markers, premiere.markers, readEdlMarkers(texts['Resolve-Markers'], take)]) {
+      assert.deepEqual(markers, expectedMarkers)
+    }
+  })
+}
+
+test('random takes have the Editor’s frames and sound', () => {
+  const frame = fc.integer({ min: 0, max: 600 })
+  const slot = fc.integer({ min: 1, max: 4 })
+  const clip = fc.record({
+    slot,
+    offsetMs: fc.integer({ min: -500, max: 9000 }),
+    skewPpm: fc.integer({ min: -3000, max: 3000 }),
+    durationMs: fc.integer({ min: 100, max: 30_000 }),
+    hasExternalMic: fc.boolean()
+  })
+  const edit = fc.record({ type: fc.constantFrom('cut', 'delete', 'reswitch'), startFrame: frame, endFrame: frame, slot })
+  const fields = fc.record({
+    fps: fc.constantFrom(...TIMELINE_FPS_VALUES),
+    frameCount: frame,
+    initialSlot: slot,
+    clips: fc.array(clip, { minLength: 1, maxLength: 5 }),
+    switches: fc.array(fc.record({ atFrame: frame, slot })),
+    edits: fc.array(edit, { maxLength: 4 }),
+    soundMode: fc.constantFrom('single', 'follow', 'mix')
+  })
+  fc.assert(fc.property(fields, (takeFields) => assertSameAsEditor(buildReadyTake(takeFields))), { seed: 11, numRuns: 60 })
+})
+
+test('every microphone runs the whole length, disabled where it is unused', () => {
+  const take = buildReadyTake({ soundMode: 'follow', switches: [{ atFrame: 100, slot: 2 }] })
+  const listRanges = (items) =>
+    items.map(({ url, startFrame, frameCount }) => [createClipFinder(take)(url).slot, startFrame, startFrame + frameCount])
+  for (const { soundItems, mutedItems } of readTimelines(formatTimelines(take))) {
+    assert.deepEqual(listRanges(soundItems), [[1, 0, 100], [2, 100, 250]])
+    const mutedFrameCounts = [1, 2, 3].map((slot) =>
+      listRanges(mutedItems).reduce((sum, [itemSlot, start, end]) => sum + (itemSlot === slot ? end - start : 0), 0))
+    assert.deepEqual(mutedFrameCounts, [150, 100, 250])
+  }
+})
+
+test('xmeml has one synced track for each camera, and the cut above them', () => {
+  const take = buildReadyTake({
+    clips: [{ slot: 1 }, { slot: 2, offsetMs: 400 }],
+    switches: [{ atFrame: 200, slot: 2 }],
+    edits: [{ type: 'delete', startFrame: 50, endFrame: 100 }]
+  })
+  for (const { videoTracks } of readTimelines(formatTimelines(take)).slice(1)) {
+    const tracks = videoTracks.map((items) => items.map((item) => [item.startFrame, item.frameCount, item.sourceStartFrame]))
+    assert.deepEqual(tracks, [
+      [[0, 50, 0], [50, 150, 100]],
+      [[10, 40, 0], [50, 150, 90]],
+      [[0, 50, 0], [50, 100, 100], [150, 50, 190]]
+    ])
+  }
+})
+
+test('names keep their markup characters, newlines, slashes and emoji', () => {
+  const markers = [SPECIAL_NAME, 'nul\0 half\ud83c |D:9'].map((label, index) => ({ id: label, atMs: 1000 * index, label }))
+  const take = buildReadyTake({ markers, clips: [{ slot: 1 }], cameras: [{ slot: 1, name: SPECIAL_NAME }] })
+  const texts = formatTimelines(take, SPECIAL_NAME)
+  const listNames = (items) => items.map(({ name }) => name)
+
+  for (const played of readTimelines(texts)) assertSamePicture(played, take, createClipFinder(take))
+  for (const played of readTimelines(texts).slice(0, 2)) assert.deepEqual(listNames(played.markers), [SPECIAL_NAME, 'nul half |D:9'])
+  for (const text of [texts.Premiere, texts.Resolve]) assert.equal(readText(parseXml(text), 'sequence/name'), SPECIAL_NAME)
+  const [angle] = findAll(parseXml(texts['Final-Cut']), 'resources/media/multicam/mc-angle')
+  assert.equal(angle.getAttribute('name'), `1 ${SPECIAL_NAME}`)
+  assert.deepEqual(listNames(readEdlMarkers(texts['Resolve-Markers'], take)), [SPECIAL_NAME.replace('\n', ' '), 'nul half\ud83c D:9'])
+})
+
+test('two markers on one frame are one EDL event with both names', () => {
+  const take = buildReadyTake({ markers: [{ id: 'a', atMs: 1000, label: 'Laugh' }, { id: 'b', atMs: 1001 }] })
+  assert.deepEqual(readEdlMarkers(formatTimelines(take)['Resolve-Markers'], take), [{ frame: 25, name: 'Laugh, Marker 2' }])
+})
