@@ -29,7 +29,8 @@ const FILE_TYPE_BOX = encodeBox('ftyp', 'iso5', 0, 'iso5')
 function encodeHeader (metadata) {
   const { width, height, fps } = metadata
   const timescale = getFrameRate(fps).numerator
-  const sampleTable = encodeBox('stbl', encodeBox('stsd', 0, 0), encodeBox('stts', 0, 0), encodeBox('stsc', 0, 0),
+  const sampleEntry = encodeBox('hvc1', 0, 1, 0, 0, 0, 0, width << 16 | height, Buffer.alloc(50))
+  const sampleTable = encodeBox('stbl', encodeBox('stsd', 0, 1, sampleEntry), encodeBox('stts', 0, 0), encodeBox('stsc', 0, 0),
     encodeBox('stsz', 0, 0, 0), encodeBox('stco', 0, 0))
   const track = encodeBox('trak',
     encodeBox('tkhd', 3, 0, 0, 1, 0, 0, 0, 0, 0, 0, ...IDENTITY_MATRIX, width << 16, height << 16),

@@ -1,0 +1,89 @@
+// The whole companion without its page: the core's devices, hub and file receiver, plus the phones and the imports.
+
+import { mkdir } from 'node:fs/promises'
+
+import { combineSlices, configureStore } from '@reduxjs/toolkit'
+
+import { createDesktopHub } from '#core/desktop-access/desktop-protocol.js'
+import { createDevicesController } from '#core/devices/devices-controller.js'
+import { devicesSlice, selectDeviceById, selectTrustedDevices } from '#core/devices/devices-slice.js'
+import { createFileReceiver } from '#core/file-transfer/file-receiver.js'
+import { createNoticesController } from '#core/notices/notices-controller.js'
+import { noticesSlice, selectNotices } from '#core/notices/notices-slice.js'
+import { createRecordStore } from '#core/storage/record-store.js'
+
+import { summarizeGroup, summarizeProgress } from './imports/group-summary.js'
+import { createImportController } from './imports/import-controller.js'
+import { createImportLibrary } from './library/import-library.js'
+import { createCatalogClient } from './phones/catalog-client.js'
+import { createEndpointMonitor } from './phones/endpoint-monitor.js'
+import { createPhonePairing } from './phones/phone-pairing.js'
+import { summarizeEndpoints, summarizePhones } from './phones/phone-summary.js'
+import { convertFileError } from './services/file-store.js'
+import { loadTypedTransport } from './transports/address-transports.js'
+
+/** Both directories are absolute. `transports` are used beside the typed addresses, and are disposed with it. */
+export async function startCompanion ({ services, transports, stateDirectory, outputDirectory }) {
+  const { clock, crypto, fileStore, keyValueStore } = services
+  const store = configureStore({ reducer: combineSlices(devicesSlice, noticesSlice), middleware: () => [] })
+  const notices = createNoticesController({ store, services })
+  const reportError = (error) => notices.reportError(convertFileError(error))
+  const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: reportError })
+  const devices = createDevicesController({ store, services, recordStore, notices })
+  const library = createImportLibrary({ services, outputDirectory, onError: reportError })
+
+  await mkdir(outputDirectory, { recursive: true })
+  await Promise.all([devices.initialize(), library.scanEntries()])
+  const typedTransport = await loadTypedTransport({ clock, recordStore })
+
+  const hub = createDesktopHub(services)
+  const receiver = createFileReceiver({ hub, clock, crypto, mediaStore: fileStore })
+  const catalogs = createCatalogClient({ services, hub, receiver, stateDirectory, onChange: () => imports.reconcileImports() })
+  const getDeviceName = (deviceId) => selectDeviceById(store.getState(), deviceId).name
+  const listCatalogs = () => catalogs.listCatalogs().filter(({ deviceId }) => selectDeviceById(store.getState(), deviceId))
+  const imports = createImportController({ services, hub, receiver, library, listCatalogs, getDeviceName })
+  const monitor = createEndpointMonitor({ services, hub, devices, transports: [...transports, typedTransport] })
+  const { getState: getPairingState, ...pairingActions } = createPhonePairing({ services, devices, monitor })
+
+  return {
+    /** Everything that the page shows, as JSON values. */
+    getState () {
+      const endpoints = monitor.listEndpoints()
+      const groups = imports.listGroups().map((group) => summarizeGroup({ group, hub, imports })).reverse()
+      return {
+        outputDirectory,
+        notices: selectNotices(store.getState()),
+        phones: summarizePhones({ records: selectTrustedDevices(store.getState()), endpoints, hub, catalogs }),
+        ...summarizeEndpoints(endpoints),
+        unavailableTransports: monitor.listUnavailableTransports(),
+        pairing: getPairingState(),
+        groups,
+        progress: summarizeProgress(groups)
+      }
+    },
+
+    /** Only `addAddress` rejects. Any other failure becomes a notice. */
+    actions: {
+      ...pairingActions,
+      dismissNotice: notices.dismissNotice,
+      addAddress: typedTransport.addAddress,
+      removeAddress: (address) => typedTransport.removeAddress(address).catch(reportError),
+      importGroups: (groupIds) => imports.importGroups(groupIds).catch(reportError),
+      stopImport: (groupId) => imports.stopImport(groupId).catch(reportError),
+      scanLibrary: () => library.scanEntries().catch(reportError),
+
+      async deletePhone (deviceId) {
+        await devices.deleteTrustedDevice(deviceId)
+        hub.disconnectPeer(deviceId)
+        imports.getQueue(deviceId).abortActiveJob()
+      }
+    },
+
+    async dispose () {
+      pairingActions.cancelPairing()
+      for (const part of [monitor, catalogs]) part.dispose()
+      await imports.dispose()
+      for (const part of [receiver, hub]) part.dispose()
+    }
+  }
+}

@@ -1,0 +1,84 @@
+// A group as the page shows it.
+
+import { hasCurrentTimelines } from '#desktop/library/import-library.js'
+
+import { isGroupComplete } from './import-groups.js'
+
+const sumValues = (values) => values.reduce((sum, value) => sum + value, 0)
+const sumSizes = (recordings) => sumValues(recordings.map(({ sizeBytes }) => sizeBytes))
+const computeSecondsLeft = (remainingBytes, bytesPerSecond) =>
+  bytesPerSecond > 0 ? Math.ceil(Math.max(0, remainingBytes) / bytesPerSecond) : null
+
+function getSourceStatus ({ group: { header, entry }, source, queue, isConnected, problem }) {
+  if (source.pendingRecordings.length === 0) {
+    if (source.isMissing) return source.isListed ? 'unavailable' : 'missing'
+    return source.files.some(({ fileName }) => entry.absentFileNames.has(fileName)) ? 'moved' : 'imported'
+  }
+  if (!entry?.manifest.isRequested) return isConnected ? 'available' : 'missing'
+  const isActive = queue.getActiveGroupId() === header.id
+  if (!isConnected) return isActive ? 'disconnected' : 'missing'
+  if (problem) return 'failed'
+  return isActive ? 'importing' : 'queued'
+}
+
+function summarizeSource ({ group, source, hub, imports }) {
+  const { deviceId, deviceName, slot, files, pendingRecordings } = source
+  const queue = imports.getQueue(deviceId)
+  const problem = pendingRecordings.map(({ id }) => queue.getProblem(id)).find(Boolean)
+  const status = getSourceStatus({ group, source, queue, problem, isConnected: hub.getPeer(deviceId) !== null })
+  const importedBytes = sumSizes(files.map(({ recording }) => recording))
+  const totalBytes = importedBytes + sumSizes(pendingRecordings)
+  const receivedBytes = importedBytes + sumValues(pendingRecordings.map(({ id }) => queue.getReceivedBytes(id)))
+  const bytesPerSecond = status === 'importing' ? queue.getBytesPerSecond() : 0
+
+  return {
+    deviceId,
+    deviceName,
+    slot,
+    status,
+    problem: status === 'failed' ? problem : null,
+    fileCount: files.length + pendingRecordings.length,
+    totalBytes,
+    receivedBytes,
+    bytesPerSecond,
+    secondsLeft: computeSecondsLeft(totalBytes - receivedBytes, bytesPerSecond)
+  }
+}
+
+function findUnreadableVideo (sources) {
+  const file = sources.flatMap(({ files }) => files).find(({ recording, media }) => recording.clip && !media)
+  return file ? { code: 'import/unreadable-video', params: { name: file.fileName } } : null
+}
+
+export function summarizeGroup ({ group, hub, imports }) {
+  const { header, entry, host, hostDeviceId, sources } = group
+  const recordings = sources.flatMap(({ files, recordings }) => [...files.map(({ recording }) => recording), ...recordings])
+
+  return {
+    ...header,
+    durationMs: recordings.reduce((endMs, { clip }) => Math.max(endMs, clip ? clip.offsetMs + clip.durationMs : 0), 0),
+    directory: entry?.directory ?? null,
+    isRequested: entry?.manifest.isRequested ?? false,
+    isComplete: isGroupComplete(group) && hasCurrentTimelines(entry) && entry.absentFileNames.size === 0,
+    hasTimelines: Object.keys(entry?.manifest.timelines ?? {}).length > 0,
+    host: host && { deviceId: host.deviceId, deviceName: host.deviceName },
+    isEditMissing: hostDeviceId !== null && !host,
+    problem: imports.getGroupProblem(header.id) ?? findUnreadableVideo(sources),
+    sources: sources.map((source) => summarizeSource({ group, source, hub, imports }))
+  }
+}
+
+/** Returns the progress of all running imports, or null. Phones send side by side, so the slowest sets the time. */
+export function summarizeProgress (groupSummaries) {
+  const sources = groupSummaries.flatMap((group) => group.sources).filter(({ status }) => ['importing', 'queued'].includes(status))
+  const activeSources = sources.filter(({ status }) => status === 'importing')
+  if (activeSources.length === 0) return null
+  const sumRemaining = (sources) => sumValues(sources.map(({ totalBytes, receivedBytes }) => totalBytes - receivedBytes))
+
+  return {
+    remainingBytes: sumRemaining(sources),
+    bytesPerSecond: sumValues(activeSources.map(({ bytesPerSecond }) => bytesPerSecond)),
+    secondsLeft: Math.max(...activeSources.map(({ deviceId, bytesPerSecond }) =>
+      computeSecondsLeft(sumRemaining(sources.filter((source) => source.deviceId === deviceId)), bytesPerSecond)))
+  }
+}

@@ -1,0 +1,64 @@
+// Writes a take's timelines. One is replaced only while it is exactly what the companion last wrote: a timeline that
+// the user changed is kept, and the new one gets another name.
+
+import { createHash } from 'node:crypto'
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+
+import writeFileAtomic from 'write-file-atomic'
+
+import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
+import { ignoreMissingPath } from '#desktop/services/file-store.js'
+import { convertFrameCount } from '#desktop/timelines/frame-math.js'
+import { buildSequence } from '#desktop/timelines/sequence.js'
+import { TIMELINE_FORMATS } from '#desktop/timelines/timeline-formats.js'
+
+import { formatGroupName, reserveFileName } from './file-names.js'
+
+const computeSha256 = (content) => createHash('sha256').update(content).digest('hex')
+
+/** The lowest camera from start to end: for a solo take, and until a take's host has been imported. */
+function buildDefaultEdit (clips) {
+  const [{ slot, take, media }] = clips.toSorted((left, right) => left.slot - right.slot)
+  // Editing programs have no 120 or 240 fps project.
+  const fps = Math.min(take.fps, TAKE_FPS_VALUES.at(-1))
+  return {
+    fps,
+    startTC: convertFrameCount(take.startTC, take.fps, fps),
+    orientation: media.height > media.width ? 'portrait' : 'landscape',
+    frameCount: Number.MAX_SAFE_INTEGER,
+    initialSlot: slot,
+    markers: [],
+    soundMode: 'single',
+    soundCameraSlot: null
+  }
+}
+
+async function writeTimeline ({ directory, stem, extension, text, previous }) {
+  const sha256 = computeSha256(text)
+  let fileName = previous?.fileName ?? `${stem}.${extension}`
+  const storedSha256 = await readFile(join(directory, fileName)).then(computeSha256, ignoreMissingPath)
+  if (storedSha256 === sha256) return { fileName, sha256 }
+  // An empty file is a name that was reserved before a write failed.
+  if (![previous?.sha256, computeSha256('')].includes(storedSha256)) {
+    fileName = await reserveFileName({ directory, stem, extension })
+  }
+  await writeFileAtomic(join(directory, fileName), text)
+  return { fileName, sha256 }
+}
+
+/** Resolves to the manifest's new `timelines`. */
+export async function writeTimelines ({ directory, manifest: { header, host, files, timelines } }) {
+  const clips = files.filter(({ media }) => media).map(({ recording: { clip }, fileName, deviceName, media }) =>
+    ({ ...clip, slot: clip.take.slot ?? 1, cameraName: deviceName, path: join(directory, fileName), media }))
+  if (clips.length === 0) return timelines
+
+  const name = formatGroupName(header)
+  const sequence = buildSequence({ name, clips, edit: host?.edit ?? buildDefaultEdit(clips) })
+  const nextTimelines = {}
+  for (const [label, { extension, formatSequence }] of Object.entries(TIMELINE_FORMATS)) {
+    const file = { directory, extension, stem: `${name}_${label}`, previous: timelines[label] }
+    nextTimelines[label] = await writeTimeline({ ...file, text: formatSequence(sequence) })
+  }
+  return nextTimelines
+}

@@ -1,0 +1,74 @@
+import Check from 'lucide-react-native/icons/check'
+import Square from 'lucide-react-native/icons/square'
+import SquareCheck from 'lucide-react-native/icons/square-check'
+import { Pressable, View } from 'react-native'
+
+import { AlertBox } from '#views/components/common/alert-box.jsx'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { Badge } from '#views/components/common/badge.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { createStylesHook, useColors } from '#views/styles/theme.js'
+import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
+
+import { CompanionAlert } from './companion-alert.jsx'
+import { runAction } from './companion-api.js'
+import { formatGroupDetails, formatGroupTitle, formatMissingParts } from './group-texts.js'
+import { SourceRow } from './source-row.jsx'
+
+export function GroupCard ({ group, isSelected, onToggle }) {
+  const styles = useStyles()
+  const colors = useColors()
+  const { id, directory, isRequested, isComplete, hasTimelines, problem, sources } = group
+  const title = formatGroupTitle(group)
+  const missingParts = formatMissingParts(group)
+  const CheckIcon = isSelected ? SquareCheck : Square
+
+  return (
+    <View role='group' aria-label={title} style={[styles.card, isSelected && styles.selected]}>
+      <View style={styles.header}>
+        <Pressable role='checkbox' aria-checked={isSelected} style={styles.toggle} onPress={onToggle}>
+          <CheckIcon size={20} color={colors.text} />
+          <View style={styles.text}>
+            <AppText variant='heading'>{title}</AppText>
+            <AppText color='textSecondary'>{formatGroupDetails(group)}</AppText>
+          </View>
+        </Pressable>
+        {isComplete && <Badge label='Imported and verified' icon={Check} />}
+        {isRequested && !isComplete && (
+          <Button label='Stop' aria-label={`Stop importing ${title}`} onPress={() => runAction('stopImport', id)} />
+        )}
+      </View>
+      {sources.map((source) => (
+        <SourceRow key={source.deviceId} source={source} onRetry={() => runAction('importGroups', [id])} />
+      ))}
+      {missingParts && (
+        <AlertBox
+          tone='warning'
+          title={missingParts}
+          message={`Connect each phone when you can${isRequested ? '' : ', and import again'}. The timelines are then updated.`}
+        />
+      )}
+      {problem && <CompanionAlert problem={problem} />}
+      {directory && (
+        <AppText variant='caption' color='textSecondary'>
+          {hasTimelines && 'With timelines for Final Cut Pro, Premiere Pro and DaVinci Resolve:\n'}{directory}
+        </AppText>
+      )}
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    gap: SPACING.sm,
+    marginBottom: SPACING.md,
+    padding: SPACING.md,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised
+  },
+  selected: { borderColor: colors.text },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  toggle: { flex: 1, minWidth: 240, minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 }
+}))

@@ -1,0 +1,5 @@
+import { createRoot } from 'react-dom/client'
+
+import { CompanionPage } from './companion-page.jsx'
+
+createRoot(document.getElementById('root')).render(<CompanionPage />)

@@ -1,0 +1,73 @@
+// Keeps a copy of each connected phone's catalog. It is downloaded only when its hash changes, and it outlives the
+// connection, so an interrupted import still knows what is left.
+
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+
+import { AppError, serializeError } from '#core/common/app-error.js'
+import { scheduleInterval } from '#core/common/timers.js'
+import { CATALOG_FORMAT } from '#core/desktop-access/catalog.js'
+import { decodeRecord } from '#core/storage/record-store.js'
+import { convertFileError } from '#desktop/services/file-store.js'
+
+const POLL_INTERVAL_MS = 2000
+const MAX_CATALOG_BYTES = 64e6
+// The phone has gone, or its catalog changed during the download. The next poll starts again.
+const TRANSIENT_ERROR_CODES = ['link/cancelled', 'link/command-timeout', 'file/unavailable', 'file/source-failed']
+
+export function createCatalogClient ({ services: { clock, fileStore, logger }, hub, receiver, stateDirectory, onChange }) {
+  const phonesById = new Map()
+
+  async function downloadCatalog ({ deviceId, abortController }, fileId) {
+    const path = join(stateDirectory, `catalog-${deviceId}.json`)
+    function checkSize ({ totalBytes }) {
+      if (totalBytes > MAX_CATALOG_BYTES) throw new AppError('phone/catalog-too-large', `catalog has ${totalBytes} bytes`)
+    }
+    try {
+      await receiver.receiveFile({ deviceId, fileId, path, signal: abortController.signal, onProgress: checkSize })
+      return await readFile(path, 'utf8')
+    } finally {
+      await fileStore.remove(path)
+    }
+  }
+
+  async function refreshCatalog ({ deviceId }) {
+    if (!phonesById.has(deviceId)) phonesById.set(deviceId, { deviceId, fileId: null, catalog: null, problem: null })
+    const phone = phonesById.get(deviceId)
+    if (phone.abortController) return
+    const { signal } = phone.abortController = new AbortController()
+    try {
+      const { fileId } = await hub.sendCommand(deviceId, 'desktop/get-catalog', {}, { signal })
+      if (fileId === phone.fileId) return
+      const text = await downloadCatalog(phone, fileId)
+      phone.fileId = fileId
+      Object.assign(phone, { catalog: parseCatalog(text), problem: null })
+      onChange()
+    } catch (error) {
+      if (TRANSIENT_ERROR_CODES.includes(error.code)) return
+      if (!phone.problem) logger.warn(`the catalog of device ${deviceId} is unavailable`, error)
+      phone.problem = serializeError(convertFileError(error))
+    } finally {
+      phone.abortController = null
+    }
+  }
+
+  const cancelPolling = scheduleInterval(clock, () => hub.listPeers().forEach(refreshCatalog), POLL_INTERVAL_MS)
+  hub.onPeerConnected(refreshCatalog)
+  hub.onPeerLost(({ deviceId }) => phonesById.get(deviceId)?.abortController?.abort())
+
+  return {
+    /** Returns `{ deviceId, catalog }` for each phone that has sent one. */
+    listCatalogs: () => [...phonesById.values()].filter(({ catalog }) => catalog),
+    getProblem: (deviceId) => phonesById.get(deviceId)?.problem ?? null,
+    dispose: cancelPolling
+  }
+}
+
+function parseCatalog (text) {
+  try {
+    return decodeRecord(CATALOG_FORMAT, text)
+  } catch (cause) {
+    throw new AppError('phone/version-mismatch', cause.message, { cause })
+  }
+}

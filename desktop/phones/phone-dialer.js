@@ -1,0 +1,46 @@
+// The two handshakes that need no user: asking who listens at an endpoint, and reconnecting to a paired phone.
+
+import { MODE } from '#core/handshake/frames.js'
+import { createHandshakeError } from '#core/handshake/handshake-error.js'
+import { initiateKeyExchange } from '#core/handshake/key-exchange.js'
+import { openSetupChannel } from '#core/handshake/open-channel.js'
+import { requestReconnect } from '#core/handshake/reconnect-exchange.js'
+
+// Shorter than TCP's own retries, so that a phone which returns to the network is found soon.
+const ATTEMPT_TIMEOUT_MS = 8000
+
+export function createPhoneDialer ({ services: { clock, crypto }, devices }) {
+  const abortControllers = new Set()
+
+  async function runHandshake ({ transport, address }, runExchange) {
+    const abortController = new AbortController()
+    const cancelTimeout = clock.scheduleTimeout(() => abortController.abort(), ATTEMPT_TIMEOUT_MS)
+    abortControllers.add(abortController)
+    try {
+      const channel = await openSetupChannel({ link: transport, clock, address, signal: abortController.signal })
+      return await runExchange({ channel, crypto, identity: devices.getIdentity('desktop') })
+    } finally {
+      cancelTimeout()
+      abortControllers.delete(abortController)
+    }
+  }
+
+  return {
+    /**
+     * Resolves to the responder's RemoteDevice and `transport`. It stops after message 2, so the responder learns
+     * nothing about this computer and shows nothing to its user.
+     */
+    identifyDevice: (endpoint) => runHandshake(endpoint, (options) => new Promise((resolve, reject) => {
+      function createPrefix (remote) {
+        resolve({ ...remote, transport: options.channel.connection.transport })
+        throw createHandshakeError('cancelled', 'responder is identified')
+      }
+      initiateKeyExchange({ ...options, mode: MODE.reconnect, remotePrefixByteCount: 0, createPrefix }).catch(reject)
+    })),
+
+    reconnectDevice: (endpoint, deviceId) => runHandshake(endpoint, (options) =>
+      requestReconnect({ ...options, deviceId, isTrusted: devices.isTrusted, isResuming: false })),
+
+    dispose: () => abortControllers.forEach((abortController) => abortController.abort())
+  }
+}

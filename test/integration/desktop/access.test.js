@@ -1,0 +1,115 @@
+// Who may reach a phone's recordings, and who may call the companion's page.
+
+import assert from 'node:assert/strict'
+import { once } from 'node:events'
+import { request } from 'node:http'
+import { describe, test } from 'node:test'
+
+import { createDesktopHub } from '#core/desktop-access/desktop-protocol.js'
+import { createFileReceiver } from '#core/file-transfer/file-receiver.js'
+import { openSetupChannel } from '#core/handshake/open-channel.js'
+import { requestReconnect } from '#core/handshake/reconnect-exchange.js'
+import { connectTcp } from '#desktop/link/tcp-link.js'
+import { startPageServer } from '#desktop/server/page-server.js'
+import { createDesktopRig } from '#test/support/desktop-rig.js'
+import { waitUntil } from '#test/support/wait-until.js'
+
+/** Connects with the key of the test device `client`, claiming to be a desktop. */
+async function connectAsDesktop (client, phone) {
+  const { clock, crypto } = client.services
+  const link = { connect: (options) => connectTcp({ ...options, clock }) }
+  const channel = await openSetupChannel({ link, clock, address: `127.0.0.1:${phone.port}`, signal: new AbortController().signal })
+  const identity = { ...client.controllers.devices.getIdentity('desktop'), kind: 'desktop' }
+  return (await requestReconnect({ channel, crypto, identity, deviceId: phone.id, isTrusted: () => true })).connection
+}
+
+function trustDevice (phone, client, kind) {
+  const publicKey = Buffer.from(client.controllers.devices.getIdentity('camera').keyPair.publicKey).toString('hex')
+  return phone.controllers.devices.saveTrustedDevice({ deviceId: client.id, name: client.name, kind, publicKey })
+}
+
+describe('access', { concurrency: true }, () => {
+  test('an unknown device, and a phone that is paired for shoots, are refused', async (context) => {
+    const rig = await createDesktopRig(context)
+    const [phone, client] = [await rig.addPhone(), await rig.addPhone()]
+    await assert.rejects(connectAsDesktop(client, phone), { code: 'pairing/not-paired' })
+    await trustDevice(phone, client, 'phone')
+    await assert.rejects(connectAsDesktop(client, phone), { code: 'pairing/not-paired' })
+  })
+
+  test('a paired desktop gets only listed recordings, is no peer of a shoot, and loses access with the page', async (context) => {
+    const rig = await createDesktopRig(context)
+    const [phone, client] = [await rig.addPhone(), await rig.addPhone()]
+    const [finished, rolling] = [await phone.addClip(), await phone.addClip({ status: 'recording' })]
+    await trustDevice(phone, client, 'desktop')
+    const hub = createDesktopHub(client.services)
+    const receiver = createFileReceiver({ ...client.services, hub })
+    const fetchFile = (fileId) => receiver.receiveFile({ deviceId: phone.id, fileId, path: 'copy' })
+    hub.attachConnection(await connectAsDesktop(client, phone))
+
+    for (const fileId of [rolling.id, finished.path, '__proto__']) await assert.rejects(fetchFile(fileId), { code: 'file/unavailable' })
+    assert.equal((await fetchFile(finished.id)).sizeBytes, finished.sizeBytes)
+    assert.deepEqual([phone.runtime.hub.listPeers(), phone.services.system.state.isKeptAwake], [[], true])
+
+    phone.controllers.desktopAccess.closeAccess()
+    await waitUntil(() => hub.listPeers().length === 0)
+    assert.deepEqual([phone.isListening(), phone.services.system.state.isKeptAwake], [false, false])
+  })
+
+  test('a code that the phone rejects stores nothing on either side', async (context) => {
+    const rig = await createDesktopRig(context)
+    const phone = await rig.addPhone()
+    await phone.addClip()
+    await rig.actions.addAddress(`127.0.0.1:${phone.port}`)
+    await rig.startPairing(phone)
+    rig.actions.confirmCode()
+    phone.controllers.desktopAccess.reportCodeMismatch()
+    await waitUntil(() => rig.getState().pairing.problem?.code === 'pairing/codes-differ')
+    assert.deepEqual([phone.getState().devices.trustedDevices, rig.findPhone(phone).isKnown, rig.getState().groups], [[], false, []])
+  })
+
+  test('after either side forgets the other they are disconnected, and can pair again', async (context) => {
+    const rig = await createDesktopRig(context)
+    const phone = await rig.addPhone()
+    await rig.pairPhone(phone)
+    await phone.controllers.devices.deleteTrustedDevice(phone.getState().devices.trustedDevices[0].id)
+    await waitUntil(() => !rig.findPhone(phone).isPaired)
+    await rig.pairPhone(phone)
+    await rig.actions.deletePhone(phone.id)
+    await waitUntil(() => Object.keys(phone.getState().desktopAccess.transportsByDeviceId).length === 0)
+    await rig.pairPhone(phone)
+  })
+
+  test('the page is on loopback, and refuses other sites, other host names and bad arguments', async (context) => {
+    const rig = await createDesktopRig(context)
+    const { url, close } = await startPageServer({ companion: rig, logger: rig.services.logger, port: 0 })
+    context.after(close)
+    const ownHeaders = { origin: url }
+    const reboundHost = `other.example:${new URL(url).port}`
+    const cases = [
+      [200, 'GET /', { 'sec-fetch-site': 'cross-site' }],
+      [200, 'GET /api/state', {}],
+      [200, 'POST /api/importGroups', ownHeaders, '[]'],
+      [403, 'POST /api/importGroups', {}, '[]'],
+      [403, 'POST /api/importGroups', { origin: 'http://other.example' }, '[]'],
+      [403, 'POST /api/importGroups', { origin: 'http://127.0.0.1:1' }, '[]'],
+      [403, 'POST /api/importGroups', { origin: `http://${reboundHost}`, host: reboundHost }, '[]'],
+      [403, 'GET /api/state', { host: reboundHost }],
+      [403, 'GET /api/state', { origin: 'null' }],
+      [403, 'GET /api/state', { 'sec-fetch-site': 'same-site' }],
+      [400, 'POST /api/importGroups', ownHeaders, '{'],
+      [400, 'POST /api/deletePhone', ownHeaders, '"../x"'],
+      [404, 'POST /api/constructor', ownHeaders, 'null'],
+      [404, 'GET /api/confirmCode', {}],
+      [404, 'GET /../package.json', {}]
+    ]
+    assert.match(url, /^http:\/\/127\.0\.0\.1:/)
+    for (const [expectedStatus, line, headers, body] of cases) {
+      const [method, path] = line.split(' ')
+      const [response] = await once(request(url, { method, path, headers, agent: false }).end(body), 'response')
+      response.destroy()
+      assert.equal(response.statusCode, expectedStatus, `${line} with ${JSON.stringify(headers)}`)
+      assert.match(response.headers['content-security-policy'], /frame-ancestors 'none'/)
+    }
+  })
+})
