@@ -11,7 +11,12 @@ export const CAMERA_CONTROLS = {
     hasUsbMicrophone: false
   }),
   controls: [
-    { name: 'usesWebcam', label: 'Picture', Input: SelectInput, options: new Map([[false, 'Drawn scene'], [true, 'Webcam']]) },
+    {
+      name: 'usesWebcam',
+      label: 'Picture',
+      Input: SelectInput,
+      options: new Map([[false, 'Drawn scene'], [true, 'Webcam']])
+    },
     {
       name: 'cameraProfile',
       label: 'Hardware',
@@ -19,7 +24,12 @@ export const CAMERA_CONTROLS = {
       options: new Map([['highEnd', 'High-end'], ['basic', 'Basic']]),
       restartsApp: true
     },
-    { name: 'hasLiveProxy', label: 'Proxy', Input: SelectInput, options: new Map([[true, 'Live'], [false, 'After stop']]) },
+    {
+      name: 'hasLiveProxy',
+      label: 'Proxy',
+      Input: SelectInput,
+      options: new Map([[true, 'Live'], [false, 'After stop']])
+    },
     {
       name: 'deniedPermission',
       label: 'Permission',

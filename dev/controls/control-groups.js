@@ -21,4 +21,5 @@ export const CONTROL_GROUPS = [
 export const getDefaultControls = (phoneNumber) =>
   Object.assign({}, ...CONTROL_GROUPS.map((group) => group.getDefaults(phoneNumber)))
 
-export const findControl = (name) => CONTROL_GROUPS.flatMap(({ controls }) => controls).find((control) => control.name === name)
+export const findControl = (name) =>
+  CONTROL_GROUPS.flatMap(({ controls }) => controls).find((control) => control.name === name)

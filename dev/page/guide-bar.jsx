@@ -8,14 +8,20 @@ import { DEFAULT_PHONE_NUMBERS, selectPhone, selectPhones } from './simulator-sl
 const GUIDE_STEPS = {
   pair: {
     title: 'Pair',
-    hint: 'Each phone runs the real app. Pair them with this button, or choose Lead Camera on phone 1 and Camera on the others.'
+    hint: 'Each phone runs the real app. Pair them with this button, or choose a role on each phone.'
   },
   roll: { title: 'Roll', hint: 'Phone 1 runs the shoot. Press Roll on it, and every camera starts on one timecode.' },
   switch: { title: 'Switch', hint: 'Tap 2, then 3, on phone 1 to put those cameras on air. Each tap becomes an edit.' },
   cut: { title: 'Cut', hint: 'Press Cut on phone 1 to end the take.' },
-  collect: { title: 'Collect', hint: 'Each camera is sending its copy to phone 1. Keep the cameras in range, with Wi-Fi on.' },
+  collect: {
+    title: 'Collect',
+    hint: 'Each camera is sending its copy to phone 1. Keep the cameras in range, with Wi-Fi on.'
+  },
   edit: { title: 'Edit', hint: 'Open the take on phone 1, change the edit if you like, and press Export.' },
-  play: { title: 'Play', hint: 'Open Photo library to play or download the video. On the next take, try Out of range or Restart.' }
+  play: {
+    title: 'Play',
+    hint: 'Open Photo library to play or download the video. On the next take, try Out of range or Restart.'
+  }
 }
 
 const REACHABLE_CONTROLS = { isOutOfRange: false, isInBackground: false, bluetooth: 'on' }

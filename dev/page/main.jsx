@@ -28,7 +28,10 @@ function runInOneTab () {
   const lockName = 'tallycut-simulator'
   navigator.locks.request(lockName, { ifAvailable: true }, (lock) => {
     if (lock) return runSimulator()
-    root.render(<PageMessage title='Open in another tab'>Close the other tab, and the phones will start here.</PageMessage>)
+    root.render(
+      <PageMessage title='Open in another tab'>Close the other tab,
+      and the phones will start here.</PageMessage>
+    )
     navigator.locks.request(lockName, runSimulator)
   })
 }
@@ -39,7 +42,8 @@ const missingFeature = await findMissingFeature()
 if (missingFeature) {
   root.render(
     <PageMessage title='This browser cannot run the simulator'>
-      The simulated cameras need {missingFeature}, which this browser lacks. Open {location.href} in a current Chrome or Edge.
+      The simulated cameras need {missingFeature}, which this browser lacks.
+      Open {location.href} in a current Chrome or Edge.
     </PageMessage>
   )
 } else {

@@ -8,19 +8,30 @@ import { MAX_PHONE_COUNT, selectLibraryItems, selectPhones } from './simulator-s
 
 const SKIP_SECONDS = 30
 
+function AddButton ({ model, label }) {
+  const { actions } = useSimulator()
+  const isFull = useSelector((state) => selectPhones(state).length >= MAX_PHONE_COUNT)
+  const title = isFull ? `The simulator runs up to ${MAX_PHONE_COUNT} devices` : undefined
+
+  return (
+    <button aria-label={`Add ${model}`} title={title} disabled={isFull} onClick={() => actions.addPhone(model)}>
+      <Plus />{label}
+    </button>
+  )
+}
+
 export function PageHeader () {
   const { actions, sceneClock, resetAll } = useSimulator()
   const [isSkipping, startSkip] = useTransition()
-  const isFull = useSelector((state) => selectPhones(state).length >= MAX_PHONE_COUNT)
   const itemCount = useSelector((state) => selectLibraryItems(state).length)
   const isLibraryOpen = useSelector((state) => state.panel?.type === 'library')
-  const addButtonProps = { disabled: isFull, title: isFull ? `The simulator runs up to ${MAX_PHONE_COUNT} devices` : undefined }
+  const toggleLibrary = () => actions.showPanel(isLibraryOpen ? null : { type: 'library' })
 
   return (
     <header className='page-header'>
       <h1>Tallycut<i className='tally-mark' /> <span>simulator</span></h1>
-      <button aria-label='Add phone' {...addButtonProps} onClick={() => actions.addPhone('phone')}><Plus />Phone</button>
-      <button aria-label='Add tablet' {...addButtonProps} onClick={() => actions.addPhone('tablet')}><Plus />Tablet</button>
+      <AddButton model='phone' label='Phone' />
+      <AddButton model='tablet' label='Tablet' />
       <button
         title='Move the clock of every phone ahead'
         disabled={isSkipping}
@@ -28,7 +39,7 @@ export function PageHeader () {
       >
         <FastForward />Skip {SKIP_SECONDS} s
       </button>
-      <button aria-expanded={isLibraryOpen} onClick={() => actions.showPanel(isLibraryOpen ? null : { type: 'library' })}>
+      <button aria-expanded={isLibraryOpen} onClick={toggleLibrary}>
         <Images />Photo library ({itemCount})
       </button>
       <ConfirmButton label='Reset' question='Reset the simulator?' onConfirm={resetAll}>

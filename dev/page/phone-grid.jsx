@@ -30,7 +30,11 @@ export function PhoneGrid () {
       {area?.isNarrow && (
         <nav className='phone-tabs' aria-label='Phone to show'>
           {phones.map((phone) => (
-            <button key={phone.number} aria-pressed={phone === selectedPhone} onClick={() => setSelectedNumber(phone.number)}>
+            <button
+              key={phone.number}
+              aria-pressed={phone === selectedPhone}
+              onClick={() => setSelectedNumber(phone.number)}
+            >
               {getDeviceName(phone)}
             </button>
           ))}

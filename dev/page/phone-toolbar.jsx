@@ -20,10 +20,15 @@ export function PhoneToolbar ({ phone }) {
   const { actions } = useSimulator()
   const { number: phoneNumber, controls } = phone
   const isPanelOpen = useSelector((state) => state.panel?.phoneNumber === phoneNumber)
+  const restartApp = () => actions.restartApp(phoneNumber)
   const toggleControl = (name) => actions.setControls({ phoneNumber, values: { [name]: !controls[name] } })
 
   return (
-    <header className='phone-toolbar' data-row-count={controls.isLandscape ? 1 : 2} style={{ height: getToolbarHeight(phone) }}>
+    <header
+      className='phone-toolbar'
+      data-row-count={controls.isLandscape ? 1 : 2}
+      style={{ height: getToolbarHeight(phone) }}
+    >
       <h2>{getDeviceName(phone)} <span>{describePhone(phone)}</span></h2>
       <div className='phone-buttons'>
         <ToolbarButton Icon={RotateCwSquare} label='Rotate' onClick={() => toggleControl('isLandscape')} />
@@ -33,7 +38,7 @@ export function PhoneToolbar ({ phone }) {
           aria-pressed={controls.isOutOfRange}
           onClick={() => toggleControl('isOutOfRange')}
         />
-        <ToolbarButton Icon={Power} label='Restart app' shortLabel='Restart' onClick={() => actions.restartApp(phoneNumber)} />
+        <ToolbarButton Icon={Power} label='Restart app' shortLabel='Restart' onClick={restartApp} />
         <ToolbarButton
           Icon={SlidersHorizontal}
           label='More controls'

@@ -1,4 +1,4 @@
-// The scene's true time, from which every phone's clock and camera derive. It never runs backwards, also across reloads.
+// The scene's true time, from which every phone's clock and camera derive. It continues across reloads.
 
 import { createEmitter } from '#core/common/emitter.js'
 

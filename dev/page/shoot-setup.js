@@ -13,7 +13,8 @@ const STEP_TIMEOUT_MS = 20_000
 
 function waitForState (store, predicate, description) {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(finishWait, STEP_TIMEOUT_MS, () => reject(new Error(`timed out waiting for ${description}`)))
+    const rejectWait = () => reject(new Error(`timed out waiting for ${description}`))
+    const timer = setTimeout(finishWait, STEP_TIMEOUT_MS, rejectWait)
     const unsubscribe = store.subscribe(checkState)
 
     function finishWait (settle) {
@@ -34,13 +35,15 @@ function waitForState (store, predicate, description) {
 async function waitForPhase ({ store }, expectedPhase) {
   const isSettled = (state) => [expectedPhase, 'paired', 'failed'].includes(selectPairing(state).phase)
   const pairing = selectPairing(await waitForState(store, isSettled, `pairing phase ${expectedPhase}`))
-  if (pairing.phase === 'failed') throw new Error(`pairing failed with ${(pairing.blockingProblem ?? pairing.problem).code}`)
+  if (pairing.phase === 'failed') {
+    throw new Error(`pairing failed with ${(pairing.blockingProblem ?? pairing.problem).code}`)
+  }
   return pairing
 }
 
 async function confirmCodes (runtimes) {
   const isConfirming = (state) => selectPairing(state).phase === 'confirming'
-  const states = await Promise.all(runtimes.map(({ store }) => waitForState(store, isConfirming, 'a confirmation code')))
+  const states = await Promise.all(runtimes.map(({ store }) => waitForState(store, isConfirming, 'the code')))
   const [hostCode, joinerCode] = states.map((state) => selectPairing(state).attempt.code)
   if (hostCode !== joinerCode) throw new Error(`host code ${hostCode} differs from joiner code ${joinerCode}`)
   for (const { controllers } of runtimes) controllers.pairing.confirmCode()
@@ -50,7 +53,8 @@ async function confirmCodes (runtimes) {
 async function joinHost (host, joiner) {
   const hostId = selectLocalDevice(host.store.getState()).id
   const isConnected = (state) => selectHost(state)?.deviceId === hostId && selectHost(state).connection === 'connected'
-  const isHostListed = (state) => selectPairing(state).nearbyDevices.some((device) => device.deviceId === hostId && device.hostCode)
+  const isHostListed = (state) =>
+    selectPairing(state).nearbyDevices.some((device) => device.deviceId === hostId && device.hostCode)
   if (isConnected(joiner.store.getState())) return
 
   try {

@@ -50,7 +50,9 @@ export const simulatorSlice = createSlice({
     setControls (state, { payload: { phoneNumber, values } }) {
       const phone = selectPhone(state, phoneNumber)
       for (const [name, value] of Object.entries(values)) {
-        if (!(name in phone.controls)) throw new RangeError(`control ${name} is not one of ${Object.keys(phone.controls)}`)
+        if (!(name in phone.controls)) {
+          throw new RangeError(`control ${name} is not one of ${Object.keys(phone.controls)}`)
+        }
         if (findControl(name)?.restartsApp && phone.controls[name] !== value) relaunchApp(phone)
         phone.controls[name] = value
       }

@@ -15,7 +15,9 @@ function selectCameraSlot (state) {
 }
 
 function selectGuideStep (state) {
-  if (selectIsRolling(state)) return selectSwitches(state).length < 2 && selectMembers(state).length > 2 ? 'switch' : 'cut'
+  if (selectIsRolling(state)) {
+    return selectSwitches(state).length < 2 && selectMembers(state).length > 2 ? 'switch' : 'cut'
+  }
   const hasMembers = selectIsHost(state) && selectMembers(state).some(({ isLocal }) => !isLocal)
   const [newestTake] = selectTakesNewestFirst(state)
   if (!hasMembers && newestTake?.status !== 'ready') return 'pair'

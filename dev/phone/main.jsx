@@ -9,9 +9,12 @@ import { connectPhone } from './phone-connection.js'
 import { createStandInServices } from './services.js'
 import { SimulatedSafeArea } from './simulated-safe-area.jsx'
 
+const root = createRoot(document.getElementById('root'))
+
 async function startApp (simulator) {
   const phone = connectPhone({ simulator, phoneNumber: Number(new URLSearchParams(location.search).get('phone')) })
-  const [services] = await Promise.all([createStandInServices(phone), ...[...document.fonts].map((font) => font.load())])
+  const fontPromises = [...document.fonts].map((font) => font.load())
+  const [services] = await Promise.all([createStandInServices(phone), ...fontPromises])
 
   function handleReady (app) {
     observeApp({ phone, runtime: app.runtime })
@@ -19,10 +22,16 @@ async function startApp (simulator) {
     phone.setIndicators({ isReady: true })
   }
 
-  createRoot(document.getElementById('root')).render(
+  root.render(
     <SimulatedSafeArea model={phone.model}><App services={services} onReady={handleReady} /></SimulatedSafeArea>
   )
 }
 
+function showStartFailure (error) {
+  const style = { flex: 1, padding: 56, background: 'Canvas', fontFamily: 'monospace' }
+  root.render(<div role='alert' style={style}>This phone could not start ({error.message}). Press Restart.</div>)
+  throw error
+}
+
 if (window.parent === window) location.replace('/')
-else await startApp(window.parent.simulator)
+else await startApp(window.parent.simulator).catch(showStartFailure)

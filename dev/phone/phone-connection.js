@@ -11,7 +11,8 @@ function createControls ({ store, getPhone, setValues, disposer }) {
   const getValues = (names) => Object.fromEntries(names.map((name) => [name, getValue(name)]))
 
   function onValuesChange (names, listener) {
-    const unsubscribe = subscribeToSelector(store, () => JSON.stringify(getValues(names)), () => listener(getValues(names)))
+    const serializeValues = () => JSON.stringify(getValues(names))
+    const unsubscribe = subscribeToSelector(store, serializeValues, () => listener(getValues(names)))
     disposer.add(unsubscribe)
     return unsubscribe
   }

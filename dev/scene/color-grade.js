@@ -43,7 +43,8 @@ export function createColorGrade (settings) {
   const gradedColors = new Map()
 
   function computeColor (color) {
-    const linear = color.match(/\w\w/g).map((hex, channel) => gains[channel] * (parseInt(hex, 16) / 255) ** DISPLAY_GAMMA)
+    const linear = color.match(/\w\w/g)
+      .map((hex, channel) => gains[channel] * (parseInt(hex, 16) / 255) ** DISPLAY_GAMMA)
     const encoded = matrix.map((row) => encode(row[0] * linear[0] + row[1] * linear[1] + row[2] * linear[2]))
     return `rgb(${encoded.map((value) => Math.round(255 * clampValue(value, 0, 1)))})`
   }

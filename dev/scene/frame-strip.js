@@ -12,7 +12,8 @@ const getCellSize = ({ width, height }) => Math.max(width, height) / CELLS_PER_L
 export function drawFrameStrip (context, { slot, sceneUs }) {
   const fields = { slot, sceneMs: Math.round(Math.max(0, sceneUs) / 1000) % 2 ** FIELD_BIT_COUNTS.sceneMs }
   fields.checksum = computeChecksum(fields)
-  const bits = Object.entries(FIELD_BIT_COUNTS).flatMap(([name, count]) => [...fields[name].toString(2).padStart(count, '0')])
+  const bits = Object.entries(FIELD_BIT_COUNTS)
+    .flatMap(([name, count]) => [...fields[name].toString(2).padStart(count, '0')])
   const cellSize = getCellSize(context.canvas)
 
   bits.forEach((bit, index) => {

@@ -46,7 +46,8 @@ function drawTable ({ fillRectangle, drawLine, drawGroup }) {
 /** The wall moves and grows by other amounts than the table, which gives each camera position its parallax. */
 export function drawFrontView (painter, sceneSeconds, { x, y, zoom }) {
   const wallZoom = Math.sqrt(zoom)
-  painter.drawGroup({ x: -1.7 * x * wallZoom, y: -y * wallZoom, scale: wallZoom }, () => drawWall(painter, sceneSeconds))
+  const wallTransform = { x: -1.7 * x * wallZoom, y: -y * wallZoom, scale: wallZoom }
+  painter.drawGroup(wallTransform, () => drawWall(painter, sceneSeconds))
   painter.drawGroup({ x: -x * zoom, y: -y * zoom, scale: zoom }, () => {
     for (const speakerIndex of SPEAKER_INDICES) drawSpeaker(painter, speakerIndex, sceneSeconds)
     drawTable(painter)

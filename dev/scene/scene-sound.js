@@ -19,7 +19,8 @@ export function renderSceneSound ({ angle, startSceneUs, sampleCount }) {
     for (const speakerIndex of SPEAKER_INDICES) {
       const { loudness, pitchRatio, elapsedSeconds } = getSpeech(speakerIndex, sceneSeconds)
       const phase = VOICE_PITCHES_HZ[speakerIndex] * pitchRatio * elapsedSeconds % 1
-      samples[index] += angle.voiceGains[speakerIndex] * loudness * VOICE_WAVETABLE[Math.floor(phase * VOICE_WAVETABLE.length)]
+      const voiceSample = VOICE_WAVETABLE[Math.floor(phase * VOICE_WAVETABLE.length)]
+      samples[index] += angle.voiceGains[speakerIndex] * loudness * voiceSample
     }
   }
   return samples

@@ -21,8 +21,10 @@ function findFirstIndex (chunks, predicate) {
 }
 
 function sliceChunks (chunks, start, end) {
+  const startIndex = findFirstIndex(chunks, (chunk) => getChunkEnd(chunk) >= start)
+  const endIndex = findFirstIndex(chunks, ({ offset }) => offset >= end)
   return chunks
-    .slice(findFirstIndex(chunks, (chunk) => getChunkEnd(chunk) >= start), findFirstIndex(chunks, ({ offset }) => offset >= end))
+    .slice(startIndex, endIndex)
     .map(({ offset, bytes }) => ({
       offset: Math.max(offset, start),
       bytes: bytes.subarray(Math.max(0, start - offset), end - offset)

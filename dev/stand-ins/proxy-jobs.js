@@ -44,7 +44,8 @@ export function createProxy ({ proxyPath, fps, ...options }) {
   return convertFile({ ...options, outputPath: proxyPath, format: createFragmentedFormat(), video })
 }
 
-export const remuxProxy = (options) => convertFile({ ...options, format: new Mp4OutputFormat({ fastStart: 'in-memory' }) })
+export const remuxProxy = (options) =>
+  convertFile({ ...options, format: new Mp4OutputFormat({ fastStart: 'in-memory' }) })
 
 export const probeMedia = (options) => readSource(options, async ({ track }) => ({
   durationUs: Math.round(1e6 * await track.computeDuration()),

@@ -26,7 +26,8 @@ export function createSkewedClock ({ sceneClock, timing }) {
 
   // A microtask each, so that one callback that throws does not stop the other phones' timers.
   sceneClock.onTick(() => {
-    for (const timer of [...timers].sort((left, right) => left.dueUs - right.dueUs)) queueMicrotask(() => checkTimer(timer))
+    const sortedTimers = [...timers].sort((left, right) => left.dueUs - right.dueUs)
+    for (const timer of sortedTimers) queueMicrotask(() => checkTimer(timer))
   })
 
   return {

@@ -27,7 +27,8 @@ const getSegment = (phone, slot) => getLane(phone).getByRole('img', { name: `Cam
 
 async function assertLaneSlots (phone, expectedSlots) {
   for (const slot of expectedSlots) await getSegment(phone, slot).waitFor()
-  const labels = await getLane(phone).getByRole('img').evaluateAll((segments) => segments.map(({ ariaLabel }) => ariaLabel))
+  const labels = await getLane(phone).getByRole('img')
+    .evaluateAll((segments) => segments.map(({ ariaLabel }) => ariaLabel))
   assert.deepEqual(labels.map((label) => Number(label.match(/\d/))), expectedSlots)
 }
 
@@ -50,7 +51,7 @@ describe('record, edit and export', () => {
     assert.deepEqual(members.map(({ slot, name }) => [slot, name]), [1, 2, 3, 4].map((slot) => [slot, `Phone ${slot}`]))
   })
 
-  test('check 5: tap 2, then 3, then Cut, and the Editor shows two switch segments once the proxies arrive', async () => {
+  test('check 5: after tapping 2, then 3, then Cut, the Editor shows two switch segments', async () => {
     await lead.pressButton('Roll')
     for (const buttonName of [/^Camera 2,/, /^Camera 3,/, 'Cut']) {
       await recordSegment(lead, SEGMENT_DURATION_US)
@@ -82,7 +83,8 @@ describe('record, edit and export', () => {
     await exportTake({ simulator, phone: lead, outputPath: EXPORT_PATH })
     const { video, audio } = probeStreams(EXPORT_PATH)
     assert.deepEqual([video.codec_name, video.width, video.height], ['h264', 1920, 1080])
-    assert.ok(Math.abs(audio.duration - video.duration) < 1 / take.fps, `audio ${audio.duration} s, video ${video.duration} s`)
+    const excessSeconds = audio.duration - video.duration
+    assert.ok(Math.abs(excessSeconds) < 1 / take.fps, `the sound is ${excessSeconds} s longer than the picture`)
     const gains = measureMicrophoneGains(EXPORT_PATH, { startSeconds: 0, endSeconds: video.duration })
     assert.deepEqual(gains.map(Math.round), [1, 0, 0, 0])
 

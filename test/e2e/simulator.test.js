@@ -21,7 +21,8 @@ async function findFreePort () {
 }
 
 async function startDevServer () {
-  const child = spawn(process.execPath, [START_SCRIPT_PATH, '--port', await findFreePort()], { stdio: ['pipe', 'pipe', 'inherit'] })
+  const args = [START_SCRIPT_PATH, '--port', await findFreePort()]
+  const child = spawn(process.execPath, args, { stdio: ['pipe', 'pipe', 'inherit'] })
   const url = await new Promise((resolve, reject) => {
     child.stdout.on('data', (text) => String(text).match(/http:\/\/[\d.:]+/)?.forEach(resolve))
     child.on('exit', (code) => reject(new Error(`dev/start.js exited with code ${code}`)))
@@ -75,14 +76,13 @@ test('the controls outside the phones', async (context) => {
     await lead.screen.getByRole('button', { name: /^Camera 2,.*ready$/ }).waitFor()
   })
 
-  await context.test('with Wi-Fi lost, a take runs over Bluetooth through a skip, and its copy waits for Wi-Fi', async () => {
+  await context.test('with Wi-Fi lost, a take runs over Bluetooth through a skip, and its copy waits', async () => {
     await selectOption('Wi-Fi', 'Signal lost')
     await lead.getFrame().waitForFunction(() => window.app.runtime.hub.listPeers()[0].transport === 'ble')
     await camera.waitForText('In sync')
     await lead.pressButton('Roll')
-    for (const phone of [lead, camera]) {
-      await phone.getFrame().waitForFunction(() => window.app.runtime.store.getState().recordings.active?.state === 'recording')
-    }
+    const isRecording = () => window.app.runtime.store.getState().recordings.active?.state === 'recording'
+    for (const phone of [lead, camera]) await phone.getFrame().waitForFunction(isRecording)
     await skipAhead(20_000)
     await lead.pressButton('Cut')
     await lead.waitForText('Continue without camera 2')

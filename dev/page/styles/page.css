@@ -30,14 +30,27 @@ button:is(.primary, [aria-pressed='true'], [aria-expanded='true']) {
 }
 .primary { font-family: 'CommitMono-700Regular', monospace; }
 
-dialog { width: 360px; margin: auto; padding: 24px; border: 1px solid var(--border); background: var(--surface); color: inherit; }
+dialog {
+  width: 360px;
+  margin: auto;
+  padding: 24px;
+  border: 1px solid var(--border);
+  background: var(--surface);
+  color: inherit;
+}
 dialog::backdrop { background: var(--backdrop); }
 dialog p { margin: 8px 0 24px; color: var(--textSecondary); }
 dialog form { display: flex; justify-content: flex-end; gap: 8px; }
 
 .page { display: flex; flex-direction: column; height: 100dvh; }
 .workspace { display: flex; flex: 1; min-height: 0; }
-.page-header, .guide { display: flex; align-items: center; gap: 8px; padding: 8px 16px; border-bottom: 1px solid var(--border); }
+.page-header, .guide {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  padding: 8px 16px;
+  border-bottom: 1px solid var(--border);
+}
 .page-header { flex-wrap: wrap; }
 .page-header h1 { margin-right: auto; }
 .tally-mark { display: inline-block; width: 8px; height: 8px; margin: 0 0 3px 2px; background: var(--tally); }
@@ -49,8 +62,22 @@ dialog form { display: flex; justify-content: flex-end; gap: 8px; }
 .guide p { flex: 1; }
 .guide p[role='alert'] { color: var(--error); }
 
-.notifications { position: fixed; right: 16px; bottom: 16px; display: grid; gap: 8px; width: 280px; pointer-events: none; }
-.notifications article { display: grid; gap: 2px; padding: 8px 12px; border: 1px solid var(--text); background: var(--surfaceRaised); }
+.notifications {
+  position: fixed;
+  right: 16px;
+  bottom: 16px;
+  display: grid;
+  gap: 8px;
+  width: 280px;
+  pointer-events: none;
+}
+.notifications article {
+  display: grid;
+  gap: 2px;
+  padding: 8px 12px;
+  border: 1px solid var(--text);
+  background: var(--surfaceRaised);
+}
 .notifications span { color: var(--textSecondary); }
 
 .page-message { max-width: 560px; margin: 20vh auto 0; padding: 16px; font-size: 14px; line-height: 20px; }

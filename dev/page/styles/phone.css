@@ -38,7 +38,13 @@
 }
 
 .phone-viewport { overflow: clip; }
-.phone-body { position: relative; border: solid var(--bezel); border-radius: 10px; background: var(--bezel); transform-origin: 0 0; }
+.phone-body {
+  position: relative;
+  border: solid var(--bezel);
+  border-radius: 10px;
+  background: var(--bezel);
+  transform-origin: 0 0;
+}
 .phone-body iframe { display: block; width: 100%; height: 100%; border: 0; }
 .phone-cover {
   position: absolute;

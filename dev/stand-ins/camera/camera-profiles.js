@@ -1,7 +1,7 @@
 // The hardware of the two kinds of simulated phone.
 
 import { BUILT_IN_MICROPHONE_ID, CODECS, COLOURS, RESOLUTIONS } from '#core/services/camera-settings.js'
-import { CAMERA_FPS_VALUES, TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
+import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
 
 export const BUILT_IN_MICROPHONE = { id: BUILT_IN_MICROPHONE_ID, name: 'Built-in microphone', kind: 'builtIn' }
 export const USB_MICROPHONE = { id: 'usb-1', name: 'USB-C microphone', kind: 'usb' }
@@ -11,20 +11,21 @@ const VIDEO_SIZES = { '1080p': [1920, 1080], '4K': [3840, 2160] }
 
 /** Returns every combination of the values that `choices` lists for each key. */
 const listCombinations = (choices) => Object.entries(choices).reduce(
-  (combinations, [key, values]) => combinations.flatMap((partial) => values.map((value) => ({ ...partial, [key]: value }))),
+  (combinations, [key, values]) =>
+    combinations.flatMap((partial) => values.map((value) => ({ ...partial, [key]: value }))),
   [{}]
 )
 
 const listVideoFormats = (...groups) => groups.flatMap(listCombinations)
 const listPhotoFormats = (choices) => listCombinations(choices)
-  .map((photoFormat) => ({ ...photoFormat, isAvailableWhileRecording: photoFormat.format !== 'RAW' && photoFormat.mp === 12 }))
+  .map(({ format, mp }) => ({ format, mp, isAvailableWhileRecording: format !== 'RAW' && mp === 12 }))
 
 const createHighEndLens = (kind) => ({
   id: kind,
   kind,
   videoFormats: listVideoFormats(
-    { resolution: RESOLUTIONS, fps: kind === 'wide' ? CAMERA_FPS_VALUES : TAKE_FPS_VALUES, colour: COLOURS, codec: ['HEVC'] },
-    { resolution: RESOLUTIONS, fps: TAKE_FPS_VALUES, colour: COLOURS, codec: CODECS.filter((codec) => codec !== 'HEVC') }
+    { resolution: RESOLUTIONS, fps: TAKE_FPS_VALUES, colour: COLOURS, codec: CODECS },
+    { resolution: RESOLUTIONS, fps: kind === 'wide' ? [120, 240] : [], colour: COLOURS, codec: ['HEVC'] }
   ),
   photoFormats: listPhotoFormats({ format: ['HEIF', 'JPEG', 'RAW'], mp: kind === 'wide' ? [12, 48] : [12] }),
   manualExposure: { minIso: 50, maxIso: 6400, minShutterUs: 125, maxShutterUs: 1e6 },
@@ -51,8 +52,10 @@ const LENSES_BY_PROFILE = {
 }
 
 export function buildCapabilities ({ cameraProfile, hasLiveProxy }) {
-  const addProxySupport = (format) => ({ ...format, supportsLiveProxy: hasLiveProxy && TAKE_FPS_VALUES.includes(format.fps) })
-  return { lenses: LENSES_BY_PROFILE[cameraProfile].map((lens) => ({ ...lens, videoFormats: lens.videoFormats.map(addProxySupport) })) }
+  const addProxySupport = (format) =>
+    ({ ...format, supportsLiveProxy: hasLiveProxy && TAKE_FPS_VALUES.includes(format.fps) })
+  const lenses = LENSES_BY_PROFILE[cameraProfile]
+  return { lenses: lenses.map((lens) => ({ ...lens, videoFormats: lens.videoFormats.map(addProxySupport) })) }
 }
 
 /** Returns `[longEdge, shortEdge]`. `videoResolution` is set during a recording, when it limits the size. */

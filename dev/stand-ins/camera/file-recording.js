@@ -6,12 +6,17 @@ import { proxy } from 'comlink'
 import { AppError } from '#core/common/app-error.js'
 import { getPathVolume } from '#core/services/media-store.js'
 
-const END_REASONS = { 'storage/full': 'storageFull', 'storage/drive-missing': 'driveRemoved', 'camera/unavailable': 'interrupted' }
+const END_REASONS = {
+  'storage/full': 'storageFull',
+  'storage/drive-missing': 'driveRemoved',
+  'camera/unavailable': 'interrupted'
+}
 
 /** A proxy at the recording's own rate would be an identical encode, so it receives the same bytes. */
 function listFiles ({ path, fps, proxyPath, proxyFps }) {
   if (!proxyPath) return [{ fps, paths: [path] }]
-  return proxyFps === fps ? [{ fps, paths: [path, proxyPath] }] : [{ fps, paths: [path] }, { fps: proxyFps, paths: [proxyPath] }]
+  if (proxyFps === fps) return [{ fps, paths: [path, proxyPath] }]
+  return [{ fps, paths: [path] }, { fps: proxyFps, paths: [proxyPath] }]
 }
 
 /** `onFinish` is called once nothing writes to the files any more, before any promise settles or event is emitted. */
@@ -21,19 +26,22 @@ export function startFileRecording ({ sensor, mediaStore, options, emitEvent, on
   let stop = null
   let hasStarted = false
   let isProxyActive = Boolean(proxyPath)
+  // After a failed write, later fragments would leave a hole in the file.
+  let isFileWritable = true
   let fault = null
 
   function abortRecording (error) {
-    fault ??= error.code in END_REASONS ? error : new AppError('camera/recording-failed', error.message, { cause: error })
+    fault ??= error.code in END_REASONS
+      ? error
+      : new AppError('camera/recording-failed', error.message, { cause: error })
     sensor.requestStop(0)
   }
 
   async function assertWritable () {
-    if (await mediaStore.freeBytes(getPathVolume(path)) === 0) throw new AppError('storage/full', `path ${path} has 0 free bytes`)
+    if (await mediaStore.freeBytes(getPathVolume(path)) === 0) {
+      throw new AppError('storage/full', `path ${path} has 0 free bytes`)
+    }
   }
-
-  // After a failed write, later fragments would leave a hole in the file.
-  let isFileWritable = true
 
   function handleFileError (error) {
     isFileWritable = isProxyActive = false

@@ -28,7 +28,8 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
 
   const getCapabilities = () => buildCapabilities(controls.getValues(['cameraProfile', 'hasLiveProxy']))
   const getLens = () => findLens(getCapabilities(), settings.lensId)
-  const listMicrophones = () => [BUILT_IN_MICROPHONE, ...(controls.getValue('hasUsbMicrophone') ? [USB_MICROPHONE] : [])]
+  const listMicrophones = () =>
+    [BUILT_IN_MICROPHONE, ...(controls.getValue('hasUsbMicrophone') ? [USB_MICROPHONE] : [])]
   const isLandscape = () => recording?.isLandscape ?? controls.getValue('isLandscape')
 
   function findInterruptionReason () {
@@ -43,8 +44,9 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
     updateState({ isRunning, slot, isLandscape: controls.getValue('isLandscape'), ...(settings && { settings }) })
     webcam.setEnabled(isRunning && controls.getValue('usesWebcam'))
     if (!settings || Boolean(interruptionReason) === Boolean(previousReason)) return
-    if (interruptionReason) recording?.interruptRecording()
-    events.emit(interruptionReason ? { type: 'interruptionBegan', reason: interruptionReason } : { type: 'interruptionEnded' })
+    if (!interruptionReason) return events.emit({ type: 'interruptionEnded' })
+    recording?.interruptRecording()
+    events.emit({ type: 'interruptionBegan', reason: interruptionReason })
   }
 
   function handleMicrophoneChange () {
@@ -63,7 +65,8 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
   }
 
   function applySettings (requested) {
-    const applied = resolveCameraSettings({ settings: requested, capabilities: getCapabilities(), microphones: listMicrophones() })
+    const capabilities = getCapabilities()
+    const applied = resolveCameraSettings({ settings: requested, capabilities, microphones: listMicrophones() })
     const changedKey = recording && FORMAT_KEYS.find((key) => applied[key] !== settings?.[key])
     if (changedKey) throw new AppError('camera/busy', `${changedKey} cannot change during a recording`)
     settings = applied
@@ -88,7 +91,9 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
     },
     async open (requested) {
       const deniedPermission = controls.getValue('deniedPermission')
-      if (deniedPermission) throw new AppError(PERMISSION_ERROR_CODES[deniedPermission], `${deniedPermission} access is denied`)
+      if (deniedPermission) {
+        throw new AppError(PERMISSION_ERROR_CODES[deniedPermission], `${deniedPermission} access is denied`)
+      }
       return applySettings(requested)
     },
     async configure (requested) {

@@ -13,8 +13,8 @@ export function createSensorClient ({ phone, clock, timing }) {
   let lastOutputId = 0
 
   function sendClockReading () {
-    const clockReading = { localUs: clock.getMonotonicUs(), wallMs: Date.now(), skippedMs: phone.sceneClock.getSkippedMs() }
-    remoteSensor.updateState({ clockReading })
+    const skippedMs = phone.sceneClock.getSkippedMs()
+    remoteSensor.updateState({ clockReading: { localUs: clock.getMonotonicUs(), wallMs: Date.now(), skippedMs } })
   }
 
   function getSensor () {

@@ -5,7 +5,10 @@ import { transfer } from 'comlink'
 import { createSerialQueue } from '#core/common/serial-queue.js'
 
 const FAILURE_DURATION_MS = 8000
-const FAILURE_TEXTS = { NotAllowedError: 'Allow the webcam in the browser', NotFoundError: 'No webcam or microphone found' }
+const FAILURE_TEXTS = {
+  NotAllowedError: 'Allow the webcam in the browser',
+  NotFoundError: 'No webcam or microphone found'
+}
 
 export function createWebcam ({ phone, getSensor }) {
   const queue = createSerialQueue()

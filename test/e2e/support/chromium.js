@@ -12,15 +12,23 @@ const INSTALL_PATHS = [
 ]
 
 function findChromium () {
-  const searchPaths = process.env.PATH.split(delimiter).flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)))
-  const executablePath = process.env.CHROMIUM_PATH || [...searchPaths, ...INSTALL_PATHS].find((path) => existsSync(path))
-  if (!executablePath) throw new Error(`none of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set`)
+  const searchPaths = process.env.PATH.split(delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)))
+  const executablePath = process.env.CHROMIUM_PATH ||
+    [...searchPaths, ...INSTALL_PATHS].find((path) => existsSync(path))
+  if (!executablePath) {
+    throw new Error(`none of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set`)
+  }
   return executablePath
 }
 
 export function launchChromium () {
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--autoplay-policy=no-user-gesture-required', '--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream']
+    args: [
+      '--autoplay-policy=no-user-gesture-required',
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream'
+    ]
   })
 }

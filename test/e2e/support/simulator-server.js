@@ -38,7 +38,8 @@ async function serveScript (pathname, response) {
   const formatFailure = (error) => `throw new Error(${JSON.stringify(error.message)})`
   if (!bundlePromises.has(pathname)) bundlePromises.set(pathname, bundleScript(pathname).catch(formatFailure))
   const script = await bundlePromises.get(pathname)
-  response.writeHead(200, { 'Content-Type': 'text/javascript; charset=utf-8', 'Cache-Control': 'max-age=3600' }).end(script)
+  response.writeHead(200, { 'Content-Type': 'text/javascript; charset=utf-8', 'Cache-Control': 'max-age=3600' })
+    .end(script)
 }
 
 export async function startSimulatorServer () {

@@ -14,7 +14,8 @@ const START_TIMEOUT_MS = 120_000
 
 function createStorageState (origin, phones) {
   const storedPhones = phones.map(({ model, ...controls }, index) => ({ number: index + 1, model, controls }))
-  return { cookies: [], origins: [{ origin, localStorage: [{ name: PHONES_STORAGE_KEY, value: JSON.stringify(storedPhones) }] }] }
+  const localStorage = [{ name: PHONES_STORAGE_KEY, value: JSON.stringify(storedPhones) }]
+  return { cookies: [], origins: [{ origin, localStorage }] }
 }
 
 /** Returns an array that collects the page's console errors and uncaught exceptions. */
@@ -42,7 +43,11 @@ function waitForPhones (page) {
  *   (`phone`, `smallPhone` or `tablet`).
  * @param {() => Promise<{ url: string, close: () => void }>} [options.startServer]
  */
-export async function openSimulator ({ phones = [{}, {}, {}, {}], startServer = startSimulatorServer, ...contextOptions } = {}) {
+export async function openSimulator ({
+  phones = [{}, {}, {}, {}],
+  startServer = startSimulatorServer,
+  ...contextOptions
+} = {}) {
   const server = await startServer()
   const browser = await launchChromium().catch((error) => {
     server.close()
@@ -75,11 +80,12 @@ export async function openSimulator ({ phones = [{}, {}, {}, {}], startServer = 
     phones: phones.map((_, index) => createPhoneDriver({ page, phoneNumber: index + 1, waitUntilReady })),
     consoleErrors,
     close,
-    /** Opens each phone's role screen and pairs it with phone 1. By default phone 1 leads and the others are cameras. */
+    /** Opens each phone's role screen and pairs it with phone 1. By default a Lead and its cameras. */
     setUpShoot: ({ roles = phones.map((_, index) => index === 0 ? 'lead' : 'camera') } = {}) =>
       page.evaluate((roles) => window.simulator.setUpShoot(roles), roles),
     /** Moves every phone's clock ahead, at up to 30 times real time. Connections and recordings continue. */
-    skipAhead: (durationMs) => page.evaluate((durationMs) => window.simulator.sceneClock.skipAhead(durationMs), durationMs),
+    skipAhead: (durationMs) =>
+      page.evaluate((durationMs) => window.simulator.sceneClock.skipAhead(durationMs), durationMs),
     /** Downloads the newest item through the page's photo library panel. */
     async downloadLibraryItem (outputPath) {
       await page.getByRole('button', { name: 'Photo library' }).click()

@@ -36,5 +36,5 @@ export function assertFrameSlots ({ path, take, switches = take.switches }) {
   const startFrame = Math.round(openingClip.offsetMs * take.fps / 1000)
   const slots = readFrameStrips(path).map((strip) => strip?.slot)
   assert.deepEqual(slots, expectedSlots.slice(startFrame, startFrame + slots.length))
-  assert.ok(startFrame + slots.length >= take.frameCount - 1, `${slots.length} of ${take.frameCount} frames were exported`)
+  assert.ok(startFrame + slots.length >= take.frameCount - 1, `only ${slots.length} of ${take.frameCount} frames`)
 }

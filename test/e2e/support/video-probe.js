@@ -46,7 +46,8 @@ export function measureMicrophoneGains (path, { startSeconds, endSeconds }) {
 
   return [1, 2, 3, 4].map((phoneNumber) => {
     const radiansPerSample = 2 * Math.PI * getPhoneAngle(phoneNumber).humHz / HUM_SAMPLE_RATE_HZ
-    const correlateWith = (wave) => samples.reduce((sum, sample, index) => sum + sample * wave(radiansPerSample * index), 0)
+    const correlateWith = (wave) =>
+      samples.reduce((sum, sample, index) => sum + sample * wave(radiansPerSample * index), 0)
     return 2 * Math.hypot(correlateWith(Math.sin), correlateWith(Math.cos)) / samples.length / HUM_AMPLITUDE
   })
 }

@@ -10,7 +10,10 @@ const SIZE = { width: 640, height: 360 }
 /** Returns the luma of the picture's bottom row. */
 function drawBottomRow (fields) {
   const row = new Uint8Array(SIZE.width)
-  const context = { canvas: SIZE, fillRect: (x, y, width) => row.fill(parseInt(context.fillStyle.slice(-2), 16), x, x + width) }
+  const context = {
+    canvas: SIZE,
+    fillRect: (x, y, width) => row.fill(parseInt(context.fillStyle.slice(-2), 16), x, x + width)
+  }
   drawFrameStrip(context, fields)
   return row
 }

@@ -14,16 +14,19 @@ function connectDevices () {
 
   function addDevice (state) {
     const [messages, packets] = [[], []]
-    const device = medium.addDevice((data) => typeof data === 'string' ? messages.push(JSON.parse(data)) : packets.push(data))
+    const device = medium.addDevice((data) =>
+      typeof data === 'string' ? messages.push(JSON.parse(data)) : packets.push(data))
     const setConditions = (changes) =>
       device.handleMessage({ type: 'state', ...state, conditions: { ...DEFAULT_LINK_CONDITIONS, ...changes } })
     setConditions()
-    return { ...device, packets, setConditions, listMessages: (type) => messages.filter((message) => message.type === type) }
+    const listMessages = (type) => messages.filter((message) => message.type === type)
+    return { ...device, packets, setConditions, listMessages }
   }
 
   const host = addDevice({ advertisement: { name: 'Host' }, serviceName: 'host' })
   const camera = addDevice({ isDiscovering: true })
-  camera.handleMessage({ type: 'connect', id: BLE_ID, transport: 'ble', target: camera.listMessages('peer')[0].address })
+  const [{ address }] = camera.listMessages('peer')
+  camera.handleMessage({ type: 'connect', id: BLE_ID, transport: 'ble', target: address })
   camera.handleMessage({ type: 'connect', id: WIFI_ID, transport: 'wifi', target: 'host' })
   const sendOnBoth = () => [BLE_ID, WIFI_ID].forEach((id) => camera.forwardData(id, Uint8Array.of(id)))
   return { time, host, camera, sendOnBoth }

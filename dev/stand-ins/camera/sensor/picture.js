@@ -39,7 +39,7 @@ function applyDefocus (context, focus) {
   context.filter = 'none'
 }
 
-/** `state` is the sensor's state, which is read at each call. Files are always SDR; only monitoring shows Log or HLG. */
+/** The sensor's `state` is read at each call. Files are always SDR; only monitoring shows Log or HLG. */
 export function createPictureRenderer ({ state, angle, webcam }) {
   const contexts = { file: createContext(1, 1), monitor: createContext(1, 1) }
   let grades = {}

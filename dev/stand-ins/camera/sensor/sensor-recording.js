@@ -41,7 +41,8 @@ export function createSensorRecording ({ startAtUs, isLandscape, files }, sink) 
       const startUs = Math.max(chunk.startUs, firstFrameUs)
       const range = [startUs, endUs].map((instantUs) => Math.max(0, convertUsToSamples(instantUs - chunk.startUs)))
       const samples = chunk.samples.slice(...range)
-      if (samples.length > 0) await Promise.all(writers.map((writer) => writer.addSound(samples, startUs - firstFrameUs)))
+      if (samples.length === 0) continue
+      await Promise.all(writers.map((writer) => writer.addSound(samples, startUs - firstFrameUs)))
     }
   }
 

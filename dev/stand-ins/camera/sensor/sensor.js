@@ -25,14 +25,15 @@ export function createSensor ({ phoneNumber, timing }) {
   const angle = getPhoneAngle(phoneNumber)
   const webcam = createWebcamReader()
   const renderer = createPictureRenderer({ state, angle, webcam })
+  const frameOriginUs = timing.offsetUs + timing.framePhaseUs
   const outputs = new Map()
   let recording = null
   let isLoopActive = false
 
   // `Date.now()` is truncated at both readings; subtracting 1 ms keeps the result from running ahead of the phone.
   const getNowUs = () => state.clockReading.localUs + (Date.now() - state.clockReading.wallMs - 1) * 1000
-  const getFrameIndex = (localUs) => convertUsToFrame(localUs - timing.offsetUs - timing.framePhaseUs, state.settings.fps)
-  const getFrameUs = (frameIndex) => convertFrameToUs(frameIndex, state.settings.fps) + timing.offsetUs + timing.framePhaseUs
+  const getFrameIndex = (localUs) => convertUsToFrame(localUs - frameOriginUs, state.settings.fps)
+  const getFrameUs = (frameIndex) => convertFrameToUs(frameIndex, state.settings.fps) + frameOriginUs
 
   function renderFrame (frameIndex, destination) {
     const sceneUs = convertLocalToSceneUs(getFrameUs(frameIndex), timing)
@@ -41,8 +42,9 @@ export function createSensor ({ phoneNumber, timing }) {
 
   function captureSound (fromUs, toUs) {
     for (let startUs = fromUs - fromUs % CHUNK_US; startUs + CHUNK_US <= toUs; startUs += CHUNK_US) {
+      const startSceneUs = convertLocalToSceneUs(startUs, timing)
       const samples = webcam.readSamples(CHUNK_SAMPLE_COUNT) ??
-        renderSceneSound({ angle, startSceneUs: convertLocalToSceneUs(startUs, timing), sampleCount: CHUNK_SAMPLE_COUNT })
+        renderSceneSound({ angle, startSceneUs, sampleCount: CHUNK_SAMPLE_COUNT })
       const chunk = { samples, startUs, endUs: startUs + CHUNK_US }
       recording?.addSound(chunk)
       for (const output of outputs.values()) output.deliverSound?.(chunk)
@@ -53,8 +55,11 @@ export function createSensor ({ phoneNumber, timing }) {
     const [firstIndex, lastIndex] = [getFrameIndex(fromUs) + 1, getFrameIndex(toUs)]
     let recordedCanvas = null
     for (let frameIndex = firstIndex; frameIndex <= lastIndex; frameIndex++) {
-      const capturedAtUs = getFrameUs(frameIndex)
-      recordedCanvas = await recording?.addFrame({ frameIndex, capturedAtUs, renderFrame: () => renderFrame(frameIndex, 'file') })
+      recordedCanvas = await recording?.addFrame({
+        frameIndex,
+        capturedAtUs: getFrameUs(frameIndex),
+        renderFrame: () => renderFrame(frameIndex, 'file')
+      })
     }
     if (firstIndex > lastIndex) return
     let picture = state.settings.colour === 'SDR' ? recordedCanvas : null

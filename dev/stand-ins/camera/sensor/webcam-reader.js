@@ -18,7 +18,9 @@ export function createWebcamReader () {
     const samples = new Float32Array(audioData.numberOfFrames)
     audioData.copyTo(samples, { planeIndex: 0, format: 'f32-planar' })
     const step = audioData.sampleRate / SCENE_SAMPLE_RATE_HZ
-    for (let position = 0; position < samples.length; position += step) bufferedSamples.push(samples[Math.floor(position)])
+    for (let position = 0; position < samples.length; position += step) {
+      bufferedSamples.push(samples[Math.floor(position)])
+    }
     bufferedSamples.splice(0, bufferedSamples.length - MAX_BUFFERED_SAMPLE_COUNT)
     audioData.close()
   }
