@@ -29,8 +29,7 @@ function runInOneTab () {
   navigator.locks.request(lockName, { ifAvailable: true }, (lock) => {
     if (lock) return runSimulator()
     root.render(
-      <PageMessage title='Open in another tab'>Close the other tab,
-      and the phones will start here.</PageMessage>
+      <PageMessage title='Open in another tab'>Close the other tab, and the phones will start here.</PageMessage>
     )
     navigator.locks.request(lockName, runSimulator)
   })

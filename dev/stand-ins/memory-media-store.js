@@ -2,6 +2,7 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { concatBytes } from '#core/common/bytes.js'
+import { findFloorIndex } from '#core/editor/sorted-search.js'
 import { assertValidPath, getPathVolume } from '#core/services/media-store.js'
 
 const DEFAULT_FREE_BYTES = { internal: 64e9, ssd: 512e9 }
@@ -9,20 +10,9 @@ const DEFAULT_FREE_BYTES = { internal: 64e9, ssd: 512e9 }
 const getChunkEnd = (chunk) => chunk ? chunk.offset + chunk.bytes.length : 0
 const getFileSize = (chunks) => getChunkEnd(chunks?.at(-1))
 
-/** Binary search for the first chunk that satisfies `predicate`, which also holds for every later chunk. */
-function findFirstIndex (chunks, predicate) {
-  let [low, high] = [0, chunks.length]
-  while (low < high) {
-    const middle = (low + high) >>> 1
-    if (predicate(chunks[middle])) high = middle
-    else low = middle + 1
-  }
-  return low
-}
-
 function sliceChunks (chunks, start, end) {
-  const startIndex = findFirstIndex(chunks, (chunk) => getChunkEnd(chunk) >= start)
-  const endIndex = findFirstIndex(chunks, ({ offset }) => offset >= end)
+  const startIndex = Math.max(0, findFloorIndex(chunks, 'offset', start - 1))
+  const endIndex = findFloorIndex(chunks, 'offset', end - 1) + 1
   return chunks
     .slice(startIndex, endIndex)
     .map(({ offset, bytes }) => ({

@@ -38,8 +38,8 @@ async function serveScript (pathname, response) {
   const formatFailure = (error) => `throw new Error(${JSON.stringify(error.message)})`
   if (!bundlePromises.has(pathname)) bundlePromises.set(pathname, bundleScript(pathname).catch(formatFailure))
   const script = await bundlePromises.get(pathname)
-  response.writeHead(200, { 'Content-Type': 'text/javascript; charset=utf-8', 'Cache-Control': 'max-age=3600' })
-    .end(script)
+  // Frames that share a cached download fail once it outgrows Chromium's in-memory cache.
+  response.writeHead(200, { 'Content-Type': 'text/javascript; charset=utf-8', 'Cache-Control': 'no-store' }).end(script)
 }
 
 export async function startSimulatorServer () {
