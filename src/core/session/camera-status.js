@@ -22,6 +22,7 @@ export const UNKNOWN_CAMERA_STATUS = {
   isSynced: false,
   isReady: true,
   isFpsSupported: true,
+  isMicrophoneInterrupted: false,
   problemCode: null,
   ...IDLE_RECORDING_STATUS
 }
@@ -57,6 +58,7 @@ export function readCameraStatus ({ store, services, isSynced }) {
     isSynced,
     isReady: problem === null,
     isFpsSupported: selectIsTakeFpsSupported(state),
+    isMicrophoneInterrupted: selectCamera(state).isMicrophoneInterrupted,
     problemCode: (problem ?? selectActiveRecording(state)?.problem)?.code ?? null,
     ...readRecordingStatus(state)
   }

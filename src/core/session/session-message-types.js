@@ -33,6 +33,7 @@ const CAMERA_STATUS_PROPERTIES = {
   isSynced: BOOLEAN_SCHEMA,
   isReady: BOOLEAN_SCHEMA,
   isFpsSupported: BOOLEAN_SCHEMA,
+  isMicrophoneInterrupted: BOOLEAN_SCHEMA,
   // The remaining fields describe the recording of `takeId`.
   takeId: defineNullable(UUID_SCHEMA),
   recordingState: { enum: ['idle', 'starting', 'unconfirmed', 'recording', 'interrupted', 'stopped'] },

@@ -25,6 +25,8 @@ const RESOURCE_CHECKS = {
   'session/camera-storage-low': isStorageLow
 }
 
+const SOUND_CHECKS = { 'session/camera-microphone-interrupted': ({ isMicrophoneInterrupted }) => isMicrophoneInterrupted }
+
 const RECORDING_CHECKS = {
   'session/camera-storage-full': isStorageFull,
   'session/camera-not-ready': (camera) => !camera.isReady && !isStorageFull(camera)
@@ -34,6 +36,7 @@ const PREFLIGHT_CHECKS = {
   ...RECORDING_CHECKS,
   'session/camera-not-synced': ({ isSynced }) => !isSynced,
   'session/camera-fps-unsupported': ({ isFpsSupported }) => !isFpsSupported,
+  ...SOUND_CHECKS,
   ...RESOURCE_CHECKS
 }
 
@@ -42,6 +45,7 @@ const ALERT_CHECKS = {
   'session/camera-stopped': ({ recordingState }) => recordingState === 'stopped',
   'session/camera-interrupted': ({ recordingState }) => recordingState === 'interrupted',
   'session/camera-microphone-lost': ({ isMicrophoneLost }) => isMicrophoneLost,
+  ...SOUND_CHECKS,
   ...RESOURCE_CHECKS
 }
 

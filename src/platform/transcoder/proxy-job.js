@@ -3,15 +3,14 @@
 import { PROXY_BYTES_PER_SECOND } from '#core/camera/data-rates.js'
 import { buildRec709Lut } from '#core/colour/rec709-lut.js'
 import { buildAudioPlan } from '#core/render-plan/audio-plan.js'
+import { fitRectangle, OUTPUT_SIZES } from '#core/render-plan/render-plan.js'
 import { getFrameRate } from '#core/timecode/frame-rate.js'
-import { VIDEO_SIZES } from '#platform/camera/lenses.js'
 
-/** `source` is the result of `probeMedia` for `path`, a 16:9 or 9:16 recording. */
+/** `source` is the result of `probeMedia` for `path`. */
 export function buildProxyJob ({ crypto, path, source, fps, colour }) {
   const { numerator, denominator } = getFrameRate(fps)
   const frameCount = Math.max(1, Math.round(source.durationUs * numerator / (denominator * 1e6)))
-  const { width, height } = VIDEO_SIZES['1080p']
-  const size = source.height > source.width ? { width: height, height: width } : { width, height }
+  const size = OUTPUT_SIZES[source.height > source.width ? 'portrait' : 'landscape']
   const audio = buildAudioPlan({ runs: [], fps, frameCount })
   const audioItem = { path, outputStartSample: 0, sourceStartSample: 0, sampleCount: audio.sampleCount, gain: 1 }
   const lut = buildRec709Lut(colour)
@@ -24,7 +23,7 @@ export function buildProxyJob ({ crypto, path, source, fps, colour }) {
       frameCount,
       bitsPerSecond: 8 * PROXY_BYTES_PER_SECOND,
       keyFrameIntervalSeconds: 1,
-      items: [{ path, outputStartFrame: 0, sourceStartFrame: 0, frameCount, rectangle: { x: 0, y: 0, ...size } }]
+      items: [{ path, outputStartFrame: 0, sourceStartFrame: 0, frameCount, rectangle: fitRectangle(source, size) }]
     },
     audio: { ...audio, fadeSampleCount: 0, tracks: [[audioItem]] },
     ...(lut && { lut: { size: lut.size, rgbaBase64: crypto.encodeBase64(convertToRgbaBytes(lut.table)) } })

@@ -81,6 +81,11 @@ export const SESSION_TEXTS = {
     title: `Camera ${slot} was interrupted`,
     message: `Bring Tallycut back to the front on ${name}. It starts again by itself.`
   }),
+  'session/camera-microphone-interrupted': ({ slot, name }) => ({
+    tone: 'warning',
+    title: `Camera ${slot} has no sound`,
+    message: `End the call on ${name}, or close the app that is using its microphone.`
+  }),
   'session/camera-microphone-lost': ({ slot, name }) => ({
     tone: 'warning',
     title: `Camera ${slot} lost its microphone`,

@@ -1,0 +1,18 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { selectAlerts } from '#core/session/session-problems.js'
+import { createRecordingRig } from '#test/support/recording-rig.js'
+
+test('a call that takes only the microphone does not end the clip, and both phones say so', async (t) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(t)
+  await rig.startTake(2000)
+  for (const expectedCodes of [['session/camera-microphone-interrupted'], []]) {
+    camera.services.camera.setMicrophoneInterrupted(expectedCodes.length > 0)
+    await time.advanceClock(2000)
+    assert.deepEqual(host.select(selectAlerts).map(({ code }) => code), expectedCodes)
+  }
+  assert.deepEqual(camera.listNoticeCodes(), ['camera/microphone-interrupted'])
+  await rig.stopTake()
+  assert.equal((await rig.waitUntilReady()).clips.length, 1)
+})
