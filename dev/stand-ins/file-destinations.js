@@ -14,9 +14,11 @@ export function createPhotoLibrary ({ mediaStore, isDenied, onSave }) {
   }
 }
 
+const downloadUri = (uri, fileName) => Object.assign(document.createElement('a'), { href: uri, download: fileName }).click()
+
 async function downloadFile (mediaStore, { path, fileName }) {
   const { uri, release } = await mediaStore.openUri(path)
-  Object.assign(document.createElement('a'), { href: uri, download: fileName }).click()
+  downloadUri(uri, fileName)
   release()
 }
 
@@ -34,7 +36,10 @@ function pickFile () {
   })
 }
 
-export const createShareSheet = ({ mediaStore }) => ({ shareFile: (options) => downloadFile(mediaStore, options) })
+export const createShareSheet = ({ mediaStore }) => ({
+  shareFile: (options) => downloadFile(mediaStore, options),
+  shareText: async (text) => downloadUri(`data:text/plain;charset=utf-8,${encodeURIComponent(text)}`, 'shared.txt')
+})
 
 export const createDocumentPicker = ({ mediaStore }) => ({
   pickFile,
