@@ -12,6 +12,7 @@ import { exportSlice } from './export/export-slice.js'
 import { membershipSlice } from './membership/membership-slice.js'
 import { noticesSlice } from './notices/notices-slice.js'
 import { pairingSlice } from './pairing/pairing-slice.js'
+import { photosSlice } from './photos/photos-slice.js'
 import { recordingsSlice } from './recordings/recordings-slice.js'
 import { routeSlice } from './route/route-slice.js'
 import { sessionSlice } from './session/session-slice.js'
@@ -31,6 +32,7 @@ const reducer = combineSlices(
   membershipSlice,
   noticesSlice,
   pairingSlice,
+  photosSlice,
   recordingsSlice,
   routeSlice,
   sessionSlice,

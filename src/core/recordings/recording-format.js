@@ -3,6 +3,7 @@
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/common/schema.js'
+import { PHOTO_FORMATS } from '#core/photos/photo-settings.js'
 import { CODECS, COLOURS } from '#core/services/camera-settings.js'
 import { CAMERA_FPS_VALUES } from '#core/timecode/frame-rate.js'
 
@@ -39,4 +40,11 @@ const VIDEO_PROPERTIES = {
   proxy: defineNullable(defineObject({ id: UUID_SCHEMA, sizeBytes: defineNullable(COUNT_SCHEMA) }))
 }
 
-export const RECORDING_FORMAT = { version: 1, schema: defineObject({ ...FILE_PROPERTIES, ...VIDEO_PROPERTIES }) }
+const PHOTO_PROPERTIES = { type: { const: 'photo' }, format: { enum: PHOTO_FORMATS } }
+
+const defineRecording = (properties) => defineObject({ ...FILE_PROPERTIES, ...properties })
+
+export const RECORDING_FORMAT = {
+  version: 1,
+  schema: { anyOf: [defineRecording(VIDEO_PROPERTIES), defineRecording(PHOTO_PROPERTIES)] }
+}

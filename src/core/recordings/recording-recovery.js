@@ -26,7 +26,16 @@ export function createRecordingRecovery ({ store, services: { mediaStore }, noti
     notices.showNotice('recordings/damaged')
   }
 
+  /** The kill came either before the file was written or after it. */
+  async function recoverPhoto ({ id, path }) {
+    const sizeBytes = await mediaStore.getSizeBytes(path)
+    if (!sizeBytes) return library.removeRecording(id)
+    await library.updateRecording(id, { status: 'complete', sizeBytes })
+    onRecordingComplete(id)
+  }
+
   async function recoverRecording (recording) {
+    if (recording.type === 'photo') return recoverPhoto(recording)
     const media = await recoverMp4File({ mediaStore, path: recording.path })
     if (!media) return handleUnreadableFile(recording)
     const { durationUs, ...fields } = media

@@ -1,7 +1,7 @@
 // The rules of a Recording. Its paths hold only this device's own ids and numbers, never a peer's id or name.
 
 import { createUuid } from '#core/common/uuid.js'
-import { BUILT_IN_MICROPHONE_ID, getRecordingExtension } from '#core/services/camera-settings.js'
+import { BUILT_IN_MICROPHONE_ID, getRecordingExtension, PHOTO_EXTENSIONS } from '#core/services/camera-settings.js'
 import { SSD_DIRECTORY } from '#core/services/media-store.js'
 
 export const PROXY_DIRECTORY = 'proxies'
@@ -12,24 +12,29 @@ export const getProxyPath = (proxyId) => `${PROXY_DIRECTORY}/${proxyId}.mp4`
 export const buildProxy = (crypto) => ({ id: createUuid(crypto), sizeBytes: null })
 export const isProxyComplete = (proxy) => Number.isInteger(proxy?.sizeBytes)
 
+function buildFileFields ({ clock, crypto, directory, nameParts, extension }) {
+  const id = createUuid(crypto)
+  const createdAt = new Date(clock.getWallTimeMs()).toISOString()
+  const path = `${directory}/${[createdAt.slice(0, 10), ...nameParts, id.slice(0, 8)].join('_')}.${extension}`
+  return { id, createdAt, path, status: 'recording', sizeBytes: 0, width: 0, height: 0, hasCopy: false }
+}
+
+/** Returns the record of a photo that is about to be taken. */
+export const buildPhoto = ({ format, ...context }) => ({
+  ...buildFileFields({ ...context, directory: 'photos', nameParts: ['photo'], extension: PHOTO_EXTENSIONS[format] }),
+  type: 'photo',
+  format
+})
+
 /** Returns the record of a clip that is about to start. Its size is 0 by 0 until the first frame. */
 export function buildRecording ({ clock, crypto, take, settings, hasLiveProxy }) {
   const { id: takeId, number, createdAt: takeCreatedAt, hostDeviceId, slot, fps, startTC } = take
-  const id = createUuid(crypto)
-  const createdAt = new Date(clock.getWallTimeMs()).toISOString()
   const directory = settings.destination === 'ssd' ? `${SSD_DIRECTORY}/Tallycut` : 'recordings'
-  const nameParts = [createdAt.slice(0, 10), `take${number}`, ...hostDeviceId ? [`cam${slot}`] : [], id.slice(0, 8)]
+  const nameParts = [`take${number}`, ...hostDeviceId ? [`cam${slot}`] : []]
 
   return {
-    id,
+    ...buildFileFields({ clock, crypto, directory, nameParts, extension: getRecordingExtension(settings) }),
     type: 'video',
-    createdAt,
-    path: `${directory}/${nameParts.join('_')}.${getRecordingExtension(settings)}`,
-    status: 'recording',
-    sizeBytes: 0,
-    width: 0,
-    height: 0,
-    hasCopy: false,
     fps: settings.fps,
     colour: settings.colour,
     codec: settings.codec,

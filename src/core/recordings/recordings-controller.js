@@ -19,7 +19,7 @@ export function createRecordingsController ({ store, services, recordStore, noti
   const { documentPicker, photoLibrary, shareSheet } = services
   const disposer = createDisposer()
   const library = createRecordingLibrary({ store, services, recordStore, notices })
-  const context = { store, services, notices, library, onRecordingComplete: saveSoloRecording }
+  const context = { store, services, notices, library, onRecordingComplete: handleRecordingComplete }
   const recovery = createRecordingRecovery(context)
   const takeRecorder = createTakeRecorder({
     ...context, deviceStatus, startClip: (request) => startClip({ ...context, ...request, camera, recovery })
@@ -42,16 +42,17 @@ export function createRecordingsController ({ store, services, recordStore, noti
     notices.showNotice('recordings/saved')
   })
 
-  // A drive is chosen to keep large files off the phone, so its recordings are not copied.
-  function saveSoloRecording (recordingId) {
+  // Photos and solo takes are copied. A drive is chosen to keep large files off the phone, so its recordings are not.
+  function handleRecordingComplete (recordingId) {
     const recording = library.getRecording(recordingId)
-    if (recording?.take.hostDeviceId === null && getPathVolume(recording.path) === 'internal') {
+    if (recording && !recording.take?.hostDeviceId && getPathVolume(recording.path) === 'internal') {
       saveToPhotoLibrary(recordingId)
     }
   }
 
   return {
     library,
+    handleRecordingComplete,
     saveToPhotoLibrary,
     startTakeRecording: takeRecorder.startTakeRecording,
     stopTakeRecording: takeRecorder.stopTakeRecording,

@@ -17,7 +17,7 @@ export const selectUnsentRecordings = createSelector([selectAllRecordings], (rec
   .sort((left, right) => left.createdAt < right.createdAt ? -1 : 1))
 
 export const isInTake = (recording, { hostDeviceId, takeId }) =>
-  recording.take.id === takeId && recording.take.hostDeviceId === hostDeviceId
+  recording.take?.id === takeId && recording.take.hostDeviceId === hostDeviceId
 
 /** Returns why `recording` cannot be transcoded now, or null. A take needs the encoder and the disk for itself. */
 export function selectTranscodeBlocker (state, recording) {

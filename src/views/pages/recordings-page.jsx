@@ -30,7 +30,7 @@ export function RecordingsPage () {
           <StatusMessage
             icon={Video}
             title='No recordings yet'
-            message='Whatever this device films as a Camera or Lead is kept here at full quality.'
+            message='The videos and photos that this device takes as a Camera or Lead are kept here at full quality.'
           />
         )}
       />

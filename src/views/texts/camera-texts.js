@@ -47,6 +47,14 @@ export const CAMERA_TEXTS = {
   },
   'camera/photo-failed': { title: 'The photo was not taken', message: 'Try again.' },
 
+  'photos/storage-full': { title: 'Not enough storage for a photo', message: 'Free up space, then try again.' },
+  'photos/unavailable': {
+    tone: 'warning',
+    title: 'This lens cannot take a photo now',
+    message: 'Try again after the take, or choose another lens.'
+  },
+  'photos/unviewable': { title: 'This photo cannot be shown here', message: 'Save it to Files or share it.' },
+
   'recordings/storage-low': {
     tone: 'warning',
     title: 'Less than 1 GB of storage left',

@@ -22,6 +22,7 @@ export function RecordingActions ({ recording }) {
   const [busyActionName, setBusyActionName] = useState(null)
   const [isConfirming, setIsConfirming] = useState(false)
   const isBusy = busyActionName !== null
+  const noun = recording.type === 'photo' ? 'photo' : 'recording'
 
   async function runAction (name) {
     setIsConfirming(false)
@@ -46,9 +47,9 @@ export function RecordingActions ({ recording }) {
       </ButtonRow>
       {isConfirming && (
         <Dialog
-          title='Delete this recording?'
+          title={`Delete this ${noun}?`}
           message={getDeleteWarning(recording)}
-          confirmLabel='Delete recording'
+          confirmLabel={`Delete ${noun}`}
           isDestructive
           onConfirm={() => runAction('deleteRecording')}
           onCancel={() => setIsConfirming(false)}

@@ -9,7 +9,12 @@ const STATUS_BADGES = {
   damaged: { label: 'Damaged', tone: 'error' }
 }
 
-export function describeRecording ({ take, status, durationMs, width, height, fps, colour, sizeBytes }) {
+function describePhoto ({ format, width, height, sizeBytes }) {
+  const details = [format, width > 0 && `${width} × ${height}`, sizeBytes > 0 && formatBytes(sizeBytes)]
+  return { title: 'Photo', details: details.filter(Boolean).join(' · ') }
+}
+
+function describeVideo ({ take, status, durationMs, width, height, fps, colour, sizeBytes }) {
   const shortEdgePx = Math.min(width, height)
   const formatText = `${shortEdgePx === 2160 ? '4K' : `${shortEdgePx}p`} ${fps} ${colour}`
   const fileDetails = status === 'complete' ? [formatText, formatBytes(sizeBytes)] : []
@@ -18,6 +23,9 @@ export function describeRecording ({ take, status, durationMs, width, height, fp
     details: [formatDuration(durationMs), ...fileDetails].join(' · ')
   }
 }
+
+export const describeRecording = (recording) =>
+  recording.type === 'photo' ? describePhoto(recording) : describeVideo(recording)
 
 export const listBadges = ({ status, path, isProxyNeeded, hasCopy }) => [
   STATUS_BADGES[status],

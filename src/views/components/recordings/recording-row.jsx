@@ -17,10 +17,10 @@ const STATUS_PROBLEM_CODES = {
   damaged: 'recordings/unplayable'
 }
 
-function selectPlaybackProblemCode (state, { path, status }) {
+function selectPlaybackProblemCode (state, { type, path, status }) {
   if (getPathVolume(path) === 'ssd' && !selectIsDriveMounted(state)) return 'storage/drive-missing'
   // The microphone would record the playback.
-  return STATUS_PROBLEM_CODES[status] ?? (selectIsRecording(state) ? 'camera/busy' : null)
+  return STATUS_PROBLEM_CODES[status] ?? (type === 'video' && selectIsRecording(state) ? 'camera/busy' : null)
 }
 
 export const RecordingRow = memo(function RecordingRow ({ recording, isExpanded, onExpand }) {
