@@ -1,13 +1,11 @@
 // Fits the user's choices to what the hardware has, so that no unsupported combination is requested or offered.
 
+import { findNearestValue } from '#core/common/numbers.js'
 import { CODECS, COLOURS, findLens, RESOLUTIONS } from '#core/services/camera-settings.js'
 import { CAMERA_FPS_VALUES, TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
 
 // In order of precedence: each value narrows the options of the keys below it.
 const VALUES_BY_KEY = { resolution: RESOLUTIONS, fps: CAMERA_FPS_VALUES, colour: COLOURS, codec: CODECS }
-
-const findNearestValue = (values, target) =>
-  values.reduce((nearest, value) => Math.abs(value - target) < Math.abs(nearest - target) ? value : nearest)
 
 function selectValue (key, values, preferredValue) {
   if (key === 'fps') return findNearestValue(values, preferredValue)

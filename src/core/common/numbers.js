@@ -2,6 +2,9 @@
 
 export const clampValue = (value, minimum, maximum) => Math.min(Math.max(value, minimum), maximum)
 
+export const findNearestValue = (values, target) =>
+  values.reduce((nearest, value) => Math.abs(value - target) < Math.abs(nearest - target) ? value : nearest)
+
 /** Returns the percentile at `fraction` (0 to 1) with linear interpolation, so 0.5 is the median. */
 export function computePercentile (values, fraction) {
   const sorted = [...values].sort((left, right) => left - right)

@@ -1,27 +1,32 @@
+import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { CameraBadges } from '#views/components/camera/camera-badges.jsx'
 import { CameraBar } from '#views/components/camera/camera-bar.jsx'
 import { CameraPicture, CameraProblemBoundary } from '#views/components/camera/camera-picture.jsx'
+import { PhotoButton } from '#views/components/camera/photo-button.jsx'
 import { RecordButton } from '#views/components/camera/record-button.jsx'
 import { TallyLabel } from '#views/components/camera/tally-frame.jsx'
 import { ViewfinderLayout } from '#views/components/camera/viewfinder-layout.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
 import { HostBadge } from '#views/components/live/host-badge.jsx'
 import { JoinButton } from '#views/components/live/join-button.jsx'
+import { LocalLevelMeter } from '#views/components/live/level-meter.jsx'
 import { RoleGuard } from '#views/components/live/role-guard.jsx'
 import { SendingBadge } from '#views/components/live/sending-badge.jsx'
 import { ShootAlerts } from '#views/components/live/shoot-alerts.jsx'
 import { ShootToolbar } from '#views/components/live/shoot-toolbar.jsx'
 
 export function CameraPage () {
+  const [isPhotoMode, setIsPhotoMode] = useState(false)
+
   return (
     <Screen scheme='dark' edges={[]} isScrollable={false}>
       <RoleGuard role='camera' />
       <ViewfinderLayout
         picture={<CameraPicture />}
         toolbar={<ShootToolbar />}
-        badges={<><HostBadge /><CameraBadges /><SendingBadge /></>}
+        badges={<><HostBadge /><CameraBadges isPhotoMode={isPhotoMode} /><SendingBadge /></>}
         heading={<TallyLabel isLarge />}
         overlay={
           <CameraProblemBoundary>
@@ -29,8 +34,9 @@ export function CameraPage () {
             <ShootAlerts />
           </CameraProblemBoundary>
         }
-        shutter={<RecordButton />}
-        bar={<CameraBar />}
+        shutter={isPhotoMode ? <PhotoButton /> : <RecordButton />}
+        strip={<LocalLevelMeter />}
+        bar={<CameraBar isPhotoMode={isPhotoMode} onPhotoModeChange={setIsPhotoMode} />}
       />
     </Screen>
   )

@@ -8,11 +8,13 @@ import { selectSwitcherSettings } from '#core/switcher-settings/switcher-setting
 import { CameraBadges } from '#views/components/camera/camera-badges.jsx'
 import { CameraBar } from '#views/components/camera/camera-bar.jsx'
 import { CameraPicture, CameraProblemBoundary } from '#views/components/camera/camera-picture.jsx'
+import { PhotoButton } from '#views/components/camera/photo-button.jsx'
 import { RecordButton } from '#views/components/camera/record-button.jsx'
 import { TallyLabel } from '#views/components/camera/tally-frame.jsx'
 import { ViewfinderLayout } from '#views/components/camera/viewfinder-layout.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
+import { LocalLevelMeter } from '#views/components/live/level-meter.jsx'
 import { RoleGuard } from '#views/components/live/role-guard.jsx'
 import { ShootAlerts } from '#views/components/live/shoot-alerts.jsx'
 import { ShootToolbar } from '#views/components/live/shoot-toolbar.jsx'
@@ -32,9 +34,11 @@ export function LeadPage () {
   const { side, isVisible } = useSelector(selectSwitcherSettings)
   const isLandscape = useIsLandscape()
   const [enlargedSlot, setEnlargedSlot] = useState(null)
+  const [isPhotoMode, setIsPhotoMode] = useState(false)
 
   function handleSwitcherToggle () {
     setEnlargedSlot(null)
+    setIsPhotoMode(false)
     switcherSettings.updateSettings({ isVisible: !isVisible })
   }
 
@@ -50,7 +54,7 @@ export function LeadPage () {
             <Button label='Switcher' icon={Grid2x2} isIconOnly isSelected={isVisible} onPress={handleSwitcherToggle} />
           </>
         }
-        badges={<CameraBadges />}
+        badges={<CameraBadges isPhotoMode={isPhotoMode} isCompact={isVisible} />}
         previews={isVisible && PREVIEW_SLOTS.map((slot) => (
           <PreviewTile
             key={slot}
@@ -70,9 +74,11 @@ export function LeadPage () {
           </CameraProblemBoundary>
         }
         rail={isVisible && <SwitcherRail />}
-        shutter={!isVisible && <RecordButton />}
-        strip={isVisible && <SegmentStrip />}
-        bar={isVisible ? <SwitcherControls side={side} isStacked={!isLandscape} /> : <CameraBar />}
+        shutter={!isVisible && (isPhotoMode ? <PhotoButton /> : <RecordButton />)}
+        strip={isVisible ? <SegmentStrip /> : <LocalLevelMeter />}
+        bar={isVisible
+          ? <SwitcherControls side={side} isStacked={!isLandscape} />
+          : <CameraBar isPhotoMode={isPhotoMode} onPhotoModeChange={setIsPhotoMode} />}
       />
     </Screen>
   )

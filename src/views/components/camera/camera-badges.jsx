@@ -2,6 +2,8 @@ import { useSelector } from 'react-redux'
 
 import { selectCameraSettings, selectFreeBytes, selectIsStorageLow, selectMinutesLeft } from '#core/camera/camera-slice.js'
 import { selectLocalSlot, selectRole } from '#core/membership/membership-slice.js'
+import { selectPhotoConstraints } from '#core/photos/photos-slice.js'
+import { formatColour, formatManualSettings } from '#views/components/camera-settings/setting-texts.js'
 import { Badge } from '#views/components/common/badge.jsx'
 import { VoiceBadge } from '#views/components/voice/voice-badge.jsx'
 import { formatBytes, formatFps, formatMinutes } from '#views/texts/format.js'
@@ -13,7 +15,12 @@ function selectRoleText (state) {
 
 function selectFormatText (state) {
   const { resolution, fps, colour } = selectCameraSettings(state)
-  return `${resolution} ${formatFps(fps)}${colour === 'SDR' ? '' : ` ${colour}`}`
+  return `${resolution} ${formatFps(fps)}${colour === 'SDR' ? '' : ` ${formatColour(colour)}`}`
+}
+
+function selectPhotoFormatText (state) {
+  const settings = selectPhotoConstraints(state)?.settings
+  return settings ? `${settings.format} ${settings.mp} MP ${settings.aspect}` : 'No photos'
 }
 
 function selectStorageText (state) {
@@ -23,10 +30,11 @@ function selectStorageText (state) {
   return prefix + (selectRole(state) === 'lead' ? '' : `${formatBytes(freeBytes)} · `) + formatMinutes(selectMinutesLeft(state))
 }
 
-/** Role, recording format and the storage left. */
-export function CameraBadges () {
+/** Role, recording format and the storage left; unless `isCompact`, also the manual settings. */
+export function CameraBadges ({ isPhotoMode, isCompact }) {
   const roleText = useSelector(selectRoleText)
-  const formatText = useSelector(selectFormatText)
+  const formatText = useSelector(isPhotoMode ? selectPhotoFormatText : selectFormatText)
+  const manualText = formatManualSettings(useSelector(selectCameraSettings))
   const storageText = useSelector(selectStorageText)
   const isStorageLow = useSelector(selectIsStorageLow)
 
@@ -36,6 +44,7 @@ export function CameraBadges () {
       <Badge label={formatText} />
       {storageText && <Badge label={storageText} tone={isStorageLow ? 'warning' : 'text'} />}
       <VoiceBadge />
+      {!isCompact && manualText !== '' && <Badge label={manualText} />}
     </>
   )
 }

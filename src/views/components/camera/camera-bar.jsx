@@ -1,6 +1,40 @@
+import { useNavigation } from '@react-navigation/native'
+import Images from 'lucide-react-native/icons/images'
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectCamera } from '#core/camera/camera-slice.js'
+import { selectIsRecording } from '#core/recordings/recordings-slice.js'
+import { MicrophoneSheet } from '#views/components/camera-settings/microphone-sheet.jsx'
+import { ProSheet } from '#views/components/camera-settings/pro-sheet.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { SheetButton } from '#views/components/common/sheet-button.jsx'
 import { RunningTimecode } from '#views/components/live/running-timecode.jsx'
+import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
+import { SPACING } from '#views/styles/tokens.js'
 
 /** The bottom bar of the Camera screen, and of the Lead with its switcher hidden. */
-export function CameraBar () {
-  return <RunningTimecode />
+export function CameraBar ({ isPhotoMode, onPhotoModeChange }) {
+  const navigation = useNavigation()
+  const isLandscape = useIsLandscape()
+  const isRecording = useSelector(selectIsRecording)
+  const toolProps = { isCompact: true, disabled: useSelector((state) => selectCamera(state).status !== 'ready') }
+
+  return (
+    <>
+      {!isLandscape && <RunningTimecode />}
+      <View style={styles.row}>
+        <SheetButton label='Pro' sheet={ProSheet} sheetProps={{ isPhotoMode }} {...toolProps} />
+        <SheetButton label='Mic' sheet={MicrophoneSheet} {...toolProps} />
+        <View style={styles.centre}>{isLandscape && <RunningTimecode />}</View>
+        <Button label='Photo' isSelected={isPhotoMode} onPress={() => onPhotoModeChange(!isPhotoMode)} {...toolProps} />
+        <Button label='Recordings' icon={Images} isIconOnly disabled={isRecording} onPress={() => navigation.navigate('Recordings')} />
+      </View>
+    </>
+  )
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  centre: { flexGrow: 1 }
+})

@@ -1,5 +1,4 @@
 import { useState } from 'react'
-import { Pressable, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectHost } from '#core/membership/membership-slice.js'
@@ -7,11 +6,11 @@ import { selectIsLocallyStopped, selectIsRolling } from '#core/session/session-s
 import { Dialog } from '#views/components/common/dialog.jsx'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useToggleGuard } from '#views/hooks/use-toggle-guard.js'
-import { createStylesHook } from '#views/styles/theme.js'
+
+import { ShutterButton } from './shutter-button.jsx'
 
 /** Starts and stops a take. A camera in a shoot stops only itself, and asks first. */
 export function RecordButton () {
-  const styles = useStyles()
   const { session } = useControllers()
   const { haptics } = useServices()
   const isRecording = useSelector((state) => selectIsRolling(state) && !selectIsLocallyStopped(state))
@@ -28,14 +27,7 @@ export function RecordButton () {
 
   return (
     <>
-      <Pressable
-        role='button'
-        aria-label={isRecording ? 'Stop recording' : 'Record'}
-        style={({ pressed }) => [styles.ring, pressed && styles.pressed]}
-        onPress={handlePress}
-      >
-        <View style={isRecording ? styles.stopShape : styles.recordShape} />
-      </Pressable>
+      <ShutterButton label={isRecording ? 'Stop recording' : 'Record'} shape={isRecording ? 'stop' : 'record'} onPress={handlePress} />
       {isConfirming && (
         <Dialog
           title='Stop this camera?'
@@ -50,18 +42,3 @@ export function RecordButton () {
     </>
   )
 }
-
-const useStyles = createStylesHook((colors) => ({
-  ring: {
-    width: 72,
-    height: 72,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 3,
-    borderRadius: 36,
-    borderColor: colors.text
-  },
-  pressed: { opacity: 0.65 },
-  recordShape: { width: 56, height: 56, borderRadius: 28, backgroundColor: colors.tally },
-  stopShape: { width: 28, height: 28, backgroundColor: colors.tally }
-}))

@@ -7,7 +7,7 @@ import { selectIsRolling, selectTakeFps } from '#core/session/session-selectors.
 import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
-import { OptionGroup } from '#views/components/common/option-group.jsx'
+import { OptionSection } from '#views/components/common/option-section.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { SheetButton } from '#views/components/common/sheet-button.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
@@ -17,8 +17,6 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatFps } from '#views/texts/format.js'
 
 import { MemberRow } from './member-row.jsx'
-
-const FPS_OPTIONS = TAKE_FPS_VALUES.map((value) => ({ value, label: formatFps(value) }))
 
 export function HostSheet ({ onClose }) {
   const navigation = useNavigation()
@@ -43,15 +41,14 @@ export function HostSheet ({ onClose }) {
           {members.map((member) => <MemberRow key={member.deviceId} member={member} />)}
         </Section>
       )}
-      <Section title={isRolling ? 'Frame rate (fixed until Cut)' : 'Frame rate of every camera'}>
-        <OptionGroup
-          label='Frame rate'
-          options={FPS_OPTIONS}
-          value={fps}
-          disabled={isRolling}
-          onChange={(value) => session.setTakeFps(value)}
-        />
-      </Section>
+      <OptionSection
+        title={isRolling ? 'Frame rate (fixed until Cut)' : 'Frame rate of every camera'}
+        values={TAKE_FPS_VALUES}
+        formatValue={formatFps}
+        value={fps}
+        disabled={isRolling}
+        onChange={(value) => session.setTakeFps(value)}
+      />
       <SwitcherSettings />
     </Sheet>
   )

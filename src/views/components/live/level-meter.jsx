@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react'
 import { Animated, View } from 'react-native'
+import { useSelector } from 'react-redux'
 
 import { clampValue } from '#core/common/numbers.js'
+import { selectLocalSlot } from '#core/membership/membership-slice.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { createStylesHook } from '#views/styles/theme.js'
 
@@ -26,6 +28,11 @@ export function LevelMeter ({ slot, isVertical, style }) {
       <Animated.View style={[styles.bar, transformStyle]} />
     </View>
   )
+}
+
+/** This device's own microphone. */
+export function LocalLevelMeter () {
+  return <LevelMeter slot={useSelector(selectLocalSlot) ?? 1} />
 }
 
 const useStyles = createStylesHook((colors) => ({

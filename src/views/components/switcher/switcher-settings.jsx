@@ -3,45 +3,45 @@ import { useSelector } from 'react-redux'
 import { selectRole } from '#core/membership/membership-slice.js'
 import { MIN_SHOT_DURATIONS_MS, selectSwitcherSettings } from '#core/switcher-settings/switcher-settings-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
-import { OptionGroup } from '#views/components/common/option-group.jsx'
-import { Section } from '#views/components/common/section.jsx'
+import { OptionSection } from '#views/components/common/option-section.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 import { SLOTS } from './switcher-button.jsx'
 
-const SIDE_OPTIONS = [{ value: 'left', label: 'Left' }, { value: 'right', label: 'Right' }]
-const WIDE_OPTIONS = [{ value: null, label: 'None' }, ...SLOTS.map((slot) => ({ value: slot, label: String(slot) }))]
-const MIN_SHOT_OPTIONS = MIN_SHOT_DURATIONS_MS.map((value) => ({ value, label: `${value / 1000} s` }))
+const SIDE_TEXTS = { left: 'Left', right: 'Right' }
 
 export function SwitcherSettings () {
+  const { switcherSettings } = useControllers()
+  const settings = useSelector(selectSwitcherSettings)
   const isLead = useSelector((state) => selectRole(state) === 'lead')
+  const getSettingProps = (key) => ({ value: settings[key], onChange: (value) => switcherSettings.updateSettings({ [key]: value }) })
 
   return (
     <>
-      {isLead && <SettingSection name='side' title='Switcher side' options={SIDE_OPTIONS} />}
-      <SettingSection name='wideSlot' title='Auto: wide camera' options={WIDE_OPTIONS}>
+      {isLead && (
+        <OptionSection
+          title='Switcher side'
+          values={Object.keys(SIDE_TEXTS)}
+          formatValue={(side) => SIDE_TEXTS[side]}
+          {...getSettingProps('side')}
+        />
+      )}
+      <OptionSection
+        title='Auto: wide camera'
+        values={[null, ...SLOTS]}
+        formatValue={(slot) => String(slot ?? 'None')}
+        {...getSettingProps('wideSlot')}
+      >
         <AppText variant='caption' color='textSecondary'>
           Auto switches to the camera nearest whoever is speaking, and to the wide camera when several speak.
         </AppText>
-      </SettingSection>
-      <SettingSection name='minShotMs' title='Auto: shortest shot' options={MIN_SHOT_OPTIONS} />
-    </>
-  )
-}
-
-function SettingSection ({ name, title, options, children }) {
-  const { switcherSettings } = useControllers()
-  const value = useSelector((state) => selectSwitcherSettings(state)[name])
-
-  return (
-    <Section title={title}>
-      <OptionGroup
-        label={title}
-        options={options}
-        value={value}
-        onChange={(newValue) => switcherSettings.updateSettings({ [name]: newValue })}
+      </OptionSection>
+      <OptionSection
+        title='Auto: shortest shot'
+        values={MIN_SHOT_DURATIONS_MS}
+        formatValue={(durationMs) => `${durationMs / 1000} s`}
+        {...getSettingProps('minShotMs')}
       />
-      {children}
-    </Section>
+    </>
   )
 }

@@ -1,0 +1,62 @@
+import { useSelector } from 'react-redux'
+
+import { selectCamera, selectCameraConstraints } from '#core/camera/camera-slice.js'
+import { selectIsRecording } from '#core/recordings/recordings-slice.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { OptionSection } from '#views/components/common/option-section.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
+import { formatFps } from '#views/texts/format.js'
+
+import { PhotoSettings } from './photo-settings.jsx'
+import { formatCodec, formatColour, formatLens } from './setting-texts.js'
+
+const DESTINATION_TEXTS = { internal: 'This device', ssd: 'USB-C SSD' }
+
+/** The lens, and what the files are. Only combinations that the lens has are offered. */
+export function FormatSettings ({ isPhotoMode }) {
+  const { camera } = useControllers()
+  const { settings, options } = useSelector(selectCameraConstraints)
+  const { capabilities: { lenses }, takeFps } = useSelector(selectCamera)
+  const isRecording = useSelector(selectIsRecording)
+  const getSettingProps = (key) => ({
+    values: options[key],
+    value: settings[key],
+    disabled: isRecording,
+    onChange: (value) => camera.updateSettings({ [key]: value })
+  })
+
+  return (
+    <>
+      {isRecording && <AppText color='textSecondary'>The lens and the video format are fixed while recording.</AppText>}
+      <OptionSection
+        title='Lens'
+        {...getSettingProps('lensId')}
+        values={lenses.map(({ id }) => id)}
+        formatValue={(lensId) => formatLens(lenses.find(({ id }) => id === lensId), lenses)}
+      />
+      {isPhotoMode && <PhotoSettings />}
+      {!isPhotoMode && (
+        <>
+          <OptionSection title='Resolution' {...getSettingProps('resolution')} />
+          <OptionSection title='Frame rate' formatValue={formatFps} {...getSettingProps('fps')}>
+            {takeFps !== null && (
+              <AppText variant='caption' color='textSecondary'>The host sets the shoot’s rate in Shoot setup.</AppText>
+            )}
+          </OptionSection>
+          <OptionSection
+            title='Colour'
+            formatValue={(colour) => colour === 'HLG' ? 'HDR (HLG)' : formatColour(colour)}
+            {...getSettingProps('colour')}
+          />
+          <OptionSection title='Codec' formatValue={formatCodec} {...getSettingProps('codec')} />
+          <OptionSection
+            title='Record to'
+            {...getSettingProps('destination')}
+            values={Object.keys(DESTINATION_TEXTS)}
+            formatValue={(destination) => DESTINATION_TEXTS[destination]}
+          />
+        </>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,108 @@
+// A camera on its own, through the UI. Each step continues the one before it.
+
+import assert from 'node:assert/strict'
+import { after, before, describe, test } from 'node:test'
+
+import { assertControlLayout } from './support/layout-check.js'
+import { openSimulator } from './support/simulator.js'
+import { recordSegment } from './support/take-driver.js'
+import { probeStreams } from './support/video-probe.js'
+
+const RECORDING_PATH = 'test-results/camera/ssd-recording.mov'
+
+describe('the Camera screen', () => {
+  let simulator, phone
+  const getOptions = (title) => phone.screen.getByRole('radiogroup', { name: title, exact: true }).getByRole('radio')
+  const selectOption = (title, label) => getOptions(title).getByText(label, { exact: true }).click()
+
+  async function dragSliderToEnd (label) {
+    const slider = phone.screen.getByRole('slider', { name: label })
+    await slider.hover()
+    const { x, y, width, height } = await slider.boundingBox()
+    await simulator.page.mouse.down()
+    await simulator.page.mouse.move(x + width, y + height / 2, { steps: 2 })
+    await simulator.page.mouse.up()
+  }
+
+  before(async () => {
+    simulator = await openSimulator({ phones: [{ model: 'smallPhone', hasUsbMicrophone: true }] })
+    ;[phone] = simulator.phones
+    await phone.pressButton(/^Camera/)
+  })
+  after(() => simulator?.close())
+
+  test('recording to an SSD needs a mounted drive', async () => {
+    await phone.pressButton('Pro')
+    await selectOption('Record to', 'USB-C SSD')
+    await phone.waitForText('The drive is not connected')
+
+    await phone.setControls({ isSsdMounted: true })
+    await selectOption('Record to', 'USB-C SSD')
+    await phone.waitForText(/^SSD \d+ GB/)
+  })
+
+  test('every pro setting and the microphone reach the camera, also after a restart', async () => {
+    const choices = [
+      ['Resolution', '1080p'], ['Frame rate', '25'], ['Colour', 'Log 2'], ['Codec', 'ProRes 422 HQ'], ['Settings group', 'Manual'],
+      ['Exposure', 'Manual'], ['Shutter mode', 'Shutter speed'], ['White balance', 'Manual'], ['Focus', 'Manual']
+    ]
+    for (const choice of choices) await selectOption(...choice)
+    for (const label of ['Temperature', 'Tint', 'Near to far']) await dragSliderToEnd(label)
+    await phone.pressButton('Close')
+    await phone.pressButton('Mic')
+    await phone.screen.getByRole('radio', { name: /USB-C or Lightning/ }).click()
+    await phone.pressButton('Close')
+
+    await phone.restartApp()
+    await phone.pressButton(/^Camera/)
+    await phone.waitForText('ISO 400 1/50 10000K MF')
+    await phone.waitForText('1080p 25 Log 2')
+    const { codec, tint, focus, micId } = (await phone.getState()).camera.settings
+    assert.deepEqual({ codec, tint, focus }, { codec: 'ProRes422HQ', tint: 150, focus: 1 })
+    assert.notEqual(micId, 'built-in')
+  })
+
+  test('the controls fit a 360 dp phone in both orientations', async () => {
+    await assertControlLayout(phone)
+    await phone.setControls({ isLandscape: true })
+    await assertControlLayout(phone)
+  })
+
+  test('pulling the SSD stops the take and keeps a file that plays', async () => {
+    await phone.pressButton('Record')
+    await recordSegment(phone, 2_500_000)
+    await phone.setControls({ isSsdMounted: false })
+    await phone.screen.getByRole('button', { name: 'Record', exact: true }).waitFor()
+    await phone.setControls({ isSsdMounted: true })
+
+    const path = await phone.getFrame().waitForFunction(() => Object.values(window.app.runtime.store.getState().recordings.entities)
+      .find(({ status }) => status === 'complete')?.path)
+    await phone.saveMediaFile(await path.jsonValue(), RECORDING_PATH)
+    assert.ok(probeStreams(RECORDING_PATH).video.duration >= 1)
+  })
+
+  test('a basic phone is offered only what it has', async () => {
+    await phone.setControls({ cameraProfile: 'basic' })
+    await phone.restartApp()
+    await phone.pressButton(/^Camera/)
+    await phone.pressButton('Pro')
+    await getOptions('Codec').first().waitFor()
+    assert.deepEqual(await getOptions('Colour').allInnerTexts(), ['SDR'])
+    assert.deepEqual(await getOptions('Codec').allInnerTexts(), ['HEVC'])
+    assert.ok(!(await getOptions('Frame rate').allInnerTexts()).includes('240'))
+
+    await phone.pressButton('Close')
+    await phone.screen.getByRole('switch', { name: 'Photo' }).click()
+    await phone.pressButton('Pro')
+    await selectOption('Aspect', '1:1')
+    assert.deepEqual(await getOptions('Size').allInnerTexts(), ['12 MP'])
+  })
+
+  test('photo mode takes a photo in the chosen aspect', async () => {
+    await phone.pressButton('Close')
+    await phone.pressButton('Take a photo')
+    await simulator.page.getByRole('button', { name: 'Photo library (1)' }).waitFor()
+    const { width, height } = Object.values((await phone.getState()).recordings.entities).find(({ type }) => type === 'photo')
+    assert.equal(width, height)
+  })
+})
