@@ -12,11 +12,18 @@ export async function * renderVideoSamples ({ inputs, video: { width, height, it
   const context = new OffscreenCanvas(width, height).getContext('2d', { alpha: false })
   const readers = new Map([...Map.groupBy(items, ({ path }) => path)].map(([path, pathItems]) =>
     [path, readVideoSamples({ input: inputs.get(path), path, items: pathItems, frameSeconds })]))
+  // Each reader stays one frame ahead, so its seek to the next item overlaps the encoding of the current one.
+  const nextResults = new Map()
+  const readAhead = (path) => nextResults.set(path, readers.get(path).next().catch((error) => ({ error })))
+  for (const path of readers.keys()) readAhead(path)
+
   try {
     for (const { path, outputStartFrame, frameCount, rectangle } of items) {
       const hasMargins = rectangle.width < width || rectangle.height < height
       for (let frame = outputStartFrame; frame < outputStartFrame + frameCount; frame++) {
-        const { value: source } = await readers.get(path).next()
+        const { value: source, error } = await nextResults.get(path)
+        if (error) throw error
+        readAhead(path)
         const needsCanvas = hasMargins || source.rotation !== 0 || (frame === 0 && source.codedWidth !== width)
         const sample = needsCanvas ? drawSample(context, source, rectangle) : source
         sample.setTimestamp(frame * frameSeconds)
@@ -25,6 +32,7 @@ export async function * renderVideoSamples ({ inputs, video: { width, height, it
       }
     }
   } finally {
+    for (const { value } of await Promise.all(nextResults.values())) value?.close()
     await Promise.all([...readers.values()].map((reader) => reader.return()))
   }
 }

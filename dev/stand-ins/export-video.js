@@ -1,16 +1,16 @@
 // The transcoder's `exportVideo` on mediabunny and WebCodecs. The sound goes through the same Web Audio code as
 // playback, and is Opus because Chromium has no AAC encoder.
 
-import { AudioBufferSource, Mp4OutputFormat, Output, Quality, VideoSampleSource } from 'mediabunny'
+import { AudioBufferSource, BufferTarget, Mp4OutputFormat, Output, Quality, VideoSampleSource } from 'mediabunny'
 
 import { AppError } from '#core/common/app-error.js'
 import { decodeAudioWindow, scheduleAudioWindow } from '#core/playback/audio-window.js'
 
 import { readAudioSamples } from './decode-audio.js'
 import { renderVideoSamples } from './export-frames.js'
-import { createAppendTarget, openMediaInput } from './media-io.js'
+import { openMediaInput } from './media-io.js'
 
-const AUDIO_WINDOW_SECONDS = 5
+const AUDIO_WINDOW_SECONDS = 20
 
 /** Returns the encoder for the video part of a plan. Its size is that of its first frame, and it scales the others. */
 export const createVideoEncoder = ({ bitsPerSecond, keyFrameIntervalSeconds }) => new VideoSampleSource({
@@ -28,10 +28,7 @@ export async function exportVideo ({ mediaStore, plan: { video, audio }, outputP
   const inputs = new Map([...paths].map((path) => [path, openMediaInput({ mediaStore, path })]))
   const videoSource = createVideoEncoder(video)
   const audioSource = createAudioEncoder(audio)
-  const output = new Output({
-    format: new Mp4OutputFormat({ fastStart: 'in-memory' }),
-    target: createAppendTarget({ mediaStore, path: outputPath })
-  })
+  const output = new Output({ format: new Mp4OutputFormat({ fastStart: 'in-memory' }), target: new BufferTarget() })
   const frameSeconds = video.frameRate.denominator / video.frameRate.numerator
   output.addVideoTrack(videoSource, { frameRate: 1 / frameSeconds })
   output.addAudioTrack(audioSource)
@@ -64,6 +61,7 @@ export async function exportVideo ({ mediaStore, plan: { video, audio }, outputP
       return Promise.allSettled(tasks)
     })
     await output.finalize()
+    await mediaStore.put(outputPath, new Uint8Array(output.target.buffer))
   } catch (error) {
     if (output.state === 'started') await output.cancel()
     throw error instanceof AppError ? error : new AppError('transcoder/failed', error.message, { cause: error })
