@@ -10,6 +10,7 @@
     <link rel="stylesheet" href="/page/styles/page.css">
     <link rel="stylesheet" href="/page/styles/phone.css">
     <link rel="stylesheet" href="/page/styles/panel.css">
+    <link rel="stylesheet" href="/page/styles/voice-watch.css">
   </head>
   <body>
     <div id="root"></div>

@@ -8,12 +8,14 @@ import { LINK_CONTROLS } from './link-controls.js'
 import { POWER_CONTROLS } from './power-controls.js'
 import { STORAGE_CONTROLS } from './storage-controls.js'
 import { STORE_CONTROLS } from './store-controls.js'
+import { VOICE_CONTROLS } from './voice-controls.js'
 
 export const CONTROL_GROUPS = [
   APP_CONTROLS,
   STORE_CONTROLS,
   LINK_CONTROLS,
   CAMERA_CONTROLS,
+  VOICE_CONTROLS,
   POWER_CONTROLS,
   STORAGE_CONTROLS
 ]

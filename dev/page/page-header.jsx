@@ -1,4 +1,4 @@
-import { FastForward, Images, Plus } from 'lucide-react'
+import { FastForward, Images, Plus, Watch } from 'lucide-react'
 import { useTransition } from 'react'
 import { useSelector } from 'react-redux'
 
@@ -25,6 +25,7 @@ export function PageHeader () {
   const [isSkipping, startSkip] = useTransition()
   const itemCount = useSelector((state) => selectLibraryItems(state).length)
   const isLibraryOpen = useSelector((state) => state.panel?.type === 'library')
+  const isVoiceOpen = useSelector((state) => state.panel?.type === 'voiceWatch')
   const toggleLibrary = () => actions.showPanel(isLibraryOpen ? null : { type: 'library' })
 
   return (
@@ -38,6 +39,9 @@ export function PageHeader () {
         onClick={() => startSkip(() => sceneClock.skipAhead(SKIP_SECONDS * 1000))}
       >
         <FastForward />Skip {SKIP_SECONDS} s
+      </button>
+      <button aria-expanded={isVoiceOpen} onClick={() => actions.showPanel(isVoiceOpen ? null : { type: 'voiceWatch' })}>
+        <Watch />Voice and watch
       </button>
       <button aria-expanded={isLibraryOpen} onClick={toggleLibrary}>
         <Images />Photo library ({itemCount})

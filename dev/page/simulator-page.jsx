@@ -6,6 +6,7 @@ import { LibraryPanel } from './library-panel.jsx'
 import { NotificationList } from './notification-list.jsx'
 import { PageHeader } from './page-header.jsx'
 import { PhoneGrid } from './phone-grid.jsx'
+import { VoiceWatchPanel } from './voice-watch-panel.jsx'
 
 export function SimulatorPage () {
   const panel = useSelector((state) => state.panel)
@@ -18,6 +19,7 @@ export function SimulatorPage () {
         <PhoneGrid />
         {panel?.type === 'controls' && <ControlsPanel phoneNumber={panel.phoneNumber} />}
         {panel?.type === 'library' && <LibraryPanel />}
+        {panel?.type === 'voiceWatch' && <VoiceWatchPanel />}
       </div>
       <NotificationList />
     </div>

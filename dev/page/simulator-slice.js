@@ -12,7 +12,7 @@ export const createPhone = ({ number, model = 'phone', controls }) => ({
   model,
   controls: { ...getDefaultControls(number), ...controls },
   launchCount: 0,
-  // Set by the running app: isReady, isRolling, guideStep, isKeptAwake, activity, notification, libraryItems.
+  // Set by the running app: isReady, isRolling, isListening, guideStep, isKeptAwake, activity, notification, libraryItems.
   indicators: {}
 })
 
@@ -33,7 +33,7 @@ export const simulatorSlice = createSlice({
   name: 'simulator',
   initialState: {
     phones: [],
-    // null, { type: 'controls', phoneNumber } or { type: 'library' }
+    // null, { type: 'controls', phoneNumber }, { type: 'library' } or { type: 'voiceWatch' }
     panel: null
   },
   reducers: {

@@ -5,6 +5,7 @@ import { selectIsHost, selectLocalSlot, selectMembers } from '#core/membership/m
 import { selectActiveRecording, selectAllRecordings } from '#core/recordings/recordings-slice.js'
 import { selectIsRolling, selectSwitches } from '#core/session/session-selectors.js'
 import { selectTakesNewestFirst } from '#core/takes/takes-slice.js'
+import { selectVoice } from '#core/voice/voice-slice.js'
 
 const STEPS_BY_TAKE_STATUS = { receiving: 'collect', ready: 'edit', exported: 'play' }
 
@@ -32,5 +33,6 @@ export function observeApp ({ phone, runtime: { store, services } }) {
 
   watchSelector(selectCameraSlot, services.camera.setSlot)
   watchSelector(selectIsRolling, (isRolling) => phone.setIndicators({ isRolling }))
+  watchSelector(selectVoice, ({ isListening }) => phone.setIndicators({ isListening }))
   watchSelector(selectGuideStep, (guideStep) => phone.setIndicators({ guideStep }))
 }

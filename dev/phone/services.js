@@ -13,8 +13,10 @@ import { openPhoneDatabase } from '#dev/stand-ins/phone-database.js'
 import { createSeatLoans } from '#dev/stand-ins/seat-loans.js'
 import { createSkewedClock } from '#dev/stand-ins/skewed-clock.js'
 import { createDevStore } from '#dev/stand-ins/store/dev-store.js'
+import { createTypedSpeech, DEFAULT_SPEECH_CONDITIONS } from '#dev/stand-ins/speech/typed-speech.js'
 import { consoleLogger, createHaptics, createSystem } from '#dev/stand-ins/system.js'
 import { createTranscoder } from '#dev/stand-ins/transcoder.js'
+import { createWatchConnectivity } from '#dev/stand-ins/watch/watch-connectivity.js'
 import { createWebAudio } from '#dev/stand-ins/web-audio.js'
 import { webVideoPlayer } from '#dev/stand-ins/web-video-player.jsx'
 import { createStoreBilling } from '#platform/billing/store-billing.js'
@@ -51,8 +53,10 @@ export async function createStandInServices (phone) {
     seatLoans: createSeatLoans({ controls }),
     secretStore: createSecretStore({ database }),
     shareSheet: createShareSheet({ mediaStore }),
+    speech: createTypedSpeech({ clock, getConditions: () => controls.getValues(Object.keys(DEFAULT_SPEECH_CONDITIONS)) }),
     system,
     transcoder: createTranscoder({ mediaStore }),
-    videoPlayer: webVideoPlayer
+    videoPlayer: webVideoPlayer,
+    watch: createWatchConnectivity()
   }
 }

@@ -17,6 +17,7 @@ import { createMembershipController } from './membership/membership-controller.j
 import { MESSAGE_TYPES } from './message-types.js'
 import { createNoticesController } from './notices/notices-controller.js'
 import { createPairingController } from './pairing/pairing-controller.js'
+import { createPhotosController } from './photos/photos-controller.js'
 import { createPreviewsController } from './previews/previews-controller.js'
 import { createRecordingsController } from './recordings/recordings-controller.js'
 import { createRouteController } from './route/route-controller.js'
@@ -26,7 +27,9 @@ import { createStore } from './store.js'
 import { createSwitcherSettingsController } from './switcher-settings/switcher-settings-controller.js'
 import { createTakesController } from './takes/takes-controller.js'
 import { createTransfersController } from './transfers/transfers-controller.js'
+import { createVoiceController } from './voice/voice-controller.js'
 import { createWakeLockController } from './wake-lock/wake-lock-controller.js'
+import { createWatchController } from './watch/watch-controller.js'
 
 // In dependency order: each factory also receives the controllers above it.
 const CONTROLLER_FACTORIES = {
@@ -42,6 +45,7 @@ const CONTROLLER_FACTORIES = {
   takes: createTakesController,
   camera: createCameraController,
   recordings: createRecordingsController,
+  photos: createPhotosController,
   transfers: createTransfersController,
   session: createSessionController,
   switcherSettings: createSwitcherSettingsController,
@@ -50,7 +54,9 @@ const CONTROLLER_FACTORIES = {
   autoSwitch: createAutoSwitchController,
   editor: createEditorController,
   exporter: createExportController,
-  desktopAccess: createDesktopAccessController
+  desktopAccess: createDesktopAccessController,
+  voice: createVoiceController,
+  watch: createWatchController
 }
 
 export function createRuntime ({ services }) {
