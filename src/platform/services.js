@@ -54,12 +54,12 @@ export function createPlatformServices () {
   const logger = console
   const loadNativeModule = createNativeModuleLoader({ NativeModules, NativeEventEmitter, Platform })
   const systemModule = loadNativeModule(SYSTEM_MODULE)
-  const createCaptureClient = shareMicrophone(loadNativeModule(CAPTURE_MODULE))
+  const microphone = shareMicrophone(loadNativeModule(CAPTURE_MODULE))
 
   const clock = createClock({ systemModule })
   const system = createSystem({ systemModule, reactNative: { AppState, Dimensions, Linking, Platform }, logger })
   const crypto = createCryptoService({ library: QuickCrypto, base64: { fromByteArray, toByteArray } })
-  const audio = createAudio({ AudioContext, AudioManager, logger })
+  const audio = createAudio({ AudioContext, AudioManager, isMicrophoneRunning: microphone.isRunning, logger })
   const mediaStore = createMediaStore({
     fileSystem,
     filesModule: loadNativeModule(FILES_MODULE),
@@ -71,7 +71,7 @@ export function createPlatformServices () {
     visionCamera,
     frameThreads,
     worklets,
-    captureModule: createCaptureClient(),
+    captureModule: microphone.createClient(),
     platform,
     clock,
     crypto,
@@ -107,7 +107,7 @@ export function createPlatformServices () {
     secretStore: createKeychainSecretStore({ keychain }),
     speech: createPhoneSpeech({
       speechModule: loadNativeModule(SPEECH_MODULE),
-      captureModule: createCaptureClient(),
+      captureModule: microphone.createClient(),
       reactNative: { PermissionsAndroid, Platform },
       crypto
     }),
