@@ -41,9 +41,9 @@ if (options.showsHelp) exitProcess(0, USAGE)
 try {
   const { stateDirectory, outputDirectory, port } = options
   const services = createNodeServices({ stateDirectory, logger })
-  const transports = createTransports(services, options)
-  const companion = await startCompanion({ services, transports, stateDirectory, outputDirectory })
-  const { url } = await startPageServer({ companion, logger, port })
+  const createCompanion = () =>
+    startCompanion({ services, transports: createTransports(services, options), stateDirectory, outputDirectory })
+  const { companion, url } = await startPageServer({ createCompanion, logger, port })
 
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => companion.dispose().then(() => process.exit()))
   console.log(`\nTallycut desktop: ${url}\nImports go to ${outputDirectory}. Ctrl+C stops it.\n`)

@@ -9,8 +9,10 @@ import { convertFileError } from '#desktop/services/file-store.js'
 
 import { isGroupComplete } from './import-groups.js'
 
-export function createGroupSync ({ services: { logger }, hub, library }) {
-  const problemsByGroupId = new Map()
+const RETRY_INTERVAL_US = 5e6
+
+export function createGroupSync ({ services: { clock, logger }, hub, library }) {
+  const failuresByGroupId = new Map()
   // Catalog objects, so a phone that still reports no copy in its next catalog is told again.
   const confirmedRecordings = new WeakSet()
 
@@ -35,18 +37,20 @@ export function createGroupSync ({ services: { logger }, hub, library }) {
   }
 
   return {
-    getProblem: (groupId) => problemsByGroupId.get(groupId) ?? null,
+    getProblem: (groupId) => failuresByGroupId.get(groupId)?.problem ?? null,
 
     /** Never rejects. */
     async syncGroup (group) {
       const { id } = group.header
       for (const source of group.sources) confirmCopies(group.entry, source)
+      if (clock.getMonotonicUs() < failuresByGroupId.get(id)?.retryAtUs) return
       try {
         await saveGroup(group)
-        problemsByGroupId.delete(id)
+        failuresByGroupId.delete(id)
       } catch (error) {
-        if (!problemsByGroupId.has(id)) logger[error.syscall ? 'warn' : 'error'](`group ${id} was not updated`, error)
-        problemsByGroupId.set(id, serializeError(convertFileError(error)))
+        if (!failuresByGroupId.has(id)) logger[error.syscall ? 'warn' : 'error'](`group ${id} was not updated`, error)
+        const problem = serializeError(convertFileError(error))
+        failuresByGroupId.set(id, { problem, retryAtUs: clock.getMonotonicUs() + RETRY_INTERVAL_US })
       }
     }
   }

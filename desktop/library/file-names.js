@@ -37,7 +37,7 @@ export function formatRecordingName ({ createdAt, clip }, deviceName) {
  * Resolves to the first of `stem`, `stem_2`, `stem_3`… (each with `suffix`) that `createEntry(name)` creates.
  * `createEntry` must reject with EEXIST for a name in use, so the file system itself prevents an overwrite.
  */
-async function reserveName ({ stem, suffix = '', createEntry }) {
+async function reserveName ({ stem, suffix = '', createEntry, canReplace }) {
   for (let number = 1; ; number++) {
     const name = joinParts(stem, number > 1 && number) + suffix
     try {
@@ -45,13 +45,18 @@ async function reserveName ({ stem, suffix = '', createEntry }) {
       return name
     } catch (error) {
       if (error.code !== 'EEXIST') throw error
+      if (await canReplace?.(name)) return name
     }
   }
 }
 
-/** Creates an empty file, and resolves to its name. */
-export const reserveFileName = ({ directory, stem, extension }) =>
-  reserveName({ stem, suffix: `.${extension}`, createEntry: (name) => writeFile(join(directory, name), '', { flag: 'wx' }) })
+/** Resolves to the name of a new empty file, or of an existing one that the optional `canReplace(name)` accepts. */
+export const reserveFileName = ({ directory, stem, extension, canReplace }) => reserveName({
+  stem,
+  canReplace,
+  suffix: `.${extension}`,
+  createEntry: (name) => writeFile(join(directory, name), '', { flag: 'wx' })
+})
 
 /** Creates an empty directory, and resolves to its name. */
 export const reserveDirectoryName = ({ directory, stem }) =>

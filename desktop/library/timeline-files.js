@@ -36,13 +36,13 @@ function buildDefaultEdit (clips) {
 
 async function writeTimeline ({ directory, stem, extension, text, previous }) {
   const sha256 = computeSha256(text)
-  let fileName = previous?.fileName ?? `${stem}.${extension}`
-  const storedSha256 = await readFile(join(directory, fileName)).then(computeSha256, ignoreMissingPath)
-  if (storedSha256 === sha256) return { fileName, sha256 }
-  // An empty file is a name that was reserved before a write failed.
-  if (![previous?.sha256, computeSha256('')].includes(storedSha256)) {
-    fileName = await reserveFileName({ directory, stem, extension })
-  }
+  // An attempt that failed can leave the new text, or the empty file that reserved its name.
+  const ownHashes = [previous?.sha256, sha256, computeSha256('')]
+  const canReplace = async (name) =>
+    ownHashes.includes(await readFile(join(directory, name)).then(computeSha256, ignoreMissingPath))
+  const fileName = previous && await canReplace(previous.fileName)
+    ? previous.fileName
+    : await reserveFileName({ directory, stem, extension, canReplace })
   await writeFileAtomic(join(directory, fileName), text)
   return { fileName, sha256 }
 }

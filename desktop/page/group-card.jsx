@@ -23,10 +23,23 @@ export function GroupCard ({ group, isSelected, onToggle }) {
   const missingParts = formatMissingParts(group)
   const CheckIcon = isSelected ? SquareCheck : Square
 
+  // Pressable takes Space only for a button.
+  function handleKeyDown (event) {
+    if (event.key !== ' ') return
+    event.preventDefault()
+    onToggle()
+  }
+
   return (
     <View role='group' aria-label={title} style={[styles.card, isSelected && styles.selected]}>
       <View style={styles.header}>
-        <Pressable role='checkbox' aria-checked={isSelected} style={styles.toggle} onPress={onToggle}>
+        <Pressable
+          role='checkbox'
+          aria-checked={isSelected}
+          style={styles.toggle}
+          onPress={onToggle}
+          onKeyDown={handleKeyDown}
+        >
           <CheckIcon size={20} color={colors.text} />
           <View style={styles.text}>
             <AppText variant='heading'>{title}</AppText>

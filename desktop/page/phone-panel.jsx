@@ -33,7 +33,7 @@ function AddressForm () {
   return (
     <>
       <TextField
-        label='Address on the phone’s screen'
+        label='Or type the address that it shows'
         placeholder='192.168.1.23'
         value={text}
         maxLength={260}
@@ -64,9 +64,9 @@ export function PhonePanel ({ state, selectedPhone, onSelectPhone }) {
         ))}
         {endpointCodes.map((code) => <CompanionAlert key={code} problem={{ code }} />)}
         {phones.length === 0 && <StatusMessage isBusy message='Looking for phones' />}
-        <AppText color='textSecondary'>{OPEN_DESKTOP_STEP} Connect it by USB cable, or join the same network.</AppText>
       </Section>
       <Section title='Phone not listed?'>
+        <AppText color='textSecondary'>{OPEN_DESKTOP_STEP} Connect it by USB cable, or join the same network.</AppText>
         {unavailableTransports.map((name) => <AppText key={name} color='textSecondary'>{UNAVAILABLE_TEXTS[name]}</AppText>)}
         {typedAddresses.map(({ address, deviceName }) => (
           <ListRow

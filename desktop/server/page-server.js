@@ -42,7 +42,8 @@ function isSameOrigin ({ method, headers: { host, origin, 'sec-fetch-site': site
   return site === 'same-origin' && (origin === `http://${host}` || (origin === undefined && method === 'GET'))
 }
 
-export async function startPageServer ({ companion, logger, port }) {
+/** `createCompanion` runs once the port is bound, so a second copy of the program ends before it touches a file. */
+export async function startPageServer ({ createCompanion, logger, port }) {
   const assets = await loadAssets()
 
   async function handleRequest (request, response) {
@@ -50,7 +51,7 @@ export async function startPageServer ({ companion, logger, port }) {
     const asset = assets.get(request.url)
     response.setHeaders(SECURITY_HEADERS)
     if (!hasOwnHost(request) || (isApiRequest && !isSameOrigin(request))) response.writeHead(403).end()
-    else if (isApiRequest) await handleApiRequest(companion, request, response)
+    else if (isApiRequest) await handleApiRequest(await companionPromise, request, response)
     else if (asset) response.writeHead(200, { 'Content-Type': asset.type }).end(asset.body)
     else response.writeHead(404).end()
   }
@@ -60,6 +61,11 @@ export async function startPageServer ({ companion, logger, port }) {
     response.destroy()
   }))
   await once(server.listen(port, LOOPBACK_HOST), 'listening')
+  const companionPromise = createCompanion()
 
-  return { url: `http://${LOOPBACK_HOST}:${server.address().port}`, close: () => server.close().closeAllConnections() }
+  return {
+    companion: await companionPromise,
+    url: `http://${LOOPBACK_HOST}:${server.address().port}`,
+    close: () => server.close().closeAllConnections()
+  }
 }

@@ -82,7 +82,7 @@ describe('access', { concurrency: true }, () => {
 
   test('the page is on loopback, and refuses other sites, other host names and bad arguments', async (context) => {
     const rig = await createDesktopRig(context)
-    const { url, close } = await startPageServer({ companion: rig, logger: rig.services.logger, port: 0 })
+    const { url, close } = await startPageServer({ createCompanion: () => rig, logger: rig.services.logger, port: 0 })
     context.after(close)
     const ownHeaders = { origin: url }
     const reboundHost = `other.example:${new URL(url).port}`
