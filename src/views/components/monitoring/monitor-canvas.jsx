@@ -1,0 +1,40 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useRef, useState } from 'react'
+import { View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectCamera } from '#core/camera/camera-slice.js'
+import { useControllers } from '#views/hooks/use-runtime.js'
+
+function disposePictures (pictures) {
+  for (const picture of pictures) picture.dispose()
+}
+
+/** Shows one output of the monitoring controller, and is the only view that renders for a frame. */
+export function MonitorCanvas (props) {
+  const isFocused = useIsFocused()
+  const isCameraReady = useSelector((state) => selectCamera(state).status === 'ready')
+  return isFocused && isCameraReady && props.width > 0 && props.height > 0 && <SubscribedCanvas {...props} />
+}
+
+function SubscribedCanvas ({ kind, label, width, height, gap = 0, style }) {
+  const { monitoring } = useControllers()
+  const [result, setResult] = useState(null)
+  // Oldest first. React may skip a picture, and the view holds its picture until it is given another.
+  const picturesRef = useRef([])
+
+  useEffect(() => monitoring.subscribeOutput({ kind, width, height, gap }, (nextResult) => {
+    if (nextResult) picturesRef.current.push(nextResult.picture)
+    setResult(nextResult)
+  }), [monitoring, kind, width, height, gap])
+  useEffect(() => {
+    if (result) disposePictures(picturesRef.current.splice(0, picturesRef.current.indexOf(result.picture)))
+  }, [result])
+  useEffect(() => () => disposePictures(picturesRef.current.splice(0)), [])
+
+  return result && (
+    <View role='img' aria-label={label} style={style}>
+      <result.PictureView picture={result.picture} style={{ width, height }} />
+    </View>
+  )
+}

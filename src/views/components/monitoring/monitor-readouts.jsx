@@ -1,0 +1,65 @@
+import { View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectMonitoringProblem, selectMonitoringTools, selectScopeNames } from '#core/monitoring/monitoring-slice.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { Badge } from '#views/components/common/badge.jsx'
+import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
+import { useLayoutSize } from '#views/hooks/use-layout-size.js'
+import { createStylesHook } from '#views/styles/theme.js'
+import { SPACING } from '#views/styles/tokens.js'
+import { getCodeText } from '#views/texts/code-texts.js'
+import { TOOL_LABELS } from '#views/texts/monitoring-texts.js'
+
+import { FalseColourLegend } from './false-colour-legend.jsx'
+import { MonitorCanvas } from './monitor-canvas.jsx'
+
+const SCOPE_WIDTH = 120
+const SCOPE_HEIGHT = 64
+
+/** The scopes and the legend. They are laid out among the viewfinder's controls, and shrink rather than cover one. */
+export function MonitorReadouts () {
+  const styles = useStyles()
+  const isLandscape = useIsLandscape()
+  const scopeNames = useSelector(selectScopeNames)
+  const hasLegend = useSelector((state) => selectMonitoringTools(state).falseColour)
+  const problem = useSelector(selectMonitoringProblem)
+  if (scopeNames.length === 0 && !hasLegend && !problem) return null
+
+  return (
+    <View style={[styles.readouts, isLandscape && styles.landscapeReadouts]}>
+      {problem && <Badge role='status' label={getCodeText(problem).title} tone='warning' />}
+      {hasLegend && !problem && <FalseColourLegend isCompact />}
+      {scopeNames.length > 0 && <Scopes labels={scopeNames.map((name) => TOOL_LABELS[name])} />}
+    </View>
+  )
+}
+
+function Scopes ({ labels }) {
+  const styles = useStyles()
+  const [size, handleLayout] = useLayoutSize()
+
+  return (
+    <View style={[styles.scopes, { width: labels.length * SCOPE_WIDTH }]}>
+      <View style={styles.canvas} onLayout={handleLayout}>
+        <MonitorCanvas kind='scopes' label={labels.join(', ')} gap={SPACING.xs} {...size} />
+      </View>
+      <View aria-hidden style={styles.labels}>
+        {labels.map((label) => (
+          <AppText key={label} variant='caption' color='textSecondary' numberOfLines={1} allowFontScaling={false} style={styles.label}>
+            {label}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  readouts: { flexShrink: 1, alignItems: 'flex-start', gap: SPACING.xs, overflow: 'hidden', pointerEvents: 'none' },
+  landscapeReadouts: { maxHeight: '100%' },
+  scopes: { maxWidth: '100%', flexShrink: 1, backgroundColor: colors.surfaceRaised },
+  canvas: { height: SCOPE_HEIGHT, flexShrink: 1, overflow: 'hidden' },
+  labels: { flexDirection: 'row', gap: SPACING.xs },
+  label: { flex: 1, textAlign: 'center' }
+}))

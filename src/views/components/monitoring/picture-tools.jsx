@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectIsPictureProcessed, selectMonitoringTools } from '#core/monitoring/monitoring-slice.js'
+import { useLayoutSize } from '#views/hooks/use-layout-size.js'
+import { usePolledValue } from '#views/hooks/use-polled-value.js'
+import { useControllers, useServices } from '#views/hooks/use-runtime.js'
+import { createStylesHook } from '#views/styles/theme.js'
+import { BORDER_WIDTH } from '#views/styles/tokens.js'
+
+import { LevelIndicator } from './level-indicator.jsx'
+import { MonitorCanvas } from './monitor-canvas.jsx'
+
+const ASPECT_RATIOS = { landscape: 16 / 9, portrait: 9 / 16 }
+const ORIENTATION_POLL_INTERVAL_MS = 200
+
+/** The monitoring tools that lie on the picture. With none of them on, nothing is mounted. */
+export function PictureTools () {
+  const tools = useSelector(selectMonitoringTools)
+  const isProcessed = useSelector(selectIsPictureProcessed)
+  return (isProcessed || tools.grid || tools.level) && <FittedTools tools={tools} isProcessed={isProcessed} />
+}
+
+function FittedTools ({ tools, isProcessed }) {
+  const styles = useStyles()
+  const { camera } = useServices()
+  const { monitoring } = useControllers()
+  const [stageSize, handleLayout] = useLayoutSize()
+  const aspectRatio = ASPECT_RATIOS[usePolledValue(camera.getOrientation, ORIENTATION_POLL_INTERVAL_MS)]
+  const width = Math.min(stageSize.width, stageSize.height * aspectRatio)
+  const height = width / aspectRatio
+
+  const moveLoupe = ({ nativeEvent: { locationX, locationY } }) =>
+    monitoring.moveLoupe({ x: locationX / width, y: locationY / height })
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.centred]} onLayout={handleLayout}>
+      {isProcessed && (
+        <MonitorCanvas
+          kind='picture'
+          label='Monitored picture'
+          width={width}
+          height={height}
+          style={[StyleSheet.absoluteFill, styles.centred, styles.letterbox]}
+        />
+      )}
+      <View style={[styles.picture, { width, height }]} onStartShouldSetResponder={() => tools.loupe} onResponderRelease={moveLoupe}>
+        {tools.grid && (
+          <View role='img' aria-label='Grid of thirds' style={[StyleSheet.absoluteFill, styles.centred]}>
+            <View style={[styles.gridLines, styles.gridColumn, { width: width / 3, height }]} />
+            <View style={[styles.gridLines, styles.gridRow, { width, height: height / 3 }]} />
+          </View>
+        )}
+        {tools.level && <LevelIndicator />}
+      </View>
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  letterbox: { backgroundColor: colors.letterbox },
+  picture: { pointerEvents: 'box-only' },
+  gridLines: { position: 'absolute', borderColor: colors.text, opacity: 0.6 },
+  gridColumn: { borderLeftWidth: BORDER_WIDTH, borderRightWidth: BORDER_WIDTH },
+  gridRow: { borderTopWidth: BORDER_WIDTH, borderBottomWidth: BORDER_WIDTH }
+}))
