@@ -21,7 +21,8 @@ const SETTINGS_FORMAT = {
 const FOREGROUND_DELAY_MS = 1000
 
 export function createVaultController (dependencies) {
-  const { store, services: { clock, system }, recordStore, notices, vaultStorage: { keyring, readers } } = dependencies
+  const { store, services: { clock, system }, recordStore, notices, vaultStorage } = dependencies
+  const { keyring, readers, runWithWorkingCopies } = vaultStorage
   const disposer = createDisposer()
   const encryptor = createVaultEncryptor(dependencies)
   const getSettings = () => selectVaultSettings(store.getState())
@@ -80,6 +81,19 @@ export function createVaultController (dependencies) {
       if (!system.isInForeground()) await waitForDelay(clock, FOREGROUND_DELAY_MS)
       updateVault({ isUnlocked: system.isInForeground() && keyring.isUnlocked() })
     }),
+
+    /** Keeps `paths` decrypted until the returned function is called. `onSettled(error?)` follows the decryption. */
+    retainWorkingCopies (paths, onSettled) {
+      const abortController = new AbortController()
+      const { signal } = abortController
+      const abortEvent = new Promise((resolve) => signal.addEventListener('abort', resolve))
+      const reportResult = (error) => { if (!signal.aborted) onSettled(error) }
+      runWithWorkingCopies(paths, signal, () => {
+        reportResult()
+        return abortEvent
+      }).catch(reportResult)
+      return () => abortController.abort()
+    },
 
     async initialize () {
       store.dispatch(vaultSlice.actions.updateSettings(await recordStore.loadRecord(SETTINGS_KEY, SETTINGS_FORMAT)))

@@ -64,7 +64,7 @@ export function createVaultEncryptor ({ store, services, notices, wakeLock, vaul
       throw new AppError('vault/key-missing', `publicKey ${job.publicKey} has no private key on this device`)
     }
     // The system suspends the app when the screen goes off.
-    await files.encryptFile({ path: job.path, publicKey, signal }).finally(wakeLock.acquireWakeLock())
+    await files.encryptFile({ path: job.path, publicKey, signal }).finally(wakeLock.acquireLock())
     updateEncryptedPaths([job.path])
   }
 

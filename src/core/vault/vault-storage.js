@@ -62,7 +62,7 @@ export function createVaultStorage ({ store, services }) {
   async function runWithWorkingCopies (paths, signal, task) {
     const releases = []
     try {
-      for (const path of paths) releases.push(await leaseFile(path, signal))
+      for (const path of [...new Set(paths)].filter(isItem)) releases.push(await leaseFile(path, signal))
       return await task()
     } finally {
       await Promise.all(releases.map((releaseFile) => releaseFile()))
@@ -88,12 +88,11 @@ export function createVaultStorage ({ store, services }) {
   for (const [serviceName, methods] of Object.entries(NATIVE_READERS)) {
     wrappedServices[serviceName] = { ...services[serviceName] }
     for (const [methodName, listPaths] of Object.entries(methods)) {
-      wrappedServices[serviceName][methodName] = (argument) => {
-        const paths = [...new Set(listPaths(argument))].filter(isItem)
-        return runWithWorkingCopies(paths, argument.signal, () => services[serviceName][methodName](argument))
-      }
+      wrappedServices[serviceName][methodName] = (argument) =>
+        runWithWorkingCopies(listPaths(argument), argument.signal, () => services[serviceName][methodName](argument))
     }
   }
 
-  return { services: wrappedServices, vaultStorage: { keyring, readers, files, listStoredFiles: mediaStore.list } }
+  const vaultStorage = { keyring, readers, files, runWithWorkingCopies, listStoredFiles: mediaStore.list }
+  return { services: wrappedServices, vaultStorage }
 }

@@ -1,0 +1,29 @@
+// The `biometrics` service for the simulator and for tests. `showPrompt` resolves to `succeed`, `fail` or `cancel`.
+
+import { AppError } from '#core/common/app-error.js'
+
+const SECRET_NAME = 'biometrics'
+const ERROR_CODES = { fail: 'biometrics/failed', cancel: 'biometrics/cancelled' }
+
+export function createBiometrics ({ secretStore, isEnrolled, showPrompt }) {
+  function assertEnrolled () {
+    if (!isEnrolled()) throw new AppError('biometrics/not-enrolled', 'no screen lock is set')
+  }
+
+  return {
+    hasSecret: async () => isEnrolled() && await secretStore.getSecret(SECRET_NAME) !== null,
+
+    async readSecret () {
+      assertEnrolled()
+      const secret = await secretStore.getSecret(SECRET_NAME)
+      const errorCode = secret && ERROR_CODES[await showPrompt()]
+      if (errorCode) throw new AppError(errorCode, 'the prompt was not passed')
+      return secret
+    },
+
+    async replaceSecret (secret) {
+      assertEnrolled()
+      await secretStore.setSecret(SECRET_NAME, secret)
+    }
+  }
+}

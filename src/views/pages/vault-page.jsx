@@ -1,0 +1,60 @@
+import Lock from 'lucide-react-native/icons/lock'
+import { useSelector } from 'react-redux'
+
+import { selectPlaintextItems, selectVaultRecordings, selectVaultTakes } from '#core/vault/vault-items.js'
+import { selectVault } from '#core/vault/vault-slice.js'
+import { AlertBox } from '#views/components/common/alert-box.jsx'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { ListRow } from '#views/components/common/list-row.jsx'
+import { Screen } from '#views/components/common/screen.jsx'
+import { Section } from '#views/components/common/section.jsx'
+import { ToggleRow } from '#views/components/common/toggle-row.jsx'
+import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+import { UnlockButton } from '#views/components/vault/unlock-button.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
+import { formatCount } from '#views/texts/format.js'
+
+export function VaultPage ({ navigation }) {
+  const { vault } = useControllers()
+  const { settings, isUnlocked, isAuthenticating, problem } = useSelector(selectVault)
+  const recordingCount = useSelector(selectVaultRecordings).length
+  const takeCount = useSelector(selectVaultTakes).length
+  const plaintextCount = useSelector(selectPlaintextItems).length
+
+  return (
+    <Screen title='Vault'>
+      <ToggleRow
+        title='Keep new captures in the vault'
+        description='Photos and takes are encrypted, stay out of your photo library, and open with your face, fingerprint or passcode.'
+        value={settings.isEnabled}
+        disabled={isAuthenticating}
+        onChange={(value) => vault.setEnabled(value)}
+      />
+      {problem && <ProblemAlert problem={problem} />}
+      {recordingCount + takeCount > 0 && (
+        <Section title='In the vault'>
+          <ListRow
+            title='Recordings'
+            description={formatCount(recordingCount, 'file')}
+            onPress={() => navigation.navigate('Recordings')}
+          />
+          {takeCount > 0 && <ListRow title='Editor' description={formatCount(takeCount, 'take')} />}
+          {plaintextCount > 0 && (
+            <AppText color='warning' aria-live='polite'>{formatCount(plaintextCount, 'file')} not encrypted yet</AppText>
+          )}
+          {isUnlocked ? <Button label='Lock now' icon={Lock} onPress={() => vault.lockVault()} /> : <UnlockButton />}
+        </Section>
+      )}
+      <AppText color='textSecondary'>
+        The vault locks when you leave Tallycut, and you can shoot while it is locked. If you turn it off, what is
+        already in it stays there.
+      </AppText>
+      <AlertBox
+        tone='warning'
+        title='Only this device has the key'
+        message='Save what you need to Files before you remove the screen lock or Tallycut.'
+      />
+    </Screen>
+  )
+}
