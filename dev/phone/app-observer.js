@@ -11,7 +11,7 @@ const STEPS_BY_TAKE_STATUS = { receiving: 'collect', ready: 'edit', exported: 'p
 
 // A camera that restarted during a take records before it has reached its host again.
 function selectCameraSlot (state) {
-  const isOfActiveTake = ({ take }) => take.id === selectActiveRecording(state)?.takeId
+  const isOfActiveTake = ({ take }) => take && take.id === selectActiveRecording(state)?.takeId
   return selectLocalSlot(state) ?? selectAllRecordings(state).find(isOfActiveTake)?.take.slot
 }
 
