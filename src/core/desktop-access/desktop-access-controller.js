@@ -74,7 +74,7 @@ export function createDesktopAccessController ({ store, services, devices, wakeL
     } catch (error) {
       return updateState({ phase: 'failed', blockingProblem: serializeError(error) })
     }
-    admission = createDesktopAdmission({ services, hub, devices, identity, isPairedDesktop, onStateChange: updateState })
+    admission = createDesktopAdmission({ services, hub, devices, identity, onStateChange: updateState })
     openingDisposer.add(admission.dispose, wakeLock.acquireLock())
     updateState({ phase: 'open' })
     startListener()
@@ -82,7 +82,8 @@ export function createDesktopAccessController ({ store, services, devices, wakeL
 
   disposer.add(
     hub.dispose,
-    createCatalogServer({ store, services, hub, library, onFileCopied: () => store.dispatch(countCopiedFile()) }).dispose,
+    createCatalogServer({ store, services, hub, library, onFileCopied: () => store.dispatch(countCopiedFile()) })
+      .dispose,
     ...[hub.onPeerConnected, hub.onPeerLost, hub.onTransportChange].map((subscribe) => subscribe(publishTransports)),
     subscribeToSelector(store, selectPairedDesktops, disconnectUnpairedPeers),
     closeAccess

@@ -20,7 +20,7 @@ function checkDesktopRole ({ role, kind }) {
 
 const MEMBERSHIP = { checkAdmission: checkDesktopRole, registerMember: checkDesktopRole }
 
-export function createDesktopAdmission ({ services, hub, devices, identity, isPairedDesktop, onStateChange }) {
+export function createDesktopAdmission ({ services, hub, devices, identity, onStateChange }) {
   const { clock, crypto, logger } = services
   const channels = new Set()
   let isPairingOpen = true
@@ -52,12 +52,14 @@ export function createDesktopAdmission ({ services, hub, devices, identity, isPa
   }
 
   async function routeRequest (request) {
-    if (request.mode === MODE.pair) return isPairingOpen ? queue.addRequest(request) : refuseRequest(request, 'not-open')
+    if (request.mode === MODE.pair) {
+      return isPairingOpen ? queue.addRequest(request) : refuseRequest(request, 'not-open')
+    }
     const { connection } = await acceptReconnect({
       request,
       crypto,
       identity,
-      isTrusted: (remote) => devices.isTrusted(remote) && isPairedDesktop(remote.deviceId),
+      isTrusted: devices.isTrusted,
       // The companion's own page offers to pair again.
       onUnpairedPeer () {},
       registerPeer: checkDesktopRole

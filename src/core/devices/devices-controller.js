@@ -69,9 +69,11 @@ export function createDevicesController ({ store, services, recordStore, notices
       return { keyPair, name, kind, role }
     },
 
-    isTrusted ({ deviceId, publicKey }) {
+    /** A device that paired as a desktop is trusted in that role only, and no other device is trusted in it. */
+    isTrusted ({ deviceId, publicKey, role }) {
       const device = selectDeviceById(store.getState(), deviceId)
-      return device?.trusted === true && device.publicKey === publicKey
+      return device?.trusted === true && device.publicKey === publicKey &&
+        (device.kind === 'desktop') === (role === 'desktop')
     },
 
     async renameLocalDevice (text) {
