@@ -1,5 +1,6 @@
 // `npm run dev -- [--port 5173] [--no-open]`: serves the simulator, its link relay and the Firebase emulators on loopback.
 
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 import { parseArgs } from 'node:util'
 
@@ -10,6 +11,16 @@ import { serveFirebaseSettings } from './firebase/settings-middleware.js'
 import { attachLinkRelay } from './relay/link-relay.js'
 
 const USAGE = 'usage: npm run dev -- [--port <1-65535>] [--no-open]'
+// `npm run desktop` reads this file.
+const ADDRESS_FILE_URL = new URL('../build/simulator-addresses.txt', import.meta.url)
+
+const removeAddressFile = () => rmSync(ADDRESS_FILE_URL, { force: true })
+
+function writeAddressFile (addresses) {
+  mkdirSync(new URL('.', ADDRESS_FILE_URL), { recursive: true })
+  writeFileSync(ADDRESS_FILE_URL, addresses.join('\n'))
+  process.off('exit', removeAddressFile).on('exit', removeAddressFile)
+}
 
 function parseOptions () {
   const { values } = parseArgs({ options: { port: { type: 'string', default: '5173' }, 'no-open': { type: 'boolean' } } })
@@ -33,9 +44,11 @@ const settingsPlugin = {
   configureServer ({ middlewares }) { middlewares.use(serveFirebaseSettings) }
 }
 const server = await createServer({ configFile, server: serverOptions, plugins: [settingsPlugin] })
-attachLinkRelay(server.httpServer)
+attachLinkRelay(server.httpServer, { onAddressesChange: writeAddressFile })
+process.once('SIGINT', () => process.exit())
 await server.listen()
-console.log(`\nTallycut simulator: ${server.resolvedUrls.local[0]}\nOpen it in Chrome or Edge. Ctrl+C stops it.\n`)
+console.log(`\nTallycut simulator: ${server.resolvedUrls.local[0]}\nOpen it in Chrome or Edge. Ctrl+C stops it.`)
+console.log('To import from its phones, run `npm run desktop` in a second terminal.\n')
 
 console.log(await waitForEmulators().then(
   () => 'The Firebase emulators are ready for seat loans.',

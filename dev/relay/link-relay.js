@@ -3,10 +3,13 @@
 import { WebSocketServer } from 'ws'
 
 import { BOOLEAN_SCHEMA, defineNullable, defineObject, defineString, findSchemaViolation } from '#core/common/schema.js'
+import { SERVICE_NAME_PREFIX } from '#core/desktop-access/desktop-protocol.js'
 import { MAX_MESSAGE_BYTES } from '#core/transport/connection.js'
+import { SYSTEM_CLOCK } from '#desktop/services/system-clock.js'
 
 import { createRadioMedium } from './radio-medium.js'
-import { ARRIVAL_TIME_OFFSET, HEADER_BYTES, RELAY_PATH } from './relay-protocol.js'
+import { ARRIVAL_TIME_OFFSET, BRIDGE_HOST, HEADER_BYTES, RELAY_PATH } from './relay-protocol.js'
+import { startTcpBridge } from './tcp-bridge.js'
 
 const LOOPBACK_HOST_PATTERN = /^(127\.0\.0\.1|localhost):\d+$/
 const POLICY_VIOLATION_CODE = 1008
@@ -32,14 +35,6 @@ const MESSAGE_SCHEMA = {
   ]
 }
 
-const REAL_TIME_CLOCK = {
-  getMonotonicUs: () => Math.round(performance.now() * 1000),
-  scheduleTimeout (callback, delayMs) {
-    const timer = setTimeout(callback, delayMs)
-    return () => clearTimeout(timer)
-  }
-}
-
 // The Host check refuses DNS rebinding, where another site's Origin does match its Host.
 const isOwnOrigin = ({ host, origin }) => LOOPBACK_HOST_PATTERN.test(host) && origin === `http://${host}`
 
@@ -55,33 +50,66 @@ function parseConnectionId (data) {
   return data.readUInt32BE(0)
 }
 
-function attachSocket (medium, socket) {
+function attachSocket ({ medium, socket, onBridgePortChange }) {
   const device = medium.addDevice((data) => {
     if (typeof data !== 'string') data.writeDoubleBE(Date.now(), ARRIVAL_TIME_OFFSET)
     socket.send(data)
   })
+  let stopBridge = null
+
+  function updateBridge (serviceName) {
+    const onListening = (port) => {
+      socket.send(JSON.stringify({ type: 'bridge', port }))
+      onBridgePortChange(socket, port)
+    }
+    if (serviceName?.startsWith(SERVICE_NAME_PREFIX)) {
+      stopBridge ??= startTcpBridge({ medium, clock: SYSTEM_CLOCK, serviceName, onListening })
+    } else if (stopBridge) {
+      stopBridge()
+      stopBridge = null
+      onBridgePortChange(socket, null)
+    }
+  }
+
+  function handleMessage (message) {
+    device.handleMessage(message)
+    if (message.type === 'state') updateBridge(message.serviceName)
+  }
 
   socket.on('message', (data, isBinary) => {
     try {
       if (isBinary) device.forwardData(parseConnectionId(data), data)
-      else device.handleMessage(parseMessage(data))
+      else handleMessage(parseMessage(data))
     } catch (error) {
       socket.close(POLICY_VIOLATION_CODE, `invalid message: ${error.name}`)
     }
   })
   socket.on('error', () => socket.terminate())
-  socket.on('close', device.remove)
+  socket.on('close', () => {
+    updateBridge(null)
+    device.remove()
+  })
 }
 
-/** Serves the relay at RELAY_PATH. Returns the function that disconnects every device. */
-export function attachLinkRelay (httpServer) {
-  const medium = createRadioMedium({ clock: REAL_TIME_CLOCK })
+/**
+ * Serves the relay at RELAY_PATH. `onAddressesChange` receives the TCP address of every phone whose Desktop page is
+ * open. Returns the function that disconnects every device.
+ */
+export function attachLinkRelay (httpServer, { onAddressesChange } = {}) {
+  const addressesBySocket = new Map()
+  const medium = createRadioMedium({ clock: SYSTEM_CLOCK })
   const server = new WebSocketServer({ noServer: true, maxPayload: HEADER_BYTES + MAX_MESSAGE_BYTES })
+
+  function onBridgePortChange (socket, port) {
+    if (port) addressesBySocket.set(socket, `${BRIDGE_HOST}:${port}`)
+    else addressesBySocket.delete(socket)
+    onAddressesChange?.([...addressesBySocket.values()])
+  }
 
   httpServer.on('upgrade', (request, socket, head) => {
     if (request.url !== RELAY_PATH) return
     if (isOwnOrigin(request.headers)) {
-      server.handleUpgrade(request, socket, head, (webSocket) => attachSocket(medium, webSocket))
+      server.handleUpgrade(request, socket, head, (webSocket) => attachSocket({ medium, socket: webSocket, onBridgePortChange }))
     } else {
       socket.on('error', () => socket.destroy()).end('HTTP/1.1 403 Forbidden\r\nConnection: close\r\n\r\n')
     }

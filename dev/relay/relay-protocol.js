@@ -3,11 +3,14 @@
 // Text messages are JSON with a `type`:
 //   to the relay    state { advertisement, isDiscovering, serviceName, conditions }, connect { id, transport, target },
 //                   close { id }
-//   to the device   peer { address, advertisement }, open { id, transport, isInitiator }, close { id, isLost }
+//   to the device   peer { address, advertisement }, open { id, transport, isInitiator }, close { id, isLost },
+//                   bridge { port }
 // A binary message is a big-endian header followed by one Link message. The header has the connection id (uint32) and
 // the arrival time (float64, `Date.now()`), which the relay fills in. Like a phone's native timestamp, that keeps a
 // busy JavaScript thread out of the clock sync.
 
+/** Where tcp-bridge.js listens. */
+export const BRIDGE_HOST = '127.0.0.1'
 export const RELAY_PATH = '/link-relay'
 export const ARRIVAL_TIME_OFFSET = 4
 export const HEADER_BYTES = 12

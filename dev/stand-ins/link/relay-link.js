@@ -3,6 +3,7 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { createEmitter } from '#core/common/emitter.js'
+import { BRIDGE_HOST } from '#dev/relay/relay-protocol.js'
 
 import { createRelayConnections } from './relay-connections.js'
 
@@ -19,6 +20,8 @@ export function createRelayLink ({ openSocket, clock, conditions }) {
   const [radioStateChange, peerEvent] = [createEmitter(), createEmitter()]
   let advertiser = null
   let wifiListener = null
+  // Empty unless the listener is bridged to a real port.
+  let addresses = []
   let socket
 
   const connections = createRelayConnections({
@@ -29,7 +32,12 @@ export function createRelayLink ({ openSocket, clock, conditions }) {
   const messageHandlers = {
     peer: ({ address, advertisement }) => peerEvent.emit({ address, advertisement }),
     open: connections.handleOpen,
-    close: connections.handleClose
+    close: connections.handleClose,
+    bridge ({ port }) {
+      if (!wifiListener) return
+      addresses = [{ ipAddress: BRIDGE_HOST, prefixLength: 8 }]
+      wifiListener.onListening(port)
+    }
   }
   const getRadioState = () => ({ bluetooth: conditions.bluetooth, wifi: conditions.wifi === 'off' ? 'off' : 'on' })
 
@@ -72,13 +80,14 @@ export function createRelayLink ({ openSocket, clock, conditions }) {
 
   function setWifiListener (nextListener) {
     wifiListener = nextListener
+    addresses = []
     publishState()
   }
 
   const rejectWith = (code) => async () => { throw new AppError(code, 'the simulated radio has no Wi-Fi Direct') }
 
   const wifi = {
-    getNetworkInfo: () => ({ ...WIFI_HARDWARE, isWifiOn: getRadioState().wifi === 'on', addresses: [] }),
+    getNetworkInfo: () => ({ ...WIFI_HARDWARE, isWifiOn: getRadioState().wifi === 'on', addresses }),
     onNetworkChange: (listener) => radioStateChange.subscribe(() => listener(wifi.getNetworkInfo())),
     listen (listener) {
       setWifiListener(listener)
