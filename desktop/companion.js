@@ -38,9 +38,16 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
 
   const hub = createDesktopHub(services)
   const receiver = createFileReceiver({ hub, clock, crypto, mediaStore: fileStore })
-  const catalogs = createCatalogClient({ services, hub, receiver, stateDirectory, onChange: () => imports.reconcileImports() })
+  const catalogs = createCatalogClient({
+    services,
+    hub,
+    receiver,
+    stateDirectory,
+    onChange: () => imports.reconcileImports()
+  })
   const getDeviceName = (deviceId) => selectDeviceById(store.getState(), deviceId).name
-  const listCatalogs = () => catalogs.listCatalogs().filter(({ deviceId }) => selectDeviceById(store.getState(), deviceId))
+  const listCatalogs = () =>
+    catalogs.listCatalogs().filter(({ deviceId }) => selectDeviceById(store.getState(), deviceId))
   const imports = createImportController({ services, hub, receiver, library, listCatalogs, getDeviceName })
   const monitor = createEndpointMonitor({ services, hub, devices, transports: [...transports, typedTransport] })
   const { getState: getPairingState, ...pairingActions } = createPhonePairing({ services, devices, monitor })

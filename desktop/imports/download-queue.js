@@ -15,7 +15,13 @@ const FAILURE_DELAY_MS = 10
 const RESERVED_BYTES = 100e6
 
 /** `listJobs()` returns this phone's `{ group, source, recording }` that are requested and not imported, in order. */
-export function createDownloadQueue ({ services: { clock, fileStore, logger }, receiver, library, listJobs, onImported }) {
+export function createDownloadQueue ({
+  services: { clock, fileStore, logger },
+  receiver,
+  library,
+  listJobs,
+  onImported
+}) {
   const problemsById = new Map()
   const receivedBytesById = new Map()
   let activeJob = null
@@ -28,8 +34,10 @@ export function createDownloadQueue ({ services: { clock, fileStore, logger }, r
     const path = getPartialPath(group.entry, id)
     const storedBytes = await fileStore.getSizeBytes(path) ?? 0
     receivedBytesById.set(id, storedBytes)
-    const neededBytes = sizeBytes - storedBytes + RESERVED_BYTES - await fileStore.getFreeBytes(group.entry.directory)
-    if (neededBytes > 0) throw new AppError('import/disk-full', `${neededBytes} more bytes are needed`, { params: { neededBytes } })
+    const neededBytes = sizeBytes - storedBytes + RESERVED_BYTES - (await fileStore.getFreeBytes(group.entry.directory))
+    if (neededBytes > 0) {
+      throw new AppError('import/disk-full', `${neededBytes} more bytes are needed`, { params: { neededBytes } })
+    }
 
     function handleProgress ({ receivedBytes }) {
       transferredBytes += Math.max(0, receivedBytes - receivedBytesById.get(id))
@@ -37,7 +45,12 @@ export function createDownloadQueue ({ services: { clock, fileStore, logger }, r
       problemsById.delete(id)
     }
     const result = await receiver.receiveFile({ deviceId, fileId: id, path, signal, onProgress: handleProgress })
-    const file = { deviceId, deviceName, sha256: result.sha256, recording: { ...recording, sizeBytes: result.sizeBytes } }
+    const file = {
+      deviceId,
+      deviceName,
+      sha256: result.sha256,
+      recording: { ...recording, sizeBytes: result.sizeBytes }
+    }
     await library.addFile(group.header.id, file)
     receivedBytesById.delete(id)
   }
@@ -54,7 +67,8 @@ export function createDownloadQueue ({ services: { clock, fileStore, logger }, r
     retryAtUs = clock.getMonotonicUs() + RETRY_INTERVAL_US
   }
 
-  const listRetriedIds = () => [...problemsById].filter(([, { code }]) => RETRIED_CODES.includes(code)).map(([id]) => id)
+  const listRetriedIds = () =>
+    [...problemsById].filter(([, { code }]) => RETRIED_CODES.includes(code)).map(([id]) => id)
 
   function selectNextJob () {
     const jobs = listJobs()

@@ -52,7 +52,10 @@ function findUnreadableVideo (sources) {
 
 export function summarizeGroup ({ group, hub, imports }) {
   const { header, entry, host, hostDeviceId, sources } = group
-  const recordings = sources.flatMap(({ files, recordings }) => [...files.map(({ recording }) => recording), ...recordings])
+  const recordings = sources.flatMap(({ files, recordings }) => [
+    ...files.map(({ recording }) => recording),
+    ...recordings
+  ])
 
   return {
     ...header,
@@ -70,10 +73,13 @@ export function summarizeGroup ({ group, hub, imports }) {
 
 /** Returns the progress of all running imports, or null. Phones send side by side, so the slowest sets the time. */
 export function summarizeProgress (groupSummaries) {
-  const sources = groupSummaries.flatMap((group) => group.sources).filter(({ status }) => ['importing', 'queued'].includes(status))
+  const sources = groupSummaries
+    .flatMap((group) => group.sources)
+    .filter(({ status }) => ['importing', 'queued'].includes(status))
   const activeSources = sources.filter(({ status }) => status === 'importing')
   if (activeSources.length === 0) return null
-  const sumRemaining = (sources) => sumValues(sources.map(({ totalBytes, receivedBytes }) => totalBytes - receivedBytes))
+  const sumRemaining = (sources) =>
+    sumValues(sources.map(({ totalBytes, receivedBytes }) => totalBytes - receivedBytes))
 
   return {
     remainingBytes: sumRemaining(sources),

@@ -18,7 +18,9 @@ export function createGroupSync ({ services: { clock, logger }, hub, library }) 
 
   function confirmCopies ({ absentFileNames }, { deviceId, files, recordings }) {
     if (!hub.getPeer(deviceId)) return
-    const storedIds = new Set(files.filter(({ fileName }) => !absentFileNames.has(fileName)).map((file) => file.recording.id))
+    const storedIds = new Set(
+      files.filter(({ fileName }) => !absentFileNames.has(fileName)).map((file) => file.recording.id)
+    )
     for (const recording of recordings) {
       if (recording.hasCopy || !storedIds.has(recording.id) || confirmedRecordings.has(recording)) continue
       confirmedRecordings.add(recording)

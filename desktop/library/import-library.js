@@ -60,9 +60,10 @@ export function createImportLibrary ({ services: { fileStore, logger }, outputDi
 
   async function createEntry (header) {
     const name = await reserveDirectoryName({ directory: outputDirectory, stem: formatGroupName(header) })
-    const entry = { directory: join(outputDirectory, name), manifest: buildManifest(header), absentFileNames: new Set() }
+    const directory = join(outputDirectory, name)
+    const entry = { directory, manifest: buildManifest(header), absentFileNames: new Set() }
     await saveManifest(entry, { isRequested: true }).catch(async (error) => {
-      await rmdir(entry.directory)
+      await rmdir(directory)
       throw error
     })
     entriesById.set(header.id, entry)
@@ -85,7 +86,8 @@ export function createImportLibrary ({ services: { fileStore, logger }, outputDi
       logger.warn(`recording ${recording.id} is left out of the timelines`, error)
       return null
     })
-    const fileName = await reserveFileName({ ...recording, directory, stem: formatRecordingName(recording, deviceName) })
+    const stem = formatRecordingName(recording, deviceName)
+    const fileName = await reserveFileName({ directory, stem, extension: recording.extension })
     // The manifest is first. After a crash between the two steps the partial file is whole, and is only verified again.
     try {
       await saveManifest(entry, { files: [...manifest.files, { ...file, fileName, media }], timelineDirectory: null })

@@ -19,7 +19,7 @@ const ADDRESS_PATTERN = /^(?:\[([^\]]+)\]|([^:\s]+)):(\d{1,5})$/
  * @property {import('#core/services/link.js').Link['discover']} discover
  */
 
-export function parseAddress (address) {
+function parseAddress (address) {
   const [, ipv6Host, host = ipv6Host, port] = ADDRESS_PATTERN.exec(address) ?? []
   if (host && port > 0 && port <= 65_535) return { host, port: Number(port) }
   throw new AppError('link/connect-failed', `address ${JSON.stringify(address)} is not host:port`)

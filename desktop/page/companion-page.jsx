@@ -51,7 +51,13 @@ const useStyles = createStylesHook((colors) => ({
   page: { flex: 1, backgroundColor: colors.surface },
   columns: { flexDirection: 'row' },
   sidePanel: { flexGrow: 0, flexShrink: 0, width: 400, borderRightWidth: BORDER_WIDTH, borderColor: colors.border },
-  topPanel: { flexGrow: 0, flexShrink: 0, maxHeight: '40%', borderBottomWidth: BORDER_WIDTH, borderColor: colors.border },
+  topPanel: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '40%',
+    borderBottomWidth: BORDER_WIDTH,
+    borderColor: colors.border
+  },
   panelContent: { gap: SPACING.lg, padding: SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   tallyMark: { width: 8, height: 8, marginRight: SPACING.xs, backgroundColor: colors.tally }

@@ -21,6 +21,7 @@ export function GroupCard ({ group, isSelected, onToggle }) {
   const { id, directory, isRequested, isComplete, hasTimelines, problem, sources } = group
   const title = formatGroupTitle(group)
   const missingParts = formatMissingParts(group)
+  const nextStep = `Connect each phone when you can${isRequested ? '' : ', and import again'}`
   const CheckIcon = isSelected ? SquareCheck : Square
 
   // Pressable takes Space only for a button.
@@ -58,7 +59,7 @@ export function GroupCard ({ group, isSelected, onToggle }) {
         <AlertBox
           tone='warning'
           title={missingParts}
-          message={`Connect each phone when you can${isRequested ? '' : ', and import again'}. The timelines are then updated.`}
+          message={`${nextStep}. The timelines are then updated.`}
         />
       )}
       {problem && <CompanionAlert problem={problem} />}
@@ -82,6 +83,13 @@ const useStyles = createStylesHook((colors) => ({
   },
   selected: { borderColor: colors.text },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  toggle: { flex: 1, minWidth: 240, minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  toggle: {
+    flex: 1,
+    minWidth: 240,
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md
+  },
   text: { flex: 1 }
 }))

@@ -52,8 +52,12 @@ export function GroupList ({ state: { groups: allGroups, phones, progress, outpu
       />
       <View style={styles.footer}>
         <View style={styles.footerText}>
-          {progress && <AppText>{formatProgress(`${formatBytes(progress.remainingBytes)} to import`, progress)}</AppText>}
-          <AppText variant='caption' color='textSecondary'>Imports go to {outputDirectory}</AppText>
+          {progress && (
+            <AppText>{formatProgress(`${formatBytes(progress.remainingBytes)} to import`, progress)}</AppText>
+          )}
+          <AppText variant='caption' color='textSecondary'>
+            Imports go to {outputDirectory}
+          </AppText>
         </View>
         <Button label='Select all new' disabled={newIds.length === 0} onPress={() => setCheckedIds(newIds)} />
         <Button

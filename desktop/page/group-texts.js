@@ -21,12 +21,21 @@ const joinDetails = (...details) => details.filter(Boolean).join(' · ')
 
 export const formatGroupTitle = ({ number }) => number === null ? 'Photos' : `Take ${number}`
 
-export const formatGroupDetails = ({ number, createdAt, durationMs, host }) => number === null
-  ? formatDate(createdAt)
-  : joinDetails(formatDateTime(createdAt), durationMs > 0 && formatDuration(durationMs), host && `edit from ${quoteName(host.deviceName)}`)
+export const formatGroupDetails = ({ number, createdAt, durationMs, host }) =>
+  number === null
+    ? formatDate(createdAt)
+    : joinDetails(
+      formatDateTime(createdAt),
+      durationMs > 0 && formatDuration(durationMs),
+      host && `edit from ${quoteName(host.deviceName)}`
+    )
 
 export const formatSourceStatus = ({ status, fileCount, totalBytes }) =>
-  joinDetails(fileCount > 1 && formatCount(fileCount, 'file'), fileCount > 0 && formatBytes(totalBytes), STATUS_LABELS[status])
+  joinDetails(
+    fileCount > 1 && formatCount(fileCount, 'file'),
+    fileCount > 0 && formatBytes(totalBytes),
+    STATUS_LABELS[status]
+  )
 
 export const formatProgress = (amount, { bytesPerSecond, secondsLeft }) =>
   joinDetails(amount, bytesPerSecond > 0 && `${formatBytes(bytesPerSecond)}/s`, formatTimeLeft(secondsLeft))

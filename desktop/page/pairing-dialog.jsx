@@ -12,7 +12,10 @@ export function PairingDialog ({ pairing: { phase, attempt } }) {
   if (!attempt.code) {
     return (
       <Dialog title={`Pairing with ${name}`} onCancel={() => runAction('cancelPairing')}>
-        <StatusMessage isBusy message={phase === 'queued' ? 'Waiting for the phone to finish another pairing' : 'Connecting'} />
+        <StatusMessage
+          isBusy
+          message={phase === 'queued' ? 'Waiting for the phone to finish another pairing' : 'Connecting'}
+        />
       </Dialog>
     )
   }

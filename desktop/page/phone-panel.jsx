@@ -67,13 +67,24 @@ export function PhonePanel ({ state, selectedPhone, onSelectPhone }) {
       </Section>
       <Section title='Phone not listed?'>
         <AppText color='textSecondary'>{OPEN_DESKTOP_STEP} Connect it by USB cable, or join the same network.</AppText>
-        {unavailableTransports.map((name) => <AppText key={name} color='textSecondary'>{UNAVAILABLE_TEXTS[name]}</AppText>)}
+        {unavailableTransports.map((name) => (
+          <AppText key={name} color='textSecondary'>
+            {UNAVAILABLE_TEXTS[name]}
+          </AppText>
+        ))}
         {typedAddresses.map(({ address, deviceName }) => (
           <ListRow
             key={address}
             title={address}
             description={deviceName ?? 'No answer yet'}
-            trailing={<Button label={`Remove ${address}`} icon={X} isIconOnly onPress={() => runAction('removeAddress', address)} />}
+            trailing={
+              <Button
+                label={`Remove ${address}`}
+                icon={X}
+                isIconOnly
+                onPress={() => runAction('removeAddress', address)}
+              />
+            }
           />
         ))}
         <AddressForm />

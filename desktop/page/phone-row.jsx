@@ -13,7 +13,11 @@ import { formatShortId, quoteName } from '#views/texts/device-labels.js'
 import { CompanionAlert } from './companion-alert.jsx'
 import { runAction } from './companion-api.js'
 
-export function PhoneRow ({ phone: { deviceId, name, isKnown, isPaired, isFound, transport, problem }, isSelected, onSelect }) {
+export function PhoneRow ({
+  phone: { deviceId, name, isKnown, isPaired, isFound, transport, problem },
+  isSelected,
+  onSelect
+}) {
   const [isDialogOpen, setIsDialogOpen] = useState(false)
   const status = isPaired ? formatDesktopConnection(transport) : 'Not paired'
 
@@ -25,10 +29,21 @@ export function PhoneRow ({ phone: { deviceId, name, isKnown, isPaired, isFound,
   const buttons = (
     <View style={styles.buttons}>
       {isFound && !isPaired && (
-        <Button label='Pair' aria-label={`Pair ${name}`} variant='primary' onPress={() => runAction('startPairing', deviceId)} />
+        <Button
+          label='Pair'
+          aria-label={`Pair ${name}`}
+          variant='primary'
+          onPress={() => runAction('startPairing', deviceId)}
+        />
       )}
       {isPaired && (
-        <Button label={`Show only takes on ${name}`} icon={ListFilter} isIconOnly isSelected={isSelected} onPress={onSelect} />
+        <Button
+          label={`Show only takes on ${name}`}
+          icon={ListFilter}
+          isIconOnly
+          isSelected={isSelected}
+          onPress={onSelect}
+        />
       )}
       {isKnown && <Button label={`Forget ${name}`} icon={Unlink} isIconOnly onPress={() => setIsDialogOpen(true)} />}
     </View>

@@ -32,7 +32,9 @@ export function SourceRow ({ source, onRetry }) {
       )}
       {status === 'disconnected' && <CompanionAlert problem={{ code: 'import/disconnected' }} />}
       {problem && (
-        <CompanionAlert problem={problem}><Button label='Try again' style={styles.retry} onPress={onRetry} /></CompanionAlert>
+        <CompanionAlert problem={problem}>
+          <Button label='Try again' style={styles.retry} onPress={onRetry} />
+        </CompanionAlert>
       )}
     </View>
   )

@@ -15,13 +15,21 @@ const MAX_CATALOG_BYTES = 64e6
 // The phone has gone, or its catalog changed during the download. The next poll starts again.
 const TRANSIENT_ERROR_CODES = ['link/cancelled', 'link/command-timeout', 'file/unavailable', 'file/source-failed']
 
-export function createCatalogClient ({ services: { clock, fileStore, logger }, hub, receiver, stateDirectory, onChange }) {
+export function createCatalogClient ({
+  services: { clock, fileStore, logger },
+  hub,
+  receiver,
+  stateDirectory,
+  onChange
+}) {
   const phonesById = new Map()
 
   async function downloadCatalog ({ deviceId, abortController }, fileId) {
     const path = join(stateDirectory, `catalog-${deviceId}.json`)
     function checkSize ({ totalBytes }) {
-      if (totalBytes > MAX_CATALOG_BYTES) throw new AppError('phone/catalog-too-large', `catalog has ${totalBytes} bytes`)
+      if (totalBytes > MAX_CATALOG_BYTES) {
+        throw new AppError('phone/catalog-too-large', `catalog has ${totalBytes} bytes`)
+      }
     }
     try {
       await receiver.receiveFile({ deviceId, fileId, path, signal: abortController.signal, onProgress: checkSize })

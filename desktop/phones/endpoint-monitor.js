@@ -53,7 +53,9 @@ export function createEndpointMonitor ({ services, hub, devices, transports }) {
     try {
       const device = await dialer.identifyDevice(endpoint)
       Object.assign(endpoint, { device, error: null })
-      if (device.role === SOURCE_ROLE && devices.isTrusted(device) && !isConnected(device)) await connectDevice(endpoint)
+      if (device.role === SOURCE_ROLE && devices.isTrusted(device) && !isConnected(device)) {
+        await connectDevice(endpoint)
+      }
     } catch (error) {
       Object.assign(endpoint, { device: null, error })
     }
@@ -83,7 +85,8 @@ export function createEndpointMonitor ({ services, hub, devices, transports }) {
     attachConnection,
     /** @returns {Endpoint[]} */
     listEndpoints: () => states.flatMap(({ endpoints }) => endpoints),
-    listUnavailableTransports: () => states.filter(({ isAvailable }) => !isAvailable).map(({ transport }) => transport.name),
+    listUnavailableTransports: () =>
+      states.filter(({ isAvailable }) => !isAvailable).map(({ transport }) => transport.name),
 
     dispose () {
       isDisposed = true

@@ -24,7 +24,8 @@ export function createPhonePairing ({ services, devices, monitor }) {
   })
 
   function startPairing (deviceId) {
-    const { transport, address, device } = monitor.listEndpoints().find(({ device }) => device?.deviceId === deviceId) ?? {}
+    const { transport, address, device } =
+      monitor.listEndpoints().find(({ device }) => device?.deviceId === deviceId) ?? {}
     runner.runAttempt({
       peer: device,
       async openChannel (signal) {

@@ -16,7 +16,9 @@ export function ignoreMissingPath (error) {
 export function convertFileError (error) {
   if (!error.syscall) return error
   const fallbackCode = error.code === 'EFBIG' ? 'import/file-too-large' : 'import/write-failed'
-  return new AppError(FULL_DISK_CODES.includes(error.code) ? 'import/disk-full' : fallbackCode, error.message, { cause: error })
+  return new AppError(FULL_DISK_CODES.includes(error.code) ? 'import/disk-full' : fallbackCode, error.message, {
+    cause: error
+  })
 }
 
 async function useFileHandle (path, flags, callback) {

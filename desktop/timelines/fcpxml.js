@@ -32,7 +32,12 @@ const buildAsset = ({ path, media: { fps, startFrame, frameCount, audio } }, cli
   '@hasVideo': 1,
   '@format': getFormatId(clipIndex),
   '@videoSources': 1,
-  ...audio && { '@hasAudio': 1, '@audioSources': 1, '@audioChannels': audio.channelCount, '@audioRate': audio.sampleRateHz },
+  ...(audio && {
+    '@hasAudio': 1,
+    '@audioSources': 1,
+    '@audioChannels': audio.channelCount,
+    '@audioRate': audio.sampleRateHz
+  }),
   'media-rep': { '@kind': 'original-media', '@src': formatFileUrl(path) }
 })
 
@@ -73,7 +78,10 @@ const buildAngle = (sequence, { slot, name, angleItems }) => ({
 function buildSource (cut, { slot }) {
   const gain = cut.gainsBySlot[slot] ?? 0
   const [mutedMode, audibleMode] = slot === cut.slot ? ['video', 'all'] : ['none', 'audio']
-  const volume = { '@role': 'dialogue.dialogue-1', 'adjust-volume': { '@amount': `${(20 * Math.log10(gain)).toFixed(2)}dB` } }
+  const volume = {
+    '@role': 'dialogue.dialogue-1',
+    'adjust-volume': { '@amount': `${(20 * Math.log10(gain)).toFixed(2)}dB` }
+  }
   return {
     '@angleID': getAngleId(slot),
     '@srcEnable': gain > 0 ? audibleMode : mutedMode,
@@ -88,18 +96,24 @@ const buildMulticamClip = ({ name, fps, startTC, cameras, markers }, cut) => ({
   '@start': formatTime(cut.takeStartFrame, fps),
   '@duration': formatTime(cut.frameCount, fps),
   'mc-source': cameras.map((camera) => buildSource(cut, camera)),
-  marker: markers.filter(({ frame }) => frame >= cut.startFrame && frame < cut.startFrame + cut.frameCount).map((marker) => ({
-    '@start': formatTime(cut.takeStartFrame + marker.frame - cut.startFrame, fps),
-    '@duration': formatTime(1, fps),
-    '@value': marker.name
-  }))
+  marker: markers
+    .filter(({ frame }) => frame >= cut.startFrame && frame < cut.startFrame + cut.frameCount)
+    .map((marker) => ({
+      '@start': formatTime(cut.takeStartFrame + marker.frame - cut.startFrame, fps),
+      '@duration': formatTime(1, fps),
+      '@value': marker.name
+    }))
 })
 
 /** @param {import('./sequence.js').Sequence} sequence */
 export function formatFcpxml (sequence) {
   const { name, fps, clips } = sequence
   const timing = { '@format': SEQUENCE_FORMAT_ID, '@tcFormat': getTimecodeFormat(getFrameRate(fps)) }
-  const multicam = { ...timing, '@tcStart': '0s', 'mc-angle': sequence.cameras.map((camera) => buildAngle(sequence, camera)) }
+  const multicam = {
+    ...timing,
+    '@tcStart': '0s',
+    'mc-angle': sequence.cameras.map((camera) => buildAngle(sequence, camera))
+  }
   const projectSequence = {
     ...timing,
     '@tcStart': formatTime(sequence.startTC, fps),

@@ -146,6 +146,9 @@ export function buildSequence ({ name, edit, clips: importedClips }) {
     cameras: slots.map((slot) => buildCamera({ clips: clips.filter((clip) => clip.slot === slot), spans, fps })),
     cuts: listCuts(spans, timeline.segments),
     cutItems: listItems(spans, ({ picture }) => picture),
-    markers: markers.map(({ outputFrame, label }, index) => ({ frame: outputFrame, name: label || `Marker ${index + 1}` }))
+    markers: markers.map(({ outputFrame, label }, index) => ({
+      frame: outputFrame,
+      name: label || `Marker ${index + 1}`
+    }))
   }
 }

@@ -38,9 +38,13 @@ export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, c
     samplecharacteristics: selectChildren(kind, { rate: buildRate(fps), width, height, pixelaspectratio: 'square' })
   })
 
-  const buildTimecode = (kind, { frame, fps, isDropFrame }) => selectChildren(kind, {
-    rate: buildRate(fps), string: formatTimecode({ frame, fps, isDropFrame }), frame, displayformat: isDropFrame ? 'DF' : 'NDF'
-  })
+  const buildTimecode = (kind, { frame, fps, isDropFrame }) =>
+    selectChildren(kind, {
+      rate: buildRate(fps),
+      string: formatTimecode({ frame, fps, isDropFrame }),
+      frame,
+      displayformat: isDropFrame ? 'DF' : 'NDF'
+    })
 
   // Resolve drops the clips of a file that is defined twice, so each later use is a reference.
   function buildFile (clip) {
@@ -62,20 +66,21 @@ export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, c
     })
   }
 
-  const buildClipItem = ({ clip, startFrame, frameCount, sourceStartFrame, gain }, content) => selectChildren('clipitem', {
-    '@id': `clipitem-${++itemCount}`,
-    masterclipid: `masterclip-${clips.indexOf(clip) + 1}`,
-    name: getFileName(clip.path),
-    enabled: formatBoolean(gain !== 0),
-    duration: convertFrameCount(clip.media.frameCount, clip.media.fps, fps),
-    rate: buildRate(fps),
-    start: startFrame,
-    end: startFrame + frameCount,
-    in: sourceStartFrame,
-    out: sourceStartFrame + frameCount,
-    file: buildFile(clip),
-    ...content
-  })
+  const buildClipItem = ({ clip, startFrame, frameCount, sourceStartFrame, gain }, content) =>
+    selectChildren('clipitem', {
+      '@id': `clipitem-${++itemCount}`,
+      masterclipid: `masterclip-${clips.indexOf(clip) + 1}`,
+      name: getFileName(clip.path),
+      enabled: formatBoolean(gain !== 0),
+      duration: convertFrameCount(clip.media.frameCount, clip.media.fps, fps),
+      rate: buildRate(fps),
+      start: startFrame,
+      end: startFrame + frameCount,
+      in: sourceStartFrame,
+      out: sourceStartFrame + frameCount,
+      file: buildFile(clip),
+      ...content
+    })
 
   function buildVideoTrack (items, isEnabled) {
     const clipitem = items.map((item) => {

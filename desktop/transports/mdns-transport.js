@@ -27,7 +27,9 @@ export function createMdnsTransport ({ clock, socketOptions }) {
   function updateService ({ name, ttl, data: { target, port } }, records, sourceAddress) {
     servicesByName.delete(name)
     if (ttl === 0 || servicesByName.size === MAX_SERVICE_COUNT) return
-    const ipAddresses = records.filter((record) => record.type === 'A' && record.name === target).map(({ data }) => data)
+    const ipAddresses = records
+      .filter((record) => record.type === 'A' && record.name === target)
+      .map(({ data }) => data)
     const hosts = ipAddresses.length > 0 ? ipAddresses.slice(0, MAX_ADDRESSES_PER_SERVICE) : [sourceAddress]
     const endpoints = hosts.map((host) => ({ address: `${host}:${port}` }))
     servicesByName.set(name, { endpoints, expiresAtUs: clock.getMonotonicUs() + EXPIRY_US })

@@ -8,7 +8,12 @@ import { pathToFileURL } from 'node:url'
 
 import { buildReadyTake } from '#test/support/editor-takes.js'
 import { parseFcpxml } from '#test/support/timelines/fcpxml-reader.js'
-import { buildLongTake, formatTimelines, SPECIAL_NAME, TIMELINE_FPS_VALUES } from '#test/support/timelines/timeline-fixtures.js'
+import {
+  buildLongTake,
+  formatTimelines,
+  SPECIAL_NAME,
+  TIMELINE_FPS_VALUES
+} from '#test/support/timelines/timeline-fixtures.js'
 import { listChildren, parseXml } from '#test/support/timelines/xml-elements.js'
 
 import { readExternalJson, resolveExternalPath } from './external-data.js'
@@ -28,7 +33,10 @@ const MIXED_TAKE = buildReadyTake({
 
 function validateFcpxml (input) {
   const dtdUrl = pathToFileURL(resolveExternalPath('timelines', 'fcpxml-1.10.dtd')).href
-  const { status, stderr, error } = spawnSync('xmllint', ['--noout', '--nonet', '--dtdvalid', dtdUrl, '-'], { input, encoding: 'utf8' })
+  const { status, stderr, error } = spawnSync('xmllint', ['--noout', '--nonet', '--dtdvalid', dtdUrl, '-'], {
+    input,
+    encoding: 'utf8'
+  })
   assert.ifError(error)
   return { status, stderr }
 }
@@ -59,7 +67,9 @@ test('the DTD check accepts and refuses the real exports as their manifest says'
 })
 
 test('the FCPXML is valid against the 1.10 DTD', () => {
-  const longTakes = TIMELINE_FPS_VALUES.flatMap((fps) => ['single', 'follow', 'mix'].map((soundMode) => buildLongTake(fps, { soundMode })))
+  const longTakes = TIMELINE_FPS_VALUES.flatMap((fps) =>
+    ['single', 'follow', 'mix'].map((soundMode) => buildLongTake(fps, { soundMode }))
+  )
   const emptyTake = buildReadyTake({ edits: [{ type: 'delete', startFrame: 0, endFrame: 250 }] })
   for (const take of [...longTakes, MIXED_TAKE, emptyTake]) {
     assert.deepEqual(validateFcpxml(formatTimelines(take, SPECIAL_NAME)['Final-Cut']), { status: 0, stderr: '' })
@@ -88,7 +98,7 @@ const STRUCTURE_CASES = [
 ]
 
 for (const [label, exportNames, exceptionPattern] of STRUCTURE_CASES) {
-  test(`every element, attribute and element order of the ${label} timeline occurs in that program’s own export`, () => {
+  test(`every element, attribute and element order of the ${label} timeline occurs in a real export`, () => {
     for (const take of [buildLongTake(23.976), MIXED_TAKE]) {
       const unknownStructure = listUnknownStructure(formatTimelines(take)[label], exportNames)
       assert.deepEqual(unknownStructure.filter((entry) => take !== MIXED_TAKE || !exceptionPattern.test(entry)), [])
@@ -97,7 +107,11 @@ for (const [label, exportNames, exceptionPattern] of STRUCTURE_CASES) {
 }
 
 test('the marker EDL has the lines and columns of Resolve’s own', () => {
-  const maskValues = (text) => text.replace(/(TITLE: |\|M:)[^|\n]*/g, '$1').replace(/\|D:\d+/g, '|D:').replace(/\d/g, '0')
+  const maskValues = (text) =>
+    text
+      .replace(/(TITLE: |\|M:)[^|\n]*/g, '$1')
+      .replace(/\|D:\d+/g, '|D:')
+      .replace(/\d/g, '0')
   const lines = maskValues(formatTimelines(buildLongTake(25))['Resolve-Markers']).split('\n')
   const expectedLines = maskValues(readExport('resolve-markers.edl').replaceAll('ColorRed', 'ColorBlue')).split('\n')
   assert.equal(lines.length, 9)

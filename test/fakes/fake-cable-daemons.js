@@ -13,7 +13,7 @@ const USBMUX_RESULTS = { ok: 0, refused: 3 }
 const USB_DEVICE_ID = 7
 const ADB_SERIAL = 'R5CT10ABCDE'
 
-/** `phone.cablePort` is where the phone's listener really is. A tunnel reaches it only when asked for the app's own port. */
+/** A tunnel to the app's own port reaches `phone.cablePort`. Any other is refused. */
 async function startDaemon ({ phone, listenOptions, serveClient }) {
   const sockets = new Set()
   const tunnels = new Set()
@@ -48,7 +48,7 @@ async function startDaemon ({ phone, listenOptions, serveClient }) {
   return Object.assign(daemon, { port: server.address().port })
 }
 
-/** Calls `onMessage` with each whole message. `readLength(bytes)` gives the length of the first one, header included. */
+/** Calls `onMessage` with each whole message. `readLength(bytes)` gives the first one's total length. */
 function readMessages (socket, readLength, onMessage) {
   let bytes = Buffer.alloc(0)
   socket.on('data', (chunk) => {

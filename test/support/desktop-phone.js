@@ -14,12 +14,17 @@ const SETTINGS = { fps: 25, colour: 'SDR', codec: 'HEVC', micId: 'built-in', des
 
 async function createLoopbackWifi () {
   let listener = null
-  const servers = await Promise.all(['wifi', 'usb'].map(async (transport) => {
-    const server = createServer((socket) =>
-      listener ? listener.onConnection(createTcpConnection({ socket, clock: SYSTEM_CLOCK, transport })) : socket.destroy())
-    await once(server.listen(0, '127.0.0.1'), 'listening')
-    return server.unref()
-  }))
+  const servers = await Promise.all(
+    ['wifi', 'usb'].map(async (transport) => {
+      const server = createServer((socket) =>
+        listener
+          ? listener.onConnection(createTcpConnection({ socket, clock: SYSTEM_CLOCK, transport }))
+          : socket.destroy()
+      )
+      await once(server.listen(0, '127.0.0.1'), 'listening')
+      return server.unref()
+    })
+  )
   const [port, cablePort] = servers.map((server) => server.address().port)
 
   const wifi = {
@@ -48,8 +53,12 @@ export async function addDesktopPhone (rig, options) {
     const clipTake = { id, number, createdAt, fps, slot, startTC: 0, hostDeviceId: host?.id ?? null }
     const recording = buildRecording({ clock, crypto, take: clipTake, settings: SETTINGS })
     const { path } = recording
-    await createFakeMediaWriter({ mediaStore, path, metadata: { width: 1920, height: 1080, fps }, bytesPerSecond: sizeBytes / CLIP_SECONDS })
-      .appendFrames(CLIP_SECONDS * fps)
+    await createFakeMediaWriter({
+      mediaStore,
+      path,
+      metadata: { width: 1920, height: 1080, fps },
+      bytesPerSecond: sizeBytes / CLIP_SECONDS
+    }).appendFrames(CLIP_SECONDS * fps)
     const file = { status: 'complete', sizeBytes: await mediaStore.getSizeBytes(path), durationMs: CLIP_SECONDS * 1000 }
     Object.assign(recording, file, { isProxyNeeded: false }, fields)
     await phone.controllers.recordings.library.addRecording(recording)

@@ -44,7 +44,11 @@ export async function createDesktopRig (context) {
     /** Stops the running companion first. */
     async startCompanion (transports = []) {
       await rig.dispose?.()
-      const options = { services: { ...services, fileStore: { ...fileStore, append } }, stateDirectory, outputDirectory }
+      const options = {
+        services: { ...services, fileStore: { ...fileStore, append } },
+        stateDirectory,
+        outputDirectory
+      }
       Object.assign(rig, await startCompanion({ ...options, transports }))
     },
 
@@ -52,7 +56,9 @@ export async function createDesktopRig (context) {
     async startPairing (phone) {
       await waitUntil(() => rig.findPhone(phone)?.isFound)
       rig.actions.startPairing(phone.id)
-      await waitUntil(() => rig.getState().pairing.phase === 'confirming' && phone.getState().desktopAccess.phase === 'confirming')
+      await waitUntil(
+        () => rig.getState().pairing.phase === 'confirming' && phone.getState().desktopAccess.phase === 'confirming'
+      )
       assert.equal(rig.getState().pairing.attempt.code, phone.getState().desktopAccess.attempt.code)
     },
 
@@ -70,11 +76,17 @@ export async function createDesktopRig (context) {
     },
 
     waitForCompletion: (timeoutMs) =>
-      waitUntil(() => rig.getState().groups.every(({ isComplete, isRequested }) => isComplete && !isRequested), timeoutMs),
+      waitUntil(
+        () => rig.getState().groups.every(({ isComplete, isRequested }) => isComplete && !isRequested),
+        timeoutMs
+      ),
 
     async assertIdentical (phone, recording, relativePath) {
       const bytes = await readFile(join(outputDirectory, relativePath))
-      assert.ok(bytes.equals(await phone.services.mediaStore.get(recording.path)), `${relativePath} differs from the original`)
+      assert.ok(
+        bytes.equals(await phone.services.mediaStore.get(recording.path)),
+        `${relativePath} differs from the original`
+      )
     }
   }
 

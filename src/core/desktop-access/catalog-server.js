@@ -14,7 +14,7 @@ import { buildCatalog, CATALOG_FORMAT } from './catalog.js'
 
 export function createCatalogServer ({ store, services: { clock, crypto, mediaStore }, hub, library, onFileCopied }) {
   const disposer = createDisposer()
-  /** The latest catalog that a desktop asked for. Its path is its `fileId`, so a newer one is never read in its place. */
+  /** The latest requested catalog. Its path is its `fileId`, so a newer one is never read in its place. */
   let snapshot = null
 
   const createSnapshot = lruMemoize((recordings, takes) => {

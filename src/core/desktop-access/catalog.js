@@ -58,10 +58,14 @@ export const CATALOG_FORMAT = {
 }
 
 function describeRecording (recording) {
-  const clip = recording.type === 'video'
-    ? { ...pickRequired(recording, CLIP_SCHEMA), take: pickRequired(recording.take, CLIP_TAKE_SCHEMA) }
-    : null
-  return pickRequired({ ...recording, clip, extension: recording.path.split('.').pop().toLowerCase() }, RECORDING_SCHEMA)
+  const clip =
+    recording.type === 'video'
+      ? { ...pickRequired(recording, CLIP_SCHEMA), take: pickRequired(recording.take, CLIP_TAKE_SCHEMA) }
+      : null
+  return pickRequired(
+    { ...recording, clip, extension: recording.path.split('.').pop().toLowerCase() },
+    RECORDING_SCHEMA
+  )
 }
 
 function describeEdit (take) {

@@ -17,7 +17,11 @@ const COMMAND_TYPE = { channel: 'control', senders: ['desktop'], isCommand: true
 // The `fileId` of a recording is its id, and that of the catalog is its SHA-256.
 const MESSAGE_TYPES = {
   ...FILE_MESSAGE_TYPES,
-  'desktop/get-catalog': { ...COMMAND_TYPE, schema: defineObject({}), resultSchema: defineObject({ fileId: SHA256_SCHEMA }) },
+  'desktop/get-catalog': {
+    ...COMMAND_TYPE,
+    schema: defineObject({}),
+    resultSchema: defineObject({ fileId: SHA256_SCHEMA })
+  },
   'desktop/confirm-copy': { ...COMMAND_TYPE, schema: defineObject({ recordingId: UUID_SCHEMA }) }
 }
 

@@ -69,7 +69,7 @@ export function DesktopPage () {
       <Section title='This device'>
         <ListRow title={localDevice.name} description={formatShortId(localDevice.id)} />
         {addresses.map((address) => (
-          <ListRow key={address} title={address} description='Type this address if the computer does not list this device.' />
+          <ListRow key={address} title={address} description='Type this if the computer does not list this device.' />
         ))}
         {addresses.length === 0 && (
           <ListRow title='No network address' description='Join the computer’s Wi-Fi network, or use a cable.' />

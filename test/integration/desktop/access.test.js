@@ -18,7 +18,12 @@ import { waitUntil } from '#test/support/wait-until.js'
 async function connectAsDesktop (client, phone) {
   const { clock, crypto } = client.services
   const link = { connect: (options) => connectTcp({ ...options, clock }) }
-  const channel = await openSetupChannel({ link, clock, address: `127.0.0.1:${phone.port}`, signal: new AbortController().signal })
+  const channel = await openSetupChannel({
+    link,
+    clock,
+    address: `127.0.0.1:${phone.port}`,
+    signal: new AbortController().signal
+  })
   const identity = { ...client.controllers.devices.getIdentity('desktop'), kind: 'desktop' }
   return (await requestReconnect({ channel, crypto, identity, deviceId: phone.id, isTrusted: () => true })).connection
 }
@@ -37,7 +42,7 @@ describe('access', { concurrency: true }, () => {
     await assert.rejects(connectAsDesktop(client, phone), { code: 'pairing/not-paired' })
   })
 
-  test('a paired desktop gets only listed recordings, is no peer of a shoot, and loses access with the page', async (context) => {
+  test('a paired desktop gets only listed recordings, and only while the page is open', async (context) => {
     const rig = await createDesktopRig(context)
     const [phone, client] = [await rig.addPhone(), await rig.addPhone()]
     const [finished, rolling] = [await phone.addClip(), await phone.addClip({ status: 'recording' })]
@@ -47,7 +52,9 @@ describe('access', { concurrency: true }, () => {
     const fetchFile = (fileId) => receiver.receiveFile({ deviceId: phone.id, fileId, path: 'copy' })
     hub.attachConnection(await connectAsDesktop(client, phone))
 
-    for (const fileId of [rolling.id, finished.path, '__proto__']) await assert.rejects(fetchFile(fileId), { code: 'file/unavailable' })
+    for (const fileId of [rolling.id, finished.path, '__proto__']) {
+      await assert.rejects(fetchFile(fileId), { code: 'file/unavailable' })
+    }
     assert.equal((await fetchFile(finished.id)).sizeBytes, finished.sizeBytes)
     assert.deepEqual([phone.runtime.hub.listPeers(), phone.services.system.state.isKeptAwake], [[], true])
 
@@ -65,7 +72,10 @@ describe('access', { concurrency: true }, () => {
     rig.actions.confirmCode()
     phone.controllers.desktopAccess.reportCodeMismatch()
     await waitUntil(() => rig.getState().pairing.problem?.code === 'pairing/codes-differ')
-    assert.deepEqual([phone.getState().devices.trustedDevices, rig.findPhone(phone).isKnown, rig.getState().groups], [[], false, []])
+    assert.deepEqual(
+      [phone.getState().devices.trustedDevices, rig.findPhone(phone).isKnown, rig.getState().groups],
+      [[], false, []]
+    )
   })
 
   test('after either side forgets the other they are disconnected, and can pair again', async (context) => {

@@ -26,7 +26,9 @@ async function setUpImport (context, clipOptions) {
 async function fillDiskDuringImport (context) {
   const { rig, phone, recording } = await setUpImport(context, { sizeBytes: 6e6 })
   rig.beforeAppend = () => {
-    if (rig.appendedBytes > 0) throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC', syscall: 'write' })
+    if (rig.appendedBytes > 0) {
+      throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC', syscall: 'write' })
+    }
   }
   await rig.pairPhone(phone)
   await rig.importAll()
@@ -68,7 +70,9 @@ describe('import faults', { concurrency: true }, () => {
 
   test('a damaged partial file fails the hash check and is fetched again', async (context) => {
     const { rig, phone, recording } = await fillDiskDuringImport(context)
-    await writeFile(join(rig.getState().groups[0].directory, `incomplete-${recording.id}.part`), 'damage', { flag: 'r+' })
+    await writeFile(join(rig.getState().groups[0].directory, `incomplete-${recording.id}.part`), 'damage', {
+      flag: 'r+'
+    })
     rig.beforeAppend = null
     await rig.waitForCompletion()
     await rig.assertIdentical(phone, recording, MEDIA_PATH)
@@ -76,18 +80,25 @@ describe('import faults', { concurrency: true }, () => {
 
   test('vault files wait for the unlock and a lost file is reported, while the others import', async (context) => {
     const { rig, phone, recording } = await setUpImport(context)
-    const [secondVaultFile, lostFile] = await Promise.all([2, 3, 4].map((number) => phone.addClip({ take: { number } })))
+    const [secondVaultFile, lostFile] = await Promise.all(
+      [2, 3, 4].map((number) => phone.addClip({ take: { number } }))
+    )
     const { mediaStore } = phone.services
     const { readRange } = mediaStore
     await mediaStore.remove(lostFile.path)
     mediaStore.readRange = async (path, ...range) => {
-      if ([recording.path, secondVaultFile.path].includes(path)) throw new AppError('vault/locked', `path ${path} is locked`)
+      if ([recording.path, secondVaultFile.path].includes(path)) {
+        throw new AppError('vault/locked', `path ${path} is locked`)
+      }
       return readRange(path, ...range)
     }
     await rig.pairPhone(phone)
     await rig.importAll()
     await waitUntil(() => rig.listStatuses().sort().join() === 'failed,failed,failed,imported')
-    assert.deepEqual([...new Set(listProblemTitles(rig))].sort(), ['The phone could not read a file', 'Unlock the vault on the phone'])
+    assert.deepEqual([...new Set(listProblemTitles(rig))].sort(), [
+      'The phone could not read a file',
+      'Unlock the vault on the phone'
+    ])
 
     mediaStore.readRange = readRange
     await waitUntil(() => rig.listStatuses().sort().join() === 'failed,imported,imported,imported')

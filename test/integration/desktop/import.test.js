@@ -13,7 +13,9 @@ import { readXmeml } from '#test/support/timelines/xmeml-reader.js'
 process.env.TZ = 'UTC'
 
 const NAME = '2027-01-08_Take-1'
-const TIMELINE_NAMES = ['Final-Cut.fcpxml', 'Premiere.xml', 'Resolve-Markers.edl', 'Resolve.xml'].map((end) => `${NAME}_${end}`)
+const TIMELINE_NAMES = ['Final-Cut.fcpxml', 'Premiere.xml', 'Resolve-Markers.edl', 'Resolve.xml'].map(
+  (end) => `${NAME}_${end}`
+)
 
 const hasCopy = (phone, { id }) => phone.getState().recordings.entities[id].hasCopy
 const getGroup = (rig) => rig.getState().groups[0]
@@ -23,20 +25,34 @@ async function readCut (rig, fileName = TIMELINE_NAMES[1]) {
   return text ? readXmeml(text).pictureItems : []
 }
 
-const waitForCut = (rig, expectedCut, fileName) => waitUntil(async () =>
-  (await readCut(rig, fileName)).map(({ url, frameCount }) => `${/Cam-(\d)/.exec(url)[1]}:${frameCount}`).join(' ') === expectedCut)
+const waitForCut = (rig, expectedCut, fileName) =>
+  waitUntil(
+    async () =>
+      (await readCut(rig, fileName))
+        .map(({ url, frameCount }) => `${/Cam-(\d)/.exec(url)[1]}:${frameCount}`)
+        .join(' ') === expectedCut
+  )
 
 /** A Deck's take of 250 frames that switches from camera 1 to camera 2 at frame 100. */
 async function addShoot (rig) {
-  const [host, ...cameras] = [await rig.addPhone({ name: 'Deck' }), await rig.addPhone({ name: 'Zoë/🎬' }), await rig.addPhone()]
-  const take = buildReadyTake({ hostRole: 'deck', clips: [{ slot: 1 }, { slot: 2 }], switches: [{ atFrame: 100, slot: 2 }] })
+  const [host, ...cameras] = [
+    await rig.addPhone({ name: 'Deck' }),
+    await rig.addPhone({ name: 'Zoë/🎬' }),
+    await rig.addPhone()
+  ]
+  const take = buildReadyTake({
+    hostRole: 'deck',
+    clips: [{ slot: 1 }, { slot: 2 }],
+    switches: [{ atFrame: 100, slot: 2 }]
+  })
   const recordings = await Promise.all(cameras.map((camera, index) => camera.addClip({ take, host, slot: index + 1 })))
   cameras.forEach(({ id: deviceId, name }, index) => {
     Object.assign(take.cameras[index], { deviceId, name })
     Object.assign(take.clips[index], { deviceId, id: recordings[index].id })
   })
   await host.controllers.takes.createTake(take)
-  const trimTake = () => host.controllers.takes.updateTake(take.id, () => ({ edits: [{ type: 'trimEnd', startFrame: 200, endFrame: 250 }] }))
+  const trimTake = () =>
+    host.controllers.takes.updateTake(take.id, () => ({ edits: [{ type: 'trimEnd', startFrame: 200, endFrame: 250 }] }))
   return { host, cameras, recordings, trimTake }
 }
 
@@ -55,14 +71,22 @@ describe('import', { concurrency: true }, () => {
     await rig.startCompanion()
     await rig.pairPhone(host)
     await waitUntil(() => !getGroup(rig).isEditMissing)
-    assert.deepEqual(getGroup(rig).sources.map(({ deviceName, status }) => [deviceName, status]), [['Zoë/🎬', 'missing'], ['Phone 3', 'imported']])
+    assert.deepEqual(
+      getGroup(rig).sources.map(({ deviceName, status }) => [deviceName, status]),
+      [
+        ['Zoë/🎬', 'missing'],
+        ['Phone 3', 'imported']
+      ]
+    )
 
     await rig.pairPhone(cameras[0])
     await rig.waitForCompletion()
     await waitForCut(rig, '1:100 2:150')
     const mediaNames = [`${NAME}_Cam-1_Zoe.mp4`, `${NAME}_Cam-2_Phone-3.mp4`]
     assert.deepEqual(await rig.listFileNames(), [...mediaNames, ...TIMELINE_NAMES, 'tallycut.json'])
-    for (const index of [0, 1]) await rig.assertIdentical(cameras[index], recordings[index], `${NAME}/${mediaNames[index]}`)
+    for (const index of [0, 1]) {
+      await rig.assertIdentical(cameras[index], recordings[index], `${NAME}/${mediaNames[index]}`)
+    }
 
     await trimTake()
     await waitForCut(rig, '1:100 2:100')

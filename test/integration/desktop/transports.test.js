@@ -64,7 +64,7 @@ async function openUnicastPair () {
 
 describe('transports', { concurrency: true }, () => {
   for (const cableName of Object.keys(CABLES)) {
-    test(`${cableName}: a phone pairs and imports, and a pulled cable or a stopped daemon loses nothing`, async (context) => {
+    test(`${cableName}: a phone pairs and imports, and a pulled cable loses nothing`, async (context) => {
       const { rig, phone, daemon } = await setUpCable(context, cableName)
       phone.controllers.desktopAccess.closeAccess()
       await waitUntil(() => rig.getState().endpointCodes.includes('phone/cable-no-answer'))
@@ -83,7 +83,7 @@ describe('transports', { concurrency: true }, () => {
     })
   }
 
-  test('with a cable and a network, the cable is used, and the network takes over when it is pulled', async (context) => {
+  test('the cable is preferred, and the network takes over when it is pulled', async (context) => {
     const { rig, phone, daemon } = await setUpCable(context, 'adb')
     daemon.deviceState = 'unauthorized'
     await waitUntil(() => rig.getState().endpointCodes.includes('phone/adb-unauthorized'))
@@ -101,13 +101,22 @@ describe('transports', { concurrency: true }, () => {
     const [socketOptions, responderOptions] = await openUnicastPair()
     const responder = createMulticastDns(responderOptions)
     context.after(() => responder.destroy())
-    const buildPointer = (instance, ttl) => ({ type: 'PTR', name: '_tallycut._tcp.local', data: `${instance}._tallycut._tcp.local`, ttl })
-    responder.on('query', ({ questions: [{ type, name }] }) => responder.respond(type === 'PTR'
-      ? [buildPointer(phone.getServiceName(), 120), buildPointer(phone.id, 120)]
-      : [
-          { type: 'SRV', name, ttl: 120, data: { target: 'phone.local', port: phone.port } },
-          { type: 'A', name: 'phone.local', ttl: 120, data: '127.0.0.1' }
-        ]))
+    const buildPointer = (instance, ttl) => ({
+      type: 'PTR',
+      name: '_tallycut._tcp.local',
+      data: `${instance}._tallycut._tcp.local`,
+      ttl
+    })
+    responder.on('query', ({ questions: [{ type, name }] }) =>
+      responder.respond(
+        type === 'PTR'
+          ? [buildPointer(phone.getServiceName(), 120), buildPointer(phone.id, 120)]
+          : [
+              { type: 'SRV', name, ttl: 120, data: { target: 'phone.local', port: phone.port } },
+              { type: 'A', name: 'phone.local', ttl: 120, data: '127.0.0.1' }
+            ]
+      )
+    )
 
     const transport = createMdnsTransport({ ...rig.services, socketOptions })
     await rig.startCompanion([transport])

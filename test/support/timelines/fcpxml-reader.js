@@ -18,11 +18,16 @@ function readFrames (element, name, format) {
   return Number(dividend / divisor)
 }
 
-const readFps = (format) => readRational(format, 'frameDuration').map(Number).reduce((duration, scale) => scale / duration)
+const readFps = (format) =>
+  readRational(format, 'frameDuration')
+    .map(Number)
+    .reduce((duration, scale) => scale / duration)
 
 export function parseFcpxml (text) {
   const root = parseXml(text)
-  const resources = new Map(listChildren(findAll(root, 'resources')[0]).map((element) => [element.getAttribute('id'), element]))
+  const resources = new Map(
+    listChildren(findAll(root, 'resources')[0]).map((element) => [element.getAttribute('id'), element])
+  )
   const resolveReference = (element, name) => resources.get(element.getAttribute(name))
   const [sequence] = findAll(root, 'library/event/project/sequence')
   const format = resolveReference(sequence, 'format')
@@ -55,7 +60,10 @@ function readAngleItems ({ resolveReference, format }, angle) {
     const rateRatio = readFps(assetFormat) / readFps(format)
     const fileFrame = readFrames(element, 'start', assetFormat) - readFrames(asset, 'start', assetFormat)
     const fileEndFrame = fileFrame + frameCount * rateRatio
-    assert.ok(fileFrame >= 0 && fileEndFrame <= readFrames(asset, 'duration', assetFormat) + 1e-6, 'a clip leaves its file')
+    assert.ok(
+      fileFrame >= 0 && fileEndFrame <= readFrames(asset, 'duration', assetFormat) + 1e-6,
+      'a clip leaves its file'
+    )
     const url = findAll(asset, 'media-rep')[0].getAttribute('src')
     return { url, startFrame, frameCount, sourceStartFrame: Math.ceil(fileFrame / rateRatio - 1e-6) + 0 }
   })
@@ -67,13 +75,21 @@ export function readFcpxml (text) {
   const { multicamClips, startTC, format } = project
   const itemsByAngle = new Map(project.angles.map((angle) => [angle, readAngleItems(project, angle)]))
 
-  const listItems = (modes) => multicamClips.flatMap(({ offset, start, duration, sources }) =>
-    sources.filter(({ mode }) => modes.includes(mode)).flatMap(({ angle, gain }) => itemsByAngle.get(angle).flatMap((item) => {
-      const firstFrame = Math.max(start, item.startFrame)
-      const frameCount = Math.min(start + duration, item.startFrame + item.frameCount) - firstFrame
-      const sourceStartFrame = item.sourceStartFrame + firstFrame - item.startFrame
-      return frameCount > 0 ? { ...item, gain, frameCount, sourceStartFrame, startFrame: offset - startTC + firstFrame - start } : []
-    })))
+  const listItems = (modes) =>
+    multicamClips.flatMap(({ offset, start, duration, sources }) =>
+      sources
+        .filter(({ mode }) => modes.includes(mode))
+        .flatMap(({ angle, gain }) =>
+          itemsByAngle.get(angle).flatMap((item) => {
+            const firstFrame = Math.max(start, item.startFrame)
+            const frameCount = Math.min(start + duration, item.startFrame + item.frameCount) - firstFrame
+            const sourceStartFrame = item.sourceStartFrame + firstFrame - item.startFrame
+            return frameCount > 0
+              ? { ...item, gain, frameCount, sourceStartFrame, startFrame: offset - startTC + firstFrame - start }
+              : []
+          })
+        )
+    )
 
   return {
     startTC,

@@ -16,20 +16,26 @@ import { readXmeml } from './xmeml-reader.js'
 
 export const TIMELINE_READERS = { 'Final-Cut': readFcpxml, Premiere: readXmeml, Resolve: readXmeml }
 
-/** Returns `[path, startFrame, frameCount, sourceStartFrame]` for each unbroken run, so equal lists show equal frames. */
+/** Returns `[path, startFrame, frameCount, sourceStartFrame]` for each unbroken run. */
 function listRuns (items) {
   const runs = []
   for (const { path, startFrame, frameCount, sourceStartFrame } of items) {
     const run = runs.at(-1)
-    if (run?.[0] === path && run[1] + run[2] === startFrame && run[3] + run[2] === sourceStartFrame) run[2] += frameCount
-    else runs.push([path, startFrame, frameCount, sourceStartFrame])
+    if (run?.[0] === path && run[1] + run[2] === startFrame && run[3] + run[2] === sourceStartFrame) {
+      run[2] += frameCount
+    } else {
+      runs.push([path, startFrame, frameCount, sourceStartFrame])
+    }
   }
   return runs
 }
 
 /** `findClip(url)` returns the take's clip for a file in the timeline. */
 export function assertSamePicture (played, take, findClip) {
-  const expectedItems = selectRenderPlan(take).video.items.map((item) => ({ ...item, startFrame: item.outputStartFrame }))
+  const expectedItems = selectRenderPlan(take).video.items.map((item) => ({
+    ...item,
+    startFrame: item.outputStartFrame
+  }))
   const items = played.pictureItems.map((item) => ({ ...item, path: findClip(item.url).proxyPath }))
   assert.deepEqual(listRuns(items), listRuns(expectedItems))
 }
@@ -40,18 +46,25 @@ export function assertSameSound (played, take, findClip) {
   const samplesPerFrame = getSamplesPerFrame(video.frameRate)
   // The Editor itself lets a sound item drift by 2 ms.
   const toleranceSamples = samplesPerFrame / 2 + 0.0021 * audio.sampleRate
-  const frames = [...played.soundItems, ...played.pictureItems].flatMap((item) => [item.startFrame, item.startFrame + item.frameCount - 1])
+  const frames = [...played.soundItems, ...played.pictureItems].flatMap((item) => [
+    item.startFrame,
+    item.startFrame + item.frameCount - 1
+  ])
 
   for (const frame of new Set(frames)) {
     const sample = (frame + 0.5) * samplesPerFrame
-    const expectedItems = audio.tracks.flat().filter((item) =>
-      sample >= item.outputStartSample && sample < item.outputStartSample + item.sampleCount)
-    const items = played.soundItems.filter(({ startFrame, frameCount }) => frame >= startFrame && frame < startFrame + frameCount)
+    const expectedItems = audio.tracks
+      .flat()
+      .filter((item) => sample >= item.outputStartSample && sample < item.outputStartSample + item.sampleCount)
+    const items = played.soundItems.filter(
+      ({ startFrame, frameCount }) => frame >= startFrame && frame < startFrame + frameCount
+    )
     assert.equal(items.length, expectedItems.length, `number of microphones at frame ${frame}`)
 
     for (const { url, gain, startFrame, sourceStartFrame } of items) {
       const expected = expectedItems.find(({ path }) => path === findClip(url).proxyPath)
-      const errorSamples = (sourceStartFrame - startFrame) * samplesPerFrame - expected.sourceStartSample + expected.outputStartSample
+      const errorSamples =
+        (sourceStartFrame - startFrame) * samplesPerFrame - expected.sourceStartSample + expected.outputStartSample
       assert.ok(Math.abs(gain - expected.gain) < 0.001, `gain ${gain} at frame ${frame} is not ${expected.gain}`)
       assert.ok(Math.abs(errorSamples) <= toleranceSamples, `sound at frame ${frame} is ${errorSamples} samples off`)
     }

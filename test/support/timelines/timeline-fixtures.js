@@ -21,18 +21,29 @@ function describeClip ({ fps, cameras }, clip, index) {
     audio: { channelCount: 1, sampleRateHz: 48_000 },
     ...clip.media
   }
-  return { path: `/takes/clip-${index}.mp4`, ...clip, media, cameraName: cameras.find(({ slot }) => slot === clip.slot).name }
+  return {
+    path: `/takes/clip-${index}.mp4`,
+    ...clip,
+    media,
+    cameraName: cameras.find(({ slot }) => slot === clip.slot).name
+  }
 }
 
 /** Returns each format's text by its label. */
 export function formatTimelines (take, name = 'Take-1') {
-  const sequence = buildSequence({ name, edit: take, clips: take.clips.map((clip, index) => describeClip(take, clip, index)) })
-  return Object.fromEntries(Object.entries(TIMELINE_FORMATS).map(([label, format]) => [label, format.formatSequence(sequence)]))
+  const sequence = buildSequence({
+    name,
+    edit: take,
+    clips: take.clips.map((clip, index) => describeClip(take, clip, index))
+  })
+  return Object.fromEntries(
+    Object.entries(TIMELINE_FORMATS).map(([label, format]) => [label, format.formatSequence(sequence)])
+  )
 }
 
 export const createClipFinder = (take) => (url) => take.clips[/clip-(\d+)/.exec(url)[1]]
 
-/** 80 minutes on four cameras at ±50 ppm, with a camera that restarts, every kind of edit, and cuts around minute 75. */
+/** 80 minutes on four cameras at ±50 ppm, with a restart, every kind of edit, and cuts around minute 75. */
 export function buildLongTake (fps, fields) {
   const getFrame = (minutes) => Math.round(minutes * 60 * fps)
   const buildEdit = (type, start, end, slot) => ({ type, startFrame: getFrame(start), endFrame: getFrame(end), slot })
@@ -48,7 +59,15 @@ export function buildLongTake (fps, fields) {
       { slot: 4, offsetMs: 40, skewPpm: 50, durationMs: 1_200_000 },
       { slot: 4, offsetMs: 1_500_003, skewPpm: 50, durationMs: 3_300_000 }
     ],
-    switches: [[1, 2], [12, 3], [19, 4], [31, 1], [74.9, 2], [75, 3], [75.1, 4]].map(([minutes, slot]) => ({ atFrame: getFrame(minutes), slot })),
+    switches: [
+      [1, 2],
+      [12, 3],
+      [19, 4],
+      [31, 1],
+      [74.9, 2],
+      [75, 3],
+      [75.1, 4]
+    ].map(([minutes, slot]) => ({ atFrame: getFrame(minutes), slot })),
     edits: [
       buildEdit('trimStart', 0, 0.1), buildEdit('delete', 40, 42), buildEdit('reswitch', 50, 70, 3),
       buildEdit('cut', 60, 60), buildEdit('trimEnd', 79, 80)

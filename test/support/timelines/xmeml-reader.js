@@ -6,7 +6,8 @@ import assert from 'node:assert/strict'
 import { findAll, parseXml, readNumber, readText } from './xml-elements.js'
 
 const isEnabled = (element) => readText(element, 'enabled') === 'TRUE'
-const readFps = (element) => readNumber(element, 'rate/timebase') / (readText(element, 'rate/ntsc') === 'TRUE' ? 1.001 : 1)
+const readFps = (element) =>
+  readNumber(element, 'rate/timebase') / (readText(element, 'rate/ntsc') === 'TRUE' ? 1.001 : 1)
 
 function readTrack (track, filesById) {
   let previousEnd = 0
@@ -26,7 +27,10 @@ function readTrack (track, filesById) {
       startFrame: start,
       frameCount: end - start,
       sourceStartFrame: sourceStart,
-      gain: readText(item, 'filter/effect/effectid') === 'audiolevels' ? readNumber(item, 'filter/effect/parameter/value') : 1,
+      gain:
+        readText(item, 'filter/effect/effectid') === 'audiolevels'
+          ? readNumber(item, 'filter/effect/parameter/value')
+          : 1,
       isEnabled: isEnabled(track) && isEnabled(item)
     }
   })
@@ -45,6 +49,9 @@ export function readXmeml (text) {
     pictureItems: videoTracks.flat().filter((item) => item.isEnabled),
     soundItems: audioTracks.flat().filter((item) => item.isEnabled),
     mutedItems: audioTracks.flat().filter((item) => !item.isEnabled),
-    markers: findAll(sequence, 'marker').map((marker) => ({ frame: readNumber(marker, 'in'), name: readText(marker, 'name') }))
+    markers: findAll(sequence, 'marker').map((marker) => ({
+      frame: readNumber(marker, 'in'),
+      name: readText(marker, 'name')
+    }))
   }
 }

@@ -2,7 +2,8 @@
 
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom'
 
-export const parseXml = (text) => new DOMParser({ onError: onWarningStopParsing }).parseFromString(text, 'text/xml').documentElement
+export const parseXml = (text) =>
+  new DOMParser({ onError: onWarningStopParsing }).parseFromString(text, 'text/xml').documentElement
 
 export const listChildren = (element, name) =>
   [...element.childNodes].filter(({ tagName }) => tagName && (name === undefined || tagName === name))

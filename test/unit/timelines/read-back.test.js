@@ -17,7 +17,8 @@ import {
 } from '#test/support/timelines/timeline-fixtures.js'
 import { findAll, parseXml, readText } from '#test/support/timelines/xml-elements.js'
 
-const readTimelines = (texts) => Object.entries(TIMELINE_READERS).map(([label, readTimeline]) => readTimeline(texts[label]))
+const readTimelines = (texts) =>
+  Object.entries(TIMELINE_READERS).map(([label, readTimeline]) => readTimeline(texts[label]))
 
 function assertSameAsEditor (take) {
   for (const played of readTimelines(formatTimelines(take))) {
@@ -77,7 +78,12 @@ test('random takes have the Editor’s frames and sound', () => {
     durationMs: fc.integer({ min: 100, max: 30_000 }),
     hasExternalMic: fc.boolean()
   })
-  const edit = fc.record({ type: fc.constantFrom('cut', 'delete', 'reswitch'), startFrame: frame, endFrame: frame, slot })
+  const edit = fc.record({
+    type: fc.constantFrom('cut', 'delete', 'reswitch'),
+    startFrame: frame,
+    endFrame: frame,
+    slot
+  })
   const fields = fc.record({
     fps: fc.constantFrom(...TIMELINE_FPS_VALUES),
     frameCount: frame,
@@ -87,13 +93,20 @@ test('random takes have the Editor’s frames and sound', () => {
     edits: fc.array(edit, { maxLength: 4 }),
     soundMode: fc.constantFrom('single', 'follow', 'mix')
   })
-  fc.assert(fc.property(fields, (takeFields) => assertSameAsEditor(buildReadyTake(takeFields))), { seed: 11, numRuns: 60 })
+  fc.assert(
+    fc.property(fields, (takeFields) => assertSameAsEditor(buildReadyTake(takeFields))),
+    { seed: 11, numRuns: 60 }
+  )
 })
 
 test('every microphone runs the whole length, disabled where it is unused', () => {
   const take = buildReadyTake({ soundMode: 'follow', switches: [{ atFrame: 100, slot: 2 }] })
   const listRanges = (items) =>
-    items.map(({ url, startFrame, frameCount }) => [createClipFinder(take)(url).slot, startFrame, startFrame + frameCount])
+    items.map(({ url, startFrame, frameCount }) => [
+      createClipFinder(take)(url).slot,
+      startFrame,
+      startFrame + frameCount
+    ])
   for (const { soundItems, mutedItems } of readTimelines(formatTimelines(take))) {
     assert.deepEqual(listRanges(soundItems), [[1, 0, 100], [2, 100, 250]])
     const mutedFrameCounts = [1, 2, 3].map((slot) =>
@@ -109,7 +122,9 @@ test('xmeml has one synced track for each camera, and the cut above them', () =>
     edits: [{ type: 'delete', startFrame: 50, endFrame: 100 }]
   })
   for (const { videoTracks } of readTimelines(formatTimelines(take)).slice(1)) {
-    const tracks = videoTracks.map((items) => items.map((item) => [item.startFrame, item.frameCount, item.sourceStartFrame]))
+    const tracks = videoTracks.map((items) =>
+      items.map((item) => [item.startFrame, item.frameCount, item.sourceStartFrame])
+    )
     assert.deepEqual(tracks, [
       [[0, 50, 0], [50, 150, 100]],
       [[10, 40, 0], [50, 150, 90]],
@@ -119,20 +134,38 @@ test('xmeml has one synced track for each camera, and the cut above them', () =>
 })
 
 test('names keep their markup characters, newlines, slashes and emoji', () => {
-  const markers = [SPECIAL_NAME, 'nul\0 half\ud83c |D:9'].map((label, index) => ({ id: label, atMs: 1000 * index, label }))
+  const markers = [SPECIAL_NAME, 'nul\0 half\ud83c |D:9'].map((label, index) => ({
+    id: label,
+    atMs: 1000 * index,
+    label
+  }))
   const take = buildReadyTake({ markers, clips: [{ slot: 1 }], cameras: [{ slot: 1, name: SPECIAL_NAME }] })
   const texts = formatTimelines(take, SPECIAL_NAME)
   const listNames = (items) => items.map(({ name }) => name)
 
   for (const played of readTimelines(texts)) assertSamePicture(played, take, createClipFinder(take))
-  for (const played of readTimelines(texts).slice(0, 2)) assert.deepEqual(listNames(played.markers), [SPECIAL_NAME, 'nul half |D:9'])
-  for (const text of [texts.Premiere, texts.Resolve]) assert.equal(readText(parseXml(text), 'sequence/name'), SPECIAL_NAME)
+  for (const played of readTimelines(texts).slice(0, 2)) {
+    assert.deepEqual(listNames(played.markers), [SPECIAL_NAME, 'nul half |D:9'])
+  }
+  for (const text of [texts.Premiere, texts.Resolve]) {
+    assert.equal(readText(parseXml(text), 'sequence/name'), SPECIAL_NAME)
+  }
   const [angle] = findAll(parseXml(texts['Final-Cut']), 'resources/media/multicam/mc-angle')
   assert.equal(angle.getAttribute('name'), `1 ${SPECIAL_NAME}`)
-  assert.deepEqual(listNames(readEdlMarkers(texts['Resolve-Markers'], take)), [SPECIAL_NAME.replace('\n', ' '), 'nul half\ud83c D:9'])
+  assert.deepEqual(listNames(readEdlMarkers(texts['Resolve-Markers'], take)), [
+    SPECIAL_NAME.replace('\n', ' '),
+    'nul half\ud83c D:9'
+  ])
 })
 
 test('two markers on one frame are one EDL event with both names', () => {
-  const take = buildReadyTake({ markers: [{ id: 'a', atMs: 1000, label: 'Laugh' }, { id: 'b', atMs: 1001 }] })
-  assert.deepEqual(readEdlMarkers(formatTimelines(take)['Resolve-Markers'], take), [{ frame: 25, name: 'Laugh, Marker 2' }])
+  const take = buildReadyTake({
+    markers: [
+      { id: 'a', atMs: 1000, label: 'Laugh' },
+      { id: 'b', atMs: 1001 }
+    ]
+  })
+  assert.deepEqual(readEdlMarkers(formatTimelines(take)['Resolve-Markers'], take), [
+    { frame: 25, name: 'Laugh, Marker 2' }
+  ])
 })
