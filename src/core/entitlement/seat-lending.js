@@ -28,7 +28,7 @@ export function createSeatLending ({ services: { crypto, seatLoans }, cache, loa
       const response = await seatLoans.createSeatLoan({ installId, requestId, days, signedPurchase })
       await addLoan(response, requestId)
       const code = response.loan.days === days ? 'seat-loan/created' : 'seat-loan/recovered'
-      return { code, params: { days: response.loan.days } }
+      return { code, params: response.loan }
     },
 
     updateLoan (loan) {

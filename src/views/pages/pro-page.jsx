@@ -23,6 +23,7 @@ export function ProPage () {
   return (
     <Screen title='Tallycut Pro'>
       <TierStatus />
+      <PurchaseControls />
       <Section title='Pro includes'>
         {PRO_FEATURES.map((feature) => (
           <View key={feature} style={styles.feature}>
@@ -31,7 +32,6 @@ export function ProPage () {
           </View>
         ))}
       </Section>
-      <PurchaseControls />
     </Screen>
   )
 }

@@ -1,4 +1,4 @@
-import { CODE_LENGTH, CODE_LIFETIME_DAYS, MAX_ACTIVE_LOAN_COUNT } from '#core/entitlement/loan-rules.js'
+import { CODE_LENGTH, CODE_LIFETIME_DAYS, formatLoanCode, MAX_ACTIVE_LOAN_COUNT } from '#core/entitlement/loan-rules.js'
 
 import { formatCount, formatDateTime } from './format.js'
 
@@ -40,7 +40,11 @@ export const ENTITLEMENT_TEXTS = {
   'billing/unavailable': { title: 'The store cannot be reached', message: 'Connect to the internet, then try again.' },
   'billing/not-for-sale': { title: 'Pro is not on sale in your store', message: 'Try again later, or borrow a seat.' },
 
-  'seat-loan/created': { tone: 'info', title: 'Your code is ready', message: 'Read it out, or share it.' },
+  'seat-loan/created': ({ code }) => ({
+    tone: 'info',
+    title: `Your code: ${formatLoanCode(code)}`,
+    message: 'Read it out, or share it below.'
+  }),
   'seat-loan/recovered': ({ days }) => ({
     tone: 'info',
     title: 'Your earlier attempt had worked',
