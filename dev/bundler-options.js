@@ -39,10 +39,16 @@ const WORKLET_PLUGIN = {
   }
 }
 
+// Skia's web build requires this module of React Native only for numeric asset ids, which the app never passes.
+const ASSET_REGISTRY_PLUGIN = {
+  name: 'external-asset-registry',
+  setup: (build) => build.onResolve({ filter: /\/Libraries\/Image\/AssetRegistry$/ }, () => ({ external: true }))
+}
+
 export const ESBUILD_OPTIONS = {
   resolveExtensions: ['.web.js', '.mjs', '.js', '.jsx', '.json'],
   // react-native-progress publishes JSX in .js files.
   loader: { '.js': 'jsx' },
   jsx: 'automatic',
-  plugins: [WORKLET_PLUGIN]
+  plugins: [WORKLET_PLUGIN, ASSET_REGISTRY_PLUGIN]
 }

@@ -1,4 +1,4 @@
-import { SelectInput, ToggleInput } from './inputs.jsx'
+import { RangeInput, SelectInput, ToggleInput } from './inputs.jsx'
 
 export const CAMERA_CONTROLS = {
   title: 'Camera',
@@ -8,7 +8,8 @@ export const CAMERA_CONTROLS = {
     hasLiveProxy: true,
     deniedPermission: null,
     isCameraInUse: false,
-    hasUsbMicrophone: false
+    hasUsbMicrophone: false,
+    tiltDegrees: 0
   }),
   controls: [
     {
@@ -37,6 +38,7 @@ export const CAMERA_CONTROLS = {
       options: new Map([[null, 'Allowed'], ['camera', 'Camera denied'], ['microphone', 'Mic denied']])
     },
     { name: 'isCameraInUse', label: 'Taken by a video call', Input: ToggleInput },
-    { name: 'hasUsbMicrophone', label: 'USB microphone', Input: ToggleInput }
+    { name: 'hasUsbMicrophone', label: 'USB microphone', Input: ToggleInput },
+    { name: 'tiltDegrees', label: 'Tilt', Input: RangeInput, min: -20, max: 20, unit: '°' }
   ]
 }

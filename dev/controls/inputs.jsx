@@ -23,11 +23,11 @@ export function SelectInput ({ control, value, onChange }) {
   )
 }
 
-export function PercentInput ({ control, value, onChange }) {
+export function RangeInput ({ control: { label, min, max, unit }, value, onChange }) {
   return (
     <label className='control'>
-      {control.label} {value}%
-      <input type='range' min={1} max={100} value={value} onChange={(event) => onChange(event.target.valueAsNumber)} />
+      {label} {value}{unit}
+      <input type='range' min={min} max={max} value={value} onChange={(event) => onChange(event.target.valueAsNumber)} />
     </label>
   )
 }

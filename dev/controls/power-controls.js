@@ -1,4 +1,4 @@
-import { PercentInput, SelectInput, ToggleInput } from './inputs.jsx'
+import { RangeInput, SelectInput, ToggleInput } from './inputs.jsx'
 
 const BATTERY_PERCENTAGES = [96, 82, 64, 77]
 
@@ -10,7 +10,7 @@ export const POWER_CONTROLS = {
     thermalState: 'nominal'
   }),
   controls: [
-    { name: 'batteryPct', label: 'Battery', Input: PercentInput },
+    { name: 'batteryPct', label: 'Battery', Input: RangeInput, min: 1, max: 100, unit: '%' },
     { name: 'isCharging', label: 'Charging', Input: ToggleInput },
     {
       name: 'thermalState',

@@ -6,6 +6,7 @@ import { createDeviceStatus } from '#dev/stand-ins/device-status.js'
 import { createDocumentPicker, createPhotoLibrary, createShareSheet } from '#dev/stand-ins/file-destinations.js'
 import { openLibraryStorage } from '#dev/stand-ins/library-storage.js'
 import { createPhoneLink } from '#dev/stand-ins/link/phone-link.js'
+import { createMotion } from '#dev/stand-ins/motion.js'
 import { createNobleCrypto } from '#dev/stand-ins/noble-crypto.js'
 import { createNotifications } from '#dev/stand-ins/notifications.js'
 import { createPersistedMediaStore } from '#dev/stand-ins/persisted-media-store.js'
@@ -18,6 +19,7 @@ import { consoleLogger, createHaptics, createSystem } from '#dev/stand-ins/syste
 import { createTranscoder } from '#dev/stand-ins/transcoder.js'
 import { createWatchConnectivity } from '#dev/stand-ins/watch/watch-connectivity.js'
 import { createWebAudio } from '#dev/stand-ins/web-audio.js'
+import { webGraphics } from '#dev/stand-ins/web-graphics.js'
 import { webVideoPlayer } from '#dev/stand-ins/web-video-player.jsx'
 import { createStoreBilling } from '#platform/billing/store-billing.js'
 
@@ -43,11 +45,13 @@ export async function createStandInServices (phone) {
     deviceStatus: createDeviceStatus({ controls }),
     documentPicker: createDocumentPicker({ mediaStore }),
     encryptedStore: createEncryptedStore({ database }),
+    graphics: webGraphics,
     haptics: createHaptics({ phone }),
     keyValueStore: createKeyValueStore({ database }),
     link: createPhoneLink({ clock, controls }),
     logger: consoleLogger,
     mediaStore,
+    motion: createMotion({ controls }),
     notifications: createNotifications({ phone }),
     photoLibrary: createPhotoLibrary({ mediaStore, isDenied: isLibraryDenied, onSave: saveLibraryItem }),
     seatLoans: createSeatLoans({ controls }),

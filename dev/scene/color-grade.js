@@ -1,17 +1,20 @@
-// What a camera's exposure, white balance and colour setting do to one colour of the scene.
+// What a camera's exposure, white balance and colour setting do to the scene. The curves are the published ones, in
+// the direction opposite to the app's Rec.709 looks.
 
-import { clampValue } from '#core/common/numbers.js'
 import { computeShutterUs } from '#core/services/camera-settings.js'
 
 // The scene is lit for ISO 400 at 1/60 s and 5600 K.
 const CORRECT_EXPOSURE = 400 * 1e6 / 60
 const SCENE_KELVIN = 5600
-const DISPLAY_GAMMA = 2.2
 const HLG_REFERENCE_WHITE = 0.265
 
 const TO_REC_709 = [[1, 0, 0], [0, 1, 0], [0, 0, 1]]
 const TO_REC_2020 = [[0.6274, 0.3293, 0.0433], [0.0691, 0.9195, 0.0114], [0.0164, 0.088, 0.8956]]
 const TO_APPLE_WIDE_GAMUT = [[0.6081, 0.2594, 0.1325], [0.0623, 0.8046, 0.1331], [0.0311, 0.1338, 0.8351]]
+
+const encodeRec709 = (linear) => linear < 0.018 ? 4.5 * linear : 1.099 * linear ** 0.45 - 0.099
+const decodeRec709 = (signal) => signal < 0.081 ? signal / 4.5 : ((signal + 0.099) / 1.099) ** (1 / 0.45)
+const LINEAR_LEVELS = Array.from({ length: 256 }, (_, level) => decodeRec709(level / 255))
 
 function encodeHlg (linear) {
   const signal = linear * HLG_REFERENCE_WHITE
@@ -23,7 +26,7 @@ const encodeAppleLog = (linear) => linear < 0.01
   : 0.08550479 * Math.log2(linear + 0.00964052) + 0.69336945
 
 const COLOR_SPACES = {
-  SDR: { matrix: TO_REC_709, encode: (linear) => linear ** (1 / DISPLAY_GAMMA) },
+  SDR: { matrix: TO_REC_709, encode: encodeRec709 },
   HLG: { matrix: TO_REC_2020, encode: encodeHlg },
   Log: { matrix: TO_REC_2020, encode: encodeAppleLog },
   Log2: { matrix: TO_APPLE_WIDE_GAMUT, encode: encodeAppleLog }
@@ -36,21 +39,35 @@ function computeChannelGains (settings) {
   return [exposure * warmth, exposure * 2 ** (-settings.tint / 200), exposure / warmth]
 }
 
-/** Returns a function from a `#rrggbb` colour of the scene to the CSS colour that a camera with `settings` gives. */
+/** Converts Rec.709 colours to those that a camera with `settings` gives. */
 export function createColorGrade (settings) {
   const { matrix, encode } = COLOR_SPACES[settings.colour]
   const gains = computeChannelGains(settings)
+  const isIdentity = settings.colour === 'SDR' && gains.every((gain) => gain === 1)
   const gradedColors = new Map()
 
-  function computeColor (color) {
-    const linear = color.match(/\w\w/g)
-      .map((hex, channel) => gains[channel] * (parseInt(hex, 16) / 255) ** DISPLAY_GAMMA)
-    const encoded = matrix.map((row) => encode(row[0] * linear[0] + row[1] * linear[1] + row[2] * linear[2]))
-    return `rgb(${encoded.map((value) => Math.round(255 * clampValue(value, 0, 1)))})`
+  /** Changes RGBA bytes in place. */
+  function gradePixels (pixels) {
+    for (let offset = 0; offset < pixels.length; offset += 4) {
+      const red = gains[0] * LINEAR_LEVELS[pixels[offset]]
+      const green = gains[1] * LINEAR_LEVELS[pixels[offset + 1]]
+      const blue = gains[2] * LINEAR_LEVELS[pixels[offset + 2]]
+      for (let channel = 0; channel < 3; channel++) {
+        const row = matrix[channel]
+        pixels[offset + channel] = 255 * encode(row[0] * red + row[1] * green + row[2] * blue)
+      }
+    }
+    return pixels
   }
 
-  return function gradeColor (color) {
-    if (!gradedColors.has(color)) gradedColors.set(color, computeColor(color))
+  /** From `#rrggbb` to a CSS colour. */
+  function gradeColor (color) {
+    if (!gradedColors.has(color)) {
+      const pixel = Uint8ClampedArray.from(color.match(/\w\w/g), (hex) => parseInt(hex, 16))
+      gradedColors.set(color, `rgb(${gradePixels(pixel)})`)
+    }
     return gradedColors.get(color)
   }
+
+  return { isIdentity, gradePixels, gradeColor }
 }

@@ -13,8 +13,10 @@ import { createEntitlementController } from './entitlement/entitlement-controlle
 import { createExportController } from './export/export-controller.js'
 import { createLinkStatusController } from './link-status/link-status-controller.js'
 import { createPeerHub } from './link/peer-hub.js'
+import { createLutsController } from './luts/luts-controller.js'
 import { createMembershipController } from './membership/membership-controller.js'
 import { MESSAGE_TYPES } from './message-types.js'
+import { createMonitoringController } from './monitoring/monitoring-controller.js'
 import { createNoticesController } from './notices/notices-controller.js'
 import { createPairingController } from './pairing/pairing-controller.js'
 import { createPhotosController } from './photos/photos-controller.js'
@@ -44,6 +46,8 @@ const CONTROLLER_FACTORIES = {
   linkStatus: createLinkStatusController,
   takes: createTakesController,
   camera: createCameraController,
+  luts: createLutsController,
+  monitoring: createMonitoringController,
   recordings: createRecordingsController,
   photos: createPhotosController,
   transfers: createTransfersController,

@@ -9,7 +9,9 @@ import { deviceStatusSlice } from './device-status/device-status-slice.js'
 import { devicesSlice } from './devices/devices-slice.js'
 import { entitlementSlice } from './entitlement/entitlement-slice.js'
 import { exportSlice } from './export/export-slice.js'
+import { lutsSlice } from './luts/luts-slice.js'
 import { membershipSlice } from './membership/membership-slice.js'
+import { monitoringSlice } from './monitoring/monitoring-slice.js'
 import { noticesSlice } from './notices/notices-slice.js'
 import { pairingSlice } from './pairing/pairing-slice.js'
 import { photosSlice } from './photos/photos-slice.js'
@@ -29,7 +31,9 @@ const reducer = combineSlices(
   devicesSlice,
   entitlementSlice,
   exportSlice,
+  lutsSlice,
   membershipSlice,
+  monitoringSlice,
   noticesSlice,
   pairingSlice,
   photosSlice,

@@ -13,6 +13,7 @@ import hapticFeedback from 'react-native-haptic-feedback'
 import * as keychain from 'react-native-keychain'
 import { fromByteArray, toByteArray } from 'react-native-quick-base64'
 import QuickCrypto from 'react-native-quick-crypto'
+import * as reanimated from 'react-native-reanimated'
 import share from 'react-native-share'
 import * as visionCamera from 'react-native-vision-camera'
 import { provider as frameThreads } from 'react-native-vision-camera-worklets'
@@ -28,6 +29,7 @@ import { createPhoneCamera } from './camera/phone-camera.js'
 import { shareMicrophone } from './camera/shared-microphone.js'
 import { createKeychainSecretStore } from './crypto/keychain-secret-store.js'
 import { createRadioLink } from './link/radio-link.js'
+import { createReanimatedMotion } from './motion/reanimated-motion.js'
 import { createNativeModuleLoader } from './native/native-module.js'
 import { createNotifeeNotifications } from './notifications/notifee-notifications.js'
 import { createAudio } from './playback/audio.js'
@@ -90,6 +92,7 @@ export function createPlatformServices () {
     camera: platform === 'android' ? addRecordingIndexes({ ...mediaServices, camera, clock }) : camera,
     deviceStatus: createDeviceStatus({ systemModule }),
     encryptedStore: createEncryptedStore({ encryptedStorage }),
+    graphics: { loadSkia: () => import('@shopify/react-native-skia') },
     haptics: createHaptics({ hapticFeedback }),
     keyValueStore: createKeyValueStore({ asyncStorage: createAsyncStorage('tallycut') }),
     link: createRadioLink({
@@ -101,6 +104,7 @@ export function createPlatformServices () {
       system,
       logger
     }),
+    motion: createReanimatedMotion({ reanimated, clock }),
     notifications: createNotifeeNotifications({ notifee }),
     photoLibrary: createPhotoLibrary({ CameraRoll, mediaStore }),
     seatLoans: createFirebaseSeatLoans({ loadSettings: async () => firebaseSettings }),

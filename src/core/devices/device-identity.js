@@ -2,6 +2,7 @@
 
 import { decodeHex, encodeHex } from '#core/common/bytes.js'
 import { defineString, findSchemaViolation } from '#core/common/schema.js'
+import { normalizeLabel } from '#core/common/text.js'
 import { formatUuid } from '#core/common/uuid.js'
 import { createKeyPair } from '#core/crypto/noise-handshake.js'
 import { PEER_ROLES } from '#core/membership/roles.js'
@@ -16,14 +17,11 @@ export const METADATA_SCHEMA = {
   properties: { name: NAME_SCHEMA, kind: KIND_SCHEMA, role: { enum: PEER_ROLES } },
   required: ['name', 'kind', 'role']
 }
-// Control characters, white space, and the bidirectional controls with which a name could reorder the text around it.
-const SEPARATOR_PATTERN = /[\p{Cc}\s\u202a-\u202e\u2066-\u2069]+/gu
 
 export const deriveDeviceId = (crypto, publicKey) => formatUuid(crypto.computeSha256(publicKey), 8)
 
 /** Returns `name` as one line of at most MAX_NAME_LENGTH code points. It may be empty. */
-export const normalizeName = (name) =>
-  Array.from(name.replace(SEPARATOR_PATTERN, ' ').trim()).slice(0, MAX_NAME_LENGTH).join('').trim()
+export const normalizeName = (name) => normalizeLabel(name, MAX_NAME_LENGTH)
 
 /** Returns the `{ name, kind, role }` that a peer sent, or throws. Other properties are ignored. */
 export function parseDeviceMetadata (metadata) {

@@ -77,6 +77,7 @@
  * @property {number} width Before rotation.
  * @property {number} height
  * @property {0 | 90 | 180 | 270} rotationDegrees The clockwise rotation that makes it upright.
+ * @property {boolean} [isPreviewMirrored] `Preview` shows the upright frame flipped from left to right.
  * @property {() => void} release
  */
 

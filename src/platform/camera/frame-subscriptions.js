@@ -6,7 +6,7 @@ import { waitForDelay } from '#core/common/timers.js'
 // A frame's `orientation` is how its pixels are turned, so the correction is the inverse.
 const ROTATION_DEGREES = { up: 0, left: 90, down: 180, right: 270 }
 
-export function createFrameSubscriptions ({ frameSource, clock, logger }) {
+export function createFrameSubscriptions ({ frameSource, clock, logger, isPreviewMirrored }) {
   function repeatUntilUnsubscribed (deliverFrame) {
     const subscription = { isActive: true }
     async function runLoop () {
@@ -37,7 +37,8 @@ export function createFrameSubscriptions ({ frameSource, clock, logger }) {
         if (!subscription.isActive) return
         const buffer = frame.getNativeBuffer()
         const { width, height, orientation } = frame
-        const picture = { width, height, rotationDegrees: ROTATION_DEGREES[orientation] }
+        const rotationDegrees = ROTATION_DEGREES[orientation]
+        const picture = { width, height, rotationDegrees, isPreviewMirrored: isPreviewMirrored() }
         await new Promise((resolve) => listener({ ...picture, nativeBuffer: buffer.pointer, release: resolve }))
           .finally(() => buffer.release())
       }))

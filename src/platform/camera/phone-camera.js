@@ -118,7 +118,7 @@ export function createPhoneCamera (dependencies) {
   captureModule.addEventListener('captureMicrophonesChanged', () => runWhileOpen(microphone.refreshInput))
 
   return {
-    ...createFrameSubscriptions(context),
+    ...createFrameSubscriptions({ ...context, isPreviewMirrored: () => setup?.source.lens.kind === 'front' }),
     capturePhoto,
     Preview: ({ style }) => createElement(NativePreviewView, { style, previewOutput, resizeMode: 'contain' }),
     requestPermissions: access.requestPermissions,

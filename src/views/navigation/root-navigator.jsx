@@ -13,6 +13,7 @@ import { HostPairingPage } from '#views/pages/host-pairing-page.jsx'
 import { JoinPairingPage } from '#views/pages/join-pairing-page.jsx'
 import { LeadPage } from '#views/pages/lead-page.jsx'
 import { LendSeatPage } from '#views/pages/lend-seat-page.jsx'
+import { LutsPage } from '#views/pages/luts-page.jsx'
 import { ProPage } from '#views/pages/pro-page.jsx'
 import { RecordingsPage } from '#views/pages/recordings-page.jsx'
 import { RedeemSeatPage } from '#views/pages/redeem-seat-page.jsx'
@@ -54,6 +55,7 @@ export function RootNavigator ({ navigationRef }) {
         <Stack.Screen name='LendSeat' component={LendSeatPage} />
         <Stack.Screen name='RedeemSeat' component={RedeemSeatPage} />
         <Stack.Screen name='Voice' component={VoicePage} />
+        <Stack.Screen name='Luts' component={LutsPage} />
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -16,6 +16,7 @@ import { RoleGuard } from '#views/components/live/role-guard.jsx'
 import { SendingBadge } from '#views/components/live/sending-badge.jsx'
 import { ShootAlerts } from '#views/components/live/shoot-alerts.jsx'
 import { ShootToolbar } from '#views/components/live/shoot-toolbar.jsx'
+import { MonitorReadouts } from '#views/components/monitoring/monitor-readouts.jsx'
 
 export function CameraPage () {
   const [isPhotoMode, setIsPhotoMode] = useState(false)
@@ -30,6 +31,7 @@ export function CameraPage () {
         heading={<TallyLabel isLarge />}
         overlay={
           <CameraProblemBoundary>
+            <MonitorReadouts />
             <JoinButton style={styles.joinButton} />
             <ShootAlerts />
           </CameraProblemBoundary>

@@ -19,6 +19,7 @@ import { RoleGuard } from '#views/components/live/role-guard.jsx'
 import { ShootAlerts } from '#views/components/live/shoot-alerts.jsx'
 import { ShootToolbar } from '#views/components/live/shoot-toolbar.jsx'
 import { TransferTray } from '#views/components/live/transfer-tray.jsx'
+import { MonitorReadouts } from '#views/components/monitoring/monitor-readouts.jsx'
 import { EnlargedPreview } from '#views/components/switcher/enlarged-preview.jsx'
 import { PreviewTile } from '#views/components/switcher/preview-tile.jsx'
 import { SegmentStrip } from '#views/components/switcher/segment-strip.jsx'
@@ -69,7 +70,7 @@ export function LeadPage () {
             {enlargedSlot && (
               <Button label={`Close preview ${enlargedSlot}`} icon={X} style={styles.closeButton} onPress={() => setEnlargedSlot(null)} />
             )}
-            {!enlargedSlot && <TransferTray />}
+            {!enlargedSlot && <><MonitorReadouts /><TransferTray /></>}
             <ShootAlerts />
           </CameraProblemBoundary>
         }

@@ -12,6 +12,11 @@ export function SettingsPage ({ navigation }) {
       <ProSettingsSection />
       <Section title='Shooting'>
         <VoiceSettingsRow onPress={() => navigation.navigate('Voice')} />
+        <ListRow
+          title='LUTs'
+          description='Import .cube files to preview a look while you film.'
+          onPress={() => navigation.navigate('Luts')}
+        />
       </Section>
       <Section title='This device'>
         <ListRow

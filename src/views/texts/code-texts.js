@@ -10,6 +10,7 @@ import { DESKTOP_TEXTS } from './desktop-texts.js'
 import { EDITOR_TEXTS } from './editor-texts.js'
 import { ENTITLEMENT_TEXTS } from './entitlement-texts.js'
 import { LINK_TEXTS } from './link-texts.js'
+import { MONITORING_TEXTS } from './monitoring-texts.js'
 import { PAIRING_TEXTS } from './pairing-texts.js'
 import { ROUTE_TEXTS } from './route-texts.js'
 import { SESSION_TEXTS } from './session-texts.js'
@@ -24,6 +25,7 @@ const CODE_TEXTS = {
   ...EDITOR_TEXTS,
   ...ENTITLEMENT_TEXTS,
   ...LINK_TEXTS,
+  ...MONITORING_TEXTS,
   ...PAIRING_TEXTS,
   ...ROUTE_TEXTS,
   ...SESSION_TEXTS,

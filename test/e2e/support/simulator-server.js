@@ -3,7 +3,7 @@
 
 import { once } from 'node:events'
 import { createServer } from 'node:http'
-import { join } from 'node:path'
+import { basename, extname, join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 
 import { build } from 'esbuild'
@@ -14,6 +14,7 @@ import { serveFirebaseSettings } from '#dev/firebase/settings-middleware.js'
 import { attachLinkRelay } from '#dev/relay/link-relay.js'
 
 const PROJECT_DIRECTORY = fileURLToPath(new URL('../../../', import.meta.url))
+const CONTENT_TYPES = { '.wasm': 'application/wasm' }
 const bundlePromises = new Map()
 
 /** Tests and benchmarks can import their own modules in the browser, as /test/… and /bench/…. Others are in dev/. */
@@ -23,14 +24,24 @@ async function bundleScript (pathname) {
     entryPoints: [join(PROJECT_DIRECTORY, /^\/(test|bench)\//.test(pathname) ? '' : 'dev', pathname)],
     absWorkingDir: PROJECT_DIRECTORY,
     alias: { 'react-native': 'react-native-web' },
-    loader: { ...ESBUILD_OPTIONS.loader, '.png': 'dataurl' },
+    loader: { ...ESBUILD_OPTIONS.loader, '.png': 'dataurl', '.wasm': 'file' },
+    // CanvasKit requires these only in Node.
+    external: ['fs', 'path'],
     define: GLOBAL_DEFINITIONS,
     bundle: true,
     format: 'esm',
+    // Skia is a dynamic import, which a frame fetches only if it uses a monitoring tool.
+    splitting: true,
+    entryNames: 'entry',
+    outdir: 'build',
+    publicPath: '/',
     write: false,
     logLevel: 'silent'
   })
-  return outputFiles[0].contents
+  const { '/entry.js': entry, ...chunks } =
+    Object.fromEntries(outputFiles.map(({ path, contents }) => [`/${basename(path)}`, contents]))
+  for (const [chunkPath, contents] of Object.entries(chunks)) bundlePromises.set(chunkPath, contents)
+  return entry
 }
 
 async function serveScript (pathname, response) {
@@ -38,8 +49,9 @@ async function serveScript (pathname, response) {
   const formatFailure = (error) => `throw new Error(${JSON.stringify(error.message)})`
   if (!bundlePromises.has(pathname)) bundlePromises.set(pathname, bundleScript(pathname).catch(formatFailure))
   const script = await bundlePromises.get(pathname)
+  const contentType = CONTENT_TYPES[extname(pathname)] ?? 'text/javascript; charset=utf-8'
   // Frames that share a cached download fail once it outgrows Chromium's in-memory cache.
-  response.writeHead(200, { 'Content-Type': 'text/javascript; charset=utf-8', 'Cache-Control': 'no-store' }).end(script)
+  response.writeHead(200, { 'Content-Type': contentType, 'Cache-Control': 'no-store' }).end(script)
 }
 
 export async function startSimulatorServer () {
@@ -47,7 +59,7 @@ export async function startSimulatorServer () {
   const server = createServer((request, response) => {
     const { pathname } = new URL(request.url, 'http://127.0.0.1')
     const serveFile = () => serveDev(request, response, () => serveAssets(request, response))
-    if (/\.jsx?$/.test(pathname)) serveScript(pathname, response)
+    if (/\.(jsx?|wasm)$/.test(pathname)) serveScript(pathname, response)
     else serveFirebaseSettings(request, response, serveFile)
   })
   const disconnectDevices = attachLinkRelay(server)

@@ -25,11 +25,15 @@ export async function encodeJpeg (canvas, quality) {
   return new Uint8Array(await blob.arrayBuffer())
 }
 
-function drawWebcamFrame (context, frame) {
+function drawWebcamFrame (context, frame, grade) {
   const { width, height } = context.canvas
   const scale = Math.max(width / frame.displayWidth, height / frame.displayHeight)
   const [scaledWidth, scaledHeight] = [frame.displayWidth * scale, frame.displayHeight * scale]
   context.drawImage(frame, (width - scaledWidth) / 2, (height - scaledHeight) / 2, scaledWidth, scaledHeight)
+  if (grade.isIdentity) return
+  const imageData = context.getImageData(0, 0, width, height)
+  grade.gradePixels(imageData.data)
+  context.putImageData(imageData, 0, 0)
 }
 
 function applyDefocus (context, focus) {
@@ -54,8 +58,9 @@ export function createPictureRenderer ({ state, angle, webcam }) {
 
   function drawPicture (context, sceneUs, destination) {
     const { lensId, focus } = state.settings
-    if (webcam.getFrame()) drawWebcamFrame(context, webcam.getFrame())
-    else drawScene(context, { angle, sceneUs, lensZoom: LENS_ZOOMS[lensId], gradeColor: getColorGrade(destination) })
+    const grade = getColorGrade(destination)
+    if (webcam.getFrame()) drawWebcamFrame(context, webcam.getFrame(), grade)
+    else drawScene(context, { angle, sceneUs, lensZoom: LENS_ZOOMS[lensId], gradeColor: grade.gradeColor })
     if (focus !== 'auto') applyDefocus(context, focus)
   }
 

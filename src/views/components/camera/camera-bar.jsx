@@ -10,6 +10,7 @@ import { ProSheet } from '#views/components/camera-settings/pro-sheet.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { SheetButton } from '#views/components/common/sheet-button.jsx'
 import { RunningTimecode } from '#views/components/live/running-timecode.jsx'
+import { MonitorSheet } from '#views/components/monitoring/monitor-sheet.jsx'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { SPACING } from '#views/styles/tokens.js'
 
@@ -25,6 +26,7 @@ export function CameraBar ({ isPhotoMode, onPhotoModeChange }) {
       {!isLandscape && <RunningTimecode />}
       <View style={styles.row}>
         <SheetButton label='Pro' sheet={ProSheet} sheetProps={{ isPhotoMode }} {...toolProps} />
+        <SheetButton label='Monitor' sheet={MonitorSheet} {...toolProps} />
         <SheetButton label='Mic' sheet={MicrophoneSheet} {...toolProps} />
         <View style={styles.centre}>{isLandscape && <RunningTimecode />}</View>
         <Button label='Photo' isSelected={isPhotoMode} onPress={() => onPhotoModeChange(!isPhotoMode)} {...toolProps} />

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux'
 
 import { selectCamera } from '#core/camera/camera-slice.js'
 import { Button } from '#views/components/common/button.jsx'
+import { PictureTools } from '#views/components/monitoring/picture-tools.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useColors } from '#views/styles/theme.js'
@@ -16,6 +17,7 @@ export function CameraPicture () {
   return (
     <>
       <Preview style={StyleSheet.absoluteFill} />
+      {status === 'ready' && <PictureTools />}
       {status === 'opening' && <ActivityIndicator aria-label='Starting the camera' color={colors.text} style={StyleSheet.absoluteFill} />}
     </>
   )

@@ -14,8 +14,8 @@ import { TOOL_LABELS } from '#views/texts/monitoring-texts.js'
 import { FalseColourLegend } from './false-colour-legend.jsx'
 import { MonitorCanvas } from './monitor-canvas.jsx'
 
-const SCOPE_WIDTH = 120
-const SCOPE_HEIGHT = 64
+const SCOPE_WIDTH = 112
+const SCOPE_HEIGHT = 56
 
 /** The scopes and the legend. They are laid out among the viewfinder's controls, and shrink rather than cover one. */
 export function MonitorReadouts () {
@@ -27,7 +27,7 @@ export function MonitorReadouts () {
   if (scopeNames.length === 0 && !hasLegend && !problem) return null
 
   return (
-    <View style={[styles.readouts, isLandscape && styles.landscapeReadouts]}>
+    <View style={[styles.readouts, isLandscape ? styles.landscapeReadouts : styles.portraitReadouts]}>
       {problem && <Badge role='status' label={getCodeText(problem).title} tone='warning' />}
       {hasLegend && !problem && <FalseColourLegend isCompact />}
       {scopeNames.length > 0 && <Scopes labels={scopeNames.map((name) => TOOL_LABELS[name])} />}
@@ -57,6 +57,7 @@ function Scopes ({ labels }) {
 
 const useStyles = createStylesHook((colors) => ({
   readouts: { flexShrink: 1, alignItems: 'flex-start', gap: SPACING.xs, overflow: 'hidden', pointerEvents: 'none' },
+  portraitReadouts: { marginBottom: 'auto' },
   landscapeReadouts: { maxHeight: '100%' },
   scopes: { maxWidth: '100%', flexShrink: 1, backgroundColor: colors.surfaceRaised },
   canvas: { height: SCOPE_HEIGHT, flexShrink: 1, overflow: 'hidden' },
