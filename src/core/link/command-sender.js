@@ -77,7 +77,7 @@ export function createCommandSender ({ clock, crypto, messageTypes, getActiveCon
       const { resultSchema } = messageTypes[type]
       const violation = resultSchema && findSchemaViolation(resultSchema, result)
       if (violation) closeConnection(createViolationError(`result of command ${type} is invalid: ${violation}`))
-      else command.settleCommand(null, result)
+      else command.settleCommand(null, resultSchema && result)
     },
 
     retransmitCommands ({ deviceId }) {

@@ -14,7 +14,7 @@ import { createViolationError } from './link-errors.js'
  * @property {number} [maxBodyBytes] Of the body as UTF-8 JSON. Defaults to 16 KiB.
  * @property {number} [maxPayloadBytes] Defaults to 0.
  * @property {boolean} [isCommand] Sent with `sendCommand`, on the control channel.
- * @property {object} [resultSchema] JSON Schema of a command's result.
+ * @property {object} [resultSchema] JSON Schema of a command's result. Without one the caller gets no result.
  */
 
 const DEFAULT_MAX_BODY_BYTES = 16 * 1024
