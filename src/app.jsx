@@ -7,6 +7,7 @@ import { Provider } from 'react-redux'
 
 import { createRuntime } from '#core/runtime.js'
 import { RenderErrorFallback } from '#views/components/app/render-error-fallback.jsx'
+import { SheetOverlayContext } from '#views/components/common/sheet.jsx'
 import { NoticeOverlay } from '#views/components/notices/notice-overlay.jsx'
 import { TransferNotifier } from '#views/components/transfers/transfer-notifier.jsx'
 import { RuntimeContext } from '#views/hooks/use-runtime.js'
@@ -48,14 +49,17 @@ export function App ({ services, onReady }) {
 function LoadedApp ({ runtimePromise, onReady }) {
   const runtime = use(runtimePromise)
   const navigationRef = useRef(null)
+  const noticeOverlay = <NoticeOverlay navigationRef={navigationRef} />
 
   useEffect(() => { onReady?.({ runtime, navigationRef }) }, [onReady, runtime])
 
   return (
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
-        <RootNavigator navigationRef={navigationRef} />
-        <NoticeOverlay navigationRef={navigationRef} />
+        <SheetOverlayContext value={noticeOverlay}>
+          <RootNavigator navigationRef={navigationRef} />
+        </SheetOverlayContext>
+        {noticeOverlay}
         <TransferNotifier />
       </Provider>
     </RuntimeContext>

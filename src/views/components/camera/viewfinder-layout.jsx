@@ -78,7 +78,7 @@ const useStyles = createStylesHook((colors) => ({
   overlay: { maxWidth: 360, justifyContent: 'flex-end' },
   landscapeOverlay: { flexDirection: 'row', alignItems: 'flex-end' },
   shutter: { alignSelf: 'center' },
-  strip: { minHeight: SPACING.sm },
+  strip: { minHeight: SPACING.sm + SPACING.xs, justifyContent: 'flex-end' },
   bar: { gap: SPACING.sm, paddingTop: SPACING.sm, backgroundColor: colors.surfaceOverlay },
   railColumn: { justifyContent: 'center', paddingLeft: SPACING.sm, paddingRight: SPACING.sm }
 }))

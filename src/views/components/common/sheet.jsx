@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
+import { createContext, use } from 'react'
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -10,12 +11,16 @@ import { BORDER_WIDTH, MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.j
 import { AppText } from './app-text.jsx'
 import { Button } from './button.jsx'
 
+/** An element that every sheet draws above itself, because a sheet covers the rest of the app. */
+export const SheetOverlayContext = createContext(null)
+
 /**
  * A bottom sheet, shown while it is mounted. Without `onClose` the user cannot dismiss it. `isPanel` keeps the picture
  * behind it visible, for controls that change that picture.
  */
 export function Sheet ({ title, isPanel, onClose, children }) {
   const styles = useStyles()
+  const overlay = use(SheetOverlayContext)
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
   const isSidePanel = isPanel && width > height
@@ -49,6 +54,7 @@ export function Sheet ({ title, isPanel, onClose, children }) {
             <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>{children}</View>
           </BottomSheetScrollView>
         </BottomSheet>
+        {overlay}
       </GestureHandlerRootView>
     </Modal>
   )

@@ -8,7 +8,7 @@ import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 import { ROLE_LABELS } from '#views/texts/device-labels.js'
 import { formatBytes } from '#views/texts/format.js'
 
-import { WifiAlert } from './wifi-alerts.jsx'
+import { WifiAlert } from './wifi-alert.jsx'
 
 const TRANSPORT_LABELS = { ble: 'Bluetooth', wifi: 'Wi-Fi', usb: 'Cable' }
 const QUALITY_BADGES = {

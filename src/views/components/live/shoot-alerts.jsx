@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
-import { WifiAlert } from '#views/components/link/wifi-alerts.jsx'
+import { WifiAlert } from '#views/components/link/wifi-alert.jsx'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'

@@ -6,7 +6,9 @@ import { useSelector } from 'react-redux'
 import { selectRole } from '#core/membership/membership-slice.js'
 import { selectNotices } from '#core/notices/notices-slice.js'
 import { Button } from '#views/components/common/button.jsx'
+import { createTopmostHook } from '#views/hooks/use-is-topmost.js'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
+import { SchemeContext } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 
@@ -14,11 +16,15 @@ import { ProblemAlert } from './problem-alert.jsx'
 
 const INFO_DURATION_MS = 4000
 
+// The app and each open sheet have an overlay.
+const useIsTopmost = createTopmostHook()
+
 /** Shows the newest notice. Information dismisses itself; a warning or an error waits for the user. */
 export function NoticeOverlay ({ navigationRef }) {
   const { notices } = useControllers()
   const { clock } = useServices()
   const insets = useSafeAreaInsets()
+  const isTopmost = useIsTopmost()
   const notice = useSelector(selectNotices).at(-1)
   const hasRole = useSelector((state) => selectRole(state) !== null)
 
@@ -27,7 +33,7 @@ export function NoticeOverlay ({ navigationRef }) {
     return clock.scheduleTimeout(() => notices.dismissNotice(notice.id), INFO_DURATION_MS)
   }, [clock, notices, notice])
 
-  if (!notice) return null
+  if (!notice || !isTopmost) return null
 
   const { action } = getCodeText(notice)
   const handleDismiss = () => notices.dismissNotice(notice.id)
@@ -39,13 +45,15 @@ export function NoticeOverlay ({ navigationRef }) {
 
   return (
     <View style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
-      <ProblemAlert problem={notice} onDismiss={handleDismiss}>
-        {action && hasRole && <Button label={action.label} onPress={handleAction} />}
-      </ProblemAlert>
+      <SchemeContext value={hasRole ? 'dark' : null}>
+        <ProblemAlert problem={notice} onDismiss={handleDismiss}>
+          {action && hasRole && <Button label={action.label} onPress={handleAction} />}
+        </ProblemAlert>
+      </SchemeContext>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', width: '100%', maxWidth: 480, alignSelf: 'center', paddingHorizontal: SPACING.sm }
+  overlay: { position: 'absolute', width: '100%', maxWidth: 432, alignSelf: 'center', paddingHorizontal: SPACING.sm }
 })
