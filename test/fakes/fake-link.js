@@ -90,7 +90,10 @@ export function createFakeNetwork ({ time, random = createSeededRandom(1), trans
 
       discover ({ onPeer }) {
         const scanPeers = () => reportPeers((peer) => { if (node.scans.has(stop)) onPeer(peer) })
-        const cancelTimers = [time.scheduleTimeout(scanPeers, 1), scheduleInterval(time, scanPeers, DISCOVERY_INTERVAL_MS)]
+        const cancelTimers = [
+          time.scheduleTimeout(scanPeers, 1),
+          scheduleInterval(time, scanPeers, DISCOVERY_INTERVAL_MS)
+        ]
         function stop () {
           node.scans.delete(stop)
           for (const cancelTimer of cancelTimers) cancelTimer()

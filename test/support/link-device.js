@@ -11,7 +11,7 @@ import { createSetupChannel } from '#core/handshake/setup-channel.js'
 import { createPeerHub } from '#core/link/peer-hub.js'
 import { createFakeLogger } from '#test/fakes/fake-system.js'
 
-/** The result also serves as the options of `createFileSender`, of `createFileReceiver`, and of this after a restart. */
+/** The result also serves as the options of `createFileSender`, `createFileReceiver` and this function. */
 export function createLinkDevice (options) {
   const { clock, crypto, role, keyPair = createKeyPair(crypto), logger = createFakeLogger() } = options
   const messageTypes = { ...CLOCK_MESSAGE_TYPES, ...FILE_MESSAGE_TYPES, ...options.messageTypes }
@@ -35,7 +35,8 @@ export async function authenticateConnections ({ camera, host, cameraConnection,
   const isTrusted = () => true
   const admissions = await Promise.all([
     requestReconnect({ ...camera, channel: cameraChannel, deviceId: host.id, isTrusted }),
-    receiveRequest(hostChannel).then((request) => acceptReconnect({ ...host, request, isTrusted, registerPeer: () => 2 }))
+    receiveRequest(hostChannel).then((request) =>
+      acceptReconnect({ ...host, request, isTrusted, registerPeer: () => 2 }))
   ])
   return admissions.map(({ connection }) => connection)
 }

@@ -87,7 +87,8 @@ export function createClockEstimator () {
       if (sampleCount > 0 && contradictsModel(bounds)) return handleStepCandidate(bounds)
       // A slow sample fits the old offset and the new one alike, so only a faster one refutes a candidate.
       const excessUs = delayUs - model.minDelayUs
-      stepCandidates = stepCandidates.filter((candidate) => 2 * excessUs > Math.abs(getResidualUs(getMidpoint(candidate))))
+      stepCandidates = stepCandidates
+        .filter((candidate) => 2 * excessUs > Math.abs(getResidualUs(getMidpoint(candidate))))
       acceptBounds(bounds)
     },
 
@@ -101,7 +102,8 @@ export function createClockEstimator () {
 
     /** Includes the one-way delay, because no ping can reveal how asymmetric the path is. Null before the median. */
     getErrorBoundUs (localUs) {
-      return sampleCount < INITIAL_SAMPLE_COUNT ? null : Math.ceil(Math.abs(model.minDelayUs) + getUncertaintyUs(localUs))
+      if (sampleCount < INITIAL_SAMPLE_COUNT) return null
+      return Math.ceil(Math.abs(model.minDelayUs) + getUncertaintyUs(localUs))
     }
   }
 }

@@ -27,7 +27,8 @@ export function createFileSender ({ hub, clock, crypto, mediaStore, resolveSourc
   function handleRequest (event) {
     const { peer: { deviceId }, body: { fileId } } = event
     const key = getKey(event)
-    const file = files.get(key) ?? createOutgoingFile({ hub, clock, crypto, mediaStore, deviceId, fileId, resolveSource })
+    const file = files.get(key) ??
+      createOutgoingFile({ hub, clock, crypto, mediaStore, deviceId, fileId, resolveSource })
     files.delete(key)
     files.set(key, file)
     if (files.size > MAX_OPEN_FILE_COUNT) closeFile(files.keys().next().value)

@@ -42,7 +42,7 @@ export function createCommandSender ({ clock, crypto, messageTypes, getActiveCon
       const message = encodeMessage(messageTypes, { type, body, command: { senderId, number, firstPendingNumber } })
       const command = { message, settleCommand, abortCommand }
       const cancelTimeout = clock.scheduleTimeout(() => {
-        settleCommand(new AppError('link/command-timeout', `command ${type} has no result after timeoutMs ${timeoutMs}`))
+        settleCommand(new AppError('link/command-timeout', `command ${type} exceeds timeoutMs ${timeoutMs}`))
       }, timeoutMs)
 
       function abortCommand () {
@@ -85,7 +85,7 @@ export function createCommandSender ({ clock, crypto, messageTypes, getActiveCon
     },
 
     dispose () {
-      for (const stream of streamsByDeviceId.values()) stream.pendingCommands.forEach((command) => command.abortCommand())
+      streamsByDeviceId.forEach(({ pendingCommands }) => pendingCommands.forEach((command) => command.abortCommand()))
     }
   }
 }

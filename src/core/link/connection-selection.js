@@ -18,7 +18,8 @@ function selectObsoleteConnection (earlier, later) {
   if (earlier.remoteIdentity.epoch !== later.remoteIdentity.epoch) return earlier
   if (earlier.peer.transport !== later.peer.transport) return null
   // The two ends may have attached the connections in opposite orders. This ranking is the same at both.
-  const getRank = ({ localIdentity, remoteIdentity }) => localIdentity.connectionNumber + remoteIdentity.connectionNumber
+  const getRank = ({ localIdentity, remoteIdentity }) =>
+    localIdentity.connectionNumber + remoteIdentity.connectionNumber
   if (getRank(earlier) !== getRank(later)) return getRank(earlier) < getRank(later) ? earlier : later
   return encodeHex(earlier.handshakeHash) < encodeHex(later.handshakeHash) ? earlier : later
 }

@@ -15,7 +15,8 @@ export function createFloodGuard () {
     chargeFrame ({ envelopeByteCount }, nowUs) {
       const refillCount = Math.max(0, nowUs - refilledAtUs) / 1e6 * TOKENS_PER_SECOND
       refilledAtUs = nowUs
-      tokenCount = Math.min(MAX_TOKEN_COUNT, tokenCount + refillCount) - 1 - envelopeByteCount / ENVELOPE_BYTES_PER_TOKEN
+      tokenCount = Math.min(MAX_TOKEN_COUNT, tokenCount + refillCount)
+      tokenCount -= 1 + envelopeByteCount / ENVELOPE_BYTES_PER_TOKEN
       if (tokenCount < 0) throw createViolationError(`peer exceeds ${TOKENS_PER_SECOND} frames per second`)
     }
   }

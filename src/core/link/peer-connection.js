@@ -100,7 +100,8 @@ export function createPeerConnection ({
     scheduler,
     close,
     isResponsive: () => idleTickCount < UNRESPONSIVE_TICK_COUNT,
-    getStats: () => ({ roundTripUs: roundTrip.getSmoothedUs(), bytesPerSecond, isResponsive: connection.isResponsive() }),
+    getStats: () =>
+      ({ roundTripUs: roundTrip.getSmoothedUs(), bytesPerSecond, isResponsive: connection.isResponsive() }),
 
     start () {
       transmitFrame(null, true)

@@ -47,8 +47,8 @@ export function createPeerHub ({ clock, crypto, logger, messageTypes: featureTyp
   transportChange.subscribe(commandSender.retransmitCommands)
   messageEvents.get(COMMAND_RESULT_TYPE).subscribe(commandSender.handleResult)
 
-  function dispatchMessage (connection, { envelope, payload }, receivedAtUs) {
-    const event = { peer: connection.peer, body: envelope.body, payload, receivedAtUs, closeConnection: connection.close }
+  function dispatchMessage ({ peer, close: closeConnection }, { envelope, payload }, receivedAtUs) {
+    const event = { peer, body: envelope.body, payload, receivedAtUs, closeConnection }
     if (envelope.command) commandReceiver.handleCommand(envelope, event)
     else messageEvents.get(envelope.type).emit(event)
   }

@@ -33,14 +33,16 @@ export function createPeerTable ({ clock, crypto, logger, messageTypes, listener
     const previousEpoch = entry.remoteEpoch
     entry.connections = entry.connections.filter((connection) => !removedConnections.includes(connection))
     entry.activeConnection = selectActiveConnection(entry.connections, entry.activeConnection)
-    entry.remoteEpoch = entry.connections.find(({ remoteIdentity }) => remoteIdentity)?.remoteIdentity.epoch ?? previousEpoch
+    const identifiedConnection = entry.connections.find(({ remoteIdentity }) => remoteIdentity)
+    entry.remoteEpoch = identifiedConnection?.remoteIdentity.epoch ?? previousEpoch
+    const hasRestarted = previousEpoch !== null && previousEpoch !== entry.remoteEpoch
     if (!entry.activeConnection) entries.delete(entry.deviceId)
     if (entries.size === 0) cancelHeartbeats()
     const peer = entry.activeConnection?.peer
     for (const connection of removedConnections) connection.close()
 
     if (!peer) listeners.onPeerLost(previousPeer)
-    else if (!previousPeer || (previousEpoch !== null && previousEpoch !== entry.remoteEpoch)) listeners.onPeerConnected(peer)
+    else if (!previousPeer || hasRestarted) listeners.onPeerConnected(peer)
     else if (peer.transport !== previousPeer.transport) listeners.onTransportChange(peer)
   }
 

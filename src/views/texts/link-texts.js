@@ -21,7 +21,7 @@ export const LINK_TEXTS = {
     message: 'Roll, Cut and tally work, but previews, sound and copies need Wi-Fi. Turn Wi-Fi on and move closer.'
   },
   'link/slow': { tone: 'warning', title: 'Weak signal', message: `Tally and previews may lag. ${MOVE_CLOSER}` },
-  'link/syncing': { tone: 'info', title: 'Syncing timecode', message: 'This takes a few seconds. Wait before you roll.' },
+  'link/syncing': { tone: 'info', title: 'Syncing timecode', message: 'Wait a few seconds before you roll.' },
   'link/sync-poor': {
     tone: 'warning',
     title: 'Timecode is only roughly in sync',

@@ -5,7 +5,7 @@ import { waitForDelay } from '#core/common/timers.js'
 
 import { DESTINATION_PATH, SOURCE_PATH, generateBytes, setUpTransfer } from './file-fixtures.js'
 
-const DAMAGED_COPIES = { 'has wrong bytes': new Uint8Array(50_000), 'is longer than its source': generateBytes(300_000) }
+const DAMAGED_COPIES = { 'has wrong bytes': new Uint8Array(50_000), 'is too long': generateBytes(300_000) }
 
 for (const [name, bytes] of Object.entries(DAMAGED_COPIES)) {
   test(`a stored part that ${name} is downloaded again`, async () => {
@@ -63,7 +63,8 @@ test('an abort stops the sender', async () => {
   const { time, receiveFile, getSentBytes } = await setUpTransfer({ sizeBytes: 2e6 })
   const abortController = new AbortController()
   time.scheduleTimeout(() => abortController.abort(), 200)
-  await assert.rejects(time.advanceUntilSettled(receiveFile({ signal: abortController.signal })), { code: 'link/cancelled' })
+  const download = receiveFile({ signal: abortController.signal })
+  await assert.rejects(time.advanceUntilSettled(download), { code: 'link/cancelled' })
   await time.advanceClock(2000)
   assert.ok(getSentBytes() < 0.6e6, `sentBytes ${getSentBytes()}`)
 })

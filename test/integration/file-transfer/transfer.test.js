@@ -48,7 +48,7 @@ test('a file arrives identical through loss, jitter and drops', async () => {
 })
 
 for (const killedRole of ['camera', 'host']) {
-  test(`field case: the ${killedRole} is killed in the middle of a file, which resumes at the stored offset`, async () => {
+  test(`field case: the ${killedRole} is killed during a file, which resumes at the stored offset`, async () => {
     const transfer = await setUpTransfer({ sizeBytes: 2e6 })
     const { time, host, camera, receiveFile, getSentBytes } = transfer
     let download = receiveFile()
@@ -120,6 +120,7 @@ test('hashing a stored file lets timers run every few milliseconds', async () =>
   }
   const hasher = createFileHasher({ clock, crypto: createNodeCrypto(), mediaStore: { readRange } })
   const timerFired = waitForDelay(clock, 0).then(() => readCount)
-  await time.advanceUntilSettled(hasher.hashStoredBytes({ path: SOURCE_PATH, endOffset: 10e6, isCancelled: () => false }))
+  const hashing = hasher.hashStoredBytes({ path: SOURCE_PATH, endOffset: 10e6, isCancelled: () => false })
+  await time.advanceUntilSettled(hashing)
   assert.deepEqual([await timerFired, readCount], [3, 39])
 })

@@ -16,7 +16,8 @@ async function setUpCommands (options) {
     await waitForDelay(host.clock, 300)
     return value * 2
   })
-  const sendCommand = (value, commandOptions) => camera.hub.sendCommand(host.id, 'test/command', { value }, commandOptions)
+  const sendCommand = (value, commandOptions) =>
+    camera.hub.sendCommand(host.id, 'test/command', { value }, commandOptions)
   return { ...rig, appliedValues, sendCommand }
 }
 
@@ -40,7 +41,8 @@ test('each command is applied exactly once through 30% loss and repeated drops',
 })
 
 test('a copy that BLE delivers after the command has settled over Wi-Fi is not applied again', async () => {
-  const { time, ble, host, camera, connectDevices, appliedValues, sendCommand } = await setUpCommands({ transports: ['ble'] })
+  const { time, ble, host, camera, connectDevices, appliedValues, sendCommand } =
+    await setUpCommands({ transports: ['ble'] })
   ble.setConditions({ delayMs: 1500 })
   const firstResult = sendCommand(1)
   await connectDevices(camera, host)

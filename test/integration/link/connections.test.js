@@ -17,7 +17,8 @@ test('a message arrives with its peer, body, payload and receive time', async ()
 
   const { peer, body, payload, receivedAtUs } = await time.advanceUntilSettled(received)
   assert.deepEqual(peer, { deviceId: camera.id, name: 'camera', kind: 'phone', role: 'camera', transport: 'wifi' })
-  assert.deepEqual([body, payload, receivedAtUs - sentAtUs], [{ value: 1, text: 'é🎬' }, Uint8Array.of(1, 2, 3), 7000])
+  assert.deepEqual([body, payload], [{ value: 1, text: 'é🎬' }, Uint8Array.of(1, 2, 3)])
+  assert.equal(receivedAtUs - sentAtUs, 7000)
   assert.equal(host.hub.getPeerStats(camera.id).roundTripUs, 14_000)
 })
 

@@ -63,7 +63,8 @@ async function setUpFullWindow (options) {
   const rig = await setUpHubs(options)
   const { host, camera } = rig
   const values = recordValues(host, 'test/control', 'test/audio', 'test/preview', 'test/file')
-  const sendMessage = (channel, value, payload) => camera.hub.sendMessage(host.id, `test/${channel}`, { value }, payload)
+  const sendMessage = (channel, value, payload) =>
+    camera.hub.sendMessage(host.id, `test/${channel}`, { value }, payload)
   sendMessage('file', 0, new Uint8Array(20_000))
   return { ...rig, values, sendMessage }
 }
@@ -86,7 +87,8 @@ test('audio that waited too long is dropped, and newer audio is sent', async () 
 })
 
 test('a window that lost frames hold is released before the next heartbeat', async () => {
-  const { time, values, sendMessage } = await setUpFullWindow({ lossRate: ({ bytes }) => bytes.length > 10_000 ? 1 : 0 })
+  const lossRate = ({ bytes }) => bytes.length > 10_000 ? 1 : 0
+  const { time, values, sendMessage } = await setUpFullWindow({ lossRate })
   sendMessage('preview', 1)
   await time.advanceClock(100)
   assert.deepEqual(values, [1])

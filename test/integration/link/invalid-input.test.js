@@ -15,7 +15,8 @@ const BODY = { value: 1 }
 
 function buildFrame (envelope, { payloadBytes = 0, ...header } = {}) {
   const envelopeBytes = encodeUtf8(typeof envelope === 'string' ? envelope : JSON.stringify(envelope))
-  const message = { envelopeBytes, payload: new Uint8Array(payloadBytes), contentBytes: envelopeBytes.length + payloadBytes }
+  const payload = new Uint8Array(payloadBytes)
+  const message = { envelopeBytes, payload, contentBytes: envelopeBytes.length + payloadBytes }
   return encodeFrame({ ...HEADER, ...header }, message).slice()
 }
 
@@ -43,7 +44,8 @@ const INVALID_INPUTS = {
   'a command far past its oldest unsettled one': [buildCommand('test/command', 5000)],
   'an acknowledgement of unsent bytes': [buildFrame('', { ackedBytes: 1 })],
   'a flood of heartbeats': Array(4100).fill(buildFrame('')),
-  'a flood of large messages': Array(400).fill(buildFrame({ type: 'test/audio', body: { value: 1, text: 'x'.repeat(16_000) } })),
+  'a flood of large messages':
+    Array(400).fill(buildFrame({ type: 'test/audio', body: { value: 1, text: 'x'.repeat(16_000) } })),
   'a flood of file data that nobody requested': Array(600).fill(buildFrame(CHUNK_ENVELOPE, { payloadBytes: 60_000 }))
 }
 

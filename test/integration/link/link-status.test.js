@@ -11,7 +11,8 @@ test('both ends report transport, round trip, sync and rate, and then what goes 
   const rig = createTestRig({ delayMs: 4 })
   const { host, cameras: [camera] } = await rig.setUpShoot()
   await rig.time.advanceClock(2000)
-  assert.deepEqual(host.controllers.linkStatus.listConnections().map(({ name, slot }) => [name, slot]), [['Phone 2', 2]])
+  const connections = host.controllers.linkStatus.listConnections()
+  assert.deepEqual(connections.map(({ name, slot }) => [name, slot]), [['Phone 2', 2]])
   for (const { quality, problem, stats } of [host, camera].map(getStatus)) {
     assert.deepEqual([quality, problem, stats.transport, Math.round(stats.roundTripUs)], ['good', null, 'wifi', 8000])
     assert.equal(Math.round(stats.syncErrorUs / 1000), 4)
@@ -20,7 +21,9 @@ test('both ends report transport, round trip, sync and rate, and then what goes 
 
   async function assertAssessment (durationMs, expected) {
     await rig.time.advanceClock(durationMs)
-    for (const { quality, problem } of [host, camera].map(getStatus)) assert.deepEqual([quality, problem.code], expected)
+    for (const { quality, problem } of [host, camera].map(getStatus)) {
+      assert.deepEqual([quality, problem.code], expected)
+    }
   }
   rig.network.setConditions({ delayMs: 150 })
   await assertAssessment(5000, ['poor', 'link/slow'])
