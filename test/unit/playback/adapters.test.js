@@ -27,7 +27,9 @@ function createAudioRig ({ resumeError } = {}) {
       this.state = 'running'
     }
   }
-  return { audio: createAudio({ AudioContext, AudioManager, logger: createFakeLogger() }), AudioManager, listeners }
+  const isMicrophoneRunning = mock.fn(() => false)
+  const audio = createAudio({ AudioContext, AudioManager, isMicrophoneRunning, logger: createFakeLogger() })
+  return { audio, AudioManager, isMicrophoneRunning, listeners }
 }
 
 test('holders share one context, which runs until the last release', async () => {
@@ -43,6 +45,13 @@ test('holders share one context, which runs until the last release', async () =>
     assert.equal(leases[0].context.state, expectedState)
   }
   assert.deepEqual(AudioManager.observeAudioInterruptions.mock.calls.flatMap((call) => call.arguments), [true, false])
+})
+
+test('a microphone that runs without a camera keeps the audio session', async () => {
+  const { audio, AudioManager, isMicrophoneRunning } = createAudioRig()
+  isMicrophoneRunning.mock.mockImplementation(() => true)
+  await audio.acquireContext({ isCameraOpen: false })
+  assert.equal(AudioManager.setAudioSessionOptions.mock.callCount(), 0)
 })
 
 test('an open camera keeps the audio session', async () => {

@@ -16,7 +16,7 @@ function createAdapter ({ OS = 'ios', isSupported = true } = {}) {
     setAudioSamplesEnabled: recordCall('samples'),
     addEventListener: (name, listener) => ({ captureAudioSamples: sampleEvents })[name].subscribe(listener)
   }
-  const createClient = shareMicrophone(captureModule)
+  const { createClient } = shareMicrophone(captureModule)
   const speech = createPhoneSpeech({
     speechModule: { isSupported: async () => isSupported, prepareRecognizer: recordCall('prepare'), transcribeAudio: recordCall('transcribe') },
     captureModule: createClient(),
