@@ -54,7 +54,7 @@ async function serveScript (pathname, response) {
   response.writeHead(200, { 'Content-Type': contentType, 'Cache-Control': 'no-store' }).end(script)
 }
 
-export async function startSimulatorServer () {
+export async function startSimulatorServer (relayOptions) {
   const [serveDev, serveAssets] = ['dev', 'assets'].map((name) => sirv(join(PROJECT_DIRECTORY, name)))
   const server = createServer((request, response) => {
     const { pathname } = new URL(request.url, 'http://127.0.0.1')
@@ -62,7 +62,7 @@ export async function startSimulatorServer () {
     if (/\.(jsx?|wasm)$/.test(pathname)) serveScript(pathname, response)
     else serveFirebaseSettings(request, response, serveFile)
   })
-  const disconnectDevices = attachLinkRelay(server)
+  const disconnectDevices = attachLinkRelay(server, relayOptions)
   await once(server.listen(0, '127.0.0.1'), 'listening')
 
   return {
