@@ -90,7 +90,7 @@ test('the controls outside the phones', async (context) => {
 
     await selectOption('Wi-Fi', 'On')
     await waitForGuide(page, 'press Export')
-    assert.deepEqual((await getTake(lead)).clips.map(({ durationMs }) => durationMs > 19_000), [true, true])
+    assert.deepEqual((await getTake(lead)).clips.map(({ durationMs }) => durationMs >= 19_900), [true, true])
   })
 
   await context.test('the webcam replaces the scene', async () => {

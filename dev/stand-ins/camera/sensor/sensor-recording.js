@@ -51,6 +51,7 @@ export function createSensorRecording ({ startAtUs, isLandscape, files }, sink) 
     /** Resolves with `durationUs` once the files are closed: 0 if it stopped before its first frame. */
     durationPromise: promise,
     requestStop (instantUs) { stopAtUs = Math.min(stopAtUs, instantUs) },
+    getNextBoundaryUs: () => firstFrameUs === null ? startAtUs : stopAtUs,
 
     /** Returns the canvas from `renderFrame()` if the frame was recorded. */
     async addFrame ({ frameIndex, capturedAtUs, renderFrame }) {

@@ -29,6 +29,7 @@ export function createSensor ({ phoneNumber, timing }) {
   const outputs = new Map()
   let recording = null
   let isLoopActive = false
+  let skipEndUs = 0
 
   // `Date.now()` is truncated at both readings; subtracting 1 ms keeps the result from running ahead of the phone.
   const getNowUs = () => state.clockReading.localUs + (Date.now() - state.clockReading.wallMs - 1) * 1000
@@ -79,19 +80,25 @@ export function createSensor ({ phoneNumber, timing }) {
     }
   }
 
+  /** Passes over skipped time, except around a recording's first and last frame, so its duration stays exact. */
+  function chooseInterval (capturedUntilUs) {
+    const nowUs = Math.max(getNowUs(), capturedUntilUs)
+    const gapEndUs = Math.max(skipEndUs, nowUs - MAX_BACKLOG_US)
+    if (gapEndUs <= capturedUntilUs) return { fromUs: capturedUntilUs, toUs: nowUs }
+    const fromUs = Math.max(capturedUntilUs, Math.min(gapEndUs, recording?.getNextBoundaryUs() ?? Infinity) - CHUNK_US)
+    return { fromUs, toUs: Math.min(nowUs, fromUs + 3 * CHUNK_US) }
+  }
+
   async function runCaptureLoop () {
     isLoopActive = true
     let capturedUntilUs = getNowUs()
-    let { skippedMs } = state.clockReading
     const isNeeded = () => state.isRunning || recording
 
     while (isNeeded()) {
-      const nowUs = Math.max(getNowUs(), capturedUntilUs)
-      const hasGap = skippedMs !== state.clockReading.skippedMs || nowUs - capturedUntilUs > MAX_BACKLOG_US
-      skippedMs = state.clockReading.skippedMs
-      await captureInterval(hasGap ? Math.max(capturedUntilUs, nowUs - CHUNK_US) : capturedUntilUs, nowUs)
-      capturedUntilUs = nowUs
-      const nextFrameUs = getFrameUs(getFrameIndex(nowUs) + Math.ceil(state.settings.fps / MAX_MONITOR_FPS))
+      const { fromUs, toUs } = chooseInterval(capturedUntilUs)
+      await captureInterval(fromUs, toUs)
+      capturedUntilUs = toUs
+      const nextFrameUs = getFrameUs(getFrameIndex(toUs) + Math.ceil(state.settings.fps / MAX_MONITOR_FPS))
       await new Promise((resolve) => setTimeout(resolve, Math.ceil((nextFrameUs - getNowUs()) / 1000)))
     }
     isLoopActive = false
@@ -99,7 +106,9 @@ export function createSensor ({ phoneNumber, timing }) {
 
   return {
     updateState (changes) {
+      const previousReading = state.clockReading
       Object.assign(state, changes)
+      if (state.clockReading.skippedMs !== previousReading?.skippedMs) skipEndUs = state.clockReading.localUs
       if (state.isRunning && !isLoopActive) runCaptureLoop()
     },
     addOutput (id, options, listener) {
