@@ -71,5 +71,5 @@ const useStyles = createStylesHook((colors) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  figure: { flexGrow: 1, flexBasis: 128 }
+  figure: { flexGrow: 1, flexBasis: 112 }
 }))
