@@ -6,6 +6,7 @@ import { APP_CONTROLS } from './app-controls.js'
 import { CAMERA_CONTROLS } from './camera-controls.js'
 import { LINK_CONTROLS } from './link-controls.js'
 import { POWER_CONTROLS } from './power-controls.js'
+import { SOUND_CONTROLS } from './sound-controls.js'
 import { STORAGE_CONTROLS } from './storage-controls.js'
 import { STORE_CONTROLS } from './store-controls.js'
 import { VOICE_CONTROLS } from './voice-controls.js'
@@ -15,6 +16,7 @@ export const CONTROL_GROUPS = [
   STORE_CONTROLS,
   LINK_CONTROLS,
   CAMERA_CONTROLS,
+  SOUND_CONTROLS,
   VOICE_CONTROLS,
   POWER_CONTROLS,
   STORAGE_CONTROLS

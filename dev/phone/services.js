@@ -1,5 +1,6 @@
 // The stand-in for each service of one simulated phone.
 
+import { createAudioOutputs } from '#dev/stand-ins/audio-outputs.js'
 import { createSceneCamera } from '#dev/stand-ins/camera/scene-camera.js'
 import { createEncryptedStore, createKeyValueStore, createSecretStore } from '#dev/stand-ins/database-stores.js'
 import { createDeviceStatus } from '#dev/stand-ins/device-status.js'
@@ -33,11 +34,13 @@ export async function createStandInServices (phone) {
   const mediaStore = await createPersistedMediaStore({ database, controls })
   const saveLibraryItem = await openLibraryStorage({ database, phone })
   const billingModule = await createDevStore({ controls, database })
+  const audio = createWebAudio({ logger: consoleLogger })
   const system = createSystem({ phone })
   const isLibraryDenied = () => controls.getValue('isPhotoLibraryDenied')
 
   return {
-    audio: createWebAudio({ logger: consoleLogger }),
+    audio,
+    audioOutputs: createAudioOutputs({ audio, phone }),
     billing: createStoreBilling({ billingModule, system, logger: consoleLogger }),
     camera: createSceneCamera({ phone, clock, timing, mediaStore }),
     clock,

@@ -16,6 +16,7 @@ import { createPeerHub } from './link/peer-hub.js'
 import { createLutsController } from './luts/luts-controller.js'
 import { createMembershipController } from './membership/membership-controller.js'
 import { MESSAGE_TYPES } from './message-types.js'
+import { createMixerController } from './mixer/mixer-controller.js'
 import { createMonitoringController } from './monitoring/monitoring-controller.js'
 import { createNoticesController } from './notices/notices-controller.js'
 import { createPairingController } from './pairing/pairing-controller.js'
@@ -55,6 +56,7 @@ const CONTROLLER_FACTORIES = {
   switcherSettings: createSwitcherSettingsController,
   previews: createPreviewsController,
   audioLevels: createAudioLevelsController,
+  mixer: createMixerController,
   autoSwitch: createAutoSwitchController,
   editor: createEditorController,
   exporter: createExportController,

@@ -11,6 +11,7 @@ import { entitlementSlice } from './entitlement/entitlement-slice.js'
 import { exportSlice } from './export/export-slice.js'
 import { lutsSlice } from './luts/luts-slice.js'
 import { membershipSlice } from './membership/membership-slice.js'
+import { mixerSlice } from './mixer/mixer-slice.js'
 import { monitoringSlice } from './monitoring/monitoring-slice.js'
 import { noticesSlice } from './notices/notices-slice.js'
 import { pairingSlice } from './pairing/pairing-slice.js'
@@ -33,6 +34,7 @@ const reducer = combineSlices(
   exportSlice,
   lutsSlice,
   membershipSlice,
+  mixerSlice,
   monitoringSlice,
   noticesSlice,
   pairingSlice,

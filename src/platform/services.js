@@ -21,6 +21,8 @@ import * as worklets from 'react-native-worklets'
 
 import { createCryptoService } from '#core/crypto/crypto-service.js'
 
+import { AUDIO_OUTPUTS_MODULE } from './audio-outputs/audio-outputs-module.js'
+import { createPhoneAudioOutputs } from './audio-outputs/phone-audio-outputs.js'
 import { BILLING_MODULE } from './billing/billing-module.js'
 import { createStoreBilling } from './billing/store-billing.js'
 import { CAPTURE_MODULE } from './camera/capture-module.js'
@@ -61,7 +63,9 @@ export function createPlatformServices () {
   const clock = createClock({ systemModule })
   const system = createSystem({ systemModule, reactNative: { AppState, Dimensions, Linking, Platform }, logger })
   const crypto = createCryptoService({ library: QuickCrypto, base64: { fromByteArray, toByteArray } })
-  const audio = createAudio({ AudioContext, AudioManager, isMicrophoneRunning: microphone.isRunning, logger })
+  const outputsModule = loadNativeModule(AUDIO_OUTPUTS_MODULE)
+  const { isSessionHeld, ...audioOutputs } = createPhoneAudioOutputs({ outputsModule, AudioManager, crypto, logger })
+  const audio = createAudio({ AudioContext, AudioManager, isSessionHeld: () => microphone.isRunning() || isSessionHeld(), logger })
   const mediaStore = createMediaStore({
     fileSystem,
     filesModule: loadNativeModule(FILES_MODULE),
@@ -83,6 +87,7 @@ export function createPlatformServices () {
 
   return {
     audio,
+    audioOutputs,
     clock,
     crypto,
     logger,

@@ -10,6 +10,7 @@ import { DESKTOP_TEXTS } from './desktop-texts.js'
 import { EDITOR_TEXTS } from './editor-texts.js'
 import { ENTITLEMENT_TEXTS } from './entitlement-texts.js'
 import { LINK_TEXTS } from './link-texts.js'
+import { MIXER_TEXTS } from './mixer-texts.js'
 import { MONITORING_TEXTS } from './monitoring-texts.js'
 import { PAIRING_TEXTS } from './pairing-texts.js'
 import { ROUTE_TEXTS } from './route-texts.js'
@@ -25,6 +26,7 @@ const CODE_TEXTS = {
   ...EDITOR_TEXTS,
   ...ENTITLEMENT_TEXTS,
   ...LINK_TEXTS,
+  ...MIXER_TEXTS,
   ...MONITORING_TEXTS,
   ...PAIRING_TEXTS,
   ...ROUTE_TEXTS,

@@ -27,9 +27,9 @@ function createAudioRig ({ resumeError } = {}) {
       this.state = 'running'
     }
   }
-  const isMicrophoneRunning = mock.fn(() => false)
-  const audio = createAudio({ AudioContext, AudioManager, isMicrophoneRunning, logger: createFakeLogger() })
-  return { audio, AudioManager, isMicrophoneRunning, listeners }
+  const isSessionHeld = mock.fn(() => false)
+  const audio = createAudio({ AudioContext, AudioManager, isSessionHeld, logger: createFakeLogger() })
+  return { audio, AudioManager, isSessionHeld, listeners }
 }
 
 test('holders share one context, which runs until the last release', async () => {
@@ -48,8 +48,8 @@ test('holders share one context, which runs until the last release', async () =>
 })
 
 test('a microphone that runs without a camera keeps the audio session', async () => {
-  const { audio, AudioManager, isMicrophoneRunning } = createAudioRig()
-  isMicrophoneRunning.mock.mockImplementation(() => true)
+  const { audio, AudioManager, isSessionHeld } = createAudioRig()
+  isSessionHeld.mock.mockImplementation(() => true)
   await audio.acquireContext({ isCameraOpen: false })
   assert.equal(AudioManager.setAudioSessionOptions.mock.callCount(), 0)
 })

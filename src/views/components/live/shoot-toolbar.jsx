@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux'
 import { selectIsHost } from '#core/membership/membership-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { SheetButton } from '#views/components/common/sheet-button.jsx'
+import { MixerButton } from '#views/components/mixer/mixer-button.jsx'
 
 import { HostSheet } from './host-sheet.jsx'
 import { MemberSheet } from './member-sheet.jsx'
@@ -19,6 +20,7 @@ export function ShootToolbar () {
     <>
       <Button label='Back' icon={ChevronLeft} isIconOnly onPress={() => navigation.goBack()} />
       <SheetButton label='Shoot setup' icon={TabletSmartphone} isIconOnly sheet={isHost ? HostSheet : MemberSheet} />
+      <MixerButton />
     </>
   )
 }

@@ -1,0 +1,94 @@
+import { View } from 'react-native'
+
+import { MAX_VOLUME } from '#core/mixer/mixer-slice.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { OptionGroup } from '#views/components/common/option-group.jsx'
+import { SliderField } from '#views/components/common/slider-field.jsx'
+import { SlotChip } from '#views/components/common/slot-chip.jsx'
+import { LevelMeter } from '#views/components/live/level-meter.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
+import { createStylesHook } from '#views/styles/theme.js'
+import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+
+const ROUTE_OPTIONS = [{ value: 'left', label: 'Left' }, { value: 'right', label: 'Right' }, { value: 'own', label: 'Own output' }]
+const LINK_PROBLEM_TEXTS = { lost: 'Not connected', bluetooth: 'Bluetooth only' }
+
+function getMixText ({ enabled, isSolo, isSelected }) {
+  if (isSelected) return isSolo ? 'On, alone' : 'On'
+  return enabled ? 'Off during solo' : 'Off'
+}
+
+/** One camera's controls. `channel` is an entry of `selectMixerChannels`. */
+export function ChannelStrip ({ channel }) {
+  const styles = useStyles()
+  const { mixer } = useControllers()
+  const { slot, name, enabled, volume, route, isSolo, secondOutput, linkState } = channel
+  const muteLabel = enabled ? 'Mute' : 'Unmute'
+
+  return (
+    <View role='group' aria-label={`Microphone ${slot}`} style={styles.strip}>
+      <View style={styles.header}>
+        <SlotChip slot={slot} />
+        <View style={styles.title}>
+          <AppText variant='button' numberOfLines={1}>{name}</AppText>
+          <AppText variant='caption' color={linkState === 'ready' ? 'textSecondary' : 'warning'}>
+            {LINK_PROBLEM_TEXTS[linkState] ?? getMixText(channel)}
+          </AppText>
+        </View>
+        <Button
+          label={muteLabel}
+          aria-label={`${muteLabel} camera ${slot}`}
+          variant={enabled ? 'primary' : 'secondary'}
+          isCompact
+          style={styles.muteButton}
+          onPress={() => mixer.setEnabled(slot, !enabled)}
+        />
+        <Button
+          label='Solo'
+          aria-label={`Solo camera ${slot}`}
+          isCompact
+          isSelected={isSolo}
+          onPress={() => mixer.setSoloSlot(isSolo ? null : slot)}
+        />
+      </View>
+      {/* The key empties a meter whose levels have stopped arriving. */}
+      <LevelMeter key={linkState} slot={slot} style={styles.meter} />
+      <View style={styles.controls}>
+        <View style={styles.control}>
+          <SliderField
+            label='Volume'
+            aria-label={`Volume of camera ${slot}`}
+            value={volume}
+            minimum={0}
+            maximum={MAX_VOLUME}
+            onChange={(value) => mixer.setVolume(slot, value)}
+          />
+        </View>
+        <View style={styles.control}>
+          <OptionGroup
+            label={`Route of camera ${slot}`}
+            options={ROUTE_OPTIONS}
+            value={route}
+            onChange={(value) => mixer.setRoute(slot, value)}
+          />
+        </View>
+      </View>
+      {route === 'own' && (
+        <AppText variant='caption' color={secondOutput ? 'textSecondary' : 'warning'}>
+          {secondOutput ? `Plays alone on ${secondOutput.name}.` : 'No second output is free, so it plays in both ears.'}
+        </AppText>
+      )}
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  strip: { gap: SPACING.sm, paddingTop: SPACING.md, borderTopWidth: BORDER_WIDTH, borderColor: colors.border },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+  muteButton: { minWidth: 80 },
+  meter: { backgroundColor: colors.border },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  control: { flexGrow: 1, flexBasis: 224 }
+}))

@@ -1,0 +1,47 @@
+import MicOff from 'lucide-react-native/icons/mic-off'
+import { useSelector } from 'react-redux'
+
+import { selectMixerChannels, selectNeedsHeadphones } from '#core/mixer/mixer-selectors.js'
+import { selectMixer } from '#core/mixer/mixer-slice.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { Sheet } from '#views/components/common/sheet.jsx'
+import { StatusMessage } from '#views/components/common/status-message.jsx'
+import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
+
+import { ChannelStrip } from './channel-strip.jsx'
+
+export function MixerSheet ({ onClose }) {
+  const channels = useSelector(selectMixerChannels)
+
+  return (
+    <Sheet title='Mixer' onClose={onClose}>
+      {channels.length === 0
+        ? <StatusMessage icon={MicOff} title='No microphones yet' message='Each camera in the shoot appears here. Start in Shoot setup.' />
+        : <OutputStatus />}
+      {channels.some(({ linkState }) => linkState === 'bluetooth') && <ProblemAlert problem={{ code: 'mixer/bluetooth-only' }} />}
+      {channels.map((channel) => <ChannelStrip key={channel.slot} channel={channel} />)}
+    </Sheet>
+  )
+}
+
+function OutputStatus () {
+  const { mixer } = useControllers()
+  const needsHeadphones = useSelector(selectNeedsHeadphones)
+  const { isPaused, outputs } = useSelector(selectMixer)
+
+  if (needsHeadphones) return <ProblemAlert problem={{ code: 'mixer/headphones-needed' }} />
+  if (isPaused) {
+    return (
+      <ProblemAlert problem={{ code: 'mixer/paused' }}>
+        <Button label={outputs.hasHeadphones ? 'Resume' : 'Resume on the speaker'} onPress={() => mixer.resumeMonitoring()} />
+      </ProblemAlert>
+    )
+  }
+  return (
+    <AppText color='textSecondary'>
+      {outputs.hasHeadphones ? 'Plays in your headphones. Recordings are not affected.' : 'Plays on the speaker, which the cameras may pick up.'}
+    </AppText>
+  )
+}
