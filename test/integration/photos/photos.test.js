@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { AppError } from '#core/common/app-error.js'
+import { decodeUtf8 } from '#core/common/bytes.js'
+import { createSoloRig, listFiles, listRecordings } from '#test/support/recording-rig.js'
+
+test('a photo uses the remembered settings, reaches the photo library and is listed after a restart', async (t) => {
+  const { time, device, enterCameraRole } = await createSoloRig(t)
+  await device.controllers.photos.updateSettings({ format: 'JPEG', mp: 48, aspect: '16:9' })
+  await device.controllers.photos.updateSettings({ aspect: '5:4' })
+  assert.deepEqual(device.listNoticeCodes(), ['camera/invalid-settings'])
+  await device.restartApp()
+  await enterCameraRole()
+  await device.controllers.photos.capturePhoto()
+  await time.advanceClock(10)
+  await device.restartApp()
+
+  const [{ path, status, hasCopy }] = listRecordings(device)
+  const [{ type, bytes }] = device.services.photoLibrary.files
+  assert.match(path, /^photos\/2027-01-08_photo_\w{8}\.jpg$/)
+  assert.deepEqual([status, hasCopy, type], ['complete', true, 'photo'])
+  assert.deepEqual(JSON.parse(decodeUtf8(bytes)).settings, { format: 'JPEG', mp: 12, aspect: '16:9' })
+})
+
+test('a photo during a take leaves one unbroken clip', async (t) => {
+  const { time, device, recordTake } = await createSoloRig(t)
+  time.scheduleTimeout(device.controllers.photos.capturePhoto, 2000)
+  await recordTake(4000)
+  assert.deepEqual(listRecordings(device).map(({ type, status }) => `${type} ${status}`), ['video complete', 'photo complete'])
+})
+
+test('a photo that is refused or fails gives a notice and leaves nothing', async (t) => {
+  const { time, device } = await createSoloRig(t)
+  const { photos, membership } = device.controllers
+  device.services.camera.capturePhoto = () => Promise.reject(new AppError('camera/photo-failed', 'scripted failure'))
+  assert.equal(await photos.capturePhoto(), null)
+  device.services.mediaStore.setFreeBytes(199e6)
+  await time.advanceClock(2000)
+  await photos.capturePhoto()
+  membership.leaveRole()
+  await time.advanceClock(100)
+  await photos.capturePhoto()
+  assert.deepEqual(device.listNoticeCodes(), ['camera/photo-failed', 'photos/storage-full', 'camera/not-open'])
+  assert.deepEqual([listRecordings(device), await listFiles(device, 'photos')], [[], []])
+})
+
+for (const isWritten of [true, false]) {
+  test(`a kill ${isWritten ? 'after' : 'before'} the file is written leaves ${isWritten ? 'the' : 'no'} photo`, async (t) => {
+    const { time, device } = await createSoloRig(t)
+    const { capturePhoto } = device.services.camera
+    device.services.camera.capturePhoto = (options) => new Promise(() => isWritten && capturePhoto(options))
+    device.controllers.photos.capturePhoto()
+    await time.advanceClock(10)
+    await device.restartApp()
+    await time.advanceClock(10)
+    assert.deepEqual(listRecordings(device).map(({ status }) => status), isWritten ? ['complete'] : [])
+  })
+}
