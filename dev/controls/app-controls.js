@@ -2,8 +2,9 @@ import { ToggleInput } from './inputs.jsx'
 
 export const APP_CONTROLS = {
   title: 'App',
-  getDefaults: () => ({ isLandscape: false, isInBackground: false }),
+  getDefaults: () => ({ isLandscape: false, isInBackground: false, hasScreenLock: true }),
   controls: [
-    { name: 'isInBackground', label: 'In the background', Input: ToggleInput }
+    { name: 'isInBackground', label: 'In the background', Input: ToggleInput },
+    { name: 'hasScreenLock', label: 'Screen lock', Input: ToggleInput }
   ]
 }

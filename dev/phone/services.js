@@ -1,6 +1,7 @@
 // The stand-in for each service of one simulated phone.
 
 import { createAudioOutputs } from '#dev/stand-ins/audio-outputs.js'
+import { createBiometrics } from '#dev/stand-ins/biometrics.js'
 import { createSceneCamera } from '#dev/stand-ins/camera/scene-camera.js'
 import { createEncryptedStore, createKeyValueStore, createSecretStore } from '#dev/stand-ins/database-stores.js'
 import { createDeviceStatus } from '#dev/stand-ins/device-status.js'
@@ -16,6 +17,7 @@ import { createSeatLoans } from '#dev/stand-ins/seat-loans.js'
 import { createSkewedClock } from '#dev/stand-ins/skewed-clock.js'
 import { createDevStore } from '#dev/stand-ins/store/dev-store.js'
 import { createTypedSpeech, DEFAULT_SPEECH_CONDITIONS } from '#dev/stand-ins/speech/typed-speech.js'
+import { showBiometricPrompt } from '#dev/stand-ins/system-sheet.js'
 import { consoleLogger, createHaptics, createSystem } from '#dev/stand-ins/system.js'
 import { createTranscoder } from '#dev/stand-ins/transcoder.js'
 import { createWatchConnectivity } from '#dev/stand-ins/watch/watch-connectivity.js'
@@ -36,12 +38,15 @@ export async function createStandInServices (phone) {
   const billingModule = await createDevStore({ controls, database })
   const audio = createWebAudio({ logger: consoleLogger })
   const system = createSystem({ phone })
+  const secretStore = createSecretStore({ database })
+  const hasScreenLock = () => controls.getValue('hasScreenLock')
   const isLibraryDenied = () => controls.getValue('isPhotoLibraryDenied')
 
   return {
     audio,
     audioOutputs: createAudioOutputs({ audio, phone }),
     billing: createStoreBilling({ billingModule, system, logger: consoleLogger }),
+    biometrics: createBiometrics({ secretStore, isEnrolled: hasScreenLock, showPrompt: showBiometricPrompt }),
     camera: createSceneCamera({ phone, clock, timing, mediaStore }),
     clock,
     crypto: createNobleCrypto(),
@@ -58,7 +63,7 @@ export async function createStandInServices (phone) {
     notifications: createNotifications({ phone }),
     photoLibrary: createPhotoLibrary({ mediaStore, isDenied: isLibraryDenied, onSave: saveLibraryItem }),
     seatLoans: createSeatLoans({ controls }),
-    secretStore: createSecretStore({ database }),
+    secretStore,
     shareSheet: createShareSheet({ mediaStore }),
     speech: createTypedSpeech({ clock, getConditions: () => controls.getValues(Object.keys(DEFAULT_SPEECH_CONDITIONS)) }),
     system,

@@ -30,6 +30,8 @@ import { createStore } from './store.js'
 import { createSwitcherSettingsController } from './switcher-settings/switcher-settings-controller.js'
 import { createTakesController } from './takes/takes-controller.js'
 import { createTransfersController } from './transfers/transfers-controller.js'
+import { createVaultController } from './vault/vault-controller.js'
+import { createVaultStorage } from './vault/vault-storage.js'
 import { createVoiceController } from './voice/voice-controller.js'
 import { createWakeLockController } from './wake-lock/wake-lock-controller.js'
 import { createWatchController } from './watch/watch-controller.js'
@@ -50,6 +52,7 @@ const CONTROLLER_FACTORIES = {
   luts: createLutsController,
   monitoring: createMonitoringController,
   recordings: createRecordingsController,
+  vault: createVaultController,
   photos: createPhotosController,
   transfers: createTransfersController,
   session: createSessionController,
@@ -65,18 +68,19 @@ const CONTROLLER_FACTORIES = {
   watch: createWatchController
 }
 
-export function createRuntime ({ services }) {
-  const { clock, crypto, keyValueStore, logger } = services
+export function createRuntime ({ services: deviceServices }) {
+  const { clock, crypto, keyValueStore, logger } = deviceServices
   const controllers = {}
   const reportError = (error) => controllers.notices.reportError(error)
 
   const store = createStore()
+  const { services, vaultStorage } = createVaultStorage({ store, services: deviceServices })
   const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: reportError })
   const hub = createPeerHub({ clock, crypto, logger, messageTypes: MESSAGE_TYPES })
   const clockSync = createClockSync({ clock, hub })
 
   for (const [name, createController] of Object.entries(CONTROLLER_FACTORIES)) {
-    controllers[name] = createController({ store, services, recordStore, hub, clockSync, ...controllers })
+    controllers[name] = createController({ store, services, recordStore, hub, clockSync, vaultStorage, ...controllers })
   }
 
   return {

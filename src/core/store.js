@@ -22,6 +22,7 @@ import { sessionSlice } from './session/session-slice.js'
 import { switcherSettingsSlice } from './switcher-settings/switcher-settings-slice.js'
 import { takesSlice } from './takes/takes-slice.js'
 import { transfersSlice } from './transfers/transfers-slice.js'
+import { vaultSlice } from './vault/vault-slice.js'
 import { voiceSlice } from './voice/voice-slice.js'
 
 const reducer = combineSlices(
@@ -45,6 +46,7 @@ const reducer = combineSlices(
   switcherSettingsSlice,
   takesSlice,
   transfersSlice,
+  vaultSlice,
   voiceSlice
 )
 

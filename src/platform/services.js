@@ -29,6 +29,7 @@ import { CAPTURE_MODULE } from './camera/capture-module.js'
 import { addRecordingIndexes } from './camera/indexed-recordings.js'
 import { createPhoneCamera } from './camera/phone-camera.js'
 import { shareMicrophone } from './camera/shared-microphone.js'
+import { createKeychainBiometrics } from './crypto/keychain-biometrics.js'
 import { createKeychainSecretStore } from './crypto/keychain-secret-store.js'
 import { createRadioLink } from './link/radio-link.js'
 import { createReanimatedMotion } from './motion/reanimated-motion.js'
@@ -47,6 +48,7 @@ import { createEncryptedStore } from './storage/encrypted-store.js'
 import { FILES_MODULE } from './storage/files-module.js'
 import { createKeyValueStore } from './storage/key-value-store.js'
 import { createMediaStore } from './storage/media-store.js'
+import { removeTemporaryFiles } from './storage/temporary-files.js'
 import { SYSTEM_MODULE } from './system/system-module.js'
 import { createClock, createDeviceStatus, createHaptics, createSystem } from './system/system-services.js'
 import { createPhoneTranscoder } from './transcoder/phone-transcoder.js'
@@ -84,6 +86,7 @@ export function createPlatformServices () {
     logger,
     mediaStore
   })
+  removeTemporaryFiles({ fileSystem, logger })
 
   return {
     audio,
@@ -94,6 +97,7 @@ export function createPlatformServices () {
     mediaStore,
     system,
     billing: createStoreBilling({ billingModule: loadNativeModule(BILLING_MODULE), system, logger }),
+    biometrics: createKeychainBiometrics({ keychain, Platform }),
     camera: platform === 'android' ? addRecordingIndexes({ ...mediaServices, camera, clock }) : camera,
     deviceStatus: createDeviceStatus({ systemModule }),
     encryptedStore: createEncryptedStore({ encryptedStorage }),

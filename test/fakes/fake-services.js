@@ -6,6 +6,7 @@ import { createMemoryMediaStore } from '#dev/stand-ins/memory-media-store.js'
 import { createWatchConnectivity } from '#dev/stand-ins/watch/watch-connectivity.js'
 
 import { createFakeBilling } from './fake-billing.js'
+import { createFakeBiometrics } from './fake-biometrics.js'
 import { createFakeCamera } from './fake-camera.js'
 import { createSeededCrypto } from './fake-crypto.js'
 import { createFakeDeviceStatus } from './fake-device-status.js'
@@ -24,6 +25,7 @@ export function createFakeServices ({ clock, link, seed, tier, mediaStore = crea
     link,
     mediaStore,
     billing: createFakeBilling({ tier }),
+    biometrics: createFakeBiometrics(),
     crypto: createSeededCrypto(seed),
     deviceStatus: createFakeDeviceStatus(),
     documentPicker: createFakeDocumentPicker({ mediaStore }),
@@ -52,7 +54,7 @@ const KILLED_CALLS = {
   discover: () => ({ stop: ignoreCall }),
   connect: blockForever
 }
-const STORAGE_SERVICES = ['encryptedStore', 'keyValueStore', 'mediaStore', 'secretStore']
+const STORAGE_SERVICES = ['biometrics', 'encryptedStore', 'keyValueStore', 'mediaStore', 'secretStore']
 const PROCESS_BOUND_SERVICES = [...STORAGE_SERVICES, 'billing', 'clock', 'deviceStatus', 'link', 'system', 'watch']
 
 /** Returns the services of one run of the app. After `killProcess` it has no timer, listener, connection or write. */

@@ -5,6 +5,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit'
 import {
   LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectDeviceStatus, selectHasFreeBytes
 } from '#core/device-status/device-status-slice.js'
+import { selectIsVaultEnabled } from '#core/vault/vault-slice.js'
 
 import { constrainCameraSettings } from './camera-constraints.js'
 import { DEFAULT_CAMERA_SETTINGS } from './camera-preferences.js'
@@ -58,5 +59,7 @@ export function selectMinutesLeft (state) {
   const { settings, takeFps } = state.camera
   const proxyBytesPerSecond = takeFps !== null && settings.destination === 'internal' ? PROXY_BYTES_PER_SECOND : 0
   const usableBytes = Math.max(0, (selectFreeBytes(state) ?? 0) - MIN_RECORDING_BYTES)
-  return Math.floor(usableBytes / (estimateRecordingBytesPerSecond(settings) + proxyBytesPerSecond) / 60)
+  // The vault keeps as much again for the encrypted copy.
+  const copyCount = selectIsVaultEnabled(state) ? 2 : 1
+  return Math.floor(usableBytes / (estimateRecordingBytesPerSecond(settings) * copyCount + proxyBytesPerSecond) / 60)
 }

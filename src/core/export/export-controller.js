@@ -3,6 +3,7 @@
 
 import { AppError, serializeError } from '#core/common/app-error.js'
 import { selectTakeById } from '#core/takes/takes-slice.js'
+import { selectIsTakeInVault } from '#core/vault/vault-items.js'
 
 import { exportSlice, selectExport, selectIsExportBusy } from './export-slice.js'
 import { EXPORT_DIRECTORY, renderTake } from './render-take.js'
@@ -11,6 +12,7 @@ export function createExportController ({ store, services, notices, takes }) {
   const { clock, documentPicker, logger, mediaStore, photoLibrary, shareSheet } = services
   const getExport = () => selectExport(store.getState())
   const isBusy = () => selectIsExportBusy(store.getState())
+  const isInVault = () => selectIsTakeInVault(store.getState(), getExport().takeId)
   const updateExport = (changes) => store.dispatch(exportSlice.actions.updateExport(changes))
   const removeOutput = () => mediaStore.remove(EXPORT_DIRECTORY).catch(notices.reportError)
   let abortController = null
@@ -40,6 +42,7 @@ export function createExportController ({ store, services, notices, takes }) {
   }
 
   const saveToPhotoLibrary = () => deliverFile(async ({ path }) => {
+    if (isInVault()) throw new AppError('vault/no-photo-library', `take ${getExport().takeId} is in the vault`)
     await photoLibrary.saveMedia({ path, type: 'video' })
     return { isInPhotoLibrary: true }
   })
@@ -67,7 +70,7 @@ export function createExportController ({ store, services, notices, takes }) {
         await removeOutput()
         showProblem('failed', error)
       }
-      await saveToPhotoLibrary()
+      if (!isInVault()) await saveToPhotoLibrary()
     },
 
     async closeExport () {

@@ -39,8 +39,8 @@ export function createPhotosController ({ store, services, recordStore, notices,
   async function writePhoto () {
     const settings = getCaptureSettings()
     const { id, path, ...fields } = buildPhoto({ clock, crypto, format: settings.format })
-    // The record does not delay the exposure. With it, a killed app still knows the file.
-    library.addRecording({ id, path, ...fields })
+    // The record comes first, so that a killed app still knows the file.
+    await library.addRecording({ id, path, ...fields })
     try {
       const { width, height } = await camera.capturePhoto({ path, settings })
       await library.updateRecording(id, { width, height })

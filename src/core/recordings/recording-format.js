@@ -42,7 +42,8 @@ const VIDEO_PROPERTIES = {
 
 const PHOTO_PROPERTIES = { type: { const: 'photo' }, format: { enum: PHOTO_FORMATS } }
 
-const defineRecording = (properties) => defineObject({ ...FILE_PROPERTIES, ...properties })
+const defineRecording = (properties) =>
+  defineObject({ ...FILE_PROPERTIES, ...properties }, { isInVault: BOOLEAN_SCHEMA })
 
 export const RECORDING_FORMAT = {
   version: 1,

@@ -7,6 +7,7 @@ import {
   MIN_RECORDING_BYTES, selectHasFreeBytes, selectIsDriveMounted
 } from '#core/device-status/device-status-slice.js'
 import { getPathVolume } from '#core/services/media-store.js'
+import { selectCanSaveToPhotoLibrary } from '#core/vault/vault-items.js'
 
 import { startClip } from './clip-recorder.js'
 import { createRecordingLibrary } from './recording-library.js'
@@ -33,7 +34,11 @@ export function createRecordingsController ({ store, services, recordStore, noti
     else if (recording) await task(recording).catch(notices.reportError)
   }
 
-  const saveToPhotoLibrary = createFileAction(async ({ id, path, type, sizeBytes }) => {
+  const saveToPhotoLibrary = createFileAction(async (recording) => {
+    const { id, path, type, sizeBytes } = recording
+    if (!selectCanSaveToPhotoLibrary(store.getState(), recording)) {
+      throw new AppError('vault/no-photo-library', `recording ${id} or its take is in the vault`)
+    }
     if (!selectHasFreeBytes(store.getState(), sizeBytes + MIN_RECORDING_BYTES)) {
       throw new AppError('recordings/no-space-for-copy', `sizeBytes ${sizeBytes} would leave no space to record`)
     }
@@ -45,9 +50,8 @@ export function createRecordingsController ({ store, services, recordStore, noti
   // Photos and solo takes are copied. A drive is chosen to keep large files off the phone, so its recordings are not.
   function handleRecordingComplete (recordingId) {
     const recording = library.getRecording(recordingId)
-    if (recording && !recording.take?.hostDeviceId && getPathVolume(recording.path) === 'internal') {
-      saveToPhotoLibrary(recordingId)
-    }
+    if (!recording || !selectCanSaveToPhotoLibrary(store.getState(), recording)) return
+    if (!recording.take?.hostDeviceId && getPathVolume(recording.path) === 'internal') saveToPhotoLibrary(recordingId)
   }
 
   return {

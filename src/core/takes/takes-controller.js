@@ -2,6 +2,7 @@
 // whether it is also in storage, and never rejects.
 
 import { createPersistedCollection } from '#core/storage/persisted-collection.js'
+import { selectVaultMark } from '#core/vault/vault-slice.js'
 
 import { TAKE_FORMAT } from './take-format.js'
 import { applyTakeChanges, buildTake, getTakeDirectory } from './take.js'
@@ -35,8 +36,9 @@ export function createTakesController ({ store, services: { clock, mediaStore },
     flushTake: collection.flushEntity,
     updateTake,
 
-    createTake: (fields) =>
-      getTake(fields.id) ? collection.flushEntity(fields.id) : collection.saveEntity(buildTake(fields)),
+    createTake: (fields) => getTake(fields.id)
+      ? collection.flushEntity(fields.id)
+      : collection.saveEntity(buildTake({ ...fields, ...selectVaultMark(store.getState()) })),
 
     getNextTakeNumber: () =>
       selectAllTakes(store.getState()).reduce((next, take) => Math.max(next, take.number + 1), 1),

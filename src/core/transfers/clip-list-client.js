@@ -65,7 +65,10 @@ export function createClipListClient ({ store, services, hub, commands, takes })
     // Until the take has stopped, a camera may start another clip.
     const isFinal = list.isFinal && request.durationMs !== null
     const isLocal = deviceId === selectLocalDeviceId(store.getState())
-    takes.updateTake(takeId, (take) => mergeClipList({ take, camera, listedClips: list.clips, isFinal, isLocal }))
+    takes.updateTake(takeId, (take) => ({
+      ...mergeClipList({ take, camera, listedClips: list.clips, isFinal, isLocal }),
+      ...list.isInVault && { isInVault: true }
+    }))
   }
 
   /** Sends a request whenever its content changes, which includes the confirmation that ends a take's transfers. */

@@ -7,9 +7,10 @@ import { selectDeviceStatus, selectIsDriveMounted } from '#core/device-status/de
 import { isProxyComplete } from '#core/recordings/recording.js'
 import { selectActiveRecording, selectAllRecordings } from '#core/recordings/recordings-slice.js'
 import { getPathVolume } from '#core/services/media-store.js'
+import { selectIsTransferLocked } from '#core/vault/vault-items.js'
 
 import { MAX_LISTED_CLIP_COUNT } from './transfer-message-types.js'
-import { selectTranscodes } from './transfers-slice.js'
+import { selectTranscodes, selectTransport } from './transfers-slice.js'
 
 /** The recordings whose proxy no host has confirmed, oldest first. */
 export const selectUnsentRecordings = createSelector([selectAllRecordings], (recordings) => recordings
@@ -19,16 +20,21 @@ export const selectUnsentRecordings = createSelector([selectAllRecordings], (rec
 export const isInTake = (recording, { hostDeviceId, takeId }) =>
   recording.take?.id === takeId && recording.take.hostDeviceId === hostDeviceId
 
+/** True while a host in range waits for a file that the vault has locked. */
+export const selectHasLockedTransfer = (state) => selectUnsentRecordings(state).some((recording) =>
+  selectTransport(state, recording.take.hostDeviceId) && selectIsTransferLocked(state, recording))
+
 /** Returns why `recording` cannot be transcoded now, or null. A take needs the encoder and the disk for itself. */
 export function selectTranscodeBlocker (state, recording) {
   const active = selectActiveRecording(state)
   if (getPathVolume(recording.path) === 'ssd' && !selectIsDriveMounted(state)) return 'driveMissing'
   if (active && active.state !== 'stopped') return 'recording'
+  if (selectIsTransferLocked(state, recording)) return 'vaultLocked'
   return selectDeviceStatus(state).thermalState === 'critical' ? 'overheated' : null
 }
 
 function selectDelayReason (state, recording) {
-  if (recording.proxy) return null
+  if (recording.proxy) return selectIsTransferLocked(state, recording) ? 'vaultLocked' : null
   if (recording.status === 'unrecovered' && getPathVolume(recording.path) === 'ssd') return 'driveMissing'
   const problem = selectTranscodes(state)[recording.id]?.problem
   const failureReason = problem && (problem.code === 'storage/full' ? 'storageFull' : 'failed')
@@ -58,6 +64,7 @@ export function selectClipList (state, { hostDeviceId, takeId }) {
   const isRecording =
     selectActiveRecording(state)?.takeId === takeId || recordings.some(({ status }) => status === 'recording')
   return {
+    ...recordings.some(({ isInVault }) => isInVault) && { isInVault: true },
     isFinal: !isRecording && startedRecordings.length <= MAX_LISTED_CLIP_COUNT,
     clips: startedRecordings.slice(0, MAX_LISTED_CLIP_COUNT).map((recording) => describeClip(state, recording)),
     delayReason: startedRecordings.map((recording) => selectDelayReason(state, recording)).find(Boolean) ?? null

@@ -14,6 +14,8 @@ import {
 import { createJobScheduler } from './job-scheduler.js'
 import { getPeerTakeKey, selectLocalDeviceId, transfersSlice } from './transfers-slice.js'
 
+const selectDelayReasons = (state) => state.transfers.delayReasons
+
 export function createProxyCollector ({ store, services, hub, takes }) {
   const { clock, crypto, mediaStore, transcoder } = services
   const disposer = createDisposer()
@@ -66,7 +68,9 @@ export function createProxyCollector ({ store, services, hub, takes }) {
   function listJobs () {
     const state = store.getState()
     return selectPendingClips(state).flatMap(({ take, clip }) => {
-      const key = `${take.id} ${clip.deviceId} ${clip.id} ${clip.proxyId}`
+      // Unlocking the camera's vault changes the key, so the job does not wait for its next retry.
+      const isLocked = selectDelayReasons(state)[getPeerTakeKey(clip.deviceId, take.id)] === 'vaultLocked'
+      const key = `${take.id} ${clip.deviceId} ${clip.id} ${clip.proxyId}${isLocked ? ' locked' : ''}`
       if (isReadyToRemux(clip)) return { key: `remux ${key}`, queueId: 'remux', take, clip, runStep: remuxProxy }
       if (isLocal(clip) || clip.isProxyVerified || !selectHasSpaceToDownload(state)) return []
       const queueId = take.isStopped ? clip.deviceId : `${clip.deviceId} rolling`
@@ -94,6 +98,7 @@ export function createProxyCollector ({ store, services, hub, takes }) {
     receiver.dispose,
     scheduler.dispose,
     subscribeToSelector(store, selectHasSpaceToDownload, scheduler.requestUpdate),
+    subscribeToSelector(store, selectDelayReasons, scheduler.requestUpdate),
     subscribeToSelector(store, selectPendingClips, (pendingClips, previousClips) => {
       removeObsoleteFiles(previousClips)
       scheduler.requestUpdate()

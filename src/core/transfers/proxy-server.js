@@ -7,6 +7,7 @@ import { selectDeviceStatus } from '#core/device-status/device-status-slice.js'
 import { createFileSender } from '#core/file-transfer/file-sender.js'
 import { getProxyPath, isProxyComplete } from '#core/recordings/recording.js'
 import { selectAllRecordings } from '#core/recordings/recordings-slice.js'
+import { selectLockedPaths } from '#core/vault/vault-items.js'
 
 import { isInTake, selectClipList, selectUnsentRecordings } from './outgoing-clips.js'
 import { createTakeRequestQueue } from './take-request-queue.js'
@@ -93,7 +94,7 @@ export function createProxyServer ({ store, services, hub, commands, library }) 
     commands.onCommand('transfer/list-clips', handleListRequest),
     commands.onCommand('transfer/take-deleted', handleTakeDeleted),
     hub.onPeerConnected(announceAllLists),
-    ...[(state) => state.recordings, selectDeviceStatus, selectTranscodes]
+    ...[(state) => state.recordings, selectDeviceStatus, selectTranscodes, selectLockedPaths]
       .map((selector) => subscribeToSelector(store, selector, detectChanges))
   )
   detectChanges()

@@ -9,6 +9,7 @@ import { scheduleInterval } from '#core/common/timers.js'
 import { MIN_RECORDING_BYTES, selectDeviceStatus } from '#core/device-status/device-status-slice.js'
 import { buildProxy, getProxyPath, isProxyComplete } from '#core/recordings/recording.js'
 import { assertFreeBytes } from '#core/recordings/working-files.js'
+import { selectLockedPaths } from '#core/vault/vault-items.js'
 
 import { createJobScheduler } from './job-scheduler.js'
 import { selectTranscodeBlocker, selectUnsentRecordings } from './outgoing-clips.js'
@@ -84,6 +85,7 @@ export function createProxyTranscoder ({ store, services, library }) {
   disposer.add(
     scheduler.dispose,
     subscribeToSelector(store, (state) => state.recordings, scheduler.requestUpdate),
+    subscribeToSelector(store, selectLockedPaths, scheduler.requestUpdate),
     subscribeToSelector(store, selectDeviceStatus, scheduler.requestUpdate)
   )
   scheduler.requestUpdate()

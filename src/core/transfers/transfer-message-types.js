@@ -46,8 +46,8 @@ export const TRANSFER_MESSAGE_TYPES = {
     resultSchema: defineObject({
       isFinal: BOOLEAN_SCHEMA,
       clips: defineArray(CLIP_SCHEMA, MAX_LISTED_CLIP_COUNT),
-      delayReason: { enum: [null, 'recording', 'overheated', 'driveMissing', 'storageFull', 'failed'] }
-    })
+      delayReason: { enum: [null, 'recording', 'overheated', 'driveMissing', 'storageFull', 'vaultLocked', 'failed'] }
+    }, { isInVault: BOOLEAN_SCHEMA })
   },
   'transfer/clips-changed': { channel: 'control', senders: ['camera'], isCommand: true, schema: TAKE_ID_SCHEMA },
   'transfer/take-deleted': { channel: 'control', senders: HOST_ROLES, isCommand: true, schema: TAKE_ID_SCHEMA }

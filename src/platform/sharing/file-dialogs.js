@@ -3,6 +3,7 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { assertValidPath } from '#core/services/media-store.js'
+import { getStagingDirectory } from '#platform/storage/temporary-files.js'
 
 const MIME_TYPES = { mp4: 'video/mp4', mov: 'video/quicktime', jpg: 'image/jpeg', heic: 'image/heic' }
 
@@ -11,7 +12,7 @@ const getMimeType = (fileName) => MIME_TYPES[fileName.split('.').at(-1)] ?? 'app
 const convertUriToLocation = (uri) => uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri
 
 export function createFileDialogs ({ share, picker, fileSystem, mediaStore, crypto, platform }) {
-  const stagingDirectory = `${fileSystem.CachesDirectoryPath}/outgoing`
+  const stagingDirectory = getStagingDirectory(fileSystem)
 
   async function clearStagingDirectory () {
     if (await fileSystem.exists(stagingDirectory)) await fileSystem.unlink(stagingDirectory)

@@ -18,6 +18,7 @@ import { ProPage } from '#views/pages/pro-page.jsx'
 import { RecordingsPage } from '#views/pages/recordings-page.jsx'
 import { RedeemSeatPage } from '#views/pages/redeem-seat-page.jsx'
 import { RemotePage } from '#views/pages/remote-page.jsx'
+import { VaultPage } from '#views/pages/vault-page.jsx'
 import { VoicePage } from '#views/pages/voice-page.jsx'
 import { useColors } from '#views/styles/theme.js'
 
@@ -56,6 +57,7 @@ export function RootNavigator ({ navigationRef }) {
         <Stack.Screen name='RedeemSeat' component={RedeemSeatPage} />
         <Stack.Screen name='Voice' component={VoicePage} />
         <Stack.Screen name='Luts' component={LutsPage} />
+        <Stack.Screen name='Vault' component={VaultPage} />
       </Stack.Navigator>
     </NavigationContainer>
   )

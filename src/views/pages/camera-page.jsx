@@ -17,6 +17,7 @@ import { SendingBadge } from '#views/components/live/sending-badge.jsx'
 import { ShootAlerts } from '#views/components/live/shoot-alerts.jsx'
 import { ShootToolbar } from '#views/components/live/shoot-toolbar.jsx'
 import { MonitorReadouts } from '#views/components/monitoring/monitor-readouts.jsx'
+import { TransferUnlockButton } from '#views/components/vault/transfer-unlock-button.jsx'
 
 export function CameraPage () {
   const [isPhotoMode, setIsPhotoMode] = useState(false)
@@ -33,6 +34,7 @@ export function CameraPage () {
           <CameraProblemBoundary>
             <MonitorReadouts />
             <JoinButton style={styles.joinButton} />
+            <TransferUnlockButton style={styles.unlockButton} />
             <ShootAlerts />
           </CameraProblemBoundary>
         }
@@ -45,5 +47,6 @@ export function CameraPage () {
 }
 
 const styles = StyleSheet.create({
+  unlockButton: { maxWidth: 220 },
   joinButton: { maxWidth: 160 }
 })

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux'
 
 import { selectDesktopAccess, selectPairedDesktops } from '#core/desktop-access/desktop-access-slice.js'
 import { selectLocalDevice } from '#core/devices/devices-slice.js'
+import { selectLockedPaths } from '#core/vault/vault-items.js'
 import { AlertBox } from '#views/components/common/alert-box.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
@@ -12,6 +13,7 @@ import { Section } from '#views/components/common/section.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { ConfirmationScreen } from '#views/components/pairing/confirmation-screen.jsx'
+import { UnlockButton } from '#views/components/vault/unlock-button.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatDesktopConnection } from '#views/texts/desktop-texts.js'
 import { formatShortId, quoteName } from '#views/texts/device-labels.js'
@@ -23,6 +25,7 @@ export function DesktopPage () {
   const { desktopAccess } = useControllers()
   const access = useSelector(selectDesktopAccess)
   const localDevice = useSelector(selectLocalDevice)
+  const hasLockedFiles = useSelector(selectLockedPaths).size > 0
   const desktops = useSelector(selectPairedDesktops)
   const { phase, addresses, problem, blockingProblem, listenerProblem, transportsByDeviceId, copiedFileCount } = access
 
@@ -44,6 +47,11 @@ export function DesktopPage () {
       )}
       {listenerProblem && <ProblemAlert problem={listenerProblem} />}
       {problem && <ProblemAlert problem={problem} />}
+      {hasLockedFiles && (
+        <AlertBox tone='info' title='Some files are in the vault' message='They can be imported while it is unlocked.'>
+          <UnlockButton />
+        </AlertBox>
+      )}
       <AppText color='textSecondary'>
         Keep this screen open while a computer imports. Connect by USB cable, or join the same Wi-Fi network.
       </AppText>

@@ -11,6 +11,7 @@ import { EditorWorkspace } from '#views/components/editor/editor-workspace.jsx'
 import { ExportSheet } from '#views/components/editor/export-sheet.jsx'
 import { formatFrameDuration } from '#views/components/editor/frame-text.js'
 import { usePlayback } from '#views/components/editor/use-playback.js'
+import { VaultGuard } from '#views/components/vault/vault-guard.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 const WAITING_TEXTS = {
@@ -24,7 +25,18 @@ const WAITING_TEXTS = {
 export function EditorPage ({ route }) {
   const take = useSelector((state) => selectTakeById(state, route.params.takeId))
   const waitingText = WAITING_TEXTS[take?.status]
-  if (take && !waitingText && selectTimeline(take).frameCount > 0) return <TakeEditor key={take.id} take={take} />
+  if (take && !waitingText && selectTimeline(take).frameCount > 0) {
+    return (
+      <VaultGuard
+        key={take.id}
+        isInVault={take.isInVault}
+        paths={take.clips.flatMap(({ proxyPath }) => proxyPath ?? [])}
+        renderStatus={(status) => <Screen scheme='dark' title={`Take ${take.number}`}>{status}</Screen>}
+      >
+        <TakeEditor take={take} />
+      </VaultGuard>
+    )
+  }
 
   return (
     <Screen scheme='dark' title={take ? `Take ${take.number}` : 'Editor'}>

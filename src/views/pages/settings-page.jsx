@@ -3,6 +3,7 @@ import { ListRow } from '#views/components/common/list-row.jsx'
 import { Screen, TAB_SCREEN_EDGES } from '#views/components/common/screen.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { ProSettingsSection } from '#views/components/entitlement/pro-settings-section.jsx'
+import { VaultSettingsRow } from '#views/components/vault/vault-settings-row.jsx'
 import { VoiceSettingsRow } from '#views/components/voice/voice-settings-row.jsx'
 
 export function SettingsPage ({ navigation }) {
@@ -29,6 +30,7 @@ export function SettingsPage ({ navigation }) {
           description='The full-quality files on this device.'
           onPress={() => navigation.navigate('Recordings')}
         />
+        <VaultSettingsRow onPress={() => navigation.navigate('Vault')} />
         <ListRow
           title='Desktop'
           description='Pair a computer, and import full-quality files to it.'

@@ -16,6 +16,7 @@ import { PAIRING_TEXTS } from './pairing-texts.js'
 import { ROUTE_TEXTS } from './route-texts.js'
 import { SESSION_TEXTS } from './session-texts.js'
 import { TRANSFER_TEXTS } from './transfer-texts.js'
+import { VAULT_TEXTS } from './vault-texts.js'
 import { VOICE_TEXTS } from './voice-texts.js'
 import { WATCH_TEXTS } from './watch-texts.js'
 
@@ -32,6 +33,7 @@ const CODE_TEXTS = {
   ...ROUTE_TEXTS,
   ...SESSION_TEXTS,
   ...TRANSFER_TEXTS,
+  ...VAULT_TEXTS,
   ...VOICE_TEXTS,
   ...WATCH_TEXTS
 }

@@ -9,6 +9,7 @@ const getDelayTexts = (slot) => ({
     title: `Free up space on camera ${slot}`,
     message: 'It has no room to make its copy. Its recording is safe.'
   },
+  vaultLocked: { title: `Unlock the vault on camera ${slot}`, message: 'Its copy is sent as soon as it is unlocked.' },
   failed: {
     title: `Camera ${slot} could not make its copy`,
     message: 'Keep Tallycut open on it. It tries again by itself.'

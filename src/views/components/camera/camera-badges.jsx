@@ -5,6 +5,7 @@ import { selectLocalSlot, selectRole } from '#core/membership/membership-slice.j
 import { selectPhotoConstraints } from '#core/photos/photos-slice.js'
 import { formatColour, formatManualSettings } from '#views/components/camera-settings/setting-texts.js'
 import { Badge } from '#views/components/common/badge.jsx'
+import { VaultBadge } from '#views/components/vault/vault-badge.jsx'
 import { VoiceBadge } from '#views/components/voice/voice-badge.jsx'
 import { formatBytes, formatFps, formatMinutes } from '#views/texts/format.js'
 
@@ -43,6 +44,7 @@ export function CameraBadges ({ isPhotoMode, isCompact }) {
       <Badge label={roleText} />
       <Badge label={formatText} />
       {storageText && <Badge label={storageText} tone={isStorageLow ? 'warning' : 'text'} />}
+      <VaultBadge />
       <VoiceBadge />
       {!isCompact && manualText !== '' && <Badge label={manualText} />}
     </>

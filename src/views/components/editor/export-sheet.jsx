@@ -45,12 +45,12 @@ export function ExportSheet ({ take }) {
       {status === 'failed' && (
         <Button label='Export again' variant='primary' onPress={() => exporter.startExport(take.id)} />
       )}
-      {file && <Destinations {...exportState} isBusy={isBusy} />}
+      {file && <Destinations {...exportState} isInVault={take.isInVault} isBusy={isBusy} />}
     </Sheet>
   )
 }
 
-function Destinations ({ isInPhotoLibrary, isInFiles, isBusy }) {
+function Destinations ({ isInPhotoLibrary, isInFiles, isInVault, isBusy }) {
   const { exporter } = useControllers()
   const destinationText = [isInPhotoLibrary && 'your photo library', isInFiles && 'Files'].filter(Boolean).join(' and ')
   const unsavedText = isBusy ? 'Saving…' : 'The video is ready, but not saved yet'
@@ -60,7 +60,8 @@ function Destinations ({ isInPhotoLibrary, isInFiles, isBusy }) {
       <AppText variant='heading' aria-live='polite'>
         {destinationText ? `Saved to ${destinationText}` : unsavedText}
       </AppText>
-      {!isInPhotoLibrary && (
+      {isInVault && <AppText color='textSecondary'>A vault take stays out of your photo library.</AppText>}
+      {!isInPhotoLibrary && !isInVault && (
         <Button label='Save to photo library' disabled={isBusy} onPress={() => exporter.saveToPhotoLibrary()} />
       )}
       <ButtonRow>

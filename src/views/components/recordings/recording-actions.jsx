@@ -3,7 +3,9 @@ import Images from 'lucide-react-native/icons/images'
 import Share from 'lucide-react-native/icons/share'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useState } from 'react'
+import { useSelector } from 'react-redux'
 
+import { selectCanSaveToPhotoLibrary } from '#core/vault/vault-items.js'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Dialog } from '#views/components/common/dialog.jsx'
@@ -11,8 +13,8 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 
 import { getDeleteWarning } from './recording-description.js'
 
-const COPY_ACTIONS = [
-  { name: 'saveToPhotoLibrary', label: 'Save to Photos', icon: Images },
+const PHOTO_LIBRARY_ACTION = { name: 'saveToPhotoLibrary', label: 'Save to Photos', icon: Images }
+const FILE_ACTIONS = [
   { name: 'saveToFiles', label: 'Save to Files', icon: FolderDown },
   { name: 'shareRecording', label: 'Share', icon: Share }
 ]
@@ -21,6 +23,8 @@ export function RecordingActions ({ recording }) {
   const { recordings } = useControllers()
   const [busyActionName, setBusyActionName] = useState(null)
   const [isConfirming, setIsConfirming] = useState(false)
+  const canSaveToPhotoLibrary = useSelector((state) => selectCanSaveToPhotoLibrary(state, recording))
+  const copyActions = canSaveToPhotoLibrary ? [PHOTO_LIBRARY_ACTION, ...FILE_ACTIONS] : FILE_ACTIONS
   const isBusy = busyActionName !== null
   const noun = recording.type === 'photo' ? 'photo' : 'recording'
 
@@ -34,7 +38,7 @@ export function RecordingActions ({ recording }) {
   return (
     <>
       <ButtonRow>
-        {COPY_ACTIONS.map(({ name, ...buttonProps }) => (
+        {copyActions.map(({ name, ...buttonProps }) => (
           <Button
             key={name}
             {...buttonProps}

@@ -1,6 +1,7 @@
 // A Recording in the user's words. Only `describeRecording` depends on its `type`.
 
 import { getPathVolume } from '#core/services/media-store.js'
+import { VAULT_BADGE } from '#views/components/vault/vault-badge.jsx'
 import { formatBytes, formatDuration } from '#views/texts/format.js'
 
 const STATUS_BADGES = {
@@ -27,8 +28,9 @@ function describeVideo ({ take, status, durationMs, width, height, fps, colour, 
 export const describeRecording = (recording) =>
   recording.type === 'photo' ? describePhoto(recording) : describeVideo(recording)
 
-export const listBadges = ({ status, path, isProxyNeeded, hasCopy }) => [
+export const listBadges = ({ status, path, isProxyNeeded, hasCopy, isInVault }) => [
   STATUS_BADGES[status],
+  isInVault && VAULT_BADGE,
   isProxyNeeded && status !== 'recording' && { label: 'Copy not sent', tone: 'warning' },
   getPathVolume(path) === 'ssd' && { label: 'SSD' },
   hasCopy && { label: 'Saved' }

@@ -6,6 +6,7 @@ import { selectIsRecording } from '#core/recordings/recordings-slice.js'
 import { getPathVolume } from '#core/services/media-store.js'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+import { VaultGuard } from '#views/components/vault/vault-guard.jsx'
 
 import { RecordingActions } from './recording-actions.jsx'
 import { describeRecording, listBadges } from './recording-description.js'
@@ -38,12 +39,16 @@ export const RecordingRow = memo(function RecordingRow ({ recording, isExpanded,
 })
 
 function RecordingDetail ({ recording }) {
+  const { isInVault, path, status } = recording
   const code = useSelector((state) => selectPlaybackProblemCode(state, recording))
 
+  // Only the player waits for the decryption, so a file that cannot be decrypted can still be deleted.
   return (
-    <>
-      {code ? <ProblemAlert problem={{ code }} /> : <RecordingPlayer recording={recording} />}
-      {recording.status !== 'recording' && <RecordingActions recording={recording} />}
-    </>
+    <VaultGuard isInVault={isInVault}>
+      {code
+        ? <ProblemAlert problem={{ code }} />
+        : <VaultGuard isInVault={isInVault} paths={[path]}><RecordingPlayer recording={recording} /></VaultGuard>}
+      {status !== 'recording' && <RecordingActions recording={recording} />}
+    </VaultGuard>
   )
 }

@@ -7,6 +7,7 @@ import { Button } from '#views/components/common/button.jsx'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
 import { CameraTransfers } from '#views/components/transfers/camera-transfers.jsx'
 import { formatTimeLeft } from '#views/components/transfers/time-left-text.js'
+import { VAULT_BADGE } from '#views/components/vault/vault-badge.jsx'
 import { formatCount, formatDuration } from '#views/texts/format.js'
 
 import { SwipeToDelete } from './swipe-to-delete.jsx'
@@ -36,7 +37,7 @@ export const TakeRow = memo(function TakeRow ({ take, onOpen, onDelete }) {
     <SwipeToDelete onSwipeStart={() => { isSwipeRef.current = true }} onDelete={requestDelete}>
       <MediaSummary
         title={`Take ${take.number}`}
-        badges={[STATUS_BADGES[take.status]]}
+        badges={[STATUS_BADGES[take.status], take.isInVault && VAULT_BADGE].filter(Boolean)}
         details={details.filter(Boolean).join(' · ')}
         createdAt={take.createdAt}
         action={<Button label={deleteLabel} icon={Trash2} variant='plain' isIconOnly onPress={requestDelete} />}

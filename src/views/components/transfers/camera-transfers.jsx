@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { ProgressBar } from '#views/components/common/progress-bar.jsx'
+import { TransferUnlockButton } from '#views/components/vault/transfer-unlock-button.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'
@@ -31,6 +32,7 @@ export function CameraTransfers ({ transfer: { take, cameras }, isCompact }) {
           {!isCompact && <AppText variant='caption' color='textSecondary'>{message}</AppText>}
         </View>
       ))}
+      <TransferUnlockButton isCompact />
       <View style={styles.bars}>
         {cameras.map(({ deviceId, slot, fraction, isComplete, isReceived }) => (
           <View key={deviceId} style={styles.row}>

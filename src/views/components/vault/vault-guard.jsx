@@ -16,7 +16,7 @@ import { UnlockButton } from './unlock-button.jsx'
  */
 export function VaultGuard ({ isInVault, paths, renderStatus = (status) => status, children }) {
   const isUnlocked = useSelector(selectIsVaultUnlocked)
-  if (!isInVault) return children
+  if (!isInVault || (isUnlocked && !paths)) return children
   if (isUnlocked) return <WorkingCopies paths={paths} renderStatus={renderStatus}>{children}</WorkingCopies>
   return renderStatus(<StatusMessage icon={Lock} title='This is in the vault'><UnlockButton /></StatusMessage>)
 }
