@@ -6,7 +6,7 @@ import { convertFrameToUs, getFrameRate } from '#core/timecode/frame-rate.js'
 
 import { buildAudioPlan } from './audio-plan.js'
 
-const OUTPUT_SIZES = { landscape: { width: 1920, height: 1080 }, portrait: { width: 1080, height: 1920 } }
+export const OUTPUT_SIZES = { landscape: { width: 1920, height: 1080 }, portrait: { width: 1080, height: 1920 } }
 
 /** @returns {import('#core/services/transcoder.js').RenderPlan} */
 export function buildRenderPlan ({ timeline, orientation, sound }) {
@@ -56,7 +56,7 @@ function buildVideoItems (runs, size) {
 }
 
 // Even dimensions keep the margins whole pixels.
-function fitRectangle (source, output) {
+export function fitRectangle (source, output) {
   const scale = Math.min(output.width / source.width, output.height / source.height)
   const [width, height] = [source.width, source.height].map((length) => 2 * Math.round(length * scale / 2))
   return { x: (output.width - width) / 2, y: (output.height - height) / 2, width, height }
