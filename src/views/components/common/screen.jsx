@@ -6,6 +6,7 @@ import { SchemeContext, useScheme } from '#views/styles/theme.js'
 import { COLORS_BY_SCHEME, MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.js'
 
 import { ScreenHeader } from './screen-header.jsx'
+import { SheetProvider } from './sheet-provider.jsx'
 
 export const TAB_SCREEN_EDGES = ['top', 'left', 'right']
 
@@ -20,18 +21,22 @@ export function Screen ({ title, headerAction, scheme, edges, isScrollable = tru
 
   return (
     <SchemeContext value={shownScheme}>
-      <SafeAreaView edges={edges} style={[styles.fill, { backgroundColor: COLORS_BY_SCHEME[shownScheme].surface }]}>
-        {isFocused && <StatusBar barStyle={shownScheme === 'dark' ? 'light-content' : 'dark-content'} />}
-        <KeyboardAvoidingView behavior='padding' enabled={isScrollable} style={styles.fill}>
-          {title !== undefined && <ScreenHeader title={title} action={headerAction} />}
-          {isScrollable
-            ? <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.column}>{children}</ScrollView>
-            : children}
-          {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
-        </KeyboardAvoidingView>
-      </SafeAreaView>
+      <SheetProvider>
+        <SafeAreaView edges={edges} style={[styles.fill, { backgroundColor: COLORS_BY_SCHEME[shownScheme].surface }]}>
+          {isFocused && <StatusBar barStyle={shownScheme === 'dark' ? 'light-content' : 'dark-content'} />}
+          <KeyboardAvoidingView behavior='padding' enabled={isScrollable} style={styles.fill}>
+            {title !== undefined && <ScreenHeader title={title} action={headerAction} />}
+            {isScrollable ? <ScrollingColumn>{children}</ScrollingColumn> : children}
+            {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+          </KeyboardAvoidingView>
+        </SafeAreaView>
+      </SheetProvider>
     </SchemeContext>
   )
+}
+
+function ScrollingColumn ({ children }) {
+  return <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.column}>{children}</ScrollView>
 }
 
 const styles = StyleSheet.create({

@@ -1,15 +1,8 @@
-import { useState } from 'react'
-
 import { Button } from './button.jsx'
+import { useOpenSheet } from './sheet-provider.jsx'
 
-/** A button that opens `sheet`, a component with an `onClose` prop. */
-export function SheetButton ({ sheet: SheetComponent, sheetProps, ...buttonProps }) {
-  const [isOpen, setIsOpen] = useState(false)
-
-  return (
-    <>
-      <Button onPress={() => setIsOpen(true)} {...buttonProps} />
-      {isOpen && <SheetComponent {...sheetProps} onClose={() => setIsOpen(false)} />}
-    </>
-  )
+/** A button that opens `sheet`, a component with an `onClose` prop, with `sheetProps` as they are at the press. */
+export function SheetButton ({ sheet, sheetProps, ...buttonProps }) {
+  const openSheet = useOpenSheet()
+  return <Button onPress={() => openSheet({ Component: sheet, props: sheetProps })} {...buttonProps} />
 }

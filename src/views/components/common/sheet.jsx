@@ -10,6 +10,7 @@ import { BORDER_WIDTH, MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.j
 
 import { AppText } from './app-text.jsx'
 import { Button } from './button.jsx'
+import { SheetProvider } from './sheet-provider.jsx'
 
 /** An element that every sheet draws above itself, because a sheet covers the rest of the app. */
 export const SheetOverlayContext = createContext(null)
@@ -51,7 +52,10 @@ export function Sheet ({ title, isPanel, onClose, children }) {
                 {onClose && <Button label='Close' icon={X} variant='plain' isIconOnly onPress={onClose} />}
               </View>
             </View>
-            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>{children}</View>
+            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>
+              {/* iOS presents a second modal only from inside the first. */}
+              <SheetProvider>{children}</SheetProvider>
+            </View>
           </BottomSheetScrollView>
         </BottomSheet>
         {overlay}
