@@ -7,9 +7,7 @@ import { pathToFileURL } from 'node:url'
 
 import { AppError } from '#core/common/app-error.js'
 
-const MAX_READ_BYTES = 4096
-
-export function createNodeFileModules (rootDirectory) {
+export function createNodeFileModules (rootDirectory, { maxReadBytes = 4096 } = {}) {
   const state = { freeBytes: 64e9, driveReference: null }
 
   function resolvePath (path) {
@@ -51,7 +49,7 @@ export function createNodeFileModules (rootDirectory) {
     },
     async read (location, length, position, encoding) {
       const handle = await fs.open(location)
-      const { buffer, bytesRead } = await handle.read({ buffer: Buffer.alloc(Math.min(length, MAX_READ_BYTES)), position })
+      const { buffer, bytesRead } = await handle.read({ buffer: Buffer.alloc(Math.min(length, maxReadBytes)), position })
       await handle.close()
       if (bytesRead === 0) throw Object.assign(new Error('length=-1'), { code: 'RNFS' })
       return buffer.toString(encoding, 0, bytesRead)
