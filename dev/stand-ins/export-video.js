@@ -5,6 +5,7 @@ import { AudioBufferSource, BufferTarget, Mp4OutputFormat, Output, Quality, Vide
 
 import { AppError } from '#core/common/app-error.js'
 import { decodeAudioWindow, scheduleAudioWindow } from '#core/playback/audio-window.js'
+import { connectLimiter } from '#core/playback/limiter.js'
 
 import { readAudioSamples } from './decode-audio.js'
 import { renderVideoSamples } from './export-frames.js'
@@ -76,6 +77,7 @@ async function renderAudioWindow ({ inputs, audioPlan, startSample }) {
   const decodeAudio = (range) => readAudioSamples(inputs.get(range.path), range)
   const chunks = await decodeAudioWindow({ decodeAudio, audioPlan, startSample, endSample })
   const context = new OfflineAudioContext(channelCount, endSample - startSample, sampleRate)
-  scheduleAudioWindow({ context, destination: context.destination, chunks, originSample: -startSample })
+  const { inputNode } = connectLimiter(context, audioPlan)
+  scheduleAudioWindow({ context, destination: inputNode, chunks, originSample: -startSample })
   return context.startRendering()
 }

@@ -179,7 +179,7 @@ test('a vertical take exports as 1080×1920, and a mix has each camera at its le
 
   const { video } = probeStreams(path)
   assert.deepEqual([video.width, video.height], [1080, 1920])
-  assertSound(path, Array(3).fill([0, 1 / 3, 2 / 3]))
+  assertSound(path, Array(3).fill([0, 1 / Math.sqrt(5), 2 / Math.sqrt(5)]))
 })
 
 test('a full disk, Cancel and a damaged proxy each say what happened and leave no file', async () => {

@@ -1,4 +1,5 @@
-// Which clips are heard, and how loudly. The gains of one moment never add up to more than 1, so a mix cannot clip.
+// Which clips are heard, and how loudly. The squares of one moment's gains add up to at most 1: separate microphones
+// add in power, so a mix of any number of cameras is about as loud as one.
 
 export const MAX_MIX_LEVEL = 100
 
@@ -14,12 +15,13 @@ const findFallback = (placements) => placements.find(({ clip }) => clip.hasExter
 
 function listMixSources ({ mixLevels, clips }, placements) {
   const levels = placements.map(({ clip }) => getMixLevel(mixLevels, clip.slot))
-  const levelSum = levels.reduce((sum, level) => sum + level)
-  if (levelSum === 0) {
+  const totalLevel = Math.hypot(...levels)
+  if (totalLevel === 0) {
     const highestLevel = Math.max(...clips.map(({ slot }) => getMixLevel(mixLevels, slot)))
     return [{ placement: findFallback(placements), gain: highestLevel / MAX_MIX_LEVEL }]
   }
-  return placements.map((placement, index) => ({ placement, gain: levels[index] / Math.max(MAX_MIX_LEVEL, levelSum) }))
+  const unityLevel = Math.max(MAX_MIX_LEVEL, totalLevel)
+  return placements.map((placement, index) => ({ placement, gain: levels[index] / unityLevel }))
 }
 
 /**

@@ -7,6 +7,7 @@ import { waitForDelay } from '#core/common/timers.js'
 import { AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
 
 import { decodeAudioWindow, scheduleAudioWindow } from './audio-window.js'
+import { connectLimiter } from './limiter.js'
 
 const WINDOW_SAMPLE_COUNT = AUDIO_SAMPLE_RATE
 // Web Audio implementations round a start time differently, so windows crossfade: an abutting join could click.
@@ -51,13 +52,12 @@ export function startAudioStream ({ services, isCameraOpen, audioPlan, startSamp
     const lease = await audio.acquireContext({ isCameraOpen })
     if (isStopped) return lease.release()
     context = lease.context
-    const outputNode = context.createGain()
-    outputNode.connect(context.destination)
-    disposer.add(lease.release, () => outputNode.disconnect())
+    const limiter = connectLimiter(context, audioPlan)
+    disposer.add(lease.release, limiter.disconnect)
 
     while (scheduledSample < audioPlan.sampleCount) {
       if (isStopped) return
-      if (scheduledSample - getPositionSample() < LOOKAHEAD_SAMPLE_COUNT) await scheduleNextWindow(outputNode)
+      if (scheduledSample - getPositionSample() < LOOKAHEAD_SAMPLE_COUNT) await scheduleNextWindow(limiter.inputNode)
       else await waitForDelay(clock, REFILL_INTERVAL_MS)
     }
   }

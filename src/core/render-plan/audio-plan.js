@@ -1,5 +1,5 @@
 // The sound of a render plan. Each item reaches half a fade past its cut, so neighbours crossfade linearly: a cut does
-// not click, and the summed gain stays at or below 1.
+// not click. Only a mix can exceed full scale, so only a mix is limited.
 
 import { getSourcePosition } from '#core/editor/clip-placement.js'
 import { AUDIO_CHANNEL_COUNT, AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
@@ -9,11 +9,13 @@ import { getFrameRate } from '#core/timecode/frame-rate.js'
 const FADE_SAMPLE_COUNT = 480
 // An item is aligned at its middle, and is short enough for clock skew to move its ends by no more than this.
 const MAX_DRIFT_SECONDS = 0.002
+// About -3 dBFS.
+const MIX_LIMITER_THRESHOLD = 0.7
 
 export const getSamplesPerFrame = ({ numerator, denominator }) => AUDIO_SAMPLE_RATE * denominator / numerator
 
-/** @param {{ runs: import('#core/editor/clip-runs.js').ClipRun[], fps: number, frameCount: number }} options */
-export function buildAudioPlan ({ runs, fps, frameCount }) {
+/** `runs` are the `soundRuns` of `listClipRuns`. */
+export function buildAudioPlan ({ runs, fps, frameCount, isMix }) {
   const samplesPerFrame = getSamplesPerFrame(getFrameRate(fps))
   const sampleCount = Math.round(frameCount * samplesPerFrame)
   const items = []
@@ -33,6 +35,7 @@ export function buildAudioPlan ({ runs, fps, frameCount }) {
     sampleCount,
     bitsPerSecond: 192_000,
     fadeSampleCount: FADE_SAMPLE_COUNT,
+    limiterThreshold: isMix ? MIX_LIMITER_THRESHOLD : 1,
     tracks: assignTracks(items)
   }
 }

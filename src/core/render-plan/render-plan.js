@@ -25,7 +25,7 @@ export function buildRenderPlan ({ timeline, orientation, sound }) {
       keyFrameIntervalSeconds: 2,
       items: buildVideoItems(pictureRuns, size)
     },
-    audio: buildAudioPlan({ runs: soundRuns, fps, frameCount })
+    audio: buildAudioPlan({ runs: soundRuns, fps, frameCount, isMix: sound.soundMode === 'mix' })
   }
 }
 

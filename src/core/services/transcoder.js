@@ -26,8 +26,8 @@
  */
 
 /**
- * A render plan: plain JSON in which every number but `gain` is an integer. Sources always play at normal speed, since
- * clip offsets and clock skew are already resolved into the items. docs/editor.md has an example.
+ * A render plan: plain JSON in which every number but `gain` and `limiterThreshold` is an integer. Sources always play
+ * at normal speed, since clip offsets and clock skew are already resolved into items. docs/editor.md has an example.
  *
  * @typedef {object} RenderPlan
  * @property {number} durationUs
@@ -47,7 +47,9 @@
  * @property {number} audio.fadeSampleCount Every item rises linearly from 0 to its `gain` over its first
  *   `fadeSampleCount` samples, and falls to 0 over its last. The two ramps never overlap.
  * @property {AudioItem[][]} audio.tracks Zero to eight tracks. The items of one track are in output order and never
- *   overlap; between them it is silent. The output is the plain sum of the tracks.
+ *   overlap; between them it is silent. The output is the sum of the tracks, limited.
+ * @property {number} audio.limiterThreshold A fraction of full scale. A sum whose magnitude is above it by `excess` gets
+ *   the magnitude `limiterThreshold + headroom * excess / (headroom + excess)`, with `headroom = 1 - limiterThreshold`.
  *
  * @typedef {object} VideoItem
  * @property {string} path

@@ -49,6 +49,7 @@ test('a proxy is a fragmented 1080p job over the whole source, at the rate of th
       sampleCount: 240_000,
       bitsPerSecond: 192_000,
       fadeSampleCount: 0,
+      limiterThreshold: 1,
       tracks: [[{ path, outputStartSample: 0, sourceStartSample: 0, sampleCount: 240_000, gain: 1 }]]
     }
   })

@@ -89,14 +89,14 @@ test('a mix keeps the ratio of its levels, and a muted camera is heard only in a
     clips: [{ slot: 1, durationMs: 6000 }, { slot: 2, durationMs: 4000 }, { slot: 3 }]
   }
   assert.deepEqual(
-    listGains({ ...fields, mixLevels: { 2: 25, 3: 0 } }, [1, 5, 7]),
-    [{ 0: 0.8, 1: 0.2 }, { 0: 1 }, { 2: 1 }]
+    listGains({ ...fields, mixLevels: { 2: 75, 3: 0 } }, [1, 5, 7]),
+    [{ 0: 0.8, 1: 0.6 }, { 0: 1 }, { 2: 1 }]
   )
   assert.deepEqual(listGains({ ...fields, mixLevels: { 1: 30, 2: 20, 3: 0 } }, [1]), [{ 0: 0.3, 1: 0.2 }])
   assert.deepEqual(listGains({ ...fields, mixLevels: { 1: 0, 2: 0, 3: 0 } }, [1]), [{}])
 })
 
-test('every plan keeps the guarantees of the transcoder contract, and its summed gain never exceeds 1', () => {
+test('every plan keeps the guarantees of the transcoder contract, and only a mix exceeds a summed gain of 1', () => {
   const frame = fc.nat(250)
   const slot = fc.integer({ min: 1, max: 4 })
   const clip = fc.record({
@@ -148,7 +148,7 @@ test('every plan keeps the guarantees of the transcoder contract, and its summed
             const edgeDistance = Math.min(sample - outputStartSample, outputStartSample + sampleCount - sample)
             return sum + gain * Math.min(1, edgeDistance / fadeSampleCount)
           }, 0)
-          assert.ok(gainSum <= 1 + 1e-9, `gainSum ${gainSum} at sample ${sample}`)
+          assert.ok(gainSum <= (fields.soundMode === 'mix' ? 2 : 1) + 1e-9, `gainSum ${gainSum} at sample ${sample}`)
         }
       }
     }

@@ -16,6 +16,7 @@ function createFakeAudio (clock) {
   const context = {
     get currentTime () { return clock.getMonotonicUs() / 1e6 },
     createGain: createNode,
+    createWaveShaper: createNode,
     createBuffer: createNode,
     createBufferSource: createNode
   }
