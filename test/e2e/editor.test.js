@@ -201,7 +201,21 @@ test('a full disk, Cancel and a damaged proxy each say what happened and leave n
   await phone.pressButton('Export again')
   await phone.waitForText('The copy from camera 1 is damaged')
   assert.deepEqual(await listExportFiles(), [])
+  await phone.screen.getByRole('alert').getByRole('button', { name: 'Replace this copy' }).click()
+  await phone.pressButton('Replace')
+  await phone.waitForText('The damaged copy is removed')
   await phone.pressButton('Close')
+  await editor.waitForPicture({ slot: 2, sceneMs: 130, toleranceMs: 0 })
+})
+
+test('a take with no frame left offers Undo, and one with no video can be deleted', async () => {
+  await openNewTake({ segmentFrameCount: 3, edits: [{ type: 'delete', startFrame: 0, endFrame: 9 }] })
+  await phone.pressButton('Undo')
+  await phone.waitForText('2 switches')
+
+  await openNewTake({ segmentFrameCount: 0, clips: [] })
+  for (const label of ['Delete take', 'Delete']) await phone.pressButton(label)
+  await phone.waitForText('This take was deleted')
 })
 
 test('with the photo library denied, the export can still be saved to Files and shared', async () => {

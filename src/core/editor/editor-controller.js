@@ -8,6 +8,12 @@ import { createEditOperation } from './edit-operations.js'
 import { selectTimeline } from './editor-selectors.js'
 import { attributeProxyError } from './proxy-errors.js'
 
+const removeClip = ({ clips, cameras }, { proxyPath, deviceId }) => ({
+  clips: clips.filter((clip) => clip.proxyPath !== proxyPath),
+  cameras: cameras.map((camera) =>
+    camera.deviceId === deviceId ? { ...camera, isClipListFinal: false, isSkipped: true } : camera)
+})
+
 export function createEditorController ({ store, services, notices, takes }) {
   const getTake = (takeId) => selectTakeById(store.getState(), takeId)
 
@@ -39,6 +45,10 @@ export function createEditorController ({ store, services, notices, takes }) {
     labelMarker: (takeId, markerId, label) => changeTake(takeId, ({ markers }) => ({
       markers: markers.map((marker) => marker.id === markerId ? { ...marker, label: label || undefined } : marker)
     })),
+
+    /** Removes a damaged clip. The take goes on without it, and its camera is asked for a new proxy. */
+    replaceProxy: (takeId, clip) => services.mediaStore.remove(clip.proxyPath)
+      .then(() => changeTake(takeId, (take) => removeClip(take, clip)), notices.reportError),
 
     createPlayback: (takeId) => createPlayback({
       services,

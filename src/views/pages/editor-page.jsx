@@ -2,6 +2,7 @@ import Film from 'lucide-react-native/icons/film'
 import { useSelector } from 'react-redux'
 
 import { selectTimeline } from '#core/editor/editor-selectors.js'
+import { isTakeEditable } from '#core/takes/take.js'
 import { selectTakeById } from '#core/takes/takes-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
@@ -10,22 +11,14 @@ import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { EditorWorkspace } from '#views/components/editor/editor-workspace.jsx'
 import { ExportSheet } from '#views/components/editor/export-sheet.jsx'
 import { formatFrameDuration } from '#views/components/editor/frame-text.js'
+import { UnplayableTake } from '#views/components/editor/unplayable-take.jsx'
 import { usePlayback } from '#views/components/editor/use-playback.js'
 import { VaultGuard } from '#views/components/vault/vault-guard.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
-const WAITING_TEXTS = {
-  recording: { title: 'Still recording', message: 'This take opens once it has stopped and its copies have arrived.' },
-  receiving: {
-    title: 'Waiting for the copies',
-    message: 'Keep the cameras nearby. This take opens once they have arrived.'
-  }
-}
-
 export function EditorPage ({ route }) {
   const take = useSelector((state) => selectTakeById(state, route.params.takeId))
-  const waitingText = WAITING_TEXTS[take?.status]
-  if (take && !waitingText && selectTimeline(take).frameCount > 0) {
+  if (take && isTakeEditable(take) && selectTimeline(take).frameCount > 0) {
     return (
       <VaultGuard
         key={take.id}
@@ -40,15 +33,9 @@ export function EditorPage ({ route }) {
 
   return (
     <Screen scheme='dark' title={take ? `Take ${take.number}` : 'Editor'}>
-      {!take && <StatusMessage icon={Film} title='This take was deleted' message='Go back to choose another.' />}
-      {waitingText && <StatusMessage isBusy {...waitingText} />}
-      {take && !waitingText && (
-        <StatusMessage
-          icon={Film}
-          title='No video in this take'
-          message='No camera has sent a picture. If one recorded, bring it nearby and open the shoot on both.'
-        />
-      )}
+      {take
+        ? <UnplayableTake take={take} />
+        : <StatusMessage icon={Film} title='This take was deleted' message='Go back to choose another.' />}
     </Screen>
   )
 }

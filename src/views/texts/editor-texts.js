@@ -13,7 +13,12 @@ export const EDITOR_TEXTS = {
   },
   'editor/damaged-proxy': ({ slot }) => ({
     title: `The copy from camera ${slot} is damaged`,
-    message: 'Use another camera for its picture and sound. Your edit and the camera’s own file are kept.'
+    message: 'Use another camera for its picture and sound, or replace the copy when you export. Your edit is kept.'
+  }),
+  'editor/proxy-removed': ({ slot }) => ({
+    tone: 'info',
+    title: 'The damaged copy is removed',
+    message: `Export now with the other cameras, or open the shoot with camera ${slot} nearby to get a new copy.`
   }),
   'audio/unavailable': { title: 'Sound is not available', message: 'End any call that is using it, then try again.' },
 

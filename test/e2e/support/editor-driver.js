@@ -17,7 +17,7 @@ export function createEditorDriver (phone) {
     measureReencodeFps: (path, plan) => callSceneModule('measureReencodeFps', path, plan),
     async openTake (take) {
       await phone.openRoute('Editor', { takeId: take.id })
-      await screen.getByRole('heading', { name: `Take ${take.number} ` }).waitFor()
+      await screen.getByRole('heading', { name: new RegExp(`^Take ${take.number}\\b`) }).waitFor()
     },
     /** The accessible name of each segment that is wide enough to show its number. */
     listSegments: () => lane.getByRole('img').evaluateAll((elements) => elements.map((element) => element.ariaLabel)),

@@ -61,7 +61,7 @@ const DAMAGED_ERROR = new AppError(
 for (const [name, injectFault, code, params = {}] of [
   ['Cancel', ({ exporter }) => exporter.cancelExport(), 'transcoder/cancelled'],
   ['a disk that fills', failTranscoder(new AppError('storage/full', 'scripted')), 'storage/full'],
-  ['a damaged proxy', failTranscoder(DAMAGED_ERROR), 'editor/damaged-proxy', { slot: 2 }],
+  ['a damaged proxy', failTranscoder(DAMAGED_ERROR), 'editor/damaged-proxy', { slot: 2, ...DAMAGED_ERROR.params }],
   ['an unexpected error', failTranscoder(new Error('scripted')), 'transcoder/failed'],
   ['a recording that starts', setRecording({ state: 'starting' }), 'export/recording']
 ]) {

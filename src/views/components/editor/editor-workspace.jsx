@@ -24,7 +24,8 @@ export function EditorWorkspace ({ take, playback }) {
   const isLandscape = useIsLandscape()
   const isShort = useWindowDimensions().height < FULL_LAYOUT_HEIGHT
   const timeline = selectTimeline(take)
-  const cameras = [...take.cameras].sort((left, right) => left.slot - right.slot)
+  // Another phone can take a slot over during a take.
+  const cameras = Object.values(Object.fromEntries(take.cameras.map((camera) => [camera.slot, camera])))
 
   // A selection belongs to one timeline, so any edit, undo or redo ends it.
   const [selection, setSelection] = useState(null)
@@ -43,12 +44,7 @@ export function EditorWorkspace ({ take, playback }) {
   return (
     <View style={layout.workspace}>
       <View style={layout.viewer}>
-        <Picture
-          playback={playback}
-          clips={take.clips}
-          hint={anchorFrame !== null && RANGE_HINT}
-          style={layout.picture}
-        />
+        <Picture playback={playback} take={take} hint={anchorFrame !== null && RANGE_HINT} style={layout.picture} />
         <View style={layout.timeline}>
           {!isLandscape && transportBar}
           <TimelinePanel take={take} playback={playback} timeline={timeline} anchorFrame={anchorFrame} />

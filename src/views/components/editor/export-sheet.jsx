@@ -1,8 +1,10 @@
 import FolderDown from 'lucide-react-native/icons/folder-down'
 import Share from 'lucide-react-native/icons/share'
+import { useEffect } from 'react'
 import { useSelector } from 'react-redux'
 
 import { selectRenderPlan } from '#core/editor/editor-selectors.js'
+import { findProxyClip } from '#core/editor/proxy-errors.js'
 import { selectExport, selectIsExportBusy } from '#core/export/export-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
@@ -14,6 +16,8 @@ import { useKeepAwake } from '#views/hooks/use-keep-awake.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatBytes, formatDuration } from '#views/texts/format.js'
 
+import { ReplaceProxyButton } from './replace-proxy-button.jsx'
+
 /** The progress and the result of the export of `take`. It cannot be dismissed while the export is busy. */
 export function ExportSheet ({ take }) {
   const { exporter } = useControllers()
@@ -21,6 +25,7 @@ export function ExportSheet ({ take }) {
   const isBusy = useSelector(selectIsExportBusy)
   const { status, takeId, fraction, file, problem } = exportState
   useKeepAwake(isBusy)
+  useEffect(() => () => { exporter.closeExport() }, [exporter])
   if (takeId !== take.id) return null
 
   const { durationUs, video } = selectRenderPlan(take)
@@ -33,7 +38,7 @@ export function ExportSheet ({ take }) {
   return (
     <Sheet title={`Export Take ${take.number}`} onClose={isBusy ? undefined : exporter.closeExport}>
       <AppText color='textSecondary'>{facts.filter(Boolean).join(' · ')}</AppText>
-      {problem && <ProblemAlert problem={problem} />}
+      {problem && <ExportProblem take={take} problem={problem} />}
       {status === 'rendering' && (
         <>
           <AppText variant='title'>{Math.round(fraction * 100)}%</AppText>
@@ -48,6 +53,13 @@ export function ExportSheet ({ take }) {
       {file && <Destinations {...exportState} isInVault={take.isInVault} isBusy={isBusy} />}
     </Sheet>
   )
+}
+
+function ExportProblem ({ take, problem }) {
+  if (problem.code !== 'editor/damaged-proxy') return <ProblemAlert problem={problem} />
+  const clip = findProxyClip(take, problem.params.path)
+  if (!clip) return <ProblemAlert problem={{ ...problem, code: 'editor/proxy-removed' }} />
+  return <ProblemAlert problem={problem}><ReplaceProxyButton takeId={take.id} clip={clip} /></ProblemAlert>
 }
 
 function Destinations ({ isInPhotoLibrary, isInFiles, isInVault, isBusy }) {

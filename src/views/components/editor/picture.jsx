@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
+import { findProxyClip } from '#core/editor/proxy-errors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { useMediaUri } from '#views/hooks/use-media-uri.js'
@@ -8,15 +9,16 @@ import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 
+import { ReplaceProxyButton } from './replace-proxy-button.jsx'
 import { usePlaybackValue } from './use-playback.js'
 
 /** The picture at the playhead: a stack of players, of which playback shows one. */
-export function Picture ({ playback, clips, hint, style }) {
+export function Picture ({ playback, take, hint, style }) {
   const styles = useStyles()
   const colors = useColors()
   const players = usePlaybackValue(playback, (state) => state.players)
   const visiblePlayer = players.find(({ isVisible }) => isVisible)
-  const damagedClip = visiblePlayer?.hasFailed && clips.find(({ proxyPath }) => proxyPath === visiblePlayer.path)
+  const damagedClip = visiblePlayer?.hasFailed && findProxyClip(take, visiblePlayer.path)
 
   return (
     <View style={[styles.picture, style]}>
@@ -24,7 +26,9 @@ export function Picture ({ playback, clips, hint, style }) {
       {!visiblePlayer && <ActivityIndicator aria-label='Loading the video' color={colors.text} />}
       {damagedClip && (
         <View style={[StyleSheet.absoluteFill, styles.picture]}>
-          <StatusMessage {...getCodeText({ code: 'editor/damaged-proxy', params: { slot: damagedClip.slot } })} />
+          <StatusMessage title={getCodeText({ code: 'editor/damaged-proxy', params: damagedClip }).title}>
+            <ReplaceProxyButton takeId={take.id} clip={damagedClip} />
+          </StatusMessage>
         </View>
       )}
       {hint && <AppText variant='caption' aria-live='polite' style={styles.hint}>{hint}</AppText>}
