@@ -10,6 +10,8 @@ export function useTouchDown (isEnabled, handler) {
   const { clock } = useServices()
   const lastTimestampMs = useRef(null)
   const hasPressedIn = useRef(false)
+  const isTouchActive = useRef(false)
+  const handleTouchEnd = () => { isTouchActive.current = false }
 
   // The first finger arrives as both a touch and a press, with one timestamp. Browser events spell it `timeStamp`.
   function handleTouchDown ({ nativeEvent }) {
@@ -22,12 +24,18 @@ export function useTouchDown (isEnabled, handler) {
   return {
     disabled: !isEnabled,
     delayPressIn: 0,
-    onTouchStart: handleTouchDown,
-    onPressIn (event) {
-      hasPressedIn.current = true
+    onTouchStart (event) {
+      isTouchActive.current = true
       handleTouchDown(event)
     },
-    // A screen reader presses without touching.
+    onTouchEnd: handleTouchEnd,
+    onTouchCancel: handleTouchEnd,
+    // A mouse presses without touching. A finger that slides off and back presses in a second time.
+    onPressIn (event) {
+      hasPressedIn.current = true
+      if (!isTouchActive.current) handleTouchDown(event)
+    },
+    // A screen reader presses without pressing in.
     onPress () {
       if (!hasPressedIn.current) handler(clock.getMonotonicUs())
       hasPressedIn.current = false

@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 
+import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
@@ -16,7 +17,7 @@ export function TabBar ({ state, descriptors, navigation, insets, icons }) {
         const Icon = icons[name]
 
         return (
-          <Pressable
+          <AppPressable
             key={key}
             role='tab'
             aria-selected={isSelected}
@@ -27,7 +28,7 @@ export function TabBar ({ state, descriptors, navigation, insets, icons }) {
             <AppText variant={isSelected ? 'button' : 'body'} color={color} maxFontSizeMultiplier={1.2}>
               {descriptors[key].options.title ?? name}
             </AppText>
-          </Pressable>
+          </AppPressable>
         )
       })}
     </View>

@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 
+import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
 
 /** The round button of a camera. `shape` is `record`, `stop` or `photo`. */
@@ -7,9 +8,9 @@ export function ShutterButton ({ label, shape, onPress }) {
   const styles = useStyles()
 
   return (
-    <Pressable role='button' aria-label={label} style={({ pressed }) => [styles.ring, pressed && styles.pressed]} onPress={onPress}>
+    <AppPressable role='button' aria-label={label} style={({ pressed }) => [styles.ring, pressed && styles.pressed]} onPress={onPress}>
       <View style={styles[shape]} />
-    </Pressable>
+    </AppPressable>
   )
 }
 

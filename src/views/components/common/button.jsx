@@ -1,8 +1,9 @@
-import { ActivityIndicator, Pressable } from 'react-native'
+import { ActivityIndicator } from 'react-native'
 
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, DISABLED_OPACITY, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 
+import { AppPressable } from './app-pressable.jsx'
 import { AppText } from './app-text.jsx'
 
 const CONTENT_COLORS = { secondary: 'text', primary: 'surface', tally: 'onTally', danger: 'error', plain: 'text' }
@@ -20,7 +21,7 @@ export function Button ({
   const contentColor = CONTENT_COLORS[shownVariant]
 
   return (
-    <Pressable
+    <AppPressable
       role={isSelected === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={isSelected}
@@ -43,7 +44,7 @@ export function Button ({
           {label}
         </AppText>
       )}
-    </Pressable>
+    </AppPressable>
   )
 }
 

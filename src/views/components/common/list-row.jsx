@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 
+import { AppPressable } from './app-pressable.jsx'
 import { AppText } from './app-text.jsx'
 
 /** A framed row. With `onPress` it is a button, and shows a chevron unless it has a `trailing` element. */
@@ -24,9 +25,9 @@ export function ListRow ({ title, description, leading, trailing, onPress, ...vi
   if (!onPress) return <View style={styles.row} {...viewProps}>{content}</View>
 
   return (
-    <Pressable role='button' onPress={onPress} style={({ pressed }) => [styles.row, pressed && styles.pressed]} {...viewProps}>
+    <AppPressable role='button' onPress={onPress} style={({ pressed }) => [styles.row, pressed && styles.pressed]} {...viewProps}>
       {content}
-    </Pressable>
+    </AppPressable>
   )
 }
 

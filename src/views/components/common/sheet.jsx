@@ -1,13 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
 import { createContext, use } from 'react'
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH, MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.js'
 
+import { AppPressable } from './app-pressable.jsx'
 import { AppText } from './app-text.jsx'
 import { Button } from './button.jsx'
 import { SheetProvider } from './sheet-provider.jsx'
@@ -31,7 +32,7 @@ export function Sheet ({ title, isPanel, onClose, children }) {
   return (
     <Modal transparent statusBarTranslucent supportedOrientations={['portrait', 'landscape']} onRequestClose={() => onClose?.()}>
       <GestureHandlerRootView style={[styles.root, !isPanel && styles.backdrop]}>
-        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <AppPressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <BottomSheet
           accessible={false}
           accessibilityRole={null}

@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 
 import { findAtOutputFrame } from '#core/editor/timeline.js'
+import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
@@ -19,7 +20,7 @@ export function AngleButtons ({ cameras, playback, timeline, onSelect }) {
         const hasPicture = span.placements.some(({ clip }) => clip.slot === slot)
         const color = hasPicture ? 'text' : 'textSecondary'
         return (
-          <Pressable
+          <AppPressable
             key={slot}
             role='button'
             aria-label={`Switch to camera ${slot}, ${hasPicture ? name : 'no picture here'}`}
@@ -39,7 +40,7 @@ export function AngleButtons ({ cameras, playback, timeline, onSelect }) {
                 {hasPicture ? name : 'None'}
               </AppText>
             </View>
-          </Pressable>
+          </AppPressable>
         )
       })}
     </View>

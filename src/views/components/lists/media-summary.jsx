@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 
+import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
@@ -13,14 +14,14 @@ export function MediaSummary ({ title, badges, details, createdAt, action, child
   return (
     <View style={styles.frame}>
       <View style={styles.row}>
-        <Pressable role='button' style={({ pressed }) => [styles.summary, pressed && styles.pressed]} {...pressProps}>
+        <AppPressable role='button' style={({ pressed }) => [styles.summary, pressed && styles.pressed]} {...pressProps}>
           <View style={styles.titleRow}>
             <AppText variant='heading'>{title}</AppText>
             {badges.map((badge) => <Badge key={badge.label} {...badge} />)}
           </View>
           <AppText>{details}</AppText>
           <AppText variant='caption' color='textSecondary'>{formatDateTime(createdAt)}</AppText>
-        </Pressable>
+        </AppPressable>
         {action}
       </View>
       {children && <View style={styles.footer}>{children}</View>}

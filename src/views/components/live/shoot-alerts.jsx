@@ -1,8 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useState } from 'react'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
 import { WifiAlert } from '#views/components/link/wifi-alert.jsx'
@@ -27,7 +28,7 @@ function ProblemSummary ({ problems }) {
 
   return (
     <View role='alert' aria-live='assertive' style={styles.container}>
-      <Pressable
+      <AppPressable
         role='button'
         style={({ pressed }) => [styles.summary, { borderColor: colors[color] }, pressed && styles.pressed]}
         onPress={() => setIsListOpen(true)}
@@ -35,7 +36,7 @@ function ProblemSummary ({ problems }) {
         <TriangleAlert size={16} color={colors[color]} />
         <AppText variant='caption' color={color} numberOfLines={3} style={styles.title}>{title}</AppText>
         {problems.length > 1 && <AppText variant='caption'>+{problems.length - 1}</AppText>}
-      </Pressable>
+      </AppPressable>
       {isListOpen && (
         <Sheet title='Needs attention' onClose={() => setIsListOpen(false)}>
           {problems.map((problem) => <WifiAlert key={`${problem.code} ${problem.params?.slot}`} problem={problem} />)}

@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsRolling, selectOnAirSlot } from '#core/session/session-selectors.js'
+import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { LevelMeter } from '#views/components/live/level-meter.jsx'
@@ -23,7 +24,7 @@ export function PreviewTile ({ slot, isEnlarged, onPress }) {
   const isConnected = camera.connection === 'connected'
 
   return (
-    <Pressable
+    <AppPressable
       role='button'
       aria-label={`Preview ${slot}, ${camera.name}${isOnAir ? ', on air' : ''}`}
       aria-expanded={isEnlarged}
@@ -38,7 +39,7 @@ export function PreviewTile ({ slot, isEnlarged, onPress }) {
       )}
       {isConnected && <LevelMeter slot={slot} isVertical style={styles.meter} />}
       <View style={[StyleSheet.absoluteFill, styles.border, isOnAir && styles.tallyBorder]} />
-    </Pressable>
+    </AppPressable>
   )
 }
 

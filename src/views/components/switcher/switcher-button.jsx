@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsRolling, selectOnAirSlot } from '#core/session/session-selectors.js'
+import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { listCameraResources } from '#views/components/live/camera-status-text.js'
 import { LevelMeter } from '#views/components/live/level-meter.jsx'
@@ -46,7 +47,7 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
   const color = isConnected && !isFilled ? 'text' : captionProps.color
 
   return (
-    <Pressable
+    <AppPressable
       role='button'
       aria-label={`Camera ${slot}, ${camera?.name ?? 'add a camera'}, ${statusText}`}
       style={({ pressed }) => [
@@ -71,7 +72,7 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
           <LevelMeter slot={slot} style={styles.meter} />
         </>
       )}
-    </Pressable>
+    </AppPressable>
   )
 }
 
