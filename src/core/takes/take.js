@@ -1,6 +1,9 @@
 // The rules of a Take: its defaults, and the status that follows from its clips.
 
-export const getTakeDirectory = (takeId) => `takes/${takeId}`
+import { convertFrameToUs, convertUsToFrame } from '#core/timecode/frame-rate.js'
+
+export const TAKES_DIRECTORY = 'takes'
+export const getTakeDirectory = (takeId) => `${TAKES_DIRECTORY}/${takeId}`
 
 export const listCameraClips = (take, deviceId) => take.clips.filter((clip) => clip.deviceId === deviceId)
 
@@ -16,9 +19,20 @@ function deriveStatus (take) {
   return take.exportedAt ? 'exported' : 'ready'
 }
 
+/** A take that nobody stopped ends with its last clip, switch or marker. */
+function deriveDuration ({ fps, clips, switches, markers }) {
+  const convertMsToFrame = (takeMs) => convertUsToFrame(Math.round(Math.max(0, takeMs) * 1000), fps)
+  const frameCount = Math.max(
+    (switches.at(-1)?.atFrame ?? 0) + 1,
+    convertMsToFrame(markers.at(-1)?.atMs ?? 0) + 1,
+    ...clips.map(({ offsetMs, durationMs, skewPpm }) => convertMsToFrame(offsetMs + durationMs * (1 + skewPpm / 1e6)))
+  )
+  return { frameCount, durationMs: Math.round(convertFrameToUs(frameCount, fps) / 1000) }
+}
+
 export function applyTakeChanges (take, changes) {
   const nextTake = { ...take, ...changes }
-  return { ...nextTake, status: deriveStatus(nextTake) }
+  return { ...nextTake, ...nextTake.isStopUnknown && deriveDuration(nextTake), status: deriveStatus(nextTake) }
 }
 
 export const buildTake = (fields) => applyTakeChanges({

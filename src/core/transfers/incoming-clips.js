@@ -12,9 +12,11 @@ import { selectIsRecording } from '#core/recordings/recordings-slice.js'
 import { getTakeDirectory, isCameraComplete } from '#core/takes/take.js'
 import { selectAllTakes } from '#core/takes/takes-slice.js'
 
+export const DOWNLOAD_SUFFIX = '.part.mp4'
 const RESERVED_RECORDING_SECONDS = 600
 
-const isTakePending = weakMapMemoize((take) => !take.cameras.every((camera) => isCameraComplete(take, camera)))
+export const isTakePending =
+  weakMapMemoize((take) => !take.cameras.every((camera) => isCameraComplete(take, camera)))
 
 /** Oldest first. Includes a rolling take, and a ready one that continued without a camera. */
 export const selectPendingTakes = createSelector([selectAllTakes], (takes) =>
@@ -39,7 +41,7 @@ export const createClipUpdate = (clip, changes) => ({ clips }) => ({
 export function getClipPaths ({ crypto, localDeviceId, take, clip }) {
   const hash = encodeHex(crypto.computeSha256(encodeUtf8(`${clip.deviceId} ${clip.id} ${clip.proxyId}`))).slice(0, 32)
   const stem = `${getTakeDirectory(take.id)}/${hash}`
-  const fragmentedPath = clip.deviceId === localDeviceId ? getProxyPath(clip.proxyId) : `${stem}.part.mp4`
+  const fragmentedPath = clip.deviceId === localDeviceId ? getProxyPath(clip.proxyId) : stem + DOWNLOAD_SUFFIX
   return { fragmentedPath, proxyPath: `${stem}.mp4` }
 }
 

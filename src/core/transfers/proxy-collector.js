@@ -6,10 +6,12 @@ import { createDisposer } from '#core/common/disposer.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { createFileReceiver } from '#core/file-transfer/file-receiver.js'
 import { assertFreeBytes, removeWorkingFile } from '#core/recordings/working-files.js'
+import { TAKES_DIRECTORY } from '#core/takes/take.js'
+import { selectTakeById } from '#core/takes/takes-slice.js'
 
 import {
-  createClipUpdate, getClipPaths, isReadyToRemux, isSameProxy, selectHasSpaceToDownload, selectPendingClips,
-  selectRemuxReserveBytes
+  createClipUpdate, DOWNLOAD_SUFFIX, getClipPaths, isReadyToRemux, isSameProxy, isTakePending,
+  selectHasSpaceToDownload, selectPendingClips, selectRemuxReserveBytes
 } from './incoming-clips.js'
 import { createJobScheduler } from './job-scheduler.js'
 import { getPeerTakeKey, selectLocalDeviceId, transfersSlice } from './transfers-slice.js'
@@ -17,7 +19,7 @@ import { getPeerTakeKey, selectLocalDeviceId, transfersSlice } from './transfers
 const selectDelayReasons = (state) => state.transfers.delayReasons
 
 export function createProxyCollector ({ store, services, hub, takes }) {
-  const { clock, crypto, mediaStore, transcoder } = services
+  const { clock, crypto, logger, mediaStore, transcoder } = services
   const disposer = createDisposer()
   const receiver = createFileReceiver({ hub, clock, crypto, mediaStore })
   const localDeviceId = selectLocalDeviceId(store.getState())
@@ -85,6 +87,14 @@ export function createProxyCollector ({ store, services, hub, takes }) {
     })
   }
 
+  /** Removes the downloads that a killed run left in takes that are complete. */
+  async function removeOrphanedFiles () {
+    for (const { path } of await mediaStore.list(TAKES_DIRECTORY)) {
+      const take = path.endsWith(DOWNLOAD_SUFFIX) && selectTakeById(store.getState(), path.split('/').at(-2))
+      if (take && !isTakePending(take) && await takes.flushTake(take.id)) await removeFile(path)
+    }
+  }
+
   const scheduler = createJobScheduler({
     services,
     listJobs,
@@ -105,5 +115,6 @@ export function createProxyCollector ({ store, services, hub, takes }) {
     })
   )
   scheduler.requestUpdate()
+  removeOrphanedFiles().catch((error) => logger.warn(`directory ${TAKES_DIRECTORY} was not listed`, error))
   return { dispose: disposer.dispose }
 }

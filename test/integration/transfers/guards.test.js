@@ -55,6 +55,20 @@ test('a confirmation that a restart lost is repeated when the camera returns', a
   assert.deepEqual(await listFiles(camera, 'proxies'), [])
 })
 
+test('a download that a killed host left beside its remux is removed at the next start', async (t) => {
+  const { host, time, ...rig } = await createRecordingRig(t)
+  await rig.recordTake(3000)
+  const [{ proxyPath }] = (await rig.waitUntilReady()).clips
+  await time.advanceClock(1000)
+  const expectedFiles = await listFiles(host, 'takes')
+  await host.services.mediaStore.append(proxyPath.replace('.mp4', '.part.mp4'), new Uint8Array(8))
+
+  await host.restartApp()
+  await time.advanceClock(100)
+
+  assert.deepEqual(await listFiles(host, 'takes'), expectedFiles)
+})
+
 const TRANSCODE_FAULTS = {
   storageFull: ({ mediaStore }, isActive) => mediaStore.setFreeBytes(isActive ? 201e6 : 5e9),
   overheated: ({ deviceStatus }, isActive) => deviceStatus.setStatus({ thermalState: isActive ? 'critical' : 'fair' }),
