@@ -10,6 +10,12 @@ import { createJournal } from './journal.js'
 
 const LINE_FORMAT = { version: 1, schema: BATCH_SCHEMA }
 
+/** For journals that need not outlive the app. Loading one gives an empty journal. */
+export function createMemoryJournalStore ({ services: { clock } }) {
+  const openJournal = (takeId) => ({ ...createJournal({ takeId, clock, onBatch () {} }), async flushEvents () {} })
+  return { createJournal: openJournal, loadJournal: async (takeId) => openJournal(takeId) }
+}
+
 /** @param {(takeId: string) => string} options.getPath */
 export function createJournalStore ({ services: { clock, logger, mediaStore }, notices, getPath }) {
   const queue = createSerialQueue()

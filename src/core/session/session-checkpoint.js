@@ -12,7 +12,6 @@ import { SESSION_SCHEMA } from './session-message-types.js'
 import { selectLocallyStoppedTakeId, selectRollingTake } from './session-selectors.js'
 
 const SAVE_INTERVAL_MS = 30_000
-const MAX_AGE_MS = 30 * 60_000
 const NUMBER_SCHEMA = { type: 'number' }
 const RECORD_KEY = 'session-checkpoint'
 const RECORD_FORMAT = {
@@ -29,9 +28,6 @@ const RECORD_FORMAT = {
 }
 
 export const loadCheckpoint = (recordStore) => recordStore.loadRecord(RECORD_KEY, RECORD_FORMAT)
-
-/** False once the shoot has probably been packed up. */
-export const isCheckpointRecent = ({ anchor }, clock) => clock.getWallTimeMs() - anchor.wallTimeMs < MAX_AGE_MS
 
 /** Keeps the record current. Returns the function that removes it. */
 export function maintainCheckpoint ({ store, services: { clock, logger }, recordStore, role, session, time }) {

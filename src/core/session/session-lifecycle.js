@@ -1,8 +1,9 @@
 // Runs the host's side of a session, the member's side, or neither, according to this device's role and host.
 
 import { selectLocalDevice } from '#core/devices/devices-slice.js'
-import { createJournalStore } from '#core/journal/journal-store.js'
+import { createJournalStore, createMemoryJournalStore } from '#core/journal/journal-store.js'
 import { selectHost, selectRole } from '#core/membership/membership-slice.js'
+import { isHostRole } from '#core/membership/roles.js'
 import { getTakeDirectory } from '#core/takes/take.js'
 
 import { startHostSession } from './host/host-session.js'
@@ -20,9 +21,11 @@ export const getHostJournalPath = (takeId) => `${getTakeDirectory(takeId)}/journ
 export function createSessionLifecycle (controllerDependencies) {
   const { store, services, notices } = controllerDependencies
   const hostJournalStore = createJournalStore({ services, notices, getPath: getHostJournalPath })
+  // A solo take has no record with which a file would be deleted, and the checkpoint is enough to resume it.
+  const getJournalStore = (role) => isHostRole(role) ? hostJournalStore : createMemoryJournalStore({ services })
   const journalCopies = createJournalCopies({ services, notices })
   const pastTakes = createPastTakes({ ...controllerDependencies, hostJournalStore })
-  const dependencies = { ...controllerDependencies, hostJournalStore, journalCopies, pastTakes }
+  const dependencies = { ...controllerDependencies, getJournalStore, journalCopies, pastTakes }
   let active = { role: null, hostDeviceId: null, session: null }
   let resumption = null
   let isTransitioning = false

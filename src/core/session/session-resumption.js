@@ -6,11 +6,12 @@ import { selectLastShoot } from '#core/membership/membership-slice.js'
 import { isHostRole } from '#core/membership/roles.js'
 import { selectTakeById } from '#core/takes/takes-slice.js'
 
-import { isCheckpointRecent, loadCheckpoint } from './session-checkpoint.js'
+import { loadCheckpoint } from './session-checkpoint.js'
+import { hasExpiredSince } from './take-expiry.js'
 
-async function loadRollingJournal ({ store, takes, hostJournalStore }, header) {
+async function loadRollingJournal ({ store, takes, getJournalStore }, header) {
   if (selectTakeById(store.getState(), header.id)?.isStopped || await takes.isTakeDeleted(header.id)) return null
-  const journal = await hostJournalStore.loadJournal(header.id)
+  const journal = await getJournalStore(header.hostRole).loadJournal(header.id)
   // Adds nothing unless the app died before the journal's first write.
   journal.mergeBatch({ segmentId: 0, startIndex: 0, events: [{ type: 'start', take: header }] })
   return isTakeRolling(journal.getTake()) ? journal : null
@@ -25,8 +26,8 @@ function enterHostRole ({ store, membership }, role, take) {
 }
 
 /**
- * Enters the stored role again if a take was rolling. A Lead or Deck always does, because its cameras may have recorded
- * all the while. Any other device does so only soon afterwards, so that it never starts filming days later.
+ * Enters the stored role again if a take was rolling and has not expired. A Lead or Deck keeps the session of an
+ * expired take, because a new one would stop any camera that has recorded all the while.
  *
  * @returns {Promise<{ checkpoint: object, journal: object | null } | null>} What the next session continues from.
  */
@@ -34,16 +35,17 @@ export async function resumeShoot (dependencies) {
   const { store, services: { clock }, recordStore, membership } = dependencies
   const checkpoint = await loadCheckpoint(recordStore)
   if (!checkpoint) return null
-  const { role, session, rollingTake } = checkpoint
-  const isRecent = isCheckpointRecent(checkpoint, clock)
-  if (!isRecent && !isHostRole(role)) return null
-
+  const { role, session, anchor, rollingTake } = checkpoint
   const wasHost = session.leadDeviceId === selectLocalDevice(store.getState()).id
   const journal = wasHost && rollingTake ? await loadRollingJournal(dependencies, rollingTake) : null
+  if (hasExpiredSince(anchor.wallTimeMs, clock)) {
+    return isHostRole(role) && rollingTake ? { checkpoint, journal: null } : null
+  }
+
   if (journal) enterHostRole(dependencies, role, journal.getTake())
   if (!wasHost && rollingTake) {
     membership.enterRole(role)
     membership.joinHost(session.leadDeviceId)
   }
-  return journal || isRecent ? { checkpoint, journal } : null
+  return { checkpoint, journal }
 }

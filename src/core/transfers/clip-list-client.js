@@ -9,14 +9,16 @@ import { selectTakeById } from '#core/takes/takes-slice.js'
 
 import { isReadyToRemux, selectPendingTakes } from './incoming-clips.js'
 import { createTakeRequestQueue } from './take-request-queue.js'
-import { MAX_CAMERA_CLIP_COUNT } from './transfer-message-types.js'
+import { MAX_CAMERA_CLIP_COUNT, MAX_TIME_MS } from './transfer-message-types.js'
 import { getPeerTakeKey, selectLocalDeviceId, transfersSlice } from './transfers-slice.js'
 
 function buildListRequest (take, deviceId) {
   const clips = listCameraClips(take, deviceId)
+  // A camera withholds a clip that starts after the take's end, while a take with an unknown stop needs every clip.
+  const durationMs = take.isStopUnknown ? MAX_TIME_MS : take.durationMs
   return {
     takeId: take.id,
-    durationMs: take.isStopped ? take.durationMs : null,
+    durationMs: take.isStopped ? durationMs : null,
     receivedClipIds: clips.filter(({ proxyPath }) => proxyPath).map(({ id }) => id),
     rejectedProxyIds: clips.flatMap(({ rejectedProxyId }) => rejectedProxyId ?? [])
   }
@@ -62,8 +64,8 @@ export function createClipListClient ({ store, services, hub, commands, takes })
     const list = await commands.sendCommand(deviceId, 'transfer/list-clips', request, { signal })
     const key = getPeerTakeKey(deviceId, takeId)
     store.dispatch(transfersSlice.actions.setDelayReason({ key, value: list.delayReason }))
-    // Until the take has stopped, a camera may start another clip.
-    const isFinal = list.isFinal && request.durationMs !== null
+    // Until the take has stopped, a camera may start another clip. The take may also have resumed since the request.
+    const isFinal = list.isFinal && request.durationMs !== null && getTake(takeId)?.isStopped
     const isLocal = deviceId === selectLocalDeviceId(store.getState())
     takes.updateTake(takeId, (take) => ({
       ...mergeClipList({ take, camera, listedClips: list.clips, isFinal, isLocal }),

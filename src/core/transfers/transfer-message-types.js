@@ -7,8 +7,8 @@ import { HOST_ROLES } from '#core/membership/roles.js'
 
 export const MAX_LISTED_CLIP_COUNT = 16
 export const MAX_CAMERA_CLIP_COUNT = 500
+export const MAX_TIME_MS = 1e10
 
-const MAX_TIME_MS = 1e10
 const defineNumber = (minimum, maximum) => ({ type: 'number', minimum, maximum })
 
 const TAKE_ID_SCHEMA = defineObject({ takeId: UUID_SCHEMA })

@@ -96,6 +96,11 @@ export const SESSION_TEXTS = {
     title: `The take stopped at ${formatDuration(limitMs)}`,
     message: 'It is saved. Free takes are limited to 3 minutes, and Pro takes have no limit.'
   }),
+  'session/take-closed': ({ number }) => ({
+    tone: 'warning',
+    title: `Take ${number} was never cut`,
+    message: 'It is saved up to where its recordings end. If a camera is still recording, open the shoot to carry on.'
+  }),
   'session/not-confirmed': ({ action }) => ({
     title: 'Not confirmed',
     message: `${ACTION_LABELS[action]} got no answer, and will not happen later. Move closer and check the take.`

@@ -178,5 +178,5 @@ test('a solo camera numbers its own takes, saves them to the photo library and c
 
   assert.deepEqual(listRecordings(device).map(({ take, fps }) => [take.number, fps]), [[1, 120], [2, 120]])
   assert.equal(device.services.photoLibrary.files.length, 2)
-  assert.deepEqual(device.select(selectAllTakes), [])
+  assert.deepEqual([device.select(selectAllTakes), await device.services.mediaStore.list('takes')], [[], []])
 })

@@ -11,21 +11,21 @@ import { sessionSlice } from '#core/session/session-slice.js'
 const { updateSession } = sessionSlice.actions
 
 /** @param {object | null} options.journal The journal that a restarted host resumes. */
-export function createHostJournal ({ store, hub, hostJournalStore, pastTakes, hostDeviceId, journal }) {
+export function createHostJournal ({ store, hub, getJournalStore, pastTakes, role, hostDeviceId, journal }) {
   const disposer = createDisposer()
   const upToDateDeviceIds = new Set()
   const getTake = () => journal?.getTake() ?? null
   const publishTake = () => store.dispatch(updateSession({ take: getTake() }))
 
   function appendEvent (event) {
-    if (event.type === 'start') journal = hostJournalStore.createJournal(event.take.id)
+    if (event.type === 'start') journal = getJournalStore(role).createJournal(event.take.id)
     const body = { takeId: journal.takeId, batch: journal.appendEvent(event), hasMore: false }
     for (const { deviceId } of hub.listPeers()) hub.sendMessage(deviceId, 'session/events', body)
     upToDateDeviceIds.clear()
     publishTake()
   }
 
-  /** Resumes a take that this host started but died before storing. Returns false if it has moved on since. */
+  /** Makes an earlier take of this session the current one. Returns false if the host has moved on since. */
   function adoptJournal (restoredJournal) {
     const { header } = restoredJournal.getTake()
     const isLatest = !isTakeRolling(getTake()) && header.startUs > (getTake()?.header.startUs ?? -Infinity)
@@ -42,11 +42,12 @@ export function createHostJournal ({ store, hub, hostJournalStore, pastTakes, ho
     if (journal.isBehind(versionVector)) hub.sendMessage(deviceId, 'session/events-request', journal.getVersion())
   }
 
-  function handleReport ({ peer: { deviceId }, body: { journals } }) {
+  function handleReport ({ peer: { deviceId }, body: { journals, cameraStatus } }) {
     const currentVersion = journals.find(({ takeId }) => takeId === journal?.takeId)
     if (journal) synchronizeJournal(deviceId, currentVersion?.versionVector ?? [])
-    for (const version of journals) {
-      if (version !== currentVersion) pastTakes.synchronizeCopy({ ...version, deviceId, adoptJournal })
+    for (const version of journals.filter((other) => other !== currentVersion)) {
+      const isRecording = cameraStatus?.takeId === version.takeId && cameraStatus.recordingState !== 'stopped'
+      pastTakes.synchronizeCopy({ ...version, deviceId, isRecording, adoptJournal })
     }
   }
 
@@ -76,6 +77,15 @@ export function createHostJournal ({ store, hub, hostJournalStore, pastTakes, ho
   return {
     getTake,
     appendEvent,
+
+    /** Makes a rolling take a past one, without a stop event, so that a camera that still records can resume it. */
+    expireTake () {
+      if (!isTakeRolling(getTake())) return
+      journal = null
+      publishTake()
+      pastTakes.closeOpenTakes()
+    },
+
     /** True once every connected member has reported the last appended event. */
     isReplicated: () => !journal || hub.listPeers().every(({ deviceId }) => upToDateDeviceIds.has(deviceId)),
     flushEvents: async () => { await journal?.flushEvents() },

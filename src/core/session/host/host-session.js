@@ -12,6 +12,7 @@ import { SESSION_COMMAND_TYPES } from '#core/session/session-message-types.js'
 import { selectIsRolling } from '#core/session/session-selectors.js'
 import { sessionSlice } from '#core/session/session-slice.js'
 import { createTimecodeOrigin } from '#core/session/session-timecode.js'
+import { watchTakeExpiry } from '#core/session/take-expiry.js'
 import { watchTakeLimit } from '#core/session/take-limit.js'
 import { createSwitcher } from '#core/switcher/switcher.js'
 
@@ -72,6 +73,7 @@ export function startHostSession ({ checkpoint, ...dependencies }) {
   disposer.add(
     subscribeToSelector(store, selectIsRolling, switcher.clearUndo),
     watchTakeLimit({ ...context, onLimit: actions.stopTake }),
+    watchTakeExpiry({ ...context, onExpiry: hostJournal.expireTake }),
     actions.stopTake
   )
 

@@ -1,16 +1,16 @@
 // The host's takes other than the current one. A member's copy of such a journal is merged before the member may
-// delete it, and a take that was left open is closed.
+// delete it. A take that was left open is closed in its record only, so a camera that still records can resume it.
 
 import { createSerialQueue } from '#core/common/serial-queue.js'
-import { computeStopUs, isTakeRolling } from '#core/journal/take-state.js'
+import { isTakeRolling } from '#core/journal/take-state.js'
 import { selectCurrentTake } from '#core/session/session-selectors.js'
 import { selectAllTakes, selectTakeById } from '#core/takes/takes-slice.js'
 
-import { createTakeRecord, listRecordEvents, updateTakeRecord } from './take-record.js'
+import { closeTakeRecord, createTakeRecord, listRecordEvents, updateTakeRecord } from './take-record.js'
 
 const MAX_PENDING_TASK_COUNT = 64
 
-export function createPastTakes ({ store, services: { clock }, hub, notices, takes, hostJournalStore }) {
+export function createPastTakes ({ store, hub, notices, takes, hostJournalStore }) {
   const queue = createSerialQueue()
   let pendingTaskCount = 0
 
@@ -29,44 +29,37 @@ export function createPastTakes ({ store, services: { clock }, hub, notices, tak
     pendingTaskCount--
   }
 
-  // Without a recorded stop, the take lasted until the next one began, or until now.
-  function estimateDurationMs ({ createdAt }) {
-    const laterTakes = selectAllTakes(store.getState()).filter((take) => take.createdAt > createdAt)
-    const endMs = Math.min(clock.getWallTimeMs(), ...laterTakes.map((take) => Date.parse(take.createdAt)))
-    return endMs - Date.parse(createdAt)
-  }
-
   async function closeTake (journal) {
     const take = journal.getTake()
     if (!take) return
     const { header } = take
     const record = findRecord(header.id)
-    if (isTakeRolling(take)) {
-      const events = record?.isStopped
-        ? listRecordEvents(record, header)
-        : [{ type: 'stop', stopUs: computeStopUs(header, header.startUs + estimateDurationMs(header) * 1000) }]
-      for (const event of events) journal.appendEvent(event)
+    if (record?.isStopped && !record.isStopUnknown) {
+      if (isTakeRolling(take)) for (const event of listRecordEvents(record, header)) journal.appendEvent(event)
+      return
     }
-    if (record?.isStopped) return
-    createTakeRecord(takes, journal.getTake())
-    await updateTakeRecord(takes, journal.getTake())
+    if (isTakeRolling(take) && !record?.isStopped) notices.showNotice('session/take-closed', { number: header.number })
+    createTakeRecord(takes, take)
+    await closeTakeRecord(takes, take)
   }
 
   return {
-    /** Completes each Take record whose last write was lost. */
+    /** Closes each Take record that is open but not current: its last write was lost, or its take has expired. */
     async closeOpenTakes () {
       const openTakes = selectAllTakes(store.getState()).filter(({ isStopped }) => !isStopped)
       await Promise.all(openTakes.map(({ id }) => enqueueJournalTask(id, closeTake)))
     },
 
-    /** `adoptJournal(journal)` returns true if it has resumed a take of which this host had no record. */
+    /** `isRecording` is true if the member still records it. `adoptJournal(journal)` returns true if it resumes. */
     synchronizeCopy: (request) => enqueueMemberTask(request.takeId, async (journal) => {
-      const { deviceId, takeId, versionVector, adoptJournal } = request
+      const { deviceId, takeId, versionVector, isRecording, adoptJournal } = request
       if (!await takes.isTakeDeleted(takeId)) {
         if (journal.isBehind(versionVector)) {
           return hub.sendMessage(deviceId, 'session/events-request', journal.getVersion())
         }
-        if (journal.getTake() && !findRecord(takeId) && adoptJournal(journal)) return
+        const record = findRecord(takeId)
+        const canResume = !record || (record.isStopUnknown && isRecording)
+        if (journal.getTake() && canResume && adoptJournal(journal)) return
         await closeTake(journal)
       }
       hub.sendMessage(deviceId, 'session/release', { takeId })

@@ -4,6 +4,7 @@
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { isTakeRolling, listSwitches } from '#core/journal/take-state.js'
 import { selectTakeState } from '#core/session/session-selectors.js'
+import { selectTakeById } from '#core/takes/takes-slice.js'
 import { convertFrameToUs, convertUsToFrame } from '#core/timecode/frame-rate.js'
 
 /** Idempotent. */
@@ -21,18 +22,30 @@ function mergeCameras (recordCameras, cameras) {
 }
 
 /** Keeps what others have added to a camera or marker, such as its label. */
-export function updateTakeRecord (takes, { header, cameras, lastSwitch, markers, stopUs }) {
+export function closeTakeRecord (takes, { header, cameras, lastSwitch, markers, stopUs }) {
   return takes.updateTake(header.id, (record) => ({
+    isStopped: true,
+    isStopUnknown: stopUs === null,
     cameras: mergeCameras(record.cameras, cameras),
+    switches: listSwitches(lastSwitch),
+    markers: markers.map((marker) => record.markers.find(({ id }) => id === marker.id) ?? marker),
     ...stopUs !== null && {
-      isStopped: true,
       durationMs: Math.round((stopUs - header.startUs) / 1000),
-      frameCount: convertUsToFrame(stopUs - header.startUs, header.fps),
-      switches: listSwitches(lastSwitch),
-      markers: markers.map((marker) => record.markers.find(({ id }) => id === marker.id) ?? marker)
+      frameCount: convertUsToFrame(stopUs - header.startUs, header.fps)
     }
   }))
 }
+
+export const updateTakeRecord = (takes, take) => isTakeRolling(take)
+  ? takes.updateTake(take.header.id, (record) => ({ cameras: mergeCameras(record.cameras, take.cameras) }))
+  : closeTakeRecord(takes, take)
+
+/** Any camera may add clips to a take that resumes. */
+const reopenTakeRecord = (takes, { header }) => takes.updateTake(header.id, ({ cameras }) => ({
+  isStopped: false,
+  isStopUnknown: false,
+  cameras: cameras.map((camera) => ({ ...camera, isClipListFinal: false, isSkipped: false }))
+}))
 
 /** Returns the events that complete a journal whose last writes failed, from the take's stopped record. */
 export const listRecordEvents = ({ switches, markers, frameCount }, { startUs, fps }) => [
@@ -46,6 +59,7 @@ export function maintainTakeRecord ({ store, takes }) {
   function handleTakeChange (take, previousTake) {
     if (!take) return
     if (take.header !== previousTake?.header) createTakeRecord(takes, take)
+    if (selectTakeById(store.getState(), take.header.id)?.isStopUnknown) reopenTakeRecord(takes, take)
     if (take.cameras !== previousTake?.cameras || !isTakeRolling(take)) updateTakeRecord(takes, take)
   }
 

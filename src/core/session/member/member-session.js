@@ -7,6 +7,7 @@ import { readCameraStatus } from '#core/session/camera-status.js'
 import { followTakeRecording } from '#core/session/local-recording.js'
 import { maintainCheckpoint } from '#core/session/session-checkpoint.js'
 import { sessionSlice } from '#core/session/session-slice.js'
+import { watchTakeExpiry } from '#core/session/take-expiry.js'
 import { watchTakeLimit } from '#core/session/take-limit.js'
 
 import { createMemberActions } from './member-actions.js'
@@ -23,11 +24,22 @@ export function startMemberSession ({ checkpoint, ...dependencies }) {
   let session = null
   // Null until session time is known.
   let time = null
+  // A rolling take that this camera was away from. It may be over, so it is ignored until the host's state names it.
+  let expiredTakeId = null
+
+  const findLatestTake = () =>
+    journalCopies.listCopies(({ sessionId }) => sessionId === session?.id)[0]?.getTake() ?? null
 
   function publishTake () {
-    const take = journalCopies.listCopies(({ sessionId }) => sessionId === session?.id)[0]?.getTake() ?? null
+    const latestTake = findLatestTake()
+    const take = isTakeRolling(latestTake) && latestTake.header.id === expiredTakeId ? null : latestTake
     const isPastLimit = isTakeRolling(take) && time !== null && time.getNowUs() >= getLimitUs(take.header)
     store.dispatch(updateSession({ take: isPastLimit ? { ...take, stopUs: getLimitUs(take.header) } : take }))
+  }
+
+  function expireTake () {
+    if (role === 'camera') expiredTakeId = findLatestTake()?.header.id ?? null
+    publishTake()
   }
 
   function followTakes (knownTime) {
@@ -44,13 +56,18 @@ export function startMemberSession ({ checkpoint, ...dependencies }) {
     time = null
     const memberTime = createMemberTime({ ...dependencies, session, anchor, onSynced: () => followTakes(memberTime) })
     sessionDisposer.add(memberTime.dispose)
+    if (!anchor) return expireTake()
     publishTake()
-    if (anchor) followTakes(memberTime)
+    followTakes(memberTime)
   }
 
   function handleState (shared) {
     if (shared.session.id !== session?.id) openSession(shared.session, null)
     store.dispatch(updateSession({ shared }))
+    if (expiredTakeId && shared.cameras.some(({ takeId }) => takeId === expiredTakeId)) {
+      expiredTakeId = null
+      publishTake()
+    }
   }
 
   const getCameraStatus = () =>
@@ -62,6 +79,7 @@ export function startMemberSession ({ checkpoint, ...dependencies }) {
   }
   disposer.add(
     sessionDisposer.dispose,
+    watchTakeExpiry({ ...dependencies, onExpiry: expireTake }),
     startMemberReplica({ ...dependencies, getCameraStatus, onState: handleState, onCopiesChange: publishTake })
   )
 
