@@ -91,10 +91,12 @@ export const SESSION_TEXTS = {
     title: `Camera ${slot} lost its microphone`,
     message: `${name} records on with its built-in one. Plug the microphone back in.`
   }),
+  // A warning stays until it is dismissed, and the user may be in front of the camera.
   'session/limit-reached': ({ limitMs }) => ({
-    tone: 'info',
+    tone: 'warning',
     title: `The take stopped at ${formatDuration(limitMs)}`,
-    message: 'It is saved. Free takes are limited to 3 minutes, and Pro takes have no limit.'
+    message: 'It is saved. Free takes are limited to 3 minutes, and Pro takes have no limit.',
+    action: { label: 'See Pro', routeName: 'Pro' }
   }),
   'session/take-closed': ({ number }) => ({
     tone: 'warning',

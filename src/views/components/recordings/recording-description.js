@@ -21,7 +21,8 @@ function describeVideo ({ take, status, durationMs, width, height, fps, colour, 
   const fileDetails = status === 'complete' ? [formatText, formatBytes(sizeBytes)] : []
   return {
     title: take.hostDeviceId ? `Take ${take.number}, camera ${take.slot}` : `Solo take ${take.number}`,
-    details: [formatDuration(durationMs), ...fileDetails].join(' · ')
+    // Rounded, so that a take that stopped at 3:00 and began a frame late is not listed as 2:59.
+    details: [formatDuration(Math.round(durationMs / 1000) * 1000), ...fileDetails].join(' · ')
   }
 }
 
