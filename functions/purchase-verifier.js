@@ -63,5 +63,6 @@ export function createPurchaseVerifier (settings) {
     return purchase.purchaseToken
   }
 
-  return (signedPurchase) => (signedPurchase.store === 'play' ? verifyPlayPurchase : verifyAppStorePurchase)(signedPurchase)
+  return (signedPurchase) =>
+    (signedPurchase.store === 'play' ? verifyPlayPurchase : verifyAppStorePurchase)(signedPurchase)
 }

@@ -16,7 +16,8 @@ async function loadPurchaseId (database) {
 }
 
 export async function createDevStore ({ controls, database }) {
-  const signedPurchase = await signPurchase({ store: controls.getValue('store'), purchaseId: await loadPurchaseId(database) })
+  const purchaseId = await loadPurchaseId(database)
+  const signedPurchase = await signPurchase({ store: controls.getValue('store'), purchaseId })
 
   function assertOnline () {
     if (controls.getValue('isOffline')) throw new AppError('billing/unavailable', 'control isOffline is true')

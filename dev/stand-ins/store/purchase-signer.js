@@ -32,7 +32,8 @@ async function signAppStorePurchase (purchaseId, fields) {
     ...fields
   }
   const signingInput = [header, payload].map((part) => toBase64url(encodeUtf8(JSON.stringify(part)))).join('.')
-  const signature = await signText(signingInput, APP_STORE_KEYS, { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' })
+  const algorithm = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' }
+  const signature = await signText(signingInput, APP_STORE_KEYS, algorithm)
   return { signedTransaction: `${signingInput}.${toBase64url(signature)}` }
 }
 

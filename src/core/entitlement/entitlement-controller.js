@@ -18,7 +18,8 @@ export function createEntitlementController ({ store, services, recordStore, not
   const cache = createEntitlementCache({ store, recordStore, notices })
   const requests = createRequestRunner({ store, services })
   const loadInstallId = createInstallIdLoader(services)
-  const { watchPurchase, getSignedPurchase, ...purchaseActions } = createProPurchase({ store, services, cache, requests })
+  const { watchPurchase, getSignedPurchase, ...purchaseActions } =
+    createProPurchase({ store, services, cache, requests })
   const lending = createSeatLending({ services, cache, loadInstallId, getSignedPurchase })
   const borrowing = createSeatBorrowing({ services, cache, loadInstallId })
 
@@ -28,7 +29,8 @@ export function createEntitlementController ({ store, services, recordStore, not
   function checkSeat () {
     borrowing.checkExpiry()
     // The wall clock has gone back, and only the server knows whether it was wrong before or is wrong now.
-    const isDisputed = selectIsExpiryUnverified(store.getState()) && isLoanActive(cache.getValue().seat, clock.getWallTimeMs())
+    const isDisputed = selectIsExpiryUnverified(store.getState()) &&
+      isLoanActive(cache.getValue().seat, clock.getWallTimeMs())
     if (isDisputed) verifySeat()
   }
 

@@ -35,5 +35,7 @@ export const isLoanActive = (loan, nowMs) => nowMs < getLoanEndMs(loan)
 export function convertLoanSnapshot (snapshot) {
   const { days, issuedAt, redeemedBy, expiresAt } = snapshot.data()
   const formatTimestamp = (timestamp) => timestamp && timestamp.toDate().toISOString()
-  return { code: snapshot.id, days, issuedAt: formatTimestamp(issuedAt), redeemedBy, expiresAt: formatTimestamp(expiresAt) }
+  return {
+    code: snapshot.id, days, issuedAt: formatTimestamp(issuedAt), redeemedBy, expiresAt: formatTimestamp(expiresAt)
+  }
 }

@@ -13,7 +13,8 @@ export function createSeatLending ({ services: { crypto, seatLoans }, cache, loa
     const { lentCodes, createRequestId } = cache.getValue()
     // Both a late answer and its retry can arrive.
     if (createRequestId !== requestId) return
-    const retainedLoans = lentCodes.filter((other) => isLoanActive(other, Date.parse(serverTime) - ENDED_LOAN_RETENTION_MS))
+    const cutoffMs = Date.parse(serverTime) - ENDED_LOAN_RETENTION_MS
+    const retainedLoans = lentCodes.filter((other) => isLoanActive(other, cutoffMs))
     return cache.applyChanges({ lentCodes: [loan, ...retainedLoans], createRequestId: null })
   }
 
@@ -32,7 +33,8 @@ export function createSeatLending ({ services: { crypto, seatLoans }, cache, loa
     },
 
     updateLoan (loan) {
-      cache.applyChanges({ lentCodes: cache.getValue().lentCodes.map((other) => other.code === loan.code ? loan : other) })
+      const { lentCodes } = cache.getValue()
+      cache.applyChanges({ lentCodes: lentCodes.map((other) => other.code === loan.code ? loan : other) })
     }
   }
 }

@@ -9,8 +9,8 @@ const FUNCTIONS_CODE_PREFIX = 'functions/'
 
 // The SDK also reports a network failure and a captive portal's page as `internal`. Only an exception in the function
 // has the status in capitals as its message.
-const isUnreachable = (errorCode, message) =>
-  ['deadline-exceeded', 'unavailable'].includes(errorCode) || (errorCode === 'internal' && !message.startsWith('INTERNAL'))
+const isUnreachable = (errorCode, message) => ['deadline-exceeded', 'unavailable'].includes(errorCode) ||
+  (errorCode === 'internal' && !message.startsWith('INTERNAL'))
 
 function convertCallError (error, functionName) {
   if (!error.code?.startsWith(FUNCTIONS_CODE_PREFIX)) return error
@@ -44,18 +44,21 @@ export function createFirebaseSeatLoans ({ loadSettings }) {
     redeemSeatLoan: (request) => callFunction('redeemSeatLoan', request),
 
     watchLoans ({ codes, onLoan, onError }) {
-      const observer = { next: (snapshot) => snapshot.exists() && onLoan(convertLoanSnapshot(snapshot)), error: onError }
-      let stopWatching
-      const stopRequest = new Promise((resolve) => { stopWatching = resolve })
+      let isWatching = true
+      const observer = {
+        next: (snapshot) => { if (isWatching && snapshot.exists()) onLoan(convertLoanSnapshot(snapshot)) },
+        // Closing the connection ends each listener with an error.
+        error: (error) => { if (isWatching) onError(error) }
+      }
+      const connectionPromise = openConnection().then((connection) => {
+        for (const code of codes) connection.watchDocument(`${LOAN_COLLECTION}/${code}`, observer)
+        return connection
+      }).catch(observer.error)
 
-      openConnection().then(async (connection) => {
-        const subscriptions = codes.map((code) => connection.watchDocument(`${LOAN_COLLECTION}/${code}`, observer))
-        await stopRequest
-        for (const unsubscribe of subscriptions) unsubscribe()
-        await connection.close()
-      }).catch(onError)
-
-      return stopWatching
+      return () => {
+        isWatching = false
+        connectionPromise.then((connection) => connection?.close()).catch(onError)
+      }
     }
   }
 }

@@ -4,7 +4,7 @@ import { formatCount, formatDateTime } from './format.js'
 
 const REFUSAL_TEXTS = new Map(Object.entries({
   'invalid-request': ['The server did not understand the request', 'Update Tallycut, then try again.'],
-  'invalid-purchase': ['Your purchase could not be verified', 'Use Restore purchase on the Pro screen, then try again.'],
+  'invalid-purchase': ['Your purchase was not verified', 'Use Restore purchase on the Pro screen, then try again.'],
   'store-not-configured': ['Lending is not set up for your store', 'Your own Pro is not affected.'],
   'too-many-loans': [`You have lent ${MAX_ACTIVE_LOAN_COUNT} seats`, 'You can lend another when one of them ends.'],
   'unknown-code': ['There is no such code', 'Check each character with the person who lent the seat.'],

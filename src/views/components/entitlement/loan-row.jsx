@@ -15,6 +15,7 @@ export function LoanRow ({ loan, isActive }) {
   const { notices } = useControllers()
   const { shareSheet } = useServices()
   const isRedeemed = loan.redeemedBy !== null
+  const canShare = isActive && !isRedeemed
   const code = formatLoanCode(loan.code)
   const duration = formatCount(loan.days, 'day')
   const endDate = formatDateTime(getLoanEndMs(loan))
@@ -28,7 +29,7 @@ export function LoanRow ({ loan, isActive }) {
     <ListRow
       title={code}
       description={`${duration} · ${formatLoanState({ isRedeemed, isActive })} ${endDate}`}
-      trailing={isActive && !isRedeemed && <Button label={`Share ${code}`} icon={Share2} isIconOnly onPress={shareCode} />}
+      trailing={canShare && <Button label={`Share ${code}`} icon={Share2} isIconOnly onPress={shareCode} />}
     />
   )
 }

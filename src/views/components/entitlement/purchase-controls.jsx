@@ -45,7 +45,7 @@ export function PurchaseControls () {
         )}
         <Button label='Restore purchase' isBusy={restore.isBusy} disabled={purchase.isBusy} onPress={restorePurchase} />
       </ButtonRow>
-      {canBuy && <AppText variant='caption' color='textSecondary'>One payment. No subscription and no account.</AppText>}
+      {canBuy && <AppText variant='caption' color='textSecondary'>One payment. No subscription or account.</AppText>}
     </>
   )
 }

@@ -1,6 +1,8 @@
 import { useSelector } from 'react-redux'
 
-import { selectEntitlement, selectEntitlementCache, selectIsExpiryUnverified } from '#core/entitlement/entitlement-slice.js'
+import {
+  selectEntitlement, selectEntitlementCache, selectIsExpiryUnverified
+} from '#core/entitlement/entitlement-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
@@ -28,7 +30,7 @@ export function TierStatus () {
         <ProblemAlert problem={{ code: 'seat-loan/expired', params: { expiresAt } }}>
           {isExpiryUnverified && (
             <>
-              <AppText color='textSecondary'>If this device’s clock was wrong, the server gives the seat back.</AppText>
+              <AppText color='textSecondary'>If this device’s clock was wrong, the server restores the seat.</AppText>
               <Button label='Check with the server' isBusy={isBusy} onPress={verifySeat} />
             </>
           )}
