@@ -5,6 +5,8 @@ import { defineObject, SHA256_SCHEMA, UUID_SCHEMA } from '#core/common/schema.js
 import { FILE_MESSAGE_TYPES } from '#core/file-transfer/file-message-types.js'
 import { createPeerHub } from '#core/link/peer-hub.js'
 
+import { BULK_WINDOW_ALLOCATOR } from './bulk-window-allocator.js'
+
 /** The role that a phone has towards a desktop. A shoot's host, which listens on the same port, never has it. */
 export const SOURCE_ROLE = 'camera'
 /** Precedes the device id in the mDNS name, which tells this listener from a shoot's. */
@@ -26,4 +28,4 @@ const MESSAGE_TYPES = {
 }
 
 export const createDesktopHub = ({ clock, crypto, logger }) =>
-  createPeerHub({ clock, crypto, logger, messageTypes: MESSAGE_TYPES })
+  createPeerHub({ clock, crypto, logger, messageTypes: MESSAGE_TYPES, windowAllocator: BULK_WINDOW_ALLOCATOR })

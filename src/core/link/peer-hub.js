@@ -9,6 +9,7 @@ import { createCommandSender } from './command-sender.js'
 import { canCarryMedia } from './connection-selection.js'
 import { encodeMessage } from './message-validation.js'
 import { createPeerTable } from './peer-table.js'
+import { createWindowAllocator } from './window-allocator.js'
 
 /**
  * @typedef {{ deviceId: string, name: string, kind: string, role: string, transport: 'ble' | 'wifi' | 'usb' }} Peer
@@ -21,7 +22,9 @@ import { createPeerTable } from './peer-table.js'
  * @property {(error: Error) => void} closeConnection For a message that breaks a rule which no schema can state.
  */
 
-export function createPeerHub ({ clock, crypto, logger, messageTypes: featureTypes }) {
+export function createPeerHub ({
+  clock, crypto, logger, messageTypes: featureTypes, windowAllocator = createWindowAllocator()
+}) {
   const messageTypes = { ...featureTypes, ...COMMAND_MESSAGE_TYPES }
   const messageEvents = new Map(Object.keys(messageTypes).map((type) => [type, createEmitter()]))
   const peerConnected = createEmitter()
@@ -33,6 +36,7 @@ export function createPeerHub ({ clock, crypto, logger, messageTypes: featureTyp
     crypto,
     logger,
     messageTypes,
+    windowAllocator,
     listeners: {
       onMessage: dispatchMessage,
       onPeerConnected: peerConnected.emit,

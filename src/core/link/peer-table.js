@@ -5,14 +5,12 @@ import { scheduleInterval } from '#core/common/timers.js'
 
 import { findObsoleteConnections, selectActiveConnection } from './connection-selection.js'
 import { HEARTBEAT_INTERVAL_MS, createPeerConnection } from './peer-connection.js'
-import { createWindowAllocator } from './window-allocator.js'
 
 // One for each transport, and a replacement for each that has not delivered a frame yet.
 const MAX_CONNECTIONS_PER_PEER = 6
 
-export function createPeerTable ({ clock, crypto, logger, messageTypes, listeners }) {
+export function createPeerTable ({ clock, crypto, logger, messageTypes, windowAllocator, listeners }) {
   const entries = new Map()
-  const windowAllocator = createWindowAllocator()
   let cancelHeartbeats = null
 
   function handleTick () {
