@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { selectIsVaultEnabled, selectIsVaultUnlocked } from '#core/vault/vault-slice.js'
+import { readFakeMedia } from '#test/fakes/fake-media-file.js'
+import { createSoloRig } from '#test/support/recording-rig.js'
+
+import { assertLocked, assertOnlyCiphertext, createVaultRig, getAppMediaStore, listStoredPaths } from './vault-fixtures.js'
+
+const assertReadable = async (device, { path, sizeBytes }) =>
+  assert.equal((await getAppMediaStore(device).get(path)).length, sizeBytes)
+
+test('turning the vault on, opening it and turning it off each need a passed prompt', async (t) => {
+  const { device } = await createSoloRig(t)
+  const { vault } = device.controllers
+  const getStatus = () => [device.select(selectIsVaultEnabled), device.select(selectIsVaultUnlocked)]
+  for (const [runAction, expectedStatus] of [
+    [() => vault.setEnabled(true), [true, false]], [vault.unlockVault, [true, true]], [() => vault.setEnabled(false), [false, true]]
+  ]) {
+    const previousStatus = getStatus()
+    for (const changes of [{ answer: 'fail' }, { answer: 'cancel' }, { answer: 'succeed', isEnrolled: false }]) {
+      Object.assign(device.services.biometrics.state, changes)
+      await runAction()
+      assert.deepEqual(getStatus(), previousStatus)
+    }
+    device.services.biometrics.state.isEnrolled = true
+    await runAction()
+    assert.deepEqual(getStatus(), expectedStatus)
+  }
+  assert.deepEqual(device.listNoticeCodes(), ['biometrics/failed', 'biometrics/not-enrolled'])
+})
+
+test('capture needs no prompt, and its files open only between an unlock and the background', async (t) => {
+  const { device, enterCameraRole, recordTake, capturePhoto } = await createVaultRig(t)
+  await device.restartApp()
+  await enterCameraRole()
+  const [video, photo] = [await recordTake(3000), await capturePhoto()]
+  const mediaStore = getAppMediaStore(device)
+  await assertOnlyCiphertext(device, 2)
+  assert.equal(device.services.biometrics.state.promptCount, 1)
+  assert.equal(await mediaStore.getSizeBytes(video.path), video.sizeBytes)
+  await assertLocked(mediaStore.readRange(video.path, 0, 8))
+  await assertLocked(mediaStore.openUri(photo.path))
+
+  await device.controllers.vault.unlockVault()
+  assert.equal((await readFakeMedia(mediaStore, video.path)).durationUs, video.durationMs * 1000)
+  await assertReadable(device, photo)
+  await assertOnlyCiphertext(device, 2)
+  device.services.system.setForeground(false)
+  device.services.system.setForeground(true)
+  await assertLocked(mediaStore.get(photo.path))
+})
+
+test('a prompt that is answered after the app has left the foreground does not unlock', async (t) => {
+  const { time, device } = await createVaultRig(t)
+  device.services.biometrics.state.answer = new Promise((resolve) => time.scheduleTimeout(() => resolve('succeed'), 500))
+  time.scheduleTimeout(() => device.services.system.setForeground(false), 100)
+  await time.advanceUntilSettled(device.controllers.vault.unlockVault())
+  assert.equal(device.select(selectIsVaultUnlocked), false)
+})
+
+test('an item goes only to Files and the share sheet, after an unlock, and deleting it leaves no file', async (t) => {
+  const { device, capturePhoto } = await createVaultRig(t)
+  const { recordings, vault } = device.controllers
+  const { documentPicker, shareSheet } = device.services
+  const { id, path } = await capturePhoto()
+  await recordings.shareRecording(id)
+  await vault.unlockVault()
+  await Promise.all([recordings.shareRecording(id), recordings.saveToFiles(id), recordings.saveToPhotoLibrary(id)])
+
+  const plaintext = await getAppMediaStore(device).get(path)
+  assert.deepEqual([...documentPicker.files, ...shareSheet.files].map(({ bytes }) => bytes), [plaintext, plaintext])
+  assert.deepEqual(device.listNoticeCodes(), ['vault/locked', 'vault/no-photo-library'])
+  await assertOnlyCiphertext(device, 1)
+  await recordings.deleteRecording(id)
+  await assertOnlyCiphertext(device, 0)
+})
+
+test('a working copy lasts until its last user releases it', async (t) => {
+  const { time, device, capturePhoto } = await createVaultRig(t)
+  const { path } = await capturePhoto()
+  await device.controllers.vault.unlockVault()
+  const results = []
+  const releaseCopies = device.controllers.vault.retainWorkingCopies([path], (error) => results.push(error))
+  const { release } = await getAppMediaStore(device).openUri(path)
+  release()
+  await time.advanceClock(10)
+  assert.deepEqual([results, await listStoredPaths(device)], [[undefined], [`${path}.vault`, path]])
+  releaseCopies()
+  await time.advanceClock(10)
+  await assertOnlyCiphertext(device, 1)
+})
+
+test('turning the vault off, and even losing its settings, loses no item', async (t) => {
+  const { device, capturePhoto } = await createVaultRig(t)
+  const vaultPhoto = await capturePhoto()
+  await device.controllers.vault.setEnabled(false)
+  const { path } = await capturePhoto()
+  assert.deepEqual(device.services.photoLibrary.files.map((file) => file.path), [path])
+  await device.services.keyValueStore.removeItem('vault-settings')
+  await device.restartApp()
+  await assertLocked(getAppMediaStore(device).get(vaultPhoto.path))
+  await device.controllers.vault.unlockVault()
+  await assertReadable(device, vaultPhoto)
+})
+
+test('nothing is encrypted to a key that the system has destroyed', async (t) => {
+  const { time, device, capturePhoto } = await createVaultRig(t)
+  const earlierPhoto = await capturePhoto()
+  Object.assign(device.services.biometrics.state, { secret: null, answer: 'cancel' })
+  const photos = [await capturePhoto()]
+  await assertLocked(getAppMediaStore(device).get(photos[0].path))
+  await device.controllers.vault.unlockVault()
+  photos.push(await capturePhoto())
+  assert.deepEqual(device.listNoticeCodes(), ['vault/key-missing', 'vault/key-lost'])
+
+  device.services.biometrics.state.answer = 'succeed'
+  await device.controllers.vault.unlockVault()
+  await time.advanceClock(10)
+  await assertOnlyCiphertext(device, 3)
+  for (const photo of photos) await assertReadable(device, photo)
+  await assert.rejects(getAppMediaStore(device).get(earlierPhoto.path), { code: 'vault/key-lost' })
+})

@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { selectHasLockedTransfer } from '#core/transfers/outgoing-clips.js'
+import { readFakeMedia } from '#test/fakes/fake-media-file.js'
+import { createSeededRandom } from '#test/fakes/seeded-random.js'
+import { createRecordingRig, listRecordings } from '#test/support/recording-rig.js'
+
+import { assertOnlyCiphertext, getAppMediaStore, listStoredPaths } from './vault-fixtures.js'
+import { killAtWrite } from './write-kills.js'
+
+const describeCamera = (supportsLiveProxy) => ({ cameraOptions: { supportsLiveProxy } })
+
+async function createVaultShoot (testContext, { supportsLiveProxy = true, ...options } = {}) {
+  const rig = await createRecordingRig(testContext, { cameras: [describeCamera(supportsLiveProxy)], ...options })
+  await rig.camera.controllers.vault.setEnabled(true)
+  return rig
+}
+
+for (const supportsLiveProxy of [true, false]) {
+  const proxyKind = supportsLiveProxy ? 'live' : 'transcoded'
+
+  test(`a locked camera and a locked Lead deliver ${proxyKind} proxies with no prompt`, async (t) => {
+    const rig = await createVaultShoot(t, { supportsLiveProxy, hostRole: 'lead', host: describeCamera(supportsLiveProxy) })
+    await rig.host.controllers.vault.setEnabled(true)
+    await rig.recordTake(3000)
+    await rig.waitUntilReady()
+    await assertOnlyCiphertext(rig.camera, 1)
+    await assertOnlyCiphertext(rig.host, 3)
+    assert.deepEqual(rig.devices.map(({ services }) => services.biometrics.state.promptCount), [1, 1])
+  })
+
+  test(`after a restart, a camera asks for the unlock before it sends a ${proxyKind} proxy`, async (t) => {
+    const rig = await createVaultShoot(t, { supportsLiveProxy })
+    const { time, host, camera } = rig
+    host.services.mediaStore.setFreeBytes(300e6)
+    await rig.recordTake(20_000)
+    await time.advanceClock(1000)
+    await camera.restartApp()
+    host.services.mediaStore.setFreeBytes(64e9)
+    await time.advanceClock(3000)
+    await assertOnlyCiphertext(camera, supportsLiveProxy ? 2 : 1)
+
+    camera.controllers.membership.resumeLastShoot()
+    await time.advanceClock(80_000)
+    assert.deepEqual(rig.getTransfer().problem.params, { slot: 1, reason: 'vaultLocked' })
+    assert.ok(camera.select(selectHasLockedTransfer))
+    await camera.controllers.vault.unlockVault()
+    await time.advanceClock(8000)
+    assert.equal(rig.getTake().status, 'ready')
+    await assertOnlyCiphertext(camera, 1)
+  })
+}
+
+test('a host whose vault is off keeps a marked take out of its photo library, and exports it after an unlock', async (t) => {
+  const { time, host, recordTake, waitUntilReady } = await createVaultShoot(t, { hostRole: 'lead' })
+  await recordTake(3000)
+  const take = await waitUntilReady()
+  await host.restartApp()
+  const { exporter, recordings, vault } = host.controllers
+  const { documentPicker, photoLibrary, shareSheet } = host.services
+  await time.advanceUntilSettled(exporter.startExport(take.id))
+  assert.equal(host.getState().export.problem.code, 'vault/locked')
+
+  await vault.unlockVault()
+  await time.advanceUntilSettled(exporter.startExport(take.id))
+  assert.equal(host.getState().export.problem, null)
+  for (const name of ['saveToPhotoLibrary', 'saveToFiles', 'shareExport']) await exporter[name]()
+  await recordings.saveToPhotoLibrary(listRecordings(host)[0].id)
+  vault.lockVault()
+  await exporter.shareExport()
+  await time.advanceClock(10)
+  assert.deepEqual([photoLibrary, documentPicker, shareSheet].map(({ files }) => files.length), [0, 1, 1])
+  const paths = await listStoredPaths(host, ['takes', 'exports'])
+  assert.deepEqual(paths.map((path) => path.split('.').pop()), ['vault', 'vault', 'vault'])
+})
+
+for (let seed = 1; seed <= 12; seed++) {
+  test(`seed ${seed}: power losses on both devices lose no angle and leave no plaintext`, async (t) => {
+    const rig = await createVaultShoot(t, { supportsLiveProxy: seed % 2 === 0 })
+    const { time, host, camera, devices } = rig
+    const random = createSeededRandom(seed)
+    const killSchedulers = devices.map(killAtWrite)
+    await host.controllers.vault.setEnabled(true)
+    await rig.recordTake(3000)
+    for (const scheduleKill of killSchedulers) scheduleKill(random.getBytes(1)[0] % 24)
+    for (let round = 0; round < 4; round++) {
+      await time.advanceClock(5000)
+      for (const device of devices.filter(({ isRunning }) => !isRunning())) {
+        await device.startApp()
+        await time.advanceClock(100)
+        device.controllers.membership.resumeLastShoot()
+        await device.controllers.vault.unlockVault()
+      }
+    }
+
+    const { clips: [{ proxyPath }] } = await rig.waitUntilReady()
+    for (const [device, paths] of [[host, [proxyPath]], [camera, listRecordings(camera).map(({ path }) => path)]]) {
+      await assertOnlyCiphertext(device, paths.length)
+      await device.controllers.vault.unlockVault()
+      assert.ok((await readFakeMedia(getAppMediaStore(device), paths[0])).durationUs >= 2e6)
+    }
+  })
+}
