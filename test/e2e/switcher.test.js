@@ -28,11 +28,12 @@ describe('the live switcher', () => {
   })
   after(() => simulator?.close())
 
-  test('before Roll, the Lead names a problem, renames a camera and sets its frame rate', async () => {
+  test('before Roll, the Lead names a problem, renames a camera across a rotation and sets its frame rate', async () => {
     await lead.waitForText('Camera 2 has 9% battery')
     await lead.pressButton('Shoot setup')
     await lead.pressButton('Rename Phone 2')
     await lead.screen.getByLabel('Name', { exact: true }).fill('Guest')
+    for (const isLandscape of [false, true]) await lead.setControls({ isLandscape })
     await lead.pressButton('Save')
     await lead.screen.getByRole('radio', { name: '23.98' }).click()
     await lead.pressButton('Close')
@@ -83,8 +84,8 @@ describe('the live switcher', () => {
     assert.equal(await getTally(lead).count(), 0)
   })
 
-  test('Undo takes a switch back, and leaving asks first', async () => {
-    for (const name of [/^Camera 1,/, 'Undo', 'Mark', 'Back', 'Keep recording']) await lead.pressButton(name)
+  test('Undo takes a switch back, a tap on an empty slot does nothing, and leaving asks first', async () => {
+    for (const name of [/^Camera 1,/, 'Undo', /^Camera 4,/, 'Mark', 'Back', 'Keep recording']) await lead.pressButton(name)
     await lead.screen.getByRole('img', { name: 'The cut so far: 1 switch, 1 marker' }).waitFor()
   })
 

@@ -24,7 +24,10 @@ function getStatusText ({ camera, isSelected, isRolling }) {
   return { starting: 'starting', recording: 'rec' }[camera.recordingState] ?? 'not rec'
 }
 
-/** One slot's button. It switches as the touch lands. An empty one opens pairing. */
+/**
+ * One slot's button. It switches as the touch lands. An empty one opens pairing; during a take it must be held, so that
+ * a stray tap never hides the switcher.
+ */
 export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
   const styles = useStyles()
   const colors = useColors()
@@ -39,7 +42,8 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
   const touchDownProps = useTouchDown(isConnected, (atLocalUs) => {
     if (session.switchAngle({ slot, atLocalUs })) haptics.triggerFeedback('impact')
   })
-  const handleAddCamera = () => navigation.navigate('HostPairing')
+  const pairingProps = { [isRolling ? 'onLongPress' : 'onPress']: () => navigation.navigate('HostPairing') }
+  const [emptyText, emptyLabel] = isRolling ? ['+ Hold', 'hold to add a camera'] : ['+ Add', 'add a camera']
 
   const statusText = getStatusText({ camera, isSelected, isRolling })
   const isFilled = isSelected && isConnected
@@ -49,7 +53,7 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
   return (
     <AppPressable
       role='button'
-      aria-label={`Camera ${slot}, ${camera?.name ?? 'add a camera'}, ${statusText}`}
+      aria-label={`Camera ${slot}, ${camera?.name ?? emptyLabel}, ${statusText}`}
       style={({ pressed }) => [
         styles.button,
         !isConnected && styles.unavailable,
@@ -58,13 +62,13 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
         isSelected && isRolling && styles.onAirBorder,
         style
       ]}
-      {...(camera ? touchDownProps : { onPress: handleAddCamera })}
+      {...(camera ? touchDownProps : pairingProps)}
     >
       <View style={[styles.swatch, { backgroundColor: isConnected ? colors.slotColors[slot - 1] : colors.border }]} />
       <AppText variant='display' color={color} allowFontScaling={false} style={{ fontSize: numberSize, lineHeight: numberSize * 1.1 }}>
         {slot}
       </AppText>
-      <AppText {...captionProps} color={color} style={styles.text}>{camera?.name ?? '+ Add'}</AppText>
+      <AppText {...captionProps} color={color} style={styles.text}>{camera?.name ?? emptyText}</AppText>
       <AppText {...captionProps} variant='label' style={styles.text}>{statusText}</AppText>
       {hasDetails && isConnected && (
         <>
