@@ -3,7 +3,7 @@
 import { AppError } from '#core/common/app-error.js'
 
 import { sliceByRange } from './sorted-search.js'
-import { convertToTakeFrame, findAtOutputFrame } from './timeline.js'
+import { convertToTakeFrame, findAtOutputFrame, hasSlotPicture } from './timeline.js'
 
 /**
  * @typedef {object} EditCommand
@@ -17,11 +17,11 @@ import { convertToTakeFrame, findAtOutputFrame } from './timeline.js'
 const RANGE_BUILDERS = {
   reswitch ({ timeline, segment, frame, selection, slot }) {
     const [firstFrame, lastFrame] = selection ?? [frame, segment.outputEndFrame - 1]
-    const spans = sliceByRange(timeline.spans, 'outputStartFrame', firstFrame, lastFrame)
-    if (!spans.some(({ placements }) => placements.some(({ clip }) => clip.slot === slot))) {
+    if (!hasSlotPicture(timeline, slot, firstFrame, lastFrame)) {
       const message = `slot ${slot} has no clip in output frames ${firstFrame} to ${lastFrame}`
       throw new AppError('editor/no-picture', message, { params: { slot } })
     }
+    const spans = sliceByRange(timeline.spans, 'outputStartFrame', firstFrame, lastFrame)
     if (spans.every((span) => span.slot === slot)) return null
     return { ...convertToTakeRange(timeline, firstFrame, lastFrame), slot }
   },

@@ -4,7 +4,7 @@ import { convertUsToFrame } from '#core/timecode/frame-rate.js'
 
 import { buildCoverage } from './coverage.js'
 import { buildSegments } from './segments.js'
-import { findFloorIndex } from './sorted-search.js'
+import { findFloorIndex, sliceByRange } from './sorted-search.js'
 
 /**
  * @typedef {object} Timeline
@@ -28,7 +28,8 @@ import { findFloorIndex } from './sorted-search.js'
 
 /** `clips` are those whose media is at hand. @returns {Timeline} */
 export function buildTimeline ({ clips, fps, frameCount, initialSlot, switches, edits }) {
-  const coverage = buildCoverage({ clips, fps, frameCount, initialSlot })
+  const takeSegments = buildSegments({ frameCount, initialSlot, switches, edits })
+  const coverage = buildCoverage({ clips, fps, frameCount, initialSlot: takeSegments[0]?.slot })
   const segments = []
   const spans = []
   let outputFrame = 0
@@ -36,7 +37,7 @@ export function buildTimeline ({ clips, fps, frameCount, initialSlot, switches, 
   let switchCount = 0
   let previousSlot = null
 
-  for (const segment of buildSegments({ frameCount, initialSlot, switches, edits })) {
+  for (const segment of takeSegments) {
     const { slot, startFrame, endFrame } = segment
     const outputStartFrame = outputFrame
     let span = null
@@ -72,6 +73,11 @@ function createSpan (segment, range, outputStartFrame) {
 /** Returns the segment, span or video item of `ranges` that contains `outputFrame`. */
 export const findAtOutputFrame = (ranges, outputFrame) =>
   ranges[findFloorIndex(ranges, 'outputStartFrame', outputFrame)]
+
+/** True if `slot` has a picture on any output frame from `firstFrame` to `lastFrame`. */
+export const hasSlotPicture = ({ spans }, slot, firstFrame, lastFrame) =>
+  sliceByRange(spans, 'outputStartFrame', firstFrame, lastFrame)
+    .some(({ placements }) => placements.some(({ clip }) => clip.slot === slot))
 
 export function convertToTakeFrame ({ spans }, outputFrame) {
   const span = findAtOutputFrame(spans, outputFrame)

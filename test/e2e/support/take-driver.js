@@ -32,7 +32,7 @@ export function assertFrameSlots ({ path, take, switches = take.switches }) {
   const expectedSlots = Array.from({ length: take.frameCount }, (_, frame) =>
     switches.findLast(({ atFrame }) => atFrame <= frame)?.slot ?? take.initialSlot)
   // The edit runs from the opening camera's first frame to the earliest last frame, which can be one frame early.
-  const openingClip = take.clips.find(({ slot }) => slot === take.initialSlot)
+  const openingClip = take.clips.find(({ slot }) => slot === expectedSlots[0])
   const startFrame = Math.round(openingClip.offsetMs * take.fps / 1000)
   const slots = readFrameStrips(path).map((strip) => strip?.slot)
   assert.deepEqual(slots, expectedSlots.slice(startFrame, startFrame + slots.length))

@@ -36,6 +36,13 @@ test('an uneven start and stop show no flash of another angle, but a long start 
   assert.deepEqual(listPictures({ clips: [{ slot: 1, offsetMs: 2000 }, { slot: 2 }] }), [[1, 0, 50], [0, 0, 200]])
 })
 
+test('an opening that is switched to a camera that started later shows no flash of the first camera', () => {
+  const clips = [{ slot: 1 }, { slot: 2, offsetMs: 400 }]
+  const edits = [{ type: 'reswitch', startFrame: 0, endFrame: 250, slot: 2 }]
+  assert.deepEqual(listPictures({ clips, edits }), [[1, 0, 240]])
+  assert.deepEqual(listPictures({ clips, switches: [{ atFrame: 0, slot: 2 }] }), [[1, 0, 240]])
+})
+
 test('a vertical take is 1080×1920, and a landscape angle is fitted into it', () => {
   const clips = [{ slot: 1, width: 360, height: 640 }, { slot: 2 }]
   const { video } = buildPlan({ orientation: 'portrait', clips, switches: [{ atFrame: 10, slot: 2 }] })

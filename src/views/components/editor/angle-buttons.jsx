@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { findAtOutputFrame } from '#core/editor/timeline.js'
+import { findAtOutputFrame, hasSlotPicture } from '#core/editor/timeline.js'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
@@ -8,16 +8,17 @@ import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 
 import { usePlaybackValue } from './use-playback.js'
 
-/** One button for each camera. The one chosen at the playhead is outlined, and one with no picture there is dashed. */
+/** The camera chosen at the playhead is outlined, and one with no picture in the rest of that segment is dashed. */
 export function AngleButtons ({ cameras, playback, timeline, onSelect }) {
   const styles = useStyles()
   const colors = useColors()
   const span = usePlaybackValue(playback, ({ frame }) => findAtOutputFrame(timeline.spans, frame))
+  const lastFrame = findAtOutputFrame(timeline.segments, span.outputStartFrame).outputEndFrame - 1
 
   return (
     <View style={styles.row}>
       {cameras.map(({ slot, name }) => {
-        const hasPicture = span.placements.some(({ clip }) => clip.slot === slot)
+        const hasPicture = hasSlotPicture(timeline, slot, span.outputStartFrame, lastFrame)
         const color = hasPicture ? 'text' : 'textSecondary'
         return (
           <AppPressable
