@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict'
-import { writeFile } from 'node:fs/promises'
+import { readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { describe, test } from 'node:test'
 
-import { AppError } from '#core/common/app-error.js'
 import { getCompanionText } from '#desktop/page/companion-texts.js'
 import { createDesktopRig } from '#test/support/desktop-rig.js'
 import { waitUntil } from '#test/support/wait-until.js'
@@ -84,14 +83,13 @@ describe('import faults', { concurrency: true }, () => {
       [2, 3, 4].map((number) => phone.addClip({ take: { number } }))
     )
     const { mediaStore } = phone.services
-    const { readRange } = mediaStore
+    const plaintext = await mediaStore.get(recording.path)
     await mediaStore.remove(lostFile.path)
-    mediaStore.readRange = async (path, ...range) => {
-      if ([recording.path, secondVaultFile.path].includes(path)) {
-        throw new AppError('vault/locked', `path ${path} is locked`)
-      }
-      return readRange(path, ...range)
+    await phone.controllers.vault.setEnabled(true)
+    for (const { id } of [recording, secondVaultFile]) {
+      await phone.controllers.recordings.library.updateRecording(id, { isInVault: true })
     }
+    await waitUntil(() => phone.getState().vault.encryptedPaths.length === 2)
     await rig.pairPhone(phone)
     await rig.importAll()
     await waitUntil(() => rig.listStatuses().sort().join() === 'failed,failed,failed,imported')
@@ -100,9 +98,9 @@ describe('import faults', { concurrency: true }, () => {
       'Unlock the vault on the phone'
     ])
 
-    mediaStore.readRange = readRange
+    await phone.controllers.vault.unlockVault()
     await waitUntil(() => rig.listStatuses().sort().join() === 'failed,imported,imported,imported')
-    await rig.assertIdentical(phone, recording, MEDIA_PATH)
+    assert.ok((await readFile(join(rig.outputDirectory, MEDIA_PATH))).equals(plaintext))
   })
 
   test('a catalog with a value that could become a path is refused whole', async (context) => {
