@@ -5,6 +5,7 @@ import { createDisposer } from '#core/common/disposer.js'
 import { createMemoryMediaStore } from '#dev/stand-ins/memory-media-store.js'
 import { createWatchConnectivity } from '#dev/stand-ins/watch/watch-connectivity.js'
 
+import { createFakeAudio, createFakeAudioOutputs } from './fake-audio.js'
 import { createFakeBilling } from './fake-billing.js'
 import { createFakeBiometrics } from './fake-biometrics.js'
 import { createFakeCamera } from './fake-camera.js'
@@ -24,6 +25,8 @@ export function createFakeServices ({ clock, link, seed, tier, mediaStore = crea
     clock,
     link,
     mediaStore,
+    audio: createFakeAudio({ clock }),
+    audioOutputs: createFakeAudioOutputs({ clock }),
     billing: createFakeBilling({ tier }),
     biometrics: createFakeBiometrics(),
     crypto: createSeededCrypto(seed),
@@ -55,7 +58,9 @@ const KILLED_CALLS = {
   connect: blockForever
 }
 const STORAGE_SERVICES = ['biometrics', 'encryptedStore', 'keyValueStore', 'mediaStore', 'secretStore']
-const PROCESS_BOUND_SERVICES = [...STORAGE_SERVICES, 'billing', 'clock', 'deviceStatus', 'link', 'system', 'watch']
+const PROCESS_BOUND_SERVICES = [
+  ...STORAGE_SERVICES, 'audio', 'audioOutputs', 'billing', 'clock', 'deviceStatus', 'link', 'system', 'watch'
+]
 
 /** Returns the services of one run of the app. After `killProcess` it has no timer, listener, connection or write. */
 export function createProcessServices (deviceServices, { cameraOptions, transcoderOptions }) {

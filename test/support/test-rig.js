@@ -4,7 +4,6 @@
 //   const { host, cameras } = await rig.setUpShoot({ cameras: [{}, { skewPpm: 40 }] })
 
 import { selectCameras } from '#core/session/session-selectors.js'
-import { createFakeAudio, createFakeAudioOutputs } from '#test/fakes/fake-audio.js'
 import { createFakeNetwork } from '#test/fakes/fake-link.js'
 import { createFakeServices } from '#test/fakes/fake-services.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
@@ -28,7 +27,6 @@ export function createTestRig ({ seed = 1, time = createVirtualTime(), createLin
     const clock = time.createClock({ offsetUs: number * 1_234_567_891, ...options })
     const link = (createLink ?? network.createLink)({ clock, name, platform })
     const fakes = createFakeServices({ ...options, clock, link, name, seed: `${seed}/${number}` })
-    Object.assign(fakes, { audio: createFakeAudio({ clock }), audioOutputs: createFakeAudioOutputs({ clock }) })
     const device = createTestDevice({ name, services: { ...fakes, ...overrides }, cameraOptions, transcoderOptions })
     devices.push(device)
     await device.startApp()
