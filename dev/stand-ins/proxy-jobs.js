@@ -44,8 +44,12 @@ export function createProxy ({ proxyPath, fps, ...options }) {
   return convertFile({ ...options, outputPath: proxyPath, format: createFragmentedFormat(), video })
 }
 
-export const remuxProxy = (options) =>
-  convertFile({ ...options, format: new Mp4OutputFormat({ fastStart: 'in-memory' }) })
+export async function remuxProxy ({ mediaStore, path }) {
+  const outputPath = `${path}.tmp`
+  await mediaStore.remove(outputPath)
+  await convertFile({ mediaStore, sourcePath: path, outputPath, format: new Mp4OutputFormat({ fastStart: 'in-memory' }) })
+  await mediaStore.move(outputPath, path)
+}
 
 export const probeMedia = (options) => readSource(options, async ({ track }) => ({
   durationUs: Math.round(1e6 * await track.computeDuration()),

@@ -1,4 +1,4 @@
-// The `transcoder` service on virtual time, over the files of fake-media-file.js. A remux copies the bytes unchanged.
+// The `transcoder` service on virtual time, over the files of fake-media-file.js. A remux leaves the bytes unchanged.
 
 import { AppError } from '#core/common/app-error.js'
 import { encodeUtf8 } from '#core/common/bytes.js'
@@ -9,7 +9,6 @@ import { createFakeMediaWriter, readFakeMedia } from './fake-media-file.js'
 
 export const FAKE_PROXY_BYTES_PER_SECOND = 6000
 
-const COPY_CHUNK_BYTES = 4e6
 const EXPORT_STEP_COUNT = 4
 
 export function getProxyMetadata ({ width, height, firstFrameTrueUs }, fps) {
@@ -51,14 +50,10 @@ export function createFakeTranscoder ({
       await onProxyComplete?.(proxyPath)
     },
 
-    async remuxProxy ({ sourcePath, outputPath }) {
-      calls.push({ method: 'remuxProxy', sourcePath, outputPath })
+    async remuxProxy ({ path }) {
+      calls.push({ method: 'remuxProxy', path })
       await runStep('remuxProxy', remuxDelayMs)
-      await readFakeMedia(mediaStore, sourcePath)
-      const sizeBytes = await mediaStore.getSizeBytes(sourcePath)
-      for (let offset = 0; offset < sizeBytes; offset += COPY_CHUNK_BYTES) {
-        await mediaStore.append(outputPath, await mediaStore.readRange(sourcePath, offset, COPY_CHUNK_BYTES))
-      }
+      await readFakeMedia(mediaStore, path)
     },
 
     async probeMedia (path) {

@@ -10,6 +10,8 @@ import { createFileHasher } from './file-hasher.js'
 
 // A loss or a cancellation wastes at most one credit for each download. Far more than that, unbroken, is a flood.
 const MAX_UNUSED_BYTES = 8 * CREDIT_BYTES
+// Keeps the last flush, for which the user waits, short.
+const FLUSH_INTERVAL_US = 5_000_000
 
 const getKey = (deviceId, fileId) => `${deviceId} ${fileId}`
 
@@ -24,6 +26,7 @@ export function createFileReceiver ({ hub, clock, crypto, mediaStore }) {
   async function storeBlocks ({ stream, path, storedBytes, onProgress }) {
     const hasher = createFileHasher({ clock, crypto, mediaStore })
     await hasher.hashStoredBytes({ path, endOffset: storedBytes, isCancelled: stream.hasFailed })
+    let flushedAtUs = clock.getMonotonicUs()
     while (true) {
       const { bytes, sizeBytes, sha256 } = await stream.readBlock()
       hasher.hashBlock(storedBytes, bytes)
@@ -31,6 +34,9 @@ export function createFileReceiver ({ hub, clock, crypto, mediaStore }) {
       storedBytes += bytes.length
       onProgress?.({ receivedBytes: storedBytes, totalBytes: Math.max(sizeBytes, storedBytes) })
       if (sha256) return sizeBytes === storedBytes && sha256 === hasher.getSha256() ? { sizeBytes, sha256 } : null
+      if (clock.getMonotonicUs() - flushedAtUs < FLUSH_INTERVAL_US) continue
+      await mediaStore.flush(path)
+      flushedAtUs = clock.getMonotonicUs()
     }
   }
 

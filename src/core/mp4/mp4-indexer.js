@@ -12,6 +12,14 @@ import { parseVideoTrack } from './video-index.js'
 
 const LARGE_SIZE_MARKER = 1
 
+/** True once both steps have been applied to a file that had `sizeBytes`, which hides its empty `moov`. */
+export async function isMp4Indexed (file) {
+  const reader = createBoxReader(file)
+  let box = await reader.readBox(0)
+  while (box && box.type !== 'moov' && box.type !== 'mdat') box = await reader.readBox(box.endOffset)
+  return box?.type === 'mdat' && box.endOffset === file.sizeBytes
+}
+
 /** Calls must not overlap. They reject with a RangeError for a malformed file, or with the errors of `mediaStore`. */
 export function createMp4Indexer ({ mediaStore, path }) {
   const tablesByTrackId = new Map()

@@ -12,8 +12,9 @@
  * @property {(options: { sourcePath: string, proxyPath: string, fps: number, colour: string } & JobOptions) =>
  *   Promise<void>} createProxy Writes a fragmented proxy by appending only, so that it can be sent while it grows.
  *   `colour` is the source's `CameraSettings.colour`.
- * @property {(options: { sourcePath: string, outputPath: string }) => Promise<void>} remuxProxy Copies the samples of a
- *   fragmented proxy into an indexed MP4 that players can seek.
+ * @property {(options: { path: string, sizeBytes: number }) => Promise<void>} remuxProxy Turns a fragmented proxy of
+ *   `sizeBytes`, in place, into an indexed MP4 that players can seek, and flushes it. It can be repeated after a
+ *   success, a rejection or a kill.
  * @property {(path: string) => Promise<{ durationUs: number, width: number, height: number }>} probeMedia The video
  *   track's duration, and its size after rotation.
  * @property {(options: { path: string, startSample: number, sampleCount: number }) => Promise<Float32Array[]>}

@@ -2,8 +2,7 @@
 
 import { convertFrameToUs, convertUsToFrame } from '#core/timecode/frame-rate.js'
 
-export const TAKES_DIRECTORY = 'takes'
-export const getTakeDirectory = (takeId) => `${TAKES_DIRECTORY}/${takeId}`
+export const getTakeDirectory = (takeId) => `takes/${takeId}`
 
 export const listCameraClips = (take, deviceId) => take.clips.filter((clip) => clip.deviceId === deviceId)
 

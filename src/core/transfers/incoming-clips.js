@@ -12,11 +12,9 @@ import { selectIsRecording } from '#core/recordings/recordings-slice.js'
 import { getTakeDirectory, isCameraComplete } from '#core/takes/take.js'
 import { selectAllTakes } from '#core/takes/takes-slice.js'
 
-export const DOWNLOAD_SUFFIX = '.part.mp4'
 const RESERVED_RECORDING_SECONDS = 600
 
-export const isTakePending =
-  weakMapMemoize((take) => !take.cameras.every((camera) => isCameraComplete(take, camera)))
+const isTakePending = weakMapMemoize((take) => !take.cameras.every((camera) => isCameraComplete(take, camera)))
 
 /** Oldest first. Includes a rolling take, and a ready one that continued without a camera. */
 export const selectPendingTakes = createSelector([selectAllTakes], (takes) =>
@@ -37,11 +35,11 @@ export const createClipUpdate = (clip, changes) => ({ clips }) => ({
   clips: clips.map((other) => isSameProxy(other, clip) ? { ...other, ...changes } : other)
 })
 
-/** File names are a hash, so a peer's ids never become a path. The host's own proxy is read where it was written. */
+/** File names are a hash, so a peer's ids never become a path. The host's own proxy starts where it was written. */
 export function getClipPaths ({ crypto, localDeviceId, take, clip }) {
   const hash = encodeHex(crypto.computeSha256(encodeUtf8(`${clip.deviceId} ${clip.id} ${clip.proxyId}`))).slice(0, 32)
   const stem = `${getTakeDirectory(take.id)}/${hash}`
-  const fragmentedPath = clip.deviceId === localDeviceId ? getProxyPath(clip.proxyId) : stem + DOWNLOAD_SUFFIX
+  const fragmentedPath = clip.deviceId === localDeviceId ? getProxyPath(clip.proxyId) : `${stem}.part.mp4`
   return { fragmentedPath, proxyPath: `${stem}.mp4` }
 }
 
@@ -59,5 +57,5 @@ export function selectHasSpaceToDownload (state) {
   return selectHasFreeBytes(state, selectRecordingReserveBytes(state) ?? idleReserveBytes)
 }
 
-/** A remux holds a second copy only while it runs, so between takes it may use more of the disk. */
+/** A temporary copy exists only while its job runs, so between takes it may use more of the disk. */
 export const selectRemuxReserveBytes = (state) => selectRecordingReserveBytes(state) ?? MIN_RECORDING_BYTES

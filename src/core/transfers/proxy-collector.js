@@ -1,17 +1,14 @@
 // On a host: downloads each proxy, then remuxes it into the take. Each camera sends its finished takes one at a time,
-// oldest first, beside the proxy of a rolling take. Both steps wait rather than use the space that recording needs.
+// oldest first, beside the proxy of a rolling take. Downloads wait rather than use the space that recording needs.
 
 import { serializeError } from '#core/common/app-error.js'
 import { createDisposer } from '#core/common/disposer.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { createFileReceiver } from '#core/file-transfer/file-receiver.js'
-import { assertFreeBytes, removeWorkingFile } from '#core/recordings/working-files.js'
-import { TAKES_DIRECTORY } from '#core/takes/take.js'
-import { selectTakeById } from '#core/takes/takes-slice.js'
+import { removeWorkingFile } from '#core/recordings/working-files.js'
 
 import {
-  createClipUpdate, DOWNLOAD_SUFFIX, getClipPaths, isReadyToRemux, isSameProxy, isTakePending,
-  selectHasSpaceToDownload, selectPendingClips, selectRemuxReserveBytes
+  createClipUpdate, getClipPaths, isReadyToRemux, isSameProxy, selectHasSpaceToDownload, selectPendingClips
 } from './incoming-clips.js'
 import { createJobScheduler } from './job-scheduler.js'
 import { getPeerTakeKey, selectLocalDeviceId, transfersSlice } from './transfers-slice.js'
@@ -19,7 +16,7 @@ import { getPeerTakeKey, selectLocalDeviceId, transfersSlice } from './transfers
 const selectDelayReasons = (state) => state.transfers.delayReasons
 
 export function createProxyCollector ({ store, services, hub, takes }) {
-  const { clock, crypto, logger, mediaStore, transcoder } = services
+  const { clock, crypto, mediaStore, transcoder } = services
   const disposer = createDisposer()
   const receiver = createFileReceiver({ hub, clock, crypto, mediaStore })
   const localDeviceId = selectLocalDeviceId(store.getState())
@@ -44,23 +41,23 @@ export function createProxyCollector ({ store, services, hub, takes }) {
     }
   }
 
+  // After a kill or a failure, the file is already at `proxyPath`.
   async function remuxProxy (job) {
-    const { clip } = job
+    const { take, clip } = job
     const { fragmentedPath, proxyPath } = getPaths(job)
-    const sizeBytes = await mediaStore.getSizeBytes(fragmentedPath) ?? 0
-    await assertFreeBytes(mediaStore, sizeBytes + selectRemuxReserveBytes(store.getState()))
+    // A restart would otherwise download a verified proxy again.
+    await takes.flushTake(take.id)
     try {
-      await mediaStore.remove(proxyPath)
-      await transcoder.remuxProxy({ sourcePath: fragmentedPath, outputPath: proxyPath })
+      if (await mediaStore.getSizeBytes(fragmentedPath) !== null) await mediaStore.move(fragmentedPath, proxyPath)
+      await transcoder.remuxProxy({ path: proxyPath, sizeBytes: clip.proxyBytesTotal })
       const { durationUs, width, height } = await transcoder.probeMedia(proxyPath)
-      await mediaStore.flush(proxyPath)
-      if (!isPending(job)) return await removeFile(proxyPath)
-      const byteCounts = { proxyBytesReceived: sizeBytes, proxyBytesTotal: sizeBytes }
-      await updateClip(job, { ...byteCounts, proxyPath, durationMs: durationUs / 1000, width, height })
+      const video = { durationMs: durationUs / 1000, width, height }
+      if (isPending(job)) await updateClip(job, { ...video, proxyPath, proxyBytesReceived: clip.proxyBytesTotal })
+      else await removeFile(proxyPath)
     } catch (error) {
-      await removeFile(proxyPath)
       // The camera is asked for a new encode once; a second failure is not the file's fault.
-      if (error.code !== 'transcoder/damaged-source' || clip.rejectedProxyId) throw error
+      if (isPending(job) && (error.code !== 'transcoder/damaged-source' || clip.rejectedProxyId)) throw error
+      await removeFile(proxyPath)
       await updateClip(job, {
         rejectedProxyId: clip.proxyId, proxyId: null, isProxyComplete: false, isProxyVerified: false
       })
@@ -80,19 +77,11 @@ export function createProxyCollector ({ store, services, hub, takes }) {
     })
   }
 
-  /** A downloaded file goes once its clip is playable, replaced or deleted, and storage knows it. */
+  /** A downloaded file goes once its clip is replaced or deleted, and storage knows it. */
   function removeObsoleteFiles (previousClips) {
     previousClips.filter((entry) => !isLocal(entry.clip) && !isPending(entry)).forEach(async (entry) => {
       if (await takes.flushTake(entry.take.id)) await removeFile(getPaths(entry).fragmentedPath)
     })
-  }
-
-  /** Removes the downloads that a killed run left in takes that are complete. */
-  async function removeOrphanedFiles () {
-    for (const { path } of await mediaStore.list(TAKES_DIRECTORY)) {
-      const take = path.endsWith(DOWNLOAD_SUFFIX) && selectTakeById(store.getState(), path.split('/').at(-2))
-      if (take && !isTakePending(take) && await takes.flushTake(take.id)) await removeFile(path)
-    }
   }
 
   const scheduler = createJobScheduler({
@@ -115,6 +104,5 @@ export function createProxyCollector ({ store, services, hub, takes }) {
     })
   )
   scheduler.requestUpdate()
-  removeOrphanedFiles().catch((error) => logger.warn(`directory ${TAKES_DIRECTORY} was not listed`, error))
   return { dispose: disposer.dispose }
 }

@@ -18,7 +18,6 @@ const NATIVE_READERS = {
   shareSheet: { shareFile: listPath },
   transcoder: {
     createProxy: listSourcePath,
-    remuxProxy: listSourcePath,
     probeMedia: (path) => [path],
     decodeAudio: listPath,
     exportVideo: listPlanPaths
@@ -80,6 +79,7 @@ export function createVaultStorage ({ store, services }) {
       readRange: routeMethod('readRange', readRange),
       getSizeBytes: routeMethod('getSizeBytes', files.getSizeBytes),
       openUri: routeMethod('openUri', openUri),
+      move: (path, ...args) => runWithWorkingCopies([path], undefined, () => mediaStore.move(path, ...args)),
       list: listFiles,
       remove: files.removeFile,
       freeBytes: space.getFreeBytes

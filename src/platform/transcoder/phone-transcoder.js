@@ -2,7 +2,7 @@
 // module only decodes, draws, mixes and encodes. A job that fails leaves no output.
 
 import { AppError } from '#core/common/app-error.js'
-import { createMp4Indexer } from '#core/mp4/mp4-indexer.js'
+import { createMp4Indexer, isMp4Indexed } from '#core/mp4/mp4-indexer.js'
 import { probeMp4File } from '#core/mp4/recover-mp4-file.js'
 import { AUDIO_CHANNEL_COUNT } from '#core/services/audio.js'
 import { assertValidPath } from '#core/services/media-store.js'
@@ -44,14 +44,16 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
     }
   }
 
+  const diagnoseFailure = (path, error) => CONTRACT_CODE_PATTERN.test(error.code)
+    ? error
+    : diagnoseWriteFailure({ mediaStore, path, error, fallbackCode: 'transcoder/failed' })
+
   async function writeOutput (path, writeFile) {
     try {
       await mediaStore.remove(path)
       await writeFile()
     } catch (error) {
-      const failure = CONTRACT_CODE_PATTERN.test(error.code)
-        ? error
-        : await diagnoseWriteFailure({ mediaStore, path, error, fallbackCode: 'transcoder/failed' })
+      const failure = await diagnoseFailure(path, error)
       await mediaStore.remove(path).catch((cause) => logger.warn(`path ${path} was not removed`, cause))
       throw failure
     }
@@ -97,11 +99,18 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
       if (isFragmented) await applyIndex(outputPath, await buildIndex(outputPath))
     }),
 
-    remuxProxy: ({ sourcePath, outputPath }) => writeOutput(outputPath, async () => {
-      const index = await buildIndex(sourcePath).catch((error) => { throw createDamagedSourceError(sourcePath, error) })
-      await transcoderModule.copyFile(sourcePath, outputPath)
-      await applyIndex(outputPath, index)
-    }),
+    async remuxProxy ({ path, sizeBytes }) {
+      const throwDamagedSource = (error) => { throw createDamagedSourceError(path, error) }
+      try {
+        if (await mediaStore.getSizeBytes(path) > sizeBytes) {
+          if (await isMp4Indexed({ mediaStore, path, sizeBytes })) return await mediaStore.flush(path)
+          await mediaStore.truncate(path, sizeBytes)
+        }
+        await applyIndex(path, await buildIndex(path).catch(throwDamagedSource))
+      } catch (error) {
+        throw await diagnoseFailure(path, error)
+      }
+    },
 
     async decodeAudio ({ path, startSample, sampleCount }) {
       assertValidPath(path)

@@ -19,7 +19,6 @@ export const TRANSCODER_MODULE = {
     renderFile: ['jobId', 'jobJson'],
     cancelJob: ['jobId'],
     decodeAudio: ['path', 'startSample', 'sampleCount'],
-    copyFile: ['sourcePath', 'outputPath'],
     overwriteBytes: ['path', 'offset', 'bytesBase64']
   },
   events: ['transcoderProgress']

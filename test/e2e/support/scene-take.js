@@ -13,8 +13,6 @@ import { openMp4Writer } from '#dev/stand-ins/camera/sensor/mp4-writer.js'
 import { createContext } from '#dev/stand-ins/camera/sensor/picture.js'
 import { createAudioEncoder, createVideoEncoder } from '#dev/stand-ins/export-video.js'
 
-const FRAGMENTED_PATH = 'fragmented.mp4'
-
 const getPhoneWindow = (phoneNumber) => window.frames[`phone-${phoneNumber}`]
 
 /** Scene time equals take time. */
@@ -24,7 +22,7 @@ export async function storeTake (phoneNumber, take) {
     const angle = getPhoneAngle(slot)
     const context = createContext(width, height)
     const writer = await openMp4Writer(
-      { fps: take.fps, appendBytes: (bytes) => mediaStore.append(FRAGMENTED_PATH, bytes) }
+      { fps: take.fps, appendBytes: (bytes) => mediaStore.append(proxyPath, bytes) }
     )
     const sampleCount = Math.round(durationMs / 1000 * SCENE_SAMPLE_RATE_HZ)
     await writer.addSound(renderSceneSound({ angle, startSceneUs: offsetMs * 1000, sampleCount }), 0)
@@ -36,8 +34,7 @@ export async function storeTake (phoneNumber, take) {
       await writer.addPicture(context.canvas, clipUs, clipUs + 1)
     }
     await writer.finalize()
-    await transcoder.remuxProxy({ sourcePath: FRAGMENTED_PATH, outputPath: proxyPath })
-    await mediaStore.remove(FRAGMENTED_PATH)
+    await transcoder.remuxProxy({ path: proxyPath, sizeBytes: await mediaStore.getSizeBytes(proxyPath) })
   }
   await controllers.takes.createTake(take)
 }

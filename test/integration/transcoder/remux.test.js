@@ -12,7 +12,7 @@ import { encodeRecording, listFragmentEnds } from '#test/integration/mp4/recordi
 
 import { createTranscoderRig, encodeFragmentedFile } from './transcoder-rig.js'
 
-const [sourcePath, outputPath] = ['incoming/proxy.mp4', 'proxies/proxy.mp4']
+const sourcePath = 'takes/proxy.mp4'
 const VIDEO = { durationUs: 5_005_000, width: 128, height: 72 }
 const FILE = encodeFragmentedFile()
 const LAYOUTS = {
@@ -23,18 +23,20 @@ const LAYOUTS = {
 }
 
 const listBoxTypes = async ({ mediaStore }, path) => listBoxes(await mediaStore.get(path)).map(({ type }) => type)
+const throwKillError = () => { throw new Error('the process was killed') }
 const isKeyFrame = ({ flags }) => flags.startsWith('K')
 
 for (const [name, file] of Object.entries(LAYOUTS)) {
   test(`a proxy with ${name} is remuxed to an indexed file with the same frames`, async (t) => {
     const { transcoder, mediaStore, runFfprobe, hashFrames } = await createTranscoderRig(t)
     await mediaStore.put(sourcePath, file)
-    await transcoder.remuxProxy({ sourcePath, outputPath })
+    const expectedHashes = hashFrames(sourcePath)
+    await transcoder.remuxProxy({ path: sourcePath, sizeBytes: file.length })
 
-    assert.equal(hashFrames(outputPath), hashFrames(sourcePath))
-    assert.deepEqual(await listBoxTypes({ mediaStore }, outputPath), ['ftyp', 'mdat', 'moov'])
-    assert.deepEqual(await transcoder.probeMedia(outputPath), VIDEO)
-    const { packets } = runFfprobe('-fflags noparse -select_streams v -read_intervals 3.5% -show_packets', outputPath)
+    assert.equal(hashFrames(sourcePath), expectedHashes)
+    assert.deepEqual(await listBoxTypes({ mediaStore }, sourcePath), ['ftyp', 'mdat', 'moov'])
+    assert.deepEqual(await transcoder.probeMedia(sourcePath), VIDEO)
+    const { packets } = runFfprobe('-fflags noparse -select_streams v -read_intervals 3.5% -show_packets', sourcePath)
     assert.deepEqual(packets.filter(isKeyFrame).map((packet) => Number(packet.pts_time)), [3.003, 4.004])
     assert.equal(packets.length, 60)
   })
@@ -46,7 +48,7 @@ test('a chunk beyond 4 GB keeps its offset', () => {
   assert.equal(getBoxView(Buffer.concat(table.buildBoxes()), 'co64').getBigUint64(8), 5_000_000_000n)
 })
 
-test('a missing, cut, foreign or unfragmented proxy is a damaged source and gives no output', async (t) => {
+test('a missing, cut, foreign or unfragmented proxy is a damaged source', async (t) => {
   const { transcoder, mediaStore } = await createTranscoderRig(t)
   const lastMdatOffset = FILE.lastIndexOf('mdat') - 4
   const hugeRun = Buffer.from(FILE)
@@ -55,19 +57,40 @@ test('a missing, cut, foreign or unfragmented proxy is a damaged source and give
   for (const file of [null, FILE.subarray(0, -1), FILE.subarray(0, lastMdatOffset), Buffer.from('text'), hugeRun, unfragmented]) {
     if (file) await mediaStore.put(sourcePath, file)
     const expected = { code: 'transcoder/damaged-source', params: { path: sourcePath } }
-    await assert.rejects(transcoder.remuxProxy({ sourcePath, outputPath }), expected)
-    assert.equal(await mediaStore.getSizeBytes(outputPath), null)
+    await assert.rejects(transcoder.remuxProxy({ path: sourcePath, sizeBytes: file?.length ?? 1 }), expected)
   }
 })
 
-test('a remux on a full disk gives no output and keeps its source', async (t) => {
-  const { transcoder, mediaStore, volume } = await createTranscoderRig(t)
-  await mediaStore.put(sourcePath, FILE)
-  volume.freeBytes = 0
-  await assert.rejects(transcoder.remuxProxy({ sourcePath, outputPath }), { code: 'storage/full' })
-  assert.equal(await mediaStore.getSizeBytes(outputPath), null)
-  assert.ok(FILE.equals(await mediaStore.get(sourcePath)))
-})
+const INTERRUPTIONS = {
+  'a full disk': ({ volume }) => { volume.freeBytes = 0 },
+  'a kill while the index is appended': ({ mediaStore }, t) => {
+    const { append } = mediaStore
+    t.mock.method(mediaStore, 'append', (path, bytes) => append(path, bytes.subarray(0, 100)).then(throwKillError))
+    t.mock.method(mediaStore, 'truncate', throwKillError)
+  },
+  'a kill between its two writes': (rig, t) => t.mock.method(rig.transcoderModule, 'overwriteBytes', throwKillError)
+}
+
+for (const [name, interruptRemux] of Object.entries(INTERRUPTIONS)) {
+  test(`a remux can be repeated after ${name}, and after it has succeeded`, async (t) => {
+    const rig = await createTranscoderRig(t)
+    const remuxProxy = () => rig.transcoder.remuxProxy({ path: sourcePath, sizeBytes: FILE.length })
+    const { freeBytes } = rig.volume
+    await rig.mediaStore.put(sourcePath, FILE)
+    await remuxProxy()
+    const expectedBytes = await rig.mediaStore.get(sourcePath)
+    await rig.mediaStore.put(sourcePath, FILE)
+    interruptRemux(rig, t)
+    await assert.rejects(remuxProxy(), { code: rig.volume.freeBytes === 0 ? 'storage/full' : 'transcoder/failed' })
+    t.mock.restoreAll()
+    rig.volume.freeBytes = freeBytes
+
+    await remuxProxy()
+    await remuxProxy()
+
+    assert.deepEqual(await rig.mediaStore.get(sourcePath), expectedBytes)
+  })
+}
 
 /** Records FILE with one scan in the middle of its fourth fragment. Returns the rig and the stop. */
 async function startIndexedRecording (t) {

@@ -1,4 +1,4 @@
-// The phone's transcoder adapter and media store on a real directory. The scripted module copies and overwrites real
+// The phone's transcoder adapter and media store on a real directory. The scripted module overwrites real
 // bytes, and leaves each render job for the test to end.
 
 import { execFileSync, spawnSync } from 'node:child_process'
@@ -36,7 +36,6 @@ function createScriptedModule (directory, mediaStore) {
       }))
     },
     async cancelJob (jobId) { cancelledJobIds.push(jobId) },
-    copyFile: (sourcePath, outputPath) => fs.cp(join(directory, sourcePath), join(directory, outputPath)),
     async overwriteBytes (path, offset, bytesBase64) {
       const handle = await fs.open(join(directory, path), 'r+')
       await handle.write(bytesBase64, offset, 'base64').finally(() => handle.close())

@@ -32,7 +32,7 @@ test('a live proxy is sent during the take, and the Lead makes its own with no t
   assert.equal(status, 'ready')
   assert.deepEqual(clips.map(({ deviceId }) => deviceId), [host.id, camera.id])
   assert.ok(partialFiles.length === 1 && partialFiles[0].sizeBytes > 0.8 * clips[1].proxyBytesTotal)
-  const remuxedPaths = host.services.transcoder.calls.map(({ outputPath }) => outputPath)
+  const remuxedPaths = host.services.transcoder.calls.map(({ path }) => path)
   assert.deepEqual(remuxedPaths, clips.map(({ proxyPath }) => proxyPath))
   assert.deepEqual(await listPartialFiles(host), [])
   assert.deepEqual([await listFiles(host, 'proxies'), await listFiles(camera, 'proxies')], [[], []])
