@@ -10,6 +10,8 @@ const RETRANSMIT_INTERVAL_MS = 500
 const HEARTBEAT_TIMEOUT_MS = 10_000
 const LINGER_TIMEOUT_MS = 2000
 const MAX_UNREAD_FRAME_COUNT = 256
+// More than a peer repeats before its own deadline. A further copy is passed on, and is refused as a replay.
+const MAX_LATE_RETRANSMISSION_COUNT = 256
 
 const areFramesEqual = (left, right) => left.length === right?.length && left.every((byte, index) => byte === right[index])
 
@@ -21,6 +23,7 @@ export function createSetupChannel ({ connection, clock }) {
   let lastReceivedFrame = null
   let failure = null
   let receiver = null
+  let lateRetransmissionCount = 0
 
   function restartTimer (name, callback, delayMs) {
     timers.get(name)?.()
@@ -55,7 +58,8 @@ export function createSetupChannel ({ connection, clock }) {
   function handleFrame (frame, receivedAtUs) {
     const isRetransmission = areFramesEqual(frame, lastReceivedFrame)
     if (receiver) {
-      if (!isRetransmission) receiver.onFrame(frame, receivedAtUs)
+      const isTolerated = isRetransmission && ++lateRetransmissionCount <= MAX_LATE_RETRANSMISSION_COUNT
+      if (!isTolerated) receiver.onFrame(frame, receivedAtUs)
       else if (receiver.hasSentFinalFrame) connection.send(lastSentFrame)
       return
     }
