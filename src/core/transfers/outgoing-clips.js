@@ -17,6 +17,9 @@ export const selectUnsentRecordings = createSelector([selectAllRecordings], (rec
   .filter(({ isProxyNeeded }) => isProxyNeeded)
   .sort((left, right) => left.createdAt < right.createdAt ? -1 : 1))
 
+export const selectHasUnsentClips = (state, hostDeviceId) => selectUnsentRecordings(state)
+  .some(({ status, take }) => status !== 'recording' && take.hostDeviceId === hostDeviceId)
+
 export const isInTake = (recording, { hostDeviceId, takeId }) =>
   recording.take?.id === takeId && recording.take.hostDeviceId === hostDeviceId
 

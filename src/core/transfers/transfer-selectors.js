@@ -3,10 +3,11 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { canCarryMedia } from '#core/link/connection-selection.js'
+import { selectIsHost } from '#core/membership/membership-slice.js'
 import { isCameraComplete, listCameraClips } from '#core/takes/take.js'
 
 import { isReadyToRemux, selectHasSpaceToDownload, selectPendingTakes } from './incoming-clips.js'
-import { getPeerTakeKey, selectLocalDeviceId } from './transfers-slice.js'
+import { getPeerTakeKey, selectLocalDeviceId, selectTransports } from './transfers-slice.js'
 
 // 100 % means playable, and a total can be an estimate.
 const MAX_PENDING_FRACTION = 0.99
@@ -17,7 +18,7 @@ const COMPLETE_TRANSFER = {
 
 const sumValues = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0)
 
-function findProblem ({ take, camera: { slot, deviceId }, transfers, localDeviceId, hasSpace, isReceived }) {
+function findProblem ({ take, camera: { slot, deviceId }, transfers, localDeviceId, hasSpace, isHost, isReceived }) {
   const key = getPeerTakeKey(deviceId, take.id)
   const transport = transfers.transports[deviceId]
   const needsLink = deviceId !== localDeviceId && !isReceived
@@ -27,6 +28,7 @@ function findProblem ({ take, camera: { slot, deviceId }, transfers, localDevice
   if (failureCode === 'storage/full' || (needsLink && !hasSpace)) {
     return { code: 'transfers/host-storage-low', params: {} }
   }
+  if (needsLink && !isHost) return { code: 'transfers/shoot-closed', params: {} }
   if (needsLink && !transport) return { code: 'transfers/camera-disconnected', params: { slot } }
   if (needsLink && !canCarryMedia(transport)) return { code: 'transfers/no-wifi', params: { slot } }
   if (reason) return { code: 'transfers/proxy-delayed', params: { slot, reason } }
@@ -70,14 +72,21 @@ function estimateSecondsLeft (cameras) {
  * after it. `secondsLeft` is null while it is unknown.
  */
 export const selectIncomingTransfers = createSelector(
-  [selectPendingTakes, (state) => state.transfers, selectLocalDeviceId, selectHasSpaceToDownload],
-  (takes, transfers, localDeviceId, hasSpace) => takes.filter(({ isStopped }) => isStopped).map((take) => {
+  [selectPendingTakes, (state) => state.transfers, selectLocalDeviceId, selectHasSpaceToDownload, selectIsHost],
+  (takes, transfers, localDeviceId, hasSpace, isHost) => takes.filter(({ isStopped }) => isStopped).map((take) => {
     const cameras = take.cameras
-      .map((camera) => describeCamera({ take, camera, transfers, localDeviceId, hasSpace }))
+      .map((camera) => describeCamera({ take, camera, transfers, localDeviceId, hasSpace, isHost }))
       .sort((left, right) => left.slot - right.slot)
     return { take, cameras, secondsLeft: estimateSecondsLeft(cameras.filter(({ isSkipped }) => !isSkipped)) }
   })
 )
+
+/** True while a connected camera still has a proxy to send. */
+export const selectIsDownloading = (state) => selectIncomingTransfers(state)
+  .some(({ cameras }) => cameras.some(({ deviceId, isReceived }) => !isReceived && selectTransports(state)[deviceId]))
+
+export const isWaitingForShoot = ({ cameras }) =>
+  cameras.some(({ problem }) => problem?.code === 'transfers/shoot-closed')
 
 export const selectIncomingTransfer = (state, takeId) =>
   selectIncomingTransfers(state).find(({ take }) => take.id === takeId)

@@ -5,6 +5,8 @@ import { useSelector } from 'react-redux'
 import { selectLocalDevice } from '#core/devices/devices-slice.js'
 import { selectTierLimits } from '#core/entitlement/entitlement-slice.js'
 import { selectLastShoot } from '#core/membership/membership-slice.js'
+import { selectHasUnsentClips } from '#core/transfers/outgoing-clips.js'
+import { isWaitingForShoot, selectIncomingTransfers } from '#core/transfers/transfer-selectors.js'
 import { Badge } from '#views/components/common/badge.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
 import { Screen, TAB_SCREEN_EDGES } from '#views/components/common/screen.jsx'
@@ -15,10 +17,19 @@ import { UpgradeDialog } from '#views/components/shoot/upgrade-dialog.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatCount } from '#views/texts/format.js'
 
+function selectLastShootText (state) {
+  const host = state.membership.lastShoot?.host
+  if (host && selectHasUnsentClips(state, host.deviceId)) return 'A copy is waiting. Open this on both devices to send it.'
+  const isWaiting = !host &&
+    selectIncomingTransfers(state).some((transfer) => transfer.take.status === 'receiving' && isWaitingForShoot(transfer))
+  return isWaiting ? 'Copies are waiting. Open this on each device to get them.' : 'Reconnects on its own.'
+}
+
 export function ShootPage ({ navigation }) {
   const { membership } = useControllers()
   const { canLead } = useSelector(selectTierLimits)
   const lastShoot = useSelector(selectLastShoot)
+  const lastShootText = useSelector(selectLastShootText)
   const deviceKind = useSelector((state) => selectLocalDevice(state)?.kind ?? 'phone')
   const [isUpgradeOpen, setIsUpgradeOpen] = useState(false)
   const isLocked = (role) => role === 'lead' && !canLead
@@ -36,7 +47,7 @@ export function ShootPage ({ navigation }) {
         <Section title='Last shoot'>
           <ListRow
             title={`${ROLE_OPTIONS[lastShoot.role].title} with ${lastShoot.hostName ?? formatCount(lastShoot.cameraCount, 'camera')}`}
-            description='Reconnects on its own.'
+            description={lastShootText}
             onPress={() => openRole(lastShoot.role, { isResumed: true })}
           />
         </Section>

@@ -23,6 +23,11 @@ export const TRANSFER_TEXTS = {
     title: `Take ${number} is ready to edit`,
     message: 'All its copies have arrived.'
   }),
+  'transfers/shoot-closed': {
+    tone: 'warning',
+    title: 'Open the shoot to get the copies',
+    message: 'Copies travel only while the shoot is open on both devices. On a camera that has left, tap its Last shoot.'
+  },
   'transfers/camera-disconnected': ({ slot }) => ({
     tone: 'warning',
     title: `Keep camera ${slot} nearby`,

@@ -2,11 +2,10 @@ import Upload from 'lucide-react-native/icons/upload'
 import { useSelector } from 'react-redux'
 
 import { selectHost } from '#core/membership/membership-slice.js'
-import { selectUnsentRecordings } from '#core/transfers/outgoing-clips.js'
+import { selectHasUnsentClips } from '#core/transfers/outgoing-clips.js'
 import { Badge } from '#views/components/common/badge.jsx'
 
-const selectIsSending = (state) => selectUnsentRecordings(state)
-  .some(({ status, take }) => status !== 'recording' && take.hostDeviceId === selectHost(state)?.deviceId)
+const selectIsSending = (state) => selectHasUnsentClips(state, selectHost(state)?.deviceId)
 
 /** Tells a camera's operator that the host is still waiting for a copy. */
 export function SendingBadge () {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import { isWaitingForShoot } from '#core/transfers/transfer-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { ProgressBar } from '#views/components/common/progress-bar.jsx'
@@ -7,6 +8,8 @@ import { TransferUnlockButton } from '#views/components/vault/transfer-unlock-bu
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'
+
+import { OpenShootButton } from './open-shoot-button.jsx'
 
 function listProblemTexts (cameras) {
   const texts = cameras.filter(({ problem }) => problem).map(({ problem }) => getCodeText(problem))
@@ -32,6 +35,7 @@ export function CameraTransfers ({ transfer: { take, cameras }, isCompact }) {
           {!isCompact && <AppText variant='caption' color='textSecondary'>{message}</AppText>}
         </View>
       ))}
+      {isWaitingForShoot({ cameras }) && <OpenShootButton take={take} />}
       <TransferUnlockButton isCompact />
       <View style={styles.bars}>
         {cameras.map(({ deviceId, slot, fraction, isComplete, isReceived }) => (
