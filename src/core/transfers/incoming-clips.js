@@ -58,4 +58,4 @@ export function selectHasSpaceToDownload (state) {
 }
 
 /** A temporary copy exists only while its job runs, so between takes it may use more of the disk. */
-export const selectRemuxReserveBytes = (state) => selectRecordingReserveBytes(state) ?? MIN_RECORDING_BYTES
+export const selectCopyReserveBytes = (state) => selectRecordingReserveBytes(state) ?? MIN_RECORDING_BYTES

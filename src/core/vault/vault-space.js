@@ -4,7 +4,7 @@
 import { AppError } from '#core/common/app-error.js'
 import { selectIsRecording } from '#core/recordings/recordings-slice.js'
 import { getPathVolume } from '#core/services/media-store.js'
-import { selectRemuxReserveBytes } from '#core/transfers/incoming-clips.js'
+import { selectCopyReserveBytes } from '#core/transfers/incoming-clips.js'
 
 import { computeEncryptedBytes } from './encrypted-file.js'
 import { selectPlaintextItems, selectVaultItems, selectVaultRecordings } from './vault-items.js'
@@ -46,7 +46,7 @@ export function createVaultSpace ({ store, mediaStore }) {
 
     /** A working copy never takes the space that a running recording needs. */
     async assertWorkingCopyFits (path, sizeBytes) {
-      const reserveBytes = selectIsRecording(store.getState()) ? selectRemuxReserveBytes(store.getState()) : 0
+      const reserveBytes = selectIsRecording(store.getState()) ? selectCopyReserveBytes(store.getState()) : 0
       assertFits(path, sizeBytes + reserveBytes, await getFreeBytes(getPathVolume(path)))
     }
   }
