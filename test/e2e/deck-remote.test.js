@@ -92,12 +92,15 @@ describe('a Deck with two cameras and a Remote', () => {
   })
 
   test('a Roll while the Deck is away shows "Not confirmed", and does not fire when it returns', async () => {
+    await camera.setControls({ batteryPct: 9 })
+    await remote.waitForText('Camera 2 has 9% battery')
     await remote.setControls({ isOutOfRange: true })
     await remote.pressButton('Roll')
     await remote.waitForText('Not confirmed')
     await remote.waitForText('Looking for the host')
+    assert.equal(await remote.screen.getByText('9%').count(), 0)
     await remote.setControls({ isOutOfRange: false })
-    await remote.waitForText(/· 64%/)
+    await remote.waitForText(/· 9%/)
     assert.equal((await getTake(deck)).number, 1)
   })
 })

@@ -8,9 +8,14 @@ import { TransferTray } from '#views/components/live/transfer-tray.jsx'
 import { SegmentStrip } from '#views/components/switcher/segment-strip.jsx'
 import { SwitcherControls } from '#views/components/switcher/switcher-controls.jsx'
 import { SwitcherGrid } from '#views/components/switcher/switcher-grid.jsx'
+import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { SPACING } from '#views/styles/tokens.js'
 
 export function DeckPage () {
+  const isLandscape = useIsLandscape()
+  // In landscape a phone's panel is too short for both the arrivals and these.
+  const takeStatus = <><ShootAlerts /><SegmentStrip /></>
+
   return (
     <Screen scheme='dark' isScrollable={false}>
       <RoleGuard role='deck' />
@@ -20,14 +25,14 @@ export function DeckPage () {
           <>
             <View style={styles.status}>
               <TransferTray />
-              <ShootAlerts />
-              <SegmentStrip />
+              {!isLandscape && takeStatus}
             </View>
             <SwitcherControls isStacked />
           </>
         }
       >
         <SwitcherGrid />
+        {isLandscape && takeStatus}
       </ConsoleLayout>
     </Screen>
   )

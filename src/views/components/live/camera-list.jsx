@@ -1,16 +1,20 @@
+import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectHost } from '#core/membership/membership-slice.js'
 import { selectCameras, selectIsRolling, selectOnAirSlot } from '#core/session/session-selectors.js'
+import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
-import { ListRow } from '#views/components/common/list-row.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
+import { createStylesHook } from '#views/styles/theme.js'
+import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 
 import { formatCameraStatus } from './camera-status-text.js'
 
 /** The host's cameras, on a Remote. Without the host their status is unknown, so none is shown. */
 export function CameraList () {
+  const styles = useStyles()
   const cameras = useSelector(selectCameras)
   const onAirSlot = useSelector((state) => selectIsRolling(state) ? selectOnAirSlot(state) : null)
   const isHostConnected = useSelector((state) => selectHost(state)?.connection === 'connected')
@@ -19,12 +23,26 @@ export function CameraList () {
   if (cameras.length === 0) return <StatusMessage title='No cameras yet' message='Add a camera on the host.' />
 
   return cameras.map((camera) => (
-    <ListRow
-      key={camera.slot}
-      title={camera.name}
-      description={formatCameraStatus(camera)}
-      leading={<SlotChip slot={camera.slot} />}
-      trailing={camera.slot === onAirSlot && <Badge label='ON AIR' tone='tally' />}
-    />
+    <View key={camera.slot} style={styles.row}>
+      <View style={styles.header}>
+        <SlotChip slot={camera.slot} />
+        <AppText variant='heading' numberOfLines={1} style={styles.name}>{camera.name}</AppText>
+        {camera.slot === onAirSlot && <Badge label='ON AIR' tone='tally' />}
+      </View>
+      <AppText variant='caption' color='textSecondary'>{formatCameraStatus(camera)}</AppText>
+    </View>
   ))
 }
+
+// Four rows fit a small phone, and a switch does not change their height.
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised
+  },
+  header: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  name: { flex: 1 }
+}))

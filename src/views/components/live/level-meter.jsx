@@ -6,11 +6,12 @@ import { clampValue } from '#core/common/numbers.js'
 import { selectLocalSlot } from '#core/membership/membership-slice.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { createStylesHook } from '#views/styles/theme.js'
+import { BORDER_WIDTH } from '#views/styles/tokens.js'
 
 const RANGE_DB = 60
 
 /** One camera's peak level from −60 to 0 dBFS. A new level moves the bar without a render. */
-export function LevelMeter ({ slot, isVertical, style }) {
+export function LevelMeter ({ slot, isVertical, color, style }) {
   const styles = useStyles()
   const { audioLevels } = useControllers()
   const [fraction] = useState(() => new Animated.Value(0))
@@ -25,7 +26,7 @@ export function LevelMeter ({ slot, isVertical, style }) {
 
   return (
     <View aria-hidden style={[isVertical ? styles.verticalTrack : styles.horizontalTrack, style]}>
-      <Animated.View style={[styles.bar, transformStyle]} />
+      <Animated.View style={[styles.bar, color && { backgroundColor: color }, transformStyle]} />
     </View>
   )
 }
@@ -37,6 +38,7 @@ export function LocalLevelMeter () {
 
 const useStyles = createStylesHook((colors) => ({
   verticalTrack: { width: 4, backgroundColor: colors.backdrop },
-  horizontalTrack: { height: 4, backgroundColor: colors.backdrop },
+  // The padding outlines the bar, which is otherwise invisible on a light button.
+  horizontalTrack: { height: 5, padding: BORDER_WIDTH, backgroundColor: colors.surface },
   bar: { flex: 1, backgroundColor: colors.text }
 }))

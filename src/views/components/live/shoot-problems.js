@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import { selectIsHost, selectLocalSlot, selectMembershipProblem, selectRole } from '#core/membership/membership-slice.js'
+import { selectHost, selectIsHost, selectLocalSlot, selectMembershipProblem, selectRole } from '#core/membership/membership-slice.js'
 import { selectMainWifiProblem } from '#core/route/route-slice.js'
 import { selectAlerts, selectPreflightProblems } from '#core/session/session-problems.js'
 
@@ -8,11 +8,14 @@ import { selectAlerts, selectPreflightProblems } from '#core/session/session-pro
 const selectRelevantSlot = (state) =>
   selectIsHost(state) || selectRole(state) === 'remote' ? null : selectLocalSlot(state) ?? 1
 
+// A Remote knows the cameras only through its host.
+const selectIsStale = (state) => selectRole(state) === 'remote' && selectHost(state)?.connection !== 'connected'
+
 /** Everything that a role screen warns about, most urgent first. */
 export const selectShootProblems = createSelector(
-  [selectAlerts, selectMembershipProblem, selectPreflightProblems, selectMainWifiProblem, selectRelevantSlot],
-  (alerts, membershipProblem, preflightProblems, wifiProblem, relevantSlot) => {
-    const isRelevant = ({ params }) => relevantSlot === null || params.slot === relevantSlot
+  [selectAlerts, selectMembershipProblem, selectPreflightProblems, selectMainWifiProblem, selectRelevantSlot, selectIsStale],
+  (alerts, membershipProblem, preflightProblems, wifiProblem, relevantSlot, isStale) => {
+    const isRelevant = ({ params }) => !isStale && (relevantSlot === null || params.slot === relevantSlot)
     return [...alerts.filter(isRelevant), membershipProblem, ...preflightProblems.filter(isRelevant), wifiProblem]
       .filter(Boolean)
   }

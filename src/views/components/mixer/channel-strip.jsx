@@ -8,7 +8,7 @@ import { SliderField } from '#views/components/common/slider-field.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { LevelMeter } from '#views/components/live/level-meter.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
-import { createStylesHook } from '#views/styles/theme.js'
+import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 
 const ROUTE_OPTIONS = [{ value: 'left', label: 'Left' }, { value: 'right', label: 'Right' }, { value: 'own', label: 'Own output' }]
@@ -22,6 +22,7 @@ function getMixText ({ enabled, isSolo, isSelected }) {
 /** One camera's controls. `channel` is an entry of `selectMixerChannels`. */
 export function ChannelStrip ({ channel }) {
   const styles = useStyles()
+  const colors = useColors()
   const { mixer } = useControllers()
   const { slot, name, enabled, volume, route, isSolo, secondOutput, linkState } = channel
   const muteLabel = enabled ? 'Mute' : 'Unmute'
@@ -53,7 +54,7 @@ export function ChannelStrip ({ channel }) {
         />
       </View>
       {/* The key empties a meter whose levels have stopped arriving. */}
-      <LevelMeter key={linkState} slot={slot} style={styles.meter} />
+      <LevelMeter key={linkState} slot={slot} color={colors.slotColors[slot - 1]} style={styles.meter} />
       <View style={styles.controls}>
         <View style={styles.control}>
           <SliderField
@@ -88,7 +89,7 @@ const useStyles = createStylesHook((colors) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
   muteButton: { minWidth: 80 },
-  meter: { backgroundColor: colors.border },
+  meter: { height: SPACING.sm, backgroundColor: colors.surfaceRaised },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   control: { flexGrow: 1, flexBasis: 224 }
 }))
