@@ -68,5 +68,5 @@ const useStyles = createStylesHook((colors) => ({
   compact: { paddingHorizontal: SPACING.sm },
   pressed: { opacity: 0.65 },
   disabled: { opacity: DISABLED_OPACITY },
-  label: { flexShrink: 1, textAlign: 'center' }
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' }
 }))
