@@ -102,7 +102,6 @@ test('a fifth camera is refused on both screens, and that phone still joins as a
   const { phones, setUpShoot } = await startSimulator(context, [...Array(4).fill({ deniedPermission: 'camera' }), {}])
   const [host, joiner] = [phones[0], phones[4]]
   await setUpShoot({ roles: ['lead', 'camera', 'camera', 'camera'] })
-  await host.pressButton('Shoot setup')
   await host.pressButton('Add a device')
   await host.waitForText('4 of 4 cameras')
 

@@ -14,6 +14,7 @@ import { TallyLabel } from '#views/components/camera/tally-frame.jsx'
 import { ViewfinderLayout } from '#views/components/camera/viewfinder-layout.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
+import { AddDeviceButton } from '#views/components/live/add-device-button.jsx'
 import { LocalLevelMeter } from '#views/components/live/level-meter.jsx'
 import { RoleGuard } from '#views/components/live/role-guard.jsx'
 import { ShootAlerts } from '#views/components/live/shoot-alerts.jsx'
@@ -68,9 +69,10 @@ export function LeadPage () {
         overlay={
           <CameraProblemBoundary>
             {enlargedSlot && (
-              <Button label={`Close preview ${enlargedSlot}`} icon={X} style={styles.closeButton} onPress={() => setEnlargedSlot(null)} />
+              <Button label={`Close preview ${enlargedSlot}`} icon={X} style={styles.overlayButton} onPress={() => setEnlargedSlot(null)} />
             )}
             {!enlargedSlot && <><MonitorReadouts /><TransferTray /></>}
+            {!enlargedSlot && <AddDeviceButton isSwitcherVisible={isVisible} style={styles.overlayButton} />}
             <ShootAlerts />
           </CameraProblemBoundary>
         }
@@ -86,5 +88,5 @@ export function LeadPage () {
 }
 
 const styles = StyleSheet.create({
-  closeButton: { maxWidth: 200 }
+  overlayButton: { maxWidth: 200 }
 })

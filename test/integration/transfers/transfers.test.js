@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectIncomingTransfers } from '#core/transfers/transfer-selectors.js'
+import { selectIncomingTransfers, selectIsDownloading } from '#core/transfers/transfer-selectors.js'
 import { createRecordingRig, listFiles, listRecordings, listTranscodes } from '#test/support/recording-rig.js'
 
 // A 10 s take is 2 MB, which needs another 10 s on this link.
@@ -81,6 +81,17 @@ for (const [name, causeDisruption] of Object.entries(DISRUPTIONS)) {
     assert.ok(sentBytes < 0.6 * rig.proxyBytes.length, `sentBytes is ${sentBytes}`)
   })
 }
+
+test('a host that leaves in mid-transfer is told to open the shoot, which resumes the transfer', async (t) => {
+  const { host, time, ...rig } = await createHalfSentTake(t)
+  assert.equal(host.select(selectIsDownloading), true)
+  host.controllers.membership.leaveRole()
+  await time.advanceClock(15_000)
+  assert.deepEqual([rig.getTransfer().problem.code, host.select(selectIsDownloading)], ['transfers/shoot-closed', false])
+
+  host.controllers.membership.enterRole('deck')
+  await rig.waitUntilReady()
+})
 
 test('stored bytes that fail the hash are downloaded again', async (t) => {
   const { host, proxyBytes, ...rig } = await createHalfSentTake(t)

@@ -5,6 +5,7 @@ import { VoiceBadge } from '#views/components/voice/voice-badge.jsx'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { SPACING } from '#views/styles/tokens.js'
 
+import { AddDeviceButton } from './add-device-button.jsx'
 import { ShootToolbar } from './shoot-toolbar.jsx'
 
 /** The screens without a picture. `children` fill the space; `panel` is below them, or beside them in landscape. */
@@ -13,6 +14,7 @@ export function ConsoleLayout ({ roleText, panel, children }) {
   const header = (
     <View style={styles.header}>
       <ShootToolbar />
+      <AddDeviceButton isIconOnly />
       <View style={styles.badges}>
         <Badge label={roleText} />
         <VoiceBadge />
