@@ -5,22 +5,27 @@ import { ScrollView, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectCurrentTake, selectSessionState } from '#core/session/session-selectors.js'
-import { selectAllTakes } from '#core/takes/takes-slice.js'
+import { selectTakeById, selectTakesNewestFirst } from '#core/takes/takes-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { TransferList } from '#views/components/transfers/transfer-list.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 
-const selectHasTransfers = (state) => selectAllTakes(state)
-  .some(({ id, status, isStopped }) => status === 'receiving' || (isStopped && id === selectCurrentTake(state)?.id))
+const selectReceivingTakeId = (state) => selectTakesNewestFirst(state).find(({ status }) => status === 'receiving')?.id
 
-/** The Lead's arrivals. It opens by itself at Cut, and closes at Roll to leave the picture clear. */
+/** A host's arrivals. It opens by itself at Cut, and closes at Roll to leave the picture clear. */
 export function TransferTray () {
   const sessionState = useSelector(selectSessionState)
-  return useSelector(selectHasTransfers) && <Tray key={sessionState} isInitiallyOpen={sessionState !== 'rolling'} />
+  const receivingTakeId = useSelector(selectReceivingTakeId)
+  // The shoot may have been opened only to finish this take's transfers.
+  const [resumedTakeId] = useState(receivingTakeId)
+  const lastTakeId = useSelector((state) => selectCurrentTake(state)?.id ?? resumedTakeId)
+  const isLastTakeStopped = useSelector((state) => selectTakeById(state, lastTakeId)?.isStopped)
+  if (!receivingTakeId && !isLastTakeStopped) return null
+  return <Tray key={sessionState} lastTakeId={lastTakeId} isInitiallyOpen={sessionState !== 'rolling'} />
 }
 
-function Tray ({ isInitiallyOpen }) {
+function Tray ({ lastTakeId, isInitiallyOpen }) {
   const styles = useStyles()
   const [isOpen, setIsOpen] = useState(isInitiallyOpen)
 
@@ -35,7 +40,7 @@ function Tray ({ isInitiallyOpen }) {
         style={styles.toggle}
         onPress={() => setIsOpen(!isOpen)}
       />
-      {isOpen && <ScrollView contentContainerStyle={styles.list}><TransferList /></ScrollView>}
+      {isOpen && <ScrollView contentContainerStyle={styles.list}><TransferList lastTakeId={lastTakeId} /></ScrollView>}
     </View>
   )
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectCurrentTake } from '#core/session/session-selectors.js'
 import { isTakeEditable } from '#core/takes/take.js'
 import { selectTakeById } from '#core/takes/takes-slice.js'
 import { selectIncomingTransfers } from '#core/transfers/transfer-selectors.js'
@@ -13,12 +12,10 @@ import { SPACING } from '#views/styles/tokens.js'
 import { CameraTransfers } from './camera-transfers.jsx'
 import { formatTimeLeft } from './time-left-text.js'
 
-const selectLastTake = (state) => selectTakeById(state, selectCurrentTake(state)?.id)
-
 /** A host's arrivals: the last take once it can be edited, then each take that is still receiving, newest first. */
-export function TransferList () {
+export function TransferList ({ lastTakeId }) {
   const navigation = useNavigation()
-  const lastTake = useSelector(selectLastTake)
+  const lastTake = useSelector((state) => selectTakeById(state, lastTakeId))
   const transfers = useSelector(selectIncomingTransfers)
 
   return (
