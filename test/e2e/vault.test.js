@@ -1,0 +1,103 @@
+// One phone. Each test continues from the state that the previous one left.
+
+import assert from 'node:assert/strict'
+import { after, before, test } from 'node:test'
+
+import { openSimulator } from './support/simulator.js'
+import { recordSegment } from './support/take-driver.js'
+import { readFrameStrips } from './support/video-probe.js'
+
+let simulator, phone
+
+const locatePhoto = () => phone.screen.getByRole('img', { name: 'Photo', exact: true })
+const locateButton = (name) => phone.screen.getByRole('button', { name })
+const toggleVault = () => phone.screen.getByRole('switch', { name: /^Keep new captures/ }).click()
+const waitForLibraryCount = (count) => simulator.page.getByRole('button', { name: `Photo library (${count})` }).waitFor()
+const waitForEncryptedCount = (count) => phone.getFrame()
+  .waitForFunction((count) => window.app.runtime.store.getState().vault.encryptedPaths.length === count, count)
+const answerPrompt = (name) =>
+  phone.screen.getByRole('dialog', { name: 'Biometric check' }).getByRole('button', { name }).click()
+
+async function takePhoto () {
+  await phone.screen.getByRole('tab', { name: 'Shoot' }).click()
+  await locateButton(/^Camera/).click()
+  await phone.screen.getByRole('switch', { name: 'Photo' }).click()
+  await phone.pressButton('Take a photo')
+}
+
+async function unlockVault (answer = 'Recognise me') {
+  await phone.pressButton('Unlock the vault')
+  await answerPrompt(answer)
+}
+
+before(async () => {
+  simulator = await openSimulator({ phones: [{ model: 'smallPhone' }] })
+  ;[phone] = simulator.phones
+})
+
+after(() => simulator?.close())
+
+test('with the vault off, a photo reaches the photo library', async () => {
+  await takePhoto()
+  await waitForLibraryCount(1)
+  await phone.pressButton('Back')
+})
+
+test('turning the vault on needs a screen lock and a passed biometric check', async () => {
+  await phone.screen.getByRole('tab', { name: 'Settings' }).click()
+  await locateButton(/^Vault/).click()
+  await phone.setControls({ hasScreenLock: false })
+  await toggleVault()
+  await phone.waitForText('The vault needs a screen lock')
+  await phone.pressButton('Dismiss')
+  await phone.setControls({ hasScreenLock: true })
+  await toggleVault()
+  await answerPrompt('Recognise me')
+  await phone.screen.getByRole('switch', { checked: true }).waitFor()
+  await phone.pressButton('Back')
+})
+
+test('check 12: with the vault on, a photo is absent from the photo library and opens only after biometric auth', async () => {
+  await takePhoto()
+  await phone.waitForText(/^Vault$/)
+  await waitForEncryptedCount(1)
+  await phone.pressButton('Recordings')
+  await locateButton(/^Photo ?Vault/).click()
+  await unlockVault('Fail the check')
+  await phone.waitForText('Could not confirm that it is you')
+  assert.equal(await locatePhoto().count(), 0)
+  await phone.pressButton('Dismiss')
+
+  await unlockVault()
+  await phone.getFrame().waitForFunction(() => document.querySelector('[aria-label=Photo] img')?.naturalWidth > 0)
+  assert.equal(await locateButton('Save to Photos').count(), 0)
+  await waitForLibraryCount(1)
+})
+
+test('the vault locks in the background', async () => {
+  await phone.setControls({ isInBackground: true })
+  await phone.setControls({ isInBackground: false })
+  await phone.waitForText('This is in the vault')
+  assert.equal(await locatePhoto().count(), 0)
+})
+
+test('a vault take opens in the Editor after an unlock, and exports to Files but not to the photo library', async () => {
+  await phone.restartApp()
+  await simulator.setUpShoot()
+  await phone.pressButton('Roll')
+  await recordSegment(phone, 1.5e6)
+  await phone.pressButton('Cut')
+  await waitForEncryptedCount(3)
+  await phone.restartApp()
+  await phone.screen.getByRole('tab', { name: 'Editor' }).click()
+  await locateButton(/^Take \d+ ?Ready ?Vault/).click()
+  await unlockVault()
+  await phone.getFrame().waitForFunction(() => document.querySelector('video')?.videoWidth > 0)
+  await phone.pressButton('Export')
+  await phone.waitForText('A vault take stays out of your photo library')
+
+  const [download] = await Promise.all([simulator.page.waitForEvent('download'), phone.pressButton('Save to Files')])
+  assert.equal(readFrameStrips(await download.path())[0].slot, 1)
+  assert.equal(await locateButton('Save to photo library').count(), 0)
+  await waitForLibraryCount(1)
+})
