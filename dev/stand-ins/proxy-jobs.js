@@ -9,6 +9,9 @@ import {
   createAppendTarget, createDamagedSourceError, createFragmentedFormat, openMediaInput, VIDEO_ENCODING
 } from './media-io.js'
 
+const RATE_SAMPLE_PACKET_COUNT = 30
+const RATE_TOLERANCE_FPS = 0.01
+
 /** Runs `readVideo({ input, track })` on the file's video track, and gives every failure its `transcoder/*` code. */
 async function readSource ({ mediaStore, path, signal }, readVideo) {
   const input = openMediaInput({ mediaStore, path })
@@ -38,9 +41,13 @@ function convertFile ({ mediaStore, sourcePath, outputPath, format, video, signa
   })
 }
 
-export function createProxy ({ proxyPath, fps, ...options }) {
+/** A recording that already has the take's frame rate is encoded as a proxy would be, so its packets are copied. */
+export async function createProxy ({ proxyPath, fps, ...options }) {
   const { numerator, denominator } = getFrameRate(fps)
-  const video = { ...VIDEO_ENCODING, frameRate: numerator / denominator }
+  const frameRate = numerator / denominator
+  const { averagePacketRate } = await readSource({ ...options, path: options.sourcePath }, ({ track }) =>
+    track.computePacketStats(RATE_SAMPLE_PACKET_COUNT))
+  const video = Math.abs(averagePacketRate - frameRate) < RATE_TOLERANCE_FPS ? {} : { ...VIDEO_ENCODING, frameRate }
   return convertFile({ ...options, outputPath: proxyPath, format: createFragmentedFormat(), video })
 }
 

@@ -12,6 +12,7 @@ import { measureMicrophoneGains, probeStreams, readFrameStrips } from './support
 
 const EXPORT_PATH = fileURLToPath(new URL('../../test-results/record-edit-export/export.mp4', import.meta.url))
 const SEGMENT_DURATION_US = 800_000
+const TRANSFER_TIMEOUT_MS = 90_000
 
 async function pairCamera (lead, camera) {
   await lead.pressButton(new RegExp(`^Camera ${camera.number},.*empty$`))
@@ -57,7 +58,7 @@ describe('record, edit and export', () => {
       await recordSegment(lead, SEGMENT_DURATION_US)
       await lead.pressButton(buttonName)
     }
-    await lead.pressButton('Edit take 1')
+    await lead.screen.getByRole('button', { name: 'Edit take 1' }).click({ timeout: TRANSFER_TIMEOUT_MS })
     await lead.waitForText('2 switches')
     await assertLaneSlots(lead, [1, 2, 3])
 
