@@ -12,8 +12,8 @@ export const createNobleCrypto = () => ({
   getRandomBytes: randomBytes,
   derivePublicKey: x25519.getPublicKey,
   deriveSharedSecret: ({ privateKey, publicKey }) => x25519.getSharedSecret(privateKey, publicKey),
-  encrypt: ({ key, nonce, plaintext, associatedData }) =>
-    chacha20poly1305(key, nonce, associatedData).encrypt(plaintext),
+  encrypt: ({ key, nonce, plaintext, associatedData, output }) =>
+    chacha20poly1305(key, nonce, associatedData).encrypt(plaintext, output),
   decrypt: ({ key, nonce, ciphertext, associatedData }) =>
     chacha20poly1305(key, nonce, associatedData).decrypt(ciphertext),
   computeSha256: (bytes) => sha256(bytes),

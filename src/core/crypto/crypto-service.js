@@ -51,10 +51,13 @@ export function createCryptoService ({ library, base64 }) {
       library.diffieHellman({ privateKey: importPrivateKey(privateKey), publicKey: importPublicKey(publicKey) })
     ),
 
-    encrypt ({ key, nonce, plaintext, associatedData }) {
+    encrypt ({ key, nonce, plaintext, associatedData, output = new Uint8Array(plaintext.length + TAG_BYTES) }) {
       const cipher = library.createCipheriv(CIPHER_NAME, key, nonce, CIPHER_OPTIONS)
       if (associatedData.length > 0) cipher.setAAD(associatedData)
-      return concatBytes(cipher.update(plaintext), cipher.final(), cipher.getAuthTag())
+      output.set(cipher.update(plaintext))
+      cipher.final()
+      output.set(cipher.getAuthTag(), plaintext.length)
+      return output
     },
 
     decrypt ({ key, nonce, ciphertext, associatedData }) {

@@ -60,11 +60,14 @@ export function assertNotAborted (signal, path) {
 /** Encrypts the first `sizeBytes` of `sourcePath` into the new file `outputPath`, under a new file key. */
 export async function writeEncryptedFile ({ mediaStore, crypto, publicKey, sourcePath, sizeBytes, outputPath, signal }) {
   const fileKey = crypto.getRandomBytes(KEY_BYTES)
+  // Reused, because an allocation for each chunk is the largest cost after the cipher.
+  const buffer = new Uint8Array(STORED_CHUNK_BYTES)
   await mediaStore.append(outputPath, buildHeader({ crypto, publicKey, fileKey, sizeBytes }))
   for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
     assertNotAborted(signal, sourcePath)
     const plaintext = await readBlock(mediaStore, sourcePath, offset, Math.min(CHUNK_BYTES, sizeBytes - offset))
-    const ciphertext = crypto.encrypt({ ...getChunkParameters(fileKey, offset / CHUNK_BYTES), plaintext })
+    const output = buffer.subarray(0, plaintext.length + TAG_BYTES)
+    const ciphertext = crypto.encrypt({ ...getChunkParameters(fileKey, offset / CHUNK_BYTES), plaintext, output })
     await mediaStore.append(outputPath, ciphertext)
   }
 }

@@ -32,11 +32,14 @@ test('a power loss at each write, from the stop to the end of a share, loses not
     wasKilled = !device.isRunning()
     scheduleKill(Infinity)
     await device.restartApp()
-    await time.advanceClock(100)
+    // A take whose stop was not stored resumes in a second clip.
+    await time.advanceClock(1500)
+    await device.controllers.session.stopTake()
+    await time.advanceClock(500)
 
     const [recording] = listRecordings(device)
     assert.ok(recording.durationMs >= 2000, `writeIndex ${writeIndex} left durationMs ${recording.durationMs}`)
-    await assertOnlyCiphertext(device, 1)
+    await assertOnlyCiphertext(device, listRecordings(device).length)
     await assertPlayable(device, recording)
   }
   assert.ok(writeIndex > 12, `only ${writeIndex} writes were tried`)
