@@ -26,7 +26,7 @@ const NATIVE_READERS = {
 
 /** Returns the `services` for the rest of the app, and the `vaultStorage` that only the vault's controller uses. */
 export function createVaultStorage ({ store, services }) {
-  const { mediaStore } = services
+  const { logger, mediaStore } = services
   const keyring = createKeyring(services)
   const readers = createVaultReaders({ services, keyring })
   const space = createVaultSpace({ store, mediaStore })
@@ -58,10 +58,18 @@ export function createVaultStorage ({ store, services }) {
     return [...storedFiles.filter(({ path }) => !itemPaths.has(getItemPath(path))), ...await Promise.all(items)]
   }
 
+  /** A damaged file gets no working copy, so its reader reports it as it does any missing source. */
+  function skipDamagedFile (error) {
+    if (error.code !== 'vault/damaged') throw error
+    logger.warn('a working copy was not made', error)
+  }
+
   async function runWithWorkingCopies (paths, signal, task) {
     const releases = []
     try {
-      for (const path of [...new Set(paths)].filter(isItem)) releases.push(await leaseFile(path, signal))
+      for (const path of [...new Set(paths)].filter(isItem)) {
+        await leaseFile(path, signal).then((releaseFile) => releases.push(releaseFile), skipDamagedFile)
+      }
       return await task()
     } finally {
       await Promise.all(releases.map((releaseFile) => releaseFile()))

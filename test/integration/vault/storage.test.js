@@ -53,6 +53,19 @@ test('an encrypted copy survives a drive that lost its rename but kept the remov
   await assertPlayable(device, recording)
 })
 
+test('a tampered file is reported as a damaged source, and leaves no working copy', async (t) => {
+  const { device, recordTake } = await createVaultRig(t)
+  const { path } = await recordTake(2000)
+  const bytes = await device.services.mediaStore.get(`${path}.vault`)
+  await device.services.mediaStore.put(`${path}.vault`, bytes.with(-1, bytes.at(-1) ^ 1))
+  await device.controllers.vault.unlockVault()
+  await assert.rejects(getAppMediaStore(device).openUri(path), { code: 'vault/damaged' })
+  await assert.rejects(device.runtime.services.transcoder.probeMedia(path), {
+    code: 'transcoder/damaged-source', params: { path }
+  })
+  await assertOnlyCiphertext(device, 1)
+})
+
 test('free space and minutes left leave room for the encrypted copy of a rolling take', async (t) => {
   const { time, device } = await createVaultRig(t)
   const vaultMinutes = device.select(selectMinutesLeft)
