@@ -21,3 +21,6 @@ export function applyTimeout (promise, { clock, timeoutMs, createError }) {
     promise.then(resolve, reject).then(cancelTimeout)
   })
 }
+
+/** Returns `minMs` for `attemptIndex` 0, doubled for each later attempt, up to `maxMs`. */
+export const computeBackoffMs = (attemptIndex, { minMs, maxMs }) => Math.min(minMs * 2 ** attemptIndex, maxMs)

@@ -1,8 +1,9 @@
 // Runs the jobs that the current state calls for. A job is aborted when it is no longer listed and retried with
 // backoff when it fails, so callers describe only what should be running, and a restart needs no stored queue.
 
-const MIN_RETRY_DELAY_MS = 1000
-const MAX_RETRY_DELAY_MS = 60_000
+import { computeBackoffMs } from '#core/common/timers.js'
+
+const RETRY_BACKOFF = { minMs: 1000, maxMs: 60_000 }
 
 /**
  * @param {object} options
@@ -19,12 +20,12 @@ export function createJobScheduler ({ services: { clock, logger }, listJobs, run
   let isDisposed = false
 
   function scheduleRetry (key) {
-    const delayMs = Math.min(MAX_RETRY_DELAY_MS, (retriesByKey.get(key)?.delayMs ?? MIN_RETRY_DELAY_MS / 2) * 2)
-    const retry = { delayMs, isWaiting: true }
+    const attemptIndex = retriesByKey.get(key)?.failureCount ?? 0
+    const retry = { failureCount: attemptIndex + 1, isWaiting: true }
     retry.cancelTimeout = clock.scheduleTimeout(() => {
       retry.isWaiting = false
       requestUpdate()
-    }, delayMs)
+    }, computeBackoffMs(attemptIndex, RETRY_BACKOFF))
     retriesByKey.set(key, retry)
   }
 
