@@ -2,6 +2,7 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { findSchemaViolation } from '#core/common/schema.js'
+import { computeBackoffMs } from '#core/common/timers.js'
 import { createUuid } from '#core/common/uuid.js'
 
 import { MAX_COMMAND_SPAN } from './command-message-types.js'
@@ -9,8 +10,7 @@ import { createViolationError } from './link-errors.js'
 import { encodeMessage } from './message-validation.js'
 
 const DEFAULT_TIMEOUT_MS = 10_000
-const MIN_RETRY_DELAY_MS = 100
-const MAX_RETRY_DELAY_MS = 1000
+const RETRY_BACKOFF = { minMs: 100, maxMs: 1000 }
 
 export function createCommandSender ({ clock, crypto, messageTypes, getActiveConnection }) {
   const streamsByDeviceId = new Map()
@@ -26,8 +26,7 @@ export function createCommandSender ({ clock, crypto, messageTypes, getActiveCon
     command.cancelRetry?.()
     const connection = getActiveConnection(deviceId)
     if (!connection) return
-    const backoffMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** attemptIndex, MAX_RETRY_DELAY_MS)
-    const delayMs = backoffMs + connection.getStats().roundTripUs / 1000
+    const delayMs = computeBackoffMs(attemptIndex, RETRY_BACKOFF) + connection.getStats().roundTripUs / 1000
     command.cancelRetry = clock.scheduleTimeout(() => transmitCommand(deviceId, command, attemptIndex + 1), delayMs)
     connection.scheduler.sendMessage(command.message)
   }
