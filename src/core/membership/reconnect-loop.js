@@ -1,11 +1,11 @@
 // Keeps one connection to a device: find it, connect, authenticate, and start again with backoff after any failure.
 // Once `signal` aborts, no further attempt starts and no callback runs.
 
+import { computeBackoffMs } from '#core/common/timers.js'
 import { discoverDevices } from '#core/devices/discover-devices.js'
 import { openSetupChannel } from '#core/handshake/open-channel.js'
 
-const MIN_BACKOFF_MS = 250
-const MAX_BACKOFF_MS = 5000
+const RETRY_BACKOFF = { minMs: 250, maxMs: 5000 }
 
 /** Resolves to the value that `subscribe` reports, or to undefined once `signal` aborts. Then it unsubscribes. */
 async function waitForEvent (signal, subscribe) {
@@ -30,7 +30,7 @@ async function waitForEvent (signal, subscribe) {
  * @param {(error: Error) => void} options.onError An attempt failed. Abort `signal` to give up.
  */
 export async function runReconnectLoop ({ link, clock, deviceId, connection, signal, authenticateChannel, onError }) {
-  let backoffMs = MIN_BACKOFF_MS
+  let attemptIndex = 0
 
   const findAddress = () => waitForEvent(signal, (resolve) => {
     const onDevice = (device) => { if (device.deviceId === deviceId) resolve(device.address) }
@@ -43,12 +43,12 @@ export async function runReconnectLoop ({ link, clock, deviceId, connection, sig
     try {
       const channel = await openSetupChannel({ link, clock, address: await findAddress(), signal })
       const { onClose } = await authenticateChannel(channel)
-      backoffMs = MIN_BACKOFF_MS
+      attemptIndex = 0
       await waitForEvent(signal, onClose)
     } catch (error) {
       if (!signal.aborted) onError(error)
     }
+    const backoffMs = computeBackoffMs(attemptIndex++, RETRY_BACKOFF)
     await waitForEvent(signal, (resolve) => clock.scheduleTimeout(resolve, backoffMs))
-    backoffMs = Math.min(backoffMs * 2, MAX_BACKOFF_MS)
   }
 }

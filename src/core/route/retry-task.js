@@ -1,6 +1,8 @@
 // Repeats an attempt with backoff for as long as its owner says that the goal is unmet. An attempt that ends while the
 // task is still set has failed. Changing the key aborts the attempt and clears its failures.
 
+import { computeBackoffMs } from '#core/common/timers.js'
+
 const MIN_RETRY_DELAY_MS = 1000
 
 export function createRetryTask ({ services: { clock, logger }, maxRetryDelayMs, finalErrorCode, onFailure }) {
@@ -15,7 +17,7 @@ export function createRetryTask ({ services: { clock, logger }, maxRetryDelayMs,
     const { signal } = abortController = new AbortController()
     const startUs = clock.getMonotonicUs()
 
-    async function attempt () {
+    async function runNextAttempt () {
       lastAttemptUs = clock.getMonotonicUs()
       isAttempting = true
       const error = await runAttempt(signal).then(() => new Error('the goal is still unmet'), (error) => error)
@@ -25,14 +27,14 @@ export function createRetryTask ({ services: { clock, logger }, maxRetryDelayMs,
       const count = (failure?.count ?? 0) + 1
       failure = { code: error.code, count, durationMs: (clock.getMonotonicUs() - startUs) / 1000 }
       const isFinal = finalErrorCode && error.code === finalErrorCode
-      const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** (count - 1), maxRetryDelayMs)
-      if (!isFinal) cancelTimeout = clock.scheduleTimeout(attempt, delayMs)
+      const delayMs = computeBackoffMs(count - 1, { minMs: MIN_RETRY_DELAY_MS, maxMs: maxRetryDelayMs })
+      if (!isFinal) cancelTimeout = clock.scheduleTimeout(runNextAttempt, delayMs)
       onFailure()
     }
 
     // A goal that is met and lost again at once must not spin.
     const elapsedMs = (startUs - lastAttemptUs) / 1000
-    cancelTimeout = clock.scheduleTimeout(attempt, elapsedMs < MIN_RETRY_DELAY_MS ? MIN_RETRY_DELAY_MS : 0)
+    cancelTimeout = clock.scheduleTimeout(runNextAttempt, elapsedMs < MIN_RETRY_DELAY_MS ? MIN_RETRY_DELAY_MS : 0)
   }
 
   return {
