@@ -17,7 +17,7 @@ export const selectDeviceStatus = (state) => state.deviceStatus
 export const selectIsDriveMounted = (state) => state.deviceStatus.freeBytes.ssd !== null
 
 /** While this is true, previews and the second encoder stay off. */
-export const selectIsOverheated = (state) => ['serious', 'critical'].includes(state.deviceStatus.thermalState)
+export const isOverheated = ({ thermalState }) => thermalState === 'serious' || thermalState === 'critical'
 
 /** An unknown level is never low: a failed measurement must not stop a take. */
 export function selectIsBatteryAtMost (state, thresholdPct) {

@@ -1,5 +1,7 @@
 // Chooses the size and rate of one camera's preview from how its frames arrive, and from heat.
 
+import { isOverheated } from '#core/device-status/device-status-slice.js'
+
 // Best first. The last rate still keeps a frame under one second old.
 const FORMATS = [
   { maxEdgePx: 640, fps: 15, quality: 0.5 },
@@ -14,9 +16,6 @@ const MINIMUM_INDEX_BY_THERMAL_STATE = { nominal: 0, fair: 2 }
 const MAX_MEAN_AGE_MS = 250
 const MIN_DELIVERY_RATIO = 0.5
 const UPGRADE_INTERVAL_COUNT = 3
-
-/** Previews are the first load that a hot phone drops. */
-export const isTooHotForPreviews = ({ thermalState }) => thermalState === 'serious' || thermalState === 'critical'
 
 export function createPreviewFormatSelector () {
   let linkIndex = 0
@@ -53,7 +52,7 @@ export function createPreviewFormatSelector () {
       if (isLost) linkIndex = 0
       const thermalIndexes = devices.map(({ thermalState }) => MINIMUM_INDEX_BY_THERMAL_STATE[thermalState] ?? 0)
       const index = Math.max(linkIndex, isEnlarged ? 0 : THUMBNAIL_INDEX, ...thermalIndexes)
-      requestedIndex = isLost || devices.some(isTooHotForPreviews) ? null : index
+      requestedIndex = isLost || devices.some(isOverheated) ? null : index
       return FORMATS[requestedIndex] ?? null
     }
   }

@@ -3,8 +3,8 @@
 import { selectCameraConstraints, selectCameraSettings } from '#core/camera/camera-slice.js'
 import { estimateRecordingBytesPerSecond } from '#core/camera/data-rates.js'
 import {
-  LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectHasFreeBytes, selectIsBatteryAtMost, selectIsDriveMounted,
-  selectIsOverheated
+  LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, isOverheated, selectDeviceStatus, selectHasFreeBytes, selectIsBatteryAtMost,
+  selectIsDriveMounted
 } from '#core/device-status/device-status-slice.js'
 import { findVideoFormat } from '#core/services/camera-settings.js'
 
@@ -34,7 +34,7 @@ export function selectNextBlocker (state, currentBlocker) {
 }
 
 export const selectHasLiveProxyResources = (state) =>
-  !selectIsOverheated(state) &&
+  !isOverheated(selectDeviceStatus(state)) &&
   !selectIsBatteryAtMost(state, LIVE_PROXY_BATTERY_PCT) &&
   selectHasFreeBytes(state, LOW_STORAGE_BYTES)
 

@@ -2,7 +2,7 @@
 
 import { createSelector } from '@reduxjs/toolkit'
 
-import { LOW_STORAGE_BYTES, MIN_RECORDING_BYTES } from '#core/device-status/device-status-slice.js'
+import { LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, isOverheated } from '#core/device-status/device-status-slice.js'
 import { getTierLimits } from '#core/entitlement/tier-limits.js'
 
 import {
@@ -20,7 +20,7 @@ const isStorageLow = (device) => !isStorageFull(device) &&
   (isBelow(device.storageFreeMB, LOW_STORAGE_BYTES / 1e6) || isBelow(device.minutesLeft, LOW_STORAGE_MINUTES))
 
 const RESOURCE_CHECKS = {
-  'session/camera-hot': ({ thermalState }) => thermalState === 'serious' || thermalState === 'critical',
+  'session/camera-hot': isOverheated,
   'session/camera-battery-low': ({ batteryPct, isCharging }) => !isCharging && isBelow(batteryPct, LOW_BATTERY_PCT),
   'session/camera-storage-low': isStorageLow
 }

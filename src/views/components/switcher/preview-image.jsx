@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { isTooHotForPreviews } from '#core/previews/preview-format.js'
+import { isOverheated } from '#core/device-status/device-status-slice.js'
 import { selectCameras } from '#core/session/session-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
@@ -44,8 +44,9 @@ export function PreviewImage ({ camera, isEnlarged }) {
 
 function StaleOverlay ({ camera }) {
   const styles = useStyles()
-  const isLeadHot = useSelector((state) => selectCameras(state).some((other) => other.isLocal && isTooHotForPreviews(other)))
-  const connectedText = isLeadHot || isTooHotForPreviews(camera) ? 'Too hot' : 'Not live'
+  const isLeadOverheated =
+    useSelector((state) => selectCameras(state).some((other) => other.isLocal && isOverheated(other)))
+  const connectedText = isLeadOverheated || isOverheated(camera) ? 'Too hot' : 'Not live'
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
