@@ -2,6 +2,7 @@
 
 import Ajv from 'ajv'
 
+import { SLOTS } from './slots.js'
 import { UUID_PATTERN } from './uuid.js'
 
 // Strict mode already rejects unknown keywords; compiling the meta-schema would only delay start-up.
@@ -9,7 +10,7 @@ const ajv = new Ajv({ allowUnionTypes: true, validateSchema: false, meta: false 
 
 export const UUID_SCHEMA = { type: 'string', pattern: UUID_PATTERN }
 export const SHA256_SCHEMA = { type: 'string', pattern: '^[0-9a-f]{64}$' }
-export const SLOT_SCHEMA = { type: 'integer', minimum: 1, maximum: 4 }
+export const SLOT_SCHEMA = { type: 'integer', minimum: 1, maximum: SLOTS.length }
 export const COUNT_SCHEMA = { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER }
 export const INSTANT_SCHEMA = { type: 'integer', minimum: Number.MIN_SAFE_INTEGER, maximum: Number.MAX_SAFE_INTEGER }
 export const BOOLEAN_SCHEMA = { type: 'boolean' }

@@ -1,7 +1,7 @@
 // The encrypted part of a handshake, between message 3 and the responder's Confirm. No data frame is delivered in it.
 
 import { decodeUtf8, encodeUtf8 } from '#core/common/bytes.js'
-import { SLOT_SCHEMA } from '#core/common/schema.js'
+import { SLOTS } from '#core/common/slots.js'
 
 import { createFrameCipher } from './frame-cipher.js'
 import { FRAME } from './frames.js'
@@ -59,7 +59,7 @@ export function createSetupSession ({ channel, crypto, noise, isInitiator, local
       let frame = await channel.receiveFrame()
       while (frame[0] === FRAME.data) frame = await channel.receiveFrame()
       const [slot] = readMessage(frame, FRAME.confirm, 1)
-      if (slot > SLOT_SCHEMA.maximum || (slot > 0) !== (localRole === 'camera')) {
+      if (slot > SLOTS.length || (slot > 0) !== (localRole === 'camera')) {
         throw createProtocolError(`slot ${slot} is invalid for role ${localRole}`)
       }
       channel.throwIfFailed()

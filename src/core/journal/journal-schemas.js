@@ -4,6 +4,7 @@ import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, defineString, INSTANT_SCHEMA, SLOT_SCHEMA,
   UUID_SCHEMA
 } from '#core/common/schema.js'
+import { SLOTS } from '#core/common/slots.js'
 import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
 
 /** Keeps one batch small enough for BLE. */
@@ -32,7 +33,7 @@ export const TAKE_HEADER_SCHEMA = defineObject({
   initialSlot: SLOT_SCHEMA,
   tier: TIER_SCHEMA,
   limitMs: defineNullable(COUNT_SCHEMA),
-  cameras: defineArray(defineObject(CAMERA_IDENTITY_PROPERTIES), 4)
+  cameras: defineArray(defineObject(CAMERA_IDENTITY_PROPERTIES), SLOTS.length)
 })
 
 const EVENT_PROPERTIES = {

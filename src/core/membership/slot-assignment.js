@@ -1,10 +1,10 @@
 // Decides whether a device may join a host's shoot, and in which slot.
 
+import { SLOTS } from '#core/common/slots.js'
 import { createHandshakeError } from '#core/handshake/handshake-error.js'
 
 import { MEMBER_ROLES } from './roles.js'
 
-const SLOTS = [1, 2, 3, 4]
 const MAX_REMOTE_COUNT = 4
 
 /**

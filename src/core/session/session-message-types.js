@@ -4,6 +4,7 @@ import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, defineString, INSTANT_SCHEMA, SLOT_SCHEMA,
   UUID_SCHEMA
 } from '#core/common/schema.js'
+import { SLOTS } from '#core/common/slots.js'
 import {
   BATCH_SCHEMA, CAMERA_IDENTITY_PROPERTIES, DATE_SCHEMA, MARKER_SOURCE_SCHEMA, TAKE_FPS_SCHEMA, TIER_SCHEMA,
   VERSION_VECTOR_SCHEMA
@@ -59,9 +60,10 @@ const SHARED_PROPERTIES = {
 }
 
 export const SHARED_STATE_SCHEMA =
-  defineObject({ ...SHARED_PROPERTIES, cameras: defineArray(defineObject(CAMERA_PROPERTIES), 4) })
+  defineObject({ ...SHARED_PROPERTIES, cameras: defineArray(defineObject(CAMERA_PROPERTIES), SLOTS.length) })
 
-const PATCH_SCHEMA = defineObject({ cameras: defineArray(defineObject({}, CAMERA_PROPERTIES), 4) }, SHARED_PROPERTIES)
+const PATCH_SCHEMA =
+  defineObject({ cameras: defineArray(defineObject({}, CAMERA_PROPERTIES), SLOTS.length) }, SHARED_PROPERTIES)
 
 const JOURNAL_VERSION_PROPERTIES = { takeId: UUID_SCHEMA, versionVector: VERSION_VECTOR_SCHEMA }
 
