@@ -18,3 +18,9 @@ export class AppError extends Error {
 export function serializeError (error, fallbackCode = 'app/unexpected') {
   return error instanceof AppError ? { code: error.code, params: error.params } : { code: fallbackCode, params: {} }
 }
+
+/** Logs an AppError as an expected fault, and any other error as a defect. */
+export function logError (logger, message, error) {
+  if (error instanceof AppError) logger.warn(message, error)
+  else logger.error(message, error)
+}

@@ -1,6 +1,6 @@
 // Runs one request of each name at a time, and keeps its progress and outcome in the store.
 
-import { AppError, serializeError } from '#core/common/app-error.js'
+import { AppError, logError, serializeError } from '#core/common/app-error.js'
 import { applyTimeout } from '#core/common/timers.js'
 
 import { entitlementSlice, selectRequest } from './entitlement-slice.js'
@@ -14,7 +14,7 @@ export function createRequestRunner ({ store, services: { clock, logger } }) {
 
   function convertError (error) {
     const outcome = serializeError(error)
-    logger[error instanceof AppError ? 'warn' : 'error'](outcome.code, error)
+    logError(logger, outcome.code, error)
     return outcome
   }
 

@@ -1,7 +1,7 @@
 // Renders a take and hands the file to the photo library, Files and the share sheet. The rendered file is temporary:
 // it is removed after a failure, when the export is closed, and at the next start. Proxies and edits are never touched.
 
-import { AppError, serializeError } from '#core/common/app-error.js'
+import { AppError, logError, serializeError } from '#core/common/app-error.js'
 import { selectTakeById } from '#core/takes/takes-slice.js'
 import { selectIsTakeInVault } from '#core/vault/vault-items.js'
 
@@ -18,7 +18,7 @@ export function createExportController ({ store, services, notices, takes }) {
   let abortController = null
 
   function showProblem (status, error) {
-    logger[error instanceof AppError ? 'warn' : 'error']('export failed', error)
+    logError(logger, 'export failed', error)
     updateExport({ status, problem: serializeError(error, 'transcoder/failed') })
   }
 

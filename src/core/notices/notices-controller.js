@@ -1,6 +1,6 @@
 // Reports events and failures to the user. A repeated notice replaces its earlier copy.
 
-import { AppError, serializeError } from '#core/common/app-error.js'
+import { logError, serializeError } from '#core/common/app-error.js'
 
 import { noticesSlice } from './notices-slice.js'
 
@@ -18,8 +18,7 @@ export function createNoticesController ({ store, services: { logger } }) {
     /** Logs `error` and shows it. Anything but an AppError is a defect and shows `app/unexpected`. */
     reportError (error) {
       const { code, params } = serializeError(error)
-      if (error instanceof AppError) logger.warn(code, error)
-      else logger.error(code, error)
+      logError(logger, code, error)
       showNotice(code, params)
     }
   }

@@ -1,6 +1,6 @@
 // Runs the attempts of one opening of a pairing screen, one at a time, and publishes their progress.
 
-import { AppError, serializeError } from '#core/common/app-error.js'
+import { logError, serializeError } from '#core/common/app-error.js'
 import { createHandshakeError } from '#core/handshake/handshake-error.js'
 import { CONNECT_TIMEOUT_MS } from '#core/handshake/open-channel.js'
 import { CONFIRMATION_TIMEOUT_MS } from '#core/handshake/pairing-exchange.js'
@@ -30,7 +30,7 @@ export function createAttemptRunner ({ services: { clock, logger }, isHost, upda
   function handleFailure (error, { peer, abortController }) {
     const { code, params } = serializeError(error)
     const problem = { code, params: { ...params, name: peer?.name, isHost } }
-    logger[error instanceof AppError ? 'warn' : 'error']('pairing attempt failed', error)
+    logError(logger, 'pairing attempt failed', error)
     if (abortController.signal.aborted) updateState({ phase: 'open', attempt: null })
     else onFailure(problem)
     if (++failureCount === MAX_FAILURE_COUNT) onLimitReached()
