@@ -1,5 +1,6 @@
 // What membership remembers across restarts: the last shoot, and each camera's slot and label.
 
+import { isSameJson } from '#core/common/json.js'
 import { defineArray, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA } from '#core/common/schema.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { NAME_SCHEMA } from '#core/devices/device-identity.js'
@@ -31,7 +32,7 @@ export async function persistShootHistory ({ store, recordStore, notices }) {
 
   return subscribeToSelector(store, (state) => state.membership, (membership, previousMembership) => {
     const history = pickHistory(membership)
-    if (JSON.stringify(history) === JSON.stringify(pickHistory(previousMembership))) return
+    if (isSameJson(history, pickHistory(previousMembership))) return
     recordStore.saveRecord(RECORD_KEY, RECORD_FORMAT, history).catch(notices.reportError)
   })
 }

@@ -1,5 +1,6 @@
 // The list of devices in range: one row for each device id, in order of first sight, until its reports stop.
 
+import { isSameJson } from '#core/common/json.js'
 import { discoverDevices } from '#core/devices/discover-devices.js'
 
 // Three missed reports.
@@ -20,7 +21,7 @@ export function watchNearbyDevices ({ link, clock, onChange, onError }) {
       reportDevices()
     }, EXPIRY_TIMEOUT_MS)
     entries.set(device.deviceId, { device, cancelExpiry })
-    if (JSON.stringify(device) !== JSON.stringify(entry?.device)) reportDevices()
+    if (!isSameJson(device, entry?.device)) reportDevices()
   }
 
   const discovery = discoverDevices({ link, onDevice: handleDevice, onError })

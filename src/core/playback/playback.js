@@ -3,6 +3,7 @@
 
 import { createDisposer } from '#core/common/disposer.js'
 import { createEmitter } from '#core/common/emitter.js'
+import { isSameJson } from '#core/common/json.js'
 import { clampValue } from '#core/common/numbers.js'
 import { scheduleInterval } from '#core/common/timers.js'
 import { convertToOutputFrame, convertToTakeFrame } from '#core/editor/timeline.js'
@@ -84,7 +85,7 @@ export function createPlayback ({ services, fps, isCameraOpen, onError }) {
     loadEdit (edit) {
       const { isPlaying } = state
       const frame = timeline ? convertToOutputFrame(edit.timeline, convertToTakeFrame(timeline, state.frame)) : 0
-      const canContinue = isPlaying && JSON.stringify(edit.plan.audio) === JSON.stringify(plan.audio)
+      const canContinue = isPlaying && isSameJson(edit.plan.audio, plan.audio)
       timeline = edit.timeline
       plan = edit.plan
       if (canContinue) return

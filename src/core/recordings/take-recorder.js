@@ -3,6 +3,7 @@
 
 import { selectCamera, selectIsStorageLow } from '#core/camera/camera-slice.js'
 import { createDisposer } from '#core/common/disposer.js'
+import { isSameJson } from '#core/common/json.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { waitForDelay } from '#core/common/timers.js'
 import { selectDeviceStatus } from '#core/device-status/device-status-slice.js'
@@ -73,7 +74,7 @@ export function createTakeRecorder ({ store, services: { clock }, notices, devic
   }
 
   function setActive (active) {
-    const isChanged = JSON.stringify(active) !== JSON.stringify(selectActiveRecording(store.getState()))
+    const isChanged = !isSameJson(active, selectActiveRecording(store.getState()))
     if (isChanged) store.dispatch(recordingsSlice.actions.setActive(active))
   }
 

@@ -1,6 +1,7 @@
 // A Lead's or Deck's side: collects the members' statuses, plans the route, follows the plan and sends it.
 
 import { createDisposer } from '#core/common/disposer.js'
+import { isSameJson } from '#core/common/json.js'
 
 import { createGroupConnection } from './group-connection.js'
 import { createHostListener } from './host-listener.js'
@@ -40,7 +41,7 @@ export function createHostRoute ({ services, hub, membership, localDeviceId, onC
     if (conditions.retryCount !== plan.retryCount) planner.clearFailures()
     const groupState = groupConnection.followPlan(plan, conditions)
     const nextPlan = buildPlan(conditions, groupState)
-    if (JSON.stringify(nextPlan) !== JSON.stringify(plan)) {
+    if (!isSameJson(nextPlan, plan)) {
       plan = { ...nextPlan, revision: plan.revision + 1 }
       for (const deviceId of statuses.keys()) sendPlan(deviceId)
       return reconcileRoute(conditions)

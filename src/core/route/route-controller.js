@@ -2,6 +2,7 @@
 // and restores Wi-Fi. Every event leads to a reconciliation from the current state, so their order never matters.
 
 import { createDisposer } from '#core/common/disposer.js'
+import { isSameJson } from '#core/common/json.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { selectLocalDevice } from '#core/devices/devices-slice.js'
 import { selectHost, selectIsHost, selectMembers } from '#core/membership/membership-slice.js'
@@ -27,7 +28,7 @@ export function createRouteController ({ store, services, hub, membership }) {
   const isRolling = () => selectIsRolling(store.getState())
 
   function publishState (routeState) {
-    if (JSON.stringify(routeState) === JSON.stringify(selectRouteState(store.getState()))) return
+    if (isSameJson(routeState, selectRouteState(store.getState()))) return
     store.dispatch(routeSlice.actions.setRouteState(routeState))
   }
 

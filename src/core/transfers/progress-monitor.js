@@ -1,6 +1,7 @@
 // On a host: measures the files that are arriving, on a timer. So the store changes at most twice a second whatever
 // the link's rate, and progress is also right after a restart and for the host's own transcode.
 
+import { isSameJson } from '#core/common/json.js'
 import { scheduleInterval } from '#core/common/timers.js'
 
 import { getClipPaths, selectPendingClips } from './incoming-clips.js'
@@ -28,7 +29,7 @@ export function createProgressMonitor ({ store, services: { clock, crypto, logge
     const pendingClips = selectPendingClips(store.getState()).filter(({ take }) => take.isStopped)
     const entries = await Promise.all(pendingClips.map(async (entry) => [entry.clip.proxyId, await measureClip(entry)]))
     const progress = Object.fromEntries(entries)
-    if (JSON.stringify(progress) !== JSON.stringify(getProgress())) {
+    if (!isSameJson(progress, getProgress())) {
       store.dispatch(transfersSlice.actions.setProgress(progress))
     }
   }

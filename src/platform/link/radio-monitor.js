@@ -2,6 +2,7 @@
 // shows iOS's Bluetooth prompt. Wi-Fi is polled: iOS has no event for its switch, nor Android for a hotspot's address.
 
 import { createEmitter } from '#core/common/emitter.js'
+import { isSameJson } from '#core/common/json.js'
 import { scheduleInterval } from '#core/common/timers.js'
 
 const POLL_INTERVAL_MS = 2000
@@ -14,7 +15,7 @@ function createObservedValue (value) {
     getValue: () => value,
     onChange: change.subscribe,
     setValue (nextValue) {
-      if (JSON.stringify(nextValue) === JSON.stringify(value)) return
+      if (isSameJson(nextValue, value)) return
       value = nextValue
       change.emit(value)
     }

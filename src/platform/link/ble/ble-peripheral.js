@@ -2,6 +2,7 @@
 // advertisement, so a scanner knows when to query again.
 
 import { encodeHex, encodeUtf8 } from '#core/common/bytes.js'
+import { isSameJson } from '#core/common/json.js'
 import { convertToLinkError } from '#platform/link/link-error.js'
 import { createSupervisor } from '#platform/link/supervisor.js'
 
@@ -74,7 +75,7 @@ export function createBlePeripheral ({ peripheralModule, radioMonitor, clock, cr
       const ownAdvertiser = { onConnection, onError, response: null }
 
       function updateAdvertisement (nextAdvertisement) {
-        if (JSON.stringify(nextAdvertisement) === JSON.stringify(ownAdvertiser.response?.advertisement)) return
+        if (isSameJson(nextAdvertisement, ownAdvertiser.response?.advertisement)) return
         const token = encodeHex(crypto.getRandomBytes(TOKEN_BYTES))
         ownAdvertiser.response = { token, advertisement: nextAdvertisement }
         supervisor.restartResource()
