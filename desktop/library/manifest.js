@@ -7,7 +7,7 @@ import { join } from 'node:path'
 import writeFileAtomic from 'write-file-atomic'
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, SHA256_SCHEMA, UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, SHA256_SCHEMA, UUID_SCHEMA, defineArray, defineNullable, defineObject
 } from '#core/common/schema.js'
 import { EDIT_SCHEMA, RECORDING_SCHEMA } from '#core/desktop-access/catalog.js'
 import { NAME_SCHEMA } from '#core/devices/device-identity.js'
@@ -15,7 +15,7 @@ import { decodeRecord, encodeRecord } from '#core/storage/record-store.js'
 import { ignoreMissingPath } from '#desktop/services/file-store.js'
 import { MEDIA_SCHEMA } from '#desktop/timelines/probe-media.js'
 
-export const MANIFEST_FILE_NAME = 'tallycut.json'
+const MANIFEST_FILE_NAME = 'tallycut.json'
 
 const FILE_PROPERTIES = { fileName: { type: 'string', pattern: '^\\w[\\w.-]*$' }, sha256: SHA256_SCHEMA }
 const DEVICE_PROPERTIES = { deviceId: UUID_SCHEMA, deviceName: NAME_SCHEMA }
@@ -25,7 +25,7 @@ const MANIFEST_FORMAT = {
   schema: defineObject({
     header: defineObject({
       id: { type: 'string' },
-      createdAt: RECORDING_SCHEMA.properties.createdAt,
+      createdAt: DATE_SCHEMA,
       number: defineNullable(COUNT_SCHEMA)
     }),
     /** True from the user's Import until nothing is missing, or until the user stops it. */

@@ -1,16 +1,17 @@
 import { COUNT_SCHEMA, INSTANT_SCHEMA, defineNullable, defineObject } from '#core/common/schema.js'
+import { HOST_ROLES, MEMBER_ROLES } from '#core/membership/roles.js'
 
 export const CLOCK_MESSAGE_TYPES = {
   'clock/ping': {
     channel: 'control',
-    senders: ['camera', 'remote'],
+    senders: MEMBER_ROLES,
     maxBodyBytes: 128,
     // `errorBoundUs` is the sender's own, for the host's connection sheet. It is null until the sender is in sync.
     schema: defineObject({ localSentUs: INSTANT_SCHEMA, errorBoundUs: defineNullable(COUNT_SCHEMA) })
   },
   'clock/pong': {
     channel: 'control',
-    senders: ['lead', 'deck'],
+    senders: HOST_ROLES,
     maxBodyBytes: 128,
     schema: defineObject({ localSentUs: INSTANT_SCHEMA, hostReceivedUs: INSTANT_SCHEMA, hostSentUs: INSTANT_SCHEMA })
   }

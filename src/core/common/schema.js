@@ -14,6 +14,12 @@ export const SLOT_SCHEMA = { type: 'integer', minimum: 1, maximum: SLOTS.length 
 export const COUNT_SCHEMA = { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER }
 export const INSTANT_SCHEMA = { type: 'integer', minimum: Number.MIN_SAFE_INTEGER, maximum: Number.MAX_SAFE_INTEGER }
 export const BOOLEAN_SCHEMA = { type: 'boolean' }
+export const NUMBER_SCHEMA = { type: 'number' }
+export const STRING_SCHEMA = { type: 'string' }
+export const DATE_SCHEMA = {
+  type: 'string',
+  pattern: '^\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])T([01]\\d|2[0-3])(:[0-5]\\d){2}\\.\\d{3}Z$'
+}
 
 export const defineString = (maxLength) => ({ type: 'string', maxLength })
 export const defineArray = (items, maxItems) => ({ type: 'array', items, ...(maxItems && { maxItems }) })

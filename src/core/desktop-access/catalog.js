@@ -1,29 +1,15 @@
 // The catalog: a phone's finished recordings and the edits of its takes, as a desktop sees them. It holds no path.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA, defineArray, defineNullable, defineObject
 } from '#core/common/schema.js'
+import { CLIP_TAKE_SCHEMA } from '#core/recordings/recording-format.js'
 import { TAKE_FORMAT } from '#core/takes/take-format.js'
-import { CAMERA_FPS_VALUES } from '#core/timecode/frame-rate.js'
 import { CLIP_TIMING_PROPERTIES } from '#core/transfers/transfer-message-types.js'
-
-const DATE_SCHEMA = {
-  type: 'string',
-  pattern: '^\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])T([01]\\d|2[0-3])(:[0-5]\\d){2}\\.\\d{3}Z$'
-}
 
 const pickProperties = (object, names) => Object.fromEntries(names.map((name) => [name, object[name]]))
 const pickRequired = (object, schema) => pickProperties(object, schema.required)
 
-const CLIP_TAKE_SCHEMA = defineObject({
-  id: UUID_SCHEMA,
-  number: COUNT_SCHEMA,
-  createdAt: DATE_SCHEMA,
-  hostDeviceId: defineNullable(UUID_SCHEMA),
-  slot: defineNullable(SLOT_SCHEMA),
-  fps: { enum: CAMERA_FPS_VALUES },
-  startTC: COUNT_SCHEMA
-})
 const CLIP_SCHEMA = defineObject({ ...CLIP_TIMING_PROPERTIES, hasExternalMic: BOOLEAN_SCHEMA, take: CLIP_TAKE_SCHEMA })
 const CAMERA_SCHEMA = defineObject({
   slot: SLOT_SCHEMA,

@@ -1,9 +1,8 @@
 // Everything that decides the tier, in one stored record, so that shooting never waits for the store or a server.
 
 import {
-  COUNT_SCHEMA, defineArray, defineNullable, defineObject, INSTANT_SCHEMA, UUID_SCHEMA
+  COUNT_SCHEMA, DATE_SCHEMA, INSTANT_SCHEMA, UUID_SCHEMA, defineArray, defineNullable, defineObject
 } from '#core/common/schema.js'
-import { DATE_SCHEMA } from '#core/journal/journal-schemas.js'
 
 import { entitlementSlice, selectEntitlementCache } from './entitlement-slice.js'
 import { CODE_PATTERN } from './loan-rules.js'

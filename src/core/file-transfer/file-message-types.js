@@ -1,4 +1,4 @@
-import { COUNT_SCHEMA, defineObject, defineString } from '#core/common/schema.js'
+import { COUNT_SCHEMA, SHA256_SCHEMA, defineObject, defineString } from '#core/common/schema.js'
 
 export const MAX_CHUNK_BYTES = 62 * 1024
 
@@ -23,7 +23,7 @@ export const FILE_MESSAGE_TYPES = {
   'file/error': defineType('control', SENDER_ROLES, { requestId: COUNT_SCHEMA, code: defineString(64) }),
   'file/chunk': {
     ...defineType('file', SENDER_ROLES, { requestId: COUNT_SCHEMA, offset: COUNT_SCHEMA, sizeBytes: COUNT_SCHEMA }, {
-      sha256: { type: 'string', pattern: '^[0-9a-f]{64}$' }
+      sha256: SHA256_SCHEMA
     }),
     maxPayloadBytes: MAX_CHUNK_BYTES
   }

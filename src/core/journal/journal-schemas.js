@@ -1,11 +1,12 @@
 // The format of a take's journal, on disk and on the link. docs/session.md describes each event.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, defineString, INSTANT_SCHEMA, SLOT_SCHEMA,
-  UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, INSTANT_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA, defineArray, defineNullable,
+  defineObject, defineString
 } from '#core/common/schema.js'
 import { SLOTS } from '#core/common/slots.js'
-import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
+import { HOST_ROLES } from '#core/membership/roles.js'
+import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/takes/take-schemas.js'
 
 /** Keeps one batch small enough for BLE. */
 export const MAX_BATCH_EVENTS = 50
@@ -13,9 +14,6 @@ export const MAX_BATCH_EVENTS = 50
 export const MAX_SEGMENTS = 128
 
 export const TIER_SCHEMA = { enum: ['free', 'pro', 'lent'] }
-export const TAKE_FPS_SCHEMA = { enum: TAKE_FPS_VALUES }
-export const DATE_SCHEMA = { type: 'string', pattern: '^\\d{4}-\\d\\d-\\d\\dT\\d\\d:\\d\\d:\\d\\d\\.\\d{3}Z$' }
-export const MARKER_SOURCE_SCHEMA = { enum: ['voice', 'button', 'watch'] }
 export const CAMERA_IDENTITY_PROPERTIES = { deviceId: UUID_SCHEMA, slot: SLOT_SCHEMA, name: defineString(128) }
 
 export const TAKE_HEADER_SCHEMA = defineObject({
@@ -23,13 +21,13 @@ export const TAKE_HEADER_SCHEMA = defineObject({
   sessionId: UUID_SCHEMA,
   hostDeviceId: UUID_SCHEMA,
   // A solo camera hosts its own takes.
-  hostRole: { enum: ['lead', 'deck', 'camera'] },
+  hostRole: { enum: [...HOST_ROLES, 'camera'] },
   number: COUNT_SCHEMA,
   createdAt: DATE_SCHEMA,
   startUs: INSTANT_SCHEMA,
   startTC: COUNT_SCHEMA,
   fps: TAKE_FPS_SCHEMA,
-  orientation: { enum: ['landscape', 'portrait'] },
+  orientation: ORIENTATION_SCHEMA,
   initialSlot: SLOT_SCHEMA,
   tier: TIER_SCHEMA,
   limitMs: defineNullable(COUNT_SCHEMA),

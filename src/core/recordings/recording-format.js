@@ -1,7 +1,8 @@
 // The stored form of a Recording: one full-quality file on this device. docs/transfers.md describes each field.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA, defineNullable,
+  defineObject
 } from '#core/common/schema.js'
 import { PHOTO_FORMATS } from '#core/photos/photo-settings.js'
 import { CODECS, COLOURS } from '#core/services/camera-settings.js'
@@ -9,8 +10,8 @@ import { CAMERA_FPS_VALUES } from '#core/timecode/frame-rate.js'
 
 const FILE_PROPERTIES = {
   id: UUID_SCHEMA,
-  createdAt: { type: 'string' },
-  path: { type: 'string' },
+  createdAt: STRING_SCHEMA,
+  path: STRING_SCHEMA,
   status: { enum: ['recording', 'unrecovered', 'complete', 'damaged'] },
   sizeBytes: COUNT_SCHEMA,
   width: COUNT_SCHEMA,
@@ -18,24 +19,26 @@ const FILE_PROPERTIES = {
   hasCopy: BOOLEAN_SCHEMA
 }
 
+export const CLIP_TAKE_SCHEMA = defineObject({
+  id: UUID_SCHEMA,
+  number: COUNT_SCHEMA,
+  createdAt: DATE_SCHEMA,
+  hostDeviceId: defineNullable(UUID_SCHEMA),
+  slot: defineNullable(SLOT_SCHEMA),
+  fps: { enum: CAMERA_FPS_VALUES },
+  startTC: COUNT_SCHEMA
+})
+
 const VIDEO_PROPERTIES = {
   type: { const: 'video' },
   fps: { enum: CAMERA_FPS_VALUES },
   colour: { enum: COLOURS },
   codec: { enum: CODECS },
   hasExternalMic: BOOLEAN_SCHEMA,
-  durationMs: { type: 'number' },
-  offsetMs: { type: 'number' },
-  skewPpm: { type: 'number' },
-  take: defineObject({
-    id: UUID_SCHEMA,
-    number: COUNT_SCHEMA,
-    createdAt: { type: 'string' },
-    hostDeviceId: defineNullable(UUID_SCHEMA),
-    slot: defineNullable(SLOT_SCHEMA),
-    fps: { enum: CAMERA_FPS_VALUES },
-    startTC: COUNT_SCHEMA
-  }),
+  durationMs: NUMBER_SCHEMA,
+  offsetMs: NUMBER_SCHEMA,
+  skewPpm: NUMBER_SCHEMA,
+  take: CLIP_TAKE_SCHEMA,
   isProxyNeeded: BOOLEAN_SCHEMA,
   proxy: defineNullable(defineObject({ id: UUID_SCHEMA, sizeBytes: defineNullable(COUNT_SCHEMA) }))
 }

@@ -2,7 +2,7 @@
 // Leaving a role removes it, so it is found only after the app was killed.
 
 import { createDisposer } from '#core/common/disposer.js'
-import { defineNullable, defineObject, UUID_SCHEMA } from '#core/common/schema.js'
+import { NUMBER_SCHEMA, UUID_SCHEMA, defineNullable, defineObject } from '#core/common/schema.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { scheduleInterval } from '#core/common/timers.js'
 import { TAKE_HEADER_SCHEMA } from '#core/journal/journal-schemas.js'
@@ -12,7 +12,6 @@ import { SESSION_SCHEMA } from './session-message-types.js'
 import { selectLocallyStoppedTakeId, selectRollingTake } from './session-selectors.js'
 
 const SAVE_INTERVAL_MS = 30_000
-const NUMBER_SCHEMA = { type: 'number' }
 const RECORD_KEY = 'session-checkpoint'
 const RECORD_FORMAT = {
   version: 1,

@@ -4,8 +4,8 @@
 import { AppError } from '#core/common/app-error.js'
 import { createDisposer } from '#core/common/disposer.js'
 import { COUNT_SCHEMA, defineObject, findSchemaViolation } from '#core/common/schema.js'
-import { MARKER_SOURCE_SCHEMA, TAKE_FPS_SCHEMA } from '#core/journal/journal-schemas.js'
 import { createPersistedState } from '#core/storage/persisted-state.js'
+import { MARKER_SOURCE_SCHEMA, TAKE_FPS_SCHEMA } from '#core/takes/take-schemas.js'
 
 import { startSessionEffects } from './session-effects.js'
 import { createSessionLifecycle } from './session-lifecycle.js'

@@ -1,15 +1,15 @@
 // The session's messages. docs/session.md describes each exchange.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, defineString, INSTANT_SCHEMA, SLOT_SCHEMA,
-  UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, INSTANT_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA, defineArray, defineNullable,
+  defineObject, defineString
 } from '#core/common/schema.js'
 import { SLOTS } from '#core/common/slots.js'
 import {
-  BATCH_SCHEMA, CAMERA_IDENTITY_PROPERTIES, DATE_SCHEMA, MARKER_SOURCE_SCHEMA, TAKE_FPS_SCHEMA, TIER_SCHEMA,
-  VERSION_VECTOR_SCHEMA
+  BATCH_SCHEMA, CAMERA_IDENTITY_PROPERTIES, TIER_SCHEMA, VERSION_VECTOR_SCHEMA
 } from '#core/journal/journal-schemas.js'
 import { HOST_ROLES, MEMBER_ROLES } from '#core/membership/roles.js'
+import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/takes/take-schemas.js'
 
 export const MAX_REPORTED_JOURNALS = 4
 export const COMMAND_DEADLINE_MS = 2000
@@ -30,7 +30,7 @@ const CAMERA_STATUS_PROPERTIES = {
   storageFreeMB: defineNullable(COUNT_SCHEMA),
   minutesLeft: defineNullable(COUNT_SCHEMA),
   thermalState: { enum: ['nominal', 'fair', 'serious', 'critical'] },
-  orientation: { enum: ['landscape', 'portrait'] },
+  orientation: ORIENTATION_SCHEMA,
   isSynced: BOOLEAN_SCHEMA,
   isReady: BOOLEAN_SCHEMA,
   isFpsSupported: BOOLEAN_SCHEMA,

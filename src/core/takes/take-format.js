@@ -1,13 +1,13 @@
 // The stored form of a Take. docs/transfers.md describes each field.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA, defineArray, defineNullable,
+  defineObject
 } from '#core/common/schema.js'
-import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
+import { HOST_ROLES } from '#core/membership/roles.js'
+import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from './take-schemas.js'
 
 const EDIT_TYPES = ['cut', 'delete', 'trimStart', 'trimEnd', 'reswitch']
-const NUMBER_SCHEMA = { type: 'number' }
-const STRING_SCHEMA = { type: 'string' }
 
 const EDIT_SCHEMA = defineObject(
   { type: { enum: EDIT_TYPES }, startFrame: COUNT_SCHEMA, endFrame: COUNT_SCHEMA },
@@ -15,7 +15,7 @@ const EDIT_SCHEMA = defineObject(
 )
 
 const MARKER_SCHEMA = defineObject(
-  { id: STRING_SCHEMA, atMs: NUMBER_SCHEMA, source: { enum: ['voice', 'button', 'watch'] } },
+  { id: STRING_SCHEMA, atMs: NUMBER_SCHEMA, source: MARKER_SOURCE_SCHEMA },
   { label: STRING_SCHEMA }
 )
 
@@ -52,9 +52,9 @@ export const TAKE_FORMAT = {
     sessionId: UUID_SCHEMA,
     number: COUNT_SCHEMA,
     createdAt: STRING_SCHEMA,
-    hostRole: { enum: ['lead', 'deck'] },
-    fps: { enum: TAKE_FPS_VALUES },
-    orientation: { enum: ['landscape', 'portrait'] },
+    hostRole: { enum: HOST_ROLES },
+    fps: TAKE_FPS_SCHEMA,
+    orientation: ORIENTATION_SCHEMA,
     startTC: COUNT_SCHEMA,
     isStopped: BOOLEAN_SCHEMA,
     durationMs: NUMBER_SCHEMA,
