@@ -3,7 +3,7 @@
 
 import { AppError, serializeError } from '#core/common/app-error.js'
 import { encodeHex } from '#core/common/bytes.js'
-import { defineArray, defineObject, UUID_SCHEMA } from '#core/common/schema.js'
+import { NUMBER_SCHEMA, STRING_SCHEMA, UUID_SCHEMA, defineArray, defineObject } from '#core/common/schema.js'
 import { normalizeLabel } from '#core/common/text.js'
 import { createUuid } from '#core/common/uuid.js'
 import { createPersistedCollection } from '#core/storage/persisted-collection.js'
@@ -20,23 +20,22 @@ const SWATCH_INPUTS = [
   [0.2, 0.2, 0.2], [0.5, 0.5, 0.5], [0.8, 0.8, 0.8], [0.76, 0.59, 0.51], [0.34, 0.42, 0.26], [0.38, 0.48, 0.62]
 ]
 
-const TEXT_SCHEMA = { type: 'string' }
-const RGB_SCHEMA = { ...defineArray({ type: 'number' }, 3), minItems: 3 }
+const RGB_SCHEMA = { ...defineArray(NUMBER_SCHEMA, 3), minItems: 3 }
 const LUT_FORMAT = {
   version: 1,
   schema: defineObject({
     id: UUID_SCHEMA,
-    name: TEXT_SCHEMA,
-    title: TEXT_SCHEMA,
+    name: STRING_SCHEMA,
+    title: STRING_SCHEMA,
     size: { enum: LUT_SIZES },
-    filePath: TEXT_SCHEMA,
+    filePath: STRING_SCHEMA,
     domainMin: RGB_SCHEMA,
     domainMax: RGB_SCHEMA,
-    swatchColours: defineArray(TEXT_SCHEMA)
+    swatchColours: defineArray(STRING_SCHEMA)
   })
 }
 
-const formatColour = (rgb) => `#${encodeHex(new Uint8Array(Uint8ClampedArray.from(rgb, (value) => 255 * value)))}`
+const formatHexColour = (rgb) => `#${encodeHex(new Uint8Array(Uint8ClampedArray.from(rgb, (value) => 255 * value)))}`
 
 export function createLutsController ({ store, services, recordStore, notices }) {
   const { clock, crypto, documentPicker, mediaStore } = services
@@ -69,7 +68,7 @@ export function createLutsController ({ store, services, recordStore, notices })
       size: cube.size,
       domainMin: cube.domainMin,
       domainMax: cube.domainMax,
-      swatchColours: SWATCH_INPUTS.map((rgb) => formatColour(sampleLut(cube, rgb)))
+      swatchColours: SWATCH_INPUTS.map((rgb) => formatHexColour(sampleLut(cube, rgb)))
     })
   }
 
