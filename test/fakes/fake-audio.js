@@ -2,7 +2,7 @@
 
 import { createEmitter } from '#core/common/emitter.js'
 import { AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
-import { AUDIO_SAMPLE_RATE_HZ } from '#core/services/camera.js'
+import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/services/camera.js'
 
 const ignoreCall = () => {}
 const createNode = (parameterName) => ({
@@ -57,7 +57,7 @@ export function createFakeAudioOutputs ({ clock }) {
       const output = {
         outputId,
         blocks: [],
-        getPositionSample: () => Math.ceil(clock.getMonotonicUs() * AUDIO_SAMPLE_RATE_HZ / 1e6),
+        getPositionSample: () => Math.ceil(clock.getMonotonicUs() * MICROPHONE_SAMPLE_RATE_HZ / 1e6),
         playBlock: (block) => output.blocks.push(block),
         setLevels: ({ gain }) => { output.gain = gain },
         close: () => openOutputs.delete(output)

@@ -1,14 +1,14 @@
 // Feeds a fake camera's sample subscribers as a phone's microphone does: each chunk arrives when it is complete.
 
-import { AUDIO_SAMPLE_RATE_HZ } from '#core/services/camera.js'
+import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/services/camera.js'
 
 export const CHUNK_US = 25_000
-export const CHUNK_SAMPLE_COUNT = AUDIO_SAMPLE_RATE_HZ * CHUNK_US / 1e6
+export const CHUNK_SAMPLE_COUNT = MICROPHONE_SAMPLE_RATE_HZ * CHUNK_US / 1e6
 export const TONE_AMPLITUDE = 0.5
 
 /** Returns a `createSamples` for a sine wave. */
 export const createTone = (frequencyHz) => (chunkIndex) => Int16Array.from({ length: CHUNK_SAMPLE_COUNT }, (_, index) => {
-  const seconds = (chunkIndex * CHUNK_SAMPLE_COUNT + index) / AUDIO_SAMPLE_RATE_HZ
+  const seconds = (chunkIndex * CHUNK_SAMPLE_COUNT + index) / MICROPHONE_SAMPLE_RATE_HZ
   return 32767 * TONE_AMPLITUDE * Math.sin(2 * Math.PI * frequencyHz * seconds)
 })
 

@@ -2,10 +2,10 @@
 // holds exactly the part of a phrase that the app passed to the recogniser.
 
 import { createDataView } from '#core/common/bytes.js'
-import { AUDIO_SAMPLE_RATE_HZ } from '#core/services/camera.js'
+import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/services/camera.js'
 
-const CHARACTER_SAMPLES = AUDIO_SAMPLE_RATE_HZ * 0.07
-const COMMA_PAUSE_SAMPLES = AUDIO_SAMPLE_RATE_HZ * 0.25
+const CHARACTER_SAMPLES = MICROPHONE_SAMPLE_RATE_HZ * 0.07
+const COMMA_PAUSE_SAMPLES = MICROPHONE_SAMPLE_RATE_HZ * 0.25
 const CODE_PREFIX = -32768
 const TONE = Int16Array.from({ length: CHARACTER_SAMPLES }, (_, index) => 12_000 * Math.sin(index))
 

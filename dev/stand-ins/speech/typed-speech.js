@@ -2,7 +2,7 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { scheduleInterval, waitForDelay } from '#core/common/timers.js'
-import { AUDIO_SAMPLE_RATE_HZ } from '#core/services/camera.js'
+import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/services/camera.js'
 
 import { decodePhrase, encodePhrase } from './phrase-sound.js'
 
@@ -10,7 +10,7 @@ const CHUNK_US = 50_000
 
 export const DEFAULT_SPEECH_CONDITIONS = { speechErrorCode: null, recognitionDelayMs: 150 }
 
-const convertUsToSamples = (durationUs) => Math.round(durationUs * AUDIO_SAMPLE_RATE_HZ / 1e6)
+const convertUsToSamples = (durationUs) => Math.round(durationUs * MICROPHONE_SAMPLE_RATE_HZ / 1e6)
 
 /** `getConditions` returns the current values of DEFAULT_SPEECH_CONDITIONS. */
 export function createTypedSpeech ({ clock, getConditions }) {
@@ -53,7 +53,7 @@ export function createTypedSpeech ({ clock, getConditions }) {
     speakPhrase (text) {
       const samples = encodePhrase(text)
       const startUs = clock.getMonotonicUs()
-      phrases.push({ startUs, endUs: startUs + samples.length * 1e6 / AUDIO_SAMPLE_RATE_HZ, samples })
+      phrases.push({ startUs, endUs: startUs + samples.length * 1e6 / MICROPHONE_SAMPLE_RATE_HZ, samples })
     }
   }
 }

@@ -2,9 +2,9 @@
 // from recent arrivals alone, and follows any skew between them. All values are in samples.
 
 import { clampValue } from '#core/common/numbers.js'
-import { AUDIO_SAMPLE_RATE_HZ } from '#core/services/camera.js'
+import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/services/camera.js'
 
-export const convertMsToSamples = (durationMs) => Math.round(durationMs * AUDIO_SAMPLE_RATE_HZ / 1000)
+export const convertMsToSamples = (durationMs) => Math.round(durationMs * MICROPHONE_SAMPLE_RATE_HZ / 1000)
 
 // How long the earliest arrival waits.
 const MIN_DELAY_SAMPLES = convertMsToSamples(70)

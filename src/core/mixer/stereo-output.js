@@ -1,7 +1,7 @@
 // One microphone's SampleOutput on the Web Audio graph: sources → gain → stereo panner → destination.
 
 import { PCM_FULL_SCALE } from '#core/services/audio-outputs.js'
-import { AUDIO_SAMPLE_RATE_HZ } from '#core/services/camera.js'
+import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/services/camera.js'
 
 const RAMP_SECONDS = 0.008
 
@@ -29,7 +29,7 @@ export async function openStereoOutput ({ audio, isCameraOpen }) {
   const pannerNode = context.createStereoPanner()
   const setGain = createRampedSetter(context, gainNode.gain)
   const setPan = createRampedSetter(context, pannerNode.pan)
-  const getPositionSample = () => Math.ceil(context.currentTime * AUDIO_SAMPLE_RATE_HZ)
+  const getPositionSample = () => Math.ceil(context.currentTime * MICROPHONE_SAMPLE_RATE_HZ)
   let levels = { gain: 0, pan: 0 }
   let endSample = 0
   gainNode.connect(pannerNode)
@@ -50,9 +50,9 @@ export async function openStereoOutput ({ audio, isCameraOpen }) {
       buffer.copyToChannel(samples, 0)
       const sourceNode = context.createBufferSource()
       sourceNode.buffer = buffer
-      sourceNode.playbackRate.value = AUDIO_SAMPLE_RATE_HZ / context.sampleRate
+      sourceNode.playbackRate.value = MICROPHONE_SAMPLE_RATE_HZ / context.sampleRate
       sourceNode.connect(gainNode)
-      sourceNode.start(startSample / AUDIO_SAMPLE_RATE_HZ)
+      sourceNode.start(startSample / MICROPHONE_SAMPLE_RATE_HZ)
       endSample = startSample + samples.length
     },
 

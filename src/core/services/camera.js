@@ -40,7 +40,7 @@
  *   level for each AUDIO_LEVEL_INTERVAL_MS of sound, from SILENCE_DBFS to 0.
  * @property {(listener: (chunk: { pcmBytes: Uint8Array, capturedAtUs: number }) => void) => () => void}
  *   subscribeAudioSamples Consecutive chunks of at most 100 ms: mono, signed 16-bit little-endian, at
- *   AUDIO_SAMPLE_RATE_HZ. `capturedAtUs` is the time of the first sample.
+ *   MICROPHONE_SAMPLE_RATE_HZ. `capturedAtUs` is the time of the first sample.
  */
 
 /**
@@ -81,6 +81,6 @@
  * @property {() => void} release
  */
 
-export const AUDIO_SAMPLE_RATE_HZ = 16000
+export const MICROPHONE_SAMPLE_RATE_HZ = 16000
 export const AUDIO_LEVEL_INTERVAL_MS = 50
 export const SILENCE_DBFS = -100

@@ -2,7 +2,8 @@
 // speech, and each is dated from the microphone's timestamps however long recognition takes.
 
 import { concatBytes, createDataView } from '#core/common/bytes.js'
-import { AUDIO_SAMPLE_RATE_HZ } from '#core/services/camera.js'
+import { PCM_FULL_SCALE } from '#core/services/audio-outputs.js'
+import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/services/camera.js'
 
 // Longer than the pause at a comma.
 const PAUSE_US = 500_000
@@ -12,7 +13,7 @@ const HISTORY_US = PAUSE_US + MAX_DURATION_US
 const MAX_CHUNK_GAP_US = 100_000
 // A pause is 15 dB below the sound's own peak, so neither the gain nor a steady background needs calibration.
 const PAUSE_POWER_RATIO = 10 ** (-15 / 10)
-const MIN_PEAK_POWER = 32768 ** 2 * 10 ** (-75 / 10)
+const MIN_PEAK_POWER = PCM_FULL_SCALE ** 2 * 10 ** (-75 / 10)
 // A one-pole high-pass filter at about 500 Hz suppresses hum and rumble.
 const HIGH_PASS_COEFFICIENT = 0.82
 
@@ -74,7 +75,7 @@ export function createUtteranceDetector ({ onUtterance }) {
         frames = []
         followingFrames = []
       }
-      const endUs = startUs + pcmBytes.length / 2 * 1e6 / AUDIO_SAMPLE_RATE_HZ
+      const endUs = startUs + pcmBytes.length / 2 * 1e6 / MICROPHONE_SAMPLE_RATE_HZ
       followingFrames.push({ pcmBytes, startUs, endUs, power: measurePower(pcmBytes) })
       while (followingFrames[0].endUs <= endUs - PAUSE_US) examineFrame(followingFrames.shift())
     }

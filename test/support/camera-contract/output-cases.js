@@ -2,7 +2,7 @@
 
 import { assert } from 'chai'
 
-import { AUDIO_SAMPLE_RATE_HZ, SILENCE_DBFS } from '#core/services/camera.js'
+import { MICROPHONE_SAMPLE_RATE_HZ, SILENCE_DBFS } from '#core/services/camera.js'
 
 import { assertRejection, SETTINGS } from './contract-rig.js'
 
@@ -49,7 +49,7 @@ export const OUTPUT_CASES = {
       assert.isTrue(SILENCE_DBFS < rmsDbfs && rmsDbfs <= peakDbfs && peakDbfs <= 0, `rms ${rmsDbfs}, peak ${peakDbfs}`)
     }
     const [previous, last] = chunks.slice(-2)
-    const durationUs = previous.pcmBytes.length / 2 / AUDIO_SAMPLE_RATE_HZ * 1e6
+    const durationUs = previous.pcmBytes.length / 2 / MICROPHONE_SAMPLE_RATE_HZ * 1e6
     assert.isAtMost(durationUs, 100_000)
     assert.closeTo(last.capturedAtUs - previous.capturedAtUs, durationUs, 100)
   },
