@@ -1,11 +1,11 @@
 // A group as the page shows it.
 
+import { sumValues } from '#core/common/numbers.js'
 import { hasCurrentTimelines } from '#desktop/library/import-library.js'
 
 import { isGroupComplete } from './import-groups.js'
 
-const sumValues = (values) => values.reduce((sum, value) => sum + value, 0)
-const sumSizes = (recordings) => sumValues(recordings.map(({ sizeBytes }) => sizeBytes))
+const sumSizes = (recordings) => sumValues(recordings, ({ sizeBytes }) => sizeBytes)
 const computeSecondsLeft = (remainingBytes, bytesPerSecond) =>
   bytesPerSecond > 0 ? Math.ceil(Math.max(0, remainingBytes) / bytesPerSecond) : null
 
@@ -28,7 +28,7 @@ function summarizeSource ({ group, source, hub, imports }) {
   const status = getSourceStatus({ group, source, queue, problem, isConnected: hub.getPeer(deviceId) !== null })
   const importedBytes = sumSizes(files.map(({ recording }) => recording))
   const totalBytes = importedBytes + sumSizes(pendingRecordings)
-  const receivedBytes = importedBytes + sumValues(pendingRecordings.map(({ id }) => queue.getReceivedBytes(id)))
+  const receivedBytes = importedBytes + sumValues(pendingRecordings, ({ id }) => queue.getReceivedBytes(id))
   const bytesPerSecond = status === 'importing' ? queue.getBytesPerSecond() : 0
 
   return {
@@ -79,11 +79,11 @@ export function summarizeProgress (groupSummaries) {
   const activeSources = sources.filter(({ status }) => status === 'importing')
   if (activeSources.length === 0) return null
   const sumRemaining = (sources) =>
-    sumValues(sources.map(({ totalBytes, receivedBytes }) => totalBytes - receivedBytes))
+    sumValues(sources, ({ totalBytes, receivedBytes }) => totalBytes - receivedBytes)
 
   return {
     remainingBytes: sumRemaining(sources),
-    bytesPerSecond: sumValues(activeSources.map(({ bytesPerSecond }) => bytesPerSecond)),
+    bytesPerSecond: sumValues(activeSources, ({ bytesPerSecond }) => bytesPerSecond),
     secondsLeft: Math.max(...activeSources.map(({ deviceId, bytesPerSecond }) =>
       computeSecondsLeft(sumRemaining(sources.filter((source) => source.deviceId === deviceId)), bytesPerSecond)))
   }

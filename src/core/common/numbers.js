@@ -2,6 +2,8 @@
 
 export const clampValue = (value, minimum, maximum) => Math.min(Math.max(value, minimum), maximum)
 
+export const sumValues = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0)
+
 export const findNearestValue = (values, target) =>
   values.reduce((nearest, value) => Math.abs(value - target) < Math.abs(nearest - target) ? value : nearest)
 

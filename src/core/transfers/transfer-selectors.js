@@ -2,6 +2,7 @@
 
 import { createSelector } from '@reduxjs/toolkit'
 
+import { sumValues } from '#core/common/numbers.js'
 import { canCarryMedia } from '#core/link/connection-selection.js'
 import { selectIsHost } from '#core/membership/membership-slice.js'
 import { isCameraComplete, listCameraClips } from '#core/takes/take.js'
@@ -15,8 +16,6 @@ const MAX_PENDING_FRACTION = 0.99
 const COMPLETE_TRANSFER = {
   isComplete: true, isReceived: true, fraction: 1, remainingBytes: 0, bytesPerSecond: 0, problem: null, isStalled: false
 }
-
-const sumValues = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0)
 
 function findProblem ({ take, camera: { slot, deviceId }, transfers, localDeviceId, hasSpace, isHost, isReceived }) {
   const key = getPeerTakeKey(deviceId, take.id)

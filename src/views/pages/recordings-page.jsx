@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { sumValues } from '#core/common/numbers.js'
 import { selectDeviceStatus } from '#core/device-status/device-status-slice.js'
 import { selectRecordingsNewestFirst } from '#core/recordings/recordings-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
@@ -40,7 +41,7 @@ export function RecordingsPage () {
 
 function StorageSummary ({ recordings }) {
   const freeBytes = useSelector(selectDeviceStatus).freeBytes.internal
-  const usedBytes = recordings.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0)
+  const usedBytes = sumValues(recordings, ({ sizeBytes }) => sizeBytes)
 
   return (
     <AppText variant='label' color='textSecondary' style={styles.summary}>
