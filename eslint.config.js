@@ -6,6 +6,8 @@ import reactHooks from 'eslint-plugin-react-hooks'
 import globals from 'globals'
 import neostandard, { resolveIgnoresFromGitignore } from 'neostandard'
 
+import { createHermesRules } from './cli/hermes-rules.js'
+
 const NODE_MODULES = `^(node:.*|${builtinModules.join('|')})$`
 const UI_LIBRARIES = '^(react|react-dom|react-redux|react-native.*|@react-na.*|@gorhom/.*|lucide-.*|@shopify/.*)(/|$)'
 const DEVICE_LIBRARIES = `^(${[
@@ -48,13 +50,13 @@ export default [
   }),
   restrictImports({ files: ['desktop/**'], layers: ['src', 'platform', 'dev', 'test', 'bench'] }),
   restrictImports({ files: ['dev/**'], layers: ['test', 'bench'] }),
+  { files: ['index.js', 'src/**/*.{js,jsx}'], rules: createHermesRules() },
   {
-    // Core runs on Hermes and under a virtual clock, so it reads no ambient time, randomness or I/O.
+    // Core runs under a virtual clock, so it reads no ambient time, randomness or I/O.
     files: ['src/core/**'],
-    rules: {
-      'no-restricted-globals': ['error', 'setTimeout', 'setInterval', 'setImmediate', 'performance', 'console',
-        'crypto', 'fetch', 'process', 'Buffer', 'structuredClone', 'window', 'document', 'navigator'],
-      'no-restricted-properties': ['error', { object: 'Date', property: 'now' }, { object: 'Math', property: 'random' }]
-    }
+    rules: createHermesRules({
+      restrictedGlobals: ['setTimeout', 'setInterval', 'setImmediate', 'performance', 'console', 'fetch'],
+      restrictedProperties: [{ object: 'Date', property: 'now' }, { object: 'Math', property: 'random' }]
+    })
   }
 ]
