@@ -1,7 +1,9 @@
 // Reads the first sample of a QuickTime timecode (`tmcd`) track, which mediabunny does not expose.
 
 import { createDataView } from '#core/common/bytes.js'
-import { createBoxReader, findBoxes, getBox, readFourCc, readUint64 } from '#core/mp4/boxes.js'
+import {
+  createBoxReader, findBoxes, findTopLevelBox, getBox, getBoxView, readHandlerType, readUint64
+} from '#core/mp4/boxes.js'
 
 // Offsets in the body of an `stsd` box whose first entry is a timecode sample description.
 const FLAGS_OFFSET = 28
@@ -13,20 +15,18 @@ function readFirstChunkOffset (sampleTable) {
   const [wideOffsets] = findBoxes(sampleTable, 'co64')
   return wideOffsets
     ? readUint64(createDataView(wideOffsets), FIRST_ENTRY_OFFSET)
-    : createDataView(getBox(sampleTable, 'stco')).getUint32(FIRST_ENTRY_OFFSET)
+    : getBoxView(sampleTable, 'stco').getUint32(FIRST_ENTRY_OFFSET)
 }
 
 /** Resolves to `{ frame, nominalFps, isDropFrame }`, or to null if the file has no timecode track. */
 export async function readStartTimecode ({ fileStore, path }) {
   const reader = createBoxReader({ mediaStore: fileStore, path, sizeBytes: await fileStore.getSizeBytes(path) })
-  let box = await reader.readBox(0)
-  while (box && box.type !== 'moov') box = await reader.readBox(box.endOffset)
-  const track = box && findBoxes(await reader.readBody(box), 'trak')
-    .find((body) => readFourCc(getBox(body, 'mdia/hdlr'), 8) === 'tmcd')
+  const box = await findTopLevelBox(reader, ['moov'])
+  const track = box && findBoxes(await reader.readBody(box), 'trak').find((body) => readHandlerType(body) === 'tmcd')
   if (!track) return null
 
   const sampleTable = getBox(track, 'mdia/minf/stbl')
-  const description = createDataView(getBox(sampleTable, 'stsd'))
+  const description = getBoxView(sampleTable, 'stsd')
   return {
     frame: createDataView(await fileStore.readRange(path, readFirstChunkOffset(sampleTable), 4)).getUint32(0),
     nominalFps: description.getUint8(NOMINAL_FPS_OFFSET),

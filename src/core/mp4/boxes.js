@@ -20,7 +20,7 @@ function parseHeader (bytes) {
   return sizeBytes < headerBytes ? null : { type: readFourCc(bytes, 4), headerBytes, sizeBytes }
 }
 
-export const readFourCc = (bytes, offset) => String.fromCharCode(...bytes.subarray(offset, offset + 4))
+const readFourCc = (bytes, offset) => String.fromCharCode(...bytes.subarray(offset, offset + 4))
 
 /** Returns `{ type, body }` for each direct child of `parentBody`. */
 export function listBoxes (parentBody) {
@@ -46,6 +46,9 @@ export function getBox (parentBody, typePath) {
 }
 
 export const getBoxView = (parentBody, typePath) => createDataView(getBox(parentBody, typePath))
+
+/** For example `vide`, `soun` or `tmcd`. */
+export const readHandlerType = (trakBody) => readFourCc(getBox(trakBody, 'mdia/hdlr'), 8)
 
 /** Version 1 of `mvhd`, `tkhd` and `mdhd` widens two dates and the duration to 64 bits. */
 export const hasWideFields = (view) => view.getUint8(0) === 1
@@ -73,4 +76,11 @@ export function createBoxReader ({ mediaStore, path, sizeBytes }) {
     },
     readBody: ({ bodyOffset, endOffset }) => readBytes(bodyOffset, endOffset - bodyOffset)
   }
+}
+
+/** Resolves to the first whole top-level box that has one of `types`, or to null. */
+export async function findTopLevelBox (reader, types) {
+  let box = await reader.readBox(0)
+  while (box && !types.includes(box.type)) box = await reader.readBox(box.endOffset)
+  return box
 }

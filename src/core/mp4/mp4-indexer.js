@@ -4,7 +4,7 @@
 import { concatBytes, encodeUtf8 } from '#core/common/bytes.js'
 
 import { encodeUint32s, splitUint64 } from './box-writer.js'
-import { createBoxReader } from './boxes.js'
+import { createBoxReader, findTopLevelBox } from './boxes.js'
 import { buildIndexedMoov } from './indexed-moov.js'
 import { createSampleTable } from './sample-table.js'
 import { listTrackRuns } from './track-runs.js'
@@ -14,9 +14,7 @@ const LARGE_SIZE_MARKER = 1
 
 /** True once both steps have been applied to a file that had `sizeBytes`, which hides its empty `moov`. */
 export async function isMp4Indexed (file) {
-  const reader = createBoxReader(file)
-  let box = await reader.readBox(0)
-  while (box && box.type !== 'moov' && box.type !== 'mdat') box = await reader.readBox(box.endOffset)
+  const box = await findTopLevelBox(createBoxReader(file), ['moov', 'mdat'])
   return box?.type === 'mdat' && box.endOffset === file.sizeBytes
 }
 

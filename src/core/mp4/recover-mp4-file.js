@@ -1,8 +1,6 @@
-// Makes a recording that was cut short playable, by removing what follows its last whole fragment. A fragment is an
-// index box (`moov` or `moof`) with its `mdat`, in either order: AVAssetWriter can write an index after its samples.
+// Makes a recording that was cut short playable, by removing what follows its last whole fragment.
 
-import { createBoxReader } from './boxes.js'
-import { parseFragment, parseVideoTrack } from './video-index.js'
+import { describeVideo, scanFragments } from './fragment-scan.js'
 
 // A tail longer than both limits is damage inside the file rather than a cut. It is kept for a repair tool.
 const MAX_TAIL_FRAGMENT_COUNT = 10
@@ -27,52 +25,4 @@ export async function recoverMp4File ({ mediaStore, path }) {
     await mediaStore.flush(path)
   }
   return { ...describeVideo({ track, durationTicks }), sizeBytes: isCut ? endOffset : sizeBytes }
-}
-
-/** Returns the playable video as `recoverMp4File` does, without `sizeBytes`, and never changes the file. */
-export async function probeMp4File ({ mediaStore, path }) {
-  const scan = await scanFragments({ mediaStore, path, sizeBytes: await mediaStore.getSizeBytes(path) ?? 0 })
-  return scan.durationTicks === 0 ? null : describeVideo(scan)
-}
-
-const describeVideo = ({ track: { timescale, width, height }, durationTicks }) =>
-  ({ durationUs: Math.round(durationTicks * 1e6 / timescale), width, height })
-
-async function scanFragments (file) {
-  const reader = createBoxReader(file)
-  const scan = { track: null, durationTicks: 0, fragmentCount: 0, endOffset: 0 }
-  let pendingIndex = null
-  let hasSamples = false
-
-  for (let box = await reader.readBox(0); box; box = await reader.readBox(box.endOffset)) {
-    hasSamples ||= box.type === 'mdat'
-    if (box.type === 'moov' || (box.type === 'moof' && scan.track)) {
-      pendingIndex = parseIndex({ box, body: await reader.readBody(box), scan, hasSamples })
-      if (!pendingIndex) break
-      scan.track = pendingIndex.track
-    }
-    if (pendingIndex && (pendingIndex.isAfterSamples || box.type === 'mdat')) {
-      scan.durationTicks = pendingIndex.totalTicks
-      scan.fragmentCount++
-      pendingIndex = null
-    }
-    if (!pendingIndex) scan.endOffset = box.endOffset
-  }
-  return scan
-}
-
-/** Returns null for a malformed index: a pulled drive can leave a box whose length is whole and whose bytes are not. */
-function parseIndex ({ box, body, scan, hasSamples }) {
-  try {
-    if (box.type === 'moov') {
-      const track = parseVideoTrack(body)
-      return { track, totalTicks: track.durationTicks, isAfterSamples: hasSamples }
-    }
-    const { track } = scan
-    const { durationTicks, isAfterSamples } = parseFragment({ moofBody: body, moofOffset: box.offset, track })
-    return { track, totalTicks: scan.durationTicks + durationTicks, isAfterSamples }
-  } catch (error) {
-    if (error instanceof RangeError) return null
-    throw error
-  }
 }

@@ -1,9 +1,9 @@
 // What the index boxes (`moov` and `moof`) say about the video track. A malformed box throws a RangeError.
 
-import { findBoxes, getBox, getBoxView, hasWideFields, readFieldAfterDates, readFourCc } from './boxes.js'
+import { findBoxes, getBoxView, hasWideFields, readFieldAfterDates, readHandlerType } from './boxes.js'
 import { listTrackRuns, parseSampleDefaults } from './track-runs.js'
 
-export const isVideoTrack = (trakBody) => readFourCc(getBox(trakBody, 'mdia/hdlr'), 8) === 'vide'
+export const isVideoTrack = (trakBody) => readHandlerType(trakBody) === 'vide'
 
 /** Returns the video track of a `moov`. `durationTicks` counts only the samples that the `moov` itself lists. */
 export function parseVideoTrack (moovBody) {

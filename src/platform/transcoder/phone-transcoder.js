@@ -2,8 +2,8 @@
 // module only decodes, draws, mixes and encodes. A job that fails leaves no output.
 
 import { AppError } from '#core/common/app-error.js'
+import { probeMp4File } from '#core/mp4/fragment-scan.js'
 import { createMp4Indexer, isMp4Indexed } from '#core/mp4/mp4-indexer.js'
-import { probeMp4File } from '#core/mp4/recover-mp4-file.js'
 import { AUDIO_CHANNEL_COUNT } from '#core/services/audio.js'
 import { assertValidPath } from '#core/services/media-store.js'
 import { diagnoseWriteFailure } from '#platform/camera/write-failure.js'
