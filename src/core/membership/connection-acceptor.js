@@ -2,6 +2,7 @@
 // At any other time the device is silent.
 
 import { serializeError } from '#core/common/app-error.js'
+import { createDisposer } from '#core/common/disposer.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { selectLocalDevice } from '#core/devices/devices-slice.js'
 import { MODE, PROTOCOL_VERSION } from '#core/handshake/frames.js'
@@ -22,6 +23,7 @@ const MAX_PENDING_CHANNEL_COUNT = 16
  */
 
 export function createConnectionAcceptor ({ store, services: { clock, link, logger }, notices, roster }) {
+  const disposer = createDisposer()
   const pendingChannels = new Set()
   let advertiser = null
   let pairingListener = null
@@ -34,7 +36,7 @@ export function createConnectionAcceptor ({ store, services: { clock, link, logg
   }
 
   async function acceptConnection (connection) {
-    // The oldest gives way, so that idle connections cannot lock a camera out.
+    // The oldest is evicted, so that idle connections cannot lock a camera out.
     if (pendingChannels.size === MAX_PENDING_CHANNEL_COUNT) {
       const [oldestChannel] = pendingChannels
       pendingChannels.delete(oldestChannel)
@@ -78,8 +80,10 @@ export function createConnectionAcceptor ({ store, services: { clock, link, logg
     else advertiser = link.advertise({ advertisement, onConnection: handleConnection, onError: notices.reportError })
   }
 
-  const unsubscribers = [selectRole, selectLocalDevice]
-    .map((selector) => subscribeToSelector(store, selector, updateAdvertisement))
+  disposer.add(
+    subscribeToSelector(store, selectRole, updateAdvertisement),
+    subscribeToSelector(store, selectLocalDevice, updateAdvertisement)
+  )
 
   return {
     acceptConnection,
@@ -91,7 +95,7 @@ export function createConnectionAcceptor ({ store, services: { clock, link, logg
     },
 
     dispose () {
-      for (const unsubscribe of unsubscribers) unsubscribe()
+      disposer.dispose()
       for (const channel of pendingChannels) channel.closeChannel()
       stopAdvertising()
     }

@@ -3,6 +3,7 @@
 
 import { selectCamera } from '#core/camera/camera-slice.js'
 import { AppError } from '#core/common/app-error.js'
+import { createDisposer } from '#core/common/disposer.js'
 import { createSerialQueue } from '#core/common/serial-queue.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { applyTimeout } from '#core/common/timers.js'
@@ -24,6 +25,7 @@ function selectListeningLocale (state) {
 
 /** Returns the function that stops it. */
 export function startVoiceListener ({ store, services: { clock, speech, system }, updateVoice, onCommand, onError }) {
+  const disposer = createDisposer()
   const controlQueue = createSerialQueue()
   const transcriptionQueue = createSerialQueue()
   // Replaced at every change, so that work from before it can tell that it is obsolete.
@@ -80,11 +82,11 @@ export function startVoiceListener ({ store, services: { clock, speech, system }
     replaceRun(system.isInForeground() ? selectListeningLocale(store.getState()) : null)
   }
 
-  const subscriptions = [subscribeToSelector(store, selectListeningLocale, refreshRun), system.onForegroundChange(refreshRun)]
+  disposer.add(
+    () => replaceRun(null),
+    subscribeToSelector(store, selectListeningLocale, refreshRun),
+    system.onForegroundChange(refreshRun)
+  )
   refreshRun()
-
-  return () => {
-    for (const unsubscribe of subscriptions) unsubscribe()
-    replaceRun(null)
-  }
+  return disposer.dispose
 }
