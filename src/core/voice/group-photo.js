@@ -4,12 +4,8 @@
 import { AppError } from '#core/common/app-error.js'
 import { selectHost, selectMembers, selectNeedsCamera } from '#core/membership/membership-slice.js'
 import { selectSharedState } from '#core/session/session-selectors.js'
+import { MAX_COMMAND_AGE_US, VOICE_MERGE_WINDOW_MS } from './voice-timing.js'
 
-/** A spoken Roll, Cut or photo that is older than this does nothing. */
-export const MAX_COMMAND_AGE_US = 5_000_000
-
-// Phones that hear one word date it within this time of each other.
-const MERGE_WINDOW_US = 1_000_000
 const MAX_REMEMBERED_REQUESTS = 64
 const TIMEOUT_MS = MAX_COMMAND_AGE_US / 1000
 
@@ -19,7 +15,7 @@ export function createGroupPhoto ({ store, services: { clock }, hub, notices, se
   const getSessionId = () => selectSharedState(store.getState())?.session.id
 
   const isHandled = (spokenAtUs) => handledRequests.some((request) =>
-    request.sessionId === getSessionId() && Math.abs(request.spokenAtUs - spokenAtUs) < MERGE_WINDOW_US)
+    request.sessionId === getSessionId() && Math.abs(request.spokenAtUs - spokenAtUs) < VOICE_MERGE_WINDOW_MS * 1000)
 
   function listRecipients (state) {
     const host = selectHost(state)

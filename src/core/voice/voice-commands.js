@@ -3,8 +3,7 @@
 
 import { isTakeRolling } from '#core/journal/take-state.js'
 import { selectIsLocallyStopped, selectSharedState, selectTakeState } from '#core/session/session-selectors.js'
-
-import { MAX_COMMAND_AGE_US } from './group-photo.js'
+import { MAX_COMMAND_AGE_US } from './voice-timing.js'
 
 const isWithinTake = (take, sessionUs) =>
   take !== null && sessionUs >= take.header.startUs && sessionUs < (take.stopUs ?? Infinity)

@@ -11,10 +11,9 @@ import { selectRecordingBlocker } from '#core/recordings/recording-policy.js'
 import { findStartRefusal } from '#core/session/session-problems.js'
 import { selectCameras } from '#core/session/session-selectors.js'
 import { convertSessionUsToTimecodeFrame } from '#core/session/session-timecode.js'
+import { VOICE_MERGE_WINDOW_MS } from '#core/voice/voice-timing.js'
 
 const START_DELAY_US = 500_000
-// Phones that hear one word date it within this time of each other.
-const VOICE_MERGE_WINDOW_MS = 1000
 const REPLICATION_POLL_INTERVAL_MS = 50
 const MAX_REPLICATION_POLL_COUNT = 30
 
