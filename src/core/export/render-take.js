@@ -1,5 +1,5 @@
 // Runs a take's render plan into a file. An export that cannot fit is refused before it starts, and one that would
-// compete with a recording for the encoder gives way.
+// compete with a recording for the encoder is aborted.
 
 import { AppError } from '#core/common/app-error.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'

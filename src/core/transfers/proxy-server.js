@@ -23,7 +23,7 @@ export function createProxyServer ({ store, services, hub, commands, library }) 
   const disposer = createDisposer()
   /** By `getPeerTakeKey`, each list that can still change: `{ hostDeviceId, takeId, signature }`. */
   const watchedLists = new Map()
-  const announcements = createTakeRequestQueue({
+  const changeNotifications = createTakeRequestQueue({
     store,
     services,
     sendRequest: ({ deviceId, takeId }, signal) =>
@@ -52,7 +52,7 @@ export function createProxyServer ({ store, services, hub, commands, library }) 
     }
     for (const scope of watchedLists.values()) {
       if (getSignature(watchList(scope)) !== scope.signature) {
-        announcements.enqueueRequest(scope.hostDeviceId, scope.takeId)
+        changeNotifications.enqueueRequest(scope.hostDeviceId, scope.takeId)
       }
     }
   }
@@ -82,18 +82,18 @@ export function createProxyServer ({ store, services, hub, commands, library }) 
     return proxy ? { path: getProxyPath(proxy.id), isComplete: () => isProxyComplete(findProxy()) } : null
   }
 
-  function announceAllLists (peer) {
+  function notifyHostOfLists (peer) {
     for (const { hostDeviceId, takeId } of watchedLists.values()) {
-      if (hostDeviceId === peer.deviceId) announcements.enqueueRequest(hostDeviceId, takeId)
+      if (hostDeviceId === peer.deviceId) changeNotifications.enqueueRequest(hostDeviceId, takeId)
     }
   }
 
   disposer.add(
-    announcements.dispose,
+    changeNotifications.dispose,
     createFileSender({ hub, clock, crypto, mediaStore, resolveSource }).dispose,
     commands.onCommand('transfer/list-clips', handleListRequest),
     commands.onCommand('transfer/take-deleted', handleTakeDeleted),
-    hub.onPeerConnected(announceAllLists),
+    hub.onPeerConnected(notifyHostOfLists),
     ...[(state) => state.recordings, selectDeviceStatus, selectTranscodes, selectLockedPaths]
       .map((selector) => subscribeToSelector(store, selector, detectChanges))
   )

@@ -11,7 +11,9 @@ const QUERY_INTERVAL_MS = 50
 const MAX_QUERY_COUNT = 40
 const SAMPLE_COUNT = 10
 
-/** @param {import('./anchored-clock.js').TimeAnchor | null} options.anchor Null starts a session at time 0. */
+/**
+ * @param {import('#core/session/anchored-clock.js').TimeAnchor | null} options.anchor Null starts a session at time 0.
+ */
 export function createHostTime ({ services, hub, clockSync, session, anchor }) {
   const { clock } = services
   const hasMembers = isHostRole(session.role)

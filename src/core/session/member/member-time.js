@@ -5,8 +5,8 @@ import { createDisposer } from '#core/common/disposer.js'
 import { createAnchoredClock } from '#core/session/anchored-clock.js'
 
 /**
- * @param {import('./anchored-clock.js').TimeAnchor | null} options.anchor Null for a session that the host has just
- *   announced; nothing converts then before `onSynced`.
+ * @param {import('#core/session/anchored-clock.js').TimeAnchor | null} options.anchor Null for a session that the host
+ *   has just published; nothing converts then before `onSynced`.
  * @param {() => void} options.onSynced May be called repeatedly.
  */
 export function createMemberTime ({ services, hub, clockSync, session, anchor, onSynced }) {

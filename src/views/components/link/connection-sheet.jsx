@@ -13,7 +13,7 @@ import { ConnectionCard } from './connection-card.jsx'
 
 const REFRESH_INTERVAL_MS = 1000
 
-const ROUTE_TEXTS = {
+const ROUTE_KIND_TEXTS = {
   'shared-network': 'Using the Wi-Fi network that these devices share.',
   'peer-to-peer': 'Using direct Wi-Fi between the devices. No router is needed.',
   group: 'Using a Wi-Fi network made by an Android phone in this shoot. No router is needed.'
@@ -32,7 +32,7 @@ export function ConnectionSheet ({ onClose }) {
       )}
       {connections.map((connection) => <ConnectionCard key={connection.deviceId} {...connection} />)}
       {routeKind && connections.some(({ stats }) => stats?.transport === 'wifi') && (
-        <AppText variant='caption' color='textSecondary'>{ROUTE_TEXTS[routeKind]}</AppText>
+        <AppText variant='caption' color='textSecondary'>{ROUTE_KIND_TEXTS[routeKind]}</AppText>
       )}
     </Sheet>
   )

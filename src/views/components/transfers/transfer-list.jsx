@@ -12,7 +12,7 @@ import { SPACING } from '#views/styles/tokens.js'
 import { CameraTransfers } from './camera-transfers.jsx'
 import { formatTimeLeft } from './time-left-text.js'
 
-/** A host's arrivals: the last take once it can be edited, then each take that is still receiving, newest first. */
+/** The last take once it can be edited, then each take that is still receiving, newest first. */
 export function TransferList ({ lastTakeId }) {
   const navigation = useNavigation()
   const lastTake = useSelector((state) => selectTakeById(state, lastTakeId))
