@@ -60,7 +60,7 @@ async function joinHost (host, joiner) {
   try {
     for (const { controllers } of [host, joiner]) controllers.pairing.openPairing()
     await waitForState(joiner.store, isHostListed, 'the host to be listed')
-    joiner.controllers.pairing.selectHost(hostId)
+    joiner.controllers.pairing.chooseHost(hostId)
     // Devices that already trust each other join without a code.
     if ((await waitForPhase(joiner, 'confirming')).phase === 'confirming') await confirmCodes([host, joiner])
     await waitForState(joiner.store, isConnected, 'the connection to the host')

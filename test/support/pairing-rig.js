@@ -36,7 +36,7 @@ export function createPairingRig (options) {
 
   async function pickHost (joiner, host) {
     await waitForHostRow(joiner, host)
-    joiner.pairing.selectHost(host.id)
+    joiner.pairing.chooseHost(host.id)
   }
 
   async function showCodes (joiner, host) {

@@ -42,7 +42,7 @@ export function createTestRig ({ seed = 1, time = createVirtualTime(), createLin
     for (const device of pair) device.controllers.pairing.openPairing()
     await time.advanceUntil(() =>
       joiner.getState().pairing.nearbyDevices.some(({ deviceId, hostCode }) => deviceId === host.id && hostCode))
-    joiner.controllers.pairing.selectHost(host.id)
+    joiner.controllers.pairing.chooseHost(host.id)
     await advanceToPhase('confirming')
     for (const device of pair) device.controllers.pairing.confirmCode()
     await advanceToPhase('paired')

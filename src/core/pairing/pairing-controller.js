@@ -89,7 +89,7 @@ export function createPairingController ({ store, services, hub, notices, device
   }
 
   /** Joins a nearby host: with a code if it is new, and without one if it is trusted. */
-  function selectHostDevice (deviceId) {
+  function chooseHost (deviceId) {
     const state = store.getState()
     const host = getPairing().nearbyDevices.find((device) => device.deviceId === deviceId)
     if (!opening || !host || selectIsHost(state)) return
@@ -108,7 +108,7 @@ export function createPairingController ({ store, services, hub, notices, device
   return {
     openPairing,
     closePairing,
-    selectHost: selectHostDevice,
+    chooseHost,
     confirmCode: () => opening?.runner.confirmCode(),
     rejectCode: () => opening?.runner.rejectCode('rejected'),
     reportCodeMismatch: () => opening?.runner.rejectCode('codes-differ'),

@@ -30,7 +30,7 @@ test('a peer reported four times in 20 ms has one row and one attempt', async (c
   link.discover = ({ onPeer }) => discover({
     onPeer: (peer) => [0, 5, 10, 20].forEach((delayMs) => rig.time.scheduleTimeout(() => {
       onPeer(peer)
-      joiner.pairing.selectHost(host.id)
+      joiner.pairing.chooseHost(host.id)
     }, delayMs))
   })
 

@@ -110,7 +110,7 @@ test('after 5 failed attempts, each side pairs only once its screen is opened ag
     assert.equal(phone.getState().pairing.blockingProblem.code, 'pairing/too-many-attempts')
   }
 
-  lateJoiner.pairing.selectHost(host.id)
+  lateJoiner.pairing.chooseHost(host.id)
   await rig.waitForPhase('failed', lateJoiner)
   assert.equal(getProblemCode(lateJoiner), 'pairing/not-open')
 

@@ -22,7 +22,7 @@ export function HostRow ({ host }) {
       description={lines.join('\n')}
       trailing={hostCode && <AppText variant='heading'>{formatGroupedCode(hostCode)}</AppText>}
       aria-label={[name, spokenCode, ...lines].filter(Boolean).join(', ')}
-      onPress={() => pairing.selectHost(deviceId)}
+      onPress={() => pairing.chooseHost(deviceId)}
     />
   )
 }
