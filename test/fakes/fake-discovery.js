@@ -1,4 +1,4 @@
-// The Discovery of desktop/link/tcp-link.js for listeners on loopback in this process. It sends no packet.
+// The Discovery of test/support/tcp-link.js for listeners on loopback in this process. It sends no packet.
 
 import { scheduleInterval } from '#core/common/timers.js'
 

@@ -4,7 +4,7 @@ import { connect } from 'node:net'
 import { test } from 'node:test'
 
 import { createRealTime } from '#bench/support/real-time.js'
-import { createTcpLink } from '#desktop/link/tcp-link.js'
+import { createTcpLink } from '#test/support/tcp-link.js'
 import { LOOPBACK_HOST, createFakeDiscovery } from '#test/fakes/fake-discovery.js'
 import { testLinkContract } from '#test/support/link-contract.js'
 

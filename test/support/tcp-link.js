@@ -1,15 +1,13 @@
-// The `link` service on TCP, for Node. An address is `host:port`, with an IPv6 host in brackets.
+// The `link` service on real TCP, for phones that run in Node.
 
 import { once } from 'node:events'
-import { connect, createServer } from 'node:net'
+import { createServer } from 'node:net'
 
 import { AppError } from '#core/common/app-error.js'
-import { rejectOnAbort } from '#core/transport/cancellation.js'
-
-import { createTcpConnection } from './tcp-connection.js'
+import { connectTcp } from '#desktop/link/tcp-client.js'
+import { createTcpConnection } from '#desktop/link/tcp-connection.js'
 
 const RADIO_STATE = { bluetooth: 'unsupported', wifi: 'on' }
-const ADDRESS_PATTERN = /^(?:\[([^\]]+)\]|([^:\s]+)):(\d{1,5})$/
 
 /**
  * How listeners find each other, such as mDNS.
@@ -18,24 +16,6 @@ const ADDRESS_PATTERN = /^(?:\[([^\]]+)\]|([^:\s]+)):(\d{1,5})$/
  * @property {(options: { port: number, advertisement: object }) => { update: Function, stop: Function }} publish
  * @property {import('#core/services/link.js').Link['discover']} discover
  */
-
-function parseAddress (address) {
-  const [, ipv6Host, host = ipv6Host, port] = ADDRESS_PATTERN.exec(address) ?? []
-  if (host && port > 0 && port <= 65_535) return { host, port: Number(port) }
-  throw new AppError('link/connect-failed', `address ${JSON.stringify(address)} is not host:port`)
-}
-
-export async function connectTcp ({ clock, address, signal }) {
-  const socket = connect(parseAddress(address))
-  try {
-    await rejectOnAbort(once(socket, 'connect'), signal)
-    return createTcpConnection({ socket, clock, transport: 'wifi' })
-  } catch (cause) {
-    socket.destroy()
-    if (cause instanceof AppError) throw cause
-    throw new AppError('link/connect-failed', `address ${address}: ${cause.message}`, { cause })
-  }
-}
 
 /**
  * @param {{ clock: object, discovery: Discovery, listenHost: string }} options `advertise` listens on `listenHost`.
