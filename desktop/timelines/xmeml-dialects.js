@@ -3,6 +3,8 @@
 
 import { formatFileUrl, formatPremiereUrl } from './file-url.js'
 
+const PREMIERE_PICTURE_NAMES = ['rate', 'width', 'height', 'anamorphic', 'pixelaspectratio', 'fielddominance']
+
 export const PREMIERE_DIALECT = {
   version: 4,
   formatUrl: formatPremiereUrl,
@@ -11,21 +13,21 @@ export const PREMIERE_DIALECT = {
   childNames: {
     sequence: ['@id', '@explodedTracks', 'duration', 'rate', 'name', 'media', 'timecode', 'marker'],
     video: ['format', 'track'],
-    audio: ['numOutputChannels', 'track'],
+    audio: ['numOutputChannels', 'format', 'track'],
     track: [
       '@currentExplodedTrackIndex', '@totalExplodedTrackCount', '@premiereTrackType', 'clipitem', 'enabled', 'locked',
       'outputchannelindex'
     ],
     clipitem: [
       '@id', '@premiereChannelType', 'masterclipid', 'name', 'enabled', 'duration', 'rate', 'start', 'end', 'in', 'out',
-      'file', 'sourcetrack', 'filter'
+      'file', 'sourcetrack', 'filter', 'link'
     ],
     file: ['@id', 'name', 'pathurl', 'rate', 'duration', 'timecode', 'media'],
     fileAudio: ['samplecharacteristics', 'channelcount'],
     fileTimecode: ['rate', 'string', 'frame', 'displayformat'],
-    filePicture: ['rate', 'width', 'height', 'pixelaspectratio'],
+    filePicture: PREMIERE_PICTURE_NAMES,
     timecode: ['rate', 'string', 'frame', 'displayformat'],
-    picture: ['rate', 'width', 'height', 'pixelaspectratio']
+    picture: PREMIERE_PICTURE_NAMES
   }
 }
 
@@ -39,18 +41,7 @@ export const RESOLVE_DIALECT = {
     audio: ['track'],
     track: ['clipitem', 'enabled', 'locked'],
     clipitem: [
-      '@id',
-      'name',
-      'duration',
-      'rate',
-      'start',
-      'end',
-      'enabled',
-      'in',
-      'out',
-      'file',
-      'sourcetrack',
-      'filter'
+      '@id', 'name', 'duration', 'rate', 'start', 'end', 'enabled', 'in', 'out', 'file', 'sourcetrack', 'filter'
     ],
     file: ['@id', 'duration', 'rate', 'name', 'pathurl', 'timecode', 'media'],
     fileAudio: ['channelcount'],

@@ -7,8 +7,13 @@ import { getFileName } from './file-url.js'
 import { convertFrameCount } from './frame-math.js'
 import { serializeXml } from './xml-document.js'
 
+const SEQUENCE_SAMPLE_RATE_HZ = 48_000
+const PIXEL_FORMAT = { anamorphic: 'FALSE', pixelaspectratio: 'square', fielddominance: 'none' }
+
+const formatItemId = (itemIndex) => `clipitem-${itemIndex + 1}`
 const formatBoolean = (value) => value ? 'TRUE' : 'FALSE'
 const buildRate = (fps) => ({ timebase: Math.round(fps), ntsc: formatBoolean(!Number.isInteger(fps)) })
+const buildSampleFormat = (samplerate) => ({ samplecharacteristics: { depth: 16, samplerate } })
 
 const buildFilter = ({ name, effectid, type, mediatype }, parameter) =>
   ({ effect: { name, effectid, effectcategory: type, effecttype: type, mediatype, parameter } })
@@ -31,11 +36,12 @@ export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, c
   const { fps, clips, cameras } = sequence
   const definedClips = new Set()
   let itemCount = 0
+  let audioTrackCount = 0
 
   const selectChildren = (kind, content) => Object.fromEntries(childNames[kind].map((name) => [name, content[name]]))
 
   const buildPicture = (kind, { fps, width, height }) => ({
-    samplecharacteristics: selectChildren(kind, { rate: buildRate(fps), width, height, pixelaspectratio: 'square' })
+    samplecharacteristics: selectChildren(kind, { rate: buildRate(fps), width, height, ...PIXEL_FORMAT })
   })
 
   const buildTimecode = (kind, { frame, fps, isDropFrame }) =>
@@ -53,7 +59,7 @@ export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, c
     definedClips.add(clip)
     const { path, media } = clip
     const audio = media.audio && selectChildren('fileAudio', {
-      samplecharacteristics: { depth: 16, samplerate: media.audio.sampleRateHz }, channelcount: media.audio.channelCount
+      ...buildSampleFormat(media.audio.sampleRateHz), channelcount: media.audio.channelCount
     })
     return selectChildren('file', {
       ...reference,
@@ -68,7 +74,7 @@ export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, c
 
   const buildClipItem = ({ clip, startFrame, frameCount, sourceStartFrame, gain }, content) =>
     selectChildren('clipitem', {
-      '@id': `clipitem-${++itemCount}`,
+      '@id': formatItemId(itemCount++),
       masterclipid: `masterclip-${clips.indexOf(clip) + 1}`,
       name: getFileName(clip.path),
       enabled: formatBoolean(gain !== 0),
@@ -90,23 +96,35 @@ export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, c
     return { clipitem, enabled: formatBoolean(isEnabled), locked: 'FALSE' }
   }
 
-  /** xmeml has one track for each channel. Premiere joins a pair into one stereo track. */
-  const buildAudioTracks = (items, channelCount) => Array.from({ length: channelCount }, (_, channelIndex) => {
+  /** xmeml has one track for each channel. Premiere joins a linked pair into one stereo track. */
+  function buildAudioTracks (items, channelCount) {
     const isStereo = channelCount === 2
-    return selectChildren('track', {
+    const [firstItemIndex, firstTrackIndex] = [itemCount, audioTrackCount]
+    audioTrackCount += channelCount
+
+    const buildStereoLinks = (itemIndex) => [0, 1].map((channelIndex) => ({
+      linkclipref: formatItemId(firstItemIndex + channelIndex * items.length + itemIndex),
+      mediatype: 'audio',
+      trackindex: firstTrackIndex + channelIndex + 1,
+      clipindex: itemIndex + 1,
+      groupindex: 1
+    }))
+
+    return Array.from({ length: channelCount }, (_, channelIndex) => selectChildren('track', {
       '@currentExplodedTrackIndex': isStereo ? channelIndex : 0,
       '@totalExplodedTrackCount': isStereo ? 2 : 1,
       '@premiereTrackType': 'Stereo',
-      clipitem: items.map((item) => buildClipItem(item, {
+      clipitem: items.map((item, itemIndex) => buildClipItem(item, {
         '@premiereChannelType': isStereo ? 'stereo' : 'mono',
         sourcetrack: { mediatype: 'audio', trackindex: channelIndex + 1 },
-        filter: item.gain > 0 && item.gain < 1 ? buildLevelFilter(item.gain) : undefined
+        filter: item.gain > 0 && item.gain < 1 ? buildLevelFilter(item.gain) : undefined,
+        link: isStereo ? buildStereoLinks(itemIndex) : undefined
       })),
       enabled: 'TRUE',
       locked: 'FALSE',
       outputchannelindex: isStereo ? channelIndex + 1 : undefined
-    })
-  })
+    }))
+  }
 
   function buildMicrophoneTracks ({ audioItems }) {
     const getChannelCount = ({ clip }) => clip.media.audio.channelCount
@@ -118,7 +136,8 @@ export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, c
   const cameraTracks = cameras.map(({ videoItems }) => buildVideoTrack(videoItems, false))
   const cutTrack = buildVideoTrack(sequence.cutItems, true)
   const video = { format: buildPicture('picture', sequence), track: [...cameraTracks, cutTrack] }
-  const audio = { numOutputChannels: 2, track: cameras.flatMap(buildMicrophoneTracks) }
+  const audioTracks = cameras.flatMap(buildMicrophoneTracks)
+  const audio = { numOutputChannels: 2, format: buildSampleFormat(SEQUENCE_SAMPLE_RATE_HZ), track: audioTracks }
 
   return serializeXml('xmeml', {
     '@version': version,

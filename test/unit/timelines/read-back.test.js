@@ -133,6 +133,24 @@ test('xmeml has one synced track for each camera, and the cut above them', () =>
   }
 })
 
+test('for Premiere, each clip of a stereo microphone links its two channels, and the picture is progressive', () => {
+  const media = { audio: { channelCount: 2, sampleRateHz: 48_000 } }
+  const clips = [{ slot: 1 }, { slot: 2, media }, { slot: 3, media }]
+  const take = buildReadyTake({ clips, soundMode: 'follow', switches: [{ atFrame: 100, slot: 2 }] })
+  const [sequence] = findAll(parseXml(formatTimelines(take).Premiere), 'sequence')
+  const tracks = findAll(sequence, 'media/audio/track').map((track) => findAll(track, 'clipitem'))
+
+  const linkedPositions = tracks.map((items) => items.map((item) => findAll(item, 'link').map((link) => {
+    const [trackNumber, clipNumber] = ['trackindex', 'clipindex'].map((name) => readText(link, name))
+    assert.equal(readText(link, 'linkclipref'), tracks[trackNumber - 1][clipNumber - 1].getAttribute('id'))
+    return `${trackNumber}:${clipNumber}`
+  })))
+
+  const [secondCamera, thirdCamera] = [[['2:1', '3:1'], ['2:2', '3:2']], [['4:1', '5:1']]]
+  assert.deepEqual(linkedPositions, [[[], []], secondCamera, secondCamera, thirdCamera, thirdCamera])
+  assert.equal(readText(sequence, 'media/video/format/samplecharacteristics/fielddominance'), 'none')
+})
+
 test('names keep their markup characters, newlines, slashes and emoji', () => {
   const markers = [SPECIAL_NAME, 'nul\0 half\ud83c |D:9'].map((label, index) => ({
     id: label,
