@@ -13,6 +13,7 @@ export const CODE_LENGTH = 12
 export const CODE_PATTERN = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`)
 // White space, the hyphen, and the dashes that keyboards and messengers substitute for it.
 const SEPARATOR_PATTERN = /[\s\u2010-\u2015\u2212-]/g
+const FORMATTED_CODE_PATTERN = /(?:^|\s)(\w{4}-\w{4}-\w{4})(?![\w-])/
 
 export const generateLoanCode = (getRandomBytes) =>
   Array.from(getRandomBytes(CODE_LENGTH), (byte) => CODE_ALPHABET[byte % CODE_ALPHABET.length]).join('')
@@ -22,6 +23,9 @@ export function parseLoanCode (text) {
   const code = text.toUpperCase().replace(SEPARATOR_PATTERN, '').replace(/O/g, '0').replace(/[IL]/g, '1')
   return CODE_PATTERN.test(code) ? code : null
 }
+
+/** As `parseLoanCode`, but also finds a formatted code in a longer `text`, because a messenger copies whole messages. */
+export const findLoanCode = (text) => parseLoanCode(FORMATTED_CODE_PATTERN.exec(text)?.[1] ?? text)
 
 export const formatLoanCode = (code) => code.match(/.{4}/g).join('-')
 

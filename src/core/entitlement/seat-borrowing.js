@@ -4,7 +4,7 @@
 import { AppError } from '#core/common/app-error.js'
 import { createUuid } from '#core/common/uuid.js'
 
-import { CODE_LENGTH, parseLoanCode } from './loan-rules.js'
+import { CODE_LENGTH, findLoanCode } from './loan-rules.js'
 import { advanceSeatTime, createSeatTime, getRemainingMs } from './seat-time.js'
 
 // Timers do not follow the wall clock or the device's sleep.
@@ -45,7 +45,7 @@ export function createSeatBorrowing ({ services: { clock, crypto, seatLoans }, c
     verifySeat: () => sendRequest(cache.getValue().seat),
 
     async redeemSeat (codeText) {
-      const code = parseLoanCode(codeText)
+      const code = findLoanCode(codeText)
       if (!code) throw new AppError('seat-loan/malformed-code', `codeText is not ${CODE_LENGTH} base 32 characters`)
       const unansweredRequest = cache.getValue().redeemRequests.find((request) => request.code === code)
       const request = unansweredRequest ?? { code, requestId: createUuid(crypto) }

@@ -20,6 +20,14 @@ test("a redeemed code gives Pro until its expiry, and the lender's listener sees
   assert.deepEqual(getEntitlement(lender), { tier: 'pro', expiresAt: null, lentCodes: [loan] })
 })
 
+test('the whole shared message can be pasted as the code', async (context) => {
+  const { borrower, lendSeat } = await createEntitlementRig(context)
+  const message = `Tallycut Pro for 7 days: type ${formatLoanCode(await lendSeat(7))} before Jan 15, 2027.`
+  await borrower.controllers.entitlement.redeemSeat(message)
+
+  assert.equal(getEntitlement(borrower).tier, 'lent')
+})
+
 test('a second redemption on the same device is a new request, and its refusal keeps the seat', async (context) => {
   const { borrower, lendSeat } = await createEntitlementRig(context)
   const code = await lendSeat(14)

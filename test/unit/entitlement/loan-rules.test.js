@@ -3,7 +3,9 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { CODE_LENGTH, formatLoanCode, generateLoanCode, parseLoanCode } from '#core/entitlement/loan-rules.js'
+import {
+  CODE_LENGTH, findLoanCode, formatLoanCode, generateLoanCode, parseLoanCode
+} from '#core/entitlement/loan-rules.js'
 
 test('a code holds 60 bits: every character is one of 32, with equal probability', () => {
   const characters = Array.from({ length: 256 }, (_, byte) => generateLoanCode(() => [byte]))
@@ -27,6 +29,13 @@ test('case, spaces and dashes do not matter', () => {
 
 test('letters that resemble digits are read as those digits', () => {
   assert.equal(parseLoanCode('OoIi-Ll01-ABCD'), '00111101ABCD')
+})
+
+test('a code is found in a message, but never cut out of a longer one', () => {
+  assert.equal(findLoanCode('Your code is abcd-efgh-jkmn.'), 'ABCDEFGHJKMN')
+  for (const text of ['ABCD-EFGH-JKMNP', '0ABCD-EFGH-JKMN', 'ABCD-EFGH-JKMN-PQRS']) {
+    assert.equal(findLoanCode(text), null, text)
+  }
 })
 
 test('other text is not a code', () => {
