@@ -2,9 +2,11 @@ import { CODE_LENGTH, CODE_LIFETIME_DAYS, formatLoanCode, MAX_ACTIVE_LOAN_COUNT 
 
 import { formatCount, formatDateTime } from './format.js'
 
+const RESTORE_ADVICE = 'Open Settings › Tallycut Pro and tap Restore purchase, then try again.'
+
 const REFUSAL_TEXTS = new Map(Object.entries({
   'invalid-request': ['The server did not understand the request', 'Update Tallycut, then try again.'],
-  'invalid-purchase': ['Your purchase was not verified', 'Use Restore purchase on the Pro screen, then try again.'],
+  'invalid-purchase': ['Your purchase was not verified', RESTORE_ADVICE],
   'store-not-configured': ['Lending is not set up for your store', 'Your own Pro is not affected.'],
   'too-many-loans': [`You have lent ${MAX_ACTIVE_LOAN_COUNT} seats`, 'You can lend another when one of them ends.'],
   'unknown-code': ['There is no such code', 'Check each character with the person who lent the seat.'],
@@ -78,7 +80,7 @@ export const ENTITLEMENT_TEXTS = {
   },
   'seat-loan/purchase-required': {
     title: 'The store has not confirmed your purchase',
-    message: 'Connect to the internet and use Restore purchase on the Pro screen, then try again.'
+    message: `Connect to the internet. ${RESTORE_ADVICE}`
   },
   'seat-loan/not-configured': {
     title: 'Seat loans are not set up in this build',

@@ -16,7 +16,7 @@ export function ProSheet ({ isPhotoMode, onClose }) {
   const hasManualControls = Boolean(lens.manualExposure) || lens.supportsManualWhiteBalance || lens.supportsManualFocus
 
   return (
-    <Sheet title='Pro' isPanel onClose={onClose}>
+    <Sheet title='Pro controls' isPanel onClose={onClose}>
       {hasManualControls && <OptionGroup label='Settings group' options={TAB_OPTIONS} value={tab} onChange={setTab} />}
       {tab === 'manual' ? <ManualSettings lens={lens} /> : <FormatSettings isPhotoMode={isPhotoMode} />}
     </Sheet>
