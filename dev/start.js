@@ -45,7 +45,8 @@ const settingsPlugin = {
 }
 const server = await createServer({ configFile, server: serverOptions, plugins: [settingsPlugin] })
 attachLinkRelay(server.httpServer, { onAddressesChange: writeAddressFile })
-process.once('SIGINT', () => process.exit())
+// A signal's default action would skip the `exit` listener, and leave the address file behind.
+for (const signal of ['SIGINT', 'SIGHUP']) process.once(signal, () => process.exit())
 await server.listen()
 console.log(`\nTallycut simulator: ${server.resolvedUrls.local[0]}\nOpen it in Chrome or Edge. Ctrl+C stops it.`)
 console.log('To import from its phones, run `npm run desktop` in a second terminal.\n')
