@@ -4,6 +4,7 @@ import { mkdir } from 'node:fs/promises'
 
 import { combineSlices, configureStore } from '@reduxjs/toolkit'
 
+import { AppError } from '#core/common/app-error.js'
 import { createDesktopHub } from '#core/desktop-access/desktop-protocol.js'
 import { createDevicesController } from '#core/devices/devices-controller.js'
 import { devicesSlice, selectDeviceById, selectTrustedDevices } from '#core/devices/devices-slice.js'
@@ -24,7 +25,7 @@ import { loadTypedTransport } from './transports/address-transports.js'
 
 /** Both directories are absolute. `transports` are used beside the typed addresses, and are disposed with it. */
 export async function startCompanion ({ services, transports, stateDirectory, outputDirectory }) {
-  const { clock, crypto, fileStore, keyValueStore } = services
+  const { clock, crypto, fileStore, keyValueStore, shell } = services
   const store = configureStore({ reducer: combineSlices(devicesSlice, noticesSlice), middleware: () => [] })
   const notices = createNoticesController({ store, services })
   const reportError = (error) => notices.reportError(convertFileError(error))
@@ -52,6 +53,14 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
   const monitor = createEndpointMonitor({ services, hub, devices, transports: [...transports, typedTransport] })
   const { getState: getPairingState, ...pairingActions } = createPhonePairing({ services, devices, monitor })
 
+  async function openGroupDirectory (groupId) {
+    const entry = library.listEntries().find(({ manifest }) => manifest.header.id === groupId)
+    if (!entry) return
+    await shell.openLocation(entry.directory).catch((cause) => {
+      reportError(new AppError('import/open-failed', `directory ${entry.directory}: ${cause.message}`, { cause }))
+    })
+  }
+
   return {
     /** Everything that the page shows, as JSON values. */
     getState () {
@@ -72,6 +81,7 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
     /** Only `addAddress` rejects. Any other failure becomes a notice. */
     actions: {
       ...pairingActions,
+      openGroupDirectory,
       dismissNotice: notices.dismissNotice,
       addAddress: typedTransport.addAddress,
       removeAddress: (address) => typedTransport.removeAddress(address).catch(reportError),

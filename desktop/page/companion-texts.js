@@ -52,6 +52,7 @@ const COMPANION_TEXTS = {
     title: 'The file is too large for this drive',
     message: 'A FAT32 drive holds files up to 4 GB. Choose another drive with --output.'
   },
+  'import/open-failed': { title: 'Could not open the folder', message: 'Its path is shown under the take.' },
   'import/unreadable-manifest': ({ name }) => ({
     tone: 'warning',
     title: `The record of the folder ${name} could not be read`,

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check'
+import FolderOpen from 'lucide-react-native/icons/folder-open'
 import Square from 'lucide-react-native/icons/square'
 import SquareCheck from 'lucide-react-native/icons/square-check'
 import { Pressable, View } from 'react-native'
@@ -64,9 +65,12 @@ export function GroupCard ({ group, isSelected, onToggle }) {
       )}
       {problem && <CompanionAlert problem={problem} />}
       {directory && (
-        <AppText variant='caption' color='textSecondary'>
-          {hasTimelines && 'With timelines for Final Cut Pro, Premiere Pro and DaVinci Resolve:\n'}{directory}
-        </AppText>
+        <View style={styles.footer}>
+          <AppText variant='caption' color='textSecondary' style={styles.text}>
+            {hasTimelines && 'With timelines for Final Cut Pro, Premiere Pro and DaVinci Resolve:\n'}{directory}
+          </AppText>
+          <Button label='Open folder' icon={FolderOpen} onPress={() => runAction('openGroupDirectory', id)} />
+        </View>
       )}
     </View>
   )
@@ -91,5 +95,6 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.md
   },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1 }
 }))

@@ -20,6 +20,7 @@ const ARGUMENT_SCHEMAS = new Map(Object.entries({
   removeAddress: TEXT_SCHEMA,
   importGroups: defineArray(TEXT_SCHEMA),
   stopImport: TEXT_SCHEMA,
+  openGroupDirectory: TEXT_SCHEMA,
   scanLibrary: NULL_SCHEMA,
   dismissNotice: TEXT_SCHEMA
 }))

@@ -2,10 +2,12 @@
 // that only their owner can read.
 
 import library from 'node:crypto'
+import { once } from 'node:events'
 import { mkdir, readFile } from 'node:fs/promises'
 import { hostname } from 'node:os'
 import { join } from 'node:path'
 
+import open from 'open'
 import writeFileAtomic from 'write-file-atomic'
 
 import { createBufferBase64, createCryptoService } from '#core/crypto/crypto-service.js'
@@ -31,6 +33,8 @@ export function createNodeServices ({ stateDirectory, logger }) {
     clock: SYSTEM_CLOCK,
     crypto: createCryptoService({ library, base64: createBufferBase64(Buffer) }),
     fileStore: FILE_STORE,
+    // `open` leaves a failure to spawn as an unhandled `error` event.
+    shell: { openLocation: async (pathOrUrl) => once(await open(pathOrUrl), 'spawn') },
     keyValueStore: { getItem, setItem },
     secretStore: { getSecret: getItem, setSecret: setItem },
     system: { getDeviceInfo: () => ({ platform: 'desktop', kind: 'desktop', name: hostname().split('.')[0] }) }

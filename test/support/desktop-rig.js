@@ -36,6 +36,7 @@ export async function createDesktopRig (context) {
     outputDirectory,
     services,
     appendedBytes: 0,
+    shell: { openLocation: context.mock.fn(async () => {}) },
     addPhone: (options) => addDesktopPhone(phoneRig, options),
     findPhone: ({ id }) => rig.getState().phones.find(({ deviceId }) => deviceId === id),
     listStatuses: () => rig.getState().groups.flatMap(({ sources }) => sources.map(({ status }) => status)),
@@ -45,7 +46,7 @@ export async function createDesktopRig (context) {
     async startCompanion (transports = []) {
       await rig.dispose?.()
       const options = {
-        services: { ...services, fileStore: { ...fileStore, append } },
+        services: { ...services, shell: rig.shell, fileStore: { ...fileStore, append } },
         stateDirectory,
         outputDirectory
       }

@@ -57,6 +57,20 @@ async function addShoot (rig) {
 }
 
 describe('import', { concurrency: true }, () => {
+  test('only an imported take’s directory is opened, and a failure to open it is a notice', async (context) => {
+    const rig = await createDesktopRig(context)
+    const { mock } = rig.shell.openLocation
+    await rig.pairPhone((await addShoot(rig)).host)
+    await rig.importAll()
+
+    for (const groupId of [rig.directory, getGroup(rig).id]) await rig.actions.openGroupDirectory(groupId)
+    assert.deepEqual(mock.calls.map((call) => call.arguments), [[join(rig.outputDirectory, NAME)]])
+
+    mock.mockImplementation(async () => { throw new Error('spawn ENOENT') })
+    await rig.actions.openGroupDirectory(getGroup(rig).id)
+    assert.deepEqual(rig.getState().notices.map(({ code }) => code), ['import/open-failed'])
+  })
+
   test('phones come one by one across restarts, and the timelines follow', async (context) => {
     const rig = await createDesktopRig(context)
     const { host, cameras, recordings, trimTake } = await addShoot(rig)
