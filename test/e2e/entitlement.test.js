@@ -18,7 +18,10 @@ async function warmUpFunctions () {
   await seatLoans.redeemSeatLoan({ ...createCaller(), code })
 }
 
-/** Resolves once the first lent code has been stored twice: from the call's answer, and then from the listener. */
+/**
+ * Resolves once the first lent code has been stored twice: from the call's answer, and then from the listener. The
+ * Firestore emulator can miss a write that is made before then.
+ */
 const waitForFirstSnapshot = (phone) => phone.evaluateApp(({ runtime: { store } }) => new Promise((resolve) => {
   const versions = new Set()
   store.subscribe(() => {
