@@ -1,6 +1,5 @@
 // The `link` service on real TCP, for phones that run in Node.
 
-import { once } from 'node:events'
 import { createServer } from 'node:net'
 
 import { AppError } from '#core/common/app-error.js'
