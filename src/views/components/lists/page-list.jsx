@@ -1,14 +1,17 @@
+import { memo } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 
 import { MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.js'
 
-const Separator = () => <View style={styles.separator} />
+const Separator = memo(function Separator () {
+  return <View style={styles.separator} />
+})
 
 /** The virtualised content of a `Screen` that is not scrollable itself. Items are keyed by `id`. */
 export function PageList (listProps) {
   return (
     <FlatList
-      windowSize={7}
+      windowSize={5}
       maxToRenderPerBatch={3}
       ItemSeparatorComponent={Separator}
       contentContainerStyle={styles.content}

@@ -1,33 +1,48 @@
 import Trash2 from 'lucide-react-native/icons/trash-2'
-import { useRef } from 'react'
+import { useState } from 'react'
 import { View } from 'react-native'
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 
+import { clampValue } from '#core/common/numbers.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
 
-const renderAction = () => <DeleteAction />
+const ACTION_WIDTH = 112
+const ACTIVATION_DISTANCE = 10
 
-/** A swipe to the left calls `onDelete`, and the row springs back while the question is asked. */
+/**
+ * A swipe to the left calls `onDelete`, and the row slides back while the question is asked. A row mounts one gesture
+ * and one animated view; the library's Swipeable mounts several of each, which drops frames in a long list.
+ */
 export function SwipeToDelete ({ onSwipeStart, onDelete, children }) {
-  const swipeableRef = useRef(null)
-
-  function handleOpen () {
-    swipeableRef.current?.close()
-    onDelete()
-  }
+  const styles = useStyles()
+  const [hasSwiped, setHasSwiped] = useState(false)
+  const offsetX = useSharedValue(0)
+  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }), [offsetX])
+  const gesture = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: -ACTIVATION_DISTANCE,
+    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => {
+      setHasSwiped(true)
+      onSwipeStart()
+    },
+    onUpdate: ({ translationX }) => offsetX.set(clampValue(translationX, -ACTION_WIDTH, 0)),
+    onDeactivate: ({ translationX, canceled }) => {
+      offsetX.set(withTiming(0))
+      if (!canceled && translationX < -ACTION_WIDTH / 2) onDelete()
+    }
+  })
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      renderRightActions={renderAction}
-      onSwipeableOpenStartDrag={onSwipeStart}
-      onSwipeableWillOpen={handleOpen}
-    >
-      {children}
-    </Swipeable>
+    <View style={styles.container}>
+      {hasSwiped && <DeleteAction />}
+      <GestureDetector gesture={gesture} touchAction='pan-y'>
+        <Animated.View style={rowStyle}>{children}</Animated.View>
+      </GestureDetector>
+    </View>
   )
 }
 
@@ -44,5 +59,16 @@ function DeleteAction () {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  action: { width: 112, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, backgroundColor: colors.error }
+  container: { overflow: 'hidden' },
+  action: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    backgroundColor: colors.error
+  }
 }))
