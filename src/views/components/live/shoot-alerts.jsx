@@ -33,7 +33,7 @@ function ProblemSummary ({ problems }) {
         style={({ pressed }) => [styles.summary, { borderColor: colors[color] }, pressed && styles.pressed]}
         onPress={() => setIsListOpen(true)}
       >
-        <TriangleAlert size={16} color={colors[color]} />
+        <View><TriangleAlert size={16} color={colors[color]} /></View>
         <AppText variant='caption' color={color} numberOfLines={3} style={styles.title}>{title}</AppText>
         {problems.length > 1 && <AppText variant='caption'>+{problems.length - 1}</AppText>}
       </AppPressable>

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   bars: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   bar: { flex: 1 },
-  value: { minWidth: SPACING.xl, textAlign: 'right' }
+  value: { minWidth: 2 * SPACING.xl, textAlign: 'right' }
 })
