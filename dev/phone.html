@@ -13,6 +13,8 @@
       /* As on a phone, scroll bars take no space and a drag selects no text. */
       * { scrollbar-width: none; }
       body { user-select: none; }
+      /* Without a GPU, Chromium misplaces a partly covered WebGL canvas unless it has its own render pass. */
+      [role='img'] canvas { filter: brightness(1); }
     </style>
   </head>
   <body>

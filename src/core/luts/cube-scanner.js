@@ -7,31 +7,28 @@ const SPACE = '[ \\t\\xa0]'
 export function createCubeScanner (text) {
   const rowPattern = new RegExp(`\\s*${NUMBER}${SPACE}+${NUMBER}${SPACE}+${NUMBER}${SPACE}*(?![^#\\r\\n])`, 'y')
   const linePattern = /\s*([^\r\n]*)/y
+  const commentPattern = /\s*#[^\r\n]*/y
   let offset = 0
 
-  function readAnyLine () {
-    linePattern.lastIndex = offset
-    const [, line] = linePattern.exec(text)
-    offset = linePattern.lastIndex
-    return line
-  }
-
-  function skipComment () {
-    const startOffset = offset
-    if (readAnyLine().startsWith('#')) return true
-    offset = startOffset
-    return false
+  /** Returns whether there were any. */
+  function skipComments () {
+    const startOffset = commentPattern.lastIndex = offset
+    while (commentPattern.test(text)) offset = commentPattern.lastIndex
+    return offset > startOffset
   }
 
   return {
     /** Returns the next line that is not a comment, or '' at the end of the text. */
     readLine () {
-      while (skipComment());
-      return readAnyLine()
+      skipComments()
+      linePattern.lastIndex = offset
+      const [, line] = linePattern.exec(text)
+      offset = linePattern.lastIndex
+      return line
     },
 
     isAtRow () {
-      while (skipComment());
+      skipComments()
       rowPattern.lastIndex = offset
       return rowPattern.test(text)
     },
@@ -51,7 +48,7 @@ export function createCubeScanner (text) {
           const blue = table[index++] = +row[3]
           if (!(red * red + green * green + blue * blue < 1e76)) return null
         }
-      } while (skipComment())
+      } while (skipComments())
       return index / 3
     },
 

@@ -43,7 +43,7 @@ function readHeader (scanner, text) {
   while (!scanner.isAtRow()) {
     const line = scanner.readLine()
     if (line === '') break
-    if (/^TITLE\b/i.test(line)) {
+    if (/^TITLE\b/i.test(line) && !('TITLE' in header)) {
       const title = line.slice('TITLE'.length).trim()
       header.TITLE = /^"(.*)"/s.exec(title)?.[1] ?? title
       continue

@@ -4,7 +4,7 @@
 import { getTextureLayout } from '#core/luts/lut-texture.js'
 import { SCOPE_FRAME_SIZE, SCOPE_FUNCTIONS } from '#core/scopes/scopes.js'
 
-import { buildUniforms, MONITOR_SHADER_SOURCE } from './monitor-shader.js'
+import { buildShaderSource, buildUniforms } from './monitor-shader.js'
 
 // Bounds the copy. The loupe and peaking still read the whole frame.
 const MAX_EDGE_PX = 1280
@@ -30,14 +30,22 @@ function runWithTemporaries (task) {
 
 /** Takes the exports of react-native-skia. The caller disposes each image and picture that it is given. */
 export function createMonitorRenderer ({ Skia, AlphaType, ColorType, FilterMode, MipmapMode, TileMode }) {
-  const effect = Skia.RuntimeEffect.Make(MONITOR_SHADER_SOURCE)
-  const uniformNames = Array.from({ length: effect.getUniformCount() }, (_, index) => effect.getUniformName(index))
+  const effectsBySource = new Map()
   const surface = Skia.Surface.MakeOffscreen(MAX_EDGE_PX, MAX_EDGE_PX)
 
   const createRect = ({ width, height }, x = 0) => ({ x, y: 0, width, height })
   const createImageInfo = ({ width, height }, colorType) => ({ width, height, colorType, alphaType: AlphaType.Opaque })
   const createImage = ({ pixels, bytesPerRow, ...size }, colorType) => runWithTemporaries((addTemporary) =>
     Skia.Image.MakeImage(createImageInfo(size, colorType), addTemporary(Skia.Data.fromBytes(pixels)), bytesPerRow))
+
+  function createToolShader (pass, children) {
+    const source = buildShaderSource(pass)
+    if (!effectsBySource.has(source)) effectsBySource.set(source, Skia.RuntimeEffect.Make(source))
+    const effect = effectsBySource.get(source)
+    const uniforms = buildUniforms(pass)
+    const values = Array.from({ length: effect.getUniformCount() }, (_, index) => uniforms[effect.getUniformName(index)])
+    return effect.makeShaderWithChildren(values.flat(), children)
+  }
 
   /** Returns what `readSnapshot` returns for the drawn area. */
   const drawFrame = ({ filterMode, ...pass }, readSnapshot) => runWithTemporaries((addTemporary) => {
@@ -46,9 +54,9 @@ export function createMonitorRenderer ({ Skia, AlphaType, ColorType, FilterMode,
     const frameShader = createShader(addTemporary(Skia.Image.MakeImageFromNativeBuffer(pass.frame.nativeBuffer)))
     // The effect needs both children, even when it samples only the first.
     const children = [frameShader, pass.lut ? createShader(pass.lut.image) : frameShader]
-    const uniforms = buildUniforms(pass)
     const paint = addTemporary(Skia.Paint())
-    paint.setShader(addTemporary(effect.makeShaderWithChildren(uniformNames.flatMap((name) => uniforms[name]), children)))
+    paint.setAntiAlias(false)
+    paint.setShader(addTemporary(createToolShader(pass, children)))
     surface.getCanvas().drawRect(createRect(pass.outputSize), paint)
     surface.flush()
     return readSnapshot(addTemporary(surface.makeImageSnapshot(createRect(pass.outputSize))))

@@ -11,11 +11,11 @@ const PEAKING_THRESHOLDS = { SDR: 0.12, HLG: 0.1, Log: 0.06, Log2: 0.06 }
 // By clockwise rotation: the upright picture's x and y axes in the frame.
 const FRAME_AXES = { 0: [[1, 0], [0, 1]], 90: [[0, -1], [1, 0]], 180: [[-1, 0], [0, -1]], 270: [[0, 1], [-1, 0]] }
 
-export const MONITOR_SHADER_SOURCE = `
+const SHADER_BODY = `
 uniform shader frame;
 uniform shader lut;
 uniform float2 outputSize, frameSize, xAxis, yAxis, loupeTarget;
-uniform float hasLoupe, hasFalseColour, hasZebras, hasPeaking, zebraIre, peakingThreshold, lutSize, lutColumnCount;
+uniform float zebraIre, peakingThreshold, lutSize, lutColumnCount;
 uniform float3 domainMin, domainMax;
 uniform float2 bandRanges[${BAND_COUNT}];
 uniform float3 bandColours[${BAND_COUNT}];
@@ -59,7 +59,7 @@ bool isSharpEdge(float2 point, float luma) {
 half4 main(float2 point) {
   float shortEdge = min(outputSize.x, outputSize.y);
   float2 uprightPoint = point;
-  if (hasLoupe > 0) {
+  if (HAS_LOUPE) {
     float radius = LOUPE_RADIUS * shortEdge;
     float2 target = clamp(loupeTarget * outputSize, float2(radius / LOUPE_ZOOM), outputSize - radius / LOUPE_ZOOM);
     float2 offset = point - clamp(target, float2(radius), outputSize - radius);
@@ -73,12 +73,12 @@ half4 main(float2 point) {
   float3 rgb = saturate(frame.eval(framePoint).rgb);
   float luma = computeLuma(rgb);
   float ire = floor(100 * luma + 0.5);
-  if (hasFalseColour > 0) rgb = applyFalseColour(ire, luma);
-  else if (lutSize > 0) rgb = applyLut(rgb);
-  if (hasZebras > 0 && ire >= zebraIre) {
+  if (HAS_FALSE_COLOUR) rgb = applyFalseColour(ire, luma);
+  else if (HAS_LUT) rgb = applyLut(rgb);
+  if (HAS_ZEBRAS && ire >= zebraIre) {
     rgb = float3(step(0.5, fract((point.x + point.y + 0.5) / (ZEBRA_PERIOD * shortEdge))));
   }
-  if (hasPeaking > 0 && isSharpEdge(framePoint, luma)) rgb = PEAKING_COLOUR;
+  if (HAS_PEAKING && isSharpEdge(framePoint, luma)) rgb = PEAKING_COLOUR;
   return half4(rgb, 1);
 }`
 
@@ -90,8 +90,17 @@ half4 main(float2 point) {
  * @property {'SDR' | 'HLG' | 'Log' | 'Log2'} colour
  */
 
+/** The tools are constants, so that the compiler removes those that are off. */
+export const buildShaderSource = ({ lut, options: { tools } }) => `
+const bool HAS_LOUPE = ${Boolean(tools.loupe)};
+const bool HAS_PEAKING = ${Boolean(tools.peaking)};
+const bool HAS_ZEBRAS = ${Boolean(tools.zebras)};
+const bool HAS_FALSE_COLOUR = ${Boolean(tools.falseColour)};
+const bool HAS_LUT = ${Boolean(lut)};
+${SHADER_BODY}`
+
 /** Returns each uniform's numbers by name. `lut` has `size`, `domainMin` and `domainMax`, or is null. */
-export function buildUniforms ({ frame, outputSize, lut, options: { tools, zebraIre, loupeTarget, colour } }) {
+export function buildUniforms ({ frame, outputSize, lut, options: { zebraIre, loupeTarget, colour } }) {
   const [xAxis, yAxis] = FRAME_AXES[frame.rotationDegrees]
   const bands = listFalseColourBands(colour)
   return {
@@ -100,10 +109,6 @@ export function buildUniforms ({ frame, outputSize, lut, options: { tools, zebra
     xAxis: frame.isPreviewMirrored ? xAxis.map((value) => -value) : xAxis,
     yAxis,
     loupeTarget: [loupeTarget.x, loupeTarget.y],
-    hasLoupe: tools.loupe ? 1 : 0,
-    hasFalseColour: tools.falseColour ? 1 : 0,
-    hasZebras: tools.zebras ? 1 : 0,
-    hasPeaking: tools.peaking ? 1 : 0,
     zebraIre,
     peakingThreshold: PEAKING_THRESHOLDS[colour],
     lutSize: lut?.size ?? 0,

@@ -58,7 +58,7 @@ function Scopes ({ labels }) {
 const useStyles = createStylesHook((colors) => ({
   readouts: { flexShrink: 1, alignItems: 'flex-start', gap: SPACING.xs, overflow: 'hidden', pointerEvents: 'none' },
   portraitReadouts: { marginBottom: 'auto' },
-  landscapeReadouts: { maxHeight: '100%' },
+  landscapeReadouts: { flexShrink: 2, maxHeight: '100%' },
   scopes: { maxWidth: '100%', flexShrink: 1, backgroundColor: colors.surfaceRaised },
   canvas: { height: SCOPE_HEIGHT, flexShrink: 1, overflow: 'hidden' },
   labels: { flexDirection: 'row', gap: SPACING.xs },
