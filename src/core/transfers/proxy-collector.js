@@ -5,7 +5,9 @@ import { serializeError } from '#core/common/app-error.js'
 import { createDisposer } from '#core/common/disposer.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { createFileReceiver } from '#core/file-transfer/file-receiver.js'
+import { selectRole } from '#core/membership/membership-slice.js'
 import { removeWorkingFile } from '#core/recordings/working-files.js'
+import { selectIsTakeInVault } from '#core/vault/vault-items.js'
 
 import {
   createClipUpdate, getClipPaths, isReadyToRemux, isSameProxy, selectHasSpaceToDownload, selectPendingClips
@@ -27,6 +29,8 @@ export function createProxyCollector ({ store, services, hub, takes }) {
   const removeFile = (path) => removeWorkingFile(services, path)
   const isPending = ({ take, clip }) =>
     selectPendingClips(store.getState()).some((other) => other.take.id === take.id && isSameProxy(other.clip, clip))
+  // An unfinished download is plaintext, so that of a vault take does not outlive the shoot.
+  const canKeepDownloads = ({ id }) => !selectIsTakeInVault(store.getState(), id) || selectRole(store.getState()) !== null
   const setProblem = ({ take, clip }, value) =>
     store.dispatch(transfersSlice.actions.setProblem({ key: getPeerTakeKey(clip.deviceId, take.id), value }))
 
@@ -35,9 +39,9 @@ export function createProxyCollector ({ store, services, hub, takes }) {
     const path = getPaths(job).fragmentedPath
     try {
       const { sizeBytes } = await receiver.receiveFile({ deviceId, fileId, path, signal })
-      updateClip(job, { isProxyVerified: true, proxyBytesReceived: sizeBytes })
+      if (!signal.aborted) updateClip(job, { isProxyVerified: true, proxyBytesReceived: sizeBytes })
     } finally {
-      if (!isPending(job)) await removeFile(path)
+      if (!isPending(job) || (signal.aborted && !canKeepDownloads(job.take))) await removeFile(path)
     }
   }
 
@@ -71,7 +75,7 @@ export function createProxyCollector ({ store, services, hub, takes }) {
       const isLocked = selectDelayReasons(state)[getPeerTakeKey(clip.deviceId, take.id)] === 'vaultLocked'
       const key = `${take.id} ${clip.deviceId} ${clip.id} ${clip.proxyId}${isLocked ? ' locked' : ''}`
       if (isReadyToRemux(clip)) return { key: `remux ${key}`, queueId: 'remux', take, clip, runStep: remuxProxy }
-      if (isLocal(clip) || clip.isProxyVerified || !selectHasSpaceToDownload(state)) return []
+      if (isLocal(clip) || clip.isProxyVerified || !selectHasSpaceToDownload(state) || !canKeepDownloads(take)) return []
       const queueId = take.isStopped ? clip.deviceId : `${clip.deviceId} rolling`
       return { key: `download ${key}`, queueId, take, clip, runStep: downloadProxy }
     })
@@ -97,12 +101,17 @@ export function createProxyCollector ({ store, services, hub, takes }) {
     receiver.dispose,
     scheduler.dispose,
     subscribeToSelector(store, selectHasSpaceToDownload, scheduler.requestUpdate),
+    subscribeToSelector(store, selectRole, scheduler.requestUpdate),
     subscribeToSelector(store, selectDelayReasons, scheduler.requestUpdate),
     subscribeToSelector(store, selectPendingClips, (pendingClips, previousClips) => {
       removeObsoleteFiles(previousClips)
       scheduler.requestUpdate()
     })
   )
+  for (const entry of selectPendingClips(store.getState())) {
+    const isUnfinished = !isLocal(entry.clip) && !entry.clip.isProxyVerified
+    if (isUnfinished && !canKeepDownloads(entry.take)) removeFile(getPaths(entry).fragmentedPath)
+  }
   scheduler.requestUpdate()
   return { dispose: disposer.dispose }
 }

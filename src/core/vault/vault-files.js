@@ -87,10 +87,9 @@ export function createVaultFiles ({ services, readers, space }) {
     leaseFile: (path, signal) => runExclusively(path, async (entry) => {
       if (entry.leaseCount === 0 && await isEncrypted(path)) await writeWorkingCopy(path, signal)
       entry.leaseCount++
-      return async () => {
-        entry.leaseCount--
-        await reconcileFile(path).catch((error) => logger.warn(`the working copy at path ${path} remains`, error))
-      }
+      return () => runExclusively(path, async () => {
+        if (--entry.leaseCount === 0 && await isEncrypted(path)) await mediaStore.remove(path)
+      }).catch((error) => logger.warn(`the working copy at path ${path} remains`, error))
     }),
 
     readRange: (path, offset, length) => runExclusively(path, async () => await isEncrypted(path)

@@ -4,7 +4,8 @@
 import { AppError } from '#core/common/app-error.js'
 import { selectIsRecording } from '#core/recordings/recordings-slice.js'
 import { getPathVolume } from '#core/services/media-store.js'
-import { selectCopyReserveBytes } from '#core/transfers/incoming-clips.js'
+import { getClipPaths, selectCopyReserveBytes, selectPendingClips } from '#core/transfers/incoming-clips.js'
+import { selectLocalDeviceId } from '#core/transfers/transfers-slice.js'
 
 import { computeEncryptedBytes } from './encrypted-file.js'
 import { selectPlaintextItems, selectVaultItems, selectVaultRecordings } from './vault-items.js'
@@ -19,7 +20,7 @@ function assertFits (path, requiredBytes, freeBytes) {
   throw new AppError('vault/no-space', message, { params: { requiredBytes } })
 }
 
-export function createVaultSpace ({ store, mediaStore }) {
+export function createVaultSpace ({ store, services: { crypto, mediaStore } }) {
   async function measureRemainingBytes ({ path }) {
     const sizeBytes = await mediaStore.getSizeBytes(path)
     return sizeBytes ? computeEncryptedBytes(sizeBytes) - await mediaStore.getSizeBytes(getPartialPath(path)) : 0
@@ -29,9 +30,13 @@ export function createVaultSpace ({ store, mediaStore }) {
     const state = store.getState()
     const items = selectVaultItems(state)
     const unfinishedRecordings = selectVaultRecordings(state).filter(({ path }) => !items.has(path))
-    const files = [...unfinishedRecordings, ...selectPlaintextItems(state)]
-      .filter(({ path }) => getPathVolume(path) === volume)
-      .slice(0, MAX_MEASURED_FILE_COUNT)
+    const localDeviceId = selectLocalDeviceId(state)
+    const downloads = selectPendingClips(state)
+      .filter(({ take }) => take.isInVault)
+      .map((entry) => ({ path: getClipPaths({ crypto, localDeviceId, ...entry }).fragmentedPath }))
+    const isOnVolume = ({ path }) => getPathVolume(path) === volume
+    const largestItems = selectPlaintextItems(state).filter(isOnVolume).slice(0, MAX_MEASURED_FILE_COUNT)
+    const files = [...unfinishedRecordings, ...downloads, ...largestItems].filter(isOnVolume)
     const [freeBytes, ...byteCounts] =
       await Promise.all([mediaStore.freeBytes(volume), ...files.map(measureRemainingBytes)])
     return Math.max(0, freeBytes - Math.max(0, ...byteCounts))

@@ -29,7 +29,7 @@ export function createVaultStorage ({ store, services }) {
   const { logger, mediaStore } = services
   const keyring = createKeyring(services)
   const readers = createVaultReaders({ services, keyring })
-  const space = createVaultSpace({ store, mediaStore })
+  const space = createVaultSpace({ store, services })
   const files = createVaultFiles({ services, readers, space })
   const isItem = (path) => selectVaultItems(store.getState()).has(path)
 
