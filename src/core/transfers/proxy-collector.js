@@ -7,7 +7,8 @@ import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { createFileReceiver } from '#core/file-transfer/file-receiver.js'
 import { selectRole } from '#core/membership/membership-slice.js'
 import { removeWorkingFile } from '#core/recordings/working-files.js'
-import { selectIsTakeInVault } from '#core/vault/vault-items.js'
+import { getTakeDirectory } from '#core/takes/take.js'
+import { selectIsTakeInVault, selectVaultTakes } from '#core/vault/vault-items.js'
 
 import {
   createClipUpdate, getClipPaths, isReadyToRemux, isSameProxy, selectHasSpaceToDownload, selectPendingClips
@@ -18,7 +19,7 @@ import { getPeerTakeKey, selectLocalDeviceId, transfersSlice } from './transfers
 const selectDelayReasons = (state) => state.transfers.delayReasons
 
 export function createProxyCollector ({ store, services, hub, takes }) {
-  const { clock, crypto, mediaStore, transcoder } = services
+  const { clock, crypto, logger, mediaStore, transcoder } = services
   const disposer = createDisposer()
   const receiver = createFileReceiver({ hub, clock, crypto, mediaStore })
   const localDeviceId = selectLocalDeviceId(store.getState())
@@ -88,6 +89,17 @@ export function createProxyCollector ({ store, services, hub, takes }) {
     })
   }
 
+  /** Removes the unfinished and the obsolete downloads that a killed run left in vault takes. */
+  async function removeVaultDownloads () {
+    const isNeeded = (path) => selectPendingClips(store.getState()).some((entry) =>
+      getPaths(entry).fragmentedPath === path && (entry.clip.isProxyVerified || canKeepDownloads(entry.take)))
+    for (const take of selectVaultTakes(store.getState())) {
+      for (const { path } of await mediaStore.list(getTakeDirectory(take.id))) {
+        if (path.endsWith('.part.mp4') && !isNeeded(path)) await removeFile(path)
+      }
+    }
+  }
+
   const scheduler = createJobScheduler({
     services,
     listJobs,
@@ -108,10 +120,7 @@ export function createProxyCollector ({ store, services, hub, takes }) {
       scheduler.requestUpdate()
     })
   )
-  for (const entry of selectPendingClips(store.getState())) {
-    const isUnfinished = !isLocal(entry.clip) && !entry.clip.isProxyVerified
-    if (isUnfinished && !canKeepDownloads(entry.take)) removeFile(getPaths(entry).fragmentedPath)
-  }
+  removeVaultDownloads().catch((error) => logger.warn('the downloads of vault takes were not listed', error))
   scheduler.requestUpdate()
   return { dispose: disposer.dispose }
 }

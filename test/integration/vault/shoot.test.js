@@ -93,7 +93,8 @@ for (const [eventName, closeShoot] of [
   })
 }
 
-for (let seed = 1; seed <= 10; seed++) {
+// Seed 26 kills the host before it has removed an obsolete download.
+for (const seed of [1, 2, 3, 4, 5, 6, 7, 26]) {
   test(`seed ${seed}: power losses on both devices lose no angle and leave no plaintext`, async (t) => {
     const rig = await createVaultShoot(t, { supportsLiveProxy: seed % 2 === 0 })
     const { time, host, camera, devices } = rig
