@@ -7,7 +7,7 @@ import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { scheduleInterval } from '#core/common/timers.js'
 import { selectRole } from '#core/membership/membership-slice.js'
 import { selectIsRolling, selectOnAirSlot } from '#core/session/session-selectors.js'
-import { selectSwitcherSettings } from '#core/switcher-settings/switcher-settings-slice.js'
+import { selectSwitcherSettings } from '#core/switcher/switcher-settings-slice.js'
 
 import { autoSwitchSlice } from './auto-switch-slice.js'
 import { createSpeakerDetector } from './speaker-detector.js'

@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectSwitcherSettings } from '#core/switcher-settings/switcher-settings-slice.js'
+import { selectSwitcherSettings } from '#core/switcher/switcher-settings-slice.js'
 import { CameraBadges } from '#views/components/camera/camera-badges.jsx'
 import { CameraBar } from '#views/components/camera/camera-bar.jsx'
 import { CameraPicture, CameraProblemBoundary } from '#views/components/camera/camera-picture.jsx'

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { MANUAL_OVERRIDE_MS } from '#core/auto-switch/auto-switch-controller.js'
 import { AUDIO_LEVEL_INTERVAL_MS } from '#core/services/camera.js'
 import { selectOnAirSlot, selectSwitches, selectTakeFps } from '#core/session/session-selectors.js'
-import { selectSwitcherSettings } from '#core/switcher-settings/switcher-settings-slice.js'
+import { selectSwitcherSettings } from '#core/switcher/switcher-settings-slice.js'
 import { generateConversation } from '#test/support/conversation-levels.js'
 import { createTestRig } from '#test/support/test-rig.js'
 

@@ -2,7 +2,6 @@
 
 import { BOOLEAN_SCHEMA, defineNullable, defineObject, SLOT_SCHEMA } from '#core/common/schema.js'
 import { createPersistedState } from '#core/storage/persisted-state.js'
-
 import { MIN_SHOT_DURATIONS_MS, selectSwitcherSettings, switcherSettingsSlice } from './switcher-settings-slice.js'
 
 const SETTINGS_FORMAT = {
