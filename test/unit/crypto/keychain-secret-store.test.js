@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { createKeychainSecretStore } from '#platform/crypto/keychain-secret-store.js'
+import { createKeychainSecretStore } from '#platform/keychain/keychain-secret-store.js'
 
 function createFakeKeychain () {
   const items = new Map()

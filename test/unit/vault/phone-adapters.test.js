@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { createKeychainBiometrics } from '#platform/crypto/keychain-biometrics.js'
+import { createKeychainBiometrics } from '#platform/keychain/keychain-biometrics.js'
 import { removeTemporaryFiles } from '#platform/storage/temporary-files.js'
 import { createFakeLogger } from '#test/fakes/fake-system.js'
 
