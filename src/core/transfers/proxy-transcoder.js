@@ -4,6 +4,7 @@
 import { estimateProxyBytes } from '#core/camera/data-rates.js'
 import { AppError, serializeError } from '#core/common/app-error.js'
 import { createDisposer } from '#core/common/disposer.js'
+import { createJobScheduler } from '#core/common/job-scheduler.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { scheduleInterval } from '#core/common/timers.js'
 import { MIN_RECORDING_BYTES, selectDeviceStatus } from '#core/device-status/device-status-slice.js'
@@ -11,7 +12,6 @@ import { buildProxy, getProxyPath, isProxyComplete } from '#core/recordings/reco
 import { assertFreeBytes } from '#core/recordings/working-files.js'
 import { selectLockedPaths } from '#core/vault/vault-items.js'
 
-import { createJobScheduler } from './job-scheduler.js'
 import { selectTranscodeBlocker, selectUnsentRecordings } from './outgoing-clips.js'
 import { transfersSlice } from './transfers-slice.js'
 

@@ -1,9 +1,9 @@
 // Sends one request at a time for each peer and take, so answers never overtake each other. A request stays pending,
 // across drops, until one that was sent after the last `enqueueRequest` has succeeded.
 
+import { createJobScheduler } from '#core/common/job-scheduler.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 
-import { createJobScheduler } from './job-scheduler.js'
 import { getPeerTakeKey, selectTransport, selectTransports } from './transfers-slice.js'
 
 /** @param {(request: { deviceId: string, takeId: string }, signal: AbortSignal) => Promise} options.sendRequest */

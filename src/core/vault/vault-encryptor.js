@@ -4,11 +4,11 @@
 import { AppError, serializeError } from '#core/common/app-error.js'
 import { decodeHex } from '#core/common/bytes.js'
 import { createDisposer } from '#core/common/disposer.js'
+import { createJobScheduler } from '#core/common/job-scheduler.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { selectIsDriveMounted } from '#core/device-status/device-status-slice.js'
 import { selectIsRecording } from '#core/recordings/recordings-slice.js'
 import { getPathVolume } from '#core/services/media-store.js'
-import { createJobScheduler } from '#core/transfers/job-scheduler.js'
 
 import { selectPlaintextItems, selectVaultItems } from './vault-items.js'
 import { getEncryptedPath, getPartialPath } from './vault-paths.js'

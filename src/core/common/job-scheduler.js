@@ -1,7 +1,7 @@
 // Runs the jobs that the current state calls for. A job is aborted when it is no longer listed and retried with
 // backoff when it fails, so callers describe only what should be running, and a restart needs no stored queue.
 
-import { computeBackoffMs } from '#core/common/timers.js'
+import { computeBackoffMs } from './timers.js'
 
 const RETRY_BACKOFF = { minMs: 1000, maxMs: 60_000 }
 
