@@ -3,10 +3,10 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { applyTimeout, waitForDelay } from '#core/common/timers.js'
+import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
 
 import { isHighSpeedSession } from './lenses.js'
 import { buildPhotoOutputOptions } from './session-options.js'
-import { diagnoseWriteFailure } from './write-failure.js'
 
 const SENSOR_ASPECT = '4:3'
 const METERING_DELAY_MS = 400

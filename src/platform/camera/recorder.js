@@ -3,9 +3,9 @@
 import { AppError } from '#core/common/app-error.js'
 import { findVideoFormat } from '#core/services/camera-settings.js'
 import { getFrameRate } from '#core/timecode/frame-rate.js'
+import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
 
 import { CODEC_FOURCCS } from './lenses.js'
-import { diagnoseWriteFailure } from './write-failure.js'
 
 const FIRST_FRAME_TIMEOUT_MS = 5000
 const END_REASONS = { 'storage/full': 'storageFull', 'storage/drive-missing': 'driveRemoved' }

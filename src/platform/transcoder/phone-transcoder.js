@@ -6,7 +6,7 @@ import { probeMp4File } from '#core/mp4/fragment-scan.js'
 import { createMp4Indexer, isMp4Indexed } from '#core/mp4/mp4-indexer.js'
 import { AUDIO_CHANNEL_COUNT } from '#core/services/audio.js'
 import { assertValidPath } from '#core/services/media-store.js'
-import { diagnoseWriteFailure } from '#platform/camera/write-failure.js'
+import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
 
 import { buildProxyJob } from './proxy-job.js'
 import { writeIndex } from './write-index.js'
