@@ -3,7 +3,7 @@
 import { bindActionCreators, configureStore } from '@reduxjs/toolkit'
 
 import { subscribeToSelector } from '#core/common/store-subscription.js'
-import { deletePhoneDatabase } from '#dev/stand-ins/phone-database.js'
+import { deletePhoneDatabase } from '#dev/stand-ins/storage/phone-database.js'
 
 import { createSceneClock } from './scene-clock.js'
 import { setUpShoot } from './shoot-setup.js'

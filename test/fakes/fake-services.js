@@ -2,7 +2,7 @@
 // to one app process.
 
 import { createDisposer } from '#core/common/disposer.js'
-import { createMemoryMediaStore } from '#dev/stand-ins/memory-media-store.js'
+import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createWatchConnectivity } from '#dev/stand-ins/watch/watch-connectivity.js'
 
 import { createFakeAudio, createFakeAudioOutputs } from './fake-audio.js'

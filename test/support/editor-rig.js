@@ -8,7 +8,7 @@ import { createRecordStore } from '#core/storage/record-store.js'
 import { createStore } from '#core/store.js'
 import { createTakesController } from '#core/takes/takes-controller.js'
 import { selectTakeById } from '#core/takes/takes-slice.js'
-import { createMemoryMediaStore } from '#dev/stand-ins/memory-media-store.js'
+import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import {
   createFakeDocumentPicker, createFakePhotoLibrary, createFakeShareSheet
 } from '#test/fakes/fake-file-destinations.js'

@@ -2,7 +2,7 @@
 
 import assert from 'node:assert/strict'
 
-import { createMemoryMediaStore } from '#dev/stand-ins/memory-media-store.js'
+import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createSeededCrypto } from '#test/fakes/fake-crypto.js'
 import { createFakeNetwork } from '#test/fakes/fake-link.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'

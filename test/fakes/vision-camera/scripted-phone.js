@@ -2,7 +2,7 @@
 
 import assert from 'node:assert/strict'
 
-import { createMemoryMediaStore } from '#dev/stand-ins/memory-media-store.js'
+import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createPhoneCamera } from '#platform/camera/phone-camera.js'
 import { createNodeCrypto } from '#test/fakes/fake-crypto.js'
 import { createFakeLogger } from '#test/fakes/fake-system.js'

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { describe, test } from 'node:test'
 
-import { createMemoryMediaStore } from '#dev/stand-ins/memory-media-store.js'
+import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createMediaStore } from '#platform/storage/media-store.js'
 import { createNodeCrypto } from '#test/fakes/fake-crypto.js'
 import { createNodeFileModules } from '#test/fakes/node-file-modules.js'

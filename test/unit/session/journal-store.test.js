@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { AppError } from '#core/common/app-error.js'
 import { decodeUtf8, encodeUtf8 } from '#core/common/bytes.js'
 import { createJournalStore } from '#core/journal/journal-store.js'
-import { createMemoryMediaStore } from '#dev/stand-ins/memory-media-store.js'
+import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createFakeLogger } from '#test/fakes/fake-system.js'
 
 import { createSwitchEvent, START_EVENT, TAKE_ID } from './journal-fixtures.js'

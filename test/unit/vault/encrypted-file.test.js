@@ -7,8 +7,8 @@ import { concatBytes } from '#core/common/bytes.js'
 import {
   CHUNK_BYTES, computeEncryptedBytes, computePlaintextBytes, openEncryptedFile, writeEncryptedFile
 } from '#core/vault/encrypted-file.js'
-import { createMemoryMediaStore } from '#dev/stand-ins/memory-media-store.js'
 import { createNobleCrypto } from '#dev/stand-ins/noble-crypto.js'
+import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createSeededCrypto } from '#test/fakes/fake-crypto.js'
 
 const HEADER_BYTES = 124

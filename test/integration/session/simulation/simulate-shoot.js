@@ -8,7 +8,7 @@ import { selectCommandStatus, selectIsRolling } from '#core/session/session-sele
 import { selectAllTakes } from '#core/takes/takes-slice.js'
 import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
 import { selectUnsentRecordings } from '#core/transfers/outgoing-clips.js'
-import { createMemoryMediaStore } from '#dev/stand-ins/memory-media-store.js'
+import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 import { createTestRig } from '#test/support/test-rig.js'
 
