@@ -1,7 +1,7 @@
 // The test rig with the production phone Link on simulated radios. Each device also has `phone`, its radio controls.
 
 import { createFakeLogger, createFakeSystem } from '#test/fakes/fake-system.js'
-import { createSimulatedRadios } from '#test/fakes/simulated-radios.js'
+import { createSimulatedRadios } from '#test/fakes/radios/simulated-radios.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
 
 import { createTestRig } from './test-rig.js'

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { selectBluetoothProblem, selectMembershipProblem } from '#core/membership/membership-slice.js'
 import { selectNearbyHosts } from '#core/pairing/pairing-slice.js'
-import { createSimulatedRadios } from '#test/fakes/simulated-radios.js'
+import { createSimulatedRadios } from '#test/fakes/radios/simulated-radios.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
 import { createPairingRig, getPhase, listMembers, listTrustedIds } from '#test/support/pairing-rig.js'
 import { formatShortId } from '#views/texts/device-labels.js'

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { createSimulatedRadios } from '#test/fakes/radios/simulated-radios.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
-import { createSimulatedRadios } from '#test/fakes/simulated-radios.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
 import { HOST_ADVERTISEMENT } from '#test/support/link-contract.js'
 

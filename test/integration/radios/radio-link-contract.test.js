@@ -1,4 +1,4 @@
-import { createSimulatedRadios } from '#test/fakes/simulated-radios.js'
+import { createSimulatedRadios } from '#test/fakes/radios/simulated-radios.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
 import { testLinkContract } from '#test/support/link-contract.js'
 

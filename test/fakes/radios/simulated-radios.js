@@ -1,10 +1,10 @@
 // Phones with simulated BLE and Wi-Fi on virtual time. Each phone's `link` is the production Link.
 // The simulation follows the libraries' source and the platforms' documentation. It proves nothing about real radios.
 
-import { createSeededCrypto } from './fake-crypto.js'
-import { createFakeLogger, createFakeSystem } from './fake-system.js'
-import { startSimulatedApp } from './radios/simulated-app.js'
-import { addNetwork, associateStation, leaveNetworks } from './radios/simulated-network.js'
+import { createSeededCrypto } from '#test/fakes/fake-crypto.js'
+import { createFakeLogger, createFakeSystem } from '#test/fakes/fake-system.js'
+import { startSimulatedApp } from './simulated-app.js'
+import { addNetwork, associateStation, leaveNetworks } from './simulated-network.js'
 
 const BLE_DEFAULTS = { mtu: 185, roundTripMs: 60, bytesPerSecond: 18 * 1024, connectDurationMs: 300 }
 const WIFI_DEFAULTS = {
