@@ -30,7 +30,7 @@ export function ShootPage ({ navigation }) {
   const { canLead } = useSelector(selectTierLimits)
   const lastShoot = useSelector(selectLastShoot)
   const lastShootText = useSelector(selectLastShootText)
-  const deviceKind = useSelector((state) => selectLocalDevice(state)?.kind ?? 'phone')
+  const deviceKind = useSelector((state) => selectLocalDevice(state).kind)
   const [isUpgradeOpen, setIsUpgradeOpen] = useState(false)
   const isLocked = (role) => role === 'lead' && !canLead
 

@@ -2,6 +2,7 @@ import { View } from 'react-native'
 
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
+import { PRESSED_OPACITY } from '#views/styles/tokens.js'
 
 /** The round button of a camera. `shape` is `record`, `stop` or `photo`. */
 export function ShutterButton ({ label, shape, onPress }) {
@@ -24,7 +25,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: 36,
     borderColor: colors.text
   },
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: PRESSED_OPACITY },
   record: { width: 56, height: 56, borderRadius: 28, backgroundColor: colors.tally },
   stop: { width: 28, height: 28, backgroundColor: colors.tally },
   photo: { width: 56, height: 56, borderRadius: 28, backgroundColor: colors.text }

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native'
 
 import { createStylesHook, useColors } from '#views/styles/theme.js'
-import { BORDER_WIDTH, DISABLED_OPACITY, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
+import { BORDER_WIDTH, DISABLED_OPACITY, MIN_TARGET_SIZE, PRESSED_OPACITY, SPACING } from '#views/styles/tokens.js'
 
 import { AppPressable } from './app-pressable.jsx'
 import { AppText } from './app-text.jsx'
@@ -66,7 +66,7 @@ const useStyles = createStylesHook((colors) => ({
   danger: { backgroundColor: colors.surfaceRaised, borderColor: colors.error },
   plain: { borderColor: 'transparent' },
   compact: { paddingHorizontal: SPACING.sm },
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1, minWidth: 0, textAlign: 'center' }
 }))

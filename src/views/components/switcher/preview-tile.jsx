@@ -8,7 +8,7 @@ import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { LevelMeter } from '#views/components/live/level-meter.jsx'
 import { useSlotCamera } from '#views/hooks/use-slot-camera.js'
 import { createStylesHook } from '#views/styles/theme.js'
-import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+import { BORDER_WIDTH, PRESSED_OPACITY, SPACING } from '#views/styles/tokens.js'
 
 import { PreviewImage } from './preview-image.jsx'
 
@@ -46,7 +46,7 @@ export function PreviewTile ({ slot, isEnlarged, onPress }) {
 const useStyles = createStylesHook((colors) => ({
   cell: { flex: 1, aspectRatio: 16 / 9 },
   tile: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.letterbox },
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: PRESSED_OPACITY },
   border: { borderWidth: BORDER_WIDTH, borderColor: colors.border, pointerEvents: 'none' },
   tallyBorder: { margin: -3, borderWidth: 3, borderColor: colors.tally },
   chip: { position: 'absolute', top: 0, left: 0, width: 18, height: 18 },

@@ -1,7 +1,7 @@
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { clampValue } from '#core/common/numbers.js'
+import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { SPACING } from '#views/styles/tokens.js'
 
 import { SLOTS, SwitcherButton } from './switcher-button.jsx'
@@ -10,11 +10,11 @@ const ROWS = [SLOTS.slice(0, 2), SLOTS.slice(2)]
 
 /** The Deck's buttons, which fill the space that they are given. */
 export function SwitcherGrid () {
-  const [height, setHeight] = useState(0)
+  const [{ height }, handleLayout] = useLayoutSize()
   const numberSize = clampValue(Math.round(height / 7), 28, 120)
 
   return (
-    <View role='group' aria-label='Switcher' style={styles.grid} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View role='group' aria-label='Switcher' style={styles.grid} onLayout={handleLayout}>
       {ROWS.map((slots) => (
         <View key={slots[0]} style={styles.row}>
           {slots.map((slot) => <SwitcherButton key={slot} slot={slot} numberSize={numberSize} hasDetails />)}
