@@ -32,6 +32,7 @@ export const cameraSlice = createSlice({
 })
 
 export const selectCamera = (state) => state.camera
+export const selectIsCameraReady = (state) => state.camera.status === 'ready'
 export const selectCameraSettings = (state) => state.camera.settings
 export const selectCameraPreferences = (state) => state.camera.preferences
 

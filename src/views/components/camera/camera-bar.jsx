@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectCamera } from '#core/camera/camera-slice.js'
+import { selectIsCameraReady } from '#core/camera/camera-slice.js'
 import { selectIsRecording } from '#core/recordings/recordings-slice.js'
 import { MicrophoneSheet } from '#views/components/camera-settings/microphone-sheet.jsx'
 import { ProSheet } from '#views/components/camera-settings/pro-sheet.jsx'
@@ -19,7 +19,7 @@ export function CameraBar ({ isPhotoMode, onPhotoModeChange }) {
   const navigation = useNavigation()
   const isLandscape = useIsLandscape()
   const isRecording = useSelector(selectIsRecording)
-  const toolProps = { isCompact: true, disabled: useSelector((state) => selectCamera(state).status !== 'ready') }
+  const toolProps = { isCompact: true, disabled: !useSelector(selectIsCameraReady) }
 
   return (
     <>

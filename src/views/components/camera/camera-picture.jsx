@@ -1,7 +1,7 @@
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectCamera } from '#core/camera/camera-slice.js'
+import { selectCamera, selectIsCameraReady } from '#core/camera/camera-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { PictureTools } from '#views/components/monitoring/picture-tools.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
@@ -27,7 +27,7 @@ export function CameraPicture () {
 export function CameraProblemBoundary ({ children }) {
   const { camera } = useControllers()
   const problem = useSelector((state) => selectCamera(state).problem)
-  const isInterrupted = useSelector((state) => selectCamera(state).status === 'ready')
+  const isInterrupted = useSelector(selectIsCameraReady)
   if (!problem) return children
 
   return (

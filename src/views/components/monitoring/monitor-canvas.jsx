@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectCamera } from '#core/camera/camera-slice.js'
+import { selectIsCameraReady } from '#core/camera/camera-slice.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 function disposePictures (pictures) {
@@ -13,7 +13,7 @@ function disposePictures (pictures) {
 /** Shows one output of the monitoring controller, and is the only view that renders for a frame. */
 export function MonitorCanvas (props) {
   const isFocused = useIsFocused()
-  const isCameraReady = useSelector((state) => selectCamera(state).status === 'ready')
+  const isCameraReady = useSelector(selectIsCameraReady)
   return isFocused && isCameraReady && props.width > 0 && props.height > 0 && <SubscribedCanvas {...props} />
 }
 
