@@ -5,7 +5,7 @@ import { selectLocalDevice } from '#core/devices/devices-slice.js'
 import { selectTierLimits } from '#core/entitlement/entitlement-slice.js'
 import { selectHost, selectRole } from '#core/membership/membership-slice.js'
 import { selectPairing } from '#core/pairing/pairing-slice.js'
-import { ROLE_OPTIONS } from '#views/components/shoot/role-options.js'
+import { ROLE_OPTIONS } from '#views/components/role-picker/role-options.js'
 
 import { selectPhone } from './simulator-slice.js'
 

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useStore } from 'react-redux'
 
 import { selectRole } from '#core/membership/membership-slice.js'
-import { ROLE_OPTIONS } from '#views/components/shoot/role-options.js'
+import { ROLE_OPTIONS } from '#views/components/role-picker/role-options.js'
 import { CameraPage } from '#views/pages/camera-page.jsx'
 import { DeckPage } from '#views/pages/deck-page.jsx'
 import { DesktopPage } from '#views/pages/desktop-page.jsx'
@@ -26,8 +26,8 @@ import { HomeTabs } from './home-tabs.jsx'
 
 const Stack = createNativeStackNavigator()
 
-// An edge swipe must not leave a live screen while a thumb rests on the switcher.
-const LIVE_OPTIONS = { gestureEnabled: false, autoHideHomeIndicator: true }
+// An edge swipe must not leave a role screen while a thumb rests on the switcher.
+const ROLE_SCREEN_OPTIONS = { gestureEnabled: false, autoHideHomeIndicator: true }
 
 export function RootNavigator ({ navigationRef }) {
   const colors = useColors()
@@ -40,7 +40,7 @@ export function RootNavigator ({ navigationRef }) {
     <NavigationContainer ref={navigationRef} theme={theme} initialState={initialState} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name='Home' component={HomeTabs} />
-        <Stack.Group screenOptions={LIVE_OPTIONS}>
+        <Stack.Group screenOptions={ROLE_SCREEN_OPTIONS}>
           <Stack.Screen name='Camera' component={CameraPage} />
           <Stack.Screen name='Lead' component={LeadPage} />
           <Stack.Screen name='Deck' component={DeckPage} />

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 
 import { Screen } from '#views/components/common/screen.jsx'
-import { ConsoleLayout } from '#views/components/live/console-layout.jsx'
-import { RoleGuard } from '#views/components/live/role-guard.jsx'
-import { ShootAlerts } from '#views/components/live/shoot-alerts.jsx'
-import { TransferTray } from '#views/components/live/transfer-tray.jsx'
+import { ConsoleLayout } from '#views/components/role-screen/console-layout.jsx'
+import { RoleGuard } from '#views/components/role-screen/role-guard.jsx'
+import { ShootAlerts } from '#views/components/role-screen/shoot-alerts.jsx'
+import { TransferTray } from '#views/components/role-screen/transfer-tray.jsx'
 import { SegmentStrip } from '#views/components/switcher/segment-strip.jsx'
 import { SwitcherControls } from '#views/components/switcher/switcher-controls.jsx'
 import { SwitcherGrid } from '#views/components/switcher/switcher-grid.jsx'
@@ -13,7 +13,7 @@ import { SPACING } from '#views/styles/tokens.js'
 
 export function DeckPage () {
   const isLandscape = useIsLandscape()
-  // In landscape a phone's panel is too short for both the arrivals and these.
+  // In landscape a phone's panel is too short for both the transfer tray and these.
   const takeStatus = <><ShootAlerts /><SegmentStrip /></>
 
   return (

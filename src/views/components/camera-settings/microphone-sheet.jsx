@@ -7,7 +7,7 @@ import { BUILT_IN_MICROPHONE_ID } from '#core/services/camera-settings.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
-import { LocalLevelMeter } from '#views/components/live/level-meter.jsx'
+import { LocalLevelMeter } from '#views/components/role-screen/level-meter.jsx'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useColors } from '#views/styles/theme.js'
 

@@ -9,8 +9,8 @@ import { MicrophoneSheet } from '#views/components/camera-settings/microphone-sh
 import { ProSheet } from '#views/components/camera-settings/pro-sheet.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { SheetButton } from '#views/components/common/sheet-button.jsx'
-import { RunningTimecode } from '#views/components/live/running-timecode.jsx'
 import { MonitorSheet } from '#views/components/monitoring/monitor-sheet.jsx'
+import { RunningTimecode } from '#views/components/role-screen/running-timecode.jsx'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { SPACING } from '#views/styles/tokens.js'
 

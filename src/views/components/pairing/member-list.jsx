@@ -7,7 +7,7 @@ import { Badge } from '#views/components/common/badge.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
-import { CONNECTION_TEXTS } from '#views/components/live/camera-status-text.js'
+import { CONNECTION_TEXTS } from '#views/components/role-screen/camera-status-text.js'
 import { formatShortId, ROLE_LABELS } from '#views/texts/device-labels.js'
 import { formatCount } from '#views/texts/format.js'
 

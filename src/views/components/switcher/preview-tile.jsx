@@ -5,7 +5,7 @@ import { selectIsRolling, selectOnAirSlot } from '#core/session/session-selector
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
-import { LevelMeter } from '#views/components/live/level-meter.jsx'
+import { LevelMeter } from '#views/components/role-screen/level-meter.jsx'
 import { useSlotCamera } from '#views/hooks/use-slot-camera.js'
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH, PRESSED_OPACITY, SPACING } from '#views/styles/tokens.js'

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux'
 import { selectIsAutoEnabled } from '#core/auto-switch/auto-switch-slice.js'
 import { selectCanUndoSwitch } from '#core/session/session-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
-import { MarkButton } from '#views/components/live/mark-button.jsx'
+import { MarkButton } from '#views/components/role-screen/mark-button.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 /** Undo, Auto and Mark, for the Lead and the Deck. The parent lays them out. */

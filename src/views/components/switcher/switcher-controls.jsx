@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
-import { RunningTimecode } from '#views/components/live/running-timecode.jsx'
-import { TakeButton } from '#views/components/live/take-button.jsx'
+import { RunningTimecode } from '#views/components/role-screen/running-timecode.jsx'
+import { TakeButton } from '#views/components/role-screen/take-button.jsx'
 import { SPACING } from '#views/styles/tokens.js'
 
 import { SwitcherActions } from './switcher-actions.jsx'

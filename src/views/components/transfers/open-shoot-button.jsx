@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux'
 
 import { selectTierLimits } from '#core/entitlement/entitlement-slice.js'
 import { Button } from '#views/components/common/button.jsx'
-import { ROLE_OPTIONS } from '#views/components/shoot/role-options.js'
+import { ROLE_OPTIONS } from '#views/components/role-picker/role-options.js'
 
 /** Hosts again, so that the cameras of `take` can reconnect. A Deck collects for a Lead whose Pro has ended. */
 export function OpenShootButton ({ take }) {

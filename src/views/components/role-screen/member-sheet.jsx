@@ -10,9 +10,8 @@ import { ListRow } from '#views/components/common/list-row.jsx'
 import { SheetButton } from '#views/components/common/sheet-button.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
 import { ConnectionSheet } from '#views/components/link/connection-sheet.jsx'
-import { ROLE_OPTIONS } from '#views/components/shoot/role-options.js'
+import { ROLE_OPTIONS } from '#views/components/role-picker/role-options.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
-
 import { CONNECTION_TEXTS } from './camera-status-text.js'
 
 /** The shoot as a camera or Remote sees it. */

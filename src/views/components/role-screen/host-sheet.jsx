@@ -15,7 +15,6 @@ import { ConnectionSheet } from '#views/components/link/connection-sheet.jsx'
 import { SwitcherSettings } from '#views/components/switcher/switcher-settings.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatFps } from '#views/texts/format.js'
-
 import { MemberRow } from './member-row.jsx'
 
 export function HostSheet ({ onClose }) {

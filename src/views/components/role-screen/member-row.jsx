@@ -13,7 +13,6 @@ import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { TextInputDialog } from '#views/components/common/text-input-dialog.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
-
 import { CONNECTION_TEXTS, formatCameraStatus } from './camera-status-text.js'
 
 export function MemberRow ({ member: { deviceId, slot, name, connection, isLocal } }) {

@@ -7,7 +7,6 @@ import { selectIsHost } from '#core/membership/membership-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { SheetButton } from '#views/components/common/sheet-button.jsx'
 import { MixerButton } from '#views/components/mixer/mixer-button.jsx'
-
 import { HostSheet } from './host-sheet.jsx'
 import { MemberSheet } from './member-sheet.jsx'
 

@@ -13,7 +13,7 @@ import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 
 const selectReceivingTakeId = (state) => selectTakesNewestFirst(state).find(({ status }) => status === 'receiving')?.id
 
-/** A host's arrivals. It opens by itself at Cut, and closes at Roll to leave the picture clear. */
+/** A host's incoming transfers. It opens by itself at Cut, and closes at Roll to leave the picture clear. */
 export function TransferTray () {
   const sessionState = useSelector(selectSessionState)
   const receivingTakeId = useSelector(selectReceivingTakeId)

@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { useControllers } from '#views/hooks/use-runtime.js'
-
 import { LeaveDialog, selectLeaveWarning } from './leave-dialog.jsx'
 
 /**

@@ -4,7 +4,6 @@ import { Badge } from '#views/components/common/badge.jsx'
 import { VoiceBadge } from '#views/components/voice/voice-badge.jsx'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { SPACING } from '#views/styles/tokens.js'
-
 import { AddDeviceButton } from './add-device-button.jsx'
 import { ShootToolbar } from './shoot-toolbar.jsx'
 

@@ -10,7 +10,6 @@ import { WifiAlert } from '#views/components/link/wifi-alert.jsx'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'
-
 import { selectShootProblems } from './shoot-problems.js'
 
 /** The most urgent problem in one line. A tap lists them all, each with its next step. */

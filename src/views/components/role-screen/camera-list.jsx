@@ -9,7 +9,6 @@ import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
-
 import { formatCameraStatus } from './camera-status-text.js'
 
 /** The host's cameras, on a Remote. Without the host their status is unknown, so none is shown. */
