@@ -8,7 +8,7 @@ import { FILE_MESSAGE_TYPES } from '#core/file-transfer/file-message-types.js'
 import { receiveRequest } from '#core/handshake/key-exchange.js'
 import { acceptReconnect, requestReconnect } from '#core/handshake/reconnect-exchange.js'
 import { createSetupChannel } from '#core/handshake/setup-channel.js'
-import { createPeerHub } from '#core/link/peer-hub.js'
+import { createPeerHub } from '#core/peer-hub/peer-hub.js'
 import { createFakeLogger } from '#test/fakes/fake-system.js'
 
 /** The result also serves as the options of `createFileSender`, `createFileReceiver` and this function. */

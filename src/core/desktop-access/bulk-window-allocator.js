@@ -2,8 +2,8 @@
 // link stays full through a pause of either device's thread.
 
 import { clampValue } from '#core/common/numbers.js'
-import { createRateEstimator } from '#core/link/rate-estimator.js'
-import { MAX_WINDOW_BYTES, MIN_WINDOW_BYTES } from '#core/link/window-allocator.js'
+import { createRateEstimator } from '#core/peer-hub/rate-estimator.js'
+import { MAX_WINDOW_BYTES, MIN_WINDOW_BYTES } from '#core/peer-hub/window-allocator.js'
 
 // Far above a local round trip, and far below a command's timeout.
 const WINDOW_DURATION_US = 500_000

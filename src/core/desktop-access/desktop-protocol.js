@@ -3,7 +3,7 @@
 
 import { defineObject, SHA256_SCHEMA, UUID_SCHEMA } from '#core/common/schema.js'
 import { FILE_MESSAGE_TYPES } from '#core/file-transfer/file-message-types.js'
-import { createPeerHub } from '#core/link/peer-hub.js'
+import { createPeerHub } from '#core/peer-hub/peer-hub.js'
 
 import { BULK_WINDOW_ALLOCATOR } from './bulk-window-allocator.js'
 

@@ -4,7 +4,7 @@
 import { AppError } from '#core/common/app-error.js'
 import { concatBytes } from '#core/common/bytes.js'
 import { scheduleInterval } from '#core/common/timers.js'
-import { canCarryMedia } from '#core/link/connection-selection.js'
+import { canCarryMedia } from '#core/peer-hub/connection-selection.js'
 
 export const CREDIT_BYTES = 4 * 1024 * 1024
 const CREDIT_STEP_BYTES = CREDIT_BYTES / 4

@@ -1,6 +1,6 @@
 // Rates a connection and names its most important problem.
 
-import { canCarryMedia } from '#core/link/connection-selection.js'
+import { canCarryMedia } from '#core/peer-hub/connection-selection.js'
 
 // Above the stalls that are normal on peer-to-peer Wi-Fi, and where a tally starts to look late.
 const SLOW_ROUND_TRIP_US = 150_000

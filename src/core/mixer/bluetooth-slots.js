@@ -3,8 +3,8 @@
 
 import { createDisposer } from '#core/common/disposer.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
-import { canCarryMedia } from '#core/link/connection-selection.js'
 import { selectHost, selectMembers } from '#core/membership/membership-slice.js'
+import { canCarryMedia } from '#core/peer-hub/connection-selection.js'
 
 import { mixerSlice, selectMixer } from './mixer-slice.js'
 import { selectSourceId } from './stream-routes.js'

@@ -2,8 +2,8 @@
 // devices have leased from it to its own, takes those from its microphone or leases them in turn, and passes them on.
 
 import { createDisposer } from '#core/common/disposer.js'
-import { canCarryMedia } from '#core/link/connection-selection.js'
 import { selectLocalSlot } from '#core/membership/membership-slice.js'
+import { canCarryMedia } from '#core/peer-hub/connection-selection.js'
 
 import { selectMayListen, selectSourceId } from './stream-routes.js'
 

@@ -3,8 +3,8 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { sumValues } from '#core/common/numbers.js'
-import { canCarryMedia } from '#core/link/connection-selection.js'
 import { selectIsHost } from '#core/membership/membership-slice.js'
+import { canCarryMedia } from '#core/peer-hub/connection-selection.js'
 import { isCameraComplete, listCameraClips } from '#core/takes/take.js'
 
 import { isReadyToRemux, selectHasSpaceToDownload, selectPendingTakes } from './incoming-clips.js'

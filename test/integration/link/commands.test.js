@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { AppError } from '#core/common/app-error.js'
 import { waitForDelay } from '#core/common/timers.js'
-import { MAX_COMMAND_SPAN } from '#core/link/command-message-types.js'
+import { MAX_COMMAND_SPAN } from '#core/peer-hub/command-message-types.js'
 
 import { setUpHubs } from './hub-fixtures.js'
 

@@ -5,8 +5,8 @@ import { test } from 'node:test'
 
 import { computePercentile } from '#core/common/numbers.js'
 import { scheduleInterval } from '#core/common/timers.js'
-import { createRoundTripEstimator } from '#core/link/round-trip-estimator.js'
-import { createSendWindow } from '#core/link/send-window.js'
+import { createRoundTripEstimator } from '#core/peer-hub/round-trip-estimator.js'
+import { createSendWindow } from '#core/peer-hub/send-window.js'
 
 import { recordValues, setUpHubs, startTransfers } from './hub-fixtures.js'
 

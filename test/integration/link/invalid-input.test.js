@@ -5,7 +5,7 @@ import { test } from 'node:test'
 
 import { encodeUtf8 } from '#core/common/bytes.js'
 import { createFileReceiver } from '#core/file-transfer/file-receiver.js'
-import { HEADER_BYTES, encodeFrame } from '#core/link/frame-codec.js'
+import { encodeFrame, HEADER_BYTES } from '#core/peer-hub/frame-codec.js'
 
 import { recordValues, setUpHubs } from './hub-fixtures.js'
 

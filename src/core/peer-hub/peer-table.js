@@ -2,9 +2,8 @@
 
 import { createDataView } from '#core/common/bytes.js'
 import { scheduleInterval } from '#core/common/timers.js'
-
 import { findObsoleteConnections, selectActiveConnection } from './connection-selection.js'
-import { HEARTBEAT_INTERVAL_MS, createPeerConnection } from './peer-connection.js'
+import { createPeerConnection, HEARTBEAT_INTERVAL_MS } from './peer-connection.js'
 
 // One for each transport, and a replacement for each that has not delivered a frame yet.
 const MAX_CONNECTIONS_PER_PEER = 6

@@ -4,7 +4,6 @@ import { AppError } from '#core/common/app-error.js'
 import { findSchemaViolation } from '#core/common/schema.js'
 import { computeBackoffMs } from '#core/common/timers.js'
 import { createUuid } from '#core/common/uuid.js'
-
 import { MAX_COMMAND_SPAN } from './command-message-types.js'
 import { createViolationError } from './link-errors.js'
 import { encodeMessage } from './message-validation.js'

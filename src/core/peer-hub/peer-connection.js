@@ -2,9 +2,8 @@
 // either reaches `onMessage` as a valid message that its role may send, or closes this connection and no other.
 
 import { AppError } from '#core/common/app-error.js'
-
 import { createFloodGuard } from './flood-guard.js'
-import { HEADER_BYTES, decodeFrame, encodeFrame } from './frame-codec.js'
+import { decodeFrame, encodeFrame, HEADER_BYTES } from './frame-codec.js'
 import { assertValidMessage } from './message-validation.js'
 import { createRoundTripEstimator } from './round-trip-estimator.js'
 import { createSendScheduler } from './send-scheduler.js'

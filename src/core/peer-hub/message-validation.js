@@ -2,7 +2,6 @@
 
 import { encodeUtf8 } from '#core/common/bytes.js'
 import { COUNT_SCHEMA, UUID_SCHEMA, defineObject, defineString, findSchemaViolation } from '#core/common/schema.js'
-
 import { MAX_CONTENT_BYTES } from './frame-codec.js'
 import { createViolationError } from './link-errors.js'
 

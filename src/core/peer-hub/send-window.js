@@ -2,7 +2,6 @@
 // arrive in order, so acknowledging one also releases the window that lost frames before it were holding.
 
 import { clampValue } from '#core/common/numbers.js'
-
 import { createViolationError } from './link-errors.js'
 import { MAX_WINDOW_BYTES, MIN_WINDOW_BYTES } from './window-allocator.js'
 

@@ -2,7 +2,6 @@
 // and flow control. A listener that throws or rejects is logged, and affects neither the hub nor other listeners.
 
 import { createEmitter } from '#core/common/emitter.js'
-
 import { COMMAND_MESSAGE_TYPES, COMMAND_RESULT_TYPE } from './command-message-types.js'
 import { createCommandReceiver } from './command-receiver.js'
 import { createCommandSender } from './command-sender.js'

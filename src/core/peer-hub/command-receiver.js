@@ -2,7 +2,6 @@
 // A result is kept until its sender reports that it has settled the command, so memory is bounded.
 
 import { AppError, serializeError } from '#core/common/app-error.js'
-
 import { COMMAND_RESULT_TYPE, MAX_COMMAND_SPAN } from './command-message-types.js'
 import { createViolationError } from './link-errors.js'
 

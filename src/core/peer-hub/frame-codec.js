@@ -3,7 +3,6 @@
 // docs/protocol.md defines each field.
 
 import { createDataView, decodeUtf8 } from '#core/common/bytes.js'
-
 import { createViolationError } from './link-errors.js'
 
 export const HEADER_BYTES = 29

@@ -3,7 +3,6 @@
 // control message waits no longer than that budget behind media, however many cameras send.
 
 import { clampValue } from '#core/common/numbers.js'
-
 import { createRateEstimator } from './rate-estimator.js'
 
 export const MIN_WINDOW_BYTES = 8 * 1024
