@@ -10,6 +10,7 @@ const ajv = new Ajv({ allowUnionTypes: true, validateSchema: false, meta: false 
 
 export const UUID_SCHEMA = { type: 'string', pattern: UUID_PATTERN }
 export const SHA256_SCHEMA = { type: 'string', pattern: '^[0-9a-f]{64}$' }
+export const PUBLIC_KEY_SCHEMA = { type: 'string', pattern: '^[0-9a-f]{64}$' }
 export const SLOT_SCHEMA = { type: 'integer', minimum: 1, maximum: SLOTS.length }
 export const COUNT_SCHEMA = { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER }
 export const INSTANT_SCHEMA = { type: 'integer', minimum: Number.MIN_SAFE_INTEGER, maximum: Number.MAX_SAFE_INTEGER }

@@ -1,9 +1,9 @@
 // The `crypto` service on any library with the interface of node:crypto. No byte passes through a JavaScript loop.
 
 import { concatBytes, decodeHex } from '#core/common/bytes.js'
+import { TAG_BYTES } from '#core/services/crypto.js'
 
 const CIPHER_NAME = 'chacha20-poly1305'
-const TAG_BYTES = 16
 const CIPHER_OPTIONS = { authTagLength: TAG_BYTES }
 
 // The DER headers of RFC 8410 that precede a raw X25519 key.

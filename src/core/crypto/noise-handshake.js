@@ -1,9 +1,8 @@
 // Noise_XX_25519_ChaChaPoly_SHA256, as revision 34 of the Noise specification defines it. It performs no I/O.
 
 import { concatBytes, createDataView, encodeUtf8 } from '#core/common/bytes.js'
+import { KEY_BYTES, NONCE_BYTES, TAG_BYTES } from '#core/services/crypto.js'
 
-export const KEY_BYTES = 32
-const TAG_BYTES = 16
 const PROTOCOL_NAME = encodeUtf8('Noise_XX_25519_ChaChaPoly_SHA256')
 const MESSAGE_PATTERNS = [['e'], ['e', 'ee', 's', 'es'], ['s', 'se']]
 
@@ -12,7 +11,7 @@ export const createKeyPair = (crypto, privateKey = crypto.getRandomBytes(KEY_BYT
 
 /** Returns the ChaChaPoly nonce: 4 zero bytes, then `counter` as a little-endian uint64. */
 export function encodeNonce (counter) {
-  const nonce = new Uint8Array(12)
+  const nonce = new Uint8Array(NONCE_BYTES)
   const view = createDataView(nonce)
   view.setUint32(4, counter % 2 ** 32, true)
   view.setUint32(8, Math.floor(counter / 2 ** 32), true)

@@ -1,7 +1,9 @@
 // Owns this device's identity and its Device records. The private key stays out of the store and the record store.
 
 import { AppError } from '#core/common/app-error.js'
-import { BOOLEAN_SCHEMA, defineArray, defineObject, defineString, UUID_SCHEMA } from '#core/common/schema.js'
+import {
+  BOOLEAN_SCHEMA, defineArray, defineObject, defineString, PUBLIC_KEY_SCHEMA, UUID_SCHEMA
+} from '#core/common/schema.js'
 import { createUuid } from '#core/common/uuid.js'
 import { createPersistedState } from '#core/storage/persisted-state.js'
 
@@ -22,7 +24,7 @@ const DEVICE_SCHEMA = defineObject({
   name: NAME_SCHEMA,
   kind: KIND_SCHEMA,
   pairedAt: defineString(32),
-  publicKey: { type: 'string', pattern: '^[0-9a-f]{64}$' },
+  publicKey: PUBLIC_KEY_SCHEMA,
   trusted: BOOLEAN_SCHEMA
 })
 

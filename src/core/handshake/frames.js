@@ -1,7 +1,7 @@
 // Frame types, and the two frames that precede any key. docs/security.md gives every layout.
 
 import { concatBytes, encodeUtf8 } from '#core/common/bytes.js'
-import { KEY_BYTES } from '#core/crypto/noise-handshake.js'
+import { KEY_BYTES } from '#core/services/crypto.js'
 
 import { createHandshakeError, createProtocolError } from './handshake-error.js'
 

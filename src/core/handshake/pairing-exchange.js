@@ -9,7 +9,7 @@ import { initiateKeyExchange, respondToKeyExchange } from './key-exchange.js'
 import { computeCommitment, computeConfirmationCode } from './pairing-codes.js'
 
 export const CONFIRMATION_TIMEOUT_MS = 60_000
-const NONCE_BYTES = 32
+const PAIRING_NONCE_BYTES = 32
 const COMMITMENT_BYTES = 32
 
 /**
@@ -32,7 +32,7 @@ function startConfirmation ({ channel, crypto, session: { handshakeHash, remote 
  * @returns {Promise<import('./setup-session.js').Admission>}
  */
 export function requestPairing ({ channel, crypto, identity, hostCode, onQueued, requestConfirmation }) {
-  const joinerNonce = crypto.getRandomBytes(NONCE_BYTES)
+  const joinerNonce = crypto.getRandomBytes(PAIRING_NONCE_BYTES)
 
   return initiateKeyExchange({
     channel,
@@ -44,7 +44,7 @@ export function requestPairing ({ channel, crypto, identity, hostCode, onQueued,
     remotePrefixByteCount: COMMITMENT_BYTES,
     createPrefix: () => joinerNonce,
     async completeSetup (session, commitment) {
-      const hostNonce = await session.receiveMessage(FRAME.nonce, NONCE_BYTES)
+      const hostNonce = await session.receiveMessage(FRAME.nonce, PAIRING_NONCE_BYTES)
       if (encodeHex(computeCommitment(crypto, hostNonce)) !== encodeHex(commitment)) {
         throw createHandshakeError('codes-differ', 'hostNonce does not match the commitment')
       }
@@ -65,7 +65,7 @@ export function requestPairing ({ channel, crypto, identity, hostCode, onQueued,
  */
 export function acceptPairing ({ request, crypto, identity, hostCode, checkPeer, requestConfirmation, registerPeer }) {
   const { channel } = request
-  const hostNonce = crypto.getRandomBytes(NONCE_BYTES)
+  const hostNonce = crypto.getRandomBytes(PAIRING_NONCE_BYTES)
 
   return respondToKeyExchange({
     request,
@@ -73,7 +73,7 @@ export function acceptPairing ({ request, crypto, identity, hostCode, checkPeer,
     identity,
     hostCode,
     localPrefix: computeCommitment(crypto, hostNonce),
-    remotePrefixByteCount: NONCE_BYTES,
+    remotePrefixByteCount: PAIRING_NONCE_BYTES,
     async completeSetup (session, joinerNonce) {
       checkPeer(session.remote)
       session.sendMessage(FRAME.nonce, hostNonce)

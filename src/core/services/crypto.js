@@ -20,4 +20,6 @@
  * @property {(text: string) => Uint8Array} decodeBase64
  */
 
-export {}
+export const KEY_BYTES = 32
+export const NONCE_BYTES = 12
+export const TAG_BYTES = 16

@@ -4,12 +4,10 @@
 import { AppError } from '#core/common/app-error.js'
 import { concatBytes, createDataView, encodeUtf8 } from '#core/common/bytes.js'
 import { readBlock } from '#core/file-transfer/file-hasher.js'
+import { KEY_BYTES, NONCE_BYTES, TAG_BYTES } from '#core/services/crypto.js'
 
 export const CHUNK_BYTES = 512 * 1024
-export const KEY_BYTES = 32
-export const NONCE_BYTES = 12
 
-const TAG_BYTES = 16
 const MAGIC = encodeUtf8('TCV1')
 const KEY_LABEL = encodeUtf8('tallycut vault file key')
 const NO_BYTES = new Uint8Array(0)

@@ -3,8 +3,7 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { concatBytes, decodeHex, encodeHex } from '#core/common/bytes.js'
-
-import { KEY_BYTES, NONCE_BYTES } from './encrypted-file.js'
+import { KEY_BYTES, NONCE_BYTES } from '#core/services/crypto.js'
 
 const getItemKey = (publicKey) => `vault-key/${encodeHex(publicKey)}`
 

@@ -3,7 +3,7 @@
 
 import { decodeHex, encodeHex } from '#core/common/bytes.js'
 import { createDisposer } from '#core/common/disposer.js'
-import { BOOLEAN_SCHEMA, defineNullable, defineObject } from '#core/common/schema.js'
+import { BOOLEAN_SCHEMA, defineNullable, defineObject, PUBLIC_KEY_SCHEMA } from '#core/common/schema.js'
 import { waitForDelay } from '#core/common/timers.js'
 
 import { createVaultEncryptor } from './vault-encryptor.js'
@@ -14,7 +14,7 @@ const SETTINGS_FORMAT = {
   version: 1,
   schema: defineObject({
     isEnabled: BOOLEAN_SCHEMA,
-    publicKey: defineNullable({ type: 'string', pattern: '^[0-9a-f]{64}$' })
+    publicKey: defineNullable(PUBLIC_KEY_SCHEMA)
   })
 }
 // Android's passcode screen can answer just before the app is in the foreground again.
