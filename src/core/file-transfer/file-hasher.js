@@ -1,19 +1,12 @@
 // The SHA-256 of a file, fed as its bytes pass. After a restart it first reads the part that was already stored, in
 // flat memory and without holding the thread for more than a few milliseconds.
 
-import { AppError } from '#core/common/app-error.js'
 import { encodeHex } from '#core/common/bytes.js'
 import { waitForDelay } from '#core/common/timers.js'
+import { readExactRange } from '#core/services/media-store.js'
 
 const READ_BYTES = 256 * 1024
 const YIELD_INTERVAL_US = 6000
-
-/** Reads exactly `length` bytes, or throws. */
-export async function readBlock (mediaStore, path, offset, length) {
-  const bytes = length > 0 ? await mediaStore.readRange(path, offset, length) : new Uint8Array(0)
-  if (bytes.length === length) return bytes
-  throw new AppError('storage/read-failed', `path ${path} has ${bytes.length} of ${length} bytes at offset ${offset}`)
-}
 
 export function createFileHasher ({ clock, crypto, mediaStore }) {
   const hash = crypto.createSha256()
@@ -35,7 +28,7 @@ export function createFileHasher ({ clock, crypto, mediaStore }) {
     async hashStoredBytes ({ path, endOffset, isCancelled }) {
       let yieldedAtUs = clock.getMonotonicUs()
       for (let offset = hashedBytes; offset < endOffset && !isCancelled(); offset += READ_BYTES) {
-        hashBlock(offset, await readBlock(mediaStore, path, offset, Math.min(READ_BYTES, endOffset - offset)))
+        hashBlock(offset, await readExactRange(mediaStore, path, offset, Math.min(READ_BYTES, endOffset - offset)))
         if (clock.getMonotonicUs() - yieldedAtUs < YIELD_INTERVAL_US) continue
         await waitForDelay(clock, 0)
         yieldedAtUs = clock.getMonotonicUs()

@@ -3,8 +3,9 @@
 
 import { AppError, serializeError } from '#core/common/app-error.js'
 import { clampValue } from '#core/common/numbers.js'
+import { readExactRange } from '#core/services/media-store.js'
 
-import { createFileHasher, readBlock } from './file-hasher.js'
+import { createFileHasher } from './file-hasher.js'
 import { MAX_CHUNK_BYTES } from './file-message-types.js'
 
 const MIN_CHUNK_BYTES = 8 * 1024
@@ -54,7 +55,7 @@ export function createOutgoingFile ({ hub, clock, crypto, mediaStore, deviceId, 
     // The next block is read while the hub still sends the previous one.
     while (!isSuperseded()) {
       const length = clampValue(endOffset - offset, 0, CHUNKS_PER_WINDOW * chunkBytes)
-      const bytes = await readBlock(mediaStore, path, offset, length)
+      const bytes = await readExactRange(mediaStore, path, offset, length)
       if (length > 0) hasher.hashBlock(offset, bytes)
       const windowBytes = await hub.waitForFileQueue(deviceId)
       if (windowBytes === 0 || isSuperseded()) return

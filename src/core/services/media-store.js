@@ -38,3 +38,10 @@ export function assertValidPath (path) {
 }
 
 export const getPathVolume = (path) => path.split('/')[0] === SSD_DIRECTORY ? 'ssd' : 'internal'
+
+/** Reads exactly `length` bytes, or throws. */
+export async function readExactRange (mediaStore, path, offset, length) {
+  const bytes = length > 0 ? await mediaStore.readRange(path, offset, length) : new Uint8Array(0)
+  if (bytes.length === length) return bytes
+  throw new AppError('storage/read-failed', `path ${path} has ${bytes.length} of ${length} bytes at offset ${offset}`)
+}

@@ -3,8 +3,8 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { concatBytes, createDataView, encodeUtf8 } from '#core/common/bytes.js'
-import { readBlock } from '#core/file-transfer/file-hasher.js'
 import { KEY_BYTES, NONCE_BYTES, TAG_BYTES } from '#core/services/crypto.js'
+import { readExactRange } from '#core/services/media-store.js'
 
 export const CHUNK_BYTES = 512 * 1024
 
@@ -63,7 +63,7 @@ export async function writeEncryptedFile ({ mediaStore, crypto, publicKey, sourc
   await mediaStore.append(outputPath, buildHeader({ crypto, publicKey, fileKey, sizeBytes }))
   for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
     assertNotAborted(signal, sourcePath)
-    const plaintext = await readBlock(mediaStore, sourcePath, offset, Math.min(CHUNK_BYTES, sizeBytes - offset))
+    const plaintext = await readExactRange(mediaStore, sourcePath, offset, Math.min(CHUNK_BYTES, sizeBytes - offset))
     const output = buffer.subarray(0, plaintext.length + TAG_BYTES)
     const ciphertext = crypto.encrypt({ ...getChunkParameters(fileKey, offset / CHUNK_BYTES), plaintext, output })
     await mediaStore.append(outputPath, ciphertext)
