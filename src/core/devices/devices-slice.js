@@ -22,5 +22,6 @@ export const devicesSlice = createSlice({
 })
 
 export const selectLocalDevice = (state) => state.devices.localDevice
+export const selectLocalDeviceId = (state) => state.devices.localDevice.id
 export const selectTrustedDevices = (state) => state.devices.trustedDevices
 export const selectDeviceById = (state, deviceId) => selectTrustedDevices(state).find(({ id }) => id === deviceId)

@@ -80,7 +80,6 @@ export const selectNeedsCamera = (state) => ['camera', 'lead'].includes(selectRo
 export const selectLocalSlot = (state) => state.membership.localSlot
 export const selectHost = (state) => state.membership.host
 export const selectMembers = (state) => state.membership.members
-export const selectRadioState = (state) => state.membership.radioState
 
 const BLUETOOTH_PROBLEMS = {
   off: { code: 'pairing/bluetooth-off', params: {} },
@@ -88,7 +87,7 @@ const BLUETOOTH_PROBLEMS = {
   unsupported: { code: 'pairing/bluetooth-unsupported', params: {} }
 }
 
-export const selectBluetoothProblem = (state) => BLUETOOTH_PROBLEMS[selectRadioState(state).bluetooth] ?? null
+export const selectBluetoothProblem = (state) => BLUETOOTH_PROBLEMS[state.membership.radioState.bluetooth] ?? null
 
 /** Why this device cannot reach its host or be reached, or null. A solo camera needs no radio. */
 export function selectMembershipProblem (state) {

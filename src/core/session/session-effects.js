@@ -3,7 +3,7 @@
 import { createDisposer } from '#core/common/disposer.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { getLimitUs, isTakeRolling } from '#core/journal/take-state.js'
-import { selectRole } from '#core/membership/membership-slice.js'
+import { selectNeedsCamera, selectRole } from '#core/membership/membership-slice.js'
 import { isHostRole } from '#core/membership/roles.js'
 
 import { selectAlerts } from './session-problems.js'
@@ -12,7 +12,7 @@ import { selectCurrentTake, selectSharedState, selectTakeFps, selectTakeState } 
 /** The rate that a host imposes on this device's camera, or null. */
 function selectImposedFps (state) {
   const hostRole = selectSharedState(state)?.session.role ?? selectCurrentTake(state)?.hostRole
-  return isHostRole(hostRole) && ['camera', 'lead'].includes(selectRole(state)) ? selectTakeFps(state) : null
+  return isHostRole(hostRole) && selectNeedsCamera(state) ? selectTakeFps(state) : null
 }
 
 const isSameAlert = (left, right) => left.code === right.code && left.params.slot === right.params.slot

@@ -4,13 +4,14 @@
 import { AppError } from '#core/common/app-error.js'
 import { createDisposer } from '#core/common/disposer.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
+import { selectLocalDeviceId } from '#core/devices/devices-slice.js'
 import { isCameraComplete, listCameraClips } from '#core/takes/take.js'
 import { selectTakeById } from '#core/takes/takes-slice.js'
 
 import { isReadyToRemux, selectPendingTakes } from './incoming-clips.js'
 import { createTakeRequestQueue } from './take-request-queue.js'
 import { MAX_CAMERA_CLIP_COUNT, MAX_TIME_MS } from './transfer-message-types.js'
-import { getPeerTakeKey, selectLocalDeviceId, transfersSlice } from './transfers-slice.js'
+import { getPeerTakeKey, transfersSlice } from './transfers-slice.js'
 
 function buildListRequest (take, deviceId) {
   const clips = listCameraClips(take, deviceId)

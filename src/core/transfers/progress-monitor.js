@@ -3,9 +3,10 @@
 
 import { isSameJson } from '#core/common/json.js'
 import { scheduleInterval } from '#core/common/timers.js'
+import { selectLocalDeviceId } from '#core/devices/devices-slice.js'
 
 import { getClipPaths, selectPendingClips } from './incoming-clips.js'
-import { selectLocalDeviceId, selectTransport, transfersSlice } from './transfers-slice.js'
+import { selectTransport, transfersSlice } from './transfers-slice.js'
 
 const POLL_INTERVAL_MS = 500
 const RATE_SMOOTHING = 0.25

@@ -5,6 +5,7 @@ import { serializeError } from '#core/common/app-error.js'
 import { createDisposer } from '#core/common/disposer.js'
 import { createJobScheduler } from '#core/common/job-scheduler.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
+import { selectLocalDeviceId } from '#core/devices/devices-slice.js'
 import { createFileReceiver } from '#core/file-transfer/file-receiver.js'
 import { selectRole } from '#core/membership/membership-slice.js'
 import { removeWorkingFile } from '#core/recordings/working-files.js'
@@ -14,7 +15,7 @@ import { selectIsTakeInVault, selectVaultTakes } from '#core/vault/vault-items.j
 import {
   createClipUpdate, getClipPaths, isReadyToRemux, isSameProxy, selectHasSpaceToDownload, selectPendingClips
 } from './incoming-clips.js'
-import { getPeerTakeKey, selectLocalDeviceId, transfersSlice } from './transfers-slice.js'
+import { getPeerTakeKey, transfersSlice } from './transfers-slice.js'
 
 const selectDelayReasons = (state) => state.transfers.delayReasons
 

@@ -3,12 +3,13 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { sumValues } from '#core/common/numbers.js'
+import { selectLocalDeviceId } from '#core/devices/devices-slice.js'
 import { selectIsHost } from '#core/membership/membership-slice.js'
 import { canCarryMedia } from '#core/peer-hub/connection-selection.js'
 import { isCameraComplete, listCameraClips } from '#core/takes/take.js'
 
 import { isReadyToRemux, selectHasSpaceToDownload, selectPendingTakes } from './incoming-clips.js'
-import { getPeerTakeKey, selectLocalDeviceId, selectTransports } from './transfers-slice.js'
+import { getPeerTakeKey, selectTransports } from './transfers-slice.js'
 
 // 100 % means playable, and a total can be an estimate.
 const MAX_PENDING_FRACTION = 0.99

@@ -3,6 +3,7 @@
 
 import { createDisposer } from '#core/common/disposer.js'
 import { createEmitter } from '#core/common/emitter.js'
+import { selectLocalDeviceId } from '#core/devices/devices-slice.js'
 
 import { createClipListClient } from './clip-list-client.js'
 import { createProgressMonitor } from './progress-monitor.js'
@@ -10,7 +11,7 @@ import { createProxyCollector } from './proxy-collector.js'
 import { createProxyServer } from './proxy-server.js'
 import { createProxyTranscoder } from './proxy-transcoder.js'
 import { createTransferEvents } from './transfer-events.js'
-import { selectLocalDeviceId, transfersSlice } from './transfers-slice.js'
+import { transfersSlice } from './transfers-slice.js'
 
 const TRANSFER_ROLES = ['camera', 'lead', 'deck']
 

@@ -2,7 +2,7 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
-import { selectLocalDevice } from '#core/devices/devices-slice.js'
+import { selectLocalDeviceId } from '#core/devices/devices-slice.js'
 
 /** A null `value` removes the entry. */
 const createEntryReducer = (field) => (transfers, { payload: { key, value } }) => {
@@ -37,7 +37,6 @@ export const getPeerTakeKey = (deviceId, takeId) => `${deviceId} ${takeId}`
 
 export const selectTransports = (state) => state.transfers.transports
 export const selectTranscodes = (state) => state.transfers.transcodes
-export const selectLocalDeviceId = (state) => selectLocalDevice(state)?.id
 
 /** `local` for this device itself, and undefined for one that is not connected. */
 export const selectTransport = (state, deviceId) =>

@@ -2,12 +2,13 @@
 
 import { createSelector } from '@reduxjs/toolkit'
 
+import { selectLocalDeviceId } from '#core/devices/devices-slice.js'
 import { selectExport } from '#core/export/export-slice.js'
 import { selectRole } from '#core/membership/membership-slice.js'
 import { getProxyPath, isProxyComplete } from '#core/recordings/recording.js'
 import { selectAllRecordings } from '#core/recordings/recordings-slice.js'
 import { selectAllTakes, selectTakeById } from '#core/takes/takes-slice.js'
-import { selectLocalDeviceId, selectTransports } from '#core/transfers/transfers-slice.js'
+import { selectTransports } from '#core/transfers/transfers-slice.js'
 
 import { selectIsVaultUnlocked, selectVault } from './vault-slice.js'
 

@@ -2,10 +2,10 @@
 // of the largest. It is subtracted from the free space that the app sees, so every storage rule leaves it alone.
 
 import { AppError } from '#core/common/app-error.js'
+import { selectLocalDeviceId } from '#core/devices/devices-slice.js'
 import { selectIsRecording } from '#core/recordings/recordings-slice.js'
 import { getPathVolume } from '#core/services/media-store.js'
 import { getClipPaths, selectCopyReserveBytes, selectPendingClips } from '#core/transfers/incoming-clips.js'
-import { selectLocalDeviceId } from '#core/transfers/transfers-slice.js'
 
 import { computeEncryptedBytes } from './encrypted-file.js'
 import { selectPlaintextItems, selectVaultItems, selectVaultRecordings } from './vault-items.js'
