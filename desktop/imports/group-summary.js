@@ -45,13 +45,21 @@ function summarizeSource ({ group, source, hub, imports }) {
   }
 }
 
+/** As a source's status, or null if the group has its edit or needs none. */
+function getAbsentEditStatus ({ host, hostDeviceId, isHostListed }) {
+  if (host || hostDeviceId === null) return null
+  return isHostListed ? 'unavailable' : 'missing'
+}
+
 function findUnreadableVideo (sources) {
   const file = sources.flatMap(({ files }) => files).find(({ recording, media }) => recording.clip && !media)
   return file ? { code: 'import/unreadable-video', params: { name: file.fileName } } : null
 }
 
 export function summarizeGroup ({ group, hub, imports }) {
-  const { header, entry, host, hostDeviceId, sources } = group
+  const { header, entry, host, sources } = group
+  const isRequested = entry?.manifest.isRequested ?? false
+  const sourceSummaries = sources.map((source) => summarizeSource({ group, source, hub, imports }))
   const recordings = sources.flatMap(({ files, recordings }) => [
     ...files.map(({ recording }) => recording),
     ...recordings
@@ -61,13 +69,15 @@ export function summarizeGroup ({ group, hub, imports }) {
     ...header,
     durationMs: recordings.reduce((endMs, { clip }) => Math.max(endMs, clip ? clip.offsetMs + clip.durationMs : 0), 0),
     directory: entry?.directory ?? null,
-    isRequested: entry?.manifest.isRequested ?? false,
+    isRequested,
+    // A file that the user has moved away is not new.
+    isNew: !isRequested && sourceSummaries.some(({ status }) => status === 'available' || status === 'missing'),
     isComplete: isGroupComplete(group) && hasCurrentTimelines(entry) && entry.absentFileNames.size === 0,
     hasTimelines: Object.keys(entry?.manifest.timelines ?? {}).length > 0,
     host: host && { deviceId: host.deviceId, deviceName: host.deviceName },
-    isEditMissing: hostDeviceId !== null && !host,
+    absentEditStatus: getAbsentEditStatus(group),
     problem: imports.getGroupProblem(header.id) ?? findUnreadableVideo(sources),
-    sources: sources.map((source) => summarizeSource({ group, source, hub, imports }))
+    sources: sourceSummaries
   }
 }
 

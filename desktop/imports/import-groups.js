@@ -8,6 +8,7 @@ import { formatLocalDate } from '#desktop/library/file-names.js'
  * @property {import('#desktop/library/import-library.js').LibraryEntry | null} entry Null before the first import.
  * @property {string | null} hostDeviceId As the cameras know it. Null for a solo take and for photos.
  * @property {{ deviceId: string, deviceName: string, edit: object } | null} host The newest edit, saved or not.
+ * @property {boolean} isHostListed The phone of `hostDeviceId` has sent its catalog.
  * @property {Source[]} sources In slot order.
  *
  * @typedef {object} Source One phone's part of a group.
@@ -86,7 +87,10 @@ export function buildGroups ({ entries, catalogs, getDeviceName }) {
 
   const groups = [...groupsById.values()]
   const listedDeviceIds = catalogs.map(({ deviceId }) => deviceId)
-  for (const group of groups) completeSources(group, listedDeviceIds)
+  for (const group of groups) {
+    group.isHostListed = listedDeviceIds.includes(group.hostDeviceId)
+    completeSources(group, listedDeviceIds)
+  }
   return groups.sort((left, right) => Date.parse(left.header.createdAt) - Date.parse(right.header.createdAt))
 }
 

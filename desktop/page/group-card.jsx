@@ -13,7 +13,7 @@ import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 
 import { CompanionAlert } from './companion-alert.jsx'
 import { runAction } from './companion-api.js'
-import { formatGroupDetails, formatGroupTitle, formatMissingParts } from './group-texts.js'
+import { formatGroupDetails, formatGroupTitle, listMissingPartTexts } from './group-texts.js'
 import { SourceRow } from './source-row.jsx'
 
 export function GroupCard ({ group, isSelected, onToggle }) {
@@ -21,8 +21,6 @@ export function GroupCard ({ group, isSelected, onToggle }) {
   const colors = useColors()
   const { id, directory, isRequested, isComplete, hasTimelines, problem, sources } = group
   const title = formatGroupTitle(group)
-  const missingParts = formatMissingParts(group)
-  const nextStep = `Connect each phone when you can${isRequested ? '' : ', and import again'}`
   const CheckIcon = isSelected ? SquareCheck : Square
 
   // Pressable takes Space only for a button.
@@ -56,13 +54,7 @@ export function GroupCard ({ group, isSelected, onToggle }) {
       {sources.map((source) => (
         <SourceRow key={source.deviceId} source={source} onRetry={() => runAction('importGroups', [id])} />
       ))}
-      {missingParts && (
-        <AlertBox
-          tone='warning'
-          title={missingParts}
-          message={`${nextStep}. The timelines are then updated.`}
-        />
-      )}
+      {listMissingPartTexts(group).map((text) => <AlertBox key={text.title} tone='warning' {...text} />)}
       {problem && <CompanionAlert problem={problem} />}
       {directory && (
         <View style={styles.footer}>

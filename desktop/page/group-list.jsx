@@ -23,7 +23,7 @@ export function GroupList ({ state: { groups: allGroups, phones, progress, outpu
   const [checkedIds, setCheckedIds] = useState([])
   const groups = selectedPhone ? allGroups.filter((group) => isOnDevice(group, selectedPhone)) : allGroups
   const selectedIds = groups.map(({ id }) => id).filter((id) => checkedIds.includes(id))
-  const newIds = groups.filter(({ isComplete, isRequested }) => !isComplete && !isRequested).map(({ id }) => id)
+  const newIds = groups.filter(({ isNew }) => isNew).map(({ id }) => id)
   const emptyMessage = phones.some(({ transport }) => transport)
     ? 'Takes and photos appear here once they are recorded.'
     : 'Pair and connect a phone to see its takes and photos.'

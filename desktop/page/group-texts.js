@@ -40,10 +40,20 @@ export const formatSourceStatus = ({ status, fileCount, totalBytes }) =>
 export const formatProgress = (amount, { bytesPerSecond, secondsLeft }) =>
   joinDetails(amount, bytesPerSecond > 0 && `${formatBytes(bytesPerSecond)}/s`, formatTimeLeft(secondsLeft))
 
-/** Returns what an imported take still lacks, or null. */
-export function formatMissingParts ({ directory, sources, isEditMissing }) {
-  const parts = sources.filter(({ status }) => status === 'missing' || status === 'unavailable')
+function listParts ({ sources, absentEditStatus }, status) {
+  const cameras = sources.filter((source) => source.status === status)
     .map(({ slot, deviceName }) => slot ? `camera ${slot} (${quoteName(deviceName)})` : quoteName(deviceName))
-  if (isEditMissing) parts.push('the edit from the Lead or Deck')
-  return directory && parts.length > 0 ? `Still missing: ${listFormat.format(parts)}` : null
+  return absentEditStatus === status ? [...cameras, 'the edit from the Lead or Deck'] : cameras
+}
+
+/** Returns a `{ title, message }` for each reason why an imported take lacks a part. */
+export function listMissingPartTexts (group) {
+  const nextStep = `Connect each phone when you can${group.isRequested ? '' : ', and import again'}`
+  return [
+    ['missing', 'Still missing', `${nextStep}. The timelines are then updated.`],
+    ['unavailable', 'Not on its phone', 'It may have been deleted there. The timelines use what has been imported.']
+  ].flatMap(([status, heading, message]) => {
+    const parts = listParts(group, status)
+    return group.directory && parts.length > 0 ? { title: `${heading}: ${listFormat.format(parts)}`, message } : []
+  })
 }

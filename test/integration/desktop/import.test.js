@@ -78,13 +78,13 @@ describe('import', { concurrency: true }, () => {
     await rig.pairPhone(cameras[1])
     await rig.importAll()
     await waitForCut(rig, '2:250')
-    assert.deepEqual([getGroup(rig).isEditMissing, getGroup(rig).isComplete], [true, false])
+    assert.deepEqual([getGroup(rig).absentEditStatus, getGroup(rig).isComplete], ['missing', false])
     await waitUntil(() => hasCopy(cameras[1], recordings[1]))
     cameras[1].controllers.desktopAccess.closeAccess()
 
     await rig.startCompanion()
     await rig.pairPhone(host)
-    await waitUntil(() => !getGroup(rig).isEditMissing)
+    await waitUntil(() => getGroup(rig).absentEditStatus === null)
     assert.deepEqual(
       getGroup(rig).sources.map(({ deviceName, status }) => [deviceName, status]),
       [
@@ -109,6 +109,17 @@ describe('import', { concurrency: true }, () => {
     assert.equal(rig.appendedBytes, recordings[0].sizeBytes + recordings[1].sizeBytes, 'a file was fetched twice')
   })
 
+  test('an edit that its host has deleted is reported as unavailable, and the cameras still import', async (context) => {
+    const rig = await createDesktopRig(context)
+    const { host, cameras: [camera], recordings: [{ take }] } = await addShoot(rig)
+    await host.controllers.takes.deleteTake(take.id)
+    for (const phone of [host, camera]) await rig.pairPhone(phone)
+    await rig.importAll()
+
+    await waitForCut(rig, '1:250')
+    await waitUntil(() => getGroup(rig).absentEditStatus === 'unavailable')
+  })
+
   test('solo takes, photos and damaged files import, and only the chosen ones', async (context) => {
     const rig = await createDesktopRig(context)
     const phone = await rig.addPhone()
@@ -129,6 +140,7 @@ describe('import', { concurrency: true }, () => {
     await rig.assertIdentical(phone, damaged, '2027-01-08_Take-2/2027-01-08_Take-2_Phone-1.mp4')
     await rig.assertIdentical(phone, photo, '2027-01-09_Photos/2027-01-09_08-05-00_Phone-1.heic')
     assert.equal(rig.getState().groups.find(({ number }) => number === 2).problem.code, 'import/unreadable-video')
+    assert.deepEqual(rig.getState().groups.filter(({ isNew }) => isNew).map(({ number }) => number), [3])
     assert.deepEqual([solo, unchosen].map((recording) => hasCopy(phone, recording)), [true, false])
     const { pictureItems } = readXmeml(await readFile(join(rig.outputDirectory, NAME, TIMELINE_NAMES[1]), 'utf8'))
     assert.deepEqual(pictureItems.map(({ frameCount }) => frameCount), [600])
@@ -172,6 +184,7 @@ describe('import', { concurrency: true }, () => {
     await rm(mediaPath)
     await rig.actions.scanLibrary()
     assert.deepEqual([rig.listStatuses(), rig.appendedBytes], [['moved'], recording.sizeBytes])
+    assert.equal(getGroup(rig).isNew, false)
     await rig.importAll()
     await rig.waitForCompletion()
     await rig.assertIdentical(phone, recording, `Interview/${NAME}_Phone-1.mp4`)
