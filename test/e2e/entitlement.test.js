@@ -116,6 +116,7 @@ test('tiers, purchases and seats', { timeout: 300_000 }, async (context) => {
     const redeemedAtMs = Date.parse(expiresAt) - 14 * DAY_MS
     assert.ok(startMs <= redeemedAtMs && redeemedAtMs <= Date.now(), `expiresAt is ${expiresAt}`)
     await lender.waitForText('14 days · In use')
+    assert.equal(await lender.screen.getByText('Your code:').count(), 0)
     await borrower.restartApp()
     await openFromTab(borrower, 'Settings', 'Tallycut Pro')
     await borrower.waitForText(`Pro until ${new Date(expiresAt).toLocaleDateString('en-US', { dateStyle: 'medium' })}`)

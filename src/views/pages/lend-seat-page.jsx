@@ -23,7 +23,7 @@ export function LendSeatPage ({ navigation }) {
 
   return (
     <Screen title='Lend a seat'>
-      {tier === 'pro' && <LendForm />}
+      {tier === 'pro' && <LendForm lentCodes={lentCodes} />}
       {tier !== 'pro' && (
         <StatusMessage
           icon={Lock}

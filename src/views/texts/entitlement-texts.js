@@ -54,8 +54,8 @@ export const ENTITLEMENT_TEXTS = {
   }),
   'seat-loan/redeemed': ({ expiresAt }) => ({
     tone: 'info',
-    title: `Pro until ${formatDateTime(expiresAt)}`,
-    message: 'The seat is yours, and needs no connection from here on.'
+    title: 'The seat is yours',
+    message: `Pro until ${formatDateTime(expiresAt)}.\nIt needs no connection from here on.`
   }),
   'seat-loan/expired': ({ expiresAt }) => ({
     tone: 'warning',

@@ -11,10 +11,11 @@ import { useRequest } from './entitlement-hooks.js'
 
 const DEFAULT_DAYS = 7
 
-export function LendForm () {
+export function LendForm ({ lentCodes }) {
   const { entitlement } = useControllers()
   const { isBusy, outcome } = useRequest('lend')
   const [days, setDays] = useState(DEFAULT_DAYS)
+  const isOutcomeRedeemed = lentCodes.some(({ code, redeemedBy }) => redeemedBy && code === outcome?.params?.code)
 
   return (
     <>
@@ -24,7 +25,7 @@ export function LendForm () {
       </AppText>
       <DayStepper days={days} disabled={isBusy} onChange={setDays} />
       <Button label='Create code' variant='primary' isBusy={isBusy} onPress={() => entitlement.lendSeat(days)} />
-      {outcome && <ProblemAlert problem={outcome} />}
+      {outcome && !isOutcomeRedeemed && <ProblemAlert problem={outcome} />}
     </>
   )
 }
