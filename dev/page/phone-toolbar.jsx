@@ -6,13 +6,15 @@ import { getDeviceName } from '#dev/device-models.js'
 import { getToolbarHeight } from './phone-layout.js'
 import { useSimulator } from './simulator-context.js'
 
+const TIER_LABELS = { free: 'Free', pro: 'Pro', lent: 'Borrowed Pro' }
+
 function ToolbarButton ({ Icon, label, shortLabel = label, ...props }) {
   return <button aria-label={label} title={label} {...props}><Icon /><span>{shortLabel}</span></button>
 }
 
 function describePhone ({ controls, indicators }) {
   if (!indicators.isReady) return 'Starting…'
-  const facts = [controls.isPro ? 'Pro' : 'Free', `${controls.batteryPct}%`, indicators.isKeptAwake && 'Awake']
+  const facts = [TIER_LABELS[indicators.tier], `${controls.batteryPct}%`, indicators.isKeptAwake && 'Awake']
   return indicators.activity ?? facts.filter(Boolean).join(' · ')
 }
 

@@ -1,6 +1,7 @@
 // Reads from a running app what the simulator needs: the slot for the frame strip, and the step for the page's guide.
 
 import { subscribeToSelector } from '#core/common/store-subscription.js'
+import { selectTier } from '#core/entitlement/entitlement-slice.js'
 import { selectIsHost, selectLocalSlot, selectMembers } from '#core/membership/membership-slice.js'
 import { selectActiveRecording, selectAllRecordings } from '#core/recordings/recordings-slice.js'
 import { selectIsRolling, selectSwitches } from '#core/session/session-selectors.js'
@@ -33,6 +34,7 @@ export function observeApp ({ phone, runtime: { store, services } }) {
 
   watchSelector(selectCameraSlot, services.camera.setSlot)
   watchSelector(selectIsRolling, (isRolling) => phone.setIndicators({ isRolling }))
+  watchSelector(selectTier, (tier) => phone.setIndicators({ tier }))
   watchSelector(selectVoice, ({ isListening }) => phone.setIndicators({ isListening }))
   watchSelector(selectGuideStep, (guideStep) => phone.setIndicators({ guideStep }))
 }
