@@ -1,7 +1,5 @@
 // `npm run desktop`: starts the companion and serves its page. See docs/desktop.md.
 
-import open from 'open'
-
 import { startCompanion } from './companion.js'
 import { parseOptions, USAGE } from './options.js'
 import { startPageServer } from './server/page-server.js'
@@ -47,7 +45,9 @@ try {
 
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => companion.dispose().then(() => process.exit()))
   console.log(`\nTallycut desktop: ${url}\nImports go to ${outputDirectory}. Ctrl+C stops it.\n`)
-  if (options.opensBrowser) await open(url).catch((error) => logger.warn('the browser was not opened', error))
+  if (options.opensBrowser) {
+    await services.shell.openLocation(url).catch((error) => logger.warn('the browser was not opened', error))
+  }
 } catch (error) {
   exitProcess(1, error.code === 'EADDRINUSE'
     ? `port ${options.port} is in use. If Tallycut is not already running, choose another with --port.`
