@@ -24,11 +24,27 @@ export function createMixerController ({ store, services, hub, notices }) {
   const player = createMonitorPlayer({ clock, openOutput, onError: handleOutputError })
 
   async function openOutput (outputId) {
-    if (outputId !== null) return audioOutputs.openSecondOutput(outputId)
-    const output = await openStereoOutput({ audio, isCameraOpen: selectNeedsCamera(store.getState()) })
+    const stereoOutput = await openStereoOutput({ audio, isCameraOpen: selectNeedsCamera(store.getState()) })
     // iOS announces no change while the audio session is inactive.
     await refreshOutputs()
-    return output
+    return outputId === null ? stereoOutput : openSecondOutput(outputId, stereoOutput)
+  }
+
+  // Android makes a second output the default route while nothing else plays, so `stereoOutput` stays open and silent.
+  async function openSecondOutput (outputId, stereoOutput) {
+    try {
+      const output = await audioOutputs.openSecondOutput(outputId)
+      return {
+        ...output,
+        close () {
+          output.close()
+          stereoOutput.close()
+        }
+      }
+    } catch (error) {
+      stereoOutput.close()
+      throw error
+    }
   }
 
   function handleOutputError (slot, error) {

@@ -33,6 +33,24 @@ test('a second output plays one microphone alone; without one it plays in both e
   }
 })
 
+test('the audio context is held for exactly as long as a second output is open', async (context) => {
+  const { time, host, mixer } = await setUpMixerShoot(context, { cameras: [{}] })
+  const { audio, audioOutputs } = host.services
+  const getOpenCounts = () => [audioOutputs.openOutputs.size, audio.leases.size]
+  audioOutputs.setOutputs({ secondOutputs: [USB_OUTPUT] })
+  mixer.setRoute(1, 'own')
+  for (const [isEnabled, expectedCounts] of [[true, [1, 1]], [false, [0, 0]]]) {
+    mixer.setEnabled(1, isEnabled)
+    await time.advanceClock(600)
+    assert.deepEqual(getOpenCounts(), expectedCounts)
+  }
+
+  audioOutputs.openSecondOutput = () => Promise.reject(new AppError('audio/unavailable', 'outputId usb was refused'))
+  mixer.setEnabled(1, true)
+  await time.advanceClock(100)
+  assert.deepEqual([getOpenCounts(), host.select(selectPlayingChannels)], [[0, 0], []])
+})
+
 test('a Lead without headphones asks for them, and asks no camera for sound', async (context) => {
   const { time, host, cameras: [camera], mixer } = await setUpMixerShoot(context, { hostRole: 'lead' })
   mixer.setSoloSlot(2)
