@@ -11,6 +11,10 @@ export const EDITOR_TEXTS = {
     title: 'That would delete the whole video',
     message: 'Split it or select a range first, then delete that part.'
   },
+  'editor/player-failed': ({ slot }) => ({
+    title: `Camera ${slot} cannot play`,
+    message: 'Reopen the take, or tap Export to check its copy.'
+  }),
   'editor/damaged-proxy': ({ slot }) => ({
     title: `The copy from camera ${slot} is damaged`,
     message: 'Use another camera for its picture and sound, or replace the copy when you export. Your edit is kept.'

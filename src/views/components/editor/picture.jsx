@@ -9,7 +9,6 @@ import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 
-import { ReplaceProxyButton } from './replace-proxy-button.jsx'
 import { usePlaybackValue } from './use-playback.js'
 
 /** The picture at the playhead: a stack of players, of which playback shows one. */
@@ -18,17 +17,15 @@ export function Picture ({ playback, take, hint, style }) {
   const colors = useColors()
   const players = usePlaybackValue(playback, (state) => state.players)
   const visiblePlayer = players.find(({ isVisible }) => isVisible)
-  const damagedClip = visiblePlayer?.hasFailed && findProxyClip(take, visiblePlayer.path)
+  const failedClip = visiblePlayer?.hasFailed && findProxyClip(take, visiblePlayer.path)
 
   return (
     <View style={[styles.picture, style]}>
       {players.map((player) => <ProxyPlayer key={player.id} playback={playback} {...player} />)}
       {!visiblePlayer && <ActivityIndicator aria-label='Loading the video' color={colors.text} />}
-      {damagedClip && (
+      {failedClip && (
         <View style={[StyleSheet.absoluteFill, styles.picture]}>
-          <StatusMessage title={getCodeText({ code: 'editor/damaged-proxy', params: damagedClip }).title}>
-            <ReplaceProxyButton takeId={take.id} clip={damagedClip} />
-          </StatusMessage>
+          <StatusMessage {...getCodeText({ code: 'editor/player-failed', params: { slot: failedClip.slot } })} />
         </View>
       )}
       {hint && <AppText variant='caption' aria-live='polite' style={styles.hint}>{hint}</AppText>}
