@@ -18,13 +18,15 @@ export function createWebcam ({ phone, getSensor }) {
     const stream = await navigator.mediaDevices.getUserMedia({ video: { width: 640, height: 360 }, audio: true })
     tracks = stream.getTracks()
     const entries = tracks.map((track) => [track.kind, new MediaStreamTrackProcessor({ track }).readable])
-    const streams = Object.fromEntries(entries)
-    await getSensor().setWebcamStreams(transfer(streams, Object.values(streams)))
+    const { audio, video } = Object.fromEntries(entries)
+    await getSensor().setWebcamSound(transfer(audio, [audio]))
+    // One frame at a time: a transferred stream can clone its first frame, and never closes the original.
+    video.pipeTo(new WritableStream({ write: (frame) => getSensor().setWebcamFrame(transfer(frame, [frame])) }))
   }
 
   async function closeWebcam () {
     for (const track of tracks.splice(0)) track.stop()
-    await getSensor().setWebcamStreams(null)
+    await getSensor().setWebcamSound(null)
   }
 
   function handleFailure (error) {

@@ -117,7 +117,8 @@ export function createSensor ({ phoneNumber, timing }) {
       outputs.set(id, convertSound ? { deliverSound } : createFrameOutput(options, listener))
     },
     removeOutput: (id) => outputs.delete(id),
-    setWebcamStreams: webcam.setStreams,
+    setWebcamSound: webcam.setSoundStream,
+    setWebcamFrame: webcam.setFrame,
     renderPhoto: (size) => renderer.renderPhoto({ ...size, sceneUs: convertLocalToSceneUs(getNowUs(), timing) }),
     /** See `createSensorRecording`. Resolves with the duration when the recording has ended. */
     runRecording (options, sink) {

@@ -5,7 +5,7 @@ import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
 const MAX_BUFFERED_SAMPLE_COUNT = SCENE_SAMPLE_RATE_HZ / 4
 
 export function createWebcamReader () {
-  let currentStreams = null
+  let soundStream = null
   let frame = null
   let bufferedSamples = []
 
@@ -25,27 +25,26 @@ export function createWebcamReader () {
     audioData.close()
   }
 
-  async function readStream (streams, kind, keepItem) {
-    for await (const item of streams[kind]) {
-      if (streams !== currentStreams) return item.close()
-      keepItem(item)
+  async function readSound (stream) {
+    for await (const audioData of stream) {
+      if (stream !== soundStream) return audioData.close()
+      keepSound(audioData)
     }
   }
 
   return {
-    /** @param {{ video: ReadableStream, audio: ReadableStream } | null} streams */
-    setStreams (streams) {
-      currentStreams = streams
+    /** Null closes the webcam. */
+    setSoundStream (stream) {
+      soundStream = stream
       keepFrame(null)
       bufferedSamples = []
-      if (!streams) return
-      readStream(streams, 'video', keepFrame)
-      readStream(streams, 'audio', keepSound)
+      if (stream) readSound(stream)
     },
+    setFrame: (nextFrame) => soundStream ? keepFrame(nextFrame) : nextFrame.close(),
     getFrame: () => frame,
     /** Returns null without a webcam, and silence until `sampleCount` samples are buffered. */
     readSamples (sampleCount) {
-      if (!currentStreams) return null
+      if (!soundStream) return null
       const samples = new Float32Array(sampleCount)
       if (bufferedSamples.length >= sampleCount) samples.set(bufferedSamples.splice(0, sampleCount))
       return samples
