@@ -40,14 +40,14 @@ test('a name and a title are only labels, and a repeated name replaces nothing',
 })
 
 test('a file over 32 MB, or with another extension, is refused before it is read', async () => {
-  const device = await createTestRig().addDevice()
   const readBytes = async () => { throw new AppError('documents/read-failed', 'readBytes was called') }
   for (const [name, sizeBytes, expectedCode] of [
     ['large.cube', 32e6 + 1, 'luts/too-large'],
     ['look.cube.txt', 100, 'luts/extension'],
     ['large.cube', 32e6, 'documents/read-failed']
   ]) {
-    device.services.documentPicker.pickFile = async () => ({ name, sizeBytes, readBytes })
+    const documentPicker = { pickFile: async () => ({ name, sizeBytes, readBytes }) }
+    const device = await createTestRig().addDevice({ services: { documentPicker } })
     await device.controllers.luts.importLut()
     await assertNothingImported(device, expectedCode)
   }

@@ -24,7 +24,8 @@ export async function createMonitoringRig () {
   const results = []
 
   async function subscribeOutput (kind = 'picture') {
-    const unsubscribe = device.controllers.monitoring.subscribeOutput({ kind, ...SIZE, gap: 0 }, (result) => results.push(result))
+    const unsubscribe = device.controllers.monitoring
+      .subscribeOutput({ kind, ...SIZE, gap: 0 }, (result) => results.push(result))
     await time.advanceClock(1)
     return unsubscribe
   }

@@ -26,7 +26,8 @@ test('sampling is trilinear, clamps its input and does not clamp its output', ()
 test('both dialects of the input domain are applied', () => {
   const parseWithHeader = (...header) => parseText(buildCubeText({ header }))
   assertColour(sampleLut(parseWithHeader('DOMAIN_MIN 0 -1 0', 'DOMAIN_MAX 2 1 4'), [1, 1, 1]), [0.25, 1, 0.5], 1e-6)
-  assertColour(sampleLut(parseWithHeader('LUT_3D_INPUT_RANGE -1 3', 'LUT_IN_VIDEO_RANGE'), [0, 1, 2]), [0.75, 0.5, 0.25], 1e-6)
+  const resolveLut = parseWithHeader('LUT_3D_INPUT_RANGE -1 3', 'LUT_IN_VIDEO_RANGE')
+  assertColour(sampleLut(resolveLut, [0, 1, 2]), [0.75, 0.5, 0.25], 1e-6)
 })
 
 for (const [name, rewriteText] of Object.entries(CUBE_VARIANTS)) {

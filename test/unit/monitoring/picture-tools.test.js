@@ -62,7 +62,8 @@ test('peaking marks a sharp edge, and neither a blurred edge nor noise', () => {
 
 for (const zebraIre of [70, 85, 100]) {
   test(`zebras at ${zebraIre} IRE stripe exactly the levels from there up, measured before the LUT`, () => {
-    const picture = renderFrame(RAMP, { tools: { zebras: true }, zebraIre, lut: createLut({ transform: () => [0.2, 0.2, 0.2] }) })
+    const lut = createLut({ transform: () => [0.2, 0.2, 0.2] })
+    const picture = renderFrame(RAMP, { tools: { zebras: true }, zebraIre, lut })
     const isStriped = (x) => new Set(listIndices(RAMP.height).map((y) => getPixel(picture, x, y)[0])).size === 2
     assert.deepEqual(listIndices(101).filter(isStriped), listIndices(101).slice(zebraIre))
   })

@@ -17,7 +17,8 @@ const SIZE = { width: 320, height: 180 }
 const PATCHES = createMonitorFrame(SIZE, (x) => x < 240 ? [204, 102, 51] : createGrey(100))
 
 const renderScope = (name, frame) => readImage(renderer.renderScopes({ frame, options, scopeNames: [name] })[0])
-const listLitIres = (scope, x, channel) => [...Array(101).keys()].filter((ire) => getPixel(scope, x, 100 - ire)[channel] > 200)
+const listLitIres = (scope, x, channel) =>
+  [...Array(101).keys()].filter((ire) => getPixel(scope, x, 100 - ire)[channel] > 200)
 
 test('the histogram has a bar for each level of each channel, in proportion to its area', () => {
   const scope = renderScope('histogram', PATCHES)

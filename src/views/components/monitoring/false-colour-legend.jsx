@@ -14,9 +14,10 @@ const describeBand = ({ name, minIre, maxIre }) => `${BAND_LABELS[name]}, ${minI
 export function FalseColourLegend ({ isCompact }) {
   const styles = useStyles()
   const bands = listFalseColourBands(useSelector(selectMonitoredColour))
+  const label = `False colour: ${bands.map(describeBand).join('; ')}`
 
   return (
-    <View accessible role='img' aria-label={`False colour: ${bands.map(describeBand).join('; ')}`} style={isCompact && styles.compact}>
+    <View accessible role='img' aria-label={label} style={isCompact && styles.compact}>
       {bands.map((band) => (
         <View key={band.name} style={isCompact ? styles.compactBand : styles.band}>
           <View style={[isCompact ? styles.compactSwatch : styles.swatch, { backgroundColor: `rgb(${band.rgb})` }]} />

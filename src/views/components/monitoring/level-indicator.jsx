@@ -48,7 +48,13 @@ export function LevelIndicator () {
 
 const useStyles = createStylesHook((colors) => ({
   container: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
-  line: { width: SPACING.md, height: 4, borderWidth: BORDER_WIDTH, borderColor: colors.backdrop, backgroundColor: colors.text },
+  line: {
+    width: SPACING.md,
+    height: 4,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.backdrop,
+    backgroundColor: colors.text
+  },
   horizon: { width: HORIZON_WIDTH },
   badge: { position: 'absolute', bottom: '50%', marginBottom: SPACING.md }
 }))

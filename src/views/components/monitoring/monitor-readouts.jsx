@@ -46,7 +46,14 @@ function Scopes ({ labels }) {
       </View>
       <View aria-hidden style={styles.labels}>
         {labels.map((label) => (
-          <AppText key={label} variant='caption' color='textSecondary' numberOfLines={1} allowFontScaling={false} style={styles.label}>
+          <AppText
+            key={label}
+            variant='caption'
+            color='textSecondary'
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.label}
+          >
             {label}
           </AppText>
         ))}

@@ -44,7 +44,11 @@ function FittedTools ({ tools, isProcessed }) {
           style={[StyleSheet.absoluteFill, styles.centred, styles.letterbox]}
         />
       )}
-      <View style={[styles.picture, { width, height }]} onStartShouldSetResponder={() => tools.loupe} onResponderRelease={moveLoupe}>
+      <View
+        style={[styles.picture, { width, height }]}
+        onStartShouldSetResponder={() => tools.loupe}
+        onResponderRelease={moveLoupe}
+      >
         {tools.grid && (
           <View role='img' aria-label='Grid of thirds' style={[StyleSheet.absoluteFill, styles.centred]}>
             <View style={[styles.gridLines, styles.gridColumn, { width: width / 3, height }]} />
