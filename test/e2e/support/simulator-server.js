@@ -15,6 +15,8 @@ import { attachLinkRelay } from '#dev/relay/link-relay.js'
 
 const PROJECT_DIRECTORY = fileURLToPath(new URL('../../../', import.meta.url))
 const CONTENT_TYPES = { '.wasm': 'application/wasm' }
+// Tests run React as a release does. With NODE_ENV=development they are slower, and React's warnings fail them.
+const BUILD_MODE = process.env.NODE_ENV === 'development' ? 'development' : 'production'
 const bundlePromises = new Map()
 
 /** Tests and benchmarks can import their own modules in the browser, as /test/… and /bench/…. Others are in dev/. */
@@ -27,7 +29,11 @@ async function bundleScript (pathname) {
     loader: { ...ESBUILD_OPTIONS.loader, '.png': 'dataurl', '.wasm': 'file' },
     // CanvasKit requires these only in Node.
     external: ['fs', 'path'],
-    define: GLOBAL_DEFINITIONS,
+    define: {
+      ...GLOBAL_DEFINITIONS,
+      __DEV__: String(BUILD_MODE === 'development'),
+      'process.env.NODE_ENV': JSON.stringify(BUILD_MODE)
+    },
     bundle: true,
     format: 'esm',
     // Skia is a dynamic import, which a frame fetches only if it uses a monitoring tool.

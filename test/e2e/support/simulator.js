@@ -54,7 +54,9 @@ export async function openSimulator ({
     throw error
   })
   const storageState = createStorageState(server.url, phones)
-  const context = await browser.newContext({ viewport: LAPTOP_VIEWPORT, storageState, ...contextOptions })
+  const context = await browser.newContext({
+    viewport: LAPTOP_VIEWPORT, reducedMotion: 'reduce', storageState, ...contextOptions
+  })
   context.setDefaultTimeout(ACTION_TIMEOUT_MS)
   context.setDefaultNavigationTimeout(START_TIMEOUT_MS)
   const page = await context.newPage()
