@@ -31,6 +31,7 @@ import { createPhoneCamera } from './camera/phone-camera.js'
 import { shareMicrophone } from './camera/shared-microphone.js'
 import { createKeychainBiometrics } from './keychain/keychain-biometrics.js'
 import { createKeychainSecretStore } from './keychain/keychain-secret-store.js'
+import { KEYSTORE_MODULE } from './keychain/keystore-module.js'
 import { createRadioLink } from './link/radio-link.js'
 import { createReanimatedMotion } from './motion/reanimated-motion.js'
 import { createNativeModuleLoader } from './native/native-module.js'
@@ -97,7 +98,7 @@ export function createPlatformServices () {
     mediaStore,
     system,
     billing: createStoreBilling({ billingModule: loadNativeModule(BILLING_MODULE), system, logger }),
-    biometrics: createKeychainBiometrics({ keychain, Platform }),
+    biometrics: createKeychainBiometrics({ keychain, keystoreModule: loadNativeModule(KEYSTORE_MODULE), Platform }),
     camera: platform === 'android' ? addRecordingIndexes({ ...mediaServices, camera, clock }) : camera,
     deviceStatus: createDeviceStatus({ systemModule }),
     encryptedStore: createEncryptedStore({ encryptedStorage }),

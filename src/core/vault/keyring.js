@@ -58,8 +58,10 @@ export function createKeyring ({ biometrics, crypto, encryptedStore }) {
       return publicKey
     },
 
-    /** Never prompts. False on a phone that was restored from a backup, or whose screen lock was removed. */
-    hasPrivateKey: async (publicKey) =>
-      await biometrics.hasSecret() && await encryptedStore.getItem(getItemKey(publicKey)) !== null
+    /** Never prompts. Rejects on a phone that was restored from a backup, or whose screen lock was removed. */
+    async assertPrivateKeyExists (publicKey) {
+      if (await biometrics.hasSecret() && await encryptedStore.getItem(getItemKey(publicKey)) !== null) return
+      throw new AppError('vault/key-missing', `publicKey ${encodeHex(publicKey)} has no private key on this device`)
+    }
   }
 }

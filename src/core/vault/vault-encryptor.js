@@ -18,7 +18,7 @@ import { selectVault, selectVaultSettings, vaultSlice } from './vault-slice.js'
 const ABSENT_FILE_CODES = ['storage/not-found', 'storage/drive-missing']
 
 export function createVaultEncryptor ({ store, services, notices, wakeLock, vaultStorage }) {
-  const { keyring, files, listStoredFiles } = vaultStorage
+  const { files, listStoredFiles } = vaultStorage
   const disposer = createDisposer()
   const getVault = () => selectVault(store.getState())
   const updateVault = (changes) => store.dispatch(vaultSlice.actions.updateVault(changes))
@@ -59,10 +59,8 @@ export function createVaultEncryptor ({ store, services, notices, wakeLock, vaul
   }
 
   async function runJob (job, signal) {
-    const publicKey = job.publicKey && decodeHex(job.publicKey)
-    if (!publicKey || !await keyring.hasPrivateKey(publicKey)) {
-      throw new AppError('vault/key-missing', `publicKey ${job.publicKey} has no private key on this device`)
-    }
+    if (!job.publicKey) throw new AppError('vault/key-missing', 'publicKey is null')
+    const publicKey = decodeHex(job.publicKey)
     // The system suspends the app when the screen goes off.
     await files.encryptFile({ path: job.path, publicKey, signal }).finally(wakeLock.acquireLock())
     updateEncryptedPaths([job.path])

@@ -10,8 +10,8 @@ import {
 } from './encrypted-file.js'
 import { getEncryptedPath, getPartialPath } from './vault-paths.js'
 
-/** `services.mediaStore` is the device's own. `readers` and `space` are those of vault-readers.js and vault-space.js. */
-export function createVaultFiles ({ services, readers, space }) {
+/** `services.mediaStore` is the device's own. The other parameters are the parts that vault-storage.js creates. */
+export function createVaultFiles ({ services, keyring, readers, space }) {
   const { crypto, logger, mediaStore } = services
   const entriesByPath = new Map()
   const isStored = async (path) => await mediaStore.getSizeBytes(path) !== null
@@ -43,10 +43,13 @@ export function createVaultFiles ({ services, readers, space }) {
     const sizeBytes = await mediaStore.getSizeBytes(path)
     if (!sizeBytes) throw new AppError('storage/not-found', `path ${path} is absent or empty`)
     try {
+      await keyring.assertPrivateKeyExists(publicKey)
       await mediaStore.remove(outputPath)
       await space.assertEncryptedCopyFits(path, computeEncryptedBytes(sizeBytes))
       await writeEncryptedFile({ mediaStore, crypto, publicKey, sourcePath: path, sizeBytes, outputPath, signal })
       await mediaStore.flush(outputPath)
+      // The screen lock may have been removed while the app was suspended during the write.
+      await keyring.assertPrivateKeyExists(publicKey)
       await runExclusively(path, async () => {
         if (await mediaStore.getSizeBytes(outputPath) !== computeEncryptedBytes(await mediaStore.getSizeBytes(path))) {
           throw new AppError('storage/write-failed', `outputPath ${outputPath} does not hold all of path ${path}`)

@@ -30,7 +30,7 @@ export function createVaultStorage ({ store, services }) {
   const keyring = createKeyring(services)
   const readers = createVaultReaders({ services, keyring })
   const space = createVaultSpace({ store, services })
-  const files = createVaultFiles({ services, readers, space })
+  const files = createVaultFiles({ services, keyring, readers, space })
   const isItem = (path) => selectVaultItems(store.getState()).has(path)
 
   const requireAccess = (operation) => async (path, ...args) => {

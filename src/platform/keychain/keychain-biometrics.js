@@ -6,11 +6,11 @@ import { AppError } from '#core/common/app-error.js'
 const SERVICE_NAME = 'app.tallycut.vault'
 // Before Android 11, a prompt cannot offer a strong biometric together with the passcode.
 const MIN_PASSCODE_API_LEVEL = 30
-// Removing Android's screen lock deletes the key. The library then makes a new one, which fails to decrypt the item.
+// The library replaces a key that it cannot load, and the new key fails to decrypt the item.
 const WRONG_KEY_PATTERN = /Authentication tag verification failed/
 
 /** @returns {import('#core/services/biometrics.js').Biometrics} */
-export function createKeychainBiometrics ({ keychain, Platform }) {
+export function createKeychainBiometrics ({ keychain, keystoreModule, Platform }) {
   const { ACCESS_CONTROL, ACCESSIBLE, ERROR_CODE, STORAGE_TYPE } = keychain
   const acceptsPasscode = Platform.OS === 'ios' || Platform.Version >= MIN_PASSCODE_API_LEVEL
   const readOptions = {
@@ -34,6 +34,12 @@ export function createKeychainBiometrics ({ keychain, Platform }) {
   const isEnrolled = async () =>
     Boolean(await (acceptsPasscode ? keychain.isPasscodeAuthAvailable() : keychain.getSupportedBiometryType()))
 
+  // Removing Android's screen lock destroys the key and leaves the item. The library's key alias is the service name.
+  const isKeyValid = async () => !keystoreModule || keystoreModule.isKeyValid(SERVICE_NAME)
+
+  const hasSecret = async () =>
+    await isEnrolled() && await isKeyValid() && keychain.hasGenericPassword({ service: SERVICE_NAME })
+
   function convertError (error) {
     const code = codesByLibraryCode[error.code] ?? 'biometrics/failed'
     throw new AppError(code, `keychain code ${error.code}: ${error.message}`, { cause: error })
@@ -44,12 +50,12 @@ export function createKeychainBiometrics ({ keychain, Platform }) {
   }
 
   return {
-    hasSecret: () => isEnrolled()
-      .then((canAuthenticate) => canAuthenticate && keychain.hasGenericPassword({ service: SERVICE_NAME }))
-      .catch(convertError),
+    hasSecret: () => hasSecret().catch(convertError),
 
     async readSecret () {
       await assertEnrolled()
+      // A read would generate a new key before its prompt, and `hasSecret` would be true after a cancellation.
+      if (!await isKeyValid().catch(convertError)) return null
       const credentials = await keychain.getGenericPassword(readOptions).catch((error) =>
         error.code === ERROR_CODE.AUTH_INVALIDATED || WRONG_KEY_PATTERN.test(error.message) ? null : convertError(error))
       return credentials ? credentials.password : null

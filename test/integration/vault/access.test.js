@@ -121,3 +121,16 @@ test('nothing is encrypted to a key that the system has destroyed', async (t) =>
   for (const photo of photos) await assertReadable(device, photo)
   await assert.rejects(getAppMediaStore(device).get(earlierPhoto.path), { code: 'vault/key-lost' })
 })
+
+test('a key that is destroyed during an encryption leaves the plaintext for the next key', async (t) => {
+  const { time, device, capturePhoto } = await createVaultRig(t)
+  const { biometrics, mediaStore } = device.services
+  t.mock.method(mediaStore, 'flush', async () => { biometrics.state.secret = null }, { times: 1 })
+  const photo = await capturePhoto()
+  assert.deepEqual(await listStoredPaths(device), [photo.path])
+
+  await device.controllers.vault.unlockVault()
+  await time.advanceClock(10)
+  await assertOnlyCiphertext(device, 1)
+  await assertReadable(device, photo)
+})

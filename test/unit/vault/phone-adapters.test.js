@@ -24,10 +24,11 @@ function createAdapter (overrides, Platform = { OS: 'ios', Version: '18.0' }) {
     hasGenericPassword: async ({ service }) => items.has(service),
     getGenericPassword: async ({ service }) => items.get(service) ?? false,
     resetGenericPassword: async ({ service }) => items.delete(service),
-    setGenericPassword: async (username, password, options) => items.set(options.service, { password, ...options }),
+    setGenericPassword: async (username, password, options) => items.set(options.service, { password, hasKey: true, ...options }),
     ...overrides
   }
-  return { items, biometrics: createKeychainBiometrics({ keychain, Platform }) }
+  const keystoreModule = Platform.OS === 'android' ? { isKeyValid: async (alias) => items.get(alias)?.hasKey === true } : null
+  return { items, biometrics: createKeychainBiometrics({ keychain, keystoreModule, Platform }) }
 }
 
 for (const [OS, Version, expectedAccessControl] of [
@@ -55,6 +56,13 @@ test('only a destroyed key reads as absent, so a failed prompt never replaces th
   for (const code of ['E_AUTH_ERROR', 'E_BIOMETRIC_LOCKOUT', 'E_INTERNAL_ERROR', 'E_STORAGE_ACCESS_ERROR']) {
     await assert.rejects(readSecret(code), { code: 'biometrics/failed' })
   }
+})
+
+test('on Android, an item that outlived its key is absent, and the library never reads it', async () => {
+  const { items, biometrics } = createAdapter({ getGenericPassword: assert.fail }, { OS: 'android', Version: 34 })
+  await biometrics.replaceSecret('secret')
+  items.get('app.tallycut.vault').hasKey = false
+  assert.deepEqual([await biometrics.hasSecret(), await biometrics.readSecret()], [false, null])
 })
 
 test('without a screen lock the secret is neither read nor replaced', async () => {
