@@ -34,6 +34,13 @@ describe('a Deck with two cameras and a Remote', () => {
     await waitForSound(deck, { left: true, right: false })
   })
 
+  test('the open mixer moves to the top of a screen that turns', async () => {
+    const heading = await deck.screen.getByRole('heading', { name: 'Mixer' }).elementHandle()
+    await deck.setControls({ isLandscape: true })
+    await deck.getFrame().waitForFunction((element) => element.getBoundingClientRect().top < 48, heading)
+    await deck.setControls({ isLandscape: false })
+  })
+
   test('Solo plays one microphone, and Own output says where it plays', async () => {
     await deck.screen.getByRole('switch', { name: 'Solo camera 2' }).click()
     await waitForSound(deck, { left: false, right: true })
@@ -121,4 +128,5 @@ test('a Lead on a 360 dp phone asks for headphones, and falls silent when they a
   await waitForSound(lead, { left: true, right: false })
   await lead.setControls({ hasHeadphones: false })
   await waitForSound(lead, { left: false, right: false })
+  await lead.waitForText('Listening is paused')
 })

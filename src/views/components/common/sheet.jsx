@@ -28,6 +28,9 @@ export function Sheet ({ title, isPanel, onClose, children }) {
   const isSidePanel = isPanel && width > height
   const margin = Math.max(insets.left, insets.right, (width - MAX_CONTENT_WIDTH) / 2)
   const margins = isSidePanel ? { marginLeft: insets.left, marginRight: width / 2 } : { marginHorizontal: margin }
+  // After a rotation the library ignores a new position that is 0 or equals the old one, and stops halfway.
+  const topGap = width > height ? SPACING.sm : SPACING.md
+  const maxHeight = isPanel && !isSidePanel ? height / 2 : height - insets.top - topGap
 
   return (
     <Modal transparent statusBarTranslucent supportedOrientations={['portrait', 'landscape']} onRequestClose={() => onClose?.()}>
@@ -37,8 +40,8 @@ export function Sheet ({ title, isPanel, onClose, children }) {
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          topInset={insets.top + SPACING.md}
-          maxDynamicContentSize={isPanel && !isSidePanel ? height / 2 : undefined}
+          topInset={insets.top}
+          maxDynamicContentSize={maxHeight}
           enablePanDownToClose={Boolean(onClose)}
           enableContentPanningGesture={false}
           backgroundComponent={null}
