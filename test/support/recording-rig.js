@@ -7,7 +7,7 @@ import { selectTakesNewestFirst } from '#core/takes/takes-slice.js'
 import { selectIncomingTransfers } from '#core/transfers/transfer-selectors.js'
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 
-import { createTestRig } from './test-rig.js'
+import { createCheckedRig } from './test-rig.js'
 
 const MAX_ALIGNMENT_ERROR_MS = 2
 
@@ -19,10 +19,9 @@ export const listTranscodes = (device) =>
 
 /** `network` holds the fake network's conditions; the other options are those of `setUpShoot`. */
 export async function createRecordingRig (testContext, { network, ...options } = {}) {
-  const rig = createTestRig(network)
+  const rig = createCheckedRig(testContext, network)
   const { host, cameras } = await rig.setUpShoot({ hostRole: 'deck', ...options })
   const { time } = rig
-  testContext.after(rig.assertNoErrors)
 
   /** The newest take unless `number` is given. */
   const getTake = (number) =>
@@ -73,9 +72,8 @@ export async function createRecordingRig (testContext, { network, ...options } =
 
 /** One Pro phone on the Camera screen, with no host. `prepareDevice` runs before the role is entered. */
 export async function createSoloRig (testContext, { prepareDevice, ...options } = {}) {
-  const { time, addDevice, assertNoErrors } = createTestRig()
+  const { time, addDevice } = createCheckedRig(testContext)
   const device = await addDevice({ tier: 'pro', ...options })
-  testContext.after(assertNoErrors)
 
   async function enterCameraRole () {
     device.controllers.membership.enterRole('camera')

@@ -84,3 +84,10 @@ export function createTestRig ({ seed = 1, time = createVirtualTime(), createLin
     }
   }
 }
+
+/** Fails the test if any device logs a defect. */
+export function createCheckedRig (context, options) {
+  const rig = createTestRig(options)
+  context.after(rig.assertNoErrors)
+  return rig
+}

@@ -2,14 +2,13 @@
 
 import { selectEntitlement, selectRequest } from '#core/entitlement/entitlement-slice.js'
 import { createFakeSeatLoans } from '#test/fakes/fake-seat-loans.js'
-import { createTestRig } from '#test/support/test-rig.js'
+import { createCheckedRig } from '#test/support/test-rig.js'
 
 export const getEntitlement = (device) => device.select(selectEntitlement)
 export const getOutcomeCode = (device, requestName) => device.select(selectRequest, requestName).outcome?.code
 
 export async function createEntitlementRig (context, borrowerOptions) {
-  const rig = createTestRig()
-  context.after(rig.assertNoErrors)
+  const rig = createCheckedRig(context)
   const serverClock = rig.time.createClock()
   const server = createFakeSeatLoans({ clock: serverClock })
   const services = { seatLoans: server }

@@ -5,15 +5,14 @@ import { OfflineAudioContext, StereoPannerNode } from 'node-web-audio-api'
 import { selectLocalSlot } from '#core/membership/membership-slice.js'
 import { AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
 import { createTone, startMicrophoneSource } from '#test/support/microphone-source.js'
-import { createTestRig } from '#test/support/test-rig.js'
+import { createCheckedRig } from '#test/support/test-rig.js'
 
 // None has a zero crossing at every chunk boundary, which would hide a click.
 export const TONES_HZ = [310, 490, 730, 1130]
 
 export async function setUpMixerShoot (context, { conditions, ...shootOptions } = {}) {
-  const rig = createTestRig({ delayMs: 3, ...conditions })
+  const rig = createCheckedRig(context, { delayMs: 3, ...conditions })
   const shoot = await rig.setUpShoot({ hostRole: 'deck', ...shootOptions })
-  context.after(rig.assertNoErrors)
   for (const device of rig.devices) {
     const slot = device.select(selectLocalSlot)
     if (slot) startMicrophoneSource(device.services, createTone(TONES_HZ[slot - 1]))

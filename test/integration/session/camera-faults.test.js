@@ -4,10 +4,10 @@ import { test } from 'node:test'
 import { selectRole } from '#core/membership/membership-slice.js'
 import { selectSessionState } from '#core/session/session-selectors.js'
 import { selectAllTakes } from '#core/takes/takes-slice.js'
+import { createCheckedRig } from '#test/support/test-rig.js'
 
 import {
-  collectTake, createCheckedRig, disconnectCamera, listRecordings, measureAlignmentErrorMs, reconnectCamera,
-  setUpRollingShoot, setUpShoot
+  collectTake, disconnectCamera, listRecordings, measureAlignmentErrorMs, reconnectCamera, setUpRollingShoot, setUpShoot
 } from './session-fixtures.js'
 
 const isRecording = (device) => device.services.camera.isRecording()

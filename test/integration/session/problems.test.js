@@ -4,8 +4,9 @@ import { test } from 'node:test'
 import { selectAlerts, selectPreflightProblems } from '#core/session/session-problems.js'
 import { selectCameras, selectSessionState } from '#core/session/session-selectors.js'
 import { createFakeCapabilities } from '#test/fakes/fake-camera.js'
+import { createCheckedRig } from '#test/support/test-rig.js'
 
-import { createCheckedRig, disconnectCamera, listProblems, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
+import { disconnectCamera, listProblems, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
 
 const USB_MICROPHONE = { id: 'usb', name: 'USB microphone', kind: 'usb' }
 

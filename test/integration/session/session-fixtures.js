@@ -4,14 +4,7 @@ import { selectAllRecordings } from '#core/recordings/recordings-slice.js'
 import { selectCameras } from '#core/session/session-selectors.js'
 import { selectAllTakes } from '#core/takes/takes-slice.js'
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
-import { createTestRig } from '#test/support/test-rig.js'
-
-/** Fails the test if any device logs a defect. */
-export function createCheckedRig (context, conditions) {
-  const rig = createTestRig(conditions)
-  context.after(rig.assertNoErrors)
-  return rig
-}
+import { createCheckedRig } from '#test/support/test-rig.js'
 
 export async function setUpShoot (context, { conditions, ...options } = {}) {
   const rig = createCheckedRig(context, conditions)
@@ -28,7 +21,7 @@ export async function setUpRollingShoot (context, options) {
   return { ...shoot, startTrueUs }
 }
 
-export const findCamera = (host, device) => host.select(selectCameras).find(({ deviceId }) => deviceId === device.id)
+const findCamera = (host, device) => host.select(selectCameras).find(({ deviceId }) => deviceId === device.id)
 export const listRecordings = (device) => device.select(selectAllRecordings)
 export const listProblems = (device, selector) => device.select(selector).map(({ code, params }) => [code, params.slot])
 

@@ -9,9 +9,10 @@ import {
 import { selectAllTakes } from '#core/takes/takes-slice.js'
 import { convertUsToFrame } from '#core/timecode/frame-rate.js'
 import { getTimeOfDayUs } from '#core/timecode/timecode.js'
+import { createCheckedRig } from '#test/support/test-rig.js'
 
 import {
-  collectTake, createCheckedRig, listRecordings, measureAlignmentErrorMs, setUpRollingShoot, setUpShoot
+  collectTake, listRecordings, measureAlignmentErrorMs, setUpRollingShoot, setUpShoot
 } from './session-fixtures.js'
 
 test('a take starts 500 ms after Roll, at the time of day, on every device', async (context) => {

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectSessionState, selectTakeLimitMs } from '#core/session/session-selectors.js'
+import { createCheckedRig } from '#test/support/test-rig.js'
 
-import { collectTake, createCheckedRig, listRecordings, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
+import { collectTake, listRecordings, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
 
 const FREE_DECK = { hostRole: 'deck', host: { tier: 'free' }, cameras: [{ tier: 'pro' }] }
 

@@ -6,15 +6,14 @@ import { AUDIO_LEVEL_INTERVAL_MS } from '#core/services/camera.js'
 import { selectOnAirSlot, selectSwitches, selectTakeFps } from '#core/session/session-selectors.js'
 import { selectSwitcherSettings } from '#core/switcher/switcher-settings-slice.js'
 import { generateConversation } from '#test/support/conversation-levels.js'
-import { createTestRig } from '#test/support/test-rig.js'
+import { createCheckedRig } from '#test/support/test-rig.js'
 
 // The detector's constants were chosen on seeds 1 to 20, at 100 ms intervals.
 const UNTUNED_SEEDS = [101, 102, 103]
 
 async function startTake (context, { cameraCount, settings = {}, isAutoEnabled = true }) {
-  const rig = createTestRig({ delayMs: 5 })
+  const rig = createCheckedRig(context, { delayMs: 5 })
   const { host, cameras } = await rig.setUpShoot({ cameras: Array(cameraCount - 1).fill({}) })
-  context.after(rig.assertNoErrors)
   await host.controllers.switcherSettings.updateSettings(settings)
   if (isAutoEnabled) host.controllers.autoSwitch.setEnabled(true)
   host.controllers.session.startTake()

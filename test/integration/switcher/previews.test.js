@@ -2,12 +2,11 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { startPreviewSource } from '#test/support/preview-source.js'
-import { createTestRig } from '#test/support/test-rig.js'
+import { createCheckedRig } from '#test/support/test-rig.js'
 
 async function startPreview (context, { isEnlarged = false } = {}) {
-  const rig = createTestRig({ delayMs: 5 })
+  const rig = createCheckedRig(context, { delayMs: 5 })
   const { host, cameras: [camera] } = await rig.setUpShoot()
-  context.after(rig.assertNoErrors)
   startPreviewSource(camera.services)
 
   const view = { frames: [], isLive: false }
