@@ -2,26 +2,17 @@
 
 import assert from 'node:assert/strict'
 import { spawn } from 'node:child_process'
-import { once } from 'node:events'
-import { createServer } from 'node:net'
 import { test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 
+import { findFreePorts } from '#dev/firebase/emulator-project.js'
 import { openSimulator } from './support/simulator.js'
 import { getTake } from './support/take-driver.js'
 
 const START_SCRIPT_PATH = fileURLToPath(new URL('../../dev/start.js', import.meta.url))
 
-async function findFreePort () {
-  const server = createServer()
-  await once(server.listen(0, '127.0.0.1'), 'listening')
-  const { port } = server.address()
-  await once(server.close(), 'close')
-  return port
-}
-
 async function startDevServer () {
-  const args = [START_SCRIPT_PATH, '--port', await findFreePort()]
+  const args = [START_SCRIPT_PATH, '--port', ...await findFreePorts(1)]
   const child = spawn(process.execPath, args, { stdio: ['pipe', 'pipe', 'inherit'] })
   const url = await new Promise((resolve, reject) => {
     child.stdout.on('data', (text) => String(text).match(/http:\/\/[\d.:]+/)?.forEach(resolve))

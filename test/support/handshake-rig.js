@@ -8,8 +8,9 @@ import { createSeededCrypto } from '#test/fakes/fake-crypto.js'
 import { createFakeNetwork } from '#test/fakes/fake-link.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
+import { connectLinks } from './connect-links.js'
 
-export const HOST_CODE = '123456'
+const HOST_CODE = '123456'
 // Longer than the handshake's and the confirmation's timeouts together.
 const SETTLE_TIMEOUT_MS = 80_000
 
@@ -19,12 +20,8 @@ export function createHandshakeRig ({ seed = 1, ...conditions } = {}) {
   const network = createFakeNetwork({ time, random: createSeededRandom(seed), ...conditions })
   let sideCount = 0
 
-  /** Resolves to the initiator's and the responder's end of a new connection. */
-  async function createConnectionPair () {
-    const [initiatorLink, responderLink] = [network.createLink({ clock }), network.createLink({ clock })]
-    const accepted = new Promise((resolve) => responderLink.advertise({ advertisement: {}, onConnection: resolve }))
-    return time.advanceUntilSettled(Promise.all([initiatorLink.connect({ address: responderLink.address }), accepted]))
-  }
+  const createConnectionPair = () =>
+    time.advanceUntilSettled(connectLinks(network.createLink({ clock }), network.createLink({ clock })))
 
   /**
    * Returns a side that records its `code`, `admission`, `error`, `isRegistered` and `isClosed`.

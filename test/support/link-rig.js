@@ -7,6 +7,7 @@ import { createSeededCrypto } from '#test/fakes/fake-crypto.js'
 import { createFakeNetwork } from '#test/fakes/fake-link.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
+import { connectLinks } from './connect-links.js'
 
 import { authenticateConnections, createLinkDevice } from './link-device.js'
 
@@ -29,11 +30,8 @@ export function createLinkRig ({ seed = 1, messageTypes, ...wifiConditions } = {
 
   /** Resolves to both ends of a new secure connection, the camera's first. */
   async function openConnections (camera, host, transport = 'wifi') {
-    const hostLink = host.links[transport]
-    const [cameraConnection, hostConnection] = await time.advanceUntilSettled(Promise.all([
-      camera.links[transport].connect({ address: hostLink.address }),
-      new Promise((resolve) => hostLink.advertise({ advertisement: {}, onConnection: resolve }))
-    ]))
+    const [cameraConnection, hostConnection] =
+      await time.advanceUntilSettled(connectLinks(camera.links[transport], host.links[transport]))
     return time.advanceUntilSettled(authenticateConnections({ camera, host, cameraConnection, hostConnection }))
   }
 
