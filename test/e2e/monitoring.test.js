@@ -10,7 +10,7 @@ import { TOOL_LABELS } from '#views/texts/monitoring-texts.js'
 import { assertControlLayout, measureGap, readControlBoxes } from './support/layout-check.js'
 import { openSimulator } from './support/simulator.js'
 import { recordSegment } from './support/take-driver.js'
-import { decodePixels, filmColourBars, readBarColours } from './support/test-picture.js'
+import { decodePixels, readBarColours, setWebcamColourBars } from './support/test-picture.js'
 
 const BARS = [[255, 255, 255], [170, 110, 70], [104, 104, 104], [50, 80, 160]]
 const SCOPES_LABEL = 'Histogram, Waveform, RGB parade'
@@ -87,7 +87,7 @@ test('valid LUTs are listed with their titles as text, and can be deleted', asyn
 })
 
 test('Skia loads only when a tool needs it, and the grid and the level do not', async () => {
-  await filmColourBars(phone, BARS)
+  await setWebcamColourBars(phone, BARS)
   await phone.openRoute('Camera')
   await changeMonitorPanel({ toolLabels: ['Grid', 'Level'] })
   await phone.waitForText(/^Level$/)

@@ -10,7 +10,7 @@ import { createConnection } from '#core/transport/connection.js'
  */
 export function createFakeConnectionPair ({ time, clocks, transport, getTransitUs, isReachable }) {
   const ends = clocks.map(createEnd)
-  let isSevered = false
+  let isDroppingTraffic = false
 
   function createEnd (clock, index) {
     let isClosed = false
@@ -38,9 +38,9 @@ export function createFakeConnectionPair ({ time, clocks, transport, getTransitU
       isClosed: () => isClosed,
       closeWithError (error) { if (!isClosed) closeConnection(error) },
       closeSilently () { isClosed = true },
-      severPath () { isSevered = true },
+      dropAllTraffic () { isDroppingTraffic = true },
       receiveEvent (bytes) {
-        if (isClosed || isSevered || !isReachable()) return
+        if (isClosed || isDroppingTraffic || !isReachable()) return
         if (bytes) deliverMessage(bytes, clock.getMonotonicUs())
         else closeConnection()
       }

@@ -121,7 +121,7 @@ export function createFakeNetwork ({ time, random = createSeededRandom(1), trans
       /** As out of range, but the remote end of each open connection never hears from it again. */
       setSuspended (isSuspended) {
         node.isSuspended = isSuspended
-        if (isSuspended) for (const { localEnd } of node.sockets) localEnd.severPath()
+        if (isSuspended) for (const { localEnd } of node.sockets) localEnd.dropAllTraffic()
       },
       /** Closes every connection with an error at both ends. Whatever was in flight is lost. */
       dropConnections () {

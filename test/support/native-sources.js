@@ -1,4 +1,4 @@
-// Reads the method lists of the app's native modules from their source text, since nothing here can compile them.
+// Reads the method lists of the app's native modules from their source text, so that no compiler is needed.
 
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'

@@ -3,7 +3,7 @@
 import { execFileSync } from 'node:child_process'
 
 /** Replaces the webcam of `phone` with equal vertical bars of `colours`. */
-export async function filmColourBars (phone, colours) {
+export async function setWebcamColourBars (phone, colours) {
   await phone.getFrame().evaluate((colours) => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 360 })
     const context = canvas.getContext('2d', { alpha: false })

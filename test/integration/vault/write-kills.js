@@ -8,7 +8,7 @@ export function killAtWrite (device) {
   const unflushedPaths = new Set()
   let remainingCount = Infinity
 
-  async function cutPower () {
+  async function simulatePowerLoss () {
     device.killApp()
     for (const path of unflushedPaths) {
       const sizeBytes = await getSizeBytes(path)
@@ -27,7 +27,7 @@ export function killAtWrite (device) {
     for (const methodName of methodNames) {
       const writeMethod = device.services[serviceName][methodName]
       device.services[serviceName][methodName] = (...args) => {
-        if (remainingCount-- === 0) return cutPower()
+        if (remainingCount-- === 0) return simulatePowerLoss()
         trackWrite(methodName, args)
         return writeMethod(...args)
       }

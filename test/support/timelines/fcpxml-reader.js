@@ -1,4 +1,4 @@
-// Plays an FCPXML project on paper, sharing no code with its writer. It throws for a time that is not a whole frame
+// Interprets an FCPXML project, sharing no code with its writer. It throws for a time that is not a whole frame
 // and for a range outside its file.
 
 import assert from 'node:assert/strict'

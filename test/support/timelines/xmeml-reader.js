@@ -1,4 +1,4 @@
-// Plays an xmeml sequence on paper, sharing no code with its writer. It throws for a range outside its file, for
+// Interprets an xmeml sequence, sharing no code with its writer. It throws for a range outside its file, for
 // overlapping clips on one track, and for a file that is referred to before it is defined.
 
 import assert from 'node:assert/strict'
