@@ -1,6 +1,7 @@
 // On a host: decides when the user is told that a take's copies have arrived or have stalled.
 
 import { createDisposer } from '#core/common/disposer.js'
+import { createKeyedTimeouts } from '#core/common/keyed-timeouts.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { selectTakeById } from '#core/takes/takes-slice.js'
 
@@ -11,9 +12,10 @@ const STALL_DELAY_MS = 10_000
 
 const findStall = ({ cameras }) => cameras.find(({ isStalled }) => isStalled)?.problem
 
+const listStalledTakeIds = (transfers) => transfers.filter(findStall).map(({ take }) => take.id)
+
 export function createTransferEvents ({ store, services: { clock, logger, notifications }, onNotification }) {
   const disposer = createDisposer()
-  const cancelStallByTakeId = new Map()
   let hasRequestedPermission = false
 
   const getTransfers = () => selectIncomingTransfers(store.getState())
@@ -23,18 +25,13 @@ export function createTransferEvents ({ store, services: { clock, logger, notifi
     onNotification({ id: takeId, code, params, isQuiet: isRolling() })
   }
 
-  function updateStalls (transfers) {
-    const stalledTakeIds = transfers.filter(findStall).map(({ take }) => take.id)
-    for (const [takeId, cancelStall] of cancelStallByTakeId) {
-      if (stalledTakeIds.includes(takeId)) continue
-      cancelStall?.()
-      cancelStallByTakeId.delete(takeId)
-    }
-    for (const takeId of stalledTakeIds.filter((id) => !cancelStallByTakeId.has(id))) {
-      const reportStall = () => notifyUser(takeId, findStall(getTransfers().find(({ take }) => take.id === takeId)))
-      cancelStallByTakeId.set(takeId, clock.scheduleTimeout(reportStall, STALL_DELAY_MS))
-    }
-  }
+  const stallTimeouts = createKeyedTimeouts({
+    clock,
+    timeoutMs: STALL_DELAY_MS,
+    // A take that was already stalled at launch causes no notification.
+    expiredKeys: listStalledTakeIds(getTransfers()),
+    onTimeout: (takeId) => notifyUser(takeId, findStall(getTransfers().find(({ take }) => take.id === takeId)))
+  })
 
   function handleTransfers (transfers, previousTransfers) {
     // The first Cut is when the question makes sense, and when a system prompt disturbs no take.
@@ -46,11 +43,9 @@ export function createTransferEvents ({ store, services: { clock, logger, notifi
       const hasArrived = !transfers.some(({ take }) => take.id === id) && selectTakeById(store.getState(), id)
       if (hasArrived) notifyUser(id, { code: 'transfers/complete', params: { number } })
     }
-    updateStalls(transfers)
+    stallTimeouts.setKeys(listStalledTakeIds(transfers))
   }
 
-  // A take that was already waiting at launch is not news.
-  for (const { take } of getTransfers().filter(findStall)) cancelStallByTakeId.set(take.id, null)
-  disposer.add(() => updateStalls([]), subscribeToSelector(store, selectIncomingTransfers, handleTransfers))
+  disposer.add(stallTimeouts.dispose, subscribeToSelector(store, selectIncomingTransfers, handleTransfers))
   return { dispose: disposer.dispose }
 }
