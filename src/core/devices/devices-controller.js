@@ -5,6 +5,7 @@ import {
   BOOLEAN_SCHEMA, defineArray, defineObject, defineString, PUBLIC_KEY_SCHEMA, UUID_SCHEMA
 } from '#core/common/schema.js'
 import { createUuid } from '#core/common/uuid.js'
+import { getIsoDate } from '#core/services/clock.js'
 import { createPersistedState } from '#core/storage/persisted-state.js'
 
 import { deriveDeviceId, KIND_SCHEMA, loadIdentityKeyPair, NAME_SCHEMA, normalizeName } from './device-identity.js'
@@ -85,7 +86,7 @@ export function createDevicesController ({ store, services, recordStore, notices
     },
 
     saveTrustedDevice ({ deviceId, name, kind, publicKey }) {
-      const pairedAt = new Date(clock.getWallTimeMs()).toISOString()
+      const pairedAt = getIsoDate(clock)
       const device = { id: deviceId, name, kind, pairedAt, publicKey, trusted: true }
       return devicesRecord.updateState([...listOtherDevices(deviceId), device])
     },

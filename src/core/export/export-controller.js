@@ -2,6 +2,7 @@
 // it is removed after a failure, when the export is closed, and at the next start. Proxies and edits are never touched.
 
 import { AppError, logError, serializeError } from '#core/common/app-error.js'
+import { getIsoDate } from '#core/services/clock.js'
 import { selectTakeById } from '#core/takes/takes-slice.js'
 import { selectIsTakeInVault } from '#core/vault/vault-items.js'
 
@@ -34,7 +35,7 @@ export function createExportController ({ store, services, notices, takes }) {
     updateExport({ status: 'delivering', problem: null })
     try {
       const changes = await sendFile({ path: file.path, fileName: file.fileName })
-      if (changes) await takes.updateTake(takeId, () => ({ exportedAt: new Date(clock.getWallTimeMs()).toISOString() }))
+      if (changes) await takes.updateTake(takeId, () => ({ exportedAt: getIsoDate(clock) }))
       updateExport({ ...changes, status: 'finished' })
     } catch (error) {
       showProblem('finished', error)

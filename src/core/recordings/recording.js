@@ -2,6 +2,7 @@
 
 import { createUuid } from '#core/common/uuid.js'
 import { BUILT_IN_MICROPHONE_ID, getRecordingExtension, PHOTO_EXTENSIONS } from '#core/services/camera-settings.js'
+import { getIsoDate } from '#core/services/clock.js'
 import { SSD_DIRECTORY } from '#core/services/media-store.js'
 
 export const PROXY_DIRECTORY = 'proxies'
@@ -14,7 +15,7 @@ export const isProxyComplete = (proxy) => Number.isInteger(proxy?.sizeBytes)
 
 function buildFileFields ({ clock, crypto, directory, nameParts, extension }) {
   const id = createUuid(crypto)
-  const createdAt = new Date(clock.getWallTimeMs()).toISOString()
+  const createdAt = getIsoDate(clock)
   const path = `${directory}/${[createdAt.slice(0, 10), ...nameParts, id.slice(0, 8)].join('_')}.${extension}`
   return { id, createdAt, path, status: 'recording', sizeBytes: 0, width: 0, height: 0, hasCopy: false }
 }

@@ -10,4 +10,5 @@
  * @property {(callback: () => void, delayMs: number) => () => void} scheduleTimeout Returns the cancel function.
  */
 
-export {}
+/** The wall time as records store it: an ISO 8601 string. */
+export const getIsoDate = (clock) => new Date(clock.getWallTimeMs()).toISOString()

@@ -8,6 +8,7 @@ import { createUuid } from '#core/common/uuid.js'
 import { getTierLimits } from '#core/entitlement/tier-limits.js'
 import { computeStopUs, isTakeRolling } from '#core/journal/take-state.js'
 import { selectRecordingBlocker } from '#core/recordings/recording-policy.js'
+import { getIsoDate } from '#core/services/clock.js'
 import { findStartRefusal } from '#core/session/session-problems.js'
 import { selectCameras } from '#core/session/session-selectors.js'
 import { convertSessionUsToTimecodeFrame } from '#core/session/session-timecode.js'
@@ -31,7 +32,7 @@ export function createHostActions ({ store, services: { clock, crypto }, time, h
       hostDeviceId: session.leadDeviceId,
       hostRole: session.role,
       number: nextTakeNumber,
-      createdAt: new Date(clock.getWallTimeMs()).toISOString(),
+      createdAt: getIsoDate(clock),
       startUs,
       startTC: convertSessionUsToTimecodeFrame(session, startUs, fps),
       fps,
