@@ -2,10 +2,7 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { createStreamConnection } from '#core/transport/stream-framing.js'
-
-// Twice the largest window, so only a sender without flow control reaches it.
-const MAX_QUEUED_BYTES = 8 * 1024 * 1024
-const FLUSH_TIMEOUT_MS = 2000
+import { FLUSH_TIMEOUT_MS, MAX_QUEUED_BYTES } from '#core/transport/tcp-service.js'
 
 export function createTcpConnection ({ socket, clock, transport }) {
   const { connection, deliverChunk, closeConnection } = createStreamConnection({

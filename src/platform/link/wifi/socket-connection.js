@@ -3,13 +3,12 @@
 import { AppError } from '#core/common/app-error.js'
 import { waitForDelay } from '#core/common/timers.js'
 import { createStreamConnection } from '#core/transport/stream-framing.js'
+import { FLUSH_TIMEOUT_MS, MAX_QUEUED_BYTES } from '#core/transport/tcp-service.js'
 import { convertToLinkError } from '#platform/link/link-error.js'
 
 // Reads wait in the native module, so it stamps arrivals while JavaScript is busy. Once all have completed, the socket
 // is no longer read and TCP slows the sender.
 const CONCURRENT_READ_COUNT = 16
-const MAX_QUEUED_BYTES = 8 * 1024 * 1024
-const FLUSH_TIMEOUT_MS = 2000
 
 export function createSocketConnection ({ socketsModule, socketId, transport, clock, crypto, logger }) {
   let queuedBytes = 0
