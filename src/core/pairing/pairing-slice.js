@@ -33,6 +33,8 @@ export const pairingSlice = createSlice({
 
 export const selectPairing = (state) => state.pairing
 
+export const isComparingCodes = ({ phase }) => phase === 'confirming' || phase === 'confirmed'
+
 const selectNearbyDevices = createSelector(
   [(state) => selectPairing(state).nearbyDevices, selectTrustedDevices],
   (nearbyDevices, trustedDevices) => nearbyDevices.map((device) =>

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux'
 
 import { selectDesktopAccess, selectPairedDesktops } from '#core/desktop-access/desktop-access-slice.js'
 import { selectLocalDevice } from '#core/devices/devices-slice.js'
+import { isComparingCodes } from '#core/pairing/pairing-slice.js'
 import { selectLockedPaths } from '#core/vault/vault-items.js'
 import { AlertBox } from '#views/components/common/alert-box.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
@@ -27,14 +28,14 @@ export function DesktopPage () {
   const localDevice = useSelector(selectLocalDevice)
   const hasLockedFiles = useSelector(selectLockedPaths).size > 0
   const desktops = useSelector(selectPairedDesktops)
-  const { phase, addresses, problem, blockingProblem, listenerProblem, transportsByDeviceId, copiedFileCount } = access
+  const { addresses, problem, blockingProblem, listenerProblem, transportsByDeviceId, copiedFileCount } = access
 
   useEffect(() => {
     desktopAccess.openAccess()
     return desktopAccess.closeAccess
   }, [desktopAccess])
 
-  if (phase === 'confirming' || phase === 'confirmed') {
+  if (isComparingCodes(access)) {
     return <ConfirmationScreen title={TITLE} pairingState={access} controller={desktopAccess} />
   }
 

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux'
 
 import { selectLocalDevice } from '#core/devices/devices-slice.js'
-import { selectNearbyJoiners } from '#core/pairing/pairing-slice.js'
+import { isComparingCodes, selectNearbyJoiners } from '#core/pairing/pairing-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
@@ -22,7 +22,7 @@ export function HostPairingPage () {
   const localDevice = useSelector(selectLocalDevice)
   const nearbyDevices = useSelector(selectNearbyJoiners)
 
-  if (pairingState.isComparingCodes) return <ConfirmationScreen title={TITLE} pairingState={pairingState} />
+  if (isComparingCodes(pairingState)) return <ConfirmationScreen title={TITLE} pairingState={pairingState} />
 
   return (
     <Screen title={TITLE}>

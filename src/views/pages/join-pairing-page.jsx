@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux'
 
 import { selectLocalDevice } from '#core/devices/devices-slice.js'
-import { selectNearbyHosts } from '#core/pairing/pairing-slice.js'
+import { isComparingCodes, selectNearbyHosts } from '#core/pairing/pairing-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
 import { Section } from '#views/components/common/section.jsx'
@@ -20,7 +20,7 @@ export function JoinPairingPage () {
   const localDevice = useSelector(selectLocalDevice)
   const hosts = useSelector(selectNearbyHosts)
 
-  if (pairingState.isComparingCodes) return <ConfirmationScreen title={TITLE} pairingState={pairingState} />
+  if (isComparingCodes(pairingState)) return <ConfirmationScreen title={TITLE} pairingState={pairingState} />
   if (['connecting', 'queued'].includes(pairingState.phase)) {
     return <ConnectingScreen title={TITLE} pairingState={pairingState} />
   }

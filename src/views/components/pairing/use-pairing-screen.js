@@ -24,5 +24,5 @@ export function usePairingScreen () {
     navigation.goBack()
   }, [haptics, isFinished, navigation])
 
-  return { ...state, isComparingCodes: state.phase === 'confirming' || state.phase === 'confirmed' }
+  return state
 }
