@@ -23,3 +23,7 @@ export function concatBytes (...arrays) {
 }
 
 export const createDataView = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength)
+
+/** Not constant-time. `right` may be absent. */
+export const areBytesEqual = (left, right) =>
+  left.length === right?.length && left.every((byte, index) => byte === right[index])

@@ -1,7 +1,7 @@
 // Both sides of a pairing. The host commits to its nonce before it sees the joiner's, so a relay between them cannot
 // steer the two codes to match. Neither side resolves until both users have confirmed.
 
-import { encodeHex } from '#core/common/bytes.js'
+import { areBytesEqual } from '#core/common/bytes.js'
 
 import { FRAME, MODE } from './frames.js'
 import { createHandshakeError } from './handshake-error.js'
@@ -45,7 +45,7 @@ export function requestPairing ({ channel, crypto, identity, hostCode, onQueued,
     createPrefix: () => joinerNonce,
     async completeSetup (session, commitment) {
       const hostNonce = await session.receiveMessage(FRAME.nonce, PAIRING_NONCE_BYTES)
-      if (encodeHex(computeCommitment(crypto, hostNonce)) !== encodeHex(commitment)) {
+      if (!areBytesEqual(computeCommitment(crypto, hostNonce), commitment)) {
         throw createHandshakeError('codes-differ', 'hostNonce does not match the commitment')
       }
       const confirmation = startConfirmation({ channel, crypto, session, requestConfirmation, hostNonce, joinerNonce })

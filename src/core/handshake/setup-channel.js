@@ -3,6 +3,7 @@
 // Each side repeats its latest frame until it sends the next, and ignores an exact copy of the latest one received.
 // The repeats also serve as a heartbeat while the users compare codes.
 
+import { areBytesEqual } from '#core/common/bytes.js'
 import { createHandshakeError, createProtocolError } from './handshake-error.js'
 
 export const HANDSHAKE_TIMEOUT_MS = 15_000
@@ -12,8 +13,6 @@ const LINGER_TIMEOUT_MS = 2000
 const MAX_UNREAD_FRAME_COUNT = 256
 // More than a peer repeats before its own deadline. A further copy is passed on, and is refused as a replay.
 const MAX_LATE_RETRANSMISSION_COUNT = 256
-
-const areFramesEqual = (left, right) => left.length === right?.length && left.every((byte, index) => byte === right[index])
 
 export function createSetupChannel ({ connection, clock }) {
   const timers = new Map()
@@ -56,7 +55,7 @@ export function createSetupChannel ({ connection, clock }) {
   }
 
   function handleFrame (frame, receivedAtUs) {
-    const isRetransmission = areFramesEqual(frame, lastReceivedFrame)
+    const isRetransmission = areBytesEqual(frame, lastReceivedFrame)
     if (receiver) {
       const isTolerated = isRetransmission && ++lateRetransmissionCount <= MAX_LATE_RETRANSMISSION_COUNT
       if (!isTolerated) receiver.onFrame(frame, receivedAtUs)
@@ -65,7 +64,7 @@ export function createSetupChannel ({ connection, clock }) {
     }
     if (failure) return
     restartHeartbeatTimer()
-    if (isRetransmission || areFramesEqual(frame, unreadFrames.at(-1)?.frame)) return
+    if (isRetransmission || areBytesEqual(frame, unreadFrames.at(-1)?.frame)) return
     if (unreadFrames.push({ frame, receivedAtUs }) > MAX_UNREAD_FRAME_COUNT) {
       abortSetup(createProtocolError(`more than ${MAX_UNREAD_FRAME_COUNT} frames are unread`))
     }
