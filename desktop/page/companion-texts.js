@@ -1,6 +1,6 @@
 // The companion's own codes in the user's words, and those that it words differently from a phone.
 
-import { getCodeText } from '#views/texts/code-texts.js'
+import { CODE_TEXTS, getCodeText } from '#views/texts/code-texts.js'
 import { formatBytes } from '#views/texts/format.js'
 
 export const OPEN_DESKTOP_STEP = 'On the phone, open Tallycut › Settings › Desktop.'
@@ -10,7 +10,8 @@ const UNREADABLE_FILE_TEXT = {
   message: 'Check it in Settings › Recordings on the phone, then try again. The other files are imported.'
 }
 
-const COMPANION_TEXTS = {
+export const COMPANION_TEXTS = {
+  ...CODE_TEXTS,
   'companion/stopped': {
     title: 'Tallycut is not running on this computer',
     message: 'Start it again with npm run desktop. Imports continue where they stopped.'
@@ -81,7 +82,4 @@ const COMPANION_TEXTS = {
   'file/unavailable': UNREADABLE_FILE_TEXT
 }
 
-export function getCompanionText ({ code, params = {} }) {
-  const entry = Object.hasOwn(COMPANION_TEXTS, code) ? COMPANION_TEXTS[code] : getCodeText({ code, params })
-  return typeof entry === 'function' ? entry(params) : entry
-}
+export const getCompanionText = (problem) => getCodeText(problem, COMPANION_TEXTS)

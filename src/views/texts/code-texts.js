@@ -20,7 +20,7 @@ import { VAULT_TEXTS } from './vault-texts.js'
 import { VOICE_TEXTS } from './voice-texts.js'
 import { WATCH_TEXTS } from './watch-texts.js'
 
-const CODE_TEXTS = {
+export const CODE_TEXTS = {
   ...APP_TEXTS,
   ...CAMERA_TEXTS,
   ...DESKTOP_TEXTS,
@@ -38,7 +38,7 @@ const CODE_TEXTS = {
   ...WATCH_TEXTS
 }
 
-export function getCodeText ({ code, params = {} }) {
-  const entry = CODE_TEXTS[Object.hasOwn(CODE_TEXTS, code) ? code : 'app/unexpected']
+export function getCodeText ({ code, params = {} }, textsByCode = CODE_TEXTS) {
+  const entry = textsByCode[Object.hasOwn(textsByCode, code) ? code : 'app/unexpected']
   return typeof entry === 'function' ? entry(params) : entry
 }
