@@ -3,11 +3,11 @@
 import {
   COUNT_SCHEMA, DATE_SCHEMA, INSTANT_SCHEMA, UUID_SCHEMA, defineArray, defineNullable, defineObject
 } from '#core/common/schema.js'
+import { createPersistedState } from '#core/storage/persisted-state.js'
 
 import { entitlementSlice, selectEntitlementCache } from './entitlement-slice.js'
 import { CODE_PATTERN } from './loan-rules.js'
 
-const RECORD_KEY = 'entitlement'
 const CODE_SCHEMA = { type: 'string', pattern: CODE_PATTERN.source }
 const REDEEM_REQUEST_PROPERTIES = { code: CODE_SCHEMA, requestId: UUID_SCHEMA }
 
@@ -37,24 +37,15 @@ const RECORD_FORMAT = {
   })
 }
 
-export function createEntitlementCache ({ store, recordStore, notices }) {
-  const getValue = () => selectEntitlementCache(store.getState())
-
-  function saveChanges (changes) {
-    store.dispatch(entitlementSlice.actions.updateCache(changes))
-    return recordStore.saveRecord(RECORD_KEY, RECORD_FORMAT, getValue())
-  }
-
-  return {
-    getValue,
-    /** Applies `changes` at once, and rejects if they cannot be stored. */
-    saveChanges,
-    /** As `saveChanges`, but reports a failure. */
-    applyChanges: (changes) => saveChanges(changes).catch(notices.reportError),
-
-    async loadValue () {
-      const value = await recordStore.loadRecord(RECORD_KEY, RECORD_FORMAT)
-      if (value) store.dispatch(entitlementSlice.actions.updateCache(value))
-    }
-  }
-}
+export const createEntitlementCache = ({ store, recordStore, notices }) => ({
+  ...createPersistedState({
+    store,
+    recordStore,
+    notices,
+    key: 'entitlement',
+    format: RECORD_FORMAT,
+    selectValue: selectEntitlementCache,
+    createUpdateAction: entitlementSlice.actions.updateCache
+  }),
+  getValue: () => selectEntitlementCache(store.getState())
+})

@@ -51,7 +51,7 @@ export function createEntitlementController ({ store, services, recordStore, not
       seatLoans.watchLoans({ codes, onLoan: handleLoan, onError: (error) => logger.warn('watchLoans failed', error) }),
 
     async initialize () {
-      await cache.loadValue()
+      await cache.loadState()
       checkSeat()
       disposer.add(
         borrowing.stopChecking,

@@ -14,7 +14,7 @@ export function createProPurchase ({ store, services: { billing }, cache, reques
     signedPurchase = entitlement.signedPurchase
     if (Boolean(signedPurchase) === (cache.getValue().purchaseState === 'purchased')) return
     clearOutcomes()
-    cache.applyChanges({ purchaseState: signedPurchase ? 'purchased' : 'revoked' })
+    cache.updateState({ purchaseState: signedPurchase ? 'purchased' : 'revoked' })
   }
 
   // No timeout applies while the user is in the store's own sheet.

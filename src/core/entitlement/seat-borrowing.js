@@ -19,7 +19,7 @@ export function createSeatBorrowing ({ services: { clock, crypto, seatLoans }, c
     cancelCheck?.()
     const remainingMs = getRemainingMs(seat)
     if (remainingMs > 0) cancelCheck = clock.scheduleTimeout(checkExpiry, Math.min(remainingMs, CHECK_INTERVAL_MS))
-    return cache.applyChanges({ seat, ...otherChanges })
+    return cache.updateState({ seat, ...otherChanges })
   }
 
   function checkExpiry () {
@@ -49,11 +49,11 @@ export function createSeatBorrowing ({ services: { clock, crypto, seatLoans }, c
       if (!code) throw new AppError('seat-loan/malformed-code', `codeText is not ${CODE_LENGTH} base 32 characters`)
       const unansweredRequest = cache.getValue().redeemRequests.find((request) => request.code === code)
       const request = unansweredRequest ?? { code, requestId: createUuid(crypto) }
-      await cache.saveChanges({ redeemRequests: [...listOtherRequests(code), request] })
+      await cache.saveState({ redeemRequests: [...listOtherRequests(code), request] })
 
       await sendRequest(request).catch((error) => {
         // Only a refusal with a reason proves that no attempt succeeded.
-        if (error.params?.reason) cache.applyChanges({ redeemRequests: listOtherRequests(code) })
+        if (error.params?.reason) cache.updateState({ redeemRequests: listOtherRequests(code) })
         throw error
       })
       const { seat } = cache.getValue()

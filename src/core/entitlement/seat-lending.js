@@ -15,7 +15,7 @@ export function createSeatLending ({ services: { crypto, seatLoans }, cache, loa
     if (createRequestId !== requestId) return
     const cutoffMs = Date.parse(serverTime) - ENDED_LOAN_RETENTION_MS
     const retainedLoans = lentCodes.filter((other) => isLoanActive(other, cutoffMs))
-    return cache.applyChanges({ lentCodes: [loan, ...retainedLoans], createRequestId: null })
+    return cache.updateState({ lentCodes: [loan, ...retainedLoans], createRequestId: null })
   }
 
   return {
@@ -24,7 +24,7 @@ export function createSeatLending ({ services: { crypto, seatLoans }, cache, loa
       if (!signedPurchase) throw new AppError('seat-loan/purchase-required', 'the store has reported no purchase')
       const installId = await loadInstallId()
       const requestId = cache.getValue().createRequestId ?? createUuid(crypto)
-      await cache.saveChanges({ createRequestId: requestId })
+      await cache.saveState({ createRequestId: requestId })
 
       const response = await seatLoans.createSeatLoan({ installId, requestId, days, signedPurchase })
       await addLoan(response, requestId)
@@ -34,7 +34,7 @@ export function createSeatLending ({ services: { crypto, seatLoans }, cache, loa
 
     updateLoan (loan) {
       const { lentCodes } = cache.getValue()
-      cache.applyChanges({ lentCodes: lentCodes.map((other) => other.code === loan.code ? loan : other) })
+      cache.updateState({ lentCodes: lentCodes.map((other) => other.code === loan.code ? loan : other) })
     }
   }
 }

@@ -11,15 +11,20 @@
  * @param {(changes: object) => object} options.createUpdateAction An action creator whose reducer merges `changes`.
  */
 export function createPersistedState ({ store, recordStore, notices, key, format, selectValue, createUpdateAction }) {
+  function saveState (changes) {
+    store.dispatch(createUpdateAction(changes))
+    return recordStore.saveRecord(key, format, selectValue(store.getState()))
+  }
+
   return {
     async loadState () {
       const value = await recordStore.loadRecord(key, format)
       if (value) store.dispatch(createUpdateAction(value))
     },
 
-    async updateState (changes) {
-      store.dispatch(createUpdateAction(changes))
-      await recordStore.saveRecord(key, format, selectValue(store.getState())).catch(notices.reportError)
-    }
+    updateState: (changes) => saveState(changes).catch(notices.reportError),
+
+    /** As `updateState`, but rejects instead of reporting a failed write. */
+    saveState
   }
 }
