@@ -7,7 +7,7 @@ import { join } from 'node:path'
 
 import writeFileAtomic from 'write-file-atomic'
 
-import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
+import { MAX_TAKE_FPS } from '#core/timecode/frame-rate.js'
 import { ignoreMissingPath } from '#desktop/services/file-store.js'
 import { convertFrameCount } from '#desktop/timelines/frame-math.js'
 import { buildSequence } from '#desktop/timelines/sequence.js'
@@ -21,7 +21,7 @@ const computeSha256 = (content) => createHash('sha256').update(content).digest('
 function buildDefaultEdit (clips) {
   const [{ slot, take, media }] = clips.toSorted((left, right) => left.slot - right.slot)
   // Editing programs have no 120 or 240 fps project.
-  const fps = Math.min(take.fps, TAKE_FPS_VALUES.at(-1))
+  const fps = Math.min(take.fps, MAX_TAKE_FPS)
   return {
     fps,
     startTC: convertFrameCount(take.startTC, take.fps, fps),

@@ -2,11 +2,6 @@
 
 import { getFrameRate } from '#core/timecode/frame-rate.js'
 
-export function getExactFps (fps) {
-  const { numerator, denominator } = getFrameRate(fps)
-  return numerator / denominator
-}
-
 /** Rounds down, so a converted position or length never leaves the file. */
 export function convertFrameCount (frameCount, sourceFps, targetFps) {
   const [source, target] = [sourceFps, targetFps].map(getFrameRate)

@@ -4,9 +4,8 @@
 import { FilePathSource, Input, MP4, QTFF } from 'mediabunny'
 
 import { BOOLEAN_SCHEMA, COUNT_SCHEMA, defineNullable, defineObject } from '#core/common/schema.js'
-import { CAMERA_FPS_VALUES } from '#core/timecode/frame-rate.js'
+import { CAMERA_FPS_VALUES, getExactFps } from '#core/timecode/frame-rate.js'
 
-import { getExactFps } from './frame-math.js'
 import { readStartTimecode } from './timecode-track.js'
 
 export const MEDIA_SCHEMA = defineObject({

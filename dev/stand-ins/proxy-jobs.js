@@ -3,7 +3,7 @@
 import { Conversion, Mp4OutputFormat, Output } from 'mediabunny'
 
 import { AppError } from '#core/common/app-error.js'
-import { getFrameRate } from '#core/timecode/frame-rate.js'
+import { getExactFps } from '#core/timecode/frame-rate.js'
 
 import {
   createAppendTarget, createDamagedSourceError, createFragmentedFormat, openMediaInput, VIDEO_ENCODING
@@ -43,8 +43,7 @@ function convertFile ({ mediaStore, sourcePath, outputPath, format, video, signa
 
 /** A recording that already has the take's frame rate is encoded as a proxy would be, so its packets are copied. */
 export async function createProxy ({ proxyPath, fps, ...options }) {
-  const { numerator, denominator } = getFrameRate(fps)
-  const frameRate = numerator / denominator
+  const frameRate = getExactFps(fps)
   const { averagePacketRate } = await readSource({ ...options, path: options.sourcePath }, ({ track }) =>
     track.computePacketStats(RATE_SAMPLE_PACKET_COUNT))
   const video = Math.abs(averagePacketRate - frameRate) < RATE_TOLERANCE_FPS ? {} : { ...VIDEO_ENCODING, frameRate }

@@ -15,13 +15,20 @@ const FRAME_RATES = new Map([
 /** The values of `CameraSettings.fps`. */
 export const CAMERA_FPS_VALUES = [...FRAME_RATES.keys()]
 
+export const MAX_TAKE_FPS = 60
+
 /** The rates that a take can have. A faster camera sends its proxy at the take's rate. */
-export const TAKE_FPS_VALUES = CAMERA_FPS_VALUES.filter((fps) => fps <= 60)
+export const TAKE_FPS_VALUES = CAMERA_FPS_VALUES.filter((fps) => fps <= MAX_TAKE_FPS)
 
 export function getFrameRate (fps) {
   const frameRate = FRAME_RATES.get(fps)
   if (!frameRate) throw new RangeError(`fps ${fps} is not one of ${CAMERA_FPS_VALUES.join(', ')}`)
   return frameRate
+}
+
+export function getExactFps (fps) {
+  const { numerator, denominator } = getFrameRate(fps)
+  return numerator / denominator
 }
 
 /** Returns the index of the frame that is showing `elapsedUs` after frame 0 began. */

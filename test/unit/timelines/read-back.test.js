@@ -8,8 +8,7 @@ import Timecode from 'smpte-timecode'
 
 import { selectTimeline } from '#core/editor/editor-selectors.js'
 import { locateMarkers } from '#core/editor/timeline.js'
-import { getFrameRate } from '#core/timecode/frame-rate.js'
-import { getExactFps } from '#desktop/timelines/frame-math.js'
+import { getExactFps, getFrameRate } from '#core/timecode/frame-rate.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 import { assertSamePicture, assertSameSound, TIMELINE_READERS } from '#test/support/timelines/timeline-assertions.js'
 import {

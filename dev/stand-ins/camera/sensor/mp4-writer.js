@@ -4,7 +4,7 @@ import {
   AppendOnlyStreamTarget, AudioSample, AudioSampleSource, Output, Quality, VideoSample, VideoSampleSource
 } from 'mediabunny'
 
-import { convertFrameToUs, convertUsToFrame, getFrameRate } from '#core/timecode/frame-rate.js'
+import { convertFrameToUs, convertUsToFrame, getExactFps } from '#core/timecode/frame-rate.js'
 import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
 import { createFragmentedFormat, VIDEO_ENCODING } from '#dev/stand-ins/media-io.js'
 
@@ -17,8 +17,7 @@ async function addSample (source, sample) {
 }
 
 export async function openMp4Writer ({ fps, appendBytes }) {
-  const { numerator, denominator } = getFrameRate(fps)
-  const frameRate = numerator / denominator
+  const frameRate = getExactFps(fps)
   const target = new AppendOnlyStreamTarget(new WritableStream({ write: (bytes) => appendBytes(bytes) }))
   const output = new Output({ format: createFragmentedFormat(), target })
   const videoSource = new VideoSampleSource(VIDEO_ENCODING)

@@ -13,7 +13,7 @@ import {
   convertBytesToMB, IDLE_RECORDING_STATUS, readCameraStatus, UNKNOWN_CAMERA_STATUS
 } from '#core/session/camera-status.js'
 import { selectRollingTake, selectSessionPreferences, selectSharedState } from '#core/session/session-selectors.js'
-import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
+import { MAX_TAKE_FPS } from '#core/timecode/frame-rate.js'
 
 import { createConfirmationTimers } from './confirmation-timers.js'
 import { createStatePublisher } from './state-publisher.js'
@@ -60,7 +60,7 @@ export function createHostState ({ store, services, hub, takes, session }) {
       session,
       tier: selectTier(state),
       // A solo camera follows its own setting; at high speed its timecode runs at the highest take rate.
-      fps: isSolo ? Math.min(selectCameraSettings(state).fps, TAKE_FPS_VALUES.at(-1)) : fps,
+      fps: isSolo ? Math.min(selectCameraSettings(state).fps, MAX_TAKE_FPS) : fps,
       openingSlot: connectedSlots.includes(chosenSlot) ? chosenSlot : connectedSlots[0] ?? null,
       nextTakeNumber: isSolo ? soloTakeCount + 1 : takes.getNextTakeNumber(),
       storageFreeMB: isSolo ? null : convertBytesToMB(selectDeviceStatus(state).freeBytes.internal),
