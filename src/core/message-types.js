@@ -2,7 +2,7 @@
 
 import { AUDIO_LEVEL_MESSAGE_TYPES } from './audio-levels/audio-level-message-types.js'
 import { CLOCK_MESSAGE_TYPES } from './clock/clock-message-types.js'
-import { FILE_MESSAGE_TYPES } from './file-transfer/file-message-types.js'
+import { FILE_MESSAGE_TYPES } from './file-protocol/file-message-types.js'
 import { MEMBERSHIP_MESSAGE_TYPES } from './membership/membership-message-types.js'
 import { MIXER_MESSAGE_TYPES } from './mixer/mixer-message-types.js'
 import { PREVIEW_MESSAGE_TYPES } from './previews/preview-message-types.js'

@@ -5,7 +5,7 @@ import { lruMemoize } from '@reduxjs/toolkit'
 
 import { encodeHex, encodeUtf8 } from '#core/common/bytes.js'
 import { createDisposer } from '#core/common/disposer.js'
-import { createFileSender } from '#core/file-transfer/file-sender.js'
+import { createFileSender } from '#core/file-protocol/file-sender.js'
 import { selectAllRecordings } from '#core/recordings/recordings-slice.js'
 import { encodeRecord } from '#core/storage/record-store.js'
 import { selectAllTakes } from '#core/takes/takes-slice.js'

@@ -2,7 +2,7 @@
 // can send nothing to a shoot, and no member of a shoot can ask for a full-quality file.
 
 import { defineObject, SHA256_SCHEMA, UUID_SCHEMA } from '#core/common/schema.js'
-import { FILE_MESSAGE_TYPES } from '#core/file-transfer/file-message-types.js'
+import { FILE_MESSAGE_TYPES } from '#core/file-protocol/file-message-types.js'
 import { createPeerHub } from '#core/peer-hub/peer-hub.js'
 
 import { BULK_WINDOW_ALLOCATOR } from './bulk-window-allocator.js'

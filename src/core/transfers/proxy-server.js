@@ -4,7 +4,7 @@
 import { createDisposer } from '#core/common/disposer.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { selectDeviceStatus } from '#core/device-status/device-status-slice.js'
-import { createFileSender } from '#core/file-transfer/file-sender.js'
+import { createFileSender } from '#core/file-protocol/file-sender.js'
 import { getProxyPath, isProxyComplete } from '#core/recordings/recording.js'
 import { selectAllRecordings } from '#core/recordings/recordings-slice.js'
 import { selectLockedPaths } from '#core/vault/vault-items.js'

@@ -6,7 +6,7 @@ import { request } from 'node:http'
 import { describe, test } from 'node:test'
 
 import { createDesktopHub } from '#core/desktop-access/desktop-protocol.js'
-import { createFileReceiver } from '#core/file-transfer/file-receiver.js'
+import { createFileReceiver } from '#core/file-protocol/file-receiver.js'
 import { openSetupChannel } from '#core/handshake/open-channel.js'
 import { requestReconnect } from '#core/handshake/reconnect-exchange.js'
 import { connectTcp } from '#desktop/link/tcp-client.js'

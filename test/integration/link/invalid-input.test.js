@@ -4,7 +4,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { encodeUtf8 } from '#core/common/bytes.js'
-import { createFileReceiver } from '#core/file-transfer/file-receiver.js'
+import { createFileReceiver } from '#core/file-protocol/file-receiver.js'
 import { encodeFrame, HEADER_BYTES } from '#core/peer-hub/frame-codec.js'
 
 import { recordValues, setUpHubs } from './hub-fixtures.js'

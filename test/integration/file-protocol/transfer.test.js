@@ -2,13 +2,12 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { waitForDelay } from '#core/common/timers.js'
-import { CREDIT_BYTES } from '#core/file-transfer/chunk-stream.js'
-import { createFileHasher } from '#core/file-transfer/file-hasher.js'
+import { CREDIT_BYTES } from '#core/file-protocol/chunk-stream.js'
+import { createFileHasher } from '#core/file-protocol/file-hasher.js'
 import { createNodeCrypto, createSeededCrypto } from '#test/fakes/fake-crypto.js'
 import { createPatternMediaStore } from '#test/fakes/pattern-media-store.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
-
-import { DESTINATION_PATH, SOURCE_PATH, generateBytes, setUpTransfer } from './file-fixtures.js'
+import { DESTINATION_PATH, generateBytes, setUpTransfer, SOURCE_PATH } from './file-fixtures.js'
 
 for (const sizeBytes of [0, 1, 8192, 32_769, 1_000_003]) {
   test(`a file of ${sizeBytes} bytes arrives identical and is flushed`, async (context) => {

@@ -4,7 +4,6 @@
 import { AppError, serializeError } from '#core/common/app-error.js'
 import { clampValue } from '#core/common/numbers.js'
 import { readExactRange } from '#core/services/media-store.js'
-
 import { createFileHasher } from './file-hasher.js'
 import { MAX_CHUNK_BYTES } from './file-message-types.js'
 

@@ -1,7 +1,6 @@
 // Serves files that peers request by id. An id never becomes a path: `resolveSource` decides, on every request.
 
 import { createDisposer } from '#core/common/disposer.js'
-
 import { createOutgoingFile } from './outgoing-file.js'
 
 // A file's state outlives a drop, so that resuming does not hash it again. The least recently requested is evicted.

@@ -4,7 +4,6 @@
 import { AppError } from '#core/common/app-error.js'
 import { createDisposer } from '#core/common/disposer.js'
 import { createViolationError } from '#core/peer-hub/link-errors.js'
-
 import { CREDIT_BYTES, openChunkStream } from './chunk-stream.js'
 import { createFileHasher } from './file-hasher.js'
 
