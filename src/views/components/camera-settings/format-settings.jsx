@@ -5,8 +5,8 @@ import { selectIsRecording } from '#core/recordings/recordings-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
-import { formatFps } from '#views/texts/format.js'
 
+import { FrameRateSection } from './frame-rate-section.jsx'
 import { PhotoSettings } from './photo-settings.jsx'
 import { formatCodec, formatColour, formatLens } from './setting-texts.js'
 
@@ -16,7 +16,7 @@ const DESTINATION_TEXTS = { internal: 'This device', ssd: 'USB-C SSD' }
 export function FormatSettings ({ isPhotoMode }) {
   const { camera } = useControllers()
   const { settings, options } = useSelector(selectCameraConstraints)
-  const { capabilities: { lenses }, takeFps } = useSelector(selectCamera)
+  const { lenses } = useSelector(selectCamera).capabilities
   const isRecording = useSelector(selectIsRecording)
   const getSettingProps = (key) => ({
     values: options[key],
@@ -38,11 +38,7 @@ export function FormatSettings ({ isPhotoMode }) {
       {!isPhotoMode && (
         <>
           <OptionSection title='Resolution' {...getSettingProps('resolution')} />
-          <OptionSection title='Frame rate' formatValue={formatFps} {...getSettingProps('fps')}>
-            {takeFps !== null && (
-              <AppText variant='caption' color='textSecondary'>The host sets the shoot’s rate in Shoot setup.</AppText>
-            )}
-          </OptionSection>
+          <FrameRateSection disabled={isRecording} />
           <OptionSection
             title='Colour'
             formatValue={(colour) => colour === 'HLG' ? 'HDR (HLG)' : formatColour(colour)}
