@@ -4,6 +4,7 @@
 import { estimateRecordingBytesPerSecond } from '#core/camera/data-rates.js'
 import { createSerialQueue } from '#core/common/serial-queue.js'
 import { recoverMp4File } from '#core/mp4/recover-mp4-file.js'
+import { getOriginalPhotoPath } from '#core/services/camera-settings.js'
 import { getPathVolume } from '#core/services/media-store.js'
 
 import { selectAllRecordings } from './recordings-slice.js'
@@ -26,12 +27,17 @@ export function createRecordingRecovery ({ store, services: { mediaStore }, noti
     notices.showNotice('recordings/damaged')
   }
 
-  /** The kill came either before the file was written or after it. */
-  async function recoverPhoto ({ id, path }) {
-    const sizeBytes = await mediaStore.getSizeBytes(path)
-    if (!sizeBytes) return library.removeRecording(id)
-    await library.updateRecording(id, { status: 'complete', sizeBytes })
-    onRecordingComplete(id)
+  /** While the uncropped original exists, the file at `path` may be partial, so the original becomes the photo. */
+  async function recoverPhoto ({ id, path, format }) {
+    const originals = [format, 'JPEG'].map((format) => ({ format, path: getOriginalPhotoPath(path, format) }))
+    for (const file of [...originals, { format, path }]) {
+      const sizeBytes = await mediaStore.getSizeBytes(file.path)
+      if (!sizeBytes) continue
+      if (file.path !== path) await mediaStore.remove(path)
+      await library.updateRecording(id, { ...file, status: 'complete', sizeBytes })
+      return onRecordingComplete(id)
+    }
+    await library.removeRecording(id)
   }
 
   async function recoverRecording (recording) {

@@ -43,6 +43,9 @@ export const CODECS = [
 export const PHOTO_EXTENSIONS = { HEIF: 'heic', JPEG: 'jpg', RAW: 'dng' }
 export const BUILT_IN_MICROPHONE_ID = 'built-in'
 
+/** Where the uncropped exposure for `path`, in the sensor's `format`, is kept until `path` is whole. */
+export const getOriginalPhotoPath = (path, format) => `${path.replace(/\.\w+$/, '')}_original.${PHOTO_EXTENSIONS[format]}`
+
 const VIDEO_FORMAT_KEYS = ['resolution', 'fps', 'colour', 'codec']
 
 /** The settings that cannot change during a recording. */

@@ -3,6 +3,7 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { applyTimeout, waitForDelay } from '#core/common/timers.js'
+import { getOriginalPhotoPath } from '#core/services/camera-settings.js'
 import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
 
 import { isHighSpeedSession } from './lenses.js'
@@ -13,14 +14,15 @@ const METERING_DELAY_MS = 400
 const CAPTURE_TIMEOUT_MS = 10_000
 
 export function createPhotoCapture ({ captureModule, frameSource, mediaStore, platform, clock }) {
-  /** `captureFile` resolves with a temporary file, which `savePhoto` copies or encodes, and then deletes. */
-  async function writePhoto ({ path, settings: { format, aspect }, captureFile, needsEncoding }) {
+  /** `captureFile` resolves with a temporary file in `sourceFormat`. */
+  async function writePhoto ({ path, settings: { format, aspect }, captureFile, sourceFormat, needsEncoding }) {
     const [longSide, shortSide] = aspect.split(':')
     const encoding = needsEncoding && { encoding: { format, aspectRatio: longSide / shortSide } }
     const createError = () => new Error(`no photo arrived within timeoutMs ${CAPTURE_TIMEOUT_MS}`)
     try {
       const sourceFile = await applyTimeout(captureFile(), { clock, timeoutMs: CAPTURE_TIMEOUT_MS, createError })
-      return await captureModule.savePhoto({ sourceFile, path, ...encoding })
+      const originalPath = getOriginalPhotoPath(path, sourceFormat)
+      return await captureModule.savePhoto({ sourceFile, originalPath, path, ...encoding })
     } catch (error) {
       throw await diagnoseWriteFailure({ mediaStore, path, error, fallbackCode: 'camera/photo-failed' })
     }
@@ -35,7 +37,7 @@ export function createPhotoCapture ({ captureModule, frameSource, mediaStore, pl
     async captureVideoFrame ({ path, settings, setup }) {
       const { fps } = setup.settings
       if (isHighSpeedSession({ platform, fps })) throw new AppError('camera/busy', `fps ${fps} has no frame output`)
-      return writePhoto({ path, settings, captureFile: captureFrameFile, needsEncoding: true })
+      return writePhoto({ path, settings, captureFile: captureFrameFile, sourceFormat: 'JPEG', needsEncoding: true })
     },
 
     async captureStill ({ path, settings, setup, captureSession }) {
@@ -52,7 +54,7 @@ export function createPhotoCapture ({ captureModule, frameSource, mediaStore, pl
       }
 
       try {
-        return await writePhoto({ path, settings, captureFile, needsEncoding })
+        return await writePhoto({ path, settings, captureFile, sourceFormat: format, needsEncoding })
       } finally {
         await captureSession.bindVideoOutput(setup)
       }

@@ -1,4 +1,4 @@
-// The plaintext media that exists outside the `mediaStore`: a photo between the camera library and its final path, and
+// The plaintext media that exists outside the `mediaStore`: a photo that the camera library is writing, and
 // the copy that a file dialog reads. A crash leaves them behind, so each launch removes them.
 
 // vision-camera and nitro-image use a UUID as the name on iOS, and these prefixes on Android.

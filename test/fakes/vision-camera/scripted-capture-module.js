@@ -43,8 +43,9 @@ export function createScriptedCaptureModule (phone) {
     return endUs && { durationUs: endUs - firstFrameUs, isProxyComplete: Boolean(recording.proxy) }
   }
 
-  async function savePhoto ({ sourceFile, path, encoding }) {
+  async function savePhoto ({ sourceFile, originalPath, path, encoding }) {
     const source = phone.temporaryFiles.get(sourceFile)
+    assert.ok(originalPath.endsWith(`_original.${source.format.replace('jpeg', 'jpg')}`))
     phone.temporaryFiles.delete(sourceFile)
     await appendFrame(path)
     phone.lastPhoto = { source, encoding }

@@ -3,6 +3,7 @@ import { test } from 'node:test'
 
 import { AppError } from '#core/common/app-error.js'
 import { decodeUtf8 } from '#core/common/bytes.js'
+import { getOriginalPhotoPath } from '#core/services/camera-settings.js'
 import { createSoloRig, listFiles, listRecordings } from '#test/support/recording-rig.js'
 
 test('a photo uses the remembered settings, reaches the photo library and is listed after a restart', async (t) => {
@@ -55,5 +56,26 @@ for (const isWritten of [true, false]) {
     await device.restartApp()
     await time.advanceClock(10)
     assert.deepEqual(listRecordings(device).map(({ status }) => status), isWritten ? ['complete'] : [])
+  })
+}
+
+for (const isVaultEnabled of [false, true]) {
+  test(`a kill during the HEIF encode keeps the JPEG original, with the vault ${isVaultEnabled ? 'on' : 'off'}`, async (t) => {
+    const { time, device } = await createSoloRig(t)
+    const { camera, mediaStore, photoLibrary } = device.services
+    await device.controllers.vault.setEnabled(isVaultEnabled)
+    camera.capturePhoto = ({ path }) => new Promise(() => {
+      mediaStore.put(getOriginalPhotoPath(path, 'JPEG'), new Uint8Array(100))
+      mediaStore.put(path, new Uint8Array(7))
+    })
+    device.controllers.photos.capturePhoto()
+    await time.advanceClock(10)
+    await device.restartApp()
+    await time.advanceClock(10)
+
+    const [{ path, format, status, sizeBytes }] = listRecordings(device)
+    assert.deepEqual([format, status, sizeBytes], ['JPEG', 'complete', 100])
+    assert.deepEqual((await listFiles(device, 'photos')).map((file) => file.path), [isVaultEnabled ? `${path}.vault` : path])
+    assert.equal(photoLibrary.files.length, isVaultEnabled ? 0 : 1)
   })
 }
