@@ -2,9 +2,9 @@
 // one context for each thread and views draw on another. So a frame can be released as soon as a call returns.
 
 import { getTextureLayout } from '#core/luts/lut-texture.js'
-import { SCOPE_FRAME_SIZE, SCOPE_FUNCTIONS } from '#core/scopes/scopes.js'
 
 import { buildShaderSource, buildUniforms } from './monitor-shader.js'
+import { SCOPE_FRAME_SIZE, SCOPE_FUNCTIONS } from './scopes.js'
 
 // Bounds the copy. The loupe and peaking still read the whole frame.
 const MAX_EDGE_PX = 1280

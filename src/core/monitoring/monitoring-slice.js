@@ -4,7 +4,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit'
 
 import { selectCameraSettings } from '#core/camera/camera-slice.js'
 import { selectLutById } from '#core/luts/luts-slice.js'
-import { SCOPE_FUNCTIONS } from '#core/scopes/scopes.js'
+import { SCOPE_FUNCTIONS } from './scopes.js'
 
 const PICTURE_TOOL_NAMES = ['loupe', 'peaking', 'zebras', 'falseColour']
 const SCOPE_NAMES = Object.keys(SCOPE_FUNCTIONS)
