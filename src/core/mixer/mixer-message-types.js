@@ -1,7 +1,8 @@
 import { COUNT_SCHEMA, defineArray, defineObject, INSTANT_SCHEMA, SLOT_SCHEMA } from '#core/common/schema.js'
+import { SLOTS } from '#core/common/slots.js'
 import { HOST_ROLES } from '#core/membership/roles.js'
 
-const SLOTS_SCHEMA = defineArray(SLOT_SCHEMA, SLOT_SCHEMA.maximum)
+const SLOTS_SCHEMA = defineArray(SLOT_SCHEMA, SLOTS.length)
 // The camera service's longest chunk, 100 ms.
 const MAX_CHUNK_BYTES = 3200
 

@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { SLOTS } from '#core/common/slots.js'
 import { selectSwitcherSettings } from '#core/switcher/switcher-settings-slice.js'
 import { CameraBadges } from '#views/components/camera/camera-badges.jsx'
 import { CameraBar } from '#views/components/camera/camera-bar.jsx'
@@ -29,7 +30,7 @@ import { SwitcherRail } from '#views/components/switcher/switcher-rail.jsx'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
-const PREVIEW_SLOTS = [2, 3, 4]
+const PREVIEW_SLOTS = SLOTS.slice(1)
 
 export function LeadPage () {
   const { switcherSettings } = useControllers()

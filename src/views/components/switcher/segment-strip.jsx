@@ -2,6 +2,7 @@ import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { useStore } from 'react-redux'
 
+import { SLOTS } from '#core/common/slots.js'
 import { selectCurrentTake, selectMarkers, selectSwitches } from '#core/session/session-selectors.js'
 import { convertUsToFrame } from '#core/timecode/frame-rate.js'
 import { usePolledValue } from '#views/hooks/use-polled-value.js'
@@ -16,7 +17,7 @@ const LANE_TOP = 8
 
 function buildPaths ({ take, switches, markers, elapsedUs }) {
   const frameCount = convertUsToFrame(elapsedUs, take.fps) + 1
-  const slotPaths = ['', '', '', '']
+  const slotPaths = SLOTS.map(() => '')
   let current = { column: 0, slot: take.initialSlot }
 
   for (const { atFrame, slot } of [...switches, { atFrame: frameCount }]) {

@@ -13,7 +13,6 @@ import { useTouchDown } from '#views/hooks/use-touch-down.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 
-export const SLOTS = [1, 2, 3, 4]
 const MIN_BUTTON_SIZE = 64
 
 function getStatusText ({ camera, isSelected, isRolling }) {

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native'
 
 import { clampValue } from '#core/common/numbers.js'
+import { SLOTS } from '#core/common/slots.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { SPACING } from '#views/styles/tokens.js'
 
-import { SLOTS, SwitcherButton } from './switcher-button.jsx'
+import { SwitcherButton } from './switcher-button.jsx'
 
 const ROWS = [SLOTS.slice(0, 2), SLOTS.slice(2)]
 

@@ -1,8 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import { SLOTS } from '#core/common/slots.js'
 import { SPACING } from '#views/styles/tokens.js'
 
-import { SLOTS, SwitcherButton } from './switcher-button.jsx'
+import { SwitcherButton } from './switcher-button.jsx'
 
 const TABLET_MIN_EDGE = 600
 
