@@ -5,15 +5,13 @@ import { AppError } from '#core/common/app-error.js'
 import { encodeUtf8 } from '#core/common/bytes.js'
 import { createEmitter } from '#core/common/emitter.js'
 import {
-  assertPhotoSupported, BUILT_IN_MICROPHONE_ID, findLens, findVideoFormat, FORMAT_KEYS, RESOLUTIONS,
-  resolveCameraSettings
+  assertPhotoSupported, BUILT_IN_MICROPHONE, findLens, findVideoFormat, FORMAT_KEYS, RESOLUTIONS, resolveCameraSettings
 } from '#core/services/camera-settings.js'
 import { CAMERA_FPS_VALUES } from '#core/timecode/frame-rate.js'
 
 import { startFakeRecording } from './fake-camera-recording.js'
 import { FAKE_PROXY_BYTES_PER_SECOND } from './fake-transcoder.js'
 
-const BUILT_IN_MICROPHONE = { id: BUILT_IN_MICROPHONE_ID, name: 'Built-in microphone', kind: 'builtIn' }
 const STREAM_NAMES = ['PreviewFrames', 'MonitorFrames', 'AudioLevel', 'AudioSamples']
 
 export const createFakeCapabilities = ({ supportsLiveProxy = true, fpsValues = CAMERA_FPS_VALUES } = {}) => ({

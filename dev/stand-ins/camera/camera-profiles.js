@@ -1,9 +1,8 @@
 // The hardware of the two kinds of simulated phone.
 
-import { BUILT_IN_MICROPHONE_ID, CODECS, COLOURS, RESOLUTIONS } from '#core/services/camera-settings.js'
+import { CODECS, COLOURS, RESOLUTIONS } from '#core/services/camera-settings.js'
 import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
 
-export const BUILT_IN_MICROPHONE = { id: BUILT_IN_MICROPHONE_ID, name: 'Built-in microphone', kind: 'builtIn' }
 export const USB_MICROPHONE = { id: 'usb-1', name: 'USB-C microphone', kind: 'usb' }
 
 const SENSOR_SIZES = { 12: [4032, 3024], 48: [8064, 6048] }

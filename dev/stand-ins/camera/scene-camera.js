@@ -3,11 +3,11 @@
 import { AppError } from '#core/common/app-error.js'
 import { createEmitter } from '#core/common/emitter.js'
 import {
-  assertPhotoSupported, findLens, findVideoFormat, FORMAT_KEYS, resolveCameraSettings
+  assertPhotoSupported, BUILT_IN_MICROPHONE, findLens, findVideoFormat, FORMAT_KEYS, resolveCameraSettings
 } from '#core/services/camera-settings.js'
 
 import { createCameraOutputs } from './camera-outputs.jsx'
-import { buildCapabilities, BUILT_IN_MICROPHONE, computePhotoSize, USB_MICROPHONE } from './camera-profiles.js'
+import { buildCapabilities, computePhotoSize, USB_MICROPHONE } from './camera-profiles.js'
 import { startFileRecording } from './file-recording.js'
 import { createSensorClient } from './sensor-client.js'
 import { orientSize } from './sensor/picture.js'

@@ -83,6 +83,11 @@
  * @property {() => void} release
  */
 
+import { clampValue } from '#core/common/numbers.js'
+
 export const MICROPHONE_SAMPLE_RATE_HZ = 16000
 export const AUDIO_LEVEL_INTERVAL_MS = 50
 export const SILENCE_DBFS = -100
+
+/** `amplitude` is a fraction of full scale. */
+export const convertToDbfs = (amplitude) => clampValue(20 * Math.log10(amplitude), SILENCE_DBFS, 0)

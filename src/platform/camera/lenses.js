@@ -2,7 +2,7 @@
 // both support is listed.
 
 import { COLOURS } from '#core/services/camera-settings.js'
-import { CAMERA_FPS_VALUES, TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
+import { CAMERA_FPS_VALUES, MAX_TAKE_FPS } from '#core/timecode/frame-rate.js'
 
 export const VIDEO_SIZES = { '1080p': { width: 1920, height: 1080 }, '4K': { width: 3840, height: 2160 } }
 export const CODEC_FOURCCS = {
@@ -17,7 +17,6 @@ export const CODEC_FOURCCS = {
 
 const LENS_KINDS = ['wide', 'ultraWide', 'telephoto', 'front', 'external']
 const MIN_48_MP_PIXEL_COUNT = 45e6
-const MAX_TAKE_FPS = Math.max(...TAKE_FPS_VALUES)
 // From the smallest buffers to the largest. Android reports no pixel format.
 const HEVC_PIXEL_FORMATS = [undefined, '420v', 'x420', 'x422']
 const PRORES_PIXEL_FORMATS = ['x422']

@@ -1,13 +1,9 @@
 // The microphone's input choice, level and samples. The requested input is used whenever it is present.
 
 import { createEmitter } from '#core/common/emitter.js'
-import { clampValue } from '#core/common/numbers.js'
-import { BUILT_IN_MICROPHONE_ID } from '#core/services/camera-settings.js'
-import { SILENCE_DBFS } from '#core/services/camera.js'
+import { BUILT_IN_MICROPHONE } from '#core/services/camera-settings.js'
+import { convertToDbfs } from '#core/services/camera.js'
 
-const BUILT_IN_MICROPHONE = { id: BUILT_IN_MICROPHONE_ID, name: 'Built-in microphone', kind: 'builtIn' }
-
-const convertToDbfs = (amplitude) => clampValue(20 * Math.log10(amplitude), SILENCE_DBFS, 0)
 const joinIds = (microphones) => microphones.map(({ id }) => id).join('\n')
 
 export function createMicrophone ({ captureModule, crypto, logger, emitEvent }) {

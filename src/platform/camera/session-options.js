@@ -1,7 +1,7 @@
 // Translates settings into the options of vision-camera and of the capture module.
 
 import { computeShutterUs } from '#core/services/camera-settings.js'
-import { getFrameRate } from '#core/timecode/frame-rate.js'
+import { getExactFps } from '#core/timecode/frame-rate.js'
 
 import { findVideoMode } from './lenses.js'
 import { computeColorCorrection } from './white-balance.js'
@@ -13,8 +13,7 @@ const PHOTO_CONTAINERS = { HEIF: 'heic', JPEG: 'jpeg', RAW: 'dng' }
 
 /** Returns the constraints of a video format, and a check of their result: vision-camera downgrades silently. */
 export function buildVideoConstraints ({ camera, settings, videoOutput }) {
-  const { numerator, denominator } = getFrameRate(settings.fps)
-  const fps = numerator / denominator
+  const fps = getExactFps(settings.fps)
   const colorSpace = COLOR_SPACES[settings.colour]
   const pixelFormat = PIXEL_FORMATS[findVideoMode(camera, settings).pixelFormat]
   const isTenBit = pixelFormat ? pixelFormat.includes('10-bit') : settings.colour !== 'SDR'

@@ -1,12 +1,10 @@
 // Converts a chunk of the microphone's sound for the level and sample subscriptions.
 
 import { clampValue } from '#core/common/numbers.js'
-import { MICROPHONE_SAMPLE_RATE_HZ, SILENCE_DBFS } from '#core/services/camera.js'
+import { convertToDbfs, MICROPHONE_SAMPLE_RATE_HZ } from '#core/services/camera.js'
 import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
 
 const DECIMATION_FACTOR = SCENE_SAMPLE_RATE_HZ / MICROPHONE_SAMPLE_RATE_HZ
-
-const convertToDbfs = (amplitude) => clampValue(20 * Math.log10(amplitude), SILENCE_DBFS, 0)
 
 function measureLevel ({ samples }) {
   let sumOfSquares = 0
