@@ -7,7 +7,7 @@ import { join } from 'node:path'
 import writeFileAtomic from 'write-file-atomic'
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, SHA256_SCHEMA, UUID_SCHEMA, defineArray, defineNullable, defineObject
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, SHA256_SCHEMA, UUID_SCHEMA
 } from '#core/common/schema.js'
 import { EDIT_SCHEMA, RECORDING_SCHEMA } from '#core/desktop-access/catalog.js'
 import { NAME_SCHEMA } from '#core/devices/device-identity.js'

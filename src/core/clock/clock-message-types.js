@@ -1,4 +1,4 @@
-import { COUNT_SCHEMA, INSTANT_SCHEMA, defineNullable, defineObject } from '#core/common/schema.js'
+import { COUNT_SCHEMA, defineNullable, defineObject, INSTANT_SCHEMA } from '#core/common/schema.js'
 import { HOST_ROLES, MEMBER_ROLES } from '#core/membership/roles.js'
 
 export const CLOCK_MESSAGE_TYPES = {

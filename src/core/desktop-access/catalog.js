@@ -1,7 +1,7 @@
 // The catalog: a phone's finished recordings and the edits of its takes, as a desktop sees them. It holds no path.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA, defineArray, defineNullable, defineObject
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/common/schema.js'
 import { CLIP_TAKE_SCHEMA } from '#core/recordings/recording-format.js'
 import { TAKE_FORMAT } from '#core/takes/take-format.js'

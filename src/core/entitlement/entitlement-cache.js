@@ -1,7 +1,7 @@
 // Everything that decides the tier, in one stored record, so that shooting never waits for the store or a server.
 
 import {
-  COUNT_SCHEMA, DATE_SCHEMA, INSTANT_SCHEMA, UUID_SCHEMA, defineArray, defineNullable, defineObject
+  COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, INSTANT_SCHEMA, UUID_SCHEMA
 } from '#core/common/schema.js'
 import { createPersistedState } from '#core/storage/persisted-state.js'
 

@@ -1,4 +1,4 @@
-import { COUNT_SCHEMA, SHA256_SCHEMA, defineObject, defineString } from '#core/common/schema.js'
+import { COUNT_SCHEMA, defineObject, defineString, SHA256_SCHEMA } from '#core/common/schema.js'
 
 export const MAX_CHUNK_BYTES = 62 * 1024
 

@@ -1,8 +1,8 @@
 // The format of a take's journal, on disk and on the link. docs/session.md describes each event.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, INSTANT_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA, defineArray, defineNullable,
-  defineObject, defineString
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, defineString, INSTANT_SCHEMA,
+  SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/common/schema.js'
 import { SLOTS } from '#core/common/slots.js'
 import { HOST_ROLES } from '#core/membership/roles.js'

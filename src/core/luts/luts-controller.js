@@ -3,7 +3,7 @@
 
 import { AppError, serializeError } from '#core/common/app-error.js'
 import { encodeHex } from '#core/common/bytes.js'
-import { NUMBER_SCHEMA, STRING_SCHEMA, UUID_SCHEMA, defineArray, defineObject } from '#core/common/schema.js'
+import { defineArray, defineObject, NUMBER_SCHEMA, STRING_SCHEMA, UUID_SCHEMA } from '#core/common/schema.js'
 import { normalizeLabel } from '#core/common/text.js'
 import { createUuid } from '#core/common/uuid.js'
 import { createPersistedCollection } from '#core/storage/persisted-collection.js'

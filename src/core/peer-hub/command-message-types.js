@@ -1,6 +1,6 @@
 // The answer to a command. The hub adds it to the table of message types.
 
-import { COUNT_SCHEMA, UUID_SCHEMA, defineObject, defineString } from '#core/common/schema.js'
+import { COUNT_SCHEMA, defineObject, defineString, UUID_SCHEMA } from '#core/common/schema.js'
 import { MAX_CONTENT_BYTES } from './frame-codec.js'
 
 export const COMMAND_RESULT_TYPE = 'link/command-result'

@@ -1,7 +1,7 @@
 // Holds messages to the table of message types, on sending and on receipt.
 
 import { encodeUtf8 } from '#core/common/bytes.js'
-import { COUNT_SCHEMA, UUID_SCHEMA, defineObject, defineString, findSchemaViolation } from '#core/common/schema.js'
+import { COUNT_SCHEMA, defineObject, defineString, findSchemaViolation, UUID_SCHEMA } from '#core/common/schema.js'
 import { MAX_CONTENT_BYTES } from './frame-codec.js'
 import { createViolationError } from './link-errors.js'
 

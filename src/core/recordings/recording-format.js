@@ -1,8 +1,8 @@
 // The stored form of a Recording: one full-quality file on this device. docs/transfers.md describes each field.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA, defineNullable,
-  defineObject
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineNullable, defineObject, NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA,
+  UUID_SCHEMA
 } from '#core/common/schema.js'
 import { PHOTO_FORMATS } from '#core/photos/photo-settings.js'
 import { CODECS, COLOURS } from '#core/services/camera-settings.js'

@@ -3,7 +3,7 @@
 import { selectCameraConstraints, selectCameraSettings } from '#core/camera/camera-slice.js'
 import { estimateRecordingBytesPerSecond } from '#core/camera/data-rates.js'
 import {
-  LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, isOverheated, selectDeviceStatus, selectHasFreeBytes, selectIsBatteryAtMost,
+  isOverheated, LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectDeviceStatus, selectHasFreeBytes, selectIsBatteryAtMost,
   selectIsDriveMounted
 } from '#core/device-status/device-status-slice.js'
 import { findVideoFormat } from '#core/services/camera-settings.js'

@@ -1,7 +1,7 @@
 // A member repeats its status, and the host answers with its plan until the member has the latest revision.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, UUID_SCHEMA, defineArray, defineNullable, defineObject
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, UUID_SCHEMA
 } from '#core/common/schema.js'
 import { HOST_ROLES, MEMBER_ROLES } from '#core/membership/roles.js'
 

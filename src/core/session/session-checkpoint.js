@@ -2,7 +2,7 @@
 // Leaving a role removes it, so it is found only after the app was killed.
 
 import { createDisposer } from '#core/common/disposer.js'
-import { NUMBER_SCHEMA, UUID_SCHEMA, defineNullable, defineObject } from '#core/common/schema.js'
+import { defineNullable, defineObject, NUMBER_SCHEMA, UUID_SCHEMA } from '#core/common/schema.js'
 import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { scheduleInterval } from '#core/common/timers.js'
 import { TAKE_HEADER_SCHEMA } from '#core/journal/journal-schemas.js'

@@ -1,8 +1,8 @@
 // The session's messages. docs/session.md describes each exchange.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, INSTANT_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA, defineArray, defineNullable,
-  defineObject, defineString
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, defineString, INSTANT_SCHEMA,
+  SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/common/schema.js'
 import { SLOTS } from '#core/common/slots.js'
 import {

@@ -2,7 +2,7 @@
 
 import { createSelector } from '@reduxjs/toolkit'
 
-import { LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, isOverheated } from '#core/device-status/device-status-slice.js'
+import { isOverheated, LOW_STORAGE_BYTES, MIN_RECORDING_BYTES } from '#core/device-status/device-status-slice.js'
 import { getTierLimits } from '#core/entitlement/tier-limits.js'
 
 import {

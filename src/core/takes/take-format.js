@@ -1,8 +1,8 @@
 // The stored form of a Take. docs/transfers.md describes each field.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA, defineArray, defineNullable,
-  defineObject
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA,
+  UUID_SCHEMA
 } from '#core/common/schema.js'
 import { HOST_ROLES } from '#core/membership/roles.js'
 import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from './take-schemas.js'

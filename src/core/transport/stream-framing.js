@@ -3,7 +3,7 @@
 
 import { createDataView } from '#core/common/bytes.js'
 
-import { MAX_MESSAGE_BYTES, createConnection, createMessageSizeError } from './connection.js'
+import { createConnection, createMessageSizeError, MAX_MESSAGE_BYTES } from './connection.js'
 
 const HEADER_BYTES = 4
 

@@ -5,7 +5,7 @@ import { AppError } from '#core/common/app-error.js'
 import { concatBytes } from '#core/common/bytes.js'
 import { createSerialQueue } from '#core/common/serial-queue.js'
 import { createFragmenter, createReassembler } from '#core/transport/ble-fragmentation.js'
-import { MAX_MESSAGE_BYTES, createConnection } from '#core/transport/connection.js'
+import { createConnection, MAX_MESSAGE_BYTES } from '#core/transport/connection.js'
 import { convertToLinkError } from '#platform/link/link-error.js'
 
 import { PACKET_TYPES } from './gatt-profile.js'
