@@ -1,4 +1,5 @@
-// `npm run dev -- [--port 5173] [--no-open]`: serves the simulator, its link relay and the Firebase emulators on loopback.
+// `npm run dev -- [--port 5173] [--no-open]`: serves the simulator, its link relay and the Firebase emulators on
+// loopback.
 
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
@@ -23,7 +24,9 @@ function writeAddressFile (addresses) {
 }
 
 function parseOptions () {
-  const { values } = parseArgs({ options: { port: { type: 'string', default: '5173' }, 'no-open': { type: 'boolean' } } })
+  const { values } = parseArgs({
+    options: { port: { type: 'string', default: '5173' }, 'no-open': { type: 'boolean' } }
+  })
   if (!/^[1-9]\d*$/.test(values.port) || Number(values.port) > 65535) {
     throw new RangeError(`port ${JSON.stringify(values.port)} is not an integer from 1 to 65535`)
   }

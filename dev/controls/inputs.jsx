@@ -27,7 +27,13 @@ export function RangeInput ({ control: { label, min, max, unit }, value, onChang
   return (
     <label className='control'>
       {label} {value}{unit}
-      <input type='range' min={min} max={max} value={value} onChange={(event) => onChange(event.target.valueAsNumber)} />
+      <input
+        type='range'
+        min={min}
+        max={max}
+        value={value}
+        onChange={(event) => onChange(event.target.valueAsNumber)}
+      />
     </label>
   )
 }

@@ -40,7 +40,10 @@ export function PageHeader () {
       >
         <FastForward />Skip {SKIP_SECONDS} s
       </button>
-      <button aria-expanded={isVoiceOpen} onClick={() => actions.showPanel(isVoiceOpen ? null : { type: 'voiceWatch' })}>
+      <button
+        aria-expanded={isVoiceOpen}
+        onClick={() => actions.showPanel(isVoiceOpen ? null : { type: 'voiceWatch' })}
+      >
         <Watch />Voice and watch
       </button>
       <button aria-expanded={isLibraryOpen} onClick={toggleLibrary}>

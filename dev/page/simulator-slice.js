@@ -12,7 +12,8 @@ export const createPhone = ({ number, model = 'phone', controls }) => ({
   model,
   controls: { ...getDefaultControls(number), ...controls },
   launchCount: 0,
-  // Set by the running app: isReady, isRolling, isListening, guideStep, isKeptAwake, activity, notification, libraryItems.
+  // Set by the running app: isReady, isRolling, isListening, guideStep, isKeptAwake, activity, notification,
+  // libraryItems.
   indicators: {}
 })
 

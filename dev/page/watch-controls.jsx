@@ -16,7 +16,10 @@ export function WatchControls () {
   const phones = useSelector(selectPhones)
   const [phoneNumber, setPhoneNumber] = useState(1)
   const [delayMs, setDelayMs] = useState(40)
-  const phoneControl = { label: 'Paired with', options: new Map(phones.map((phone) => [phone.number, getDeviceName(phone)])) }
+  const phoneControl = {
+    label: 'Paired with',
+    options: new Map(phones.map((phone) => [phone.number, getDeviceName(phone)]))
+  }
 
   return (
     <fieldset>

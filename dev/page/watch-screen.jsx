@@ -15,7 +15,12 @@ const UNAVAILABLE_TEXTS = {
   noShoot: ['Not in a shoot', 'Start or join one on your iPhone.'],
   hostLost: ['Lead or Deck lost', 'Bring your iPhone closer to it. A rolling take goes on.']
 }
-const FEEDBACK_TEXTS = { pending: 'Sending…', marked: 'Marked', unconfirmed: 'Not confirmed', refused: 'Refused: see iPhone' }
+const FEEDBACK_TEXTS = {
+  pending: 'Sending…',
+  marked: 'Marked',
+  unconfirmed: 'Not confirmed',
+  refused: 'Refused: see iPhone'
+}
 
 /** The stand-in for the watch app. `delayMs` applies in each direction, and Infinity is out of range. */
 export function WatchScreen ({ phoneNumber, delayMs }) {
@@ -37,7 +42,10 @@ export function WatchScreen ({ phoneNumber, delayMs }) {
     const clock = createSkewedClock({ sceneClock: { ...sceneClock, onTick: () => {} }, timing: WATCH_TIMING })
     const sendMessage = (message) => deliverMessage(clock, message)
     const model = modelRef.current = createWatchModel({ clock, createId: () => crypto.randomUUID(), sendMessage })
-    const cancellations = [model.startPolling(), scheduleInterval(clock, () => setScreen(model.getScreen()), REDRAW_INTERVAL_MS)]
+    const cancellations = [
+      model.startPolling(),
+      scheduleInterval(clock, () => setScreen(model.getScreen()), REDRAW_INTERVAL_MS)
+    ]
     return () => cancellations.forEach((cancel) => cancel())
   }, [sceneClock])
 
@@ -59,8 +67,15 @@ export function WatchScreen ({ phoneNumber, delayMs }) {
             </footer>
           </>
           )
-        : <><b className='warning'>{UNAVAILABLE_TEXTS[availability][0]}</b><p>{UNAVAILABLE_TEXTS[availability][1]}</p></>}
-      <output className={['unconfirmed', 'refused'].includes(feedback) ? 'warning' : undefined}>{FEEDBACK_TEXTS[feedback]}</output>
+        : <UnavailableMessage availability={availability} />}
+      <output className={['unconfirmed', 'refused'].includes(feedback) ? 'warning' : undefined}>
+        {FEEDBACK_TEXTS[feedback]}
+      </output>
     </section>
   )
+}
+
+function UnavailableMessage ({ availability }) {
+  const [title, message] = UNAVAILABLE_TEXTS[availability]
+  return <><b className='warning'>{title}</b><p>{message}</p></>
 }

@@ -65,7 +65,10 @@ export async function createStandInServices (phone) {
     seatLoans: createSeatLoans({ controls }),
     secretStore,
     shareSheet: createShareSheet({ mediaStore }),
-    speech: createTypedSpeech({ clock, getConditions: () => controls.getValues(Object.keys(DEFAULT_SPEECH_CONDITIONS)) }),
+    speech: createTypedSpeech({
+      clock,
+      getConditions: () => controls.getValues(Object.keys(DEFAULT_SPEECH_CONDITIONS))
+    }),
     system,
     transcoder: createTranscoder({ mediaStore }),
     videoPlayer: webVideoPlayer,

@@ -30,7 +30,12 @@ const MESSAGE_SCHEMA = {
         delayMs: { type: 'number', minimum: 0, maximum: 60_000 }
       })
     }),
-    defineObject({ type: { const: 'connect' }, id: ID_SCHEMA, transport: { enum: ['ble', 'wifi'] }, target: defineString(255) }),
+    defineObject({
+      type: { const: 'connect' },
+      id: ID_SCHEMA,
+      transport: { enum: ['ble', 'wifi'] },
+      target: defineString(255)
+    }),
     defineObject({ type: { const: 'close' }, id: ID_SCHEMA })
   ]
 }
@@ -109,7 +114,8 @@ export function attachLinkRelay (httpServer, { onAddressesChange } = {}) {
   httpServer.on('upgrade', (request, socket, head) => {
     if (request.url !== RELAY_PATH) return
     if (isOwnOrigin(request.headers)) {
-      server.handleUpgrade(request, socket, head, (webSocket) => attachSocket({ medium, socket: webSocket, onBridgePortChange }))
+      server.handleUpgrade(request, socket, head, (webSocket) =>
+        attachSocket({ medium, socket: webSocket, onBridgePortChange }))
     } else {
       socket.on('error', () => socket.destroy()).end('HTTP/1.1 403 Forbidden\r\nConnection: close\r\n\r\n')
     }

@@ -11,7 +11,8 @@ import { DEFAULT_LINK_CONDITIONS } from './relay-protocol.js'
 const ADVERTISING_INTERVAL_MS = 500
 const BLE_BITS_PER_SECOND = 400_000
 
-const isRadioOn = ({ conditions }, transport) => transport === 'ble' ? conditions.bluetooth === 'on' : conditions.wifi !== 'off'
+const isRadioOn = ({ conditions }, transport) =>
+  transport === 'ble' ? conditions.bluetooth === 'on' : conditions.wifi !== 'off'
 const hasSignal = ({ conditions }, transport) =>
   !conditions.isOutOfRange && conditions[transport === 'ble' ? 'bluetooth' : 'wifi'] === 'on'
 const canReach = (pair, transport) => pair.every((device) => hasSignal(device, transport))
@@ -91,7 +92,12 @@ export function createRadioMedium ({ clock }) {
 
   /** `send` writes one text or binary message to the device. */
   function addDevice (send) {
-    const device = { send, address: randomUUID(), conditions: DEFAULT_LINK_CONDITIONS, busyUntilUs: { ble: 0, wifi: 0 } }
+    const device = {
+      send,
+      address: randomUUID(),
+      conditions: DEFAULT_LINK_CONDITIONS,
+      busyUntilUs: { ble: 0, wifi: 0 }
+    }
     const stopScanning = scheduleInterval(clock, () => reportPeers(device), ADVERTISING_INTERVAL_MS)
     devices.add(device)
 

@@ -12,7 +12,8 @@ const convertToOutputs = ({ hasHeadphones, hasSecondOutput }) =>
 export function createAudioOutputs ({ audio, phone: { controls, showActivity } }) {
   return {
     getOutputs: async () => convertToOutputs(controls.getValues(CONTROL_NAMES)),
-    onOutputsChange: (listener) => controls.onValuesChange(CONTROL_NAMES, (values) => listener(convertToOutputs(values))),
+    onOutputsChange: (listener) =>
+      controls.onValuesChange(CONTROL_NAMES, (values) => listener(convertToOutputs(values))),
     setSecondOutputsEnabled: async () => {},
 
     async openSecondOutput () {

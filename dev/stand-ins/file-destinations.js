@@ -14,7 +14,8 @@ export function createPhotoLibrary ({ mediaStore, isDenied, onSave }) {
   }
 }
 
-const downloadUri = (uri, fileName) => Object.assign(document.createElement('a'), { href: uri, download: fileName }).click()
+const downloadUri = (uri, fileName) =>
+  Object.assign(document.createElement('a'), { href: uri, download: fileName }).click()
 
 async function downloadFile (mediaStore, { path, fileName }) {
   const { uri, release } = await mediaStore.openUri(path)

@@ -53,7 +53,12 @@ export async function createProxy ({ proxyPath, fps, ...options }) {
 export async function remuxProxy ({ mediaStore, path }) {
   const outputPath = `${path}.tmp`
   await mediaStore.remove(outputPath)
-  await convertFile({ mediaStore, sourcePath: path, outputPath, format: new Mp4OutputFormat({ fastStart: 'in-memory' }) })
+  await convertFile({
+    mediaStore,
+    sourcePath: path,
+    outputPath,
+    format: new Mp4OutputFormat({ fastStart: 'in-memory' })
+  })
   await mediaStore.move(outputPath, path)
 }
 

@@ -1,4 +1,5 @@
-// The `graphics` service in a browser: the same library on CanvasKit, which must be loaded before the library is imported.
+// The `graphics` service in a browser: the same library on CanvasKit, which must be loaded before the library is
+// imported.
 
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url'
 

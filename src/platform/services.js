@@ -5,7 +5,9 @@ import notifee from '@notifee/react-native'
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
 import { CameraRoll } from '@react-native-camera-roll/camera-roll'
 import * as picker from '@react-native-documents/picker'
-import { AppState, Dimensions, Linking, NativeEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native'
+import {
+  AppState, Dimensions, Linking, NativeEventEmitter, NativeModules, PermissionsAndroid, Platform
+} from 'react-native'
 import { AudioContext, AudioManager } from 'react-native-audio-api'
 import { BleManager } from 'react-native-ble-plx'
 import encryptedStorage from 'react-native-encrypted-storage'
@@ -68,7 +70,12 @@ export function createPlatformServices () {
   const crypto = createCryptoService({ library: QuickCrypto, base64: { fromByteArray, toByteArray } })
   const outputsModule = loadNativeModule(AUDIO_OUTPUTS_MODULE)
   const { isSessionHeld, ...audioOutputs } = createPhoneAudioOutputs({ outputsModule, AudioManager, crypto, logger })
-  const audio = createAudio({ AudioContext, AudioManager, isSessionHeld: () => microphone.isRunning() || isSessionHeld(), logger })
+  const audio = createAudio({
+    AudioContext,
+    AudioManager,
+    isSessionHeld: () => microphone.isRunning() || isSessionHeld(),
+    logger
+  })
   const mediaStore = createMediaStore({
     fileSystem,
     filesModule: loadNativeModule(FILES_MODULE),
@@ -128,7 +135,9 @@ export function createPlatformServices () {
     transcoder: createPhoneTranscoder({ ...mediaServices, system, platform }),
     videoPlayer: createVideoPlayer({ clock, audio, logger }),
     // Importing this library throws on Android, where its native module is not linked.
-    watch: createPhoneWatch({ watchEvents: Platform.OS === 'ios' ? require('react-native-watch-connectivity').watchEvents : null }),
+    watch: createPhoneWatch({
+      watchEvents: Platform.OS === 'ios' ? require('react-native-watch-connectivity').watchEvents : null
+    }),
     ...createFileDialogs({ share, picker, fileSystem, mediaStore, crypto, platform })
   }
 }

@@ -4,7 +4,15 @@
 .voice-watch-panel legend { margin-bottom: 8px; }
 .voice-watch-panel form { display: flex; gap: 8px; }
 .voice-watch-panel p, .watch .secondary { color: var(--textSecondary); }
-.voice-watch-panel input { flex: 1; width: 0; padding: 0 8px; border: 1px solid var(--textSecondary); background: var(--surface); color: inherit; font: inherit; }
+.voice-watch-panel input {
+  flex: 1;
+  width: 0;
+  padding: 0 8px;
+  border: 1px solid var(--textSecondary);
+  background: var(--surface);
+  color: inherit;
+  font: inherit;
+}
 
 .watch {
   display: grid;

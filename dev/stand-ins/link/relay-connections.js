@@ -32,14 +32,16 @@ export function createRelayConnections ({ clock, sendData, getAcceptor }) {
 
   function handleClose ({ id, isLost }) {
     attempts.get(id)?.rejectAttempt('link/connect-failed')
-    endpoints.get(id)?.closeConnection(isLost ? new AppError('link/connection-lost', `connection ${id} was lost`) : undefined)
+    const error = isLost ? new AppError('link/connection-lost', `connection ${id} was lost`) : undefined
+    endpoints.get(id)?.closeConnection(error)
   }
 
   function connect ({ transport, target, signal }) {
     const [id] = crypto.getRandomValues(new Uint32Array(1))
 
     return new Promise((resolve, reject) => {
-      const rejectAttempt = (code) => finishAttempt(reject, new AppError(code, `${transport} target ${target} was not connected`))
+      const rejectAttempt = (code) =>
+        finishAttempt(reject, new AppError(code, `${transport} target ${target} was not connected`))
       const cancelAttempt = () => rejectAttempt('link/cancelled')
 
       function finishAttempt (settle, result) {
@@ -50,8 +52,8 @@ export function createRelayConnections ({ clock, sendData, getAcceptor }) {
 
       attempts.set(id, { rejectAttempt, resolveAttempt: (connection) => finishAttempt(resolve, connection) })
       signal?.addEventListener('abort', cancelAttempt)
-      if (signal?.aborted) cancelAttempt()
-      else if (!sendData(JSON.stringify({ type: 'connect', id, transport, target }))) rejectAttempt('link/connect-failed')
+      if (signal?.aborted) return cancelAttempt()
+      if (!sendData(JSON.stringify({ type: 'connect', id, transport, target }))) rejectAttempt('link/connect-failed')
     })
   }
 

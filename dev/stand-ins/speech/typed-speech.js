@@ -26,7 +26,9 @@ export function createTypedSpeech ({ clock, getConditions }) {
     phrases = phrases.filter(({ endUs }) => endUs > capturedAtUs)
     for (const { startUs, samples } of phrases) {
       const offset = convertUsToSamples(startUs - capturedAtUs)
-      if (offset < chunk.length) chunk.set(samples.subarray(Math.max(0, -offset), chunk.length - offset), Math.max(0, offset))
+      if (offset < chunk.length) {
+        chunk.set(samples.subarray(Math.max(0, -offset), chunk.length - offset), Math.max(0, offset))
+      }
     }
     return { pcmBytes: new Uint8Array(chunk.buffer), capturedAtUs }
   }
@@ -38,7 +40,9 @@ export function createTypedSpeech ({ clock, getConditions }) {
     async startListening (listener) {
       let nextChunkUs = clock.getMonotonicUs()
       const cancelInterval = scheduleInterval(clock, () => {
-        for (; nextChunkUs + CHUNK_US <= clock.getMonotonicUs(); nextChunkUs += CHUNK_US) listener(renderChunk(nextChunkUs))
+        for (; nextChunkUs + CHUNK_US <= clock.getMonotonicUs(); nextChunkUs += CHUNK_US) {
+          listener(renderChunk(nextChunkUs))
+        }
       }, CHUNK_US / 1000)
       return async () => cancelInterval()
     },

@@ -16,5 +16,8 @@ export const createSecretStore = ({ database }) => ({
 
 export function createEncryptedStore ({ database }) {
   const { getSecret, setSecret } = createSecretStore({ database })
-  return { getItem: (key) => getSecret(`encrypted/${key}`), setItem: (key, value) => setSecret(`encrypted/${key}`, value) }
+  return {
+    getItem: (key) => getSecret(`encrypted/${key}`),
+    setItem: (key, value) => setSecret(`encrypted/${key}`, value)
+  }
 }

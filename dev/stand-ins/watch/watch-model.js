@@ -24,7 +24,8 @@ export function createWatchModel ({ clock, createId, sendMessage }) {
   let nextToggleUs = -Infinity
   let feedback = { kind: null }
 
-  const getBestSample = () => clockSamples.reduce((best, sample) => sample.roundTripUs < best.roundTripUs ? sample : best)
+  const getBestSample = () =>
+    clockSamples.reduce((best, sample) => sample.roundTripUs < best.roundTripUs ? sample : best)
   const getEarliestSessionUs = () => clock.getMonotonicUs() + getBestSample().offsetUs
   const getSessionUs = () => getEarliestSessionUs() + Math.floor(getBestSample().roundTripUs / 2)
 
@@ -72,7 +73,11 @@ export function createWatchModel ({ clock, createId, sendMessage }) {
         nextToggleUs = clock.getMonotonicUs() + DOUBLE_TAP_US
       }
       const { sessionId, takeId } = status.shoot
-      const body = { sessionId, deadlineUs: getEarliestSessionUs() + DEADLINE_US, ...createCommandFields(action, takeId) }
+      const body = {
+        sessionId,
+        deadlineUs: getEarliestSessionUs() + DEADLINE_US,
+        ...createCommandFields(action, takeId)
+      }
       feedback = { kind: 'pending', expiresAtUs: Infinity }
       const kind = describeOutcome(action, await sendRequest(`session/${action}`, body))
       feedback = { kind, expiresAtUs: clock.getMonotonicUs() + FEEDBACK_DURATION_US }
@@ -84,7 +89,9 @@ export function createWatchModel ({ clock, createId, sendMessage }) {
       return {
         availability,
         cameraCount: shoot?.cameraCount ?? null,
-        elapsedSeconds: rollingSinceUs === null ? null : Math.max(0, Math.floor((getSessionUs() - rollingSinceUs) / 1e6)),
+        elapsedSeconds: rollingSinceUs === null
+          ? null
+          : Math.max(0, Math.floor((getSessionUs() - rollingSinceUs) / 1e6)),
         feedback: clock.getMonotonicUs() < feedback.expiresAtUs ? feedback.kind : null
       }
     }

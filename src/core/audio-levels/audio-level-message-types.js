@@ -7,5 +7,9 @@ const LEVEL_PROPERTIES = { rmsDbfs: DBFS_SCHEMA, peakDbfs: DBFS_SCHEMA }
 
 export const AUDIO_LEVEL_MESSAGE_TYPES = {
   'level/report': { channel: 'control', senders: ['camera'], schema: defineObject(LEVEL_PROPERTIES) },
-  'level/relay': { channel: 'control', senders: HOST_ROLES, schema: defineObject({ slot: SLOT_SCHEMA, ...LEVEL_PROPERTIES }) }
+  'level/relay': {
+    channel: 'control',
+    senders: HOST_ROLES,
+    schema: defineObject({ slot: SLOT_SCHEMA, ...LEVEL_PROPERTIES })
+  }
 }

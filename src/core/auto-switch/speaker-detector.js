@@ -42,7 +42,8 @@ export function createSpeakerDetector () {
       // A change of speaker splits one window. Only people who speak together split both.
       const overlappingSlots = slots.filter((slot) => isOverlapping
         ? countVotes(votes, slot) >= OVERLAP_VOTE_COUNT
-        : countVotes(votes, slot) >= OVERLAP_START_VOTE_COUNT && windows.every((part) => countVotes(part, slot) >= OVERLAP_VOTE_COUNT))
+        : countVotes(votes, slot) >= OVERLAP_START_VOTE_COUNT &&
+          windows.every((part) => countVotes(part, slot) >= OVERLAP_VOTE_COUNT))
       isOverlapping = overlappingSlots.length > 1
       if (isOverlapping) return { slots: overlappingSlots, onsetSampleCount: votes.length }
 

@@ -46,7 +46,8 @@ export const selectCameraConstraints = createSelector(
 /** Every rate of the lens at the current resolution, whatever the host's rate. Requires the capabilities. */
 export const selectLensFpsValues = createSelector(
   [selectCameraConstraints, (state) => state.camera.capabilities],
-  ({ settings }, capabilities) => constrainCameraSettings({ preferences: settings, capabilities, takeFps: null }).options.fps
+  ({ settings }, capabilities) =>
+    constrainCameraSettings({ preferences: settings, capabilities, takeFps: null }).options.fps
 )
 
 /** False if the lens lacks the host's rate, so that the camera records at another one. */

@@ -19,8 +19,8 @@ function compressHighlights (linear, peak) {
 const encodeRec709 = (linear) => linear < 0.018 ? 4.5 * linear : 1.099 * linear ** 0.45 - 0.099
 
 /**
- * Returns null for SDR. `table` holds RGB triples from 0 to 1 in .cube order: red varies fastest, then green, then blue.
- * Its input is the camera's non-linear R'G'B' from 0 to 1, after range expansion and the YCbCr matrix.
+ * Returns null for SDR. `table` holds RGB triples from 0 to 1 in .cube order: red varies fastest, then green, then
+ * blue. Its input is the camera's non-linear R'G'B' from 0 to 1, after range expansion and the YCbCr matrix.
  *
  * @param {'SDR' | 'HLG' | 'Log' | 'Log2'} colour
  * @returns {{ size: number, table: Float32Array } | null}

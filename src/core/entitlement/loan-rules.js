@@ -24,7 +24,7 @@ export function parseLoanCode (text) {
   return CODE_PATTERN.test(code) ? code : null
 }
 
-/** As `parseLoanCode`, but also finds a formatted code in a longer `text`, because a messenger copies whole messages. */
+/** As `parseLoanCode`, but also finds a formatted code in a longer `text`, such as a whole copied message. */
 export const findLoanCode = (text) => parseLoanCode(FORMATTED_CODE_PATTERN.exec(text)?.[1] ?? text)
 
 export const formatLoanCode = (code) => code.match(/.{4}/g).join('-')

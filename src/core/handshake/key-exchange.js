@@ -87,7 +87,8 @@ export function initiateKeyExchange ({
 }
 
 export function respondToKeyExchange ({
-  request: { channel, mode, noiseMessage }, crypto, identity, hostCode, localPrefix, remotePrefixByteCount, completeSetup
+  request: { channel, mode, noiseMessage }, crypto, identity, hostCode, localPrefix, remotePrefixByteCount,
+  completeSetup
 }) {
   const prologue = encodePrologue(mode, hostCode)
   const exchange = createExchange({ channel, crypto, identity, isInitiator: false, prologue })

@@ -38,8 +38,8 @@ export function requestReconnect ({ channel, crypto, identity, deviceId, isTrust
  * @param {object} options
  * @param {(remote: object) => boolean} options.isTrusted
  * @param {(remote: object) => void} options.onUnpairedPeer One side, or both, lacks the other's key.
- * @param {(remote: object, options: { isResuming: boolean }) => number | null} options.registerPeer Returns the slot, or
- *   throws a handshake error to refuse.
+ * @param {(remote: object, options: { isResuming: boolean }) => number | null} options.registerPeer Returns the slot,
+ *   or throws a handshake error to refuse.
  * @returns {Promise<import('./setup-session.js').Admission>}
  */
 export function acceptReconnect ({ request, crypto, identity, isTrusted, onUnpairedPeer, registerPeer }) {

@@ -36,7 +36,8 @@ export const createCubeError = (cause, params = {}) =>
 const createLineError = (scanner) => createCubeError('invalid-line', { lineNumber: scanner.getLineNumber() })
 
 // A byte order mark, or two ASCII characters of two bytes each.
-const isUtf16 = (bytes) => /^(255,254,|254,255,|[1-9]\d*,0,[1-9]\d*,0$|0,[1-9]\d*,0,[1-9])/.test(bytes.subarray(0, 4).join())
+const isUtf16 = (bytes) =>
+  /^(255,254,|254,255,|[1-9]\d*,0,[1-9]\d*,0$|0,[1-9]\d*,0,[1-9])/.test(bytes.subarray(0, 4).join())
 
 function readHeader (scanner, text) {
   const header = {}

@@ -22,7 +22,9 @@ export function trackBluetoothSlots ({ store, hub }) {
   function updateSlots () {
     const mixer = selectMixer(store.getState())
     const bluetoothSlots = mixer.mixes.map(({ slot }) => slot).filter(isOnBluetooth)
-    if (bluetoothSlots.join() !== mixer.bluetoothSlots.join()) store.dispatch(mixerSlice.actions.updateMixer({ bluetoothSlots }))
+    if (bluetoothSlots.join() !== mixer.bluetoothSlots.join()) {
+      store.dispatch(mixerSlice.actions.updateMixer({ bluetoothSlots }))
+    }
     for (const { deviceId, role } of selectMembers(store.getState())) {
       if (role === 'remote') hub.sendMessage(deviceId, 'mixer/status', { bluetoothSlots })
     }

@@ -36,13 +36,16 @@ export function createDelayEstimator () {
     estimateOffset (arrivalOffset, sampleCount) {
       // The camera restarted, or another one took its slot.
       if (Math.abs(arrivalOffset - baseOffset) > CLOCK_STEP_SAMPLES) setIntervals([])
-      if (currentInterval.sampleCount >= INTERVAL_SAMPLES) setIntervals([...intervals, currentInterval].slice(-INTERVAL_COUNT))
+      if (currentInterval.sampleCount >= INTERVAL_SAMPLES) {
+        setIntervals([...intervals, currentInterval].slice(-INTERVAL_COUNT))
+      }
 
       currentInterval.sampleCount += sampleCount
       currentInterval.minOffset = Math.min(currentInterval.minOffset, arrivalOffset)
       currentInterval.maxOffset = Math.max(currentInterval.maxOffset, arrivalOffset)
       baseOffset = Math.min(baseOffset, arrivalOffset)
-      return clampValue(peakOffset + PEAK_MARGIN_SAMPLES, baseOffset + MIN_DELAY_SAMPLES, baseOffset + MAX_DELAY_SAMPLES)
+      const targetOffset = peakOffset + PEAK_MARGIN_SAMPLES
+      return clampValue(targetOffset, baseOffset + MIN_DELAY_SAMPLES, baseOffset + MAX_DELAY_SAMPLES)
     }
   }
 }

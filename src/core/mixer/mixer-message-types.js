@@ -7,7 +7,11 @@ const SLOTS_SCHEMA = defineArray(SLOT_SCHEMA, SLOTS.length)
 const MAX_CHUNK_BYTES = 3200
 
 export const MIXER_MESSAGE_TYPES = {
-  'mixer/request': { channel: 'control', senders: [...HOST_ROLES, 'remote'], schema: defineObject({ slots: SLOTS_SCHEMA }) },
+  'mixer/request': {
+    channel: 'control',
+    senders: [...HOST_ROLES, 'remote'],
+    schema: defineObject({ slots: SLOTS_SCHEMA })
+  },
   'mixer/status': { channel: 'control', senders: HOST_ROLES, schema: defineObject({ bluetoothSlots: SLOTS_SCHEMA }) },
   'mixer/chunk': {
     channel: 'audio',

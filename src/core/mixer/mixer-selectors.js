@@ -13,7 +13,8 @@ const PAN_BY_ROUTE = { left: -1, right: 1, own: 0 }
 export const selectHasMixer = (state) => ['lead', 'deck', 'remote'].includes(selectRole(state))
 
 /** A Lead's speaker would play into its own recording. */
-export const selectNeedsHeadphones = (state) => selectRole(state) === 'lead' && !selectMixer(state).outputs.hasHeadphones
+export const selectNeedsHeadphones = (state) =>
+  selectRole(state) === 'lead' && !selectMixer(state).outputs.hasHeadphones
 
 const selectIsHostLost = (state) => (selectHost(state)?.connection ?? 'connected') !== 'connected'
 

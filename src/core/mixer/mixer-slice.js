@@ -6,7 +6,8 @@ export const MAX_VOLUME = 100
 
 const INITIAL_MIX = {
   /** One MonitorMix for each slot. A muted microphone is one that is not `enabled`. */
-  mixes: ['left', 'right', 'left', 'right'].map((route, index) => ({ slot: index + 1, enabled: false, volume: 80, route })),
+  mixes: ['left', 'right', 'left', 'right']
+    .map((route, index) => ({ slot: index + 1, enabled: false, volume: 80, route })),
   /** Heard alone, even if it is muted. */
   soloSlot: null,
   /** The headphones were unplugged or the output was interrupted. */

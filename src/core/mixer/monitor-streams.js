@@ -34,7 +34,9 @@ export function startMonitorStreams ({ store, services: { camera, clock }, hub, 
 
   function setMicrophoneSubscribed (isSubscribed) {
     if (!isSubscribed) unsubscribeMicrophone?.()
-    unsubscribeMicrophone = isSubscribed ? unsubscribeMicrophone ?? camera.subscribeAudioSamples(publishLocalChunk) : null
+    unsubscribeMicrophone = isSubscribed
+      ? unsubscribeMicrophone ?? camera.subscribeAudioSamples(publishLocalChunk)
+      : null
   }
 
   function sendRequests (slots, isRenewal) {

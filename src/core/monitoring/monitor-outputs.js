@@ -1,6 +1,6 @@
-// Renders the picture and the scopes for the views that show them, outside the store. Skia loads, and the camera delivers
-// frames, only while a view is subscribed. When frames stop or fail the views are cleared, so that a frozen picture
-// never hides the live one.
+// Renders the picture and the scopes for the views that show them, outside the store. Skia loads, and the camera
+// delivers frames, only while a view is subscribed. When frames stop or fail the views are cleared, so that a frozen
+// picture never hides the live one.
 
 import { startFrameLoop } from './frame-loop.js'
 import { createLutCache } from './lut-cache.js'
@@ -11,7 +11,9 @@ import {
 
 const MIN_INTERVALS_US = { picture: 0, scopes: 90_000 }
 
-export function createMonitorOutputs ({ store, services: { camera, clock, graphics, logger, mediaStore }, onLutError }) {
+export function createMonitorOutputs ({
+  store, services: { camera, clock, graphics, logger, mediaStore }, onLutError
+}) {
   const outputs = new Set()
   let engine = null
   let stopFrameLoop = null
@@ -73,8 +75,8 @@ export function createMonitorOutputs ({ store, services: { camera, clock, graphi
 
     /**
      * @param {{ kind: 'picture' | 'scopes', width: number, height: number, gap: number }} view Sizes are in dp.
-     * @param {(result: { picture: object, PictureView: Function } | null) => void} listener Owns `picture`, an SkPicture
-     *   for the component `PictureView`. Null means that there is nothing to show.
+     * @param {(result: { picture: object, PictureView: Function } | null) => void} listener Owns `picture`, an
+     *   SkPicture for the component `PictureView`. Null means that there is nothing to show.
      */
     subscribeOutput (view, listener) {
       const output = { ...view, listener, dueAtUs: -Infinity }

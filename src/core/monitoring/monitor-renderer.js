@@ -43,7 +43,8 @@ export function createMonitorRenderer ({ Skia, AlphaType, ColorType, FilterMode,
     if (!effectsBySource.has(source)) effectsBySource.set(source, Skia.RuntimeEffect.Make(source))
     const effect = effectsBySource.get(source)
     const uniforms = buildUniforms(pass)
-    const values = Array.from({ length: effect.getUniformCount() }, (_, index) => uniforms[effect.getUniformName(index)])
+    const values =
+      Array.from({ length: effect.getUniformCount() }, (_, index) => uniforms[effect.getUniformName(index)])
     return effect.makeShaderWithChildren(values.flat(), children)
   }
 
@@ -72,7 +73,7 @@ export function createMonitorRenderer ({ Skia, AlphaType, ColorType, FilterMode,
       return createImage({ ...layout, pixels }, ColorType.RGBA_F16)
     },
 
-    /** Returns the upright picture with its tools. `lut` has `image`, `size`, `domainMin` and `domainMax`, or is null. */
+    /** The upright picture with its tools. `lut` has `image`, `size`, `domainMin` and `domainMax`, or is null. */
     renderPicture: ({ frame, options, lut }) => drawFrame(
       { frame, options, lut, outputSize: computeOutputSize(frame), filterMode: FilterMode.Linear },
       (snapshot) => snapshot.makeNonTextureImage()

@@ -1,4 +1,5 @@
-// Remembers the monitoring settings, and gives views their pictures. Nothing here writes media or configures the camera.
+// Remembers the monitoring settings, and gives views their pictures. Nothing here writes media or configures the
+// camera.
 
 import { clampValue } from '#core/common/numbers.js'
 import { BOOLEAN_SCHEMA, defineObject } from '#core/common/schema.js'

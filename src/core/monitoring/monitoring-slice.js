@@ -48,4 +48,5 @@ export function selectActiveLutId (state) {
 export const selectIsPictureProcessed = (state) =>
   selectActiveLutId(state) !== NO_LUT_ID || PICTURE_TOOL_NAMES.some((name) => selectMonitoringTools(state)[name])
 
-export const selectScopeNames = createSelector([selectMonitoringTools], (tools) => SCOPE_NAMES.filter((name) => tools[name]))
+export const selectScopeNames =
+  createSelector([selectMonitoringTools], (tools) => SCOPE_NAMES.filter((name) => tools[name]))

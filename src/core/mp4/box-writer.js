@@ -20,5 +20,7 @@ export function buildBox (type, ...parts) {
 }
 
 /** Copies a container box. A child whose type is a key of `replacers` becomes the bytes that its function returns. */
-export const rebuildBox = (type, body, replacers) =>
-  buildBox(type, ...listBoxes(body).map((child) => replacers[child.type]?.(child.body) ?? buildBox(child.type, child.body)))
+export const rebuildBox = (type, body, replacers) => buildBox(
+  type,
+  ...listBoxes(body).map((child) => replacers[child.type]?.(child.body) ?? buildBox(child.type, child.body))
+)

@@ -34,7 +34,8 @@ export function listBoxes (parentBody) {
 }
 
 /** Returns the bodies of the boxes of `type` that are direct children of `parentBody`. */
-export const findBoxes = (parentBody, type) => listBoxes(parentBody).flatMap((box) => box.type === type ? [box.body] : [])
+export const findBoxes = (parentBody, type) =>
+  listBoxes(parentBody).flatMap((box) => box.type === type ? [box.body] : [])
 
 /** Returns the body of the first box at `typePath`, for example `mdia/hdlr`. Throws a RangeError if it is absent. */
 export function getBox (parentBody, typePath) {
@@ -55,6 +56,8 @@ export const hasWideFields = (view) => view.getUint8(0) === 1
 
 /** The track id of a `tkhd`, or the timescale of an `mvhd` or `mdhd`. */
 export const readFieldAfterDates = (view) => view.getUint32(hasWideFields(view) ? 20 : 12)
+
+export const readTrackTimescale = (trakBody) => readFieldAfterDates(getBoxView(trakBody, 'mdia/mdhd'))
 
 export function createBoxReader ({ mediaStore, path, sizeBytes }) {
   let cache = { offset: 0, bytes: new Uint8Array(0) }

@@ -1,10 +1,10 @@
-// Builds an ordinary `moov` from the empty one of a fragmented file and its tracks' sample tables. Every track starts at
-// time 0, and samples are shown in stored order: the app's writers make no B-frames.
+// Builds an ordinary `moov` from the empty one of a fragmented file and its tracks' sample tables. Every track starts
+// at time 0, and samples are shown in stored order: the app's writers make no B-frames.
 
 import { concatBytes, createDataView, encodeUtf8 } from '#core/common/bytes.js'
 
 import { buildBox, encodeUint32s, rebuildBox, splitUint64 } from './box-writer.js'
-import { findBoxes, getBox, getBoxView, hasWideFields, readFieldAfterDates } from './boxes.js'
+import { findBoxes, getBox, getBoxView, hasWideFields, readFieldAfterDates, readTrackTimescale } from './boxes.js'
 import { isVideoTrack } from './video-index.js'
 
 const VERSION_1 = 0x01000000
@@ -19,7 +19,7 @@ export function buildIndexedMoov ({ moovBody, tablesByTrackId }) {
   const movieTimescale = readFieldAfterDates(getBoxView(moovBody, 'mvhd'))
   const findTable = (trak) => tablesByTrackId.get(readFieldAfterDates(getBoxView(trak, 'tkhd')))
   const countMovieTicks = (trak) =>
-    Math.ceil(findTable(trak).totals.durationTicks * movieTimescale / readFieldAfterDates(getBoxView(trak, 'mdia/mdhd')))
+    Math.ceil(findTable(trak).totals.durationTicks * movieTimescale / readTrackTimescale(trak))
   const movieTicks = Math.max(...findBoxes(moovBody, 'trak').filter(findTable).map(countMovieTicks))
 
   return rebuildBox('moov', moovBody, {

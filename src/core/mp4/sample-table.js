@@ -2,7 +2,8 @@
 
 import { buildBox, encodeUint32s, splitUint64 } from './box-writer.js'
 
-const buildTableBox = (type, entries) => buildBox(type, encodeUint32s([0, entries.length]), encodeUint32s(entries.flat()))
+const buildTableBox = (type, entries) =>
+  buildBox(type, encodeUint32s([0, entries.length]), encodeUint32s(entries.flat()))
 
 export function createSampleTable () {
   const durationEntries = []

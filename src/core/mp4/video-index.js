@@ -1,6 +1,8 @@
 // What the index boxes (`moov` and `moof`) say about the video track. A malformed box throws a RangeError.
 
-import { findBoxes, getBoxView, hasWideFields, readFieldAfterDates, readHandlerType } from './boxes.js'
+import {
+  findBoxes, getBoxView, hasWideFields, readFieldAfterDates, readHandlerType, readTrackTimescale
+} from './boxes.js'
 import { listTrackRuns, parseSampleDefaults } from './track-runs.js'
 
 export const isVideoTrack = (trakBody) => readHandlerType(trakBody) === 'vide'
@@ -12,7 +14,7 @@ export function parseVideoTrack (moovBody) {
   const tkhd = getBoxView(trak, 'tkhd')
   return {
     trackId: readFieldAfterDates(tkhd),
-    timescale: readFieldAfterDates(getBoxView(trak, 'mdia/mdhd')),
+    timescale: readTrackTimescale(trak),
     durationTicks: sumTableDurations(getBoxView(trak, 'mdia/minf/stbl/stts')),
     defaultsByTrackId: parseSampleDefaults(moovBody),
     ...readDisplaySize(tkhd)

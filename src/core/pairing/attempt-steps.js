@@ -34,7 +34,8 @@ export const createHostSteps = ({ services: { crypto }, hub, devices, membership
 export const createJoinerSteps = ({ services, membership, identity, host, isTrusted, onQueued }) => ({
   peer: host,
 
-  openChannel: (signal) => openSetupChannel({ link: services.link, clock: services.clock, address: host.address, signal }),
+  openChannel: (signal) =>
+    openSetupChannel({ link: services.link, clock: services.clock, address: host.address, signal }),
 
   async runExchange ({ channel, requestConfirmation }) {
     const { deviceId, hostCode } = host

@@ -26,7 +26,8 @@ export function createPreviewFormatSelector () {
 
   function evaluateInterval (intervalMs) {
     const expectedFrameCount = FORMATS[requestedIndex].fps * intervalMs / 1000
-    const isCongested = frameCount < expectedFrameCount * MIN_DELIVERY_RATIO || totalAgeMs > frameCount * MAX_MEAN_AGE_MS
+    const isCongested =
+      frameCount < expectedFrameCount * MIN_DELIVERY_RATIO || totalAgeMs > frameCount * MAX_MEAN_AGE_MS
     healthyIntervalCount = isCongested ? 0 : healthyIntervalCount + 1
     if (isCongested) linkIndex = Math.min(requestedIndex + 1, FORMATS.length - 1)
     else if (healthyIntervalCount % UPGRADE_INTERVAL_COUNT === 0) linkIndex = Math.max(linkIndex - 1, 0)

@@ -13,7 +13,8 @@
  * @property {boolean} hasHeadphones The `audio` service plays on a wired, USB or Bluetooth device.
  * @property {{ id: string, name: string }[]} secondOutputs Never the built-in speaker.
  *
- * @typedef {object} SampleOutput A mono timeline at the camera service's MICROPHONE_SAMPLE_RATE_HZ, on the output's clock.
+ * @typedef {object} SampleOutput A mono timeline at the camera service's MICROPHONE_SAMPLE_RATE_HZ, on the output's
+ *   clock.
  * @property {() => number} getPositionSample The first sample that has not been rendered yet.
  * @property {(block: { samples: Float32Array, startSample: number }) => void} playBlock Adds `samples`, from
  *   −PCM_FULL_SCALE to PCM_FULL_SCALE, to whatever is scheduled at that position.

@@ -45,7 +45,8 @@ export const BUILT_IN_MICROPHONE_ID = 'built-in'
 export const BUILT_IN_MICROPHONE = { id: BUILT_IN_MICROPHONE_ID, name: 'Built-in microphone', kind: 'builtIn' }
 
 /** Where the uncropped exposure for `path`, in the sensor's `format`, is kept until `path` is whole. */
-export const getOriginalPhotoPath = (path, format) => `${path.replace(/\.\w+$/, '')}_original.${PHOTO_EXTENSIONS[format]}`
+export const getOriginalPhotoPath = (path, format) =>
+  `${path.replace(/\.\w+$/, '')}_original.${PHOTO_EXTENSIONS[format]}`
 
 const VIDEO_FORMAT_KEYS = ['resolution', 'fps', 'colour', 'codec']
 

@@ -49,8 +49,9 @@
  *   `fadeSampleCount` samples, and falls to 0 over its last. The two ramps never overlap.
  * @property {AudioItem[][]} audio.tracks Zero to eight tracks. The items of one track are in output order and never
  *   overlap; between them it is silent. The output is the sum of the tracks, limited.
- * @property {number} audio.limiterThreshold A fraction of full scale. A sum whose magnitude is above it by `excess` gets
- *   the magnitude `limiterThreshold + headroom * excess / (headroom + excess)`, with `headroom = 1 - limiterThreshold`.
+ * @property {number} audio.limiterThreshold A fraction of full scale. A sum whose magnitude is above it by `excess`
+ *   gets the magnitude `limiterThreshold + headroom * excess / (headroom + excess)`, with `headroom = 1 -
+ *   limiterThreshold`.
  *
  * @typedef {object} VideoItem
  * @property {string} path

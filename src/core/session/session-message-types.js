@@ -105,4 +105,5 @@ export const SESSION_MESSAGE_TYPES = {
   })
 }
 
-export const SESSION_COMMAND_TYPES = Object.keys(SESSION_MESSAGE_TYPES).filter((type) => SESSION_MESSAGE_TYPES[type].isCommand)
+export const SESSION_COMMAND_TYPES =
+  Object.keys(SESSION_MESSAGE_TYPES).filter((type) => SESSION_MESSAGE_TYPES[type].isCommand)

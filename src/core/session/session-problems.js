@@ -25,7 +25,9 @@ const RESOURCE_CHECKS = {
   'session/camera-storage-low': isStorageLow
 }
 
-const SOUND_CHECKS = { 'session/camera-microphone-interrupted': ({ isMicrophoneInterrupted }) => isMicrophoneInterrupted }
+const SOUND_CHECKS = {
+  'session/camera-microphone-interrupted': ({ isMicrophoneInterrupted }) => isMicrophoneInterrupted
+}
 
 const RECORDING_CHECKS = {
   'session/camera-storage-full': isStorageFull,

@@ -32,7 +32,8 @@ export function createProxyCollector ({ store, services, hub, takes }) {
   const isPending = ({ take, clip }) =>
     selectPendingClips(store.getState()).some((other) => other.take.id === take.id && isSameProxy(other.clip, clip))
   // An unfinished download is plaintext, so that of a vault take does not outlive the shoot.
-  const canKeepDownloads = ({ id }) => !selectIsTakeInVault(store.getState(), id) || selectRole(store.getState()) !== null
+  const canKeepDownloads = ({ id }) =>
+    !selectIsTakeInVault(store.getState(), id) || selectRole(store.getState()) !== null
   const setProblem = ({ take, clip }, value) =>
     store.dispatch(transfersSlice.actions.setProblem({ key: getPeerTakeKey(clip.deviceId, take.id), value }))
 
@@ -77,7 +78,9 @@ export function createProxyCollector ({ store, services, hub, takes }) {
       const isLocked = selectDelayReasons(state)[getPeerTakeKey(clip.deviceId, take.id)] === 'vaultLocked'
       const key = `${take.id} ${clip.deviceId} ${clip.id} ${clip.proxyId}${isLocked ? ' locked' : ''}`
       if (isReadyToRemux(clip)) return { key: `remux ${key}`, queueId: 'remux', take, clip, runStep: remuxProxy }
-      if (isLocal(clip) || clip.isProxyVerified || !selectHasSpaceToDownload(state) || !canKeepDownloads(take)) return []
+      if (isLocal(clip) || clip.isProxyVerified || !selectHasSpaceToDownload(state) || !canKeepDownloads(take)) {
+        return []
+      }
       const queueId = take.isStopped ? clip.deviceId : `${clip.deviceId} rolling`
       return { key: `download ${key}`, queueId, take, clip, runStep: downloadProxy }
     })

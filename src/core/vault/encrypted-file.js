@@ -56,7 +56,9 @@ export function assertNotAborted (signal, path) {
 }
 
 /** Encrypts the first `sizeBytes` of `sourcePath` into the new file `outputPath`, under a new file key. */
-export async function writeEncryptedFile ({ mediaStore, crypto, publicKey, sourcePath, sizeBytes, outputPath, signal }) {
+export async function writeEncryptedFile ({
+  mediaStore, crypto, publicKey, sourcePath, sizeBytes, outputPath, signal
+}) {
   const fileKey = crypto.getRandomBytes(KEY_BYTES)
   // Reused, because an allocation for each chunk is the largest cost after the cipher.
   const buffer = new Uint8Array(STORED_CHUNK_BYTES)

@@ -75,8 +75,10 @@ export const selectPlaintextItems = createSelector([selectVaultItems, selectEncr
 /** The Set of paths that cannot be read until the vault is unlocked, whether or not they are encrypted yet. */
 export const selectLockedPaths = createSelector(
   [selectVaultItems, selectEncryptedPaths, selectIsVaultUnlocked],
-  (items, encryptedPaths, isUnlocked) =>
-    new Set(isUnlocked ? [] : [...items.keys()].filter((path) => !items.get(path).isDeferred || encryptedPaths.has(path)))
+  (items, encryptedPaths, isUnlocked) => {
+    const isLockable = (path) => !items.get(path).isDeferred || encryptedPaths.has(path)
+    return new Set(isUnlocked ? [] : [...items.keys()].filter(isLockable))
+  }
 )
 
 /** True if the file that the next step of `recording`'s transfer reads is locked. */

@@ -32,7 +32,9 @@ export function createCommandRunner ({ store, services: { clock }, notices, sess
     const isInTake = isWithinTake(take, spokenAtUs)
     if (command === 'start' && canStartAt(state, spokenAtUs)) runUnlessExpired(session.startTake)
     if (command === 'stop' && isInTake && isTakeRolling(take)) runUnlessExpired(session.stopTake)
-    if (command === 'photo' && !groupPhoto.isHandled(spokenAtUs)) runUnlessExpired(() => groupPhoto.requestPhoto(spokenAtUs))
+    if (command === 'photo' && !groupPhoto.isHandled(spokenAtUs)) {
+      runUnlessExpired(() => groupPhoto.requestPhoto(spokenAtUs))
+    }
     if (command === 'marker' && isInTake) session.addMarker({ source: 'voice', atLocalUs: spokenAtLocalUs })
   }
 }

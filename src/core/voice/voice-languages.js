@@ -2,9 +2,18 @@
 
 /** By locale. The first word of a command is the one to say; the others are spellings that sound the same. */
 export const VOICE_LANGUAGES = {
-  'en-US': { name: 'English (US)', words: { start: ['action'], stop: ['cut'], photo: ['cheese'], marker: ['mark', 'marc'] } },
-  'en-GB': { name: 'English (UK)', words: { start: ['action'], stop: ['cut'], photo: ['cheese'], marker: ['mark', 'marc'] } },
-  'de-DE': { name: 'Deutsch', words: { start: ['Action'], stop: ['Schnitt'], photo: ['Cheese'], marker: ['Marke', 'Marker'] } },
+  'en-US': {
+    name: 'English (US)',
+    words: { start: ['action'], stop: ['cut'], photo: ['cheese'], marker: ['mark', 'marc'] }
+  },
+  'en-GB': {
+    name: 'English (UK)',
+    words: { start: ['action'], stop: ['cut'], photo: ['cheese'], marker: ['mark', 'marc'] }
+  },
+  'de-DE': {
+    name: 'Deutsch',
+    words: { start: ['Action'], stop: ['Schnitt'], photo: ['Cheese'], marker: ['Marke', 'Marker'] }
+  },
   'es-ES': { name: 'Español', words: { start: ['acción'], stop: ['corten'], photo: ['patata'], marker: ['marca'] } },
   'fr-FR': {
     name: 'Français',
@@ -17,7 +26,8 @@ export const VOICE_LANGUAGES = {
 const DIACRITICS = /[\u0300-\u036f]/g
 const PUNCTUATION = /[.,;:!?¡¿…"“”„«»]/g
 
-const normalizeText = (text) => text.normalize('NFD').replace(DIACRITICS, '').replace(PUNCTUATION, ' ').trim().toLowerCase()
+const normalizeText = (text) =>
+  text.normalize('NFD').replace(DIACRITICS, '').replace(PUNCTUATION, ' ').trim().toLowerCase()
 
 /** Returns `{ start, stop, photo, marker }`: the word to say for each command. */
 export const getCommandWords = (locale) =>

@@ -5,8 +5,12 @@ import { AppError, serializeError } from '#core/common/app-error.js'
 import { createDisposer } from '#core/common/disposer.js'
 import { defineObject, findSchemaViolation } from '#core/common/schema.js'
 import { selectHost, selectRole } from '#core/membership/membership-slice.js'
-import { COMMAND_TIMEOUT_MS, SESSION_COMMAND_TYPES, SESSION_MESSAGE_TYPES } from '#core/session/session-message-types.js'
-import { selectCameras, selectCurrentTake, selectRollingTake, selectSharedState } from '#core/session/session-selectors.js'
+import {
+  COMMAND_TIMEOUT_MS, SESSION_COMMAND_TYPES, SESSION_MESSAGE_TYPES
+} from '#core/session/session-message-types.js'
+import {
+  selectCameras, selectCurrentTake, selectRollingTake, selectSharedState
+} from '#core/session/session-selectors.js'
 
 const STATUS_TYPE = 'watch/status'
 const MAX_REQUEST_LENGTH = 1024
@@ -42,7 +46,9 @@ export function createWatchController ({ store, services: { clock, watch }, noti
     if (role === null || (role === 'remote' && !host)) return { availability: 'noShoot' }
     const sessionId = selectSharedState(state)?.session.id
     const sessionUs = session.convertToSessionUs(clock.getMonotonicUs())
-    if (!sessionId || sessionUs === null || (host && host.connection !== 'connected')) return { availability: 'hostLost' }
+    if (!sessionId || sessionUs === null || (host && host.connection !== 'connected')) {
+      return { availability: 'hostLost' }
+    }
     return {
       availability: 'ready',
       shoot: {

@@ -30,7 +30,8 @@ export function createPhoneAudioOutputs ({ outputsModule, AudioManager, crypto, 
         // Blocks crossfade, so a gain for each block changes smoothly.
         setLevels ({ gain }) { sampleGain = gain / PCM_FULL_SCALE },
         playBlock ({ samples, startSample }) {
-          const samplesBase64 = crypto.encodeBase64(new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength))
+          const samplesBase64 =
+            crypto.encodeBase64(new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength))
           outputsModule.mixSamples(handle, samplesBase64, startSample, sampleGain).catch(logError)
         },
         close () { outputsModule.closeOutput(handle).catch(logError) }

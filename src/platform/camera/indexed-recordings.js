@@ -15,10 +15,12 @@ export function addRecordingIndexes ({ camera, transcoderModule, mediaStore, cry
   function trackRecording (path) {
     const indexer = createMp4Indexer({ mediaStore, path })
     const queue = createSerialQueue()
-    const runStep = (step) => queue.enqueueTask(step).catch((error) => logger.warn(`path ${path} was not indexed`, error))
+    const runStep = (step) =>
+      queue.enqueueTask(step).catch((error) => logger.warn(`path ${path} was not indexed`, error))
     return {
       stopScans: scheduleInterval(clock, () => runStep(indexer.scanFile), SCAN_INTERVAL_MS),
-      finishIndex: () => runStep(async () => writeIndex({ transcoderModule, mediaStore, crypto }, path, await indexer.buildIndex()))
+      finishIndex: () =>
+        runStep(async () => writeIndex({ transcoderModule, mediaStore, crypto }, path, await indexer.buildIndex()))
     }
   }
 

@@ -57,7 +57,9 @@ export function createKeychainBiometrics ({ keychain, keystoreModule, Platform }
       // A read would generate a new key before its prompt, and `hasSecret` would be true after a cancellation.
       if (!await isKeyValid().catch(convertError)) return null
       const credentials = await keychain.getGenericPassword(readOptions).catch((error) =>
-        error.code === ERROR_CODE.AUTH_INVALIDATED || WRONG_KEY_PATTERN.test(error.message) ? null : convertError(error))
+        error.code === ERROR_CODE.AUTH_INVALIDATED || WRONG_KEY_PATTERN.test(error.message)
+          ? null
+          : convertError(error))
       return credentials ? credentials.password : null
     },
 

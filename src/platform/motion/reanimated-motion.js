@@ -1,4 +1,5 @@
-// The `motion` service on Reanimated's gravity sensor, which already has the contract's sign and axes on both platforms.
+// The `motion` service on Reanimated's gravity sensor, which already has the contract's sign and axes on both
+// platforms.
 
 import { useEffect } from 'react'
 

@@ -9,7 +9,8 @@ export function createAudio ({ AudioContext, AudioManager, isSessionHeld, logger
 
   return {
     acquireContext ({ isCameraOpen }) {
-      // Setting the options turns session management back on. Voice and second outputs hold the session without a camera.
+      // Setting the options turns session management back on. Voice and second outputs hold the session without a
+      // camera.
       if (isCameraOpen || isSessionHeld()) AudioManager.disableSessionManagement()
       else AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default' })
       return pool.acquireContext()

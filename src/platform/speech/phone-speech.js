@@ -4,7 +4,9 @@
 import { AppError } from '#core/common/app-error.js'
 
 /** `captureModule` is a client from `shareMicrophone`. */
-export function createPhoneSpeech ({ speechModule, captureModule, reactNative: { PermissionsAndroid, Platform }, crypto }) {
+export function createPhoneSpeech ({
+  speechModule, captureModule, reactNative: { PermissionsAndroid, Platform }, crypto
+}) {
   return {
     getCapabilities: async () => ({ isSupported: await speechModule.isSupported() }),
 
@@ -12,7 +14,9 @@ export function createPhoneSpeech ({ speechModule, captureModule, reactNative: {
       if (!await speechModule.isSupported()) {
         throw new AppError('voice/unsupported', `${Platform.OS} ${Platform.Version} has no usable on-device recogniser`)
       }
-      if (canPrompt && Platform.OS === 'android') await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.RECORD_AUDIO)
+      if (canPrompt && Platform.OS === 'android') {
+        await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.RECORD_AUDIO)
+      }
       await speechModule.prepareRecognizer(locale, canPrompt)
     },
 
@@ -28,6 +32,7 @@ export function createPhoneSpeech ({ speechModule, captureModule, reactNative: {
       }
     },
 
-    transcribeAudio: ({ pcmBytes, locale, hints }) => speechModule.transcribeAudio(crypto.encodeBase64(pcmBytes), locale, hints)
+    transcribeAudio: ({ pcmBytes, locale, hints }) =>
+      speechModule.transcribeAudio(crypto.encodeBase64(pcmBytes), locale, hints)
   }
 }

@@ -10,6 +10,7 @@ export async function pickDrive ({ picker, platform }) {
     return platform === 'ios' ? bookmark : uri
   } catch (error) {
     if (error.code === picker.errorCodes.OPERATION_CANCELED) return null
-    throw new AppError('storage/drive-missing', `pickDirectory gave no lasting access: ${error.message}`, { cause: error })
+    const message = `pickDirectory gave no lasting access: ${error.message}`
+    throw new AppError('storage/drive-missing', message, { cause: error })
   }
 }

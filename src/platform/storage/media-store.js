@@ -60,7 +60,8 @@ export function createMediaStore ({ fileSystem, filesModule, crypto, pickDrive }
     readRange: defineRead(readRange),
     get: defineRead((path) => readRange(path, 0, Infinity)),
     getSizeBytes: defineRead(async (path) => (await filesModule.findFile(path))?.sizeBytes ?? null),
-    list: defineRead(async (directory) => (await filesModule.findFile(directory))?.isDirectory ? listFiles(directory) : []),
+    list: defineRead(async (directory) =>
+      (await filesModule.findFile(directory))?.isDirectory ? listFiles(directory) : []),
     openUri: defineRead(async (path) => ({ uri: (await requireFile(path)).uri, release () {} })),
     freeBytes: (volume = 'internal') => filesModule.getFreeBytes(volume),
 

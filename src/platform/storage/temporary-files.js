@@ -12,5 +12,7 @@ export async function removeTemporaryFiles ({ fileSystem, logger }) {
   const removeLocation = async (location) => await fileSystem.exists(location) && fileSystem.unlink(location)
   const files = await fileSystem.readDir(fileSystem.TemporaryDirectoryPath).catch(logFailure) ?? []
   const locations = files.filter(({ name }) => PHOTO_NAME_PATTERN.test(name)).map(({ path }) => path)
-  for (const location of [...locations, getStagingDirectory(fileSystem)]) await removeLocation(location).catch(logFailure)
+  for (const location of [...locations, getStagingDirectory(fileSystem)]) {
+    await removeLocation(location).catch(logFailure)
+  }
 }

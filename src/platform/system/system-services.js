@@ -24,7 +24,8 @@ export const createDeviceStatus = ({ systemModule }) => ({
 
 export const createHaptics = ({ hapticFeedback }) => ({
   // The switcher is used without looking, so its feedback does not follow Android's setting for keyboard taps.
-  triggerFeedback: (kind) => hapticFeedback.trigger(HAPTIC_TYPES[kind], { ignoreAndroidSystemSettings: kind === 'impact' })
+  triggerFeedback: (kind) =>
+    hapticFeedback.trigger(HAPTIC_TYPES[kind], { ignoreAndroidSystemSettings: kind === 'impact' })
 })
 
 export function createSystem ({ systemModule, reactNative: { AppState, Dimensions, Linking, Platform }, logger }) {

@@ -30,7 +30,8 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
   const applyIndex = (path, index) => writeIndex({ transcoderModule, mediaStore, crypto }, path, index)
 
   async function probeMedia (path) {
-    const source = await probeMp4File({ mediaStore, path }).catch((error) => { throw createDamagedSourceError(path, error) })
+    const source =
+      await probeMp4File({ mediaStore, path }).catch((error) => { throw createDamagedSourceError(path, error) })
     if (!source) throw createDamagedSourceError(path, new Error('the file is missing or has no playable video'))
     return source
   }
@@ -66,7 +67,8 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
     let wasInBackground = !system.isInForeground()
     const subscriptions = [
       system.onForegroundChange(() => { wasInBackground = true }),
-      transcoderModule.addEventListener('transcoderProgress', (event) => event.jobId === jobId && onProgress?.(event.fraction))
+      transcoderModule.addEventListener('transcoderProgress', (event) =>
+        event.jobId === jobId && onProgress?.(event.fraction))
     ]
     signal?.addEventListener('abort', cancelJob)
     try {
@@ -75,7 +77,9 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
       // A codec that the system takes away fails in the same ways as one that is given a damaged file.
       const isInterrupted = wasInBackground && error.code !== 'storage/full'
       const sourcePaths = [...job.video.items, ...job.audio.tracks.flat()].map(({ path }) => path)
-      if (!signal?.aborted) throw isInterrupted ? createError('transcoder/interrupted', error) : attributeError(error, sourcePaths)
+      if (!signal?.aborted) {
+        throw isInterrupted ? createError('transcoder/interrupted', error) : attributeError(error, sourcePaths)
+      }
     } finally {
       signal?.removeEventListener('abort', cancelJob)
       for (const unsubscribe of subscriptions) unsubscribe()
@@ -114,10 +118,11 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
 
     async decodeAudio ({ path, startSample, sampleCount }) {
       assertValidPath(path)
-      const bytes = crypto.decodeBase64(await transcoderModule.decodeAudio(path, startSample, sampleCount).catch((error) => {
+      const samplesBase64 = await transcoderModule.decodeAudio(path, startSample, sampleCount).catch((error) => {
         if (CONTRACT_CODE_PATTERN.test(error.code)) throw attributeError(error, [path])
         throw new AppError('transcoder/failed', error.message, { cause: error })
-      }))
+      })
+      const bytes = crypto.decodeBase64(samplesBase64)
       const channelBytes = sampleCount * Float32Array.BYTES_PER_ELEMENT
       return Array.from({ length: AUDIO_CHANNEL_COUNT }, (_, index) =>
         new Float32Array(new Uint8Array(bytes.subarray(index * channelBytes, (index + 1) * channelBytes)).buffer))

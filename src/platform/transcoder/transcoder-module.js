@@ -2,8 +2,8 @@
  * The codecs. Paths are `mediaStore` paths.
  *
  * `renderFile` runs a RenderJob, given as JSON, and settles once nothing writes to its output any more. It emits
- * `transcoderProgress` ({ jobId, fraction }). `decodeAudio` resolves with base64 of the left and then the right channel,
- * as little-endian 32-bit floats. The message of `transcoder/damaged-source` begins with `path <path>:`.
+ * `transcoderProgress` ({ jobId, fraction }). `decodeAudio` resolves with base64 of the left and then the right
+ * channel, as little-endian 32-bit floats. The message of `transcoder/damaged-source` begins with `path <path>:`.
  *
  * @typedef {object} RenderJob
  * @property {object} video As in a RenderPlan, like `audio`. A source may have any frame rate.

@@ -37,7 +37,12 @@ export function RootNavigator ({ navigationRef }) {
   const initialState = role ? { routes: [{ name: 'Home' }, { name: ROLE_OPTIONS[role].routeName }] } : undefined
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} initialState={initialState} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name='Home' component={HomeTabs} />
         <Stack.Group screenOptions={ROLE_SCREEN_OPTIONS}>

@@ -10,7 +10,10 @@ export function TabBar ({ state, descriptors, navigation, insets, icons }) {
   const colors = useColors()
 
   return (
-    <View role='tablist' style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View
+      role='tablist'
+      style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index
         const color = isSelected ? 'text' : 'textSecondary'
@@ -36,7 +39,12 @@ export function TabBar ({ state, descriptors, navigation, insets, icons }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  bar: { flexDirection: 'row', borderTopWidth: BORDER_WIDTH, borderColor: colors.border, backgroundColor: colors.surface },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surface
+  },
   tab: { flex: 1, height: 56, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
   pressed: { backgroundColor: colors.surfacePressed }
 }))

@@ -70,7 +70,12 @@ export function LeadPage () {
         overlay={
           <CameraProblemBoundary>
             {enlargedSlot && (
-              <Button label={`Close preview ${enlargedSlot}`} icon={X} style={styles.overlayButton} onPress={() => setEnlargedSlot(null)} />
+              <Button
+                label={`Close preview ${enlargedSlot}`}
+                icon={X}
+                style={styles.overlayButton}
+                onPress={() => setEnlargedSlot(null)}
+              />
             )}
             {!enlargedSlot && <><MonitorReadouts /><TransferTray /></>}
             {!enlargedSlot && <AddDeviceButton isSwitcherVisible={isVisible} style={styles.overlayButton} />}

@@ -23,7 +23,8 @@ export function LutsPage () {
           <StatusMessage
             icon={Palette}
             title='No LUTs yet'
-            message='Import a 3D .cube file of size 17, 33 or 65, then choose it under Monitor on the camera. It changes the viewfinder, never the recording.'
+            message={'Import a 3D .cube file of size 17, 33 or 65, then choose it under Monitor on the camera. ' +
+              'It changes the viewfinder, never the recording.'}
           />
         )}
       />

@@ -42,7 +42,11 @@ export function RemotePage () {
           {hasHost
             ? <CameraList />
             : (
-              <StatusMessage icon={Radio} title='Not in a shoot' message='Join a Lead Camera or a Deck to control it from here.'>
+              <StatusMessage
+                icon={Radio}
+                title='Not in a shoot'
+                message='Join a Lead Camera or a Deck to control it from here.'
+              >
                 <JoinButton variant='primary' />
               </StatusMessage>
               )}

@@ -17,11 +17,17 @@ import { UpgradeDialog } from '#views/components/role-picker/upgrade-dialog.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatCount } from '#views/texts/format.js'
 
+const formatShootTitle = ({ role, hostName, cameraCount }) =>
+  `${ROLE_OPTIONS[role].title} with ${hostName ?? formatCount(cameraCount, 'camera')}`
+
 function selectLastShootText (state) {
   const host = state.membership.lastShoot?.host
-  if (host && selectHasUnsentClips(state, host.deviceId)) return 'A copy is waiting. Open this on both devices to send it.'
+  if (host && selectHasUnsentClips(state, host.deviceId)) {
+    return 'A copy is waiting. Open this on both devices to send it.'
+  }
   const isWaiting = !host &&
-    selectIncomingTransfers(state).some((transfer) => transfer.take.status === 'receiving' && isWaitingForShoot(transfer))
+    selectIncomingTransfers(state).some((transfer) =>
+      transfer.take.status === 'receiving' && isWaitingForShoot(transfer))
   return isWaiting ? 'Copies are waiting. Open this on each device to get them.' : 'Reconnects on its own.'
 }
 
@@ -46,7 +52,7 @@ export function ShootPage ({ navigation }) {
       {lastShoot && (
         <Section title='Last shoot'>
           <ListRow
-            title={`${ROLE_OPTIONS[lastShoot.role].title} with ${lastShoot.hostName ?? formatCount(lastShoot.cameraCount, 'camera')}`}
+            title={formatShootTitle(lastShoot)}
             description={lastShootText}
             onPress={() => openRole(lastShoot.role, { isResumed: true })}
           />

@@ -26,7 +26,8 @@ export function VaultPage ({ navigation }) {
     <Screen title='Vault'>
       <ToggleRow
         title='Keep new captures in the vault'
-        description='Photos and takes are encrypted, stay out of your photo library, and open with your face, fingerprint or passcode.'
+        description={'Photos and takes are encrypted, stay out of your photo library, and open with your face, ' +
+          'fingerprint or passcode.'}
         value={settings.isEnabled}
         disabled={isAuthenticating}
         onChange={(value) => vault.setEnabled(value)}
@@ -41,7 +42,9 @@ export function VaultPage ({ navigation }) {
           />
           {takeCount > 0 && <ListRow title='Editor' description={formatCount(takeCount, 'take')} />}
           {plaintextCount > 0 && (
-            <AppText color='warning' aria-live='polite'>{formatCount(plaintextCount, 'file')} not encrypted yet</AppText>
+            <AppText color='warning' aria-live='polite'>
+              {formatCount(plaintextCount, 'file')} not encrypted yet
+            </AppText>
           )}
           {isUnlocked ? <Button label='Lock now' icon={Lock} onPress={() => vault.lockVault()} /> : <UnlockButton />}
         </Section>

@@ -53,7 +53,8 @@ export function VoicePage () {
           </View>
         ))}
         <AppText color='textSecondary'>
-          Say the word on its own, with a short pause before and after. One listening device is enough for the whole shoot.
+          Say the word on its own, with a short pause before and after.
+          One listening device is enough for the whole shoot.
         </AppText>
       </Section>
     </Screen>

@@ -1,7 +1,13 @@
 // How a device is named on screen.
 
 export const KIND_LABELS = { phone: 'Phone', tablet: 'Tablet', watch: 'Watch', desktop: 'Computer' }
-export const ROLE_LABELS = { lead: 'Lead Camera', deck: 'Deck', camera: 'Camera', remote: 'Remote', desktop: 'Computer' }
+export const ROLE_LABELS = {
+  lead: 'Lead Camera',
+  deck: 'Deck',
+  camera: 'Camera',
+  remote: 'Remote',
+  desktop: 'Computer'
+}
 
 /** Quotes a name for use in a sentence. The isolate marks keep a right-to-left name from reordering the sentence. */
 export const quoteName = (name) => `“\u2068${name}\u2069”`

@@ -34,12 +34,17 @@ export const MONITORING_TEXTS = {
   'luts/1d-shaper': describeInvalidCube('It has a 1D shaper before its 3D table. Export it as a 3D LUT alone.'),
   'luts/unsupported-size': ({ size }) => describeInvalidCube(`Its size is ${size}. Export it at size 17, 33 or 65.`),
   'luts/empty-domain': describeInvalidCube('Its input minimum is not below its maximum. Export it again.'),
-  'luts/invalid-line': ({ lineNumber }) =>
-    describeInvalidCube(`Line ${lineNumber} is neither a valid setting nor three numbers such as 0.25. Export it again.`),
-  'luts/row-count': ({ size, rowCount }) => describeInvalidCube(
-    `Size ${size} needs ${formatInteger(size ** 3)} rows, and it has ${formatInteger(rowCount)}. Download or export it again.`
+  'luts/invalid-line': ({ lineNumber }) => describeInvalidCube(
+    `Line ${lineNumber} is neither a valid setting nor three numbers such as 0.25. Export it again.`
   ),
-  'luts/load-failed': { title: 'That LUT could not be loaded', message: 'Delete it in Settings, then import it again.' },
+  'luts/row-count': ({ size, rowCount }) => describeInvalidCube(
+    `Size ${size} needs ${formatInteger(size ** 3)} rows, and it has ${formatInteger(rowCount)}. ` +
+    'Download or export it again.'
+  ),
+  'luts/load-failed': {
+    title: 'That LUT could not be loaded',
+    message: 'Delete it in Settings, then import it again.'
+  },
   'monitoring/no-frames': {
     tone: 'warning',
     title: 'Monitoring paused',

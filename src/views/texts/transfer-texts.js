@@ -26,7 +26,8 @@ export const TRANSFER_TEXTS = {
   'transfers/shoot-closed': {
     tone: 'warning',
     title: 'Open the shoot to get the copies',
-    message: 'Copies travel only while the shoot is open on both devices. On a camera that has left, tap its Last shoot.'
+    message: 'Copies travel only while the shoot is open on both devices. ' +
+      'On a camera that has left, tap its Last shoot.'
   },
   'transfers/camera-disconnected': ({ slot }) => ({
     tone: 'warning',

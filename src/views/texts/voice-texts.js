@@ -17,14 +17,19 @@ export const VOICE_TEXTS = {
   'voice/unsupported': {
     tone: 'info',
     title: 'This device cannot listen',
-    message: 'Voice commands need Android 13 or later with on-device speech recognition. Turn them on for another device in the shoot.'
+    message: 'Voice commands need Android 13 or later with on-device speech recognition. ' +
+      'Turn them on for another device in the shoot.'
   },
   'voice/failed': {
     tone: 'warning',
     title: 'Voice commands were interrupted',
     message: 'Tallycut keeps trying during a shoot. Use the buttons meanwhile.'
   },
-  'voice/expired': { tone: 'warning', title: 'That command was recognised too late', message: 'Nothing happened. Say it again.' },
+  'voice/expired': {
+    tone: 'warning',
+    title: 'That command was recognised too late',
+    message: 'Nothing happened. Say it again.'
+  },
   'voice/photo-unconfirmed': ({ name }) => ({
     tone: 'warning',
     title: `${name} did not confirm the photo`,

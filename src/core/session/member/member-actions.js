@@ -5,7 +5,9 @@ import { AppError } from '#core/common/app-error.js'
 import { createUuid } from '#core/common/uuid.js'
 import { selectRecordedTake } from '#core/session/local-recording.js'
 import { COMMAND_DEADLINE_MS, COMMAND_TIMEOUT_MS } from '#core/session/session-message-types.js'
-import { selectCommandStatus, selectCurrentTake, selectIsLocallyStopped, selectIsRolling } from '#core/session/session-selectors.js'
+import {
+  selectCommandStatus, selectCurrentTake, selectIsLocallyStopped, selectIsRolling
+} from '#core/session/session-selectors.js'
 import { sessionSlice } from '#core/session/session-slice.js'
 
 const isUnconfirmed = (error) => error.code === 'session/command-expired' || /^link\//.test(error.code)

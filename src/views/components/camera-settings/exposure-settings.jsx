@@ -17,7 +17,12 @@ export function ExposureSettings ({ limits }) {
 
   return (
     <>
-      <StopSlider label='ISO' stops={listIsoStops(limits)} value={settings.iso} onChange={(iso) => camera.updateSettings({ iso })} />
+      <StopSlider
+        label='ISO'
+        stops={listIsoStops(limits)}
+        value={settings.iso}
+        onChange={(iso) => camera.updateSettings({ iso })}
+      />
       <StopSlider
         key={settings.shutterMode}
         label='Shutter'

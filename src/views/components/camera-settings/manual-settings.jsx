@@ -11,7 +11,8 @@ import { ExposureSettings } from './exposure-settings.jsx'
 export function ManualSettings ({ lens }) {
   const { camera } = useControllers()
   const preferences = useSelector(selectCameraPreferences)
-  const getSettingProps = (key) => ({ value: preferences[key], onChange: (value) => camera.updateSettings({ [key]: value }) })
+  const getSettingProps = (key) =>
+    ({ value: preferences[key], onChange: (value) => camera.updateSettings({ [key]: value }) })
 
   return (
     <>

@@ -46,7 +46,9 @@ export function MicrophoneSheet ({ onClose }) {
           onPress={() => camera.updateSettings({ micId: id })}
         />
       ))}
-      <AppText variant='caption' color='textSecondary'>A microphone appears here when you plug it in or connect it.</AppText>
+      <AppText variant='caption' color='textSecondary'>
+        A microphone appears here when you plug it in or connect it.
+      </AppText>
     </Sheet>
   )
 }

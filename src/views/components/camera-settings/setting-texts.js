@@ -1,6 +1,12 @@
 // Camera settings in the user's words.
 
-const LENS_TEXTS = { wide: 'Wide', ultraWide: 'Ultra wide', telephoto: 'Telephoto', front: 'Front', external: 'External' }
+const LENS_TEXTS = {
+  wide: 'Wide',
+  ultraWide: 'Ultra wide',
+  telephoto: 'Telephoto',
+  front: 'Front',
+  external: 'External'
+}
 
 /** Lenses of one kind are numbered. */
 export function formatLens (lens, lenses) {
@@ -17,7 +23,11 @@ export const formatShutter = ({ shutterMode, shutter }) =>
 /** The manual values in one line, which is empty when everything is automatic. */
 export function formatManualSettings (settings) {
   const { iso, wbKelvin, focus } = settings
-  return [iso !== 'auto' && `ISO ${iso} ${formatShutter(settings)}`, wbKelvin !== 'auto' && `${wbKelvin}K`, focus !== 'auto' && 'MF']
+  return [
+    iso !== 'auto' && `ISO ${iso} ${formatShutter(settings)}`,
+    wbKelvin !== 'auto' && `${wbKelvin}K`,
+    focus !== 'auto' && 'MF'
+  ]
     .filter(Boolean)
     .join(' ')
 }

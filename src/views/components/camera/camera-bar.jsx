@@ -30,7 +30,13 @@ export function CameraBar ({ isPhotoMode, onPhotoModeChange }) {
         <SheetButton label='Mic' sheet={MicrophoneSheet} {...toolProps} />
         <View style={styles.centre}>{isLandscape && <RunningTimecode />}</View>
         <Button label='Photo' isSelected={isPhotoMode} onPress={() => onPhotoModeChange(!isPhotoMode)} {...toolProps} />
-        <Button label='Recordings' icon={Images} isIconOnly disabled={isRecording} onPress={() => navigation.navigate('Recordings')} />
+        <Button
+          label='Recordings'
+          icon={Images}
+          isIconOnly
+          disabled={isRecording}
+          onPress={() => navigation.navigate('Recordings')}
+        />
       </View>
     </>
   )

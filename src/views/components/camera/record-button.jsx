@@ -27,7 +27,11 @@ export function RecordButton () {
 
   return (
     <>
-      <ShutterButton label={isRecording ? 'Stop recording' : 'Record'} shape={isRecording ? 'stop' : 'record'} onPress={handlePress} />
+      <ShutterButton
+        label={isRecording ? 'Stop recording' : 'Record'}
+        shape={isRecording ? 'stop' : 'record'}
+        onPress={handlePress}
+      />
       {isConfirming && (
         <Dialog
           title='Stop this camera?'

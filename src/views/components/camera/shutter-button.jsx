@@ -9,7 +9,12 @@ export function ShutterButton ({ label, shape, onPress }) {
   const styles = useStyles()
 
   return (
-    <AppPressable role='button' aria-label={label} style={({ pressed }) => [styles.ring, pressed && styles.pressed]} onPress={onPress}>
+    <AppPressable
+      role='button'
+      aria-label={label}
+      style={({ pressed }) => [styles.ring, pressed && styles.pressed]}
+      onPress={onPress}
+    >
       <View style={styles[shape]} />
     </AppPressable>
   )

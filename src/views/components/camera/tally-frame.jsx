@@ -11,7 +11,9 @@ export const TALLY_FRAME_WIDTH = 8
 
 // A camera that has lost its host no longer knows which slot is on air.
 const selectIsOnAir = (state) =>
-  selectIsRolling(state) && selectOnAirSlot(state) === selectLocalSlot(state) && selectHost(state)?.connection !== 'lost'
+  selectIsRolling(state) &&
+  selectOnAirSlot(state) === selectLocalSlot(state) &&
+  selectHost(state)?.connection !== 'lost'
 
 /** The red frame around the screen of the phone that is on air. */
 export function TallyFrame () {
@@ -24,7 +26,13 @@ export function TallyLabel ({ isLarge }) {
   const styles = useStyles()
 
   return useSelector(selectIsOnAir) && (
-    <AppText role='status' variant={isLarge ? 'display' : 'title'} color='onTally' allowFontScaling={false} style={styles.label}>
+    <AppText
+      role='status'
+      variant={isLarge ? 'display' : 'title'}
+      color='onTally'
+      allowFontScaling={false}
+      style={styles.label}
+    >
       On air
     </AppText>
   )

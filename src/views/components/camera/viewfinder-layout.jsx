@@ -11,8 +11,8 @@ const EDGE_PADDING = TALLY_FRAME_WIDTH + SPACING.xs
 
 /**
  * Lays controls over the picture, clear of the notch and the home bar. `rail` is on the thumb's `side`: beside the
- * picture in landscape, over its lower part in portrait. `shutter` replaces it, and is centred in portrait. `heading` and
- * `overlay` share the space that is left, above `strip` and `bar`.
+ * picture in landscape, over its lower part in portrait. `shutter` replaces it, and is centred in portrait. `heading`
+ * and `overlay` share the space that is left, above `strip` and `bar`.
  */
 export function ViewfinderLayout ({
   side = 'right', picture, toolbar, badges, previews, heading, overlay, rail, shutter, strip, bar
@@ -28,8 +28,14 @@ export function ViewfinderLayout ({
     paddingLeft: isLandscape && side === 'left' ? SPACING.sm : getPadding('left'),
     paddingRight: isLandscape && side === 'right' ? SPACING.sm : getPadding('right')
   }
-  const railPadding = { paddingTop, paddingBottom, [side === 'left' ? 'paddingLeft' : 'paddingRight']: getPadding(side) }
-  const previewRow = previews && <View style={[styles.previews, isLandscape && styles.landscapePreviews]}>{previews}</View>
+  const railPadding = {
+    paddingTop,
+    paddingBottom,
+    [side === 'left' ? 'paddingLeft' : 'paddingRight']: getPadding(side)
+  }
+  const previewRow = previews && (
+    <View style={[styles.previews, isLandscape && styles.landscapePreviews]}>{previews}</View>
+  )
 
   return (
     <View style={[styles.fill, rowStyle]}>
@@ -70,7 +76,14 @@ const useStyles = createStylesHook((colors) => ({
   controls: { flex: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
   toolbar: { gap: SPACING.sm },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.sm },
-  badges: { flex: 1, minWidth: 96, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.xs },
+  badges: {
+    flex: 1,
+    minWidth: 96,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs
+  },
   previews: { maxWidth: 640, flexDirection: 'row', gap: SPACING.sm },
   landscapePreviews: { width: '62%', minWidth: 304 },
   body: { alignItems: 'flex-end' },

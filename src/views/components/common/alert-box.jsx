@@ -32,7 +32,12 @@ export function AlertBox ({ title, message, tone = 'error', onDismiss, children 
 }
 
 const useStyles = createStylesHook((colors) => ({
-  box: { flexDirection: 'row', alignItems: 'flex-start', borderWidth: BORDER_WIDTH, backgroundColor: colors.surfaceRaised },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    borderWidth: BORDER_WIDTH,
+    backgroundColor: colors.surfaceRaised
+  },
   content: { flex: 1, gap: SPACING.sm, padding: SPACING.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 }

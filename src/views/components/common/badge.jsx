@@ -14,7 +14,13 @@ export function Badge ({ label, icon: Icon, tone = 'text', style, ...viewProps }
   return (
     <View style={[styles.badge, tone === 'tally' && styles.tally, style]} {...viewProps}>
       {Icon && <Icon size={12} color={colors[contentColor]} />}
-      <AppText variant='caption' color={contentColor} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
+      <AppText
+        variant='caption'
+        color={contentColor}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

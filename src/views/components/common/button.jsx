@@ -13,7 +13,8 @@ const CONTENT_COLORS = { secondary: 'text', primary: 'surface', tally: 'onTally'
  * the button a toggle. `isCompact` narrows the padding for a row of several buttons.
  */
 export function Button ({
-  label, icon: Icon, variant = 'secondary', isIconOnly, isCompact, isSelected, isBusy, disabled, style, ...pressableProps
+  label, icon: Icon, variant = 'secondary', isIconOnly, isCompact, isSelected, isBusy, disabled, style,
+  ...pressableProps
 }) {
   const styles = useStyles()
   const colors = useColors()

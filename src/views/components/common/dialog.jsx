@@ -23,7 +23,9 @@ export function Dialog ({
             {children}
             <ButtonRow>
               <Button label={cancelLabel} onPress={onCancel} />
-              {onConfirm && <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />}
+              {onConfirm && (
+                <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />
+              )}
             </ButtonRow>
           </View>
         </ScrollView>

@@ -25,7 +25,12 @@ export function ListRow ({ title, description, leading, trailing, onPress, ...vi
   if (!onPress) return <View style={styles.row} {...viewProps}>{content}</View>
 
   return (
-    <AppPressable role='button' onPress={onPress} style={({ pressed }) => [styles.row, pressed && styles.pressed]} {...viewProps}>
+    <AppPressable
+      role='button'
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      {...viewProps}
+    >
       {content}
     </AppPressable>
   )

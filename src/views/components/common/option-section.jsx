@@ -5,7 +5,11 @@ import { Section } from './section.jsx'
 export function OptionSection ({ title, values, formatValue = String, children, ...groupProps }) {
   return (
     <Section title={title}>
-      <OptionGroup label={title} options={values.map((value) => ({ value, label: formatValue(value) }))} {...groupProps} />
+      <OptionGroup
+        label={title}
+        options={values.map((value) => ({ value, label: formatValue(value) }))}
+        {...groupProps}
+      />
       {children}
     </Section>
   )

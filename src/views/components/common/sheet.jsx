@@ -33,7 +33,12 @@ export function Sheet ({ title, isPanel, onClose, children }) {
   const maxHeight = isPanel && !isSidePanel ? height / 2 : height - insets.top - topGap
 
   return (
-    <Modal transparent statusBarTranslucent supportedOrientations={['portrait', 'landscape']} onRequestClose={() => onClose?.()}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={() => onClose?.()}
+    >
       <GestureHandlerRootView style={[styles.root, !isPanel && styles.backdrop]}>
         <AppPressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <BottomSheet
@@ -79,7 +84,13 @@ const useStyles = createStylesHook((colors) => ({
   sheet: { borderTopWidth: BORDER_WIDTH, borderColor: colors.border, backgroundColor: colors.surface },
   handle: { alignItems: 'center', paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   dragIndicator: { width: 32, height: 4, backgroundColor: colors.border },
-  header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md, backgroundColor: colors.surface },
+  header: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.md,
+    backgroundColor: colors.surface
+  },
   title: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.md }
 }))

@@ -18,7 +18,9 @@ export function PairedDeviceRow ({ device: { id, name, kind, pairedAt, trusted }
       <ListRow
         title={name}
         description={`${KIND_LABELS[kind]} · ${formatShortId(id)}\n${status}`}
-        trailing={<Button label='Forget' aria-label={`Forget ${name}`} isCompact onPress={() => setIsDialogOpen(true)} />}
+        trailing={
+          <Button label='Forget' aria-label={`Forget ${name}`} isCompact onPress={() => setIsDialogOpen(true)} />
+        }
       />
       {isDialogOpen && (
         <Dialog

@@ -41,7 +41,9 @@ export function UnplayableTake ({ take }) {
       <StatusMessage icon={Film} {...REASON_TEXTS[reason]} />
       {transfer && <CameraTransfers transfer={transfer} />}
       {reason === 'removed' && <HistoryButtons take={take} />}
-      {reason === 'empty' && <Button label='Delete take' variant='danger' onPress={() => setIsDeleteDialogOpen(true)} />}
+      {reason === 'empty' && (
+        <Button label='Delete take' variant='danger' onPress={() => setIsDeleteDialogOpen(true)} />
+      )}
       {isDeleteDialogOpen && <DeleteTakeDialog take={take} onClose={() => setIsDeleteDialogOpen(false)} />}
     </>
   )

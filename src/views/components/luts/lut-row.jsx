@@ -25,7 +25,9 @@ export function LutRow ({ lut: { id, name, title, size, swatchColours } }) {
         description={title && title !== name ? `Size ${size} · ${title}` : `Size ${size}`}
         leading={
           <View style={styles.swatches}>
-            {swatchColours.map((backgroundColor, index) => <View key={index} style={[styles.swatch, { backgroundColor }]} />)}
+            {swatchColours.map((backgroundColor, index) => (
+              <View key={index} style={[styles.swatch, { backgroundColor }]} />
+            ))}
           </View>
         }
         trailing={<Button label={`Delete ${name}`} icon={Trash2} isIconOnly onPress={() => setIsConfirming(true)} />}

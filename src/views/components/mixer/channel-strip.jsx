@@ -11,7 +11,11 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 
-const ROUTE_OPTIONS = [{ value: 'left', label: 'Left' }, { value: 'right', label: 'Right' }, { value: 'own', label: 'Own output' }]
+const ROUTE_OPTIONS = [
+  { value: 'left', label: 'Left' },
+  { value: 'right', label: 'Right' },
+  { value: 'own', label: 'Own output' }
+]
 const LINK_PROBLEM_TEXTS = { lost: 'Not connected', bluetooth: 'Bluetooth only' }
 
 function getMixText ({ enabled, isSolo, isSelected }) {
@@ -77,7 +81,9 @@ export function ChannelStrip ({ channel }) {
       </View>
       {route === 'own' && (
         <AppText variant='caption' color={secondOutput ? 'textSecondary' : 'warning'}>
-          {secondOutput ? `Plays alone on ${secondOutput.name}.` : 'No second output is free, so it plays in both ears.'}
+          {secondOutput
+            ? `Plays alone on ${secondOutput.name}.`
+            : 'No second output is free, so it plays in both ears.'}
         </AppText>
       )}
     </View>

@@ -12,15 +12,19 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 
 import { ChannelStrip } from './channel-strip.jsx'
 
+const EMPTY_MESSAGE = 'Each camera in the shoot appears here. Start in Shoot setup.'
+
 export function MixerSheet ({ onClose }) {
   const channels = useSelector(selectMixerChannels)
 
   return (
     <Sheet title='Mixer' onClose={onClose}>
       {channels.length === 0
-        ? <StatusMessage icon={MicOff} title='No microphones yet' message='Each camera in the shoot appears here. Start in Shoot setup.' />
+        ? <StatusMessage icon={MicOff} title='No microphones yet' message={EMPTY_MESSAGE} />
         : <OutputStatus />}
-      {channels.some(({ linkState }) => linkState === 'bluetooth') && <ProblemAlert problem={{ code: 'mixer/bluetooth-only' }} />}
+      {channels.some(({ linkState }) => linkState === 'bluetooth') && (
+        <ProblemAlert problem={{ code: 'mixer/bluetooth-only' }} />
+      )}
       {channels.map((channel) => <ChannelStrip key={channel.slot} channel={channel} />)}
     </Sheet>
   )
@@ -35,13 +39,18 @@ function OutputStatus () {
   if (isPaused) {
     return (
       <ProblemAlert problem={{ code: 'mixer/paused' }}>
-        <Button label={outputs.hasHeadphones ? 'Resume' : 'Resume on the speaker'} onPress={() => mixer.resumeMonitoring()} />
+        <Button
+          label={outputs.hasHeadphones ? 'Resume' : 'Resume on the speaker'}
+          onPress={() => mixer.resumeMonitoring()}
+        />
       </ProblemAlert>
     )
   }
   return (
     <AppText color='textSecondary'>
-      {outputs.hasHeadphones ? 'Plays in your headphones. Recordings are not affected.' : 'Plays on the speaker, which the cameras may pick up.'}
+      {outputs.hasHeadphones
+        ? 'Plays in your headphones. Recordings are not affected.'
+        : 'Plays on the speaker, which the cameras may pick up.'}
     </AppText>
   )
 }

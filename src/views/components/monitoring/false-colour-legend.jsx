@@ -8,6 +8,7 @@ import { createStylesHook } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { BAND_LABELS } from '#views/texts/monitoring-texts.js'
 
+const getMiddleIre = ({ minIre, maxIre }) => Math.round((minIre + maxIre) / 2)
 const describeBand = ({ name, minIre, maxIre }) => `${BAND_LABELS[name]}, ${minIre}–${maxIre} IRE`
 
 /** What each false colour means. `isCompact` gives one row, with the middle IRE of each band. */
@@ -22,7 +23,7 @@ export function FalseColourLegend ({ isCompact }) {
         <View key={band.name} style={isCompact ? styles.compactBand : styles.band}>
           <View style={[isCompact ? styles.compactSwatch : styles.swatch, { backgroundColor: `rgb(${band.rgb})` }]} />
           {isCompact
-            ? <AppText variant='caption' allowFontScaling={false}>{Math.round((band.minIre + band.maxIre) / 2)}</AppText>
+            ? <AppText variant='caption' allowFontScaling={false}>{getMiddleIre(band)}</AppText>
             : <AppText color='textSecondary'>{describeBand(band)}</AppText>}
         </View>
       ))}

@@ -79,7 +79,12 @@ function LutSection () {
 
   return (
     <Section title='LUT'>
-      <OptionGroup label='LUT' options={options} value={activeLutId} onChange={(lutId) => monitoring.setActiveLut(lutId)} />
+      <OptionGroup
+        label='LUT'
+        options={options}
+        value={activeLutId}
+        onChange={(lutId) => monitoring.setActiveLut(lutId)}
+      />
       <AppText color='textSecondary'>
         Nothing here is recorded. The exposure tools measure the picture before the LUT. Import LUTs in Settings.
       </AppText>

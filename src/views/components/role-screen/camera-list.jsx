@@ -18,7 +18,11 @@ export function CameraList () {
   const onAirSlot = useSelector((state) => selectIsRolling(state) ? selectOnAirSlot(state) : null)
   const isHostConnected = useSelector((state) => selectHost(state)?.connection === 'connected')
 
-  if (!isHostConnected) return <StatusMessage isBusy title='Looking for the host' message='Move closer to it, and keep Tallycut open on both.' />
+  if (!isHostConnected) {
+    return (
+      <StatusMessage isBusy title='Looking for the host' message='Move closer to it, and keep Tallycut open on both.' />
+    )
+  }
   if (cameras.length === 0) return <StatusMessage title='No cameras yet' message='Add a camera on the host.' />
 
   return cameras.map((camera) => (

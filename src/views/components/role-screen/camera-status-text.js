@@ -19,5 +19,6 @@ export function listCameraResources ({ batteryPct, minutesLeft }) {
 
 export function formatCameraStatus (camera) {
   if (camera.connection !== 'connected') return CONNECTION_TEXTS[camera.connection]
-  return [camera.isSynced ? RECORDING_TEXTS[camera.recordingState] : 'Syncing', ...listCameraResources(camera)].join(' · ')
+  const stateText = camera.isSynced ? RECORDING_TEXTS[camera.recordingState] : 'Syncing'
+  return [stateText, ...listCameraResources(camera)].join(' · ')
 }

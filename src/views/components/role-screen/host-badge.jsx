@@ -20,5 +20,11 @@ export function HostBadge () {
   if (!host) return null
 
   const isConnected = host.connection === 'connected'
-  return <Badge label={`${statusText} · ${host.name}`} icon={isConnected ? Link : Unlink} tone={isConnected ? 'text' : 'warning'} />
+  return (
+    <Badge
+      label={`${statusText} · ${host.name}`}
+      icon={isConnected ? Link : Unlink}
+      tone={isConnected ? 'text' : 'warning'}
+    />
+  )
 }

@@ -5,25 +5,37 @@ import { selectIsDownloading } from '#core/transfers/transfer-selectors.js'
 import { Dialog } from '#views/components/common/dialog.jsx'
 
 const RECORDING_PROPS =
-  { title: 'Leave while recording?', cancelLabel: 'Keep recording', confirmLabel: 'Stop and leave', isDestructive: true }
+  {
+    title: 'Leave while recording?',
+    cancelLabel: 'Keep recording',
+    confirmLabel: 'Stop and leave',
+    isDestructive: true
+  }
 const TRANSFER_PROPS = { cancelLabel: 'Stay', confirmLabel: 'Leave' }
 // The take or transfer has ended while the dialog was open.
-const FINISHED_PROPS = { ...TRANSFER_PROPS, title: 'Leave the shoot?', message: 'Nothing is being recorded or sent now.' }
+const FINISHED_PROPS = {
+  ...TRANSFER_PROPS,
+  title: 'Leave the shoot?',
+  message: 'Nothing is being recorded or sent now.'
+}
 
 const PROPS_BY_WARNING = {
   soloTake: { ...RECORDING_PROPS, message: 'Leaving cuts the take. Everything recorded so far is kept.' },
   hostTake: {
     ...RECORDING_PROPS,
-    message: 'Leaving cuts the take. Everything recorded so far is kept. Open the shoot again to get the cameras’ copies.'
+    message: 'Leaving cuts the take. Everything recorded so far is kept. ' +
+      'Open the shoot again to get the cameras’ copies.'
   },
   memberTake: {
     ...RECORDING_PROPS,
-    message: 'This camera stops and keeps what it has recorded. The take goes on without it. Join again to send its copy.'
+    message: 'This camera stops and keeps what it has recorded. The take goes on without it. ' +
+      'Join again to send its copy.'
   },
   download: {
     ...TRANSFER_PROPS,
     title: 'Copies are still arriving',
-    message: 'Leaving pauses them, and nothing is lost. They go on when you open the shoot again with the cameras nearby.'
+    message: 'Leaving pauses them, and nothing is lost. ' +
+      'They go on when you open the shoot again with the cameras nearby.'
   },
   upload: {
     ...TRANSFER_PROPS,

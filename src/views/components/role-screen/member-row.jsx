@@ -35,9 +35,21 @@ export function MemberRow ({ member: { deviceId, slot, name, connection, isLocal
         leading={slot !== null && <SlotChip slot={slot} />}
         trailing={
           <View style={styles.actions}>
-            <Button label={`Rename ${name}`} icon={Pencil} variant='plain' isIconOnly onPress={() => setOpenDialog('rename')} />
+            <Button
+              label={`Rename ${name}`}
+              icon={Pencil}
+              variant='plain'
+              isIconOnly
+              onPress={() => setOpenDialog('rename')}
+            />
             {!isLocal && !(camera && isRolling) && (
-              <Button label={`Remove ${name}`} icon={X} variant='plain' isIconOnly onPress={() => setOpenDialog('remove')} />
+              <Button
+                label={`Remove ${name}`}
+                icon={X}
+                variant='plain'
+                isIconOnly
+                onPress={() => setOpenDialog('remove')}
+              />
             )}
           </View>
         }

@@ -10,9 +10,11 @@ import { ListRow } from '#views/components/common/list-row.jsx'
 import { SheetButton } from '#views/components/common/sheet-button.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
 import { ConnectionSheet } from '#views/components/link/connection-sheet.jsx'
-import { ROLE_OPTIONS } from '#views/components/role-picker/role-options.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
+import { ROLE_LABELS } from '#views/texts/device-labels.js'
 import { CONNECTION_TEXTS } from './camera-status-text.js'
+
+const describeHost = ({ role, connection }) => `Hosting as ${ROLE_LABELS[role]} · ${CONNECTION_TEXTS[connection]}`
 
 /** The shoot as a camera or Remote sees it. */
 export function MemberSheet ({ onClose }) {
@@ -29,7 +31,7 @@ export function MemberSheet ({ onClose }) {
   return (
     <Sheet title='Shoot setup' onClose={onClose}>
       {host
-        ? <ListRow title={host.name} description={`Hosting as ${ROLE_OPTIONS[host.role].title} · ${CONNECTION_TEXTS[host.connection]}`} />
+        ? <ListRow title={host.name} description={describeHost(host)} />
         : <AppText color='textSecondary'>This device is not in a shoot. Join a Lead Camera or a Deck nearby.</AppText>}
       {isRecording && <AppText color='textSecondary'>Stop recording before you join or leave a shoot.</AppText>}
       <ButtonRow>

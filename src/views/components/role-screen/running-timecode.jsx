@@ -1,7 +1,9 @@
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectIsRolling, selectNextTakeNumber, selectTakeFps, selectTakeLimitMs } from '#core/session/session-selectors.js'
+import {
+  selectIsRolling, selectNextTakeNumber, selectTakeFps, selectTakeLimitMs
+} from '#core/session/session-selectors.js'
 import { formatTimecode } from '#core/timecode/timecode.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { usePolledValue } from '#views/hooks/use-polled-value.js'

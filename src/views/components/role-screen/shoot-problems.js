@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import { selectHost, selectIsHost, selectLocalSlot, selectMembershipProblem, selectRole } from '#core/membership/membership-slice.js'
+import {
+  selectHost, selectIsHost, selectLocalSlot, selectMembershipProblem, selectRole
+} from '#core/membership/membership-slice.js'
 import { selectMainWifiProblem } from '#core/route/route-slice.js'
 import { selectAlerts, selectPreflightProblems } from '#core/session/session-problems.js'
 
@@ -13,7 +15,14 @@ const selectIsStale = (state) => selectRole(state) === 'remote' && selectHost(st
 
 /** Everything that a role screen warns about, most urgent first. */
 export const selectShootProblems = createSelector(
-  [selectAlerts, selectMembershipProblem, selectPreflightProblems, selectMainWifiProblem, selectRelevantSlot, selectIsStale],
+  [
+    selectAlerts,
+    selectMembershipProblem,
+    selectPreflightProblems,
+    selectMainWifiProblem,
+    selectRelevantSlot,
+    selectIsStale
+  ],
   (alerts, membershipProblem, preflightProblems, wifiProblem, relevantSlot, isStale) => {
     const isRelevant = ({ params }) => !isStale && (relevantSlot === null || params.slot === relevantSlot)
     return [...alerts.filter(isRelevant), membershipProblem, ...preflightProblems.filter(isRelevant), wifiProblem]

@@ -26,7 +26,8 @@ export function PreviewImage ({ camera, isEnlarged }) {
 
     function handleFrame ({ jpegBytes }) {
       const source = { uri: `data:image/jpeg;base64,${crypto.encodeBase64(jpegBytes)}` }
-      setFrames((previous) => [...previous.slice(-RETAINED_FRAME_COUNT), { key: (previous.at(-1)?.key ?? 0) + 1, source }])
+      setFrames((previous) =>
+        [...previous.slice(-RETAINED_FRAME_COUNT), { key: (previous.at(-1)?.key ?? 0) + 1, source }])
     }
 
     return previews.subscribeFrames({ deviceId, isEnlarged, onFrame: handleFrame, onLiveChange: setIsLive })

@@ -31,7 +31,9 @@ export function PreviewTile ({ slot, isEnlarged, onPress }) {
       style={({ pressed }) => [styles.cell, styles.tile, pressed && styles.pressed]}
       onPress={onPress}
     >
-      {isEnlarged ? <AppText {...CAPTION_PROPS} color='textSecondary'>Enlarged</AppText> : <PreviewImage camera={camera} />}
+      {isEnlarged
+        ? <AppText {...CAPTION_PROPS} color='textSecondary'>Enlarged</AppText>
+        : <PreviewImage camera={camera} />}
       <SlotChip slot={slot} style={styles.chip} />
       <AppText {...CAPTION_PROPS} style={[styles.caption, styles.name]}>{camera.name}</AppText>
       {isConnected && camera.batteryPct !== null && (

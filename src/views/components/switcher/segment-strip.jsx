@@ -22,10 +22,13 @@ function buildPaths ({ take, switches, markers, elapsedUs }) {
 
   for (const { atFrame, slot } of [...switches, { atFrame: frameCount }]) {
     const column = Math.round(atFrame / frameCount * COLUMN_COUNT)
-    if (column > current.column) slotPaths[current.slot - 1] += `M${current.column} ${LANE_TOP}H${column}V${HEIGHT}H${current.column}Z`
+    if (column > current.column) {
+      slotPaths[current.slot - 1] += `M${current.column} ${LANE_TOP}H${column}V${HEIGHT}H${current.column}Z`
+    }
     current = { column, slot }
   }
-  const markerPath = markers.map(({ atMs }) => `M${Math.round(atMs * 1000 / elapsedUs * COLUMN_COUNT)} 7l-3 -7h6Z`).join('')
+  const markerPath =
+    markers.map(({ atMs }) => `M${Math.round(atMs * 1000 / elapsedUs * COLUMN_COUNT)} 7l-3 -7h6Z`).join('')
   return { slotPaths, markerPath }
 }
 

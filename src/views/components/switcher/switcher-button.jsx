@@ -46,7 +46,12 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
 
   const statusText = getStatusText({ camera, isSelected, isRolling })
   const isFilled = isSelected && isConnected
-  const captionProps = { variant: 'caption', color: isFilled ? 'onTally' : 'textSecondary', numberOfLines: 1, maxFontSizeMultiplier: 1 }
+  const captionProps = {
+    variant: 'caption',
+    color: isFilled ? 'onTally' : 'textSecondary',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1
+  }
   const color = isConnected && !isFilled ? 'text' : captionProps.color
 
   return (
@@ -64,7 +69,12 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
       {...(camera ? touchDownProps : pairingProps)}
     >
       <View style={[styles.swatch, { backgroundColor: isConnected ? colors.slotColors[slot - 1] : colors.border }]} />
-      <AppText variant='display' color={color} allowFontScaling={false} style={{ fontSize: numberSize, lineHeight: numberSize * 1.1 }}>
+      <AppText
+        variant='display'
+        color={color}
+        allowFontScaling={false}
+        style={{ fontSize: numberSize, lineHeight: numberSize * 1.1 }}
+      >
         {slot}
       </AppText>
       <AppText {...captionProps} color={color} style={styles.text}>{camera?.name ?? emptyText}</AppText>

@@ -13,7 +13,8 @@ export function SwitcherSettings () {
   const { switcherSettings } = useControllers()
   const settings = useSelector(selectSwitcherSettings)
   const isLead = useSelector((state) => selectRole(state) === 'lead')
-  const getSettingProps = (key) => ({ value: settings[key], onChange: (value) => switcherSettings.updateSettings({ [key]: value }) })
+  const getSettingProps = (key) =>
+    ({ value: settings[key], onChange: (value) => switcherSettings.updateSettings({ [key]: value }) })
 
   return (
     <>
