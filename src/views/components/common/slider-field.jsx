@@ -11,6 +11,8 @@ const Slider = sliderModule.default ?? sliderModule
 
 export function SliderField ({ label, value, valueText = String(value), minimum, maximum, step = 1, onChange, ...sliderProps }) {
   const colors = useColors()
+  // The library takes a value of 0 as absent, which can put the thumb at a negative minimum.
+  const offset = Math.min(minimum, 0)
 
   return (
     <View>
@@ -21,16 +23,16 @@ export function SliderField ({ label, value, valueText = String(value), minimum,
       <Slider
         aria-label={label}
         aria-valuetext={valueText}
-        value={value}
-        minimumValue={minimum}
-        maximumValue={maximum}
+        value={value - offset}
+        minimumValue={minimum - offset}
+        maximumValue={maximum - offset}
         step={step}
         tapToSeek
         minimumTrackTintColor={colors.text}
         maximumTrackTintColor={colors.border}
         thumbTintColor={colors.text}
         style={styles.slider}
-        onValueChange={onChange}
+        onValueChange={(sliderValue) => onChange(sliderValue + offset)}
         {...sliderProps}
       />
     </View>
