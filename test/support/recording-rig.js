@@ -18,8 +18,8 @@ export const listTranscodes = (device) =>
   device.services.transcoder.calls.filter(({ method }) => method === 'createProxy')
 
 /** `network` holds the fake network's conditions; the other options are those of `setUpShoot`. */
-export async function createRecordingRig (testContext, { network, ...options } = {}) {
-  const rig = createCheckedRig(testContext, network)
+export async function createRecordingRig (context, { network, ...options } = {}) {
+  const rig = createCheckedRig(context, network)
   const { host, cameras } = await rig.setUpShoot({ hostRole: 'deck', ...options })
   const { time } = rig
 
@@ -71,8 +71,8 @@ export async function createRecordingRig (testContext, { network, ...options } =
 }
 
 /** One Pro phone on the Camera screen, with no host. `prepareDevice` runs before the role is entered. */
-export async function createSoloRig (testContext, { prepareDevice, ...options } = {}) {
-  const { time, addDevice } = createCheckedRig(testContext)
+export async function createSoloRig (context, { prepareDevice, ...options } = {}) {
+  const { time, addDevice } = createCheckedRig(context)
   const device = await addDevice({ tier: 'pro', ...options })
 
   async function enterCameraRole () {

@@ -7,8 +7,8 @@ import { selectPreflightProblems } from '#core/session/session-problems.js'
 import { createFakeCapabilities } from '#test/fakes/fake-camera.js'
 import { createRecordingRig, createSoloRig } from '#test/support/recording-rig.js'
 
-test('the camera opens with its role in SDR and HEVC, and closes when the role ends', async (t) => {
-  const { device, time } = await createSoloRig(t)
+test('the camera opens with its role in SDR and HEVC, and closes when the role ends', async (context) => {
+  const { device, time } = await createSoloRig(context)
   const { colour, codec } = device.services.camera.state.settings
   assert.deepEqual([device.select(selectCamera).status, colour, codec], ['ready', 'SDR', 'HEVC'])
 
@@ -17,11 +17,11 @@ test('the camera opens with its role in SDR and HEVC, and closes when the role e
   assert.deepEqual([device.select(selectCamera).status, device.services.camera.state.settings], ['closed', null])
 })
 
-test('a denied permission is asked for again only on the return from the system settings', async (t) => {
-  const { device, time } = await createSoloRig(t, {
+test('a denied permission is asked for again only on the return from the system settings', async (context) => {
+  const { device, time } = await createSoloRig(context, {
     prepareDevice ({ services: { camera } }) {
       camera.state.permissions.microphone = false
-      t.mock.method(camera, 'requestPermissions')
+      context.mock.method(camera, 'requestPermissions')
     }
   })
   const { camera, system } = device.services
@@ -36,8 +36,8 @@ test('a denied permission is asked for again only on the return from the system 
   assert.deepEqual([device.select(selectCamera).status, device.select(selectCamera).problem], ['ready', null])
 })
 
-test('a camera that another app holds opens by itself once it is free', async (t) => {
-  const { device, time } = await createSoloRig(t, {
+test('a camera that another app holds opens by itself once it is free', async (context) => {
+  const { device, time } = await createSoloRig(context, {
     prepareDevice: ({ services }) => services.camera.beginInterruption()
   })
   assert.equal(device.select(selectCamera).status, 'failed')
@@ -47,8 +47,8 @@ test('a camera that another app holds opens by itself once it is free', async (t
   assert.deepEqual([device.select(selectCamera).status, device.select(selectCamera).problem], ['ready', null])
 })
 
-test('settings reach the camera within its limits, and are remembered', async (t) => {
-  const { device, enterCameraRole } = await createSoloRig(t)
+test('settings reach the camera within its limits, and are remembered', async (context) => {
+  const { device, enterCameraRole } = await createSoloRig(context)
   await device.controllers.camera.updateSettings({ fps: 25, iso: 100_000, wbKelvin: 3200, colour: 'Log' })
   await device.restartApp()
   await enterCameraRole()
@@ -58,9 +58,9 @@ test('settings reach the camera within its limits, and are remembered', async (t
   assert.deepEqual(device.select(selectCameraSettings), device.services.camera.state.settings)
 })
 
-test('a dragged slider configures the camera once, with its last value', async (t) => {
-  const { device } = await createSoloRig(t)
-  const configure = t.mock.method(device.services.camera, 'configure')
+test('a dragged slider configures the camera once, with its last value', async (context) => {
+  const { device } = await createSoloRig(context)
+  const configure = context.mock.method(device.services.camera, 'configure')
   await Promise.all([100, 200, 400, 800].map((iso) => device.controllers.camera.updateSettings({ iso })))
   assert.deepEqual(configure.mock.calls.map(({ arguments: [{ iso }] }) => iso), [800])
 })
@@ -80,8 +80,8 @@ const REFUSALS = {
 }
 
 for (const [code, { changes, prepareDevice }] of Object.entries(REFUSALS)) {
-  test(`a change refused with ${code} keeps the previous settings`, async (t) => {
-    const { device } = await createSoloRig(t)
+  test(`a change refused with ${code} keeps the previous settings`, async (context) => {
+    const { device } = await createSoloRig(context)
     const previousCamera = device.select(selectCamera)
     await prepareDevice?.(device)
     await device.controllers.camera.updateSettings(changes)
@@ -89,9 +89,9 @@ for (const [code, { changes, prepareDevice }] of Object.entries(REFUSALS)) {
   })
 }
 
-test('cameras follow the rate of the host, and one that lacks it is named before the Roll', async (t) => {
+test('cameras follow the rate of the host, and one that lacks it is named before the Roll', async (context) => {
   const capabilities = createFakeCapabilities({ fpsValues: [30, 60] })
-  const { host, cameras, time } = await createRecordingRig(t, { cameras: [{}, { cameraOptions: { capabilities } }] })
+  const { host, cameras, time } = await createRecordingRig(context, { cameras: [{}, { cameraOptions: { capabilities } }] })
   await host.controllers.session.setTakeFps(59.94)
   await time.advanceClock(2000)
 
@@ -100,8 +100,8 @@ test('cameras follow the rate of the host, and one that lacks it is named before
   assert.deepEqual(problems, [['session/camera-fps-unsupported', 2]])
 })
 
-test('minutes left count the proxy in a shoot, and leave out the 200 MB floor', async (t) => {
-  const { camera, time } = await createRecordingRig(t)
+test('minutes left count the proxy in a shoot, and leave out the 200 MB floor', async (context) => {
+  const { camera, time } = await createRecordingRig(context)
   // 4K at 30 fps is 6 MB/s, and a proxy is 1 MB/s.
   camera.services.mediaStore.setFreeBytes(200e6 + 7e6 * 60 * 60)
   await time.advanceClock(2000)

@@ -7,8 +7,8 @@ import { createRecordingRig, listFiles } from '#test/support/recording-rig.js'
 const listProxyPaths = ({ clips }) => clips.flatMap(({ proxyPath }) => proxyPath ?? []).sort()
 
 for (const slot of [1, 2]) {
-  test(`a replaced proxy of slot ${slot} leaves the plan at once, and a new one arrives with the edit kept`, async (t) => {
-    const { host, time, ...rig } = await createRecordingRig(t, { hostRole: 'lead' })
+  test(`a replaced proxy of slot ${slot} leaves the plan at once, and a new one arrives with the edit kept`, async (context) => {
+    const { host, time, ...rig } = await createRecordingRig(context, { hostRole: 'lead' })
     const { editor } = host.controllers
     await rig.recordTake(3000)
     const { id: takeId, clips } = await rig.waitUntilReady()

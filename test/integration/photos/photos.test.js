@@ -6,8 +6,8 @@ import { decodeUtf8 } from '#core/common/bytes.js'
 import { getOriginalPhotoPath } from '#core/services/camera-settings.js'
 import { createSoloRig, listFiles, listRecordings } from '#test/support/recording-rig.js'
 
-test('a photo uses the remembered settings, reaches the photo library and is listed after a restart', async (t) => {
-  const { time, device, enterCameraRole } = await createSoloRig(t)
+test('a photo uses the remembered settings, reaches the photo library and is listed after a restart', async (context) => {
+  const { time, device, enterCameraRole } = await createSoloRig(context)
   await device.controllers.photos.updateSettings({ format: 'JPEG', mp: 48, aspect: '16:9' })
   await device.controllers.photos.updateSettings({ aspect: '5:4' })
   assert.deepEqual(device.listNoticeCodes(), ['camera/invalid-settings'])
@@ -24,15 +24,15 @@ test('a photo uses the remembered settings, reaches the photo library and is lis
   assert.deepEqual(JSON.parse(decodeUtf8(bytes)).settings, { format: 'JPEG', mp: 12, aspect: '16:9' })
 })
 
-test('a photo during a take leaves one unbroken clip', async (t) => {
-  const { time, device, recordTake } = await createSoloRig(t)
+test('a photo during a take leaves one unbroken clip', async (context) => {
+  const { time, device, recordTake } = await createSoloRig(context)
   time.scheduleTimeout(device.controllers.photos.capturePhoto, 2000)
   await recordTake(4000)
   assert.deepEqual(listRecordings(device).map(({ type, status }) => `${type} ${status}`), ['video complete', 'photo complete'])
 })
 
-test('a photo that is refused or fails gives a notice and leaves nothing', async (t) => {
-  const { time, device } = await createSoloRig(t)
+test('a photo that is refused or fails gives a notice and leaves nothing', async (context) => {
+  const { time, device } = await createSoloRig(context)
   const { photos, membership } = device.controllers
   device.services.camera.capturePhoto = () => Promise.reject(new AppError('camera/photo-failed', 'scripted failure'))
   assert.equal(await photos.capturePhoto(), null)
@@ -47,8 +47,8 @@ test('a photo that is refused or fails gives a notice and leaves nothing', async
 })
 
 for (const isWritten of [true, false]) {
-  test(`a kill ${isWritten ? 'after' : 'before'} the file is written leaves ${isWritten ? 'the' : 'no'} photo`, async (t) => {
-    const { time, device } = await createSoloRig(t)
+  test(`a kill ${isWritten ? 'after' : 'before'} the file is written leaves ${isWritten ? 'the' : 'no'} photo`, async (context) => {
+    const { time, device } = await createSoloRig(context)
     const { capturePhoto } = device.services.camera
     device.services.camera.capturePhoto = (options) => new Promise(() => isWritten && capturePhoto(options))
     device.controllers.photos.capturePhoto()
@@ -60,8 +60,8 @@ for (const isWritten of [true, false]) {
 }
 
 for (const isVaultEnabled of [false, true]) {
-  test(`a kill during the HEIF encode keeps the JPEG original, with the vault ${isVaultEnabled ? 'on' : 'off'}`, async (t) => {
-    const { time, device } = await createSoloRig(t)
+  test(`a kill during the HEIF encode keeps the JPEG original, with the vault ${isVaultEnabled ? 'on' : 'off'}`, async (context) => {
+    const { time, device } = await createSoloRig(context)
     const { camera, mediaStore, photoLibrary } = device.services
     await device.controllers.vault.setEnabled(isVaultEnabled)
     camera.capturePhoto = ({ path }) => new Promise(() => {

@@ -19,10 +19,10 @@ async function assertPlayable (device) {
   }
 }
 
-test('cameras that deliver their first frame 0 to 900 ms late still align', async (t) => {
+test('cameras that deliver their first frame 0 to 900 ms late still align', async (context) => {
   const cameras =
     [0, 130, 470, 900].map((startDelayMs, index) => ({ skewPpm: 30 * index - 50, cameraOptions: { startDelayMs } }))
-  const rig = await createRecordingRig(t, { cameras })
+  const rig = await createRecordingRig(context, { cameras })
   await rig.recordTake(3000)
 
   const take = await rig.waitUntilReady()
@@ -30,8 +30,8 @@ test('cameras that deliver their first frame 0 to 900 ms late still align', asyn
   await rig.assertAligned(take)
 })
 
-test('a camera killed in the middle of a write keeps its clip and starts a new one', async (t) => {
-  const { camera, time, ...rig } = await createRecordingRig(t)
+test('a camera killed in the middle of a write keeps its clip and starts a new one', async (context) => {
+  const { camera, time, ...rig } = await createRecordingRig(context)
   await rig.startTake(4200)
   camera.killApp()
   await camera.services.mediaStore.append(listRecordings(camera)[0].path, Uint8Array.of(0, 0, 0, 92, 109, 111))
@@ -47,8 +47,8 @@ test('a camera killed in the middle of a write keeps its clip and starts a new o
   await rig.assertAligned(take)
 })
 
-test('a call ends the clip, the host is told, and a new clip starts when the call ends', async (t) => {
-  const { host, camera, time, ...rig } = await createRecordingRig(t)
+test('a call ends the clip, the host is told, and a new clip starts when the call ends', async (context) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(context)
   await rig.startTake(3100)
   camera.services.camera.beginInterruption()
   await time.advanceClock(5000)
@@ -65,8 +65,8 @@ test('a call ends the clip, the host is told, and a new clip starts when the cal
   await assertPlayable(camera)
 })
 
-test('an unplugged microphone does not end the clip, and the host is told', async (t) => {
-  const { host, camera, time, ...rig } = await createRecordingRig(t)
+test('an unplugged microphone does not end the clip, and the host is told', async (context) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(context)
   camera.services.camera.setExternalMicrophones([USB_MICROPHONE])
   await camera.controllers.camera.updateSettings({ micId: USB_MICROPHONE.id })
   await rig.startTake(2000)
@@ -96,8 +96,8 @@ const SHORTAGES = {
 }
 
 for (const [code, shortage] of Object.entries(SHORTAGES)) {
-  test(`${code} closes the file with a notice, and recording resumes once it clears`, async (t) => {
-    const { host, camera, time, ...rig } = await createRecordingRig(t)
+  test(`${code} closes the file with a notice, and recording resumes once it clears`, async (context) => {
+    const { host, camera, time, ...rig } = await createRecordingRig(context)
     await rig.startTake(3000)
     shortage.begin(camera.services)
     await time.advanceClock(4000)
@@ -113,8 +113,8 @@ for (const [code, shortage] of Object.entries(SHORTAGES)) {
   })
 }
 
-test('a disk that fills between two polls keeps what was recorded', async (t) => {
-  const { camera, time, ...rig } = await createRecordingRig(t)
+test('a disk that fills between two polls keeps what was recorded', async (context) => {
+  const { camera, time, ...rig } = await createRecordingRig(context)
   await rig.startTake(3900)
   camera.services.mediaStore.setFreeBytes(0)
   await time.advanceClock(1000)
@@ -124,8 +124,8 @@ test('a disk that fills between two polls keeps what was recorded', async (t) =>
   await assertPlayable(camera)
 })
 
-test('overheating stops previews and the second encoder, not the recording, and the host is told', async (t) => {
-  const { host, camera, time, ...rig } = await createRecordingRig(t, { hostRole: 'lead' })
+test('overheating stops previews and the second encoder, not the recording, and the host is told', async (context) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(context, { hostRole: 'lead' })
   const { hasLiveProxy, isRecording, subscribers } = camera.services.camera
   host.controllers.previews.subscribeFrames({
     deviceId: camera.id, isEnlarged: false, onFrame () {}, onLiveChange () {}
@@ -148,8 +148,8 @@ const LIVE_PROXY_FAULTS = {
 }
 
 for (const [name, causeFault] of Object.entries(LIVE_PROXY_FAULTS)) {
-  test(`${name} postpones the proxy, and the remade one has a new id`, async (t) => {
-    const { host, camera, time, ...rig } = await createRecordingRig(t)
+  test(`${name} postpones the proxy, and the remade one has a new id`, async (context) => {
+    const { host, camera, time, ...rig } = await createRecordingRig(context)
     await rig.startTake(3000)
     const liveProxyId = rig.getTake().clips[0].proxyId
     causeFault(camera.services)
@@ -164,8 +164,8 @@ for (const [name, causeFault] of Object.entries(LIVE_PROXY_FAULTS)) {
   })
 }
 
-test('a camera that fails to start keeps trying, and leaves no empty recordings', async (t) => {
-  const { host, camera, time, ...rig } = await createRecordingRig(t)
+test('a camera that fails to start keeps trying, and leaves no empty recordings', async (context) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(context)
   camera.services.camera.state.startError = new AppError('camera/recording-failed', 'scripted failure')
   await rig.startTake(3000)
   assert.deepEqual(listAlertCodes(host), ['session/camera-interrupted'])
@@ -179,24 +179,24 @@ test('a camera that fails to start keeps trying, and leaves no empty recordings'
   assert.equal(listRecordings(camera).length, 2)
 })
 
-test('a camera whose first frame never comes is started again', async (t) => {
-  const { camera, time, ...rig } = await createRecordingRig(t, { cameras: [{ cameraOptions: { startDelayMs: 1e6 } }] })
+test('a camera whose first frame never comes is started again', async (context) => {
+  const { camera, time, ...rig } = await createRecordingRig(context, { cameras: [{ cameraOptions: { startDelayMs: 1e6 } }] })
   await rig.startTake(1000)
   camera.services.camera.state.startDelayMs = 0
   await time.advanceClock(16_000)
   assert.equal(camera.select(selectActiveRecording).state, 'recording')
 })
 
-test('a Cut before the first frame gives a ready take with no clip from that camera', async (t) => {
-  const rig = await createRecordingRig(t, { cameras: [{ cameraOptions: { startDelayMs: 900 } }, {}] })
+test('a Cut before the first frame gives a ready take with no clip from that camera', async (context) => {
+  const rig = await createRecordingRig(context, { cameras: [{ cameraOptions: { startDelayMs: 900 } }, {}] })
   await rig.recordTake(300)
 
   assert.deepEqual((await rig.waitUntilReady()).clips.map(({ slot }) => slot), [2])
   assert.deepEqual(listRecordings(rig.camera), [])
 })
 
-test('a pulled drive stops the clip, which is repaired and sent when the drive returns', async (t) => {
-  const { camera, time, ...rig } = await createRecordingRig(t)
+test('a pulled drive stops the clip, which is repaired and sent when the drive returns', async (context) => {
+  const { camera, time, ...rig } = await createRecordingRig(context)
   const { mediaStore } = camera.services
   mediaStore.setDriveMounted(true)
   await camera.controllers.camera.updateSettings({ destination: 'ssd' })
@@ -219,8 +219,8 @@ test('a pulled drive stops the clip, which is repaired and sent when the drive r
   await assertPlayable(camera)
 })
 
-test('a clip stores the skew of its camera', async (t) => {
-  const rig = await createRecordingRig(t, { host: { skewPpm: 20 }, cameras: [{ skewPpm: -30 }] })
+test('a clip stores the skew of its camera', async (context) => {
+  const rig = await createRecordingRig(context, { host: { skewPpm: 20 }, cameras: [{ skewPpm: -30 }] })
   await rig.recordTake(120_000)
   const { skewPpm } = (await rig.waitUntilReady()).clips[0]
   assert.ok(Math.abs(skewPpm - 50) < 2, `skewPpm is ${skewPpm}`)

@@ -5,8 +5,8 @@ import { AppError } from '#core/common/app-error.js'
 import { selectIsRolling } from '#core/session/session-selectors.js'
 import { createSoloRig, listFiles, listRecordings } from '#test/support/recording-rig.js'
 
-test('a solo take goes to the photo library, gets no proxy, and survives a restart', async (t) => {
-  const { device, recordTake } = await createSoloRig(t)
+test('a solo take goes to the photo library, gets no proxy, and survives a restart', async (context) => {
+  const { device, recordTake } = await createSoloRig(context)
   const recording = await recordTake(3000)
 
   const { mediaStore, photoLibrary } = device.services
@@ -19,8 +19,8 @@ test('a solo take goes to the photo library, gets no proxy, and survives a resta
   assert.deepEqual(listRecordings(device), [recording])
 })
 
-test('a denied photo library is reported, and the recording can be saved later', async (t) => {
-  const { device, recordTake } = await createSoloRig(t)
+test('a denied photo library is reported, and the recording can be saved later', async (context) => {
+  const { device, recordTake } = await createSoloRig(context)
   device.services.photoLibrary.setError(new AppError('photo-library/denied', 'scripted denial'))
   const { id, hasCopy } = await recordTake(2000)
   assert.deepEqual([hasCopy, device.listNoticeCodes()], [false, ['photo-library/denied']])
@@ -30,8 +30,8 @@ test('a denied photo library is reported, and the recording can be saved later',
   assert.equal(listRecordings(device)[0].hasCopy, true)
 })
 
-test('sharing does not count as a copy, saving to Files does, and deleting removes the file', async (t) => {
-  const { device, recordTake } = await createSoloRig(t)
+test('sharing does not count as a copy, saving to Files does, and deleting removes the file', async (context) => {
+  const { device, recordTake } = await createSoloRig(context)
   const { mediaStore, photoLibrary, shareSheet } = device.services
   mediaStore.setDriveMounted(true)
   await device.controllers.camera.updateSettings({ destination: 'ssd' })
@@ -53,24 +53,24 @@ test('sharing does not count as a copy, saving to Files does, and deleting remov
   assert.deepEqual([listRecordings(device), await listFiles(device, 'ssd')], [[], []])
 })
 
-test('under 1 GB a take starts with a warning', async (t) => {
-  const { device, recordTake } = await createSoloRig(t, {
+test('under 1 GB a take starts with a warning', async (context) => {
+  const { device, recordTake } = await createSoloRig(context, {
     prepareDevice: ({ services }) => services.mediaStore.setFreeBytes(999e6)
   })
   assert.equal((await recordTake(2000)).status, 'complete')
   assert.ok(device.listNoticeCodes().includes('recordings/storage-low'))
 })
 
-test('under 200 MB a take is refused', async (t) => {
-  const { device, recordTake } = await createSoloRig(t, {
+test('under 200 MB a take is refused', async (context) => {
+  const { device, recordTake } = await createSoloRig(context, {
     prepareDevice: ({ services }) => services.mediaStore.setFreeBytes(199e6)
   })
   assert.equal(await recordTake(2000), undefined)
   assert.match(device.listNoticeCodes().join(), /storage-full$/)
 })
 
-test('a full disk ends a solo take, and no copy is attempted', async (t) => {
-  const { device, time } = await createSoloRig(t)
+test('a full disk ends a solo take, and no copy is attempted', async (context) => {
+  const { device, time } = await createSoloRig(context)
   await device.controllers.session.startTake()
   await time.advanceClock(3000)
   device.services.mediaStore.setFreeBytes(150e6)
@@ -81,8 +81,8 @@ test('a full disk ends a solo take, and no copy is attempted', async (t) => {
   assert.deepEqual(device.listNoticeCodes(), ['recordings/storage-full', 'recordings/no-space-for-copy'])
 })
 
-test('a solo take that a kill cut short is repaired and saved at the next launch', async (t) => {
-  const { device, time } = await createSoloRig(t)
+test('a solo take that a kill cut short is repaired and saved at the next launch', async (context) => {
+  const { device, time } = await createSoloRig(context)
   await device.controllers.session.startTake()
   await time.advanceClock(5700)
   await device.restartApp()
@@ -92,8 +92,8 @@ test('a solo take that a kill cut short is repaired and saved at the next launch
   assert.deepEqual([status, hasCopy, Math.round(durationMs / 1000)], ['complete', true, 5])
 })
 
-test('a long file that cannot be repaired is kept and reported', async (t) => {
-  const { device, time } = await createSoloRig(t)
+test('a long file that cannot be repaired is kept and reported', async (context) => {
+  const { device, time } = await createSoloRig(context)
   await device.controllers.session.startTake()
   await time.advanceClock(12_000)
   device.killApp()

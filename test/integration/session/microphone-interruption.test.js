@@ -4,8 +4,8 @@ import { test } from 'node:test'
 import { selectAlerts } from '#core/session/session-problems.js'
 import { createRecordingRig } from '#test/support/recording-rig.js'
 
-test('a call that takes only the microphone does not end the clip, and both phones say so', async (t) => {
-  const { host, camera, time, ...rig } = await createRecordingRig(t)
+test('a call that takes only the microphone does not end the clip, and both phones say so', async (context) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(context)
   await rig.startTake(2000)
   for (const expectedCodes of [['session/camera-microphone-interrupted'], []]) {
     camera.services.camera.setMicrophoneInterrupted(expectedCodes.length > 0)

@@ -4,8 +4,8 @@ import { test } from 'node:test'
 import { selectAllTakes, selectTakeById } from '#core/takes/takes-slice.js'
 import { createRecordingRig, listFiles } from '#test/support/recording-rig.js'
 
-test('the status follows from the clips and the export, and the take survives a restart', async (t) => {
-  const { host, getTake, ...rig } = await createRecordingRig(t)
+test('the status follows from the clips and the export, and the take survives a restart', async (context) => {
+  const { host, getTake, ...rig } = await createRecordingRig(context)
   await rig.startTake(2000)
   assert.equal(getTake().status, 'recording')
   await rig.stopTake()
@@ -20,19 +20,19 @@ test('the status follows from the clips and the export, and the take survives a 
   assert.deepEqual([getTake(), host.controllers.takes.getNextTakeNumber()], [exportedTake, 2])
 })
 
-test('a burst of changes is in the store at once and shares one write', async (t) => {
-  const { host, ...rig } = await createRecordingRig(t)
+test('a burst of changes is in the store at once and shares one write', async (context) => {
+  const { host, ...rig } = await createRecordingRig(context)
   await rig.recordTake(1000)
   const { id } = await rig.waitUntilReady()
-  const setItem = t.mock.method(host.services.keyValueStore, 'setItem')
+  const setItem = context.mock.method(host.services.keyValueStore, 'setItem')
 
   const saves = [10, 20, 30].map((level) => host.controllers.takes.updateTake(id, () => ({ mixLevels: { 1: level } })))
   assert.deepEqual(host.select(selectTakeById, id).mixLevels, { 1: 30 })
   assert.deepEqual([await Promise.all(saves), setItem.mock.callCount()], [[true, true, true], 1])
 })
 
-test('a rolling take cannot be deleted; a stopped one goes with its files, for good', async (t) => {
-  const { host, getTake, ...rig } = await createRecordingRig(t)
+test('a rolling take cannot be deleted; a stopped one goes with its files, for good', async (context) => {
+  const { host, getTake, ...rig } = await createRecordingRig(context)
   await rig.startTake(1000)
   await host.controllers.takes.deleteTake(getTake().id)
   assert.deepEqual(host.listNoticeCodes(), ['takes/still-recording'])

@@ -16,8 +16,8 @@ const buildPlan = (sourceStartFrame = 100) => ({
   audio: { tracks: [[{ path: otherPath }]] }
 })
 
-async function startJob (t, method, options, file = FILE) {
-  const rig = await createTranscoderRig(t)
+async function startJob (context, method, options, file = FILE) {
+  const rig = await createTranscoderRig(context)
   await rig.mediaStore.put(path, file)
   const result = rig.transcoder[method](options)
   return { ...rig, ...await Promise.race([rig.waitForJob(), result]), result }
@@ -28,8 +28,8 @@ async function assertFailure ({ result, mediaStore }, expected) {
   assert.equal(await mediaStore.getSizeBytes(outputPath), null)
 }
 
-test('a proxy is a fragmented 1080p job over the whole source, at the rate of the take', async (t) => {
-  const { job, finishJob, result } = await startJob(t, 'createProxy', PROXY_OPTIONS)
+test('a proxy is a fragmented 1080p job over the whole source, at the rate of the take', async (context) => {
+  const { job, finishJob, result } = await startJob(context, 'createProxy', PROXY_OPTIONS)
   const rectangle = { x: 0, y: 0, width: 1920, height: 1080 }
   assert.deepEqual(job, {
     outputPath,
@@ -57,18 +57,18 @@ test('a proxy is a fragmented 1080p job over the whole source, at the rate of th
   await result
 })
 
-test('a portrait Log 2 source gives a portrait job with its table as RGBA', async (t) => {
+test('a portrait Log 2 source gives a portrait job with its table as RGBA', async (context) => {
   const file = encodeRecording('-vf transpose -c:v prores -f mov')
-  const { job } = await startJob(t, 'createProxy', { ...PROXY_OPTIONS, colour: 'Log2' }, file)
+  const { job } = await startJob(context, 'createProxy', { ...PROXY_OPTIONS, colour: 'Log2' }, file)
   const values = new Float32Array(new Uint8Array(Buffer.from(job.lut.rgbaBase64, 'base64')).buffer)
   assert.deepEqual([job.video.width, job.video.height, values.length], [1080, 1920, 4 * job.lut.size ** 3])
   assert.deepEqual(values.filter((_, index) => index % 4 < 3), buildRec709Lut('Log2').table)
   assert.ok(values.every((value, index) => index % 4 < 3 || value === 1))
 })
 
-test('an export passes its plan unchanged, and hears only its own progress', async (t) => {
+test('an export passes its plan unchanged, and hears only its own progress', async (context) => {
   const fractions = []
-  const run = await startJob(t, 'exportVideo', { plan: buildPlan(), outputPath, onProgress: (value) => fractions.push(value) })
+  const run = await startJob(context, 'exportVideo', { plan: buildPlan(), outputPath, onProgress: (value) => fractions.push(value) })
   run.transcoder.createProxy({ ...PROXY_OPTIONS, proxyPath: otherPath })
   const otherRun = await run.waitForJob()
   otherRun.reportProgress(0.1)
@@ -81,8 +81,8 @@ test('an export passes its plan unchanged, and hears only its own progress', asy
   assert.equal(await run.mediaStore.getSizeBytes(outputPath), 8)
 })
 
-test('an export on Android is rendered in fragments and then indexed', async (t) => {
-  const { transcoder, mediaStore, waitForJob, runFfprobe } = await createTranscoderRig(t, 'android')
+test('an export on Android is rendered in fragments and then indexed', async (context) => {
+  const { transcoder, mediaStore, waitForJob, runFfprobe } = await createTranscoderRig(context, 'android')
   await mediaStore.put(path, FILE)
   const result = transcoder.exportVideo({ plan: buildPlan(), outputPath })
   const { job, finishJob } = await waitForJob()
@@ -93,10 +93,10 @@ test('an export on Android is rendered in fragments and then indexed', async (t)
   assert.equal(runFfprobe('-show_streams', outputPath).streams[0].nb_frames, '150')
 })
 
-test('a cancelled job keeps its output until the module has stopped, even if it finishes first', async (t) => {
+test('a cancelled job keeps its output until the module has stopped, even if it finishes first', async (context) => {
   for (const endJob of [(run) => run.failJob('transcoder/cancelled'), (run) => run.finishJob()]) {
     const abortController = new AbortController()
-    const run = await startJob(t, 'exportVideo', { plan: buildPlan(), outputPath, signal: abortController.signal })
+    const run = await startJob(context, 'exportVideo', { plan: buildPlan(), outputPath, signal: abortController.signal })
     abortController.abort()
     assert.deepEqual(run.transcoderModule.cancelledJobIds, [1])
     assert.equal(await run.mediaStore.getSizeBytes(outputPath), 8)
@@ -105,16 +105,16 @@ test('a cancelled job keeps its output until the module has stopped, even if it 
   }
 })
 
-test('an aborted signal, a short source or an unreadable one starts no job', async (t) => {
+test('an aborted signal, a short source or an unreadable one starts no job', async (context) => {
   const damagedSource = { code: 'transcoder/damaged-source', params: { path } }
   const signal = AbortSignal.abort()
-  await assert.rejects(startJob(t, 'createProxy', { ...PROXY_OPTIONS, signal }), { code: 'transcoder/cancelled' })
-  await assert.rejects(startJob(t, 'exportVideo', { plan: buildPlan(101), outputPath }), damagedSource)
-  await assert.rejects(startJob(t, 'createProxy', PROXY_OPTIONS, FILE.subarray(0, 2000)), damagedSource)
+  await assert.rejects(startJob(context, 'createProxy', { ...PROXY_OPTIONS, signal }), { code: 'transcoder/cancelled' })
+  await assert.rejects(startJob(context, 'exportVideo', { plan: buildPlan(101), outputPath }), damagedSource)
+  await assert.rejects(startJob(context, 'createProxy', PROXY_OPTIONS, FILE.subarray(0, 2000)), damagedSource)
 })
 
-test('a source that fails to decode is named', async (t) => {
-  const run = await startJob(t, 'exportVideo', { plan: buildPlan(), outputPath })
+test('a source that fails to decode is named', async (context) => {
+  const run = await startJob(context, 'exportVideo', { plan: buildPlan(), outputPath })
   run.failJob('transcoder/damaged-source', `path ${otherPath}: Cannot Decode`)
   await assertFailure(run, { code: 'transcoder/damaged-source', params: { path: otherPath } })
 })
@@ -126,16 +126,16 @@ const FAILURE_CONDITIONS = {
 }
 
 for (const [code, applyCondition] of Object.entries(FAILURE_CONDITIONS)) {
-  test(`a native failure is diagnosed as ${code}`, async (t) => {
-    const run = await startJob(t, 'createProxy', PROXY_OPTIONS)
+  test(`a native failure is diagnosed as ${code}`, async (context) => {
+    const run = await startJob(context, 'createProxy', PROXY_OPTIONS)
     applyCondition(run)
     run.failJob('native/failed')
     await assertFailure(run, { code })
   })
 }
 
-test('decoded sound is split into channels with their own buffers', async (t) => {
-  const { transcoder, transcoderModule } = await createTranscoderRig(t)
+test('decoded sound is split into channels with their own buffers', async (context) => {
+  const { transcoder, transcoderModule } = await createTranscoderRig(context)
   const range = { path, startSample: 480, sampleCount: 2 }
   transcoderModule.decodeAudio = async (...args) => {
     assert.deepEqual(args, [path, 480, 2])

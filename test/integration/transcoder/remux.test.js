@@ -27,8 +27,8 @@ const throwKillError = () => { throw new Error('the process was killed') }
 const isKeyFrame = ({ flags }) => flags.startsWith('K')
 
 for (const [name, file] of Object.entries(LAYOUTS)) {
-  test(`a proxy with ${name} is remuxed to an indexed file with the same frames`, async (t) => {
-    const { transcoder, mediaStore, runFfprobe, hashFrames } = await createTranscoderRig(t)
+  test(`a proxy with ${name} is remuxed to an indexed file with the same frames`, async (context) => {
+    const { transcoder, mediaStore, runFfprobe, hashFrames } = await createTranscoderRig(context)
     await mediaStore.put(sourcePath, file)
     const expectedHashes = hashFrames(sourcePath)
     await transcoder.remuxProxy({ path: sourcePath, sizeBytes: file.length })
@@ -48,8 +48,8 @@ test('a chunk beyond 4 GB keeps its offset', () => {
   assert.equal(getBoxView(Buffer.concat(table.buildBoxes()), 'co64').getBigUint64(8), 5_000_000_000n)
 })
 
-test('a missing, cut, foreign or unfragmented proxy is a damaged source', async (t) => {
-  const { transcoder, mediaStore } = await createTranscoderRig(t)
+test('a missing, cut, foreign or unfragmented proxy is a damaged source', async (context) => {
+  const { transcoder, mediaStore } = await createTranscoderRig(context)
   const lastMdatOffset = FILE.lastIndexOf('mdat') - 4
   const hugeRun = Buffer.from(FILE)
   hugeRun.writeUInt32BE(2 ** 32 - 1, FILE.indexOf('trun') + 8)
@@ -63,26 +63,26 @@ test('a missing, cut, foreign or unfragmented proxy is a damaged source', async 
 
 const INTERRUPTIONS = {
   'a full disk': ({ volume }) => { volume.freeBytes = 0 },
-  'a kill while the index is appended': ({ mediaStore }, t) => {
+  'a kill while the index is appended': ({ mediaStore }, context) => {
     const { append } = mediaStore
-    t.mock.method(mediaStore, 'append', (path, bytes) => append(path, bytes.subarray(0, 100)).then(throwKillError))
-    t.mock.method(mediaStore, 'truncate', throwKillError)
+    context.mock.method(mediaStore, 'append', (path, bytes) => append(path, bytes.subarray(0, 100)).then(throwKillError))
+    context.mock.method(mediaStore, 'truncate', throwKillError)
   },
-  'a kill between its two writes': (rig, t) => t.mock.method(rig.transcoderModule, 'overwriteBytes', throwKillError)
+  'a kill between its two writes': (rig, context) => context.mock.method(rig.transcoderModule, 'overwriteBytes', throwKillError)
 }
 
 for (const [name, interruptRemux] of Object.entries(INTERRUPTIONS)) {
-  test(`a remux can be repeated after ${name}, and after it has succeeded`, async (t) => {
-    const rig = await createTranscoderRig(t)
+  test(`a remux can be repeated after ${name}, and after it has succeeded`, async (context) => {
+    const rig = await createTranscoderRig(context)
     const remuxProxy = () => rig.transcoder.remuxProxy({ path: sourcePath, sizeBytes: FILE.length })
     const { freeBytes } = rig.volume
     await rig.mediaStore.put(sourcePath, FILE)
     await remuxProxy()
     const expectedBytes = await rig.mediaStore.get(sourcePath)
     await rig.mediaStore.put(sourcePath, FILE)
-    interruptRemux(rig, t)
+    interruptRemux(rig, context)
     await assert.rejects(remuxProxy(), { code: rig.volume.freeBytes === 0 ? 'storage/full' : 'transcoder/failed' })
-    t.mock.restoreAll()
+    context.mock.restoreAll()
     rig.volume.freeBytes = freeBytes
 
     await remuxProxy()
@@ -93,34 +93,34 @@ for (const [name, interruptRemux] of Object.entries(INTERRUPTIONS)) {
 }
 
 /** Records FILE with one scan in the middle of its fourth fragment. Returns the rig and the stop. */
-async function startIndexedRecording (t) {
-  const rig = await createTranscoderRig(t)
+async function startIndexedRecording (context) {
+  const rig = await createTranscoderRig(context)
   const time = createVirtualTime()
   const service = { onEvent: createEmitter().subscribe, startRecording: async () => ({}), stopRecording: async () => VIDEO }
   const camera = addRecordingIndexes({ ...rig, camera: service, clock: time.createClock() })
   const splitOffset = listFragmentEnds(FILE)[3] - 100
   await camera.startRecording({ path: sourcePath })
   await rig.mediaStore.append(sourcePath, FILE.subarray(0, splitOffset))
-  t.mock.method(rig.mediaStore, 'getSizeBytes', async () => splitOffset, { times: 1 })
-  const { mock: reads } = t.mock.method(rig.mediaStore, 'readRange')
+  context.mock.method(rig.mediaStore, 'getSizeBytes', async () => splitOffset, { times: 1 })
+  const { mock: reads } = context.mock.method(rig.mediaStore, 'readRange')
   await time.advanceClock(5000)
   assert.ok(reads.callCount() > 0)
   await rig.mediaStore.append(sourcePath, FILE.subarray(splitOffset))
   return { ...rig, expectedHashes: rig.hashFrames(sourcePath), stopRecording: () => camera.stopRecording({ stopAtUs: 0 }) }
 }
 
-test('a recording that was scanned as it grew is indexed at its stop', async (t) => {
-  const rig = await startIndexedRecording(t)
+test('a recording that was scanned as it grew is indexed at its stop', async (context) => {
+  const rig = await startIndexedRecording(context)
   assert.equal(await rig.stopRecording(), VIDEO)
   assert.deepEqual(await listBoxTypes(rig, sourcePath), ['ftyp', 'mdat', 'moov'])
   assert.equal(rig.hashFrames(sourcePath), rig.expectedHashes)
   assert.deepEqual(rig.logger.warnings, [])
 })
 
-test('a recording whose index does not fit stops normally and is unchanged', async (t) => {
-  const { mediaStore, stopRecording, logger } = await startIndexedRecording(t)
+test('a recording whose index does not fit stops normally and is unchanged', async (context) => {
+  const { mediaStore, stopRecording, logger } = await startIndexedRecording(context)
   const { append } = mediaStore
-  t.mock.method(mediaStore, 'append', async (path, bytes) => {
+  context.mock.method(mediaStore, 'append', async (path, bytes) => {
     await append(path, bytes.subarray(0, 100))
     throw new AppError('storage/full', 'ENOSPC')
   })
@@ -129,8 +129,8 @@ test('a recording whose index does not fit stops normally and is unchanged', asy
   assert.equal(logger.warnings.length, 1)
 })
 
-test('a recording whose indexing ends between its two writes still plays and recovers whole', async (t) => {
-  const { mediaStore, transcoderModule, ...rig } = await startIndexedRecording(t)
+test('a recording whose indexing ends between its two writes still plays and recovers whole', async (context) => {
+  const { mediaStore, transcoderModule, ...rig } = await startIndexedRecording(context)
   transcoderModule.overwriteBytes = () => Promise.reject(new Error('the drive was removed'))
   await rig.stopRecording()
   assert.equal((await recoverMp4File({ mediaStore, path: sourcePath })).durationUs, VIDEO.durationUs)

@@ -47,9 +47,9 @@ function createScriptedModule (directory, mediaStore) {
   }
 }
 
-export async function createTranscoderRig (t, platform = 'ios') {
+export async function createTranscoderRig (context, platform = 'ios') {
   const directory = await fs.mkdtemp(join(tmpdir(), 'tallycut-transcoder-'))
-  t.after(() => fs.rm(directory, { recursive: true }))
+  context.after(() => fs.rm(directory, { recursive: true }))
   const { state: volume, ...fileModules } = createNodeFileModules(directory)
   const crypto = createNodeCrypto()
   const mediaStore = createMediaStore({ ...fileModules, crypto })

@@ -6,8 +6,8 @@ import { createRecordingRig, listFiles, listRecordings, listTranscodes } from '#
 
 const AFTER_STOP_SHOOT = { cameras: [{ cameraOptions: { supportsLiveProxy: false } }] }
 
-test('a Lead takes no proxy bytes while its own recording needs the space', async (t) => {
-  const { host, ...rig } = await createRecordingRig(t, { hostRole: 'lead' })
+test('a Lead takes no proxy bytes while its own recording needs the space', async (context) => {
+  const { host, ...rig } = await createRecordingRig(context, { hostRole: 'lead' })
   host.services.mediaStore.setFreeBytes(3e9)
   await rig.time.advanceClock(2000)
   await rig.startTake(5000)
@@ -17,8 +17,8 @@ test('a Lead takes no proxy bytes while its own recording needs the space', asyn
   assert.equal((await rig.waitUntilReady()).clips.length, 2)
 })
 
-test('a host that is low on space pauses with a message, and resumes when space is freed', async (t) => {
-  const { host, camera, time, ...rig } = await createRecordingRig(t, AFTER_STOP_SHOOT)
+test('a host that is low on space pauses with a message, and resumes when space is freed', async (context) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(context, AFTER_STOP_SHOOT)
   host.services.mediaStore.setFreeBytes(300e6)
   await rig.recordTake(3000)
   await time.advanceClock(5000)
@@ -29,8 +29,8 @@ test('a host that is low on space pauses with a message, and resumes when space 
   await rig.waitUntilReady()
 })
 
-test('a camera keeps its proxy until the host has stored the take', async (t) => {
-  const { host, camera, time, ...rig } = await createRecordingRig(t, AFTER_STOP_SHOOT)
+test('a camera keeps its proxy until the host has stored the take', async (context) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(context, AFTER_STOP_SHOOT)
   await rig.recordTake(3000)
   host.services.keyValueStore.setWriteError(new AppError('storage/write-failed', 'scripted failure'))
   await time.advanceClock(8000)
@@ -43,8 +43,8 @@ test('a camera keeps its proxy until the host has stored the take', async (t) =>
   assert.equal(rig.getTake().status, 'ready')
 })
 
-test('a confirmation that a restart lost is repeated when the camera returns', async (t) => {
-  const { host, camera, time, ...rig } = await createRecordingRig(t)
+test('a confirmation that a restart lost is repeated when the camera returns', async (context) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(context)
   await rig.recordTake(3000)
   await time.advanceUntil(() => rig.getTake().status === 'ready')
   for (const device of [camera, host]) await device.restartApp()
@@ -55,8 +55,8 @@ test('a confirmation that a restart lost is repeated when the camera returns', a
   assert.deepEqual(await listFiles(camera, 'proxies'), [])
 })
 
-test('a host that is killed during a remux finishes it without the camera, and holds one copy', async (t) => {
-  const { host, camera, time, ...rig } = await createRecordingRig(t)
+test('a host that is killed during a remux finishes it without the camera, and holds one copy', async (context) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(context)
   await rig.recordTake(3000)
   await time.advanceUntil(() => host.services.transcoder.calls.length > 0)
   camera.killApp()
@@ -76,8 +76,8 @@ const TRANSCODE_FAULTS = {
 }
 
 for (const [reason, setFault] of Object.entries(TRANSCODE_FAULTS)) {
-  test(`the host shows the delay reason ${reason}, and gets the proxy once it clears`, async (t) => {
-    const { camera, time, ...rig } = await createRecordingRig(t, AFTER_STOP_SHOOT)
+  test(`the host shows the delay reason ${reason}, and gets the proxy once it clears`, async (context) => {
+    const { camera, time, ...rig } = await createRecordingRig(context, AFTER_STOP_SHOOT)
     await rig.startTake(3000)
     setFault(camera.services, true)
     await rig.stopTake()
@@ -89,8 +89,8 @@ for (const [reason, setFault] of Object.entries(TRANSCODE_FAULTS)) {
   })
 }
 
-test('a proxy that cannot be remuxed is made again once, and then reported', async (t) => {
-  const { host, camera, time, ...rig } = await createRecordingRig(t)
+test('a proxy that cannot be remuxed is made again once, and then reported', async (context) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(context)
   host.services.transcoder.setError('remuxProxy', new AppError('transcoder/damaged-source', 'scripted failure'))
   await rig.recordTake(3000)
   await time.advanceClock(15_000)
@@ -100,8 +100,8 @@ test('a proxy that cannot be remuxed is made again once, and then reported', asy
   await rig.waitUntilReady()
 })
 
-test('another paired host can neither list, release nor fetch a proxy', async (t) => {
-  const { host, camera, time, ...rig } = await createRecordingRig(t, AFTER_STOP_SHOOT)
+test('another paired host can neither list, release nor fetch a proxy', async (context) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(context, AFTER_STOP_SHOOT)
   await rig.recordTake(3000)
   await time.advanceClock(100)
   host.killApp()
@@ -125,8 +125,8 @@ test('another paired host can neither list, release nor fetch a proxy', async (t
   assert.equal((await listFiles(camera, 'proxies')).length, 1)
 })
 
-test('no path holds an id or a name that came from a peer', async (t) => {
-  const { host, camera, ...rig } = await createRecordingRig(t, {
+test('no path holds an id or a name that came from a peer', async (context) => {
+  const { host, camera, ...rig } = await createRecordingRig(context, {
     host: { name: 'HostName' }, cameras: [{ name: '../CameraName' }]
   })
   await rig.startTake(3000)

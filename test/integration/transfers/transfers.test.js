@@ -13,16 +13,16 @@ const SLOW_SHOOT = {
 
 const listPartialFiles = async (host) => (await listFiles(host, 'takes')).filter(({ path }) => path.includes('.part.'))
 
-async function createHalfSentTake (t) {
-  const rig = await createRecordingRig(t, SLOW_SHOOT)
+async function createHalfSentTake (context) {
+  const rig = await createRecordingRig(context, SLOW_SHOOT)
   await rig.recordTake(10_000)
   await rig.time.advanceUntil(() => rig.getTransfer().fraction > 0.5)
   const [{ path }] = await listFiles(rig.camera, 'proxies')
   return { ...rig, proxyBytes: await rig.camera.services.mediaStore.get(path) }
 }
 
-test('a live proxy is sent during the take, and the Lead makes its own with no transfer', async (t) => {
-  const { host, camera, time, ...rig } = await createRecordingRig(t, { hostRole: 'lead' })
+test('a live proxy is sent during the take, and the Lead makes its own with no transfer', async (context) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(context, { hostRole: 'lead' })
   await rig.startTake(10_000)
   const partialFiles = await listPartialFiles(host)
   await rig.stopTake()
@@ -39,9 +39,9 @@ test('a live proxy is sent during the take, and the Lead makes its own with no t
   assert.deepEqual([listTranscodes(camera), camera.services.photoLibrary.files], [[], []])
 })
 
-test('without a second encoder, the proxy is sent while it is transcoded, at the rate of the take', async (t) => {
+test('without a second encoder, the proxy is sent while it is transcoded, at the rate of the take', async (context) => {
   const cameras = [{ cameraOptions: { supportsLiveProxy: false }, transcoderOptions: { speed: 1 } }]
-  const { camera, time, ...rig } = await createRecordingRig(t, { cameras })
+  const { camera, time, ...rig } = await createRecordingRig(context, { cameras })
   await camera.controllers.camera.updateSettings({ fps: 120 })
   await rig.recordTake(10_000)
   await time.advanceClock(6000)
@@ -69,8 +69,8 @@ const DISRUPTIONS = {
 }
 
 for (const [name, causeDisruption] of Object.entries(DISRUPTIONS)) {
-  test(`after ${name} the transfer resumes at the stored offset, and the bytes match`, async (t) => {
-    const rig = await createHalfSentTake(t)
+  test(`after ${name} the transfer resumes at the stored offset, and the bytes match`, async (context) => {
+    const rig = await createHalfSentTake(context)
     await causeDisruption(rig)
     let sentBytes = 0
     rig.network.onBytes(({ bytes }) => { sentBytes += bytes.length })
@@ -82,8 +82,8 @@ for (const [name, causeDisruption] of Object.entries(DISRUPTIONS)) {
   })
 }
 
-test('a host that leaves in mid-transfer is told to open the shoot, which resumes the transfer', async (t) => {
-  const { host, time, ...rig } = await createHalfSentTake(t)
+test('a host that leaves in mid-transfer is told to open the shoot, which resumes the transfer', async (context) => {
+  const { host, time, ...rig } = await createHalfSentTake(context)
   assert.equal(host.select(selectIsDownloading), true)
   host.controllers.membership.leaveRole()
   await time.advanceClock(15_000)
@@ -93,8 +93,8 @@ test('a host that leaves in mid-transfer is told to open the shoot, which resume
   await rig.waitUntilReady()
 })
 
-test('stored bytes that fail the hash are downloaded again', async (t) => {
-  const { host, proxyBytes, ...rig } = await createHalfSentTake(t)
+test('stored bytes that fail the hash are downloaded again', async (context) => {
+  const { host, proxyBytes, ...rig } = await createHalfSentTake(context)
   host.killApp()
   await host.services.mediaStore.append((await listPartialFiles(host))[0].path, new Uint8Array(100))
   await restartDevice(host)
@@ -103,8 +103,8 @@ test('stored bytes that fail the hash are downloaded again', async (t) => {
   assert.deepEqual(await host.services.mediaStore.get(clip.proxyPath), proxyBytes)
 })
 
-test('a camera killed while transcoding makes a proxy with a new id, and no stale bytes remain', async (t) => {
-  const { host, camera, time, ...rig } = await createRecordingRig(t, SLOW_SHOOT)
+test('a camera killed while transcoding makes a proxy with a new id, and no stale bytes remain', async (context) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(context, SLOW_SHOOT)
   await rig.recordTake(10_000)
   await time.advanceClock(1700)
   const [{ proxyId }] = rig.getTake().clips
@@ -115,12 +115,12 @@ test('a camera killed while transcoding makes a proxy with a new id, and no stal
   assert.deepEqual([await listPartialFiles(host), await listFiles(camera, 'proxies')], [[], []])
 })
 
-test('progress has a time left, and costs no storage write and at most three store updates a second', async (t) => {
-  const { host, time } = await createHalfSentTake(t)
+test('progress has a time left, and costs no storage write and at most three store updates a second', async (context) => {
+  const { host, time } = await createHalfSentTake(context)
   const { secondsLeft } = host.select(selectIncomingTransfers)[0]
   assert.ok(secondsLeft >= 4 && secondsLeft <= 7, `secondsLeft is ${secondsLeft}`)
 
-  const setItem = t.mock.method(host.services.keyValueStore, 'setItem')
+  const setItem = context.mock.method(host.services.keyValueStore, 'setItem')
   const states = new Set()
   host.runtime.store.subscribe(() => states.add(host.getState().transfers).add(host.getState().takes))
   await time.advanceClock(3000)
@@ -128,8 +128,8 @@ test('progress has a time left, and costs no storage write and at most three sto
   assert.ok(states.size <= 9, `${states.size} distinct states`)
 })
 
-test('a Roll interrupts a transcode and starts on time; the takes then arrive oldest first', async (t) => {
-  const { camera, time, ...rig } = await createRecordingRig(t, SLOW_SHOOT)
+test('a Roll interrupts a transcode and starts on time; the takes then arrive oldest first', async (context) => {
+  const { camera, time, ...rig } = await createRecordingRig(context, SLOW_SHOOT)
   await rig.recordTake(5000)
   await time.advanceClock(300)
   await rig.startTake(2000)
@@ -144,8 +144,8 @@ test('a Roll interrupts a transcode and starts on time; the takes then arrive ol
   assert.equal(rig.host.services.notifications.state.permissionRequestCount, 1)
 })
 
-test('an earlier take arrives while the next one is rolling', async (t) => {
-  const rig = await createRecordingRig(t, {
+test('an earlier take arrives while the next one is rolling', async (context) => {
+  const rig = await createRecordingRig(context, {
     network: { bytesPerSecond: 150e3 }, cameras: [{ cameraOptions: PROXY_OPTIONS }]
   })
   const notifications = []
@@ -159,8 +159,8 @@ test('an earlier take arrives while the next one is rolling', async (t) => {
   assert.deepEqual(notifications, [{ id, code: 'transfers/complete', params: { number: 1 }, isQuiet: true }])
 })
 
-test('a take continues without a camera that is out of range, and its proxy joins later', async (t) => {
-  const { host, camera, time, ...rig } = await createRecordingRig(t, { hostRole: 'lead' })
+test('a take continues without a camera that is out of range, and its proxy joins later', async (context) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(context, { hostRole: 'lead' })
   const codes = []
   host.controllers.transfers.onNotification(({ code }) => codes.push(code))
   await rig.startTake(2000)
@@ -181,8 +181,8 @@ test('a take continues without a camera that is out of range, and its proxy join
   await rig.assertAligned(rig.getTake())
 })
 
-test('deleting a take in mid-transfer removes its proxies on both devices, and keeps the full file', async (t) => {
-  const { host, camera, time, getTake } = await createHalfSentTake(t)
+test('deleting a take in mid-transfer removes its proxies on both devices, and keeps the full file', async (context) => {
+  const { host, camera, time, getTake } = await createHalfSentTake(context)
   await host.controllers.takes.deleteTake(getTake().id)
   await time.advanceClock(3000)
 
@@ -190,8 +190,8 @@ test('deleting a take in mid-transfer removes its proxies on both devices, and k
   assert.equal((await listFiles(camera, 'recordings')).length, 1)
 })
 
-test('a camera that was away when its take was deleted releases the proxy on its return', async (t) => {
-  const { host, camera, time, getTake } = await createHalfSentTake(t)
+test('a camera that was away when its take was deleted releases the proxy on its return', async (context) => {
+  const { host, camera, time, getTake } = await createHalfSentTake(context)
   camera.killApp()
   await host.controllers.takes.deleteTake(getTake().id)
   await restartDevice(host)
@@ -201,8 +201,8 @@ test('a camera that was away when its take was deleted releases the proxy on its
   assert.deepEqual([await listFiles(camera, 'proxies'), getTake()], [[], undefined])
 })
 
-test('a take stops waiting for a recording that was deleted on its camera', async (t) => {
-  const { host, camera, ...rig } = await createHalfSentTake(t)
+test('a take stops waiting for a recording that was deleted on its camera', async (context) => {
+  const { host, camera, ...rig } = await createHalfSentTake(context)
   await camera.controllers.recordings.deleteRecording(listRecordings(camera)[0].id)
 
   assert.deepEqual((await rig.waitUntilReady()).clips, [])

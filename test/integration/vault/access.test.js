@@ -10,8 +10,8 @@ import { assertLocked, assertOnlyCiphertext, createVaultRig, getAppMediaStore, l
 const assertReadable = async (device, { path, sizeBytes }) =>
   assert.equal((await getAppMediaStore(device).get(path)).length, sizeBytes)
 
-test('turning the vault on, opening it and turning it off each need a passed prompt', async (t) => {
-  const { device } = await createSoloRig(t)
+test('turning the vault on, opening it and turning it off each need a passed prompt', async (context) => {
+  const { device } = await createSoloRig(context)
   const { vault } = device.controllers
   const getStatus = () => [device.select(selectIsVaultEnabled), device.select(selectIsVaultUnlocked)]
   for (const [runAction, expectedStatus] of [
@@ -30,8 +30,8 @@ test('turning the vault on, opening it and turning it off each need a passed pro
   assert.deepEqual(device.listNoticeCodes(), ['biometrics/failed', 'biometrics/not-enrolled'])
 })
 
-test('capture needs no prompt, and its files open only between an unlock and the background', async (t) => {
-  const { device, enterCameraRole, recordTake, capturePhoto } = await createVaultRig(t)
+test('capture needs no prompt, and its files open only between an unlock and the background', async (context) => {
+  const { device, enterCameraRole, recordTake, capturePhoto } = await createVaultRig(context)
   await device.restartApp()
   await enterCameraRole()
   const [video, photo] = [await recordTake(3000), await capturePhoto()]
@@ -51,16 +51,16 @@ test('capture needs no prompt, and its files open only between an unlock and the
   await assertLocked(mediaStore.get(photo.path))
 })
 
-test('a prompt that is answered after the app has left the foreground does not unlock', async (t) => {
-  const { time, device } = await createVaultRig(t)
+test('a prompt that is answered after the app has left the foreground does not unlock', async (context) => {
+  const { time, device } = await createVaultRig(context)
   device.services.biometrics.state.answer = new Promise((resolve) => time.scheduleTimeout(() => resolve('succeed'), 500))
   time.scheduleTimeout(() => device.services.system.setForeground(false), 100)
   await time.advanceUntilSettled(device.controllers.vault.unlockVault())
   assert.equal(device.select(selectIsVaultUnlocked), false)
 })
 
-test('an item goes only to Files and the share sheet, after an unlock, and deleting it leaves no file', async (t) => {
-  const { device, capturePhoto } = await createVaultRig(t)
+test('an item goes only to Files and the share sheet, after an unlock, and deleting it leaves no file', async (context) => {
+  const { device, capturePhoto } = await createVaultRig(context)
   const { recordings, vault } = device.controllers
   const { documentPicker, shareSheet } = device.services
   const { id, path } = await capturePhoto()
@@ -76,8 +76,8 @@ test('an item goes only to Files and the share sheet, after an unlock, and delet
   await assertOnlyCiphertext(device, 0)
 })
 
-test('a working copy lasts until its last user releases it', async (t) => {
-  const { time, device, capturePhoto } = await createVaultRig(t)
+test('a working copy lasts until its last user releases it', async (context) => {
+  const { time, device, capturePhoto } = await createVaultRig(context)
   const { path } = await capturePhoto()
   await device.controllers.vault.unlockVault()
   const results = []
@@ -91,8 +91,8 @@ test('a working copy lasts until its last user releases it', async (t) => {
   await assertOnlyCiphertext(device, 1)
 })
 
-test('turning the vault off, and even losing its settings, loses no item', async (t) => {
-  const { device, capturePhoto } = await createVaultRig(t)
+test('turning the vault off, and even losing its settings, loses no item', async (context) => {
+  const { device, capturePhoto } = await createVaultRig(context)
   const vaultPhoto = await capturePhoto()
   await device.controllers.vault.setEnabled(false)
   const { path } = await capturePhoto()
@@ -104,8 +104,8 @@ test('turning the vault off, and even losing its settings, loses no item', async
   await assertReadable(device, vaultPhoto)
 })
 
-test('nothing is encrypted to a key that the system has destroyed', async (t) => {
-  const { time, device, capturePhoto } = await createVaultRig(t)
+test('nothing is encrypted to a key that the system has destroyed', async (context) => {
+  const { time, device, capturePhoto } = await createVaultRig(context)
   const earlierPhoto = await capturePhoto()
   Object.assign(device.services.biometrics.state, { secret: null, answer: 'cancel' })
   const photos = [await capturePhoto()]
@@ -122,10 +122,10 @@ test('nothing is encrypted to a key that the system has destroyed', async (t) =>
   await assert.rejects(getAppMediaStore(device).get(earlierPhoto.path), { code: 'vault/key-lost' })
 })
 
-test('a key that is destroyed during an encryption leaves the plaintext for the next key', async (t) => {
-  const { time, device, capturePhoto } = await createVaultRig(t)
+test('a key that is destroyed during an encryption leaves the plaintext for the next key', async (context) => {
+  const { time, device, capturePhoto } = await createVaultRig(context)
   const { biometrics, mediaStore } = device.services
-  t.mock.method(mediaStore, 'flush', async () => { biometrics.state.secret = null }, { times: 1 })
+  context.mock.method(mediaStore, 'flush', async () => { biometrics.state.secret = null }, { times: 1 })
   const photo = await capturePhoto()
   assert.deepEqual(await listStoredPaths(device), [photo.path])
 

@@ -8,8 +8,8 @@ import { assertOnlyCiphertext } from './vault-fixtures.js'
 
 process.env.TZ = 'UTC'
 
-test('a desktop imports the plaintext of a vault file only after the unlock', async (t) => {
-  const rig = await createDesktopRig(t)
+test('a desktop imports the plaintext of a vault file only after the unlock', async (context) => {
+  const rig = await createDesktopRig(context)
   const phone = await rig.addPhone()
   await phone.controllers.vault.setEnabled(true)
   const recording = await phone.addClip({ sizeBytes: 2e6 })

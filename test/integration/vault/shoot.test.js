@@ -11,8 +11,8 @@ import { killAtWrite } from './write-kills.js'
 
 const describeCamera = (supportsLiveProxy) => ({ cameraOptions: { supportsLiveProxy } })
 
-async function createVaultShoot (testContext, { supportsLiveProxy = true, ...options } = {}) {
-  const rig = await createRecordingRig(testContext, { cameras: [describeCamera(supportsLiveProxy)], ...options })
+async function createVaultShoot (context, { supportsLiveProxy = true, ...options } = {}) {
+  const rig = await createRecordingRig(context, { cameras: [describeCamera(supportsLiveProxy)], ...options })
   await rig.camera.controllers.vault.setEnabled(true)
   return rig
 }
@@ -20,8 +20,8 @@ async function createVaultShoot (testContext, { supportsLiveProxy = true, ...opt
 for (const supportsLiveProxy of [true, false]) {
   const proxyKind = supportsLiveProxy ? 'live' : 'transcoded'
 
-  test(`a locked camera and a locked Lead deliver ${proxyKind} proxies with no prompt`, async (t) => {
-    const rig = await createVaultShoot(t, { supportsLiveProxy, hostRole: 'lead', host: describeCamera(supportsLiveProxy) })
+  test(`a locked camera and a locked Lead deliver ${proxyKind} proxies with no prompt`, async (context) => {
+    const rig = await createVaultShoot(context, { supportsLiveProxy, hostRole: 'lead', host: describeCamera(supportsLiveProxy) })
     await rig.host.controllers.vault.setEnabled(true)
     await rig.recordTake(3000)
     await rig.waitUntilReady()
@@ -30,8 +30,8 @@ for (const supportsLiveProxy of [true, false]) {
     assert.deepEqual(rig.devices.map(({ services }) => services.biometrics.state.promptCount), [1, 1])
   })
 
-  test(`after a restart, a camera asks for the unlock before it sends a ${proxyKind} proxy`, async (t) => {
-    const rig = await createVaultShoot(t, { supportsLiveProxy })
+  test(`after a restart, a camera asks for the unlock before it sends a ${proxyKind} proxy`, async (context) => {
+    const rig = await createVaultShoot(context, { supportsLiveProxy })
     const { time, host, camera } = rig
     host.services.mediaStore.setFreeBytes(300e6)
     await rig.recordTake(20_000)
@@ -52,8 +52,8 @@ for (const supportsLiveProxy of [true, false]) {
   })
 }
 
-test('a host whose vault is off keeps a marked take out of its photo library, and exports it after an unlock', async (t) => {
-  const { time, host, recordTake, waitUntilReady } = await createVaultShoot(t, { hostRole: 'lead' })
+test('a host whose vault is off keeps a marked take out of its photo library, and exports it after an unlock', async (context) => {
+  const { time, host, recordTake, waitUntilReady } = await createVaultShoot(context, { hostRole: 'lead' })
   await recordTake(3000)
   const take = await waitUntilReady()
   await host.restartApp()
@@ -78,8 +78,8 @@ test('a host whose vault is off keeps a marked take out of its photo library, an
 for (const [eventName, closeShoot] of [
   ['a kill', (host) => host.restartApp()], ['leaving the shoot', (host) => host.controllers.membership.leaveRole()]
 ]) {
-  test(`a host keeps room to encrypt an unfinished download, and removes it after ${eventName}`, async (t) => {
-    const { time, host, camera, startTake, stopTake } = await createVaultShoot(t)
+  test(`a host keeps room to encrypt an unfinished download, and removes it after ${eventName}`, async (context) => {
+    const { time, host, camera, startTake, stopTake } = await createVaultShoot(context)
     await startTake(4000)
     camera.killApp()
     await stopTake()
@@ -95,8 +95,8 @@ for (const [eventName, closeShoot] of [
 
 // Seed 26 kills the host before it has removed an obsolete download.
 for (const seed of [1, 2, 3, 4, 5, 6, 7, 26]) {
-  test(`seed ${seed}: power losses on both devices lose no angle and leave no plaintext`, async (t) => {
-    const rig = await createVaultShoot(t, { supportsLiveProxy: seed % 2 === 0 })
+  test(`seed ${seed}: power losses on both devices lose no angle and leave no plaintext`, async (context) => {
+    const rig = await createVaultShoot(context, { supportsLiveProxy: seed % 2 === 0 })
     const { time, host, camera, devices } = rig
     const random = createSeededRandom(seed)
     const killSchedulers = devices.map(killAtWrite)

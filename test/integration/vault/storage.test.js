@@ -16,10 +16,10 @@ async function assertPlayable (device, { path, durationMs }) {
   assert.equal(Math.round(durationUs / 1000), Math.round(durationMs))
 }
 
-test('a power loss at each write, from the stop to the end of a share, loses nothing and leaves no plaintext', async (t) => {
+test('a power loss at each write, from the stop to the end of a share, loses nothing and leaves no plaintext', async (context) => {
   let writeIndex = 0
   for (let wasKilled = true; wasKilled; writeIndex++) {
-    const { time, device } = await createVaultRig(t)
+    const { time, device } = await createVaultRig(context)
     const scheduleKill = killAtWrite(device)
     await device.controllers.vault.unlockVault()
     await device.controllers.session.startTake()
@@ -45,16 +45,16 @@ test('a power loss at each write, from the stop to the end of a share, loses not
   assert.ok(writeIndex > 12, `only ${writeIndex} writes were tried`)
 })
 
-test('an encrypted copy survives a drive that lost its rename but kept the removal of the plaintext', async (t) => {
-  const { device, recordTake } = await createVaultRig(t)
+test('an encrypted copy survives a drive that lost its rename but kept the removal of the plaintext', async (context) => {
+  const { device, recordTake } = await createVaultRig(context)
   const recording = await recordTake(2000)
   await device.services.mediaStore.move(`${recording.path}.vault`, `${recording.path}.vault.part`)
   await device.restartApp()
   await assertPlayable(device, recording)
 })
 
-test('a tampered file is reported as a damaged source, and leaves no working copy', async (t) => {
-  const { device, recordTake } = await createVaultRig(t)
+test('a tampered file is reported as a damaged source, and leaves no working copy', async (context) => {
+  const { device, recordTake } = await createVaultRig(context)
   const { path } = await recordTake(2000)
   const bytes = await device.services.mediaStore.get(`${path}.vault`)
   await device.services.mediaStore.put(`${path}.vault`, bytes.with(-1, bytes.at(-1) ^ 1))
@@ -66,8 +66,8 @@ test('a tampered file is reported as a damaged source, and leaves no working cop
   await assertOnlyCiphertext(device, 1)
 })
 
-test('free space and minutes left leave room for the encrypted copy of a rolling take', async (t) => {
-  const { time, device } = await createVaultRig(t)
+test('free space and minutes left leave room for the encrypted copy of a rolling take', async (context) => {
+  const { time, device } = await createVaultRig(context)
   const vaultMinutes = device.select(selectMinutesLeft)
   await device.controllers.session.startTake()
   await time.advanceClock(5000)
@@ -78,8 +78,8 @@ test('free space and minutes left leave room for the encrypted copy of a rolling
   assert.equal(vaultMinutes, Math.floor(device.select(selectMinutesLeft) / 2))
 })
 
-test('a failed encryption keeps the take, is reported once and is retried', async (t) => {
-  const { time, device, recordTake } = await createVaultRig(t)
+test('a failed encryption keeps the take, is reported once and is retried', async (context) => {
+  const { time, device, recordTake } = await createVaultRig(context)
   const { mediaStore } = device.services
   const { flush } = mediaStore
   mediaStore.flush = (path) =>
@@ -98,9 +98,9 @@ test('a failed encryption keeps the take, is reported once and is retried', asyn
   assert.equal(device.getState().vault.problem, null)
 })
 
-test('a take on a pulled drive is repaired and encrypted when the drive returns', async (t) => {
+test('a take on a pulled drive is repaired and encrypted when the drive returns', async (context) => {
   const prepareDevice = ({ services }) => services.mediaStore.setDriveMounted(true)
-  const { time, device } = await createVaultRig(t, { prepareDevice })
+  const { time, device } = await createVaultRig(context, { prepareDevice })
   await time.advanceUntilSettled(device.controllers.camera.updateSettings({ destination: 'ssd' }))
   await device.controllers.session.startTake()
   await time.advanceClock(4000)

@@ -25,8 +25,8 @@ export async function assertOnlyCiphertext (device, expectedCount) {
 }
 
 /** A solo camera whose vault is on and locked. */
-export async function createVaultRig (testContext, options) {
-  const rig = await createSoloRig(testContext, options)
+export async function createVaultRig (context, options) {
+  const rig = await createSoloRig(context, options)
   await rig.device.controllers.vault.setEnabled(true)
   return {
     ...rig,

@@ -5,8 +5,8 @@ import { createNotifeeNotifications } from '#platform/notifications/notifee-noti
 
 const NOTIFICATION = { id: 'take-1', title: 'Title', body: 'Body', isQuiet: true }
 
-test('a quiet notification has no sound, vibration or banner', async (t) => {
-  const notifee = { createChannel: t.mock.fn(), displayNotification: t.mock.fn() }
+test('a quiet notification has no sound, vibration or banner', async (context) => {
+  const notifee = { createChannel: context.mock.fn(), displayNotification: context.mock.fn() }
   await createNotifeeNotifications({ notifee }).showNotification(NOTIFICATION)
 
   const [channel] = notifee.createChannel.mock.calls[0].arguments
