@@ -1,6 +1,7 @@
 // What a camera's exposure, white balance and colour setting do to the scene. The curves are the published ones, in
 // the direction opposite to the app's Rec.709 looks.
 
+import { encodeRec709 } from '#core/colour/rec709-lut.js'
 import { computeShutterUs } from '#core/services/camera-settings.js'
 
 // The scene is lit for ISO 400 at 1/60 s and 5600 K.
@@ -12,7 +13,6 @@ const TO_REC_709 = [[1, 0, 0], [0, 1, 0], [0, 0, 1]]
 const TO_REC_2020 = [[0.6274, 0.3293, 0.0433], [0.0691, 0.9195, 0.0114], [0.0164, 0.088, 0.8956]]
 const TO_APPLE_WIDE_GAMUT = [[0.6081, 0.2594, 0.1325], [0.0623, 0.8046, 0.1331], [0.0311, 0.1338, 0.8351]]
 
-const encodeRec709 = (linear) => linear < 0.018 ? 4.5 * linear : 1.099 * linear ** 0.45 - 0.099
 const decodeRec709 = (signal) => signal < 0.081 ? signal / 4.5 : ((signal + 0.099) / 1.099) ** (1 / 0.45)
 const LINEAR_LEVELS = Array.from({ length: 256 }, (_, level) => decodeRec709(level / 255))
 

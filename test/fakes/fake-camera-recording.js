@@ -2,13 +2,13 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { scheduleInterval, waitForDelay } from '#core/common/timers.js'
+import { STORAGE_END_REASONS } from '#core/services/camera.js'
 import { convertFrameToUs, convertUsToFrame } from '#core/timecode/frame-rate.js'
 
 import { createFakeMediaWriter } from './fake-media-file.js'
 import { getProxyMetadata } from './fake-transcoder.js'
 
 const FULL_BYTES_PER_SECOND = 3000
-const END_REASONS = { 'storage/full': 'storageFull', 'storage/drive-missing': 'driveRemoved' }
 
 export function startFakeRecording ({
   clock, mediaStore, path, proxyPath, proxyFps, format, firstFrameUs, proxyBytesPerSecond, onProxyComplete, emitEvent
@@ -29,7 +29,7 @@ export function startFakeRecording ({
     rejectStart = reject
     cancelTimer = clock.scheduleTimeout(() => {
       phase = 'recording'
-      const handleFault = (error) => abortRecording(END_REASONS[error.code] ?? 'failed')
+      const handleFault = (error) => abortRecording(STORAGE_END_REASONS[error.code] ?? 'failed')
       cancelTimer = scheduleInterval(clock, () => writeFragments().catch(handleFault), 1000)
       resolve({ firstFrameUs, ...format })
     }, getDelayMs(firstFrameUs))

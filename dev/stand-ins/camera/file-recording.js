@@ -4,13 +4,10 @@
 import { proxy } from 'comlink'
 
 import { AppError } from '#core/common/app-error.js'
+import { STORAGE_END_REASONS } from '#core/services/camera.js'
 import { getPathVolume } from '#core/services/media-store.js'
 
-const END_REASONS = {
-  'storage/full': 'storageFull',
-  'storage/drive-missing': 'driveRemoved',
-  'camera/unavailable': 'interrupted'
-}
+const END_REASONS = { ...STORAGE_END_REASONS, 'camera/unavailable': 'interrupted' }
 
 /** A proxy at the recording's own rate would be an identical encode, so it receives the same bytes. */
 function listFiles ({ path, fps, proxyPath, proxyFps }) {

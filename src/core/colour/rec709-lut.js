@@ -16,7 +16,7 @@ function compressHighlights (linear, peak) {
   return KNEE + (1 - KNEE) * excess * (1 + excess / peakExcess ** 2) / (1 + excess)
 }
 
-const encodeRec709 = (linear) => linear < 0.018 ? 4.5 * linear : 1.099 * linear ** 0.45 - 0.099
+export const encodeRec709 = (linear) => linear < 0.018 ? 4.5 * linear : 1.099 * linear ** 0.45 - 0.099
 
 /**
  * Returns null for SDR. `table` holds RGB triples from 0 to 1 in .cube order: red varies fastest, then green, then

@@ -91,3 +91,6 @@ export const SILENCE_DBFS = -100
 
 /** `amplitude` is a fraction of full scale. */
 export const convertToDbfs = (amplitude) => clampValue(20 * Math.log10(amplitude), SILENCE_DBFS, 0)
+
+/** The `reason` of a `recordingEnded` that a storage error causes, by error code. */
+export const STORAGE_END_REASONS = { 'storage/full': 'storageFull', 'storage/drive-missing': 'driveRemoved' }

@@ -2,13 +2,13 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { findVideoFormat } from '#core/services/camera-settings.js'
+import { STORAGE_END_REASONS } from '#core/services/camera.js'
 import { getFrameRate } from '#core/timecode/frame-rate.js'
 import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
 
 import { CODEC_FOURCCS } from './lenses.js'
 
 const FIRST_FRAME_TIMEOUT_MS = 5000
-const END_REASONS = { 'storage/full': 'storageFull', 'storage/drive-missing': 'driveRemoved' }
 
 function buildNativeOptions ({ path, proxyPath, proxyFps, startAtUs }, { source, settings }) {
   const options = { path, startAtUs, codec: CODEC_FOURCCS[settings.codec], frameDurationUs: 1e6 / settings.fps }
@@ -54,7 +54,7 @@ export function createRecorder ({ captureModule, mediaStore, clock, logger, emit
   function reportEnd ({ abortCode }, error) {
     if (error) logger.warn('the recording failed', error)
     const fallbackReason = abortCode === 'camera/unavailable' ? 'interrupted' : 'failed'
-    emitEvent({ type: 'recordingEnded', reason: END_REASONS[error?.code] ?? fallbackReason })
+    emitEvent({ type: 'recordingEnded', reason: STORAGE_END_REASONS[error?.code] ?? fallbackReason })
   }
 
   captureModule.addEventListener('captureProxyFailed', ({ message }) => {
