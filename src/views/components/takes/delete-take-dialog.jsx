@@ -16,7 +16,8 @@ export function DeleteTakeDialog ({ take, onClose }) {
   return (
     <Dialog
       title={`Delete take ${take.number}?`}
-      message='Its edit and its 1080p copies are removed for good. The full-quality recordings stay on the cameras.'
+      message={'Its edit and its 1080p copies are removed for good, so import it first if you want the cut on a ' +
+        'computer. The full-quality recordings stay on the cameras.'}
       confirmLabel='Delete'
       isDestructive
       onConfirm={deleteTake}
