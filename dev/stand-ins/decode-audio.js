@@ -1,7 +1,7 @@
-// The transcoder's `decodeAudio` on mediabunny.
-// The stand-in cameras record at AUDIO_SAMPLE_RATE, so nothing is resampled.
+// The transcoder's `decodeAudio` for the stand-in cameras' Opus. The packets of a range are decoded as one small file,
+// because WebCodecs spends several times longer on passing a packet between threads than on decoding it.
 
-import { AudioSampleSink } from 'mediabunny'
+import { BufferTarget, EncodedAudioPacketSource, EncodedPacketSink, Mp4OutputFormat, Output } from 'mediabunny'
 
 import { AUDIO_CHANNEL_COUNT, AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
 
@@ -9,31 +9,45 @@ import { createDamagedSourceError, openMediaInput } from './media-io.js'
 
 // An Opus decoder needs this much earlier sound before its output is exact.
 const PREROLL_SECONDS = 0.2
+// In the identification header of an Opus stream.
+const PRE_SKIP_OFFSET = 10
 
-function copyBlock (block, channels, offset) {
-  const frameOffset = Math.max(0, -offset)
-  const frameCount = Math.min(block.numberOfFrames, channels[0].length - offset) - frameOffset
-  if (frameCount <= 0) return
-  channels.forEach((samples, channelIndex) => {
-    const planeIndex = Math.min(channelIndex, block.numberOfChannels - 1)
-    block.copyTo(samples.subarray(offset + frameOffset), { format: 'f32-planar', planeIndex, frameOffset, frameCount })
-  })
+/** The samples that a decoder discards from its first packet. */
+const readPreSkipSampleCount = ({ description }) =>
+  new DataView(new Uint8Array(description).buffer).getUint16(PRE_SKIP_OFFSET, true)
+
+async function decodePackets (track, startSeconds, endSeconds) {
+  const sink = new EncodedPacketSink(track)
+  const firstPacket = await sink.getPacket(startSeconds) ?? await sink.getFirstPacket()
+  const source = new EncodedAudioPacketSource(await track.getCodec())
+  const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() })
+  output.addAudioTrack(source)
+  await output.start()
+
+  const decoderConfig = await track.getDecoderConfig()
+  for await (const packet of sink.packets(firstPacket)) {
+    await source.add(packet.clone({ timestamp: packet.timestamp - firstPacket.timestamp }), { decoderConfig })
+    if (packet.timestamp >= endSeconds) break
+  }
+  await output.finalize()
+  const buffer = await new OfflineAudioContext(1, 1, AUDIO_SAMPLE_RATE).decodeAudioData(output.target.buffer)
+  const firstSample = Math.round(firstPacket.timestamp * AUDIO_SAMPLE_RATE) + readPreSkipSampleCount(decoderConfig)
+  return { buffer, firstSample }
 }
 
 export async function readAudioSamples (input, { path, startSample, sampleCount }) {
   const channels = Array.from({ length: AUDIO_CHANNEL_COUNT }, () => new Float32Array(sampleCount))
   try {
     const track = await input.getPrimaryAudioTrack()
-    if (!track) return channels
-    const startSeconds = startSample / AUDIO_SAMPLE_RATE - PREROLL_SECONDS
-    let offset = null
-    for await (const block of new AudioSampleSink(track).samples(startSeconds)) {
-      offset ??= Math.round(block.timestamp * AUDIO_SAMPLE_RATE) - startSample
-      copyBlock(block, channels, offset)
-      offset += block.numberOfFrames
-      block.close()
-      if (offset >= sampleCount) break
-    }
+    const startSeconds = startSample / AUDIO_SAMPLE_RATE
+    if (!track || await track.computeDuration() <= startSeconds) return channels
+    const endSeconds = startSeconds + sampleCount / AUDIO_SAMPLE_RATE
+    const { buffer, firstSample } = await decodePackets(track, startSeconds - PREROLL_SECONDS, endSeconds)
+    channels.forEach((samples, channelIndex) => buffer.copyFromChannel(
+      samples.subarray(Math.max(0, firstSample - startSample)),
+      Math.min(channelIndex, buffer.numberOfChannels - 1),
+      Math.max(0, startSample - firstSample)
+    ))
     return channels
   } catch (error) {
     throw createDamagedSourceError(path, error)
