@@ -37,11 +37,9 @@ export function App ({ services, onReady }) {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <ErrorBoundary FallbackComponent={RenderErrorFallback} onError={(error) => services.logger.error('render failed', error)}>
-        <Suspense>
-          <LoadedApp runtimePromise={loadRuntime(services)} onReady={onReady} />
-        </Suspense>
-      </ErrorBoundary>
+      <Suspense>
+        <LoadedApp runtimePromise={loadRuntime(services)} onReady={onReady} />
+      </Suspense>
     </GestureHandlerRootView>
   )
 }
@@ -50,17 +48,20 @@ function LoadedApp ({ runtimePromise, onReady }) {
   const runtime = use(runtimePromise)
   const navigationRef = useRef(null)
   const noticeOverlay = <NoticeOverlay navigationRef={navigationRef} />
+  const logRenderError = (error) => runtime.services.logger.error('render failed', error)
 
   useEffect(() => { onReady?.({ runtime, navigationRef }) }, [onReady, runtime])
 
   return (
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
-        <SheetOverlayContext value={noticeOverlay}>
-          <RootNavigator navigationRef={navigationRef} />
-        </SheetOverlayContext>
-        {noticeOverlay}
-        <TransferNotifier />
+        <ErrorBoundary FallbackComponent={RenderErrorFallback} onError={logRenderError}>
+          <SheetOverlayContext value={noticeOverlay}>
+            <RootNavigator navigationRef={navigationRef} />
+          </SheetOverlayContext>
+          {noticeOverlay}
+          <TransferNotifier />
+        </ErrorBoundary>
       </Provider>
     </RuntimeContext>
   )

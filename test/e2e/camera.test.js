@@ -105,4 +105,31 @@ describe('the Camera screen', () => {
     const { width, height } = Object.values((await phone.getState()).recordings.entities).find(({ type }) => type === 'photo')
     assert.equal(width, height)
   })
+
+  test('a rendering error never stops the recording, and a page that fails again can be left', async () => {
+    const setRenderFailure = (isFailing) => phone.evaluateApp(({ runtime }, isFailing) => {
+      runtime.controllers.session.getTimecodeFrame = () => isFailing ? Symbol('invalid frame') : null
+    }, isFailing)
+    const listVideos = async () => Object.values((await phone.getState()).recordings.entities).filter(({ take }) => take)
+    const previousCount = (await listVideos()).length
+    const listNewStatuses = async () => (await listVideos()).slice(previousCount).map(({ status }) => status)
+
+    await phone.screen.getByRole('switch', { name: 'Photo' }).click()
+    await phone.pressButton('Record')
+    await recordSegment(phone, 300_000)
+    await setRenderFailure(true)
+    await phone.waitForText('This screen could not be shown')
+    await setRenderFailure(false)
+    await phone.pressButton('Go back')
+    await phone.waitForText(/^REC /)
+
+    await setRenderFailure(true)
+    for (const name of ['Go back', 'Leave the shoot']) await phone.pressButton(name)
+    assert.deepEqual(await listNewStatuses(), ['recording'])
+    await phone.pressButton('Stop and leave')
+    await phone.screen.getByRole('tab', { name: 'Shoot' }).waitFor()
+    await phone.getFrame().waitForFunction(() => window.app.runtime.store.getState().recordings.active === null)
+    assert.deepEqual(await listNewStatuses(), ['complete'])
+    for (const text of simulator.consoleErrors.splice(0)) assert.match(text, /Symbol/)
+  })
 })
