@@ -6,6 +6,13 @@ import { OptionSection } from '#views/components/common/option-section.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
+const FRAMING_TEXTS = {
+  '4:3': 'The photo holds more than the 16:9 preview shows.',
+  '3:2': 'The photo holds a little more than the 16:9 preview shows.',
+  '16:9': 'The photo matches the preview.',
+  '1:1': 'The photo leaves out both ends of the 16:9 preview.'
+}
+
 export function PhotoSettings () {
   const { photos } = useControllers()
   const constraints = useSelector(selectPhotoConstraints)
@@ -20,7 +27,9 @@ export function PhotoSettings () {
       <OptionSection title='Photo format' {...getSettingProps('format')} />
       <OptionSection title='Size' formatValue={(mp) => `${mp} MP`} {...getSettingProps('mp')} />
       <OptionSection title='Aspect' {...getSettingProps('aspect')}>
-        {settings.format === 'RAW' && <AppText variant='caption' color='textSecondary'>A RAW file holds the whole sensor.</AppText>}
+        <AppText variant='caption' color='textSecondary'>
+          {settings.format === 'RAW' ? 'A RAW file holds the whole sensor.' : FRAMING_TEXTS[settings.aspect]}
+        </AppText>
       </OptionSection>
     </>
   )

@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux'
 
 import { selectCameraSettings, selectFreeBytes, selectIsStorageLow, selectMinutesLeft } from '#core/camera/camera-slice.js'
+import { LOW_STORAGE_BYTES, selectDeviceStatus } from '#core/device-status/device-status-slice.js'
 import { selectLocalSlot, selectRole } from '#core/membership/membership-slice.js'
 import { selectPhotoConstraints } from '#core/photos/photos-slice.js'
 import { formatColour, formatManualSettings } from '#views/components/camera-settings/setting-texts.js'
@@ -24,11 +25,23 @@ function selectPhotoFormatText (state) {
   return settings ? `${settings.format} ${settings.mp} MP ${settings.aspect}` : 'No photos'
 }
 
-function selectStorageText (state) {
+function selectStorageText (state, isCompact) {
   const freeBytes = selectFreeBytes(state)
   const prefix = selectCameraSettings(state).destination === 'ssd' ? 'SSD ' : ''
   if (freeBytes === null) return prefix ? 'No SSD' : null
-  return prefix + (selectRole(state) === 'lead' ? '' : `${formatBytes(freeBytes)} · `) + formatMinutes(selectMinutesLeft(state))
+  return prefix + (isCompact ? '' : `${formatBytes(freeBytes)} · `) + formatMinutes(selectMinutesLeft(state))
+}
+
+function VideoStorageBadge ({ isCompact }) {
+  const storageText = useSelector((state) => selectStorageText(state, isCompact))
+  const isStorageLow = useSelector(selectIsStorageLow)
+  return storageText && <Badge label={storageText} tone={isStorageLow ? 'warning' : 'text'} />
+}
+
+/** Photos go to internal storage, whatever the destination of takes. */
+function PhotoStorageBadge () {
+  const freeBytes = useSelector((state) => selectDeviceStatus(state).freeBytes.internal)
+  return freeBytes !== null && <Badge label={formatBytes(freeBytes)} tone={freeBytes < LOW_STORAGE_BYTES ? 'warning' : 'text'} />
 }
 
 /** Role, recording format and the storage left; unless `isCompact`, also the manual settings. */
@@ -36,14 +49,12 @@ export function CameraBadges ({ isPhotoMode, isCompact }) {
   const roleText = useSelector(selectRoleText)
   const formatText = useSelector(isPhotoMode ? selectPhotoFormatText : selectFormatText)
   const manualText = formatManualSettings(useSelector(selectCameraSettings))
-  const storageText = useSelector(selectStorageText)
-  const isStorageLow = useSelector(selectIsStorageLow)
 
   return (
     <>
       <Badge label={roleText} />
       <Badge label={formatText} />
-      {storageText && <Badge label={storageText} tone={isStorageLow ? 'warning' : 'text'} />}
+      {isPhotoMode ? <PhotoStorageBadge /> : <VideoStorageBadge isCompact={isCompact} />}
       <VaultBadge />
       <VoiceBadge />
       {!isCompact && manualText !== '' && <Badge label={manualText} />}

@@ -46,7 +46,7 @@ export function ViewfinderLayout ({
           <View style={styles.controls}>
             <View style={styles.header}>
               {isLandscape ? previewRow : <View style={[styles.toolbar, styles.row]}>{toolbar}</View>}
-              <View style={styles.badges}>{badges}</View>
+              <View style={[styles.badges, !previews && styles.fullBadges]}>{badges}</View>
             </View>
             {!isLandscape && previewRow}
             <View style={[styles.controls, styles.body, rowStyle]}>
@@ -84,6 +84,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'flex-end',
     gap: SPACING.xs
   },
+  fullBadges: { minWidth: 200 },
   previews: { maxWidth: 640, flexDirection: 'row', gap: SPACING.sm },
   landscapePreviews: { width: '62%', minWidth: 304 },
   body: { alignItems: 'flex-end' },
