@@ -13,11 +13,14 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 
 const MAX_MARKER_LABEL_LENGTH = 80
+// A sheet is not virtualised, so it opens with this many rows.
+const PAGE_ROW_COUNT = 30
 
 /** Lists the take's markers. A row moves the playhead to its marker, and the button beside it edits the label. */
 export function MarkerSheet ({ take, markers, playback, onClose }) {
   const { editor } = useControllers()
   const [editedMarker, setEditedMarker] = useState(null)
+  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT)
 
   function seekToMarker (marker) {
     playback.seekToFrame(marker.outputFrame)
@@ -34,7 +37,7 @@ export function MarkerSheet ({ take, markers, playback, onClose }) {
       {markers.length === 0 && (
         <StatusMessage icon={Bookmark} message='No markers in this take. Tap Mark while recording to add one.' />
       )}
-      {markers.map((marker, index) => (
+      {markers.slice(0, rowCount).map((marker, index) => (
         <View key={marker.id} style={styles.row}>
           <View style={styles.marker}>
             <ListRow
@@ -51,6 +54,7 @@ export function MarkerSheet ({ take, markers, playback, onClose }) {
           />
         </View>
       ))}
+      {markers.length > rowCount && <Button label='Show more' onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />}
       {editedMarker && (
         <TextInputDialog
           title='Label this marker'
