@@ -19,16 +19,17 @@ export function CameraBar ({ isPhotoMode, onPhotoModeChange }) {
   const navigation = useNavigation()
   const isLandscape = useIsLandscape()
   const isRecording = useSelector(selectIsRecording)
-  const toolProps = { isCompact: true, disabled: !useSelector(selectIsCameraReady) }
+  const isCameraReady = useSelector(selectIsCameraReady)
+  const toolProps = { isCompact: true, disabled: !isCameraReady, style: !isLandscape && styles.stretched }
 
   return (
     <>
       {!isLandscape && <RunningTimecode />}
-      <View style={styles.row}>
+      <View style={[styles.row, !isLandscape && styles.portraitRow]}>
         <SheetButton label='Pro' sheet={ProSheet} sheetProps={{ isPhotoMode }} {...toolProps} />
         <SheetButton label='Monitor' sheet={MonitorSheet} {...toolProps} />
         <SheetButton label='Mic' sheet={MicrophoneSheet} {...toolProps} />
-        <View style={styles.centre}>{isLandscape && <RunningTimecode />}</View>
+        {isLandscape && <RunningTimecode style={styles.stretched} />}
         <Button label='Photo' isSelected={isPhotoMode} onPress={() => onPhotoModeChange(!isPhotoMode)} {...toolProps} />
         <Button
           label='Recordings'
@@ -44,5 +45,6 @@ export function CameraBar ({ isPhotoMode, onPhotoModeChange }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  centre: { flexGrow: 1 }
+  portraitRow: { gap: SPACING.xs },
+  stretched: { flexGrow: 1 }
 })

@@ -13,7 +13,7 @@ export function Badge ({ label, icon: Icon, tone = 'text', style, ...viewProps }
 
   return (
     <View style={[styles.badge, tone === 'tally' && styles.tally, style]} {...viewProps}>
-      {Icon && <Icon size={12} color={colors[contentColor]} />}
+      {Icon && <View><Icon size={12} color={colors[contentColor]} /></View>}
       <AppText
         variant='caption'
         color={contentColor}

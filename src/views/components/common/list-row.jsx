@@ -15,7 +15,7 @@ export function ListRow ({ title, description, leading, trailing, onPress, ...vi
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant='heading' numberOfLines={2}>{title}</AppText>
+        <AppText variant='heading'>{title}</AppText>
         {Boolean(description) && <AppText color='textSecondary'>{description}</AppText>}
       </View>
       {trailing || (onPress && <ChevronRight size={16} color={colors.text} />)}

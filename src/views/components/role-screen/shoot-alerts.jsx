@@ -12,6 +12,9 @@ import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 import { selectShootProblems } from './shoot-problems.js'
 
+// A role screen does not scroll. The sheet has the text at full size.
+const SUMMARY_TEXT_PROPS = { variant: 'caption', maxFontSizeMultiplier: 1.3 }
+
 /** The most urgent problem in one line. A tap lists them all, each with its next step. */
 export function ShootAlerts () {
   const problems = useSelector(selectShootProblems)
@@ -33,8 +36,8 @@ function ProblemSummary ({ problems }) {
         onPress={() => setIsListOpen(true)}
       >
         <View><TriangleAlert size={16} color={colors[color]} /></View>
-        <AppText variant='caption' color={color} numberOfLines={3} style={styles.title}>{title}</AppText>
-        {problems.length > 1 && <AppText variant='caption'>+{problems.length - 1}</AppText>}
+        <AppText {...SUMMARY_TEXT_PROPS} color={color} numberOfLines={3} style={styles.title}>{title}</AppText>
+        {problems.length > 1 && <AppText {...SUMMARY_TEXT_PROPS}>+{problems.length - 1}</AppText>}
       </AppPressable>
       {isListOpen && (
         <Sheet title='Needs attention' onClose={() => setIsListOpen(false)}>
