@@ -19,6 +19,9 @@ export function MemberList () {
 
   return (
     <Section title={`In this shoot · ${cameraCount} of ${formatCount(maxCameraCount, 'camera')}`}>
+      {maxCameraCount === 1 && (
+        <AppText color='textSecondary'>A second camera needs Pro, in Settings. Remotes are free.</AppText>
+      )}
       {members.length === 0 && <AppText color='textSecondary'>Nobody has joined yet.</AppText>}
       {members.map(({ deviceId, role, slot, name, connection, isLocal }) => (
         <ListRow
