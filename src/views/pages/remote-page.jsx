@@ -29,7 +29,7 @@ export function RemotePage () {
           <View style={styles.panel}>
             <ShootAlerts />
             <SegmentStrip />
-            <RunningTimecode isLarge />
+            {hasHost && <RunningTimecode isLarge />}
             <View style={styles.buttons}>
               <TakeButton disabled={!hasHost} style={styles.button} />
               <MarkButton style={styles.button} />
