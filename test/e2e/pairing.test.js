@@ -109,8 +109,11 @@ test('a fifth camera is refused on both screens, and that phone still joins as a
   await pickHost(joiner, host)
   await waitForTextOnAll([host, joiner], 'Four cameras have already joined')
 
-  await joiner.pressButton('Back')
-  await joiner.pressButton('Back')
+  // The second half of the double tap lands on the Camera's own Back, and must not leave the role.
+  const backButton = joiner.screen.getByRole('button', { name: 'Back' })
+  await backButton.dblclick()
+  await joiner.screen.getByRole('button', { name: 'Record', exact: true }).waitFor()
+  await backButton.press('Enter')
   await openJoinScreen(joiner, /^Remote/)
   await confirmPairing(joiner, host)
 })

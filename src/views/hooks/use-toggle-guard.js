@@ -1,8 +1,8 @@
 import { useRef } from 'react'
 
-import { useServices } from './use-runtime.js'
+import { DOUBLE_TAP_MS } from '#views/styles/tokens.js'
 
-const DOUBLE_TAP_US = 500_000
+import { useServices } from './use-runtime.js'
 
 /** Wraps the handler of a button that starts and stops, so that the second half of a double tap does nothing. */
 export function useToggleGuard (handler) {
@@ -11,7 +11,7 @@ export function useToggleGuard (handler) {
 
   return () => {
     const nowUs = clock.getMonotonicUs()
-    if (nowUs - lastPressUs.current < DOUBLE_TAP_US) return
+    if (nowUs - lastPressUs.current < DOUBLE_TAP_MS * 1000) return
     lastPressUs.current = nowUs
     handler()
   }

@@ -52,6 +52,7 @@ export const TEXT_VARIANTS = {
 export const SPACING = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 }
 export const BORDER_WIDTH = 1
 export const MIN_TARGET_SIZE = 48
+export const DOUBLE_TAP_MS = 500
 export const MAX_CONTENT_WIDTH = 640
 export const PRESSED_OPACITY = 0.65
 export const DISABLED_OPACITY = 0.45

@@ -24,7 +24,12 @@ export function Dialog ({
             <ButtonRow>
               <Button label={cancelLabel} onPress={onCancel} />
               {onConfirm && (
-                <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />
+                <Button
+                  label={confirmLabel}
+                  variant={isDestructive ? 'danger' : 'primary'}
+                  ignoresSecondTap={isDestructive}
+                  onPress={onConfirm}
+                />
               )}
             </ButtonRow>
           </View>

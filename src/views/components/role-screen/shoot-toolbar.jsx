@@ -17,7 +17,7 @@ export function ShootToolbar () {
 
   return (
     <>
-      <Button label='Back' icon={ChevronLeft} isIconOnly onPress={() => navigation.goBack()} />
+      <Button label='Back' icon={ChevronLeft} isIconOnly ignoresSecondTap onPress={() => navigation.goBack()} />
       <SheetButton label='Shoot setup' icon={TabletSmartphone} isIconOnly sheet={isHost ? HostSheet : MemberSheet} />
       <MixerButton />
     </>
