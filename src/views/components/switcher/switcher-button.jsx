@@ -60,6 +60,7 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
       aria-label={`Camera ${slot}, ${camera?.name ?? emptyLabel}, ${statusText}`}
       style={({ pressed }) => [
         styles.button,
+        hasDetails && styles.meterInset,
         !isConnected && styles.unavailable,
         pressed && styles.pressed,
         isFilled && (isRolling ? styles.onAir : styles.opening),
@@ -109,5 +110,6 @@ const useStyles = createStylesHook((colors) => ({
   onAirBorder: { borderColor: colors.tally },
   swatch: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, width: 10, height: 10 },
   text: { maxWidth: '100%' },
+  meterInset: { paddingBottom: SPACING.sm + SPACING.xs },
   meter: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs, left: SPACING.xs }
 }))
