@@ -5,7 +5,7 @@ import { selectHost } from '#core/membership/membership-slice.js'
 import { selectIsLocallyStopped, selectIsRolling } from '#core/session/session-selectors.js'
 import { Dialog } from '#views/components/common/dialog.jsx'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
-import { useToggleGuard } from '#views/hooks/use-toggle-guard.js'
+import { useDoubleTapGuard } from '#views/hooks/use-double-tap-guard.js'
 
 import { ShutterButton } from './shutter-button.jsx'
 
@@ -18,7 +18,7 @@ export function RecordButton () {
   const [isConfirming, setIsConfirming] = useState(false)
   if (isConfirming && !isRecording) setIsConfirming(false)
 
-  const handlePress = useToggleGuard(() => {
+  const handlePress = useDoubleTapGuard(() => {
     haptics.triggerFeedback('success')
     if (!isRecording) session.startTake()
     else if (isMember) setIsConfirming(true)

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux'
 
 import { selectIsRolling } from '#core/session/session-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
+import { useDoubleTapGuard } from '#views/hooks/use-double-tap-guard.js'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useTouchDown } from '#views/hooks/use-touch-down.js'
 
@@ -9,10 +10,11 @@ export function MarkButton ({ style }) {
   const { session } = useControllers()
   const { haptics } = useServices()
   const isRolling = useSelector(selectIsRolling)
-  const touchDownProps = useTouchDown(isRolling, (atLocalUs) => {
+  const addMarker = useDoubleTapGuard((atLocalUs) => {
     haptics.triggerFeedback('selection')
     session.addMarker({ source: 'button', atLocalUs })
   })
+  const touchDownProps = useTouchDown(isRolling, addMarker)
 
   return <Button label='Mark' isCompact style={style} {...touchDownProps} />
 }

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 import { selectCommandStatus, selectIsRolling } from '#core/session/session-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
-import { useToggleGuard } from '#views/hooks/use-toggle-guard.js'
+import { useDoubleTapGuard } from '#views/hooks/use-double-tap-guard.js'
 
 const StartIcon = ({ color }) => <Circle size={12} color={color} fill={color} />
 const StopIcon = ({ color }) => <Square size={12} color={color} fill={color} />
@@ -16,7 +16,7 @@ export function TakeButton (buttonProps) {
   const { haptics } = useServices()
   const isRolling = useSelector(selectIsRolling)
   const commandStatus = useSelector(selectCommandStatus)
-  const handlePress = useToggleGuard(() => {
+  const handlePress = useDoubleTapGuard(() => {
     haptics.triggerFeedback('success')
     if (isRolling) session.stopTake()
     else session.startTake()
