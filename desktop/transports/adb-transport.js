@@ -3,7 +3,7 @@
 import adbkit from '@devicefarmer/adbkit'
 
 import { PREFERRED_PORT } from '#core/transport/tcp-service.js'
-import { createTcpConnection } from '#desktop/link/tcp-connection.js'
+import { createTcpConnection } from '#desktop/tcp/tcp-connection.js'
 
 /**
  * @param {{ clock: object, logger: object, port: number, bin: string }} options When nothing listens on `port`, the

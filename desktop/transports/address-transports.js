@@ -6,8 +6,8 @@ import { isIPv4 } from 'node:net'
 import { AppError } from '#core/common/app-error.js'
 import { defineArray, defineString } from '#core/common/schema.js'
 import { PREFERRED_PORT } from '#core/transport/tcp-service.js'
-import { connectTcp } from '#desktop/link/tcp-client.js'
 import { ignoreMissingPath } from '#desktop/services/file-store.js'
+import { connectTcp } from '#desktop/tcp/tcp-client.js'
 
 const RECORD_KEY = 'typed-addresses'
 const RECORD_FORMAT = { version: 1, schema: defineArray(defineString(260)) }

@@ -5,7 +5,7 @@ import createMulticastDns from 'multicast-dns'
 import { scheduleInterval } from '#core/common/timers.js'
 import { SERVICE_NAME_PREFIX } from '#core/desktop-access/desktop-protocol.js'
 import { SERVICE_TYPE } from '#core/transport/tcp-service.js'
-import { connectTcp } from '#desktop/link/tcp-client.js'
+import { connectTcp } from '#desktop/tcp/tcp-client.js'
 
 const SERVICE_DOMAIN = `${SERVICE_TYPE}.local`
 const QUERY_INTERVAL_MS = 5000

@@ -4,7 +4,7 @@
 import { createServer } from 'node:net'
 
 import { createDataView } from '#core/common/bytes.js'
-import { createTcpConnection } from '#desktop/link/tcp-connection.js'
+import { createTcpConnection } from '#desktop/tcp/tcp-connection.js'
 import { createRelayConnections } from '#dev/stand-ins/link/relay-connections.js'
 
 import { BRIDGE_HOST } from './relay-protocol.js'

@@ -5,8 +5,8 @@ import { once } from 'node:events'
 import { createServer } from 'node:net'
 
 import { buildRecording } from '#core/recordings/recording.js'
-import { createTcpConnection } from '#desktop/link/tcp-connection.js'
 import { SYSTEM_CLOCK } from '#desktop/services/system-clock.js'
+import { createTcpConnection } from '#desktop/tcp/tcp-connection.js'
 import { createFakeMediaWriter } from '#test/fakes/fake-media-file.js'
 
 const CLIP_SECONDS = 10

@@ -3,8 +3,8 @@
 import { createServer } from 'node:net'
 
 import { AppError } from '#core/common/app-error.js'
-import { connectTcp } from '#desktop/link/tcp-client.js'
-import { createTcpConnection } from '#desktop/link/tcp-connection.js'
+import { connectTcp } from '#desktop/tcp/tcp-client.js'
+import { createTcpConnection } from '#desktop/tcp/tcp-connection.js'
 
 const RADIO_STATE = { bluetooth: 'unsupported', wifi: 'on' }
 

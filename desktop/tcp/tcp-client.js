@@ -5,7 +5,6 @@ import { connect } from 'node:net'
 
 import { AppError } from '#core/common/app-error.js'
 import { rejectOnAbort } from '#core/transport/cancellation.js'
-
 import { createTcpConnection } from './tcp-connection.js'
 
 const ADDRESS_PATTERN = /^(?:\[([^\]]+)\]|([^:\s]+)):(\d{1,5})$/
