@@ -9,7 +9,7 @@ import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
-import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
+import { getCardStyle, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 
 import { CompanionAlert } from './companion-alert.jsx'
 import { runAction } from './companion-api.js'
@@ -69,14 +69,7 @@ export function GroupCard ({ group, isSelected, onToggle }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: {
-    gap: SPACING.sm,
-    marginBottom: SPACING.md,
-    padding: SPACING.md,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceRaised
-  },
+  card: { gap: SPACING.sm, marginBottom: SPACING.md, padding: SPACING.md, ...getCardStyle(colors) },
   selected: { borderColor: colors.text },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   toggle: {

@@ -56,3 +56,6 @@ export const DOUBLE_TAP_MS = 500
 export const MAX_CONTENT_WIDTH = 640
 export const PRESSED_OPACITY = 0.65
 export const DISABLED_OPACITY = 0.45
+
+export const getCardStyle = (colors) =>
+  ({ borderWidth: BORDER_WIDTH, borderColor: colors.border, backgroundColor: colors.surfaceRaised })

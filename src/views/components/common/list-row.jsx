@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { View } from 'react-native'
 
 import { createStylesHook, useColors } from '#views/styles/theme.js'
-import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
+import { getCardStyle, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 
 import { AppPressable } from './app-pressable.jsx'
 import { AppText } from './app-text.jsx'
@@ -43,9 +43,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.md,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceRaised
+    ...getCardStyle(colors)
   },
   pressed: { backgroundColor: colors.surfacePressed },
   text: { flex: 1 }

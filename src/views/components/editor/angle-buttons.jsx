@@ -4,7 +4,7 @@ import { findAtOutputFrame, hasSlotPicture } from '#core/editor/timeline.js'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
-import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+import { BORDER_WIDTH, getCardStyle, SPACING } from '#views/styles/tokens.js'
 
 import { usePlaybackValue } from './use-playback.js'
 
@@ -50,14 +50,7 @@ export function AngleButtons ({ cameras, playback, timeline, onSelect }) {
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  button: {
-    flex: 1,
-    alignItems: 'center',
-    padding: SPACING.xs - BORDER_WIDTH,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceRaised
-  },
+  button: { flex: 1, alignItems: 'center', padding: SPACING.xs - BORDER_WIDTH, ...getCardStyle(colors) },
   missing: { borderStyle: 'dashed', backgroundColor: colors.surface },
   selected: { padding: SPACING.xs - 2 * BORDER_WIDTH, borderWidth: 2 * BORDER_WIDTH, borderColor: colors.text },
   pressed: { backgroundColor: colors.surfacePressed },

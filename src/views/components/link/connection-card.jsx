@@ -4,7 +4,7 @@ import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
-import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+import { getCardStyle, SPACING } from '#views/styles/tokens.js'
 import { ROLE_LABELS } from '#views/texts/device-labels.js'
 import { formatBytes } from '#views/texts/format.js'
 
@@ -61,13 +61,7 @@ export function ConnectionCard ({ name, role, slot, quality, stats, problem }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: {
-    gap: SPACING.sm,
-    padding: SPACING.md,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceRaised
-  },
+  card: { gap: SPACING.sm, padding: SPACING.md, ...getCardStyle(colors) },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

@@ -4,7 +4,7 @@ import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
-import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+import { BORDER_WIDTH, getCardStyle, SPACING } from '#views/styles/tokens.js'
 import { formatDateTime } from '#views/texts/format.js'
 
 /** A take or recording in a list. `action` is a button beside the pressable summary, and `children` go below it. */
@@ -30,7 +30,7 @@ export function MediaSummary ({ title, badges, details, createdAt, action, child
 }
 
 const useStyles = createStylesHook((colors) => ({
-  frame: { borderWidth: BORDER_WIDTH, borderColor: colors.border, backgroundColor: colors.surfaceRaised },
+  frame: { ...getCardStyle(colors) },
   row: { flexDirection: 'row' },
   summary: { flex: 1, gap: SPACING.xs, padding: SPACING.md },
   pressed: { backgroundColor: colors.surfacePressed },

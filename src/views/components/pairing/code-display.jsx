@@ -2,7 +2,7 @@ import { View } from 'react-native'
 
 import { AppText } from '#views/components/common/app-text.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
-import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+import { getCardStyle, SPACING } from '#views/styles/tokens.js'
 
 /** A screen reader speaks this as six digits, not as one number. */
 export const formatSpokenCode = (code) => Array.from(code).join(', ')
@@ -20,13 +20,6 @@ export function CodeDisplay ({ label, code, isTall }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  box: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: SPACING.md,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceRaised
-  },
+  box: { alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.md, ...getCardStyle(colors) },
   tall: { minHeight: 160 }
 }))

@@ -8,7 +8,7 @@ import { Badge } from '#views/components/common/badge.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
-import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+import { getCardStyle, SPACING } from '#views/styles/tokens.js'
 import { formatCameraStatus } from './camera-status-text.js'
 
 /** The host's cameras, on a Remote. Without the host their status is unknown, so none is shown. */
@@ -39,13 +39,7 @@ export function CameraList () {
 
 // Four rows fit a small phone, and a switch does not change their height.
 const useStyles = createStylesHook((colors) => ({
-  row: {
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceRaised
-  },
+  row: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, ...getCardStyle(colors) },
   header: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { flex: 1 }
 }))

@@ -11,7 +11,7 @@ import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useSlotCamera } from '#views/hooks/use-slot-camera.js'
 import { useTouchDown } from '#views/hooks/use-touch-down.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
-import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+import { getCardStyle, SPACING } from '#views/styles/tokens.js'
 
 const MIN_BUTTON_SIZE = 64
 
@@ -98,9 +98,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceRaised,
+    ...getCardStyle(colors),
     userSelect: 'none'
   },
   unavailable: { borderStyle: 'dashed', backgroundColor: colors.surface },
