@@ -36,7 +36,7 @@ describe('the Camera screen', () => {
     await selectOption('Record to', 'USB-C SSD')
     await phone.waitForText('The drive is not connected')
 
-    await phone.setControls({ isSsdMounted: true })
+    await phone.setControls({ isDriveMounted: true })
     await selectOption('Record to', 'USB-C SSD')
     await phone.waitForText(/^SSD \d+ GB/)
   })
@@ -71,9 +71,9 @@ describe('the Camera screen', () => {
   test('pulling the SSD stops the take and keeps a file that plays', async () => {
     await phone.pressButton('Record')
     await recordSegment(phone, 2_500_000)
-    await phone.setControls({ isSsdMounted: false })
+    await phone.setControls({ isDriveMounted: false })
     await phone.screen.getByRole('button', { name: 'Record', exact: true }).waitFor()
-    await phone.setControls({ isSsdMounted: true })
+    await phone.setControls({ isDriveMounted: true })
 
     const path = await phone.getFrame().waitForFunction(() => Object.values(window.app.runtime.store.getState().recordings.entities)
       .find(({ status }) => status === 'complete')?.path)

@@ -31,6 +31,6 @@ export async function createPersistedMediaStore ({ database, controls }) {
     onFileChange: (...change) => saveFileChange(database, ...change)
   })
   controls.watchValue('freeBytes', mediaStore.setFreeBytes)
-  controls.watchValue('isSsdMounted', mediaStore.setDriveMounted)
+  controls.watchValue('isDriveMounted', mediaStore.setDriveMounted)
   return mediaStore
 }

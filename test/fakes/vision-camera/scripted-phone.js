@@ -54,7 +54,7 @@ export async function runOnScriptedPhone (platform, scenario) {
   function setControls (values) {
     Object.assign(phone, values)
     if ('freeBytes' in values) services.mediaStore.setFreeBytes(values.freeBytes)
-    if ('isSsdMounted' in values) services.mediaStore.setDriveMounted(values.isSsdMounted)
+    if ('isDriveMounted' in values) services.mediaStore.setDriveMounted(values.isDriveMounted)
     if ('isLandscape' in values) phone.onOrientationChange?.()
     if ('hasUsbMicrophone' in values) captureModule.events.emit('captureMicrophonesChanged')
     if ('isCameraInUse' in values) {

@@ -10,7 +10,7 @@ const INITIAL_CONTROLS = {
   isLandscape: true,
   isCameraInUse: false,
   hasUsbMicrophone: false,
-  isSsdMounted: false,
+  isDriveMounted: false,
   freeBytes: 64e9,
   deniedPermission: null
 }

@@ -15,7 +15,7 @@ export async function assertRejection (promise, expectedCode) {
 
 /**
  * @param {object} device The services `camera`, `clock` and `mediaStore`, and `setControls(values)` for `isLandscape`,
- *   `isCameraInUse`, `hasUsbMicrophone`, `isSsdMounted`, `freeBytes` and `deniedPermission`.
+ *   `isCameraInUse`, `hasUsbMicrophone`, `isDriveMounted`, `freeBytes` and `deniedPermission`.
  */
 export function createContractRig (device) {
   const { camera, clock } = device

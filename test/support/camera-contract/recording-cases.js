@@ -84,9 +84,9 @@ export const RECORDING_CASES = {
   async 'a missing drive refuses the recording, and a pulled one ends it' (rig) {
     await rig.camera.open(SETTINGS)
     await assertRejection(rig.startRecording({ path: 'ssd/contract/clip.mp4' }), 'storage/drive-missing')
-    rig.setControls({ isSsdMounted: true })
+    rig.setControls({ isDriveMounted: true })
     await rig.startRecording({ path: 'ssd/contract/clip.mp4' })
-    rig.setControls({ isSsdMounted: false })
+    rig.setControls({ isDriveMounted: false })
     await assertRecordingEnds(rig, 'driveRemoved')
   },
 
