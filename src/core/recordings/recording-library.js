@@ -1,7 +1,7 @@
 // The only writer of Recording records, and the owner of their proxy files.
 
 import { createPersistedCollection } from '#core/storage/persisted-collection.js'
-import { selectVaultMark } from '#core/vault/vault-slice.js'
+import { selectVaultFields } from '#core/vault/vault-slice.js'
 
 import { RECORDING_FORMAT } from './recording-format.js'
 import { getProxyPath, PROXY_DIRECTORY } from './recording.js'
@@ -52,7 +52,7 @@ export function createRecordingLibrary ({ store, services, recordStore, notices 
     updateRecording,
     discardProxy,
     removeProxyFile,
-    addRecording: (recording) => collection.saveEntity({ ...recording, ...selectVaultMark(store.getState()) }),
+    addRecording: (recording) => collection.saveEntity({ ...recording, ...selectVaultFields(store.getState()) }),
     dispose: collection.dispose,
 
     async loadRecordings () {

@@ -2,7 +2,7 @@
 // whether it is also in storage, and never rejects.
 
 import { createPersistedCollection } from '#core/storage/persisted-collection.js'
-import { selectVaultMark } from '#core/vault/vault-slice.js'
+import { selectVaultFields } from '#core/vault/vault-slice.js'
 
 import { TAKE_FORMAT } from './take-format.js'
 import { applyTakeChanges, buildTake, getTakeDirectory } from './take.js'
@@ -38,7 +38,7 @@ export function createTakesController ({ store, services: { clock, mediaStore },
 
     createTake: (fields) => getTake(fields.id)
       ? collection.flushEntity(fields.id)
-      : collection.saveEntity(buildTake({ ...fields, ...selectVaultMark(store.getState()) })),
+      : collection.saveEntity(buildTake({ ...fields, ...selectVaultFields(store.getState()) })),
 
     getNextTakeNumber: () =>
       selectAllTakes(store.getState()).reduce((next, take) => Math.max(next, take.number + 1), 1),

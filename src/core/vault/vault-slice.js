@@ -26,4 +26,4 @@ export const selectIsVaultEnabled = (state) => state.vault.settings.isEnabled
 export const selectIsVaultUnlocked = (state) => state.vault.isUnlocked
 
 /** The field that puts a new Recording or Take into the vault, if the vault is on. */
-export const selectVaultMark = (state) => selectIsVaultEnabled(state) ? { isInVault: true } : {}
+export const selectVaultFields = (state) => selectIsVaultEnabled(state) ? { isInVault: true } : {}
