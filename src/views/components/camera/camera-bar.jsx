@@ -5,8 +5,8 @@ import { useSelector } from 'react-redux'
 
 import { selectIsCameraReady } from '#core/camera/camera-slice.js'
 import { selectIsRecording } from '#core/recordings/recordings-slice.js'
+import { CameraSettingsSheet } from '#views/components/camera-settings/camera-settings-sheet.jsx'
 import { MicrophoneSheet } from '#views/components/camera-settings/microphone-sheet.jsx'
-import { ProSheet } from '#views/components/camera-settings/pro-sheet.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { SheetButton } from '#views/components/common/sheet-button.jsx'
 import { MonitorSheet } from '#views/components/monitoring/monitor-sheet.jsx'
@@ -26,7 +26,7 @@ export function CameraBar ({ isPhotoMode, onPhotoModeChange }) {
     <>
       {!isLandscape && <RunningTimecode />}
       <View style={[styles.row, !isLandscape && styles.portraitRow]}>
-        <SheetButton label='Pro' sheet={ProSheet} sheetProps={{ isPhotoMode }} {...toolProps} />
+        <SheetButton label='Pro' sheet={CameraSettingsSheet} sheetProps={{ isPhotoMode }} {...toolProps} />
         <SheetButton label='Monitor' sheet={MonitorSheet} {...toolProps} />
         <SheetButton label='Mic' sheet={MicrophoneSheet} {...toolProps} />
         {isLandscape && <RunningTimecode style={styles.stretched} />}

@@ -4,13 +4,12 @@ import { useSelector } from 'react-redux'
 import { selectCameraConstraints } from '#core/camera/camera-slice.js'
 import { OptionGroup } from '#views/components/common/option-group.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
-
 import { FormatSettings } from './format-settings.jsx'
 import { ManualSettings } from './manual-settings.jsx'
 
 const TAB_OPTIONS = [{ value: 'format', label: 'Format' }, { value: 'manual', label: 'Manual' }]
 
-export function ProSheet ({ isPhotoMode, onClose }) {
+export function CameraSettingsSheet ({ isPhotoMode, onClose }) {
   const { lens } = useSelector(selectCameraConstraints)
   const [tab, setTab] = useState('format')
   const hasManualControls = Boolean(lens.manualExposure) || lens.supportsManualWhiteBalance || lens.supportsManualFocus
