@@ -1,14 +1,13 @@
 import { useSelector } from 'react-redux'
 
 import { getDeviceName } from '#dev/device-models.js'
-
 import { useSimulator } from './simulator-context.js'
 import { selectPhones } from './simulator-slice.js'
 
 const MAX_PHRASE_LENGTH = 80
 
 /** The field for a phrase that every phone hears. */
-export function VoiceControls () {
+export function PhraseForm () {
   const { getApp } = useSimulator()
   const phones = useSelector(selectPhones)
   const listenerNames = phones.filter(({ indicators }) => indicators.isListening).map(getDeviceName)
