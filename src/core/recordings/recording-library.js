@@ -1,12 +1,12 @@
 // The only writer of Recording records, and the owner of their proxy files.
 
 import { createPersistedCollection } from '#core/storage/persisted-collection.js'
+import { removeWorkingFile } from '#core/storage/working-files.js'
 import { selectVaultFields } from '#core/vault/vault-slice.js'
 
 import { RECORDING_FORMAT } from './recording-format.js'
 import { getProxyPath, PROXY_DIRECTORY } from './recording.js'
 import { recordingsSlice, selectAllRecordings, selectRecordingById } from './recordings-slice.js'
-import { removeWorkingFile } from './working-files.js'
 
 export function createRecordingLibrary ({ store, services, recordStore, notices }) {
   const { clock, mediaStore } = services

@@ -8,7 +8,7 @@ import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { selectLocalDeviceId } from '#core/devices/devices-slice.js'
 import { createFileReceiver } from '#core/file-protocol/file-receiver.js'
 import { selectRole } from '#core/membership/membership-slice.js'
-import { removeWorkingFile } from '#core/recordings/working-files.js'
+import { removeWorkingFile } from '#core/storage/working-files.js'
 import { getTakeDirectory } from '#core/takes/take.js'
 import { selectIsTakeInVault, selectVaultTakes } from '#core/vault/vault-items.js'
 

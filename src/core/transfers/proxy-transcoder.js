@@ -9,7 +9,7 @@ import { subscribeToSelector } from '#core/common/store-subscription.js'
 import { scheduleInterval } from '#core/common/timers.js'
 import { MIN_RECORDING_BYTES, selectDeviceStatus } from '#core/device-status/device-status-slice.js'
 import { buildProxy, getProxyPath, isProxyComplete } from '#core/recordings/recording.js'
-import { assertFreeBytes } from '#core/recordings/working-files.js'
+import { assertFreeBytes } from '#core/storage/working-files.js'
 import { selectLockedPaths } from '#core/vault/vault-items.js'
 
 import { selectTranscodeBlocker, selectUnsentRecordings } from './outgoing-clips.js'

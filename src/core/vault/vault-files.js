@@ -3,7 +3,7 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { createSerialQueue } from '#core/common/serial-queue.js'
-import { removeWorkingFile } from '#core/recordings/working-files.js'
+import { removeWorkingFile } from '#core/storage/working-files.js'
 
 import {
   assertNotAborted, CHUNK_BYTES, computeEncryptedBytes, computePlaintextBytes, writeEncryptedFile
