@@ -4,7 +4,7 @@ import assert from 'node:assert/strict'
 
 export const createGrey = (ire) => Array(3).fill(Math.round(2.55 * ire))
 
-export function createBitmap ({ width, height }, getColour) {
+function createBitmap ({ width, height }, getColour) {
   const pixels = new Uint8Array(4 * width * height).fill(255)
   for (let index = 0; index < width * height; index++) {
     pixels.set(getColour(index % width, Math.floor(index / width)), 4 * index)
