@@ -1,8 +1,9 @@
 // A group and its progress in the user's words.
 
-import { formatTimeLeft } from '#views/components/transfers/time-left-text.js'
 import { quoteName } from '#views/texts/device-labels.js'
-import { formatBytes, formatCount, formatDate, formatDateTime, formatDuration } from '#views/texts/format.js'
+import {
+  formatBytes, formatCount, formatDate, formatDateTime, formatDuration, formatTimeLeft
+} from '#views/texts/format.js'
 
 const STATUS_LABELS = {
   available: 'On the phone',

@@ -19,6 +19,12 @@ export function formatMinutes (minuteCount) {
   return hours >= 10 || minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`
 }
 
+/** `12 s left` or `4 min left`, and null while it is unknown. */
+export function formatTimeLeft (secondsLeft) {
+  if (!secondsLeft) return null
+  return `${secondsLeft < 60 ? `${secondsLeft} s` : formatMinutes(Math.ceil(secondsLeft / 60))} left`
+}
+
 /** Decimal units, as the phones' own storage screens use. */
 export function formatBytes (byteCount) {
   const [unitBytes, unit] = [[1e12, 'TB'], [1e9, 'GB'], [1e6, 'MB']].find(([size]) => byteCount >= size) ?? [1e3, 'KB']

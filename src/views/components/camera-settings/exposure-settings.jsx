@@ -6,8 +6,7 @@ import { findNearestValue } from '#core/common/numbers.js'
 import { OptionGroup } from '#views/components/common/option-group.jsx'
 import { SliderField } from '#views/components/common/slider-field.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
-
-import { formatShutter } from './setting-texts.js'
+import { formatShutter } from '#views/texts/camera-labels.js'
 
 const SHUTTER_MODE_OPTIONS = [{ value: 'angle', label: 'Shutter angle' }, { value: 'speed', label: 'Shutter speed' }]
 

@@ -5,10 +5,10 @@ import { selectIsRecording } from '#core/recordings/recordings-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
+import { formatCodec, formatColour, formatLens } from '#views/texts/camera-labels.js'
 
 import { FrameRateSection } from './frame-rate-section.jsx'
 import { PhotoSettings } from './photo-settings.jsx'
-import { formatCodec, formatColour, formatLens } from './setting-texts.js'
 
 const DESTINATION_TEXTS = { internal: 'This device', ssd: 'USB-C SSD' }
 

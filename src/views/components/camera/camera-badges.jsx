@@ -4,10 +4,10 @@ import { selectCameraSettings, selectFreeBytes, selectIsStorageLow, selectMinute
 import { LOW_STORAGE_BYTES, selectDeviceStatus } from '#core/device-status/device-status-slice.js'
 import { selectLocalSlot, selectRole } from '#core/membership/membership-slice.js'
 import { selectPhotoConstraints } from '#core/photos/photos-slice.js'
-import { formatColour, formatManualSettings } from '#views/components/camera-settings/setting-texts.js'
 import { Badge } from '#views/components/common/badge.jsx'
 import { VaultBadge } from '#views/components/vault/vault-badge.jsx'
 import { VoiceBadge } from '#views/components/voice/voice-badge.jsx'
+import { formatColour, formatManualSettings } from '#views/texts/camera-labels.js'
 import { formatBytes, formatFps, formatMinutes } from '#views/texts/format.js'
 
 function selectRoleText (state) {

@@ -2,7 +2,8 @@
 
 import { getPathVolume } from '#core/services/media-store.js'
 import { VAULT_BADGE } from '#views/components/vault/vault-badge.jsx'
-import { formatBytes, formatDuration } from '#views/texts/format.js'
+import { formatColour } from '#views/texts/camera-labels.js'
+import { formatBytes, formatDuration, formatFps } from '#views/texts/format.js'
 
 const STATUS_BADGES = {
   recording: { label: 'Recording', tone: 'tally' },
@@ -17,7 +18,7 @@ function describePhoto ({ format, width, height, sizeBytes }) {
 
 function describeVideo ({ take, status, durationMs, width, height, fps, colour, sizeBytes }) {
   const shortEdgePx = Math.min(width, height)
-  const formatText = `${shortEdgePx === 2160 ? '4K' : `${shortEdgePx}p`} ${fps} ${colour}`
+  const formatText = `${shortEdgePx === 2160 ? '4K' : `${shortEdgePx}p`} ${formatFps(fps)} ${formatColour(colour)}`
   const fileDetails = status === 'complete' ? [formatText, formatBytes(sizeBytes)] : []
   return {
     title: take.hostDeviceId ? `Take ${take.number}, camera ${take.slot}` : `Solo take ${take.number}`,

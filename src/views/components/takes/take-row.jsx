@@ -6,9 +6,8 @@ import { selectIncomingTransfer } from '#core/transfers/transfer-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
 import { CameraTransfers } from '#views/components/transfers/camera-transfers.jsx'
-import { formatTimeLeft } from '#views/components/transfers/time-left-text.js'
 import { VAULT_BADGE } from '#views/components/vault/vault-badge.jsx'
-import { formatCount, formatDuration } from '#views/texts/format.js'
+import { formatCount, formatDuration, formatTimeLeft } from '#views/texts/format.js'
 
 import { SwipeToDelete } from './swipe-to-delete.jsx'
 

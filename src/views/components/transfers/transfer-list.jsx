@@ -8,9 +8,9 @@ import { selectIncomingTransfers } from '#core/transfers/transfer-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { SPACING } from '#views/styles/tokens.js'
+import { formatTimeLeft } from '#views/texts/format.js'
 
 import { CameraTransfers } from './camera-transfers.jsx'
-import { formatTimeLeft } from './time-left-text.js'
 
 /** The last take once it can be edited, then each take that is still receiving, newest first. */
 export function TransferList ({ lastTakeId }) {
