@@ -4,8 +4,9 @@
 import { BufferTarget, EncodedAudioPacketSource, EncodedPacketSink, Mp4OutputFormat, Output } from 'mediabunny'
 
 import { AUDIO_CHANNEL_COUNT, AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
+import { createDamagedSourceError } from '#core/services/transcoder.js'
 
-import { createDamagedSourceError, openMediaInput } from './media-io.js'
+import { openMediaInput } from './media-io.js'
 
 // An Opus decoder needs this much earlier sound before its output is exact.
 const PREROLL_SECONDS = 0.2

@@ -2,7 +2,7 @@
 
 import { VideoSample, VideoSampleSink } from 'mediabunny'
 
-import { createDamagedSourceError } from './media-io.js'
+import { createDamagedSourceError } from '#core/services/transcoder.js'
 
 /**
  * Yields `{ frame, sample }`; the caller closes `sample`. Frame 0 has the output's size. A later frame that fills the

@@ -23,9 +23,6 @@ export function openMediaInput ({ mediaStore, path }) {
   return new Input({ source, formats: [MP4, QTFF] })
 }
 
-export const createDamagedSourceError = (path, cause) =>
-  new AppError('transcoder/damaged-source', `path ${path}: ${cause.message}`, { params: { path }, cause })
-
 /** For a format that never seeks. Unbuffered, an indexed MP4 would take one database transaction for each sample. */
 export function createAppendTarget ({ mediaStore, path }) {
   const stream = new WritableStream({ write: ({ data }) => mediaStore.append(path, data) })

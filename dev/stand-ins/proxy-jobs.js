@@ -3,11 +3,10 @@
 import { Conversion, Mp4OutputFormat, Output } from 'mediabunny'
 
 import { AppError } from '#core/common/app-error.js'
+import { createDamagedSourceError } from '#core/services/transcoder.js'
 import { getExactFps } from '#core/timecode/frame-rate.js'
 
-import {
-  createAppendTarget, createDamagedSourceError, createFragmentedFormat, openMediaInput, VIDEO_ENCODING
-} from './media-io.js'
+import { createAppendTarget, createFragmentedFormat, openMediaInput, VIDEO_ENCODING } from './media-io.js'
 
 const RATE_SAMPLE_PACKET_COUNT = 30
 const RATE_TOLERANCE_FPS = 0.01

@@ -69,4 +69,11 @@
  * @property {number} gain Linear, from 0 to 1.
  */
 
-export {}
+import { AppError } from '#core/common/app-error.js'
+
+/** Returns each source of a RenderPlan once. */
+export const listSourcePaths = ({ video, audio }) =>
+  [...new Set([...video.items, ...audio.tracks.flat()].map(({ path }) => path))]
+
+export const createDamagedSourceError = (path, cause) =>
+  new AppError('transcoder/damaged-source', `path ${path}: ${cause.message}`, { params: { path }, cause })

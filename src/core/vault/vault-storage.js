@@ -1,6 +1,7 @@
 // Wraps `mediaStore`, so that the rest of the app reads a vault item by its ordinary path and gets plaintext or
 // `vault/locked`. A service whose native code opens a path itself gets a working copy for the duration of the call.
 
+import { listSourcePaths } from '#core/services/transcoder.js'
 import { createKeyring, createLockedError } from './keyring.js'
 import { createVaultFiles } from './vault-files.js'
 import { selectLockedPaths, selectVaultItems } from './vault-items.js'
@@ -9,15 +10,15 @@ import { createVaultReaders } from './vault-readers.js'
 import { createVaultSpace } from './vault-space.js'
 
 const listPath = ({ path }) => [path]
-const listSourcePath = ({ sourcePath }) => [sourcePath]
-const listPlanPaths = ({ plan }) => [...plan.video.items, ...plan.audio.tracks.flat()].map(({ path }) => path)
+const listProxySourcePath = ({ sourcePath }) => [sourcePath]
+const listPlanPaths = ({ plan }) => listSourcePaths(plan)
 
 // For each method that reads files natively, the function from its argument to their paths.
 const NATIVE_READERS = {
   documentPicker: { saveFile: listPath },
   shareSheet: { shareFile: listPath },
   transcoder: {
-    createProxy: listSourcePath,
+    createProxy: listProxySourcePath,
     probeMedia: (path) => [path],
     decodeAudio: listPath,
     exportVideo: listPlanPaths

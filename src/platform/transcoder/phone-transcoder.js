@@ -6,15 +6,13 @@ import { probeMp4File } from '#core/mp4/fragment-scan.js'
 import { createMp4Indexer, isMp4Indexed } from '#core/mp4/mp4-indexer.js'
 import { AUDIO_CHANNEL_COUNT } from '#core/services/audio.js'
 import { assertValidPath } from '#core/services/media-store.js'
+import { createDamagedSourceError, listSourcePaths } from '#core/services/transcoder.js'
 import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
 
 import { buildProxyJob } from './proxy-job.js'
 import { writeIndex } from './write-index.js'
 
 const CONTRACT_CODE_PATTERN = /^transcoder\/|^storage\/full$/
-
-const createDamagedSourceError = (path, cause) =>
-  new AppError('transcoder/damaged-source', `path ${path}: ${cause.message}`, { params: { path }, cause })
 
 /** Gives the module's `transcoder/damaged-source` its `params.path`. */
 function attributeError (error, sourcePaths) {
@@ -76,7 +74,7 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
     } catch (error) {
       // A codec that the system takes away fails in the same ways as one that is given a damaged file.
       const isInterrupted = wasInBackground && error.code !== 'storage/full'
-      const sourcePaths = [...job.video.items, ...job.audio.tracks.flat()].map(({ path }) => path)
+      const sourcePaths = listSourcePaths(job)
       if (!signal?.aborted) {
         throw isInterrupted ? createError('transcoder/interrupted', error) : attributeError(error, sourcePaths)
       }
