@@ -2,7 +2,7 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { concatBytes } from '#core/common/bytes.js'
-import { findFloorIndex } from '#core/editor/sorted-search.js'
+import { findFloorIndex } from '#core/common/sorted-search.js'
 import { assertValidPath, getPathVolume } from '#core/services/media-store.js'
 
 const DEFAULT_FREE_BYTES = { internal: 64e9, ssd: 512e9 }

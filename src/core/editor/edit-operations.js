@@ -1,8 +1,8 @@
 // Turns a command at the playhead, which is in output frames, into an EditOp in take frames.
 
 import { AppError } from '#core/common/app-error.js'
+import { sliceByRange } from '#core/common/sorted-search.js'
 
-import { sliceByRange } from './sorted-search.js'
 import { convertToTakeFrame, findAtOutputFrame, hasSlotPicture } from './timeline.js'
 
 /**

@@ -1,9 +1,9 @@
 // Turns a take's live switches and later edits into the ranges that remain, each with its chosen slot.
 // All frames are take frames, and ends are exclusive. Nothing restores a removed frame but dropping its edit.
 
-import { findFloorIndex } from './sorted-search.js'
+import { findFloorIndex } from '#core/common/sorted-search.js'
+import { EDIT_TYPES } from '#core/takes/take-format.js'
 
-const EDIT_TYPES = ['cut', 'reswitch', 'delete', 'trimStart', 'trimEnd']
 const REMOVED_SLOT = null
 
 /**

@@ -1,10 +1,10 @@
 // The edit as it plays: its segments, less the frames that no camera has, laid end to end as output frames.
 
+import { findFloorIndex, sliceByRange } from '#core/common/sorted-search.js'
 import { convertUsToFrame } from '#core/timecode/frame-rate.js'
 
 import { buildCoverage } from './coverage.js'
 import { buildSegments } from './segments.js'
-import { findFloorIndex, sliceByRange } from './sorted-search.js'
 
 /**
  * @typedef {object} Timeline

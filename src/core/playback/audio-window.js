@@ -1,6 +1,6 @@
 // Plays one window of a render plan's sound through Web Audio.
 
-import { sliceByRange } from '#core/editor/sorted-search.js'
+import { sliceByRange } from '#core/common/sorted-search.js'
 import { AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
 
 /**

@@ -1,8 +1,7 @@
 // Shows a render plan's video on a few muted players. The player of an upcoming item already runs, hidden, before its
 // cut, so a switch only changes which player is visible. A player is never revealed before it has reached its frame.
 
-import { sliceByRange } from '#core/editor/sorted-search.js'
-
+import { sliceByRange } from '#core/common/sorted-search.js'
 import { createPlayerDriver } from './player-driver.js'
 
 const MAX_PLAYER_COUNT = 4

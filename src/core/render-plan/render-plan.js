@@ -1,7 +1,7 @@
 // Builds the render plan (services/transcoder.js) that both playback and export run.
 
+import { findFloorIndex } from '#core/common/sorted-search.js'
 import { listClipRuns } from '#core/editor/clip-runs.js'
-import { findFloorIndex } from '#core/editor/sorted-search.js'
 import { convertFrameToUs, getFrameRate } from '#core/timecode/frame-rate.js'
 
 import { buildAudioPlan } from './audio-plan.js'

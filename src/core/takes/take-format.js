@@ -7,7 +7,7 @@ import {
 import { HOST_ROLES } from '#core/membership/roles.js'
 import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from './take-schemas.js'
 
-const EDIT_TYPES = ['cut', 'delete', 'trimStart', 'trimEnd', 'reswitch']
+export const EDIT_TYPES = ['cut', 'delete', 'trimStart', 'trimEnd', 'reswitch']
 
 const EDIT_SCHEMA = defineObject(
   { type: { enum: EDIT_TYPES }, startFrame: COUNT_SCHEMA, endFrame: COUNT_SCHEMA },

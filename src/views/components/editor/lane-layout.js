@@ -1,7 +1,7 @@
 // Lays out one tile of the angle lane. The work is bounded by the tile's width, not by the number of segments: what
 // is narrower than a few points is drawn as part of its neighbour.
 
-import { findFloorIndex } from '#core/editor/sorted-search.js'
+import { findFloorIndex } from '#core/common/sorted-search.js'
 import { findAtOutputFrame } from '#core/editor/timeline.js'
 
 const MIN_BLOCK_WIDTH = 2
