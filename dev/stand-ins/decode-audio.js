@@ -3,7 +3,7 @@
 
 import { BufferTarget, EncodedAudioPacketSource, EncodedPacketSink, Mp4OutputFormat, Output } from 'mediabunny'
 
-import { AUDIO_CHANNEL_COUNT, AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
+import { OUTPUT_CHANNEL_COUNT, OUTPUT_SAMPLE_RATE_HZ } from '#core/services/audio.js'
 import { createDamagedSourceError } from '#core/services/transcoder.js'
 
 import { openMediaInput } from './media-io.js'
@@ -31,18 +31,18 @@ async function decodePackets (track, startSeconds, endSeconds) {
     if (packet.timestamp >= endSeconds) break
   }
   await output.finalize()
-  const buffer = await new OfflineAudioContext(1, 1, AUDIO_SAMPLE_RATE).decodeAudioData(output.target.buffer)
-  const firstSample = Math.round(firstPacket.timestamp * AUDIO_SAMPLE_RATE) + readPreSkipSampleCount(decoderConfig)
+  const buffer = await new OfflineAudioContext(1, 1, OUTPUT_SAMPLE_RATE_HZ).decodeAudioData(output.target.buffer)
+  const firstSample = Math.round(firstPacket.timestamp * OUTPUT_SAMPLE_RATE_HZ) + readPreSkipSampleCount(decoderConfig)
   return { buffer, firstSample }
 }
 
 export async function readAudioSamples (input, { path, startSample, sampleCount }) {
-  const channels = Array.from({ length: AUDIO_CHANNEL_COUNT }, () => new Float32Array(sampleCount))
+  const channels = Array.from({ length: OUTPUT_CHANNEL_COUNT }, () => new Float32Array(sampleCount))
   try {
     const track = await input.getPrimaryAudioTrack()
-    const startSeconds = startSample / AUDIO_SAMPLE_RATE
+    const startSeconds = startSample / OUTPUT_SAMPLE_RATE_HZ
     if (!track || await track.computeDuration() <= startSeconds) return channels
-    const endSeconds = startSeconds + sampleCount / AUDIO_SAMPLE_RATE
+    const endSeconds = startSeconds + sampleCount / OUTPUT_SAMPLE_RATE_HZ
     const { buffer, firstSample } = await decodePackets(track, startSeconds - PREROLL_SECONDS, endSeconds)
     channels.forEach((samples, channelIndex) => buffer.copyFromChannel(
       samples.subarray(Math.max(0, firstSample - startSample)),

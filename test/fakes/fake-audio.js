@@ -1,7 +1,7 @@
 // The `audio` and `audioOutputs` services without sound. They report each block that is scheduled.
 
 import { createEmitter } from '#core/common/emitter.js'
-import { AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
+import { OUTPUT_SAMPLE_RATE_HZ } from '#core/services/audio.js'
 import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/services/camera.js'
 
 const ignoreCall = () => {}
@@ -16,7 +16,7 @@ export function createFakeAudio ({ clock }) {
   const interruption = createEmitter()
   const block = createEmitter()
   const context = {
-    sampleRate: AUDIO_SAMPLE_RATE,
+    sampleRate: OUTPUT_SAMPLE_RATE_HZ,
     get currentTime () { return clock.getMonotonicUs() / 1e6 },
     createGain: () => createNode('gain'),
     createStereoPanner: () => createNode('pan'),

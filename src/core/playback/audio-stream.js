@@ -4,16 +4,16 @@
 import { createDisposer } from '#core/common/disposer.js'
 import { clampValue } from '#core/common/numbers.js'
 import { waitForDelay } from '#core/common/timers.js'
-import { AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
+import { OUTPUT_SAMPLE_RATE_HZ } from '#core/services/audio.js'
 
 import { decodeAudioWindow, scheduleAudioWindow } from './audio-window.js'
 import { connectLimiter } from './limiter.js'
 
-const WINDOW_SAMPLE_COUNT = AUDIO_SAMPLE_RATE
+const WINDOW_SAMPLE_COUNT = OUTPUT_SAMPLE_RATE_HZ
 // Web Audio implementations round a start time differently, so windows crossfade: an abutting join could click.
 const OVERLAP_SAMPLE_COUNT = 240
-const LOOKAHEAD_SAMPLE_COUNT = 2 * AUDIO_SAMPLE_RATE
-const START_DELAY_SAMPLE_COUNT = 0.05 * AUDIO_SAMPLE_RATE
+const LOOKAHEAD_SAMPLE_COUNT = 2 * OUTPUT_SAMPLE_RATE_HZ
+const START_DELAY_SAMPLE_COUNT = 0.05 * OUTPUT_SAMPLE_RATE_HZ
 const REFILL_INTERVAL_MS = 200
 
 export function startAudioStream ({ services, isCameraOpen, audioPlan, startSample, onError }) {
@@ -27,7 +27,7 @@ export function startAudioStream ({ services, isCameraOpen, audioPlan, startSamp
 
   function getPositionSample () {
     if (!context) return positionSample
-    const audibleSample = (context.currentTime - (context.outputLatency ?? 0)) * AUDIO_SAMPLE_RATE - originSample
+    const audibleSample = (context.currentTime - (context.outputLatency ?? 0)) * OUTPUT_SAMPLE_RATE_HZ - originSample
     positionSample = clampValue(audibleSample, positionSample, scheduledSample)
     return positionSample
   }
@@ -42,7 +42,7 @@ export function startAudioStream ({ services, isCameraOpen, audioPlan, startSamp
       windowFadeSampleCount: OVERLAP_SAMPLE_COUNT
     })
     if (isStopped) return
-    const earliestSample = Math.ceil(context.currentTime * AUDIO_SAMPLE_RATE) + START_DELAY_SAMPLE_COUNT
+    const earliestSample = Math.ceil(context.currentTime * OUTPUT_SAMPLE_RATE_HZ) + START_DELAY_SAMPLE_COUNT
     originSample = Math.max(originSample, earliestSample - scheduledSample)
     scheduleAudioWindow({ context, destination, chunks, originSample })
     scheduledSample = endSample

@@ -1,7 +1,7 @@
 // Plays one window of a render plan's sound through Web Audio.
 
 import { sliceByRange } from '#core/common/sorted-search.js'
-import { AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
+import { OUTPUT_SAMPLE_RATE_HZ } from '#core/services/audio.js'
 
 /**
  * Resolves to the part of each audio item that lies in the window of output samples, decoded and with its fades.
@@ -42,7 +42,7 @@ function applyFades (samples, offset, rangeSampleCount, fadeSampleCount) {
 /** Schedules the result of `decodeAudioWindow`. Output sample 0 falls on sample `originSample` of the context. */
 export function scheduleAudioWindow ({ context, destination, chunks, originSample }) {
   for (const { outputStartSample, gain, channels } of chunks) {
-    const buffer = context.createBuffer(channels.length, channels[0].length, AUDIO_SAMPLE_RATE)
+    const buffer = context.createBuffer(channels.length, channels[0].length, OUTPUT_SAMPLE_RATE_HZ)
     channels.forEach((samples, channelIndex) => buffer.copyToChannel(samples, channelIndex))
     const gainNode = context.createGain()
     gainNode.gain.value = gain
@@ -50,6 +50,6 @@ export function scheduleAudioWindow ({ context, destination, chunks, originSampl
     const sourceNode = context.createBufferSource()
     sourceNode.buffer = buffer
     sourceNode.connect(gainNode)
-    sourceNode.start((originSample + outputStartSample) / AUDIO_SAMPLE_RATE)
+    sourceNode.start((originSample + outputStartSample) / OUTPUT_SAMPLE_RATE_HZ)
   }
 }

@@ -2,7 +2,7 @@
 // not click. Only a mix can exceed full scale, so only a mix is limited.
 
 import { getSourcePosition } from '#core/editor/clip-placement.js'
-import { AUDIO_CHANNEL_COUNT, AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
+import { OUTPUT_CHANNEL_COUNT, OUTPUT_SAMPLE_RATE_HZ } from '#core/services/audio.js'
 import { getFrameRate } from '#core/timecode/frame-rate.js'
 
 // 10 ms, which is shorter than a frame at every take rate.
@@ -12,7 +12,7 @@ const MAX_DRIFT_SECONDS = 0.002
 // About -3 dBFS.
 const MIX_LIMITER_THRESHOLD = 0.7
 
-export const getSamplesPerFrame = ({ numerator, denominator }) => AUDIO_SAMPLE_RATE * denominator / numerator
+export const getSamplesPerFrame = ({ numerator, denominator }) => OUTPUT_SAMPLE_RATE_HZ * denominator / numerator
 
 /** `runs` are the `soundRuns` of `listClipRuns`. */
 export function buildAudioPlan ({ runs, fps, frameCount, isMix }) {
@@ -30,8 +30,8 @@ export function buildAudioPlan ({ runs, fps, frameCount, isMix }) {
   }
 
   return {
-    sampleRate: AUDIO_SAMPLE_RATE,
-    channelCount: AUDIO_CHANNEL_COUNT,
+    sampleRate: OUTPUT_SAMPLE_RATE_HZ,
+    channelCount: OUTPUT_CHANNEL_COUNT,
     sampleCount,
     bitsPerSecond: 192_000,
     fadeSampleCount: FADE_SAMPLE_COUNT,

@@ -18,7 +18,7 @@
  * @property {(path: string) => Promise<{ durationUs: number, width: number, height: number }>} probeMedia The video
  *   track's duration, and its size after rotation.
  * @property {(options: { path: string, startSample: number, sampleCount: number }) => Promise<Float32Array[]>}
- *   decodeAudio The left and right channel at AUDIO_SAMPLE_RATE, each with its own buffer of exactly `sampleCount`
+ *   decodeAudio The left and right channel at OUTPUT_SAMPLE_RATE_HZ, each with its own buffer of exactly `sampleCount`
  *   samples. Mono goes to both channels. Where the file has no sound, the samples are zero.
  * @property {(options: { plan: RenderPlan, outputPath: string } & JobOptions) => Promise<void>} exportVideo Writes an
  *   indexed Rec.709 H.264 MP4 with one stereo track. It creates the parent directory of `outputPath`.

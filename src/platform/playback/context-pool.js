@@ -2,7 +2,7 @@
 
 import { AppError } from '#core/common/app-error.js'
 import { createSerialQueue } from '#core/common/serial-queue.js'
-import { AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
+import { OUTPUT_SAMPLE_RATE_HZ } from '#core/services/audio.js'
 
 export function createContextPool ({ AudioContext, logger, onActiveChange }) {
   const queue = createSerialQueue()
@@ -22,7 +22,7 @@ export function createContextPool ({ AudioContext, logger, onActiveChange }) {
   return {
     acquireContext: () => queue.enqueueTask(async () => {
       try {
-        context ??= new AudioContext({ sampleRate: AUDIO_SAMPLE_RATE })
+        context ??= new AudioContext({ sampleRate: OUTPUT_SAMPLE_RATE_HZ })
         await context.resume()
       } catch (cause) {
         throw new AppError('audio/unavailable', `AudioContext did not start: ${cause.message}`, { cause })

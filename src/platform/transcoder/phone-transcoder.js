@@ -4,7 +4,7 @@
 import { AppError } from '#core/common/app-error.js'
 import { probeMp4File } from '#core/mp4/fragment-scan.js'
 import { createMp4Indexer, isMp4Indexed } from '#core/mp4/mp4-indexer.js'
-import { AUDIO_CHANNEL_COUNT } from '#core/services/audio.js'
+import { OUTPUT_CHANNEL_COUNT } from '#core/services/audio.js'
 import { assertValidPath } from '#core/services/media-store.js'
 import { createDamagedSourceError, listSourcePaths } from '#core/services/transcoder.js'
 import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
@@ -122,7 +122,7 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
       })
       const bytes = crypto.decodeBase64(samplesBase64)
       const channelBytes = sampleCount * Float32Array.BYTES_PER_ELEMENT
-      return Array.from({ length: AUDIO_CHANNEL_COUNT }, (_, index) =>
+      return Array.from({ length: OUTPUT_CHANNEL_COUNT }, (_, index) =>
         new Float32Array(new Uint8Array(bytes.subarray(index * channelBytes, (index + 1) * channelBytes)).buffer))
     }
   }

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectMixer } from '#core/mixer/mixer-slice.js'
-import { AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
+import { OUTPUT_SAMPLE_RATE_HZ } from '#core/services/audio.js'
 import { TONE_AMPLITUDE } from '#test/support/microphone-source.js'
 
 import { attachAudioRenderer, measurePeak, measureTones, setUpMixerShoot, TONES_HZ } from './mixer-rig.js'
@@ -23,7 +23,7 @@ test('check 9: all microphones are off, and slot 1 routed left plays only in the
   await time.advanceClock(500)
 
   const [left, right] = await renderAudio()
-  assert.equal(measurePeak(left.subarray(0, AUDIO_SAMPLE_RATE / 2)), 0)
+  assert.equal(measurePeak(left.subarray(0, OUTPUT_SAMPLE_RATE_HZ / 2)), 0)
   assert.deepEqual(measureTones(left, 800), [TONE_AMPLITUDE, 0, 0, 0])
   assert.ok(measurePeak(right) < SILENCE_PEAK, `right peak ${measurePeak(right)}`)
 })
@@ -68,7 +68,7 @@ test('skew, jitter, lost chunks, a volume change and mute cause no click', async
   await time.advanceClock(500)
 
   const [left] = await renderAudio()
-  const toneStep = TONE_AMPLITUDE * 2 * Math.PI * TONES_HZ[0] / AUDIO_SAMPLE_RATE
+  const toneStep = TONE_AMPLITUDE * 2 * Math.PI * TONES_HZ[0] / OUTPUT_SAMPLE_RATE_HZ
   const maxStep = measurePeak(left.subarray(1).map((sample, index) => sample - left[index]))
   assert.ok(maxStep > 0.9 * toneStep && maxStep < 1.2 * toneStep, `maxStep ${maxStep}, toneStep ${toneStep}`)
 })
@@ -83,7 +83,7 @@ test('a Lead is silent without headphones, and from the instant that they are pu
   }
 
   const [left, right] = await renderAudio()
-  const stepSampleCount = 0.48 * AUDIO_SAMPLE_RATE
+  const stepSampleCount = 0.48 * OUTPUT_SAMPLE_RATE_HZ
   for (const samples of [left, right]) {
     assert.equal(measurePeak(samples.subarray(0, stepSampleCount)), 0)
     assert.equal(measurePeak(samples.subarray(2 * stepSampleCount, 3 * stepSampleCount)), 0)

@@ -3,7 +3,7 @@
 import { OfflineAudioContext, StereoPannerNode } from 'node-web-audio-api'
 
 import { selectLocalSlot } from '#core/membership/membership-slice.js'
-import { AUDIO_SAMPLE_RATE } from '#core/services/audio.js'
+import { OUTPUT_SAMPLE_RATE_HZ } from '#core/services/audio.js'
 import { createTone, startMicrophoneSource } from '#test/support/microphone-source.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
@@ -27,7 +27,7 @@ export const isSendingSound = (device) => device.services.camera.subscribers.Aud
  * the graph that the app has built by then, and resolves to the left and the right channel.
  */
 export function attachAudioRenderer ({ services: { audio, clock } }, durationMs) {
-  const context = new OfflineAudioContext(2, durationMs * AUDIO_SAMPLE_RATE / 1000, AUDIO_SAMPLE_RATE)
+  const context = new OfflineAudioContext(2, durationMs * OUTPUT_SAMPLE_RATE_HZ / 1000, OUTPUT_SAMPLE_RATE_HZ)
   const startUs = clock.getMonotonicUs()
   audio.context = Object.defineProperty(context, 'currentTime', { get: () => (clock.getMonotonicUs() - startUs) / 1e6 })
   // Rendering comes last, so a real `disconnect` would erase the past too. A gate closes at that time instead.
@@ -48,10 +48,10 @@ export function attachAudioRenderer ({ services: { audio, clock } }, durationMs)
 
 /** The amplitude of each slot's tone in the 100 ms from `startMs`, to two decimals. */
 export function measureTones (samples, startMs) {
-  const window = samples.subarray(startMs * AUDIO_SAMPLE_RATE / 1000, (startMs + 100) * AUDIO_SAMPLE_RATE / 1000)
+  const window = samples.subarray(startMs * OUTPUT_SAMPLE_RATE_HZ / 1000, (startMs + 100) * OUTPUT_SAMPLE_RATE_HZ / 1000)
   return TONES_HZ.map((frequencyHz) => {
     const correlate = (wave) =>
-      window.reduce((sum, sample, index) => sum + sample * wave(2 * Math.PI * frequencyHz * index / AUDIO_SAMPLE_RATE), 0)
+      window.reduce((sum, sample, index) => sum + sample * wave(2 * Math.PI * frequencyHz * index / OUTPUT_SAMPLE_RATE_HZ), 0)
     return Math.round(200 * Math.hypot(correlate(Math.sin), correlate(Math.cos)) / window.length) / 100
   })
 }
