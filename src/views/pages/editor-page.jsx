@@ -10,11 +10,11 @@ import { Screen } from '#views/components/common/screen.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { EditorWorkspace } from '#views/components/editor/editor-workspace.jsx'
 import { ExportSheet } from '#views/components/editor/export-sheet.jsx'
-import { formatFrameDuration } from '#views/components/editor/frame-text.js'
 import { UnplayableTake } from '#views/components/editor/unplayable-take.jsx'
 import { usePlayback } from '#views/components/editor/use-playback.js'
 import { VaultGuard } from '#views/components/vault/vault-guard.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
+import { formatFrameDuration } from '#views/texts/format.js'
 
 export function EditorPage ({ route }) {
   const take = useSelector((state) => selectTakeById(state, route.params.takeId))

@@ -1,5 +1,7 @@
 // Quantities in the user's words.
 
+import { convertFrameToUs } from '#core/timecode/frame-rate.js'
+
 const padTwoDigits = (value) => String(value).padStart(2, '0')
 
 /** `4:12`, or `1:04:12` from one hour. */
@@ -10,6 +12,8 @@ export function formatDuration (durationMs) {
   const seconds = padTwoDigits(secondCount % 60)
   return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`
 }
+
+export const formatFrameDuration = (frameCount, fps) => formatDuration(convertFrameToUs(frameCount, fps) / 1000)
 
 /** `45 min`, `2 h 10 min`, or `31 h` from ten hours. */
 export function formatMinutes (minuteCount) {

@@ -1,10 +1,11 @@
-import { useRef, useState } from 'react'
+import { useRef } from 'react'
 import { View } from 'react-native'
 import {
   GestureDetector, useCompetingGestures, usePanGesture, usePinchGesture, useTapGesture
 } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
+import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { createStylesHook } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
 
@@ -19,7 +20,7 @@ const PLAYHEAD_WIDTH = 2
  */
 export function AngleLane ({ playback, timeline, markers, anchorFrame, zoom, onPinch }) {
   const styles = useStyles()
-  const [width, setWidth] = useState(0)
+  const [{ width }, handleLayout] = useLayoutSize()
   const frameWidth = width * zoom / timeline.frameCount
   const isZoomed = zoom > 1
   const gesture = useLaneGesture({ playback, width, frameWidth, isZoomed, onPinch })
@@ -41,7 +42,7 @@ export function AngleLane ({ playback, timeline, markers, anchorFrame, zoom, onP
         role='group'
         aria-label='Angles'
         style={styles.lane}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={handleLayout}
       >
         <Animated.View style={[styles.content, contentStyle]}>
           {tileIndexes.map((index) => (

@@ -5,8 +5,8 @@ import Svg, { Path } from 'react-native-svg'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+import { formatFrameDuration } from '#views/texts/format.js'
 
-import { formatFrameDuration } from './frame-text.js'
 import { layOutBlocks, layOutMarkers } from './lane-layout.js'
 
 export const MARKER_ROW_HEIGHT = 16
