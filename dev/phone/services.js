@@ -19,7 +19,7 @@ import { createPersistedMediaStore } from '#dev/stand-ins/storage/persisted-medi
 import { openPhoneDatabase } from '#dev/stand-ins/storage/phone-database.js'
 import { showBiometricPrompt } from '#dev/stand-ins/system-sheet.js'
 import { consoleLogger, createHaptics, createSystem } from '#dev/stand-ins/system.js'
-import { createTranscoder } from '#dev/stand-ins/transcoder.js'
+import { createTranscoder } from '#dev/stand-ins/transcoder/transcoder.js'
 import { createWatchConnectivity } from '#dev/stand-ins/watch/watch-connectivity.js'
 import { createWebAudio } from '#dev/stand-ins/web-audio.js'
 import { webGraphics } from '#dev/stand-ins/web-graphics.js'

@@ -6,7 +6,7 @@ import {
 
 import { convertFrameToUs, convertUsToFrame, getExactFps } from '#core/timecode/frame-rate.js'
 import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
-import { createFragmentedFormat, VIDEO_ENCODING } from '#dev/stand-ins/media-io.js'
+import { createFragmentedFormat, VIDEO_ENCODING } from '#dev/stand-ins/transcoder/media-io.js'
 
 async function addSample (source, sample) {
   try {

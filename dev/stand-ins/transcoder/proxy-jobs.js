@@ -5,7 +5,6 @@ import { Conversion, Mp4OutputFormat, Output } from 'mediabunny'
 import { AppError } from '#core/common/app-error.js'
 import { createDamagedSourceError } from '#core/services/transcoder.js'
 import { getExactFps } from '#core/timecode/frame-rate.js'
-
 import { createAppendTarget, createFragmentedFormat, openMediaInput, VIDEO_ENCODING } from './media-io.js'
 
 const RATE_SAMPLE_PACKET_COUNT = 30

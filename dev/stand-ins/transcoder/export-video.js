@@ -6,7 +6,6 @@ import { AudioBufferSource, BufferTarget, Mp4OutputFormat, Output, Quality, Vide
 import { AppError } from '#core/common/app-error.js'
 import { decodeAudioWindow, scheduleAudioWindow } from '#core/playback/audio-window.js'
 import { connectLimiter } from '#core/playback/limiter.js'
-
 import { readAudioSamples } from './decode-audio.js'
 import { renderVideoSamples } from './export-frames.js'
 import { openMediaInput } from './media-io.js'
