@@ -6,6 +6,7 @@ import { AudioBufferSource, BufferTarget, Mp4OutputFormat, Output, Quality, Vide
 import { AppError } from '#core/common/app-error.js'
 import { decodeAudioWindow, scheduleAudioWindow } from '#core/playback/audio-window.js'
 import { connectLimiter } from '#core/playback/limiter.js'
+import { listSourcePaths } from '#core/services/transcoder.js'
 import { readAudioSamples } from './decode-audio.js'
 import { renderVideoSamples } from './export-frames.js'
 import { openMediaInput } from './media-io.js'
@@ -24,8 +25,7 @@ export const createAudioEncoder = ({ bitsPerSecond }) =>
   new AudioBufferSource({ codec: 'opus', quality: new Quality({ bitrate: bitsPerSecond }) })
 
 export async function exportVideo ({ mediaStore, plan: { video, audio }, outputPath, signal, onProgress }) {
-  const paths = new Set([...video.items, ...audio.tracks.flat()].map(({ path }) => path))
-  const inputs = new Map([...paths].map((path) => [path, openMediaInput({ mediaStore, path })]))
+  const inputs = new Map(listSourcePaths({ video, audio }).map((path) => [path, openMediaInput({ mediaStore, path })]))
   const videoSource = createVideoEncoder(video)
   const audioSource = createAudioEncoder(audio)
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: 'in-memory' }), target: new BufferTarget() })
