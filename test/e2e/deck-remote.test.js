@@ -8,7 +8,6 @@ import { assertControlLayout } from './support/layout-check.js'
 import { openSimulator } from './support/simulator.js'
 import { getTake, recordSegment } from './support/take-driver.js'
 
-const getButton = (phone, name) => phone.screen.getByRole('button', { name, exact: true })
 const getChannel = (phone, slot) => phone.screen.getByRole('group', { name: `Microphone ${slot}` })
 const selectRoute = (phone, slot, name) => getChannel(phone, slot).getByRole('radio', { name }).click()
 
@@ -84,7 +83,7 @@ describe('a Deck with two cameras and a Remote', () => {
     await camera.setControls({ isOutOfRange: true })
     await deck.waitForText('Keep camera 2 nearby')
     await camera.setControls({ isOutOfRange: false, wifi: 'on' })
-    await getButton(deck, 'Edit take 1').waitFor()
+    await deck.getButton('Edit take 1').waitFor()
     const { switches, markers } = await getTake(deck)
     assert.deepEqual([switches.map(({ slot }) => slot), markers.map(({ source }) => source)], [[2], ['button']])
   })

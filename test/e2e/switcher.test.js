@@ -13,7 +13,6 @@ import { assertFrameSlots, exportTake, getTake, recordSegment } from './support/
 const EXPORT_PATH = 'test-results/switcher/export.mp4'
 const TALLY_COLOR = 'rgb(255, 74, 48)'
 
-const getButton = (phone, name) => phone.screen.getByRole('button', { name, exact: true })
 const getTally = (phone) => phone.screen.getByRole('status').getByText('On air')
 
 describe('the live switcher', () => {
@@ -38,7 +37,7 @@ describe('the live switcher', () => {
     await lead.screen.getByRole('radio', { name: '23.98' }).click()
     await lead.pressButton('Close')
 
-    await getButton(lead, 'Camera 2, Guest, ready').waitFor()
+    await lead.getButton('Camera 2, Guest, ready').waitFor()
     await camera.waitForText('4K 23.98')
   })
 
@@ -46,7 +45,7 @@ describe('the live switcher', () => {
     await lead.pressButton('Preview 2, Guest')
     await lead.getFrame().waitForFunction(() => [...document.images].some((image) => image.complete && image.width > 400))
     await lead.pressButton('Close preview 2')
-    await getButton(lead, 'Camera 1, Phone 1, opens').waitFor()
+    await lead.getButton('Camera 1, Phone 1, opens').waitFor()
   })
 
   test('preview frames and timecode ticks render no other component', async () => {
@@ -63,7 +62,7 @@ describe('the live switcher', () => {
   test('a switch is recorded at the frame of the touch-down while JavaScript is busy, and is red in the next paint', async () => {
     await lead.pressButton('Roll')
     await getTally(lead).waitFor()
-    const button = getButton(lead, 'Camera 2, Guest, rec')
+    const button = lead.getButton('Camera 2, Guest, rec')
     await button.evaluate((element) => {
       window.touchResult = new Promise((resolve) => window.addEventListener('mousedown', ({ timeStamp }) => {
         const { controllers, services } = window.app.runtime
@@ -92,7 +91,7 @@ describe('the live switcher', () => {
   test('a camera that is lost on air raises an alert and is greyed out until it returns', async () => {
     await camera.setControls({ bluetooth: 'off', wifi: 'off' })
     await lead.screen.getByRole('alert').getByText(/Camera 2.*on air/).waitFor()
-    assert.equal(await getButton(lead, 'Camera 2, Guest, lost').isDisabled(), true)
+    assert.equal(await lead.getButton('Camera 2, Guest, lost').isDisabled(), true)
     await lead.waitForText('Reconnecting')
     await lead.pressButton(/^Camera 1,/)
 

@@ -10,6 +10,8 @@ export function createPhoneDriver ({ page, phoneNumber, waitUntilReady }) {
   const iframe = page.locator(`iframe[name="${frameName}"]`)
   const screen = iframe.contentFrame()
   const getFrame = () => page.frame(frameName)
+  /** A string `name` is the button's whole accessible name. */
+  const getButton = (name) => screen.getByRole('button', { name, exact: true })
   const dispatchAction = (name, payload) =>
     page.evaluate(([name, payload]) => { window.simulator.actions[name](payload) }, [name, payload])
   const waitForPaint = () =>
@@ -36,8 +38,8 @@ export function createPhoneDriver ({ page, phoneNumber, waitUntilReady }) {
     evaluateApp,
     setControls,
     getState: () => evaluateApp(({ runtime }) => runtime.store.getState()),
-    /** A string `name` is the button's whole accessible name. */
-    pressButton: (name) => screen.getByRole('button', { name, exact: true }).click(),
+    getButton,
+    pressButton: (name) => getButton(name).click(),
     waitForText: (text) => screen.getByText(text).filter({ visible: true }).first().waitFor(),
     openRoute: (...route) => evaluateApp(({ navigationRef }, route) => navigationRef.current.navigate(...route), route),
 
