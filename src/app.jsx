@@ -30,7 +30,8 @@ function loadRuntime (services) {
  *
  * @param {object} props
  * @param {object} props.services One object for the life of the process; `src/core/services/` has the contracts.
- * @param {(app: { runtime: object, navigationRef: object }) => void} [props.onReady] Called once stored state is loaded.
+ * @param {(app: { runtime: object, navigationRef: object }) => void} [props.onReady] Called once stored state is
+ *   loaded.
  */
 export function App ({ services, onReady }) {
   const styles = useStyles()

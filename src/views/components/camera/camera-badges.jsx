@@ -1,6 +1,8 @@
 import { useSelector } from 'react-redux'
 
-import { selectCameraSettings, selectFreeBytes, selectIsStorageLow, selectMinutesLeft } from '#core/camera/camera-slice.js'
+import {
+  selectCameraSettings, selectFreeBytes, selectIsStorageLow, selectMinutesLeft
+} from '#core/camera/camera-slice.js'
 import { LOW_STORAGE_BYTES, selectDeviceStatus } from '#core/device-status/device-status-slice.js'
 import { selectLocalSlot, selectRole } from '#core/membership/membership-slice.js'
 import { selectPhotoConstraints } from '#core/photos/photos-slice.js'
@@ -41,7 +43,9 @@ function VideoStorageBadge ({ isCompact }) {
 /** Photos go to internal storage, whatever the destination of takes. */
 function PhotoStorageBadge () {
   const freeBytes = useSelector((state) => selectDeviceStatus(state).freeBytes.internal)
-  return freeBytes !== null && <Badge label={formatBytes(freeBytes)} tone={freeBytes < LOW_STORAGE_BYTES ? 'warning' : 'text'} />
+  return freeBytes !== null && (
+    <Badge label={formatBytes(freeBytes)} tone={freeBytes < LOW_STORAGE_BYTES ? 'warning' : 'text'} />
+  )
 }
 
 /** Role, recording format and the storage left; unless `isCompact`, also the manual settings. */

@@ -21,7 +21,9 @@ export function CameraPicture () {
     <>
       <Preview style={StyleSheet.absoluteFill} />
       {status === 'ready' && <PictureTools />}
-      {status === 'opening' && <ActivityIndicator aria-label='Starting the camera' color={colors.text} style={StyleSheet.absoluteFill} />}
+      {status === 'opening' && (
+        <ActivityIndicator aria-label='Starting the camera' color={colors.text} style={StyleSheet.absoluteFill} />
+      )}
     </>
   )
 }

@@ -4,7 +4,9 @@ import { DOUBLE_TAP_MS, MIN_TARGET_SIZE } from '#views/styles/tokens.js'
 
 let previousPress = {}
 
-/** Returns whether the press repeats the previous one, on any control. A key press has no position, so it never does. */
+/**
+ * Returns whether the press repeats the previous one, on any control. A key press has no position, so it never does.
+ */
 function recordPress ({ nativeEvent: { pageX, pageY, timestamp, timeStamp } }) {
   // Browser events spell it `timeStamp`.
   const atMs = timestamp ?? timeStamp

@@ -9,7 +9,9 @@ import { AppText } from './app-text.jsx'
 // The package is CommonJS, and bundlers differ on whether its default export is unwrapped.
 const Slider = sliderModule.default ?? sliderModule
 
-export function SliderField ({ label, value, valueText = String(value), minimum, maximum, step = 1, onChange, ...sliderProps }) {
+export function SliderField ({
+  label, value, valueText = String(value), minimum, maximum, step = 1, onChange, ...sliderProps
+}) {
   const colors = useColors()
   // The library takes a value of 0 as absent, which can put the thumb at a negative minimum.
   const offset = Math.min(minimum, 0)

@@ -14,7 +14,11 @@ export function MediaSummary ({ title, badges, details, createdAt, action, child
   return (
     <View style={styles.frame}>
       <View style={styles.row}>
-        <AppPressable role='button' style={({ pressed }) => [styles.summary, pressed && styles.pressed]} {...pressProps}>
+        <AppPressable
+          role='button'
+          style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+          {...pressProps}
+        >
           <View style={styles.titleRow}>
             <AppText variant='heading'>{title}</AppText>
             {badges.map((badge) => <Badge key={badge.label} {...badge} />)}
