@@ -20,6 +20,7 @@ export function createFakeAudio ({ clock }) {
     get currentTime () { return clock.getMonotonicUs() / 1e6 },
     createGain: () => createNode('gain'),
     createStereoPanner: () => createNode('pan'),
+    createWaveShaper: () => createNode('curve'),
     createBuffer: () => ({ copyToChannel (samples) { this.samples = samples } }),
     createBufferSource: () => ({
       ...createNode('playbackRate'),
@@ -31,13 +32,19 @@ export function createFakeAudio ({ clock }) {
     onInterruption: interruption.subscribe,
     async acquireContext (options) {
       audio.leases.add(options)
-      return { context: audio.context, release: () => audio.leases.delete(options) }
+      audio.counts.acquired++
+      function release () {
+        audio.leases.delete(options)
+        audio.counts.released++
+      }
+      return { context: audio.context, release }
     },
 
     // Test controls.
     context,
     /** The options of each unreleased `acquireContext`. */
     leases: new Set(),
+    counts: { acquired: 0, released: 0 },
     emitInterruption: interruption.emit,
     onBlock: block.subscribe
   }

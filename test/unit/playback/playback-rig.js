@@ -1,37 +1,14 @@
 // Playback on virtual time: an audio clock, and players that load slowly, seek slowly and run 2 % fast.
 
-import { createEmitter } from '#core/common/emitter.js'
 import { waitForDelay } from '#core/common/timers.js'
 import { selectRenderPlan } from '#core/editor/editor-selectors.js'
 import { findAtOutputFrame } from '#core/editor/timeline.js'
+import { createFakeAudio } from '#test/fakes/fake-audio.js'
 import { createEditorRig } from '#test/support/editor-rig.js'
 
 const LOAD_DELAY_MS = 150
 const SEEK_DELAY_MS = 120
 const PLAYER_SPEED = 1.02
-
-function createFakeAudio (clock) {
-  const interruption = createEmitter()
-  const createNode = () => ({ gain: {}, connect () {}, disconnect () {}, start () {}, copyToChannel () {} })
-  const context = {
-    get currentTime () { return clock.getMonotonicUs() / 1e6 },
-    createGain: createNode,
-    createWaveShaper: createNode,
-    createBuffer: createNode,
-    createBufferSource: createNode
-  }
-  const counts = { acquired: 0, released: 0 }
-
-  return {
-    async acquireContext () {
-      counts.acquired++
-      return { context, release () { counts.released++ } }
-    },
-    onInterruption: interruption.subscribe,
-    emitInterruption: interruption.emit,
-    counts
-  }
-}
 
 function createFakeHandle (clock) {
   let motion = { positionUs: 0, sinceUs: 0, rate: 0 }
@@ -54,7 +31,7 @@ export async function createPlaybackRig (take) {
   const rig = await createEditorRig(take)
   const { services, services: { clock } } = rig
   const decoder = { delayMs: 10, error: null }
-  services.audio = createFakeAudio(clock)
+  services.audio = createFakeAudio({ clock })
   services.transcoder.decodeAudio = async ({ sampleCount }) => {
     await waitForDelay(clock, decoder.delayMs)
     if (decoder.error) throw decoder.error
