@@ -5,8 +5,10 @@ import { createJournalStore } from '#core/journal/journal-store.js'
 const DIRECTORY = 'journal-copies'
 const FILE_NAME_PATTERN = /([0-9a-f-]{36})\.jsonl$/
 
+export const getJournalCopyPath = (takeId) => `${DIRECTORY}/${takeId}.jsonl`
+
 export function createJournalCopies ({ services, notices }) {
-  const journalStore = createJournalStore({ services, notices, getPath: (takeId) => `${DIRECTORY}/${takeId}.jsonl` })
+  const journalStore = createJournalStore({ services, notices, getPath: getJournalCopyPath })
   const journals = new Map()
 
   return {

@@ -1,10 +1,13 @@
 // The random steps of a simulated shoot: what its users do, and what goes wrong.
 
-import { isDeepStrictEqual } from 'node:util'
-
+import { createJournalStore } from '#core/journal/journal-store.js'
 import { selectRole } from '#core/membership/membership-slice.js'
+import { getJournalCopyPath } from '#core/session/member/journal-copies.js'
 import { getHostJournalPath } from '#core/session/session-lifecycle.js'
-import { selectCameras, selectIsRolling, selectTakeState } from '#core/session/session-selectors.js'
+import { selectCameras, selectCurrentTake, selectIsRolling } from '#core/session/session-selectors.js'
+
+const loadJournal = ({ services, controllers: { notices } }, getPath, takeId) =>
+  createJournalStore({ services, notices, getPath }).loadJournal(takeId)
 
 export function createShootSteps ({ random, oracle, host, devices }) {
   const members = devices.filter((device) => device !== host)
@@ -30,10 +33,14 @@ export function createShootSteps ({ random, oracle, host, devices }) {
 
   // The host dies and loses the end of its journal, possibly all of it, while some member holds a full copy.
   async function truncateHostJournal () {
-    const take = host.isRunning() && host.select(selectTakeState)
-    if (!take || !members.some((member) => isDeepStrictEqual(member.select(selectTakeState), take))) return
+    const takeId = host.isRunning() && host.select(selectCurrentTake)?.id
+    if (!takeId) return
+    // Equal states would not prove it: a copy can lack both a switch and its undo.
+    const { versionVector } = (await loadJournal(host, getHostJournalPath, takeId)).getVersion()
+    const copies = await Promise.all(members.map((member) => loadJournal(member, getJournalCopyPath, takeId)))
+    if (copies.every((copy) => copy.isBehind(versionVector))) return
     const { mediaStore } = host.services
-    const path = getHostJournalPath(take.header.id)
+    const path = getHostJournalPath(takeId)
     host.killApp()
     await mediaStore.truncate(path, random.getInteger(0, await mediaStore.getSizeBytes(path)))
     await startApp(host)
