@@ -4,6 +4,9 @@ import { spawnSync } from 'node:child_process'
 import { readdirSync } from 'node:fs'
 import { join } from 'node:path'
 
+// A failed clean-up can leave a socket open, which would otherwise keep its file running for ever.
+const FILE_TIMEOUT_MS = 300_000
+
 export function findTestFiles (directory) {
   return readdirSync(directory, { recursive: true })
     .filter((path) => path.endsWith('.test.js'))
@@ -13,6 +16,8 @@ export function findTestFiles (directory) {
 
 /** Returns true if every test passed. */
 export function runTestFiles ({ files, concurrency, environment = {} }) {
-  const args = ['--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`, ...files]
+  const args = [
+    '--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`, `--test-timeout=${FILE_TIMEOUT_MS}`, ...files
+  ]
   return spawnSync(process.execPath, args, { stdio: 'inherit', env: { ...process.env, ...environment } }).status === 0
 }

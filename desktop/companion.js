@@ -101,6 +101,7 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
       for (const part of [monitor, catalogs]) part.dispose()
       await imports.dispose()
       for (const part of [receiver, hub]) part.dispose()
+      await recordStore.flushRecords()
     }
   }
 }

@@ -95,7 +95,7 @@ export async function createDesktopRig (context) {
     await rig.dispose()
     for (const { runtime } of phoneRig.devices) runtime.dispose()
     phoneRig.time.dispose()
-    await rm(directory, { recursive: true })
+    await rm(directory, { recursive: true, maxRetries: 3 })
     phoneRig.assertNoErrors()
     assert.deepEqual(services.logger.errors, [])
   })

@@ -60,6 +60,9 @@ export function createRecordStore ({ keyValueStore, clock, onUnreadableRecord })
       await keyValueStore.setItem(key, encodeRecord(format, data))
     }),
 
+    /** Resolves once every earlier call has finished. */
+    flushRecords: () => queue.enqueueTask(() => {}),
+
     removeRecord: (key) => queue.enqueueTask(async () => {
       await preserveUnreadableRecord(key)
       await keyValueStore.removeItem(key)
