@@ -33,6 +33,7 @@ export function createSessionLifecycle (controllerDependencies) {
 
   function selectHostDeviceId (state) {
     if (selectRole(state) === null) return null
+    if (selectRole(state) === 'remote') return selectHost(state)?.deviceId ?? null
     // A camera that is removed from its shoot, or stops reconnecting, still finishes the take that it is recording.
     const recordedTake = selectRole(state) === active.role ? selectRecordedTake(state) : null
     return selectHost(state)?.deviceId ?? recordedTake?.hostDeviceId ?? selectLocalDevice(state).id
@@ -56,7 +57,7 @@ export function createSessionLifecycle (controllerDependencies) {
       active.session?.dispose()
       active = { role, hostDeviceId, session: null }
       store.dispatch(sessionSlice.actions.resetSession())
-      if (role) active.session = startSession(role, hostDeviceId)
+      if (hostDeviceId) active.session = startSession(role, hostDeviceId)
     } finally {
       isTransitioning = false
     }

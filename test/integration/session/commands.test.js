@@ -115,3 +115,11 @@ test('Mark between takes says to roll first', async (context) => {
   await host.controllers.session.addMarker()
   assert.deepEqual(host.listNoticeCodes(), ['session/not-rolling'])
 })
+
+test('a Remote without a host has no session, and restarts without a notice', async (context) => {
+  const { remote } = await setUpShoot(context, { cameras: [], ...WITH_REMOTE })
+  remote.controllers.membership.leaveHost()
+  assert.equal(remote.controllers.session.getTimecodeFrame(), null)
+  await remote.restartApp()
+  assert.deepEqual(remote.listNoticeCodes(), [])
+})
