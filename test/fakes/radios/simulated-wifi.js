@@ -5,6 +5,8 @@ import { waitForDelay } from '#core/common/timers.js'
 
 import { addNetwork, associateStation, isWifiReachable, leaveNetworks, listNetworks } from './simulated-network.js'
 
+const GROUP_REMOVAL_DURATION_MS = 100
+
 function findNetwork (medium, device, { ssid, passphrase }) {
   return [...medium.networks].find((network) => network.ssid === ssid && network.passphrase === passphrase &&
     isWifiReachable(device, network.owner) && (!network.is5Ghz || device.is5GhzSupported))
@@ -83,9 +85,13 @@ export function createSimulatedGroupModule ({ medium, app: { device } }) {
       return credentials
     },
 
+    // WifiP2pManager reports success when the removal of a group begins.
     async removeGroup () {
+      const { directGroup } = device
+      const leaveDirectGroup = () => leaveNetworks(medium, device, (network) => network === directGroup)
       device.cancelFormation?.()
-      leaveNetworks(medium, device, (network) => network === device.directGroup || network.owner === device)
+      leaveNetworks(medium, device, (network) => network !== directGroup && network.owner === device)
+      if (directGroup?.addresses.has(device)) time.scheduleTimeout(leaveDirectGroup, GROUP_REMOVAL_DURATION_MS)
     }
   }
 }

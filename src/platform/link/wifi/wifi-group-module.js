@@ -12,7 +12,7 @@ export const WIFI_GROUP_MODULE = {
     getGroupSsid: [],
     // Resolves with the { ssid, passphrase } that the system chose.
     startHotspot: [],
-    // Ends the group, a pending join and the hotspot, whichever exist.
+    // Ends the group, a pending join and the hotspot, whichever exist. Resolves when the group's removal begins.
     removeGroup: []
   }
 }

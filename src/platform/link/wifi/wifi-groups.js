@@ -8,14 +8,24 @@ import { rejectOnAbort } from '#core/transport/cancellation.js'
 import { convertToLinkError, createTimeoutError } from '#platform/link/link-error.js'
 
 const FORMATION_TIMEOUT_MS = 30_000
+const REMOVAL_TIMEOUT_MS = 5000
 const POLL_INTERVAL_MS = 250
 
 /** `groupModule` is null on iOS. */
 export function createWifiGroups ({ wifiModule, groupModule, radioMonitor, clock, logger }) {
   const queue = createSerialQueue()
 
+  // Android refuses to create or join a group until the removal has finished. After the timeout, that call reports it.
+  async function removeGroup () {
+    await groupModule.removeGroup()
+    for (let elapsedMs = 0; elapsedMs < REMOVAL_TIMEOUT_MS; elapsedMs += POLL_INTERVAL_MS) {
+      if (!await groupModule.getGroupSsid()) return
+      await waitForDelay(clock, POLL_INTERVAL_MS)
+    }
+  }
+
   async function leaveCurrentGroup () {
-    await Promise.all([wifiModule.leaveNetwork(), groupModule?.removeGroup()])
+    await Promise.all([wifiModule.leaveNetwork(), groupModule && removeGroup()])
     await radioMonitor.refreshState()
   }
 
@@ -72,7 +82,7 @@ export function createWifiGroups ({ wifiModule, groupModule, radioMonitor, clock
       } catch (error) {
         if (signal.aborted) throw error
         logger.warn(`joining ${ssid} as a Wi-Fi Direct client failed`, error)
-        await rejectOnAbort(groupModule.removeGroup(), signal)
+        await rejectOnAbort(removeGroup(), signal)
       }
     }
     if (groupModule && isRecording()) throw new Error('the station prompt would pause the activity during a recording')
