@@ -45,8 +45,10 @@ export function createPhotosController ({ store, services, recordStore, notices,
       const { width, height } = await camera.capturePhoto({ path, settings })
       await library.updateRecording(id, { width, height })
     } catch (error) {
-      await library.removeRecording(id)
-      throw error
+      await library.updateRecording(id, { status: 'unrecovered' })
+      await recordings.recoverRecordings()
+      if (!library.getRecording(id)) throw error
+      throw new AppError('photos/original-kept', `photo ${id} was not encoded: ${error.message}`, { cause: error })
     }
     await library.updateRecording(id, { status: 'complete', sizeBytes: await mediaStore.getSizeBytes(path) })
     recordings.handleRecordingComplete(id)

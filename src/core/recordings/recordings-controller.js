@@ -58,6 +58,7 @@ export function createRecordingsController ({ store, services, recordStore, noti
     library,
     handleRecordingComplete,
     saveToPhotoLibrary,
+    recoverRecordings: recovery.recoverRecordings,
     startTakeRecording: takeRecorder.startTakeRecording,
     stopTakeRecording: takeRecorder.stopTakeRecording,
     dispose: disposer.dispose,

@@ -29,7 +29,7 @@
  * @property {(options: { path: string, settings: PhotoSettings }) => Promise<{ width: number, height: number }>}
  *   capturePhoto Silent. Never interrupts a recording: during one, only the lens's photo formats that have
  *   `isAvailableWhileRecording` are accepted (else `camera/busy`), and the size is at most that of the video format.
- *   `path` is on internal storage. A kill can leave it partial, beside a whole file at `getOriginalPhotoPath`, which is
+ *   `path` is on internal storage. A fault can leave it partial, beside a whole file at `getOriginalPhotoPath`, which is
  *   in the requested format or JPEG.
  * @property {(listener: (event: CameraEvent) => void) => () => void} onEvent
  * @property {(options: { maxEdgePx: number, fps: number, quality: number }, listener: (frame: { jpegBytes: Uint8Array,

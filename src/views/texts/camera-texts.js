@@ -48,6 +48,11 @@ export const CAMERA_TEXTS = {
   'camera/photo-failed': { title: 'The photo was not taken', message: 'Try again.' },
 
   'photos/storage-full': { title: 'Not enough storage for a photo', message: 'Free up space, then try again.' },
+  'photos/original-kept': {
+    tone: 'warning',
+    title: 'The photo could not be cropped or converted',
+    message: 'It is in Recordings, as the camera took it.'
+  },
   'photos/unavailable': {
     tone: 'warning',
     title: 'This lens cannot take a photo now',

@@ -79,3 +79,15 @@ for (const isVaultEnabled of [false, true]) {
     assert.equal(photoLibrary.files.length, isVaultEnabled ? 0 : 1)
   })
 }
+
+test('a failed HEIF encode keeps the JPEG original, and says so', async (context) => {
+  const { device } = await createSoloRig(context)
+  device.services.camera.capturePhoto = async ({ path }) => {
+    await device.services.mediaStore.put(getOriginalPhotoPath(path, 'JPEG'), new Uint8Array(100))
+    throw new AppError('camera/photo-failed', 'format HEIF was not encoded')
+  }
+  await device.controllers.photos.capturePhoto()
+
+  assert.deepEqual(listRecordings(device).map(({ format, sizeBytes }) => [format, sizeBytes]), [['JPEG', 100]])
+  assert.ok(device.listNoticeCodes().includes('photos/original-kept'))
+})
