@@ -29,8 +29,8 @@
  * @property {(options: { path: string, settings: PhotoSettings }) => Promise<{ width: number, height: number }>}
  *   capturePhoto Silent. Never interrupts a recording: during one, only the lens's photo formats that have
  *   `isAvailableWhileRecording` are accepted (else `camera/busy`), and the size is at most that of the video format.
- *   `path` is on internal storage. A fault can leave it partial, beside a whole file at `getOriginalPhotoPath`, which is
- *   in the requested format or JPEG.
+ *   `path` is on internal storage. A fault can leave it partial, beside a whole file at `getOriginalPhotoPath`, which
+ *   is in the requested format or JPEG.
  * @property {(listener: (event: CameraEvent) => void) => () => void} onEvent
  * @property {(options: { maxEdgePx: number, fps: number, quality: number }, listener: (frame: { jpegBytes: Uint8Array,
  *   width: number, height: number, capturedAtUs: number }) => void) => () => void} subscribePreviewFrames Upright
