@@ -1,6 +1,6 @@
 // The CameraSettings that the user chose: their defaults and their stored form.
 
-import { defineNullable, defineObject, defineString, UUID_SCHEMA } from '#core/common/schema.js'
+import { defineNullable, defineObject, defineString } from '#core/common/schema.js'
 import { BUILT_IN_MICROPHONE_ID, CODECS, COLOURS, RESOLUTIONS } from '#core/services/camera-settings.js'
 import { CAMERA_FPS_VALUES } from '#core/timecode/frame-rate.js'
 
@@ -17,8 +17,7 @@ export const DEFAULT_CAMERA_SETTINGS = {
   tint: 0,
   focus: 'auto',
   micId: BUILT_IN_MICROPHONE_ID,
-  destination: 'internal',
-  lutId: null
+  destination: 'internal'
 }
 
 const allowAuto = (schema) => ({ anyOf: [{ const: 'auto' }, schema] })
@@ -38,7 +37,6 @@ export const CAMERA_SETTINGS_FORMAT = {
     tint: { type: 'integer', minimum: -150, maximum: 150 },
     focus: allowAuto({ type: 'number', minimum: 0, maximum: 1 }),
     micId: defineString(256),
-    destination: { enum: ['internal', 'ssd'] },
-    lutId: defineNullable(UUID_SCHEMA)
+    destination: { enum: ['internal', 'ssd'] }
   })
 }

@@ -4,7 +4,7 @@ import { clampValue } from '#core/common/numbers.js'
 /**
  * Settings and capabilities of the `camera` service, and the rules that every implementation applies to them.
  *
- * @typedef {object} CameraSettings Other keys (`destination`, `lutId`) pass through the service unchanged.
+ * @typedef {object} CameraSettings `destination` passes through the service unchanged.
  * @property {string | null} lensId Null selects the first lens.
  * @property {'1080p' | '4K'} resolution
  * @property {number} fps One of CAMERA_FPS_VALUES; 29.97 means exactly 30000/1001.
