@@ -98,7 +98,8 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
 
     async dispose () {
       pairingActions.cancelPairing()
-      for (const part of [monitor, catalogs]) part.dispose()
+      monitor.dispose()
+      await catalogs.dispose()
       await imports.dispose()
       for (const part of [receiver, hub]) part.dispose()
       await recordStore.flushRecords()

@@ -39,10 +39,14 @@ export function createCatalogClient ({
     }
   }
 
-  async function refreshCatalog ({ deviceId }) {
+  function refreshCatalog ({ deviceId }) {
     if (!phonesById.has(deviceId)) phonesById.set(deviceId, { deviceId, fileId: null, catalog: null, problem: null })
     const phone = phonesById.get(deviceId)
-    if (phone.abortController) return
+    if (!phone.abortController) phone.request = requestCatalog(phone)
+  }
+
+  async function requestCatalog (phone) {
+    const { deviceId } = phone
     const { signal } = phone.abortController = new AbortController()
     try {
       const { fileId } = await hub.sendCommand(deviceId, 'desktop/get-catalog', {}, { signal })
@@ -61,14 +65,21 @@ export function createCatalogClient ({
   }
 
   const cancelPolling = scheduleInterval(clock, () => hub.listPeers().forEach(refreshCatalog), POLL_INTERVAL_MS)
-  hub.onPeerConnected(refreshCatalog)
+  const unsubscribe = hub.onPeerConnected(refreshCatalog)
   hub.onPeerLost(({ deviceId }) => phonesById.get(deviceId)?.abortController?.abort())
 
   return {
     /** Returns `{ deviceId, catalog }` for each phone that has sent one. */
     listCatalogs: () => [...phonesById.values()].filter(({ catalog }) => catalog),
     getProblem: (deviceId) => phonesById.get(deviceId)?.problem ?? null,
-    dispose: cancelPolling
+
+    /** Resolves once no download is writing to the state directory. */
+    async dispose () {
+      cancelPolling()
+      unsubscribe()
+      for (const { abortController } of phonesById.values()) abortController?.abort()
+      await Promise.all([...phonesById.values()].map(({ request }) => request))
+    }
   }
 }
 
