@@ -6,8 +6,8 @@ import { startEmulators } from '#dev/firebase/emulators.js'
 
 import { findTestFiles, runTestFiles } from './node-test-runner.js'
 
-// One browser with four phones already uses two cores.
-const SUITE_CONCURRENCY = { unit: availableParallelism(), integration: availableParallelism(), e2e: 1 }
+// A browser test spends part of its time waiting for real-time recordings, so two share two cores well.
+const SUITE_CONCURRENCY = { unit: availableParallelism(), integration: availableParallelism(), e2e: 2 }
 
 const knownSuites = Object.keys(SUITE_CONCURRENCY)
 const suites = process.argv.length > 2 ? process.argv.slice(2) : knownSuites
