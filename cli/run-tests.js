@@ -1,13 +1,16 @@
 // `npm test [-- unit integration e2e]`: runs the named suites, or all of them.
 
-import { availableParallelism } from 'node:os'
+import { mkdtempSync, rmSync } from 'node:fs'
+import { availableParallelism, tmpdir } from 'node:os'
+import { join } from 'node:path'
 
 import { startEmulators } from '#dev/firebase/emulators.js'
 
 import { findTestFiles, runTestFiles } from './node-test-runner.js'
 
-// A browser test spends part of its time waiting for real-time recordings, so two share two cores well.
-const SUITE_CONCURRENCY = { unit: availableParallelism(), integration: availableParallelism(), e2e: 2 }
+const coreCount = availableParallelism()
+// Some integration tests wait on sockets. One browser with four phones can use four cores.
+const SUITE_CONCURRENCY = { unit: coreCount, integration: coreCount + 1, e2e: Math.ceil(coreCount / 4) }
 
 const knownSuites = Object.keys(SUITE_CONCURRENCY)
 const suites = process.argv.length > 2 ? process.argv.slice(2) : knownSuites
@@ -21,10 +24,13 @@ if (unknownSuite) {
 // They start while the first tests run, and stop when this process exits.
 if (suites.some((suite) => suite !== 'unit')) await startEmulators()
 
+const bundleDirectory = mkdtempSync(join(tmpdir(), 'tallycut-bundles-'))
 const failedSuites = suites.filter((suite) => !runTestFiles({
   files: findTestFiles(`test/${suite}`),
-  concurrency: SUITE_CONCURRENCY[suite]
+  concurrency: SUITE_CONCURRENCY[suite],
+  environment: { BUNDLE_CACHE_DIRECTORY: bundleDirectory }
 }))
+rmSync(bundleDirectory, { recursive: true })
 
 if (failedSuites.length > 0) {
   console.error(`failed suites: ${failedSuites.join(', ')}`)
