@@ -5,6 +5,8 @@ export const CAMERA_CONTROLS = {
   getDefaults: (phoneNumber) => ({
     usesWebcam: false,
     cameraProfile: phoneNumber === 4 ? 'basic' : 'highEnd',
+    // Showing four live pictures costs about as much as encoding them, so a small machine shows every second frame.
+    maxLiveFps: navigator.hardwareConcurrency > 4 ? 30 : 15,
     hasLiveProxy: true,
     deniedPermission: null,
     isCameraInUse: false,
@@ -23,6 +25,13 @@ export const CAMERA_CONTROLS = {
       label: 'Hardware',
       Input: SelectInput,
       options: new Map([['highEnd', 'High-end'], ['basic', 'Basic']]),
+      restartsApp: true
+    },
+    {
+      name: 'maxLiveFps',
+      label: 'Live picture',
+      Input: SelectInput,
+      options: new Map([30, 15, 3].map((fps) => [fps, `${fps} fps`])),
       restartsApp: true
     },
     {

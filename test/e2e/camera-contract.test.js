@@ -8,7 +8,9 @@ const CONTRACT_URL = '/test/support/camera-contract/camera-contract.js'
 
 let simulator
 
-before(async () => { simulator = await openSimulator({ phones: [{ cameraProfile: 'highEnd', hasLiveProxy: true }] }) })
+before(async () => {
+  simulator = await openSimulator({ phones: [{ cameraProfile: 'highEnd', hasLiveProxy: true, maxLiveFps: 15 }] })
+})
 after(() => simulator.close())
 
 async function runCaseInPhone ({ runtime }, { name, contractUrl }) {

@@ -19,7 +19,7 @@ describe('the live switcher', () => {
   let simulator, lead, camera
 
   before(async () => {
-    simulator = await openSimulator({ phones: [{ isLandscape: true }, { isLandscape: true, batteryPct: 9 }] })
+    simulator = await openSimulator({ phones: [{ isLandscape: true }, { isLandscape: true, batteryPct: 9, maxLiveFps: 15 }] })
     ;[lead, camera] = simulator.phones
     await simulator.page.addInitScript(installRenderRecorder)
     await lead.restartApp()

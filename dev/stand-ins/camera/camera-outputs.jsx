@@ -4,16 +4,14 @@ import { useCallback } from 'react'
 import { View } from 'react-native'
 
 const CANVAS_STYLE = 'position: absolute; width: 100%; height: 100%; object-fit: contain'
-// Compositing four viewfinders costs about as much as encoding them, so a small machine shows every second frame.
-const VIEWFINDER_FPS = navigator.hardwareConcurrency > 4 ? 30 : 15
 
-export function createCameraOutputs ({ addOutput }) {
+export function createCameraOutputs ({ addOutput, maxLiveFps }) {
   // The worker draws on the canvas, so the viewfinder costs the page's thread nothing.
   function Preview ({ style }) {
     const attachCanvas = useCallback((element) => {
       const canvas = element.appendChild(document.createElement('canvas'))
       canvas.style.cssText = CANVAS_STYLE
-      const removeOutput = addOutput({ kind: 'view', fps: VIEWFINDER_FPS, canvas: canvas.transferControlToOffscreen() })
+      const removeOutput = addOutput({ kind: 'view', fps: maxLiveFps, canvas: canvas.transferControlToOffscreen() })
       return () => {
         removeOutput()
         canvas.remove()
@@ -31,13 +29,14 @@ export function createCameraOutputs ({ addOutput }) {
       rotationDegrees: 0,
       release: () => resolve(bitmap.close())
     }))
-    return addOutput({ kind: 'monitor', fps: VIEWFINDER_FPS }, deliverBitmap, (bitmap) => bitmap.close())
+    return addOutput({ kind: 'monitor', fps: maxLiveFps }, deliverBitmap, (bitmap) => bitmap.close())
   }
 
   return {
     Preview,
     subscribeMonitorFrames,
-    subscribePreviewFrames: (options, listener) => addOutput({ ...options, kind: 'preview' }, listener),
+    subscribePreviewFrames: (options, listener) =>
+      addOutput({ ...options, kind: 'preview', fps: Math.min(options.fps, maxLiveFps) }, listener),
     subscribeAudioLevel: (listener) => addOutput({ kind: 'level' }, listener),
     subscribeAudioSamples: (listener) => addOutput({ kind: 'samples' }, listener)
   }

@@ -79,7 +79,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
   controls.onChange('hasUsbMicrophone', handleMicrophoneChange)
 
   return {
-    ...createCameraOutputs({ addOutput }),
+    ...createCameraOutputs({ addOutput, maxLiveFps: controls.getValue('maxLiveFps') }),
     onEvent: events.subscribe,
     getCapabilities: async () => getCapabilities(),
     listMicrophones: async () => listMicrophones(),

@@ -11,9 +11,12 @@ import { startSimulatorServer } from './simulator-server.js'
 const LAPTOP_VIEWPORT = { width: 1440, height: 820 }
 const ACTION_TIMEOUT_MS = 30_000
 const START_TIMEOUT_MS = 120_000
+// Smooth viewfinders and previews take most of a core, and change no recording.
+const DEFAULT_CONTROLS = { maxLiveFps: 3 }
 
 function createStorageState (origin, phones) {
-  const storedPhones = phones.map(({ model, ...controls }, index) => ({ number: index + 1, model, controls }))
+  const storedPhones = phones.map(({ model, ...controls }, index) =>
+    ({ number: index + 1, model, controls: { ...DEFAULT_CONTROLS, ...controls } }))
   const localStorage = [{ name: PHONES_STORAGE_KEY, value: JSON.stringify(storedPhones) }]
   return { cookies: [], origins: [{ origin, localStorage }] }
 }
