@@ -5,8 +5,8 @@ import { VideoSample, VideoSampleSink } from 'mediabunny'
 import { createDamagedSourceError } from '#core/services/transcoder.js'
 
 /**
- * Yields `{ frame, sample }`; the caller closes `sample`. Frame 0 has the output's size. A later frame that fills the
- * output keeps its source's size, because the encoder scales it much faster than a canvas does.
+ * Yields one sample for each frame, which the caller closes. The first has the output's size. A later one that fills
+ * the output keeps its source's size, because the encoder scales it much faster than a canvas does.
  */
 export async function * renderVideoSamples ({ inputs, video: { width, height, items }, frameSeconds }) {
   const context = new OffscreenCanvas(width, height).getContext('2d', { alpha: false })
@@ -24,11 +24,12 @@ export async function * renderVideoSamples ({ inputs, video: { width, height, it
         const { value: source, error } = await nextResults.get(path)
         if (error) throw error
         readAhead(path)
-        const needsCanvas = hasMargins || source.rotation !== 0 || (frame === 0 && source.codedWidth !== width)
+        const isFirst = frame === items[0].outputStartFrame
+        const needsCanvas = hasMargins || source.rotation !== 0 || (isFirst && source.codedWidth !== width)
         const sample = needsCanvas ? drawSample(context, source, rectangle) : source
         sample.setTimestamp(frame * frameSeconds)
         sample.setDuration(frameSeconds)
-        yield { frame, sample }
+        yield sample
       }
     }
   } finally {

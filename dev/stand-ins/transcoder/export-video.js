@@ -1,49 +1,41 @@
 // The transcoder's `exportVideo` on mediabunny and WebCodecs. The sound goes through the same Web Audio code as
 // playback, and is Opus because Chromium has no AAC encoder.
 
-import { AudioBufferSource, BufferTarget, Mp4OutputFormat, Output, Quality, VideoSampleSource } from 'mediabunny'
+import {
+  AudioBufferSource, BufferTarget, EncodedVideoPacketSource, Mp4OutputFormat, Output, Quality
+} from 'mediabunny'
 
 import { AppError } from '#core/common/app-error.js'
 import { decodeAudioWindow, scheduleAudioWindow } from '#core/playback/audio-window.js'
 import { connectLimiter } from '#core/playback/limiter.js'
 import { listSourcePaths } from '#core/services/transcoder.js'
 import { readAudioSamples } from './decode-audio.js'
-import { renderVideoSamples } from './export-frames.js'
+import { encodeVideoPart, splitVideoPlan } from './export-parts.js'
 import { openMediaInput } from './media-io.js'
 
 const AUDIO_WINDOW_SECONDS = 20
-
-/** Returns the encoder for the video part of a plan. Its size is that of its first frame, and it scales the others. */
-export const createVideoEncoder = ({ bitsPerSecond, keyFrameIntervalSeconds }) => new VideoSampleSource({
-  codec: 'avc',
-  quality: new Quality({ bitrate: bitsPerSecond }),
-  keyFrameInterval: keyFrameIntervalSeconds,
-  sizeChangeBehavior: 'passThrough'
-})
 
 export const createAudioEncoder = ({ bitsPerSecond }) =>
   new AudioBufferSource({ codec: 'opus', quality: new Quality({ bitrate: bitsPerSecond }) })
 
 export async function exportVideo ({ mediaStore, plan: { video, audio }, outputPath, signal, onProgress }) {
   const inputs = new Map(listSourcePaths({ video, audio }).map((path) => [path, openMediaInput({ mediaStore, path })]))
-  const videoSource = createVideoEncoder(video)
+  const videoSource = new EncodedVideoPacketSource('avc')
   const audioSource = createAudioEncoder(audio)
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: 'in-memory' }), target: new BufferTarget() })
   const frameSeconds = video.frameRate.denominator / video.frameRate.numerator
   output.addVideoTrack(videoSource, { frameRate: 1 / frameSeconds })
   output.addAudioTrack(audioSource)
+  let encodedFrameCount = 0
   let hasEnded = false
 
   function assertRunning () {
     if (signal?.aborted || hasEnded) throw new AppError('transcoder/cancelled', `export to ${outputPath} was aborted`)
   }
 
-  async function encodeVideo () {
-    for await (const { frame, sample } of renderVideoSamples({ inputs, video, frameSeconds })) {
-      await videoSource.add(sample).finally(() => sample.close())
-      assertRunning()
-      onProgress?.(frame / video.frameCount)
-    }
+  function handleFrame () {
+    assertRunning()
+    onProgress?.(encodedFrameCount++ / video.frameCount)
   }
 
   async function encodeAudio () {
@@ -55,11 +47,13 @@ export async function exportVideo ({ mediaStore, plan: { video, audio }, outputP
 
   try {
     await output.start()
-    const tasks = [encodeVideo(), encodeAudio()]
-    await Promise.all(tasks).finally(() => {
+    const encodePart = (part) => encodeVideoPart({ inputs, video: part, frameSeconds, onFrame: handleFrame })
+    const tasks = [encodeAudio(), ...splitVideoPlan(video).map(encodePart)]
+    const [, ...parts] = await Promise.all(tasks).finally(() => {
       hasEnded = true
       return Promise.allSettled(tasks)
     })
+    for (const { packet, metadata } of parts.flat()) await videoSource.add(packet, metadata)
     await output.finalize()
     await mediaStore.put(outputPath, new Uint8Array(output.target.buffer))
   } catch (error) {

@@ -11,7 +11,8 @@ import { renderSceneSound, SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.j
 import { drawScene, getPhoneAngle } from '#dev/scene/scene.js'
 import { openMp4Writer } from '#dev/stand-ins/camera/sensor/mp4-writer.js'
 import { createContext } from '#dev/stand-ins/camera/sensor/picture.js'
-import { createAudioEncoder, createVideoEncoder } from '#dev/stand-ins/transcoder/export-video.js'
+import { createVideoEncoder } from '#dev/stand-ins/transcoder/export-parts.js'
+import { createAudioEncoder } from '#dev/stand-ins/transcoder/export-video.js'
 
 const getPhoneWindow = (phoneNumber) => window.frames[`phone-${phoneNumber}`]
 
