@@ -9,8 +9,8 @@ import { startEmulators } from '#dev/firebase/emulators.js'
 import { findTestFiles, runTestFiles } from './node-test-runner.js'
 
 const coreCount = availableParallelism()
-// Some integration tests wait on sockets. One browser with four phones can use four cores.
-const SUITE_CONCURRENCY = { unit: coreCount, integration: coreCount + 1, e2e: Math.ceil(coreCount / 4) }
+// Some integration tests wait on sockets, and browser tests wait on real-time recordings.
+const SUITE_CONCURRENCY = { unit: coreCount, integration: coreCount + 1, e2e: 2 }
 
 const knownSuites = Object.keys(SUITE_CONCURRENCY)
 const suites = process.argv.length > 2 ? process.argv.slice(2) : knownSuites

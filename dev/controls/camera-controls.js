@@ -29,7 +29,7 @@ export const CAMERA_CONTROLS = {
     },
     {
       name: 'maxLiveFps',
-      label: 'Live picture',
+      label: 'Viewfinder',
       Input: SelectInput,
       options: new Map([30, 15, 3].map((fps) => [fps, `${fps} fps`])),
       restartsApp: true
