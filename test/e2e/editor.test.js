@@ -4,6 +4,7 @@ import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
 
 import { buildReadyTake } from '#test/support/editor-takes.js'
+import { waitUntil } from '#test/support/wait-until.js'
 
 import { createEditorDriver } from './support/editor-driver.js'
 import { openSimulator } from './support/simulator.js'
@@ -41,9 +42,13 @@ async function openNewTake ({ segmentFrameCount = 25, size = { width: 640, heigh
 const selectOption = (name) => phone.screen.getByRole('radio', { name, exact: true }).click()
 const listExportFiles = () => phone.evaluateApp(({ runtime }) => runtime.services.mediaStore.list('exports'))
 
+// A lane that has just appeared takes no tap until it has been measured, so the tap repeats.
 async function seekToFrame (frame, frameCount) {
-  await editor.tapLane((frame + 0.5) / frameCount)
-  await phone.waitForText(`00:00:0${Math.floor(frame / 25)}:${String(frame % 25).padStart(2, '0')}`)
+  const timecode = `00:00:0${Math.floor(frame / 25)}:${String(frame % 25).padStart(2, '0')}`
+  await waitUntil(async () => {
+    await editor.tapLane((frame + 0.5) / frameCount)
+    return await phone.screen.getByText(timecode).filter({ visible: true }).count() > 0
+  })
 }
 
 async function exportOpenTake (name) {

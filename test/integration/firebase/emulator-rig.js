@@ -32,9 +32,21 @@ export async function accessLoans (callback) {
   return result
 }
 
+// `get` answers from the empty cache if the emulator takes 10 s, as a cold one can on a busy machine.
+const readServerSnapshot = (query) => new Promise((resolve, reject) => {
+  const unsubscribe = query.onSnapshot({ includeMetadataChanges: true }, (snapshot) => {
+    if (snapshot.metadata.fromCache) return
+    unsubscribe()
+    resolve(snapshot)
+  }, reject)
+})
+
+// No test starts before the emulator has answered a query.
+await accessLoans((loans) => readServerSnapshot(loans.where('issuerInstallId', '==', '')))
+
 /** Resolves to the data of every loan that `installId` issued. */
 export const readIssuedLoans = ({ installId }) => accessLoans(async (loans) => {
-  const { docs } = await loans.where('issuerInstallId', '==', computeHash(installId)).get()
+  const { docs } = await readServerSnapshot(loans.where('issuerInstallId', '==', computeHash(installId)))
   return docs.map((snapshot) => snapshot.data())
 })
 
