@@ -6,7 +6,7 @@ import { randomBytes } from 'node:crypto'
 import {
   CODE_LIFETIME_DAYS, convertLoanSnapshot, DAY_MS, generateLoanCode, isLoanActive, LOAN_COLLECTION,
   MAX_ACTIVE_LOAN_COUNT, MAX_LOAN_DAYS
-} from '../src/core/entitlement/loan-rules.js'
+} from '../src/core/device/entitlement/loan-rules.js'
 
 import { createRefusal } from './refusal.js'
 import { computeHash, parseCreateRequest, parseRedeemRequest } from './requests.js'

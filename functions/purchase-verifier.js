@@ -5,7 +5,7 @@ import { createPublicKey, verify } from 'node:crypto'
 
 import { Environment, SignedDataVerifier, VerificationStatus } from '@apple/app-store-server-library'
 
-import { APPLICATION_ID, PRO_PRODUCT_ID } from '../src/core/services/billing.js'
+import { APPLICATION_ID, PRO_PRODUCT_ID } from '../src/core/foundation/services/billing.js'
 
 import { createRefusal } from './refusal.js'
 

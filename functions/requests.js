@@ -2,8 +2,8 @@
 
 import { createHash } from 'node:crypto'
 
-import { defineObject, defineString, findSchemaViolation, UUID_SCHEMA } from '../src/core/common/schema.js'
-import { CODE_LENGTH, MAX_LOAN_DAYS, MIN_LOAN_DAYS, parseLoanCode } from '../src/core/entitlement/loan-rules.js'
+import { CODE_LENGTH, MAX_LOAN_DAYS, MIN_LOAN_DAYS, parseLoanCode } from '../src/core/device/entitlement/loan-rules.js'
+import { defineObject, defineString, findSchemaViolation, UUID_SCHEMA } from '../src/core/foundation/common/schema.js'
 
 import { createRefusal } from './refusal.js'
 

@@ -1,8 +1,8 @@
 // Downloads one phone's requested files, one at a time. A failed file never holds up the others, and its bytes stay
 // on disk for the next attempt. A lost connection is no failure: the download waits for the phone.
 
-import { AppError, serializeError } from '#core/common/app-error.js'
-import { waitForDelay } from '#core/common/timers.js'
+import { AppError, serializeError } from '#core/foundation/common/app-error.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
 import { getPartialPath } from '#desktop/library/import-library.js'
 import { convertFileError } from '#desktop/services/file-store.js'
 

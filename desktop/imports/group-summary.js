@@ -1,6 +1,6 @@
 // A group as the page shows it.
 
-import { sumValues } from '#core/common/numbers.js'
+import { sumValues } from '#core/foundation/common/numbers.js'
 import { hasCurrentTimelines } from '#desktop/library/import-library.js'
 
 import { isGroupComplete } from './import-groups.js'

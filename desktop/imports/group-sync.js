@@ -3,7 +3,7 @@
 
 import { isDeepStrictEqual } from 'node:util'
 
-import { serializeError } from '#core/common/app-error.js'
+import { serializeError } from '#core/foundation/common/app-error.js'
 import { hasCurrentTimelines } from '#desktop/library/import-library.js'
 import { convertFileError } from '#desktop/services/file-store.js'
 

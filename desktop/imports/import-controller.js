@@ -1,8 +1,8 @@
 // Runs the imports. The request is stored with the take, so an import continues by itself after a restart, and when a
 // missing phone connects on another day.
 
-import { createSerialQueue } from '#core/common/serial-queue.js'
-import { scheduleInterval } from '#core/common/timers.js'
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 import { createDownloadQueue } from './download-queue.js'
 import { createGroupSync } from './group-sync.js'

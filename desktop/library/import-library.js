@@ -4,8 +4,8 @@
 import { readdir, rename, rm, rmdir } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { AppError } from '#core/common/app-error.js'
-import { createSerialQueue } from '#core/common/serial-queue.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { ignoreMissingPath } from '#desktop/services/file-store.js'
 import { probeMedia } from '#desktop/timelines/probe-media.js'
 

@@ -6,12 +6,12 @@ import { join } from 'node:path'
 
 import writeFileAtomic from 'write-file-atomic'
 
+import { NAME_SCHEMA } from '#core/device/devices/device-identity.js'
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, SHA256_SCHEMA, UUID_SCHEMA
-} from '#core/common/schema.js'
-import { EDIT_SCHEMA, RECORDING_SCHEMA } from '#core/desktop-access/catalog.js'
-import { NAME_SCHEMA } from '#core/devices/device-identity.js'
-import { decodeRecord, encodeRecord } from '#core/storage/record-store.js'
+} from '#core/foundation/common/schema.js'
+import { decodeRecord, encodeRecord } from '#core/foundation/storage/record-store.js'
+import { EDIT_SCHEMA, RECORDING_SCHEMA } from '#core/library/desktop-access/catalog.js'
 import { ignoreMissingPath } from '#desktop/services/file-store.js'
 import { MEDIA_SCHEMA } from '#desktop/timelines/probe-media.js'
 

@@ -7,7 +7,7 @@ import { join } from 'node:path'
 
 import writeFileAtomic from 'write-file-atomic'
 
-import { MAX_TAKE_FPS } from '#core/timecode/frame-rate.js'
+import { MAX_TAKE_FPS } from '#core/foundation/timecode/frame-rate.js'
 import { ignoreMissingPath } from '#desktop/services/file-store.js'
 import { convertFrameCount } from '#desktop/timelines/frame-math.js'
 import { buildSequence } from '#desktop/timelines/sequence.js'

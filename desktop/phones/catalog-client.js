@@ -4,10 +4,10 @@
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { AppError, serializeError } from '#core/common/app-error.js'
-import { scheduleInterval } from '#core/common/timers.js'
-import { CATALOG_FORMAT } from '#core/desktop-access/catalog.js'
-import { decodeRecord } from '#core/storage/record-store.js'
+import { AppError, serializeError } from '#core/foundation/common/app-error.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
+import { decodeRecord } from '#core/foundation/storage/record-store.js'
+import { CATALOG_FORMAT } from '#core/library/desktop-access/catalog.js'
 import { convertFileError } from '#desktop/services/file-store.js'
 
 const POLL_INTERVAL_MS = 2000

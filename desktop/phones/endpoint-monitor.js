@@ -1,7 +1,7 @@
 // Polls every transport, learns which device is at each endpoint, and keeps each paired phone connected by cable and
 // by network wherever it has them. The hub then uses the cable and falls back to the network by itself.
 
-import { SOURCE_ROLE } from '#core/desktop-access/desktop-protocol.js'
+import { SOURCE_ROLE } from '#core/library/desktop-access/desktop-protocol.js'
 
 import { createPhoneDialer } from './phone-dialer.js'
 

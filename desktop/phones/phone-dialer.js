@@ -1,10 +1,10 @@
 // The two handshakes that need no user: asking who listens at an endpoint, and reconnecting to a paired phone.
 
-import { MODE } from '#core/handshake/frames.js'
-import { createHandshakeError } from '#core/handshake/handshake-error.js'
-import { initiateKeyExchange } from '#core/handshake/key-exchange.js'
-import { openSetupChannel } from '#core/handshake/open-channel.js'
-import { requestReconnect } from '#core/handshake/reconnect-exchange.js'
+import { MODE } from '#core/link/handshake/frames.js'
+import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
+import { initiateKeyExchange } from '#core/link/handshake/key-exchange.js'
+import { openSetupChannel } from '#core/link/handshake/open-channel.js'
+import { requestReconnect } from '#core/link/handshake/reconnect-exchange.js'
 
 // Shorter than TCP's own retries, so that a phone which returns to the network is found soon.
 const ATTEMPT_TIMEOUT_MS = 8000

@@ -1,10 +1,10 @@
 // Pairs with one phone at a time. Its Device record is saved only after both users have confirmed the code.
 
-import { EMPTY_HOST_CODE } from '#core/desktop-access/desktop-protocol.js'
-import { createHandshakeError } from '#core/handshake/handshake-error.js'
-import { openSetupChannel } from '#core/handshake/open-channel.js'
-import { requestPairing } from '#core/handshake/pairing-exchange.js'
-import { createAttemptRunner } from '#core/pairing/attempt-runner.js'
+import { EMPTY_HOST_CODE } from '#core/library/desktop-access/desktop-protocol.js'
+import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
+import { openSetupChannel } from '#core/link/handshake/open-channel.js'
+import { requestPairing } from '#core/link/handshake/pairing-exchange.js'
+import { createAttemptRunner } from '#core/peers/pairing/attempt-runner.js'
 
 const INITIAL_STATE = { phase: 'open', attempt: null, problem: null }
 

@@ -1,6 +1,6 @@
 // The phones and connections as the page shows them.
 
-import { SOURCE_ROLE } from '#core/desktop-access/desktop-protocol.js'
+import { SOURCE_ROLE } from '#core/library/desktop-access/desktop-protocol.js'
 
 const CABLE_TRANSPORTS = ['usbmuxd', 'adb']
 

@@ -2,8 +2,8 @@
 
 import { text } from 'node:stream/consumers'
 
-import { AppError, serializeError } from '#core/common/app-error.js'
-import { defineArray, defineString, findSchemaViolation, UUID_SCHEMA } from '#core/common/schema.js'
+import { AppError, serializeError } from '#core/foundation/common/app-error.js'
+import { defineArray, defineString, findSchemaViolation, UUID_SCHEMA } from '#core/foundation/common/schema.js'
 
 const STATE_INTERVAL_MS = 250
 const MAX_BODY_BYTES = 1024 * 1024

@@ -2,7 +2,7 @@
 
 import { appendFile, open, rm, stat, statfs } from 'node:fs/promises'
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 const FULL_DISK_CODES = ['ENOSPC', 'EDQUOT']
 

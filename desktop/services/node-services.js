@@ -10,7 +10,7 @@ import { join } from 'node:path'
 import open from 'open'
 import writeFileAtomic from 'write-file-atomic'
 
-import { createBufferBase64, createCryptoService } from '#core/crypto/crypto-service.js'
+import { createBufferBase64, createCryptoService } from '#core/foundation/crypto/crypto-service.js'
 
 import { convertFileError, FILE_STORE, ignoreMissingPath } from './file-store.js'
 import { SYSTEM_CLOCK } from './system-clock.js'

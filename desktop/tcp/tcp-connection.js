@@ -1,8 +1,8 @@
 // A Connection over a connected Node socket, with a bounded write queue.
 
-import { AppError } from '#core/common/app-error.js'
-import { createStreamConnection } from '#core/transport/stream-framing.js'
-import { FLUSH_TIMEOUT_MS, MAX_QUEUED_BYTES } from '#core/transport/tcp-service.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { createStreamConnection } from '#core/link/transport/stream-framing.js'
+import { FLUSH_TIMEOUT_MS, MAX_QUEUED_BYTES } from '#core/link/transport/tcp-service.js'
 
 export function createTcpConnection ({ socket, clock, transport }) {
   const { connection, deliverChunk, closeConnection } = createStreamConnection({

@@ -1,6 +1,6 @@
 // Writes a Sequence as FCPXML 1.10: one multicam clip with an angle for each camera, and a project that cuts it.
 
-import { getFrameRate } from '#core/timecode/frame-rate.js'
+import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
 import { formatFileUrl, getFileName } from './file-url.js'
 import { convertFrameCount } from './frame-math.js'

@@ -1,6 +1,6 @@
 // Conversions between the frame rates of a take and of its files.
 
-import { getFrameRate } from '#core/timecode/frame-rate.js'
+import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
 /** Rounds down, so a converted position or length never leaves the file. */
 export function convertFrameCount (frameCount, sourceFps, targetFps) {

@@ -1,7 +1,7 @@
 // Writes a Sequence's markers as the EDL that DaVinci Resolve reads with "Timeline Markers from EDL".
 
-import { getFrameRate } from '#core/timecode/frame-rate.js'
-import { formatTimecode } from '#core/timecode/timecode.js'
+import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
+import { formatTimecode } from '#core/foundation/timecode/timecode.js'
 
 // A line break would end the note, and a bar would start another field.
 const formatField = (text) => text.replace(/[\p{Cc}\s|]+/gu, ' ').trim()

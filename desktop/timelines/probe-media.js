@@ -3,8 +3,8 @@
 
 import { FilePathSource, Input, MP4, QTFF } from 'mediabunny'
 
-import { BOOLEAN_SCHEMA, COUNT_SCHEMA, defineNullable, defineObject } from '#core/common/schema.js'
-import { CAMERA_FPS_VALUES, getExactFps } from '#core/timecode/frame-rate.js'
+import { BOOLEAN_SCHEMA, COUNT_SCHEMA, defineNullable, defineObject } from '#core/foundation/common/schema.js'
+import { CAMERA_FPS_VALUES, getExactFps } from '#core/foundation/timecode/frame-rate.js'
 
 import { readStartTimecode } from './timecode-track.js'
 

@@ -1,11 +1,11 @@
 // The one model from which every timeline is written. It is the Editor's own timeline and sound sources, placed on
 // the full-quality files, so a writer makes no editing decision. All frames are whole frames at the take's rate.
 
-import { findFloorIndex } from '#core/common/sorted-search.js'
-import { buildCoverage } from '#core/editor/coverage.js'
-import { listSoundSources } from '#core/editor/sound-sources.js'
-import { buildTimeline, locateMarkers } from '#core/editor/timeline.js'
-import { convertFrameToUs } from '#core/timecode/frame-rate.js'
+import { buildCoverage } from '#core/editing/editor/coverage.js'
+import { listSoundSources } from '#core/editing/editor/sound-sources.js'
+import { buildTimeline, locateMarkers } from '#core/editing/editor/timeline.js'
+import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
+import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
 
 import { convertFrameCount } from './frame-math.js'
 

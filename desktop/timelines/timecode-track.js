@@ -1,9 +1,9 @@
 // Reads the first sample of a QuickTime timecode (`tmcd`) track, which mediabunny does not expose.
 
-import { createDataView } from '#core/common/bytes.js'
+import { createDataView } from '#core/foundation/common/bytes.js'
 import {
   createBoxReader, findBoxes, findTopLevelBox, getBox, getBoxView, readHandlerType, readUint64
-} from '#core/mp4/boxes.js'
+} from '#core/foundation/mp4/boxes.js'
 
 // Offsets in the body of an `stsd` box whose first entry is a timecode sample description.
 const FLAGS_OFFSET = 28

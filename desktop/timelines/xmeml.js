@@ -1,7 +1,7 @@
 // Writes a Sequence as xmeml: a video track for each camera with the cut above them, and every microphone's tracks.
 
-import { getFrameRate } from '#core/timecode/frame-rate.js'
-import { formatTimecode } from '#core/timecode/timecode.js'
+import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
+import { formatTimecode } from '#core/foundation/timecode/timecode.js'
 
 import { getFileName } from './file-url.js'
 import { convertFrameCount } from './frame-math.js'

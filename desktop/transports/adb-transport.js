@@ -2,7 +2,7 @@
 
 import adbkit from '@devicefarmer/adbkit'
 
-import { PREFERRED_PORT } from '#core/transport/tcp-service.js'
+import { PREFERRED_PORT } from '#core/link/transport/tcp-service.js'
 import { createTcpConnection } from '#desktop/tcp/tcp-connection.js'
 
 /**

@@ -3,9 +3,9 @@
 import { readFile } from 'node:fs/promises'
 import { isIPv4 } from 'node:net'
 
-import { AppError } from '#core/common/app-error.js'
-import { defineArray, defineString } from '#core/common/schema.js'
-import { PREFERRED_PORT } from '#core/transport/tcp-service.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { defineArray, defineString } from '#core/foundation/common/schema.js'
+import { PREFERRED_PORT } from '#core/link/transport/tcp-service.js'
 import { ignoreMissingPath } from '#desktop/services/file-store.js'
 import { connectTcp } from '#desktop/tcp/tcp-client.js'
 

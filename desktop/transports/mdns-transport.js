@@ -2,9 +2,9 @@
 
 import createMulticastDns from 'multicast-dns'
 
-import { scheduleInterval } from '#core/common/timers.js'
-import { SERVICE_NAME_PREFIX } from '#core/desktop-access/desktop-protocol.js'
-import { SERVICE_TYPE } from '#core/transport/tcp-service.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
+import { SERVICE_NAME_PREFIX } from '#core/library/desktop-access/desktop-protocol.js'
+import { SERVICE_TYPE } from '#core/link/transport/tcp-service.js'
 import { connectTcp } from '#desktop/tcp/tcp-client.js'
 
 const SERVICE_DOMAIN = `${SERVICE_TYPE}.local`

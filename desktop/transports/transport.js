@@ -6,7 +6,7 @@
  * @property {() => Promise<{ address: string, isUnauthorized?: boolean }[]>} listEndpoints Polled. Rejects while the
  *   transport is unavailable. `isUnauthorized` marks a phone that has not allowed this computer on its cable.
  * @property {(options: { address: string, signal: AbortSignal }) =>
- *   Promise<import('#core/services/link.js').Connection>} connect
+ *   Promise<import('#core/foundation/services/link.js').Connection>} connect
  * @property {() => void} [dispose]
  */
 

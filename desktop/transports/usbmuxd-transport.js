@@ -2,7 +2,7 @@
 
 import { UsbmuxClient } from 'usbmux-client'
 
-import { PREFERRED_PORT } from '#core/transport/tcp-service.js'
+import { PREFERRED_PORT } from '#core/link/transport/tcp-service.js'
 import { createTcpConnection } from '#desktop/tcp/tcp-connection.js'
 
 // The library starts this loop without handling its rejection, so a daemon that resets the socket would end the

@@ -1,6 +1,6 @@
 // The scene's true time, from which every phone's clock and camera derive. It continues across reloads.
 
-import { createEmitter } from '#core/common/emitter.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
 
 import { CLOCK_STORAGE_KEY } from './storage-keys.js'
 

@@ -1,10 +1,10 @@
 // Sets up a shoot with the same controller actions that the pairing screens call. Like a user, it compares the two
 // confirmation codes before it confirms.
 
-import { selectLocalDevice } from '#core/devices/devices-slice.js'
-import { selectTierLimits } from '#core/entitlement/entitlement-slice.js'
-import { selectHost, selectRole } from '#core/membership/membership-slice.js'
-import { selectPairing } from '#core/pairing/pairing-slice.js'
+import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
+import { selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
+import { selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectPairing } from '#core/peers/pairing/pairing-slice.js'
 import { ROLE_OPTIONS } from '#views/components/role-picker/role-options.js'
 
 import { selectPhone } from './simulator-slice.js'

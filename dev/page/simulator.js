@@ -2,7 +2,7 @@
 
 import { bindActionCreators, configureStore } from '@reduxjs/toolkit'
 
-import { subscribeToSelector } from '#core/common/store-subscription.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { deletePhoneDatabase } from '#dev/stand-ins/storage/phone-database.js'
 
 import { createSceneClock } from './scene-clock.js'

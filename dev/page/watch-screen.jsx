@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 
-import { scheduleInterval, waitForDelay } from '#core/common/timers.js'
+import { scheduleInterval, waitForDelay } from '#core/foundation/common/timers.js'
 import { createSkewedClock } from '#dev/stand-ins/skewed-clock.js'
 import { createWatchModel } from '#dev/stand-ins/watch/watch-model.js'
 import { formatCount, formatDuration } from '#views/texts/format.js'

@@ -1,12 +1,12 @@
 // Reads from a running app what the simulator needs: the slot for the frame strip, and the step for the page's guide.
 
-import { subscribeToSelector } from '#core/common/store-subscription.js'
-import { selectTier } from '#core/entitlement/entitlement-slice.js'
-import { selectIsHost, selectLocalSlot, selectMembers } from '#core/membership/membership-slice.js'
-import { selectActiveRecording, selectAllRecordings } from '#core/recordings/recordings-slice.js'
-import { selectIsRolling, selectSwitches } from '#core/session/session-selectors.js'
-import { selectTakesNewestFirst } from '#core/takes/takes-slice.js'
-import { selectVoice } from '#core/voice/voice-slice.js'
+import { selectActiveRecording, selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
+import { selectTier } from '#core/device/entitlement/entitlement-slice.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { selectTakesNewestFirst } from '#core/library/takes/takes-slice.js'
+import { selectIsHost, selectLocalSlot, selectMembers } from '#core/peers/membership/membership-slice.js'
+import { selectVoice } from '#core/realtime/voice/voice-slice.js'
+import { selectIsRolling, selectSwitches } from '#core/shoot/session/session-selectors.js'
 
 const STEPS_BY_TAKE_STATUS = { receiving: 'collect', ready: 'edit', exported: 'play' }
 

@@ -1,7 +1,7 @@
 // A frame's view of its phone on the simulator page. Its subscriptions end when the frame unloads.
 
-import { createDisposer } from '#core/common/disposer.js'
-import { subscribeToSelector } from '#core/common/store-subscription.js'
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { getDeviceKind, getDeviceName } from '#dev/device-models.js'
 
 const ACTIVITY_DURATION_MS = 1500

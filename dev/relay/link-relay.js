@@ -2,9 +2,9 @@
 
 import { WebSocketServer } from 'ws'
 
-import { BOOLEAN_SCHEMA, defineNullable, defineObject, defineString, findSchemaViolation } from '#core/common/schema.js'
-import { SERVICE_NAME_PREFIX } from '#core/desktop-access/desktop-protocol.js'
-import { MAX_MESSAGE_BYTES } from '#core/transport/connection.js'
+import { BOOLEAN_SCHEMA, defineNullable, defineObject, defineString, findSchemaViolation } from '#core/foundation/common/schema.js'
+import { SERVICE_NAME_PREFIX } from '#core/library/desktop-access/desktop-protocol.js'
+import { MAX_MESSAGE_BYTES } from '#core/link/transport/connection.js'
 import { SYSTEM_CLOCK } from '#desktop/services/system-clock.js'
 
 import { createRadioMedium } from './radio-medium.js'

@@ -3,7 +3,7 @@
 
 import { randomUUID } from 'node:crypto'
 
-import { scheduleInterval } from '#core/common/timers.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 import { createDeliveryQueue } from './delivery-queue.js'
 import { DEFAULT_LINK_CONDITIONS } from './relay-protocol.js'

@@ -3,7 +3,7 @@
 
 import { createServer } from 'node:net'
 
-import { createDataView } from '#core/common/bytes.js'
+import { createDataView } from '#core/foundation/common/bytes.js'
 import { createTcpConnection } from '#desktop/tcp/tcp-connection.js'
 import { createRelayConnections } from '#dev/stand-ins/link/relay-connections.js'
 

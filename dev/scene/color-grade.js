@@ -1,8 +1,8 @@
 // What a camera's exposure, white balance and colour setting do to the scene. The curves are the published ones, in
 // the direction opposite to the app's Rec.709 looks.
 
-import { encodeRec709 } from '#core/colour/rec709-lut.js'
-import { computeShutterUs } from '#core/services/camera-settings.js'
+import { encodeRec709 } from '#core/foundation/colour/rec709-lut.js'
+import { computeShutterUs } from '#core/foundation/services/camera-settings.js'
 
 // The scene is lit for ISO 400 at 1/60 s and 5600 K.
 const CORRECT_EXPOSURE = 400 * 1e6 / 60

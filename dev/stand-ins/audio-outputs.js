@@ -1,7 +1,7 @@
 // The `audioOutputs` service on the simulator's controls. The computer has one output, so the second one is heard in
 // both ears, and named beside the phone when it opens.
 
-import { openStereoOutput } from '#core/mixer/stereo-output.js'
+import { openStereoOutput } from '#core/realtime/mixer/stereo-output.js'
 
 const CONTROL_NAMES = ['hasHeadphones', 'hasSecondOutput']
 const SECOND_OUTPUT = { id: 'usb', name: 'USB audio interface' }

@@ -1,6 +1,6 @@
 // The `biometrics` service for the simulator and for tests. `showPrompt` resolves to `succeed`, `fail` or `cancel`.
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 const SECRET_NAME = 'biometrics'
 const ERROR_CODES = { fail: 'biometrics/failed', cancel: 'biometrics/cancelled' }

@@ -1,6 +1,6 @@
 // The `photoLibrary`, `shareSheet` and `documentPicker` services in a browser. Sharing and saving both download.
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 const MIME_TYPES = { video: 'video/mp4', photo: 'image/jpeg' }
 

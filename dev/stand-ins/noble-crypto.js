@@ -7,7 +7,7 @@ import { sha256 } from '@noble/hashes/sha2.js'
 import { randomBytes } from '@noble/hashes/utils.js'
 import base64 from 'base64-js'
 
-/** @returns {import('#core/services/crypto.js').Crypto} */
+/** @returns {import('#core/foundation/services/crypto.js').Crypto} */
 export const createNobleCrypto = () => ({
   getRandomBytes: randomBytes,
   derivePublicKey: x25519.getPublicKey,

@@ -1,6 +1,6 @@
 // The `seatLoans` service: the app's real adapter, pointed at the emulators.
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 import { FIREBASE_SETTINGS_PATH } from '#dev/firebase/settings-path.js'
 import { createFirebaseSeatLoans } from '#platform/seat-loans/firebase-seat-loans.js'
 

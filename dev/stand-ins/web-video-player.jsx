@@ -1,6 +1,6 @@
 // The `videoPlayer` service on a video element.
 
-import { getFrameRate } from '#core/timecode/frame-rate.js'
+import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
 // Chromium shows a neighbouring frame after a seek to the start or the middle of a frame.
 const SEEK_BIAS_FRAMES = 0.25

@@ -21,7 +21,7 @@ import * as visionCamera from 'react-native-vision-camera'
 import { provider as frameThreads } from 'react-native-vision-camera-worklets'
 import * as worklets from 'react-native-worklets'
 
-import { createCryptoService } from '#core/crypto/crypto-service.js'
+import { createCryptoService } from '#core/foundation/crypto/crypto-service.js'
 
 import { AUDIO_OUTPUTS_MODULE } from './audio-outputs/audio-outputs-module.js'
 import { createPhoneAudioOutputs } from './audio-outputs/phone-audio-outputs.js'

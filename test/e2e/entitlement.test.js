@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { DAY_MS } from '#core/entitlement/loan-rules.js'
+import { DAY_MS } from '#core/device/entitlement/loan-rules.js'
 import { FIREBASE_SETTINGS_PATH } from '#dev/firebase/settings-path.js'
 import { buildCreateRequest, createCaller, seatLoans } from '#test/integration/firebase/emulator-rig.js'
 

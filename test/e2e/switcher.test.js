@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict'
 import { after, before, describe, test } from 'node:test'
 
-import { convertUsToFrame } from '#core/timecode/frame-rate.js'
+import { convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
 import { assertControlLayout, measureGap, readControlBoxes } from './support/layout-check.js'
 import { installRenderRecorder } from './support/render-recorder.js'

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict'
 import { readFileSync } from 'node:fs'
 import { test } from 'node:test'
 
-import { parseCube, sampleLut } from '#core/luts/cube.js'
+import { parseCube, sampleLut } from '#core/capture/luts/cube.js'
 import { assertColour } from '#test/support/bitmaps.js'
 import { CUBE_VARIANTS } from '#test/support/cube-variants.js'
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { decodeHex, encodeHex } from '#core/common/bytes.js'
-import { createKeyPair, createNoiseHandshake, encodeNonce } from '#core/crypto/noise-handshake.js'
+import { decodeHex, encodeHex } from '#core/foundation/common/bytes.js'
+import { createKeyPair, createNoiseHandshake, encodeNonce } from '#core/foundation/crypto/noise-handshake.js'
 import { createNobleCrypto } from '#dev/stand-ins/noble-crypto.js'
 import { createNodeCrypto } from '#test/fakes/fake-crypto.js'
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { CAMERA_FPS_VALUES, getFrameRate } from '#core/timecode/frame-rate.js'
-import { formatTimecode } from '#core/timecode/timecode.js'
+import { CAMERA_FPS_VALUES, getFrameRate } from '#core/foundation/timecode/frame-rate.js'
+import { formatTimecode } from '#core/foundation/timecode/timecode.js'
 
 import { readExternalJson } from './external-data.js'
 

@@ -1,8 +1,8 @@
 // The `audio` and `audioOutputs` services without sound. They report each block that is scheduled.
 
-import { createEmitter } from '#core/common/emitter.js'
-import { OUTPUT_SAMPLE_RATE_HZ } from '#core/services/audio.js'
-import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/services/camera.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
+import { OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
+import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/foundation/services/camera.js'
 
 const ignoreCall = () => {}
 const createNode = (parameterName) => ({

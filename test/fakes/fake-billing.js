@@ -1,8 +1,8 @@
 // The `billing` service with scripted results.
 
-import { AppError } from '#core/common/app-error.js'
-import { createEmitter } from '#core/common/emitter.js'
-import { PRO_PRODUCT_ID } from '#core/services/billing.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
+import { PRO_PRODUCT_ID } from '#core/foundation/services/billing.js'
 
 export const FAKE_SIGNED_PURCHASE = { store: 'app-store', signedTransaction: 'fake-signed-transaction' }
 

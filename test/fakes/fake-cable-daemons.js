@@ -6,7 +6,7 @@ import { connect, createServer } from 'node:net'
 
 import plist from 'plist'
 
-import { PREFERRED_PORT } from '#core/transport/tcp-service.js'
+import { PREFERRED_PORT } from '#core/link/transport/tcp-service.js'
 
 const USBMUX_HEADER_BYTES = 16
 const USBMUX_RESULTS = { ok: 0, refused: 3 }

@@ -1,9 +1,9 @@
 // One recording of the fake camera: a fragment each second, to the full file and to the live proxy.
 
-import { AppError } from '#core/common/app-error.js'
-import { scheduleInterval, waitForDelay } from '#core/common/timers.js'
-import { STORAGE_END_REASONS } from '#core/services/camera.js'
-import { convertFrameToUs, convertUsToFrame } from '#core/timecode/frame-rate.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { scheduleInterval, waitForDelay } from '#core/foundation/common/timers.js'
+import { STORAGE_END_REASONS } from '#core/foundation/services/camera.js'
+import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
 import { createFakeMediaWriter } from './fake-media-file.js'
 import { getProxyMetadata } from './fake-transcoder.js'

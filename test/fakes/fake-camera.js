@@ -1,13 +1,13 @@
 // The `camera` service on virtual time, with a start delay and scripted faults. Cancelling the clock's timers stops
 // it as a kill does. `readFakeMedia` gives the true capture time of any file's first frame.
 
-import { AppError } from '#core/common/app-error.js'
-import { encodeUtf8 } from '#core/common/bytes.js'
-import { createEmitter } from '#core/common/emitter.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
 import {
   assertPhotoSupported, BUILT_IN_MICROPHONE, findLens, findVideoFormat, FORMAT_KEYS, RESOLUTIONS, resolveCameraSettings
-} from '#core/services/camera-settings.js'
-import { CAMERA_FPS_VALUES } from '#core/timecode/frame-rate.js'
+} from '#core/foundation/services/camera-settings.js'
+import { CAMERA_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 
 import { startFakeRecording } from './fake-camera-recording.js'
 import { FAKE_PROXY_BYTES_PER_SECOND } from './fake-transcoder.js'

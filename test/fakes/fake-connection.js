@@ -1,6 +1,6 @@
 // Both ends of one in-memory Connection. Messages and the close event stay in order, whatever their delays.
 
-import { createConnection } from '#core/transport/connection.js'
+import { createConnection } from '#core/link/transport/connection.js'
 
 /**
  * @param {object} options

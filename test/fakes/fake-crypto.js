@@ -2,7 +2,7 @@
 
 import library from 'node:crypto'
 
-import { createBufferBase64, createCryptoService } from '#core/crypto/crypto-service.js'
+import { createBufferBase64, createCryptoService } from '#core/foundation/crypto/crypto-service.js'
 
 import { createSeededRandom } from './seeded-random.js'
 

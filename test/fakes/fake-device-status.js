@@ -1,6 +1,6 @@
 // The `deviceStatus` service with a scripted battery and thermal state.
 
-import { createEmitter } from '#core/common/emitter.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
 
 export function createFakeDeviceStatus () {
   const statusChange = createEmitter()

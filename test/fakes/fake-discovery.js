@@ -1,6 +1,6 @@
 // The Discovery of test/support/tcp-link.js for listeners on loopback in this process. It sends no packet.
 
-import { scheduleInterval } from '#core/common/timers.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 export const LOOPBACK_HOST = '127.0.0.1'
 

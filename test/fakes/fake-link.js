@@ -3,9 +3,9 @@
 //   const network = createFakeNetwork({ time, delayMs: 5, lossRate: 0.1 })
 //   const link = network.createLink({ clock })      // one for each device
 
-import { AppError } from '#core/common/app-error.js'
-import { createEmitter } from '#core/common/emitter.js'
-import { scheduleInterval, waitForDelay } from '#core/common/timers.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
+import { scheduleInterval, waitForDelay } from '#core/foundation/common/timers.js'
 
 import { createFakeConnectionPair } from './fake-connection.js'
 import { createSeededRandom } from './seeded-random.js'

@@ -3,8 +3,8 @@
 
 import { createHash } from 'node:crypto'
 
-import { AppError } from '#core/common/app-error.js'
-import { convertFrameToUs, getFrameRate } from '#core/timecode/frame-rate.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { convertFrameToUs, getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
 const IDENTITY_MATRIX = [0x10000, 0, 0, 0, 0x10000, 0, 0, 0, 0x40000000]
 const MOOF_BYTES = 92

@@ -1,10 +1,10 @@
 // The `seatLoans` service in memory, for tests on virtual time. Devices that are given the same one share a server.
 // The real functions' rules are tested against the emulators.
 
-import { AppError } from '#core/common/app-error.js'
-import { createEmitter } from '#core/common/emitter.js'
-import { waitForDelay } from '#core/common/timers.js'
-import { CODE_LENGTH, DAY_MS } from '#core/entitlement/loan-rules.js'
+import { CODE_LENGTH, DAY_MS } from '#core/device/entitlement/loan-rules.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
 
 export function createFakeSeatLoans ({ clock }) {
   const loanChange = createEmitter()

@@ -1,7 +1,7 @@
 // Every service of one device, on fakes. What a phone keeps when its app is killed is created once; the rest belongs
 // to one app process.
 
-import { createDisposer } from '#core/common/disposer.js'
+import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createWatchConnectivity } from '#dev/stand-ins/watch/watch-connectivity.js'
 

@@ -1,6 +1,6 @@
 // The `logger`, `haptics` and `system` services, each recording its calls.
 
-import { createEmitter } from '#core/common/emitter.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
 
 export function createFakeLogger () {
   const warnings = []

@@ -1,9 +1,9 @@
 // The `transcoder` service on virtual time, over the files of fake-media-file.js. A remux leaves the bytes unchanged.
 
-import { AppError } from '#core/common/app-error.js'
-import { encodeUtf8 } from '#core/common/bytes.js'
-import { waitForDelay } from '#core/common/timers.js'
-import { convertUsToFrame } from '#core/timecode/frame-rate.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
+import { convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
 import { createFakeMediaWriter, readFakeMedia } from './fake-media-file.js'
 

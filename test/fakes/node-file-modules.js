@@ -5,7 +5,7 @@ import fs from 'node:fs/promises'
 import { basename, dirname, join } from 'node:path'
 import { pathToFileURL } from 'node:url'
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 export function createNodeFileModules (rootDirectory, { maxReadBytes = 4096 } = {}) {
   const state = { freeBytes: 64e9, driveReference: null }

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { createServer } from 'node:net'
 
-import { buildRecording } from '#core/recordings/recording.js'
+import { buildRecording } from '#core/capture/recordings/recording.js'
 import { SYSTEM_CLOCK } from '#desktop/services/system-clock.js'
 import { createTcpConnection } from '#desktop/tcp/tcp-connection.js'
 import { createFakeMediaWriter } from '#test/fakes/fake-media-file.js'

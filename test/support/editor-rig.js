@@ -1,13 +1,13 @@
 // The takes, editor and export controllers on fakes, holding one take.
 
-import { createEditorController } from '#core/editor/editor-controller.js'
-import { selectTimeline } from '#core/editor/editor-selectors.js'
-import { createExportController } from '#core/export/export-controller.js'
-import { createNoticesController } from '#core/notices/notices-controller.js'
-import { createRecordStore } from '#core/storage/record-store.js'
+import { createEditorController } from '#core/editing/editor/editor-controller.js'
+import { selectTimeline } from '#core/editing/editor/editor-selectors.js'
+import { createExportController } from '#core/editing/export/export-controller.js'
+import { createNoticesController } from '#core/foundation/notices/notices-controller.js'
+import { createRecordStore } from '#core/foundation/storage/record-store.js'
+import { createTakesController } from '#core/library/takes/takes-controller.js'
+import { selectTakeById } from '#core/library/takes/takes-slice.js'
 import { createStore } from '#core/store.js'
-import { createTakesController } from '#core/takes/takes-controller.js'
-import { selectTakeById } from '#core/takes/takes-slice.js'
 import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import {
   createFakeDocumentPicker, createFakePhotoLibrary, createFakeShareSheet

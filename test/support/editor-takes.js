@@ -1,7 +1,7 @@
 // Ready takes for the Editor's tests and benchmarks. It runs in Node and in the browser.
 
-import { buildTake } from '#core/takes/take.js'
-import { convertFrameToUs } from '#core/timecode/frame-rate.js'
+import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
+import { buildTake } from '#core/library/takes/take.js'
 
 const formatTestUuid = (index) => `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`
 

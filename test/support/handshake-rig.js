@@ -1,9 +1,9 @@
 // Runs the handshake's two sides over the fake Link, with no store and no controller.
 
-import { createKeyPair } from '#core/crypto/noise-handshake.js'
-import { receiveRequest } from '#core/handshake/key-exchange.js'
-import { acceptPairing, requestPairing } from '#core/handshake/pairing-exchange.js'
-import { createSetupChannel } from '#core/handshake/setup-channel.js'
+import { createKeyPair } from '#core/foundation/crypto/noise-handshake.js'
+import { receiveRequest } from '#core/link/handshake/key-exchange.js'
+import { acceptPairing, requestPairing } from '#core/link/handshake/pairing-exchange.js'
+import { createSetupChannel } from '#core/link/handshake/setup-channel.js'
 import { createSeededCrypto } from '#test/fakes/fake-crypto.js'
 import { createFakeNetwork } from '#test/fakes/fake-link.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'

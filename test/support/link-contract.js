@@ -1,9 +1,9 @@
-// The contract in src/core/services/link.js as tests. Every Link runs them.
+// The contract in src/core/foundation/services/link.js as tests. Every Link runs them.
 
 import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
 
-import { MAX_MESSAGE_BYTES } from '#core/transport/connection.js'
+import { MAX_MESSAGE_BYTES } from '#core/link/transport/connection.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 
 export const HOST_ADVERTISEMENT = {

@@ -1,14 +1,14 @@
 // The link's production stack without the app: identity, handshake, encryption, hub and clock sync.
 
-import { CLOCK_MESSAGE_TYPES } from '#core/clock/clock-message-types.js'
-import { createClockSync } from '#core/clock/clock-sync.js'
-import { createKeyPair } from '#core/crypto/noise-handshake.js'
-import { deriveDeviceId } from '#core/devices/device-identity.js'
-import { FILE_MESSAGE_TYPES } from '#core/file-protocol/file-message-types.js'
-import { receiveRequest } from '#core/handshake/key-exchange.js'
-import { acceptReconnect, requestReconnect } from '#core/handshake/reconnect-exchange.js'
-import { createSetupChannel } from '#core/handshake/setup-channel.js'
-import { createPeerHub } from '#core/peer-hub/peer-hub.js'
+import { deriveDeviceId } from '#core/device/devices/device-identity.js'
+import { createKeyPair } from '#core/foundation/crypto/noise-handshake.js'
+import { CLOCK_MESSAGE_TYPES } from '#core/link/clock/clock-message-types.js'
+import { createClockSync } from '#core/link/clock/clock-sync.js'
+import { FILE_MESSAGE_TYPES } from '#core/link/file-protocol/file-message-types.js'
+import { receiveRequest } from '#core/link/handshake/key-exchange.js'
+import { acceptReconnect, requestReconnect } from '#core/link/handshake/reconnect-exchange.js'
+import { createSetupChannel } from '#core/link/handshake/setup-channel.js'
+import { createPeerHub } from '#core/link/peer-hub/peer-hub.js'
 import { createFakeLogger } from '#test/fakes/fake-system.js'
 
 /** The result also serves as the options of `createFileSender`, `createFileReceiver` and this function. */

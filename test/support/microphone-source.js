@@ -1,6 +1,6 @@
 // Feeds a fake camera's sample subscribers as a phone's microphone does: each chunk arrives when it is complete.
 
-import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/services/camera.js'
+import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/foundation/services/camera.js'
 
 export const CHUNK_US = 25_000
 export const CHUNK_SAMPLE_COUNT = MICROPHONE_SAMPLE_RATE_HZ * CHUNK_US / 1e6

@@ -2,9 +2,9 @@
 
 import assert from 'node:assert/strict'
 
-import { selectRecordingsNewestFirst } from '#core/recordings/recordings-slice.js'
-import { selectTakesNewestFirst } from '#core/takes/takes-slice.js'
-import { selectIncomingTransfers } from '#core/transfers/transfer-selectors.js'
+import { selectRecordingsNewestFirst } from '#core/capture/recordings/recordings-slice.js'
+import { selectTakesNewestFirst } from '#core/library/takes/takes-slice.js'
+import { selectIncomingTransfers } from '#core/library/transfers/transfer-selectors.js'
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 
 import { createCheckedRig } from './test-rig.js'

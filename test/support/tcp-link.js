@@ -2,7 +2,7 @@
 
 import { createServer } from 'node:net'
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 import { connectTcp } from '#desktop/tcp/tcp-client.js'
 import { createTcpConnection } from '#desktop/tcp/tcp-connection.js'
 
@@ -13,12 +13,12 @@ const RADIO_STATE = { bluetooth: 'unsupported', wifi: 'on' }
  *
  * @typedef {object} Discovery
  * @property {(options: { port: number, advertisement: object }) => { update: Function, stop: Function }} publish
- * @property {import('#core/services/link.js').Link['discover']} discover
+ * @property {import('#core/foundation/services/link.js').Link['discover']} discover
  */
 
 /**
  * @param {{ clock: object, discovery: Discovery, listenHost: string }} options `advertise` listens on `listenHost`.
- * @returns {import('#core/services/link.js').Link}
+ * @returns {import('#core/foundation/services/link.js').Link}
  */
 export function createTcpLink ({ clock, discovery, listenHost }) {
   return {

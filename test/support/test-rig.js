@@ -3,7 +3,7 @@
 //   const rig = createTestRig()
 //   const { host, cameras } = await rig.setUpShoot({ cameras: [{}, { skewPpm: 40 }] })
 
-import { selectCameras } from '#core/session/session-selectors.js'
+import { selectCameras } from '#core/shoot/session/session-selectors.js'
 import { createFakeNetwork } from '#test/fakes/fake-link.js'
 import { createFakeServices } from '#test/fakes/fake-services.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'

@@ -1,7 +1,7 @@
 // The hardware of the two kinds of simulated phone.
 
-import { CODECS, COLOURS, RESOLUTIONS } from '#core/services/camera-settings.js'
-import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
+import { CODECS, COLOURS, RESOLUTIONS } from '#core/foundation/services/camera-settings.js'
+import { TAKE_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 
 export const USB_MICROPHONE = { id: 'usb-1', name: 'USB-C microphone', kind: 'usb' }
 

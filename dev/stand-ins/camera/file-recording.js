@@ -3,9 +3,9 @@
 
 import { proxy } from 'comlink'
 
-import { AppError } from '#core/common/app-error.js'
-import { STORAGE_END_REASONS } from '#core/services/camera.js'
-import { getPathVolume } from '#core/services/media-store.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { STORAGE_END_REASONS } from '#core/foundation/services/camera.js'
+import { getPathVolume } from '#core/foundation/services/media-store.js'
 
 const END_REASONS = { ...STORAGE_END_REASONS, 'camera/unavailable': 'interrupted' }
 

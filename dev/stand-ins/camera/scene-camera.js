@@ -1,10 +1,10 @@
 // The `camera` service on a simulated sensor. The phone's controls stand for its hardware and its operating system.
 
-import { AppError } from '#core/common/app-error.js'
-import { createEmitter } from '#core/common/emitter.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
 import {
   assertPhotoSupported, BUILT_IN_MICROPHONE, findLens, findVideoFormat, FORMAT_KEYS, resolveCameraSettings
-} from '#core/services/camera-settings.js'
+} from '#core/foundation/services/camera-settings.js'
 
 import { createCameraOutputs } from './camera-outputs.jsx'
 import { buildCapabilities, computePhotoSize, USB_MICROPHONE } from './camera-profiles.js'

@@ -2,7 +2,7 @@
 
 import { proxy, transfer, wrap } from 'comlink'
 
-import { scheduleInterval } from '#core/common/timers.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 const WORKER_URL = '/stand-ins/camera/sensor/sensor-worker.js'
 const CLOCK_UPDATE_INTERVAL_MS = 500

@@ -2,7 +2,7 @@
 
 import { transfer } from 'comlink'
 
-import { createSerialQueue } from '#core/common/serial-queue.js'
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 
 const FAILURE_DURATION_MS = 8000
 const FAILURE_TEXTS = {

@@ -1,8 +1,8 @@
 // A device's Link connections, multiplexed on its relay socket.
 
-import { AppError } from '#core/common/app-error.js'
-import { createDataView } from '#core/common/bytes.js'
-import { createConnection } from '#core/transport/connection.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { createDataView } from '#core/foundation/common/bytes.js'
+import { createConnection } from '#core/link/transport/connection.js'
 import { ARRIVAL_TIME_OFFSET, HEADER_BYTES } from '#dev/relay/relay-protocol.js'
 
 /** `getAcceptor(transport)` returns the listener for incoming connections, if there is one. */

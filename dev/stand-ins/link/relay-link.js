@@ -1,8 +1,8 @@
 // The `link` service over the loopback relay. Like an iPhone, it connects over BLE and offers peer-to-peer Wi-Fi, so
 // the app's own route controller moves each peer to Wi-Fi and back.
 
-import { AppError } from '#core/common/app-error.js'
-import { createEmitter } from '#core/common/emitter.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
 import { BRIDGE_HOST } from '#dev/relay/relay-protocol.js'
 
 import { createRelayConnections } from './relay-connections.js'

@@ -1,8 +1,8 @@
 // Typed text as 16 kHz sound, and back. Each character is a burst of tone that starts with its code, so a transcript
 // holds exactly the part of a phrase that the app passed to the recogniser.
 
-import { createDataView } from '#core/common/bytes.js'
-import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/services/camera.js'
+import { createDataView } from '#core/foundation/common/bytes.js'
+import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/foundation/services/camera.js'
 
 const CHARACTER_SAMPLES = MICROPHONE_SAMPLE_RATE_HZ * 0.07
 const COMMA_PAUSE_SAMPLES = MICROPHONE_SAMPLE_RATE_HZ * 0.25

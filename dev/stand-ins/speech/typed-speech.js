@@ -1,8 +1,8 @@
 // The `speech` service, hearing typed phrases. They pass through the app's own utterance detector as sound.
 
-import { AppError } from '#core/common/app-error.js'
-import { scheduleInterval, waitForDelay } from '#core/common/timers.js'
-import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/services/camera.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { scheduleInterval, waitForDelay } from '#core/foundation/common/timers.js'
+import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/foundation/services/camera.js'
 
 import { decodePhrase, encodePhrase } from './phrase-sound.js'
 

@@ -1,9 +1,9 @@
 // The `mediaStore` service in memory, for the simulator and for tests. It can simulate a full disk and a pulled drive.
 
-import { AppError } from '#core/common/app-error.js'
-import { concatBytes } from '#core/common/bytes.js'
-import { findFloorIndex } from '#core/common/sorted-search.js'
-import { assertValidPath, getPathVolume } from '#core/services/media-store.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { concatBytes } from '#core/foundation/common/bytes.js'
+import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
+import { assertValidPath, getPathVolume } from '#core/foundation/services/media-store.js'
 
 const DEFAULT_FREE_BYTES = { internal: 64e9, ssd: 512e9 }
 

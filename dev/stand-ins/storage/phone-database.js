@@ -2,7 +2,7 @@
 
 import { deleteDB, openDB } from 'idb'
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 const STORE_NAMES = ['items', 'secrets', 'mediaChunks', 'photoLibrary']
 

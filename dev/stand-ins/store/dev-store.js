@@ -1,7 +1,7 @@
 // Stands in for the native billing module, under the app's real adapter. The phone's Pro control is the store's record
 // of the purchase: turning it on approves a pending one, and turning it off is a refund.
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 import { signPurchase } from './purchase-signer.js'
 import { showStoreSheet } from './store-sheet.js'

@@ -2,8 +2,8 @@
 
 import { fromBase64, toBase64, toBase64url } from '@exodus/bytes/base64.js'
 
-import { encodeUtf8 } from '#core/common/bytes.js'
-import { APPLICATION_ID, PRO_PRODUCT_ID } from '#core/services/billing.js'
+import { encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { APPLICATION_ID, PRO_PRODUCT_ID } from '#core/foundation/services/billing.js'
 
 import { APP_STORE_KEYS, PLAY_KEYS } from './signing-keys.js'
 

@@ -3,8 +3,8 @@
 
 import { BufferTarget, EncodedAudioPacketSource, EncodedPacketSink, Mp4OutputFormat, Output } from 'mediabunny'
 
-import { OUTPUT_CHANNEL_COUNT, OUTPUT_SAMPLE_RATE_HZ } from '#core/services/audio.js'
-import { createDamagedSourceError } from '#core/services/transcoder.js'
+import { OUTPUT_CHANNEL_COUNT, OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
+import { createDamagedSourceError } from '#core/foundation/services/transcoder.js'
 import { openMediaInput } from './media-io.js'
 
 // An Opus decoder needs this much earlier sound before its output is exact.

@@ -2,7 +2,7 @@
 
 import { VideoSample, VideoSampleSink } from 'mediabunny'
 
-import { createDamagedSourceError } from '#core/services/transcoder.js'
+import { createDamagedSourceError } from '#core/foundation/services/transcoder.js'
 
 /**
  * Yields one sample for each frame, which the caller closes. The first has the output's size. A later one that fills

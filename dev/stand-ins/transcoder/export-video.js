@@ -5,10 +5,10 @@ import {
   AudioBufferSource, BufferTarget, EncodedVideoPacketSource, Mp4OutputFormat, Output, Quality
 } from 'mediabunny'
 
-import { AppError } from '#core/common/app-error.js'
-import { decodeAudioWindow, scheduleAudioWindow } from '#core/playback/audio-window.js'
-import { connectLimiter } from '#core/playback/limiter.js'
-import { listSourcePaths } from '#core/services/transcoder.js'
+import { decodeAudioWindow, scheduleAudioWindow } from '#core/editing/playback/audio-window.js'
+import { connectLimiter } from '#core/editing/playback/limiter.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { listSourcePaths } from '#core/foundation/services/transcoder.js'
 import { readAudioSamples } from './decode-audio.js'
 import { encodeVideoPart, splitVideoPlan } from './export-parts.js'
 import { openMediaInput } from './media-io.js'

@@ -2,7 +2,7 @@
 
 import { CustomSource, Input, MP4, Mp4OutputFormat, QTFF, Quality, StreamTarget } from 'mediabunny'
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 const WRITE_BUFFER_BYTES = 128 * 1024
 

@@ -2,9 +2,9 @@
 
 import { Conversion, Mp4OutputFormat, Output } from 'mediabunny'
 
-import { AppError } from '#core/common/app-error.js'
-import { createDamagedSourceError } from '#core/services/transcoder.js'
-import { getExactFps } from '#core/timecode/frame-rate.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { createDamagedSourceError } from '#core/foundation/services/transcoder.js'
+import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
 import { createAppendTarget, createFragmentedFormat, openMediaInput, VIDEO_ENCODING } from './media-io.js'
 
 const RATE_SAMPLE_PACKET_COUNT = 30

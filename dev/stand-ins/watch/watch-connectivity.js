@@ -1,6 +1,6 @@
 // The `watch` service: the phone's own adapter, over a stand-in for react-native-watch-connectivity.
 
-import { createEmitter } from '#core/common/emitter.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
 import { createPhoneWatch } from '#platform/watch/phone-watch.js'
 
 export function createWatchConnectivity () {

@@ -1,6 +1,6 @@
 // The watch app without its screen. It follows ios/TallycutWatch/WatchModel.swift and SessionClock.swift.
 
-import { applyTimeout, scheduleInterval } from '#core/common/timers.js'
+import { applyTimeout, scheduleInterval } from '#core/foundation/common/timers.js'
 
 const POLL_INTERVAL_MS = 1000
 const DEADLINE_US = 2_000_000

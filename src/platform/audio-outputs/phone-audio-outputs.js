@@ -1,6 +1,6 @@
 // The `audioOutputs` service on our native module.
 
-import { PCM_FULL_SCALE } from '#core/services/audio-outputs.js'
+import { PCM_FULL_SCALE } from '#core/foundation/services/audio-outputs.js'
 
 export function createPhoneAudioOutputs ({ outputsModule, AudioManager, crypto, logger }) {
   let areSecondOutputsEnabled = false

@@ -1,11 +1,11 @@
 // The `billing` service on the app's own StoreKit 2 and Play Billing module. Whatever a purchase flow returns, only the
 // store's current record of the purchase gives Pro.
 
-import { createEmitter } from '#core/common/emitter.js'
-import { createSerialQueue } from '#core/common/serial-queue.js'
-import { PRO_PRODUCT_ID } from '#core/services/billing.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
+import { PRO_PRODUCT_ID } from '#core/foundation/services/billing.js'
 
-/** @returns {import('#core/services/billing.js').Billing} */
+/** @returns {import('#core/foundation/services/billing.js').Billing} */
 export function createStoreBilling ({ billingModule, system, logger }) {
   const entitlementChange = createEmitter()
   // In order, so that an older answer never follows a newer one.

@@ -1,7 +1,7 @@
 // Permissions, and what the phone's cameras can do once they are granted.
 
-import { AppError } from '#core/common/app-error.js'
-import { resolveCameraSettings } from '#core/services/camera-settings.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { resolveCameraSettings } from '#core/foundation/services/camera-settings.js'
 
 import { isHighSpeedSession, listLensSources } from './lenses.js'
 

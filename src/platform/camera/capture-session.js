@@ -1,6 +1,6 @@
 // vision-camera's session and outputs. A `setup` is `{ source, settings }`: a lens source with its applied settings.
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 import { isHighSpeedSession, VIDEO_SIZES } from './lenses.js'
 import { buildControls, buildVideoConstraints } from './session-options.js'

@@ -1,7 +1,7 @@
 // Preview and monitor frames. Each subscription asks for a frame only when it has finished with the previous one, and
 // all pixel work runs on native threads.
 
-import { waitForDelay } from '#core/common/timers.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
 
 // A frame's `orientation` is how its pixels are turned, so the correction is the inverse.
 const ROTATION_DEGREES = { up: 0, left: 90, down: 180, right: 270 }

@@ -1,9 +1,9 @@
 // Gives Android's fragmented recordings a seek index when they stop. The index is collected while the file grows, so a
 // stop takes no longer after a long take. A recording whose index fails is kept as it is.
 
-import { createSerialQueue } from '#core/common/serial-queue.js'
-import { scheduleInterval } from '#core/common/timers.js'
-import { createMp4Indexer } from '#core/mp4/mp4-indexer.js'
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
+import { createMp4Indexer } from '#core/foundation/mp4/mp4-indexer.js'
 import { writeIndex } from '#platform/transcoder/write-index.js'
 
 const SCAN_INTERVAL_MS = 5000

@@ -1,7 +1,7 @@
 // Reports a session's interruptions and errors as one `interruptionBegan` and one `interruptionEnded`. The platforms
 // resume by themselves after an interruption but not after an error, so a failed session is restarted until it runs.
 
-import { scheduleInterval } from '#core/common/timers.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 const RESTART_INTERVAL_MS = 2000
 const REASONS = {

@@ -1,8 +1,8 @@
 // Turns the phone's cameras into lenses and their capabilities. Only a combination that one sensor mode and an encoder
 // both support is listed.
 
-import { COLOURS } from '#core/services/camera-settings.js'
-import { CAMERA_FPS_VALUES, MAX_TAKE_FPS } from '#core/timecode/frame-rate.js'
+import { COLOURS } from '#core/foundation/services/camera-settings.js'
+import { CAMERA_FPS_VALUES, MAX_TAKE_FPS } from '#core/foundation/timecode/frame-rate.js'
 
 export const VIDEO_SIZES = { '1080p': { width: 1920, height: 1080 }, '4K': { width: 3840, height: 2160 } }
 export const CODEC_FOURCCS = {

@@ -1,8 +1,8 @@
 // The microphone's input choice, level and samples. The requested input is used whenever it is present.
 
-import { createEmitter } from '#core/common/emitter.js'
-import { BUILT_IN_MICROPHONE } from '#core/services/camera-settings.js'
-import { convertToDbfs } from '#core/services/camera.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
+import { BUILT_IN_MICROPHONE } from '#core/foundation/services/camera-settings.js'
+import { convertToDbfs } from '#core/foundation/services/camera.js'
 
 const joinIds = (microphones) => microphones.map(({ id }) => id).join('\n')
 

@@ -3,10 +3,10 @@
 
 import { createElement } from 'react'
 
-import { AppError } from '#core/common/app-error.js'
-import { createEmitter } from '#core/common/emitter.js'
-import { createSerialQueue } from '#core/common/serial-queue.js'
-import { assertPhotoSupported, FORMAT_KEYS } from '#core/services/camera-settings.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
+import { assertPhotoSupported, FORMAT_KEYS } from '#core/foundation/services/camera-settings.js'
 
 import { createCameraAccess } from './camera-access.js'
 import { createCaptureSession } from './capture-session.js'

@@ -1,9 +1,9 @@
 // Photos. Between recordings the session changes to the sensor's photo mode for one exposure; during a recording the
 // photo is a video frame, so the recording's streams are never touched.
 
-import { AppError } from '#core/common/app-error.js'
-import { applyTimeout, waitForDelay } from '#core/common/timers.js'
-import { getOriginalPhotoPath } from '#core/services/camera-settings.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { applyTimeout, waitForDelay } from '#core/foundation/common/timers.js'
+import { getOriginalPhotoPath } from '#core/foundation/services/camera-settings.js'
 import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
 
 import { isHighSpeedSession } from './lenses.js'

@@ -1,9 +1,9 @@
 // One recording at a time. Its end is reported exactly once: by a rejected start, by the stop, or by `recordingEnded`.
 
-import { AppError } from '#core/common/app-error.js'
-import { findVideoFormat } from '#core/services/camera-settings.js'
-import { STORAGE_END_REASONS } from '#core/services/camera.js'
-import { getFrameRate } from '#core/timecode/frame-rate.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { findVideoFormat } from '#core/foundation/services/camera-settings.js'
+import { STORAGE_END_REASONS } from '#core/foundation/services/camera.js'
+import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
 
 import { CODEC_FOURCCS } from './lenses.js'

@@ -1,7 +1,7 @@
 // Translates settings into the options of vision-camera and of the capture module.
 
-import { computeShutterUs } from '#core/services/camera-settings.js'
-import { getExactFps } from '#core/timecode/frame-rate.js'
+import { computeShutterUs } from '#core/foundation/services/camera-settings.js'
+import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
 
 import { findVideoMode } from './lenses.js'
 import { computeColorCorrection } from './white-balance.js'

@@ -1,7 +1,7 @@
 // Lets the camera and speech use the capture module's one microphone independently. It runs, and delivers samples,
 // while any client asks for that, and a second client never restarts it under a recording.
 
-import { createSerialQueue } from '#core/common/serial-queue.js'
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 
 /** Calls `applyState(isOn)` for the first holder and after the last. */
 function createSharedSwitch (applyState) {

@@ -1,7 +1,7 @@
 // Camera2 takes white balance as channel gains and a colour matrix, not as a temperature. This computes both from the
 // sensor's calibration, as the DNG specification does. Matrices are 3x3, in row-major order.
 
-import { clampValue } from '#core/common/numbers.js'
+import { clampValue } from '#core/foundation/common/numbers.js'
 
 // Keyed by EXIF LightSource value. The other values are close to D55.
 const ILLUMINANT_KELVINS = { 2: 4150, 3: 2856, 14: 4150, 17: 2856, 21: 6504, 22: 7504, 23: 5003, 24: 3200 }

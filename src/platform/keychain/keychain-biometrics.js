@@ -1,7 +1,7 @@
 // The `biometrics` service on react-native-keychain. The system enforces the check: the app never holds the secret
 // until the keychain has released it.
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 const SERVICE_NAME = 'app.tallycut.vault'
 // Before Android 11, a prompt cannot offer a strong biometric together with the passcode.
@@ -9,7 +9,7 @@ const MIN_PASSCODE_API_LEVEL = 30
 // The library replaces a key that it cannot load, and the new key fails to decrypt the item.
 const WRONG_KEY_PATTERN = /Authentication tag verification failed/
 
-/** @returns {import('#core/services/biometrics.js').Biometrics} */
+/** @returns {import('#core/foundation/services/biometrics.js').Biometrics} */
 export function createKeychainBiometrics ({ keychain, keystoreModule, Platform }) {
   const { ACCESS_CONTROL, ACCESSIBLE, ERROR_CODE, STORAGE_TYPE } = keychain
   const acceptsPasscode = Platform.OS === 'ios' || Platform.Version >= MIN_PASSCODE_API_LEVEL

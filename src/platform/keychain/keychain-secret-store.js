@@ -1,6 +1,6 @@
 // The `secretStore` service on react-native-keychain: one item for each secret, bound to this device.
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 const formatServiceName = (name) => `app.tallycut.${name}`
 
@@ -12,7 +12,7 @@ async function accessKeychain (name, access) {
   }
 }
 
-/** @returns {import('#core/services/secret-store.js').SecretStore} */
+/** @returns {import('#core/foundation/services/secret-store.js').SecretStore} */
 export function createKeychainSecretStore ({ keychain }) {
   return {
     getSecret: (name) => accessKeychain(name, async () => {

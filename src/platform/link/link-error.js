@@ -1,6 +1,6 @@
 // Gives a failure of a radio library or native module the code that the Link contract states.
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 const SPECIFIC_CODES = ['link/cancelled', 'link/join-denied', 'link/local-network-denied']
 

@@ -1,4 +1,4 @@
-// The `link` service on a phone (core/services/link.js): BLE for discovery and first connections, and `wifi` for the
+// The `link` service on a phone (core/foundation/services/link.js): BLE for discovery and first connections, and `wifi` for the
 // route controller.
 
 import { createBleCentral } from './ble/ble-central.js'

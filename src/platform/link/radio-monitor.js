@@ -1,9 +1,9 @@
 // Follows the state of Bluetooth, Wi-Fi and their permissions. It starts on first use, because creating a BleManager
 // shows iOS's Bluetooth prompt. Wi-Fi is polled: iOS has no event for its switch, nor Android for a hotspot's address.
 
-import { createEmitter } from '#core/common/emitter.js'
-import { isSameJson } from '#core/common/json.js'
-import { scheduleInterval } from '#core/common/timers.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
+import { isSameJson } from '#core/foundation/common/json.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 const POLL_INTERVAL_MS = 2000
 const BLUETOOTH_STATES = { PoweredOn: 'on', PoweredOff: 'off', Unauthorized: 'denied', Unsupported: 'unsupported' }

@@ -1,8 +1,8 @@
 // Keeps an advertiser, a scan or a listener running while it is required. The system can end one without an event
 // while the screen is locked, so it is restarted on each return to the foreground as well as after a failure.
 
-import { createSerialQueue } from '#core/common/serial-queue.js'
-import { applyTimeout } from '#core/common/timers.js'
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
+import { applyTimeout } from '#core/foundation/common/timers.js'
 
 import { createTimeoutError } from './link-error.js'
 

@@ -3,7 +3,7 @@
 
 import { useEffect } from 'react'
 
-import { scheduleInterval } from '#core/common/timers.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 const INTERVAL_MS = 50
 

@@ -1,7 +1,7 @@
 // Wraps one of the app's own native modules from its descriptor. A test holds each descriptor and its Swift and Kotlin
 // together.
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 /**
  * @typedef {object} ModuleDescriptor

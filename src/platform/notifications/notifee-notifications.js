@@ -1,6 +1,6 @@
 // The `notifications` service on notifee. The package is archived, so this is its only user.
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 // Without a `sound`, notifee plays none on either platform. At its default importance, Android shows no banner.
 const CHANNEL = { id: 'transfers', name: 'Arriving copies', vibration: false }

@@ -1,8 +1,8 @@
 // One reference-counted AudioContext: created on first use, and suspended while nothing holds it.
 
-import { AppError } from '#core/common/app-error.js'
-import { createSerialQueue } from '#core/common/serial-queue.js'
-import { OUTPUT_SAMPLE_RATE_HZ } from '#core/services/audio.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
+import { OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
 
 export function createContextPool ({ AudioContext, logger, onActiveChange }) {
   const queue = createSerialQueue()

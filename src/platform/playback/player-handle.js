@@ -1,6 +1,6 @@
 // A `PlayerHandle` on a react-native-video view.
 
-import { getFrameRate } from '#core/timecode/frame-rate.js'
+import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
 // AVPlayer shows the frame that contains a position, and ExoPlayer the first frame that starts at or after it.
 const SEEK_BIAS_FRAMES = { ios: 0.25, android: -0.25 }

@@ -1,7 +1,7 @@
 // One use of Firebase. The SDK is loaded on first use, and each connection is a Firebase app of its own, so closing it
 // leaves no stream, timer or retry behind.
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 /**
  * @typedef {object} FirebaseSettings The project's web app configuration.

@@ -1,7 +1,7 @@
 // The `seatLoans` service on callable functions and Firestore listeners.
 
-import { AppError } from '#core/common/app-error.js'
-import { convertLoanSnapshot, LOAN_COLLECTION } from '#core/entitlement/loan-rules.js'
+import { convertLoanSnapshot, LOAN_COLLECTION } from '#core/device/entitlement/loan-rules.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 import { openFirebaseConnection } from './firebase-connection.js'
 
@@ -23,7 +23,7 @@ function convertCallError (error, functionName) {
 
 /**
  * @param {{ loadSettings: () => Promise<import('./firebase-connection.js').FirebaseSettings> }} options
- * @returns {import('#core/services/seat-loans.js').SeatLoans}
+ * @returns {import('#core/foundation/services/seat-loans.js').SeatLoans}
  */
 export function createFirebaseSeatLoans ({ loadSettings }) {
   const openConnection = () => loadSettings().then(openFirebaseConnection)

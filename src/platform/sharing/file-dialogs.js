@@ -1,8 +1,8 @@
 // The `shareSheet` and `documentPicker` services on react-native-share and @react-native-documents/picker.
 // Both take a file's name from its URI, and Android shares only from the cache, so a file is first copied there.
 
-import { AppError } from '#core/common/app-error.js'
-import { assertValidPath } from '#core/services/media-store.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { assertValidPath } from '#core/foundation/services/media-store.js'
 import { getStagingDirectory } from '#platform/storage/temporary-files.js'
 
 const MIME_TYPES = { mp4: 'video/mp4', mov: 'video/quicktime', jpg: 'image/jpeg', heic: 'image/heic' }

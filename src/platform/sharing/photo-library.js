@@ -1,6 +1,6 @@
 // The `photoLibrary` service on @react-native-camera-roll/camera-roll.
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 const DENIED_CODES = ['E_PHOTO_LIBRARY_AUTH_DENIED', 'E_PHOTO_LIBRARY_AUTH_RESTRICTED']
 // Android's errno, and PHPhotosError.notEnoughSpace.

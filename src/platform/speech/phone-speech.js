@@ -1,7 +1,7 @@
 // The `speech` service on the TallycutSpeech module. The sound comes from the capture module's microphone, so the
 // recogniser never competes with a recording for the input.
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 /** `captureModule` is a client from `shareMicrophone`. */
 export function createPhoneSpeech ({

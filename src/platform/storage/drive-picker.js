@@ -1,6 +1,6 @@
 // Asks the user for a directory on an external drive.
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 /** Resolves to a lasting reference (a bookmark on iOS, a tree URI on Android), or null if the user cancels. */
 export async function pickDrive ({ picker, platform }) {

@@ -1,6 +1,6 @@
 // The `keyValueStore` service on async storage, which is SQLite on both platforms.
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 
 export function createKeyValueStore ({ asyncStorage }) {
   const convertWriteError = (key) => (error) => {

@@ -1,8 +1,8 @@
 // The `mediaStore` service on a phone: react-native-fs moves the bytes, and our module adds what it lacks.
 
-import { AppError } from '#core/common/app-error.js'
-import { concatBytes } from '#core/common/bytes.js'
-import { assertValidPath, getPathVolume } from '#core/services/media-store.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { concatBytes } from '#core/foundation/common/bytes.js'
+import { assertValidPath, getPathVolume } from '#core/foundation/services/media-store.js'
 
 // react-native-fs gives a full disk no error code, so a write that fails with this little space left counts as one.
 const FULL_DISK_MARGIN_BYTES = 16e6

@@ -1,7 +1,7 @@
 // Encoders report a full or missing volume in many ways, so the cause of a failed write is read from the volume itself.
 
-import { AppError } from '#core/common/app-error.js'
-import { getPathVolume } from '#core/services/media-store.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { getPathVolume } from '#core/foundation/services/media-store.js'
 
 const FULL_VOLUME_FREE_BYTES = 100e6
 

@@ -1,12 +1,12 @@
 // The `transcoder` service on a phone. JavaScript reads and writes the MP4 indexes and describes each job; the native
 // module only decodes, draws, mixes and encodes. A job that fails leaves no output.
 
-import { AppError } from '#core/common/app-error.js'
-import { probeMp4File } from '#core/mp4/fragment-scan.js'
-import { createMp4Indexer, isMp4Indexed } from '#core/mp4/mp4-indexer.js'
-import { OUTPUT_CHANNEL_COUNT } from '#core/services/audio.js'
-import { assertValidPath } from '#core/services/media-store.js'
-import { createDamagedSourceError, listSourcePaths } from '#core/services/transcoder.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { probeMp4File } from '#core/foundation/mp4/fragment-scan.js'
+import { createMp4Indexer, isMp4Indexed } from '#core/foundation/mp4/mp4-indexer.js'
+import { OUTPUT_CHANNEL_COUNT } from '#core/foundation/services/audio.js'
+import { assertValidPath } from '#core/foundation/services/media-store.js'
+import { createDamagedSourceError, listSourcePaths } from '#core/foundation/services/transcoder.js'
 import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
 
 import { buildProxyJob } from './proxy-job.js'
@@ -20,7 +20,7 @@ function attributeError (error, sourcePaths) {
   return createDamagedSourceError(sourcePaths.find((path) => error.message.includes(`path ${path}:`)), error)
 }
 
-/** @returns {import('#core/services/transcoder.js').Transcoder} */
+/** @returns {import('#core/foundation/services/transcoder.js').Transcoder} */
 export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, system, logger, platform }) {
   let nextJobId = 1
 

@@ -1,10 +1,10 @@
 // A proxy as a render job with one video item and one audio item, so that native code has a single way to encode.
 
-import { PROXY_BYTES_PER_SECOND } from '#core/camera/data-rates.js'
-import { buildRec709Lut } from '#core/colour/rec709-lut.js'
-import { buildAudioPlan } from '#core/render-plan/audio-plan.js'
-import { fitRectangle, OUTPUT_SIZES } from '#core/render-plan/render-plan.js'
-import { getFrameRate } from '#core/timecode/frame-rate.js'
+import { PROXY_BYTES_PER_SECOND } from '#core/capture/camera/data-rates.js'
+import { buildAudioPlan } from '#core/editing/render-plan/audio-plan.js'
+import { fitRectangle, OUTPUT_SIZES } from '#core/editing/render-plan/render-plan.js'
+import { buildRec709Lut } from '#core/foundation/colour/rec709-lut.js'
+import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
 /** `source` is the result of `probeMedia` for `path`. */
 export function buildProxyJob ({ crypto, path, source, fps, colour }) {

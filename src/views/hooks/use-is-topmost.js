@@ -1,6 +1,6 @@
 import { useEffect, useId, useSyncExternalStore } from 'react'
 
-import { createEmitter } from '#core/common/emitter.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
 
 /** Returns a hook that is true in its most recently mounted caller only. */
 export function createTopmostHook () {

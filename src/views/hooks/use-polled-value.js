@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react'
 
-import { scheduleInterval } from '#core/common/timers.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 import { useServices } from './use-runtime.js'
 

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useStore } from 'react-redux'
 
-import { selectRole } from '#core/membership/membership-slice.js'
+import { selectRole } from '#core/peers/membership/membership-slice.js'
 import { ROLE_OPTIONS } from '#views/components/role-picker/role-options.js'
 import { CameraPage } from '#views/pages/camera-page.jsx'
 import { DeckPage } from '#views/pages/deck-page.jsx'

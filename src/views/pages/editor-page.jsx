@@ -1,9 +1,9 @@
 import Film from 'lucide-react-native/icons/film'
 import { useSelector } from 'react-redux'
 
-import { selectTimeline } from '#core/editor/editor-selectors.js'
-import { isTakeEditable } from '#core/takes/take.js'
-import { selectTakeById } from '#core/takes/takes-slice.js'
+import { selectTimeline } from '#core/editing/editor/editor-selectors.js'
+import { isTakeEditable } from '#core/library/takes/take.js'
+import { selectTakeById } from '#core/library/takes/takes-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Screen } from '#views/components/common/screen.jsx'

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux'
 
-import { selectLocalDevice } from '#core/devices/devices-slice.js'
-import { isComparingCodes, selectNearbyJoiners } from '#core/pairing/pairing-slice.js'
+import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
+import { isComparingCodes, selectNearbyJoiners } from '#core/peers/pairing/pairing-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux'
 
-import { selectLocalDevice } from '#core/devices/devices-slice.js'
-import { isComparingCodes, selectNearbyHosts } from '#core/pairing/pairing-slice.js'
+import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
+import { isComparingCodes, selectNearbyHosts } from '#core/peers/pairing/pairing-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
 import { Section } from '#views/components/common/section.jsx'

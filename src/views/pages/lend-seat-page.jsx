@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock'
 import { useSelector } from 'react-redux'
 
-import { selectEntitlement } from '#core/entitlement/entitlement-slice.js'
-import { isLoanActive } from '#core/entitlement/loan-rules.js'
+import { selectEntitlement } from '#core/device/entitlement/entitlement-slice.js'
+import { isLoanActive } from '#core/device/entitlement/loan-rules.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Screen } from '#views/components/common/screen.jsx'

@@ -2,7 +2,7 @@ import Palette from 'lucide-react-native/icons/palette'
 import { useEffect } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectAllLuts, selectIsImportingLut, selectLutImportProblem } from '#core/luts/luts-slice.js'
+import { selectAllLuts, selectIsImportingLut, selectLutImportProblem } from '#core/capture/luts/luts-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check'
 import { StyleSheet, View } from 'react-native'
 
-import { MAX_LOAN_DAYS } from '#core/entitlement/loan-rules.js'
+import { MAX_LOAN_DAYS } from '#core/device/entitlement/loan-rules.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
 import { Section } from '#views/components/common/section.jsx'

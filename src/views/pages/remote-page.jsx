@@ -2,7 +2,7 @@ import Radio from 'lucide-react-native/icons/radio'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectHost } from '#core/membership/membership-slice.js'
+import { selectHost } from '#core/peers/membership/membership-slice.js'
 import { Screen } from '#views/components/common/screen.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { CameraList } from '#views/components/role-screen/camera-list.jsx'

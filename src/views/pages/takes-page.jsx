@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectTakeById, selectTakesNewestFirst } from '#core/takes/takes-slice.js'
+import { selectTakeById, selectTakesNewestFirst } from '#core/library/takes/takes-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Screen, TAB_SCREEN_EDGES } from '#views/components/common/screen.jsx'

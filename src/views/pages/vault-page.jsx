@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock'
 import { useSelector } from 'react-redux'
 
-import { selectPlaintextItems, selectVaultRecordings, selectVaultTakes } from '#core/vault/vault-items.js'
-import { selectVault } from '#core/vault/vault-slice.js'
+import { selectPlaintextItems, selectVaultRecordings, selectVaultTakes } from '#core/library/vault/vault-items.js'
+import { selectVault } from '#core/library/vault/vault-slice.js'
 import { AlertBox } from '#views/components/common/alert-box.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { getCommandWords, VOICE_LANGUAGES } from '#core/voice/voice-languages.js'
-import { selectVoice } from '#core/voice/voice-slice.js'
+import { getCommandWords, VOICE_LANGUAGES } from '#core/realtime/voice/voice-languages.js'
+import { selectVoice } from '#core/realtime/voice/voice-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { OptionGroup } from '#views/components/common/option-group.jsx'
 import { Screen } from '#views/components/common/screen.jsx'

@@ -1,6 +1,6 @@
 // Quantities in the user's words.
 
-import { convertFrameToUs } from '#core/timecode/frame-rate.js'
+import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
 
 const padTwoDigits = (value) => String(value).padStart(2, '0')
 

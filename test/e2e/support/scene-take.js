@@ -5,7 +5,7 @@ import {
   AudioBufferSink, BlobSource, BufferTarget, Input, MP4, Mp4OutputFormat, Output, VideoSampleSink
 } from 'mediabunny'
 
-import { convertFrameToUs, convertUsToFrame } from '#core/timecode/frame-rate.js'
+import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 import { decodeFrameStrip, drawFrameStrip } from '#dev/scene/frame-strip.js'
 import { renderSceneSound, SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
 import { drawScene, getPhoneAngle } from '#dev/scene/scene.js'

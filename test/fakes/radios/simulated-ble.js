@@ -1,6 +1,6 @@
 // react-native-ble-plx 3.5.1's BleManager, as far as the app calls it, and the TallycutBlePeripheral module.
 
-import { scheduleInterval, waitForDelay } from '#core/common/timers.js'
+import { scheduleInterval, waitForDelay } from '#core/foundation/common/timers.js'
 
 import { createSimulatedGattLink, isBleReachable } from './simulated-gatt-link.js'
 

@@ -1,6 +1,6 @@
 // One BLE connection between a central's app and a peripheral's app.
 
-import { scheduleInterval } from '#core/common/timers.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 import { createSimulatedPipe } from './simulated-pipe.js'
 

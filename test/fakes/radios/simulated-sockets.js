@@ -1,7 +1,7 @@
 // The TallycutSockets module. A socket whose network has gone stalls, with no close event.
 
-import { AppError } from '#core/common/app-error.js'
-import { waitForDelay } from '#core/common/timers.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
 
 import { isWifiReachable, listNetworks } from './simulated-network.js'
 import { createSimulatedPipe } from './simulated-pipe.js'

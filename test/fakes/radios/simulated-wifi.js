@@ -1,7 +1,7 @@
 // The TallycutWifi and TallycutWifiGroup modules.
 
-import { AppError } from '#core/common/app-error.js'
-import { waitForDelay } from '#core/common/timers.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
 
 import { addNetwork, associateStation, isWifiReachable, leaveNetworks, listNetworks } from './simulated-network.js'
 

@@ -3,8 +3,8 @@
 import assert from 'node:assert/strict'
 import { EventEmitter } from 'node:events'
 
-import { AppError } from '#core/common/app-error.js'
-import { scheduleInterval, waitForDelay } from '#core/common/timers.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { scheduleInterval, waitForDelay } from '#core/foundation/common/timers.js'
 
 import { FRAME_LATENCY_US } from './scripted-frames.js'
 

@@ -2,7 +2,7 @@
 
 import assert from 'node:assert/strict'
 
-import { scheduleInterval } from '#core/common/timers.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 export const FRAME_LATENCY_US = 60_000
 

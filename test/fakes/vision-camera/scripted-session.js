@@ -2,7 +2,7 @@
 
 import assert from 'node:assert/strict'
 
-import { createEmitter } from '#core/common/emitter.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
 
 const COLOURS = { srgb: 'SDR', 'hlg-bt2020': 'HLG', 'apple-log': 'Log', 'apple-log-2': 'Log2' }
 const PIXEL_FORMATS = { '420v': 'yuv-420-8-bit-video', x420: 'yuv-420-10-bit-video', x422: 'yuv-422-10-bit-video' }

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectCamera, selectCameraSettings, selectMinutesLeft } from '#core/camera/camera-slice.js'
-import { AppError } from '#core/common/app-error.js'
-import { selectPreflightProblems } from '#core/session/session-problems.js'
+import { selectCamera, selectCameraSettings, selectMinutesLeft } from '#core/capture/camera/camera-slice.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { selectPreflightProblems } from '#core/shoot/session/session-problems.js'
 import { createFakeCapabilities } from '#test/fakes/fake-camera.js'
 import { createRecordingRig, createSoloRig } from '#test/support/recording-rig.js'
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectCamera, selectLensFpsValues } from '#core/camera/camera-slice.js'
+import { selectCamera, selectLensFpsValues } from '#core/capture/camera/camera-slice.js'
 import { createFakeCapabilities } from '#test/fakes/fake-camera.js'
 import { createRecordingRig } from '#test/support/recording-rig.js'
 

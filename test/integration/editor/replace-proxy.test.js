@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectRenderPlan } from '#core/editor/editor-selectors.js'
+import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
 import { createRecordingRig, listFiles } from '#test/support/recording-rig.js'
 
 const listProxyPaths = ({ clips }) => clips.flatMap(({ proxyPath }) => proxyPath ?? []).sort()

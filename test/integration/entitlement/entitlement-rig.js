@@ -1,6 +1,6 @@
 // A lender and a borrower, each a whole runtime, on one fake loan server and virtual time.
 
-import { selectEntitlement, selectRequest } from '#core/entitlement/entitlement-slice.js'
+import { selectEntitlement, selectRequest } from '#core/device/entitlement/entitlement-slice.js'
 import { createFakeSeatLoans } from '#test/fakes/fake-seat-loans.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 

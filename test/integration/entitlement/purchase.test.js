@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectEntitlementCache, selectProduct, selectTier } from '#core/entitlement/entitlement-slice.js'
+import { selectEntitlementCache, selectProduct, selectTier } from '#core/device/entitlement/entitlement-slice.js'
 
 import { createEntitlementRig, getOutcomeCode } from './entitlement-rig.js'
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectIsExpiryUnverified, selectTier } from '#core/entitlement/entitlement-slice.js'
-import { DAY_MS } from '#core/entitlement/loan-rules.js'
-import { selectSessionState } from '#core/session/session-selectors.js'
+import { selectIsExpiryUnverified, selectTier } from '#core/device/entitlement/entitlement-slice.js'
+import { DAY_MS } from '#core/device/entitlement/loan-rules.js'
+import { selectSessionState } from '#core/shoot/session/session-selectors.js'
 import { collectTake, listRecordings } from '#test/integration/session/session-fixtures.js'
 
 import { createEntitlementRig, getEntitlement } from './entitlement-rig.js'

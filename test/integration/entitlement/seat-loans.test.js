@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { AppError } from '#core/common/app-error.js'
-import { selectRequest } from '#core/entitlement/entitlement-slice.js'
-import { DAY_MS, formatLoanCode } from '#core/entitlement/loan-rules.js'
+import { selectRequest } from '#core/device/entitlement/entitlement-slice.js'
+import { DAY_MS, formatLoanCode } from '#core/device/entitlement/loan-rules.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 import { FAKE_SIGNED_PURCHASE } from '#test/fakes/fake-billing.js'
 
 import { createEntitlementRig, getEntitlement, getOutcomeCode } from './entitlement-rig.js'

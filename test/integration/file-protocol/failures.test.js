@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { waitForDelay } from '#core/common/timers.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
 import { DESTINATION_PATH, generateBytes, setUpTransfer, SOURCE_PATH } from './file-fixtures.js'
 
 const DAMAGED_COPIES = { 'has wrong bytes': new Uint8Array(50_000), 'is too long': generateBytes(300_000) }

@@ -3,8 +3,8 @@
 import assert from 'node:assert/strict'
 import { createHash } from 'node:crypto'
 
-import { createFileReceiver } from '#core/file-protocol/file-receiver.js'
-import { createFileSender } from '#core/file-protocol/file-sender.js'
+import { createFileReceiver } from '#core/link/file-protocol/file-receiver.js'
+import { createFileSender } from '#core/link/file-protocol/file-sender.js'
 import { createLinkRig } from '#test/support/link-rig.js'
 
 export const SOURCE_PATH = 'source.mp4'

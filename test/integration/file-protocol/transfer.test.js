@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { waitForDelay } from '#core/common/timers.js'
-import { CREDIT_BYTES } from '#core/file-protocol/chunk-stream.js'
-import { createFileHasher } from '#core/file-protocol/file-hasher.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
+import { CREDIT_BYTES } from '#core/link/file-protocol/chunk-stream.js'
+import { createFileHasher } from '#core/link/file-protocol/file-hasher.js'
 import { createNodeCrypto, createSeededCrypto } from '#test/fakes/fake-crypto.js'
 import { createPatternMediaStore } from '#test/fakes/pattern-media-store.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'

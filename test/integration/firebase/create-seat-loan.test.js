@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { generateKeyPairSync, randomUUID, sign } from 'node:crypto'
 import { test } from 'node:test'
 
-import { DAY_MS, parseLoanCode } from '#core/entitlement/loan-rules.js'
+import { DAY_MS, parseLoanCode } from '#core/device/entitlement/loan-rules.js'
 
 import { accessLoans, buildCreateRequest, buildRefusal, readIssuedLoans, seatLoans } from './emulator-rig.js'
 

@@ -7,7 +7,7 @@ import { after } from 'node:test'
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing'
 import { setLogLevel } from 'firebase/firestore'
 
-import { LOAN_COLLECTION } from '#core/entitlement/loan-rules.js'
+import { LOAN_COLLECTION } from '#core/device/entitlement/loan-rules.js'
 import { waitForEmulators } from '#dev/firebase/emulators.js'
 import { signPurchase } from '#dev/stand-ins/store/purchase-signer.js'
 import { computeHash } from '#functions/requests.js'

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { EventEmitter, once } from 'node:events'
 import { test } from 'node:test'
 
-import { DAY_MS, formatLoanCode } from '#core/entitlement/loan-rules.js'
+import { DAY_MS, formatLoanCode } from '#core/device/entitlement/loan-rules.js'
 import { computeHash } from '#functions/requests.js'
 
 import { accessLoans, buildCreateRequest, buildRefusal, createCaller, readIssuedLoans, seatLoans } from './emulator-rig.js'

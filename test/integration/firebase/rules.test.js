@@ -4,7 +4,7 @@ import { test } from 'node:test'
 
 import { assertFails } from '@firebase/rules-unit-testing'
 
-import { generateLoanCode } from '#core/entitlement/loan-rules.js'
+import { generateLoanCode } from '#core/device/entitlement/loan-rules.js'
 
 import { accessLoans, testEnvironment } from './emulator-rig.js'
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { AppError } from '#core/common/app-error.js'
-import { waitForDelay } from '#core/common/timers.js'
-import { MAX_COMMAND_SPAN } from '#core/peer-hub/command-message-types.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
+import { MAX_COMMAND_SPAN } from '#core/link/peer-hub/command-message-types.js'
 
 import { setUpHubs } from './hub-fixtures.js'
 

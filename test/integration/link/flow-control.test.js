@@ -3,10 +3,10 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { computePercentile } from '#core/common/numbers.js'
-import { scheduleInterval } from '#core/common/timers.js'
-import { createRoundTripEstimator } from '#core/peer-hub/round-trip-estimator.js'
-import { createSendWindow } from '#core/peer-hub/send-window.js'
+import { computePercentile } from '#core/foundation/common/numbers.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
+import { createRoundTripEstimator } from '#core/link/peer-hub/round-trip-estimator.js'
+import { createSendWindow } from '#core/link/peer-hub/send-window.js'
 
 import { recordValues, setUpHubs, startTransfers } from './hub-fixtures.js'
 

@@ -1,8 +1,8 @@
 // Message types and set-up for the hub's tests.
 
-import { COUNT_SCHEMA, defineObject, defineString } from '#core/common/schema.js'
-import { createFileReceiver } from '#core/file-protocol/file-receiver.js'
-import { createFileSender } from '#core/file-protocol/file-sender.js'
+import { COUNT_SCHEMA, defineObject, defineString } from '#core/foundation/common/schema.js'
+import { createFileReceiver } from '#core/link/file-protocol/file-receiver.js'
+import { createFileSender } from '#core/link/file-protocol/file-sender.js'
 import { createPatternMediaStore } from '#test/fakes/pattern-media-store.js'
 import { createLinkRig } from '#test/support/link-rig.js'
 

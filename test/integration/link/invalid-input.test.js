@@ -3,9 +3,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { encodeUtf8 } from '#core/common/bytes.js'
-import { createFileReceiver } from '#core/file-protocol/file-receiver.js'
-import { encodeFrame, HEADER_BYTES } from '#core/peer-hub/frame-codec.js'
+import { encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { createFileReceiver } from '#core/link/file-protocol/file-receiver.js'
+import { encodeFrame, HEADER_BYTES } from '#core/link/peer-hub/frame-codec.js'
 
 import { recordValues, setUpHubs } from './hub-fixtures.js'
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { assessConnection } from '#core/link-status/connection-quality.js'
+import { assessConnection } from '#core/peers/link-status/connection-quality.js'
 import { createTestRig } from '#test/support/test-rig.js'
 import { LINK_TEXTS } from '#views/texts/link-texts.js'
 

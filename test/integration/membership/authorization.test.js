@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectAllTakes } from '#core/takes/takes-slice.js'
+import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { createPairingRig } from '#test/support/pairing-rig.js'
 
 async function recordTake (rig, host, runDuringTake = () => {}) {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { AppError } from '#core/common/app-error.js'
-import { selectLastShoot } from '#core/membership/membership-slice.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { selectLastShoot } from '#core/peers/membership/membership-slice.js'
 import { createPairingRig, listMembers, listTrustedIds } from '#test/support/pairing-rig.js'
 
 test('deleting a Device on either side disconnects at once, and the other side learns of it', async () => {

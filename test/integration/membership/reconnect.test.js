@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { AppError } from '#core/common/app-error.js'
-import { waitForDelay } from '#core/common/timers.js'
-import { FRAME } from '#core/handshake/frames.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
+import { FRAME } from '#core/link/handshake/frames.js'
 import { createPairingRig, getPhase, getProblemCode, listMembers } from '#test/support/pairing-rig.js'
 
 const getHostConnection = (phone) => phone.getState().membership.host?.connection

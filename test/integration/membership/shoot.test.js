@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectLastShoot } from '#core/membership/membership-slice.js'
+import { selectLastShoot } from '#core/peers/membership/membership-slice.js'
 import { createPairingRig, listMembers } from '#test/support/pairing-rig.js'
 
 test('the last shoot resumes in one action on each phone, with the same slots and labels in any order', async () => {

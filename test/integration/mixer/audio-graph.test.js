@@ -3,8 +3,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectMixer } from '#core/mixer/mixer-slice.js'
-import { OUTPUT_SAMPLE_RATE_HZ } from '#core/services/audio.js'
+import { OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
+import { selectMixer } from '#core/realtime/mixer/mixer-slice.js'
 import { TONE_AMPLITUDE } from '#test/support/microphone-source.js'
 
 import { attachAudioRenderer, measurePeak, measureTones, setUpMixerShoot, TONES_HZ } from './mixer-rig.js'

@@ -2,8 +2,8 @@
 
 import { OfflineAudioContext, StereoPannerNode } from 'node-web-audio-api'
 
-import { selectLocalSlot } from '#core/membership/membership-slice.js'
-import { OUTPUT_SAMPLE_RATE_HZ } from '#core/services/audio.js'
+import { OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
+import { selectLocalSlot } from '#core/peers/membership/membership-slice.js'
 import { createTone, startMicrophoneSource } from '#test/support/microphone-source.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 

@@ -3,9 +3,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { AppError } from '#core/common/app-error.js'
-import { selectMixerChannels, selectNeedsHeadphones, selectPlayingChannels } from '#core/mixer/mixer-selectors.js'
-import { selectMixer } from '#core/mixer/mixer-slice.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { selectMixerChannels, selectNeedsHeadphones, selectPlayingChannels } from '#core/realtime/mixer/mixer-selectors.js'
+import { selectMixer } from '#core/realtime/mixer/mixer-slice.js'
 
 import { attachAudioRenderer, isSendingSound, measureTones, setUpMixerShoot } from './mixer-rig.js'
 

@@ -4,8 +4,8 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { MESSAGE_TYPES } from '#core/message-types.js'
-import { selectMixerChannels } from '#core/mixer/mixer-selectors.js'
-import { selectSwitches } from '#core/session/session-selectors.js'
+import { selectMixerChannels } from '#core/realtime/mixer/mixer-selectors.js'
+import { selectSwitches } from '#core/shoot/session/session-selectors.js'
 import { startPreviewSource } from '#test/support/preview-source.js'
 
 import { isSendingSound, setUpMixerShoot } from './mixer-rig.js'

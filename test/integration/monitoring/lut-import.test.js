@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { AppError } from '#core/common/app-error.js'
-import { selectAllLuts, selectIsImportingLut, selectLutImportProblem } from '#core/luts/luts-slice.js'
+import { selectAllLuts, selectIsImportingLut, selectLutImportProblem } from '#core/capture/luts/luts-slice.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 import { buildCubeText } from '#test/support/cube-files.js'
 import { createTestRig } from '#test/support/test-rig.js'
 

@@ -2,7 +2,7 @@
 
 import { mock } from 'node:test'
 
-import { cameraSlice } from '#core/camera/camera-slice.js'
+import { cameraSlice } from '#core/capture/camera/camera-slice.js'
 import { createMonitorFrame, getPixel } from '#test/support/bitmaps.js'
 import { buildCubeText } from '#test/support/cube-files.js'
 import { loadHeadlessSkia, readPicture } from '#test/support/headless-skia.js'

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectAllLuts } from '#core/luts/luts-slice.js'
+import { selectAllLuts } from '#core/capture/luts/luts-slice.js'
 import {
   NO_LUT_ID, REC_709_LUT_ID, selectActiveLutId, selectIsPictureProcessed, selectMonitoringProblem, selectMonitoringSettings
-} from '#core/monitoring/monitoring-slice.js'
+} from '#core/capture/monitoring/monitoring-slice.js'
 import { createColorGrade } from '#dev/scene/color-grade.js'
 import { assertColour } from '#test/support/bitmaps.js'
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { recoverMp4File } from '#core/mp4/recover-mp4-file.js'
+import { recoverMp4File } from '#core/foundation/mp4/recover-mp4-file.js'
 import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 

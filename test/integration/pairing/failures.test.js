@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { FRAME } from '#core/handshake/frames.js'
+import { FRAME } from '#core/link/handshake/frames.js'
 import { createPairingRig, getPhase, getProblemCode, listMembers, listTrustedIds } from '#test/support/pairing-rig.js'
 
 const listRecordKeys = (phone) => ['devices', 'shoot-history'].filter((key) => phone.services.keyValueStore.items.has(key))

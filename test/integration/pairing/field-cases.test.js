@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectBluetoothProblem, selectMembershipProblem } from '#core/membership/membership-slice.js'
-import { selectNearbyHosts } from '#core/pairing/pairing-slice.js'
+import { selectBluetoothProblem, selectMembershipProblem } from '#core/peers/membership/membership-slice.js'
+import { selectNearbyHosts } from '#core/peers/pairing/pairing-slice.js'
 import { createSimulatedRadios } from '#test/fakes/radios/simulated-radios.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
 import { createPairingRig, getPhase, listMembers, listTrustedIds } from '#test/support/pairing-rig.js'

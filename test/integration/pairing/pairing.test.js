@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectNearbyHosts, selectNearbyJoiners } from '#core/pairing/pairing-slice.js'
+import { selectNearbyHosts, selectNearbyJoiners } from '#core/peers/pairing/pairing-slice.js'
 import { createPairingRig, getPhase, getProblemCode, listMembers, listTrustedIds } from '#test/support/pairing-rig.js'
 
 test('both screens list each other and show one code, and both confirmations save a trusted Device on each', async () => {

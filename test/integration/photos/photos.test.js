@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { AppError } from '#core/common/app-error.js'
-import { decodeUtf8 } from '#core/common/bytes.js'
-import { getOriginalPhotoPath } from '#core/services/camera-settings.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { decodeUtf8 } from '#core/foundation/common/bytes.js'
+import { getOriginalPhotoPath } from '#core/foundation/services/camera-settings.js'
 import { createSoloRig, listFiles, listRecordings } from '#test/support/recording-rig.js'
 
 test('a photo uses the remembered settings, reaches the photo library and is listed after a restart', async (context) => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { PREFERRED_PORT } from '#core/transport/tcp-service.js'
+import { PREFERRED_PORT } from '#core/link/transport/tcp-service.js'
 import { createSimulatedRadios } from '#test/fakes/radios/simulated-radios.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
 

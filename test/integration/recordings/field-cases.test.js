@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { AppError } from '#core/common/app-error.js'
-import { selectActiveRecording } from '#core/recordings/recordings-slice.js'
-import { selectAlerts } from '#core/session/session-problems.js'
+import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { selectAlerts } from '#core/shoot/session/session-problems.js'
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { createRecordingRig, listFiles, listRecordings, listTranscodes } from '#test/support/recording-rig.js'
 

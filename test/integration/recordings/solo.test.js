@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { AppError } from '#core/common/app-error.js'
-import { selectIsRolling } from '#core/session/session-selectors.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { createSoloRig, listFiles, listRecordings } from '#test/support/recording-rig.js'
 
 test('a solo take goes to the photo library, gets no proxy, and survives a restart', async (context) => {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectWifiProblem } from '#core/route/route-slice.js'
-import { selectOnAirSlot } from '#core/session/session-selectors.js'
+import { selectWifiProblem } from '#core/peers/route/route-slice.js'
+import { selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
 import { ANDROID, IPHONE, getTransport, listWifiProblemCodes, setUpRadioShoot } from '#test/support/radio-rig.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 

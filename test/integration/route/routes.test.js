@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectRouteKind } from '#core/route/route-slice.js'
-import { selectAllTakes } from '#core/takes/takes-slice.js'
+import { selectAllTakes } from '#core/library/takes/takes-slice.js'
+import { selectRouteKind } from '#core/peers/route/route-slice.js'
 import { ANDROID, IPHONE, getTransport, listWifiProblemCodes, setUpRadioShoot } from '#test/support/radio-rig.js'
 
 const ISOLATING_ANDROID = { ...ANDROID, isolatesClients: true }

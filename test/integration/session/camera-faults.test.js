@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectRole } from '#core/membership/membership-slice.js'
-import { selectSessionState } from '#core/session/session-selectors.js'
-import { selectAllTakes } from '#core/takes/takes-slice.js'
+import { selectAllTakes } from '#core/library/takes/takes-slice.js'
+import { selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectSessionState } from '#core/shoot/session/session-selectors.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
 import {

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { AppError } from '#core/common/app-error.js'
-import { selectRole } from '#core/membership/membership-slice.js'
-import { selectOnAirSlot, selectSessionState } from '#core/session/session-selectors.js'
-import { selectAllTakes } from '#core/takes/takes-slice.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { selectAllTakes } from '#core/library/takes/takes-slice.js'
+import { selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectOnAirSlot, selectSessionState } from '#core/shoot/session/session-selectors.js'
 
 import { collectTake, reconnectCamera, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
 

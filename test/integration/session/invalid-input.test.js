@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectCurrentTake, selectSessionState, selectTakeFps } from '#core/session/session-selectors.js'
-import { selectAllTakes } from '#core/takes/takes-slice.js'
+import { selectAllTakes } from '#core/library/takes/takes-slice.js'
+import { selectCurrentTake, selectSessionState, selectTakeFps } from '#core/shoot/session/session-selectors.js'
 
 import { setUpRollingShoot, setUpShoot } from './session-fixtures.js'
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectAlerts } from '#core/session/session-problems.js'
+import { selectAlerts } from '#core/shoot/session/session-problems.js'
 import { createRecordingRig } from '#test/support/recording-rig.js'
 
 test('a call that takes only the microphone does not end the clip, and both phones say so', async (context) => {

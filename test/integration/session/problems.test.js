@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectAlerts, selectPreflightProblems } from '#core/session/session-problems.js'
-import { selectCameras, selectSessionState } from '#core/session/session-selectors.js'
+import { selectAlerts, selectPreflightProblems } from '#core/shoot/session/session-problems.js'
+import { selectCameras, selectSessionState } from '#core/shoot/session/session-selectors.js'
 import { createFakeCapabilities } from '#test/fakes/fake-camera.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 

@@ -1,8 +1,8 @@
 // Steps that the session tests share.
 
-import { selectAllRecordings } from '#core/recordings/recordings-slice.js'
-import { selectCameras } from '#core/session/session-selectors.js'
-import { selectAllTakes } from '#core/takes/takes-slice.js'
+import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
+import { selectAllTakes } from '#core/library/takes/takes-slice.js'
+import { selectCameras } from '#core/shoot/session/session-selectors.js'
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import {
   selectCanUndoSwitch, selectCurrentTake, selectOnAirSlot, selectSwitches
-} from '#core/session/session-selectors.js'
+} from '#core/shoot/session/session-selectors.js'
 
 import { collectTake, disconnectCamera, reconnectCamera, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
 

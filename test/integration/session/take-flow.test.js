@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { getHostJournalPath } from '#core/session/session-lifecycle.js'
+import { convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
+import { getTimeOfDayUs } from '#core/foundation/timecode/timecode.js'
+import { selectAllTakes } from '#core/library/takes/takes-slice.js'
+import { getHostJournalPath } from '#core/shoot/session/session-lifecycle.js'
 import {
   selectCameras, selectCurrentTake, selectMarkers, selectNextTakeNumber, selectSessionState, selectSharedState,
   selectSwitches, selectTakeFps, selectTakeState
-} from '#core/session/session-selectors.js'
-import { selectAllTakes } from '#core/takes/takes-slice.js'
-import { convertUsToFrame } from '#core/timecode/frame-rate.js'
-import { getTimeOfDayUs } from '#core/timecode/timecode.js'
+} from '#core/shoot/session/session-selectors.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
 import {

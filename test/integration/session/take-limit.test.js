@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectSessionState, selectTakeLimitMs } from '#core/session/session-selectors.js'
+import { selectSessionState, selectTakeLimitMs } from '#core/shoot/session/session-selectors.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
 import { collectTake, listRecordings, setUpRollingShoot, setUpShoot } from './session-fixtures.js'

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { MANUAL_OVERRIDE_MS } from '#core/auto-switch/auto-switch-controller.js'
-import { AUDIO_LEVEL_INTERVAL_MS } from '#core/services/camera.js'
-import { selectOnAirSlot, selectSwitches, selectTakeFps } from '#core/session/session-selectors.js'
-import { selectSwitcherSettings } from '#core/switcher/switcher-settings-slice.js'
+import { AUDIO_LEVEL_INTERVAL_MS } from '#core/foundation/services/camera.js'
+import { MANUAL_OVERRIDE_MS } from '#core/realtime/auto-switch/auto-switch-controller.js'
+import { selectOnAirSlot, selectSwitches, selectTakeFps } from '#core/shoot/session/session-selectors.js'
+import { selectSwitcherSettings } from '#core/shoot/switcher/switcher-settings-slice.js'
 import { generateConversation } from '#test/support/conversation-levels.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectAllTakes, selectTakeById } from '#core/takes/takes-slice.js'
+import { selectAllTakes, selectTakeById } from '#core/library/takes/takes-slice.js'
 import { createRecordingRig, listFiles } from '#test/support/recording-rig.js'
 
 test('the status follows from the clips and the export, and the take survives a restart', async (context) => {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { buildRec709Lut } from '#core/colour/rec709-lut.js'
-import { AppError } from '#core/common/app-error.js'
+import { buildRec709Lut } from '#core/foundation/colour/rec709-lut.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 import { encodeRecording } from '#test/integration/mp4/recording-files.js'
 
 import { createTranscoderRig, encodeFragmentedFile } from './transcoder-rig.js'

@@ -7,7 +7,7 @@ import fs from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 import { createMediaStore } from '#platform/storage/media-store.js'
 import { createPhoneTranscoder } from '#platform/transcoder/phone-transcoder.js'
 import { createNodeCrypto } from '#test/fakes/fake-crypto.js'

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 import { createRecordingRig, listFiles, listRecordings, listTranscodes } from '#test/support/recording-rig.js'
 
 const AFTER_STOP_SHOOT = { cameras: [{ cameraOptions: { supportsLiveProxy: false } }] }

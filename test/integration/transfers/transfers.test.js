@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectIncomingTransfers, selectIsDownloading } from '#core/transfers/transfer-selectors.js'
+import { selectIncomingTransfers, selectIsDownloading } from '#core/library/transfers/transfer-selectors.js'
 import { createRecordingRig, listFiles, listRecordings, listTranscodes } from '#test/support/recording-rig.js'
 
 // A 10 s take is 2 MB, which needs another 10 s on this link.

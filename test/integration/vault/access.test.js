@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectIsVaultEnabled, selectIsVaultUnlocked } from '#core/vault/vault-slice.js'
+import { selectIsVaultEnabled, selectIsVaultUnlocked } from '#core/library/vault/vault-slice.js'
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { createSoloRig } from '#test/support/recording-rig.js'
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectMinutesLeft } from '#core/camera/camera-slice.js'
-import { AppError } from '#core/common/app-error.js'
-import { computeEncryptedBytes } from '#core/vault/encrypted-file.js'
+import { selectMinutesLeft } from '#core/capture/camera/camera-slice.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { computeEncryptedBytes } from '#core/library/vault/encrypted-file.js'
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { listRecordings } from '#test/support/recording-rig.js'
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { membershipSlice } from '#core/membership/membership-slice.js'
+import { membershipSlice } from '#core/peers/membership/membership-slice.js'
+import { startVoiceListener } from '#core/realtime/voice/voice-listener.js'
+import { voiceSlice } from '#core/realtime/voice/voice-slice.js'
 import { createStore } from '#core/store.js'
-import { startVoiceListener } from '#core/voice/voice-listener.js'
-import { voiceSlice } from '#core/voice/voice-slice.js'
 import { createFakeSpeech } from '#test/fakes/fake-speech.js'
 import { createFakeSystem } from '#test/fakes/fake-system.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectSessionState } from '#core/session/session-selectors.js'
-import { selectVoice } from '#core/voice/voice-slice.js'
+import { selectVoice } from '#core/realtime/voice/voice-slice.js'
+import { selectSessionState } from '#core/shoot/session/session-selectors.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 
 import { setUpVoiceShoot } from './voice-fixtures.js'

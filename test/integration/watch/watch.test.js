@@ -2,8 +2,8 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 
-import { waitForDelay } from '#core/common/timers.js'
-import { selectMarkers, selectSessionState } from '#core/session/session-selectors.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
+import { selectMarkers, selectSessionState } from '#core/shoot/session/session-selectors.js'
 import { createWatchModel } from '#dev/stand-ins/watch/watch-model.js'
 import { disconnectCamera, setUpRollingShoot, setUpShoot } from '#test/integration/session/session-fixtures.js'
 

@@ -2,8 +2,8 @@
 
 import { assert } from 'chai'
 
-import { waitForDelay } from '#core/common/timers.js'
-import { DEFAULT_CAMERA_SETTINGS } from '#core/camera/camera-preferences.js'
+import { DEFAULT_CAMERA_SETTINGS } from '#core/capture/camera/camera-preferences.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
 
 export const SETTINGS = { ...DEFAULT_CAMERA_SETTINGS, resolution: '1080p' }
 

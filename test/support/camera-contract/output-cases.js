@@ -2,7 +2,7 @@
 
 import { assert } from 'chai'
 
-import { MICROPHONE_SAMPLE_RATE_HZ, SILENCE_DBFS } from '#core/services/camera.js'
+import { MICROPHONE_SAMPLE_RATE_HZ, SILENCE_DBFS } from '#core/foundation/services/camera.js'
 
 import { assertRejection, SETTINGS } from './contract-rig.js'
 

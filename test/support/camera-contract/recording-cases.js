@@ -2,7 +2,7 @@
 
 import { assert } from 'chai'
 
-import { findVideoFormat } from '#core/services/camera-settings.js'
+import { findVideoFormat } from '#core/foundation/services/camera-settings.js'
 
 import { assertRejection, SETTINGS } from './contract-rig.js'
 

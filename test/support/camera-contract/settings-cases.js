@@ -2,7 +2,7 @@
 
 import { assert } from 'chai'
 
-import { BUILT_IN_MICROPHONE_ID, computeShutterUs } from '#core/services/camera-settings.js'
+import { BUILT_IN_MICROPHONE_ID, computeShutterUs } from '#core/foundation/services/camera-settings.js'
 
 import { assertRejection, SETTINGS } from './contract-rig.js'
 

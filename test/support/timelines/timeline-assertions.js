@@ -2,8 +2,8 @@
 
 import assert from 'node:assert/strict'
 
-import { selectRenderPlan } from '#core/editor/editor-selectors.js'
-import { getSamplesPerFrame } from '#core/render-plan/audio-plan.js'
+import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
+import { getSamplesPerFrame } from '#core/editing/render-plan/audio-plan.js'
 
 import { readFcpxml } from './fcpxml-reader.js'
 import { readXmeml } from './xmeml-reader.js'

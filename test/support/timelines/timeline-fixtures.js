@@ -1,6 +1,6 @@
 // Timelines of an Editor take whose files are only described, so a take of any length costs nothing.
 
-import { getExactFps } from '#core/timecode/frame-rate.js'
+import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
 import { buildSequence } from '#desktop/timelines/sequence.js'
 import { TIMELINE_FORMATS } from '#desktop/timelines/timeline-formats.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'

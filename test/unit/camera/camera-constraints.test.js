@@ -3,10 +3,10 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { constrainCameraSettings } from '#core/camera/camera-constraints.js'
-import { DEFAULT_CAMERA_SETTINGS } from '#core/camera/camera-preferences.js'
-import { CODECS, COLOURS, findVideoFormat, RESOLUTIONS } from '#core/services/camera-settings.js'
-import { CAMERA_FPS_VALUES, TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
+import { constrainCameraSettings } from '#core/capture/camera/camera-constraints.js'
+import { DEFAULT_CAMERA_SETTINGS } from '#core/capture/camera/camera-preferences.js'
+import { CODECS, COLOURS, findVideoFormat, RESOLUTIONS } from '#core/foundation/services/camera-settings.js'
+import { CAMERA_FPS_VALUES, TAKE_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 
 const formatArbitrary = fc.record({
   resolution: fc.constantFrom(...RESOLUTIONS),

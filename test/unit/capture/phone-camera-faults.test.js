@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 
-import { waitForDelay } from '#core/common/timers.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
 import { FRAME_LATENCY_US } from '#test/fakes/vision-camera/scripted-frames.js'
 import { assertRejection, SETTINGS } from '#test/support/camera-contract/contract-rig.js'
 

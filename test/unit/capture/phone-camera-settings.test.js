@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 
-import { CODECS, findVideoFormat } from '#core/services/camera-settings.js'
+import { CODECS, findVideoFormat } from '#core/foundation/services/camera-settings.js'
 import { assertRejection, SETTINGS } from '#test/support/camera-contract/contract-rig.js'
 
 import { testOnPhone } from './phone-test.js'

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { createClockEstimator } from '#core/clock/clock-estimator.js'
+import { createClockEstimator } from '#core/link/clock/clock-estimator.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 
 const HOST_PROCESSING_US = 300

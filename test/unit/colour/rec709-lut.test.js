@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { CAMERA_COLOUR_SPACES } from '#core/colour/camera-colour-spaces.js'
-import { buildRec709Lut } from '#core/colour/rec709-lut.js'
-import { COLOURS } from '#core/services/camera-settings.js'
+import { CAMERA_COLOUR_SPACES } from '#core/foundation/colour/camera-colour-spaces.js'
+import { buildRec709Lut } from '#core/foundation/colour/rec709-lut.js'
+import { COLOURS } from '#core/foundation/services/camera-settings.js'
 
 const { HLG, Log, Log2 } = CAMERA_COLOUR_SPACES
 

@@ -3,7 +3,7 @@ import { describe, test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { decodeHex, encodeHex, encodeUtf8 } from '#core/common/bytes.js'
+import { decodeHex, encodeHex, encodeUtf8 } from '#core/foundation/common/bytes.js'
 import { createNobleCrypto } from '#dev/stand-ins/noble-crypto.js'
 import { createNodeCrypto, createSeededCrypto } from '#test/fakes/fake-crypto.js'
 

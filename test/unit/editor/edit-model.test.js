@@ -6,8 +6,8 @@ import { isDeepStrictEqual } from 'node:util'
 
 import fc from 'fast-check'
 
-import { selectRenderPlan } from '#core/editor/editor-selectors.js'
-import { getFrameRate } from '#core/timecode/frame-rate.js'
+import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
+import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 import { createEditorRig } from '#test/support/editor-rig.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 

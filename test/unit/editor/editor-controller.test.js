@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { AppError } from '#core/common/app-error.js'
-import { locateMarkers } from '#core/editor/timeline.js'
+import { locateMarkers } from '#core/editing/editor/timeline.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 import { createEditorRig } from '#test/support/editor-rig.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 

@@ -3,8 +3,8 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { selectRenderPlan } from '#core/editor/editor-selectors.js'
-import { findAtOutputFrame } from '#core/editor/timeline.js'
+import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
+import { findAtOutputFrame } from '#core/editing/editor/timeline.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 
 const buildPlan = (fields) => selectRenderPlan(buildReadyTake(fields))

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { buildSegments } from '#core/editor/segments.js'
+import { buildSegments } from '#core/editing/editor/segments.js'
 
 const LIVE_TAKE = { frameCount: 100, initialSlot: 1, switches: [{ atFrame: 30, slot: 2 }, { atFrame: 60, slot: 3 }] }
 

@@ -5,7 +5,7 @@ import fc from 'fast-check'
 
 import {
   CODE_LENGTH, findLoanCode, formatLoanCode, generateLoanCode, parseLoanCode
-} from '#core/entitlement/loan-rules.js'
+} from '#core/device/entitlement/loan-rules.js'
 
 test('a code holds 60 bits: every character is one of 32, with equal probability', () => {
   const characters = Array.from({ length: 256 }, (_, byte) => generateLoanCode(() => [byte]))

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { decodeUtf8, encodeHex, encodeUtf8 } from '#core/common/bytes.js'
-import { deriveDeviceId } from '#core/devices/device-identity.js'
-import { FRAME } from '#core/handshake/frames.js'
-import { receiveRequest } from '#core/handshake/key-exchange.js'
-import { acceptReconnect, requestReconnect } from '#core/handshake/reconnect-exchange.js'
+import { deriveDeviceId } from '#core/device/devices/device-identity.js'
+import { decodeUtf8, encodeHex, encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { FRAME } from '#core/link/handshake/frames.js'
+import { receiveRequest } from '#core/link/handshake/key-exchange.js'
+import { acceptReconnect, requestReconnect } from '#core/link/handshake/reconnect-exchange.js'
 import { createNodeCrypto } from '#test/fakes/fake-crypto.js'
 import { createHandshakeRig } from '#test/support/handshake-rig.js'
 

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { parseCube, sampleLut } from '#core/luts/cube.js'
+import { parseCube, sampleLut } from '#core/capture/luts/cube.js'
 import { assertColour } from '#test/support/bitmaps.js'
 import { buildCubeText } from '#test/support/cube-files.js'
 import { CUBE_VARIANTS } from '#test/support/cube-variants.js'

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { createJitterBuffer } from '#core/mixer/jitter-buffer.js'
+import { createJitterBuffer } from '#core/realtime/mixer/jitter-buffer.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 
 const SAMPLES_PER_MS = 16

@@ -3,8 +3,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { createMonitorRenderer } from '#core/monitoring/monitor-renderer.js'
-import { monitoringSlice, TOOL_NAMES } from '#core/monitoring/monitoring-slice.js'
+import { createMonitorRenderer } from '#core/capture/monitoring/monitor-renderer.js'
+import { monitoringSlice, TOOL_NAMES } from '#core/capture/monitoring/monitoring-slice.js'
 import { createGrey, createMonitorFrame, getPixel } from '#test/support/bitmaps.js'
 import { loadHeadlessSkia, readImage } from '#test/support/headless-skia.js'
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { computeTilt } from '#core/monitoring/tilt.js'
+import { computeTilt } from '#core/capture/monitoring/tilt.js'
 
 test('the roll is clockwise, and independent of the pitch', () => {
   assert.deepEqual(computeTilt({ x: 0, y: -9.8, z: 0 }), { isFlat: false, rollDegrees: 0, errorDegrees: 0 })

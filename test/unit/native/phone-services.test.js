@@ -5,7 +5,7 @@ import { compileFunction } from 'node:vm'
 
 import { build } from 'esbuild'
 
-const CONTRACT_DIRECTORY = 'src/core/services'
+const CONTRACT_DIRECTORY = 'src/core/foundation/services'
 const CONTRACT_FILE_NAMES = readdirSync(CONTRACT_DIRECTORY).filter((fileName) => fileName !== 'camera-settings.js')
 const DEVICE_LIBRARIES = ['react-native*', '@react-native*', '@dr.pogodin/*', '@notifee/*', '@shopify/*', 'firebase/*']
 

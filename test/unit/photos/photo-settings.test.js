@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { constrainPhotoSettings } from '#core/photos/photo-settings.js'
+import { constrainPhotoSettings } from '#core/capture/photos/photo-settings.js'
 
 const PHOTO_FORMATS = [['HEIF', 12, true], ['HEIF', 48, false], ['JPEG', 12, true], ['RAW', 12, false]]
   .map(([format, mp, isAvailableWhileRecording]) => ({ format, mp, isAvailableWhileRecording }))

@@ -5,9 +5,9 @@ import { test } from 'node:test'
 
 import { OfflineAudioContext } from 'node-web-audio-api'
 
-import { selectRenderPlan } from '#core/editor/editor-selectors.js'
-import { decodeAudioWindow, scheduleAudioWindow } from '#core/playback/audio-window.js'
-import { connectLimiter } from '#core/playback/limiter.js'
+import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
+import { decodeAudioWindow, scheduleAudioWindow } from '#core/editing/playback/audio-window.js'
+import { connectLimiter } from '#core/editing/playback/limiter.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 
 const TAKE_FIELDS = {

@@ -1,8 +1,8 @@
 // Playback on virtual time: an audio clock, and players that load slowly, seek slowly and run 2 % fast.
 
-import { waitForDelay } from '#core/common/timers.js'
-import { selectRenderPlan } from '#core/editor/editor-selectors.js'
-import { findAtOutputFrame } from '#core/editor/timeline.js'
+import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
+import { findAtOutputFrame } from '#core/editing/editor/timeline.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
 import { createFakeAudio } from '#test/fakes/fake-audio.js'
 import { createEditorRig } from '#test/support/editor-rig.js'
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { AppError } from '#core/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 
 import { createPlaybackRig } from './playback-rig.js'

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { createClipTiming } from '#core/recordings/clip-timing.js'
+import { createClipTiming } from '#core/capture/recordings/clip-timing.js'
 
 const HOUR_US = 3600e6
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { chooseRoute } from '#core/route/choose-route.js'
+import { chooseRoute } from '#core/peers/route/choose-route.js'
 
 function createDevice (deviceId, ipAddress) {
   const isAndroid = deviceId.startsWith('android')

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { AppError } from '#core/common/app-error.js'
-import { decodeUtf8, encodeUtf8 } from '#core/common/bytes.js'
-import { createJournalStore } from '#core/journal/journal-store.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { decodeUtf8, encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { createJournalStore } from '#core/shoot/journal/journal-store.js'
 import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createFakeLogger } from '#test/fakes/fake-system.js'
 

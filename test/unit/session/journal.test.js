@@ -3,8 +3,8 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { createJournal } from '#core/journal/journal.js'
-import { listSwitches } from '#core/journal/take-state.js'
+import { createJournal } from '#core/shoot/journal/journal.js'
+import { listSwitches } from '#core/shoot/journal/take-state.js'
 
 import { createSwitchEvent, START_EVENT, TAKE_ID } from './journal-fixtures.js'
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { listSwitches, reduceTakeEvents } from '#core/journal/take-state.js'
-import { createSwitcher } from '#core/switcher/switcher.js'
+import { listSwitches, reduceTakeEvents } from '#core/shoot/journal/take-state.js'
+import { createSwitcher } from '#core/shoot/switcher/switcher.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
 
 import { START_EVENT } from './journal-fixtures.js'

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { concatBytes } from '#core/common/bytes.js'
+import { concatBytes } from '#core/foundation/common/bytes.js'
 import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 
 test('appends, truncations and ranged reads agree with a plain array, and so does the mirror', async () => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { createEmitter } from '#core/common/emitter.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
 import { createSkewedClock } from '#dev/stand-ins/skewed-clock.js'
 
 function createClock () {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { COUNT_SCHEMA, defineObject } from '#core/common/schema.js'
-import { createRecordStore } from '#core/storage/record-store.js'
+import { COUNT_SCHEMA, defineObject } from '#core/foundation/common/schema.js'
+import { createRecordStore } from '#core/foundation/storage/record-store.js'
 import { createFakeKeyValueStore } from '#test/fakes/fake-key-value-store.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
 

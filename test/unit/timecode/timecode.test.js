@@ -3,8 +3,8 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { CAMERA_FPS_VALUES, convertFrameToUs, convertUsToFrame } from '#core/timecode/frame-rate.js'
-import { formatTimecode, getTimeOfDayUs } from '#core/timecode/timecode.js'
+import { CAMERA_FPS_VALUES, convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
+import { formatTimecode, getTimeOfDayUs } from '#core/foundation/timecode/timecode.js'
 
 test('drop-frame labels skip at each minute except every tenth', () => {
   assert.equal(formatTimecode({ frame: 1799, fps: 29.97 }), '00:00:59;29')

@@ -6,9 +6,9 @@ import { test } from 'node:test'
 import fc from 'fast-check'
 import Timecode from 'smpte-timecode'
 
-import { selectTimeline } from '#core/editor/editor-selectors.js'
-import { locateMarkers } from '#core/editor/timeline.js'
-import { getExactFps, getFrameRate } from '#core/timecode/frame-rate.js'
+import { selectTimeline } from '#core/editing/editor/editor-selectors.js'
+import { locateMarkers } from '#core/editing/editor/timeline.js'
+import { getExactFps, getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 import { assertSamePicture, assertSameSound, TIMELINE_READERS } from '#test/support/timelines/timeline-assertions.js'
 import {

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { createFragmenter, createReassembler } from '#core/transport/ble-fragmentation.js'
+import { createFragmenter, createReassembler } from '#core/link/transport/ble-fragmentation.js'
 
 const PACKETS = fc.array(fc.uint8Array({ minLength: 1, maxLength: 600, size: 'max' }), { minLength: 1 })
 

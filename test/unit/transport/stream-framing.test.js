@@ -3,8 +3,8 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { concatBytes } from '#core/common/bytes.js'
-import { createStreamConnection, encodeFrame } from '#core/transport/stream-framing.js'
+import { concatBytes } from '#core/foundation/common/bytes.js'
+import { createStreamConnection, encodeFrame } from '#core/link/transport/stream-framing.js'
 
 function createReceiver ({ isListening = true } = {}) {
   const messages = []

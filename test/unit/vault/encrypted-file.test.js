@@ -3,10 +3,10 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { concatBytes } from '#core/common/bytes.js'
+import { concatBytes } from '#core/foundation/common/bytes.js'
 import {
   CHUNK_BYTES, computeEncryptedBytes, computePlaintextBytes, openEncryptedFile, writeEncryptedFile
-} from '#core/vault/encrypted-file.js'
+} from '#core/library/vault/encrypted-file.js'
 import { createNobleCrypto } from '#dev/stand-ins/noble-crypto.js'
 import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createSeededCrypto } from '#test/fakes/fake-crypto.js'

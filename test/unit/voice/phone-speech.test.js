@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { createEmitter } from '#core/common/emitter.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
 import { shareMicrophone } from '#platform/camera/shared-microphone.js'
 import { createPhoneSpeech } from '#platform/speech/phone-speech.js'
 import { createSeededCrypto } from '#test/fakes/fake-crypto.js'

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { createUtteranceDetector } from '#core/voice/utterance-detector.js'
+import { createUtteranceDetector } from '#core/realtime/voice/utterance-detector.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 
 const SAMPLES_PER_MS = 16

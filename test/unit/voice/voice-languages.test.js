@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { getCommandWords, matchCommand, VOICE_LANGUAGES } from '#core/voice/voice-languages.js'
+import { getCommandWords, matchCommand, VOICE_LANGUAGES } from '#core/realtime/voice/voice-languages.js'
 
 test('English has the four specified words', () => {
   assert.deepEqual(getCommandWords('en-US'), { start: 'action', stop: 'cut', photo: 'cheese', marker: 'mark' })

@@ -4,7 +4,7 @@ import {
   AppendOnlyStreamTarget, AudioSample, AudioSampleSource, Output, Quality, VideoSample, VideoSampleSource
 } from 'mediabunny'
 
-import { convertFrameToUs, convertUsToFrame, getExactFps } from '#core/timecode/frame-rate.js'
+import { convertFrameToUs, convertUsToFrame, getExactFps } from '#core/foundation/timecode/frame-rate.js'
 import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
 import { createFragmentedFormat, VIDEO_ENCODING } from '#dev/stand-ins/transcoder/media-io.js'
 

@@ -1,6 +1,6 @@
 // One recording inside the sensor: which frames and samples belong to it, and the files that they go to.
 
-import { convertFrameToUs } from '#core/timecode/frame-rate.js'
+import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
 import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
 
 import { openMp4Writer } from './mp4-writer.js'

@@ -1,8 +1,8 @@
 // The simulated image sensor and microphone. Frames and sound lie on fixed grids of the phone's clock, and each shows
 // the scene at exactly its own instant, so a busy machine delays a recording without changing it.
 
-import { AUDIO_LEVEL_INTERVAL_MS } from '#core/services/camera.js'
-import { convertFrameToUs, convertUsToFrame } from '#core/timecode/frame-rate.js'
+import { AUDIO_LEVEL_INTERVAL_MS } from '#core/foundation/services/camera.js'
+import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 import { renderSceneSound, SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
 import { getPhoneAngle } from '#dev/scene/scene.js'
 import { convertLocalToSceneUs } from '#dev/stand-ins/skewed-clock.js'

@@ -1,7 +1,7 @@
 // Converts a chunk of the microphone's sound for the level and sample subscriptions.
 
-import { clampValue } from '#core/common/numbers.js'
-import { convertToDbfs, MICROPHONE_SAMPLE_RATE_HZ } from '#core/services/camera.js'
+import { clampValue } from '#core/foundation/common/numbers.js'
+import { convertToDbfs, MICROPHONE_SAMPLE_RATE_HZ } from '#core/foundation/services/camera.js'
 import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
 
 const DECIMATION_FACTOR = SCENE_SAMPLE_RATE_HZ / MICROPHONE_SAMPLE_RATE_HZ

@@ -1,9 +1,9 @@
 // Turns scan results into peers. An advertising packet has room only for a token, so each new token costs one GATT
 // query. A host that is pairing is queried every second, which keeps its link open until the user picks it.
 
-import { decodeUtf8 } from '#core/common/bytes.js'
-import { defineNullable, defineObject, defineString, findSchemaViolation } from '#core/common/schema.js'
-import { scheduleInterval } from '#core/common/timers.js'
+import { decodeUtf8 } from '#core/foundation/common/bytes.js'
+import { defineNullable, defineObject, defineString, findSchemaViolation } from '#core/foundation/common/schema.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 import { createBleScanner } from './ble-scanner.js'
 

@@ -1,8 +1,8 @@
 // Advertises this device and accepts Connections from centrals. The token is random and changes with the
 // advertisement, so a scanner knows when to query again.
 
-import { encodeHex, encodeUtf8 } from '#core/common/bytes.js'
-import { isSameJson } from '#core/common/json.js'
+import { encodeHex, encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { isSameJson } from '#core/foundation/common/json.js'
 import { convertToLinkError } from '#platform/link/link-error.js'
 import { createSupervisor } from '#platform/link/supervisor.js'
 

@@ -1,7 +1,7 @@
 // One BLE scan for the app's service, within Android's limits: at most five starts in 30 s, and no scan so long that
 // the system demotes it.
 
-import { decodeUtf8 } from '#core/common/bytes.js'
+import { decodeUtf8 } from '#core/foundation/common/bytes.js'
 import { convertToLinkError } from '#platform/link/link-error.js'
 import { createSupervisor } from '#platform/link/supervisor.js'
 

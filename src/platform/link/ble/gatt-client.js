@@ -1,8 +1,8 @@
 // The central's GATT link to one peripheral, on react-native-ble-plx. It disconnects when idle, and when a request
 // gets no response: the radio link outlives an app that was killed, and no event reports that.
 
-import { createDisposer } from '#core/common/disposer.js'
-import { scheduleInterval } from '#core/common/timers.js'
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { createTimeoutError } from '#platform/link/link-error.js'
 
 import { NOTIFY_UUID, PACKET_TYPES, SERVICE_UUID, WRITE_UUID } from './gatt-profile.js'

@@ -1,11 +1,11 @@
 // One side of a GATT link: fragments packets, writes one value at a time, and carries Connections as numbered
 // channels. A channel opens without a round trip, and closes without a disconnect, which an iOS peripheral cannot do.
 
-import { AppError } from '#core/common/app-error.js'
-import { concatBytes } from '#core/common/bytes.js'
-import { createSerialQueue } from '#core/common/serial-queue.js'
-import { createFragmenter, createReassembler } from '#core/transport/ble-fragmentation.js'
-import { createConnection, MAX_MESSAGE_BYTES } from '#core/transport/connection.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { concatBytes } from '#core/foundation/common/bytes.js'
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
+import { createFragmenter, createReassembler } from '#core/link/transport/ble-fragmentation.js'
+import { createConnection, MAX_MESSAGE_BYTES } from '#core/link/transport/connection.js'
 import { convertToLinkError } from '#platform/link/link-error.js'
 
 import { PACKET_TYPES } from './gatt-profile.js'

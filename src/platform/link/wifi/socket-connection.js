@@ -1,9 +1,9 @@
 // A Connection over one native socket, with bounded memory in both directions.
 
-import { AppError } from '#core/common/app-error.js'
-import { waitForDelay } from '#core/common/timers.js'
-import { createStreamConnection } from '#core/transport/stream-framing.js'
-import { FLUSH_TIMEOUT_MS, MAX_QUEUED_BYTES } from '#core/transport/tcp-service.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
+import { createStreamConnection } from '#core/link/transport/stream-framing.js'
+import { FLUSH_TIMEOUT_MS, MAX_QUEUED_BYTES } from '#core/link/transport/tcp-service.js'
 import { convertToLinkError } from '#platform/link/link-error.js'
 
 // Reads wait in the native module, so it stamps arrivals while JavaScript is busy. Once all have completed, the socket

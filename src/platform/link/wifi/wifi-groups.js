@@ -1,10 +1,10 @@
 // The `createGroup`, `joinGroup` and `leaveGroup` of `link.wifi`. They run one at a time, and each first leaves the
 // previous group: Android refuses a second group, and iOS ignores a configuration that it already has.
 
-import { createSerialQueue } from '#core/common/serial-queue.js'
-import { waitForDelay } from '#core/common/timers.js'
-import { isAppGroupSsid } from '#core/route/group-credentials.js'
-import { rejectOnAbort } from '#core/transport/cancellation.js'
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
+import { rejectOnAbort } from '#core/link/transport/cancellation.js'
+import { isAppGroupSsid } from '#core/peers/route/group-credentials.js'
 import { convertToLinkError, createTimeoutError } from '#platform/link/link-error.js'
 
 const FORMATION_TIMEOUT_MS = 30_000

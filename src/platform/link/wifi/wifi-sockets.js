@@ -1,8 +1,8 @@
 // The `listen` and `connect` of `link.wifi`.
 
-import { createUuid } from '#core/common/uuid.js'
-import { rejectOnAbort } from '#core/transport/cancellation.js'
-import { PREFERRED_PORT, SERVICE_TYPE } from '#core/transport/tcp-service.js'
+import { createUuid } from '#core/foundation/common/uuid.js'
+import { rejectOnAbort } from '#core/link/transport/cancellation.js'
+import { PREFERRED_PORT, SERVICE_TYPE } from '#core/link/transport/tcp-service.js'
 import { convertToLinkError } from '#platform/link/link-error.js'
 import { createSupervisor } from '#platform/link/supervisor.js'
 

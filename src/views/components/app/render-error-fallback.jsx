@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 
-import { selectRole } from '#core/membership/membership-slice.js'
+import { selectRole } from '#core/peers/membership/membership-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { LeaveDialog, selectLeaveWarning } from '#views/components/role-screen/leave-dialog.jsx'

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectCameraConstraints } from '#core/camera/camera-slice.js'
+import { selectCameraConstraints } from '#core/capture/camera/camera-slice.js'
 import { OptionGroup } from '#views/components/common/option-group.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
 import { FormatSettings } from './format-settings.jsx'

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux'
 
-import { selectCameraConstraints } from '#core/camera/camera-slice.js'
-import { convertShutterMode, listIsoStops, listShutterStops } from '#core/camera/exposure-stops.js'
-import { findNearestValue } from '#core/common/numbers.js'
+import { selectCameraConstraints } from '#core/capture/camera/camera-slice.js'
+import { convertShutterMode, listIsoStops, listShutterStops } from '#core/capture/camera/exposure-stops.js'
+import { findNearestValue } from '#core/foundation/common/numbers.js'
 import { OptionGroup } from '#views/components/common/option-group.jsx'
 import { SliderField } from '#views/components/common/slider-field.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux'
 
-import { selectCamera, selectCameraConstraints } from '#core/camera/camera-slice.js'
-import { selectIsRecording } from '#core/recordings/recordings-slice.js'
+import { selectCamera, selectCameraConstraints } from '#core/capture/camera/camera-slice.js'
+import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux'
 
-import { selectCamera, selectCameraConstraints, selectLensFpsValues } from '#core/camera/camera-slice.js'
-import { selectRole } from '#core/membership/membership-slice.js'
-import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
+import { selectCamera, selectCameraConstraints, selectLensFpsValues } from '#core/capture/camera/camera-slice.js'
+import { TAKE_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
+import { selectRole } from '#core/peers/membership/membership-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux'
 
-import { selectCameraPreferences } from '#core/camera/camera-slice.js'
+import { selectCameraPreferences } from '#core/capture/camera/camera-slice.js'
 import { OptionSection } from '#views/components/common/option-section.jsx'
 import { SliderField } from '#views/components/common/slider-field.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux'
 
-import { selectPhotoConstraints } from '#core/photos/photos-slice.js'
+import { selectPhotoConstraints } from '#core/capture/photos/photos-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'

@@ -2,10 +2,10 @@ import { useSelector } from 'react-redux'
 
 import {
   selectCameraSettings, selectFreeBytes, selectIsStorageLow, selectMinutesLeft
-} from '#core/camera/camera-slice.js'
-import { LOW_STORAGE_BYTES, selectDeviceStatus } from '#core/device-status/device-status-slice.js'
-import { selectLocalSlot, selectRole } from '#core/membership/membership-slice.js'
-import { selectPhotoConstraints } from '#core/photos/photos-slice.js'
+} from '#core/capture/camera/camera-slice.js'
+import { selectPhotoConstraints } from '#core/capture/photos/photos-slice.js'
+import { LOW_STORAGE_BYTES, selectDeviceStatus } from '#core/device/device-status/device-status-slice.js'
+import { selectLocalSlot, selectRole } from '#core/peers/membership/membership-slice.js'
 import { Badge } from '#views/components/common/badge.jsx'
 import { VaultBadge } from '#views/components/vault/vault-badge.jsx'
 import { VoiceBadge } from '#views/components/voice/voice-badge.jsx'

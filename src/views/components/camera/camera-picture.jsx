@@ -1,8 +1,8 @@
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectCamera, selectIsCameraReady } from '#core/camera/camera-slice.js'
-import { selectIsRecording } from '#core/recordings/recordings-slice.js'
+import { selectCamera, selectIsCameraReady } from '#core/capture/camera/camera-slice.js'
+import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { PictureTools } from '#views/components/monitoring/picture-tools.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'

@@ -1,8 +1,8 @@
 import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectHost } from '#core/membership/membership-slice.js'
-import { selectIsLocallyStopped, selectIsRolling } from '#core/session/session-selectors.js'
+import { selectHost } from '#core/peers/membership/membership-slice.js'
+import { selectIsLocallyStopped, selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { Dialog } from '#views/components/common/dialog.jsx'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useDoubleTapGuard } from '#views/hooks/use-double-tap-guard.js'

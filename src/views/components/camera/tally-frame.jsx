@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectHost, selectLocalSlot } from '#core/membership/membership-slice.js'
-import { selectIsRolling, selectOnAirSlot } from '#core/session/session-selectors.js'
+import { selectHost, selectLocalSlot } from '#core/peers/membership/membership-slice.js'
+import { selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'

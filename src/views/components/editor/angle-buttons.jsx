@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { findAtOutputFrame, hasSlotPicture } from '#core/editor/timeline.js'
+import { findAtOutputFrame, hasSlotPicture } from '#core/editing/editor/timeline.js'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { createStylesHook, useColors } from '#views/styles/theme.js'

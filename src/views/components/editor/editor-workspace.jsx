@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { selectTimeline } from '#core/editor/editor-selectors.js'
+import { selectTimeline } from '#core/editing/editor/editor-selectors.js'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'

@@ -1,8 +1,8 @@
 // Lays out one tile of the angle lane. The work is bounded by the tile's width, not by the number of segments: what
 // is narrower than a few points is drawn as part of its neighbour.
 
-import { findFloorIndex } from '#core/common/sorted-search.js'
-import { findAtOutputFrame } from '#core/editor/timeline.js'
+import { findAtOutputFrame } from '#core/editing/editor/timeline.js'
+import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
 
 const MIN_BLOCK_WIDTH = 2
 const MIN_MARKER_SPACING = 8

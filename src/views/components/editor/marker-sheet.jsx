@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { formatTimecode } from '#core/timecode/timecode.js'
+import { formatTimecode } from '#core/foundation/timecode/timecode.js'
 import { Button } from '#views/components/common/button.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
-import { findProxyClip } from '#core/editor/proxy-errors.js'
+import { findProxyClip } from '#core/editing/editor/proxy-errors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { useMediaUri } from '#views/hooks/use-media-uri.js'

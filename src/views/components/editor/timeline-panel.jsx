@@ -4,8 +4,8 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out'
 import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { clampValue } from '#core/common/numbers.js'
-import { locateMarkers } from '#core/editor/timeline.js'
+import { locateMarkers } from '#core/editing/editor/timeline.js'
+import { clampValue } from '#core/foundation/common/numbers.js'
 import { Button } from '#views/components/common/button.jsx'
 
 import { AngleLane } from './angle-lane.jsx'

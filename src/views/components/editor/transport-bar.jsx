@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { StyleSheet, View } from 'react-native'
 
-import { formatTimecode } from '#core/timecode/timecode.js'
+import { formatTimecode } from '#core/foundation/timecode/timecode.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { SPACING } from '#views/styles/tokens.js'

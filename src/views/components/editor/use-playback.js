@@ -4,8 +4,8 @@ import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'reac
 import { useSharedValue } from 'react-native-reanimated'
 import { useSelector } from 'react-redux'
 
-import { selectRenderPlan, selectTimeline } from '#core/editor/editor-selectors.js'
-import { selectIsRecording } from '#core/recordings/recordings-slice.js'
+import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
+import { selectRenderPlan, selectTimeline } from '#core/editing/editor/editor-selectors.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 export function usePlayback (take) {

@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
 import { StyleSheet, View } from 'react-native'
 
-import { MAX_LOAN_DAYS, MIN_LOAN_DAYS } from '#core/entitlement/loan-rules.js'
+import { MAX_LOAN_DAYS, MIN_LOAN_DAYS } from '#core/device/entitlement/loan-rules.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Section } from '#views/components/common/section.jsx'

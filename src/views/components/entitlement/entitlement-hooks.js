@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useEffect } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectRequest } from '#core/entitlement/entitlement-slice.js'
+import { selectRequest } from '#core/device/entitlement/entitlement-slice.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 /** Returns `{ isBusy, outcome }`. The outcome is cleared when the user leaves the screen. */

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { CODE_LIFETIME_DAYS, MAX_ACTIVE_LOAN_COUNT } from '#core/entitlement/loan-rules.js'
+import { CODE_LIFETIME_DAYS, MAX_ACTIVE_LOAN_COUNT } from '#core/device/entitlement/loan-rules.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'

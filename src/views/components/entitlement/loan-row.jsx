@@ -1,6 +1,6 @@
 import Share2 from 'lucide-react-native/icons/share-2'
 
-import { formatLoanCode, getLoanEndMs } from '#core/entitlement/loan-rules.js'
+import { formatLoanCode, getLoanEndMs } from '#core/device/entitlement/loan-rules.js'
 import { Button } from '#views/components/common/button.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'

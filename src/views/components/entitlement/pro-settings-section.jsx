@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { useSelector } from 'react-redux'
 
-import { selectEntitlement } from '#core/entitlement/entitlement-slice.js'
-import { MAX_LOAN_DAYS } from '#core/entitlement/loan-rules.js'
+import { selectEntitlement } from '#core/device/entitlement/entitlement-slice.js'
+import { MAX_LOAN_DAYS } from '#core/device/entitlement/loan-rules.js'
 import { ListRow } from '#views/components/common/list-row.jsx'
 import { Section } from '#views/components/common/section.jsx'
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectProduct, selectTier } from '#core/entitlement/entitlement-slice.js'
+import { selectProduct, selectTier } from '#core/device/entitlement/entitlement-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'

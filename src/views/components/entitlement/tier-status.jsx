@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux'
 
 import {
   selectEntitlement, selectEntitlementCache, selectIsExpiryUnverified
-} from '#core/entitlement/entitlement-slice.js'
+} from '#core/device/entitlement/entitlement-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'

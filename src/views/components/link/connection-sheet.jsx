@@ -1,8 +1,8 @@
 import Unplug from 'lucide-react-native/icons/unplug'
 import { useSelector } from 'react-redux'
 
-import { selectIsHost } from '#core/membership/membership-slice.js'
-import { selectRouteKind } from '#core/route/route-slice.js'
+import { selectIsHost } from '#core/peers/membership/membership-slice.js'
+import { selectRouteKind } from '#core/peers/route/route-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'

@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { MAX_VOLUME } from '#core/mixer/mixer-slice.js'
+import { MAX_VOLUME } from '#core/realtime/mixer/mixer-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { OptionGroup } from '#views/components/common/option-group.jsx'

@@ -2,7 +2,7 @@ import Headphones from 'lucide-react-native/icons/headphones'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import { useSelector } from 'react-redux'
 
-import { selectHasMixer, selectPlayingChannels } from '#core/mixer/mixer-selectors.js'
+import { selectHasMixer, selectPlayingChannels } from '#core/realtime/mixer/mixer-selectors.js'
 import { SheetButton } from '#views/components/common/sheet-button.jsx'
 
 import { MixerSheet } from './mixer-sheet.jsx'

@@ -1,8 +1,8 @@
 import MicOff from 'lucide-react-native/icons/mic-off'
 import { useSelector } from 'react-redux'
 
-import { selectMixerChannels, selectNeedsHeadphones } from '#core/mixer/mixer-selectors.js'
-import { selectMixer } from '#core/mixer/mixer-slice.js'
+import { selectMixerChannels, selectNeedsHeadphones } from '#core/realtime/mixer/mixer-selectors.js'
+import { selectMixer } from '#core/realtime/mixer/mixer-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'

@@ -1,8 +1,8 @@
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { listFalseColourBands } from '#core/monitoring/false-colour.js'
-import { selectMonitoredColour } from '#core/monitoring/monitoring-slice.js'
+import { listFalseColourBands } from '#core/capture/monitoring/false-colour.js'
+import { selectMonitoredColour } from '#core/capture/monitoring/monitoring-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { shallowEqual } from 'react-redux'
 
-import { computeTilt } from '#core/monitoring/tilt.js'
+import { computeTilt } from '#core/capture/monitoring/tilt.js'
 import { Badge } from '#views/components/common/badge.jsx'
 import { useServices } from '#views/hooks/use-runtime.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'

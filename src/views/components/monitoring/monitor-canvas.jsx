@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectIsCameraReady } from '#core/camera/camera-slice.js'
+import { selectIsCameraReady } from '#core/capture/camera/camera-slice.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 function disposePictures (pictures) {

@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux'
 
-import { selectAllLuts } from '#core/luts/luts-slice.js'
+import { selectAllLuts } from '#core/capture/luts/luts-slice.js'
 import {
   NO_LUT_ID, REC_709_LUT_ID, selectActiveLutId, selectMonitoredColour, selectMonitoringProblem,
   selectMonitoringSettings, selectMonitoringTools, ZEBRA_IRE_RANGE
-} from '#core/monitoring/monitoring-slice.js'
+} from '#core/capture/monitoring/monitoring-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'

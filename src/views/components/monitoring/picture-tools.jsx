@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectIsPictureProcessed, selectMonitoringTools } from '#core/monitoring/monitoring-slice.js'
+import { selectIsPictureProcessed, selectMonitoringTools } from '#core/capture/monitoring/monitoring-slice.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { usePolledValue } from '#views/hooks/use-polled-value.js'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux'
 
-import { selectTierLimits } from '#core/entitlement/entitlement-slice.js'
-import { selectMembers } from '#core/membership/membership-slice.js'
+import { selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
+import { selectMembers } from '#core/peers/membership/membership-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'

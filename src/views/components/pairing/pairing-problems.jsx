@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux'
 
-import { selectBluetoothProblem } from '#core/membership/membership-slice.js'
-import { selectPairing } from '#core/pairing/pairing-slice.js'
+import { selectBluetoothProblem } from '#core/peers/membership/membership-slice.js'
+import { selectPairing } from '#core/peers/pairing/pairing-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'

@@ -2,7 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import { useCallback, useEffect } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectPairing } from '#core/pairing/pairing-slice.js'
+import { selectPairing } from '#core/peers/pairing/pairing-slice.js'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 
 /** Keeps pairing open while the screen has focus, and goes back on success unless another joiner is waiting. */

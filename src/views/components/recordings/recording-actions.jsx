@@ -5,7 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectCanSaveToPhotoLibrary } from '#core/vault/vault-items.js'
+import { selectCanSaveToPhotoLibrary } from '#core/library/vault/vault-items.js'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Dialog } from '#views/components/common/dialog.jsx'

@@ -1,6 +1,6 @@
 // A Recording in the user's words. Only `describeRecording` depends on its `type`.
 
-import { getPathVolume } from '#core/services/media-store.js'
+import { getPathVolume } from '#core/foundation/services/media-store.js'
 import { VAULT_BADGE } from '#views/components/vault/vault-badge.jsx'
 import { formatColour } from '#views/texts/camera-labels.js'
 import { formatBytes, formatDuration, formatFps } from '#views/texts/format.js'

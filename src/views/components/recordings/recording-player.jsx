@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 
-import { serializeError } from '#core/common/app-error.js'
+import { serializeError } from '#core/foundation/common/app-error.js'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { useMediaUri } from '#views/hooks/use-media-uri.js'
 import { useServices } from '#views/hooks/use-runtime.js'

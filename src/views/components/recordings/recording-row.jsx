@@ -1,9 +1,9 @@
 import { memo } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectIsDriveMounted } from '#core/device-status/device-status-slice.js'
-import { selectIsRecording } from '#core/recordings/recordings-slice.js'
-import { getPathVolume } from '#core/services/media-store.js'
+import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
+import { selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
+import { getPathVolume } from '#core/foundation/services/media-store.js'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { VaultGuard } from '#views/components/vault/vault-guard.jsx'

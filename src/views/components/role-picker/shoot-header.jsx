@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectTier } from '#core/entitlement/entitlement-slice.js'
+import { selectTier } from '#core/device/entitlement/entitlement-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { createStylesHook } from '#views/styles/theme.js'

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import Plus from 'lucide-react-native/icons/plus'
 import { useSelector } from 'react-redux'
 
-import { SLOTS } from '#core/common/slots.js'
-import { selectIsHost } from '#core/membership/membership-slice.js'
-import { selectCameras, selectSessionState } from '#core/session/session-selectors.js'
+import { SLOTS } from '#core/foundation/common/slots.js'
+import { selectIsHost } from '#core/peers/membership/membership-slice.js'
+import { selectCameras, selectSessionState } from '#core/shoot/session/session-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
 
 /** Keeps pairing one tap away before the first take, where no empty slot's button is on the screen. */

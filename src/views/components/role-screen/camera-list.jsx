@@ -1,8 +1,8 @@
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectHost } from '#core/membership/membership-slice.js'
-import { selectCameras, selectIsRolling, selectOnAirSlot } from '#core/session/session-selectors.js'
+import { selectHost } from '#core/peers/membership/membership-slice.js'
+import { selectCameras, selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'

@@ -2,8 +2,8 @@ import Link from 'lucide-react-native/icons/link'
 import Unlink from 'lucide-react-native/icons/unlink'
 import { useSelector } from 'react-redux'
 
-import { selectHost, selectLocalSlot } from '#core/membership/membership-slice.js'
-import { selectCameras } from '#core/session/session-selectors.js'
+import { selectHost, selectLocalSlot } from '#core/peers/membership/membership-slice.js'
+import { selectCameras } from '#core/shoot/session/session-selectors.js'
 import { Badge } from '#views/components/common/badge.jsx'
 
 function selectStatusText (state) {

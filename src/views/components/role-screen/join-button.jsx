@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { useSelector } from 'react-redux'
 
-import { selectHost } from '#core/membership/membership-slice.js'
-import { selectIsRolling } from '#core/session/session-selectors.js'
+import { selectHost } from '#core/peers/membership/membership-slice.js'
+import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
 
 /** Shown while this device has no host and is not recording. */

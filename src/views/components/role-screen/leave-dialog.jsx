@@ -1,7 +1,7 @@
-import { selectHost, selectIsHost, selectRole } from '#core/membership/membership-slice.js'
-import { selectIsRolling } from '#core/session/session-selectors.js'
-import { selectHasUnsentClips } from '#core/transfers/outgoing-clips.js'
-import { selectIsDownloading } from '#core/transfers/transfer-selectors.js'
+import { selectHasUnsentClips } from '#core/library/transfers/outgoing-clips.js'
+import { selectIsDownloading } from '#core/library/transfers/transfer-selectors.js'
+import { selectHost, selectIsHost, selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { Dialog } from '#views/components/common/dialog.jsx'
 
 const RECORDING_PROPS =

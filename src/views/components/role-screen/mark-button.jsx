@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux'
 
-import { selectIsRolling } from '#core/session/session-selectors.js'
+import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
 import { useDoubleTapGuard } from '#views/hooks/use-double-tap-guard.js'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { useSelector } from 'react-redux'
 
-import { selectHost } from '#core/membership/membership-slice.js'
-import { selectIsRecording } from '#core/recordings/recordings-slice.js'
+import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
+import { selectHost } from '#core/peers/membership/membership-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'

@@ -1,10 +1,10 @@
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { formatTimecode } from '#core/foundation/timecode/timecode.js'
 import {
   selectIsRolling, selectNextTakeNumber, selectTakeFps, selectTakeLimitMs
-} from '#core/session/session-selectors.js'
-import { formatTimecode } from '#core/timecode/timecode.js'
+} from '#core/shoot/session/session-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { usePolledValue } from '#views/hooks/use-polled-value.js'
 import { useControllers } from '#views/hooks/use-runtime.js'

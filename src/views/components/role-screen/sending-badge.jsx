@@ -1,8 +1,8 @@
 import Upload from 'lucide-react-native/icons/upload'
 import { useSelector } from 'react-redux'
 
-import { selectHost } from '#core/membership/membership-slice.js'
-import { selectHasUnsentClips } from '#core/transfers/outgoing-clips.js'
+import { selectHasUnsentClips } from '#core/library/transfers/outgoing-clips.js'
+import { selectHost } from '#core/peers/membership/membership-slice.js'
 import { Badge } from '#views/components/common/badge.jsx'
 
 const selectIsSending = (state) => selectHasUnsentClips(state, selectHost(state)?.deviceId)

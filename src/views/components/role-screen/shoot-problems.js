@@ -2,9 +2,9 @@ import { createSelector } from '@reduxjs/toolkit'
 
 import {
   selectHost, selectIsHost, selectLocalSlot, selectMembershipProblem, selectRole
-} from '#core/membership/membership-slice.js'
-import { selectMainWifiProblem } from '#core/route/route-slice.js'
-import { selectAlerts, selectPreflightProblems } from '#core/session/session-problems.js'
+} from '#core/peers/membership/membership-slice.js'
+import { selectMainWifiProblem } from '#core/peers/route/route-slice.js'
+import { selectAlerts, selectPreflightProblems } from '#core/shoot/session/session-problems.js'
 
 // A camera's operator can do nothing about another camera.
 const selectRelevantSlot = (state) =>

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone'
 import { useSelector } from 'react-redux'
 
-import { selectIsHost } from '#core/membership/membership-slice.js'
+import { selectIsHost } from '#core/peers/membership/membership-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { SheetButton } from '#views/components/common/sheet-button.jsx'
 import { MixerButton } from '#views/components/mixer/mixer-button.jsx'

@@ -2,7 +2,7 @@ import Circle from 'lucide-react-native/icons/circle'
 import Square from 'lucide-react-native/icons/square'
 import { useSelector } from 'react-redux'
 
-import { selectCommandStatus, selectIsRolling } from '#core/session/session-selectors.js'
+import { selectCommandStatus, selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useDoubleTapGuard } from '#views/hooks/use-double-tap-guard.js'

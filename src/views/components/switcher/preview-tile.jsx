@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectIsRolling, selectOnAirSlot } from '#core/session/session-selectors.js'
+import { selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'

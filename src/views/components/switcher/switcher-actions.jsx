@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux'
 
-import { selectIsAutoEnabled } from '#core/auto-switch/auto-switch-slice.js'
-import { selectCanUndoSwitch } from '#core/session/session-selectors.js'
+import { selectIsAutoEnabled } from '#core/realtime/auto-switch/auto-switch-slice.js'
+import { selectCanUndoSwitch } from '#core/shoot/session/session-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
 import { MarkButton } from '#views/components/role-screen/mark-button.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectIsRolling, selectOnAirSlot } from '#core/session/session-selectors.js'
+import { selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { listCameraResources } from '#views/components/role-screen/camera-status-text.js'

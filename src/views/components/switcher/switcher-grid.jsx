@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
-import { clampValue } from '#core/common/numbers.js'
-import { SLOTS } from '#core/common/slots.js'
+import { clampValue } from '#core/foundation/common/numbers.js'
+import { SLOTS } from '#core/foundation/common/slots.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { SPACING } from '#views/styles/tokens.js'
 

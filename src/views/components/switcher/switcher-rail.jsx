@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { SLOTS } from '#core/common/slots.js'
+import { SLOTS } from '#core/foundation/common/slots.js'
 import { SPACING } from '#views/styles/tokens.js'
 
 import { SwitcherButton } from './switcher-button.jsx'

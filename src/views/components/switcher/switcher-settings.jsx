@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux'
 
-import { SLOTS } from '#core/common/slots.js'
-import { selectRole } from '#core/membership/membership-slice.js'
-import { MIN_SHOT_DURATIONS_MS, selectSwitcherSettings } from '#core/switcher/switcher-settings-slice.js'
+import { SLOTS } from '#core/foundation/common/slots.js'
+import { selectRole } from '#core/peers/membership/membership-slice.js'
+import { MIN_SHOT_DURATIONS_MS, selectSwitcherSettings } from '#core/shoot/switcher/switcher-settings-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 
-import { clampValue } from '#core/common/numbers.js'
+import { clampValue } from '#core/foundation/common/numbers.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'

@@ -2,7 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2'
 import { memo, useRef } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectIncomingTransfer } from '#core/transfers/transfer-selectors.js'
+import { selectIncomingTransfer } from '#core/library/transfers/transfer-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
 import { CameraTransfers } from '#views/components/transfers/camera-transfers.jsx'

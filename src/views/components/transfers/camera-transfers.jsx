@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { isWaitingForShoot } from '#core/transfers/transfer-selectors.js'
+import { isWaitingForShoot } from '#core/library/transfers/transfer-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { ProgressBar } from '#views/components/common/progress-bar.jsx'

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useSelector } from 'react-redux'
 
-import { selectTierLimits } from '#core/entitlement/entitlement-slice.js'
+import { selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { ROLE_OPTIONS } from '#views/components/role-picker/role-options.js'
 

@@ -1,7 +1,7 @@
 import LockOpen from 'lucide-react-native/icons/lock-open'
 import { useSelector } from 'react-redux'
 
-import { selectVault } from '#core/vault/vault-slice.js'
+import { selectVault } from '#core/library/vault/vault-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 

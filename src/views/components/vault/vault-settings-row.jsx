@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux'
 
-import { selectIsVaultEnabled } from '#core/vault/vault-slice.js'
+import { selectIsVaultEnabled } from '#core/library/vault/vault-slice.js'
 import { ListRow } from '#views/components/common/list-row.jsx'
 
 export function VaultSettingsRow ({ onPress }) {

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux'
 
-import { VOICE_LANGUAGES } from '#core/voice/voice-languages.js'
-import { selectVoice } from '#core/voice/voice-slice.js'
+import { VOICE_LANGUAGES } from '#core/realtime/voice/voice-languages.js'
+import { selectVoice } from '#core/realtime/voice/voice-slice.js'
 import { ListRow } from '#views/components/common/list-row.jsx'
 
 export function VoiceSettingsRow ({ onPress }) {

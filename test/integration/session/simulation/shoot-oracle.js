@@ -3,11 +3,11 @@
 import assert from 'node:assert/strict'
 import { createHash } from 'node:crypto'
 
-import { subscribeToSelector } from '#core/common/store-subscription.js'
-import { getProxyPath } from '#core/recordings/recording.js'
-import { selectAllRecordings } from '#core/recordings/recordings-slice.js'
-import { selectCurrentTake, selectMarkers, selectSwitches } from '#core/session/session-selectors.js'
-import { selectAllTakes } from '#core/takes/takes-slice.js'
+import { getProxyPath } from '#core/capture/recordings/recording.js'
+import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { selectAllTakes } from '#core/library/takes/takes-slice.js'
+import { selectCurrentTake, selectMarkers, selectSwitches } from '#core/shoot/session/session-selectors.js'
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 
 const hashFile = async (mediaStore, path) => createHash('sha256').update(await mediaStore.get(path)).digest('hex')

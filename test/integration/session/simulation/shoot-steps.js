@@ -1,10 +1,10 @@
 // The random steps of a simulated shoot: what its users do, and what goes wrong.
 
-import { createJournalStore } from '#core/journal/journal-store.js'
-import { selectRole } from '#core/membership/membership-slice.js'
-import { getJournalCopyPath } from '#core/session/member/journal-copies.js'
-import { getHostJournalPath } from '#core/session/session-lifecycle.js'
-import { selectCameras, selectCurrentTake, selectIsRolling } from '#core/session/session-selectors.js'
+import { selectRole } from '#core/peers/membership/membership-slice.js'
+import { createJournalStore } from '#core/shoot/journal/journal-store.js'
+import { getJournalCopyPath } from '#core/shoot/session/member/journal-copies.js'
+import { getHostJournalPath } from '#core/shoot/session/session-lifecycle.js'
+import { selectCameras, selectCurrentTake, selectIsRolling } from '#core/shoot/session/session-selectors.js'
 
 const loadJournal = ({ services, controllers: { notices } }, getPath, takeId) =>
   createJournalStore({ services, notices, getPath }).loadJournal(takeId)

@@ -3,11 +3,11 @@
 
 import assert from 'node:assert/strict'
 
-import { waitForDelay } from '#core/common/timers.js'
-import { selectCommandStatus, selectIsRolling } from '#core/session/session-selectors.js'
-import { selectAllTakes } from '#core/takes/takes-slice.js'
-import { TAKE_FPS_VALUES } from '#core/timecode/frame-rate.js'
-import { selectUnsentRecordings } from '#core/transfers/outgoing-clips.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
+import { TAKE_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
+import { selectAllTakes } from '#core/library/takes/takes-slice.js'
+import { selectUnsentRecordings } from '#core/library/transfers/outgoing-clips.js'
+import { selectCommandStatus, selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 import { createTestRig } from '#test/support/test-rig.js'

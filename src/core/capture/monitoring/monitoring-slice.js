@@ -1,0 +1,52 @@
+// Which monitoring tools are on. Each camera colour has its own LUT, because a LUT suits one kind of signal.
+
+import { createSelector, createSlice } from '@reduxjs/toolkit'
+
+import { selectCameraSettings } from '#core/capture/camera/camera-slice.js'
+import { selectLutById } from '#core/capture/luts/luts-slice.js'
+import { SCOPE_FUNCTIONS } from './scopes.js'
+
+const PICTURE_TOOL_NAMES = ['loupe', 'peaking', 'zebras', 'falseColour']
+const SCOPE_NAMES = Object.keys(SCOPE_FUNCTIONS)
+
+export const TOOL_NAMES = [...PICTURE_TOOL_NAMES, ...SCOPE_NAMES, 'grid', 'level']
+export const ZEBRA_IRE_RANGE = { minimum: 70, maximum: 100 }
+export const NO_LUT_ID = 'none'
+export const REC_709_LUT_ID = 'rec709'
+
+export const monitoringSlice = createSlice({
+  name: 'monitoring',
+  initialState: {
+    settings: {
+      tools: Object.fromEntries(TOOL_NAMES.map((name) => [name, false])),
+      zebraIre: 95,
+      loupeTarget: { x: 0.5, y: 0.5 },
+      lutIdByColour: {}
+    },
+    /** Why the tools that need frames show nothing. */
+    problem: null
+  },
+  reducers: {
+    updateSettings: (monitoring, { payload }) => ({ ...monitoring, settings: { ...monitoring.settings, ...payload } }),
+    setProblem: (monitoring, { payload }) => ({ ...monitoring, problem: payload })
+  }
+})
+
+export const selectMonitoringSettings = (state) => state.monitoring.settings
+export const selectMonitoringTools = (state) => state.monitoring.settings.tools
+export const selectMonitoringProblem = (state) => state.monitoring.problem
+export const selectMonitoredColour = (state) => selectCameraSettings(state).colour
+
+/** NO_LUT_ID, REC_709_LUT_ID or an imported LUT's id. A deleted LUT gives way to the colour's default. */
+export function selectActiveLutId (state) {
+  const colour = selectMonitoredColour(state)
+  const lutId = selectMonitoringSettings(state).lutIdByColour[colour]
+  if (lutId === NO_LUT_ID || selectLutById(state, lutId)) return lutId
+  return colour === 'SDR' ? NO_LUT_ID : REC_709_LUT_ID
+}
+
+export const selectIsPictureProcessed = (state) =>
+  selectActiveLutId(state) !== NO_LUT_ID || PICTURE_TOOL_NAMES.some((name) => selectMonitoringTools(state)[name])
+
+export const selectScopeNames =
+  createSelector([selectMonitoringTools], (tools) => SCOPE_NAMES.filter((name) => tools[name]))

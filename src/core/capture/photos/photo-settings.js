@@ -1,0 +1,40 @@
+// PhotoSettings: their stored form, and their fit to a lens, so that no unsupported format is requested or offered.
+
+import { defineObject } from '#core/foundation/common/schema.js'
+import { PHOTO_EXTENSIONS } from '#core/foundation/services/camera-settings.js'
+
+export const PHOTO_FORMATS = Object.keys(PHOTO_EXTENSIONS)
+const MEGAPIXEL_COUNTS = [12, 48]
+const ASPECTS = ['4:3', '3:2', '16:9', '1:1']
+const SENSOR_ASPECTS = ['4:3']
+
+export const DEFAULT_PHOTO_SETTINGS = { format: 'HEIF', mp: 12, aspect: '4:3' }
+
+export const PHOTO_SETTINGS_FORMAT = {
+  version: 1,
+  schema: defineObject({ format: { enum: PHOTO_FORMATS }, mp: { enum: MEGAPIXEL_COUNTS }, aspect: { enum: ASPECTS } })
+}
+
+/**
+ * Narrows the options in the order format, mp, aspect. A RAW file always holds the whole sensor.
+ *
+ * @returns {{ settings: object, options: { format: string[], mp: number[], aspect: string[] } } | null} Null if `lens`
+ *   can take no photo now.
+ */
+export function constrainPhotoSettings ({ preferences, lens, isRecording }) {
+  const formats = lens.photoFormats.filter(({ isAvailableWhileRecording }) => isAvailableWhileRecording || !isRecording)
+  if (formats.length === 0) return null
+  const settings = {}
+  const options = {}
+
+  function constrainKey (key, values) {
+    options[key] = values
+    settings[key] = values.includes(preferences[key]) ? preferences[key] : values[0]
+  }
+
+  constrainKey('format', PHOTO_FORMATS.filter((format) => formats.some((other) => other.format === format)))
+  constrainKey('mp', MEGAPIXEL_COUNTS.filter((mp) =>
+    formats.some((other) => other.format === settings.format && other.mp === mp)))
+  constrainKey('aspect', settings.format === 'RAW' ? SENSOR_ASPECTS : ASPECTS)
+  return { settings, options }
+}

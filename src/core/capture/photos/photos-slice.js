@@ -1,0 +1,22 @@
+// The PhotoSettings that the user chose. The photos themselves are Recordings.
+
+import { createSelector, createSlice } from '@reduxjs/toolkit'
+
+import { selectCameraConstraints } from '#core/capture/camera/camera-slice.js'
+import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
+
+import { constrainPhotoSettings, DEFAULT_PHOTO_SETTINGS } from './photo-settings.js'
+
+export const photosSlice = createSlice({
+  name: 'photos',
+  initialState: DEFAULT_PHOTO_SETTINGS,
+  reducers: { updatePreferences: (preferences, { payload }) => ({ ...preferences, ...payload }) }
+})
+
+export const selectPhotoPreferences = (state) => state.photos
+
+/** The result of `constrainPhotoSettings`. It is also null until the capabilities are known. */
+export const selectPhotoConstraints = createSelector(
+  [selectPhotoPreferences, (state) => selectCameraConstraints(state)?.lens, selectIsRecording],
+  (preferences, lens, isRecording) => lens ? constrainPhotoSettings({ preferences, lens, isRecording }) : null
+)

@@ -1,0 +1,54 @@
+// The stored form of a Recording: one full-quality file on this device. docs/transfers.md describes each field.
+
+import { PHOTO_FORMATS } from '#core/capture/photos/photo-settings.js'
+import {
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineNullable, defineObject, NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA,
+  UUID_SCHEMA
+} from '#core/foundation/common/schema.js'
+import { CODECS, COLOURS } from '#core/foundation/services/camera-settings.js'
+import { CAMERA_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
+
+const FILE_PROPERTIES = {
+  id: UUID_SCHEMA,
+  createdAt: STRING_SCHEMA,
+  path: STRING_SCHEMA,
+  status: { enum: ['recording', 'unrecovered', 'complete', 'damaged'] },
+  sizeBytes: COUNT_SCHEMA,
+  width: COUNT_SCHEMA,
+  height: COUNT_SCHEMA,
+  hasCopy: BOOLEAN_SCHEMA
+}
+
+export const CLIP_TAKE_SCHEMA = defineObject({
+  id: UUID_SCHEMA,
+  number: COUNT_SCHEMA,
+  createdAt: DATE_SCHEMA,
+  hostDeviceId: defineNullable(UUID_SCHEMA),
+  slot: defineNullable(SLOT_SCHEMA),
+  fps: { enum: CAMERA_FPS_VALUES },
+  startTC: COUNT_SCHEMA
+})
+
+const VIDEO_PROPERTIES = {
+  type: { const: 'video' },
+  fps: { enum: CAMERA_FPS_VALUES },
+  colour: { enum: COLOURS },
+  codec: { enum: CODECS },
+  hasExternalMic: BOOLEAN_SCHEMA,
+  durationMs: NUMBER_SCHEMA,
+  offsetMs: NUMBER_SCHEMA,
+  skewPpm: NUMBER_SCHEMA,
+  take: CLIP_TAKE_SCHEMA,
+  isProxyNeeded: BOOLEAN_SCHEMA,
+  proxy: defineNullable(defineObject({ id: UUID_SCHEMA, sizeBytes: defineNullable(COUNT_SCHEMA) }))
+}
+
+const PHOTO_PROPERTIES = { type: { const: 'photo' }, format: { enum: PHOTO_FORMATS } }
+
+const defineRecording = (properties) =>
+  defineObject({ ...FILE_PROPERTIES, ...properties }, { isInVault: BOOLEAN_SCHEMA })
+
+export const RECORDING_FORMAT = {
+  version: 1,
+  schema: { anyOf: [defineRecording(VIDEO_PROPERTIES), defineRecording(PHOTO_PROPERTIES)] }
+}

@@ -1,0 +1,79 @@
+// The only writer of Recording records, and the owner of their proxy files.
+
+import { createPersistedCollection } from '#core/foundation/storage/persisted-collection.js'
+import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
+import { selectVaultFields } from '#core/library/vault/vault-slice.js'
+
+import { RECORDING_FORMAT } from './recording-format.js'
+import { getProxyPath, PROXY_DIRECTORY } from './recording.js'
+import { recordingsSlice, selectAllRecordings, selectRecordingById } from './recordings-slice.js'
+
+export function createRecordingLibrary ({ store, services, recordStore, notices }) {
+  const { clock, mediaStore } = services
+  const collection = createPersistedCollection({
+    store,
+    clock,
+    recordStore,
+    notices,
+    keyPrefix: 'recording/',
+    format: RECORDING_FORMAT,
+    selectById: selectRecordingById,
+    actions: recordingsSlice.actions
+  })
+  const getRecording = (recordingId) => selectRecordingById(store.getState(), recordingId)
+
+  async function updateRecording (recordingId, changes) {
+    const recording = getRecording(recordingId)
+    if (recording) await collection.saveEntity({ ...recording, ...changes })
+  }
+
+  // The next launch removes a file that this leaves behind.
+  const removeProxyFile = (path) => removeWorkingFile(services, path)
+
+  async function discardProxy (recordingId, changes = {}) {
+    const proxy = getRecording(recordingId)?.proxy
+    await updateRecording(recordingId, { ...changes, proxy: null })
+    if (proxy) await removeProxyFile(getProxyPath(proxy.id))
+  }
+
+  /** An encode cannot continue after a restart, so only a whole proxy is kept. */
+  async function removeIncompleteProxies () {
+    const sizeBytesByPath = new Map((await mediaStore.list(PROXY_DIRECTORY)).map((file) => [file.path, file.sizeBytes]))
+    for (const { id, proxy } of selectAllRecordings(store.getState()).filter((recording) => recording.proxy)) {
+      const path = getProxyPath(proxy.id)
+      if (sizeBytesByPath.get(path) === proxy.sizeBytes) sizeBytesByPath.delete(path)
+      else await updateRecording(id, { proxy: null })
+    }
+    await Promise.all([...sizeBytesByPath.keys()].map(removeProxyFile))
+  }
+
+  return {
+    getRecording,
+    updateRecording,
+    discardProxy,
+    removeProxyFile,
+    addRecording: (recording) => collection.saveEntity({ ...recording, ...selectVaultFields(store.getState()) }),
+    dispose: collection.dispose,
+
+    async loadRecordings () {
+      await collection.loadEntities()
+      for (const { id, status } of selectAllRecordings(store.getState())) {
+        if (status === 'recording') await updateRecording(id, { status: 'unrecovered' })
+      }
+      await removeIncompleteProxies()
+    },
+
+    /** Flushes a finished proxy, and resolves to its completed `proxy` field. */
+    async finalizeProxy ({ id }) {
+      await mediaStore.flush(getProxyPath(id))
+      return { id, sizeBytes: await mediaStore.getSizeBytes(getProxyPath(id)) }
+    },
+
+    async removeRecording (recordingId) {
+      await mediaStore.remove(getRecording(recordingId).path)
+      const proxy = getRecording(recordingId)?.proxy
+      await collection.removeEntity(recordingId)
+      if (proxy) await removeProxyFile(getProxyPath(proxy.id))
+    }
+  }
+}

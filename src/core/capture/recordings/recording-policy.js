@@ -1,0 +1,44 @@
+// What storage, battery and heat allow. The full-quality recording is the last thing to stop.
+
+import { selectCameraConstraints, selectCameraSettings } from '#core/capture/camera/camera-slice.js'
+import { estimateRecordingBytesPerSecond } from '#core/capture/camera/data-rates.js'
+import {
+  isOverheated, LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectDeviceStatus, selectHasFreeBytes, selectIsBatteryAtMost,
+  selectIsDriveMounted
+} from '#core/device/device-status/device-status-slice.js'
+import { findVideoFormat } from '#core/foundation/services/camera-settings.js'
+
+// Free space is polled, and ProRes can write MIN_RECORDING_BYTES between two polls.
+const CLOSING_MARGIN_SECONDS = 6
+const EMPTY_BATTERY_PCT = 2
+const LIVE_PROXY_BATTERY_PCT = 15
+
+const DRIVE_MISSING = { code: 'recordings/drive-missing', params: {} }
+const STORAGE_FULL = { code: 'recordings/storage-full', params: {} }
+const BATTERY_EMPTY = { code: 'recordings/battery-empty', params: {} }
+
+/** Returns the problem that refuses a recording, or stops one while its file can still be closed; otherwise null. */
+export function selectRecordingBlocker (state) {
+  const settings = selectCameraSettings(state)
+  const minFreeBytes = Math.max(MIN_RECORDING_BYTES, estimateRecordingBytesPerSecond(settings) * CLOSING_MARGIN_SECONDS)
+  if (settings.destination === 'ssd' && !selectIsDriveMounted(state)) return DRIVE_MISSING
+  if (!selectHasFreeBytes(state, minFreeBytes, settings.destination)) return STORAGE_FULL
+  return selectIsBatteryAtMost(state, EMPTY_BATTERY_PCT) ? BATTERY_EMPTY : null
+}
+
+/** After a stop for storage, a few freed megabytes would give only another short clip, so the blocker stays. */
+export function selectNextBlocker (state, currentBlocker) {
+  const isStillFull = currentBlocker === STORAGE_FULL &&
+    !selectHasFreeBytes(state, 2 * MIN_RECORDING_BYTES, selectCameraSettings(state).destination)
+  return selectRecordingBlocker(state) ?? (isStillFull ? STORAGE_FULL : null)
+}
+
+export const selectHasLiveProxyResources = (state) =>
+  !isOverheated(selectDeviceStatus(state)) &&
+  !selectIsBatteryAtMost(state, LIVE_PROXY_BATTERY_PCT) &&
+  selectHasFreeBytes(state, LOW_STORAGE_BYTES)
+
+export function selectCanStartLiveProxy (state) {
+  const format = findVideoFormat(selectCameraConstraints(state).lens, selectCameraSettings(state))
+  return Boolean(format?.supportsLiveProxy) && selectHasLiveProxyResources(state)
+}

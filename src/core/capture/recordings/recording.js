@@ -1,0 +1,50 @@
+// The rules of a Recording. Its paths hold only this device's own ids and numbers, never a peer's id or name.
+
+import { createUuid } from '#core/foundation/common/uuid.js'
+import { BUILT_IN_MICROPHONE_ID, getRecordingExtension, PHOTO_EXTENSIONS } from '#core/foundation/services/camera-settings.js'
+import { getIsoDate } from '#core/foundation/services/clock.js'
+import { SSD_DIRECTORY } from '#core/foundation/services/media-store.js'
+
+export const PROXY_DIRECTORY = 'proxies'
+
+export const getProxyPath = (proxyId) => `${PROXY_DIRECTORY}/${proxyId}.mp4`
+
+/** `sizeBytes` stays null while the proxy is being written. */
+export const buildProxy = (crypto) => ({ id: createUuid(crypto), sizeBytes: null })
+export const isProxyComplete = (proxy) => Number.isInteger(proxy?.sizeBytes)
+
+function buildFileFields ({ clock, crypto, directory, nameParts, extension }) {
+  const id = createUuid(crypto)
+  const createdAt = getIsoDate(clock)
+  const path = `${directory}/${[createdAt.slice(0, 10), ...nameParts, id.slice(0, 8)].join('_')}.${extension}`
+  return { id, createdAt, path, status: 'recording', sizeBytes: 0, width: 0, height: 0, hasCopy: false }
+}
+
+/** Returns the record of a photo that is about to be taken. */
+export const buildPhoto = ({ format, ...context }) => ({
+  ...buildFileFields({ ...context, directory: 'photos', nameParts: ['photo'], extension: PHOTO_EXTENSIONS[format] }),
+  type: 'photo',
+  format
+})
+
+/** Returns the record of a clip that is about to start. Its size is 0 by 0 until the first frame. */
+export function buildRecording ({ clock, crypto, take, settings, hasLiveProxy }) {
+  const { id: takeId, number, createdAt: takeCreatedAt, hostDeviceId, slot, fps, startTC } = take
+  const directory = settings.destination === 'ssd' ? `${SSD_DIRECTORY}/Tallycut` : 'recordings'
+  const nameParts = [`take${number}`, ...hostDeviceId ? [`cam${slot}`] : []]
+
+  return {
+    ...buildFileFields({ clock, crypto, directory, nameParts, extension: getRecordingExtension(settings) }),
+    type: 'video',
+    fps: settings.fps,
+    colour: settings.colour,
+    codec: settings.codec,
+    hasExternalMic: settings.micId !== BUILT_IN_MICROPHONE_ID,
+    durationMs: 0,
+    offsetMs: 0,
+    skewPpm: 0,
+    take: { id: takeId, number, createdAt: takeCreatedAt, hostDeviceId, slot, fps, startTC },
+    isProxyNeeded: hostDeviceId !== null,
+    proxy: hasLiveProxy ? buildProxy(crypto) : null
+  }
+}

@@ -1,0 +1,51 @@
+// Everything that decides the tier, in one stored record, so that shooting never waits for the store or a server.
+
+import {
+  COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, INSTANT_SCHEMA, UUID_SCHEMA
+} from '#core/foundation/common/schema.js'
+import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
+
+import { entitlementSlice, selectEntitlementCache } from './entitlement-slice.js'
+import { CODE_PATTERN } from './loan-rules.js'
+
+const CODE_SCHEMA = { type: 'string', pattern: CODE_PATTERN.source }
+const REDEEM_REQUEST_PROPERTIES = { code: CODE_SCHEMA, requestId: UUID_SCHEMA }
+
+const RECORD_FORMAT = {
+  version: 1,
+  schema: defineObject({
+    purchaseState: { enum: ['none', 'purchased', 'revoked'] },
+    seat: defineNullable(defineObject({
+      ...REDEEM_REQUEST_PROPERTIES,
+      expiresAt: DATE_SCHEMA,
+      // See seat-time.js.
+      verifiedAt: DATE_SCHEMA,
+      estimatedAt: DATE_SCHEMA,
+      wallTimeMs: INSTANT_SCHEMA,
+      monotonicUs: INSTANT_SCHEMA
+    })),
+    lentCodes: defineArray(defineObject({
+      code: CODE_SCHEMA,
+      days: COUNT_SCHEMA,
+      issuedAt: DATE_SCHEMA,
+      redeemedBy: defineNullable({ type: 'string' }),
+      expiresAt: defineNullable(DATE_SCHEMA)
+    })),
+    // Requests that were sent and not answered. A retry reuses their ids.
+    createRequestId: defineNullable(UUID_SCHEMA),
+    redeemRequests: defineArray(defineObject(REDEEM_REQUEST_PROPERTIES))
+  })
+}
+
+export const createEntitlementCache = ({ store, recordStore, notices }) => ({
+  ...createPersistedState({
+    store,
+    recordStore,
+    notices,
+    key: 'entitlement',
+    format: RECORD_FORMAT,
+    selectValue: selectEntitlementCache,
+    createUpdateAction: entitlementSlice.actions.updateCache
+  }),
+  getValue: () => selectEntitlementCache(store.getState())
+})

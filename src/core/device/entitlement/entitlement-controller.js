@@ -1,0 +1,64 @@
+// The tier's only writer: purchases from the store, and seats from the server. Start-up reads the cache and waits for
+// neither. The server is contacted only by the loan actions, and to verify an expiry that the wall clock disputes.
+
+import { createDisposer } from '#core/foundation/common/disposer.js'
+
+import { createEntitlementCache } from './entitlement-cache.js'
+import { selectIsExpiryUnverified } from './entitlement-slice.js'
+import { createInstallIdLoader } from './install-id.js'
+import { isLoanActive } from './loan-rules.js'
+import { createProPurchase } from './pro-purchase.js'
+import { createRequestRunner } from './request-runner.js'
+import { createSeatBorrowing } from './seat-borrowing.js'
+import { createSeatLending } from './seat-lending.js'
+
+export function createEntitlementController ({ store, services, recordStore, notices }) {
+  const { clock, logger, seatLoans, system } = services
+  const disposer = createDisposer()
+  const cache = createEntitlementCache({ store, recordStore, notices })
+  const requests = createRequestRunner({ store, services })
+  const loadInstallId = createInstallIdLoader(services)
+  const { watchPurchase, getSignedPurchase, ...purchaseActions } =
+    createProPurchase({ store, services, cache, requests })
+  const lending = createSeatLending({ services, cache, loadInstallId, getSignedPurchase })
+  const borrowing = createSeatBorrowing({ services, cache, loadInstallId })
+
+  const runLoanRequest = (name, task) => requests.runRequest({ name, timeoutCode: 'seat-loan/timeout' }, task)
+  const verifySeat = () => runLoanRequest('verify', borrowing.verifySeat)
+
+  function checkSeat () {
+    borrowing.checkExpiry()
+    // The wall clock has gone back, and only the server knows whether it was wrong before or is wrong now.
+    const isDisputed = selectIsExpiryUnverified(store.getState()) &&
+      isLoanActive(cache.getValue().seat, clock.getWallTimeMs())
+    if (isDisputed) verifySeat()
+  }
+
+  function handleLoan (loan) {
+    if (loan.code === cache.getValue().seat?.code) borrowing.updateLoan(loan)
+    else lending.updateLoan(loan)
+  }
+
+  return {
+    ...purchaseActions,
+    verifySeat,
+    clearOutcome: requests.clearOutcome,
+    lendSeat: (days) => runLoanRequest('lend', () => lending.lendSeat(days)),
+    redeemSeat: (codeText) => runLoanRequest('redeem', () => borrowing.redeemSeat(codeText)),
+
+    /** Follows lent or borrowed loans until the returned function is called. Offline, the cached state stands. */
+    watchLoans: (codes) =>
+      seatLoans.watchLoans({ codes, onLoan: handleLoan, onError: (error) => logger.warn('watchLoans failed', error) }),
+
+    async initialize () {
+      await cache.loadState()
+      checkSeat()
+      disposer.add(
+        borrowing.stopChecking,
+        watchPurchase(),
+        system.onForegroundChange((isInForeground) => { if (isInForeground) checkSeat() })
+      )
+    },
+    dispose: disposer.dispose
+  }
+}

@@ -1,0 +1,46 @@
+// Which cameras have a picture on each frame of a take.
+
+import { convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
+
+import { createPlacement } from './clip-placement.js'
+
+// Cameras never start and stop together. Within these bounds the difference is left out, because filling it from
+// another camera would open or close the video with a flash of the wrong angle.
+const MAX_START_DELAY_US = 1_000_000
+const MAX_STOP_SPREAD_US = 125_000
+
+/**
+ * Returns the ranges of take frames on which at least one camera has a picture, in order. `placements` holds one clip
+ * for each such camera, lowest slot first.
+ *
+ * @returns {{ startFrame: number, endFrame: number, placements: object[], placementsBySlot: object }[]}
+ */
+export function buildCoverage ({ clips, fps, frameCount, initialSlot }) {
+  const allPlacements = clips
+    .map((clip) => createPlacement(clip, fps))
+    .sort((left, right) => left.clip.slot - right.clip.slot || left.startFrame - right.startFrame)
+  const [firstBoundary, lastBoundary] = findUsableRange({ placements: allPlacements, fps, frameCount, initialSlot })
+  const clipBoundaries = allPlacements.flatMap(({ startFrame, endFrame }) => [startFrame, endFrame])
+  const boundaries = [...new Set([firstBoundary, lastBoundary, ...clipBoundaries])]
+    .filter((frame) => frame >= firstBoundary && frame <= lastBoundary)
+    .sort((left, right) => left - right)
+
+  return boundaries.slice(1).flatMap((endFrame, index) => {
+    const placementsBySlot = Object.fromEntries(allPlacements
+      .filter((placement) => placement.startFrame < endFrame && placement.endFrame >= endFrame)
+      .map((placement) => [placement.clip.slot, placement]))
+    const placements = Object.values(placementsBySlot)
+    return placements.length > 0 ? { startFrame: boundaries[index], endFrame, placements, placementsBySlot } : []
+  })
+}
+
+function findUsableRange ({ placements, fps, frameCount, initialSlot }) {
+  const openingFrame = placements.find(({ clip }) => clip.slot === initialSlot)?.startFrame ?? 0
+  const endFrames = placements.map(({ endFrame }) => Math.min(endFrame, frameCount))
+  const minimumEndFrame = Math.max(...endFrames) - convertUsToFrame(MAX_STOP_SPREAD_US, fps)
+
+  return [
+    openingFrame <= convertUsToFrame(MAX_START_DELAY_US, fps) ? Math.max(0, openingFrame) : 0,
+    Math.min(frameCount, ...endFrames.filter((endFrame) => endFrame >= minimumEndFrame))
+  ]
+}

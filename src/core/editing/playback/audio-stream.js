@@ -1,0 +1,75 @@
+// Plays a render plan's sound from one position, decoding a little ahead. Its position is playback's only clock: it
+// never runs backwards, and it waits whenever decoding falls behind.
+
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { clampValue } from '#core/foundation/common/numbers.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
+import { OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
+
+import { decodeAudioWindow, scheduleAudioWindow } from './audio-window.js'
+import { connectLimiter } from './limiter.js'
+
+const WINDOW_SAMPLE_COUNT = OUTPUT_SAMPLE_RATE_HZ
+// Web Audio implementations round a start time differently, so windows crossfade: an abutting join could click.
+const OVERLAP_SAMPLE_COUNT = 240
+const LOOKAHEAD_SAMPLE_COUNT = 2 * OUTPUT_SAMPLE_RATE_HZ
+const START_DELAY_SAMPLE_COUNT = 0.05 * OUTPUT_SAMPLE_RATE_HZ
+const REFILL_INTERVAL_MS = 200
+
+export function startAudioStream ({ services, isCameraOpen, audioPlan, startSample, onError }) {
+  const { audio, clock, transcoder: { decodeAudio } } = services
+  const disposer = createDisposer()
+  let context = null
+  let isStopped = false
+  let originSample = -Infinity
+  let positionSample = startSample
+  let scheduledSample = startSample
+
+  function getPositionSample () {
+    if (!context) return positionSample
+    const audibleSample = (context.currentTime - (context.outputLatency ?? 0)) * OUTPUT_SAMPLE_RATE_HZ - originSample
+    positionSample = clampValue(audibleSample, positionSample, scheduledSample)
+    return positionSample
+  }
+
+  async function scheduleNextWindow (destination) {
+    const endSample = Math.min(scheduledSample + WINDOW_SAMPLE_COUNT, audioPlan.sampleCount)
+    const chunks = await decodeAudioWindow({
+      decodeAudio,
+      audioPlan,
+      startSample: scheduledSample,
+      endSample: endSample + OVERLAP_SAMPLE_COUNT,
+      windowFadeSampleCount: OVERLAP_SAMPLE_COUNT
+    })
+    if (isStopped) return
+    const earliestSample = Math.ceil(context.currentTime * OUTPUT_SAMPLE_RATE_HZ) + START_DELAY_SAMPLE_COUNT
+    originSample = Math.max(originSample, earliestSample - scheduledSample)
+    scheduleAudioWindow({ context, destination, chunks, originSample })
+    scheduledSample = endSample
+  }
+
+  async function runStream () {
+    const lease = await audio.acquireContext({ isCameraOpen })
+    if (isStopped) return lease.release()
+    context = lease.context
+    const limiter = connectLimiter(context, audioPlan)
+    disposer.add(lease.release, limiter.disconnect)
+
+    while (scheduledSample < audioPlan.sampleCount) {
+      if (isStopped) return
+      if (scheduledSample - getPositionSample() < LOOKAHEAD_SAMPLE_COUNT) await scheduleNextWindow(limiter.inputNode)
+      else await waitForDelay(clock, REFILL_INTERVAL_MS)
+    }
+  }
+
+  runStream().catch((error) => { if (!isStopped) onError(error) })
+
+  return {
+    getPositionSample,
+    hasStarted: () => positionSample > startSample,
+    stop () {
+      isStopped = true
+      disposer.dispose()
+    }
+  }
+}

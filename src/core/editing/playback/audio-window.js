@@ -1,0 +1,55 @@
+// Plays one window of a render plan's sound through Web Audio.
+
+import { sliceByRange } from '#core/foundation/common/sorted-search.js'
+import { OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
+
+/**
+ * Resolves to the part of each audio item that lies in the window of output samples, decoded and with its fades.
+ * The window itself fades in and out over `windowFadeSampleCount`.
+ */
+export function decodeAudioWindow ({ decodeAudio, audioPlan, startSample, endSample, windowFadeSampleCount = 0 }) {
+  const items = audioPlan.tracks
+    .flatMap((track) => sliceByRange(track, 'outputStartSample', startSample, endSample - 1))
+    .filter((item) => item.outputStartSample + item.sampleCount > startSample)
+
+  return Promise.all(items.map(async (item) => {
+    const outputStartSample = Math.max(startSample, item.outputStartSample)
+    const itemOffset = outputStartSample - item.outputStartSample
+    const channels = await decodeAudio({
+      path: item.path,
+      startSample: item.sourceStartSample + itemOffset,
+      sampleCount: Math.min(item.sampleCount - itemOffset, endSample - outputStartSample)
+    })
+    for (const samples of channels) {
+      applyFades(samples, itemOffset, item.sampleCount, audioPlan.fadeSampleCount)
+      applyFades(samples, outputStartSample - startSample, endSample - startSample, windowFadeSampleCount)
+    }
+    return { outputStartSample, gain: item.gain, channels }
+  }))
+}
+
+// `samples` start at `offset` in a range of `rangeSampleCount` samples, whose two ends fade.
+function applyFades (samples, offset, rangeSampleCount, fadeSampleCount) {
+  const endIndex = rangeSampleCount - offset
+  for (let index = 0; index < Math.min(samples.length, fadeSampleCount - offset); index++) {
+    samples[index] *= (offset + index) / fadeSampleCount
+  }
+  for (let index = Math.max(0, endIndex - fadeSampleCount); index < samples.length; index++) {
+    samples[index] *= (endIndex - index) / fadeSampleCount
+  }
+}
+
+/** Schedules the result of `decodeAudioWindow`. Output sample 0 falls on sample `originSample` of the context. */
+export function scheduleAudioWindow ({ context, destination, chunks, originSample }) {
+  for (const { outputStartSample, gain, channels } of chunks) {
+    const buffer = context.createBuffer(channels.length, channels[0].length, OUTPUT_SAMPLE_RATE_HZ)
+    channels.forEach((samples, channelIndex) => buffer.copyToChannel(samples, channelIndex))
+    const gainNode = context.createGain()
+    gainNode.gain.value = gain
+    gainNode.connect(destination)
+    const sourceNode = context.createBufferSource()
+    sourceNode.buffer = buffer
+    sourceNode.connect(gainNode)
+    sourceNode.start((originSample + outputStartSample) / OUTPUT_SAMPLE_RATE_HZ)
+  }
+}

@@ -1,0 +1,96 @@
+// Plays a render plan: the sound is the clock, and muted video follows it. The state bypasses the store, so a running
+// playhead repaints only the views that read it.
+
+import { convertToOutputFrame, convertToTakeFrame } from '#core/editing/editor/timeline.js'
+import { getSamplesPerFrame } from '#core/editing/render-plan/audio-plan.js'
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
+import { isSameJson } from '#core/foundation/common/json.js'
+import { clampValue } from '#core/foundation/common/numbers.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
+
+import { startAudioStream } from './audio-stream.js'
+import { createPlayerPool } from './player-pool.js'
+
+const TICK_INTERVAL_MS = 16
+
+/** It holds nothing but its state while paused. `frame` is an output frame. */
+export function createPlayback ({ services, fps, isCameraOpen, onError }) {
+  const { audio, clock, system } = services
+  const stateChange = createEmitter()
+  const streamDisposer = createDisposer()
+  const pool = createPlayerPool({ services, fps, onChange: (players) => updateState({ players }) })
+  let state = { frame: 0, isPlaying: false, players: [] }
+  let timeline = null
+  let plan = null
+
+  function updateState (changes) {
+    state = { ...state, ...changes }
+    stateChange.emit()
+  }
+
+  function showPosition (position, isRunning) {
+    if (Math.floor(position) !== state.frame) updateState({ frame: Math.floor(position) })
+    pool.setTarget({ items: plan.video.items, position, isRunning })
+  }
+
+  function seekToFrame (frame) {
+    streamDisposer.dispose()
+    if (state.isPlaying) updateState({ isPlaying: false })
+    showPosition(clampValue(Math.floor(frame), 0, timeline.frameCount - 1), false)
+  }
+
+  const pause = () => seekToFrame(state.frame)
+
+  function play () {
+    seekToFrame(state.frame === timeline.frameCount - 1 ? 0 : state.frame)
+    const samplesPerFrame = getSamplesPerFrame(plan.video.frameRate)
+    const stream = startAudioStream({
+      services,
+      isCameraOpen: isCameraOpen(),
+      audioPlan: plan.audio,
+      startSample: Math.round(state.frame * samplesPerFrame),
+      onError (error) {
+        pause()
+        onError(error)
+      }
+    })
+
+    function followStream () {
+      const positionSample = stream.getPositionSample()
+      if (positionSample >= plan.audio.sampleCount - 1) seekToFrame(timeline.frameCount)
+      else showPosition(Math.max(state.frame, positionSample / samplesPerFrame), stream.hasStarted())
+    }
+
+    streamDisposer.add(
+      stream.stop,
+      scheduleInterval(clock, followStream, TICK_INTERVAL_MS),
+      audio.onInterruption(pause),
+      system.onForegroundChange(pause)
+    )
+    updateState({ isPlaying: true })
+  }
+
+  return {
+    play,
+    pause,
+    /** Pauses on `frame`, clamped to the timeline. */
+    seekToFrame,
+    getState: () => state,
+    subscribe: stateChange.subscribe,
+    attachPlayer: pool.attachPlayer,
+    reportPlayerError: pool.reportPlayerError,
+
+    /** The playhead keeps its take frame, or moves to the next that remains. Unchanged sound plays on unbroken. */
+    loadEdit (edit) {
+      const { isPlaying } = state
+      const frame = timeline ? convertToOutputFrame(edit.timeline, convertToTakeFrame(timeline, state.frame)) : 0
+      const canContinue = isPlaying && isSameJson(edit.plan.audio, plan.audio)
+      timeline = edit.timeline
+      plan = edit.plan
+      if (canContinue) return
+      seekToFrame(frame)
+      if (isPlaying && frame < timeline.frameCount - 1) play()
+    }
+  }
+}

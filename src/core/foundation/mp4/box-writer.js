@@ -1,0 +1,26 @@
+// Encodes ISO base media boxes.
+
+import { concatBytes, createDataView, encodeUtf8 } from '#core/foundation/common/bytes.js'
+
+import { listBoxes } from './boxes.js'
+
+export const splitUint64 = (value) => [Math.floor(value / 2 ** 32), value % 2 ** 32]
+
+export function encodeUint32s (values) {
+  const bytes = new Uint8Array(4 * values.length)
+  const view = createDataView(bytes)
+  for (let index = 0; index < values.length; index++) view.setUint32(4 * index, values[index])
+  return bytes
+}
+
+export function buildBox (type, ...parts) {
+  const box = concatBytes(new Uint8Array(4), encodeUtf8(type), ...parts)
+  createDataView(box).setUint32(0, box.length)
+  return box
+}
+
+/** Copies a container box. A child whose type is a key of `replacers` becomes the bytes that its function returns. */
+export const rebuildBox = (type, body, replacers) => buildBox(
+  type,
+  ...listBoxes(body).map((child) => replacers[child.type]?.(child.body) ?? buildBox(child.type, child.body))
+)

@@ -1,0 +1,106 @@
+import { AppError } from '#core/foundation/common/app-error.js'
+import { clampValue } from '#core/foundation/common/numbers.js'
+
+/**
+ * Settings and capabilities of the `camera` service, and the rules that every implementation applies to them.
+ *
+ * @typedef {object} CameraSettings `destination` passes through the service unchanged.
+ * @property {string | null} lensId Null selects the first lens.
+ * @property {'1080p' | '4K'} resolution
+ * @property {number} fps One of CAMERA_FPS_VALUES; 29.97 means exactly 30000/1001.
+ * @property {'SDR' | 'HLG' | 'Log' | 'Log2'} colour
+ * @property {string} codec One of CODECS.
+ * @property {number | 'auto'} iso `auto` is automatic exposure, which also overrides `shutter`.
+ * @property {'speed' | 'angle'} shutterMode
+ * @property {number} shutter As a speed, the reciprocal of seconds (50 is 1/50 s); as an angle, degrees.
+ * @property {number | 'auto'} wbKelvin 2000 to 10000. `auto` also overrides `tint`.
+ * @property {number} tint -150 (green) to 150 (magenta).
+ * @property {number | 'auto'} focus 0 (nearest) to 1 (farthest).
+ * @property {string} micId
+ *
+ * @typedef {{ format: 'HEIF' | 'JPEG' | 'RAW', mp: 12 | 48, aspect: '4:3' | '3:2' | '16:9' | '1:1' }} PhotoSettings
+ *   `aspect` is a centred crop of the `mp` picture. A RAW file (DNG) always holds the whole sensor. `mp` is nominal:
+ *   12 selects the sensor's size that is nearest to it.
+ *
+ * @typedef {{ lenses: Lens[] }} CameraCapabilities The main back lens is first. Each lens has a video format.
+ *
+ * @typedef {object} Lens
+ * @property {string} id
+ * @property {'wide' | 'ultraWide' | 'telephoto' | 'front' | 'external'} kind
+ * @property {{ resolution: string, fps: number, colour: string, codec: string, supportsLiveProxy: boolean }[]}
+ *   videoFormats Every combination that exists.
+ * @property {{ format: string, mp: number, isAvailableWhileRecording: boolean }[]} photoFormats
+ * @property {{ minIso: number, maxIso: number, minShutterUs: number, maxShutterUs: number } | null} manualExposure
+ * @property {boolean} supportsManualWhiteBalance
+ * @property {boolean} supportsManualFocus
+ */
+
+export const RESOLUTIONS = ['1080p', '4K']
+export const COLOURS = ['SDR', 'HLG', 'Log', 'Log2']
+export const CODECS = [
+  'HEVC', 'ProRes422Proxy', 'ProRes422LT', 'ProRes422', 'ProRes422HQ', 'ProRes4444', 'ProRes4444XQ'
+]
+export const PHOTO_EXTENSIONS = { HEIF: 'heic', JPEG: 'jpg', RAW: 'dng' }
+export const BUILT_IN_MICROPHONE_ID = 'built-in'
+export const BUILT_IN_MICROPHONE = { id: BUILT_IN_MICROPHONE_ID, name: 'Built-in microphone', kind: 'builtIn' }
+
+/** Where the uncropped exposure for `path`, in the sensor's `format`, is kept until `path` is whole. */
+export const getOriginalPhotoPath = (path, format) =>
+  `${path.replace(/\.\w+$/, '')}_original.${PHOTO_EXTENSIONS[format]}`
+
+const VIDEO_FORMAT_KEYS = ['resolution', 'fps', 'colour', 'codec']
+
+/** The settings that cannot change during a recording. */
+export const FORMAT_KEYS = ['lensId', ...VIDEO_FORMAT_KEYS]
+
+/** ProRes needs the QuickTime container. */
+export const getRecordingExtension = ({ codec }) => codec === 'HEVC' ? 'mp4' : 'mov'
+
+/** Returns the lens with `lensId`, or else the first one. */
+export const findLens = ({ lenses }, lensId) => lenses.find(({ id }) => id === lensId) ?? lenses[0]
+
+export const findVideoFormat = (lens, settings) =>
+  lens.videoFormats.find((format) => VIDEO_FORMAT_KEYS.every((key) => format[key] === settings[key]))
+
+export const computeShutterUs = ({ shutterMode, shutter, fps }) =>
+  shutterMode === 'angle' ? 1e6 * shutter / (360 * fps) : 1e6 / shutter
+
+/**
+ * Returns the settings that a camera applies for `settings`: an absent lens or microphone becomes the default one, a
+ * manual value is clamped to its range, and a control that the lens lacks becomes `auto`. A video format is never
+ * substituted: one that the lens lacks throws `camera/format-unsupported`.
+ */
+export function resolveCameraSettings ({ settings, capabilities, microphones }) {
+  const lens = findLens(capabilities, settings.lensId)
+  if (!lens) throw new AppError('camera/unavailable', 'capabilities.lenses is empty')
+  if (!findVideoFormat(lens, settings)) {
+    const formatName = VIDEO_FORMAT_KEYS.map((key) => settings[key]).join(' ')
+    throw new AppError('camera/format-unsupported', `lens ${lens.id} has no video format ${formatName}`)
+  }
+  return {
+    ...settings,
+    ...resolveExposure(settings, lens.manualExposure),
+    lensId: lens.id,
+    wbKelvin: lens.supportsManualWhiteBalance ? settings.wbKelvin : 'auto',
+    focus: lens.supportsManualFocus ? settings.focus : 'auto',
+    micId: microphones.some(({ id }) => id === settings.micId) ? settings.micId : BUILT_IN_MICROPHONE_ID
+  }
+}
+
+function resolveExposure (settings, limits) {
+  if (!limits || settings.iso === 'auto') return { iso: 'auto' }
+  const requestedUs = computeShutterUs(settings)
+  const maxShutterUs = Math.min(limits.maxShutterUs, 1e6 / settings.fps)
+  const scale = clampValue(requestedUs, limits.minShutterUs, maxShutterUs) / requestedUs
+  const shutter = settings.shutterMode === 'angle' ? settings.shutter * scale : settings.shutter / scale
+  return { iso: clampValue(settings.iso, limits.minIso, limits.maxIso), shutter: Number(shutter.toFixed(3)) }
+}
+
+/** Throws the error with which `capturePhoto` refuses `settings`, if any. */
+export function assertPhotoSupported ({ lens, settings: { format, mp }, isRecording }) {
+  const photoFormat = lens.photoFormats.find((other) => other.format === format && other.mp === mp)
+  if (!photoFormat) throw new AppError('camera/format-unsupported', `lens ${lens.id} has no ${mp} MP ${format} format`)
+  if (isRecording && !photoFormat.isAvailableWhileRecording) {
+    throw new AppError('camera/busy', `a ${mp} MP ${format} photo would interrupt the recording`)
+  }
+}

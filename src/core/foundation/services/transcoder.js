@@ -1,0 +1,79 @@
+/**
+ * The `transcoder` service: decodes and encodes media files. Every path is a `mediaStore` path.
+ *
+ * Errors: `transcoder/cancelled` (`signal` aborted), `transcoder/damaged-source` (a source is missing, cannot be
+ * decoded or ends early; `params.path` names it where known), `transcoder/interrupted` (the system took the codec away,
+ * as it does in the background), `transcoder/failed`, `storage/full`. After a rejection nothing more is written, and
+ * the caller removes the output. `onProgress` receives a fraction from 0 to 1.
+ *
+ * A proxy is a Rec.709 MP4 at the take's frame rate. Its first frame is at time 0, on the same time axis as its sound.
+ *
+ * @typedef {object} Transcoder
+ * @property {(options: { sourcePath: string, proxyPath: string, fps: number, colour: string } & JobOptions) =>
+ *   Promise<void>} createProxy Writes a fragmented proxy by appending only, so that it can be sent while it grows.
+ *   `colour` is the source's `CameraSettings.colour`.
+ * @property {(options: { path: string, sizeBytes: number }) => Promise<void>} remuxProxy Turns a fragmented proxy of
+ *   `sizeBytes`, in place, into an indexed MP4 that players can seek, and flushes it. It can be repeated after a
+ *   success, a rejection or a kill.
+ * @property {(path: string) => Promise<{ durationUs: number, width: number, height: number }>} probeMedia The video
+ *   track's duration, and its size after rotation.
+ * @property {(options: { path: string, startSample: number, sampleCount: number }) => Promise<Float32Array[]>}
+ *   decodeAudio The left and right channel at OUTPUT_SAMPLE_RATE_HZ, each with its own buffer of exactly `sampleCount`
+ *   samples. Mono goes to both channels. Where the file has no sound, the samples are zero.
+ * @property {(options: { plan: RenderPlan, outputPath: string } & JobOptions) => Promise<void>} exportVideo Writes an
+ *   indexed Rec.709 H.264 MP4 with one stereo track. It creates the parent directory of `outputPath`.
+ *
+ * @typedef {{ signal?: AbortSignal, onProgress?: (fraction: number) => void }} JobOptions
+ */
+
+/**
+ * A render plan: plain JSON in which every number but `gain` and `limiterThreshold` is an integer. Sources always play
+ * at normal speed, since clip offsets and clock skew are already resolved into items. docs/editor.md has an example.
+ *
+ * @typedef {object} RenderPlan
+ * @property {number} durationUs
+ * @property {object} video
+ * @property {number} video.width
+ * @property {number} video.height
+ * @property {{ numerator: number, denominator: number }} video.frameRate Of the output and of every source.
+ * @property {number} video.frameCount
+ * @property {number} video.bitsPerSecond
+ * @property {number} video.keyFrameIntervalSeconds
+ * @property {VideoItem[]} video.items In output order, from frame 0 to `frameCount` with no gap or overlap.
+ * @property {object} audio
+ * @property {number} audio.sampleRate Every sample position is at this rate, whatever the rate of its source.
+ * @property {number} audio.channelCount
+ * @property {number} audio.sampleCount
+ * @property {number} audio.bitsPerSecond
+ * @property {number} audio.fadeSampleCount Every item rises linearly from 0 to its `gain` over its first
+ *   `fadeSampleCount` samples, and falls to 0 over its last. The two ramps never overlap.
+ * @property {AudioItem[][]} audio.tracks Zero to eight tracks. The items of one track are in output order and never
+ *   overlap; between them it is silent. The output is the sum of the tracks, limited.
+ * @property {number} audio.limiterThreshold A fraction of full scale. A sum whose magnitude is above it by `excess`
+ *   gets the magnitude `limiterThreshold + headroom * excess / (headroom + excess)`, with `headroom = 1 -
+ *   limiterThreshold`.
+ *
+ * @typedef {object} VideoItem
+ * @property {string} path
+ * @property {number} outputStartFrame
+ * @property {number} sourceStartFrame Source frame `n` is the one that is showing at `(n + 0.5) / frameRate`.
+ * @property {number} frameCount
+ * @property {{ x: number, y: number, width: number, height: number }} rectangle Where the upright source is drawn, in
+ *   output pixels: scaled to fit and centred. The rest of the frame is black.
+ *
+ * @typedef {object} AudioItem
+ * @property {string} path
+ * @property {number} outputStartSample
+ * @property {number} sourceStartSample
+ * @property {number} sampleCount The range lies inside the source's video; sound that the source lacks is silence.
+ * @property {number} gain Linear, from 0 to 1.
+ */
+
+import { AppError } from '#core/foundation/common/app-error.js'
+
+/** Returns each source of a RenderPlan once. */
+export const listSourcePaths = ({ video, audio }) =>
+  [...new Set([...video.items, ...audio.tracks.flat()].map(({ path }) => path))]
+
+export const createDamagedSourceError = (path, cause) =>
+  new AppError('transcoder/damaged-source', `path ${path}: ${cause.message}`, { params: { path }, cause })

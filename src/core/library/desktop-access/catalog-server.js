@@ -1,0 +1,58 @@
+// Serves the catalog and the files that it lists, read only through `mediaStore`. The one change that a desktop can
+// make on the phone is to mark a recording as copied.
+
+import { lruMemoize } from '@reduxjs/toolkit'
+
+import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
+import { encodeHex, encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { encodeRecord } from '#core/foundation/storage/record-store.js'
+import { selectAllTakes } from '#core/library/takes/takes-slice.js'
+import { createFileSender } from '#core/link/file-protocol/file-sender.js'
+
+import { buildCatalog, CATALOG_FORMAT } from './catalog.js'
+
+export function createCatalogServer ({ store, services: { clock, crypto, mediaStore }, hub, library, onFileCopied }) {
+  const disposer = createDisposer()
+  /** The latest requested catalog. Its path is its `fileId`, so a newer one is never read in its place. */
+  let snapshot = null
+
+  const createSnapshot = lruMemoize((recordings, takes) => {
+    const catalog = buildCatalog(recordings, takes)
+    const bytes = encodeUtf8(encodeRecord(CATALOG_FORMAT, catalog))
+    const recordingIds = new Set(catalog.recordings.map(({ id }) => id))
+    return { bytes, recordingIds, fileId: encodeHex(crypto.computeSha256(bytes)) }
+  })
+
+  const sourceStore = {
+    getSizeBytes: async (path) => path === snapshot.fileId ? snapshot.bytes.length : mediaStore.getSizeBytes(path),
+    readRange: async (path, offset, length) => path === snapshot.fileId
+      ? snapshot.bytes.subarray(offset, offset + length)
+      : mediaStore.readRange(path, offset, length)
+  }
+
+  function resolveSource ({ fileId }) {
+    const recording = snapshot?.recordingIds.has(fileId) ? library.getRecording(fileId) : null
+    const path = fileId === snapshot?.fileId ? fileId : recording?.path
+    return path ? { path, isComplete: () => true } : null
+  }
+
+  function updateSnapshot () {
+    snapshot = createSnapshot(selectAllRecordings(store.getState()), selectAllTakes(store.getState()))
+    return { fileId: snapshot.fileId }
+  }
+
+  async function confirmCopy ({ body: { recordingId } }) {
+    await library.updateRecording(recordingId, { hasCopy: true })
+    onFileCopied()
+  }
+
+  disposer.add(
+    createFileSender({ hub, clock, crypto, mediaStore: sourceStore, resolveSource }).dispose,
+    // After this app restarts, a desktop resumes its download before it asks for the catalog.
+    hub.onPeerConnected(updateSnapshot),
+    hub.onCommand('desktop/get-catalog', updateSnapshot),
+    hub.onCommand('desktop/confirm-copy', confirmCopy)
+  )
+  return { dispose: disposer.dispose }
+}

@@ -1,0 +1,69 @@
+// The catalog: a phone's finished recordings and the edits of its takes, as a desktop sees them. It holds no path.
+
+import { CLIP_TAKE_SCHEMA } from '#core/capture/recordings/recording-format.js'
+import {
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA
+} from '#core/foundation/common/schema.js'
+import { TAKE_FORMAT } from '#core/library/takes/take-format.js'
+import { CLIP_TIMING_PROPERTIES } from '#core/library/transfers/transfer-message-types.js'
+
+const pickProperties = (object, names) => Object.fromEntries(names.map((name) => [name, object[name]]))
+const pickRequired = (object, schema) => pickProperties(object, schema.required)
+
+const CLIP_SCHEMA = defineObject({ ...CLIP_TIMING_PROPERTIES, hasExternalMic: BOOLEAN_SCHEMA, take: CLIP_TAKE_SCHEMA })
+const CAMERA_SCHEMA = defineObject({
+  slot: SLOT_SCHEMA,
+  deviceId: UUID_SCHEMA,
+  name: { type: 'string' },
+  /** Null until the camera has given its host the final list. */
+  clipIds: defineNullable(defineArray(UUID_SCHEMA))
+})
+
+/** `clip` is null for a photo. */
+export const RECORDING_SCHEMA = defineObject({
+  id: UUID_SCHEMA,
+  createdAt: DATE_SCHEMA,
+  extension: { type: 'string', pattern: '^[a-z0-9]{1,5}$' },
+  sizeBytes: COUNT_SCHEMA,
+  hasCopy: BOOLEAN_SCHEMA,
+  clip: defineNullable(CLIP_SCHEMA)
+})
+
+export const EDIT_SCHEMA = defineObject({
+  ...pickProperties(TAKE_FORMAT.schema.properties, [
+    'id', 'number', 'fps', 'orientation', 'startTC', 'frameCount', 'initialSlot', 'switches', 'edits', 'markers',
+    'soundMode', 'soundCameraSlot', 'mixLevels'
+  ]),
+  createdAt: DATE_SCHEMA,
+  cameras: defineArray(CAMERA_SCHEMA)
+})
+
+export const CATALOG_FORMAT = {
+  version: 1,
+  schema: defineObject({ recordings: defineArray(RECORDING_SCHEMA), edits: defineArray(EDIT_SCHEMA) })
+}
+
+function describeRecording (recording) {
+  const clip =
+    recording.type === 'video'
+      ? { ...pickRequired(recording, CLIP_SCHEMA), take: pickRequired(recording.take, CLIP_TAKE_SCHEMA) }
+      : null
+  return pickRequired(
+    { ...recording, clip, extension: recording.path.split('.').pop().toLowerCase() },
+    RECORDING_SCHEMA
+  )
+}
+
+function describeEdit (take) {
+  const cameras = take.cameras.map(({ slot, deviceId, name, isClipListFinal }) => {
+    const clips = take.clips.filter((clip) => clip.deviceId === deviceId)
+    return { slot, deviceId, name, clipIds: isClipListFinal ? clips.map(({ id }) => id) : null }
+  })
+  return pickRequired({ ...take, cameras }, EDIT_SCHEMA)
+}
+
+/** A damaged recording is listed too, because a repair tool on the desktop may still recover it. */
+export const buildCatalog = (recordings, takes) => ({
+  recordings: recordings.filter(({ status }) => status === 'complete' || status === 'damaged').map(describeRecording),
+  edits: takes.filter(({ isStopped }) => isStopped).map(describeEdit)
+})

@@ -1,0 +1,34 @@
+// The Desktop page: where this phone listens, the pairing attempt, and the desktops that are connected.
+
+import { createSelector, createSlice } from '@reduxjs/toolkit'
+
+import { selectTrustedDevices } from '#core/device/devices/devices-slice.js'
+
+const INITIAL_STATE = {
+  /** What the user can type in the companion. */
+  addresses: [],
+  listenerProblem: null,
+  /** `phase`, `attempt`, `queuedCount`, `problem` and `blockingProblem` are as in pairing-slice.js. */
+  phase: 'closed',
+  attempt: null,
+  queuedCount: 0,
+  problem: null,
+  blockingProblem: null,
+  transportsByDeviceId: {},
+  copiedFileCount: 0
+}
+
+export const desktopAccessSlice = createSlice({
+  name: 'desktopAccess',
+  initialState: INITIAL_STATE,
+  reducers: {
+    resetAccess: () => INITIAL_STATE,
+    updateAccess: (state, { payload }) => ({ ...state, ...payload }),
+    countCopiedFile (state) { state.copiedFileCount++ }
+  }
+})
+
+export const selectDesktopAccess = (state) => state.desktopAccess
+
+export const selectPairedDesktops = createSelector([selectTrustedDevices], (devices) =>
+  devices.filter(({ kind, trusted }) => trusted && kind === 'desktop'))

@@ -1,0 +1,75 @@
+// The stored form of a Take. docs/transfers.md describes each field.
+
+import {
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA,
+  UUID_SCHEMA
+} from '#core/foundation/common/schema.js'
+import { HOST_ROLES } from '#core/peers/membership/roles.js'
+import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from './take-schemas.js'
+
+export const EDIT_TYPES = ['cut', 'delete', 'trimStart', 'trimEnd', 'reswitch']
+
+const EDIT_SCHEMA = defineObject(
+  { type: { enum: EDIT_TYPES }, startFrame: COUNT_SCHEMA, endFrame: COUNT_SCHEMA },
+  { slot: SLOT_SCHEMA }
+)
+
+const MARKER_SCHEMA = defineObject(
+  { id: STRING_SCHEMA, atMs: NUMBER_SCHEMA, source: MARKER_SOURCE_SCHEMA },
+  { label: STRING_SCHEMA }
+)
+
+const CAMERA_SCHEMA = defineObject(
+  { slot: SLOT_SCHEMA, deviceId: UUID_SCHEMA, name: STRING_SCHEMA },
+  { wasLost: BOOLEAN_SCHEMA, isClipListFinal: BOOLEAN_SCHEMA, isSkipped: BOOLEAN_SCHEMA }
+)
+
+const CLIP_SCHEMA = defineObject({
+  id: UUID_SCHEMA,
+  slot: SLOT_SCHEMA,
+  deviceId: UUID_SCHEMA,
+  fullFilePath: STRING_SCHEMA,
+  proxyPath: defineNullable(STRING_SCHEMA),
+  proxyBytesReceived: COUNT_SCHEMA,
+  proxyBytesTotal: COUNT_SCHEMA,
+  offsetMs: NUMBER_SCHEMA,
+  skewPpm: NUMBER_SCHEMA,
+  durationMs: NUMBER_SCHEMA,
+  width: COUNT_SCHEMA,
+  height: COUNT_SCHEMA,
+  hasExternalMic: BOOLEAN_SCHEMA
+}, {
+  proxyId: defineNullable(UUID_SCHEMA),
+  rejectedProxyId: UUID_SCHEMA,
+  isProxyComplete: BOOLEAN_SCHEMA,
+  isProxyVerified: BOOLEAN_SCHEMA
+})
+
+export const TAKE_FORMAT = {
+  version: 1,
+  schema: defineObject({
+    id: UUID_SCHEMA,
+    sessionId: UUID_SCHEMA,
+    number: COUNT_SCHEMA,
+    createdAt: STRING_SCHEMA,
+    hostRole: { enum: HOST_ROLES },
+    fps: TAKE_FPS_SCHEMA,
+    orientation: ORIENTATION_SCHEMA,
+    startTC: COUNT_SCHEMA,
+    isStopped: BOOLEAN_SCHEMA,
+    durationMs: NUMBER_SCHEMA,
+    frameCount: COUNT_SCHEMA,
+    status: { enum: ['recording', 'receiving', 'ready', 'exported'] },
+    exportedAt: defineNullable(STRING_SCHEMA),
+    initialSlot: SLOT_SCHEMA,
+    switches: defineArray(defineObject({ atFrame: COUNT_SCHEMA, slot: SLOT_SCHEMA })),
+    edits: defineArray(EDIT_SCHEMA),
+    redoEdits: defineArray(EDIT_SCHEMA),
+    markers: defineArray(MARKER_SCHEMA),
+    soundMode: { enum: ['single', 'follow', 'mix'] },
+    soundCameraSlot: defineNullable(SLOT_SCHEMA),
+    mixLevels: { type: 'object', additionalProperties: NUMBER_SCHEMA },
+    cameras: defineArray(CAMERA_SCHEMA),
+    clips: defineArray(CLIP_SCHEMA)
+  }, { isInVault: BOOLEAN_SCHEMA, isStopUnknown: BOOLEAN_SCHEMA })
+}

@@ -1,0 +1,52 @@
+// The rules of a Take: its defaults, and the status that follows from its clips.
+
+import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
+
+export const getTakeDirectory = (takeId) => `takes/${takeId}`
+
+export const listCameraClips = (take, deviceId) => take.clips.filter((clip) => clip.deviceId === deviceId)
+
+/** True once the camera has listed all its clips and each of them is playable. */
+export const isCameraComplete = (take, { deviceId, isClipListFinal = false }) =>
+  isClipListFinal && listCameraClips(take, deviceId).every((clip) => clip.proxyPath)
+
+export const isTakeEditable = ({ status }) => status === 'ready' || status === 'exported'
+
+function deriveStatus (take) {
+  if (!take.isStopped) return 'recording'
+  if (!take.cameras.every((camera) => camera.isSkipped || isCameraComplete(take, camera))) return 'receiving'
+  return take.exportedAt ? 'exported' : 'ready'
+}
+
+/** A take that nobody stopped ends with its last clip, switch or marker. */
+function deriveDuration ({ fps, clips, switches, markers }) {
+  const convertMsToFrame = (takeMs) => convertUsToFrame(Math.round(Math.max(0, takeMs) * 1000), fps)
+  const frameCount = Math.max(
+    (switches.at(-1)?.atFrame ?? 0) + 1,
+    convertMsToFrame(markers.at(-1)?.atMs ?? 0) + 1,
+    ...clips.map(({ offsetMs, durationMs, skewPpm }) => convertMsToFrame(offsetMs + durationMs * (1 + skewPpm / 1e6)))
+  )
+  return { frameCount, durationMs: Math.round(convertFrameToUs(frameCount, fps) / 1000) }
+}
+
+export function applyTakeChanges (take, changes) {
+  const nextTake = { ...take, ...changes }
+  return { ...nextTake, ...nextTake.isStopUnknown && deriveDuration(nextTake), status: deriveStatus(nextTake) }
+}
+
+export const buildTake = (fields) => applyTakeChanges({
+  orientation: 'landscape',
+  isStopped: false,
+  durationMs: 0,
+  frameCount: 0,
+  exportedAt: null,
+  switches: [],
+  edits: [],
+  redoEdits: [],
+  markers: [],
+  soundMode: fields.hostRole === 'deck' ? 'mix' : 'single',
+  soundCameraSlot: null,
+  mixLevels: {},
+  cameras: [],
+  clips: []
+}, fields)

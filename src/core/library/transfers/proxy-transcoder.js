@@ -1,0 +1,93 @@
+// On a camera: makes each proxy that was not written during its take, oldest first. Every attempt has a new proxy id,
+// so the bytes of two encodes never mix. A Roll aborts the attempt, and it starts again after that take.
+
+import { estimateProxyBytes } from '#core/capture/camera/data-rates.js'
+import { buildProxy, getProxyPath, isProxyComplete } from '#core/capture/recordings/recording.js'
+import { MIN_RECORDING_BYTES, selectDeviceStatus } from '#core/device/device-status/device-status-slice.js'
+import { AppError, serializeError } from '#core/foundation/common/app-error.js'
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
+import { assertFreeBytes } from '#core/foundation/storage/working-files.js'
+import { selectLockedPaths } from '#core/library/vault/vault-items.js'
+
+import { selectTranscodeBlocker, selectUnsentRecordings } from './outgoing-clips.js'
+import { transfersSlice } from './transfers-slice.js'
+
+const ESTIMATE_INTERVAL_MS = 1000
+// Each new estimate costs the host a storage write.
+const MIN_ESTIMATE_CHANGE = 0.05
+
+export function createProxyTranscoder ({ store, services, library }) {
+  const { clock, crypto, logger, mediaStore, transcoder } = services
+  const disposer = createDisposer()
+  const setTranscode = (recordingId, value) =>
+    store.dispatch(transfersSlice.actions.setTranscode({ key: recordingId, value }))
+
+  function listJobs () {
+    const state = store.getState()
+    return selectUnsentRecordings(state)
+      .filter((recording) => recording.status === 'complete' && !isProxyComplete(recording.proxy))
+      .filter((recording) => !selectTranscodeBlocker(state, recording))
+      .map((recording) => ({ key: recording.id, queueId: 'transcoder', recording }))
+  }
+
+  /** Extrapolates the final size from the bytes so far, for the host's progress bar. */
+  function trackEstimate (recordingId, proxyPath) {
+    let fraction = 0
+    let publishedBytes = 0
+
+    async function publishEstimate () {
+      const estimatedBytes = Math.round(await mediaStore.getSizeBytes(proxyPath) / fraction)
+      if (!Number.isSafeInteger(estimatedBytes)) return
+      if (Math.abs(estimatedBytes - publishedBytes) <= publishedBytes * MIN_ESTIMATE_CHANGE) return
+      publishedBytes = estimatedBytes
+      setTranscode(recordingId, { estimatedBytes })
+    }
+    const logFailure = (error) => logger.warn(`the size of path ${proxyPath} is unavailable`, error)
+    const cancelInterval = scheduleInterval(clock, () => publishEstimate().catch(logFailure), ESTIMATE_INTERVAL_MS)
+
+    return {
+      onProgress (nextFraction) { fraction = nextFraction },
+      stopTracking () {
+        cancelInterval()
+        fraction = 0
+        setTranscode(recordingId, null)
+      }
+    }
+  }
+
+  async function runJob ({ recording: { id, path, colour, durationMs, take } }, signal) {
+    await assertFreeBytes(mediaStore, estimateProxyBytes(durationMs) + MIN_RECORDING_BYTES)
+    const proxy = buildProxy(crypto)
+    const proxyPath = getProxyPath(proxy.id)
+    const { onProgress, stopTracking } = trackEstimate(id, proxyPath)
+    try {
+      await library.updateRecording(id, { proxy })
+      await transcoder.createProxy({ sourcePath: path, proxyPath, fps: take.fps, colour, signal, onProgress })
+      const completeProxy = await library.finalizeProxy(proxy)
+      if (!library.getRecording(id)?.isProxyNeeded) {
+        throw new AppError('transcoder/cancelled', `recording ${id} needs no proxy`)
+      }
+      await library.updateRecording(id, { proxy: completeProxy })
+    } catch (error) {
+      await library.updateRecording(id, { proxy: null })
+      await library.removeProxyFile(proxyPath)
+      throw error
+    } finally {
+      stopTracking()
+    }
+  }
+
+  const onFailure = ({ recording }, error) => setTranscode(recording.id, { problem: serializeError(error) })
+  const scheduler = createJobScheduler({ services, listJobs, runJob, onFailure })
+  disposer.add(
+    scheduler.dispose,
+    subscribeToSelector(store, (state) => state.recordings, scheduler.requestUpdate),
+    subscribeToSelector(store, selectLockedPaths, scheduler.requestUpdate),
+    subscribeToSelector(store, selectDeviceStatus, scheduler.requestUpdate)
+  )
+  scheduler.requestUpdate()
+  return { dispose: disposer.dispose }
+}

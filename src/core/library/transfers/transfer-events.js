@@ -1,0 +1,51 @@
+// On a host: decides when the user is told that a take's copies have arrived or have stalled.
+
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { createKeyedTimeouts } from '#core/foundation/common/keyed-timeouts.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { selectTakeById } from '#core/library/takes/takes-slice.js'
+
+import { selectPendingTakes } from './incoming-clips.js'
+import { selectIncomingTransfers } from './transfer-selectors.js'
+
+const STALL_DELAY_MS = 10_000
+
+const findStall = ({ cameras }) => cameras.find(({ isStalled }) => isStalled)?.problem
+
+const listStalledTakeIds = (transfers) => transfers.filter(findStall).map(({ take }) => take.id)
+
+export function createTransferEvents ({ store, services: { clock, logger, notifications }, onNotification }) {
+  const disposer = createDisposer()
+  let hasRequestedPermission = false
+
+  const getTransfers = () => selectIncomingTransfers(store.getState())
+  const isRolling = () => selectPendingTakes(store.getState()).some(({ isStopped }) => !isStopped)
+
+  function notifyUser (takeId, { code, params }) {
+    onNotification({ id: takeId, code, params, isQuiet: isRolling() })
+  }
+
+  const stallTimeouts = createKeyedTimeouts({
+    clock,
+    timeoutMs: STALL_DELAY_MS,
+    // A take that was already stalled at launch causes no notification.
+    expiredKeys: listStalledTakeIds(getTransfers()),
+    onTimeout: (takeId) => notifyUser(takeId, findStall(getTransfers().find(({ take }) => take.id === takeId)))
+  })
+
+  function handleTransfers (transfers, previousTransfers) {
+    // The first Cut is when the question makes sense, and when a system prompt disturbs no take.
+    if (!hasRequestedPermission && transfers.length > previousTransfers.length && !isRolling()) {
+      hasRequestedPermission = true
+      notifications.requestPermission().catch((error) => logger.warn('requestPermission failed', error))
+    }
+    for (const { take: { id, number } } of previousTransfers) {
+      const hasArrived = !transfers.some(({ take }) => take.id === id) && selectTakeById(store.getState(), id)
+      if (hasArrived) notifyUser(id, { code: 'transfers/complete', params: { number } })
+    }
+    stallTimeouts.setKeys(listStalledTakeIds(transfers))
+  }
+
+  disposer.add(stallTimeouts.dispose, subscribeToSelector(store, selectIncomingTransfers, handleTransfers))
+  return { dispose: disposer.dispose }
+}

@@ -1,0 +1,63 @@
+// Moves each take's proxies from its cameras to its host, with no action from the user. Every device runs both sides,
+// and a Lead is its own camera: its commands go straight to its own handlers.
+
+import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
+
+import { createClipListClient } from './clip-list-client.js'
+import { createProgressMonitor } from './progress-monitor.js'
+import { createProxyCollector } from './proxy-collector.js'
+import { createProxyServer } from './proxy-server.js'
+import { createProxyTranscoder } from './proxy-transcoder.js'
+import { createTransferEvents } from './transfer-events.js'
+import { transfersSlice } from './transfers-slice.js'
+
+const TRANSFER_ROLES = ['camera', 'lead', 'deck']
+
+const PART_FACTORIES = [
+  createProxyTranscoder,
+  createProxyServer,
+  createClipListClient,
+  createProxyCollector,
+  createProgressMonitor,
+  createTransferEvents
+]
+
+export function createTransfersController ({ store, services, hub, takes, recordings: { library } }) {
+  const disposer = createDisposer()
+  const notification = createEmitter()
+  const localHandlers = {}
+
+  const commands = {
+    onCommand (type, handler) {
+      localHandlers[type] = handler
+      return hub.onCommand(type, handler)
+    },
+    sendCommand: (deviceId, type, body, options) => deviceId === selectLocalDeviceId(store.getState())
+      ? localHandlers[type]({ peer: { deviceId }, body })
+      : hub.sendCommand(deviceId, type, body, options)
+  }
+
+  function updateTransport ({ deviceId }) {
+    const peer = hub.getPeer(deviceId)
+    const transport = TRANSFER_ROLES.includes(peer?.role) ? peer.transport : null
+    store.dispatch(transfersSlice.actions.setTransport({ key: deviceId, value: transport }))
+  }
+
+  return {
+    /** Core has no user text, so a view turns each `{ id, code, params, isQuiet }` into a notification. */
+    onNotification: notification.subscribe,
+    dispose: disposer.dispose,
+
+    initialize () {
+      disposer.add(
+        hub.onPeerConnected(updateTransport),
+        hub.onPeerLost(updateTransport),
+        hub.onTransportChange(updateTransport)
+      )
+      const context = { store, services, hub, commands, takes, library, onNotification: notification.emit }
+      for (const createPart of PART_FACTORIES) disposer.add(createPart(context).dispose)
+    }
+  }
+}

@@ -1,0 +1,58 @@
+// Keeps room for encrypted copies. Each plaintext is removed before the next is encrypted, so the reserve is the size
+// of the largest. It is subtracted from the free space that the app sees, so every storage rule leaves it alone.
+
+import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
+import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { getPathVolume } from '#core/foundation/services/media-store.js'
+import { getClipPaths, selectCopyReserveBytes, selectPendingClips } from '#core/library/transfers/incoming-clips.js'
+
+import { computeEncryptedBytes } from './encrypted-file.js'
+import { selectPlaintextItems, selectVaultItems, selectVaultRecordings } from './vault-items.js'
+import { getPartialPath } from './vault-paths.js'
+
+// More than one, because the largest may be on another drive than the mounted one.
+const MAX_MEASURED_FILE_COUNT = 8
+
+function assertFits (path, requiredBytes, freeBytes) {
+  if (requiredBytes <= freeBytes) return
+  const message = `path ${path} has requiredBytes ${requiredBytes} and freeBytes ${freeBytes}`
+  throw new AppError('vault/no-space', message, { params: { requiredBytes } })
+}
+
+export function createVaultSpace ({ store, services: { crypto, mediaStore } }) {
+  async function measureRemainingBytes ({ path }) {
+    const sizeBytes = await mediaStore.getSizeBytes(path)
+    return sizeBytes ? computeEncryptedBytes(sizeBytes) - await mediaStore.getSizeBytes(getPartialPath(path)) : 0
+  }
+
+  async function getFreeBytes (volume = 'internal') {
+    const state = store.getState()
+    const items = selectVaultItems(state)
+    const unfinishedRecordings = selectVaultRecordings(state).filter(({ path }) => !items.has(path))
+    const localDeviceId = selectLocalDeviceId(state)
+    const downloads = selectPendingClips(state)
+      .filter(({ take }) => take.isInVault)
+      .map((entry) => ({ path: getClipPaths({ crypto, localDeviceId, ...entry }).fragmentedPath }))
+    const isOnVolume = ({ path }) => getPathVolume(path) === volume
+    const largestItems = selectPlaintextItems(state).filter(isOnVolume).slice(0, MAX_MEASURED_FILE_COUNT)
+    const files = [...unfinishedRecordings, ...downloads, ...largestItems].filter(isOnVolume)
+    const [freeBytes, ...byteCounts] =
+      await Promise.all([mediaStore.freeBytes(volume), ...files.map(measureRemainingBytes)])
+    return Math.max(0, freeBytes - Math.max(0, ...byteCounts))
+  }
+
+  return {
+    getFreeBytes,
+
+    async assertEncryptedCopyFits (path, sizeBytes) {
+      assertFits(path, sizeBytes, await mediaStore.freeBytes(getPathVolume(path)))
+    },
+
+    /** A working copy never takes the space that a running recording needs. */
+    async assertWorkingCopyFits (path, sizeBytes) {
+      const reserveBytes = selectIsRecording(store.getState()) ? selectCopyReserveBytes(store.getState()) : 0
+      assertFits(path, sizeBytes + reserveBytes, await getFreeBytes(getPathVolume(path)))
+    }
+  }
+}

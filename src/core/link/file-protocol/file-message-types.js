@@ -1,0 +1,30 @@
+import { COUNT_SCHEMA, defineObject, defineString, SHA256_SCHEMA } from '#core/foundation/common/schema.js'
+
+export const MAX_CHUNK_BYTES = 62 * 1024
+
+const FILE_ID_SCHEMA = defineString(128)
+const RECEIVER_ROLES = ['lead', 'deck', 'desktop']
+const SENDER_ROLES = ['camera', 'lead', 'deck']
+
+const defineType = (channel, senders, properties, optionalProperties) => ({
+  channel,
+  senders,
+  maxBodyBytes: 1024,
+  schema: defineObject({ fileId: FILE_ID_SCHEMA, ...properties }, optionalProperties)
+})
+
+export const FILE_MESSAGE_TYPES = {
+  'file/request': defineType('control', RECEIVER_ROLES, {
+    requestId: COUNT_SCHEMA,
+    offset: COUNT_SCHEMA,
+    limitOffset: COUNT_SCHEMA
+  }),
+  'file/close': defineType('control', RECEIVER_ROLES, {}),
+  'file/error': defineType('control', SENDER_ROLES, { requestId: COUNT_SCHEMA, code: defineString(64) }),
+  'file/chunk': {
+    ...defineType('file', SENDER_ROLES, { requestId: COUNT_SCHEMA, offset: COUNT_SCHEMA, sizeBytes: COUNT_SCHEMA }, {
+      sha256: SHA256_SCHEMA
+    }),
+    maxPayloadBytes: MAX_CHUNK_BYTES
+  }
+}

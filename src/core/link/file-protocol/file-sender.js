@@ -1,0 +1,43 @@
+// Serves files that peers request by id. An id never becomes a path: `resolveSource` decides, on every request.
+
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { createOutgoingFile } from './outgoing-file.js'
+
+// A file's state outlives a drop, so that resuming does not hash it again. The least recently requested is evicted.
+const MAX_OPEN_FILE_COUNT = 64
+
+/**
+ * @param {object} options
+ * @param {(request: { peer: object, fileId: string }) => { path: string, isComplete: () => boolean } | null}
+ *   options.resolveSource Null refuses the request. It may be asynchronous. Until `isComplete()` the file may be absent
+ *   or grow, but a byte of one `fileId` never changes.
+ */
+export function createFileSender ({ hub, clock, crypto, mediaStore, resolveSource }) {
+  const disposer = createDisposer()
+  const files = new Map()
+
+  const getKey = ({ peer, body }) => `${peer.deviceId} ${body.fileId}`
+
+  function closeFile (key) {
+    files.get(key)?.close()
+    files.delete(key)
+  }
+
+  function handleRequest (event) {
+    const { peer: { deviceId }, body: { fileId } } = event
+    const key = getKey(event)
+    const file = files.get(key) ??
+      createOutgoingFile({ hub, clock, crypto, mediaStore, deviceId, fileId, resolveSource })
+    files.delete(key)
+    files.set(key, file)
+    if (files.size > MAX_OPEN_FILE_COUNT) closeFile(files.keys().next().value)
+    return file.handleRequest(event)
+  }
+
+  disposer.add(
+    hub.onMessage('file/request', handleRequest),
+    hub.onMessage('file/close', (event) => closeFile(getKey(event))),
+    () => [...files.keys()].forEach(closeFile)
+  )
+  return { dispose: disposer.dispose }
+}

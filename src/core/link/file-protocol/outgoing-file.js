@@ -1,0 +1,92 @@
+// Answers one peer's requests for one file. It has no timers: each request makes it look at the file again, send up to
+// the request's limit, and always answer with at least one chunk, which tells the receiver what it may have lost.
+
+import { AppError, serializeError } from '#core/foundation/common/app-error.js'
+import { clampValue } from '#core/foundation/common/numbers.js'
+import { readExactRange } from '#core/foundation/services/media-store.js'
+import { createFileHasher } from './file-hasher.js'
+import { MAX_CHUNK_BYTES } from './file-message-types.js'
+
+const MIN_CHUNK_BYTES = 8 * 1024
+const CHUNKS_PER_WINDOW = 5
+
+export function createOutgoingFile ({ hub, clock, crypto, mediaStore, deviceId, fileId, resolveSource }) {
+  let hasher = null
+  let requestId = null
+  let pendingRequest = null
+  let offset = 0
+  let chunkBytes = MIN_CHUNK_BYTES
+  let isServing = false
+  let isClosed = false
+
+  async function inspectSource (peer) {
+    const source = await resolveSource({ peer, fileId })
+    if (!source) throw new AppError('file/unavailable', `fileId ${JSON.stringify(fileId)} is refused to ${deviceId}`)
+    // In this order, so that the size of a complete file is final.
+    const isComplete = await source.isComplete()
+    const sizeBytes = await mediaStore.getSizeBytes(source.path)
+    if (isComplete && sizeBytes === null) throw new AppError('storage/not-found', `path ${source.path} does not exist`)
+    return { path: source.path, isComplete, sizeBytes: sizeBytes ?? 0 }
+  }
+
+  function sendChunks (bytes, { isComplete, sizeBytes }) {
+    let start = 0
+    do {
+      const payload = bytes.subarray(start, start += chunkBytes)
+      const body = { fileId, requestId, offset, sizeBytes }
+      offset += payload.length
+      if (isComplete && offset >= sizeBytes) body.sha256 = hasher.getSha256()
+      hub.sendMessage(deviceId, 'file/chunk', body, payload)
+    } while (start < bytes.length)
+  }
+
+  async function serveRequest ({ peer, body: request }) {
+    if (request.requestId !== requestId) {
+      ({ requestId, offset } = request)
+      if (!hasher || offset === 0) hasher = createFileHasher({ clock, crypto, mediaStore })
+    }
+    const isSuperseded = () => isClosed || (pendingRequest !== null && pendingRequest.body.requestId !== requestId)
+    const source = await inspectSource(peer)
+    const { path, sizeBytes } = source
+    const endOffset = Math.min(sizeBytes, request.limitOffset)
+    await hasher.hashStoredBytes({ path, endOffset: Math.min(offset, sizeBytes), isCancelled: isSuperseded })
+
+    // The next block is read while the hub still sends the previous one.
+    while (!isSuperseded()) {
+      const length = clampValue(endOffset - offset, 0, CHUNKS_PER_WINDOW * chunkBytes)
+      const bytes = await readExactRange(mediaStore, path, offset, length)
+      if (length > 0) hasher.hashBlock(offset, bytes)
+      const windowBytes = await hub.waitForFileQueue(deviceId)
+      if (windowBytes === 0 || isSuperseded()) return
+      chunkBytes = clampValue(Math.floor(windowBytes / CHUNKS_PER_WINDOW), MIN_CHUNK_BYTES, MAX_CHUNK_BYTES)
+      sendChunks(bytes, source)
+      if (offset >= endOffset || pendingRequest) return
+    }
+  }
+
+  return {
+    /** Rejects only for a defect; an expected failure goes to the receiver as `file/error`. */
+    async handleRequest (event) {
+      pendingRequest = event
+      if (isServing) return
+      isServing = true
+      try {
+        while (pendingRequest) {
+          const request = pendingRequest
+          pendingRequest = null
+          await serveRequest(request)
+        }
+      } catch (error) {
+        hub.sendMessage(deviceId, 'file/error', { fileId, requestId, code: serializeError(error).code })
+        if (!(error instanceof AppError)) throw error
+      } finally {
+        isServing = false
+      }
+    },
+
+    close () {
+      isClosed = true
+      pendingRequest = null
+    }
+  }
+}

@@ -1,0 +1,57 @@
+// Runs each command's handler once, however often the command arrives, and answers every repeat with the same result.
+// A result is kept until its sender reports that it has settled the command, so memory is bounded.
+
+import { AppError, serializeError } from '#core/foundation/common/app-error.js'
+import { COMMAND_RESULT_TYPE, MAX_COMMAND_SPAN } from './command-message-types.js'
+import { createViolationError } from './link-errors.js'
+
+export function createCommandReceiver ({ logger, sendMessage }) {
+  const handlersByType = new Map()
+  const streamsByDeviceId = new Map()
+
+  function advanceStream (deviceId, { senderId, firstPendingNumber }) {
+    if (streamsByDeviceId.get(deviceId)?.senderId !== senderId) {
+      streamsByDeviceId.set(deviceId, { senderId, firstPendingNumber, outcomesByNumber: new Map() })
+    }
+    const stream = streamsByDeviceId.get(deviceId)
+    stream.firstPendingNumber = Math.max(stream.firstPendingNumber, firstPendingNumber)
+    for (const number of stream.outcomesByNumber.keys()) {
+      if (number < stream.firstPendingNumber) stream.outcomesByNumber.delete(number)
+    }
+    return stream
+  }
+
+  async function runHandler (type, event) {
+    try {
+      if (!handlersByType.has(type)) throw new AppError('link/command-unsupported', `command ${type} has no handler`)
+      return { result: await handlersByType.get(type)(event) }
+    } catch (error) {
+      if (!(error instanceof AppError)) logger.error(`handler of command ${type} failed`, error)
+      return { error: serializeError(error) }
+    }
+  }
+
+  return {
+    onCommand (type, handler) {
+      handlersByType.set(type, handler)
+      return () => { if (handlersByType.get(type) === handler) handlersByType.delete(type) }
+    },
+
+    async handleCommand ({ type, command }, event) {
+      const { deviceId } = event.peer
+      const { senderId, number } = command
+      const { firstPendingNumber, outcomesByNumber } = advanceStream(deviceId, command)
+      // A repeat that a slower transport delivers after the sender has settled the command.
+      if (number < firstPendingNumber) return
+      if (number - firstPendingNumber >= MAX_COMMAND_SPAN) {
+        return event.closeConnection(createViolationError(`command ${number} is too far past ${firstPendingNumber}`))
+      }
+      if (!outcomesByNumber.has(number)) {
+        outcomesByNumber.set(number, null)
+        outcomesByNumber.set(number, await runHandler(type, event))
+      }
+      const outcome = outcomesByNumber.get(number)
+      if (outcome) sendMessage(deviceId, COMMAND_RESULT_TYPE, { senderId, number, ...outcome })
+    }
+  }
+}

@@ -1,0 +1,70 @@
+// The plaintext of one secure message: a fixed header, an optional JSON envelope and an optional binary payload.
+// The header holds absolute values only, so any frame replaces a lost heartbeat, acknowledgement or window update.
+// docs/protocol.md defines each field.
+
+import { createDataView, decodeUtf8 } from '#core/foundation/common/bytes.js'
+import { createViolationError } from './link-errors.js'
+
+export const HEADER_BYTES = 29
+/** Envelope and payload together. */
+export const MAX_CONTENT_BYTES = 65_400
+
+const FLAG_ACK_REQUESTED = 1
+const FLAG_HAS_ECHO = 2
+
+const encoderBytes = new Uint8Array(HEADER_BYTES + MAX_CONTENT_BYTES)
+const encoderView = createDataView(encoderBytes)
+
+/**
+ * Timestamps and byte counts are written modulo 2^32, and a frame without a `message` is only a header. The next call
+ * overwrites the result, which suits a SecureConnection: it encrypts before `send` returns.
+ */
+export function encodeFrame (header, message) {
+  const bytes = encoderBytes.subarray(0, HEADER_BYTES + (message?.contentBytes ?? 0))
+  const view = encoderView
+  view.setUint8(0, (header.isAckRequested ? FLAG_ACK_REQUESTED : 0) | (header.echoUs === null ? 0 : FLAG_HAS_ECHO))
+  view.setUint32(1, header.epoch)
+  view.setUint16(5, header.connectionNumber)
+  view.setUint32(7, header.sentAtUs)
+  view.setUint32(11, header.echoUs ?? 0)
+  view.setUint32(15, header.sentBytes)
+  view.setUint32(19, header.ackedBytes)
+  view.setUint32(23, header.windowBytes)
+  view.setUint16(27, message?.envelopeBytes.length ?? 0)
+  if (!message) return bytes
+  bytes.set(message.envelopeBytes, HEADER_BYTES)
+  if (message.payload) bytes.set(message.payload, HEADER_BYTES + message.envelopeBytes.length)
+  return bytes
+}
+
+function parseEnvelope (bytes) {
+  try {
+    return JSON.parse(decodeUtf8(bytes))
+  } catch (error) {
+    throw createViolationError(`envelope of ${bytes.length} bytes is not JSON`, error)
+  }
+}
+
+/** Returns the header's fields with `envelope`, `envelopeByteCount` and `payload`, or throws a violation. */
+export function decodeFrame (bytes) {
+  if (bytes.length < HEADER_BYTES) throw createViolationError(`frame of ${bytes.length} bytes has no complete header`)
+  const view = createDataView(bytes)
+  const envelopeByteCount = view.getUint16(27)
+  const payloadOffset = HEADER_BYTES + envelopeByteCount
+  if (envelopeByteCount === 0 ? bytes.length > HEADER_BYTES : payloadOffset > bytes.length) {
+    throw createViolationError(`envelopeByteCount ${envelopeByteCount} does not fit a frame of ${bytes.length} bytes`)
+  }
+  return {
+    isAckRequested: (bytes[0] & FLAG_ACK_REQUESTED) !== 0,
+    epoch: view.getUint32(1),
+    connectionNumber: view.getUint16(5),
+    sentAtUs: view.getUint32(7),
+    echoUs: bytes[0] & FLAG_HAS_ECHO ? view.getUint32(11) : null,
+    sentBytes: view.getUint32(15),
+    ackedBytes: view.getUint32(19),
+    windowBytes: view.getUint32(23),
+    envelopeByteCount,
+    envelope: envelopeByteCount > 0 ? parseEnvelope(bytes.subarray(HEADER_BYTES, payloadOffset)) : undefined,
+    payload: bytes.subarray(payloadOffset)
+  }
+}

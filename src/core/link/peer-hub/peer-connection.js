@@ -1,0 +1,126 @@
+// One secure connection as the hub uses it: frames, validation, flow control and heartbeats. Whatever a peer sends
+// either reaches `onMessage` as a valid message that its role may send, or closes this connection and no other.
+
+import { AppError } from '#core/foundation/common/app-error.js'
+import { createFloodGuard } from './flood-guard.js'
+import { decodeFrame, encodeFrame, HEADER_BYTES } from './frame-codec.js'
+import { assertValidMessage } from './message-validation.js'
+import { createRoundTripEstimator } from './round-trip-estimator.js'
+import { createSendScheduler } from './send-scheduler.js'
+import { MIN_ACK_INTERVAL_BYTES } from './send-window.js'
+
+export const HEARTBEAT_INTERVAL_MS = 500
+// Counted in ticks, not in time, so that a stall of this device's own thread never counts against the peer.
+const UNRESPONSIVE_TICK_COUNT = 4
+const TIMEOUT_TICK_COUNT = 10
+const RATE_SMOOTHING_GAIN = 0.3
+
+export function createPeerConnection ({
+  secureConnection, localIdentity, clock, windowAllocator, messageTypes, listeners
+}) {
+  const { transport, remote: { deviceId, name, kind, role } } = secureConnection
+  const roundTrip = createRoundTripEstimator()
+  const flow = windowAllocator.createFlow(roundTrip)
+  const scheduler = createSendScheduler({ clock, roundTrip, transmitFrame })
+  const floodGuard = createFloodGuard()
+  let echoOffsetUs = null
+  let receivedBytes = 0
+  let idleTickCount = 0
+  let hasSentSinceTick = false
+  let transferredBytesAtTick = 0
+  let bytesPerSecond = 0
+  let isClosed = false
+
+  function transmitFrame (message, isAckRequested) {
+    if (isClosed) return
+    const nowUs = clock.getMonotonicUs()
+    hasSentSinceTick = true
+    secureConnection.send(encodeFrame({
+      isAckRequested,
+      epoch: localIdentity.epoch,
+      connectionNumber: localIdentity.connectionNumber,
+      sentAtUs: nowUs,
+      echoUs: echoOffsetUs === null ? null : nowUs + echoOffsetUs,
+      sentBytes: scheduler.getSentBytes(),
+      ackedBytes: receivedBytes,
+      windowBytes: flow.getWindowBytes(nowUs)
+    }, message))
+  }
+
+  function acceptFrame (bytes) {
+    const nowUs = clock.getMonotonicUs()
+    const frame = decodeFrame(bytes)
+    if (frame.envelopeByteCount > 0) assertValidMessage(messageTypes, frame, role)
+    const channel = frame.envelope ? messageTypes[frame.envelope.type].channel : 'control'
+
+    echoOffsetUs = frame.sentAtUs - nowUs
+    receivedBytes += (frame.sentBytes - receivedBytes) >>> 0
+    const roundTripUs = frame.echoUs === null ? -1 : (nowUs - frame.echoUs) | 0
+    if (roundTripUs >= 0) roundTrip.addSample(roundTripUs, nowUs)
+    if (channel !== 'control') flow.recordDelivery(bytes.length - HEADER_BYTES, nowUs)
+    if (frame.isAckRequested) transmitFrame(null, false)
+
+    // The rate of file data and of its acknowledgements is the link's own, so only other frames are rationed.
+    const isAck = scheduler.handleFrame(frame, nowUs) && !frame.envelope
+    const isFileData = channel === 'file' && frame.payload.length >= MIN_ACK_INTERVAL_BYTES
+    if (!isAck && !isFileData) floodGuard.chargeFrame(frame, nowUs)
+    return frame
+  }
+
+  function handleBytes (bytes, receivedAtUs) {
+    if (isClosed) return
+    let frame
+    try {
+      frame = acceptFrame(bytes)
+    } catch (error) {
+      return close(error)
+    }
+    const hasStateChanged = !connection.remoteIdentity || !connection.isResponsive()
+    idleTickCount = 0
+    connection.remoteIdentity ??= { epoch: frame.epoch, connectionNumber: frame.connectionNumber }
+    if (hasStateChanged && !isClosed) listeners.onStateChange(connection)
+    if (frame.envelope && !isClosed) listeners.onMessage(connection, frame, receivedAtUs)
+  }
+
+  function close (error) {
+    if (isClosed) return
+    isClosed = true
+    scheduler.dispose()
+    secureConnection.close()
+    listeners.onClose(connection, error)
+  }
+
+  const connection = {
+    peer: { deviceId, name, kind, role, transport },
+    handshakeHash: secureConnection.handshakeHash,
+    localIdentity,
+    /** Null until the first frame arrives. */
+    remoteIdentity: null,
+    scheduler,
+    close,
+    isResponsive: () => idleTickCount < UNRESPONSIVE_TICK_COUNT,
+    getStats: () =>
+      ({ roundTripUs: roundTrip.getSmoothedUs(), bytesPerSecond, isResponsive: connection.isResponsive() }),
+
+    start () {
+      transmitFrame(null, true)
+      secureConnection.onMessage(handleBytes)
+      secureConnection.onClose(close)
+    },
+
+    /** Runs every HEARTBEAT_INTERVAL_MS. */
+    handleTick () {
+      const transferredBytes = scheduler.getAckedBytes() + receivedBytes
+      const tickBytesPerSecond = (transferredBytes - transferredBytesAtTick) * 1000 / HEARTBEAT_INTERVAL_MS
+      bytesPerSecond += RATE_SMOOTHING_GAIN * (tickBytesPerSecond - bytesPerSecond)
+      transferredBytesAtTick = transferredBytes
+
+      if (!hasSentSinceTick) transmitFrame(null, false)
+      hasSentSinceTick = false
+      if (++idleTickCount === UNRESPONSIVE_TICK_COUNT && !isClosed) listeners.onStateChange(connection)
+      if (idleTickCount < TIMEOUT_TICK_COUNT) return
+      close(new AppError('link/heartbeat-timeout', `no frame arrived in ${TIMEOUT_TICK_COUNT} heartbeat intervals`))
+    }
+  }
+  return connection
+}

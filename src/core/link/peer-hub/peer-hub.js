@@ -1,0 +1,120 @@
+// What features see of the link: peers by device id, typed messages and commands. It hides transports, reconnections
+// and flow control. A listener that throws or rejects is logged, and affects neither the hub nor other listeners.
+
+import { createEmitter } from '#core/foundation/common/emitter.js'
+import { COMMAND_MESSAGE_TYPES, COMMAND_RESULT_TYPE } from './command-message-types.js'
+import { createCommandReceiver } from './command-receiver.js'
+import { createCommandSender } from './command-sender.js'
+import { canCarryMedia } from './connection-selection.js'
+import { encodeMessage } from './message-validation.js'
+import { createPeerTable } from './peer-table.js'
+import { createWindowAllocator } from './window-allocator.js'
+
+/**
+ * @typedef {{ deviceId: string, name: string, kind: string, role: string, transport: 'ble' | 'wifi' | 'usb' }} Peer
+ *
+ * @typedef {object} MessageEvent
+ * @property {Peer} peer
+ * @property {unknown} body Valid under the type's schema.
+ * @property {Uint8Array} payload
+ * @property {number} receivedAtUs Local time.
+ * @property {(error: Error) => void} closeConnection For a message that breaks a rule which no schema can state.
+ */
+
+export function createPeerHub ({
+  clock, crypto, logger, messageTypes: featureTypes, windowAllocator = createWindowAllocator()
+}) {
+  const messageTypes = { ...featureTypes, ...COMMAND_MESSAGE_TYPES }
+  const messageEvents = new Map(Object.keys(messageTypes).map((type) => [type, createEmitter()]))
+  const peerConnected = createEmitter()
+  const peerLost = createEmitter()
+  const transportChange = createEmitter()
+
+  const { attachConnection, disconnectPeer, getActiveConnection, listPeers } = createPeerTable({
+    clock,
+    crypto,
+    logger,
+    messageTypes,
+    windowAllocator,
+    listeners: {
+      onMessage: dispatchMessage,
+      onPeerConnected: peerConnected.emit,
+      onPeerLost: peerLost.emit,
+      onTransportChange: transportChange.emit
+    }
+  })
+  const commandSender = createCommandSender({ clock, crypto, messageTypes, getActiveConnection })
+  const commandReceiver = createCommandReceiver({ logger, sendMessage })
+
+  peerConnected.subscribe(commandSender.retransmitCommands)
+  transportChange.subscribe(commandSender.retransmitCommands)
+  messageEvents.get(COMMAND_RESULT_TYPE).subscribe(commandSender.handleResult)
+
+  function dispatchMessage ({ peer, close: closeConnection }, { envelope, payload }, receivedAtUs) {
+    const event = { peer, body: envelope.body, payload, receivedAtUs, closeConnection }
+    if (envelope.command) commandReceiver.handleCommand(envelope, event)
+    else messageEvents.get(envelope.type).emit(event)
+  }
+
+  function getMediaScheduler (deviceId) {
+    const connection = getActiveConnection(deviceId)
+    return connection && canCarryMedia(connection.peer.transport) ? connection.scheduler : null
+  }
+
+  function sendMessage (deviceId, type, body = {}, payload) {
+    const connection = getActiveConnection(deviceId)
+    if (!connection) return
+    try {
+      const message = encodeMessage(messageTypes, { type, body }, payload)
+      const scheduler = message.channel === 'control' ? connection.scheduler : getMediaScheduler(deviceId)
+      scheduler?.sendMessage(message)
+    } catch (error) {
+      logger.error(`message of type ${type} was not sent`, error)
+    }
+  }
+
+  const logListenerError = (error) => logger.error('a link listener failed', error)
+
+  function subscribeSafely (emitter, listener) {
+    return emitter.subscribe((event) => {
+      try {
+        listener(event)?.catch?.(logListenerError)
+      } catch (error) {
+        logListenerError(error)
+      }
+    })
+  }
+
+  return {
+    /** Takes over an authenticated and admitted SecureConnection. */
+    attachConnection,
+    disconnectPeer,
+    listPeers,
+    getPeer: (deviceId) => getActiveConnection(deviceId)?.peer ?? null,
+    /** `{ roundTripUs, bytesPerSecond, isResponsive }` of the connection in use, or null. */
+    getPeerStats: (deviceId) => getActiveConnection(deviceId)?.getStats() ?? null,
+
+    /** Fires for a peer's first connection, and again when the peer has restarted or had lost this device. */
+    onPeerConnected: (listener) => subscribeSafely(peerConnected, listener),
+    onPeerLost: (listener) => subscribeSafely(peerLost, listener),
+    onTransportChange: (listener) => subscribeSafely(transportChange, listener),
+
+    /** Best effort. Does nothing for an absent peer, or for media while the peer is on BLE. Never throws. */
+    sendMessage,
+    onMessage: (type, listener) => subscribeSafely(messageEvents.get(type), listener),
+
+    /** Rejects with the handler's AppError, `link/command-timeout`, `link/cancelled` or `link/queue-overflow`. */
+    sendCommand: commandSender.sendCommand,
+    onCommand: commandReceiver.onCommand,
+
+    /** Resolves to the peer's window in bytes once no file message is queued, or to 0 if files cannot be sent. */
+    waitForFileQueue: async (deviceId) => getMediaScheduler(deviceId)?.waitForFileQueue() ?? 0,
+    /** Returns `{ drained, resume }`, or undefined for an absent peer. See send-scheduler.js. */
+    pauseFiles: (deviceId) => getActiveConnection(deviceId)?.scheduler.pauseFiles(),
+
+    dispose () {
+      commandSender.dispose()
+      for (const { deviceId } of listPeers()) disconnectPeer(deviceId)
+    }
+  }
+}

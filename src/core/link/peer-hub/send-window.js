@@ -1,0 +1,78 @@
+// Counts a connection's unacknowledged bytes against the window that the peer grants. Nothing is retransmitted: frames
+// arrive in order, so acknowledging one also releases the window that lost frames before it were holding.
+
+import { clampValue } from '#core/foundation/common/numbers.js'
+import { createViolationError } from './link-errors.js'
+import { MAX_WINDOW_BYTES, MIN_WINDOW_BYTES } from './window-allocator.js'
+
+export const MIN_ACK_INTERVAL_BYTES = MIN_WINDOW_BYTES / 2
+const ACKS_PER_WINDOW = 6
+const MIN_PROBE_TIMEOUT_MS = 50
+
+export function createSendWindow ({ clock, roundTrip, transmitFrame }) {
+  let sentBytes = 0
+  let ackedBytes = 0
+  let ackRequestedBytes = 0
+  let windowBytes = MIN_WINDOW_BYTES
+  let cancelProbeTimer = null
+  let isDisposed = false
+
+  const isAwaitingAck = () => ackedBytes < ackRequestedBytes
+
+  function transmitProbe () {
+    ackRequestedBytes = sentBytes
+    transmitFrame(null, true)
+  }
+
+  function scheduleProbe (backoffFactor) {
+    const previousAckedBytes = ackedBytes
+    cancelProbeTimer = clock.scheduleTimeout(() => {
+      cancelProbeTimer = null
+      if (!isAwaitingAck()) return
+      const isStalled = ackedBytes === previousAckedBytes
+      scheduleProbe(isStalled ? backoffFactor * 2 : 1)
+      if (isStalled) transmitProbe()
+    }, backoffFactor * Math.max(MIN_PROBE_TIMEOUT_MS, 2 * roundTrip.getSmoothedUs() / 1000))
+  }
+
+  return {
+    getSentBytes: () => sentBytes,
+    getInFlightBytes: () => sentBytes - ackedBytes,
+    getWindowBytes: () => windowBytes,
+    /** One message may overshoot the window, so a message of any size can be sent. */
+    isOpen: () => sentBytes - ackedBytes < windowBytes,
+    /** No more is in flight than a few control messages. */
+    isDrained: () => sentBytes - ackedBytes < MIN_ACK_INTERVAL_BYTES,
+
+    transmitMessage (message) {
+      sentBytes += message.contentBytes
+      const intervalBytes = Math.max(MIN_ACK_INTERVAL_BYTES, windowBytes / ACKS_PER_WINDOW)
+      const isAckRequested = sentBytes - Math.max(ackRequestedBytes, ackedBytes) >= intervalBytes
+      if (isAckRequested) ackRequestedBytes = sentBytes
+      transmitFrame(message, isAckRequested)
+    },
+
+    /** For a sender that cannot continue without an acknowledgement: probes until one arrives. */
+    ensureAck () {
+      if (isDisposed) return
+      if (!cancelProbeTimer) scheduleProbe(1)
+      if (!isAwaitingAck()) transmitProbe()
+    },
+
+    /** Applies a frame's acknowledgement and window. Returns true if it acknowledges new bytes. */
+    handleFrame (frame) {
+      const newlyAckedBytes = (frame.ackedBytes - ackedBytes) >>> 0
+      if (newlyAckedBytes > sentBytes - ackedBytes) {
+        throw createViolationError(`ackedBytes ${frame.ackedBytes} is outside ${ackedBytes} to ${sentBytes}`)
+      }
+      ackedBytes += newlyAckedBytes
+      windowBytes = clampValue(frame.windowBytes, MIN_WINDOW_BYTES, MAX_WINDOW_BYTES)
+      return newlyAckedBytes > 0
+    },
+
+    dispose () {
+      isDisposed = true
+      cancelProbeTimer?.()
+    }
+  }
+}

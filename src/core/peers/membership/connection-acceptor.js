@@ -1,0 +1,103 @@
+// Advertises while this device hosts or has a pairing screen open, and routes each incoming request by its mode.
+// At any other time the device is silent.
+
+import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
+import { serializeError } from '#core/foundation/common/app-error.js'
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { MODE, PROTOCOL_VERSION } from '#core/link/handshake/frames.js'
+import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
+import { receiveRequest, refuseRequest } from '#core/link/handshake/key-exchange.js'
+import { createSetupChannel } from '#core/link/handshake/setup-channel.js'
+
+import { selectIsHost, selectRole } from './membership-slice.js'
+
+const MAX_PENDING_CHANNEL_COUNT = 16
+
+/**
+ * An open pairing screen. A joiner's has a null `hostCode` and no `onRequest`.
+ *
+ * @typedef {object} PairingListener
+ * @property {string | null} hostCode
+ * @property {(request: import('#core/link/handshake/key-exchange.js').Request) => void} [onRequest]
+ */
+
+export function createConnectionAcceptor ({ store, services: { clock, link, logger }, notices, roster }) {
+  const disposer = createDisposer()
+  const pendingChannels = new Set()
+  let advertiser = null
+  let pairingListener = null
+
+  async function routeRequest (request) {
+    if (request.mode === MODE.pair && pairingListener?.onRequest) return pairingListener.onRequest(request)
+    if (request.mode === MODE.reconnect && selectIsHost(store.getState())) return roster.acceptMember(request)
+    refuseRequest(request, 'not-open')
+    throw createHandshakeError('not-open', `no request in mode ${request.mode} is expected`)
+  }
+
+  async function acceptConnection (connection) {
+    // The oldest is evicted, so that idle connections cannot lock a camera out.
+    if (pendingChannels.size === MAX_PENDING_CHANNEL_COUNT) {
+      const [oldestChannel] = pendingChannels
+      pendingChannels.delete(oldestChannel)
+      oldestChannel.closeChannel()
+    }
+    const channel = createSetupChannel({ connection, clock })
+    pendingChannels.add(channel)
+    try {
+      await routeRequest(await receiveRequest(channel))
+    } catch (error) {
+      if (error.code === 'pairing/version-mismatch') roster.reportRefusal(serializeError(error))
+      if (error.code === 'devices/keychain-unavailable') channel.closeChannel()
+      throw error
+    } finally {
+      pendingChannels.delete(channel)
+    }
+  }
+
+  const handleConnection = (connection) =>
+    acceptConnection(connection).catch((error) => logger.warn('incoming connection was refused', error))
+
+  function stopAdvertising () {
+    advertiser?.stop()
+    advertiser = null
+  }
+
+  function updateAdvertisement () {
+    const state = store.getState()
+    if (!selectRole(state) || (!selectIsHost(state) && !pairingListener)) return stopAdvertising()
+    const { id, name, kind } = selectLocalDevice(state)
+    const advertisement = {
+      deviceId: id,
+      name,
+      kind,
+      role: selectRole(state),
+      hostCode: pairingListener?.hostCode ?? null,
+      isPairing: pairingListener !== null,
+      protocolVersion: PROTOCOL_VERSION
+    }
+    if (advertiser) advertiser.update(advertisement)
+    else advertiser = link.advertise({ advertisement, onConnection: handleConnection, onError: notices.reportError })
+  }
+
+  disposer.add(
+    subscribeToSelector(store, selectRole, updateAdvertisement),
+    subscribeToSelector(store, selectLocalDevice, updateAdvertisement)
+  )
+
+  return {
+    acceptConnection,
+
+    /** @param {PairingListener | null} listener */
+    setPairingListener (listener) {
+      pairingListener = listener
+      updateAdvertisement()
+    },
+
+    dispose () {
+      disposer.dispose()
+      for (const channel of pendingChannels) channel.closeChannel()
+      stopAdvertising()
+    }
+  }
+}

@@ -1,0 +1,103 @@
+// A host's side of a shoot: which devices are admitted, and in which slots.
+
+import { normalizeName } from '#core/device/devices/device-identity.js'
+import { selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
+import { serializeError } from '#core/foundation/common/app-error.js'
+import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
+import { acceptReconnect } from '#core/link/handshake/reconnect-exchange.js'
+
+import { membershipSlice, selectMembers, selectRole } from './membership-slice.js'
+import { assignSlot } from './slot-assignment.js'
+
+const { addMember, deleteMember, setMemberLabel } = membershipSlice.actions
+
+// Anybody in range can make up keys, so refusals may interrupt the host's user only this often in one shoot.
+const MAX_REFUSAL_NOTICE_COUNT = 8
+
+export function createMemberRoster ({ store, services: { crypto }, hub, notices, devices }) {
+  const removedDeviceIds = new Set()
+  const reportedRefusals = new Set()
+
+  /** Shows a refusal once for each device and reason. */
+  function reportRefusal ({ code, params }, deviceId) {
+    const key = `${code} ${deviceId}`
+    if (reportedRefusals.has(key) || reportedRefusals.size === MAX_REFUSAL_NOTICE_COUNT) return
+    reportedRefusals.add(key)
+    notices.showNotice(code, { ...params, isHost: true })
+  }
+
+  function handleUnpairedPeer ({ deviceId, name }) {
+    devices.revokeTrust(deviceId)
+    reportRefusal({ code: 'pairing/not-paired', params: { name } }, deviceId)
+  }
+
+  /** Returns the slot that `remote` would get, or throws the refusal. It changes nothing. */
+  function checkAdmission (remote) {
+    const state = store.getState()
+    const { maxCameraCount } = selectTierLimits(state)
+    const preferredSlot = state.membership.slots[remote.deviceId]
+    return assignSlot({ members: selectMembers(state), remote, preferredSlot, maxCameraCount })
+  }
+
+  function registerMember (remote) {
+    const slot = checkAdmission(remote)
+    removedDeviceIds.delete(remote.deviceId)
+    reportedRefusals.delete(`pairing/not-paired ${remote.deviceId}`)
+    store.dispatch(addMember({ ...remote, slot }))
+    return slot
+  }
+
+  function registerReturningMember (remote, { isResuming, hostRole }) {
+    const { deviceId } = remote
+    if (selectRole(store.getState()) !== hostRole) throw createHandshakeError('cancelled', `role ${hostRole} was left`)
+    if (isResuming && removedDeviceIds.has(deviceId)) throw createHandshakeError('removed', `${deviceId} was removed`)
+    devices.updateDeviceName(remote)
+    try {
+      return registerMember(remote)
+    } catch (error) {
+      reportRefusal(serializeError(error), deviceId)
+      throw error
+    }
+  }
+
+  return {
+    checkAdmission,
+    registerMember,
+    reportRefusal,
+    handleUnpairedPeer,
+
+    /** Answers a reconnect request. Resolves once the connection is attached to the hub. */
+    async acceptMember (request) {
+      const hostRole = selectRole(store.getState())
+      const { connection } = await acceptReconnect({
+        request,
+        crypto,
+        identity: devices.getIdentity(hostRole),
+        isTrusted: devices.isTrusted,
+        onUnpairedPeer: handleUnpairedPeer,
+        registerPeer: (remote, { isResuming }) => registerReturningMember(remote, { isResuming, hostRole })
+      })
+      hub.attachConnection(connection)
+    },
+
+    /** Frees the slot. The device stays paired, and joins again only when its user asks to. */
+    removeMember (deviceId) {
+      if (!selectMembers(store.getState()).some((member) => member.deviceId === deviceId && !member.isLocal)) return
+      removedDeviceIds.add(deviceId)
+      hub.disconnectPeer(deviceId)
+      store.dispatch(deleteMember(deviceId))
+    },
+
+    renameMember (deviceId, text) {
+      const name = normalizeName(text)
+      if (name) store.dispatch(setMemberLabel({ deviceId, name }))
+      else notices.showNotice('devices/empty-name')
+    },
+
+    disconnectMembers () {
+      removedDeviceIds.clear()
+      reportedRefusals.clear()
+      for (const { deviceId } of selectMembers(store.getState())) hub.disconnectPeer(deviceId)
+    }
+  }
+}

@@ -1,0 +1,130 @@
+// Enters and leaves roles, and keeps the shoot's members in step with the hub and the Device records: a device that
+// is not trusted, or not in this device's current shoot, has no connection.
+
+import { selectDeviceById, selectTrustedDevices } from '#core/device/devices/devices-slice.js'
+import { selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
+import { getTierLimits } from '#core/device/entitlement/tier-limits.js'
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { createSetupChannel } from '#core/link/handshake/setup-channel.js'
+
+import { createConnectionAcceptor } from './connection-acceptor.js'
+import { createHostConnection } from './host-connection.js'
+import { createMemberRoster } from './member-roster.js'
+import { membershipSlice, selectHost, selectRole } from './membership-slice.js'
+import { isHostRole, MEMBER_ROLES } from './roles.js'
+import { listInitialMembers, persistShootHistory } from './shoot-history.js'
+
+const { deleteMember, releaseMember, setConnection, setRole, updateMembership } = membershipSlice.actions
+
+export function createMembershipController ({ store, services, recordStore, hub, notices, devices }) {
+  const { clock, link } = services
+  const disposer = createDisposer()
+  const roster = createMemberRoster({ store, services, hub, notices, devices })
+  const hostConnection = createHostConnection({ store, services, hub, notices, devices })
+  const acceptor = createConnectionAcceptor({ store, services, notices, roster })
+
+  const getRole = () => selectRole(store.getState())
+  const setRadioState = (radioState) => { store.dispatch(updateMembership({ radioState })) }
+  const requestRadioAccess = () => link.requestPermissions().then(setRadioState, notices.reportError)
+
+  function changeRole (role, cameraIds = []) {
+    hostConnection.leaveHost()
+    roster.disconnectMembers()
+    store.dispatch(setRole({ role, members: listInitialMembers(store.getState(), { role, cameraIds }) }))
+  }
+
+  function startShoot ({ role, cameraIds = [], ignoresTier }) {
+    if (role === getRole()) return true
+    const { canLead, maxCameraCount } = ignoresTier ? getTierLimits('pro') : selectTierLimits(store.getState())
+    if (role === 'lead' && !canLead) {
+      notices.showNotice('membership/lead-locked')
+      return false
+    }
+    // If the tier no longer holds every camera, no slot is reserved and the first to return is admitted.
+    changeRole(role, cameraIds.length <= maxCameraCount ? cameraIds : [])
+    if (isHostRole(role)) requestRadioAccess()
+    return true
+  }
+
+  function joinHost (deviceId) {
+    const state = store.getState()
+    const device = selectDeviceById(state, deviceId)
+    if (!MEMBER_ROLES.includes(getRole())) return
+    if (!device?.trusted) return notices.showNotice('pairing/not-paired', { name: device?.name })
+    // The handshake reports the host's role. Until then it is assumed to be the last host's.
+    hostConnection.joinHost({ deviceId, name: device.name, role: state.membership.lastShoot?.host?.role ?? 'lead' })
+    requestRadioAccess()
+  }
+
+  function handleDevicesChange (_, previousDevices) {
+    for (const { id, trusted } of previousDevices) {
+      const device = selectDeviceById(store.getState(), id)
+      if (device && (device.trusted || !trusted)) continue
+      if (!device && selectHost(store.getState())?.deviceId === id) hostConnection.leaveHost()
+      hub.disconnectPeer(id)
+      store.dispatch(device ? releaseMember(id) : deleteMember(id))
+    }
+  }
+
+  function handleLeaveMessage ({ peer, body }) {
+    hub.disconnectPeer(peer.deviceId)
+    store.dispatch(releaseMember(peer.deviceId))
+    if (!body.isPaired) roster.handleUnpairedPeer(peer)
+  }
+
+  function handlePeerLost ({ deviceId, role }) {
+    // A Remote has no slot to keep.
+    store.dispatch(role === 'remote' ? releaseMember(deviceId) : setConnection({ deviceId, connection: 'lost' }))
+  }
+
+  // Subscribed before any later controller, so that their hub listeners see the updated members.
+  disposer.add(
+    hub.onPeerConnected(({ deviceId }) => store.dispatch(setConnection({ deviceId, connection: 'connected' }))),
+    hub.onPeerLost(handlePeerLost),
+    hub.onMessage('membership/leave', handleLeaveMessage),
+    subscribeToSelector(store, selectTrustedDevices, handleDevicesChange),
+    hostConnection.dispose,
+    acceptor.dispose
+  )
+
+  return {
+    async initialize () {
+      setRadioState(link.getRadioState())
+      disposer.add(link.onRadioStateChange(setRadioState), await persistShootHistory({ store, recordStore, notices }))
+    },
+    dispose: disposer.dispose,
+
+    /** Returns whether the device now has `role`. `ignoresTier` continues a take that started before an expiry. */
+    enterRole: (role, { ignoresTier } = {}) => startShoot({ role, ignoresTier }),
+    leaveRole: () => changeRole(null),
+
+    /** Returns the role, or null if there is no last shoot or the tier refuses it. */
+    resumeLastShoot ({ ignoresTier } = {}) {
+      const { lastShoot } = store.getState().membership
+      if (!lastShoot || !startShoot({ ...lastShoot, ignoresTier })) return null
+      if (lastShoot.host) joinHost(lastShoot.host.deviceId)
+      return lastShoot.role
+    },
+
+    joinHost,
+    leaveHost: () => hostConnection.leaveHost(),
+    removeMember: roster.removeMember,
+    renameMember: roster.renameMember,
+
+    /** Authenticates a connection on a further transport. Resolves once it is attached, and rejects if refused. */
+    async authenticateConnection ({ connection, isInitiator, deviceId }) {
+      if (!isInitiator) return acceptor.acceptConnection(connection)
+      const channel = createSetupChannel({ connection, clock })
+      await hostConnection.authenticateHost({ channel, deviceId, isResuming: true })
+    },
+
+    // For the pairing controller.
+    requestRadioAccess,
+    setPairingListener: acceptor.setPairingListener,
+    checkAdmission: roster.checkAdmission,
+    registerMember: roster.registerMember,
+    requestAdmission: hostConnection.requestAdmission,
+    adoptHost: hostConnection.adoptHost
+  }
+}

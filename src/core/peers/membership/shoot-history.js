@@ -1,0 +1,51 @@
+// What membership remembers across restarts: the last shoot, and each camera's slot and label.
+
+import { NAME_SCHEMA } from '#core/device/devices/device-identity.js'
+import { selectDeviceById, selectLocalDevice } from '#core/device/devices/devices-slice.js'
+import { isSameJson } from '#core/foundation/common/json.js'
+import { defineArray, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA } from '#core/foundation/common/schema.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+
+import { membershipSlice } from './membership-slice.js'
+import { HOST_ROLES, MEMBER_ROLES } from './roles.js'
+
+const RECORD_KEY = 'shoot-history'
+const HOST_SCHEMA = defineObject({ deviceId: UUID_SCHEMA, name: NAME_SCHEMA, role: { enum: HOST_ROLES } })
+const RECORD_FORMAT = {
+  version: 1,
+  schema: defineObject({
+    lastShoot: defineNullable(defineObject({
+      role: { enum: [...HOST_ROLES, ...MEMBER_ROLES] },
+      host: defineNullable(HOST_SCHEMA),
+      cameraIds: defineArray(UUID_SCHEMA)
+    })),
+    slots: { type: 'object', additionalProperties: SLOT_SCHEMA },
+    labels: { type: 'object', additionalProperties: NAME_SCHEMA }
+  })
+}
+
+const pickHistory = ({ lastShoot, slots, labels }) => ({ lastShoot, slots, labels })
+
+/** Loads the record, then saves it after each change. Resolves to the function that stops saving. */
+export async function persistShootHistory ({ store, recordStore, notices }) {
+  store.dispatch(membershipSlice.actions.updateMembership(await recordStore.loadRecord(RECORD_KEY, RECORD_FORMAT)))
+
+  return subscribeToSelector(store, (state) => state.membership, (membership, previousMembership) => {
+    const history = pickHistory(membership)
+    if (isSameJson(history, pickHistory(previousMembership))) return
+    recordStore.saveRecord(RECORD_KEY, RECORD_FORMAT, history).catch(notices.reportError)
+  })
+}
+
+/** Returns the members that a shoot starts with: a Lead itself, and the cameras that it expects back. */
+export function listInitialMembers (state, { role, cameraIds }) {
+  const { slots, labels } = state.membership
+  const createMember = ({ id, name }, fields) => ({ deviceId: id, name: labels[id] ?? name, ...fields })
+  const lead = createMember(selectLocalDevice(state), { role, slot: 1, connection: 'connected', isLocal: true })
+  const cameras = cameraIds
+    .map((deviceId) => selectDeviceById(state, deviceId))
+    .filter((device) => device?.trusted)
+    .map((device) =>
+      createMember(device, { role: 'camera', slot: slots[device.id], connection: 'connecting', isLocal: false }))
+  return role === 'lead' ? [lead, ...cameras] : cameras
+}

@@ -1,0 +1,33 @@
+// The list of devices in range: one row for each device id, in order of first sight, until its reports stop.
+
+import { discoverDevices } from '#core/device/devices/discover-devices.js'
+import { isSameJson } from '#core/foundation/common/json.js'
+
+// Three missed reports.
+const EXPIRY_TIMEOUT_MS = 6000
+const MAX_DEVICE_COUNT = 32
+
+/** Calls `onChange(devices)` only when the list differs. Returns the function that stops discovery. */
+export function watchNearbyDevices ({ link, clock, onChange, onError }) {
+  const entries = new Map()
+  const reportDevices = () => onChange(Array.from(entries.values(), ({ device }) => device))
+
+  function handleDevice (device) {
+    const entry = entries.get(device.deviceId)
+    if (!entry && entries.size === MAX_DEVICE_COUNT) return
+    entry?.cancelExpiry()
+    const cancelExpiry = clock.scheduleTimeout(() => {
+      entries.delete(device.deviceId)
+      reportDevices()
+    }, EXPIRY_TIMEOUT_MS)
+    entries.set(device.deviceId, { device, cancelExpiry })
+    if (!isSameJson(device, entry?.device)) reportDevices()
+  }
+
+  const discovery = discoverDevices({ link, onDevice: handleDevice, onError })
+
+  return () => {
+    discovery.stop()
+    entries.forEach(({ cancelExpiry }) => cancelExpiry())
+  }
+}

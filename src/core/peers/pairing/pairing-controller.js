@@ -1,0 +1,122 @@
+// The pairing screens' actions. A device pairs only between `openPairing` and `closePairing`, and after
+// too many failed attempts only once its user has opened the screen again.
+
+import { selectDeviceById } from '#core/device/devices/devices-slice.js'
+import { serializeError } from '#core/foundation/common/app-error.js'
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { createHostCode } from '#core/link/handshake/pairing-codes.js'
+import { selectHost, selectIsHost, selectRole } from '#core/peers/membership/membership-slice.js'
+
+import { createAttemptRunner } from './attempt-runner.js'
+import { createHostSteps, createJoinerSteps } from './attempt-steps.js'
+import { watchNearbyDevices } from './nearby-devices.js'
+import { pairingSlice, selectPairing } from './pairing-slice.js'
+import { createRequestQueue } from './request-queue.js'
+
+const { resetPairing, updatePairing } = pairingSlice.actions
+
+export function createPairingController ({ store, services, hub, notices, devices, membership }) {
+  const { clock, crypto, link } = services
+  const disposer = createDisposer()
+  // Null unless attempts may start: `{ runner, identity, updateState }`.
+  let opening = null
+  // Kept for the whole shoot, so that a joiner's list is still right when the host opens the screen again.
+  let hostCode = null
+
+  const getPairing = () => selectPairing(store.getState())
+
+  function stopPairing (nextState) {
+    opening?.runner.cancelAttempt()
+    opening = null
+    disposer.dispose()
+    store.dispatch(resetPairing(nextState))
+  }
+
+  const closePairing = () => stopPairing()
+  const blockPairing = (blockingProblem) =>
+    stopPairing({ phase: 'failed', problem: getPairing().problem, blockingProblem })
+
+  function createOpening (identity) {
+    // An attempt settles after its screen has closed, and must not change the state of the next opening.
+    const guardCallback = (callback) => (value) => { if (opening?.runner === runner) callback(value) }
+    const updateState = guardCallback((changes) => store.dispatch(updatePairing(changes)))
+    const runner = createAttemptRunner({
+      services,
+      updateState,
+      isHost: selectIsHost(store.getState()),
+      onFailure: guardCallback((problem) => {
+        // The next joiner's code is about to replace the problem on the screen.
+        if (getPairing().queuedCount > 0) notices.showNotice(problem.code, problem.params)
+        updateState({ phase: 'failed', attempt: null, problem })
+      }),
+      onLimitReached: guardCallback(() => blockPairing({ code: 'pairing/too-many-attempts', params: {} }))
+    })
+    return { runner, identity, updateState }
+  }
+
+  function listenForJoiners ({ runner, identity, updateState }) {
+    hostCode ??= createHostCode(crypto)
+    const queue = createRequestQueue({
+      clock,
+      serveRequest: (request) =>
+        runner.runAttempt(createHostSteps({ services, hub, devices, membership, identity, hostCode, request })),
+      onCountChange: (queuedCount) => updateState({ queuedCount })
+    })
+    disposer.add(queue.closeQueue)
+    return { hostCode, onRequest: queue.addRequest }
+  }
+
+  function openPairing () {
+    closePairing()
+    const state = store.getState()
+    if (!selectRole(state)) return
+    try {
+      opening = createOpening(devices.getIdentity(selectRole(state)))
+    } catch (error) {
+      return blockPairing(serializeError(error))
+    }
+    const { updateState } = opening
+    const listener = selectIsHost(state) ? listenForJoiners(opening) : { hostCode: null }
+    const onChange = (nearbyDevices) => updateState({ nearbyDevices })
+    updateState({ phase: 'open', hostCode: listener.hostCode })
+    membership.requestRadioAccess()
+    membership.setPairingListener(listener)
+    disposer.add(
+      () => membership.setPairingListener(null),
+      watchNearbyDevices({ link, clock, onChange, onError: (error) => updateState({ problem: serializeError(error) }) })
+    )
+  }
+
+  /** Joins a nearby host: with a code if it is new, and without one if it is trusted. */
+  function chooseHost (deviceId) {
+    const state = store.getState()
+    const host = getPairing().nearbyDevices.find((device) => device.deviceId === deviceId)
+    if (!opening || !host || selectIsHost(state)) return
+    const { runner, identity, updateState } = opening
+    if (selectHost(state)?.deviceId === deviceId) return updateState({ phase: 'paired' })
+    const isTrusted = selectDeviceById(state, deviceId)?.trusted ?? false
+    const onQueued = () => updateState({ phase: 'queued' })
+    runner.runAttempt(createJoinerSteps({ services, membership, identity, host, isTrusted, onQueued }))
+  }
+
+  const unsubscribeFromRole = subscribeToSelector(store, selectRole, () => {
+    hostCode = null
+    closePairing()
+  })
+
+  return {
+    openPairing,
+    closePairing,
+    chooseHost,
+    confirmCode: () => opening?.runner.confirmCode(),
+    rejectCode: () => opening?.runner.rejectCode('rejected'),
+    reportCodeMismatch: () => opening?.runner.rejectCode('codes-differ'),
+    cancelAttempt: () => opening?.runner.cancelAttempt(),
+
+    dispose () {
+      unsubscribeFromRole()
+      closePairing()
+    }
+  }
+}

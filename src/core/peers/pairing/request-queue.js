@@ -1,0 +1,60 @@
+// Serves pairing requests one at a time. The others are told to wait, and are served in order.
+
+import { encodeStatusFrame } from '#core/link/handshake/frames.js'
+import { QUEUE_TIMEOUT_MS, refuseRequest } from '#core/link/handshake/key-exchange.js'
+import { HANDSHAKE_TIMEOUT_MS } from '#core/link/handshake/setup-channel.js'
+
+const MAX_QUEUED_COUNT = 4
+// A tap that was meant for one code must not confirm the next one.
+const ATTEMPT_GAP_MS = 1500
+
+/** `serveRequest(request)` resolves when its attempt has ended, and never rejects. */
+export function createRequestQueue ({ clock, serveRequest, onCountChange }) {
+  const requests = new Set()
+  let isBusy = false
+  let isClosed = false
+  let cancelGap = null
+
+  async function runAttempt (request) {
+    isBusy = true
+    request.channel.setDeadline(HANDSHAKE_TIMEOUT_MS)
+    await serveRequest(request)
+    if (!isClosed) cancelGap = clock.scheduleTimeout(serveNextRequest, ATTEMPT_GAP_MS)
+  }
+
+  function serveNextRequest () {
+    const [request] = requests
+    isBusy = false
+    if (!request) return
+    requests.delete(request)
+    runAttempt(request)
+    onCountChange(requests.size)
+  }
+
+  async function enqueueRequest (request) {
+    requests.add(request)
+    onCountChange(requests.size)
+    request.channel.setDeadline(QUEUE_TIMEOUT_MS)
+    request.channel.sendFrame(encodeStatusFrame('queued'))
+    // A queued joiner sends nothing new, so any input means that it has gone or is misbehaving.
+    await request.channel.waitForInput()
+    if (!requests.delete(request)) return
+    refuseRequest(request, 'busy')
+    onCountChange(requests.size)
+  }
+
+  return {
+    addRequest (request) {
+      if (!isBusy) runAttempt(request)
+      else if (requests.size < MAX_QUEUED_COUNT) enqueueRequest(request)
+      else refuseRequest(request, 'busy')
+    },
+
+    closeQueue () {
+      isClosed = true
+      cancelGap?.()
+      for (const request of requests) refuseRequest(request, 'not-open')
+      requests.clear()
+    }
+  }
+}

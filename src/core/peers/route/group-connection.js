@@ -1,0 +1,86 @@
+// Keeps this device in the plan's Wi-Fi group, as its owner or as a client, and out of any earlier one. A group that is
+// created again keeps its credentials, so its clients can return without new ones.
+
+import { waitForDelay } from '#core/foundation/common/timers.js'
+
+import { isSameRoute } from './choose-route.js'
+import { createGroupCredentials } from './group-credentials.js'
+import { createRetryTask } from './retry-task.js'
+import { isOnLink } from './subnet.js'
+
+// iOS reports a join before association and DHCP, which take 8 to 14 s.
+const ADDRESS_TIMEOUT_MS = 18_000
+const TOLERATED_FAILURE_COUNT = 1
+const DENIED_CODE = 'link/join-denied'
+
+export function createGroupConnection ({ services, localDeviceId, onChange }) {
+  const { clock, crypto, link: { wifi } } = services
+  const task = createRetryTask({ services, maxRetryDelayMs: 30_000, finalErrorCode: DENIED_CODE, onFailure: onChange })
+  let currentRoute = null
+  let ownedGroup = null
+  // Every Wi-Fi Direct group has the same subnet, so an address from before this device's own join is only `assumed`.
+  let addressOrigin = 'assumed'
+
+  async function createGroup ({ route, group }, signal) {
+    const { ssid, passphrase } = ownedGroup ?? group ?? createGroupCredentials(crypto)
+    const createdGroup = await wifi.createGroup({ mode: route.mode, ssid, passphrase, signal })
+    if (signal.aborted) return
+    ownedGroup = createdGroup
+    onChange()
+  }
+
+  async function joinGroup ({ route, group: { ssid, passphrase }, isRolling }, signal) {
+    await wifi.joinGroup({ ssid, passphrase, isRecording: isRolling, signal }).finally(() => {
+      if (isSameRoute(route, currentRoute)) addressOrigin = 'joined'
+    })
+    onChange()
+    await waitForDelay(clock, ADDRESS_TIMEOUT_MS)
+  }
+
+  function changeRoute (route) {
+    if (isSameRoute(route, currentRoute)) return
+    task.setTask(null)
+    // A group can outlive the app, so the first route also ends one that it has no use for.
+    if (currentRoute ? currentRoute.kind === 'group' : route.kind !== 'group') {
+      wifi.leaveGroup()
+      ownedGroup = null
+      addressOrigin = 'stale'
+    }
+    currentRoute = route
+  }
+
+  function followAsOwner (options) {
+    const { network, retryCount } = options
+    const isInGroup = network.addresses.some(({ ipAddress }) => ipAddress === ownedGroup?.ownerAddress)
+    task.setTask(isInGroup ? null : ['create', network.isWifiOn, retryCount], (signal) => createGroup(options, signal))
+    const hasFailed = task.getFailure()?.count > TOLERATED_FAILURE_COUNT
+    return { isInGroup, ownedGroup, ...hasFailed && { failedStage: 'create', problemCode: 'route/group-failed' } }
+  }
+
+  function followAsClient (options) {
+    const { network, retryCount, group, isGroupActive } = options
+    const isInGroup = group !== null && addressOrigin !== 'stale' && isOnLink(network.addresses, group.ownerAddress)
+    // A join under way outlasts a short drop of the host, because starting again would repeat its prompt.
+    const isJoining = group !== null && !isInGroup && (isGroupActive || task.isAttempting())
+    const key = isJoining ? ['join', group.ssid, network.isWifiOn, retryCount] : null
+    task.setTask(key, (signal) => joinGroup(options, signal))
+    const failure = task.getFailure()
+    if (failure?.code === DENIED_CODE) return { problemCode: 'route/join-failed' }
+    if (failure?.count > TOLERATED_FAILURE_COUNT) return { failedStage: 'join', problemCode: 'route/join-failed' }
+    return { isInGroup, ...isJoining && { problemCode: 'route/joining' } }
+  }
+
+  return {
+    /** Returns `{ isInGroup, ownedGroup, failedStage, problemCode }`. */
+    followPlan ({ route, group, isGroupActive }, conditions) {
+      changeRoute(route)
+      const followRoute = route?.ownerId === localDeviceId ? followAsOwner : followAsClient
+      const state = route?.kind === 'group' && followRoute({ route, group, isGroupActive, ...conditions })
+      return { isInGroup: false, ownedGroup: null, failedStage: null, problemCode: null, ...state }
+    },
+
+    /** The host does not answer, so an assumed address may be in another group. */
+    invalidateAssumedAddress () { if (addressOrigin === 'assumed') addressOrigin = 'stale' },
+    dispose: () => changeRoute(null)
+  }
+}

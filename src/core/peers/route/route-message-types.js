@@ -1,0 +1,61 @@
+// A member repeats its status, and the host answers with its plan until the member has the latest revision.
+
+import {
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, UUID_SCHEMA
+} from '#core/foundation/common/schema.js'
+import { HOST_ROLES, MEMBER_ROLES } from '#core/peers/membership/roles.js'
+
+export const MAX_ADDRESS_COUNT = 8
+
+const definePattern = (pattern) => ({ type: 'string', pattern })
+
+const IP_ADDRESS_SCHEMA = definePattern('^((25[0-5]|2[0-4]\\d|1\\d\\d|[1-9]?\\d)(\\.(?!$)|$)){4}$')
+const PORT_SCHEMA = { type: 'integer', minimum: 1, maximum: 65_535 }
+const GROUP_MODE_SCHEMA = { enum: ['direct-5', 'direct-2.4', 'hotspot'] }
+
+const NETWORK_SCHEMA = defineObject({
+  isWifiOn: BOOLEAN_SCHEMA,
+  canCreateGroup: BOOLEAN_SCHEMA,
+  hasPeerToPeer: BOOLEAN_SCHEMA,
+  is5GhzSupported: BOOLEAN_SCHEMA,
+  addresses: defineArray(
+    defineObject({ ipAddress: IP_ADDRESS_SCHEMA, prefixLength: { type: 'integer', minimum: 0, maximum: 32 } }),
+    MAX_ADDRESS_COUNT
+  )
+})
+
+const ROUTE_SCHEMA = {
+  anyOf: [
+    defineObject({ kind: { enum: ['shared-network', 'peer-to-peer'] } }),
+    defineObject({ kind: { const: 'group' }, ownerId: UUID_SCHEMA, mode: GROUP_MODE_SCHEMA })
+  ]
+}
+
+const COMMON_PROPERTIES = {
+  revision: COUNT_SCHEMA,
+  network: NETWORK_SCHEMA,
+  route: defineNullable(ROUTE_SCHEMA),
+  group: defineNullable(defineObject({
+    ssid: definePattern('^[ -~]{1,32}$'),
+    passphrase: definePattern('^[ -~]{8,63}$'),
+    ownerAddress: IP_ADDRESS_SCHEMA
+  })),
+  isGroupActive: BOOLEAN_SCHEMA
+}
+
+export const ROUTE_MESSAGE_TYPES = {
+  'route/status': {
+    channel: 'control',
+    senders: MEMBER_ROLES,
+    schema: defineObject({
+      ...COMMON_PROPERTIES,
+      failedStage: { enum: [null, 'create', 'join', 'connect'] },
+      problemCode: defineNullable(definePattern('^route/[a-z-]{1,32}$'))
+    })
+  },
+  'route/plan': {
+    channel: 'control',
+    senders: HOST_ROLES,
+    schema: defineObject({ ...COMMON_PROPERTIES, port: defineNullable(PORT_SCHEMA), retryCount: COUNT_SCHEMA })
+  }
+}

@@ -1,0 +1,15 @@
+import { defineObject, SLOT_SCHEMA } from '#core/foundation/common/schema.js'
+import { SILENCE_DBFS } from '#core/foundation/services/camera.js'
+import { HOST_ROLES } from '#core/peers/membership/roles.js'
+
+const DBFS_SCHEMA = { type: 'number', minimum: SILENCE_DBFS, maximum: 0 }
+const LEVEL_PROPERTIES = { rmsDbfs: DBFS_SCHEMA, peakDbfs: DBFS_SCHEMA }
+
+export const AUDIO_LEVEL_MESSAGE_TYPES = {
+  'level/report': { channel: 'control', senders: ['camera'], schema: defineObject(LEVEL_PROPERTIES) },
+  'level/relay': {
+    channel: 'control',
+    senders: HOST_ROLES,
+    schema: defineObject({ slot: SLOT_SCHEMA, ...LEVEL_PROPERTIES })
+  }
+}

@@ -1,0 +1,59 @@
+// Each camera's audio level, ten times a second: from the camera to the host, and on to the Remotes. Levels bypass the
+// store.
+
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
+import { AUDIO_LEVEL_INTERVAL_MS } from '#core/foundation/services/camera.js'
+import { selectHost, selectLocalSlot, selectMembers } from '#core/peers/membership/membership-slice.js'
+
+export const LEVEL_INTERVAL_MS = 100
+
+const roundToTenth = (value) => Math.round(value * 10) / 10
+
+function combineLevels (levels) {
+  const meanPower = levels.reduce((power, { rmsDbfs }) => power + 10 ** (rmsDbfs / 10), 0) / levels.length
+  return {
+    rmsDbfs: roundToTenth(10 * Math.log10(meanPower)),
+    peakDbfs: roundToTenth(Math.max(...levels.map(({ peakDbfs }) => peakDbfs)))
+  }
+}
+
+export function createAudioLevelsController ({ store, services: { camera }, hub }) {
+  const disposer = createDisposer()
+  const levelEvent = createEmitter()
+  const pendingLevels = []
+
+  function publishLevel (slot, level) {
+    const slotLevel = { slot, ...level }
+    levelEvent.emit(slotLevel)
+    for (const { deviceId, role, transport } of hub.listPeers()) {
+      if (role === 'remote' && transport !== 'ble') hub.sendMessage(deviceId, 'level/relay', slotLevel)
+    }
+  }
+
+  function handleLocalLevel (cameraLevel) {
+    if (pendingLevels.push(cameraLevel) < LEVEL_INTERVAL_MS / AUDIO_LEVEL_INTERVAL_MS) return
+    const level = combineLevels(pendingLevels.splice(0))
+    const state = store.getState()
+    if (selectHost(state)) hub.sendMessage(selectHost(state).deviceId, 'level/report', level)
+    publishLevel(selectLocalSlot(state) ?? 1, level)
+  }
+
+  function handleReport ({ peer, body }) {
+    const slot = selectMembers(store.getState()).find(({ deviceId }) => deviceId === peer.deviceId)?.slot
+    if (slot) publishLevel(slot, body)
+  }
+
+  return {
+    /** `listener` receives `{ slot, rmsDbfs, peakDbfs }`. A solo camera is slot 1. */
+    onLevel: levelEvent.subscribe,
+    initialize () {
+      disposer.add(
+        camera.subscribeAudioLevel(handleLocalLevel),
+        hub.onMessage('level/report', handleReport),
+        hub.onMessage('level/relay', ({ body }) => levelEvent.emit(body))
+      )
+    },
+    dispose: disposer.dispose
+  }
+}

@@ -1,0 +1,103 @@
+// The microphone mixer of a Lead, Deck or Remote. The store holds the mix; sound bypasses it. What is played and what
+// is requested both follow `selectPlayingChannels`, within the dispatch that changes it.
+
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { clampValue } from '#core/foundation/common/numbers.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { selectHost, selectNeedsCamera, selectRole } from '#core/peers/membership/membership-slice.js'
+
+import { trackBluetoothSlots } from './bluetooth-slots.js'
+import { selectHasMixer, selectPlayingChannels } from './mixer-selectors.js'
+import { MAX_VOLUME, mixerSlice, selectMixer } from './mixer-slice.js'
+import { createMonitorPlayer } from './monitor-player.js'
+import { startMonitorStreams } from './monitor-streams.js'
+import { openStereoOutput } from './stereo-output.js'
+
+const selectHasOwnRoute = (state) => selectMixer(state).mixes.some(({ route }) => route === 'own')
+
+export function createMixerController ({ store, services, hub, notices }) {
+  const { audio, audioOutputs, clock } = services
+  const disposer = createDisposer()
+  const updateMixer = (changes) => { store.dispatch(mixerSlice.actions.updateMixer(changes)) }
+  const updateMix = (slot, changes) => { store.dispatch(mixerSlice.actions.updateMix({ slot, ...changes })) }
+  const refreshOutputs = () => audioOutputs.getOutputs().then(handleOutputs).catch(notices.reportError)
+  const player = createMonitorPlayer({ clock, openOutput, onError: handleOutputError })
+
+  async function openOutput (outputId) {
+    const stereoOutput = await openStereoOutput({ audio, isCameraOpen: selectNeedsCamera(store.getState()) })
+    // iOS announces no change while the audio session is inactive.
+    await refreshOutputs()
+    return outputId === null ? stereoOutput : openSecondOutput(outputId, stereoOutput)
+  }
+
+  // Android makes a second output the default route while nothing else plays, so `stereoOutput` stays open and silent.
+  async function openSecondOutput (outputId, stereoOutput) {
+    try {
+      const output = await audioOutputs.openSecondOutput(outputId)
+      return {
+        ...output,
+        close () {
+          output.close()
+          stereoOutput.close()
+        }
+      }
+    } catch (error) {
+      stereoOutput.close()
+      throw error
+    }
+  }
+
+  function handleOutputError (slot, error) {
+    updateMix(slot, { enabled: false })
+    notices.reportError(error)
+  }
+
+  function pauseMonitoring () {
+    if (selectPlayingChannels(store.getState()).length === 0) return
+    player.closeOutputs()
+    updateMixer({ isPaused: true })
+    notices.showNotice('mixer/paused')
+  }
+
+  function handleOutputs (outputs) {
+    const hadHeadphones = selectMixer(store.getState()).outputs.hasHeadphones
+    // On any role, sound that moved to the speaker by itself would reach the cameras.
+    if (hadHeadphones && !outputs.hasHeadphones) pauseMonitoring()
+    updateMixer(outputs.hasHeadphones && !hadHeadphones ? { outputs, isPaused: false } : { outputs })
+  }
+
+  function handleShootChange () {
+    store.dispatch(mixerSlice.actions.resetMix())
+    if (selectHasMixer(store.getState())) refreshOutputs()
+  }
+
+  return {
+    setEnabled: (slot, enabled) => updateMix(slot, { enabled }),
+    setVolume: (slot, volume) => updateMix(slot, { volume: clampValue(Math.round(volume), 0, MAX_VOLUME) }),
+    setRoute: (slot, route) => updateMix(slot, { route }),
+    /** Null returns to the mix. */
+    setSoloSlot: (soloSlot) => updateMixer(soloSlot === null ? { soloSlot } : { soloSlot, isPaused: false }),
+    resumeMonitoring: () => updateMixer({ isPaused: false }),
+
+    initialize () {
+      const streams = startMonitorStreams({ store, services, hub, onChunk: player.playChunk })
+      disposer.add(
+        streams.stop,
+        player.closeOutputs,
+        trackBluetoothSlots({ store, hub }),
+        audio.onInterruption(pauseMonitoring),
+        audioOutputs.onOutputsChange(handleOutputs),
+        subscribeToSelector(store, selectRole, handleShootChange),
+        subscribeToSelector(store, (state) => selectHost(state)?.deviceId, handleShootChange),
+        subscribeToSelector(store, selectHasOwnRoute, (hasOwnRoute) => {
+          audioOutputs.setSecondOutputsEnabled(hasOwnRoute).then(refreshOutputs, notices.reportError)
+        }),
+        subscribeToSelector(store, selectPlayingChannels, (channels) => {
+          player.setChannels(channels)
+          streams.setPlayingSlots(channels.map(({ slot }) => slot))
+        })
+      )
+    },
+    dispose: disposer.dispose
+  }
+}

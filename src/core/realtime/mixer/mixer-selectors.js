@@ -1,0 +1,54 @@
+// What the mix means for each camera: whether it is heard, where, and how loud.
+
+import { createSelector } from '@reduxjs/toolkit'
+
+import { selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectCameras } from '#core/shoot/session/session-selectors.js'
+
+import { MAX_VOLUME, selectMixer } from './mixer-slice.js'
+
+// `own` reaches the stereo graph only when it has no second output.
+const PAN_BY_ROUTE = { left: -1, right: 1, own: 0 }
+
+export const selectHasMixer = (state) => ['lead', 'deck', 'remote'].includes(selectRole(state))
+
+/** A Lead's speaker would play into its own recording. */
+export const selectNeedsHeadphones = (state) =>
+  selectRole(state) === 'lead' && !selectMixer(state).outputs.hasHeadphones
+
+const selectIsHostLost = (state) => (selectHost(state)?.connection ?? 'connected') !== 'connected'
+
+/**
+ * For each camera, its MonitorMix with `name`, `isSolo`, `isSelected` (the mix includes it), `gain`, `pan`,
+ * `secondOutput` (or null) and `linkState`: `ready`, `bluetooth` or `lost`.
+ */
+export const selectMixerChannels = createSelector(
+  [selectMixer, selectCameras, selectIsHostLost],
+  ({ mixes, soloSlot, outputs, bluetoothSlots }, cameras, isHostLost) => {
+    const freeOutputs = [...outputs.secondOutputs]
+
+    return cameras.map(({ slot, name, connection }) => {
+      const mix = mixes[slot - 1]
+      const connectedState = bluetoothSlots.includes(slot) ? 'bluetooth' : 'ready'
+      return {
+        ...mix,
+        name,
+        isSolo: slot === soloSlot,
+        isSelected: soloSlot === null ? mix.enabled : slot === soloSlot,
+        gain: (mix.volume / MAX_VOLUME) ** 2,
+        pan: PAN_BY_ROUTE[mix.route],
+        // A muted microphone keeps its output, so that muting one never moves another.
+        secondOutput: (mix.route === 'own' && freeOutputs.shift()) || null,
+        linkState: isHostLost || connection !== 'connected' ? 'lost' : connectedState
+      }
+    })
+  }
+)
+
+const selectCanPlay = (state) => selectHasMixer(state) && !selectNeedsHeadphones(state) && !selectMixer(state).isPaused
+
+/** The channels that this device plays, and so the only ones whose sound it asks for. */
+export const selectPlayingChannels = createSelector(
+  [selectMixerChannels, selectCanPlay],
+  (channels, canPlay) => channels.filter(({ isSelected, gain }) => canPlay && isSelected && gain > 0)
+)

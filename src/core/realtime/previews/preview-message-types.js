@@ -1,0 +1,27 @@
+import { defineNullable, defineObject, INSTANT_SCHEMA } from '#core/foundation/common/schema.js'
+
+const EDGE_SCHEMA = { type: 'integer', minimum: 16, maximum: 960 }
+
+/** A camera stops sending this long after the last request, so a lost Lead costs it nothing. */
+export const PREVIEW_LEASE_MS = 3500
+export const MAX_PREVIEW_BYTES = 60_000
+
+export const PREVIEW_MESSAGE_TYPES = {
+  'preview/request': {
+    channel: 'control',
+    senders: ['lead'],
+    schema: defineObject({
+      format: defineNullable(defineObject({
+        maxEdgePx: EDGE_SCHEMA,
+        fps: { type: 'integer', minimum: 1, maximum: 30 },
+        quality: { type: 'number', minimum: 0, maximum: 1 }
+      }))
+    })
+  },
+  'preview/frame': {
+    channel: 'preview',
+    senders: ['camera'],
+    schema: defineObject({ capturedAtUs: INSTANT_SCHEMA }),
+    maxPayloadBytes: MAX_PREVIEW_BYTES
+  }
+}

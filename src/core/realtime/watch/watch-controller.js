@@ -1,0 +1,87 @@
+// Answers the watch. Its Roll, Stop and Mark are the link's own commands, held to the link's schemas and passed on
+// unchanged, so the host enforces their deadline. Every reply carries the status. See docs/voice-and-watch.md.
+
+import { AppError, serializeError } from '#core/foundation/common/app-error.js'
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { defineObject, findSchemaViolation } from '#core/foundation/common/schema.js'
+import { selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
+import {
+  COMMAND_TIMEOUT_MS, SESSION_COMMAND_TYPES, SESSION_MESSAGE_TYPES
+} from '#core/shoot/session/session-message-types.js'
+import {
+  selectCameras, selectCurrentTake, selectRollingTake, selectSharedState
+} from '#core/shoot/session/session-selectors.js'
+
+const STATUS_TYPE = 'watch/status'
+const MAX_REQUEST_LENGTH = 1024
+
+const defineRequest = (type, body) => defineObject({ type: { const: type }, body })
+
+const REQUEST_SCHEMA = {
+  anyOf: [
+    defineRequest(STATUS_TYPE, defineObject({})),
+    ...SESSION_COMMAND_TYPES.map((type) => defineRequest(type, SESSION_MESSAGE_TYPES[type].schema))
+  ]
+}
+
+function parseRequest (requestJson) {
+  try {
+    if (!(requestJson.length <= MAX_REQUEST_LENGTH)) throw new RangeError(`its length is ${requestJson.length}`)
+    const request = JSON.parse(requestJson)
+    const violation = findSchemaViolation(REQUEST_SCHEMA, request)
+    if (violation) throw new TypeError(violation)
+    return request
+  } catch (cause) {
+    throw new AppError('watch/invalid-request', `requestJson is invalid: ${cause.message}`, { cause })
+  }
+}
+
+export function createWatchController ({ store, services: { clock, watch }, notices, session }) {
+  const disposer = createDisposer()
+
+  function readStatus () {
+    const state = store.getState()
+    const role = selectRole(state)
+    const host = selectHost(state)
+    if (role === null || (role === 'remote' && !host)) return { availability: 'noShoot' }
+    const sessionId = selectSharedState(state)?.session.id
+    const sessionUs = session.convertToSessionUs(clock.getMonotonicUs())
+    if (!sessionId || sessionUs === null || (host && host.connection !== 'connected')) {
+      return { availability: 'hostLost' }
+    }
+    return {
+      availability: 'ready',
+      shoot: {
+        sessionId,
+        sessionUs,
+        takeId: selectCurrentTake(state)?.id ?? null,
+        rollingSinceUs: selectRollingTake(state)?.startUs ?? null,
+        cameraCount: selectCameras(state).filter(({ connection }) => connection === 'connected').length
+      }
+    }
+  }
+
+  async function runCommand (command) {
+    const { shoot } = readStatus()
+    const remainingUs = shoot ? command.body.deadlineUs - shoot.sessionUs : null
+    // A more distant deadline would let the command fire after it was reported as not confirmed.
+    if (remainingUs === null || remainingUs < 0 || remainingUs > COMMAND_TIMEOUT_MS * 1000) {
+      throw new AppError('session/command-expired', `${command.type} has remainingUs ${remainingUs}`)
+    }
+    await session.applyCommand(command)
+  }
+
+  async function handleRequest (requestJson) {
+    let errorCode = null
+    try {
+      const request = parseRequest(requestJson)
+      if (request.type !== STATUS_TYPE) await runCommand(request)
+    } catch (error) {
+      notices.reportError(error)
+      errorCode = serializeError(error).code
+    }
+    return JSON.stringify({ ...readStatus(), errorCode })
+  }
+
+  return { initialize: () => disposer.add(watch.onRequest(handleRequest)), dispose: disposer.dispose }
+}

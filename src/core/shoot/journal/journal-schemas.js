@@ -1,0 +1,60 @@
+// The format of a take's journal, on disk and on the link. docs/session.md describes each event.
+
+import {
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, defineString, INSTANT_SCHEMA,
+  SLOT_SCHEMA, UUID_SCHEMA
+} from '#core/foundation/common/schema.js'
+import { SLOTS } from '#core/foundation/common/slots.js'
+import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-schemas.js'
+import { HOST_ROLES } from '#core/peers/membership/roles.js'
+
+/** Keeps one batch small enough for BLE. */
+export const MAX_BATCH_EVENTS = 50
+/** One for each run of the host during a take. */
+export const MAX_SEGMENTS = 128
+
+export const TIER_SCHEMA = { enum: ['free', 'pro', 'lent'] }
+export const CAMERA_IDENTITY_PROPERTIES = { deviceId: UUID_SCHEMA, slot: SLOT_SCHEMA, name: defineString(128) }
+
+export const TAKE_HEADER_SCHEMA = defineObject({
+  id: UUID_SCHEMA,
+  sessionId: UUID_SCHEMA,
+  hostDeviceId: UUID_SCHEMA,
+  // A solo camera hosts its own takes.
+  hostRole: { enum: [...HOST_ROLES, 'camera'] },
+  number: COUNT_SCHEMA,
+  createdAt: DATE_SCHEMA,
+  startUs: INSTANT_SCHEMA,
+  startTC: COUNT_SCHEMA,
+  fps: TAKE_FPS_SCHEMA,
+  orientation: ORIENTATION_SCHEMA,
+  initialSlot: SLOT_SCHEMA,
+  tier: TIER_SCHEMA,
+  limitMs: defineNullable(COUNT_SCHEMA),
+  cameras: defineArray(defineObject(CAMERA_IDENTITY_PROPERTIES), SLOTS.length)
+})
+
+const EVENT_PROPERTIES = {
+  switch: { atFrame: COUNT_SCHEMA, slot: SLOT_SCHEMA },
+  undo: { atFrame: COUNT_SCHEMA },
+  marker: { marker: defineObject({ id: UUID_SCHEMA, atMs: COUNT_SCHEMA, source: MARKER_SOURCE_SCHEMA }) },
+  camera: { camera: defineObject({ ...CAMERA_IDENTITY_PROPERTIES, wasLost: BOOLEAN_SCHEMA }) },
+  start: { take: TAKE_HEADER_SCHEMA },
+  stop: { stopUs: INSTANT_SCHEMA }
+}
+
+const EVENT_SCHEMA = {
+  anyOf: Object.entries(EVENT_PROPERTIES)
+    .map(([type, properties]) => defineObject({ type: { const: type }, ...properties }))
+}
+
+/** Consecutive events of one segment. */
+export const BATCH_SCHEMA = defineObject({
+  segmentId: COUNT_SCHEMA,
+  startIndex: COUNT_SCHEMA,
+  events: defineArray(EVENT_SCHEMA, MAX_BATCH_EVENTS)
+})
+
+/** How many events of each segment a device holds. */
+export const VERSION_VECTOR_SCHEMA =
+  defineArray(defineObject({ segmentId: COUNT_SCHEMA, eventCount: COUNT_SCHEMA }), MAX_SEGMENTS)

@@ -1,0 +1,78 @@
+// Journals on disk, one batch on each line. A file is only ever appended to, and every write starts a new line, so a
+// torn or repeated write damages nothing before or after it. Writes follow the in-memory journal and never block it.
+
+import { decodeUtf8, encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
+import { decodeRecord, encodeRecord } from '#core/foundation/storage/record-store.js'
+
+import { BATCH_SCHEMA } from './journal-schemas.js'
+import { createJournal } from './journal.js'
+
+const LINE_FORMAT = { version: 1, schema: BATCH_SCHEMA }
+
+/** For journals that need not outlive the app. Loading one gives an empty journal. */
+export function createMemoryJournalStore ({ services: { clock } }) {
+  const openJournal = (takeId) => ({ ...createJournal({ takeId, clock, onBatch () {} }), async flushEvents () {} })
+  return { createJournal: openJournal, loadJournal: async (takeId) => openJournal(takeId) }
+}
+
+/** @param {(takeId: string) => string} options.getPath */
+export function createJournalStore ({ services: { clock, logger, mediaStore }, notices, getPath }) {
+  const queue = createSerialQueue()
+
+  function mergeLine (journal, line) {
+    try {
+      journal.mergeBatch(decodeRecord(LINE_FORMAT, line))
+    } catch (error) {
+      if (error.cause instanceof SyntaxError) logger.warn(`journal of takeId ${journal.takeId} has a torn line`, error)
+      else notices.reportError(error)
+    }
+  }
+
+  function openJournal (takeId, storedLines = []) {
+    const pendingBatches = []
+    let isLoaded = false
+    let hasWriteFailed = false
+
+    async function writePendingBatches () {
+      const lines = pendingBatches.map((batch) => `\n${encodeRecord(LINE_FORMAT, batch)}`)
+      if (lines.length === 0) return
+      try {
+        await mediaStore.append(getPath(takeId), encodeUtf8(lines.join('')))
+        await mediaStore.flush(getPath(takeId))
+        pendingBatches.splice(0, lines.length)
+        hasWriteFailed = false
+      } catch (error) {
+        if (!hasWriteFailed) notices.reportError(error)
+        hasWriteFailed = true
+      }
+    }
+
+    /** Resolves once every event is durable, or after reporting a failure. The next call tries again. */
+    const flushEvents = () => queue.enqueueTask(writePendingBatches)
+
+    function handleBatch (batch) {
+      if (!isLoaded) return
+      pendingBatches.push(batch)
+      flushEvents()
+    }
+
+    const journal = createJournal({ takeId, clock, onBatch: handleBatch })
+    for (const line of storedLines) mergeLine(journal, line)
+    isLoaded = true
+    return { ...journal, flushEvents }
+  }
+
+  return {
+    createJournal: (takeId) => openJournal(takeId),
+
+    /** Resolves to an empty journal if the file is absent. */
+    loadJournal: (takeId) => queue.enqueueTask(async () => {
+      const isStored = await mediaStore.getSizeBytes(getPath(takeId)) !== null
+      const text = isStored ? decodeUtf8(await mediaStore.get(getPath(takeId))) : ''
+      return openJournal(takeId, text.split('\n').filter(Boolean))
+    }),
+
+    removeJournal: (takeId) => queue.enqueueTask(() => mediaStore.remove(getPath(takeId))).catch(notices.reportError)
+  }
+}

@@ -1,0 +1,104 @@
+// Builds the part of the session that every member mirrors: the frame rate, the opening angle and the cameras.
+
+import { selectCamera, selectCameraSettings } from '#core/capture/camera/camera-slice.js'
+import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
+import { selectDeviceStatus } from '#core/device/device-status/device-status-slice.js'
+import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
+import { selectTier } from '#core/device/entitlement/entitlement-slice.js'
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
+import { MAX_TAKE_FPS } from '#core/foundation/timecode/frame-rate.js'
+import { selectMembers } from '#core/peers/membership/membership-slice.js'
+import {
+  convertBytesToMB, IDLE_RECORDING_STATUS, readCameraStatus, UNKNOWN_CAMERA_STATUS
+} from '#core/shoot/session/camera-status.js'
+import { selectRollingTake, selectSessionPreferences, selectSharedState } from '#core/shoot/session/session-selectors.js'
+
+import { createConfirmationTimers } from './confirmation-timers.js'
+import { createStatePublisher } from './state-publisher.js'
+
+// For the inputs that have no change event, such as a connection falling silent.
+const POLL_INTERVAL_MS = 500
+// A switch changes none of these.
+const INPUT_SELECTORS = [
+  selectMembers, selectTier, selectSessionPreferences, selectRollingTake, selectDeviceStatus, selectCamera,
+  selectActiveRecording
+]
+
+export function createHostState ({ store, services, hub, takes, session }) {
+  const { clock } = services
+  const disposer = createDisposer()
+  const publisher = createStatePublisher({ store, hub })
+  const confirmationTimers = createConfirmationTimers({ clock, onTimeout: refreshState })
+  const statusesByDeviceId = new Map()
+  const isSolo = session.role === 'camera'
+  let chosenSlot = null
+
+  function listCameraMembers (state) {
+    if (!isSolo) return selectMembers(state).filter(({ slot }) => slot !== null)
+    return [{ deviceId: session.leadDeviceId, slot: 1, name: selectLocalDevice(state).name, connection: 'connected' }]
+  }
+
+  function describeCamera ({ deviceId, slot, name, connection }) {
+    const status = deviceId === session.leadDeviceId
+      ? readCameraStatus({ store, services, isSynced: true })
+      : statusesByDeviceId.get(deviceId) ?? UNKNOWN_CAMERA_STATUS
+    const isSilent = hub.getPeerStats(deviceId)?.isResponsive === false
+    const camera = { deviceId, slot, name, connection, isSilent, ...status }
+    const takeId = selectRollingTake(store.getState())?.id ?? null
+    if (status.takeId === takeId) return camera
+    const isAwaited = takeId !== null && connection === 'connected'
+    return { ...camera, ...IDLE_RECORDING_STATUS, ...isAwaited && { takeId, recordingState: 'starting' } }
+  }
+
+  function buildState (state) {
+    const { fps, soloTakeCount } = selectSessionPreferences(state)
+    const cameras = confirmationTimers.markUnconfirmedCameras(listCameraMembers(state).map(describeCamera))
+    const connectedSlots = cameras.filter(({ connection }) => connection === 'connected').map(({ slot }) => slot)
+    return {
+      session,
+      tier: selectTier(state),
+      // A solo camera follows its own setting; at high speed its timecode runs at the highest take rate.
+      fps: isSolo ? Math.min(selectCameraSettings(state).fps, MAX_TAKE_FPS) : fps,
+      openingSlot: connectedSlots.includes(chosenSlot) ? chosenSlot : connectedSlots[0] ?? null,
+      nextTakeNumber: isSolo ? soloTakeCount + 1 : takes.getNextTakeNumber(),
+      storageFreeMB: isSolo ? null : convertBytesToMB(selectDeviceStatus(state).freeBytes.internal),
+      cameras
+    }
+  }
+
+  function refreshState () {
+    publisher.publishState(buildState(store.getState()))
+    return selectSharedState(store.getState())
+  }
+
+  function handleReport ({ peer, body: { cameraStatus } }) {
+    if (!cameraStatus) return
+    statusesByDeviceId.set(peer.deviceId, cameraStatus)
+    refreshState()
+  }
+
+  refreshState()
+  disposer.add(
+    publisher.dispose,
+    confirmationTimers.dispose,
+    hub.onMessage('session/report', handleReport),
+    scheduleInterval(clock, refreshState, POLL_INTERVAL_MS),
+    ...INPUT_SELECTORS.map((selector) => subscribeToSelector(store, selector, refreshState))
+  )
+
+  return {
+    /** Returns the shared state. */
+    refreshState,
+    dispose: disposer.dispose,
+
+    /** Returns true if the opening angle changed. */
+    chooseOpeningSlot (slot) {
+      const hasChanged = slot !== selectSharedState(store.getState()).openingSlot
+      chosenSlot = slot
+      refreshState()
+      return hasChanged
+    }
+  }
+}

@@ -1,0 +1,73 @@
+// The host's takes other than the current one. A member's copy of such a journal is merged before the member may
+// delete it. A take that was left open is closed in its record only, so a camera that still records can resume it.
+
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
+import { selectAllTakes, selectTakeById } from '#core/library/takes/takes-slice.js'
+import { isTakeRolling } from '#core/shoot/journal/take-state.js'
+import { selectCurrentTake } from '#core/shoot/session/session-selectors.js'
+
+import { closeTakeRecord, createTakeRecord, listRecordEvents, updateTakeRecord } from './take-record.js'
+
+const MAX_PENDING_TASK_COUNT = 64
+
+export function createPastTakes ({ store, hub, notices, takes, hostJournalStore }) {
+  const queue = createSerialQueue()
+  let pendingTaskCount = 0
+
+  const findRecord = (takeId) => selectTakeById(store.getState(), takeId)
+
+  const enqueueJournalTask = (takeId, task) => queue.enqueueTask(async () => {
+    // An earlier task may have made it the current take.
+    if (takeId !== selectCurrentTake(store.getState())?.id) await task(await hostJournalStore.loadJournal(takeId))
+  }).catch(notices.reportError)
+
+  // A member repeats its report, so a task that is dropped here is only delayed.
+  async function enqueueMemberTask (takeId, task) {
+    if (pendingTaskCount === MAX_PENDING_TASK_COUNT) return
+    pendingTaskCount++
+    await enqueueJournalTask(takeId, task)
+    pendingTaskCount--
+  }
+
+  async function closeTake (journal) {
+    const take = journal.getTake()
+    if (!take) return
+    const { header } = take
+    const record = findRecord(header.id)
+    if (record?.isStopped && !record.isStopUnknown) {
+      if (isTakeRolling(take)) for (const event of listRecordEvents(record, header)) journal.appendEvent(event)
+      return
+    }
+    if (isTakeRolling(take) && !record?.isStopped) notices.showNotice('session/take-closed', { number: header.number })
+    createTakeRecord(takes, take)
+    await closeTakeRecord(takes, take)
+  }
+
+  return {
+    /** Closes each Take record that is open but not current: its last write was lost, or its take has expired. */
+    async closeOpenTakes () {
+      const openTakes = selectAllTakes(store.getState()).filter(({ isStopped }) => !isStopped)
+      await Promise.all(openTakes.map(({ id }) => enqueueJournalTask(id, closeTake)))
+    },
+
+    /** `isRecording` is true if the member still records it. `adoptJournal(journal)` returns true if it resumes. */
+    synchronizeCopy: (request) => enqueueMemberTask(request.takeId, async (journal) => {
+      const { deviceId, takeId, versionVector, isRecording, adoptJournal } = request
+      if (!await takes.isTakeDeleted(takeId)) {
+        if (journal.isBehind(versionVector)) {
+          return hub.sendMessage(deviceId, 'session/events-request', journal.getVersion())
+        }
+        const record = findRecord(takeId)
+        const canResume = !record || (record.isStopUnknown && isRecording)
+        if (journal.getTake() && canResume && adoptJournal(journal)) return
+        await closeTake(journal)
+      }
+      hub.sendMessage(deviceId, 'session/release', { takeId })
+    }),
+
+    /** `mergeEvents(journal)` returns true if it added any. */
+    mergeCopy: (takeId, mergeEvents) => enqueueMemberTask(takeId, async (journal) => {
+      if (!await takes.isTakeDeleted(takeId) && mergeEvents(journal)) await updateTakeRecord(takes, journal.getTake())
+    })
+  }
+}

@@ -1,0 +1,70 @@
+// Roll, Cut and Mark on a camera or Remote, as commands to the host. The host refuses a command after its deadline,
+// and the sender waits longer than that, so nothing fires once the user has been told "Not confirmed".
+
+import { AppError } from '#core/foundation/common/app-error.js'
+import { createUuid } from '#core/foundation/common/uuid.js'
+import { selectRecordedTake } from '#core/shoot/session/local-recording.js'
+import { COMMAND_DEADLINE_MS, COMMAND_TIMEOUT_MS } from '#core/shoot/session/session-message-types.js'
+import {
+  selectCommandStatus, selectCurrentTake, selectIsLocallyStopped, selectIsRolling
+} from '#core/shoot/session/session-selectors.js'
+import { sessionSlice } from '#core/shoot/session/session-slice.js'
+
+const isUnconfirmed = (error) => error.code === 'session/command-expired' || /^link\//.test(error.code)
+
+export function createMemberActions ({ store, services: { crypto }, hub, hostDeviceId, getSession, getTime }) {
+  const updateSession = (changes) => store.dispatch(sessionSlice.actions.updateSession(changes))
+  const getTakeId = () => selectCurrentTake(store.getState())?.id ?? null
+
+  function requireTime () {
+    if (getTime()) return getTime()
+    throw new AppError('session/not-synced', `session time of hostDeviceId ${hostDeviceId} is unknown`)
+  }
+
+  async function sendCommand (action, fields) {
+    const deadlineUs = requireTime().getNowUs() + COMMAND_DEADLINE_MS * 1000
+    const body = { deadlineUs, sessionId: getSession().id, ...fields }
+    const pendingStatus = { action, status: 'pending' }
+    let finalStatus = null
+    updateSession({ commandStatus: pendingStatus })
+    try {
+      await hub.sendCommand(hostDeviceId, `session/${action}`, body, { timeoutMs: COMMAND_TIMEOUT_MS })
+    } catch (error) {
+      if (!isUnconfirmed(error)) throw error
+      finalStatus = { action, status: 'unconfirmed' }
+      throw new AppError('session/not-confirmed', `action ${action} failed`, { params: { action }, cause: error })
+    } finally {
+      // The status follows the latest command only.
+      if (selectCommandStatus(store.getState()) === pendingStatus) updateSession({ commandStatus: finalStatus })
+    }
+  }
+
+  function stopLocalRecording () {
+    if (selectIsRolling(store.getState())) updateSession({ locallyStoppedTakeId: getTakeId() })
+  }
+
+  return {
+    stopLocalRecording,
+    prepareToLeave: stopLocalRecording,
+    switchAngle: () => false,
+    undoSwitch: () => false,
+    applyCommand: ({ type, body }) => sendCommand(type.replace('session/', ''), body),
+
+    async startTake () {
+      if (selectIsLocallyStopped(store.getState())) updateSession({ locallyStoppedTakeId: null })
+      else if (!selectIsRolling(store.getState())) await sendCommand('start', { previousTakeId: getTakeId() })
+    },
+
+    async stopTake () {
+      if (selectRecordedTake(store.getState()) && !hub.getPeer(hostDeviceId)) stopLocalRecording()
+      else if (selectIsRolling(store.getState())) await sendCommand('stop', { takeId: getTakeId() })
+    },
+
+    addMarker: ({ source, atLocalUs }) => sendCommand('marker', {
+      takeId: getTakeId(),
+      markerId: createUuid(crypto),
+      atUs: requireTime().convertToSessionUs(atLocalUs),
+      source
+    })
+  }
+}

@@ -1,0 +1,109 @@
+// The session's messages. docs/session.md describes each exchange.
+
+import {
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, defineString, INSTANT_SCHEMA,
+  SLOT_SCHEMA, UUID_SCHEMA
+} from '#core/foundation/common/schema.js'
+import { SLOTS } from '#core/foundation/common/slots.js'
+import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-schemas.js'
+import { HOST_ROLES, MEMBER_ROLES } from '#core/peers/membership/roles.js'
+import {
+  BATCH_SCHEMA, CAMERA_IDENTITY_PROPERTIES, TIER_SCHEMA, VERSION_VECTOR_SCHEMA
+} from '#core/shoot/journal/journal-schemas.js'
+
+export const MAX_REPORTED_JOURNALS = 4
+export const COMMAND_DEADLINE_MS = 2000
+export const COMMAND_TIMEOUT_MS = COMMAND_DEADLINE_MS + 500
+
+export const SESSION_SCHEMA = defineObject({
+  id: UUID_SCHEMA,
+  leadDeviceId: UUID_SCHEMA,
+  role: { enum: [...HOST_ROLES, 'camera'] },
+  // The host's time of day at session time 0, in nanoseconds.
+  timecodeOrigin: { type: 'string', pattern: '^\\d{1,14}$' },
+  createdAt: DATE_SCHEMA
+})
+
+const CAMERA_STATUS_PROPERTIES = {
+  batteryPct: defineNullable(COUNT_SCHEMA),
+  isCharging: BOOLEAN_SCHEMA,
+  storageFreeMB: defineNullable(COUNT_SCHEMA),
+  minutesLeft: defineNullable(COUNT_SCHEMA),
+  thermalState: { enum: ['nominal', 'fair', 'serious', 'critical'] },
+  orientation: ORIENTATION_SCHEMA,
+  isSynced: BOOLEAN_SCHEMA,
+  isReady: BOOLEAN_SCHEMA,
+  isFpsSupported: BOOLEAN_SCHEMA,
+  isMicrophoneInterrupted: BOOLEAN_SCHEMA,
+  // The remaining fields describe the recording of `takeId`.
+  takeId: defineNullable(UUID_SCHEMA),
+  recordingState: { enum: ['idle', 'starting', 'unconfirmed', 'recording', 'interrupted', 'stopped'] },
+  isMicrophoneLost: BOOLEAN_SCHEMA,
+  problemCode: defineNullable(defineString(64))
+}
+
+const CAMERA_PROPERTIES = {
+  ...CAMERA_IDENTITY_PROPERTIES,
+  ...CAMERA_STATUS_PROPERTIES,
+  connection: { enum: ['connecting', 'connected', 'lost'] },
+  // Still connected, but missing its heartbeats.
+  isSilent: BOOLEAN_SCHEMA
+}
+
+const SHARED_PROPERTIES = {
+  session: SESSION_SCHEMA,
+  tier: TIER_SCHEMA,
+  fps: TAKE_FPS_SCHEMA,
+  openingSlot: defineNullable(SLOT_SCHEMA),
+  nextTakeNumber: COUNT_SCHEMA,
+  storageFreeMB: defineNullable(COUNT_SCHEMA)
+}
+
+export const SHARED_STATE_SCHEMA =
+  defineObject({ ...SHARED_PROPERTIES, cameras: defineArray(defineObject(CAMERA_PROPERTIES), SLOTS.length) })
+
+const PATCH_SCHEMA =
+  defineObject({ cameras: defineArray(defineObject({}, CAMERA_PROPERTIES), SLOTS.length) }, SHARED_PROPERTIES)
+
+const JOURNAL_VERSION_PROPERTIES = { takeId: UUID_SCHEMA, versionVector: VERSION_VECTOR_SCHEMA }
+
+const defineMessage = (senders, properties) => ({ channel: 'control', senders, schema: defineObject(properties) })
+
+const defineCommand = (properties) => ({
+  ...defineMessage(MEMBER_ROLES, { sessionId: UUID_SCHEMA, deadlineUs: INSTANT_SCHEMA, ...properties }),
+  isCommand: true
+})
+
+export const SESSION_MESSAGE_TYPES = {
+  'session/state': defineMessage(HOST_ROLES, { revision: COUNT_SCHEMA, shared: SHARED_STATE_SCHEMA }),
+  'session/patch': defineMessage(HOST_ROLES, { revision: COUNT_SCHEMA, patch: PATCH_SCHEMA }),
+  'session/report': defineMessage(MEMBER_ROLES, {
+    revision: defineNullable(COUNT_SCHEMA),
+    journals: defineArray(defineObject(JOURNAL_VERSION_PROPERTIES), MAX_REPORTED_JOURNALS),
+    cameraStatus: defineNullable(defineObject(CAMERA_STATUS_PROPERTIES))
+  }),
+  'session/events': defineMessage([...HOST_ROLES, ...MEMBER_ROLES], {
+    takeId: UUID_SCHEMA,
+    batch: BATCH_SCHEMA,
+    hasMore: BOOLEAN_SCHEMA
+  }),
+  'session/events-request': defineMessage(HOST_ROLES, JOURNAL_VERSION_PROPERTIES),
+  'session/release': defineMessage(HOST_ROLES, { takeId: UUID_SCHEMA }),
+  'session/time-query': defineMessage(HOST_ROLES, { sessionId: UUID_SCHEMA, sentAtUs: INSTANT_SCHEMA }),
+  'session/time-reply': defineMessage(MEMBER_ROLES, {
+    sentAtUs: INSTANT_SCHEMA,
+    sessionUs: INSTANT_SCHEMA,
+    errorBoundUs: COUNT_SCHEMA
+  }),
+  'session/start': defineCommand({ previousTakeId: defineNullable(UUID_SCHEMA) }),
+  'session/stop': defineCommand({ takeId: UUID_SCHEMA }),
+  'session/marker': defineCommand({
+    takeId: UUID_SCHEMA,
+    markerId: UUID_SCHEMA,
+    atUs: INSTANT_SCHEMA,
+    source: MARKER_SOURCE_SCHEMA
+  })
+}
+
+export const SESSION_COMMAND_TYPES =
+  Object.keys(SESSION_MESSAGE_TYPES).filter((type) => SESSION_MESSAGE_TYPES[type].isCommand)

@@ -1,0 +1,29 @@
+// Remembers the switcher settings.
+
+import { BOOLEAN_SCHEMA, defineNullable, defineObject, SLOT_SCHEMA } from '#core/foundation/common/schema.js'
+import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
+import { MIN_SHOT_DURATIONS_MS, selectSwitcherSettings, switcherSettingsSlice } from './switcher-settings-slice.js'
+
+const SETTINGS_FORMAT = {
+  version: 1,
+  schema: defineObject({
+    side: { enum: ['left', 'right'] },
+    isVisible: BOOLEAN_SCHEMA,
+    wideSlot: defineNullable(SLOT_SCHEMA),
+    minShotMs: { enum: MIN_SHOT_DURATIONS_MS }
+  })
+}
+
+export function createSwitcherSettingsController ({ store, recordStore, notices }) {
+  const { loadState, updateState } = createPersistedState({
+    store,
+    recordStore,
+    notices,
+    key: 'switcher-settings',
+    format: SETTINGS_FORMAT,
+    selectValue: selectSwitcherSettings,
+    createUpdateAction: switcherSettingsSlice.actions.updateSwitcherSettings
+  })
+
+  return { initialize: loadState, updateSettings: updateState }
+}
