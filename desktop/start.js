@@ -12,6 +12,7 @@ import { createUsbmuxdTransport } from './transports/usbmuxd-transport.js'
 const ADB_PORT = Number(process.env.ANDROID_ADB_SERVER_PORT) || 5037
 
 const logger = {
+  info () {},
   warn: (message, error) => console.warn(error ? `${message}: ${error.message}` : message),
   error: (message, error) => console.error(message, error)
 }

@@ -1,9 +1,13 @@
 // The `system`, `logger` and `haptics` services. What a phone would do outside the app is shown beside the phone.
 
-export const consoleLogger = {
-  warn: (...args) => console.info(`[${window.name}]`, ...args),
-  error: (...args) => console.error(`[${window.name}]`, ...args)
-}
+import { createLogger } from '#core/foundation/logging/logger.js'
+
+export const consoleLogger = createLogger({
+  output: {
+    warn: (...args) => console.info(`[${window.name}]`, ...args),
+    error: (...args) => console.error(`[${window.name}]`, ...args)
+  }
+})
 
 export const createHaptics = ({ phone }) => ({
   triggerFeedback: (kind) => phone.showActivity(`Haptic: ${kind}`)

@@ -22,6 +22,7 @@ import { provider as frameThreads } from 'react-native-vision-camera-worklets'
 import * as worklets from 'react-native-worklets'
 
 import { createCryptoService } from '#core/foundation/crypto/crypto-service.js'
+import { createLogger } from '#core/foundation/logging/logger.js'
 
 import { AUDIO_OUTPUTS_MODULE } from './audio-outputs/audio-outputs-module.js'
 import { createPhoneAudioOutputs } from './audio-outputs/phone-audio-outputs.js'
@@ -60,7 +61,7 @@ import { createPhoneWatch } from './watch/phone-watch.js'
 
 export function createPlatformServices () {
   const platform = Platform.OS
-  const logger = console
+  const logger = createLogger({ output: console })
   const loadNativeModule = createNativeModuleLoader({ NativeModules, NativeEventEmitter, Platform })
   const systemModule = loadNativeModule(SYSTEM_MODULE)
   const microphone = shareMicrophone(loadNativeModule(CAPTURE_MODULE))

@@ -59,7 +59,7 @@ const KILLED_CALLS = {
 }
 const STORAGE_SERVICES = ['biometrics', 'encryptedStore', 'keyValueStore', 'mediaStore', 'secretStore']
 const PROCESS_BOUND_SERVICES = [
-  ...STORAGE_SERVICES, 'audio', 'audioOutputs', 'billing', 'clock', 'deviceStatus', 'link', 'system', 'watch'
+  ...STORAGE_SERVICES, 'audio', 'audioOutputs', 'billing', 'clock', 'deviceStatus', 'link', 'logger', 'system', 'watch'
 ]
 
 /** Returns the services of one run of the app. After `killProcess` it has no timer, listener, connection or write. */

@@ -1,14 +1,26 @@
 // The `logger`, `haptics` and `system` services, each recording its calls.
 
 import { createEmitter } from '#core/foundation/common/emitter.js'
+import { createLogger } from '#core/foundation/logging/logger.js'
 
 export function createFakeLogger () {
   const warnings = []
   const errors = []
+  const infoEntries = []
+  const logger = createLogger({
+    output: {
+      warn: (message, error) => { warnings.push({ message, error }) },
+      error: (message, error) => { errors.push({ message, error }) }
+    }
+  })
 
   return {
-    warn: (message, error) => { warnings.push({ message, error }) },
-    error: (message, error) => { errors.push({ message, error }) },
+    ...logger,
+    info (message, fields) {
+      infoEntries.push({ message, fields })
+      logger.info(message, fields)
+    },
+    infoEntries,
     warnings,
     errors
   }

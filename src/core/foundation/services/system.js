@@ -1,9 +1,15 @@
 /**
- * The `logger` service. It writes to the device's own log; nothing is uploaded.
+ * The `logger` service, made by `createLogger`. Its entries go to the diagnostics log; nothing is uploaded. That log
+ * masks ids and long numbers in text, so a measurement belongs in `fields`.
  *
  * @typedef {object} Logger
+ * @property {(message: string, fields?: Record<string, number | boolean | string | null>) => void} info An event, such
+ *   as an applied format. Never called for each frame or packet.
  * @property {(message: string, error?: unknown) => void} warn An expected fault, such as a dropped connection.
  * @property {(message: string, error?: unknown) => void} error A defect in the app.
+ * @property {(message: string, error: unknown) => Promise<void>} fatal A defect that is about to end the process.
+ *   Resolves once the listener has stored it.
+ * @property {(listener: (entry: object) => Promise<void> | void) => () => void} onEntry Sets the only listener.
  */
 
 /**
