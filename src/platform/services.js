@@ -21,6 +21,7 @@ import * as visionCamera from 'react-native-vision-camera'
 import { provider as frameThreads } from 'react-native-vision-camera-worklets'
 import * as worklets from 'react-native-worklets'
 
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { createCryptoService } from '#core/foundation/crypto/crypto-service.js'
 import { createLogger } from '#core/foundation/logging/logger.js'
 
@@ -65,6 +66,9 @@ export function createPlatformServices () {
   const loadNativeModule = createNativeModuleLoader({ NativeModules, NativeEventEmitter, Platform })
   const systemModule = loadNativeModule(SYSTEM_MODULE)
   const microphone = shareMicrophone(loadNativeModule(CAPTURE_MODULE))
+  // Every permission request waits here for the previous one. Android denies a request that is made during another,
+  // and React Native keeps only the newest request's listener, so the older request would never settle.
+  const permissionQueue = createSerialQueue()
 
   const clock = createClock({ systemModule })
   const system = createSystem({ systemModule, reactNative: { AppState, Dimensions, Linking, Platform }, logger })
@@ -89,6 +93,7 @@ export function createPlatformServices () {
     frameThreads,
     worklets,
     captureModule: microphone.createClient(),
+    permissionQueue,
     platform,
     clock,
     crypto,
@@ -117,13 +122,14 @@ export function createPlatformServices () {
       createBleManager: () => new BleManager(),
       loadNativeModule,
       reactNative: { PermissionsAndroid, Platform },
+      permissionQueue,
       clock,
       crypto,
       system,
       logger
     }),
     motion: createReanimatedMotion({ reanimated, clock }),
-    notifications: createNotifeeNotifications({ notifee }),
+    notifications: createNotifeeNotifications({ notifee, permissionQueue }),
     photoLibrary: createPhotoLibrary({ CameraRoll, mediaStore }),
     seatLoans: createFirebaseSeatLoans({ loadSettings: async () => firebaseSettings }),
     secretStore: createKeychainSecretStore({ keychain }),
@@ -131,6 +137,7 @@ export function createPlatformServices () {
       speechModule: loadNativeModule(SPEECH_MODULE),
       captureModule: microphone.createClient(),
       reactNative: { PermissionsAndroid, Platform },
+      permissionQueue,
       crypto
     }),
     transcoder: createPhoneTranscoder({ ...mediaServices, system, platform }),

@@ -7,7 +7,7 @@ import { isHighSpeedSession, listLensSources } from './lenses.js'
 
 const AUTOMATIC_CONTROLS = { iso: 'auto', wbKelvin: 'auto', focus: 'auto' }
 
-export function createCameraAccess ({ cameraFactory, captureModule, platform }) {
+export function createCameraAccess ({ cameraFactory, captureModule, permissionQueue, platform }) {
   let cachedSources = null
 
   const hasCameraPermission = () => cameraFactory.cameraPermissionStatus === 'authorized'
@@ -26,8 +26,9 @@ export function createCameraAccess ({ cameraFactory, captureModule, platform }) 
   return {
     getCapabilities,
     requestPermissions: async () => ({
-      camera: hasCameraPermission() || await cameraFactory.requestCameraPermission(),
-      microphone: hasMicrophonePermission() || await cameraFactory.requestMicrophonePermission()
+      camera: hasCameraPermission() || await permissionQueue.enqueueTask(() => cameraFactory.requestCameraPermission()),
+      microphone: hasMicrophonePermission() ||
+        await permissionQueue.enqueueTask(() => cameraFactory.requestMicrophonePermission())
     }),
 
     assertPermissions () {

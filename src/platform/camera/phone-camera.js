@@ -19,8 +19,8 @@ import { createRecorder } from './recorder.js'
 
 /**
  * @param {object} dependencies The libraries `visionCamera`, `worklets` and `frameThreads` (the `provider` of
- *   react-native-vision-camera-worklets), `captureModule`, `platform`, and the services `clock`, `crypto`, `logger` and
- *   `mediaStore`.
+ *   react-native-vision-camera-worklets), `captureModule`, `permissionQueue`, `platform`, and the services `clock`,
+ *   `crypto`, `logger` and `mediaStore`.
  */
 export function createPhoneCamera (dependencies) {
   const { visionCamera: { VisionCamera: cameraFactory, NativePreviewView }, captureModule, logger } = dependencies

@@ -10,7 +10,7 @@ function listPermissionNames ({ OS: platform, Version: apiLevel }) {
   }
 }
 
-export function createLinkPermissions ({ Platform, PermissionsAndroid }) {
+export function createLinkPermissions ({ reactNative: { Platform, PermissionsAndroid }, permissionQueue }) {
   const permissionNames = listPermissionNames(Platform)
   const listPermissions = (radio) => permissionNames[radio].map((name) => PermissionsAndroid.PERMISSIONS[name])
 
@@ -22,7 +22,7 @@ export function createLinkPermissions ({ Platform, PermissionsAndroid }) {
 
     async requestPermissions () {
       const permissions = [...new Set([...listPermissions('bluetooth'), ...listPermissions('wifi')])]
-      if (permissions.length > 0) await PermissionsAndroid.requestMultiple(permissions)
+      if (permissions.length > 0) await permissionQueue.enqueueTask(() => PermissionsAndroid.requestMultiple(permissions))
     }
   }
 }

@@ -1,5 +1,5 @@
-// The `link` service on a phone (core/foundation/services/link.js): BLE for discovery and first connections, and `wifi` for the
-// route controller.
+// The `link` service on a phone (core/foundation/services/link.js): BLE for discovery and first connections, and
+// `wifi` for the route controller.
 
 import { createBleCentral } from './ble/ble-central.js'
 import { createBleDiscovery } from './ble/ble-discovery.js'
@@ -14,11 +14,13 @@ import { WIFI_MODULE } from './wifi/wifi-module.js'
 import { createWifiSockets } from './wifi/wifi-sockets.js'
 
 /** `reactNative` holds `Platform` and `PermissionsAndroid`. */
-export function createRadioLink ({ createBleManager, loadNativeModule, reactNative, clock, crypto, system, logger }) {
+export function createRadioLink ({
+  createBleManager, loadNativeModule, reactNative, permissionQueue, clock, crypto, system, logger
+}) {
   let bleManager = null
   const getBleManager = () => (bleManager ??= createBleManager())
   const wifiModule = loadNativeModule(WIFI_MODULE)
-  const permissions = createLinkPermissions(reactNative)
+  const permissions = createLinkPermissions({ reactNative, permissionQueue })
   const radioMonitor = createRadioMonitor({ getBleManager, wifiModule, permissions, clock, system, logger })
   const { getRadioState, onRadioStateChange, requestPermissions, getNetworkInfo, onNetworkChange } = radioMonitor
   const dependencies = { getBleManager, radioMonitor, clock, crypto, system, logger }

@@ -5,7 +5,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 
 /** `captureModule` is a client from `shareMicrophone`. */
 export function createPhoneSpeech ({
-  speechModule, captureModule, reactNative: { PermissionsAndroid, Platform }, crypto
+  speechModule, captureModule, reactNative: { PermissionsAndroid, Platform }, permissionQueue, crypto
 }) {
   return {
     getCapabilities: async () => ({ isSupported: await speechModule.isSupported() }),
@@ -15,7 +15,7 @@ export function createPhoneSpeech ({
         throw new AppError('voice/unsupported', `${Platform.OS} ${Platform.Version} has no usable on-device recogniser`)
       }
       if (canPrompt && Platform.OS === 'android') {
-        await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.RECORD_AUDIO)
+        await permissionQueue.enqueueTask(() => PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.RECORD_AUDIO))
       }
       await speechModule.prepareRecognizer(locale, canPrompt)
     },

@@ -2,6 +2,7 @@
 
 import { EventEmitter } from 'node:events'
 
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { createRadioLink } from '#platform/link/radio-link.js'
 
 import { createSimulatedBleManager, createSimulatedPeripheralModule } from './simulated-ble.js'
@@ -56,6 +57,7 @@ export function startSimulatedApp ({ medium, device, services }) {
   app.link = createRadioLink({
     ...services,
     loadNativeModule,
+    permissionQueue: createSerialQueue(),
     createBleManager: () => createSimulatedBleManager({ medium, app }),
     reactNative: {
       Platform: { OS: device.platform, Version: device.apiLevel },

@@ -2,6 +2,7 @@
 
 import assert from 'node:assert/strict'
 
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createPhoneCamera } from '#platform/camera/phone-camera.js'
 import { createNodeCrypto } from '#test/fakes/fake-crypto.js'
@@ -49,7 +50,9 @@ export async function runOnScriptedPhone (platform, scenario) {
   const { HybridFrameConverter, ...frameLibraries } = createScriptedFrames(phone)
   const VisionCamera = createScriptedCameraFactory(phone)
   const visionCamera = { VisionCamera, HybridFrameConverter, NativePreviewView: 'PreviewView' }
-  const camera = createPhoneCamera({ visionCamera, ...frameLibraries, captureModule, platform, ...services })
+  const camera = createPhoneCamera({
+    visionCamera, ...frameLibraries, captureModule, permissionQueue: createSerialQueue(), platform, ...services
+  })
 
   function setControls (values) {
     Object.assign(phone, values)

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { createEmitter } from '#core/foundation/common/emitter.js'
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { shareMicrophone } from '#platform/camera/shared-microphone.js'
 import { createPhoneSpeech } from '#platform/speech/phone-speech.js'
 import { createSeededCrypto } from '#test/fakes/fake-crypto.js'
@@ -21,6 +22,7 @@ function createAdapter ({ OS = 'ios', isSupported = true } = {}) {
     speechModule: { isSupported: async () => isSupported, prepareRecognizer: recordCall('prepare'), transcribeAudio: recordCall('transcribe') },
     captureModule: createClient(),
     reactNative: { Platform: { OS }, PermissionsAndroid: { PERMISSIONS: { RECORD_AUDIO: 'audio' }, request: recordCall('request') } },
+    permissionQueue: createSerialQueue(),
     crypto: createSeededCrypto('speech')
   })
   return { speech, calls, sampleEvents, captureModule, cameraClient: createClient() }
