@@ -4,7 +4,7 @@ import globals from 'globals'
 
 const message = 'Hermes in React Native lacks this.'
 
-const MISSING_STANDARD_GLOBALS = ['Atomics', 'FinalizationRegistry', 'SharedArrayBuffer']
+export const MISSING_STANDARD_GLOBALS = ['Atomics', 'FinalizationRegistry', 'SharedArrayBuffer']
 const PHONE_GLOBALS = [
   ...Object.keys(globals.es2021).filter((name) => !MISSING_STANDARD_GLOBALS.includes(name)),
   'AbortController', 'TextEncoder', 'atob', 'btoa', 'cancelAnimationFrame', 'clearImmediate', 'clearInterval',
@@ -14,7 +14,7 @@ const PHONE_GLOBALS = [
 const MISSING_GLOBALS = Object.keys({ ...globals.builtin, ...globals.node, ...globals.browser })
   .filter((name) => !PHONE_GLOBALS.includes(name))
 
-const MISSING_STATIC_MEMBERS = {
+export const MISSING_STATIC_MEMBERS = {
   Array: ['fromAsync'],
   Intl: ['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'],
   Map: ['groupBy'],
@@ -24,7 +24,7 @@ const MISSING_STATIC_MEMBERS = {
   Uint8Array: ['fromBase64', 'fromHex'],
   signal: ['reason']
 }
-const MISSING_METHODS = [
+export const MISSING_METHODS = [
   'getOrInsert', 'getOrInsertComputed', 'setFromBase64', 'setFromHex', 'throwIfAborted', 'toArray', 'toBase64', 'toHex',
   'toSorted', 'transferToFixedLength'
 ]

@@ -8,6 +8,7 @@ const START_WALL_TIME_MS = Date.UTC(2027, 0, 8, 14, 2, 31)
 
 export function createVirtualTime () {
   const timers = new TinyQueue([], (left, right) => left.dueUs - right.dueUs || left.sequence - right.sequence)
+  const pendingIo = new Set()
   let trueUs = 0
   let sequence = 0
 
@@ -17,9 +18,17 @@ export function createVirtualTime () {
     return () => { timer.callback = null }
   }
 
-  // Promise continuations settle after each timer, before time moves on.
-  async function runTimers (endUs, isDone) {
+  async function waitUntilIdle () {
     await flushMicrotasks()
+    while (pendingIo.size > 0) {
+      await Promise.allSettled(pendingIo)
+      await flushMicrotasks()
+    }
+  }
+
+  // Promise continuations and tracked I/O settle after each timer, before time moves on.
+  async function runTimers (endUs, isDone) {
+    await waitUntilIdle()
     while (!isDone()) {
       while (timers.length > 0 && !timers.peek().callback) timers.pop()
       if (timers.length === 0 || timers.peek().dueUs > endUs) {
@@ -29,7 +38,7 @@ export function createVirtualTime () {
       const { dueUs, callback } = timers.pop()
       trueUs = dueUs
       callback()
-      await flushMicrotasks()
+      await waitUntilIdle()
     }
     return true
   }
@@ -44,6 +53,14 @@ export function createVirtualTime () {
     advanceUntil,
     getTrueUs: () => trueUs,
     advanceClock: (durationMs) => runTimers(trueUs + Math.round(durationMs * 1000), () => false),
+
+    /** Time stands still until `promise` settles, so it must not wait on a timer of this timeline. Returns `promise`. */
+    trackIo (promise) {
+      const removePromise = () => pendingIo.delete(promise)
+      pendingIo.add(promise)
+      promise.then(removePromise, removePromise)
+      return promise
+    },
 
     /** Advances time until `promise` settles, and settles as it does. */
     async advanceUntilSettled (promise, options) {
