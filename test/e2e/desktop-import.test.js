@@ -96,8 +96,8 @@ describe('desktop import', () => {
       await lead.pressButton(buttonName)
     }
     await lead.screen.getByRole('button', { name: 'Edit take 1' }).waitFor()
-    await lead.evaluateApp(({ runtime }, takeId) => runtime.controllers.takes.updateTake(takeId, () =>
-      ({ edits: [{ type: 'delete', startFrame: 10, endFrame: 20 }] })), (await getTake(lead)).id)
+    await lead.evaluateApp(({ runtime }, takeId) => runtime.controllers.takes.writers.edit.updateEdit(takeId,
+      { edits: [{ type: 'delete', startFrame: 10, endFrame: 20 }] }), (await getTake(lead)).id)
     take = await getTake(lead)
     assert.deepEqual([take.switches.length, take.markers.length, take.edits.length], [1, 1, 1])
   })

@@ -51,8 +51,8 @@ async function addShoot (rig) {
     Object.assign(take.clips[index], { deviceId, id: recordings[index].id })
   })
   await host.controllers.takes.createTake(take)
-  const trimTake = () =>
-    host.controllers.takes.updateTake(take.id, () => ({ edits: [{ type: 'trimEnd', startFrame: 200, endFrame: 250 }] }))
+  const trimTake = () => host.controllers.takes.writers.edit
+    .updateEdit(take.id, { edits: [{ type: 'trimEnd', startFrame: 200, endFrame: 250 }] })
   return { host, cameras, recordings, trimTake }
 }
 

@@ -12,7 +12,7 @@ test('the status follows from the clips and the export, and the take survives a 
   assert.equal(getTake().status, 'receiving')
   const { id, soundMode } = await rig.waitUntilReady()
   assert.equal(soundMode, 'mix')
-  await host.controllers.takes.updateTake(id, () => ({ exportedAt: '2027-01-08T15:00:00.000Z' }))
+  await host.controllers.takes.writers.export.markExported(id, '2027-01-08T15:00:00.000Z')
   const exportedTake = getTake()
   assert.equal(exportedTake.status, 'exported')
 
@@ -26,7 +26,8 @@ test('a burst of changes is in the store at once and shares one write', async (c
   const { id } = await rig.waitUntilReady()
   const setItem = context.mock.method(host.services.keyValueStore, 'setItem')
 
-  const saves = [10, 20, 30].map((level) => host.controllers.takes.updateTake(id, () => ({ mixLevels: { 1: level } })))
+  const { updateEdit } = host.controllers.takes.writers.edit
+  const saves = [10, 20, 30].map((level) => updateEdit(id, { mixLevels: { 1: level } }))
   assert.deepEqual(host.select(selectTakeById, id).mixLevels, { 1: 30 })
   assert.deepEqual([await Promise.all(saves), setItem.mock.callCount()], [[true, true, true], 1])
 })

@@ -8,20 +8,14 @@ import { createEditOperation } from './edit-operations.js'
 import { selectTimeline } from './editor-selectors.js'
 import { attributeProxyError } from './proxy-errors.js'
 
-const removeClip = ({ clips, cameras }, { proxyPath, deviceId }) => ({
-  clips: clips.filter((clip) => clip.proxyPath !== proxyPath),
-  cameras: cameras.map((camera) =>
-    camera.deviceId === deviceId ? { ...camera, isClipListFinal: false, isSkipped: true } : camera)
-})
-
 export function createEditorController ({ store, services, notices, takes }) {
   const getTake = (takeId) => selectTakeById(store.getState(), takeId)
 
   // A falsy result of `createChanges` leaves the take as it is.
-  async function changeTake (takeId, createChanges) {
+  async function changeEdit (takeId, createChanges) {
     try {
       const changes = createChanges(getTake(takeId))
-      if (changes) await takes.updateTake(takeId, () => changes)
+      if (changes) await takes.writers.edit.updateEdit(takeId, changes)
     } catch (error) {
       notices.reportError(error)
     }
@@ -29,26 +23,24 @@ export function createEditorController ({ store, services, notices, takes }) {
 
   return {
     /** @param {import('./edit-operations.js').EditCommand} command */
-    applyEdit: (takeId, command) => changeTake(takeId, (take) => {
+    applyEdit: (takeId, command) => changeEdit(takeId, (take) => {
       const edit = createEditOperation({ take, timeline: selectTimeline(take), command })
       return edit && appendEdit(take, edit)
     }),
-    undoEdit: (takeId) => changeTake(takeId, (take) => canUndoEdit(take) && undoEdit(take)),
-    redoEdit: (takeId) => changeTake(takeId, (take) => canRedoEdit(take) && redoEdit(take)),
+    undoEdit: (takeId) => changeEdit(takeId, (take) => canUndoEdit(take) && undoEdit(take)),
+    redoEdit: (takeId) => changeEdit(takeId, (take) => canRedoEdit(take) && redoEdit(take)),
 
-    setSoundMode: (takeId, soundMode) => changeTake(takeId, () => ({ soundMode })),
-    setSoundSlot: (takeId, soundCameraSlot) => changeTake(takeId, () => ({ soundCameraSlot })),
+    setSoundMode: (takeId, soundMode) => changeEdit(takeId, () => ({ soundMode })),
+    setSoundSlot: (takeId, soundCameraSlot) => changeEdit(takeId, () => ({ soundCameraSlot })),
     setMixLevel: (takeId, slot, level) =>
-      changeTake(takeId, (take) => ({ mixLevels: { ...take.mixLevels, [slot]: level } })),
+      changeEdit(takeId, (take) => ({ mixLevels: { ...take.mixLevels, [slot]: level } })),
 
     /** An empty `label` removes the label. */
-    labelMarker: (takeId, markerId, label) => changeTake(takeId, ({ markers }) => ({
-      markers: markers.map((marker) => marker.id === markerId ? { ...marker, label: label || undefined } : marker)
-    })),
+    labelMarker: (takeId, markerId, label) => takes.writers.edit.labelMarker(takeId, { markerId, label }),
 
     /** Removes a damaged clip. The take goes on without it, and its camera is asked for a new proxy. */
     replaceProxy: (takeId, clip) => services.mediaStore.remove(clip.proxyPath)
-      .then(() => changeTake(takeId, (take) => removeClip(take, clip)), notices.reportError),
+      .then(() => takes.writers.collection.removeClip(takeId, clip), notices.reportError),
 
     createPlayback: (takeId) => createPlayback({
       services,

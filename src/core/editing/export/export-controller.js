@@ -35,7 +35,7 @@ export function createExportController ({ store, services, notices, takes }) {
     updateExport({ status: 'delivering', problem: null })
     try {
       const changes = await sendFile({ path: file.path, fileName: file.fileName })
-      if (changes) await takes.updateTake(takeId, () => ({ exportedAt: getIsoDate(clock) }))
+      if (changes) await takes.writers.export.markExported(takeId, getIsoDate(clock))
       updateExport({ ...changes, status: 'finished' })
     } catch (error) {
       showProblem('finished', error)

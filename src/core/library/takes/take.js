@@ -6,6 +6,9 @@ export const getTakeDirectory = (takeId) => `takes/${takeId}`
 
 export const listCameraClips = (take, deviceId) => take.clips.filter((clip) => clip.deviceId === deviceId)
 
+export const isSameProxy = (left, right) =>
+  left.deviceId === right.deviceId && left.id === right.id && left.proxyId === right.proxyId
+
 /** True once the camera has listed all its clips and each of them is playable. */
 export const isCameraComplete = (take, { deviceId, isClipListFinal = false }) =>
   isClipListFinal && listCameraClips(take, deviceId).every((clip) => clip.proxyPath)
@@ -29,8 +32,12 @@ function deriveDuration ({ fps, clips, switches, markers }) {
   return { frameCount, durationMs: Math.round(convertFrameToUs(frameCount, fps) / 1000) }
 }
 
+/** Any camera may add clips to a take that resumes, so the take waits for each of them again. */
+const resetCollection = (cameras) => cameras.map((camera) => ({ ...camera, isClipListFinal: false, isSkipped: false }))
+
 export function applyTakeChanges (take, changes) {
   const nextTake = { ...take, ...changes }
+  if (take.isStopped && !nextTake.isStopped) nextTake.cameras = resetCollection(nextTake.cameras)
   return { ...nextTake, ...nextTake.isStopUnknown && deriveDuration(nextTake), status: deriveStatus(nextTake) }
 }
 

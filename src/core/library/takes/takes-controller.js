@@ -5,11 +5,14 @@ import { createPersistedCollection } from '#core/foundation/storage/persisted-co
 import { selectVaultFields } from '#core/library/vault/vault-slice.js'
 
 import { TAKE_FORMAT } from './take-format.js'
+import { TAKE_OPERATIONS_BY_PART } from './take-parts.js'
 import { applyTakeChanges, buildTake, getTakeDirectory } from './take.js'
 import { selectAllTakes, selectTakeById, takesSlice } from './takes-slice.js'
 
 const TOMBSTONE_FORMAT = { version: 1, schema: { const: true } }
 const getTombstoneKey = (takeId) => `deleted-take/${takeId}`
+const mapValues = (object, mapValue) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]))
 
 export function createTakesController ({ store, services: { clock, mediaStore }, recordStore, notices }) {
   const collection = createPersistedCollection({
@@ -24,17 +27,20 @@ export function createTakesController ({ store, services: { clock, mediaStore },
   })
   const getTake = (takeId) => selectTakeById(store.getState(), takeId)
 
-  /** Merges the result of `getChanges(take)`. An unknown `takeId` changes nothing. */
-  function updateTake (takeId, getChanges) {
+  /** An unknown `takeId` changes nothing. */
+  const bindOperation = (operation) => (takeId, argument) => {
     const take = getTake(takeId)
-    return take ? collection.saveEntity(applyTakeChanges(take, getChanges(take))) : Promise.resolve(false)
+    return take ? collection.saveEntity(applyTakeChanges(take, operation(take, argument))) : Promise.resolve(false)
   }
+  const writers = mapValues(TAKE_OPERATIONS_BY_PART, (operations) => mapValues(operations, bindOperation))
 
   return {
     initialize: collection.loadEntities,
     dispose: collection.dispose,
     flushTake: collection.flushEntity,
-    updateTake,
+
+    /** For each part in take-parts.js, its operations as `(takeId, argument)`. Each writer goes to one controller. */
+    writers,
 
     createTake: (fields) => getTake(fields.id)
       ? collection.flushEntity(fields.id)
@@ -44,9 +50,7 @@ export function createTakesController ({ store, services: { clock, mediaStore },
       selectAllTakes(store.getState()).reduce((next, take) => Math.max(next, take.number + 1), 1),
 
     /** The take stops waiting for `slot`. Its proxies are still collected, and join the take when they arrive. */
-    continueWithoutCamera: ({ takeId, slot }) => updateTake(takeId, ({ cameras }) => ({
-      cameras: cameras.map((camera) => camera.slot === slot ? { ...camera, isSkipped: true } : camera)
-    })),
+    continueWithoutCamera: ({ takeId, slot }) => writers.collection.skipCamera(takeId, slot),
 
     /** Distinguishes a take that the user deleted from one whose record is unreadable or not yet restored. */
     isTakeDeleted: async (takeId) =>

@@ -26,7 +26,7 @@ function buildListRequest (take, deviceId) {
 }
 
 /** A clip that has fully arrived stays. Any other follows the list, and leaves the take if its camera deleted it. */
-function mergeClipList ({ take, camera: { deviceId, slot }, listedClips, isFinal, isLocal }) {
+function mergeClipList ({ take, camera: { deviceId, slot }, listedClips, isLocal }) {
   const knownClips = listCameraClips(take, deviceId)
   const clipsById = new Map(knownClips.filter(isReadyToRemux).map((clip) => [clip.id, clip]))
   for (const listedClip of listedClips) {
@@ -37,13 +37,7 @@ function mergeClipList ({ take, camera: { deviceId, slot }, listedClips, isFinal
     if (isLocal) clip.isProxyVerified = clip.isProxyComplete
     clipsById.set(clip.id, clip)
   }
-  const otherClips = take.clips.filter((clip) => clip.deviceId !== deviceId)
-  return {
-    clips: [...otherClips, ...clipsById.values()]
-      .sort((left, right) => left.slot - right.slot || left.offsetMs - right.offsetMs),
-    cameras: take.cameras.map((other) =>
-      isFinal && other.deviceId === deviceId ? { ...other, isClipListFinal: true } : other)
-  }
+  return [...clipsById.values()]
 }
 
 export function createClipListClient ({ store, services, hub, commands, takes }) {
@@ -68,10 +62,11 @@ export function createClipListClient ({ store, services, hub, commands, takes })
     // Until the take has stopped, a camera may start another clip. The take may also have resumed since the request.
     const isFinal = list.isFinal && request.durationMs !== null && getTake(takeId)?.isStopped
     const isLocal = deviceId === selectLocalDeviceId(store.getState())
-    takes.updateTake(takeId, (take) => ({
-      ...mergeClipList({ take, camera, listedClips: list.clips, isFinal, isLocal }),
-      ...list.isInVault && { isInVault: true }
-    }))
+    const take = getTake(takeId)
+    if (!take) return
+    if (list.isInVault) takes.writers.vault.addToVault(takeId)
+    const clips = mergeClipList({ take, camera, listedClips: list.clips, isLocal })
+    takes.writers.collection.setCameraClips(takeId, { deviceId, clips, isFinal })
   }
 
   /** Sends a request whenever its content changes, which includes the confirmation that ends a take's transfers. */

@@ -27,14 +27,6 @@ export const selectPendingClips = createSelector([selectPendingTakes], (takes) =
 /** A complete proxy comes with the clip's final timing, so nothing more is needed from the camera. */
 export const isReadyToRemux = (clip) => Boolean(clip.isProxyComplete && clip.isProxyVerified)
 
-export const isSameProxy = (left, right) =>
-  left.deviceId === right.deviceId && left.id === right.id && left.proxyId === right.proxyId
-
-/** Returns the `updateTake` callback that merges `changes` into `clip`, unless its proxy has been replaced. */
-export const createClipUpdate = (clip, changes) => ({ clips }) => ({
-  clips: clips.map((other) => isSameProxy(other, clip) ? { ...other, ...changes } : other)
-})
-
 /** File names are a hash, so a peer's ids never become a path. The host's own proxy starts where it was written. */
 export function getClipPaths ({ crypto, localDeviceId, take, clip }) {
   const hash = encodeHex(crypto.computeSha256(encodeUtf8(`${clip.deviceId} ${clip.id} ${clip.proxyId}`))).slice(0, 32)

@@ -7,14 +7,12 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
-import { getTakeDirectory } from '#core/library/takes/take.js'
+import { getTakeDirectory, isSameProxy } from '#core/library/takes/take.js'
 import { selectIsTakeInVault, selectVaultTakes } from '#core/library/vault/vault-items.js'
 import { createFileReceiver } from '#core/link/file-protocol/file-receiver.js'
 import { selectRole } from '#core/peers/membership/membership-slice.js'
 
-import {
-  createClipUpdate, getClipPaths, isReadyToRemux, isSameProxy, selectHasSpaceToDownload, selectPendingClips
-} from './incoming-clips.js'
+import { getClipPaths, isReadyToRemux, selectHasSpaceToDownload, selectPendingClips } from './incoming-clips.js'
 import { getPeerTakeKey, transfersSlice } from './transfers-slice.js'
 
 const selectDelayReasons = (state) => state.transfers.delayReasons
@@ -27,7 +25,7 @@ export function createProxyCollector ({ store, services, hub, takes }) {
 
   const isLocal = (clip) => clip.deviceId === localDeviceId
   const getPaths = ({ take, clip }) => getClipPaths({ crypto, localDeviceId, take, clip })
-  const updateClip = ({ take, clip }, changes) => takes.updateTake(take.id, createClipUpdate(clip, changes))
+  const updateClip = ({ take, clip }, changes) => takes.writers.collection.updateClip(take.id, { clip, changes })
   const removeFile = (path) => removeWorkingFile(services, path)
   const isPending = ({ take, clip }) =>
     selectPendingClips(store.getState()).some((other) => other.take.id === take.id && isSameProxy(other.clip, clip))
