@@ -25,7 +25,7 @@ import { loadTypedTransport } from './transports/address-transports.js'
 
 /** Both directories are absolute. `transports` are used beside the typed addresses, and are disposed with it. */
 export async function startCompanion ({ services, transports, stateDirectory, outputDirectory }) {
-  const { clock, crypto, fileStore, keyValueStore, shell } = services
+  const { clock, crypto, fileStore, keyValueStore, logger, shell } = services
   const store = configureStore({ reducer: combineSlices(devicesSlice, noticesSlice), middleware: () => [] })
   const notices = createNoticesController({ store, services })
   const reportError = (error) => notices.reportError(convertFileError(error))
@@ -49,7 +49,9 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
   const getDeviceName = (deviceId) => selectDeviceById(store.getState(), deviceId).name
   const listCatalogs = () =>
     catalogs.listCatalogs().filter(({ deviceId }) => selectDeviceById(store.getState(), deviceId))
-  const imports = createImportController({ services, hub, receiver, library, listCatalogs, getDeviceName })
+  const imports = createImportController({
+    clock, fileStore, logger, hub, receiver, library, listCatalogs, getDeviceName
+  })
   const monitor = createEndpointMonitor({ services, hub, devices, transports: [...transports, typedTransport] })
   const { getState: getPairingState, ...pairingActions } = createPhonePairing({ services, devices, monitor })
 
@@ -92,7 +94,7 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
       async deletePhone (deviceId) {
         await devices.deleteTrustedDevice(deviceId)
         hub.disconnectPeer(deviceId)
-        imports.getQueue(deviceId).abortActiveJob()
+        imports.getQueue(deviceId).requestUpdate()
       }
     },
 

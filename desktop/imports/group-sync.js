@@ -4,15 +4,17 @@
 import { isDeepStrictEqual } from 'node:util'
 
 import { serializeError } from '#core/foundation/common/app-error.js'
+import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
 import { hasCurrentTimelines } from '#desktop/library/import-library.js'
 import { convertFileError } from '#desktop/services/file-store.js'
 
 import { isGroupComplete } from './import-groups.js'
 
-const RETRY_INTERVAL_US = 5e6
+const RETRY_BACKOFF = { minMs: 5000, maxMs: 5000 }
 
-export function createGroupSync ({ services: { clock, logger }, hub, library }) {
-  const failuresByGroupId = new Map()
+/** `enqueueTask` orders its writes with the user's requests. */
+export function createGroupSync ({ clock, logger, hub, library, listGroups, enqueueTask }) {
+  const problemsByGroupId = new Map()
   // Catalog objects, so a phone that still reports no copy in its next catalog is told again.
   const confirmedRecordings = new WeakSet()
 
@@ -29,31 +31,45 @@ export function createGroupSync ({ services: { clock, logger }, hub, library }) 
     }
   }
 
-  async function saveGroup (group) {
+  /** Returns the function that makes the group's next write, or null if it is up to date. */
+  function findNextWrite (group) {
     const { header: { id }, entry, host, sources } = group
-    if (!isDeepStrictEqual(host, entry.manifest.host)) await library.saveHostEdit(id, host)
-    if (!hasCurrentTimelines(entry)) await library.updateTimelines(id)
+    if (!isDeepStrictEqual(host, entry.manifest.host)) return () => library.saveHostEdit(id, host)
+    if (!hasCurrentTimelines(entry)) return () => library.updateTimelines(id)
     // Without a host's list of clips, only the phones themselves know that nothing is left.
     const isListFinal = host !== null || sources.every(({ isListed }) => isListed)
-    if (entry.manifest.isRequested && isListFinal && isGroupComplete(group)) await library.clearRequest(id)
+    return entry.manifest.isRequested && isListFinal && isGroupComplete(group) ? () => library.clearRequest(id) : null
   }
 
-  return {
-    getProblem: (groupId) => failuresByGroupId.get(groupId)?.problem ?? null,
+  const listImportedGroups = () => listGroups().filter(({ entry }) => entry)
 
-    /** Never rejects. */
-    async syncGroup (group) {
-      const { id } = group.header
-      for (const source of group.sources) confirmCopies(group.entry, source)
-      if (clock.getMonotonicUs() < failuresByGroupId.get(id)?.retryAtUs) return
-      try {
-        await saveGroup(group)
-        failuresByGroupId.delete(id)
-      } catch (error) {
-        if (!failuresByGroupId.has(id)) logger[error.syscall ? 'warn' : 'error'](`group ${id} was not updated`, error)
-        const problem = serializeError(convertFileError(error))
-        failuresByGroupId.set(id, { problem, retryAtUs: clock.getMonotonicUs() + RETRY_INTERVAL_US })
-      }
+  const scheduler = createJobScheduler({
+    clock,
+    logger,
+    backoff: RETRY_BACKOFF,
+    listJobs: () =>
+      listImportedGroups().filter(findNextWrite).map(({ header }) => ({ key: header.id, queueId: 'library' })),
+    runJob: ({ key: groupId }) => enqueueTask(async () => {
+      const group = listImportedGroups().find(({ header }) => header.id === groupId)
+      if (group) await findNextWrite(group)?.()
+      problemsByGroupId.delete(groupId)
+    }),
+    onFailure ({ key: groupId }, error) {
+      if (!error.syscall && !problemsByGroupId.has(groupId)) logger.error(`group ${groupId} was not updated`, error)
+      problemsByGroupId.set(groupId, serializeError(convertFileError(error)))
     }
+  })
+
+  return {
+    getProblem: (groupId) => problemsByGroupId.get(groupId) ?? null,
+
+    syncGroups () {
+      for (const group of listImportedGroups()) {
+        for (const source of group.sources) confirmCopies(group.entry, source)
+        if (problemsByGroupId.has(group.header.id) && !findNextWrite(group)) problemsByGroupId.delete(group.header.id)
+      }
+      scheduler.requestUpdate()
+    },
+    dispose: scheduler.dispose
   }
 }

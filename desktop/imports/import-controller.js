@@ -11,17 +11,17 @@ import { createRateMeter } from './rate-meter.js'
 
 const TICK_INTERVAL_MS = 500
 
-export function createImportController ({ services, hub, receiver, library, listCatalogs, getDeviceName }) {
+export function createImportController ({
+  clock, fileStore, logger, hub, receiver, library, listCatalogs, getDeviceName
+}) {
   const { enqueueTask } = createSerialQueue()
-  const groupSync = createGroupSync({ services, hub, library })
   const queuesByDeviceId = new Map()
-  let isSyncQueued = false
-  let isDisposed = false
 
   const listGroups = () => buildGroups({ entries: library.listEntries(), catalogs: listCatalogs(), getDeviceName })
+  const groupSync = createGroupSync({ clock, logger, hub, library, listGroups, enqueueTask })
 
   function listJobs (deviceId) {
-    const requestedGroups = isDisposed ? [] : listGroups().filter(({ entry }) => entry?.manifest.isRequested)
+    const requestedGroups = listGroups().filter(({ entry }) => entry?.manifest.isRequested)
     return requestedGroups.flatMap((group) => {
       const source = group.sources.find((other) => other.deviceId === deviceId)
       return source?.pendingRecordings.map((recording) => ({ group, source, recording })) ?? []
@@ -30,27 +30,26 @@ export function createImportController ({ services, hub, receiver, library, list
 
   function getQueue (deviceId) {
     if (!queuesByDeviceId.has(deviceId)) {
-      const options = { services, receiver, library, listJobs: () => listJobs(deviceId), onImported: syncGroups }
-      queuesByDeviceId.set(deviceId, { ...createDownloadQueue(options), ...createRateMeter(services.clock) })
+      const queue = createDownloadQueue({
+        clock,
+        fileStore,
+        logger,
+        receiver,
+        library,
+        listJobs: () => listJobs(deviceId),
+        onImported: groupSync.syncGroups
+      })
+      queuesByDeviceId.set(deviceId, { ...queue, ...createRateMeter(clock) })
     }
     return queuesByDeviceId.get(deviceId)
   }
 
-  function syncGroups () {
-    if (isSyncQueued || isDisposed) return
-    isSyncQueued = true
-    enqueueTask(async () => {
-      isSyncQueued = false
-      for (const group of listGroups()) if (group.entry) await groupSync.syncGroup(group)
-    })
-  }
-
   function reconcileImports () {
-    for (const { deviceId } of hub.listPeers()) getQueue(deviceId).startJobs()
-    syncGroups()
+    for (const { deviceId } of hub.listPeers()) getQueue(deviceId).requestUpdate()
+    groupSync.syncGroups()
   }
 
-  const cancelTicks = scheduleInterval(services.clock, () => {
+  const cancelTicks = scheduleInterval(clock, () => {
     queuesByDeviceId.forEach((queue) => queue.addSample(queue.getTransferredBytes()))
     reconcileImports()
   }, TICK_INTERVAL_MS)
@@ -74,15 +73,14 @@ export function createImportController ({ services, hub, receiver, library, list
     /** Keeps the bytes that have arrived. */
     stopImport: (groupId) => enqueueTask(async () => {
       await library.clearRequest(groupId)
-      queuesByDeviceId.forEach((queue) => { if (queue.getActiveGroupId() === groupId) queue.abortActiveJob() })
+      queuesByDeviceId.forEach((queue) => queue.requestUpdate())
     }),
 
     /** Resolves once nothing is being written. */
     async dispose () {
-      isDisposed = true
       cancelTicks()
-      queuesByDeviceId.forEach((queue) => queue.abortActiveJob())
-      await Promise.all(Array.from(queuesByDeviceId.values(), (queue) => queue.waitForIdle()))
+      groupSync.dispose()
+      await Promise.all(Array.from(queuesByDeviceId.values(), (queue) => queue.dispose()))
       await enqueueTask(() => {})
     }
   }

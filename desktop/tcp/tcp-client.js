@@ -3,8 +3,8 @@
 import { once } from 'node:events'
 import { connect } from 'node:net'
 
+import { rejectOnAbort } from '#core/foundation/common/abort.js'
 import { AppError } from '#core/foundation/common/app-error.js'
-import { rejectOnAbort } from '#core/link/transport/cancellation.js'
 import { createTcpConnection } from './tcp-connection.js'
 
 const ADDRESS_PATTERN = /^(?:\[([^\]]+)\]|([^:\s]+)):(\d{1,5})$/

@@ -3,17 +3,18 @@
 
 import { computeBackoffMs } from './timers.js'
 
-const RETRY_BACKOFF = { minMs: 1000, maxMs: 60_000 }
+const DEFAULT_BACKOFF = { minMs: 1000, maxMs: 60_000 }
 
 /**
  * @param {object} options
+ * @param {{ minMs: number, maxMs: number }} [options.backoff]
  * @param {() => { key: string, queueId: string }[]} options.listJobs In order of priority. Each queue runs one job at
  *   a time, and skips a job that is waiting for its retry.
  * @param {(job: object, signal: AbortSignal) => Promise<void>} options.runJob A job that succeeds must leave the list,
  *   or it runs again at once.
  * @param {(job: object, error: unknown) => void} [options.onFailure]
  */
-export function createJobScheduler ({ services: { clock, logger }, listJobs, runJob, onFailure }) {
+export function createJobScheduler ({ clock, logger, backoff = DEFAULT_BACKOFF, listJobs, runJob, onFailure }) {
   const runsByKey = new Map()
   const retriesByKey = new Map()
   let isUpdatePending = false
@@ -25,7 +26,7 @@ export function createJobScheduler ({ services: { clock, logger }, listJobs, run
     retry.cancelTimeout = clock.scheduleTimeout(() => {
       retry.isWaiting = false
       requestUpdate()
-    }, computeBackoffMs(attemptIndex, RETRY_BACKOFF))
+    }, computeBackoffMs(attemptIndex, backoff))
     retriesByKey.set(key, retry)
   }
 
@@ -36,7 +37,7 @@ export function createJobScheduler ({ services: { clock, logger }, listJobs, run
       await runJob(job, abortController.signal)
     } catch (error) {
       if (!abortController.signal.aborted) {
-        logger.warn(`job ${job.key} failed`, error)
+        if (!retriesByKey.has(job.key)) logger.warn(`job ${job.key} failed`, error)
         scheduleRetry(job.key)
         onFailure?.(job, error)
       }

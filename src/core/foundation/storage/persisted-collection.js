@@ -1,9 +1,10 @@
 // Keeps each entity of a slice in its own record. The store changes at once and the record follows. Changes that
 // arrive during a write share the next one, and a failed write is reported once and retried until it succeeds.
 
+import { runWithRetry } from '#core/foundation/common/retry.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 
-const RETRY_DELAY_MS = 5000
+const RETRY_BACKOFF = { minMs: 5000, maxMs: 5000 }
 
 /**
  * @param {object} options
@@ -17,26 +18,42 @@ export function createPersistedCollection ({
 }) {
   const queue = createSerialQueue()
   const dirtyIds = new Set()
-  const cancelRetryById = new Map()
+  const retryControllersById = new Map()
 
-  async function writeEntity (id) {
-    if (!dirtyIds.delete(id)) return true
+  const writeEntity = (id) => queue.enqueueTask(async () => {
+    if (!dirtyIds.delete(id)) return
     const entity = selectById(store.getState(), id)
-    cancelRetryById.get(id)?.()
     try {
       if (entity) await recordStore.saveRecord(keyPrefix + id, format, entity)
       else await recordStore.removeRecord(keyPrefix + id)
-      cancelRetryById.delete(id)
-      return true
     } catch (error) {
-      if (!cancelRetryById.has(id)) notices.reportError(error)
       dirtyIds.add(id)
-      cancelRetryById.set(id, clock.scheduleTimeout(() => flushEntity(id), RETRY_DELAY_MS))
-      return false
+      startRetrying(id, error)
+      throw error
     }
+    stopRetrying(id)
+  })
+
+  function startRetrying (id, error) {
+    if (retryControllersById.has(id)) return
+    const abortController = new AbortController()
+    retryControllersById.set(id, abortController)
+    notices.reportError(error)
+    runWithRetry({
+      clock,
+      signal: abortController.signal,
+      backoff: RETRY_BACKOFF,
+      initialDelayMs: RETRY_BACKOFF.minMs,
+      runAttempt: () => writeEntity(id)
+    })
   }
 
-  const flushEntity = (id) => queue.enqueueTask(() => writeEntity(id))
+  function stopRetrying (id) {
+    retryControllersById.get(id)?.abort()
+    retryControllersById.delete(id)
+  }
+
+  const flushEntity = (id) => writeEntity(id).then(() => true, () => false)
 
   function commitChange (id, action) {
     dirtyIds.add(id)
@@ -53,7 +70,7 @@ export function createPersistedCollection ({
       store.dispatch(actions.setEntities(await recordStore.loadRecords(keyPrefix, format)))
     },
     dispose () {
-      for (const cancelRetry of cancelRetryById.values()) cancelRetry()
+      for (const id of retryControllersById.keys()) stopRetrying(id)
     }
   }
 }

@@ -103,7 +103,8 @@ export function createProxyCollector ({ store, services, hub, takes }) {
   }
 
   const scheduler = createJobScheduler({
-    services,
+    clock: services.clock,
+    logger: services.logger,
     listJobs,
     runJob (job, signal) {
       setProblem(job, null)

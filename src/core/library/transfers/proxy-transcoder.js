@@ -81,7 +81,7 @@ export function createProxyTranscoder ({ store, services, library }) {
   }
 
   const onFailure = ({ recording }, error) => setTranscode(recording.id, { problem: serializeError(error) })
-  const scheduler = createJobScheduler({ services, listJobs, runJob, onFailure })
+  const scheduler = createJobScheduler({ clock: services.clock, logger: services.logger, listJobs, runJob, onFailure })
   disposer.add(
     scheduler.dispose,
     subscribeToSelector(store, (state) => state.recordings, scheduler.requestUpdate),

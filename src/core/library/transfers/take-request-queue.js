@@ -10,7 +10,8 @@ import { getPeerTakeKey, selectTransport, selectTransports } from './transfers-s
 export function createTakeRequestQueue ({ store, services, sendRequest }) {
   const requestsByKey = new Map()
   const scheduler = createJobScheduler({
-    services,
+    clock: services.clock,
+    logger: services.logger,
     listJobs: () => [...requestsByKey.values()].filter(({ deviceId }) => selectTransport(store.getState(), deviceId)),
     async runJob (request, signal) {
       await sendRequest(request, signal)

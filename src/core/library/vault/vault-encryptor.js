@@ -73,7 +73,7 @@ export function createVaultEncryptor ({ store, services, notices, wakeLock, vaul
     notices.reportError(error)
   }
 
-  const scheduler = createJobScheduler({ services, listJobs, runJob, onFailure: (job, error) => reportFailure(error) })
+  const scheduler = createJobScheduler({ clock: services.clock, logger: services.logger, listJobs, runJob, onFailure: (job, error) => reportFailure(error) })
   const refreshFiles = () => reconcileFiles().catch(reportFailure).then(scheduler.requestUpdate)
 
   function handlePlaintextItems (items) {

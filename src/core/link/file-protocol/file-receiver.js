@@ -1,6 +1,7 @@
 // Downloads files from peers. The stored file is the only state, so a download resumes at its length after a drop or
 // a restart of either device, and it succeeds only when length and SHA-256 match and the bytes are flushed.
 
+import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createViolationError } from '#core/link/peer-hub/link-errors.js'
@@ -46,15 +47,15 @@ export function createFileReceiver ({ hub, clock, crypto, mediaStore }) {
     const stream = openChunkStream({ hub, clock, deviceId, fileId, offset: storedBytes, createRequestId })
     const cancelDownload = () => stream.failStream(new AppError('link/cancelled', `fileId ${fileId} was aborted`))
     activeDownloads.set(getKey(deviceId, fileId), { deviceId, stream, cancelDownload })
-    signal?.addEventListener('abort', cancelDownload)
+    const unsubscribeAbort = subscribeAbort(signal, cancelDownload)
     try {
-      if (signal?.aborted || isDisposed) cancelDownload()
-      else stream.restartRequest()
+      if (isDisposed) cancelDownload()
+      if (!stream.hasFailed()) stream.restartRequest()
       const result = await storeBlocks({ stream, path, storedBytes, onProgress })
       await (result ? mediaStore.flush(path) : mediaStore.remove(path))
       return result
     } finally {
-      signal?.removeEventListener('abort', cancelDownload)
+      unsubscribeAbort()
       activeDownloads.delete(getKey(deviceId, fileId))
       stream.close()
     }

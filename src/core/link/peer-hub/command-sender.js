@@ -1,5 +1,6 @@
 // Repeats each command, across drops and transports, until its result arrives, it times out or it is aborted.
 
+import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { findSchemaViolation } from '#core/foundation/common/schema.js'
 import { computeBackoffMs } from '#core/foundation/common/timers.js'
@@ -51,13 +52,13 @@ export function createCommandSender ({ clock, crypto, messageTypes, getActiveCon
         pendingCommands.delete(number)
         cancelTimeout()
         command.cancelRetry?.()
-        signal?.removeEventListener('abort', abortCommand)
+        command.unsubscribeAbort?.()
         if (error) reject(error)
         else resolve(result)
       }
 
-      if (signal?.aborted) return abortCommand()
-      signal?.addEventListener('abort', abortCommand)
+      command.unsubscribeAbort = subscribeAbort(signal, abortCommand)
+      if (signal?.aborted) return
       pendingCommands.set(getStream(deviceId).nextNumber++, command)
       transmitCommand(deviceId, command)
     })

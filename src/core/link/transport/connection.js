@@ -1,5 +1,6 @@
 // The part of a Connection (services/link.js) that is the same on every transport: buffering, limits and closing once.
 
+import { rejectOnAbort, subscribeAbort } from '#core/foundation/common/abort.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createEmitter } from '#core/foundation/common/emitter.js'
 
@@ -70,4 +71,24 @@ export function createConnection ({ transport, writeMessage, closeTransport }) {
 
 export function createMessageSizeError (byteCount) {
   return new AppError('link/message-too-large', `message of ${byteCount} bytes exceeds ${MAX_MESSAGE_BYTES}`)
+}
+
+/**
+ * Resolves to the Connection that `connect(signal)` opens. Rejects with `link/cancelled` after `timeoutMs` or once
+ * `signal` aborts, and closes a connection that opens later.
+ */
+export async function connectWithTimeout ({ clock, timeoutMs, signal, connect }) {
+  const attempt = new AbortController()
+  const cancelTimeout = clock.scheduleTimeout(() => attempt.abort(), timeoutMs)
+  const unsubscribeAbort = subscribeAbort(signal, () => attempt.abort())
+  const pendingConnection = attempt.signal.aborted ? Promise.resolve(null) : connect(attempt.signal)
+  try {
+    return await rejectOnAbort(pendingConnection, attempt.signal)
+  } catch (error) {
+    pendingConnection.then((connection) => connection?.close(), () => {})
+    throw error
+  } finally {
+    cancelTimeout()
+    unsubscribeAbort()
+  }
 }

@@ -2,23 +2,21 @@
 // Once `signal` aborts, no further attempt starts and no callback runs.
 
 import { discoverDevices } from '#core/device/devices/discover-devices.js'
-import { computeBackoffMs } from '#core/foundation/common/timers.js'
+import { rejectOnAbort } from '#core/foundation/common/abort.js'
+import { runWithRetry } from '#core/foundation/common/retry.js'
 import { openSetupChannel } from '#core/link/handshake/open-channel.js'
 
 const RETRY_BACKOFF = { minMs: 250, maxMs: 5000 }
 
 /** Resolves to the value that `subscribe` reports, or to undefined once `signal` aborts. Then it unsubscribes. */
 async function waitForEvent (signal, subscribe) {
-  if (signal.aborted) return
-  let unsubscribe, handleAbort
+  let unsubscribe
+  const event = new Promise((resolve) => { unsubscribe = subscribe(resolve) })
   try {
-    return await new Promise((resolve) => {
-      handleAbort = () => resolve()
-      signal.addEventListener('abort', handleAbort)
-      unsubscribe = subscribe(resolve)
-    })
+    return await rejectOnAbort(event, signal)
+  } catch (error) {
+    if (!signal.aborted) throw error
   } finally {
-    signal.removeEventListener('abort', handleAbort)
     unsubscribe?.()
   }
 }
@@ -30,25 +28,26 @@ async function waitForEvent (signal, subscribe) {
  * @param {(error: Error) => void} options.onError An attempt failed. Abort `signal` to give up.
  */
 export async function runReconnectLoop ({ link, clock, deviceId, connection, signal, authenticateChannel, onError }) {
-  let attemptIndex = 0
-
   const findAddress = () => waitForEvent(signal, (resolve) => {
     const onDevice = (device) => { if (device.deviceId === deviceId) resolve(device.address) }
     return discoverDevices({ link, onDevice, onError }).stop
   })
 
-  if (connection) await waitForEvent(signal, connection.onClose)
+  const connectDevice = (initialDelayMs) => runWithRetry({
+    clock,
+    signal,
+    backoff: RETRY_BACKOFF,
+    initialDelayMs,
+    runAttempt: async () =>
+      authenticateChannel(await openSetupChannel({ link, clock, address: await findAddress(), signal })),
+    onFailure: onError
+  })
 
+  if (connection) await waitForEvent(signal, connection.onClose)
+  let openConnection = await connectDevice()
   while (!signal.aborted) {
-    try {
-      const channel = await openSetupChannel({ link, clock, address: await findAddress(), signal })
-      const { onClose } = await authenticateChannel(channel)
-      attemptIndex = 0
-      await waitForEvent(signal, onClose)
-    } catch (error) {
-      if (!signal.aborted) onError(error)
-    }
-    const backoffMs = computeBackoffMs(attemptIndex++, RETRY_BACKOFF)
-    await waitForEvent(signal, (resolve) => clock.scheduleTimeout(resolve, backoffMs))
+    await waitForEvent(signal, openConnection.onClose)
+    // The delay keeps a connection that closes at once from causing a busy loop.
+    openConnection = await connectDevice(RETRY_BACKOFF.minMs)
   }
 }

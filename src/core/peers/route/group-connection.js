@@ -5,7 +5,7 @@ import { waitForDelay } from '#core/foundation/common/timers.js'
 
 import { isSameRoute } from './choose-route.js'
 import { createGroupCredentials } from './group-credentials.js'
-import { createRetryTask } from './retry-task.js'
+import { createRouteGoal } from './route-goal.js'
 import { isOnLink } from './subnet.js'
 
 // iOS reports a join before association and DHCP, which take 8 to 14 s.
@@ -15,7 +15,9 @@ const DENIED_CODE = 'link/join-denied'
 
 export function createGroupConnection ({ services, localDeviceId, onChange }) {
   const { clock, crypto, link: { wifi } } = services
-  const task = createRetryTask({ services, maxRetryDelayMs: 30_000, finalErrorCode: DENIED_CODE, onFailure: onChange })
+  const goal = createRouteGoal({
+    clock, logger: services.logger, maxRetryDelayMs: 30_000, finalErrorCode: DENIED_CODE, onFailure: onChange
+  })
   let currentRoute = null
   let ownedGroup = null
   // Every Wi-Fi Direct group has the same subnet, so an address from before this device's own join is only `assumed`.
@@ -39,7 +41,7 @@ export function createGroupConnection ({ services, localDeviceId, onChange }) {
 
   function changeRoute (route) {
     if (isSameRoute(route, currentRoute)) return
-    task.setTask(null)
+    goal.setGoal(null)
     // A group can outlive the app, so the first route also ends one that it has no use for.
     if (currentRoute ? currentRoute.kind === 'group' : route.kind !== 'group') {
       wifi.leaveGroup()
@@ -52,8 +54,8 @@ export function createGroupConnection ({ services, localDeviceId, onChange }) {
   function followAsOwner (options) {
     const { network, retryCount } = options
     const isInGroup = network.addresses.some(({ ipAddress }) => ipAddress === ownedGroup?.ownerAddress)
-    task.setTask(isInGroup ? null : ['create', network.isWifiOn, retryCount], (signal) => createGroup(options, signal))
-    const hasFailed = task.getFailure()?.count > TOLERATED_FAILURE_COUNT
+    goal.setGoal(isInGroup ? null : ['create', network.isWifiOn, retryCount], (signal) => createGroup(options, signal))
+    const hasFailed = goal.getFailure()?.count > TOLERATED_FAILURE_COUNT
     return { isInGroup, ownedGroup, ...hasFailed && { failedStage: 'create', problemCode: 'route/group-failed' } }
   }
 
@@ -61,10 +63,10 @@ export function createGroupConnection ({ services, localDeviceId, onChange }) {
     const { network, retryCount, group, isGroupActive } = options
     const isInGroup = group !== null && addressOrigin !== 'stale' && isOnLink(network.addresses, group.ownerAddress)
     // A join under way outlasts a short drop of the host, because starting again would repeat its prompt.
-    const isJoining = group !== null && !isInGroup && (isGroupActive || task.isAttempting())
+    const isJoining = group !== null && !isInGroup && (isGroupActive || goal.isAttempting())
     const key = isJoining ? ['join', group.ssid, network.isWifiOn, retryCount] : null
-    task.setTask(key, (signal) => joinGroup(options, signal))
-    const failure = task.getFailure()
+    goal.setGoal(key, (signal) => joinGroup(options, signal))
+    const failure = goal.getFailure()
     if (failure?.code === DENIED_CODE) return { problemCode: 'route/join-failed' }
     if (failure?.count > TOLERATED_FAILURE_COUNT) return { failedStage: 'join', problemCode: 'route/join-failed' }
     return { isInGroup, ...isJoining && { problemCode: 'route/joining' } }

@@ -1,7 +1,9 @@
 // Opens and authenticates a member's TCP connection to its host, again and again while the hub has none in use.
 // Only members dial, so two devices never cross connections.
 
-import { createRetryTask } from './retry-task.js'
+import { connectWithTimeout } from '#core/link/transport/connection.js'
+
+import { createRouteGoal } from './route-goal.js'
 import { findReachableAddress, partitionAddresses } from './subnet.js'
 
 // A first peer-to-peer connection takes up to 20 s.
@@ -20,17 +22,11 @@ export function findHostEndpoint ({ plan: { route, group, network, port }, hostI
 
 export function createHostDialer ({ services, membership, hostId, onFailure }) {
   const { clock, link: { wifi } } = services
-  const task = createRetryTask({ services, maxRetryDelayMs: 4000, onFailure })
+  const goal = createRouteGoal({ clock, logger: services.logger, maxRetryDelayMs: 4000, onFailure })
 
   async function connectHost (endpoint, signal) {
-    const connectController = new AbortController()
-    const abortConnect = () => connectController.abort()
-    const cancelTimeout = clock.scheduleTimeout(abortConnect, CONNECT_TIMEOUT_MS)
-    signal.addEventListener('abort', abortConnect)
-    const connection = await wifi.connect({ endpoint, signal: connectController.signal }).finally(() => {
-      cancelTimeout()
-      signal.removeEventListener('abort', abortConnect)
-    })
+    const connect = (connectSignal) => wifi.connect({ endpoint, signal: connectSignal })
+    const connection = await connectWithTimeout({ clock, timeoutMs: CONNECT_TIMEOUT_MS, signal, connect })
     await membership.authenticateConnection({ connection, isInitiator: true, deviceId: hostId })
     await new Promise((resolve) => connection.onClose(resolve))
   }
@@ -38,11 +34,11 @@ export function createHostDialer ({ services, membership, hostId, onFailure }) {
   return {
     /** A null `endpoint` stops dialing. A new `restartKey` starts afresh. Returns a problem code or null. */
     dialEndpoint (endpoint, restartKey) {
-      task.setTask(endpoint && ['connect', endpoint, restartKey], (signal) => connectHost(endpoint, signal))
-      const failure = task.getFailure()
+      goal.setGoal(endpoint && ['connect', endpoint, restartKey], (signal) => connectHost(endpoint, signal))
+      const failure = goal.getFailure()
       if (failure?.code === 'link/local-network-denied') return 'route/local-network-denied'
       return failure?.durationMs > TOLERATED_DURATION_MS ? 'route/connect-failed' : null
     },
-    dispose: () => task.setTask(null)
+    dispose: () => goal.setGoal(null)
   }
 }

@@ -1,7 +1,7 @@
 // Shares one GATT link to each peripheral between discovery and connections, so connecting to a peer that discovery
 // has just queried costs no round trip. On Android a second `connectToDevice` would also end the first.
 
-import { rejectOnAbort } from '#core/link/transport/cancellation.js'
+import { rejectOnAbort } from '#core/foundation/common/abort.js'
 import { convertToLinkError } from '#platform/link/link-error.js'
 
 import { createGattClient } from './gatt-client.js'

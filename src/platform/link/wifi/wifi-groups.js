@@ -1,9 +1,9 @@
 // The `createGroup`, `joinGroup` and `leaveGroup` of `link.wifi`. They run one at a time, and each first leaves the
 // previous group: Android refuses a second group, and iOS ignores a configuration that it already has.
 
+import { rejectOnAbort } from '#core/foundation/common/abort.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
-import { rejectOnAbort } from '#core/link/transport/cancellation.js'
 import { isAppGroupSsid } from '#core/peers/route/group-credentials.js'
 import { convertToLinkError, createTimeoutError } from '#platform/link/link-error.js'
 

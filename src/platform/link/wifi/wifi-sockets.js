@@ -1,7 +1,7 @@
 // The `listen` and `connect` of `link.wifi`.
 
+import { rejectOnAbort } from '#core/foundation/common/abort.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
-import { rejectOnAbort } from '#core/link/transport/cancellation.js'
 import { PREFERRED_PORT, SERVICE_TYPE } from '#core/link/transport/tcp-service.js'
 import { convertToLinkError } from '#platform/link/link-error.js'
 import { createSupervisor } from '#platform/link/supervisor.js'
