@@ -2,7 +2,7 @@
 // the full-quality files, so a writer makes no editing decision. All frames are whole frames at the take's rate.
 
 import { buildCoverage } from '#core/editing/editor/coverage.js'
-import { listSoundSources } from '#core/editing/editor/sound-sources.js'
+import { listAudioSources } from '#core/editing/editor/audio-sources.js'
 import { buildTimeline, locateMarkers } from '#core/editing/editor/timeline.js'
 import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
 import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
@@ -81,8 +81,8 @@ function listCuts (spans, segments) {
   const segmentStartFrames = new Set(segments.map(({ outputStartFrame }) => outputStartFrame))
   const cuts = []
   let previousKey = null
-  for (const { startFrame: takeStartFrame, endFrame, outputStartFrame: startFrame, picture, gainsBySlot } of spans) {
-    const { slot } = picture.clip
+  for (const { startFrame: takeStartFrame, endFrame, outputStartFrame: startFrame, video, gainsBySlot } of spans) {
+    const { slot } = video.clip
     const key = JSON.stringify([slot, gainsBySlot, takeStartFrame - startFrame])
     const frameCount = endFrame - takeStartFrame
     if (key === previousKey && !segmentStartFrames.has(startFrame)) cuts.at(-1).frameCount += frameCount
@@ -92,8 +92,10 @@ function listCuts (spans, segments) {
   return cuts
 }
 
-function computeGains (sound, { picture, placements }) {
-  const sources = sound.soundMode === 'follow' ? [{ placement: picture, gain: 1 }] : listSoundSources(sound, placements)
+function computeGains (audioSettings, { video, placements }) {
+  const sources = audioSettings.soundMode === 'follow'
+    ? [{ placement: video, gain: 1 }]
+    : listAudioSources(audioSettings, placements)
   return Object.fromEntries(sources.map(({ placement, gain }) => [placement.clip.slot, gain]))
 }
 
@@ -131,8 +133,8 @@ export function buildSequence ({ name, edit, clips: importedClips }) {
   const getDurationMs = (media) => convertFrameToUs(convertFrameCount(media.frameCount, media.fps, fps), fps) / 1000
   const clips = importedClips.map((clip) => ({ ...clip, durationMs: getDurationMs(clip.media) }))
   const timeline = buildTimeline({ ...edit, clips })
-  const sound = { ...edit, clips }
-  const spans = timeline.spans.map((span) => ({ ...span, gainsBySlot: computeGains(sound, span) }))
+  const audioSettings = { ...edit, clips }
+  const spans = timeline.spans.map((span) => ({ ...span, gainsBySlot: computeGains(audioSettings, span) }))
   const slots = [...new Set(clips.map(({ slot }) => slot))].sort()
   const markers = timeline.frameCount > 0 ? locateMarkers(timeline, edit.markers) : []
 
@@ -145,7 +147,7 @@ export function buildSequence ({ name, edit, clips: importedClips }) {
     clips,
     cameras: slots.map((slot) => buildCamera({ clips: clips.filter((clip) => clip.slot === slot), spans, fps })),
     cuts: listCuts(spans, timeline.segments),
-    cutItems: listItems(spans, ({ picture }) => picture),
+    cutItems: listItems(spans, ({ video }) => video),
     markers: markers.map(({ outputFrame, label }, index) => ({
       frame: outputFrame,
       name: label || `Marker ${index + 1}`

@@ -3,7 +3,7 @@
 
 import { formatFileUrl, formatPremiereUrl } from './file-url.js'
 
-const PREMIERE_PICTURE_NAMES = ['rate', 'width', 'height', 'anamorphic', 'pixelaspectratio', 'fielddominance']
+const PREMIERE_VIDEO_NAMES = ['rate', 'width', 'height', 'anamorphic', 'pixelaspectratio', 'fielddominance']
 
 export const PREMIERE_DIALECT = {
   version: 4,
@@ -25,9 +25,9 @@ export const PREMIERE_DIALECT = {
     file: ['@id', 'name', 'pathurl', 'rate', 'duration', 'timecode', 'media'],
     fileAudio: ['samplecharacteristics', 'channelcount'],
     fileTimecode: ['rate', 'string', 'frame', 'displayformat'],
-    filePicture: PREMIERE_PICTURE_NAMES,
+    fileVideo: PREMIERE_VIDEO_NAMES,
     timecode: ['rate', 'string', 'frame', 'displayformat'],
-    picture: PREMIERE_PICTURE_NAMES
+    sequenceVideo: PREMIERE_VIDEO_NAMES
   }
 }
 
@@ -46,8 +46,8 @@ export const RESOLVE_DIALECT = {
     file: ['@id', 'duration', 'rate', 'name', 'pathurl', 'timecode', 'media'],
     fileAudio: ['channelcount'],
     fileTimecode: ['string', 'displayformat', 'rate'],
-    filePicture: ['width', 'height'],
+    fileVideo: ['width', 'height'],
     timecode: ['string', 'frame', 'displayformat', 'rate'],
-    picture: ['width', 'height', 'pixelaspectratio', 'rate']
+    sequenceVideo: ['width', 'height', 'pixelaspectratio', 'rate']
   }
 }

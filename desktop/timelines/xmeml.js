@@ -40,7 +40,7 @@ export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, c
 
   const selectChildren = (kind, content) => Object.fromEntries(childNames[kind].map((name) => [name, content[name]]))
 
-  const buildPicture = (kind, { fps, width, height }) => ({
+  const buildVideoFormat = (kind, { fps, width, height }) => ({
     samplecharacteristics: selectChildren(kind, { rate: buildRate(fps), width, height, ...PIXEL_FORMAT })
   })
 
@@ -68,7 +68,7 @@ export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, c
       rate: buildRate(media.fps),
       duration: media.frameCount,
       timecode: buildTimecode('fileTimecode', { ...media, frame: media.startFrame }),
-      media: { video: buildPicture('filePicture', media), audio: audio ?? undefined }
+      media: { video: buildVideoFormat('fileVideo', media), audio: audio ?? undefined }
     })
   }
 
@@ -135,7 +135,7 @@ export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, c
   // The camera tracks are hidden, because they would show in the margins of a fitted angle.
   const cameraTracks = cameras.map(({ videoItems }) => buildVideoTrack(videoItems, false))
   const cutTrack = buildVideoTrack(sequence.cutItems, true)
-  const video = { format: buildPicture('picture', sequence), track: [...cameraTracks, cutTrack] }
+  const video = { format: buildVideoFormat('sequenceVideo', sequence), track: [...cameraTracks, cutTrack] }
   const audioTracks = cameras.flatMap(buildMicrophoneTracks)
   const audio = { numOutputChannels: 2, format: buildSampleFormat(SEQUENCE_SAMPLE_RATE_HZ), track: audioTracks }
 

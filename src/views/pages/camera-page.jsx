@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 
 import { CameraBadges } from '#views/components/camera/camera-badges.jsx'
 import { CameraBar } from '#views/components/camera/camera-bar.jsx'
-import { CameraPicture, CameraProblemBoundary } from '#views/components/camera/camera-picture.jsx'
+import { CameraVideo, CameraProblemBoundary } from '#views/components/camera/camera-video.jsx'
 import { PhotoButton } from '#views/components/camera/photo-button.jsx'
 import { RecordButton } from '#views/components/camera/record-button.jsx'
 import { TallyLabel } from '#views/components/camera/tally-frame.jsx'
@@ -26,7 +26,7 @@ export function CameraPage () {
     <Screen scheme='dark' edges={[]} isScrollable={false}>
       <RoleGuard role='camera' />
       <ViewfinderLayout
-        picture={<CameraPicture />}
+        video={<CameraVideo />}
         toolbar={<ShootToolbar />}
         badges={<><HostBadge /><CameraBadges isPhotoMode={isPhotoMode} /><SendingBadge /></>}
         heading={<TallyLabel isLarge />}

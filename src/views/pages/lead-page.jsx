@@ -8,7 +8,7 @@ import { SLOTS } from '#core/foundation/common/slots.js'
 import { selectSwitcherSettings } from '#core/shoot/switcher/switcher-settings-slice.js'
 import { CameraBadges } from '#views/components/camera/camera-badges.jsx'
 import { CameraBar } from '#views/components/camera/camera-bar.jsx'
-import { CameraPicture, CameraProblemBoundary } from '#views/components/camera/camera-picture.jsx'
+import { CameraVideo, CameraProblemBoundary } from '#views/components/camera/camera-video.jsx'
 import { PhotoButton } from '#views/components/camera/photo-button.jsx'
 import { RecordButton } from '#views/components/camera/record-button.jsx'
 import { TallyLabel } from '#views/components/camera/tally-frame.jsx'
@@ -50,7 +50,7 @@ export function LeadPage () {
       <RoleGuard role='lead' />
       <ViewfinderLayout
         side={side}
-        picture={<><CameraPicture />{enlargedSlot && <EnlargedPreview slot={enlargedSlot} />}</>}
+        video={<><CameraVideo />{enlargedSlot && <EnlargedPreview slot={enlargedSlot} />}</>}
         toolbar={
           <>
             <ShootToolbar />

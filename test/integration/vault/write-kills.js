@@ -18,7 +18,7 @@ export function killAtWrite (device) {
     return new Promise(() => {})
   }
 
-  function trackWrite (methodName, [path, destinationPath]) {
+  function recordWrite (methodName, [path, destinationPath]) {
     if (methodName === 'append' && path.includes('.vault')) unflushedPaths.add(path)
     else if (unflushedPaths.delete(path) && methodName === 'move') unflushedPaths.add(destinationPath)
   }
@@ -28,7 +28,7 @@ export function killAtWrite (device) {
       const writeMethod = device.services[serviceName][methodName]
       device.services[serviceName][methodName] = (...args) => {
         if (remainingCount-- === 0) return simulatePowerLoss()
-        trackWrite(methodName, args)
+        recordWrite(methodName, args)
         return writeMethod(...args)
       }
     }

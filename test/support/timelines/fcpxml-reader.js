@@ -93,8 +93,8 @@ export function readFcpxml (text) {
 
   return {
     startTC,
-    pictureItems: listItems(['all', 'video']),
-    soundItems: listItems(['all', 'audio']),
+    videoItems: listItems(['all', 'video']),
+    audioItems: listItems(['all', 'audio']),
     mutedItems: listItems(['none', 'video']),
     markers: multicamClips.flatMap(({ element, offset, start }) => findAll(element, 'marker').map((marker) =>
       ({ frame: offset - startTC + readFrames(marker, 'start', format) - start, name: marker.getAttribute('value') })))

@@ -10,7 +10,7 @@ import { readXmeml } from './xmeml-reader.js'
 
 /**
  * @typedef {{ url: string, startFrame: number, frameCount: number, sourceStartFrame: number, gain: number }} PlayedItem
- * @typedef {{ startTC: number, pictureItems: PlayedItem[], soundItems: PlayedItem[], mutedItems: PlayedItem[],
+ * @typedef {{ startTC: number, videoItems: PlayedItem[], audioItems: PlayedItem[], mutedItems: PlayedItem[],
  *   markers: { frame: number, name: string }[] }} PlayedTimeline
  */
 
@@ -31,22 +31,22 @@ function listRuns (items) {
 }
 
 /** `findClip(url)` returns the take's clip for a file in the timeline. */
-export function assertSamePicture (played, take, findClip) {
+export function assertSameVideo (played, take, findClip) {
   const expectedItems = selectRenderPlan(take).video.items.map((item) => ({
     ...item,
     startFrame: item.outputStartFrame
   }))
-  const items = played.pictureItems.map((item) => ({ ...item, path: findClip(item.url).proxyPath }))
+  const items = played.videoItems.map((item) => ({ ...item, path: findClip(item.url).proxyPath }))
   assert.deepEqual(listRuns(items), listRuns(expectedItems))
 }
 
 /** At both ends of every item: the same microphones, at the same gains, within half a frame of the Editor's samples. */
-export function assertSameSound (played, take, findClip) {
+export function assertSameAudio (played, take, findClip) {
   const { audio, video } = selectRenderPlan(take)
   const samplesPerFrame = getSamplesPerFrame(video.frameRate)
   // The Editor itself lets a sound item drift by 2 ms.
   const toleranceSamples = samplesPerFrame / 2 + 0.0021 * audio.sampleRate
-  const frames = [...played.soundItems, ...played.pictureItems].flatMap((item) => [
+  const frames = [...played.audioItems, ...played.videoItems].flatMap((item) => [
     item.startFrame,
     item.startFrame + item.frameCount - 1
   ])
@@ -56,7 +56,7 @@ export function assertSameSound (played, take, findClip) {
     const expectedItems = audio.tracks
       .flat()
       .filter((item) => sample >= item.outputStartSample && sample < item.outputStartSample + item.sampleCount)
-    const items = played.soundItems.filter(
+    const items = played.audioItems.filter(
       ({ startFrame, frameCount }) => frame >= startFrame && frame < startFrame + frameCount
     )
     assert.equal(items.length, expectedItems.length, `number of microphones at frame ${frame}`)

@@ -46,8 +46,8 @@ export function readXmeml (text) {
   return {
     startTC: readNumber(sequence, 'timecode/frame'),
     videoTracks,
-    pictureItems: videoTracks.flat().filter((item) => item.isEnabled),
-    soundItems: audioTracks.flat().filter((item) => item.isEnabled),
+    videoItems: videoTracks.flat().filter((item) => item.isEnabled),
+    audioItems: audioTracks.flat().filter((item) => item.isEnabled),
     mutedItems: audioTracks.flat().filter((item) => !item.isEnabled),
     markers: findAll(sequence, 'marker').map((marker) => ({
       frame: readNumber(marker, 'in'),

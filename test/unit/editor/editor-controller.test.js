@@ -38,16 +38,16 @@ test('a delete of every frame and a re-switch to a camera without a picture are 
 test('a late proxy takes over its segments and reveals no remnant of a deleted one', async () => {
   const clips = [{ slot: 1, durationMs: 8000 }, { slot: 2, proxyPath: null }]
   const { editor, takes, getTake, getTimeline } = await createEditorRig(buildReadyTake({ switches: SWITCHES, clips }))
-  const listPictures = () => getTimeline().spans.map(({ picture, endFrame }) => [picture.clip.slot, endFrame])
+  const listVideos = () => getTimeline().spans.map(({ video, endFrame }) => [video.clip.slot, endFrame])
   await editor.applyEdit(TAKE.id, { type: 'delete', frame: 160 })
-  assert.deepEqual(listPictures(), [[1, 50], [1, 150]])
+  assert.deepEqual(listVideos(), [[1, 50], [1, 150]])
 
   const changeLateClip = (changes) => takes.writers.collection.updateClip(TAKE.id, { clip: getTake().clips[1], changes })
   const timelineBeforeProgress = getTimeline()
   await changeLateClip({ proxyBytesReceived: 0 })
   assert.equal(getTimeline(), timelineBeforeProgress)
   await changeLateClip({ proxyPath: 'takes/late.mp4' })
-  assert.deepEqual(listPictures(), [[1, 50], [2, 150]])
+  assert.deepEqual(listVideos(), [[1, 50], [2, 150]])
 })
 
 test('sound settings and marker labels are saved', async () => {

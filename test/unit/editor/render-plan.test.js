@@ -9,7 +9,7 @@ import { buildReadyTake } from '#test/support/editor-takes.js'
 
 const buildPlan = (fields) => selectRenderPlan(buildReadyTake(fields))
 const getClipIndex = ({ path }) => parseInt(path.split('/').at(-1))
-const listPictures = (fields) =>
+const listVideos = (fields) =>
   buildPlan(fields).video.items.map((item) => [getClipIndex(item), item.sourceStartFrame, item.frameCount])
 const listItemsAt = ({ tracks }, sample) =>
   tracks.flat().filter((item) => item.outputStartSample <= sample && sample < item.outputStartSample + item.sampleCount)
@@ -23,24 +23,24 @@ function listGains (fields, seconds) {
 
 test('a slot plays each of its clips, and the lowest slot with a picture fills the gap between them', () => {
   const clips = [{ slot: 4 }, { slot: 2 }, { slot: 3, durationMs: 2000 }, { slot: 3, offsetMs: 6000 }]
-  assert.deepEqual(listPictures({ initialSlot: 3, clips }), [[2, 0, 50], [1, 50, 100], [3, 0, 100]])
+  assert.deepEqual(listVideos({ initialSlot: 3, clips }), [[2, 0, 50], [1, 50, 100], [3, 0, 100]])
 })
 
 test('frames that no camera has are left out', () => {
   const clips = [{ slot: 1, durationMs: 2000 }, { slot: 1, offsetMs: 6000 }]
-  assert.deepEqual(listPictures({ clips }), [[0, 0, 50], [1, 0, 100]])
+  assert.deepEqual(listVideos({ clips }), [[0, 0, 50], [1, 0, 100]])
 })
 
 test('an uneven start and stop show no flash of another angle, but a long start delay is filled', () => {
-  assert.deepEqual(listPictures({ clips: [{ slot: 1, offsetMs: 880, durationMs: 9080 }, { slot: 2 }] }), [[0, 0, 227]])
-  assert.deepEqual(listPictures({ clips: [{ slot: 1, offsetMs: 2000 }, { slot: 2 }] }), [[1, 0, 50], [0, 0, 200]])
+  assert.deepEqual(listVideos({ clips: [{ slot: 1, offsetMs: 880, durationMs: 9080 }, { slot: 2 }] }), [[0, 0, 227]])
+  assert.deepEqual(listVideos({ clips: [{ slot: 1, offsetMs: 2000 }, { slot: 2 }] }), [[1, 0, 50], [0, 0, 200]])
 })
 
 test('an opening that is switched to a camera that started later shows no flash of the first camera', () => {
   const clips = [{ slot: 1 }, { slot: 2, offsetMs: 400 }]
   const edits = [{ type: 'reswitch', startFrame: 0, endFrame: 250, slot: 2 }]
-  assert.deepEqual(listPictures({ clips, edits }), [[1, 0, 240]])
-  assert.deepEqual(listPictures({ clips, switches: [{ atFrame: 0, slot: 2 }] }), [[1, 0, 240]])
+  assert.deepEqual(listVideos({ clips, edits }), [[1, 0, 240]])
+  assert.deepEqual(listVideos({ clips, switches: [{ atFrame: 0, slot: 2 }] }), [[1, 0, 240]])
 })
 
 test('a vertical take is 1080×1920, and a landscape angle is fitted into it', () => {

@@ -19,7 +19,7 @@ const TAKE_FIELDS = {
 const FOUR_CLIPS = [1, 2, 3, 4].map((slot) => ({ slot }))
 
 /** `getSample(path, sampleIndex)` gives the sound of each source. Resolves to the left channel. */
-async function renderSound ({ getSample, windowSampleCount = 48_000, windowFadeSampleCount = 0, ...fields }) {
+async function renderAudio ({ getSample, windowSampleCount = 48_000, windowFadeSampleCount = 0, ...fields }) {
   const audioPlan = selectRenderPlan(buildReadyTake({ ...TAKE_FIELDS, ...fields })).audio
   const context = new OfflineAudioContext(2, audioPlan.sampleCount, audioPlan.sampleRate)
   const { inputNode } = connectLimiter(context, audioPlan)
@@ -39,7 +39,7 @@ const getToneSample = (path, sampleIndex) => Math.sin(sampleIndex / 100 + 2 * ge
 
 for (const soundMode of ['single', 'follow', 'mix']) {
   test(`${soundMode}: switches and a delete do not click`, async () => {
-    const samples = await renderSound({ soundMode, getSample: getToneSample })
+    const samples = await renderAudio({ soundMode, getSample: getToneSample })
     const largestStep = getMaximum(samples.map((sample, index) => sample - (samples[index - 1] ?? 0)))
     const gainSum = soundMode === 'mix' ? Math.sqrt(3) : 1
     assert.ok(largestStep > 0.001 && largestStep < 0.015 * gainSum, `largestStep ${largestStep}`)
@@ -48,7 +48,7 @@ for (const soundMode of ['single', 'follow', 'mix']) {
 
 for (const soundMode of ['single', 'follow']) {
   test(`${soundMode}: full-scale sources reach full scale and do not clip`, async () => {
-    const peak = getMaximum(await renderSound({ soundMode, getSample: () => 1 }))
+    const peak = getMaximum(await renderAudio({ soundMode, getSample: () => 1 }))
     assert.ok(Math.abs(peak - 1) < 1e-6, `peak ${peak}`)
   })
 }
@@ -56,22 +56,22 @@ for (const soundMode of ['single', 'follow']) {
 test('a mix of four microphones is as loud as one of them', async () => {
   const getSample = (path, sampleIndex) => 0.3 * Math.sin(sampleIndex / (10 + getClipIndex(path)))
   const measurePower = async (soundMode) =>
-    (await renderSound({ soundMode, clips: FOUR_CLIPS, getSample })).reduce((sum, sample) => sum + sample ** 2, 0)
+    (await renderAudio({ soundMode, clips: FOUR_CLIPS, getSample })).reduce((sum, sample) => sum + sample ** 2, 0)
   const differenceDb = 10 * Math.log10(await measurePower('mix') / await measurePower('single'))
   assert.ok(Math.abs(differenceDb) < 0.5, `differenceDb ${differenceDb}`)
 })
 
 test('a mix of four identical full-scale sources is rounded off below full scale, with no flat top', async () => {
   const getSample = (path, sampleIndex) => Math.min(1, sampleIndex / 10_000 - 1)
-  const samples = await renderSound({ soundMode: 'mix', clips: FOUR_CLIPS, getSample })
+  const samples = await renderAudio({ soundMode: 'mix', clips: FOUR_CLIPS, getSample })
   assert.ok(getMaximum(samples) < 0.95, `peak ${getMaximum(samples)}`)
   for (let index = 500; index < 19_900; index += 100) assert.ok(samples[index + 100] > samples[index], `index ${index}`)
 })
 
 test('overlapping windows that end inside a crossfade join without a seam', async () => {
   const options = { soundMode: 'follow', getSample: getToneSample }
-  const expectedSamples = await renderSound(options)
-  const samples = await renderSound({ ...options, windowSampleCount: 1601, windowFadeSampleCount: 240 })
+  const expectedSamples = await renderAudio(options)
+  const samples = await renderAudio({ ...options, windowSampleCount: 1601, windowFadeSampleCount: 240 })
   const largestError = getMaximum(samples.map((sample, index) => sample - expectedSamples[index]).subarray(240))
   assert.ok(largestError < 0.015, `largestError ${largestError}`)
 })

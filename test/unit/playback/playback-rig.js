@@ -58,7 +58,7 @@ export async function createPlaybackRig (take) {
       rig.editor.applyEdit(take.id, { frame: playback.getState().frame, ...command }).then(loadEdit),
 
     /** Frames between the visible picture and the plan's picture at the playhead; Infinity for the wrong file. */
-    getPictureError () {
+    getVideoError () {
       const { frame, players } = playback.getState()
       const item = findAtOutputFrame(selectRenderPlan(rig.getTake()).video.items, frame)
       const { id, path } = players.find(({ isVisible }) => isVisible)

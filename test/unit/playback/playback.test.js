@@ -15,11 +15,11 @@ const TAKE = buildReadyTake({
 })
 
 test('across switches and a delete, the picture stays within a frame of the audio clock', async () => {
-  const { playback, time, services, getPictureError } = await createPlaybackRig(TAKE)
+  const { playback, time, services, getVideoError } = await createPlaybackRig(TAKE)
   const startUs = time.getTrueUs()
   playback.play()
   while (playback.getState().isPlaying) {
-    assert.ok(getPictureError() <= 1, `pictureError ${getPictureError()} at frame ${playback.getState().frame}`)
+    assert.ok(getVideoError() <= 1, `videoError ${getVideoError()} at frame ${playback.getState().frame}`)
     assert.ok(playback.getState().players.length <= 4)
     await time.advanceClock(40)
   }
@@ -32,25 +32,25 @@ test('across switches and a delete, the picture stays within a frame of the audi
 })
 
 test('after fast scrubbing, and after each step, exactly the frame at the playhead shows', async () => {
-  const { playback, time, getPictureError } = await createPlaybackRig(TAKE)
+  const { playback, time, getVideoError } = await createPlaybackRig(TAKE)
   for (const frames of [[300, 20, 105, 140, 60, 249], [250], [49], [50], [49], [-5], [9999]]) {
     for (const frame of frames) {
       playback.seekToFrame(frame)
       await time.advanceClock(16)
     }
     await time.advanceClock(600)
-    assert.equal(getPictureError(), 0)
+    assert.equal(getVideoError(), 0)
   }
 })
 
 test('a re-switch during playback keeps unchanged sound running, and a delete keeps the take frame', async () => {
-  const { playback, time, services, applyEdit, getPictureError } = await createPlaybackRig(TAKE)
+  const { playback, time, services, applyEdit, getVideoError } = await createPlaybackRig(TAKE)
   playback.seekToFrame(260)
   playback.play()
   await time.advanceClock(500)
   await applyEdit({ type: 'reswitch', slot: 4 })
   await time.advanceClock(1500)
-  assert.ok(getPictureError() <= 1)
+  assert.ok(getVideoError() <= 1)
   assert.equal(services.audio.counts.acquired, 1)
 
   const { frame } = playback.getState()
@@ -93,11 +93,11 @@ test('sound that cannot be decoded pauses playback and names the camera', async 
 })
 
 test('a player that fails is flagged, and the other angles still play', async () => {
-  const { playback, time, getPictureError } = await createPlaybackRig(TAKE)
+  const { playback, time, getVideoError } = await createPlaybackRig(TAKE)
   const getVisiblePlayer = () => playback.getState().players.find(({ isVisible }) => isVisible)
   playback.reportPlayerError(getVisiblePlayer().id, new Error('scripted'))
   assert.equal(getVisiblePlayer().hasFailed, true)
   playback.play()
   await time.advanceClock(3000)
-  assert.ok(!getVisiblePlayer().hasFailed && getPictureError() <= 1)
+  assert.ok(!getVisiblePlayer().hasFailed && getVideoError() <= 1)
 })

@@ -5,7 +5,7 @@ import { test } from 'node:test'
 
 import { formatRecordingName } from '#desktop/library/file-names.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
-import { assertSamePicture, TIMELINE_READERS } from '#test/support/timelines/timeline-assertions.js'
+import { assertSameVideo, TIMELINE_READERS } from '#test/support/timelines/timeline-assertions.js'
 import {
   buildLongTake,
   createClipFinder,
@@ -36,7 +36,7 @@ test('the declared start of a file is its own timecode, or zero where it has non
     assert.deepEqual(timecodes, ['01:00:00;00 DF', '00:00:00:00 NDF', '01:00:00:00 NDF'])
   }
   for (const [label, readTimeline] of READER_ENTRIES) {
-    assertSamePicture(readTimeline(texts[label]), take, createClipFinder(take))
+    assertSameVideo(readTimeline(texts[label]), take, createClipFinder(take))
   }
 })
 
@@ -47,7 +47,7 @@ test('at 1001-based rates every time is a whole frame inside the file, also for 
       const clips = [{ slot: 1, offsetMs, skewPpm: 2000, media: { fps: fileFps, frameCount: 1001 } }]
       const texts = formatTimelines(buildReadyTake({ fps, frameCount: 5000, clips }))
       for (const [label, readTimeline] of READER_ENTRIES) {
-        const { sourceStartFrame, frameCount } = readTimeline(texts[label]).pictureItems.at(-1)
+        const { sourceStartFrame, frameCount } = readTimeline(texts[label]).videoItems.at(-1)
         const unusedSeconds = 1001 / fileFps - (sourceStartFrame + frameCount) / fps
         assert.ok(unusedSeconds > -1e-4 && unusedSeconds < 1 / fps, `${label} leaves ${unusedSeconds} s at fps ${fps}`)
       }
@@ -76,7 +76,7 @@ test('URLs are absolute and percent-encoded, with spaces, non-ASCII letters, a d
   ]
   for (const [path, expectedUrl, expectedPremiereUrl] of cases) {
     const texts = formatTimelines(buildReadyTake({ clips: [{ slot: 1, path }] }))
-    const urls = READER_ENTRIES.map(([label, readTimeline]) => readTimeline(texts[label]).pictureItems[0].url)
+    const urls = READER_ENTRIES.map(([label, readTimeline]) => readTimeline(texts[label]).videoItems[0].url)
     assert.deepEqual(urls, [expectedUrl, expectedPremiereUrl, expectedUrl].map((url) => `file://${url}`))
   }
 })

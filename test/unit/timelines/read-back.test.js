@@ -10,7 +10,7 @@ import { selectTimeline } from '#core/editing/editor/editor-selectors.js'
 import { locateMarkers } from '#core/editing/editor/timeline.js'
 import { getExactFps, getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
-import { assertSamePicture, assertSameSound, TIMELINE_READERS } from '#test/support/timelines/timeline-assertions.js'
+import { assertSameVideo, assertSameAudio, TIMELINE_READERS } from '#test/support/timelines/timeline-assertions.js'
 import {
   buildLongTake, createClipFinder, formatTimelines, SPECIAL_NAME, TIMELINE_FPS_VALUES
 } from '#test/support/timelines/timeline-fixtures.js'
@@ -22,8 +22,8 @@ const readTimelines = (texts) =>
 function assertSameAsEditor (take) {
   for (const played of readTimelines(formatTimelines(take))) {
     assert.equal(played.startTC, take.startTC)
-    assertSamePicture(played, take, createClipFinder(take))
-    assertSameSound(played, take, createClipFinder(take))
+    assertSameVideo(played, take, createClipFinder(take))
+    assertSameAudio(played, take, createClipFinder(take))
   }
 }
 
@@ -43,8 +43,8 @@ for (const fps of TIMELINE_FPS_VALUES) {
   test(`at ${fps} fps, a skewed camera is within half a frame of true time at both ends of each piece`, () => {
     const take = buildLongTake(fps, { edits: [], switches: [{ atFrame: 100, slot: 2 }] })
     const { offsetMs, skewPpm } = take.clips[1]
-    for (const { pictureItems } of readTimelines(formatTimelines(take))) {
-      const items = pictureItems.filter(({ url }) => createClipFinder(take)(url).slot === 2)
+    for (const { videoItems } of readTimelines(formatTimelines(take))) {
+      const items = videoItems.filter(({ url }) => createClipFinder(take)(url).slot === 2)
       assert.ok(Math.abs(items.length - take.frameCount * skewPpm / 1e6) <= 2, `the clip has ${items.length} pieces`)
       for (const { startFrame, frameCount, sourceStartFrame } of items) {
         for (const index of [0, frameCount - 1]) {
@@ -106,8 +106,8 @@ test('every microphone runs the whole length, disabled where it is unused', () =
       startFrame,
       startFrame + frameCount
     ])
-  for (const { soundItems, mutedItems } of readTimelines(formatTimelines(take))) {
-    assert.deepEqual(listRanges(soundItems), [[1, 0, 100], [2, 100, 250]])
+  for (const { audioItems, mutedItems } of readTimelines(formatTimelines(take))) {
+    assert.deepEqual(listRanges(audioItems), [[1, 0, 100], [2, 100, 250]])
     const mutedFrameCounts = [1, 2, 3].map((slot) =>
       listRanges(mutedItems).reduce((sum, [itemSlot, start, end]) => sum + (itemSlot === slot ? end - start : 0), 0))
     assert.deepEqual(mutedFrameCounts, [150, 100, 250])
@@ -160,7 +160,7 @@ test('names keep their markup characters, newlines, slashes and emoji', () => {
   const texts = formatTimelines(take, SPECIAL_NAME)
   const listNames = (items) => items.map(({ name }) => name)
 
-  for (const played of readTimelines(texts)) assertSamePicture(played, take, createClipFinder(take))
+  for (const played of readTimelines(texts)) assertSameVideo(played, take, createClipFinder(take))
   for (const played of readTimelines(texts).slice(0, 2)) {
     assert.deepEqual(listNames(played.markers), [SPECIAL_NAME, 'nul half |D:9'])
   }

@@ -32,7 +32,7 @@ export function createLutCache ({ renderer, mediaStore, onError }) {
   }
 
   return {
-    /** Returns the `lut` of `renderPicture`: null if none is chosen, and until it has loaded. */
+    /** Returns the `lut` of `renderVideo`: null if none is chosen, and until it has loaded. */
     getLut (state) {
       const lutId = selectActiveLutId(state)
       const key = `${selectMonitoredColour(state)}/${lutId}`

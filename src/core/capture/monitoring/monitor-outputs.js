@@ -42,7 +42,7 @@ export function createMonitorOutputs ({
       if (nowUs < output.dueAtUs) continue
       output.dueAtUs = nowUs + MIN_INTERVALS_US[output.kind]
       const images = output.kind === 'picture'
-        ? [renderer.renderPicture({ frame, options, lut: lutCache.getLut(state) })]
+        ? [renderer.renderVideo({ frame, options, lut: lutCache.getLut(state) })]
         : renderer.renderScopes({ frame, options, scopeNames: selectScopeNames(state) })
       const picture = renderer.recordImageRow(images, output)
       for (const image of images) image.dispose()

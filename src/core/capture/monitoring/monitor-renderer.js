@@ -74,7 +74,7 @@ export function createMonitorRenderer ({ Skia, AlphaType, ColorType, FilterMode,
     },
 
     /** The upright picture with its tools. `lut` has `image`, `size`, `domainMin` and `domainMax`, or is null. */
-    renderPicture: ({ frame, options, lut }) => drawFrame(
+    renderVideo: ({ frame, options, lut }) => drawFrame(
       { frame, options, lut, outputSize: computeOutputSize(frame), filterMode: FilterMode.Linear },
       (snapshot) => snapshot.makeNonTextureImage()
     ),

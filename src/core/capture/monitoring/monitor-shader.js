@@ -83,7 +83,7 @@ half4 main(float2 point) {
 }`
 
 /**
- * @typedef {object} PictureOptions
+ * @typedef {object} VideoOptions
  * @property {Record<string, boolean>} tools
  * @property {number} zebraIre
  * @property {{ x: number, y: number }} loupeTarget From 0 to 1 across the picture as it is shown.

@@ -6,10 +6,10 @@ import { selectCameraSettings } from '#core/capture/camera/camera-slice.js'
 import { selectLutById } from '#core/capture/luts/luts-slice.js'
 import { SCOPE_FUNCTIONS } from './scopes.js'
 
-const PICTURE_TOOL_NAMES = ['loupe', 'peaking', 'zebras', 'falseColour']
+const VIDEO_TOOL_NAMES = ['loupe', 'peaking', 'zebras', 'falseColour']
 const SCOPE_NAMES = Object.keys(SCOPE_FUNCTIONS)
 
-export const TOOL_NAMES = [...PICTURE_TOOL_NAMES, ...SCOPE_NAMES, 'grid', 'level']
+export const TOOL_NAMES = [...VIDEO_TOOL_NAMES, ...SCOPE_NAMES, 'grid', 'level']
 export const ZEBRA_IRE_RANGE = { minimum: 70, maximum: 100 }
 export const NO_LUT_ID = 'none'
 export const REC_709_LUT_ID = 'rec709'
@@ -46,7 +46,7 @@ export function selectActiveLutId (state) {
 }
 
 export const selectIsPictureProcessed = (state) =>
-  selectActiveLutId(state) !== NO_LUT_ID || PICTURE_TOOL_NAMES.some((name) => selectMonitoringTools(state)[name])
+  selectActiveLutId(state) !== NO_LUT_ID || VIDEO_TOOL_NAMES.some((name) => selectMonitoringTools(state)[name])
 
 export const selectScopeNames =
   createSelector([selectMonitoringTools], (tools) => SCOPE_NAMES.filter((name) => tools[name]))

@@ -1,5 +1,5 @@
 // Places a clip on the take's frames by its offset and clock skew: takeMs = offsetMs + clipMs * (1 + skewPpm / 1e6).
-// A take frame shows the nearest source frame, so no picture is ever more than half a frame out.
+// A take frame shows the nearest source frame, so the video is never more than half a frame out.
 
 import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
@@ -9,7 +9,7 @@ import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
  * @property {number} offsetFrames The fractional take frame of the clip's first frame.
  * @property {number} timeScale Take time for each unit of clip time.
  * @property {number} sourceFrameCount
- * @property {number} startFrame The first take frame for which the clip has a picture.
+ * @property {number} startFrame The first take frame for which the clip has video.
  * @property {number} endFrame
  * @property {{ startFrame: number, endFrame: number, sourceOffset: number }[]} sections The clip's take frames, divided
  *   wherever skew reaches half a frame. In a section, the source frame is the take frame plus `sourceOffset`.

@@ -1,6 +1,6 @@
 // Joins a timeline's spans into runs: the longest ranges in which one clip is seen, or heard at one gain, unbroken.
 
-import { listSoundSources } from './sound-sources.js'
+import { listAudioSources } from './audio-sources.js'
 
 /**
  * @typedef {object} ClipRun
@@ -8,36 +8,37 @@ import { listSoundSources } from './sound-sources.js'
  * @property {number} startFrame A take frame, as `endFrame` is.
  * @property {number} endFrame
  * @property {number} outputStartFrame
- * @property {number} gain 1 for a picture.
+ * @property {number} gain 1 for video.
  */
 
 const createRun = ({ startFrame, endFrame, outputStartFrame }, placement, gain) =>
   ({ placement, startFrame, endFrame, outputStartFrame, gain })
 
-/** @returns {{ pictureRuns: ClipRun[], soundRuns: ClipRun[] }} In order of their start. The runs of a mix overlap. */
-export function listClipRuns (timeline, sound) {
-  const pictureRuns = listPictureRuns(timeline)
-  return { pictureRuns, soundRuns: sound.soundMode === 'follow' ? pictureRuns : listSoundRuns(timeline, sound) }
+/** @returns {{ videoRuns: ClipRun[], audioRuns: ClipRun[] }} In order of their start. The runs of a mix overlap. */
+export function listClipRuns (timeline, audioSettings) {
+  const videoRuns = listVideoRuns(timeline)
+  const audioRuns = audioSettings.soundMode === 'follow' ? videoRuns : listAudioRuns(timeline, audioSettings)
+  return { videoRuns, audioRuns }
 }
 
-function listPictureRuns ({ spans }) {
+function listVideoRuns ({ spans }) {
   const runs = []
   let run = null
   for (const span of spans) {
-    if (run?.placement === span.picture && run.endFrame === span.startFrame) run.endFrame = span.endFrame
-    else runs.push(run = createRun(span, span.picture, 1))
+    if (run?.placement === span.video && run.endFrame === span.startFrame) run.endFrame = span.endFrame
+    else runs.push(run = createRun(span, span.video, 1))
   }
   return runs
 }
 
-function listSoundRuns (timeline, sound) {
+function listAudioRuns (timeline, audioSettings) {
   const runs = []
   let openRuns = []
   let previous = null
   for (const span of timeline.spans) {
     const isContiguous = previous?.endFrame === span.startFrame
     if (!isContiguous || previous.placements !== span.placements) {
-      openRuns = listSoundSources(sound, span.placements).map(({ placement, gain }) => {
+      openRuns = listAudioSources(audioSettings, span.placements).map(({ placement, gain }) => {
         let run = isContiguous && openRuns.find((other) => other.placement === placement && other.gain === gain)
         if (!run) runs.push(run = createRun(span, placement, gain))
         return run

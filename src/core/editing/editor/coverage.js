@@ -1,4 +1,4 @@
-// Which cameras have a picture on each frame of a take.
+// Which cameras have video on each frame of a take.
 
 import { convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
@@ -10,7 +10,7 @@ const MAX_START_DELAY_US = 1_000_000
 const MAX_STOP_SPREAD_US = 125_000
 
 /**
- * Returns the ranges of take frames on which at least one camera has a picture, in order. `placements` holds one clip
+ * Returns the ranges of take frames on which at least one camera has video, in order. `placements` holds one clip
  * for each such camera, lowest slot first.
  *
  * @returns {{ startFrame: number, endFrame: number, placements: object[], placementsBySlot: object }[]}

@@ -3,7 +3,7 @@
 import { AppError } from '#core/foundation/common/app-error.js'
 import { sliceByRange } from '#core/foundation/common/sorted-search.js'
 
-import { convertToTakeFrame, findAtOutputFrame, hasSlotPicture } from './timeline.js'
+import { convertToTakeFrame, findAtOutputFrame, hasSlotVideo } from './timeline.js'
 
 /**
  * @typedef {object} EditCommand
@@ -17,7 +17,7 @@ import { convertToTakeFrame, findAtOutputFrame, hasSlotPicture } from './timelin
 const RANGE_BUILDERS = {
   reswitch ({ timeline, segment, frame, selection, slot }) {
     const [firstFrame, lastFrame] = selection ?? [frame, segment.outputEndFrame - 1]
-    if (!hasSlotPicture(timeline, slot, firstFrame, lastFrame)) {
+    if (!hasSlotVideo(timeline, slot, firstFrame, lastFrame)) {
       const message = `slot ${slot} has no clip in output frames ${firstFrame} to ${lastFrame}`
       throw new AppError('editor/no-picture', message, { params: { slot } })
     }
@@ -42,7 +42,7 @@ const RANGE_BUILDERS = {
     frame < timeline.frameCount - 1 ? { startFrame: takeFrame + 1, endFrame: take.frameCount } : null
 }
 
-// At a segment's edge the range takes in that segment's frames without a picture, so a late proxy reveals no remnant.
+// At a segment's edge the range takes in that segment's frames without video, so a late proxy reveals no remnant.
 function convertToTakeRange (timeline, firstFrame, lastFrame) {
   const first = findAtOutputFrame(timeline.segments, firstFrame)
   const last = findAtOutputFrame(timeline.segments, lastFrame)

@@ -27,5 +27,5 @@ export const selectTimeline = createSelector(
 export const selectRenderPlan = createSelector(
   [selectTimeline, selectPlayableClips, ...selectFields('mixLevels', 'soundMode', 'soundCameraSlot', 'orientation')],
   (timeline, clips, mixLevels, soundMode, soundCameraSlot, orientation) =>
-    buildRenderPlan({ timeline, orientation, sound: { clips, mixLevels, soundMode, soundCameraSlot } })
+    buildRenderPlan({ timeline, orientation, audioSettings: { clips, mixLevels, soundMode, soundCameraSlot } })
 )

@@ -21,7 +21,7 @@ import { buildSegments } from './segments.js'
  * @property {number} outputStartFrame
  * @property {number} outputEndFrame
  *
- * @typedef {Segment & { placements: Placement[], picture: Placement }} Span `picture` is the chosen slot's clip,
+ * @typedef {Segment & { placements: Placement[], video: Placement }} Span `video` is the chosen slot's clip,
  *   or else that of the lowest slot that has one.
  * @typedef {import('./clip-placement.js').Placement} Placement
  */
@@ -66,7 +66,7 @@ function createSpan (segment, range, outputStartFrame) {
     outputStartFrame,
     outputEndFrame: outputStartFrame + endFrame - startFrame,
     placements: range.placements,
-    picture: range.placementsBySlot[segment.slot] ?? range.placements[0]
+    video: range.placementsBySlot[segment.slot] ?? range.placements[0]
   }
 }
 
@@ -74,8 +74,8 @@ function createSpan (segment, range, outputStartFrame) {
 export const findAtOutputFrame = (ranges, outputFrame) =>
   ranges[findFloorIndex(ranges, 'outputStartFrame', outputFrame)]
 
-/** True if `slot` has a picture on any output frame from `firstFrame` to `lastFrame`. */
-export const hasSlotPicture = ({ spans }, slot, firstFrame, lastFrame) =>
+/** True if `slot` has video on any output frame from `firstFrame` to `lastFrame`. */
+export const hasSlotVideo = ({ spans }, slot, firstFrame, lastFrame) =>
   sliceByRange(spans, 'outputStartFrame', firstFrame, lastFrame)
     .some(({ placements }) => placements.some(({ clip }) => clip.slot === slot))
 

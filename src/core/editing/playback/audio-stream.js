@@ -1,4 +1,4 @@
-// Plays a render plan's sound from one position, decoding a little ahead. Its position is playback's only clock: it
+// Plays a render plan's audio from one position, decoding a little ahead. Its position is playback's only clock: it
 // never runs backwards, and it waits whenever decoding falls behind.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'

@@ -1,4 +1,4 @@
-// Plays one window of a render plan's sound through Web Audio.
+// Plays one window of a render plan's audio through Web Audio.
 
 import { sliceByRange } from '#core/foundation/common/sorted-search.js'
 import { OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'

@@ -1,4 +1,4 @@
-// Plays a render plan: the sound is the clock, and muted video follows it. The state bypasses the store, so a running
+// Plays a render plan: the audio is the clock, and muted video follows it. The state bypasses the store, so a running
 // playhead repaints only the views that read it.
 
 import { convertToOutputFrame, convertToTakeFrame } from '#core/editing/editor/timeline.js'
@@ -56,7 +56,7 @@ export function createPlayback ({ services, fps, isCameraOpen, onError }) {
       }
     })
 
-    function followStream () {
+    function showStreamPosition () {
       const positionSample = stream.getPositionSample()
       if (positionSample >= plan.audio.sampleCount - 1) seekToFrame(timeline.frameCount)
       else showPosition(Math.max(state.frame, positionSample / samplesPerFrame), stream.hasStarted())
@@ -64,7 +64,7 @@ export function createPlayback ({ services, fps, isCameraOpen, onError }) {
 
     streamDisposer.add(
       stream.stop,
-      scheduleInterval(clock, followStream, TICK_INTERVAL_MS),
+      scheduleInterval(clock, showStreamPosition, TICK_INTERVAL_MS),
       audio.onInterruption(pause),
       system.onForegroundChange(pause)
     )
@@ -81,7 +81,7 @@ export function createPlayback ({ services, fps, isCameraOpen, onError }) {
     attachPlayer: pool.attachPlayer,
     reportPlayerError: pool.reportPlayerError,
 
-    /** The playhead keeps its take frame, or moves to the next that remains. Unchanged sound plays on unbroken. */
+    /** The playhead keeps its take frame, or moves to the next that remains. Unchanged audio plays on unbroken. */
     loadEdit (edit) {
       const { isPlaying } = state
       const frame = timeline ? convertToOutputFrame(edit.timeline, convertToTakeFrame(timeline, state.frame)) : 0

@@ -1,5 +1,5 @@
 // Steers one video player towards a target source frame: by exact seeks while paused, and while playing by small
-// changes of rate, because a seek stalls the picture.
+// changes of rate, because a seek stalls the video.
 
 import { clampValue } from '#core/foundation/common/numbers.js'
 import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'

@@ -1,4 +1,4 @@
-// The sound of a render plan. Each item reaches half a fade past its cut, so neighbours crossfade linearly: a cut does
+// The audio of a render plan. Each item reaches half a fade past its cut, so neighbours crossfade linearly: a cut does
 // not click. Only a mix can exceed full scale, so only a mix is limited.
 
 import { getSourcePosition } from '#core/editing/editor/clip-placement.js'
@@ -14,7 +14,7 @@ const MIX_LIMITER_THRESHOLD = 0.7
 
 export const getSamplesPerFrame = ({ numerator, denominator }) => OUTPUT_SAMPLE_RATE_HZ * denominator / numerator
 
-/** `runs` are the `soundRuns` of `listClipRuns`. */
+/** `runs` are the `audioRuns` of `listClipRuns`. */
 export function buildAudioPlan ({ runs, fps, frameCount, isMix }) {
   const samplesPerFrame = getSamplesPerFrame(getFrameRate(fps))
   const sampleCount = Math.round(frameCount * samplesPerFrame)

@@ -9,11 +9,11 @@ import { buildAudioPlan } from './audio-plan.js'
 export const OUTPUT_SIZES = { landscape: { width: 1920, height: 1080 }, portrait: { width: 1080, height: 1920 } }
 
 /** @returns {import('#core/foundation/services/transcoder.js').RenderPlan} */
-export function buildRenderPlan ({ timeline, orientation, sound }) {
+export function buildRenderPlan ({ timeline, orientation, audioSettings }) {
   const { fps, frameCount } = timeline
   const size = OUTPUT_SIZES[orientation]
   const { numerator, denominator } = getFrameRate(fps)
-  const { pictureRuns, soundRuns } = listClipRuns(timeline, sound)
+  const { videoRuns, audioRuns } = listClipRuns(timeline, audioSettings)
 
   return {
     durationUs: convertFrameToUs(frameCount, fps),
@@ -23,9 +23,9 @@ export function buildRenderPlan ({ timeline, orientation, sound }) {
       frameCount,
       bitsPerSecond: fps > 30 ? 12_000_000 : 8_000_000,
       keyFrameIntervalSeconds: 2,
-      items: buildVideoItems(pictureRuns, size)
+      items: buildVideoItems(videoRuns, size)
     },
-    audio: buildAudioPlan({ runs: soundRuns, fps, frameCount, isMix: sound.soundMode === 'mix' })
+    audio: buildAudioPlan({ runs: audioRuns, fps, frameCount, isMix: audioSettings.soundMode === 'mix' })
   }
 }
 

@@ -15,7 +15,7 @@ const EDGE_PADDING = TALLY_FRAME_WIDTH + SPACING.xs
  * and `overlay` share the space that is left, above `strip` and `bar`.
  */
 export function ViewfinderLayout ({
-  side = 'right', picture, toolbar, badges, previews, heading, overlay, rail, shutter, strip, bar
+  side = 'right', video, toolbar, badges, previews, heading, overlay, rail, shutter, strip, bar
 }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
@@ -40,7 +40,7 @@ export function ViewfinderLayout ({
   return (
     <View style={[styles.fill, rowStyle]}>
       <View style={styles.stage}>
-        {picture}
+        {video}
         <View style={[styles.controls, styles.row, stagePadding, { paddingTop }]}>
           {isLandscape && <View style={styles.toolbar}>{toolbar}</View>}
           <View style={styles.controls}>

@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { findAtOutputFrame, hasSlotPicture } from '#core/editing/editor/timeline.js'
+import { findAtOutputFrame, hasSlotVideo } from '#core/editing/editor/timeline.js'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
@@ -18,17 +18,17 @@ export function AngleButtons ({ cameras, playback, timeline, onSelect }) {
   return (
     <View style={styles.row}>
       {cameras.map(({ slot, name }) => {
-        const hasPicture = hasSlotPicture(timeline, slot, span.outputStartFrame, lastFrame)
-        const color = hasPicture ? 'text' : 'textSecondary'
+        const hasVideo = hasSlotVideo(timeline, slot, span.outputStartFrame, lastFrame)
+        const color = hasVideo ? 'text' : 'textSecondary'
         return (
           <AppPressable
             key={slot}
             role='button'
-            aria-label={`Switch to camera ${slot}, ${hasPicture ? name : 'no picture here'}`}
+            aria-label={`Switch to camera ${slot}, ${hasVideo ? name : 'no picture here'}`}
             aria-selected={slot === span.slot}
             style={({ pressed }) => [
               styles.button,
-              !hasPicture && styles.missing,
+              !hasVideo && styles.missing,
               slot === span.slot && styles.selected,
               pressed && styles.pressed
             ]}
@@ -38,7 +38,7 @@ export function AngleButtons ({ cameras, playback, timeline, onSelect }) {
             <View style={styles.caption}>
               <View style={[styles.swatch, { backgroundColor: colors.slotColors[slot - 1] }]} />
               <AppText variant='label' color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
-                {hasPicture ? name : 'None'}
+                {hasVideo ? name : 'None'}
               </AppText>
             </View>
           </AppPressable>

@@ -7,9 +7,9 @@ import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 
 import { AngleButtons } from './angle-buttons.jsx'
+import { AudioSection } from './audio-section.jsx'
 import { EditButtons, HistoryButtons } from './edit-buttons.jsx'
-import { Picture } from './picture.jsx'
-import { SoundSection } from './sound-section.jsx'
+import { PlaybackVideo } from './playback-video.jsx'
 import { TimelinePanel } from './timeline-panel.jsx'
 import { TransportBar } from './transport-bar.jsx'
 
@@ -44,7 +44,7 @@ export function EditorWorkspace ({ take, playback }) {
   return (
     <View style={layout.workspace}>
       <View style={layout.viewer}>
-        <Picture playback={playback} take={take} hint={anchorFrame !== null && RANGE_HINT} style={layout.picture} />
+        <PlaybackVideo playback={playback} take={take} hint={anchorFrame !== null && RANGE_HINT} style={layout.video} />
         <View style={layout.timeline}>
           {!isLandscape && transportBar}
           <TimelinePanel take={take} playback={playback} timeline={timeline} anchorFrame={anchorFrame} />
@@ -66,7 +66,7 @@ export function EditorWorkspace ({ take, playback }) {
           onEdit={applyEdit}
         />
         {isShort && <HistoryButtons take={take} />}
-        <SoundSection take={take} cameras={cameras} />
+        <AudioSection take={take} cameras={cameras} />
         {!isShort && <HistoryButtons take={take} />}
       </ScrollView>
     </View>
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
 const portraitStyles = StyleSheet.create({
   workspace: { flex: 1 },
   viewer: { flexGrow: 1 },
-  picture: { flexGrow: 1, minHeight: 160 },
+  video: { flexGrow: 1, minHeight: 160 },
   timeline: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
   controls: { flexGrow: 0 }
 })
@@ -88,6 +88,6 @@ const portraitStyles = StyleSheet.create({
 const landscapeStyles = StyleSheet.create({
   workspace: { flex: 1, flexDirection: 'row' },
   viewer: { flex: 1, paddingLeft: SPACING.md },
-  picture: { flex: 1 },
+  video: { flex: 1 },
   controls: { flexGrow: 0, width: 352 }
 })

@@ -33,7 +33,7 @@ export const LaneTile = memo(function LaneTile ({ timeline, markers, index, widt
   const tile = { startFrame: index * width / frameWidth, endFrame: (index + 1) * width / frameWidth, frameWidth }
   const blocks = layOutBlocks(timeline.segments, tile)
   const fallbackBlocks = layOutBlocks(timeline.spans, tile)
-    .filter(({ range }) => range.picture.clip.slot !== range.slot)
+    .filter(({ range }) => range.video.clip.slot !== range.slot)
   const markerItems = layOutMarkers(markers, tile)
   const listSlotPaths = (slotBlocks, getSlot, height) => colors.slotColors.map((fill, slotIndex) => ({
     fill,
@@ -42,7 +42,7 @@ export const LaneTile = memo(function LaneTile ({ timeline, markers, index, widt
   const paths = [
     ...listSlotPaths(blocks, (segment) => segment.slot, BLOCK_HEIGHT),
     { fill: colors.surface, d: formatBlockPath(fallbackBlocks, FALLBACK_STRIP_HEIGHT + 2 * BORDER_WIDTH) },
-    ...listSlotPaths(fallbackBlocks, (span) => span.picture.clip.slot, FALLBACK_STRIP_HEIGHT),
+    ...listSlotPaths(fallbackBlocks, (span) => span.video.clip.slot, FALLBACK_STRIP_HEIGHT),
     { fill: colors.text, d: markerItems.map(formatMarkerPath).join('') }
   ]
   const drawingWidth = width + 2 * MARKER_RADIUS

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { selectPlayableClips } from '#core/editing/editor/editor-selectors.js'
-import { getMixLevel, getSoundSlot, MAX_MIX_LEVEL } from '#core/editing/editor/sound-sources.js'
+import { getMixLevel, getAudioSlot, MAX_MIX_LEVEL } from '#core/editing/editor/audio-sources.js'
 import { Button } from '#views/components/common/button.jsx'
 import { OptionGroup } from '#views/components/common/option-group.jsx'
 import { Section } from '#views/components/common/section.jsx'
@@ -19,19 +19,19 @@ const MODE_OPTIONS = [
 ]
 const MIX_LEVEL_STEP = 5
 
-export function SoundSection ({ take, cameras }) {
+export function AudioSection ({ take, cameras }) {
   const { editor } = useControllers()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { id: takeId, soundMode, soundCameraSlot, mixLevels } = take
   const clips = selectPlayableClips(take)
-  const soundSlot = getSoundSlot({ soundCameraSlot, clips })
+  const audioSlot = getAudioSlot({ soundCameraSlot, clips })
   const sheetTitle = soundMode === 'mix' ? 'Mix levels' : 'Sound camera'
   const cameraOptions = cameras
     .filter(({ slot }) => clips.some((clip) => clip.slot === slot))
     .map(({ slot, name }) => ({ value: slot, label: `${slot} · ${name}` }))
 
   return (
-    <Section title={soundMode === 'single' ? `Sound · camera ${soundSlot}` : 'Sound'}>
+    <Section title={soundMode === 'single' ? `Sound · camera ${audioSlot}` : 'Sound'}>
       <View style={styles.row}>
         <View style={styles.modes}>
           <OptionGroup
@@ -55,7 +55,7 @@ export function SoundSection ({ take, cameras }) {
             <OptionGroup
               label={sheetTitle}
               options={cameraOptions}
-              value={soundSlot}
+              value={audioSlot}
               onChange={(slot) => editor.setSoundSlot(takeId, slot)}
             />
           )}

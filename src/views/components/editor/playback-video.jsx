@@ -12,7 +12,7 @@ import { getCodeText } from '#views/texts/code-texts.js'
 import { usePlaybackValue } from './use-playback.js'
 
 /** The picture at the playhead: a stack of players, of which playback shows one. */
-export function Picture ({ playback, take, hint, style }) {
+export function PlaybackVideo ({ playback, take, hint, style }) {
   const styles = useStyles()
   const colors = useColors()
   const players = usePlaybackValue(playback, (state) => state.players)
@@ -20,11 +20,11 @@ export function Picture ({ playback, take, hint, style }) {
   const failedClip = visiblePlayer?.hasFailed && findProxyClip(take, visiblePlayer.path)
 
   return (
-    <View style={[styles.picture, style]}>
+    <View style={[styles.video, style]}>
       {players.map((player) => <ProxyPlayer key={player.id} playback={playback} {...player} />)}
       {!visiblePlayer && <ActivityIndicator aria-label='Loading the video' color={colors.text} />}
       {failedClip && (
-        <View style={[StyleSheet.absoluteFill, styles.picture]}>
+        <View style={[StyleSheet.absoluteFill, styles.video]}>
           <StatusMessage {...getCodeText({ code: 'editor/player-failed', params: { slot: failedClip.slot } })} />
         </View>
       )}
@@ -49,7 +49,7 @@ function ProxyPlayer ({ playback, id, path, isVisible }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  picture: { justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.letterbox },
+  video: { justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.letterbox },
   hint: {
     position: 'absolute',
     bottom: 0,

@@ -15,7 +15,7 @@ const ASPECT_RATIOS = { landscape: 16 / 9, portrait: 9 / 16 }
 const ORIENTATION_POLL_INTERVAL_MS = 200
 
 /** The monitoring tools that lie on the picture. With none of them on, nothing is mounted. */
-export function PictureTools () {
+export function VideoTools () {
   const tools = useSelector(selectMonitoringTools)
   const isProcessed = useSelector(selectIsPictureProcessed)
   return (isProcessed || tools.grid || tools.level) && <FittedTools tools={tools} isProcessed={isProcessed} />
@@ -37,7 +37,7 @@ function FittedTools ({ tools, isProcessed }) {
     <View style={[StyleSheet.absoluteFill, styles.centred]} onLayout={handleLayout}>
       {isProcessed && (
         <MonitorCanvas
-          kind='picture'
+          kind='video'
           label='Monitored picture'
           width={width}
           height={height}
@@ -45,7 +45,7 @@ function FittedTools ({ tools, isProcessed }) {
         />
       )}
       <View
-        style={[styles.picture, { width, height }]}
+        style={[styles.video, { width, height }]}
         onStartShouldSetResponder={() => tools.loupe}
         onResponderRelease={moveLoupe}
       >
@@ -64,7 +64,7 @@ function FittedTools ({ tools, isProcessed }) {
 const useStyles = createStylesHook((colors) => ({
   centred: { alignItems: 'center', justifyContent: 'center' },
   letterbox: { backgroundColor: colors.letterbox },
-  picture: { pointerEvents: 'box-only' },
+  video: { pointerEvents: 'box-only' },
   gridLines: { position: 'absolute', borderColor: colors.text, opacity: 0.6 },
   gridColumn: { borderLeftWidth: BORDER_WIDTH, borderRightWidth: BORDER_WIDTH },
   gridRow: { borderTopWidth: BORDER_WIDTH, borderBottomWidth: BORDER_WIDTH }

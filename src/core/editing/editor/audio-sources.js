@@ -6,7 +6,7 @@ export const MAX_MIX_LEVEL = 100
 export const getMixLevel = (mixLevels, slot) => mixLevels[slot] ?? MAX_MIX_LEVEL
 
 /** Returns the slot of the `single` sound mode: the user's choice, else an external microphone, else the lowest. */
-export function getSoundSlot ({ soundCameraSlot, clips }) {
+export function getAudioSlot ({ soundCameraSlot, clips }) {
   const externalClips = clips.filter((clip) => clip.hasExternalMic)
   return soundCameraSlot ?? Math.min(...(externalClips.length > 0 ? externalClips : clips).map(({ slot }) => slot))
 }
@@ -26,13 +26,13 @@ function listMixSources ({ mixLevels, clips }, placements) {
 
 /**
  * Returns which of `placements` are heard in the `single` or `mix` mode.
- * Another camera fills a gap in the chosen sound.
+ * Another camera fills a gap in the chosen audio.
  *
- * @param {{ soundMode: string, soundCameraSlot: number | null, mixLevels: object, clips: object[] }} sound
+ * @param {{ soundMode: string, soundCameraSlot: number | null, mixLevels: object, clips: object[] }} audioSettings
  * @returns {{ placement: import('./clip-placement.js').Placement, gain: number }[]}
  */
-export function listSoundSources (sound, placements) {
-  if (sound.soundMode === 'mix') return listMixSources(sound, placements).filter(({ gain }) => gain > 0)
-  const slot = getSoundSlot(sound)
+export function listAudioSources (audioSettings, placements) {
+  if (audioSettings.soundMode === 'mix') return listMixSources(audioSettings, placements).filter(({ gain }) => gain > 0)
+  const slot = getAudioSlot(audioSettings)
   return [{ placement: placements.find(({ clip }) => clip.slot === slot) ?? findFallback(placements), gain: 1 }]
 }

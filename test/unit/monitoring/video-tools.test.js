@@ -21,7 +21,7 @@ const RAMP = createMonitorFrame({ width: 101, height: 120 }, createGrey)
 const POSITIONS = createMonitorFrame({ width: 160, height: 90 }, (x, y) => [x, y, 0])
 
 const renderFrame = (frame, { lut = null, ...options } = {}) =>
-  readImage(renderer.renderPicture({ frame, lut, options: { ...settings, colour: 'SDR', ...options } }))
+  readImage(renderer.renderVideo({ frame, lut, options: { ...settings, colour: 'SDR', ...options } }))
 const listIndices = (length) => [...Array(length).keys()]
 
 function createLut (cubeOptions) {
@@ -39,9 +39,9 @@ test('a frame is turned upright, and mirrored if the preview is', () => {
     [{ isPreviewMirrored: true }, 160, [159, 0]],
     [{ rotationDegrees: 90, isPreviewMirrored: true }, 90, [0, 0]]
   ]) {
-    const picture = renderFrame({ ...POSITIONS, ...overrides })
-    assert.equal(picture.width, expectedWidth)
-    assertColour(getPixel(picture, 0, 0), expectedTopLeft, 0)
+    const bitmap = renderFrame({ ...POSITIONS, ...overrides })
+    assert.equal(bitmap.width, expectedWidth)
+    assertColour(getPixel(bitmap, 0, 0), expectedTopLeft, 0)
   }
 })
 
@@ -56,25 +56,25 @@ test('the loupe magnifies its target three times, stays inside the picture, and 
 test('peaking marks a sharp edge, and neither a blurred edge nor noise', () => {
   const getIre = (x) => x < 40 ? 20 : Math.max(20, Math.min(80, 80 - 5 * (x - 90)))
   const frame = createMonitorFrame({ width: 160, height: 9 }, (x, y) => createGrey(getIre(x) + (x + y) % 2))
-  const picture = renderFrame(frame, { tools: { peaking: true } })
-  assert.deepEqual(listIndices(160).filter((x) => String(getPixel(picture, x, 4)) === '0,255,255'), [39, 40])
+  const bitmap = renderFrame(frame, { tools: { peaking: true } })
+  assert.deepEqual(listIndices(160).filter((x) => String(getPixel(bitmap, x, 4)) === '0,255,255'), [39, 40])
 })
 
 for (const zebraIre of [70, 85, 100]) {
   test(`zebras at ${zebraIre} IRE stripe exactly the levels from there up, measured before the LUT`, () => {
     const lut = createLut({ transform: () => [0.2, 0.2, 0.2] })
-    const picture = renderFrame(RAMP, { tools: { zebras: true }, zebraIre, lut })
-    const isStriped = (x) => new Set(listIndices(RAMP.height).map((y) => getPixel(picture, x, y)[0])).size === 2
+    const bitmap = renderFrame(RAMP, { tools: { zebras: true }, zebraIre, lut })
+    const isStriped = (x) => new Set(listIndices(RAMP.height).map((y) => getPixel(bitmap, x, y)[0])).size === 2
     assert.deepEqual(listIndices(101).filter(isStriped), listIndices(101).slice(zebraIre))
   })
 }
 
 test('false colour paints each level as its legend says, and other levels grey', () => {
   for (const colour of ['SDR', 'Log']) {
-    const picture = renderFrame(RAMP, { tools: { falseColour: true }, colour })
+    const bitmap = renderFrame(RAMP, { tools: { falseColour: true }, colour })
     for (const ire of listIndices(101)) {
       const band = listFalseColourBands(colour).find(({ minIre, maxIre }) => minIre <= ire && ire <= maxIre)
-      assertColour(getPixel(picture, ire, 0), band?.rgb ?? createGrey(ire))
+      assertColour(getPixel(bitmap, ire, 0), band?.rgb ?? createGrey(ire))
     }
   }
   const redFrame = createMonitorFrame({ width: 2, height: 2 }, () => [255, 0, 0])
@@ -95,10 +95,10 @@ for (const size of LUT_SIZES) {
     const transform = ([red, green, blue]) => [1.6 * blue - 0.3, red * green, Math.sin(9 * red + 5 * blue) ** 2]
     const lut = createLut({ size, transform, header: ['DOMAIN_MIN -0.1 0 0.1', 'DOMAIN_MAX 1.1 1 0.9'] })
     const frame = createMonitorFrame({ width: 256, height: 16 }, (x, y) => [17 * y, 17 * (x % 16), x])
-    const picture = renderFrame(frame, { lut })
+    const bitmap = renderFrame(frame, { lut })
     for (const index of listIndices(256 * 16)) {
       const output = sampleLut(lut, getPixel(frame.nativeBuffer, index, 0).map((level) => level / 255))
-      assertColour(getPixel(picture, index, 0), Uint8ClampedArray.from(output, (value) => 255 * value))
+      assertColour(getPixel(bitmap, index, 0), Uint8ClampedArray.from(output, (value) => 255 * value))
     }
   })
 }
