@@ -73,7 +73,7 @@ export function createRuntime ({ services: deviceServices }) {
   const controllers = {}
   const reportError = (error) => controllers.notices.reportError(error)
 
-  const store = createStore()
+  const store = createStore({ logger })
   const { services, vaultStorage } = createVaultStorage({ store, services: deviceServices })
   const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: reportError })
   const hub = createPeerHub({ clock, crypto, logger, messageTypes: MESSAGE_TYPES })

@@ -11,6 +11,7 @@ import { deviceStatusSlice } from './device/device-status/device-status-slice.js
 import { devicesSlice } from './device/devices/devices-slice.js'
 import { entitlementSlice } from './device/entitlement/entitlement-slice.js'
 import { exportSlice } from './editing/export/export-slice.js'
+import { createSubscriptionRunner } from './foundation/common/store-subscription.js'
 import { noticesSlice } from './foundation/notices/notices-slice.js'
 import { desktopAccessSlice } from './library/desktop-access/desktop-access-slice.js'
 import { takesSlice } from './library/takes/takes-slice.js'
@@ -51,4 +52,9 @@ const reducer = combineSlices(
 )
 
 // Controllers hold every side effect, so there is no middleware.
-export const createStore = () => configureStore({ reducer, middleware: () => [], devTools: false })
+export const createStore = ({ logger }) => configureStore({
+  reducer,
+  middleware: () => [],
+  enhancers: () => [createSubscriptionRunner({ logger })],
+  devTools: false
+})

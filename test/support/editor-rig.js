@@ -33,7 +33,7 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
     system: createFakeSystem(),
     transcoder: createFakeTranscoder({ clock, mediaStore })
   }
-  const store = createStore()
+  const store = createStore({ logger: services.logger })
   const notices = createNoticesController({ store, services })
   const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: notices.reportError })
   const takes = createTakesController({ store, services, recordStore, notices })

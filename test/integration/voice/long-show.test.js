@@ -6,7 +6,7 @@ import { startVoiceListener } from '#core/realtime/voice/voice-listener.js'
 import { voiceSlice } from '#core/realtime/voice/voice-slice.js'
 import { createStore } from '#core/store.js'
 import { createFakeSpeech } from '#test/fakes/fake-speech.js'
-import { createFakeSystem } from '#test/fakes/fake-system.js'
+import { createFakeLogger, createFakeSystem } from '#test/fakes/fake-system.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
 
 const MINUTE_COUNT = 75
@@ -17,7 +17,7 @@ test('through 75 minutes of talk, only the spoken marks are transcribed, and eac
   const clock = time.createClock({ skewPpm: 50 })
   const speech = createFakeSpeech({ clock })
   const transcribeAudio = context.mock.method(speech, 'transcribeAudio')
-  const store = createStore()
+  const store = createStore({ logger: createFakeLogger() })
   const updateVoice = (changes) => store.dispatch(voiceSlice.actions.updateVoice(changes))
   const commands = []
   store.dispatch(membershipSlice.actions.setRole({ role: 'deck' }))

@@ -41,5 +41,11 @@ export function maintainTakeRecord ({ store, takes }) {
   }
 
   handleTakeChange(selectTakeState(store.getState()))
-  return subscribeToSelector(store, selectTakeState, handleTakeChange)
+  const unsubscribe = subscribeToSelector(store, selectTakeState, handleTakeChange)
+  return () => {
+    unsubscribe()
+    // The session ends inside a subscriber, so its last stop has not been reported yet.
+    const take = selectTakeState(store.getState())
+    if (take) updateTakeRecord(takes, take)
+  }
 }
