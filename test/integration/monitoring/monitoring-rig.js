@@ -23,7 +23,7 @@ export async function createMonitoringRig () {
   const device = await addDevice({ services: { graphics: { loadSkia } } })
   const results = []
 
-  async function subscribeOutput (kind = 'picture') {
+  async function subscribeOutput (kind = 'video') {
     const unsubscribe = device.controllers.monitoring
       .subscribeOutput({ kind, ...SIZE, gap: 0 }, (result) => results.push(result))
     await time.advanceClock(1)

@@ -81,7 +81,7 @@ test('Skia and the frames are used only while a view is subscribed, and frames b
   assert.equal(device.services.camera.subscribers.MonitorFrames.size, 0)
 })
 
-for (const [kind, expectedCount] of [['picture', 30], ['scopes', 10]]) {
+for (const [kind, expectedCount] of [['video', 30], ['scopes', 10]]) {
   test(`of 60 frames in a second, ${expectedCount} update the ${kind} and all are released`, async () => {
     const { device, ...rig } = await createMonitoringRig()
     await device.controllers.monitoring.setToolEnabled('waveform', true)

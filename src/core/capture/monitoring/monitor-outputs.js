@@ -1,6 +1,6 @@
-// Renders the picture and the scopes for the views that show them, outside the store. Skia loads, and the camera
+// Renders the video and the scopes for the views that show them, outside the store. Skia loads, and the camera
 // delivers frames, only while a view is subscribed. When frames stop or fail the views are cleared, so that a frozen
-// picture never hides the live one.
+// frame never hides the live one.
 
 import { startFrameLoop } from './frame-loop.js'
 import { createLutCache } from './lut-cache.js'
@@ -9,7 +9,7 @@ import {
   monitoringSlice, selectMonitoredColour, selectMonitoringProblem, selectMonitoringSettings, selectScopeNames
 } from './monitoring-slice.js'
 
-const MIN_INTERVALS_US = { picture: 0, scopes: 90_000 }
+const MIN_SCOPES_INTERVAL_US = 90_000
 
 export function createMonitorOutputs ({
   store, services: { camera, clock, graphics, logger, mediaStore }, onLutError
@@ -40,10 +40,10 @@ export function createMonitorOutputs ({
     const nowUs = clock.getMonotonicUs()
     for (const output of outputs) {
       if (nowUs < output.dueAtUs) continue
-      output.dueAtUs = nowUs + MIN_INTERVALS_US[output.kind]
-      const images = output.kind === 'picture'
-        ? [renderer.renderVideo({ frame, options, lut: lutCache.getLut(state) })]
-        : renderer.renderScopes({ frame, options, scopeNames: selectScopeNames(state) })
+      if (output.kind === 'scopes') output.dueAtUs = nowUs + MIN_SCOPES_INTERVAL_US
+      const images = output.kind === 'scopes'
+        ? renderer.renderScopes({ frame, options, scopeNames: selectScopeNames(state) })
+        : [renderer.renderVideo({ frame, options, lut: lutCache.getLut(state) })]
       const picture = renderer.recordImageRow(images, output)
       for (const image of images) image.dispose()
       output.listener({ picture, PictureView })
@@ -74,7 +74,7 @@ export function createMonitorOutputs ({
     dispose: stopRendering,
 
     /**
-     * @param {{ kind: 'picture' | 'scopes', width: number, height: number, gap: number }} view Sizes are in dp.
+     * @param {{ kind: 'video' | 'scopes', width: number, height: number, gap: number }} view Sizes are in dp.
      * @param {(result: { picture: object, PictureView: Function } | null) => void} listener Owns `picture`, an
      *   SkPicture for the component `PictureView`. Null means that there is nothing to show.
      */
