@@ -3,7 +3,9 @@
 import { createHash } from 'node:crypto'
 
 import { CODE_LENGTH, MAX_LOAN_DAYS, MIN_LOAN_DAYS, parseLoanCode } from '../src/core/device/entitlement/loan-rules.js'
-import { defineObject, defineString, findSchemaViolation, UUID_SCHEMA } from '../src/core/foundation/common/schema.js'
+import {
+  defineInteger, defineLiteral, defineObject, defineString, defineVariant, findSchemaViolation, UUID_SCHEMA
+} from '../src/core/foundation/common/schema.js'
 
 import { createRefusal } from './refusal.js'
 
@@ -11,13 +13,11 @@ const CALLER_PROPERTIES = { installId: UUID_SCHEMA, requestId: UUID_SCHEMA }
 
 const CREATE_SCHEMA = defineObject({
   ...CALLER_PROPERTIES,
-  days: { type: 'integer', minimum: MIN_LOAN_DAYS, maximum: MAX_LOAN_DAYS },
-  signedPurchase: {
-    anyOf: [
-      defineObject({ store: { const: 'app-store' }, signedTransaction: defineString(16_384) }),
-      defineObject({ store: { const: 'play' }, purchaseData: defineString(4096), signature: defineString(1024) })
-    ]
-  }
+  days: defineInteger(MIN_LOAN_DAYS, MAX_LOAN_DAYS),
+  signedPurchase: defineVariant('store', [
+    defineObject({ store: defineLiteral('app-store'), signedTransaction: defineString(16_384) }),
+    defineObject({ store: defineLiteral('play'), purchaseData: defineString(4096), signature: defineString(1024) })
+  ])
 })
 
 const REDEEM_SCHEMA = defineObject({ ...CALLER_PROPERTIES, code: defineString(64) })

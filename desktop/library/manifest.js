@@ -8,7 +8,8 @@ import writeFileAtomic from 'write-file-atomic'
 
 import { NAME_SCHEMA } from '#core/device/devices/device-identity.js'
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, SHA256_SCHEMA, UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineDictionary, defineNullable, defineObject, definePattern,
+  SHA256_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { decodeRecord, encodeRecord } from '#core/foundation/storage/record-store.js'
 import { EDIT_SCHEMA, RECORDING_SCHEMA } from '#core/library/desktop-access/catalog.js'
@@ -17,14 +18,14 @@ import { MEDIA_SCHEMA } from '#desktop/timelines/probe-media.js'
 
 const MANIFEST_FILE_NAME = 'tallycut.json'
 
-const FILE_PROPERTIES = { fileName: { type: 'string', pattern: '^\\w[\\w.-]*$' }, sha256: SHA256_SCHEMA }
+const FILE_PROPERTIES = { fileName: definePattern(/^\w[\w.-]*$/), sha256: SHA256_SCHEMA }
 const DEVICE_PROPERTIES = { deviceId: UUID_SCHEMA, deviceName: NAME_SCHEMA }
 
 const MANIFEST_FORMAT = {
   version: 1,
   schema: defineObject({
     header: defineObject({
-      id: { type: 'string' },
+      id: STRING_SCHEMA,
       createdAt: DATE_SCHEMA,
       number: defineNullable(COUNT_SCHEMA)
     }),
@@ -39,8 +40,8 @@ const MANIFEST_FORMAT = {
       media: defineNullable(MEDIA_SCHEMA)
     })),
     /** The absolute directory that the timelines refer to, or null while they are out of date. */
-    timelineDirectory: { type: ['string', 'null'] },
-    timelines: { type: 'object', additionalProperties: defineObject(FILE_PROPERTIES) }
+    timelineDirectory: defineNullable(STRING_SCHEMA),
+    timelines: defineDictionary(defineObject(FILE_PROPERTIES))
   })
 }
 

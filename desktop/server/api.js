@@ -3,12 +3,13 @@
 import { text } from 'node:stream/consumers'
 
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'
-import { defineArray, defineString, findSchemaViolation, UUID_SCHEMA } from '#core/foundation/common/schema.js'
+import {
+  defineArray, defineString, findSchemaViolation, NULL_SCHEMA, UUID_SCHEMA
+} from '#core/foundation/common/schema.js'
 
 const STATE_INTERVAL_MS = 250
 const MAX_BODY_BYTES = 1024 * 1024
 
-const NULL_SCHEMA = { type: 'null' }
 const TEXT_SCHEMA = defineString(4096)
 const ARGUMENT_SCHEMAS = new Map(Object.entries({
   startPairing: UUID_SCHEMA,

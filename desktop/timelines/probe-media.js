@@ -3,13 +3,15 @@
 
 import { FilePathSource, Input, MP4, QTFF } from 'mediabunny'
 
-import { BOOLEAN_SCHEMA, COUNT_SCHEMA, defineNullable, defineObject } from '#core/foundation/common/schema.js'
+import {
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineEnum, defineNullable, defineObject
+} from '#core/foundation/common/schema.js'
 import { CAMERA_FPS_VALUES, getExactFps } from '#core/foundation/timecode/frame-rate.js'
 
 import { readStartTimecode } from './timecode-track.js'
 
 export const MEDIA_SCHEMA = defineObject({
-  fps: { enum: CAMERA_FPS_VALUES },
+  fps: defineEnum(CAMERA_FPS_VALUES),
   frameCount: COUNT_SCHEMA,
   width: COUNT_SCHEMA,
   height: COUNT_SCHEMA,

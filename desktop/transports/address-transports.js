@@ -23,7 +23,7 @@ function normalizeAddress (text) {
 
 /** Resolves to a Transport that also has `addAddress` and `removeAddress`. It keeps the newest addresses. */
 export async function loadTypedTransport ({ clock, recordStore }) {
-  let addresses = await recordStore.loadRecord(RECORD_KEY, RECORD_FORMAT) ?? []
+  let addresses = await recordStore.loadRecord(RECORD_KEY, RECORD_FORMAT, []) ?? []
 
   function saveAddresses (nextAddresses) {
     addresses = [...new Set(nextAddresses)].slice(-MAX_TYPED_ADDRESS_COUNT)

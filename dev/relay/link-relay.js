@@ -2,7 +2,10 @@
 
 import { WebSocketServer } from 'ws'
 
-import { BOOLEAN_SCHEMA, defineNullable, defineObject, defineString, findSchemaViolation } from '#core/foundation/common/schema.js'
+import {
+  BOOLEAN_SCHEMA, defineEnum, defineInteger, defineLiteral, defineNullable, defineNumber, defineObject,
+  defineOpenObject, defineString, defineVariant, findSchemaViolation
+} from '#core/foundation/common/schema.js'
 import { SERVICE_NAME_PREFIX } from '#core/library/desktop-access/desktop-protocol.js'
 import { MAX_MESSAGE_BYTES } from '#core/link/transport/connection.js'
 import { SYSTEM_CLOCK } from '#desktop/services/system-clock.js'
@@ -13,32 +16,30 @@ import { startTcpBridge } from './tcp-bridge.js'
 
 const LOOPBACK_HOST_PATTERN = /^(127\.0\.0\.1|localhost):\d+$/
 const POLICY_VIOLATION_CODE = 1008
-const ID_SCHEMA = { type: 'integer', minimum: 0, maximum: 2 ** 32 - 1 }
+const ID_SCHEMA = defineInteger(0, 2 ** 32 - 1)
 
-const MESSAGE_SCHEMA = {
-  anyOf: [
-    defineObject({
-      type: { const: 'state' },
-      advertisement: defineNullable({ type: 'object' }),
-      isDiscovering: BOOLEAN_SCHEMA,
-      serviceName: defineNullable(defineString(255)),
-      conditions: defineObject({
-        isOutOfRange: BOOLEAN_SCHEMA,
-        bluetooth: { enum: ['on', 'off', 'denied'] },
-        wifi: { enum: ['on', 'lost', 'off'] },
-        wifiBitsPerSecond: { type: 'number', minimum: 1000 },
-        delayMs: { type: 'number', minimum: 0, maximum: 60_000 }
-      })
-    }),
-    defineObject({
-      type: { const: 'connect' },
-      id: ID_SCHEMA,
-      transport: { enum: ['ble', 'wifi'] },
-      target: defineString(255)
-    }),
-    defineObject({ type: { const: 'close' }, id: ID_SCHEMA })
-  ]
-}
+const MESSAGE_SCHEMA = defineVariant('type', [
+  defineObject({
+    type: defineLiteral('state'),
+    advertisement: defineNullable(defineOpenObject({})),
+    isDiscovering: BOOLEAN_SCHEMA,
+    serviceName: defineNullable(defineString(255)),
+    conditions: defineObject({
+      isOutOfRange: BOOLEAN_SCHEMA,
+      bluetooth: defineEnum(['on', 'off', 'denied']),
+      wifi: defineEnum(['on', 'lost', 'off']),
+      wifiBitsPerSecond: defineNumber(1000),
+      delayMs: defineNumber(0, 60_000)
+    })
+  }),
+  defineObject({
+    type: defineLiteral('connect'),
+    id: ID_SCHEMA,
+    transport: defineEnum(['ble', 'wifi']),
+    target: defineString(255)
+  }),
+  defineObject({ type: defineLiteral('close'), id: ID_SCHEMA })
+])
 
 // The Host check refuses DNS rebinding, where another site's Origin does match its Host.
 const isOwnOrigin = ({ host, origin }) => LOOPBACK_HOST_PATTERN.test(host) && origin === `http://${host}`

@@ -1,6 +1,8 @@
 // The CameraSettings that the user chose: their defaults and their stored form.
 
-import { defineNullable, defineObject, defineString } from '#core/foundation/common/schema.js'
+import {
+  defineEnum, defineInteger, defineLiteral, defineNullable, defineNumber, defineObject, defineString, defineUnion
+} from '#core/foundation/common/schema.js'
 import { BUILT_IN_MICROPHONE_ID, CODECS, COLOURS, RESOLUTIONS } from '#core/foundation/services/camera-settings.js'
 import { CAMERA_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 
@@ -20,23 +22,23 @@ export const DEFAULT_CAMERA_SETTINGS = {
   destination: 'internal'
 }
 
-const allowAuto = (schema) => ({ anyOf: [{ const: 'auto' }, schema] })
+const allowAuto = (schema) => defineUnion([defineLiteral('auto'), schema])
 
 export const CAMERA_SETTINGS_FORMAT = {
   version: 1,
   schema: defineObject({
     lensId: defineNullable(defineString(256)),
-    resolution: { enum: RESOLUTIONS },
-    fps: { enum: CAMERA_FPS_VALUES },
-    colour: { enum: COLOURS },
-    codec: { enum: CODECS },
-    iso: allowAuto({ type: 'integer', minimum: 1 }),
-    shutterMode: { enum: ['speed', 'angle'] },
-    shutter: { type: 'number', exclusiveMinimum: 0 },
-    wbKelvin: allowAuto({ type: 'integer', minimum: 2000, maximum: 10_000 }),
-    tint: { type: 'integer', minimum: -150, maximum: 150 },
-    focus: allowAuto({ type: 'number', minimum: 0, maximum: 1 }),
+    resolution: defineEnum(RESOLUTIONS),
+    fps: defineEnum(CAMERA_FPS_VALUES),
+    colour: defineEnum(COLOURS),
+    codec: defineEnum(CODECS),
+    iso: allowAuto(defineInteger(1)),
+    shutterMode: defineEnum(['speed', 'angle']),
+    shutter: defineNumber(Number.MIN_VALUE),
+    wbKelvin: allowAuto(defineInteger(2000, 10_000)),
+    tint: defineInteger(-150, 150),
+    focus: allowAuto(defineNumber(0, 1)),
     micId: defineString(256),
-    destination: { enum: ['internal', 'ssd'] }
+    destination: defineEnum(['internal', 'ssd'])
   })
 }

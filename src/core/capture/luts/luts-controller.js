@@ -3,7 +3,9 @@
 
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { encodeHex } from '#core/foundation/common/bytes.js'
-import { defineArray, defineObject, NUMBER_SCHEMA, STRING_SCHEMA, UUID_SCHEMA } from '#core/foundation/common/schema.js'
+import {
+  defineArray, defineEnum, defineObject, defineTuple, NUMBER_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
+} from '#core/foundation/common/schema.js'
 import { normalizeLabel } from '#core/foundation/common/text.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
 import { createPersistedCollection } from '#core/foundation/storage/persisted-collection.js'
@@ -20,14 +22,14 @@ const SWATCH_INPUTS = [
   [0.2, 0.2, 0.2], [0.5, 0.5, 0.5], [0.8, 0.8, 0.8], [0.76, 0.59, 0.51], [0.34, 0.42, 0.26], [0.38, 0.48, 0.62]
 ]
 
-const RGB_SCHEMA = { ...defineArray(NUMBER_SCHEMA, 3), minItems: 3 }
+const RGB_SCHEMA = defineTuple([NUMBER_SCHEMA, NUMBER_SCHEMA, NUMBER_SCHEMA])
 const LUT_FORMAT = {
   version: 1,
   schema: defineObject({
     id: UUID_SCHEMA,
     name: STRING_SCHEMA,
     title: STRING_SCHEMA,
-    size: { enum: LUT_SIZES },
+    size: defineEnum(LUT_SIZES),
     filePath: STRING_SCHEMA,
     domainMin: RGB_SCHEMA,
     domainMax: RGB_SCHEMA,

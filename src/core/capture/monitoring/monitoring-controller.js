@@ -2,7 +2,9 @@
 // camera.
 
 import { clampValue } from '#core/foundation/common/numbers.js'
-import { BOOLEAN_SCHEMA, defineObject } from '#core/foundation/common/schema.js'
+import {
+  BOOLEAN_SCHEMA, defineDictionary, defineInteger, defineNumber, defineObject, STRING_SCHEMA
+} from '#core/foundation/common/schema.js'
 import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
 
 import { createMonitorOutputs } from './monitor-outputs.js'
@@ -10,14 +12,14 @@ import {
   monitoringSlice, NO_LUT_ID, selectMonitoredColour, selectMonitoringSettings, TOOL_NAMES, ZEBRA_IRE_RANGE
 } from './monitoring-slice.js'
 
-const FRACTION_SCHEMA = { type: 'number', minimum: 0, maximum: 1 }
+const FRACTION_SCHEMA = defineNumber(0, 1)
 const SETTINGS_FORMAT = {
   version: 1,
   schema: defineObject({
     tools: defineObject(Object.fromEntries(TOOL_NAMES.map((name) => [name, BOOLEAN_SCHEMA]))),
-    zebraIre: { type: 'integer', ...ZEBRA_IRE_RANGE },
+    zebraIre: defineInteger(ZEBRA_IRE_RANGE.minimum, ZEBRA_IRE_RANGE.maximum),
     loupeTarget: defineObject({ x: FRACTION_SCHEMA, y: FRACTION_SCHEMA }),
-    lutIdByColour: { type: 'object', additionalProperties: { type: 'string' } }
+    lutIdByColour: defineDictionary(STRING_SCHEMA)
   })
 }
 

@@ -1,6 +1,6 @@
 // PhotoSettings: their stored form, and their fit to a lens, so that no unsupported format is requested or offered.
 
-import { defineObject } from '#core/foundation/common/schema.js'
+import { defineEnum, defineObject } from '#core/foundation/common/schema.js'
 import { PHOTO_EXTENSIONS } from '#core/foundation/services/camera-settings.js'
 
 export const PHOTO_FORMATS = Object.keys(PHOTO_EXTENSIONS)
@@ -12,7 +12,11 @@ export const DEFAULT_PHOTO_SETTINGS = { format: 'HEIF', mp: 12, aspect: '4:3' }
 
 export const PHOTO_SETTINGS_FORMAT = {
   version: 1,
-  schema: defineObject({ format: { enum: PHOTO_FORMATS }, mp: { enum: MEGAPIXEL_COUNTS }, aspect: { enum: ASPECTS } })
+  schema: defineObject({
+    format: defineEnum(PHOTO_FORMATS),
+    mp: defineEnum(MEGAPIXEL_COUNTS),
+    aspect: defineEnum(ASPECTS)
+  })
 }
 
 /**

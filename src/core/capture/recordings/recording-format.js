@@ -2,8 +2,8 @@
 
 import { PHOTO_FORMATS } from '#core/capture/photos/photo-settings.js'
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineNullable, defineObject, NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA,
-  UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineEnum, defineLiteral, defineNullable, defineObject, defineVariant,
+  NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { CODECS, COLOURS } from '#core/foundation/services/camera-settings.js'
 import { CAMERA_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
@@ -12,7 +12,7 @@ const FILE_PROPERTIES = {
   id: UUID_SCHEMA,
   createdAt: STRING_SCHEMA,
   path: STRING_SCHEMA,
-  status: { enum: ['recording', 'unrecovered', 'complete', 'damaged'] },
+  status: defineEnum(['recording', 'unrecovered', 'complete', 'damaged']),
   sizeBytes: COUNT_SCHEMA,
   width: COUNT_SCHEMA,
   height: COUNT_SCHEMA,
@@ -25,15 +25,15 @@ export const CLIP_TAKE_SCHEMA = defineObject({
   createdAt: DATE_SCHEMA,
   hostDeviceId: defineNullable(UUID_SCHEMA),
   slot: defineNullable(SLOT_SCHEMA),
-  fps: { enum: CAMERA_FPS_VALUES },
+  fps: defineEnum(CAMERA_FPS_VALUES),
   startTC: COUNT_SCHEMA
 })
 
 const VIDEO_PROPERTIES = {
-  type: { const: 'video' },
-  fps: { enum: CAMERA_FPS_VALUES },
-  colour: { enum: COLOURS },
-  codec: { enum: CODECS },
+  type: defineLiteral('video'),
+  fps: defineEnum(CAMERA_FPS_VALUES),
+  colour: defineEnum(COLOURS),
+  codec: defineEnum(CODECS),
   hasExternalMic: BOOLEAN_SCHEMA,
   durationMs: NUMBER_SCHEMA,
   offsetMs: NUMBER_SCHEMA,
@@ -43,12 +43,12 @@ const VIDEO_PROPERTIES = {
   proxy: defineNullable(defineObject({ id: UUID_SCHEMA, sizeBytes: defineNullable(COUNT_SCHEMA) }))
 }
 
-const PHOTO_PROPERTIES = { type: { const: 'photo' }, format: { enum: PHOTO_FORMATS } }
+const PHOTO_PROPERTIES = { type: defineLiteral('photo'), format: defineEnum(PHOTO_FORMATS) }
 
 const defineRecording = (properties) =>
   defineObject({ ...FILE_PROPERTIES, ...properties }, { isInVault: BOOLEAN_SCHEMA })
 
 export const RECORDING_FORMAT = {
   version: 1,
-  schema: { anyOf: [defineRecording(VIDEO_PROPERTIES), defineRecording(PHOTO_PROPERTIES)] }
+  schema: defineVariant('type', [defineRecording(VIDEO_PROPERTIES), defineRecording(PHOTO_PROPERTIES)])
 }

@@ -1,7 +1,7 @@
 // What identifies a device: its static key, and the id derived from that key. A name is only a label.
 
 import { decodeHex, encodeHex } from '#core/foundation/common/bytes.js'
-import { defineString, findSchemaViolation } from '#core/foundation/common/schema.js'
+import { defineEnum, defineOpenObject, defineString, findSchemaViolation } from '#core/foundation/common/schema.js'
 import { normalizeLabel } from '#core/foundation/common/text.js'
 import { formatUuid } from '#core/foundation/common/uuid.js'
 import { createKeyPair } from '#core/foundation/crypto/noise-handshake.js'
@@ -9,14 +9,10 @@ import { PEER_ROLES } from '#core/peers/membership/roles.js'
 
 export const MAX_NAME_LENGTH = 40
 export const NAME_SCHEMA = defineString(MAX_NAME_LENGTH)
-export const KIND_SCHEMA = { enum: ['phone', 'tablet', 'watch', 'desktop'] }
+export const KIND_SCHEMA = defineEnum(['phone', 'tablet', 'watch', 'desktop'])
 
 const SECRET_NAME = 'identity-key'
-export const METADATA_SCHEMA = {
-  type: 'object',
-  properties: { name: NAME_SCHEMA, kind: KIND_SCHEMA, role: { enum: PEER_ROLES } },
-  required: ['name', 'kind', 'role']
-}
+export const METADATA_SCHEMA = defineOpenObject({ name: NAME_SCHEMA, kind: KIND_SCHEMA, role: defineEnum(PEER_ROLES) })
 
 export const deriveDeviceId = (crypto, publicKey) => formatUuid(crypto.computeSha256(publicKey), 8)
 

@@ -1,19 +1,17 @@
 // Discovery with validation. An advertisement is an unauthenticated hint, and a malformed one is never reported.
 
 import { METADATA_SCHEMA, parseDeviceMetadata } from '#core/device/devices/device-identity.js'
-import { BOOLEAN_SCHEMA, defineNullable, findSchemaViolation, UUID_SCHEMA } from '#core/foundation/common/schema.js'
+import {
+  BOOLEAN_SCHEMA, defineNullable, defineOpenObject, definePattern, findSchemaViolation, UUID_SCHEMA
+} from '#core/foundation/common/schema.js'
 
 // Further properties are allowed, so that a later protocol version is still listed and can be named as the problem.
-const ADVERTISEMENT_SCHEMA = {
-  type: 'object',
-  properties: {
-    ...METADATA_SCHEMA.properties,
-    deviceId: UUID_SCHEMA,
-    hostCode: defineNullable({ type: 'string', pattern: '^[0-9]{6}$' }),
-    isPairing: BOOLEAN_SCHEMA
-  },
-  required: [...METADATA_SCHEMA.required, 'deviceId', 'hostCode', 'isPairing']
-}
+const ADVERTISEMENT_SCHEMA = defineOpenObject({
+  ...METADATA_SCHEMA.entries,
+  deviceId: UUID_SCHEMA,
+  hostCode: defineNullable(definePattern(/^[0-9]{6}$/)),
+  isPairing: BOOLEAN_SCHEMA
+})
 
 /** Calls `onDevice({ address, deviceId, name, kind, role, hostCode, isPairing })`. Returns `{ stop }`. */
 export const discoverDevices = ({ link, onDevice, onError }) => link.discover({

@@ -1,20 +1,21 @@
 // Everything that decides the tier, in one stored record, so that shooting never waits for the store or a server.
 
 import {
-  COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, INSTANT_SCHEMA, UUID_SCHEMA
+  COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineEnum, defineNullable, defineObject, definePattern, INSTANT_SCHEMA,
+  STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
 
 import { entitlementSlice, selectEntitlementCache } from './entitlement-slice.js'
 import { CODE_PATTERN } from './loan-rules.js'
 
-const CODE_SCHEMA = { type: 'string', pattern: CODE_PATTERN.source }
+const CODE_SCHEMA = definePattern(CODE_PATTERN)
 const REDEEM_REQUEST_PROPERTIES = { code: CODE_SCHEMA, requestId: UUID_SCHEMA }
 
 const RECORD_FORMAT = {
   version: 1,
   schema: defineObject({
-    purchaseState: { enum: ['none', 'purchased', 'revoked'] },
+    purchaseState: defineEnum(['none', 'purchased', 'revoked']),
     seat: defineNullable(defineObject({
       ...REDEEM_REQUEST_PROPERTIES,
       expiresAt: DATE_SCHEMA,
@@ -28,7 +29,7 @@ const RECORD_FORMAT = {
       code: CODE_SCHEMA,
       days: COUNT_SCHEMA,
       issuedAt: DATE_SCHEMA,
-      redeemedBy: defineNullable({ type: 'string' }),
+      redeemedBy: defineNullable(STRING_SCHEMA),
       expiresAt: defineNullable(DATE_SCHEMA)
     })),
     // Requests that were sent and not answered. A retry reuses their ids.

@@ -2,7 +2,7 @@
 
 import { encodeHex } from './bytes.js'
 
-export const UUID_PATTERN = '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$'
+export const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/
 
 /** Formats the first 16 bytes as an RFC 9562 UUID: `version` 4 for random bytes, 8 for a hash. */
 export function formatUuid (bytes, version) {

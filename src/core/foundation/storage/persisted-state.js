@@ -9,8 +9,12 @@
  * @param {import('./record-store.js').RecordFormat} options.format
  * @param {(state: object) => object} options.selectValue
  * @param {(changes: object) => object} options.createUpdateAction An action creator whose reducer merges `changes`.
+ * @param {object} [options.fallbackValue] Replaces each stored value that is invalid or cannot be read. Give it where a
+ *   default is not the safest value; otherwise the defaults in the store are used.
  */
-export function createPersistedState ({ store, recordStore, notices, key, format, selectValue, createUpdateAction }) {
+export function createPersistedState ({
+  store, recordStore, notices, key, format, selectValue, createUpdateAction, fallbackValue
+}) {
   function saveState (changes) {
     store.dispatch(createUpdateAction(changes))
     return recordStore.saveRecord(key, format, selectValue(store.getState()))
@@ -18,7 +22,7 @@ export function createPersistedState ({ store, recordStore, notices, key, format
 
   return {
     async loadState () {
-      const value = await recordStore.loadRecord(key, format)
+      const value = await recordStore.loadRecord(key, format, fallbackValue ?? selectValue(store.getState()))
       if (value) store.dispatch(createUpdateAction(value))
     },
 

@@ -2,39 +2,65 @@
 // to an `unreadable/` key before anything replaces it.
 
 import { AppError } from '#core/foundation/common/app-error.js'
-import { findSchemaViolation } from '#core/foundation/common/schema.js'
+import { findSchemaViolation, replaceInvalidParts } from '#core/foundation/common/schema.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 
-/** @typedef {{ version: number, schema: object }} RecordFormat */
+/**
+ * @typedef {object} RecordFormat
+ * @property {number} version
+ * @property {object} schema Of the data at `version`.
+ * @property {Record<number, (data: unknown) => unknown>} [migrations] Each converts the data of the version that is its
+ *   key to the next version.
+ */
 
-export const encodeRecord = (format, data) => JSON.stringify({ formatVersion: format.version, data })
+/** Throws a TypeError for data that `decodeRecord` would refuse, so that it never replaces a readable record. */
+export function encodeRecord (format, data) {
+  const violation = findSchemaViolation(format.schema, data)
+  if (violation) throw new TypeError(`record of formatVersion ${format.version} is invalid: ${violation}`)
+  return JSON.stringify({ formatVersion: format.version, data })
+}
 
-/** Throws `storage/unreadable-record` for invalid JSON, another format version or a schema violation. */
-export function decodeRecord (format, text) {
-  try {
-    const { formatVersion, data } = JSON.parse(text)
-    if (formatVersion !== format.version) throw new Error(`formatVersion ${formatVersion} is not ${format.version}`)
-    const violation = findSchemaViolation(format.schema, data)
-    if (violation) throw new Error(violation)
-    return data
-  } catch (error) {
-    throw new AppError('storage/unreadable-record', `record is unreadable: ${error.message}`, { cause: error })
+/** Returns the record's data at the current version, not yet validated. */
+function migrateRecord ({ version, migrations = {} }, { formatVersion, data }) {
+  if (formatVersion === version) return data
+  if (!Object.hasOwn(migrations, formatVersion)) {
+    throw new RangeError(`formatVersion ${formatVersion} has no migration to ${version}`)
   }
+  const nextRecord = { formatVersion: formatVersion + 1, data: migrations[formatVersion](data) }
+  return migrateRecord({ version, migrations }, nextRecord)
+}
+
+/** Returns `{ data, error }`. `data` is undefined if the text is not JSON or its version is unknown. */
+function parseRecord (format, text) {
+  try {
+    const data = migrateRecord(format, JSON.parse(text))
+    const violation = findSchemaViolation(format.schema, data)
+    return { data, error: violation && new TypeError(violation) }
+  } catch (error) {
+    return { error }
+  }
+}
+
+/** Throws `storage/unreadable-record` for invalid JSON, an unknown format version or a schema violation. */
+export function decodeRecord (format, text) {
+  const { data, error } = parseRecord(format, text)
+  if (error) throw new AppError('storage/unreadable-record', `record is unreadable: ${error.message}`, { cause: error })
+  return data
 }
 
 export function createRecordStore ({ keyValueStore, clock, onUnreadableRecord }) {
   const queue = createSerialQueue()
   const unreadableKeys = new Set()
 
-  async function readRecord (key, format) {
-    try {
-      const text = await keyValueStore.getItem(key)
-      return text === null ? null : decodeRecord(format, text)
-    } catch (error) {
-      unreadableKeys.add(key)
-      onUnreadableRecord(new AppError('storage/unreadable-record', `key ${key}: ${error.message}`, { cause: error }))
-      return null
-    }
+  async function readRecord (key, format, fallbackValue = null) {
+    const { data, error } = await keyValueStore.getItem(key).then(
+      (text) => text === null ? { data: null } : parseRecord(format, text),
+      (error) => ({ error })
+    )
+    if (!error) return data
+    unreadableKeys.add(key)
+    onUnreadableRecord(new AppError('storage/unreadable-record', `key ${key}: ${error.message}`, { cause: error }))
+    return fallbackValue && replaceInvalidParts(format.schema, data, fallbackValue)
   }
 
   async function preserveUnreadableRecord (key) {
@@ -45,8 +71,11 @@ export function createRecordStore ({ keyValueStore, clock, onUnreadableRecord })
   }
 
   return {
-    /** Resolves to the record's data, or null if it is absent or unreadable. */
-    loadRecord: (key, format) => queue.enqueueTask(() => readRecord(key, format)),
+    /**
+     * Resolves to the record's data, or null if it is absent. For an unreadable record it resolves to null, or, given
+     * a `fallbackValue`, to the record's valid parts with the rest taken from that value.
+     */
+    loadRecord: (key, format, fallbackValue) => queue.enqueueTask(() => readRecord(key, format, fallbackValue)),
 
     /** Resolves to the data of every readable record whose key starts with `prefix`. */
     loadRecords: (prefix, format) => queue.enqueueTask(async () => {
@@ -56,8 +85,9 @@ export function createRecordStore ({ keyValueStore, clock, onUnreadableRecord })
     }),
 
     saveRecord: (key, format, data) => queue.enqueueTask(async () => {
+      const text = encodeRecord(format, data)
       await preserveUnreadableRecord(key)
-      await keyValueStore.setItem(key, encodeRecord(format, data))
+      await keyValueStore.setItem(key, text)
     }),
 
     /** Resolves once every earlier call has finished. */

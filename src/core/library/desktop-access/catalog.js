@@ -2,19 +2,20 @@
 
 import { CLIP_TAKE_SCHEMA } from '#core/capture/recordings/recording-format.js'
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, definePattern, SLOT_SCHEMA,
+  STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { TAKE_FORMAT } from '#core/library/takes/take-format.js'
 import { CLIP_TIMING_PROPERTIES } from '#core/library/transfers/transfer-message-types.js'
 
 const pickProperties = (object, names) => Object.fromEntries(names.map((name) => [name, object[name]]))
-const pickRequired = (object, schema) => pickProperties(object, schema.required)
+const pickDeclared = (object, schema) => pickProperties(object, Object.keys(schema.entries))
 
 const CLIP_SCHEMA = defineObject({ ...CLIP_TIMING_PROPERTIES, hasExternalMic: BOOLEAN_SCHEMA, take: CLIP_TAKE_SCHEMA })
 const CAMERA_SCHEMA = defineObject({
   slot: SLOT_SCHEMA,
   deviceId: UUID_SCHEMA,
-  name: { type: 'string' },
+  name: STRING_SCHEMA,
   /** Null until the camera has given its host the final list. */
   clipIds: defineNullable(defineArray(UUID_SCHEMA))
 })
@@ -23,14 +24,14 @@ const CAMERA_SCHEMA = defineObject({
 export const RECORDING_SCHEMA = defineObject({
   id: UUID_SCHEMA,
   createdAt: DATE_SCHEMA,
-  extension: { type: 'string', pattern: '^[a-z0-9]{1,5}$' },
+  extension: definePattern(/^[a-z0-9]{1,5}$/),
   sizeBytes: COUNT_SCHEMA,
   hasCopy: BOOLEAN_SCHEMA,
   clip: defineNullable(CLIP_SCHEMA)
 })
 
 export const EDIT_SCHEMA = defineObject({
-  ...pickProperties(TAKE_FORMAT.schema.properties, [
+  ...pickProperties(TAKE_FORMAT.schema.entries, [
     'id', 'number', 'fps', 'orientation', 'startTC', 'frameCount', 'initialSlot', 'switches', 'edits', 'markers',
     'soundMode', 'soundCameraSlot', 'mixLevels'
   ]),
@@ -46,9 +47,9 @@ export const CATALOG_FORMAT = {
 function describeRecording (recording) {
   const clip =
     recording.type === 'video'
-      ? { ...pickRequired(recording, CLIP_SCHEMA), take: pickRequired(recording.take, CLIP_TAKE_SCHEMA) }
+      ? { ...pickDeclared(recording, CLIP_SCHEMA), take: pickDeclared(recording.take, CLIP_TAKE_SCHEMA) }
       : null
-  return pickRequired(
+  return pickDeclared(
     { ...recording, clip, extension: recording.path.split('.').pop().toLowerCase() },
     RECORDING_SCHEMA
   )
@@ -59,7 +60,7 @@ function describeEdit (take) {
     const clips = take.clips.filter((clip) => clip.deviceId === deviceId)
     return { slot, deviceId, name, clipIds: isClipListFinal ? clips.map(({ id }) => id) : null }
   })
-  return pickRequired({ ...take, cameras }, EDIT_SCHEMA)
+  return pickDeclared({ ...take, cameras }, EDIT_SCHEMA)
 }
 
 /** A damaged recording is listed too, because a repair tool on the desktop may still recover it. */

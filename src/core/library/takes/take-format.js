@@ -1,8 +1,8 @@
 // The stored form of a Take. docs/transfers.md describes each field.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA,
-  UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineDictionary, defineEnum, defineNullable, defineObject, NUMBER_SCHEMA,
+  SLOT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { HOST_ROLES } from '#core/peers/membership/roles.js'
 import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from './take-schemas.js'
@@ -10,7 +10,7 @@ import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from './tak
 export const EDIT_TYPES = ['cut', 'delete', 'trimStart', 'trimEnd', 'reswitch']
 
 const EDIT_SCHEMA = defineObject(
-  { type: { enum: EDIT_TYPES }, startFrame: COUNT_SCHEMA, endFrame: COUNT_SCHEMA },
+  { type: defineEnum(EDIT_TYPES), startFrame: COUNT_SCHEMA, endFrame: COUNT_SCHEMA },
   { slot: SLOT_SCHEMA }
 )
 
@@ -52,23 +52,23 @@ export const TAKE_FORMAT = {
     sessionId: UUID_SCHEMA,
     number: COUNT_SCHEMA,
     createdAt: STRING_SCHEMA,
-    hostRole: { enum: HOST_ROLES },
+    hostRole: defineEnum(HOST_ROLES),
     fps: TAKE_FPS_SCHEMA,
     orientation: ORIENTATION_SCHEMA,
     startTC: COUNT_SCHEMA,
     isStopped: BOOLEAN_SCHEMA,
     durationMs: NUMBER_SCHEMA,
     frameCount: COUNT_SCHEMA,
-    status: { enum: ['recording', 'receiving', 'ready', 'exported'] },
+    status: defineEnum(['recording', 'receiving', 'ready', 'exported']),
     exportedAt: defineNullable(STRING_SCHEMA),
     initialSlot: SLOT_SCHEMA,
     switches: defineArray(defineObject({ atFrame: COUNT_SCHEMA, slot: SLOT_SCHEMA })),
     edits: defineArray(EDIT_SCHEMA),
     redoEdits: defineArray(EDIT_SCHEMA),
     markers: defineArray(MARKER_SCHEMA),
-    soundMode: { enum: ['single', 'follow', 'mix'] },
+    soundMode: defineEnum(['single', 'follow', 'mix']),
     soundCameraSlot: defineNullable(SLOT_SCHEMA),
-    mixLevels: { type: 'object', additionalProperties: NUMBER_SCHEMA },
+    mixLevels: defineDictionary(NUMBER_SCHEMA),
     cameras: defineArray(CAMERA_SCHEMA),
     clips: defineArray(CLIP_SCHEMA)
   }, { isInVault: BOOLEAN_SCHEMA, isStopUnknown: BOOLEAN_SCHEMA })

@@ -1,6 +1,7 @@
 // The only writer of Take records. A change is in the store when its call returns; the returned promise resolves to
 // whether it is also in storage, and never rejects.
 
+import { defineLiteral } from '#core/foundation/common/schema.js'
 import { createPersistedCollection } from '#core/foundation/storage/persisted-collection.js'
 import { selectVaultFields } from '#core/library/vault/vault-slice.js'
 
@@ -9,7 +10,7 @@ import { TAKE_OPERATIONS_BY_PART } from './take-parts.js'
 import { applyTakeChanges, buildTake, getTakeDirectory } from './take.js'
 import { selectAllTakes, selectTakeById, takesSlice } from './takes-slice.js'
 
-const TOMBSTONE_FORMAT = { version: 1, schema: { const: true } }
+const TOMBSTONE_FORMAT = { version: 1, schema: defineLiteral(true) }
 const getTombstoneKey = (takeId) => `deleted-take/${takeId}`
 const mapValues = (object, mapValue) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]))

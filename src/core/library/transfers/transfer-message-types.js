@@ -1,7 +1,8 @@
 // The commands with which a host and a camera agree on a take's clips. docs/transfers.md describes them.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, defineString, UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineEnum, defineNullable, defineNumber, defineObject, defineString,
+  UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { HOST_ROLES } from '#core/peers/membership/roles.js'
 
@@ -9,8 +10,7 @@ export const MAX_LISTED_CLIP_COUNT = 16
 export const MAX_CAMERA_CLIP_COUNT = 500
 export const MAX_TIME_MS = 1e10
 
-const defineNumber = (minimum, maximum) => ({ type: 'number', minimum, maximum })
-
+const DELAY_REASONS = ['recording', 'overheated', 'driveMissing', 'storageFull', 'vaultLocked', 'failed']
 const TAKE_ID_SCHEMA = defineObject({ takeId: UUID_SCHEMA })
 
 export const CLIP_TIMING_PROPERTIES = {
@@ -46,7 +46,7 @@ export const TRANSFER_MESSAGE_TYPES = {
     resultSchema: defineObject({
       isFinal: BOOLEAN_SCHEMA,
       clips: defineArray(CLIP_SCHEMA, MAX_LISTED_CLIP_COUNT),
-      delayReason: { enum: [null, 'recording', 'overheated', 'driveMissing', 'storageFull', 'vaultLocked', 'failed'] }
+      delayReason: defineNullable(defineEnum(DELAY_REASONS))
     }, { isInVault: BOOLEAN_SCHEMA })
   },
   'transfer/clips-changed': { channel: 'control', senders: ['camera'], isCommand: true, schema: TAKE_ID_SCHEMA },

@@ -1,6 +1,8 @@
 // The answer to a command. The hub adds it to the table of message types.
 
-import { COUNT_SCHEMA, defineObject, defineString, UUID_SCHEMA } from '#core/foundation/common/schema.js'
+import {
+  ANY_SCHEMA, COUNT_SCHEMA, defineObject, defineOpenObject, defineString, UUID_SCHEMA
+} from '#core/foundation/common/schema.js'
 import { MAX_CONTENT_BYTES } from './frame-codec.js'
 
 export const COMMAND_RESULT_TYPE = 'link/command-result'
@@ -13,8 +15,8 @@ export const COMMAND_MESSAGE_TYPES = {
     channel: 'control',
     maxBodyBytes: MAX_CONTENT_BYTES,
     schema: defineObject({ senderId: UUID_SCHEMA, number: COUNT_SCHEMA }, {
-      result: {},
-      error: defineObject({ code: defineString(64), params: { type: 'object' } })
+      result: ANY_SCHEMA,
+      error: defineObject({ code: defineString(64), params: defineOpenObject({}) })
     })
   }
 }

@@ -1,7 +1,9 @@
 // Holds messages to the table of message types, on sending and on receipt.
 
 import { encodeUtf8 } from '#core/foundation/common/bytes.js'
-import { COUNT_SCHEMA, defineObject, defineString, findSchemaViolation, UUID_SCHEMA } from '#core/foundation/common/schema.js'
+import {
+  ANY_SCHEMA, COUNT_SCHEMA, defineObject, defineString, findSchemaViolation, UUID_SCHEMA
+} from '#core/foundation/common/schema.js'
 import { MAX_CONTENT_BYTES } from './frame-codec.js'
 import { createViolationError } from './link-errors.js'
 
@@ -9,17 +11,17 @@ import { createViolationError } from './link-errors.js'
  * @typedef {object} MessageType
  * @property {'control' | 'audio' | 'preview' | 'file'} channel
  * @property {string[]} [senders] Roles that may send it. Absent only where every role may.
- * @property {object} schema JSON Schema of the body.
+ * @property {object} schema Schema of the body.
  * @property {number} [maxBodyBytes] Of the body as UTF-8 JSON. Defaults to 16 KiB.
  * @property {number} [maxPayloadBytes] Defaults to 0.
  * @property {boolean} [isCommand] Sent with `sendCommand`, on the control channel.
- * @property {object} [resultSchema] JSON Schema of a command's result. Without one the caller gets no result.
+ * @property {object} [resultSchema] Schema of a command's result. Without one the caller gets no result.
  */
 
 const DEFAULT_MAX_BODY_BYTES = 16 * 1024
 const ENVELOPE_OVERHEAD_BYTES = 256
 
-const ENVELOPE_SCHEMA = defineObject({ type: defineString(64), body: {} }, {
+const ENVELOPE_SCHEMA = defineObject({ type: defineString(64), body: ANY_SCHEMA }, {
   command: defineObject({ senderId: UUID_SCHEMA, number: COUNT_SCHEMA, firstPendingNumber: COUNT_SCHEMA })
 })
 

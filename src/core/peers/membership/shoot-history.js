@@ -3,24 +3,26 @@
 import { NAME_SCHEMA } from '#core/device/devices/device-identity.js'
 import { selectDeviceById, selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { isSameJson } from '#core/foundation/common/json.js'
-import { defineArray, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA } from '#core/foundation/common/schema.js'
+import {
+  defineArray, defineDictionary, defineEnum, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA
+} from '#core/foundation/common/schema.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 
 import { membershipSlice } from './membership-slice.js'
 import { HOST_ROLES, MEMBER_ROLES } from './roles.js'
 
 const RECORD_KEY = 'shoot-history'
-const HOST_SCHEMA = defineObject({ deviceId: UUID_SCHEMA, name: NAME_SCHEMA, role: { enum: HOST_ROLES } })
+const HOST_SCHEMA = defineObject({ deviceId: UUID_SCHEMA, name: NAME_SCHEMA, role: defineEnum(HOST_ROLES) })
 const RECORD_FORMAT = {
   version: 1,
   schema: defineObject({
     lastShoot: defineNullable(defineObject({
-      role: { enum: [...HOST_ROLES, ...MEMBER_ROLES] },
+      role: defineEnum([...HOST_ROLES, ...MEMBER_ROLES]),
       host: defineNullable(HOST_SCHEMA),
       cameraIds: defineArray(UUID_SCHEMA)
     })),
-    slots: { type: 'object', additionalProperties: SLOT_SCHEMA },
-    labels: { type: 'object', additionalProperties: NAME_SCHEMA }
+    slots: defineDictionary(SLOT_SCHEMA),
+    labels: defineDictionary(NAME_SCHEMA)
   })
 }
 
@@ -28,7 +30,9 @@ const pickHistory = ({ lastShoot, slots, labels }) => ({ lastShoot, slots, label
 
 /** Loads the record, then saves it after each change. Resolves to the function that stops saving. */
 export async function persistShootHistory ({ store, recordStore, notices }) {
-  store.dispatch(membershipSlice.actions.updateMembership(await recordStore.loadRecord(RECORD_KEY, RECORD_FORMAT)))
+  const emptyHistory = pickHistory(store.getState().membership)
+  const storedHistory = await recordStore.loadRecord(RECORD_KEY, RECORD_FORMAT, emptyHistory)
+  store.dispatch(membershipSlice.actions.updateMembership(storedHistory))
 
   return subscribeToSelector(store, (state) => state.membership, (membership, previousMembership) => {
     const history = pickHistory(membership)

@@ -1,17 +1,16 @@
 // A member repeats its status, and the host answers with its plan until the member has the latest revision.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineObject, UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineEnum, defineInteger, defineLiteral, defineNullable, defineObject,
+  definePattern, defineVariant, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { HOST_ROLES, MEMBER_ROLES } from '#core/peers/membership/roles.js'
 
 export const MAX_ADDRESS_COUNT = 8
 
-const definePattern = (pattern) => ({ type: 'string', pattern })
-
-const IP_ADDRESS_SCHEMA = definePattern('^((25[0-5]|2[0-4]\\d|1\\d\\d|[1-9]?\\d)(\\.(?!$)|$)){4}$')
-const PORT_SCHEMA = { type: 'integer', minimum: 1, maximum: 65_535 }
-const GROUP_MODE_SCHEMA = { enum: ['direct-5', 'direct-2.4', 'hotspot'] }
+const IP_ADDRESS_SCHEMA = definePattern(/^((25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)(\.(?!$)|$)){4}$/)
+const PORT_SCHEMA = defineInteger(1, 65_535)
+const GROUP_MODE_SCHEMA = defineEnum(['direct-5', 'direct-2.4', 'hotspot'])
 
 const NETWORK_SCHEMA = defineObject({
   isWifiOn: BOOLEAN_SCHEMA,
@@ -19,25 +18,23 @@ const NETWORK_SCHEMA = defineObject({
   hasPeerToPeer: BOOLEAN_SCHEMA,
   is5GhzSupported: BOOLEAN_SCHEMA,
   addresses: defineArray(
-    defineObject({ ipAddress: IP_ADDRESS_SCHEMA, prefixLength: { type: 'integer', minimum: 0, maximum: 32 } }),
+    defineObject({ ipAddress: IP_ADDRESS_SCHEMA, prefixLength: defineInteger(0, 32) }),
     MAX_ADDRESS_COUNT
   )
 })
 
-const ROUTE_SCHEMA = {
-  anyOf: [
-    defineObject({ kind: { enum: ['shared-network', 'peer-to-peer'] } }),
-    defineObject({ kind: { const: 'group' }, ownerId: UUID_SCHEMA, mode: GROUP_MODE_SCHEMA })
-  ]
-}
+const ROUTE_SCHEMA = defineVariant('kind', [
+  defineObject({ kind: defineEnum(['shared-network', 'peer-to-peer']) }),
+  defineObject({ kind: defineLiteral('group'), ownerId: UUID_SCHEMA, mode: GROUP_MODE_SCHEMA })
+])
 
 const COMMON_PROPERTIES = {
   revision: COUNT_SCHEMA,
   network: NETWORK_SCHEMA,
   route: defineNullable(ROUTE_SCHEMA),
   group: defineNullable(defineObject({
-    ssid: definePattern('^[ -~]{1,32}$'),
-    passphrase: definePattern('^[ -~]{8,63}$'),
+    ssid: definePattern(/^[ -~]{1,32}$/),
+    passphrase: definePattern(/^[ -~]{8,63}$/),
     ownerAddress: IP_ADDRESS_SCHEMA
   })),
   isGroupActive: BOOLEAN_SCHEMA
@@ -49,8 +46,8 @@ export const ROUTE_MESSAGE_TYPES = {
     senders: MEMBER_ROLES,
     schema: defineObject({
       ...COMMON_PROPERTIES,
-      failedStage: { enum: [null, 'create', 'join', 'connect'] },
-      problemCode: defineNullable(definePattern('^route/[a-z-]{1,32}$'))
+      failedStage: defineNullable(defineEnum(['create', 'join', 'connect'])),
+      problemCode: defineNullable(definePattern(/^route\/[a-z-]{1,32}$/))
     })
   },
   'route/plan': {

@@ -1,8 +1,8 @@
-import { defineObject, SLOT_SCHEMA } from '#core/foundation/common/schema.js'
+import { defineNumber, defineObject, SLOT_SCHEMA } from '#core/foundation/common/schema.js'
 import { SILENCE_DBFS } from '#core/foundation/services/camera.js'
 import { HOST_ROLES } from '#core/peers/membership/roles.js'
 
-const DBFS_SCHEMA = { type: 'number', minimum: SILENCE_DBFS, maximum: 0 }
+const DBFS_SCHEMA = defineNumber(SILENCE_DBFS, 0)
 const LEVEL_PROPERTIES = { rmsDbfs: DBFS_SCHEMA, peakDbfs: DBFS_SCHEMA }
 
 export const AUDIO_LEVEL_MESSAGE_TYPES = {

@@ -1,6 +1,8 @@
-import { defineNullable, defineObject, INSTANT_SCHEMA } from '#core/foundation/common/schema.js'
+import {
+  defineInteger, defineNullable, defineNumber, defineObject, INSTANT_SCHEMA
+} from '#core/foundation/common/schema.js'
 
-const EDGE_SCHEMA = { type: 'integer', minimum: 16, maximum: 960 }
+const EDGE_SCHEMA = defineInteger(16, 960)
 
 /** A camera stops sending this long after the last request, so a lost Lead costs it nothing. */
 export const PREVIEW_LEASE_MS = 3500
@@ -13,8 +15,8 @@ export const PREVIEW_MESSAGE_TYPES = {
     schema: defineObject({
       format: defineNullable(defineObject({
         maxEdgePx: EDGE_SCHEMA,
-        fps: { type: 'integer', minimum: 1, maximum: 30 },
-        quality: { type: 'number', minimum: 0, maximum: 1 }
+        fps: defineInteger(1, 30),
+        quality: defineNumber(0, 1)
       }))
     })
   },

@@ -2,7 +2,7 @@
 // a permission. A denied one turns voice off; any other problem leaves it on, and it recovers by itself.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
-import { BOOLEAN_SCHEMA, defineObject } from '#core/foundation/common/schema.js'
+import { BOOLEAN_SCHEMA, defineEnum, defineObject } from '#core/foundation/common/schema.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
 
@@ -13,7 +13,7 @@ import { startVoiceListener } from './voice-listener.js'
 import { selectVoice, voiceSlice } from './voice-slice.js'
 
 const LOCALES = Object.keys(VOICE_LANGUAGES)
-const SETTINGS_FORMAT = { version: 1, schema: defineObject({ isEnabled: BOOLEAN_SCHEMA, locale: { enum: LOCALES } }) }
+const SETTINGS_FORMAT = { version: 1, schema: defineObject({ isEnabled: BOOLEAN_SCHEMA, locale: defineEnum(LOCALES) }) }
 const DISABLING_CODES = ['voice/permission-denied', 'voice/unsupported']
 const PERSISTENT_CODES = [...DISABLING_CODES, 'voice/model-missing']
 

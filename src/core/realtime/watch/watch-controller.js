@@ -3,7 +3,7 @@
 
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
-import { defineObject, findSchemaViolation } from '#core/foundation/common/schema.js'
+import { defineLiteral, defineObject, defineVariant, findSchemaViolation } from '#core/foundation/common/schema.js'
 import { selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
 import {
   COMMAND_TIMEOUT_MS, SESSION_COMMAND_TYPES, SESSION_MESSAGE_TYPES
@@ -15,14 +15,12 @@ import {
 const STATUS_TYPE = 'watch/status'
 const MAX_REQUEST_LENGTH = 1024
 
-const defineRequest = (type, body) => defineObject({ type: { const: type }, body })
+const defineRequest = (type, body) => defineObject({ type: defineLiteral(type), body })
 
-const REQUEST_SCHEMA = {
-  anyOf: [
-    defineRequest(STATUS_TYPE, defineObject({})),
-    ...SESSION_COMMAND_TYPES.map((type) => defineRequest(type, SESSION_MESSAGE_TYPES[type].schema))
-  ]
-}
+const REQUEST_SCHEMA = defineVariant('type', [
+  defineRequest(STATUS_TYPE, defineObject({})),
+  ...SESSION_COMMAND_TYPES.map((type) => defineRequest(type, SESSION_MESSAGE_TYPES[type].schema))
+])
 
 function parseRequest (requestJson) {
   try {

@@ -1,8 +1,8 @@
 // The format of a take's journal, on disk and on the link. docs/session.md describes each event.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, defineString, INSTANT_SCHEMA,
-  SLOT_SCHEMA, UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineEnum, defineLiteral, defineNullable, defineObject,
+  defineString, defineVariant, INSTANT_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
 import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-schemas.js'
@@ -13,7 +13,7 @@ export const MAX_BATCH_EVENTS = 50
 /** One for each run of the host during a take. */
 export const MAX_SEGMENTS = 128
 
-export const TIER_SCHEMA = { enum: ['free', 'pro', 'lent'] }
+export const TIER_SCHEMA = defineEnum(['free', 'pro', 'lent'])
 export const CAMERA_IDENTITY_PROPERTIES = { deviceId: UUID_SCHEMA, slot: SLOT_SCHEMA, name: defineString(128) }
 
 export const TAKE_HEADER_SCHEMA = defineObject({
@@ -21,7 +21,7 @@ export const TAKE_HEADER_SCHEMA = defineObject({
   sessionId: UUID_SCHEMA,
   hostDeviceId: UUID_SCHEMA,
   // A solo camera hosts its own takes.
-  hostRole: { enum: [...HOST_ROLES, 'camera'] },
+  hostRole: defineEnum([...HOST_ROLES, 'camera']),
   number: COUNT_SCHEMA,
   createdAt: DATE_SCHEMA,
   startUs: INSTANT_SCHEMA,
@@ -43,10 +43,8 @@ const EVENT_PROPERTIES = {
   stop: { stopUs: INSTANT_SCHEMA }
 }
 
-const EVENT_SCHEMA = {
-  anyOf: Object.entries(EVENT_PROPERTIES)
-    .map(([type, properties]) => defineObject({ type: { const: type }, ...properties }))
-}
+const EVENT_SCHEMA = defineVariant('type', Object.entries(EVENT_PROPERTIES)
+  .map(([type, properties]) => defineObject({ type: defineLiteral(type), ...properties })))
 
 /** Consecutive events of one segment. */
 export const BATCH_SCHEMA = defineObject({

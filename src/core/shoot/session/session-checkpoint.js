@@ -2,7 +2,7 @@
 // Leaving a role removes it, so it is found only after the app was killed.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
-import { defineNullable, defineObject, NUMBER_SCHEMA, UUID_SCHEMA } from '#core/foundation/common/schema.js'
+import { defineEnum, defineNullable, defineObject, NUMBER_SCHEMA, UUID_SCHEMA } from '#core/foundation/common/schema.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { HOST_ROLES, MEMBER_ROLES } from '#core/peers/membership/roles.js'
@@ -16,7 +16,7 @@ const RECORD_KEY = 'session-checkpoint'
 const RECORD_FORMAT = {
   version: 1,
   schema: defineObject({
-    role: { enum: [...HOST_ROLES, ...MEMBER_ROLES] },
+    role: defineEnum([...HOST_ROLES, ...MEMBER_ROLES]),
     session: SESSION_SCHEMA,
     anchor: defineObject({
       localUs: NUMBER_SCHEMA, wallTimeMs: NUMBER_SCHEMA, sessionUs: NUMBER_SCHEMA, skewPpm: NUMBER_SCHEMA

@@ -16,7 +16,7 @@ import { computeElapsedUs, computeTimecodeFrame } from './session-timecode.js'
 const PREFERENCES_FORMAT = { version: 1, schema: defineObject({ fps: TAKE_FPS_SCHEMA, soloTakeCount: COUNT_SCHEMA }) }
 
 function assertValid (name, schema, value) {
-  if (findSchemaViolation(schema, value)) throw new RangeError(`${name} ${value} is not one of ${schema.enum}`)
+  if (findSchemaViolation(schema, value)) throw new RangeError(`${name} ${value} is not one of ${schema.options}`)
 }
 
 export function createSessionController (controllerDependencies) {

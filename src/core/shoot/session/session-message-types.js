@@ -1,8 +1,8 @@
 // The session's messages. docs/session.md describes each exchange.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, defineString, INSTANT_SCHEMA,
-  SLOT_SCHEMA, UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineEnum, defineNullable, defineObject, definePattern,
+  defineString, INSTANT_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
 import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-schemas.js'
@@ -18,9 +18,9 @@ export const COMMAND_TIMEOUT_MS = COMMAND_DEADLINE_MS + 500
 export const SESSION_SCHEMA = defineObject({
   id: UUID_SCHEMA,
   leadDeviceId: UUID_SCHEMA,
-  role: { enum: [...HOST_ROLES, 'camera'] },
+  role: defineEnum([...HOST_ROLES, 'camera']),
   // The host's time of day at session time 0, in nanoseconds.
-  timecodeOrigin: { type: 'string', pattern: '^\\d{1,14}$' },
+  timecodeOrigin: definePattern(/^\d{1,14}$/),
   createdAt: DATE_SCHEMA
 })
 
@@ -29,7 +29,7 @@ const CAMERA_STATUS_PROPERTIES = {
   isCharging: BOOLEAN_SCHEMA,
   storageFreeMB: defineNullable(COUNT_SCHEMA),
   minutesLeft: defineNullable(COUNT_SCHEMA),
-  thermalState: { enum: ['nominal', 'fair', 'serious', 'critical'] },
+  thermalState: defineEnum(['nominal', 'fair', 'serious', 'critical']),
   orientation: ORIENTATION_SCHEMA,
   isSynced: BOOLEAN_SCHEMA,
   isReady: BOOLEAN_SCHEMA,
@@ -37,7 +37,7 @@ const CAMERA_STATUS_PROPERTIES = {
   isMicrophoneInterrupted: BOOLEAN_SCHEMA,
   // The remaining fields describe the recording of `takeId`.
   takeId: defineNullable(UUID_SCHEMA),
-  recordingState: { enum: ['idle', 'starting', 'unconfirmed', 'recording', 'interrupted', 'stopped'] },
+  recordingState: defineEnum(['idle', 'starting', 'unconfirmed', 'recording', 'interrupted', 'stopped']),
   isMicrophoneLost: BOOLEAN_SCHEMA,
   problemCode: defineNullable(defineString(64))
 }
@@ -45,7 +45,7 @@ const CAMERA_STATUS_PROPERTIES = {
 const CAMERA_PROPERTIES = {
   ...CAMERA_IDENTITY_PROPERTIES,
   ...CAMERA_STATUS_PROPERTIES,
-  connection: { enum: ['connecting', 'connected', 'lost'] },
+  connection: defineEnum(['connecting', 'connected', 'lost']),
   // Still connected, but missing its heartbeats.
   isSilent: BOOLEAN_SCHEMA
 }

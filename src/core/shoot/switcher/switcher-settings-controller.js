@@ -1,16 +1,18 @@
 // Remembers the switcher settings.
 
-import { BOOLEAN_SCHEMA, defineNullable, defineObject, SLOT_SCHEMA } from '#core/foundation/common/schema.js'
+import {
+  BOOLEAN_SCHEMA, defineEnum, defineNullable, defineObject, SLOT_SCHEMA
+} from '#core/foundation/common/schema.js'
 import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
 import { MIN_SHOT_DURATIONS_MS, selectSwitcherSettings, switcherSettingsSlice } from './switcher-settings-slice.js'
 
 const SETTINGS_FORMAT = {
   version: 1,
   schema: defineObject({
-    side: { enum: ['left', 'right'] },
+    side: defineEnum(['left', 'right']),
     isVisible: BOOLEAN_SCHEMA,
     wideSlot: defineNullable(SLOT_SCHEMA),
-    minShotMs: { enum: MIN_SHOT_DURATIONS_MS }
+    minShotMs: defineEnum(MIN_SHOT_DURATIONS_MS)
   })
 }
 

@@ -2,7 +2,9 @@
 // query. A host that is pairing is queried every second, which keeps its link open until the user picks it.
 
 import { decodeUtf8 } from '#core/foundation/common/bytes.js'
-import { defineNullable, defineObject, defineString, findSchemaViolation } from '#core/foundation/common/schema.js'
+import {
+  defineNullable, defineObject, defineOpenObject, defineString, findSchemaViolation
+} from '#core/foundation/common/schema.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 import { createBleScanner } from './ble-scanner.js'
@@ -14,7 +16,7 @@ const RECORD_LIFETIME_US = 30_000_000
 const MAX_RECORD_COUNT = 128
 const MAX_CONCURRENT_QUERY_COUNT = 3
 const MAX_POLLED_HOST_COUNT = 2
-const RESPONSE_SCHEMA = defineNullable(defineObject({ token: defineString(8), advertisement: { type: 'object' } }))
+const RESPONSE_SCHEMA = defineNullable(defineObject({ token: defineString(8), advertisement: defineOpenObject({}) }))
 
 function parseResponse (payload) {
   const response = JSON.parse(decodeUtf8(payload))
