@@ -2,23 +2,18 @@
 // contains a project file from outside src/.
 
 import { execFileSync } from 'node:child_process'
-import { mkdirSync, readFileSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
 import { relative } from 'node:path'
+
+import { buildBundleIfStale, PLATFORMS } from './release-bundles.js'
 
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${
   { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' }[process.platform]
 }/hermesc`
 const EXCLUDED_SOURCE_PATTERN = /^(bench|cli|desktop|dev|functions|test)[\\/]/
 
-mkdirSync('build', { recursive: true })
-
-for (const platform of ['ios', 'android']) {
-  const bundlePath = `build/${platform}.bundle`
-  execFileSync(process.execPath, [
-    'node_modules/react-native/cli.js', 'bundle', '--platform', platform, '--dev', 'false', '--minify', 'false',
-    '--entry-file', 'index.js', '--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`
-  ], { stdio: 'inherit' })
-
+for (const platform of PLATFORMS) {
+  const bundlePath = await buildBundleIfStale(platform)
   const excludedSources = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources
     .map((source) => relative('.', source))
     .filter((source) => EXCLUDED_SOURCE_PATTERN.test(source))

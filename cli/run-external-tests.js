@@ -1,10 +1,11 @@
-// `npm run test:external -- <directory>`: checks the app against reference files that belong to others.
+// `npm run test:external -- <directory>`: checks the app against reference files that belong to others, and runs
+// the phones' main journey on the clips in `<directory>/footage`.
 
 import { existsSync } from 'node:fs'
 import { availableParallelism } from 'node:os'
 import { resolve } from 'node:path'
 
-import { findTestFiles, runTestFiles } from './node-test-runner.js'
+import { findTestFiles, PHONE_FILE_TIMEOUT_MS, runTestFiles } from './node-test-runner.js'
 
 const [dataDirectory] = process.argv.slice(2)
 
@@ -14,8 +15,9 @@ if (!dataDirectory || !existsSync(dataDirectory)) {
 }
 
 const hasPassed = runTestFiles({
-  files: findTestFiles('test/external'),
+  files: [...findTestFiles('test/external'), 'test/phone/record-edit-export.test.js'],
   concurrency: availableParallelism(),
-  environment: { EXTERNAL_DATA_DIRECTORY: resolve(dataDirectory) }
+  environment: { EXTERNAL_DATA_DIRECTORY: resolve(dataDirectory), FOOTAGE_DIRECTORY: resolve(dataDirectory, 'footage') },
+  timeoutMs: PHONE_FILE_TIMEOUT_MS
 })
 process.exit(hasPassed ? 0 : 1)

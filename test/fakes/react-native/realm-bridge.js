@@ -3,6 +3,8 @@
 
 import { types } from 'node:util'
 
+import { getNativeState } from './native-state.js'
+
 const isPrimitive = (value) => value === null || (typeof value !== 'object' && typeof value !== 'function')
 const isPlainObject = (value) => Object.getPrototypeOf(Object.getPrototypeOf(value) ?? Object.prototype) === null
 
@@ -53,7 +55,7 @@ export function createRealmBridge ({ global, postTask, isRunning }) {
   }
 
   function convertToNative (value) {
-    if (isPrimitive(value) || appValues.has(value)) return value
+    if (isPrimitive(value) || appValues.has(value) || getNativeState(value)) return value
     if (typeof value === 'function' && !nativeValues.has(value)) {
       linkValues((...args) => isRunning() ? convertToNative(value(...args.map(convertToApp))) : undefined, value)
     }
