@@ -7,6 +7,7 @@ import { BLE_PERIPHERAL_MODULE } from './ble/ble-peripheral-module.js'
 import { createBlePeripheral } from './ble/ble-peripheral.js'
 import { createLinkPermissions } from './link-permissions.js'
 import { createRadioMonitor } from './radio-monitor.js'
+import { LOCAL_NETWORK_MODULE } from './wifi/local-network-module.js'
 import { SOCKETS_MODULE } from './wifi/sockets-module.js'
 import { WIFI_GROUP_MODULE } from './wifi/wifi-group-module.js'
 import { createWifiGroups } from './wifi/wifi-groups.js'
@@ -36,7 +37,11 @@ export function createRadioLink ({
     wifi: {
       getNetworkInfo,
       onNetworkChange,
-      ...createWifiSockets({ ...dependencies, socketsModule: loadNativeModule(SOCKETS_MODULE) }),
+      ...createWifiSockets({
+        ...dependencies,
+        socketsModule: loadNativeModule(SOCKETS_MODULE),
+        localNetworkModule: loadNativeModule(LOCAL_NETWORK_MODULE)
+      }),
       ...createWifiGroups({ ...dependencies, wifiModule, groupModule: loadNativeModule(WIFI_GROUP_MODULE) })
     }
   }

@@ -1,6 +1,7 @@
 // Keeps an advertiser, a scan or a listener running while it is required. The system can end one without an event
 // while the screen is locked, so it is restarted on each return to the foreground as well as after a failure.
 
+import { runWithRetry } from '#core/foundation/common/retry.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { applyTimeout } from '#core/foundation/common/timers.js'
 
@@ -11,7 +12,7 @@ const RESTART_TIMEOUT_MS = 10_000
 export function createSupervisor ({ clock, system, retryDelayMs, isRequired, startResource, stopResource, onError }) {
   const queue = createSerialQueue()
   let isStarted = false
-  let cancelRetry = null
+  let abortController = null
 
   async function replaceResource () {
     if (isStarted) {
@@ -24,20 +25,24 @@ export function createSupervisor ({ clock, system, retryDelayMs, isRequired, sta
     }
   }
 
-  function enqueueRestart (isNecessary) {
+  function runAttempt (signal) {
     const createError = () => createTimeoutError('restart', RESTART_TIMEOUT_MS)
-    queue.enqueueTask(async () => {
-      if (!isNecessary()) return
-      cancelRetry?.()
-      await applyTimeout(replaceResource(), { clock, timeoutMs: RESTART_TIMEOUT_MS, createError })
-    }).catch(handleFailure)
+    return queue.enqueueTask(async () => {
+      if (!signal.aborted) await applyTimeout(replaceResource(), { clock, timeoutMs: RESTART_TIMEOUT_MS, createError })
+    })
   }
 
-  const restartResource = () => enqueueRestart(() => true)
+  function scheduleRestart (initialDelayMs) {
+    abortController?.abort()
+    abortController = new AbortController()
+    const backoff = { minMs: retryDelayMs, maxMs: retryDelayMs }
+    runWithRetry({ clock, signal: abortController.signal, backoff, initialDelayMs, runAttempt, onFailure: onError })
+  }
+
+  const restartResource = () => scheduleRestart()
 
   function handleFailure (error) {
-    cancelRetry?.()
-    cancelRetry = clock.scheduleTimeout(restartResource, retryDelayMs)
+    scheduleRestart(retryDelayMs)
     onError(error)
   }
 
@@ -47,6 +52,6 @@ export function createSupervisor ({ clock, system, retryDelayMs, isRequired, sta
     restartResource,
     handleFailure,
     /** Starts or stops the resource when `isRequired()` has changed. */
-    reconcileResource: () => enqueueRestart(() => isRequired() !== isStarted)
+    reconcileResource: () => queue.enqueueTask(() => { if (isRequired() !== isStarted) restartResource() })
   }
 }

@@ -61,10 +61,12 @@
  * @property {() => NetworkInfo | null} getNetworkInfo Null until the Link is first used.
  * @property {(listener: (networkInfo: NetworkInfo) => void) => () => void} onNetworkChange
  * @property {(options: { serviceName: string, includesPeerToPeer: boolean, onListening: (port: number) => void,
- *   onConnection: (connection: Connection) => void, onError: (error: Error) => void }) => { stop: () => void }} listen
+ *   onConnection: (connection: Connection) => void, onError: (error: Error) => void,
+ *   onLocalNetworkChange?: (access: { isDenied: boolean }) => void }) => { stop: () => void }} listen
  *   Accepts TCP on every interface and publishes `serviceName` by mDNS. One listener at a time. It is created again
  *   after a failure and on each return to the foreground, and `onListening` fires each time. `stop` leaves accepted
- *   connections open. `onError` receives `link/listen-failed`.
+ *   connections open. `onError` receives `link/listen-failed`. While iOS denies Local Network, `serviceName` is not
+ *   published, so the listener can be reached only by address.
  * @property {(options: { endpoint: { ipAddress: string, port: number } | { serviceName: string },
  *   signal: AbortSignal }) => Promise<Connection>} connect A `serviceName` is reached over peer-to-peer Wi-Fi. It has
  *   no timeout. Rejects with `link/connect-failed`, `link/local-network-denied` or `link/cancelled`.

@@ -33,7 +33,14 @@ export function createDesktopAccessController ({ store, services, devices, wakeL
   }
 
   function startListener () {
+    const faults = { hasFailed: false, isDenied: false }
     let port = null
+
+    function updateFaults (changes) {
+      const { hasFailed, isDenied } = Object.assign(faults, changes)
+      const code = hasFailed ? 'desktop/listen-failed' : 'desktop/local-network-denied'
+      updateState({ listenerProblem: hasFailed || isDenied ? { code, params: {} } : null })
+    }
 
     function publishAddresses () {
       const { addresses = [] } = (port && wifi.getNetworkInfo()) ?? {}
@@ -43,7 +50,7 @@ export function createDesktopAccessController ({ store, services, devices, wakeL
 
     function setPort (nextPort) {
       port = nextPort
-      updateState({ listenerProblem: port ? null : { code: 'desktop/listen-failed', params: {} } })
+      updateFaults({ hasFailed: !port })
       publishAddresses()
     }
 
@@ -52,6 +59,7 @@ export function createDesktopAccessController ({ store, services, devices, wakeL
       includesPeerToPeer: false,
       onConnection: admission.acceptConnection,
       onListening: setPort,
+      onLocalNetworkChange: updateFaults,
       onError (error) {
         logger.warn('the desktop listener failed', error)
         setPort(null)

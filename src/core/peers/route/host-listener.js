@@ -3,10 +3,11 @@
 export function createHostListener ({ services: { link: { wifi }, logger }, membership, localDeviceId, onChange }) {
   let listener = null
   let isPeerToPeer = null
-  let state = { port: null, problemCode: null }
+  let isReachedByAddress = false
+  const state = { port: null, hasFailed: false, isLocalNetworkDenied: false }
 
-  function setState (nextState) {
-    state = nextState
+  function updateState (changes) {
+    Object.assign(state, changes)
     onChange()
   }
 
@@ -20,6 +21,7 @@ export function createHostListener ({ services: { link: { wifi }, logger }, memb
     followRoute (route) {
       // Peer-to-peer Wi-Fi would take radio time from any other route.
       const includesPeerToPeer = route?.kind === 'peer-to-peer'
+      isReachedByAddress = Boolean(route) && !includesPeerToPeer
       if (includesPeerToPeer === isPeerToPeer) return state.port
       isPeerToPeer = includesPeerToPeer
       listener?.stop()
@@ -27,15 +29,20 @@ export function createHostListener ({ services: { link: { wifi }, logger }, memb
         serviceName: localDeviceId,
         includesPeerToPeer,
         onConnection: handleConnection,
-        onListening: (port) => setState({ port, problemCode: null }),
+        onListening: (port) => updateState({ port, hasFailed: false }),
+        onLocalNetworkChange: ({ isDenied }) => updateState({ isLocalNetworkDenied: isDenied }),
         onError (error) {
           logger.warn('the TCP listener failed', error)
-          setState({ port: null, problemCode: 'route/listen-failed' })
+          updateState({ port: null, hasFailed: true })
         }
       })
       return state.port
     },
-    getProblemCode: () => state.problemCode,
+    getProblemCode () {
+      // Accepting a connection needs no permission, but being found by name does.
+      if (state.isLocalNetworkDenied && !(isReachedByAddress && state.port)) return 'route/local-network-denied'
+      return state.hasFailed ? 'route/listen-failed' : null
+    },
     dispose: () => listener?.stop()
   }
 }

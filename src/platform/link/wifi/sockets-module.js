@@ -9,6 +9,7 @@ export const SOCKETS_MODULE = {
     // Accepted sockets stay open.
     stopListener: [],
     // `endpoint` is { ipAddress, port }, or on iOS { serviceName, serviceType }. `closeSocket` cancels it.
+    // On iOS it rejects while there is no network path, unless `endpoint.waitsForPath` is set.
     connectSocket: ['socketId', 'endpoint'],
     // Resolves with { data, receivedAtUs }, or null at the end of the stream. Concurrent reads complete in order.
     readSocket: ['socketId'],

@@ -6,12 +6,14 @@ import { PREFERRED_PORT, SERVICE_TYPE } from '#core/link/transport/tcp-service.j
 import { convertToLinkError } from '#platform/link/link-error.js'
 import { createSupervisor } from '#platform/link/supervisor.js'
 
+import { subscribeLocalNetworkAccess } from './local-network-access.js'
 import { createSocketConnection } from './socket-connection.js'
 
 const MAX_ACCEPTED_SOCKET_COUNT = 32
 const RETRY_DELAY_MS = 2000
 
-export function createWifiSockets ({ socketsModule, radioMonitor, clock, crypto, system, logger }) {
+/** `localNetworkModule` is null on Android. */
+export function createWifiSockets ({ socketsModule, localNetworkModule, radioMonitor, clock, crypto, system, logger }) {
   const wrapSocket = (socketId, transport) =>
     createSocketConnection({ socketsModule, socketId, transport, clock, crypto, logger })
   let listener = null
@@ -47,14 +49,29 @@ export function createWifiSockets ({ socketsModule, radioMonitor, clock, crypto,
     listener.onConnection(connection)
   })
 
+  const subscribeAccess = ({ includesPeerToPeer, onLocalNetworkChange }) => subscribeLocalNetworkAccess({
+    localNetworkModule,
+    clock,
+    logger,
+    includesPeerToPeer,
+    hasConnections: () => acceptedSocketCount > 0,
+    onChange (isDenied, wasDenied) {
+      // The listener that started without access was never published.
+      if (wasDenied) supervisor.restartResource()
+      onLocalNetworkChange?.({ isDenied })
+    }
+  })
+
   return {
     listen (options) {
       listener = options
       radioMonitor.startPolling()
       supervisor.restartResource()
+      const unsubscribeAccess = localNetworkModule && subscribeAccess(options)
 
       return {
         stop () {
+          unsubscribeAccess?.()
           if (listener === options) listener = null
           supervisor.reconcileResource()
         }
@@ -63,8 +80,10 @@ export function createWifiSockets ({ socketsModule, radioMonitor, clock, crypto,
 
     async connect ({ endpoint, signal }) {
       const socketId = createUuid(crypto)
+      // The attempt itself brings up a peer-to-peer path, which takes seconds. An address has its path already.
+      const options = { serviceType: SERVICE_TYPE, waitsForPath: Boolean(endpoint.serviceName) }
       try {
-        await rejectOnAbort(socketsModule.connectSocket(socketId, { ...endpoint, serviceType: SERVICE_TYPE }), signal)
+        await rejectOnAbort(socketsModule.connectSocket(socketId, { ...endpoint, ...options }), signal)
         return wrapSocket(socketId, 'wifi')
       } catch (error) {
         socketsModule.closeSocket(socketId)
