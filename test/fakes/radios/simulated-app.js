@@ -1,68 +1,57 @@
-// One run of the app on a simulated phone: the production Link on simulated libraries and native modules.
-
-import { EventEmitter } from 'node:events'
+// One run of the app on a simulated phone: its radio modules, and the production Link on them.
 
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
+import { BLE_PERIPHERAL_MODULE } from '#platform/link/ble/ble-peripheral-module.js'
 import { createRadioLink } from '#platform/link/radio-link.js'
+import { LOCAL_NETWORK_MODULE } from '#platform/link/wifi/local-network-module.js'
+import { SOCKETS_MODULE } from '#platform/link/wifi/sockets-module.js'
+import { WIFI_GROUP_MODULE } from '#platform/link/wifi/wifi-group-module.js'
+import { WIFI_MODULE } from '#platform/link/wifi/wifi-module.js'
 
-import { createSimulatedBleManager, createSimulatedPeripheralModule } from './simulated-ble.js'
+import { createSimulatedBlePlxModule, createSimulatedPeripheralModule } from './simulated-ble.js'
+import { createSimulatedLocalNetworkModule } from './simulated-local-network.js'
 import { createSimulatedSocketsModule } from './simulated-sockets.js'
 import { createSimulatedGroupModule, createSimulatedWifiModule } from './simulated-wifi.js'
 
-const MODULE_FACTORIES = {
-  TallycutBlePeripheral: createSimulatedPeripheralModule,
-  TallycutSockets: createSimulatedSocketsModule,
-  TallycutWifi: createSimulatedWifiModule,
-  TallycutWifiGroup: createSimulatedGroupModule
-}
+const MODULE_FACTORIES = [
+  [BLE_PERIPHERAL_MODULE, createSimulatedPeripheralModule],
+  [LOCAL_NETWORK_MODULE, createSimulatedLocalNetworkModule],
+  [SOCKETS_MODULE, createSimulatedSocketsModule],
+  [WIFI_MODULE, createSimulatedWifiModule],
+  [WIFI_GROUP_MODULE, createSimulatedGroupModule]
+]
 
-function createPermissionsAndroid (device) {
-  return {
-    PERMISSIONS: new Proxy({}, { get: (_, name) => name }),
-    check: async (permission) => device.grantedPermissions.includes(permission),
-    async requestMultiple (permissions) {
-      if (!device.declinesPermissions) device.grantedPermissions = permissions
-    }
-  }
-}
-
-export function startSimulatedApp ({ medium, device, services }) {
-  const events = new EventEmitter()
+/** Returns the native state of the process. */
+export function installRadioModules (host, { medium, device, clock, permissions }) {
+  const emittersByEventName = new Map()
   const app = {
     device,
-    clock: services.clock,
-    system: services.system,
-    isRunning: true,
+    clock,
+    permissions,
+    activity: host.activity,
+    get isRunning () { return host.isRunning() },
     scanResult: null,
     listener: null,
     sockets: new Map(),
-    emitEvent: (name, body) => queueMicrotask(() => app.isRunning && events.emit(name, body)),
-    addEventListener (name, listener) {
-      events.on(name, listener)
-      return () => events.off(name, listener)
-    }
+    emitEvent: (name, body) => (emittersByEventName.get(name) ?? host).emitEvent(name, body)
   }
 
-  // Only what the descriptor lists is callable, and an app that was killed gets no answers.
-  function loadNativeModule ({ name, platforms, methods }) {
-    if (!platforms.includes(device.platform)) return null
-    const implementation = MODULE_FACTORIES[name]({ medium, app })
-    const entries = Object.entries(methods).map(([methodName, parameterNames]) => [methodName, (...args) => {
-      if (args.length !== parameterNames.length) throw new TypeError(`${name}.${methodName} takes ${parameterNames}`)
-      return app.isRunning ? implementation[methodName](...args) : new Promise(() => {})
-    }])
-    return { ...Object.fromEntries(entries), addEventListener: app.addEventListener }
+  host.registerModule('BlePlx', createSimulatedBlePlxModule({ medium, app }))
+  for (const [descriptor, createModule] of MODULE_FACTORIES) {
+    const emitter = host.registerAppModule(descriptor, createModule({ medium, app }))
+    for (const eventName of descriptor.events ?? []) emittersByEventName.set(eventName, emitter)
   }
-
-  app.link = createRadioLink({
-    ...services,
-    loadNativeModule,
-    permissionQueue: createSerialQueue(),
-    createBleManager: () => createSimulatedBleManager({ medium, app }),
-    reactNative: {
-      Platform: { OS: device.platform, Version: device.apiLevel },
-      PermissionsAndroid: createPermissionsAndroid(device)
-    }
-  })
   return app
+}
+
+/** `host` is an adapter host. ble-plx's main file has Flow types, so this loads the build without them. */
+export function createSimulatedLink (host, services) {
+  const { BleManager } = host.loadLibrary('react-native-ble-plx/lib/module/index.js')
+  return createRadioLink({
+    ...services,
+    createBleManager: () => new BleManager(),
+    loadNativeModule: host.loadNativeModule,
+    permissionQueue: createSerialQueue(),
+    reactNative: host.reactNative
+  })
 }

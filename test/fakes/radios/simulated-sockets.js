@@ -1,54 +1,13 @@
-// The TallycutSockets module. A socket whose network has gone stalls, with no close event.
+// The TallycutSockets module.
 
-import { AppError } from '#core/foundation/common/app-error.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
+import { createNativeError } from '#test/fakes/system/native-error.js'
 
+import { hasLocalNetworkAccess, promptForLocalNetwork } from './simulated-local-network.js'
 import { isWifiReachable, listNetworks } from './simulated-network.js'
-import { createSimulatedPipe } from './simulated-pipe.js'
+import { openSocketPair } from './simulated-socket-pair.js'
 
-const MAX_READ_BYTES = 64 * 1024
 const SYN_RETRY_DELAY_MS = 1000
-
-function createSocket ({ medium, app, isReachable, getRemoteSocket }) {
-  const pipe = createSimulatedPipe({ time: medium.time, settings: medium.wifi, isReachable })
-  const chunks = []
-  const pendingReads = []
-  let isEnded = false
-
-  function completeReads () {
-    while (pendingReads.length > 0 && chunks.length > 0) {
-      pendingReads.shift()({ data: chunks.shift().toString('base64'), receivedAtUs: app.clock.getMonotonicUs() })
-    }
-    if (isEnded) for (const resolve of pendingReads.splice(0)) resolve(null)
-  }
-
-  const socket = {
-    /** A null `chunk` ends the stream. */
-    receiveChunk (chunk) {
-      if (chunk) chunks.push(chunk)
-      else isEnded = true
-      if (app.isRunning) completeReads()
-    },
-    read: () => new Promise((resolve) => {
-      pendingReads.push(resolve)
-      completeReads()
-    }),
-    write (bytes) {
-      const transmissions = []
-      for (let offset = 0; offset < bytes.length; offset += MAX_READ_BYTES) {
-        const chunk = bytes.subarray(offset, offset + MAX_READ_BYTES)
-        transmissions.push(pipe.transmitBytes(chunk.length, () => getRemoteSocket().receiveChunk(chunk)))
-      }
-      return Promise.all(transmissions)
-    },
-    close () {
-      socket.receiveChunk(null)
-      if (isReachable()) pipe.transmitBytes(0, () => getRemoteSocket().receiveChunk(null))
-      else pipe.closePipe()
-    }
-  }
-  return socket
-}
 
 export function createSimulatedSocketsModule ({ medium, app }) {
   const { device, sockets } = app
@@ -63,37 +22,59 @@ export function createSimulatedSocketsModule ({ medium, app }) {
       : listener?.port === port && network?.addresses.get(remoteDevice) === ipAddress)
     const isRouted = () => network.addresses.get(device) === localAddress &&
       network.addresses.get(remoteApp.device) === ipAddress && network.canForward(device, remoteApp.device)
-    const isReachable = () =>
-      !device.isVpnActive && isWifiReachable(device, remoteApp.device) && (serviceName || isRouted())
+    const isReachable = () => !device.isVpnActive && isWifiReachable(device, remoteApp.device) &&
+      (serviceName ? hasLocalNetworkAccess(remoteApp) : isRouted())
     return remoteApp && isReachable() ? { remoteApp, isReachable } : null
+  }
+
+  // A connection without a path is `waiting`. That is not fatal, and it restarts when the path changes (Apple's
+  // reference for NWConnection.State.waiting and NWConnection.restart). The peer-to-peer path appears only after an
+  // attempt has lasted `peerToPeerSetupMs`, which took 10 to 20 s in security-union/remote-shutter's pull request 181.
+  async function waitForIosPath ({ serviceName, waitsForPath }) {
+    if (!hasLocalNetworkAccess(app)) throw createNativeError('link/local-network-denied', 'waiting: PolicyDenied')
+    const setupMs = serviceName ? medium.wifi.peerToPeerSetupMs : 0
+    const hasPath = serviceName ? setupMs === 0 : listNetworks(medium, device).length > 0
+    if (hasPath) return
+    if (!waitsForPath) throw createNativeError('link/connect-failed', 'waiting: Network is down')
+    await waitForDelay(app.clock, setupMs)
+  }
+
+  function getSocket (socketId) {
+    if (!sockets.has(socketId)) throw createNativeError('link/connection-lost', `socket ${socketId} is closed`)
+    return sockets.get(socketId)
   }
 
   return {
     async startListener (port, serviceType, serviceName, includesPeerToPeer) {
       const isInUse = port !== 0 && (app.listener || device.isPortInUse)
-      if (isInUse) throw new AppError('link/port-in-use', `port ${port} is in use`)
-      app.listener = { port: port || 50_000, serviceName, includesPeerToPeer }
+      if (isInUse) throw createNativeError('link/port-in-use', `port ${port} is in use`)
+      promptForLocalNetwork(app)
+      const isPublished = hasLocalNetworkAccess(app)
+      if (!isPublished && device.isDeniedListenerWaiting) return new Promise(() => {})
+      app.listener = { port: port || 50_000, serviceName: isPublished ? serviceName : null, includesPeerToPeer }
       return app.listener.port
     },
     async stopListener () { app.listener = null },
 
     async connectSocket (socketId, endpoint) {
-      if (device.isLocalNetworkDenied) throw new AppError('link/local-network-denied', 'the path is unsatisfied')
+      promptForLocalNetwork(app)
       connectingSocketIds.add(socketId)
       await waitForDelay(app.clock, medium.wifi.connectDurationMs)
-      while (connectingSocketIds.has(socketId) && !findPath(endpoint)) await waitForDelay(app.clock, SYN_RETRY_DELAY_MS)
-      if (!connectingSocketIds.delete(socketId) || !app.isRunning) throw new Error(`socket ${socketId} was closed`)
+      if (device.platform === 'ios') await waitForIosPath(endpoint)
+      const isConnecting = () => connectingSocketIds.has(socketId) && app.isRunning
+      while (isConnecting() && !findPath(endpoint)) await waitForDelay(app.clock, SYN_RETRY_DELAY_MS)
+      if (!isConnecting()) throw new Error(`socket ${socketId} was closed`)
 
       const { remoteApp, isReachable } = findPath(endpoint)
+      const [localSocket, remoteSocket] = await openSocketPair({ medium, apps: [app, remoteApp], isReachable })
       const remoteSocketId = medium.createId('socket')
-      const localSocket = createSocket({ medium, app, isReachable, getRemoteSocket: () => remoteSocket })
-      const remoteSocket = createSocket({ medium, app: remoteApp, isReachable, getRemoteSocket: () => localSocket })
-      sockets.set(socketId, localSocket)
       remoteApp.sockets.set(remoteSocketId, remoteSocket)
       remoteApp.emitEvent('socketAccepted', { socketId: remoteSocketId, isLoopback: false })
+      if (isConnecting()) sockets.set(socketId, localSocket)
+      else localSocket.close()
     },
-    readSocket: async (socketId) => sockets.get(socketId).read(),
-    writeSocket: async (socketId, data) => sockets.get(socketId).write(Buffer.from(data, 'base64')),
+    readSocket: (socketId) => getSocket(socketId).read(),
+    writeSocket: (socketId, data) => getSocket(socketId).write(Buffer.from(data, 'base64')),
     async closeSocket (socketId) {
       connectingSocketIds.delete(socketId)
       sockets.get(socketId)?.close()

@@ -1,10 +1,13 @@
+import { createLoopbackStreams } from '#test/fakes/radios/byte-streams.js'
 import { createSimulatedRadios } from '#test/fakes/radios/simulated-radios.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
 import { testLinkContract } from '#test/support/link-contract.js'
 
-function createPhones ({ hostPlatform, joinerPlatform, mtu = 185 }) {
+function createPhones (context, { hostPlatform, joinerPlatform, mtu = 185 }) {
   const time = createVirtualTime()
-  const radios = createSimulatedRadios({ time, ble: { mtu } })
+  const streams = createLoopbackStreams({ time })
+  context.after(streams.closeStreams)
+  const radios = createSimulatedRadios({ time, streams, ble: { mtu } })
   const hostClock = time.createClock({ offsetUs: 5_000_000 })
   const host = radios.addPhone({ platform: hostPlatform, clock: hostClock })
   const joiner = radios.addPhone({ platform: joinerPlatform })
@@ -15,11 +18,11 @@ for (const [hostPlatform, joinerPlatform, mtu] of [
   ['ios', 'ios', 185], ['android', 'ios', 23], ['ios', 'android', 517]
 ]) {
   const linkName = `BLE from ${joinerPlatform} to ${hostPlatform} at MTU ${mtu}`
-  testLinkContract(linkName, () => createPhones({ hostPlatform, joinerPlatform, mtu }))
+  testLinkContract(linkName, (context) => createPhones(context, { hostPlatform, joinerPlatform, mtu }))
 }
 
-testLinkContract('the phones’ TCP sockets', () => {
-  const { hostLink, joinerLink, ...others } = createPhones({ hostPlatform: 'ios', joinerPlatform: 'ios' })
+testLinkContract('the phones’ TCP sockets', (context) => {
+  const { hostLink, joinerLink, ...others } = createPhones(context, { hostPlatform: 'ios', joinerPlatform: 'ios' })
   const serviceName = 'host'
   const connect = ({ signal }) => joinerLink.wifi.connect({ endpoint: { serviceName }, signal })
 

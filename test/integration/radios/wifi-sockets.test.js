@@ -47,3 +47,9 @@ test('a sender that outruns the socket is closed with link/queue-overflow', asyn
   for (let index = 0; index < 200; index++) connection.send(new Uint8Array(60_000))
   assert.deepEqual(closeCodes, ['link/queue-overflow'])
 })
+
+test('an iPhone’s dial by address fails at once without a path, so the caller can retry', async () => {
+  const { time, host } = await setUpListener()
+  const connection = host.link.wifi.connect({ endpoint: { ipAddress: '192.168.49.1', port: PREFERRED_PORT } })
+  await assert.rejects(time.advanceUntilSettled(connection, { timeoutMs: 100 }), { code: 'link/connect-failed' })
+})

@@ -1,31 +1,26 @@
 import assert from 'node:assert/strict'
-import { mkdtempSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
 import { describe, test } from 'node:test'
 
 import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
-import { createMediaStore } from '#platform/storage/media-store.js'
-import { createNodeCrypto } from '#test/fakes/fake-crypto.js'
-import { createNodeFileModules } from '#test/fakes/node-file-modules.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
+import { createAdapterPhone, createPhoneStorage, PLATFORMS } from '#test/support/adapter-rig.js'
 
 const BYTES = createSeededRandom(1).getBytes(10_000)
 
 const assertBytes = (actual, expected) => assert.deepEqual([...actual], [...expected])
 
-function createPhoneMediaStore (context) {
-  const rootDirectory = mkdtempSync(join(tmpdir(), 'tallycut-media-'))
-  context.after(() => rmSync(rootDirectory, { recursive: true }))
-  const { state, ...modules } = createNodeFileModules(rootDirectory)
-
-  return {
-    ...createMediaStore({ ...modules, crypto: createNodeCrypto(), pickDrive: async () => 'bookmark' }),
-    setFreeBytes (byteCount) { state.freeBytes = byteCount }
-  }
+function createPhoneMediaStore (context, platform) {
+  const phone = createAdapterPhone(context, { platform })
+  const { state } = phone.disk
+  state.maxReadBytes = 4096
+  return { ...createPhoneStorage(phone).mediaStore, state, setFreeBytes (byteCount) { state.freeBytes = byteCount } }
 }
 
-const STORE_FACTORIES = { 'phone adapter': createPhoneMediaStore, 'in-memory stand-in': () => createMemoryMediaStore() }
+const STORE_FACTORIES = {
+  'iOS adapter': (context) => createPhoneMediaStore(context, 'ios'),
+  'Android adapter': (context) => createPhoneMediaStore(context, 'android'),
+  'in-memory stand-in': () => createMemoryMediaStore()
+}
 
 for (const [name, createStore] of Object.entries(STORE_FACTORIES)) {
   describe(`mediaStore contract: ${name}`, () => {
@@ -76,12 +71,27 @@ for (const [name, createStore] of Object.entries(STORE_FACTORIES)) {
   })
 }
 
-test('the phone adapter reads past 2^32 bytes on a selected drive', async (context) => {
-  const mediaStore = createPhoneMediaStore(context)
-  await mediaStore.selectDrive()
-  await mediaStore.put('ssd/clip.mp4', BYTES)
-  await mediaStore.truncate('ssd/clip.mp4', 2 ** 32)
-  await mediaStore.append('ssd/clip.mp4', BYTES)
+for (const platform of PLATFORMS) {
+  test(`${platform} reads past 2^32 bytes on a selected drive`, async (context) => {
+    const mediaStore = createPhoneMediaStore(context, platform)
+    await mediaStore.selectDrive()
+    await mediaStore.put('ssd/clip.mp4', BYTES)
+    await mediaStore.truncate('ssd/clip.mp4', 2 ** 32)
+    await mediaStore.append('ssd/clip.mp4', BYTES)
 
-  assertBytes(await mediaStore.readRange('ssd/clip.mp4', 2 ** 32 + 1, 8), BYTES.subarray(1, 9))
-})
+    assertBytes(await mediaStore.readRange('ssd/clip.mp4', 2 ** 32 + 1, 8), BYTES.subarray(1, 9))
+  })
+
+  test(`${platform} reports a drive that is pulled during a read or an append, and then reads it again`, async (context) => {
+    const mediaStore = createPhoneMediaStore(context, platform)
+    await mediaStore.selectDrive()
+    await mediaStore.put('ssd/clip.mp4', BYTES)
+
+    // Each operation has found its file by now, so the library's call is the one that fails.
+    const operations = [mediaStore.get('ssd/clip.mp4'), mediaStore.append('ssd/clip.mp4', BYTES)]
+    mediaStore.state.isDriveConnected = false
+    await Promise.all(operations.map((operation) => assert.rejects(operation, { code: 'storage/drive-missing' })))
+    mediaStore.state.isDriveConnected = true
+    assertBytes(await mediaStore.get('ssd/clip.mp4'), BYTES)
+  })
+}

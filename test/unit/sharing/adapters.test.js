@@ -1,81 +1,81 @@
-// The phone adapters for the photo library and the file dialogs, on stand-ins written from the libraries' source.
+// The phone adapters for the photo library and the file dialogs, with their libraries, on the native fakes.
 
 import assert from 'node:assert/strict'
-import { mock, test } from 'node:test'
+import { existsSync, readFileSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { test } from 'node:test'
 
 import { createFileDialogs } from '#platform/sharing/file-dialogs.js'
 import { createPhotoLibrary } from '#platform/sharing/photo-library.js'
+import { createAdapterPhone, createPhoneStorage, PLATFORMS } from '#test/support/adapter-rig.js'
 
-const FILE = { path: 'exports/a.mp4', fileName: 'Take 3.mp4' }
-const SOURCE_LOCATION = '/Application Support/exports/a.mp4'
-const STAGED_LOCATION = '/cache/outgoing/Take 3.mp4'
+const FILE = { path: 'exports/a.mp4', fileName: 'Take 3.mp4', type: 'video' }
 
-const mediaStore = { openUri: async (path) => ({ uri: `file:///Application%20Support/${path}`, release () {} }) }
-const rejectWith = (fields) => async () => { throw Object.assign(new Error('scripted'), fields) }
-const saveVideo = (saveAsset) =>
-  createPhotoLibrary({ CameraRoll: { saveAsset }, mediaStore }).saveMedia({ ...FILE, type: 'video' })
+const readItems = (items) => items.map(({ path, ...item }) => ({ ...item, bytes: [...readFileSync(path)] }))
 
-function createDialogRig ({ platform, share, ...pickerMethods }) {
-  const files = new Map([[SOURCE_LOCATION, 'AQI=']])
-  const fileSystem = {
-    CachesDirectoryPath: '/cache',
-    mkdir: async () => {},
-    exists: async () => files.has(STAGED_LOCATION),
-    unlink: async () => files.delete(STAGED_LOCATION),
-    copyFile: async (source, destination) => files.set(destination, files.get(source)),
-    readFile: mock.fn(async (location) => files.get(location))
+async function createAdapters (context, platform) {
+  const phone = createAdapterPhone(context, { platform })
+  const storage = createPhoneStorage(phone)
+  await storage.mediaStore.put(FILE.path, Uint8Array.of(1, 2))
+  return {
+    ...phone,
+    ...storage,
+    ...createFileDialogs({ ...storage, share: phone.loadLibrary('react-native-share').default }),
+    photoLibrary: createPhotoLibrary({ ...storage, ...phone.loadLibrary('@react-native-camera-roll/camera-roll') })
   }
-  const picker = { ...pickerMethods, errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' } }
-  const crypto = { decodeBase64: (text) => new Uint8Array(Buffer.from(text, 'base64')) }
-  return { ...createFileDialogs({ share, picker, fileSystem, mediaStore, crypto, platform }), files, fileSystem }
 }
 
-test('the false failure after an add-only save counts as saved, once', async () => {
-  const saveAsset = mock.fn(rejectWith({ code: 'E_UNABLE_TO_SAVE', domain: 'RCTErrorDomain' }))
-  await saveVideo(saveAsset)
-  assert.deepEqual(
-    saveAsset.mock.calls.map((call) => call.arguments),
-    [[encodeURI(`file://${SOURCE_LOCATION}`), { type: 'video' }]]
-  )
-})
+for (const platform of PLATFORMS) {
+  test(`${platform} saves to the photo library once, and reports a full disk`, async (context) => {
+    const { photoLibrary, destinations, disk } = await createAdapters(context, platform)
+    await photoLibrary.saveMedia(FILE)
+    disk.state.freeBytes = 0
+    await assert.rejects(photoLibrary.saveMedia(FILE), { code: 'storage/full' })
+    assert.deepEqual(readItems(destinations.photoLibraryItems), [{ name: 'a.mp4', type: 'video', bytes: [1, 2] }])
+  })
 
-test('real failures of the photo library get their codes', async () => {
-  for (const [fields, code] of [
-    [{ code: 'E_PHOTO_LIBRARY_AUTH_DENIED', domain: 'RCTErrorDomain' }, 'photo-library/denied'],
-    [{ code: 'E_UNABLE_TO_SAVE', domain: 'PHPhotosErrorDomain' }, 'photo-library/save-failed'],
-    [{ code: 'EUNSPECIFIED', message: 'sendfile failed: ENOSPC (No space left on device)' }, 'storage/full']
-  ]) await assert.rejects(saveVideo(rejectWith(fields)), { code })
-})
-
-for (const [platform, isCopyKept] of [['ios', false], ['android', true]]) {
-  test(`${platform} shares a named copy from the cache`, async () => {
-    const open = mock.fn(async () => assert.equal(files.get(STAGED_LOCATION), 'AQI='))
-    const { shareSheet, files } = createDialogRig({ platform, share: { open } })
+  test(`${platform} shares a named copy from the cache, also of a file on the drive`, async (context) => {
+    const { shareSheet, destinations, disk, mediaStore } = await createAdapters(context, platform)
+    await mediaStore.selectDrive()
+    await mediaStore.put('ssd/b.mp4', Uint8Array.of(3))
     await shareSheet.shareFile(FILE)
-    assert.deepEqual(
-      open.mock.calls[0].arguments,
-      [{ url: encodeURI(`file://${STAGED_LOCATION}`), type: 'video/mp4', failOnCancel: false }]
-    )
-    assert.equal(files.has(STAGED_LOCATION), isCopyKept)
+    await shareSheet.shareFile({ ...FILE, path: 'ssd/b.mp4' })
+
+    const expectedItems = [[1, 2], [3]].map((bytes) => ({ name: FILE.fileName, type: 'video/mp4', bytes }))
+    assert.deepEqual(readItems(destinations.sharedItems), expectedItems)
+    assert.equal(existsSync(join(disk.cacheDirectory, 'outgoing', FILE.fileName)), platform === 'android')
     await assert.rejects(shareSheet.shareFile({ ...FILE, fileName: '../a.mp4' }), { code: 'share/failed' })
   })
 
-  test(`${platform} distinguishes a saved, a cancelled and a failed Save to Files`, async () => {
-    const saveFile = (saveDocuments) => createDialogRig({ platform, saveDocuments }).documentPicker.saveFile(FILE)
-    assert.deepEqual(await saveFile(async () => [{ error: null }]), { isSaved: true })
-    assert.deepEqual(await saveFile(rejectWith({ code: 'OPERATION_CANCELED' })), { isSaved: false })
-    await assert.rejects(saveFile(async () => [{ error: 'ENOSPC' }]), { code: 'documents/save-failed' })
+  test(`${platform} distinguishes a saved, a cancelled and a failed Save to Files`, async (context) => {
+    const { documentPicker, destinations, disk } = await createAdapters(context, platform)
+    assert.deepEqual(await documentPicker.saveFile(FILE), { isSaved: true })
+    destinations.state.cancelsDialogs = true
+    assert.deepEqual(await documentPicker.saveFile(FILE), { isSaved: false })
+    destinations.state.cancelsDialogs = false
+    disk.state.freeBytes = 0
+    await assert.rejects(documentPicker.saveFile(FILE), { code: 'documents/save-failed' })
+    assert.deepEqual(readItems(destinations.savedDocuments), [{ name: FILE.fileName, bytes: [1, 2] }])
+  })
+
+  test(`${platform} gives a picked file’s name and size before its bytes are read`, async (context) => {
+    const { documentPicker, destinations: { state }, directory } = await createAdapters(context, platform)
+    state.pickedFilePath = join(directory, 'look.cube')
+    writeFileSync(state.pickedFilePath, Uint8Array.of(0, 0))
+    const { name, sizeBytes, readBytes } = await documentPicker.pickFile()
+    writeFileSync(state.pickedFilePath, Uint8Array.of(1, 2))
+    assert.deepEqual([name, sizeBytes, [...await readBytes()]], ['look.cube', 2, [1, 2]])
+    state.cancelsDialogs = true
+    assert.equal(await documentPicker.pickFile(), null)
   })
 }
 
-test('a picked file gives its name and size before its bytes are read', async () => {
-  const pick = async () => [{ uri: encodeURI(`file://${SOURCE_LOCATION}`), name: 'look.cube', size: 2, error: null }]
-  const { documentPicker, fileSystem } = createDialogRig({ platform: 'ios', pick })
-  const { name, sizeBytes, readBytes } = await documentPicker.pickFile()
-  assert.deepEqual([name, sizeBytes, fileSystem.readFile.mock.callCount()], ['look.cube', 2, 0])
-  assert.deepEqual(await readBytes(), Uint8Array.of(1, 2))
-  assert.equal(
-    await createDialogRig({ pick: rejectWith({ code: 'OPERATION_CANCELED' }) }).documentPicker.pickFile(),
-    null
-  )
+test('a denied photo library and a failed save get their codes on iOS', async (context) => {
+  const { photoLibrary, permissions, mediaStore } = await createAdapters(context, 'ios')
+  permissions.declinedNames.add('photoLibrary')
+  await assert.rejects(photoLibrary.saveMedia(FILE), { code: 'photo-library/denied' })
+
+  const error = Object.assign(new Error('scripted'), { code: 'E_UNABLE_TO_SAVE', domain: 'PHPhotosErrorDomain' })
+  const failingLibrary = createPhotoLibrary({ CameraRoll: { saveAsset: () => Promise.reject(error) }, mediaStore })
+  await assert.rejects(failingLibrary.saveMedia(FILE), { code: 'photo-library/save-failed' })
 })

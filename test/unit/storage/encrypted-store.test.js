@@ -1,22 +1,35 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { createInstallIdLoader } from '#core/device/entitlement/install-id.js'
 import { createEncryptedStore } from '#platform/storage/encrypted-store.js'
+import { createNodeCrypto } from '#test/fakes/fake-crypto.js'
+import { createAdapterPhone, PLATFORMS } from '#test/support/adapter-rig.js'
 
-test('a stored item reads back, and an absent one reads as null', async () => {
-  const items = new Map()
-  const encryptedStore = createEncryptedStore({
-    encryptedStorage: { getItem: async (key) => items.get(key), setItem: async (key, value) => items.set(key, value) }
+function createAdapter (context, platform) {
+  const { keystore, loadLibrary } = createAdapterPhone(context, { platform })
+  const encryptedStorage = loadLibrary('react-native-encrypted-storage').default
+  return { keystore, encryptedStore: createEncryptedStore({ encryptedStorage }) }
+}
+
+for (const platform of PLATFORMS) {
+  test(`${platform}: a stored item reads back, and an absent one reads as null`, async (context) => {
+    const { encryptedStore } = createAdapter(context, platform)
+    await encryptedStore.setItem('first', 'a')
+
+    assert.deepEqual(await Promise.all(['first', 'second'].map(encryptedStore.getItem)), ['a', null])
   })
-  await encryptedStore.setItem('first', 'a')
 
-  assert.deepEqual(await Promise.all(['first', 'second'].map(encryptedStore.getItem)), ['a', null])
-})
+  test(`${platform}: a keystore failure rejects, and the install id is the same afterwards`, async (context) => {
+    const { keystore, encryptedStore } = createAdapter(context, platform)
+    const loadInstallId = createInstallIdLoader({ crypto: createNodeCrypto(), encryptedStore })
+    const installId = await loadInstallId()
 
-test('a failure rejects, and never reads as an absent item', async () => {
-  const rejectCall = () => Promise.reject(new Error('RNEncryptedStorageError'))
-  const encryptedStore = createEncryptedStore({ encryptedStorage: { getItem: rejectCall, setItem: rejectCall } })
-
-  await assert.rejects(encryptedStore.getItem('first'), { code: 'storage/encrypted-unavailable' })
-  await assert.rejects(encryptedStore.setItem('first', 'a'), { code: 'storage/encrypted-unavailable' })
-})
+    keystore.state.isUnavailable = true
+    for (const access of [encryptedStore.getItem, encryptedStore.setItem, loadInstallId]) {
+      await assert.rejects(access('first', 'a'), { code: 'storage/encrypted-unavailable' })
+    }
+    keystore.state.isUnavailable = false
+    assert.equal(await loadInstallId(), installId)
+  })
+}

@@ -1,0 +1,27 @@
+// The TallycutSystem module.
+
+import { SYSTEM_MODULE } from '#platform/system/system-module.js'
+
+export function createSimulatedDeviceStatus ({ clock }) {
+  let status = { batteryPct: 82, isCharging: false, thermalState: 'nominal' }
+  let isKeptAwake = false
+  let systemModule = null
+
+  return {
+    isKeptAwake: () => isKeptAwake,
+    updateStatus (changes) {
+      status = { ...status, ...changes }
+      systemModule?.emitEvent('deviceStatusChanged', status)
+    },
+
+    install (host) {
+      systemModule = host.registerAppModule(SYSTEM_MODULE, {
+        getMonotonicUs: clock.getMonotonicUs,
+        convertEventTimestampToUs: clock.convertEventTimestampToUs,
+        getDeviceStatus: () => status,
+        setKeepAwake (isEnabled) { isKeptAwake = isEnabled }
+      })
+      host.onExit(() => { isKeptAwake = false })
+    }
+  }
+}
