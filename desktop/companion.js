@@ -27,7 +27,7 @@ import { loadTypedTransport } from './transports/address-transports.js'
 export async function startCompanion ({ services, transports, stateDirectory, outputDirectory }) {
   const { clock, crypto, fileStore, keyValueStore, logger, shell } = services
   const store = configureStore({ reducer: combineSlices(devicesSlice, noticesSlice), middleware: () => [] })
-  const notices = createNoticesController({ store, services })
+  const notices = createNoticesController({ store, logger: services.logger })
   const reportError = (error) => notices.reportError(convertFileError(error))
   const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: reportError })
   const devices = createDevicesController({ store, services, recordStore, notices })

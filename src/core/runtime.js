@@ -36,51 +36,92 @@ import { createSessionController } from './shoot/session/session-controller.js'
 import { createSwitcherSettingsController } from './shoot/switcher/switcher-settings-controller.js'
 import { createStore } from './store.js'
 
-// In dependency order: each factory also receives the controllers above it.
-const CONTROLLER_FACTORIES = {
-  notices: createNoticesController,
-  entitlement: createEntitlementController,
-  deviceStatus: createDeviceStatusController,
-  devices: createDevicesController,
-  membership: createMembershipController,
-  wakeLock: createWakeLockController,
-  pairing: createPairingController,
-  route: createRouteController,
-  linkStatus: createLinkStatusController,
-  takes: createTakesController,
-  camera: createCameraController,
-  luts: createLutsController,
-  monitoring: createMonitoringController,
-  recordings: createRecordingsController,
-  vault: createVaultController,
-  photos: createPhotosController,
-  transfers: createTransfersController,
-  session: createSessionController,
-  switcherSettings: createSwitcherSettingsController,
-  previews: createPreviewsController,
-  audioLevels: createAudioLevelsController,
-  mixer: createMixerController,
-  autoSwitch: createAutoSwitchController,
-  editor: createEditorController,
-  exporter: createExportController,
-  desktopAccess: createDesktopAccessController,
-  voice: createVoiceController,
-  watch: createWatchController
-}
-
 export function createRuntime ({ services: deviceServices }) {
   const { clock, crypto, keyValueStore, logger } = deviceServices
-  const controllers = {}
-  const reportError = (error) => controllers.notices.reportError(error)
 
+  // foundation
   const store = createStore({ logger })
   const { services, vaultStorage } = createVaultStorage({ store, services: deviceServices })
-  const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: reportError })
+  const notices = createNoticesController({ store, logger })
+  const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: notices.reportError })
+
+  // link
   const hub = createPeerHub({ clock, crypto, logger, messageTypes: MESSAGE_TYPES })
   const clockSync = createClockSync({ clock, hub })
 
-  for (const [name, createController] of Object.entries(CONTROLLER_FACTORIES)) {
-    controllers[name] = createController({ store, services, recordStore, hub, clockSync, vaultStorage, ...controllers })
+  // device
+  const entitlement = createEntitlementController({ store, services, recordStore, notices })
+  const deviceStatus = createDeviceStatusController({ store, services })
+  const devices = createDevicesController({ store, services, recordStore, notices })
+
+  // peers
+  const membership = createMembershipController({ store, services, recordStore, hub, notices, devices })
+  const wakeLock = createWakeLockController({ store, services })
+  const pairing = createPairingController({ store, services, hub, notices, devices, membership })
+  const route = createRouteController({ store, services, hub, membership })
+  const linkStatus = createLinkStatusController({ store, hub, clockSync })
+
+  // capture
+  const camera = createCameraController({ store, services, recordStore, notices, deviceStatus })
+  const luts = createLutsController({ store, services, recordStore, notices })
+  const monitoring = createMonitoringController({ store, services, recordStore, notices })
+  const recordings = createRecordingsController({ store, services, recordStore, notices, deviceStatus, camera })
+  const photos = createPhotosController({ store, services, recordStore, notices, recordings })
+
+  // library
+  const takes = createTakesController({ store, services, recordStore, notices })
+  const vault = createVaultController({ store, services, recordStore, notices, wakeLock, vaultStorage })
+  const transfers = createTransfersController({ store, services, hub, takes, recordings })
+  const desktopAccess = createDesktopAccessController({ store, services, devices, wakeLock, recordings })
+
+  // editing
+  const editor = createEditorController({ store, services, notices, takes })
+  const exporter = createExportController({ store, services, notices, takes })
+
+  // shoot
+  const session = createSessionController({
+    store, services, recordStore, hub, clockSync, notices, membership, camera, recordings, takes
+  })
+  const switcherSettings = createSwitcherSettingsController({ store, recordStore, notices })
+
+  // realtime
+  const previews = createPreviewsController({ store, services, hub, clockSync, session })
+  const audioLevels = createAudioLevelsController({ store, services, hub })
+  const mixer = createMixerController({ store, services, hub, notices })
+  const autoSwitch = createAutoSwitchController({ store, services, audioLevels, session })
+  const voice = createVoiceController({ store, services, recordStore, hub, notices, photos, session })
+  const watch = createWatchController({ store, services, notices, session })
+
+  // They are initialized in this order, and disposed in reverse.
+  const controllers = {
+    notices,
+    entitlement,
+    deviceStatus,
+    devices,
+    membership,
+    wakeLock,
+    pairing,
+    route,
+    linkStatus,
+    takes,
+    camera,
+    luts,
+    monitoring,
+    recordings,
+    vault,
+    photos,
+    transfers,
+    session,
+    switcherSettings,
+    previews,
+    audioLevels,
+    mixer,
+    autoSwitch,
+    editor,
+    exporter,
+    desktopAccess,
+    voice,
+    watch
   }
 
   return {
@@ -95,7 +136,7 @@ export function createRuntime ({ services: deviceServices }) {
         try {
           await controller.initialize?.()
         } catch (error) {
-          reportError(error)
+          notices.reportError(error)
         }
       }
     },

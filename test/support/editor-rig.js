@@ -34,7 +34,7 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
     transcoder: createFakeTranscoder({ clock, mediaStore })
   }
   const store = createStore({ logger: services.logger })
-  const notices = createNoticesController({ store, services })
+  const notices = createNoticesController({ store, logger: services.logger })
   const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: notices.reportError })
   const takes = createTakesController({ store, services, recordStore, notices })
   await takes.initialize()

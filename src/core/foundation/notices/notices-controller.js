@@ -6,7 +6,7 @@ import { noticesSlice } from './notices-slice.js'
 
 const { addNotice, removeNotice } = noticesSlice.actions
 
-export function createNoticesController ({ store, services: { logger } }) {
+export function createNoticesController ({ store, logger }) {
   function showNotice (code, params = {}) {
     store.dispatch(addNotice({ id: JSON.stringify([code, params]), code, params }))
   }
