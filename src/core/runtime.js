@@ -28,6 +28,7 @@ import { createRouteController } from './peers/route/route-controller.js'
 import { createWakeLockController } from './peers/wake-lock/wake-lock-controller.js'
 import { createAudioLevelsController } from './realtime/audio-levels/audio-levels-controller.js'
 import { createAutoSwitchController } from './realtime/auto-switch/auto-switch-controller.js'
+import { createDiagnosticsController } from './realtime/diagnostics/diagnostics-controller.js'
 import { createMixerController } from './realtime/mixer/mixer-controller.js'
 import { createPreviewsController } from './realtime/previews/previews-controller.js'
 import { createVoiceController } from './realtime/voice/voice-controller.js'
@@ -91,6 +92,7 @@ export function createRuntime ({ services: deviceServices }) {
   const autoSwitch = createAutoSwitchController({ store, services, audioLevels, session })
   const voice = createVoiceController({ store, services, recordStore, hub, notices, photos, session })
   const watch = createWatchController({ store, services, notices, session })
+  const diagnostics = createDiagnosticsController({ store, services, hub, clockSync, notices, linkStatus })
 
   // They are initialized in this order, and disposed in reverse.
   const controllers = {
@@ -121,7 +123,8 @@ export function createRuntime ({ services: deviceServices }) {
     exporter,
     desktopAccess,
     voice,
-    watch
+    watch,
+    diagnostics
   }
 
   return {

@@ -5,7 +5,9 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { assertValidPath } from '#core/foundation/services/media-store.js'
 import { getStagingDirectory } from '#platform/storage/temporary-files.js'
 
-const MIME_TYPES = { mp4: 'video/mp4', mov: 'video/quicktime', jpg: 'image/jpeg', heic: 'image/heic' }
+const MIME_TYPES = {
+  mp4: 'video/mp4', mov: 'video/quicktime', jpg: 'image/jpeg', heic: 'image/heic', txt: 'text/plain'
+}
 
 const getMimeType = (fileName) => MIME_TYPES[fileName.split('.').at(-1)] ?? 'application/octet-stream'
 // react-native-fs takes a content URI or a plain path, and does not decode percent escapes.

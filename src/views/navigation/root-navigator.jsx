@@ -8,12 +8,14 @@ import { CameraPage } from '#views/pages/camera-page.jsx'
 import { DeckPage } from '#views/pages/deck-page.jsx'
 import { DesktopPage } from '#views/pages/desktop-page.jsx'
 import { DevicesPage } from '#views/pages/devices-page.jsx'
+import { DiagnosticsPage } from '#views/pages/diagnostics-page.jsx'
 import { EditorPage } from '#views/pages/editor-page.jsx'
 import { HostPairingPage } from '#views/pages/host-pairing-page.jsx'
 import { JoinPairingPage } from '#views/pages/join-pairing-page.jsx'
 import { LeadPage } from '#views/pages/lead-page.jsx'
 import { LendSeatPage } from '#views/pages/lend-seat-page.jsx'
 import { LutsPage } from '#views/pages/luts-page.jsx'
+import { PrivacyPage } from '#views/pages/privacy-page.jsx'
 import { ProPage } from '#views/pages/pro-page.jsx'
 import { RecordingsPage } from '#views/pages/recordings-page.jsx'
 import { RedeemSeatPage } from '#views/pages/redeem-seat-page.jsx'
@@ -63,6 +65,8 @@ export function RootNavigator ({ navigationRef }) {
         <Stack.Screen name='Voice' component={VoicePage} />
         <Stack.Screen name='Luts' component={LutsPage} />
         <Stack.Screen name='Vault' component={VaultPage} />
+        <Stack.Screen name='Diagnostics' component={DiagnosticsPage} />
+        <Stack.Screen name='Privacy' component={PrivacyPage} />
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -37,6 +37,18 @@ export function SettingsPage ({ navigation }) {
           onPress={() => navigation.navigate('Desktop')}
         />
       </Section>
+      <Section title='About'>
+        <ListRow
+          title='Diagnostics'
+          description='A log of errors, connections and formats, to share when something goes wrong.'
+          onPress={() => navigation.navigate('Diagnostics')}
+        />
+        <ListRow
+          title='Privacy policy'
+          description='What stays on this device, and what leaves it.'
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </Section>
       <AppText variant='caption' color='textSecondary'>
         No sign-up and no tracking. Your recordings stay on your devices.
       </AppText>

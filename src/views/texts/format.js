@@ -42,7 +42,9 @@ export const formatCount = (count, singular, plural = `${singular}s`) => `${coun
 
 const dateFormat = new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'short', day: 'numeric' })
 const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' })
+const preciseTimeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit', second: '2-digit' })
 
 /** `instant` is an ISO 8601 string or milliseconds since the Unix epoch. */
 export const formatDate = (instant) => dateFormat.format(new Date(instant))
 export const formatDateTime = (instant) => `${formatDate(instant)}, ${timeFormat.format(new Date(instant))}`
+export const formatTimestamp = (instant) => `${formatDate(instant)}, ${preciseTimeFormat.format(new Date(instant))}`

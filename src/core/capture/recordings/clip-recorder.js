@@ -67,7 +67,7 @@ export function startClip ({
     library.addRecording({ ...recording, ...createTiming(startAtUs).measureTiming(nowUs) })
     if (hasLiveProxy) disposer.add(subscribeToSelector(store, selectHasLiveProxyResources, abandonLiveProxy))
 
-    const { firstFrameUs, width, height } = await start
+    const { firstFrameUs, width, height, fps } = await start
     cancelStartTimeout()
     timing = createTiming(firstFrameUs)
     function saveCheckpoint () {
@@ -78,6 +78,7 @@ export function startClip ({
     disposer.add(saveCheckpoint, scheduleInterval(clock, saveCheckpoint, CHECKPOINT_INTERVAL_MS))
     saveCheckpoint()
     onFirstFrame()
+    logger.info('clip started', { width, height, fps, startDelayUs: firstFrameUs - startAtUs, hasLiveProxy })
     return cameraEnd
   }
 
@@ -121,6 +122,7 @@ export function startClip ({
     disposer.dispose()
     finalizeRecording(result).catch(notices.reportError)
     if (error) logger.warn(`the clip at path ${recording.path} ended early`, error)
+    else logger.info('clip ended', result)
     return error ? serializeError(error, 'camera/recording-failed') : null
   }
 

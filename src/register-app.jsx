@@ -1,0 +1,18 @@
+// Registers the app with React Native, on the services that a phone entry point has built.
+
+import { AppRegistry } from 'react-native'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+
+import { logUncaughtErrors } from '#platform/system/uncaught-errors.js'
+
+import { App } from './app.jsx'
+
+export function registerApp (services) {
+  logUncaughtErrors({ globals: globalThis, clock: services.clock, logger: services.logger })
+
+  function PhoneApp () {
+    return <SafeAreaProvider initialMetrics={initialWindowMetrics}><App services={services} /></SafeAreaProvider>
+  }
+
+  AppRegistry.registerComponent('Tallycut', () => PhoneApp)
+}
