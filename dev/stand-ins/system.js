@@ -18,5 +18,6 @@ export const createSystem = ({ phone: { name, kind, controls, showActivity, setI
   isInForeground: () => !controls.getValue('isInBackground'),
   onForegroundChange: (listener) => controls.onChange('isInBackground', (isInBackground) => listener(!isInBackground)),
   async openAppSettings () { showActivity('System settings: use More controls') },
-  setKeepAwake: (isKeptAwake) => setIndicators({ isKeptAwake })
+  setKeepAwake: (isKeptAwake) => setIndicators({ isKeptAwake }),
+  setOrientationLocked: (isLocked) => showActivity(isLocked ? 'Rotation locked' : 'Rotation unlocked')
 })

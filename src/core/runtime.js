@@ -5,6 +5,7 @@ import { createCameraController } from './capture/camera/camera-controller.js'
 import { createLutsController } from './capture/luts/luts-controller.js'
 import { createMonitoringController } from './capture/monitoring/monitoring-controller.js'
 import { createPhotosController } from './capture/photos/photos-controller.js'
+import { createOrientationLockController } from './capture/recordings/orientation-lock-controller.js'
 import { createRecordingsController } from './capture/recordings/recordings-controller.js'
 import { createDeviceStatusController } from './device/device-status/device-status-controller.js'
 import { createDevicesController } from './device/devices/devices-controller.js'
@@ -67,6 +68,7 @@ export function createRuntime ({ services: deviceServices }) {
   const luts = createLutsController({ store, services, recordStore, notices })
   const monitoring = createMonitoringController({ store, services, recordStore, notices })
   const recordings = createRecordingsController({ store, services, recordStore, notices, deviceStatus, camera })
+  const orientationLock = createOrientationLockController({ store, services })
   const photos = createPhotosController({ store, services, recordStore, notices, recordings })
 
   // library
@@ -110,6 +112,7 @@ export function createRuntime ({ services: deviceServices }) {
     luts,
     monitoring,
     recordings,
+    orientationLock,
     vault,
     photos,
     transfers,

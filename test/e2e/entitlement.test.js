@@ -1,6 +1,7 @@
 // Tiers, purchases and seat loans through the UI, with the real functions on the emulators.
 
 import assert from 'node:assert/strict'
+import { readFile } from 'node:fs/promises'
 import { test } from 'node:test'
 
 import { DAY_MS } from '#core/device/entitlement/loan-rules.js'
@@ -149,5 +150,19 @@ test('tiers, purchases and seats', { timeout: 300_000 }, async (context) => {
     // The same observer does see the listener of the Pro screen.
     await Promise.all([page.waitForRequest(/Firestore\/Listen/), borrower.openRoute('Pro')])
     assert.notDeepEqual(externalUrls, [])
+  })
+
+  await context.test('Diagnostics shares the log of that shoot and clears it, and the privacy policy opens', async () => {
+    await openFromTab(borrower, 'Settings', 'Diagnostics')
+    const [download] = await Promise.all([page.waitForEvent('download'), borrower.pressButton('Share log')])
+    const report = await readFile(await download.path(), 'utf8')
+    assert.match(report, /clip started.*app started.*role=lead.*INFO sync/s)
+    assert.equal(report.includes((await lender.getState()).entitlement.cache.lentCodes[0].code), false)
+
+    await borrower.pressButton('Clear log')
+    await borrower.pressButton('Clear')
+    await borrower.waitForText('The log is empty')
+    await openFromTab(borrower, 'Settings', 'Privacy policy')
+    await borrower.waitForText('Lending or borrowing a seat')
   })
 })

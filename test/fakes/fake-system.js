@@ -33,7 +33,7 @@ export function createFakeHaptics () {
 
 export function createFakeSystem ({ name = 'Phone', kind = 'phone', platform = 'ios' } = {}) {
   const foregroundChange = createEmitter()
-  const state = { isInForeground: true, isKeptAwake: false, settingsOpenCount: 0 }
+  const state = { isInForeground: true, isKeptAwake: false, isOrientationLocked: false, settingsOpenCount: 0 }
 
   return {
     getDeviceInfo: () => ({ name, kind, platform }),
@@ -41,6 +41,7 @@ export function createFakeSystem ({ name = 'Phone', kind = 'phone', platform = '
     onForegroundChange: foregroundChange.subscribe,
     async openAppSettings () { state.settingsOpenCount++ },
     setKeepAwake (isEnabled) { state.isKeptAwake = isEnabled },
+    setOrientationLocked (isLocked) { state.isOrientationLocked = isLocked },
 
     // Test controls.
     state,

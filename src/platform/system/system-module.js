@@ -1,7 +1,7 @@
 export const SYSTEM_MODULE = {
   name: 'TallycutSystem',
   platforms: ['ios', 'android'],
-  methods: { setKeepAwake: ['isEnabled'], getDeviceStatus: [] },
+  methods: { setKeepAwake: ['isEnabled'], setOrientationLocked: ['isLocked'], getDeviceStatus: [] },
   syncMethods: { getMonotonicUs: [], convertEventTimestampToUs: ['timestampMs'] },
   events: ['deviceStatusChanged']
 }

@@ -65,6 +65,11 @@ export function createSystem ({ systemModule, reactNative: { AppState, Dimension
     setKeepAwake (isEnabled) {
       isKeptAwake = isEnabled
       applyKeepAwake()
+    },
+
+    setOrientationLocked (isLocked) {
+      systemModule.setOrientationLocked(isLocked)
+        .catch((error) => logger.warn(`setOrientationLocked(${isLocked}) failed`, error))
     }
   }
 }

@@ -5,10 +5,12 @@ import { SYSTEM_MODULE } from '#platform/system/system-module.js'
 export function createSimulatedDeviceStatus ({ clock }) {
   let status = { batteryPct: 82, isCharging: false, thermalState: 'nominal' }
   let isKeptAwake = false
+  let isOrientationLocked = false
   let systemModule = null
 
   return {
     isKeptAwake: () => isKeptAwake,
+    isOrientationLocked: () => isOrientationLocked,
     updateStatus (changes) {
       status = { ...status, ...changes }
       systemModule?.emitEvent('deviceStatusChanged', status)
@@ -19,9 +21,10 @@ export function createSimulatedDeviceStatus ({ clock }) {
         getMonotonicUs: clock.getMonotonicUs,
         convertEventTimestampToUs: clock.convertEventTimestampToUs,
         getDeviceStatus: () => status,
-        setKeepAwake (isEnabled) { isKeptAwake = isEnabled }
+        setKeepAwake (isEnabled) { isKeptAwake = isEnabled },
+        setOrientationLocked (isLocked) { isOrientationLocked = isLocked }
       })
-      host.onExit(() => { isKeptAwake = false })
+      host.onExit(() => { isKeptAwake = isOrientationLocked = false })
     }
   }
 }

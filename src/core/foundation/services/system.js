@@ -31,6 +31,7 @@
  * @property {(listener: (isInForeground: boolean) => void) => () => void} onForegroundChange
  * @property {() => Promise<void>} openAppSettings Opens this app's page in the system settings.
  * @property {(isEnabled: boolean) => void} setKeepAwake Keeps the screen on.
+ * @property {(isLocked: boolean) => void} setOrientationLocked Holds every screen in the exact present orientation.
  */
 
 export {}

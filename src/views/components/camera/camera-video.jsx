@@ -2,20 +2,17 @@ import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectCamera, selectIsCameraReady } from '#core/capture/camera/camera-slice.js'
-import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { VideoTools } from '#views/components/monitoring/video-tools.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
-import { useOrientationLock } from '#views/hooks/use-orientation-lock.js'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useColors } from '#views/styles/theme.js'
 
-/** This device's own picture. A file keeps the orientation of its first frame, so the page does too. */
+/** This device's own picture. */
 export function CameraVideo () {
   const colors = useColors()
   const { camera: { Preview } } = useServices()
   const status = useSelector((state) => selectCamera(state).status)
-  useOrientationLock(useSelector(selectIsRecording))
 
   return (
     <>
