@@ -74,13 +74,8 @@ export function createPlatformServices () {
   const system = createSystem({ systemModule, reactNative: { AppState, Dimensions, Linking, Platform }, logger })
   const crypto = createCryptoService({ library: QuickCrypto, base64: { fromByteArray, toByteArray } })
   const outputsModule = loadNativeModule(AUDIO_OUTPUTS_MODULE)
-  const { isSessionHeld, ...audioOutputs } = createPhoneAudioOutputs({ outputsModule, AudioManager, crypto, logger })
-  const audio = createAudio({
-    AudioContext,
-    AudioManager,
-    isSessionHeld: () => microphone.isRunning() || isSessionHeld(),
-    logger
-  })
+  const audioOutputs = createPhoneAudioOutputs({ outputsModule, crypto, logger })
+  const audio = createAudio({ AudioContext, AudioManager, logger })
   const mediaStore = createMediaStore({
     fileSystem,
     filesModule: loadNativeModule(FILES_MODULE),

@@ -2,22 +2,13 @@
 
 import { PCM_FULL_SCALE } from '#core/foundation/services/audio-outputs.js'
 
-export function createPhoneAudioOutputs ({ outputsModule, AudioManager, crypto, logger }) {
-  let areSecondOutputsEnabled = false
+export function createPhoneAudioOutputs ({ outputsModule, crypto, logger }) {
   let nextHandle = 0
 
   return {
     getOutputs: outputsModule.getOutputs,
     onOutputsChange: (listener) => outputsModule.addEventListener('audioOutputsChanged', listener),
-    /** While true, the `audio` adapter must leave the audio session alone. */
-    isSessionHeld: () => areSecondOutputsEnabled,
-
-    setSecondOutputsEnabled (isEnabled) {
-      areSecondOutputsEnabled = isEnabled
-      // The library would otherwise put its own category back at its next activation.
-      if (isEnabled) AudioManager.disableSessionManagement()
-      return outputsModule.setSecondOutputsEnabled(isEnabled)
-    },
+    setSecondOutputsEnabled: outputsModule.setSecondOutputsEnabled,
 
     async openSecondOutput (outputId) {
       const handle = nextHandle++

@@ -9,7 +9,6 @@ function createSharedSwitch (applyState) {
   const holders = new Set()
 
   return {
-    isOn: () => holders.size > 0,
     setHeld: (client, isHeld) => queue.enqueueTask(async () => {
       if (isHeld) {
         if (holders.size === 0) await applyState(true)
@@ -26,8 +25,6 @@ export function shareMicrophone (captureModule) {
   const delivery = createSharedSwitch((isOn) => captureModule.setAudioSamplesEnabled(isOn))
 
   return {
-    isRunning: input.isOn,
-
     /** The result is used in place of `captureModule`. */
     createClient () {
       const client = {

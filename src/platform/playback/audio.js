@@ -1,20 +1,15 @@
-// The `audio` service on react-native-audio-api.
+// The `audio` service on react-native-audio-api. The app's native code is the only owner of iOS's audio session: the
+// library would put its own category back whenever its engine restarts, which silences the microphone.
 
 import { createContextPool } from './context-pool.js'
 
-export function createAudio ({ AudioContext, AudioManager, isSessionHeld, logger }) {
+export function createAudio ({ AudioContext, AudioManager, logger }) {
+  AudioManager.disableSessionManagement()
   // On Android, observing interruptions is what takes and returns the audio focus.
   const onActiveChange = (isActive) => AudioManager.observeAudioInterruptions(isActive)
-  const pool = createContextPool({ AudioContext, logger, onActiveChange })
 
   return {
-    acquireContext ({ isCameraOpen }) {
-      // Setting the options turns session management back on. Voice and second outputs hold the session without a
-      // camera.
-      if (isCameraOpen || isSessionHeld()) AudioManager.disableSessionManagement()
-      else AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default' })
-      return pool.acquireContext()
-    },
+    ...createContextPool({ AudioContext, logger, onActiveChange }),
 
     onInterruption (listener) {
       const subscriptions = [
