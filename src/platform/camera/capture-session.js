@@ -1,83 +1,45 @@
-// vision-camera's session and outputs. A `setup` is `{ source, settings }`: a lens source with its applied settings.
+// vision-camera's session, and the order in which it can be changed safely.
+//
+// On iOS an output that enters a second session aborts the app, so one session serves the process. On Android a session
+// ends with its activity, so each opening and each restart makes a new one.
 
-import { AppError } from '#core/foundation/common/app-error.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
 
-import { isHighSpeedSession, VIDEO_SIZES } from './lenses.js'
-import { buildControls, buildVideoConstraints } from './session-options.js'
+// AVFoundation attaches outputs after `configure` has resolved and does not report when it is done. A start that
+// overlaps the attachment can abort the app.
+const IOS_OUTPUT_ATTACHMENT_DELAY_MS = 200
 
-export async function createCaptureSession ({ cameraFactory, captureModule, platform, previewOutput, frameOutput }) {
-  const session = await cameraFactory.createCameraSession(false)
-  const deviceFactory = await cameraFactory.createDeviceFactory()
-  // Unlike the interface, the device's orientation is right under a rotation lock.
-  const orientationManager = cameraFactory.createOrientationManager('device')
-  let orientation = 'up'
-  let isOrientationLocked = false
-  let orientedOutputs = []
+/** `subscribeSession(session)` is called for each session that is put to use, and returns its unsubscribe function. */
+export function createCaptureSession ({ cameraFactory, platform, clock, subscribeSession }) {
+  let session = null
+  let attachedOutputs = []
+  let unsubscribeSession = null
 
-  function updateOrientation () {
-    if (isOrientationLocked) return
-    orientation = orientationManager.currentOrientation ?? orientation
-    for (const output of orientedOutputs) {
-      if (output.outputOrientation !== orientation) output.outputOrientation = orientation
-    }
-  }
-
-  function buildConnection ({ camera }, outputs, constraints) {
-    const input = deviceFactory.getCameraForId(camera.id)
-    if (!input) throw new AppError('camera/unavailable', `camera ${camera.id} is not connected`)
-    const unmirroredOutputs = outputs.map((output) => ({ output, mirrorMode: 'off' }))
-    return { input, constraints, outputs: [{ output: previewOutput, mirrorMode: 'auto' }, ...unmirroredOutputs] }
-  }
-
-  async function bindConnection (connection, setup) {
-    orientedOutputs = connection.outputs.map(({ output }) => output).filter((output) => output !== previewOutput)
-    updateOrientation()
-    await session.configure([connection], { allowHapticsAndSystemSoundsPlayback: true })
-    await session.start()
-    await applyControls(setup)
-  }
-
-  const applyControls = (setup) => captureModule.applyControls(buildControls(setup))
-
-  orientationManager.startOrientationUpdates(updateOrientation)
+  const areAttached = (outputs) =>
+    outputs.length === attachedOutputs.length && outputs.every((output) => attachedOutputs.includes(output))
 
   return {
-    session,
-    applyControls,
-    isRotatedQuarterTurn: () => orientation === 'left' || orientation === 'right',
-    setOrientationLocked (isLocked) {
-      isOrientationLocked = isLocked
-      updateOrientation()
+    /** Makes `connection` the session's only one, and runs the session. */
+    async runConnection (connection) {
+      session ??= await cameraFactory.createCameraSession(false)
+      unsubscribeSession ??= subscribeSession(session)
+      const outputs = connection.outputs.map(({ output }) => output)
+      const mustStop = platform === 'ios' && !areAttached(outputs)
+      attachedOutputs = []
+      if (mustStop) await session.stop()
+      await session.configure([connection], { allowHapticsAndSystemSoundsPlayback: true })
+      attachedOutputs = outputs
+      if (mustStop) await waitForDelay(clock, IOS_OUTPUT_ATTACHMENT_DELAY_MS)
+      await session.start()
     },
 
-    async bindVideoOutput (setup) {
-      const { source, settings } = setup
-      // On iOS only the persistent recorder's output has sample buffers, which the capture module takes over.
-      const targetResolution = VIDEO_SIZES[settings.resolution]
-      const videoOutput = cameraFactory.createVideoOutput({ targetResolution, enablePersistentRecorder: true })
-      const outputs = isHighSpeedSession({ platform, fps: settings.fps }) ? [videoOutput] : [videoOutput, frameOutput]
-      const { constraints, isSatisfiedBy } = buildVideoConstraints({ camera: source.camera, settings, videoOutput })
-      const connection = buildConnection(source, outputs, constraints)
-      const config = await cameraFactory.resolveConstraints(connection.input, connection.outputs, constraints)
-      if (!isSatisfiedBy(config)) {
-        throw new AppError('camera/format-unsupported', `lens ${settings.lensId} downgrades the format to ${config}`)
-      }
-      await bindConnection(connection, setup)
-    },
-
-    /** Replaces the video output, because large and RAW photos need another sensor mode. */
-    async bindPhotoOutput (setup, options) {
-      const photoOutput = cameraFactory.createPhotoOutput(options)
-      await bindConnection(buildConnection(setup.source, [photoOutput], [{ resolutionBias: photoOutput }]), setup)
-      return photoOutput
-    },
-
-    async close () {
-      orientationManager.stopOrientationUpdates()
-      await session.stop()
-      // Frees the preview and frame outputs for the next session.
-      await session.configure([])
-      session.dispose()
+    async stop () {
+      unsubscribeSession?.()
+      unsubscribeSession = null
+      await session?.stop()
+      if (platform === 'ios') return
+      session?.dispose()
+      session = null
     }
   }
 }

@@ -1,9 +1,11 @@
-// Reports a session's interruptions and errors as one `interruptionBegan` and one `interruptionEnded`. The platforms
-// resume by themselves after an interruption but not after an error, so a failed session is restarted until it runs.
+// Reports the interruptions and errors of a camera's sessions as one `onBegin` and one `onEnd`. The platforms resume by
+// themselves after an interruption, but not after an error or the end of an Android activity. `onRestart` is then
+// called at intervals until a session runs.
 
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 const RESTART_INTERVAL_MS = 2000
+const ANDROID_OPEN_TIMEOUT_MS = 5000
 const REASONS = {
   'video-device-not-available-in-background': 'background',
   'audio-device-in-use-by-another-client': 'inUse',
@@ -12,19 +14,28 @@ const REASONS = {
   'video-device-not-available-due-to-system-pressure': 'overheated'
 }
 
-export function observeInterruptions ({ session, clock, logger, onBegin, onEnd }) {
+export function createInterruptions ({ platform, clock, logger, onBegin, onEnd, onRestart }) {
   let isInterrupted = false
   let cancelRestarts = null
+
+  function beginInterruption (reason) {
+    if (isInterrupted) return
+    isInterrupted = true
+    onBegin(REASONS[reason] ?? 'unknown')
+  }
 
   function stopRestarts () {
     cancelRestarts?.()
     cancelRestarts = null
   }
 
-  function beginInterruption (reason) {
-    if (isInterrupted) return
-    isInterrupted = true
-    onBegin(REASONS[reason] ?? 'unknown')
+  function scheduleRestarts (intervalMs, needsRestart) {
+    stopRestarts()
+    cancelRestarts = scheduleInterval(clock, () => {
+      if (!needsRestart()) return endInterruption()
+      beginInterruption()
+      onRestart()
+    }, intervalMs)
   }
 
   function endInterruption () {
@@ -34,28 +45,34 @@ export function observeInterruptions ({ session, clock, logger, onBegin, onEnd }
     onEnd()
   }
 
-  function restartSession () {
-    session.stop()
-      .then(() => cancelRestarts && session.start())
-      .catch((error) => logger.warn('the camera session did not restart', error))
+  function subscribeSession (session) {
+    const subscriptions = [
+      session.addOnInterruptionStartedListener(beginInterruption),
+      // Android also ends an interruption when the camera closes for good.
+      session.addOnInterruptionEndedListener(() => { if (platform === 'ios' || session.isRunning) endInterruption() }),
+      session.addOnStartedListener(endInterruption),
+      session.addOnErrorListener((error) => {
+        logger.warn('the camera session failed', error)
+        scheduleRestarts(RESTART_INTERVAL_MS, () => true)
+        beginInterruption()
+      })
+    ]
+    if (platform === 'android') {
+      // A session whose activity was destroyed reports no error. Its camera only stays closed.
+      const isClosed = () => !session.isRunning
+      scheduleRestarts(ANDROID_OPEN_TIMEOUT_MS, isClosed)
+      subscriptions.push(session.addOnStoppedListener(() => scheduleRestarts(RESTART_INTERVAL_MS, isClosed)))
+    }
+
+    return () => subscriptions.forEach((subscription) => subscription.remove())
   }
 
-  const subscriptions = [
-    session.addOnInterruptionStartedListener(beginInterruption),
-    session.addOnInterruptionEndedListener(endInterruption),
-    session.addOnStartedListener(endInterruption),
-    session.addOnErrorListener((error) => {
-      logger.warn('the camera session failed', error)
-      cancelRestarts ??= scheduleInterval(clock, restartSession, RESTART_INTERVAL_MS)
-      beginInterruption()
-    })
-  ]
-
   return {
+    subscribeSession,
     isInterrupted: () => isInterrupted,
-    dispose () {
+    reset () {
       stopRestarts()
-      for (const subscription of subscriptions) subscription.remove()
+      isInterrupted = false
     }
   }
 }

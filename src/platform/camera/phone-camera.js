@@ -12,10 +12,12 @@ import { createCameraAccess } from './camera-access.js'
 import { createCaptureSession } from './capture-session.js'
 import { createFrameSource } from './frame-source.js'
 import { createFrameSubscriptions } from './frame-subscriptions.js'
-import { observeInterruptions } from './interruptions.js'
+import { createInterruptions } from './interruptions.js'
 import { createMicrophone } from './microphone.js'
+import { createOrientationSource } from './orientation-source.js'
 import { createPhotoCapture } from './photo-capture.js'
 import { createRecorder } from './recorder.js'
+import { createSessionOutputs } from './session-outputs.js'
 
 /**
  * @param {object} dependencies The libraries `visionCamera`, `worklets` and `frameThreads` (the `provider` of
@@ -30,12 +32,14 @@ export function createPhoneCamera (dependencies) {
   const context = { ...dependencies, cameraFactory, frameSource, emitEvent: events.emit }
   const access = createCameraAccess(context)
   const microphone = createMicrophone(context)
-  const photoCapture = createPhotoCapture(context)
-  const onActiveChange = (isRecording) => captureSession.setOrientationLocked(isRecording)
-  const recorder = createRecorder({ ...context, onActiveChange })
-  const previewOutput = cameraFactory.createPreviewOutput()
-  let captureSession = null
-  let interruptions = null
+  const recorder = createRecorder({ ...context, onEnd: updateOrientation })
+  const interruptions = createInterruptions({
+    ...context, onBegin: handleInterruptionBegin, onEnd: handleInterruptionEnd, onRestart: restartSession
+  })
+  const captureSession = createCaptureSession({ ...context, subscribeSession: interruptions.subscribeSession })
+  const orientationSource = createOrientationSource({ ...context, onChange: updateOrientation })
+  const { previewOutput, ...outputs } = createSessionOutputs({ ...context, captureSession, orientationSource })
+  const photoCapture = createPhotoCapture({ ...context, outputs, assertRunning })
   let setup = null
 
   const enqueueTask = (task) => queue.enqueueTask(task).catch((error) => {
@@ -63,15 +67,28 @@ export function createPhoneCamera (dependencies) {
 
   function handleInterruptionEnd () {
     // CameraX clears the zoom and the Camera2 options when its camera closes.
-    runWhileOpen(() => captureSession.applyControls(setup))
+    runWhileOpen(() => outputs.applyControls(setup))
     events.emit({ type: 'interruptionEnded' })
+  }
+
+  function restartSession () {
+    runWhileOpen(async () => {
+      if (!interruptions.isInterrupted()) return
+      await recorder.interruptRecording()
+      await captureSession.stop()
+      await outputs.bindVideoOutput(setup)
+    })
+  }
+
+  function updateOrientation () {
+    runWhileOpen(() => recorder.isActive() || outputs.applyOrientation(setup))
   }
 
   async function applySettings (requestedSettings) {
     const nextSetup = await access.resolveSetup(requestedSettings, await microphone.listMicrophones())
     const changedKey = FORMAT_KEYS.find((key) => nextSetup.settings[key] !== setup?.settings[key])
     if (changedKey && recorder.isActive()) throw new AppError('camera/busy', `${changedKey} is fixed while recording`)
-    const applySetup = changedKey ? captureSession.bindVideoOutput : captureSession.applyControls
+    const applySetup = changedKey ? outputs.bindVideoOutput : outputs.applyControls
     try {
       await applySetup(nextSetup)
       await microphone.selectInput(requestedSettings.micId)
@@ -80,16 +97,16 @@ export function createPhoneCamera (dependencies) {
       throw error
     }
     setup = nextSetup
+    const { resolution, fps, colour, codec } = setup.settings
+    if (changedKey) logger.info('camera format applied', { lens: setup.source.lens.kind, resolution, fps, colour, codec })
     return setup.settings
   }
 
   async function openSession (settings) {
     access.assertPermissions()
     try {
+      orientationSource.start()
       await microphone.start()
-      captureSession = await createCaptureSession({ ...context, previewOutput, frameOutput: frameSource.getOutput() })
-      const handlers = { onBegin: handleInterruptionBegin, onEnd: handleInterruptionEnd }
-      interruptions = observeInterruptions({ ...context, ...handlers, session: captureSession.session })
       return await applySettings(settings)
     } catch (error) {
       await closeSession()
@@ -99,10 +116,10 @@ export function createPhoneCamera (dependencies) {
 
   async function closeSession () {
     await recorder.interruptRecording()
-    interruptions?.dispose()
-    const closing = Promise.all([captureSession?.close(), microphone.stop()])
-    captureSession = interruptions = setup = null
-    await closing
+    setup = null
+    orientationSource.stop()
+    interruptions.reset()
+    await Promise.all([captureSession.stop(), microphone.stop()])
   }
 
   async function capturePhoto ({ path, settings }) {
@@ -110,7 +127,7 @@ export function createPhoneCamera (dependencies) {
       assertRunning()
       assertPhotoSupported({ lens: setup.source.lens, settings, isRecording: recorder.isActive() })
       if (recorder.isActive()) return { result: photoCapture.captureVideoFrame({ path, settings, setup }) }
-      return { result: await photoCapture.captureStill({ path, settings, setup, captureSession }) }
+      return { result: await photoCapture.captureStill({ path, settings, setup }) }
     })
     return result
   }
@@ -134,8 +151,9 @@ export function createPhoneCamera (dependencies) {
       return applySettings(settings)
     }),
     getOrientation () {
-      const isLandscape = setup && captureSession.isRotatedQuarterTurn() === !setup.source.camera.isNaturallyLandscape
-      return isLandscape ? 'landscape' : 'portrait'
+      const orientation = recorder.isActive() ? outputs.getVideoOrientation() : orientationSource.getOrientation()
+      const isQuarterTurn = orientation === 'left' || orientation === 'right'
+      return setup && isQuarterTurn === !setup.source.camera.isNaturallyLandscape ? 'landscape' : 'portrait'
     },
     startRecording: (options) => beginInOrder(() => {
       assertRunning()

@@ -13,7 +13,9 @@ const SENSOR_ASPECT = '4:3'
 const METERING_DELAY_MS = 400
 const CAPTURE_TIMEOUT_MS = 10_000
 
-export function createPhotoCapture ({ captureModule, frameSource, mediaStore, platform, clock }) {
+export function createPhotoCapture ({
+  captureModule, frameSource, outputs, assertRunning, mediaStore, platform, clock
+}) {
   /** `captureFile` resolves with a temporary file in `sourceFormat`. */
   async function writePhoto ({ path, settings: { format, aspect }, captureFile, sourceFormat, needsEncoding }) {
     const [longSide, shortSide] = aspect.split(':')
@@ -40,7 +42,7 @@ export function createPhotoCapture ({ captureModule, frameSource, mediaStore, pl
       return writePhoto({ path, settings, captureFile: captureFrameFile, sourceFormat: 'JPEG', needsEncoding: true })
     },
 
-    async captureStill ({ path, settings, setup, captureSession }) {
+    async captureStill ({ path, settings, setup }) {
       // CameraX has no HEIF output.
       const format = platform === 'android' && settings.format === 'HEIF' ? 'JPEG' : settings.format
       const needsEncoding = format !== 'RAW' && (format !== settings.format || settings.aspect !== SENSOR_ASPECT)
@@ -48,15 +50,17 @@ export function createPhotoCapture ({ captureModule, frameSource, mediaStore, pl
 
       async function captureFile () {
         const options = buildPhotoOutputOptions({ format, mp: settings.mp, isExposureManual })
-        const photoOutput = await captureSession.bindPhotoOutput(setup, options)
+        const photoOutput = await outputs.bindPhotoOutput(setup, options)
         await waitForDelay(clock, METERING_DELAY_MS)
+        // On iOS a capture from a session that has stopped in the meantime can abort the app.
+        assertRunning()
         return (await photoOutput.capturePhotoToFile({ enableShutterSound: false }, {})).filePath
       }
 
       try {
         return await writePhoto({ path, settings, captureFile, sourceFormat: format, needsEncoding })
       } finally {
-        await captureSession.bindVideoOutput(setup)
+        await outputs.bindVideoOutput(setup)
       }
     }
   }

@@ -17,7 +17,7 @@ function buildNativeOptions ({ path, proxyPath, proxyFps, startAtUs }, { source,
   return { ...options, proxy: { path: proxyPath, numerator, denominator } }
 }
 
-export function createRecorder ({ captureModule, mediaStore, clock, logger, emitEvent, onActiveChange }) {
+export function createRecorder ({ captureModule, mediaStore, clock, logger, emitEvent, onEnd }) {
   let active = null
 
   /** Ends the recording now. `code` is the error of its start, if it has no frame yet. */
@@ -47,7 +47,7 @@ export function createRecorder ({ captureModule, mediaStore, clock, logger, emit
       cancelTimeout()
       unsubscribe()
       active = null
-      onActiveChange(false)
+      onEnd()
     }
   }
 
@@ -70,8 +70,12 @@ export function createRecorder ({ captureModule, mediaStore, clock, logger, emit
       const nativeOptions = buildNativeOptions(options, setup)
       const recording = { isStarted: false, isStopRequested: false, abortCode: null }
       active = recording
-      onActiveChange(true)
-      const handleStart = (start) => resolve({ ...start, fps: setup.settings.fps })
+      function handleStart (start) {
+        const { fps, colour, codec } = setup.settings
+        const format = { lens: setup.source.lens.kind, width: start.width, height: start.height, fps, colour, codec }
+        logger.info('recording started', { ...format, hasLiveProxy: 'proxy' in nativeOptions })
+        resolve({ ...start, fps })
+      }
       recording.outcome = runRecording(recording, nativeOptions, handleStart)
       recording.outcome.then(({ error }) => {
         if (!recording.isStarted) reject(error)

@@ -3,7 +3,7 @@
 import { computeShutterUs } from '#core/foundation/services/camera-settings.js'
 import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
 
-import { findVideoMode } from './lenses.js'
+import { findVideoMode, VIDEO_SIZES } from './lenses.js'
 import { computeColorCorrection } from './white-balance.js'
 
 const COLOR_SPACES = { SDR: 'srgb', HLG: 'hlg-bt2020', Log: 'apple-log', Log2: 'apple-log-2' }
@@ -12,7 +12,7 @@ const PHOTO_SIZES = { 12: { width: 4032, height: 3024 }, 48: { width: 8064, heig
 const PHOTO_CONTAINERS = { HEIF: 'heic', JPEG: 'jpeg', RAW: 'dng' }
 
 /** Returns the constraints of a video format, and a check of their result: vision-camera downgrades silently. */
-export function buildVideoConstraints ({ camera, settings, videoOutput }) {
+export function buildVideoConstraints ({ camera, settings, sizedOutput }) {
   const fps = getExactFps(settings.fps)
   const colorSpace = COLOR_SPACES[settings.colour]
   const pixelFormat = PIXEL_FORMATS[findVideoMode(camera, settings).pixelFormat]
@@ -20,7 +20,7 @@ export function buildVideoConstraints ({ camera, settings, videoOutput }) {
 
   return {
     constraints: [
-      { resolutionBias: videoOutput },
+      { resolutionBias: sizedOutput },
       { fps },
       ...(pixelFormat ? [{ pixelFormat }] : []),
       { videoDynamicRange: { colorSpace, bitDepth: isTenBit ? 'hdr-10-bit' : 'sdr-8-bit', colorRange: 'video' } },
@@ -31,6 +31,17 @@ export function buildVideoConstraints ({ camera, settings, videoOutput }) {
       (config.selectedVideoDynamicRange?.colorSpace ?? COLOR_SPACES.SDR) === colorSpace &&
       (!pixelFormat || config.nativePixelFormat === pixelFormat)
   }
+}
+
+/**
+ * `size` is the connected video output's resolution, which a resolved config does not reveal. CameraX may crop a larger
+ * stream for the encoder, and has no size until it has bound the output.
+ */
+export function isResolutionApplied ({ platform, settings, size }) {
+  if (!size) return true
+  const { width, height } = VIDEO_SIZES[settings.resolution]
+  const [longSide, shortSide] = [Math.max(size.width, size.height), Math.min(size.width, size.height)]
+  return platform === 'ios' ? longSide === width && shortSide === height : longSide >= width && shortSide >= height
 }
 
 export function buildPhotoOutputOptions ({ format, mp, isExposureManual }) {

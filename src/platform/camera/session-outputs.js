@@ -1,0 +1,80 @@
+// Connects the video or the photo outputs to the session. A `setup` is `{ source, settings }`: a lens source with its
+// applied settings.
+
+import { AppError } from '#core/foundation/common/app-error.js'
+
+import { isHighSpeedSession, VIDEO_SIZES } from './lenses.js'
+import { buildControls, buildVideoConstraints, isResolutionApplied } from './session-options.js'
+
+export function createSessionOutputs ({
+  cameraFactory, captureModule, captureSession, frameSource, orientationSource, platform
+}) {
+  const previewOutput = cameraFactory.createPreviewOutput()
+  let deviceFactory = null
+  let videoOutput = null
+  let orientedOutputs = []
+
+  const applyControls = (setup) => captureModule.applyControls(buildControls(setup))
+
+  function orientOutputs () {
+    for (const output of orientedOutputs) output.outputOrientation = orientationSource.getOrientation()
+  }
+
+  async function buildConnection ({ camera }, outputs, constraints) {
+    deviceFactory ??= await cameraFactory.createDeviceFactory()
+    const input = deviceFactory.getCameraForId(camera.id)
+    if (!input) throw new AppError('camera/unavailable', `camera ${camera.id} is not connected`)
+    const unmirroredOutputs = outputs.map((output) => ({ output, mirrorMode: 'off' }))
+    return { input, constraints, outputs: [{ output: previewOutput, mirrorMode: 'auto' }, ...unmirroredOutputs] }
+  }
+
+  async function bindConnection (connection, setup) {
+    orientedOutputs = connection.outputs.map(({ output }) => output).filter((output) => output !== previewOutput)
+    orientOutputs()
+    await captureSession.runConnection(connection)
+    await applyControls(setup)
+  }
+
+  async function bindVideoOutput (setup) {
+    const { source, settings } = setup
+    const createDowngradeError = (format) =>
+      new AppError('camera/format-unsupported', `lens ${settings.lensId} changes the format to ${format}`)
+    // On iOS only the persistent recorder's output has sample buffers, which the capture module takes over.
+    const targetResolution = VIDEO_SIZES[settings.resolution]
+    const sizedOutput = cameraFactory.createVideoOutput({ targetResolution, enablePersistentRecorder: true })
+    // iOS takes the size from an output that is not connected too, so a change of format replaces no output there.
+    if (!videoOutput || platform === 'android') videoOutput = sizedOutput
+
+    const hasFrameOutput = !isHighSpeedSession({ platform, fps: settings.fps })
+    const outputs = hasFrameOutput ? [videoOutput, frameSource.getOutput()] : [videoOutput]
+    const { constraints, isSatisfiedBy } = buildVideoConstraints({ camera: source.camera, settings, sizedOutput })
+    const connection = await buildConnection(source, outputs, constraints)
+    const config = await cameraFactory.resolveConstraints(connection.input, connection.outputs, constraints)
+    if (!isSatisfiedBy(config)) throw createDowngradeError(config)
+    await bindConnection(connection, setup)
+
+    const size = videoOutput.currentResolution
+    if (!isResolutionApplied({ platform, settings, size })) throw createDowngradeError(`${size.width}x${size.height}`)
+  }
+
+  return {
+    previewOutput,
+    applyControls,
+    bindVideoOutput,
+    getVideoOrientation: () => videoOutput.outputOrientation,
+
+    /** Replaces the video output, because large and RAW photos need another sensor mode. */
+    async bindPhotoOutput (setup, options) {
+      const photoOutput = cameraFactory.createPhotoOutput(options)
+      await bindConnection(await buildConnection(setup.source, [photoOutput], [{ resolutionBias: photoOutput }]), setup)
+      return photoOutput
+    },
+
+    /** iOS applies an orientation only in `configure`, which runs on the session's queue. */
+    async applyOrientation (setup) {
+      if (videoOutput.outputOrientation === orientationSource.getOrientation()) return
+      if (platform === 'ios') await bindVideoOutput(setup)
+      else orientOutputs()
+    }
+  }
+}
