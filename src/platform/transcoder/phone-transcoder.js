@@ -1,6 +1,7 @@
 // The `transcoder` service on a phone. JavaScript reads and writes the MP4 indexes and describes each job; the native
 // module only decodes, draws, mixes and encodes. A job that fails leaves no output.
 
+import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { probeMp4File } from '#core/foundation/mp4/fragment-scan.js'
 import { createMp4Indexer, isMp4Indexed } from '#core/foundation/mp4/mp4-indexer.js'
@@ -64,11 +65,11 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
     const cancelJob = () => transcoderModule.cancelJob(jobId).catch((error) => logger.error('cancelJob failed', error))
     let wasInBackground = !system.isInForeground()
     const subscriptions = [
+      subscribeAbort(signal, cancelJob),
       system.onForegroundChange(() => { wasInBackground = true }),
       transcoderModule.addEventListener('transcoderProgress', (event) =>
         event.jobId === jobId && onProgress?.(event.fraction))
     ]
-    signal?.addEventListener('abort', cancelJob)
     try {
       if (!signal?.aborted) await transcoderModule.renderFile(jobId, JSON.stringify(job))
     } catch (error) {
@@ -79,7 +80,6 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
         throw isInterrupted ? createError('transcoder/interrupted', error) : attributeError(error, sourcePaths)
       }
     } finally {
-      signal?.removeEventListener('abort', cancelJob)
       for (const unsubscribe of subscriptions) unsubscribe()
     }
     if (signal?.aborted) throw createError('transcoder/cancelled')

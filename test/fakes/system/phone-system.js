@@ -19,7 +19,7 @@ export function createPhoneSystem ({ time }) {
   const streams = createLoopbackStreams({ time })
   const radios = createSimulatedRadios({ time, streams })
 
-  /** Also sets `permissions`, `resolveMediaPath`, `resolveLocation` and `temporaryDirectory` on `device`. */
+  /** Also gives `device` its `permissions`, and the members of its disk that the media fakes use. */
   function addDevice (device) {
     const { platform, apiLevel, clock, directory } = device
     const radio = radios.addDevice({ platform, apiLevel, clock, dialogDurationMs: DIALOG_DURATION_MS })
@@ -37,8 +37,8 @@ export function createPhoneSystem ({ time }) {
           showSystemDialog({ activity, clock, dialogDurationMs: radio.device.dialogDurationMs })
       })
     }
-    const { resolveLocation, resolveMediaPath, temporaryDirectory } = disk
-    Object.assign(device, { permissions, resolveLocation, resolveMediaPath, temporaryDirectory })
+    const { assertFreeSpace, resolveLocation, resolveMediaPath, temporaryDirectory } = disk
+    Object.assign(device, { assertFreeSpace, permissions, resolveLocation, resolveMediaPath, temporaryDirectory })
 
     return {
       ...parts,

@@ -8,7 +8,8 @@ const CONTROLS = {
 const NO_CONTROLS = { supportsManualWhiteBalance: false, supportsManualFocus: false }
 const MAIN_PHOTOS = { photoPixelCount: 8064 * 6048, rawPixelCount: 4032 * 3024 }
 const FRONT_PHOTOS = { photoPixelCount: 4032 * 3024, rawPixelCount: 0 }
-const IOS_CODECS = ['avc1', 'hvc1', 'apco', 'apcs', 'apcn', 'apch']
+// What a video output lists while it is connected to a 4:2:2 format. No iPhone format suits ProRes 4444 (Apple's TN3104).
+const X422_CODECS = ['hvc1', 'apco', 'apcs', 'apcn', 'apch']
 
 /** A sensor with sRGB's primaries: XYZ to linear sRGB, and linear sRGB to XYZ under D50. */
 export const SRGB_CALIBRATION = {
@@ -26,6 +27,7 @@ export const PHONE_CAMERAS = {
     { id: 'front', kind: 'front', ...NO_CONTROLS, ...FRONT_PHOTOS, videoModes: listIosModes(1080, 60, '420v', ['SDR']) },
     {
       id: 'back',
+      codecs: X422_CODECS,
       kind: 'wide',
       ...CONTROLS,
       ...MAIN_PHOTOS,
@@ -37,7 +39,7 @@ export const PHONE_CAMERAS = {
         ...listIosModes(2160, 60, '420v', ['SDR'])
       ]
     }
-  ].map((camera) => ({ ...camera, codecs: IOS_CODECS })),
+  ].map((camera) => ({ codecs: ['hvc1'], ...camera })),
   android: [
     {
       id: '0',

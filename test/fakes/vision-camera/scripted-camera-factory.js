@@ -1,43 +1,41 @@
-// vision-camera's `VisionCamera` object, after CameraFactory.nitro.ts and its two implementations.
+// vision-camera's `VisionCamera` object and preview view, after CameraFactory.nitro.ts and its two implementations.
 
-import assert from 'node:assert/strict'
+import { resolveConstraints } from './scripted-constraints.js'
+import { createScriptedOrientationManager } from './scripted-orientation.js'
+import { createScriptedOutputs } from './scripted-outputs.js'
+import { createScriptedSession } from './scripted-session.js'
 
-import { createScriptedSession, resolveConstraints } from './scripted-session.js'
+export function installCameraFactory (context) {
+  const { host, phone } = context
+  const { permissions } = phone
 
-const createOutput = (kind, options) => ({ kind, options, outputOrientation: 'up' })
-
-export function createScriptedCameraFactory (phone) {
-  const isGranted = (name) => phone.deniedPermission !== name
-
-  function createPhotoOutput (options) {
-    const { containerFormat: format, targetResolution: { width, height } } = options
-    assert.ok(phone.platform === 'ios' || format !== 'heic', 'PhotoContainerFormat "heic" is not supported on this Device!')
-    const output = createOutput('photo', options)
-    return Object.assign(output, {
-      async capturePhotoToFile ({ enableShutterSound = true }, callbacks) {
-        assert.ok(callbacks && phone.session.outputs.photo === output, 'PhotoOutput is not yet connected')
-        const size = output.outputOrientation === 'up' ? { width: height, height: width } : { width, height }
-        return { filePath: phone.writeTemporaryFile({ format, ...size, enableShutterSound, controls: phone.controls }) }
-      }
+  async function createDeviceFactory () {
+    const cameraDevices = phone.cameras.map(({ id }) => host.createHybridObject('CameraDevice', { id }))
+    return host.createHybridObject('CameraDeviceFactory', {
+      cameraDevices,
+      addOnCameraDevicesChangedListener: () => ({ remove () {} }),
+      getCameraForId: (cameraId) => cameraDevices.find(({ id }) => id === cameraId)
     })
   }
 
-  return {
-    get cameraPermissionStatus () { return isGranted('camera') ? 'authorized' : 'denied' },
-    get microphonePermissionStatus () { return isGranted('microphone') ? 'authorized' : 'denied' },
-    requestCameraPermission: async () => isGranted('camera'),
-    requestMicrophonePermission: async () => isGranted('microphone'),
-    createCameraSession: async () => (phone.session = createScriptedSession(phone)),
-    createDeviceFactory: async () => ({ getCameraForId: (cameraId) => phone.cameras.find(({ id }) => id === cameraId) }),
-    resolveConstraints: async (camera, outputConfigurations, constraints) => resolveConstraints(camera, constraints),
-    createPreviewOutput: () => createOutput('preview'),
-    createVideoOutput: (options) => createOutput('video', options),
-    createFrameOutput: (options) => createOutput('frame', options),
-    createPhotoOutput,
-    createOrientationManager: () => ({
-      get currentOrientation () { return phone.isLandscape ? 'left' : 'up' },
-      startOrientationUpdates (onChanged) { phone.onOrientationChange = onChanged },
-      stopOrientationUpdates () { phone.onOrientationChange = null }
-    })
-  }
+  host.registerHybridObject('CameraFactory', () => host.createHybridObject('CameraFactory', {
+    ...createScriptedOutputs(context),
+    createDeviceFactory,
+    get cameraPermissionStatus () { return permissions.getStatus('camera') },
+    get microphonePermissionStatus () { return permissions.getStatus('microphone') },
+    requestCameraPermission: () => permissions.requestPermission('camera'),
+    requestMicrophonePermission: () => permissions.requestPermission('microphone'),
+    createCameraSession: async () => (phone.session = createScriptedSession(context)),
+    createOrientationManager: (source) => createScriptedOrientationManager(context, source),
+    async resolveConstraints (input, outputs, constraints) {
+      // A CameraSessionConfig does not reveal the resolution.
+      const { mode, ...config } = resolveConstraints(phone, { input, outputs, constraints })
+      return host.createHybridObject('CameraSessionConfig', config)
+    }
+  }))
+
+  host.registerView('PreviewView', (view) => {
+    phone.previewViews.add(view)
+    return { unmount: () => phone.previewViews.delete(view) }
+  })
 }

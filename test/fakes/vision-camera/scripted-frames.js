@@ -1,4 +1,4 @@
-// vision-camera's frame output and converter, nitro-image's images, and the worklet calls that connect them.
+// vision-camera's frames and frame converter, vision-camera-worklets' queue, and nitro-image's images.
 
 import assert from 'node:assert/strict'
 
@@ -6,53 +6,68 @@ import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 export const FRAME_LATENCY_US = 60_000
 
-export function createScriptedFrames (phone) {
-  /** `phone.openResources` shows a leak, and a second disposal throws. */
-  function trackResource (resource, methodName = 'dispose') {
-    phone.openResources.add(resource)
-    return Object.assign(resource, { [methodName]: () => assert.ok(phone.openResources.delete(resource)) })
-  }
+/** `phone.openResources` shows a leak, and a second disposal throws. */
+function trackResource (phone, resource, methodName = 'dispose') {
+  phone.openResources.add(resource)
+  return Object.assign(resource, { [methodName]: () => assert.ok(phone.openResources.delete(resource)) })
+}
 
-  const createImage = (width, height) => trackResource({
+function createImage (context, width, height) {
+  const { host, phone } = context
+  return host.createHybridObject('Image', trackResource(phone, {
     width,
     height,
-    resizeAsync: async (newWidth, newHeight) => createImage(newWidth, newHeight),
+    resizeAsync: async (newWidth, newHeight) => createImage(context, newWidth, newHeight),
     saveToTemporaryFileAsync: async (format) => phone.writeTemporaryFile({ format, width, height }),
     // `quality` is 0 to 100.
     async toEncodedImageDataAsync (format, quality) {
       assert.equal(format, 'jpg')
-      return { buffer: Uint8Array.of(0xff, 0xd8, quality).buffer, width, height, imageFormat: format }
+      const { buffer } = new Uint8Array(await phone.encoders.encodeJpeg({ width, height, quality }))
+      return { buffer, width, height, imageFormat: format }
     }
-  })
+  }))
+}
 
-  function createFrame (output) {
-    const timestampUs = phone.clock.getMonotonicUs() - FRAME_LATENCY_US + phone.sensorClockOffsetUs
-    return trackResource({
+export function startFrameDelivery ({ host, phone, clock }, output, onFrame) {
+  scheduleInterval(clock, () => {
+    if (!phone.isStreaming() || phone.session.outputs.frame !== output) return
+    const timestampUs = clock.getMonotonicUs() - FRAME_LATENCY_US + phone.sensorClockOffsetUs
+    onFrame(host.createHybridObject('Frame', trackResource(phone, {
       ...output.options.targetResolution,
       // Seconds in HybridFrame.swift, nanoseconds in HybridFrame.kt.
       timestamp: phone.platform === 'ios' ? timestampUs / 1e6 : timestampUs * 1e3,
       orientation: output.outputOrientation === 'up' ? 'left' : 'up',
-      getNativeBuffer: () => trackResource({ pointer: 0x1000n }, 'release')
-    })
-  }
+      getNativeBuffer: () => trackResource(phone, { pointer: 0x1000n }, 'release')
+    })))
+  }, 1000 / 30)
+}
 
-  function setOnFrameCallback (output, onFrame) {
-    scheduleInterval(phone.clock, () => {
-      if (phone.isStreaming() && phone.session.outputs.frame === output) onFrame(createFrame(output))
-    }, 1000 / 30)
-  }
-
-  return {
-    frameThreads: { createRuntimeForThread: () => ({ setOnFrameCallback }) },
-    worklets: {
-      scheduleOnRN: (callback, argument) => phone.clock.scheduleTimeout(() => callback(argument), phone.javaScriptDelayMs),
-      createSynchronizable: (value) => ({ getBlocking: () => value, setBlocking (newValue) { value = newValue } })
-    },
-    HybridFrameConverter: {
+export function installFrameObjects (context) {
+  const { host, phone } = context
+  const throwUnused = () => assert.fail('thumb hashes are not implemented')
+  const membersByName = {
+    FrameConverter: {
       async convertFrameToImageAsync (frame) {
         assert.ok(phone.openResources.has(frame), 'The given `Frame` has already been disposed!')
-        return frame.orientation === 'up' ? createImage(frame.width, frame.height) : createImage(frame.height, frame.width)
+        const sides = [frame.width, frame.height]
+        return createImage(context, ...frame.orientation === 'up' ? sides : sides.reverse())
       }
+    },
+    WorkletQueueFactory: {
+      wrapThreadInQueue: () => host.createHybridObject('WorkletQueue', {}),
+      installDispatcher () {}
+    },
+    // nitro-image creates these three, and reads these members, when it is imported.
+    ImageFactory: {},
+    ImageLoaderFactory: {},
+    ImageUtils: {
+      supportsHeicLoading: true,
+      supportsHeicWriting: phone.platform === 'ios',
+      thumbHashToBase64String: throwUnused,
+      thumbhashFromBase64String: throwUnused
     }
+  }
+  for (const [name, members] of Object.entries(membersByName)) {
+    host.registerHybridObject(name, () => host.createHybridObject(name, { ...members }))
   }
 }

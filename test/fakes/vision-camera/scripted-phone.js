@@ -1,73 +1,56 @@
-// The phone's `camera` adapter on scripted libraries and virtual time. `phone` holds the state of the hardware.
+// The phone's `camera` adapter on the native fakes and virtual time. `phone` holds the state of the hardware.
 
 import assert from 'node:assert/strict'
 
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
-import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
+import { CAPTURE_MODULE } from '#platform/camera/capture-module.js'
 import { createPhoneCamera } from '#platform/camera/phone-camera.js'
-import { createNodeCrypto } from '#test/fakes/fake-crypto.js'
-import { createFakeLogger } from '#test/fakes/fake-system.js'
-import { createVirtualTime } from '#test/fakes/virtual-time.js'
+import { createAdapterRig } from '#test/fakes/media/adapter-rig.js'
 
-import { PHONE_CAMERAS } from './phone-cameras.js'
-import { createScriptedCameraFactory } from './scripted-camera-factory.js'
-import { createScriptedCaptureModule } from './scripted-capture-module.js'
-import { createScriptedFrames } from './scripted-frames.js'
-
-function createHardware ({ platform, clock, mediaStore }) {
-  const phone = {
-    platform,
-    clock,
-    mediaStore,
-    cameras: structuredClone(PHONE_CAMERAS[platform]),
-    configureErrors: [],
-    openResources: new Set(),
-    temporaryFiles: new Map(),
-    javaScriptDelayMs: 0,
-    sensorClockOffsetUs: 0,
-    isLandscape: true,
-    isStreaming: () => phone.session?.isRunning && !phone.isCameraInUse,
-    writeTemporaryFile (photo) {
-      const filePath = `/tmp/${phone.temporaryFiles.size}.${photo.format}`
-      phone.temporaryFiles.set(filePath, photo)
-      return filePath
+/** The JavaScript of the camera's libraries needs a bundler, so their few calls are connected to the fakes here. */
+function createCameraLibraries ({ host, phone, services: { clock } }) {
+  const createObject = (name) => host.hybridObjectFactories.get(name)()
+  return {
+    visionCamera: {
+      VisionCamera: createObject('CameraFactory'),
+      HybridFrameConverter: createObject('FrameConverter'),
+      NativePreviewView: 'PreviewView'
+    },
+    frameThreads: {
+      createRuntimeForThread: () => ({ setOnFrameCallback: (output, onFrame) => output.setOnFrameCallback(onFrame) })
+    },
+    worklets: {
+      scheduleOnRN: (callback, argument) => clock.scheduleTimeout(() => callback(argument), phone.javaScriptDelayMs ?? 0),
+      createSynchronizable: (value) => ({ getBlocking: () => value, setBlocking (newValue) { value = newValue } })
     }
   }
-  return phone
 }
+
+/** `rig` is a result of `createAdapterRig`. */
+export const createCameraAdapter = (rig) => createPhoneCamera({
+  ...createCameraLibraries(rig),
+  ...rig.services,
+  captureModule: rig.loadNativeModule(CAPTURE_MODULE),
+  permissionQueue: createSerialQueue(),
+  platform: rig.phone.platform
+})
 
 /** Runs `scenario(device)` to its end, and then checks that the closed camera holds nothing. */
 export async function runOnScriptedPhone (platform, scenario) {
-  const time = createVirtualTime()
-  const services = {
-    clock: time.createClock({ offsetUs: 86_400e6 }),
-    crypto: createNodeCrypto(),
-    logger: createFakeLogger(),
-    mediaStore: createMemoryMediaStore()
-  }
-  const phone = createHardware({ platform, ...services })
-  const captureModule = createScriptedCaptureModule(phone)
-  const { HybridFrameConverter, ...frameLibraries } = createScriptedFrames(phone)
-  const VisionCamera = createScriptedCameraFactory(phone)
-  const visionCamera = { VisionCamera, HybridFrameConverter, NativePreviewView: 'PreviewView' }
-  const camera = createPhoneCamera({
-    visionCamera, ...frameLibraries, captureModule, permissionQueue: createSerialQueue(), platform, ...services
-  })
+  const rig = createAdapterRig({ platform })
+  const { host, phone, services, time } = rig
+  const camera = createCameraAdapter(rig)
 
   function setControls (values) {
-    Object.assign(phone, values)
     if ('freeBytes' in values) services.mediaStore.setFreeBytes(values.freeBytes)
     if ('isDriveMounted' in values) services.mediaStore.setDriveMounted(values.isDriveMounted)
-    if ('isLandscape' in values) phone.onOrientationChange?.()
-    if ('hasUsbMicrophone' in values) captureModule.events.emit('captureMicrophonesChanged')
-    if ('isCameraInUse' in values) {
-      const reason = platform === 'ios' ? 'video-device-in-use-by-another-client' : 'unknown'
-      phone.session?.emitters[values.isCameraInUse ? 'InterruptionStarted' : 'InterruptionEnded'].emit(reason)
-    }
+    phone.setControls(values)
   }
 
-  await time.advanceUntilSettled(scenario({ ...services, camera, phone, captureModule, setControls }).finally(camera.close))
+  const result = scenario({ ...services, camera, host, phone, setControls }).finally(camera.close)
+  await time.advanceUntilSettled(result, { timeoutMs: 120_000 })
   await time.advanceClock(1000)
-  assert.ok(!phone.session && !phone.isMicrophoneRunning && !phone.areSamplesEnabled)
   assert.deepEqual([...phone.openResources, ...phone.temporaryFiles, ...services.logger.errors], [])
+  assert.ok(!phone.isStreaming() && !phone.isMicrophoneRunning && !phone.areSamplesEnabled)
+  assert.ok(platform === 'ios' || !phone.session)
 }

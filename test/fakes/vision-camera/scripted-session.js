@@ -1,31 +1,74 @@
-// vision-camera 5.2.3's session, after HybridCameraSession and ConstraintResolver in its Swift and Kotlin sources.
+// vision-camera 5.2.3's CameraSession, after HybridCameraSession.swift and HybridCameraSession.kt. "Thread" numbers are
+// those of github.com/margelo/react-native-vision-camera/issues.
 
 import assert from 'node:assert/strict'
 
 import { createEmitter } from '#core/foundation/common/emitter.js'
 
-const COLOURS = { srgb: 'SDR', 'hlg-bt2020': 'HLG', 'apple-log': 'Log', 'apple-log-2': 'Log2' }
-const PIXEL_FORMATS = { '420v': 'yuv-420-8-bit-video', x420: 'yuv-420-10-bit-video', x422: 'yuv-422-10-bit-video' }
-const LISTENER_NAMES = ['Started', 'Error', 'InterruptionStarted', 'InterruptionEnded']
+import { resolveConstraints } from './scripted-constraints.js'
 
-/** Like the library, it never refuses: it picks the mode with the least penalty, and clamps the rest. */
-export function resolveConstraints (camera, constraints) {
-  const { resolutionBias, fps, pixelFormat, videoDynamicRange } = Object.assign({}, ...constraints)
-  const clampFps = (mode) => Math.min(Math.max(fps, mode.minFps), mode.maxFps)
-  const hasColour = (mode) => mode.colour === COLOURS[videoDynamicRange.colorSpace]
-  const computePenalty = (mode) => (mode.height !== resolutionBias.options.targetResolution.height) +
-    Math.abs(clampFps(mode) - fps) + (PIXEL_FORMATS[mode.pixelFormat] !== pixelFormat) + !hasColour(mode)
-  const [mode] = camera.videoModes.toSorted((left, right) => computePenalty(left) - computePenalty(right))
-  return {
-    mode,
-    selectedFPS: clampFps(mode),
-    nativePixelFormat: PIXEL_FORMATS[mode.pixelFormat] ?? 'private',
-    selectedVideoDynamicRange: hasColour(mode) ? videoDynamicRange : { ...videoDynamicRange, colorSpace: 'srgb' }
-  }
-}
+const LISTENER_NAMES = ['Started', 'Stopped', 'Error', 'InterruptionStarted', 'InterruptionEnded']
+// Neither platform documents these two durations.
+const IOS_COMMIT_LATENCY_US = 100_000
+const ANDROID_OPEN_LATENCY_MS = 150
 
-export function createScriptedSession (phone) {
+export function createScriptedSession ({ host, phone, clock }) {
+  const isIos = phone.platform === 'ios'
   const emitters = Object.fromEntries(LISTENER_NAMES.map((name) => [name, createEmitter()]))
+  let isActive = false
+  let isDestroyed = false
+  let isInterrupted = false
+  let commitEndUs = -Infinity
+
+  const abortProcess = (message) => host.reportCrash(new Error(message))
+
+  function getInterruptionReason () {
+    if (host.activity.getState() === 'background') return 'video-device-not-available-in-background'
+    return phone.isCameraInUse ? 'video-device-in-use-by-another-client' : null
+  }
+
+  function setRunning (isRunning) {
+    if (isRunning === session.isRunning) return
+    session.isRunning = isRunning
+    // CameraX clears the Camera2 options of a camera that closes.
+    if (!isRunning && !isIos) phone.controls = null
+    emitters[isRunning ? 'Started' : 'Stopped'].emit()
+  }
+
+  /** Emits in the order of ActiveCameraSessionSingle.kt, where a camera that closes for good also ends its error. */
+  function updateState () {
+    const isRequested = isActive && !isDestroyed && Object.keys(session.outputs).length > 0
+    const reason = isRequested && getInterruptionReason()
+    setRunning(isRequested && !reason && !phone.hasCameraFault)
+    if (isRequested && phone.hasCameraFault) emitters.Error.emit(new Error('Encountered a fatal Camera error!'))
+    if (Boolean(reason) === isInterrupted) return
+    isInterrupted = !isInterrupted
+    emitters[isInterrupted ? 'InterruptionStarted' : 'InterruptionEnded'].emit(isIos ? reason : 'unknown')
+  }
+
+  // `startRunning` blocks until the camera runs, while Android's `start` only moves a lifecycle.
+  const openCamera = () => isIos ? updateState() : clock.scheduleTimeout(updateState, ANDROID_OPEN_LATENCY_MS)
+
+  // AVFoundation attaches and detaches outputs after `commitConfiguration` has returned (thread 4086). The races that
+  // follow abort only some runs on a phone, and every run here.
+  function commitIosOutputs (outputs) {
+    for (const output of outputs) {
+      // Thread 4156: `stop()` and `configure([])` do not free an output.
+      if ((output.session ??= session) !== session) abortProcess(`the ${output.kind} output entered a second session`)
+      output.connectionOrientation = output.outputOrientation
+    }
+    const previousOutputs = Object.values(session.outputs)
+    if (outputs.length === previousOutputs.length && outputs.every((output) => previousOutputs.includes(output))) return
+    // Threads 3773 and 4001.
+    if (isActive) abortProcess('the outputs of a running session were replaced')
+    commitEndUs = clock.getMonotonicUs() + IOS_COMMIT_LATENCY_US
+  }
+
+  function destroyLifecycle () {
+    isDestroyed = true
+    updateState()
+  }
+
   const session = {
     emitters,
     isRunning: false,
@@ -33,32 +76,45 @@ export function createScriptedSession (phone) {
     config: null,
 
     async configure ([connection], options) {
-      // Android unbinds the previous outputs before it tries the new ones.
-      session.outputs = {}
+      const outputs = (connection?.outputs ?? []).map(({ output }) => output)
+      if (phone.permissions.getStatus('camera') !== 'authorized') throw new Error('Camera Permission not yet granted!')
+      if (!isIos) {
+        // Android unbinds the previous outputs before it tries the new ones.
+        session.outputs = {}
+        setRunning(false)
+      }
       if (connection && phone.configureErrors.length > 0) throw phone.configureErrors.shift()
-      session.outputs = Object.fromEntries((connection?.outputs ?? []).map(({ output }) => [output.kind, output]))
-      session.config = session.outputs.video && resolveConstraints(connection.input, connection.constraints)
+      if (isIos) commitIosOutputs(outputs)
+      session.outputs = Object.fromEntries(outputs.map((output) => [output.kind, output]))
+      session.config = session.outputs.video && resolveConstraints(phone, connection)
       session.options = options
       phone.controls = null
-      if (phone.platform === 'android' && session.config?.selectedFPS > 60) {
-        assert.deepEqual(Object.keys(session.outputs), ['preview', 'video'])
-      }
+      if (!isIos && session.config?.selectedFPS > 60) assert.deepEqual(Object.keys(session.outputs), ['preview', 'video'])
+      openCamera()
     },
     async start () {
-      if (session.isRunning) return
-      if (phone.hasCameraFault) return emitters.Error.emit(new Error('Encountered a fatal Camera error!'))
-      session.isRunning = true
-      emitters.Started.emit()
+      if (isActive) return
+      // Thread 3773.
+      if (clock.getMonotonicUs() < commitEndUs) abortProcess('startRunning overlapped the attachment of an output')
+      isActive = true
+      openCamera()
     },
     async stop () {
-      session.isRunning = false
-      // CameraX clears the Camera2 options of a camera that closes.
-      if (phone.platform === 'android') phone.controls = null
+      isActive = false
+      updateState()
     },
-    dispose () { phone.session = null }
+    dispose () {
+      destroyLifecycle()
+      if (phone.session === session) phone.session = null
+    }
   }
   for (const name of LISTENER_NAMES) {
     session[`addOn${name}Listener`] = (listener) => ({ remove: emitters[name].subscribe(listener) })
   }
-  return session
+
+  host.activity.subscribe(updateState)
+  host.onExit(phone.subscribeControl('isCameraInUse', updateState))
+  // CustomLifecycle.kt: `onHostDestroy` destroys the session's lifecycle, and a later `start` does nothing.
+  if (!isIos) host.onExit(phone.subscribeActivityDestruction(destroyLifecycle))
+  return host.createHybridObject('CameraSession', session)
 }

@@ -28,7 +28,7 @@ testOnPhone('android', 'a failed session is restarted until it runs, with its ma
   phone.session.emitters.Error.emit(new Error('Camera is disabled, probably due to a device policy!'))
   await waitForDelay(rig.clock, 7000)
   phone.hasCameraFault = false
-  await rig.waitUntil(() => phone.controls)
+  await rig.waitUntil(phone.isStreaming)
   assert.deepEqual(rig.events.map(({ type }) => type), ['interruptionBegan', 'recordingEnded', 'interruptionEnded'])
   assert.equal(phone.controls.exposure.iso, 400)
   await rig.startRecording({ path: 'contract/second.mp4' })
@@ -47,6 +47,7 @@ testOnPhone('ios', 'an interruption names its reason, and rejects a start that h
 
 testOnPhone('android', 'a start times out if the camera delivers no frame', async ({ camera, phone, ...rig }) => {
   await camera.open(SETTINGS)
+  await rig.waitUntil(phone.isStreaming)
   phone.isCameraInUse = true
   await assertRejection(rig.startRecording(), 'camera/recording-failed')
   phone.isCameraInUse = false

@@ -1,78 +1,86 @@
-// The phone adapters for sound and video, on stand-ins written from the libraries' source.
+// The phone adapters for audio and video playback, on the native fakes.
 
 import assert from 'node:assert/strict'
+import { readFileSync } from 'node:fs'
 import { mock, test } from 'node:test'
 import { setImmediate as flushMicrotasks } from 'node:timers/promises'
 
+import { AUDIO_OUTPUTS_MODULE } from '#platform/audio-outputs/audio-outputs-module.js'
+import { CAPTURE_MODULE } from '#platform/camera/capture-module.js'
 import { createAudio } from '#platform/playback/audio.js'
 import { createPlayerHandle } from '#platform/playback/player-handle.js'
-import { createFakeLogger } from '#test/fakes/fake-system.js'
+import { createAdapterRig } from '#test/fakes/media/adapter-rig.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
 
-function createAudioRig ({ resumeError } = {}) {
-  const listeners = new Map()
-  const AudioManager = {
-    disableSessionManagement: mock.fn(),
-    setAudioSessionOptions: mock.fn(),
-    observeAudioInterruptions: mock.fn(),
-    addSystemEventListener (name, listener) {
-      listeners.set(name, listener)
-      return { remove: () => listeners.delete(name) }
-    }
+const AUDIO_API_PATH = './node_modules/react-native-audio-api/lib/module'
+const VIDEO_SESSION_MANAGER_PATH = 'node_modules/react-native-video/ios/Video/AudioSessionManager.swift'
+
+function createAudioRig (context, { resumeError } = {}) {
+  const { host, phone, services, loadNativeModule } = createAdapterRig({ platform: 'ios' })
+  host.getModule('AudioAPIModule').install()
+  globalThis.AudioEventEmitter = host.global.AudioEventEmitter
+  context.after(() => delete globalThis.AudioEventEmitter)
+  const AudioManager = host.loadLibrary(`${AUDIO_API_PATH}/system/AudioManager.js`).default
+  function AudioContext ({ sampleRate }) {
+    return Object.assign(host.global.createAudioContext(sampleRate), resumeError && { resume: () => Promise.reject(resumeError) })
   }
-  class AudioContext {
-    async suspend () { this.state = 'suspended' }
-    async resume () {
-      if (resumeError) throw resumeError
-      this.state = 'running'
-    }
-  }
-  const isSessionHeld = mock.fn(() => false)
-  const audio = createAudio({ AudioContext, AudioManager, isSessionHeld, logger: createFakeLogger() })
-  return { audio, AudioManager, isSessionHeld, listeners }
+  return { audio: createAudio({ ...services, AudioContext, AudioManager }), phone, loadNativeModule }
 }
 
-test('holders share one context, which runs until the last release', async () => {
-  const { audio, AudioManager } = createAudioRig()
-  const leases = [
-    await audio.acquireContext({ isCameraOpen: false }),
-    await audio.acquireContext({ isCameraOpen: false })
-  ]
+test('holders share one context, which runs and has the audio focus until the last release', async (context) => {
+  const { audio, phone } = createAudioRig(context)
+  const leases = [await audio.acquireContext(), await audio.acquireContext()]
   assert.equal(leases[0].context, leases[1].context)
   for (const [index, expectedState] of ['running', 'suspended'].entries()) {
     leases[index].release()
     await flushMicrotasks()
-    assert.equal(leases[0].context.state, expectedState)
+    assert.deepEqual([leases[0].context.state, phone.isObservingAudioInterruptions], [expectedState, index === 0])
   }
-  assert.deepEqual(AudioManager.observeAudioInterruptions.mock.calls.flatMap((call) => call.arguments), [true, false])
 })
 
-test('a microphone that runs without a camera keeps the audio session', async () => {
-  const { audio, AudioManager, isSessionHeld } = createAudioRig()
-  isSessionHeld.mock.mockImplementation(() => true)
-  await audio.acquireContext({ isCameraOpen: false })
-  assert.equal(AudioManager.setAudioSessionOptions.mock.callCount(), 0)
+const SESSION_USERS = {
+  'the microphone': ({ loadNativeModule }) => loadNativeModule(CAPTURE_MODULE).startMicrophone(),
+  'second outputs': ({ loadNativeModule }) => loadNativeModule(AUDIO_OUTPUTS_MODULE).setSecondOutputsEnabled(true)
+}
+
+for (const [name, startUser] of Object.entries(SESSION_USERS)) {
+  for (const order of ['before', 'after']) {
+    test(`playback that starts ${order} ${name} leaves the audio session alone`, async (context) => {
+      const rig = createAudioRig(context)
+      const setCategory = context.mock.method(rig.phone.audioSession, 'setCategory')
+      const steps = [() => rig.audio.acquireContext(), () => startUser(rig)]
+      for (const runStep of order === 'before' ? steps : steps.reverse()) await runStep()
+      assert.equal(setCategory.mock.callCount(), 0)
+    })
+  }
+}
+
+test('the patched video library neither activates nor deactivates the audio session that the app withholds', () => {
+  const functions = readFileSync(VIDEO_SESSION_MANAGER_PATH, 'utf8').split(' func ').filter((source) => source.includes('.setActive('))
+  assert.equal(functions.length, 2)
+  for (const source of functions) assert.match(source, /if isAudioSessionManagementForcedDisabled \|\|.*\{\s+return/)
+  assert.match(readFileSync('ios/Tallycut/AppDelegate.swift', 'utf8'), /setIsAudioSessionManagementDisabled\(true\)/)
 })
 
-test('an open camera keeps the audio session', async () => {
-  const { audio, AudioManager: { disableSessionManagement, setAudioSessionOptions } } = createAudioRig()
-  await audio.acquireContext({ isCameraOpen: true })
-  assert.deepEqual([disableSessionManagement.mock.callCount(), setAudioSessionOptions.mock.callCount()], [1, 0])
+test('a context that cannot start rejects with audio/unavailable', async (context) => {
+  const { audio } = createAudioRig(context, { resumeError: new Error('scripted') })
+  await assert.rejects(audio.acquireContext(), { code: 'audio/unavailable' })
 })
 
-test('a context that cannot start rejects with audio/unavailable', async () => {
-  const { audio } = createAudioRig({ resumeError: new Error('scripted') })
-  await assert.rejects(audio.acquireContext({ isCameraOpen: false }), { code: 'audio/unavailable' })
-})
-
-test('only the start of an interruption and an unplugged device are reported', () => {
-  const { audio, listeners } = createAudioRig()
+test('only the start of an interruption and an unplugged device are reported', async (context) => {
+  const { audio, phone } = createAudioRig(context)
   const listener = mock.fn()
   const unsubscribe = audio.onInterruption(listener)
-  for (const type of ['began', 'ended']) listeners.get('interruption')({ type })
-  for (const reason of ['OldDeviceUnavailable', 'CategoryChange']) listeners.get('routeChange')({ reason })
+  async function emitSystemEvents () {
+    for (const isOn of [true, false]) phone.setControls({ isMicrophoneInUse: isOn, audioOutputs: { hasHeadphones: isOn } })
+    phone.audioSession.reportCategoryChange()
+    await flushMicrotasks()
+  }
+  await audio.acquireContext()
+  await emitSystemEvents()
   unsubscribe()
-  assert.deepEqual([listener.mock.callCount(), listeners.size], [2, 0])
+  await emitSystemEvents()
+  assert.equal(listener.mock.callCount(), 2)
 })
 
 for (const [platform, expectedSeconds] of [['ios', [0.01, 1.01]], ['android', [0, 0.99]]]) {

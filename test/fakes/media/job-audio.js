@@ -1,0 +1,31 @@
+// Decodes and mixes the audio of a RenderJob, by the rules in src/core/foundation/services/transcoder.js.
+
+import { runTool, SAMPLE_RATE_HZ, splitArguments } from './ffmpeg.js'
+
+/** Resolves with interleaved stereo samples on the file's time axis. They are zero where it has no audio. */
+export async function decodeInterleavedAudio (filePath, startSample, sampleCount) {
+  const filter = `aresample=${SAMPLE_RATE_HZ}:async=1:min_hard_comp=0.001:first_pts=0,` +
+    `atrim=start_sample=${Math.max(0, startSample)}:end_sample=${Math.max(0, startSample + sampleCount)}`
+  const bytes = await runTool('ffmpeg', ['-copyts', '-i', filePath, ...splitArguments(`-vn -af ${filter} -ac 2 -f f32le -`)])
+  const samples = new Float32Array(2 * sampleCount)
+  samples.set(new Float32Array(new Uint8Array(bytes).buffer), 2 * Math.min(sampleCount, Math.max(0, -startSample)))
+  return samples
+}
+
+/** `decodeSource(path, startSample, sampleCount)` resolves as `decodeInterleavedAudio` does. */
+export async function mixJobAudio ({ tracks, sampleCount, fadeSampleCount, limiterThreshold }, decodeSource) {
+  const mix = new Float32Array(2 * sampleCount)
+  for (const item of tracks.flat()) {
+    const samples = await decodeSource(item.path, item.sourceStartSample, item.sampleCount)
+    samples.forEach((sample, index) => {
+      const edgeDistance = Math.min(index >> 1, item.sampleCount - (index >> 1))
+      const fadeGain = edgeDistance < fadeSampleCount ? edgeDistance / fadeSampleCount : 1
+      mix[2 * item.outputStartSample + index] += sample * item.gain * fadeGain
+    })
+  }
+  const headroom = 1 - limiterThreshold
+  return mix.map((sample) => {
+    const excess = Math.abs(sample) - limiterThreshold
+    return excess > 0 ? Math.sign(sample) * (limiterThreshold + headroom * excess / (headroom + excess)) : sample
+  })
+}

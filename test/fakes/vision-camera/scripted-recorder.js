@@ -1,0 +1,98 @@
+// TallycutCapture's recorder, after Recording.swift and Recording.kt. `phone.encoders` writes its files.
+
+import { AppError } from '#core/foundation/common/app-error.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
+import { createRecordingTimeline } from '#test/fakes/native-logic/recording-timeline.js'
+
+import { FRAME_LATENCY_US } from './scripted-frames.js'
+import { isOutputPortrait } from './scripted-outputs.js'
+
+const FRAME_TIMEOUT_US = 3e6
+
+export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
+  const isIos = phone.platform === 'ios'
+  let active = null
+
+  function readVideoFormat ({ codec }) {
+    const { outputs: { video } = {}, config } = phone.session ?? {}
+    // On iOS only the persistent recorder's output has sample buffers.
+    if (!video || (isIos && !video.options.enablePersistentRecorder)) {
+      throw new AppError('camera/not-open', 'the video output is not connected')
+    }
+    const sides = Object.values(video.currentResolution)
+    const [width, height] = isOutputPortrait(video) ? sides.reverse() : sides
+    return { width, height, codec, fps: config.selectedFPS, colour: config.mode.colour }
+  }
+
+  function reportDrops (timeline) {
+    const droppedFrameCount = timeline.takeDropReport()
+    if (droppedFrameCount === null) return
+    emitEvent('captureFramesDropped', { droppedFrameCount, reason: isIos ? 'FrameWasLate' : 'Unknown' })
+  }
+
+  async function writeFrames (recording, { startAtUs, frameDurationUs }, { width, height }) {
+    const { timeline, writer } = recording
+    const { config } = phone.session
+    let lastFrameUs = Infinity
+    // The sensor runs freely, so its frames fall on a grid that no start time moves.
+    let frameIndex = Math.ceil((clock.getMonotonicUs() - FRAME_LATENCY_US - phone.sensorPhaseUs) / frameDurationUs)
+
+    for (; clock.getMonotonicUs() < recording.finishAtUs; frameIndex++) {
+      const capturedAtUs = Math.round(phone.sensorPhaseUs + frameIndex * frameDurationUs)
+      await waitForDelay(clock, (capturedAtUs + FRAME_LATENCY_US - clock.getMonotonicUs()) / 1000)
+      if (!timeline.acceptsFrame(capturedAtUs)) continue
+      if (capturedAtUs > lastFrameUs + FRAME_TIMEOUT_US) {
+        throw new AppError('camera/recording-failed', `no frame followed capturedAtUs ${lastFrameUs}`)
+      }
+      // Android's encoder is suspended until `startAtUs`.
+      if (!phone.isStreaming() || (!isIos && capturedAtUs + FRAME_LATENCY_US < startAtUs)) continue
+      if (phone.session.config !== config) host.reportCrash(new Error('the session was configured during a recording'))
+      if (phone.pendingDropCount > 0) {
+        phone.pendingDropCount--
+        continue
+      }
+      await writer.appendFrame(capturedAtUs)
+      if (timeline.getFirstFrameUs() === null) emitEvent('captureFirstFrame', { firstFrameUs: capturedAtUs, width, height })
+      timeline.addFrame(lastFrameUs = capturedAtUs)
+      reportDrops(timeline)
+    }
+  }
+
+  function stopLiveProxy () {
+    active?.writer.stopProxy()
+    delete phone.recording?.proxy
+  }
+
+  function handleProxyError ({ message }) {
+    stopLiveProxy()
+    emitEvent('captureProxyFailed', { message })
+  }
+
+  host.onExit(() => active?.writer.abort())
+
+  return {
+    stopLiveProxy,
+    scheduleStop (stopAtUs) {
+      if (active) active.finishAtUs = active.timeline.requestStop(stopAtUs)
+    },
+
+    async recordVideo (options) {
+      const format = readVideoFormat(options)
+      // Android makes its proxies after the stop.
+      const proxy = isIos ? options.proxy : undefined
+      const timeline = createRecordingTimeline(options)
+      const writer = phone.encoders.createMovieWriter({ path: options.path, proxy, format, onProxyError: handleProxyError })
+      phone.recording = { ...options, proxy }
+      active = { timeline, writer, finishAtUs: Infinity }
+      try {
+        await writeFrames(active, options, format).finally(writer.finish)
+        const result = timeline.finish()
+        return result && { ...result, isProxyComplete: Boolean(phone.recording.proxy) }
+      } finally {
+        timeline.finish()
+        reportDrops(timeline)
+        active = null
+      }
+    }
+  }
+}

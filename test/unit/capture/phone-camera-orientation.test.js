@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict'
+import { readFileSync } from 'node:fs'
+import { test } from 'node:test'
+
+import { waitForDelay } from '#core/foundation/common/timers.js'
+import { SETTINGS } from '#test/support/camera-contract/contract-rig.js'
+
+import { testOnPhone } from './phone-test.js'
+
+const VIDEO_OUTPUT_PATH = 'node_modules/react-native-vision-camera/ios/Hybrid Objects/Outputs/HybridCameraVideoFrameOutput.swift'
+
+async function assertOrientation (rig, expectedOrientation) {
+  assert.equal(rig.camera.getOrientation(), expectedOrientation)
+  const { width, height } = await rig.startRecording()
+  assert.equal(width > height ? 'landscape' : 'portrait', expectedOrientation)
+  await rig.stopRecording()
+}
+
+for (const platform of ['ios', 'android']) {
+  testOnPhone(platform, 'a camera that points down has the orientation of its interface', async (rig) => {
+    rig.setControls({ isPointingDown: true })
+    await rig.camera.open(SETTINGS)
+    await assertOrientation(rig, 'landscape')
+    rig.setControls({ isLandscape: false })
+    await assertOrientation(rig, 'portrait')
+  })
+
+  testOnPhone(platform, 'under a rotation lock a camera keeps its last held orientation when it is tilted', async (rig) => {
+    rig.setControls({ isRotationLocked: true })
+    await rig.camera.open(SETTINGS)
+    await assertOrientation(rig, 'landscape')
+    rig.setControls({ isPointingDown: true })
+    await assertOrientation(rig, 'landscape')
+  })
+
+  testOnPhone(platform, 'a turn keeps the manual controls, and one during a recording waits for its end', async (rig) => {
+    await rig.camera.open({ ...SETTINGS, iso: 400 })
+    const start = rig.startRecording()
+    rig.setControls({ isLandscape: false })
+    const { width, height } = await start
+    await waitForDelay(rig.clock, 1000)
+    assert.equal(rig.camera.getOrientation(), width > height ? 'landscape' : 'portrait')
+    rig.setControls({ isLandscape: width < height })
+    await waitForDelay(rig.clock, 1000)
+    await rig.stopRecording()
+    await assertOrientation(rig, width > height ? 'portrait' : 'landscape')
+    assert.equal(rig.phone.controls.exposure.iso, 400)
+  })
+}
+
+test('the patched iOS video output sets the orientation of its connection only in configure', () => {
+  const [beforeConfigure, fromConfigure] = readFileSync(VIDEO_OUTPUT_PATH, 'utf8').split('func configure(')
+  assert.deepEqual([beforeConfigure, fromConfigure].map((source) => source.split('.setOrientation(').length - 1), [0, 1])
+})
