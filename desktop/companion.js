@@ -12,6 +12,7 @@ import { noticesSlice, selectNotices } from '#core/foundation/notices/notices-sl
 import { createRecordStore } from '#core/foundation/storage/record-store.js'
 import { createDesktopHub } from '#core/library/desktop-access/desktop-protocol.js'
 import { createFileReceiver } from '#core/link/file-protocol/file-receiver.js'
+import { PROTOCOL } from '#core/link/handshake/protocol.js'
 
 import { summarizeGroup, summarizeProgress } from './imports/group-summary.js'
 import { createImportController } from './imports/import-controller.js'
@@ -23,24 +24,31 @@ import { summarizeEndpoints, summarizePhones } from './phones/phone-summary.js'
 import { convertFileError } from './services/file-store.js'
 import { loadTypedTransport } from './transports/address-transports.js'
 
+// Every capability so far belongs to a shoot.
+const COMPANION_PROTOCOL = { ...PROTOCOL, capabilities: [] }
+
 /** Both directories are absolute. `transports` are used beside the typed addresses, and are disposed with it. */
 export async function startCompanion ({ services, transports, stateDirectory, outputDirectory }) {
-  const { clock, crypto, fileStore, keyValueStore, logger, shell } = services
+  const { clock, crypto, fileStore, keyValueStore, logger, secretStore, shell, system } = services
   const store = configureStore({ reducer: combineSlices(devicesSlice, noticesSlice), middleware: () => [] })
   const notices = createNoticesController({ store, logger: services.logger })
   const reportError = (error) => notices.reportError(convertFileError(error))
   const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: reportError })
-  const devices = createDevicesController({ store, services, recordStore, notices })
-  const library = createImportLibrary({ services, outputDirectory, onError: reportError })
+  const devices = createDevicesController({
+    store, clock, crypto, secretStore, system, protocol: COMPANION_PROTOCOL, recordStore, notices
+  })
+  const library = createImportLibrary({ fileStore, logger, outputDirectory, onError: reportError })
 
   await mkdir(outputDirectory, { recursive: true })
   await Promise.all([devices.initialize(), library.scanEntries()])
   const typedTransport = await loadTypedTransport({ clock, recordStore })
 
-  const hub = createDesktopHub(services)
+  const hub = createDesktopHub({ clock, crypto, logger })
   const receiver = createFileReceiver({ hub, clock, crypto, mediaStore: fileStore })
   const catalogs = createCatalogClient({
-    services,
+    clock,
+    fileStore,
+    logger,
     hub,
     receiver,
     stateDirectory,
@@ -52,8 +60,11 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
   const imports = createImportController({
     clock, fileStore, logger, hub, receiver, library, listCatalogs, getDeviceName
   })
-  const monitor = createEndpointMonitor({ services, hub, devices, transports: [...transports, typedTransport] })
-  const { getState: getPairingState, ...pairingActions } = createPhonePairing({ services, devices, monitor })
+  const monitor = createEndpointMonitor({
+    clock, crypto, logger, hub, devices, transports: [...transports, typedTransport]
+  })
+  const { getState: getPairingState, ...pairingActions } =
+    createPhonePairing({ clock, crypto, logger, devices, monitor })
 
   async function openGroupDirectory (groupId) {
     const entry = library.listEntries().find(({ manifest }) => manifest.header.id === groupId)

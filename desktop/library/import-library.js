@@ -23,7 +23,7 @@ import { writeTimelines } from './timeline-files.js'
 export const getPartialPath = ({ directory }, recordingId) => join(directory, `incomplete-${recordingId}.part`)
 export const hasCurrentTimelines = ({ directory, manifest }) => manifest.timelineDirectory === directory
 
-export function createImportLibrary ({ services: { fileStore, logger }, outputDirectory, onError }) {
+export function createImportLibrary ({ fileStore, logger, outputDirectory, onError }) {
   const { enqueueTask } = createSerialQueue()
   let entriesById = new Map()
 

@@ -24,6 +24,14 @@ export const COMPANION_TEXTS = {
     title: 'An Android phone needs your permission',
     message: 'Unlock it, and allow USB debugging for this computer.'
   },
+  'phone/older': {
+    title: 'A phone has an older Tallycut',
+    message: 'Update Tallycut on the phone. Its pairing and its takes are kept.'
+  },
+  'phone/newer': {
+    title: 'A phone has a newer Tallycut',
+    message: 'Update Tallycut on this computer. Its pairings and its imports are kept.'
+  },
   'phone/version-mismatch': {
     title: 'The Tallycut versions differ',
     message: 'Update Tallycut on the phone and on this computer.'

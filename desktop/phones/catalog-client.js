@@ -5,6 +5,7 @@ import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'
+import { parseKnownFields } from '#core/foundation/common/schema.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { decodeRecord } from '#core/foundation/storage/record-store.js'
 import { CATALOG_FORMAT } from '#core/library/desktop-access/catalog.js'
@@ -15,13 +16,7 @@ const MAX_CATALOG_BYTES = 64e6
 // The phone has gone, or its catalog changed during the download. The next poll starts again.
 const TRANSIENT_ERROR_CODES = ['link/cancelled', 'link/command-timeout', 'file/unavailable', 'file/source-failed']
 
-export function createCatalogClient ({
-  services: { clock, fileStore, logger },
-  hub,
-  receiver,
-  stateDirectory,
-  onChange
-}) {
+export function createCatalogClient ({ clock, fileStore, logger, hub, receiver, stateDirectory, onChange }) {
   const phonesById = new Map()
 
   async function downloadCatalog ({ deviceId, abortController }, fileId) {
@@ -83,9 +78,12 @@ export function createCatalogClient ({
   }
 }
 
-function parseCatalog (text) {
+/** Fields that a later release added to this format version are left out. */
+export function parseCatalog (text) {
   try {
-    return decodeRecord(CATALOG_FORMAT, text)
+    const { formatVersion, data } = JSON.parse(text)
+    const knownData = formatVersion === CATALOG_FORMAT.version && parseKnownFields(CATALOG_FORMAT.schema, data).value
+    return knownData || decodeRecord(CATALOG_FORMAT, text)
   } catch (cause) {
     throw new AppError('phone/version-mismatch', cause.message, { cause })
   }

@@ -8,6 +8,8 @@ import { createPhoneDialer } from './phone-dialer.js'
 const POLL_INTERVAL_MS = 1000
 // Each look for an absent adb server starts a process.
 const UNAVAILABLE_POLL_INTERVAL_MS = 10_000
+// Only an update changes the answer of a phone with another protocol version.
+const MISMATCH_POLL_INTERVAL_US = 10_000_000
 
 /**
  * @typedef {object} Endpoint
@@ -16,11 +18,11 @@ const UNAVAILABLE_POLL_INTERVAL_MS = 10_000
  * @property {boolean} [isUnauthorized]
  * @property {object | null} device Who answered last, or null.
  * @property {Error | null} error Why the last attempt failed.
+ * @property {number} nextAttemptUs Infinity during an attempt.
  */
 
-export function createEndpointMonitor ({ services, hub, devices, transports }) {
-  const { clock, logger } = services
-  const dialer = createPhoneDialer({ services, devices })
+export function createEndpointMonitor ({ clock, crypto, logger, hub, devices, transports }) {
+  const dialer = createPhoneDialer({ clock, crypto, devices })
   const states = transports.map((transport) => ({ transport, endpoints: [], isAvailable: true, cancelPoll: null }))
   const connections = new Set()
   let isDisposed = false
@@ -48,8 +50,8 @@ export function createEndpointMonitor ({ services, hub, devices, transports }) {
   }
 
   async function refreshEndpoint (endpoint) {
-    if (endpoint.isBusy || endpoint.isUnauthorized || isConnected(endpoint.device)) return
-    endpoint.isBusy = true
+    if (clock.getMonotonicUs() < endpoint.nextAttemptUs || endpoint.isUnauthorized || isConnected(endpoint.device)) return
+    endpoint.nextAttemptUs = Infinity
     try {
       const device = await dialer.identifyDevice(endpoint)
       Object.assign(endpoint, { device, error: null })
@@ -59,7 +61,8 @@ export function createEndpointMonitor ({ services, hub, devices, transports }) {
     } catch (error) {
       Object.assign(endpoint, { device: null, error })
     }
-    endpoint.isBusy = false
+    const delayUs = endpoint.error?.code === 'pairing/version-mismatch' ? MISMATCH_POLL_INTERVAL_US : 0
+    endpoint.nextAttemptUs = clock.getMonotonicUs() + delayUs
   }
 
   async function pollTransport (state) {
@@ -72,7 +75,7 @@ export function createEndpointMonitor ({ services, hub, devices, transports }) {
     state.isAvailable = listedEndpoints !== null
     state.endpoints = (listedEndpoints ?? []).map((listed) => {
       const known = state.endpoints.find(({ address }) => address === listed.address)
-      return Object.assign(known ?? { transport, device: null, error: null }, listed)
+      return Object.assign(known ?? { transport, device: null, error: null, nextAttemptUs: -Infinity }, listed)
     })
     state.endpoints.forEach(refreshEndpoint)
     const delayMs = state.isAvailable ? POLL_INTERVAL_MS : UNAVAILABLE_POLL_INTERVAL_MS

@@ -9,7 +9,7 @@ import { requestReconnect } from '#core/link/handshake/reconnect-exchange.js'
 // Shorter than TCP's own retries, so that a phone which returns to the network is found soon.
 const ATTEMPT_TIMEOUT_MS = 8000
 
-export function createPhoneDialer ({ services: { clock, crypto }, devices }) {
+export function createPhoneDialer ({ clock, crypto, devices }) {
   const abortControllers = new Set()
 
   async function runHandshake ({ transport, address }, runExchange) {
@@ -18,7 +18,7 @@ export function createPhoneDialer ({ services: { clock, crypto }, devices }) {
     abortControllers.add(abortController)
     try {
       const channel = await openSetupChannel({ link: transport, clock, address, signal: abortController.signal })
-      return await runExchange({ channel, crypto, identity: devices.getIdentity('desktop') })
+      return await runExchange(channel, devices.getIdentity('desktop'))
     } finally {
       cancelTimeout()
       abortControllers.delete(abortController)
@@ -30,16 +30,17 @@ export function createPhoneDialer ({ services: { clock, crypto }, devices }) {
      * Resolves to the responder's RemoteDevice and `transport`. It stops after message 2, so the responder learns
      * nothing about this computer and shows nothing to its user.
      */
-    identifyDevice: (endpoint) => runHandshake(endpoint, (options) => new Promise((resolve, reject) => {
+    identifyDevice: (endpoint) => runHandshake(endpoint, (channel, identity) => new Promise((resolve, reject) => {
       function createPrefix (remote) {
-        resolve({ ...remote, transport: options.channel.connection.transport })
+        resolve({ ...remote, transport: channel.connection.transport })
         throw createHandshakeError('cancelled', 'responder is identified')
       }
-      initiateKeyExchange({ ...options, mode: MODE.reconnect, remotePrefixByteCount: 0, createPrefix }).catch(reject)
+      initiateKeyExchange({ channel, crypto, identity, mode: MODE.reconnect, remotePrefixByteCount: 0, createPrefix })
+        .catch(reject)
     })),
 
-    reconnectDevice: (endpoint, deviceId) => runHandshake(endpoint, (options) =>
-      requestReconnect({ ...options, deviceId, isTrusted: devices.isTrusted, isResuming: false })),
+    reconnectDevice: (endpoint, deviceId) => runHandshake(endpoint, (channel, identity) =>
+      requestReconnect({ channel, crypto, identity, deviceId, isTrusted: devices.isTrusted, isResuming: false })),
 
     dispose: () => abortControllers.forEach((abortController) => abortController.abort())
   }

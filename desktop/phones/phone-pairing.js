@@ -8,13 +8,13 @@ import { createAttemptRunner } from '#core/peers/pairing/attempt-runner.js'
 
 const INITIAL_STATE = { phase: 'open', attempt: null, problem: null }
 
-export function createPhonePairing ({ services, devices, monitor }) {
-  const { clock, crypto } = services
+export function createPhonePairing ({ clock, crypto, logger, devices, monitor }) {
   let state = INITIAL_STATE
 
   const updateState = (changes) => { state = { ...state, ...changes } }
   const runner = createAttemptRunner({
-    services,
+    clock,
+    logger,
     updateState,
     isHost: false,
     onFailure: ({ code, params }) =>

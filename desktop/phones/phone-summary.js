@@ -26,7 +26,7 @@ export function summarizePhones ({ records, endpoints, hub, catalogs }) {
 
 function findEndpointCode ({ transport, isUnauthorized, device, error }) {
   if (isUnauthorized) return 'phone/adb-unauthorized'
-  if (error?.code === 'pairing/version-mismatch') return 'phone/version-mismatch'
+  if (error?.code === 'pairing/version-mismatch') return error.params.isPeerNewer ? 'phone/newer' : 'phone/older'
   return !device && error && CABLE_TRANSPORTS.includes(transport.name) ? 'phone/cable-no-answer' : null
 }
 

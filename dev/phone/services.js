@@ -9,6 +9,7 @@ import { createPhoneLink } from '#dev/stand-ins/link/phone-link.js'
 import { createMotion } from '#dev/stand-ins/motion.js'
 import { createNobleCrypto } from '#dev/stand-ins/noble-crypto.js'
 import { createNotifications } from '#dev/stand-ins/notifications.js'
+import { PROTOCOLS_BY_RELEASE } from '#dev/stand-ins/protocols.js'
 import { createSeatLoans } from '#dev/stand-ins/seat-loans.js'
 import { createSkewedClock } from '#dev/stand-ins/skewed-clock.js'
 import { createDevStore } from '#dev/stand-ins/store/dev-store.js'
@@ -62,6 +63,7 @@ export async function createStandInServices (phone) {
     motion: createMotion({ controls }),
     notifications: createNotifications({ phone }),
     photoLibrary: createPhotoLibrary({ mediaStore, isDenied: isLibraryDenied, onSave: saveLibraryItem }),
+    protocol: PROTOCOLS_BY_RELEASE[controls.getValue('release')],
     seatLoans: createSeatLoans({ controls }),
     secretStore,
     shareSheet: createShareSheet({ mediaStore }),

@@ -1,4 +1,4 @@
-// The one table of messages that peers exchange. A type that is absent here is refused.
+// The one table of messages that peers exchange. A type that is absent here is ignored.
 
 import { TRANSFER_MESSAGE_TYPES } from './library/transfers/transfer-message-types.js'
 import { CLOCK_MESSAGE_TYPES } from './link/clock/clock-message-types.js'
@@ -11,15 +11,18 @@ import { PREVIEW_MESSAGE_TYPES } from './realtime/previews/preview-message-types
 import { VOICE_MESSAGE_TYPES } from './realtime/voice/voice-message-types.js'
 import { SESSION_MESSAGE_TYPES } from './shoot/session/session-message-types.js'
 
+const requireCapability = (capability, messageTypes) =>
+  Object.fromEntries(Object.entries(messageTypes).map(([type, definition]) => [type, { ...definition, capability }]))
+
 export const MESSAGE_TYPES = {
-  ...AUDIO_LEVEL_MESSAGE_TYPES,
   ...CLOCK_MESSAGE_TYPES,
   ...FILE_MESSAGE_TYPES,
   ...MEMBERSHIP_MESSAGE_TYPES,
-  ...MIXER_MESSAGE_TYPES,
-  ...PREVIEW_MESSAGE_TYPES,
   ...ROUTE_MESSAGE_TYPES,
   ...SESSION_MESSAGE_TYPES,
   ...TRANSFER_MESSAGE_TYPES,
-  ...VOICE_MESSAGE_TYPES
+  ...requireCapability('audio-levels', AUDIO_LEVEL_MESSAGE_TYPES),
+  ...requireCapability('group-photo', VOICE_MESSAGE_TYPES),
+  ...requireCapability('mixer', MIXER_MESSAGE_TYPES),
+  ...requireCapability('previews', PREVIEW_MESSAGE_TYPES)
 }

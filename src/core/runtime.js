@@ -20,6 +20,7 @@ import { createTransfersController } from './library/transfers/transfers-control
 import { createVaultController } from './library/vault/vault-controller.js'
 import { createVaultStorage } from './library/vault/vault-storage.js'
 import { createClockSync } from './link/clock/clock-sync.js'
+import { PROTOCOL } from './link/handshake/protocol.js'
 import { createPeerHub } from './link/peer-hub/peer-hub.js'
 import { MESSAGE_TYPES } from './message-types.js'
 import { createLinkStatusController } from './peers/link-status/link-status-controller.js'
@@ -35,11 +36,15 @@ import { createPreviewsController } from './realtime/previews/previews-controlle
 import { createVoiceController } from './realtime/voice/voice-controller.js'
 import { createWatchController } from './realtime/watch/watch-controller.js'
 import { createSessionController } from './shoot/session/session-controller.js'
+import { selectIsRolling } from './shoot/session/session-selectors.js'
 import { createSwitcherSettingsController } from './shoot/switcher/switcher-settings-controller.js'
 import { createStore } from './store.js'
 
 export function createRuntime ({ services: deviceServices }) {
-  const { clock, crypto, keyValueStore, logger } = deviceServices
+  const {
+    billing, clock, crypto, encryptedStore, keyValueStore, link, logger, protocol = PROTOCOL, seatLoans, secretStore,
+    system
+  } = deviceServices
 
   // foundation
   const store = createStore({ logger })
@@ -52,15 +57,23 @@ export function createRuntime ({ services: deviceServices }) {
   const clockSync = createClockSync({ clock, hub })
 
   // device
-  const entitlement = createEntitlementController({ store, services, recordStore, notices })
-  const deviceStatus = createDeviceStatusController({ store, services })
-  const devices = createDevicesController({ store, services, recordStore, notices })
+  const entitlement = createEntitlementController({
+    store, billing, clock, crypto, encryptedStore, logger, seatLoans, system, recordStore, notices
+  })
+  const deviceStatus = createDeviceStatusController({
+    store, clock, logger, deviceStatus: services.deviceStatus, mediaStore: services.mediaStore
+  })
+  const devices = createDevicesController({ store, clock, crypto, secretStore, system, protocol, recordStore, notices })
 
   // peers
-  const membership = createMembershipController({ store, services, recordStore, hub, notices, devices })
-  const wakeLock = createWakeLockController({ store, services })
-  const pairing = createPairingController({ store, services, hub, notices, devices, membership })
-  const route = createRouteController({ store, services, hub, membership })
+  const membership = createMembershipController({
+    store, clock, crypto, link, logger, protocol, recordStore, hub, notices, devices
+  })
+  const wakeLock = createWakeLockController({ store, system })
+  const pairing = createPairingController({
+    store, clock, crypto, link, logger, protocol, hub, notices, devices, membership
+  })
+  const route = createRouteController({ store, clock, crypto, link, logger, hub, membership, selectIsRolling })
   const linkStatus = createLinkStatusController({ store, hub, clockSync })
 
   // capture

@@ -45,7 +45,7 @@ export function createFakeSeatLoans ({ clock }) {
       return updateLoan(code, { redeemedBy: 'install-hash', expiresAt: formatTime(days * DAY_MS) })
     }),
 
-    watchLoans ({ codes, onLoan }) {
+    subscribeLoans ({ codes, onLoan }) {
       requests.push({ codes })
       for (const code of codes) onLoan(loans.get(code))
       return loanChange.subscribe((loan) => { if (codes.includes(loan.code)) onLoan(loan) })

@@ -51,8 +51,10 @@ export function createHandshakeRig ({ seed = 1, ...conditions } = {}) {
     return side
   }
 
-  const runHostExchange = async (options) =>
-    acceptPairing({ ...options, request: await receiveRequest(options.channel), checkPeer () {} })
+  const runHostExchange = async (options) => {
+    const request = await receiveRequest(options.channel, options.identity.protocol)
+    return acceptPairing({ ...options, request, checkPeer () {} })
+  }
   const startHost = (connection, options) => startSide(runHostExchange, connection, { role: 'deck', ...options })
   const startJoiner = (connection, options) => startSide(requestPairing, connection, { role: 'camera', ...options })
 

@@ -43,7 +43,7 @@ export function createFirebaseSeatLoans ({ loadSettings }) {
     createSeatLoan: (request) => callFunction('createSeatLoan', request),
     redeemSeatLoan: (request) => callFunction('redeemSeatLoan', request),
 
-    watchLoans ({ codes, onLoan, onError }) {
+    subscribeLoans ({ codes, onLoan, onError }) {
       let isWatching = true
       const observer = {
         next: (snapshot) => { if (isWatching && snapshot.exists()) onLoan(convertLoanSnapshot(snapshot)) },

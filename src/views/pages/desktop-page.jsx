@@ -47,6 +47,7 @@ export function DesktopPage () {
         </ProblemAlert>
       )}
       {listenerProblem && <ProblemAlert problem={listenerProblem} />}
+      {access.versionProblem && <ProblemAlert problem={access.versionProblem} />}
       {problem && <ProblemAlert problem={problem} />}
       {hasLockedFiles && (
         <AlertBox tone='info' title='Some files are in the vault' message='They can be imported while it is unlocked.'>

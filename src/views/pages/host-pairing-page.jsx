@@ -13,7 +13,7 @@ import { ConfirmationScreen } from '#views/components/pairing/confirmation-scree
 import { MemberList } from '#views/components/pairing/member-list.jsx'
 import { PairingProblems } from '#views/components/pairing/pairing-problems.jsx'
 import { usePairingScreen } from '#views/components/pairing/use-pairing-screen.js'
-import { formatShortId, quoteName, ROLE_LABELS } from '#views/texts/device-labels.js'
+import { formatShortId, formatUpdateHint, quoteName, ROLE_LABELS } from '#views/texts/device-labels.js'
 
 const TITLE = 'Add a device'
 
@@ -36,11 +36,14 @@ export function HostPairingPage () {
         </Section>
         <Section title='Nearby devices'>
           {nearbyDevices.length === 0 && <StatusMessage isBusy message='Looking for devices' />}
-          {nearbyDevices.map(({ deviceId, name, role, isTrusted }) => (
+          {nearbyDevices.map(({ deviceId, name, role, isTrusted, versionMismatch }) => (
             <ListRow
               key={deviceId}
               title={name}
-              description={`${ROLE_LABELS[role]} · ${formatShortId(deviceId)}`}
+              description={[
+                `${ROLE_LABELS[role]} · ${formatShortId(deviceId)}`,
+                versionMismatch && formatUpdateHint(versionMismatch)
+              ].filter(Boolean).join('\n')}
               trailing={<Badge label={isTrusted ? 'Paired' : 'New'} />}
             />
           ))}

@@ -6,6 +6,7 @@
 
 import { APP_TEXTS } from './app-texts.js'
 import { CAMERA_TEXTS } from './camera-texts.js'
+import { CAPABILITY_TEXTS } from './capability-texts.js'
 import { DESKTOP_TEXTS } from './desktop-texts.js'
 import { EDITOR_TEXTS } from './editor-texts.js'
 import { ENTITLEMENT_TEXTS } from './entitlement-texts.js'
@@ -23,6 +24,7 @@ import { WATCH_TEXTS } from './watch-texts.js'
 export const CODE_TEXTS = {
   ...APP_TEXTS,
   ...CAMERA_TEXTS,
+  ...CAPABILITY_TEXTS,
   ...DESKTOP_TEXTS,
   ...EDITOR_TEXTS,
   ...ENTITLEMENT_TEXTS,

@@ -33,7 +33,7 @@ export const LINK_TEXTS = {
   },
   'link/command-unsupported': {
     title: 'The other device is not ready',
-    message: 'Check that it is still in the shoot, then try again.'
+    message: 'Check that it is still in the shoot and that its Tallycut is up to date, then try again.'
   },
   'file/unavailable': {
     title: 'The camera is not offering this file',

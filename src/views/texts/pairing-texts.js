@@ -53,9 +53,16 @@ export const PAIRING_TEXTS = {
     title: 'Pairing stopped after 5 failed attempts',
     message: 'If they were not all yours, someone nearby may be interfering. Start again when you are ready.'
   },
-  'pairing/version-mismatch': ({ name, isPeerNewer }) => ({
-    title: 'The Tallycut versions differ',
-    message: `Update Tallycut on ${isPeerNewer ? 'this device' : formatObject(name)}, then connect the two again.`
+  'pairing/version-mismatch': ({ name, isPeerNewer, isDesktopPairing }) => {
+    const otherDevice = name ? quoteName(name) : `the ${isDesktopPairing ? 'computer' : 'device'} that is connecting`
+    return {
+      title: `Update Tallycut on ${isPeerNewer ? 'this device' : otherDevice}`,
+      message: `Its version is too old for ${isPeerNewer ? otherDevice : 'this device'}. Pairings and takes are kept.`
+    }
+  },
+  'pairing/refused': ({ name }) => ({
+    title: `${formatSubject(name)} did not let this device join`,
+    message: 'Check its screen for the reason, or update Tallycut on this device to see it here.'
   }),
 
   'pairing/shoot-full':

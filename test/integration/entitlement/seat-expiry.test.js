@@ -95,7 +95,7 @@ test('the server gives a seat back on request while the clock is still ahead', a
 test("the borrower's listener applies the server's expiry", async (context) => {
   const { server, serverClock, borrower, getTier } = await borrowSeatOffline(context, 3)
   const [code] = server.loans.keys()
-  context.after(borrower.controllers.entitlement.watchLoans([code]))
+  context.after(borrower.controllers.entitlement.subscribeLoans([code]))
   const expiresAt = new Date(serverClock.getWallTimeMs()).toISOString()
 
   server.updateLoan(code, { expiresAt })

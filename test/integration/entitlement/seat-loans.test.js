@@ -11,7 +11,7 @@ import { createEntitlementRig, getEntitlement, getOutcomeCode } from './entitlem
 test("a redeemed code gives Pro until its expiry, and the lender's listener sees it", async (context) => {
   const { server, lender, borrower, lendSeat } = await createEntitlementRig(context)
   const code = await lendSeat(14)
-  context.after(lender.controllers.entitlement.watchLoans([code]))
+  context.after(lender.controllers.entitlement.subscribeLoans([code]))
 
   await borrower.controllers.entitlement.redeemSeat(` ${formatLoanCode(code).toLowerCase()} `)
 

@@ -30,7 +30,7 @@ for (const [name, sendResponse, expected] of FAILURES) {
 
 test('a build without a project id says so', async () => {
   const seatLoans = createFirebaseSeatLoans({ loadSettings: async () => ({ projectId: '' }) })
-  const listenerError = new Promise((resolve, reject) => seatLoans.watchLoans({ codes: [], onLoan: resolve, onError: reject }))
+  const listenerError = new Promise((resolve, reject) => seatLoans.subscribeLoans({ codes: [], onLoan: resolve, onError: reject }))
 
   await assert.rejects(listenerError, { code: 'seat-loan/not-configured' })
   await assert.rejects(seatLoans.createSeatLoan({}), { code: 'seat-loan/not-configured' })

@@ -8,7 +8,7 @@ import { computeHash } from '#functions/requests.js'
 
 import { accessLoans, buildCreateRequest, buildRefusal, createCaller, readIssuedLoans, seatLoans } from './emulator-rig.js'
 
-const { createSeatLoan, redeemSeatLoan, watchLoans } = seatLoans
+const { createSeatLoan, redeemSeatLoan, subscribeLoans } = seatLoans
 const CODE_USED = buildRefusal('already-exists', 'code-used')
 
 async function issueLoan ({ ageMs, purchaseId = randomUUID() } = {}) {
@@ -83,7 +83,7 @@ test('an unknown code and a malformed one are refused', async () => {
 test('a listener reports a loan and then its redemption, and skips a code that does not exist', async (context) => {
   const { loan, request } = await issueLoan()
   const events = new EventEmitter()
-  context.after(watchLoans({
+  context.after(subscribeLoans({
     codes: ['000000000000', loan.code],
     onLoan: (loan) => events.emit('loan', loan),
     onError: (error) => events.emit('error', error)

@@ -1,6 +1,6 @@
 // Message types and set-up for the hub's tests.
 
-import { COUNT_SCHEMA, defineObject, defineString } from '#core/foundation/common/schema.js'
+import { COUNT_SCHEMA, defineEnum, defineObject, defineString } from '#core/foundation/common/schema.js'
 import { createFileReceiver } from '#core/link/file-protocol/file-receiver.js'
 import { createFileSender } from '#core/link/file-protocol/file-sender.js'
 import { createPatternMediaStore } from '#test/fakes/pattern-media-store.js'
@@ -9,13 +9,14 @@ import { createLinkRig } from '#test/support/link-rig.js'
 const defineType = (channel, options) => ({
   channel,
   senders: ['camera'],
-  schema: defineObject({ value: COUNT_SCHEMA }, { text: defineString(60_000) }),
+  schema: defineObject({ value: COUNT_SCHEMA }, { text: defineString(60_000), side: defineEnum(['left', 'right']) }),
   ...options
 })
 
 const TEST_MESSAGE_TYPES = {
   'test/control': defineType('control'),
   'test/host-only': defineType('control', { senders: ['deck'] }),
+  'test/optional': defineType('control', { capability: 'absent' }),
   'test/audio': defineType('audio', { maxPayloadBytes: 2000 }),
   'test/preview': defineType('preview', { maxPayloadBytes: 20_000 }),
   'test/file': defineType('file', { maxPayloadBytes: 20_000 }),

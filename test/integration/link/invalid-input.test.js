@@ -1,4 +1,4 @@
-// An authenticated peer whose frames break the protocol.
+// An authenticated peer whose frames break the protocol, or come from a later release.
 
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
@@ -33,8 +33,6 @@ const INVALID_INPUTS = {
   'an envelope that is not JSON': [buildFrame('{"type"')],
   'a null envelope': [buildFrame('null')],
   'deeply nested JSON': [buildFrame(`${'['.repeat(30_000)}${']'.repeat(30_000)}`)],
-  'an unknown type': [buildFrame({ type: 'test/unknown', body: BODY })],
-  'a type from Object.prototype': [buildFrame({ type: 'constructor', body: BODY })],
   'a body that breaks its schema': [buildFrame({ type: 'test/control', body: { value: -1 } })],
   'an oversized body': [buildFrame({ type: 'test/control', body: { value: 1, text: 'x'.repeat(17_000) } })],
   'an oversized payload': [buildFrame({ type: 'test/audio', body: BODY }, { payloadBytes: 2001 })],
@@ -44,6 +42,7 @@ const INVALID_INPUTS = {
   'a command far past its oldest unsettled one': [buildCommand('test/command', 5000)],
   'an acknowledgement of unsent bytes': [buildFrame('', { ackedBytes: 1 })],
   'a flood of heartbeats': Array(4100).fill(buildFrame('')),
+  'a flood of unknown types': Array(4100).fill(buildFrame({ type: 'test/unknown', body: BODY })),
   'a flood of large messages':
     Array(400).fill(buildFrame({ type: 'test/audio', body: { value: 1, text: 'x'.repeat(16_000) } })),
   'a flood of file data that nobody requested': Array(600).fill(buildFrame(CHUNK_ENVELOPE, { payloadBytes: 60_000 }))
@@ -78,6 +77,36 @@ for (const [name, frames] of Object.entries(INVALID_INPUTS)) {
     assertNoErrors()
   })
 }
+
+const IGNORED_INPUTS = {
+  'an unknown type': buildFrame({ type: 'test/unknown', body: BODY }),
+  'a type from Object.prototype': buildFrame({ type: 'constructor', body: BODY }),
+  'media of an unknown type and channel':
+    buildFrame({ type: 'depth/frame', channel: 'depth', body: BODY }, { payloadBytes: 50_000 }),
+  'an unknown enum value': buildFrame({ type: 'test/control', body: { value: 5, side: 'middle' } }),
+  'a type whose capability was not agreed': buildFrame({ type: 'test/optional', body: BODY }),
+  'an unknown header flag': buildFrame('').with(0, 0x80)
+}
+
+for (const [name, frame] of Object.entries(IGNORED_INPUTS)) {
+  test(`${name} is ignored, and the next message arrives`, async () => {
+    const { host, sendFrames, assertNoErrors } = await setUpRawPeer()
+    const values = recordValues(host, 'test/control', 'test/optional')
+    await sendFrames([frame, VALID_FRAME])
+
+    assert.deepEqual([values, host.hub.listPeers().length, host.logger.warnings], [[1], 2, []])
+    assertNoErrors()
+  })
+}
+
+test('unknown fields of the envelope and the body never reach a listener', async () => {
+  const { host, sendFrames } = await setUpRawPeer()
+  const bodies = []
+  host.hub.onMessage('test/control', ({ body }) => { bodies.push(body) })
+  await sendFrames([buildFrame('{"type":"test/control","hops":1,"body":{"value":1,"role":"deck","__proto__":{"a":1}}}')])
+
+  assert.deepEqual(bodies, [BODY])
+})
 
 test('a frame with random bytes changed is either valid or a protocol violation', async () => {
   const { random, host, rawPeer, sendFrames, assertNoErrors } = await setUpRawPeer()

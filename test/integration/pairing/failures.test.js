@@ -78,7 +78,8 @@ test('a slot that is taken while the codes are compared refuses the joiner, and 
 test('another protocol version is reported on both phones', async () => {
   const rig = createPairingRig()
   const [host, joiner] = await rig.addPhones('deck', 'camera')
-  rig.network.onBytes(({ bytes }) => { if (bytes[0] === FRAME.message1) bytes[1] = 2 })
+  rig.network.onBytes(({ bytes }) => { if (bytes[0] === FRAME.message1) bytes.set([3, 3], 1) })
+  rig.network.onBytes(({ bytes }) => { if (bytes[0] === FRAME.status) bytes.set([1, 1], 1) })
   host.pairing.openPairing()
   await rig.pickHost(joiner, host)
   await rig.waitForPhase('failed', joiner)

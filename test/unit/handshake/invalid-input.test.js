@@ -118,8 +118,16 @@ test('another host code fails before any code is shown', async () => {
   assert.deepEqual([joiner.error.code, joiner.code, host.code], ['pairing/protocol-error', undefined, undefined])
 })
 
-test('metadata with an unknown role or an oversized name is refused', async () => {
-  for (const identity of [{ role: 'admin' }, { name: 'x'.repeat(41) }, { name: null }]) {
+test('an unknown role is refused on both sides before any code is shown', async () => {
+  for (const sideName of ['joiner', 'host']) {
+    const { joiner, host } = await createHandshakeRig().runPairing({ [sideName]: { identity: { role: 'admin' } } })
+    assert.deepEqual([joiner.error.code, host.error.code], ['pairing/wrong-role', 'pairing/wrong-role'])
+    assert.deepEqual([joiner.code, host.isRegistered], [undefined, false])
+  }
+})
+
+test('metadata with a malformed role or an oversized name is refused', async () => {
+  for (const identity of [{ role: 7 }, { name: 'x'.repeat(41) }, { name: null }]) {
     const { host } = await createHandshakeRig().runPairing({ joiner: { identity } })
     assert.equal(host.error.code, 'pairing/protocol-error')
   }

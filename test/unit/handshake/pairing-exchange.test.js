@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { encodeHex } from '#core/foundation/common/bytes.js'
 import { createKeyPair, createNoiseHandshake, encodeNonce } from '#core/foundation/crypto/noise-handshake.js'
-import { encodePrologue, FRAME, MODE } from '#core/link/handshake/frames.js'
+import { encodePrologue, MODE } from '#core/link/handshake/frames.js'
 import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
 import { computeCommitment, computeConfirmationCode } from '#core/link/handshake/pairing-codes.js'
 import { createNobleCrypto } from '#dev/stand-ins/noble-crypto.js'
@@ -17,7 +17,7 @@ test('the known answer in docs/security.md is reproduced', () => {
   const [joiner, host] = [1, 3].map((staticByte) => createNoiseHandshake({
     crypto: { ...crypto, getRandomBytes: () => repeatByte(staticByte + 1) },
     isInitiator: staticByte === 1,
-    prologue: encodePrologue(MODE.pair, '123456'),
+    prologue: encodePrologue({ mode: MODE.pair, hostCode: '123456', rangeBytes: [] }),
     staticKeyPair: createKeyPair(crypto, repeatByte(staticByte))
   }))
   const [hostNonce, joinerNonce] = [repeatByte(5), repeatByte(6)]
@@ -96,11 +96,8 @@ test('pairing completes at 30% loss, and on a link slower than the retransmissio
 })
 
 test('another protocol version is named on both sides', async () => {
-  const setVersion = (type, version) => ({ rewriteFrame: (frame) => [frame[0] === type ? frame.with(1, version) : frame] })
-  const { joiner, host } = await createHandshakeRig().runPairing({
-    joiner: setVersion(FRAME.message1, 2),
-    host: setVersion(FRAME.status, 0)
-  })
+  const protocol = { minVersion: 3, maxVersion: 4, capabilities: [] }
+  const { joiner, host } = await createHandshakeRig().runPairing({ joiner: { identity: { protocol } } })
 
   assert.deepEqual([host.error.code, host.error.params], ['pairing/version-mismatch', { isPeerNewer: true }])
   assert.deepEqual([joiner.error.code, joiner.error.params], ['pairing/version-mismatch', { isPeerNewer: false }])

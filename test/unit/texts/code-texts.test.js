@@ -8,8 +8,9 @@ import { MESSAGE_TYPES } from '#core/message-types.js'
 import { COMPANION_TEXTS } from '#desktop/page/companion-texts.js'
 import { CODE_TEXTS } from '#views/texts/code-texts.js'
 
-// Strings that only have the form of a code: MIME types, MP4 box paths, packages and other message types.
-const NON_CODE_PATTERN = /^(application|audio|font|image|text|video|mdia|firebase)\//
+// Strings that only have the form of a code: MIME types, MP4 box paths, packages, the handshake's label and other
+// message types.
+const NON_CODE_PATTERN = /^(application|audio|font|image|text|video|mdia|firebase)\/|^link\/1$/
 const OTHER_MESSAGE_TYPES = ['link/command-result', 'desktop/get-catalog', 'desktop/confirm-copy', 'watch/status']
 
 const CODES_WITHOUT_TEXT = [

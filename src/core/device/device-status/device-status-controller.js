@@ -7,7 +7,7 @@ import { deviceStatusSlice, selectDeviceStatus } from './device-status-slice.js'
 
 const POLL_INTERVAL_MS = 2000
 
-export function createDeviceStatusController ({ store, services: { clock, deviceStatus, logger, mediaStore } }) {
+export function createDeviceStatusController ({ store, clock, deviceStatus, logger, mediaStore }) {
   const disposer = createDisposer()
   const updateStatus = (changes) => store.dispatch(deviceStatusSlice.actions.updateStatus(changes))
 

@@ -36,8 +36,7 @@ const DEVICES_RECORD = {
   createUpdateAction: setDevices
 }
 
-export function createDevicesController ({ store, services, recordStore, notices }) {
-  const { clock, crypto, secretStore, system } = services
+export function createDevicesController ({ store, clock, crypto, secretStore, system, protocol, recordStore, notices }) {
   const localRecord = createPersistedState({ store, recordStore, notices, ...LOCAL_DEVICE_RECORD })
   const devicesRecord = createPersistedState({ store, recordStore, notices, ...DEVICES_RECORD })
   let keyPair = null
@@ -69,7 +68,7 @@ export function createDevicesController ({ store, services, recordStore, notices
     getIdentity (role) {
       if (!keyPair) throw new AppError('devices/keychain-unavailable', 'identity key pair is not loaded')
       const { name, kind } = selectLocalDevice(store.getState())
-      return { keyPair, name, kind, role }
+      return { keyPair, name, kind, role, protocol }
     },
 
     /** A device that paired as a desktop is trusted in that role only, and no other device is trusted in it. */

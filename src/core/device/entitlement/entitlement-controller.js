@@ -12,16 +12,17 @@ import { createRequestRunner } from './request-runner.js'
 import { createSeatBorrowing } from './seat-borrowing.js'
 import { createSeatLending } from './seat-lending.js'
 
-export function createEntitlementController ({ store, services, recordStore, notices }) {
-  const { clock, logger, seatLoans, system } = services
+export function createEntitlementController ({
+  store, billing, clock, crypto, encryptedStore, logger, seatLoans, system, recordStore, notices
+}) {
   const disposer = createDisposer()
   const cache = createEntitlementCache({ store, recordStore, notices })
-  const requests = createRequestRunner({ store, services })
-  const loadInstallId = createInstallIdLoader(services)
-  const { watchPurchase, getSignedPurchase, ...purchaseActions } =
-    createProPurchase({ store, services, cache, requests })
-  const lending = createSeatLending({ services, cache, loadInstallId, getSignedPurchase })
-  const borrowing = createSeatBorrowing({ services, cache, loadInstallId })
+  const requests = createRequestRunner({ store, clock, logger })
+  const loadInstallId = createInstallIdLoader({ crypto, encryptedStore })
+  const { subscribePurchase, getSignedPurchase, ...purchaseActions } =
+    createProPurchase({ store, billing, cache, requests })
+  const lending = createSeatLending({ crypto, seatLoans, cache, loadInstallId, getSignedPurchase })
+  const borrowing = createSeatBorrowing({ clock, crypto, seatLoans, cache, loadInstallId })
 
   const runLoanRequest = (name, task) => requests.runRequest({ name, timeoutCode: 'seat-loan/timeout' }, task)
   const verifySeat = () => runLoanRequest('verify', borrowing.verifySeat)
@@ -46,16 +47,19 @@ export function createEntitlementController ({ store, services, recordStore, not
     lendSeat: (days) => runLoanRequest('lend', () => lending.lendSeat(days)),
     redeemSeat: (codeText) => runLoanRequest('redeem', () => borrowing.redeemSeat(codeText)),
 
-    /** Follows lent or borrowed loans until the returned function is called. Offline, the cached state stands. */
-    watchLoans: (codes) =>
-      seatLoans.watchLoans({ codes, onLoan: handleLoan, onError: (error) => logger.warn('watchLoans failed', error) }),
+    /** Updates lent or borrowed loans until the returned function is called. Offline, the cached state stands. */
+    subscribeLoans: (codes) => seatLoans.subscribeLoans({
+      codes,
+      onLoan: handleLoan,
+      onError: (error) => logger.warn('subscribeLoans failed', error)
+    }),
 
     async initialize () {
       await cache.loadState()
       checkSeat()
       disposer.add(
         borrowing.stopChecking,
-        watchPurchase(),
+        subscribePurchase(),
         system.onForegroundChange((isInForeground) => { if (isInForeground) checkSeat() })
       )
     },

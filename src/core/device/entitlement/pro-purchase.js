@@ -5,7 +5,7 @@ import { PRO_PRODUCT_ID } from '#core/foundation/services/billing.js'
 
 import { entitlementSlice } from './entitlement-slice.js'
 
-export function createProPurchase ({ store, services: { billing }, cache, requests }) {
+export function createProPurchase ({ store, billing, cache, requests }) {
   let signedPurchase = null
 
   const clearOutcomes = () => ['purchase', 'restore'].forEach(requests.clearOutcome)
@@ -25,7 +25,7 @@ export function createProPurchase ({ store, services: { billing }, cache, reques
   })
 
   return {
-    watchPurchase: () => billing.onEntitlementChange(handleEntitlementChange),
+    subscribePurchase: () => billing.onEntitlementChange(handleEntitlementChange),
     getSignedPurchase: () => signedPurchase,
     purchasePro: () => runStoreFlow('purchase', () => billing.purchase(PRO_PRODUCT_ID)),
     restorePurchase: () => runStoreFlow('restore', () => billing.restore()),

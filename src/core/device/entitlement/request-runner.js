@@ -7,7 +7,7 @@ import { entitlementSlice, selectRequest } from './entitlement-slice.js'
 
 const REQUEST_TIMEOUT_MS = 10_000
 
-export function createRequestRunner ({ store, services: { clock, logger } }) {
+export function createRequestRunner ({ store, clock, logger }) {
   const latestAttempts = new Map()
   const isBusy = (name) => selectRequest(store.getState(), name).isBusy
   const setRequest = (request) => { store.dispatch(entitlementSlice.actions.setRequest(request)) }

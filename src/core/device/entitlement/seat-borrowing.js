@@ -10,7 +10,7 @@ import { advanceSeatTime, createSeatTime, getRemainingMs } from './seat-time.js'
 // Timers do not follow the wall clock or the device's sleep.
 const CHECK_INTERVAL_MS = 60_000
 
-export function createSeatBorrowing ({ services: { clock, crypto, seatLoans }, cache, loadInstallId }) {
+export function createSeatBorrowing ({ clock, crypto, seatLoans, cache, loadInstallId }) {
   let cancelCheck = null
 
   const listOtherRequests = (code) => cache.getValue().redeemRequests.filter((request) => request.code !== code)

@@ -8,7 +8,7 @@ import { DAY_MS, isLoanActive } from './loan-rules.js'
 
 const ENDED_LOAN_RETENTION_MS = 30 * DAY_MS
 
-export function createSeatLending ({ services: { crypto, seatLoans }, cache, loadInstallId, getSignedPurchase }) {
+export function createSeatLending ({ crypto, seatLoans, cache, loadInstallId, getSignedPurchase }) {
   function addLoan ({ loan, serverTime }, requestId) {
     const { lentCodes, createRequestId } = cache.getValue()
     // Both a late answer and its retry can arrive.

@@ -62,15 +62,19 @@ function describeIssue (issue) {
   return `${path} is ${received}, expected ${issue.expected ?? issue.type}`
 }
 
+const isEnumIssue = ({ type, input, issues = [] }) =>
+  (['picklist', 'variant'].includes(type) && typeof input === 'string') || issues.some(isEnumIssue)
+
 /**
  * For data from another release, which may have more properties than this one declares.
  *
- * @returns {{ value?: unknown, violation: string | null }} `value` is a copy without the undeclared properties, and
- *   `violation` describes the first invalid one.
+ * @returns {{ value?: unknown, violation: string | null, isUnknownEnumValue?: boolean }} `value` is a copy without the
+ *   undeclared properties. `violation` describes the first invalid one, which may be a string that no enum lists.
  */
 export function parseKnownFields (schema, input) {
   const { output, issues } = v.safeParse(schema, input, { abortEarly: true })
-  return issues ? { violation: describeIssue(issues[0]) } : { value: output, violation: null }
+  if (!issues) return { value: output, violation: null }
+  return { violation: describeIssue(issues[0]), isUnknownEnumValue: isEnumIssue(issues[0]) }
 }
 
 /** Returns the path of the first property that `input` has and its parsed `output` lacks, or null. */

@@ -34,7 +34,8 @@
  * @property {'lead' | 'deck' | 'camera' | 'remote' | 'desktop'} role
  * @property {string | null} hostCode
  * @property {boolean} isPairing
- * @property {number} protocolVersion
+ * @property {number} protocolVersion The highest that the device supports.
+ * @property {number} minProtocolVersion
  */
 
 /**

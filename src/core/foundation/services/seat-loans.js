@@ -20,7 +20,7 @@
  *   signedPurchase: import('./billing.js').SignedPurchase }) => Promise<LoanResponse>} createSeatLoan
  * @property {(request: { installId: string, requestId: string, code: string }) => Promise<LoanResponse>} redeemSeatLoan
  * @property {(options: { codes: string[], onLoan: (loan: SeatLoan) => void, onError: (error: Error) => void }) =>
- *   () => void} watchLoans Reports each loan that exists, and every change to it. The returned function closes the
+ *   () => void} subscribeLoans Reports each loan that exists, and every change to it. The returned function closes the
  *   connection.
  */
 

@@ -15,7 +15,7 @@ import { createDesktopHub, SERVICE_NAME_PREFIX, SOURCE_ROLE } from './desktop-pr
 const { countCopiedFile, resetAccess, updateAccess } = desktopAccessSlice.actions
 
 export function createDesktopAccessController ({ store, services, devices, wakeLock, recordings: { library } }) {
-  const { link: { wifi }, logger } = services
+  const { clock, crypto, link: { wifi }, logger } = services
   const hub = createDesktopHub(services)
   const disposer = createDisposer()
   const openingDisposer = createDisposer()
@@ -82,7 +82,7 @@ export function createDesktopAccessController ({ store, services, devices, wakeL
     } catch (error) {
       return updateState({ phase: 'failed', blockingProblem: serializeError(error) })
     }
-    admission = createDesktopAdmission({ services, hub, devices, identity, onStateChange: updateState })
+    admission = createDesktopAdmission({ clock, crypto, logger, hub, devices, identity, onStateChange: updateState })
     openingDisposer.add(admission.dispose, wakeLock.acquireLock())
     updateState({ phase: 'open' })
     startListener()

@@ -8,6 +8,7 @@ const INITIAL_STATE = {
   /** What the user can type in the companion. */
   addresses: [],
   listenerProblem: null,
+  versionProblem: null,
   /** `phase`, `attempt`, `queuedCount`, `problem` and `blockingProblem` are as in pairing-slice.js. */
   phase: 'closed',
   attempt: null,

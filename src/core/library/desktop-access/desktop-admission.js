@@ -3,7 +3,7 @@
 
 import { MODE } from '#core/link/handshake/frames.js'
 import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
-import { receiveRequest, refuseRequest } from '#core/link/handshake/key-exchange.js'
+import { receiveRequest } from '#core/link/handshake/key-exchange.js'
 import { acceptReconnect } from '#core/link/handshake/reconnect-exchange.js'
 import { createSetupChannel } from '#core/link/handshake/setup-channel.js'
 import { createAttemptRunner } from '#core/peers/pairing/attempt-runner.js'
@@ -11,6 +11,9 @@ import { createHostSteps } from '#core/peers/pairing/attempt-steps.js'
 import { createRequestQueue } from '#core/peers/pairing/request-queue.js'
 
 import { EMPTY_HOST_CODE } from './desktop-protocol.js'
+
+// A companion with another version asks again within 10 s, so the problem ends once it has been updated or closed.
+const MISMATCH_EXPIRY_MS = 15_000
 
 /** Throws for any other peer. Returns null, as the slot of a desktop. */
 function checkDesktopRole ({ role, kind }) {
@@ -20,21 +23,21 @@ function checkDesktopRole ({ role, kind }) {
 
 const MEMBERSHIP = { checkAdmission: checkDesktopRole, registerMember: checkDesktopRole }
 
-export function createDesktopAdmission ({ services, hub, devices, identity, onStateChange }) {
-  const { clock, crypto, logger } = services
+export function createDesktopAdmission ({ clock, crypto, logger, hub, devices, identity, onStateChange }) {
   const channels = new Set()
-  let isPairingOpen = true
   let isClosed = false
+  let cancelMismatchExpiry = null
 
   const updateState = (changes) => { if (!isClosed) onStateChange(changes) }
   const runner = createAttemptRunner({
-    services,
+    clock,
+    logger,
     updateState,
     isHost: true,
     onFailure: ({ code, params }) =>
       updateState({ phase: 'failed', attempt: null, problem: { code, params: { ...params, isDesktopPairing: true } } }),
     onLimitReached () {
-      closePairing()
+      queue.closeQueue()
       updateState({ blockingProblem: { code: 'pairing/too-many-attempts', params: {} } })
     }
   })
@@ -42,19 +45,18 @@ export function createDesktopAdmission ({ services, hub, devices, identity, onSt
     clock,
     onCountChange: (queuedCount) => updateState({ queuedCount }),
     serveRequest: (request) => runner.runAttempt(
-      createHostSteps({ services, hub, devices, identity, request, membership: MEMBERSHIP, hostCode: EMPTY_HOST_CODE })
+      createHostSteps({ crypto, hub, devices, identity, request, membership: MEMBERSHIP, hostCode: EMPTY_HOST_CODE })
     )
   })
 
-  function closePairing () {
-    isPairingOpen = false
-    queue.closeQueue()
+  function reportVersionMismatch ({ code, params }) {
+    cancelMismatchExpiry?.()
+    cancelMismatchExpiry = clock.scheduleTimeout(() => updateState({ versionProblem: null }), MISMATCH_EXPIRY_MS)
+    updateState({ versionProblem: { code, params: { ...params, isDesktopPairing: true } } })
   }
 
   async function routeRequest (request) {
-    if (request.mode === MODE.pair) {
-      return isPairingOpen ? queue.addRequest(request) : refuseRequest(request, 'not-open')
-    }
+    if (request.mode === MODE.pair) return queue.addRequest(request)
     const { connection } = await acceptReconnect({
       request,
       crypto,
@@ -74,7 +76,8 @@ export function createDesktopAdmission ({ services, hub, devices, identity, onSt
       const channel = createSetupChannel({ connection, clock })
       channels.add(channel)
       connection.onClose(() => channels.delete(channel))
-      receiveRequest(channel).then(routeRequest).catch((error) => {
+      receiveRequest(channel, identity.protocol).then(routeRequest).catch((error) => {
+        if (error.code === 'pairing/version-mismatch') return reportVersionMismatch(error)
         // A companion learns this phone's name from message 2, and then closes the connection.
         if (error.code !== 'pairing/link-dropped') logger.warn('incoming desktop connection was refused', error)
       })
@@ -83,7 +86,8 @@ export function createDesktopAdmission ({ services, hub, devices, identity, onSt
     /** Ends every handshake that has not finished. */
     dispose () {
       isClosed = true
-      closePairing()
+      cancelMismatchExpiry?.()
+      queue.closeQueue()
       for (const channel of channels) channel.abortSetup(createHandshakeError('cancelled', 'desktop access was closed'))
     }
   }

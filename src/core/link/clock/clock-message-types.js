@@ -5,14 +5,12 @@ export const CLOCK_MESSAGE_TYPES = {
   'clock/ping': {
     channel: 'control',
     senders: MEMBER_ROLES,
-    maxBodyBytes: 128,
     // `errorBoundUs` is the sender's own, for the host's connection sheet. It is null until the sender is in sync.
     schema: defineObject({ localSentUs: INSTANT_SCHEMA, errorBoundUs: defineNullable(COUNT_SCHEMA) })
   },
   'clock/pong': {
     channel: 'control',
     senders: HOST_ROLES,
-    maxBodyBytes: 128,
     schema: defineObject({ localSentUs: INSTANT_SCHEMA, hostReceivedUs: INSTANT_SCHEMA, hostSentUs: INSTANT_SCHEMA })
   }
 }

@@ -3,16 +3,22 @@
 import { concatBytes, encodeUtf8 } from '#core/foundation/common/bytes.js'
 import { KEY_BYTES } from '#core/foundation/services/crypto.js'
 
-import { createHandshakeError, createProtocolError } from './handshake-error.js'
+import { createProtocolError } from './handshake-error.js'
+import { checkVersionRange } from './protocol.js'
 
-export const PROTOCOL_VERSION = 1
 export const MODE = { pair: 1, reconnect: 2 }
 export const FRAME = { status: 0, message1: 1, message2: 2, message3: 3, nonce: 4, confirm: 5, reject: 6, data: 7 }
 
 const STATUSES = ['version-mismatch', 'not-open', 'busy', 'queued']
 
-export const encodePrologue = (mode, hostCode = '') =>
-  concatBytes(encodeUtf8(`link/${PROTOCOL_VERSION}`), [mode], encodeUtf8(hostCode))
+// Names the key exchange, which is the same in every protocol version.
+const PROLOGUE_LABEL = 'link/1'
+
+/** `rangeBytes` is the range in message 1. It travels in the clear, so both sides authenticate it here. */
+export const encodePrologue = ({ mode, hostCode = '', rangeBytes }) =>
+  concatBytes(encodeUtf8(PROLOGUE_LABEL), [mode], encodeUtf8(hostCode), rangeBytes)
+
+export const encodeVersionRange = ({ minVersion, maxVersion }) => [maxVersion, minVersion]
 
 /** Returns the bytes after the type byte. */
 export function readFrameBody (frame, expectedType) {
@@ -20,30 +26,29 @@ export function readFrameBody (frame, expectedType) {
   return frame.subarray(1)
 }
 
-function checkVersion (version) {
-  if (version === PROTOCOL_VERSION) return
-  const message = `protocol version ${version} is not ${PROTOCOL_VERSION}`
-  throw createHandshakeError('version-mismatch', message, { isPeerNewer: version > PROTOCOL_VERSION })
-}
+export const encodeRequestFrame = ({ protocol, mode, noiseMessage }) =>
+  concatBytes([FRAME.message1], encodeVersionRange(protocol), [mode], noiseMessage)
 
-export const encodeRequestFrame = (mode, noiseMessage) =>
-  concatBytes([FRAME.message1, PROTOCOL_VERSION, mode], noiseMessage)
-
-export function decodeRequestFrame (frame) {
+// Both decoders check the range first: outside it, the rest of the frame may have any layout.
+export function decodeRequestFrame (frame, protocol) {
   const body = readFrameBody(frame, FRAME.message1)
-  const [version, mode] = body
-  if (body.length > 0) checkVersion(version)
-  if (body.length !== 2 + KEY_BYTES || !Object.values(MODE).includes(mode)) {
+  const [maxVersion, minVersion, mode] = body
+  checkVersionRange(protocol, { minVersion, maxVersion })
+  if (body.length !== 3 + KEY_BYTES || !Object.values(MODE).includes(mode)) {
     throw createProtocolError(`message 1 has mode ${mode} and length ${frame.length}`)
   }
-  return { mode, noiseMessage: body.subarray(2) }
+  return { mode, rangeBytes: body.subarray(0, 2), noiseMessage: body.subarray(3) }
 }
 
-export const encodeStatusFrame = (status) => Uint8Array.of(FRAME.status, PROTOCOL_VERSION, STATUSES.indexOf(status))
+export const encodeStatusFrame = (status, protocol) =>
+  concatBytes([FRAME.status], encodeVersionRange(protocol), [STATUSES.indexOf(status)])
 
-export function decodeStatusFrame (frame) {
-  const [version, statusIndex] = readFrameBody(frame, FRAME.status)
-  if (frame.length > 1) checkVersion(version)
-  if (frame.length !== 3 || !STATUSES[statusIndex]) throw createProtocolError(`status ${statusIndex} is malformed`)
-  return STATUSES[statusIndex]
+/** Returns `refused` for a status that this release does not know. */
+export function decodeStatusFrame (frame, protocol) {
+  const [maxVersion, minVersion, statusIndex] = readFrameBody(frame, FRAME.status)
+  checkVersionRange(protocol, { minVersion, maxVersion })
+  if (frame.length !== 4 || STATUSES[statusIndex] === 'version-mismatch') {
+    throw createProtocolError(`status ${statusIndex} is invalid in a frame of ${frame.length} bytes with a shared version`)
+  }
+  return STATUSES[statusIndex] ?? 'refused'
 }

@@ -12,9 +12,9 @@ export const createHandshakeError = (reason, message, params) => new AppError(`p
 
 export const createProtocolError = (message) => createHandshakeError('protocol-error', message)
 
-/** Returns the error for a peer's Reject frame. `params.isRemote` marks it as the peer's decision. */
-export function createRemoteError (reason) {
-  if (!REJECT_REASONS.includes(reason)) return createProtocolError('reject reason is unknown')
+/** Returns the error for a peer's Reject frame, `refused` if its reason is unknown. `params.isRemote` marks it. */
+export function createRemoteError (sentReason) {
+  const reason = REJECT_REASONS.includes(sentReason) ? sentReason : 'refused'
   return createHandshakeError(reason, `peer sent reject reason ${reason}`, { isRemote: true })
 }
 

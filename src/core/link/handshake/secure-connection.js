@@ -1,4 +1,5 @@
 // A Connection whose every message is encrypted and authenticated. One frame that fails either check closes it.
+// An authentic frame of a type that this release does not know is ignored.
 
 import { createConnection } from '#core/link/transport/connection.js'
 
@@ -17,11 +18,12 @@ import { FRAME, readFrameBody } from './frames.js'
  * A message holds at most 65,510 bytes. Once the handshake has ended, only a trusted and admitted peer has one.
  *
  * @typedef {import('#core/foundation/services/link.js').Connection &
- *   { isInitiator: boolean, handshakeHash: Uint8Array, localRole: string, remote: RemoteDevice }} SecureConnection
+ *   { isInitiator: boolean, handshakeHash: Uint8Array, localRole: string, remote: RemoteDevice,
+ *     agreement: import('./protocol.js').Agreement }} SecureConnection
  */
 
 /** @returns {SecureConnection} */
-export function createSecureConnection ({ channel, cipher, ...properties }) {
+export function createSecureConnection ({ channel, cipher, isInitiator, handshakeHash, localRole, remote, agreement }) {
   const { connection, deliverMessage, closeConnection } = createConnection({
     transport: channel.connection.transport,
     writeMessage: (bytes) => channel.connection.send(cipher.encryptFrame(FRAME.data, bytes)),
@@ -31,8 +33,9 @@ export function createSecureConnection ({ channel, cipher, ...properties }) {
   function handleFrame (frame, receivedAtUs) {
     let plaintext
     try {
-      readFrameBody(frame, FRAME.data)
       plaintext = cipher.decryptFrame(frame)
+      if (frame[0] > FRAME.data) return
+      readFrameBody(frame, FRAME.data)
     } catch (error) {
       closeConnection(error)
       return
@@ -41,6 +44,6 @@ export function createSecureConnection ({ channel, cipher, ...properties }) {
   }
 
   channel.connection.onClose(closeConnection)
-  channel.finishSetup({ onFrame: handleFrame, hasSentFinalFrame: !properties.isInitiator })
-  return { ...connection, ...properties }
+  channel.finishSetup({ onFrame: handleFrame, hasSentFinalFrame: !isInitiator })
+  return { ...connection, isInitiator, handshakeHash, localRole, remote, agreement }
 }

@@ -10,13 +10,13 @@ import { createSecureConnection } from './secure-connection.js'
 
 /** @typedef {{ connection: import('./secure-connection.js').SecureConnection, slot: number | null }} Admission */
 
-export function createSetupSession ({ channel, crypto, noise, isInitiator, localRole, remote }) {
+export function createSetupSession ({ channel, crypto, noise, isInitiator, localRole, remote, agreement }) {
   const { handshakeHash, ...keys } = noise.deriveTransportKeys()
   const cipher = createFrameCipher({ crypto, ...keys })
 
   const sendMessage = (type, body) => channel.sendFrame(cipher.encryptFrame(type, body))
   const openConnection = () =>
-    createSecureConnection({ channel, cipher, isInitiator, handshakeHash, localRole, remote })
+    createSecureConnection({ channel, cipher, isInitiator, handshakeHash, localRole, remote, agreement })
 
   function readMessage (frame, expectedType, expectedByteCount) {
     const body = cipher.decryptFrame(frame)

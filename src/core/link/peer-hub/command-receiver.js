@@ -21,10 +21,11 @@ export function createCommandReceiver ({ logger, sendMessage }) {
     return stream
   }
 
-  async function runHandler (type, event) {
+  async function runHandler ({ type, isSupported }, event) {
     try {
-      if (!handlersByType.has(type)) throw new AppError('link/command-unsupported', `command ${type} has no handler`)
-      return { result: await handlersByType.get(type)(event) }
+      const handler = isSupported && handlersByType.get(type)
+      if (!handler) throw new AppError('link/command-unsupported', `command ${type} has no handler`)
+      return { result: await handler(event) }
     } catch (error) {
       if (!(error instanceof AppError)) logger.error(`handler of command ${type} failed`, error)
       return { error: serializeError(error) }
@@ -37,7 +38,7 @@ export function createCommandReceiver ({ logger, sendMessage }) {
       return () => { if (handlersByType.get(type) === handler) handlersByType.delete(type) }
     },
 
-    async handleCommand ({ type, command }, event) {
+    async handleCommand ({ type, command, isSupported }, event) {
       const { deviceId } = event.peer
       const { senderId, number } = command
       const { firstPendingNumber, outcomesByNumber } = advanceStream(deviceId, command)
@@ -48,7 +49,7 @@ export function createCommandReceiver ({ logger, sendMessage }) {
       }
       if (!outcomesByNumber.has(number)) {
         outcomesByNumber.set(number, null)
-        outcomesByNumber.set(number, await runHandler(type, event))
+        outcomesByNumber.set(number, await runHandler({ type, isSupported }, event))
       }
       const outcome = outcomesByNumber.get(number)
       if (outcome) sendMessage(deviceId, COMMAND_RESULT_TYPE, { senderId, number, ...outcome })

@@ -2,7 +2,7 @@
 
 import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { AppError } from '#core/foundation/common/app-error.js'
-import { findSchemaViolation } from '#core/foundation/common/schema.js'
+import { parseKnownFields } from '#core/foundation/common/schema.js'
 import { computeBackoffMs } from '#core/foundation/common/timers.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
 import { MAX_COMMAND_SPAN } from './command-message-types.js'
@@ -26,6 +26,11 @@ export function createCommandSender ({ clock, crypto, messageTypes, getActiveCon
     command.cancelRetry?.()
     const connection = getActiveConnection(deviceId)
     if (!connection) return
+    const { type } = command.message
+    if (!connection.canCarryType(type)) {
+      const params = { capability: messageTypes[type].capability }
+      return command.settleCommand(new AppError('link/capability-missing', `peer cannot run ${type}`, { params }))
+    }
     const delayMs = computeBackoffMs(attemptIndex, RETRY_BACKOFF) + connection.getStats().roundTripUs / 1000
     command.cancelRetry = clock.scheduleTimeout(() => transmitCommand(deviceId, command, attemptIndex + 1), delayMs)
     connection.scheduler.sendMessage(command.message)
@@ -74,9 +79,12 @@ export function createCommandSender ({ clock, crypto, messageTypes, getActiveCon
       const { type } = command.message
       if (error) return command.settleCommand(new AppError(error.code, `peer refused command ${type}`, error))
       const { resultSchema } = messageTypes[type]
-      const violation = resultSchema && findSchemaViolation(resultSchema, result)
-      if (violation) closeConnection(createViolationError(`result of command ${type} is invalid: ${violation}`))
-      else command.settleCommand(null, resultSchema && result)
+      if (!resultSchema) return command.settleCommand(null)
+      const { value, violation, isUnknownEnumValue } = parseKnownFields(resultSchema, result)
+      if (!violation) return command.settleCommand(null, value)
+      const message = `result of command ${type} is invalid: ${violation}`
+      if (isUnknownEnumValue) command.settleCommand(new AppError('link/command-unsupported', message))
+      else closeConnection(createViolationError(message))
     },
 
     retransmitCommands ({ deviceId }) {

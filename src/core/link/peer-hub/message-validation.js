@@ -1,8 +1,9 @@
-// Holds messages to the table of message types, on sending and on receipt.
+// Holds messages to the table of message types, on sending and on receipt. What a later release adds is no violation:
+// an unknown field is stripped, and a message with an unknown type or enum value is marked as unsupported.
 
 import { encodeUtf8 } from '#core/foundation/common/bytes.js'
 import {
-  ANY_SCHEMA, COUNT_SCHEMA, defineObject, defineString, findSchemaViolation, UUID_SCHEMA
+  ANY_SCHEMA, COUNT_SCHEMA, defineObject, defineString, findSchemaViolation, parseKnownFields, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { MAX_CONTENT_BYTES } from './frame-codec.js'
 import { createViolationError } from './link-errors.js'
@@ -11,6 +12,7 @@ import { createViolationError } from './link-errors.js'
  * @typedef {object} MessageType
  * @property {'control' | 'audio' | 'preview' | 'file'} channel
  * @property {string[]} [senders] Roles that may send it. Absent only where every role may.
+ * @property {string} [capability] It travels only between devices that both have this.
  * @property {object} schema Schema of the body.
  * @property {number} [maxBodyBytes] Of the body as UTF-8 JSON. Defaults to 16 KiB.
  * @property {number} [maxPayloadBytes] Defaults to 0.
@@ -25,34 +27,51 @@ const ENVELOPE_SCHEMA = defineObject({ type: defineString(64), body: ANY_SCHEMA 
   command: defineObject({ senderId: UUID_SCHEMA, number: COUNT_SCHEMA, firstPendingNumber: COUNT_SCHEMA })
 })
 
-function findViolation (messageTypes, { envelope: { type, body, command }, envelopeByteCount, payload }) {
-  if (!Object.hasOwn(messageTypes, type)) return 'the type is unknown'
-  const { schema, isCommand = false, maxBodyBytes = DEFAULT_MAX_BODY_BYTES, maxPayloadBytes = 0 } = messageTypes[type]
+/** Returns the part of `messageTypes` that a connection with these agreed `capabilities` carries. */
+export const selectAgreedTypes = (messageTypes, { capabilities }) =>
+  new Map(Object.entries(messageTypes).filter(([, { capability }]) => !capability || capabilities.includes(capability)))
+
+function findFrameViolation (messageType, { command, envelopeByteCount, payload }) {
+  const { isCommand = false, maxBodyBytes = DEFAULT_MAX_BODY_BYTES, maxPayloadBytes = 0 } = messageType
   const payloadBytes = payload?.length ?? 0
   if (isCommand !== (command !== undefined)) return `the envelope does not match isCommand ${isCommand}`
   if (payloadBytes > maxPayloadBytes) return `payload of ${payloadBytes} bytes exceeds ${maxPayloadBytes}`
   const maxEnvelopeBytes = Math.min(maxBodyBytes + ENVELOPE_OVERHEAD_BYTES, MAX_CONTENT_BYTES - payloadBytes)
   if (envelopeByteCount > maxEnvelopeBytes) return `envelope of ${envelopeByteCount} bytes exceeds ${maxEnvelopeBytes}`
-  return findSchemaViolation(schema, body)
+  return null
 }
 
 /** Returns the message as connections queue it. Throws a TypeError for one that the peer would refuse. */
 export function encodeMessage (messageTypes, envelope, payload) {
-  const { type } = envelope
+  const { type, body, command } = envelope
+  if (!Object.hasOwn(messageTypes, type)) throw new TypeError(`outgoing message type ${type} is unknown`)
+  const messageType = messageTypes[type]
   const envelopeBytes = encodeUtf8(JSON.stringify(envelope))
-  const violation = findViolation(messageTypes, { envelope, envelopeByteCount: envelopeBytes.length, payload })
+  const violation = findFrameViolation(messageType, { command, envelopeByteCount: envelopeBytes.length, payload }) ??
+    findSchemaViolation(messageType.schema, body)
   if (violation) throw new TypeError(`outgoing message of type ${type} is invalid: ${violation}`)
   const contentBytes = envelopeBytes.length + (payload?.length ?? 0)
-  return { type, channel: messageTypes[type].channel, envelopeBytes, payload, contentBytes }
+  return { type, channel: messageType.channel, envelopeBytes, payload, contentBytes }
 }
 
-/** Throws `link/protocol-violation` unless a peer in `role` may send the message in `frame`. */
-export function assertValidMessage (messageTypes, frame, role) {
-  const envelopeViolation = findSchemaViolation(ENVELOPE_SCHEMA, frame.envelope)
-  if (envelopeViolation) throw createViolationError(`envelope is invalid: ${envelopeViolation}`)
-  const { type } = frame.envelope
-  const violation = findViolation(messageTypes, frame)
-  if (violation) throw createViolationError(`message of type ${JSON.stringify(type)} is invalid: ${violation}`)
-  const { senders } = messageTypes[type]
+/**
+ * Returns `{ type, command, channel, isSupported, body, payload }`, with no body or payload unless it is supported.
+ * Throws `link/protocol-violation` if the message is malformed or a peer in `role` may not send it.
+ */
+export function parseMessage (agreedTypes, { envelope, envelopeByteCount, payload }, role) {
+  const parsedEnvelope = parseKnownFields(ENVELOPE_SCHEMA, envelope)
+  if (parsedEnvelope.violation) throw createViolationError(`envelope is invalid: ${parsedEnvelope.violation}`)
+  const { type, body, command } = parsedEnvelope.value
+  const messageType = agreedTypes.get(type)
+  if (!messageType) return { type, command, channel: 'control', isSupported: false }
+
+  const { channel, senders, schema } = messageType
   if (senders && !senders.includes(role)) throw createViolationError(`role ${role} may not send type ${type}`)
+  const createError = (violation) => createViolationError(`message of type ${type} is invalid: ${violation}`)
+  const frameViolation = findFrameViolation(messageType, { command, envelopeByteCount, payload })
+  if (frameViolation) throw createError(frameViolation)
+  const { value, violation, isUnknownEnumValue } = parseKnownFields(schema, body)
+  if (isUnknownEnumValue) return { type, command, channel, isSupported: false }
+  if (violation) throw createError(violation)
+  return { type, command, channel, isSupported: true, body: value, payload }
 }

@@ -1,10 +1,10 @@
 // One secure connection as the hub uses it: frames, validation, flow control and heartbeats. Whatever a peer sends
-// either reaches `onMessage` as a valid message that its role may send, or closes this connection and no other.
+// reaches `onMessage` as a valid or an unsupported message, or closes this connection and no other.
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createFloodGuard } from './flood-guard.js'
 import { decodeFrame, encodeFrame, HEADER_BYTES } from './frame-codec.js'
-import { assertValidMessage } from './message-validation.js'
+import { parseMessage, selectAgreedTypes } from './message-validation.js'
 import { createRoundTripEstimator } from './round-trip-estimator.js'
 import { createSendScheduler } from './send-scheduler.js'
 import { MIN_ACK_INTERVAL_BYTES } from './send-window.js'
@@ -18,7 +18,8 @@ const RATE_SMOOTHING_GAIN = 0.3
 export function createPeerConnection ({
   secureConnection, localIdentity, clock, windowAllocator, messageTypes, listeners
 }) {
-  const { transport, remote: { deviceId, name, kind, role } } = secureConnection
+  const { transport, agreement, remote: { deviceId, name, kind, role } } = secureConnection
+  const agreedTypes = selectAgreedTypes(messageTypes, agreement)
   const roundTrip = createRoundTripEstimator()
   const flow = windowAllocator.createFlow(roundTrip)
   const scheduler = createSendScheduler({ clock, roundTrip, transmitFrame })
@@ -50,8 +51,8 @@ export function createPeerConnection ({
   function acceptFrame (bytes) {
     const nowUs = clock.getMonotonicUs()
     const frame = decodeFrame(bytes)
-    if (frame.envelopeByteCount > 0) assertValidMessage(messageTypes, frame, role)
-    const channel = frame.envelope ? messageTypes[frame.envelope.type].channel : 'control'
+    const message = frame.envelopeByteCount > 0 ? parseMessage(agreedTypes, frame, role) : null
+    const channel = message?.channel ?? 'control'
 
     echoOffsetUs = frame.sentAtUs - nowUs
     receivedBytes += (frame.sentBytes - receivedBytes) >>> 0
@@ -61,10 +62,10 @@ export function createPeerConnection ({
     if (frame.isAckRequested) transmitFrame(null, false)
 
     // The rate of file data and of its acknowledgements is the link's own, so only other frames are rationed.
-    const isAck = scheduler.handleFrame(frame, nowUs) && !frame.envelope
+    const isAck = scheduler.handleFrame(frame, nowUs) && !message
     const isFileData = channel === 'file' && frame.payload.length >= MIN_ACK_INTERVAL_BYTES
     if (!isAck && !isFileData) floodGuard.chargeFrame(frame, nowUs)
-    return frame
+    return { epoch: frame.epoch, connectionNumber: frame.connectionNumber, message }
   }
 
   function handleBytes (bytes, receivedAtUs) {
@@ -79,7 +80,7 @@ export function createPeerConnection ({
     idleTickCount = 0
     connection.remoteIdentity ??= { epoch: frame.epoch, connectionNumber: frame.connectionNumber }
     if (hasStateChanged && !isClosed) listeners.onStateChange(connection)
-    if (frame.envelope && !isClosed) listeners.onMessage(connection, frame, receivedAtUs)
+    if (frame.message && !isClosed) listeners.onMessage(connection, frame.message, receivedAtUs)
   }
 
   function close (error) {
@@ -92,6 +93,8 @@ export function createPeerConnection ({
 
   const connection = {
     peer: { deviceId, name, kind, role, transport },
+    agreement,
+    canCarryType: (type) => agreedTypes.has(type),
     handshakeHash: secureConnection.handshakeHash,
     localIdentity,
     /** Null until the first frame arrives. */

@@ -15,7 +15,7 @@ import { createWindowAllocator } from './window-allocator.js'
  *
  * @typedef {object} MessageEvent
  * @property {Peer} peer
- * @property {unknown} body Valid under the type's schema.
+ * @property {unknown} body Valid under the type's schema, and without any field that the schema does not declare.
  * @property {Uint8Array} payload
  * @property {number} receivedAtUs Local time.
  * @property {(error: Error) => void} closeConnection For a message that breaks a rule which no schema can state.
@@ -50,10 +50,10 @@ export function createPeerHub ({
   transportChange.subscribe(commandSender.retransmitCommands)
   messageEvents.get(COMMAND_RESULT_TYPE).subscribe(commandSender.handleResult)
 
-  function dispatchMessage ({ peer, close: closeConnection }, { envelope, payload }, receivedAtUs) {
-    const event = { peer, body: envelope.body, payload, receivedAtUs, closeConnection }
-    if (envelope.command) commandReceiver.handleCommand(envelope, event)
-    else messageEvents.get(envelope.type).emit(event)
+  function dispatchMessage ({ peer, close: closeConnection }, message, receivedAtUs) {
+    const event = { peer, body: message.body, payload: message.payload, receivedAtUs, closeConnection }
+    if (message.command) commandReceiver.handleCommand(message, event)
+    else if (message.isSupported) messageEvents.get(message.type).emit(event)
   }
 
   function getMediaScheduler (deviceId) {
@@ -67,7 +67,7 @@ export function createPeerHub ({
     try {
       const message = encodeMessage(messageTypes, { type, body }, payload)
       const scheduler = message.channel === 'control' ? connection.scheduler : getMediaScheduler(deviceId)
-      scheduler?.sendMessage(message)
+      if (connection.canCarryType(type)) scheduler?.sendMessage(message)
     } catch (error) {
       logger.error(`message of type ${type} was not sent`, error)
     }
@@ -91,6 +91,8 @@ export function createPeerHub ({
     disconnectPeer,
     listPeers,
     getPeer: (deviceId) => getActiveConnection(deviceId)?.peer ?? null,
+    /** What the handshake agreed on (handshake/protocol.js), or null. */
+    getAgreement: (deviceId) => getActiveConnection(deviceId)?.agreement ?? null,
     /** `{ roundTripUs, bytesPerSecond, isResponsive }` of the connection in use, or null. */
     getPeerStats: (deviceId) => getActiveConnection(deviceId)?.getStats() ?? null,
 
@@ -99,11 +101,14 @@ export function createPeerHub ({
     onPeerLost: (listener) => subscribeSafely(peerLost, listener),
     onTransportChange: (listener) => subscribeSafely(transportChange, listener),
 
-    /** Best effort. Does nothing for an absent peer, or for media while the peer is on BLE. Never throws. */
+    /** Best effort, and never throws. Skips an absent peer, one without the type's capability, and media on BLE. */
     sendMessage,
     onMessage: (type, listener) => subscribeSafely(messageEvents.get(type), listener),
 
-    /** Rejects with the handler's AppError, `link/command-timeout`, `link/cancelled` or `link/queue-overflow`. */
+    /**
+     * Rejects with the handler's AppError, `link/capability-missing` (nothing was sent), `link/command-unsupported`,
+     * `link/command-timeout`, `link/cancelled` or `link/queue-overflow`.
+     */
     sendCommand: commandSender.sendCommand,
     onCommand: commandReceiver.onCommand,
 

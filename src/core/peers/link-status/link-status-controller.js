@@ -11,7 +11,9 @@ export function createLinkStatusController ({ store, hub, clockSync }) {
     const peer = hub.getPeer(deviceId)
     const stats = peer && { ...hub.getPeerStats(deviceId), transport: peer.transport, syncErrorUs }
     const wifiProblem = selectWifiProblem(store.getState(), deviceId)
-    return { deviceId, name, role, slot, stats, ...assessConnection({ connection, stats, wifiProblem }) }
+    const missingCapabilities = hub.getAgreement(deviceId)?.missingCapabilities ?? []
+    const assessment = assessConnection({ connection, stats, wifiProblem })
+    return { deviceId, name, role, slot, stats, missingCapabilities, ...assessment }
   }
 
   return {

@@ -5,7 +5,7 @@ import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
-import { MODE, PROTOCOL_VERSION } from '#core/link/handshake/frames.js'
+import { MODE } from '#core/link/handshake/frames.js'
 import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
 import { receiveRequest, refuseRequest } from '#core/link/handshake/key-exchange.js'
 import { createSetupChannel } from '#core/link/handshake/setup-channel.js'
@@ -22,7 +22,7 @@ const MAX_PENDING_CHANNEL_COUNT = 16
  * @property {(request: import('#core/link/handshake/key-exchange.js').Request) => void} [onRequest]
  */
 
-export function createConnectionAcceptor ({ store, services: { clock, link, logger }, notices, roster }) {
+export function createConnectionAcceptor ({ store, clock, link, logger, protocol, notices, roster }) {
   const disposer = createDisposer()
   const pendingChannels = new Set()
   let advertiser = null
@@ -45,7 +45,7 @@ export function createConnectionAcceptor ({ store, services: { clock, link, logg
     const channel = createSetupChannel({ connection, clock })
     pendingChannels.add(channel)
     try {
-      await routeRequest(await receiveRequest(channel))
+      await routeRequest(await receiveRequest(channel, protocol))
     } catch (error) {
       if (error.code === 'pairing/version-mismatch') roster.reportRefusal(serializeError(error))
       if (error.code === 'devices/keychain-unavailable') channel.closeChannel()
@@ -74,7 +74,8 @@ export function createConnectionAcceptor ({ store, services: { clock, link, logg
       role: selectRole(state),
       hostCode: pairingListener?.hostCode ?? null,
       isPairing: pairingListener !== null,
-      protocolVersion: PROTOCOL_VERSION
+      protocolVersion: protocol.maxVersion,
+      minProtocolVersion: protocol.minVersion
     }
     if (advertiser) advertiser.update(advertisement)
     else advertiser = link.advertise({ advertisement, onConnection: handleConnection, onError: notices.reportError })

@@ -18,7 +18,7 @@ const FINAL_ERROR_CODES = [
   'pairing/wrong-role', 'devices/keychain-unavailable'
 ]
 
-export function createHostConnection ({ store, services: { clock, crypto, link, logger }, hub, notices, devices }) {
+export function createHostConnection ({ store, clock, crypto, link, logger, protocol, hub, notices, devices }) {
   let loopController = null
 
   const getHost = () => selectHost(store.getState())
@@ -75,6 +75,7 @@ export function createHostConnection ({ store, services: { clock, crypto, link, 
     runReconnectLoop({
       link,
       clock,
+      protocol,
       deviceId,
       connection,
       signal: loopController.signal,

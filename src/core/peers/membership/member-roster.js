@@ -14,13 +14,13 @@ const { addMember, deleteMember, setMemberLabel } = membershipSlice.actions
 // Anybody in range can make up keys, so refusals may interrupt the host's user only this often in one shoot.
 const MAX_REFUSAL_NOTICE_COUNT = 8
 
-export function createMemberRoster ({ store, services: { crypto }, hub, notices, devices }) {
+export function createMemberRoster ({ store, crypto, hub, notices, devices }) {
   const removedDeviceIds = new Set()
   const reportedRefusals = new Set()
 
-  /** Shows a refusal once for each device and reason. */
+  /** Shows a refusal once for each device and reason. A version mismatch precedes any `deviceId`. */
   function reportRefusal ({ code, params }, deviceId) {
-    const key = `${code} ${deviceId}`
+    const key = `${code} ${deviceId ?? params.isPeerNewer}`
     if (reportedRefusals.has(key) || reportedRefusals.size === MAX_REFUSAL_NOTICE_COUNT) return
     reportedRefusals.add(key)
     notices.showNotice(code, { ...params, isHost: true })

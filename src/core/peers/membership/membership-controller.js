@@ -12,17 +12,19 @@ import { createConnectionAcceptor } from './connection-acceptor.js'
 import { createHostConnection } from './host-connection.js'
 import { createMemberRoster } from './member-roster.js'
 import { membershipSlice, selectHost, selectRole } from './membership-slice.js'
+import { subscribeMissingCapabilities } from './missing-capabilities.js'
 import { isHostRole, MEMBER_ROLES } from './roles.js'
 import { listInitialMembers, persistShootHistory } from './shoot-history.js'
 
 const { deleteMember, releaseMember, setConnection, setRole, updateMembership } = membershipSlice.actions
 
-export function createMembershipController ({ store, services, recordStore, hub, notices, devices }) {
-  const { clock, link } = services
+export function createMembershipController ({
+  store, clock, crypto, link, logger, protocol, recordStore, hub, notices, devices
+}) {
   const disposer = createDisposer()
-  const roster = createMemberRoster({ store, services, hub, notices, devices })
-  const hostConnection = createHostConnection({ store, services, hub, notices, devices })
-  const acceptor = createConnectionAcceptor({ store, services, notices, roster })
+  const roster = createMemberRoster({ store, crypto, hub, notices, devices })
+  const hostConnection = createHostConnection({ store, clock, crypto, link, logger, protocol, hub, notices, devices })
+  const acceptor = createConnectionAcceptor({ store, clock, link, logger, protocol, notices, roster })
 
   const getRole = () => selectRole(store.getState())
   const setRadioState = (radioState) => { store.dispatch(updateMembership({ radioState })) }
@@ -80,6 +82,7 @@ export function createMembershipController ({ store, services, recordStore, hub,
 
   // Subscribed before any later controller, so that their hub listeners see the updated members.
   disposer.add(
+    subscribeMissingCapabilities({ store, logger, hub }),
     hub.onPeerConnected(({ deviceId }) => store.dispatch(setConnection({ deviceId, connection: 'connected' }))),
     hub.onPeerLost(handlePeerLost),
     hub.onMessage('membership/leave', handleLeaveMessage),

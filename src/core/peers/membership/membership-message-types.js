@@ -1,10 +1,17 @@
 // Messages about who is in the shoot.
 
-import { BOOLEAN_SCHEMA, defineObject } from '#core/foundation/common/schema.js'
+import { BOOLEAN_SCHEMA, defineArray, defineObject, defineString, UUID_SCHEMA } from '#core/foundation/common/schema.js'
 
-import { MEMBER_ROLES } from './roles.js'
+import { HOST_ROLES, MEMBER_ROLES } from './roles.js'
 
 export const MEMBERSHIP_MESSAGE_TYPES = {
   /** The member's user left the shoot, so its slot is free. `isPaired` is false if they also deleted the host. */
-  'membership/leave': { channel: 'control', senders: MEMBER_ROLES, schema: defineObject({ isPaired: BOOLEAN_SCHEMA }) }
+  'membership/leave': { channel: 'control', senders: MEMBER_ROLES, schema: defineObject({ isPaired: BOOLEAN_SCHEMA }) },
+  /** To a Remote: each capability that the host has and one of its cameras lacks. */
+  'membership/set-missing-capabilities': {
+    channel: 'control',
+    senders: HOST_ROLES,
+    isCommand: true,
+    schema: defineObject({ entries: defineArray(defineObject({ deviceId: UUID_SCHEMA, capability: defineString(64) })) })
+  }
 }

@@ -4,7 +4,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit'
 
 import { isHostRole } from './roles.js'
 
-const NO_SHOOT = { role: null, localSlot: null, host: null, members: [], problem: null }
+const NO_SHOOT = { role: null, localSlot: null, host: null, members: [], missingCapabilities: [], problem: null }
 
 const omitMember = (members, deviceId) => members.filter((member) => member.deviceId !== deviceId)
 const findMember = (members, deviceId) => members.find((member) => member.deviceId === deviceId)
@@ -80,6 +80,16 @@ export const selectNeedsCamera = (state) => ['camera', 'lead'].includes(selectRo
 export const selectLocalSlot = (state) => state.membership.localSlot
 export const selectHost = (state) => state.membership.host
 export const selectMembers = (state) => state.membership.members
+
+/** `{ deviceId, capability }` for each feature that a device lacked when it last connected in this shoot. */
+export const selectMissingCapabilities = (state) => state.membership.missingCapabilities
+
+/** Returns `isMissing(deviceId, capability)`: whether that device, or the host that relays for it, lacks the feature. */
+export const selectCapabilityCheck = createSelector(
+  [selectMissingCapabilities, (state) => selectHost(state)?.deviceId],
+  (entries, hostDeviceId) => (deviceId, capability) =>
+    entries.some((entry) => entry.capability === capability && [deviceId, hostDeviceId].includes(entry.deviceId))
+)
 
 const BLUETOOTH_PROBLEMS = {
   off: { code: 'pairing/bluetooth-off', params: {} },

@@ -1,12 +1,15 @@
 // Keeps one connection to a device: find it, connect, authenticate, and start again with backoff after any failure.
 // Once `signal` aborts, no further attempt starts and no callback runs.
 
-import { discoverDevices } from '#core/device/devices/discover-devices.js'
 import { rejectOnAbort } from '#core/foundation/common/abort.js'
 import { runWithRetry } from '#core/foundation/common/retry.js'
 import { openSetupChannel } from '#core/link/handshake/open-channel.js'
 
+import { discoverDevices } from './discover-devices.js'
+
 const RETRY_BACKOFF = { minMs: 250, maxMs: 5000 }
+// A device that advertises no shared version is still contacted this often, so that its own screen reports it.
+const MISMATCH_INTERVAL_US = 60_000_000
 
 /** Resolves to the value that `subscribe` reports, or to undefined once `signal` aborts. Then it unsubscribes. */
 async function waitForEvent (signal, subscribe) {
@@ -27,11 +30,22 @@ async function waitForEvent (signal, subscribe) {
  * @param {(channel: object) => Promise<object>} options.authenticateChannel Resolves to the secure connection.
  * @param {(error: Error) => void} options.onError An attempt failed. Abort `signal` to give up.
  */
-export async function runReconnectLoop ({ link, clock, deviceId, connection, signal, authenticateChannel, onError }) {
-  const findAddress = () => waitForEvent(signal, (resolve) => {
-    const onDevice = (device) => { if (device.deviceId === deviceId) resolve(device.address) }
-    return discoverDevices({ link, onDevice, onError }).stop
-  })
+export async function runReconnectLoop ({
+  link, clock, protocol, deviceId, connection, signal, authenticateChannel, onError
+}) {
+  let nextMismatchContactUs = -Infinity
+
+  const findAddress = () => waitForEvent(signal, (resolve) => discoverDevices({
+    link,
+    protocol,
+    onError,
+    onDevice ({ deviceId: foundDeviceId, address, versionMismatch }) {
+      const nowUs = clock.getMonotonicUs()
+      if (foundDeviceId !== deviceId || (versionMismatch && nowUs < nextMismatchContactUs)) return
+      if (versionMismatch) nextMismatchContactUs = nowUs + MISMATCH_INTERVAL_US
+      resolve(address)
+    }
+  }).stop)
 
   const connectDevice = (initialDelayMs) => runWithRetry({
     clock,

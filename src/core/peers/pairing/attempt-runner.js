@@ -8,7 +8,7 @@ import { CONFIRMATION_TIMEOUT_MS } from '#core/link/handshake/pairing-exchange.j
 // Each attempt gives a relay one chance in a million of matching codes.
 const MAX_FAILURE_COUNT = 5
 
-export function createAttemptRunner ({ services: { clock, logger }, isHost, updateState, onFailure, onLimitReached }) {
+export function createAttemptRunner ({ clock, logger, isHost, updateState, onFailure, onLimitReached }) {
   let failureCount = 0
   let current = null
 

@@ -3,7 +3,7 @@
 import { openSetupChannel } from '#core/link/handshake/open-channel.js'
 import { acceptPairing, requestPairing } from '#core/link/handshake/pairing-exchange.js'
 
-export const createHostSteps = ({ services: { crypto }, hub, devices, membership, identity, hostCode, request }) => ({
+export const createHostSteps = ({ crypto, hub, devices, membership, identity, hostCode, request }) => ({
   openChannel: () => request.channel,
 
   async runExchange ({ setPeer, requestConfirmation }) {
@@ -31,17 +31,16 @@ export const createHostSteps = ({ services: { crypto }, hub, devices, membership
  * A trusted host is joined without a code. A host that is neither trusted nor pairing gets a reconnect request too:
  * it fails, and so tells both sides to pair, even if only the host holds a record.
  */
-export const createJoinerSteps = ({ services, membership, identity, host, isTrusted, onQueued }) => ({
+export const createJoinerSteps = ({ clock, crypto, link, membership, identity, host, isTrusted, onQueued }) => ({
   peer: host,
 
-  openChannel: (signal) =>
-    openSetupChannel({ link: services.link, clock: services.clock, address: host.address, signal }),
+  openChannel: (signal) => openSetupChannel({ link, clock, address: host.address, signal }),
 
   async runExchange ({ channel, requestConfirmation }) {
     const { deviceId, hostCode } = host
     const isNewPairing = !isTrusted && hostCode !== null
     const admission = isNewPairing
-      ? await requestPairing({ channel, crypto: services.crypto, identity, hostCode, onQueued, requestConfirmation })
+      ? await requestPairing({ channel, crypto, identity, hostCode, onQueued, requestConfirmation })
       : await membership.requestAdmission({ channel, deviceId, isResuming: false })
     membership.adoptHost({ ...admission, isNewPairing })
   }

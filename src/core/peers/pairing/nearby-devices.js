@@ -1,14 +1,14 @@
 // The list of devices in range: one row for each device id, in order of first sight, until its reports stop.
 
-import { discoverDevices } from '#core/device/devices/discover-devices.js'
 import { isSameJson } from '#core/foundation/common/json.js'
+import { discoverDevices } from '#core/peers/membership/discover-devices.js'
 
 // Three missed reports.
 const EXPIRY_TIMEOUT_MS = 6000
 const MAX_DEVICE_COUNT = 32
 
 /** Calls `onChange(devices)` only when the list differs. Returns the function that stops discovery. */
-export function watchNearbyDevices ({ link, clock, onChange, onError }) {
+export function subscribeNearbyDevices ({ link, clock, protocol, onChange, onError }) {
   const entries = new Map()
   const reportDevices = () => onChange(Array.from(entries.values(), ({ device }) => device))
 
@@ -24,7 +24,7 @@ export function watchNearbyDevices ({ link, clock, onChange, onError }) {
     if (!isSameJson(device, entry?.device)) reportDevices()
   }
 
-  const discovery = discoverDevices({ link, onDevice: handleDevice, onError })
+  const discovery = discoverDevices({ link, protocol, onDevice: handleDevice, onError })
 
   return () => {
     discovery.stop()

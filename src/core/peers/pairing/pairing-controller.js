@@ -10,14 +10,15 @@ import { selectHost, selectIsHost, selectRole } from '#core/peers/membership/mem
 
 import { createAttemptRunner } from './attempt-runner.js'
 import { createHostSteps, createJoinerSteps } from './attempt-steps.js'
-import { watchNearbyDevices } from './nearby-devices.js'
+import { subscribeNearbyDevices } from './nearby-devices.js'
 import { pairingSlice, selectPairing } from './pairing-slice.js'
 import { createRequestQueue } from './request-queue.js'
 
 const { resetPairing, updatePairing } = pairingSlice.actions
 
-export function createPairingController ({ store, services, hub, notices, devices, membership }) {
-  const { clock, crypto, link } = services
+export function createPairingController ({
+  store, clock, crypto, link, logger, protocol, hub, notices, devices, membership
+}) {
   const disposer = createDisposer()
   // Null unless attempts may start: `{ runner, identity, updateState }`.
   let opening = null
@@ -42,7 +43,8 @@ export function createPairingController ({ store, services, hub, notices, device
     const guardCallback = (callback) => (value) => { if (opening?.runner === runner) callback(value) }
     const updateState = guardCallback((changes) => store.dispatch(updatePairing(changes)))
     const runner = createAttemptRunner({
-      services,
+      clock,
+      logger,
       updateState,
       isHost: selectIsHost(store.getState()),
       onFailure: guardCallback((problem) => {
@@ -60,7 +62,7 @@ export function createPairingController ({ store, services, hub, notices, device
     const queue = createRequestQueue({
       clock,
       serveRequest: (request) =>
-        runner.runAttempt(createHostSteps({ services, hub, devices, membership, identity, hostCode, request })),
+        runner.runAttempt(createHostSteps({ crypto, hub, devices, membership, identity, hostCode, request })),
       onCountChange: (queuedCount) => updateState({ queuedCount })
     })
     disposer.add(queue.closeQueue)
@@ -79,12 +81,13 @@ export function createPairingController ({ store, services, hub, notices, device
     const { updateState } = opening
     const listener = selectIsHost(state) ? listenForJoiners(opening) : { hostCode: null }
     const onChange = (nearbyDevices) => updateState({ nearbyDevices })
+    const onError = (error) => updateState({ problem: serializeError(error) })
     updateState({ phase: 'open', hostCode: listener.hostCode })
     membership.requestRadioAccess()
     membership.setPairingListener(listener)
     disposer.add(
       () => membership.setPairingListener(null),
-      watchNearbyDevices({ link, clock, onChange, onError: (error) => updateState({ problem: serializeError(error) }) })
+      subscribeNearbyDevices({ link, clock, protocol, onChange, onError })
     )
   }
 
@@ -97,7 +100,7 @@ export function createPairingController ({ store, services, hub, notices, device
     if (selectHost(state)?.deviceId === deviceId) return updateState({ phase: 'paired' })
     const isTrusted = selectDeviceById(state, deviceId)?.trusted ?? false
     const onQueued = () => updateState({ phase: 'queued' })
-    runner.runAttempt(createJoinerSteps({ services, membership, identity, host, isTrusted, onQueued }))
+    runner.runAttempt(createJoinerSteps({ clock, crypto, link, membership, identity, host, isTrusted, onQueued }))
   }
 
   const unsubscribeFromRole = subscribeToSelector(store, selectRole, () => {

@@ -11,20 +11,20 @@ const ATTEMPT_GAP_MS = 1500
 /** `serveRequest(request)` resolves when its attempt has ended, and never rejects. */
 export function createRequestQueue ({ clock, serveRequest, onCountChange }) {
   const requests = new Set()
-  let isBusy = false
-  let isClosed = false
+  // idle → serving (an attempt and the gap after it) → idle, until closed.
+  let phase = 'idle'
   let cancelGap = null
 
   async function runAttempt (request) {
-    isBusy = true
+    phase = 'serving'
     request.channel.setDeadline(HANDSHAKE_TIMEOUT_MS)
     await serveRequest(request)
-    if (!isClosed) cancelGap = clock.scheduleTimeout(serveNextRequest, ATTEMPT_GAP_MS)
+    if (phase === 'serving') cancelGap = clock.scheduleTimeout(serveNextRequest, ATTEMPT_GAP_MS)
   }
 
   function serveNextRequest () {
     const [request] = requests
-    isBusy = false
+    phase = 'idle'
     if (!request) return
     requests.delete(request)
     runAttempt(request)
@@ -35,7 +35,7 @@ export function createRequestQueue ({ clock, serveRequest, onCountChange }) {
     requests.add(request)
     onCountChange(requests.size)
     request.channel.setDeadline(QUEUE_TIMEOUT_MS)
-    request.channel.sendFrame(encodeStatusFrame('queued'))
+    request.channel.sendFrame(encodeStatusFrame('queued', request.protocol))
     // A queued joiner sends nothing new, so any input means that it has gone or is misbehaving.
     await request.channel.waitForInput()
     if (!requests.delete(request)) return
@@ -45,13 +45,14 @@ export function createRequestQueue ({ clock, serveRequest, onCountChange }) {
 
   return {
     addRequest (request) {
-      if (!isBusy) runAttempt(request)
+      if (phase === 'closed') refuseRequest(request, 'not-open')
+      else if (phase === 'idle') runAttempt(request)
       else if (requests.size < MAX_QUEUED_COUNT) enqueueRequest(request)
       else refuseRequest(request, 'busy')
     },
 
     closeQueue () {
-      isClosed = true
+      phase = 'closed'
       cancelGap?.()
       for (const request of requests) refuseRequest(request, 'not-open')
       requests.clear()

@@ -13,10 +13,9 @@ const ADDRESS_TIMEOUT_MS = 18_000
 const TOLERATED_FAILURE_COUNT = 1
 const DENIED_CODE = 'link/join-denied'
 
-export function createGroupConnection ({ services, localDeviceId, onChange }) {
-  const { clock, crypto, link: { wifi } } = services
+export function createGroupConnection ({ clock, crypto, logger, wifi, localDeviceId, onChange }) {
   const goal = createRouteGoal({
-    clock, logger: services.logger, maxRetryDelayMs: 30_000, finalErrorCode: DENIED_CODE, onFailure: onChange
+    clock, logger, maxRetryDelayMs: 30_000, finalErrorCode: DENIED_CODE, onFailure: onChange
   })
   let currentRoute = null
   let ownedGroup = null
@@ -55,7 +54,7 @@ export function createGroupConnection ({ services, localDeviceId, onChange }) {
     currentRoute = route
   }
 
-  function followAsOwner (options) {
+  function applyAsOwner (options) {
     const { network, retryCount } = options
     const isInGroup = network.addresses.some(({ ipAddress }) => ipAddress === ownedGroup?.ownerAddress)
     goal.setGoal(isInGroup ? null : ['create', network.isWifiOn, retryCount], (signal) => createGroup(options, signal))
@@ -63,7 +62,7 @@ export function createGroupConnection ({ services, localDeviceId, onChange }) {
     return { isInGroup, ownedGroup, ...hasFailed && { failedStage: 'create', problemCode: 'route/group-failed' } }
   }
 
-  function followAsClient (options) {
+  function applyAsClient (options) {
     const { network, retryCount, group, isGroupActive } = options
     const isInGroup = group !== null && addressOrigin !== 'stale' && isOnLink(network.addresses, group.ownerAddress)
     // A join under way outlasts a short drop of the host, because starting again would repeat its prompt.
@@ -78,10 +77,10 @@ export function createGroupConnection ({ services, localDeviceId, onChange }) {
 
   return {
     /** Returns `{ isInGroup, ownedGroup, failedStage, problemCode }`. */
-    followPlan ({ route, group, isGroupActive }, conditions) {
+    applyPlan ({ route, group, isGroupActive }, conditions) {
       changeRoute(route)
-      const followRoute = route?.ownerId === localDeviceId ? followAsOwner : followAsClient
-      const state = route?.kind === 'group' && followRoute({ route, group, isGroupActive, ...conditions })
+      const applyRoute = route?.ownerId === localDeviceId ? applyAsOwner : applyAsClient
+      const state = route?.kind === 'group' && applyRoute({ route, group, isGroupActive, ...conditions })
       return { isInGroup: false, ownedGroup: null, failedStage: null, problemCode: null, ...state }
     },
 

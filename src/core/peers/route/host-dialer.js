@@ -11,23 +11,22 @@ const CONNECT_TIMEOUT_MS = 25_000
 const TOLERATED_DURATION_MS = 20_000
 
 /** Returns where the host listens on the plan's route, or null when this device has no path to it. */
-export function findHostEndpoint ({ plan: { route, group, network, port }, hostId, localNetwork, isInGroup }) {
+export function findHostEndpoint ({ plan: { route, group, network, port }, hostDeviceId, localNetwork, isInGroup }) {
   if (!route || (route.kind === 'group' && !isInGroup)) return null
-  if (route.kind === 'peer-to-peer') return localNetwork.hasPeerToPeer ? { serviceName: hostId } : null
+  if (route.kind === 'peer-to-peer') return localNetwork.hasPeerToPeer ? { serviceName: hostDeviceId } : null
   const { groupAddresses, otherAddresses } = partitionAddresses(network.addresses, group)
   const remoteAddresses = route.kind === 'group' ? groupAddresses : otherAddresses
   const ipAddress = findReachableAddress({ localAddresses: localNetwork.addresses, remoteAddresses })
   return ipAddress && port ? { ipAddress, port } : null
 }
 
-export function createHostDialer ({ services, membership, hostId, onFailure }) {
-  const { clock, link: { wifi } } = services
-  const goal = createRouteGoal({ clock, logger: services.logger, maxRetryDelayMs: 4000, onFailure })
+export function createHostDialer ({ clock, logger, wifi, authenticateConnection, hostDeviceId, onFailure }) {
+  const goal = createRouteGoal({ clock, logger, maxRetryDelayMs: 4000, onFailure })
 
   async function connectHost (endpoint, signal) {
     const connect = (connectSignal) => wifi.connect({ endpoint, signal: connectSignal })
     const connection = await connectWithTimeout({ clock, timeoutMs: CONNECT_TIMEOUT_MS, signal, connect })
-    await membership.authenticateConnection({ connection, isInitiator: true, deviceId: hostId })
+    await authenticateConnection({ connection, isInitiator: true, deviceId: hostDeviceId })
     await new Promise((resolve) => connection.onClose(resolve))
   }
 

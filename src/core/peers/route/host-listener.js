@@ -1,9 +1,8 @@
 // The host's TCP listener. Every connection must authenticate before anything else sees it.
 
-export function createHostListener ({ services: { link: { wifi }, logger }, membership, localDeviceId, onChange }) {
+export function createHostListener ({ logger, wifi, authenticateConnection, localDeviceId, onChange }) {
   let listener = null
-  let isPeerToPeer = null
-  let isReachedByAddress = false
+  let routeKind = null
   const state = { port: null, hasFailed: false, isLocalNetworkDenied: false }
 
   function updateState (changes) {
@@ -11,19 +10,21 @@ export function createHostListener ({ services: { link: { wifi }, logger }, memb
     onChange()
   }
 
+  const isReachedByAddress = () => routeKind !== null && routeKind !== 'peer-to-peer'
+
   function handleConnection (connection) {
-    membership.authenticateConnection({ connection, isInitiator: false })
+    authenticateConnection({ connection, isInitiator: false })
       .catch((error) => logger.warn(`incoming ${connection.transport} connection was refused`, error))
   }
 
   return {
     /** Returns the port, or null while there is no listener. */
-    followRoute (route) {
+    applyRoute (route) {
       // Peer-to-peer Wi-Fi would take radio time from any other route.
       const includesPeerToPeer = route?.kind === 'peer-to-peer'
-      isReachedByAddress = Boolean(route) && !includesPeerToPeer
-      if (includesPeerToPeer === isPeerToPeer) return state.port
-      isPeerToPeer = includesPeerToPeer
+      const isListenerCurrent = listener !== null && includesPeerToPeer === (routeKind === 'peer-to-peer')
+      routeKind = route?.kind ?? null
+      if (isListenerCurrent) return state.port
       listener?.stop()
       listener = wifi.listen({
         serviceName: localDeviceId,
@@ -40,7 +41,7 @@ export function createHostListener ({ services: { link: { wifi }, logger }, memb
     },
     getProblemCode () {
       // Accepting a connection needs no permission, but being found by name does.
-      if (state.isLocalNetworkDenied && !(isReachedByAddress && state.port)) return 'route/local-network-denied'
+      if (state.isLocalNetworkDenied && !(isReachedByAddress() && state.port)) return 'route/local-network-denied'
       return state.hasFailed ? 'route/listen-failed' : null
     },
     dispose: () => listener?.stop()

@@ -13,11 +13,11 @@ const LOST_MEMBER_TIMEOUT_MS = 15_000
 // A Remote is carried around, so a camera makes the better owner.
 const compareOwnerPreference = (left, right) => (left.role === 'remote') - (right.role === 'remote')
 
-export function createHostRoute ({ services, hub, membership, localDeviceId, onChange }) {
+export function createHostRoute ({ clock, crypto, logger, wifi, hub, authenticateConnection, localDeviceId, onChange }) {
   const disposer = createDisposer()
   const planner = createRoutePlanner()
-  const groupConnection = createGroupConnection({ services, localDeviceId, onChange })
-  const listener = createHostListener({ services, membership, localDeviceId, onChange })
+  const groupConnection = createGroupConnection({ clock, crypto, logger, wifi, localDeviceId, onChange })
+  const listener = createHostListener({ logger, wifi, authenticateConnection, localDeviceId, onChange })
   const statuses = new Map()
   let plan = { revision: 0, route: null, group: null, isGroupActive: false }
 
@@ -33,13 +33,13 @@ export function createHostRoute ({ services, hub, membership, localDeviceId, onC
       connectedCount: listStatuses('wifi').length,
       isRolling: isRolling()
     })
-    const port = listener.followRoute(route)
+    const port = listener.applyRoute(route)
     return { revision: plan.revision, route, group, isGroupActive, network, port, retryCount }
   }
 
   function reconcileRoute (conditions) {
     if (conditions.retryCount !== plan.retryCount) planner.clearFailures()
-    const groupState = groupConnection.followPlan(plan, conditions)
+    const groupState = groupConnection.applyPlan(plan, conditions)
     const nextPlan = buildPlan(conditions, groupState)
     if (!isSameJson(nextPlan, plan)) {
       plan = { ...nextPlan, revision: plan.revision + 1 }
@@ -66,7 +66,7 @@ export function createHostRoute ({ services, hub, membership, localDeviceId, onC
     if (!statuses.has(deviceId)) return
     const status = statuses.get(deviceId)
     status.failedStage = null
-    status.cancelExpiry ??= services.clock.scheduleTimeout(() => {
+    status.cancelExpiry ??= clock.scheduleTimeout(() => {
       statuses.delete(deviceId)
       onChange()
     }, LOST_MEMBER_TIMEOUT_MS)

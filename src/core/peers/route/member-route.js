@@ -10,10 +10,14 @@ import { createHostDialer, findHostEndpoint } from './host-dialer.js'
 const STATUS_INTERVAL_MS = 3000
 const EMPTY_PLAN = { revision: 0, route: null, group: null, isGroupActive: false, retryCount: 0 }
 
-export function createMemberRoute ({ services, hub, membership, hostId, localDeviceId, onChange }) {
+export function createMemberRoute ({
+  clock, crypto, logger, wifi, hub, authenticateConnection, hostDeviceId, localDeviceId, onChange
+}) {
   const disposer = createDisposer()
-  const groupConnection = createGroupConnection({ services, localDeviceId, onChange })
-  const dialer = createHostDialer({ services, membership, hostId, onFailure: handleDialFailure })
+  const groupConnection = createGroupConnection({ clock, crypto, logger, wifi, localDeviceId, onChange })
+  const dialer = createHostDialer({
+    clock, logger, wifi, authenticateConnection, hostDeviceId, onFailure: handleDialFailure
+  })
   let plan = EMPTY_PLAN
   let sentStatus = null
   let retryCountAtFailure = null
@@ -29,7 +33,7 @@ export function createMemberRoute ({ services, hub, membership, hostId, localDev
   }
 
   function sendStatus (status) {
-    if (JSON.stringify(status) !== sentStatus) hub.sendMessage(hostId, 'route/status', status)
+    if (JSON.stringify(status) !== sentStatus) hub.sendMessage(hostDeviceId, 'route/status', status)
     sentStatus = JSON.stringify(status)
   }
 
@@ -46,12 +50,12 @@ export function createMemberRoute ({ services, hub, membership, hostId, localDev
   function reconcileRoute (localConditions) {
     const conditions = { ...localConditions, retryCount: localConditions.retryCount + plan.retryCount }
     const { network, retryCount } = conditions
-    const transport = hub.getPeer(hostId)?.transport
+    const transport = hub.getPeer(hostDeviceId)?.transport
     const isOnBle = transport === 'ble'
     // While the host is lost its group may be gone, and each attempt to join could show a prompt.
     const isGroupActive = plan.isGroupActive && Boolean(transport)
-    const groupState = groupConnection.followPlan({ ...plan, isGroupActive }, conditions)
-    const endpoint = findHostEndpoint({ plan, hostId, localNetwork: network, isInGroup: groupState.isInGroup })
+    const groupState = groupConnection.applyPlan({ ...plan, isGroupActive }, conditions)
+    const endpoint = findHostEndpoint({ plan, hostDeviceId, localNetwork: network, isInGroup: groupState.isInGroup })
     const restartKey = [isOnBle, network.isWifiOn, retryCount]
     const dialProblemCode = dialer.dialEndpoint(isOnBle || !transport ? endpoint : null, restartKey)
     const isConnectFailing = dialProblemCode === 'route/connect-failed'
@@ -75,7 +79,7 @@ export function createMemberRoute ({ services, hub, membership, hostId, localDev
   disposer.add(
     groupConnection.dispose,
     dialer.dispose,
-    scheduleInterval(services.clock, repeatStatus, STATUS_INTERVAL_MS),
+    scheduleInterval(clock, repeatStatus, STATUS_INTERVAL_MS),
     // A host that restarted counts its revisions from the start.
     hub.onPeerConnected(() => {
       plan = { ...plan, revision: 0 }

@@ -6,7 +6,6 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { isSameJson } from '#core/foundation/common/json.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { selectHost, selectIsHost, selectMembers } from '#core/peers/membership/membership-slice.js'
-import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 
 import { createHostRoute } from './host-route.js'
 import { createMemberRoute } from './member-route.js'
@@ -17,10 +16,13 @@ const RADIO_PROBLEM_CODES = { off: 'route/wifi-off', denied: 'route/wifi-denied'
 const PROGRESS_CODES = ['route/connecting', 'route/joining', 'route/after-take']
 const RETRYABLE_CODES = ['route/connect-failed', 'route/join-failed', 'route/group-failed']
 
-const selectHostId = (state) => selectIsHost(state) ? selectLocalDevice(state).id : selectHost(state)?.deviceId
+const selectHostDeviceId = (state) =>
+  selectIsHost(state) ? selectLocalDevice(state).id : selectHost(state)?.deviceId
 
-export function createRouteController ({ store, services, hub, membership }) {
-  const { link } = services
+/** `selectIsRolling(state)` is true while a change of network would disturb a take. */
+export function createRouteController ({ store, clock, crypto, link, logger, hub, membership, selectIsRolling }) {
+  const { wifi } = link
+  const { authenticateConnection } = membership
   const disposer = createDisposer()
   let roleRoute = null
   let retryCount = 0
@@ -39,14 +41,14 @@ export function createRouteController ({ store, services, hub, membership }) {
       name: isLocal ? null : selectMembers(state).find((member) => member.deviceId === deviceId)?.name,
       ssid: group?.ssid,
       passphrase: group?.passphrase,
-      isForwarded: route?.kind === 'group' && ![deviceId, selectHostId(state)].includes(route.ownerId)
+      isForwarded: route?.kind === 'group' && ![deviceId, selectHostDeviceId(state)].includes(route.ownerId)
     }
     const isProgress = PROGRESS_CODES.includes(code)
     return { deviceId, isLocal, isProgress, canRetry: RETRYABLE_CODES.includes(code), code, params }
   }
 
   function reconcileRoute () {
-    const networkInfo = roleRoute && link.wifi.getNetworkInfo()
+    const networkInfo = roleRoute && wifi.getNetworkInfo()
     if (!networkInfo) return publishState(routeSlice.getInitialState())
     const radioProblemCode = RADIO_PROBLEM_CODES[link.getRadioState().wifi] ?? null
     const addresses = networkInfo.addresses.slice(0, MAX_ADDRESS_COUNT)
@@ -56,19 +58,28 @@ export function createRouteController ({ store, services, hub, membership }) {
     publishState({ kind: plan.route?.kind ?? null, problems })
   }
 
-  function handleHostChange (hostId) {
+  function createRoleRoute (hostDeviceId) {
     const localDeviceId = selectLocalDevice(store.getState()).id
-    const createRoute = hostId === localDeviceId ? createHostRoute : createMemberRoute
+    const onChange = reconcileRoute
+    if (hostDeviceId === localDeviceId) {
+      return createHostRoute({ clock, crypto, logger, wifi, hub, authenticateConnection, localDeviceId, onChange })
+    }
+    return createMemberRoute({
+      clock, crypto, logger, wifi, hub, authenticateConnection, hostDeviceId, localDeviceId, onChange
+    })
+  }
+
+  function handleHostChange (hostDeviceId) {
     roleRoute?.dispose()
-    roleRoute = hostId && createRoute({ services, hub, membership, hostId, localDeviceId, onChange: reconcileRoute })
+    roleRoute = hostDeviceId && createRoleRoute(hostDeviceId)
     reconcileRoute()
   }
 
-  if (link.wifi) {
+  if (wifi) {
     disposer.add(
-      subscribeToSelector(store, selectHostId, handleHostChange),
+      subscribeToSelector(store, selectHostDeviceId, handleHostChange),
       subscribeToSelector(store, selectIsRolling, reconcileRoute),
-      ...[link.wifi.onNetworkChange, link.onRadioStateChange, hub.onPeerLost, hub.onTransportChange]
+      ...[wifi.onNetworkChange, link.onRadioStateChange, hub.onPeerLost, hub.onTransportChange]
         .map((subscribe) => subscribe(reconcileRoute))
     )
   }

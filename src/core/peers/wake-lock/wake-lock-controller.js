@@ -4,7 +4,7 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { selectRole } from '#core/peers/membership/membership-slice.js'
 
-export function createWakeLockController ({ store, services: { system } }) {
+export function createWakeLockController ({ store, system }) {
   const disposer = createDisposer()
   let lockCount = 0
 

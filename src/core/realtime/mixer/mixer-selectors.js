@@ -2,7 +2,7 @@
 
 import { createSelector } from '@reduxjs/toolkit'
 
-import { selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectCapabilityCheck, selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
 import { selectCameras } from '#core/shoot/session/session-selectors.js'
 
 import { MAX_VOLUME, selectMixer } from './mixer-slice.js'
@@ -20,16 +20,17 @@ const selectIsHostLost = (state) => (selectHost(state)?.connection ?? 'connected
 
 /**
  * For each camera, its MonitorMix with `name`, `isSolo`, `isSelected` (the mix includes it), `gain`, `pan`,
- * `secondOutput` (or null) and `linkState`: `ready`, `bluetooth` or `lost`.
+ * `secondOutput` (or null) and `linkState`: `ready`, `bluetooth`, `unsupported` or `lost`.
  */
 export const selectMixerChannels = createSelector(
-  [selectMixer, selectCameras, selectIsHostLost],
-  ({ mixes, soloSlot, outputs, bluetoothSlots }, cameras, isHostLost) => {
+  [selectMixer, selectCameras, selectIsHostLost, selectCapabilityCheck],
+  ({ mixes, soloSlot, outputs, bluetoothSlots }, cameras, isHostLost, isMissing) => {
     const freeOutputs = [...outputs.secondOutputs]
 
-    return cameras.map(({ slot, name, connection }) => {
+    return cameras.map(({ deviceId, slot, name, connection }) => {
       const mix = mixes[slot - 1]
-      const connectedState = bluetoothSlots.includes(slot) ? 'bluetooth' : 'ready'
+      const transportState = bluetoothSlots.includes(slot) ? 'bluetooth' : 'ready'
+      const connectedState = isMissing(deviceId, 'mixer') ? 'unsupported' : transportState
       return {
         ...mix,
         name,

@@ -24,6 +24,7 @@ export function createGroupPhoto ({ store, services: { clock }, hub, notices, se
 
   function sendRequest ({ deviceId, name }, request) {
     hub.sendCommand(deviceId, 'voice/photo', request, { timeoutMs: TIMEOUT_MS }).catch((cause) => {
+      if (cause.code === 'link/capability-missing') return notices.showNotice(cause.code, { ...cause.params, name })
       const message = `deviceId ${deviceId} did not confirm voice/photo`
       notices.reportError(new AppError('voice/photo-unconfirmed', message, { params: { name }, cause }))
     })

@@ -18,6 +18,6 @@ export function useLoanListener (loans) {
   const joinedCodes = loans.map(({ code }) => code).join()
 
   useFocusEffect(useCallback(() => {
-    if (joinedCodes) return entitlement.watchLoans(joinedCodes.split(','))
+    if (joinedCodes) return entitlement.subscribeLoans(joinedCodes.split(','))
   }, [entitlement, joinedCodes]))
 }

@@ -5,6 +5,7 @@ import { Badge } from '#views/components/common/badge.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
 import { getCardStyle, SPACING } from '#views/styles/tokens.js'
+import { getCapabilityLabel } from '#views/texts/capability-texts.js'
 import { ROLE_LABELS } from '#views/texts/device-labels.js'
 import { formatBytes } from '#views/texts/format.js'
 
@@ -30,7 +31,7 @@ function listFigures ({ transport, roundTripUs, syncErrorUs, bytesPerSecond }) {
 }
 
 /** One entry of `linkStatus.listConnections()`. */
-export function ConnectionCard ({ name, role, slot, quality, stats, problem }) {
+export function ConnectionCard ({ name, role, slot, quality, stats, missingCapabilities, problem }) {
   const styles = useStyles()
 
   return (
@@ -53,6 +54,11 @@ export function ConnectionCard ({ name, role, slot, quality, stats, problem }) {
               </View>
             ))}
           </View>
+        )}
+        {missingCapabilities.length > 0 && (
+          <AppText variant='caption' color='warning'>
+            Its Tallycut needs an update for: {missingCapabilities.map(getCapabilityLabel).join(', ')}.
+          </AppText>
         )}
       </View>
       {problem && <WifiAlert problem={problem} />}

@@ -16,7 +16,7 @@ const ROUTE_OPTIONS = [
   { value: 'right', label: 'Right' },
   { value: 'own', label: 'Own output' }
 ]
-const LINK_PROBLEM_TEXTS = { lost: 'Not connected', bluetooth: 'Bluetooth only' }
+const LINK_PROBLEM_TEXTS = { lost: 'Not connected', bluetooth: 'Bluetooth only', unsupported: 'Needs update' }
 
 function getMixText ({ enabled, isSolo, isSelected }) {
   if (isSelected) return isSolo ? 'On, alone' : 'On'

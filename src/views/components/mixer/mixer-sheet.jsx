@@ -7,6 +7,7 @@ import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
+import { CapabilityAlerts } from '#views/components/link/capability-alerts.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
@@ -25,6 +26,7 @@ export function MixerSheet ({ onClose }) {
       {channels.some(({ linkState }) => linkState === 'bluetooth') && (
         <ProblemAlert problem={{ code: 'mixer/bluetooth-only' }} />
       )}
+      <CapabilityAlerts capability='mixer' />
       {channels.map((channel) => <ChannelStrip key={channel.slot} channel={channel} />)}
     </Sheet>
   )

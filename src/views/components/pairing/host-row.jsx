@@ -1,11 +1,12 @@
 import { AppText } from '#views/components/common/app-text.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
-import { formatShortId, ROLE_LABELS } from '#views/texts/device-labels.js'
+import { formatShortId, formatUpdateHint, ROLE_LABELS } from '#views/texts/device-labels.js'
 
 import { formatGroupedCode, formatSpokenCode } from './code-display.jsx'
 
-function getHostHint ({ hostCode, isTrusted }) {
+function getHostHint ({ hostCode, isTrusted, versionMismatch }) {
+  if (versionMismatch) return formatUpdateHint(versionMismatch)
   if (isTrusted) return 'Paired: no code needed'
   return hostCode ? null : 'Open Add a device on it first'
 }

@@ -4,7 +4,9 @@ import { useSelector } from 'react-redux'
 
 import { clampValue } from '#core/foundation/common/numbers.js'
 import { selectLocalSlot } from '#core/peers/membership/membership-slice.js'
+import { useIsCapabilityMissing } from '#views/hooks/use-is-capability-missing.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
+import { useSlotCamera } from '#views/hooks/use-slot-camera.js'
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH } from '#views/styles/tokens.js'
 
@@ -15,10 +17,14 @@ export function LevelMeter ({ slot, isVertical, color, style }) {
   const styles = useStyles()
   const { audioLevels } = useControllers()
   const [fraction] = useState(() => new Animated.Value(0))
+  const lacksLevels = useIsCapabilityMissing(useSlotCamera(slot), 'audio-levels')
 
   useEffect(() => audioLevels.onLevel((level) => {
     if (level.slot === slot) fraction.setValue(clampValue(1 + level.peakDbfs / RANGE_DB, 0, 1))
   }), [audioLevels, fraction, slot])
+
+  // An empty meter would read as silence.
+  if (lacksLevels) return null
 
   const transformStyle = isVertical
     ? { transformOrigin: 'bottom', transform: [{ scaleY: fraction }] }

@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux'
 import { isOverheated } from '#core/device/device-status/device-status-slice.js'
 import { selectCameras } from '#core/shoot/session/session-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
+import { useIsCapabilityMissing } from '#views/hooks/use-is-capability-missing.js'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { createStylesHook } from '#views/styles/theme.js'
 
@@ -47,7 +48,8 @@ function StaleOverlay ({ camera }) {
   const styles = useStyles()
   const isLeadOverheated =
     useSelector((state) => selectCameras(state).some((other) => other.isLocal && isOverheated(other)))
-  const connectedText = isLeadOverheated || isOverheated(camera) ? 'Too hot' : 'Not live'
+  const staleText = isLeadOverheated || isOverheated(camera) ? 'Too hot' : 'Not live'
+  const connectedText = useIsCapabilityMissing(camera, 'previews') ? 'Needs update' : staleText
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>

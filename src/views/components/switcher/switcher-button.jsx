@@ -7,6 +7,7 @@ import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { listCameraResources } from '#views/components/role-screen/camera-status-text.js'
 import { LevelMeter } from '#views/components/role-screen/level-meter.jsx'
+import { useIsCapabilityMissing } from '#views/hooks/use-is-capability-missing.js'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useSlotCamera } from '#views/hooks/use-slot-camera.js'
 import { useTouchDown } from '#views/hooks/use-touch-down.js'
@@ -34,6 +35,7 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
   const { session } = useControllers()
   const { haptics } = useServices()
   const camera = useSlotCamera(slot)
+  const lacksLevels = useIsCapabilityMissing(camera, 'audio-levels')
   const isSelected = useSelector((state) => selectOnAirSlot(state) === slot)
   const isRolling = useSelector(selectIsRolling)
 
@@ -83,6 +85,7 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
       {hasDetails && isConnected && (
         <>
           <AppText {...captionProps} style={styles.text}>{listCameraResources(camera).join(' · ')}</AppText>
+          {lacksLevels && <AppText {...captionProps} style={styles.text}>No levels</AppText>}
           <LevelMeter slot={slot} style={styles.meter} />
         </>
       )}

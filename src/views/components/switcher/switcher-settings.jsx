@@ -5,6 +5,7 @@ import { selectRole } from '#core/peers/membership/membership-slice.js'
 import { MIN_SHOT_DURATIONS_MS, selectSwitcherSettings } from '#core/shoot/switcher/switcher-settings-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
+import { CapabilityAlerts } from '#views/components/link/capability-alerts.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 const SIDE_TEXTS = { left: 'Left', right: 'Right' }
@@ -35,6 +36,7 @@ export function SwitcherSettings () {
         <AppText variant='caption' color='textSecondary'>
           Auto switches to the camera nearest whoever is speaking, and to the wide camera when several speak.
         </AppText>
+        <CapabilityAlerts capability='audio-levels' />
       </OptionSection>
       <OptionSection
         title='Auto: shortest shot'

@@ -1,0 +1,52 @@
+// A hub whose table of message types is a later release's, connected to one with today's.
+
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { COUNT_SCHEMA, defineEnum, defineObject } from '#core/foundation/common/schema.js'
+import { createLinkDevice } from '#test/support/link-device.js'
+import { createLinkRig } from '#test/support/link-rig.js'
+
+const defineCommand = (schema) => ({ channel: 'control', isCommand: true, schema, resultSchema: schema })
+
+const CURRENT_TYPES = { 'test/move': defineCommand(defineObject({ side: defineEnum(['left']) })) }
+const LATER_TYPES = {
+  'test/move': defineCommand(defineObject({ side: defineEnum(['left', 'right']) }, { speed: COUNT_SCHEMA })),
+  'test/zoom': defineCommand(defineObject({}))
+}
+
+async function connectReleases () {
+  const rig = createLinkRig({ messageTypes: CURRENT_TYPES })
+  const current = rig.addDevice('camera')
+  const later = createLinkDevice({ ...rig.addDevice('deck'), messageTypes: LATER_TYPES })
+  await rig.connectDevices(current, later)
+
+  const runCommand = (sender, type, body) =>
+    rig.time.advanceUntilSettled(sender.hub.sendCommand((sender === later ? current : later).id, type, body))
+
+  function assertStillConnected () {
+    assert.deepEqual([current, later].map(({ hub, logger }) => [hub.listPeers().length, logger.warnings]), [[1, []], [1, []]])
+    rig.assertNoErrors()
+  }
+  return { current, later, runCommand, assertStillConnected }
+}
+
+test('a command with an unknown type or enum value is answered as unsupported, and an unknown field is stripped', async () => {
+  const { current, later, runCommand, assertStillConnected } = await connectReleases()
+  current.hub.onCommand('test/move', ({ body }) => body)
+
+  await assert.rejects(runCommand(later, 'test/zoom', {}), { code: 'link/command-unsupported' })
+  await assert.rejects(runCommand(later, 'test/move', { side: 'right' }), { code: 'link/command-unsupported' })
+  assert.deepEqual(await runCommand(later, 'test/move', { side: 'left', speed: 3 }), { side: 'left' })
+  assertStillConnected()
+})
+
+test('a result loses its unknown fields, and one with an unknown enum value fails only its command', async () => {
+  const { current, later, runCommand, assertStillConnected } = await connectReleases()
+  const results = [{ side: 'left', speed: 3 }, { side: 'right' }]
+  later.hub.onCommand('test/move', () => results.shift())
+
+  assert.deepEqual(await runCommand(current, 'test/move', { side: 'left' }), { side: 'left' })
+  await assert.rejects(runCommand(current, 'test/move', { side: 'left' }), { code: 'link/command-unsupported' })
+  assertStillConnected()
+})
