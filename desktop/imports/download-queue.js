@@ -71,19 +71,19 @@ export function createDownloadQueue ({ clock, fileStore, logger, receiver, libra
     if (activeJob) return jobsById.has(activeJob.recording.id) ? activeJob : null
     const newId = [...jobsById.keys()].find((id) => !problemsById.has(id))
     const job = jobsById.get(newId ?? listRetriedIds().find((id) => jobsById.has(id)))
-    return job && { ...job, key: newId ?? RETRY_JOB_KEY, queueId: 'downloads' }
+    return job && { ...job, key: newId ?? RETRY_JOB_KEY, queueId: 'downloads', isRetry: !newId }
   }
 
   async function runJob (job, signal) {
     activeJob = job
     try {
       await importFile(job, signal)
-      if (job.key === RETRY_JOB_KEY) clearProblems(listRetriedIds())
+      if (job.isRetry) clearProblems(listRetriedIds())
       onImported()
     } catch (error) {
       if (signal.aborted) return
       recordFailure(job.recording.id, error)
-      if (job.key === RETRY_JOB_KEY) throw error
+      if (job.isRetry) throw error
       await waitForDelay(clock, FAILURE_DELAY_MS)
     } finally {
       activeJob = null
