@@ -1,4 +1,4 @@
-// The watch app without its screen. It follows ios/TallycutWatch/WatchModel.swift and SessionClock.swift.
+// The watch app without its screen. It passes test/native/vectors/watch.json, as WatchState.swift does.
 
 import { applyTimeout, scheduleInterval } from '#core/foundation/common/timers.js'
 
@@ -18,10 +18,10 @@ function describeOutcome (action, reply) {
 
 /** `sendMessage(message)` resolves to the phone's reply, and rejects if the phone is unreachable. */
 export function createWatchModel ({ clock, createId, sendMessage }) {
+  const nextTapUsByButton = { toggle: -Infinity, marker: -Infinity }
   let status = { availability: 'connecting' }
   let statusRequestedAtUs = -Infinity
   let clockSamples = []
-  let nextToggleUs = -Infinity
   let feedback = { kind: null }
 
   const getBestSample = () =>
@@ -67,20 +67,20 @@ export function createWatchModel ({ clock, createId, sendMessage }) {
 
     /** `action` is `start`, `stop` or `marker`. */
     async sendCommand (action) {
-      if (!status.shoot) return
-      if (action !== 'marker') {
-        if (clock.getMonotonicUs() < nextToggleUs) return
-        nextToggleUs = clock.getMonotonicUs() + DOUBLE_TAP_US
-      }
+      // Roll and Stop share a button.
+      const button = action === 'marker' ? 'marker' : 'toggle'
+      if (!status.shoot || clock.getMonotonicUs() < nextTapUsByButton[button]) return
+      nextTapUsByButton[button] = clock.getMonotonicUs() + DOUBLE_TAP_US
       const { sessionId, takeId } = status.shoot
       const body = {
         sessionId,
         deadlineUs: getEarliestSessionUs() + DEADLINE_US,
         ...createCommandFields(action, takeId)
       }
-      feedback = { kind: 'pending', expiresAtUs: Infinity }
+      const pendingFeedback = feedback = { kind: 'pending', expiresAtUs: Infinity }
       const kind = describeOutcome(action, await sendRequest(`session/${action}`, body))
-      feedback = { kind, expiresAtUs: clock.getMonotonicUs() + FEEDBACK_DURATION_US }
+      // The feedback follows the latest command only.
+      if (feedback === pendingFeedback) feedback = { kind, expiresAtUs: clock.getMonotonicUs() + FEEDBACK_DURATION_US }
     },
 
     getScreen () {

@@ -3,7 +3,9 @@
  * Instants are local time, and `path` is a `mediaStore` path.
  *
  * `recordVideo` emits `captureFirstFrame` ({ firstFrameUs, width, height }), and settles once its files are closed:
- * with { durationUs, isProxyComplete } after `scheduleStop`, with null if no frame was written, or with the fault.
+ * with { durationUs, droppedFrameCount, isProxyComplete } after `scheduleStop`, with null if no frame was written, or
+ * with the fault. When the total of frames missing from the file rises, it emits `captureFramesDropped`
+ * ({ droppedFrameCount, reason }): at most once a second, and once more before it settles.
  * `listMicrophones` lists the external inputs, and `selectMicrophone` takes any other id as the built-in one.
  * A started microphone emits `captureMicrophoneState` ({ isInterrupted }) about once a second.
  *
@@ -12,7 +14,7 @@
  * @property {string} kind As in Lens, like `manualExposure`, `supportsManualWhiteBalance` and `supportsManualFocus`.
  * @property {{ height: number, minFps: number, maxFps: number, colour: string, pixelFormat?: string }[]} videoModes
  *   `pixelFormat` is a FourCC, on iOS.
- * @property {string[]} codecs FourCCs of the phone's encoders.
+ * @property {string[]} codecs FourCCs of the codecs that this camera can record.
  * @property {number} photoPixelCount Of the largest photo.
  * @property {number} rawPixelCount 0 without RAW.
  * @property {number[]} [zoomRatios] Android: the zoom ratios at which this camera uses its other physical lenses.
@@ -37,7 +39,7 @@ export const CAPTURE_MODULE = {
     setAudioSamplesEnabled: ['isEnabled']
   },
   events: [
-    'captureFirstFrame', 'captureProxyFailed', 'captureMicrophonesChanged', 'captureMicrophoneState',
-    'captureAudioLevel', 'captureAudioSamples'
+    'captureFirstFrame', 'captureFramesDropped', 'captureProxyFailed', 'captureMicrophonesChanged',
+    'captureMicrophoneState', 'captureAudioLevel', 'captureAudioSamples'
   ]
 }
