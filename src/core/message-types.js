@@ -1,6 +1,7 @@
 // The one table of messages that peers exchange. A type that is absent here is ignored.
 
 import { TRANSFER_MESSAGE_TYPES } from './library/transfers/transfer-message-types.js'
+import { wrapTransferMessageTypes } from './library/vault/vault-transfers.js'
 import { CLOCK_MESSAGE_TYPES } from './link/clock/clock-message-types.js'
 import { FILE_MESSAGE_TYPES } from './link/file-protocol/file-message-types.js'
 import { MEMBERSHIP_MESSAGE_TYPES } from './peers/membership/membership-message-types.js'
@@ -20,7 +21,7 @@ export const MESSAGE_TYPES = {
   ...MEMBERSHIP_MESSAGE_TYPES,
   ...ROUTE_MESSAGE_TYPES,
   ...SESSION_MESSAGE_TYPES,
-  ...TRANSFER_MESSAGE_TYPES,
+  ...wrapTransferMessageTypes(TRANSFER_MESSAGE_TYPES),
   ...requireCapability('audio-levels', AUDIO_LEVEL_MESSAGE_TYPES),
   ...requireCapability('group-photo', VOICE_MESSAGE_TYPES),
   ...requireCapability('mixer', MIXER_MESSAGE_TYPES),

@@ -6,6 +6,7 @@ import { createLutsController } from './capture/luts/luts-controller.js'
 import { createMonitoringController } from './capture/monitoring/monitoring-controller.js'
 import { createPhotosController } from './capture/photos/photos-controller.js'
 import { createOrientationLockController } from './capture/recordings/orientation-lock-controller.js'
+import { RECORDING_COLLECTION } from './capture/recordings/recording-library.js'
 import { createRecordingsController } from './capture/recordings/recordings-controller.js'
 import { createDeviceStatusController } from './device/device-status/device-status-controller.js'
 import { createDevicesController } from './device/devices/devices-controller.js'
@@ -15,10 +16,12 @@ import { createExportController } from './editing/export/export-controller.js'
 import { createNoticesController } from './foundation/notices/notices-controller.js'
 import { createRecordStore } from './foundation/storage/record-store.js'
 import { createDesktopAccessController } from './library/desktop-access/desktop-access-controller.js'
-import { createTakesController } from './library/takes/takes-controller.js'
-import { createTransfersController } from './library/transfers/transfers-controller.js'
+import { createTakesController, TAKE_COLLECTION } from './library/takes/takes-controller.js'
+import { createTransferCommands, createTransfersController } from './library/transfers/transfers-controller.js'
+import { createVaultCollection } from './library/vault/vault-collection.js'
 import { createVaultController } from './library/vault/vault-controller.js'
 import { createVaultStorage } from './library/vault/vault-storage.js'
+import { wrapTransferCommands } from './library/vault/vault-transfers.js'
 import { createClockSync } from './link/clock/clock-sync.js'
 import { PROTOCOL } from './link/handshake/protocol.js'
 import { createPeerHub } from './link/peer-hub/peer-hub.js'
@@ -48,9 +51,24 @@ export function createRuntime ({ services: deviceServices }) {
 
   // foundation
   const store = createStore({ logger })
-  const { services, vaultStorage } = createVaultStorage({ store, services: deviceServices })
   const notices = createNoticesController({ store, logger })
   const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: notices.reportError })
+
+  // The vault wraps every service that takes a path, so no feature gets the device's own.
+  const vaultStorage = createVaultStorage({
+    store,
+    crypto,
+    logger,
+    biometrics: deviceServices.biometrics,
+    documentPicker: deviceServices.documentPicker,
+    encryptedStore: deviceServices.encryptedStore,
+    mediaStore: deviceServices.mediaStore,
+    photoLibrary: deviceServices.photoLibrary,
+    shareSheet: deviceServices.shareSheet,
+    transcoder: deviceServices.transcoder
+  })
+  const services = { ...deviceServices, ...vaultStorage.wrappedServices }
+  const { camera: cameraService, documentPicker, mediaStore, photoLibrary, shareSheet, transcoder } = services
 
   // link
   const hub = createPeerHub({ clock, crypto, logger, messageTypes: MESSAGE_TYPES })
@@ -77,22 +95,110 @@ export function createRuntime ({ services: deviceServices }) {
   const linkStatus = createLinkStatusController({ store, hub, clockSync })
 
   // capture
-  const camera = createCameraController({ store, services, recordStore, notices, deviceStatus })
-  const luts = createLutsController({ store, services, recordStore, notices })
-  const monitoring = createMonitoringController({ store, services, recordStore, notices })
-  const recordings = createRecordingsController({ store, services, recordStore, notices, deviceStatus, camera })
-  const orientationLock = createOrientationLockController({ store, services })
-  const photos = createPhotosController({ store, services, recordStore, notices, recordings })
+  const camera = createCameraController({
+    store, cameraService, clock, logger, mediaStore, system, recordStore, notices, deviceStatus
+  })
+  const luts = createLutsController({ store, clock, crypto, documentPicker, mediaStore, recordStore, notices })
+  const monitoring = createMonitoringController({
+    store, cameraService, clock, graphics: services.graphics, logger, mediaStore, recordStore, notices
+  })
+  const recordingCollection =
+    createVaultCollection({ store, clock, recordStore, notices, definition: RECORDING_COLLECTION })
+  const recordings = createRecordingsController({
+    store,
+    cameraService,
+    clock,
+    crypto,
+    documentPicker,
+    logger,
+    mediaStore,
+    photoLibrary,
+    shareSheet,
+    collection: recordingCollection,
+    notices,
+    deviceStatus,
+    applyTakeFps: camera.applyTakeFps,
+    isAutoSaveAllowed: vaultStorage.isPhotoLibraryAllowed
+  })
+  const orientationLock = createOrientationLockController({ store, system })
+  const photos = createPhotosController({
+    store,
+    cameraService,
+    clock,
+    crypto,
+    mediaStore,
+    recordStore,
+    notices,
+    library: recordings.library,
+    recoverRecordings: recordings.recoverRecordings,
+    onRecordingComplete: recordings.handleRecordingComplete
+  })
 
   // library
-  const takes = createTakesController({ store, services, recordStore, notices })
-  const vault = createVaultController({ store, services, recordStore, notices, wakeLock, vaultStorage })
-  const transfers = createTransfersController({ store, services, hub, takes, recordings })
-  const desktopAccess = createDesktopAccessController({ store, services, devices, wakeLock, recordings })
+  const takeCollection = createVaultCollection({ store, clock, recordStore, notices, definition: TAKE_COLLECTION })
+  const takes = createTakesController({ store, mediaStore, recordStore, collection: takeCollection, notices })
+  const vault = createVaultController({
+    store,
+    clock,
+    crypto,
+    keyValueStore,
+    logger,
+    mediaStore,
+    system,
+    notices,
+    wakeLock,
+    keyring: vaultStorage.keyring,
+    files: vaultStorage.files,
+    runWithWorkingCopies: vaultStorage.runWithWorkingCopies
+  })
+  const transferCommands = wrapTransferCommands({
+    store, commands: createTransferCommands({ store, hub }), addTakeToVault: takeCollection.addToVault
+  })
+  const transfers = createTransfersController({
+    store,
+    clock,
+    crypto,
+    logger,
+    mediaStore,
+    notifications: services.notifications,
+    transcoder,
+    hub,
+    commands: transferCommands,
+    library: recordings.library,
+    takeWriter: takes.writers.collection,
+    flushTake: takes.flushTake,
+    isTakeDeleted: takes.isTakeDeleted
+  })
+  const desktopAccess = createDesktopAccessController({
+    store, clock, crypto, logger, mediaStore, wifi: services.link.wifi, devices, wakeLock, library: recordings.library
+  })
 
   // editing
-  const editor = createEditorController({ store, services, notices, takes })
-  const exporter = createExportController({ store, services, notices, takes })
+  const editor = createEditorController({
+    store,
+    audio: services.audio,
+    clock,
+    logger,
+    system,
+    transcoder,
+    notices,
+    takeWriter: takes.writers.edit,
+    discardClip: takes.discardClip
+  })
+  const exporter = createExportController({
+    store,
+    clock,
+    documentPicker,
+    logger,
+    mediaStore,
+    photoLibrary,
+    shareSheet,
+    transcoder,
+    notices,
+    takeWriter: takes.writers.export,
+    setRender: takes.setRender,
+    isAutoSaveAllowed: vaultStorage.isPhotoLibraryAllowed
+  })
 
   // shoot
   const session = createSessionController({

@@ -13,6 +13,7 @@ import { entitlementSlice } from './device/entitlement/entitlement-slice.js'
 import { exportSlice } from './editing/export/export-slice.js'
 import { createSubscriptionRunner } from './foundation/common/store-subscription.js'
 import { noticesSlice } from './foundation/notices/notices-slice.js'
+import { storagePolicySlice } from './foundation/storage/storage-policy-slice.js'
 import { desktopAccessSlice } from './library/desktop-access/desktop-access-slice.js'
 import { takesSlice } from './library/takes/takes-slice.js'
 import { transfersSlice } from './library/transfers/transfers-slice.js'
@@ -44,6 +45,7 @@ const reducer = combineSlices(
   recordingsSlice,
   routeSlice,
   sessionSlice,
+  storagePolicySlice,
   switcherSettingsSlice,
   takesSlice,
   transfersSlice,

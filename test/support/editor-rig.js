@@ -4,11 +4,13 @@ import { createEditorController } from '#core/editing/editor/editor-controller.j
 import { selectTimeline } from '#core/editing/editor/editor-selectors.js'
 import { createExportController } from '#core/editing/export/export-controller.js'
 import { createNoticesController } from '#core/foundation/notices/notices-controller.js'
+import { createPersistedCollection } from '#core/foundation/storage/persisted-collection.js'
 import { createRecordStore } from '#core/foundation/storage/record-store.js'
-import { createTakesController } from '#core/library/takes/takes-controller.js'
+import { createTakesController, TAKE_COLLECTION } from '#core/library/takes/takes-controller.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 import { createStore } from '#core/store.js'
 import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
+import { createFakeAudio } from '#test/fakes/fake-audio.js'
 import {
   createFakeDocumentPicker, createFakePhotoLibrary, createFakeShareSheet
 } from '#test/fakes/fake-file-destinations.js'
@@ -26,6 +28,7 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
     clock,
     keyValueStore,
     mediaStore,
+    audio: createFakeAudio({ clock }),
     documentPicker: createFakeDocumentPicker({ mediaStore }),
     logger: createFakeLogger(),
     photoLibrary: createFakePhotoLibrary({ mediaStore }),
@@ -36,18 +39,43 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
   const store = createStore({ logger: services.logger })
   const notices = createNoticesController({ store, logger: services.logger })
   const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: notices.reportError })
-  const takes = createTakesController({ store, services, recordStore, notices })
+  const collection = createPersistedCollection({ store, clock, recordStore, notices, ...TAKE_COLLECTION })
+  const takes = createTakesController({ store, mediaStore, recordStore, collection, notices })
   await takes.initialize()
   await takes.createTake(take)
   const getTake = () => selectTakeById(store.getState(), take.id)
+  const { audio, documentPicker, logger, photoLibrary, shareSheet, system, transcoder } = services
 
   return {
     time,
     services,
     store,
     takes,
-    editor: createEditorController({ store, services, notices, takes }),
-    exporter: createExportController({ store, services, notices, takes }),
+    editor: createEditorController({
+      store,
+      audio,
+      clock,
+      logger,
+      system,
+      transcoder,
+      notices,
+      takeWriter: takes.writers.edit,
+      discardClip: takes.discardClip
+    }),
+    exporter: createExportController({
+      store,
+      clock,
+      documentPicker,
+      logger,
+      mediaStore,
+      photoLibrary,
+      shareSheet,
+      transcoder,
+      notices,
+      takeWriter: takes.writers.export,
+      setRender: takes.setRender,
+      isAutoSaveAllowed: () => true
+    }),
     getTake,
     getTimeline: () => selectTimeline(getTake()),
     listNoticeCodes: () => store.getState().notices.map(({ code }) => code)

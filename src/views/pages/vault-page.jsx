@@ -17,10 +17,11 @@ import { formatCount } from '#views/texts/format.js'
 
 export function VaultPage ({ navigation }) {
   const { vault } = useControllers()
-  const { settings, isUnlocked, isAuthenticating, problem } = useSelector(selectVault)
+  const { settings, settingsProblem, isUnlocked, isAuthenticating, problem } = useSelector(selectVault)
   const recordingCount = useSelector(selectVaultRecordings).length
   const takeCount = useSelector(selectVaultTakes).length
   const plaintextCount = useSelector(selectPlaintextItems).length
+  const hasItems = recordingCount + takeCount > 0
 
   return (
     <Screen title='Vault'>
@@ -32,8 +33,10 @@ export function VaultPage ({ navigation }) {
         disabled={isAuthenticating}
         onChange={(value) => vault.setEnabled(value)}
       />
+      {settingsProblem && <ProblemAlert problem={settingsProblem} />}
+      {settingsProblem && !hasItems && <UnlockButton />}
       {problem && <ProblemAlert problem={problem} />}
-      {recordingCount + takeCount > 0 && (
+      {hasItems && (
         <Section title='In the vault'>
           <ListRow
             title='Recordings'

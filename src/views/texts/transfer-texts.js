@@ -44,7 +44,11 @@ export const TRANSFER_TEXTS = {
     title: 'Copies paused: free up space here',
     message: 'The storage left on this device is kept for recording. The cameras keep their copies until there is room.'
   },
-  'transfers/proxy-delayed': ({ slot, reason = 'failed' }) => ({ tone: 'warning', ...getDelayTexts(slot)[reason] }),
+  'transfers/proxy-delayed': ({ slot, reason }) => {
+    // A camera with a newer release may give a reason that this one does not know.
+    const texts = getDelayTexts(slot)
+    return { tone: 'warning', ...texts[Object.hasOwn(texts, reason) ? reason : 'failed'] }
+  },
   'transfers/failed': ({ slot }) => ({
     tone: 'warning',
     title: `Retrying camera ${slot}`,

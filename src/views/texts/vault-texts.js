@@ -19,6 +19,12 @@ export const VAULT_TEXTS = {
     title: 'The vault needs more space',
     message: `It needs ${formatBytes(requiredBytes)} free to encrypt or open a file. The file is safe.`
   }),
+  'vault/settings-unreadable': {
+    tone: 'warning',
+    title: 'The vault’s settings could not be read',
+    message: 'To be safe, new captures may go to the vault instead of your photo library. Open Settings, Vault, ' +
+      'unlock it and check the switch.'
+  },
   'vault/key-missing': {
     tone: 'warning',
     title: 'New captures are not encrypted yet',

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectHasLockedTransfer } from '#core/library/transfers/outgoing-clips.js'
+import { selectHasLockedTransfer } from '#core/library/vault/vault-transfers.js'
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 import { createRecordingRig, listRecordings } from '#test/support/recording-rig.js'

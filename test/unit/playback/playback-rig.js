@@ -3,7 +3,6 @@
 import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
 import { findAtOutputFrame } from '#core/editing/editor/timeline.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
-import { createFakeAudio } from '#test/fakes/fake-audio.js'
 import { createEditorRig } from '#test/support/editor-rig.js'
 
 const LOAD_DELAY_MS = 150
@@ -31,7 +30,6 @@ export async function createPlaybackRig (take) {
   const rig = await createEditorRig(take)
   const { services, services: { clock } } = rig
   const decoder = { delayMs: 10, error: null }
-  services.audio = createFakeAudio({ clock })
   services.transcoder.decodeAudio = async ({ sampleCount }) => {
     await waitForDelay(clock, decoder.delayMs)
     if (decoder.error) throw decoder.error

@@ -13,9 +13,10 @@ import { cameraSlice, selectCamera, selectCameraPreferences } from './camera-sli
 
 const KEYS_LOCKED_WHILE_RECORDING = [...FORMAT_KEYS, 'destination']
 
-export function createCameraController ({ store, services, recordStore, notices, deviceStatus }) {
-  const { logger, mediaStore } = services
-  const lifecycle = createCameraLifecycle({ store, services, notices })
+export function createCameraController ({
+  store, cameraService, clock, logger, mediaStore, system, recordStore, notices, deviceStatus
+}) {
+  const lifecycle = createCameraLifecycle({ store, cameraService, clock, logger, system, notices })
   const preferences = createPersistedState({
     store,
     recordStore,

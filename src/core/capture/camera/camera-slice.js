@@ -5,7 +5,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit'
 import {
   LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectDeviceStatus, selectHasFreeBytes
 } from '#core/device/device-status/device-status-slice.js'
-import { selectIsVaultEnabled } from '#core/library/vault/vault-slice.js'
+import { selectStoragePolicy } from '#core/foundation/storage/storage-policy-slice.js'
 
 import { constrainCameraSettings } from './camera-constraints.js'
 import { DEFAULT_CAMERA_SETTINGS } from './camera-preferences.js'
@@ -67,7 +67,6 @@ export function selectMinutesLeft (state) {
   const { settings, takeFps } = state.camera
   const proxyBytesPerSecond = takeFps !== null && settings.destination === 'internal' ? PROXY_BYTES_PER_SECOND : 0
   const usableBytes = Math.max(0, (selectFreeBytes(state) ?? 0) - MIN_RECORDING_BYTES)
-  // The vault keeps as much again for the encrypted copy.
-  const copyCount = selectIsVaultEnabled(state) ? 2 : 1
-  return Math.floor(usableBytes / (estimateRecordingBytesPerSecond(settings) * copyCount + proxyBytesPerSecond) / 60)
+  const recordingBytesPerSecond = estimateRecordingBytesPerSecond(settings) * selectStoragePolicy(state).spaceFactor
+  return Math.floor(usableBytes / (recordingBytesPerSecond + proxyBytesPerSecond) / 60)
 }

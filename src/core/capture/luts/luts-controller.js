@@ -39,8 +39,7 @@ const LUT_FORMAT = {
 
 const formatHexColour = (rgb) => `#${encodeHex(new Uint8Array(Uint8ClampedArray.from(rgb, (value) => 255 * value)))}`
 
-export function createLutsController ({ store, services, recordStore, notices }) {
-  const { clock, crypto, documentPicker, mediaStore } = services
+export function createLutsController ({ store, clock, crypto, documentPicker, mediaStore, recordStore, notices }) {
   const { actions } = lutsSlice
   const collection = createPersistedCollection({
     store, clock, recordStore, notices, actions, keyPrefix: 'lut/', format: LUT_FORMAT, selectById: selectLutById

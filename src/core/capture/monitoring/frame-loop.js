@@ -3,15 +3,15 @@
 
 // Passes every frame at 30 fps despite jitter, and every second one at 60 fps.
 const MIN_FRAME_INTERVAL_US = 25_000
-const RETRY_DELAY_US = 1_000_000
+const PAUSE_AFTER_ERROR_US = 1_000_000
 const FRAME_TIMEOUT_MS = 1500
 
 /** `onTimeout` is called once for each gap in the frames. Returns the function that stops the loop. */
-export function startFrameLoop ({ camera, clock, renderFrame, onTimeout, onError }) {
+export function startFrameLoop ({ cameraService, clock, renderFrame, onTimeout, onError }) {
   let dueAtUs = -Infinity
   let cancelTimeout = clock.scheduleTimeout(onTimeout, FRAME_TIMEOUT_MS)
 
-  const unsubscribe = camera.subscribeMonitorFrames((frame) => {
+  const unsubscribe = cameraService.subscribeMonitorFrames((frame) => {
     const startUs = clock.getMonotonicUs()
     cancelTimeout()
     try {
@@ -19,7 +19,7 @@ export function startFrameLoop ({ camera, clock, renderFrame, onTimeout, onError
       renderFrame(frame)
       dueAtUs = startUs + Math.max(MIN_FRAME_INTERVAL_US, 2 * (clock.getMonotonicUs() - startUs))
     } catch (error) {
-      dueAtUs = startUs + RETRY_DELAY_US
+      dueAtUs = startUs + PAUSE_AFTER_ERROR_US
       onError(error)
     } finally {
       frame.release()

@@ -11,9 +11,7 @@ import {
 
 const MIN_SCOPES_INTERVAL_US = 90_000
 
-export function createMonitorOutputs ({
-  store, services: { camera, clock, graphics, logger, mediaStore }, onLutError
-}) {
+export function createMonitorOutputs ({ store, cameraService, clock, graphics, logger, mediaStore, onLutError }) {
   const outputs = new Set()
   let engine = null
   let stopFrameLoop = null
@@ -60,7 +58,7 @@ export function createMonitorOutputs ({
       engine = { renderer, lutCache, PictureView: skia.SkiaPictureView }
     }
     const onTimeout = () => clearOutputs('monitoring/no-frames')
-    stopFrameLoop = startFrameLoop({ camera, clock, renderFrame, onTimeout, onError: handleError })
+    stopFrameLoop = startFrameLoop({ cameraService, clock, renderFrame, onTimeout, onError: handleError })
   }
 
   function stopRendering () {

@@ -1,4 +1,4 @@
-// Remembers the monitoring settings, and gives views their pictures. Nothing here writes media or configures the
+// Remembers the monitoring settings, and gives views their video. Nothing here writes media or configures the
 // camera.
 
 import { clampValue } from '#core/foundation/common/numbers.js'
@@ -23,7 +23,9 @@ const SETTINGS_FORMAT = {
   })
 }
 
-export function createMonitoringController ({ store, services, recordStore, notices }) {
+export function createMonitoringController ({
+  store, cameraService, clock, graphics, logger, mediaStore, recordStore, notices
+}) {
   const { loadState, updateState } = createPersistedState({
     store,
     recordStore,
@@ -44,8 +46,12 @@ export function createMonitoringController ({ store, services, recordStore, noti
     setActiveLut(NO_LUT_ID)
   }
 
+  const { dispose, subscribeOutput } =
+    createMonitorOutputs({ store, cameraService, clock, graphics, logger, mediaStore, onLutError: handleLutError })
+
   return {
-    ...createMonitorOutputs({ store, services, onLutError: handleLutError }),
+    dispose,
+    subscribeOutput,
     initialize: loadState,
     setActiveLut,
     setToolEnabled: (name, isEnabled) => updateState({ tools: { ...getSettings().tools, [name]: isEnabled } }),

@@ -11,9 +11,9 @@ import { createPersistedState } from '#core/foundation/storage/persisted-state.j
 import { PHOTO_SETTINGS_FORMAT } from './photo-settings.js'
 import { photosSlice, selectPhotoConstraints, selectPhotoPreferences } from './photos-slice.js'
 
-export function createPhotosController ({ store, services, recordStore, notices, recordings }) {
-  const { camera, clock, crypto, mediaStore } = services
-  const { library } = recordings
+export function createPhotosController ({
+  store, cameraService, clock, crypto, mediaStore, recordStore, notices, library, recoverRecordings, onRecordingComplete
+}) {
   const preferences = createPersistedState({
     store,
     recordStore,
@@ -42,16 +42,16 @@ export function createPhotosController ({ store, services, recordStore, notices,
     // The record comes first, so that a killed app still knows the file.
     await library.addRecording({ id, path, ...fields })
     try {
-      const { width, height } = await camera.capturePhoto({ path, settings })
+      const { width, height } = await cameraService.capturePhoto({ path, settings })
       await library.updateRecording(id, { width, height })
     } catch (error) {
       await library.updateRecording(id, { status: 'unrecovered' })
-      await recordings.recoverRecordings()
+      await recoverRecordings()
       if (!library.getRecording(id)) throw error
       throw new AppError('photos/original-kept', `photo ${id} was not encoded: ${error.message}`, { cause: error })
     }
     await library.updateRecording(id, { status: 'complete', sizeBytes: await mediaStore.getSizeBytes(path) })
-    recordings.handleRecordingComplete(id)
+    onRecordingComplete(id)
     return id
   }
 

@@ -19,17 +19,21 @@ const SYNC_POLL_INTERVAL_MS = 250
 const MAX_SYNC_POLL_COUNT = 12
 
 /**
- * Changes no state before it returns. The result's `ended` resolves as soon as the camera is free for the next clip,
- * to the problem that ended this one or to null.
+ * Changes nothing in the store before it returns. The result's `ended` resolves as soon as the camera is free for the
+ * next clip, to the problem that ended this one or to null. Its `getState` gives, in this order:
+ * - `configuring`: the camera is changing to the take's rate. A stop now ends the clip without a file.
+ * - `starting`: the record exists, and the first frame is awaited.
+ * - `recording`: frames are being written.
+ * - `stopping`: the camera is closing the file.
+ * - `ended`
  */
 export function startClip ({
-  store, services, notices, camera, library, recovery, onRecordingComplete, take, timeBase, onFirstFrame
+  store, cameraService, clock, crypto, logger, library, applyTakeFps, finalizeClip, take, timeBase, onFirstFrame
 }) {
-  const { camera: cameraService, clock, crypto, logger, mediaStore } = services
   const disposer = createDisposer()
+  let state = 'configuring'
   let recording = null
   let timing = null
-  let isStopping = false
   let resolveEnd
   const cameraEnd = new Promise((resolve) => { resolveEnd = resolve })
 
@@ -37,9 +41,9 @@ export function startClip ({
   const createTiming = (firstFrameUs) => createClipTiming({ timeBase, takeStartUs: take.startUs, firstFrameUs })
 
   function stopClip (stopAtUs) {
-    if (isStopping) return
-    isStopping = true
-    if (!recording) return
+    if (state === 'configuring') state = 'ended'
+    if (state === 'stopping' || state === 'ended') return
+    state = 'stopping'
     cameraService.stopRecording({ stopAtUs: limitInstantUs(stopAtUs) })
       .then((result) => resolveEnd({ result }), (error) => resolveEnd({ error }))
   }
@@ -69,6 +73,7 @@ export function startClip ({
 
     const { firstFrameUs, width, height, fps } = await start
     cancelStartTimeout()
+    if (state === 'starting') state = 'recording'
     timing = createTiming(firstFrameUs)
     function saveCheckpoint () {
       const checkpointUs = clock.getMonotonicUs()
@@ -82,16 +87,35 @@ export function startClip ({
     return cameraEnd
   }
 
+  async function recordClip () {
+    await applyTakeFps(take.hostDeviceId === null ? null : take.fps)
+    if (state === 'ended') return null
+    state = 'starting'
+    const { result, error } = await runCamera().catch((startError) => ({ error: startError }))
+    state = 'ended'
+    disposer.dispose()
+    finalizeClip({ recording, result, timing, timeBase })
+    if (error) logger.warn(`the clip at path ${recording.path} ended early`, error)
+    else logger.info('clip ended', result)
+    return error ? serializeError(error, 'camera/recording-failed') : null
+  }
+
+  return { stopClip, getState: () => state, ended: Promise.resolve().then(recordClip) }
+}
+
+export function createClipFinalizer ({
+  clock, logger, mediaStore, notices, library, recoverRecordings, onRecordingComplete
+}) {
   /** A camera that recorded out of range learns of the stop just before its clock is synced again. */
-  async function waitForAnchor () {
+  async function waitForAnchor ({ id }, timing, timeBase) {
     for (let pollCount = 0; !timing.isAnchored() && pollCount < MAX_SYNC_POLL_COUNT; pollCount++) {
       await waitForDelay(clock, SYNC_POLL_INTERVAL_MS)
-      if (timeBase.isSynced()) await library.updateRecording(recording.id, timing.measureTiming(clock.getMonotonicUs()))
+      if (timeBase.isSynced()) await library.updateRecording(id, timing.measureTiming(clock.getMonotonicUs()))
     }
   }
 
-  async function completeRecording ({ durationUs, isProxyComplete }) {
-    await waitForAnchor()
+  async function completeRecording ({ recording, result: { durationUs, isProxyComplete }, timing, timeBase }) {
+    await waitForAnchor(recording, timing, timeBase)
     const liveProxy = isProxyComplete && library.getRecording(recording.id).proxy
     await library.updateRecording(recording.id, {
       status: 'complete',
@@ -102,29 +126,21 @@ export function startClip ({
     onRecordingComplete(recording.id)
   }
 
-  async function finalizeRecording (result) {
+  async function finalizeRecording (clip) {
+    const { recording, result } = clip
     if (result) {
-      await completeRecording(result).catch((error) => logger.warn(`path ${recording.path} needs recovery`, error))
+      await completeRecording(clip).catch((error) => logger.warn(`path ${recording.path} needs recovery`, error))
     }
     if (library.getRecording(recording.id)?.status === 'recording') {
       await library.updateRecording(recording.id, { status: 'unrecovered', proxy: null })
-      await recovery.recoverRecordings()
+      await recoverRecordings()
     }
     const isLiveProxyKept = library.getRecording(recording.id)?.proxy?.id === recording.proxy?.id
     if (recording.proxy && !isLiveProxyKept) await library.removeProxyFile(getProxyPath(recording.proxy.id))
   }
 
-  async function recordClip () {
-    await camera.applyTakeFps(take.hostDeviceId === null ? null : take.fps)
-    if (isStopping) return null
-    const { result, error } = await runCamera().catch((startError) => ({ error: startError }))
-    isStopping = true
-    disposer.dispose()
-    finalizeRecording(result).catch(notices.reportError)
-    if (error) logger.warn(`the clip at path ${recording.path} ended early`, error)
-    else logger.info('clip ended', result)
-    return error ? serializeError(error, 'camera/recording-failed') : null
+  return {
+    /** Completes an ended clip's record, or recovers its file if the camera gave no `result`. Never rejects. */
+    finalizeClip: (clip) => finalizeRecording(clip).catch(notices.reportError)
   }
-
-  return { stopClip, hasFirstFrame: () => timing !== null, ended: Promise.resolve().then(recordClip) }
 }

@@ -4,6 +4,6 @@ import { subscribeToSelector } from '#core/foundation/common/store-subscription.
 
 import { selectIsRecording } from './recordings-slice.js'
 
-export const createOrientationLockController = ({ store, services: { system } }) => ({
+export const createOrientationLockController = ({ store, system }) => ({
   dispose: subscribeToSelector(store, selectIsRecording, (isRecording) => system.setOrientationLocked(isRecording))
 })

@@ -45,8 +45,7 @@ const VIDEO_PROPERTIES = {
 
 const PHOTO_PROPERTIES = { type: defineLiteral('photo'), format: defineEnum(PHOTO_FORMATS) }
 
-const defineRecording = (properties) =>
-  defineObject({ ...FILE_PROPERTIES, ...properties }, { isInVault: BOOLEAN_SCHEMA })
+const defineRecording = (properties) => defineObject({ ...FILE_PROPERTIES, ...properties })
 
 export const RECORDING_FORMAT = {
   version: 1,

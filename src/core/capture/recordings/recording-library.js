@@ -1,25 +1,17 @@
 // The only writer of Recording records, and the owner of their proxy files.
 
-import { createPersistedCollection } from '#core/foundation/storage/persisted-collection.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
-import { selectVaultFields } from '#core/library/vault/vault-slice.js'
 
 import { RECORDING_FORMAT } from './recording-format.js'
 import { getProxyPath, PROXY_DIRECTORY } from './recording.js'
 import { recordingsSlice, selectAllRecordings, selectRecordingById } from './recordings-slice.js'
 
-export function createRecordingLibrary ({ store, services, recordStore, notices }) {
-  const { clock, mediaStore } = services
-  const collection = createPersistedCollection({
-    store,
-    clock,
-    recordStore,
-    notices,
-    keyPrefix: 'recording/',
-    format: RECORDING_FORMAT,
-    selectById: selectRecordingById,
-    actions: recordingsSlice.actions
-  })
+export const RECORDING_COLLECTION = {
+  keyPrefix: 'recording/', format: RECORDING_FORMAT, selectById: selectRecordingById, actions: recordingsSlice.actions
+}
+
+/** `collection` is the persisted collection of RECORDING_COLLECTION. */
+export function createRecordingLibrary ({ store, logger, mediaStore, collection }) {
   const getRecording = (recordingId) => selectRecordingById(store.getState(), recordingId)
 
   async function updateRecording (recordingId, changes) {
@@ -28,7 +20,7 @@ export function createRecordingLibrary ({ store, services, recordStore, notices 
   }
 
   // The next launch removes a file that this leaves behind.
-  const removeProxyFile = (path) => removeWorkingFile(services, path)
+  const removeProxyFile = (path) => removeWorkingFile({ logger, mediaStore }, path)
 
   async function discardProxy (recordingId, changes = {}) {
     const proxy = getRecording(recordingId)?.proxy
@@ -52,7 +44,7 @@ export function createRecordingLibrary ({ store, services, recordStore, notices 
     updateRecording,
     discardProxy,
     removeProxyFile,
-    addRecording: (recording) => collection.saveEntity({ ...recording, ...selectVaultFields(store.getState()) }),
+    addRecording: collection.saveEntity,
     dispose: collection.dispose,
 
     async loadRecordings () {

@@ -11,7 +11,7 @@ import { selectAllRecordings } from './recordings-slice.js'
 
 const MAX_FRAGMENT_SECONDS = 2
 
-export function createRecordingRecovery ({ store, services: { mediaStore }, notices, library, onRecordingComplete }) {
+export function createRecordingRecovery ({ store, mediaStore, notices, library, onRecordingComplete }) {
   const queue = createSerialQueue()
 
   async function handleUnreadableFile ({ id, path, durationMs, width, height, fps, codec }) {

@@ -21,11 +21,11 @@ function buildFileFields ({ clock, crypto, directory, nameParts, extension }) {
 }
 
 /** Returns the record of a photo that is about to be taken. */
-export const buildPhoto = ({ format, ...context }) => ({
-  ...buildFileFields({ ...context, directory: 'photos', nameParts: ['photo'], extension: PHOTO_EXTENSIONS[format] }),
-  type: 'photo',
-  format
-})
+export function buildPhoto ({ clock, crypto, format }) {
+  const extension = PHOTO_EXTENSIONS[format]
+  const fileFields = buildFileFields({ clock, crypto, directory: 'photos', nameParts: ['photo'], extension })
+  return { ...fileFields, type: 'photo', format }
+}
 
 /** Returns the record of a clip that is about to start. Its size is 0 by 0 until the first frame. */
 export function buildRecording ({ clock, crypto, take, settings, hasLiveProxy }) {

@@ -7,23 +7,34 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
-import { selectCanSaveToPhotoLibrary } from '#core/library/vault/vault-items.js'
 
-import { startClip } from './clip-recorder.js'
+import { createClipFinalizer, startClip } from './clip-recorder.js'
 import { createRecordingLibrary } from './recording-library.js'
 import { createRecordingRecovery } from './recording-recovery.js'
 import { createTakeRecorder } from './take-recorder.js'
 
 const describeFile = ({ path }) => ({ path, fileName: path.split('/').pop() })
 
-export function createRecordingsController ({ store, services, recordStore, notices, deviceStatus, camera }) {
-  const { documentPicker, photoLibrary, shareSheet } = services
+/** @param {(path: string) => boolean} options.isAutoSaveAllowed Whether a new file may go to the photo library. */
+export function createRecordingsController ({
+  store, cameraService, clock, crypto, documentPicker, logger, mediaStore, photoLibrary, shareSheet, collection,
+  notices, deviceStatus, applyTakeFps, isAutoSaveAllowed
+}) {
   const disposer = createDisposer()
-  const library = createRecordingLibrary({ store, services, recordStore, notices })
-  const context = { store, services, notices, library, onRecordingComplete: handleRecordingComplete }
-  const recovery = createRecordingRecovery(context)
+  const library = createRecordingLibrary({ store, logger, mediaStore, collection })
+  const { recoverRecordings } =
+    createRecordingRecovery({ store, mediaStore, notices, library, onRecordingComplete: handleRecordingComplete })
+  const { finalizeClip } = createClipFinalizer({
+    clock, logger, mediaStore, notices, library, recoverRecordings, onRecordingComplete: handleRecordingComplete
+  })
   const takeRecorder = createTakeRecorder({
-    ...context, deviceStatus, startClip: (request) => startClip({ ...context, ...request, camera, recovery })
+    store,
+    clock,
+    notices,
+    deviceStatus,
+    startClip: ({ take, timeBase, onFirstFrame }) => startClip({
+      store, cameraService, clock, crypto, logger, library, applyTakeFps, finalizeClip, take, timeBase, onFirstFrame
+    })
   })
   disposer.add(library.dispose, takeRecorder.dispose)
 
@@ -34,11 +45,7 @@ export function createRecordingsController ({ store, services, recordStore, noti
     else if (recording) await task(recording).catch(notices.reportError)
   }
 
-  const saveToPhotoLibrary = createFileAction(async (recording) => {
-    const { id, path, type, sizeBytes } = recording
-    if (!selectCanSaveToPhotoLibrary(store.getState(), recording)) {
-      throw new AppError('vault/no-photo-library', `recording ${id} or its take is in the vault`)
-    }
+  const saveToPhotoLibrary = createFileAction(async ({ id, path, type, sizeBytes }) => {
     if (!selectHasFreeBytes(store.getState(), sizeBytes + MIN_RECORDING_BYTES)) {
       throw new AppError('recordings/no-space-for-copy', `sizeBytes ${sizeBytes} would leave no space to record`)
     }
@@ -50,7 +57,7 @@ export function createRecordingsController ({ store, services, recordStore, noti
   // Photos and solo takes are copied. A drive is chosen to keep large files off the phone, so its recordings are not.
   function handleRecordingComplete (recordingId) {
     const recording = library.getRecording(recordingId)
-    if (!recording || !selectCanSaveToPhotoLibrary(store.getState(), recording)) return
+    if (!recording || !isAutoSaveAllowed(recording.path)) return
     if (!recording.take?.hostDeviceId && getPathVolume(recording.path) === 'internal') saveToPhotoLibrary(recordingId)
   }
 
@@ -58,16 +65,16 @@ export function createRecordingsController ({ store, services, recordStore, noti
     library,
     handleRecordingComplete,
     saveToPhotoLibrary,
-    recoverRecordings: recovery.recoverRecordings,
+    recoverRecordings,
     startTakeRecording: takeRecorder.startTakeRecording,
     stopTakeRecording: takeRecorder.stopTakeRecording,
     dispose: disposer.dispose,
 
     async initialize () {
       await library.loadRecordings()
-      disposer.add(subscribeToSelector(store, selectIsDriveMounted, recovery.recoverRecordings))
+      disposer.add(subscribeToSelector(store, selectIsDriveMounted, recoverRecordings))
       // Scanning a long file takes seconds, and a take that is still rolling must resume first.
-      recovery.recoverRecordings()
+      recoverRecordings()
     },
 
     saveToFiles: createFileAction(async (recording) => {

@@ -14,11 +14,15 @@ import { recordingsSlice, selectActiveRecording } from './recordings-slice.js'
 
 const RESTART_DELAY_MS = 500
 
-export function createTakeRecorder ({ store, services: { clock }, notices, deviceStatus, startClip }) {
+export function createTakeRecorder ({ store, clock, notices, deviceStatus, startClip }) {
   const disposer = createDisposer()
   let request = null
-  // The clip that holds the camera. It is also `request.clip` until it is told to stop.
-  let openClip = null
+  /**
+   * `idle`: the camera is free. `open`: `clip` is recording the requested take. `closing`: `clip` was stopped and still
+   * holds the camera. `backoff`: `clip` failed, and the next one waits for RESTART_DELAY_MS.
+   */
+  let phase = 'idle'
+  let clip = null
 
   function showNoticeOnce (code) {
     if (request.noticeCodes.has(code)) return
@@ -28,26 +32,28 @@ export function createTakeRecorder ({ store, services: { clock }, notices, devic
 
   async function runClip (clipRequest) {
     const { take, timeBase } = clipRequest
-    openClip = clipRequest.clip = startClip({ take, timeBase, onFirstFrame: updateRecorder })
-    clipRequest.problem = await openClip.ended
-    clipRequest.clip = null
+    phase = 'open'
+    clip = startClip({ take, timeBase, onFirstFrame: updateRecorder })
+    clipRequest.problem = await clip.ended
     if (clipRequest.problem && clipRequest === request) {
+      phase = 'backoff'
       await deviceStatus.refreshFreeBytes()
       updateRecorder()
       await waitForDelay(clock, RESTART_DELAY_MS)
     }
-    openClip = null
+    phase = 'idle'
     updateRecorder()
   }
 
   function stopClip (stopAtUs) {
-    request.clip?.stopClip(stopAtUs)
-    request.clip = null
+    if (phase !== 'open') return
+    phase = 'closing'
+    clip.stopClip(stopAtUs)
   }
 
   function describeState (camera) {
     if (request.blocker) return { state: 'stopped', problem: request.blocker }
-    if (request.clip?.hasFirstFrame()) return { state: 'recording', problem: null }
+    if (phase === 'open' && clip.getState() === 'recording') return { state: 'recording', problem: null }
     const problem = camera.problem ?? request.problem
     return { state: problem ? 'interrupted' : 'starting', problem }
   }
@@ -64,7 +70,7 @@ export function createTakeRecorder ({ store, services: { clock }, notices, devic
     const camera = selectCamera(state)
     request.blocker = selectNextBlocker(state, request.blocker)
     if (request.blocker) stopClip(clock.getMonotonicUs())
-    else if (!openClip && camera.status === 'ready' && !camera.problem) runClip(request)
+    else if (phase === 'idle' && camera.status === 'ready' && !camera.problem) runClip(request)
 
     const isMicrophoneLost = detectMicrophoneLoss(camera)
     if (isMicrophoneLost) showNoticeOnce('recordings/microphone-lost')
@@ -90,10 +96,8 @@ export function createTakeRecorder ({ store, services: { clock }, notices, devic
 
     startTakeRecording ({ take, timeBase }) {
       if (request?.take.id === take.id) return
-      if (request) stopClip(clock.getMonotonicUs())
-      request = {
-        take, timeBase, clip: null, blocker: null, problem: null, hadExternalMic: false, noticeCodes: new Set()
-      }
+      stopClip(clock.getMonotonicUs())
+      request = { take, timeBase, blocker: null, problem: null, hadExternalMic: false, noticeCodes: new Set() }
       updateRecorder()
     },
 

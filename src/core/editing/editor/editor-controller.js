@@ -1,5 +1,6 @@
 // Every change that the Editor makes to a take. Each is saved at once, and needs no camera.
 
+import { selectCamera } from '#core/capture/camera/camera-slice.js'
 import { createPlayback } from '#core/editing/playback/playback.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 
@@ -8,14 +9,17 @@ import { createEditOperation } from './edit-operations.js'
 import { selectTimeline } from './editor-selectors.js'
 import { attributeProxyError } from './proxy-errors.js'
 
-export function createEditorController ({ store, services, notices, takes }) {
+/** `takeWriter` is the writer of a take's `edit` part. */
+export function createEditorController ({
+  store, audio, clock, logger, system, transcoder, notices, takeWriter, discardClip
+}) {
   const getTake = (takeId) => selectTakeById(store.getState(), takeId)
 
   // A falsy result of `createChanges` leaves the take as it is.
   async function changeEdit (takeId, createChanges) {
     try {
       const changes = createChanges(getTake(takeId))
-      if (changes) await takes.writers.edit.updateEdit(takeId, changes)
+      if (changes) await takeWriter.updateEdit(takeId, changes)
     } catch (error) {
       notices.reportError(error)
     }
@@ -36,16 +40,18 @@ export function createEditorController ({ store, services, notices, takes }) {
       changeEdit(takeId, (take) => ({ mixLevels: { ...take.mixLevels, [slot]: level } })),
 
     /** An empty `label` removes the label. */
-    labelMarker: (takeId, markerId, label) => takes.writers.edit.labelMarker(takeId, { markerId, label }),
+    labelMarker: (takeId, markerId, label) => takeWriter.labelMarker(takeId, { markerId, label }),
 
-    /** Removes a damaged clip. The take goes on without it, and its camera is asked for a new proxy. */
-    replaceProxy: (takeId, clip) => services.mediaStore.remove(clip.proxyPath)
-      .then(() => takes.writers.collection.removeClip(takeId, clip), notices.reportError),
+    replaceProxy: discardClip,
 
     createPlayback: (takeId) => createPlayback({
-      services,
+      audio,
+      clock,
+      logger,
+      system,
+      transcoder,
       fps: getTake(takeId).fps,
-      isCameraOpen: () => store.getState().camera.status !== 'closed',
+      isCameraOpen: () => selectCamera(store.getState()).status !== 'closed',
       onError: (error) => notices.reportError(attributeProxyError(error, getTake(takeId)))
     })
   }

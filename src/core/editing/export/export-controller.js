@@ -1,22 +1,37 @@
 // Renders a take and hands the file to the photo library, Files and the share sheet. The rendered file is temporary:
 // it is removed after a failure, when the export is closed, and at the next start. Proxies and edits are never touched.
 
+import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
+import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
+import { attributeProxyError } from '#core/editing/editor/proxy-errors.js'
+import { estimateOutputBytes } from '#core/editing/render-plan/render-plan.js'
 import { AppError, logError, serializeError } from '#core/foundation/common/app-error.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { getIsoDate } from '#core/foundation/services/clock.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
-import { selectIsTakeInVault } from '#core/library/vault/vault-items.js'
 
 import { exportSlice, selectExport, selectIsExportBusy } from './export-slice.js'
-import { EXPORT_DIRECTORY, renderTake } from './render-take.js'
 
-export function createExportController ({ store, services, notices, takes }) {
-  const { clock, documentPicker, logger, mediaStore, photoLibrary, shareSheet } = services
+const EXPORT_DIRECTORY = 'exports'
+
+/**
+ * @param {object} options.takeWriter The writer of a take's `export` part.
+ * @param {(path: string) => boolean} options.isAutoSaveAllowed Whether a new file may go to the photo library.
+ */
+export function createExportController ({
+  store, clock, documentPicker, logger, mediaStore, photoLibrary, shareSheet, transcoder, notices, takeWriter,
+  setRender, isAutoSaveAllowed
+}) {
   const getExport = () => selectExport(store.getState())
   const isBusy = () => selectIsExportBusy(store.getState())
-  const isInVault = () => selectIsTakeInVault(store.getState(), getExport().takeId)
   const updateExport = (changes) => store.dispatch(exportSlice.actions.updateExport(changes))
   const removeOutput = () => mediaStore.remove(EXPORT_DIRECTORY).catch(notices.reportError)
   let abortController = null
+
+  function resetExport (changes) {
+    store.dispatch(exportSlice.actions.resetExport(changes))
+    setRender(null)
+  }
 
   function showProblem (status, error) {
     logError(logger, 'export failed', error)
@@ -28,6 +43,40 @@ export function createExportController ({ store, services, notices, takes }) {
     if (fraction > getExport().fraction) updateExport({ fraction })
   }
 
+  async function assertOutputFits (plan) {
+    const params = { requiredBytes: estimateOutputBytes(plan), freeBytes: await mediaStore.freeBytes() }
+    if (params.requiredBytes <= params.freeBytes) return
+    const message = `requiredBytes ${params.requiredBytes} exceeds freeBytes ${params.freeBytes}`
+    throw new AppError('export/no-space', message, { params })
+  }
+
+  function assertNotRecording ({ id }) {
+    if (!selectIsRecording(store.getState())) return
+    throw new AppError('export/recording', `take ${id} cannot render during a recording`)
+  }
+
+  /** Resolves to the rendered file. A recording needs the encoder, so its start aborts the render. */
+  async function renderTake (take, signal) {
+    const plan = selectRenderPlan(take)
+    if (plan.video.frameCount === 0) throw new AppError('export/no-video', `take ${take.id} has frameCount 0`)
+    await mediaStore.remove(EXPORT_DIRECTORY)
+    await assertOutputFits(plan)
+    assertNotRecording(take)
+
+    const fileName = `Tallycut-Take-${take.number}.mp4`
+    const path = `${EXPORT_DIRECTORY}/${fileName}`
+    const unsubscribe = subscribeToSelector(store, selectIsRecording, cancelExport)
+    try {
+      await transcoder.exportVideo({ plan, outputPath: path, signal, onProgress: handleProgress })
+    } catch (error) {
+      assertNotRecording(take)
+      throw attributeProxyError(error, take)
+    } finally {
+      unsubscribe()
+    }
+    return { path, fileName, sizeBytes: await mediaStore.getSizeBytes(path) }
+  }
+
   // `sendFile` resolves to the state that records where the file now is.
   async function deliverFile (sendFile) {
     const { status, takeId, file } = getExport()
@@ -35,7 +84,7 @@ export function createExportController ({ store, services, notices, takes }) {
     updateExport({ status: 'delivering', problem: null })
     try {
       const changes = await sendFile({ path: file.path, fileName: file.fileName })
-      if (changes) await takes.writers.export.markExported(takeId, getIsoDate(clock))
+      if (changes) await takeWriter.markExported(takeId, getIsoDate(clock))
       updateExport({ ...changes, status: 'finished' })
     } catch (error) {
       showProblem('finished', error)
@@ -43,7 +92,6 @@ export function createExportController ({ store, services, notices, takes }) {
   }
 
   const saveToPhotoLibrary = () => deliverFile(async ({ path }) => {
-    if (isInVault()) throw new AppError('vault/no-photo-library', `take ${getExport().takeId} is in the vault`)
     await photoLibrary.saveMedia({ path, type: 'video' })
     return { isInPhotoLibrary: true }
   })
@@ -62,21 +110,21 @@ export function createExportController ({ store, services, notices, takes }) {
     async startExport (takeId) {
       if (isBusy()) return
       abortController = new AbortController()
-      store.dispatch(exportSlice.actions.resetExport({ status: 'rendering', takeId }))
+      resetExport({ status: 'rendering', takeId })
       try {
-        const take = selectTakeById(store.getState(), takeId)
-        const file = await renderTake({ store, services, take, abortController, onProgress: handleProgress })
-        updateExport({ status: 'finished', fraction: 1, file })
+        const file = await renderTake(selectTakeById(store.getState(), takeId), abortController.signal)
+        setRender({ takeId, file })
+        updateExport({ status: 'finished', fraction: 1 })
+        if (isAutoSaveAllowed(file.path)) await saveToPhotoLibrary()
       } catch (error) {
         await removeOutput()
         showProblem('failed', error)
       }
-      if (!isInVault()) await saveToPhotoLibrary()
     },
 
     async closeExport () {
       if (isBusy()) return
-      store.dispatch(exportSlice.actions.resetExport())
+      resetExport()
       await removeOutput()
     }
   }

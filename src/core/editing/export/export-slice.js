@@ -1,14 +1,14 @@
 // The one export that is running or whose result is on screen.
 
-import { createSlice } from '@reduxjs/toolkit'
+import { createSelector, createSlice } from '@reduxjs/toolkit'
+
+import { selectTakeRender } from '#core/library/takes/takes-slice.js'
 
 const initialState = {
-  /** `idle`, `rendering`, `failed`, or, once `file` exists, `delivering` or `finished`. */
+  /** `idle`, `rendering`, `failed`, or, once the file exists, `delivering` or `finished`. */
   status: 'idle',
   takeId: null,
   fraction: 0,
-  /** `{ path, fileName, sizeBytes }` */
-  file: null,
   isInPhotoLibrary: false,
   isInFiles: false,
   problem: null
@@ -23,5 +23,8 @@ export const exportSlice = createSlice({
   }
 })
 
-export const selectExport = (state) => state.export
+/** The state above, with the rendered `file`: `{ path, fileName, sizeBytes }` or null. */
+export const selectExport = createSelector([(state) => state.export, selectTakeRender], (exportState, render) =>
+  ({ ...exportState, file: render?.file ?? null }))
+
 export const selectIsExportBusy = (state) => ['rendering', 'delivering'].includes(state.export.status)

@@ -16,17 +16,17 @@ const LOOKAHEAD_SAMPLE_COUNT = 2 * OUTPUT_SAMPLE_RATE_HZ
 const START_DELAY_SAMPLE_COUNT = 0.05 * OUTPUT_SAMPLE_RATE_HZ
 const REFILL_INTERVAL_MS = 200
 
-export function startAudioStream ({ services, isCameraOpen, audioPlan, startSample, onError }) {
-  const { audio, clock, transcoder: { decodeAudio } } = services
+export function startAudioStream ({ audio, clock, decodeAudio, isCameraOpen, audioPlan, startSample, onError }) {
   const disposer = createDisposer()
+  /** `acquiring` until `context` exists, then `running`. `stopped` is final. */
+  let state = 'acquiring'
   let context = null
-  let isStopped = false
   let originSample = -Infinity
   let positionSample = startSample
   let scheduledSample = startSample
 
   function getPositionSample () {
-    if (!context) return positionSample
+    if (state !== 'running') return positionSample
     const audibleSample = (context.currentTime - (context.outputLatency ?? 0)) * OUTPUT_SAMPLE_RATE_HZ - originSample
     positionSample = clampValue(audibleSample, positionSample, scheduledSample)
     return positionSample
@@ -41,7 +41,7 @@ export function startAudioStream ({ services, isCameraOpen, audioPlan, startSamp
       endSample: endSample + OVERLAP_SAMPLE_COUNT,
       windowFadeSampleCount: OVERLAP_SAMPLE_COUNT
     })
-    if (isStopped) return
+    if (state === 'stopped') return
     const earliestSample = Math.ceil(context.currentTime * OUTPUT_SAMPLE_RATE_HZ) + START_DELAY_SAMPLE_COUNT
     originSample = Math.max(originSample, earliestSample - scheduledSample)
     scheduleAudioWindow({ context, destination, chunks, originSample })
@@ -50,25 +50,26 @@ export function startAudioStream ({ services, isCameraOpen, audioPlan, startSamp
 
   async function runStream () {
     const lease = await audio.acquireContext({ isCameraOpen })
-    if (isStopped) return lease.release()
+    if (state === 'stopped') return lease.release()
+    state = 'running'
     context = lease.context
     const limiter = connectLimiter(context, audioPlan)
     disposer.add(lease.release, limiter.disconnect)
 
     while (scheduledSample < audioPlan.sampleCount) {
-      if (isStopped) return
+      if (state === 'stopped') return
       if (scheduledSample - getPositionSample() < LOOKAHEAD_SAMPLE_COUNT) await scheduleNextWindow(limiter.inputNode)
       else await waitForDelay(clock, REFILL_INTERVAL_MS)
     }
   }
 
-  runStream().catch((error) => { if (!isStopped) onError(error) })
+  runStream().catch((error) => { if (state !== 'stopped') onError(error) })
 
   return {
     getPositionSample,
     hasStarted: () => positionSample > startSample,
     stop () {
-      isStopped = true
+      state = 'stopped'
       disposer.dispose()
     }
   }

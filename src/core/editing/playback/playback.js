@@ -15,11 +15,10 @@ import { createPlayerPool } from './player-pool.js'
 const TICK_INTERVAL_MS = 16
 
 /** It holds nothing but its state while paused. `frame` is an output frame. */
-export function createPlayback ({ services, fps, isCameraOpen, onError }) {
-  const { audio, clock, system } = services
+export function createPlayback ({ audio, clock, logger, system, transcoder, fps, isCameraOpen, onError }) {
   const stateChange = createEmitter()
   const streamDisposer = createDisposer()
-  const pool = createPlayerPool({ services, fps, onChange: (players) => updateState({ players }) })
+  const pool = createPlayerPool({ clock, logger, fps, onChange: (players) => updateState({ players }) })
   let state = { frame: 0, isPlaying: false, players: [] }
   let timeline = null
   let plan = null
@@ -46,7 +45,9 @@ export function createPlayback ({ services, fps, isCameraOpen, onError }) {
     seekToFrame(state.frame === timeline.frameCount - 1 ? 0 : state.frame)
     const samplesPerFrame = getSamplesPerFrame(plan.video.frameRate)
     const stream = startAudioStream({
-      services,
+      audio,
+      clock,
+      decodeAudio: transcoder.decodeAudio,
       isCameraOpen: isCameraOpen(),
       audioPlan: plan.audio,
       startSample: Math.round(state.frame * samplesPerFrame),

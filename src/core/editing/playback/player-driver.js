@@ -19,7 +19,8 @@ export function createPlayerDriver ({ handle, clock, fps, getTarget, onAligned, 
   const { numerator, denominator } = getFrameRate(fps)
   const frameSeconds = denominator / numerator
   let rate = 0
-  let isBusy = false
+  /** `idle`, `aligning` (a seek or a drift check is running) or `failed`, which is final. */
+  let state = 'idle'
   let pausedFrame = null
   let seekDurationSeconds = 0
   let nextCheckUs = -Infinity
@@ -52,15 +53,18 @@ export function createPlayerDriver ({ handle, clock, fps, getTarget, onAligned, 
   }
 
   function runOperation (operation) {
-    isBusy = true
+    state = 'aligning'
     operation.then(() => {
-      isBusy = false
+      state = 'idle'
       onAligned()
-    }, onError)
+    }, (error) => {
+      state = 'failed'
+      onError(error)
+    })
   }
 
   return {
-    isPausedOnTarget: () => !isBusy && pausedFrame === Math.floor(getTarget().position),
+    isPausedOnTarget: () => state === 'idle' && pausedFrame === Math.floor(getTarget().position),
 
     steerPlayer () {
       const target = getTarget()
@@ -68,7 +72,7 @@ export function createPlayerDriver ({ handle, clock, fps, getTarget, onAligned, 
         setRate(0)
         nextCheckUs = -Infinity
       }
-      if (isBusy || !target) return
+      if (state !== 'idle' || !target) return
       if (target.isRunning && clock.getMonotonicUs() >= nextCheckUs) {
         pausedFrame = null
         nextCheckUs = clock.getMonotonicUs() + DRIFT_CHECK_INTERVAL_US

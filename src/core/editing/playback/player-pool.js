@@ -9,7 +9,7 @@ const MAX_ACTIVE_PLAYER_COUNT = MAX_PLAYER_COUNT - 1
 const PREROLL_SECONDS = 1.5
 
 /** `onChange` receives `{ id, path, isVisible, hasFailed }` for each player that the view must mount. */
-export function createPlayerPool ({ services: { clock, logger }, fps, onChange }) {
+export function createPlayerPool ({ clock, logger, fps, onChange }) {
   // Most recently used first. `frameOffset` is the source frame less the output frame.
   let players = []
   let activePlayers = []

@@ -73,6 +73,14 @@ export function createJobScheduler ({ clock, logger, backoff = DEFAULT_BACKOFF, 
 
   return {
     requestUpdate,
+
+    /** Ends every backoff, for when the cause of the failures may be gone. */
+    retryJobs () {
+      for (const { cancelTimeout } of retriesByKey.values()) cancelTimeout()
+      retriesByKey.clear()
+      requestUpdate()
+    },
+
     dispose () {
       isDisposed = true
       updateJobs()

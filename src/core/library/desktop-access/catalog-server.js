@@ -12,7 +12,7 @@ import { createFileSender } from '#core/link/file-protocol/file-sender.js'
 
 import { buildCatalog, CATALOG_FORMAT } from './catalog.js'
 
-export function createCatalogServer ({ store, services: { clock, crypto, mediaStore }, hub, library, onFileCopied }) {
+export function createCatalogServer ({ store, clock, crypto, mediaStore, hub, library, onFileCopied }) {
   const disposer = createDisposer()
   /** The latest requested catalog. Its path is its `fileId`, so a newer one is never read in its place. */
   let snapshot = null

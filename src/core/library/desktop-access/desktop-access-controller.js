@@ -14,9 +14,10 @@ import { createDesktopHub, SERVICE_NAME_PREFIX, SOURCE_ROLE } from './desktop-pr
 
 const { countCopiedFile, resetAccess, updateAccess } = desktopAccessSlice.actions
 
-export function createDesktopAccessController ({ store, services, devices, wakeLock, recordings: { library } }) {
-  const { clock, crypto, link: { wifi }, logger } = services
-  const hub = createDesktopHub(services)
+export function createDesktopAccessController ({
+  store, clock, crypto, logger, mediaStore, wifi, devices, wakeLock, library
+}) {
+  const hub = createDesktopHub({ clock, crypto, logger })
   const disposer = createDisposer()
   const openingDisposer = createDisposer()
   let admission = null
@@ -88,10 +89,10 @@ export function createDesktopAccessController ({ store, services, devices, wakeL
     startListener()
   }
 
+  const onFileCopied = () => store.dispatch(countCopiedFile())
   disposer.add(
     hub.dispose,
-    createCatalogServer({ store, services, hub, library, onFileCopied: () => store.dispatch(countCopiedFile()) })
-      .dispose,
+    createCatalogServer({ store, clock, crypto, mediaStore, hub, library, onFileCopied }).dispose,
     ...[hub.onPeerConnected, hub.onPeerLost, hub.onTransportChange].map((subscribe) => subscribe(publishTransports)),
     subscribeToSelector(store, selectPairedDesktops, disconnectUnpairedPeers),
     closeAccess

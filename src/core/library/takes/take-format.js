@@ -71,5 +71,5 @@ export const TAKE_FORMAT = {
     mixLevels: defineDictionary(NUMBER_SCHEMA),
     cameras: defineArray(CAMERA_SCHEMA),
     clips: defineArray(CLIP_SCHEMA)
-  }, { isInVault: BOOLEAN_SCHEMA, isStopUnknown: BOOLEAN_SCHEMA })
+  }, { isStopUnknown: BOOLEAN_SCHEMA })
 }

@@ -16,7 +16,8 @@ const updateMatches = (items, isMatch, changes) => items.map((item) => isMatch(i
 function mergeCameras (take, cameras) {
   const camerasById = new Map(take.cameras.map((camera) => [camera.deviceId, camera]))
   for (const camera of cameras) {
-    camerasById.set(camera.deviceId, { ...camerasById.get(camera.deviceId), ...pickFields(camera, JOURNAL_CAMERA_FIELDS) })
+    const fields = pickFields(camera, JOURNAL_CAMERA_FIELDS)
+    camerasById.set(camera.deviceId, { ...camerasById.get(camera.deviceId), ...fields })
   }
   return [...camerasById.values()].sort((left, right) => left.slot - right.slot)
 }
@@ -57,7 +58,8 @@ const COLLECTION_OPERATIONS = {
   /** The take continues without the clip, and its camera is asked for it again. */
   removeClip: ({ clips, cameras }, { proxyPath, deviceId }) => ({
     clips: clips.filter((clip) => clip.proxyPath !== proxyPath),
-    cameras: updateMatches(cameras, (camera) => camera.deviceId === deviceId, { isClipListFinal: false, isSkipped: true })
+    cameras:
+      updateMatches(cameras, (camera) => camera.deviceId === deviceId, { isClipListFinal: false, isSkipped: true })
   }),
 
   skipCamera: (take, slot) =>
@@ -77,6 +79,5 @@ export const TAKE_OPERATIONS_BY_PART = {
   journal: JOURNAL_OPERATIONS,
   collection: COLLECTION_OPERATIONS,
   edit: EDIT_OPERATIONS,
-  export: { markExported: (take, exportedAt) => ({ exportedAt }) },
-  vault: { addToVault: () => ({ isInVault: true }) }
+  export: { markExported: (take, exportedAt) => ({ exportedAt }) }
 }

@@ -2,8 +2,6 @@
 // whether it is also in storage, and never rejects.
 
 import { defineLiteral } from '#core/foundation/common/schema.js'
-import { createPersistedCollection } from '#core/foundation/storage/persisted-collection.js'
-import { selectVaultFields } from '#core/library/vault/vault-slice.js'
 
 import { TAKE_FORMAT } from './take-format.js'
 import { TAKE_OPERATIONS_BY_PART } from './take-parts.js'
@@ -15,17 +13,11 @@ const getTombstoneKey = (takeId) => `deleted-take/${takeId}`
 const mapValues = (object, mapValue) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]))
 
-export function createTakesController ({ store, services: { clock, mediaStore }, recordStore, notices }) {
-  const collection = createPersistedCollection({
-    store,
-    clock,
-    recordStore,
-    notices,
-    keyPrefix: 'take/',
-    format: TAKE_FORMAT,
-    selectById: selectTakeById,
-    actions: takesSlice.actions
-  })
+export const TAKE_COLLECTION =
+  { keyPrefix: 'take/', format: TAKE_FORMAT, selectById: selectTakeById, actions: takesSlice.actions }
+
+/** `collection` is the persisted collection of TAKE_COLLECTION. */
+export function createTakesController ({ store, mediaStore, recordStore, collection, notices }) {
   const getTake = (takeId) => selectTakeById(store.getState(), takeId)
 
   /** An unknown `takeId` changes nothing. */
@@ -45,13 +37,20 @@ export function createTakesController ({ store, services: { clock, mediaStore },
 
     createTake: (fields) => getTake(fields.id)
       ? collection.flushEntity(fields.id)
-      : collection.saveEntity(buildTake({ ...fields, ...selectVaultFields(store.getState()) })),
+      : collection.saveEntity(buildTake(fields)),
 
     getNextTakeNumber: () =>
       selectAllTakes(store.getState()).reduce((next, take) => Math.max(next, take.number + 1), 1),
 
     /** The take stops waiting for `slot`. Its proxies are still collected, and join the take when they arrive. */
     continueWithoutCamera: ({ takeId, slot }) => writers.collection.skipCamera(takeId, slot),
+
+    /** Removes a damaged clip. The take continues without it, and its camera is asked for a new proxy. */
+    discardClip: (takeId, clip) =>
+      mediaStore.remove(clip.proxyPath).then(() => writers.collection.removeClip(takeId, clip), notices.reportError),
+
+    /** Says which take a temporary file was rendered from: `{ takeId, file }`, or null once there is no such file. */
+    setRender: (render) => { store.dispatch(takesSlice.actions.setRender(render)) },
 
     /** Distinguishes a take that the user deleted from one whose record is unreadable or not yet restored. */
     isTakeDeleted: async (takeId) =>

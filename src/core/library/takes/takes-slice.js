@@ -7,11 +7,20 @@ const adapter = createEntityAdapter()
 
 export const takesSlice = createSlice({
   name: 'takes',
-  initialState: adapter.getInitialState(),
-  reducers: { setEntities: adapter.setMany, removeEntity: adapter.removeOne }
+  initialState: adapter.getInitialState({
+    /** Null, or `{ takeId, file: { path, fileName, sizeBytes } }`: the one temporary file rendered from a take. */
+    render: null
+  }),
+  reducers: {
+    setEntities: adapter.setMany,
+    removeEntity: adapter.removeOne,
+    setRender: (takes, { payload }) => ({ ...takes, render: payload })
+  }
 })
 
 export const { selectAll: selectAllTakes, selectById: selectTakeById } = adapter.getSelectors((state) => state.takes)
+
+export const selectTakeRender = (state) => state.takes.render
 
 export const selectTakesNewestFirst = createSelector([selectAllTakes], (takes) =>
   [...takes].sort((left, right) => right.number - left.number))

@@ -40,20 +40,20 @@ function mergeClipList ({ take, camera: { deviceId, slot }, listedClips, isLocal
   return [...clipsById.values()]
 }
 
-export function createClipListClient ({ store, services, hub, commands, takes }) {
+export function createClipListClient ({ store, clock, logger, hub, commands, takeWriter, flushTake, isTakeDeleted }) {
   const disposer = createDisposer()
-  const requests = createTakeRequestQueue({ store, services, sendRequest: requestClipList })
+  const requests = createTakeRequestQueue({ store, clock, logger, sendRequest: requestClipList })
   const getTake = (takeId) => selectTakeById(store.getState(), takeId)
   const findCamera = (take, deviceId) => take?.cameras.find((camera) => camera.deviceId === deviceId)
 
   async function requestClipList ({ deviceId, takeId }, signal) {
-    if (await takes.isTakeDeleted(takeId)) {
+    if (await isTakeDeleted(takeId)) {
       return commands.sendCommand(deviceId, 'transfer/take-deleted', { takeId }, { signal })
     }
     const camera = findCamera(getTake(takeId), deviceId)
     if (!camera) return
     const request = buildListRequest(getTake(takeId), deviceId)
-    if (request.receivedClipIds.length > 0 && !await takes.flushTake(takeId)) {
+    if (request.receivedClipIds.length > 0 && !await flushTake(takeId)) {
       throw new AppError('storage/write-failed', `take ${takeId} is not stored, so its clips cannot be confirmed`)
     }
     const list = await commands.sendCommand(deviceId, 'transfer/list-clips', request, { signal })
@@ -64,9 +64,8 @@ export function createClipListClient ({ store, services, hub, commands, takes })
     const isLocal = deviceId === selectLocalDeviceId(store.getState())
     const take = getTake(takeId)
     if (!take) return
-    if (list.isInVault) takes.writers.vault.addToVault(takeId)
     const clips = mergeClipList({ take, camera, listedClips: list.clips, isLocal })
-    takes.writers.collection.setCameraClips(takeId, { deviceId, clips, isFinal })
+    takeWriter.setCameraClips(takeId, { deviceId, clips, isFinal })
   }
 
   /** Sends a request whenever its content changes, which includes the confirmation that ends a take's transfers. */
@@ -93,7 +92,7 @@ export function createClipListClient ({ store, services, hub, commands, takes })
   }
 
   async function handleClipsChanged ({ peer: { deviceId }, body: { takeId } }) {
-    const isKnown = findCamera(getTake(takeId), deviceId) || await takes.isTakeDeleted(takeId)
+    const isKnown = findCamera(getTake(takeId), deviceId) || await isTakeDeleted(takeId)
     if (isKnown) requests.enqueueRequest(deviceId, takeId)
   }
 

@@ -3,14 +3,14 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { estimateProxyBytes } from '#core/capture/camera/data-rates.js'
-import { isProxyComplete } from '#core/capture/recordings/recording.js'
+import { getProxyPath, isProxyComplete } from '#core/capture/recordings/recording.js'
 import { selectActiveRecording, selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
 import { selectDeviceStatus, selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
-import { selectIsTransferLocked } from '#core/library/vault/vault-items.js'
+import { selectReadBlocker } from '#core/foundation/storage/storage-policy-slice.js'
 
 import { MAX_LISTED_CLIP_COUNT } from './transfer-message-types.js'
-import { selectTranscodes, selectTransport } from './transfers-slice.js'
+import { selectTranscodes } from './transfers-slice.js'
 
 /** The recordings whose proxy no host has confirmed, oldest first. */
 export const selectUnsentRecordings = createSelector([selectAllRecordings], (recordings) => recordings
@@ -23,21 +23,21 @@ export const selectHasUnsentClips = (state, hostDeviceId) => selectUnsentRecordi
 export const isInTake = (recording, { hostDeviceId, takeId }) =>
   recording.take?.id === takeId && recording.take.hostDeviceId === hostDeviceId
 
-/** True while a host in range waits for a file that the vault has locked. */
-export const selectHasLockedTransfer = (state) => selectUnsentRecordings(state).some((recording) =>
-  selectTransport(state, recording.take.hostDeviceId) && selectIsTransferLocked(state, recording))
+/** Returns why the file that the next step of `recording`'s transfer needs cannot be read, or null. */
+export const selectSourceBlocker = (state, { path, proxy }) =>
+  selectReadBlocker(state, isProxyComplete(proxy) ? getProxyPath(proxy.id) : path)
 
 /** Returns why `recording` cannot be transcoded now, or null. A take needs the encoder and the disk for itself. */
 export function selectTranscodeBlocker (state, recording) {
   const active = selectActiveRecording(state)
   if (getPathVolume(recording.path) === 'ssd' && !selectIsDriveMounted(state)) return 'driveMissing'
   if (active && active.state !== 'stopped') return 'recording'
-  if (selectIsTransferLocked(state, recording)) return 'vaultLocked'
-  return selectDeviceStatus(state).thermalState === 'critical' ? 'overheated' : null
+  const isOverheated = selectDeviceStatus(state).thermalState === 'critical'
+  return selectSourceBlocker(state, recording) ?? (isOverheated ? 'overheated' : null)
 }
 
 function selectDelayReason (state, recording) {
-  if (recording.proxy) return selectIsTransferLocked(state, recording) ? 'vaultLocked' : null
+  if (recording.proxy) return selectSourceBlocker(state, recording)
   if (recording.status === 'unrecovered' && getPathVolume(recording.path) === 'ssd') return 'driveMissing'
   const problem = selectTranscodes(state)[recording.id]?.problem
   const failureReason = problem && (problem.code === 'storage/full' ? 'storageFull' : 'failed')
@@ -67,7 +67,6 @@ export function selectClipList (state, { hostDeviceId, takeId }) {
   const isRecording =
     selectActiveRecording(state)?.takeId === takeId || recordings.some(({ status }) => status === 'recording')
   return {
-    ...recordings.some(({ isInVault }) => isInVault) && { isInVault: true },
     isFinal: !isRecording && startedRecordings.length <= MAX_LISTED_CLIP_COUNT,
     clips: startedRecordings.slice(0, MAX_LISTED_CLIP_COUNT).map((recording) => describeClip(state, recording)),
     delayReason: startedRecordings.map((recording) => selectDelayReason(state, recording)).find(Boolean) ?? null

@@ -11,7 +11,7 @@ import { selectTransport, transfersSlice } from './transfers-slice.js'
 const POLL_INTERVAL_MS = 500
 const RATE_SMOOTHING = 0.25
 
-export function createProgressMonitor ({ store, services: { clock, crypto, logger, mediaStore } }) {
+export function createProgressMonitor ({ store, clock, crypto, logger, mediaStore }) {
   const localDeviceId = selectLocalDeviceId(store.getState())
   const getProgress = () => store.getState().transfers.progress
 

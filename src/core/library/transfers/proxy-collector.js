@@ -6,32 +6,30 @@ import { serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { selectIsDirectoryClosed, selectStoragePolicy } from '#core/foundation/storage/storage-policy-slice.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
 import { getTakeDirectory, isSameProxy } from '#core/library/takes/take.js'
-import { selectIsTakeInVault, selectVaultTakes } from '#core/library/vault/vault-items.js'
 import { createFileReceiver } from '#core/link/file-protocol/file-receiver.js'
-import { selectRole } from '#core/peers/membership/membership-slice.js'
 
 import { getClipPaths, isReadyToRemux, selectHasSpaceToDownload, selectPendingClips } from './incoming-clips.js'
 import { getPeerTakeKey, transfersSlice } from './transfers-slice.js'
 
 const selectDelayReasons = (state) => state.transfers.delayReasons
 
-export function createProxyCollector ({ store, services, hub, takes }) {
-  const { clock, crypto, logger, mediaStore, transcoder } = services
+export function createProxyCollector ({
+  store, clock, crypto, logger, mediaStore, transcoder, hub, takeWriter, flushTake
+}) {
   const disposer = createDisposer()
   const receiver = createFileReceiver({ hub, clock, crypto, mediaStore })
   const localDeviceId = selectLocalDeviceId(store.getState())
 
   const isLocal = (clip) => clip.deviceId === localDeviceId
   const getPaths = ({ take, clip }) => getClipPaths({ crypto, localDeviceId, take, clip })
-  const updateClip = ({ take, clip }, changes) => takes.writers.collection.updateClip(take.id, { clip, changes })
-  const removeFile = (path) => removeWorkingFile(services, path)
+  const updateClip = ({ take, clip }, changes) => takeWriter.updateClip(take.id, { clip, changes })
+  const removeFile = (path) => removeWorkingFile({ logger, mediaStore }, path)
   const isPending = ({ take, clip }) =>
     selectPendingClips(store.getState()).some((other) => other.take.id === take.id && isSameProxy(other.clip, clip))
-  // An unfinished download is plaintext, so that of a vault take does not outlive the shoot.
-  const canKeepDownloads = ({ id }) =>
-    !selectIsTakeInVault(store.getState(), id) || selectRole(store.getState()) !== null
+  const canKeepDownloads = ({ id }) => !selectIsDirectoryClosed(store.getState(), getTakeDirectory(id))
   const setProblem = ({ take, clip }, value) =>
     store.dispatch(transfersSlice.actions.setProblem({ key: getPeerTakeKey(clip.deviceId, take.id), value }))
 
@@ -51,7 +49,7 @@ export function createProxyCollector ({ store, services, hub, takes }) {
     const { take, clip } = job
     const { fragmentedPath, proxyPath } = getPaths(job)
     // A restart would otherwise download a verified proxy again.
-    await takes.flushTake(take.id)
+    await flushTake(take.id)
     try {
       if (await mediaStore.getSizeBytes(fragmentedPath) !== null) await mediaStore.move(fragmentedPath, proxyPath)
       await transcoder.remuxProxy({ path: proxyPath, sizeBytes: clip.proxyBytesTotal })
@@ -72,9 +70,7 @@ export function createProxyCollector ({ store, services, hub, takes }) {
   function listJobs () {
     const state = store.getState()
     return selectPendingClips(state).flatMap(({ take, clip }) => {
-      // Unlocking the camera's vault changes the key, so the job does not wait for its next retry.
-      const isLocked = selectDelayReasons(state)[getPeerTakeKey(clip.deviceId, take.id)] === 'vaultLocked'
-      const key = `${take.id} ${clip.deviceId} ${clip.id} ${clip.proxyId}${isLocked ? ' locked' : ''}`
+      const key = `${take.id} ${clip.deviceId} ${clip.id} ${clip.proxyId}`
       if (isReadyToRemux(clip)) return { key: `remux ${key}`, queueId: 'remux', take, clip, runStep: remuxProxy }
       if (isLocal(clip) || clip.isProxyVerified || !selectHasSpaceToDownload(state) || !canKeepDownloads(take)) {
         return []
@@ -87,24 +83,13 @@ export function createProxyCollector ({ store, services, hub, takes }) {
   /** A downloaded file goes once its clip is replaced or deleted, and storage knows it. */
   function removeObsoleteFiles (previousClips) {
     previousClips.filter((entry) => !isLocal(entry.clip) && !isPending(entry)).forEach(async (entry) => {
-      if (await takes.flushTake(entry.take.id)) await removeFile(getPaths(entry).fragmentedPath)
+      if (await flushTake(entry.take.id)) await removeFile(getPaths(entry).fragmentedPath)
     })
   }
 
-  /** Removes the unfinished and the obsolete downloads that a killed run left in vault takes. */
-  async function removeVaultDownloads () {
-    const isNeeded = (path) => selectPendingClips(store.getState()).some((entry) =>
-      getPaths(entry).fragmentedPath === path && (entry.clip.isProxyVerified || canKeepDownloads(entry.take)))
-    for (const take of selectVaultTakes(store.getState())) {
-      for (const { path } of await mediaStore.list(getTakeDirectory(take.id))) {
-        if (path.endsWith('.part.mp4') && !isNeeded(path)) await removeFile(path)
-      }
-    }
-  }
-
   const scheduler = createJobScheduler({
-    clock: services.clock,
-    logger: services.logger,
+    clock,
+    logger,
     listJobs,
     runJob (job, signal) {
       setProblem(job, null)
@@ -116,14 +101,13 @@ export function createProxyCollector ({ store, services, hub, takes }) {
     receiver.dispose,
     scheduler.dispose,
     subscribeToSelector(store, selectHasSpaceToDownload, scheduler.requestUpdate),
-    subscribeToSelector(store, selectRole, scheduler.requestUpdate),
-    subscribeToSelector(store, selectDelayReasons, scheduler.requestUpdate),
+    subscribeToSelector(store, selectStoragePolicy, scheduler.requestUpdate),
+    subscribeToSelector(store, selectDelayReasons, scheduler.retryJobs),
     subscribeToSelector(store, selectPendingClips, (pendingClips, previousClips) => {
       removeObsoleteFiles(previousClips)
       scheduler.requestUpdate()
     })
   )
-  removeVaultDownloads().catch((error) => logger.warn('the downloads of vault takes were not listed', error))
   scheduler.requestUpdate()
   return { dispose: disposer.dispose }
 }

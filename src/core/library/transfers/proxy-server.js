@@ -6,7 +6,7 @@ import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.j
 import { selectDeviceStatus } from '#core/device/device-status/device-status-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
-import { selectLockedPaths } from '#core/library/vault/vault-items.js'
+import { selectStoragePolicy } from '#core/foundation/storage/storage-policy-slice.js'
 import { createFileSender } from '#core/link/file-protocol/file-sender.js'
 
 import { isInTake, selectClipList, selectUnsentRecordings } from './outgoing-clips.js'
@@ -18,14 +18,14 @@ const getSignature = (list) => JSON.stringify(list.isFinal
   ? list
   : [list.delayReason, list.clips.map(({ id, proxyId, isProxyComplete }) => [id, proxyId, isProxyComplete])])
 
-export function createProxyServer ({ store, services, hub, commands, library }) {
-  const { clock, crypto, mediaStore } = services
+export function createProxyServer ({ store, clock, crypto, logger, mediaStore, hub, commands, library }) {
   const disposer = createDisposer()
   /** By `getPeerTakeKey`, each list that can still change: `{ hostDeviceId, takeId, signature }`. */
-  const watchedLists = new Map()
+  const openLists = new Map()
   const changeNotifications = createTakeRequestQueue({
     store,
-    services,
+    clock,
+    logger,
     sendRequest: ({ deviceId, takeId }, signal) =>
       commands.sendCommand(deviceId, 'transfer/clips-changed', { takeId }, { signal })
   })
@@ -46,22 +46,22 @@ export function createProxyServer ({ store, services, hub, commands, library }) 
   function detectChanges () {
     for (const { take } of selectUnsentRecordings(store.getState())) {
       const key = getPeerTakeKey(take.hostDeviceId, take.id)
-      if (!watchedLists.has(key)) {
-        watchedLists.set(key, { hostDeviceId: take.hostDeviceId, takeId: take.id, signature: null })
+      if (!openLists.has(key)) {
+        openLists.set(key, { hostDeviceId: take.hostDeviceId, takeId: take.id, signature: null })
       }
     }
-    for (const scope of watchedLists.values()) {
-      if (getSignature(watchList(scope)) !== scope.signature) {
+    for (const scope of openLists.values()) {
+      if (getSignature(refreshList(scope)) !== scope.signature) {
         changeNotifications.enqueueRequest(scope.hostDeviceId, scope.takeId)
       }
     }
   }
 
-  function watchList ({ hostDeviceId, takeId }) {
+  function refreshList ({ hostDeviceId, takeId }) {
     const list = selectClipList(store.getState(), { hostDeviceId, takeId })
     const key = getPeerTakeKey(hostDeviceId, takeId)
-    if (list.isFinal && list.clips.length === 0) watchedLists.delete(key)
-    else watchedLists.set(key, { hostDeviceId, takeId, signature: getSignature(list) })
+    if (list.isFinal && list.clips.length === 0) openLists.delete(key)
+    else openLists.set(key, { hostDeviceId, takeId, signature: getSignature(list) })
     return list
   }
 
@@ -72,7 +72,7 @@ export function createProxyServer ({ store, services, hub, commands, library }) 
       if (isProxyComplete(proxy) && rejectedProxyIds.includes(proxy.id)) return library.discardProxy(id)
       return setProxyNeeded(recording, !receivedClipIds.includes(id) && offsetMs < (durationMs ?? Infinity))
     }))
-    return watchList(scope)
+    return refreshList(scope)
   }
 
   function resolveSource ({ peer, fileId }) {
@@ -83,7 +83,7 @@ export function createProxyServer ({ store, services, hub, commands, library }) 
   }
 
   function notifyHostOfLists (peer) {
-    for (const { hostDeviceId, takeId } of watchedLists.values()) {
+    for (const { hostDeviceId, takeId } of openLists.values()) {
       if (hostDeviceId === peer.deviceId) changeNotifications.enqueueRequest(hostDeviceId, takeId)
     }
   }
@@ -94,7 +94,7 @@ export function createProxyServer ({ store, services, hub, commands, library }) 
     commands.onCommand('transfer/list-clips', handleListRequest),
     commands.onCommand('transfer/take-deleted', handleTakeDeleted),
     hub.onPeerConnected(notifyHostOfLists),
-    ...[(state) => state.recordings, selectDeviceStatus, selectTranscodes, selectLockedPaths]
+    ...[(state) => state.recordings, selectDeviceStatus, selectTranscodes, selectStoragePolicy]
       .map((selector) => subscribeToSelector(store, selector, detectChanges))
   )
   detectChanges()

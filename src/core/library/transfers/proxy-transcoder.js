@@ -9,8 +9,8 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
+import { selectStoragePolicy } from '#core/foundation/storage/storage-policy-slice.js'
 import { assertFreeBytes } from '#core/foundation/storage/working-files.js'
-import { selectLockedPaths } from '#core/library/vault/vault-items.js'
 
 import { selectTranscodeBlocker, selectUnsentRecordings } from './outgoing-clips.js'
 import { transfersSlice } from './transfers-slice.js'
@@ -19,8 +19,7 @@ const ESTIMATE_INTERVAL_MS = 1000
 // Each new estimate costs the host a storage write.
 const MIN_ESTIMATE_CHANGE = 0.05
 
-export function createProxyTranscoder ({ store, services, library }) {
-  const { clock, crypto, logger, mediaStore, transcoder } = services
+export function createProxyTranscoder ({ store, clock, crypto, logger, mediaStore, transcoder, library }) {
   const disposer = createDisposer()
   const setTranscode = (recordingId, value) =>
     store.dispatch(transfersSlice.actions.setTranscode({ key: recordingId, value }))
@@ -34,7 +33,7 @@ export function createProxyTranscoder ({ store, services, library }) {
   }
 
   /** Extrapolates the final size from the bytes so far, for the host's progress bar. */
-  function trackEstimate (recordingId, proxyPath) {
+  function startEstimating (recordingId, proxyPath) {
     let fraction = 0
     let publishedBytes = 0
 
@@ -50,7 +49,7 @@ export function createProxyTranscoder ({ store, services, library }) {
 
     return {
       onProgress (nextFraction) { fraction = nextFraction },
-      stopTracking () {
+      stopEstimating () {
         cancelInterval()
         fraction = 0
         setTranscode(recordingId, null)
@@ -62,7 +61,7 @@ export function createProxyTranscoder ({ store, services, library }) {
     await assertFreeBytes(mediaStore, estimateProxyBytes(durationMs) + MIN_RECORDING_BYTES)
     const proxy = buildProxy(crypto)
     const proxyPath = getProxyPath(proxy.id)
-    const { onProgress, stopTracking } = trackEstimate(id, proxyPath)
+    const { onProgress, stopEstimating } = startEstimating(id, proxyPath)
     try {
       await library.updateRecording(id, { proxy })
       await transcoder.createProxy({ sourcePath: path, proxyPath, fps: take.fps, colour, signal, onProgress })
@@ -76,16 +75,16 @@ export function createProxyTranscoder ({ store, services, library }) {
       await library.removeProxyFile(proxyPath)
       throw error
     } finally {
-      stopTracking()
+      stopEstimating()
     }
   }
 
   const onFailure = ({ recording }, error) => setTranscode(recording.id, { problem: serializeError(error) })
-  const scheduler = createJobScheduler({ clock: services.clock, logger: services.logger, listJobs, runJob, onFailure })
+  const scheduler = createJobScheduler({ clock, logger, listJobs, runJob, onFailure })
   disposer.add(
     scheduler.dispose,
     subscribeToSelector(store, (state) => state.recordings, scheduler.requestUpdate),
-    subscribeToSelector(store, selectLockedPaths, scheduler.requestUpdate),
+    subscribeToSelector(store, selectStoragePolicy, scheduler.requestUpdate),
     subscribeToSelector(store, selectDeviceStatus, scheduler.requestUpdate)
   )
   scheduler.requestUpdate()

@@ -7,11 +7,11 @@ import { subscribeToSelector } from '#core/foundation/common/store-subscription.
 import { getPeerTakeKey, selectTransport, selectTransports } from './transfers-slice.js'
 
 /** @param {(request: { deviceId: string, takeId: string }, signal: AbortSignal) => Promise} options.sendRequest */
-export function createTakeRequestQueue ({ store, services, sendRequest }) {
+export function createTakeRequestQueue ({ store, clock, logger, sendRequest }) {
   const requestsByKey = new Map()
   const scheduler = createJobScheduler({
-    clock: services.clock,
-    logger: services.logger,
+    clock,
+    logger,
     listJobs: () => [...requestsByKey.values()].filter(({ deviceId }) => selectTransport(store.getState(), deviceId)),
     async runJob (request, signal) {
       await sendRequest(request, signal)

@@ -14,7 +14,7 @@ const findStall = ({ cameras }) => cameras.find(({ isStalled }) => isStalled)?.p
 
 const listStalledTakeIds = (transfers) => transfers.filter(findStall).map(({ take }) => take.id)
 
-export function createTransferEvents ({ store, services: { clock, logger, notifications }, onNotification }) {
+export function createTransferEvents ({ store, clock, logger, notifications, onNotification }) {
   const disposer = createDisposer()
   let hasRequestedPermission = false
 

@@ -1,7 +1,7 @@
 // The commands with which a host and a camera agree on a take's clips. docs/transfers.md describes them.
 
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineEnum, defineNullable, defineNumber, defineObject, defineString,
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineNumber, defineObject, definePattern, defineString,
   UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { HOST_ROLES } from '#core/peers/membership/roles.js'
@@ -10,7 +10,8 @@ export const MAX_LISTED_CLIP_COUNT = 16
 export const MAX_CAMERA_CLIP_COUNT = 500
 export const MAX_TIME_MS = 1e10
 
-const DELAY_REASONS = ['recording', 'overheated', 'driveMissing', 'storageFull', 'vaultLocked', 'failed']
+// Not an enum, because a read blocker of the storage policy is passed on as it is.
+const DELAY_REASON_SCHEMA = definePattern(/^[a-zA-Z]{1,32}$/)
 const TAKE_ID_SCHEMA = defineObject({ takeId: UUID_SCHEMA })
 
 export const CLIP_TIMING_PROPERTIES = {
@@ -46,8 +47,8 @@ export const TRANSFER_MESSAGE_TYPES = {
     resultSchema: defineObject({
       isFinal: BOOLEAN_SCHEMA,
       clips: defineArray(CLIP_SCHEMA, MAX_LISTED_CLIP_COUNT),
-      delayReason: defineNullable(defineEnum(DELAY_REASONS))
-    }, { isInVault: BOOLEAN_SCHEMA })
+      delayReason: defineNullable(DELAY_REASON_SCHEMA)
+    })
   },
   'transfer/clips-changed': { channel: 'control', senders: ['camera'], isCommand: true, schema: TAKE_ID_SCHEMA },
   'transfer/take-deleted': { channel: 'control', senders: HOST_ROLES, isCommand: true, schema: TAKE_ID_SCHEMA }

@@ -35,8 +35,8 @@ function findProblem ({ take, camera: { slot, deviceId }, transfers, localDevice
   return failureCode ? { code: 'transfers/failed', params: { slot } } : null
 }
 
-function describeCamera (context) {
-  const { take, camera, transfers: { progress } } = context
+function describeCamera ({ take, camera, transfers, localDeviceId, hasSpace, isHost }) {
+  const { progress } = transfers
   const { slot, deviceId, isSkipped = false } = camera
   const identity = { slot, deviceId, isSkipped }
   if (isCameraComplete(take, camera)) return { ...identity, ...COMPLETE_TRANSFER }
@@ -45,7 +45,7 @@ function describeCamera (context) {
   const receivedBytes =
     sumValues(clips, (clip) => Math.max(clip.proxyBytesReceived, progress[clip.proxyId]?.receivedBytes ?? 0))
   const isReceived = Boolean(camera.isClipListFinal) && clips.every(isReadyToRemux)
-  const problem = findProblem({ ...context, isReceived })
+  const problem = findProblem({ take, camera, transfers, localDeviceId, hasSpace, isHost, isReceived })
   return {
     ...identity,
     isComplete: false,

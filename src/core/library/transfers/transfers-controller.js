@@ -15,21 +15,11 @@ import { transfersSlice } from './transfers-slice.js'
 
 const TRANSFER_ROLES = ['camera', 'lead', 'deck']
 
-const PART_FACTORIES = [
-  createProxyTranscoder,
-  createProxyServer,
-  createClipListClient,
-  createProxyCollector,
-  createProgressMonitor,
-  createTransferEvents
-]
-
-export function createTransfersController ({ store, services, hub, takes, recordings: { library } }) {
-  const disposer = createDisposer()
-  const notification = createEmitter()
+/** The `onCommand` and `sendCommand` of `hub`, which also reach this device itself. */
+export function createTransferCommands ({ store, hub }) {
   const localHandlers = {}
 
-  const commands = {
+  return {
     onCommand (type, handler) {
       localHandlers[type] = handler
       return hub.onCommand(type, handler)
@@ -38,6 +28,15 @@ export function createTransfersController ({ store, services, hub, takes, record
       ? localHandlers[type]({ peer: { deviceId }, body })
       : hub.sendCommand(deviceId, type, body, options)
   }
+}
+
+/** `takeWriter` is the writer of a take's `collection` part. */
+export function createTransfersController ({
+  store, clock, crypto, logger, mediaStore, notifications, transcoder, hub, commands, library, takeWriter, flushTake,
+  isTakeDeleted
+}) {
+  const disposer = createDisposer()
+  const notification = createEmitter()
 
   function updateTransport ({ deviceId }) {
     const peer = hub.getPeer(deviceId)
@@ -56,8 +55,15 @@ export function createTransfersController ({ store, services, hub, takes, record
         hub.onPeerLost(updateTransport),
         hub.onTransportChange(updateTransport)
       )
-      const context = { store, services, hub, commands, takes, library, onNotification: notification.emit }
-      for (const createPart of PART_FACTORIES) disposer.add(createPart(context).dispose)
+      const parts = [
+        createProxyTranscoder({ store, clock, crypto, logger, mediaStore, transcoder, library }),
+        createProxyServer({ store, clock, crypto, logger, mediaStore, hub, commands, library }),
+        createClipListClient({ store, clock, logger, hub, commands, takeWriter, flushTake, isTakeDeleted }),
+        createProxyCollector({ store, clock, crypto, logger, mediaStore, transcoder, hub, takeWriter, flushTake }),
+        createProgressMonitor({ store, clock, crypto, logger, mediaStore }),
+        createTransferEvents({ store, clock, logger, notifications, onNotification: notification.emit })
+      ]
+      for (const { dispose } of parts) disposer.add(dispose)
     }
   }
 }

@@ -1,47 +1,40 @@
 // Turns the vault on and off, and unlocks it, each after a biometric or the passcode. It locks in the background.
 // Turning it off changes only what happens to new captures. No action rejects.
 
+import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { decodeHex, encodeHex } from '#core/foundation/common/bytes.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
-import { BOOLEAN_SCHEMA, defineNullable, defineObject, PUBLIC_KEY_SCHEMA } from '#core/foundation/common/schema.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
 
 import { createVaultEncryptor } from './vault-encryptor.js'
+import { subscribeStoragePolicy } from './vault-policy.js'
+import { createVaultSettings } from './vault-settings.js'
 import { selectVault, selectVaultSettings, vaultSlice } from './vault-slice.js'
+import { removeAbandonedDownloads } from './vault-transfers.js'
 
-const SETTINGS_KEY = 'vault-settings'
-const SETTINGS_FORMAT = {
-  version: 1,
-  schema: defineObject({
-    isEnabled: BOOLEAN_SCHEMA,
-    publicKey: defineNullable(PUBLIC_KEY_SCHEMA)
-  })
-}
 // Android's passcode screen can answer just before the app is in the foreground again.
 const FOREGROUND_DELAY_MS = 1000
 
-export function createVaultController (dependencies) {
-  const { store, services: { clock, system }, recordStore, notices, vaultStorage } = dependencies
-  const { keyring, readers, runWithWorkingCopies } = vaultStorage
+export function createVaultController ({
+  store, clock, crypto, keyValueStore, logger, mediaStore, system, notices, wakeLock, keyring, files,
+  runWithWorkingCopies
+}) {
   const disposer = createDisposer()
-  const encryptor = createVaultEncryptor(dependencies)
+  const encryptor = createVaultEncryptor({ store, clock, logger, notices, wakeLock, files })
+  const { loadSettings, repairSettings, saveSettings } =
+    createVaultSettings({ store, clock, keyValueStore, logger, notices })
   const getSettings = () => selectVaultSettings(store.getState())
   const updateVault = (changes) => store.dispatch(vaultSlice.actions.updateVault(changes))
 
-  /** The record is written first, so the vault never shows as on when a restart would turn it off. */
-  async function saveSettings (changes) {
-    await recordStore.saveRecord(SETTINGS_KEY, SETTINGS_FORMAT, { ...getSettings(), ...changes })
-    store.dispatch(vaultSlice.actions.updateSettings(changes))
-  }
-
   function lockVault () {
     keyring.lockKeys()
-    readers.closeReaders()
+    files.closeReaders()
     updateVault({ isUnlocked: false })
   }
 
   /** Nothing more is encrypted to a public key whose private key is gone. */
   async function discardPublicKey () {
+    await repairSettings()
     if (!getSettings().publicKey) return
     notices.showNotice('vault/key-lost')
     await saveSettings({ publicKey: null })
@@ -63,6 +56,7 @@ export function createVaultController (dependencies) {
     updateVault({ isAuthenticating: true })
     try {
       await keyring.unlockKeys({ onSecretMissing: discardPublicKey })
+      await repairSettings()
       await ensureKeyPair()
       await task()
     } catch (error) {
@@ -71,6 +65,8 @@ export function createVaultController (dependencies) {
     if (!selectVault(store.getState()).isUnlocked) lockVault()
     updateVault({ isAuthenticating: false })
   }
+
+  disposer.add(subscribeStoragePolicy(store))
 
   return {
     lockVault,
@@ -86,7 +82,7 @@ export function createVaultController (dependencies) {
     retainWorkingCopies (paths, onSettled) {
       const abortController = new AbortController()
       const { signal } = abortController
-      const abortEvent = new Promise((resolve) => signal.addEventListener('abort', resolve))
+      const abortEvent = new Promise((resolve) => subscribeAbort(signal, resolve))
       const reportResult = (error) => { if (!signal.aborted) onSettled(error) }
       runWithWorkingCopies(paths, signal, () => {
         reportResult()
@@ -96,9 +92,11 @@ export function createVaultController (dependencies) {
     },
 
     async initialize () {
-      store.dispatch(vaultSlice.actions.updateSettings(await recordStore.loadRecord(SETTINGS_KEY, SETTINGS_FORMAT)))
+      await loadSettings()
       disposer.add(encryptor.dispose, system.onForegroundChange((isInForeground) => isInForeground || lockVault()))
       await encryptor.initialize()
+      removeAbandonedDownloads({ store, crypto, logger, mediaStore })
+        .catch((error) => logger.warn('the downloads of vault takes were not listed', error))
     }
   }
 }

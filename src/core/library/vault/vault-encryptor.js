@@ -10,15 +10,14 @@ import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
 
+import { getEncryptedPath, getPartialPath } from './vault-files.js'
 import { selectPlaintextItems, selectVaultItems } from './vault-items.js'
-import { getEncryptedPath, getPartialPath } from './vault-paths.js'
 import { selectVault, selectVaultSettings, vaultSlice } from './vault-slice.js'
 
 // The file is being deleted, or is on a drive that is not plugged in.
 const ABSENT_FILE_CODES = ['storage/not-found', 'storage/drive-missing']
 
-export function createVaultEncryptor ({ store, services, notices, wakeLock, vaultStorage }) {
-  const { files, listStoredFiles } = vaultStorage
+export function createVaultEncryptor ({ store, clock, logger, notices, wakeLock, files }) {
   const disposer = createDisposer()
   const getVault = () => selectVault(store.getState())
   const updateVault = (changes) => store.dispatch(vaultSlice.actions.updateVault(changes))
@@ -36,7 +35,7 @@ export function createVaultEncryptor ({ store, services, notices, wakeLock, vaul
   async function reconcileFiles () {
     const paths = [...selectVaultItems(store.getState()).keys()].filter(isMounted)
     const directories = new Set(paths.map((path) => path.slice(0, path.lastIndexOf('/'))))
-    const listings = await Promise.all([...directories].map((directory) => listStoredFiles(directory)))
+    const listings = await Promise.all([...directories].map(files.listStoredFiles))
     const storedPaths = new Set(listings.flat().map(({ path }) => path))
     const encryptedPaths = []
     for (const path of paths) {
@@ -73,7 +72,8 @@ export function createVaultEncryptor ({ store, services, notices, wakeLock, vaul
     notices.reportError(error)
   }
 
-  const scheduler = createJobScheduler({ clock: services.clock, logger: services.logger, listJobs, runJob, onFailure: (job, error) => reportFailure(error) })
+  const scheduler =
+    createJobScheduler({ clock, logger, listJobs, runJob, onFailure: (job, error) => reportFailure(error) })
   const refreshFiles = () => reconcileFiles().catch(reportFailure).then(scheduler.requestUpdate)
 
   function handlePlaintextItems (items) {

@@ -6,16 +6,36 @@ import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
 
 import {
-  assertNotAborted, CHUNK_BYTES, computeEncryptedBytes, computePlaintextBytes, writeEncryptedFile
+  assertNotAborted, CHUNK_BYTES, computeEncryptedBytes, computePlaintextBytes, openEncryptedFile, writeEncryptedFile
 } from './encrypted-file.js'
-import { getEncryptedPath, getPartialPath } from './vault-paths.js'
 
-/** `services.mediaStore` is the device's own. The other parameters are the parts that vault-storage.js creates. */
-export function createVaultFiles ({ services, keyring, readers, space }) {
-  const { crypto, logger, mediaStore } = services
+const MAX_READER_COUNT = 8
+
+// An encrypted copy is beside its plaintext, so that both are on one volume.
+export const getEncryptedPath = (path) => `${path}.vault`
+export const getPartialPath = (path) => `${path}.vault.part`
+
+/** The inverse of both functions above. Any other path is returned unchanged. */
+export const getItemPath = (storedPath) => storedPath.replace(/\.vault(\.part)?$/, '')
+
+/** `mediaStore` is the device's own. */
+export function createVaultFiles ({ crypto, logger, mediaStore, keyring, space }) {
   const entriesByPath = new Map()
+  const readersByPath = new Map()
   const isStored = async (path) => await mediaStore.getSizeBytes(path) !== null
   const isEncrypted = (path) => isStored(getEncryptedPath(path))
+
+  /** The last few files stay open, so that a sequence of ranged reads unwraps each file's key once. */
+  function openReader (path) {
+    if (!readersByPath.has(path)) {
+      if (readersByPath.size === MAX_READER_COUNT) readersByPath.delete(readersByPath.keys().next().value)
+      const { getPrivateKey } = keyring
+      const reader = openEncryptedFile({ mediaStore, crypto, path: getEncryptedPath(path), getPrivateKey })
+      readersByPath.set(path, reader)
+      reader.catch(() => readersByPath.delete(path))
+    }
+    return readersByPath.get(path)
+  }
 
   /** Runs `task(entry)` after the earlier tasks of `path`, so no file changes its form during a read. */
   function runExclusively (path, task) {
@@ -57,7 +77,7 @@ export function createVaultFiles ({ services, keyring, readers, space }) {
         await mediaStore.move(outputPath, getEncryptedPath(path))
       })
     } catch (error) {
-      await removeWorkingFile(services, outputPath)
+      await removeWorkingFile({ logger, mediaStore }, outputPath)
       throw error
     }
   }
@@ -65,20 +85,24 @@ export function createVaultFiles ({ services, keyring, readers, space }) {
   async function writeWorkingCopy (path, signal) {
     try {
       await mediaStore.remove(path)
-      const { sizeBytes } = await readers.openReader(path)
+      const { sizeBytes } = await openReader(path)
       await space.assertWorkingCopyFits(path, sizeBytes)
       for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
         assertNotAborted(signal, path)
-        await mediaStore.append(path, await (await readers.openReader(path)).readRange(offset, CHUNK_BYTES))
+        await mediaStore.append(path, await (await openReader(path)).readRange(offset, CHUNK_BYTES))
       }
     } catch (error) {
-      await removeWorkingFile(services, path)
+      await removeWorkingFile({ logger, mediaStore }, path)
       throw error
     }
   }
 
   return {
     reconcileFile,
+    listStoredFiles: (directory) => mediaStore.list(directory),
+
+    /** Drops every file key and decrypted chunk. */
+    closeReaders: () => readersByPath.clear(),
 
     async encryptFile (options) {
       if (await reconcileFile(options.path)) return
@@ -96,7 +120,7 @@ export function createVaultFiles ({ services, keyring, readers, space }) {
     }),
 
     readRange: (path, offset, length) => runExclusively(path, async () => await isEncrypted(path)
-      ? (await readers.openReader(path)).readRange(offset, length)
+      ? (await openReader(path)).readRange(offset, length)
       : mediaStore.readRange(path, offset, length)),
 
     getSizeBytes: (path) => runExclusively(path, async () => {
@@ -106,7 +130,7 @@ export function createVaultFiles ({ services, keyring, readers, space }) {
 
     removeFile: (path) => runExclusively(path, async () => {
       for (const filePath of [path, getPartialPath(path), getEncryptedPath(path)]) await mediaStore.remove(filePath)
-      readers.closeReaders()
+      readersByPath.clear()
     })
   }
 }

@@ -5,8 +5,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { getProxyPath, isProxyComplete } from '#core/capture/recordings/recording.js'
 import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
-import { selectExport } from '#core/editing/export/export-slice.js'
-import { selectAllTakes, selectTakeById } from '#core/library/takes/takes-slice.js'
+import { selectAllTakes, selectTakeById, selectTakeRender } from '#core/library/takes/takes-slice.js'
 import { selectTransports } from '#core/library/transfers/transfers-slice.js'
 import { selectRole } from '#core/peers/membership/membership-slice.js'
 
@@ -53,14 +52,17 @@ const selectTakeItems = createSelector([selectVaultTakes], (takes) => takes
 
 export const selectIsTakeInVault = (state, takeId) => Boolean(selectTakeById(state, takeId)?.isInVault)
 
-const selectExportFile = (state) => selectIsTakeInVault(state, selectExport(state).takeId) && selectExport(state).file
+function selectRenderedFile (state) {
+  const render = selectTakeRender(state)
+  return render && selectIsTakeInVault(state, render.takeId) ? render.file : null
+}
 
 /** A Map from path to VaultItem. */
 export const selectVaultItems = createSelector(
-  [selectRecordingItems, selectTakeItems, selectExportFile, selectIsVaultUnlocked],
-  (recordingItems, takeItems, exportFile, isUnlocked) => {
-    const exportItems = exportFile ? [{ ...exportFile, isDeferred: isUnlocked }] : []
-    return new Map([...recordingItems, ...takeItems, ...exportItems].map((item) => [item.path, item]))
+  [selectRecordingItems, selectTakeItems, selectRenderedFile, selectIsVaultUnlocked],
+  (recordingItems, takeItems, renderedFile, isUnlocked) => {
+    const renderedItems = renderedFile ? [{ ...renderedFile, isDeferred: isUnlocked }] : []
+    return new Map([...recordingItems, ...takeItems, ...renderedItems].map((item) => [item.path, item]))
   }
 )
 
@@ -81,10 +83,11 @@ export const selectLockedPaths = createSelector(
   }
 )
 
-/** True if the file that the next step of `recording`'s transfer reads is locked. */
-export const selectIsTransferLocked = (state, { path, proxy }) =>
-  selectLockedPaths(state).has(isProxyComplete(proxy) ? getProxyPath(proxy.id) : path)
-
 /** A Lead's own angle stays out of the photo library too, when another camera put the take into the vault. */
 export const selectCanSaveToPhotoLibrary = (state, { isInVault, take }) =>
   !isInVault && !selectIsTakeInVault(state, take?.id)
+
+export function selectIsPhotoLibraryAllowed (state, path) {
+  const recording = selectAllRecordings(state).find((other) => other.path === path)
+  return recording ? selectCanSaveToPhotoLibrary(state, recording) : !selectVaultItems(state).has(path)
+}

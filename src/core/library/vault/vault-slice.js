@@ -2,11 +2,15 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
+/** `isEnabled` applies to new captures only. `publicKey` is hexadecimal, and null until the first unlock. */
+export const DEFAULT_VAULT_SETTINGS = { isEnabled: false, publicKey: null }
+
 export const vaultSlice = createSlice({
   name: 'vault',
   initialState: {
-    /** `isEnabled` applies to new captures only. `publicKey` is hexadecimal, and null until the first unlock. */
-    settings: { isEnabled: false, publicKey: null },
+    settings: DEFAULT_VAULT_SETTINGS,
+    /** Set while `settings` holds fallback values. */
+    settingsProblem: null,
     isUnlocked: false,
     isAuthenticating: false,
     /** The paths that are known to have a whole encrypted copy. */
@@ -14,16 +18,10 @@ export const vaultSlice = createSlice({
     /** Why the last encryption failed. */
     problem: null
   },
-  reducers: {
-    updateVault: (vault, { payload }) => ({ ...vault, ...payload }),
-    updateSettings: (vault, { payload }) => ({ ...vault, settings: { ...vault.settings, ...payload } })
-  }
+  reducers: { updateVault: (vault, { payload }) => ({ ...vault, ...payload }) }
 })
 
 export const selectVault = (state) => state.vault
 export const selectVaultSettings = (state) => state.vault.settings
 export const selectIsVaultEnabled = (state) => state.vault.settings.isEnabled
 export const selectIsVaultUnlocked = (state) => state.vault.isUnlocked
-
-/** The field that puts a new Recording or Take into the vault, if the vault is on. */
-export const selectVaultFields = (state) => selectIsVaultEnabled(state) ? { isInVault: true } : {}

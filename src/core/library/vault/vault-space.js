@@ -8,8 +8,8 @@ import { getPathVolume } from '#core/foundation/services/media-store.js'
 import { getClipPaths, selectCopyReserveBytes, selectPendingClips } from '#core/library/transfers/incoming-clips.js'
 
 import { computeEncryptedBytes } from './encrypted-file.js'
+import { getPartialPath } from './vault-files.js'
 import { selectPlaintextItems, selectVaultItems, selectVaultRecordings } from './vault-items.js'
-import { getPartialPath } from './vault-paths.js'
 
 // More than one, because the largest may be on another drive than the mounted one.
 const MAX_MEASURED_FILE_COUNT = 8
@@ -20,7 +20,7 @@ function assertFits (path, requiredBytes, freeBytes) {
   throw new AppError('vault/no-space', message, { params: { requiredBytes } })
 }
 
-export function createVaultSpace ({ store, services: { crypto, mediaStore } }) {
+export function createVaultSpace ({ store, crypto, mediaStore }) {
   async function measureRemainingBytes ({ path }) {
     const sizeBytes = await mediaStore.getSizeBytes(path)
     return sizeBytes ? computeEncryptedBytes(sizeBytes) - await mediaStore.getSizeBytes(getPartialPath(path)) : 0

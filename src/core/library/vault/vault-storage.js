@@ -1,37 +1,23 @@
-// Wraps `mediaStore`, so that the rest of the app reads a vault item by its ordinary path and gets plaintext or
-// `vault/locked`. A service whose native code opens a path itself gets a working copy for the duration of the call.
+// Wraps every service that takes a path, so that the rest of the app reads a vault item by its ordinary path and gets
+// plaintext or `vault/locked`. A service whose native code opens a path itself gets a working copy for the duration of
+// the call, and the photo library refuses the item.
 
+import { AppError } from '#core/foundation/common/app-error.js'
 import { listSourcePaths } from '#core/foundation/services/transcoder.js'
+
 import { createKeyring, createLockedError } from './keyring.js'
-import { createVaultFiles } from './vault-files.js'
-import { selectLockedPaths, selectVaultItems } from './vault-items.js'
-import { getItemPath } from './vault-paths.js'
-import { createVaultReaders } from './vault-readers.js'
+import { createVaultFiles, getItemPath } from './vault-files.js'
+import { selectIsPhotoLibraryAllowed, selectLockedPaths, selectVaultItems } from './vault-items.js'
 import { createVaultSpace } from './vault-space.js'
 
-const listPath = ({ path }) => [path]
-const listProxySourcePath = ({ sourcePath }) => [sourcePath]
-const listPlanPaths = ({ plan }) => listSourcePaths(plan)
-
-// For each method that reads files natively, the function from its argument to their paths.
-const NATIVE_READERS = {
-  documentPicker: { saveFile: listPath },
-  shareSheet: { shareFile: listPath },
-  transcoder: {
-    createProxy: listProxySourcePath,
-    probeMedia: (path) => [path],
-    decodeAudio: listPath,
-    exportVideo: listPlanPaths
-  }
-}
-
-/** Returns the `services` for the rest of the app, and the `vaultStorage` that only the vault's controller uses. */
-export function createVaultStorage ({ store, services }) {
-  const { logger, mediaStore } = services
-  const keyring = createKeyring(services)
-  const readers = createVaultReaders({ services, keyring })
-  const space = createVaultSpace({ store, services })
-  const files = createVaultFiles({ services, keyring, readers, space })
+/** Features get `wrappedServices` and `isPhotoLibraryAllowed`. The others are for the vault's controller. */
+export function createVaultStorage ({
+  store, biometrics, crypto, documentPicker, encryptedStore, logger, mediaStore, photoLibrary, shareSheet, transcoder
+}) {
+  const keyring = createKeyring({ biometrics, crypto, encryptedStore })
+  const space = createVaultSpace({ store, crypto, mediaStore })
+  const files = createVaultFiles({ crypto, logger, mediaStore, keyring, space })
+  const isPhotoLibraryAllowed = (path) => selectIsPhotoLibraryAllowed(store.getState(), path)
   const isItem = (path) => selectVaultItems(store.getState()).has(path)
 
   const requireAccess = (operation) => async (path, ...args) => {
@@ -80,8 +66,26 @@ export function createVaultStorage ({ store, services }) {
   const routeMethod = (methodName, itemMethod) => (path, ...args) =>
     isItem(path) ? itemMethod(path, ...args) : mediaStore[methodName](path, ...args)
 
+  /** `listPaths` returns the paths that the method reads, from its argument. */
+  const wrapNativeReader = (service, methodName, listPaths = ({ path }) => [path]) => (argument) =>
+    runWithWorkingCopies(listPaths(argument), argument.signal, () => service[methodName](argument))
+
+  async function saveMedia (media) {
+    if (isPhotoLibraryAllowed(media.path)) return photoLibrary.saveMedia(media)
+    throw new AppError('vault/no-photo-library', `path ${media.path} or its take is in the vault`)
+  }
+
   const wrappedServices = {
-    ...services,
+    documentPicker: { ...documentPicker, saveFile: wrapNativeReader(documentPicker, 'saveFile') },
+    photoLibrary: { ...photoLibrary, saveMedia },
+    shareSheet: { ...shareSheet, shareFile: wrapNativeReader(shareSheet, 'shareFile') },
+    transcoder: {
+      ...transcoder,
+      createProxy: wrapNativeReader(transcoder, 'createProxy', ({ sourcePath }) => [sourcePath]),
+      probeMedia: wrapNativeReader(transcoder, 'probeMedia', (path) => [path]),
+      decodeAudio: wrapNativeReader(transcoder, 'decodeAudio'),
+      exportVideo: wrapNativeReader(transcoder, 'exportVideo', ({ plan }) => listSourcePaths(plan))
+    },
     mediaStore: {
       ...mediaStore,
       get: routeMethod('get', (path) => readRange(path, 0, Infinity)),
@@ -94,14 +98,6 @@ export function createVaultStorage ({ store, services }) {
       freeBytes: space.getFreeBytes
     }
   }
-  for (const [serviceName, methods] of Object.entries(NATIVE_READERS)) {
-    wrappedServices[serviceName] = { ...services[serviceName] }
-    for (const [methodName, listPaths] of Object.entries(methods)) {
-      wrappedServices[serviceName][methodName] = (argument) =>
-        runWithWorkingCopies(listPaths(argument), argument.signal, () => services[serviceName][methodName](argument))
-    }
-  }
 
-  const vaultStorage = { keyring, readers, files, runWithWorkingCopies, listStoredFiles: mediaStore.list }
-  return { services: wrappedServices, vaultStorage }
+  return { wrappedServices, isPhotoLibraryAllowed, keyring, files, runWithWorkingCopies }
 }

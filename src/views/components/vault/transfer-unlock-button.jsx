@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux'
 
-import { selectHasLockedTransfer } from '#core/library/transfers/outgoing-clips.js'
+import { selectHasLockedTransfer } from '#core/library/vault/vault-transfers.js'
 
 import { UnlockButton } from './unlock-button.jsx'
 
