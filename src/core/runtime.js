@@ -202,17 +202,45 @@ export function createRuntime ({ services: deviceServices }) {
 
   // shoot
   const session = createSessionController({
-    store, services, recordStore, hub, clockSync, notices, membership, camera, recordings, takes
+    store,
+    clock,
+    crypto,
+    haptics: services.haptics,
+    logger,
+    mediaStore: services.mediaStore,
+    system: services.system,
+    getOrientation: () => services.camera.getOrientation(),
+    recordStore,
+    hub,
+    clockSync,
+    notices,
+    membership,
+    camera,
+    recordings,
+    createTake: takes.createTake,
+    takeWriter: takes.writers.journal,
+    getNextTakeNumber: takes.getNextTakeNumber,
+    isTakeDeleted: takes.isTakeDeleted
   })
   const switcherSettings = createSwitcherSettingsController({ store, recordStore, notices })
 
   // realtime
-  const previews = createPreviewsController({ store, services, hub, clockSync, session })
-  const audioLevels = createAudioLevelsController({ store, services, hub })
-  const mixer = createMixerController({ store, services, hub, notices })
-  const autoSwitch = createAutoSwitchController({ store, services, audioLevels, session })
-  const voice = createVoiceController({ store, services, recordStore, hub, notices, photos, session })
-  const watch = createWatchController({ store, services, notices, session })
+  const previews = createPreviewsController({ store, cameraService: services.camera, clock, hub, clockSync, session })
+  const audioLevels = createAudioLevelsController({ store, cameraService: services.camera, hub })
+  const mixer = createMixerController({
+    store,
+    audio: services.audio,
+    audioOutputs: services.audioOutputs,
+    cameraService: services.camera,
+    clock,
+    hub,
+    notices
+  })
+  const autoSwitch = createAutoSwitchController({ store, clock, audioLevels, session })
+  const voice = createVoiceController({
+    store, clock, logger, speech: services.speech, system: services.system, recordStore, hub, notices, photos, session
+  })
+  const watch = createWatchController({ store, clock, watchService: services.watch, notices, session })
   const diagnostics = createDiagnosticsController({ store, services, hub, clockSync, notices, linkStatus })
 
   // They are initialized in this order, and disposed in reverse.

@@ -16,6 +16,10 @@ export const SESSION_TEXTS = {
     title: `The ${role === 'deck' ? 'Deck' : 'Lead'} has under 200 MB free`,
     message: 'Free up space on it, then roll again.'
   }),
+  'session/recording-not-started': {
+    title: 'This phone could not start recording',
+    message: 'Try again. If it fails again, restart Tallycut.'
+  },
   'session/deck-storage-low': {
     tone: 'warning',
     title: 'The Deck has under 1 GB free',

@@ -20,7 +20,7 @@ export async function setUpMixerShoot (context, { conditions, ...shootOptions } 
   return { ...rig, ...shoot, mixer: shoot.host.controllers.mixer }
 }
 
-export const isSendingSound = (device) => device.services.camera.subscribers.AudioSamples.size > 0
+export const isSendingAudio = (device) => device.services.camera.subscribers.AudioSamples.size > 0
 
 /**
  * Gives `device` a real Web Audio context whose time follows its clock from now. The result renders `durationMs` of

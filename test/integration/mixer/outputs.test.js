@@ -7,7 +7,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { selectMixerChannels, selectNeedsHeadphones, selectPlayingChannels } from '#core/realtime/mixer/mixer-selectors.js'
 import { selectMixer } from '#core/realtime/mixer/mixer-slice.js'
 
-import { attachAudioRenderer, isSendingSound, measureTones, setUpMixerShoot } from './mixer-rig.js'
+import { attachAudioRenderer, isSendingAudio, measureTones, setUpMixerShoot } from './mixer-rig.js'
 
 const USB_OUTPUT = { id: 'usb', name: 'USB audio' }
 
@@ -56,7 +56,7 @@ test('a Lead without headphones asks for them, and asks no camera for sound', as
   mixer.setSoloSlot(2)
   mixer.resumeMonitoring()
   await time.advanceClock(1500)
-  assert.deepEqual([host.select(selectNeedsHeadphones), isSendingSound(camera), host.services.audio.leases.size], [true, false, 0])
+  assert.deepEqual([host.select(selectNeedsHeadphones), isSendingAudio(camera), host.services.audio.leases.size], [true, false, 0])
 })
 
 test('a Lead plays nothing if its headphones were removed without an event', async (context) => {
@@ -82,9 +82,9 @@ for (const [cause, interruptOutput] of Object.entries({
 
     interruptOutput(host.services)
     assert.deepEqual([host.services.audio.leases.size, host.listNoticeCodes()], [0, ['mixer/paused']])
-    await time.advanceUntil(() => !isSendingSound(camera), { timeoutMs: 20 })
+    await time.advanceUntil(() => !isSendingAudio(camera), { timeoutMs: 20 })
     mixer.resumeMonitoring()
-    await time.advanceUntil(() => isSendingSound(camera), { timeoutMs: 20 })
+    await time.advanceUntil(() => isSendingAudio(camera), { timeoutMs: 20 })
   })
 }
 

@@ -8,9 +8,9 @@ import { selectMixerChannels } from '#core/realtime/mixer/mixer-selectors.js'
 import { selectSwitches } from '#core/shoot/session/session-selectors.js'
 import { startPreviewSource } from '#test/support/preview-source.js'
 
-import { isSendingSound, setUpMixerShoot } from './mixer-rig.js'
+import { isSendingAudio, setUpMixerShoot } from './mixer-rig.js'
 
-const SOUND_BYTES_PER_SECOND = 32_000
+const AUDIO_BYTES_PER_SECOND = 32_000
 
 /** Returns the live payload totals that `devices` receive on the two live channels. */
 function countMediaBytes (devices) {
@@ -29,7 +29,7 @@ test('a Deck shoot carries no preview bytes, and no audio bytes with monitoring 
   network.onBytes(({ bytes }) => { wireBytes += bytes.length })
 
   await time.advanceClock(2000)
-  assert.ok(wireBytes < SOUND_BYTES_PER_SECOND / 2, `wireBytes ${wireBytes}`)
+  assert.ok(wireBytes < AUDIO_BYTES_PER_SECOND / 2, `wireBytes ${wireBytes}`)
   host.controllers.session.startTake()
   await time.advanceClock(1500)
   host.controllers.session.switchAngle({ slot: 2 })
@@ -39,8 +39,8 @@ test('a Deck shoot carries no preview bytes, and no audio bytes with monitoring 
 
   mixer.setEnabled(2, true)
   await time.advanceClock(1000)
-  assert.ok(Math.abs(totals.audio / SOUND_BYTES_PER_SECOND - 1) < 0.05, `audio bytes ${totals.audio}`)
-  assert.deepEqual([cameras.map(isSendingSound), totals.preview], [[false, true], 0])
+  assert.ok(Math.abs(totals.audio / AUDIO_BYTES_PER_SECOND - 1) < 0.05, `audio bytes ${totals.audio}`)
+  assert.deepEqual([cameras.map(isSendingAudio), totals.preview], [[false, true], 0])
 })
 
 test('a camera sends one stream however many listen, until the last listener stops', async (context) => {
@@ -48,15 +48,15 @@ test('a camera sends one stream however many listen, until the last listener sto
   const [hostTotals, listenerTotals, otherTotals] = [host, ...remotes].map((device) => countMediaBytes([device]))
   for (const { controllers } of [host, remotes[0]]) controllers.mixer.setEnabled(1, true)
   await time.advanceClock(10_000)
-  const seconds = [hostTotals, listenerTotals, otherTotals].map(({ audio }) => Math.round(audio / SOUND_BYTES_PER_SECOND))
+  const seconds = [hostTotals, listenerTotals, otherTotals].map(({ audio }) => Math.round(audio / AUDIO_BYTES_PER_SECOND))
   assert.deepEqual(seconds, [10, 10, 0])
 
   host.controllers.mixer.setEnabled(1, false)
   await time.advanceClock(20)
-  assert.equal(isSendingSound(camera), true)
+  assert.equal(isSendingAudio(camera), true)
   remotes[0].controllers.mixer.setVolume(1, 0)
   await time.advanceClock(20)
-  assert.equal(isSendingSound(camera), false)
+  assert.equal(isSendingAudio(camera), false)
   await time.advanceUntil(() => host.services.audio.leases.size + remotes[0].services.audio.leases.size === 0)
 })
 
@@ -65,10 +65,10 @@ for (const lostName of ['host', 'remote']) {
     const { time, host, cameras: [camera], remotes: [remote] } = await setUpMixerShoot(context, { remotes: [{}] })
     const { link } = { host, remote }[lostName].services
     remote.controllers.mixer.setEnabled(1, true)
-    await time.advanceUntil(() => isSendingSound(camera))
+    await time.advanceUntil(() => isSendingAudio(camera))
 
     link.setInRange(false)
-    await time.advanceUntil(() => !isSendingSound(camera), { timeoutMs: 4100 })
+    await time.advanceUntil(() => !isSendingAudio(camera), { timeoutMs: 4100 })
     await time.advanceUntil(() => !remote.runtime.hub.getPeer(host.id))
     assert.equal(remote.select(selectMixerChannels)[0].linkState, 'lost')
 
@@ -83,7 +83,7 @@ test('on Bluetooth alone no sound is requested, and the channel says why', async
   const { time, host, cameras: [camera], mixer } = await setUpMixerShoot(context, { conditions: { transport: 'ble' } })
   mixer.setEnabled(1, true)
   await time.advanceClock(2000)
-  assert.deepEqual([isSendingSound(camera), host.select(selectMixerChannels)[0].linkState], [false, 'bluetooth'])
+  assert.deepEqual([isSendingAudio(camera), host.select(selectMixerChannels)[0].linkState], [false, 'bluetooth'])
 })
 
 test('a chunk for another camera’s slot is ignored, and a malformed one does no harm', async (context) => {

@@ -123,3 +123,25 @@ test('a Remote without a host has no session, and restarts without a notice', as
   await remote.restartApp()
   assert.deepEqual(remote.listNoticeCodes(), [])
 })
+
+test('Roll, Mark and Cut are each confirmed only after the host has flushed the event', async (context) => {
+  const { time, host, remote } = await setUpShoot(context, { ...WITH_REMOTE, cameras: [] })
+  const { mediaStore } = host.services
+  const { flush } = mediaStore
+  const heldFlushes = []
+  context.mock.method(mediaStore, 'flush', async (path) => {
+    if (path.endsWith('.jsonl')) await new Promise((resolve) => heldFlushes.push(resolve))
+    return flush(path)
+  })
+
+  for (const [methodName, action] of [['startTake', 'start'], ['addMarker', 'marker'], ['stopTake', 'stop']]) {
+    remote.controllers.session[methodName]()
+    await time.advanceClock(1000)
+    assert.equal(heldFlushes.length, 1, action)
+    assert.deepEqual(remote.select(selectCommandStatus), { action, status: 'pending' })
+
+    heldFlushes.pop()()
+    await time.advanceClock(100)
+    assert.equal(remote.select(selectCommandStatus), null, action)
+  }
+})

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 import { getTimeOfDayUs } from '#core/foundation/timecode/timecode.js'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
-import { getHostJournalPath } from '#core/shoot/session/session-lifecycle.js'
+import { getHostJournalPath } from '#core/shoot/journal/journal-store.js'
 import {
   selectCameras, selectCurrentTake, selectMarkers, selectNextTakeNumber, selectSessionState, selectSharedState,
   selectSwitches, selectTakeFps, selectTakeState

@@ -22,8 +22,8 @@ test('through 75 minutes of talk, only the spoken marks are transcribed, and eac
   const commands = []
   store.dispatch(membershipSlice.actions.setRole({ role: 'deck' }))
   updateVoice({ isEnabled: true })
-  const services = { clock, speech, system: createFakeSystem() }
-  startVoiceListener({ store, services, updateVoice, onCommand: (command) => commands.push(command), onError: assert.ifError })
+  const onCommand = (command) => commands.push(command)
+  startVoiceListener({ store, clock, speech, system: createFakeSystem(), updateVoice, onCommand, onError: assert.ifError })
 
   for (let minute = 0; minute < MINUTE_COUNT; minute++) {
     speech.speakPhrase(CONVERSATION)

@@ -16,7 +16,8 @@ function setUpStore () {
   const mediaStore = createMemoryMediaStore()
   const errorCodes = []
   const journalStore = createJournalStore({
-    services: { mediaStore, logger: createFakeLogger() },
+    mediaStore,
+    logger: createFakeLogger(),
     notices: { reportError: ({ code }) => errorCodes.push(code) },
     getPath: () => PATH
   })

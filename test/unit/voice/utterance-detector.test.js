@@ -8,8 +8,8 @@ import { createSeededRandom } from '#test/fakes/seeded-random.js'
 
 const SAMPLES_PER_MS = 16
 
-/** `sounds` are `[startMs, endMs]`. Returns `{ spokenAtMs, durationMs }` for each utterance. */
-function detectUtterances ({ sounds, amplitude = 8000, noise = 0, hum = 0, chunkMs = 25, isChunkLost = () => false }) {
+/** `toneRangesMs` are `[startMs, endMs]`. Returns `{ spokenAtMs, durationMs }` for each utterance. */
+function detectUtterances ({ toneRangesMs, amplitude = 8000, noise = 0, hum = 0, chunkMs = 25, isChunkLost = () => false }) {
   const random = createSeededRandom('noise')
   const utterances = []
   const detector = createUtteranceDetector({
@@ -19,8 +19,8 @@ function detectUtterances ({ sounds, amplitude = 8000, noise = 0, hum = 0, chunk
   for (let startMs = 0; startMs < 6000; startMs += chunkMs) {
     const samples = Int16Array.from({ length: chunkMs * SAMPLES_PER_MS }, (_, index) => {
       const timeMs = startMs + index / SAMPLES_PER_MS
-      const isSounding = sounds.some(([fromMs, toMs]) => timeMs >= fromMs && timeMs < toMs)
-      return isSounding * amplitude * Math.sin(timeMs * 8) + noise * random.getNumber(-0.5, 0.5) + hum * Math.sin(timeMs * Math.PI / 10)
+      const isAudible = toneRangesMs.some(([fromMs, toMs]) => timeMs >= fromMs && timeMs < toMs)
+      return isAudible * amplitude * Math.sin(timeMs * 8) + noise * random.getNumber(-0.5, 0.5) + hum * Math.sin(timeMs * Math.PI / 10)
     })
     if (!isChunkLost(startMs)) detector.addChunk({ pcmBytes: new Uint8Array(samples.buffer), capturedAtUs: startMs * 1000 })
   }
@@ -30,8 +30,8 @@ function detectUtterances ({ sounds, amplitude = 8000, noise = 0, hum = 0, chunk
 test('an isolated word is found once, with both pauses, at any gain and chunk size, over noise and hum', () => {
   const integer = (min, max) => fc.integer({ min, max })
   fc.assert(fc.property(integer(700, 3000), integer(150, 950), integer(100, 12_000), integer(10, 100), (startMs, wordMs, amplitude, chunkMs) => {
-    const sounds = [[startMs, startMs + wordMs]]
-    const utterances = detectUtterances({ sounds, amplitude, noise: amplitude / 20, hum: amplitude / 2, chunkMs })
+    const toneRangesMs = [[startMs, startMs + wordMs]]
+    const utterances = detectUtterances({ toneRangesMs, amplitude, noise: amplitude / 20, hum: amplitude / 2, chunkMs })
 
     assert.equal(utterances.length, 1)
     assert.ok(Math.abs(utterances[0].spokenAtMs - startMs) <= chunkMs)
@@ -40,20 +40,20 @@ test('an isolated word is found once, with both pauses, at any gain and chunk si
 })
 
 test('syllables make one utterance, and two words with a pause make two', () => {
-  const listOnsets = (sounds) => detectUtterances({ sounds }).map(({ spokenAtMs }) => spokenAtMs)
+  const listOnsets = (toneRangesMs) => detectUtterances({ toneRangesMs }).map(({ spokenAtMs }) => spokenAtMs)
   assert.deepEqual(listOnsets([[1000, 1200], [1300, 1500]]), [1000])
   assert.deepEqual(listOnsets([[1000, 1300], [1900, 2200]]), [1000, 1900])
 })
 
 const IGNORED_CASES = {
-  silence: { sounds: [] },
-  noise: { sounds: [], noise: 5000 },
-  'a click': { sounds: [[1000, 1010]] },
-  'a sentence': { sounds: [[1000, 3000]] },
-  'the last word of a sentence, after a comma': { sounds: [[1000, 2500], [2850, 3150]] },
-  'the first word of a sentence, before a comma': { sounds: [[1000, 1300], [1650, 3150]] },
-  'a word that was under way when listening began': { sounds: [[0, 300]] },
-  'a word after lost sound': { sounds: [[1000, 3300]], isChunkLost: (startMs) => startMs >= 1000 && startMs < 3000 }
+  silence: { toneRangesMs: [] },
+  noise: { toneRangesMs: [], noise: 5000 },
+  'a click': { toneRangesMs: [[1000, 1010]] },
+  'a sentence': { toneRangesMs: [[1000, 3000]] },
+  'the last word of a sentence, after a comma': { toneRangesMs: [[1000, 2500], [2850, 3150]] },
+  'the first word of a sentence, before a comma': { toneRangesMs: [[1000, 1300], [1650, 3150]] },
+  'a word that was under way when listening began': { toneRangesMs: [[0, 300]] },
+  'a word after lost audio': { toneRangesMs: [[1000, 3300]], isChunkLost: (startMs) => startMs >= 1000 && startMs < 3000 }
 }
 
 for (const [name, options] of Object.entries(IGNORED_CASES)) {

@@ -18,7 +18,7 @@ function combineLevels (levels) {
   }
 }
 
-export function createAudioLevelsController ({ store, services: { camera }, hub }) {
+export function createAudioLevelsController ({ store, cameraService, hub }) {
   const disposer = createDisposer()
   const levelEvent = createEmitter()
   const pendingLevels = []
@@ -49,7 +49,7 @@ export function createAudioLevelsController ({ store, services: { camera }, hub 
     onLevel: levelEvent.subscribe,
     initialize () {
       disposer.add(
-        camera.subscribeAudioLevel(handleLocalLevel),
+        cameraService.subscribeAudioLevel(handleLocalLevel),
         hub.onMessage('level/report', handleReport),
         hub.onMessage('level/relay', ({ body }) => levelEvent.emit(body))
       )

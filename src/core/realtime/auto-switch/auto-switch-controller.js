@@ -16,7 +16,7 @@ import { createSpeakerDetector } from './speaker-detector.js'
 export const MANUAL_OVERRIDE_MS = 10_000
 const MAX_LEVEL_AGE_US = 500_000
 
-export function createAutoSwitchController ({ store, services: { clock }, audioLevels, session }) {
+export function createAutoSwitchController ({ store, clock, audioLevels, session }) {
   const disposer = createDisposer()
 
   function startSwitching () {

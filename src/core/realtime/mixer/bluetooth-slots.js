@@ -1,4 +1,4 @@
-// Tracks which microphones cannot be heard because a link on their way is Bluetooth alone. A Remote sees only its own
+// Stores which microphones cannot be heard because a link on their way is Bluetooth alone. A Remote sees only its own
 // link, so the host tells it about the cameras'.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
@@ -9,8 +9,8 @@ import { selectHost, selectMembers } from '#core/peers/membership/membership-sli
 import { mixerSlice, selectMixer } from './mixer-slice.js'
 import { selectSourceId } from './stream-routes.js'
 
-/** Returns the function that stops it. */
-export function trackBluetoothSlots ({ store, hub }) {
+/** Returns the unsubscribe function. */
+export function subscribeToBluetoothSlots ({ store, hub }) {
   const disposer = createDisposer()
   let hostBluetoothSlots = []
 

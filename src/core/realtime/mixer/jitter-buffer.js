@@ -1,5 +1,5 @@
 // Schedules one microphone's chunks on a SampleOutput at a steady delay. Every block fades in and out, and overlaps the
-// one before it by exactly that fade: consecutive blocks add up to the original sound, and neither a gap nor a shift
+// one before it by exactly that fade: consecutive blocks add up to the original audio, and neither a gap nor a shift
 // by one sample, which is how skew is absorbed, can click. JavaScript touches only the samples of the fades.
 
 import { createDelayEstimator, convertMsToSamples } from './delay-estimator.js'

@@ -1,12 +1,12 @@
-// The microphone mixer of a Lead, Deck or Remote. The store holds the mix; sound bypasses it. What is played and what
-// is requested both follow `selectPlayingChannels`, within the dispatch that changes it.
+// The microphone mixer of a Lead, Deck or Remote. The store holds the mix; audio bypasses it. What is played and what
+// is requested are both derived from `selectPlayingChannels`.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { clampValue } from '#core/foundation/common/numbers.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { selectHost, selectNeedsCamera, selectRole } from '#core/peers/membership/membership-slice.js'
 
-import { trackBluetoothSlots } from './bluetooth-slots.js'
+import { subscribeToBluetoothSlots } from './bluetooth-slots.js'
 import { selectHasMixer, selectPlayingChannels } from './mixer-selectors.js'
 import { MAX_VOLUME, mixerSlice, selectMixer } from './mixer-slice.js'
 import { createMonitorPlayer } from './monitor-player.js'
@@ -15,8 +15,7 @@ import { openStereoOutput } from './stereo-output.js'
 
 const selectHasOwnRoute = (state) => selectMixer(state).mixes.some(({ route }) => route === 'own')
 
-export function createMixerController ({ store, services, hub, notices }) {
-  const { audio, audioOutputs, clock } = services
+export function createMixerController ({ store, audio, audioOutputs, cameraService, clock, hub, notices }) {
   const disposer = createDisposer()
   const updateMixer = (changes) => { store.dispatch(mixerSlice.actions.updateMixer(changes)) }
   const updateMix = (slot, changes) => { store.dispatch(mixerSlice.actions.updateMix({ slot, ...changes })) }
@@ -61,7 +60,7 @@ export function createMixerController ({ store, services, hub, notices }) {
 
   function handleOutputs (outputs) {
     const hadHeadphones = selectMixer(store.getState()).outputs.hasHeadphones
-    // On any role, sound that moved to the speaker by itself would reach the cameras.
+    // On any role, audio that moved to the speaker by itself would reach the cameras.
     if (hadHeadphones && !outputs.hasHeadphones) pauseMonitoring()
     updateMixer(outputs.hasHeadphones && !hadHeadphones ? { outputs, isPaused: false } : { outputs })
   }
@@ -80,11 +79,11 @@ export function createMixerController ({ store, services, hub, notices }) {
     resumeMonitoring: () => updateMixer({ isPaused: false }),
 
     initialize () {
-      const streams = startMonitorStreams({ store, services, hub, onChunk: player.playChunk })
+      const streams = startMonitorStreams({ store, cameraService, clock, hub, onChunk: player.playChunk })
       disposer.add(
         streams.stop,
         player.closeOutputs,
-        trackBluetoothSlots({ store, hub }),
+        subscribeToBluetoothSlots({ store, hub }),
         audio.onInterruption(pauseMonitoring),
         audioOutputs.onOutputsChange(handleOutputs),
         subscribeToSelector(store, selectRole, handleShootChange),

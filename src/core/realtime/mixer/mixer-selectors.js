@@ -48,7 +48,7 @@ export const selectMixerChannels = createSelector(
 
 const selectCanPlay = (state) => selectHasMixer(state) && !selectNeedsHeadphones(state) && !selectMixer(state).isPaused
 
-/** The channels that this device plays, and so the only ones whose sound it asks for. */
+/** The channels that this device plays, and so the only ones whose audio it asks for. */
 export const selectPlayingChannels = createSelector(
   [selectMixerChannels, selectCanPlay],
   (channels, canPlay) => channels.filter(({ isSelected, gain }) => canPlay && isSelected && gain > 0)

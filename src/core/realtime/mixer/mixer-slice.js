@@ -19,7 +19,7 @@ export const mixerSlice = createSlice({
   initialState: {
     ...INITIAL_MIX,
     outputs: { hasHeadphones: false, secondOutputs: [] },
-    /** The slots whose sound would have to cross a Bluetooth link. */
+    /** The slots whose audio would have to cross a Bluetooth link. */
     bluetoothSlots: []
   },
   reducers: {

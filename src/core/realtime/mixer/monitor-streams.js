@@ -1,4 +1,4 @@
-// Moves each microphone's sound only while someone listens. Every role does the same: it adds the slots that other
+// Moves each microphone's audio only while someone listens. Every role does the same: it adds the slots that other
 // devices have leased from it to its own, takes those from its microphone or leases them in turn, and passes them on.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
@@ -11,7 +11,7 @@ const RENEWAL_INTERVAL_MS = 1000
 // A lease that is not renewed ends at the first renewal after this, so a lost listener costs its source nothing.
 const LEASE_MS = 3000
 
-export function startMonitorStreams ({ store, services: { camera, clock }, hub, onChunk }) {
+export function startMonitorStreams ({ store, cameraService, clock, hub, onChunk }) {
   const disposer = createDisposer()
   const leasesByDeviceId = new Map()
   let playingSlots = []
@@ -35,7 +35,7 @@ export function startMonitorStreams ({ store, services: { camera, clock }, hub, 
   function setMicrophoneSubscribed (isSubscribed) {
     if (!isSubscribed) unsubscribeMicrophone?.()
     unsubscribeMicrophone = isSubscribed
-      ? unsubscribeMicrophone ?? camera.subscribeAudioSamples(publishLocalChunk)
+      ? unsubscribeMicrophone ?? cameraService.subscribeAudioSamples(publishLocalChunk)
       : null
   }
 

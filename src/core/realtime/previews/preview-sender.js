@@ -6,7 +6,7 @@ import { selectHost, selectRole } from '#core/peers/membership/membership-slice.
 import { MAX_PREVIEW_BYTES, PREVIEW_LEASE_MS } from './preview-message-types.js'
 
 /** Returns the function that stops it. */
-export function startPreviewSender ({ store, services: { camera, clock }, hub, clockSync }) {
+export function startPreviewSender ({ store, cameraService, clock, hub, clockSync }) {
   const stream = createDisposer()
   const lease = createDisposer()
   let streamKey = null
@@ -32,7 +32,7 @@ export function startPreviewSender ({ store, services: { camera, clock }, hub, c
     if (requestKey !== streamKey) {
       stopStream()
       streamKey = requestKey
-      stream.add(camera.subscribePreviewFrames(format, (frame) => sendFrame(deviceId, frame)))
+      stream.add(cameraService.subscribePreviewFrames(format, (frame) => sendFrame(deviceId, frame)))
     }
     lease.dispose()
     lease.add(clock.scheduleTimeout(stopStream, PREVIEW_LEASE_MS))

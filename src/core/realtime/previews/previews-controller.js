@@ -11,8 +11,7 @@ import { startPreviewSender } from './preview-sender.js'
 const REQUEST_INTERVAL_MS = 1000
 const MAX_LIVE_AGE_MS = 1000
 
-export function createPreviewsController ({ store, services, hub, clockSync, session }) {
-  const { clock } = services
+export function createPreviewsController ({ store, cameraService, clock, hub, clockSync, session }) {
   const disposer = createDisposer()
   const frameHandlers = new Map()
 
@@ -62,7 +61,7 @@ export function createPreviewsController ({ store, services, hub, clockSync, ses
     subscribeFrames,
     initialize () {
       disposer.add(
-        startPreviewSender({ store, services, hub, clockSync }),
+        startPreviewSender({ store, cameraService, clock, hub, clockSync }),
         hub.onMessage('preview/frame', (message) => frameHandlers.get(message.peer.deviceId)?.(message))
       )
     },

@@ -3,13 +3,15 @@
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { selectHost, selectMembers, selectNeedsCamera } from '#core/peers/membership/membership-slice.js'
+import { VOICE_MERGE_WINDOW_MS } from '#core/shoot/session/host/take-events.js'
 import { selectSharedState } from '#core/shoot/session/session-selectors.js'
-import { MAX_COMMAND_AGE_US, VOICE_MERGE_WINDOW_MS } from './voice-timing.js'
+
+import { MAX_COMMAND_AGE_US } from './voice-commands.js'
 
 const MAX_REMEMBERED_REQUESTS = 64
 const TIMEOUT_MS = MAX_COMMAND_AGE_US / 1000
 
-export function createGroupPhoto ({ store, services: { clock }, hub, notices, session, photos }) {
+export function createGroupPhoto ({ store, clock, hub, notices, session, photos }) {
   let handledRequests = []
 
   const getSessionId = () => selectSharedState(store.getState())?.session.id

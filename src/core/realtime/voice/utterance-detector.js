@@ -32,7 +32,7 @@ function measurePower (pcmBytes) {
 }
 
 /** Returns the start of the sound that ends with the last of `frames`, or null unless it is short and isolated. */
-function findOnsetUs (frames, followingFrames) {
+function findOnsetUs (frames, trailingFrames) {
   const lastFrame = frames.at(-1)
   let peakPower = 0
   let onsetUs = lastFrame.startUs
@@ -42,9 +42,9 @@ function findOnsetUs (frames, followingFrames) {
     if (power >= peakPower * PAUSE_POWER_RATIO) onsetUs = startUs
   }
 
-  const isSound = ({ power }) => power >= peakPower * PAUSE_POWER_RATIO
+  const isAbovePause = ({ power }) => power >= peakPower * PAUSE_POWER_RATIO
   const durationUs = lastFrame.endUs - onsetUs
-  const isIsolated = frames[0].startUs <= onsetUs - PAUSE_US && isSound(lastFrame) && !followingFrames.some(isSound)
+  const isIsolated = frames[0].startUs <= onsetUs - PAUSE_US && isAbovePause(lastFrame) && !trailingFrames.some(isAbovePause)
   const isWordLength = durationUs >= MIN_DURATION_US && durationUs <= MAX_DURATION_US
   return isIsolated && isWordLength && peakPower >= MIN_PEAK_POWER ? onsetUs : null
 }
@@ -55,29 +55,29 @@ function findOnsetUs (frames, followingFrames) {
  */
 export function createUtteranceDetector ({ onUtterance }) {
   let frames = []
-  // The latest PAUSE_US of sound. Each frame is examined once, as it moves from here to `frames`.
-  let followingFrames = []
+  // The latest PAUSE_US of audio. Each frame is examined once, as it moves from here to `frames`.
+  let trailingFrames = []
 
   function examineFrame (frame) {
     frames.push(frame)
     while (frames[0].endUs < frame.startUs - HISTORY_US) frames.shift()
-    const spokenAtUs = findOnsetUs(frames, followingFrames)
+    const spokenAtUs = findOnsetUs(frames, trailingFrames)
     if (spokenAtUs === null) return
-    const utteranceFrames = [...frames.filter(({ endUs }) => endUs > spokenAtUs - PAUSE_US), ...followingFrames]
+    const utteranceFrames = [...frames.filter(({ endUs }) => endUs > spokenAtUs - PAUSE_US), ...trailingFrames]
     onUtterance({ pcmBytes: concatBytes(...utteranceFrames.map(({ pcmBytes }) => pcmBytes)), spokenAtUs })
   }
 
   return {
     addChunk ({ pcmBytes, capturedAtUs: startUs }) {
       if (pcmBytes.length === 0) return
-      // Sound that was not captured is not a pause.
-      if (Math.abs(startUs - (followingFrames.at(-1)?.endUs ?? startUs)) > MAX_CHUNK_GAP_US) {
+      // Audio that was not captured is not a pause.
+      if (Math.abs(startUs - (trailingFrames.at(-1)?.endUs ?? startUs)) > MAX_CHUNK_GAP_US) {
         frames = []
-        followingFrames = []
+        trailingFrames = []
       }
       const endUs = startUs + pcmBytes.length / 2 * 1e6 / MICROPHONE_SAMPLE_RATE_HZ
-      followingFrames.push({ pcmBytes, startUs, endUs, power: measurePower(pcmBytes) })
-      while (followingFrames[0].endUs <= endUs - PAUSE_US) examineFrame(followingFrames.shift())
+      trailingFrames.push({ pcmBytes, startUs, endUs, power: measurePower(pcmBytes) })
+      while (trailingFrames[0].endUs <= endUs - PAUSE_US) examineFrame(trailingFrames.shift())
     }
   }
 }

@@ -3,7 +3,9 @@
 
 import { isTakeRolling } from '#core/shoot/journal/take-state.js'
 import { selectIsLocallyStopped, selectSharedState, selectTakeState } from '#core/shoot/session/session-selectors.js'
-import { MAX_COMMAND_AGE_US } from './voice-timing.js'
+
+/** A spoken Roll, Cut or photo that is older than this does nothing. */
+export const MAX_COMMAND_AGE_US = 5_000_000
 
 const isWithinTake = (take, sessionUs) =>
   take !== null && sessionUs >= take.header.startUs && sessionUs < (take.stopUs ?? Infinity)
@@ -15,7 +17,7 @@ function canStartAt (state, spokenAtUs) {
 }
 
 /** Returns `runCommand({ command, spokenAtLocalUs })`. */
-export function createCommandRunner ({ store, services: { clock }, notices, session, groupPhoto }) {
+export function createCommandRunner ({ store, clock, notices, session, groupPhoto }) {
   return function runCommand ({ command, spokenAtLocalUs }) {
     const state = store.getState()
     const take = selectTakeState(state)

@@ -17,11 +17,12 @@ const SETTINGS_FORMAT = { version: 1, schema: defineObject({ isEnabled: BOOLEAN_
 const DISABLING_CODES = ['voice/permission-denied', 'voice/unsupported']
 const PERSISTENT_CODES = [...DISABLING_CODES, 'voice/model-missing']
 
-export function createVoiceController (dependencies) {
-  const { store, services: { logger, speech, system }, recordStore, notices } = dependencies
+export function createVoiceController ({
+  store, clock, logger, speech, system, recordStore, hub, notices, photos, session
+}) {
   const disposer = createDisposer()
   const settingsQueue = createSerialQueue()
-  const groupPhoto = createGroupPhoto(dependencies)
+  const groupPhoto = createGroupPhoto({ store, clock, hub, notices, session, photos })
   const settings = createPersistedState({
     store,
     recordStore,
@@ -64,11 +65,11 @@ export function createVoiceController (dependencies) {
 
   return {
     async initialize () {
-      const onCommand = createCommandRunner({ ...dependencies, groupPhoto })
+      const onCommand = createCommandRunner({ store, clock, notices, session, groupPhoto })
       disposer.add(
         groupPhoto.acceptRequests(),
         system.onForegroundChange(handleForegroundChange),
-        startVoiceListener({ ...dependencies, updateVoice, onCommand, onError: handleListenerError })
+        startVoiceListener({ store, clock, speech, system, updateVoice, onCommand, onError: handleListenerError })
       )
       await settings.loadState()
       updateVoice({ isSupported: (await speech.getCapabilities()).isSupported })

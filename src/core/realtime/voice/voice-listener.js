@@ -4,6 +4,7 @@
 import { selectCamera } from '#core/capture/camera/camera-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { runWithRetry } from '#core/foundation/common/retry.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { applyTimeout } from '#core/foundation/common/timers.js'
@@ -14,7 +15,7 @@ import { getCommandWords, matchCommand } from './voice-languages.js'
 import { selectVoice } from './voice-slice.js'
 
 const RECOGNIZER_TIMEOUT_MS = 10_000
-const RETRY_DELAY_MS = 5000
+const RETRY_BACKOFF = { minMs: 5000, maxMs: 5000 }
 
 function selectListeningLocale (state) {
   const { isEnabled, locale } = selectVoice(state)
@@ -24,14 +25,13 @@ function selectListeningLocale (state) {
 }
 
 /** Returns the function that stops it. */
-export function startVoiceListener ({ store, services: { clock, speech, system }, updateVoice, onCommand, onError }) {
+export function startVoiceListener ({ store, clock, speech, system, updateVoice, onCommand, onError }) {
   const disposer = createDisposer()
   const controlQueue = createSerialQueue()
   const transcriptionQueue = createSerialQueue()
-  // Replaced at every change, so that work from before it can tell that it is obsolete.
-  let currentRun = null
+  // Aborted and replaced at every change, so that work from before it can tell that it is obsolete.
+  let runController = null
   let stopListening = null
-  let cancelRetry = null
 
   const limitDuration = (promise) => applyTimeout(promise, {
     clock,
@@ -39,29 +39,29 @@ export function startVoiceListener ({ store, services: { clock, speech, system }
     createError: () => new AppError('voice/failed', `the recogniser exceeded timeoutMs ${RECOGNIZER_TIMEOUT_MS}`)
   })
 
-  async function recognizeUtterance (run, { pcmBytes, spokenAtUs }) {
+  async function recognizeUtterance ({ locale, signal }, { pcmBytes, spokenAtUs }) {
     // Skipping old utterances bounds the backlog behind a stalled recogniser.
-    if (run !== currentRun || clock.getMonotonicUs() - spokenAtUs > RECOGNIZER_TIMEOUT_MS * 1000) return
-    const { locale } = run
+    if (signal.aborted || clock.getMonotonicUs() - spokenAtUs > RECOGNIZER_TIMEOUT_MS * 1000) return
     const hints = Object.values(getCommandWords(locale))
     const command = matchCommand(await limitDuration(speech.transcribeAudio({ pcmBytes, locale, hints })), locale)
-    if (run !== currentRun) return
+    if (signal.aborted) return
     updateVoice({ problem: null })
     if (command) onCommand({ command, spokenAtLocalUs: spokenAtUs })
   }
 
-  async function applyRun (run) {
+  async function stopMicrophone () {
     const stopPreviousRun = stopListening
+    if (!stopPreviousRun) return
     stopListening = null
-    if (stopPreviousRun) {
-      updateVoice({ isListening: false })
-      await stopPreviousRun()
-    }
-    if (!run || run !== currentRun) return
+    updateVoice({ isListening: false })
+    await stopPreviousRun()
+  }
 
+  async function startMicrophone (run) {
+    if (run.signal.aborted) return
     const detector = createUtteranceDetector({
       onUtterance: (utterance) => transcriptionQueue.enqueueTask(() => recognizeUtterance(run, utterance))
-        .catch((error) => { if (run === currentRun) onError(error) })
+        .catch((error) => { if (!run.signal.aborted) onError(error) })
     })
     await limitDuration(speech.prepareRecognizer({ locale: run.locale, canPrompt: false }))
     stopListening = await speech.startListening(detector.addChunk)
@@ -69,12 +69,16 @@ export function startVoiceListener ({ store, services: { clock, speech, system }
   }
 
   function replaceRun (locale) {
-    const run = locale && { locale }
-    currentRun = run
-    cancelRetry?.()
-    controlQueue.enqueueTask(() => applyRun(run)).catch((error) => {
-      if (run === currentRun) cancelRetry = clock.scheduleTimeout(refreshRun, RETRY_DELAY_MS)
-      onError(error)
+    runController?.abort()
+    controlQueue.enqueueTask(stopMicrophone).catch(onError)
+    if (!locale) return
+    runController = new AbortController()
+    runWithRetry({
+      clock,
+      signal: runController.signal,
+      backoff: RETRY_BACKOFF,
+      runAttempt: (signal) => controlQueue.enqueueTask(() => startMicrophone({ locale, signal })),
+      onFailure: onError
     })
   }
 

@@ -34,7 +34,7 @@ function parseRequest (requestJson) {
   }
 }
 
-export function createWatchController ({ store, services: { clock, watch }, notices, session }) {
+export function createWatchController ({ store, clock, watchService, notices, session }) {
   const disposer = createDisposer()
 
   function readStatus () {
@@ -81,5 +81,5 @@ export function createWatchController ({ store, services: { clock, watch }, noti
     return JSON.stringify({ ...readStatus(), errorCode })
   }
 
-  return { initialize: () => disposer.add(watch.onRequest(handleRequest)), dispose: disposer.dispose }
+  return { initialize: () => disposer.add(watchService.onRequest(handleRequest)), dispose: disposer.dispose }
 }

@@ -1,8 +1,9 @@
-// The format of a take's journal, on disk and on the link. docs/session.md describes each event.
+// The format of a take's journal, on disk and on the link. docs/session.md describes each event. A newer release
+// may add fields to an event, and event types: both are valid here, so they are stored and relayed unchanged.
 
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineEnum, defineLiteral, defineNullable, defineObject,
-  defineString, defineVariant, INSTANT_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA
+  defineOpenObject, definePattern, defineString, defineVariant, INSTANT_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
 import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-schemas.js'
@@ -10,13 +11,15 @@ import { HOST_ROLES } from '#core/peers/membership/roles.js'
 
 /** Keeps one batch small enough for BLE. */
 export const MAX_BATCH_EVENTS = 50
+/** Keeps a batch within one message, whatever a newer release has added to its events. */
+export const MAX_BATCH_BYTES = 8192
 /** One for each run of the host during a take. */
 export const MAX_SEGMENTS = 128
 
 export const TIER_SCHEMA = defineEnum(['free', 'pro', 'lent'])
 export const CAMERA_IDENTITY_PROPERTIES = { deviceId: UUID_SCHEMA, slot: SLOT_SCHEMA, name: defineString(128) }
 
-export const TAKE_HEADER_SCHEMA = defineObject({
+export const TAKE_HEADER_SCHEMA = defineOpenObject({
   id: UUID_SCHEMA,
   sessionId: UUID_SCHEMA,
   hostDeviceId: UUID_SCHEMA,
@@ -31,20 +34,26 @@ export const TAKE_HEADER_SCHEMA = defineObject({
   initialSlot: SLOT_SCHEMA,
   tier: TIER_SCHEMA,
   limitMs: defineNullable(COUNT_SCHEMA),
-  cameras: defineArray(defineObject(CAMERA_IDENTITY_PROPERTIES), SLOTS.length)
+  cameras: defineArray(defineOpenObject(CAMERA_IDENTITY_PROPERTIES), SLOTS.length)
 })
 
 const EVENT_PROPERTIES = {
   switch: { atFrame: COUNT_SCHEMA, slot: SLOT_SCHEMA },
   undo: { atFrame: COUNT_SCHEMA },
-  marker: { marker: defineObject({ id: UUID_SCHEMA, atMs: COUNT_SCHEMA, source: MARKER_SOURCE_SCHEMA }) },
-  camera: { camera: defineObject({ ...CAMERA_IDENTITY_PROPERTIES, wasLost: BOOLEAN_SCHEMA }) },
+  marker: { marker: defineOpenObject({ id: UUID_SCHEMA, atMs: COUNT_SCHEMA, source: MARKER_SOURCE_SCHEMA }) },
+  camera: { camera: defineOpenObject({ ...CAMERA_IDENTITY_PROPERTIES, wasLost: BOOLEAN_SCHEMA }) },
   start: { take: TAKE_HEADER_SCHEMA },
   stop: { stopUs: INSTANT_SCHEMA }
 }
 
-const EVENT_SCHEMA = defineVariant('type', Object.entries(EVENT_PROPERTIES)
-  .map(([type, properties]) => defineObject({ type: defineLiteral(type), ...properties })))
+// It excludes the known types, so a malformed event of a known type stays invalid.
+const UNKNOWN_TYPE_SCHEMA = definePattern(new RegExp(`^(?!(${Object.keys(EVENT_PROPERTIES).join('|')})$).{1,64}$`))
+
+const EVENT_SCHEMA = defineVariant('type', [
+  ...Object.entries(EVENT_PROPERTIES)
+    .map(([type, properties]) => defineOpenObject({ type: defineLiteral(type), ...properties })),
+  defineOpenObject({ type: UNKNOWN_TYPE_SCHEMA })
+])
 
 /** Consecutive events of one segment. */
 export const BATCH_SCHEMA = defineObject({

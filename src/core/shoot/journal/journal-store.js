@@ -4,20 +4,23 @@
 import { decodeUtf8, encodeUtf8 } from '#core/foundation/common/bytes.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { decodeRecord, encodeRecord } from '#core/foundation/storage/record-store.js'
+import { getTakeDirectory } from '#core/library/takes/take.js'
 
 import { BATCH_SCHEMA } from './journal-schemas.js'
 import { createJournal } from './journal.js'
 
 const LINE_FORMAT = { version: 1, schema: BATCH_SCHEMA }
 
+export const getHostJournalPath = (takeId) => `${getTakeDirectory(takeId)}/journal.jsonl`
+
 /** For journals that need not outlive the app. Loading one gives an empty journal. */
-export function createMemoryJournalStore ({ services: { clock } }) {
+export function createMemoryJournalStore ({ clock }) {
   const openJournal = (takeId) => ({ ...createJournal({ takeId, clock, onBatch () {} }), async flushEvents () {} })
   return { createJournal: openJournal, loadJournal: async (takeId) => openJournal(takeId) }
 }
 
 /** @param {(takeId: string) => string} options.getPath */
-export function createJournalStore ({ services: { clock, logger, mediaStore }, notices, getPath }) {
+export function createJournalStore ({ clock, logger, mediaStore, notices, getPath }) {
   const queue = createSerialQueue()
 
   function mergeLine (journal, line) {
@@ -31,20 +34,20 @@ export function createJournalStore ({ services: { clock, logger, mediaStore }, n
 
   function openJournal (takeId, storedLines = []) {
     const pendingBatches = []
-    let isLoaded = false
-    let hasWriteFailed = false
+    // loading → writable ⇄ failing. Only the first failure in a row is reported.
+    let status = 'loading'
 
     async function writePendingBatches () {
-      const lines = pendingBatches.map((batch) => `\n${encodeRecord(LINE_FORMAT, batch)}`)
-      if (lines.length === 0) return
+      if (pendingBatches.length === 0) return
       try {
+        const lines = pendingBatches.map((batch) => `\n${encodeRecord(LINE_FORMAT, batch)}`)
         await mediaStore.append(getPath(takeId), encodeUtf8(lines.join('')))
         await mediaStore.flush(getPath(takeId))
         pendingBatches.splice(0, lines.length)
-        hasWriteFailed = false
+        status = 'writable'
       } catch (error) {
-        if (!hasWriteFailed) notices.reportError(error)
-        hasWriteFailed = true
+        if (status !== 'failing') notices.reportError(error)
+        status = 'failing'
       }
     }
 
@@ -52,14 +55,14 @@ export function createJournalStore ({ services: { clock, logger, mediaStore }, n
     const flushEvents = () => queue.enqueueTask(writePendingBatches)
 
     function handleBatch (batch) {
-      if (!isLoaded) return
+      if (status === 'loading') return
       pendingBatches.push(batch)
       flushEvents()
     }
 
     const journal = createJournal({ takeId, clock, onBatch: handleBatch })
     for (const line of storedLines) mergeLine(journal, line)
-    isLoaded = true
+    status = 'writable'
     return { ...journal, flushEvents }
   }
 

@@ -2,12 +2,22 @@
 // end of its journal never reuses an index, and any two copies merge in any order to the same state.
 
 import { AppError } from '#core/foundation/common/app-error.js'
+import { encodeUtf8 } from '#core/foundation/common/bytes.js'
 
-import { MAX_BATCH_EVENTS, MAX_SEGMENTS } from './journal-schemas.js'
+import { MAX_BATCH_BYTES, MAX_BATCH_EVENTS, MAX_SEGMENTS } from './journal-schemas.js'
 import { reduceTakeEvents } from './take-state.js'
 
 const getEventCount = (versionVector, segmentId) =>
   versionVector.find((entry) => entry.segmentId === segmentId)?.eventCount ?? 0
+
+/** Returns the events from `startIndex` that fit in one batch, and always the first. */
+function sliceBatchEvents (events, startIndex) {
+  let byteCount = 0
+  return events.slice(startIndex, startIndex + MAX_BATCH_EVENTS).filter((event, index) => {
+    byteCount += encodeUtf8(JSON.stringify(event)).length
+    return index === 0 || byteCount <= MAX_BATCH_BYTES
+  })
+}
 
 /** @param {(batch: object) => void} options.onBatch Called with the events that were new to this journal. */
 export function createJournal ({ takeId, clock, onBatch }) {
@@ -21,7 +31,7 @@ export function createJournal ({ takeId, clock, onBatch }) {
 
   /** Checks what no schema can state. */
   function assertValidEvents (segmentId, events) {
-    const header = take?.header ?? events[0].take
+    const header = take?.header ?? (events[0].type === 'start' ? events[0].take : null)
     const isValidEvent = ({ type, stopUs }) => type !== 'start' && (type !== 'stop' || stopUs > header.startUs)
     const isValid = header?.id === takeId && !Number.isNaN(Date.parse(header.createdAt)) &&
       events.slice(take ? 0 : 1).every(isValidEvent) &&
@@ -84,11 +94,11 @@ export function createJournal ({ takeId, clock, onBatch }) {
         segments.filter(({ id, events }) => events.length > getEventCount(versionVector, id))
       if (!segment) return null
       const startIndex = getEventCount(versionVector, segment.id)
-      const endIndex = startIndex + MAX_BATCH_EVENTS
+      const batchEvents = sliceBatchEvents(segment.events, startIndex)
       return {
         takeId,
-        batch: { segmentId: segment.id, startIndex, events: segment.events.slice(startIndex, endIndex) },
-        hasMore: endIndex < segment.events.length || laterSegments.length > 0
+        batch: { segmentId: segment.id, startIndex, events: batchEvents },
+        hasMore: startIndex + batchEvents.length < segment.events.length || laterSegments.length > 0
       }
     }
   }

@@ -5,7 +5,7 @@ import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/fr
 
 /**
  * @typedef {object} TakeState
- * @property {object} header The `take` of the start event. It never changes.
+ * @property {object} header The `take` of the start event. It never changes, and may have unknown fields.
  * @property {{ deviceId: string, slot: number, name: string, wasLost: boolean }[]} cameras
  * @property {{ atFrame: number, slot: number, previous: object | null } | null} lastSwitch
  * @property {{ id: string, atMs: number, source: string }[]} markers
@@ -14,16 +14,18 @@ import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/fr
 
 const removeSwitchAt = (lastSwitch, atFrame) => lastSwitch?.atFrame === atFrame ? lastSwitch.previous : lastSwitch
 
+const pickCamera = ({ deviceId, slot, name }, wasLost) => ({ deviceId, slot, name, wasLost })
+
 const EVENT_REDUCERS = {
   start: (_, { take }) => ({
     header: take,
-    cameras: take.cameras.map((camera) => ({ ...camera, wasLost: false })),
+    cameras: take.cameras.map((camera) => pickCamera(camera, false)),
     lastSwitch: null,
     markers: [],
     stopUs: null
   }),
   camera: ({ cameras }, { camera }) => ({
-    cameras: [...cameras.filter(({ deviceId }) => deviceId !== camera.deviceId), camera]
+    cameras: [...cameras.filter(({ deviceId }) => deviceId !== camera.deviceId), pickCamera(camera, camera.wasLost)]
       .sort((left, right) => left.slot - right.slot)
   }),
   // Frozen here, because Immer would otherwise recurse through the whole list.
@@ -31,15 +33,18 @@ const EVENT_REDUCERS = {
     lastSwitch: Object.freeze({ atFrame, slot, previous: removeSwitchAt(lastSwitch, atFrame) })
   }),
   undo: ({ lastSwitch }, { atFrame }) => ({ lastSwitch: removeSwitchAt(lastSwitch, atFrame) }),
-  marker: ({ markers }, { marker }) => ({
-    markers: [...markers.filter(({ id }) => id !== marker.id), marker].sort((left, right) => left.atMs - right.atMs)
+  marker: ({ markers }, { marker: { id, atMs, source } }) => ({
+    markers: [...markers.filter((marker) => marker.id !== id), { id, atMs, source }]
+      .sort((left, right) => left.atMs - right.atMs)
   }),
   stop: (_, { stopUs }) => ({ stopUs })
 }
 
-/** Returns `take` after `events`. `take` is null before the start event. */
+/** Returns `take` after `events`. `take` is null before the start event. Unknown events are ignored. */
 export function reduceTakeEvents (take, events) {
-  return events.reduce((state, event) => ({ ...state, ...EVENT_REDUCERS[event.type](state, event) }), take)
+  return events
+    .filter(({ type }) => Object.hasOwn(EVENT_REDUCERS, type))
+    .reduce((state, event) => ({ ...state, ...EVENT_REDUCERS[event.type](state, event) }), take)
 }
 
 /** Returns the Switch records in frame order. Where merged segments name one frame twice, the later event counts. */

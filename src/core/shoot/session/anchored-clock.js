@@ -10,7 +10,7 @@ const MAX_WALL_CLOCK_DRIFT = 100e-6
  * @param {TimeAnchor | null} options.anchor May come from an earlier run of the app.
  * @param {() => void} options.onPause The monotonic clock paused, so session time now rests on the wall clock.
  */
-export function createAnchoredClock ({ services: { clock, system }, anchor, onPause }) {
+export function createAnchoredClock ({ clock, system, anchor, onPause }) {
   let isInForeground = system.isInForeground()
 
   const getRate = () => 1 + anchor.skewPpm / 1e6

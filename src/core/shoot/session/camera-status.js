@@ -43,8 +43,7 @@ function readRecordingStatus (state) {
   return { takeId: active.takeId, recordingState: active.state, isMicrophoneLost: active.isMicrophoneLost }
 }
 
-export function readCameraStatus ({ store, services, isSynced }) {
-  const state = store.getState()
+export function readCameraStatus (state, { orientation, isSynced }) {
   const { batteryPct, isCharging, thermalState } = selectDeviceStatus(state)
   const problem = selectRecordingBlocker(state) ?? selectCamera(state).problem
   const storageFreeMB = convertBytesToMB(selectFreeBytes(state))
@@ -54,7 +53,7 @@ export function readCameraStatus ({ store, services, isSynced }) {
     storageFreeMB,
     minutesLeft: storageFreeMB === null ? null : selectMinutesLeft(state),
     thermalState,
-    orientation: services.camera.getOrientation(),
+    orientation,
     isSynced,
     isReady: problem === null,
     isFpsSupported: selectIsTakeFpsSupported(state),

@@ -6,7 +6,15 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { COUNT_SCHEMA, defineObject, findSchemaViolation } from '#core/foundation/common/schema.js'
 import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
 import { MARKER_SOURCE_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-schemas.js'
+import { isHostRole } from '#core/peers/membership/roles.js'
+import { createJournalCopies } from '#core/shoot/journal/journal-copies.js'
+import { createJournalStore, createMemoryJournalStore, getHostJournalPath } from '#core/shoot/journal/journal-store.js'
 
+import { startHostSession } from './host/host-session.js'
+import { createPastTakes } from './host/past-takes.js'
+import { createSoloTakeRecords, createTakeRecords } from './host/take-records.js'
+import { startMemberSession } from './member/member-session.js'
+import { resumeShoot } from './session-checkpoint.js'
 import { startSessionEffects } from './session-effects.js'
 import { createSessionLifecycle } from './session-lifecycle.js'
 import { selectCurrentTake, selectIsRolling, selectSessionPreferences, selectSharedState } from './session-selectors.js'
@@ -19,9 +27,10 @@ function assertValid (name, schema, value) {
   if (findSchemaViolation(schema, value)) throw new RangeError(`${name} ${value} is not one of ${schema.options}`)
 }
 
-export function createSessionController (controllerDependencies) {
-  const { store, services, recordStore, notices, membership, camera } = controllerDependencies
-  const { clock } = services
+export function createSessionController ({
+  store, clock, crypto, haptics, logger, mediaStore, system, getOrientation, recordStore, hub, clockSync, notices,
+  membership, camera, recordings, createTake, takeWriter, getNextTakeNumber, isTakeDeleted
+}) {
   const disposer = createDisposer()
   const preferences = createPersistedState({
     store,
@@ -32,10 +41,56 @@ export function createSessionController (controllerDependencies) {
     selectValue: selectSessionPreferences,
     createUpdateAction: sessionSlice.actions.updatePreferences
   })
-  const lifecycle = createSessionLifecycle(controllerDependencies)
-  const { getActiveSession } = lifecycle
+  const hostJournalStore = createJournalStore({ clock, logger, mediaStore, notices, getPath: getHostJournalPath })
+  // A solo take has no record with which a file would be deleted, and the checkpoint is enough to resume it.
+  const getJournalStore = (role) => isHostRole(role) ? hostJournalStore : createMemoryJournalStore({ clock })
+  const journalCopies = createJournalCopies({ clock, logger, mediaStore, notices })
+  const takeRecords = createTakeRecords({ store, createTake, takeWriter })
+  const soloTakeRecords = createSoloTakeRecords({ updatePreferences: preferences.updateState })
+  const pastTakes = createPastTakes({ store, hub, notices, isTakeDeleted, takeRecords, journalStore: hostJournalStore })
 
-  const convertToSessionUs = (localUs) => getActiveSession()?.getTime()?.convertToSessionUs(localUs) ?? null
+  const startHost = ({ role, hostDeviceId, checkpoint, journal }) => startHostSession({
+    store,
+    clock,
+    crypto,
+    logger,
+    system,
+    getOrientation,
+    recordStore,
+    hub,
+    clockSync,
+    notices,
+    recordings,
+    getNextTakeNumber,
+    pastTakes,
+    journalStore: getJournalStore(role),
+    takeRecords: isHostRole(role) ? takeRecords : soloTakeRecords,
+    role,
+    hostDeviceId,
+    checkpoint,
+    journal
+  })
+  const startMember = ({ role, hostDeviceId, checkpoint }) => startMemberSession({
+    store,
+    clock,
+    crypto,
+    logger,
+    system,
+    getOrientation,
+    recordStore,
+    hub,
+    clockSync,
+    notices,
+    recordings,
+    journalCopies,
+    role,
+    hostDeviceId,
+    checkpoint
+  })
+  const lifecycle = createSessionLifecycle({ store, startHost, startMember })
+
+  const getActions = () => lifecycle.getActiveSession()?.actions
+  const convertToSessionUs = (localUs) => lifecycle.getActiveSession()?.getTime()?.convertToSessionUs(localUs) ?? null
   const getNowUs = () => convertToSessionUs(clock.getMonotonicUs())
 
   const guardAction = (action) => async (options) => {
@@ -49,19 +104,24 @@ export function createSessionController (controllerDependencies) {
   return {
     async initialize () {
       await preferences.loadState()
-      disposer.add(startSessionEffects({ ...controllerDependencies, preferences }), lifecycle.dispose)
-      await lifecycle.initialize()
+      disposer.add(startSessionEffects({ store, haptics, applyTakeFps: camera.applyTakeFps }), lifecycle.dispose)
+      // Stored state that fails to load must not prevent a new shoot.
+      await journalCopies.loadCopies().catch(notices.reportError)
+      const resumption = await resumeShoot({ store, clock, recordStore, membership, isTakeDeleted, getJournalStore })
+        .catch(notices.reportError)
+      lifecycle.start(resumption)
+      await pastTakes.closeOpenTakes()
     },
     dispose: disposer.dispose,
 
-    startTake: guardAction(() => getActiveSession()?.startTake()),
-    stopTake: guardAction(() => getActiveSession()?.stopTake()),
+    startTake: guardAction(() => getActions()?.startTake()),
+    stopTake: guardAction(() => getActions()?.stopTake()),
     /** Stops this camera alone; `startTake` starts it again. On a host it stops the take. */
-    stopLocalRecording: guardAction(() => getActiveSession()?.stopLocalRecording()),
+    stopLocalRecording: guardAction(() => getActions()?.stopLocalRecording()),
 
     /** Leaves the role. A host first stops its take, and waits up to 1.5 s for its members to learn of it. */
     leaveShoot: guardAction(async () => {
-      await getActiveSession()?.prepareToLeave()
+      await getActions()?.prepareToLeave()
       membership.leaveRole()
     }),
 
@@ -69,16 +129,16 @@ export function createSessionController (controllerDependencies) {
     addMarker: guardAction(({ source = 'button', atLocalUs = clock.getMonotonicUs() } = {}) => {
       assertValid('source', MARKER_SOURCE_SCHEMA, source)
       if (!selectCurrentTake(store.getState())) throw new AppError('session/not-rolling', 'no take is rolling')
-      return getActiveSession().addMarker({ source, atLocalUs })
+      return getActions().addMarker({ source, atLocalUs })
     }),
 
     /** Applies a valid link command, or passes it to the host with its own deadline. Requires a role. */
-    applyCommand: (command) => getActiveSession().applyCommand(command),
+    applyCommand: (command) => getActions().applyCommand(command),
 
     /** Host only. `atLocalUs` is the local time of the touch. Returns true if the angle changed. */
     switchAngle: ({ slot, atLocalUs = clock.getMonotonicUs() }) =>
-      getActiveSession()?.switchAngle({ slot, atLocalUs }) ?? false,
-    undoSwitch: () => getActiveSession()?.undoSwitch() ?? false,
+      getActions()?.switchAngle({ slot, atLocalUs }) ?? false,
+    undoSwitch: () => getActions()?.undoSwitch() ?? false,
 
     /** Sets the rate of the takes that this device hosts, and remembers it. */
     setTakeFps: guardAction((fps) => {

@@ -25,7 +25,7 @@ const RESOURCE_CHECKS = {
   'session/camera-storage-low': isStorageLow
 }
 
-const SOUND_CHECKS = {
+const AUDIO_CHECKS = {
   'session/camera-microphone-interrupted': ({ isMicrophoneInterrupted }) => isMicrophoneInterrupted
 }
 
@@ -38,7 +38,7 @@ const PREFLIGHT_CHECKS = {
   ...RECORDING_CHECKS,
   'session/camera-not-synced': ({ isSynced }) => !isSynced,
   'session/camera-fps-unsupported': ({ isFpsSupported }) => !isFpsSupported,
-  ...SOUND_CHECKS,
+  ...AUDIO_CHECKS,
   ...RESOURCE_CHECKS
 }
 
@@ -47,7 +47,7 @@ const ALERT_CHECKS = {
   'session/camera-stopped': ({ recordingState }) => recordingState === 'stopped',
   'session/camera-interrupted': ({ recordingState }) => recordingState === 'interrupted',
   'session/camera-microphone-lost': ({ isMicrophoneLost }) => isMicrophoneLost,
-  ...SOUND_CHECKS,
+  ...AUDIO_CHECKS,
   ...RESOURCE_CHECKS
 }
 

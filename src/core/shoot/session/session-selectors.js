@@ -57,3 +57,9 @@ export const selectCameras = createSelector(
 /** True on a camera that was stopped on its own screen while the take rolls on. */
 export const selectIsLocallyStopped = (state) =>
   selectIsRolling(state) && selectLocallyStoppedTakeId(state) === selectCurrentTake(state).id
+
+/** The header of the rolling take if it lists this device, which was not stopped on its own screen; otherwise null. */
+export function selectRecordedTake (state) {
+  const isListed = selectTakeState(state)?.cameras.some(({ deviceId }) => deviceId === selectLocalDevice(state).id)
+  return isListed && !selectIsLocallyStopped(state) ? selectRollingTake(state) : null
+}

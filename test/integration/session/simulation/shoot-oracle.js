@@ -39,7 +39,7 @@ export function createShootOracle ({ time }) {
 
   return {
     /** Call after each start of the host's app. */
-    observeHost (host) {
+    subscribeToHost (host) {
       subscribeToSelector(host.runtime.store, selectCurrentTake, (header) => {
         if (!header || expectedTakes.has(header.id)) return
         expectedTakes.set(header.id, { startTrueUs: time.getTrueUs() + 500_000, switches: new Map(), markers: new Map() })
@@ -50,7 +50,7 @@ export function createShootOracle ({ time }) {
     },
 
     /** Runs a tap or an Undo. Only the switches that such an action adds or removes change what is expected. */
-    observeSwitches (host, runAction) {
+    recordSwitches (host, runAction) {
       const previousSwitches = host.select(selectSwitches)
       runAction()
       const switches = host.select(selectSwitches)
@@ -61,7 +61,7 @@ export function createShootOracle ({ time }) {
       for (const entry of subtractSwitches(switches, previousSwitches)) expected.set(entry.atFrame, entry)
     },
 
-    async observeProxy (mediaStore, proxyPath) { proxyHashes.set(proxyPath, await hashFile(mediaStore, proxyPath)) },
+    async recordProxy (mediaStore, proxyPath) { proxyHashes.set(proxyPath, await hashFile(mediaStore, proxyPath)) },
 
     /** Returns the counts of what was checked. */
     async assertTakes ({ host, devices }) {

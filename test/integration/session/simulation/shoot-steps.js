@@ -1,13 +1,12 @@
 // The random steps of a simulated shoot: what its users do, and what goes wrong.
 
 import { selectRole } from '#core/peers/membership/membership-slice.js'
-import { createJournalStore } from '#core/shoot/journal/journal-store.js'
-import { getJournalCopyPath } from '#core/shoot/session/member/journal-copies.js'
-import { getHostJournalPath } from '#core/shoot/session/session-lifecycle.js'
+import { getJournalCopyPath } from '#core/shoot/journal/journal-copies.js'
+import { createJournalStore, getHostJournalPath } from '#core/shoot/journal/journal-store.js'
 import { selectCameras, selectCurrentTake, selectIsRolling } from '#core/shoot/session/session-selectors.js'
 
-const loadJournal = ({ services, controllers: { notices } }, getPath, takeId) =>
-  createJournalStore({ services, notices, getPath }).loadJournal(takeId)
+const loadJournal = ({ services: { clock, logger, mediaStore }, controllers: { notices } }, getPath, takeId) =>
+  createJournalStore({ clock, logger, mediaStore, notices, getPath }).loadJournal(takeId)
 
 export function createShootSteps ({ random, oracle, host, devices }) {
   const members = devices.filter((device) => device !== host)
@@ -18,7 +17,7 @@ export function createShootSteps ({ random, oracle, host, devices }) {
   async function startApp (device) {
     if (device.isRunning()) return
     await device.startApp()
-    if (device === host) oracle.observeHost(host)
+    if (device === host) oracle.subscribeToHost(host)
     if (!device.select(selectRole)) device.controllers.membership.resumeLastShoot()
   }
 
@@ -28,7 +27,7 @@ export function createShootSteps ({ random, oracle, host, devices }) {
   }
 
   function operateSwitcher (runAction) {
-    if (host.isRunning()) oracle.observeSwitches(host, () => runAction(host.controllers.session))
+    if (host.isRunning()) oracle.recordSwitches(host, () => runAction(host.controllers.session))
   }
 
   // The host dies and loses the end of its journal, possibly all of it, while some member holds a full copy.

@@ -22,7 +22,7 @@ const SETTLING_DELAY_MS = 3000
 
 function createDeviceOptions ({ random, oracle }) {
   const mediaStore = createMemoryMediaStore()
-  const onProxyComplete = (proxyPath) => oracle.observeProxy(mediaStore, proxyPath)
+  const onProxyComplete = (proxyPath) => oracle.recordProxy(mediaStore, proxyPath)
   return {
     mediaStore,
     offsetUs: random.getInteger(0, 1e12),
@@ -59,7 +59,7 @@ export async function simulateShoot (seed) {
   await host.controllers.session.setTakeFps(random.pickItem(TAKE_FPS_VALUES))
   for (const device of devices) delayRecordWrites(device, random.getNumber(0, 10))
   rig.network.setConditions({ lossRate: 0.1 })
-  oracle.observeHost(host)
+  oracle.subscribeToHost(host)
 
   const steps = createShootSteps({ random, oracle, host, devices })
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {

@@ -1,38 +1,25 @@
-// The host's journal of the current take, and its replication. A new event goes to every member and to the store
-// before any disk write. Each report says what its member holds, and whatever either side lacks is sent in answer.
+// The host's journal of the current take, and its replication. A new event goes to every member before any disk write.
+// Each report says what its member holds, and whatever either side lacks is sent in answer.
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { isHostRole } from '#core/peers/membership/roles.js'
-import { isTakeRolling } from '#core/shoot/journal/take-state.js'
-import { selectSharedState } from '#core/shoot/session/session-selectors.js'
-import { sessionSlice } from '#core/shoot/session/session-slice.js'
 
-const { updateSession } = sessionSlice.actions
-
-/** @param {object | null} options.journal The journal that a restarted host resumes. */
-export function createHostJournal ({ store, hub, getJournalStore, pastTakes, role, hostDeviceId, journal }) {
+/**
+ * @param {() => void} options.onMerge A member's copy added events to the current journal.
+ * @param {(journal: object) => boolean} options.resumeTake Is offered an earlier take that a member still holds.
+ */
+export function createHostJournal ({ hub, journalStore, pastTakes, hostDeviceId, onMerge, resumeTake }) {
   const disposer = createDisposer()
   const upToDateDeviceIds = new Set()
+  let journal = null
+
   const getTake = () => journal?.getTake() ?? null
-  const publishTake = () => store.dispatch(updateSession({ take: getTake() }))
 
   function appendEvent (event) {
-    if (event.type === 'start') journal = getJournalStore(role).createJournal(event.take.id)
     const body = { takeId: journal.takeId, batch: journal.appendEvent(event), hasMore: false }
-    for (const { deviceId } of hub.listPeers()) hub.sendMessage(deviceId, 'session/events', body)
     upToDateDeviceIds.clear()
-    publishTake()
-  }
-
-  /** Makes an earlier take of this session the current one. Returns false if the host has moved on since. */
-  function adoptJournal (restoredJournal) {
-    const { header } = restoredJournal.getTake()
-    const isLatest = !isTakeRolling(getTake()) && header.startUs > (getTake()?.header.startUs ?? -Infinity)
-    if (header.sessionId !== selectSharedState(store.getState())?.session.id || !isLatest) return false
-    journal = restoredJournal
-    publishTake()
-    return true
+    for (const { deviceId } of hub.listPeers()) hub.sendMessage(deviceId, 'session/events', body)
   }
 
   function synchronizeJournal (deviceId, versionVector) {
@@ -45,14 +32,14 @@ export function createHostJournal ({ store, hub, getJournalStore, pastTakes, rol
   function handleReport ({ peer: { deviceId }, body: { journals, cameraStatus } }) {
     const currentVersion = journals.find(({ takeId }) => takeId === journal?.takeId)
     if (journal) synchronizeJournal(deviceId, currentVersion?.versionVector ?? [])
-    for (const version of journals.filter((other) => other !== currentVersion)) {
-      const isRecording = cameraStatus?.takeId === version.takeId && cameraStatus.recordingState !== 'stopped'
-      pastTakes.synchronizeCopy({ ...version, deviceId, isRecording, adoptJournal })
+    for (const { takeId, versionVector } of journals.filter((other) => other !== currentVersion)) {
+      const isRecording = cameraStatus?.takeId === takeId && cameraStatus.recordingState !== 'stopped'
+      pastTakes.synchronizeCopy({ deviceId, takeId, versionVector, isRecording, resumeTake })
     }
   }
 
-  function assertOwnTake ({ take: header }) {
-    if (!header || (header.hostDeviceId === hostDeviceId && isHostRole(header.hostRole))) return
+  function assertOwnTake ({ type, take: header }) {
+    if (type !== 'start' || (header.hostDeviceId === hostDeviceId && isHostRole(header.hostRole))) return
     throw new AppError('session/invalid-journal', `takeId ${header.id} was not hosted by deviceId ${hostDeviceId}`)
   }
 
@@ -68,22 +55,19 @@ export function createHostJournal ({ store, hub, getJournalStore, pastTakes, rol
     }
 
     if (takeId !== journal?.takeId) pastTakes.mergeCopy(takeId, mergeEvents)
-    else if (mergeEvents(journal)) publishTake()
+    else if (mergeEvents(journal)) onMerge()
   }
 
   disposer.add(hub.onMessage('session/report', handleReport), hub.onMessage('session/events', handleEvents))
-  publishTake()
 
   return {
     getTake,
     appendEvent,
+    setJournal (nextJournal) { journal = nextJournal },
 
-    /** Makes a rolling take a past one, without a stop event, so that a camera that still records can resume it. */
-    expireTake () {
-      if (!isTakeRolling(getTake())) return
-      journal = null
-      publishTake()
-      pastTakes.closeOpenTakes()
+    startJournal (header) {
+      journal = journalStore.createJournal(header.id)
+      appendEvent({ type: 'start', take: header })
     },
 
     /** True once every connected member has reported the last appended event. */

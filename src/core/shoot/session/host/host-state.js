@@ -6,6 +6,7 @@ import { selectDeviceStatus } from '#core/device/device-status/device-status-sli
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { selectTier } from '#core/device/entitlement/entitlement-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { createKeyedTimeouts } from '#core/foundation/common/keyed-timeouts.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { MAX_TAKE_FPS } from '#core/foundation/timecode/frame-rate.js'
@@ -14,35 +15,35 @@ import {
   convertBytesToMB, IDLE_RECORDING_STATUS, readCameraStatus, UNKNOWN_CAMERA_STATUS
 } from '#core/shoot/session/camera-status.js'
 import { selectRollingTake, selectSessionPreferences, selectSharedState } from '#core/shoot/session/session-selectors.js'
-
-import { createConfirmationTimers } from './confirmation-timers.js'
-import { createStatePublisher } from './state-publisher.js'
+import { createStatePublisher } from '#core/shoot/session/state-replication.js'
 
 // For the inputs that have no change event, such as a connection falling silent.
 const POLL_INTERVAL_MS = 500
+// The start delay of 500 ms, a first frame up to 900 ms late, and one lost report.
+const CONFIRMATION_TIMEOUT_MS = 2000
 // A switch changes none of these.
 const INPUT_SELECTORS = [
   selectMembers, selectTier, selectSessionPreferences, selectRollingTake, selectDeviceStatus, selectCamera,
   selectActiveRecording
 ]
 
-export function createHostState ({ store, services, hub, takes, session }) {
-  const { clock } = services
+export function createHostState ({ store, clock, hub, getOrientation, getNextTakeNumber, session }) {
   const disposer = createDisposer()
   const publisher = createStatePublisher({ store, hub })
-  const confirmationTimers = createConfirmationTimers({ clock, onTimeout: refreshState })
+  const startTimeouts = createKeyedTimeouts({ clock, timeoutMs: CONFIRMATION_TIMEOUT_MS, onTimeout: refreshState })
   const statusesByDeviceId = new Map()
   const isSolo = session.role === 'camera'
   let chosenSlot = null
 
-  function listCameraMembers (state) {
+  function listCameraMembers () {
+    const state = store.getState()
     if (!isSolo) return selectMembers(state).filter(({ slot }) => slot !== null)
     return [{ deviceId: session.leadDeviceId, slot: 1, name: selectLocalDevice(state).name, connection: 'connected' }]
   }
 
   function describeCamera ({ deviceId, slot, name, connection }) {
     const status = deviceId === session.leadDeviceId
-      ? readCameraStatus({ store, services, isSynced: true })
+      ? readCameraStatus(store.getState(), { orientation: getOrientation(), isSynced: true })
       : statusesByDeviceId.get(deviceId) ?? UNKNOWN_CAMERA_STATUS
     const isSilent = hub.getPeerStats(deviceId)?.isResponsive === false
     const camera = { deviceId, slot, name, connection, isSilent, ...status }
@@ -52,17 +53,25 @@ export function createHostState ({ store, services, hub, takes, session }) {
     return { ...camera, ...IDLE_RECORDING_STATUS, ...isAwaited && { takeId, recordingState: 'starting' } }
   }
 
+  function markUnconfirmedCameras (cameras) {
+    startTimeouts.setKeys(cameras
+      .filter(({ connection, recordingState }) => connection === 'connected' && recordingState === 'starting')
+      .map(({ deviceId }) => deviceId))
+    return cameras.map((camera) =>
+      startTimeouts.hasExpired(camera.deviceId) ? { ...camera, recordingState: 'unconfirmed' } : camera)
+  }
+
   function buildState (state) {
     const { fps, soloTakeCount } = selectSessionPreferences(state)
-    const cameras = confirmationTimers.markUnconfirmedCameras(listCameraMembers(state).map(describeCamera))
+    const cameras = markUnconfirmedCameras(listCameraMembers().map(describeCamera))
     const connectedSlots = cameras.filter(({ connection }) => connection === 'connected').map(({ slot }) => slot)
     return {
       session,
       tier: selectTier(state),
-      // A solo camera follows its own setting; at high speed its timecode runs at the highest take rate.
+      // A solo camera uses its own setting; at high speed its timecode runs at the highest take rate.
       fps: isSolo ? Math.min(selectCameraSettings(state).fps, MAX_TAKE_FPS) : fps,
       openingSlot: connectedSlots.includes(chosenSlot) ? chosenSlot : connectedSlots[0] ?? null,
-      nextTakeNumber: isSolo ? soloTakeCount + 1 : takes.getNextTakeNumber(),
+      nextTakeNumber: isSolo ? soloTakeCount + 1 : getNextTakeNumber(),
       storageFreeMB: isSolo ? null : convertBytesToMB(selectDeviceStatus(state).freeBytes.internal),
       cameras
     }
@@ -70,7 +79,6 @@ export function createHostState ({ store, services, hub, takes, session }) {
 
   function refreshState () {
     publisher.publishState(buildState(store.getState()))
-    return selectSharedState(store.getState())
   }
 
   function handleReport ({ peer, body: { cameraStatus } }) {
@@ -82,14 +90,14 @@ export function createHostState ({ store, services, hub, takes, session }) {
   refreshState()
   disposer.add(
     publisher.dispose,
-    confirmationTimers.dispose,
+    startTimeouts.dispose,
     hub.onMessage('session/report', handleReport),
     scheduleInterval(clock, refreshState, POLL_INTERVAL_MS),
     ...INPUT_SELECTORS.map((selector) => subscribeToSelector(store, selector, refreshState))
   )
 
   return {
-    /** Returns the shared state. */
+    listCameraMembers,
     refreshState,
     dispose: disposer.dispose,
 

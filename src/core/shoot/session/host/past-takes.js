@@ -6,11 +6,11 @@ import { selectAllTakes, selectTakeById } from '#core/library/takes/takes-slice.
 import { isTakeRolling } from '#core/shoot/journal/take-state.js'
 import { selectCurrentTake } from '#core/shoot/session/session-selectors.js'
 
-import { closeTakeRecord, createTakeRecord, listRecordEvents, updateTakeRecord } from './take-record.js'
+import { listRecordEvents } from './take-records.js'
 
 const MAX_PENDING_TASK_COUNT = 64
 
-export function createPastTakes ({ store, hub, notices, takes, hostJournalStore }) {
+export function createPastTakes ({ store, hub, notices, isTakeDeleted, takeRecords, journalStore }) {
   const queue = createSerialQueue()
   let pendingTaskCount = 0
 
@@ -18,7 +18,7 @@ export function createPastTakes ({ store, hub, notices, takes, hostJournalStore 
 
   const enqueueJournalTask = (takeId, task) => queue.enqueueTask(async () => {
     // An earlier task may have made it the current take.
-    if (takeId !== selectCurrentTake(store.getState())?.id) await task(await hostJournalStore.loadJournal(takeId))
+    if (takeId !== selectCurrentTake(store.getState())?.id) await task(await journalStore.loadJournal(takeId))
   }).catch(notices.reportError)
 
   // A member repeats its report, so a task that is dropped here is only delayed.
@@ -39,8 +39,8 @@ export function createPastTakes ({ store, hub, notices, takes, hostJournalStore 
       return
     }
     if (isTakeRolling(take) && !record?.isStopped) notices.showNotice('session/take-closed', { number: header.number })
-    createTakeRecord(takes, take)
-    await closeTakeRecord(takes, take)
+    takeRecords.createRecord(take)
+    await takeRecords.closeRecord(take)
   }
 
   return {
@@ -50,16 +50,16 @@ export function createPastTakes ({ store, hub, notices, takes, hostJournalStore 
       await Promise.all(openTakes.map(({ id }) => enqueueJournalTask(id, closeTake)))
     },
 
-    /** `isRecording` is true if the member still records it. `adoptJournal(journal)` returns true if it resumes. */
+    /** `isRecording` is true if the member still records it. `resumeTake(journal)` returns true if it resumes. */
     synchronizeCopy: (request) => enqueueMemberTask(request.takeId, async (journal) => {
-      const { deviceId, takeId, versionVector, isRecording, adoptJournal } = request
-      if (!await takes.isTakeDeleted(takeId)) {
+      const { deviceId, takeId, versionVector, isRecording, resumeTake } = request
+      if (!await isTakeDeleted(takeId)) {
         if (journal.isBehind(versionVector)) {
           return hub.sendMessage(deviceId, 'session/events-request', journal.getVersion())
         }
         const record = findRecord(takeId)
         const canResume = !record || (record.isStopUnknown && isRecording)
-        if (journal.getTake() && canResume && adoptJournal(journal)) return
+        if (journal.getTake() && canResume && resumeTake(journal)) return
         await closeTake(journal)
       }
       hub.sendMessage(deviceId, 'session/release', { takeId })
@@ -67,7 +67,7 @@ export function createPastTakes ({ store, hub, notices, takes, hostJournalStore 
 
     /** `mergeEvents(journal)` returns true if it added any. */
     mergeCopy: (takeId, mergeEvents) => enqueueMemberTask(takeId, async (journal) => {
-      if (!await takes.isTakeDeleted(takeId) && mergeEvents(journal)) await updateTakeRecord(takes, journal.getTake())
+      if (!await isTakeDeleted(takeId) && mergeEvents(journal)) await takeRecords.updateRecord(journal.getTake())
     })
   }
 }

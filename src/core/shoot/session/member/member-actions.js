@@ -3,16 +3,17 @@
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
-import { selectRecordedTake } from '#core/shoot/session/local-recording.js'
 import { COMMAND_DEADLINE_MS, COMMAND_TIMEOUT_MS } from '#core/shoot/session/session-message-types.js'
 import {
-  selectCommandStatus, selectCurrentTake, selectIsLocallyStopped, selectIsRolling
+  selectCommandStatus, selectCurrentTake, selectIsLocallyStopped, selectIsRolling, selectRecordedTake
 } from '#core/shoot/session/session-selectors.js'
 import { sessionSlice } from '#core/shoot/session/session-slice.js'
 
 const isUnconfirmed = (error) => error.code === 'session/command-expired' || /^link\//.test(error.code)
 
-export function createMemberActions ({ store, services: { crypto }, hub, hostDeviceId, getSession, getTime }) {
+export function createMemberActions ({
+  store, crypto, hub, hostDeviceId, getSessionId, getTime, stopLocalRecording, restartLocalRecording
+}) {
   const updateSession = (changes) => store.dispatch(sessionSlice.actions.updateSession(changes))
   const getTakeId = () => selectCurrentTake(store.getState())?.id ?? null
 
@@ -23,7 +24,7 @@ export function createMemberActions ({ store, services: { crypto }, hub, hostDev
 
   async function sendCommand (action, fields) {
     const deadlineUs = requireTime().getNowUs() + COMMAND_DEADLINE_MS * 1000
-    const body = { deadlineUs, sessionId: getSession().id, ...fields }
+    const body = { deadlineUs, sessionId: getSessionId(), ...fields }
     const pendingStatus = { action, status: 'pending' }
     let finalStatus = null
     updateSession({ commandStatus: pendingStatus })
@@ -34,13 +35,9 @@ export function createMemberActions ({ store, services: { crypto }, hub, hostDev
       finalStatus = { action, status: 'unconfirmed' }
       throw new AppError('session/not-confirmed', `action ${action} failed`, { params: { action }, cause: error })
     } finally {
-      // The status follows the latest command only.
+      // The status is that of the latest command.
       if (selectCommandStatus(store.getState()) === pendingStatus) updateSession({ commandStatus: finalStatus })
     }
-  }
-
-  function stopLocalRecording () {
-    if (selectIsRolling(store.getState())) updateSession({ locallyStoppedTakeId: getTakeId() })
   }
 
   return {
@@ -51,7 +48,7 @@ export function createMemberActions ({ store, services: { crypto }, hub, hostDev
     applyCommand: ({ type, body }) => sendCommand(type.replace('session/', ''), body),
 
     async startTake () {
-      if (selectIsLocallyStopped(store.getState())) updateSession({ locallyStoppedTakeId: null })
+      if (selectIsLocallyStopped(store.getState())) restartLocalRecording()
       else if (!selectIsRolling(store.getState())) await sendCommand('start', { previousTakeId: getTakeId() })
     },
 

@@ -3,12 +3,11 @@
 
 import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
-import { findSchemaViolation } from '#core/foundation/common/schema.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
-import { MAX_REPORTED_JOURNALS, SHARED_STATE_SCHEMA } from '#core/shoot/session/session-message-types.js'
+import { MAX_REPORTED_JOURNALS } from '#core/shoot/session/session-message-types.js'
 import { selectSharedState } from '#core/shoot/session/session-selectors.js'
-import { applyStatePatch } from '#core/shoot/session/state-patch.js'
+import { applyStatePatch } from '#core/shoot/session/state-replication.js'
 
 const REPORT_INTERVAL_MS = 500
 
@@ -20,7 +19,7 @@ const REPORT_INTERVAL_MS = 500
  * @returns {() => void} Stops replicating.
  */
 export function startMemberReplica ({
-  store, services: { clock }, hub, journalCopies, hostDeviceId, getCameraStatus, onState, onCopiesChange
+  store, clock, hub, journalCopies, hostDeviceId, getCameraStatus, onState, onCopiesChange
 }) {
   const disposer = createDisposer()
   let revision = null
@@ -47,8 +46,8 @@ export function startMemberReplica ({
   function handlePatch ({ body }) {
     if (revision === null || body.revision !== revision + 1) return
     const shared = applyStatePatch(selectSharedState(store.getState()), body.patch)
-    if (findSchemaViolation(SHARED_STATE_SCHEMA, shared)) revision = null
-    else handleState({ body: { revision: body.revision, shared } })
+    if (shared) handleState({ body: { revision: body.revision, shared } })
+    else revision = null
   }
 
   function handleEvents ({ body: { takeId, batch, hasMore } }) {

@@ -5,26 +5,28 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createAnchoredClock } from '#core/shoot/session/anchored-clock.js'
 
 /**
- * @param {import('#core/shoot/session/anchored-clock.js').TimeAnchor | null} options.anchor Null for a session that the host
- *   has just published; nothing converts then before `onSynced`.
+ * @param {object | null} options.anchor A TimeAnchor, or null for a session that the host has just published; nothing
+ *   converts then before `onSynced`.
  * @param {() => void} options.onSynced May be called repeatedly.
  */
-export function createMemberTime ({ services, hub, clockSync, session, anchor, onSynced }) {
-  const { clock } = services
+export function createMemberTime ({ clock, system, hub, clockSync, session, anchor, onSynced }) {
   const disposer = createDisposer()
-  const anchoredClock = createAnchoredClock({ services, anchor, onPause: startClient })
-  // A host that reconnects may be answering pings for another session, until its state says otherwise.
-  let isSessionConfirmed = anchor === null
-  // A clip that is still closing keeps this object after `clockSync` has moved on.
-  let isDisposed = false
+  const anchoredClock = createAnchoredClock({ clock, system, anchor, onPause: startClient })
+  /**
+   * Whether `clockSync` estimates the time of this session.
+   * - `confirmed`: the host has named this session since it connected.
+   * - `unconfirmed`: it has not, so it may be answering pings for another session.
+   * - `disposed`: `clockSync` has moved on, and only a clip that is still closing holds this object.
+   */
+  let status = anchor === null ? 'confirmed' : 'unconfirmed'
 
   function startClient () {
-    if (!isDisposed) clockSync.startClient({ hostDeviceId: session.leadDeviceId })
+    if (status !== 'disposed') clockSync.startClient({ hostDeviceId: session.leadDeviceId })
   }
 
   function isSynced () {
     anchoredClock.detectPause()
-    return !isDisposed && isSessionConfirmed && clockSync.getStatus().isSynced
+    return status === 'confirmed' && clockSync.getStatus().isSynced
   }
 
   const convertToSessionUs = (localUs) =>
@@ -39,11 +41,11 @@ export function createMemberTime ({ services, hub, clockSync, session, anchor, o
 
   function handleHostConnected () {
     refreshAnchor()
-    isSessionConfirmed = false
+    status = 'unconfirmed'
   }
 
   function confirmSession (sessionId) {
-    isSessionConfirmed = sessionId === session.id
+    status = sessionId === session.id ? 'confirmed' : 'unconfirmed'
     reportSync()
   }
 
@@ -65,7 +67,7 @@ export function createMemberTime ({ services, hub, clockSync, session, anchor, o
     hub.onPeerConnected(handleHostConnected),
     hub.onMessage('session/state', ({ body }) => confirmSession(body.shared.session.id)),
     hub.onMessage('session/time-query', handleTimeQuery),
-    () => { isDisposed = true }
+    () => { status = 'disposed' }
   )
 
   return {

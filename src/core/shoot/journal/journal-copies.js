@@ -1,19 +1,19 @@
 // A member's copies of hosts' journals. A copy is kept, across restarts and other shoots, until its host has all of it.
 
-import { createJournalStore } from '#core/shoot/journal/journal-store.js'
+import { createJournalStore } from './journal-store.js'
 
 const DIRECTORY = 'journal-copies'
 const FILE_NAME_PATTERN = /([0-9a-f-]{36})\.jsonl$/
 
 export const getJournalCopyPath = (takeId) => `${DIRECTORY}/${takeId}.jsonl`
 
-export function createJournalCopies ({ services, notices }) {
-  const journalStore = createJournalStore({ services, notices, getPath: getJournalCopyPath })
+export function createJournalCopies ({ clock, logger, mediaStore, notices }) {
+  const journalStore = createJournalStore({ clock, logger, mediaStore, notices, getPath: getJournalCopyPath })
   const journals = new Map()
 
   return {
     async loadCopies () {
-      const files = await services.mediaStore.list(DIRECTORY)
+      const files = await mediaStore.list(DIRECTORY)
       const takeIds = files.flatMap(({ path }) => FILE_NAME_PATTERN.exec(path)?.[1] ?? [])
       for (const journal of await Promise.all(takeIds.map(journalStore.loadJournal))) {
         if (journal.getTake()) journals.set(journal.takeId, journal)

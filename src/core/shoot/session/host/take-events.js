@@ -1,0 +1,64 @@
+// What the host writes to the journal for Roll, for Mark and for a change of cameras. Each is a pure function.
+
+import { getTierLimits } from '#core/device/entitlement/tier-limits.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { clampValue } from '#core/foundation/common/numbers.js'
+import { convertSessionUsToTimecodeFrame } from '#core/shoot/session/session-timecode.js'
+
+/** Phones that hear one word date it within this time of each other. */
+export const VOICE_MERGE_WINDOW_MS = 1000
+
+const isConnected = ({ connection }) => connection === 'connected'
+
+const isSameUtterance = (left, right) =>
+  left.source === 'voice' && right.source === 'voice' && Math.abs(left.atMs - right.atMs) < VOICE_MERGE_WINDOW_MS
+
+export function createTakeHeader ({ shared, id, createdAt, startUs }) {
+  const { session, tier, fps, openingSlot, nextTakeNumber, cameras } = shared
+  return {
+    id,
+    sessionId: session.id,
+    hostDeviceId: session.leadDeviceId,
+    hostRole: session.role,
+    number: nextTakeNumber,
+    createdAt,
+    startUs,
+    startTC: convertSessionUsToTimecodeFrame(session, startUs, fps),
+    fps,
+    orientation: cameras.find(({ slot }) => slot === openingSlot).orientation,
+    initialSlot: openingSlot,
+    tier,
+    limitMs: getTierLimits(tier).maxTakeDurationMs,
+    cameras: cameras.filter(isConnected).map(({ deviceId, slot, name }) => ({ deviceId, slot, name }))
+  }
+}
+
+/**
+ * Returns null for a duplicate. `atUs` and `nowUs` are session time. A marker that was pressed before Cut still counts
+ * when it arrives after it; a later one throws `session/not-rolling`.
+ */
+export function createMarkerEvent ({ header, markers, stopUs }, { markerId, atUs, nowUs, source }) {
+  if (stopUs !== null && atUs >= stopUs) {
+    throw new AppError('session/not-rolling', `atUs ${atUs} is not before stopUs ${stopUs}`)
+  }
+  const elapsedUs = clampValue(atUs - header.startUs, 0, Math.max(0, nowUs - header.startUs))
+  const marker = { id: markerId, atMs: Math.floor(elapsedUs / 1000), source }
+  const isDuplicate = markers.some((other) => other.id === markerId || isSameUtterance(other, marker))
+  return isDuplicate ? null : { type: 'marker', marker }
+}
+
+/**
+ * Returns the events that bring a rolling take's `cameras` up to date with `cameraMembers`. A camera records only once
+ * it is listed, so the host waits for the clips of every camera that may have any, and for no other.
+ */
+export function listCameraEvents (cameras, cameraMembers) {
+  const connectedMembers = cameraMembers.filter(isConnected)
+  const newOrRenamedCameras = connectedMembers.flatMap(({ deviceId, slot, name }) => {
+    const camera = cameras.find((other) => other.deviceId === deviceId)
+    return camera?.name === name ? [] : { deviceId, slot, wasLost: false, ...camera, name }
+  })
+  const lostCameras = cameras
+    .filter(({ deviceId, wasLost }) => !wasLost && connectedMembers.every((member) => member.deviceId !== deviceId))
+    .map((camera) => ({ ...camera, wasLost: true }))
+  return [...newOrRenamedCameras, ...lostCameras].map((camera) => ({ type: 'camera', camera }))
+}

@@ -1,0 +1,45 @@
+// The only writer of the part of a Take record that comes from its journal. The journal is the authority while the
+// take rolls, so the switches and markers are copied only once it has stopped.
+
+import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
+import { selectTakeById } from '#core/library/takes/takes-slice.js'
+import { isTakeRolling, listSwitches } from '#core/shoot/journal/take-state.js'
+
+/** Each function takes a TakeState, and is idempotent. */
+export function createTakeRecords ({ store, createTake, takeWriter }) {
+  function createRecord ({ header, cameras }) {
+    const { id, sessionId, number, createdAt, hostRole, fps, orientation, startTC, initialSlot } = header
+    return createTake({ id, sessionId, number, createdAt, hostRole, fps, orientation, startTC, initialSlot, cameras })
+  }
+
+  const closeRecord = ({ header, cameras, lastSwitch, markers, stopUs }) => takeWriter.closeTake(header.id, {
+    cameras, markers, switches: listSwitches(lastSwitch), durationUs: stopUs === null ? null : stopUs - header.startUs
+  })
+
+  return {
+    createRecord,
+    /** A take that is still rolling is closed with an unknown stop. */
+    closeRecord,
+
+    /** Creates the record, or reopens one that was closed with an unknown stop. */
+    openRecord: (take) => selectTakeById(store.getState(), take.header.id)?.isStopUnknown
+      ? takeWriter.reopenTake(take.header.id)
+      : createRecord(take),
+
+    updateRecord: (take) =>
+      isTakeRolling(take) ? takeWriter.updateCameras(take.header.id, take.cameras) : closeRecord(take)
+  }
+}
+
+/** A solo take has no record. Only its number is remembered. */
+export const createSoloTakeRecords = ({ updatePreferences }) => ({
+  openRecord: ({ header }) => updatePreferences({ soloTakeCount: header.number }),
+  updateRecord () {}
+})
+
+/** Returns the events that complete a journal whose last writes failed, from the take's stopped record. */
+export const listRecordEvents = ({ switches, markers, frameCount }, { startUs, fps }) => [
+  ...switches.map((entry) => ({ type: 'switch', ...entry })),
+  ...markers.map(({ id, atMs, source }) => ({ type: 'marker', marker: { id, atMs, source } })),
+  { type: 'stop', stopUs: startUs + convertFrameToUs(frameCount, fps) }
+]
