@@ -9,7 +9,7 @@ const PART_COUNT = 2
 const MIN_PART_FRAME_COUNT = 60
 
 /** Returns the encoder for the video part of a plan. Its size is that of its first frame, and it scales the others. */
-export const createVideoEncoder = ({ bitsPerSecond, keyFrameIntervalSeconds }, onEncodedPacket) => new VideoSampleSource({
+const createVideoEncoder = ({ bitsPerSecond, keyFrameIntervalSeconds }, onEncodedPacket) => new VideoSampleSource({
   codec: 'avc',
   quality: new Quality({ bitrate: bitsPerSecond }),
   keyFrameInterval: keyFrameIntervalSeconds,

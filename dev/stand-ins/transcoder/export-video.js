@@ -15,7 +15,7 @@ import { openMediaInput } from './media-io.js'
 
 const AUDIO_WINDOW_SECONDS = 20
 
-export const createAudioEncoder = ({ bitsPerSecond }) =>
+const createAudioEncoder = ({ bitsPerSecond }) =>
   new AudioBufferSource({ codec: 'opus', quality: new Quality({ bitrate: bitsPerSecond }) })
 
 export async function exportVideo ({ mediaStore, plan: { video, audio }, outputPath, signal, onProgress }) {

@@ -14,7 +14,6 @@ export function createEditorDriver (phone) {
   return {
     lane,
     storeTake: (take) => callSceneModule('storeTake', take),
-    measureReencodeFps: (path, plan) => callSceneModule('measureReencodeFps', path, plan),
     async openTake (take) {
       await phone.openRoute('Editor', { takeId: take.id })
       await screen.getByRole('heading', { name: new RegExp(`^Take ${take.number}\\b`) }).waitFor()

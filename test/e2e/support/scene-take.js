@@ -1,18 +1,12 @@
 // Gives a phone a take with real proxies of the scene, without waiting for a shoot. It runs in the simulator's own
 // page, because a phone's frame already has a copy of mediabunny.
 
-import {
-  AudioBufferSink, BlobSource, BufferTarget, Input, MP4, Mp4OutputFormat, Output, VideoSampleSink
-} from 'mediabunny'
-
 import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 import { decodeFrameStrip, drawFrameStrip } from '#dev/scene/frame-strip.js'
 import { renderSceneSound, SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
 import { drawScene, getPhoneAngle } from '#dev/scene/scene.js'
 import { openMp4Writer } from '#dev/stand-ins/camera/sensor/mp4-writer.js'
 import { createContext } from '#dev/stand-ins/camera/sensor/picture.js'
-import { createVideoEncoder } from '#dev/stand-ins/transcoder/export-parts.js'
-import { createAudioEncoder } from '#dev/stand-ins/transcoder/export-video.js'
 
 const getPhoneWindow = (phoneNumber) => window.frames[`phone-${phoneNumber}`]
 
@@ -48,33 +42,4 @@ export function readVisibleStrip (phoneNumber) {
   const context = createContext(width, height)
   context.drawImage(video, 0, 0)
   return decodeFrameStrip({ width, height, getLuma: (x, y) => context.getImageData(x, y, 1, 1).data[1] })
-}
-
-/** The baseline of an export: re-encodes one whole proxy with the encoders of `plan`. Resolves to frames per second. */
-export async function measureReencodeFps (phoneNumber, path, plan) {
-  const blob = new Blob([await getPhoneWindow(phoneNumber).app.runtime.services.mediaStore.get(path)])
-  const startMs = performance.now()
-  const input = new Input({ source: new BlobSource(blob), formats: [MP4] })
-  const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() })
-  const [videoEncoder, audioEncoder] = [createVideoEncoder(plan.video), createAudioEncoder(plan.audio)]
-  output.addVideoTrack(videoEncoder, { frameRate: plan.video.frameRate.numerator / plan.video.frameRate.denominator })
-  output.addAudioTrack(audioEncoder)
-  await output.start()
-
-  let frameCount = 0
-  async function copyVideo () {
-    for await (const sample of new VideoSampleSink(await input.getPrimaryVideoTrack()).samples()) {
-      await videoEncoder.add(sample)
-      sample.close()
-      frameCount++
-    }
-  }
-  async function copyAudio () {
-    for await (const { buffer } of new AudioBufferSink(await input.getPrimaryAudioTrack()).buffers()) {
-      await audioEncoder.add(buffer)
-    }
-  }
-  await Promise.all([copyVideo(), copyAudio()])
-  await output.finalize()
-  return frameCount * 1000 / (performance.now() - startMs)
 }
