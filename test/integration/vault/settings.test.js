@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { waitForDelay } from '#core/foundation/common/timers.js'
 import { selectVault, selectVaultSettings } from '#core/library/vault/vault-slice.js'
 import { createSoloRig } from '#test/support/recording-rig.js'
 
@@ -74,7 +75,12 @@ test('a key that was destroyed while its settings could not be read encrypts not
   await device.restartApp()
   await enterCameraRole()
   const { path, sizeBytes } = await capturePhoto()
-  await device.controllers.vault.unlockVault()
+  // A slow check of the old key would leave time to encrypt to it.
+  const { clock, encryptedStore } = device.services
+  const { getItem } = encryptedStore
+  const getItemSlowly = (key) => waitForDelay(clock, 100).then(() => getItem(key))
+  context.mock.method(encryptedStore, 'getItem', getItemSlowly, { times: 1 })
+  await time.advanceUntilSettled(device.controllers.vault.unlockVault())
   await time.advanceClock(1000)
   await assertOnlyCiphertext(device, 1)
   assert.equal((await getAppMediaStore(device).get(path)).length, sizeBytes)

@@ -1,7 +1,9 @@
 // The rules of a Recording. Its paths hold only this device's own ids and numbers, never a peer's id or name.
 
 import { createUuid } from '#core/foundation/common/uuid.js'
-import { BUILT_IN_MICROPHONE_ID, getRecordingExtension, PHOTO_EXTENSIONS } from '#core/foundation/services/camera-settings.js'
+import {
+  BUILT_IN_MICROPHONE_ID, getRecordingExtension, PHOTO_EXTENSIONS
+} from '#core/foundation/services/camera-settings.js'
 import { getIsoDate } from '#core/foundation/services/clock.js'
 import { SSD_DIRECTORY } from '#core/foundation/services/media-store.js'
 

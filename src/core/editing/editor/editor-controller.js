@@ -1,12 +1,12 @@
-// Every change that the Editor makes to a take. Each is saved at once, and needs no camera.
+// Every change that the Editor makes to a take. Each is saved at once, and needs no camera. A take stores its applied
+// and its undone edits, so the history survives a restart.
 
 import { selectCamera } from '#core/capture/camera/camera-slice.js'
 import { createPlayback } from '#core/editing/playback/playback.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 
-import { appendEdit, canRedoEdit, canUndoEdit, redoEdit, undoEdit } from './edit-history.js'
 import { createEditOperation } from './edit-operations.js'
-import { selectTimeline } from './editor-selectors.js'
+import { canRedoEdit, canUndoEdit, selectTimeline } from './editor-selectors.js'
 import { attributeProxyError } from './proxy-errors.js'
 
 /** `takeWriter` is the writer of a take's `edit` part. */
@@ -29,10 +29,12 @@ export function createEditorController ({
     /** @param {import('./edit-operations.js').EditCommand} command */
     applyEdit: (takeId, command) => changeEdit(takeId, (take) => {
       const edit = createEditOperation({ take, timeline: selectTimeline(take), command })
-      return edit && appendEdit(take, edit)
+      return edit && { edits: [...take.edits, edit], redoEdits: [] }
     }),
-    undoEdit: (takeId) => changeEdit(takeId, (take) => canUndoEdit(take) && undoEdit(take)),
-    redoEdit: (takeId) => changeEdit(takeId, (take) => canRedoEdit(take) && redoEdit(take)),
+    undoEdit: (takeId) => changeEdit(takeId, (take) => canUndoEdit(take) &&
+      { edits: take.edits.slice(0, -1), redoEdits: [...take.redoEdits, take.edits.at(-1)] }),
+    redoEdit: (takeId) => changeEdit(takeId, (take) => canRedoEdit(take) &&
+      { edits: [...take.edits, take.redoEdits.at(-1)], redoEdits: take.redoEdits.slice(0, -1) }),
 
     setSoundMode: (takeId, soundMode) => changeEdit(takeId, () => ({ soundMode })),
     setSoundSlot: (takeId, soundCameraSlot) => changeEdit(takeId, () => ({ soundCameraSlot })),

@@ -1,10 +1,15 @@
-// A take's timeline and render plan on its proxies. Each is rebuilt only when a field that it depends on changes.
+// What the Editor derives from a take. The timeline and the render plan are rebuilt only when their inputs change.
 
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit'
 
 import { buildRenderPlan } from '#core/editing/render-plan/render-plan.js'
 
 import { buildTimeline } from './timeline.js'
+
+const MAX_UNDO_STEP_COUNT = 50
+
+export const canUndoEdit = ({ edits, redoEdits }) => edits.length > 0 && redoEdits.length < MAX_UNDO_STEP_COUNT
+export const canRedoEdit = ({ redoEdits }) => redoEdits.length > 0
 
 // One cached result: the default cache would keep the timeline and plan of every take that was ever opened.
 const createSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize })

@@ -6,11 +6,15 @@ import { lruMemoize } from '@reduxjs/toolkit'
 import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
 import { encodeHex, encodeUtf8 } from '#core/foundation/common/bytes.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { ANY_SCHEMA } from '#core/foundation/common/schema.js'
 import { encodeRecord } from '#core/foundation/storage/record-store.js'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { createFileSender } from '#core/link/file-protocol/file-sender.js'
 
 import { buildCatalog, CATALOG_FORMAT } from './catalog.js'
+
+// A catalog replaces no stored record, and the desktop validates it and tells the user why it is refused.
+const UNCHECKED_CATALOG_FORMAT = { version: CATALOG_FORMAT.version, schema: ANY_SCHEMA }
 
 export function createCatalogServer ({ store, clock, crypto, mediaStore, hub, library, onFileCopied }) {
   const disposer = createDisposer()
@@ -19,7 +23,7 @@ export function createCatalogServer ({ store, clock, crypto, mediaStore, hub, li
 
   const createSnapshot = lruMemoize((recordings, takes) => {
     const catalog = buildCatalog(recordings, takes)
-    const bytes = encodeUtf8(encodeRecord(CATALOG_FORMAT, catalog))
+    const bytes = encodeUtf8(encodeRecord(UNCHECKED_CATALOG_FORMAT, catalog))
     const recordingIds = new Set(catalog.recordings.map(({ id }) => id))
     return { bytes, recordingIds, fileId: encodeHex(crypto.computeSha256(bytes)) }
   })

@@ -6,7 +6,9 @@ import { selectCameraSettings } from '#core/capture/camera/camera-slice.js'
 import { estimateRecordingBytesPerSecond } from '#core/capture/camera/data-rates.js'
 import { getProxyPath } from '#core/capture/recordings/recording.js'
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
-import { LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectHasFreeBytes } from '#core/device/device-status/device-status-slice.js'
+import {
+  LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectHasFreeBytes
+} from '#core/device/device-status/device-status-slice.js'
 import { encodeHex, encodeUtf8 } from '#core/foundation/common/bytes.js'
 import { getTakeDirectory, isCameraComplete } from '#core/library/takes/take.js'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'

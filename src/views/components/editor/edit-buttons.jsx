@@ -2,7 +2,7 @@ import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line'
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line'
 import { useState } from 'react'
 
-import { canRedoEdit, canUndoEdit } from '#core/editing/editor/edit-history.js'
+import { canRedoEdit, canUndoEdit } from '#core/editing/editor/editor-selectors.js'
 import { findAtOutputFrame } from '#core/editing/editor/timeline.js'
 import { formatTimecode } from '#core/foundation/timecode/timecode.js'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
