@@ -207,9 +207,9 @@ export function createRuntime ({ services: deviceServices }) {
     crypto,
     haptics: services.haptics,
     logger,
-    mediaStore: services.mediaStore,
-    system: services.system,
-    getOrientation: () => services.camera.getOrientation(),
+    mediaStore,
+    system,
+    getOrientation: () => cameraService.getOrientation(),
     recordStore,
     hub,
     clockSync,
@@ -225,23 +225,19 @@ export function createRuntime ({ services: deviceServices }) {
   const switcherSettings = createSwitcherSettingsController({ store, recordStore, notices })
 
   // realtime
-  const previews = createPreviewsController({ store, cameraService: services.camera, clock, hub, clockSync, session })
-  const audioLevels = createAudioLevelsController({ store, cameraService: services.camera, hub })
+  const previews = createPreviewsController({ store, cameraService, clock, hub, clockSync, session })
+  const audioLevels = createAudioLevelsController({ store, cameraService, hub })
   const mixer = createMixerController({
-    store,
-    audio: services.audio,
-    audioOutputs: services.audioOutputs,
-    cameraService: services.camera,
-    clock,
-    hub,
-    notices
+    store, audio: services.audio, audioOutputs: services.audioOutputs, cameraService, clock, hub, notices
   })
   const autoSwitch = createAutoSwitchController({ store, clock, audioLevels, session })
   const voice = createVoiceController({
-    store, clock, logger, speech: services.speech, system: services.system, recordStore, hub, notices, photos, session
+    store, clock, logger, speech: services.speech, system, recordStore, hub, notices, photos, session
   })
   const watch = createWatchController({ store, clock, watchService: services.watch, notices, session })
-  const diagnostics = createDiagnosticsController({ store, services, hub, clockSync, notices, linkStatus })
+  const diagnostics = createDiagnosticsController({
+    store, clock, keyValueStore, logger, mediaStore, shareSheet, system, hub, clockSync, notices, linkStatus
+  })
 
   // They are initialized in this order, and disposed in reverse.
   const controllers = {

@@ -4,11 +4,13 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { decodeUtf8 } from '#core/foundation/common/bytes.js'
+import { ANY_SCHEMA } from '#core/foundation/common/schema.js'
 import { getJournalCopyPath } from '#core/shoot/journal/journal-copies.js'
 import { getHostJournalPath } from '#core/shoot/journal/journal-store.js'
-import { selectCurrentTake } from '#core/shoot/session/session-selectors.js'
+import { SESSION_MESSAGE_TYPES } from '#core/shoot/session/session-message-types.js'
+import { selectCurrentTake, selectSharedState } from '#core/shoot/session/session-selectors.js'
 
-import { collectTake, setUpRollingShoot } from './session-fixtures.js'
+import { collectTake, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
 
 async function readSegmentEvents (device, path, segmentId) {
   const lines = decodeUtf8(await device.services.mediaStore.get(path)).split('\n').filter(Boolean)
@@ -39,4 +41,30 @@ test('unknown events and fields are stored and relayed, also after a restart, an
   const { markers, switches } = await collectTake(shoot)
   assert.deepEqual({ markers, switches }, { markers: [marker], switches: [{ atFrame: 15, slot: 2 }] })
   assert.deepEqual(remote.listNoticeCodes(), [])
+})
+
+test('a member mirrors a shared state and its patches without their unknown fields', async (context) => {
+  const { rig, time, host } = await setUpShoot(context, { cameras: [] })
+  const { sendMessage } = host.runtime.hub
+  const sentTypes = []
+  context.mock.method(host.runtime.hub, 'sendMessage', (deviceId, type, body, payload) => {
+    const key = { 'session/state': 'shared', 'session/patch': 'patch' }[type]
+    if (!key) return sendMessage(deviceId, type, body, payload)
+    const cameras = body[key].cameras.map((camera) => ({ ...camera, zoomFactor: 2 }))
+    // The schema is relaxed for the send alone, so the member parses with this release's.
+    const { schema } = SESSION_MESSAGE_TYPES[type]
+    SESSION_MESSAGE_TYPES[type].schema = ANY_SCHEMA
+    sendMessage(deviceId, type, { ...body, [key]: { ...body[key], cameras, scene: { number: 4 } } })
+    SESSION_MESSAGE_TYPES[type].schema = schema
+    sentTypes.push(type)
+  })
+  const camera = await rig.addDevice()
+  await rig.pairDevice(host, camera)
+  await time.advanceClock(3000)
+  await host.controllers.session.setTakeFps(25)
+  await time.advanceClock(2000)
+
+  assert.equal(camera.select(selectSharedState).fps, 25)
+  assert.deepEqual(camera.select(selectSharedState), host.select(selectSharedState))
+  assert.equal(sentTypes.filter((type) => type === 'session/state').length, 1, 'every patch was applied')
 })

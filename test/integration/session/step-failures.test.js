@@ -52,6 +52,7 @@ for (const [name, subscribeDefect] of Object.entries(SUBSCRIBER_CASES)) {
 
     await assertTakeIsRecorded({ time: rig.time, host, camera })
     rig.devices.forEach(assertDefectLogged)
+    assert.deepEqual(rig.devices.flatMap((device) => device.listNoticeCodes()), [])
   })
 }
 

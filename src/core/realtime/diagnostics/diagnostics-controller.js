@@ -16,8 +16,9 @@ function formatReportLine ({ loggedAt, level, text, repeatCount }) {
   return `${loggedAt} ${level.toUpperCase()}${repeatSuffix} ${text.replaceAll('\n', '\n    ')}\n`
 }
 
-export function createDiagnosticsController ({ store, services, hub, clockSync, linkStatus, notices }) {
-  const { clock, keyValueStore, logger, mediaStore, shareSheet, system } = services
+export function createDiagnosticsController ({
+  store, clock, keyValueStore, logger, mediaStore, shareSheet, system, hub, clockSync, linkStatus, notices
+}) {
   const disposer = createDisposer()
   const logStore = createLogStore({
     clock, keyValueStore, onLoadError: (error) => logger.warn('part of the diagnostics log was not loaded', error)
@@ -51,7 +52,7 @@ export function createDiagnosticsController ({ store, services, hub, clockSync, 
       } catch (error) {
         notices.reportError(error)
       }
-      await removeWorkingFile(services, REPORT_PATH)
+      await removeWorkingFile({ logger, mediaStore }, REPORT_PATH)
     },
 
     dispose: disposer.dispose
