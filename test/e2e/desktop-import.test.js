@@ -140,8 +140,8 @@ describe('desktop import', () => {
       assertSamePicture(played, take, findClip)
       assertSameSound(played, take, findClip)
 
-      const [outgoing, incoming] = played.pictureItems.slice(
-        played.pictureItems.findIndex(({ url }) => findClip(url).slot === 2) - 1
+      const [outgoing, incoming] = played.videoItems.slice(
+        played.videoItems.findIndex(({ url }) => findClip(url).slot === 2) - 1
       )
       const readSceneMs = ({ url, sourceStartFrame }, index) =>
         readFrameStrips(fileURLToPath(url))[sourceStartFrame + index].sceneMs

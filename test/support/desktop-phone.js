@@ -43,7 +43,7 @@ async function createLoopbackWifi () {
 export async function addDesktopPhone (rig, options) {
   const { wifi, ...listenerControls } = await createLoopbackWifi()
   const link = { ...rig.network.createLink({ clock: SYSTEM_CLOCK }), wifi }
-  const phone = await rig.addDevice({ ...options, services: { link } })
+  const phone = await rig.addDevice({ ...options, services: { ...options?.services, link } })
   const { clock, crypto, mediaStore } = phone.services
   phone.controllers.desktopAccess.openAccess()
 

@@ -22,7 +22,7 @@ const getGroup = (rig) => rig.getState().groups[0]
 
 async function readCut (rig, fileName = TIMELINE_NAMES[1]) {
   const text = await readFile(join(getGroup(rig).directory, fileName), 'utf8').catch(() => '')
-  return text ? readXmeml(text).pictureItems : []
+  return text ? readXmeml(text).videoItems : []
 }
 
 const waitForCut = (rig, expectedCut, fileName) =>
@@ -142,8 +142,8 @@ describe('import', { concurrency: true }, () => {
     assert.equal(rig.getState().groups.find(({ number }) => number === 2).problem.code, 'import/unreadable-video')
     assert.deepEqual(rig.getState().groups.filter(({ isNew }) => isNew).map(({ number }) => number), [3])
     assert.deepEqual([solo, unchosen].map((recording) => hasCopy(phone, recording)), [true, false])
-    const { pictureItems } = readXmeml(await readFile(join(rig.outputDirectory, NAME, TIMELINE_NAMES[1]), 'utf8'))
-    assert.deepEqual(pictureItems.map(({ frameCount }) => frameCount), [600])
+    const { videoItems } = readXmeml(await readFile(join(rig.outputDirectory, NAME, TIMELINE_NAMES[1]), 'utf8'))
+    assert.deepEqual(videoItems.map(({ frameCount }) => frameCount), [600])
   })
 
   test('a user’s directory, file, changed timeline and unreadable manifest are never overwritten', async (context) => {
