@@ -22,7 +22,7 @@ function exitProcess (exitCode, message) {
   process.exit(exitCode)
 }
 
-const createTransports = ({ clock }, { usesMdns, usesUsb, adbPath, addressFilePath }) => [
+const createTransports = (clock, { usesMdns, usesUsb, adbPath, addressFilePath }) => [
   usesUsb && createUsbmuxdTransport({ clock }),
   usesUsb && createAdbTransport({ clock, logger, port: ADB_PORT, bin: adbPath }),
   usesMdns && createMdnsTransport({ clock, socketOptions: {} }),
@@ -40,8 +40,9 @@ if (options.showsHelp) exitProcess(0, USAGE)
 try {
   const { stateDirectory, outputDirectory, port } = options
   const services = createNodeServices({ stateDirectory, logger })
-  const createCompanion = () =>
-    startCompanion({ services, transports: createTransports(services, options), stateDirectory, outputDirectory })
+  const createCompanion = () => startCompanion({
+    services, transports: createTransports(services.clock, options), stateDirectory, outputDirectory
+  })
   const { companion, url } = await startPageServer({ createCompanion, logger, port })
 
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => companion.dispose().then(() => process.exit()))

@@ -6,13 +6,13 @@ import { join } from 'node:path'
 
 import writeFileAtomic from 'write-file-atomic'
 
-import { NAME_SCHEMA } from '#core/device/devices/device-identity.js'
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineDictionary, defineNullable, defineObject, definePattern,
   SHA256_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { decodeRecord, encodeRecord } from '#core/foundation/storage/record-store.js'
 import { EDIT_SCHEMA, RECORDING_SCHEMA } from '#core/library/desktop-access/catalog.js'
+import { NAME_SCHEMA } from '#core/link/handshake/device-identity.js'
 import { ignoreMissingPath } from '#desktop/services/file-store.js'
 import { MEDIA_SCHEMA } from '#desktop/timelines/probe-media.js'
 

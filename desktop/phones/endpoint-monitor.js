@@ -50,7 +50,8 @@ export function createEndpointMonitor ({ clock, crypto, logger, hub, devices, tr
   }
 
   async function refreshEndpoint (endpoint) {
-    if (clock.getMonotonicUs() < endpoint.nextAttemptUs || endpoint.isUnauthorized || isConnected(endpoint.device)) return
+    if (clock.getMonotonicUs() < endpoint.nextAttemptUs) return
+    if (endpoint.isUnauthorized || isConnected(endpoint.device)) return
     endpoint.nextAttemptUs = Infinity
     try {
       const device = await dialer.identifyDevice(endpoint)

@@ -3,8 +3,8 @@
 import { MODE } from '#core/link/handshake/frames.js'
 import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
 import { initiateKeyExchange } from '#core/link/handshake/key-exchange.js'
-import { openSetupChannel } from '#core/link/handshake/open-channel.js'
 import { requestReconnect } from '#core/link/handshake/reconnect-exchange.js'
+import { openSetupChannel } from '#core/link/handshake/setup-channel.js'
 
 // Shorter than TCP's own retries, so that a phone which returns to the network is found soon.
 const ATTEMPT_TIMEOUT_MS = 8000

@@ -2,9 +2,9 @@
 
 import { EMPTY_HOST_CODE } from '#core/library/desktop-access/desktop-protocol.js'
 import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
-import { openSetupChannel } from '#core/link/handshake/open-channel.js'
 import { requestPairing } from '#core/link/handshake/pairing-exchange.js'
-import { createAttemptRunner } from '#core/peers/pairing/attempt-runner.js'
+import { openSetupChannel } from '#core/link/handshake/setup-channel.js'
+import { createAttemptRunner } from '#core/peers/pairing/pairing-attempt.js'
 
 const INITIAL_STATE = { phase: 'open', attempt: null, problem: null }
 

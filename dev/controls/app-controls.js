@@ -10,7 +10,9 @@ export const APP_CONTROLS = {
       name: 'release',
       label: 'Release at next start',
       Input: SelectInput,
-      options: new Map([['current', 'Current'], ['basic', 'Fewer features'], ['older', 'Too old'], ['newer', 'Too new']])
+      options: new Map([
+        ['current', 'Current'], ['basic', 'Fewer features'], ['older', 'Too old'], ['newer', 'Too new']
+      ])
     }
   ]
 }

@@ -51,16 +51,16 @@ async function confirmCodes (runtimes) {
 }
 
 async function joinHost (host, joiner) {
-  const hostId = selectLocalDevice(host.store.getState()).id
-  const isConnected = (state) => selectHost(state)?.deviceId === hostId && selectHost(state).connection === 'connected'
+  const hostDeviceId = selectLocalDevice(host.store.getState()).id
+  const isConnected = (state) => selectHost(state)?.deviceId === hostDeviceId && selectHost(state).connection === 'connected'
   const isHostListed = (state) =>
-    selectPairing(state).nearbyDevices.some((device) => device.deviceId === hostId && device.hostCode)
+    selectPairing(state).nearbyDevices.some((device) => device.deviceId === hostDeviceId && device.hostCode)
   if (isConnected(joiner.store.getState())) return
 
   try {
     for (const { controllers } of [host, joiner]) controllers.pairing.openPairing()
     await waitForState(joiner.store, isHostListed, 'the host to be listed')
-    joiner.controllers.pairing.chooseHost(hostId)
+    joiner.controllers.pairing.chooseHost(hostDeviceId)
     // Devices that already trust each other join without a code.
     if ((await waitForPhase(joiner, 'confirming')).phase === 'confirming') await confirmCodes([host, joiner])
     await waitForState(joiner.store, isConnected, 'the connection to the host')

@@ -4,7 +4,9 @@ import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { createServer } from 'node:net'
 
+import { RECORDING_FORMAT } from '#core/capture/recordings/recording-format.js'
 import { buildRecording } from '#core/capture/recordings/recording.js'
+import { parseKnownFields } from '#core/foundation/common/schema.js'
 import { SYSTEM_CLOCK } from '#desktop/services/system-clock.js'
 import { createTcpConnection } from '#desktop/tcp/tcp-connection.js'
 import { createFakeMediaWriter } from '#test/fakes/fake-media-file.js'
@@ -60,9 +62,10 @@ export async function addDesktopPhone (rig, options) {
       bytesPerSecond: sizeBytes / CLIP_SECONDS
     }).appendFrames(CLIP_SECONDS * fps)
     const file = { status: 'complete', sizeBytes: await mediaStore.getSizeBytes(path), durationMs: CLIP_SECONDS * 1000 }
-    Object.assign(recording, file, { isProxyNeeded: false }, fields)
-    await phone.controllers.recordings.library.addRecording(recording)
-    return recording
+    // A photo has none of a video's fields.
+    const { value } = parseKnownFields(RECORDING_FORMAT.schema, { ...recording, ...file, isProxyNeeded: false, ...fields })
+    await phone.controllers.recordings.library.addRecording(value)
+    return value
   }
 
   return Object.assign(phone, listenerControls, { addClip })

@@ -1,10 +1,10 @@
 // The link's production stack without the app: identity, handshake, encryption, hub and clock sync.
 
-import { deriveDeviceId } from '#core/device/devices/device-identity.js'
 import { createKeyPair } from '#core/foundation/crypto/noise-handshake.js'
 import { CLOCK_MESSAGE_TYPES } from '#core/link/clock/clock-message-types.js'
 import { createClockSync } from '#core/link/clock/clock-sync.js'
 import { FILE_MESSAGE_TYPES } from '#core/link/file-protocol/file-message-types.js'
+import { deriveDeviceId } from '#core/link/handshake/device-identity.js'
 import { receiveRequest } from '#core/link/handshake/key-exchange.js'
 import { acceptReconnect, requestReconnect } from '#core/link/handshake/reconnect-exchange.js'
 import { createSetupChannel } from '#core/link/handshake/setup-channel.js'

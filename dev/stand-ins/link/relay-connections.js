@@ -1,5 +1,6 @@
 // A device's Link connections, multiplexed on its relay socket.
 
+import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createDataView } from '#core/foundation/common/bytes.js'
 import { createConnection } from '#core/link/transport/connection.js'
@@ -42,17 +43,17 @@ export function createRelayConnections ({ clock, sendData, getAcceptor }) {
     return new Promise((resolve, reject) => {
       const rejectAttempt = (code) =>
         finishAttempt(reject, new AppError(code, `${transport} target ${target} was not connected`))
-      const cancelAttempt = () => rejectAttempt('link/cancelled')
+      let unsubscribeAbort = null
 
       function finishAttempt (settle, result) {
         attempts.delete(id)
-        signal?.removeEventListener('abort', cancelAttempt)
+        unsubscribeAbort?.()
         settle(result)
       }
 
       attempts.set(id, { rejectAttempt, resolveAttempt: (connection) => finishAttempt(resolve, connection) })
-      signal?.addEventListener('abort', cancelAttempt)
-      if (signal?.aborted) return cancelAttempt()
+      unsubscribeAbort = subscribeAbort(signal, () => rejectAttempt('link/cancelled'))
+      if (signal?.aborted) return
       if (!sendData(JSON.stringify({ type: 'connect', id, transport, target }))) rejectAttempt('link/connect-failed')
     })
   }

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
-import { MAX_COMMAND_SPAN } from '#core/link/peer-hub/command-message-types.js'
+import { MAX_COMMAND_SPAN } from '#core/link/peer-hub/command-receiver.js'
 
 import { setUpHubs } from './hub-fixtures.js'
 

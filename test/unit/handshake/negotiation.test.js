@@ -4,11 +4,11 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { deriveDeviceId } from '#core/link/handshake/device-identity.js'
 import { decodeStatusFrame, FRAME } from '#core/link/handshake/frames.js'
 import { receiveRequest, respondToKeyExchange } from '#core/link/handshake/key-exchange.js'
 import { PROTOCOL } from '#core/link/handshake/protocol.js'
 import { acceptReconnect, requestReconnect } from '#core/link/handshake/reconnect-exchange.js'
-import { deriveDeviceId } from '#core/device/devices/device-identity.js'
 import { createNodeCrypto } from '#test/fakes/fake-crypto.js'
 import { createHandshakeRig } from '#test/support/handshake-rig.js'
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { deriveDeviceId } from '#core/device/devices/device-identity.js'
 import { decodeUtf8, encodeHex, encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { deriveDeviceId } from '#core/link/handshake/device-identity.js'
 import { FRAME } from '#core/link/handshake/frames.js'
 import { receiveRequest } from '#core/link/handshake/key-exchange.js'
 import { acceptReconnect, requestReconnect } from '#core/link/handshake/reconnect-exchange.js'

@@ -7,8 +7,10 @@ import {
 import { createUuid } from '#core/foundation/common/uuid.js'
 import { getIsoDate } from '#core/foundation/services/clock.js'
 import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
+import {
+  deriveDeviceId, KIND_SCHEMA, loadIdentityKeyPair, NAME_SCHEMA, normalizeName
+} from '#core/link/handshake/device-identity.js'
 
-import { deriveDeviceId, KIND_SCHEMA, loadIdentityKeyPair, NAME_SCHEMA, normalizeName } from './device-identity.js'
 import { devicesSlice, selectDeviceById, selectLocalDevice, selectTrustedDevices } from './devices-slice.js'
 
 const { setDevices, updateLocalDevice } = devicesSlice.actions
@@ -36,7 +38,9 @@ const DEVICES_RECORD = {
   createUpdateAction: setDevices
 }
 
-export function createDevicesController ({ store, clock, crypto, secretStore, system, protocol, recordStore, notices }) {
+export function createDevicesController ({
+  store, clock, crypto, secretStore, system, protocol, recordStore, notices
+}) {
   const localRecord = createPersistedState({ store, recordStore, notices, ...LOCAL_DEVICE_RECORD })
   const devicesRecord = createPersistedState({ store, recordStore, notices, ...DEVICES_RECORD })
   let keyPair = null

@@ -9,7 +9,7 @@ const DEFAULT_BACKOFF = { minMs: 1000, maxMs: 60_000 }
  * @param {object} options
  * @param {{ minMs: number, maxMs: number }} [options.backoff]
  * @param {() => { key: string, queueId: string, isRetry?: boolean }[]} options.listJobs In order of priority. Each
- *   queue runs one job at a time, and skips a job that is waiting for its retry. With `isRetry` the first run waits too.
+ *   queue runs one job at a time, and skips a job that is waiting for its retry. `isRetry` delays the first run too.
  * @param {(job: object, signal: AbortSignal) => Promise<void>} options.runJob A job that succeeds must leave the list,
  *   or it runs again at once.
  * @param {(job: object, error: unknown) => void} [options.onFailure]

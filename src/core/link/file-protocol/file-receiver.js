@@ -4,7 +4,7 @@
 import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
-import { createViolationError } from '#core/link/peer-hub/link-errors.js'
+import { createViolationError } from '#core/link/peer-hub/frame-codec.js'
 import { CREDIT_BYTES, openChunkStream } from './chunk-stream.js'
 import { createFileHasher } from './file-hasher.js'
 

@@ -16,8 +16,8 @@ export function createOutgoingFile ({ hub, clock, crypto, mediaStore, deviceId, 
   let pendingRequest = null
   let offset = 0
   let chunkBytes = MIN_CHUNK_BYTES
-  let isServing = false
-  let isClosed = false
+  // idle → serving → idle, until closed.
+  let phase = 'idle'
 
   async function inspectSource (peer) {
     const source = await resolveSource({ peer, fileId })
@@ -45,7 +45,8 @@ export function createOutgoingFile ({ hub, clock, crypto, mediaStore, deviceId, 
       ({ requestId, offset } = request)
       if (!hasher || offset === 0) hasher = createFileHasher({ clock, crypto, mediaStore })
     }
-    const isSuperseded = () => isClosed || (pendingRequest !== null && pendingRequest.body.requestId !== requestId)
+    const isSuperseded = () =>
+      phase === 'closed' || (pendingRequest !== null && pendingRequest.body.requestId !== requestId)
     const source = await inspectSource(peer)
     const { path, sizeBytes } = source
     const endOffset = Math.min(sizeBytes, request.limitOffset)
@@ -68,8 +69,8 @@ export function createOutgoingFile ({ hub, clock, crypto, mediaStore, deviceId, 
     /** Rejects only for a defect; an expected failure goes to the receiver as `file/error`. */
     async handleRequest (event) {
       pendingRequest = event
-      if (isServing) return
-      isServing = true
+      if (phase !== 'idle') return
+      phase = 'serving'
       try {
         while (pendingRequest) {
           const request = pendingRequest
@@ -80,12 +81,12 @@ export function createOutgoingFile ({ hub, clock, crypto, mediaStore, deviceId, 
         hub.sendMessage(deviceId, 'file/error', { fileId, requestId, code: serializeError(error).code })
         if (!(error instanceof AppError)) throw error
       } finally {
-        isServing = false
+        if (phase === 'serving') phase = 'idle'
       }
     },
 
     close () {
-      isClosed = true
+      phase = 'closed'
       pendingRequest = null
     }
   }

@@ -48,7 +48,7 @@ export function decodeStatusFrame (frame, protocol) {
   const [maxVersion, minVersion, statusIndex] = readFrameBody(frame, FRAME.status)
   checkVersionRange(protocol, { minVersion, maxVersion })
   if (frame.length !== 4 || STATUSES[statusIndex] === 'version-mismatch') {
-    throw createProtocolError(`status ${statusIndex} is invalid in a frame of ${frame.length} bytes with a shared version`)
+    throw createProtocolError(`status ${statusIndex} in ${frame.length} bytes is invalid for a shared version`)
   }
   return STATUSES[statusIndex] ?? 'refused'
 }

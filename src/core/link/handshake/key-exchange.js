@@ -1,12 +1,14 @@
 // Messages 1 to 3, which pairing and reconnecting share. Any failure closes the connection, after telling the peer
 // the reason where there are keys to do so. Neither side's role is assumed.
 
-import { deriveDeviceId, METADATA_PROPERTIES, normalizeMetadata } from '#core/device/devices/device-identity.js'
 import { concatBytes, decodeUtf8, encodeHex, encodeUtf8 } from '#core/foundation/common/bytes.js'
-import { defineArray, defineInteger, defineObject, defineString, parseKnownFields } from '#core/foundation/common/schema.js'
+import {
+  defineArray, defineInteger, defineObject, defineString, parseKnownFields
+} from '#core/foundation/common/schema.js'
 import { createNoiseHandshake } from '#core/foundation/crypto/noise-handshake.js'
 import { PEER_ROLES } from '#core/peers/membership/roles.js'
 
+import { deriveDeviceId, METADATA_PROPERTIES, normalizeMetadata } from './device-identity.js'
 import {
   decodeRequestFrame, decodeStatusFrame, encodePrologue, encodeRequestFrame, encodeStatusFrame, encodeVersionRange,
   FRAME, readFrameBody
@@ -56,8 +58,9 @@ function createExchange ({ channel, crypto, identity, protocol, isInitiator, pro
         if (violation) throw new TypeError(violation)
         return { prefix: payload.subarray(0, prefixByteCount), metadata: value }
       })
-      const key = noise.getRemoteStaticKey()
-      const remote = { ...normalizeMetadata(metadata), deviceId: deriveDeviceId(crypto, key), publicKey: encodeHex(key) }
+      const publicKey = noise.getRemoteStaticKey()
+      const deviceId = deriveDeviceId(crypto, publicKey)
+      const remote = { ...normalizeMetadata(metadata), deviceId, publicKey: encodeHex(publicKey) }
       return { remote, agreement: negotiateProtocol(protocol, metadata.protocol), prefix }
     },
 
@@ -103,7 +106,8 @@ export function initiateKeyExchange ({
   const exchange = createExchange({ channel, crypto, identity, protocol, isInitiator: true, prologue })
 
   return exchange.closeOnFailure(async () => {
-    channel.sendFrame(encodeRequestFrame({ protocol, mode, noiseMessage: exchange.noise.writeMessage(new Uint8Array(0)) }))
+    const noiseMessage = exchange.noise.writeMessage(new Uint8Array(0))
+    channel.sendFrame(encodeRequestFrame({ protocol, mode, noiseMessage }))
     const response = await receiveResponse({ channel, protocol, onQueued })
     const { remote, agreement, prefix } = exchange.readPayload(response, FRAME.message2, remotePrefixByteCount)
     exchange.sendPayload(FRAME.message3, createPrefix(remote))
@@ -130,7 +134,8 @@ export function respondToKeyExchange ({
 }
 
 /** Answers a request with an unauthenticated status, and closes its connection. */
-export const refuseRequest = ({ channel, protocol }, status) => channel.closeChannel(encodeStatusFrame(status, protocol))
+export const refuseRequest = ({ channel, protocol }, status) =>
+  channel.closeChannel(encodeStatusFrame(status, protocol))
 
 /** @returns {Promise<Request>} */
 export async function receiveRequest (channel, protocol = PROTOCOL) {

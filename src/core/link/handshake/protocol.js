@@ -29,7 +29,7 @@ export function findVersionMismatch (local, remote) {
 export function checkVersionRange (local, remote) {
   const mismatch = findVersionMismatch(local, remote)
   if (!mismatch) return
-  const message = `peer with maxVersion ${remote.maxVersion} supports none of ${local.minVersion} to ${local.maxVersion}`
+  const message = `peer with maxVersion ${remote.maxVersion} lacks ${local.minVersion} to ${local.maxVersion}`
   throw createHandshakeError('version-mismatch', message, mismatch)
 }
 

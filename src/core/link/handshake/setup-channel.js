@@ -3,9 +3,13 @@
 // Each side repeats its latest frame until it sends the next, and ignores an exact copy of the latest one received.
 // The repeats also serve as a heartbeat while the users compare codes.
 
+import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { areBytesEqual } from '#core/foundation/common/bytes.js'
+import { connectWithTimeout } from '#core/link/transport/connection.js'
 import { createHandshakeError, createProtocolError } from './handshake-error.js'
 
+// A first connection between two phones can take 20 s.
+export const CONNECT_TIMEOUT_MS = 30_000
 export const HANDSHAKE_TIMEOUT_MS = 15_000
 const RETRANSMIT_INTERVAL_MS = 500
 const HEARTBEAT_TIMEOUT_MS = 10_000
@@ -124,4 +128,18 @@ export function createSetupChannel ({ connection, clock }) {
       sendFrame(finalFrame)
     }
   }
+}
+
+/**
+ * Connects to `address`, and resolves to a setup channel or rejects with `pairing/unreachable`. `signal` cancels both
+ * the connection attempt and the handshake, with `pairing/cancelled`.
+ */
+export async function openSetupChannel ({ link, clock, address, signal }) {
+  const createError = (reason, message) => createHandshakeError(reason, `address ${address}: ${message}`)
+  const connect = (connectSignal) => link.connect({ address, signal: connectSignal })
+  const connection = await connectWithTimeout({ clock, timeoutMs: CONNECT_TIMEOUT_MS, signal, connect })
+    .catch((error) => { throw createError(signal.aborted ? 'cancelled' : 'unreachable', error.message) })
+  const channel = createSetupChannel({ connection, clock })
+  connection.onClose(subscribeAbort(signal, () => channel.abortSetup(createError('cancelled', 'signal aborted'))))
+  return channel
 }

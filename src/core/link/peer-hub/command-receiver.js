@@ -2,8 +2,27 @@
 // A result is kept until its sender reports that it has settled the command, so memory is bounded.
 
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'
-import { COMMAND_RESULT_TYPE, MAX_COMMAND_SPAN } from './command-message-types.js'
-import { createViolationError } from './link-errors.js'
+import {
+  ANY_SCHEMA, COUNT_SCHEMA, defineObject, defineOpenObject, defineString, UUID_SCHEMA
+} from '#core/foundation/common/schema.js'
+import { createViolationError, MAX_CONTENT_BYTES } from './frame-codec.js'
+
+export const COMMAND_RESULT_TYPE = 'link/command-result'
+
+/** A command's number exceeds its sender's oldest unsettled one by less than this. */
+export const MAX_COMMAND_SPAN = 1024
+
+/** The answer to a command. The hub adds it to the table of message types. */
+export const COMMAND_MESSAGE_TYPES = {
+  [COMMAND_RESULT_TYPE]: {
+    channel: 'control',
+    maxBodyBytes: MAX_CONTENT_BYTES,
+    schema: defineObject({ senderId: UUID_SCHEMA, number: COUNT_SCHEMA }, {
+      result: ANY_SCHEMA,
+      error: defineObject({ code: defineString(64), params: defineOpenObject({}) })
+    })
+  }
+}
 
 export function createCommandReceiver ({ logger, sendMessage }) {
   const handlersByType = new Map()

@@ -5,8 +5,8 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { parseKnownFields } from '#core/foundation/common/schema.js'
 import { computeBackoffMs } from '#core/foundation/common/timers.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
-import { MAX_COMMAND_SPAN } from './command-message-types.js'
-import { createViolationError } from './link-errors.js'
+import { MAX_COMMAND_SPAN } from './command-receiver.js'
+import { createViolationError } from './frame-codec.js'
 import { encodeMessage } from './message-validation.js'
 
 const DEFAULT_TIMEOUT_MS = 10_000

@@ -1,6 +1,6 @@
 // A token bucket that limits how much parsing one connection can cause.
 
-import { createViolationError } from './link-errors.js'
+import { createViolationError } from './frame-codec.js'
 
 const TOKENS_PER_SECOND = 1000
 const MAX_TOKEN_COUNT = 4000

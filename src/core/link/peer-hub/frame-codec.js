@@ -2,8 +2,8 @@
 // The header holds absolute values only, so any frame replaces a lost heartbeat, acknowledgement or window update.
 // docs/protocol.md defines each field.
 
+import { AppError } from '#core/foundation/common/app-error.js'
 import { createDataView, decodeUtf8 } from '#core/foundation/common/bytes.js'
-import { createViolationError } from './link-errors.js'
 
 export const HEADER_BYTES = 29
 /** Envelope and payload together. */
@@ -14,6 +14,9 @@ const FLAG_HAS_ECHO = 2
 
 const encoderBytes = new Uint8Array(HEADER_BYTES + MAX_CONTENT_BYTES)
 const encoderView = createDataView(encoderBytes)
+
+/** The error that closes a connection whose peer broke the protocol. */
+export const createViolationError = (message, cause) => new AppError('link/protocol-violation', message, { cause })
 
 /**
  * Timestamps and byte counts are written modulo 2^32, and a frame without a `message` is only a header. The next call

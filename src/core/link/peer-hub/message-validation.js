@@ -5,8 +5,7 @@ import { encodeUtf8 } from '#core/foundation/common/bytes.js'
 import {
   ANY_SCHEMA, COUNT_SCHEMA, defineObject, defineString, findSchemaViolation, parseKnownFields, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
-import { MAX_CONTENT_BYTES } from './frame-codec.js'
-import { createViolationError } from './link-errors.js'
+import { createViolationError, MAX_CONTENT_BYTES } from './frame-codec.js'
 
 /**
  * @typedef {object} MessageType

@@ -2,8 +2,7 @@
 // and flow control. A listener that throws or rejects is logged, and affects neither the hub nor other listeners.
 
 import { createEmitter } from '#core/foundation/common/emitter.js'
-import { COMMAND_MESSAGE_TYPES, COMMAND_RESULT_TYPE } from './command-message-types.js'
-import { createCommandReceiver } from './command-receiver.js'
+import { COMMAND_MESSAGE_TYPES, COMMAND_RESULT_TYPE, createCommandReceiver } from './command-receiver.js'
 import { createCommandSender } from './command-sender.js'
 import { canCarryMedia } from './connection-selection.js'
 import { encodeMessage } from './message-validation.js'

@@ -2,7 +2,7 @@
 // arrive in order, so acknowledging one also releases the window that lost frames before it were holding.
 
 import { clampValue } from '#core/foundation/common/numbers.js'
-import { createViolationError } from './link-errors.js'
+import { createViolationError } from './frame-codec.js'
 import { MAX_WINDOW_BYTES, MIN_WINDOW_BYTES } from './window-allocator.js'
 
 export const MIN_ACK_INTERVAL_BYTES = MIN_WINDOW_BYTES / 2

@@ -12,6 +12,8 @@ export const MEMBERSHIP_MESSAGE_TYPES = {
     channel: 'control',
     senders: HOST_ROLES,
     isCommand: true,
-    schema: defineObject({ entries: defineArray(defineObject({ deviceId: UUID_SCHEMA, capability: defineString(64) })) })
+    schema: defineObject({
+      entries: defineArray(defineObject({ deviceId: UUID_SCHEMA, capability: defineString(64) }))
+    })
   }
 }

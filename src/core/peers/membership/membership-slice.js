@@ -84,7 +84,7 @@ export const selectMembers = (state) => state.membership.members
 /** `{ deviceId, capability }` for each feature that a device lacked when it last connected in this shoot. */
 export const selectMissingCapabilities = (state) => state.membership.missingCapabilities
 
-/** Returns `isMissing(deviceId, capability)`: whether that device, or the host that relays for it, lacks the feature. */
+/** Returns `isMissing(deviceId, capability)`: whether that device, or the host that relays for it, lacks it. */
 export const selectCapabilityCheck = createSelector(
   [selectMissingCapabilities, (state) => selectHost(state)?.deviceId],
   (entries, hostDeviceId) => (deviceId, capability) =>

@@ -3,7 +3,7 @@
 
 import { rejectOnAbort } from '#core/foundation/common/abort.js'
 import { runWithRetry } from '#core/foundation/common/retry.js'
-import { openSetupChannel } from '#core/link/handshake/open-channel.js'
+import { openSetupChannel } from '#core/link/handshake/setup-channel.js'
 
 import { discoverDevices } from './discover-devices.js'
 

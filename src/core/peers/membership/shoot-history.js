@@ -1,12 +1,12 @@
 // What membership remembers across restarts: the last shoot, and each camera's slot and label.
 
-import { NAME_SCHEMA } from '#core/device/devices/device-identity.js'
 import { selectDeviceById, selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { isSameJson } from '#core/foundation/common/json.js'
 import {
   defineArray, defineDictionary, defineEnum, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { NAME_SCHEMA } from '#core/link/handshake/device-identity.js'
 
 import { membershipSlice } from './membership-slice.js'
 import { HOST_ROLES, MEMBER_ROLES } from './roles.js'

@@ -8,9 +8,8 @@ import { subscribeToSelector } from '#core/foundation/common/store-subscription.
 import { createHostCode } from '#core/link/handshake/pairing-codes.js'
 import { selectHost, selectIsHost, selectRole } from '#core/peers/membership/membership-slice.js'
 
-import { createAttemptRunner } from './attempt-runner.js'
-import { createHostSteps, createJoinerSteps } from './attempt-steps.js'
 import { subscribeNearbyDevices } from './nearby-devices.js'
+import { createAttemptRunner, createHostSteps, createJoinerSteps } from './pairing-attempt.js'
 import { pairingSlice, selectPairing } from './pairing-slice.js'
 import { createRequestQueue } from './request-queue.js'
 

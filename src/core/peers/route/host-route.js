@@ -13,7 +13,9 @@ const LOST_MEMBER_TIMEOUT_MS = 15_000
 // A Remote is carried around, so a camera makes the better owner.
 const compareOwnerPreference = (left, right) => (left.role === 'remote') - (right.role === 'remote')
 
-export function createHostRoute ({ clock, crypto, logger, wifi, hub, authenticateConnection, localDeviceId, onChange }) {
+export function createHostRoute ({
+  clock, crypto, logger, wifi, hub, authenticateConnection, localDeviceId, onChange
+}) {
   const disposer = createDisposer()
   const planner = createRoutePlanner()
   const groupConnection = createGroupConnection({ clock, crypto, logger, wifi, localDeviceId, onChange })

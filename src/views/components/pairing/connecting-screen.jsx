@@ -1,4 +1,4 @@
-import { CONNECT_TIMEOUT_MS } from '#core/link/handshake/open-channel.js'
+import { CONNECT_TIMEOUT_MS } from '#core/link/handshake/setup-channel.js'
 import { Button } from '#views/components/common/button.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'

@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { MAX_NAME_LENGTH } from '#core/device/devices/device-identity.js'
+import { MAX_NAME_LENGTH } from '#core/link/handshake/device-identity.js'
 import { selectCameras, selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
 import { Dialog } from '#views/components/common/dialog.jsx'

@@ -15,7 +15,8 @@ const selectRelevantSlot = (state) =>
 // A Remote knows the cameras only through its host.
 const selectIsStale = (state) => selectRole(state) === 'remote' && selectHost(state)?.connection !== 'connected'
 
-const selectAutoProblems = (state) => selectIsAutoEnabled(state) ? selectCapabilityProblems(state, 'audio-levels') : null
+const selectAutoProblems = (state) =>
+  selectIsAutoEnabled(state) ? selectCapabilityProblems(state, 'audio-levels') : null
 
 /** Everything that a role screen warns about, most urgent first. */
 export const selectShootProblems = createSelector(
