@@ -31,7 +31,11 @@ function restrictImports ({ files, layers, libraries = [] }) {
 export default [
   ...neostandard({ ignores: resolveIgnoresFromGitignore() }),
   { files: ['**/*.jsx', 'src/views/**/*.js'], ...reactHooks.configs.flat.recommended },
-  { files: ['dev/**', 'test/e2e/**', 'desktop/page/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['dev/**', 'test/e2e/**', 'desktop/page/**'],
+    ignores: ['dev/device/**'],
+    languageOptions: { globals: globals.browser }
+  },
   restrictImports({ files: ['index.js', 'src/*.{js,jsx}'], layers: ['desktop', 'functions', 'dev', 'test', 'bench'] }),
   restrictImports({
     files: ['src/core/**'],
@@ -50,7 +54,7 @@ export default [
   }),
   restrictImports({ files: ['desktop/**'], layers: ['src', 'platform', 'dev', 'test', 'bench'] }),
   restrictImports({ files: ['dev/**'], layers: ['test', 'bench'] }),
-  { files: ['index.js', 'src/**/*.{js,jsx}'], rules: createHermesRules() },
+  { files: ['index.js', 'dev/device/*.js', 'src/**/*.{js,jsx}'], rules: createHermesRules() },
   {
     // Core runs under a virtual clock, so it reads no ambient time, randomness or I/O.
     files: ['src/core/**'],

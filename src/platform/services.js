@@ -60,7 +60,8 @@ import { createPhoneTranscoder } from './transcoder/phone-transcoder.js'
 import { TRANSCODER_MODULE } from './transcoder/transcoder-module.js'
 import { createPhoneWatch } from './watch/phone-watch.js'
 
-export function createPlatformServices () {
+/** @param {{ billingModule?: object }} [modules] An entry point's replacement for the native billing module. */
+export function createPlatformServices ({ billingModule } = {}) {
   const platform = Platform.OS
   const logger = createLogger({ output: console })
   const loadNativeModule = createNativeModuleLoader({ NativeModules, NativeEventEmitter, Platform })
@@ -105,7 +106,7 @@ export function createPlatformServices () {
     logger,
     mediaStore,
     system,
-    billing: createStoreBilling({ billingModule: loadNativeModule(BILLING_MODULE), system, logger }),
+    billing: createStoreBilling({ billingModule: billingModule ?? loadNativeModule(BILLING_MODULE), system, logger }),
     biometrics: createKeychainBiometrics({ keychain, keystoreModule: loadNativeModule(KEYSTORE_MODULE), Platform }),
     camera: platform === 'android' ? addRecordingIndexes({ ...mediaServices, camera, clock }) : camera,
     deviceStatus: createDeviceStatus({ systemModule }),
