@@ -24,17 +24,17 @@ export function createGroupConnection ({ clock, crypto, logger, wifi, localDevic
 
   async function createGroup ({ route, group }, signal) {
     const { ssid, passphrase } = ownedGroup ?? group ?? createGroupCredentials(crypto)
-    services.logger.addSecrets(ssid, passphrase)
+    logger.addSecrets(ssid, passphrase)
     const createdGroup = await wifi.createGroup({ mode: route.mode, ssid, passphrase, signal })
     // The system chooses a hotspot's credentials.
-    services.logger.addSecrets(createdGroup.ssid, createdGroup.passphrase)
+    logger.addSecrets(createdGroup.ssid, createdGroup.passphrase)
     if (signal.aborted) return
     ownedGroup = createdGroup
     onChange()
   }
 
   async function joinGroup ({ route, group: { ssid, passphrase }, isRolling }, signal) {
-    services.logger.addSecrets(ssid, passphrase)
+    logger.addSecrets(ssid, passphrase)
     await wifi.joinGroup({ ssid, passphrase, isRecording: isRolling, signal }).finally(() => {
       if (isSameRoute(route, currentRoute)) addressOrigin = 'joined'
     })
