@@ -74,6 +74,7 @@ export async function createPhoneRig () {
 
   return {
     addPhone,
+    phoneSystem,
     assertNoFaults,
     time,
     async close () {
@@ -84,4 +85,11 @@ export async function createPhoneRig () {
       assertNoFaults()
     }
   }
+}
+
+/** Starts a rig of one phone that closes with the test `context`. */
+export async function startPhone (context, options) {
+  const rig = await createPhoneRig()
+  context.after(rig.close)
+  return { phone: await rig.addPhone(options), time: rig.time }
 }

@@ -3,10 +3,10 @@
 import { findTouchTarget, getPageFrame, listAncestors } from '#test/fakes/react-native/fabric/geometry.js'
 import { startTouch } from '#test/fakes/react-native/fabric/touch.js'
 
-import { listElements, listTexts } from './screen-reader.js'
+import { listElements, listImageUris, listTexts } from './screen-reader.js'
 
 const POLL_INTERVAL_MS = 50
-const TOUCH_DURATION_MS = 60
+const TOUCH_DURATION_MS = 50
 const DEFAULT_TIMEOUT_MS = 60_000
 
 /** A string must equal the whole text. */
@@ -60,8 +60,7 @@ export function createScreenDriver ({ time, getApp, assertNoFaults }) {
       if (!view || getApp().host.activity.getState() !== 'active') return null
       const point = getPoint(view, xFraction)
       const target = findTouchTarget(getApp().viewTree.windows.at(-1), point)
-      // A drawing that takes no touches passes them to the control that contains it.
-      const isReached = target && (listAncestors(target).includes(view) || (role === 'img' && listAncestors(view).includes(target)))
+      const isReached = target && listAncestors(target).includes(view)
       const isAtRest = Math.hypot(point.x - previousPoint?.x, point.y - previousPoint?.y) < 1
       previousPoint = point
       if (!isReached) scrollIntoView(view)
@@ -91,6 +90,7 @@ export function createScreenDriver ({ time, getApp, assertNoFaults }) {
     pressElement,
     waitForElement,
     waitUntil,
+    listImageUris: () => listImageUris(getApp().viewTree),
     pressButton: (name, options) => pressElement('button', name, options),
     waitForText: (pattern, options) => waitUntil(() => hasText(pattern), { description: `the text ${pattern}`, ...options }),
 

@@ -26,3 +26,7 @@ export function listElements (viewTree) {
 }
 
 export const listTexts = (viewTree) => listVisibleViews(viewTree.windows.at(-1)).filter(isText).map(getTextContent)
+
+export const listImageUris = (viewTree) => listVisibleViews(viewTree.windows.at(-1))
+  .filter(({ name }) => name === 'RCTImageView')
+  .map(({ props }) => props.source[0].uri)

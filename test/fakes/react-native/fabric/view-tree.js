@@ -27,6 +27,7 @@ export function createViewTree (host) {
   const views = new Map()
   const viewEvent = createEmitter()
   const root = { name: 'Root', props: {}, children: [], component: {}, isMounted: true, yogaNode: createYogaNode() }
+  const windows = [root]
 
   function createView ({ tag, name, instanceHandle }) {
     const view = { tag, name, instanceHandle, props: {}, nativeProps: {}, children: [], isMounted: false }
@@ -102,8 +103,9 @@ export function createViewTree (host) {
   return {
     createView,
     root,
-    /** The root, then each presented Modal. Only the last receives touches. */
-    windows: [root],
+    /** The root, then each view that covers the whole screen. Only the last receives touches. */
+    windows,
+    closeWindow: (view) => { if (windows.includes(view)) windows.splice(windows.indexOf(view), 1) },
     touchEvent: createEmitter(),
     findView: (tag) => views.get(tag),
     subscribeToEvents: viewEvent.subscribe,

@@ -1,4 +1,4 @@
-// react-native-gesture-handler's native module. It recognises the pans of a `GestureDetector`, and no other gesture.
+// react-native-gesture-handler's native module. It recognises the pans and taps of a `GestureDetector`.
 
 import { getPageFrame, listAncestors } from '../fabric/geometry.js'
 import { createNoOpMethods } from '../no-op-methods.js'
@@ -6,8 +6,9 @@ import { createNoOpMethods } from '../no-op-methods.js'
 // The library's State enum.
 const STATES = { undetermined: 0, failed: 1, began: 2, active: 4, end: 5 }
 const DEFAULT_MIN_DISTANCE = 10
+const HANDLER_NAMES = { pan: 'PanGestureHandler', tap: 'TapGestureHandler' }
 
-function startPan ({ detector, handlerTag, config, startPoint }) {
+function startGesture ({ detector, handlerTag, name, config, startPoint }) {
   const eventPrefix = config.dispatchesReanimatedEvents ? 'onGestureHandlerReanimated' : 'onGestureHandler'
   let state = STATES.undetermined
 
@@ -30,25 +31,27 @@ function startPan ({ detector, handlerTag, config, startPoint }) {
     }
 
     const distance = Math.hypot(handlerData.translationX, handlerData.translationY)
+    const hasMoved = distance >= (config.minDist ?? DEFAULT_MIN_DISTANCE)
+    const isRecognised = name === HANDLER_NAMES.pan ? phase === 'Move' && hasMoved : phase === 'End' && !hasMoved
     if (phase === 'Start') setState(STATES.began)
-    else if (phase === 'End') setState(state === STATES.active ? STATES.end : STATES.failed)
-    else if (state === STATES.began && distance >= (config.minDist ?? DEFAULT_MIN_DISTANCE)) setState(STATES.active)
+    if (state === STATES.began && isRecognised) setState(STATES.active)
+    if (phase === 'End') setState(state === STATES.active ? STATES.end : STATES.failed)
     if (state === STATES.active) detector.emitEvent(`${eventPrefix}Event`, { handlerTag, handlerData, state })
   }
 }
 
 export function registerGestureHandler (host, viewTree) {
   const handlers = new Map()
-  let pans = []
+  let gestures = []
 
   viewTree.touchEvent.subscribe(({ phase, target, point }) => {
     if (phase === 'Start') {
-      pans = listAncestors(target).flatMap((detector) => (detector.props.handlerTags ?? [])
+      gestures = listAncestors(target).flatMap((detector) => (detector.props.handlerTags ?? [])
         .map((handlerTag) => ({ detector, handlerTag, startPoint: point, ...handlers.get(handlerTag) }))
-        .filter(({ name, config }) => name === 'PanGestureHandler' && config.enabled !== false)
-        .map(startPan))
+        .filter(({ name, config }) => Object.values(HANDLER_NAMES).includes(name) && config.enabled !== false)
+        .map(startGesture))
     }
-    for (const handleTouch of pans) handleTouch(phase, point)
+    for (const handleTouch of gestures) handleTouch(phase, point)
   })
 
   host.registerView('RNGestureHandlerDetector', () => ({}))

@@ -1,0 +1,49 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { startPhone } from './support/phone-rig.js'
+import { recordLeadTake } from './support/shoot-steps.js'
+
+test('an Android Lead is granted its first permission requests, and exports a take after a restart', async (context) => {
+  const { phone, time } = await startPhone(context, { platform: 'android', tier: 'pro' })
+  assert.deepEqual(phone.system.permissions.dialogs, [])
+  await recordLeadTake({ phone, time })
+  await phone.waitForElement('button', 'Edit take 1')
+  const requestedNames = phone.system.permissions.dialogs.flat()
+  for (const pattern of [/CAMERA/i, /BLUETOOTH_ADVERTISE/]) {
+    assert.equal(requestedNames.filter((name) => pattern.test(name)).length, 1, `${pattern} in ${requestedNames}`)
+  }
+
+  await phone.startApp()
+  await phone.pressElement('tab', 'Editor')
+  for (const name of [/^Take 1/, 'Export']) await phone.pressButton(name)
+  await phone.waitForText('Saved to your photo library')
+})
+
+test('an iPhone records each time that it opens its camera', async (context) => {
+  const { phone, time } = await startPhone(context, { platform: 'ios' })
+  for (const openCount of [1, 2]) {
+    for (const name of [/^Camera/, 'Record']) await phone.pressButton(name)
+    await time.advanceClock(1000)
+    await phone.pressButton('Stop recording')
+    await phone.waitUntil(() => phone.system.destinations.photoLibraryItems.length === openCount)
+    await phone.pressButton('Back')
+    await phone.waitUntil(() => !phone.media.isStreaming())
+  }
+})
+
+for (const platform of ['ios', 'android']) {
+  test(`every role and every page of Settings opens and closes on ${platform}`, async (context) => {
+    const { phone } = await startPhone(context, { platform, tier: 'pro', isLandscape: false })
+    for (const tabName of ['Shoot', 'Settings']) {
+      await phone.pressElement('tab', tabName)
+      const rows = phone.findElements('button', /./)
+      assert.ok(rows.length >= 4, `${tabName} has only ${rows.length} rows`)
+      for (const { name } of rows) {
+        await phone.pressButton(name)
+        await phone.pressButton('Back')
+        await phone.waitForElement('tab', tabName)
+      }
+    }
+  })
+}
