@@ -1,0 +1,46 @@
+// Loads what Tallycut 1.0.0 stored, from test/fixtures/version-1/. docs/stored-formats.md says what it holds.
+
+import { readdirSync, readFileSync, statSync } from 'node:fs'
+import { join, sep } from 'node:path'
+
+import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
+import { createFakeBiometrics } from '#test/fakes/fake-biometrics.js'
+import { createFakeKeyValueStore } from '#test/fakes/fake-key-value-store.js'
+import { createFakeSecretStore } from '#test/fakes/fake-secret-store.js'
+
+export const FIXTURE_DIRECTORY = 'test/fixtures/version-1'
+
+/** Returns `[path, bytes]` for each file, with paths relative to `directory`. */
+export const readFileTree = (directory) => readdirSync(directory, { recursive: true })
+  .filter((path) => statSync(join(directory, path)).isFile())
+  .map((path) => [path.replaceAll(sep, '/'), readFileSync(join(directory, path))])
+
+/** `name` is `lead` or `camera`. */
+export const readPhoneFixture = (name) => ({
+  ...JSON.parse(readFileSync(join(FIXTURE_DIRECTORY, name, 'storage.json'))),
+  files: readFileTree(join(FIXTURE_DIRECTORY, name, 'media')),
+  tier: name === 'lead' ? 'pro' : 'free'
+})
+
+export const getRecordData = (fixture, key) => JSON.parse(fixture.keyValueStore[key]).data
+
+/** Starts the app on the fixture's storage, `elapsedMs` after version 1 was killed. */
+export async function addFixtureDevice (rig, fixture, { elapsedMs = 10_000 } = {}) {
+  const mediaStore = createMemoryMediaStore()
+  const [keyValueStore, encryptedStore] = [createFakeKeyValueStore(), createFakeKeyValueStore()]
+  const [secretStore, biometrics] = [createFakeSecretStore(), createFakeBiometrics()]
+  for (const [path, bytes] of fixture.files) await mediaStore.put(path, bytes)
+  for (const [key, text] of Object.entries(fixture.keyValueStore)) await keyValueStore.setItem(key, text)
+  for (const [key, text] of Object.entries(fixture.encryptedStore)) await encryptedStore.setItem(key, text)
+  for (const [key, text] of Object.entries(fixture.secretStore)) await secretStore.setSecret(key, text)
+  biometrics.state.secret = fixture.biometricSecret
+
+  const referenceClock = rig.time.createClock()
+  return rig.addDevice({
+    mediaStore,
+    tier: fixture.tier,
+    offsetUs: fixture.monotonicUs + elapsedMs * 1000 - referenceClock.getMonotonicUs(),
+    wallOffsetMs: fixture.wallTimeMs + elapsedMs - referenceClock.getWallTimeMs(),
+    services: { biometrics, encryptedStore, keyValueStore, secretStore }
+  })
+}
