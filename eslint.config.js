@@ -1,4 +1,5 @@
-// Standard style plus the layer rules: views → core, platform → core, desktop → core, dev → src.
+// Standard style plus the layer rules: views → core, platform → core, desktop → core, dev → src, and the
+// order of core's groups.
 
 import { builtinModules } from 'node:module'
 
@@ -19,14 +20,32 @@ const DEVICE_LIBRARIES = `^(${[
   'firebase'
 ].join('|')})(/|$)`
 
-function restrictImports ({ files, layers, libraries = [] }) {
+// A group imports only itself and the groups before it.
+const CORE_GROUPS = ['foundation', 'link', 'device', 'peers', 'capture', 'library', 'editing', 'shoot', 'realtime']
+
+const ABORT_LISTENER = { object: 'signal', property: 'addEventListener', message: 'Use foundation/common/abort.js.' }
+
+function restrictImports ({ files, layers, libraries = [], extraPatterns = [] }) {
   const patterns = [
     { regex: `^#(${layers.join('|')})/`, message: 'Imports run one way; see docs/architecture.md.' },
-    { regex: '^\\.\\./', message: 'Use a # import to leave the directory, so that the layer rules apply.' },
-    ...libraries.map((regex) => ({ regex, message: 'This layer receives its I/O as a parameter.' }))
+    { regex: '(^|/)\\.\\./', message: 'Use a # import to leave the directory, so that the layer rules apply.' },
+    ...libraries.map((regex) => ({ regex, message: 'This layer receives its I/O as a parameter.' })),
+    ...extraPatterns
   ]
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } }
 }
+
+const restrictCoreImports = (files, extraPatterns) => restrictImports({
+  files,
+  extraPatterns,
+  layers: ['src', 'platform', 'views', 'desktop', 'functions', 'dev', 'test', 'bench'],
+  libraries: [NODE_MODULES, UI_LIBRARIES, DEVICE_LIBRARIES]
+})
+
+const restrictGroupImports = (group, allowedGroups) => restrictCoreImports([`src/core/${group}/**/*.js`], [{
+  regex: `^#core/(?!(${allowedGroups.join('|')})/)`,
+  message: 'A group of core imports only the groups before it in CORE_GROUPS. Pass the rest in from runtime.js.'
+}])
 
 export default [
   ...neostandard({ ignores: resolveIgnoresFromGitignore() }),
@@ -37,11 +56,10 @@ export default [
     languageOptions: { globals: globals.browser }
   },
   restrictImports({ files: ['index.js', 'src/*.{js,jsx}'], layers: ['desktop', 'functions', 'dev', 'test', 'bench'] }),
-  restrictImports({
-    files: ['src/core/**'],
-    layers: ['src', 'platform', 'views', 'desktop', 'functions', 'dev', 'test', 'bench'],
-    libraries: [NODE_MODULES, UI_LIBRARIES, DEVICE_LIBRARIES]
-  }),
+  restrictCoreImports(['src/core/**']),
+  // A directory that is not listed can import no group, so a new one must be given its position.
+  restrictGroupImports('*', []),
+  ...CORE_GROUPS.map((group, index) => restrictGroupImports(group, CORE_GROUPS.slice(0, index + 1))),
   restrictImports({
     files: ['src/views/**'],
     layers: ['src', 'platform', 'desktop', 'functions', 'dev', 'test', 'bench'],
@@ -54,13 +72,13 @@ export default [
   }),
   restrictImports({ files: ['desktop/**'], layers: ['src', 'platform', 'dev', 'test', 'bench'] }),
   restrictImports({ files: ['dev/**'], layers: ['test', 'bench'] }),
-  { files: ['index.js', 'dev/device/*.js', 'src/**/*.{js,jsx}'], rules: createHermesRules() },
+  { files: ['index.js', 'dev/device/*.js', 'src/**/*.{js,jsx}'], rules: createHermesRules({ restrictedProperties: [ABORT_LISTENER] }) },
   {
     // Core runs under a virtual clock, so it reads no ambient time, randomness or I/O.
     files: ['src/core/**'],
     rules: createHermesRules({
       restrictedGlobals: ['setTimeout', 'setInterval', 'setImmediate', 'performance', 'console', 'fetch'],
-      restrictedProperties: [{ object: 'Date', property: 'now' }, { object: 'Math', property: 'random' }]
+      restrictedProperties: [{ object: 'Date', property: 'now' }, { object: 'Math', property: 'random' }, ABORT_LISTENER]
     })
   }
 ]

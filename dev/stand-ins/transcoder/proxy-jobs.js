@@ -2,6 +2,7 @@
 
 import { Conversion, Mp4OutputFormat, Output } from 'mediabunny'
 
+import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createDamagedSourceError } from '#core/foundation/services/transcoder.js'
 import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
@@ -31,11 +32,9 @@ function convertFile ({ mediaStore, sourcePath, outputPath, format, video, signa
   return readSource({ mediaStore, path: sourcePath, signal }, async ({ input }) => {
     const output = new Output({ format, target: createAppendTarget({ mediaStore, path: outputPath }) })
     const conversion = await Conversion.init({ input, output, video })
-    const cancelConversion = () => conversion.cancel()
     conversion.onProgress = (fraction) => onProgress?.(fraction)
     signal?.throwIfAborted()
-    signal?.addEventListener('abort', cancelConversion)
-    await conversion.execute().finally(() => signal?.removeEventListener('abort', cancelConversion))
+    await conversion.execute().finally(subscribeAbort(signal, () => conversion.cancel()))
   })
 }
 

@@ -6,7 +6,7 @@ import { AppError } from './app-error.js'
 export function subscribeAbort (signal, listener) {
   const handleAbort = () => listener()
   if (signal?.aborted) handleAbort()
-  else signal?.addEventListener('abort', handleAbort)
+  else signal?.addEventListener('abort', handleAbort) // eslint-disable-line no-restricted-properties
   return () => signal?.removeEventListener('abort', handleAbort)
 }
 

@@ -1,10 +1,10 @@
 // The stored form of a Take. docs/transfers.md describes each field.
 
+import { HOST_ROLES } from '#core/foundation/common/roles.js'
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineDictionary, defineEnum, defineNullable, defineObject, NUMBER_SCHEMA,
   SLOT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
-import { HOST_ROLES } from '#core/peers/membership/roles.js'
 import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from './take-schemas.js'
 
 export const EDIT_TYPES = ['cut', 'delete', 'trimStart', 'trimEnd', 'reswitch']

@@ -1,10 +1,10 @@
 // The commands with which a host and a camera agree on a take's clips. docs/transfers.md describes them.
 
+import { HOST_ROLES } from '#core/foundation/common/roles.js'
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineNumber, defineObject, definePattern, defineString,
   UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
-import { HOST_ROLES } from '#core/peers/membership/roles.js'
 
 export const MAX_LISTED_CLIP_COUNT = 16
 export const MAX_CAMERA_CLIP_COUNT = 500

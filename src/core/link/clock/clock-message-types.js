@@ -1,5 +1,5 @@
+import { HOST_ROLES, MEMBER_ROLES } from '#core/foundation/common/roles.js'
 import { COUNT_SCHEMA, defineNullable, defineObject, INSTANT_SCHEMA } from '#core/foundation/common/schema.js'
-import { HOST_ROLES, MEMBER_ROLES } from '#core/peers/membership/roles.js'
 
 export const CLOCK_MESSAGE_TYPES = {
   'clock/ping': {

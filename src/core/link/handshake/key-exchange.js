@@ -2,11 +2,11 @@
 // the reason where there are keys to do so. Neither side's role is assumed.
 
 import { concatBytes, decodeUtf8, encodeHex, encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { PEER_ROLES } from '#core/foundation/common/roles.js'
 import {
   defineArray, defineInteger, defineObject, defineString, parseKnownFields
 } from '#core/foundation/common/schema.js'
 import { createNoiseHandshake } from '#core/foundation/crypto/noise-handshake.js'
-import { PEER_ROLES } from '#core/peers/membership/roles.js'
 
 import { deriveDeviceId, METADATA_PROPERTIES, normalizeMetadata } from './device-identity.js'
 import {

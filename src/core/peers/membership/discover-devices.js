@@ -1,12 +1,12 @@
 // Discovery with validation. An advertisement is an unauthenticated hint. One that is malformed or has an unknown role
 // is never reported, and one with another protocol version is, so that screens can say which device to update.
 
+import { PEER_ROLES } from '#core/foundation/common/roles.js'
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, defineEnum, defineNullable, defineObject, definePattern, parseKnownFields, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { METADATA_PROPERTIES, normalizeMetadata } from '#core/link/handshake/device-identity.js'
 import { findVersionMismatch } from '#core/link/handshake/protocol.js'
-import { PEER_ROLES } from '#core/peers/membership/roles.js'
 
 const ADVERTISEMENT_SCHEMA = defineObject({
   ...METADATA_PROPERTIES,

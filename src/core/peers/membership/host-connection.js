@@ -3,12 +3,12 @@
 
 import { selectDeviceById } from '#core/device/devices/devices-slice.js'
 import { serializeError } from '#core/foundation/common/app-error.js'
+import { isHostRole } from '#core/foundation/common/roles.js'
 import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
 import { requestReconnect } from '#core/link/handshake/reconnect-exchange.js'
 
 import { membershipSlice, selectHost, selectRole } from './membership-slice.js'
 import { runReconnectLoop } from './reconnect-loop.js'
-import { isHostRole } from './roles.js'
 
 const { clearHost, setHost, updateMembership } = membershipSlice.actions
 

@@ -2,13 +2,13 @@
 
 import { selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
 import { serializeError } from '#core/foundation/common/app-error.js'
+import { MEMBER_ROLES } from '#core/foundation/common/roles.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
 import { normalizeName } from '#core/link/handshake/device-identity.js'
 import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
 import { acceptReconnect } from '#core/link/handshake/reconnect-exchange.js'
 
 import { membershipSlice, selectMembers, selectRole } from './membership-slice.js'
-import { MEMBER_ROLES } from './roles.js'
 
 const { addMember, deleteMember, setMemberLabel } = membershipSlice.actions
 

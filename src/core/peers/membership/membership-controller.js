@@ -5,6 +5,7 @@ import { selectDeviceById, selectTrustedDevices } from '#core/device/devices/dev
 import { selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
 import { getTierLimits } from '#core/device/entitlement/tier-limits.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { isHostRole, MEMBER_ROLES } from '#core/foundation/common/roles.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { createSetupChannel } from '#core/link/handshake/setup-channel.js'
 
@@ -13,7 +14,6 @@ import { createHostConnection } from './host-connection.js'
 import { createMemberRoster } from './member-roster.js'
 import { membershipSlice, selectHost, selectRole } from './membership-slice.js'
 import { subscribeMissingCapabilities } from './missing-capabilities.js'
-import { isHostRole, MEMBER_ROLES } from './roles.js'
 import { listInitialMembers, persistShootHistory } from './shoot-history.js'
 
 const { deleteMember, releaseMember, setConnection, setRole, updateMembership } = membershipSlice.actions

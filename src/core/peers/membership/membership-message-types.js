@@ -1,8 +1,7 @@
 // Messages about who is in the shoot.
 
+import { HOST_ROLES, MEMBER_ROLES } from '#core/foundation/common/roles.js'
 import { BOOLEAN_SCHEMA, defineArray, defineObject, defineString, UUID_SCHEMA } from '#core/foundation/common/schema.js'
-
-import { HOST_ROLES, MEMBER_ROLES } from './roles.js'
 
 export const MEMBERSHIP_MESSAGE_TYPES = {
   /** The member's user left the shoot, so its slot is free. `isPaired` is false if they also deleted the host. */

@@ -2,7 +2,7 @@
 
 import { createSelector, createSlice } from '@reduxjs/toolkit'
 
-import { isHostRole } from './roles.js'
+import { isHostRole } from '#core/foundation/common/roles.js'
 
 const NO_SHOOT = { role: null, localSlot: null, host: null, members: [], missingCapabilities: [], problem: null }
 

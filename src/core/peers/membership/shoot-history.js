@@ -2,6 +2,7 @@
 
 import { selectDeviceById, selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { isSameJson } from '#core/foundation/common/json.js'
+import { HOST_ROLES, MEMBER_ROLES } from '#core/foundation/common/roles.js'
 import {
   defineArray, defineDictionary, defineEnum, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
@@ -9,7 +10,6 @@ import { subscribeToSelector } from '#core/foundation/common/store-subscription.
 import { NAME_SCHEMA } from '#core/link/handshake/device-identity.js'
 
 import { membershipSlice } from './membership-slice.js'
-import { HOST_ROLES, MEMBER_ROLES } from './roles.js'
 
 const RECORD_KEY = 'shoot-history'
 const HOST_SCHEMA = defineObject({ deviceId: UUID_SCHEMA, name: NAME_SCHEMA, role: defineEnum(HOST_ROLES) })

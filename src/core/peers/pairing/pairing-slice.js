@@ -8,7 +8,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit'
 
 import { selectTrustedDevices } from '#core/device/devices/devices-slice.js'
-import { isHostRole } from '#core/peers/membership/roles.js'
+import { isHostRole } from '#core/foundation/common/roles.js'
 
 const INITIAL_STATE = {
   phase: 'closed',

@@ -1,10 +1,10 @@
 // A member repeats its status, and the host answers with its plan until the member has the latest revision.
 
+import { HOST_ROLES, MEMBER_ROLES } from '#core/foundation/common/roles.js'
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineEnum, defineInteger, defineLiteral, defineNullable, defineObject,
   definePattern, defineVariant, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
-import { HOST_ROLES, MEMBER_ROLES } from '#core/peers/membership/roles.js'
 
 export const MAX_ADDRESS_COUNT = 8
 

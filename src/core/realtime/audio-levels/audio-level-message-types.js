@@ -1,6 +1,6 @@
+import { HOST_ROLES } from '#core/foundation/common/roles.js'
 import { defineNumber, defineObject, SLOT_SCHEMA } from '#core/foundation/common/schema.js'
 import { SILENCE_DBFS } from '#core/foundation/services/camera.js'
-import { HOST_ROLES } from '#core/peers/membership/roles.js'
 
 const DBFS_SCHEMA = defineNumber(SILENCE_DBFS, 0)
 const LEVEL_PROPERTIES = { rmsDbfs: DBFS_SCHEMA, peakDbfs: DBFS_SCHEMA }

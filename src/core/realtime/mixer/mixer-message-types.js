@@ -1,6 +1,6 @@
+import { HOST_ROLES } from '#core/foundation/common/roles.js'
 import { COUNT_SCHEMA, defineArray, defineObject, INSTANT_SCHEMA, SLOT_SCHEMA } from '#core/foundation/common/schema.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
-import { HOST_ROLES } from '#core/peers/membership/roles.js'
 
 const SLOTS_SCHEMA = defineArray(SLOT_SCHEMA, SLOTS.length)
 // The camera service's longest chunk, 100 ms.

@@ -1,5 +1,5 @@
+import { HOST_ROLES, MEMBER_ROLES } from '#core/foundation/common/roles.js'
 import { defineObject, INSTANT_SCHEMA, UUID_SCHEMA } from '#core/foundation/common/schema.js'
-import { HOST_ROLES, MEMBER_ROLES } from '#core/peers/membership/roles.js'
 
 export const VOICE_MESSAGE_TYPES = {
   'voice/photo': {

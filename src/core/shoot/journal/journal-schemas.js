@@ -1,13 +1,13 @@
 // The format of a take's journal, on disk and on the link. docs/session.md describes each event. A newer release
 // may add fields to an event, and event types: both are valid here, so they are stored and relayed unchanged.
 
+import { HOST_ROLES } from '#core/foundation/common/roles.js'
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineEnum, defineLiteral, defineNullable, defineObject,
   defineOpenObject, definePattern, defineString, defineVariant, INSTANT_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
 import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-schemas.js'
-import { HOST_ROLES } from '#core/peers/membership/roles.js'
 
 /** Keeps one batch small enough for BLE. */
 export const MAX_BATCH_EVENTS = 50

@@ -3,11 +3,11 @@
 
 import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
+import { HOST_ROLES, isHostRole, MEMBER_ROLES } from '#core/foundation/common/roles.js'
 import { defineEnum, defineNullable, defineObject, NUMBER_SCHEMA, UUID_SCHEMA } from '#core/foundation/common/schema.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 import { selectLastShoot } from '#core/peers/membership/membership-slice.js'
-import { HOST_ROLES, isHostRole, MEMBER_ROLES } from '#core/peers/membership/roles.js'
 import { TAKE_HEADER_SCHEMA } from '#core/shoot/journal/journal-schemas.js'
 import { isTakeRolling } from '#core/shoot/journal/take-state.js'
 

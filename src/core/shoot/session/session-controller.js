@@ -3,10 +3,10 @@
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { isHostRole } from '#core/foundation/common/roles.js'
 import { COUNT_SCHEMA, defineObject, findSchemaViolation } from '#core/foundation/common/schema.js'
 import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
 import { MARKER_SOURCE_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-schemas.js'
-import { isHostRole } from '#core/peers/membership/roles.js'
 import { createJournalCopies } from '#core/shoot/journal/journal-copies.js'
 import { createJournalStore, createMemoryJournalStore, getHostJournalPath } from '#core/shoot/journal/journal-store.js'
 

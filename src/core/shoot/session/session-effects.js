@@ -1,9 +1,9 @@
 // The camera's frame rate and the alert vibration, which are derived from the session's state on every role.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { isHostRole } from '#core/foundation/common/roles.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { selectNeedsCamera, selectRole } from '#core/peers/membership/membership-slice.js'
-import { isHostRole } from '#core/peers/membership/roles.js'
 
 import { selectAlerts } from './session-problems.js'
 import { selectCurrentTake, selectSharedState, selectTakeFps } from './session-selectors.js'

@@ -1,12 +1,12 @@
 // The session's messages. docs/session.md describes each exchange.
 
+import { HOST_ROLES, MEMBER_ROLES } from '#core/foundation/common/roles.js'
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineEnum, defineNullable, defineObject, definePattern,
   defineString, INSTANT_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
 import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-schemas.js'
-import { HOST_ROLES, MEMBER_ROLES } from '#core/peers/membership/roles.js'
 import {
   BATCH_SCHEMA, CAMERA_IDENTITY_PROPERTIES, TIER_SCHEMA, VERSION_VECTOR_SCHEMA
 } from '#core/shoot/journal/journal-schemas.js'

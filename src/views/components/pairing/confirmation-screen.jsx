@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import { isHostRole } from '#core/foundation/common/roles.js'
 import { CONFIRMATION_TIMEOUT_MS } from '#core/link/handshake/pairing-exchange.js'
-import { isHostRole } from '#core/peers/membership/roles.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'

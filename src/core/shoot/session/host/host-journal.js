@@ -3,7 +3,7 @@
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
-import { isHostRole } from '#core/peers/membership/roles.js'
+import { isHostRole } from '#core/foundation/common/roles.js'
 
 /**
  * @param {() => void} options.onMerge A member's copy added events to the current journal.

@@ -2,10 +2,10 @@
 
 import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { isHostRole } from '#core/foundation/common/roles.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
 import { selectMembers } from '#core/peers/membership/membership-slice.js'
-import { isHostRole } from '#core/peers/membership/roles.js'
 import { createLocalTake } from '#core/shoot/session/local-take.js'
 import { createCheckpointWriter, subscribeToTakeExpiry } from '#core/shoot/session/session-checkpoint.js'
 import { SESSION_COMMAND_TYPES } from '#core/shoot/session/session-message-types.js'

@@ -5,8 +5,8 @@
 //   serving ⇄ recovering
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { isHostRole } from '#core/foundation/common/roles.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
-import { isHostRole } from '#core/peers/membership/roles.js'
 import { createAnchoredClock } from '#core/shoot/session/anchored-clock.js'
 
 const QUERY_INTERVAL_MS = 50
