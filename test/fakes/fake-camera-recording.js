@@ -20,6 +20,7 @@ export function startFakeRecording ({
   })
   let phase = 'starting'
   let isStopping = false
+  let droppedFrameCount = 0
   let endError, cancelTimer, rejectStart
 
   const getDelayMs = (instantUs) => (instantUs - clock.getMonotonicUs()) / 1000
@@ -64,6 +65,7 @@ export function startFakeRecording ({
     failLiveProxy,
     isActive: () => phase !== 'ended',
     hasLiveProxy: () => Boolean(proxyWriter),
+    dropFrames (frameCount) { droppedFrameCount += frameCount },
     stopLiveProxy () { proxyWriter = null },
 
     async stopRecording (stopAtUs) {
@@ -75,7 +77,7 @@ export function startFakeRecording ({
       const durationUs = convertFrameToUs(countFrames(format.fps), format.fps)
       await writeFragments()
       if (proxyWriter) await onProxyComplete?.(proxyPath)
-      return { durationUs, isProxyComplete: Boolean(proxyWriter) }
+      return { durationUs, droppedFrameCount, isProxyComplete: Boolean(proxyWriter) }
     }
   }
 }

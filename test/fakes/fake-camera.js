@@ -135,6 +135,7 @@ export function createFakeCamera ({
     isRecording,
     hasLiveProxy: () => isRecording() && recording.hasLiveProxy(),
     failRecording: () => recording?.abortRecording('failed'),
+    dropFrames: (frameCount) => recording?.dropFrames(frameCount),
     failLiveProxy: () => recording?.failLiveProxy(),
 
     setMicrophoneInterrupted: (value) => events.emit({ type: 'microphoneInterruptionChanged', isInterrupted: value }),

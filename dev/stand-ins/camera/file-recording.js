@@ -63,11 +63,11 @@ export function startFileRecording ({ sensor, mediaStore, options, emitEvent, on
 
   async function runRecording () {
     assertWritable().catch(handleFileError)
-    const durationUs = await sensor.runRecording({ startAtUs, isLandscape, files: listFiles(options) }, proxy(sink))
+    const result = await sensor.runRecording({ startAtUs, isLandscape, files: listFiles(options) }, proxy(sink))
       .catch(abortRecording)
     const error = fault ?? (hasStarted ? null : new AppError('camera/not-recording', 'stopped before the first frame'))
     onFinish()
-    if (!error) return stop.resolve({ durationUs, isProxyComplete: isProxyActive })
+    if (!error) return stop.resolve({ ...result, isProxyComplete: isProxyActive })
     start.reject(error)
     stop?.reject(error)
     if (hasStarted && !stop) emitEvent({ type: 'recordingEnded', reason: END_REASONS[error.code] ?? 'failed' })

@@ -97,8 +97,6 @@ export function createPhoneCamera (dependencies) {
       throw error
     }
     setup = nextSetup
-    const { resolution, fps, colour, codec } = setup.settings
-    if (changedKey) logger.info('camera format applied', { lens: setup.source.lens.kind, resolution, fps, colour, codec })
     return setup.settings
   }
 

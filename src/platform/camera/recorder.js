@@ -46,6 +46,7 @@ export function createRecorder ({ captureModule, mediaStore, clock, logger, emit
     } finally {
       cancelTimeout()
       unsubscribe()
+      if (recording.drops) logger.info('recording ended with dropped frames', recording.drops)
       active = null
       onEnd()
     }
@@ -62,20 +63,22 @@ export function createRecorder ({ captureModule, mediaStore, clock, logger, emit
     emitEvent({ type: 'liveProxyFailed' })
   })
 
+  // A recording that fails or is killed has no result to log. The count is cumulative and the log is bounded, so it gets
+  // only the first report and the last.
+  captureModule.addEventListener('captureFramesDropped', (drops) => {
+    if (!active?.drops) logger.info('frames dropped', drops)
+    if (active) active.drops = drops
+  })
+
   return {
     isActive: () => active !== null,
 
     startRecording: (options, setup) => new Promise((resolve, reject) => {
       if (active) throw new AppError('camera/busy', `path ${options.path} cannot start during another recording`)
       const nativeOptions = buildNativeOptions(options, setup)
-      const recording = { isStarted: false, isStopRequested: false, abortCode: null }
+      const recording = { isStarted: false, isStopRequested: false, abortCode: null, drops: null }
       active = recording
-      function handleStart (start) {
-        const { fps, colour, codec } = setup.settings
-        const format = { lens: setup.source.lens.kind, width: start.width, height: start.height, fps, colour, codec }
-        logger.info('recording started', { ...format, hasLiveProxy: 'proxy' in nativeOptions })
-        resolve({ ...start, fps })
-      }
+      const handleStart = (start) => resolve({ ...start, fps: setup.settings.fps })
       recording.outcome = runRecording(recording, nativeOptions, handleStart)
       recording.outcome.then(({ error }) => {
         if (!recording.isStarted) reject(error)

@@ -12,6 +12,7 @@ const DECODED_LONG_EDGE_PX = 480
 const CAMERA_NUMBERS = [1, 2, 3, 4]
 const BEEP_FILTER = 'highpass=f=2000,highpass=f=2000,highpass=f=2000'
 const BEEP_THRESHOLD = BEEP_AMPLITUDE / 5
+const MAX_GAP_SAMPLE_COUNT = 24
 
 /**
  * Resolves with `{ cameraNumber, frameNumber, capturedAtTrueUs }` for each frame, or null for one without a label.
@@ -44,21 +45,21 @@ function measureAmplitude (samples, frequencyHz) {
   return 2 * Math.hypot(correlateWith(Math.sin), correlateWith(Math.cos)) / samples.length
 }
 
-/** Returns `{ startSeconds, pitchIndex }` for each whole beep. One that a cut shortened has no reliable start. */
+/** Returns `{ startSeconds, pitchIndex }` for each whole beep. A click, or a beep that a cut changed, is left out. */
 function listBeeps (samples) {
-  const beepSampleCount = BEEP_DURATION_SECONDS * SAMPLE_RATE_HZ
-  const isLoud = (sample) => Math.abs(sample) > BEEP_THRESHOLD
-  const beeps = []
-  for (let index = 0; index < samples.length; index++) {
-    if (!isLoud(samples[index])) continue
-    const beep = samples.subarray(index, index + beepSampleCount)
-    const amplitudes = Array.from({ length: BEEP_PITCH_COUNT }, (_, pitchIndex) => measureAmplitude(beep, getBeepHz(pitchIndex)))
-    if (beep.findLastIndex(isLoud) > 0.9 * beepSampleCount) {
-      beeps.push({ startSeconds: index / SAMPLE_RATE_HZ, pitchIndex: amplitudes.indexOf(Math.max(...amplitudes)) })
-    }
-    index += 2 * beepSampleCount
-  }
-  return beeps
+  const bursts = []
+  samples.forEach((sample, index) => {
+    if (Math.abs(sample) < BEEP_THRESHOLD) return
+    if (index - bursts.at(-1)?.endIndex < MAX_GAP_SAMPLE_COUNT) bursts.at(-1).endIndex = index
+    else bursts.push({ startIndex: index, endIndex: index })
+  })
+  return bursts
+    .filter(({ startIndex, endIndex }) => Math.abs((endIndex - startIndex) / SAMPLE_RATE_HZ - BEEP_DURATION_SECONDS) < 0.002)
+    .map(({ startIndex, endIndex }) => {
+      const beep = samples.subarray(startIndex, endIndex)
+      const amplitudes = Array.from({ length: BEEP_PITCH_COUNT }, (_, pitchIndex) => measureAmplitude(beep, getBeepHz(pitchIndex)))
+      return { startSeconds: startIndex / SAMPLE_RATE_HZ, pitchIndex: amplitudes.indexOf(Math.max(...amplitudes)) }
+    })
 }
 
 /** Decodes the left channel. */

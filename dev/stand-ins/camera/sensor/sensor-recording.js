@@ -19,6 +19,8 @@ export function createSensorRecording ({ startAtUs, isLandscape, files }, sink) 
   let firstFrameUs = null
   let firstFrameIndex = null
   let durationUs = 0
+  let writtenFrameCount = 0
+  let droppedFrameCount = 0
   let stopAtUs = Infinity
   let isPictureComplete = false
   let pendingChunks = []
@@ -48,8 +50,8 @@ export function createSensorRecording ({ startAtUs, isLandscape, files }, sink) 
 
   return {
     isLandscape,
-    /** Resolves with `durationUs` once the files are closed: 0 if it stopped before its first frame. */
-    durationPromise: promise,
+    /** Resolves with `{ durationUs, droppedFrameCount }` once the files are closed. */
+    resultPromise: promise,
     requestStop (instantUs) { stopAtUs = Math.min(stopAtUs, instantUs) },
     getNextBoundaryUs: () => firstFrameUs === null ? startAtUs : stopAtUs,
 
@@ -61,6 +63,7 @@ export function createSensorRecording ({ startAtUs, isLandscape, files }, sink) 
       if (firstFrameUs === null) await openFiles(canvas, frameIndex, capturedAtUs)
       const startUs = convertFrameToUs(frameIndex - firstFrameIndex, fps)
       durationUs = convertFrameToUs(frameIndex + 1 - firstFrameIndex, fps)
+      droppedFrameCount = frameIndex - firstFrameIndex - writtenFrameCount++
       await Promise.all(writers.map((writer) => writer.addPicture(canvas, startUs, durationUs)))
       return canvas
     },
@@ -74,7 +77,8 @@ export function createSensorRecording ({ startAtUs, isLandscape, files }, sink) 
     async advance () {
       if (firstFrameUs !== null) await writeSound()
       if (!isPictureComplete || soundEndUs < firstFrameUs + durationUs) return false
-      Promise.all(writers.map((writer) => writer.finalize())).then(() => resolve(durationUs), reject)
+      Promise.all(writers.map((writer) => writer.finalize()))
+        .then(() => resolve({ durationUs, droppedFrameCount }), reject)
       return true
     },
 

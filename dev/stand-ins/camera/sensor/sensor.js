@@ -123,7 +123,7 @@ export function createSensor ({ phoneNumber, timing }) {
     /** See `createSensorRecording`. Resolves with the duration when the recording has ended. */
     runRecording (options, sink) {
       recording = createSensorRecording(options, sink)
-      return recording.durationPromise
+      return recording.resultPromise
     },
     requestStop: (stopAtUs) => recording?.requestStop(stopAtUs)
   }

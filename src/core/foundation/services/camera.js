@@ -55,7 +55,8 @@
  *
  * @typedef {{ firstFrameUs: number, width: number, height: number, fps: number }} RecordingStart `firstFrameUs` is the
  *   capture time of the file's first frame, from 0.2 s before `startAtUs` to a second after. The size is as displayed.
- * @typedef {{ durationUs: number, isProxyComplete: boolean }} RecordingResult An incomplete proxy is left on disk.
+ * @typedef {{ durationUs: number, droppedFrameCount: number, isProxyComplete: boolean }} RecordingResult
+ *   `droppedFrameCount` counts the frames missing between the first and the last. An incomplete proxy is left on disk.
  *
  * @typedef {{ id: string, name: string, kind: 'builtIn' | 'usb' | 'wired' | 'bluetooth' }} Microphone A USB-C or
  *   Lightning microphone is `usb`; an analogue headset is `wired`. The built-in one has BUILT_IN_MICROPHONE_ID.
