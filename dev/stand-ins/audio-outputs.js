@@ -17,7 +17,7 @@ export function createAudioOutputs ({ audio, phone: { controls, showActivity } }
     setSecondOutputsEnabled: async () => {},
 
     async openSecondOutput () {
-      const output = await openStereoOutput({ audio, isCameraOpen: false })
+      const output = await openStereoOutput({ audio })
       showActivity(SECOND_OUTPUT.name)
       return { ...output, setLevels: ({ gain }) => output.setLevels({ gain, pan: 0 }) }
     }

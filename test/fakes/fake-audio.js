@@ -30,19 +30,20 @@ export function createFakeAudio ({ clock }) {
 
   const audio = {
     onInterruption: interruption.subscribe,
-    async acquireContext (options) {
-      audio.leases.add(options)
+    async acquireContext () {
+      const lease = { context: audio.context, release }
+      audio.leases.add(lease)
       audio.counts.acquired++
       function release () {
-        audio.leases.delete(options)
+        audio.leases.delete(lease)
         audio.counts.released++
       }
-      return { context: audio.context, release }
+      return lease
     },
 
     // Test controls.
     context,
-    /** The options of each unreleased `acquireContext`. */
+    /** The result of each unreleased `acquireContext`. */
     leases: new Set(),
     counts: { acquired: 0, released: 0 },
     emitInterruption: interruption.emit,

@@ -55,7 +55,7 @@ export function createVideoPlayer ({ clock, audio, logger }) {
 
   function FilePlayer ({ uri, onError }) {
     useEffect(() => {
-      const leasePromise = audio.acquireContext({ isCameraOpen: false })
+      const leasePromise = audio.acquireContext()
         .catch((error) => { logger.warn('FilePlayer has no audio session', error) })
       return () => { leasePromise.then((lease) => lease?.release()) }
     }, [])

@@ -91,5 +91,5 @@ test('a Lead is silent without headphones, and from the instant that they are pu
   for (const startMs of [850, 1800]) {
     assert.deepEqual([measureTones(left, startMs), measureTones(right, startMs)], [[0.32, 0, 0, 0], [0, 0.32, 0, 0]])
   }
-  assert.deepEqual([...host.services.audio.leases], [{ isCameraOpen: true }, { isCameraOpen: true }])
+  assert.equal(host.services.audio.leases.size, 2)
 })

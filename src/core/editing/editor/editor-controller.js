@@ -1,7 +1,6 @@
 // Every change that the Editor makes to a take. Each is saved at once, and needs no camera. A take stores its applied
 // and its undone edits, so the history survives a restart.
 
-import { selectCamera } from '#core/capture/camera/camera-slice.js'
 import { createPlayback } from '#core/editing/playback/playback.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 
@@ -53,7 +52,6 @@ export function createEditorController ({
       system,
       transcoder,
       fps: getTake(takeId).fps,
-      isCameraOpen: () => selectCamera(store.getState()).status !== 'closed',
       onError: (error) => notices.reportError(attributeProxyError(error, getTake(takeId)))
     })
   }

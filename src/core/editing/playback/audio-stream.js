@@ -16,7 +16,7 @@ const LOOKAHEAD_SAMPLE_COUNT = 2 * OUTPUT_SAMPLE_RATE_HZ
 const START_DELAY_SAMPLE_COUNT = 0.05 * OUTPUT_SAMPLE_RATE_HZ
 const REFILL_INTERVAL_MS = 200
 
-export function startAudioStream ({ audio, clock, decodeAudio, isCameraOpen, audioPlan, startSample, onError }) {
+export function startAudioStream ({ audio, clock, decodeAudio, audioPlan, startSample, onError }) {
   const disposer = createDisposer()
   /** `acquiring` until `context` exists, then `running`. `stopped` is final. */
   let state = 'acquiring'
@@ -49,7 +49,7 @@ export function startAudioStream ({ audio, clock, decodeAudio, isCameraOpen, aud
   }
 
   async function runStream () {
-    const lease = await audio.acquireContext({ isCameraOpen })
+    const lease = await audio.acquireContext()
     if (state === 'stopped') return lease.release()
     state = 'running'
     context = lease.context

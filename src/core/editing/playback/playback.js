@@ -15,7 +15,7 @@ import { createPlayerPool } from './player-pool.js'
 const TICK_INTERVAL_MS = 16
 
 /** It holds nothing but its state while paused. `frame` is an output frame. */
-export function createPlayback ({ audio, clock, logger, system, transcoder, fps, isCameraOpen, onError }) {
+export function createPlayback ({ audio, clock, logger, system, transcoder, fps, onError }) {
   const stateChange = createEmitter()
   const streamDisposer = createDisposer()
   const pool = createPlayerPool({ clock, logger, fps, onChange: (players) => updateState({ players }) })
@@ -48,7 +48,6 @@ export function createPlayback ({ audio, clock, logger, system, transcoder, fps,
       audio,
       clock,
       decodeAudio: transcoder.decodeAudio,
-      isCameraOpen: isCameraOpen(),
       audioPlan: plan.audio,
       startSample: Math.round(state.frame * samplesPerFrame),
       onError (error) {

@@ -2,11 +2,9 @@
  * The `audio` service: sound output through the Web Audio API. It is stereo, and has no ChannelMergerNode.
  *
  * @typedef {object} Audio
- * @property {(options: { isCameraOpen: boolean }) => Promise<{ context: AudioContext, release: () => void }>}
- *   acquireContext The app's one context, running at OUTPUT_SAMPLE_RATE_HZ until every holder has called `release`
- *   once. A holder disconnects its own nodes and never closes or suspends the context. With `isCameraOpen` the system's
- *   audio session is left as the camera set it, so that the microphone keeps recording. Rejects with
- *   `audio/unavailable`.
+ * @property {() => Promise<{ context: AudioContext, release: () => void }>} acquireContext The app's one context,
+ *   running at OUTPUT_SAMPLE_RATE_HZ until every holder has called `release` once. A holder disconnects its own nodes
+ *   and never closes or suspends the context. It never disturbs a running microphone. Rejects with `audio/unavailable`.
  * @property {(listener: () => void) => () => void} onInterruption A call or another app took the output, or the
  *   headphones were unplugged.
  */

@@ -4,7 +4,7 @@
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { clampValue } from '#core/foundation/common/numbers.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
-import { selectHost, selectNeedsCamera, selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
 
 import { subscribeToBluetoothSlots } from './bluetooth-slots.js'
 import { selectHasMixer, selectPlayingChannels } from './mixer-selectors.js'
@@ -23,7 +23,7 @@ export function createMixerController ({ store, audio, audioOutputs, cameraServi
   const player = createMonitorPlayer({ clock, openOutput, onError: handleOutputError })
 
   async function openOutput (outputId) {
-    const stereoOutput = await openStereoOutput({ audio, isCameraOpen: selectNeedsCamera(store.getState()) })
+    const stereoOutput = await openStereoOutput({ audio })
     // iOS announces no change while the audio session is inactive.
     await refreshOutputs()
     return outputId === null ? stereoOutput : openSecondOutput(outputId, stereoOutput)

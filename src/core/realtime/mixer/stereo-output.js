@@ -23,8 +23,8 @@ function createRampedSetter (context, parameter) {
   }
 }
 
-export async function openStereoOutput ({ audio, isCameraOpen }) {
-  const { context, release } = await audio.acquireContext({ isCameraOpen })
+export async function openStereoOutput ({ audio }) {
+  const { context, release } = await audio.acquireContext()
   const gainNode = context.createGain()
   const pannerNode = context.createStereoPanner()
   const setGain = createRampedSetter(context, gainNode.gain)
