@@ -114,6 +114,7 @@ export function createRuntime ({ services: deviceServices }) {
     mediaStore,
     photoLibrary,
     shareSheet,
+    transcoder,
     collection: recordingCollection,
     notices,
     deviceStatus,

@@ -56,6 +56,9 @@ export function createFakeTranscoder ({
       await readFakeMedia(mediaStore, path)
     },
 
+    // Fake media has no index.
+    async indexRecording () {},
+
     async probeMedia (path) {
       const { durationUs, width, height } = await readFakeMedia(mediaStore, path)
       return { durationUs, width, height }

@@ -10,6 +10,7 @@ import { assertValidPath } from '#core/foundation/services/media-store.js'
 import { createDamagedSourceError, listSourcePaths } from '#core/foundation/services/transcoder.js'
 import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
 
+import { indexRecording } from './index-recording.js'
 import { buildProxyJob } from './proxy-job.js'
 import { writeIndex } from './write-index.js'
 
@@ -112,6 +113,13 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
       } catch (error) {
         throw await diagnoseFailure(path, error)
       }
+    },
+
+    async indexRecording (path) {
+      // AVFoundation reads the fragments of its own unfinished files.
+      if (platform === 'ios') return
+      await indexRecording({ transcoderModule, mediaStore, crypto }, path)
+        .catch((error) => logger.warn(`path ${path} was not indexed`, error))
     },
 
     async decodeAudio ({ path, startSample, sampleCount }) {

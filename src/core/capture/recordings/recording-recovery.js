@@ -11,7 +11,7 @@ import { selectAllRecordings } from './recordings-slice.js'
 
 const MAX_FRAGMENT_SECONDS = 2
 
-export function createRecordingRecovery ({ store, mediaStore, notices, library, onRecordingComplete }) {
+export function createRecordingRecovery ({ store, mediaStore, transcoder, notices, library, onRecordingComplete }) {
   const queue = createSerialQueue()
 
   async function handleUnreadableFile ({ id, path, durationMs, width, height, fps, codec }) {
@@ -44,7 +44,8 @@ export function createRecordingRecovery ({ store, mediaStore, notices, library, 
     if (recording.type === 'photo') return recoverPhoto(recording)
     const media = await recoverMp4File({ mediaStore, path: recording.path })
     if (!media) return handleUnreadableFile(recording)
-    const { durationUs, ...fields } = media
+    await transcoder.indexRecording(recording.path)
+    const { durationUs, ...fields } = { ...media, sizeBytes: await mediaStore.getSizeBytes(recording.path) }
     await library.updateRecording(recording.id, { ...fields, status: 'complete', durationMs: durationUs / 1000 })
     onRecordingComplete(recording.id)
   }

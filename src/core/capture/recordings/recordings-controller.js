@@ -17,13 +17,14 @@ const describeFile = ({ path }) => ({ path, fileName: path.split('/').pop() })
 
 /** @param {(path: string) => boolean} options.isAutoSaveAllowed Whether a new file may go to the photo library. */
 export function createRecordingsController ({
-  store, cameraService, clock, crypto, documentPicker, logger, mediaStore, photoLibrary, shareSheet, collection,
-  notices, deviceStatus, applyTakeFps, isAutoSaveAllowed
+  store, cameraService, clock, crypto, documentPicker, logger, mediaStore, photoLibrary, shareSheet, transcoder,
+  collection, notices, deviceStatus, applyTakeFps, isAutoSaveAllowed
 }) {
   const disposer = createDisposer()
   const library = createRecordingLibrary({ store, logger, mediaStore, collection })
-  const { recoverRecordings } =
-    createRecordingRecovery({ store, mediaStore, notices, library, onRecordingComplete: handleRecordingComplete })
+  const { recoverRecordings } = createRecordingRecovery({
+    store, mediaStore, transcoder, notices, library, onRecordingComplete: handleRecordingComplete
+  })
   const { finalizeClip } = createClipFinalizer({
     clock, logger, mediaStore, notices, library, recoverRecordings, onRecordingComplete: handleRecordingComplete
   })

@@ -81,9 +81,9 @@ export function createBoxReader ({ mediaStore, path, sizeBytes }) {
   }
 }
 
-/** Resolves to the first whole top-level box that has one of `types`, or to null. */
-export async function findTopLevelBox (reader, types) {
-  let box = await reader.readBox(0)
+/** Resolves to the first whole top-level box from `startOffset` that has one of `types`, or to null. */
+export async function findTopLevelBox (reader, types, startOffset = 0) {
+  let box = await reader.readBox(startOffset)
   while (box && !types.includes(box.type)) box = await reader.readBox(box.endOffset)
   return box
 }

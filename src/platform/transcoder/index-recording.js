@@ -1,0 +1,19 @@
+// Indexes a recovered Android recording. Its empty `moov` states a duration of 0, which is what the gallery would show.
+
+import { createBoxReader, findTopLevelBox } from '#core/foundation/mp4/boxes.js'
+import { createMp4Indexer } from '#core/foundation/mp4/mp4-indexer.js'
+
+import { writeIndex } from './write-index.js'
+
+/** `services` are those of `writeIndex`. */
+export async function indexRecording (services, path) {
+  const { mediaStore } = services
+  const reader = createBoxReader({ mediaStore, path, sizeBytes: await mediaStore.getSizeBytes(path) })
+  const firstBox = await findTopLevelBox(reader, ['moov', 'mdat'])
+  if (firstBox.type === 'mdat') return
+
+  // A kill between the two writes of an earlier attempt leaves its index after the fragments.
+  const unusedIndex = await findTopLevelBox(reader, ['moov'], firstBox.endOffset)
+  if (unusedIndex) await mediaStore.truncate(path, unusedIndex.offset)
+  await writeIndex(services, path, await createMp4Indexer({ mediaStore, path }).buildIndex())
+}
