@@ -6,6 +6,7 @@ import { onCall } from 'firebase-functions/https'
 
 import { createLoanHandlers } from './loan-handlers.js'
 import { createPurchaseVerifier } from './purchase-verifier.js'
+import { SECRET_NAMES } from './secret-names.js'
 
 // The functions are public, so the instance count is what bounds their cost.
 const CALLABLE_OPTIONS = { maxInstances: 5 }
@@ -15,5 +16,6 @@ const handlers = createLoanHandlers({
   verifyPurchase: createPurchaseVerifier(process.env)
 })
 
-export const createSeatLoan = onCall(CALLABLE_OPTIONS, ({ data }) => handlers.createSeatLoan(data))
+export const createSeatLoan =
+  onCall({ ...CALLABLE_OPTIONS, secrets: SECRET_NAMES }, ({ data }) => handlers.createSeatLoan(data))
 export const redeemSeatLoan = onCall(CALLABLE_OPTIONS, ({ data }) => handlers.redeemSeatLoan(data))

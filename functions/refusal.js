@@ -5,7 +5,10 @@ import { HttpsError } from 'firebase-functions/https'
 const ERROR_CODES_BY_REASON = {
   'invalid-request': 'invalid-argument',
   'invalid-purchase': 'permission-denied',
+  'purchase-refunded': 'permission-denied',
   'store-not-configured': 'failed-precondition',
+  // The app reads `unavailable` as its own lack of a connection.
+  'store-unavailable': 'aborted',
   'too-many-loans': 'resource-exhausted',
   'unknown-code': 'not-found',
   'code-used': 'already-exists',

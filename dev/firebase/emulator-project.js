@@ -1,14 +1,15 @@
 // Writes a copy of the Firebase project for one run of the emulators: the real rules and functions, with free ports and
-// the dev store's public keys. Runs share no file or port, and nothing in functions/ trusts a dev key.
+// the dev store's settings. Runs share no file or port, and nothing in functions/ trusts a dev key.
 
 import { execFileSync } from 'node:child_process'
 import { once } from 'node:events'
-import { copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { appendFileSync, copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { createServer } from 'node:net'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 
-import { DEV_STORE_SETTINGS } from '#dev/stand-ins/store/purchase-signer.js'
+import { buildStoreSettings } from '#dev/stand-ins/store/store-settings.js'
+import { SECRET_NAMES } from '#functions/secret-names.js'
 
 // The Firebase tools never contact a real service for a project id that starts with `demo-`.
 export const EMULATOR_PROJECT_ID = 'demo-tallycut'
@@ -17,6 +18,7 @@ const ROOT_DIRECTORY = fileURLToPath(new URL('../../', import.meta.url))
 // Inside the repository, so that the functions resolve their dependencies.
 const RUNS_DIRECTORY = join(ROOT_DIRECTORY, 'build', 'emulators')
 const HOST = '127.0.0.1'
+const STORE_URL_FILE_NAME = 'store-url.txt'
 
 const readConfig = (directory) => JSON.parse(readFileSync(join(directory, 'firebase.json'), 'utf8'))
 
@@ -44,6 +46,16 @@ function removeFinishedRuns () {
   }
 }
 
+function writeStoreSettings (directory, storeUrl) {
+  writeFileSync(join(directory, STORE_URL_FILE_NAME), storeUrl)
+  for (const [name, value] of Object.entries(buildStoreSettings(storeUrl))) {
+    const fileName = SECRET_NAMES.includes(name) ? '.secret.local' : '.env.local'
+    appendFileSync(join(directory, 'functions', fileName), `${name}='${value}'\n`)
+  }
+}
+
+export const readStoreUrl = (directory) => readFileSync(join(directory, STORE_URL_FILE_NAME), 'utf8')
+
 /** Returns the project's directory. */
 export async function writeEmulatorProject () {
   removeFinishedRuns()
@@ -54,15 +66,14 @@ export async function writeEmulatorProject () {
   for (const path of ['functions/package.json', config.firestore.rules, config.firestore.indexes]) {
     copyFileSync(join(ROOT_DIRECTORY, path), join(directory, path))
   }
-  const settingLines = Object.entries(DEV_STORE_SETTINGS).map(([name, value]) => `${name}=${value}\n`)
-  writeFileSync(join(directory, 'functions', '.env.local'), settingLines.join(''))
 
   // The last four start together with the first two.
   const names = ['firestore', 'functions', 'hub', 'logging', 'eventarc', 'tasks']
-  const [websocketPort, ...ports] = await findFreePorts(names.length + 1)
+  const [storePort, websocketPort, ...ports] = await findFreePorts(names.length + 2)
   names.forEach((name, index) => { config.emulators[name] = { host: HOST, port: ports[index] } })
   config.emulators.firestore.websocketPort = websocketPort
   writeFileSync(join(directory, 'firebase.json'), JSON.stringify(config, null, 2))
+  writeStoreSettings(directory, `http://${HOST}:${storePort}`)
   return directory
 }
 

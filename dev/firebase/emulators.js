@@ -2,19 +2,19 @@
 // process can wait for them, also while this one is blocked.
 
 import { appendFileSync, closeSync, openSync, readFileSync } from 'node:fs'
-import { join } from 'node:path'
+import { join, relative } from 'node:path'
 import { setTimeout as waitForDelay } from 'node:timers/promises'
+import { fileURLToPath } from 'node:url'
 import { stripVTControlCharacters } from 'node:util'
 
 import spawn from 'cross-spawn'
 
-import { EMULATOR_PROJECT_ID, readEmulatorSettings, writeEmulatorProject } from './emulator-project.js'
+import { EMULATOR_PROJECT_ID, readEmulatorSettings, readStoreUrl, writeEmulatorProject } from './emulator-project.js'
 
 // The first start also downloads the Firestore emulator.
 const START_TIMEOUT_MS = 300_000
 const POLL_INTERVAL_MS = 200
-// It reads a pipe from this process to its end, so the emulators shut down even if this process is killed.
-const KEEP_ALIVE_SCRIPT = 'node -e "process.stdin.resume()"'
+const STORE_SCRIPT_PATH = fileURLToPath(new URL('serve-store.js', import.meta.url))
 // Both save look-ups that delay the start on a machine with no network.
 const OFFLINE_ENVIRONMENT = { METADATA_SERVER_DETECTION: 'none', npm_config_offline: 'true' }
 
@@ -25,7 +25,8 @@ function spawnEmulators (directory) {
   if (spawn.sync('java', ['-version']).status !== 0) return logError('Java is not installed (no `java` on PATH)')
 
   const logDescriptor = openSync(getLogPath(directory), 'a')
-  const args = ['emulators:exec', '--only', 'firestore,functions', '--project', EMULATOR_PROJECT_ID, KEEP_ALIVE_SCRIPT]
+  const script = `node ${relative(directory, STORE_SCRIPT_PATH)} ${new URL(readStoreUrl(directory)).port}`
+  const args = ['emulators:exec', '--only', 'firestore,functions', '--project', EMULATOR_PROJECT_ID, script]
   const cliProcess = spawn('firebase', args, {
     cwd: directory,
     env: { ...process.env, ...OFFLINE_ENVIRONMENT, FUNCTIONS_DISCOVERY_TIMEOUT: String(START_TIMEOUT_MS / 1000) },
@@ -58,7 +59,7 @@ export async function waitForEmulators () {
 
   for (let elapsedMs = 0; elapsedMs < START_TIMEOUT_MS; elapsedMs += POLL_INTERVAL_MS) {
     const log = stripVTControlCharacters(readFileSync(logPath, 'utf8'))
-    const [startupLog, runningLog] = log.split('Running script')
+    const [startupLog, runningLog] = log.split('The dev store is listening')
     const [failure] = startupLog.match(/(?<=^Error: ).*|Failed to load function.*/m) ?? []
     if (failure) throw new Error(`${failure}; the log is ${logPath}`)
     if (runningLog !== undefined) return readEmulatorSettings(directory)
@@ -66,3 +67,6 @@ export async function waitForEmulators () {
   }
   throw new Error(`the emulators did not start within ${START_TIMEOUT_MS} ms; the log is ${logPath}`)
 }
+
+/** The address of the dev store that the running emulators ask about purchases. */
+export const getStoreUrl = () => readStoreUrl(process.env.TALLYCUT_EMULATOR_DIRECTORY)

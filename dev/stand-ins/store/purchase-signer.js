@@ -7,13 +7,6 @@ import { APPLICATION_ID, PRO_PRODUCT_ID } from '#core/foundation/services/billin
 
 import { APP_STORE_KEYS, PLAY_KEYS } from './signing-keys.js'
 
-/** The settings with which the functions trust the dev keys. */
-export const DEV_STORE_SETTINGS = {
-  APP_STORE_ROOT_CERTIFICATES: APP_STORE_KEYS.certificates.at(-1),
-  APP_STORE_APP_ID: '1',
-  PLAY_PUBLIC_KEY: PLAY_KEYS.publicKey
-}
-
 async function signText (text, { privateKey }, algorithm) {
   const key = await crypto.subtle.importKey('pkcs8', fromBase64(privateKey), algorithm, false, ['sign'])
   return new Uint8Array(await crypto.subtle.sign(algorithm, key, encodeUtf8(text)))

@@ -8,6 +8,8 @@ const REFUSAL_TEXTS = new Map(Object.entries({
   'invalid-request': ['The server did not understand the request', 'Update Tallycut, then try again.'],
   'invalid-purchase': ['Your purchase was not verified', RESTORE_ADVICE],
   'store-not-configured': ['Lending is not set up for your store', 'Your own Pro is not affected.'],
+  'purchase-refunded': ['Your purchase was refunded', 'Buy Pro again to lend seats.'],
+  'store-unavailable': ['The store did not confirm your purchase', 'It is not answering. Try again in a few minutes.'],
   'too-many-loans': [`You have lent ${MAX_ACTIVE_LOAN_COUNT} seats`, 'You can lend another when one of them ends.'],
   'unknown-code': ['There is no such code', 'Check each character with the person who lent the seat.'],
   'code-used': ['This code has already been used', 'A code works once. Ask for a new one.'],

@@ -3,8 +3,10 @@ import { generateKeyPairSync, randomUUID, sign } from 'node:crypto'
 import { test } from 'node:test'
 
 import { DAY_MS, parseLoanCode } from '#core/device/entitlement/loan-rules.js'
+import { getStoreUrl } from '#dev/firebase/emulators.js'
+import { setPurchaseState } from '#dev/stand-ins/store/store-server.js'
 
-import { accessLoans, buildCreateRequest, buildRefusal, readIssuedLoans, seatLoans } from './emulator-rig.js'
+import { accessLoans, buildCreateRequest, buildRefusal, createCaller, readIssuedLoans, seatLoans } from './emulator-rig.js'
 
 const { createSeatLoan } = seatLoans
 const TOO_MANY_LOANS = buildRefusal('resource-exhausted', 'too-many-loans')
@@ -55,6 +57,25 @@ for (const [store, days] of [['app-store', 1], ['play', 14]]) {
     const [{ issuedAt }] = await readIssuedLoans(request)
     const expected = { days, issuedAt: issuedAt.toDate().toISOString(), redeemedBy: null, expiresAt: null }
     assert.deepEqual(loan, { code: parseLoanCode(loan.code), ...expected })
+  })
+
+  test(`a receipt from ${store} that was saved before a refund lends no more seats`, async () => {
+    const purchaseId = randomUUID()
+    const request = await buildCreateRequest({ store, purchaseId })
+    await createSeatLoan(request)
+
+    await setPurchaseState(getStoreUrl(), purchaseId, 'refunded')
+    await assertRefused({ ...request, ...createCaller() }, buildRefusal('permission-denied', 'purchase-refunded'))
+  })
+
+  test(`no seat is lent while ${store} is unavailable, and the retry then succeeds`, async () => {
+    const purchaseId = randomUUID()
+    const request = await buildCreateRequest({ store, purchaseId })
+    await setPurchaseState(getStoreUrl(), purchaseId, 'unavailable')
+    await assertRefused(request, buildRefusal('aborted', 'store-unavailable'))
+
+    await setPurchaseState(getStoreUrl(), purchaseId, 'purchased')
+    assert.equal((await createSeatLoan(request)).loan.days, request.days)
   })
 }
 
