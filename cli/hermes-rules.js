@@ -28,7 +28,10 @@ export const MISSING_METHODS = [
   'getOrInsert', 'getOrInsertComputed', 'setFromBase64', 'setFromHex', 'throwIfAborted', 'toArray', 'toBase64', 'toHex',
   'toSorted', 'transferToFixedLength'
 ]
+// Missing from typed arrays and ArrayBuffer. The linter cannot tell those from an Array, so it rejects every such call.
+export const MISSING_BINARY_METHODS = ['resize', 'toReversed', 'transfer', 'with']
 const MISSING_SYNTAX = [
+  `CallExpression[callee.property.name=/^(${MISSING_BINARY_METHODS.join('|')})$/]`,
   // An iterator helper, such as `map.values().filter(…)`.
   'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
     '[object.callee.object.name!="Object"][property.name!="next"]',

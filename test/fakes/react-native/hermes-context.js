@@ -3,7 +3,9 @@
 
 import { createContext, runInContext } from 'node:vm'
 
-import { MISSING_METHODS, MISSING_STANDARD_GLOBALS, MISSING_STATIC_MEMBERS } from '../../../cli/hermes-rules.js'
+import {
+  MISSING_BINARY_METHODS, MISSING_METHODS, MISSING_STANDARD_GLOBALS, MISSING_STATIC_MEMBERS
+} from '../../../cli/hermes-rules.js'
 
 function deleteMissingBuiltIns (global) {
   for (const [objectName, memberNames] of Object.entries(MISSING_STATIC_MEMBERS)) {
@@ -12,6 +14,9 @@ function deleteMissingBuiltIns (global) {
   const TypedArray = Object.getPrototypeOf(global.Uint8Array)
   for (const { prototype } of [global.Array, global.ArrayBuffer, global.Map, global.Uint8Array, TypedArray]) {
     for (const methodName of MISSING_METHODS) delete prototype[methodName]
+  }
+  for (const { prototype } of [global.ArrayBuffer, TypedArray]) {
+    for (const methodName of MISSING_BINARY_METHODS) delete prototype[methodName]
   }
   for (const name of [...MISSING_STANDARD_GLOBALS, 'Iterator', 'WebAssembly', 'console']) delete global[name]
 }

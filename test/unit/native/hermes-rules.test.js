@@ -5,7 +5,8 @@ import { ESLint } from 'eslint'
 
 const MISSING_EXPRESSIONS = [
   'new TextDecoder()', 'structuredClone({})', 'AbortSignal.timeout(1)', 'new AbortController().abort(1)', '[].toSorted()',
-  'Object.groupBy([], String)', 'new Intl.ListFormat()', 'new Map().values().some(Boolean)'
+  'Object.groupBy([], String)', 'new Intl.ListFormat()', 'new Map().values().some(Boolean)',
+  'Uint8Array.of(1).with(0, 2)', 'Uint8Array.of(1).toReversed()', 'new ArrayBuffer(1).transfer()', 'new ArrayBuffer(1).resize(0)'
 ]
 const SUPPORTED_EXPRESSIONS = ['Object.values({}).some(Boolean)', 'new Map().keys().next()', 'new AbortController().abort()']
 
