@@ -17,7 +17,7 @@ export const LINK_CONTROLS = {
       name: 'wifi',
       label: 'Wi-Fi',
       Input: SelectInput,
-      options: new Map([['on', 'On'], ['lost', 'Signal lost'], ['off', 'Off']])
+      options: new Map([['on', 'On'], ['lost', 'Signal lost'], ['denied', 'No Local Network'], ['off', 'Off']])
     },
     {
       name: 'wifiBitsPerSecond',

@@ -27,7 +27,7 @@ const MESSAGE_SCHEMA = defineVariant('type', [
     conditions: defineObject({
       isOutOfRange: BOOLEAN_SCHEMA,
       bluetooth: defineEnum(['on', 'off', 'denied']),
-      wifi: defineEnum(['on', 'lost', 'off']),
+      wifi: defineEnum(['on', 'lost', 'denied', 'off']),
       wifiBitsPerSecond: defineNumber(1000),
       delayMs: defineNumber(0, 60_000)
     })

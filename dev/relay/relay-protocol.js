@@ -19,7 +19,8 @@ export const HEADER_BYTES = 12
  * @typedef {object} LinkConditions
  * @property {boolean} isOutOfRange
  * @property {'on' | 'off' | 'denied'} bluetooth
- * @property {'on' | 'lost' | 'off'} wifi With `lost` the radio is on, and it carries nothing.
+ * @property {'on' | 'lost' | 'denied' | 'off'} wifi With `lost` the radio is on, and it carries nothing. So it is with
+ *   `denied`, which stands for iOS's Local Network permission.
  * @property {number} wifiBitsPerSecond
  * @property {number} delayMs Added to each message that this device sends or receives.
  */

@@ -67,6 +67,15 @@ test('the controls outside the phones', async (context) => {
     await lead.screen.getByRole('button', { name: /^Camera 2,.*ready$/ }).waitFor()
   })
 
+  await context.test('a Lead without Local Network says what to allow, until it is allowed', async () => {
+    await clickButton(getCard(page, 'Phone 1'), 'More controls')
+    await selectOption('Wi-Fi', 'No Local Network')
+    await lead.waitForText('Allow Local Network on this device')
+    await selectOption('Wi-Fi', 'On')
+    await lead.screen.getByText('Allow Local Network').waitFor({ state: 'hidden' })
+    await clickButton(card, 'More controls')
+  })
+
   await context.test('with Wi-Fi lost, a take runs over Bluetooth through a skip, and its copy waits', async () => {
     await selectOption('Wi-Fi', 'Signal lost')
     await lead.getFrame().waitForFunction(() => window.app.runtime.hub.listPeers()[0].transport === 'ble')

@@ -84,6 +84,7 @@ export function createRelayLink ({ openSocket, clock, conditions }) {
     publishState()
   }
 
+  const reportLocalNetwork = () => wifiListener?.onLocalNetworkChange?.({ isDenied: conditions.wifi === 'denied' })
   const rejectWith = (code) => async () => { throw new AppError(code, 'the simulated radio has no Wi-Fi Direct') }
 
   const wifi = {
@@ -91,10 +92,16 @@ export function createRelayLink ({ openSocket, clock, conditions }) {
     onNetworkChange: (listener) => radioStateChange.subscribe(() => listener(wifi.getNetworkInfo())),
     listen (listener) {
       setWifiListener(listener)
-      queueMicrotask(() => listener.onListening(LISTENER_PORT))
+      queueMicrotask(() => {
+        listener.onListening(LISTENER_PORT)
+        reportLocalNetwork()
+      })
       return { stop () { if (wifiListener === listener) setWifiListener(null) } }
     },
-    connect: ({ endpoint, signal }) => connections.connect({ transport: 'wifi', target: endpoint.serviceName, signal }),
+    async connect ({ endpoint, signal }) {
+      if (conditions.wifi === 'denied') throw new AppError('link/local-network-denied', 'conditions.wifi is denied')
+      return connections.connect({ transport: 'wifi', target: endpoint.serviceName, signal })
+    },
     createGroup: rejectWith('link/group-failed'),
     joinGroup: rejectWith('link/join-failed'),
     leaveGroup () {}
@@ -135,6 +142,7 @@ export function createRelayLink ({ openSocket, clock, conditions }) {
       const previousState = JSON.stringify(getRadioState())
       conditions = { ...conditions, ...changes }
       publishState()
+      reportLocalNetwork()
       if (JSON.stringify(getRadioState()) !== previousState) radioStateChange.emit(getRadioState())
     }
   }

@@ -45,3 +45,16 @@ test('four iPhones connect on their first attempt when the peer-to-peer path tak
   await shoot.advanceToTransport('wifi', shoot.cameras, 20_000)
   assert.deepEqual(shoot.cameras.flatMap(({ services }) => services.logger.warnings), [])
 })
+
+test('a denied phone that is open to a computer says so, and still shows its address', async () => {
+  const shoot = await setUpRadioShoot({ phones: [{ ...DENIED_IPHONE, isOnRouter: true }, { ...IPHONE, isOnRouter: true }] })
+  const { host: { controllers, getState, phone }, time } = shoot
+  controllers.membership.leaveRole()
+  controllers.desktopAccess.openAccess()
+  await time.advanceClock(2000)
+  const { listenerProblem, addresses } = getState().desktopAccess
+  assert.deepEqual([listenerProblem.code, addresses], ['desktop/local-network-denied', ['192.168.1.2']])
+
+  phone.device.isLocalNetworkDenied = false
+  await time.advanceUntil(() => getState().desktopAccess.listenerProblem === null, { timeoutMs: 5000 })
+})
