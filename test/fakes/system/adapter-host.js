@@ -70,7 +70,8 @@ export function createAdapterHost ({ platform, apiLevel }) {
 
   const postTask = (task) => queueMicrotask(() => isRunning && task())
   const emitEvent = (name, body) => postTask(() => events.emit(name, body))
-  const reportCrash = (error) => queueMicrotask(() => { throw error })
+  // node:test attributes an exception from a tick to its test, but one from a microtask only to the file.
+  const reportCrash = (error) => process.nextTick(() => { throw error })
   const bridge = createRealmBridge({ global: globalThis, postTask, isRunning: () => isRunning })
   const registry = createModuleRegistry({ platform, bridge, emitEvent, reportCrash })
   const reactNative = createReactNative({ platform, apiLevel, getModule: registry.getModule, events })

@@ -1,0 +1,73 @@
+// Capture and audio faults, on the release bundles.
+
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { probeStreams } from '#test/e2e/support/video-probe.js'
+import { readFrameLabels } from '#test/fakes/media/media-readers.js'
+
+import { startPhone } from './support/phone-rig.js'
+import { recordLeadTake } from './support/shoot-steps.js'
+
+async function startSoloRecording (phone) {
+  for (const name of [/^Camera/, 'Record']) await phone.pressButton(name)
+  await phone.waitUntil(() => phone.media.recording)
+}
+
+async function waitForLibraryVideo (phone, index) {
+  const { path } = await phone.waitUntil(() => phone.system.destinations.photoLibraryItems[index])
+  return { path, ...probeStreams(path).video }
+}
+
+test('an Android recording that a kill ends reaches the gallery with an index of its whole seconds', async (context) => {
+  const { phone, time } = await startPhone(context, { platform: 'android' })
+  await startSoloRecording(phone)
+  await time.advanceClock(2200)
+  await phone.startApp()
+
+  // ffprobe counts `nb_frames` in the `moov` alone.
+  const video = await waitForLibraryVideo(phone, 0)
+  assert.deepEqual([video.codec_name, video.nb_frames], ['hevc', '30'])
+  assert.equal((await readFrameLabels(video.path)).filter(Boolean).length, 30)
+})
+
+test('an Android take continues in a second indexed clip after its activity is destroyed', async (context) => {
+  const { phone, time } = await startPhone(context, { platform: 'android' })
+  await startSoloRecording(phone)
+  const firstRecording = phone.media.recording
+  await time.advanceClock(1000)
+  phone.media.destroyActivity()
+  await phone.waitUntil(() => phone.media.recording !== firstRecording && phone.media.isStreaming())
+  await time.advanceClock(500)
+  await phone.pressButton('Stop recording')
+
+  for (const index of [0, 1]) assert.ok((await waitForLibraryVideo(phone, index)).nb_frames >= 10)
+})
+
+test('an iPhone that points down records in landscape, and Diagnostics lists its format and dropped frames', async (context) => {
+  const { phone, time } = await startPhone(context, { platform: 'ios' })
+  phone.media.setControls({ isPointingDown: true })
+  await startSoloRecording(phone)
+  await time.advanceClock(700)
+  phone.media.setControls({ pendingDropCount: 3 })
+  await time.advanceClock(300)
+  await phone.pressButton('Stop recording')
+
+  const { width, height } = await waitForLibraryVideo(phone, 0)
+  assert.deepEqual([width, height], [1920, 1080])
+  await phone.pressButton('Back')
+  await phone.pressElement('tab', 'Settings')
+  await phone.pressButton(/^Diagnostics/)
+  for (const pattern of [/droppedFrameCount\W+3/, /width\W+1920/]) await phone.waitForText(pattern)
+})
+
+test('an iPhone plays a take’s video and audio while its microphone keeps the audio session', async (context) => {
+  const { phone, time } = await startPhone(context, { platform: 'ios', tier: 'pro' })
+  await recordLeadTake({ phone, time })
+  for (const name of ['Edit take 1', 'Play']) await phone.pressButton(name)
+
+  const { players, playedBuffers } = phone.media
+  await phone.waitUntil(() => [...players].some((player) => player.getPositionSeconds() > 0.5))
+  assert.ok(playedBuffers.some(({ channels }) => channels.length === 2 && channels[0].some((sample) => sample > 0.05)))
+  assert.equal(phone.media.isMicrophoneRunning, true)
+})
