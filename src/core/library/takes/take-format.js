@@ -5,7 +5,12 @@ import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineDictionary, defineEnum, defineNullable, defineObject, NUMBER_SCHEMA,
   SLOT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
-import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from './take-schemas.js'
+import { TAKE_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
+
+// A take's journal and messages have these fields too.
+export const TAKE_FPS_SCHEMA = defineEnum(TAKE_FPS_VALUES)
+export const ORIENTATION_SCHEMA = defineEnum(['landscape', 'portrait'])
+export const MARKER_SOURCE_SCHEMA = defineEnum(['voice', 'button', 'watch'])
 
 export const EDIT_TYPES = ['cut', 'delete', 'trimStart', 'trimEnd', 'reswitch']
 

@@ -7,7 +7,7 @@ import {
   defineOpenObject, definePattern, defineString, defineVariant, INSTANT_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
-import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-schemas.js'
+import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-format.js'
 
 /** Keeps one batch small enough for BLE. */
 export const MAX_BATCH_EVENTS = 50

@@ -6,7 +6,7 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { isHostRole } from '#core/foundation/common/roles.js'
 import { COUNT_SCHEMA, defineObject, findSchemaViolation } from '#core/foundation/common/schema.js'
 import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
-import { MARKER_SOURCE_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-schemas.js'
+import { MARKER_SOURCE_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-format.js'
 import { createJournalCopies } from '#core/shoot/journal/journal-copies.js'
 import { createJournalStore, createMemoryJournalStore, getHostJournalPath } from '#core/shoot/journal/journal-store.js'
 

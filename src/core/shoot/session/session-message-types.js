@@ -6,7 +6,7 @@ import {
   defineString, INSTANT_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
-import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-schemas.js'
+import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-format.js'
 import {
   BATCH_SCHEMA, CAMERA_IDENTITY_PROPERTIES, TIER_SCHEMA, VERSION_VECTOR_SCHEMA
 } from '#core/shoot/journal/journal-schemas.js'
