@@ -9,33 +9,36 @@ export function readSources (directory, pattern) {
     .map((path) => ({ path: join(directory, path), text: readFileSync(join(directory, path), 'utf8') }))
 }
 
-/** Returns `{ name, labels, parameters, isSync }` for each method that an RCT_EXTERN_MODULE file exports. */
+/** Returns `{ name, labels, parameters, types, isSync }` for each method that an RCT_EXTERN_MODULE file exports. */
 export function parseObjectiveCMethods (text) {
   return text.split(/(?=RCT_EXTERN_\w*METHOD\()/).slice(1).map((declaration) => {
-    const parts = [...declaration.matchAll(/(\w+)\s*:\s*\([^)]*\)\s*(\w+)/g)]
+    const parts = [...declaration.matchAll(/(\w+)\s*:\s*\(([^)]*)\)\s*(\w+)/g)]
     return {
       name: declaration.match(/\(\s*(\w+)/)[1],
       labels: parts.map(([, label], index) => index === 0 ? '_' : label),
-      parameters: parts.map(([, , parameter]) => parameter),
+      parameters: parts.map(([, , , parameter]) => parameter),
+      types: parts.map(([, , type]) => type),
       isSync: declaration.startsWith('RCT_EXTERN__BLOCKING_SYNCHRONOUS')
     }
   })
 }
 
-/** Returns `{ name, labels }` for each `@objc func`. The labels make up its selector. */
+/** Returns each `@objc func`. `suffix` is the text between its parameters and its body: effects and a return type. */
 export function parseSwiftMethods (text) {
-  return [...text.matchAll(/@objc(?:\([^)]*\))?\s+func (\w+)\(([^)]*)\)/g)].map(([, name, parameterList]) => ({
-    name,
-    labels: [...parameterList.matchAll(/(?:^|,)\s*(\w+)(?: \w+)?:/g)].map(([, label]) => label)
-  }))
+  const pattern = /@objc(?:\(([^)]*)\))?\s+(?:private\s+)?func (\w+)\(([^)]*)\)([^{]*)/g
+  return [...text.matchAll(pattern)].map(([, explicitSelector, name, parameterList, suffix]) => {
+    const parts = [...parameterList.matchAll(/(?:^|,)\s*(\w+)(?: \w+)?:\s*(?:@escaping )?([^,]+)/g)]
+    const labels = parts.map(([, label]) => label)
+    return { name, explicitSelector, labels, types: parts.map(([, , type]) => type.trim()), suffix: suffix.trim() }
+  })
 }
 
-/** Returns `{ name, parameters, isSync }` for each `@ReactMethod`. */
+/** Returns `{ name, parameters, types, isSync }` for each `@ReactMethod`. */
 export function parseKotlinMethods (text) {
   const pattern = /@ReactMethod(\([^)]*\))?\s+(?:@\w+(?:\([^)]*\))?\s+)*fun (\w+)\(([^)]*)\)/g
-  return [...text.matchAll(pattern)].map(([, options, name, parameterList]) => ({
-    name,
-    parameters: [...parameterList.matchAll(/(\w+):/g)].map(([, parameter]) => parameter),
-    isSync: Boolean(options)
-  }))
+  return [...text.matchAll(pattern)].map(([, options, name, parameterList]) => {
+    const parts = [...parameterList.matchAll(/(\w+): ([^,\s]+)/g)]
+    const parameters = parts.map(([, parameter]) => parameter)
+    return { name, parameters, types: parts.map(([, , type]) => type), isSync: Boolean(options) }
+  })
 }
