@@ -63,8 +63,8 @@ export function createRecorder ({ captureModule, mediaStore, clock, logger, emit
     emitEvent({ type: 'liveProxyFailed' })
   })
 
-  // A recording that fails or is killed has no result to log. The count is cumulative and the log is bounded, so it gets
-  // only the first report and the last.
+  // A recording that fails or is killed has no result to log. The count is cumulative and the log is bounded, so it
+  // gets only the first report and the last.
   captureModule.addEventListener('captureFramesDropped', (drops) => {
     if (!active?.drops) logger.info('frames dropped', drops)
     if (active) active.drops = drops
