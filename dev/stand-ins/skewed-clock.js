@@ -3,7 +3,7 @@
 const convertSceneToLocalUs = (sceneUs, { offsetUs, skewPpm }) => Math.round(offsetUs + sceneUs * (1 + skewPpm / 1e6))
 export const convertLocalToSceneUs = (localUs, { offsetUs, skewPpm }) => (localUs - offsetUs) / (1 + skewPpm / 1e6)
 
-export function createSkewedClock ({ sceneClock, timing }) {
+export function createSkewedClock ({ sceneClock, timing, getWallOffsetMs = () => 0 }) {
   const timers = new Set()
   const getMonotonicUs = () => convertSceneToLocalUs(sceneClock.getSceneUs(), timing)
 
@@ -32,7 +32,8 @@ export function createSkewedClock ({ sceneClock, timing }) {
 
   return {
     getMonotonicUs,
-    getWallTimeMs: sceneClock.getWallTimeMs,
+    getBootId: () => timing.bootId,
+    getWallTimeMs: () => sceneClock.getWallTimeMs() + getWallOffsetMs(),
     convertEventTimestampToUs: (timestampMs) => getMonotonicUs() - Math.round((performance.now() - timestampMs) * 1000),
     scheduleTimeout (callback, delayMs) {
       const timer = { callback, dueUs: getMonotonicUs() + delayMs * 1000 }

@@ -7,6 +7,7 @@ import { lutsSlice } from './capture/luts/luts-slice.js'
 import { monitoringSlice } from './capture/monitoring/monitoring-slice.js'
 import { photosSlice } from './capture/photos/photos-slice.js'
 import { recordingsSlice } from './capture/recordings/recordings-slice.js'
+import { clockEvidenceSlice } from './device/clock-evidence/clock-evidence-slice.js'
 import { deviceStatusSlice } from './device/device-status/device-status-slice.js'
 import { devicesSlice } from './device/devices/devices-slice.js'
 import { entitlementSlice } from './device/entitlement/entitlement-slice.js'
@@ -30,6 +31,7 @@ import { switcherSettingsSlice } from './shoot/switcher/switcher-settings-slice.
 const reducer = combineSlices(
   autoSwitchSlice,
   cameraSlice,
+  clockEvidenceSlice,
   desktopAccessSlice,
   deviceStatusSlice,
   devicesSlice,

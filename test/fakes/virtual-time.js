@@ -4,13 +4,16 @@ import { setImmediate as flushMicrotasks } from 'node:timers/promises'
 
 import TinyQueue from 'tinyqueue'
 
-const START_WALL_TIME_MS = Date.UTC(2027, 0, 8, 14, 2, 31)
+import { createFakeClock } from './fake-clock.js'
 
 export function createVirtualTime () {
   const timers = new TinyQueue([], (left, right) => left.dueUs - right.dueUs || left.sequence - right.sequence)
   const pendingIo = new Set()
   let trueUs = 0
   let sequence = 0
+  let bootCount = 0
+
+  const createBootId = () => `b0070000-0000-4000-8000-${String(++bootCount).padStart(12, '0')}`
 
   function scheduleTimeout (callback, delayMs) {
     const timer = { dueUs: trueUs + Math.max(0, Math.ceil(delayMs * 1000)), sequence: sequence++, callback }
@@ -71,27 +74,7 @@ export function createVirtualTime () {
       return promise
     },
 
-    createClock ({ offsetUs = 0, skewPpm = 0, wallOffsetMs = 0 } = {}) {
-      const rate = 1 + skewPpm / 1e6
-      const convertTrueToLocalUs = (instantUs) => Math.floor(offsetUs + instantUs * rate)
-      let generation = 0
-
-      return {
-        getMonotonicUs: () => convertTrueToLocalUs(trueUs),
-        getWallTimeMs: () => START_WALL_TIME_MS + wallOffsetMs + Math.floor(trueUs / 1000),
-        convertEventTimestampToUs: (timestampMs) => Math.round(timestampMs * 1000),
-        scheduleTimeout (callback, delayMs) {
-          const timerGeneration = generation
-          return scheduleTimeout(() => { if (timerGeneration === generation) callback() }, delayMs / rate)
-        },
-
-        // Test controls.
-        convertTrueToLocalUs,
-        convertLocalToTrueUs: (localUs) => Math.round((localUs - offsetUs) / rate),
-        stepMonotonicClock (deltaUs) { offsetUs += deltaUs },
-        stepWallClock (deltaMs) { wallOffsetMs += deltaMs },
-        cancelAllTimeouts () { generation++ }
-      }
-    }
+    /** Takes `{ offsetUs, skewPpm, wallOffsetMs }`. */
+    createClock: (options) => createFakeClock({ ...options, getTrueUs: () => trueUs, scheduleTimeout, createBootId })
   }
 }

@@ -5,6 +5,7 @@ import { createProcessServices } from '#test/fakes/fake-services.js'
 
 export function createTestDevice ({ name, services, cameraOptions, transcoderOptions }) {
   let appProcess = null
+  let isAsleep = false
 
   const device = {
     name,
@@ -18,8 +19,10 @@ export function createTestDevice ({ name, services, cameraOptions, transcoderOpt
     select: (selector, ...args) => selector(device.getState(), ...args),
     listNoticeCodes: () => device.getState().notices.map(({ code }) => code),
     isRunning: () => appProcess !== null,
+    isAsleep: () => isAsleep,
 
     async startApp () {
+      device.wakeDevice()
       appProcess = createProcessServices(services, { cameraOptions, transcoderOptions })
       services.camera = appProcess.services.camera
       services.transcoder = appProcess.services.transcoder
@@ -38,6 +41,33 @@ export function createTestDevice ({ name, services, cameraOptions, transcoderOpt
     restartApp () {
       device.killApp()
       return device.startApp()
+    },
+
+    /** The monotonic clock restarts at 0 under a new boot id, and the wall clock moves by `wallStepMs`. */
+    rebootDevice ({ wallStepMs = 0 } = {}) {
+      device.killApp()
+      services.clock.rebootClock()
+      services.clock.stepWallClock(wallStepMs)
+      return device.startApp()
+    },
+
+    /** Until `wakeDevice` or `startApp` the app has no camera, link or timer. Both clocks keep running. */
+    sleepDevice () {
+      if (isAsleep) return
+      isAsleep = true
+      services.system.setForeground(false)
+      if (appProcess) services.camera.beginInterruption('background')
+      services.link.setSuspended(true)
+      services.clock.suspendTimeouts()
+    },
+
+    wakeDevice () {
+      if (!isAsleep) return
+      isAsleep = false
+      services.clock.resumeTimeouts()
+      services.link.setSuspended(false)
+      services.system.setForeground(true)
+      if (appProcess) services.camera.endInterruption()
     }
   }
   return device

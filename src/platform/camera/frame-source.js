@@ -53,10 +53,12 @@ export function createFrameSource ({ visionCamera, frameThreads, worklets, platf
     })
   }
 
+  // iOS stamps frames on the clock of touch events, which pauses in sleep.
   // An Android sensor that reports no timestamp source counts uptime, which is not local time.
   function readCaptureTimeUs (frame) {
     const nowUs = clock.getMonotonicUs()
-    const timestampUs = Math.round(frame.timestamp * TIMESTAMP_UNITS_US[platform])
+    const frameUs = Math.round(frame.timestamp * TIMESTAMP_UNITS_US[platform])
+    const timestampUs = platform === 'ios' ? clock.convertEventTimestampToUs(frameUs / 1000) : frameUs
     return Math.abs(nowUs - timestampUs) <= MAX_FRAME_AGE_US ? timestampUs : nowUs
   }
 

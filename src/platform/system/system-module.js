@@ -2,6 +2,6 @@ export const SYSTEM_MODULE = {
   name: 'TallycutSystem',
   platforms: ['ios', 'android'],
   methods: { setKeepAwake: ['isEnabled'], setOrientationLocked: ['isLocked'], getDeviceStatus: [] },
-  syncMethods: { getMonotonicUs: [], convertEventTimestampToUs: ['timestampMs'] },
+  syncMethods: { getMonotonicUs: [], getBootId: [], convertEventTimestampToUs: ['timestampMs'] },
   events: ['deviceStatusChanged']
 }

@@ -7,15 +7,20 @@ const HAPTIC_TYPES = {
   warning: 'notificationWarning'
 }
 
-export const createClock = ({ systemModule }) => ({
-  getMonotonicUs: systemModule.getMonotonicUs,
-  convertEventTimestampToUs: systemModule.convertEventTimestampToUs,
-  getWallTimeMs: Date.now,
-  scheduleTimeout (callback, delayMs) {
-    const timeoutId = setTimeout(callback, delayMs)
-    return () => clearTimeout(timeoutId)
+export function createClock ({ systemModule }) {
+  let bootId = null
+
+  return {
+    getMonotonicUs: systemModule.getMonotonicUs,
+    getBootId: () => (bootId ??= systemModule.getBootId()),
+    convertEventTimestampToUs: systemModule.convertEventTimestampToUs,
+    getWallTimeMs: Date.now,
+    scheduleTimeout (callback, delayMs) {
+      const timeoutId = setTimeout(callback, delayMs)
+      return () => clearTimeout(timeoutId)
+    }
   }
-})
+}
 
 export const createDeviceStatus = ({ systemModule }) => ({
   getStatus: () => systemModule.getDeviceStatus(),

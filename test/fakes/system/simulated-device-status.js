@@ -19,6 +19,7 @@ export function createSimulatedDeviceStatus ({ clock }) {
     install (host) {
       systemModule = host.registerAppModule(SYSTEM_MODULE, {
         getMonotonicUs: clock.getMonotonicUs,
+        getBootId: clock.getBootId,
         convertEventTimestampToUs: clock.convertEventTimestampToUs,
         getDeviceStatus: () => status,
         setKeepAwake (isEnabled) { isKeptAwake = isEnabled },

@@ -1,0 +1,107 @@
+// Converts an instant from one boot's local time to a host's clock. Boots are the nodes of a graph, and the samples
+// between two boots are an edge, whichever of the two phones was the host.
+
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
+
+import { combineSkews, fitOffset } from './offset-fit.js'
+
+const CRYSTAL_SKEW_PRIOR = { skew: 0, skewVariance: 70e-6 ** 2 }
+const FLAT_SKEW_PRIOR = { skew: 0, skewVariance: 1 }
+// Two phones keep their crystals from one boot to the next, but not their temperatures.
+const REBOOT_SKEW_VARIANCE = 2e-6 ** 2
+
+// It includes the device, so a peer cannot pose as another phone's boot.
+export const getBootKey = ({ deviceId, bootId }) => `${deviceId}/${bootId}`
+
+const invertSample = (sample) => ({ ...sample, atUs: sample.atUs + sample.offsetUs, offsetUs: -sample.offsetUs })
+
+/** An edge runs from the lower device id to the higher, so that all skews between two phones have the same sign. */
+const convertSeriesToEdge = weakMapMemoize(({ member, host, samples }) => {
+  const [from, to] = member.deviceId < host.deviceId ? [member, host] : [host, member]
+  return {
+    fromKey: getBootKey(from),
+    toKey: getBootKey(to),
+    devicePairKey: `${from.deviceId}/${to.deviceId}`,
+    samples: from === member ? samples : samples.map(invertSample)
+  }
+})
+
+const measureSkew = weakMapMemoize((samples) => {
+  const { skew, skewVariance } = fitOffset(samples, samples.at(-1).atUs, FLAT_SKEW_PRIOR)
+  return { skew, skewVariance: skewVariance + REBOOT_SKEW_VARIANCE }
+})
+
+/** Returns, by boot key, its links: `{ key, convertInstant(localUs) }`. */
+const buildGraph = lruMemoize((evidence) => {
+  const edgesById = new Map()
+  for (const series of evidence) {
+    const edge = convertSeriesToEdge(series)
+    const parallelEdge = edgesById.get(edge.fromKey + edge.toKey)
+    const samples = parallelEdge ? [...parallelEdge.samples, ...edge.samples] : edge.samples
+    edgesById.set(edge.fromKey + edge.toKey, { ...edge, samples })
+  }
+  const edges = [...edgesById.values()]
+  // A boot that ended after a short contact has no skew of its own, so other boots of the same phones supply it.
+  const getSkewPrior = weakMapMemoize((edge) => combineSkews([
+    CRYSTAL_SKEW_PRIOR,
+    ...edges.filter((other) => other !== edge && other.devicePairKey === edge.devicePairKey)
+      .map(({ samples }) => measureSkew(samples))
+  ]))
+
+  const linksByKey = new Map(edges.flatMap(({ fromKey, toKey }) => [[fromKey, []], [toKey, []]]))
+  for (const edge of edges) {
+    const fitEdge = (fromUs) => fitOffset(edge.samples, fromUs, getSkewPrior(edge))
+    linksByKey.get(edge.fromKey).push({
+      key: edge.toKey,
+      convertInstant (fromUs) {
+        const { offsetUs, offsetVariance } = fitEdge(fromUs)
+        return { localUs: fromUs + offsetUs, variance: offsetVariance }
+      }
+    })
+    linksByKey.get(edge.toKey).push({
+      key: edge.fromKey,
+      convertInstant (toUs) {
+        const roughUs = toUs - edge.samples.at(-1).offsetUs
+        const { offsetUs, offsetVariance, skew } = fitEdge(roughUs)
+        return { localUs: roughUs + (toUs - roughUs - offsetUs) / (1 + skew), variance: offsetVariance }
+      }
+    })
+  }
+  return linksByKey
+})
+
+export const findMostPrecise = (estimates) =>
+  estimates.reduce((best, estimate) => estimate.variance < (best?.variance ?? Infinity) ? estimate : best, null)
+
+/**
+ * Of the shortest paths it takes the most precise, so a third phone never overrides what two measured directly.
+ *
+ * @param {{ deviceId: string, bootId: string, localUs: number }} instant
+ * @param {{ deviceId: string, boots: object[] }} hostClock
+ * @returns {{ timeUs: number, variance: number } | null} Time since the origin, or null if no path reaches a boot.
+ */
+export function convertToHostClock (evidence, instant, { deviceId, boots }) {
+  const bootsByKey = new Map(boots.map((boot) => [getBootKey({ deviceId, ...boot }), boot]))
+  const visitedKeys = new Set()
+  let nodes = [{ key: getBootKey(instant), localUs: instant.localUs, variance: 0 }]
+  while (nodes.length > 0) {
+    const estimates = nodes.filter(({ key }) => bootsByKey.has(key)).map(({ key, localUs, variance }) => {
+      const { originUs, errorUs } = bootsByKey.get(key)
+      return { timeUs: localUs - originUs, variance: variance + (errorUs ?? 0) ** 2 }
+    })
+    if (estimates.length > 0) return findMostPrecise(estimates.filter(({ timeUs }) => Number.isFinite(timeUs)))
+
+    for (const { key } of nodes) visitedKeys.add(key)
+    const nextNodesByKey = new Map()
+    for (const node of nodes) {
+      for (const { key, convertInstant } of buildGraph(evidence).get(node.key) ?? []) {
+        if (visitedKeys.has(key)) continue
+        const { localUs, variance } = convertInstant(node.localUs)
+        const nextNode = { key, localUs, variance: node.variance + variance }
+        if (!(nextNodesByKey.get(key)?.variance <= nextNode.variance)) nextNodesByKey.set(key, nextNode)
+      }
+    }
+    nodes = [...nextNodesByKey.values()]
+  }
+  return null
+}

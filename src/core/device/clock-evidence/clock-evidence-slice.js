@@ -1,0 +1,14 @@
+// The clock samples that this device has measured or received, as one series for each pair of boots.
+
+import { createEntityAdapter, createSlice } from '@reduxjs/toolkit'
+
+const adapter = createEntityAdapter()
+
+export const clockEvidenceSlice = createSlice({
+  name: 'clockEvidence',
+  initialState: adapter.getInitialState(),
+  reducers: { setEntities: adapter.setMany, removeEntity: adapter.removeOne }
+})
+
+export const { selectAll: selectClockEvidence, selectById: selectClockSeriesById } =
+  adapter.getSelectors((state) => state.clockEvidence)
