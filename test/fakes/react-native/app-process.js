@@ -43,7 +43,7 @@ export function startAppProcess ({ host, bundlePath }) {
   installUiManager(host, viewTree)
   registerCoreModules(host)
   registerCoreViews(host, viewTree)
-  registerViewLibraries(host)
+  registerViewLibraries(host, viewTree)
   registerNitro(host)
   registerQuickCrypto(host)
   registerReanimated(host, { viewTree, uiRuntime: registerWorklets(host) })

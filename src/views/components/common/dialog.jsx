@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
@@ -6,6 +6,7 @@ import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 import { AppText } from './app-text.jsx'
 import { ButtonRow } from './button-row.jsx'
 import { Button } from './button.jsx'
+import { ModalLayer } from './modal-layer.jsx'
 
 /** The app's one modal question, shown while it is mounted. Without `onConfirm` it has the cancel button only. */
 export function Dialog ({
@@ -14,7 +15,7 @@ export function Dialog ({
   const styles = useStyles()
 
   return (
-    <Modal transparent statusBarTranslucent supportedOrientations={['portrait', 'landscape']} onRequestClose={onCancel}>
+    <ModalLayer onRequestClose={onCancel}>
       <KeyboardAvoidingView behavior='padding' style={styles.backdrop}>
         <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.scrollContent}>
           <View style={styles.dialog}>
@@ -35,7 +36,7 @@ export function Dialog ({
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   )
 }
 

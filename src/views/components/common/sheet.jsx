@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
 import { createContext, use } from 'react'
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -11,6 +11,7 @@ import { BORDER_WIDTH, MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.j
 import { AppPressable } from './app-pressable.jsx'
 import { AppText } from './app-text.jsx'
 import { Button } from './button.jsx'
+import { ModalLayer } from './modal-layer.jsx'
 import { SheetProvider } from './sheet-provider.jsx'
 
 /** An element that every sheet draws above itself, because a sheet covers the rest of the app. */
@@ -33,12 +34,7 @@ export function Sheet ({ title, isPanel, onClose, children }) {
   const maxHeight = isPanel && !isSidePanel ? height / 2 : height - insets.top - topGap
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => onClose?.()}
-    >
+    <ModalLayer onRequestClose={() => onClose?.()}>
       <GestureHandlerRootView style={[styles.root, !isPanel && styles.backdrop]}>
         <AppPressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <BottomSheet
@@ -62,14 +58,14 @@ export function Sheet ({ title, isPanel, onClose, children }) {
               </View>
             </View>
             <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>
-              {/* iOS presents a second modal only from inside the first. */}
+              {/* A sheet that opens from this one covers it, and does not replace it. */}
               <SheetProvider>{children}</SheetProvider>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
         {overlay}
       </GestureHandlerRootView>
-    </Modal>
+    </ModalLayer>
   )
 }
 

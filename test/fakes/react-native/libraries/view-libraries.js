@@ -7,13 +7,17 @@ const PLAIN_VIEW_NAMES = [
   'RNSVGRect'
 ]
 
-function registerScreens (host) {
+function registerScreens (host, { windows, closeWindow }) {
   host.registerModule('RNSModule', {})
   host.registerView('RNSScreenStack', (view) => ({ listVisibleChildren: () => view.children.slice(-1) }))
   host.registerView('RNSScreenStackHeaderConfig', () => ({ getLayoutStyle: () => ({ display: 'none' }) }))
   host.registerView('RNSScreen', (view) => {
     view.emitEvent('onWillAppear')
     view.emitEvent('onAppear')
+  })
+  host.registerView('RNSFullWindowOverlay', (view) => {
+    windows.push(view)
+    return { isWindow: true, unmount: () => closeWindow(view) }
   })
   for (const name of ['RNSScreenContainer', 'RNSScreenNavigationContainer']) {
     host.registerView(name, (view) => ({
@@ -35,8 +39,8 @@ function registerSafeArea (host) {
   }))
 }
 
-export function registerViewLibraries (host) {
-  registerScreens(host)
+export function registerViewLibraries (host, viewTree) {
+  registerScreens(host, viewTree)
   registerSafeArea(host)
   for (const name of PLAIN_VIEW_NAMES) host.registerView(name, () => ({}))
   for (const name of ['RNSVGSvgView', 'RNSVGSvgViewAndroid']) host.registerView(name, () => ({ listVisibleChildren: () => [] }))
