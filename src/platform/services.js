@@ -89,6 +89,7 @@ export function createPlatformServices ({ billingModule } = {}) {
     frameThreads,
     worklets,
     captureModule: microphone.createClient(),
+    getWindowSize: () => Dimensions.get('window'),
     permissionQueue,
     platform,
     clock,

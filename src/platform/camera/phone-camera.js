@@ -21,8 +21,8 @@ import { createSessionOutputs } from './session-outputs.js'
 
 /**
  * @param {object} dependencies The libraries `visionCamera`, `worklets` and `frameThreads` (the `provider` of
- *   react-native-vision-camera-worklets), `captureModule`, `permissionQueue`, `platform`, and the services `clock`,
- *   `crypto`, `logger` and `mediaStore`.
+ *   react-native-vision-camera-worklets), `captureModule`, `permissionQueue`, `platform`, `getWindowSize`, and the
+ *   services `clock`, `crypto`, `logger` and `mediaStore`.
  */
 export function createPhoneCamera (dependencies) {
   const { visionCamera: { VisionCamera: cameraFactory, NativePreviewView }, captureModule, logger } = dependencies
@@ -149,9 +149,14 @@ export function createPhoneCamera (dependencies) {
       return applySettings(settings)
     }),
     getOrientation () {
+      // Roll fixes a take's shape, and can come before the camera has opened.
+      if (!setup) {
+        const { width, height } = dependencies.getWindowSize()
+        return width > height ? 'landscape' : 'portrait'
+      }
       const orientation = recorder.isActive() ? outputs.getVideoOrientation() : orientationSource.getOrientation()
       const isQuarterTurn = orientation === 'left' || orientation === 'right'
-      return setup && isQuarterTurn === !setup.source.camera.isNaturallyLandscape ? 'landscape' : 'portrait'
+      return isQuarterTurn === !setup.source.camera.isNaturallyLandscape ? 'landscape' : 'portrait'
     },
     startRecording: (options) => beginInOrder(() => {
       assertRunning()

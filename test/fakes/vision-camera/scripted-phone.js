@@ -6,6 +6,7 @@ import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { CAPTURE_MODULE } from '#platform/camera/capture-module.js'
 import { createPhoneCamera } from '#platform/camera/phone-camera.js'
 import { createAdapterRig } from '#test/fakes/media/adapter-rig.js'
+import { getDisplay } from '#test/fakes/react-native/display.js'
 
 /** The JavaScript of the camera's libraries needs a bundler, so their few calls are connected to the fakes here. */
 function createCameraLibraries ({ host, phone, services: { clock } }) {
@@ -31,6 +32,7 @@ export const createCameraAdapter = (rig) => createPhoneCamera({
   ...createCameraLibraries(rig),
   ...rig.services,
   captureModule: rig.loadNativeModule(CAPTURE_MODULE),
+  getWindowSize: () => getDisplay(rig.phone),
   permissionQueue: createSerialQueue(),
   platform: rig.phone.platform
 })
