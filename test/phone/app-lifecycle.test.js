@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { startPhone } from './support/phone-rig.js'
 import { recordLeadTake } from './support/shoot-steps.js'
 
-test('an Android Lead is granted its first permission requests, and exports a take after a restart', async (context) => {
+test('an Android Lead is granted its first permission requests, then exports and deletes a take', async (context) => {
   const { phone, time } = await startPhone(context, { platform: 'android', tier: 'pro' })
   assert.deepEqual(phone.system.permissions.dialogs, [])
   await recordLeadTake({ phone, time })
@@ -18,6 +18,15 @@ test('an Android Lead is granted its first permission requests, and exports a ta
   await phone.pressElement('tab', 'Editor')
   for (const name of [/^Take 1/, 'Export']) await phone.pressButton(name)
   await phone.waitForText('Saved to your photo library')
+
+  // The system's Back closes the sheet, then the Editor.
+  await phone.pressBack()
+  await phone.waitForElement('button', 'Export')
+  await phone.pressBack()
+  await phone.pressButton(/^Take 1/, { dragX: -200 })
+  await phone.waitForElement('button', 'Cancel')
+  await phone.pressButton(/^Delete/)
+  await phone.waitForText(/^No takes yet/)
 })
 
 test('an iPhone records each time that it opens its camera', async (context) => {
@@ -32,7 +41,24 @@ test('an iPhone records each time that it opens its camera', async (context) => 
   }
 })
 
+test('a take that rolls while the camera is still opening has the shape of the screen', async (context) => {
+  const { phone, time } = await startPhone(context, { platform: 'ios', tier: 'pro', isLandscape: true })
+  for (const name of [/^Lead Camera/, 'Roll']) await phone.pressButton(name)
+  assert.ok(!phone.media.isStreaming())
+  await time.advanceClock(1500)
+  for (const name of ['Cut', 'Edit take 1', 'Export']) await phone.pressButton(name)
+  await phone.waitForText(/^1920×1080/)
+})
+
 for (const platform of ['ios', 'android']) {
+  test(`the camera’s panels open, and Skia draws a scope, on ${platform}`, async (context) => {
+    const { phone } = await startPhone(context, { platform })
+    for (const name of [/^Camera/, /^Pro/, 'Close', /^Mic/, 'Close', /^Monitor/]) await phone.pressButton(name)
+    await phone.pressElement('switch', /^Waveform/)
+    await phone.pressButton('Close')
+    await phone.waitUntil(() => phone.listViews('SkiaPictureView').length > 0)
+  })
+
   test(`every role and every page of Settings opens and closes on ${platform}`, async (context) => {
     const { phone } = await startPhone(context, { platform, tier: 'pro', isLandscape: false })
     for (const tabName of ['Shoot', 'Settings']) {

@@ -61,7 +61,9 @@ describe('record, edit and export on the release bundles', () => {
 
   test('three cameras pair by code, and the Lead shows their previews', async () => {
     for (const camera of cameras) await pairCamera(lead, camera)
-    await lead.waitUntil(() => lead.listImageUris().filter((uri) => uri.startsWith('data:image/jpeg')).length >= 3)
+    const isPreview = ({ props }) => props.source[0].uri.startsWith('data:image/jpeg')
+    const listTiles = () => lead.listViews('RCTImageView').filter(isPreview).map(({ parent }) => parent)
+    await lead.waitUntil(() => new Set(listTiles()).size === cameras.length)
   })
 
   test('the Lead rolls, puts each camera on air, and cuts', async () => {
@@ -94,6 +96,13 @@ describe('record, edit and export on the release bundles', () => {
     await lead.pressButton(/^Switch to camera 3/)
     await waitForLaneSlots([1, 3, 2, 4, 1])
     await lead.pressElement('radio', 'Follow picture')
+  })
+
+  test('the Editor plays the edit to its end', async () => {
+    await lead.pressButton('Play')
+    await lead.waitForElement('button', 'Pause')
+    await lead.waitForElement('button', 'Play')
+    await lead.waitForText(/^00:00:03:/)
   })
 
   test('the export reaches the photo library as 1080p H.264 with AAC', async () => {

@@ -12,6 +12,7 @@ import { registerGestureHandler } from './libraries/gesture-handler.js'
 import { registerNitro } from './libraries/nitro.js'
 import { registerQuickCrypto } from './libraries/quick-crypto.js'
 import { registerReanimated } from './libraries/reanimated.js'
+import { registerSkia } from './libraries/skia.js'
 import { registerViewLibraries } from './libraries/view-libraries.js'
 import { installTimers } from './timers.js'
 import { registerWorklets } from './worklets/worklets-module.js'
@@ -46,6 +47,7 @@ export function startAppProcess ({ host, bundlePath }) {
   registerViewLibraries(host, viewTree)
   registerNitro(host)
   registerQuickCrypto(host)
+  registerSkia(host)
   registerReanimated(host, { viewTree, uiRuntime: registerWorklets(host) })
   registerGestureHandler(host, viewTree)
 

@@ -3,7 +3,7 @@
 import { findTouchTarget, getPageFrame, listAncestors } from '#test/fakes/react-native/fabric/geometry.js'
 import { startTouch } from '#test/fakes/react-native/fabric/touch.js'
 
-import { listElements, listImageUris, listTexts } from './screen-reader.js'
+import { listElements, listTexts, listViews } from './screen-reader.js'
 
 const POLL_INTERVAL_MS = 50
 const TOUCH_DURATION_MS = 50
@@ -90,13 +90,15 @@ export function createScreenDriver ({ time, getApp, assertNoFaults }) {
     pressElement,
     waitForElement,
     waitUntil,
-    listImageUris: () => listImageUris(getApp().viewTree),
+    listViews: (viewName) => listViews(getApp().viewTree, viewName),
     pressButton: (name, options) => pressElement('button', name, options),
     waitForText: (pattern, options) => waitUntil(() => hasText(pattern), { description: `the text ${pattern}`, ...options }),
 
-    /** Android's system Back. */
+    /** Android's system Back. A Modal is a dialog window, so it receives the key instead of the activity. */
     async pressBack () {
-      getApp().host.emitEvent('hardwareBackPress')
+      const { host, viewTree: { windows } } = getApp()
+      if (windows.length > 1) windows.at(-1).emitEvent('onRequestClose')
+      else host.emitEvent('hardwareBackPress')
       await time.advanceClock(0)
     },
 

@@ -25,8 +25,7 @@ export function listElements (viewTree) {
   })
 }
 
-export const listTexts = (viewTree) => listVisibleViews(viewTree.windows.at(-1)).filter(isText).map(getTextContent)
+export const listViews = (viewTree, viewName) =>
+  listVisibleViews(viewTree.windows.at(-1)).filter(({ name }) => name === viewName)
 
-export const listImageUris = (viewTree) => listVisibleViews(viewTree.windows.at(-1))
-  .filter(({ name }) => name === 'RCTImageView')
-  .map(({ props }) => props.source[0].uri)
+export const listTexts = (viewTree) => listViews(viewTree, 'RCTText').map(getTextContent)

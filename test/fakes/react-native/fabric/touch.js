@@ -6,8 +6,11 @@ import { findTouchTarget, getPageFrame } from './geometry.js'
 /** Returns `{ move(point), end() }`. */
 export function startTouch ({ host, viewTree, point }) {
   const target = findTouchTarget(viewTree.windows.at(-1), point)
+  let isCancelled = false
 
-  function emitTouchEvent (phase) {
+  function emitReactEvent (phase) {
+    if (isCancelled) return
+    isCancelled = phase === 'Cancel'
     const { x, y } = getPageFrame(target)
     const touch = {
       identifier: 0,
@@ -18,9 +21,14 @@ export function startTouch ({ host, viewTree, point }) {
       locationX: point.x - x,
       locationY: point.y - y
     }
-    const touches = phase === 'End' ? [] : [touch]
+    const touches = phase === 'End' || isCancelled ? [] : [touch]
     target.emitEvent?.(`onTouch${phase}`, { ...touch, touches, targetTouches: touches, changedTouches: [touch] })
-    viewTree.touchEvent.emit({ phase, target, point })
+  }
+
+  // A native gesture that recognises the touch cancels it for React.
+  function emitTouchEvent (phase) {
+    viewTree.touchEvent.emit({ phase, target, point, cancelReactTouch: () => emitReactEvent('Cancel') })
+    emitReactEvent(phase)
   }
 
   emitTouchEvent('Start')

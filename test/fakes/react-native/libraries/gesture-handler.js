@@ -8,7 +8,7 @@ const STATES = { undetermined: 0, failed: 1, began: 2, active: 4, end: 5 }
 const DEFAULT_MIN_DISTANCE = 10
 const HANDLER_NAMES = { pan: 'PanGestureHandler', tap: 'TapGestureHandler' }
 
-function startGesture ({ detector, handlerTag, name, config, startPoint }) {
+function startGesture ({ detector, handlerTag, name, config, startPoint, cancelReactTouch }) {
   const eventPrefix = config.dispatchesReanimatedEvents ? 'onGestureHandlerReanimated' : 'onGestureHandler'
   let state = STATES.undetermined
 
@@ -34,7 +34,10 @@ function startGesture ({ detector, handlerTag, name, config, startPoint }) {
     const hasMoved = distance >= (config.minDist ?? DEFAULT_MIN_DISTANCE)
     const isRecognised = name === HANDLER_NAMES.pan ? phase === 'Move' && hasMoved : phase === 'End' && !hasMoved
     if (phase === 'Start') setState(STATES.began)
-    if (state === STATES.began && isRecognised) setState(STATES.active)
+    if (state === STATES.began && isRecognised) {
+      cancelReactTouch()
+      setState(STATES.active)
+    }
     if (phase === 'End') setState(state === STATES.active ? STATES.end : STATES.failed)
     if (state === STATES.active) detector.emitEvent(`${eventPrefix}Event`, { handlerTag, handlerData, state })
   }
@@ -44,10 +47,10 @@ export function registerGestureHandler (host, viewTree) {
   const handlers = new Map()
   let gestures = []
 
-  viewTree.touchEvent.subscribe(({ phase, target, point }) => {
+  viewTree.touchEvent.subscribe(({ phase, target, point, cancelReactTouch }) => {
     if (phase === 'Start') {
       gestures = listAncestors(target).flatMap((detector) => (detector.props.handlerTags ?? [])
-        .map((handlerTag) => ({ detector, handlerTag, startPoint: point, ...handlers.get(handlerTag) }))
+        .map((handlerTag) => ({ detector, handlerTag, startPoint: point, cancelReactTouch, ...handlers.get(handlerTag) }))
         .filter(({ name, config }) => Object.values(HANDLER_NAMES).includes(name) && config.enabled !== false)
         .map(startGesture))
     }
