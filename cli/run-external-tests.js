@@ -17,7 +17,10 @@ if (!dataDirectory || !existsSync(dataDirectory)) {
 const hasPassed = runTestFiles({
   files: [...findTestFiles('test/external'), 'test/phone/record-edit-export.test.js'],
   concurrency: availableParallelism(),
-  environment: { EXTERNAL_DATA_DIRECTORY: resolve(dataDirectory), FOOTAGE_DIRECTORY: resolve(dataDirectory, 'footage') },
+  environment: {
+    EXTERNAL_DATA_DIRECTORY: resolve(dataDirectory),
+    FOOTAGE_DIRECTORY: resolve(dataDirectory, 'footage')
+  },
   timeoutMs: PHONE_FILE_TIMEOUT_MS
 })
 process.exit(hasPassed ? 0 : 1)

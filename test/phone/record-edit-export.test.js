@@ -1,6 +1,6 @@
-// The main job on two iOS and two Android release bundles, through their screens only: pair, roll, switch, cut, collect,
-// edit, export. Each step continues the one before it. The export is compared with the true time of each tap, and stays
-// in test-results/phone/.
+// The main job on two iOS and two Android release bundles, through their screens only: pair, roll, switch, cut,
+// collect, edit, export. Each step continues the one before it. The export is compared with the true time of each tap,
+// and stays in test-results/phone/.
 
 import assert from 'node:assert/strict'
 import { copyFile, mkdir, rm } from 'node:fs/promises'
@@ -135,7 +135,7 @@ describe('record, edit and export on the release bundles', () => {
     labels.forEach(({ cameraNumber, capturedAtTrueUs }, frame) => {
       const takeFrame = frame < switchFrames[3] ? frame : frame + deletedFrameCount
       const errorUs = capturedAtTrueUs - startUs - takeFrame * FRAME_DURATION_US
-      assert.ok(Math.abs(errorUs) <= MAX_CAPTURE_ERROR_US, `frame ${frame} of camera ${cameraNumber} is ${errorUs} µs off`)
+      assert.ok(Math.abs(errorUs) <= MAX_CAPTURE_ERROR_US, `frame ${frame}, camera ${cameraNumber}: ${errorUs} µs off`)
     })
   })
 
@@ -147,7 +147,8 @@ describe('record, edit and export on the release bundles', () => {
       const gains = audio.measureMicrophoneGains(range).map((gain) => Number(gain.toFixed(1)))
       assert.deepEqual(gains, [1, 2, 3, 4].map((cameraNumber) => Number(cameraNumber === slot)))
 
-      const shotDelays = delays.filter(({ startSeconds }) => startSeconds >= range.startSeconds && startSeconds < range.endSeconds)
+      const shotDelays = delays
+        .filter(({ startSeconds }) => startSeconds >= range.startSeconds && startSeconds < range.endSeconds)
       assert.ok(shotDelays.length > 0, `the shot at frame ${startFrame} has no beep`)
       for (const { delayMs } of shotDelays) {
         assert.ok(Math.abs(delayMs) < 1000 / FPS, `the audio of the shot at frame ${startFrame} is ${delayMs} ms late`)

@@ -5,14 +5,15 @@ import { readFileSync } from 'node:fs'
 import { getDisplay } from './display.js'
 import { createNoOpMethods } from './no-op-methods.js'
 
-const FEATURE_FLAG_HEADERS = ['Defaults', 'OverridesOSSStable'].map((suffix) => new URL(
-  `../../../node_modules/react-native/ReactCommon/react/featureflags/ReactNativeFeatureFlags${suffix}.h`, import.meta.url
-))
+const PACKAGE_URL = new URL(import.meta.resolve('react-native/package.json'))
+const FEATURE_FLAG_HEADERS = ['Defaults', 'OverridesOSSStable']
+  .map((suffix) => new URL(`ReactCommon/react/featureflags/ReactNativeFeatureFlags${suffix}.h`, PACKAGE_URL))
 const FEATURE_FLAG_GETTERS = FEATURE_FLAG_HEADERS
   .flatMap((url) => [...readFileSync(url, 'utf8').matchAll(/(\w+)\(\) override \{\s+return (.+);/g)])
   .map(([, name, value]) => [name, () => JSON.parse(value)])
 
-const RELEASE = { isTesting: false, reactNativeVersion: { major: 0, minor: 86, patch: 3 } }
+const [major, minor, patch] = JSON.parse(readFileSync(PACKAGE_URL, 'utf8')).version.split('.').map(Number)
+const BUILD_CONSTANTS = { isTesting: false, reactNativeVersion: { major, minor, patch } }
 
 // AppStateModule.kt reports every `onHostPause` as 'background'.
 const APP_STATES = {
@@ -59,7 +60,9 @@ function createPlatformModules (host) {
       KeyboardObserver: {},
       LinkingManager: linking,
       NativeAnimatedTurboModule: createAnimatedModule(host),
-      PlatformConstants: { getConstants: () => ({ osVersion: '26.0', systemName: 'iOS', interfaceIdiom: 'phone', ...RELEASE }) },
+      PlatformConstants: {
+        getConstants: () => ({ osVersion: '26.0', systemName: 'iOS', interfaceIdiom: 'phone', ...BUILD_CONSTANTS })
+      },
       StatusBarManager: {
         getConstants: () => ({ HEIGHT: insets.top }),
         ...createNoOpMethods('setHidden', 'setNetworkActivityIndicatorVisible', 'setStyle')
@@ -71,7 +74,9 @@ function createPlatformModules (host) {
     DeviceEventManager: { invokeDefaultBackPressHandler: () => host.activity.setState('background') },
     IntentAndroid: linking,
     NativeAnimatedModule: createAnimatedModule(host),
-    PlatformConstants: { getConstants: () => ({ Version: apiLevel, Release: '16', Model: name, uiMode: 'normal', ...RELEASE }) },
+    PlatformConstants: {
+        getConstants: () => ({ Version: apiLevel, Release: '16', Model: name, uiMode: 'normal', ...BUILD_CONSTANTS })
+      },
     SoundManager: createNoOpMethods('playTouchSound'),
     StatusBarManager: {
       getConstants: () => ({ HEIGHT: insets.top, DEFAULT_BACKGROUND_COLOR: 0 }),

@@ -25,7 +25,9 @@ export function createModuleRegistry ({ platform, bridge, emitEvent, reportCrash
   })
 
   function createHybridObject (name, members) {
-    const defaults = { name, equals: (other) => other === members, dispose () {}, toString: () => `[HybridObject ${name}]` }
+    const defaults = {
+      name, equals: (other) => other === members, dispose () {}, toString: () => `[HybridObject ${name}]`
+    }
     for (const key of Object.keys(defaults)) if (!Object.hasOwn(members, key)) members[key] = defaults[key]
     hybridObjects.add(members)
     return exposeStrictObject(name, members, false)

@@ -73,13 +73,16 @@ function createRuntimeScheduler (host) {
   function postSchedulerTask (task) {
     host.postTask(() => {
       const continuation = task.callback?.(false)
-      if (task.callback && typeof continuation === 'function') postSchedulerTask(Object.assign(task, { callback: continuation }))
+      if (!task.callback || typeof continuation !== 'function') return
+      task.callback = continuation
+      postSchedulerTask(task)
     })
     return task
   }
 
+  const priorities = Object.entries(SCHEDULER_PRIORITIES).map(([name, value]) => [`unstable_${name}Priority`, value])
   return {
-    ...Object.fromEntries(Object.entries(SCHEDULER_PRIORITIES).map(([name, value]) => [`unstable_${name}Priority`, value])),
+    ...Object.fromEntries(priorities),
     unstable_scheduleCallback: (_priority, callback) => postSchedulerTask({ callback }),
     unstable_cancelCallback: (task) => { task.callback = null },
     unstable_getCurrentPriorityLevel: () => SCHEDULER_PRIORITIES.Normal,

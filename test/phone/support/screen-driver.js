@@ -34,7 +34,8 @@ export function createScreenDriver ({ time, getApp, assertNoFaults }) {
   function describeScreen () {
     const { viewTree, logs } = getApp()
     return [
-      ...listElements(viewTree).map(({ role, name, isDisabled }) => `  ${role} "${name}"${isDisabled ? ' disabled' : ''}`),
+      ...listElements(viewTree)
+        .map(({ role, name, isDisabled }) => `  ${role} "${name}"${isDisabled ? ' disabled' : ''}`),
       ...logs.slice(-10).map(({ level, message }) => `  console.${level}: ${message}`)
     ].join('\n')
   }
@@ -92,7 +93,8 @@ export function createScreenDriver ({ time, getApp, assertNoFaults }) {
     waitUntil,
     listViews: (viewName) => listViews(getApp().viewTree, viewName),
     pressButton: (name, options) => pressElement('button', name, options),
-    waitForText: (pattern, options) => waitUntil(() => hasText(pattern), { description: `the text ${pattern}`, ...options }),
+    waitForText: (pattern, options) =>
+      waitUntil(() => hasText(pattern), { description: `the text ${pattern}`, ...options }),
 
     /** Android's system Back. A Modal is a dialog window, so it receives the key instead of the activity. */
     async pressBack () {

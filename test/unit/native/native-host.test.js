@@ -42,7 +42,7 @@ test('results and errors belong to the app’s realm', async () => {
 })
 
 for (const [platform, pausedCallCount] of [['ios', 1], ['android', 0]]) {
-  test(`on ${platform}, a timer fires ${pausedCallCount} times under a system dialog, and once in all`, async (context) => {
+  test(`on ${platform}, a timer fires ${pausedCallCount} times while paused, and once in all`, async (context) => {
     const { host, time } = createHost(platform)
     const callback = context.mock.fn()
     host.global.setTimeout(callback, 100)

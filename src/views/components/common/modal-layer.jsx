@@ -18,7 +18,11 @@ export function ModalLayer ({ onRequestClose, children }) {
   return (
     <FullWindowOverlay>
       {/* A touch that no child takes must not reach the Pressable that rendered this layer. */}
-      <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onRequestClose} onStartShouldSetResponder={claimTouch}>
+      <View
+        style={StyleSheet.absoluteFill}
+        onAccessibilityEscape={onRequestClose}
+        onStartShouldSetResponder={claimTouch}
+      >
         {children}
       </View>
     </FullWindowOverlay>

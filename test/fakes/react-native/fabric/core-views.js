@@ -38,7 +38,11 @@ const createImage = (view) => ({
 function createTextInput (view) {
   let eventCount = 0
   return {
-    commands: { blur: () => view.emitEvent('onBlur'), focus: () => view.emitEvent('onFocus'), setTextAndSelection () {} },
+    commands: {
+      blur: () => view.emitEvent('onBlur'),
+      focus: () => view.emitEvent('onFocus'),
+      setTextAndSelection () {}
+    },
     measure: (maxWidth) => measureText(view.props.text ?? '', { ...view.props, numberOfLines: 1 }, maxWidth),
     replaceText: (text) => view.emitEvent('onChange', { text, eventCount: ++eventCount })
   }

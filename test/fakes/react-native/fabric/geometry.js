@@ -24,7 +24,8 @@ export function getPageFrame (view) {
 }
 
 /** Returns `view` first, and its window last. */
-export const listAncestors = (view) => view.parent && !view.component.isWindow ? [view, ...listAncestors(view.parent)] : [view]
+export const listAncestors = (view) =>
+  view.parent && !view.component.isWindow ? [view, ...listAncestors(view.parent)] : [view]
 
 /** In drawing order. */
 export const listVisibleChildren = (view) => (view.component.listVisibleChildren?.() ?? view.children)

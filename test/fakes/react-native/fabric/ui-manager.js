@@ -1,4 +1,4 @@
-// `nativeFabricUIManager` and the DOM module: React builds immutable shadow nodes here and commits them to the view tree.
+// `nativeFabricUIManager` and the DOM module: React builds immutable shadow nodes here and commits them.
 
 import { getNativeState, setNativeState } from '../native-state.js'
 import { getFrame, getPageFrame } from './geometry.js'

@@ -84,7 +84,8 @@ export function createViewTree (host) {
     Object.assign(view, { node, parent })
     if (!view.isMounted) mountView(view, props)
     if (props !== previousProps) {
-      updateProps(view, Object.fromEntries(Object.entries(props).filter(([key, value]) => value !== previousProps?.[key])))
+      const changedEntries = Object.entries(props).filter(([key, value]) => value !== previousProps?.[key])
+      updateProps(view, Object.fromEntries(changedEntries))
     }
     updateChildren(view, node.children)
   }

@@ -50,9 +50,9 @@ export function registerGestureHandler (host, viewTree) {
   viewTree.touchEvent.subscribe(({ phase, target, point, cancelReactTouch }) => {
     if (phase === 'Start') {
       gestures = listAncestors(target).flatMap((detector) => (detector.props.handlerTags ?? [])
-        .map((handlerTag) => ({ detector, handlerTag, startPoint: point, cancelReactTouch, ...handlers.get(handlerTag) }))
+        .map((handlerTag) => ({ detector, handlerTag, ...handlers.get(handlerTag) }))
         .filter(({ name, config }) => Object.values(HANDLER_NAMES).includes(name) && config.enabled !== false)
-        .map(startGesture))
+        .map((handler) => startGesture({ ...handler, startPoint: point, cancelReactTouch })))
     }
     for (const handleTouch of gestures) handleTouch(phase, point)
   })
@@ -67,6 +67,6 @@ export function registerGestureHandler (host, viewTree) {
     getModuleId: () => 0,
     installUIRuntimeBindings: () => true,
     setGestureHandlerConfig: (handlerTag, config) => { Object.assign(handlers.get(handlerTag) ?? {}, { config }) },
-    updateGestureHandlerConfig: (handlerTag, config) => { Object.assign(handlers.get(handlerTag)?.config ?? {}, config) }
+    updateGestureHandlerConfig (handlerTag, config) { Object.assign(handlers.get(handlerTag)?.config ?? {}, config) }
   })
 }

@@ -77,7 +77,9 @@ function createCipher ({ isCipher, cipherType, cipherKey, iv, authTagLen }) {
 
 export function registerQuickCrypto (host) {
   const factories = {
-    Cipher: () => ({ getCipherInfo: (name, keyLength, ivLength) => crypto.getCipherInfo(name, { keyLength, ivLength }) }),
+    Cipher: () => ({
+      getCipherInfo: (name, keyLength, ivLength) => crypto.getCipherInfo(name, { keyLength, ivLength })
+    }),
     CipherFactory: () => ({ createCipher: (options) => host.createHybridObject('Cipher', createCipher(options)) }),
     EdKeyPair: createEdKeyPair,
     Hash: createDigest,

@@ -35,7 +35,8 @@ function registerSafeArea (host) {
   host.registerView('RNCSafeAreaView', (view) => ({
     getLayoutStyle: () => Object.fromEntries(['Top', 'Right', 'Bottom', 'Left']
       .filter((edge) => view.props.edges[edge.toLowerCase()] !== 'off')
-      .map((edge) => [`padding${edge}`, insets[edge.toLowerCase()] + (view.props[`padding${edge}`] ?? view.props.padding ?? 0)]))
+      .map((edge) => [`padding${edge}`, insets[edge.toLowerCase()]])
+      .map(([propName, inset]) => [propName, inset + (view.props[propName] ?? view.props.padding ?? 0)]))
   }))
 }
 
@@ -43,6 +44,8 @@ export function registerViewLibraries (host, viewTree) {
   registerScreens(host, viewTree)
   registerSafeArea(host)
   for (const name of PLAIN_VIEW_NAMES) host.registerView(name, () => ({}))
-  for (const name of ['RNSVGSvgView', 'RNSVGSvgViewAndroid']) host.registerView(name, () => ({ listVisibleChildren: () => [] }))
+  for (const name of ['RNSVGSvgView', 'RNSVGSvgViewAndroid']) {
+    host.registerView(name, () => ({ listVisibleChildren: () => [] }))
+  }
   host.registerView('RNCSlider', () => ({ measure: () => ({ width: 0, height: 40 }) }))
 }

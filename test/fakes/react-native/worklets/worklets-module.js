@@ -108,7 +108,9 @@ export function registerWorklets (host) {
   host.registerModule('WorkletsModule', {
     start: () => startRuntime(uiRuntime),
     installTurboModule () {
-      Object.assign(global, { __RUNTIME_KIND: appRuntime.id, __workletsModuleProxy: createModuleProxy(appRuntime), _WORKLET: false })
+      Object.assign(global, {
+        __RUNTIME_KIND: appRuntime.id, __workletsModuleProxy: createModuleProxy(appRuntime), _WORKLET: false
+      })
       return true
     }
   })
