@@ -75,8 +75,8 @@ function createPlatformModules (host) {
     IntentAndroid: linking,
     NativeAnimatedModule: createAnimatedModule(host),
     PlatformConstants: {
-        getConstants: () => ({ Version: apiLevel, Release: '16', Model: name, uiMode: 'normal', ...BUILD_CONSTANTS })
-      },
+      getConstants: () => ({ Version: apiLevel, Release: '16', Model: name, uiMode: 'normal', ...BUILD_CONSTANTS })
+    },
     SoundManager: createNoOpMethods('playTouchSound'),
     StatusBarManager: {
       getConstants: () => ({ HEIGHT: insets.top, DEFAULT_BACKGROUND_COLOR: 0 }),
