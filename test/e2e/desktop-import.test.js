@@ -11,7 +11,7 @@ import { join } from 'node:path'
 import { after, before, describe, test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 
-import { assertSamePicture, assertSameSound, TIMELINE_READERS } from '#test/support/timelines/timeline-assertions.js'
+import { assertSameAudio, assertSameVideo, TIMELINE_READERS } from '#test/support/timelines/timeline-assertions.js'
 
 import { startSimulatorServer } from './support/simulator-server.js'
 import { openSimulator } from './support/simulator.js'
@@ -137,8 +137,8 @@ describe('desktop import', () => {
       const played = readTimeline(
         await readImportedFile(`${label}.${label === 'Final-Cut' ? 'fcpxml' : 'xml'}`, 'utf8')
       )
-      assertSamePicture(played, take, findClip)
-      assertSameSound(played, take, findClip)
+      assertSameVideo(played, take, findClip)
+      assertSameAudio(played, take, findClip)
 
       const [outgoing, incoming] = played.videoItems.slice(
         played.videoItems.findIndex(({ url }) => findClip(url).slot === 2) - 1
