@@ -109,6 +109,17 @@ describe('a Deck with two cameras and a Remote', () => {
     await remote.waitForText(/· 9%/)
     assert.equal((await getTake(deck)).number, 1)
   })
+
+  test('a camera whose release has fewer features is marked on the Deck and in the Remote’s mixer', async () => {
+    await camera.setControls({ release: 'basic', batteryPct: 64 })
+    await camera.restartApp()
+    await camera.pressButton(/Camera.*Phone 1/)
+    await deck.waitForText('No levels')
+    await deck.screen.getByRole('switch', { name: 'Auto' }).click()
+    await deck.waitForText(/Phone 3.* needs an update for sound levels/)
+    for (const name of [/^Dismiss/, 'Mixer']) await remote.pressButton(name)
+    await getChannel(remote, 2).getByText('Needs update').waitFor()
+  })
 })
 
 test('a Lead on a 360 dp phone asks for headphones, and falls silent when they are pulled', async (context) => {
