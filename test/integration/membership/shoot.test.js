@@ -106,3 +106,18 @@ test('a Deck that resumes on the free tier takes one camera, and both sides are 
   assert.equal(listMembers(host).length, 1)
   assert.deepEqual([host, ...cameras].flatMap((phone) => phone.listNoticeCodes()), Array(2).fill('pairing/free-limit'))
 })
+
+test('a camera whose stored slot is unreadable has none reserved, and gets one when it returns', async () => {
+  const rig = createPairingRig()
+  const [host, camera] = await rig.createShoot('deck', 'camera')
+  await rig.time.advanceClock(1000)
+  const { items } = host.services.keyValueStore
+  const record = JSON.parse(items.get('shoot-history'))
+  items.set('shoot-history', JSON.stringify({ ...record, data: { ...record.data, slots: null } }))
+  await rig.restartApp(host)
+  assert.equal(host.membership.resumeLastShoot(), 'deck')
+  assert.deepEqual(listMembers(host), [])
+
+  await rig.waitForConnection(camera, host)
+  assert.deepEqual(listMembers(host), [[1, camera.name, 'connected']])
+})

@@ -182,6 +182,7 @@ const INVALID_SETTINGS = [
   ['photo-settings', { mp: 13 }, { mp: 12 }],
   ['session-preferences', { soloTakeCount: -1 }, { soloTakeCount: 0 }],
   ['shoot-history', { labels: null }, { labels: {} }],
+  ['shoot-history', { slots: null }, { slots: {} }],
   ['switcher-settings', { minShotMs: 1 }, { minShotMs: 2000 }],
   ['vault-settings', { isEnabled: 'no' }, { isEnabled: true }],
   ['voice-settings', { isEnabled: 'yes' }, { isEnabled: false }]

@@ -41,14 +41,14 @@ export async function persistShootHistory ({ store, recordStore, notices }) {
   })
 }
 
-/** Returns the members that a shoot starts with: a Lead itself, and the cameras that it expects back. */
+/** Returns the members that a shoot starts with: a Lead itself, and the cameras whose slots it keeps. */
 export function listInitialMembers (state, { role, cameraIds }) {
   const { slots, labels } = state.membership
   const createMember = ({ id, name }, fields) => ({ deviceId: id, name: labels[id] ?? name, ...fields })
   const lead = createMember(selectLocalDevice(state), { role, slot: 1, connection: 'connected', isLocal: true })
   const cameras = cameraIds
     .map((deviceId) => selectDeviceById(state, deviceId))
-    .filter((device) => device?.trusted)
+    .filter((device) => device?.trusted && slots[device.id])
     .map((device) =>
       createMember(device, { role: 'camera', slot: slots[device.id], connection: 'connecting', isLocal: false }))
   return role === 'lead' ? [lead, ...cameras] : cameras
