@@ -1,5 +1,6 @@
 // The one table of messages that peers exchange. A type that is absent here is ignored.
 
+import { CLOCK_EVIDENCE_MESSAGE_TYPES } from './device/clock-evidence/clock-series.js'
 import { TRANSFER_MESSAGE_TYPES } from './library/transfers/transfer-message-types.js'
 import { wrapTransferMessageTypes } from './library/vault/vault-transfers.js'
 import { CLOCK_MESSAGE_TYPES } from './link/clock/clock-message-types.js'
@@ -16,6 +17,7 @@ const requireCapability = (capability, messageTypes) =>
   Object.fromEntries(Object.entries(messageTypes).map(([type, definition]) => [type, { ...definition, capability }]))
 
 export const MESSAGE_TYPES = {
+  ...CLOCK_EVIDENCE_MESSAGE_TYPES,
   ...CLOCK_MESSAGE_TYPES,
   ...FILE_MESSAGE_TYPES,
   ...MEMBERSHIP_MESSAGE_TYPES,

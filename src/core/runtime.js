@@ -5,9 +5,11 @@ import { createCameraController } from './capture/camera/camera-controller.js'
 import { createLutsController } from './capture/luts/luts-controller.js'
 import { createMonitoringController } from './capture/monitoring/monitoring-controller.js'
 import { createPhotosController } from './capture/photos/photos-controller.js'
+import { createRecordingPlacementController } from './capture/recordings/clip-timing.js'
 import { createOrientationLockController } from './capture/recordings/orientation-lock-controller.js'
 import { RECORDING_COLLECTION } from './capture/recordings/recording-library.js'
 import { createRecordingsController } from './capture/recordings/recordings-controller.js'
+import { createClockEvidenceController } from './device/clock-evidence/clock-evidence-controller.js'
 import { createDeviceStatusController } from './device/device-status/device-status-controller.js'
 import { createDevicesController } from './device/devices/devices-controller.js'
 import { createEntitlementController } from './device/entitlement/entitlement-controller.js'
@@ -16,6 +18,7 @@ import { createExportController } from './editing/export/export-controller.js'
 import { createNoticesController } from './foundation/notices/notices-controller.js'
 import { createRecordStore } from './foundation/storage/record-store.js'
 import { createDesktopAccessController } from './library/desktop-access/desktop-access-controller.js'
+import { createTakePlacementController } from './library/takes/take-placement.js'
 import { createTakesController, TAKE_COLLECTION } from './library/takes/takes-controller.js'
 import { createTransferCommands, createTransfersController } from './library/transfers/transfers-controller.js'
 import { createVaultCollection } from './library/vault/vault-collection.js'
@@ -82,6 +85,7 @@ export function createRuntime ({ services: deviceServices }) {
     store, clock, logger, deviceStatus: services.deviceStatus, mediaStore: services.mediaStore
   })
   const devices = createDevicesController({ store, clock, crypto, secretStore, system, protocol, recordStore, notices })
+  const clockEvidence = createClockEvidenceController({ store, clock, logger, recordStore, hub, clockSync })
 
   // peers
   const membership = createMembershipController({
@@ -121,6 +125,7 @@ export function createRuntime ({ services: deviceServices }) {
     applyTakeFps: camera.applyTakeFps,
     isAutoSaveAllowed: vaultStorage.isPhotoLibraryAllowed
   })
+  const recordingPlacement = createRecordingPlacementController({ store, library: recordings.library })
   const orientationLock = createOrientationLockController({ store, system })
   const photos = createPhotosController({
     store,
@@ -138,6 +143,7 @@ export function createRuntime ({ services: deviceServices }) {
   // library
   const takeCollection = createVaultCollection({ store, clock, recordStore, notices, definition: TAKE_COLLECTION })
   const takes = createTakesController({ store, mediaStore, recordStore, collection: takeCollection, notices })
+  const takePlacement = createTakePlacementController({ store, takeWriter: takes.writers.placement })
   const vault = createVaultController({
     store,
     clock,
@@ -246,6 +252,7 @@ export function createRuntime ({ services: deviceServices }) {
     entitlement,
     deviceStatus,
     devices,
+    clockEvidence,
     membership,
     wakeLock,
     pairing,
@@ -261,6 +268,8 @@ export function createRuntime ({ services: deviceServices }) {
     photos,
     transfers,
     session,
+    recordingPlacement,
+    takePlacement,
     switcherSettings,
     previews,
     audioLevels,

@@ -5,9 +5,9 @@ import { selectCameraSettings } from '#core/capture/camera/camera-slice.js'
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
-import { scheduleInterval, waitForDelay } from '#core/foundation/common/timers.js'
+import { scheduleInterval } from '#core/foundation/common/timers.js'
 
-import { createClipTiming } from './clip-timing.js'
+import { buildClipTiming } from './clip-timing.js'
 import { selectCanStartLiveProxy, selectHasLiveProxyResources } from './recording-policy.js'
 import { buildRecording, getProxyPath } from './recording.js'
 
@@ -15,8 +15,6 @@ const CHECKPOINT_INTERVAL_MS = 10_000
 const FIRST_FRAME_TIMEOUT_MS = 15_000
 // An instant further ahead comes from a wrong clock estimate, and must not postpone the start or the stop.
 const MAX_SCHEDULE_AHEAD_US = 2e6
-const SYNC_POLL_INTERVAL_MS = 250
-const MAX_SYNC_POLL_COUNT = 12
 
 /**
  * Changes nothing in the store before it returns. The result's `ended` resolves as soon as the camera is free for the
@@ -33,12 +31,11 @@ export function startClip ({
   const disposer = createDisposer()
   let state = 'configuring'
   let recording = null
-  let timing = null
   let resolveEnd
   const cameraEnd = new Promise((resolve) => { resolveEnd = resolve })
 
   const limitInstantUs = (instantUs) => Math.round(Math.min(instantUs, clock.getMonotonicUs() + MAX_SCHEDULE_AHEAD_US))
-  const createTiming = (firstFrameUs) => createClipTiming({ timeBase, takeStartUs: take.startUs, firstFrameUs })
+  const buildTiming = (firstFrameUs) => buildClipTiming({ clock, timeBase, take, firstFrameUs })
 
   function stopClip (stopAtUs) {
     if (state === 'configuring') state = 'ended'
@@ -68,17 +65,17 @@ export function startClip ({
     disposer.add(cancelStartTimeout, cameraService.onEvent(handleEvent))
     const proxyPath = recording.proxy && getProxyPath(recording.proxy.id)
     const start = cameraService.startRecording({ path: recording.path, proxyPath, proxyFps: take.fps, startAtUs })
-    library.addRecording({ ...recording, ...createTiming(startAtUs).measureTiming(nowUs) })
+    library.addRecording({ ...recording, ...buildTiming(startAtUs) })
     if (hasLiveProxy) disposer.add(subscribeToSelector(store, selectHasLiveProxyResources, abandonLiveProxy))
 
     const { firstFrameUs, width, height, fps } = await start
     cancelStartTimeout()
     if (state === 'starting') state = 'recording'
-    timing = createTiming(firstFrameUs)
+    const timing = buildTiming(firstFrameUs)
     function saveCheckpoint () {
       const checkpointUs = clock.getMonotonicUs()
       const durationMs = Math.max(0, checkpointUs - firstFrameUs) / 1000
-      library.updateRecording(recording.id, { width, height, durationMs, ...timing.measureTiming(checkpointUs) })
+      library.updateRecording(recording.id, { width, height, durationMs, ...timing })
     }
     disposer.add(saveCheckpoint, scheduleInterval(clock, saveCheckpoint, CHECKPOINT_INTERVAL_MS))
     saveCheckpoint()
@@ -94,7 +91,7 @@ export function startClip ({
     const { result, error } = await runCamera().catch((startError) => ({ error: startError }))
     state = 'ended'
     disposer.dispose()
-    finalizeClip({ recording, result, timing, timeBase })
+    finalizeClip({ recording, result })
     if (error) logger.warn(`the clip at path ${recording.path} ended early`, error)
     else logger.info('clip ended', result)
     return error ? serializeError(error, 'camera/recording-failed') : null
@@ -103,19 +100,8 @@ export function startClip ({
   return { stopClip, getState: () => state, ended: Promise.resolve().then(recordClip) }
 }
 
-export function createClipFinalizer ({
-  clock, logger, mediaStore, notices, library, recoverRecordings, onRecordingComplete
-}) {
-  /** A camera that recorded out of range learns of the stop just before its clock is synced again. */
-  async function waitForAnchor ({ id }, timing, timeBase) {
-    for (let pollCount = 0; !timing.isAnchored() && pollCount < MAX_SYNC_POLL_COUNT; pollCount++) {
-      await waitForDelay(clock, SYNC_POLL_INTERVAL_MS)
-      if (timeBase.isSynced()) await library.updateRecording(id, timing.measureTiming(clock.getMonotonicUs()))
-    }
-  }
-
-  async function completeRecording ({ recording, result: { durationUs, isProxyComplete }, timing, timeBase }) {
-    await waitForAnchor(recording, timing, timeBase)
+export function createClipFinalizer ({ logger, mediaStore, notices, library, recoverRecordings, onRecordingComplete }) {
+  async function completeRecording ({ recording, result: { durationUs, isProxyComplete } }) {
     const liveProxy = isProxyComplete && library.getRecording(recording.id).proxy
     await library.updateRecording(recording.id, {
       status: 'complete',

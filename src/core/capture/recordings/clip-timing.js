@@ -1,36 +1,36 @@
-// Places a clip on its take: takeMs = offsetMs + clipMs * (1 + skewPpm / 1e6).
-//
-// The first frame is converted to session time once, as soon as the clock is synced, because a later conversion would
-// extrapolate backwards. The skew is the slope from there to the present, so both ends of a long clip are exact.
+// A Recording's raw times, and its camera's own placement of it in the take for which it was started. The host places
+// it again with the evidence of every phone.
 
-// Over less time, the estimator's own skew is more accurate than the slope.
-const MIN_SLOPE_DURATION_US = 60e6
-// A larger difference means that one of the clocks paused or stepped.
-const MAX_SKEW_DEVIATION_PPM = 100
+import { improvePlacement } from '#core/device/clock-evidence/place-clip.js'
+import { subscribeToPlacementInputs } from '#core/device/clock-evidence/placement-subscription.js'
+import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
+import { createDisposer } from '#core/foundation/common/disposer.js'
 
-export function createClipTiming ({ timeBase, takeStartUs, firstFrameUs }) {
-  let firstFrameSessionUs = null
-  let isAnchored = false
-  let skewPpm = 0
+import { selectAllRecordings } from './recordings-slice.js'
 
-  function measureSkewPpm (nowUs) {
-    const elapsedUs = nowUs - firstFrameUs
-    if (elapsedUs < MIN_SLOPE_DURATION_US) return timeBase.getSkewPpm()
-    const slopePpm = ((timeBase.convertToSessionUs(nowUs) - firstFrameSessionUs) / elapsedUs - 1) * 1e6
-    return Math.abs(slopePpm - timeBase.getSkewPpm()) <= MAX_SKEW_DEVIATION_PPM ? slopePpm : skewPpm
+/** Returns the timing fields of a Recording, with the placement that live session time gives. */
+export function buildClipTiming ({ clock, timeBase, take: { sessionId, startUs, hostClock }, firstFrameUs }) {
+  const sessionUs = Math.round(timeBase.convertToSessionUs(firstFrameUs))
+  return {
+    rawTimes: { sessionId, bootId: clock.getBootId(), firstFrameUs: Math.round(firstFrameUs), sessionUs },
+    ...hostClock && { hostClock },
+    offsetMs: (sessionUs - startUs) / 1000,
+    skewPpm: timeBase.getSkewPpm()
+  }
+}
+
+export function createRecordingPlacementController ({ store, library }) {
+  const disposer = createDisposer()
+
+  function placeRecording (recording, evidence) {
+    if (recording.status !== 'complete') return
+    const clip = { ...recording, deviceId: selectLocalDeviceId(store.getState()) }
+    const placement = improvePlacement({ evidence, take: { hostClock: recording.hostClock }, clip })
+    if (placement) library.updateRecording(recording.id, placement)
   }
 
   return {
-    /** False while `offsetMs` rests on an unsynced clock. */
-    isAnchored: () => isAnchored,
-
-    measureTiming (nowUs) {
-      if (!isAnchored) {
-        isAnchored = timeBase.isSynced()
-        firstFrameSessionUs = timeBase.convertToSessionUs(firstFrameUs)
-      }
-      skewPpm = measureSkewPpm(nowUs)
-      return { offsetMs: (firstFrameSessionUs - takeStartUs) / 1000, skewPpm }
-    }
+    initialize () { disposer.add(subscribeToPlacementInputs(store, selectAllRecordings, placeRecording)) },
+    dispose: disposer.dispose
   }
 }

@@ -2,6 +2,9 @@
 
 import { PHOTO_FORMATS } from '#core/capture/photos/photo-settings.js'
 import {
+  ALIGNMENT_PROPERTIES, HOST_CLOCK_SCHEMA, RAW_TIMES_SCHEMA
+} from '#core/device/clock-evidence/placement-schemas.js'
+import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineEnum, defineLiteral, defineNullable, defineObject, defineVariant,
   NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
@@ -43,11 +46,17 @@ const VIDEO_PROPERTIES = {
   proxy: defineNullable(defineObject({ id: UUID_SCHEMA, sizeBytes: defineNullable(COUNT_SCHEMA) }))
 }
 
+// A recording without them keeps its stored placement.
+const TIMING_PROPERTIES = { rawTimes: RAW_TIMES_SCHEMA, hostClock: HOST_CLOCK_SCHEMA, ...ALIGNMENT_PROPERTIES }
+
 const PHOTO_PROPERTIES = { type: defineLiteral('photo'), format: defineEnum(PHOTO_FORMATS) }
 
-const defineRecording = (properties) => defineObject({ ...FILE_PROPERTIES, ...properties })
+const defineRecording = (properties, optionalProperties) =>
+  defineObject({ ...FILE_PROPERTIES, ...properties }, optionalProperties)
 
 export const RECORDING_FORMAT = {
   version: 1,
-  schema: defineVariant('type', [defineRecording(VIDEO_PROPERTIES), defineRecording(PHOTO_PROPERTIES)])
+  schema: defineVariant('type', [
+    defineRecording(VIDEO_PROPERTIES, TIMING_PROPERTIES), defineRecording(PHOTO_PROPERTIES)
+  ])
 }

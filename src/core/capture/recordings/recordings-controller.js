@@ -26,7 +26,7 @@ export function createRecordingsController ({
     store, mediaStore, transcoder, notices, library, onRecordingComplete: handleRecordingComplete
   })
   const { finalizeClip } = createClipFinalizer({
-    clock, logger, mediaStore, notices, library, recoverRecordings, onRecordingComplete: handleRecordingComplete
+    logger, mediaStore, notices, library, recoverRecordings, onRecordingComplete: handleRecordingComplete
   })
   const takeRecorder = createTakeRecorder({
     store,

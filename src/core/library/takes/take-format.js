@@ -1,5 +1,8 @@
 // The stored form of a Take. docs/transfers.md describes each field.
 
+import {
+  ALIGNMENT_PROPERTIES, HOST_CLOCK_SCHEMA, RAW_TIMES_SCHEMA
+} from '#core/device/clock-evidence/placement-schemas.js'
 import { HOST_ROLES } from '#core/foundation/common/roles.js'
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineDictionary, defineEnum, defineNullable, defineObject, NUMBER_SCHEMA,
@@ -44,6 +47,8 @@ const CLIP_SCHEMA = defineObject({
   height: COUNT_SCHEMA,
   hasExternalMic: BOOLEAN_SCHEMA
 }, {
+  rawTimes: RAW_TIMES_SCHEMA,
+  ...ALIGNMENT_PROPERTIES,
   proxyId: defineNullable(UUID_SCHEMA),
   rejectedProxyId: UUID_SCHEMA,
   isProxyComplete: BOOLEAN_SCHEMA,
@@ -76,5 +81,5 @@ export const TAKE_FORMAT = {
     mixLevels: defineDictionary(NUMBER_SCHEMA),
     cameras: defineArray(CAMERA_SCHEMA),
     clips: defineArray(CLIP_SCHEMA)
-  }, { isStopUnknown: BOOLEAN_SCHEMA })
+  }, { isStopUnknown: BOOLEAN_SCHEMA, hostClock: HOST_CLOCK_SCHEMA })
 }

@@ -27,7 +27,8 @@ const JOURNAL_OPERATIONS = {
   updateCameras: (take, cameras) => ({ cameras: mergeCameras(take, cameras) }),
 
   /** `durationUs` is null if nobody stopped the take. A marker keeps its label. */
-  closeTake: (take, { cameras, switches, markers, durationUs }) => ({
+  closeTake: (take, { cameras, switches, markers, durationUs, hostClock }) => ({
+    ...hostClock && { hostClock },
     isStopped: true,
     isStopUnknown: durationUs === null,
     cameras: mergeCameras(take, cameras),
@@ -66,6 +67,12 @@ const COLLECTION_OPERATIONS = {
     ({ cameras: updateMatches(take.cameras, (camera) => camera.slot === slot, { isSkipped: true }) })
 }
 
+const PLACEMENT_OPERATIONS = {
+  /** `placements` has a ClipPlacement, or null, for each of the take's clips. */
+  placeClips: ({ clips }, placements) =>
+    ({ clips: clips.map((clip, index) => placements[index] ? { ...clip, ...placements[index] } : clip) })
+}
+
 /** What the user changes in the Editor. */
 const EDIT_OPERATIONS = {
   updateEdit: (take, changes) => pickFields(changes, EDIT_FIELDS),
@@ -78,6 +85,7 @@ const EDIT_OPERATIONS = {
 export const TAKE_OPERATIONS_BY_PART = {
   journal: JOURNAL_OPERATIONS,
   collection: COLLECTION_OPERATIONS,
+  placement: PLACEMENT_OPERATIONS,
   edit: EDIT_OPERATIONS,
   export: { markExported: (take, exportedAt) => ({ exportedAt }) }
 }

@@ -74,14 +74,15 @@ export function startClockClient ({ clock, hub, hostDeviceId, estimator, onSampl
 
   function handlePong ({ peer, body, receivedAtUs }) {
     if (peer.deviceId !== hostDeviceId) return
-    estimator.addSample({ ...body, localReceivedUs: receivedAtUs })
+    const sample = { ...body, hostDeviceId, localReceivedUs: receivedAtUs }
+    estimator.addSample(sample)
     missingSampleCount--
     if (!needsSamples()) burstPingCount = 0
     if (body.localSentUs === lastSentUs) {
       if (isBursting()) schedulePing(BURST_INTERVAL_MS)
       else resumeFiles()
     }
-    onSample()
+    onSample(sample)
   }
 
   const filterHost = (listener) => ({ deviceId }) => { if (deviceId === hostDeviceId) listener() }

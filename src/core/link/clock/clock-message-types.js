@@ -1,5 +1,7 @@
 import { HOST_ROLES, MEMBER_ROLES } from '#core/foundation/common/roles.js'
-import { COUNT_SCHEMA, defineNullable, defineObject, INSTANT_SCHEMA } from '#core/foundation/common/schema.js'
+import {
+  COUNT_SCHEMA, defineNullable, defineObject, INSTANT_SCHEMA, UUID_SCHEMA
+} from '#core/foundation/common/schema.js'
 
 export const CLOCK_MESSAGE_TYPES = {
   'clock/ping': {
@@ -11,6 +13,13 @@ export const CLOCK_MESSAGE_TYPES = {
   'clock/pong': {
     channel: 'control',
     senders: HOST_ROLES,
-    schema: defineObject({ localSentUs: INSTANT_SCHEMA, hostReceivedUs: INSTANT_SCHEMA, hostSentUs: INSTANT_SCHEMA })
+    // All but `localSentUs` are the host's local time. `sessionOriginUs` is that of session time 0.
+    schema: defineObject({
+      localSentUs: INSTANT_SCHEMA,
+      hostBootId: UUID_SCHEMA,
+      hostReceivedUs: INSTANT_SCHEMA,
+      hostSentUs: INSTANT_SCHEMA,
+      sessionOriginUs: INSTANT_SCHEMA
+    })
   }
 }

@@ -3,6 +3,7 @@
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createEmitter } from '#core/foundation/common/emitter.js'
 
+import { createClientTimeBase } from './client-time-base.js'
 import { startClockClient } from './clock-client.js'
 import { createClockEstimator } from './clock-estimator.js'
 
@@ -21,6 +22,7 @@ function createServerTimeBase (clock, convertToSessionUs) {
 export function createClockSync ({ clock, hub }) {
   const disposer = createDisposer()
   const statusChange = createEmitter()
+  const pong = createEmitter()
   const errorBoundsUsByDeviceId = new Map()
   let timeBase = createClockEstimator()
   let wasSynced = false
@@ -47,9 +49,16 @@ export function createClockSync ({ clock, hub }) {
     errorBoundsUsByDeviceId.set(peer.deviceId, errorBoundUs)
     hub.sendMessage(peer.deviceId, 'clock/pong', {
       localSentUs,
-      hostReceivedUs: Math.round(timeBase.convertToHostUs(receivedAtUs)),
-      hostSentUs: Math.round(timeBase.convertToHostUs(clock.getMonotonicUs()))
+      hostBootId: clock.getBootId(),
+      sessionOriginUs: Math.round(receivedAtUs - timeBase.convertToHostUs(receivedAtUs)),
+      hostReceivedUs: Math.round(receivedAtUs),
+      hostSentUs: clock.getMonotonicUs()
     })
+  }
+
+  function handleSample (sample) {
+    pong.emit(sample)
+    emitStatusChange()
   }
 
   return {
@@ -62,8 +71,8 @@ export function createClockSync ({ clock, hub }) {
 
     /** Starts a new estimate, which then holds through outages and reconnections. */
     startClient ({ hostDeviceId }) {
-      replaceTimeBase(createClockEstimator())
-      disposer.add(startClockClient({ clock, hub, hostDeviceId, estimator: timeBase, onSample: emitStatusChange }))
+      replaceTimeBase(createClientTimeBase(clock))
+      disposer.add(startClockClient({ clock, hub, hostDeviceId, estimator: timeBase, onSample: handleSample }))
       emitStatusChange()
     },
 
@@ -79,6 +88,8 @@ export function createClockSync ({ clock, hub }) {
     getStatus,
     /** Fires when `isSynced` changes. */
     onStatusChange: statusChange.subscribe,
+    /** On a client: fires with the body of each pong, its `hostDeviceId` and its `localReceivedUs`. */
+    onPong: pong.subscribe,
     /** On the server: the bound that a client last reported, or null while it is not in sync. */
     getClientErrorBoundUs: (deviceId) => errorBoundsUsByDeviceId.get(deviceId) ?? null,
     dispose: disposer.dispose

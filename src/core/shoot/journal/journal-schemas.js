@@ -1,6 +1,7 @@
 // The format of a take's journal, on disk and on the link. docs/session.md describes each event. A newer release
 // may add fields to an event, and event types: both are valid here, so they are stored and relayed unchanged.
 
+import { CLOCK_TIME_SCHEMA, HOST_BOOT_PROPERTIES } from '#core/device/clock-evidence/placement-schemas.js'
 import { HOST_ROLES } from '#core/foundation/common/roles.js'
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineEnum, defineLiteral, defineNullable, defineObject,
@@ -35,6 +36,9 @@ export const TAKE_HEADER_SCHEMA = defineOpenObject({
   tier: TIER_SCHEMA,
   limitMs: defineNullable(COUNT_SCHEMA),
   cameras: defineArray(defineOpenObject(CAMERA_IDENTITY_PROPERTIES), SLOTS.length)
+}, {
+  // The host's boot at Roll, and the local time of frame 0 in it.
+  boot: defineOpenObject({ bootId: UUID_SCHEMA, originUs: CLOCK_TIME_SCHEMA })
 })
 
 const EVENT_PROPERTIES = {
@@ -42,6 +46,7 @@ const EVENT_PROPERTIES = {
   undo: { atFrame: COUNT_SCHEMA },
   marker: { marker: defineOpenObject({ id: UUID_SCHEMA, atMs: COUNT_SCHEMA, source: MARKER_SOURCE_SCHEMA }) },
   camera: { camera: defineOpenObject({ ...CAMERA_IDENTITY_PROPERTIES, wasLost: BOOLEAN_SCHEMA }) },
+  clock: { boot: defineOpenObject(HOST_BOOT_PROPERTIES) },
   start: { take: TAKE_HEADER_SCHEMA },
   stop: { stopUs: INSTANT_SCHEMA }
 }

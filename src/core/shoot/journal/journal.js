@@ -55,7 +55,8 @@ export function createJournal ({ takeId, clock, onBatch }) {
 
     const segment = findSegment(segmentId) ?? insertSegment(segmentId)
     segment.events.push(...newEvents)
-    take = segment === segments.at(-1)
+    // A clock event can move earlier events.
+    take = segment === segments.at(-1) && newEvents.every(({ type }) => type !== 'clock')
       ? reduceTakeEvents(take, newEvents)
       : reduceTakeEvents(null, segments.flatMap((other) => other.events))
     onBatch({ segmentId, startIndex: eventCount, events: newEvents })

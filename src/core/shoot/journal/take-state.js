@@ -1,7 +1,10 @@
 // The state of a take as a pure function of its journal events. Switches form a persistent linked list, so applying
 // one takes constant time however many precede it.
 
+import { mergeBoot } from '#core/device/clock-evidence/host-clock.js'
 import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
+
+import { listEventCorrectionsUs, listHeaderBoots } from './take-clock.js'
 
 /**
  * @typedef {object} TakeState
@@ -9,6 +12,7 @@ import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/fr
  * @property {{ deviceId: string, slot: number, name: string, wasLost: boolean }[]} cameras
  * @property {{ atFrame: number, slot: number, previous: object | null } | null} lastSwitch
  * @property {{ id: string, atMs: number, source: string }[]} markers
+ * @property {{ bootId: string, originUs: number, errorUs: number | null }[]} boots The host's, since Roll.
  * @property {number | null} stopUs Session time. Null while the take is rolling.
  */
 
@@ -22,8 +26,11 @@ const EVENT_REDUCERS = {
     cameras: take.cameras.map((camera) => pickCamera(camera, false)),
     lastSwitch: null,
     markers: [],
+    boots: listHeaderBoots(take),
     stopUs: null
   }),
+  clock: ({ boots }, { boot: { bootId, originUs, errorUs } }) =>
+    ({ boots: mergeBoot(boots, { bootId, originUs, errorUs }) }),
   camera: ({ cameras }, { camera }) => ({
     cameras: [...cameras.filter(({ deviceId }) => deviceId !== camera.deviceId), pickCamera(camera, camera.wasLost)]
       .sort((left, right) => left.slot - right.slot)
@@ -40,11 +47,34 @@ const EVENT_REDUCERS = {
   stop: (_, { stopUs }) => ({ stopUs })
 }
 
-/** Returns `take` after `events`. `take` is null before the start event. Unknown events are ignored. */
+/** An event that names a frame is taken to have happened in the middle of it. */
+function correctEventTime (header, event, correctionUs) {
+  const { startUs, fps } = header
+  const { type, atFrame, marker, stopUs } = event
+  const halfFrameUs = Math.round(convertFrameToUs(1, fps) / 2)
+  if (type === 'marker') {
+    return { ...event, marker: { ...marker, atMs: Math.max(0, marker.atMs + Math.round(correctionUs / 1000)) } }
+  }
+  // Each camera enforces the limit by itself, so a stop at the limit holds.
+  if (type === 'stop' && stopUs !== getLimitUs(header)) {
+    return { ...event, stopUs: computeStopUs(header, stopUs - halfFrameUs + correctionUs) }
+  }
+  if (atFrame === undefined) return event
+  const sessionUs = startUs + convertFrameToUs(atFrame, fps) + halfFrameUs + correctionUs
+  return { ...event, atFrame: getTakeFrame(header, sessionUs) }
+}
+
+/**
+ * Returns `take` after `events`. `take` is null before the start event, and must be null if `events` has a clock event.
+ * Unknown events are ignored.
+ */
 export function reduceTakeEvents (take, events) {
-  return events
-    .filter(({ type }) => Object.hasOwn(EVENT_REDUCERS, type))
-    .reduce((state, event) => ({ ...state, ...EVENT_REDUCERS[event.type](state, event) }), take)
+  const knownEvents = events.filter(({ type }) => Object.hasOwn(EVENT_REDUCERS, type))
+  const correctionsUs = listEventCorrectionsUs(knownEvents)
+  return knownEvents.reduce((state, event, index) => {
+    const correctedEvent = correctionsUs[index] ? correctEventTime(state.header, event, correctionsUs[index]) : event
+    return { ...state, ...EVENT_REDUCERS[event.type](state, correctedEvent) }
+  }, take)
 }
 
 /** Returns the Switch records in frame order. Where merged segments name one frame twice, the later event counts. */

@@ -2,6 +2,7 @@
 
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
+import { getHostClock } from '#core/shoot/journal/take-clock.js'
 import { getLimitUs } from '#core/shoot/journal/take-state.js'
 
 import { selectLocallyStoppedTakeId } from './session-selectors.js'
@@ -23,17 +24,18 @@ export function createLocalTake ({ store, clock, notices, recordings, time, hasC
   }
 
   function startRecording ({ header, cameras }) {
-    const { id, number, createdAt, hostRole, fps, startUs, startTC, limitMs } = header
+    const { id, sessionId, number, createdAt, hostRole, fps, startUs, startTC, limitMs } = header
     const state = store.getState()
     const slot = cameras.find(({ deviceId }) => deviceId === selectLocalDevice(state).id)?.slot
     if (!hasCamera || !slot || id === recordedTakeId || id === selectLocallyStoppedTakeId(state)) return
     if (time.getNowUs() >= getLimitUs(header)) return
 
     const hostDeviceId = hostRole === 'camera' ? null : header.hostDeviceId
+    const hostClock = getHostClock({ header })
     recordedTakeId = id
     try {
       recordings.startTakeRecording({
-        take: { id, number, createdAt, hostDeviceId, slot, fps, startUs, startTC, limitMs },
+        take: { id, sessionId, number, createdAt, hostDeviceId, slot, fps, startUs, startTC, limitMs, hostClock },
         timeBase: time
       })
     } catch (cause) {

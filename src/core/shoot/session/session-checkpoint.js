@@ -4,13 +4,14 @@
 import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { HOST_ROLES, isHostRole, MEMBER_ROLES } from '#core/foundation/common/roles.js'
-import { defineEnum, defineNullable, defineObject, NUMBER_SCHEMA, UUID_SCHEMA } from '#core/foundation/common/schema.js'
+import { defineEnum, defineNullable, defineObject, UUID_SCHEMA } from '#core/foundation/common/schema.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 import { selectLastShoot } from '#core/peers/membership/membership-slice.js'
 import { TAKE_HEADER_SCHEMA } from '#core/shoot/journal/journal-schemas.js'
 import { isTakeRolling } from '#core/shoot/journal/take-state.js'
 
+import { TIME_ANCHOR_SCHEMA } from './anchored-clock.js'
 import { SESSION_SCHEMA } from './session-message-types.js'
 import { selectLocallyStoppedTakeId, selectRollingTake } from './session-selectors.js'
 
@@ -24,9 +25,7 @@ const RECORD_FORMAT = {
   schema: defineObject({
     role: defineEnum([...HOST_ROLES, ...MEMBER_ROLES]),
     session: SESSION_SCHEMA,
-    anchor: defineObject({
-      localUs: NUMBER_SCHEMA, wallTimeMs: NUMBER_SCHEMA, sessionUs: NUMBER_SCHEMA, skewPpm: NUMBER_SCHEMA
-    }),
+    anchor: TIME_ANCHOR_SCHEMA,
     rollingTake: defineNullable(TAKE_HEADER_SCHEMA),
     locallyStoppedTakeId: defineNullable(UUID_SCHEMA)
   })

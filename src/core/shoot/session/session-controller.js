@@ -110,6 +110,7 @@ export function createSessionController ({
       const resumption = await resumeShoot({ store, clock, recordStore, membership, isTakeDeleted, getJournalStore })
         .catch(notices.reportError)
       lifecycle.start(resumption)
+      disposer.add(pastTakes.startClockCorrection())
       await pastTakes.closeOpenTakes()
     },
     dispose: disposer.dispose,

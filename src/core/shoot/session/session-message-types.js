@@ -89,12 +89,6 @@ export const SESSION_MESSAGE_TYPES = {
   }),
   'session/events-request': defineMessage(HOST_ROLES, JOURNAL_VERSION_PROPERTIES),
   'session/release': defineMessage(HOST_ROLES, { takeId: UUID_SCHEMA }),
-  'session/time-query': defineMessage(HOST_ROLES, { sessionId: UUID_SCHEMA, sentAtUs: INSTANT_SCHEMA }),
-  'session/time-reply': defineMessage(MEMBER_ROLES, {
-    sentAtUs: INSTANT_SCHEMA,
-    sessionUs: INSTANT_SCHEMA,
-    errorBoundUs: COUNT_SCHEMA
-  }),
   'session/start': defineCommand({ previousTakeId: defineNullable(UUID_SCHEMA) }),
   'session/stop': defineCommand({ takeId: UUID_SCHEMA }),
   'session/marker': defineCommand({

@@ -14,6 +14,7 @@ import { sessionSlice } from '#core/shoot/session/session-slice.js'
 import { createTimecodeOrigin } from '#core/shoot/session/session-timecode.js'
 import { createSwitcher } from '#core/shoot/switcher/switcher.js'
 
+import { startClockCorrection } from './clock-correction.js'
 import { createHostActions } from './host-actions.js'
 import { createHostJournal } from './host-journal.js'
 import { createHostState } from './host-state.js'
@@ -36,7 +37,7 @@ export function startHostSession ({
   const disposer = createDisposer()
   const session = checkpoint?.session ??
     createSession({ id: createUuid(crypto), hostDeviceId, role, wallTimeMs: clock.getWallTimeMs() })
-  const time = createHostTime({ clock, system, hub, clockSync, session, anchor: checkpoint?.anchor ?? null })
+  const time = createHostTime({ clock, clockSync, session, anchor: checkpoint?.anchor ?? null })
   const checkpointWriter = createCheckpointWriter({ store, clock, logger, recordStore, role, session, time })
   const localTake = createLocalTake({ store, clock, notices, recordings, time, hasCamera: role !== 'deck' })
   const hostJournal = createHostJournal({
@@ -80,6 +81,15 @@ export function startHostSession ({
 
   // Released in reverse order, so the take stops first.
   disposer.add(time.dispose, hostJournal.dispose, hostState.dispose, checkpointWriter.dispose, hostTake.stopTake)
+  disposer.add(startClockCorrection({
+    store,
+    clock,
+    hostDeviceId,
+    time,
+    getTake: hostJournal.getTake,
+    updateTake: hostTake.updateTake,
+    clearUndo: switcher.clearUndo
+  }))
   if (isHostRole(role)) {
     disposer.add(
       ...SESSION_COMMAND_TYPES.map((type) => hub.onCommand(type, ({ body }) => actions.applyCommand({ type, body }))),

@@ -41,7 +41,8 @@ export function createHostTake ({
     // Session time must not be corrected under a new take.
     runSteps([time.finishRecovery])
     const startUs = time.getNowUs() + START_DELAY_US
-    const header = createTakeHeader({ shared, id: createUuid(crypto), createdAt: getIsoDate(clock), startUs })
+    const boot = { bootId: clock.getBootId(), originUs: time.convertToLocalUs(startUs) }
+    const header = createTakeHeader({ shared, id: createUuid(crypto), createdAt: getIsoDate(clock), startUs, boot })
 
     // If this throws, there is no take: nothing has been sent, shown or stored yet.
     localTake.startRecording({ header, cameras: header.cameras })

@@ -1,8 +1,12 @@
 // The host's takes other than the current one. A member's copy of such a journal is merged before the member may
 // delete it. A take that was left open is closed in its record only, so a camera that still records can resume it.
 
+import { selectClockEvidence } from '#core/device/clock-evidence/clock-evidence-slice.js'
+import { listImprovedBoots } from '#core/device/clock-evidence/host-clock.js'
+import { subscribeToPlacementInputs } from '#core/device/clock-evidence/placement-subscription.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { selectAllTakes, selectTakeById } from '#core/library/takes/takes-slice.js'
+import { listClockCorrections } from '#core/shoot/journal/take-clock.js'
 import { isTakeRolling } from '#core/shoot/journal/take-state.js'
 import { selectCurrentTake } from '#core/shoot/session/session-selectors.js'
 
@@ -43,7 +47,21 @@ export function createPastTakes ({ store, hub, notices, isTakeDeleted, takeRecor
     await takeRecords.closeRecord(take)
   }
 
+  async function correctClock (journal) {
+    const events = journal.getTake() ? listClockCorrections(selectClockEvidence(store.getState()), journal.getTake()) : []
+    if (events.length === 0 || !findRecord(journal.takeId)) return
+    await closeTake(journal)
+    for (const event of events) journal.appendEvent(event)
+    await takeRecords.closeRecord(journal.getTake())
+  }
+
   return {
+    /** Corrects each stopped take whose host rebooted in it, as evidence arrives. Returns the function that stops it. */
+    startClockCorrection: () => subscribeToPlacementInputs(store, selectAllTakes, (record, evidence) => {
+      const canImprove = record.isStopped && record.hostClock && listImprovedBoots(evidence, record.hostClock).length > 0
+      if (canImprove) enqueueJournalTask(record.id, correctClock)
+    }),
+
     /** Closes each Take record that is open but not current: its last write was lost, or its take has expired. */
     async closeOpenTakes () {
       const openTakes = selectAllTakes(store.getState()).filter(({ isStopped }) => !isStopped)

@@ -13,7 +13,7 @@ const isConnected = ({ connection }) => connection === 'connected'
 const isSameUtterance = (left, right) =>
   left.source === 'voice' && right.source === 'voice' && Math.abs(left.atMs - right.atMs) < VOICE_MERGE_WINDOW_MS
 
-export function createTakeHeader ({ shared, id, createdAt, startUs }) {
+export function createTakeHeader ({ shared, id, createdAt, startUs, boot }) {
   const { session, tier, fps, openingSlot, nextTakeNumber, cameras } = shared
   return {
     id,
@@ -23,6 +23,7 @@ export function createTakeHeader ({ shared, id, createdAt, startUs }) {
     number: nextTakeNumber,
     createdAt,
     startUs,
+    boot,
     startTC: convertSessionUsToTimecodeFrame(session, startUs, fps),
     fps,
     orientation: cameras.find(({ slot }) => slot === openingSlot).orientation,

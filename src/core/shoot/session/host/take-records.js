@@ -3,17 +3,25 @@
 
 import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
+import { getHostClock } from '#core/shoot/journal/take-clock.js'
 import { isTakeRolling, listSwitches } from '#core/shoot/journal/take-state.js'
 
 /** Each function takes a TakeState, and is idempotent. */
 export function createTakeRecords ({ store, createTake, takeWriter }) {
-  function createRecord ({ header, cameras }) {
+  function createRecord ({ header, cameras, boots }) {
     const { id, sessionId, number, createdAt, hostRole, fps, orientation, startTC, initialSlot } = header
-    return createTake({ id, sessionId, number, createdAt, hostRole, fps, orientation, startTC, initialSlot, cameras })
+    const hostClock = getHostClock({ header, boots })
+    return createTake({
+      id, sessionId, number, createdAt, hostRole, fps, orientation, startTC, initialSlot, cameras, hostClock
+    })
   }
 
-  const closeRecord = ({ header, cameras, lastSwitch, markers, stopUs }) => takeWriter.closeTake(header.id, {
-    cameras, markers, switches: listSwitches(lastSwitch), durationUs: stopUs === null ? null : stopUs - header.startUs
+  const closeRecord = ({ header, cameras, lastSwitch, markers, stopUs, boots }) => takeWriter.closeTake(header.id, {
+    cameras,
+    markers,
+    switches: listSwitches(lastSwitch),
+    durationUs: stopUs === null ? null : stopUs - header.startUs,
+    hostClock: getHostClock({ header, boots })
   })
 
   return {

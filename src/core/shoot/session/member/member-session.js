@@ -33,7 +33,7 @@ export function startMemberSession ({
   function openSession (session, anchor) {
     sessionDisposer.dispose()
     const onSynced = () => memberTake.finishSyncing()
-    const time = createMemberTime({ clock, system, hub, clockSync, session, anchor, onSynced })
+    const time = createMemberTime({ clock, hub, clockSync, session, anchor, onSynced })
     const checkpointWriter = createCheckpointWriter({ store, clock, logger, recordStore, role, session, time })
     const memberTake = createMemberTake({
       store,
