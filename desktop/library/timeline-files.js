@@ -49,8 +49,14 @@ async function writeTimeline ({ directory, stem, extension, text, previous }) {
 
 /** Resolves to the manifest's new `timelines`. */
 export async function writeTimelines ({ directory, manifest: { header, host, files, timelines } }) {
-  const clips = files.filter(({ media }) => media).map(({ recording: { clip }, fileName, deviceName, media }) =>
-    ({ ...clip, slot: clip.take.slot ?? 1, cameraName: deviceName, path: join(directory, fileName), media }))
+  const clips = files.filter(({ media }) => media).map(({ recording: { id, clip }, fileName, deviceName, media }) => ({
+    ...clip,
+    ...host?.edit.clipPlacements?.find((placement) => placement.id === id),
+    slot: clip.take.slot ?? 1,
+    cameraName: deviceName,
+    path: join(directory, fileName),
+    media
+  }))
   if (clips.length === 0) return timelines
 
   const name = formatGroupName(header)

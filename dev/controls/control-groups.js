@@ -4,6 +4,7 @@
 
 import { APP_CONTROLS } from './app-controls.js'
 import { CAMERA_CONTROLS } from './camera-controls.js'
+import { CLOCK_CONTROLS } from './clock-controls.jsx'
 import { LINK_CONTROLS } from './link-controls.js'
 import { POWER_CONTROLS } from './power-controls.js'
 import { SOUND_CONTROLS } from './sound-controls.js'
@@ -19,6 +20,7 @@ export const CONTROL_GROUPS = [
   SOUND_CONTROLS,
   VOICE_CONTROLS,
   POWER_CONTROLS,
+  CLOCK_CONTROLS,
   STORAGE_CONTROLS
 ]
 

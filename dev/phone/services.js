@@ -31,8 +31,8 @@ import { getPhoneTiming } from './phone-timing.js'
 
 export async function createStandInServices (phone) {
   const { controls, sceneClock } = phone
-  const timing = getPhoneTiming(phone.number)
-  const clock = createSkewedClock({ sceneClock, timing })
+  const timing = getPhoneTiming(phone.number, controls.getValue('rebootSceneMs'))
+  const clock = createSkewedClock({ sceneClock, timing, getWallOffsetMs: () => controls.getValue('wallOffsetMs') })
   const database = await openPhoneDatabase(phone.number)
   const mediaStore = await createPersistedMediaStore({ database, controls })
   const saveLibraryItem = await openLibraryStorage({ database, phone })

@@ -58,6 +58,14 @@ export async function createPhoneRig () {
       media: await phoneMedia.addDevice(device),
       accessories: createPhoneAccessories({ tier }),
 
+      /** Kills the app, restarts the monotonic clock, moves the wall clock by `wallStepMs`, and starts the app. */
+      async rebootDevice ({ wallStepMs = 0 } = {}) {
+        await phone.app.host.exit()
+        device.clock.rebootClock()
+        device.clock.stepWallClock(wallStepMs)
+        await phone.startApp()
+      },
+
       /** Starts the app, after killing a running one. `phone.app` is `{ host, viewTree, logs }`. */
       async startApp () {
         await phone.app?.host.exit()

@@ -20,6 +20,9 @@ const CAMERA_SCHEMA = defineObject({
   clipIds: defineNullable(defineArray(UUID_SCHEMA))
 })
 
+const PLACEMENT_SCHEMA =
+  defineObject({ id: UUID_SCHEMA, ...pickProperties(CLIP_TIMING_PROPERTIES, ['offsetMs', 'skewPpm']) })
+
 /** `clip` is null for a photo. */
 export const RECORDING_SCHEMA = defineObject({
   id: UUID_SCHEMA,
@@ -37,6 +40,9 @@ export const EDIT_SCHEMA = defineObject({
   ]),
   createdAt: DATE_SCHEMA,
   cameras: defineArray(CAMERA_SCHEMA)
+}, {
+  // The host has the clock evidence of every phone, so these replace each camera's own placement.
+  clipPlacements: defineArray(PLACEMENT_SCHEMA)
 })
 
 export const CATALOG_FORMAT = {
@@ -60,7 +66,8 @@ function describeEdit (take) {
     const clips = take.clips.filter((clip) => clip.deviceId === deviceId)
     return { slot, deviceId, name, clipIds: isClipListFinal ? clips.map(({ id }) => id) : null }
   })
-  return pickDeclared({ ...take, cameras }, EDIT_SCHEMA)
+  const clipPlacements = take.hostClock && take.clips.map((clip) => pickDeclared(clip, PLACEMENT_SCHEMA))
+  return pickDeclared({ ...take, cameras, clipPlacements }, EDIT_SCHEMA)
 }
 
 /** A damaged recording is listed too, because a repair tool on the desktop may still recover it. */

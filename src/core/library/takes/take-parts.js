@@ -34,7 +34,7 @@ const JOURNAL_OPERATIONS = {
     cameras: mergeCameras(take, cameras),
     switches: switches.map(({ atFrame, slot }) => ({ atFrame, slot })),
     markers: markers.map(({ id, atMs, source }) =>
-      take.markers.find((marker) => marker.id === id) ?? { id, atMs, source }),
+      ({ ...take.markers.find((marker) => marker.id === id), id, atMs, source })),
     ...durationUs !== null && {
       durationMs: Math.round(durationUs / 1000),
       frameCount: convertUsToFrame(durationUs, take.fps)

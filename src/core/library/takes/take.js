@@ -32,12 +32,20 @@ function deriveDuration ({ fps, clips, switches, markers }) {
   return { frameCount, durationMs: Math.round(convertFrameToUs(frameCount, fps) / 1000) }
 }
 
+/** A stop that only the wall clock dates may be too early, so the take covers every clip whose position is known. */
+function extendUnalignedStop (take) {
+  const duration = deriveDuration({ ...take, clips: take.clips.filter(({ isAligned }) => isAligned) })
+  return duration.frameCount > take.frameCount && duration
+}
+
 /** Any camera may add clips to a take that resumes, so the take waits for each of them again. */
 const resetCollection = (cameras) => cameras.map((camera) => ({ ...camera, isClipListFinal: false, isSkipped: false }))
 
 export function applyTakeChanges (take, changes) {
   const nextTake = { ...take, ...changes }
   if (take.isStopped && !nextTake.isStopped) nextTake.cameras = resetCollection(nextTake.cameras)
+  const hasUnalignedStop = nextTake.isStopped && nextTake.hostClock?.boots.at(-1)?.errorUs === null
+  if (hasUnalignedStop) Object.assign(nextTake, extendUnalignedStop(nextTake))
   return { ...nextTake, ...nextTake.isStopUnknown && deriveDuration(nextTake), status: deriveStatus(nextTake) }
 }
 

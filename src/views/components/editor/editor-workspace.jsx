@@ -12,6 +12,7 @@ import { EditButtons, HistoryButtons } from './edit-buttons.jsx'
 import { PlaybackVideo } from './playback-video.jsx'
 import { TimelinePanel } from './timeline-panel.jsx'
 import { TransportBar } from './transport-bar.jsx'
+import { UnalignedClipsNote } from './unaligned-clips-note.jsx'
 
 // Below this height the controls scroll, so Undo moves above Sound to stay in view.
 const FULL_LAYOUT_HEIGHT = 720
@@ -58,6 +59,7 @@ export function EditorWorkspace ({ take, playback }) {
           timeline={timeline}
           onSelect={(slot) => applyEdit('reswitch', slot)}
         />
+        <UnalignedClipsNote take={take} timeline={timeline} />
         <EditButtons
           playback={playback}
           timeline={timeline}
