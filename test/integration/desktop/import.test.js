@@ -34,7 +34,7 @@ const waitForCut = (rig, expectedCut, fileName) =>
   )
 
 /** A Deck's take of 250 frames that switches from camera 1 to camera 2 at frame 100. */
-async function addShoot (rig) {
+async function addShoot (rig, takeFields) {
   const [host, ...cameras] = [
     await rig.addPhone({ name: 'Deck' }),
     await rig.addPhone({ name: 'Zoë/🎬' }),
@@ -50,10 +50,10 @@ async function addShoot (rig) {
     Object.assign(take.cameras[index], { deviceId, name })
     Object.assign(take.clips[index], { deviceId, id: recordings[index].id })
   })
-  await host.controllers.takes.createTake(take)
+  await host.controllers.takes.createTake({ ...take, ...takeFields })
   const trimTake = () => host.controllers.takes.writers.edit
     .updateEdit(take.id, { edits: [{ type: 'trimEnd', startFrame: 200, endFrame: 250 }] })
-  return { host, cameras, recordings, trimTake }
+  return { host, cameras, recordings, take, trimTake }
 }
 
 describe('import', { concurrency: true }, () => {
@@ -69,6 +69,18 @@ describe('import', { concurrency: true }, () => {
     mock.mockImplementation(async () => { throw new Error('spawn ENOENT') })
     await rig.actions.openGroupDirectory(getGroup(rig).id)
     assert.deepEqual(rig.getState().notices.map(({ code }) => code), ['import/open-failed'])
+  })
+
+  test('a placement that the host improves after the import reaches the timelines', async (context) => {
+    const rig = await createDesktopRig(context)
+    const { host, cameras, take } =
+      await addShoot(rig, { hostClock: { deviceId: crypto.randomUUID(), sessionUs: 0, boots: [] } })
+    for (const phone of [host, ...cameras]) await rig.pairPhone(phone)
+    await rig.importAll()
+    await waitForCut(rig, '1:100 2:150')
+
+    await host.controllers.takes.writers.placement.placeClips(take.id, [null, { offsetMs: 150 * 1000 / take.fps }])
+    await waitForCut(rig, '1:150 2:100')
   })
 
   test('phones come one by one across restarts, and the timelines follow', async (context) => {
