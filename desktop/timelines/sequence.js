@@ -18,6 +18,7 @@ import { convertFrameCount } from './frame-math.js'
  * @property {number} offsetMs
  * @property {number} skewPpm
  * @property {boolean} hasExternalMic
+ * @property {{ startMs: number, endMs: number }[]} [audioGaps]
  *
  * @typedef {object} Item A range of one clip. It ends wherever clock skew reaches half a frame.
  * @property {Clip} clip
@@ -92,12 +93,8 @@ function listCuts (spans, segments) {
   return cuts
 }
 
-function computeGains (audioSettings, { video, placements }) {
-  const sources = audioSettings.soundMode === 'follow'
-    ? [{ placement: video, gain: 1 }]
-    : listAudioSources(audioSettings, placements)
-  return Object.fromEntries(sources.map(({ placement, gain }) => [placement.clip.slot, gain]))
-}
+const computeGains = (audioSettings, span) =>
+  Object.fromEntries(listAudioSources(audioSettings, span).map(({ placement, gain }) => [placement.clip.slot, gain]))
 
 function buildCamera ({ clips, spans, fps }) {
   const [{ slot, cameraName: name }] = clips

@@ -4,6 +4,9 @@ import { createEmitter } from '#core/foundation/common/emitter.js'
 import { BUILT_IN_MICROPHONE } from '#core/foundation/services/camera-settings.js'
 import { convertToDbfs } from '#core/foundation/services/camera.js'
 
+// Native code notices a lost microphone up to this long after its last sample.
+const MAX_DETECTION_DELAY_MS = 1000
+
 const joinIds = (microphones) => microphones.map(({ id }) => id).join('\n')
 
 export function createMicrophone ({ captureModule, crypto, logger, emitEvent }) {
@@ -34,7 +37,8 @@ export function createMicrophone ({ captureModule, crypto, logger, emitEvent }) 
   captureModule.addEventListener('captureMicrophoneState', ({ isInterrupted }) => {
     if (!selection || isInterrupted === wasInterrupted) return
     wasInterrupted = isInterrupted
-    emitEvent({ type: 'microphoneInterruptionChanged', isInterrupted })
+    const delayMs = isInterrupted ? MAX_DETECTION_DELAY_MS : 0
+    emitEvent({ type: 'microphoneInterruptionChanged', isInterrupted, delayMs })
   })
   captureModule.addEventListener('captureAudioLevel', ({ rms, peak }) => {
     if (selection) levels.emit({ rmsDbfs: convertToDbfs(rms), peakDbfs: convertToDbfs(peak) })

@@ -100,12 +100,12 @@ test('cameras follow the rate of the host, and one that lacks it is named before
   assert.deepEqual(problems, [['session/camera-fps-unsupported', 2]])
 })
 
-test('minutes left count the proxy in a shoot, and leave out the 200 MB floor', async (context) => {
+test('minutes left leave out the live proxy, which yields its space, and the 200 MB floor', async (context) => {
   const { camera, time } = await createRecordingRig(context)
   // 4K at 30 fps is 6 MB/s, and a proxy is 1 MB/s.
   camera.services.mediaStore.setFreeBytes(200e6 + 7e6 * 60 * 60)
   await time.advanceClock(2000)
-  assert.equal(camera.select(selectMinutesLeft), 60)
+  assert.equal(camera.select(selectMinutesLeft), 70)
 
   camera.controllers.membership.leaveHost()
   await time.advanceClock(2000)

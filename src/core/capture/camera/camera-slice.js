@@ -9,7 +9,10 @@ import { selectStoragePolicy } from '#core/foundation/storage/storage-policy-sli
 
 import { constrainCameraSettings } from './camera-constraints.js'
 import { DEFAULT_CAMERA_SETTINGS } from './camera-preferences.js'
-import { estimateRecordingBytesPerSecond, PROXY_BYTES_PER_SECOND } from './data-rates.js'
+import { estimateRecordingBytesPerSecond, getRateKey } from './data-rates.js'
+
+// Free space is polled, and ProRes can write MIN_RECORDING_BYTES between two polls.
+const CLOSING_MARGIN_SECONDS = 6
 
 export const cameraSlice = createSlice({
   name: 'camera',
@@ -62,11 +65,29 @@ export const selectFreeBytes = (state) => selectDeviceStatus(state).freeBytes[st
 export const selectIsStorageLow = (state) =>
   !selectHasFreeBytes(state, LOW_STORAGE_BYTES, state.camera.settings.destination)
 
-/** Whole minutes until a recording would stop. In a shoot, internal storage must also hold the proxy. */
+/** The measured rate of the current format, or else its nominal one. */
+function selectFileBytesPerSecond (state) {
+  const { settings } = state.camera
+  const { measuredRate } = selectDeviceStatus(state)
+  const isMeasured = measuredRate?.rateKey === getRateKey(settings)
+  return isMeasured ? measuredRate.bytesPerSecond : estimateRecordingBytesPerSecond(settings)
+}
+
+/** The free space that each second of recording uses for good. */
+export const selectWriteBytesPerSecond = (state) =>
+  selectFileBytesPerSecond(state) * selectStoragePolicy(state).spaceFactor
+
+/** A recording stops at this much free space, while its file can still be closed. */
+export function selectMinFreeBytes (state) {
+  const bytesPerSecond =
+    Math.max(estimateRecordingBytesPerSecond(state.camera.settings), selectFileBytesPerSecond(state))
+  return Math.max(MIN_RECORDING_BYTES, bytesPerSecond * CLOSING_MARGIN_SECONDS)
+}
+
+/** Whole minutes until a recording would stop. Proxies cost none: they are removed before it needs their space. */
 export function selectMinutesLeft (state) {
-  const { settings, takeFps } = state.camera
-  const proxyBytesPerSecond = takeFps !== null && settings.destination === 'internal' ? PROXY_BYTES_PER_SECOND : 0
-  const usableBytes = Math.max(0, (selectFreeBytes(state) ?? 0) - MIN_RECORDING_BYTES)
-  const recordingBytesPerSecond = estimateRecordingBytesPerSecond(settings) * selectStoragePolicy(state).spaceFactor
-  return Math.floor(usableBytes / (recordingBytesPerSecond + proxyBytesPerSecond) / 60)
+  const { liveProxyBytes, reclaimableBytes } = selectDeviceStatus(state)
+  const proxyBytes = state.camera.settings.destination === 'internal' ? liveProxyBytes + reclaimableBytes : 0
+  const usableBytes = Math.max(0, (selectFreeBytes(state) ?? 0) + proxyBytes - selectMinFreeBytes(state))
+  return Math.floor(usableBytes / selectWriteBytesPerSecond(state) / 60)
 }

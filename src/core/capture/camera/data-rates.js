@@ -16,4 +16,7 @@ const MEGABITS_PER_SECOND_BY_CODEC = {
 export const estimateRecordingBytesPerSecond = ({ resolution, fps, codec }) =>
   MEGABITS_PER_SECOND_BY_CODEC[codec] * 1e6 / 8 * (resolution === '4K' ? 4 : 1) * fps / 30
 
+/** A measured rate applies to all settings with the same key. */
+export const getRateKey = ({ resolution, fps, colour, codec }) => [resolution, fps, colour, codec].join(' ')
+
 export const estimateProxyBytes = (durationMs) => Math.ceil(durationMs / 1000 * PROXY_BYTES_PER_SECOND)

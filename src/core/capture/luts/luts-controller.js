@@ -1,6 +1,7 @@
 // Imports and deletes LUTs. A file is parsed once, at import, and stored as a texture under a random id: its name and
 // title are only ever shown. A refused file leaves nothing behind.
 
+import { assertSpareBytes } from '#core/capture/recordings/recording-space.js'
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { encodeHex } from '#core/foundation/common/bytes.js'
 import {
@@ -60,7 +61,9 @@ export function createLutsController ({ store, clock, crypto, documentPicker, me
     const cube = parseCube(await readBytes())
     const id = createUuid(crypto)
     const filePath = `luts/${id}.f16`
-    await mediaStore.put(filePath, encodeLutTexture(cube))
+    const textureBytes = encodeLutTexture(cube)
+    await assertSpareBytes({ store, mediaStore }, textureBytes.length)
+    await mediaStore.put(filePath, textureBytes)
     await collection.saveEntity({
       id,
       filePath,

@@ -7,9 +7,11 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 
+import { subscribeAudioGaps } from './audio-gaps.js'
 import { buildClipTiming } from './clip-timing.js'
 import { selectCanStartLiveProxy, selectHasLiveProxyResources } from './recording-policy.js'
 import { buildRecording, getProxyPath } from './recording.js'
+import { startWriteMeter } from './write-meter.js'
 
 const CHECKPOINT_INTERVAL_MS = 10_000
 const FIRST_FRAME_TIMEOUT_MS = 15_000
@@ -26,7 +28,7 @@ const MAX_SCHEDULE_AHEAD_US = 2e6
  * - `ended`
  */
 export function startClip ({
-  store, cameraService, clock, crypto, logger, library, applyTakeFps, finalizeClip, take, timeBase, onFirstFrame
+  store, cameraService, clock, crypto, logger, mediaStore, library, applyTakeFps, finalizeClip, take, timeBase, onFirstFrame
 }) {
   const disposer = createDisposer()
   let state = 'configuring'
@@ -60,7 +62,8 @@ export function startClip ({
     const hasLiveProxy = take.hostDeviceId !== null && selectCanStartLiveProxy(store.getState())
     const nowUs = clock.getMonotonicUs()
     const startAtUs = Math.max(nowUs, limitInstantUs(timeBase.convertToLocalUs(take.startUs)))
-    recording = buildRecording({ clock, crypto, take, settings: selectCameraSettings(store.getState()), hasLiveProxy })
+    const settings = selectCameraSettings(store.getState())
+    recording = buildRecording({ clock, crypto, take, settings, hasLiveProxy })
     const cancelStartTimeout = clock.scheduleTimeout(() => stopClip(nowUs), FIRST_FRAME_TIMEOUT_MS)
     disposer.add(cancelStartTimeout, cameraService.onEvent(handleEvent))
     const proxyPath = recording.proxy && getProxyPath(recording.proxy.id)
@@ -78,6 +81,11 @@ export function startClip ({
       library.updateRecording(recording.id, { width, height, durationMs, ...timing })
     }
     disposer.add(saveCheckpoint, scheduleInterval(clock, saveCheckpoint, CHECKPOINT_INTERVAL_MS))
+    const saveAudioGaps = (audioGaps) => library.updateRecording(recording.id, { audioGaps })
+    disposer.add(
+      startWriteMeter({ store, clock, mediaStore, settings, path: recording.path, proxyPath }),
+      subscribeAudioGaps({ store, cameraService, clock, firstFrameUs, onChange: saveAudioGaps })
+    )
     saveCheckpoint()
     onFirstFrame()
     logger.info('clip started', { width, height, fps, startDelayUs: firstFrameUs - startAtUs, hasLiveProxy })

@@ -11,6 +11,8 @@ import {
 import { CODECS, COLOURS } from '#core/foundation/services/camera-settings.js'
 import { CAMERA_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 
+import { AUDIO_GAP_PROPERTIES } from './audio-gaps.js'
+
 const FILE_PROPERTIES = {
   id: UUID_SCHEMA,
   createdAt: STRING_SCHEMA,
@@ -57,6 +59,7 @@ const defineRecording = (properties, optionalProperties) =>
 export const RECORDING_FORMAT = {
   version: 1,
   schema: defineVariant('type', [
-    defineRecording(VIDEO_PROPERTIES, TIMING_PROPERTIES), defineRecording(PHOTO_PROPERTIES)
+    defineRecording(VIDEO_PROPERTIES, { ...TIMING_PROPERTIES, ...AUDIO_GAP_PROPERTIES }),
+    defineRecording(PHOTO_PROPERTIES)
   ])
 }

@@ -1,15 +1,12 @@
 // What storage, battery and heat allow. The full-quality recording is the last thing to stop.
 
-import { selectCameraConstraints, selectCameraSettings } from '#core/capture/camera/camera-slice.js'
-import { estimateRecordingBytesPerSecond } from '#core/capture/camera/data-rates.js'
+import { selectCameraConstraints, selectCameraSettings, selectMinFreeBytes } from '#core/capture/camera/camera-slice.js'
 import {
   isOverheated, LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectDeviceStatus, selectHasFreeBytes, selectIsBatteryAtMost,
   selectIsDriveMounted
 } from '#core/device/device-status/device-status-slice.js'
 import { findVideoFormat } from '#core/foundation/services/camera-settings.js'
 
-// Free space is polled, and ProRes can write MIN_RECORDING_BYTES between two polls.
-const CLOSING_MARGIN_SECONDS = 6
 const EMPTY_BATTERY_PCT = 2
 const LIVE_PROXY_BATTERY_PCT = 15
 
@@ -20,9 +17,8 @@ const BATTERY_EMPTY = { code: 'recordings/battery-empty', params: {} }
 /** Returns the problem that refuses a recording, or stops one while its file can still be closed; otherwise null. */
 export function selectRecordingBlocker (state) {
   const settings = selectCameraSettings(state)
-  const minFreeBytes = Math.max(MIN_RECORDING_BYTES, estimateRecordingBytesPerSecond(settings) * CLOSING_MARGIN_SECONDS)
   if (settings.destination === 'ssd' && !selectIsDriveMounted(state)) return DRIVE_MISSING
-  if (!selectHasFreeBytes(state, minFreeBytes, settings.destination)) return STORAGE_FULL
+  if (!selectHasFreeBytes(state, selectMinFreeBytes(state), settings.destination)) return STORAGE_FULL
   return selectIsBatteryAtMost(state, EMPTY_BATTERY_PCT) ? BATTERY_EMPTY : null
 }
 

@@ -33,8 +33,8 @@ export function createRecordingsController ({
     clock,
     notices,
     deviceStatus,
-    startClip: ({ take, timeBase, onFirstFrame }) => startClip({
-      store, cameraService, clock, crypto, logger, library, applyTakeFps, finalizeClip, take, timeBase, onFirstFrame
+    startClip: (clipOptions) => startClip({
+      store, cameraService, clock, crypto, logger, mediaStore, library, applyTakeFps, finalizeClip, ...clipOptions
     })
   })
   disposer.add(library.dispose, takeRecorder.dispose)

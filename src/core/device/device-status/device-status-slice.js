@@ -8,7 +8,15 @@ export const MIN_RECORDING_BYTES = 200e6
 export const deviceStatusSlice = createSlice({
   name: 'deviceStatus',
   initialState: {
-    batteryPct: null, isCharging: false, thermalState: 'nominal', freeBytes: { internal: null, ssd: null }
+    batteryPct: null,
+    isCharging: false,
+    thermalState: 'nominal',
+    freeBytes: { internal: null, ssd: null },
+    /** Null, or `{ rateKey, bytesPerSecond }` of the latest recording that was long enough to measure. */
+    measuredRate: null,
+    /** The sizes of the live proxy and of the other proxies that are removed when a recording needs their space. */
+    liveProxyBytes: 0,
+    reclaimableBytes: 0
   },
   reducers: { updateStatus: (status, { payload }) => ({ ...status, ...payload }) }
 })

@@ -25,14 +25,13 @@ function listMixSources ({ mixLevels, clips }, placements) {
 }
 
 /**
- * Returns which of `placements` are heard in the `single` or `mix` mode.
- * Another camera fills a gap in the chosen audio.
+ * Returns the clips that are heard in a span of the timeline. Another camera fills a gap in the chosen audio.
  *
  * @param {{ soundMode: string, soundCameraSlot: number | null, mixLevels: object, clips: object[] }} audioSettings
  * @returns {{ placement: import('./clip-placement.js').Placement, gain: number }[]}
  */
-export function listAudioSources (audioSettings, placements) {
+export function listAudioSources (audioSettings, { video, audiblePlacements: placements }) {
   if (audioSettings.soundMode === 'mix') return listMixSources(audioSettings, placements).filter(({ gain }) => gain > 0)
-  const slot = getAudioSlot(audioSettings)
+  const slot = audioSettings.soundMode === 'follow' ? video.clip.slot : getAudioSlot(audioSettings)
   return [{ placement: placements.find(({ clip }) => clip.slot === slot) ?? findFallback(placements), gain: 1 }]
 }

@@ -13,6 +13,7 @@ import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
  * @property {number} endFrame
  * @property {{ startFrame: number, endFrame: number, sourceOffset: number }[]} sections The clip's take frames, divided
  *   wherever skew reaches half a frame. In a section, the source frame is the take frame plus `sourceOffset`.
+ * @property {{ startFrame: number, endFrame: number }[]} audioGaps The take frames on which it had no microphone.
  */
 
 /** @returns {Placement} */
@@ -22,13 +23,16 @@ export function createPlacement (clip, fps) {
   const timing = { offsetFrames: clip.offsetMs / frameMs, timeScale: 1 + clip.skewPpm / 1e6 }
   const sourceFrameCount = Math.round(clip.durationMs / frameMs)
   const [startFrame, endFrame] = [0, sourceFrameCount].map((sourceFrame) => findFirstTakeFrame(timing, sourceFrame))
+  const convertToTakeFrame = (clipMs) => timing.offsetFrames + clipMs / frameMs * timing.timeScale
   return {
     clip,
     ...timing,
     sourceFrameCount,
     startFrame,
     endFrame,
-    sections: listSections(timing, startFrame, endFrame)
+    sections: listSections(timing, startFrame, endFrame),
+    audioGaps: (clip.audioGaps ?? []).map(({ startMs, endMs }) =>
+      ({ startFrame: Math.floor(convertToTakeFrame(startMs)), endFrame: Math.ceil(convertToTakeFrame(endMs)) }))
   }
 }
 

@@ -15,11 +15,8 @@ const createRun = ({ startFrame, endFrame, outputStartFrame }, placement, gain) 
   ({ placement, startFrame, endFrame, outputStartFrame, gain })
 
 /** @returns {{ videoRuns: ClipRun[], audioRuns: ClipRun[] }} In order of their start. The runs of a mix overlap. */
-export function listClipRuns (timeline, audioSettings) {
-  const videoRuns = listVideoRuns(timeline)
-  const audioRuns = audioSettings.soundMode === 'follow' ? videoRuns : listAudioRuns(timeline, audioSettings)
-  return { videoRuns, audioRuns }
-}
+export const listClipRuns = (timeline, audioSettings) =>
+  ({ videoRuns: listVideoRuns(timeline), audioRuns: listAudioRuns(timeline, audioSettings) })
 
 function listVideoRuns ({ spans }) {
   const runs = []
@@ -37,8 +34,10 @@ function listAudioRuns (timeline, audioSettings) {
   let previous = null
   for (const span of timeline.spans) {
     const isContiguous = previous?.endFrame === span.startFrame
-    if (!isContiguous || previous.placements !== span.placements) {
-      openRuns = listAudioSources(audioSettings, span.placements).map(({ placement, gain }) => {
+    const hasSameSources = isContiguous && previous.placements === span.placements &&
+      (audioSettings.soundMode !== 'follow' || previous.video === span.video)
+    if (!hasSameSources) {
+      openRuns = listAudioSources(audioSettings, span).map(({ placement, gain }) => {
         let run = isContiguous && openRuns.find((other) => other.placement === placement && other.gain === gain)
         if (!run) runs.push(run = createRun(span, placement, gain))
         return run

@@ -1,4 +1,4 @@
-// Which cameras have video on each frame of a take.
+// Which cameras have video and audio on each frame of a take.
 
 import { convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
@@ -11,16 +11,19 @@ const MAX_STOP_SPREAD_US = 125_000
 
 /**
  * Returns the ranges of take frames on which at least one camera has video, in order. `placements` holds one clip
- * for each such camera, lowest slot first.
+ * for each such camera, lowest slot first. `audiblePlacements` are those that have audio there, or all if none has.
  *
- * @returns {{ startFrame: number, endFrame: number, placements: object[], placementsBySlot: object }[]}
+ * @returns {{ startFrame: number, endFrame: number, placements: object[], placementsBySlot: object,
+ *   audiblePlacements: object[] }[]}
  */
 export function buildCoverage ({ clips, fps, frameCount, initialSlot }) {
   const allPlacements = clips
     .map((clip) => createPlacement(clip, fps))
     .sort((left, right) => left.clip.slot - right.clip.slot || left.startFrame - right.startFrame)
   const [firstBoundary, lastBoundary] = findUsableRange({ placements: allPlacements, fps, frameCount, initialSlot })
-  const clipBoundaries = allPlacements.flatMap(({ startFrame, endFrame }) => [startFrame, endFrame])
+  const clipBoundaries = allPlacements
+    .flatMap((placement) => [placement, ...placement.audioGaps])
+    .flatMap(({ startFrame, endFrame }) => [startFrame, endFrame])
   const boundaries = [...new Set([firstBoundary, lastBoundary, ...clipBoundaries])]
     .filter((frame) => frame >= firstBoundary && frame <= lastBoundary)
     .sort((left, right) => left - right)
@@ -30,8 +33,16 @@ export function buildCoverage ({ clips, fps, frameCount, initialSlot }) {
       .filter((placement) => placement.startFrame < endFrame && placement.endFrame >= endFrame)
       .map((placement) => [placement.clip.slot, placement]))
     const placements = Object.values(placementsBySlot)
-    return placements.length > 0 ? { startFrame: boundaries[index], endFrame, placements, placementsBySlot } : []
+    const startFrame = boundaries[index]
+    const audiblePlacements = listAudiblePlacements(placements, startFrame)
+    return placements.length > 0 ? { startFrame, endFrame, placements, placementsBySlot, audiblePlacements } : []
   })
+}
+
+function listAudiblePlacements (placements, frame) {
+  const audiblePlacements = placements
+    .filter(({ audioGaps }) => !audioGaps.some(({ startFrame, endFrame }) => startFrame <= frame && frame < endFrame))
+  return audiblePlacements.length > 0 ? audiblePlacements : placements
 }
 
 function findUsableRange ({ placements, fps, frameCount, initialSlot }) {

@@ -21,8 +21,8 @@ import { buildSegments } from './segments.js'
  * @property {number} outputStartFrame
  * @property {number} outputEndFrame
  *
- * @typedef {Segment & { placements: Placement[], video: Placement }} Span `video` is the chosen slot's clip,
- *   or else that of the lowest slot that has one.
+ * @typedef {Segment & { placements: Placement[], audiblePlacements: Placement[], video: Placement }} Span `video` is
+ *   the chosen slot's clip, or else that of the lowest slot that has one.
  * @typedef {import('./clip-placement.js').Placement} Placement
  */
 
@@ -66,6 +66,7 @@ function createSpan (segment, range, outputStartFrame) {
     outputStartFrame,
     outputEndFrame: outputStartFrame + endFrame - startFrame,
     placements: range.placements,
+    audiblePlacements: range.audiblePlacements,
     video: range.placementsBySlot[segment.slot] ?? range.placements[0]
   }
 }

@@ -1,6 +1,7 @@
 // Renders a take and hands the file to the photo library, Files and the share sheet. The rendered file is temporary:
 // it is removed after a failure, when the export is closed, and at the next start. Proxies and edits are never touched.
 
+import { assertSpareBytes } from '#core/capture/recordings/recording-space.js'
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
 import { attributeProxyError } from '#core/editing/editor/proxy-errors.js'
@@ -43,13 +44,6 @@ export function createExportController ({
     if (fraction > getExport().fraction) updateExport({ fraction })
   }
 
-  async function assertOutputFits (plan) {
-    const params = { requiredBytes: estimateOutputBytes(plan), freeBytes: await mediaStore.freeBytes() }
-    if (params.requiredBytes <= params.freeBytes) return
-    const message = `requiredBytes ${params.requiredBytes} exceeds freeBytes ${params.freeBytes}`
-    throw new AppError('export/no-space', message, { params })
-  }
-
   function assertNotRecording ({ id }) {
     if (!selectIsRecording(store.getState())) return
     throw new AppError('export/recording', `take ${id} cannot render during a recording`)
@@ -60,7 +54,7 @@ export function createExportController ({
     const plan = selectRenderPlan(take)
     if (plan.video.frameCount === 0) throw new AppError('export/no-video', `take ${take.id} has frameCount 0`)
     await mediaStore.remove(EXPORT_DIRECTORY)
-    await assertOutputFits(plan)
+    await assertSpareBytes({ store, mediaStore }, estimateOutputBytes(plan), 'export/no-space')
     assertNotRecording(take)
 
     const fileName = `Tallycut-Take-${take.number}.mp4`
@@ -92,6 +86,7 @@ export function createExportController ({
   }
 
   const saveToPhotoLibrary = () => deliverFile(async ({ path }) => {
+    await assertSpareBytes({ store, mediaStore }, getExport().file.sizeBytes)
     await photoLibrary.saveMedia({ path, type: 'video' })
     return { isInPhotoLibrary: true }
   })

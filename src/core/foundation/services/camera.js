@@ -65,14 +65,14 @@
  *   | { type: 'interruptionBegan', reason: 'background' | 'inUse' | 'overheated' | 'unknown' }
  *   | { type: 'interruptionEnded' }
  *   | { type: 'microphoneChanged', microphone: Microphone, microphones: Microphone[] }
- *   | { type: 'microphoneInterruptionChanged', isInterrupted: boolean }
+ *   | { type: 'microphoneInterruptionChanged', isInterrupted: boolean, delayMs?: number }
  *   | { type: 'liveProxyFailed' }} CameraEvent
  *   `recordingEnded`: a started recording stopped by itself. Nothing writes to its files any more, its proxy is
  *   incomplete, and `recoverMp4File` gives its duration. `interruptionBegan` precedes the `recordingEnded` that it
  *   causes; the camera stays open and resumes by itself. `microphoneChanged`: the list or the input in use changed. An
  *   unplugged input falls back to the built-in one, the recording continues, and `micId` is used again when it returns.
  *   `microphoneInterruptionChanged`: a call or another app took or returned the microphone alone. The recording
- *   continues over silence. A camera opens as uninterrupted.
+ *   continues over silence. The change happened up to `delayMs` earlier. A camera opens as uninterrupted.
  *
  * @typedef {object} MonitorFrame A frame of about 1080p in the recording's own transfer function, without a copy.
  *   Call `release` promptly: until then no other monitor or preview frame arrives.

@@ -1,5 +1,6 @@
 // The catalog: a phone's finished recordings and the edits of its takes, as a desktop sees them. It holds no path.
 
+import { AUDIO_GAP_PROPERTIES } from '#core/capture/recordings/audio-gaps.js'
 import { CLIP_TAKE_SCHEMA } from '#core/capture/recordings/recording-format.js'
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, definePattern, SLOT_SCHEMA,
@@ -8,10 +9,14 @@ import {
 import { TAKE_FORMAT } from '#core/library/takes/take-format.js'
 import { CLIP_TIMING_PROPERTIES } from '#core/library/transfers/transfer-message-types.js'
 
-const pickProperties = (object, names) => Object.fromEntries(names.map((name) => [name, object[name]]))
+const pickProperties = (object, names) =>
+  Object.fromEntries(names.filter((name) => name in object).map((name) => [name, object[name]]))
 const pickDeclared = (object, schema) => pickProperties(object, Object.keys(schema.entries))
 
-const CLIP_SCHEMA = defineObject({ ...CLIP_TIMING_PROPERTIES, hasExternalMic: BOOLEAN_SCHEMA, take: CLIP_TAKE_SCHEMA })
+const CLIP_SCHEMA = defineObject(
+  { ...CLIP_TIMING_PROPERTIES, hasExternalMic: BOOLEAN_SCHEMA, take: CLIP_TAKE_SCHEMA },
+  AUDIO_GAP_PROPERTIES
+)
 const CAMERA_SCHEMA = defineObject({
   slot: SLOT_SCHEMA,
   deviceId: UUID_SCHEMA,
