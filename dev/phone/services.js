@@ -33,6 +33,7 @@ export async function createStandInServices (phone) {
   const { controls, sceneClock } = phone
   const timing = getPhoneTiming(phone.number, controls.getValue('rebootSceneMs'))
   const clock = createSkewedClock({ sceneClock, timing, getWallOffsetMs: () => controls.getValue('wallOffsetMs') })
+  const crypto = createNobleCrypto()
   const database = await openPhoneDatabase(phone.number)
   const mediaStore = await createPersistedMediaStore({ database, controls })
   const saveLibraryItem = await openLibraryStorage({ database, phone })
@@ -50,7 +51,7 @@ export async function createStandInServices (phone) {
     biometrics: createBiometrics({ secretStore, isEnrolled: hasScreenLock, showPrompt: showBiometricPrompt }),
     camera: createSceneCamera({ phone, clock, timing, mediaStore }),
     clock,
-    crypto: createNobleCrypto(),
+    crypto,
     deviceStatus: createDeviceStatus({ controls }),
     documentPicker: createDocumentPicker({ mediaStore }),
     encryptedStore: createEncryptedStore({ database }),
@@ -72,7 +73,7 @@ export async function createStandInServices (phone) {
       getConditions: () => controls.getValues(Object.keys(DEFAULT_SPEECH_CONDITIONS))
     }),
     system,
-    transcoder: createTranscoder({ mediaStore }),
+    transcoder: createTranscoder({ mediaStore, crypto }),
     videoPlayer: webVideoPlayer,
     watch: createWatchConnectivity()
   }

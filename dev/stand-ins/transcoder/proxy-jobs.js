@@ -1,6 +1,6 @@
-// The transcoder's `createProxy`, `remuxProxy` and `probeMedia` on mediabunny and WebCodecs.
+// The transcoder's `createProxy` and `probeMedia` on mediabunny and WebCodecs.
 
-import { Conversion, Mp4OutputFormat, Output } from 'mediabunny'
+import { Conversion, Output } from 'mediabunny'
 
 import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { AppError } from '#core/foundation/common/app-error.js'
@@ -28,9 +28,10 @@ async function readSource ({ mediaStore, path, signal }, readVideo) {
   }
 }
 
-function convertFile ({ mediaStore, sourcePath, outputPath, format, video, signal, onProgress }) {
+function convertFile ({ mediaStore, sourcePath, outputPath, video, signal, onProgress }) {
   return readSource({ mediaStore, path: sourcePath, signal }, async ({ input }) => {
-    const output = new Output({ format, target: createAppendTarget({ mediaStore, path: outputPath }) })
+    const target = createAppendTarget({ mediaStore, path: outputPath })
+    const output = new Output({ format: createFragmentedFormat(), target })
     const conversion = await Conversion.init({ input, output, video })
     conversion.onProgress = (fraction) => onProgress?.(fraction)
     signal?.throwIfAborted()
@@ -44,19 +45,7 @@ export async function createProxy ({ proxyPath, fps, ...options }) {
   const { averagePacketRate } = await readSource({ ...options, path: options.sourcePath }, ({ track }) =>
     track.computePacketStats(RATE_SAMPLE_PACKET_COUNT))
   const video = Math.abs(averagePacketRate - frameRate) < RATE_TOLERANCE_FPS ? {} : { ...VIDEO_ENCODING, frameRate }
-  return convertFile({ ...options, outputPath: proxyPath, format: createFragmentedFormat(), video })
-}
-
-export async function remuxProxy ({ mediaStore, path }) {
-  const outputPath = `${path}.tmp`
-  await mediaStore.remove(outputPath)
-  await convertFile({
-    mediaStore,
-    sourcePath: path,
-    outputPath,
-    format: new Mp4OutputFormat({ fastStart: 'in-memory' })
-  })
-  await mediaStore.move(outputPath, path)
+  return convertFile({ ...options, outputPath: proxyPath, video })
 }
 
 export const probeMedia = (options) => readSource(options, async ({ track }) => ({

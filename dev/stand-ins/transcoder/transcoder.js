@@ -1,15 +1,27 @@
-// The `transcoder` service on mediabunny and WebCodecs.
+// The `transcoder` service on mediabunny and WebCodecs. `remuxProxy` needs no codec, so it is the phones' own.
+
+import { createPhoneTranscoder } from '#platform/transcoder/phone-transcoder.js'
 
 import { decodeAudio } from './decode-audio.js'
 import { exportVideo } from './export-video.js'
-import { createProxy, probeMedia, remuxProxy } from './proxy-jobs.js'
+import { createProxy, probeMedia } from './proxy-jobs.js'
 
-export const createTranscoder = ({ mediaStore }) => ({
-  createProxy: (options) => createProxy({ mediaStore, ...options }),
-  remuxProxy: (options) => remuxProxy({ mediaStore, ...options }),
-  // Browsers read the duration of a fragmented file, so the simulator's recordings never have an index.
-  indexRecording: async () => {},
-  probeMedia: (path) => probeMedia({ mediaStore, path }),
-  decodeAudio: (options) => decodeAudio({ mediaStore, ...options }),
-  exportVideo: (options) => exportVideo({ mediaStore, ...options })
-})
+export function createTranscoder ({ mediaStore, crypto }) {
+  async function overwriteBytes (path, offset, bytesBase64) {
+    const bytes = await mediaStore.get(path)
+    bytes.set(crypto.decodeBase64(bytesBase64), offset)
+    await mediaStore.put(path, bytes)
+  }
+
+  const { remuxProxy } = createPhoneTranscoder({ transcoderModule: { overwriteBytes }, mediaStore, crypto })
+
+  return {
+    remuxProxy,
+    // Browsers read the duration of a fragmented file, so the simulator's recordings never have an index.
+    indexRecording: async () => {},
+    createProxy: (options) => createProxy({ mediaStore, ...options }),
+    probeMedia: (path) => probeMedia({ mediaStore, path }),
+    decodeAudio: (options) => decodeAudio({ mediaStore, ...options }),
+    exportVideo: (options) => exportVideo({ mediaStore, ...options })
+  }
+}
