@@ -1,9 +1,12 @@
 import { RangeInput, SelectInput, ToggleInput } from './inputs.jsx'
+import { VideoSourceInput } from './video-source-input.jsx'
 
 export const CAMERA_CONTROLS = {
   title: 'Camera',
   getDefaults: (phoneNumber) => ({
     usesWebcam: false,
+    // Null, or the `{ id, name }` of the file in the phone's database.
+    videoFile: null,
     cameraProfile: phoneNumber === 4 ? 'basic' : 'highEnd',
     // Showing four live pictures costs about as much as encoding them, so a small machine shows every second frame.
     maxLiveFps: navigator.hardwareConcurrency > 4 ? 30 : 15,
@@ -14,12 +17,7 @@ export const CAMERA_CONTROLS = {
     tiltDegrees: 0
   }),
   controls: [
-    {
-      name: 'usesWebcam',
-      label: 'Picture',
-      Input: SelectInput,
-      options: new Map([[false, 'Drawn scene'], [true, 'Webcam']])
-    },
+    { name: 'usesWebcam', label: 'Picture', Input: VideoSourceInput },
     {
       name: 'cameraProfile',
       label: 'Hardware',

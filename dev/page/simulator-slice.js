@@ -13,7 +13,7 @@ export const createPhone = ({ number, model = 'phone', controls }) => ({
   controls: { ...getDefaultControls(number), ...controls },
   launchCount: 0,
   // Set by the running app: isReady, isRolling, isListening, guideStep, isKeptAwake, activity, notification,
-  // libraryItems.
+  // libraryItems, videoFileProblem.
   indicators: {}
 })
 

@@ -2,14 +2,17 @@
 
 import assert from 'node:assert/strict'
 import { spawn } from 'node:child_process'
+import { readFileSync } from 'node:fs'
 import { test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 
 import { findFreePorts } from '#dev/firebase/emulator-project.js'
 import { openSimulator } from './support/simulator.js'
-import { getTake } from './support/take-driver.js'
+import { getTake, recordSegment } from './support/take-driver.js'
+import { readLoopStates, writeVideoFiles } from './support/video-files.js'
 
 const START_SCRIPT_PATH = fileURLToPath(new URL('../../dev/start.js', import.meta.url))
+const OUTPUT_DIRECTORY = 'test-results/simulator'
 
 async function startDevServer () {
   const args = [START_SCRIPT_PATH, '--port', ...await findFreePorts(1)]
@@ -102,6 +105,48 @@ test('the controls outside the phones', async (context) => {
       const [red, green] = context.getImageData(0, 0, 1, 1).data
       return green > red + 80
     })
+  })
+
+  async function chooseVideoFile (name) {
+    const chooserPromise = page.waitForEvent('filechooser')
+    await page.getByRole('combobox', { name: 'Picture' }).press('End')
+    await (await chooserPromise).setFiles(`${OUTPUT_DIRECTORY}/${name}`)
+  }
+
+  await context.test('a video file that cannot be decoded is refused with its cause', async () => {
+    writeVideoFiles(OUTPUT_DIRECTORY)
+    for (const [name, cause] of [
+      ['notes.mp4', 'It is not an MP4'],
+      ['prores.mov', 'This browser cannot decode its video codec, PRORES'],
+      ['ac3.mp4', 'This browser cannot decode its audio codec, AC3'],
+      ['damaged.mov', 'Its video is damaged']
+    ]) {
+      await chooseVideoFile(name)
+      await page.getByRole('alert').getByText(`“${name}” cannot be used. ${cause}`).waitFor()
+    }
+    assert.equal(await page.getByRole('combobox', { name: 'Picture' }).locator(':checked').textContent(), 'Webcam')
+  })
+
+  await context.test("a video file is recorded in a loop with its sound, and core's indexer indexes the proxy", async () => {
+    await chooseVideoFile('loop.mov')
+    await page.getByRole('option', { name: 'loop.mov' }).waitFor({ state: 'attached' })
+    await lead.pressButton('Roll')
+    await recordSegment(lead, 2_500_000)
+    await lead.pressButton('Cut')
+    await lead.getButton('Edit take 2').waitFor()
+
+    const { clips } = Object.values((await lead.getState()).takes.entities).find(({ number }) => number === 2)
+    const { proxyPath, proxyBytesTotal } = clips.find(({ slot }) => slot === 2)
+    const outputPath = `${OUTPUT_DIRECTORY}/proxy.mp4`
+    await lead.saveMediaFile(proxyPath, outputPath)
+    // Only core's indexer appends its `moov` to the received bytes.
+    assert.equal(readFileSync(outputPath).lastIndexOf('moov'), proxyBytesTotal + 4)
+
+    const states = readLoopStates(outputPath)
+    const changeCount = states.slice(1).filter(({ isWhite }, index) => isWhite !== states[index].isWhite).length
+    const mismatchCount = states.filter(({ isWhite, hasTone }) => isWhite !== hasTone).length
+    assert.ok(changeCount >= 3 && Math.abs(changeCount - states.length / 15) <= 1, `${changeCount} in ${states.length} frames`)
+    assert.ok(mismatchCount <= changeCount + 1, `the tone differs from the video in ${mismatchCount} frames`)
   })
 
   await context.test('a narrow window shows one phone at full size', async () => {

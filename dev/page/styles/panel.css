@@ -32,6 +32,8 @@ legend {
 .control input { accent-color: var(--text); }
 .control input[type='checkbox'] { width: 16px; height: 16px; }
 .control select, .control input[type='range'] { width: 136px; height: 24px; padding: 0 4px; }
+.control select { text-overflow: ellipsis; }
+.control-problem { margin: 0 0 4px; color: var(--error); overflow-wrap: anywhere; }
 
 .library-panel { width: 400px; }
 .library-panel p { color: var(--textSecondary); overflow-wrap: anywhere; }

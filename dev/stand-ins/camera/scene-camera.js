@@ -11,6 +11,7 @@ import { buildCapabilities, computePhotoSize, USB_MICROPHONE } from './camera-pr
 import { startFileRecording } from './file-recording.js'
 import { createSensorClient } from './sensor-client.js'
 import { orientSize } from './sensor/picture.js'
+import { createVideoFileClient } from './video-file/video-file-client.js'
 import { createWebcam } from './webcam.js'
 
 const PERMISSION_ERROR_CODES = { camera: 'camera/permission-denied', microphone: 'camera/microphone-denied' }
@@ -20,6 +21,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
   const events = createEmitter()
   const { getSensor, addOutput, updateState } = createSensorClient({ phone, clock, timing })
   const webcam = createWebcam({ phone, getSensor })
+  const videoFileClient = createVideoFileClient({ phone, getSensor })
   let settings = null
   let requestedMicId = null
   let interruptionReason = null
@@ -43,6 +45,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
     const isRunning = Boolean(settings) && !interruptionReason
     updateState({ isRunning, slot, isLandscape: controls.getValue('isLandscape'), ...(settings && { settings }) })
     webcam.setEnabled(isRunning && controls.getValue('usesWebcam'))
+    videoFileClient.selectFile(settings && controls.getValue('videoFile'))
     if (!settings || Boolean(interruptionReason) === Boolean(previousReason)) return
     if (!interruptionReason) return events.emit({ type: 'interruptionEnded' })
     recording?.interruptRecording()
@@ -75,7 +78,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
     return applied
   }
 
-  controls.onValuesChange(['isLandscape', 'isInBackground', 'isCameraInUse', 'usesWebcam'], updateSensor)
+  controls.onValuesChange(['isLandscape', 'isInBackground', 'isCameraInUse', 'usesWebcam', 'videoFile'], updateSensor)
   controls.onChange('hasUsbMicrophone', handleMicrophoneChange)
 
   return {

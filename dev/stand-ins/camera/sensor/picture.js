@@ -1,4 +1,4 @@
-// Draws what the camera sees at one instant: the scene or the webcam, through the lens and the manual settings.
+// Draws what the camera sees at one instant: the scene, the webcam or a video file, through the manual settings.
 
 import { createColorGrade } from '#dev/scene/color-grade.js'
 import { drawFrameStrip } from '#dev/scene/frame-strip.js'
@@ -25,11 +25,9 @@ export async function encodeJpeg (canvas, quality) {
   return new Uint8Array(await blob.arrayBuffer())
 }
 
-function drawWebcamFrame (context, frame, grade) {
+function drawSourceFrame (context, frame, grade) {
   const { width, height } = context.canvas
-  const scale = Math.max(width / frame.displayWidth, height / frame.displayHeight)
-  const [scaledWidth, scaledHeight] = [frame.displayWidth * scale, frame.displayHeight * scale]
-  context.drawImage(frame, (width - scaledWidth) / 2, (height - scaledHeight) / 2, scaledWidth, scaledHeight)
+  frame.drawWithFit(context, { fit: 'cover' })
   if (grade.isIdentity) return
   const imageData = context.getImageData(0, 0, width, height)
   grade.gradePixels(imageData.data)
@@ -44,7 +42,7 @@ function applyDefocus (context, focus) {
 }
 
 /** The sensor's `state` is read at each call. Files are always SDR; only monitoring shows Log or HLG. */
-export function createPictureRenderer ({ state, angle, webcam }) {
+export function createPictureRenderer ({ state, angle, getSourceFrame }) {
   const contexts = { file: createContext(1, 1), monitor: createContext(1, 1) }
   let grades = {}
 
@@ -59,7 +57,7 @@ export function createPictureRenderer ({ state, angle, webcam }) {
   function drawPicture (context, sceneUs, destination) {
     const { lensId, focus } = state.settings
     const grade = getColorGrade(destination)
-    if (webcam.getFrame()) drawWebcamFrame(context, webcam.getFrame(), grade)
+    if (getSourceFrame()) drawSourceFrame(context, getSourceFrame(), grade)
     else drawScene(context, { angle, sceneUs, lensZoom: LENS_ZOOMS[lensId], gradeColor: grade.gradeColor })
     if (focus !== 'auto') applyDefocus(context, focus)
   }

@@ -11,6 +11,7 @@ import { createFrameOutput } from './frame-outputs.js'
 import { createPictureRenderer } from './picture.js'
 import { createSensorRecording } from './sensor-recording.js'
 import { SOUND_CONVERTERS } from './sound-outputs.js'
+import { createVideoFileSource } from './video-file-source.js'
 import { createWebcamReader } from './webcam-reader.js'
 
 const CHUNK_US = AUDIO_LEVEL_INTERVAL_MS * 1000
@@ -24,7 +25,9 @@ export function createSensor ({ phoneNumber, timing }) {
   const state = { isRunning: false, slot: 0 }
   const angle = getPhoneAngle(phoneNumber)
   const webcam = createWebcamReader()
-  const renderer = createPictureRenderer({ state, angle, webcam })
+  const videoFile = createVideoFileSource()
+  const getSourceFrame = () => videoFile.getFrame() ?? webcam.getFrame()
+  const renderer = createPictureRenderer({ state, angle, getSourceFrame })
   const frameOriginUs = timing.offsetUs + timing.framePhaseUs
   const outputs = new Map()
   let recording = null
@@ -35,16 +38,18 @@ export function createSensor ({ phoneNumber, timing }) {
   const getNowUs = () => state.clockReading.localUs + (Date.now() - state.clockReading.wallMs - 1) * 1000
   const getFrameIndex = (localUs) => convertUsToFrame(localUs - frameOriginUs, state.settings.fps)
   const getFrameUs = (frameIndex) => convertFrameToUs(frameIndex, state.settings.fps) + frameOriginUs
+  const getFrameSceneUs = (frameIndex) => convertLocalToSceneUs(getFrameUs(frameIndex), timing)
 
   function renderFrame (frameIndex, destination) {
-    const sceneUs = convertLocalToSceneUs(getFrameUs(frameIndex), timing)
+    const sceneUs = getFrameSceneUs(frameIndex)
     return renderer.renderFrame({ sceneUs, destination, isLandscape: (recording ?? state).isLandscape })
   }
 
-  function captureSound (fromUs, toUs) {
+  async function captureSound (fromUs, toUs) {
     for (let startUs = fromUs - fromUs % CHUNK_US; startUs + CHUNK_US <= toUs; startUs += CHUNK_US) {
       const startSceneUs = convertLocalToSceneUs(startUs, timing)
       const samples = webcam.readSamples(CHUNK_SAMPLE_COUNT) ??
+        await videoFile.readSamples(startSceneUs, CHUNK_SAMPLE_COUNT) ??
         renderSceneSound({ angle, startSceneUs, sampleCount: CHUNK_SAMPLE_COUNT })
       const chunk = { samples, startUs, endUs: startUs + CHUNK_US }
       recording?.addSound(chunk)
@@ -56,6 +61,7 @@ export function createSensor ({ phoneNumber, timing }) {
     const [firstIndex, lastIndex] = [getFrameIndex(fromUs) + 1, getFrameIndex(toUs)]
     let recordedCanvas = null
     for (let frameIndex = firstIndex; frameIndex <= lastIndex; frameIndex++) {
+      if (recording || frameIndex === lastIndex) await videoFile.seekFrame(getFrameSceneUs(frameIndex))
       recordedCanvas = await recording?.addFrame({
         frameIndex,
         capturedAtUs: getFrameUs(frameIndex),
@@ -70,7 +76,7 @@ export function createSensor ({ phoneNumber, timing }) {
 
   async function captureInterval (fromUs, toUs) {
     try {
-      captureSound(fromUs, toUs)
+      await captureSound(fromUs, toUs)
       await captureFrames(fromUs, toUs)
       if (await recording?.advance()) recording = null
     } catch (error) {
@@ -117,6 +123,7 @@ export function createSensor ({ phoneNumber, timing }) {
       outputs.set(id, convertSound ? { deliverSound } : createFrameOutput(options, listener))
     },
     removeOutput: (id) => outputs.delete(id),
+    setVideoFile: videoFile.setFile,
     setWebcamSound: webcam.setSoundStream,
     setWebcamFrame: webcam.setFrame,
     renderPhoto: (size) => renderer.renderPhoto({ ...size, sceneUs: convertLocalToSceneUs(getNowUs(), timing) }),

@@ -1,5 +1,7 @@
 // Holds the newest frame and the unread sound of the webcam's streams.
 
+import { VideoSample } from 'mediabunny'
+
 import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
 
 const MAX_BUFFERED_SAMPLE_COUNT = SCENE_SAMPLE_RATE_HZ / 4
@@ -40,7 +42,7 @@ export function createWebcamReader () {
       bufferedSamples = []
       if (stream) readSound(stream)
     },
-    setFrame: (nextFrame) => soundStream ? keepFrame(nextFrame) : nextFrame.close(),
+    setFrame: (nextFrame) => soundStream ? keepFrame(new VideoSample(nextFrame)) : nextFrame.close(),
     getFrame: () => frame,
     /** Returns null without a webcam, and silence until `sampleCount` samples are buffered. */
     readSamples (sampleCount) {
