@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
 import { createPhoneMedia } from '#test/fakes/media/phone-media.js'
+import { createAlerts } from '#test/fakes/react-native/alerts.js'
 import { startAppProcess } from '#test/fakes/react-native/app-process.js'
 import { createPhoneAccessories } from '#test/fakes/react-native/libraries/phone-accessories.js'
 import { createNativeHost } from '#test/fakes/react-native/native-host.js'
@@ -36,9 +37,9 @@ export async function createPhoneRig () {
   }
 
   /** Installs the app on a new phone and starts it. `deviceOptions` become fields of `phone.device`. */
-  async function addPhone ({ platform, tier, ...deviceOptions }) {
+  async function addPhone ({ platform, tier, variantName, ...deviceOptions }) {
     const number = ++phoneCount
-    const bundlePath = await buildBundleIfStale(platform)
+    const bundlePath = await buildBundleIfStale(platform, variantName)
     const device = {
       number,
       platform,
@@ -57,6 +58,7 @@ export async function createPhoneRig () {
       system: await phoneSystem.addDevice(device),
       media: await phoneMedia.addDevice(device),
       accessories: createPhoneAccessories({ tier }),
+      alerts: createAlerts(),
 
       /** Kills the app, restarts the monotonic clock, moves the wall clock by `wallStepMs`, and starts the app. */
       async rebootDevice ({ wallStepMs = 0 } = {}) {
@@ -70,7 +72,7 @@ export async function createPhoneRig () {
       async startApp () {
         await phone.app?.host.exit()
         const host = createNativeHost({ device, time })
-        for (const fake of [phone.system, phone.media, phone.accessories]) fake.install(host)
+        for (const fake of [phone.system, phone.media, phone.accessories, phone.alerts]) fake.install(host)
         phone.app = { host, ...startAppProcess({ host, bundlePath }) }
         apps.push(phone.app)
         await phone.waitForElement('button', /./)
