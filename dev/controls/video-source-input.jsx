@@ -4,7 +4,6 @@ import { useRef } from 'react'
 import { useSelector } from 'react-redux'
 
 import { useSimulator } from '#dev/page/simulator-context.js'
-import { openVideoFile } from '#dev/stand-ins/camera/video-file/video-file-reader.js'
 import { saveVideoFile } from '#dev/stand-ins/camera/video-file/video-file-storage.js'
 
 import { SelectInput } from './inputs.jsx'
@@ -34,6 +33,8 @@ export function VideoSourceInput ({ control, phoneNumber }) {
     const [file] = target.files
     target.value = ''
     try {
+      // Nothing else on the page needs the decoder.
+      const { openVideoFile } = await import('#dev/stand-ins/camera/video-file/video-file-reader.js')
       const reader = await openVideoFile(file)
       await reader.readFrame(0).then((frame) => frame.close()).finally(reader.close)
       await saveVideoFile(phoneNumber, file)
