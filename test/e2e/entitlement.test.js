@@ -153,7 +153,7 @@ test('tiers, purchases and seats', { timeout: 300_000 }, async (context) => {
   })
 
   await context.test('Diagnostics shares the log of that shoot and clears it, and the privacy policy opens', async () => {
-    await openFromTab(borrower, 'Settings', 'Diagnostics')
+    await borrower.openRoute('Diagnostics')
     const [download] = await Promise.all([page.waitForEvent('download'), borrower.pressButton('Share log')])
     const report = await readFile(await download.path(), 'utf8')
     assert.match(report, /clip started.*app started.*role=lead.*INFO sync/s)
@@ -162,7 +162,7 @@ test('tiers, purchases and seats', { timeout: 300_000 }, async (context) => {
     await borrower.pressButton('Clear log')
     await borrower.pressButton('Clear')
     await borrower.waitForText('The log is empty')
-    await openFromTab(borrower, 'Settings', 'Privacy policy')
+    await borrower.openRoute('Privacy')
     await borrower.waitForText('Lending or borrowing a seat')
   })
 })
