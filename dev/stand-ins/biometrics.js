@@ -5,12 +5,16 @@ import { AppError } from '#core/foundation/common/app-error.js'
 const SECRET_NAME = 'biometrics'
 const ERROR_CODES = { fail: 'biometrics/failed', cancel: 'biometrics/cancelled' }
 
+/** What Android does when its screen lock is removed. */
+export const destroyBiometricSecret = (secretStore) => secretStore.setSecret(SECRET_NAME, null)
+
 export function createBiometrics ({ secretStore, isEnrolled, showPrompt }) {
   function assertEnrolled () {
     if (!isEnrolled()) throw new AppError('biometrics/not-enrolled', 'no screen lock is set')
   }
 
   return {
+    isEnrolled: async () => isEnrolled(),
     hasSecret: async () => isEnrolled() && await secretStore.getSecret(SECRET_NAME) !== null,
 
     async readSecret () {

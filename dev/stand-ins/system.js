@@ -19,5 +19,6 @@ export const createSystem = ({ phone: { name, kind, controls, showActivity, setI
   onForegroundChange: (listener) => controls.onChange('isInBackground', (isInBackground) => listener(!isInBackground)),
   async openAppSettings () { showActivity('System settings: use More controls') },
   setKeepAwake: (isKeptAwake) => setIndicators({ isKeptAwake }),
+  setScreenPrivate: (isPrivate) => showActivity(`${isPrivate ? 'Hidden' : 'Shown'} in the app switcher`),
   setOrientationLocked: (isLocked) => showActivity(isLocked ? 'Rotation locked' : 'Rotation unlocked')
 })

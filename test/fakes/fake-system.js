@@ -33,7 +33,9 @@ export function createFakeHaptics () {
 
 export function createFakeSystem ({ name = 'Phone', kind = 'phone', platform = 'ios' } = {}) {
   const foregroundChange = createEmitter()
-  const state = { isInForeground: true, isKeptAwake: false, isOrientationLocked: false, settingsOpenCount: 0 }
+  const state = {
+    isInForeground: true, isKeptAwake: false, isOrientationLocked: false, isScreenPrivate: false, settingsOpenCount: 0
+  }
 
   return {
     getDeviceInfo: () => ({ name, kind, platform }),
@@ -41,6 +43,7 @@ export function createFakeSystem ({ name = 'Phone', kind = 'phone', platform = '
     onForegroundChange: foregroundChange.subscribe,
     async openAppSettings () { state.settingsOpenCount++ },
     setKeepAwake (isEnabled) { state.isKeptAwake = isEnabled },
+    setScreenPrivate (isPrivate) { state.isScreenPrivate = isPrivate },
     setOrientationLocked (isLocked) { state.isOrientationLocked = isLocked },
 
     // Test controls.

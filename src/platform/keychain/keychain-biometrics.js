@@ -50,6 +50,7 @@ export function createKeychainBiometrics ({ keychain, keystoreModule, Platform }
   }
 
   return {
+    isEnrolled: () => isEnrolled().catch(convertError),
     hasSecret: () => hasSecret().catch(convertError),
 
     async readSecret () {

@@ -35,6 +35,7 @@ export const createHaptics = ({ hapticFeedback }) => ({
 
 export function createSystem ({ systemModule, reactNative: { AppState, Dimensions, Linking, Platform }, logger }) {
   let isKeptAwake = false
+  let isScreenPrivate = false
 
   // `inactive` is a system prompt or Control Centre over the app, which keeps running.
   const isInForeground = () => AppState.currentState !== 'background'
@@ -43,8 +44,17 @@ export function createSystem ({ systemModule, reactNative: { AppState, Dimension
     systemModule.setKeepAwake(isKeptAwake).catch((error) => logger.warn(`setKeepAwake(${isKeptAwake}) failed`, error))
   }
 
+  function applyScreenPrivacy () {
+    systemModule.setScreenPrivate(isScreenPrivate)
+      .catch((error) => logger.warn(`setScreenPrivate(${isScreenPrivate}) failed`, error))
+  }
+
   // iOS can reset the idle timer on activation, and Android may have a new activity.
-  AppState.addEventListener('change', (appState) => { if (appState === 'active') applyKeepAwake() })
+  AppState.addEventListener('change', (appState) => {
+    if (appState !== 'active') return
+    applyKeepAwake()
+    if (isScreenPrivate) applyScreenPrivacy()
+  })
 
   return {
     isInForeground,
@@ -70,6 +80,11 @@ export function createSystem ({ systemModule, reactNative: { AppState, Dimension
     setKeepAwake (isEnabled) {
       isKeptAwake = isEnabled
       applyKeepAwake()
+    },
+
+    setScreenPrivate (isPrivate) {
+      isScreenPrivate = isPrivate
+      applyScreenPrivacy()
     },
 
     setOrientationLocked (isLocked) {

@@ -6,11 +6,13 @@ export function createSimulatedDeviceStatus ({ clock }) {
   let status = { batteryPct: 82, isCharging: false, thermalState: 'nominal' }
   let isKeptAwake = false
   let isOrientationLocked = false
+  let isScreenPrivate = false
   let systemModule = null
 
   return {
     isKeptAwake: () => isKeptAwake,
     isOrientationLocked: () => isOrientationLocked,
+    isScreenPrivate: () => isScreenPrivate,
     updateStatus (changes) {
       status = { ...status, ...changes }
       systemModule?.emitEvent('deviceStatusChanged', status)
@@ -23,9 +25,10 @@ export function createSimulatedDeviceStatus ({ clock }) {
         convertEventTimestampToUs: clock.convertEventTimestampToUs,
         getDeviceStatus: () => status,
         setKeepAwake (isEnabled) { isKeptAwake = isEnabled },
+        setScreenPrivate (isPrivate) { isScreenPrivate = isPrivate },
         setOrientationLocked (isLocked) { isOrientationLocked = isLocked }
       })
-      host.onExit(() => { isKeptAwake = isOrientationLocked = false })
+      host.onExit(() => { isKeptAwake = isOrientationLocked = isScreenPrivate = false })
     }
   }
 }

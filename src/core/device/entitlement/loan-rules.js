@@ -1,5 +1,7 @@
 // The rules of a seat loan, shared by the app and the Cloud Functions.
 
+import { createCodePattern, formatCode, generateCode, parseCode } from '#core/foundation/common/base32-code.js'
+
 export const DAY_MS = 86_400_000
 export const MIN_LOAN_DAYS = 1
 export const MAX_LOAN_DAYS = 14
@@ -7,27 +9,20 @@ export const CODE_LIFETIME_DAYS = 7
 export const MAX_ACTIVE_LOAN_COUNT = 5
 export const LOAN_COLLECTION = 'seatLoans'
 
-// Crockford's base 32, which has no I, L, O or U. Twelve characters hold 60 bits.
-const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ'
+// Twelve characters hold 60 bits.
 export const CODE_LENGTH = 12
-export const CODE_PATTERN = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`)
-// White space, the hyphen, and the dashes that keyboards and messengers substitute for it.
-const SEPARATOR_PATTERN = /[\s\u2010-\u2015\u2212-]/g
+export const CODE_PATTERN = createCodePattern(CODE_LENGTH)
 const FORMATTED_CODE_PATTERN = /(?:^|\s)(\w{4}-\w{4}-\w{4})(?![\w-])/
 
-export const generateLoanCode = (getRandomBytes) =>
-  Array.from(getRandomBytes(CODE_LENGTH), (byte) => CODE_ALPHABET[byte % CODE_ALPHABET.length]).join('')
+export const generateLoanCode = (getRandomBytes) => generateCode(getRandomBytes, CODE_LENGTH)
 
 /** Returns the canonical form of a typed code, or null if `text` is not a code. */
-export function parseLoanCode (text) {
-  const code = text.toUpperCase().replace(SEPARATOR_PATTERN, '').replace(/O/g, '0').replace(/[IL]/g, '1')
-  return CODE_PATTERN.test(code) ? code : null
-}
+export const parseLoanCode = (text) => parseCode(text, CODE_LENGTH)
 
 /** As `parseLoanCode`, but also finds a formatted code in a longer `text`, such as a whole copied message. */
 export const findLoanCode = (text) => parseLoanCode(FORMATTED_CODE_PATTERN.exec(text)?.[1] ?? text)
 
-export const formatLoanCode = (code) => code.match(/.{4}/g).join('-')
+export const formatLoanCode = (code) => formatCode(code)
 
 /** Returns when a loan stops being active: its expiry once redeemed, and until then the end of its code's lifetime. */
 export const getLoanEndMs = ({ issuedAt, expiresAt }) =>

@@ -32,6 +32,8 @@
  * @property {() => Promise<void>} openAppSettings Opens this app's page in the system settings.
  * @property {(isEnabled: boolean) => void} setKeepAwake Keeps the screen on.
  * @property {(isLocked: boolean) => void} setOrientationLocked Holds every screen in the exact present orientation.
+ * @property {(isPrivate: boolean) => void} setScreenPrivate Blanks the app in the app switcher. On Android it also
+ *   blocks screenshots.
  */
 
 export {}
