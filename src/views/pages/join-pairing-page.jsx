@@ -40,7 +40,7 @@ export function JoinPairingPage () {
           )}
         </Section>
         <AppText color='textSecondary'>
-          Match the code on the host’s screen. It lists this device as {quoteName(localDevice.name)},
+          The code to confirm comes next. The host lists this device as {quoteName(localDevice.name)},
           {' '}{formatShortId(localDevice.id)}.
         </AppText>
       </PairingProblems>

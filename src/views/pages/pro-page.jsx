@@ -6,6 +6,7 @@ import { AppText } from '#views/components/common/app-text.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { PurchaseControls } from '#views/components/entitlement/purchase-controls.jsx'
+import { SwitcherIllustration } from '#views/components/entitlement/switcher-illustration.jsx'
 import { TierStatus } from '#views/components/entitlement/tier-status.jsx'
 import { useColors } from '#views/styles/theme.js'
 import { SPACING, TEXT_VARIANTS } from '#views/styles/tokens.js'
@@ -22,6 +23,8 @@ export function ProPage () {
 
   return (
     <Screen title='Tallycut Pro'>
+      <SwitcherIllustration />
+      <AppText>See every angle and tap to switch. Only the phone that runs the shoot needs Pro.</AppText>
       <TierStatus />
       <PurchaseControls />
       <Section title='Pro includes'>

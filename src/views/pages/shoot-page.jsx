@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux'
 
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
-import { selectHasUnsentClips } from '#core/library/transfers/outgoing-clips.js'
 import { isWaitingForShoot, selectIncomingTransfers } from '#core/library/transfers/transfer-selectors.js'
 import { selectLastShoot } from '#core/peers/membership/membership-slice.js'
 import { Badge } from '#views/components/common/badge.jsx'
@@ -12,20 +11,21 @@ import { ListRow } from '#views/components/common/list-row.jsx'
 import { Screen, TAB_SCREEN_EDGES } from '#views/components/common/screen.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { ROLE_OPTIONS } from '#views/components/role-picker/role-options.js'
+import { SetupGuide } from '#views/components/role-picker/setup-guide.jsx'
 import { ShootHeader } from '#views/components/role-picker/shoot-header.jsx'
 import { UpgradeDialog } from '#views/components/role-picker/upgrade-dialog.jsx'
+import { PendingHostList } from '#views/components/transfers/pending-host-list.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatCount } from '#views/texts/format.js'
 
-const formatShootTitle = ({ role, hostName, cameraCount }) =>
-  `${ROLE_OPTIONS[role].title} with ${hostName ?? formatCount(cameraCount, 'camera')}`
+function formatShootTitle ({ role, hostName, cameraCount }) {
+  const hasOtherCameras = cameraCount > (role === 'lead' ? 1 : 0)
+  const members = hasOtherCameras ? formatCount(cameraCount, 'camera') : 'a Remote'
+  return `${ROLE_OPTIONS[role].title} with ${hostName ?? members}`
+}
 
 function selectLastShootText (state) {
-  const host = state.membership.lastShoot?.host
-  if (host && selectHasUnsentClips(state, host.deviceId)) {
-    return 'A copy is waiting. Open this on both devices to send it.'
-  }
-  const isWaiting = !host &&
+  const isWaiting = !state.membership.lastShoot?.host &&
     selectIncomingTransfers(state).some((transfer) =>
       transfer.take.status === 'receiving' && isWaitingForShoot(transfer))
   return isWaiting ? 'Copies are waiting. Open this on each device to get them.' : 'Reconnects on its own.'
@@ -49,6 +49,7 @@ export function ShootPage ({ navigation }) {
   return (
     <Screen edges={TAB_SCREEN_EDGES}>
       <ShootHeader />
+      {!lastShoot && <SetupGuide canLead={canLead} />}
       {lastShoot && (
         <Section title='Last shoot'>
           <ListRow
@@ -58,6 +59,7 @@ export function ShootPage ({ navigation }) {
           />
         </Section>
       )}
+      <PendingHostList />
       <Section title={`Use this ${deviceKind} as`}>
         {Object.entries(ROLE_OPTIONS).map(([role, { title, description }]) => (
           <ListRow

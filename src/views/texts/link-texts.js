@@ -1,3 +1,5 @@
+import { quoteName } from './device-labels.js'
+
 const MOVE_CLOSER = 'Move the devices closer together, with no walls or people between them.'
 
 export const LINK_TEXTS = {
@@ -27,6 +29,12 @@ export const LINK_TEXTS = {
     title: 'Timecode is only roughly in sync',
     message: `Angles may be a frame apart. ${MOVE_CLOSER}`
   },
+  'link/protocol-violation': ({ name, isLocalFault }) => ({
+    tone: 'warning',
+    title: `Protocol error with ${name ? quoteName(name) : 'the other device'}`,
+    message: `${isLocalFault ? 'It refused a message from this device' : 'A message from it was refused'}. ` +
+      'Recording is not stopped. Update Tallycut on both. Settings › Diagnostics has the details.'
+  }),
   'link/command-timeout': {
     title: 'Not confirmed',
     message: 'The other device did not answer. Check its screen, move closer and try again.'

@@ -85,6 +85,11 @@ export const PAIRING_TEXTS = {
       : 'It is new, or one device has forgotten the other. Open Add a device on it, then pick it here.',
     action: { label: 'Pair again', routeName: isHost ? 'HostPairing' : 'JoinPairing' }
   }),
+  'pairing/unknown-device': ({ name }) => ({
+    tone: 'warning',
+    title: `Not paired with ${formatObject(name)}`,
+    message: 'It tried to connect without a code. If it is yours, tap Join a shoot on it and pick this host.'
+  }),
   'pairing/removed': ({ name }) => ({
     tone: 'warning',
     title: 'Removed from the shoot',
@@ -105,6 +110,11 @@ export const PAIRING_TEXTS = {
     message: 'It cannot connect to other devices. It can still record on its own as a Camera.'
   },
 
+  'membership/shoot-ended': ({ name }) => ({
+    tone: 'info',
+    title: `${formatSubject(name)} ended the shoot`,
+    message: 'This device rejoins if the shoot is opened again. To work without it, leave in Shoot setup.'
+  }),
   'membership/lead-locked': {
     tone: 'warning',
     title: 'Lead Camera needs Pro',

@@ -32,7 +32,7 @@ function startRecordedHost ({ time, network }, advertisementChanges) {
 }
 
 for (const requestName of ['pairRequest', 'reconnectRequest']) {
-  test(`a host answers protocol 1’s ${requestName} with its own version, and says once which to update`, async () => {
+  test(`a host answers protocol 1’s ${requestName} with its own version, and says which to update`, async () => {
     const rig = createPairingRig()
     const host = await rig.addPhone('deck')
     host.pairing.openPairing()
@@ -46,8 +46,8 @@ for (const requestName of ['pairRequest', 'reconnectRequest']) {
     }
 
     const { notices, pairing } = host.getState()
-    assert.deepEqual(notices.map((notice) => getCodeText(notice).title), ['Update Tallycut on the device that is connecting'])
-    assert.equal(pairing.phase, 'open')
+    assert.equal(getCodeText(pairing.problem).title, 'Update Tallycut on the device that is connecting')
+    assert.deepEqual([pairing.phase, notices], ['open', []])
   })
 }
 

@@ -84,7 +84,7 @@ test('another protocol version is reported on both phones', async () => {
   await rig.pickHost(joiner, host)
   await rig.waitForPhase('failed', joiner)
 
-  assert.deepEqual([getProblemCode(joiner), ...host.listNoticeCodes()], Array(2).fill('pairing/version-mismatch'))
+  assert.deepEqual([getProblemCode(joiner), getProblemCode(host)], Array(2).fill('pairing/version-mismatch'))
   assert.deepEqual([host, joiner].flatMap(listRecordKeys), [])
 })
 
@@ -116,10 +116,12 @@ for (const deliveredCount of [1, 2, 3, 4]) {
   })
 }
 
-test('a drop after 5 of 6 messages leaves a one-sided record, which the next contact reports to both', async () => {
+test('a drop after 5 of 6 messages and a restart leave a one-sided record, which is reported to both', async () => {
   const { rig, host, joiner } = await pairUntilDrop(5)
   assert.deepEqual([listTrustedIds(host), listRecordKeys(joiner)], [[joiner.id], []])
   host.pairing.closePairing()
+  await rig.restartApp(joiner)
+  joiner.membership.enterRole('camera')
 
   await rig.pickHost(joiner, host)
   await rig.waitForPhase('failed', joiner)

@@ -54,11 +54,10 @@ test('a peer that leaves or is renamed while discovery is stopped leaves no stal
   assert.deepEqual(listHostNames(joiner), ['Studio'])
 })
 
-test('a reinstalled peer (same name, new key) retrying every 5 s causes one notice, and pairs again', async () => {
+test('a reinstalled peer (same name, new key) retrying every 5 s is named without a notice, and pairs again', async () => {
   const rig = createPairingRig()
   const [host, camera] = await rig.createShoot('deck', 'camera')
   const restoredRecord = await camera.services.keyValueStore.getItem('devices')
-  const noticeCodes = []
   camera.services.secretStore.secrets.clear()
   host.pairing.openPairing()
 
@@ -68,10 +67,9 @@ test('a reinstalled peer (same name, new key) retrying every 5 s causes one noti
     camera.membership.resumeLastShoot()
     await rig.time.advanceClock(5000)
     assert.deepEqual([camera.listNoticeCodes(), host.hub.getPeer(camera.id)], [['pairing/not-paired'], null])
-    noticeCodes.push(...host.listNoticeCodes())
-    for (const { id } of host.getState().notices) host.notices.dismissNotice(id)
   }
-  assert.deepEqual([noticeCodes, getPhase(host)], [['pairing/not-paired'], 'open'])
+  assert.deepEqual([host.listNoticeCodes(), getPhase(host)], [[], 'open'])
+  assert.deepEqual(host.getState().pairing.problem, { code: 'pairing/unknown-device', params: { name: 'Phone 2' } })
 
   await rig.pairPhones(camera, host)
   assert.equal(host.hub.getPeer(camera.id).name, 'Phone 2')

@@ -11,13 +11,15 @@ import { CODE_TEXTS } from '#views/texts/code-texts.js'
 // Strings that only have the form of a code: MIME types, MP4 box paths, packages, the handshake's label and other
 // message types.
 const NON_CODE_PATTERN = /^(application|audio|font|image|text|video|mdia|firebase)\/|^link\/1$/
-const OTHER_MESSAGE_TYPES = ['link/command-result', 'desktop/get-catalog', 'desktop/confirm-copy', 'watch/status']
+const OTHER_MESSAGE_TYPES = [
+  'link/command-result', 'link/violation-report', 'desktop/get-catalog', 'desktop/confirm-copy', 'watch/status'
+]
 
 const CODES_WITHOUT_TEXT = [
   // A failed connection is shown by its effect, as a `pairing/*`, `route/*` or `link/peer-*` code.
   'link/cancelled', 'link/connect-failed', 'link/connection-lost', 'link/group-failed', 'link/heartbeat-timeout',
   'link/join-denied', 'link/join-failed', 'link/listen-failed', 'link/local-network-denied', 'link/message-too-large',
-  'link/port-in-use', 'link/protocol-violation', 'link/queue-overflow',
+  'link/port-in-use', 'link/queue-overflow',
   // Only logged.
   'notifications/failed',
   // Defects, which are shown as `app/unexpected`.

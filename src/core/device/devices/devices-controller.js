@@ -43,6 +43,7 @@ export function createDevicesController ({
 }) {
   const localRecord = createPersistedState({ store, recordStore, notices, ...LOCAL_DEVICE_RECORD })
   const devicesRecord = createPersistedState({ store, recordStore, notices, ...DEVICES_RECORD })
+  const deletedDeviceIds = new Set()
   let keyPair = null
 
   const listDevices = () => selectTrustedDevices(store.getState())
@@ -82,6 +83,9 @@ export function createDevicesController ({
         (device.kind === 'desktop') === (role === 'desktop')
     },
 
+    /** Whether the device has a record, or had one since the app started. */
+    isKnown: (deviceId) => deletedDeviceIds.has(deviceId) || selectDeviceById(store.getState(), deviceId) !== undefined,
+
     async renameLocalDevice (text) {
       const name = normalizeName(text)
       if (name) await localRecord.updateState({ name })
@@ -98,6 +102,9 @@ export function createDevicesController ({
     revokeTrust: (deviceId) => setDeviceProperty(deviceId, 'trusted', false),
 
     /** Membership follows the records, so the device is disconnected before this returns. Takes are untouched. */
-    deleteTrustedDevice: (deviceId) => devicesRecord.updateState(listOtherDevices(deviceId))
+    deleteTrustedDevice (deviceId) {
+      deletedDeviceIds.add(deviceId)
+      return devicesRecord.updateState(listOtherDevices(deviceId))
+    }
   }
 }

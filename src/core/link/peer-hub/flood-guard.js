@@ -11,13 +11,14 @@ export function createFloodGuard () {
   let refilledAtUs = -Infinity
 
   return {
-    /** Throws `link/protocol-violation` once the bucket is empty. */
-    chargeFrame ({ envelopeByteCount }, nowUs) {
+    /** Call before parsing a frame. Throws `link/protocol-violation` while the bucket is empty. */
+    assertCapacity (nowUs) {
       const refillCount = Math.max(0, nowUs - refilledAtUs) / 1e6 * TOKENS_PER_SECOND
       refilledAtUs = nowUs
       tokenCount = Math.min(MAX_TOKEN_COUNT, tokenCount + refillCount)
-      tokenCount -= 1 + envelopeByteCount / ENVELOPE_BYTES_PER_TOKEN
       if (tokenCount < 0) throw createViolationError(`peer exceeds ${TOKENS_PER_SECOND} frames per second`)
-    }
+    },
+
+    chargeFrame ({ envelopeByteCount }) { tokenCount -= 1 + envelopeByteCount / ENVELOPE_BYTES_PER_TOKEN }
   }
 }

@@ -1,5 +1,5 @@
 // One secure connection as the hub uses it: frames, validation, flow control and heartbeats. Whatever a peer sends
-// reaches `onMessage` as a valid or an unsupported message, or closes this connection and no other.
+// reaches `onMessage` as a valid or an unsupported message, or reaches `onViolation` as an error.
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createFloodGuard } from './flood-guard.js'
@@ -50,6 +50,7 @@ export function createPeerConnection ({
 
   function acceptFrame (bytes) {
     const nowUs = clock.getMonotonicUs()
+    floodGuard.assertCapacity(nowUs)
     const frame = decodeFrame(bytes)
     const message = frame.envelopeByteCount > 0 ? parseMessage(agreedTypes, frame, role) : null
     const channel = message?.channel ?? 'control'
@@ -64,7 +65,7 @@ export function createPeerConnection ({
     // The rate of file data and of its acknowledgements is the link's own, so only other frames are rationed.
     const isAck = scheduler.handleFrame(frame, nowUs) && !message
     const isFileData = channel === 'file' && frame.payload.length >= MIN_ACK_INTERVAL_BYTES
-    if (!isAck && !isFileData) floodGuard.chargeFrame(frame, nowUs)
+    if (!isAck && !isFileData) floodGuard.chargeFrame(frame)
     return { epoch: frame.epoch, connectionNumber: frame.connectionNumber, message }
   }
 
@@ -74,7 +75,9 @@ export function createPeerConnection ({
     try {
       frame = acceptFrame(bytes)
     } catch (error) {
-      return close(error)
+      // An invalid frame does not make the connection responsive, but a timeout would start a reconnect loop.
+      idleTickCount = Math.min(idleTickCount, UNRESPONSIVE_TICK_COUNT)
+      return listeners.onViolation(connection, error)
     }
     const hasStateChanged = !connection.remoteIdentity || !connection.isResponsive()
     idleTickCount = 0

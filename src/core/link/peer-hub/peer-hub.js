@@ -7,6 +7,7 @@ import { createCommandSender } from './command-sender.js'
 import { canCarryMedia } from './connection-selection.js'
 import { encodeMessage } from './message-validation.js'
 import { createPeerTable } from './peer-table.js'
+import { createViolationHandler, VIOLATION_MESSAGE_TYPES, VIOLATION_REPORT_TYPE } from './violation-handler.js'
 import { createWindowAllocator } from './window-allocator.js'
 
 /**
@@ -18,18 +19,21 @@ import { createWindowAllocator } from './window-allocator.js'
  * @property {Uint8Array} payload
  * @property {number} receivedAtUs Local time.
  * @property {(error: Error) => void} closeConnection For a message that breaks a rule which no schema can state.
+ *   It counts as a violation, so violation-handler.js decides whether the connection closes.
  */
 
 export function createPeerHub ({
   clock, crypto, logger, messageTypes: featureTypes, windowAllocator = createWindowAllocator()
 }) {
-  const messageTypes = { ...featureTypes, ...COMMAND_MESSAGE_TYPES }
+  const messageTypes = { ...featureTypes, ...COMMAND_MESSAGE_TYPES, ...VIOLATION_MESSAGE_TYPES }
   const messageEvents = new Map(Object.keys(messageTypes).map((type) => [type, createEmitter()]))
   const peerConnected = createEmitter()
   const peerLost = createEmitter()
   const transportChange = createEmitter()
+  const violation = createEmitter()
+  const violationHandler = createViolationHandler({ clock, logger, onViolation: violation.emit })
 
-  const { attachConnection, disconnectPeer, getActiveConnection, listPeers } = createPeerTable({
+  const peerTable = createPeerTable({
     clock,
     crypto,
     logger,
@@ -37,20 +41,29 @@ export function createPeerHub ({
     windowAllocator,
     listeners: {
       onMessage: dispatchMessage,
+      onViolation: violationHandler.handleViolation,
       onPeerConnected: peerConnected.emit,
       onPeerLost: peerLost.emit,
       onTransportChange: transportChange.emit
     }
   })
+  const { attachConnection, getActiveConnection, listPeers } = peerTable
   const commandSender = createCommandSender({ clock, crypto, messageTypes, getActiveConnection })
   const commandReceiver = createCommandReceiver({ logger, sendMessage })
 
   peerConnected.subscribe(commandSender.retransmitCommands)
   transportChange.subscribe(commandSender.retransmitCommands)
   messageEvents.get(COMMAND_RESULT_TYPE).subscribe(commandSender.handleResult)
+  messageEvents.get(VIOLATION_REPORT_TYPE).subscribe(violationHandler.handleReport)
 
-  function dispatchMessage ({ peer, close: closeConnection }, message, receivedAtUs) {
-    const event = { peer, body: message.body, payload: message.payload, receivedAtUs, closeConnection }
+  function disconnectPeer (deviceId, finalMessage) {
+    violationHandler.clearHistory(deviceId)
+    peerTable.disconnectPeer(deviceId, finalMessage && encodeMessage(messageTypes, finalMessage))
+  }
+
+  function dispatchMessage (connection, message, receivedAtUs) {
+    const closeConnection = (error) => violationHandler.handleViolation(connection, error)
+    const event = { peer: connection.peer, body: message.body, payload: message.payload, receivedAtUs, closeConnection }
     if (message.command) commandReceiver.handleCommand(message, event)
     else if (message.isSupported) messageEvents.get(message.type).emit(event)
   }
@@ -87,6 +100,7 @@ export function createPeerHub ({
   return {
     /** Takes over an authenticated and admitted SecureConnection. */
     attachConnection,
+    /** An optional `finalMessage`, `{ type, body }`, goes out on every transport, as Wi-Fi may end before it is sent. */
     disconnectPeer,
     listPeers,
     getPeer: (deviceId) => getActiveConnection(deviceId)?.peer ?? null,
@@ -99,6 +113,8 @@ export function createPeerHub ({
     onPeerConnected: (listener) => subscribeSafely(peerConnected, listener),
     onPeerLost: (listener) => subscribeSafely(peerLost, listener),
     onTransportChange: (listener) => subscribeSafely(transportChange, listener),
+    /** Fires with `{ peer, isLocalFault }` on both devices. See violation-handler.js. */
+    onViolation: (listener) => subscribeSafely(violation, listener),
 
     /** Best effort, and never throws. Skips an absent peer, one without the type's capability, and media on BLE. */
     sendMessage,

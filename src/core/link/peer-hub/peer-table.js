@@ -54,6 +54,7 @@ export function createPeerTable ({ clock, crypto, logger, messageTypes, windowAl
       messageTypes,
       listeners: {
         onMessage: listeners.onMessage,
+        onViolation: listeners.onViolation,
         onStateChange: () => updateEntry(entry, findObsoleteConnections(entry.connections)),
         onClose (closedConnection, error) {
           if (error) logger.warn(`${transport} connection to device ${deviceId} closed`, error)
@@ -70,7 +71,8 @@ export function createPeerTable ({ clock, crypto, logger, messageTypes, windowAl
     attachConnection,
     getActiveConnection: (deviceId) => entries.get(deviceId)?.activeConnection,
     listPeers: () => Array.from(entries.values(), ({ activeConnection }) => activeConnection.peer),
-    disconnectPeer (deviceId) {
+    disconnectPeer (deviceId, finalMessage) {
+      if (finalMessage) entries.get(deviceId)?.connections.forEach(({ scheduler }) => scheduler.sendMessage(finalMessage))
       const entry = entries.get(deviceId)
       if (entry) updateEntry(entry, entry.connections)
     }

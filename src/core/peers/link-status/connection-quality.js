@@ -10,7 +10,8 @@ const MAX_SYNC_ERROR_US = 16_000
 const createAssessment = (quality, code) => ({ quality, problem: { code, params: {} } })
 
 /** Returns `{ quality: 'good' | 'poor' | 'connecting' | 'lost', problem }`. `problem` is null only when good. */
-export function assessConnection ({ connection, stats, wifiProblem }) {
+export function assessConnection ({ connection, stats, wifiProblem, peerProblem }) {
+  if (peerProblem) return { quality: stats ? 'poor' : 'lost', problem: peerProblem }
   if (!stats && connection === 'connecting') return createAssessment('connecting', 'link/peer-connecting')
   if (!stats) return createAssessment('lost', 'link/peer-lost')
   if (!stats.isResponsive) return createAssessment('poor', 'link/peer-unresponsive')

@@ -1,10 +1,13 @@
 // The state of each connection, for the connection sheet. The figures change constantly, so they are read on request
 // and never stored.
 
-import { selectHost, selectMembers } from '#core/peers/membership/membership-slice.js'
+import { selectHasHostLeft, selectHost, selectMembers } from '#core/peers/membership/membership-slice.js'
 import { selectWifiProblem } from '#core/peers/route/route-slice.js'
 
 import { assessConnection } from './connection-quality.js'
+
+const selectPeerProblem = (state, deviceId) =>
+  selectHasHostLeft(state) ? state.membership.problem : state.membership.peerProblems[deviceId]
 
 export function createLinkStatusController ({ store, hub, clockSync }) {
   function getConnectionStatus ({ deviceId, name, role, slot = null, connection }, syncErrorUs) {
@@ -12,7 +15,8 @@ export function createLinkStatusController ({ store, hub, clockSync }) {
     const stats = peer && { ...hub.getPeerStats(deviceId), transport: peer.transport, syncErrorUs }
     const wifiProblem = selectWifiProblem(store.getState(), deviceId)
     const missingCapabilities = hub.getAgreement(deviceId)?.missingCapabilities ?? []
-    const assessment = assessConnection({ connection, stats, wifiProblem })
+    const peerProblem = selectPeerProblem(store.getState(), deviceId)
+    const assessment = assessConnection({ connection, stats, wifiProblem, peerProblem })
     return { deviceId, name, role, slot, stats, missingCapabilities, ...assessment }
   }
 

@@ -10,7 +10,7 @@ import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
 import { receiveRequest, refuseRequest } from '#core/link/handshake/key-exchange.js'
 import { createSetupChannel } from '#core/link/handshake/setup-channel.js'
 
-import { selectIsHost, selectRole } from './membership-slice.js'
+import { selectIsHost, selectMembers, selectRole } from './membership-slice.js'
 
 const MAX_PENDING_CHANNEL_COUNT = 16
 
@@ -19,18 +19,35 @@ const MAX_PENDING_CHANNEL_COUNT = 16
  *
  * @typedef {object} PairingListener
  * @property {string | null} hostCode
+ * @property {(problem: object) => void} [onRefusal] An unknown device tried to connect without pairing.
  * @property {(request: import('#core/link/handshake/key-exchange.js').Request) => void} [onRequest]
  */
 
-export function createConnectionAcceptor ({ store, clock, link, logger, protocol, notices, roster }) {
+export function createConnectionAcceptor ({
+  store, clock, link, logger, protocol, notices, devices, roster, peerProblems
+}) {
   const disposer = createDisposer()
   const pendingChannels = new Set()
   let advertiser = null
   let pairingListener = null
 
+  // Anybody in range can make up a key or a version, so neither raises a notice unless the key is a known one.
+  function handleUnpairedPeer (remote) {
+    if (devices.isKnown(remote.deviceId)) return roster.handleUnpairedPeer(remote)
+    pairingListener?.onRefusal?.({ code: 'pairing/unknown-device', params: { name: remote.name } })
+  }
+
+  function handleVersionMismatch (problem) {
+    if (pairingListener?.onRefusal) return pairingListener.onRefusal(problem)
+    const isCameraMissing = selectMembers(store.getState()).some(({ connection }) => connection !== 'connected')
+    if (isCameraMissing) peerProblems.reportProblem(problem.code, problem)
+  }
+
   async function routeRequest (request) {
     if (request.mode === MODE.pair && pairingListener?.onRequest) return pairingListener.onRequest(request)
-    if (request.mode === MODE.reconnect && selectIsHost(store.getState())) return roster.acceptMember(request)
+    if (request.mode === MODE.reconnect && selectIsHost(store.getState())) {
+      return roster.acceptMember(request, { onUnpairedPeer: handleUnpairedPeer })
+    }
     refuseRequest(request, 'not-open')
     throw createHandshakeError('not-open', `no request in mode ${request.mode} is expected`)
   }
@@ -47,7 +64,7 @@ export function createConnectionAcceptor ({ store, clock, link, logger, protocol
     try {
       await routeRequest(await receiveRequest(channel, protocol))
     } catch (error) {
-      if (error.code === 'pairing/version-mismatch') roster.reportRefusal(serializeError(error))
+      if (error.code === 'pairing/version-mismatch') handleVersionMismatch(serializeError(error))
       if (error.code === 'devices/keychain-unavailable') channel.closeChannel()
       throw error
     } finally {

@@ -24,10 +24,10 @@ export function createHostConnection ({ store, clock, crypto, link, logger, prot
   const getHost = () => selectHost(store.getState())
 
   /** Runs the reconnect handshake with `deviceId`, and resolves to its Admission. */
-  async function requestAdmission ({ channel, deviceId, isResuming }) {
+  async function requestAdmission ({ channel, deviceId, isResuming, isTrusted = devices.isTrusted }) {
     try {
       const identity = devices.getIdentity(selectRole(store.getState()))
-      return await requestReconnect({ channel, crypto, identity, deviceId, isResuming, isTrusted: devices.isTrusted })
+      return await requestReconnect({ channel, crypto, identity, deviceId, isResuming, isTrusted })
     } catch (error) {
       channel.closeChannel()
       if (error.code === 'pairing/not-paired') devices.revokeTrust(deviceId)
@@ -90,8 +90,7 @@ export function createHostConnection ({ store, clock, crypto, link, logger, prot
     if (!host) return
     loopController.abort()
     const isPaired = selectDeviceById(store.getState(), host.deviceId) !== undefined
-    hub.sendMessage(host.deviceId, 'membership/leave', { isPaired })
-    hub.disconnectPeer(host.deviceId)
+    hub.disconnectPeer(host.deviceId, { type: 'membership/leave', body: { isPaired } })
     store.dispatch(clearHost(problem))
   }
 

@@ -12,9 +12,6 @@ import { membershipSlice, selectMembers, selectRole } from './membership-slice.j
 
 const { addMember, deleteMember, setMemberLabel } = membershipSlice.actions
 
-// Anybody in range can make up keys, so refusals may interrupt the host's user only this often in one shoot.
-const MAX_REFUSAL_NOTICE_COUNT = 8
-
 const MAX_REMOTE_COUNT = 4
 
 /**
@@ -47,10 +44,10 @@ export function createMemberRoster ({ store, crypto, hub, notices, devices }) {
   const removedDeviceIds = new Set()
   const reportedRefusals = new Set()
 
-  /** Shows a refusal once for each device and reason. A version mismatch precedes any `deviceId`. */
+  /** Shows a refusal once for each device and reason. */
   function reportRefusal ({ code, params }, deviceId) {
-    const key = `${code} ${deviceId ?? params.isPeerNewer}`
-    if (reportedRefusals.has(key) || reportedRefusals.size === MAX_REFUSAL_NOTICE_COUNT) return
+    const key = `${code} ${deviceId}`
+    if (reportedRefusals.has(key)) return
     reportedRefusals.add(key)
     notices.showNotice(code, { ...params, isHost: true })
   }
@@ -61,15 +58,16 @@ export function createMemberRoster ({ store, crypto, hub, notices, devices }) {
   }
 
   /** Returns the slot that `remote` would get, or throws the refusal. It changes nothing. */
-  function checkAdmission (remote) {
+  function checkAdmission (remote, { isResuming = false } = {}) {
     const state = store.getState()
     const { maxCameraCount } = selectTierLimits(state)
-    const preferredSlot = state.membership.slots[remote.deviceId]
+    const { requestedSlot, slots } = state.membership
+    const preferredSlot = (isResuming ? null : requestedSlot) ?? slots[remote.deviceId]
     return assignSlot({ members: selectMembers(state), remote, preferredSlot, maxCameraCount })
   }
 
-  function registerMember (remote) {
-    const slot = checkAdmission(remote)
+  function registerMember (remote, options) {
+    const slot = checkAdmission(remote, options)
     removedDeviceIds.delete(remote.deviceId)
     reportedRefusals.delete(`pairing/not-paired ${remote.deviceId}`)
     store.dispatch(addMember({ ...remote, slot }))
@@ -82,7 +80,7 @@ export function createMemberRoster ({ store, crypto, hub, notices, devices }) {
     if (isResuming && removedDeviceIds.has(deviceId)) throw createHandshakeError('removed', `${deviceId} was removed`)
     devices.updateDeviceName(remote)
     try {
-      return registerMember(remote)
+      return registerMember(remote, { isResuming })
     } catch (error) {
       reportRefusal(serializeError(error), deviceId)
       throw error
@@ -92,18 +90,17 @@ export function createMemberRoster ({ store, crypto, hub, notices, devices }) {
   return {
     checkAdmission,
     registerMember,
-    reportRefusal,
     handleUnpairedPeer,
 
     /** Answers a reconnect request. Resolves once the connection is attached to the hub. */
-    async acceptMember (request) {
+    async acceptMember (request, { onUnpairedPeer }) {
       const hostRole = selectRole(store.getState())
       const { connection } = await acceptReconnect({
         request,
         crypto,
         identity: devices.getIdentity(hostRole),
         isTrusted: devices.isTrusted,
-        onUnpairedPeer: handleUnpairedPeer,
+        onUnpairedPeer,
         registerPeer: (remote, { isResuming }) => registerReturningMember(remote, { isResuming, hostRole })
       })
       hub.attachConnection(connection)
@@ -126,7 +123,9 @@ export function createMemberRoster ({ store, crypto, hub, notices, devices }) {
     disconnectMembers () {
       removedDeviceIds.clear()
       reportedRefusals.clear()
-      for (const { deviceId } of selectMembers(store.getState())) hub.disconnectPeer(deviceId)
+      for (const { deviceId } of selectMembers(store.getState())) {
+        hub.disconnectPeer(deviceId, { type: 'membership/end', body: {} })
+      }
     }
   }
 }

@@ -12,8 +12,9 @@ import { createSetupChannel } from '#core/link/handshake/setup-channel.js'
 import { createConnectionAcceptor } from './connection-acceptor.js'
 import { createHostConnection } from './host-connection.js'
 import { createMemberRoster } from './member-roster.js'
-import { membershipSlice, selectHost, selectRole } from './membership-slice.js'
+import { membershipSlice, selectHost, selectResumableShoot, selectRole } from './membership-slice.js'
 import { subscribeMissingCapabilities } from './missing-capabilities.js'
+import { createPeerProblems } from './peer-problems.js'
 import { listInitialMembers, persistShootHistory } from './shoot-history.js'
 
 const { deleteMember, releaseMember, setConnection, setRole, updateMembership } = membershipSlice.actions
@@ -24,7 +25,9 @@ export function createMembershipController ({
   const disposer = createDisposer()
   const roster = createMemberRoster({ store, crypto, hub, notices, devices })
   const hostConnection = createHostConnection({ store, clock, crypto, link, logger, protocol, hub, notices, devices })
-  const acceptor = createConnectionAcceptor({ store, clock, link, logger, protocol, notices, roster })
+  const peerProblems = createPeerProblems({ store, clock })
+  const acceptor =
+    createConnectionAcceptor({ store, clock, link, logger, protocol, notices, devices, roster, peerProblems })
 
   const getRole = () => selectRole(store.getState())
   const setRadioState = (radioState) => { store.dispatch(updateMembership({ radioState })) }
@@ -47,6 +50,19 @@ export function createMembershipController ({
     changeRole(role, cameraIds.length <= maxCameraCount ? cameraIds : [])
     if (isHostRole(role)) requestRadioAccess()
     return true
+  }
+
+  function reopenShoot ({ role, cameras }) {
+    if (role === getRole()) return true
+    const state = store.getState()
+    const lastShoot = selectResumableShoot(state)
+    const pairedCameras = cameras.filter(({ deviceId }) => selectDeviceById(state, deviceId)?.trusted)
+    const cameraIds = pairedCameras.map(({ deviceId }) => deviceId)
+    const isLastShoot = lastShoot?.role === role && cameraIds.every((id) => lastShoot.cameraIds.includes(id))
+    if (isLastShoot) return startShoot(lastShoot)
+    const slots = Object.fromEntries(pairedCameras.map(({ deviceId, slot }) => [deviceId, slot]))
+    store.dispatch(updateMembership({ slots: { ...state.membership.slots, ...slots } }))
+    return startShoot({ role, cameraIds })
   }
 
   function joinHost (deviceId) {
@@ -75,6 +91,14 @@ export function createMembershipController ({
     if (!body.isPaired) roster.handleUnpairedPeer(peer)
   }
 
+  function handleEndMessage ({ peer: { deviceId, name } }) {
+    hub.disconnectPeer(deviceId)
+    store.dispatch(updateMembership({ problem: { code: 'membership/shoot-ended', params: { name } } }))
+  }
+
+  const handleViolation = ({ peer: { deviceId, name }, isLocalFault }) =>
+    peerProblems.reportProblem(deviceId, { code: 'link/protocol-violation', params: { name, isLocalFault } })
+
   function handlePeerLost ({ deviceId, role }) {
     // A Remote has no slot to keep.
     store.dispatch(role === 'remote' ? releaseMember(deviceId) : setConnection({ deviceId, connection: 'lost' }))
@@ -86,6 +110,9 @@ export function createMembershipController ({
     hub.onPeerConnected(({ deviceId }) => store.dispatch(setConnection({ deviceId, connection: 'connected' }))),
     hub.onPeerLost(handlePeerLost),
     hub.onMessage('membership/leave', handleLeaveMessage),
+    hub.onMessage('membership/end', handleEndMessage),
+    hub.onViolation(handleViolation),
+    peerProblems.dispose,
     subscribeToSelector(store, selectTrustedDevices, handleDevicesChange),
     hostConnection.dispose,
     acceptor.dispose
@@ -104,12 +131,14 @@ export function createMembershipController ({
 
     /** Returns the role, or null if there is no last shoot or the tier refuses it. */
     resumeLastShoot ({ ignoresTier } = {}) {
-      const { lastShoot } = store.getState().membership
+      const lastShoot = selectResumableShoot(store.getState())
       if (!lastShoot || !startShoot({ ...lastShoot, ignoresTier })) return null
       if (lastShoot.host) joinHost(lastShoot.host.deviceId)
       return lastShoot.role
     },
 
+    /** Hosts again for a take's `cameras`, each `{ deviceId, slot }`: as the last shoot if that includes them all. */
+    reopenShoot,
     joinHost,
     leaveHost: () => hostConnection.leaveHost(),
     removeMember: roster.removeMember,
@@ -124,6 +153,7 @@ export function createMembershipController ({
 
     // For the pairing controller.
     requestRadioAccess,
+    setRequestedSlot: (requestedSlot) => { store.dispatch(updateMembership({ requestedSlot })) },
     setPairingListener: acceptor.setPairingListener,
     checkAdmission: roster.checkAdmission,
     registerMember: roster.registerMember,

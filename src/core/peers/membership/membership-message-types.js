@@ -6,6 +6,8 @@ import { BOOLEAN_SCHEMA, defineArray, defineObject, defineString, UUID_SCHEMA } 
 export const MEMBERSHIP_MESSAGE_TYPES = {
   /** The member's user left the shoot, so its slot is free. `isPaired` is false if they also deleted the host. */
   'membership/leave': { channel: 'control', senders: MEMBER_ROLES, schema: defineObject({ isPaired: BOOLEAN_SCHEMA }) },
+  /** The host's user left the shoot. Members keep looking for the host, in case it opens the shoot again. */
+  'membership/end': { channel: 'control', senders: HOST_ROLES, schema: defineObject({}) },
   /** To a Remote: each capability that the host has and one of its cameras lacks. */
   'membership/set-missing-capabilities': {
     channel: 'control',

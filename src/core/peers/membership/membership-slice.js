@@ -2,26 +2,34 @@
 
 import { createSelector, createSlice } from '@reduxjs/toolkit'
 
+import { selectTrustedDevices } from '#core/device/devices/devices-slice.js'
 import { isHostRole } from '#core/foundation/common/roles.js'
 
-const NO_SHOOT = { role: null, localSlot: null, host: null, members: [], missingCapabilities: [], problem: null }
+import { filterLastShoot, recordHostedShoot } from './last-shoot.js'
+
+const NO_SHOOT = {
+  role: null,
+  localSlot: null,
+  host: null,
+  members: [],
+  missingCapabilities: [],
+  problem: null,
+  /** See peer-problems.js. */
+  peerProblems: {},
+  /** The slot whose empty button opened the pairing screen, or null. */
+  requestedSlot: null,
+  isLastShootCurrent: false
+}
 
 const omitMember = (members, deviceId) => members.filter((member) => member.deviceId !== deviceId)
 const findMember = (members, deviceId) => members.find((member) => member.deviceId === deviceId)
-
-function removeFromLastShoot (state, deviceId) {
-  if (!state.lastShoot) return
-  const { host, cameraIds } = state.lastShoot
-  state.lastShoot.cameraIds = cameraIds.filter((cameraId) => cameraId !== deviceId)
-  if (host ? host.deviceId === deviceId : state.lastShoot.cameraIds.length === 0) state.lastShoot = null
-}
 
 export const membershipSlice = createSlice({
   name: 'membership',
   initialState: {
     ...NO_SHOOT,
     radioState: { bluetooth: 'unknown', wifi: 'unknown' },
-    /** `{ role, host: { deviceId, name, role } | null, cameraIds }` of the latest shoot with another device. */
+    /** `{ role, host: { deviceId, name, role } | null, cameraIds, remoteIds }` of the latest shoot with others. */
     lastShoot: null,
     /** By device id, the slot that a camera last had on this host, and the name that this host's user gave it. */
     slots: {},
@@ -36,20 +44,25 @@ export const membershipSlice = createSlice({
     setHost (state, { payload: { deviceId, name, role, slot = null } }) {
       const connection = state.host?.deviceId === deviceId ? state.host.connection : 'connecting'
       Object.assign(state, { host: { deviceId, name, role, connection }, localSlot: slot, problem: null })
-      state.lastShoot = { role: state.role, host: { deviceId, name, role }, cameraIds: [] }
+      state.lastShoot = { role: state.role, host: { deviceId, name, role }, cameraIds: [], remoteIds: [] }
     },
 
-    clearHost: (state, { payload: problem = null }) => ({ ...state, host: null, localSlot: null, problem }),
+    setPeerProblem (state, { payload: { key, problem } }) {
+      if (problem) state.peerProblems[key] = problem
+      else delete state.peerProblems[key]
+    },
+
+    clearHost: (state, { payload: problem = null }) =>
+      ({ ...state, host: null, localSlot: null, problem, peerProblems: {} }),
 
     addMember (state, { payload: { deviceId, name, role, slot } }) {
       const connection = findMember(state.members, deviceId)?.connection ?? 'connecting'
       const member = { deviceId, role, slot, name: state.labels[deviceId] ?? name, connection, isLocal: false }
       state.members = [...omitMember(state.members, deviceId), member]
         .sort((left, right) => (left.slot ?? Number.MAX_VALUE) - (right.slot ?? Number.MAX_VALUE))
-      if (slot === null) return
-      const cameras = state.members.filter((other) => other.role === 'camera')
-      state.slots[deviceId] = slot
-      state.lastShoot = { role: state.role, host: null, cameraIds: cameras.map((camera) => camera.deviceId) }
+      if (slot !== null) state.slots[deviceId] = slot
+      if (slot === state.requestedSlot) state.requestedSlot = null
+      recordHostedShoot(state)
     },
 
     setConnection (state, { payload: { deviceId, connection } }) {
@@ -69,7 +82,8 @@ export const membershipSlice = createSlice({
       state.members = omitMember(state.members, deviceId)
       delete state.slots[deviceId]
       delete state.labels[deviceId]
-      removeFromLastShoot(state, deviceId)
+      delete state.peerProblems[deviceId]
+      state.lastShoot = filterLastShoot(state.lastShoot, (otherId) => otherId !== deviceId)
     }
   }
 })
@@ -99,14 +113,24 @@ const BLUETOOTH_PROBLEMS = {
 
 export const selectBluetoothProblem = (state) => BLUETOOTH_PROBLEMS[state.membership.radioState.bluetooth] ?? null
 
-/** Why this device cannot reach its host or be reached, or null. A solo camera needs no radio. */
+export const selectHasHostLeft = (state) => state.membership.problem?.code === 'membership/shoot-ended'
+
+/** Why this device cannot reach or understand the others, or null. A solo camera needs no radio. */
 export function selectMembershipProblem (state) {
   const needsRadio = selectIsHost(state) || selectHost(state) !== null
-  return (needsRadio ? selectBluetoothProblem(state) : null) ?? state.membership.problem
+  const { problem, peerProblems } = state.membership
+  return (needsRadio ? selectBluetoothProblem(state) : null) ?? problem ?? Object.values(peerProblems)[0] ?? null
 }
 
+/** The last shoot without the devices that are no longer paired, or null. */
+export const selectResumableShoot = createSelector(
+  [(state) => state.membership.lastShoot, selectTrustedDevices],
+  (lastShoot, devices) =>
+    filterLastShoot(lastShoot, (deviceId) => devices.some(({ id, trusted }) => trusted && id === deviceId))
+)
+
 /** `{ role, hostName, cameraCount }`, or null. A Lead counts as a camera. */
-export const selectLastShoot = createSelector([(state) => state.membership.lastShoot], (lastShoot) => lastShoot && {
+export const selectLastShoot = createSelector([selectResumableShoot], (lastShoot) => lastShoot && {
   role: lastShoot.role,
   hostName: lastShoot.host?.name ?? null,
   cameraCount: lastShoot.cameraIds.length + (lastShoot.role === 'lead' ? 1 : 0)

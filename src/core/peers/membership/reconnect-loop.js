@@ -8,6 +8,9 @@ import { openSetupChannel } from '#core/link/handshake/setup-channel.js'
 import { discoverDevices } from './discover-devices.js'
 
 const RETRY_BACKOFF = { minMs: 250, maxMs: 5000 }
+// A connection that closes within this time counts as a failure, once TOLERATED_SHORT_COUNT in a row have done so.
+const SHORT_CONNECTION_US = 2_000_000
+const TOLERATED_SHORT_COUNT = 3
 // A device that advertises no shared version is still contacted this often, so that its own screen reports it.
 const MISMATCH_INTERVAL_US = 60_000_000
 
@@ -59,9 +62,12 @@ export async function runReconnectLoop ({
 
   if (connection) await waitForEvent(signal, connection.onClose)
   let openConnection = await connectDevice()
+  let shortCount = 0
   while (!signal.aborted) {
+    const openedAtUs = clock.getMonotonicUs()
     await waitForEvent(signal, openConnection.onClose)
-    // The delay keeps a connection that closes at once from causing a busy loop.
-    openConnection = await connectDevice(RETRY_BACKOFF.minMs)
+    shortCount = clock.getMonotonicUs() - openedAtUs < SHORT_CONNECTION_US ? shortCount + 1 : 0
+    const delayMs = RETRY_BACKOFF.minMs * 2 ** Math.max(0, shortCount - TOLERATED_SHORT_COUNT)
+    openConnection = await connectDevice(Math.min(delayMs, RETRY_BACKOFF.maxMs))
   }
 }

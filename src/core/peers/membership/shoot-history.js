@@ -14,12 +14,16 @@ import { membershipSlice } from './membership-slice.js'
 const RECORD_KEY = 'shoot-history'
 const HOST_SCHEMA = defineObject({ deviceId: UUID_SCHEMA, name: NAME_SCHEMA, role: defineEnum(HOST_ROLES) })
 const RECORD_FORMAT = {
-  version: 1,
+  version: 2,
+  migrations: {
+    1: (history) => ({ ...history, lastShoot: history.lastShoot && { ...history.lastShoot, remoteIds: [] } })
+  },
   schema: defineObject({
     lastShoot: defineNullable(defineObject({
       role: defineEnum([...HOST_ROLES, ...MEMBER_ROLES]),
       host: defineNullable(HOST_SCHEMA),
-      cameraIds: defineArray(UUID_SCHEMA)
+      cameraIds: defineArray(UUID_SCHEMA),
+      remoteIds: defineArray(UUID_SCHEMA)
     })),
     slots: defineDictionary(SLOT_SCHEMA),
     labels: defineDictionary(NAME_SCHEMA)

@@ -9,8 +9,9 @@ import { createHostCode } from '#core/link/handshake/pairing-codes.js'
 import { selectHost, selectIsHost, selectRole } from '#core/peers/membership/membership-slice.js'
 
 import { subscribeNearbyDevices } from './nearby-devices.js'
-import { createAttemptRunner, createHostSteps, createJoinerSteps } from './pairing-attempt.js'
+import { createAttemptRunner } from './pairing-attempt.js'
 import { pairingSlice, selectPairing } from './pairing-slice.js'
+import { createHostSteps, createJoinerSteps } from './pairing-steps.js'
 import { createRequestQueue } from './request-queue.js'
 
 const { resetPairing, updatePairing } = pairingSlice.actions
@@ -19,6 +20,8 @@ export function createPairingController ({
   store, clock, crypto, link, logger, protocol, hub, notices, devices, membership
 }) {
   const disposer = createDisposer()
+  // By device id. See createJoinerSteps.
+  const confirmedKeys = new Map()
   // Null unless attempts may start: `{ runner, identity, updateState }`.
   let opening = null
   // Kept for the whole shoot, so that a joiner's list is still right when the host opens the screen again.
@@ -35,7 +38,7 @@ export function createPairingController ({
 
   const closePairing = () => stopPairing()
   const blockPairing = (blockingProblem) =>
-    stopPairing({ phase: 'failed', problem: getPairing().problem, blockingProblem })
+    stopPairing({ phase: 'failed', problem: getPairing().problem, slot: getPairing().slot, blockingProblem })
 
   function createOpening (identity) {
     // An attempt settles after its screen has closed, and must not change the state of the next opening.
@@ -65,10 +68,11 @@ export function createPairingController ({
       onCountChange: (queuedCount) => updateState({ queuedCount })
     })
     disposer.add(queue.closeQueue)
-    return { hostCode, onRequest: queue.addRequest }
+    return { hostCode, onRequest: queue.addRequest, onRefusal: (problem) => updateState({ problem }) }
   }
 
-  function openPairing () {
+  /** On a host, the next camera that joins gets `slot` if it is free. */
+  function openPairing ({ slot = null } = {}) {
     closePairing()
     const state = store.getState()
     if (!selectRole(state)) return
@@ -81,10 +85,12 @@ export function createPairingController ({
     const listener = selectIsHost(state) ? listenForJoiners(opening) : { hostCode: null }
     const onChange = (nearbyDevices) => updateState({ nearbyDevices })
     const onError = (error) => updateState({ problem: serializeError(error) })
-    updateState({ phase: 'open', hostCode: listener.hostCode })
+    updateState({ phase: 'open', hostCode: listener.hostCode, slot })
     membership.requestRadioAccess()
     membership.setPairingListener(listener)
+    membership.setRequestedSlot(slot)
     disposer.add(
+      () => membership.setRequestedSlot(null),
       () => membership.setPairingListener(null),
       subscribeNearbyDevices({ link, clock, protocol, onChange, onError })
     )
@@ -99,7 +105,9 @@ export function createPairingController ({
     if (selectHost(state)?.deviceId === deviceId) return updateState({ phase: 'paired' })
     const isTrusted = selectDeviceById(state, deviceId)?.trusted ?? false
     const onQueued = () => updateState({ phase: 'queued' })
-    runner.runAttempt(createJoinerSteps({ clock, crypto, link, membership, identity, host, isTrusted, onQueued }))
+    runner.runAttempt(createJoinerSteps({
+      clock, crypto, link, membership, identity, host, isTrusted, confirmedKeys, onQueued
+    }))
   }
 
   const unsubscribeFromRole = subscribeToSelector(store, selectRole, () => {

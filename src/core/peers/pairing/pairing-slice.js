@@ -13,6 +13,8 @@ import { isHostRole } from '#core/foundation/common/roles.js'
 const INITIAL_STATE = {
   phase: 'closed',
   hostCode: null,
+  /** The slot that the screen was opened for, or null. */
+  slot: null,
   nearbyDevices: [],
   /** `{ peer: { deviceId, name, kind, role } | null, code, expiresAtUs }`. `expiresAtUs` ends the current phase. */
   attempt: null,

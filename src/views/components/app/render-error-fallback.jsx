@@ -7,7 +7,8 @@ import { useSelector } from 'react-redux'
 import { selectRole } from '#core/peers/membership/membership-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
-import { LeaveDialog, selectLeaveWarning } from '#views/components/role-screen/leave-dialog.jsx'
+import { LeaveDialog } from '#views/components/role-screen/leave-dialog.jsx'
+import { selectLeaveWarning } from '#views/components/role-screen/leave-warning.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 /** A reset reopens the held role's page, which can throw again, so the role can also be left from here. */

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { View } from 'react-native'
+import { useSelector } from 'react-redux'
 
 import { Button } from '#views/components/common/button.jsx'
 import { Dialog } from '#views/components/common/dialog.jsx'
@@ -8,8 +9,11 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatShortId, KIND_LABELS, quoteName } from '#views/texts/device-labels.js'
 import { formatDate } from '#views/texts/format.js'
 
+import { selectForgetMessage } from './forget-message.js'
+
 export function PairedDeviceRow ({ device: { id, name, kind, pairedAt, trusted } }) {
   const { devices } = useControllers()
+  const forgetMessage = useSelector((state) => selectForgetMessage(state, id))
   const [isDialogOpen, setIsDialogOpen] = useState(false)
   const status = trusted ? `Trusted since ${formatDate(pairedAt)}` : 'Pair again in your next shoot'
 
@@ -25,7 +29,7 @@ export function PairedDeviceRow ({ device: { id, name, kind, pairedAt, trusted }
       {isDialogOpen && (
         <Dialog
           title={`Forget ${quoteName(name)}?`}
-          message='It is disconnected now, and needs a new code to connect again. Your takes and recordings are kept.'
+          message={forgetMessage}
           confirmLabel='Forget'
           isDestructive
           onConfirm={() => devices.deleteTrustedDevice(id)}

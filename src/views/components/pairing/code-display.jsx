@@ -6,7 +6,19 @@ import { getCardStyle, SPACING } from '#views/styles/tokens.js'
 
 /** A screen reader speaks this as six digits, not as one number. */
 export const formatSpokenCode = (code) => Array.from(code).join(', ')
-export const formatGroupedCode = (code) => `${code.slice(0, 3)}\u00a0${code.slice(3)}`
+const formatGroupedCode = (code) => `${code.slice(0, 3)}\u00a0${code.slice(3)}`
+
+/** Small, because it only tells hosts apart and must not be taken for the code to confirm. */
+export function HostCode ({ code, ...viewProps }) {
+  const styles = useStyles()
+
+  return (
+    <View style={styles.hostCode} {...viewProps}>
+      <AppText variant='caption' color='textSecondary'>Host code</AppText>
+      <AppText>{formatGroupedCode(code)}</AppText>
+    </View>
+  )
+}
 
 export function CodeDisplay ({ label, code, isTall }) {
   const styles = useStyles()
@@ -21,5 +33,6 @@ export function CodeDisplay ({ label, code, isTall }) {
 
 const useStyles = createStylesHook((colors) => ({
   box: { alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.md, ...getCardStyle(colors) },
+  hostCode: { alignItems: 'flex-end' },
   tall: { minHeight: 160 }
 }))

@@ -1,9 +1,14 @@
-import { AppText } from '#views/components/common/app-text.jsx'
+import { useState } from 'react'
+import { useSelector } from 'react-redux'
+
+import { selectPendingHosts } from '#core/library/transfers/pending-hosts.js'
+import { Dialog } from '#views/components/common/dialog.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
+import { formatPendingHost } from '#views/components/transfers/pending-host-text.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatShortId, formatUpdateHint, ROLE_LABELS } from '#views/texts/device-labels.js'
 
-import { formatGroupedCode, formatSpokenCode } from './code-display.jsx'
+import { formatSpokenCode, HostCode } from './code-display.jsx'
 
 function getHostHint ({ hostCode, isTrusted, versionMismatch }) {
   if (versionMismatch) return formatUpdateHint(versionMismatch)
@@ -14,16 +19,34 @@ function getHostHint ({ hostCode, isTrusted, versionMismatch }) {
 export function HostRow ({ host }) {
   const { pairing } = useControllers()
   const { deviceId, name, role, hostCode } = host
+  const otherPendingHosts = useSelector(selectPendingHosts).filter((other) => other.deviceId !== deviceId)
+  const [isConfirming, setIsConfirming] = useState(false)
   const lines = [`${ROLE_LABELS[role]} · ${formatShortId(deviceId)}`, getHostHint(host)].filter(Boolean)
   const spokenCode = hostCode && `host code ${formatSpokenCode(hostCode)}`
 
+  function chooseHost () {
+    setIsConfirming(false)
+    pairing.chooseHost(deviceId)
+  }
+
   return (
-    <ListRow
-      title={name}
-      description={lines.join('\n')}
-      trailing={hostCode && <AppText variant='heading'>{formatGroupedCode(hostCode)}</AppText>}
-      aria-label={[name, spokenCode, ...lines].filter(Boolean).join(', ')}
-      onPress={() => pairing.chooseHost(deviceId)}
-    />
+    <>
+      <ListRow
+        title={name}
+        description={lines.join('\n')}
+        trailing={hostCode && <HostCode code={hostCode} />}
+        aria-label={[name, spokenCode, ...lines].filter(Boolean).join(', ')}
+        onPress={() => otherPendingHosts.length > 0 ? setIsConfirming(true) : chooseHost()}
+      />
+      {isConfirming && (
+        <Dialog
+          title='Join another host?'
+          message={[...otherPendingHosts.map(formatPendingHost), 'Nothing is lost: send it later from Shoot.'].join('. ')}
+          confirmLabel='Join'
+          onConfirm={chooseHost}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
   )
 }

@@ -9,7 +9,7 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 /** Shows why the last attempt failed, then `children`, or in their place the reason why none can start. */
 export function PairingProblems ({ children }) {
   const { pairing } = useControllers()
-  const { problem, blockingProblem } = useSelector(selectPairing)
+  const { problem, blockingProblem, slot } = useSelector(selectPairing)
   const bluetoothProblem = useSelector(selectBluetoothProblem)
 
   if (bluetoothProblem) return <ProblemAlert problem={bluetoothProblem} />
@@ -18,7 +18,7 @@ export function PairingProblems ({ children }) {
     <>
       {blockingProblem && (
         <ProblemAlert problem={blockingProblem}>
-          <Button label='Start again' variant='primary' onPress={() => pairing.openPairing()} />
+          <Button label='Start again' variant='primary' onPress={() => pairing.openPairing({ slot })} />
         </ProblemAlert>
       )}
       {problem && <ProblemAlert problem={problem} />}

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectHost } from '#core/peers/membership/membership-slice.js'
+import { selectHasHostLeft, selectHost } from '#core/peers/membership/membership-slice.js'
 import { selectCameras, selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
@@ -17,7 +17,9 @@ export function CameraList () {
   const cameras = useSelector(selectCameras)
   const onAirSlot = useSelector((state) => selectIsRolling(state) ? selectOnAirSlot(state) : null)
   const isHostConnected = useSelector((state) => selectHost(state)?.connection === 'connected')
+  const hasHostLeft = useSelector(selectHasHostLeft)
 
+  if (hasHostLeft) return <StatusMessage title='No shoot is open' message='Tap Last shoot on the host to go on.' />
   if (!isHostConnected) {
     return (
       <StatusMessage isBusy title='Looking for the host' message='Move closer to it, and keep Tallycut open on both.' />

@@ -2,11 +2,12 @@ import Link from 'lucide-react-native/icons/link'
 import Unlink from 'lucide-react-native/icons/unlink'
 import { useSelector } from 'react-redux'
 
-import { selectHost, selectLocalSlot } from '#core/peers/membership/membership-slice.js'
+import { selectHasHostLeft, selectHost, selectLocalSlot } from '#core/peers/membership/membership-slice.js'
 import { selectCameras } from '#core/shoot/session/session-selectors.js'
 import { Badge } from '#views/components/common/badge.jsx'
 
 function selectStatusText (state) {
+  if (selectHasHostLeft(state)) return 'Shoot ended'
   const connection = selectHost(state)?.connection
   if (connection !== 'connected') return connection === 'lost' ? 'Reconnecting' : 'Connecting'
   if (selectLocalSlot(state) === null) return 'Connected'

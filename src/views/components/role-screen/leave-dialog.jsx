@@ -1,7 +1,3 @@
-import { selectHasUnsentClips } from '#core/library/transfers/outgoing-clips.js'
-import { selectIsDownloading } from '#core/library/transfers/transfer-selectors.js'
-import { selectHost, selectIsHost, selectRole } from '#core/peers/membership/membership-slice.js'
-import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { Dialog } from '#views/components/common/dialog.jsx'
 
 const RECORDING_PROPS =
@@ -41,17 +37,12 @@ const PROPS_BY_WARNING = {
     ...TRANSFER_PROPS,
     title: 'This camera is still sending its copy',
     message: 'Leaving pauses it, and nothing is lost. It goes on when you join the shoot again.'
+  },
+  pendingUpload: {
+    ...TRANSFER_PROPS,
+    title: 'The host does not have this camera’s copy yet',
+    message: 'Its take lacks this angle until the two connect again. Nothing is lost: Shoot lists the copy until then.'
   }
-}
-
-/** What leaving the role would interrupt, or null. */
-export function selectLeaveWarning (state) {
-  const host = selectHost(state)
-  if (selectRole(state) === 'remote') return null
-  if (selectIsRolling(state) && host) return 'memberTake'
-  if (selectIsRolling(state)) return selectIsHost(state) ? 'hostTake' : 'soloTake'
-  if (host) return host.connection === 'connected' && selectHasUnsentClips(state, host.deviceId) ? 'upload' : null
-  return selectIsDownloading(state) ? 'download' : null
 }
 
 export function LeaveDialog ({ warning, ...dialogProps }) {

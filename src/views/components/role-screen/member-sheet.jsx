@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
@@ -13,6 +14,8 @@ import { ConnectionSheet } from '#views/components/link/connection-sheet.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { ROLE_LABELS } from '#views/texts/device-labels.js'
 import { CONNECTION_TEXTS } from './camera-status-text.js'
+import { LeaveDialog } from './leave-dialog.jsx'
+import { selectLeaveWarning } from './leave-warning.js'
 
 const describeHost = ({ role, connection }) => `Hosting as ${ROLE_LABELS[role]} · ${CONNECTION_TEXTS[connection]}`
 
@@ -22,6 +25,15 @@ export function MemberSheet ({ onClose }) {
   const { membership } = useControllers()
   const host = useSelector(selectHost)
   const isRecording = useSelector(selectIsRecording)
+  const warning = useSelector(selectLeaveWarning)
+  const [isConfirming, setIsConfirming] = useState(false)
+
+  function leaveHost () {
+    setIsConfirming(false)
+    membership.leaveHost()
+  }
+
+  const handleLeave = () => warning ? setIsConfirming(true) : leaveHost()
 
   function handleJoin () {
     onClose()
@@ -37,9 +49,10 @@ export function MemberSheet ({ onClose }) {
       <ButtonRow>
         {host && <SheetButton label='Connections' sheet={ConnectionSheet} />}
         {host
-          ? <Button label='Leave the shoot' disabled={isRecording} onPress={() => membership.leaveHost()} />
+          ? <Button label='Leave the shoot' disabled={isRecording} onPress={handleLeave} />
           : <Button label='Find a shoot' variant='primary' disabled={isRecording} onPress={handleJoin} />}
       </ButtonRow>
+      {isConfirming && <LeaveDialog warning={warning} onConfirm={leaveHost} onCancel={() => setIsConfirming(false)} />}
     </Sheet>
   )
 }

@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { useControllers } from '#views/hooks/use-runtime.js'
-import { LeaveDialog, selectLeaveWarning } from './leave-dialog.jsx'
+import { LeaveDialog } from './leave-dialog.jsx'
+import { selectLeaveWarning } from './leave-warning.js'
 
 /**
  * Holds `role` for a page. Only the user's own navigation leaves the role, never an unmount, and during a take or a

@@ -43,7 +43,7 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
   const touchDownProps = useTouchDown(isConnected, (atLocalUs) => {
     if (session.switchAngle({ slot, atLocalUs })) haptics.triggerFeedback('impact')
   })
-  const pairingProps = { [isRolling ? 'onLongPress' : 'onPress']: () => navigation.navigate('HostPairing') }
+  const pairingProps = { [isRolling ? 'onLongPress' : 'onPress']: () => navigation.navigate('HostPairing', { slot }) }
   const [emptyText, emptyLabel] = isRolling ? ['+ Hold', 'hold to add a camera'] : ['+ Add', 'add a camera']
 
   const statusText = getStatusText({ camera, isSelected, isRolling })

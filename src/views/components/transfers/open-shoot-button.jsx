@@ -4,11 +4,19 @@ import { useSelector } from 'react-redux'
 import { selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { ROLE_OPTIONS } from '#views/components/role-picker/role-options.js'
+import { useControllers } from '#views/hooks/use-runtime.js'
 
 /** Hosts again, so that the cameras of `take` can reconnect. A Deck collects for a Lead whose Pro has ended. */
 export function OpenShootButton ({ take }) {
   const navigation = useNavigation()
+  const { membership } = useControllers()
   const { canLead } = useSelector(selectTierLimits)
-  const { routeName } = ROLE_OPTIONS[canLead ? take.hostRole : 'deck']
-  return <Button label='Open the shoot' variant='primary' isCompact onPress={() => navigation.navigate(routeName)} />
+  const role = canLead ? take.hostRole : 'deck'
+
+  function openShoot () {
+    membership.reopenShoot({ role, cameras: take.cameras })
+    navigation.navigate(ROLE_OPTIONS[role].routeName)
+  }
+
+  return <Button label='Open the shoot' variant='primary' isCompact onPress={openShoot} />
 }
