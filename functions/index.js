@@ -1,4 +1,4 @@
-// The two callable functions. There is no sign-in: a caller proves a purchase, or knows a code.
+// The callable functions. There is no sign-in: a caller proves a purchase, or knows a code or an install id.
 
 import { initializeApp } from 'firebase-admin/app'
 import { getFirestore } from 'firebase-admin/firestore'
@@ -19,3 +19,4 @@ const handlers = createLoanHandlers({
 export const createSeatLoan =
   onCall({ ...CALLABLE_OPTIONS, secrets: SECRET_NAMES }, ({ data }) => handlers.createSeatLoan(data))
 export const redeemSeatLoan = onCall(CALLABLE_OPTIONS, ({ data }) => handlers.redeemSeatLoan(data))
+export const cancelSeatLoan = onCall(CALLABLE_OPTIONS, ({ data }) => handlers.cancelSeatLoan(data))

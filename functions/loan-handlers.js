@@ -1,15 +1,15 @@
-// Issues and redeems seat loans. Each call is one transaction: a refusal writes nothing, and a retry of the same
-// request returns the loan that the first attempt wrote.
+// Issues, redeems and cancels seat loans. Each call is one transaction: a refusal writes nothing, and a retry of the
+// same request returns the loan that the first attempt wrote.
 
 import { randomBytes } from 'node:crypto'
 
 import {
-  CODE_LIFETIME_DAYS, convertLoanSnapshot, DAY_MS, generateLoanCode, isLoanActive, LOAN_COLLECTION,
+  CODE_LIFETIME_DAYS, convertLoanSnapshot, DAY_MS, generateLoanCode, isLoanActive, isLoanCancelled, LOAN_COLLECTION,
   MAX_ACTIVE_LOAN_COUNT, MAX_LOAN_DAYS
 } from '../src/core/device/entitlement/loan-rules.js'
 
 import { createRefusal } from './refusal.js'
-import { computeHash, parseCreateRequest, parseRedeemRequest } from './requests.js'
+import { computeHash, parseCodeRequest, parseCreateRequest } from './requests.js'
 
 const MAX_ACTIVE_DURATION_MS = (CODE_LIFETIME_DAYS + MAX_LOAN_DAYS) * DAY_MS
 
@@ -44,26 +44,45 @@ export function createLoanHandlers ({ firestore, verifyPurchase }) {
     })
   }
 
-  async function redeemSeatLoan (data) {
-    const { installHash, requestHash, code } = parseRedeemRequest(data)
+  /** Runs `updateLoan` in a transaction on the loan whose code is in `data`. */
+  async function runCodeTransaction (data, updateLoan) {
+    const { code, ...caller } = parseCodeRequest(data)
 
     return runLoanTransaction(async (transaction, nowMs) => {
       const snapshot = await transaction.get(loans.doc(code))
       if (!snapshot.exists) throw createRefusal('unknown-code', 'no loan has this code')
-
-      const loan = convertLoanSnapshot(snapshot)
-      if (snapshot.get('redeemRequestId') === requestHash) return loan
-      if (loan.redeemedBy) throw createRefusal('code-used', 'the loan has already been redeemed')
-      if (!isLoanActive(loan, nowMs)) {
-        throw createRefusal('code-lapsed', `issuedAt ${loan.issuedAt} is over ${CODE_LIFETIME_DAYS} days ago`)
-      }
-      if (snapshot.get('issuerInstallId') === installHash) throw createRefusal('own-code', 'installId issued this loan')
-
-      const expiresAt = new Date(nowMs + loan.days * DAY_MS)
-      transaction.update(snapshot.ref, { redeemedBy: installHash, redeemRequestId: requestHash, expiresAt })
-      return { ...loan, redeemedBy: installHash, expiresAt: expiresAt.toISOString() }
+      const isIssuer = snapshot.get('issuerInstallId') === caller.installHash
+      return updateLoan({ ...caller, transaction, snapshot, loan: convertLoanSnapshot(snapshot), isIssuer, nowMs })
     })
   }
 
-  return { createSeatLoan, redeemSeatLoan }
+  return {
+    createSeatLoan,
+    redeemSeatLoan: (data) => runCodeTransaction(data, redeemLoan),
+    cancelSeatLoan: (data) => runCodeTransaction(data, cancelLoan)
+  }
+}
+
+function redeemLoan ({ transaction, snapshot, loan, isIssuer, installHash, requestHash, nowMs }) {
+  if (snapshot.get('redeemRequestId') === requestHash) return loan
+  if (loan.redeemedBy) throw createRefusal('code-used', 'the loan has already been redeemed')
+  if (isLoanCancelled(loan)) throw createRefusal('code-cancelled', `the loan was cancelled at ${loan.expiresAt}`)
+  if (!isLoanActive(loan, nowMs)) {
+    throw createRefusal('code-lapsed', `issuedAt ${loan.issuedAt} is over ${CODE_LIFETIME_DAYS} days ago`)
+  }
+  if (isIssuer) throw createRefusal('own-code', 'installId issued this loan')
+
+  const expiresAt = new Date(nowMs + loan.days * DAY_MS)
+  transaction.update(snapshot.ref, { redeemedBy: installHash, redeemRequestId: requestHash, expiresAt })
+  return { ...loan, redeemedBy: installHash, expiresAt: expiresAt.toISOString() }
+}
+
+function cancelLoan ({ transaction, snapshot, loan, isIssuer, nowMs }) {
+  if (!isIssuer) throw createRefusal('not-issuer', 'installId did not issue this loan')
+  if (loan.redeemedBy) throw createRefusal('seat-in-use', 'a redeemed loan cannot be cancelled')
+  if (!isLoanActive(loan, nowMs)) return loan
+
+  const expiresAt = new Date(nowMs)
+  transaction.update(snapshot.ref, { expiresAt })
+  return { ...loan, expiresAt: expiresAt.toISOString() }
 }

@@ -6,13 +6,15 @@ const ERROR_CODES_BY_REASON = {
   'invalid-request': 'invalid-argument',
   'invalid-purchase': 'permission-denied',
   'purchase-refunded': 'permission-denied',
+  'not-issuer': 'permission-denied',
   'store-not-configured': 'failed-precondition',
-  // The app reads `unavailable` as its own lack of a connection.
   'store-unavailable': 'aborted',
   'too-many-loans': 'resource-exhausted',
   'unknown-code': 'not-found',
   'code-used': 'already-exists',
   'code-lapsed': 'failed-precondition',
+  'code-cancelled': 'failed-precondition',
+  'seat-in-use': 'failed-precondition',
   'own-code': 'failed-precondition'
 }
 

@@ -20,7 +20,7 @@ const CREATE_SCHEMA = defineObject({
   ])
 })
 
-const REDEEM_SCHEMA = defineObject({ ...CALLER_PROPERTIES, code: defineString(64) })
+const CODE_REQUEST_SCHEMA = defineObject({ ...CALLER_PROPERTIES, code: defineString(64) })
 
 export const computeHash = (...parts) => createHash('sha256').update(parts.join('/')).digest('hex')
 
@@ -34,8 +34,8 @@ export function parseCreateRequest (data) {
   return { ...parseCaller(CREATE_SCHEMA, data), days: data.days, signedPurchase: data.signedPurchase }
 }
 
-export function parseRedeemRequest (data) {
-  const caller = parseCaller(REDEEM_SCHEMA, data)
+export function parseCodeRequest (data) {
+  const caller = parseCaller(CODE_REQUEST_SCHEMA, data)
   const code = parseLoanCode(data.code)
   if (!code) throw createRefusal('invalid-request', `data/code is not ${CODE_LENGTH} base 32 characters`)
   return { ...caller, code }

@@ -45,6 +45,8 @@ export function createFakeSeatLoans ({ clock }) {
       return updateLoan(code, { redeemedBy: 'install-hash', expiresAt: formatTime(days * DAY_MS) })
     }),
 
+    cancelSeatLoan: defineFunction(({ code }) => updateLoan(code, { expiresAt: formatTime() })),
+
     subscribeLoans ({ codes, onLoan }) {
       requests.push({ codes })
       for (const code of codes) onLoan(loans.get(code))

@@ -7,16 +7,15 @@ import { openFirebaseConnection } from './firebase-connection.js'
 
 const FUNCTIONS_CODE_PREFIX = 'functions/'
 
-// The SDK also reports a network failure and a captive portal's page as `internal`. Only an exception in the function
-// has the status in capitals as its message.
-const isUnreachable = (errorCode, message) => ['deadline-exceeded', 'unavailable'].includes(errorCode) ||
-  (errorCode === 'internal' && !message.startsWith('INTERNAL'))
+// The SDK gives a network failure, a captive portal's page and a server's failure the same code, `internal`. Only the
+// end of its message has the HTTP status (`_errorForResponse` in @firebase/functions). A captive portal may send 511.
+const hasServerAnswered = ({ message }) => /\[(?!511)[45]\d\d\]$/.test(message)
 
 function convertCallError (error, functionName) {
   if (!error.code?.startsWith(FUNCTIONS_CODE_PREFIX)) return error
   const errorCode = error.code.slice(FUNCTIONS_CODE_PREFIX.length)
   const message = `${functionName}: ${error.message}`
-  if (isUnreachable(errorCode, error.message)) return new AppError('seat-loan/unreachable', message, { cause: error })
+  if (!hasServerAnswered(error)) return new AppError('seat-loan/unreachable', message, { cause: error })
   const params = { errorCode, reason: error.details?.reason ?? null }
   return new AppError('seat-loan/refused', message, { params, cause: error })
 }
@@ -42,6 +41,7 @@ export function createFirebaseSeatLoans ({ loadSettings }) {
   return {
     createSeatLoan: (request) => callFunction('createSeatLoan', request),
     redeemSeatLoan: (request) => callFunction('redeemSeatLoan', request),
+    cancelSeatLoan: (request) => callFunction('cancelSeatLoan', request),
 
     subscribeLoans ({ codes, onLoan, onError }) {
       let isWatching = true

@@ -14,9 +14,12 @@ const REFUSAL_TEXTS = new Map(Object.entries({
   'unknown-code': ['There is no such code', 'Check each character with the person who lent the seat.'],
   'code-used': ['This code has already been used', 'A code works once. Ask for a new one.'],
   'code-lapsed': ['This code has expired', `It was not used within ${CODE_LIFETIME_DAYS} days. Ask for a new one.`],
+  'code-cancelled': ['This code was cancelled', 'The person who lent the seat took it back. Ask for a new one.'],
+  'not-issuer': ['This code is not yours to cancel', 'Cancel it on the device that created it.'],
+  'seat-in-use': ['This code has already been redeemed', 'It cannot be cancelled now. The seat runs to its end.'],
   'own-code': ['This is your own code', 'Redeem it on the device that borrows the seat.']
 }))
-const OTHER_REFUSAL_TEXT = ['The server could not handle the loan', 'Try again later.']
+const OTHER_REFUSAL_TEXT = ['The server could not handle the loan', 'Try again later. No seat is lost or lent twice.']
 
 export const ENTITLEMENT_TEXTS = {
   'billing/purchased': { tone: 'info', title: 'Thank you for buying Pro', message: 'Lead Camera is unlocked.' },
@@ -70,7 +73,7 @@ export const ENTITLEMENT_TEXTS = {
   },
   'seat-loan/unreachable': {
     title: 'A seat loan needs a connection',
-    message: 'Nothing has changed. Connect to the internet, then try again.'
+    message: 'No answer came. Connect to the internet, then try again on this device: no seat is lost or lent twice.'
   },
   'seat-loan/timeout': {
     title: 'The server did not answer in time',

@@ -87,7 +87,7 @@ export const PAIRING_TEXTS = {
   }),
   'pairing/unknown-device': ({ name }) => ({
     tone: 'warning',
-    title: `Not paired with ${formatObject(name)}`,
+    title: `${formatSubject(name)} is not paired yet`,
     message: 'It tried to connect without a code. If it is yours, tap Join a shoot on it and pick this host.'
   }),
   'pairing/removed': ({ name }) => ({

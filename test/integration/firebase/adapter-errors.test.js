@@ -9,7 +9,11 @@ const UNREACHABLE = { code: 'seat-loan/unreachable' }
 const FAILURES = [
   ['a dropped connection', (response) => response.destroy(), UNREACHABLE],
   ["a captive portal's page", (response) => response.end('<h1>Sign in to the Wi-Fi</h1>'), UNREACHABLE],
-  ['an unavailable service', (response) => response.writeHead(503).end(), UNREACHABLE],
+  ["a captive portal's status", (response) => response.writeHead(511).end(), UNREACHABLE],
+  ['an unavailable service', (response) => response.writeHead(503).end(),
+    { code: 'seat-loan/refused', params: { errorCode: 'unavailable', reason: null } }],
+  ['an HTTP 500 without JSON', (response) => response.writeHead(500).end('Server Error'),
+    { code: 'seat-loan/refused', params: { errorCode: 'internal', reason: null } }],
   ['a function that is not deployed', (response) => response.writeHead(404).end(),
     { code: 'seat-loan/refused', params: { errorCode: 'not-found', reason: null } }],
   ['an exception in the function', (response) => response.writeHead(500).end('{"error":{"message":"INTERNAL","status":"INTERNAL"}}'),

@@ -13,9 +13,11 @@ const CODE_SCHEMA = definePattern(CODE_PATTERN)
 const REDEEM_REQUEST_PROPERTIES = { code: CODE_SCHEMA, requestId: UUID_SCHEMA }
 
 const RECORD_FORMAT = {
-  version: 1,
+  version: 2,
+  migrations: { 1: (cache) => ({ ...cache, purchasePendingSince: null }) },
   schema: defineObject({
     purchaseState: defineEnum(['none', 'purchased', 'revoked']),
+    purchasePendingSince: defineNullable(DATE_SCHEMA),
     seat: defineNullable(defineObject({
       ...REDEEM_REQUEST_PROPERTIES,
       expiresAt: DATE_SCHEMA,

@@ -19,15 +19,16 @@ export function createEntitlementController ({
   const cache = createEntitlementCache({ store, recordStore, notices })
   const requests = createRequestRunner({ store, clock, logger })
   const loadInstallId = createInstallIdLoader({ crypto, encryptedStore })
-  const { subscribePurchase, getSignedPurchase, ...purchaseActions } =
-    createProPurchase({ store, billing, cache, requests })
+  const { subscribePurchase, getSignedPurchase, expirePendingPurchase, ...purchaseActions } =
+    createProPurchase({ store, billing, clock, cache, requests })
   const lending = createSeatLending({ crypto, seatLoans, cache, loadInstallId, getSignedPurchase })
   const borrowing = createSeatBorrowing({ clock, crypto, seatLoans, cache, loadInstallId })
 
   const runLoanRequest = (name, task) => requests.runRequest({ name, timeoutCode: 'seat-loan/timeout' }, task)
   const verifySeat = () => runLoanRequest('verify', borrowing.verifySeat)
 
-  function checkSeat () {
+  function checkExpiries () {
+    expirePendingPurchase()
     borrowing.checkExpiry()
     // The wall clock has gone back, and only the server knows whether it was wrong before or is wrong now.
     const isDisputed = selectIsExpiryUnverified(store.getState()) &&
@@ -45,6 +46,7 @@ export function createEntitlementController ({
     verifySeat,
     clearOutcome: requests.clearOutcome,
     lendSeat: (days) => runLoanRequest('lend', () => lending.lendSeat(days)),
+    cancelLoan: (code) => runLoanRequest(`cancel ${code}`, () => lending.cancelLoan(code)),
     redeemSeat: (codeText) => runLoanRequest('redeem', () => borrowing.redeemSeat(codeText)),
 
     /** Updates lent or borrowed loans until the returned function is called. Offline, the cached state stands. */
@@ -56,11 +58,11 @@ export function createEntitlementController ({
 
     async initialize () {
       await cache.loadState()
-      checkSeat()
+      checkExpiries()
       disposer.add(
         borrowing.stopChecking,
         subscribePurchase(),
-        system.onForegroundChange((isInForeground) => { if (isInForeground) checkSeat() })
+        system.onForegroundChange((isInForeground) => { if (isInForeground) checkExpiries() })
       )
     },
     dispose: disposer.dispose

@@ -11,7 +11,14 @@ export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState: {
     // See entitlement-cache.js.
-    cache: { purchaseState: 'none', seat: null, lentCodes: [], createRequestId: null, redeemRequests: [] },
+    cache: {
+      purchaseState: 'none',
+      purchasePendingSince: null,
+      seat: null,
+      lentCodes: [],
+      createRequestId: null,
+      redeemRequests: []
+    },
     product: null,
     // By request name. `outcome` is the `{ code, params }` of a success or a failure.
     requests: {}
@@ -27,8 +34,9 @@ export const entitlementSlice = createSlice({
 
 export const selectEntitlementCache = (state) => state.entitlement.cache
 export const selectProduct = (state) => state.entitlement.product
+export const selectIsPurchasePending = (state) => selectEntitlementCache(state).purchasePendingSince !== null
 
-/** `name` is `product`, `purchase`, `restore`, `lend`, `redeem` or `verify`. */
+/** `name` is `product`, `purchase`, `restore`, `lend`, `cancel <code>`, `redeem` or `verify`. */
 export const selectRequest = (state, name) => state.entitlement.requests[name] ?? IDLE_REQUEST
 
 /** `expiresAt` is that of the last borrowed seat, also once it has expired. */

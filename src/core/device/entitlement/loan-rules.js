@@ -28,7 +28,10 @@ export const formatLoanCode = (code) => formatCode(code)
 export const getLoanEndMs = ({ issuedAt, expiresAt }) =>
   expiresAt ? Date.parse(expiresAt) : Date.parse(issuedAt) + CODE_LIFETIME_DAYS * DAY_MS
 
-export const isLoanActive = (loan, nowMs) => nowMs < getLoanEndMs(loan)
+/** A cancelled loan has ended without a borrower. */
+export const isLoanCancelled = ({ redeemedBy, expiresAt }) => redeemedBy === null && expiresAt !== null
+
+export const isLoanActive = (loan, nowMs) => !isLoanCancelled(loan) && nowMs < getLoanEndMs(loan)
 
 /** Converts a Firestore snapshot, from the client or the Admin SDK, to a SeatLoan. */
 export function convertLoanSnapshot (snapshot) {

@@ -1,5 +1,5 @@
-// Issues loans and keeps the list of them. The request id is stored before the call and kept until a loan comes back,
-// so a call whose answer was lost never leads to a second loan.
+// Issues and cancels loans, and keeps the list of them. The request id is stored before the call and kept until a loan
+// comes back, so a call whose answer was lost never leads to a second loan.
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
@@ -18,7 +18,14 @@ export function createSeatLending ({ crypto, seatLoans, cache, loadInstallId, ge
     return cache.updateState({ lentCodes: [loan, ...retainedLoans], createRequestId: null })
   }
 
+  function updateLoan (loan) {
+    const { lentCodes } = cache.getValue()
+    return cache.updateState({ lentCodes: lentCodes.map((other) => other.code === loan.code ? loan : other) })
+  }
+
   return {
+    updateLoan,
+
     async lendSeat (days) {
       const signedPurchase = getSignedPurchase()
       if (!signedPurchase) throw new AppError('seat-loan/purchase-required', 'the store has reported no purchase')
@@ -32,9 +39,9 @@ export function createSeatLending ({ crypto, seatLoans, cache, loadInstallId, ge
       return { code, params: response.loan }
     },
 
-    updateLoan (loan) {
-      const { lentCodes } = cache.getValue()
-      cache.updateState({ lentCodes: lentCodes.map((other) => other.code === loan.code ? loan : other) })
+    async cancelLoan (code) {
+      const request = { installId: await loadInstallId(), requestId: createUuid(crypto), code }
+      await updateLoan((await seatLoans.cancelSeatLoan(request)).loan)
     }
   }
 }

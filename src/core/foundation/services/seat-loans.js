@@ -4,7 +4,7 @@
  * @property {number} days
  * @property {string} issuedAt
  * @property {string | null} redeemedBy The hash of the borrower's install id.
- * @property {string | null} expiresAt Set at redemption.
+ * @property {string | null} expiresAt Set at redemption or cancellation.
  */
 
 /** @typedef {{ loan: SeatLoan, serverTime: string }} LoanResponse */
@@ -19,6 +19,8 @@
  * @property {(request: { installId: string, requestId: string, days: number,
  *   signedPurchase: import('./billing.js').SignedPurchase }) => Promise<LoanResponse>} createSeatLoan
  * @property {(request: { installId: string, requestId: string, code: string }) => Promise<LoanResponse>} redeemSeatLoan
+ * @property {(request: { installId: string, requestId: string, code: string }) => Promise<LoanResponse>} cancelSeatLoan
+ *   Only for the `installId` that issued the loan, and only until it is redeemed.
  * @property {(options: { codes: string[], onLoan: (loan: SeatLoan) => void, onError: (error: Error) => void }) =>
  *   () => void} subscribeLoans Reports each loan that exists, and every change to it. The returned function closes the
  *   connection.

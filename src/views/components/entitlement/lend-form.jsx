@@ -15,7 +15,7 @@ export function LendForm ({ lentCodes }) {
   const { entitlement } = useControllers()
   const { isBusy, outcome } = useRequest('lend')
   const [days, setDays] = useState(DEFAULT_DAYS)
-  const isOutcomeRedeemed = lentCodes.some(({ code, redeemedBy }) => redeemedBy && code === outcome?.params?.code)
+  const isOutcomeStale = lentCodes.some(({ code, expiresAt }) => expiresAt && code === outcome?.params?.code)
 
   return (
     <>
@@ -25,7 +25,7 @@ export function LendForm ({ lentCodes }) {
       </AppText>
       <DayStepper days={days} disabled={isBusy} onChange={setDays} />
       <Button label='Create code' variant='primary' isBusy={isBusy} onPress={() => entitlement.lendSeat(days)} />
-      {outcome && !isOutcomeRedeemed && <ProblemAlert problem={outcome} />}
+      {outcome && !isOutcomeStale && <ProblemAlert problem={outcome} />}
     </>
   )
 }

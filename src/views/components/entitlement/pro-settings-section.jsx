@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useSelector } from 'react-redux'
 
-import { selectEntitlement } from '#core/device/entitlement/entitlement-slice.js'
+import { selectEntitlement, selectIsPurchasePending } from '#core/device/entitlement/entitlement-slice.js'
 import { MAX_LOAN_DAYS } from '#core/device/entitlement/loan-rules.js'
 import { ListRow } from '#views/components/common/list-row.jsx'
 import { Section } from '#views/components/common/section.jsx'
@@ -11,10 +11,11 @@ import { getTierText } from './tier-text.js'
 export function ProSettingsSection () {
   const navigation = useNavigation()
   const { title } = getTierText(useSelector(selectEntitlement))
+  const description = `Your plan: ${title}${useSelector(selectIsPurchasePending) ? '. A purchase is pending.' : ''}`
 
   return (
     <Section title='Pro and seats'>
-      <ListRow title='Tallycut Pro' description={`Your plan: ${title}`} onPress={() => navigation.navigate('Pro')} />
+      <ListRow title='Tallycut Pro' description={description} onPress={() => navigation.navigate('Pro')} />
       <ListRow
         title='Lend a seat'
         description={`Give family or crew Pro for up to ${MAX_LOAN_DAYS} days.`}

@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectProduct, selectTier } from '#core/device/entitlement/entitlement-slice.js'
+import { selectIsPurchasePending, selectProduct, selectTier } from '#core/device/entitlement/entitlement-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
@@ -9,6 +9,8 @@ import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 import { useRequest } from './entitlement-hooks.js'
+
+const PENDING_PROBLEM = { code: 'billing/pending' }
 
 export function PurchaseControls () {
   const { loadProduct, purchasePro, restorePurchase } = useControllers().entitlement
@@ -19,12 +21,14 @@ export function PurchaseControls () {
   const restore = useRequest('restore')
   const needsPrice = canBuy && !product
   const outcome = purchase.outcome ?? restore.outcome ?? (needsPrice && priceRequest.outcome)
+  const isPending = useSelector(selectIsPurchasePending)
 
   useEffect(() => { if (canBuy) loadProduct() }, [canBuy, loadProduct])
 
   return (
     <>
-      {outcome && <ProblemAlert problem={outcome} />}
+      {isPending && <ProblemAlert problem={PENDING_PROBLEM} />}
+      {outcome && outcome.code !== PENDING_PROBLEM.code && <ProblemAlert problem={outcome} />}
       <ButtonRow>
         {needsPrice && (
           <Button
