@@ -14,6 +14,8 @@ function getSourceStatus ({ group: { header, entry }, source, queue, isConnected
     if (source.isMissing) return source.isListed ? 'unavailable' : 'missing'
     return source.files.some(({ fileName }) => entry.absentFileNames.has(fileName)) ? 'moved' : 'imported'
   }
+  const needsPhone = source.pendingRecordings.length > source.copiesById.size
+  if (!needsPhone) return entry?.manifest.isRequested ? 'queued' : 'available'
   if (!entry?.manifest.isRequested) return isConnected ? 'available' : 'missing'
   const isActive = queue.getActiveGroupId() === header.id
   if (!isConnected) return isActive ? 'disconnected' : 'missing'

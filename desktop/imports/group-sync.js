@@ -18,12 +18,12 @@ export function createGroupSync ({ clock, logger, hub, library, listGroups, enqu
   // Catalog objects, so a phone that still reports no copy in its next catalog is told again.
   const confirmedRecordings = new WeakSet()
 
-  function confirmCopies ({ absentFileNames }, { deviceId, files, recordings }) {
+  function confirmCopies ({ absentFileNames }, { deviceId, files, catalogRecordings }) {
     if (!hub.getPeer(deviceId)) return
     const storedIds = new Set(
       files.filter(({ fileName }) => !absentFileNames.has(fileName)).map((file) => file.recording.id)
     )
-    for (const recording of recordings) {
+    for (const recording of catalogRecordings) {
       if (recording.hasCopy || !storedIds.has(recording.id) || confirmedRecordings.has(recording)) continue
       confirmedRecordings.add(recording)
       hub.sendCommand(deviceId, 'desktop/confirm-copy', { recordingId: recording.id })
@@ -35,6 +35,11 @@ export function createGroupSync ({ clock, logger, hub, library, listGroups, enqu
   function findNextWrite (group) {
     const { header: { id }, entry, host, sources } = group
     if (!isDeepStrictEqual(host, entry.manifest.host)) return () => library.saveHostEdit(id, host)
+    const source = entry.manifest.isRequested && sources.find(({ copiesById }) => copiesById.size > 0)
+    if (source) {
+      const recording = source.pendingRecordings.find((other) => source.copiesById.has(other.id))
+      return () => library.linkFile(id, { ...source.copiesById.get(recording.id), recording })
+    }
     if (!hasCurrentTimelines(entry)) return () => library.updateTimelines(id)
     // Without a host's list of clips, only the phones themselves know that nothing is left.
     const isListFinal = host !== null || sources.every(({ isListed }) => isListed)

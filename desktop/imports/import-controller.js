@@ -24,7 +24,8 @@ export function createImportController ({
     const requestedGroups = listGroups().filter(({ entry }) => entry?.manifest.isRequested)
     return requestedGroups.flatMap((group) => {
       const source = group.sources.find((other) => other.deviceId === deviceId)
-      return source?.pendingRecordings.map((recording) => ({ group, source, recording })) ?? []
+      const recordings = source?.pendingRecordings.filter(({ id }) => !source.copiesById.has(id)) ?? []
+      return recordings.map((recording) => ({ group, source, recording }))
     })
   }
 

@@ -2,6 +2,8 @@
 
 import { formatLocalDate } from '#desktop/library/file-names.js'
 
+import { indexRecordings, listSharedRecordings } from './shared-recordings.js'
+
 /**
  * @typedef {object} Group
  * @property {{ id: string, createdAt: string, number: number | null }} header
@@ -16,8 +18,10 @@ import { formatLocalDate } from '#desktop/library/file-names.js'
  * @property {string} deviceName
  * @property {number | null} slot
  * @property {object[]} files Imported, as in the manifest.
- * @property {object[]} recordings On the phone, as in its catalog.
+ * @property {object[]} recordings Those that the group can import, placed in its take.
+ * @property {object[]} catalogRecordings Those of `recordings` that are on the phone, as in its catalog.
  * @property {object[]} pendingRecordings Those of `recordings` that have not been imported.
+ * @property {Map<string, object>} copiesById `{ directory, file }` of each pending recording that another group has.
  * @property {boolean} isListed The phone has sent its catalog.
  * @property {boolean} isMissing The host knows of a clip that is neither imported nor listed by a phone.
  */
@@ -38,7 +42,10 @@ function findRecordingSource (group, device, { clip }) {
   return findOrAddSource(group, { ...device, slot: clip?.take.hostDeviceId ? clip.take.slot : null })
 }
 
-function completeSources (group, listedDeviceIds) {
+function completeSources (group, listedDeviceIds, originsById) {
+  for (const { device, recording } of group.host ? listSharedRecordings(group.host, originsById) : []) {
+    findRecordingSource(group, device, recording).recordings.push(recording)
+  }
   for (const { deviceId, name, slot, clipIds } of group.host?.edit.cameras ?? []) {
     if (clipIds?.length === 0) continue
     const source = findOrAddSource(group, { deviceId, deviceName: name, slot })
@@ -51,6 +58,9 @@ function completeSources (group, listedDeviceIds) {
     const importedIds = new Set(source.files.map(({ recording }) => recording.id))
     source.isListed = listedDeviceIds.includes(source.deviceId)
     source.pendingRecordings = source.recordings.filter(({ id }) => !importedIds.has(id))
+    source.catalogRecordings = source.recordings.map(({ id }) => originsById.get(id).catalogRecording).filter(Boolean)
+    source.copiesById =
+      new Map(source.pendingRecordings.map(({ id }) => [id, originsById.get(id).copy]).filter(([, copy]) => copy))
   }
   group.sources.sort((left, right) => left.slot - right.slot)
 }
@@ -87,9 +97,10 @@ export function buildGroups ({ entries, catalogs, getDeviceName }) {
 
   const groups = [...groupsById.values()]
   const listedDeviceIds = catalogs.map(({ deviceId }) => deviceId)
+  const originsById = indexRecordings(groups)
   for (const group of groups) {
+    completeSources(group, listedDeviceIds, originsById)
     group.isHostListed = listedDeviceIds.includes(group.hostDeviceId)
-    completeSources(group, listedDeviceIds)
   }
   return groups.sort((left, right) => Date.parse(left.header.createdAt) - Date.parse(right.header.createdAt))
 }

@@ -1,7 +1,7 @@
 // The output directory: one directory for each group, with its files, timelines and manifest. Changes run one at a
 // time. Nothing is replaced or deleted that the companion did not write itself.
 
-import { readdir, rename, rm, rmdir } from 'node:fs/promises'
+import { copyFile, link, readdir, rename, rm, rmdir } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import { AppError } from '#core/foundation/common/app-error.js'
@@ -99,6 +99,16 @@ export function createImportLibrary ({ fileStore, logger, outputDirectory, onErr
     }
   }
 
+  async function linkFile (entry, { directory, file: { fileName, media, ...file }, recording }) {
+    const [sourcePath, path] = [join(directory, fileName), getPartialPath(entry, recording.id)]
+    // The user may have moved the file since the last scan, and it is then downloaded instead.
+    if (await fileStore.getSizeBytes(sourcePath) < file.recording.sizeBytes) return scanEntries()
+    await rm(path, { force: true })
+    // FAT and exFAT have no hard links.
+    await link(sourcePath, path).catch(() => copyFile(sourcePath, path))
+    await addFile(entry, { ...file, recording: { ...recording, sizeBytes: file.recording.sizeBytes } })
+  }
+
   async function updateTimelines (entry) {
     if (hasCurrentTimelines(entry)) return
     await saveManifest(entry, { timelines: await writeTimelines(entry), timelineDirectory: entry.directory })
@@ -120,6 +130,8 @@ export function createImportLibrary ({ fileStore, logger, outputDirectory, onErr
     saveHostEdit: createEntryTask((entry, host) => saveManifest(entry, { host, timelineDirectory: null })),
     /** Gives a verified partial file its final name. */
     addFile: createEntryTask(addFile),
+    /** Adds a recording from the `directory` of another group, with no download. */
+    linkFile: createEntryTask(linkFile),
     updateTimelines: createEntryTask(updateTimelines)
   }
 }

@@ -49,10 +49,11 @@ async function writeTimeline ({ directory, stem, extension, text, previous }) {
 
 /** Resolves to the manifest's new `timelines`. */
 export async function writeTimelines ({ directory, manifest: { header, host, files, timelines } }) {
-  const clips = files.filter(({ media }) => media).map(({ recording: { id, clip }, fileName, deviceName, media }) => ({
+  const videoFiles = files.filter(({ media }) => media)
+  const clips = videoFiles.map(({ recording: { id, clip }, fileName, deviceId, deviceName, media }) => ({
     ...clip,
     ...host?.edit.clipPlacements?.find((placement) => placement.id === id),
-    slot: clip.take.slot ?? 1,
+    slot: host?.edit.cameras.find((camera) => camera.deviceId === deviceId)?.slot ?? clip.take.slot ?? 1,
     cameraName: deviceName,
     path: join(directory, fileName),
     media

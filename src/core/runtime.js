@@ -19,6 +19,7 @@ import { createNoticesController } from './foundation/notices/notices-controller
 import { createRecordStore } from './foundation/storage/record-store.js'
 import { createDesktopAccessController } from './library/desktop-access/desktop-access-controller.js'
 import { createTakePlacementController } from './library/takes/take-placement.js'
+import { createTakeRecoveryController } from './library/takes/take-recovery.js'
 import { createTakesController, TAKE_COLLECTION } from './library/takes/takes-controller.js'
 import { createTransferCommands, createTransfersController } from './library/transfers/transfers-controller.js'
 import { createVaultCollection } from './library/vault/vault-collection.js'
@@ -144,6 +145,19 @@ export function createRuntime ({ services: deviceServices }) {
   const takeCollection = createVaultCollection({ store, clock, recordStore, notices, definition: TAKE_COLLECTION })
   const takes = createTakesController({ store, mediaStore, recordStore, collection: takeCollection, notices })
   const takePlacement = createTakePlacementController({ store, takeWriter: takes.writers.placement })
+  const takeRecovery = createTakeRecoveryController({
+    store,
+    clock,
+    crypto,
+    logger,
+    mediaStore,
+    transcoder,
+    notices,
+    format: takeCollection.format,
+    createTake: takes.createTake,
+    takeWriter: takes.writers.collection,
+    isTakeDeleted: takes.isTakeDeleted
+  })
   const vault = createVaultController({
     store,
     clock,
@@ -266,6 +280,7 @@ export function createRuntime ({ services: deviceServices }) {
     orientationLock,
     vault,
     photos,
+    takeRecovery,
     transfers,
     session,
     recordingPlacement,

@@ -9,6 +9,10 @@ const getDelayTexts = (slot) => ({
     title: `Free up space on camera ${slot}`,
     message: 'It has no room to make its copy. Its recording is safe.'
   },
+  repairing: {
+    title: `Camera ${slot} is repairing its recording`,
+    message: 'Keep Tallycut open on it. Its copy follows once the file is whole.'
+  },
   vaultLocked: { title: `Unlock the vault on camera ${slot}`, message: 'Its copy is sent as soon as it is unlocked.' },
   failed: {
     title: `Camera ${slot} could not make its copy`,
@@ -18,6 +22,33 @@ const getDelayTexts = (slot) => ({
 
 export const TRANSFER_TEXTS = {
   'takes/still-recording': { tone: 'warning', title: 'This take is still recording', message: 'Stop it first.' },
+  'takes/rebuilt': ({ number }) => ({
+    tone: 'warning',
+    title: `Take ${number} was rebuilt`,
+    message: 'Its saved details could not be read, so they were restored from its files. Check your last edits.'
+  }),
+  'takes/clip-lost': ({ slot, reason }) => ({
+    tone: 'warning',
+    title: `A recording of camera ${slot} is ${reason === 'damaged' ? 'damaged' : 'gone'}`,
+    message: reason === 'damaged'
+      ? 'No copy can be made. The file is still in Recordings on that phone.'
+      : 'It was removed from that phone before its copy arrived.'
+  }),
+  'takes/clip-refused': {
+    tone: 'warning',
+    title: 'A recording did not fit in this take',
+    message: 'A take holds four cameras, with 500 clips each. The file is still in Recordings on its phone.'
+  },
+  'takes/clip-unidentified': {
+    tone: 'warning',
+    title: 'Camera numbers and sync may be wrong',
+    message: 'This take was rebuilt from its files. Open the shoot with its cameras nearby to put them right.'
+  },
+  'transfers/host-recording': {
+    tone: 'info',
+    title: 'Copies are finished after this take',
+    message: 'The recording on this phone comes first.'
+  },
   'transfers/complete': ({ number }) => ({
     tone: 'info',
     title: `Take ${number} is ready to edit`,

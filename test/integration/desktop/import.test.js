@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { describe, test } from 'node:test'
@@ -81,6 +82,29 @@ describe('import', { concurrency: true }, () => {
 
     await host.controllers.takes.writers.placement.placeClips(take.id, [null, { offsetMs: 150 * 1000 / take.fps }])
     await waitForCut(rig, '1:150 2:100')
+  })
+
+  test('a recording that spans two takes is downloaded once, and is in the timelines of both', async (context) => {
+    const rig = await createDesktopRig(context)
+    const { host, cameras, recordings } = await addShoot(rig)
+    const take = buildReadyTake({ hostRole: 'deck', clips: [{ slot: 3 }] })
+    const sourceTakeId = take.id
+    Object.assign(take, { id: randomUUID(), number: 2, initialSlot: 3, frameCount: 50, durationMs: 2000 })
+    Object.assign(take.cameras[0], { deviceId: cameras[1].id })
+    Object.assign(take.clips[0], { deviceId: cameras[1].id, id: recordings[1].id, sourceTakeId, offsetMs: -4000 })
+    await host.controllers.takes.createTake(take)
+    for (const phone of [host, ...cameras]) await rig.pairPhone(phone)
+    await waitUntil(() => rig.listStatuses().join() === 'available,available,available')
+    await rig.importAll()
+    await rig.waitForCompletion()
+
+    const name = '2027-01-08_Take-2'
+    const text = await readFile(join(rig.outputDirectory, name, `${name}_Premiere.xml`), 'utf8')
+    const [{ url, frameCount, sourceStartFrame }] = readXmeml(text).videoItems
+    assert.deepEqual([frameCount, sourceStartFrame], [50, 100])
+    assert.equal(fileURLToPath(url), join(rig.outputDirectory, name, `${name}_Cam-3_Phone-3.mp4`))
+    await rig.assertIdentical(cameras[1], recordings[1], join(name, `${name}_Cam-3_Phone-3.mp4`))
+    assert.equal(rig.appendedBytes, recordings[0].sizeBytes + recordings[1].sizeBytes)
   })
 
   test('phones come one by one across restarts, and the timelines follow', async (context) => {

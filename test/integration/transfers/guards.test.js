@@ -112,15 +112,15 @@ test('another paired host can neither list, release nor fetch a proxy', async (c
   await time.advanceClock(3000)
 
   const { hub } = otherHost.runtime
-  const [{ id, take, proxy }] = listRecordings(camera)
+  const [{ id, proxy }] = listRecordings(camera)
   const answers = []
   for (const type of ['file/chunk', 'file/error']) hub.onMessage(type, ({ body }) => answers.push(body.code))
   hub.sendMessage(camera.id, 'file/request', { fileId: proxy.id, requestId: 1, offset: 0, limitOffset: 1e6 })
-  const request = { takeId: take.id, durationMs: 3000, receivedClipIds: [], rejectedProxyIds: [] }
+  const request = { cursor: null, releasedClipIds: [], rejectedProxyIds: [], resendTakeIds: [] }
   const listClips = (body) => time.advanceUntilSettled(hub.sendCommand(camera.id, 'transfer/list-clips', body))
 
   assert.deepEqual((await listClips(request)).clips, [])
-  await listClips({ ...request, receivedClipIds: [id] })
+  await listClips({ ...request, releasedClipIds: [id], rejectedProxyIds: [proxy.id] })
   assert.deepEqual(answers, ['file/unavailable'])
   assert.equal((await listFiles(camera, 'proxies')).length, 1)
 })

@@ -64,7 +64,9 @@ export function placeClip ({ evidence, take, clip, isOwnTake = false }) {
 export function improvePlacement ({ evidence, take, clip }) {
   const errorUs = convertToErrorUs(clip.errorMs)
   if (!clip.rawTimes || !take.hostClock || isFinalEstimate(errorUs)) return null
-  const placement = placeClip({ evidence, take, clip, isOwnTake: true })
+  const placement = placeClip({ evidence, take, clip, isOwnTake: !clip.sourceTakeId })
+  // An estimate is in session time, which means nothing in another session.
+  if (!placement.isAligned && clip.rawTimes.sessionId !== take.sessionId && clip.sourceTakeId) return null
   const hasEstimateMoved = !clip.isAligned && Math.abs(placement.offsetMs - clip.offsetMs) > 1
   return hasEstimateMoved || isBetterEstimate(convertToErrorUs(placement.errorMs), errorUs) ? placement : null
 }

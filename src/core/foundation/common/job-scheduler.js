@@ -74,6 +74,13 @@ export function createJobScheduler ({ clock, logger, backoff = DEFAULT_BACKOFF, 
   return {
     requestUpdate,
 
+    /** Ends the backoff of one job. */
+    retryJob (key) {
+      retriesByKey.get(key)?.cancelTimeout()
+      retriesByKey.delete(key)
+      requestUpdate()
+    },
+
     /** Ends every backoff, for when the cause of the failures may be gone. */
     retryJobs () {
       for (const { cancelTimeout } of retriesByKey.values()) cancelTimeout()

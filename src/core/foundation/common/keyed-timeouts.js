@@ -13,8 +13,9 @@ export function createKeyedTimeouts ({ clock, timeoutMs, onTimeout, expiredKeys 
   }
 
   function setKeys (keys) {
+    const keySet = new Set(keys)
     for (const [key, cancelTimeout] of cancelTimeoutByKey) {
-      if (keys.includes(key)) continue
+      if (keySet.has(key)) continue
       cancelTimeout?.()
       cancelTimeoutByKey.delete(key)
     }

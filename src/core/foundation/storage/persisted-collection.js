@@ -63,6 +63,7 @@ export function createPersistedCollection ({
 
   // `flushEntity`, `saveEntity` and `removeEntity` resolve to whether the record is up to date, and never reject.
   return {
+    format,
     flushEntity,
     saveEntity: (entity) => commitChange(entity.id, actions.setEntities([entity])),
     removeEntity: (id) => commitChange(id, actions.removeEntity(id)),

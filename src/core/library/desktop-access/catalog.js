@@ -68,10 +68,11 @@ function describeRecording (recording) {
 
 function describeEdit (take) {
   const cameras = take.cameras.map(({ slot, deviceId, name, isClipListFinal }) => {
-    const clips = take.clips.filter((clip) => clip.deviceId === deviceId)
+    const clips = take.clips.filter((clip) => clip.deviceId === deviceId && !clip.isUnidentified)
     return { slot, deviceId, name, clipIds: isClipListFinal ? clips.map(({ id }) => id) : null }
   })
-  const clipPlacements = take.hostClock && take.clips.map((clip) => pickDeclared(clip, PLACEMENT_SCHEMA))
+  const hasPlacements = take.hostClock || take.clips.some(({ sourceTakeId }) => sourceTakeId)
+  const clipPlacements = hasPlacements ? take.clips.map((clip) => pickDeclared(clip, PLACEMENT_SCHEMA)) : undefined
   return pickDeclared({ ...take, cameras, clipPlacements }, EDIT_SCHEMA)
 }
 

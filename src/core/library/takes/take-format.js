@@ -1,5 +1,6 @@
 // The stored form of a Take. docs/transfers.md describes each field.
 
+import { AUDIO_GAP_PROPERTIES } from '#core/capture/recordings/audio-gaps.js'
 import {
   ALIGNMENT_PROPERTIES, HOST_CLOCK_SCHEMA, RAW_TIMES_SCHEMA
 } from '#core/device/clock-evidence/placement-schemas.js'
@@ -29,7 +30,13 @@ const MARKER_SCHEMA = defineObject(
 
 const CAMERA_SCHEMA = defineObject(
   { slot: SLOT_SCHEMA, deviceId: UUID_SCHEMA, name: STRING_SCHEMA },
-  { wasLost: BOOLEAN_SCHEMA, isClipListFinal: BOOLEAN_SCHEMA, isSkipped: BOOLEAN_SCHEMA }
+  {
+    wasLost: BOOLEAN_SCHEMA,
+    isClipListFinal: BOOLEAN_SCHEMA,
+    isSkipped: BOOLEAN_SCHEMA,
+    lossReason: defineEnum(['missing', 'damaged']),
+    resendTakeIds: defineArray(UUID_SCHEMA)
+  }
 )
 
 const CLIP_SCHEMA = defineObject({
@@ -51,6 +58,9 @@ const CLIP_SCHEMA = defineObject({
   ...ALIGNMENT_PROPERTIES,
   proxyId: defineNullable(UUID_SCHEMA),
   rejectedProxyId: UUID_SCHEMA,
+  sourceTakeId: UUID_SCHEMA,
+  ...AUDIO_GAP_PROPERTIES,
+  isUnidentified: BOOLEAN_SCHEMA,
   isProxyComplete: BOOLEAN_SCHEMA,
   isProxyVerified: BOOLEAN_SCHEMA
 })
@@ -81,5 +91,5 @@ export const TAKE_FORMAT = {
     mixLevels: defineDictionary(NUMBER_SCHEMA),
     cameras: defineArray(CAMERA_SCHEMA),
     clips: defineArray(CLIP_SCHEMA)
-  }, { isStopUnknown: BOOLEAN_SCHEMA, hostClock: HOST_CLOCK_SCHEMA })
+  }, { isStopUnknown: BOOLEAN_SCHEMA, hasRefusedClip: BOOLEAN_SCHEMA, hostClock: HOST_CLOCK_SCHEMA })
 }

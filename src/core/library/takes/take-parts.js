@@ -3,7 +3,7 @@
 
 import { convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
-import { isSameProxy } from './take.js'
+import { findCamera, isSameClip, isSameProxy, isTakeEditable } from './take.js'
 
 const JOURNAL_CAMERA_FIELDS = ['slot', 'deviceId', 'name', 'wasLost']
 const EDIT_FIELDS = ['edits', 'redoEdits', 'soundMode', 'soundCameraSlot', 'mixLevels']
@@ -12,6 +12,9 @@ const pickFields = (object, names) =>
   Object.fromEntries(Object.entries(object).filter(([name]) => names.includes(name)))
 
 const updateMatches = (items, isMatch, changes) => items.map((item) => isMatch(item) ? { ...item, ...changes } : item)
+
+const updateCamera = (cameras, deviceId, changes) =>
+  updateMatches(cameras, (camera) => camera.deviceId === deviceId, changes)
 
 function mergeCameras (take, cameras) {
   const camerasById = new Map(take.cameras.map((camera) => [camera.deviceId, camera]))
@@ -46,21 +49,41 @@ const JOURNAL_OPERATIONS = {
 
 /** The clips, and whether the take still waits for each camera. */
 const COLLECTION_OPERATIONS = {
-  setCameraClips: (take, { deviceId, clips, isFinal }) => ({
-    clips: [...take.clips.filter((clip) => clip.deviceId !== deviceId), ...clips]
-      .sort((left, right) => left.slot - right.slot || left.offsetMs - right.offsetMs),
-    cameras: updateMatches(take.cameras, (camera) => isFinal && camera.deviceId === deviceId, { isClipListFinal: true })
-  }),
+  /** Adds or replaces `clip`, and adds its `camera` if needed. A take that can be edited does not wait for it. */
+  putClip (take, { camera, clip }) {
+    const cameras = findCamera(take, clip.deviceId) ? take.cameras : mergeCameras(take, [camera])
+    const isLate = isTakeEditable(take) && !clip.proxyPath && !camera.isSkipped
+    return {
+      clips: [...take.clips.filter((other) => !isSameClip(other, clip)), clip]
+        .sort((left, right) => left.slot - right.slot || left.offsetMs - right.offsetMs),
+      cameras: isLate ? updateCamera(cameras, clip.deviceId, { isSkipped: true }) : cameras
+    }
+  },
 
   /** Has no effect if the proxy of `clip` has been replaced. */
   updateClip: (take, { clip, changes }) =>
     ({ clips: updateMatches(take.clips, (other) => isSameProxy(other, clip), changes) }),
 
-  /** The take continues without the clip, and its camera is asked for it again. */
-  removeClip: ({ clips, cameras }, { proxyPath, deviceId }) => ({
-    clips: clips.filter((clip) => clip.proxyPath !== proxyPath),
-    cameras:
-      updateMatches(cameras, (camera) => camera.deviceId === deviceId, { isClipListFinal: false, isSkipped: true })
+  /** `lossReason` says why a clip that the take needed will not arrive. */
+  removeClip: ({ clips, cameras }, { clip, lossReason }) => ({
+    clips: clips.filter((other) => !isSameClip(other, clip)),
+    cameras: lossReason ? updateCamera(cameras, clip.deviceId, { lossReason }) : cameras
+  }),
+
+  /** A phone recorded during the take, which has no slot for it or too many of its clips. */
+  markRefusedClip: () => ({ hasRefusedClip: true }),
+
+  /** The take continues without the camera, which is asked to offer its recordings of `sourceTakeId` again. */
+  requestResend (take, { deviceId, sourceTakeId }) {
+    const resendTakeIds = [...new Set([...findCamera(take, deviceId)?.resendTakeIds ?? [], sourceTakeId])]
+    return { cameras: updateCamera(take.cameras, deviceId, { isClipListFinal: false, isSkipped: true, resendTakeIds }) }
+  },
+
+  finalizeClipList: ({ cameras }, deviceId) => ({
+    cameras: cameras.map((camera) => {
+      const { resendTakeIds, ...fields } = camera
+      return camera.deviceId === deviceId ? { ...fields, isClipListFinal: true } : camera
+    })
   }),
 
   skipCamera: (take, slot) =>

@@ -2,18 +2,33 @@
 
 import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
-export const getTakeDirectory = (takeId) => `takes/${takeId}`
+export const TAKES_DIRECTORY = 'takes'
+
+export const getTakeDirectory = (takeId) => `${TAKES_DIRECTORY}/${takeId}`
+
+/** Two takes' clips are the same if they are of one recording. */
+export const isSameClip = (left, right) => left.id === right.id && left.deviceId === right.deviceId
+
+// Both accept an undefined `take`.
+export const findCamera = (take, deviceId) => take?.cameras.find((camera) => camera.deviceId === deviceId)
+export const findClip = (take, clip) => take?.clips.find((other) => isSameClip(other, clip))
 
 export const listCameraClips = (take, deviceId) => take.clips.filter((clip) => clip.deviceId === deviceId)
 
-export const isSameProxy = (left, right) =>
-  left.deviceId === right.deviceId && left.id === right.id && left.proxyId === right.proxyId
+export const isSameProxy = (left, right) => isSameClip(left, right) && left.proxyId === right.proxyId
 
 /** True once the camera has listed all its clips and each of them is playable. */
 export const isCameraComplete = (take, { deviceId, isClipListFinal = false }) =>
   isClipListFinal && listCameraClips(take, deviceId).every((clip) => clip.proxyPath)
 
 export const isTakeEditable = ({ status }) => status === 'ready' || status === 'exported'
+
+/** Returns a problem for each way in which the take's clips differ from what its cameras recorded. */
+export const listClipProblems = ({ cameras, clips, hasRefusedClip }) => [
+  ...cameras.map(({ slot, lossReason: reason }) => reason && { code: 'takes/clip-lost', params: { slot, reason } }),
+  hasRefusedClip && { code: 'takes/clip-refused', params: {} },
+  clips.some(({ isUnidentified }) => isUnidentified) && { code: 'takes/clip-unidentified', params: {} }
+].filter(Boolean)
 
 function deriveStatus (take) {
   if (!take.isStopped) return 'recording'
@@ -32,6 +47,8 @@ function deriveDuration ({ fps, clips, switches, markers }) {
   return { frameCount, durationMs: Math.round(convertFrameToUs(frameCount, fps) / 1000) }
 }
 
+export const hasUnalignedStop = (take) => take.isStopped && take.hostClock?.boots.at(-1)?.errorUs === null
+
 /** A stop that only the wall clock dates may be too early, so the take covers every clip whose position is known. */
 function extendUnalignedStop (take) {
   const duration = deriveDuration({ ...take, clips: take.clips.filter(({ isAligned }) => isAligned) })
@@ -44,8 +61,7 @@ const resetCollection = (cameras) => cameras.map((camera) => ({ ...camera, isCli
 export function applyTakeChanges (take, changes) {
   const nextTake = { ...take, ...changes }
   if (take.isStopped && !nextTake.isStopped) nextTake.cameras = resetCollection(nextTake.cameras)
-  const hasUnalignedStop = nextTake.isStopped && nextTake.hostClock?.boots.at(-1)?.errorUs === null
-  if (hasUnalignedStop) Object.assign(nextTake, extendUnalignedStop(nextTake))
+  if (hasUnalignedStop(nextTake)) Object.assign(nextTake, extendUnalignedStop(nextTake))
   return { ...nextTake, ...nextTake.isStopUnknown && deriveDuration(nextTake), status: deriveStatus(nextTake) }
 }
 

@@ -1,15 +1,18 @@
 // The only writer of Take records. A change is in the store when its call returns; the returned promise resolves to
 // whether it is also in storage, and never rejects.
 
-import { defineLiteral } from '#core/foundation/common/schema.js'
+import { COUNT_SCHEMA, defineLiteral } from '#core/foundation/common/schema.js'
 
+import { removeTakeFiles } from './take-files.js'
 import { TAKE_FORMAT } from './take-format.js'
 import { TAKE_OPERATIONS_BY_PART } from './take-parts.js'
-import { applyTakeChanges, buildTake, getTakeDirectory } from './take.js'
-import { selectAllTakes, selectTakeById, takesSlice } from './takes-slice.js'
+import { applyTakeChanges, buildTake } from './take.js'
+import { selectAllTakes, selectClipEntries, selectTakeById, selectTakesOldestFirst, takesSlice } from './takes-slice.js'
 
 const TOMBSTONE_FORMAT = { version: 1, schema: defineLiteral(true) }
 const getTombstoneKey = (takeId) => `deleted-take/${takeId}`
+const DELETED_NUMBER_KEY = 'highest-deleted-take-number'
+const DELETED_NUMBER_FORMAT = { version: 1, schema: COUNT_SCHEMA }
 const mapValues = (object, mapValue) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]))
 
@@ -19,6 +22,7 @@ export const TAKE_COLLECTION =
 /** `collection` is the persisted collection of TAKE_COLLECTION. */
 export function createTakesController ({ store, mediaStore, recordStore, collection, notices }) {
   const getTake = (takeId) => selectTakeById(store.getState(), takeId)
+  let highestDeletedNumber = 0
 
   /** An unknown `takeId` changes nothing. */
   const bindOperation = (operation) => (takeId, argument) => {
@@ -27,8 +31,21 @@ export function createTakesController ({ store, mediaStore, recordStore, collect
   }
   const writers = mapValues(TAKE_OPERATIONS_BY_PART, (operations) => mapValues(operations, bindOperation))
 
+  /** Distinguishes a take that the user deleted from one whose record is unreadable or not yet restored. */
+  const isTakeDeleted = async (takeId) =>
+    !getTake(takeId) && await recordStore.loadRecord(getTombstoneKey(takeId), TOMBSTONE_FORMAT) !== null
+
+  const replaceClip = ({ take, clip }) => Promise.all([
+    writers.collection.removeClip(take.id, { clip }),
+    writers.collection.requestResend(take.id, { deviceId: clip.deviceId, sourceTakeId: clip.sourceTakeId ?? take.id })
+  ])
+
   return {
-    initialize: collection.loadEntities,
+    async initialize () {
+      await collection.loadEntities()
+      highestDeletedNumber = await recordStore.loadRecord(DELETED_NUMBER_KEY, DELETED_NUMBER_FORMAT) ?? 0
+    },
+    isTakeDeleted,
     dispose: collection.dispose,
     flushTake: collection.flushEntity,
 
@@ -39,22 +56,21 @@ export function createTakesController ({ store, mediaStore, recordStore, collect
       ? collection.flushEntity(fields.id)
       : collection.saveEntity(buildTake(fields)),
 
+    /** A deleted take's number is never used again, because the cameras' files still carry it. */
     getNextTakeNumber: () =>
-      selectAllTakes(store.getState()).reduce((next, take) => Math.max(next, take.number + 1), 1),
+      Math.max(highestDeletedNumber, selectTakesOldestFirst(store.getState()).at(-1)?.number ?? 0) + 1,
 
     /** The take stops waiting for `slot`. Its proxies are still collected, and join the take when they arrive. */
     continueWithoutCamera: ({ takeId, slot }) => writers.collection.skipCamera(takeId, slot),
 
-    /** Removes a damaged clip. The take continues without it, and its camera is asked for a new proxy. */
-    discardClip: (takeId, clip) =>
-      mediaStore.remove(clip.proxyPath).then(() => writers.collection.removeClip(takeId, clip), notices.reportError),
+    /** Removes a damaged proxy. Each take that used it continues without it, and its camera is asked for a new one. */
+    discardClip: (takeId, clip) => mediaStore.remove(clip.proxyPath).then(
+      () => Promise.all(store.batchUpdates(() => selectClipEntries(store.getState(), clip).map(replaceClip))),
+      notices.reportError
+    ),
 
     /** Says which take a temporary file was rendered from: `{ takeId, file }`, or null once there is no such file. */
     setRender: (render) => { store.dispatch(takesSlice.actions.setRender(render)) },
-
-    /** Distinguishes a take that the user deleted from one whose record is unreadable or not yet restored. */
-    isTakeDeleted: async (takeId) =>
-      !getTake(takeId) && await recordStore.loadRecord(getTombstoneKey(takeId), TOMBSTONE_FORMAT) !== null,
 
     async deleteTake (takeId) {
       const take = getTake(takeId)
@@ -62,7 +78,10 @@ export function createTakesController ({ store, mediaStore, recordStore, collect
       if (!take.isStopped) return notices.showNotice('takes/still-recording')
       try {
         // The files go first: that frees space for the tombstone, and a crash leaves a take that can be deleted again.
-        await mediaStore.remove(getTakeDirectory(takeId))
+        const otherTakes = selectAllTakes(store.getState()).filter(({ id }) => id !== takeId)
+        await removeTakeFiles({ mediaStore, take, otherTakes, isTakeDeleted })
+        highestDeletedNumber = Math.max(highestDeletedNumber, take.number)
+        await recordStore.saveRecord(DELETED_NUMBER_KEY, DELETED_NUMBER_FORMAT, highestDeletedNumber)
         await Promise.all([
           recordStore.saveRecord(getTombstoneKey(takeId), TOMBSTONE_FORMAT, true),
           collection.removeEntity(takeId)

@@ -1,107 +1,111 @@
-// On a host: keeps each take's clips equal to what its cameras list. A request also confirms the clips that are stored
-// and playable here, which lets the camera delete their proxies.
+// On a host: reads each camera's changed offers, and decides when a take has heard of all that camera's clips. A
+// request also releases the clips that are stored and playable here, which lets the camera delete their proxies.
 
-import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
-import { AppError } from '#core/foundation/common/app-error.js'
+import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
-import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
-import { isCameraComplete, listCameraClips } from '#core/library/takes/take.js'
-import { selectTakeById } from '#core/library/takes/takes-slice.js'
+import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
+import { findCamera } from '#core/library/takes/take.js'
+import { selectTakeById, selectTakeEntities } from '#core/library/takes/takes-slice.js'
 
-import { isReadyToRemux, selectPendingTakes } from './incoming-clips.js'
-import { createTakeRequestQueue } from './take-request-queue.js'
-import { MAX_CAMERA_CLIP_COUNT, MAX_TIME_MS } from './transfer-message-types.js'
-import { getPeerTakeKey, transfersSlice } from './transfers-slice.js'
+import { selectPendingTakes } from './incoming-clips.js'
+import { createOfferMirror } from './offer-mirror.js'
+import { createPeerRequestQueue } from './peer-request-queue.js'
+import { MAX_REQUEST_ID_COUNT } from './transfer-message-types.js'
+import { transfersSlice } from './transfers-slice.js'
 
-function buildListRequest (take, deviceId) {
-  const clips = listCameraClips(take, deviceId)
-  // A camera withholds a clip that starts after the take's end, while a take with an unknown stop needs every clip.
-  const durationMs = take.isStopUnknown ? MAX_TIME_MS : take.durationMs
-  return {
-    takeId: take.id,
-    durationMs: take.isStopped ? durationMs : null,
-    receivedClipIds: clips.filter(({ proxyPath }) => proxyPath).map(({ id }) => id),
-    rejectedProxyIds: clips.flatMap(({ rejectedProxyId }) => rejectedProxyId ?? [])
-  }
-}
+const NO_DECISIONS = { clipIds: [], releasedClipIds: [], rejectedProxyIds: [], takeIds: [] }
 
-/** A clip that has fully arrived stays. Any other follows the list, and leaves the take if its camera deleted it. */
-function mergeClipList ({ take, camera: { deviceId, slot }, listedClips, isLocal }) {
-  const knownClips = listCameraClips(take, deviceId)
-  const clipsById = new Map(knownClips.filter(isReadyToRemux).map((clip) => [clip.id, clip]))
-  for (const listedClip of listedClips) {
-    if (clipsById.has(listedClip.id) || clipsById.size >= MAX_CAMERA_CLIP_COUNT) continue
-    const knownClip = knownClips.find(({ id }) => id === listedClip.id)
-    const clip = { ...knownClip, ...listedClip, deviceId, slot, proxyPath: null }
-    if (knownClip?.proxyId !== clip.proxyId) Object.assign(clip, { proxyBytesReceived: 0, isProxyVerified: false })
-    if (isLocal) clip.isProxyVerified = clip.isProxyComplete
-    clipsById.set(clip.id, clip)
-  }
-  return [...clipsById.values()]
-}
-
-export function createClipListClient ({ store, clock, logger, hub, commands, takeWriter, flushTake, isTakeDeleted }) {
+export function createClipListClient ({
+  store, clock, logger, hub, commands, assigner, takeWriter, flushTake, isTakeDeleted
+}) {
   const disposer = createDisposer()
-  const requests = createTakeRequestQueue({ store, clock, logger, sendRequest: requestClipList })
+  const sourcesByDeviceId = new Map()
   const getTake = (takeId) => selectTakeById(store.getState(), takeId)
-  const findCamera = (take, deviceId) => take?.cameras.find((camera) => camera.deviceId === deviceId)
+  const setProblem = (key, value) => store.dispatch(transfersSlice.actions.setProblem({ key, value }))
+  const onFailure = (deviceId, error) => setProblem(deviceId, serializeError(error))
+  const requests = createPeerRequestQueue({ store, clock, logger, sendRequest: synchronizeSource, onFailure })
 
-  async function requestClipList ({ deviceId, takeId }, signal) {
-    if (await isTakeDeleted(takeId)) {
-      return commands.sendCommand(deviceId, 'transfer/take-deleted', { takeId }, { signal })
+  /** `isCurrent` means that the last page has been read. `openTakeIds` are the stopped takes with no final list. */
+  function getSource (deviceId) {
+    if (!sourcesByDeviceId.has(deviceId)) {
+      const onEvidenceTimeout = () => requestList(deviceId)
+      const mirror = createOfferMirror({ store, clock, assigner, isTakeDeleted, deviceId, onEvidenceTimeout })
+      const source = { mirror, cursor: null, isCurrent: false, isListDue: false, openTakeIds: new Set() }
+      sourcesByDeviceId.set(deviceId, source)
+      disposer.add(mirror.dispose)
     }
-    const camera = findCamera(getTake(takeId), deviceId)
-    if (!camera) return
-    const request = buildListRequest(getTake(takeId), deviceId)
-    if (request.receivedClipIds.length > 0 && !await flushTake(takeId)) {
-      throw new AppError('storage/write-failed', `take ${takeId} is not stored, so its clips cannot be confirmed`)
-    }
-    const list = await commands.sendCommand(deviceId, 'transfer/list-clips', request, { signal })
-    const key = getPeerTakeKey(deviceId, takeId)
-    store.dispatch(transfersSlice.actions.setDelayReason({ key, value: list.delayReason }))
-    // Until the take has stopped, a camera may start another clip. The take may also have resumed since the request.
-    const isFinal = list.isFinal && request.durationMs !== null && getTake(takeId)?.isStopped
-    const isLocal = deviceId === selectLocalDeviceId(store.getState())
-    const take = getTake(takeId)
-    if (!take) return
-    const clips = mergeClipList({ take, camera, listedClips: list.clips, isLocal })
-    takeWriter.setCameraClips(takeId, { deviceId, clips, isFinal })
+    return sourcesByDeviceId.get(deviceId)
   }
 
-  /** Sends a request whenever its content changes, which includes the confirmation that ends a take's transfers. */
-  function handlePendingTakes (pendingTakes, previousTakes) {
-    const previousTakesById = new Map(previousTakes.map((take) => [take.id, take]))
-    const encodeRequest = (take, deviceId) =>
-      findCamera(take, deviceId) && JSON.stringify(buildListRequest(take, deviceId))
-    for (const takeId of new Set([...previousTakesById.keys(), ...pendingTakes.map(({ id }) => id)])) {
-      const [take, previousTake] = [getTake(takeId), previousTakesById.get(takeId)]
-      if (take === previousTake) continue
-      for (const { deviceId } of (take ?? previousTake).cameras) {
-        if (encodeRequest(take, deviceId) !== encodeRequest(previousTake, deviceId)) {
-          requests.enqueueRequest(deviceId, takeId)
-        }
+  function requestList (deviceId) {
+    getSource(deviceId).isListDue = true
+    requests.enqueueRequest(deviceId)
+  }
+
+  async function readPage (deviceId, { releasedClipIds, rejectedProxyIds, takeIds }, signal) {
+    const source = getSource(deviceId)
+    if ((await Promise.all(takeIds.map(flushTake))).includes(false)) {
+      throw new AppError('storage/write-failed', `a take of takeIds ${takeIds} is not stored, so no clip is released`)
+    }
+    // Only a take that had stopped before the request can be final, since a camera may start a clip until then.
+    const listResendIds = (takeId) => findCamera(getTake(takeId), deviceId)?.resendTakeIds ?? []
+    const openTakeIds = [...source.openTakeIds]
+    const resendTakeIds = openTakeIds.flatMap(listResendIds).slice(0, MAX_REQUEST_ID_COUNT)
+    const body = { cursor: source.cursor, releasedClipIds, rejectedProxyIds, resendTakeIds }
+    const page = await commands.sendCommand(deviceId, 'transfer/list-clips', body, { signal })
+    await source.mirror.applyPage(page, { isFirstPage: page.cursor.listId !== source.cursor?.listId })
+    Object.assign(source, { cursor: page.cursor, isCurrent: !page.hasMore })
+    if (page.hasMore) return requestList(deviceId)
+
+    const firstOpenNumber = Math.min(page.recordingTakeNumber ?? Infinity, source.mirror.getEstimatedTakeNumber() + 1)
+    const finalTakeIds = openTakeIds.filter((id) => source.openTakeIds.has(id) && id !== page.activeTakeId &&
+      getTake(id).number < firstOpenNumber && listResendIds(id).every((resendId) => resendTakeIds.includes(resendId)))
+    store.batchUpdates(() => finalTakeIds.forEach((id) => takeWriter.finalizeClipList(id, deviceId)))
+    if (finalTakeIds.length > 0 && resendTakeIds.length === MAX_REQUEST_ID_COUNT) requestList(deviceId)
+  }
+
+  async function synchronizeSource (deviceId, signal) {
+    const source = getSource(deviceId)
+    const decisions = source.isCurrent ? await source.mirror.settleOffers() : NO_DECISIONS
+    const hasDecision = decisions.releasedClipIds.length + decisions.rejectedProxyIds.length > 0
+    if (hasDecision || source.isListDue || !source.isCurrent) {
+      source.isListDue = false
+      await readPage(deviceId, decisions, signal).catch((error) => {
+        source.isListDue = true
+        decisions.clipIds.forEach(source.mirror.markUnsettled)
+        throw error
+      })
+    }
+    if (store.getState().transfers.problems[deviceId]) setProblem(deviceId, null)
+    if (source.mirror.hasUnsettledOffers()) requests.enqueueRequest(deviceId)
+  }
+
+  function handleTake (take, previousTake) {
+    const [clips, previousClips] = [new Set(take?.clips), new Set(previousTake?.clips)]
+    for (const clip of [...clips, ...previousClips]) {
+      if (!clips.has(clip) || !previousClips.has(clip)) getSource(clip.deviceId).mirror.markUnsettled(clip.id)
+    }
+    const { id, cameras } = take ?? previousTake
+    for (const camera of cameras) {
+      const { openTakeIds } = getSource(camera.deviceId)
+      if (!take?.isStopped || camera.isClipListFinal) openTakeIds.delete(id)
+      else if (!openTakeIds.has(id) || camera !== findCamera(previousTake, camera.deviceId)) {
+        openTakeIds.add(id)
+        requestList(camera.deviceId)
       }
     }
-  }
-
-  function handlePeerConnected ({ deviceId }) {
-    for (const take of selectPendingTakes(store.getState())) {
-      const camera = findCamera(take, deviceId)
-      if (camera && !isCameraComplete(take, camera)) requests.enqueueRequest(deviceId, take.id)
+    for (const [deviceId, { mirror }] of sourcesByDeviceId) {
+      if (take?.isStopped !== previousTake?.isStopped) mirror.retryWaitingOffers()
+      if (mirror.hasUnsettledOffers()) requests.enqueueRequest(deviceId)
     }
-  }
-
-  async function handleClipsChanged ({ peer: { deviceId }, body: { takeId } }) {
-    const isKnown = findCamera(getTake(takeId), deviceId) || await isTakeDeleted(takeId)
-    if (isKnown) requests.enqueueRequest(deviceId, takeId)
   }
 
   disposer.add(
     requests.dispose,
-    commands.onCommand('transfer/clips-changed', handleClipsChanged),
-    hub.onPeerConnected(handlePeerConnected),
-    subscribeToSelector(store, selectPendingTakes, handlePendingTakes)
+    commands.onCommand('transfer/clips-changed', ({ peer }) => requestList(peer.deviceId)),
+    hub.onPeerConnected(({ deviceId }) => { if (sourcesByDeviceId.has(deviceId)) requestList(deviceId) }),
+    subscribeToEntities(store, selectTakeEntities, handleTake)
   )
-  handlePendingTakes(selectPendingTakes(store.getState()), [])
+  for (const take of selectPendingTakes(store.getState())) handleTake(take)
   return { dispose: disposer.dispose }
 }

@@ -3,72 +3,84 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { estimateProxyBytes } from '#core/capture/camera/data-rates.js'
+import { selectSpareBytes } from '#core/capture/recordings/recording-space.js'
 import { getProxyPath, isProxyComplete } from '#core/capture/recordings/recording.js'
-import { selectActiveRecording, selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
+import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
 import { selectDeviceStatus, selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
+import { createSortedSelector } from '#core/foundation/common/entity-changes.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
 import { selectReadBlocker } from '#core/foundation/storage/storage-policy-slice.js'
 
-import { MAX_LISTED_CLIP_COUNT } from './transfer-message-types.js'
 import { selectTranscodes } from './transfers-slice.js'
 
+export const selectRecordingsOldestFirst =
+  createSortedSelector((state) => state.recordings, (left, right) => left.createdAt < right.createdAt ? -1 : 1)
+
 /** The recordings whose proxy no host has confirmed, oldest first. */
-export const selectUnsentRecordings = createSelector([selectAllRecordings], (recordings) => recordings
-  .filter(({ isProxyNeeded }) => isProxyNeeded)
-  .sort((left, right) => left.createdAt < right.createdAt ? -1 : 1))
+export const selectUnsentRecordings = createSelector([selectRecordingsOldestFirst], (recordings) =>
+  recordings.filter(({ isProxyNeeded }) => isProxyNeeded))
 
 export const selectHasUnsentClips = (state, hostDeviceId) => selectUnsentRecordings(state)
   .some(({ status, take }) => status !== 'recording' && take.hostDeviceId === hostDeviceId)
 
-export const isInTake = (recording, { hostDeviceId, takeId }) =>
-  recording.take?.id === takeId && recording.take.hostDeviceId === hostDeviceId
-
 /** Returns why the file that the next step of `recording`'s transfer needs cannot be read, or null. */
-export const selectSourceBlocker = (state, { path, proxy }) =>
-  selectReadBlocker(state, isProxyComplete(proxy) ? getProxyPath(proxy.id) : path)
+export function selectSourceBlocker (state, { path, proxy }) {
+  if (isProxyComplete(proxy)) return selectReadBlocker(state, getProxyPath(proxy.id))
+  return getPathVolume(path) === 'ssd' && !selectIsDriveMounted(state) ? 'driveMissing' : selectReadBlocker(state, path)
+}
 
-/** Returns why `recording` cannot be transcoded now, or null. A take needs the encoder and the disk for itself. */
-export function selectTranscodeBlocker (state, recording) {
+/** Returns why no recording can be transcoded now, or null. A take needs the encoder and the disk for itself. */
+export function selectEncoderBlocker (state) {
   const active = selectActiveRecording(state)
-  if (getPathVolume(recording.path) === 'ssd' && !selectIsDriveMounted(state)) return 'driveMissing'
   if (active && active.state !== 'stopped') return 'recording'
-  const isOverheated = selectDeviceStatus(state).thermalState === 'critical'
-  return selectSourceBlocker(state, recording) ?? (isOverheated ? 'overheated' : null)
+  if (selectSpareBytes(state) < 0) return 'storageFull'
+  return selectDeviceStatus(state).thermalState === 'critical' ? 'overheated' : null
 }
 
 function selectDelayReason (state, recording) {
-  if (recording.proxy) return selectSourceBlocker(state, recording)
-  if (recording.status === 'unrecovered' && getPathVolume(recording.path) === 'ssd') return 'driveMissing'
-  const problem = selectTranscodes(state)[recording.id]?.problem
-  const failureReason = problem && (problem.code === 'storage/full' ? 'storageFull' : 'failed')
-  return selectTranscodeBlocker(state, recording) ?? failureReason
+  if (recording.status === 'recording' || recording.status === 'damaged') return null
+  const problem = !recording.proxy && selectTranscodes(state)[recording.id]?.problem
+  const failureReason = problem ? (problem.code === 'storage/full' ? 'storageFull' : 'failed') : null
+  return selectSourceBlocker(state, recording) ?? (recording.status === 'unrecovered' ? 'repairing' : failureReason)
 }
 
-function describeClip (state, { id, path, offsetMs, skewPpm, durationMs, width, height, hasExternalMic, proxy }) {
+/**
+ * Returns `recording` as an item of `transfer/list-clips`, or null if it is not offered. A rolling one is offered from
+ * its first frame, which is when its width is known, and a damaged one so that its take can report the loss.
+ */
+export function selectOffer (state, recording) {
+  const { id, take, status, path, offsetMs, skewPpm, durationMs, width, height, audioGaps, rawTimes, proxy } = recording
+  if (status !== 'damaged' && (!recording.isProxyNeeded || (status === 'recording' && width === 0))) return null
   return {
     id,
+    take: { id: take.id, number: take.number, createdAt: take.createdAt },
+    status,
+    delayReason: selectDelayReason(state, recording),
+    slot: take.slot,
     fullFilePath: path,
     offsetMs,
     skewPpm,
     durationMs,
     width,
     height,
-    hasExternalMic,
+    hasExternalMic: recording.hasExternalMic,
     proxyId: proxy?.id ?? null,
     proxyBytesTotal: proxy?.sizeBytes ?? selectTranscodes(state)[id]?.estimatedBytes ?? estimateProxyBytes(durationMs),
-    isProxyComplete: isProxyComplete(proxy)
+    isProxyComplete: isProxyComplete(proxy),
+    ...audioGaps && { audioGaps },
+    ...rawTimes ? { rawTimes } : recording.isAligned === false && { isAligned: false }
   }
 }
 
-/** The result of `transfer/list-clips`. A clip is listed from its first frame, which is when its width is known. */
-export function selectClipList (state, { hostDeviceId, takeId }) {
-  const recordings = selectUnsentRecordings(state).filter((recording) => isInTake(recording, { hostDeviceId, takeId }))
-  const startedRecordings = recordings.filter(({ width }) => width > 0)
-  const isRecording =
-    selectActiveRecording(state)?.takeId === takeId || recordings.some(({ status }) => status === 'recording')
+const selectRollingRecordings =
+  createSelector([selectUnsentRecordings], (recordings) => recordings.filter(({ status }) => status === 'recording'))
+
+/** The part of a `transfer/list-clips` result that describes the camera, and so changes no offer. */
+export function selectCameraActivity (state, hostDeviceId) {
+  const recording = selectRollingRecordings(state).find(({ take }) => take.hostDeviceId === hostDeviceId)
   return {
-    isFinal: !isRecording && startedRecordings.length <= MAX_LISTED_CLIP_COUNT,
-    clips: startedRecordings.slice(0, MAX_LISTED_CLIP_COUNT).map((recording) => describeClip(state, recording)),
-    delayReason: startedRecordings.map((recording) => selectDelayReason(state, recording)).find(Boolean) ?? null
+    activeTakeId: selectActiveRecording(state)?.takeId ?? null,
+    recordingTakeNumber: recording?.take.number ?? null,
+    delayReason: selectEncoderBlocker(state)
   }
 }

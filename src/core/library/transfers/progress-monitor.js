@@ -1,40 +1,80 @@
-// On a host: measures the files that are arriving, on a timer. So the store changes at most twice a second whatever
-// the link's rate, and progress is also right after a restart and for the host's own transcode.
+// On a host: keeps the size of each file that is arriving, and publishes those that changed on a timer. So the store
+// changes at most twice a second whatever the link's rate, and a waiting transfer costs nothing.
+
+import { createSelector } from '@reduxjs/toolkit'
 
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { isSameJson } from '#core/foundation/common/json.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
+import { findClip, TAKES_DIRECTORY } from '#core/library/takes/take.js'
+import { selectTakeById } from '#core/library/takes/takes-slice.js'
 
 import { getClipPaths, selectPendingClips } from './incoming-clips.js'
 import { selectTransport, transfersSlice } from './transfers-slice.js'
 
-const POLL_INTERVAL_MS = 500
+const PUBLISH_INTERVAL_MS = 500
 const RATE_SMOOTHING = 0.25
+
+const selectOwnGrowingProxies = createSelector([selectPendingClips, selectLocalDeviceId], (entries, deviceId) =>
+  entries.filter(({ take, clip }) => take.isStopped && clip.deviceId === deviceId && !clip.isProxyComplete))
 
 export function createProgressMonitor ({ store, clock, crypto, logger, mediaStore }) {
   const localDeviceId = selectLocalDeviceId(store.getState())
-  const getProgress = () => store.getState().transfers.progress
+  const downloadedBytesByProxyId = new Map()
+  /** By proxy id: `{ take, clip, receivedBytes }`, until its published rate has fallen to 0. */
+  const activeFiles = new Map()
+  let downloadedBytes = 0
 
-  async function measureClip ({ take, clip }) {
-    const previous = getProgress()[clip.proxyId]
-    if (previous && !selectTransport(store.getState(), clip.deviceId)) return { ...previous, bytesPerSecond: 0 }
-    const { fragmentedPath } = getClipPaths({ crypto, localDeviceId, take, clip })
-    const receivedBytes = await mediaStore.getSizeBytes(fragmentedPath) ?? 0
-    if (!previous || clip.isProxyVerified) return { receivedBytes, bytesPerSecond: 0 }
-    const currentRate = Math.max(0, receivedBytes - previous.receivedBytes) * 1000 / POLL_INTERVAL_MS
+  const getPath = (entry) => getClipPaths({ crypto, localDeviceId, ...entry }).fragmentedPath
+  const logFailure = (error) => logger.warn('transfer progress is unavailable', error)
+
+  /** `receivedBytes` is 0 once the file is gone. */
+  function setReceivedBytes ({ take, clip }, receivedBytes) {
+    activeFiles.set(clip.proxyId, { take, clip, receivedBytes })
+    if (clip.deviceId === localDeviceId) return
+    downloadedBytes += receivedBytes - (downloadedBytesByProxyId.get(clip.proxyId) ?? 0)
+    if (receivedBytes > 0) downloadedBytesByProxyId.set(clip.proxyId, receivedBytes)
+    else downloadedBytesByProxyId.delete(clip.proxyId)
+  }
+
+  function computeProgress (state, { take, clip, receivedBytes }) {
+    const previous = state.transfers.progress[clip.proxyId]
+    const isVerified = findClip(selectTakeById(state, take.id), clip)?.isProxyVerified
+    if (receivedBytes === 0) return null
+    if (!previous || isVerified || !selectTransport(state, clip.deviceId)) return { receivedBytes, bytesPerSecond: 0 }
+    const currentRate = Math.max(0, receivedBytes - previous.receivedBytes) * 1000 / PUBLISH_INTERVAL_MS
     const weight = previous.bytesPerSecond === 0 ? 1 : RATE_SMOOTHING
     return { receivedBytes, bytesPerSecond: Math.floor(currentRate * weight + previous.bytesPerSecond * (1 - weight)) }
   }
 
-  async function measureProgress () {
-    const pendingClips = selectPendingClips(store.getState()).filter(({ take }) => take.isStopped)
-    const entries = await Promise.all(pendingClips.map(async (entry) => [entry.clip.proxyId, await measureClip(entry)]))
-    const progress = Object.fromEntries(entries)
-    if (!isSameJson(progress, getProgress())) {
-      store.dispatch(transfersSlice.actions.setProgress(progress))
+  async function publishProgress () {
+    for (const entry of selectOwnGrowingProxies(store.getState())) {
+      setReceivedBytes(entry, await mediaStore.getSizeBytes(getPath(entry)) ?? 0)
     }
+    const state = store.getState()
+    store.batchUpdates(() => activeFiles.forEach((file, key) => {
+      if (selectTakeById(state, file.take.id)?.isStopped === false && !file.clip.sourceTakeId) return
+      const value = computeProgress(state, file)
+      if (!value?.bytesPerSecond) activeFiles.delete(key)
+      const isChanged = !isSameJson(value, state.transfers.progress[key] ?? null)
+      if (isChanged) store.dispatch(transfersSlice.actions.setProgress({ key, value }))
+    }))
   }
 
-  const logFailure = (error) => logger.warn('transfer progress is unavailable', error)
-  return { dispose: scheduleInterval(clock, () => measureProgress().catch(logFailure), POLL_INTERVAL_MS) }
+  async function loadStoredSizes () {
+    const entries = selectPendingClips(store.getState())
+    const files = entries.length > 0 ? await mediaStore.list(TAKES_DIRECTORY) : []
+    const sizeBytesByPath = new Map(files.map(({ path, sizeBytes }) => [path, sizeBytes]))
+    for (const entry of entries) setReceivedBytes(entry, sizeBytesByPath.get(getPath(entry)) ?? 0)
+  }
+
+  return {
+    setReceivedBytes,
+    /** The total size of the downloads that have not been remuxed. */
+    getDownloadedBytes: () => downloadedBytes,
+    hasDownloadedBytes: ({ clip }) => downloadedBytesByProxyId.has(clip.proxyId),
+    /** Measures the downloads of an earlier launch. Never rejects. */
+    loadStoredSizes: () => loadStoredSizes().catch(logFailure),
+    dispose: scheduleInterval(clock, () => publishProgress().catch(logFailure), PUBLISH_INTERVAL_MS)
+  }
 }

@@ -1,23 +1,30 @@
-// On a host: downloads each proxy, then remuxes it into the take. Each camera sends its finished takes one at a time,
-// oldest first, beside the proxy of a rolling take. Downloads wait rather than use the space that recording needs.
+// On a host: downloads each proxy once, then remuxes it into every take that uses it. Each camera sends its finished
+// takes one at a time, oldest first, beside the proxy of a rolling take. While this phone records, nothing is remuxed,
+// so that every downloaded byte can still be given back to the recording (space-reclaimer.js).
 
+import { weakMapMemoize } from '@reduxjs/toolkit'
+
+import { selectIsRecordingInternally } from '#core/capture/recordings/recording-space.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { selectIsDirectoryClosed, selectStoragePolicy } from '#core/foundation/storage/storage-policy-slice.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
 import { getTakeDirectory, isSameProxy } from '#core/library/takes/take.js'
+import { selectClipEntries, selectTakeEntities } from '#core/library/takes/takes-slice.js'
 import { createFileReceiver } from '#core/link/file-protocol/file-receiver.js'
 
-import { getClipPaths, isReadyToRemux, selectHasSpaceToDownload, selectPendingClips } from './incoming-clips.js'
-import { getPeerTakeKey, transfersSlice } from './transfers-slice.js'
-
-const selectDelayReasons = (state) => state.transfers.delayReasons
+import { getClipPaths, isReceived, listPendingClips, selectPendingClips } from './incoming-clips.js'
+import { selectHasSpaceToDownload } from './transfer-space.js'
+import {
+  getClipKey, selectDelayReasons, selectIsEvicting, selectTransports, transfersSlice
+} from './transfers-slice.js'
 
 export function createProxyCollector ({
-  store, clock, crypto, logger, mediaStore, transcoder, hub, takeWriter, flushTake
+  store, clock, crypto, logger, mediaStore, transcoder, hub, progress, takeWriter, flushTake
 }) {
   const disposer = createDisposer()
   const receiver = createFileReceiver({ hub, clock, crypto, mediaStore })
@@ -25,33 +32,50 @@ export function createProxyCollector ({
 
   const isLocal = (clip) => clip.deviceId === localDeviceId
   const getPaths = ({ take, clip }) => getClipPaths({ crypto, localDeviceId, take, clip })
-  const updateClip = ({ take, clip }, changes) => takeWriter.updateClip(take.id, { clip, changes })
   const removeFile = (path) => removeWorkingFile({ logger, mediaStore }, path)
-  const isPending = ({ take, clip }) =>
-    selectPendingClips(store.getState()).some((other) => other.take.id === take.id && isSameProxy(other.clip, clip))
+  const listEntries = ({ clip }) => selectClipEntries(store.getState(), clip)
+  const isPending = (entry) => listEntries(entry).some(({ clip }) => isSameProxy(clip, entry.clip) && !clip.proxyPath)
   const canKeepDownloads = ({ id }) => !selectIsDirectoryClosed(store.getState(), getTakeDirectory(id))
-  const setProblem = ({ take, clip }, value) =>
-    store.dispatch(transfersSlice.actions.setProblem({ key: getPeerTakeKey(clip.deviceId, take.id), value }))
+
+  const updateClip = (entry, changes) => Promise.all(store.batchUpdates(() =>
+    listEntries(entry).map(({ take }) => takeWriter.updateClip(take.id, { clip: entry.clip, changes }))))
+
+  function setProblem ({ clip }, value) {
+    const key = getClipKey(clip)
+    const isChanged = value !== (store.getState().transfers.problems[key] ?? null)
+    if (isChanged) store.dispatch(transfersSlice.actions.setProblem({ key, value }))
+  }
+
+  async function removeDownload (entry) {
+    await removeFile(getPaths(entry).fragmentedPath)
+    progress.setReceivedBytes(entry, 0)
+  }
 
   async function downloadProxy (job, signal) {
     const { deviceId, proxyId: fileId } = job.clip
     const path = getPaths(job).fragmentedPath
+    function onProgress ({ receivedBytes }) {
+      progress.setReceivedBytes(job, receivedBytes)
+      setProblem(job, null)
+    }
     try {
-      const { sizeBytes } = await receiver.receiveFile({ deviceId, fileId, path, signal })
+      const { sizeBytes } = await receiver.receiveFile({ deviceId, fileId, path, signal, onProgress })
       if (!signal.aborted) updateClip(job, { isProxyVerified: true, proxyBytesReceived: sizeBytes })
     } finally {
-      if (!isPending(job) || (signal.aborted && !canKeepDownloads(job.take))) await removeFile(path)
+      const mustDiscard = selectIsEvicting(store.getState()) || !canKeepDownloads(job.take)
+      if (!isPending(job) || (signal.aborted && mustDiscard)) await removeDownload(job)
     }
   }
 
   // After a kill or a failure, the file is already at `proxyPath`.
   async function remuxProxy (job) {
-    const { take, clip } = job
+    const { clip } = job
     const { fragmentedPath, proxyPath } = getPaths(job)
     // A restart would otherwise download a verified proxy again.
-    await flushTake(take.id)
+    await Promise.all(listEntries(job).map(({ take }) => flushTake(take.id)))
     try {
       if (await mediaStore.getSizeBytes(fragmentedPath) !== null) await mediaStore.move(fragmentedPath, proxyPath)
+      progress.setReceivedBytes(job, 0)
       await transcoder.remuxProxy({ path: proxyPath, sizeBytes: clip.proxyBytesTotal })
       const { durationUs, width, height } = await transcoder.probeMedia(proxyPath)
       const video = { durationMs: durationUs / 1000, width, height }
@@ -65,48 +89,54 @@ export function createProxyCollector ({
         rejectedProxyId: clip.proxyId, proxyId: null, isProxyComplete: false, isProxyVerified: false
       })
     }
+    setProblem(job, null)
   }
+
+  const buildJob = weakMapMemoize(({ take, clip }) => {
+    const key = `${getClipKey(clip)} ${clip.proxyId}`
+    if (isReceived(clip)) return { key: `remux ${key}`, queueId: 'remux', take, clip, runStep: remuxProxy }
+    if (isLocal(clip) || clip.isProxyVerified) return null
+    const queueId = take.isStopped || clip.sourceTakeId ? clip.deviceId : `${clip.deviceId} rolling`
+    return { key: `download ${key}`, queueId, take, clip, runStep: downloadProxy }
+  })
 
   function listJobs () {
     const state = store.getState()
-    return selectPendingClips(state).flatMap(({ take, clip }) => {
-      const key = `${take.id} ${clip.deviceId} ${clip.id} ${clip.proxyId}`
-      if (isReadyToRemux(clip)) return { key: `remux ${key}`, queueId: 'remux', take, clip, runStep: remuxProxy }
-      if (isLocal(clip) || clip.isProxyVerified || !selectHasSpaceToDownload(state) || !canKeepDownloads(take)) {
-        return []
-      }
-      const queueId = take.isStopped ? clip.deviceId : `${clip.deviceId} rolling`
-      return { key: `download ${key}`, queueId, take, clip, runStep: downloadProxy }
-    })
+    const [canRemux, canDownload] = [!selectIsRecordingInternally(state), selectHasSpaceToDownload(state)]
+    return selectPendingClips(state).map((entry) => buildJob(entry))
+      .filter((job) => job && (job.runStep === remuxProxy ? canRemux : canDownload && canKeepDownloads(job.take)))
   }
 
   /** A downloaded file goes once its clip is replaced or deleted, and storage knows it. */
-  function removeObsoleteFiles (previousClips) {
-    previousClips.filter((entry) => !isLocal(entry.clip) && !isPending(entry)).forEach(async (entry) => {
-      if (await flushTake(entry.take.id)) await removeFile(getPaths(entry).fragmentedPath)
-    })
+  function removeObsoleteFiles (take, previousTake) {
+    const isUnchanged = ({ clip }) => take?.clips.some((other) => isSameProxy(other, clip))
+    for (const entry of previousTake ? listPendingClips(previousTake) : []) {
+      if (isLocal(entry.clip) || isUnchanged(entry)) continue
+      flushTake(entry.take.id).then((isStored) => isStored && !isPending(entry) && removeDownload(entry))
+    }
   }
 
-  const scheduler = createJobScheduler({
-    clock,
-    logger,
-    listJobs,
-    runJob (job, signal) {
-      setProblem(job, null)
-      return job.runStep(job, signal)
-    },
-    onFailure: (job, error) => setProblem(job, serializeError(error))
-  })
+  /** Between takes a received proxy is kept, because its remux is due. */
+  async function evictDownload (entry) {
+    if (isReceived(entry.clip) && !selectIsRecordingInternally(store.getState())) return
+    if (entry.clip.isProxyVerified) await updateClip(entry, { isProxyVerified: false, proxyBytesReceived: 0 })
+    await removeDownload(entry)
+  }
+
+  const runJob = (job, signal) => job.runStep(job, signal)
+  const onFailure = (job, error) => setProblem(job, serializeError(error))
+  const scheduler = createJobScheduler({ clock, logger, listJobs, runJob, onFailure })
   disposer.add(
     receiver.dispose,
     scheduler.dispose,
-    subscribeToSelector(store, selectHasSpaceToDownload, scheduler.requestUpdate),
-    subscribeToSelector(store, selectStoragePolicy, scheduler.requestUpdate),
-    subscribeToSelector(store, selectDelayReasons, scheduler.retryJobs),
-    subscribeToSelector(store, selectPendingClips, (pendingClips, previousClips) => {
-      removeObsoleteFiles(previousClips)
-      scheduler.requestUpdate()
-    })
+    subscribeToEntities(store, selectTakeEntities, removeObsoleteFiles),
+    subscribeToSelector(store, selectIsEvicting, (isEvicting) => {
+      if (isEvicting) selectPendingClips(store.getState()).filter(progress.hasDownloadedBytes).forEach(evictDownload)
+    }),
+    ...[selectPendingClips, selectHasSpaceToDownload, selectIsRecordingInternally, selectStoragePolicy]
+      .map((selector) => subscribeToSelector(store, selector, scheduler.requestUpdate)),
+    ...[selectDelayReasons, selectTransports]
+      .map((selector) => subscribeToSelector(store, selector, scheduler.retryJobs))
   )
   scheduler.requestUpdate()
   return { dispose: disposer.dispose }

@@ -1,102 +1,113 @@
-// On a camera: lists a take's clips and serves their proxies, to that take's host only. A proxy is kept until the host
-// confirms it or has deleted the take.
+// On a camera: offers each recording, and serves its proxy, to the host of its take only. A proxy is kept until that
+// host releases it. The camera never decides which takes a recording belongs to.
 
 import { getProxyPath, isProxyComplete } from '#core/capture/recordings/recording.js'
-import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
-import { selectDeviceStatus } from '#core/device/device-status/device-status-slice.js'
+import { selectActiveRecording, selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
+import { selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
+import { isSameJson } from '#core/foundation/common/json.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { selectStoragePolicy } from '#core/foundation/storage/storage-policy-slice.js'
 import { createFileSender } from '#core/link/file-protocol/file-sender.js'
 
-import { isInTake, selectClipList, selectUnsentRecordings } from './outgoing-clips.js'
-import { createTakeRequestQueue } from './take-request-queue.js'
-import { getPeerTakeKey, selectTranscodes } from './transfers-slice.js'
-
-// A rolling clip's timing changes at every checkpoint, and the host needs only its final value.
-const getSignature = (list) => JSON.stringify(list.isFinal
-  ? list
-  : [list.delayReason, list.clips.map(({ id, proxyId, isProxyComplete }) => [id, proxyId, isProxyComplete])])
+import { createOfferLog } from './offer-log.js'
+import {
+  selectCameraActivity, selectEncoderBlocker, selectOffer, selectRecordingsOldestFirst, selectUnsentRecordings
+} from './outgoing-clips.js'
+import { createPeerRequestQueue } from './peer-request-queue.js'
+import { MAX_LISTED_CLIP_COUNT } from './transfer-message-types.js'
+import { selectCanCarryProxy, selectTranscodes } from './transfers-slice.js'
 
 export function createProxyServer ({ store, clock, crypto, logger, mediaStore, hub, commands, library }) {
   const disposer = createDisposer()
-  /** By `getPeerTakeKey`, each list that can still change: `{ hostDeviceId, takeId, signature }`. */
-  const openLists = new Map()
-  const changeNotifications = createTakeRequestQueue({
+  /** `{ log, activity }`. `activity` is what the host was last told, or null if it has not asked. */
+  const hostsById = new Map()
+  const changeNotifications = createPeerRequestQueue({
     store,
     clock,
     logger,
-    sendRequest: ({ deviceId, takeId }, signal) =>
-      commands.sendCommand(deviceId, 'transfer/clips-changed', { takeId }, { signal })
+    sendRequest: (deviceId, signal) => commands.sendCommand(deviceId, 'transfer/clips-changed', {}, { signal })
   })
 
-  const listRecordings = (scope) =>
-    selectAllRecordings(store.getState()).filter((recording) => isInTake(recording, scope))
+  function getHost (hostDeviceId) {
+    if (!hostsById.has(hostDeviceId)) hostsById.set(hostDeviceId, { log: createOfferLog(crypto), activity: null })
+    return hostsById.get(hostDeviceId)
+  }
 
-  // A rolling clip's encoder still writes its proxy, so that clip is released by a later request.
+  function refreshOffer ({ id, take }) {
+    if (!take?.hostDeviceId) return
+    const recording = library.getRecording(id)
+    const isChanged = getHost(take.hostDeviceId).log.setOffer(id, recording && selectOffer(store.getState(), recording))
+    if (isChanged) changeNotifications.enqueueRequest(take.hostDeviceId)
+  }
+
+  const refreshUnsentOffers = () => selectUnsentRecordings(store.getState()).forEach(refreshOffer)
+
+  function refreshActivities () {
+    for (const [hostDeviceId, { activity }] of hostsById) {
+      const isChanged = activity && !isSameJson(activity, selectCameraActivity(store.getState(), hostDeviceId))
+      if (isChanged) changeNotifications.enqueueRequest(hostDeviceId)
+    }
+  }
+
+  // A rolling clip's encoder still writes its proxy, and a damaged one can have none.
   async function setProxyNeeded ({ id, status, isProxyNeeded: wasProxyNeeded }, isProxyNeeded) {
     if (isProxyNeeded === wasProxyNeeded || status === 'recording' || status === 'damaged') return
     await (isProxyNeeded ? library.updateRecording(id, { isProxyNeeded }) : library.discardProxy(id, { isProxyNeeded }))
   }
 
-  async function handleTakeDeleted ({ peer: { deviceId: hostDeviceId }, body: { takeId } }) {
-    await Promise.all(listRecordings({ hostDeviceId, takeId }).map((recording) => setProxyNeeded(recording, false)))
-  }
+  const findProxyOwner = (hostDeviceId, proxyId) => selectUnsentRecordings(store.getState())
+    .find(({ proxy, take }) => proxy?.id === proxyId && take.hostDeviceId === hostDeviceId)
 
-  function detectChanges () {
-    for (const { take } of selectUnsentRecordings(store.getState())) {
-      const key = getPeerTakeKey(take.hostDeviceId, take.id)
-      if (!openLists.has(key)) {
-        openLists.set(key, { hostDeviceId: take.hostDeviceId, takeId: take.id, signature: null })
-      }
-    }
-    for (const scope of openLists.values()) {
-      if (getSignature(refreshList(scope)) !== scope.signature) {
-        changeNotifications.enqueueRequest(scope.hostDeviceId, scope.takeId)
-      }
-    }
-  }
-
-  function refreshList ({ hostDeviceId, takeId }) {
-    const list = selectClipList(store.getState(), { hostDeviceId, takeId })
-    const key = getPeerTakeKey(hostDeviceId, takeId)
-    if (list.isFinal && list.clips.length === 0) openLists.delete(key)
-    else openLists.set(key, { hostDeviceId, takeId, signature: getSignature(list) })
-    return list
-  }
-
-  async function handleListRequest ({ peer, body: { takeId, durationMs, receivedClipIds, rejectedProxyIds } }) {
-    const scope = { hostDeviceId: peer.deviceId, takeId }
-    await Promise.all(listRecordings(scope).map((recording) => {
-      const { id, offsetMs, proxy } = recording
-      if (isProxyComplete(proxy) && rejectedProxyIds.includes(proxy.id)) return library.discardProxy(id)
-      return setProxyNeeded(recording, !receivedClipIds.includes(id) && offsetMs < (durationMs ?? Infinity))
-    }))
-    return refreshList(scope)
+  async function handleListRequest ({ peer: { deviceId }, body }) {
+    const { cursor, releasedClipIds, rejectedProxyIds, resendTakeIds } = body
+    const isForPeer = (recording) => recording?.take?.hostDeviceId === deviceId
+    const listTakeRecordings = (takeId) =>
+      selectAllRecordings(store.getState()).filter(({ take }) => take?.id === takeId)
+    await Promise.all([
+      ...releasedClipIds.map(library.getRecording).filter(isForPeer)
+        .map((recording) => setProxyNeeded(recording, false)),
+      ...rejectedProxyIds.map((proxyId) => findProxyOwner(deviceId, proxyId))
+        .filter((recording) => isProxyComplete(recording?.proxy)).map(({ id }) => library.discardProxy(id)),
+      ...resendTakeIds.flatMap(listTakeRecordings).filter(isForPeer).map((recording) => setProxyNeeded(recording, true))
+    ])
+    const host = getHost(deviceId)
+    host.activity = selectCameraActivity(store.getState(), deviceId)
+    // On Bluetooth, a long answer would delay Roll and Cut.
+    const maxChangeCount = selectCanCarryProxy(store.getState(), deviceId) ? MAX_LISTED_CLIP_COUNT : 1
+    return { ...host.log.readChanges(cursor, maxChangeCount), ...host.activity }
   }
 
   function resolveSource ({ peer, fileId }) {
-    const findProxy = () => selectUnsentRecordings(store.getState())
-      .find(({ proxy, take }) => proxy?.id === fileId && take.hostDeviceId === peer.deviceId)?.proxy
-    const proxy = findProxy()
-    return proxy ? { path: getProxyPath(proxy.id), isComplete: () => isProxyComplete(findProxy()) } : null
+    const recording = findProxyOwner(peer.deviceId, fileId)
+    if (!recording) return null
+    const getProxy = () => library.getRecording(recording.id)?.proxy
+    const isComplete = () => getProxy()?.id === fileId && isProxyComplete(getProxy())
+    return { path: getProxyPath(recording.proxy.id), isComplete }
   }
 
-  function notifyHostOfLists (peer) {
-    for (const { hostDeviceId, takeId } of openLists.values()) {
-      if (hostDeviceId === peer.deviceId) changeNotifications.enqueueRequest(hostDeviceId, takeId)
-    }
+  // The host may have restarted, and then knows of no offer.
+  function handlePeerConnected ({ deviceId }) {
+    if (hostsById.get(deviceId)?.log.isEmpty() === false) changeNotifications.enqueueRequest(deviceId)
   }
 
   disposer.add(
     changeNotifications.dispose,
     createFileSender({ hub, clock, crypto, mediaStore, resolveSource }).dispose,
     commands.onCommand('transfer/list-clips', handleListRequest),
-    commands.onCommand('transfer/take-deleted', handleTakeDeleted),
-    hub.onPeerConnected(notifyHostOfLists),
-    ...[(state) => state.recordings, selectDeviceStatus, selectTranscodes, selectStoragePolicy]
-      .map((selector) => subscribeToSelector(store, selector, detectChanges))
+    hub.onPeerConnected(handlePeerConnected),
+    subscribeToEntities(store, (state) => state.recordings.entities, (recording, previousRecording) => {
+      refreshOffer(recording ?? previousRecording)
+      refreshActivities()
+    }),
+    subscribeToEntities(store, selectTranscodes, (transcode, previousTranscode) =>
+      refreshOffer(library.getRecording((transcode ?? previousTranscode).recordingId) ?? {})),
+    subscribeToSelector(store, selectIsDriveMounted, refreshUnsentOffers),
+    subscribeToSelector(store, selectStoragePolicy, refreshUnsentOffers),
+    subscribeToSelector(store, selectActiveRecording, refreshActivities),
+    subscribeToSelector(store, selectEncoderBlocker, refreshActivities)
   )
-  detectChanges()
+  selectRecordingsOldestFirst(store.getState()).forEach(refreshOffer)
   return { dispose: disposer.dispose }
 }

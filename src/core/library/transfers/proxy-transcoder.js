@@ -2,17 +2,17 @@
 // so the bytes of two encodes never mix. A Roll aborts the attempt, and it starts again after that take.
 
 import { estimateProxyBytes } from '#core/capture/camera/data-rates.js'
+import { assertSpareBytes } from '#core/capture/recordings/recording-space.js'
 import { buildProxy, getProxyPath, isProxyComplete } from '#core/capture/recordings/recording.js'
-import { MIN_RECORDING_BYTES, selectDeviceStatus } from '#core/device/device-status/device-status-slice.js'
+import { selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { selectStoragePolicy } from '#core/foundation/storage/storage-policy-slice.js'
-import { assertFreeBytes } from '#core/foundation/storage/working-files.js'
 
-import { selectTranscodeBlocker, selectUnsentRecordings } from './outgoing-clips.js'
+import { selectEncoderBlocker, selectSourceBlocker, selectUnsentRecordings } from './outgoing-clips.js'
 import { transfersSlice } from './transfers-slice.js'
 
 const ESTIMATE_INTERVAL_MS = 1000
@@ -21,14 +21,17 @@ const MIN_ESTIMATE_CHANGE = 0.05
 
 export function createProxyTranscoder ({ store, clock, crypto, logger, mediaStore, transcoder, library }) {
   const disposer = createDisposer()
-  const setTranscode = (recordingId, value) =>
-    store.dispatch(transfersSlice.actions.setTranscode({ key: recordingId, value }))
+  // From the last attempt, so that one that outgrew the free space is not repeated until it fits.
+  const estimatedBytesById = new Map()
+  const setTranscode = (key, fields) =>
+    store.dispatch(transfersSlice.actions.setTranscode({ key, value: fields && { recordingId: key, ...fields } }))
 
   function listJobs () {
     const state = store.getState()
+    if (selectEncoderBlocker(state)) return []
     return selectUnsentRecordings(state)
       .filter((recording) => recording.status === 'complete' && !isProxyComplete(recording.proxy))
-      .filter((recording) => !selectTranscodeBlocker(state, recording))
+      .filter((recording) => !selectSourceBlocker(state, recording))
       .map((recording) => ({ key: recording.id, queueId: 'transcoder', recording }))
   }
 
@@ -40,6 +43,7 @@ export function createProxyTranscoder ({ store, clock, crypto, logger, mediaStor
     async function publishEstimate () {
       const estimatedBytes = Math.round(await mediaStore.getSizeBytes(proxyPath) / fraction)
       if (!Number.isSafeInteger(estimatedBytes)) return
+      estimatedBytesById.set(recordingId, estimatedBytes)
       if (Math.abs(estimatedBytes - publishedBytes) <= publishedBytes * MIN_ESTIMATE_CHANGE) return
       publishedBytes = estimatedBytes
       setTranscode(recordingId, { estimatedBytes })
@@ -58,7 +62,7 @@ export function createProxyTranscoder ({ store, clock, crypto, logger, mediaStor
   }
 
   async function runJob ({ recording: { id, path, colour, durationMs, take } }, signal) {
-    await assertFreeBytes(mediaStore, estimateProxyBytes(durationMs) + MIN_RECORDING_BYTES)
+    await assertSpareBytes({ store, mediaStore }, estimatedBytesById.get(id) ?? estimateProxyBytes(durationMs))
     const proxy = buildProxy(crypto)
     const proxyPath = getProxyPath(proxy.id)
     const { onProgress, stopEstimating } = startEstimating(id, proxyPath)
@@ -70,6 +74,7 @@ export function createProxyTranscoder ({ store, clock, crypto, logger, mediaStor
         throw new AppError('transcoder/cancelled', `recording ${id} needs no proxy`)
       }
       await library.updateRecording(id, { proxy: completeProxy })
+      estimatedBytesById.delete(id)
     } catch (error) {
       await library.updateRecording(id, { proxy: null })
       await library.removeProxyFile(proxyPath)
@@ -83,9 +88,8 @@ export function createProxyTranscoder ({ store, clock, crypto, logger, mediaStor
   const scheduler = createJobScheduler({ clock, logger, listJobs, runJob, onFailure })
   disposer.add(
     scheduler.dispose,
-    subscribeToSelector(store, (state) => state.recordings, scheduler.requestUpdate),
-    subscribeToSelector(store, selectStoragePolicy, scheduler.requestUpdate),
-    subscribeToSelector(store, selectDeviceStatus, scheduler.requestUpdate)
+    ...[selectUnsentRecordings, selectEncoderBlocker, selectIsDriveMounted, selectStoragePolicy]
+      .map((selector) => subscribeToSelector(store, selector, scheduler.requestUpdate))
   )
   scheduler.requestUpdate()
   return { dispose: disposer.dispose }

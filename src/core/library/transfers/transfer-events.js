@@ -6,7 +6,7 @@ import { subscribeToSelector } from '#core/foundation/common/store-subscription.
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 
 import { selectPendingTakes } from './incoming-clips.js'
-import { selectIncomingTransfers } from './transfer-selectors.js'
+import { selectIncomingTransfer, selectIncomingTransfers } from './transfer-selectors.js'
 
 const STALL_DELAY_MS = 10_000
 
@@ -30,7 +30,7 @@ export function createTransferEvents ({ store, clock, logger, notifications, onN
     timeoutMs: STALL_DELAY_MS,
     // A take that was already stalled at launch causes no notification.
     expiredKeys: listStalledTakeIds(getTransfers()),
-    onTimeout: (takeId) => notifyUser(takeId, findStall(getTransfers().find(({ take }) => take.id === takeId)))
+    onTimeout: (takeId) => notifyUser(takeId, findStall(selectIncomingTransfer(store.getState(), takeId)))
   })
 
   function handleTransfers (transfers, previousTransfers) {
@@ -40,7 +40,8 @@ export function createTransferEvents ({ store, clock, logger, notifications, onN
       notifications.requestPermission().catch((error) => logger.warn('requestPermission failed', error))
     }
     for (const { take: { id, number } } of previousTransfers) {
-      const hasArrived = !transfers.some(({ take }) => take.id === id) && selectTakeById(store.getState(), id)
+      const hasArrived =
+        !selectIncomingTransfer(store.getState(), id) && selectTakeById(store.getState(), id)?.isStopped
       if (hasArrived) notifyUser(id, { code: 'transfers/complete', params: { number } })
     }
     stallTimeouts.setKeys(listStalledTakeIds(transfers))

@@ -1,18 +1,22 @@
-// The commands with which a host and a camera agree on a take's clips. docs/transfers.md describes them.
+// The commands with which a host learns of a camera's recordings. docs/transfers.md describes them. "Host" and "camera"
+// are the roles that the two phones had in the take, so a phone in any role may send either command.
 
-import { HOST_ROLES } from '#core/foundation/common/roles.js'
+import { AUDIO_GAP_PROPERTIES } from '#core/capture/recordings/audio-gaps.js'
+import { RAW_TIMES_SCHEMA } from '#core/device/clock-evidence/placement-schemas.js'
+import { PHONE_ROLES } from '#core/foundation/common/roles.js'
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineNullable, defineNumber, defineObject, definePattern, defineString,
-  UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineEnum, defineNullable, defineNumber, defineObject,
+  definePattern, defineString, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 
 export const MAX_LISTED_CLIP_COUNT = 16
-export const MAX_CAMERA_CLIP_COUNT = 500
-export const MAX_TIME_MS = 1e10
+export const MAX_REQUEST_ID_COUNT = 32
+const MAX_TIME_MS = 1e10
 
 // Not an enum, because a read blocker of the storage policy is passed on as it is.
-const DELAY_REASON_SCHEMA = definePattern(/^[a-zA-Z]{1,32}$/)
-const TAKE_ID_SCHEMA = defineObject({ takeId: UUID_SCHEMA })
+const DELAY_REASON_SCHEMA = defineNullable(definePattern(/^[a-zA-Z]{1,32}$/))
+const CURSOR_SCHEMA = defineObject({ listId: UUID_SCHEMA, revision: COUNT_SCHEMA })
+const IDS_SCHEMA = defineArray(UUID_SCHEMA, MAX_REQUEST_ID_COUNT)
 
 export const CLIP_TIMING_PROPERTIES = {
   offsetMs: defineNumber(-MAX_TIME_MS, MAX_TIME_MS),
@@ -20,8 +24,12 @@ export const CLIP_TIMING_PROPERTIES = {
   durationMs: defineNumber(0, MAX_TIME_MS)
 }
 
-const CLIP_SCHEMA = defineObject({
+const OFFER_SCHEMA = defineObject({
   id: UUID_SCHEMA,
+  take: defineObject({ id: UUID_SCHEMA, number: COUNT_SCHEMA, createdAt: DATE_SCHEMA }),
+  status: defineEnum(['recording', 'unrecovered', 'complete', 'damaged']),
+  delayReason: DELAY_REASON_SCHEMA,
+  slot: SLOT_SCHEMA,
   fullFilePath: defineString(128),
   ...CLIP_TIMING_PROPERTIES,
   width: COUNT_SCHEMA,
@@ -30,26 +38,29 @@ const CLIP_SCHEMA = defineObject({
   proxyId: defineNullable(UUID_SCHEMA),
   proxyBytesTotal: COUNT_SCHEMA,
   isProxyComplete: BOOLEAN_SCHEMA
-})
+}, { ...AUDIO_GAP_PROPERTIES, rawTimes: RAW_TIMES_SCHEMA, isAligned: BOOLEAN_SCHEMA })
 
 export const TRANSFER_MESSAGE_TYPES = {
   'transfer/list-clips': {
     channel: 'control',
-    senders: HOST_ROLES,
+    senders: PHONE_ROLES,
     isCommand: true,
     maxBodyBytes: 48_000,
     schema: defineObject({
-      takeId: UUID_SCHEMA,
-      durationMs: defineNullable(defineNumber(0, MAX_TIME_MS)),
-      receivedClipIds: defineArray(UUID_SCHEMA, MAX_CAMERA_CLIP_COUNT),
-      rejectedProxyIds: defineArray(UUID_SCHEMA, MAX_CAMERA_CLIP_COUNT)
+      cursor: defineNullable(CURSOR_SCHEMA),
+      releasedClipIds: IDS_SCHEMA,
+      rejectedProxyIds: IDS_SCHEMA,
+      resendTakeIds: IDS_SCHEMA
     }),
     resultSchema: defineObject({
-      isFinal: BOOLEAN_SCHEMA,
-      clips: defineArray(CLIP_SCHEMA, MAX_LISTED_CLIP_COUNT),
-      delayReason: defineNullable(DELAY_REASON_SCHEMA)
+      cursor: CURSOR_SCHEMA,
+      hasMore: BOOLEAN_SCHEMA,
+      clips: defineArray(OFFER_SCHEMA, MAX_LISTED_CLIP_COUNT),
+      removedClipIds: IDS_SCHEMA,
+      activeTakeId: defineNullable(UUID_SCHEMA),
+      recordingTakeNumber: defineNullable(COUNT_SCHEMA),
+      delayReason: DELAY_REASON_SCHEMA
     })
   },
-  'transfer/clips-changed': { channel: 'control', senders: ['camera'], isCommand: true, schema: TAKE_ID_SCHEMA },
-  'transfer/take-deleted': { channel: 'control', senders: HOST_ROLES, isCommand: true, schema: TAKE_ID_SCHEMA }
+  'transfer/clips-changed': { channel: 'control', senders: PHONE_ROLES, isCommand: true, schema: defineObject({}) }
 }

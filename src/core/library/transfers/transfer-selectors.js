@@ -1,15 +1,17 @@
 // What the screens and notifications show about the proxies that are arriving.
 
-import { createSelector } from '@reduxjs/toolkit'
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 
+import { selectIsRecordingInternally } from '#core/capture/recordings/recording-space.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { sumValues } from '#core/foundation/common/numbers.js'
 import { isCameraComplete, listCameraClips } from '#core/library/takes/take.js'
 import { canCarryMedia } from '#core/link/peer-hub/connection-selection.js'
 import { selectIsHost } from '#core/peers/membership/membership-slice.js'
 
-import { isReadyToRemux, selectHasSpaceToDownload, selectPendingTakes } from './incoming-clips.js'
-import { getPeerTakeKey, selectTransports } from './transfers-slice.js'
+import { isReceived as isClipReceived, selectPendingTakes } from './incoming-clips.js'
+import { selectHasSpaceToDownload } from './transfer-space.js'
+import { getClipKey, selectTransports } from './transfers-slice.js'
 
 // 100 % means playable, and a total can be an estimate.
 const MAX_PENDING_FRACTION = 0.99
@@ -18,24 +20,27 @@ const COMPLETE_TRANSFER = {
   isComplete: true, isReceived: true, fraction: 1, remainingBytes: 0, bytesPerSecond: 0, problem: null, isStalled: false
 }
 
-function findProblem ({ take, camera: { slot, deviceId }, transfers, localDeviceId, hasSpace, isHost, isReceived }) {
-  const key = getPeerTakeKey(deviceId, take.id)
-  const transport = transfers.transports[deviceId]
+function findProblem ({ camera: { slot, deviceId }, clips, transfers, conditions, isReceived }) {
+  const { transports, localDeviceId, hasSpace, isHost, isRecording } = conditions
+  const { problems, delayReasons } = transfers
+  const transport = transports[deviceId]
   const needsLink = deviceId !== localDeviceId && !isReceived
-  const failureCode = transfers.problems[key]?.code
-  const reason = transfers.delayReasons[key]
+  const failure = clips.map((clip) => problems[getClipKey(clip)]).find(Boolean) ?? problems[deviceId]
+  const reason = clips.filter((clip) => !isClipReceived(clip))
+    .map((clip) => (!clip.proxyId && delayReasons[deviceId]) || delayReasons[getClipKey(clip)]).find(Boolean)
 
-  if (failureCode === 'storage/full' || (needsLink && !hasSpace)) {
+  if (failure?.code === 'storage/full' || (needsLink && !hasSpace)) {
     return { code: 'transfers/host-storage-low', params: {} }
   }
-  if (needsLink && !isHost) return { code: 'transfers/shoot-closed', params: {} }
+  if (needsLink && !transport && !isHost) return { code: 'transfers/shoot-closed', params: {} }
   if (needsLink && !transport) return { code: 'transfers/camera-disconnected', params: { slot } }
   if (needsLink && !canCarryMedia(transport)) return { code: 'transfers/no-wifi', params: { slot } }
   if (reason) return { code: 'transfers/proxy-delayed', params: { slot, reason } }
-  return failureCode ? { code: 'transfers/failed', params: { slot } } : null
+  if (isReceived && isRecording) return { code: 'transfers/host-recording', params: { reason: 'recording' } }
+  return failure ? { code: 'transfers/failed', params: { slot } } : null
 }
 
-function describeCamera ({ take, camera, transfers, localDeviceId, hasSpace, isHost }) {
+function describeCamera ({ take, camera, transfers, conditions }) {
   const { progress } = transfers
   const { slot, deviceId, isSkipped = false } = camera
   const identity = { slot, deviceId, isSkipped }
@@ -44,8 +49,8 @@ function describeCamera ({ take, camera, transfers, localDeviceId, hasSpace, isH
   const totalBytes = sumValues(clips, (clip) => clip.proxyBytesTotal)
   const receivedBytes =
     sumValues(clips, (clip) => Math.max(clip.proxyBytesReceived, progress[clip.proxyId]?.receivedBytes ?? 0))
-  const isReceived = Boolean(camera.isClipListFinal) && clips.every(isReadyToRemux)
-  const problem = findProblem({ take, camera, transfers, localDeviceId, hasSpace, isHost, isReceived })
+  const isReceived = Boolean(camera.isClipListFinal) && clips.every(isClipReceived)
+  const problem = findProblem({ camera, clips, transfers, conditions, isReceived })
   return {
     ...identity,
     isComplete: false,
@@ -66,19 +71,38 @@ function estimateSecondsLeft (cameras) {
   return Math.ceil(sumValues(cameras, (camera) => camera.remainingBytes) / bytesPerSecond)
 }
 
+const selectConditions = createSelector(
+  [selectTransports, selectLocalDeviceId, selectHasSpaceToDownload, selectIsHost, selectIsRecordingInternally],
+  (transports, localDeviceId, hasSpace, isHost, isRecording) =>
+    ({ transports, localDeviceId, hasSpace, isHost, isRecording })
+)
+
+/** One selector for each version of a take, so that only the takes whose own entries changed are described again. */
+const getTransferSelector = weakMapMemoize((take) => {
+  const keys = [...take.cameras.map(({ deviceId }) => deviceId), ...take.clips.map(getClipKey)]
+  let cache = { inputs: [] }
+  return (transfers, conditions) => {
+    const inputs = [conditions]
+    for (const key of keys) inputs.push(transfers.problems[key], transfers.delayReasons[key])
+    for (const { proxyId } of take.clips) inputs.push(transfers.progress[proxyId])
+    if (inputs.every((input, index) => input === cache.inputs[index])) return cache.transfer
+    const cameras = take.cameras.map((camera) => describeCamera({ take, camera, transfers, conditions }))
+      .sort((left, right) => left.slot - right.slot)
+    const secondsLeft = estimateSecondsLeft(cameras.filter(({ isSkipped }) => !isSkipped))
+    cache = { inputs, transfer: { take, cameras, secondsLeft } }
+    return cache.transfer
+  }
+})
+
 /**
  * Each stopped take that lacks a proxy, oldest first: `{ take, secondsLeft, cameras }`. A camera is `{ slot, deviceId,
  * isSkipped, isReceived, isComplete, fraction, problem, isStalled }`; it is received before its remux and complete
  * after it. `secondsLeft` is null while it is unknown.
  */
 export const selectIncomingTransfers = createSelector(
-  [selectPendingTakes, (state) => state.transfers, selectLocalDeviceId, selectHasSpaceToDownload, selectIsHost],
-  (takes, transfers, localDeviceId, hasSpace, isHost) => takes.filter(({ isStopped }) => isStopped).map((take) => {
-    const cameras = take.cameras
-      .map((camera) => describeCamera({ take, camera, transfers, localDeviceId, hasSpace, isHost }))
-      .sort((left, right) => left.slot - right.slot)
-    return { take, cameras, secondsLeft: estimateSecondsLeft(cameras.filter(({ isSkipped }) => !isSkipped)) }
-  })
+  [selectPendingTakes, (state) => state.transfers, selectConditions],
+  (takes, transfers, conditions) =>
+    takes.filter(({ isStopped }) => isStopped).map((take) => getTransferSelector(take)(transfers, conditions))
 )
 
 /** True while a connected camera still has a proxy to send. */
@@ -88,5 +112,7 @@ export const selectIsDownloading = (state) => selectIncomingTransfers(state)
 export const isWaitingForShoot = ({ cameras }) =>
   cameras.some(({ problem }) => problem?.code === 'transfers/shoot-closed')
 
-export const selectIncomingTransfer = (state, takeId) =>
-  selectIncomingTransfers(state).find(({ take }) => take.id === takeId)
+const selectTransfersByTakeId = createSelector([selectIncomingTransfers], (transfers) =>
+  new Map(transfers.map((transfer) => [transfer.take.id, transfer])))
+
+export const selectIncomingTransfer = (state, takeId) => selectTransfersByTakeId(state).get(takeId)

@@ -1,19 +1,20 @@
-// Moves each take's proxies from its cameras to its host, with no action from the user. Every device runs both sides,
-// and a Lead is its own camera: its commands go straight to its own handlers.
+// Moves each take's proxies from its cameras to its host, with no action from the user. Every device runs both sides
+// in every role, and a Lead is its own camera: its commands go straight to its own handlers.
 
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createEmitter } from '#core/foundation/common/emitter.js'
 
+import { createClipAssigner } from './clip-assigner.js'
 import { createClipListClient } from './clip-list-client.js'
+import { createClipSharing } from './clip-sharing.js'
 import { createProgressMonitor } from './progress-monitor.js'
 import { createProxyCollector } from './proxy-collector.js'
 import { createProxyServer } from './proxy-server.js'
 import { createProxyTranscoder } from './proxy-transcoder.js'
+import { createSpaceReclaimer } from './space-reclaimer.js'
 import { createTransferEvents } from './transfer-events.js'
 import { transfersSlice } from './transfers-slice.js'
-
-const TRANSFER_ROLES = ['camera', 'lead', 'deck']
 
 /** The `onCommand` and `sendCommand` of `hub`, which also reach this device itself. */
 export function createTransferCommands ({ store, hub }) {
@@ -39,8 +40,7 @@ export function createTransfersController ({
   const notification = createEmitter()
 
   function updateTransport ({ deviceId }) {
-    const peer = hub.getPeer(deviceId)
-    const transport = TRANSFER_ROLES.includes(peer?.role) ? peer.transport : null
+    const transport = hub.getPeer(deviceId)?.transport ?? null
     store.dispatch(transfersSlice.actions.setTransport({ key: deviceId, value: transport }))
   }
 
@@ -49,18 +49,25 @@ export function createTransfersController ({
     onNotification: notification.subscribe,
     dispose: disposer.dispose,
 
-    initialize () {
+    async initialize () {
       disposer.add(
         hub.onPeerConnected(updateTransport),
         hub.onPeerLost(updateTransport),
         hub.onTransportChange(updateTransport)
       )
+      const assigner = createClipAssigner({ store, takeWriter })
+      const progress = createProgressMonitor({ store, clock, crypto, logger, mediaStore })
+      disposer.add(progress.dispose)
+      await progress.loadStoredSizes()
       const parts = [
         createProxyTranscoder({ store, clock, crypto, logger, mediaStore, transcoder, library }),
         createProxyServer({ store, clock, crypto, logger, mediaStore, hub, commands, library }),
-        createClipListClient({ store, clock, logger, hub, commands, takeWriter, flushTake, isTakeDeleted }),
-        createProxyCollector({ store, clock, crypto, logger, mediaStore, transcoder, hub, takeWriter, flushTake }),
-        createProgressMonitor({ store, clock, crypto, logger, mediaStore }),
+        createClipListClient({ store, clock, logger, hub, commands, assigner, takeWriter, flushTake, isTakeDeleted }),
+        createClipSharing({ store, assigner }),
+        createProxyCollector({
+          store, clock, crypto, logger, mediaStore, transcoder, hub, progress, takeWriter, flushTake
+        }),
+        createSpaceReclaimer({ store, library, getDownloadedBytes: progress.getDownloadedBytes }),
         createTransferEvents({ store, clock, logger, notifications, onNotification: notification.emit })
       ]
       for (const { dispose } of parts) disposer.add(dispose)

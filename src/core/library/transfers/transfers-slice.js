@@ -3,6 +3,7 @@
 import { createSlice } from '@reduxjs/toolkit'
 
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
+import { canCarryMedia } from '#core/link/peer-hub/connection-selection.js'
 
 /** A null `value` removes the entry. */
 const createEntryReducer = (field) => (transfers, { payload: { key, value } }) => {
@@ -13,31 +14,41 @@ const createEntryReducer = (field) => (transfers, { payload: { key, value } }) =
 export const transfersSlice = createSlice({
   name: 'transfers',
   initialState: {
-    /** By the device id of each connected camera or host. */
+    /** By the device id of each connected phone. */
     transports: {},
-    /** On a camera, by recording id: `{ estimatedBytes }` while it is transcoded, or `{ problem }`. */
+    /** On a camera, by recording id: `{ recordingId }` with `estimatedBytes` while it is transcoded, or `problem`. */
     transcodes: {},
-    /** On a host, by `getPeerTakeKey`: why the camera is not making its proxies. */
+    /** On a host, by `getClipKey` or, for all its clips, by a camera's device id: why no proxy is being made. */
     delayReasons: {},
-    /** On a host, by `getPeerTakeKey`: the last failure of a download or remux. */
+    /** On a host: the last failure of a download or remux by `getClipKey`, and of a clip list by device id. */
     problems: {},
     /** On a host, by proxy id: `{ receivedBytes, bytesPerSecond }`. */
-    progress: {}
+    progress: {},
+    /** This phone's recording needs the space of the unfinished downloads. */
+    isEvicting: false
   },
   reducers: {
     setTransport: createEntryReducer('transports'),
     setTranscode: createEntryReducer('transcodes'),
     setDelayReason: createEntryReducer('delayReasons'),
     setProblem: createEntryReducer('problems'),
-    setProgress: (transfers, { payload }) => ({ ...transfers, progress: payload })
+    setProgress: createEntryReducer('progress'),
+    setEvicting: (transfers, { payload }) => ({ ...transfers, isEvicting: payload })
   }
 })
 
-export const getPeerTakeKey = (deviceId, takeId) => `${deviceId} ${takeId}`
+export const getClipKey = ({ deviceId, id }) => `${deviceId} ${id}`
 
 export const selectTransports = (state) => state.transfers.transports
 export const selectTranscodes = (state) => state.transfers.transcodes
+export const selectDelayReasons = (state) => state.transfers.delayReasons
+export const selectIsEvicting = (state) => state.transfers.isEvicting
 
 /** `local` for this device itself, and undefined for one that is not connected. */
 export const selectTransport = (state, deviceId) =>
   deviceId === selectLocalDeviceId(state) ? 'local' : state.transfers.transports[deviceId]
+
+export function selectCanCarryProxy (state, deviceId) {
+  const transport = selectTransport(state, deviceId)
+  return transport === 'local' || (Boolean(transport) && canCarryMedia(transport))
+}

@@ -1,11 +1,12 @@
 // Keeps room for encrypted copies. Each plaintext is removed before the next is encrypted, so the reserve is the size
 // of the largest. It is subtracted from the free space that the app sees, so every storage rule leaves it alone.
 
+import { selectReserveBytes } from '#core/capture/recordings/recording-space.js'
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
-import { getClipPaths, selectCopyReserveBytes, selectPendingClips } from '#core/library/transfers/incoming-clips.js'
+import { getClipPaths, selectPendingClips } from '#core/library/transfers/incoming-clips.js'
 
 import { computeEncryptedBytes } from './encrypted-file.js'
 import { getPartialPath } from './vault-files.js'
@@ -51,7 +52,7 @@ export function createVaultSpace ({ store, crypto, mediaStore }) {
 
     /** A working copy never takes the space that a running recording needs. */
     async assertWorkingCopyFits (path, sizeBytes) {
-      const reserveBytes = selectIsRecording(store.getState()) ? selectCopyReserveBytes(store.getState()) : 0
+      const reserveBytes = selectIsRecording(store.getState()) ? selectReserveBytes(store.getState()) : 0
       assertFits(path, sizeBytes + reserveBytes, await getFreeBytes(getPathVolume(path)))
     }
   }

@@ -1,10 +1,12 @@
+import { PEER_ROLES, PHONE_ROLES } from '#core/foundation/common/roles.js'
 import { COUNT_SCHEMA, defineObject, defineString, SHA256_SCHEMA } from '#core/foundation/common/schema.js'
 
 export const MAX_CHUNK_BYTES = 62 * 1024
 
 const FILE_ID_SCHEMA = defineString(128)
-const RECEIVER_ROLES = ['lead', 'deck', 'desktop']
-const SENDER_ROLES = ['camera', 'lead', 'deck']
+// A transfer outlives the roles in which it began. The sender's `resolveSource` decides which peer may have a file.
+const RECEIVER_ROLES = PEER_ROLES
+const SENDER_ROLES = PHONE_ROLES
 
 const defineType = (channel, senders, properties, optionalProperties) => ({
   channel,

@@ -2,6 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2'
 import { memo, useRef } from 'react'
 import { useSelector } from 'react-redux'
 
+import { listClipProblems } from '#core/library/takes/take.js'
 import { selectIncomingTransfer } from '#core/library/transfers/transfer-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
@@ -9,6 +10,7 @@ import { CameraTransfers } from '#views/components/transfers/camera-transfers.js
 import { VAULT_BADGE } from '#views/components/vault/vault-badge.jsx'
 import { formatCount, formatDuration, formatTimeLeft } from '#views/texts/format.js'
 
+import { ClipProblems } from './clip-problems.jsx'
 import { SwipeToDelete } from './swipe-to-delete.jsx'
 
 const STATUS_BADGES = {
@@ -26,6 +28,7 @@ export const TakeRow = memo(function TakeRow ({ take, onOpen, onDelete }) {
   const requestDelete = () => onDelete(take.id)
   const deleteLabel = `Delete take ${take.number}`
   const cameraCount = new Set(take.cameras.map(({ slot }) => slot)).size
+  const clipProblems = listClipProblems(take)
   const details = [
     take.isStopped && formatDuration(take.durationMs),
     formatCount(cameraCount, 'camera'),
@@ -44,7 +47,12 @@ export const TakeRow = memo(function TakeRow ({ take, onOpen, onDelete }) {
         onTouchStart={resetSwipe}
         onPress={() => { if (!isSwipeRef.current) onOpen(take.id) }}
       >
-        {transfer && <CameraTransfers transfer={transfer} />}
+        {(transfer || clipProblems.length > 0) && (
+          <>
+            <ClipProblems problems={clipProblems} />
+            {transfer && <CameraTransfers transfer={transfer} />}
+          </>
+        )}
       </MediaSummary>
     </SwipeToDelete>
   )

@@ -2,15 +2,22 @@ import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { isTakeEditable } from '#core/library/takes/take.js'
+import { isTakeEditable, listClipProblems } from '#core/library/takes/take.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 import { selectIncomingTransfers } from '#core/library/transfers/transfer-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { SPACING } from '#views/styles/tokens.js'
+import { getCodeText } from '#views/texts/code-texts.js'
 import { formatTimeLeft } from '#views/texts/format.js'
 
 import { CameraTransfers } from './camera-transfers.jsx'
+
+function describeArrival (take, transfers) {
+  if (transfers.some((transfer) => transfer.take.id === take.id)) return 'A copy is missing'
+  const [problem] = listClipProblems(take)
+  return problem ? getCodeText(problem).title : '100% arrived'
+}
 
 /** The last take once it can be edited, then each take that is still receiving, newest first. */
 export function TransferList ({ lastTakeId }) {
@@ -25,7 +32,7 @@ export function TransferList ({ lastTakeId }) {
           <View style={styles.title}>
             <AppText variant='button'>Take {lastTake.number} is ready</AppText>
             <AppText variant='caption' color='textSecondary'>
-              {transfers.some(({ take }) => take.id === lastTake.id) ? 'A copy is missing' : '100% arrived'}
+              {describeArrival(lastTake, transfers)}
             </AppText>
           </View>
           <Button

@@ -5,7 +5,7 @@ import { selectClockEvidence } from '#core/device/clock-evidence/clock-evidence-
 import { listImprovedBoots } from '#core/device/clock-evidence/host-clock.js'
 import { subscribeToPlacementInputs } from '#core/device/clock-evidence/placement-subscription.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
-import { selectAllTakes, selectTakeById } from '#core/library/takes/takes-slice.js'
+import { selectAllTakes, selectOpenTakeIds, selectTakeById } from '#core/library/takes/takes-slice.js'
 import { listClockCorrections } from '#core/shoot/journal/take-clock.js'
 import { isTakeRolling } from '#core/shoot/journal/take-state.js'
 import { selectCurrentTake } from '#core/shoot/session/session-selectors.js'
@@ -64,8 +64,7 @@ export function createPastTakes ({ store, hub, notices, isTakeDeleted, takeRecor
 
     /** Closes each Take record that is open but not current: its last write was lost, or its take has expired. */
     async closeOpenTakes () {
-      const openTakes = selectAllTakes(store.getState()).filter(({ isStopped }) => !isStopped)
-      await Promise.all(openTakes.map(({ id }) => enqueueJournalTask(id, closeTake)))
+      await Promise.all(selectOpenTakeIds(store.getState()).map((id) => enqueueJournalTask(id, closeTake)))
     },
 
     /** `isRecording` is true if the member still records it. `resumeTake(journal)` returns true if it resumes. */

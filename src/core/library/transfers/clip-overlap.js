@@ -1,0 +1,59 @@
+// Finds the takes that a recording overlaps. It began after the Roll of its source take, the one that it was recorded
+// for, so only later takes can use it too.
+
+import { selectClockEvidence } from '#core/device/clock-evidence/clock-evidence-slice.js'
+import { placeClip } from '#core/device/clock-evidence/place-clip.js'
+import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
+import { hasUnalignedStop } from '#core/library/takes/take.js'
+import { selectTakesOldestFirst } from '#core/library/takes/takes-slice.js'
+
+// Frame 0 follows Roll by 500 ms, so a clip that ends this soon after Cut reaches no other take.
+const MAX_STOP_DELAY_MS = 400
+
+const getEndMs = ({ offsetMs, durationMs, skewPpm }) => offsetMs + durationMs * (1 + skewPpm / 1e6)
+const getStopMs = (take) => take.isStopped && !take.isStopUnknown && !hasUnalignedStop(take) ? take.durationMs : null
+
+/** `clip` is placed in `take`. True if they share at least one frame. */
+export const isClipInTake = (take, clip) =>
+  Math.min(getEndMs(clip), getStopMs(take) ?? Infinity) - Math.max(clip.offsetMs, 0) >= 1000 / take.fps
+
+/** `clip` is placed in `take`. False for the usual clip, which is known to end at Cut. */
+export const canOutlastTake = (take, clip) =>
+  clip.isAligned === false || getEndMs(clip) > (getStopMs(take) ?? -Infinity) + MAX_STOP_DELAY_MS
+
+/** Without evidence or a common session, only the host's wall clock at each Roll relates two takes. */
+function estimatePlacement ({ sourceTake, take, clip }) {
+  const rollIntervalMs = Date.parse(take.createdAt) - Date.parse(sourceTake.createdAt)
+  const intervalMs = Math.max(rollIntervalMs, (getStopMs(sourceTake) ?? 0) + MAX_STOP_DELAY_MS)
+  return { offsetMs: clip.offsetMs - intervalMs, skewPpm: clip.skewPpm, isAligned: false, errorMs: null }
+}
+
+/** Returns null unless evidence or a common session relates the clip's raw times to `take`. */
+function placeByRawTimes (state, take, clip) {
+  if (!clip.rawTimes || !take.hostClock) return null
+  const placement = placeClip({ evidence: selectClockEvidence(state), take, clip })
+  return placement.isAligned || clip.rawTimes.sessionId === take.sessionId ? placement : null
+}
+
+// An unaligned clip may have been moved into its source take, so the estimate does not start from the stored offset.
+const placeInLaterTake = (state, { sourceTake, take, clip }) => placeByRawTimes(state, take, clip) ??
+  estimatePlacement({ sourceTake, take, clip: { ...clip, ...placeByRawTimes(state, sourceTake, clip) } })
+
+/**
+ * @param {object} options.sourceTake A Take, or the `{ id, number, createdAt }` of one that is not stored.
+ * @param {object} options.clip Placed in `sourceTake`.
+ * @returns {{ take: object, placement: object }[]} Each later take, up to the first that starts after the clip's end.
+ */
+export function listLaterPlacements (state, { sourceTake, clip }) {
+  const placements = []
+  if (!canOutlastTake(sourceTake, clip)) return placements
+  const takes = selectTakesOldestFirst(state)
+  for (let index = Math.max(0, findFloorIndex(takes, 'number', sourceTake.number)); index < takes.length; index++) {
+    const take = takes[index]
+    if (take.number <= sourceTake.number) continue
+    const placement = placeInLaterTake(state, { sourceTake, take, clip })
+    placements.push({ take, placement })
+    if (getEndMs({ ...clip, ...placement }) <= 0) break
+  }
+  return placements
+}
