@@ -5,6 +5,9 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
+import { recoverMp4File } from '#core/foundation/mp4/recover-mp4-file.js'
+import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
+
 export const FRAMES_PER_FRAGMENT = 30
 export const FRAGMENT_COUNT = 5
 
@@ -35,6 +38,23 @@ export const probeRecording = (bytes) => useTemporaryFile((filePath) => {
   const video = JSON.parse(stdout).streams?.find((stream) => stream.codec_type === 'video')
   return { status, errorOutput: stderr, frameCount: Number(video?.nb_read_frames) }
 })
+
+/** Returns each track's packets as `time,size` lines, and ffprobe's errors. It decodes nothing. */
+export const listPackets = (bytes) => useTemporaryFile((filePath) => {
+  writeFileSync(filePath, bytes)
+  const options = '-v error -nofind_stream_info -fflags noparse -show_entries packet=codec_type,pts_time,size -of json'
+  const { stdout, stderr } = spawnSync('ffprobe', [...options.split(' '), filePath], { encoding: 'utf8' })
+  const listLines = (type) => (JSON.parse(stdout).packets ?? [])
+    .flatMap((packet) => packet.codec_type === type ? `${packet.pts_time},${packet.size}` : [])
+  return { video: listLines('video'), audio: listLines('audio'), errorOutput: stderr }
+})
+
+export async function recoverBytes (bytes) {
+  const file = { mediaStore: createMemoryMediaStore(), path: 'recordings/clip.mp4' }
+  await file.mediaStore.put(file.path, bytes)
+  const result = await recoverMp4File(file)
+  return { result, recoveredFile: Buffer.from(await file.mediaStore.get(file.path)) }
+}
 
 export function listBoxes (file) {
   const boxes = []

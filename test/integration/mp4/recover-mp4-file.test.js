@@ -6,8 +6,8 @@ import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-stor
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 
 import {
-  encodeRecording, FRAGMENT_COUNT, FRAMES_PER_FRAGMENT, listBoxes, listFragmentEnds, moveIndexesAfterSamples,
-  probeRecording
+  encodeRecording, FRAGMENT_COUNT, FRAMES_PER_FRAGMENT, listBoxes, listFragmentEnds, listPackets,
+  moveIndexesAfterSamples, probeRecording, recoverBytes
 } from './recording-files.js'
 
 const PATH = 'recordings/clip.mp4'
@@ -26,13 +26,6 @@ const FILES = {
   'iOS HEVC with each moof first': moveIndexesAfterSamples(hevcFile, ['moov']),
   'iOS ProRes': moveIndexesAfterSamples(encodeRecording(`${PRORES} ${FRAGMENTED} -f mov`), ['moov', 'moof']),
   proxy: encodeRecording(`${H264} ${FRAGMENTED}+empty_moov+default_base_moof -f mp4`)
-}
-
-async function recoverBytes (bytes) {
-  const mediaStore = createMemoryMediaStore()
-  await mediaStore.put(PATH, bytes)
-  const result = await recoverMp4File({ mediaStore, path: PATH })
-  return { result, recoveredFile: Buffer.from(await mediaStore.get(PATH)) }
 }
 
 for (const [name, file] of Object.entries(FILES)) {
@@ -56,6 +49,34 @@ for (const [name, file] of Object.entries(FILES)) {
       if (!probesBySize.has(sizeBytes)) probesBySize.set(sizeBytes, probeRecording(recoveredFile))
       const expectedProbe = { status: 0, errorOutput: '', frameCount: fragmentCount * FRAMES_PER_FRAGMENT }
       assert.deepEqual(probesBySize.get(sizeBytes), expectedProbe)
+    }
+  })
+
+  test(`${name}: a file that a power loss zeroed from 300 seeded offsets keeps its intact fragments`, async () => {
+    const random = createSeededRandom(name)
+    const { video: expectedPackets } = listPackets(file)
+    const probedKeys = new Set()
+
+    for (let caseIndex = 0; caseIndex < 300; caseIndex++) {
+      const { offset, endOffset } = random.pickItem(listBoxes(file))
+      const zeroOffset = random.pickItem([
+        random.getInteger(offset, endOffset), offset + random.getInteger(0, 8), endOffset - random.getInteger(4, 12)
+      ])
+      const zeroedFile = Buffer.from(file).fill(0, zeroOffset)
+      const isIntact = (sizeBytes) => zeroedFile.subarray(0, sizeBytes).equals(file.subarray(0, sizeBytes))
+      const fragmentCount = listFragmentEnds(file).filter(isIntact).length
+      const { result, recoveredFile } = await recoverBytes(zeroedFile)
+      if (fragmentCount === 0 && result === null) continue
+      // Zeros in the metadata at the end of the first `moov` leave its fragment playable.
+      const frameCount = Math.max(1, fragmentCount) * FRAMES_PER_FRAGMENT
+      const message = `zeroOffset ${zeroOffset}`
+      assert.equal(result.durationUs, frameCount / FRAMES_PER_FRAGMENT * FRAGMENT_US, message)
+      const probeKey = `${recoveredFile.length} ${isIntact(recoveredFile.length)}`
+      if (probedKeys.has(probeKey)) continue
+      probedKeys.add(probeKey)
+      assert.deepEqual(listPackets(recoveredFile).video, expectedPackets.slice(0, frameCount), message)
+      assert.deepEqual(probeRecording(recoveredFile), { status: 0, errorOutput: '', frameCount }, message)
+      assert.deepEqual((await recoverBytes(recoveredFile)).result, result, message)
     }
   })
 }
@@ -120,6 +141,16 @@ test('a file that crosses 2^32 bytes is recovered without reading its samples', 
   const lastMoof = listBoxes(file).at(-2)
   assert.equal(await mediaStore.getSizeBytes(), remainder.offset + lastMoof.offset - firstMdat.endOffset)
   assert.ok(mediaStore.readByteCount < 100_000)
+})
+
+test('a zeroed box is removed with any length of zeros after it, but not if data follows them', async () => {
+  const lastMoof = listBoxes(androidFile).at(-2)
+  const head = { offset: 0, bytes: androidFile.subarray(0, lastMoof.offset + 60) }
+  const laterData = { offset: 5e8, bytes: Buffer.alloc(2e6, 1) }
+  for (const [chunks, expectedBytes] of [[[head], lastMoof.offset], [[head, laterData], 1e9]]) {
+    const mediaStore = createSparseStore({ chunks, sizeBytes: 1e9 })
+    assert.equal((await recoverMp4File({ mediaStore, path: PATH })).sizeBytes, expectedBytes)
+  }
 })
 
 test('damage far from the end removes nothing', async () => {

@@ -9,9 +9,9 @@ const READ_AHEAD_BYTES = 8192
 
 export const readUint64 = (view, offset) => view.getUint32(offset) * 2 ** 32 + view.getUint32(offset + 4)
 
-/** Returns null for a cut header, and for size 0, which marks a box that was still being written. */
+/** Returns null for a cut or zeroed header, and for size 0, which marks a box that was still being written. */
 function parseHeader (bytes) {
-  if (bytes.length < HEADER_BYTES) return null
+  if (bytes.length < HEADER_BYTES || bytes[HEADER_BYTES - 1] === 0) return null
   const view = createDataView(bytes)
   const isLarge = view.getUint32(0) === 1
   const headerBytes = isLarge ? LARGE_HEADER_BYTES : HEADER_BYTES
@@ -70,6 +70,8 @@ export function createBoxReader ({ mediaStore, path, sizeBytes }) {
   }
 
   return {
+    readBytes,
+
     /** Returns the top-level box at `offset`, or null unless all of it is in the file. */
     async readBox (offset) {
       const header = offset < sizeBytes ? parseHeader(await readBytes(offset, LARGE_HEADER_BYTES)) : null

@@ -1,41 +1,49 @@
-// Builds an ordinary `moov` from the empty one of a fragmented file and its tracks' sample tables. Every track starts
-// at time 0, and samples are shown in stored order: the app's writers make no B-frames.
+// Builds an ordinary `moov` from the empty one of a fragmented file and its tracks' sample tables. Every sample keeps
+// its time.
 
 import { concatBytes, createDataView, encodeUtf8 } from '#core/foundation/common/bytes.js'
 
 import { buildBox, encodeUint32s, rebuildBox, splitUint64 } from './box-writer.js'
 import { findBoxes, getBox, getBoxView, hasWideFields, readFieldAfterDates, readTrackTimescale } from './boxes.js'
+import { buildEditBox } from './edit-list.js'
 import { isVideoTrack } from './video-index.js'
 
 const VERSION_1 = 0x01000000
-const NORMAL_RATE = 0x00010000
+const MAX_TIMESCALE = 2 ** 31 - 1
 const ROLL = encodeUtf8('roll')
 const ROLL_DISTANCE_MINUS_ONE = Uint8Array.of(0xff, 0xff)
 
 const omitBox = () => new Uint8Array(0)
 
+const computeGcd = (left, right) => right === 0 ? left : computeGcd(right, left % right)
+
+/** Edits are in movie ticks, so a common multiple of the tracks' timescales keeps them exact. */
+const computeMovieTimescale = (traks) => traks.map(readTrackTimescale)
+  .reduce((left, right) => Math.min(left * right / computeGcd(left, right), MAX_TIMESCALE))
+
 /** `tablesByTrackId` has no entry for a track without samples, which is left out. */
 export function buildIndexedMoov ({ moovBody, tablesByTrackId }) {
-  const movieTimescale = readFieldAfterDates(getBoxView(moovBody, 'mvhd'))
+  const sourceMovieTimescale = readFieldAfterDates(getBoxView(moovBody, 'mvhd'))
   const findTable = (trak) => tablesByTrackId.get(readFieldAfterDates(getBoxView(trak, 'tkhd')))
-  const countMovieTicks = (trak) =>
-    Math.ceil(findTable(trak).totals.durationTicks * movieTimescale / readTrackTimescale(trak))
-  const movieTicks = Math.max(...findBoxes(moovBody, 'trak').filter(findTable).map(countMovieTicks))
+  const traks = findBoxes(moovBody, 'trak').filter(findTable)
+  const movieTimescale = computeMovieTimescale(traks)
+  const buildEdits = (trak) =>
+    buildEditBox({ trak, totals: findTable(trak).totals, sourceMovieTimescale, movieTimescale })
+  const movieTicks = Math.max(...traks.map((trak) => buildEdits(trak).movieTicks))
 
   return rebuildBox('moov', moovBody, {
-    mvhd: (body) => buildHeader('mvhd', body, movieTicks),
-    trak: (trak) => findTable(trak) ? buildTrack(trak, findTable(trak), countMovieTicks(trak)) : omitBox(),
+    mvhd: (body) => buildHeader('mvhd', body, movieTicks, movieTimescale),
+    trak: (trak) => findTable(trak) ? buildTrack(trak, findTable(trak), buildEdits(trak)) : omitBox(),
     mvex: omitBox
   })
 }
 
-function buildTrack (trak, table, movieTicks) {
-  const editList = buildBox('elst', encodeUint32s([VERSION_1, 1, ...splitUint64(movieTicks), 0, 0, NORMAL_RATE]))
+function buildTrack (trak, table, { editBox, movieTicks }) {
   const mediaBoxes = isVideoTrack(trak) ? [table.buildSyncSampleBox()] : buildRollGroup(table.totals.sampleCount)
   const stbl = (body) => buildBox('stbl', buildBox('stsd', getBox(body, 'stsd')), ...table.buildBoxes(), ...mediaBoxes)
 
   return rebuildBox('trak', trak, {
-    tkhd: (body) => concatBytes(buildHeader('tkhd', body, movieTicks), buildBox('edts', editList)),
+    tkhd: (body) => concatBytes(buildHeader('tkhd', body, movieTicks), editBox),
     edts: omitBox,
     mdia: (mdia) => rebuildBox('mdia', mdia, {
       mdhd: (body) => buildHeader('mdhd', body, table.totals.durationTicks),
@@ -51,7 +59,7 @@ const buildRollGroup = (sampleCount) => [
 ]
 
 /** Sets the duration of an `mvhd`, `tkhd` or `mdhd`, as version 1: 32 bits of ticks last only ten hours. */
-function buildHeader (type, body, durationTicks) {
+function buildHeader (type, body, durationTicks, timescale) {
   const view = createDataView(body)
   const fieldBytes = hasWideFields(view) ? 8 : 4
   const dates = [1, 2].flatMap((position) => [0, view.getUint32(position * fieldBytes)])
@@ -60,7 +68,7 @@ function buildHeader (type, body, durationTicks) {
   return buildBox(
     type,
     encodeUint32s([VERSION_1 | view.getUint32(0), ...dates]),
-    body.subarray(datesEnd, durationOffset),
+    timescale ? encodeUint32s([timescale]) : body.subarray(datesEnd, durationOffset),
     encodeUint32s(splitUint64(durationTicks)),
     body.subarray(durationOffset + fieldBytes)
   )

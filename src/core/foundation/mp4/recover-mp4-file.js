@@ -1,10 +1,20 @@
 // Makes a recording that was cut short playable, by removing what follows its last whole fragment.
 
 import { describeVideo, scanFragments } from './fragment-scan.js'
+import { isAllZero } from './zeroed-box.js'
 
 // A tail longer than both limits is damage inside the file rather than a cut. It is kept for a repair tool.
 const MAX_TAIL_FRAGMENT_COUNT = 10
 const MAX_TAIL_BYTES = 64 * 1024 * 1024
+const PROBE_INTERVAL_BYTES = 1024 * 1024
+const PROBE_BYTES = 512
+
+async function hasOnlyZeros ({ mediaStore, path, startOffset, endOffset }) {
+  for (let offset = startOffset; offset < endOffset; offset += PROBE_INTERVAL_BYTES) {
+    if (!isAllZero(await mediaStore.readRange(path, offset, PROBE_BYTES))) return false
+  }
+  return true
+}
 
 /**
  * Idempotent, and leaves a whole file unchanged. Rejects only with the errors of `mediaStore`.
@@ -14,15 +24,18 @@ const MAX_TAIL_BYTES = 64 * 1024 * 1024
  */
 export async function recoverMp4File ({ mediaStore, path }) {
   const sizeBytes = await mediaStore.getSizeBytes(path) ?? 0
-  const { track, durationTicks, fragmentCount, endOffset } = await scanFragments({ mediaStore, path, sizeBytes })
-  if (durationTicks === 0) return null
+  const { track, video, fragmentCount, endOffset, damagedBox } = await scanFragments({ mediaStore, path, sizeBytes })
+  if (video.durationTicks === 0) return null
 
   const tailBytes = sizeBytes - endOffset
   const maxTailBytes = Math.max(MAX_TAIL_BYTES, MAX_TAIL_FRAGMENT_COUNT * endOffset / fragmentCount)
-  const isCut = tailBytes > 0 && tailBytes <= maxTailBytes
+  // Players refuse a file with a damaged box, and a repair tool has no use for the zeros after it.
+  const isCut = tailBytes <= maxTailBytes
+    ? tailBytes > 0
+    : damagedBox && await hasOnlyZeros({ mediaStore, path, startOffset: damagedBox.endOffset, endOffset: sizeBytes })
   if (isCut) {
     await mediaStore.truncate(path, endOffset)
     await mediaStore.flush(path)
   }
-  return { ...describeVideo({ track, durationTicks }), sizeBytes: isCut ? endOffset : sizeBytes }
+  return { ...describeVideo({ track, video }), sizeBytes: isCut ? endOffset : sizeBytes }
 }

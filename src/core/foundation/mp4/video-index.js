@@ -1,21 +1,25 @@
 // What the index boxes (`moov` and `moof`) say about the video track. A malformed box throws a RangeError.
 
 import {
-  findBoxes, getBoxView, hasWideFields, readFieldAfterDates, readHandlerType, readTrackTimescale
+  findBoxes, getBox, getBoxView, hasWideFields, listBoxes, readFieldAfterDates, readHandlerType, readTrackTimescale
 } from './boxes.js'
-import { listTrackRuns, parseSampleDefaults } from './track-runs.js'
+import { parseSampleDefaults } from './track-runs.js'
 
 export const isVideoTrack = (trakBody) => readHandlerType(trakBody) === 'vide'
 
-/** Returns the video track of a `moov`. `durationTicks` counts only the samples that the `moov` itself lists. */
+/** Returns the video track of a `moov`. `durationTicks` and `frameCount` cover only the samples that it lists. */
 export function parseVideoTrack (moovBody) {
   const trak = findBoxes(moovBody, 'trak').find(isVideoTrack)
   if (!trak) throw new RangeError('moov has no video track')
   const tkhd = getBoxView(trak, 'tkhd')
+  const stts = getBoxView(trak, 'mdia/minf/stbl/stts')
+  const [sampleEntry] = listBoxes(getBox(trak, 'mdia/minf/stbl/stsd').subarray(8))
+  if (!sampleEntry) throw new RangeError('stsd has no sample entry')
   return {
     trackId: readFieldAfterDates(tkhd),
     timescale: readTrackTimescale(trak),
-    durationTicks: sumTableDurations(getBoxView(trak, 'mdia/minf/stbl/stts')),
+    sampleEntry,
+    ...sumDurationTable(stts),
     defaultsByTrackId: parseSampleDefaults(moovBody),
     ...readDisplaySize(tkhd)
   }
@@ -28,19 +32,20 @@ function readDisplaySize (tkhd) {
   return isQuarterTurn ? { width: height, height: width } : { width, height }
 }
 
-function sumTableDurations (stts) {
-  let durationTicks = 0
+function sumDurationTable (stts) {
+  const totals = { durationTicks: 0, frameCount: 0 }
   for (let index = 0; index < stts.getUint32(4); index++) {
-    durationTicks += stts.getUint32(8 + 8 * index) * stts.getUint32(12 + 8 * index)
+    const frameCount = stts.getUint32(8 + 8 * index)
+    totals.frameCount += frameCount
+    totals.durationTicks += frameCount * stts.getUint32(12 + 8 * index)
   }
-  return durationTicks
+  return totals
 }
 
-/** Returns the video duration that a `moof` adds, and whether its samples are stored before it. */
-export function parseFragment ({ moofBody, moofOffset, track: { trackId, defaultsByTrackId } }) {
-  const runs = listTrackRuns({ moofBody, moofOffset, defaultsByTrackId })
-  return {
-    durationTicks: runs.reduce((sum, run) => run.trackId === trackId ? sum + run.durationTicks : sum, 0),
-    isAfterSamples: runs.some(({ dataOffset }) => dataOffset < moofOffset)
-  }
+/** Returns `video`, which is `{ startTicks, durationTicks, frameCount }`, extended by one of its track's runs. */
+export function addVideoRun (video, run) {
+  const startTicks = video.frameCount === 0 ? run.startTicks ?? 0 : video.startTicks
+  const elapsedTicks = run.startTicks === null ? video.durationTicks : run.startTicks - startTicks
+  const frameCount = video.frameCount + run.samples.length
+  return { startTicks, durationTicks: elapsedTicks + run.durationTicks, frameCount }
 }
