@@ -13,6 +13,7 @@ export const CAMERA_CONTROLS = {
     hasLiveProxy: true,
     deniedPermission: null,
     isCameraInUse: false,
+    isMicrophoneInUse: false,
     hasUsbMicrophone: false,
     tiltDegrees: 0
   }),
@@ -45,6 +46,7 @@ export const CAMERA_CONTROLS = {
       options: new Map([[null, 'Allowed'], ['camera', 'Camera denied'], ['microphone', 'Mic denied']])
     },
     { name: 'isCameraInUse', label: 'Taken by a video call', Input: ToggleInput },
+    { name: 'isMicrophoneInUse', label: 'Mic taken by a call', Input: ToggleInput },
     { name: 'hasUsbMicrophone', label: 'USB microphone', Input: ToggleInput },
     { name: 'tiltDegrees', label: 'Tilt', Input: RangeInput, min: -20, max: 20, unit: '°' }
   ]

@@ -2,7 +2,7 @@ import { SelectInput, ToggleInput } from './inputs.jsx'
 
 export const STORAGE_CONTROLS = {
   title: 'Storage',
-  getDefaults: () => ({ freeBytes: 64e9, isDriveMounted: false, isPhotoLibraryDenied: false }),
+  getDefaults: () => ({ freeBytes: 64e9, isDriveMounted: false, isWriteFailing: false, isPhotoLibraryDenied: false }),
   controls: [
     {
       name: 'freeBytes',
@@ -11,6 +11,7 @@ export const STORAGE_CONTROLS = {
       options: new Map([[64e9, '64 GB'], [4e9, '4 GB'], [900e6, '900 MB'], [150e6, '150 MB'], [0, 'None']])
     },
     { name: 'isDriveMounted', label: 'SSD plugged in', Input: ToggleInput },
+    { name: 'isWriteFailing', label: 'File writes fail', Input: ToggleInput },
     { name: 'isPhotoLibraryDenied', label: 'Photo library denied', Input: ToggleInput }
   ]
 }

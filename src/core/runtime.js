@@ -18,6 +18,7 @@ import { createExportController } from './editing/export/export-controller.js'
 import { createNoticesController } from './foundation/notices/notices-controller.js'
 import { createRecordStore } from './foundation/storage/record-store.js'
 import { createDesktopAccessController } from './library/desktop-access/desktop-access-controller.js'
+import { selectClipFields } from './library/takes/clip-fields.js'
 import { createTakePlacementController } from './library/takes/take-placement.js'
 import { createTakeRecoveryController } from './library/takes/take-recovery.js'
 import { createTakesController, TAKE_COLLECTION } from './library/takes/takes-controller.js'
@@ -124,6 +125,7 @@ export function createRuntime ({ services: deviceServices }) {
     notices,
     deviceStatus,
     applyTakeFps: camera.applyTakeFps,
+    findClipFields: (path) => selectClipFields(store.getState(), path),
     isAutoSaveAllowed: vaultStorage.isPhotoLibraryAllowed
   })
   const recordingPlacement = createRecordingPlacementController({ store, library: recordings.library })

@@ -8,7 +8,7 @@ import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/fr
 import { createFakeMediaWriter } from './fake-media-file.js'
 import { getProxyMetadata } from './fake-transcoder.js'
 
-const FULL_BYTES_PER_SECOND = 3000
+export const FULL_BYTES_PER_SECOND = 3000
 
 export function startFakeRecording ({
   clock, mediaStore, path, proxyPath, proxyFps, format, firstFrameUs, proxyBytesPerSecond, onProxyComplete, emitEvent

@@ -19,9 +19,11 @@ export function getProxyMetadata ({ width, height, firstFrameTrueUs }, fps) {
  * @param {object} options
  * @param {number} [options.speed] Seconds of media for each second of work.
  * @param {(proxyPath: string) => unknown} [options.onProxyComplete] Awaited, so a test can read the whole file.
+ * @param {(path: string) => Promise<void>} [options.indexRecording] Does nothing by default: fake media has no index.
  */
 export function createFakeTranscoder ({
-  clock, mediaStore, speed = 5, remuxDelayMs = 20, proxyBytesPerSecond = FAKE_PROXY_BYTES_PER_SECOND, onProxyComplete
+  clock, mediaStore, speed = 5, remuxDelayMs = 20, proxyBytesPerSecond = FAKE_PROXY_BYTES_PER_SECOND, onProxyComplete,
+  indexRecording = async () => {}
 }) {
   const calls = []
   const errorsByMethod = {}
@@ -56,8 +58,7 @@ export function createFakeTranscoder ({
       await readFakeMedia(mediaStore, path)
     },
 
-    // Fake media has no index.
-    async indexRecording () {},
+    indexRecording,
 
     async probeMedia (path) {
       const { durationUs, width, height } = await readFakeMedia(mediaStore, path)

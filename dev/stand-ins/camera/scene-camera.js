@@ -25,6 +25,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
   let settings = null
   let requestedMicId = null
   let interruptionReason = null
+  let isMicrophoneInterrupted = false
   let recording = null
   let slot = 0
 
@@ -39,7 +40,16 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
     return controls.getValue('isCameraInUse') ? 'inUse' : null
   }
 
+  function updateMicrophoneInterruption () {
+    const isInterrupted = Boolean(settings && controls.getValue('isMicrophoneInUse'))
+    if (isInterrupted === isMicrophoneInterrupted) return
+    isMicrophoneInterrupted = isInterrupted
+    updateState({ isMicrophoneInterrupted })
+    if (settings) events.emit({ type: 'microphoneInterruptionChanged', isInterrupted })
+  }
+
   function updateSensor () {
+    updateMicrophoneInterruption()
     const previousReason = interruptionReason
     interruptionReason = settings && findInterruptionReason()
     const isRunning = Boolean(settings) && !interruptionReason
@@ -79,6 +89,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
   }
 
   controls.onValuesChange(['isLandscape', 'isInBackground', 'isCameraInUse', 'usesWebcam', 'videoFile'], updateSensor)
+  controls.onChange('isMicrophoneInUse', updateMicrophoneInterruption)
   controls.onChange('hasUsbMicrophone', handleMicrophoneChange)
 
   return {

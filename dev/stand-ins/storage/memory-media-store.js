@@ -1,4 +1,5 @@
-// The `mediaStore` service in memory, for the simulator and for tests. It can simulate a full disk and a pulled drive.
+// The `mediaStore` service in memory, for the simulator and for tests. It can simulate a full or failing disk, a
+// pulled drive and a power loss.
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { concatBytes } from '#core/foundation/common/bytes.js'
@@ -30,6 +31,11 @@ function sliceChunks (chunks, start, end) {
 export function createMemoryMediaStore ({ files = new Map(), onFileChange } = {}) {
   const freeBytesByVolume = { ...DEFAULT_FREE_BYTES }
   let isDriveMounted = false
+  let isWriteFailing = false
+
+  function assertWritable (path) {
+    if (isWriteFailing) throw new AppError('storage/write-failed', `path ${path} is on a failing disk`)
+  }
 
   function assertMounted (volume) {
     if (volume === 'ssd' && !isDriveMounted) throw new AppError('storage/drive-missing', 'volume ssd is not mounted')
@@ -53,6 +59,7 @@ export function createMemoryMediaStore ({ files = new Map(), onFileChange } = {}
   }
 
   function allocateBytes (path, growthBytes) {
+    assertWritable(path)
     const volume = getPathVolume(path)
     if (growthBytes > freeBytesByVolume[volume]) {
       throw new AppError('storage/full', `path ${path} needs ${growthBytes} of ${freeBytesByVolume[volume]} free bytes`)
@@ -77,7 +84,10 @@ export function createMemoryMediaStore ({ files = new Map(), onFileChange } = {}
     put: async (path, bytes) => replaceChunks(path, [{ offset: 0, bytes: new Uint8Array(bytes) }]),
     list: async (directory) => listPaths(directory).map((path) => ({ path, sizeBytes: getFileSize(files.get(path)) })),
     getSizeBytes: async (path) => findChunks(path) ? getFileSize(files.get(path)) : null,
-    async flush (path) { requireChunks(path) },
+    async flush (path) {
+      requireChunks(path)
+      assertWritable(path)
+    },
     async selectDrive () { assertMounted('ssd') },
     async remove (path) {
       await Promise.all([path, ...listPaths(path)].map((filePath) => replaceChunks(filePath, null)))
@@ -109,6 +119,16 @@ export function createMemoryMediaStore ({ files = new Map(), onFileChange } = {}
 
     // Simulator and test controls.
     setFreeBytes (byteCount, volume = 'internal') { freeBytesByVolume[volume] = byteCount },
-    setDriveMounted (isMounted) { isDriveMounted = isMounted }
+    setDriveMounted (isMounted) { isDriveMounted = isMounted },
+    setWriteFailing (isFailing) { isWriteFailing = isFailing },
+
+    /** A power loss: the file keeps its length, and its last `byteCount` bytes read as zeros. */
+    zeroFileTail (path, byteCount) {
+      const sizeBytes = getFileSize(requireChunks(path))
+      const offset = Math.max(0, sizeBytes - byteCount)
+      const chunks = [...sliceChunks(files.get(path), 0, offset), { offset, bytes: new Uint8Array(sizeBytes - offset) }]
+      files.set(path, chunks)
+      return onFileChange?.(path, chunks, 0)
+    }
   }
 }

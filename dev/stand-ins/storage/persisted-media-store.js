@@ -32,5 +32,6 @@ export async function createPersistedMediaStore ({ database, controls }) {
   })
   controls.watchValue('freeBytes', mediaStore.setFreeBytes)
   controls.watchValue('isDriveMounted', mediaStore.setDriveMounted)
+  controls.watchValue('isWriteFailing', mediaStore.setWriteFailing)
   return mediaStore
 }

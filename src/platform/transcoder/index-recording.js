@@ -1,4 +1,4 @@
-// Indexes a recovered Android recording. Its empty `moov` states a duration of 0, which is what the gallery would show.
+// Indexes a fragmented Android recording. Its empty `moov` states a duration of 0, which the gallery would show.
 
 import { createBoxReader, findTopLevelBox } from '#core/foundation/mp4/boxes.js'
 import { createMp4Indexer } from '#core/foundation/mp4/mp4-indexer.js'
@@ -8,9 +8,9 @@ import { writeIndex } from './write-index.js'
 /** `services` are those of `writeIndex`. */
 export async function indexRecording (services, path) {
   const { mediaStore } = services
-  const reader = createBoxReader({ mediaStore, path, sizeBytes: await mediaStore.getSizeBytes(path) })
+  const reader = createBoxReader({ mediaStore, path, sizeBytes: await mediaStore.getSizeBytes(path) ?? 0 })
   const firstBox = await findTopLevelBox(reader, ['moov', 'mdat'])
-  if (firstBox.type === 'mdat') return
+  if (firstBox?.type !== 'moov') return
 
   // A kill between the two writes of an earlier attempt leaves its index after the fragments.
   const unusedIndex = await findTopLevelBox(reader, ['moov'], firstBox.endOffset)

@@ -119,7 +119,11 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
       // AVFoundation reads the fragments of its own unfinished files.
       if (platform === 'ios') return
       await indexRecording({ transcoderModule, mediaStore, crypto }, path)
-        .catch((error) => logger.warn(`path ${path} was not indexed`, error))
+        .catch(async (error) => {
+          // A malformed file would fail every retry too.
+          if (error instanceof RangeError) return logger.warn(`path ${path} cannot be indexed`, error)
+          throw await diagnoseWriteFailure({ mediaStore, path, error, fallbackCode: 'storage/write-failed' })
+        })
     },
 
     async decodeAudio ({ path, startSample, sampleCount }) {

@@ -89,7 +89,7 @@ export const CAMERA_TEXTS = {
   'recordings/unrecovered': {
     tone: 'warning',
     title: 'This recording was cut short',
-    message: 'It plays once it has been repaired. If it is on an SSD, plug that SSD in.'
+    message: 'Tallycut keeps trying to repair it. If it is on an SSD, plug that SSD in.'
   },
   'recordings/unplayable': {
     title: 'This recording cannot be played here',

@@ -42,12 +42,11 @@ for (const [name, putFile] of Object.entries(KILL_POINTS)) {
 }
 
 test('a recovered recording is unchanged on iOS, and on Android if its index does not fit', async (context) => {
-  for (const [platform, freeBytes, expectedWarningCount] of [['ios', 1e9, 0], ['android', 0, 1]]) {
-    const { mediaStore, transcoder, volume, logger } = await createTranscoderRig(context, platform)
+  for (const [platform, expectedCode] of [['ios', undefined], ['android', 'storage/full']]) {
+    const { mediaStore, transcoder, volume } = await createTranscoderRig(context, platform)
     await mediaStore.put(path, FILE)
-    volume.freeBytes = freeBytes
-    await transcoder.indexRecording(path)
+    volume.freeBytes = 0
+    assert.equal(await transcoder.indexRecording(path).catch(({ code }) => code), expectedCode)
     assert.ok(FILE.equals(await mediaStore.get(path)))
-    assert.equal(logger.warnings.length, expectedWarningCount)
   }
 })

@@ -21,7 +21,7 @@ const MAX_MONITOR_FPS = 30
 const MAX_BACKLOG_US = 20e6
 
 export function createSensor ({ phoneNumber, timing }) {
-  // Set by `updateState`: isRunning, settings, isLandscape, slot and clockReading.
+  // Set by `updateState`: isRunning, settings, isLandscape, isMicrophoneInterrupted, slot and clockReading.
   const state = { isRunning: false, slot: 0 }
   const angle = getPhoneAngle(phoneNumber)
   const webcam = createWebcamReader()
@@ -51,6 +51,7 @@ export function createSensor ({ phoneNumber, timing }) {
       const samples = webcam.readSamples(CHUNK_SAMPLE_COUNT) ??
         await videoFile.readSamples(startSceneUs, CHUNK_SAMPLE_COUNT) ??
         renderSceneSound({ angle, startSceneUs, sampleCount: CHUNK_SAMPLE_COUNT })
+      if (state.isMicrophoneInterrupted) samples.fill(0)
       const chunk = { samples, startUs, endUs: startUs + CHUNK_US }
       recording?.addSound(chunk)
       for (const output of outputs.values()) output.deliverSound?.(chunk)

@@ -108,8 +108,11 @@ export function startClip ({
   return { stopClip, getState: () => state, ended: Promise.resolve().then(recordClip) }
 }
 
-export function createClipFinalizer ({ logger, mediaStore, notices, library, recoverRecordings, onRecordingComplete }) {
+export function createClipFinalizer ({
+  logger, mediaStore, transcoder, notices, library, recoverRecordings, onRecordingComplete
+}) {
   async function completeRecording ({ recording, result: { durationUs, isProxyComplete } }) {
+    await transcoder.indexRecording(recording.path)
     const liveProxy = isProxyComplete && library.getRecording(recording.id).proxy
     await library.updateRecording(recording.id, {
       status: 'complete',

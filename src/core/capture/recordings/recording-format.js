@@ -54,7 +54,7 @@ const TIMING_PROPERTIES = { rawTimes: RAW_TIMES_SCHEMA, hostClock: HOST_CLOCK_SC
 const PHOTO_PROPERTIES = { type: defineLiteral('photo'), format: defineEnum(PHOTO_FORMATS) }
 
 const defineRecording = (properties, optionalProperties) =>
-  defineObject({ ...FILE_PROPERTIES, ...properties }, optionalProperties)
+  defineObject({ ...FILE_PROPERTIES, ...properties }, { isRebuilt: BOOLEAN_SCHEMA, ...optionalProperties })
 
 export const RECORDING_FORMAT = {
   version: 1,

@@ -2,6 +2,7 @@
 
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
 
+import { getBackupPath } from './record-backups.js'
 import { RECORDING_FORMAT } from './recording-format.js'
 import { getProxyPath, PROXY_DIRECTORY } from './recording.js'
 import { recordingsSlice, selectAllRecordings, selectRecordingById } from './recordings-slice.js'
@@ -65,6 +66,7 @@ export function createRecordingLibrary ({ store, logger, mediaStore, collection 
       await mediaStore.remove(getRecording(recordingId).path)
       const proxy = getRecording(recordingId)?.proxy
       await collection.removeEntity(recordingId)
+      await removeWorkingFile({ logger, mediaStore }, getBackupPath(recordingId))
       if (proxy) await removeProxyFile(getProxyPath(proxy.id))
     }
   }

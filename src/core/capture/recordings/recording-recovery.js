@@ -2,27 +2,27 @@
 // only if it is too short to hold a whole fragment; anything longer that cannot be read is kept and reported.
 
 import { estimateRecordingBytesPerSecond } from '#core/capture/camera/data-rates.js'
-import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 import { recoverMp4File } from '#core/foundation/mp4/recover-mp4-file.js'
+import { probeVideoFormat } from '#core/foundation/mp4/video-format.js'
 import { getOriginalPhotoPath } from '#core/foundation/services/camera-settings.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
 
-import { selectAllRecordings } from './recordings-slice.js'
+import { applyVideoFormat } from './rebuilt-recording.js'
 
 const MAX_FRAGMENT_SECONDS = 2
 
-export function createRecordingRecovery ({ store, mediaStore, transcoder, notices, library, onRecordingComplete }) {
-  const queue = createSerialQueue()
-
-  async function handleUnreadableFile ({ id, path, durationMs, width, height, fps, codec }) {
+export function createRecordingRecovery ({ mediaStore, transcoder, notices, library, onRecordingComplete }) {
+  async function handleUnreadableFile ({ id, path, durationMs, width, height, fps, codec, isRebuilt }) {
     const sizeBytes = await mediaStore.getSizeBytes(path)
     const resolution = Math.min(width, height) > 1080 ? '4K' : '1080p'
     const maxFragmentBytes = estimateRecordingBytesPerSecond({ resolution, fps, codec }) * MAX_FRAGMENT_SECONDS
-    if (durationMs < MAX_FRAGMENT_SECONDS * 1000 && (sizeBytes ?? 0) < maxFragmentBytes) {
+    if (!isRebuilt && durationMs < MAX_FRAGMENT_SECONDS * 1000 && (sizeBytes ?? 0) < maxFragmentBytes) {
       return library.removeRecording(id)
     }
-    // The mounted drive is another one.
-    if (sizeBytes === null && getPathVolume(path) === 'ssd') return
+    if (sizeBytes === null && getPathVolume(path) === 'ssd') {
+      throw new AppError('storage/drive-missing', `path ${path} is not on the mounted drive`)
+    }
     await library.updateRecording(id, { status: 'damaged', sizeBytes: sizeBytes ?? 0, isProxyNeeded: false })
     notices.showNotice('recordings/damaged')
   }
@@ -40,24 +40,35 @@ export function createRecordingRecovery ({ store, mediaStore, transcoder, notice
     await library.removeRecording(id)
   }
 
-  async function recoverRecording (recording) {
-    if (recording.type === 'photo') return recoverPhoto(recording)
-    const media = await recoverMp4File({ mediaStore, path: recording.path })
-    if (!media) return handleUnreadableFile(recording)
-    await transcoder.indexRecording(recording.path)
-    const { durationUs, ...fields } = { ...media, sizeBytes: await mediaStore.getSizeBytes(recording.path) }
-    await library.updateRecording(recording.id, { ...fields, status: 'complete', durationMs: durationUs / 1000 })
-    onRecordingComplete(recording.id)
+  async function probeRebuiltVideo (recording) {
+    const isUnprobed = recording.isRebuilt && recording.width === 0
+    const format = isUnprobed && await probeVideoFormat({ mediaStore, path: recording.path })
+    if (format) await library.updateRecording(recording.id, applyVideoFormat(recording, format))
   }
 
   return {
-    /** Never rejects. A file on a missing drive waits for the next call. */
-    recoverRecordings: () => queue.enqueueTask(async () => {
-      for (const recording of selectAllRecordings(store.getState()).filter(({ status }) => status === 'unrecovered')) {
-        await recoverRecording(recording).catch((error) => {
-          if (error.code !== 'storage/drive-missing') notices.reportError(error)
-        })
-      }
-    })
+    /** Unless `isIndexRequired`, a file whose index cannot be written is completed, and left to `verifyVideo`. */
+    async recoverRecording (recording, { isIndexRequired }) {
+      const { id, type, path } = recording
+      if (type === 'photo') return recoverPhoto(recording)
+      const media = await recoverMp4File({ mediaStore, path })
+      if (!media) return handleUnreadableFile(recording)
+      await transcoder.indexRecording(path).catch((error) => {
+        if (isIndexRequired) throw error
+      })
+      await probeRebuiltVideo(recording)
+      const { durationUs, ...fields } = { ...media, sizeBytes: await mediaStore.getSizeBytes(path) }
+      await library.updateRecording(id, { ...fields, status: 'complete', durationMs: durationUs / 1000 })
+      onRecordingComplete(id)
+    },
+
+    /** Gives a complete video the index that it lacks, and its record the values of its file. */
+    async verifyVideo (recording) {
+      const { id, path } = recording
+      await transcoder.indexRecording(path)
+      await probeRebuiltVideo(recording)
+      const sizeBytes = await mediaStore.getSizeBytes(path)
+      if (sizeBytes > recording.sizeBytes) await library.updateRecording(id, { sizeBytes })
+    }
   }
 }

@@ -8,6 +8,8 @@ import { getIsoDate } from '#core/foundation/services/clock.js'
 import { SSD_DIRECTORY } from '#core/foundation/services/media-store.js'
 
 export const PROXY_DIRECTORY = 'proxies'
+export const PHOTO_DIRECTORY = 'photos'
+export const VIDEO_DIRECTORIES = { internal: 'recordings', ssd: `${SSD_DIRECTORY}/Tallycut` }
 
 export const getProxyPath = (proxyId) => `${PROXY_DIRECTORY}/${proxyId}.mp4`
 
@@ -25,14 +27,14 @@ function buildFileFields ({ clock, crypto, directory, nameParts, extension }) {
 /** Returns the record of a photo that is about to be taken. */
 export function buildPhoto ({ clock, crypto, format }) {
   const extension = PHOTO_EXTENSIONS[format]
-  const fileFields = buildFileFields({ clock, crypto, directory: 'photos', nameParts: ['photo'], extension })
+  const fileFields = buildFileFields({ clock, crypto, directory: PHOTO_DIRECTORY, nameParts: ['photo'], extension })
   return { ...fileFields, type: 'photo', format }
 }
 
 /** Returns the record of a clip that is about to start. Its size is 0 by 0 until the first frame. */
 export function buildRecording ({ clock, crypto, take, settings, hasLiveProxy }) {
   const { id: takeId, number, createdAt: takeCreatedAt, hostDeviceId, slot, fps, startTC } = take
-  const directory = settings.destination === 'ssd' ? `${SSD_DIRECTORY}/Tallycut` : 'recordings'
+  const directory = VIDEO_DIRECTORIES[settings.destination]
   const nameParts = [`take${number}`, ...hostDeviceId ? [`cam${slot}`] : []]
 
   return {

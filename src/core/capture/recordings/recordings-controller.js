@@ -1,16 +1,15 @@
 // Records takes, and manages this device's full-quality files. No action rejects.
 
-import {
-  MIN_RECORDING_BYTES, selectHasFreeBytes, selectIsDriveMounted
-} from '#core/device/device-status/device-status-slice.js'
-import { AppError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
-import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
-import { getPathVolume } from '#core/foundation/services/media-store.js'
 
 import { createClipFinalizer, startClip } from './clip-recorder.js'
+import { restoreOrphanedFiles } from './orphaned-files.js'
+import { createPhotoLibraryCopier } from './photo-library-copies.js'
+import { subscribeRecordBackups } from './record-backups.js'
 import { createRecordingLibrary } from './recording-library.js'
 import { createRecordingRecovery } from './recording-recovery.js'
+import { createRecordingRepair } from './recording-repair.js'
+import { assertSpareBytes } from './recording-space.js'
 import { createTakeRecorder } from './take-recorder.js'
 
 const describeFile = ({ path }) => ({ path, fileName: path.split('/').pop() })
@@ -18,16 +17,23 @@ const describeFile = ({ path }) => ({ path, fileName: path.split('/').pop() })
 /** @param {(path: string) => boolean} options.isAutoSaveAllowed Whether a new file may go to the photo library. */
 export function createRecordingsController ({
   store, cameraService, clock, crypto, documentPicker, logger, mediaStore, photoLibrary, shareSheet, transcoder,
-  collection, notices, deviceStatus, applyTakeFps, isAutoSaveAllowed
+  collection, notices, deviceStatus, applyTakeFps, findClipFields, isAutoSaveAllowed
 }) {
   const disposer = createDisposer()
   const library = createRecordingLibrary({ store, logger, mediaStore, collection })
-  const { recoverRecordings } = createRecordingRecovery({
-    store, mediaStore, transcoder, notices, library, onRecordingComplete: handleRecordingComplete
+  const onRecordingComplete = (recordingId) => { copier.copyRecording(recordingId) }
+  const repair = createRecordingRepair({
+    store,
+    clock,
+    logger,
+    notices,
+    recovery: createRecordingRecovery({ mediaStore, transcoder, notices, library, onRecordingComplete }),
+    restoreOrphanedFiles: (volume) =>
+      restoreOrphanedFiles({ store, clock, crypto, logger, mediaStore, collection, findClipFields, volume })
   })
-  const { finalizeClip } = createClipFinalizer({
-    logger, mediaStore, notices, library, recoverRecordings, onRecordingComplete: handleRecordingComplete
-  })
+  const { recoverRecordings } = repair
+  const { finalizeClip } =
+    createClipFinalizer({ logger, mediaStore, transcoder, notices, library, recoverRecordings, onRecordingComplete })
   const takeRecorder = createTakeRecorder({
     store,
     clock,
@@ -37,7 +43,7 @@ export function createRecordingsController ({
       store, cameraService, clock, crypto, logger, mediaStore, library, applyTakeFps, finalizeClip, ...clipOptions
     })
   })
-  disposer.add(library.dispose, takeRecorder.dispose)
+  disposer.add(library.dispose, repair.dispose, takeRecorder.dispose)
 
   /** Returns an action that runs `task(recording)` on a file that is closed, and reports its failure. */
   const createFileAction = (task) => async (recordingId) => {
@@ -47,24 +53,18 @@ export function createRecordingsController ({
   }
 
   const saveToPhotoLibrary = createFileAction(async ({ id, path, type, sizeBytes }) => {
-    if (!selectHasFreeBytes(store.getState(), sizeBytes + MIN_RECORDING_BYTES)) {
-      throw new AppError('recordings/no-space-for-copy', `sizeBytes ${sizeBytes} would leave no space to record`)
-    }
+    await assertSpareBytes({ store, mediaStore }, sizeBytes, 'recordings/no-space-for-copy')
     await photoLibrary.saveMedia({ path, type })
     await library.updateRecording(id, { hasCopy: true })
     notices.showNotice('recordings/saved')
   })
 
-  // Photos and solo takes are copied. A drive is chosen to keep large files off the phone, so its recordings are not.
-  function handleRecordingComplete (recordingId) {
-    const recording = library.getRecording(recordingId)
-    if (!recording || !isAutoSaveAllowed(recording.path)) return
-    if (!recording.take?.hostDeviceId && getPathVolume(recording.path) === 'internal') saveToPhotoLibrary(recordingId)
-  }
+  const copier = createPhotoLibraryCopier({ store, library, isAutoSaveAllowed, saveToPhotoLibrary })
+  disposer.add(copier.dispose)
 
   return {
     library,
-    handleRecordingComplete,
+    handleRecordingComplete: onRecordingComplete,
     saveToPhotoLibrary,
     recoverRecordings,
     startTakeRecording: takeRecorder.startTakeRecording,
@@ -72,10 +72,10 @@ export function createRecordingsController ({
     dispose: disposer.dispose,
 
     async initialize () {
-      await library.loadRecordings()
-      disposer.add(subscribeToSelector(store, selectIsDriveMounted, recoverRecordings))
-      // Scanning a long file takes seconds, and a take that is still rolling must resume first.
-      recoverRecordings()
+      await library.loadRecordings().catch(notices.reportError)
+      disposer.add(subscribeRecordBackups({ store, clock, logger, mediaStore, format: collection.format }))
+      // Not awaited: scanning a long file takes seconds, and a take that is still rolling must resume first.
+      repair.startRepairs()
     },
 
     saveToFiles: createFileAction(async (recording) => {

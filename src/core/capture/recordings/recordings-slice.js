@@ -11,11 +11,14 @@ export const recordingsSlice = createSlice({
      * Null, or `{ takeId, state, problem, isMicrophoneLost }`. `state` is `starting`, `recording`, `interrupted` (the
      * camera is unavailable) or `stopped` (no storage, drive or battery).
      */
-    active: null
+    active: null,
+    /** By recording id: why its latest repair or index write failed, or null. */
+    repairProblems: {}
   }),
   reducers: {
     setEntities: adapter.setMany,
     removeEntity: adapter.removeOne,
+    setRepairProblem (recordings, { payload: { id, problem } }) { recordings.repairProblems[id] = problem },
     setActive: (recordings, { payload }) => ({ ...recordings, active: payload })
   }
 })
@@ -26,5 +29,6 @@ export const { selectAll: selectAllRecordings, selectById: selectRecordingById }
 export const selectRecordingsNewestFirst = createSelector([selectAllRecordings], (recordings) =>
   [...recordings].sort((left, right) => left.createdAt < right.createdAt ? 1 : -1))
 
+export const selectRepairProblem = (state, recordingId) => state.recordings.repairProblems[recordingId] ?? null
 export const selectActiveRecording = (state) => state.recordings.active
 export const selectIsRecording = (state) => ['starting', 'recording'].includes(state.recordings.active?.state)

@@ -11,7 +11,8 @@ import { AppError } from '#core/foundation/common/app-error.js'
  * @property {(path: string, bytes: Uint8Array) => Promise<void>} put Replaces the file atomically and flushes it.
  * @property {(path: string) => Promise<Uint8Array>} get The whole file. Never used for video.
  * @property {(directory: string) => Promise<{ path: string, sizeBytes: number }[]>} list Files at any depth below
- *   `directory`; empty if it does not exist.
+ *   `directory`; empty if it does not exist. A wrapper that stores a finished file in its own form adds
+ *   `recordFields`, which that file's record must have.
  * @property {(path: string) => Promise<void>} remove Removes a file or a directory tree. An absent path is no error.
  * @property {(volume?: 'internal' | 'ssd') => Promise<number>} freeBytes Defaults to `internal`.
  * @property {(path: string) => Promise<number | null>} getSizeBytes Null if the file does not exist.
@@ -32,8 +33,10 @@ export const SSD_DIRECTORY = 'ssd'
 
 const PATH_PATTERN = /^[\w-][\w.-]*(\/[\w-][\w.-]*)*$/
 
+export const isValidPath = (path) => typeof path === 'string' && PATH_PATTERN.test(path)
+
 export function assertValidPath (path) {
-  if (typeof path === 'string' && PATH_PATTERN.test(path)) return
+  if (isValidPath(path)) return
   throw new AppError('storage/invalid-path', `path ${JSON.stringify(path)} does not match ${PATH_PATTERN}`)
 }
 

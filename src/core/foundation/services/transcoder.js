@@ -15,8 +15,8 @@
  * @property {(options: { path: string, sizeBytes: number }) => Promise<void>} remuxProxy Turns a fragmented proxy of
  *   `sizeBytes`, in place, into an indexed MP4 that players can seek, and flushes it. It can be repeated after a
  *   success, a rejection or a kill.
- * @property {(path: string) => Promise<void>} indexRecording Gives a file that `recoverMp4File` repaired the index that
- *   the platform's players need, in place. It can be repeated, and never rejects: after a failure the file still plays.
+ * @property {(path: string) => Promise<void>} indexRecording Gives a recording the index that the platform's players
+ *   need, in place, unless it has one or is absent. After a rejection the file still plays, and it can be repeated.
  * @property {(path: string) => Promise<{ durationUs: number, width: number, height: number }>} probeMedia The video
  *   track's duration, and its size after rotation.
  * @property {(options: { path: string, startSample: number, sampleCount: number }) => Promise<Float32Array[]>}

@@ -61,11 +61,15 @@ export function createPersistedCollection ({
     return flushEntity(id)
   }
 
+  const saveEntity = (entity) => commitChange(entity.id, actions.setEntities([entity]))
+
   // `flushEntity`, `saveEntity` and `removeEntity` resolve to whether the record is up to date, and never reject.
   return {
     format,
     flushEntity,
-    saveEntity: (entity) => commitChange(entity.id, actions.setEntities([entity])),
+    saveEntity,
+    /** Saves an entity that existed before its record was lost. A wrapper must not treat it as a new one. */
+    restoreEntity: saveEntity,
     removeEntity: (id) => commitChange(id, actions.removeEntity(id)),
     async loadEntities () {
       store.dispatch(actions.setEntities(await recordStore.loadRecords(keyPrefix, format)))

@@ -41,7 +41,8 @@ export function createVaultStorage ({
   async function listFiles (directory) {
     const storedFiles = await mediaStore.list(directory)
     const itemPaths = new Set(storedFiles.flatMap(({ path }) => getItemPath(path) === path ? [] : getItemPath(path)))
-    const items = [...itemPaths].map(async (path) => ({ path, sizeBytes: await files.getSizeBytes(path) ?? 0 }))
+    const items = [...itemPaths].map(async (path) =>
+      ({ path, sizeBytes: await files.getSizeBytes(path) ?? 0, recordFields: { isInVault: true } }))
     return [...storedFiles.filter(({ path }) => !itemPaths.has(getItemPath(path))), ...await Promise.all(items)]
   }
 
@@ -82,6 +83,8 @@ export function createVaultStorage ({
     transcoder: {
       ...transcoder,
       createProxy: wrapNativeReader(transcoder, 'createProxy', ({ sourcePath }) => [sourcePath]),
+      // An item's bytes never change, because its encryption may be in progress.
+      indexRecording: async (path) => { if (!isItem(path)) await transcoder.indexRecording(path) },
       probeMedia: wrapNativeReader(transcoder, 'probeMedia', (path) => [path]),
       decodeAudio: wrapNativeReader(transcoder, 'decodeAudio'),
       exportVideo: wrapNativeReader(transcoder, 'exportVideo', ({ plan }) => listSourcePaths(plan))

@@ -16,12 +16,19 @@ function describePhoto ({ format, width, height, sizeBytes }) {
   return { title: 'Photo', details: details.filter(Boolean).join(' · ') }
 }
 
-function describeVideo ({ take, status, durationMs, width, height, fps, colour, sizeBytes }) {
+function formatVideoTitle ({ take: { number, hostDeviceId, slot }, isRebuilt }) {
+  if (isRebuilt && number === 0) return 'Video'
+  return hostDeviceId || (isRebuilt && slot) ? `Take ${number}, camera ${slot}` : `Solo take ${number}`
+}
+
+function describeVideo (recording) {
+  const { status, durationMs, width, height, fps, colour, sizeBytes, isRebuilt } = recording
+  if (isRebuilt && width === 0) return { title: formatVideoTitle(recording), details: formatBytes(sizeBytes) }
   const shortEdgePx = Math.min(width, height)
   const formatText = `${shortEdgePx === 2160 ? '4K' : `${shortEdgePx}p`} ${formatFps(fps)} ${formatColour(colour)}`
   const fileDetails = status === 'complete' ? [formatText, formatBytes(sizeBytes)] : []
   return {
-    title: take.hostDeviceId ? `Take ${take.number}, camera ${take.slot}` : `Solo take ${take.number}`,
+    title: formatVideoTitle(recording),
     // Rounded, so that a take that stopped at 3:00 and began a frame late is not listed as 2:59.
     details: [formatDuration(Math.round(durationMs / 1000) * 1000), ...fileDetails].join(' · ')
   }
@@ -30,8 +37,9 @@ function describeVideo ({ take, status, durationMs, width, height, fps, colour, 
 export const describeRecording = (recording) =>
   recording.type === 'photo' ? describePhoto(recording) : describeVideo(recording)
 
-export const listBadges = ({ status, path, isProxyNeeded, hasCopy, isInVault }) => [
+export const listBadges = ({ status, path, isProxyNeeded, hasCopy, isInVault, isRebuilt }) => [
   STATUS_BADGES[status],
+  isRebuilt && { label: 'Found in storage' },
   isInVault && VAULT_BADGE,
   isProxyNeeded && status !== 'recording' && { label: 'Copy not sent', tone: 'warning' },
   getPathVolume(path) === 'ssd' && { label: 'SSD' },

@@ -1,7 +1,7 @@
 import { memo } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
+import { selectIsRecording, selectRepairProblem } from '#core/capture/recordings/recordings-slice.js'
 import { selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
@@ -41,10 +41,12 @@ export const RecordingRow = memo(function RecordingRow ({ recording, isExpanded,
 function RecordingDetail ({ recording }) {
   const { isInVault, path, status } = recording
   const code = useSelector((state) => selectPlaybackProblemCode(state, recording))
+  const repairProblem = useSelector((state) => selectRepairProblem(state, recording.id))
 
   // Only the player waits for the decryption, so a file that cannot be decrypted can still be deleted.
   return (
     <VaultGuard isInVault={isInVault}>
+      {repairProblem && repairProblem.code !== code && <ProblemAlert problem={repairProblem} />}
       {code
         ? <ProblemAlert problem={{ code }} />
         : <VaultGuard isInVault={isInVault} paths={[path]}><RecordingPlayer recording={recording} /></VaultGuard>}

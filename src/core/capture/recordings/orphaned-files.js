@@ -1,0 +1,50 @@
+// Gives a Recording to each media file that has none, because its record was lost or cannot be read.
+
+import { getOriginalPhotoPath } from '#core/foundation/services/camera-settings.js'
+import { isValidPath } from '#core/foundation/services/media-store.js'
+
+import { rebuildRecording } from './rebuilt-recording.js'
+import { loadOrphanedBackups } from './record-backups.js'
+import { PHOTO_DIRECTORY, VIDEO_DIRECTORIES } from './recording.js'
+import { selectAllRecordings } from './recordings-slice.js'
+
+const DIRECTORIES_BY_VOLUME = { internal: [VIDEO_DIRECTORIES.internal, PHOTO_DIRECTORY], ssd: [VIDEO_DIRECTORIES.ssd] }
+
+const listRecordingPaths = ({ type, path, format }) =>
+  type === 'photo' ? [path, getOriginalPhotoPath(path, format), getOriginalPhotoPath(path, 'JPEG')] : [path]
+
+/** A backup can be older than its file, and the launch has already removed its proxy. */
+const restoreBackup = (backup) => ({
+  ...backup,
+  status: backup.status === 'recording' ? 'unrecovered' : backup.status,
+  ...backup.type === 'video' && { proxy: null }
+})
+
+/** @param {(path: string) => object | null} options.findClipFields */
+export async function restoreOrphanedFiles ({
+  store, clock, crypto, logger, mediaStore, collection, findClipFields, volume
+}) {
+  const listKnownPaths = () => selectAllRecordings(store.getState()).flatMap(listRecordingPaths)
+  // Read before and after the listing, so that a file which is deleted or created meanwhile is no orphan.
+  const earlierPaths = listKnownPaths()
+  const listings = await Promise.all(DIRECTORIES_BY_VOLUME[volume].map((directory) => mediaStore.list(directory)))
+  const knownPaths = new Set([...earlierPaths, ...listKnownPaths()])
+  const files = listings.flat().filter(({ path, sizeBytes }) => sizeBytes && isValidPath(path) && !knownPaths.has(path))
+  if (files.length === 0) return
+
+  const backups = await loadOrphanedBackups({ store, logger, mediaStore, format: collection.format })
+  const backupsByPath = new Map(backups.flatMap((backup) => listRecordingPaths(backup).map((path) => [path, backup])))
+  for (const file of files) {
+    const { path, sizeBytes, recordFields } = file
+    if (knownPaths.has(path)) continue
+    const backup = backupsByPath.get(path)
+    const recording =
+      backup ? restoreBackup(backup) : rebuildRecording({ clock, crypto, file, clipFields: findClipFields(path) })
+    if (!recording) continue
+    if (backup) listRecordingPaths(backup).forEach((restoredPath) => knownPaths.add(restoredPath))
+    logger.info('recording restored', { volume, hasBackup: Boolean(backup) })
+    // An unknown file on a drive may be another phone's, so only an internal one is stored as a new capture would be.
+    const saveEntity = !backup && volume === 'internal' ? collection.saveEntity : collection.restoreEntity
+    await saveEntity(recordFields ? { ...recording, ...recordFields, status: 'complete', sizeBytes } : recording)
+  }
+}

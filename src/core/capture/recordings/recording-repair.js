@@ -1,0 +1,113 @@
+// Schedules the work that makes every file listed, playable and indexed. Each job is derived from state and retried
+// until it succeeds, and a recording's latest failure is in `state.recordings.repairProblems`.
+
+import { selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
+import { serializeError } from '#core/foundation/common/app-error.js'
+import { createDisposer } from '#core/foundation/common/disposer.js'
+import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { getPathVolume } from '#core/foundation/services/media-store.js'
+import { selectReadBlocker, selectStoragePolicy } from '#core/foundation/storage/storage-policy-slice.js'
+
+import {
+  recordingsSlice, selectAllRecordings, selectIsRecording, selectRecordingById, selectRepairProblem
+} from './recordings-slice.js'
+
+const RETRY_BACKOFF = { minMs: 1000, maxMs: 10_000 }
+// Seven seconds with RETRY_BACKOFF. A fault that lasts longer is reported, and no longer delays a playable file.
+const MAX_TRANSIENT_FAILURE_COUNT = 3
+
+export function createRecordingRepair ({ store, clock, logger, notices, recovery, restoreOrphanedFiles }) {
+  const disposer = createDisposer()
+  const recoveryQueue = createSerialQueue()
+  const failureCountsById = new Map()
+  const verifiedIds = new Set()
+  const unscannedVolumes = new Set()
+
+  const isMounted = (volume) => volume === 'internal' || selectIsDriveMounted(store.getState())
+  const listRecordings = (status) => selectAllRecordings(store.getState())
+    .filter((recording) => recording.status === status && isMounted(getPathVolume(recording.path)))
+  const listUnverifiedVideos = () => listRecordings('complete').filter(({ id, type, path }) =>
+    type === 'video' && !verifiedIds.has(id) && !selectReadBlocker(store.getState(), path))
+
+  function setProblem (id, problem) {
+    if (problem?.code === selectRepairProblem(store.getState(), id)?.code) return
+    store.dispatch(recordingsSlice.actions.setRepairProblem({ id, problem }))
+  }
+
+  /** Runs `step(recording)` if the recording still has the listed status, and publishes the result. */
+  async function runStep ({ id, status }, step) {
+    const recording = selectRecordingById(store.getState(), id)
+    try {
+      if (recording?.status === status) await step(recording)
+      setProblem(id, null)
+    } catch (error) {
+      setProblem(id, serializeError(error))
+      throw error
+    }
+  }
+
+  const recoverRecording = (listed) => recoveryQueue.enqueueTask(() => runStep(listed, (recording) => {
+    const isIndexRequired = (failureCountsById.get(recording.id) ?? 0) < MAX_TRANSIENT_FAILURE_COUNT
+    return recovery.recoverRecording(recording, { isIndexRequired })
+  }))
+
+  /** One job for all files, so a long library costs one pass. A file that fails delays no other. */
+  async function verifyVideos (signal) {
+    const errors = []
+    for (const recording of listUnverifiedVideos()) {
+      if (signal.aborted) return
+      await runStep(recording, recovery.verifyVideo)
+        .then(() => verifiedIds.add(recording.id), (error) => errors.push(error))
+    }
+    if (errors.length > 0) throw errors[0]
+  }
+
+  const scanVolume = (volume) => restoreOrphanedFiles(volume).then(() => unscannedVolumes.delete(volume))
+
+  function listJobs () {
+    const shouldVerify = !selectIsRecording(store.getState()) && listUnverifiedVideos().length > 0
+    return [
+      ...[...unscannedVolumes].filter(isMounted)
+        .map((volume) => ({ key: `scan ${volume}`, queueId: 'scan', run: () => scanVolume(volume) })),
+      ...listRecordings('unrecovered').map((recording) =>
+        ({ key: `recover ${recording.id}`, queueId: 'recover', recording, run: () => recoverRecording(recording) })),
+      ...shouldVerify ? [{ key: 'verify', queueId: 'verify', run: verifyVideos }] : []
+    ]
+  }
+
+  function handleFailure ({ recording }, error) {
+    if (!recording) return
+    const failureCount = failureCountsById.get(recording.id) ?? 0
+    failureCountsById.set(recording.id, failureCount + 1)
+    const isOtherDrive = error.code === 'storage/drive-missing'
+    if (failureCount === MAX_TRANSIENT_FAILURE_COUNT && !isOtherDrive) notices.reportError(error)
+  }
+
+  const runJob = (job, signal) => job.run(signal)
+  const scheduler =
+    createJobScheduler({ clock, logger, backoff: RETRY_BACKOFF, listJobs, runJob, onFailure: handleFailure })
+
+  function requestScan (volume) {
+    unscannedVolumes.add(volume)
+    scheduler.retryJobs()
+  }
+
+  return {
+    dispose: disposer.dispose,
+
+    /** Call it once the records are loaded. */
+    startRepairs () {
+      disposer.add(scheduler.dispose, subscribeToSelector(store, selectIsDriveMounted, () => requestScan('ssd')))
+      for (const selector of [selectAllRecordings, selectIsRecording, selectStoragePolicy]) {
+        disposer.add(subscribeToSelector(store, selector, scheduler.requestUpdate))
+      }
+      requestScan('internal')
+      requestScan('ssd')
+    },
+
+    /** Resolves after one attempt at each unrecovered file, and never rejects. */
+    recoverRecordings: () => Promise.allSettled(listRecordings('unrecovered').map(recoverRecording))
+  }
+}
