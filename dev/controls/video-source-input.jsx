@@ -16,7 +16,10 @@ export function VideoSourceInput ({ control, phoneNumber }) {
   const problem = indicators.videoFileProblem
   const setProblem = (videoFileProblem) => actions.setIndicators({ phoneNumber, values: { videoFileProblem } })
   const options = new Map([
-    ['scene', 'Drawn scene'], ['webcam', 'Webcam'], ...videoFile ? [['file', videoFile.name]] : [], ['picker', 'Video file…']
+    ['scene', 'Drawn scene'],
+    ['webcam', 'Webcam'],
+    ...videoFile ? [['file', videoFile.name]] : [],
+    ['picker', 'Video file…']
   ])
 
   function setSource (values) {
@@ -52,7 +55,9 @@ export function VideoSourceInput ({ control, phoneNumber }) {
         onChange={handleOptionChange}
       />
       <input ref={fileInputRef} type='file' accept='video/*,.mkv' hidden onChange={handleFileChange} />
-      {problem && <p role='alert' className='control-problem'>“{problem.fileName}” cannot be used. {problem.message}</p>}
+      {problem && (
+        <p role='alert' className='control-problem'>“{problem.fileName}” cannot be used. {problem.message}</p>
+      )}
     </>
   )
 }

@@ -1,5 +1,5 @@
-// `node serve-store.js <port>`: the script that `firebase emulators:exec` runs. It serves the dev store until its standard
-// input ends. That is a pipe from the process that started the emulators, so they shut down even if it is killed.
+// `node serve-store.js <port>`: the script that `firebase emulators:exec` runs. It serves the dev store until its
+// standard input ends. That is a pipe from the emulators' parent process, so they shut down even if it is killed.
 
 import { startStoreServer } from '#dev/stand-ins/store/store-server.js'
 

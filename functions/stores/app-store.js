@@ -49,6 +49,7 @@ export async function verifyAppStorePurchase (settings, { signedTransaction }) {
   const { signedTransactionInfo } = await new ConfiguredClient(settings, receipt.environment)
     .getTransactionInfo(receipt.transactionId)
     .catch((error) => { throw convertStoreFailure(error.httpStatusCode, error) })
-  assertField(await decodeTransaction(settings, signedTransactionInfo), 'revocationDate', undefined, 'purchase-refunded')
+  const transaction = await decodeTransaction(settings, signedTransactionInfo)
+  assertField(transaction, 'revocationDate', undefined, 'purchase-refunded')
   return receipt.originalTransactionId
 }

@@ -18,10 +18,11 @@ const isTokenRequest = (request) => request?.method === 'POST'
 function createApiClient (settings) {
   const accountKey = JSON.parse(requireSetting(settings, 'PLAY_SERVICE_ACCOUNT_KEY'))
   const client = new JWT({ email: accountKey.client_email, key: accountKey.private_key, scopes: API_SCOPE })
+  const tokenUrl = new URL(accountKey.token_uri)
   const signal = AbortSignal.timeout(STORE_TIMEOUT_MS)
   client.transporter.interceptors.request.add({
     // The library ignores the key file's token address.
-    resolved: (request) => ({ ...request, signal, ...isTokenRequest(request) && { url: new URL(accountKey.token_uri) } })
+    resolved: (request) => ({ ...request, signal, ...isTokenRequest(request) && { url: tokenUrl } })
   })
   return client
 }

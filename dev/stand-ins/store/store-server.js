@@ -13,24 +13,27 @@ import { signPurchase } from './purchase-signer.js'
 import { buildStoreSettings } from './store-settings.js'
 
 const ACCESS_TOKEN = 'dev-access-token'
-const PLAY_TOKENS_PATH = `/androidpublisher/v3/applications/${APPLICATION_ID}/purchases/products/${PRO_PRODUCT_ID}/tokens`
+const PLAY_TOKENS_PATH =
+  `/androidpublisher/v3/applications/${APPLICATION_ID}/purchases/products/${PRO_PRODUCT_ID}/tokens`
 
 /** Whether `token` is an unexpired JWT that `key` signed, with `expectedFields` in its header or claims. */
 function isValidJwt (token, key, expectedFields) {
   const [header, claims, signature] = token.split('.').map((part) => Buffer.from(part, 'base64url'))
   const fields = { ...JSON.parse(header), ...JSON.parse(claims) }
   const signingInput = Buffer.from(token.slice(0, token.lastIndexOf('.')))
-  return verify('sha256', signingInput, { key, dsaEncoding: 'ieee-p1363' }, signature) && fields.exp > Date.now() / 1000 &&
+  return verify('sha256', signingInput, { key, dsaEncoding: 'ieee-p1363' }, signature) &&
+    fields.exp > Date.now() / 1000 &&
     Object.entries(expectedFields).every(([name, expected]) => fields[name] === expected)
 }
 
-/** Returns `[pattern, handler]` pairs. A handler receives the request and the pattern's groups, and returns `[status, body]`. */
+/** Returns `[pattern, handler]` pairs. A handler maps the request and the pattern's groups to `[status, body]`. */
 function createRoutes (settings) {
   const statesByPurchaseId = new Map()
 
   async function getTransaction ({ headers }, environment, purchaseId) {
-    const expectedFields =
-      { aud: 'appstoreconnect-v1', bid: APPLICATION_ID, iss: settings.APP_STORE_ISSUER_ID, kid: settings.APP_STORE_KEY_ID }
+    const expectedFields = {
+      aud: 'appstoreconnect-v1', bid: APPLICATION_ID, iss: settings.APP_STORE_ISSUER_ID, kid: settings.APP_STORE_KEY_ID
+    }
     if (!isValidJwt(headers.authorization.split(' ')[1], settings.APP_STORE_PRIVATE_KEY, expectedFields)) return [401]
     const state = statesByPurchaseId.get(purchaseId)
     if (state === 'unknown') return [404, { errorCode: 4040010 }]

@@ -46,6 +46,7 @@ function LogActions () {
   const { diagnostics } = useControllers()
   const [isSharing, startSharing] = useTransition()
   const [isConfirming, setIsConfirming] = useState(false)
+  const shareLog = () => startSharing(diagnostics.shareLog)
 
   function clearLog () {
     setIsConfirming(false)
@@ -56,7 +57,7 @@ function LogActions () {
     <>
       <ButtonRow>
         <Button label='Clear log' onPress={() => setIsConfirming(true)} />
-        <Button label='Share log' variant='primary' isBusy={isSharing} onPress={() => startSharing(diagnostics.shareLog)} />
+        <Button label='Share log' variant='primary' isBusy={isSharing} onPress={shareLog} />
       </ButtonRow>
       {isConfirming && (
         <Dialog

@@ -20,8 +20,8 @@ export const PRIVACY_SECTIONS = [
   {
     title: 'Nearby devices',
     paragraphs: [
-      'While this device hosts a shoot, is pairing or is open to a computer, devices nearby can see its name, its role ' +
-        'and a permanent random id.',
+      'While this device hosts a shoot, is pairing or is open to a computer, devices nearby can see its name, ' +
+        'its role and a permanent random id.',
       'Devices that you pair exchange picture, sound, takes, edits, and battery and storage status. These travel ' +
         'directly between them, encrypted, and never through a server.'
     ]
@@ -39,8 +39,8 @@ export const PRIVACY_SECTIONS = [
       'Lending sends your receipt, the number of days and a random id of this installation to Tallycut’s server. The ' +
         'server asks your store whether the purchase was refunded. Borrowing sends the seat code and that id.',
       'The server keeps each seat’s code, length and dates, and one-way hashes of the purchase’s id and of both ' +
-        'installations’ ids. They are used only to enforce the limits on seats, and are not deleted automatically. The ' +
-        'receipt is not kept.',
+        'installations’ ids. They are used only to enforce the limits on seats, and are not deleted automatically. ' +
+        'The receipt is not kept.',
       'The server runs on Google’s Firebase. Google sees your IP address, and keeps it in the server’s request logs.'
     ]
   },
@@ -56,8 +56,8 @@ export const PRIVACY_SECTIONS = [
     title: 'Deleting your data',
     paragraphs: [
       'You can delete recordings, takes and paired devices in the app. Deleting the app removes them all, unless you ' +
-        'tell Android to keep its data. An iPhone or iPad keeps the app’s keys and ids in its keychain. Copies in your ' +
-        'photo library, on a drive or on other devices stay until you delete them there.'
+        'tell Android to keep its data. An iPhone or iPad keeps the app’s keys and ids in its keychain. Copies ' +
+        'in your photo library, on a drive or on other devices stay until you delete them there.'
     ]
   }
 ]

@@ -26,7 +26,9 @@ function mixToMono (audioSample) {
   const interleavedSamples = new Float32Array(numberOfFrames * numberOfChannels)
   audioSample.copyTo(interleavedSamples, { planeIndex: 0, format: 'f32' })
   const samples = new Float32Array(numberOfFrames)
-  interleavedSamples.forEach((value, index) => { samples[Math.floor(index / numberOfChannels)] += value / numberOfChannels })
+  interleavedSamples.forEach((value, index) => {
+    samples[Math.floor(index / numberOfChannels)] += value / numberOfChannels
+  })
   return samples
 }
 
@@ -73,7 +75,7 @@ export async function openVideoFile (file) {
       /** The caller closes the frame. */
       async readFrame (sceneUs) {
         const seconds = getPositionSeconds(sceneUs)
-        const createError = (cause) => new Error(`Its video is damaged or incomplete at ${seconds.toFixed(1)} s.`, { cause })
+        const createError = (cause) => new Error(`Its video is damaged at ${seconds.toFixed(1)} s.`, { cause })
         const frame = await videoCursor.getSample(seconds).catch((cause) => { throw createError(cause) })
         if (!frame) throw createError()
         return frame.clone()

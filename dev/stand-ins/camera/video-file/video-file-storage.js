@@ -12,4 +12,5 @@ async function accessDatabase (phoneNumber, callback) {
 export const saveVideoFile = (phoneNumber, file) =>
   accessDatabase(phoneNumber, (database) => database.put('secrets', file, FILE_KEY))
 
-export const loadVideoFile = (phoneNumber) => accessDatabase(phoneNumber, (database) => database.get('secrets', FILE_KEY))
+export const loadVideoFile = (phoneNumber) =>
+  accessDatabase(phoneNumber, (database) => database.get('secrets', FILE_KEY))

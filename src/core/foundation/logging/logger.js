@@ -38,7 +38,9 @@ export function createLogger ({ output }) {
 
     async fatal (message, error) { await emitEntry('fatal', { message, error, includesStack: true }) },
 
-    addSecrets (...values) { secrets = [...new Set([...values, ...secrets])].filter(Boolean).slice(0, MAX_SECRET_COUNT) },
+    addSecrets (...values) {
+      secrets = [...new Set([...values, ...secrets])].filter(Boolean).slice(0, MAX_SECRET_COUNT)
+    },
 
     onEntry (nextListener) {
       listener = nextListener
