@@ -17,6 +17,7 @@ const CODE_PATTERN = /^\w{4}-\w{4}-\w{4}$/
 async function warmUpFunctions () {
   const { loan: { code } } = await seatLoans.createSeatLoan(await buildCreateRequest())
   await seatLoans.redeemSeatLoan({ ...createCaller(), code })
+  await assert.rejects(seatLoans.cancelSeatLoan({ ...createCaller(), code }))
 }
 
 /**
@@ -70,6 +71,9 @@ test('tiers, purchases and seats', { timeout: 300_000 }, async (context) => {
     await buyPro('Cancel', 'You have not been charged')
     await buyPro('Decline the payment', 'The store declined the purchase')
     await buyPro('Ask for approval', 'waiting for approval')
+    await openFromTab(lender, 'Settings', 'Tallycut Pro')
+    await lender.waitForText('waiting for approval')
+    await lender.screen.getByRole('img', { name: /switcher/ }).waitFor()
     await lender.setControls({ isPro: true })
     await lender.waitForText('Bought with this store account')
     await lender.setControls({ isPro: false })
@@ -164,5 +168,12 @@ test('tiers, purchases and seats', { timeout: 300_000 }, async (context) => {
     await borrower.waitForText('The log is empty')
     await borrower.openRoute('Privacy')
     await borrower.waitForText('Lending or borrowing a seat')
+  })
+
+  await context.test('an unredeemed code can be cancelled', async () => {
+    await lender.openRoute('LendSeat')
+    for (const name of ['Create code', /^Cancel \w{4}-/, 'Cancel code']) await lender.pressButton(name)
+    await lender.waitForText('7 days · Cancelled')
+    assert.equal(await lender.screen.getByText('Your code:').count(), 0)
   })
 })

@@ -17,6 +17,9 @@ async function readSpokenCode (phone, label) {
   return name.match(/: (\d(, \d){5})$/)[1]
 }
 
+const readCodeFontSize = (phone) =>
+  phone.screen.getByText(/^\d{3}\s\d{3}$/).evaluate((element) => parseFloat(getComputedStyle(element).fontSize))
+
 async function openJoinScreen (phone, rolePattern) {
   await phone.pressButton(rolePattern)
   await phone.pressButton('Join a shoot')
@@ -82,9 +85,13 @@ test('check 1: the host shows a code, the joiner selects it, both confirm, and e
 test('a rejection and a timeout each have their message on both screens, and store nothing', async (context) => {
   const { phones, skipAhead } = await startSimulator(context)
   const [host, joiner] = phones
+  await joiner.waitForText(/^Every phone needs this app. Choose Deck.* and Camera/)
   await openPairingScreens(host, joiner, /^Remote/)
+  const hostCodeFontSizes = await Promise.all(phones.map(readCodeFontSize))
 
   await pickHost(joiner, host)
+  await joiner.waitForText('Same code on both screens?')
+  assert.ok(await readCodeFontSize(joiner) > 3 * Math.max(...hostCodeFontSizes), `host codes are ${hostCodeFontSizes} px`)
   await joiner.pressButton('Confirm')
   await host.pressButton('Reject')
   await waitForTextOnAll(phones, 'Pairing was rejected')

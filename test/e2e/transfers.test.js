@@ -69,6 +69,12 @@ test('a take continues without camera 3, whose copy joins it later', async () =>
   await lead.screen.getByRole('button', { name: 'Edit take 2' }).waitFor()
   await lead.waitForText('A copy is missing')
 
+  await thirdCamera.evaluateApp(({ runtime }) => runtime.controllers.session.stopLocalRecording())
+  await thirdCamera.waitForText('Reconnecting')
+  await thirdCamera.pressButton('Back')
+  await thirdCamera.waitForText('The host does not have this camera’s copy yet')
+  await thirdCamera.pressButton('Leave')
+  await thirdCamera.pressButton(/^1 copy is waiting for .*Phone 1/)
   await thirdCamera.setControls({ isOutOfRange: false })
   await lead.waitForText('100% arrived')
 })

@@ -24,9 +24,9 @@ export function ProPage () {
   return (
     <Screen title='Tallycut Pro'>
       <SwitcherIllustration />
+      <PurchaseControls />
       <AppText>See every angle and tap to switch. Only the phone that runs the shoot needs Pro.</AppText>
       <TierStatus />
-      <PurchaseControls />
       <Section title='Pro includes'>
         {PRO_FEATURES.map((feature) => (
           <View key={feature} style={styles.feature}>
