@@ -37,7 +37,8 @@ export const PRIVACY_SECTIONS = [
     title: 'Lending or borrowing a seat',
     paragraphs: [
       'Lending sends your receipt, the number of days and a random id of this installation to Tallycut’s server. The ' +
-        'server asks your store whether the purchase was refunded. Borrowing or cancelling sends the seat code and that id.',
+        'server asks your store whether the purchase was refunded. Borrowing or cancelling sends the seat code and ' +
+        'that id.',
       'The server keeps each seat’s code, length and dates, and one-way hashes of the purchase’s id and of both ' +
         'installations’ ids. They are used only to enforce the limits on seats, and are not deleted automatically. ' +
         'The receipt is not kept.',

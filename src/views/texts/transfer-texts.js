@@ -58,7 +58,7 @@ export const TRANSFER_TEXTS = {
     tone: 'warning',
     title: 'Open the shoot to get the copies',
     message: 'Copies travel only while the shoot is open on both devices. ' +
-      'On a camera that has left, tap its Last shoot.'
+      'On a camera that has left, tap this device under Copies to send.'
   },
   'transfers/camera-disconnected': ({ slot }) => ({
     tone: 'warning',

@@ -72,9 +72,10 @@ export function createPeerTable ({ clock, crypto, logger, messageTypes, windowAl
     getActiveConnection: (deviceId) => entries.get(deviceId)?.activeConnection,
     listPeers: () => Array.from(entries.values(), ({ activeConnection }) => activeConnection.peer),
     disconnectPeer (deviceId, finalMessage) {
-      if (finalMessage) entries.get(deviceId)?.connections.forEach(({ scheduler }) => scheduler.sendMessage(finalMessage))
       const entry = entries.get(deviceId)
-      if (entry) updateEntry(entry, entry.connections)
+      if (!entry) return
+      if (finalMessage) entry.connections.forEach(({ scheduler }) => scheduler.sendMessage(finalMessage))
+      updateEntry(entry, entry.connections)
     }
   }
 }

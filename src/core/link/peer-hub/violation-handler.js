@@ -15,7 +15,7 @@ export const VIOLATION_MESSAGE_TYPES = {
   [VIOLATION_REPORT_TYPE]: { channel: 'control', schema: defineObject({ detail: defineString(MAX_DETAIL_LENGTH) }) }
 }
 
-/** Calls `onViolation({ peer, isLocalFault })`, where `isLocalFault` means that the peer refused this device's input. */
+/** Calls `onViolation({ peer, isLocalFault })`. `isLocalFault` means that the peer refused this device's input. */
 export function createViolationHandler ({ clock, logger, onViolation }) {
   const historiesByDeviceId = new Map()
 

@@ -34,6 +34,8 @@ export function LoanRow ({ loan, isActive }) {
     shareSheet.shareText(text).catch(notices.reportError)
   }
 
+  const openDialog = () => setIsConfirming(true)
+
   function cancelLoan () {
     setIsConfirming(false)
     entitlement.cancelLoan(loan.code)
@@ -47,7 +49,7 @@ export function LoanRow ({ loan, isActive }) {
         trailing={isActive && !loan.redeemedBy && (
           <View style={styles.actions}>
             <Button label={`Share ${code}`} icon={Share2} isIconOnly disabled={isBusy} onPress={shareCode} />
-            <Button label={`Cancel ${code}`} icon={X} isIconOnly isBusy={isBusy} onPress={() => setIsConfirming(true)} />
+            <Button label={`Cancel ${code}`} icon={X} isIconOnly isBusy={isBusy} onPress={openDialog} />
           </View>
         )}
       />

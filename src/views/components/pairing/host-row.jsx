@@ -41,7 +41,7 @@ export function HostRow ({ host }) {
       {isConfirming && (
         <Dialog
           title='Join another host?'
-          message={[...otherPendingHosts.map(formatPendingHost), 'Nothing is lost: send it later from Shoot.'].join('. ')}
+          message={`${otherPendingHosts.map(formatPendingHost).join('. ')}. You can send later, from Shoot.`}
           confirmLabel='Join'
           onConfirm={chooseHost}
           onCancel={() => setIsConfirming(false)}
