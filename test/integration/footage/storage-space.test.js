@@ -41,6 +41,18 @@ test('a Lead with 32 GB and three cameras records for as long as it shows', asyn
   await assertMinutesLeftTrue(rig, shownMinutes)
 })
 
+test('proxies that arrived at their real rate give their space back to the Lead\'s recording', async (context) => {
+  const cameras = [1, 2, 3].map(() => ({ cameraOptions: { proxyBytesPerSecond: 1e6 } }))
+  const options = { recordingBytesPerSecond: 1.05e6, resolution: '1080p', freeBytes: 2.2e9, cameras }
+  const rig = await startLeadTake(context, options)
+  const downloads = await rig.host.services.mediaStore.list('takes')
+  assert.ok(downloads.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) > 0.07 * options.freeBytes)
+  const shownMinutes = rig.host.select(selectMinutesLeft)
+  for (const camera of rig.cameras) camera.killApp()
+  await assertMinutesLeftTrue(rig, shownMinutes)
+  assert.ok(listRecordings(rig.host)[0].durationMs / 1000 * options.recordingBytesPerSecond > 1.9e9)
+})
+
 test('a photo library copy that would shorten a rolling take waits for its end', async (context) => {
   const { device, time } = await createSoloRig(context)
   device.services.mediaStore.setFreeBytes(3e9)
