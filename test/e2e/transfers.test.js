@@ -79,9 +79,25 @@ test('a take continues without camera 3, whose copy joins it later', async () =>
   await lead.waitForText('100% arrived')
 })
 
-test('a swipe deletes a take and its proxies after a confirmation, and so does a button', async () => {
+test('a take names a recording that was deleted before its copy arrived', async () => {
+  await startTake()
+  await thirdCamera.setControls(SLOW_WIFI)
+  await lead.pressButton('Cut')
+  await locateProgress('Take 3, camera 3', ':not([aria-valuenow="0"])').waitFor()
+  await thirdCamera.evaluateApp(({ runtime: { store, controllers } }) => controllers.recordings
+    .deleteRecording(Object.values(store.getState().recordings.entities).find(({ take }) => take.number === 3).id))
+  await thirdCamera.setControls(FAST_WIFI)
+  await lead.waitForText('A recording of camera 3 is gone')
+
   await lead.pressButton('Back')
   await lead.screen.getByRole('tab', { name: 'Editor' }).click()
+  await lead.waitForText('It was removed from that phone before its copy arrived.')
+  await lead.pressButton('Delete take 3')
+  await lead.pressButton('Delete')
+  await locateTakeRow(3, 'Ready').waitFor({ state: 'detached' })
+})
+
+test('a swipe deletes a take and its proxies after a confirmation, and so does a button', async () => {
   await locateTakeRow(2, 'Ready').hover()
   await swipeLeft(locateTakeRow(2, 'Ready'))
   await lead.waitForText('Delete take 2?')

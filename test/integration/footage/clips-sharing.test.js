@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { createUuid } from '#core/foundation/common/uuid.js'
 import { listClipProblems } from '#core/library/takes/take.js'
 import { createRecordingRig, listFiles, listRecordings } from '#test/support/recording-rig.js'
 
@@ -113,6 +114,17 @@ for (const [deletedNumber, keptNumber] of [[1, 2], [2, 1]]) {
     assert.deepEqual([await listFiles(host, 'takes'), await listFiles(host, 'take-backups')], [[], []])
   })
 }
+
+test('a take that is restored later gets a collected clip, without its camera', async (context) => {
+  const { host, camera, time, ...rig } = await recordTwoTakesOutOfRange(context)
+  const take = await collectSecondTake({ camera, time, ...rig })
+  camera.killApp()
+  const id = createUuid(host.services.crypto)
+  await host.controllers.takes.createTake({ ...take, id, number: 3, cameras: [], clips: [] })
+
+  const [{ slot, proxyPath }] = rig.getTake(3).clips.filter(({ deviceId }) => deviceId === camera.id)
+  assert.deepEqual([slot, proxyPath], [2, findCameraClip(take, camera).proxyPath])
+})
 
 test('a damaged shared proxy is replaced in both takes', async (context) => {
   const rig = await recordTwoTakesOutOfRange(context)

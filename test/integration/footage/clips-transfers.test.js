@@ -6,7 +6,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
 import { selectUnsentRecordings } from '#core/library/transfers/outgoing-clips.js'
 import { selectIncomingTransfers } from '#core/library/transfers/transfer-selectors.js'
-import { createRecordingRig, listFiles, listRecordings } from '#test/support/recording-rig.js'
+import { createRecordingRig, listFiles, listRecordings, listTranscodes } from '#test/support/recording-rig.js'
 
 const BASELINE_TAKE_COUNT = 40
 
@@ -92,6 +92,30 @@ test('a camera deletes an unsent proxy before its recording needs the space, and
   await rig.stopTake()
   for (const device of [host, camera]) device.services.mediaStore.setFreeBytes(64e9)
   await rig.assertAligned(await rig.waitUntilReady(1))
+})
+
+test('a transcode that outgrows its estimate stops at the reserve, and waits until it fits', async (context) => {
+  const transcoderOptions = { speed: 0.2, proxyBytesPerSecond: 5e6 }
+  const cameras = [{ cameraOptions: { supportsLiveProxy: false }, transcoderOptions }]
+  const { camera, time, ...rig } = await createRecordingRig(context, { cameras })
+  rig.host.services.mediaStore.setFreeBytes(300e6)
+  camera.services.mediaStore.setFreeBytes(405e6)
+  await rig.recordTake(2000)
+  await time.advanceClock(30_000)
+  assert.deepEqual([listTranscodes(camera).length, await listFiles(camera, 'proxies')], [1, []])
+
+  camera.services.mediaStore.setFreeBytes(64e9)
+  await time.advanceUntil(() => listRecordings(camera)[0].proxy?.sizeBytes, { timeoutMs: 120_000 })
+})
+
+test('a take whose recording awaits its repair says so', async (context) => {
+  const { host, camera, time, ...rig } = await createPendingTransfer(context)
+  context.mock.method(camera.services.mediaStore, 'readRange', rejectCall)
+  await camera.controllers.recordings.library.discardProxy(listRecordings(camera)[0].id, { status: 'unrecovered' })
+  host.services.mediaStore.setFreeBytes(64e9)
+  await time.advanceClock(3000)
+  const expectedProblem = { code: 'transfers/proxy-delayed', params: { slot: 2, reason: 'repairing' } }
+  assert.deepEqual(rig.getTransfer(2).problem, expectedProblem)
 })
 
 /** Copies the pending take and its camera's recording until there are `takeCount`. */

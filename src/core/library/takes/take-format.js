@@ -66,7 +66,9 @@ const CLIP_SCHEMA = defineObject({
 })
 
 export const TAKE_FORMAT = {
-  version: 1,
+  version: 2,
+  // Every field that version 2 adds is optional.
+  migrations: { 1: (take) => take },
   schema: defineObject({
     id: UUID_SCHEMA,
     sessionId: UUID_SCHEMA,

@@ -20,14 +20,15 @@ const COMPLETE_TRANSFER = {
   isComplete: true, isReceived: true, fraction: 1, remainingBytes: 0, bytesPerSecond: 0, problem: null, isStalled: false
 }
 
-function findProblem ({ camera: { slot, deviceId }, clips, transfers, conditions, isReceived }) {
+function findProblem ({ camera: { slot, deviceId, isClipListFinal }, clips, transfers, conditions, isReceived }) {
   const { transports, localDeviceId, hasSpace, isHost, isRecording } = conditions
   const { problems, delayReasons } = transfers
   const transport = transports[deviceId]
   const needsLink = deviceId !== localDeviceId && !isReceived
   const failure = clips.map((clip) => problems[getClipKey(clip)]).find(Boolean) ?? problems[deviceId]
   const reason = clips.filter((clip) => !isClipReceived(clip))
-    .map((clip) => (!clip.proxyId && delayReasons[deviceId]) || delayReasons[getClipKey(clip)]).find(Boolean)
+    .map((clip) => (!clip.proxyId && delayReasons[deviceId]) || delayReasons[getClipKey(clip)])
+    .find(Boolean) ?? (!isClipListFinal && delayReasons[deviceId])
 
   if (failure?.code === 'storage/full' || (needsLink && !hasSpace)) {
     return { code: 'transfers/host-storage-low', params: {} }
