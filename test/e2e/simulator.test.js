@@ -96,6 +96,27 @@ test('the controls outside the phones', async (context) => {
     assert.deepEqual((await getTake(lead)).clips.map(({ durationMs }) => durationMs >= 19_900), [true, true])
   })
 
+  await context.test('a camera rebooted in a take with its clock set back resumes on the Lead’s time', async () => {
+    const readClock = (phone) => phone.evaluateApp(({ runtime: { services: { clock } } }) =>
+      ({ bootId: clock.getBootId(), wallTimeMs: clock.getWallTimeMs() }))
+    const waitForRecording = () => camera.getFrame()
+      .waitForFunction(() => window.app?.runtime.store.getState().recordings.active?.state === 'recording')
+    const { bootId } = await readClock(camera)
+    await lead.evaluateApp(({ runtime }) => runtime.controllers.session.startTake())
+    await waitForRecording()
+    await selectOption('Time of day', '5 min slow')
+    await clickButton(page, 'Reboot')
+    await camera.setControls({})
+    await waitForRecording()
+
+    const [cameraClock, leadClock] = [await readClock(camera), await readClock(lead)]
+    assert.notEqual(cameraClock.bootId, bootId)
+    assert.ok(leadClock.wallTimeMs - cameraClock.wallTimeMs >= 300_000)
+    await lead.getFrame().waitForFunction((bootId) =>
+      window.app.runtime.store.getState().clockEvidence.ids.some((id) => id.includes(bootId)), cameraClock.bootId)
+    await lead.pressButton('Cut')
+  })
+
   await context.test('the webcam replaces the scene', async () => {
     await selectOption('Picture', 'Webcam')
     // Chromium's test webcam is green, and the wall behind this angle is brown.

@@ -59,6 +59,18 @@ for (const platform of ['ios', 'android']) {
     await phone.waitUntil(() => phone.listViews('SkiaPictureView').length > 0)
   })
 
+  test(`a Lead's clip is aligned after a restart, and unaligned after a reboot alone, on ${platform}`, async (context) => {
+    const { phone, time } = await startPhone(context, { platform, tier: 'pro' })
+    for (const name of [/^Lead Camera/, 'Roll']) await phone.pressButton(name)
+    for (const restart of [phone.startApp, phone.rebootDevice]) {
+      await time.advanceClock(3000)
+      await restart()
+    }
+    await time.advanceClock(2000)
+    for (const name of ['Cut', 'Edit take 1']) await phone.pressButton(name)
+    await phone.waitForText(/^May be out of sync: camera 1, 0:0[2-6]–0:0\d\./)
+  })
+
   test(`every role and every page of Settings opens and closes on ${platform}`, async (context) => {
     const { phone } = await startPhone(context, { platform, tier: 'pro', isLandscape: false })
     for (const tabName of ['Shoot', 'Settings']) {
