@@ -22,7 +22,9 @@ const FILE_PROPERTIES = { fileName: definePattern(/^\w[\w.-]*$/), sha256: SHA256
 const DEVICE_PROPERTIES = { deviceId: UUID_SCHEMA, deviceName: NAME_SCHEMA }
 
 const MANIFEST_FORMAT = {
-  version: 1,
+  version: 2,
+  // Version 2 added only optional properties.
+  migrations: { 1: (data) => data },
   schema: defineObject({
     header: defineObject({
       id: STRING_SCHEMA,

@@ -43,7 +43,7 @@ function assertEventTimes ({ fps, switches, markers, durationMs }, [switchMs, ma
 }
 
 for (const [downtimeMs, wallStepMs] of [[320_000, -320_000], [20_000, -3_600_000], [5000, 30_000]]) {
-  test(`a host that reboots with a wall clock step of ${wallStepMs} ms and stops alone keeps the take`, async (context) => {
+  test(`a host that reboots with a ${wallStepMs} ms clock step and stops alone keeps the take`, async (context) => {
     const shoot = await rebootHostInTake(context, { downtimeMs, wallStepMs })
     const trueTimesMs = await switchMarkAndStop(shoot)
     shoot.camera.services.link.setInRange(true)
@@ -100,7 +100,7 @@ test('a camera\'s session time does not jump when it meets a rebooted host', asy
 })
 
 for (const [wallStepMs, isAligned] of [[0, true], [-30_000, false]]) {
-  test(`after both phones reboot with wall clocks ${wallStepMs} ms apart, isAligned is ${isAligned}`, async (context) => {
+  test(`isAligned is ${isAligned} after both phones reboot with clocks ${wallStepMs} ms apart`, async (context) => {
     const shoot = await rebootHostInTake(context, { downtimeMs: 40_000, wallStepMs })
     const { time, host, camera } = shoot
     const recordedMs = getTrueTakeMs(shoot)

@@ -57,7 +57,9 @@ const defineRecording = (properties, optionalProperties) =>
   defineObject({ ...FILE_PROPERTIES, ...properties }, { isRebuilt: BOOLEAN_SCHEMA, ...optionalProperties })
 
 export const RECORDING_FORMAT = {
-  version: 1,
+  version: 2,
+  // Version 2 added only optional properties.
+  migrations: { 1: (data) => data },
   schema: defineVariant('type', [
     defineRecording(VIDEO_PROPERTIES, { ...TIMING_PROPERTIES, ...AUDIO_GAP_PROPERTIES }),
     defineRecording(PHOTO_PROPERTIES)

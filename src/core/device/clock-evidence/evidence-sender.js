@@ -36,8 +36,9 @@ export function startEvidenceSender ({ store, clock, logger, hub }) {
 
     listJobs () {
       const state = store.getState()
-      const ownSeries = selectClockEvidence(state).filter(({ member }) => member.deviceId === selectLocalDeviceId(state))
-      return hub.listPeers().flatMap(({ deviceId }) => listPeerJobs(deviceId, sortNewestFirst(ownSeries)))
+      const ownSeries = sortNewestFirst(selectClockEvidence(state))
+        .filter(({ member }) => member.deviceId === selectLocalDeviceId(state))
+      return hub.listPeers().flatMap(({ deviceId }) => listPeerJobs(deviceId, ownSeries))
     },
 
     async runJob ({ deviceId, isBacklog, body }, signal) {

@@ -20,7 +20,9 @@ export function subscribeToPlacementInputs (store, selectEntities, listener) {
     }
   }
 
-  disposer.add(...[selectClockEvidence, selectEntities].map((select) => subscribeToSelector(store, select, checkEntities)))
+  for (const selector of [selectClockEvidence, selectEntities]) {
+    disposer.add(subscribeToSelector(store, selector, checkEntities))
+  }
   store.batchUpdates(checkEntities)
   return disposer.dispose
 }
