@@ -6,6 +6,10 @@ export function createScriptedOrientationManager ({ host, phone }, source) {
   // Neither platform's accelerometer gives an orientation for a phone that points at the floor. On iOS that is any tilt
   // at which gravity is largest along the z axis.
   const getDeviceOrientation = () => phone.isPointingDown ? undefined : getHeldOrientation()
+  const getOrientation = source === 'device' ? getDeviceOrientation : getInterfaceOrientation
+  // iOS's manager reads the interface only at a device notification (vision-camera #4109), which can precede the
+  // interface's rotation (aws-amplify/amplify-ui-swift-liveness #246).
+  const readsBeforeRotation = phone.platform === 'ios' && source === 'interface'
   let unsubscribeFunctions = []
 
   const manager = {
@@ -13,11 +17,14 @@ export function createScriptedOrientationManager ({ host, phone }, source) {
     currentOrientation: phone.platform === 'android' ? getInterfaceOrientation() : undefined,
 
     startOrientationUpdates (onChanged) {
+      let settledOrientation = getOrientation()
       function reportChange () {
-        const orientation = source === 'device' ? getDeviceOrientation() : getInterfaceOrientation()
+        const orientation = readsBeforeRotation ? settledOrientation : getOrientation()
+        settledOrientation = getOrientation()
         if (orientation && orientation !== manager.currentOrientation) onChanged(manager.currentOrientation = orientation)
       }
       manager.stopOrientationUpdates()
+      if (source === 'interface') manager.currentOrientation = settledOrientation
       if (manager.currentOrientation) onChanged(manager.currentOrientation)
       reportChange()
       unsubscribeFunctions = ['isLandscape', 'isPointingDown', 'isRotationLocked']

@@ -22,7 +22,17 @@ for (const platform of ['ios', 'android']) {
     await rig.camera.open(SETTINGS)
     await assertOrientation(rig, 'landscape')
     rig.setControls({ isLandscape: false })
+    await waitForDelay(rig.clock, 1000)
     await assertOrientation(rig, 'portrait')
+  })
+
+  testOnPhone(platform, 'a camera that is turned repeatedly records as it is held', async (rig) => {
+    await rig.camera.open(SETTINGS)
+    for (const orientation of ['portrait', 'landscape', 'portrait']) {
+      rig.setControls({ isLandscape: orientation === 'landscape' })
+      await waitForDelay(rig.clock, 1000)
+      await assertOrientation(rig, orientation)
+    }
   })
 
   testOnPhone(platform, 'under a rotation lock a camera keeps its last held orientation when it is tilted', async (rig) => {
