@@ -13,6 +13,12 @@ const INTERRUPTION_TEXTS = {
   unknown: { title: 'The camera was interrupted', message: RESUME_HINT }
 }
 
+const REPAIR_REASONS = {
+  'storage/full': 'Storage is full. Free up some space.',
+  'storage/drive-missing': 'It is on another SSD. Plug that one in.',
+  'storage/write-failed': 'Its file could not be written.'
+}
+
 export const CAMERA_TEXTS = {
   'camera/permission-denied': {
     title: 'Camera access is off',
@@ -89,8 +95,13 @@ export const CAMERA_TEXTS = {
   'recordings/unrecovered': {
     tone: 'warning',
     title: 'This recording was cut short',
-    message: 'Tallycut keeps trying to repair it. If it is on an SSD, plug that SSD in.'
+    message: 'It plays once it has been repaired. If it is on an SSD, plug that SSD in.'
   },
+  'recordings/repair-failed': ({ reason }) => ({
+    tone: 'warning',
+    title: 'A recording is waiting to be repaired',
+    message: `${REPAIR_REASONS[reason] ?? 'Its file could not be read.'} The file is kept, and Tallycut keeps trying.`
+  }),
   'recordings/unplayable': {
     title: 'This recording cannot be played here',
     message: 'Save it to Files and open it on a computer.'

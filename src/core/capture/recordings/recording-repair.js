@@ -81,8 +81,10 @@ export function createRecordingRepair ({ store, clock, logger, notices, recovery
     if (!recording) return
     const failureCount = failureCountsById.get(recording.id) ?? 0
     failureCountsById.set(recording.id, failureCount + 1)
-    const isOtherDrive = error.code === 'storage/drive-missing'
-    if (failureCount === MAX_TRANSIENT_FAILURE_COUNT && !isOtherDrive) notices.reportError(error)
+    const { code: reason } = serializeError(error)
+    // A file on another drive than the mounted one is no fault.
+    if (failureCount !== MAX_TRANSIENT_FAILURE_COUNT || reason === 'storage/drive-missing') return
+    notices.showNotice('recordings/repair-failed', { reason })
   }
 
   const runJob = (job, signal) => job.run(signal)

@@ -41,15 +41,15 @@ export const RecordingRow = memo(function RecordingRow ({ recording, isExpanded,
 function RecordingDetail ({ recording }) {
   const { isInVault, path, status } = recording
   const code = useSelector((state) => selectPlaybackProblemCode(state, recording))
-  const repairProblem = useSelector((state) => selectRepairProblem(state, recording.id))
+  const reason = useSelector((state) => selectRepairProblem(state, recording.id)?.code)
+  const isRepairShown = reason && (code === null || code === STATUS_PROBLEM_CODES.unrecovered)
+  const problem = isRepairShown ? { code: 'recordings/repair-failed', params: { reason } } : code && { code }
 
   // Only the player waits for the decryption, so a file that cannot be decrypted can still be deleted.
   return (
     <VaultGuard isInVault={isInVault}>
-      {repairProblem && repairProblem.code !== code && <ProblemAlert problem={repairProblem} />}
-      {code
-        ? <ProblemAlert problem={{ code }} />
-        : <VaultGuard isInVault={isInVault} paths={[path]}><RecordingPlayer recording={recording} /></VaultGuard>}
+      {problem && <ProblemAlert problem={problem} />}
+      {!code && <VaultGuard isInVault={isInVault} paths={[path]}><RecordingPlayer recording={recording} /></VaultGuard>}
       {status !== 'recording' && <RecordingActions recording={recording} />}
     </VaultGuard>
   )
