@@ -22,13 +22,15 @@ function buildDefaultEdit (clips) {
   const [{ slot, take, media }] = clips.toSorted((left, right) => left.slot - right.slot)
   // Editing programs have no 120 or 240 fps project.
   const fps = Math.min(take.fps, MAX_TAKE_FPS)
+  // Several recordings of a solo take can hold the same marker.
+  const markersById = new Map(clips.flatMap(({ markers = [] }) => markers).map((marker) => [marker.id, marker]))
   return {
     fps,
     startTC: convertFrameCount(take.startTC, take.fps, fps),
     orientation: media.height > media.width ? 'portrait' : 'landscape',
     frameCount: Number.MAX_SAFE_INTEGER,
     initialSlot: slot,
-    markers: [],
+    markers: [...markersById.values()],
     soundMode: 'single',
     soundCameraSlot: null
   }

@@ -240,6 +240,7 @@ export function createRuntime ({ services: deviceServices }) {
     membership,
     camera,
     recordings,
+    deriveKey: devices.deriveKey,
     createTake: takes.createTake,
     takeWriter: takes.writers.journal,
     getNextTakeNumber: takes.getNextTakeNumber,

@@ -67,6 +67,10 @@ export const PAIRING_TEXTS = {
 
   'pairing/shoot-full':
     defineRefusalText('Four cameras have already joined', 'remove a camera in Shoot setup. A Remote can still join.'),
+  'pairing/take-full': defineRefusalText(
+    'This take has no free camera number',
+    'cut the take. A camera that left keeps its number until then.'
+  ),
   'pairing/free-limit': defineRefusalText(
     'The free tier allows one camera',
     'get Pro, or remove the other camera in Shoot setup. A Remote can still join.'

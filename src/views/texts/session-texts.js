@@ -1,3 +1,4 @@
+import { quoteName } from './device-labels.js'
 import { formatCount, formatDuration, formatMinutes } from './format.js'
 
 const ACTION_LABELS = { start: 'Roll', stop: 'Cut', marker: 'Mark' }
@@ -105,7 +106,13 @@ export const SESSION_TEXTS = {
   'session/take-closed': ({ number }) => ({
     tone: 'warning',
     title: `Take ${number} was never cut`,
-    message: 'It is saved up to where its recordings end. If a camera is still recording, open the shoot to carry on.'
+    message: 'It is saved up to where its recordings end.'
+  }),
+  'session/events-refused': ({ name }) => ({
+    tone: 'warning',
+    title: `Changes from ${name ? quoteName(name) : 'another device'} were ignored`,
+    message: 'This phone could not confirm that it made them, so your takes are as they were. ' +
+      'If this keeps happening, forget that device.'
   }),
   'session/not-confirmed': ({ action }) => ({
     title: 'Not confirmed',

@@ -3,21 +3,21 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { decodeUtf8 } from '#core/foundation/common/bytes.js'
+import { decodeUtf8, encodeUtf8 } from '#core/foundation/common/bytes.js'
 import { ANY_SCHEMA } from '#core/foundation/common/schema.js'
 import { getJournalCopyPath } from '#core/shoot/journal/journal-copies.js'
 import { getHostJournalPath } from '#core/shoot/journal/journal-store.js'
 import { SESSION_MESSAGE_TYPES } from '#core/shoot/session/session-message-types.js'
 import { selectCurrentTake, selectSharedState } from '#core/shoot/session/session-selectors.js'
 
-import { collectTake, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
+import { collectTake, reconnectCamera, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
 
 async function readSegmentEvents (device, path, segmentId) {
   const lines = decodeUtf8(await device.services.mediaStore.get(path)).split('\n').filter(Boolean)
   return lines.map((line) => JSON.parse(line).data).flatMap((batch) => batch.segmentId === segmentId ? batch.events : [])
 }
 
-test('unknown events and fields are stored and relayed, also after a restart, and stay out of the Take', async (context) => {
+test('unknown events and fields are stored, relayed and recovered from a copy, and stay out of the Take', async (context) => {
   const shoot = await setUpRollingShoot(context)
   const { rig, time, host, camera } = shoot
   const takeId = host.select(selectCurrentTake).id
@@ -27,16 +27,20 @@ test('unknown events and fields are stored and relayed, also after a restart, an
     { type: 'marker', marker: { ...marker, color: 'red' } },
     { type: 'switch', atFrame: 15, slot: 2, transition: { frameCount: 12 } }
   ]
-  const batch = { segmentId: 1, startIndex: 0, events }
-  camera.runtime.hub.sendMessage(host.id, 'session/events', { takeId, batch, hasMore: false })
-  await time.advanceClock(1000)
-
+  const line = JSON.stringify({ formatVersion: 1, data: { segmentId: 1, startIndex: 0, events } })
+  await host.services.mediaStore.append(getHostJournalPath(takeId), encodeUtf8(`\n${line}`))
   await host.restartApp()
+  await reconnectCamera(shoot, camera)
+
+  await host.services.mediaStore.remove(getHostJournalPath(takeId))
+  await host.restartApp()
+  await reconnectCamera(shoot, camera)
   const remote = await rig.addDevice()
   await rig.pairDevice(host, remote, 'remote')
   await time.advanceClock(3000)
   assert.deepEqual(await readSegmentEvents(host, getHostJournalPath(takeId), 1), events)
-  assert.deepEqual(await readSegmentEvents(remote, getJournalCopyPath(takeId), 1), events)
+  const copiedEvents = await readSegmentEvents(remote, getJournalCopyPath(takeId), 1)
+  assert.deepEqual(copiedEvents.map(({ mac, ...event }) => event), events)
 
   const { markers, switches } = await collectTake(shoot)
   assert.deepEqual({ markers, switches }, { markers: [marker], switches: [{ atFrame: 15, slot: 2 }] })

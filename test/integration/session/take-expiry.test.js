@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
-import { selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectResumeQuestion } from '#core/shoot/session/resume-question.js'
 import { selectSessionState } from '#core/shoot/session/session-selectors.js'
 
 import { collectTake, listRecordings, reconnectCamera, setUpRollingShoot } from './session-fixtures.js'
@@ -41,9 +41,8 @@ async function resumeHostLater (shoot) {
   skipClocks(shoot)
   await shoot.host.startApp()
   await shoot.time.advanceClock(5000)
-  assert.equal(shoot.host.select(selectRole), null)
-  assert.deepEqual(shoot.host.listNoticeCodes(), ['session/take-closed'])
-  shoot.host.controllers.membership.resumeLastShoot()
+  assert.equal(shoot.host.services.camera.isRecording(), false)
+  assert.equal(shoot.host.select(selectResumeQuestion).kind, 'lead')
 }
 
 test('a host that restarts hours later closes its take where the last recording ends', async (context) => {
@@ -69,11 +68,9 @@ test('a camera that also restarts hours later sends every clip, and records no f
 
   await resumeHostLater(shoot)
   await host.restartApp()
-  host.controllers.membership.resumeLastShoot()
   const { sendMessage } = host.runtime.hub
   context.mock.method(host.runtime.hub, 'sendMessage', (...args) => args[1] !== 'session/release' && sendMessage(...args))
   await camera.startApp()
-  camera.controllers.membership.resumeLastShoot()
   await time.advanceClock(10_000)
 
   const take = await collectTake(shoot)
@@ -86,9 +83,7 @@ test('a camera that has recorded all the while resumes a closed take in the same
   const { host, cameras: [stoppedCamera, recordingCamera] } = shoot
   await stoppedCamera.controllers.session.stopTake()
   recordingCamera.services.link.setInRange(false)
-  host.services.clock.stepWallClock(ABSENCE_MS)
-  await host.startApp()
-  host.controllers.membership.resumeLastShoot()
+  await host.rebootDevice({ wallStepMs: ABSENCE_MS })
   await reconnectCamera(shoot, stoppedCamera)
   assert.equal(host.select(selectAllTakes)[0].status, 'receiving')
 
@@ -122,7 +117,7 @@ test('a camera that was locked for hours records again when its host is still ro
   await time.advanceClock(4000)
   setSuspended(camera, true)
   await time.advanceClock(15_000)
-  camera.services.clock.stepWallClock(ABSENCE_MS)
+  skipClocks(shoot)
 
   setSuspended(camera, false)
   assert.equal(camera.select(selectSessionState), 'idle')

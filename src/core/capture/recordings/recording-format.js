@@ -5,8 +5,8 @@ import {
   ALIGNMENT_PROPERTIES, HOST_CLOCK_SCHEMA, RAW_TIMES_SCHEMA
 } from '#core/device/clock-evidence/placement-schemas.js'
 import {
-  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineEnum, defineLiteral, defineNullable, defineObject, defineVariant,
-  NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
+  BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineEnum, defineLiteral, defineNullable, defineObject,
+  defineVariant, NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { CODECS, COLOURS } from '#core/foundation/services/camera-settings.js'
 import { CAMERA_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
@@ -51,6 +51,11 @@ const VIDEO_PROPERTIES = {
 // A recording without them keeps its stored placement.
 const TIMING_PROPERTIES = { rawTimes: RAW_TIMES_SCHEMA, hostClock: HOST_CLOCK_SCHEMA, ...ALIGNMENT_PROPERTIES }
 
+/** A solo take has no Take record, so its recordings hold its markers. `atMs` counts from the take's frame 0. */
+export const SOLO_TAKE_PROPERTIES = {
+  markers: defineArray(defineObject({ id: UUID_SCHEMA, atMs: COUNT_SCHEMA, source: STRING_SCHEMA }))
+}
+
 const PHOTO_PROPERTIES = { type: defineLiteral('photo'), format: defineEnum(PHOTO_FORMATS) }
 
 const defineRecording = (properties, optionalProperties) =>
@@ -61,7 +66,7 @@ export const RECORDING_FORMAT = {
   // Version 2 added only optional properties.
   migrations: { 1: (data) => data },
   schema: defineVariant('type', [
-    defineRecording(VIDEO_PROPERTIES, { ...TIMING_PROPERTIES, ...AUDIO_GAP_PROPERTIES }),
+    defineRecording(VIDEO_PROPERTIES, { ...TIMING_PROPERTIES, ...AUDIO_GAP_PROPERTIES, ...SOLO_TAKE_PROPERTIES }),
     defineRecording(PHOTO_PROPERTIES)
   ])
 }

@@ -1,6 +1,7 @@
 // Owns this device's identity and its Device records. The private key stays out of the store and the record store.
 
 import { AppError } from '#core/foundation/common/app-error.js'
+import { encodeUtf8 } from '#core/foundation/common/bytes.js'
 import {
   BOOLEAN_SCHEMA, defineArray, defineObject, defineString, PUBLIC_KEY_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
@@ -49,6 +50,11 @@ export function createDevicesController ({
   const listDevices = () => selectTrustedDevices(store.getState())
   const listOtherDevices = (deviceId) => listDevices().filter(({ id }) => id !== deviceId)
 
+  function requireKeyPair () {
+    if (keyPair) return keyPair
+    throw new AppError('devices/keychain-unavailable', 'identity key pair is not loaded')
+  }
+
   function setDeviceProperty (deviceId, property, value) {
     const device = selectDeviceById(store.getState(), deviceId)
     if (!device || device[property] === value) return
@@ -71,10 +77,12 @@ export function createDevicesController ({
 
     /** Returns the handshake's Identity for `role`. Throws `devices/keychain-unavailable`. */
     getIdentity (role) {
-      if (!keyPair) throw new AppError('devices/keychain-unavailable', 'identity key pair is not loaded')
       const { name, kind } = selectLocalDevice(store.getState())
-      return { keyPair, name, kind, role, protocol }
+      return { keyPair: requireKeyPair(), name, kind, role, protocol }
     },
+
+    /** Returns a secret key for the purpose that `label` names. It lasts as long as this device's id. */
+    deriveKey: (label) => crypto.computeHmac({ key: requireKeyPair().privateKey, data: encodeUtf8(label) }),
 
     /** A device that paired as a desktop is trusted in that role only, and no other device is trusted in it. */
     isTrusted ({ deviceId, publicKey, role }) {

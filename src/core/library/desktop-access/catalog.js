@@ -1,7 +1,7 @@
 // The catalog: a phone's finished recordings and the edits of its takes, as a desktop sees them. It holds no path.
 
 import { AUDIO_GAP_PROPERTIES } from '#core/capture/recordings/audio-gaps.js'
-import { CLIP_TAKE_SCHEMA } from '#core/capture/recordings/recording-format.js'
+import { CLIP_TAKE_SCHEMA, SOLO_TAKE_PROPERTIES } from '#core/capture/recordings/recording-format.js'
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, definePattern, SLOT_SCHEMA,
   STRING_SCHEMA, UUID_SCHEMA
@@ -15,7 +15,7 @@ const pickDeclared = (object, schema) => pickProperties(object, Object.keys(sche
 
 const CLIP_SCHEMA = defineObject(
   { ...CLIP_TIMING_PROPERTIES, hasExternalMic: BOOLEAN_SCHEMA, take: CLIP_TAKE_SCHEMA },
-  AUDIO_GAP_PROPERTIES
+  { ...AUDIO_GAP_PROPERTIES, ...SOLO_TAKE_PROPERTIES }
 )
 const CAMERA_SCHEMA = defineObject({
   slot: SLOT_SCHEMA,

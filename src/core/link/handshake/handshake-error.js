@@ -5,7 +5,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 /** The reasons that a Reject frame can carry. */
 const REJECT_REASONS = [
   'rejected', 'codes-differ', 'timeout', 'cancelled', 'protocol-error',
-  'shoot-full', 'free-limit', 'remotes-full', 'wrong-role', 'not-paired', 'removed'
+  'shoot-full', 'take-full', 'free-limit', 'remotes-full', 'wrong-role', 'not-paired', 'removed'
 ]
 
 export const createHandshakeError = (reason, message, params) => new AppError(`pairing/${reason}`, message, { params })

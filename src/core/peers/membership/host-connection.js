@@ -15,7 +15,7 @@ const { clearHost, setHost, updateMembership } = membershipSlice.actions
 // No retry can change these. None can be forged: each is local, or arrives encrypted from the expected host.
 const FINAL_ERROR_CODES = [
   'pairing/not-paired', 'pairing/removed', 'pairing/shoot-full', 'pairing/free-limit', 'pairing/remotes-full',
-  'pairing/wrong-role', 'devices/keychain-unavailable'
+  'pairing/take-full', 'pairing/wrong-role', 'devices/keychain-unavailable'
 ]
 
 export function createHostConnection ({ store, clock, crypto, link, logger, protocol, hub, notices, devices }) {

@@ -2,43 +2,14 @@
 
 import { selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
 import { serializeError } from '#core/foundation/common/app-error.js'
-import { MEMBER_ROLES } from '#core/foundation/common/roles.js'
-import { SLOTS } from '#core/foundation/common/slots.js'
 import { normalizeName } from '#core/link/handshake/device-identity.js'
 import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
 import { acceptReconnect } from '#core/link/handshake/reconnect-exchange.js'
 
 import { membershipSlice, selectMembers, selectRole } from './membership-slice.js'
+import { assignSlot, listDisplacedMembers } from './slot-assignment.js'
 
-const { addMember, deleteMember, setMemberLabel } = membershipSlice.actions
-
-const MAX_REMOTE_COUNT = 4
-
-/**
- * Returns the camera's slot, or null for a Remote. A lost camera keeps its slot until it is removed, and returns to it
- * whatever the tier has become. Throws the handshake error that refuses the device.
- */
-function assignSlot ({ members, remote: { deviceId, name, role }, preferredSlot, maxCameraCount }) {
-  const refuseDevice = (reason, message) => createHandshakeError(reason, `device ${deviceId}: ${message}`, { name })
-  if (!MEMBER_ROLES.includes(role)) throw refuseDevice('wrong-role', `role ${role} cannot join a shoot`)
-
-  const member = members.find((other) => other.deviceId === deviceId && other.role === role)
-  if (member) return member.slot
-
-  if (role === 'remote') {
-    const remoteCount = members.filter((other) => other.role === 'remote').length
-    if (remoteCount >= MAX_REMOTE_COUNT) throw refuseDevice('remotes-full', `remoteCount is already ${remoteCount}`)
-    return null
-  }
-
-  const freeSlots = SLOTS.filter((slot) => members.every((other) => other.slot !== slot))
-  const cameraCount = SLOTS.length - freeSlots.length
-  if (cameraCount >= maxCameraCount) {
-    const reason = maxCameraCount < SLOTS.length ? 'free-limit' : 'shoot-full'
-    throw refuseDevice(reason, `cameraCount ${cameraCount} has reached maxCameraCount ${maxCameraCount}`)
-  }
-  return freeSlots.includes(preferredSlot) ? preferredSlot : freeSlots[0]
-}
+const { addMember, deleteMember, releaseMember, setMemberLabel, updateMembership } = membershipSlice.actions
 
 export function createMemberRoster ({ store, crypto, hub, notices, devices }) {
   const removedDeviceIds = new Set()
@@ -61,9 +32,9 @@ export function createMemberRoster ({ store, crypto, hub, notices, devices }) {
   function checkAdmission (remote, { isResuming = false } = {}) {
     const state = store.getState()
     const { maxCameraCount } = selectTierLimits(state)
-    const { requestedSlot, slots } = state.membership
+    const { members, requestedSlot, slotReservations, slots } = state.membership
     const preferredSlot = (isResuming ? null : requestedSlot) ?? slots[remote.deviceId]
-    return assignSlot({ members: selectMembers(state), remote, preferredSlot, maxCameraCount })
+    return assignSlot({ members, slotReservations, remote, preferredSlot, maxCameraCount })
   }
 
   function registerMember (remote, options) {
@@ -112,6 +83,16 @@ export function createMemberRoster ({ store, crypto, hub, notices, devices }) {
       removedDeviceIds.add(deviceId)
       hub.disconnectPeer(deviceId)
       store.dispatch(deleteMember(deviceId))
+    },
+
+    /** Keeps each camera's slot until the next call. A member in the wrong slot reconnects, and gets another. */
+    reserveSlots (cameras) {
+      const slotReservations = cameras.map(({ deviceId, slot }) => ({ deviceId, slot }))
+      store.dispatch(updateMembership({ slotReservations }))
+      for (const { deviceId } of listDisplacedMembers(selectMembers(store.getState()), slotReservations)) {
+        hub.disconnectPeer(deviceId)
+        store.dispatch(releaseMember(deviceId))
+      }
     },
 
     renameMember (deviceId, text) {

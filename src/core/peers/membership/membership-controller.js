@@ -143,6 +143,7 @@ export function createMembershipController ({
     leaveHost: () => hostConnection.leaveHost(),
     removeMember: roster.removeMember,
     renameMember: roster.renameMember,
+    reserveSlots: roster.reserveSlots,
 
     /** Authenticates a connection on a further transport. Resolves once it is attached, and rejects if refused. */
     async authenticateConnection ({ connection, isInitiator, deviceId }) {

@@ -12,6 +12,8 @@ const NO_SHOOT = {
   localSlot: null,
   host: null,
   members: [],
+  /** On a host, `{ deviceId, slot }` for each camera of the open take, whether or not it is still a member. */
+  slotReservations: [],
   missingCapabilities: [],
   problem: null,
   /** See peer-problems.js. */

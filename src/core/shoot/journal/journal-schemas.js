@@ -19,6 +19,7 @@ export const MAX_SEGMENTS = 128
 
 export const TIER_SCHEMA = defineEnum(['free', 'pro', 'lent'])
 export const CAMERA_IDENTITY_PROPERTIES = { deviceId: UUID_SCHEMA, slot: SLOT_SCHEMA, name: defineString(128) }
+const TAKE_CAMERA_PROPERTIES = { ...CAMERA_IDENTITY_PROPERTIES, wasLost: BOOLEAN_SCHEMA }
 
 export const TAKE_HEADER_SCHEMA = defineOpenObject({
   id: UUID_SCHEMA,
@@ -45,7 +46,7 @@ const EVENT_PROPERTIES = {
   switch: { atFrame: COUNT_SCHEMA, slot: SLOT_SCHEMA },
   undo: { atFrame: COUNT_SCHEMA },
   marker: { marker: defineOpenObject({ id: UUID_SCHEMA, atMs: COUNT_SCHEMA, source: MARKER_SOURCE_SCHEMA }) },
-  camera: { camera: defineOpenObject({ ...CAMERA_IDENTITY_PROPERTIES, wasLost: BOOLEAN_SCHEMA }) },
+  camera: { camera: defineOpenObject(TAKE_CAMERA_PROPERTIES) },
   clock: { boot: defineOpenObject(HOST_BOOT_PROPERTIES) },
   start: { take: TAKE_HEADER_SCHEMA },
   stop: { stopUs: INSTANT_SCHEMA }
@@ -70,3 +71,11 @@ export const BATCH_SCHEMA = defineObject({
 /** How many events of each segment a device holds. */
 export const VERSION_VECTOR_SCHEMA =
   defineArray(defineObject({ segmentId: COUNT_SCHEMA, eventCount: COUNT_SCHEMA }), MAX_SEGMENTS)
+
+export const TAKE_SUMMARY_SCHEMA = defineObject({
+  takeId: UUID_SCHEMA,
+  versionVector: VERSION_VECTOR_SCHEMA,
+  cameras: defineArray(defineObject(TAKE_CAMERA_PROPERTIES)),
+  onAirSlot: SLOT_SCHEMA,
+  stopUs: defineNullable(INSTANT_SCHEMA)
+})

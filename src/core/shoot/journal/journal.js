@@ -11,9 +11,9 @@ const getEventCount = (versionVector, segmentId) =>
   versionVector.find((entry) => entry.segmentId === segmentId)?.eventCount ?? 0
 
 /** Returns the events from `startIndex` that fit in one batch, and always the first. */
-function sliceBatchEvents (events, startIndex) {
+function sliceBatchEvents (events, startIndex, maxEventCount) {
   let byteCount = 0
-  return events.slice(startIndex, startIndex + MAX_BATCH_EVENTS).filter((event, index) => {
+  return events.slice(startIndex, startIndex + maxEventCount).filter((event, index) => {
     byteCount += encodeUtf8(JSON.stringify(event)).length
     return index === 0 || byteCount <= MAX_BATCH_BYTES
   })
@@ -46,13 +46,20 @@ export function createJournal ({ takeId, clock, onBatch }) {
     return segment
   }
 
-  function mergeBatch ({ segmentId, startIndex, events }) {
+  function findNewEvents ({ segmentId, startIndex, events }) {
     const eventCount = getSegmentLength(segmentId)
     const hasGap = startIndex > eventCount || (!take && segmentId !== 0)
     const newEvents = hasGap ? [] : events.slice(eventCount - startIndex)
-    if (newEvents.length === 0) return false
-    assertValidEvents(segmentId, newEvents)
+    if (newEvents.length > 0) assertValidEvents(segmentId, newEvents)
+    return newEvents
+  }
 
+  function mergeBatch (batch) {
+    const newEvents = findNewEvents(batch)
+    if (newEvents.length === 0) return false
+
+    const { segmentId } = batch
+    const eventCount = getSegmentLength(segmentId)
     const segment = findSegment(segmentId) ?? insertSegment(segmentId)
     segment.events.push(...newEvents)
     // A clock event can move earlier events.
@@ -79,6 +86,8 @@ export function createJournal ({ takeId, clock, onBatch }) {
      * `session/invalid-journal` without changing anything.
      */
     mergeBatch,
+    /** Throws if `mergeBatch` would. */
+    assertValidBatch (batch) { findNewEvents(batch) },
 
     /** Host only. Returns the batch. */
     appendEvent (event) {
@@ -90,12 +99,12 @@ export function createJournal ({ takeId, clock, onBatch }) {
     },
 
     /** Returns the body of the next `session/events` message for a copy at `versionVector`, or null. */
-    findMissingEvents (versionVector) {
+    findMissingEvents (versionVector, maxEventCount = MAX_BATCH_EVENTS) {
       const [segment, ...laterSegments] =
         segments.filter(({ id, events }) => events.length > getEventCount(versionVector, id))
       if (!segment) return null
       const startIndex = getEventCount(versionVector, segment.id)
-      const batchEvents = sliceBatchEvents(segment.events, startIndex)
+      const batchEvents = sliceBatchEvents(segment.events, startIndex, maxEventCount)
       return {
         takeId,
         batch: { segmentId: segment.id, startIndex, events: batchEvents },

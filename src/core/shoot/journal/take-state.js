@@ -11,6 +11,7 @@ import { listEventCorrectionsUs, listHeaderBoots } from './take-clock.js'
  * @property {object} header The `take` of the start event. It never changes, and may have unknown fields.
  * @property {{ deviceId: string, slot: number, name: string, wasLost: boolean }[]} cameras
  * @property {{ atFrame: number, slot: number, previous: object | null } | null} lastSwitch
+ * @property {number} [onAirSlot] Stands for the switches on a member that has only the take's summary.
  * @property {{ id: string, atMs: number, source: string }[]} markers
  * @property {{ bootId: string, originUs: number, errorUs: number | null }[]} boots The host's, since Roll.
  * @property {number | null} stopUs Session time. Null while the take is rolling.
@@ -86,7 +87,11 @@ export function listSwitches (lastSwitch) {
 }
 
 export const isTakeRolling = (take) => take?.stopUs === null
-export const getOnAirSlot = (take) => take.lastSwitch?.slot ?? take.header.initialSlot
+export const getOnAirSlot = (take) => take.onAirSlot ?? take.lastSwitch?.slot ?? take.header.initialSlot
+
+/** Returns the time from frame 0 to the last switch or marker. */
+export const getLastEventUs = ({ header, lastSwitch, markers }) =>
+  Math.max(convertFrameToUs((lastSwitch?.atFrame ?? 0) + 1, header.fps), (markers.at(-1)?.atMs ?? 0) * 1000)
 
 /** Returns the session time at which the take's tier stops it, or Infinity. */
 export const getLimitUs = ({ startUs, limitMs }) => limitMs === null ? Infinity : startUs + limitMs * 1000

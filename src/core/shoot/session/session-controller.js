@@ -7,6 +7,7 @@ import { isHostRole } from '#core/foundation/common/roles.js'
 import { COUNT_SCHEMA, defineObject, findSchemaViolation } from '#core/foundation/common/schema.js'
 import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
 import { MARKER_SOURCE_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-format.js'
+import { createEventAuthenticator } from '#core/shoot/journal/event-authenticator.js'
 import { createJournalCopies } from '#core/shoot/journal/journal-copies.js'
 import { createJournalStore, createMemoryJournalStore, getHostJournalPath } from '#core/shoot/journal/journal-store.js'
 
@@ -14,7 +15,7 @@ import { startHostSession } from './host/host-session.js'
 import { createPastTakes } from './host/past-takes.js'
 import { createSoloTakeRecords, createTakeRecords } from './host/take-records.js'
 import { startMemberSession } from './member/member-session.js'
-import { resumeShoot } from './session-checkpoint.js'
+import { resumeShoot } from './resume-shoot.js'
 import { startSessionEffects } from './session-effects.js'
 import { createSessionLifecycle } from './session-lifecycle.js'
 import { selectCurrentTake, selectIsRolling, selectSessionPreferences, selectSharedState } from './session-selectors.js'
@@ -29,7 +30,7 @@ function assertValid (name, schema, value) {
 
 export function createSessionController ({
   store, clock, crypto, haptics, logger, mediaStore, system, getOrientation, recordStore, hub, clockSync, notices,
-  membership, camera, recordings, createTake, takeWriter, getNextTakeNumber, isTakeDeleted
+  membership, camera, recordings, deriveKey, createTake, takeWriter, getNextTakeNumber, isTakeDeleted
 }) {
   const disposer = createDisposer()
   const preferences = createPersistedState({
@@ -46,7 +47,8 @@ export function createSessionController ({
   const getJournalStore = (role) => isHostRole(role) ? hostJournalStore : createMemoryJournalStore({ clock })
   const journalCopies = createJournalCopies({ clock, logger, mediaStore, notices })
   const takeRecords = createTakeRecords({ store, createTake, takeWriter })
-  const soloTakeRecords = createSoloTakeRecords({ updatePreferences: preferences.updateState })
+  const soloTakeRecords =
+    createSoloTakeRecords({ store, library: recordings.library, updatePreferences: preferences.updateState })
   const pastTakes = createPastTakes({ store, hub, notices, isTakeDeleted, takeRecords, journalStore: hostJournalStore })
 
   const startHost = ({ role, hostDeviceId, checkpoint, journal }) => startHostSession({
@@ -63,6 +65,8 @@ export function createSessionController ({
     recordings,
     getNextTakeNumber,
     pastTakes,
+    reserveSlots: membership.reserveSlots,
+    authenticator: createEventAuthenticator({ crypto, deriveKey }),
     journalStore: getJournalStore(role),
     takeRecords: isHostRole(role) ? takeRecords : soloTakeRecords,
     role,
@@ -119,6 +123,10 @@ export function createSessionController ({
     stopTake: guardAction(() => getActions()?.stopTake()),
     /** Stops this camera alone; `startTake` starts it again. On a host it stops the take. */
     stopLocalRecording: guardAction(() => getActions()?.stopLocalRecording()),
+
+    // The answers to `selectResumeQuestion`. Each does nothing unless a take is interrupted.
+    resumeTake: guardAction(() => getActions()?.resumeTake()),
+    declineResume: guardAction(() => getActions()?.declineResume()),
 
     /** Leaves the role. A host first stops its take, and waits up to 1.5 s for its members to learn of it. */
     leaveShoot: guardAction(async () => {

@@ -5,6 +5,7 @@
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
 
+import { pickRestoredState } from './session-checkpoint.js'
 import { selectRecordedTake } from './session-selectors.js'
 import { sessionSlice } from './session-slice.js'
 
@@ -29,6 +30,7 @@ export function createSessionLifecycle ({ store, startHost, startMember }) {
       resumption?.checkpoint.role === role && resumption.checkpoint.session.leadDeviceId === hostDeviceId
     const { checkpoint, journal } = isResumed ? resumption : NO_RESUMPTION
     resumption = null
+    if (checkpoint) store.dispatch(sessionSlice.actions.updateSession(pickRestoredState(checkpoint)))
     return hostDeviceId === selectLocalDevice(store.getState()).id
       ? { status: 'hosting', role, hostDeviceId, session: startHost({ role, hostDeviceId, checkpoint, journal }) }
       : { status: 'member', role, hostDeviceId, session: startMember({ role, hostDeviceId, checkpoint }) }

@@ -8,7 +8,7 @@ import {
 import { SLOTS } from '#core/foundation/common/slots.js'
 import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-format.js'
 import {
-  BATCH_SCHEMA, CAMERA_IDENTITY_PROPERTIES, TIER_SCHEMA, VERSION_VECTOR_SCHEMA
+  BATCH_SCHEMA, CAMERA_IDENTITY_PROPERTIES, TAKE_SUMMARY_SCHEMA, TIER_SCHEMA, VERSION_VECTOR_SCHEMA
 } from '#core/shoot/journal/journal-schemas.js'
 
 export const MAX_REPORTED_JOURNALS = 4
@@ -56,6 +56,8 @@ const SHARED_PROPERTIES = {
   fps: TAKE_FPS_SCHEMA,
   openingSlot: defineNullable(SLOT_SCHEMA),
   nextTakeNumber: COUNT_SCHEMA,
+  // The host was away from this take, and does not know whether it goes on.
+  interruptedTakeId: defineNullable(UUID_SCHEMA),
   storageFreeMB: defineNullable(COUNT_SCHEMA)
 }
 
@@ -66,8 +68,10 @@ const PATCH_SCHEMA =
   defineObject({ cameras: defineArray(defineObject({}, CAMERA_PROPERTIES), SLOTS.length) }, SHARED_PROPERTIES)
 
 const JOURNAL_VERSION_PROPERTIES = { takeId: UUID_SCHEMA, versionVector: VERSION_VECTOR_SCHEMA }
+const REPORTED_JOURNAL_SCHEMA = defineObject(JOURNAL_VERSION_PROPERTIES, { summaryVector: VERSION_VECTOR_SCHEMA })
 
-const defineMessage = (senders, properties) => ({ channel: 'control', senders, schema: defineObject(properties) })
+const defineMessage = (senders, properties, optionalProperties) =>
+  ({ channel: 'control', senders, schema: defineObject(properties, optionalProperties) })
 
 const defineCommand = (properties) => ({
   ...defineMessage(MEMBER_ROLES, { sessionId: UUID_SCHEMA, deadlineUs: INSTANT_SCHEMA, ...properties }),
@@ -79,14 +83,14 @@ export const SESSION_MESSAGE_TYPES = {
   'session/patch': defineMessage(HOST_ROLES, { revision: COUNT_SCHEMA, patch: PATCH_SCHEMA }),
   'session/report': defineMessage(MEMBER_ROLES, {
     revision: defineNullable(COUNT_SCHEMA),
-    journals: defineArray(defineObject(JOURNAL_VERSION_PROPERTIES), MAX_REPORTED_JOURNALS),
+    journals: defineArray(REPORTED_JOURNAL_SCHEMA, MAX_REPORTED_JOURNALS),
     cameraStatus: defineNullable(defineObject(CAMERA_STATUS_PROPERTIES))
-  }),
+  }, { interruptedTakeId: UUID_SCHEMA }),
   'session/events': defineMessage([...HOST_ROLES, ...MEMBER_ROLES], {
     takeId: UUID_SCHEMA,
     batch: BATCH_SCHEMA,
     hasMore: BOOLEAN_SCHEMA
-  }),
+  }, { summary: TAKE_SUMMARY_SCHEMA }),
   'session/events-request': defineMessage(HOST_ROLES, JOURNAL_VERSION_PROPERTIES),
   'session/release': defineMessage(HOST_ROLES, { takeId: UUID_SCHEMA }),
   'session/start': defineCommand({ previousTakeId: defineNullable(UUID_SCHEMA) }),

@@ -13,6 +13,10 @@ export const selectTakeState = (state) => state.session.take
 export const selectSessionPreferences = (state) => state.session.preferences
 export const selectCanUndoSwitch = (state) => state.session.canUndoSwitch
 export const selectLocallyStoppedTakeId = (state) => state.session.locallyStoppedTakeId
+export const selectRecordingDeviceIds = (state) => state.session.recordingDeviceIds
+export const selectTakeSummary = (state) => state.session.takeSummary
+export const selectInterruption = (state) => state.session.interruption
+export const selectInterruptedTake = (state) => selectInterruption(state)?.take.header ?? null
 export const selectIsRolling = (state) => isTakeRolling(selectTakeState(state))
 
 /** On a camera or Remote: null, or `{ action: 'start' | 'stop' | 'marker', status: 'pending' | 'unconfirmed' }`. */
@@ -37,6 +41,7 @@ export function selectTakeLimitMs (state) {
   return tier ? getTierLimits(tier).maxTakeDurationMs : null
 }
 
+export const selectHostInterruptedTakeId = (state) => selectSharedState(state)?.interruptedTakeId ?? null
 export const selectNextTakeNumber = (state) => selectSharedState(state)?.nextTakeNumber ?? 1
 
 /** The slot on air, or between takes the next take's opening angle. Null without a camera. */

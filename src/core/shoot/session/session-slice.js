@@ -9,8 +9,17 @@ const INACTIVE_STATE = {
   take: null,
   canUndoSwitch: false,
   commandStatus: null,
-  /** The take that was stopped on this camera alone. */
-  locallyStoppedTakeId: null
+  /**
+   * Null, or `{ take, sinceUs, isAsked }` for a take that this device has been away from since session time `sinceUs`.
+   * It may be over, so `take` above is null. `isAsked` is true while the user is asked whether to resume it.
+   */
+  interruption: null,
+  /** The take that was stopped on this camera alone, or that the user declined to resume. */
+  locallyStoppedTakeId: null,
+  /** On a host, the cameras of the last take that have not reported its end. */
+  recordingDeviceIds: [],
+  /** On a member, the host's latest summary of a take whose copy is catching up. */
+  takeSummary: null
 }
 
 // The reducers merge plain objects, so that a switch creates no Immer drafts below the slice.

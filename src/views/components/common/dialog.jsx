@@ -10,12 +10,13 @@ import { ModalLayer } from './modal-layer.jsx'
 
 /** The app's one modal question, shown while it is mounted. Without `onConfirm` it has the cancel button only. */
 export function Dialog ({
-  title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, onConfirm, onCancel, children
+  title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, onConfirm, onCancel, onRequestClose = onCancel,
+  children
 }) {
   const styles = useStyles()
 
   return (
-    <ModalLayer onRequestClose={onCancel}>
+    <ModalLayer onRequestClose={onRequestClose}>
       <KeyboardAvoidingView behavior='padding' style={styles.backdrop}>
         <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.scrollContent}>
           <View style={styles.dialog}>

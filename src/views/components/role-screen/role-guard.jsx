@@ -5,10 +5,11 @@ import { useSelector } from 'react-redux'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { LeaveDialog } from './leave-dialog.jsx'
 import { selectLeaveWarning } from './leave-warning.js'
+import { ResumeDialog } from './resume-dialog.jsx'
 
 /**
  * Holds `role` for a page. Only the user's own navigation leaves the role, never an unmount, and during a take or a
- * transfer it asks first.
+ * transfer it asks first. It also asks whether to resume an interrupted take.
  */
 export function RoleGuard ({ role }) {
   const navigation = useNavigation()
@@ -30,7 +31,9 @@ export function RoleGuard ({ role }) {
     else leavePage(action)
   })
 
-  return pendingAction && (
+  if (!pendingAction) return <ResumeDialog />
+
+  return (
     <LeaveDialog
       warning={warning}
       onConfirm={() => leavePage(pendingAction)}

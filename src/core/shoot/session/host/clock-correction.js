@@ -4,13 +4,9 @@ import { selectClockEvidence } from '#core/device/clock-evidence/clock-evidence-
 import { listImprovedBoots, mergeBoot } from '#core/device/clock-evidence/host-clock.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
-import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
 import { listClockCorrections } from '#core/shoot/journal/take-clock.js'
-import { isTakeRolling } from '#core/shoot/journal/take-state.js'
+import { getLastEventUs, isTakeRolling } from '#core/shoot/journal/take-state.js'
 import { selectRollingTake } from '#core/shoot/session/session-selectors.js'
-
-const getLastEventUs = ({ header, lastSwitch, markers }) =>
-  Math.max(convertFrameToUs((lastSwitch?.atFrame ?? 0) + 1, header.fps), (markers.at(-1)?.atMs ?? 0) * 1000)
 
 /** Returns the function that stops it. */
 export function startClockCorrection ({ store, clock, hostDeviceId, time, getTake, updateTake, clearUndo }) {

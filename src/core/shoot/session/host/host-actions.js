@@ -19,7 +19,7 @@ function assertCurrent (name, actual, expected) {
 export function createHostActions ({
   store, clock, crypto, sessionId, time, hostTake, hostJournal, hostState, switcher
 }) {
-  const { getTake } = hostJournal
+  const { getTake } = hostTake
   const assertCurrentTake = (takeId) => assertCurrent('takeId', takeId, getTake()?.header.id ?? null)
 
   function insertMarker ({ markerId, atUs, source }) {
@@ -47,6 +47,8 @@ export function createHostActions ({
     startTake: hostTake.startTake,
     stopTake: hostTake.stopTake,
     stopLocalRecording: hostTake.stopTake,
+    resumeTake: hostTake.resumeTake,
+    declineResume: hostTake.declineResume,
     undoSwitch: switcher.undoSwitch,
 
     /**

@@ -1,53 +1,65 @@
 // The host's journal of the current take, and its replication. A new event goes to every member before any disk write.
 // Each report says what its member holds, and whatever either side lacks is sent in answer.
 
-import { AppError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
-import { isHostRole } from '#core/foundation/common/roles.js'
+import { selectInterruption, selectRollingTake } from '#core/shoot/session/session-selectors.js'
+
+import { createJournalSender } from './journal-sender.js'
+import { createJournalUploads } from './journal-uploads.js'
 
 /**
  * @param {() => void} options.onMerge A member's copy added events to the current journal.
- * @param {(journal: object) => boolean} options.resumeTake Is offered an earlier take that a member still holds.
+ * @param {(journal: object) => boolean} options.adoptTake Is offered an earlier take that a member still holds.
  */
-export function createHostJournal ({ hub, journalStore, pastTakes, hostDeviceId, onMerge, resumeTake }) {
+export function createHostJournal ({
+  store, hub, notices, authenticator, journalStore, pastTakes, hostDeviceId, onMerge, adoptTake
+}) {
   const disposer = createDisposer()
-  const upToDateDeviceIds = new Set()
+  const uploads = createJournalUploads({ store, hub, notices, authenticator, hostDeviceId })
   let journal = null
+  let sender = null
 
-  const getTake = () => journal?.getTake() ?? null
+  const appendEvent = (event) => sender.broadcastBatch(journal.appendEvent(event))
+  const isInformed = (deviceId) => sender?.isInformed(deviceId) ?? true
 
-  function appendEvent (event) {
-    const body = { takeId: journal.takeId, batch: journal.appendEvent(event), hasMore: false }
-    upToDateDeviceIds.clear()
-    for (const { deviceId } of hub.listPeers()) hub.sendMessage(deviceId, 'session/events', body)
+  function setJournal (nextJournal) {
+    journal = nextJournal
+    sender = journal && createJournalSender({ hub, authenticator, journal })
   }
 
-  function synchronizeJournal (deviceId, versionVector) {
-    const missingEvents = journal.findMissingEvents(versionVector)
-    if (missingEvents) hub.sendMessage(deviceId, 'session/events', missingEvents)
-    else upToDateDeviceIds.add(deviceId)
-    if (journal.isBehind(versionVector)) hub.sendMessage(deviceId, 'session/events-request', journal.getVersion())
+  function isCameraStarting (cameraStatus) {
+    const header = selectRollingTake(store.getState())
+    if (!header || !cameraStatus) return false
+    return cameraStatus.takeId !== header.id || cameraStatus.recordingState === 'starting'
+  }
+
+  function synchronizeJournal ({ deviceId, cameraStatus, versionVector = [], summaryVector }) {
+    // The journal of an interrupted take says that it is rolling, which would start a camera.
+    if (!selectInterruption(store.getState())) {
+      const isHistoryDeferred = isCameraStarting(cameraStatus)
+      sender.sendMissingEvents({ deviceId, versionVector, summaryVector, isHistoryDeferred })
+    }
+    uploads.requestEvents({ deviceId, journal, versionVector })
   }
 
   function handleReport ({ peer: { deviceId }, body: { journals, cameraStatus } }) {
     const currentVersion = journals.find(({ takeId }) => takeId === journal?.takeId)
-    if (journal) synchronizeJournal(deviceId, currentVersion?.versionVector ?? [])
+    if (journal) synchronizeJournal({ deviceId, cameraStatus, ...currentVersion })
     for (const { takeId, versionVector } of journals.filter((other) => other !== currentVersion)) {
-      const isRecording = cameraStatus?.takeId === takeId && cameraStatus.recordingState !== 'stopped'
-      pastTakes.synchronizeCopy({ deviceId, takeId, versionVector, isRecording, resumeTake })
+      pastTakes.synchronizeCopy({
+        deviceId,
+        takeId,
+        isRecording: cameraStatus?.takeId === takeId && cameraStatus.recordingState !== 'stopped',
+        requestEvents: (pastJournal) => uploads.requestEvents({ deviceId, journal: pastJournal, versionVector }),
+        adoptTake
+      })
     }
   }
 
-  function assertOwnTake ({ type, take: header }) {
-    if (type !== 'start' || (header.hostDeviceId === hostDeviceId && isHostRole(header.hostRole))) return
-    throw new AppError('session/invalid-journal', `takeId ${header.id} was not hosted by deviceId ${hostDeviceId}`)
-  }
-
-  function handleEvents ({ body: { takeId, batch }, closeConnection }) {
+  function handleEvents ({ peer: { deviceId }, body: { takeId, batch }, closeConnection }) {
     function mergeEvents (targetJournal) {
       try {
-        batch.events.forEach(assertOwnTake)
-        return targetJournal.mergeBatch(batch)
+        return uploads.mergeUpload({ deviceId, journal: targetJournal, batch, isCurrent: targetJournal === journal })
       } catch (error) {
         closeConnection(error)
         return false
@@ -61,17 +73,18 @@ export function createHostJournal ({ hub, journalStore, pastTakes, hostDeviceId,
   disposer.add(hub.onMessage('session/report', handleReport), hub.onMessage('session/events', handleEvents))
 
   return {
-    getTake,
+    getTake: () => journal?.getTake() ?? null,
     appendEvent,
-    setJournal (nextJournal) { journal = nextJournal },
+    setJournal,
 
     startJournal (header) {
-      journal = journalStore.createJournal(header.id)
+      setJournal(journalStore.createJournal(header.id))
       appendEvent({ type: 'start', take: header })
     },
 
-    /** True once every connected member has reported the last appended event. */
-    isReplicated: () => !journal || hub.listPeers().every(({ deviceId }) => upToDateDeviceIds.has(deviceId)),
+    /** True once the member has reported the result of the last appended event. */
+    isInformed,
+    isReplicated: () => hub.listPeers().every(({ deviceId }) => isInformed(deviceId)),
     flushEvents: async () => { await journal?.flushEvents() },
     dispose: disposer.dispose
   }

@@ -5,11 +5,11 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { isHostRole } from '#core/foundation/common/roles.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
-import { selectMembers } from '#core/peers/membership/membership-slice.js'
+import { getLastEventUs } from '#core/shoot/journal/take-state.js'
+import { createAbsenceMonitor } from '#core/shoot/session/absence-monitor.js'
 import { createLocalTake } from '#core/shoot/session/local-take.js'
-import { createCheckpointWriter, subscribeToTakeExpiry } from '#core/shoot/session/session-checkpoint.js'
+import { createCheckpointWriter, findLongAbsenceStartUs } from '#core/shoot/session/session-checkpoint.js'
 import { SESSION_COMMAND_TYPES } from '#core/shoot/session/session-message-types.js'
-import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { sessionSlice } from '#core/shoot/session/session-slice.js'
 import { createTimecodeOrigin } from '#core/shoot/session/session-timecode.js'
 import { createSwitcher } from '#core/shoot/switcher/switcher.js'
@@ -20,6 +20,7 @@ import { createHostJournal } from './host-journal.js'
 import { createHostState } from './host-state.js'
 import { createHostTake } from './host-take.js'
 import { createHostTime } from './host-time.js'
+import { startTakeCameras } from './take-cameras.js'
 
 const createSession = ({ id, hostDeviceId, role, wallTimeMs }) => ({
   id,
@@ -32,21 +33,31 @@ const createSession = ({ id, hostDeviceId, role, wallTimeMs }) => ({
 /** `checkpoint` and `journal` are those of an earlier run, or null. */
 export function startHostSession ({
   store, clock, crypto, logger, system, getOrientation, recordStore, hub, clockSync, notices, recordings,
-  getNextTakeNumber, journalStore, takeRecords, pastTakes, role, hostDeviceId, checkpoint, journal
+  getNextTakeNumber, reserveSlots, authenticator, journalStore, takeRecords, pastTakes, role, hostDeviceId, checkpoint,
+  journal
 }) {
   const disposer = createDisposer()
   const session = checkpoint?.session ??
     createSession({ id: createUuid(crypto), hostDeviceId, role, wallTimeMs: clock.getWallTimeMs() })
   const time = createHostTime({ clock, clockSync, session, anchor: checkpoint?.anchor ?? null })
-  const checkpointWriter = createCheckpointWriter({ store, clock, logger, recordStore, role, session, time })
+  const { checkAbsence, getAbsentSinceUs, dispose: disposeAbsenceMonitor } =
+    createAbsenceMonitor({ store, clock, system, time, onLongAbsence: (sinceUs) => hostTake.interruptTake(sinceUs) })
+  const checkpointWriter =
+    createCheckpointWriter({ store, clock, logger, recordStore, role, session, time, getAbsentSinceUs })
   const localTake = createLocalTake({ store, clock, notices, recordings, time, hasCamera: role !== 'deck' })
   const hostJournal = createHostJournal({
+    store,
     hub,
+    notices,
+    authenticator,
     journalStore,
     pastTakes,
     hostDeviceId,
     onMerge: () => hostTake.applyMergedEvents(),
-    resumeTake: (pastJournal) => hostTake.resumeTake(pastJournal)
+    adoptTake (pastJournal) {
+      const take = pastJournal.getTake()
+      return hostTake.adoptTake(pastJournal, take.header.startUs + getLastEventUs(take))
+    }
   })
   const hostState = createHostState({ store, clock, hub, getOrientation, getNextTakeNumber, session })
   const switcher = createSwitcher({
@@ -60,27 +71,39 @@ export function startHostSession ({
     onUndoChange: (canUndoSwitch) => store.dispatch(sessionSlice.actions.updateSession({ canUndoSwitch }))
   })
   const hostTake = createHostTake({
-    store, clock, crypto, time, localTake, hostJournal, hostState, checkpointWriter, takeRecords, switcher
+    store,
+    clock,
+    crypto,
+    notices,
+    time,
+    localTake,
+    hostJournal,
+    hostState,
+    checkpointWriter,
+    takeRecords,
+    switcher,
+    checkAbsence
   })
   const actions = createHostActions({
     store, clock, crypto, sessionId: session.id, time, hostTake, hostJournal, hostState, switcher
   })
 
-  function handleMembersChange (members, previousMembers) {
-    if (!selectIsRolling(store.getState())) return
-    hostTake.updateCameras()
-    for (const { deviceId, slot, name } of previousMembers) {
-      const hasLeft = members.every((member) => member.deviceId !== deviceId)
-      if (hasLeft && slot !== null) notices.showNotice('session/camera-left', { slot, name })
-    }
+  // A report that names the interruption was sent after it began, and not queued while this phone slept.
+  function handleReport ({ body: { cameraStatus, interruptedTakeId } }) {
+    const takeId = hostJournal.getTake()?.header.id
+    const isRecorded = cameraStatus?.recordingState === 'recording' && cameraStatus.takeId === takeId
+    if (isRecorded && interruptedTakeId === takeId) hostTake.resumeTake()
   }
 
   function handleSoloRecordingChange (activeRecording) {
     if (activeRecording?.state === 'stopped') hostTake.stopTake()
+    // A new Recording gets the markers so far.
+    else if (activeRecording?.state === 'recording') hostTake.updateTake()
   }
 
   // Released in reverse order, so the take stops first.
-  disposer.add(time.dispose, hostJournal.dispose, hostState.dispose, checkpointWriter.dispose, hostTake.stopTake)
+  disposer.add(time.dispose, disposeAbsenceMonitor, hostJournal.dispose, hostState.dispose)
+  disposer.add(checkpointWriter.dispose, hostTake.stopTake)
   disposer.add(startClockCorrection({
     store,
     clock,
@@ -93,18 +116,17 @@ export function startHostSession ({
   if (isHostRole(role)) {
     disposer.add(
       ...SESSION_COMMAND_TYPES.map((type) => hub.onCommand(type, ({ body }) => actions.applyCommand({ type, body }))),
-      subscribeToSelector(store, selectMembers, handleMembersChange)
+      hub.onMessage('session/report', handleReport),
+      startTakeCameras({
+        store, hub, notices, reserveSlots, updateCameras: hostTake.updateCameras, isInformed: hostJournal.isInformed
+      })
     )
   } else {
     disposer.add(subscribeToSelector(store, selectActiveRecording, handleSoloRecordingChange))
   }
-  disposer.add(subscribeToTakeExpiry({ store, clock, system }, () => {
-    hostTake.expireTake()
-    pastTakes.closeOpenTakes()
-  }))
 
-  const isResumed = journal !== null && hostTake.resumeTake(journal)
-  if (!isResumed) checkpointWriter.saveCheckpoint()
+  const isAdopted = journal !== null && hostTake.adoptTake(journal, findLongAbsenceStartUs(checkpoint, time))
+  if (!isAdopted) checkpointWriter.saveCheckpoint()
 
   return { actions, getTime: () => time, dispose: disposer.dispose }
 }

@@ -14,7 +14,9 @@ import { selectMembers } from '#core/peers/membership/membership-slice.js'
 import {
   convertBytesToMB, IDLE_RECORDING_STATUS, readCameraStatus, UNKNOWN_CAMERA_STATUS
 } from '#core/shoot/session/camera-status.js'
-import { selectRollingTake, selectSessionPreferences, selectSharedState } from '#core/shoot/session/session-selectors.js'
+import {
+  selectInterruptedTake, selectRollingTake, selectSessionPreferences, selectSharedState
+} from '#core/shoot/session/session-selectors.js'
 import { createStatePublisher } from '#core/shoot/session/state-replication.js'
 
 // For the inputs that have no change event, such as a connection falling silent.
@@ -24,7 +26,7 @@ const CONFIRMATION_TIMEOUT_MS = 2000
 // A switch changes none of these.
 const INPUT_SELECTORS = [
   selectMembers, selectTier, selectSessionPreferences, selectRollingTake, selectDeviceStatus, selectCamera,
-  selectActiveRecording
+  selectActiveRecording, selectInterruptedTake
 ]
 
 export function createHostState ({ store, clock, hub, getOrientation, getNextTakeNumber, session }) {
@@ -72,6 +74,7 @@ export function createHostState ({ store, clock, hub, getOrientation, getNextTak
       fps: isSolo ? Math.min(selectCameraSettings(state).fps, MAX_TAKE_FPS) : fps,
       openingSlot: connectedSlots.includes(chosenSlot) ? chosenSlot : connectedSlots[0] ?? null,
       nextTakeNumber: isSolo ? soloTakeCount + 1 : getNextTakeNumber(),
+      interruptedTakeId: selectInterruptedTake(state)?.id ?? null,
       storageFreeMB: isSolo ? null : convertBytesToMB(selectDeviceStatus(state).freeBytes.internal),
       cameras
     }

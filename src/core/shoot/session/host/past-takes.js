@@ -8,7 +8,7 @@ import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { selectAllTakes, selectOpenTakeIds, selectTakeById } from '#core/library/takes/takes-slice.js'
 import { listClockCorrections } from '#core/shoot/journal/take-clock.js'
 import { isTakeRolling } from '#core/shoot/journal/take-state.js'
-import { selectCurrentTake } from '#core/shoot/session/session-selectors.js'
+import { selectCurrentTake, selectInterruptedTake } from '#core/shoot/session/session-selectors.js'
 
 import { listRecordEvents } from './take-records.js'
 
@@ -22,7 +22,8 @@ export function createPastTakes ({ store, hub, notices, isTakeDeleted, takeRecor
 
   const enqueueJournalTask = (takeId, task) => queue.enqueueTask(async () => {
     // An earlier task may have made it the current take.
-    if (takeId !== selectCurrentTake(store.getState())?.id) await task(await journalStore.loadJournal(takeId))
+    const header = selectCurrentTake(store.getState()) ?? selectInterruptedTake(store.getState())
+    if (takeId !== header?.id) await task(await journalStore.loadJournal(takeId))
   }).catch(notices.reportError)
 
   // A member repeats its report, so a task that is dropped here is only delayed.
@@ -62,21 +63,19 @@ export function createPastTakes ({ store, hub, notices, isTakeDeleted, takeRecor
       if (canImprove) enqueueJournalTask(record.id, correctClock)
     }),
 
-    /** Closes each Take record that is open but not current: its last write was lost, or its take has expired. */
+    /** Closes each Take record that is open but not current: its last write or the checkpoint was lost. */
     async closeOpenTakes () {
       await Promise.all(selectOpenTakeIds(store.getState()).map((id) => enqueueJournalTask(id, closeTake)))
     },
 
-    /** `isRecording` is true if the member still records it. `resumeTake(journal)` returns true if it resumes. */
+    /** `isRecording` is true if the member still records it. A callback gets the journal, and says if it acted. */
     synchronizeCopy: (request) => enqueueMemberTask(request.takeId, async (journal) => {
-      const { deviceId, takeId, versionVector, isRecording, resumeTake } = request
+      const { deviceId, takeId, isRecording, requestEvents, adoptTake } = request
       if (!await isTakeDeleted(takeId)) {
-        if (journal.isBehind(versionVector)) {
-          return hub.sendMessage(deviceId, 'session/events-request', journal.getVersion())
-        }
+        if (requestEvents(journal)) return
         const record = findRecord(takeId)
         const canResume = !record || (record.isStopUnknown && isRecording)
-        if (journal.getTake() && canResume && resumeTake(journal)) return
+        if (journal.getTake() && canResume && adoptTake(journal)) return
         await closeTake(journal)
       }
       hub.sendMessage(deviceId, 'session/release', { takeId })

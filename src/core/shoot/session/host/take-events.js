@@ -7,13 +7,16 @@ import { convertSessionUsToTimecodeFrame } from '#core/shoot/session/session-tim
 
 /** Phones that hear one word date it within this time of each other. */
 export const VOICE_MERGE_WINDOW_MS = 1000
+// Far above the slowest speech recognition plus a command's deadline.
+const MAX_MARKER_AGE_US = 30e6
 
 const isConnected = ({ connection }) => connection === 'connected'
 
 const isSameUtterance = (left, right) =>
   left.source === 'voice' && right.source === 'voice' && Math.abs(left.atMs - right.atMs) < VOICE_MERGE_WINDOW_MS
 
-export function createTakeHeader ({ shared, id, createdAt, startUs, boot }) {
+/** It also lists a camera that is out of reach but in `recordingDeviceIds`, because it may have missed the last Cut. */
+export function createTakeHeader ({ shared, recordingDeviceIds, id, createdAt, startUs, boot }) {
   const { session, tier, fps, openingSlot, nextTakeNumber, cameras } = shared
   return {
     id,
@@ -30,17 +33,23 @@ export function createTakeHeader ({ shared, id, createdAt, startUs, boot }) {
     initialSlot: openingSlot,
     tier,
     limitMs: getTierLimits(tier).maxTakeDurationMs,
-    cameras: cameras.filter(isConnected).map(({ deviceId, slot, name }) => ({ deviceId, slot, name }))
+    cameras: cameras
+      .filter((camera) => isConnected(camera) || recordingDeviceIds.includes(camera.deviceId))
+      .map(({ deviceId, slot, name }) => ({ deviceId, slot, name }))
   }
 }
 
 /**
  * Returns null for a duplicate. `atUs` and `nowUs` are session time. A marker that was pressed before Cut still counts
- * when it arrives after it; a later one throws `session/not-rolling`.
+ * when it arrives after it; a later one throws `session/not-rolling`. One that is too old to come from a press throws
+ * `session/command-expired`.
  */
 export function createMarkerEvent ({ header, markers, stopUs }, { markerId, atUs, nowUs, source }) {
   if (stopUs !== null && atUs >= stopUs) {
     throw new AppError('session/not-rolling', `atUs ${atUs} is not before stopUs ${stopUs}`)
+  }
+  if (nowUs - atUs > MAX_MARKER_AGE_US) {
+    throw new AppError('session/command-expired', `atUs ${atUs} is over ${MAX_MARKER_AGE_US} before nowUs ${nowUs}`)
   }
   const elapsedUs = clampValue(atUs - header.startUs, 0, Math.max(0, nowUs - header.startUs))
   const marker = { id: markerId, atMs: Math.floor(elapsedUs / 1000), source }
@@ -56,6 +65,8 @@ export function listCameraEvents (cameras, cameraMembers) {
   const connectedMembers = cameraMembers.filter(isConnected)
   const newOrRenamedCameras = connectedMembers.flatMap(({ deviceId, slot, name }) => {
     const camera = cameras.find((other) => other.deviceId === deviceId)
+    // A member can be in another phone's slot when a take is adopted, until it has reconnected in a free one.
+    if (!camera && cameras.some((other) => other.slot === slot)) return []
     return camera?.name === name ? [] : { deviceId, slot, wasLost: false, ...camera, name }
   })
   const lostCameras = cameras

@@ -1,6 +1,7 @@
 // The only writer of the part of a Take record that comes from its journal. The journal is the authority while the
 // take rolls, so the switches and markers are copied only once it has stopped.
 
+import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
 import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 import { getHostClock } from '#core/shoot/journal/take-clock.js'
@@ -25,6 +26,7 @@ export function createTakeRecords ({ store, createTake, takeWriter }) {
   })
 
   return {
+    hasRecord: ({ header }) => selectTakeById(store.getState(), header.id) !== undefined,
     createRecord,
     /** A take that is still rolling is closed with an unknown stop. */
     closeRecord,
@@ -39,11 +41,27 @@ export function createTakeRecords ({ store, createTake, takeWriter }) {
   }
 }
 
-/** A solo take has no record. Only its number is remembered. */
-export const createSoloTakeRecords = ({ updatePreferences }) => ({
-  openRecord: ({ header }) => updatePreferences({ soloTakeCount: header.number }),
-  updateRecord () {}
-})
+/** A solo take has no record. Its number is a preference, and each of its Recordings holds its markers. */
+export function createSoloTakeRecords ({ store, library, updatePreferences }) {
+  const saveNumber = ({ header }) => updatePreferences({ soloTakeCount: header.number })
+
+  function saveMarkers (take) {
+    const recordings = selectAllRecordings(store.getState()).filter((other) => other.take?.id === take.header.id)
+    for (const { id, markers = [] } of recordings) {
+      // After a restart, `take` has only the markers since then.
+      const newMarkers = take.markers.filter((marker) => markers.every((other) => other.id !== marker.id))
+      if (newMarkers.length > 0) library.updateRecording(id, { markers: [...markers, ...newMarkers] })
+    }
+  }
+
+  return {
+    hasRecord: () => true,
+    createRecord: saveNumber,
+    openRecord: saveNumber,
+    updateRecord: saveMarkers,
+    closeRecord: saveMarkers
+  }
+}
 
 /** Returns the events that complete a journal whose last writes failed, from the take's stopped record. */
 export const listRecordEvents = ({ switches, markers, frameCount }, { startUs, fps }) => [

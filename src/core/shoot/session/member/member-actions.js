@@ -5,17 +5,19 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
 import { COMMAND_DEADLINE_MS, COMMAND_TIMEOUT_MS } from '#core/shoot/session/session-message-types.js'
 import {
-  selectCommandStatus, selectCurrentTake, selectIsLocallyStopped, selectIsRolling, selectRecordedTake
+  selectCommandStatus, selectCurrentTake, selectInterruption, selectIsLocallyStopped, selectIsRolling,
+  selectRecordedTake
 } from '#core/shoot/session/session-selectors.js'
 import { sessionSlice } from '#core/shoot/session/session-slice.js'
 
 const isUnconfirmed = (error) => error.code === 'session/command-expired' || /^link\//.test(error.code)
 
 export function createMemberActions ({
-  store, crypto, hub, hostDeviceId, getSessionId, getTime, stopLocalRecording, restartLocalRecording
+  store, crypto, hub, hostDeviceId, getSessionId, getTime, stopLocalRecording, restartLocalRecording, resumeTake
 }) {
   const updateSession = (changes) => store.dispatch(sessionSlice.actions.updateSession(changes))
   const getTakeId = () => selectCurrentTake(store.getState())?.id ?? null
+  const isInterrupted = () => selectInterruption(store.getState()) !== null
 
   function requireTime () {
     if (getTime()) return getTime()
@@ -42,18 +44,21 @@ export function createMemberActions ({
 
   return {
     stopLocalRecording,
+    resumeTake,
+    declineResume: () => isInterrupted() && stopLocalRecording(),
     prepareToLeave: stopLocalRecording,
     switchAngle: () => false,
     undoSwitch: () => false,
     applyCommand: ({ type, body }) => sendCommand(type.replace('session/', ''), body),
 
     async startTake () {
-      if (selectIsLocallyStopped(store.getState())) restartLocalRecording()
+      if (isInterrupted()) resumeTake()
+      else if (selectIsLocallyStopped(store.getState())) restartLocalRecording()
       else if (!selectIsRolling(store.getState())) await sendCommand('start', { previousTakeId: getTakeId() })
     },
 
     async stopTake () {
-      if (selectRecordedTake(store.getState()) && !hub.getPeer(hostDeviceId)) stopLocalRecording()
+      if (isInterrupted() || (selectRecordedTake(store.getState()) && !hub.getPeer(hostDeviceId))) stopLocalRecording()
       else if (selectIsRolling(store.getState())) await sendCommand('stop', { takeId: getTakeId() })
     },
 

@@ -6,7 +6,10 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { MAX_REPORTED_JOURNALS } from '#core/shoot/session/session-message-types.js'
-import { selectSharedState } from '#core/shoot/session/session-selectors.js'
+import {
+  selectHostInterruptedTakeId, selectSharedState, selectTakeSummary
+} from '#core/shoot/session/session-selectors.js'
+import { sessionSlice } from '#core/shoot/session/session-slice.js'
 import { applyStatePatch } from '#core/shoot/session/state-replication.js'
 
 const REPORT_INTERVAL_MS = 500
@@ -14,7 +17,7 @@ const REPORT_INTERVAL_MS = 500
 /**
  * @param {() => object | null} options.getCameraStatus
  * @param {(shared: object) => void} options.onState
- * @param {() => void} options.onCopiesChange Held back while a journal is catching up, so that a camera neither replays
+ * @param {() => void} options.onCopiesChange Not called for a batch of history, so that a camera neither replays
  *   old tallies nor starts a take that is already over.
  * @returns {() => void} Stops replicating.
  */
@@ -26,11 +29,22 @@ export function startMemberReplica ({
 
   const listCopies = () => journalCopies.listCopies((header) => header.hostDeviceId === hostDeviceId)
   const findCopy = (takeId) => listCopies().find((journal) => journal.takeId === takeId)
+  const getSummary = () => selectTakeSummary(store.getState())
+  const setSummary = (takeSummary) => store.dispatch(sessionSlice.actions.updateSession({ takeSummary }))
+
+  const describeCopy = (journal) => ({
+    ...journal.getVersion(),
+    summaryVector: getSummary()?.takeId === journal.takeId ? getSummary().versionVector : undefined
+  })
 
   function sendReport () {
     if (!hub.getPeer(hostDeviceId)) return
-    const journals = listCopies().slice(0, MAX_REPORTED_JOURNALS).map((journal) => journal.getVersion())
-    hub.sendMessage(hostDeviceId, 'session/report', { revision, journals, cameraStatus: getCameraStatus() })
+    hub.sendMessage(hostDeviceId, 'session/report', {
+      revision,
+      journals: listCopies().slice(0, MAX_REPORTED_JOURNALS).map(describeCopy),
+      cameraStatus: getCameraStatus(),
+      interruptedTakeId: selectHostInterruptedTakeId(store.getState()) ?? undefined
+    })
   }
 
   function handleHostConnected () {
@@ -50,10 +64,13 @@ export function startMemberReplica ({
     else revision = null
   }
 
-  function handleEvents ({ body: { takeId, batch, hasMore } }) {
-    if (!journalCopies.mergeBatch(takeId, batch)) return
-    if (hasMore) sendReport()
-    else onCopiesChange()
+  function handleEvents ({ body: { takeId, batch, hasMore, summary } }) {
+    const hasMerged = journalCopies.mergeBatch(takeId, batch)
+    const isComplete = hasMerged && !hasMore
+    if (summary) setSummary(summary)
+    else if (isComplete && getSummary()) setSummary(null)
+    if (summary || isComplete) onCopiesChange()
+    if (hasMerged && hasMore) sendReport()
   }
 
   function handleEventsRequest ({ body: { takeId, versionVector } }) {
@@ -76,6 +93,7 @@ export function startMemberReplica ({
     hub.onPeerConnected(handleHostConnected),
     hub.onPeerLost(onCopiesChange),
     subscribeToSelector(store, selectActiveRecording, sendReport),
+    subscribeToSelector(store, selectHostInterruptedTakeId, sendReport),
     scheduleInterval(clock, sendReport, REPORT_INTERVAL_MS)
   )
   return disposer.dispose

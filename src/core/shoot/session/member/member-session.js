@@ -2,9 +2,12 @@
 // of session time, so it carries on unchanged while the host is out of reach.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { applyTakeSummary } from '#core/shoot/journal/take-summary.js'
+import { createAbsenceMonitor } from '#core/shoot/session/absence-monitor.js'
 import { readCameraStatus } from '#core/shoot/session/camera-status.js'
 import { createLocalTake } from '#core/shoot/session/local-take.js'
-import { createCheckpointWriter, subscribeToTakeExpiry } from '#core/shoot/session/session-checkpoint.js'
+import { createCheckpointWriter, findLongAbsenceStartUs } from '#core/shoot/session/session-checkpoint.js'
+import { selectTakeSummary } from '#core/shoot/session/session-selectors.js'
 import { sessionSlice } from '#core/shoot/session/session-slice.js'
 
 import { createMemberActions } from './member-actions.js'
@@ -27,31 +30,46 @@ export function startMemberSession ({
 
   const getTime = () => current && !current.memberTake.isSyncing() ? current.time : null
   const applyJournal = () => current?.memberTake.applyJournal()
-  // A Remote records nothing, so it may keep showing a take that is perhaps over.
-  const expireTake = () => hasCamera ? current?.memberTake.expireTake() : applyJournal()
+
+  function handleLongAbsence (sinceUs) {
+    // A Remote records nothing, so it may keep showing a take that is perhaps over.
+    if (!hasCamera) return
+    current.memberTake.interruptTake(sinceUs)
+    // After a sleep the connection is dead, but would take seconds to time out. A new one brings the host's state.
+    hub.disconnectPeer(hostDeviceId)
+  }
+
+  function getLatestTake () {
+    const [journal] = journalCopies.listCopies(({ sessionId }) => sessionId === current.sessionId)
+    return journal ? applyTakeSummary(journal, selectTakeSummary(store.getState())) : null
+  }
 
   function openSession (session, anchor) {
     sessionDisposer.dispose()
     const onSynced = () => memberTake.finishSyncing()
     const time = createMemberTime({ clock, hub, clockSync, session, anchor, onSynced })
-    const checkpointWriter = createCheckpointWriter({ store, clock, logger, recordStore, role, session, time })
+    const { getAbsentSinceUs, dispose: disposeAbsenceMonitor } =
+      createAbsenceMonitor({ store, clock, system, time, onLongAbsence: handleLongAbsence })
+    const checkpointWriter =
+      createCheckpointWriter({ store, clock, logger, recordStore, role, session, time, getAbsentSinceUs })
     const memberTake = createMemberTake({
       store,
+      clock,
       time,
       checkpointWriter,
-      localTake: createLocalTake({ store, clock, notices, recordings, time, hasCamera }),
-      getLatestTake: () => journalCopies.listCopies(({ sessionId }) => sessionId === session.id)[0]?.getTake() ?? null
+      hasCamera,
+      getLatestTake,
+      localTake: createLocalTake({ store, clock, notices, recordings, time, hasCamera })
     })
     current = { sessionId: session.id, time, memberTake }
-    sessionDisposer.add(time.dispose, checkpointWriter.dispose, memberTake.dispose)
-    if (anchor) memberTake.finishSyncing()
-    else expireTake()
+    sessionDisposer.add(time.dispose, disposeAbsenceMonitor, checkpointWriter.dispose, memberTake.dispose)
+    if (!anchor && hasCamera) memberTake.awaitConfirmation()
   }
 
   const handleState = (shared) => store.batchUpdates(() => {
     if (shared.session.id !== current?.sessionId) openSession(shared.session, null)
     store.dispatch(updateSession({ shared }))
-    current.memberTake.confirmTake(shared.cameras.map(({ takeId }) => takeId))
+    current.memberTake.applyHostState(shared)
   })
 
   const getCameraStatus = () => hasCamera
@@ -59,12 +77,13 @@ export function startMemberSession ({
     : null
 
   if (checkpoint) {
-    store.dispatch(updateSession({ locallyStoppedTakeId: checkpoint.locallyStoppedTakeId }))
     openSession(checkpoint.session, checkpoint.anchor)
+    const absentSinceUs = findLongAbsenceStartUs(checkpoint, current.time)
+    if (absentSinceUs !== null) handleLongAbsence(absentSinceUs)
+    current.memberTake.finishSyncing()
   }
   disposer.add(
     sessionDisposer.dispose,
-    subscribeToTakeExpiry({ store, clock, system }, expireTake),
     startMemberReplica({
       store, clock, hub, journalCopies, hostDeviceId, getCameraStatus, onState: handleState, onCopiesChange: applyJournal
     })
@@ -78,6 +97,7 @@ export function startMemberSession ({
     getTime,
     getSessionId: () => current.sessionId,
     stopLocalRecording: () => current?.memberTake.stopLocalRecording(),
+    resumeTake: () => current?.memberTake.resumeTake(),
     restartLocalRecording: () => current.memberTake.restartLocalRecording()
   })
   return { actions, getTime, dispose: disposer.dispose }

@@ -1,0 +1,42 @@
+// Measures how long this device has been away from a rolling take, across the background and restarts. Its instants are
+// session time, so a change of the wall clock counts only across a reboot.
+
+import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
+
+import { selectInterruption, selectRollingTake } from './session-selectors.js'
+
+/** After a shorter absence, any device continues its take without asking. */
+export const SHORT_ABSENCE_US = 60e6
+/** After a shorter absence, a member that cannot reach its host assumes that the take is still rolling. */
+export const MAX_ABSENCE_US = 30 * 60e6
+
+/** @param {(sinceUs: number) => void} options.onLongAbsence The app was in the background for SHORT_ABSENCE_US. */
+export function createAbsenceMonitor ({ store, clock, system, time, onLongAbsence }) {
+  let backgroundLocalUs = system.isInForeground() ? null : clock.getMonotonicUs()
+
+  function getBackgroundSinceUs () {
+    const state = store.getState()
+    const header = selectRollingTake(state)
+    // Android reports the background under a system dialog too, while the camera records on.
+    if (!header || backgroundLocalUs === null || selectActiveRecording(state)?.state === 'recording') return null
+    const isTimeKnown = time.refreshAnchor() !== null
+    return isTimeKnown ? Math.max(header.startUs, time.convertToSessionUs(backgroundLocalUs)) : null
+  }
+
+  function checkAbsence () {
+    const sinceUs = getBackgroundSinceUs()
+    if (sinceUs !== null && time.getNowUs() - sinceUs >= SHORT_ABSENCE_US) onLongAbsence(sinceUs)
+  }
+
+  return {
+    /** For a timer, which after a sleep can precede the foreground event. */
+    checkAbsence,
+    /** Returns null while this device takes part in its take, or has none. */
+    getAbsentSinceUs: () => selectInterruption(store.getState())?.sinceUs ?? getBackgroundSinceUs(),
+
+    dispose: system.onForegroundChange((isInForeground) => {
+      if (isInForeground) checkAbsence()
+      backgroundLocalUs = isInForeground ? null : clock.getMonotonicUs()
+    })
+  }
+}
