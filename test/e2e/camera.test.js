@@ -81,6 +81,18 @@ describe('the Camera screen', () => {
     assert.ok(probeStreams(RECORDING_PATH).video.duration >= 1)
   })
 
+  test('after a minute in the background it asks before it records again', async () => {
+    await phone.pressButton('Record')
+    await recordSegment(phone, 1_500_000)
+    await phone.setControls({ isInBackground: true })
+    await simulator.skipAhead(61_000)
+    await phone.setControls({ isInBackground: false })
+
+    await phone.waitForText(/This phone kept 0:\d\d of it/)
+    await phone.pressButton('End take')
+    await phone.getButton('Record').waitFor()
+  })
+
   test('a basic phone is offered only what it has', async () => {
     await phone.setControls({ cameraProfile: 'basic' })
     await phone.restartApp()

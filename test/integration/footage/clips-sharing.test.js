@@ -29,6 +29,8 @@ async function collectSecondTake ({ camera, time, getTake }) {
   camera.services.link.setInRange(true)
   await time.advanceUntil(() => findCameraClip(getTake(2), camera)?.proxyPath, { timeoutMs: 120_000 })
   await time.advanceUntil(() => listRecordings(camera).every(({ isProxyNeeded }) => !isProxyNeeded))
+  // A take that lists the camera also waits for the clock evidence that makes its clip list final.
+  await time.advanceUntil(() => getTake(2).status !== 'receiving')
   const take = getTake(2)
   const { offsetMs, durationMs, slot } = findCameraClip(take, camera)
   assert.ok(offsetMs < 0 && offsetMs + durationMs > take.durationMs, `offsetMs ${offsetMs}, durationMs ${durationMs}`)
