@@ -157,8 +157,11 @@ for (const [reason, loseRecording] of Object.entries(LOSSES)) {
     host.services.mediaStore.setFreeBytes(300e6)
     await rig.recordTake(3000)
     await time.advanceClock(1000)
+    const codes = []
+    host.controllers.transfers.onNotification(({ code }) => codes.push(code))
     await loseRecording(camera.controllers.recordings, listRecordings(camera)[0].id)
     await rig.waitUntilReady()
+    assert.deepEqual(codes, ['takes/clip-lost'])
     await host.restartApp()
     assert.deepEqual(listClipProblems(rig.getTake()), [{ code: 'takes/clip-lost', params: { slot: 1, reason } }])
   })

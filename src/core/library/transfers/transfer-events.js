@@ -3,6 +3,7 @@
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createKeyedTimeouts } from '#core/foundation/common/keyed-timeouts.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { listClipProblems } from '#core/library/takes/take.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 
 import { selectPendingTakes } from './incoming-clips.js'
@@ -40,9 +41,9 @@ export function createTransferEvents ({ store, clock, logger, notifications, onN
       notifications.requestPermission().catch((error) => logger.warn('requestPermission failed', error))
     }
     for (const { take: { id, number } } of previousTransfers) {
-      const hasArrived =
-        !selectIncomingTransfer(store.getState(), id) && selectTakeById(store.getState(), id)?.isStopped
-      if (hasArrived) notifyUser(id, { code: 'transfers/complete', params: { number } })
+      const take = selectTakeById(store.getState(), id)
+      if (!take?.isStopped || selectIncomingTransfer(store.getState(), id)) continue
+      notifyUser(id, listClipProblems(take)[0] ?? { code: 'transfers/complete', params: { number } })
     }
     stallTimeouts.setKeys(listStalledTakeIds(transfers))
   }
