@@ -154,7 +154,7 @@ test('the controls outside the phones', async (context) => {
     await lead.pressButton('Roll')
     await recordSegment(lead, 2_500_000)
     await lead.pressButton('Cut')
-    await lead.getButton('Edit take 2').waitFor()
+    await lead.getButton('Edit take 3').waitFor()
 
     const { clips } = Object.values((await lead.getState()).takes.entities).find(({ number }) => number === 2)
     const { proxyPath, proxyBytesTotal } = clips.find(({ slot }) => slot === 2)
