@@ -47,6 +47,8 @@ test('members learn that their host ended the shoot, and rejoin when it is opene
   for (const member of members) {
     assert.deepEqual(member.select(selectMembershipProblem), expected)
     assert.deepEqual(member.controllers.linkStatus.listConnections()[0].problem, expected)
+    await member.controllers.session.startTake()
+    assert.deepEqual(member.listNoticeCodes(), [expected.code])
   }
 
   host.membership.resumeLastShoot()

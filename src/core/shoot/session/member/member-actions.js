@@ -3,6 +3,7 @@
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
+import { selectHasHostLeft, selectHost } from '#core/peers/membership/membership-slice.js'
 import { COMMAND_DEADLINE_MS, COMMAND_TIMEOUT_MS } from '#core/shoot/session/session-message-types.js'
 import {
   selectCommandStatus, selectCurrentTake, selectInterruption, selectIsLocallyStopped, selectIsRolling,
@@ -25,6 +26,10 @@ export function createMemberActions ({
   }
 
   async function sendCommand (action, fields) {
+    if (selectHasHostLeft(store.getState())) {
+      const params = { name: selectHost(store.getState()).name }
+      throw new AppError('membership/shoot-ended', `hostDeviceId ${hostDeviceId} has left its role`, { params })
+    }
     const deadlineUs = requireTime().getNowUs() + COMMAND_DEADLINE_MS * 1000
     const body = { deadlineUs, sessionId: getSessionId(), ...fields }
     const pendingStatus = { action, status: 'pending' }
