@@ -1,7 +1,7 @@
 // The stand-in for each service of one simulated phone.
 
 import { createAudioOutputs } from '#dev/stand-ins/audio-outputs.js'
-import { createBiometrics } from '#dev/stand-ins/biometrics.js'
+import { createBiometrics, destroyBiometricSecret } from '#dev/stand-ins/biometrics.js'
 import { createSceneCamera } from '#dev/stand-ins/camera/scene-camera.js'
 import { createDeviceStatus } from '#dev/stand-ins/device-status.js'
 import { createDocumentPicker, createPhotoLibrary, createShareSheet } from '#dev/stand-ins/file-destinations.js'
@@ -43,6 +43,7 @@ export async function createStandInServices (phone) {
   const secretStore = createSecretStore({ database })
   const hasScreenLock = () => controls.getValue('hasScreenLock')
   const isLibraryDenied = () => controls.getValue('isPhotoLibraryDenied')
+  controls.onChange('hasScreenLock', (hasLock) => hasLock || destroyBiometricSecret(secretStore))
 
   return {
     audio,

@@ -2,6 +2,7 @@
 
 import { CLOCK_EVIDENCE_MESSAGE_TYPES } from './device/clock-evidence/clock-series.js'
 import { TRANSFER_MESSAGE_TYPES } from './library/transfers/transfer-message-types.js'
+import { VAULT_MESSAGE_TYPES } from './library/vault/vault-sync.js'
 import { wrapTransferMessageTypes } from './library/vault/vault-transfers.js'
 import { CLOCK_MESSAGE_TYPES } from './link/clock/clock-message-types.js'
 import { FILE_MESSAGE_TYPES } from './link/file-protocol/file-message-types.js'
@@ -23,6 +24,7 @@ export const MESSAGE_TYPES = {
   ...MEMBERSHIP_MESSAGE_TYPES,
   ...ROUTE_MESSAGE_TYPES,
   ...SESSION_MESSAGE_TYPES,
+  ...VAULT_MESSAGE_TYPES,
   ...wrapTransferMessageTypes(TRANSFER_MESSAGE_TYPES),
   ...requireCapability('audio-levels', AUDIO_LEVEL_MESSAGE_TYPES),
   ...requireCapability('group-photo', VOICE_MESSAGE_TYPES),

@@ -44,7 +44,7 @@ import { createPreviewsController } from './realtime/previews/previews-controlle
 import { createVoiceController } from './realtime/voice/voice-controller.js'
 import { createWatchController } from './realtime/watch/watch-controller.js'
 import { createSessionController } from './shoot/session/session-controller.js'
-import { selectIsRolling } from './shoot/session/session-selectors.js'
+import { selectCameras, selectIsRolling, selectRollingTake } from './shoot/session/session-selectors.js'
 import { createSwitcherSettingsController } from './shoot/switcher/switcher-settings-controller.js'
 import { createStore } from './store.js'
 
@@ -62,8 +62,11 @@ export function createRuntime ({ services: deviceServices }) {
   // The vault wraps every service that takes a path, so no feature gets the device's own.
   const vaultStorage = createVaultStorage({
     store,
+    clock,
     crypto,
     logger,
+    secretStore,
+    system,
     biometrics: deviceServices.biometrics,
     documentPicker: deviceServices.documentPicker,
     encryptedStore: deviceServices.encryptedStore,
@@ -162,17 +165,22 @@ export function createRuntime ({ services: deviceServices }) {
   })
   const vault = createVaultController({
     store,
+    biometrics: services.biometrics,
     clock,
     crypto,
     keyValueStore,
     logger,
-    mediaStore,
     system,
+    recordStore,
+    hub,
     notices,
     wakeLock,
-    keyring: vaultStorage.keyring,
-    files: vaultStorage.files,
-    runWithWorkingCopies: vaultStorage.runWithWorkingCopies
+    storage: vaultStorage,
+    recordingCollection,
+    takeCollection,
+    isTakeDeleted: takes.isTakeDeleted,
+    selectCameras,
+    selectRollingTake
   })
   const transferCommands = wrapTransferCommands({
     store, commands: createTransferCommands({ store, hub }), addTakeToVault: takeCollection.addToVault

@@ -1,5 +1,6 @@
 // Leaving the app locks the vault, which unmounts the Editor together with whatever it shows.
 
+import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { startPhone } from './support/phone-rig.js'
@@ -10,6 +11,7 @@ async function openVaultTake (context, platform) {
   await phone.pressElement('tab', 'Settings')
   await phone.pressButton(/^Vault/)
   await phone.pressElement('switch', /^Keep new captures/)
+  await phone.waitForText('Write down your recovery code')
   await phone.pressButton('Back')
   await phone.pressElement('tab', 'Shoot')
   await recordLeadTake({ phone, time })
@@ -20,7 +22,9 @@ async function openVaultTake (context, platform) {
 async function assertTouchableAfterLock ({ phone, time }) {
   phone.app.host.activity.setState('background')
   await time.advanceClock(1000)
+  assert.ok(phone.system.deviceStatus.isScreenPrivate())
   phone.app.host.activity.setState('active')
+  await phone.waitUntil(() => !phone.system.deviceStatus.isScreenPrivate())
   await phone.pressButton(/^Unlock/, { timeoutMs: 5000 })
   await phone.waitForText(/^Export/)
 }
@@ -44,4 +48,11 @@ test('ios takes touches after a sheet is unmounted under the share sheet', async
   for (const name of ['Export', 'Share']) await phone.pressButton(name)
   await phone.waitUntil(() => phone.app.host.activity.getState() === 'paused')
   await assertTouchableAfterLock({ phone, time })
+})
+
+test("android keeps a vault take's export sheet while its file picker covers the app", async (context) => {
+  const { phone } = await openVaultTake(context, 'android')
+  for (const name of ['Export', 'Save to Files']) await phone.pressButton(name)
+  await phone.waitForText('Saved to Files')
+  assert.equal(phone.system.destinations.savedDocuments.length, 1)
 })

@@ -20,6 +20,7 @@ import { ProPage } from '#views/pages/pro-page.jsx'
 import { RecordingsPage } from '#views/pages/recordings-page.jsx'
 import { RedeemSeatPage } from '#views/pages/redeem-seat-page.jsx'
 import { RemotePage } from '#views/pages/remote-page.jsx'
+import { RestoreVaultPage } from '#views/pages/restore-vault-page.jsx'
 import { VaultPage } from '#views/pages/vault-page.jsx'
 import { VoicePage } from '#views/pages/voice-page.jsx'
 import { useColors } from '#views/styles/theme.js'
@@ -65,6 +66,7 @@ export function RootNavigator ({ navigationRef }) {
         <Stack.Screen name='Voice' component={VoicePage} />
         <Stack.Screen name='Luts' component={LutsPage} />
         <Stack.Screen name='Vault' component={VaultPage} />
+        <Stack.Screen name='RestoreVault' component={RestoreVaultPage} />
         <Stack.Screen name='Diagnostics' component={DiagnosticsPage} />
         <Stack.Screen name='Privacy' component={PrivacyPage} />
       </Stack.Navigator>

@@ -1,9 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock'
+import { useEffect } from 'react'
 import { useSelector } from 'react-redux'
 
 import { selectPlaintextItems, selectVaultRecordings, selectVaultTakes } from '#core/library/vault/vault-items.js'
 import { selectVault } from '#core/library/vault/vault-slice.js'
-import { AlertBox } from '#views/components/common/alert-box.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
@@ -11,20 +11,21 @@ import { Screen } from '#views/components/common/screen.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { ToggleRow } from '#views/components/common/toggle-row.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+import { RecoveryCodeSteps } from '#views/components/vault/recovery-code-steps.jsx'
+import { RecoverySection } from '#views/components/vault/recovery-section.jsx'
 import { UnlockButton } from '#views/components/vault/unlock-button.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatCount } from '#views/texts/format.js'
 
 export function VaultPage ({ navigation }) {
   const { vault } = useControllers()
-  const { settings, settingsProblem, isUnlocked, isAuthenticating, problem } = useSelector(selectVault)
-  const recordingCount = useSelector(selectVaultRecordings).length
-  const takeCount = useSelector(selectVaultTakes).length
-  const plaintextCount = useSelector(selectPlaintextItems).length
-  const hasItems = recordingCount + takeCount > 0
+  const { settings, isAuthenticating, isRecoveryCodeShown } = useSelector(selectVault)
+  useEffect(() => () => { vault.hideRecoveryCode() }, [vault])
 
+  // The key resets the scroll position, so the code appears on screen.
   return (
-    <Screen title='Vault'>
+    <Screen key={String(isRecoveryCodeShown)} title='Vault'>
+      {isRecoveryCodeShown && <RecoveryCodeSteps />}
       <ToggleRow
         title='Keep new captures in the vault'
         description={'Photos and takes are encrypted, stay out of your photo library, and open with your face, ' +
@@ -33,9 +34,25 @@ export function VaultPage ({ navigation }) {
         disabled={isAuthenticating}
         onChange={(value) => vault.setEnabled(value)}
       />
+      {!isRecoveryCodeShown && <VaultOverview navigation={navigation} />}
+    </Screen>
+  )
+}
+
+function VaultOverview ({ navigation }) {
+  const { vault } = useControllers()
+  const { settings, settingsProblem, isUnlocked, problem } = useSelector(selectVault)
+  const recordingCount = useSelector(selectVaultRecordings).length
+  const takeCount = useSelector(selectVaultTakes).length
+  const plaintextCount = useSelector(selectPlaintextItems).length
+  const hasItems = recordingCount + takeCount > 0
+
+  return (
+    <>
       {settingsProblem && <ProblemAlert problem={settingsProblem} />}
       {settingsProblem && !hasItems && <UnlockButton />}
       {problem && <ProblemAlert problem={problem} />}
+      {(settings.isEnabled || hasItems) && <RecoverySection />}
       {hasItems && (
         <Section title='In the vault'>
           <ListRow
@@ -53,14 +70,12 @@ export function VaultPage ({ navigation }) {
         </Section>
       )}
       <AppText color='textSecondary'>
-        The vault locks when you leave Tallycut, and you can shoot while it is locked. If you turn it off, what is
-        already in it stays there.
+        The vault locks when you leave Tallycut, and you can shoot while it is locked. If it is on at any phone that
+        films or hosts a take, they all encrypt that take. Turning it off leaves its items in it.
       </AppText>
-      <AlertBox
-        tone='warning'
-        title='Only this device has the key'
-        message='Save what you need to Files before you remove the screen lock or Tallycut.'
-      />
-    </Screen>
+      <AppText color='textSecondary'>
+        Its key and recovery code work on this device only. Save what you need to Files before you remove Tallycut.
+      </AppText>
+    </>
   )
 }

@@ -2,7 +2,7 @@
 //
 // A table entry is `{ title, message, tone, hasSettingsLink }`, or a function from `params` to one. `title` says what
 // happened and `message` what to do next. `tone` is `error` (the default), `warning` or `info`. A notice may also have
-// `action: { label, routeName }`, a button to a page that is reached from a role screen.
+// `action: { label, routeName, isGlobal }`, a button to a page. Without `isGlobal` it is shown only during a shoot.
 
 import { APP_TEXTS } from './app-texts.js'
 import { CAMERA_TEXTS } from './camera-texts.js'

@@ -1,3 +1,5 @@
+import { RECOVERY_CODE_LENGTH } from '#core/library/vault/recovery-codes.js'
+
 import { formatBytes } from './format.js'
 
 export const VAULT_TEXTS = {
@@ -27,13 +29,35 @@ export const VAULT_TEXTS = {
   },
   'vault/key-missing': {
     tone: 'warning',
-    title: 'New captures are not encrypted yet',
-    message: 'They are kept out of your photo library. Check that this device has a screen lock, then unlock the ' +
-      'vault in Settings.'
+    title: 'The vault could not make its key',
+    message: 'New captures stay out of your photo library, and are encrypted as soon as it can. If this lasts, ' +
+      'restart the device.'
   },
   'vault/key-lost': {
-    title: 'The vault’s earlier key is gone',
-    message: 'This happens when the screen lock is removed, or on a new device. Earlier items cannot be opened.'
+    title: 'Earlier items need your recovery code',
+    message: 'Removing the screen lock destroys the vault’s key. The code restores it on the device that gave it.',
+    action: { label: 'Type the recovery code', routeName: 'RestoreVault', isGlobal: true }
+  },
+  'vault/recovery-code-issued': {
+    tone: 'warning',
+    title: 'Your vault now has a recovery code',
+    message: 'Write it down. You need it if the screen lock is ever removed.',
+    action: { label: 'Show the code', routeName: 'Vault', isGlobal: true }
+  },
+  'vault/malformed-code': {
+    title: 'That is not a recovery code',
+    message: `A recovery code has ${RECOVERY_CODE_LENGTH} letters and digits, and no U. Check your copy.`
+  },
+  'vault/wrong-code': {
+    title: 'The code does not match',
+    message: 'That is not this device’s code. Check each character.'
+  },
+  'vault/device-unprotected': ({ slot = null, name = 'A phone', reason }) => {
+    const subject = slot === null ? name : `Camera ${slot} (${name})`
+    const [state, message] = reason === 'noScreenLock'
+      ? ['has no screen lock', 'Set one before you roll. Until then it cannot lock or open this shoot’s vault takes.']
+      : ['cannot encrypt', 'It could not make a key for this shoot’s vault takes. Restart it before you roll.']
+    return { tone: 'warning', title: `${subject} ${state}`, message }
   },
   'vault/damaged': {
     title: 'This vault item is damaged',

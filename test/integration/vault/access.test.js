@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { AppError } from '#core/foundation/common/app-error.js'
 import { selectIsVaultEnabled, selectIsVaultUnlocked } from '#core/library/vault/vault-slice.js'
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { createSoloRig } from '#test/support/recording-rig.js'
@@ -91,6 +92,18 @@ test('a working copy lasts until its last user releases it', async (context) => 
   await assertOnlyCiphertext(device, 1)
 })
 
+test('a working copy whose removal fails is removed by a retry', async (context) => {
+  const { time, device, capturePhoto } = await createVaultRig(context)
+  const { path } = await capturePhoto()
+  await device.controllers.vault.unlockVault()
+  const { release } = await getAppMediaStore(device).openUri(path)
+  const failRemoval = () => Promise.reject(new AppError('storage/write-failed', 'scripted failure'))
+  context.mock.method(device.services.mediaStore, 'remove', failRemoval, { times: 2 })
+  release()
+  await time.advanceClock(2000)
+  await assertOnlyCiphertext(device, 1)
+})
+
 test('turning the vault off, and even losing its settings, loses no item', async (context) => {
   const { device, capturePhoto } = await createVaultRig(context)
   const vaultPhoto = await capturePhoto()
@@ -112,7 +125,8 @@ test('nothing is encrypted to a key that the system has destroyed', async (conte
   await assertLocked(getAppMediaStore(device).get(photos[0].path))
   await device.controllers.vault.unlockVault()
   photos.push(await capturePhoto())
-  assert.deepEqual(device.listNoticeCodes(), ['vault/key-missing', 'vault/key-lost'])
+  assert.deepEqual(device.listNoticeCodes(), ['vault/key-lost'])
+  await assertOnlyCiphertext(device, 3)
 
   device.services.biometrics.state.answer = 'succeed'
   await device.controllers.vault.unlockVault()
@@ -122,15 +136,12 @@ test('nothing is encrypted to a key that the system has destroyed', async (conte
   await assert.rejects(getAppMediaStore(device).get(earlierPhoto.path), { code: 'vault/key-lost' })
 })
 
-test('a key that is destroyed during an encryption leaves the plaintext for the next key', async (context) => {
-  const { time, device, capturePhoto } = await createVaultRig(context)
+test('a key that is destroyed during an encryption is replaced before the plaintext is removed', async (context) => {
+  const { device, capturePhoto } = await createVaultRig(context)
   const { biometrics, mediaStore } = device.services
   context.mock.method(mediaStore, 'flush', async () => { biometrics.state.secret = null }, { times: 1 })
   const photo = await capturePhoto()
-  assert.deepEqual(await listStoredPaths(device), [photo.path])
-
-  await device.controllers.vault.unlockVault()
-  await time.advanceClock(10)
   await assertOnlyCiphertext(device, 1)
+  await device.controllers.vault.unlockVault()
   await assertReadable(device, photo)
 })

@@ -10,12 +10,12 @@ export const storagePolicySlice = createSlice({
     spaceFactor: 1,
     /** By path: why the file cannot be read now. */
     readBlockers: {},
-    /** The directories that must not hold an unfinished download now. */
-    closedDirectories: []
+    /** `{ code, params }` for each phone of the shoot that could not store the next take as the wrapper requires. */
+    shootProblems: []
   },
   reducers: { setPolicy: (policy, { payload }) => payload }
 })
 
 export const selectStoragePolicy = (state) => state.storagePolicy
 export const selectReadBlocker = (state, path) => state.storagePolicy.readBlockers[path] ?? null
-export const selectIsDirectoryClosed = (state, directory) => state.storagePolicy.closedDirectories.includes(directory)
+export const selectStorageShootProblems = (state) => state.storagePolicy.shootProblems

@@ -11,9 +11,8 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
-import { selectIsDirectoryClosed, selectStoragePolicy } from '#core/foundation/storage/storage-policy-slice.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
-import { getTakeDirectory, isSameProxy } from '#core/library/takes/take.js'
+import { isSameProxy } from '#core/library/takes/take.js'
 import { selectClipEntries, selectTakeEntities } from '#core/library/takes/takes-slice.js'
 import { createFileReceiver } from '#core/link/file-protocol/file-receiver.js'
 
@@ -35,7 +34,6 @@ export function createProxyCollector ({
   const removeFile = (path) => removeWorkingFile({ logger, mediaStore }, path)
   const listEntries = ({ clip }) => selectClipEntries(store.getState(), clip)
   const isPending = (entry) => listEntries(entry).some(({ clip }) => isSameProxy(clip, entry.clip) && !clip.proxyPath)
-  const canKeepDownloads = ({ id }) => !selectIsDirectoryClosed(store.getState(), getTakeDirectory(id))
 
   const updateClip = (entry, changes) => Promise.all(store.batchUpdates(() =>
     listEntries(entry).map(({ take }) => takeWriter.updateClip(take.id, { clip: entry.clip, changes }))))
@@ -62,8 +60,7 @@ export function createProxyCollector ({
       const { sizeBytes } = await receiver.receiveFile({ deviceId, fileId, path, signal, onProgress })
       if (!signal.aborted) updateClip(job, { isProxyVerified: true, proxyBytesReceived: sizeBytes })
     } finally {
-      const mustDiscard = selectIsEvicting(store.getState()) || !canKeepDownloads(job.take)
-      if (!isPending(job) || (signal.aborted && mustDiscard)) await removeDownload(job)
+      if (!isPending(job) || (signal.aborted && selectIsEvicting(store.getState()))) await removeDownload(job)
     }
   }
 
@@ -104,7 +101,7 @@ export function createProxyCollector ({
     const state = store.getState()
     const [canRemux, canDownload] = [!selectIsRecordingInternally(state), selectHasSpaceToDownload(state)]
     return selectPendingClips(state).map((entry) => buildJob(entry))
-      .filter((job) => job && (job.runStep === remuxProxy ? canRemux : canDownload && canKeepDownloads(job.take)))
+      .filter((job) => job && (job.runStep === remuxProxy ? canRemux : canDownload))
   }
 
   /** A downloaded file goes once its clip is replaced or deleted, and storage knows it. */
@@ -133,7 +130,7 @@ export function createProxyCollector ({
     subscribeToSelector(store, selectIsEvicting, (isEvicting) => {
       if (isEvicting) selectPendingClips(store.getState()).filter(progress.hasDownloadedBytes).forEach(evictDownload)
     }),
-    ...[selectPendingClips, selectHasSpaceToDownload, selectIsRecordingInternally, selectStoragePolicy]
+    ...[selectPendingClips, selectHasSpaceToDownload, selectIsRecordingInternally]
       .map((selector) => subscribeToSelector(store, selector, scheduler.requestUpdate)),
     ...[selectDelayReasons, selectTransports]
       .map((selector) => subscribeToSelector(store, selector, scheduler.retryJobs))

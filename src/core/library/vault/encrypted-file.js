@@ -35,7 +35,7 @@ function encodeInteger (value, byteCount) {
   return bytes
 }
 
-const getChunkParameters = (key, chunkIndex) =>
+export const getChunkParameters = (key, chunkIndex) =>
   ({ key, nonce: encodeInteger(chunkIndex, NONCE_BYTES), associatedData: NO_BYTES })
 
 // The ephemeral key makes the wrapping key unique to one file, so its nonce can be constant.
@@ -55,30 +55,36 @@ export function assertNotAborted (signal, path) {
   if (signal?.aborted) throw new AppError('vault/cancelled', `the job on path ${path} was aborted`)
 }
 
-/** Encrypts the first `sizeBytes` of `sourcePath` into the new file `outputPath`, under a new file key. */
+/**
+ * Encrypts the first `sizeBytes` of `sourcePath` into the new file `outputPath`, and resolves to its new file key.
+ * `throttleChunk()` is awaited between chunks.
+ */
 export async function writeEncryptedFile ({
-  mediaStore, crypto, publicKey, sourcePath, sizeBytes, outputPath, signal
+  mediaStore, crypto, publicKey, sourcePath, sizeBytes, outputPath, signal, throttleChunk
 }) {
   const fileKey = crypto.getRandomBytes(KEY_BYTES)
   // Reused, because an allocation for each chunk is the largest cost after the cipher.
   const buffer = new Uint8Array(STORED_CHUNK_BYTES)
   await mediaStore.append(outputPath, buildHeader({ crypto, publicKey, fileKey, sizeBytes }))
   for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
+    if (offset > 0) await throttleChunk?.()
     assertNotAborted(signal, sourcePath)
     const plaintext = await readExactRange(mediaStore, sourcePath, offset, Math.min(CHUNK_BYTES, sizeBytes - offset))
     const output = buffer.subarray(0, plaintext.length + TAG_BYTES)
     const ciphertext = crypto.encrypt({ ...getChunkParameters(fileKey, offset / CHUNK_BYTES), plaintext, output })
     await mediaStore.append(outputPath, ciphertext)
   }
+  return fileKey
 }
 
 /**
  * Both this function and its result's `readRange` reject with `vault/damaged`.
  *
- * @param {(publicKey: Uint8Array) => Promise<Uint8Array>} options.getPrivateKey
- * @returns {Promise<{ sizeBytes: number, readRange: (offset: number, length: number) => Promise<Uint8Array> }>}
+ * @param {(publicKey: Uint8Array) => Promise<Uint8Array>} options.getPrivateKey Not called if `knownFileKey` is given.
+ * @returns {Promise<{ sizeBytes: number, fileKey: Uint8Array,
+ *   readRange: (offset: number, length: number) => Promise<Uint8Array> }>}
  */
-export async function openEncryptedFile ({ mediaStore, crypto, path, getPrivateKey }) {
+export async function openEncryptedFile ({ mediaStore, crypto, path, getPrivateKey, knownFileKey }) {
   const createDamageError = (reason, cause) => new AppError('vault/damaged', `path ${path}: ${reason}`, { cause })
   function decryptPart (partName, ciphertext, getParameters) {
     try {
@@ -96,12 +102,16 @@ export async function openEncryptedFile ({ mediaStore, crypto, path, getPrivateK
   if (await mediaStore.getSizeBytes(path) !== computeEncryptedBytes(sizeBytes)) {
     throw createDamageError(`the length does not match sizeBytes ${sizeBytes}`)
   }
-  const keys = {
-    privateKey: await getPrivateKey(header.slice(PUBLIC_KEY_OFFSET, EPHEMERAL_KEY_OFFSET)),
-    publicKey: header.slice(EPHEMERAL_KEY_OFFSET, FILE_KEY_OFFSET)
+
+  async function unwrapFileKey () {
+    const keys = {
+      privateKey: await getPrivateKey(header.slice(PUBLIC_KEY_OFFSET, EPHEMERAL_KEY_OFFSET)),
+      publicKey: header.slice(EPHEMERAL_KEY_OFFSET, FILE_KEY_OFFSET)
+    }
+    return decryptPart('the header', header.slice(FILE_KEY_OFFSET), () =>
+      getWrappingParameters({ crypto, keys, preamble: header.slice(0, FILE_KEY_OFFSET) }))
   }
-  const fileKey = decryptPart('the header', header.slice(FILE_KEY_OFFSET), () =>
-    getWrappingParameters({ crypto, keys, preamble: header.slice(0, FILE_KEY_OFFSET) }))
+  const fileKey = knownFileKey ?? await unwrapFileKey()
   let lastChunk = null
 
   async function readChunk (index) {
@@ -121,5 +131,5 @@ export async function openEncryptedFile ({ mediaStore, crypto, path, getPrivateK
     return concatBytes(...parts)
   }
 
-  return { sizeBytes, readRange }
+  return { sizeBytes, fileKey, readRange }
 }

@@ -1,19 +1,21 @@
-// Wraps a persisted collection, and is the only writer of its records' `isInVault`. A record that is created while the
-// vault is on gets the field. Its feature keeps it as it keeps any field that it does not change.
+// Wraps a persisted collection, and is the only writer of its records' `isInVault` and `vaultReceipts`. A record that
+// is created while the vault is on is in it. Its feature keeps both fields as it keeps any that it does not change.
 
-import { BOOLEAN_SCHEMA, defineObject, defineVariant } from '#core/foundation/common/schema.js'
+import {
+  BOOLEAN_SCHEMA, defineArray, defineObject, defineVariant, STRING_SCHEMA
+} from '#core/foundation/common/schema.js'
 import { createPersistedCollection } from '#core/foundation/storage/persisted-collection.js'
 
 import { selectIsVaultEnabled } from './vault-slice.js'
 
-/** Returns an object or variant `schema` with the optional property `isInVault`. */
-export const addVaultProperty = (schema) => schema.type === 'variant'
-  ? defineVariant(schema.key, schema.options.map(addVaultProperty))
-  : defineObject(schema.entries, { isInVault: BOOLEAN_SCHEMA })
+/** Returns an object or variant `schema` with the vault's optional properties. */
+const addVaultProperties = (schema) => schema.type === 'variant'
+  ? defineVariant(schema.key, schema.options.map(addVaultProperties))
+  : defineObject(schema.entries, { isInVault: BOOLEAN_SCHEMA, vaultReceipts: defineArray(STRING_SCHEMA) })
 
 export function createVaultCollection ({ store, clock, recordStore, notices, definition }) {
   const { keyPrefix, selectById, actions } = definition
-  const format = { ...definition.format, schema: addVaultProperty(definition.format.schema) }
+  const format = { ...definition.format, schema: addVaultProperties(definition.format.schema) }
   const collection =
     createPersistedCollection({ store, clock, recordStore, notices, keyPrefix, format, selectById, actions })
 
@@ -25,10 +27,17 @@ export function createVaultCollection ({ store, clock, recordStore, notices, def
       return collection.saveEntity(isAdded ? { ...entity, isInVault: true } : entity)
     },
 
-    /** An unknown `id` changes nothing. */
+    /** Resolves to whether the record is stored. An unknown `id` changes nothing. */
     addToVault (id) {
       const entity = selectById(store.getState(), id)
-      if (entity && !entity.isInVault) collection.saveEntity({ ...entity, isInVault: true })
+      if (!entity || entity.isInVault) return collection.flushEntity(id)
+      return collection.saveEntity({ ...entity, isInVault: true })
+    },
+
+    /** Stores a peer's confirmation (vault-sync.js). */
+    addReceipt (id, receipt) {
+      const entity = selectById(store.getState(), id)
+      if (entity) collection.saveEntity({ ...entity, vaultReceipts: [...entity.vaultReceipts ?? [], receipt] })
     }
   }
 }

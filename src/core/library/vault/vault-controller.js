@@ -1,69 +1,89 @@
-// Turns the vault on and off, and unlocks it, each after a biometric or the passcode. It locks in the background.
-// Turning it off changes only what happens to new captures. No action rejects.
+// Turns the vault on and off, unlocks it and restores it, each after a biometric or the passcode. Turning it off
+// changes only what happens to new captures. No action rejects.
 
 import { subscribeAbort } from '#core/foundation/common/abort.js'
-import { decodeHex, encodeHex } from '#core/foundation/common/bytes.js'
+import { serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
 
+import { createRecoveryCodes } from './recovery-codes.js'
+import { createVaultAuthenticator } from './vault-authenticator.js'
+import { FOREGROUND_DELAY_MS, subscribeAutoLock } from './vault-auto-lock.js'
+import { createVaultCollection } from './vault-collection.js'
 import { createVaultEncryptor } from './vault-encryptor.js'
 import { subscribeStoragePolicy } from './vault-policy.js'
+import { DELETED_TAKE_COLLECTION } from './vault-receipts.js'
 import { createVaultSettings } from './vault-settings.js'
-import { selectVault, selectVaultSettings, vaultSlice } from './vault-slice.js'
-import { removeAbandonedDownloads } from './vault-transfers.js'
+import { subscribeVaultShoot } from './vault-shoot.js'
+import { selectVault, vaultSlice } from './vault-slice.js'
+import { subscribeVaultSync } from './vault-sync.js'
 
-// Android's passcode screen can answer just before the app is in the foreground again.
-const FOREGROUND_DELAY_MS = 1000
-
+/** `storage` comes from `createVaultStorage`, and both collections from `createVaultCollection`. */
 export function createVaultController ({
-  store, clock, crypto, keyValueStore, logger, mediaStore, system, notices, wakeLock, keyring, files,
-  runWithWorkingCopies
+  store, biometrics, clock, crypto, keyValueStore, logger, system, recordStore, hub, notices, wakeLock, storage,
+  recordingCollection, takeCollection, isTakeDeleted, selectCameras, selectRollingTake
 }) {
+  const { keyring, files, downloads, runWithWorkingCopies } = storage
   const disposer = createDisposer()
-  const encryptor = createVaultEncryptor({ store, clock, logger, notices, wakeLock, files })
-  const { loadSettings, repairSettings, saveSettings } =
-    createVaultSettings({ store, clock, keyValueStore, logger, notices })
-  const getSettings = () => selectVaultSettings(store.getState())
+  const collections = {
+    recording: recordingCollection,
+    take: takeCollection,
+    deletedTake: createVaultCollection({ store, clock, recordStore, notices, definition: DELETED_TAKE_COLLECTION })
+  }
+  const encryptor = createVaultEncryptor({ store, clock, logger, notices, wakeLock, keyring, files, collections })
+  const settings = createVaultSettings({ store, clock, keyValueStore, logger, notices })
+  const recoveryCodes = createRecoveryCodes({ store, crypto, logger, recordStore, keyring })
+  const authenticateUser = createVaultAuthenticator({ store, notices, keyring, settings, recoveryCodes })
   const updateVault = (changes) => store.dispatch(vaultSlice.actions.updateVault(changes))
+  let shownCode = null
 
-  function lockVault () {
+  function setShownCode (code) {
+    shownCode = code
+    updateVault({ isRecoveryCodeShown: code !== null })
+  }
+
+  function lockFiles () {
     keyring.lockKeys()
     files.closeReaders()
     updateVault({ isUnlocked: false })
   }
 
-  /** Nothing more is encrypted to a public key whose private key is gone. */
-  async function discardPublicKey () {
-    await repairSettings()
-    if (!getSettings().publicKey) return
-    notices.showNotice('vault/key-lost')
-    await saveSettings({ publicKey: null })
+  function lockVault () {
+    lockFiles()
+    setShownCode(null)
   }
 
-  async function ensureKeyPair () {
-    if (getSettings().publicKey) {
-      await keyring.getPrivateKey(decodeHex(getSettings().publicKey)).catch((error) => {
-        if (error.code !== 'vault/key-lost') throw error
-        return discardPublicKey()
-      })
-    }
-    if (!getSettings().publicKey) await saveSettings({ publicKey: encodeHex(await keyring.createKeyPair()) })
-  }
-
-  /** Prompts, and runs `task` on success. The keys stay in memory only if the vault is unlocked afterwards. */
-  async function runAuthenticated (task) {
-    if (selectVault(store.getState()).isAuthenticating) return
+  /** Prompts, runs `task`, and resolves to whether both succeeded. The keys stay in memory only if `task` unlocks. */
+  async function runAuthenticated (task, options) {
+    if (selectVault(store.getState()).isAuthenticating) return false
     updateVault({ isAuthenticating: true })
     try {
-      await keyring.unlockKeys({ onSecretMissing: discardPublicKey })
-      await repairSettings()
-      await ensureKeyPair()
-      await task()
+      await task(await authenticateUser(options))
+      return true
     } catch (error) {
       if (error.code !== 'biometrics/cancelled') notices.reportError(error)
+      return false
+    } finally {
+      if (!selectVault(store.getState()).isUnlocked) lockFiles()
+      updateVault({ isAuthenticating: false })
     }
-    if (!selectVault(store.getState()).isUnlocked) lockVault()
-    updateVault({ isAuthenticating: false })
+  }
+
+  /** False if the prompt was answered after the user had left the app. */
+  async function isUserPresent () {
+    if (!system.isInForeground()) await waitForDelay(clock, FOREGROUND_DELAY_MS)
+    return system.isInForeground() && keyring.isUnlocked()
+  }
+
+  async function showCode () {
+    if (await isUserPresent()) setShownCode(recoveryCodes.getCurrentCode())
+  }
+
+  async function unlockFiles ({ isCodeIssued, wasKeyLost }) {
+    updateVault({ isUnlocked: await isUserPresent() })
+    if (!isCodeIssued) return
+    await showCode()
+    if (!wasKeyLost) notices.showNotice('vault/recovery-code-issued')
   }
 
   disposer.add(subscribeStoragePolicy(store))
@@ -71,12 +91,29 @@ export function createVaultController ({
   return {
     lockVault,
     dispose: disposer.dispose,
-    setEnabled: (isEnabled) => runAuthenticated(() => saveSettings({ isEnabled })),
+    unlockVault: () => runAuthenticated(unlockFiles),
 
-    unlockVault: () => runAuthenticated(async () => {
-      if (!system.isInForeground()) await waitForDelay(clock, FOREGROUND_DELAY_MS)
-      updateVault({ isUnlocked: system.isInForeground() && keyring.isUnlocked() })
+    setEnabled: (isEnabled) => runAuthenticated(async ({ isCodeIssued }) => {
+      await settings.saveSettings({ isEnabled })
+      if (isEnabled || isCodeIssued) await showCode()
     }),
+
+    /** Null unless `isRecoveryCodeShown`. The code is never in the store. */
+    getRecoveryCode: () => shownCode,
+    showRecoveryCode: () => runAuthenticated(showCode),
+    hideRecoveryCode: () => setShownCode(null),
+
+    /** Checks the user's copy of the code. Resolves to `{ problem }`. */
+    confirmRecoveryCode: (text) => recoveryCodes.confirmCode(text).then(() => {
+      setShownCode(null)
+      return { problem: null }
+    }, (error) => ({ problem: serializeError(error) })),
+
+    /** Prompts and unlocks. Resolves to `{ isRestored, problem }`; a failed prompt is a notice, not a `problem`. */
+    restoreVault: (text) => recoveryCodes.confirmCode(text).then(
+      async (restoredCode) => ({ isRestored: await runAuthenticated(unlockFiles, { restoredCode }), problem: null }),
+      (error) => ({ isRestored: false, problem: serializeError(error) })
+    ),
 
     /** Keeps `paths` decrypted until the returned function is called. `onSettled(error?)` follows the decryption. */
     retainWorkingCopies (paths, onSettled) {
@@ -84,7 +121,7 @@ export function createVaultController ({
       const { signal } = abortController
       const abortEvent = new Promise((resolve) => subscribeAbort(signal, resolve))
       const reportResult = (error) => { if (!signal.aborted) onSettled(error) }
-      runWithWorkingCopies(paths, signal, () => {
+      runWithWorkingCopies({ paths, signal }, () => {
         reportResult()
         return abortEvent
       }).catch(reportResult)
@@ -92,11 +129,19 @@ export function createVaultController ({
     },
 
     async initialize () {
-      await loadSettings()
-      disposer.add(encryptor.dispose, system.onForegroundChange((isInForeground) => isInForeground || lockVault()))
+      await settings.loadSettings()
+      await collections.deletedTake.loadEntities().catch(notices.reportError)
+      disposer.add(
+        encryptor.dispose,
+        downloads.dispose,
+        collections.deletedTake.dispose,
+        subscribeAutoLock({ store, clock, system, lockVault }),
+        subscribeVaultShoot({ store, biometrics, clock, keyring, collections, selectCameras, selectRollingTake }),
+        subscribeVaultSync({ store, clock, logger, hub, collections, isTakeDeleted })
+      )
       await encryptor.initialize()
-      removeAbandonedDownloads({ store, crypto, logger, mediaStore })
-        .catch((error) => logger.warn('the downloads of vault takes were not listed', error))
+      downloads.initialize()
+      await recoveryCodes.loadRecords()
     }
   }
 }

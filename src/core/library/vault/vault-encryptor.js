@@ -1,34 +1,43 @@
-// Encrypts each vault item that is still plaintext, and removes the working copies that a crash left. A take needs the
-// disk for itself, so a Roll aborts the encryption of a video, which starts again after that take.
+// Encrypts each vault item that is still plaintext, and removes the working copies that a crash or a failure left. The
+// key of a file that a transfer still needs stays in memory until that transfer ends.
 
-import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'
-import { decodeHex } from '#core/foundation/common/bytes.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
+import { isSameJson } from '#core/foundation/common/json.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
 
-import { getEncryptedPath, getPartialPath } from './vault-files.js'
 import { selectPlaintextItems, selectVaultItems } from './vault-items.js'
-import { selectVault, selectVaultSettings, vaultSlice } from './vault-slice.js'
+import { getEncryptedPath, getPartialPath } from './vault-paths.js'
+import { selectIsVaultUnlocked, selectVault, selectVaultSettings, vaultSlice } from './vault-slice.js'
 
 // The file is being deleted, or is on a drive that is not plugged in.
 const ABSENT_FILE_CODES = ['storage/not-found', 'storage/drive-missing']
 
-export function createVaultEncryptor ({ store, clock, logger, notices, wakeLock, files }) {
+export function createVaultEncryptor ({ store, clock, logger, notices, wakeLock, keyring, files, collections }) {
   const disposer = createDisposer()
   const getVault = () => selectVault(store.getState())
   const updateVault = (changes) => store.dispatch(vaultSlice.actions.updateVault(changes))
+  const isTransferSource = (path) => Boolean(selectVaultItems(store.getState()).get(path)?.transferStep)
   const isMounted = (path) => getPathVolume(path) === 'internal' || selectIsDriveMounted(store.getState())
 
   /** Also drops the paths that are no longer items, because each export of a take has the same path. */
   function updateEncryptedPaths (addedPaths = []) {
     const items = selectVaultItems(store.getState())
-    const previousPaths = getVault().encryptedPaths
-    const encryptedPaths = [...new Set([...previousPaths, ...addedPaths])].filter((path) => items.has(path))
-    if (addedPaths.length > 0 || encryptedPaths.length < previousPaths.length) updateVault({ encryptedPaths })
+    const { encryptedPaths, retainedPaths } = getVault()
+    const changes = {
+      encryptedPaths: [...new Set([...encryptedPaths, ...addedPaths])].filter((path) => items.has(path)),
+      retainedPaths: files.pruneFileKeys(isTransferSource)
+    }
+    if (!isSameJson(changes, { encryptedPaths, retainedPaths })) updateVault(changes)
+  }
+
+  /** A key that is unavailable now makes its transfer ask for the unlock. */
+  async function retainTransferKeys (encryptedPaths) {
+    await Promise.allSettled(encryptedPaths.filter(isTransferSource).map(files.retainFileKey))
+    updateEncryptedPaths(encryptedPaths)
   }
 
   /** One listing for each directory, so a launch does not open every file. */
@@ -43,26 +52,21 @@ export function createVaultEncryptor ({ store, clock, logger, notices, wakeLock,
       const wasInterrupted = storedPaths.has(isEncrypted ? path : getPartialPath(path))
       if (wasInterrupted ? await files.reconcileFile(path) : isEncrypted) encryptedPaths.push(path)
     }
-    updateEncryptedPaths(encryptedPaths)
+    await retainTransferKeys(encryptedPaths)
   }
 
-  function listJobs () {
-    const state = store.getState()
-    const { isEnabled, publicKey } = selectVaultSettings(state)
-    // A host that only received a camera's vault take has no key until its first unlock.
-    if (!isEnabled && !publicKey) return []
-    return selectPlaintextItems(state).flatMap(({ path, isPhoto, isDeferred }) => {
-      if (isDeferred || !isMounted(path) || (!isPhoto && selectIsRecording(state))) return []
-      return { key: `${path} ${publicKey}`, queueId: isPhoto ? 'photo' : 'video', path, publicKey }
-    })
-  }
+  const listJobs = () => selectPlaintextItems(store.getState()).filter(({ path }) => isMounted(path))
+    .map(({ path, owner, isPhoto }) => ({ key: path, queueId: isPhoto ? 'photo' : 'video', path, owner }))
 
-  async function runJob (job, signal) {
-    if (!job.publicKey) throw new AppError('vault/key-missing', 'publicKey is null')
-    const publicKey = decodeHex(job.publicKey)
+  async function runJob ({ path, owner }, signal) {
+    // After a restart, only the stored `isInVault` leads to the encrypted file.
+    if (!await collections[owner.type].flushEntity(owner.id)) {
+      throw new AppError('storage/write-failed', `the ${owner.type} of path ${path} is not stored`)
+    }
+    const getKey = () => keyring.getEncryptionKey(selectVaultSettings(store.getState()).publicKey)
     // The system suspends the app when the screen goes off.
-    await files.encryptFile({ path: job.path, publicKey, signal }).finally(wakeLock.acquireLock())
-    updateEncryptedPaths([job.path])
+    await files.encryptFile({ path, getKey, signal }).finally(wakeLock.acquireLock())
+    updateEncryptedPaths([path])
   }
 
   function reportFailure (error) {
@@ -90,8 +94,12 @@ export function createVaultEncryptor ({ store, clock, logger, notices, wakeLock,
         subscribeToSelector(store, selectIsDriveMounted, refreshFiles),
         subscribeToSelector(store, selectVaultItems, () => updateEncryptedPaths()),
         subscribeToSelector(store, selectPlaintextItems, handlePlaintextItems),
-        subscribeToSelector(store, selectVaultSettings, scheduler.requestUpdate),
-        subscribeToSelector(store, selectIsRecording, scheduler.requestUpdate)
+        subscribeToSelector(store, selectVaultSettings, scheduler.retryJobs),
+        subscribeToSelector(store, selectIsVaultUnlocked, (isUnlocked) =>
+          isUnlocked && retainTransferKeys(getVault().encryptedPaths)),
+        // Its job removes the plaintext of a file that is already encrypted.
+        files.onRemovalFailure((path) =>
+          updateVault({ encryptedPaths: getVault().encryptedPaths.filter((otherPath) => otherPath !== path) }))
       )
       scheduler.requestUpdate()
     }

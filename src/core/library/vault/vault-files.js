@@ -2,26 +2,24 @@
 // the item, and a file at `<path>` is a working copy that lasts only while it is leased.
 
 import { AppError } from '#core/foundation/common/app-error.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
 
 import {
   assertNotAborted, CHUNK_BYTES, computeEncryptedBytes, computePlaintextBytes, openEncryptedFile, writeEncryptedFile
 } from './encrypted-file.js'
+import { getEncryptedPath, getPartialPath, listStoredPaths } from './vault-paths.js'
 
 const MAX_READER_COUNT = 8
 
-// An encrypted copy is beside its plaintext, so that both are on one volume.
-export const getEncryptedPath = (path) => `${path}.vault`
-export const getPartialPath = (path) => `${path}.vault.part`
-
-/** The inverse of both functions above. Any other path is returned unchanged. */
-export const getItemPath = (storedPath) => storedPath.replace(/\.vault(\.part)?$/, '')
-
 /** `mediaStore` is the device's own. */
-export function createVaultFiles ({ crypto, logger, mediaStore, keyring, space }) {
+export function createVaultFiles ({ crypto, logger, mediaStore, keyring, space, isItem, throttleChunk }) {
   const entriesByPath = new Map()
+  const removalFailure = createEmitter()
   const readersByPath = new Map()
+  /** These outlast a lock, so that a transfer needs no prompt. */
+  const retainedKeysByPath = new Map()
   const isStored = async (path) => await mediaStore.getSizeBytes(path) !== null
   const isEncrypted = (path) => isStored(getEncryptedPath(path))
 
@@ -29,8 +27,8 @@ export function createVaultFiles ({ crypto, logger, mediaStore, keyring, space }
   function openReader (path) {
     if (!readersByPath.has(path)) {
       if (readersByPath.size === MAX_READER_COUNT) readersByPath.delete(readersByPath.keys().next().value)
-      const { getPrivateKey } = keyring
-      const reader = openEncryptedFile({ mediaStore, crypto, path: getEncryptedPath(path), getPrivateKey })
+      const keys = { getPrivateKey: keyring.getPrivateKey, knownFileKey: retainedKeysByPath.get(path) }
+      const reader = openEncryptedFile({ mediaStore, crypto, path: getEncryptedPath(path), ...keys })
       readersByPath.set(path, reader)
       reader.catch(() => readersByPath.delete(path))
     }
@@ -58,27 +56,34 @@ export function createVaultFiles ({ crypto, logger, mediaStore, keyring, space }
     return true
   })
 
-  async function writeEncryptedCopy ({ path, publicKey, signal }) {
-    const outputPath = getPartialPath(path)
+  async function measurePlaintext (path) {
     const sizeBytes = await mediaStore.getSizeBytes(path)
     if (!sizeBytes) throw new AppError('storage/not-found', `path ${path} is absent or empty`)
+    return sizeBytes
+  }
+
+  /** Leaves no copy if `key` was destroyed meanwhile, as when the screen lock is removed while the app is suspended. */
+  async function writeEncryptedCopy ({ path, key: { publicKey, isUsable }, signal }) {
+    const outputPath = getPartialPath(path)
+    const sizeBytes = await measurePlaintext(path)
     try {
-      await keyring.assertPrivateKeyExists(publicKey)
       await mediaStore.remove(outputPath)
       await space.assertEncryptedCopyFits(path, computeEncryptedBytes(sizeBytes))
-      await writeEncryptedFile({ mediaStore, crypto, publicKey, sourcePath: path, sizeBytes, outputPath, signal })
+      const fileKey = await writeEncryptedFile({
+        mediaStore, crypto, publicKey, sourcePath: path, sizeBytes, outputPath, signal, throttleChunk
+      })
       await mediaStore.flush(outputPath)
-      // The screen lock may have been removed while the app was suspended during the write.
-      await keyring.assertPrivateKeyExists(publicKey)
+      if (!await isUsable()) return
       await runExclusively(path, async () => {
-        if (await mediaStore.getSizeBytes(outputPath) !== computeEncryptedBytes(await mediaStore.getSizeBytes(path))) {
+        if (await mediaStore.getSizeBytes(outputPath) !== computeEncryptedBytes(await measurePlaintext(path))) {
           throw new AppError('storage/write-failed', `outputPath ${outputPath} does not hold all of path ${path}`)
         }
+        assertNotAborted(signal, path)
         await mediaStore.move(outputPath, getEncryptedPath(path))
+        retainedKeysByPath.set(path, fileKey)
       })
-    } catch (error) {
+    } finally {
       await removeWorkingFile({ logger, mediaStore }, outputPath)
-      throw error
     }
   }
 
@@ -92,32 +97,51 @@ export function createVaultFiles ({ crypto, logger, mediaStore, keyring, space }
         await mediaStore.append(path, await (await openReader(path)).readRange(offset, CHUNK_BYTES))
       }
     } catch (error) {
-      await removeWorkingFile({ logger, mediaStore }, path)
+      await mediaStore.remove(path).catch(() => removalFailure.emit(path))
       throw error
     }
   }
 
   return {
     reconcileFile,
+    runExclusively,
     listStoredFiles: (directory) => mediaStore.list(directory),
 
-    /** Drops every file key and decrypted chunk. */
+    /** Drops every decrypted chunk, and every file key that is not retained. */
     closeReaders: () => readersByPath.clear(),
 
-    async encryptFile (options) {
-      if (await reconcileFile(options.path)) return
-      await writeEncryptedCopy(options)
-      await reconcileFile(options.path)
+    /** Retains the new file's key. `getKey` resolves to a result of the keyring's `getEncryptionKey`. */
+    async encryptFile ({ path, getKey, signal }) {
+      while (!await reconcileFile(path)) await writeEncryptedCopy({ path, key: await getKey(), signal })
     },
 
-    /** Keeps a plaintext file at `path` until the resolved function is called. That function never rejects. */
+    async retainFileKey (path) { retainedKeysByPath.set(path, (await openReader(path)).fileKey) },
+
+    /** Drops each retained key for whose path `isNeeded` is false, and returns the remaining paths. */
+    pruneFileKeys (isNeeded) {
+      for (const path of retainedKeysByPath.keys()) {
+        if (!isNeeded(path)) for (const map of [retainedKeysByPath, readersByPath]) map.delete(path)
+      }
+      return [...retainedKeysByPath.keys()]
+    },
+
+    /**
+     * Keeps a plaintext file at `path` until the resolved function is called. That function never rejects. `path` need
+     * not be an item yet, so a reader keeps a file that joins the vault meanwhile.
+     */
     leaseFile: (path, signal) => runExclusively(path, async (entry) => {
-      if (entry.leaseCount === 0 && await isEncrypted(path)) await writeWorkingCopy(path, signal)
+      const hasEncryptedCopy = async () => isItem(path) && isEncrypted(path)
+      if (entry.leaseCount === 0 && await hasEncryptedCopy()) await writeWorkingCopy(path, signal)
       entry.leaseCount++
       return () => runExclusively(path, async () => {
-        if (--entry.leaseCount === 0 && await isEncrypted(path)) await mediaStore.remove(path)
-      }).catch((error) => logger.warn(`the working copy at path ${path} remains`, error))
+        if (--entry.leaseCount === 0 && await hasEncryptedCopy()) await mediaStore.remove(path)
+      }).catch((error) => {
+        logger.warn(`the working copy at path ${path} remains`, error)
+        removalFailure.emit(path)
+      })
     }),
+    /** Calls `listener(path)` for a working copy whose removal failed. */
+    onRemovalFailure: removalFailure.subscribe,
 
     readRange: (path, offset, length) => runExclusively(path, async () => await isEncrypted(path)
       ? (await openReader(path)).readRange(offset, length)
@@ -129,7 +153,7 @@ export function createVaultFiles ({ crypto, logger, mediaStore, keyring, space }
     }),
 
     removeFile: (path) => runExclusively(path, async () => {
-      for (const filePath of [path, getPartialPath(path), getEncryptedPath(path)]) await mediaStore.remove(filePath)
+      for (const filePath of listStoredPaths(path)) await mediaStore.remove(filePath)
       readersByPath.clear()
     })
   }

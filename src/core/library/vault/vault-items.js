@@ -4,19 +4,17 @@ import { createSelector } from '@reduxjs/toolkit'
 
 import { getProxyPath, isProxyComplete } from '#core/capture/recordings/recording.js'
 import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
-import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { selectAllTakes, selectTakeById, selectTakeRender } from '#core/library/takes/takes-slice.js'
-import { selectTransports } from '#core/library/transfers/transfers-slice.js'
-import { selectRole } from '#core/peers/membership/membership-slice.js'
 
-import { selectIsVaultUnlocked, selectVault } from './vault-slice.js'
+import { selectIsVaultEnabled, selectIsVaultUnlocked, selectVault } from './vault-slice.js'
 
 /**
  * @typedef {object} VaultItem A finished file of a photo or take that is in the vault.
  * @property {string} path The path that the rest of the app uses.
  * @property {number} sizeBytes
  * @property {boolean} [isPhoto]
- * @property {boolean} [isDeferred] Work in progress needs the plaintext, so it is not encrypted or locked yet.
+ * @property {{ type: 'recording' | 'take', id: string }} owner The record that makes it an item.
+ * @property {'transcode' | 'send'} [transferStep] What a pending transfer may do with it while the vault is locked.
  */
 
 // One instance, so that a device without vault items notifies no subscriber.
@@ -30,38 +28,36 @@ function filterInVault (records) {
 export const selectVaultRecordings = createSelector([selectAllRecordings], filterInVault)
 export const selectVaultTakes = createSelector([selectAllTakes], filterInVault)
 
-// Nobody holds a camera during a shoot, so its proxy is made and sent before the files lock.
-function listRecordingItems (recordings, role, transports, localDeviceId) {
-  if (recordings.length === 0) return EMPTY_LIST
-  return recordings.filter(({ status }) => status === 'complete' || status === 'damaged').flatMap((recording) => {
-    const { type, path, sizeBytes, proxy, take } = recording
-    const isTransferOpen = role !== null && recording.isProxyNeeded
-    const item = { path, sizeBytes, isPhoto: type === 'photo' }
-    if (!isProxyComplete(proxy)) return { ...item, isDeferred: isTransferOpen }
-    const isDeferred = isTransferOpen && (take.hostDeviceId === localDeviceId || Boolean(transports[take.hostDeviceId]))
-    return [item, { path: getProxyPath(proxy.id), sizeBytes: proxy.sizeBytes, isDeferred }]
-  })
+export const selectIsVaultInUse = (state) =>
+  selectIsVaultEnabled(state) || selectVaultRecordings(state).length + selectVaultTakes(state).length > 0
+
+function listRecordingItems ({ id, type, path, sizeBytes, proxy, isProxyNeeded }) {
+  const owner = { type: 'recording', id }
+  return [
+    { path, sizeBytes, owner, isPhoto: type === 'photo', ...isProxyNeeded && { transferStep: 'transcode' } },
+    isProxyComplete(proxy) && { path: getProxyPath(proxy.id), sizeBytes: proxy.sizeBytes, owner, transferStep: 'send' }
+  ].filter(Boolean)
 }
 
-const selectRecordingItems =
-  createSelector([selectVaultRecordings, selectRole, selectTransports, selectLocalDeviceId], listRecordingItems)
+const selectRecordingItems = createSelector([selectVaultRecordings], (recordings) =>
+  recordings.filter(({ status }) => status === 'complete' || status === 'damaged').flatMap(listRecordingItems))
 
-const selectTakeItems = createSelector([selectVaultTakes], (takes) => takes
-  .flatMap(({ clips }) => clips.filter(({ proxyPath }) => proxyPath))
-  .map(({ proxyPath, proxyBytesTotal }) => ({ path: proxyPath, sizeBytes: proxyBytesTotal })))
+const selectTakeItems = createSelector([selectVaultTakes], (takes) => takes.flatMap(({ id, clips }) => clips
+  .filter(({ proxyPath }) => proxyPath)
+  .map((clip) => ({ path: clip.proxyPath, sizeBytes: clip.proxyBytesTotal, owner: { type: 'take', id } }))))
 
 export const selectIsTakeInVault = (state, takeId) => Boolean(selectTakeById(state, takeId)?.isInVault)
 
-function selectRenderedFile (state) {
+function selectVaultRender (state) {
   const render = selectTakeRender(state)
-  return render && selectIsTakeInVault(state, render.takeId) ? render.file : null
+  return render && selectIsTakeInVault(state, render.takeId) ? render : null
 }
 
 /** A Map from path to VaultItem. */
 export const selectVaultItems = createSelector(
-  [selectRecordingItems, selectTakeItems, selectRenderedFile, selectIsVaultUnlocked],
-  (recordingItems, takeItems, renderedFile, isUnlocked) => {
-    const renderedItems = renderedFile ? [{ ...renderedFile, isDeferred: isUnlocked }] : []
+  [selectRecordingItems, selectTakeItems, selectVaultRender],
+  (recordingItems, takeItems, render) => {
+    const renderedItems = render ? [{ ...render.file, owner: { type: 'take', id: render.takeId } }] : []
     return new Map([...recordingItems, ...takeItems, ...renderedItems].map((item) => [item.path, item]))
   }
 )
@@ -74,13 +70,15 @@ export const selectPlaintextItems = createSelector([selectVaultItems, selectEncr
     .filter(({ path, sizeBytes }) => sizeBytes > 0 && !encryptedPaths.has(path))
     .sort((left, right) => right.sizeBytes - left.sizeBytes))
 
-/** The Set of paths that cannot be read until the vault is unlocked, whether or not they are encrypted yet. */
-export const selectLockedPaths = createSelector(
-  [selectVaultItems, selectEncryptedPaths, selectIsVaultUnlocked],
-  (items, encryptedPaths, isUnlocked) => {
-    const isLockable = (path) => !items.get(path).isDeferred || encryptedPaths.has(path)
-    return new Set(isUnlocked ? [] : [...items.keys()].filter(isLockable))
-  }
+/** The Set of paths that the user cannot open until the vault is unlocked, whether or not they are encrypted yet. */
+export const selectLockedPaths = createSelector([selectVaultItems, selectIsVaultUnlocked], (items, isUnlocked) =>
+  new Set(isUnlocked ? [] : items.keys()))
+
+/** The locked paths that a transfer cannot read either. Nobody holds a camera in a shoot, so these must be rare. */
+export const selectBlockedPaths = createSelector(
+  [selectVaultItems, selectLockedPaths, selectEncryptedPaths, (state) => selectVault(state).retainedPaths],
+  (items, lockedPaths, encryptedPaths, retainedPaths) => new Set([...lockedPaths]
+    .filter((path) => !items.get(path).transferStep || (encryptedPaths.has(path) && !retainedPaths.includes(path))))
 )
 
 /** A Lead's own angle stays out of the photo library too, when another camera put the take into the vault. */

@@ -5,22 +5,19 @@ import { createSelector } from '@reduxjs/toolkit'
 import { isSameJson } from '#core/foundation/common/json.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { selectStoragePolicy, storagePolicySlice } from '#core/foundation/storage/storage-policy-slice.js'
-import { getTakeDirectory } from '#core/library/takes/take.js'
-import { selectRole } from '#core/peers/membership/membership-slice.js'
 
-import { selectLockedPaths, selectVaultTakes } from './vault-items.js'
-import { selectIsVaultEnabled } from './vault-slice.js'
+import { selectBlockedPaths } from './vault-items.js'
+import { selectIsVaultShoot, selectVault } from './vault-slice.js'
 
 export const LOCKED_READ_BLOCKER = 'vaultLocked'
 
 const selectVaultPolicy = createSelector(
-  [selectIsVaultEnabled, selectLockedPaths, selectVaultTakes, selectRole],
-  (isEnabled, lockedPaths, vaultTakes, role) => ({
+  [selectIsVaultShoot, selectBlockedPaths, (state) => selectVault(state).shoot],
+  (isVaultShoot, blockedPaths, { unprotectedDevices }) => ({
     // The encrypted copy needs as much space again.
-    spaceFactor: isEnabled ? 2 : 1,
-    readBlockers: Object.fromEntries([...lockedPaths].map((path) => [path, LOCKED_READ_BLOCKER])),
-    // An unfinished download is plaintext, so that of a vault take does not outlive the shoot.
-    closedDirectories: role === null ? vaultTakes.map(({ id }) => getTakeDirectory(id)) : []
+    spaceFactor: isVaultShoot ? 2 : 1,
+    readBlockers: Object.fromEntries([...blockedPaths].map((path) => [path, LOCKED_READ_BLOCKER])),
+    shootProblems: unprotectedDevices.map((params) => ({ code: 'vault/device-unprotected', params }))
   })
 )
 

@@ -5,12 +5,13 @@ import { selectReserveBytes } from '#core/capture/recordings/recording-space.js'
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
+import { sumValues } from '#core/foundation/common/numbers.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
 import { getClipPaths, selectPendingClips } from '#core/library/transfers/incoming-clips.js'
 
 import { computeEncryptedBytes } from './encrypted-file.js'
-import { getPartialPath } from './vault-files.js'
 import { selectPlaintextItems, selectVaultItems, selectVaultRecordings } from './vault-items.js'
+import { getPartialPath, getStreamPath } from './vault-paths.js'
 
 // More than one, because the largest may be on another drive than the mounted one.
 const MAX_MEASURED_FILE_COUNT = 8
@@ -22,9 +23,11 @@ function assertFits (path, requiredBytes, freeBytes) {
 }
 
 export function createVaultSpace ({ store, crypto, mediaStore }) {
-  async function measureRemainingBytes ({ path }) {
+  async function measureCopy ({ path }) {
     const sizeBytes = await mediaStore.getSizeBytes(path)
-    return sizeBytes ? computeEncryptedBytes(sizeBytes) - await mediaStore.getSizeBytes(getPartialPath(path)) : 0
+    if (!sizeBytes) return { totalBytes: 0, writtenBytes: 0 }
+    const writtenBytes = await mediaStore.getSizeBytes(getPartialPath(path)) ?? 0
+    return { totalBytes: computeEncryptedBytes(sizeBytes), writtenBytes }
   }
 
   async function getFreeBytes (volume = 'internal') {
@@ -34,13 +37,15 @@ export function createVaultSpace ({ store, crypto, mediaStore }) {
     const localDeviceId = selectLocalDeviceId(state)
     const downloads = selectPendingClips(state)
       .filter(({ take }) => take.isInVault)
-      .map((entry) => ({ path: getClipPaths({ crypto, localDeviceId, ...entry }).fragmentedPath }))
+      .map((entry) => ({ path: getStreamPath(getClipPaths({ crypto, localDeviceId, ...entry }).fragmentedPath) }))
     const isOnVolume = ({ path }) => getPathVolume(path) === volume
     const largestItems = selectPlaintextItems(state).filter(isOnVolume).slice(0, MAX_MEASURED_FILE_COUNT)
     const files = [...unfinishedRecordings, ...downloads, ...largestItems].filter(isOnVolume)
-    const [freeBytes, ...byteCounts] =
-      await Promise.all([mediaStore.freeBytes(volume), ...files.map(measureRemainingBytes)])
-    return Math.max(0, freeBytes - Math.max(0, ...byteCounts))
+    const [freeBytes, ...copies] = await Promise.all([mediaStore.freeBytes(volume), ...files.map(measureCopy)])
+    const availableBytes = freeBytes + sumValues(copies, ({ writtenBytes }) => writtenBytes)
+    // A take that joined the vault late may not fit twice. A reserve would then stop the recording and gain nothing.
+    const reserves = copies.map(({ totalBytes }) => totalBytes).filter((totalBytes) => totalBytes <= availableBytes)
+    return Math.min(freeBytes, availableBytes - Math.max(0, ...reserves))
   }
 
   return {

@@ -2,30 +2,49 @@
 // plaintext or `vault/locked`. A service whose native code opens a path itself gets a working copy for the duration of
 // the call, and the photo library refuses the item.
 
+import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
+import { waitForDelay } from '#core/foundation/common/timers.js'
 import { listSourcePaths } from '#core/foundation/services/transcoder.js'
 
 import { createKeyring, createLockedError } from './keyring.js'
-import { createVaultFiles, getItemPath } from './vault-files.js'
-import { selectIsPhotoLibraryAllowed, selectLockedPaths, selectVaultItems } from './vault-items.js'
+import { createVaultDownloads } from './vault-downloads.js'
+import { createVaultFiles } from './vault-files.js'
+import { selectBlockedPaths, selectIsPhotoLibraryAllowed, selectLockedPaths, selectVaultItems } from './vault-items.js'
+import { getItemPath, isTakeProxyPath } from './vault-paths.js'
+import { selectVault, vaultSlice } from './vault-slice.js'
 import { createVaultSpace } from './vault-space.js'
+
+// Limits encryption to 5 MB/s while this phone records, because the take needs the disk and the JavaScript thread.
+const RECORDING_CHUNK_DELAY_MS = 100
 
 /** Features get `wrappedServices` and `isPhotoLibraryAllowed`. The others are for the vault's controller. */
 export function createVaultStorage ({
-  store, biometrics, crypto, documentPicker, encryptedStore, logger, mediaStore, photoLibrary, shareSheet, transcoder
+  store, biometrics, clock, crypto, documentPicker, encryptedStore, logger, mediaStore, photoLibrary, secretStore,
+  shareSheet, system, transcoder
 }) {
-  const keyring = createKeyring({ biometrics, crypto, encryptedStore })
-  const space = createVaultSpace({ store, crypto, mediaStore })
-  const files = createVaultFiles({ crypto, logger, mediaStore, keyring, space })
+  const getItem = (path) => selectVaultItems(store.getState()).get(path)
+  const isItem = (path) => Boolean(getItem(path))
   const isPhotoLibraryAllowed = (path) => selectIsPhotoLibraryAllowed(store.getState(), path)
-  const isItem = (path) => selectVaultItems(store.getState()).has(path)
+  const throttleChunk = () => selectIsRecording(store.getState()) && waitForDelay(clock, RECORDING_CHUNK_DELAY_MS)
 
-  const requireAccess = (operation) => async (path, ...args) => {
-    if (selectLockedPaths(store.getState()).has(path)) throw createLockedError(`path ${path}`)
+  const keyring = createKeyring({ biometrics, crypto, encryptedStore, secretStore })
+  const space = createVaultSpace({ store, crypto, mediaStore })
+  const files = createVaultFiles({ crypto, logger, mediaStore, keyring, space, isItem, throttleChunk })
+  const downloads = createVaultDownloads({
+    store, clock, crypto, logger, mediaStore, keyring, runExclusively: files.runExclusively, throttleChunk
+  })
+
+  /** While the vault is locked, an item allows only its own `transferStep`. */
+  const requireAccess = (operation, transferStep) => async (path, ...args) => {
+    const isTransfer = transferStep && getItem(path)?.transferStep === transferStep
+    const selectRefusedPaths = isTransfer ? selectBlockedPaths : selectLockedPaths
+    if (selectRefusedPaths(store.getState()).has(path)) throw createLockedError(`path ${path}`)
     return operation(path, ...args)
   }
-  const readRange = requireAccess(files.readRange)
+  const readRange = requireAccess(files.readRange, 'send')
   const leaseFile = requireAccess(files.leaseFile)
+  const getStoredSizeBytes = async (path) => await files.getSizeBytes(path) ?? downloads.getSizeBytes(path)
 
   async function openUri (path) {
     const releaseFile = await leaseFile(path)
@@ -42,7 +61,7 @@ export function createVaultStorage ({
     const storedFiles = await mediaStore.list(directory)
     const itemPaths = new Set(storedFiles.flatMap(({ path }) => getItemPath(path) === path ? [] : getItemPath(path)))
     const items = [...itemPaths].map(async (path) =>
-      ({ path, sizeBytes: await files.getSizeBytes(path) ?? 0, recordFields: { isInVault: true } }))
+      ({ path, sizeBytes: await getStoredSizeBytes(path) ?? 0, recordFields: { isInVault: true } }))
     return [...storedFiles.filter(({ path }) => !itemPaths.has(getItemPath(path))), ...await Promise.all(items)]
   }
 
@@ -52,11 +71,12 @@ export function createVaultStorage ({
     logger.warn('a working copy was not made', error)
   }
 
-  async function runWithWorkingCopies (paths, signal, task) {
+  async function runWithWorkingCopies ({ paths, signal, transferStep }, task) {
     const releases = []
     try {
-      for (const path of [...new Set(paths)].filter(isItem)) {
-        await leaseFile(path, signal).then((releaseFile) => releases.push(releaseFile), skipDamagedFile)
+      for (const path of new Set(paths)) {
+        await requireAccess(files.leaseFile, transferStep)(path, signal)
+          .then((releaseFile) => releases.push(releaseFile), skipDamagedFile)
       }
       return await task()
     } finally {
@@ -64,12 +84,25 @@ export function createVaultStorage ({
     }
   }
 
-  const routeMethod = (methodName, itemMethod) => (path, ...args) =>
-    isItem(path) ? itemMethod(path, ...args) : mediaStore[methodName](path, ...args)
+  const routeMethod = (methodName, itemMethod) => (path, ...args) => {
+    if (itemMethod && isItem(path)) return itemMethod(path, ...args)
+    return (downloads[methodName] && isTakeProxyPath(path) ? downloads : mediaStore)[methodName](path, ...args)
+  }
 
-  /** `listPaths` returns the paths that the method reads, from its argument. */
-  const wrapNativeReader = (service, methodName, listPaths = ({ path }) => [path]) => (argument) =>
-    runWithWorkingCopies(listPaths(argument), argument.signal, () => service[methodName](argument))
+  /** `getOptions` returns the `paths` that the method reads, and its `transferStep`, from its argument. */
+  const wrapNativeReader = (service, methodName, getOptions = ({ path }) => ({ paths: [path] })) => (argument) =>
+    runWithWorkingCopies({ ...getOptions(argument), signal: argument.signal }, () => service[methodName](argument))
+
+  const changeDeliveryCount = (change) => store.dispatch(
+    vaultSlice.actions.updateVault({ deliveryCount: selectVault(store.getState()).deliveryCount + change }))
+
+  /** For a dialog that puts the app in the background, which must then not lock the vault. */
+  const wrapDelivery = (deliverFile) => (file) => {
+    if (!isItem(file.path)) return deliverFile(file)
+    changeDeliveryCount(1)
+    return deliverFile(file).finally(() => changeDeliveryCount(-1))
+  }
+  const shareFile = wrapNativeReader(shareSheet, 'shareFile')
 
   async function saveMedia (media) {
     if (isPhotoLibraryAllowed(media.path)) return photoLibrary.saveMedia(media)
@@ -77,17 +110,22 @@ export function createVaultStorage ({
   }
 
   const wrappedServices = {
-    documentPicker: { ...documentPicker, saveFile: wrapNativeReader(documentPicker, 'saveFile') },
+    documentPicker: { ...documentPicker, saveFile: wrapDelivery(wrapNativeReader(documentPicker, 'saveFile')) },
     photoLibrary: { ...photoLibrary, saveMedia },
-    shareSheet: { ...shareSheet, shareFile: wrapNativeReader(shareSheet, 'shareFile') },
+    shareSheet: {
+      ...shareSheet, shareFile: system.getDeviceInfo().platform === 'android' ? wrapDelivery(shareFile) : shareFile
+    },
     transcoder: {
       ...transcoder,
-      createProxy: wrapNativeReader(transcoder, 'createProxy', ({ sourcePath }) => [sourcePath]),
+      createProxy: wrapNativeReader(transcoder, 'createProxy', ({ sourcePath }) =>
+        ({ paths: [sourcePath], transferStep: 'transcode' })),
       // An item's bytes never change, because its encryption may be in progress.
       indexRecording: async (path) => { if (!isItem(path)) await transcoder.indexRecording(path) },
-      probeMedia: wrapNativeReader(transcoder, 'probeMedia', (path) => [path]),
+      remuxProxy: (options) => downloads.runOnPlaintext(options.path, () => transcoder.remuxProxy(options)),
+      probeMedia: (path) => runWithWorkingCopies({ paths: [path] }, () =>
+        downloads.runOnPlaintext(path, () => transcoder.probeMedia(path))),
       decodeAudio: wrapNativeReader(transcoder, 'decodeAudio'),
-      exportVideo: wrapNativeReader(transcoder, 'exportVideo', ({ plan }) => listSourcePaths(plan))
+      exportVideo: wrapNativeReader(transcoder, 'exportVideo', ({ plan }) => ({ paths: listSourcePaths(plan) }))
     },
     mediaStore: {
       ...mediaStore,
@@ -95,12 +133,15 @@ export function createVaultStorage ({
       readRange: routeMethod('readRange', readRange),
       getSizeBytes: routeMethod('getSizeBytes', files.getSizeBytes),
       openUri: routeMethod('openUri', openUri),
-      move: (path, ...args) => runWithWorkingCopies([path], undefined, () => mediaStore.move(path, ...args)),
+      append: routeMethod('append'),
+      flush: routeMethod('flush'),
+      move: (path, destinationPath) =>
+        runWithWorkingCopies({ paths: [path], transferStep: 'send' }, () => downloads.move(path, destinationPath)),
       list: listFiles,
       remove: files.removeFile,
       freeBytes: space.getFreeBytes
     }
   }
 
-  return { wrappedServices, isPhotoLibraryAllowed, keyring, files, runWithWorkingCopies }
+  return { wrappedServices, isPhotoLibraryAllowed, keyring, files, downloads, runWithWorkingCopies }
 }

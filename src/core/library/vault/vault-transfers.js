@@ -2,19 +2,13 @@
 // then puts each take that uses one into its own.
 
 import { selectRecordingById } from '#core/capture/recordings/recordings-slice.js'
-import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
 import { defineArray, defineObject, UUID_SCHEMA } from '#core/foundation/common/schema.js'
-import { selectIsDirectoryClosed } from '#core/foundation/storage/storage-policy-slice.js'
-import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
-import { getTakeDirectory } from '#core/library/takes/take.js'
 import { selectClipEntries, selectTakeEntities } from '#core/library/takes/takes-slice.js'
-import { getClipPaths, selectPendingClips } from '#core/library/transfers/incoming-clips.js'
 import { selectSourceBlocker, selectUnsentRecordings } from '#core/library/transfers/outgoing-clips.js'
 import { MAX_LISTED_CLIP_COUNT } from '#core/library/transfers/transfer-message-types.js'
 import { getClipKey, selectTransport } from '#core/library/transfers/transfers-slice.js'
 
-import { selectVaultTakes } from './vault-items.js'
 import { LOCKED_READ_BLOCKER } from './vault-policy.js'
 
 const LIST_TYPE = 'transfer/list-clips'
@@ -36,9 +30,11 @@ export function wrapTransferCommands ({ store, commands, addTakeToVault }) {
 
   /** Takes that share a proxy are in the vault together, because that file is either encrypted or not. */
   function addSharingTakes (take) {
-    for (const clip of take?.clips.filter(({ sourceTakeId }) => sourceTakeId || take.isInVault) ?? []) {
+    for (const clip of take?.clips ?? []) {
+      const isListed = vaultClipKeys.has(getClipKey(clip))
+      if (!isListed && !clip.sourceTakeId && !take.isInVault) continue
       const takes = selectClipEntries(store.getState(), clip).map((entry) => entry.take)
-      if (!vaultClipKeys.has(getClipKey(clip)) && !takes.some(({ isInVault }) => isInVault)) continue
+      if (!isListed && !takes.some(({ isInVault }) => isInVault)) continue
       for (const { id } of takes) addTakeToVault(id)
     }
   }
@@ -63,19 +59,3 @@ export function wrapTransferCommands ({ store, commands, addTakeToVault }) {
 /** True while a host in range waits for a file that is locked. */
 export const selectHasLockedTransfer = (state) => selectUnsentRecordings(state).some((recording) =>
   selectTransport(state, recording.take.hostDeviceId) && selectSourceBlocker(state, recording) === LOCKED_READ_BLOCKER)
-
-/** Removes the unfinished and the obsolete downloads that a killed run left in vault takes. */
-export async function removeAbandonedDownloads ({ store, crypto, logger, mediaStore }) {
-  function isNeeded (path) {
-    const state = store.getState()
-    return selectPendingClips(state).some(({ take, clip }) =>
-      getClipPaths({ crypto, localDeviceId: selectLocalDeviceId(state), take, clip }).fragmentedPath === path &&
-      (clip.isProxyVerified || !selectIsDirectoryClosed(state, getTakeDirectory(take.id))))
-  }
-
-  for (const take of selectVaultTakes(store.getState())) {
-    for (const { path } of await mediaStore.list(getTakeDirectory(take.id))) {
-      if (path.endsWith('.part.mp4') && !isNeeded(path)) await removeWorkingFile({ logger, mediaStore }, path)
-    }
-  }
-}

@@ -4,6 +4,7 @@ import { createSelector } from '@reduxjs/toolkit'
 
 import { isOverheated, LOW_STORAGE_BYTES, MIN_RECORDING_BYTES } from '#core/device/device-status/device-status-slice.js'
 import { getTierLimits } from '#core/device/entitlement/tier-limits.js'
+import { selectStorageShootProblems } from '#core/foundation/storage/storage-policy-slice.js'
 
 import {
   selectCameras, selectIsRolling, selectOnAirSlot, selectSharedState, selectTakeState
@@ -84,8 +85,9 @@ function findPreflightProblems (shared) {
 
 /** Empty while a take is rolling. */
 export const selectPreflightProblems = createSelector(
-  [selectSharedState, selectIsRolling],
-  (shared, isRolling) => shared && !isRolling ? findPreflightProblems(shared) : []
+  [selectSharedState, selectIsRolling, selectStorageShootProblems],
+  (shared, isRolling, storageProblems) =>
+    shared && !isRolling ? [...findPreflightProblems(shared), ...storageProblems] : []
 )
 
 function selectLostOnAirCamera (state) {

@@ -47,7 +47,7 @@ export function NoticeOverlay ({ navigationRef }) {
     <View style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
       <SchemeContext value={hasRole ? 'dark' : null}>
         <ProblemAlert problem={notice} onDismiss={handleDismiss}>
-          {action && hasRole && <Button label={action.label} onPress={handleAction} />}
+          {action && (hasRole || action.isGlobal) && <Button label={action.label} onPress={handleAction} />}
         </ProblemAlert>
       </SchemeContext>
     </View>
