@@ -156,7 +156,7 @@ test('the controls outside the phones', async (context) => {
     await lead.pressButton('Cut')
     await lead.getButton('Edit take 3').waitFor()
 
-    const { clips } = Object.values((await lead.getState()).takes.entities).find(({ number }) => number === 2)
+    const { clips } = Object.values((await lead.getState()).takes.entities).find(({ number }) => number === 3)
     const { proxyPath, proxyBytesTotal } = clips.find(({ slot }) => slot === 2)
     const outputPath = `${OUTPUT_DIRECTORY}/proxy.mp4`
     await lead.saveMediaFile(proxyPath, outputPath)
