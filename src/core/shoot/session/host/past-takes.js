@@ -49,7 +49,8 @@ export function createPastTakes ({ store, hub, notices, isTakeDeleted, takeRecor
   }
 
   async function correctClock (journal) {
-    const events = journal.getTake() ? listClockCorrections(selectClockEvidence(store.getState()), journal.getTake()) : []
+    const evidence = selectClockEvidence(store.getState())
+    const events = journal.getTake() ? listClockCorrections(evidence, journal.getTake()) : []
     if (events.length === 0 || !findRecord(journal.takeId)) return
     await closeTake(journal)
     for (const event of events) journal.appendEvent(event)
@@ -57,10 +58,10 @@ export function createPastTakes ({ store, hub, notices, isTakeDeleted, takeRecor
   }
 
   return {
-    /** Corrects each stopped take whose host rebooted in it, as evidence arrives. Returns the function that stops it. */
+    /** Corrects each stopped take whose host rebooted in it, as evidence arrives. Returns the unsubscribe function. */
     startClockCorrection: () => subscribeToPlacementInputs(store, selectAllTakes, (record, evidence) => {
-      const canImprove = record.isStopped && record.hostClock && listImprovedBoots(evidence, record.hostClock).length > 0
-      if (canImprove) enqueueJournalTask(record.id, correctClock)
+      const canImprove = record.hostClock && listImprovedBoots(evidence, record.hostClock).length > 0
+      if (record.isStopped && canImprove) enqueueJournalTask(record.id, correctClock)
     }),
 
     /** Closes each Take record that is open but not current: its last write or the checkpoint was lost. */
