@@ -85,7 +85,14 @@ export function startMemberSession ({
   disposer.add(
     sessionDisposer.dispose,
     startMemberReplica({
-      store, clock, hub, journalCopies, hostDeviceId, getCameraStatus, onState: handleState, onCopiesChange: applyJournal
+      store,
+      clock,
+      hub,
+      journalCopies,
+      hostDeviceId,
+      getCameraStatus,
+      onState: handleState,
+      onCopiesChange: applyJournal
     })
   )
 
