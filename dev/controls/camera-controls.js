@@ -13,6 +13,7 @@ export const CAMERA_CONTROLS = {
     hasLiveProxy: true,
     deniedPermission: null,
     isCameraInUse: false,
+    encoderFault: null,
     isMicrophoneInUse: false,
     hasUsbMicrophone: false,
     tiltDegrees: 0
@@ -47,6 +48,12 @@ export const CAMERA_CONTROLS = {
     },
     { name: 'isCameraInUse', label: 'Taken by a video call', Input: ToggleInput },
     { name: 'isMicrophoneInUse', label: 'Mic taken by a call', Input: ToggleInput },
+    {
+      name: 'encoderFault',
+      label: 'Encoder',
+      Input: SelectInput,
+      options: new Map([[null, 'Normal'], ['dropping', 'Drops frames'], ['stalled', 'Stalled']])
+    },
     { name: 'hasUsbMicrophone', label: 'USB microphone', Input: ToggleInput },
     { name: 'tiltDegrees', label: 'Tilt', Input: RangeInput, min: -20, max: 20, unit: '°' }
   ]

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { scheduleInterval, waitForDelay } from '#core/foundation/common/timers.js'
 import { createSkewedClock } from '#dev/stand-ins/skewed-clock.js'
 import { createWatchModel } from '#dev/stand-ins/watch/watch-model.js'
-import { formatCount, formatDuration } from '#views/texts/format.js'
+import { formatDuration } from '#views/texts/format.js'
 
 import { useSimulator } from './simulator-context.js'
 
@@ -15,6 +15,7 @@ const UNAVAILABLE_TEXTS = {
   noShoot: ['Not in a shoot', 'Start or join one on your iPhone.'],
   hostLost: ['Lead or Deck lost', 'Bring your iPhone closer to it. A rolling take goes on.']
 }
+const STATE_CLASS_NAMES = { recording: 'tally', ready: 'secondary', starting: 'secondary' }
 const FEEDBACK_TEXTS = {
   pending: 'Sending…',
   marked: 'Marked',
@@ -26,7 +27,8 @@ const FEEDBACK_TEXTS = {
 export function WatchScreen ({ phoneNumber, delayMs }) {
   const { getApp, sceneClock } = useSimulator()
   const modelRef = useRef(null)
-  const [{ availability, cameraCount, elapsedSeconds, feedback }, setScreen] = useState({ availability: 'connecting' })
+  const [screen, setScreen] = useState({ availability: 'connecting' })
+  const { availability, state, stateText, isCameraMissing, camerasText, elapsedSeconds, feedback } = screen
   const isRolling = elapsedSeconds !== null
 
   const deliverMessage = useEffectEvent(async (clock, message) => {
@@ -55,8 +57,8 @@ export function WatchScreen ({ phoneNumber, delayMs }) {
         ? (
           <>
             <header>
-              <span className={isRolling ? 'tally' : 'secondary'}>{isRolling ? '■ REC' : 'Ready'}</span>
-              <span>{formatCount(cameraCount, 'camera')}</span>
+              <span className={STATE_CLASS_NAMES[state] ?? 'warning'}>{stateText}</span>
+              <span className={isCameraMissing ? 'warning' : undefined}>{camerasText}</span>
             </header>
             <b role='timer'>{formatDuration(elapsedSeconds * 1000)}</b>
             <footer>

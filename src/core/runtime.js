@@ -41,6 +41,7 @@ import { createAutoSwitchController } from './realtime/auto-switch/auto-switch-c
 import { createDiagnosticsController } from './realtime/diagnostics/diagnostics-controller.js'
 import { createMixerController } from './realtime/mixer/mixer-controller.js'
 import { createPreviewsController } from './realtime/previews/previews-controller.js'
+import { createNoticeExpiryController } from './realtime/problems/notice-expiry-controller.js'
 import { createVoiceController } from './realtime/voice/voice-controller.js'
 import { createWatchController } from './realtime/watch/watch-controller.js'
 import { createSessionController } from './shoot/session/session-controller.js'
@@ -143,7 +144,8 @@ export function createRuntime ({ services: deviceServices }) {
     notices,
     library: recordings.library,
     recoverRecordings: recordings.recoverRecordings,
-    onRecordingComplete: recordings.handleRecordingComplete
+    onRecordingComplete: recordings.handleRecordingComplete,
+    isAutoSaveAllowed: vaultStorage.isPhotoLibraryAllowed
   })
 
   // library
@@ -258,7 +260,7 @@ export function createRuntime ({ services: deviceServices }) {
 
   // realtime
   const previews = createPreviewsController({ store, cameraService, clock, hub, clockSync, session })
-  const audioLevels = createAudioLevelsController({ store, cameraService, hub })
+  const audioLevels = createAudioLevelsController({ store, cameraService, clock, hub })
   const mixer = createMixerController({
     store, audio: services.audio, audioOutputs: services.audioOutputs, cameraService, clock, hub, notices
   })
@@ -267,6 +269,7 @@ export function createRuntime ({ services: deviceServices }) {
     store, clock, logger, speech: services.speech, system, recordStore, hub, notices, photos, session
   })
   const watch = createWatchController({ store, clock, watchService: services.watch, notices, session })
+  const noticeExpiry = createNoticeExpiryController({ store, clock, system, notices })
   const diagnostics = createDiagnosticsController({
     store, clock, keyValueStore, logger, mediaStore, shareSheet, system, hub, clockSync, notices, linkStatus
   })
@@ -306,6 +309,7 @@ export function createRuntime ({ services: deviceServices }) {
     desktopAccess,
     voice,
     watch,
+    noticeExpiry,
     diagnostics
   }
 

@@ -110,6 +110,19 @@ describe('a Deck with two cameras and a Remote', () => {
     assert.equal((await getTake(deck)).number, 1)
   })
 
+  test('a camera whose encoder stalls is shown as not recording on every phone, until it recovers', async () => {
+    await deck.pressButton('Roll')
+    await deck.getButton(/^Camera 2, Phone 3, rec/).waitFor()
+    await camera.setControls({ encoderFault: 'stalled' })
+    await deck.getButton('Camera 2, Phone 3, not rec').waitFor()
+    await camera.screen.getByRole('status').getByText('Not recording').first().waitFor()
+    for (const phone of [deck, camera, remote]) await phone.waitForText(/^Camera 2 stopped: /)
+    await camera.setControls({ encoderFault: null })
+    await deck.getButton(/^Camera 2, Phone 3, rec/).waitFor()
+    await deck.pressButton('Cut')
+    await deck.getButton('Edit take 2').waitFor()
+  })
+
   test('a camera whose release has fewer features is marked on the Deck and in the Remote’s mixer', async () => {
     await camera.setControls({ release: 'basic', batteryPct: 64 })
     await camera.restartApp()
@@ -117,7 +130,8 @@ describe('a Deck with two cameras and a Remote', () => {
     await deck.waitForText('No levels')
     await deck.screen.getByRole('switch', { name: 'Auto' }).click()
     await deck.waitForText(/Phone 3.* needs an update for sound levels/)
-    for (const name of [/^Dismiss/, 'Mixer']) await remote.pressButton(name)
+    await remote.screen.getByText('Not confirmed').waitFor({ state: 'detached' })
+    await remote.pressButton('Mixer')
     await getChannel(remote, 2).getByText('Needs update').waitFor()
   })
 })

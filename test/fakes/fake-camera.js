@@ -30,7 +30,7 @@ export const createFakeCapabilities = ({ supportsLiveProxy = true, fpsValues = C
 /** `onProxyComplete(proxyPath)` is awaited, so a test can read the whole file. */
 export function createFakeCamera ({
   clock, mediaStore, startDelayMs = 0, supportsLiveProxy, capabilities = createFakeCapabilities({ supportsLiveProxy }),
-  proxyBytesPerSecond = FAKE_PROXY_BYTES_PER_SECOND, onProxyComplete
+  proxyBytesPerSecond = FAKE_PROXY_BYTES_PER_SECOND, onProxyComplete, permissions = { camera: true, microphone: true }
 }) {
   const events = createEmitter()
   const subscribers = Object.fromEntries(STREAM_NAMES.map((name) => [name, new Set()]))
@@ -39,13 +39,16 @@ export function createFakeCamera ({
     settings: null,
     startDelayMs,
     orientation: 'landscape',
-    permissions: { camera: true, microphone: true },
+    permissions,
+    /** Null, `dropping` or `stalled`. */
+    encoderFault: null,
     startError: null
   }
   let microphones = [BUILT_IN_MICROPHONE]
   let requestedMicId = null
   let isInterrupted = false
   let recording = null
+  let recordingPath = null
 
   const isRecording = () => Boolean(recording?.isActive())
   const getLens = () => findLens(capabilities, state.settings.lensId)
@@ -85,6 +88,7 @@ export function createFakeCamera ({
     getOrientation: () => state.orientation,
     configure: applySettings,
     onEvent: events.subscribe,
+    getRecordingProgress: () => recording?.getProgress() ?? null,
     stopLiveProxy: () => recording?.stopLiveProxy(),
 
     async open (settings) {
@@ -101,6 +105,7 @@ export function createFakeCamera ({
       assertAvailable({ needsOpen: true })
       if (isRecording()) throw new AppError('camera/busy', 'a recording is active')
       if (state.startError) throw state.startError
+      recordingPath = path
       recording = startFakeRecording({
         clock,
         mediaStore,
@@ -111,6 +116,7 @@ export function createFakeCamera ({
         onProxyComplete,
         format: getFormat(),
         firstFrameUs: Math.max(startAtUs, clock.getMonotonicUs()) + Math.round(state.startDelayMs * 1000),
+        getEncoderFault: () => state.encoderFault,
         emitEvent: events.emit
       })
       return recording.started
@@ -133,6 +139,8 @@ export function createFakeCamera ({
     /** For each of STREAM_NAMES, a Set of `{ options, listener }`. */
     subscribers,
     isRecording,
+    getRecordingPath: () => isRecording() ? recordingPath : null,
+    isEncodingFrames: () => Boolean(recording?.isEncodingFrames()),
     hasLiveProxy: () => isRecording() && recording.hasLiveProxy(),
     failRecording: () => recording?.abortRecording('failed'),
     dropFrames: (frameCount) => recording?.dropFrames(frameCount),

@@ -75,10 +75,13 @@ export function createFakeNetwork ({ time, random = createSeededRandom(1), trans
       }
     }
 
+    const radioStateEmitter = createEmitter()
+    let radioState = RADIO_STATE
+
     node.link = {
-      getRadioState: () => RADIO_STATE,
-      onRadioStateChange: () => () => {},
-      requestPermissions: async () => RADIO_STATE,
+      getRadioState: () => radioState,
+      onRadioStateChange: radioStateEmitter.subscribe,
+      requestPermissions: async () => radioState,
 
       advertise ({ advertisement, onConnection }) {
         const listener = node.listener = { advertisement, onConnection }
@@ -116,6 +119,8 @@ export function createFakeNetwork ({ time, random = createSeededRandom(1), trans
 
       // Test controls.
       address,
+      /** Changes only what the link reports about its radios. */
+      setRadioState: (changes) => radioStateEmitter.emit(radioState = { ...radioState, ...changes }),
       /** Out of range, nothing is delivered and no close event fires. A connection that is still open then recovers. */
       setInRange (isInRange) { node.isInRange = isInRange },
       /** As out of range, but the remote end of each open connection never hears from it again. */

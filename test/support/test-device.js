@@ -1,11 +1,22 @@
 // One phone that runs the whole runtime on fakes, and can be killed and started again.
 
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { selectNotices } from '#core/foundation/notices/notices-slice.js'
+import { selectProblems } from '#core/realtime/problems/problem-selectors.js'
 import { createRuntime } from '#core/runtime.js'
 import { createProcessServices } from '#test/fakes/fake-services.js'
+import { getCodeText } from '#views/texts/code-texts.js'
 
 export function createTestDevice ({ name, services, cameraOptions, transcoderOptions }) {
   let appProcess = null
   let isAsleep = false
+  let shownNotices = []
+
+  function recordNotices (notices, previousNotices) {
+    for (const notice of notices.filter((other) => !previousNotices.includes(other))) {
+      shownNotices = [...shownNotices.filter(({ id }) => id !== notice.id), notice]
+    }
+  }
 
   const device = {
     name,
@@ -18,6 +29,10 @@ export function createTestDevice ({ name, services, cameraOptions, transcoderOpt
     getState: () => device.runtime.store.getState(),
     select: (selector, ...args) => selector(device.getState(), ...args),
     listNoticeCodes: () => device.getState().notices.map(({ code }) => code),
+    /** Every notice since the app started, also those that have ended. A repeated one is listed once. */
+    listShownNotices: () => shownNotices,
+    listShownNoticeCodes: () => shownNotices.map(({ code }) => code),
+    listProblemTitles: () => device.select(selectProblems).map((problem) => getCodeText(problem).title),
     isRunning: () => appProcess !== null,
     isAsleep: () => isAsleep,
 
@@ -28,6 +43,8 @@ export function createTestDevice ({ name, services, cameraOptions, transcoderOpt
       services.transcoder = appProcess.services.transcoder
       device.runtime = createRuntime({ services: appProcess.services })
       device.controllers = device.runtime.controllers
+      shownNotices = []
+      subscribeToSelector(device.runtime.store, selectNotices, recordNotices)
       await device.runtime.initialize()
       device.id = device.getState().devices.localDevice.id
     },

@@ -8,6 +8,7 @@ import {
 
 import { createCameraOutputs } from './camera-outputs.jsx'
 import { buildCapabilities, computePhotoSize, USB_MICROPHONE } from './camera-profiles.js'
+import { createProgressReader } from './encoder-faults.js'
 import { startFileRecording } from './file-recording.js'
 import { createSensorClient } from './sensor-client.js'
 import { orientSize } from './sensor/picture.js'
@@ -53,7 +54,8 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
     const previousReason = interruptionReason
     interruptionReason = settings && findInterruptionReason()
     const isRunning = Boolean(settings) && !interruptionReason
-    updateState({ isRunning, slot, isLandscape: controls.getValue('isLandscape'), ...(settings && { settings }) })
+    const controlValues = controls.getValues(['isLandscape', 'encoderFault'])
+    updateState({ isRunning, slot, ...controlValues, ...(settings && { settings }) })
     webcam.setEnabled(isRunning && controls.getValue('usesWebcam'))
     videoFileClient.selectFile(settings && controls.getValue('videoFile'))
     if (!settings || Boolean(interruptionReason) === Boolean(previousReason)) return
@@ -90,6 +92,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
 
   controls.onValuesChange(['isLandscape', 'isInBackground', 'isCameraInUse', 'usesWebcam', 'videoFile'], updateSensor)
   controls.onChange('isMicrophoneInUse', updateMicrophoneInterruption)
+  controls.onChange('encoderFault', updateSensor)
   controls.onChange('hasUsbMicrophone', handleMicrophoneChange)
 
   return {
@@ -98,6 +101,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
     getCapabilities: async () => getCapabilities(),
     listMicrophones: async () => listMicrophones(),
     getOrientation: () => isLandscape() ? 'landscape' : 'portrait',
+    getRecordingProgress: () => recording?.getProgress?.() ?? null,
     stopLiveProxy: () => recording?.stopLiveProxy(),
     async requestPermissions () {
       const deniedPermission = controls.getValue('deniedPermission')
@@ -132,7 +136,11 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
       }
       const onFinish = () => { recording = null }
       recording = startFileRecording({ sensor: getSensor(), mediaStore, options, emitEvent: events.emit, onFinish })
-      return recording.startPromise
+      const startedRecording = recording
+      const start = await recording.startPromise
+      const getEncoderFault = () => controls.getValue('encoderFault')
+      startedRecording.getProgress = createProgressReader({ clock, ...start, getEncoderFault })
+      return start
     },
     async stopRecording ({ stopAtUs }) {
       if (!recording) throw new AppError('camera/not-recording', 'no recording is active')

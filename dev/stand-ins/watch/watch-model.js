@@ -1,6 +1,7 @@
 // The watch app without its screen. It passes test/native/vectors/watch.json, as WatchState.swift does.
 
 import { applyTimeout, scheduleInterval } from '#core/foundation/common/timers.js'
+import { formatCount } from '#views/texts/format.js'
 
 const POLL_INTERVAL_MS = 1000
 const DEADLINE_US = 2_000_000
@@ -9,6 +10,15 @@ const REPLY_TIMEOUT_MS = 3000
 const FEEDBACK_DURATION_US = 3_000_000
 const MAX_CLOCK_SAMPLES = 8
 const UNCONFIRMED_CODES = ['session/command-expired', 'session/not-confirmed']
+const STATE_TEXTS = {
+  ready: 'Ready', blocked: 'Not ready', starting: 'Starting', recording: '■ REC', stopped: 'NOT REC', unknown: 'Lost'
+}
+
+function describeShoot ({ state, cameraCount, expectedCameraCount }) {
+  const isCameraMissing = cameraCount < expectedCameraCount
+  const camerasText = isCameraMissing ? `${cameraCount} of ${expectedCameraCount}` : formatCount(cameraCount, 'camera')
+  return { state, stateText: STATE_TEXTS[state], isCameraMissing, camerasText }
+}
 
 function describeOutcome (action, reply) {
   if (!reply || UNCONFIRMED_CODES.includes(reply.errorCode)) return 'unconfirmed'
@@ -88,6 +98,7 @@ export function createWatchModel ({ clock, createId, sendMessage }) {
       const rollingSinceUs = shoot?.rollingSinceUs ?? null
       return {
         availability,
+        ...shoot && describeShoot(shoot),
         cameraCount: shoot?.cameraCount ?? null,
         elapsedSeconds: rollingSinceUs === null
           ? null

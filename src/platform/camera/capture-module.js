@@ -5,7 +5,8 @@
  * `recordVideo` emits `captureFirstFrame` ({ firstFrameUs, width, height }), and settles once its files are closed:
  * with { durationUs, droppedFrameCount, isProxyComplete } after `scheduleStop`, with null if no frame was written, or
  * with the fault. When the total of frames missing from the file rises, it emits `captureFramesDropped`
- * ({ droppedFrameCount, reason }): at most once a second, and once more before it settles.
+ * ({ droppedFrameCount, reason }): at most once a second, and once more before it settles. While frames reach the
+ * file, it emits `captureProgress` ({ lastFrameUs }) about five times a second.
  * `listMicrophones` lists the external inputs, and `selectMicrophone` takes any other id as the built-in one.
  * A started microphone emits `captureMicrophoneState` ({ isInterrupted }) about once a second.
  *
@@ -40,6 +41,6 @@ export const CAPTURE_MODULE = {
   },
   events: [
     'captureFirstFrame', 'captureFramesDropped', 'captureProxyFailed', 'captureMicrophonesChanged',
-    'captureMicrophoneState', 'captureAudioLevel', 'captureAudioSamples'
+    'captureMicrophoneState', 'captureAudioLevel', 'captureAudioSamples', 'captureProgress'
   ]
 }

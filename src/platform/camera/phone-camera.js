@@ -142,6 +142,7 @@ export function createPhoneCamera (dependencies) {
     subscribeAudioLevel: microphone.subscribeAudioLevel,
     subscribeAudioSamples: microphone.subscribeAudioSamples,
     onEvent: events.subscribe,
+    getRecordingProgress: recorder.getRecordingProgress,
     open: (settings) => enqueueTask(() => setup ? applySettings(settings) : openSession(settings)),
     close: () => enqueueTask(async () => { if (setup) await closeSession() }),
     configure: (settings) => enqueueTask(() => {

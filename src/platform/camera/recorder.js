@@ -33,6 +33,7 @@ export function createRecorder ({ captureModule, mediaStore, clock, logger, emit
     const unsubscribe = captureModule.addEventListener('captureFirstFrame', (start) => {
       cancelTimeout()
       recording.isStarted = true
+      recording.lastFrameUs = start.firstFrameUs
       onStart(start)
     })
     try {
@@ -70,8 +71,16 @@ export function createRecorder ({ captureModule, mediaStore, clock, logger, emit
     if (active) active.drops = drops
   })
 
+  captureModule.addEventListener('captureProgress', ({ lastFrameUs }) => {
+    if (active) active.lastFrameUs = lastFrameUs
+  })
+
   return {
     isActive: () => active !== null,
+
+    getRecordingProgress: () => active?.isStarted
+      ? { lastFrameUs: active.lastFrameUs, droppedFrameCount: active.drops?.droppedFrameCount ?? 0 }
+      : null,
 
     startRecording: (options, setup) => new Promise((resolve, reject) => {
       if (active) throw new AppError('camera/busy', `path ${options.path} cannot start during another recording`)

@@ -1,8 +1,8 @@
 import { shallowEqual, useSelector } from 'react-redux'
 
-import { selectCameras } from '#core/shoot/session/session-selectors.js'
+import { selectCameraStates } from '#core/shoot/session/camera-state.js'
 
-/** The camera in `slot`, or undefined. Another camera's change causes no render. */
+/** The camera in `slot` with its state, or undefined. Another camera's change causes no render. */
 export function useSlotCamera (slot) {
-  return useSelector((state) => selectCameras(state).find((camera) => camera.slot === slot), shallowEqual)
+  return useSelector((state) => selectCameraStates(state).find((camera) => camera.slot === slot), shallowEqual)
 }

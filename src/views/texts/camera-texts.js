@@ -1,18 +1,3 @@
-const RESUME_HINT = 'Recording starts again by itself.'
-
-const INTERRUPTION_TEXTS = {
-  background: { title: 'The camera is paused', message: `Keep Tallycut in front and the screen on. ${RESUME_HINT}` },
-  inUse: {
-    title: 'The camera or microphone is in use',
-    message: `End the call or close the other app. ${RESUME_HINT}`
-  },
-  overheated: {
-    title: 'Too hot to film',
-    message: `Move this device into the shade and take off its case. ${RESUME_HINT}`
-  },
-  unknown: { title: 'The camera was interrupted', message: RESUME_HINT }
-}
-
 const REPAIR_REASONS = {
   'storage/full': 'Storage is full. Free up some space.',
   'storage/drive-missing': 'It is on another SSD. Plug that one in.',
@@ -25,20 +10,12 @@ export const CAMERA_TEXTS = {
     message: 'Allow Tallycut to use the camera, then come back.',
     hasSettingsLink: true
   },
-  'camera/microphone-interrupted': {
-    tone: 'warning',
-    title: 'This camera has no sound',
-    message: 'End the call or close the app that is using the microphone. The picture is not affected.'
-  },
   'camera/microphone-denied': {
     title: 'Microphone access is off',
     message: 'Allow Tallycut to use the microphone, then come back.',
     hasSettingsLink: true
   },
   'camera/unavailable': { title: 'The camera is not available', message: 'Close any other app that is using it.' },
-  'camera/interrupted': ({ reason }) => ({
-    tone: 'warning', ...INTERRUPTION_TEXTS[reason] ?? INTERRUPTION_TEXTS.unknown
-  }),
   'camera/not-open': { title: 'The camera is not ready', message: 'Wait for the picture, then try again.' },
   'camera/format-unsupported': { title: 'This camera does not have that format', message: 'Choose another one.' },
   'camera/invalid-settings': { title: 'That value is out of range', message: 'The previous setting is kept.' },
@@ -49,10 +26,11 @@ export const CAMERA_TEXTS = {
   },
   'camera/recording-failed': {
     title: 'The recording was interrupted',
-    message: `What was recorded is kept. ${RESUME_HINT}`
+    message: 'What was recorded is kept.'
   },
   'camera/photo-failed': { title: 'The photo was not taken', message: 'Try again.' },
 
+  'photos/saved-privately': { tone: 'info', title: 'Photo saved in the vault' },
   'photos/storage-full': { title: 'Not enough storage for a photo', message: 'Free up space, then try again.' },
   'photos/original-kept': {
     tone: 'warning',
@@ -66,11 +44,6 @@ export const CAMERA_TEXTS = {
   },
   'photos/unviewable': { title: 'This photo cannot be shown here', message: 'Save it to Files or share it.' },
 
-  'recordings/storage-low': {
-    tone: 'warning',
-    title: 'Less than 1 GB of storage left',
-    message: 'Recording stops at 200 MB. Free up space before a long take.'
-  },
   'recordings/storage-full': {
     title: 'Not enough storage to record',
     message: 'Free up space to go on. Anything already recorded is kept.'
@@ -82,11 +55,6 @@ export const CAMERA_TEXTS = {
   'recordings/battery-empty': {
     title: 'The battery is too low to record',
     message: 'Plug this device in to go on. Anything already recorded is kept.'
-  },
-  'recordings/microphone-lost': {
-    tone: 'warning',
-    title: 'The microphone was unplugged',
-    message: 'Recording goes on with the built-in one. Plug it back in to use it again.'
   },
   'recordings/damaged': {
     title: 'A recording could not be repaired',

@@ -1,10 +1,12 @@
 // Turns the `domain/reason` code of an error or notice into the user's words.
 //
 // A table entry is `{ title, message, tone, hasSettingsLink }`, or a function from `params` to one. `title` says what
-// happened and `message` what to do next. `tone` is `error` (the default), `warning` or `info`. A notice may also have
-// `action: { label, routeName, isGlobal }`, a button to a page. Without `isGlobal` it is shown only during a shoot.
+// happened, in one line for the status line, and `message` what to do next. `tone` is `error` (the default), `warning`
+// or `info`. A notice may also have `action: { label, routeName, isGlobal }`, a button to a page. Without `isGlobal` it
+// is shown only during a shoot.
 
 import { APP_TEXTS } from './app-texts.js'
+import { CAMERA_PROBLEM_TEXTS } from './camera-problem-texts.js'
 import { CAMERA_TEXTS } from './camera-texts.js'
 import { CAPABILITY_TEXTS } from './capability-texts.js'
 import { DESKTOP_TEXTS } from './desktop-texts.js'
@@ -23,6 +25,7 @@ import { WATCH_TEXTS } from './watch-texts.js'
 
 export const CODE_TEXTS = {
   ...APP_TEXTS,
+  ...CAMERA_PROBLEM_TEXTS,
   ...CAMERA_TEXTS,
   ...CAPABILITY_TEXTS,
   ...DESKTOP_TEXTS,

@@ -9,6 +9,11 @@ export const MIXER_TEXTS = {
     title: 'Listening is paused',
     message: 'The headphones came out, or a call took the sound. Reconnect them, or resume in the Mixer.'
   },
+  'mixer/output-unplugged': ({ slot }) => ({
+    tone: 'warning',
+    title: `Microphone ${slot} is muted: its output is gone`,
+    message: 'Plug the output back in or choose another route, then unmute it in the Mixer.'
+  }),
   'mixer/bluetooth-only': {
     tone: 'warning',
     title: 'No sound over Bluetooth alone',

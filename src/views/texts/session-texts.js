@@ -1,7 +1,23 @@
 import { quoteName } from './device-labels.js'
-import { formatCount, formatDuration, formatMinutes } from './format.js'
+import { formatCount, formatDuration } from './format.js'
 
 const ACTION_LABELS = { start: 'Roll', stop: 'Cut', marker: 'Mark' }
+
+function describeLimit ({ limitMs, recordedMs, isLimitLifted }) {
+  const isWhole = recordedMs === undefined
+  const savedText = isWhole ? 'It is saved.' : 'The camera was not recording for the rest.'
+  const tierText = isLimitLifted
+    ? 'It began before you had Pro. From now on takes have no limit.'
+    : 'Free takes are limited to 3 minutes, and Pro takes have no limit.'
+  return {
+    tone: 'warning',
+    title: isWhole
+      ? `The take stopped at ${formatDuration(limitMs)}`
+      : `The take ended with only ${formatDuration(recordedMs)} recorded`,
+    message: `${savedText} ${tierText}`,
+    ...!isLimitLifted && { action: { label: 'See Pro', routeName: 'Pro' } }
+  }
+}
 
 export const SESSION_TEXTS = {
   'session/no-cameras': { tone: 'info', title: 'No camera is connected', message: 'Add one, or bring one closer.' },
@@ -26,83 +42,12 @@ export const SESSION_TEXTS = {
     title: 'The Deck has under 1 GB free',
     message: 'Free up space on it, so that the copies of this take fit.'
   },
-  'session/camera-disconnected': ({ slot, name }) => ({
+  'session/host-lost': ({ name, role }) => ({
     tone: 'warning',
-    title: `Camera ${slot} is not connected`,
-    message: `Bring ${name} closer, with Tallycut open. It joins the take when it is back.`
+    title: `No contact with the ${role === 'deck' ? 'Deck' : 'Lead'}`,
+    message: `Move closer to ${name}, and keep Tallycut open on both. Cameras that are recording go on.`
   }),
-  'session/camera-storage-full': ({ slot, name }) => ({
-    title: `Camera ${slot} has under 200 MB free`,
-    message: `It will not record. Free up space on ${name}.`
-  }),
-  'session/camera-not-ready': ({ slot, name }) => ({
-    title: `Camera ${slot} cannot record`,
-    message: `The screen of ${name} says what it needs.`
-  }),
-  'session/camera-not-synced': ({ slot }) => ({
-    tone: 'warning',
-    title: `Camera ${slot} is not in sync yet`,
-    message: 'Wait a moment before you roll.'
-  }),
-  'session/camera-fps-unsupported': ({ slot, name }) => ({
-    tone: 'warning',
-    title: `Camera ${slot} does not have this frame rate`,
-    message: `Choose another rate, or ${name} records at its nearest one.`
-  }),
-  'session/camera-hot': ({ slot, name }) => ({
-    tone: 'warning',
-    title: `Camera ${slot} is hot`,
-    message: `Move ${name} into the shade and take off its case.`
-  }),
-  'session/camera-battery-low': ({ slot, name, batteryPct }) => ({
-    tone: 'warning',
-    title: `Camera ${slot} has ${batteryPct}% battery`,
-    message: `Plug ${name} in.`
-  }),
-  'session/camera-storage-low': ({ slot, name, minutesLeft }) => ({
-    tone: 'warning',
-    title: `Camera ${slot} has ${formatMinutes(minutesLeft)} of storage left`,
-    message: `Free up space on ${name}, or lower its resolution before the next take.`
-  }),
-  'session/on-air-camera-lost': ({ slot, name }) => ({
-    title: `Camera ${slot} is on air, but lost`,
-    message: `Switch to another angle. If ${name} is only out of range, it keeps recording.`
-  }),
-  'session/camera-unconfirmed': ({ slot, name }) => ({
-    title: `Camera ${slot} has not confirmed recording`,
-    message: `Check the screen of ${name} before you use this angle.`
-  }),
-  'session/camera-stopped': ({ slot, name, problemCode }) => ({
-    title: `Camera ${slot} stopped recording`,
-    message: problemCode
-      ? `Check the storage and battery of ${name}. It starts again when it can.`
-      : `It was stopped on its own screen. Press record on ${name} to start it again.`
-  }),
-  'session/camera-left': ({ slot, name }) => ({
-    title: `Camera ${slot} left the shoot`,
-    message: `The take goes on without it. Join again on ${name} to send what it recorded.`
-  }),
-  'session/camera-interrupted': ({ slot, name }) => ({
-    title: `Camera ${slot} was interrupted`,
-    message: `Bring Tallycut back to the front on ${name}. It starts again by itself.`
-  }),
-  'session/camera-microphone-interrupted': ({ slot, name }) => ({
-    tone: 'warning',
-    title: `Camera ${slot} has no sound`,
-    message: `End the call on ${name}, or close the app that is using its microphone.`
-  }),
-  'session/camera-microphone-lost': ({ slot, name }) => ({
-    tone: 'warning',
-    title: `Camera ${slot} lost its microphone`,
-    message: `${name} records on with its built-in one. Plug the microphone back in.`
-  }),
-  // A warning stays until it is dismissed, and the user may be in front of the camera.
-  'session/limit-reached': ({ limitMs }) => ({
-    tone: 'warning',
-    title: `The take stopped at ${formatDuration(limitMs)}`,
-    message: 'It is saved. Free takes are limited to 3 minutes, and Pro takes have no limit.',
-    action: { label: 'See Pro', routeName: 'Pro' }
-  }),
+  'session/limit-reached': describeLimit,
   'session/take-closed': ({ number }) => ({
     tone: 'warning',
     title: `Take ${number} was never cut`,

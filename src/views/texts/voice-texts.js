@@ -1,3 +1,5 @@
+import { formatCount } from './format.js'
+
 const MODEL_INSTRUCTIONS = {
   ios: 'In the system settings, open General, then Keyboard. Add a keyboard for it and turn on Dictation while online.',
   android: 'Download it under On-device speech recognition in the system settings.'
@@ -30,6 +32,17 @@ export const VOICE_TEXTS = {
     title: 'That command was recognised too late',
     message: 'Nothing happened. Say it again.'
   },
+  'photos/group-result': ({ photoCount, isComplete }) => photoCount === 0
+    ? { title: 'No photo was taken', message: 'Check that a camera is connected and ready, then say the word again.' }
+    : {
+        tone: isComplete ? 'info' : 'warning',
+        title: `Photo taken on ${isComplete ? '' : 'only '}${formatCount(photoCount, 'camera')}`
+      },
+  'voice/photo-failed': ({ name }) => ({
+    tone: 'warning',
+    title: `${name} could not take the photo`,
+    message: 'Its screen says why.'
+  }),
   'voice/photo-unconfirmed': ({ name }) => ({
     tone: 'warning',
     title: `${name} did not confirm the photo`,

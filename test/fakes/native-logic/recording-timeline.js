@@ -2,6 +2,7 @@
 
 const MAX_LATENCY_US = 300_000
 const DROP_REPORT_INTERVAL_US = 1_000_000
+const PROGRESS_INTERVAL_US = 180_000
 
 export function createRecordingTimeline (options) {
   const frameDurationUs = Math.trunc(options.frameDurationUs)
@@ -12,6 +13,7 @@ export function createRecordingTimeline (options) {
   let droppedFrameCount = 0
   let reportedFrameCount = 0
   let nextReportUs = -Infinity
+  let nextProgressUs = -Infinity
 
   return {
     getFirstFrameUs: () => firstFrameUs,
@@ -37,6 +39,12 @@ export function createRecordingTimeline (options) {
       reportedFrameCount = droppedFrameCount
       nextReportUs = lastFrameUs + DROP_REPORT_INTERVAL_US
       return droppedFrameCount
+    },
+
+    takeProgressReport () {
+      if (firstFrameUs === null || lastFrameUs < nextProgressUs) return null
+      nextProgressUs = lastFrameUs + PROGRESS_INTERVAL_US
+      return lastFrameUs
     },
 
     /** Returns null if the recording has no frame. */

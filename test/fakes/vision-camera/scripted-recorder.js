@@ -55,6 +55,7 @@ export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
       if (timeline.getFirstFrameUs() === null) emitEvent('captureFirstFrame', { firstFrameUs: capturedAtUs, width, height })
       timeline.addFrame(lastFrameUs = capturedAtUs)
       reportDrops(timeline)
+      if (timeline.takeProgressReport() !== null) emitEvent('captureProgress', { lastFrameUs })
     }
   }
 

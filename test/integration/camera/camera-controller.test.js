@@ -85,7 +85,7 @@ for (const [code, { changes, prepareDevice }] of Object.entries(REFUSALS)) {
     const previousCamera = device.select(selectCamera)
     await prepareDevice?.(device)
     await device.controllers.camera.updateSettings(changes)
-    assert.deepEqual([device.select(selectCamera), device.listNoticeCodes()], [previousCamera, [code]])
+    assert.deepEqual([device.select(selectCamera), device.listShownNoticeCodes()], [previousCamera, [code]])
   })
 }
 

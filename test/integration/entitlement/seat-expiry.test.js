@@ -121,6 +121,6 @@ test('a shoot makes no loan request, and an expiry during it keeps the take and 
   await host.controllers.session.startTake()
 
   assert.deepEqual([clips.length, listRecordings(host).length], [2, 1])
-  assert.deepEqual(host.listNoticeCodes(), ['session/lead-locked'])
+  assert.deepEqual(host.listShownNoticeCodes(), ['session/lead-locked'])
   assert.equal(server.requests.length, requestCount)
 })

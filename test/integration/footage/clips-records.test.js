@@ -30,10 +30,10 @@ test('a truncated take record is restored whole, with no camera in range', async
   const { host, expectedTake, getTake } = await truncateTakeRecord(context)
   await host.startApp()
   assert.deepEqual(getTake(), expectedTake)
-  assert.ok(host.listNoticeCodes().includes('takes/rebuilt'))
+  assert.ok(host.listShownNoticeCodes().includes('takes/rebuilt'))
 
   await host.restartApp()
-  assert.deepEqual([getTake(), host.listNoticeCodes()], [expectedTake, []])
+  assert.deepEqual([getTake(), host.listShownNoticeCodes()], [expectedTake, []])
 })
 
 test('without a backup it is rebuilt from its journal and files, and its cameras then correct it', async (context) => {

@@ -44,7 +44,7 @@ for (const [name, createUpload] of Object.entries(FORGERIES)) {
       camera.runtime.hub.sendMessage(host.id, 'session/report', { revision: null, journals, cameraStatus: null })
       await time.advanceClock(1000)
       assert.deepEqual(describeTakes(), expectedTakes)
-      assert.ok(host.listNoticeCodes().includes('session/events-refused'))
+      assert.ok(host.listShownNoticeCodes().includes('session/events-refused'))
 
       await host.controllers.session.startTake()
       await time.advanceClock(1500)
@@ -82,7 +82,7 @@ for (const [name, { expectedSlots, changeEvents }] of Object.entries(COPY_CHANGE
     for (const device of [host, camera]) await device.startApp()
     await reconnectCamera(shoot, camera)
     assert.deepEqual(host.select(selectSwitches).map(({ slot }) => slot), expectedSlots)
-    assert.equal(host.listNoticeCodes().includes('session/events-refused'), name !== 'is unchanged')
+    assert.equal(host.listShownNoticeCodes().includes('session/events-refused'), name !== 'is unchanged')
 
     host.runtime.hub.onPeerLost(() => assert.fail('the camera lost its connection'))
     const { mock } = context.mock.method(host.runtime.hub, 'sendMessage')

@@ -171,6 +171,6 @@ test('a free take whose limit passed in the background ends with its footage, un
   host.wakeDevice()
   await time.advanceClock(2000)
 
-  assert.deepEqual(host.listNoticeCodes().filter((code) => code.startsWith('session/')), ['session/take-closed'])
+  assert.deepEqual(host.listShownNoticeCodes().filter((code) => code.startsWith('session/')), ['session/take-closed'])
   assert.deepEqual([getQuestion(host), listRecordings(host).length], [null, 1])
 })

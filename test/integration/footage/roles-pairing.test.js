@@ -71,7 +71,7 @@ test('a phone that was never paired raises no notice on a host', async () => {
   const [host, unknownPeer] = await rig.addPhones('deck', 'camera')
   await rig.pickHost(unknownPeer, host)
   await rig.waitForPhase('failed', unknownPeer)
-  assert.deepEqual([getProblemCode(unknownPeer), host.listNoticeCodes()], ['pairing/not-paired', []])
+  assert.deepEqual([getProblemCode(unknownPeer), host.listShownNoticeCodes()], ['pairing/not-paired', []])
 })
 
 test('a new or a paired camera gets the slot whose empty button was tapped', async () => {

@@ -4,11 +4,11 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { scheduleInterval } from '#core/foundation/common/timers.js'
+import { selectProblems } from '#core/realtime/problems/problem-selectors.js'
 import { collectTake, listRecordings, setUpRollingShoot, setUpShoot } from '#test/integration/session/session-fixtures.js'
-import { selectShootProblems } from '#views/components/role-screen/shoot-problems.js'
 
 const VIOLATION_CODE = 'link/protocol-violation'
-const findViolation = (device) => device.select(selectShootProblems).find(({ code }) => code === VIOLATION_CODE)
+const findViolation = (device) => device.select(selectProblems).find(({ code }) => code === VIOLATION_CODE)
 
 function countLosses (device) {
   const counter = { lossCount: 0 }

@@ -20,7 +20,7 @@ for (const failureMs of [4000, 60_000]) {
     await rig.stopTake()
     await time.advanceClock(failureMs)
     assert.deepEqual([listRecordings(camera)[0].status, getProblemCode(camera)], ['unrecovered', 'storage/write-failed'])
-    assert.equal(camera.listNoticeCodes().includes('recordings/repair-failed'), failureMs > 7000)
+    assert.equal(camera.listShownNoticeCodes().includes('recordings/repair-failed'), failureMs > 7000)
 
     mediaStore.setWriteFailing(false)
     const { clips } = await rig.waitUntilReady()

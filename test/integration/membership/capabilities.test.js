@@ -7,10 +7,10 @@ import { decodeUtf8 } from '#core/foundation/common/bytes.js'
 import { PROTOCOL } from '#core/link/handshake/protocol.js'
 import { MESSAGE_TYPES } from '#core/message-types.js'
 import { selectMixerChannels } from '#core/realtime/mixer/mixer-selectors.js'
+import { selectCapabilityProblems } from '#core/realtime/problems/capability-problems.js'
 import { createSeededCrypto } from '#test/fakes/fake-crypto.js'
 import { collectTake, setUpShoot } from '#test/integration/session/session-fixtures.js'
 import { setUpVoiceShoot } from '#test/integration/voice/voice-fixtures.js'
-import { selectCapabilityProblems } from '#views/components/link/capability-problems.js'
 
 const BASIC_DEVICE = { name: 'Basic', services: { protocol: { ...PROTOCOL, capabilities: [] } } }
 

@@ -14,7 +14,7 @@ test('deleting a Device on either side disconnects at once, and the other side l
     assert.deepEqual([deleting.hub.listPeers(), selectLastShoot(deleting.getState())], [[], null])
 
     await rig.time.advanceClock(1000)
-    assert.deepEqual([deleted.hub.listPeers(), deleted.listNoticeCodes()], [[], ['pairing/not-paired']])
+    assert.deepEqual([deleted.hub.listPeers(), deleted.listShownNoticeCodes()], [[], ['pairing/not-paired']])
     for (const phone of phones) await rig.restartApp(phone)
     assert.deepEqual(phones.flatMap(listTrustedIds), [])
   }
@@ -25,7 +25,7 @@ test('a new name survives a restart and reaches the peer’s Device, and an empt
   const [host, camera] = await rig.createShoot('deck', 'camera')
   await camera.devices.renameLocalDevice('  Wide\nshot ')
   await camera.devices.renameLocalDevice(' \u202e ')
-  assert.deepEqual(camera.listNoticeCodes(), ['devices/empty-name'])
+  assert.deepEqual(camera.listShownNoticeCodes(), ['devices/empty-name'])
 
   await rig.restartApp(camera)
   camera.membership.resumeLastShoot()
@@ -40,7 +40,7 @@ test('an unreadable keychain is reported and blocks pairing, and loses neither t
   const { id } = camera
   camera.services.secretStore.setReadError(new AppError('devices/keychain-unavailable', 'device is locked'))
   await rig.restartApp(camera)
-  assert.deepEqual(camera.listNoticeCodes(), ['devices/keychain-unavailable'])
+  assert.deepEqual(camera.listShownNoticeCodes(), ['devices/keychain-unavailable'])
   assert.equal(camera.membership.resumeLastShoot(), 'camera')
   await rig.time.advanceClock(1000)
   camera.pairing.openPairing()
@@ -59,5 +59,5 @@ test('a Device that cannot be saved is reported, and the shoot goes on', async (
   host.services.keyValueStore.setWriteError(new AppError('storage/full', 'no space left'))
   await rig.pairPhones(camera, host)
 
-  assert.deepEqual([host.listNoticeCodes(), listMembers(host)], [['storage/full'], [[1, 'Phone 2', 'connected']]])
+  assert.deepEqual([host.listShownNoticeCodes(), listMembers(host)], [['storage/full'], [[1, 'Phone 2', 'connected']]])
 })

@@ -48,7 +48,7 @@ test('members learn that their host ended the shoot, and rejoin when it is opene
     assert.deepEqual(member.select(selectMembershipProblem), expected)
     assert.deepEqual(member.controllers.linkStatus.listConnections()[0].problem, expected)
     await member.controllers.session.startTake()
-    assert.deepEqual(member.listNoticeCodes(), [expected.code])
+    assert.deepEqual(member.listShownNoticeCodes(), [expected.code])
   }
 
   host.membership.resumeLastShoot()

@@ -66,7 +66,7 @@ test('a removed camera is told and stays out, until its user joins again', async
   const [host, camera] = await rig.createShoot('deck', 'camera')
   host.membership.removeMember(camera.id)
   await rig.time.advanceClock(30_000)
-  assert.deepEqual([listMembers(host), camera.listNoticeCodes()], [[], ['pairing/removed']])
+  assert.deepEqual([listMembers(host), camera.listShownNoticeCodes()], [[], ['pairing/removed']])
 
   camera.membership.joinHost(host.id)
   await rig.waitForConnection(camera, host)
@@ -89,7 +89,7 @@ test('the free tier refuses Lead, unless a take that began on Pro is being conti
   host.services.billing.setTier('free')
   await rig.restartApp(host)
   assert.deepEqual([host.membership.enterRole('lead'), host.membership.resumeLastShoot()], [false, null])
-  assert.deepEqual(host.listNoticeCodes(), ['membership/lead-locked'])
+  assert.deepEqual(host.listShownNoticeCodes(), ['membership/lead-locked'])
 
   assert.equal(host.membership.resumeLastShoot({ ignoresTier: true }), 'lead')
   for (const camera of cameras) await rig.waitForConnection(camera, host)
@@ -104,7 +104,7 @@ test('a Deck that resumes on the free tier takes one camera, and both sides are 
   await rig.time.advanceClock(15_000)
 
   assert.equal(listMembers(host).length, 1)
-  assert.deepEqual([host, ...cameras].flatMap((phone) => phone.listNoticeCodes()), Array(2).fill('pairing/free-limit'))
+  assert.deepEqual([host, ...cameras].flatMap((phone) => phone.listShownNoticeCodes()), Array(2).fill('pairing/free-limit'))
 })
 
 test('a camera whose stored slot is unreadable has none reserved, and gets one when it returns', async () => {

@@ -125,7 +125,7 @@ test('a drop after 5 of 6 messages and a restart leave a one-sided record, which
 
   await rig.pickHost(joiner, host)
   await rig.waitForPhase('failed', joiner)
-  assert.deepEqual([getProblemCode(joiner), ...host.listNoticeCodes()], Array(2).fill('pairing/not-paired'))
+  assert.deepEqual([getProblemCode(joiner), ...host.listShownNoticeCodes()], Array(2).fill('pairing/not-paired'))
   assert.deepEqual([listTrustedIds(host), listMembers(host)], [[], []])
 
   await rig.pairPhones(joiner, host)

@@ -66,9 +66,9 @@ test('a reinstalled peer (same name, new key) retrying every 5 s is named withou
     await rig.restartApp(camera)
     camera.membership.resumeLastShoot()
     await rig.time.advanceClock(5000)
-    assert.deepEqual([camera.listNoticeCodes(), host.hub.getPeer(camera.id)], [['pairing/not-paired'], null])
+    assert.deepEqual([camera.listShownNoticeCodes(), host.hub.getPeer(camera.id)], [['pairing/not-paired'], null])
   }
-  assert.deepEqual([host.listNoticeCodes(), getPhase(host)], [[], 'open'])
+  assert.deepEqual([host.listShownNoticeCodes(), getPhase(host)], [[], 'open'])
   assert.deepEqual(host.getState().pairing.problem, { code: 'pairing/unknown-device', params: { name: 'Phone 2' } })
 
   await rig.pairPhones(camera, host)
@@ -88,7 +88,7 @@ for (const deletingRole of ['deck', 'camera']) {
     await rig.time.advanceClock(10_000)
 
     const cameraProblem = camera.getState().pairing.problem ?? selectMembershipProblem(camera.getState())
-    assert.deepEqual([cameraProblem.code, ...host.listNoticeCodes()], Array(2).fill('pairing/not-paired'))
+    assert.deepEqual([cameraProblem.code, ...host.listShownNoticeCodes()], Array(2).fill('pairing/not-paired'))
     assert.deepEqual([host, camera].flatMap(listTrustedIds), [])
     await rig.pairPhones(camera, host)
     assert.deepEqual(listMembers(host), [[1, 'Phone 2', 'connected']])

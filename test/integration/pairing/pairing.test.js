@@ -64,7 +64,7 @@ test('a late Confirm for a failed attempt does not confirm the next joiner', asy
   second.pairing.confirmCode()
   await rig.time.advanceClock(1000)
   assert.deepEqual([getPhase(host), listTrustedIds(host)], ['confirming', []])
-  assert.deepEqual(host.listNoticeCodes(), ['pairing/rejected'])
+  assert.deepEqual(host.listShownNoticeCodes(), ['pairing/rejected'])
 })
 
 test('the queue holds four joiners, drops one that cancels, and is refused when the screen closes', async () => {

@@ -10,7 +10,7 @@ test('a photo uses the remembered settings, reaches the photo library and is lis
   const { time, device, enterCameraRole } = await createSoloRig(context)
   await device.controllers.photos.updateSettings({ format: 'JPEG', mp: 48, aspect: '16:9' })
   await device.controllers.photos.updateSettings({ aspect: '5:4' })
-  assert.deepEqual(device.listNoticeCodes(), ['camera/invalid-settings'])
+  assert.deepEqual(device.listShownNoticeCodes(), ['camera/invalid-settings'])
   await device.restartApp()
   await enterCameraRole()
   await device.controllers.photos.capturePhoto()
@@ -42,7 +42,7 @@ test('a photo that is refused or fails gives a notice and leaves nothing', async
   membership.leaveRole()
   await time.advanceClock(100)
   await photos.capturePhoto()
-  assert.deepEqual(device.listNoticeCodes(), ['camera/photo-failed', 'photos/storage-full', 'camera/not-open'])
+  assert.deepEqual(device.listShownNoticeCodes(), ['camera/photo-failed', 'photos/storage-full', 'camera/not-open'])
   assert.deepEqual([listRecordings(device), await listFiles(device, 'photos')], [[], []])
 })
 
@@ -89,5 +89,5 @@ test('a failed HEIF encode keeps the JPEG original, and says so', async (context
   await device.controllers.photos.capturePhoto()
 
   assert.deepEqual(listRecordings(device).map(({ format, sizeBytes }) => [format, sizeBytes]), [['JPEG', 100]])
-  assert.ok(device.listNoticeCodes().includes('photos/original-kept'))
+  assert.ok(device.listShownNoticeCodes().includes('photos/original-kept'))
 })

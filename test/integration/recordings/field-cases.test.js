@@ -73,7 +73,7 @@ test('an unplugged microphone does not end the clip, and the host is told', asyn
   camera.services.camera.setExternalMicrophones([])
   await time.advanceClock(2000)
   assert.deepEqual(listAlertCodes(host), ['session/camera-microphone-lost'])
-  assert.deepEqual(camera.listNoticeCodes(), ['recordings/microphone-lost'])
+  assert.deepEqual(camera.listProblemTitles(), ['Camera 1 lost its microphone'])
 
   camera.services.camera.setExternalMicrophones([USB_MICROPHONE])
   await time.advanceClock(2000)
@@ -96,13 +96,13 @@ const SHORTAGES = {
 }
 
 for (const [code, shortage] of Object.entries(SHORTAGES)) {
-  test(`${code} closes the file with a notice, and recording resumes once it clears`, async (context) => {
+  test(`${code} closes the file with an alert, and recording resumes once it clears`, async (context) => {
     const { host, camera, time, ...rig } = await createRecordingRig(context)
     await rig.startTake(3000)
     shortage.begin(camera.services)
     await time.advanceClock(4000)
     assert.equal(camera.services.camera.isRecording(), false)
-    assert.deepEqual(camera.listNoticeCodes(), [code])
+    assert.deepEqual(camera.select(selectAlerts).map(({ params }) => params.problemCode), [code])
     assert.ok(listAlertCodes(host).includes('session/camera-stopped'))
     await assertPlayable(camera)
 
@@ -119,7 +119,7 @@ test('a disk that fills between two polls keeps what was recorded', async (conte
   camera.services.mediaStore.setFreeBytes(0)
   await time.advanceClock(1000)
 
-  assert.deepEqual(camera.listNoticeCodes(), ['recordings/storage-full'])
+  assert.deepEqual(camera.listProblemTitles(), ['Camera 1 stopped: its storage is full'])
   assert.deepEqual(listClipSeconds({ clips: listRecordings(camera) }), [3])
   await assertPlayable(camera)
 })
@@ -203,7 +203,7 @@ test('a pulled drive stops the clip, which is repaired and sent when the drive r
   await rig.startTake(4300)
   mediaStore.setDriveMounted(false)
   await time.advanceClock(3000)
-  assert.deepEqual(camera.listNoticeCodes(), ['recordings/drive-missing'])
+  assert.deepEqual(camera.listProblemTitles(), ['Camera 1 stopped: its SSD is unplugged'])
   await rig.stopTake()
   await time.advanceClock(1000)
   assert.deepEqual(rig.getTransfer().problem, {

@@ -23,7 +23,7 @@ test('a denied photo library is reported, and the recording can be saved later',
   const { device, recordTake } = await createSoloRig(context)
   device.services.photoLibrary.setError(new AppError('photo-library/denied', 'scripted denial'))
   const { id, hasCopy } = await recordTake(2000)
-  assert.deepEqual([hasCopy, device.listNoticeCodes()], [false, ['photo-library/denied']])
+  assert.deepEqual([hasCopy, device.listShownNoticeCodes()], [false, ['photo-library/denied']])
 
   device.services.photoLibrary.setError(null)
   await device.controllers.recordings.saveToPhotoLibrary(id)
@@ -46,7 +46,7 @@ test('sharing does not count as a copy, saving to Files does, and deleting remov
 
   mediaStore.setDriveMounted(false)
   await deleteRecording(id)
-  assert.deepEqual([listRecordings(device).length, device.listNoticeCodes()], [1, ['storage/drive-missing']])
+  assert.deepEqual([listRecordings(device).length, device.listShownNoticeCodes()], [1, ['storage/drive-missing']])
   mediaStore.setDriveMounted(true)
   await deleteRecording(id)
   await device.restartApp()
@@ -58,7 +58,7 @@ test('under 1 GB a take starts with a warning', async (context) => {
     prepareDevice: ({ services }) => services.mediaStore.setFreeBytes(999e6)
   })
   assert.equal((await recordTake(2000)).status, 'complete')
-  assert.ok(device.listNoticeCodes().includes('recordings/storage-low'))
+  assert.match(device.listProblemTitles().join(), /^Camera 1 has \d min of storage left$/)
 })
 
 test('under 200 MB a take is refused', async (context) => {
@@ -66,7 +66,7 @@ test('under 200 MB a take is refused', async (context) => {
     prepareDevice: ({ services }) => services.mediaStore.setFreeBytes(199e6)
   })
   assert.equal(await recordTake(2000), undefined)
-  assert.match(device.listNoticeCodes().join(), /storage-full$/)
+  assert.match(device.listShownNoticeCodes().join(), /storage-full$/)
 })
 
 test('a full disk ends a solo take, and no copy is attempted', async (context) => {
@@ -78,7 +78,8 @@ test('a full disk ends a solo take, and no copy is attempted', async (context) =
 
   assert.equal(device.select(selectIsRolling), false)
   assert.equal(listRecordings(device)[0].status, 'complete')
-  assert.deepEqual(device.listNoticeCodes(), ['recordings/storage-full', 'recordings/no-space-for-copy'])
+  assert.deepEqual(device.listShownNoticeCodes(), ['recordings/no-space-for-copy'])
+  assert.deepEqual(device.listProblemTitles(), ['Camera 1 not ready: its storage is full'])
 })
 
 test('a solo take that a kill cut short is repaired and saved at the next launch', async (context) => {
@@ -104,5 +105,5 @@ test('a long file that cannot be repaired is kept and reported', async (context)
 
   assert.equal(listRecordings(device)[0].status, 'damaged')
   assert.equal(await device.services.mediaStore.getSizeBytes(path), 5000)
-  assert.ok(device.listNoticeCodes().includes('recordings/damaged'))
+  assert.ok(device.listShownNoticeCodes().includes('recordings/damaged'))
 })

@@ -27,7 +27,7 @@ test('Roll and Cut from every device at once make one take', async (context) => 
 
   assert.deepEqual(host.select(selectAllTakes).map(({ isStopped }) => isStopped), [true])
   assert.equal(remote.select(selectCommandStatus), null)
-  assert.deepEqual(rig.devices.flatMap((device) => device.listNoticeCodes()), [])
+  assert.deepEqual(rig.devices.flatMap((device) => device.listShownNoticeCodes()), [])
 })
 
 test('a marker is dated when it was pressed, even if it arrives after Cut', async (context) => {
@@ -52,7 +52,7 @@ test('a command that arrives after its deadline never fires, and shows "Not conf
 
   assert.equal(host.select(selectSessionState), 'idle')
   assert.deepEqual(remote.select(selectCommandStatus), { action: 'start', status: 'unconfirmed' })
-  assert.deepEqual(remote.listNoticeCodes(), ['session/not-confirmed'])
+  assert.deepEqual(remote.listShownNoticeCodes(), ['session/not-confirmed'])
 })
 
 test('a Cut pressed out of range does not fire on reconnecting', async (context) => {
@@ -63,7 +63,7 @@ test('a Cut pressed out of range does not fire on reconnecting', async (context)
   await time.advanceClock(10_000)
 
   assert.equal(host.select(selectSessionState), 'rolling')
-  assert.deepEqual(remote.listNoticeCodes(), ['session/not-confirmed'])
+  assert.deepEqual(remote.listShownNoticeCodes(), ['session/not-confirmed'])
 })
 
 test('a delayed Cut does not stop the next take', async (context) => {
@@ -92,7 +92,7 @@ test('a Remote shows why the host refused its Roll', async (context) => {
   const { time, remote } = await setUpShoot(context, { ...WITH_REMOTE, hostRole: 'deck', cameras: [] })
   await time.advanceUntilSettled(remote.controllers.session.startTake())
 
-  assert.deepEqual(remote.listNoticeCodes(), ['session/no-cameras'])
+  assert.deepEqual(remote.listShownNoticeCodes(), ['session/no-cameras'])
   assert.equal(remote.select(selectCommandStatus), null)
 })
 
@@ -113,7 +113,7 @@ test('one utterance heard by several phones is one marker, but button presses ne
 test('Mark between takes says to roll first', async (context) => {
   const { host } = await setUpShoot(context, { cameras: [] })
   await host.controllers.session.addMarker()
-  assert.deepEqual(host.listNoticeCodes(), ['session/not-rolling'])
+  assert.deepEqual(host.listShownNoticeCodes(), ['session/not-rolling'])
 })
 
 test('a Remote without a host has no session, and restarts without a notice', async (context) => {
@@ -121,7 +121,7 @@ test('a Remote without a host has no session, and restarts without a notice', as
   remote.controllers.membership.leaveHost()
   assert.equal(remote.controllers.session.getTimecodeFrame(), null)
   await remote.restartApp()
-  assert.deepEqual(remote.listNoticeCodes(), [])
+  assert.deepEqual(remote.listShownNoticeCodes(), [])
 })
 
 test('Roll, Mark and Cut are each confirmed only after the host has flushed the event', async (context) => {

@@ -123,7 +123,7 @@ test('a journal that cannot be written is reported, and no shorter copy replaces
   await switchAngle(shoot, 3)
   await host.controllers.session.stopTake()
   await time.advanceClock(10)
-  assert.ok(host.listNoticeCodes().includes('storage/write-failed'))
+  assert.ok(host.listShownNoticeCodes().includes('storage/write-failed'))
 
   await restartWithWorkingDisk(context, host)
   host.controllers.membership.resumeLastShoot()

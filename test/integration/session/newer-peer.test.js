@@ -44,7 +44,7 @@ test('unknown events and fields are stored, relayed and recovered from a copy, a
 
   const { markers, switches } = await collectTake(shoot)
   assert.deepEqual({ markers, switches }, { markers: [marker], switches: [{ atFrame: 15, slot: 2 }] })
-  assert.deepEqual(remote.listNoticeCodes(), [])
+  assert.deepEqual(remote.listShownNoticeCodes(), [])
 })
 
 test('a member mirrors a shared state and its patches without their unknown fields', async (context) => {

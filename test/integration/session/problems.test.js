@@ -59,14 +59,14 @@ for (const [hostRole, deviceKey, code] of REFUSAL_CASES) {
     await shoot.host.controllers.session.startTake()
 
     assert.equal(shoot.host.select(selectSessionState), 'idle')
-    assert.deepEqual(shoot.host.listNoticeCodes(), [code])
+    assert.deepEqual(shoot.host.listShownNoticeCodes(), [code])
   })
 }
 
 test('a Deck without a camera refuses Roll', async (context) => {
   const { host } = await setUpShoot(context, { hostRole: 'deck', cameras: [] })
   await host.controllers.session.startTake()
-  assert.deepEqual(host.listNoticeCodes(), ['session/no-cameras'])
+  assert.deepEqual(host.listShownNoticeCodes(), ['session/no-cameras'])
 })
 
 test('a solo take ends when its storage runs out', async (context) => {
@@ -137,6 +137,6 @@ test('the host is told when the on-air camera leaves the shoot', async (context)
   await camera.controllers.session.leaveShoot()
   await time.advanceClock(10)
 
-  assert.deepEqual(host.listNoticeCodes(), ['session/camera-left'])
+  assert.deepEqual(host.listProblemTitles(), ['Camera 2 is on air, but has left'])
   assert.deepEqual(listProblems(host, selectAlerts), [['session/on-air-camera-lost', 2]])
 })

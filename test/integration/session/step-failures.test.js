@@ -52,7 +52,7 @@ for (const [name, subscribeDefect] of Object.entries(SUBSCRIBER_CASES)) {
 
     await assertTakeIsRecorded({ time: rig.time, host, camera })
     rig.devices.forEach(assertDefectLogged)
-    assert.deepEqual(rig.devices.flatMap((device) => device.listNoticeCodes()), [])
+    assert.deepEqual(rig.devices.flatMap((device) => device.listShownNoticeCodes()), [])
   })
 }
 
@@ -78,7 +78,7 @@ for (const [name, getMethod] of Object.entries(STEP_CASES)) {
 
     await assertTakeIsRecorded(shoot)
     assertDefectLogged(shoot.host)
-    assert.ok(shoot.host.listNoticeCodes().includes('app/unexpected'))
+    assert.ok(shoot.host.listShownNoticeCodes().includes('app/unexpected'))
   })
 }
 
@@ -94,7 +94,7 @@ test('a Lead whose recorder throws starts no take on any device, and the next Ro
 
   await host.controllers.session.startTake()
   await time.advanceClock(3000)
-  assert.deepEqual(host.listNoticeCodes(), ['session/recording-not-started'])
+  assert.deepEqual(host.listShownNoticeCodes(), ['session/recording-not-started'])
   assert.deepEqual(rig.devices.map((device) => device.select(selectSessionState)), ['idle', 'idle'])
   assert.deepEqual(rig.devices.flatMap(listRecordings), [])
   assert.deepEqual(host.select(selectAllTakes), [])
@@ -125,6 +125,6 @@ test('a camera whose recorder throws says so, and its host shows it as unconfirm
 
   await host.controllers.session.startTake()
   await time.advanceClock(3000)
-  assert.deepEqual(camera.listNoticeCodes(), ['session/recording-not-started'])
+  assert.deepEqual(camera.listShownNoticeCodes(), ['session/recording-not-started'])
   assert.deepEqual(listProblems(host, selectAlerts), [['session/camera-unconfirmed', 2]])
 })

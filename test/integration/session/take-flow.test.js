@@ -126,7 +126,7 @@ test('the host sets the frame rate on every camera, remembers it, and keeps it d
   await host.controllers.session.startTake()
   await host.controllers.session.setTakeFps(60)
 
-  assert.deepEqual(host.listNoticeCodes(), ['session/fps-locked'])
+  assert.deepEqual(host.listShownNoticeCodes(), ['session/fps-locked'])
   await host.controllers.session.stopTake()
   assert.equal(host.select(selectTakeFps), 23.976)
 })

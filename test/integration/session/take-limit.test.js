@@ -13,7 +13,7 @@ function assertStoppedAtLimit (device) {
   assert.ok(Math.abs(offsetMs + durationMs - 180_000) < 34, `the clip ends at ${offsetMs + durationMs} ms`)
   assert.equal(device.services.camera.isRecording(), false)
   assert.equal(device.select(selectSessionState), 'stopped')
-  assert.ok(device.listNoticeCodes().includes('session/limit-reached'))
+  assert.ok(device.listShownNoticeCodes().includes('session/limit-reached'))
 }
 
 test('a free solo take stops at 180 s with a notice', async (context) => {
@@ -40,7 +40,7 @@ test('a free Deck take lasts exactly 180 s, although Pro is bought during it', a
   await shoot.time.advanceClock(181_000)
 
   assertStoppedAtLimit(shoot.camera)
-  assert.deepEqual(shoot.host.listNoticeCodes(), ['session/limit-reached'])
+  assert.deepEqual(shoot.host.listShownNoticeCodes(), ['session/limit-reached'])
   const { durationMs, frameCount } = await collectTake(shoot)
   assert.deepEqual([durationMs, frameCount], [180_000, 5400])
 })
@@ -56,7 +56,7 @@ test('a restarted camera stops at the limit without its host, and so does the re
 
   await host.startApp()
 
-  assert.deepEqual(host.listNoticeCodes(), ['session/limit-reached'])
+  assert.deepEqual(host.listShownNoticeCodes(), ['session/limit-reached'])
   assert.equal((await collectTake(shoot)).durationMs, 180_000)
 })
 
@@ -78,7 +78,7 @@ test('an expiry does not stop a take, even across a restart, but refuses the nex
 
   await host.controllers.session.startTake()
 
-  assert.deepEqual(host.listNoticeCodes(), ['session/lead-locked'])
+  assert.deepEqual(host.listShownNoticeCodes(), ['session/lead-locked'])
 })
 
 test('a Deck whose Pro has ended refuses a take with two cameras', async (context) => {
@@ -86,5 +86,5 @@ test('a Deck whose Pro has ended refuses a take with two cameras', async (contex
   host.services.billing.setTier('free')
   await host.controllers.session.startTake()
 
-  assert.deepEqual(host.listNoticeCodes(), ['session/camera-limit'])
+  assert.deepEqual(host.listShownNoticeCodes(), ['session/camera-limit'])
 })

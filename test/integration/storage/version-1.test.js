@@ -76,7 +76,7 @@ for (const [name, expectedTier] of [['lead', 'pro'], ['camera', 'lent']]) {
         assertContains(selectRecord(device, key), pickLastingData(key, getRecordData(fixture, key)), key)
       }
       assert.equal(device.select(selectEntitlement).tier, expectedTier)
-      assert.ok(!device.listNoticeCodes().includes('storage/unreadable-record'))
+      assert.ok(!device.listShownNoticeCodes().includes('storage/unreadable-record'))
       await device.restartApp()
     }
   })
@@ -196,6 +196,6 @@ for (const [key, invalidValues, expectedValues] of INVALID_SETTINGS) {
     const device = await addFixtureDevice(createCheckedRig(context, RIG_OPTIONS), fixture)
 
     assertContains(selectRecord(device, key), { ...data, ...expectedValues }, key)
-    assert.match(device.listNoticeCodes().join(), /unreadable/)
+    assert.match(device.listShownNoticeCodes().join(), /unreadable/)
   })
 }

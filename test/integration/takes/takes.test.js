@@ -36,7 +36,7 @@ test('a rolling take cannot be deleted; a stopped one goes with its files, for g
   const { host, getTake, ...rig } = await createRecordingRig(context)
   await rig.startTake(1000)
   await host.controllers.takes.deleteTake(getTake().id)
-  assert.deepEqual(host.listNoticeCodes(), ['takes/still-recording'])
+  assert.deepEqual(host.listShownNoticeCodes(), ['takes/still-recording'])
 
   await rig.stopTake()
   await host.controllers.takes.deleteTake((await rig.waitUntilReady()).id)

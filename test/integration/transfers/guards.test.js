@@ -35,7 +35,7 @@ test('a camera keeps its proxy until the host has stored the take', async (conte
   host.services.keyValueStore.setWriteError(new AppError('storage/write-failed', 'scripted failure'))
   await time.advanceClock(8000)
   assert.equal((await listFiles(camera, 'proxies')).length, 1)
-  assert.deepEqual(host.listNoticeCodes(), ['storage/write-failed'])
+  assert.deepEqual(host.listShownNoticeCodes(), ['storage/write-failed'])
 
   host.services.keyValueStore.setWriteError(null)
   await time.advanceUntil(() => !listRecordings(camera)[0].isProxyNeeded)

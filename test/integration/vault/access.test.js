@@ -28,7 +28,7 @@ test('turning the vault on, opening it and turning it off each need a passed pro
     await runAction()
     assert.deepEqual(getStatus(), expectedStatus)
   }
-  assert.deepEqual(device.listNoticeCodes(), ['biometrics/failed', 'biometrics/not-enrolled'])
+  assert.deepEqual(device.listShownNoticeCodes(), ['biometrics/failed', 'biometrics/not-enrolled'])
 })
 
 test('capture needs no prompt, and its files open only between an unlock and the background', async (context) => {
@@ -71,7 +71,7 @@ test('an item goes only to Files and the share sheet, after an unlock, and delet
 
   const plaintext = await getAppMediaStore(device).get(path)
   assert.deepEqual([...documentPicker.files, ...shareSheet.files].map(({ bytes }) => bytes), [plaintext, plaintext])
-  assert.deepEqual(device.listNoticeCodes(), ['vault/locked', 'vault/no-photo-library'])
+  assert.deepEqual(device.listShownNoticeCodes(), ['photos/saved-privately', 'vault/locked', 'vault/no-photo-library'])
   await assertOnlyCiphertext(device, 1)
   await recordings.deleteRecording(id)
   await assertOnlyCiphertext(device, 0)
@@ -125,7 +125,7 @@ test('nothing is encrypted to a key that the system has destroyed', async (conte
   await assertLocked(getAppMediaStore(device).get(photos[0].path))
   await device.controllers.vault.unlockVault()
   photos.push(await capturePhoto())
-  assert.deepEqual(device.listNoticeCodes(), ['vault/key-lost'])
+  assert.deepEqual(device.listShownNoticeCodes().filter((code) => code.startsWith('vault/')), ['vault/key-lost'])
   await assertOnlyCiphertext(device, 3)
 
   device.services.biometrics.state.answer = 'succeed'

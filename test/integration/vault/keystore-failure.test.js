@@ -19,5 +19,5 @@ test('a failed read of the private key keeps the key pair, and the vault opens a
   getItem.mock.restore()
   await device.controllers.vault.unlockVault()
   assert.deepEqual([device.select(selectIsVaultUnlocked), setItem.mock.callCount()], [true, 0])
-  assert.deepEqual(device.listNoticeCodes(), ['storage/encrypted-unavailable'])
+  assert.deepEqual(device.listShownNoticeCodes(), ['storage/encrypted-unavailable'])
 })

@@ -89,7 +89,7 @@ test('a failed encryption keeps the take, is reported once and is retried', asyn
   mediaStore.flush = flush
   mediaStore.setFreeBytes(recording.sizeBytes)
   await time.advanceClock(10_000)
-  assert.deepEqual(device.listNoticeCodes(), ['storage/write-failed', 'vault/no-space'])
+  assert.deepEqual(device.listShownNoticeCodes(), ['storage/write-failed', 'vault/no-space'])
   assert.deepEqual(await listStoredPaths(device), [recording.path])
 
   mediaStore.setFreeBytes(1e9)

@@ -17,7 +17,7 @@ test('"cheese" heard by every phone takes one photo on each, and the take is not
   await shoot.speakPhrase('cheese', 16_000)
 
   assert.deepEqual(countPhotos(shoot), [2, 2, 2, 2])
-  assert.deepEqual(shoot.listNoticeCodes().filter((code) => code.startsWith('voice/')), [])
+  assert.deepEqual(shoot.listShownNoticeCodes().filter((code) => code.startsWith('voice/')), [])
   const { clips, durationMs } = await collectTake(shoot)
   assert.deepEqual(clips.map((clip) => durationMs - clip.durationMs < 500), [true, true, true, true])
 })

@@ -27,7 +27,7 @@ const LISTENERS = {
 
 for (const [name, options] of Object.entries(LISTENERS)) {
   test(`${name} rolls, marks and cuts by voice, each within 1.2 s of the start of the word`, async (context) => {
-    const { host, time, speakPhrase, listNoticeCodes } = await setUpVoiceShoot(context, options)
+    const { host, time, speakPhrase, listShownNoticeCodes } = await setUpVoiceShoot(context, options)
     await speakPhrase('action', 1200)
     assert.equal(host.select(selectSessionState), 'rolling')
     await time.advanceClock(1234)
@@ -37,7 +37,7 @@ for (const [name, options] of Object.entries(LISTENERS)) {
     assertMarkers(host.select(selectMarkers), [expectedAtMs])
     await speakPhrase('Cut!', 1200)
     assert.equal(host.select(selectSessionState), 'stopped')
-    assert.deepEqual(listNoticeCodes().filter((code) => /^(voice|session)/.test(code)), [])
+    assert.deepEqual(listShownNoticeCodes().filter((code) => /^(voice|session)/.test(code)), [])
   })
 }
 
@@ -55,7 +55,7 @@ test('a command word inside a phrase does nothing', async (context) => {
 
 test('one utterance acts once, whatever has happened when a slow phone reports it', async (context) => {
   for (const slowDelayMs of [900, 1700, 2600, 4000, 8000]) {
-    const { host, time, speakPhrase, listNoticeCodes } = await setUpVoiceShoot(context, { delaysMs: [slowDelayMs, 100] })
+    const { host, time, speakPhrase, listShownNoticeCodes } = await setUpVoiceShoot(context, { delaysMs: [slowDelayMs, 100] })
     await speakPhrase('action', 1700)
     await speakPhrase('cut', 22_000)
     assert.equal(host.select(selectSessionState), 'stopped')
@@ -71,7 +71,7 @@ test('one utterance acts once, whatever has happened when a slow phone reports i
     assert.deepEqual(takes.map(({ isStopped }) => isStopped), [true, true, false])
     assertMarkers(takes[1].markers, [expectedAtMs])
     assert.deepEqual(host.select(selectMarkers), [])
-    assert.deepEqual(listNoticeCodes(), [])
+    assert.deepEqual(listShownNoticeCodes(), [])
   }
 })
 
@@ -86,8 +86,8 @@ test('a "mark" that is recognised after Cut is still dated when it was spoken', 
 })
 
 test('an "action" that is recognised after 5 s does not roll, and says so', async (context) => {
-  const { host, speakPhrase, listNoticeCodes } = await setUpVoiceShoot(context, { delaysMs: [6000, null] })
+  const { host, speakPhrase, listShownNoticeCodes } = await setUpVoiceShoot(context, { delaysMs: [6000, null] })
   await speakPhrase('action', 8000)
   assert.equal(host.select(selectSessionState), 'idle')
-  assert.deepEqual(listNoticeCodes(), ['voice/expired'])
+  assert.deepEqual(listShownNoticeCodes(), ['voice/expired'])
 })

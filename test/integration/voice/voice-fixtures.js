@@ -12,7 +12,7 @@ export async function setUpVoiceShoot (context, { delaysMs, ...options }) {
 
   return {
     ...shoot,
-    listNoticeCodes: () => devices.flatMap((device) => device.listNoticeCodes()),
+    listShownNoticeCodes: () => devices.flatMap((device) => device.listShownNoticeCodes()),
     async speakPhrase (text, advanceMs = 2000) {
       for (const { services } of devices) services.speech.speakPhrase(text)
       await time.advanceClock(advanceMs)

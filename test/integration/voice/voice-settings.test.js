@@ -70,11 +70,11 @@ test('a denied permission keeps voice off, with a link to the system settings', 
 })
 
 test('a permission that is revoked during a shoot turns voice off, with one notice', async (context) => {
-  const { speech, speakPhrase, getStatus, listNoticeCodes } = await setUpLead(context)
+  const { speech, speakPhrase, getStatus, listShownNoticeCodes } = await setUpLead(context)
   speech.conditions.speechErrorCode = 'voice/permission-denied'
   await speakPhrase('action', 12_000)
   assert.equal(getStatus(), 'off idle voice/permission-denied')
-  assert.deepEqual(listNoticeCodes(), ['voice/permission-denied'])
+  assert.deepEqual(listShownNoticeCodes(), ['voice/permission-denied'])
 })
 
 test('a missing model is named, and listening starts once it is installed', async (context) => {

@@ -49,7 +49,10 @@ for (const { name, key, cameraCount, options } of PHONES) {
     const shoot = await setUpShoot(context, options)
     const watch = await connectWatch(shoot, shoot[key])
     await watch.pressButton('start', 3700)
-    assert.deepEqual(watch.getScreen(), { availability: 'ready', cameraCount, elapsedSeconds: 3, feedback: null })
+    const { camerasText, ...screen } = watch.getScreen()
+    const header = { state: 'recording', stateText: '■ REC', isCameraMissing: false }
+    assert.deepEqual(screen, { ...header, availability: 'ready', cameraCount, elapsedSeconds: 3, feedback: null })
+    assert.match(camerasText, new RegExp(`^${cameraCount} camera`))
 
     const expectedAtMs = shoot.host.controllers.session.getElapsedUs() / 1000
     watch.conditions.uplinkDelayMs = 1500
@@ -96,7 +99,7 @@ test('a refused Roll shows on the watch, and its reason on the phone', async (co
   const shoot = await setUpShoot(context, { hostRole: 'deck', cameras: [] })
   const watch = await connectWatch(shoot, shoot.host)
   await watch.pressButton('start')
-  assert.deepEqual([watch.getScreen().feedback, shoot.host.listNoticeCodes()], ['refused', ['session/no-cameras']])
+  assert.deepEqual([watch.getScreen().feedback, shoot.host.listShownNoticeCodes()], ['refused', ['session/no-cameras']])
 })
 
 test('the watch follows a lost camera, a lost host, an unreachable phone and a phone without a role', async (context) => {

@@ -18,6 +18,7 @@ fun createRecordingDriver(setup: Json): Driver {
         "requestStop" to { timeline.requestStop(it["atUs"].long) },
         "getFirstFrameUs" to { timeline.firstFrameUs },
         "takeDropReport" to { timeline.takeDropReport() },
+        "takeProgressReport" to { timeline.takeProgressReport() },
         "finish" to {
             timeline.finish()?.run {
                 mapOf("durationUs" to durationUs, "droppedFrameCount" to droppedFrameCount, "audio" to trailingSamples)

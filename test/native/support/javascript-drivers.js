@@ -20,6 +20,7 @@ function createRecordingDriver (setup) {
     requestStop: ({ atUs }) => timeline.requestStop(atUs),
     getFirstFrameUs: timeline.getFirstFrameUs,
     takeDropReport: timeline.takeDropReport,
+    takeProgressReport: timeline.takeProgressReport,
     finish: timeline.finish
   }
 }

@@ -35,6 +35,16 @@ export const RECORDING_CASES = {
     assert.deepEqual(rig.events, [])
   },
 
+  async 'progress rises while frames are written, and is null outside a recording' ({ camera, ...rig }) {
+    await camera.open(SETTINGS)
+    assert.isNull(camera.getRecordingProgress())
+    const { firstFrameUs } = await rig.startRecording()
+    await rig.waitUntil(() => camera.getRecordingProgress().lastFrameUs > firstFrameUs + 300_000)
+    assert.equal(camera.getRecordingProgress().droppedFrameCount, 0)
+    await rig.stopRecording()
+    assert.isNull(camera.getRecordingProgress())
+  },
+
   async 'a stop before the first frame rejects both calls' ({ camera, clock, events, startRecording, stopRecording }) {
     await camera.open(SETTINGS)
     const calls = [startRecording({ startAtUs: clock.getMonotonicUs() + 20e6 }), stopRecording()]

@@ -30,8 +30,9 @@ test('switchCount counts changes of angle, not splits', async () => {
 test('a delete of every frame and a re-switch to a camera without a picture are refused', async () => {
   const rig = await createEditorRig(buildReadyTake({ clips: [{ slot: 1 }, { slot: 2, durationMs: 2000 }] }))
   await rig.editor.applyEdit(TAKE.id, { type: 'delete', frame: 10 })
+  assert.deepEqual(rig.listNoticeCodes(), ['editor/empty-edit'])
   await rig.editor.applyEdit(TAKE.id, { type: 'reswitch', frame: 50, slot: 2 })
-  assert.deepEqual(rig.listNoticeCodes(), ['editor/empty-edit', 'editor/no-picture'])
+  assert.deepEqual(rig.listNoticeCodes(), ['editor/no-picture'])
   assert.deepEqual(rig.getTake().edits, [])
 })
 

@@ -20,6 +20,8 @@ const CODES_WITHOUT_TEXT = [
   'link/cancelled', 'link/connect-failed', 'link/connection-lost', 'link/group-failed', 'link/heartbeat-timeout',
   'link/join-denied', 'link/join-failed', 'link/listen-failed', 'link/local-network-denied', 'link/message-too-large',
   'link/port-in-use', 'link/queue-overflow',
+  // Shown as the reason of a camera's state.
+  'camera/interrupted', 'camera/stalled',
   // Only logged.
   'notifications/failed',
   // Defects, which are shown as `app/unexpected`.

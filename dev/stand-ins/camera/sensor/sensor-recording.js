@@ -56,9 +56,9 @@ export function createSensorRecording ({ startAtUs, isLandscape, files }, sink) 
     getNextBoundaryUs: () => firstFrameUs === null ? startAtUs : stopAtUs,
 
     /** Returns the canvas from `renderFrame()` if the frame was recorded. */
-    async addFrame ({ frameIndex, capturedAtUs, renderFrame }) {
+    async addFrame ({ frameIndex, capturedAtUs, isLost, renderFrame }) {
       isPictureComplete ||= capturedAtUs >= stopAtUs
-      if (isPictureComplete || capturedAtUs < startAtUs) return null
+      if (isPictureComplete || isLost || capturedAtUs < startAtUs) return null
       const canvas = renderFrame()
       if (firstFrameUs === null) await openFiles(canvas, frameIndex, capturedAtUs)
       const startUs = convertFrameToUs(frameIndex - firstFrameIndex, fps)

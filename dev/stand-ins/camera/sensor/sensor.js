@@ -5,6 +5,7 @@ import { AUDIO_LEVEL_INTERVAL_MS } from '#core/foundation/services/camera.js'
 import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 import { renderSceneSound, SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
 import { getPhoneAngle } from '#dev/scene/scene.js'
+import { isFrameLost } from '#dev/stand-ins/camera/encoder-faults.js'
 import { convertLocalToSceneUs } from '#dev/stand-ins/skewed-clock.js'
 
 import { createFrameOutput } from './frame-outputs.js'
@@ -66,6 +67,7 @@ export function createSensor ({ phoneNumber, timing }) {
       recordedCanvas = await recording?.addFrame({
         frameIndex,
         capturedAtUs: getFrameUs(frameIndex),
+        isLost: isFrameLost(state.encoderFault, frameIndex, state.settings.fps),
         renderFrame: () => renderFrame(frameIndex, 'file')
       })
     }

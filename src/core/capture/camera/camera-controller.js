@@ -58,13 +58,14 @@ export function createCameraController ({
 
     /** Applies and remembers `changes`. If they are refused, the previous settings stay and a notice says why. */
     async updateSettings (changes) {
+      const attempt = notices.startAttempt('cameraSettings')
       const previousPreferences = getCamera().preferences
       try {
         if (changes.destination === 'ssd') await assertDriveMounted()
         assertChangesAllowed(changes)
         await Promise.all([preferences.updateState(changes), lifecycle.applySettings()])
       } catch (error) {
-        notices.reportError(error)
+        attempt.reportError(error)
         if (getCamera().preferences !== previousPreferences) await preferences.updateState(previousPreferences)
       }
     },

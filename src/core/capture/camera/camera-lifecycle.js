@@ -82,10 +82,7 @@ export function createCameraLifecycle ({ store, cameraService, clock, logger, sy
     if (type === 'interruptionBegan') updateCamera({ problem: { code: 'camera/interrupted', params: { reason } } })
     if (type === 'interruptionEnded') updateCamera({ problem: null })
     if (type === 'microphoneChanged') updateCamera({ settings: { ...getCamera().settings, micId: microphone.id } })
-    if (type === 'microphoneInterruptionChanged') {
-      updateCamera({ isMicrophoneInterrupted: isInterrupted })
-      if (isInterrupted) notices.showNotice('camera/microphone-interrupted')
-    }
+    if (type === 'microphoneInterruptionChanged') updateCamera({ isMicrophoneInterrupted: isInterrupted })
   }
 
   // Android's permission prompt also leaves the foreground, so only a visit that began after the denial asks again.

@@ -5,6 +5,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit'
 import {
   LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectDeviceStatus, selectHasFreeBytes
 } from '#core/device/device-status/device-status-slice.js'
+import { BUILT_IN_MICROPHONE_ID } from '#core/foundation/services/camera-settings.js'
 import { selectStoragePolicy } from '#core/foundation/storage/storage-policy-slice.js'
 
 import { constrainCameraSettings } from './camera-constraints.js'
@@ -38,6 +39,10 @@ export const selectCamera = (state) => state.camera
 export const selectIsCameraReady = (state) => state.camera.status === 'ready'
 export const selectCameraSettings = (state) => state.camera.settings
 export const selectCameraPreferences = (state) => state.camera.preferences
+
+/** The chosen external microphone is unplugged, so the built-in one is in use. */
+export const selectIsMicrophoneLost = ({ camera: { status, preferences, settings } }) =>
+  status === 'ready' && preferences.micId !== BUILT_IN_MICROPHONE_ID && settings.micId === BUILT_IN_MICROPHONE_ID
 
 /** The result of `constrainCameraSettings`, or null until the capabilities are known. */
 export const selectCameraConstraints = createSelector(

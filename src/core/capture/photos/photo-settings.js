@@ -42,3 +42,10 @@ export function constrainPhotoSettings ({ preferences, lens, isRecording }) {
   constrainKey('aspect', settings.format === 'RAW' ? SENSOR_ASPECTS : ASPECTS)
   return { settings, options }
 }
+
+/** The size of a video frame that is cropped to `aspect`, to one decimal. */
+export function computeFrameMegapixels (resolution, aspect) {
+  const [longSide, shortSide] = aspect.split(':').map(Number)
+  const shortEdgePx = resolution === '4K' ? 2160 : 1080
+  return Math.round(shortEdgePx ** 2 * longSide / shortSide / 1e5) / 10
+}

@@ -12,7 +12,8 @@ import { PHOTO_SETTINGS_FORMAT } from './photo-settings.js'
 import { photosSlice, selectPhotoConstraints, selectPhotoPreferences } from './photos-slice.js'
 
 export function createPhotosController ({
-  store, cameraService, clock, crypto, mediaStore, recordStore, notices, library, recoverRecordings, onRecordingComplete
+  store, cameraService, clock, crypto, mediaStore, recordStore, notices, library, recoverRecordings,
+  onRecordingComplete, isAutoSaveAllowed
 }) {
   const preferences = createPersistedState({
     store,
@@ -36,7 +37,7 @@ export function createPhotosController ({
     return constraints.settings
   }
 
-  async function writePhoto () {
+  async function writePhoto (attempt) {
     const settings = getCaptureSettings()
     const { id, path, ...fields } = buildPhoto({ clock, crypto, format: settings.format })
     // The record comes first, so that a killed app still knows the file.
@@ -52,6 +53,8 @@ export function createPhotosController ({
     }
     await library.updateRecording(id, { status: 'complete', sizeBytes: await mediaStore.getSizeBytes(path) })
     onRecordingComplete(id)
+    // Any other photo is confirmed by its copy to the photo library.
+    if (!isAutoSaveAllowed(path)) attempt.showNotice('photos/saved-privately')
     return id
   }
 
@@ -59,10 +62,13 @@ export function createPhotosController ({
     initialize: preferences.loadState,
 
     /** Resolves to the new Recording's id, or to null after a notice has said why there is none. */
-    capturePhoto: () => writePhoto().catch((error) => {
-      notices.reportError(error)
-      return null
-    }),
+    capturePhoto () {
+      const attempt = notices.startAttempt('photo')
+      return writePhoto(attempt).catch((error) => {
+        attempt.reportError(error)
+        return null
+      })
+    },
 
     async updateSettings (changes) {
       const nextPreferences = { ...selectPhotoPreferences(store.getState()), ...changes }

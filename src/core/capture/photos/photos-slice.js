@@ -2,10 +2,10 @@
 
 import { createSelector, createSlice } from '@reduxjs/toolkit'
 
-import { selectCameraConstraints } from '#core/capture/camera/camera-slice.js'
+import { selectCameraConstraints, selectCameraSettings } from '#core/capture/camera/camera-slice.js'
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 
-import { constrainPhotoSettings, DEFAULT_PHOTO_SETTINGS } from './photo-settings.js'
+import { computeFrameMegapixels, constrainPhotoSettings, DEFAULT_PHOTO_SETTINGS } from './photo-settings.js'
 
 export const photosSlice = createSlice({
   name: 'photos',
@@ -20,3 +20,11 @@ export const selectPhotoConstraints = createSelector(
   [selectPhotoPreferences, (state) => selectCameraConstraints(state)?.lens, selectIsRecording],
   (preferences, lens, isRecording) => lens ? constrainPhotoSettings({ preferences, lens, isRecording }) : null
 )
+
+/** The size of a photo taken now, or null if there can be none. During a take it is at most that of a video frame. */
+export function selectPhotoMegapixels (state) {
+  const settings = selectPhotoConstraints(state)?.settings
+  if (!settings) return null
+  if (!selectIsRecording(state)) return settings.mp
+  return computeFrameMegapixels(selectCameraSettings(state).resolution, settings.aspect)
+}

@@ -9,6 +9,7 @@ import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 import { subscribeAudioGaps } from './audio-gaps.js'
 import { buildClipTiming } from './clip-timing.js'
+import { INITIAL_FRAME_HEALTH, startFrameMonitor } from './frame-monitor.js'
 import { selectCanStartLiveProxy, selectHasLiveProxyResources } from './recording-policy.js'
 import { buildRecording, getProxyPath } from './recording.js'
 import { startWriteMeter } from './write-meter.js'
@@ -26,13 +27,16 @@ const MAX_SCHEDULE_AHEAD_US = 2e6
  * - `recording`: frames are being written.
  * - `stopping`: the camera is closing the file.
  * - `ended`
+ *
+ * `onChange` is called at the first frame, and whenever `getHealth` (see frame-monitor.js) has a new result.
  */
 export function startClip ({
-  store, cameraService, clock, crypto, logger, mediaStore, library, applyTakeFps, finalizeClip, take, timeBase, onFirstFrame
+  store, cameraService, clock, crypto, logger, mediaStore, library, applyTakeFps, finalizeClip, take, timeBase, onChange
 }) {
   const disposer = createDisposer()
   let state = 'configuring'
   let recording = null
+  let health = INITIAL_FRAME_HEALTH
   let resolveEnd
   const cameraEnd = new Promise((resolve) => { resolveEnd = resolve })
 
@@ -55,7 +59,13 @@ export function startClip ({
 
   function handleEvent ({ type, reason }) {
     if (type === 'liveProxyFailed') abandonLiveProxy()
-    if (type === 'recordingEnded') resolveEnd({ error: new AppError('camera/recording-failed', `reason is ${reason}`) })
+    if (type !== 'recordingEnded') return
+    resolveEnd({ error: new AppError('camera/recording-failed', `reason is ${reason}`, { params: { reason } }) })
+  }
+
+  function handleHealthChange (nextHealth) {
+    health = nextHealth
+    onChange()
   }
 
   async function runCamera () {
@@ -84,10 +94,11 @@ export function startClip ({
     const saveAudioGaps = (audioGaps) => library.updateRecording(recording.id, { audioGaps })
     disposer.add(
       startWriteMeter({ store, clock, mediaStore, settings, path: recording.path, proxyPath }),
+      startFrameMonitor({ cameraService, clock, onChange: handleHealthChange }),
       subscribeAudioGaps({ store, cameraService, clock, firstFrameUs, onChange: saveAudioGaps })
     )
     saveCheckpoint()
-    onFirstFrame()
+    onChange()
     logger.info('clip started', { width, height, fps, startDelayUs: firstFrameUs - startAtUs, hasLiveProxy })
     return cameraEnd
   }
@@ -105,7 +116,7 @@ export function startClip ({
     return error ? serializeError(error, 'camera/recording-failed') : null
   }
 
-  return { stopClip, getState: () => state, ended: Promise.resolve().then(recordClip) }
+  return { stopClip, getState: () => state, getHealth: () => health, ended: Promise.resolve().then(recordClip) }
 }
 
 export function createClipFinalizer ({

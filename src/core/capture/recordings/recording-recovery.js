@@ -24,7 +24,7 @@ export function createRecordingRecovery ({ mediaStore, transcoder, notices, libr
       throw new AppError('storage/drive-missing', `path ${path} is not on the mounted drive`)
     }
     await library.updateRecording(id, { status: 'damaged', sizeBytes: sizeBytes ?? 0, isProxyNeeded: false })
-    notices.showNotice('recordings/damaged')
+    notices.showLongNotice('recordings/damaged')
   }
 
   /** While the uncropped original exists, the file at `path` may be partial, so the original becomes the photo. */

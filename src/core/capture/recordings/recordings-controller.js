@@ -37,7 +37,6 @@ export function createRecordingsController ({
   const takeRecorder = createTakeRecorder({
     store,
     clock,
-    notices,
     deviceStatus,
     startClip: (clipOptions) => startClip({
       store, cameraService, clock, crypto, logger, mediaStore, library, applyTakeFps, finalizeClip, ...clipOptions
@@ -48,8 +47,9 @@ export function createRecordingsController ({
   /** Returns an action that runs `task(recording)` on a file that is closed, and reports its failure. */
   const createFileAction = (task) => async (recordingId) => {
     const recording = library.getRecording(recordingId)
-    if (recording?.status === 'recording') notices.showNotice('takes/still-recording')
-    else if (recording) await task(recording).catch(notices.reportError)
+    const attempt = notices.startAttempt(`recording ${recordingId}`)
+    if (recording?.status === 'recording') attempt.showNotice('takes/still-recording')
+    else if (recording) await task(recording).catch(attempt.reportError)
   }
 
   const saveToPhotoLibrary = createFileAction(async ({ id, path, type, sizeBytes }) => {

@@ -8,8 +8,9 @@ export const recordingsSlice = createSlice({
   name: 'recordings',
   initialState: adapter.getInitialState({
     /**
-     * Null, or `{ takeId, state, problem, isMicrophoneLost }`. `state` is `starting`, `recording`, `interrupted` (the
-     * camera is unavailable) or `stopped` (no storage, drive or battery).
+     * Null, or `{ takeId, state, problem, isMicrophoneLost, recentDropCount }`. `state` is `starting`, `recording` (a
+     * file is open, and with a `problem` may be getting no frames), `interrupted` (the camera is unavailable) or
+     * `stopped` (no storage, drive or battery).
      */
     active: null,
     /** By recording id: why its latest repair or index write failed, or null. */

@@ -1,20 +1,20 @@
 // Keeps a clip rolling for as long as a take is requested. Whatever ends a clip, a new one starts as soon as the
 // camera, storage and battery allow.
 
-import { selectCamera, selectIsStorageLow } from '#core/capture/camera/camera-slice.js'
+import { selectCamera, selectIsMicrophoneLost } from '#core/capture/camera/camera-slice.js'
 import { selectDeviceStatus } from '#core/device/device-status/device-status-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { isSameJson } from '#core/foundation/common/json.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
-import { BUILT_IN_MICROPHONE_ID } from '#core/foundation/services/camera-settings.js'
 
 import { selectNextBlocker } from './recording-policy.js'
 import { recordingsSlice, selectActiveRecording } from './recordings-slice.js'
 
 const RESTART_DELAY_MS = 500
+const STALLED_PROBLEM = { code: 'camera/stalled', params: {} }
 
-export function createTakeRecorder ({ store, clock, notices, deviceStatus, startClip }) {
+export function createTakeRecorder ({ store, clock, deviceStatus, startClip }) {
   const disposer = createDisposer()
   let request = null
   /**
@@ -24,16 +24,10 @@ export function createTakeRecorder ({ store, clock, notices, deviceStatus, start
   let phase = 'idle'
   let clip = null
 
-  function showNoticeOnce (code) {
-    if (request.noticeCodes.has(code)) return
-    request.noticeCodes.add(code)
-    notices.showNotice(code)
-  }
-
   async function runClip (clipRequest) {
     const { take, timeBase } = clipRequest
     phase = 'open'
-    clip = startClip({ take, timeBase, onFirstFrame: updateRecorder })
+    clip = startClip({ take, timeBase, onChange: updateRecorder })
     clipRequest.problem = await clip.ended
     if (clipRequest.problem && clipRequest === request) {
       phase = 'backoff'
@@ -51,17 +45,18 @@ export function createTakeRecorder ({ store, clock, notices, deviceStatus, start
     clip.stopClip(stopAtUs)
   }
 
-  function describeState (camera) {
-    if (request.blocker) return { state: 'stopped', problem: request.blocker }
-    if (phase === 'open' && clip.getState() === 'recording') return { state: 'recording', problem: null }
-    const problem = camera.problem ?? request.problem
-    return { state: problem ? 'interrupted' : 'starting', problem }
+  // A fault that ended one clip usually ends the next one too, so it counts until that clip has outlasted it.
+  function findClipProblem () {
+    const { isStalled, isVerified } = clip.getHealth()
+    if (isStalled) return STALLED_PROBLEM
+    return !isVerified && request.problem?.params.reason === 'failed' ? request.problem : null
   }
 
-  function detectMicrophoneLoss ({ settings, preferences }) {
-    const hasExternalMic = settings.micId !== BUILT_IN_MICROPHONE_ID
-    request.hadExternalMic ||= hasExternalMic
-    return request.hadExternalMic && !hasExternalMic && preferences.micId !== BUILT_IN_MICROPHONE_ID
+  function describeState (camera) {
+    if (request.blocker) return { state: 'stopped', problem: request.blocker }
+    if (phase === 'open' && clip.getState() === 'recording') return { state: 'recording', problem: findClipProblem() }
+    const problem = camera.problem ?? request.problem
+    return { state: problem ? 'interrupted' : 'starting', problem }
   }
 
   function updateRecorder () {
@@ -72,11 +67,12 @@ export function createTakeRecorder ({ store, clock, notices, deviceStatus, start
     if (request.blocker) stopClip(clock.getMonotonicUs())
     else if (phase === 'idle' && camera.status === 'ready' && !camera.problem) runClip(request)
 
-    const isMicrophoneLost = detectMicrophoneLoss(camera)
-    if (isMicrophoneLost) showNoticeOnce('recordings/microphone-lost')
-    if (request.blocker) showNoticeOnce(request.blocker.code)
-    else if (selectIsStorageLow(state)) showNoticeOnce('recordings/storage-low')
-    setActive({ takeId: request.take.id, ...describeState(camera), isMicrophoneLost })
+    setActive({
+      takeId: request.take.id,
+      ...describeState(camera),
+      isMicrophoneLost: selectIsMicrophoneLost(state),
+      recentDropCount: phase === 'open' ? clip.getHealth().recentDropCount : 0
+    })
   }
 
   function setActive (active) {
@@ -97,7 +93,7 @@ export function createTakeRecorder ({ store, clock, notices, deviceStatus, start
     startTakeRecording ({ take, timeBase }) {
       if (request?.take.id === take.id) return
       stopClip(clock.getMonotonicUs())
-      request = { take, timeBase, blocker: null, problem: null, hadExternalMic: false, noticeCodes: new Set() }
+      request = { take, timeBase, blocker: null, problem: null }
       updateRecorder()
     },
 

@@ -19,7 +19,7 @@ export function createClockEvidenceController ({ store, clock, logger, recordSto
     clock,
     recordStore,
     // The user can do nothing about it, and the write is retried.
-    notices: { reportError: (error) => logger.warn('clock evidence was not stored', error) },
+    notices: { holdError: (error) => logger.warn('clock evidence was not stored', error) },
     keyPrefix: 'clock-series/',
     format: CLOCK_SERIES_FORMAT,
     selectById: selectClockSeriesById,

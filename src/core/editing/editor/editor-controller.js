@@ -16,11 +16,12 @@ export function createEditorController ({
 
   // A falsy result of `createChanges` leaves the take as it is.
   async function changeEdit (takeId, createChanges) {
+    const attempt = notices.startAttempt('edit')
     try {
       const changes = createChanges(getTake(takeId))
       if (changes) await takeWriter.updateEdit(takeId, changes)
     } catch (error) {
-      notices.reportError(error)
+      attempt.reportError(error)
     }
   }
 

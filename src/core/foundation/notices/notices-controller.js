@@ -1,25 +1,49 @@
 // Reports events and failures to the user. A repeated notice replaces its earlier copy.
 
+import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { logError, serializeError } from '#core/foundation/common/app-error.js'
 
-import { noticesSlice } from './notices-slice.js'
+import { noticesSlice, selectNotices } from './notices-slice.js'
 
 const { addNotice, removeNotice } = noticesSlice.actions
 
+const getNoticeId = ({ code, params }) => JSON.stringify([code, params])
+
 export function createNoticesController ({ store, logger }) {
-  function showNotice (code, params = {}) {
-    store.dispatch(addNotice({ id: JSON.stringify([code, params]), code, params }))
+  const dismissNotice = (noticeId) => { store.dispatch(removeNotice(noticeId)) }
+
+  function createReporter (fields) {
+    function showNotice (code, params = {}) {
+      store.dispatch(addNotice({ id: getNoticeId({ code, params }), code, params, ...fields }))
+    }
+
+    return {
+      showNotice,
+      /** Logs `error` and shows it. Anything but an AppError is a defect and shows `app/unexpected`. */
+      reportError (error) {
+        const { code, params } = serializeError(error)
+        logError(logger, code, error)
+        showNotice(code, params)
+      }
+    }
   }
 
   return {
-    showNotice,
-    dismissNotice: (noticeId) => { store.dispatch(removeNotice(noticeId)) },
+    ...createReporter(),
+    dismissNotice,
+    /** For an important event that comes unprompted, when the user may be in front of the camera. */
+    showLongNotice: createReporter({ isLong: true }).showNotice,
 
-    /** Logs `error` and shows it. Anything but an AppError is a defect and shows `app/unexpected`. */
-    reportError (error) {
-      const { code, params } = serializeError(error)
-      logError(logger, code, error)
-      showNotice(code, params)
+    /** Ends the notices of the previous attempt at `action`. Returns `{ showNotice, reportError }` for this one. */
+    startAttempt (action) {
+      for (const notice of selectNotices(store.getState())) if (notice.action === action) dismissNotice(notice.id)
+      return createReporter({ action })
+    },
+
+    /** Shows the failure of something that is being retried, until `signal` aborts. */
+    holdError (error, signal) {
+      createReporter({ isHeld: true }).reportError(error)
+      subscribeAbort(signal, () => dismissNotice(getNoticeId(serializeError(error))))
     }
   }
 }

@@ -6,7 +6,10 @@ export const noticesSlice = createSlice({
   name: 'notices',
   initialState: [],
   reducers: {
-    addNotice: (notices, { payload }) => [...notices.filter(({ id }) => id !== payload.id), payload],
+    addNotice: (notices, { payload }) => [
+      ...notices.filter(({ id }) => id !== payload.id),
+      { ...notices.find(({ id }) => id === payload.id), ...payload }
+    ],
     removeNotice: (notices, { payload: noticeId }) => notices.filter(({ id }) => id !== noticeId)
   }
 })

@@ -25,6 +25,8 @@
  *   stops at once if that has passed, and resolves when the files are closed. A stop that takes effect before the
  *   first frame rejects both calls with `camera/not-recording`. While it is pending, a fault rejects it (recover the
  *   file then) instead of causing `recordingEnded`.
+ * @property {() => { lastFrameUs: number, droppedFrameCount: number } | null} getRecordingProgress Null unless a
+ *   recording has started. `lastFrameUs` rises about every 200 ms for as long as frames reach the file.
  * @property {() => void} stopLiveProxy Abandons the proxy; the full-quality file continues. No-op without one.
  * @property {(options: { path: string, settings: PhotoSettings }) => Promise<{ width: number, height: number }>}
  *   capturePhoto Silent. Never interrupts a recording: during one, only the lens's photo formats that have

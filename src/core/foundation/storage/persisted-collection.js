@@ -1,5 +1,5 @@
 // Keeps each entity of a slice in its own record. The store changes at once and the record follows. Changes that
-// arrive during a write share the next one, and a failed write is reported once and retried until it succeeds.
+// arrive during a write share the next one, and a failed write is shown and retried until it succeeds.
 
 import { runWithRetry } from '#core/foundation/common/retry.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
@@ -38,7 +38,7 @@ export function createPersistedCollection ({
     if (retryControllersById.has(id)) return
     const abortController = new AbortController()
     retryControllersById.set(id, abortController)
-    notices.reportError(error)
+    notices.holdError(error, abortController.signal)
     runWithRetry({
       clock,
       signal: abortController.signal,

@@ -11,7 +11,9 @@ export const storagePolicySlice = createSlice({
     /** By path: why the file cannot be read now. */
     readBlockers: {},
     /** `{ code, params }` for each phone of the shoot that could not store the next take as the wrapper requires. */
-    shootProblems: []
+    shootProblems: [],
+    /** `{ code, params }` while the wrapper cannot do its work on this phone, or null. */
+    localProblem: null
   },
   reducers: { setPolicy: (policy, { payload }) => payload }
 })

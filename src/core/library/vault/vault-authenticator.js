@@ -17,7 +17,7 @@ export function createVaultAuthenticator ({ store, notices, keyring, settings, r
       await settings.repairSettings()
       if (!getPublicKey()) return
       wasKeyLost = true
-      if (!restoredCode) notices.showNotice('vault/key-lost')
+      if (!restoredCode) notices.showLongNotice('vault/key-lost')
       await settings.saveSettings({ publicKey: null })
     }
 

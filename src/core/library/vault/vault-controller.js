@@ -57,11 +57,12 @@ export function createVaultController ({
   async function runAuthenticated (task, options) {
     if (selectVault(store.getState()).isAuthenticating) return false
     updateVault({ isAuthenticating: true })
+    const attempt = notices.startAttempt('vaultCheck')
     try {
       await task(await authenticateUser(options))
       return true
     } catch (error) {
-      if (error.code !== 'biometrics/cancelled') notices.reportError(error)
+      if (error.code !== 'biometrics/cancelled') attempt.reportError(error)
       return false
     } finally {
       if (!selectVault(store.getState()).isUnlocked) lockFiles()
@@ -83,7 +84,7 @@ export function createVaultController ({
     updateVault({ isUnlocked: await isUserPresent() })
     if (!isCodeIssued) return
     await showCode()
-    if (!wasKeyLost) notices.showNotice('vault/recovery-code-issued')
+    if (!wasKeyLost) notices.showLongNotice('vault/recovery-code-issued')
   }
 
   disposer.add(subscribeStoragePolicy(store))

@@ -11,13 +11,16 @@ import { selectIsVaultShoot, selectVault } from './vault-slice.js'
 
 export const LOCKED_READ_BLOCKER = 'vaultLocked'
 
+const selectLocalProblem = (state) => selectVault(state).settingsProblem ?? selectVault(state).problem
+
 const selectVaultPolicy = createSelector(
-  [selectIsVaultShoot, selectBlockedPaths, (state) => selectVault(state).shoot],
-  (isVaultShoot, blockedPaths, { unprotectedDevices }) => ({
+  [selectIsVaultShoot, selectBlockedPaths, (state) => selectVault(state).shoot, selectLocalProblem],
+  (isVaultShoot, blockedPaths, { unprotectedDevices }, localProblem) => ({
     // The encrypted copy needs as much space again.
     spaceFactor: isVaultShoot ? 2 : 1,
     readBlockers: Object.fromEntries([...blockedPaths].map((path) => [path, LOCKED_READ_BLOCKER])),
-    shootProblems: unprotectedDevices.map((params) => ({ code: 'vault/device-unprotected', params }))
+    shootProblems: unprotectedDevices.map((params) => ({ code: 'vault/device-unprotected', params })),
+    localProblem
   })
 )
 

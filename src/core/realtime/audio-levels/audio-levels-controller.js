@@ -7,6 +7,7 @@ import { AUDIO_LEVEL_INTERVAL_MS } from '#core/foundation/services/camera.js'
 import { selectHost, selectLocalSlot, selectMembers } from '#core/peers/membership/membership-slice.js'
 
 export const LEVEL_INTERVAL_MS = 100
+export const MAX_LEVEL_AGE_MS = 500
 
 const roundToTenth = (value) => Math.round(value * 10) / 10
 
@@ -18,7 +19,7 @@ function combineLevels (levels) {
   }
 }
 
-export function createAudioLevelsController ({ store, cameraService, hub }) {
+export function createAudioLevelsController ({ store, cameraService, clock, hub }) {
   const disposer = createDisposer()
   const levelEvent = createEmitter()
   const pendingLevels = []
@@ -47,6 +48,22 @@ export function createAudioLevelsController ({ store, cameraService, hub }) {
   return {
     /** `listener` receives `{ slot, rmsDbfs, peakDbfs }`. A solo camera is slot 1. */
     onLevel: levelEvent.subscribe,
+
+    /** `listener` receives each level of `slot`, and null once they have stopped arriving. */
+    subscribeSlotLevel (slot, listener) {
+      let cancelTimeout = null
+      const unsubscribe = levelEvent.subscribe((level) => {
+        if (level.slot !== slot) return
+        cancelTimeout?.()
+        cancelTimeout = clock.scheduleTimeout(() => listener(null), MAX_LEVEL_AGE_MS)
+        listener(level)
+      })
+      return () => {
+        unsubscribe()
+        cancelTimeout?.()
+      }
+    },
+
     initialize () {
       disposer.add(
         cameraService.subscribeAudioLevel(handleLocalLevel),

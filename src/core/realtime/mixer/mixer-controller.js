@@ -5,9 +5,10 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { clampValue } from '#core/foundation/common/numbers.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectCameras, selectSharedState } from '#core/shoot/session/session-selectors.js'
 
 import { subscribeToBluetoothSlots } from './bluetooth-slots.js'
-import { selectHasMixer, selectPlayingChannels } from './mixer-selectors.js'
+import { selectHasMixer, selectMixerChannels, selectPlayingChannels } from './mixer-selectors.js'
 import { MAX_VOLUME, mixerSlice, selectMixer } from './mixer-slice.js'
 import { createMonitorPlayer } from './monitor-player.js'
 import { startMonitorStreams } from './monitor-streams.js'
@@ -55,14 +56,32 @@ export function createMixerController ({ store, audio, audioOutputs, cameraServi
     if (selectPlayingChannels(store.getState()).length === 0) return
     player.closeOutputs()
     updateMixer({ isPaused: true })
-    notices.showNotice('mixer/paused')
   }
 
-  function handleOutputs (outputs) {
+  function muteDisplacedChannels (previousChannels) {
+    const channels = selectMixerChannels(store.getState())
+    for (const [index, { slot, enabled, isSolo, secondOutput }] of previousChannels.entries()) {
+      if (!secondOutput || secondOutput.id === channels[index].secondOutput?.id || !(enabled || isSolo)) continue
+      updateMix(slot, { enabled: false })
+      notices.showNotice('mixer/output-unplugged', { slot })
+    }
+  }
+
+  // One batch, so that nothing plays on a new route before it is muted.
+  const handleOutputs = (outputs) => store.batchUpdates(() => {
+    const previousChannels = selectMixerChannels(store.getState())
     const hadHeadphones = selectMixer(store.getState()).outputs.hasHeadphones
     // On any role, audio that moved to the speaker by itself would reach the cameras.
     if (hadHeadphones && !outputs.hasHeadphones) pauseMonitoring()
     updateMixer(outputs.hasHeadphones && !hadHeadphones ? { outputs, isPaused: false } : { outputs })
+    muteDisplacedChannels(previousChannels)
+  })
+
+  function resetVacatedSlots (cameras, previousCameras) {
+    for (const { deviceId, slot } of previousCameras) {
+      const isVacated = !cameras.some((camera) => camera.deviceId === deviceId && camera.slot === slot)
+      if (isVacated) store.dispatch(mixerSlice.actions.resetSlot(slot))
+    }
   }
 
   function handleShootChange () {
@@ -88,6 +107,10 @@ export function createMixerController ({ store, audio, audioOutputs, cameraServi
         audioOutputs.onOutputsChange(handleOutputs),
         subscribeToSelector(store, selectRole, handleShootChange),
         subscribeToSelector(store, (state) => selectHost(state)?.deviceId, handleShootChange),
+        subscribeToSelector(store, (state) => selectSharedState(state)?.session.id, (_, previousSessionId) => {
+          if (previousSessionId) handleShootChange()
+        }),
+        subscribeToSelector(store, selectCameras, resetVacatedSlots),
         subscribeToSelector(store, selectHasOwnRoute, (hasOwnRoute) => {
           audioOutputs.setSecondOutputsEnabled(hasOwnRoute).then(refreshOutputs, notices.reportError)
         }),

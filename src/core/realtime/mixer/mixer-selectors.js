@@ -2,13 +2,15 @@
 
 import { createSelector } from '@reduxjs/toolkit'
 
-import { selectCapabilityCheck, selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
-import { selectCameras } from '#core/shoot/session/session-selectors.js'
+import { selectCapabilityCheck, selectRole } from '#core/peers/membership/membership-slice.js'
+import { CAPTURE_REASONS } from '#core/shoot/session/camera-reasons.js'
+import { selectCameraStates } from '#core/shoot/session/camera-state.js'
 
 import { MAX_VOLUME, selectMixer } from './mixer-slice.js'
 
 // `own` reaches the stereo graph only when it has no second output.
 const PAN_BY_ROUTE = { left: -1, right: 1, own: 0 }
+const PAUSED_PROBLEM = { code: 'mixer/paused', params: {} }
 
 export const selectHasMixer = (state) => ['lead', 'deck', 'remote'].includes(selectRole(state))
 
@@ -16,18 +18,16 @@ export const selectHasMixer = (state) => ['lead', 'deck', 'remote'].includes(sel
 export const selectNeedsHeadphones = (state) =>
   selectRole(state) === 'lead' && !selectMixer(state).outputs.hasHeadphones
 
-const selectIsHostLost = (state) => (selectHost(state)?.connection ?? 'connected') !== 'connected'
-
 /**
  * For each camera, its MonitorMix with `name`, `isSolo`, `isSelected` (the mix includes it), `gain`, `pan`,
- * `secondOutput` (or null) and `linkState`: `ready`, `bluetooth`, `unsupported` or `lost`.
+ * `secondOutput` (or null), `cameraState`, `hasAudio` and `linkState`: `ready`, `bluetooth`, `unsupported` or `lost`.
  */
 export const selectMixerChannels = createSelector(
-  [selectMixer, selectCameras, selectIsHostLost, selectCapabilityCheck],
-  ({ mixes, soloSlot, outputs, bluetoothSlots }, cameras, isHostLost, isMissing) => {
+  [selectMixer, selectCameraStates, selectCapabilityCheck],
+  ({ mixes, soloSlot, outputs, bluetoothSlots }, cameras, isMissing) => {
     const freeOutputs = [...outputs.secondOutputs]
 
-    return cameras.map(({ deviceId, slot, name, connection }) => {
+    return cameras.map(({ deviceId, slot, name, state, reason, isMicrophoneInterrupted }) => {
       const mix = mixes[slot - 1]
       const transportState = bluetoothSlots.includes(slot) ? 'bluetooth' : 'ready'
       const connectedState = isMissing(deviceId, 'mixer') ? 'unsupported' : transportState
@@ -40,7 +40,9 @@ export const selectMixerChannels = createSelector(
         pan: PAN_BY_ROUTE[mix.route],
         // A muted microphone keeps its output, so that muting one never moves another.
         secondOutput: (mix.route === 'own' && freeOutputs.shift()) || null,
-        linkState: isHostLost || connection !== 'connected' ? 'lost' : connectedState
+        cameraState: state,
+        hasAudio: !isMicrophoneInterrupted && !CAPTURE_REASONS.includes(reason),
+        linkState: state === 'unknown' ? 'lost' : connectedState
       }
     })
   }
@@ -53,3 +55,6 @@ export const selectPlayingChannels = createSelector(
   [selectMixerChannels, selectCanPlay],
   (channels, canPlay) => channels.filter(({ isSelected, gain }) => canPlay && isSelected && gain > 0)
 )
+
+export const selectMixerProblem = (state) =>
+  selectMixer(state).isPaused && selectMixerChannels(state).some(({ isSelected }) => isSelected) ? PAUSED_PROBLEM : null

@@ -26,6 +26,11 @@ export const mixerSlice = createSlice({
     updateMixer: (state, { payload }) => ({ ...state, ...payload }),
     resetMix: (state) => ({ ...state, ...INITIAL_MIX }),
 
+    resetSlot (state, { payload: slot }) {
+      state.mixes[slot - 1] = INITIAL_MIX.mixes[slot - 1]
+      if (state.soloSlot === slot) state.soloSlot = null
+    },
+
     updateMix (state, { payload: { slot, ...changes } }) {
       Object.assign(state.mixes[slot - 1], changes)
       if (changes.enabled) state.isPaused = false

@@ -34,8 +34,10 @@ export function createCommandRunner ({ store, clock, notices, session, groupPhot
     const isInTake = isWithinTake(take, spokenAtUs)
     if (command === 'start' && canStartAt(state, spokenAtUs)) runUnlessExpired(session.startTake)
     if (command === 'stop' && isInTake && isTakeRolling(take)) runUnlessExpired(session.stopTake)
-    if (command === 'photo' && !groupPhoto.isHandled(spokenAtUs)) {
-      runUnlessExpired(() => groupPhoto.requestPhoto(spokenAtUs))
+    if (command === 'photo') {
+      // If another device heard it first, this only reports the outcome.
+      if (groupPhoto.isHandled(spokenAtUs)) groupPhoto.requestPhoto(spokenAtUs)
+      else runUnlessExpired(() => groupPhoto.requestPhoto(spokenAtUs))
     }
     if (command === 'marker' && isInTake) session.addMarker({ source: 'voice', atLocalUs: spokenAtLocalUs })
   }

@@ -22,7 +22,7 @@ export function createVoiceController ({
 }) {
   const disposer = createDisposer()
   const settingsQueue = createSerialQueue()
-  const groupPhoto = createGroupPhoto({ store, clock, hub, notices, session, photos })
+  const groupPhoto = createGroupPhoto({ store, clock, logger, hub, notices, session, photos })
   const settings = createPersistedState({
     store,
     recordStore,
@@ -44,11 +44,11 @@ export function createVoiceController ({
     if (DISABLING_CODES.includes(code)) settings.updateState({ isEnabled: false })
   }
 
-  // A temporary failure shows on the badge only, because a notice would cover the switcher.
+  // While voice stays on, its failure is a problem. One that turns it off is an event.
   function handleListenerError (error) {
     const isRepeated = getVoice().problem?.code === error.code
     recordProblem(error)
-    if (!isRepeated && PERSISTENT_CODES.includes(error.code)) notices.showNotice(error.code, getVoice().problem.params)
+    if (!isRepeated && DISABLING_CODES.includes(error.code)) notices.showNotice(error.code, getVoice().problem.params)
   }
 
   async function checkRecognizer ({ canPrompt }) {

@@ -1,4 +1,4 @@
-// The command words of each language, and the rule that a transcript must be one of them and nothing else.
+// The command words of each language, and the few forms in which a transcript counts as one.
 
 /** By locale. The first word of a command is the one to say; the others are spellings that sound the same. */
 export const VOICE_LANGUAGES = {
@@ -23,6 +23,11 @@ export const VOICE_LANGUAGES = {
   'pt-BR': { name: 'Português', words: { start: ['ação'], stop: ['corta'], photo: ['xis', 'x'], marker: ['marca'] } }
 }
 
+// By language, as in "and action" and "and cut".
+const LEAD_IN_WORDS = { en: 'and', de: 'und', es: 'y', fr: 'et', it: 'e', pt: 'e' }
+// "And Mark" and "Mark, Mark" are ordinary speech.
+const TAKE_COMMANDS = ['start', 'stop']
+
 const DIACRITICS = /[\u0300-\u036f]/g
 const PUNCTUATION = /[.,;:!?¡¿…"“”„«»]/g
 
@@ -33,9 +38,12 @@ const normalizeText = (text) =>
 export const getCommandWords = (locale) =>
   Object.fromEntries(Object.entries(VOICE_LANGUAGES[locale].words).map(([command, [word]]) => [command, word]))
 
-/** Returns `start`, `stop`, `photo`, `marker` or null. */
+/** Returns `start`, `stop`, `photo`, `marker` or null. Roll and Cut may follow an "and", and be repeated. */
 export function matchCommand (transcript, locale) {
   const { words } = VOICE_LANGUAGES[locale]
-  const text = normalizeText(transcript)
-  return Object.keys(words).find((command) => words[command].some((word) => normalizeText(word) === text)) ?? null
+  const tokens = normalizeText(transcript).split(/\s+/)
+  const commandTokens = tokens[0] === LEAD_IN_WORDS[locale.slice(0, 2)] ? tokens.slice(1) : tokens
+  const isMatch = (command) => commandTokens.length > 0 && (tokens.length === 1 || TAKE_COMMANDS.includes(command)) &&
+    commandTokens.every((token) => words[command].some((word) => normalizeText(word) === token))
+  return Object.keys(words).find(isMatch) ?? null
 }

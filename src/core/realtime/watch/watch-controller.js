@@ -6,11 +6,12 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { defineLiteral, defineObject, defineVariant, findSchemaViolation } from '#core/foundation/common/schema.js'
 import { selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
 import {
+  isCameraUsable, selectCameraStates, selectHasHostContact, selectShootState
+} from '#core/shoot/session/camera-state.js'
+import {
   COMMAND_TIMEOUT_MS, SESSION_COMMAND_TYPES, SESSION_MESSAGE_TYPES
 } from '#core/shoot/session/session-message-types.js'
-import {
-  selectCameras, selectCurrentTake, selectRollingTake, selectSharedState
-} from '#core/shoot/session/session-selectors.js'
+import { selectCurrentTake, selectRollingTake, selectSharedState } from '#core/shoot/session/session-selectors.js'
 
 const STATUS_TYPE = 'watch/status'
 const MAX_REQUEST_LENGTH = 1024
@@ -44,9 +45,7 @@ export function createWatchController ({ store, clock, watchService, notices, se
     if (role === null || (role === 'remote' && !host)) return { availability: 'noShoot' }
     const sessionId = selectSharedState(state)?.session.id
     const sessionUs = session.convertToSessionUs(clock.getMonotonicUs())
-    if (!sessionId || sessionUs === null || (host && host.connection !== 'connected')) {
-      return { availability: 'hostLost' }
-    }
+    if (!sessionId || sessionUs === null || !selectHasHostContact(state)) return { availability: 'hostLost' }
     return {
       availability: 'ready',
       shoot: {
@@ -54,7 +53,9 @@ export function createWatchController ({ store, clock, watchService, notices, se
         sessionUs,
         takeId: selectCurrentTake(state)?.id ?? null,
         rollingSinceUs: selectRollingTake(state)?.startUs ?? null,
-        cameraCount: selectCameras(state).filter(({ connection }) => connection === 'connected').length
+        state: selectShootState(state),
+        cameraCount: selectCameraStates(state).filter(isCameraUsable).length,
+        expectedCameraCount: selectCameraStates(state).length
       }
     }
   }

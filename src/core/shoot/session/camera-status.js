@@ -1,7 +1,10 @@
-// What a camera tells its host about itself. A Lead or solo camera reads its own row the same way.
+// What a camera tells its host about itself. Its own screen reads the same fields, without waiting for the host.
+
+import { createSelector } from '@reduxjs/toolkit'
 
 import {
-  selectCamera, selectFreeBytes, selectIsTakeFpsSupported, selectMinutesLeft
+  selectCamera, selectCameraSettings, selectFreeBytes, selectIsMicrophoneLost, selectIsTakeFpsSupported,
+  selectMinutesLeft
 } from '#core/capture/camera/camera-slice.js'
 import { selectRecordingBlocker } from '#core/capture/recordings/recording-policy.js'
 import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
@@ -9,7 +12,9 @@ import { LOW_STORAGE_BYTES, selectDeviceStatus } from '#core/device/device-statu
 
 import { selectIsLocallyStopped, selectRollingTake } from './session-selectors.js'
 
-export const IDLE_RECORDING_STATUS = { takeId: null, recordingState: 'idle', isMicrophoneLost: false }
+const OPENING_PROBLEM = { code: 'camera/not-open', params: {} }
+
+export const IDLE_RECORDING_STATUS = { takeId: null, recordingState: 'idle', recentDropCount: 0 }
 
 /** Stands for a camera whose first report has not arrived. */
 export const UNKNOWN_CAMERA_STATUS = {
@@ -19,11 +24,14 @@ export const UNKNOWN_CAMERA_STATUS = {
   minutesLeft: null,
   thermalState: 'nominal',
   orientation: 'landscape',
+  colour: null,
   isSynced: false,
   isReady: true,
   isFpsSupported: true,
   isMicrophoneInterrupted: false,
+  isMicrophoneLost: false,
   problemCode: null,
+  problemReason: null,
   ...IDLE_RECORDING_STATUS
 }
 
@@ -34,31 +42,48 @@ export function convertBytesToMB (byteCount) {
   return Math.floor(byteCount / 1e6 / stepMB) * stepMB
 }
 
-function readRecordingStatus (state) {
-  if (selectIsLocallyStopped(state)) {
-    return { ...IDLE_RECORDING_STATUS, takeId: selectRollingTake(state).id, recordingState: 'stopped' }
-  }
-  const active = selectActiveRecording(state)
-  if (!active) return IDLE_RECORDING_STATUS
-  return { takeId: active.takeId, recordingState: active.state, isMicrophoneLost: active.isMicrophoneLost }
+const selectReadinessProblem = (state) => selectRecordingBlocker(state) ?? selectCamera(state).problem
+
+function selectProblem (state) {
+  if (selectIsLocallyStopped(state)) return null
+  const openingProblem = selectCamera(state).status === 'ready' ? null : OPENING_PROBLEM
+  return selectReadinessProblem(state) ?? selectActiveRecording(state)?.problem ?? openingProblem
 }
 
-export function readCameraStatus (state, { orientation, isSynced }) {
-  const { batteryPct, isCharging, thermalState } = selectDeviceStatus(state)
-  const problem = selectRecordingBlocker(state) ?? selectCamera(state).problem
-  const storageFreeMB = convertBytesToMB(selectFreeBytes(state))
-  return {
-    batteryPct: batteryPct === null ? null : Math.round(batteryPct),
-    isCharging,
-    storageFreeMB,
-    minutesLeft: storageFreeMB === null ? null : selectMinutesLeft(state),
-    thermalState,
-    orientation,
-    isSynced,
-    isReady: problem === null,
-    isFpsSupported: selectIsTakeFpsSupported(state),
-    isMicrophoneInterrupted: selectCamera(state).isMicrophoneInterrupted,
-    problemCode: (problem ?? selectActiveRecording(state)?.problem)?.code ?? null,
-    ...readRecordingStatus(state)
-  }
+function selectRecordingState (state) {
+  if (selectIsLocallyStopped(state)) return 'stopped'
+  const active = selectActiveRecording(state)
+  // A clip with a problem has an open file, but no evidence that frames reach it.
+  return active?.state === 'recording' && active.problem ? 'interrupted' : active?.state ?? 'idle'
 }
+
+function selectBatteryPct (state) {
+  const { batteryPct } = selectDeviceStatus(state)
+  return batteryPct === null ? null : Math.round(batteryPct)
+}
+
+const FIELD_SELECTORS = {
+  batteryPct: selectBatteryPct,
+  isCharging: (state) => selectDeviceStatus(state).isCharging,
+  storageFreeMB: (state) => convertBytesToMB(selectFreeBytes(state)),
+  minutesLeft: (state) => selectFreeBytes(state) === null ? null : selectMinutesLeft(state),
+  thermalState: (state) => selectDeviceStatus(state).thermalState,
+  colour: (state) => selectCameraSettings(state).colour,
+  isReady: (state) => selectReadinessProblem(state) === null,
+  isFpsSupported: selectIsTakeFpsSupported,
+  isMicrophoneInterrupted: (state) => selectCamera(state).isMicrophoneInterrupted,
+  isMicrophoneLost: selectIsMicrophoneLost,
+  problemCode: (state) => selectProblem(state)?.code ?? null,
+  problemReason: (state) => selectProblem(state)?.params.reason ?? null,
+  takeId: (state) =>
+    selectIsLocallyStopped(state) ? selectRollingTake(state).id : selectActiveRecording(state)?.takeId ?? null,
+  recordingState: selectRecordingState,
+  recentDropCount: (state) => selectActiveRecording(state)?.recentDropCount ?? 0
+}
+
+/** Every field of the status that comes from the store. */
+export const selectLocalCameraStatus = createSelector(Object.values(FIELD_SELECTORS), (...values) =>
+  Object.fromEntries(Object.keys(FIELD_SELECTORS).map((key, index) => [key, values[index]])))
+
+export const readCameraStatus = (state, { orientation, isSynced }) =>
+  ({ ...selectLocalCameraStatus(state), orientation, isSynced })

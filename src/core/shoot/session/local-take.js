@@ -1,15 +1,24 @@
 // The steps that a take needs on this device, whatever its role. host-take.js and member-take.js call them in order.
 
+import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { getHostClock } from '#core/shoot/journal/take-clock.js'
 import { getLimitUs } from '#core/shoot/journal/take-state.js'
 
-import { selectLocallyStoppedTakeId } from './session-selectors.js'
+import { selectLocallyStoppedTakeId, selectSharedState, selectTakeLimitMs } from './session-selectors.js'
 import { sessionSlice } from './session-slice.js'
 
 // Session time may be corrected while a timer is pending.
 const MAX_LIMIT_TIMER_DELAY_MS = 1000
+// A first frame may be this late without the take counting as incomplete.
+const MAX_START_LOSS_MS = 2000
+
+/** How much of a take that has reached its limit is in this device's files. An open file ends at the limit. */
+const computeRecordedMs = (state, { id, limitMs }) => selectAllRecordings(state)
+  .filter(({ take }) => take?.id === id)
+  .reduce((sumMs, { status, offsetMs, durationMs }) =>
+    sumMs + (status === 'recording' ? limitMs - offsetMs : durationMs), 0)
 
 /** `time` must be known before any call but `runSteps`, `publishTake` and `stopRecording`. */
 export function createLocalTake ({ store, clock, notices, recordings, time, hasCamera }) {
@@ -79,7 +88,14 @@ export function createLocalTake ({ store, clock, notices, recordings, time, hasC
     startLimitTimer,
     cancelLimitTimer: () => cancelLimitTimeout?.(),
     showLimitNotice (header, stopUs) {
-      if (stopUs === getLimitUs(header)) notices.showNotice('session/limit-reached', { limitMs: header.limitMs })
+      if (stopUs !== getLimitUs(header)) return
+      const state = store.getState()
+      const recordedMs = hasCamera ? computeRecordedMs(state, header) : header.limitMs
+      notices.showLongNotice('session/limit-reached', {
+        limitMs: header.limitMs,
+        ...recordedMs < header.limitMs - MAX_START_LOSS_MS && { recordedMs },
+        ...selectSharedState(state) && selectTakeLimitMs(state) === null && { isLimitLifted: true }
+      })
     }
   }
 }

@@ -98,10 +98,11 @@ export function createSessionController ({
   const getNowUs = () => convertToSessionUs(clock.getMonotonicUs())
 
   const guardAction = (action) => async (options) => {
+    const attempt = notices.startAttempt('session')
     try {
       await action(options)
     } catch (error) {
-      notices.reportError(error)
+      attempt.reportError(error)
     }
   }
 

@@ -5,6 +5,7 @@ import { isHostRole } from '#core/foundation/common/roles.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { selectNeedsCamera, selectRole } from '#core/peers/membership/membership-slice.js'
 
+import { selectIsLocalSlotOnAir, selectLocalCameraState } from './camera-state.js'
 import { selectAlerts } from './session-problems.js'
 import { selectCurrentTake, selectSharedState, selectTakeFps } from './session-selectors.js'
 
@@ -14,16 +15,21 @@ function selectImposedFps (state) {
   return isHostRole(hostRole) && selectNeedsCamera(state) ? selectTakeFps(state) : null
 }
 
-const isSameAlert = (left, right) => left.code === right.code && left.params.slot === right.params.slot
+const isSameAlert = (alert, previous) => alert.code === previous.code && alert.params.slot === previous.params.slot &&
+  (previous.params.isOnAir || !alert.params.isOnAir)
+
+// A vibration would shake a recording camera on its tripod. The other roles are held by whoever must react.
+const selectCanVibrate = (state) => selectRole(state) !== 'camera' ||
+  (selectIsLocalSlotOnAir(state) && selectLocalCameraState(state).state === 'stopped')
 
 /** Returns the function that stops the effects. */
 export function startSessionEffects ({ store, haptics, applyTakeFps }) {
   const disposer = createDisposer()
 
   function handleAlertsChange (alerts, previousAlerts) {
-    const hasNewAlert = alerts.some((alert) => !previousAlerts.some((other) => isSameAlert(alert, other)))
-    // A vibration would shake a camera on its tripod; a Lead is held by whoever must react.
-    if (hasNewAlert && selectRole(store.getState()) !== 'camera') haptics.triggerFeedback('warning')
+    const hasNewAlert = alerts.some((alert) =>
+      alert.code !== 'session/camera-dropping-frames' && !previousAlerts.some((other) => isSameAlert(alert, other)))
+    if (hasNewAlert && selectCanVibrate(store.getState())) haptics.triggerFeedback('warning')
   }
 
   disposer.add(

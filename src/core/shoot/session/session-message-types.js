@@ -31,15 +31,18 @@ const CAMERA_STATUS_PROPERTIES = {
   minutesLeft: defineNullable(COUNT_SCHEMA),
   thermalState: defineEnum(['nominal', 'fair', 'serious', 'critical']),
   orientation: ORIENTATION_SCHEMA,
+  colour: defineNullable(defineString(16)),
   isSynced: BOOLEAN_SCHEMA,
   isReady: BOOLEAN_SCHEMA,
   isFpsSupported: BOOLEAN_SCHEMA,
   isMicrophoneInterrupted: BOOLEAN_SCHEMA,
+  isMicrophoneLost: BOOLEAN_SCHEMA,
+  problemCode: defineNullable(defineString(64)),
+  problemReason: defineNullable(defineString(32)),
   // The remaining fields describe the recording of `takeId`.
   takeId: defineNullable(UUID_SCHEMA),
   recordingState: defineEnum(['idle', 'starting', 'unconfirmed', 'recording', 'interrupted', 'stopped']),
-  isMicrophoneLost: BOOLEAN_SCHEMA,
-  problemCode: defineNullable(defineString(64))
+  recentDropCount: COUNT_SCHEMA
 }
 
 const CAMERA_PROPERTIES = {

@@ -1,108 +1,130 @@
-// Names what is wrong with the shoot, as `{ code, params }` lists with the most urgent first.
+// Derives the shoot's problems from the camera states, as `{ code, params }` lists with the most urgent first.
 
 import { createSelector } from '@reduxjs/toolkit'
 
-import { isOverheated, LOW_STORAGE_BYTES, MIN_RECORDING_BYTES } from '#core/device/device-status/device-status-slice.js'
-import { getTierLimits } from '#core/device/entitlement/tier-limits.js'
+import { isOverheated, LOW_STORAGE_BYTES } from '#core/device/device-status/device-status-slice.js'
 import { selectStorageShootProblems } from '#core/foundation/storage/storage-policy-slice.js'
 
-import {
-  selectCameras, selectIsRolling, selectOnAirSlot, selectSharedState, selectTakeState
-} from './session-selectors.js'
+import { RESOURCE_REASONS } from './camera-reasons.js'
+import { selectCameraStates, selectHasHostContact } from './camera-state.js'
+import { selectIsRolling, selectOnAirSlot, selectSharedState } from './session-selectors.js'
+import { findShootRefusal, getNotReadyCode } from './start-refusal.js'
 
 const LOW_STORAGE_MINUTES = 15
+const CRITICAL_STORAGE_MINUTES = 5
 const LOW_BATTERY_PCT = 20
+const CRITICAL_BATTERY_PCT = 10
 
 const isBelow = (value, threshold) => value !== null && value < threshold
-const isConnected = ({ connection }) => connection === 'connected'
-const isStorageFull = ({ storageFreeMB }) => isBelow(storageFreeMB, MIN_RECORDING_BYTES / 1e6)
+const isKnown = ({ state }) => state !== 'unknown'
 
-const isStorageLow = (device) => !isStorageFull(device) &&
-  (isBelow(device.storageFreeMB, LOW_STORAGE_BYTES / 1e6) || isBelow(device.minutesLeft, LOW_STORAGE_MINUTES))
+const isBatteryBelow = (thresholdPct) => ({ batteryPct, isCharging, reason }) =>
+  reason !== 'batteryEmpty' && !isCharging && isBelow(batteryPct, thresholdPct)
 
-const RESOURCE_CHECKS = {
-  'session/camera-hot': isOverheated,
-  'session/camera-battery-low': ({ batteryPct, isCharging }) => !isCharging && isBelow(batteryPct, LOW_BATTERY_PCT),
-  'session/camera-storage-low': isStorageLow
+const isStorageLow = ({ storageFreeMB, minutesLeft, reason }) => reason !== 'storageFull' &&
+  (isBelow(storageFreeMB, LOW_STORAGE_BYTES / 1e6) || isBelow(minutesLeft, LOW_STORAGE_MINUTES))
+
+// Each list of `[code, hasProblem]` is in order of urgency. A code that is listed twice counts at its first match.
+const HEALTH_CHECKS = [
+  ['session/camera-battery-low', isBatteryBelow(CRITICAL_BATTERY_PCT)],
+  ['session/camera-storage-low', (camera) => isStorageLow(camera) && camera.minutesLeft < CRITICAL_STORAGE_MINUTES],
+  ['session/camera-microphone-interrupted', ({ isMicrophoneInterrupted }) => isMicrophoneInterrupted],
+  ['session/camera-microphone-lost', ({ isMicrophoneLost }) => isMicrophoneLost],
+  ['session/camera-dropping-frames', ({ state, recentDropCount }) => state === 'recording' && recentDropCount > 0],
+  ['session/camera-hot', (camera) => camera.reason !== 'overheated' && isOverheated(camera)],
+  ['session/camera-battery-low', isBatteryBelow(LOW_BATTERY_PCT)],
+  ['session/camera-storage-low', isStorageLow]
+]
+
+const PREFLIGHT_CHECKS = [
+  ['session/camera-not-synced', ({ isSynced }) => !isSynced],
+  ['session/camera-fps-unsupported', ({ isFpsSupported }) => !isFpsSupported],
+  ...HEALTH_CHECKS
+]
+
+const CONTACT_CHECKS = [
+  ['session/camera-left', ({ reason }) => reason === 'left'],
+  ['session/camera-disconnected', ({ reason }) => reason === 'noContact']
+]
+
+function createCameraProblem (code, camera, extraParams) {
+  const { slot, name, isLocal, reason, batteryPct, minutesLeft, recentDropCount, problemCode } = camera
+  const params = { slot, name, isLocal, reason, batteryPct, minutesLeft, recentDropCount, problemCode }
+  return { code, params: { ...params, ...extraParams } }
 }
 
-const AUDIO_CHECKS = {
-  'session/camera-microphone-interrupted': ({ isMicrophoneInterrupted }) => isMicrophoneInterrupted
-}
-
-const RECORDING_CHECKS = {
-  'session/camera-storage-full': isStorageFull,
-  'session/camera-not-ready': (camera) => !camera.isReady && !isStorageFull(camera)
-}
-
-const PREFLIGHT_CHECKS = {
-  ...RECORDING_CHECKS,
-  'session/camera-not-synced': ({ isSynced }) => !isSynced,
-  'session/camera-fps-unsupported': ({ isFpsSupported }) => !isFpsSupported,
-  ...AUDIO_CHECKS,
-  ...RESOURCE_CHECKS
-}
-
-const ALERT_CHECKS = {
-  'session/camera-unconfirmed': ({ recordingState }) => recordingState === 'unconfirmed',
-  'session/camera-stopped': ({ recordingState }) => recordingState === 'stopped',
-  'session/camera-interrupted': ({ recordingState }) => recordingState === 'interrupted',
-  'session/camera-microphone-lost': ({ isMicrophoneLost }) => isMicrophoneLost,
-  ...AUDIO_CHECKS,
-  ...RESOURCE_CHECKS
-}
-
-function createCameraProblem (code, { slot, name, batteryPct, minutesLeft, problemCode }) {
-  return { code, params: { slot, name, batteryPct, minutesLeft, problemCode } }
-}
-
-const findCameraProblems = (cameras, checks) => Object.entries(checks).flatMap(([code, hasProblem]) =>
-  cameras.filter(hasProblem).map((camera) => createCameraProblem(code, camera)))
-
-/** Returns the reason why the host cannot start a take, or null. One camera's problem never blocks the others. */
-export function findStartRefusal ({ session, tier, storageFreeMB, cameras }) {
-  const { canLead, maxCameraCount } = getTierLimits(tier)
-  const connectedCameras = cameras.filter(isConnected)
-  if (session.role === 'lead' && !canLead) return { code: 'session/lead-locked', params: {} }
-  if (connectedCameras.length > maxCameraCount) return { code: 'session/camera-limit', params: { maxCameraCount } }
-  if (connectedCameras.length === 0) return { code: 'session/no-cameras', params: {} }
-  if (isStorageFull({ storageFreeMB })) return { code: 'session/host-storage-full', params: { role: session.role } }
-  const problems = connectedCameras.map((camera) => findCameraProblems([camera], RECORDING_CHECKS)[0])
-  return problems.every(Boolean) ? problems[0] : null
-}
-
-function findPreflightProblems (shared) {
-  const { session, storageFreeMB, cameras } = shared
-  const refusal = findStartRefusal(shared)
-  const isDeckStorageLow = session.role === 'deck' && isStorageLow({ storageFreeMB, minutesLeft: null })
-  return [
-    ...refusal && !(refusal.code in RECORDING_CHECKS) ? [refusal] : [],
-    ...findCameraProblems(cameras, { 'session/camera-disconnected': (camera) => !isConnected(camera) }),
-    ...findCameraProblems(cameras.filter(isConnected), PREFLIGHT_CHECKS),
-    ...isDeckStorageLow ? [{ code: 'session/deck-storage-low', params: {} }] : []
-  ]
-}
+const findCameraProblems = (cameras, checks, extraParams) => checks.flatMap(([code, hasProblem], index) => cameras
+  .filter((camera) => hasProblem(camera) &&
+    checks.findIndex(([otherCode, isMatch]) => otherCode === code && isMatch(camera)) === index)
+  .map((camera) => createCameraProblem(code, camera, extraParams)))
 
 /** Empty while a take is rolling. */
 export const selectPreflightProblems = createSelector(
-  [selectSharedState, selectIsRolling, selectStorageShootProblems],
-  (shared, isRolling, storageProblems) =>
-    shared && !isRolling ? [...findPreflightProblems(shared), ...storageProblems] : []
+  [selectSharedState, selectCameraStates, selectIsRolling, selectHasHostContact, selectStorageShootProblems],
+  (shared, cameras, isRolling, hasHostContact, storageProblems) => {
+    if (isRolling) return []
+    const refusal = shared && hasHostContact && findShootRefusal(shared)
+    const isDeckStorageLow = shared?.session.role === 'deck' && hasHostContact &&
+      refusal?.code !== 'session/host-storage-full' && isBelow(shared.storageFreeMB, LOW_STORAGE_BYTES / 1e6)
+    const blockedCameras = cameras.filter(({ state, reason }) => state === 'blocked' && reason !== 'refused')
+    const isCoveredByRefusal = ({ deviceId, reason }) => refusal?.code === 'session/host-storage-full' &&
+      reason === 'storageFull' && deviceId === shared.session.leadDeviceId
+    return [
+      ...refusal ? [refusal] : [],
+      ...blockedCameras.filter((camera) => !isCoveredByRefusal(camera))
+        .map((camera) => createCameraProblem(getNotReadyCode(camera.reason), camera)),
+      ...findCameraProblems(cameras, CONTACT_CHECKS),
+      ...findCameraProblems(cameras.filter(isKnown), hasHostContact ? PREFLIGHT_CHECKS : HEALTH_CHECKS),
+      ...isDeckStorageLow ? [{ code: 'session/deck-storage-low', params: {} }] : [],
+      ...storageProblems
+    ]
+  }
 )
 
-function selectLostOnAirCamera (state) {
-  const isOnAir = ({ slot }) => slot === selectOnAirSlot(state)
-  // A camera that left the shoot is listed only in the take.
-  const camera = selectCameras(state).find(isOnAir) ?? selectTakeState(state)?.cameras.find(isOnAir)
-  return camera && (camera.isSilent || !isConnected(camera)) ? camera : null
+function getStoppedCode (reason) {
+  if (reason === 'unconfirmed') return 'session/camera-unconfirmed'
+  const needsUser = reason === 'stoppedLocally' || RESOURCE_REASONS.includes(reason)
+  return needsUser ? 'session/camera-stopped' : 'session/camera-interrupted'
 }
 
-/** Empty unless a take is rolling. */
+/** The problems of the rolling take that need a reaction now. */
 export const selectAlerts = createSelector(
-  [selectCameras, selectIsRolling, selectLostOnAirCamera],
-  (cameras, isRolling, lostOnAirCamera) => {
+  [selectCameraStates, selectIsRolling, selectOnAirSlot],
+  (cameras, isRolling, onAirSlot) => {
     if (!isRolling) return []
-    const alerts = findCameraProblems(cameras.filter(isConnected), ALERT_CHECKS)
-    return lostOnAirCamera ? [createCameraProblem('session/on-air-camera-lost', lostOnAirCamera), ...alerts] : alerts
+    const outages = cameras.flatMap((camera) => {
+      const isOnAir = camera.slot === onAirSlot
+      if (camera.state === 'stopped') return createCameraProblem(getStoppedCode(camera.reason), camera, { isOnAir })
+      const isLost = ['noContact', 'left'].includes(camera.reason)
+      return isLost && isOnAir ? createCameraProblem('session/on-air-camera-lost', camera, { isOnAir }) : []
+    })
+    return [
+      ...outages.sort((left, right) => right.params.isOnAir - left.params.isOnAir),
+      ...findCameraProblems(cameras.filter(isKnown), HEALTH_CHECKS)
+    ]
+  }
+)
+
+/** The off-air cameras of the rolling take that are out of contact. */
+export const selectAbsenceProblems = createSelector(
+  [selectCameraStates, selectIsRolling, selectOnAirSlot],
+  (cameras, isRolling, onAirSlot) =>
+    findCameraProblems(cameras.filter(({ slot }) => isRolling && slot !== onAirSlot), CONTACT_CHECKS, { isRolling })
+)
+
+/** Between takes, the cameras whose picture differs from that of the opening camera. */
+export const selectMismatchProblems = createSelector(
+  [selectCameraStates, selectOnAirSlot],
+  (cameras, openingSlot) => {
+    const readyCameras = cameras.filter(({ state }) => state === 'ready')
+    const openingCamera = readyCameras.find(({ slot }) => slot === openingSlot)
+    const findMismatches = (code, key) => readyCameras
+      .filter((camera) => openingCamera && camera[key] !== openingCamera[key])
+      .map((camera) =>
+        createCameraProblem(code, camera, { actual: camera[key], expected: openingCamera[key], openingSlot }))
+    return [
+      ...findMismatches('session/camera-orientation-differs', 'orientation'),
+      ...findMismatches('session/camera-colour-differs', 'colour')
+    ]
   }
 )

@@ -9,6 +9,8 @@ const INACTIVE_STATE = {
   take: null,
   canUndoSwitch: false,
   commandStatus: null,
+  /** On a member: the host is still connected, but has missed its heartbeats. */
+  isHostSilent: false,
   /**
    * Null, or `{ take, sinceUs, isAsked }` for a take that this device has been away from since session time `sinceUs`.
    * It may be over, so `take` above is null. `isAsked` is true while the user is asked whether to resume it.

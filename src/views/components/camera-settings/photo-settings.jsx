@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux'
 
-import { selectPhotoConstraints } from '#core/capture/photos/photos-slice.js'
+import { selectPhotoConstraints, selectPhotoMegapixels } from '#core/capture/photos/photos-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
@@ -16,6 +16,7 @@ const FRAMING_TEXTS = {
 export function PhotoSettings () {
   const { photos } = useControllers()
   const constraints = useSelector(selectPhotoConstraints)
+  const megapixels = useSelector(selectPhotoMegapixels)
   if (!constraints) return <ProblemAlert problem={{ code: 'photos/unavailable' }} />
 
   const { settings, options } = constraints
@@ -25,7 +26,11 @@ export function PhotoSettings () {
   return (
     <>
       <OptionSection title='Photo format' {...getSettingProps('format')} />
-      <OptionSection title='Size' formatValue={(mp) => `${mp} MP`} {...getSettingProps('mp')} />
+      <OptionSection title='Size' formatValue={(mp) => `${mp} MP`} {...getSettingProps('mp')}>
+        {megapixels !== settings.mp && (
+          <AppText variant='caption' color='warning'>During this take a photo has {megapixels} MP.</AppText>
+        )}
+      </OptionSection>
       <OptionSection title='Aspect' {...getSettingProps('aspect')}>
         <AppText variant='caption' color='textSecondary'>
           {settings.format === 'RAW' ? 'A RAW file holds the whole sensor.' : FRAMING_TEXTS[settings.aspect]}

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux'
 import {
   selectCameraSettings, selectFreeBytes, selectIsStorageLow, selectMinutesLeft
 } from '#core/capture/camera/camera-slice.js'
-import { selectPhotoConstraints } from '#core/capture/photos/photos-slice.js'
+import { selectPhotoConstraints, selectPhotoMegapixels } from '#core/capture/photos/photos-slice.js'
 import { LOW_STORAGE_BYTES, selectDeviceStatus } from '#core/device/device-status/device-status-slice.js'
 import { selectLocalSlot, selectRole } from '#core/peers/membership/membership-slice.js'
 import { Badge } from '#views/components/common/badge.jsx'
@@ -24,14 +24,15 @@ function selectFormatText (state) {
 
 function selectPhotoFormatText (state) {
   const settings = selectPhotoConstraints(state)?.settings
-  return settings ? `${settings.format} ${settings.mp} MP ${settings.aspect}` : 'No photos'
+  return settings ? `${settings.format} ${selectPhotoMegapixels(state)} MP ${settings.aspect}` : 'No photos'
 }
 
 function selectStorageText (state, isCompact) {
   const freeBytes = selectFreeBytes(state)
   const prefix = selectCameraSettings(state).destination === 'ssd' ? 'SSD ' : ''
   if (freeBytes === null) return prefix ? 'No SSD' : null
-  return prefix + (isCompact ? '' : `${formatBytes(freeBytes)} · `) + formatMinutes(selectMinutesLeft(state))
+  const timeText = formatMinutes(selectMinutesLeft(state))
+  return prefix + (isCompact ? `${timeText} space` : `${formatBytes(freeBytes)} · ${timeText}`)
 }
 
 function VideoStorageBadge ({ isCompact }) {

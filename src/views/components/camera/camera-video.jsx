@@ -5,6 +5,7 @@ import { selectCamera, selectIsCameraReady } from '#core/capture/camera/camera-s
 import { Button } from '#views/components/common/button.jsx'
 import { VideoTools } from '#views/components/monitoring/video-tools.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+import { ShootAlerts } from '#views/components/role-screen/shoot-alerts.jsx'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useColors } from '#views/styles/theme.js'
 
@@ -25,19 +26,19 @@ export function CameraVideo () {
   )
 }
 
-/** Says why there is no picture, in place of `children`. */
+/** Says why the camera did not open, in place of `children`. The shoot's problems stay in view. */
 export function CameraProblemBoundary ({ children }) {
   const { camera } = useControllers()
-  const problem = useSelector((state) => selectCamera(state).problem)
-  const isInterrupted = useSelector(selectIsCameraReady)
+  const problem = useSelector((state) => selectIsCameraReady(state) ? null : selectCamera(state).problem)
   if (!problem) return children
 
   return (
-    <ScrollView style={styles.problem}>
-      <ProblemAlert problem={problem}>
-        {!isInterrupted && <Button label='Try again' onPress={() => camera.openCamera()} />}
-      </ProblemAlert>
-    </ScrollView>
+    <>
+      <ScrollView style={styles.problem}>
+        <ProblemAlert problem={problem}><Button label='Try again' onPress={() => camera.openCamera()} /></ProblemAlert>
+      </ScrollView>
+      <ShootAlerts />
+    </>
   )
 }
 

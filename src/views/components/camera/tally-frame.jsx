@@ -1,45 +1,43 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectHost, selectLocalSlot } from '#core/peers/membership/membership-slice.js'
-import { selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
+import { selectIsTallyOn, selectLocalCameraState } from '#core/shoot/session/camera-state.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
 
 export const TALLY_FRAME_WIDTH = 8
 
-// A camera that has lost its host no longer knows which slot is on air.
-const selectIsOnAir = (state) =>
-  selectIsRolling(state) &&
-  selectOnAirSlot(state) === selectLocalSlot(state) &&
-  selectHost(state)?.connection !== 'lost'
+const selectIsStopped = (state) => selectLocalCameraState(state)?.state === 'stopped'
 
 /** The red frame around the screen of the phone that is on air. */
 export function TallyFrame () {
   const styles = useStyles()
-  return useSelector(selectIsOnAir) && <View style={[StyleSheet.absoluteFill, styles.frame]} />
+  return useSelector(selectIsTallyOn) && <View style={[StyleSheet.absoluteFill, styles.frame]} />
 }
 
-/** The words that go with the frame. `isLarge` makes them readable across a room. */
+/** ON AIR, or NOT RECORDING. `isLarge` makes them readable across a room. */
 export function TallyLabel ({ isLarge }) {
   const styles = useStyles()
+  const isTallyOn = useSelector(selectIsTallyOn)
+  const isStopped = useSelector(selectIsStopped)
 
-  return useSelector(selectIsOnAir) && (
+  return (isTallyOn || isStopped) && (
     <AppText
       role='status'
-      variant={isLarge ? 'display' : 'title'}
+      variant={isLarge && !isStopped ? 'display' : 'title'}
       color='onTally'
       allowFontScaling={false}
-      style={styles.label}
+      style={[styles.label, isStopped && styles.stoppedLabel]}
     >
-      On air
+      {isStopped ? 'Not recording' : 'On air'}
     </AppText>
   )
 }
 
 const useStyles = createStylesHook((colors) => ({
   frame: { borderWidth: TALLY_FRAME_WIDTH, borderColor: colors.tally, pointerEvents: 'none' },
+  stoppedLabel: { backgroundColor: colors.warning },
   label: {
     alignSelf: 'flex-start',
     paddingHorizontal: SPACING.md,

@@ -1,8 +1,7 @@
 import { useSelector } from 'react-redux'
 
+import { selectCapabilityProblems } from '#core/realtime/problems/capability-problems.js'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
-
-import { selectCapabilityProblems } from './capability-problems.js'
 
 /** Names each device in the shoot that lacks `capability`. */
 export function CapabilityAlerts ({ capability }) {

@@ -23,12 +23,20 @@ function getMixText ({ enabled, isSolo, isSelected }) {
   return enabled ? 'Off during solo' : 'Off'
 }
 
+function getWarningText (channel) {
+  const { linkState, hasAudio, cameraState } = channel
+  if (linkState !== 'ready') return LINK_PROBLEM_TEXTS[linkState]
+  if (cameraState === 'stopped') return `Not recording · ${hasAudio ? getMixText(channel) : 'No sound'}`
+  return hasAudio ? null : 'No sound'
+}
+
 /** One camera's controls. `channel` is an entry of `selectMixerChannels`. */
 export function ChannelStrip ({ channel }) {
   const styles = useStyles()
   const colors = useColors()
   const { mixer } = useControllers()
-  const { slot, name, enabled, volume, route, isSolo, secondOutput, linkState } = channel
+  const { slot, name, enabled, volume, route, isSolo, secondOutput } = channel
+  const warningText = getWarningText(channel)
   const muteLabel = enabled ? 'Mute' : 'Unmute'
 
   return (
@@ -37,8 +45,8 @@ export function ChannelStrip ({ channel }) {
         <SlotChip slot={slot} />
         <View style={styles.title}>
           <AppText variant='button' numberOfLines={1}>{name}</AppText>
-          <AppText variant='caption' color={linkState === 'ready' ? 'textSecondary' : 'warning'}>
-            {LINK_PROBLEM_TEXTS[linkState] ?? getMixText(channel)}
+          <AppText variant='caption' color={warningText ? 'warning' : 'textSecondary'}>
+            {warningText ?? getMixText(channel)}
           </AppText>
         </View>
         <Button
@@ -57,8 +65,7 @@ export function ChannelStrip ({ channel }) {
           onPress={() => mixer.setSoloSlot(isSolo ? null : slot)}
         />
       </View>
-      {/* The key empties a meter whose levels have stopped arriving. */}
-      <LevelMeter key={linkState} slot={slot} color={colors.slotColors[slot - 1]} style={styles.meter} />
+      <LevelMeter slot={slot} color={colors.slotColors[slot - 1]} style={styles.meter} />
       <View style={styles.controls}>
         <View style={styles.control}>
           <SliderField

@@ -1,8 +1,9 @@
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectHasHostLeft, selectHost } from '#core/peers/membership/membership-slice.js'
-import { selectCameras, selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
+import { selectHasHostLeft } from '#core/peers/membership/membership-slice.js'
+import { isCameraUsable, selectCameraStates, selectHasHostContact } from '#core/shoot/session/camera-state.js'
+import { selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
@@ -14,9 +15,9 @@ import { formatCameraStatus } from './camera-status-text.js'
 /** The host's cameras, on a Remote. Without the host their status is unknown, so none is shown. */
 export function CameraList () {
   const styles = useStyles()
-  const cameras = useSelector(selectCameras)
+  const cameras = useSelector(selectCameraStates)
   const onAirSlot = useSelector((state) => selectIsRolling(state) ? selectOnAirSlot(state) : null)
-  const isHostConnected = useSelector((state) => selectHost(state)?.connection === 'connected')
+  const isHostConnected = useSelector(selectHasHostContact)
   const hasHostLeft = useSelector(selectHasHostLeft)
 
   if (hasHostLeft) return <StatusMessage title='No shoot is open' message='Tap Last shoot on the host to go on.' />
@@ -32,9 +33,11 @@ export function CameraList () {
       <View style={styles.header}>
         <SlotChip slot={camera.slot} />
         <AppText variant='heading' numberOfLines={1} style={styles.name}>{camera.name}</AppText>
-        {camera.slot === onAirSlot && <Badge label='ON AIR' tone='tally' />}
+        {camera.slot === onAirSlot && <Badge label='ON AIR' tone={isCameraUsable(camera) ? 'tally' : 'warning'} />}
       </View>
-      <AppText variant='caption' color='textSecondary'>{formatCameraStatus(camera)}</AppText>
+      <AppText variant='caption' color={isCameraUsable(camera) ? 'textSecondary' : 'warning'}>
+        {formatCameraStatus(camera)}
+      </AppText>
     </View>
   ))
 }

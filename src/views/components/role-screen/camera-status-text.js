@@ -1,24 +1,31 @@
+// A camera's state in the user's words. `camera` is an entry of `selectCameraStates`.
+
 import { formatMinutes } from '#views/texts/format.js'
 
 export const CONNECTION_TEXTS = { connecting: 'Connecting', connected: 'Connected', lost: 'Lost' }
 
-const RECORDING_TEXTS = {
-  idle: 'Ready',
+const STATE_TEXTS = {
+  ready: 'Ready',
+  blocked: 'Not ready',
   starting: 'Starting',
-  unconfirmed: 'Not confirmed',
   recording: 'Recording',
-  interrupted: 'Interrupted',
-  stopped: 'Stopped'
+  stopped: 'Not recording',
+  unknown: 'Lost'
+}
+const REASON_TEXTS = { syncing: 'Syncing', left: 'Left', hostLost: 'Unknown' }
+const SHORT_STATE_TEXTS = { recording: 'rec', stopped: 'not rec', blocked: 'unready' }
+
+export const getStateText = ({ state, reason }) => REASON_TEXTS[reason] ?? STATE_TEXTS[state]
+
+/** Fits a switcher button. */
+export const getShortStateText = (camera) => SHORT_STATE_TEXTS[camera.state] ?? getStateText(camera).toLowerCase()
+
+/** The battery and the storage time that is left. Without contact they are unknown. */
+export function listCameraResources ({ state, batteryPct, minutesLeft }) {
+  if (state === 'unknown') return []
+  return [batteryPct !== null && `${batteryPct}% battery`, minutesLeft !== null && `${formatMinutes(minutesLeft)} space`]
+    .filter(Boolean)
+    .map((text) => text.replaceAll(' ', '\u00a0'))
 }
 
-/** Battery and recording time left, as far as the camera has reported them. */
-export function listCameraResources ({ batteryPct, minutesLeft }) {
-  const timeLeftText = minutesLeft !== null && formatMinutes(minutesLeft).replaceAll(' ', '\u00a0')
-  return [batteryPct !== null && `${batteryPct}%`, timeLeftText].filter(Boolean)
-}
-
-export function formatCameraStatus (camera) {
-  if (camera.connection !== 'connected') return CONNECTION_TEXTS[camera.connection]
-  const stateText = camera.isSynced ? RECORDING_TEXTS[camera.recordingState] : 'Syncing'
-  return [stateText, ...listCameraResources(camera)].join(' · ')
-}
+export const formatCameraStatus = (camera) => [getStateText(camera), ...listCameraResources(camera)].join(' · ')

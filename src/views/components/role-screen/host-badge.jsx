@@ -3,13 +3,13 @@ import Unlink from 'lucide-react-native/icons/unlink'
 import { useSelector } from 'react-redux'
 
 import { selectHasHostLeft, selectHost, selectLocalSlot } from '#core/peers/membership/membership-slice.js'
+import { selectHasHostContact } from '#core/shoot/session/camera-state.js'
 import { selectCameras } from '#core/shoot/session/session-selectors.js'
 import { Badge } from '#views/components/common/badge.jsx'
 
 function selectStatusText (state) {
   if (selectHasHostLeft(state)) return 'Shoot ended'
-  const connection = selectHost(state)?.connection
-  if (connection !== 'connected') return connection === 'lost' ? 'Reconnecting' : 'Connecting'
+  if (!selectHasHostContact(state)) return selectHost(state).connection === 'connecting' ? 'Connecting' : 'Reconnecting'
   if (selectLocalSlot(state) === null) return 'Connected'
   return selectCameras(state).find(({ slot }) => slot === selectLocalSlot(state))?.isSynced ? 'In sync' : 'Syncing'
 }
@@ -18,9 +18,9 @@ function selectStatusText (state) {
 export function HostBadge () {
   const host = useSelector(selectHost)
   const statusText = useSelector(selectStatusText)
+  const isConnected = useSelector(selectHasHostContact)
   if (!host) return null
 
-  const isConnected = host.connection === 'connected'
   return (
     <Badge
       label={`${statusText} · ${host.name}`}

@@ -19,8 +19,8 @@ export function LevelMeter ({ slot, isVertical, color, style }) {
   const [fraction] = useState(() => new Animated.Value(0))
   const lacksLevels = useIsCapabilityMissing(useSlotCamera(slot), 'audio-levels')
 
-  useEffect(() => audioLevels.onLevel((level) => {
-    if (level.slot === slot) fraction.setValue(clampValue(1 + level.peakDbfs / RANGE_DB, 0, 1))
+  useEffect(() => audioLevels.subscribeSlotLevel(slot, (level) => {
+    fraction.setValue(level ? clampValue(1 + level.peakDbfs / RANGE_DB, 0, 1) : 0)
   }), [audioLevels, fraction, slot])
 
   // An empty meter would read as silence.

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { MAX_NAME_LENGTH } from '#core/link/handshake/device-identity.js'
-import { selectCameras, selectIsRolling } from '#core/shoot/session/session-selectors.js'
+import { selectCameraStates } from '#core/shoot/session/camera-state.js'
+import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
 import { Dialog } from '#views/components/common/dialog.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
@@ -17,7 +18,7 @@ import { CONNECTION_TEXTS, formatCameraStatus } from './camera-status-text.js'
 
 export function MemberRow ({ member: { deviceId, slot, name, connection, isLocal } }) {
   const { membership } = useControllers()
-  const camera = useSelector((state) => selectCameras(state).find((candidate) => candidate.deviceId === deviceId))
+  const camera = useSelector((state) => selectCameraStates(state).find((other) => other.deviceId === deviceId))
   const isRolling = useSelector(selectIsRolling)
   const [openDialog, setOpenDialog] = useState(null)
   const handleClose = () => setOpenDialog(null)

@@ -2,6 +2,7 @@ import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { formatTimecode } from '#core/foundation/timecode/timecode.js'
+import { selectIndicatorState } from '#core/shoot/session/camera-state.js'
 import {
   selectIsRolling, selectNextTakeNumber, selectTakeFps, selectTakeLimitMs
 } from '#core/shoot/session/session-selectors.js'
@@ -16,6 +17,7 @@ import { formatDuration } from '#views/texts/format.js'
 const TIMECODE_INTERVAL_MS = 75
 const ELAPSED_INTERVAL_MS = 200
 const LIMIT_WARNING_MS = 30_000
+const INACTIVE_TEXTS = { starting: 'Starting', stopped: 'NOT RECORDING', unknown: 'No contact' }
 
 /** The shared timecode, above the elapsed time or the next take's number. A tick renders one text only. */
 export function RunningTimecode ({ isLarge, style }) {
@@ -26,8 +28,7 @@ export function RunningTimecode ({ isLarge, style }) {
     <View role='timer' aria-label='Timecode' style={[styles.container, style]}>
       <TimecodeText style={isLarge && styles.largeTimecode} />
       <View style={styles.status}>
-        {isRolling && <View style={styles.recordingDot} />}
-        {isRolling ? <ElapsedText /> : <NextTakeText />}
+        {isRolling ? <RecordingIndicator /> : <NextTakeText />}
       </View>
     </View>
   )
@@ -41,6 +42,19 @@ function TimecodeText ({ style }) {
   return (
     <AppText variant='timecode' maxFontSizeMultiplier={1} style={style}>
       {frame === null ? '--:--:--:--' : formatTimecode({ frame, fps })}
+    </AppText>
+  )
+}
+
+/** REC and its time show only while frames are known to be written. */
+function RecordingIndicator () {
+  const styles = useStyles()
+  const state = useSelector(selectIndicatorState)
+  if (state === 'recording') return <><View style={styles.recordingDot} /><ElapsedText /></>
+
+  return (
+    <AppText variant='caption' color={state === 'starting' ? 'text' : 'warning'} maxFontSizeMultiplier={1.2}>
+      {INACTIVE_TEXTS[state]}
     </AppText>
   )
 }

@@ -1,13 +1,12 @@
 import Upload from 'lucide-react-native/icons/upload'
 import { useSelector } from 'react-redux'
 
-import { selectHasUnsentClips } from '#core/library/transfers/outgoing-clips.js'
-import { selectHost } from '#core/peers/membership/membership-slice.js'
 import { Badge } from '#views/components/common/badge.jsx'
 
-const selectIsSending = (state) => selectHasUnsentClips(state, selectHost(state)?.deviceId)
+import { selectSendingText } from './sending-text.js'
 
 /** Tells a camera's operator that the host is still waiting for a copy. */
 export function SendingBadge () {
-  return useSelector(selectIsSending) && <Badge label='Sending copy · stay nearby' icon={Upload} tone='warning' />
+  const label = useSelector(selectSendingText)
+  return label && <Badge label={label} icon={Upload} tone='warning' />
 }

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { selectProblems } from '#core/realtime/problems/problem-selectors.js'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
@@ -10,14 +11,13 @@ import { WifiAlert } from '#views/components/link/wifi-alert.jsx'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'
-import { selectShootProblems } from './shoot-problems.js'
 
 // A role screen does not scroll. The sheet has the text at full size.
 const SUMMARY_TEXT_PROPS = { variant: 'caption', maxFontSizeMultiplier: 1.3 }
 
 /** The most urgent problem in one line. A tap lists them all, each with its next step. */
 export function ShootAlerts () {
-  const problems = useSelector(selectShootProblems)
+  const problems = useSelector(selectProblems)
   return problems.length > 0 && <ProblemSummary problems={problems} />
 }
 

@@ -12,6 +12,7 @@ import { createStylesHook } from '#views/styles/theme.js'
 
 // Each frame is drawn over its predecessors, which cover the time that it takes to decode.
 const RETAINED_FRAME_COUNT = 2
+const STATE_TEXTS = { stopped: 'NOT RECORDING', unknown: 'Reconnecting' }
 
 /** One camera's live picture, fitted. A frame renders this component only. */
 export function PreviewImage ({ camera, isEnlarged }) {
@@ -39,7 +40,7 @@ export function PreviewImage ({ camera, isEnlarged }) {
       {frames.map(({ key, source }) => (
         <Image key={key} source={source} resizeMode='contain' fadeDuration={0} style={StyleSheet.absoluteFill} />
       ))}
-      {!isLive && <StaleOverlay camera={camera} />}
+      {(!isLive || camera.state === 'stopped') && <StaleOverlay camera={camera} />}
     </View>
   )
 }
@@ -54,7 +55,7 @@ function StaleOverlay ({ camera }) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <AppText variant='caption' color='warning' maxFontSizeMultiplier={1}>
-        {camera.connection === 'connected' ? connectedText : 'Reconnecting'}
+        {camera.reason === 'left' ? 'Left' : STATE_TEXTS[camera.state] ?? connectedText}
       </AppText>
     </View>
   )

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { isCameraUsable } from '#core/shoot/session/camera-state.js'
 import { selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
@@ -18,10 +19,11 @@ const CAPTION_PROPS = { variant: 'caption', numberOfLines: 1, maxFontSizeMultipl
 export function PreviewTile ({ slot, isEnlarged, onPress }) {
   const styles = useStyles()
   const camera = useSlotCamera(slot)
-  const isOnAir = useSelector((state) => selectIsRolling(state) && selectOnAirSlot(state) === slot)
+  const isSelected = useSelector((state) => selectIsRolling(state) && selectOnAirSlot(state) === slot)
   if (!camera) return <View style={styles.cell} />
 
-  const isConnected = camera.connection === 'connected'
+  const isOnAir = isSelected && isCameraUsable(camera)
+  const isConnected = camera.state !== 'unknown'
 
   return (
     <AppPressable

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { isCameraUsable } from '#core/shoot/session/camera-state.js'
 import { selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
-import { listCameraResources } from '#views/components/role-screen/camera-status-text.js'
+import { getShortStateText, listCameraResources } from '#views/components/role-screen/camera-status-text.js'
 import { LevelMeter } from '#views/components/role-screen/level-meter.jsx'
 import { useIsCapabilityMissing } from '#views/hooks/use-is-capability-missing.js'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
@@ -18,10 +19,8 @@ const MIN_BUTTON_SIZE = 64
 
 function getStatusText ({ camera, isSelected, isRolling }) {
   if (!camera) return 'empty'
-  if (camera.connection !== 'connected') return 'lost'
-  if (isSelected) return isRolling ? 'on air' : 'opens'
-  if (!isRolling) return 'ready'
-  return { starting: 'starting', recording: 'rec' }[camera.recordingState] ?? 'not rec'
+  if (isSelected && isCameraUsable(camera)) return isRolling ? 'on air' : 'opens'
+  return getShortStateText(camera)
 }
 
 /**
@@ -39,7 +38,8 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
   const isSelected = useSelector((state) => selectOnAirSlot(state) === slot)
   const isRolling = useSelector(selectIsRolling)
 
-  const isConnected = camera?.connection === 'connected'
+  const isConnected = Boolean(camera) && camera.state !== 'unknown'
+  const hasFault = isConnected && !isCameraUsable(camera)
   const touchDownProps = useTouchDown(isConnected, (atLocalUs) => {
     if (session.switchAngle({ slot, atLocalUs })) haptics.triggerFeedback('impact')
   })
@@ -47,7 +47,7 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
   const [emptyText, emptyLabel] = isRolling ? ['+ Hold', 'hold to add a camera'] : ['+ Add', 'add a camera']
 
   const statusText = getStatusText({ camera, isSelected, isRolling })
-  const isFilled = isSelected && isConnected
+  const isFilled = isSelected && isCameraUsable(camera)
   const captionProps = {
     variant: 'caption',
     color: isFilled ? 'onTally' : 'textSecondary',
@@ -66,6 +66,7 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
         !isConnected && styles.unavailable,
         pressed && styles.pressed,
         isFilled && (isRolling ? styles.onAir : styles.opening),
+        hasFault && styles.fault,
         isSelected && isRolling && styles.onAirBorder,
         style
       ]}
@@ -81,10 +82,14 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
         {slot}
       </AppText>
       <AppText {...captionProps} color={color} style={styles.text}>{camera?.name ?? emptyText}</AppText>
-      <AppText {...captionProps} variant='label' style={styles.text}>{statusText}</AppText>
+      <AppText {...captionProps} variant='label' color={hasFault ? 'warning' : captionProps.color} style={styles.text}>
+        {statusText}
+      </AppText>
       {hasDetails && isConnected && (
         <>
-          <AppText {...captionProps} style={styles.text}>{listCameraResources(camera).join(' · ')}</AppText>
+          {listCameraResources(camera).map((text) => (
+            <AppText key={text} {...captionProps} style={styles.text}>{text}</AppText>
+          ))}
           {lacksLevels && <AppText {...captionProps} style={styles.text}>No levels</AppText>}
           <LevelMeter slot={slot} style={styles.meter} />
         </>
@@ -106,6 +111,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   unavailable: { borderStyle: 'dashed', backgroundColor: colors.surface },
   pressed: { backgroundColor: colors.surfacePressed },
+  fault: { borderColor: colors.warning },
   opening: { borderColor: colors.text, backgroundColor: colors.text },
   onAir: { backgroundColor: colors.tally },
   onAirBorder: { borderColor: colors.tally },

@@ -118,7 +118,7 @@ export function startHostSession ({
       ...SESSION_COMMAND_TYPES.map((type) => hub.onCommand(type, ({ body }) => actions.applyCommand({ type, body }))),
       hub.onMessage('session/report', handleReport),
       startTakeCameras({
-        store, hub, notices, reserveSlots, updateCameras: hostTake.updateCameras, isInformed: hostJournal.isInformed
+        store, hub, reserveSlots, updateCameras: hostTake.updateCameras, isInformed: hostJournal.isInformed
       })
     )
   } else {

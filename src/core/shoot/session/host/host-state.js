@@ -29,6 +29,14 @@ const INPUT_SELECTORS = [
   selectActiveRecording, selectInterruptedTake
 ]
 
+/** A take opens on the chosen camera, or else on the first, but never on one that cannot record while another can. */
+function findOpeningSlot (cameras, chosenSlot) {
+  const connectedCameras = cameras.filter(({ connection }) => connection === 'connected')
+  const readyCameras = connectedCameras.filter(({ isReady, isSilent }) => isReady && !isSilent)
+  const slots = (readyCameras.length > 0 ? readyCameras : connectedCameras).map(({ slot }) => slot)
+  return slots.includes(chosenSlot) ? chosenSlot : slots[0] ?? null
+}
+
 export function createHostState ({ store, clock, hub, getOrientation, getNextTakeNumber, session }) {
   const disposer = createDisposer()
   const publisher = createStatePublisher({ store, hub })
@@ -66,13 +74,12 @@ export function createHostState ({ store, clock, hub, getOrientation, getNextTak
   function buildState (state) {
     const { fps, soloTakeCount } = selectSessionPreferences(state)
     const cameras = markUnconfirmedCameras(listCameraMembers().map(describeCamera))
-    const connectedSlots = cameras.filter(({ connection }) => connection === 'connected').map(({ slot }) => slot)
     return {
       session,
       tier: selectTier(state),
       // A solo camera uses its own setting; at high speed its timecode runs at the highest take rate.
       fps: isSolo ? Math.min(selectCameraSettings(state).fps, MAX_TAKE_FPS) : fps,
-      openingSlot: connectedSlots.includes(chosenSlot) ? chosenSlot : connectedSlots[0] ?? null,
+      openingSlot: findOpeningSlot(cameras, chosenSlot),
       nextTakeNumber: isSolo ? soloTakeCount + 1 : getNextTakeNumber(),
       interruptedTakeId: selectInterruptedTake(state)?.id ?? null,
       storageFreeMB: isSolo ? null : convertBytesToMB(selectDeviceStatus(state).freeBytes.internal),
@@ -106,10 +113,11 @@ export function createHostState ({ store, clock, hub, getOrientation, getNextTak
 
     /** Returns true if the opening angle changed. */
     chooseOpeningSlot (slot) {
-      const hasChanged = slot !== selectSharedState(store.getState()).openingSlot
+      const { openingSlot, cameras } = selectSharedState(store.getState())
+      if (findOpeningSlot(cameras, slot) !== slot) return false
       chosenSlot = slot
       refreshState()
-      return hasChanged
+      return slot !== openingSlot
     }
   }
 }

@@ -13,11 +13,11 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
 import { getIsoDate } from '#core/foundation/services/clock.js'
 import { computeStopUs, isTakeRolling } from '#core/shoot/journal/take-state.js'
-import { findStartRefusal } from '#core/shoot/session/session-problems.js'
 import {
   selectLocallyStoppedTakeId, selectRecordingDeviceIds, selectSharedState
 } from '#core/shoot/session/session-selectors.js'
 import { sessionSlice } from '#core/shoot/session/session-slice.js'
+import { findStartRefusal } from '#core/shoot/session/start-refusal.js'
 
 import { createTakeHeader, listCameraEvents } from './take-events.js'
 
@@ -99,9 +99,11 @@ export function createHostTake ({
   function handleLimit () {
     checkAbsence()
     const { status, header } = state
+    // An interruption restarts the limit timer, which has then ended the take already.
+    if (status === 'idle') return
     // Members may have recorded up to the limit without their host, so only a solo take ends with its footage.
     if (header.hostRole !== 'camera') state = { status: 'rolling', header }
-    else if (status === 'interrupted') notices.showNotice('session/take-closed', { number: header.number })
+    else if (status === 'interrupted') notices.showLongNotice('session/take-closed', { number: header.number })
     stopTake()
   }
 

@@ -14,7 +14,7 @@ const selectOpenTakeCameras = (state) =>
   (selectIsRolling(state) ? selectTakeState(state) : selectInterruption(state)?.take)?.cameras ?? null
 
 /** Returns the function that stops it. */
-export function startTakeCameras ({ store, hub, notices, reserveSlots, updateCameras, isInformed }) {
+export function startTakeCameras ({ store, hub, reserveSlots, updateCameras, isInformed }) {
   const disposer = createDisposer()
   const listRecordingIds = () => selectRecordingDeviceIds(store.getState())
   const setRecordingIds = (recordingDeviceIds) =>
@@ -23,15 +23,6 @@ export function startTakeCameras ({ store, hub, notices, reserveSlots, updateCam
   function handleCamerasChange (cameras) {
     reserveSlots(cameras ?? [])
     if (cameras) setRecordingIds(cameras.map(({ deviceId }) => deviceId))
-  }
-
-  function handleMembersChange (members, previousMembers) {
-    if (!selectIsRolling(store.getState())) return
-    updateCameras()
-    for (const { deviceId, slot, name } of previousMembers) {
-      const hasLeft = members.every((member) => member.deviceId !== deviceId)
-      if (hasLeft && slot !== null) notices.showNotice('session/camera-left', { slot, name })
-    }
   }
 
   function handleReport ({ peer: { deviceId }, body: { cameraStatus } }) {
@@ -43,7 +34,7 @@ export function startTakeCameras ({ store, hub, notices, reserveSlots, updateCam
 
   disposer.add(
     subscribeToSelector(store, selectOpenTakeCameras, handleCamerasChange),
-    subscribeToSelector(store, selectMembers, handleMembersChange),
+    subscribeToSelector(store, selectMembers, updateCameras),
     hub.onMessage('session/report', handleReport)
   )
   return disposer.dispose

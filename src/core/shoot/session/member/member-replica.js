@@ -1,10 +1,10 @@
 // A member's mirror of its host's state and journal. Twice a second it reports what it holds, and the host answers
 // with whatever is missing, so no lost message matters for longer than that.
 
-import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
+import { selectLocalCameraStatus } from '#core/shoot/session/camera-status.js'
 import { MAX_REPORTED_JOURNALS } from '#core/shoot/session/session-message-types.js'
 import {
   selectHostInterruptedTakeId, selectSharedState, selectTakeSummary
@@ -37,7 +37,14 @@ export function startMemberReplica ({
     summaryVector: getSummary()?.takeId === journal.takeId ? getSummary().versionVector : undefined
   })
 
+  function updateHostSilence () {
+    const isHostSilent = hub.getPeerStats(hostDeviceId)?.isResponsive === false
+    const hasChanged = isHostSilent !== store.getState().session.isHostSilent
+    if (hasChanged) store.dispatch(sessionSlice.actions.updateSession({ isHostSilent }))
+  }
+
   function sendReport () {
+    updateHostSilence()
     if (!hub.getPeer(hostDeviceId)) return
     hub.sendMessage(hostDeviceId, 'session/report', {
       revision,
@@ -92,7 +99,7 @@ export function startMemberReplica ({
     hub.onMessage('session/release', handleRelease),
     hub.onPeerConnected(handleHostConnected),
     hub.onPeerLost(onCopiesChange),
-    subscribeToSelector(store, selectActiveRecording, sendReport),
+    subscribeToSelector(store, selectLocalCameraStatus, sendReport),
     subscribeToSelector(store, selectHostInterruptedTakeId, sendReport),
     scheduleInterval(clock, sendReport, REPORT_INTERVAL_MS)
   )

@@ -1,0 +1,155 @@
+// A notice ends by itself, at the next attempt or with its cause, and says only what happened.
+
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { selectPhotoMegapixels } from '#core/capture/photos/photos-slice.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { NOTICE_DURATION_MS } from '#core/realtime/problems/notice-expiry-controller.js'
+import { selectStatusItems } from '#core/realtime/problems/problem-selectors.js'
+import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
+import { setUpRollingShoot, setUpShoot } from '#test/integration/session/session-fixtures.js'
+import { setUpVoiceShoot } from '#test/integration/voice/voice-fixtures.js'
+import { createCheckedRig } from '#test/support/test-rig.js'
+import { getCodeText } from '#views/texts/code-texts.js'
+
+const listTexts = (device) => device.select(selectStatusItems).map((item) => getCodeText(item))
+const listTitles = (device) => listTexts(device).map(({ title }) => title)
+
+async function setUpSoloCamera (context) {
+  const { time, addDevice } = createCheckedRig(context)
+  const device = await addDevice()
+  device.controllers.membership.enterRole('camera')
+  await time.advanceClock(100)
+  return { time, device, ...device.controllers }
+}
+
+test('a notice ends by itself, and a repeat starts its time again', async (context) => {
+  const { time, device, notices } = await setUpSoloCamera(context)
+  for (let repeatIndex = 0; repeatIndex < 2; repeatIndex++) {
+    notices.showNotice('voice/expired')
+    await time.advanceClock(NOTICE_DURATION_MS - 1)
+    assert.deepEqual(device.listNoticeCodes(), ['voice/expired'])
+  }
+  await time.advanceClock(2)
+  assert.deepEqual(device.listNoticeCodes(), [])
+})
+
+test('a refusal for storage or a drive ends with its cause', async (context) => {
+  const { time, device, session, camera } = await setUpSoloCamera(context)
+  device.services.mediaStore.setFreeBytes(150e6)
+  await time.advanceClock(2000)
+  await session.startTake()
+  await camera.updateSettings({ destination: 'ssd' })
+  assert.deepEqual(device.listNoticeCodes(), ['recordings/storage-full', 'storage/drive-missing'])
+
+  device.services.mediaStore.setFreeBytes(64e9)
+  device.services.mediaStore.setDriveMounted(true)
+  await time.advanceClock(2000)
+  assert.deepEqual(listTitles(device), [])
+})
+
+test('a failed vault check ends at the next attempt', async (context) => {
+  const { device, vault } = await setUpSoloCamera(context)
+  for (const [answer, expectedCodes] of [['fail', ['biometrics/failed']], ['succeed', []]]) {
+    device.services.biometrics.state.answer = answer
+    await vault.setEnabled(true)
+    assert.deepEqual(device.listNoticeCodes(), expectedCodes)
+  }
+})
+
+test('an unanswered Roll ends when the take rolls', async (context) => {
+  const { time, host, remote } = await setUpShoot(context, { remotes: [{}] })
+  remote.services.link.setInRange(false)
+  remote.controllers.session.startTake()
+  await time.advanceUntil(() => remote.listNoticeCodes().includes('session/not-confirmed'))
+  remote.services.link.setInRange(true)
+  await host.controllers.session.startTake()
+  await time.advanceClock(2000)
+  assert.deepEqual(listTitles(remote), [])
+})
+
+test('a record that cannot be saved is shown for as long as it is retried', async (context) => {
+  const { time, device, photos } = await setUpSoloCamera(context)
+  device.services.keyValueStore.setWriteError(new AppError('storage/write-failed', 'scripted'))
+  await photos.capturePhoto()
+  await time.advanceClock(3 * NOTICE_DURATION_MS)
+  assert.deepEqual(listTitles(device), ['Could not save'])
+  device.services.keyValueStore.setWriteError(null)
+  await time.advanceClock(5000)
+  assert.deepEqual(listTitles(device), [])
+})
+
+test('"left the shoot" lasts until the camera is back, and a notice never hides an outage', async (context) => {
+  const { time, host, camera } = await setUpRollingShoot(context)
+  await camera.controllers.session.leaveShoot()
+  await time.advanceClock(2 * NOTICE_DURATION_MS)
+  host.services.camera.beginInterruption()
+  await host.controllers.session.setTakeFps(25)
+  await time.advanceClock(10)
+  assert.deepEqual(listTitles(host),
+    ['Camera 1 stopped: a call or app has it', 'The frame rate is locked', 'Camera 2 left the shoot'])
+
+  host.services.camera.endInterruption()
+  camera.controllers.membership.resumeLastShoot()
+  await time.advanceClock(3000)
+  assert.deepEqual(listTitles(host), ['The frame rate is locked'])
+})
+
+for (const [reason, expectedTitle] of [['inUse', 'The take ended with only 0:04 recorded'], ['background', 'Take 1 was never cut']]) {
+  test(`a free take that is interrupted (${reason}) until its limit is not reported as 3:00 saved`, async (context) => {
+    const { time, device, session } = await setUpSoloCamera(context)
+    await session.startTake()
+    await time.advanceClock(4600)
+    device.services.system.setForeground(reason !== 'background')
+    device.services.camera.beginInterruption(reason)
+    await time.advanceClock(reason === 'background' ? 300_000 : 185_000)
+    device.services.system.setForeground(true)
+    device.services.camera.endInterruption()
+    await time.advanceClock(NOTICE_DURATION_MS + 1000)
+    assert.deepEqual(listTitles(device), [expectedTitle])
+    await session.startTake()
+    assert.deepEqual(listTitles(device), [])
+  })
+}
+
+test('after Pro is bought during a take, its end does not advertise Pro', async (context) => {
+  const { time, device, session } = await setUpSoloCamera(context)
+  await session.startTake()
+  device.services.billing.setTier('pro')
+  await time.advanceClock(181_000)
+  const { message, action } = listTexts(device).find(({ title }) => title === 'The take stopped at 3:00')
+  assert.deepEqual([message, action], ['It is saved. It began before you had Pro. From now on takes have no limit.', undefined])
+})
+
+test('a vault photo is confirmed, and a photo during a take has the size of a frame', async (context) => {
+  const { time, device, vault, photos, camera, session } = await setUpSoloCamera(context)
+  await vault.setEnabled(true)
+  await photos.capturePhoto()
+  assert.deepEqual([listTitles(device), device.select(selectPhotoMegapixels)], [['Photo saved in the vault'], 12])
+  await camera.updateSettings({ resolution: '1080p' })
+  await session.startTake()
+  await time.advanceClock(1000)
+  assert.equal(device.select(selectPhotoMegapixels), 1.6)
+})
+
+test('"cheese" tells the speaker how many cameras took the photo', async (context) => {
+  const { cameras, remote, speakPhrase } =
+    await setUpVoiceShoot(context, { hostRole: 'deck', cameras: [{}, {}], remotes: [{}], delaysMs: [null, null, null, 150] })
+  for (const [index, expectedTitle] of ['Photo taken on 2 cameras', 'Photo taken on only 1 camera', 'No photo was taken'].entries()) {
+    await speakPhrase('cheese', 3000)
+    assert.equal(listTitles(remote)[0], expectedTitle)
+    assert.equal(listTitles(remote).filter((title) => title.endsWith('could not take the photo')).length, index)
+    cameras[index]?.services.camera.beginInterruption()
+  }
+})
+
+for (const phrase of ['and cut', 'cut, cut']) {
+  test(`"${phrase}" stops the take`, async (context) => {
+    const { host, speakPhrase } = await setUpVoiceShoot(context, { cameras: [], delaysMs: [150] })
+    await speakPhrase('and action', 3000)
+    assert.equal(host.select(selectIsRolling), true)
+    await speakPhrase(phrase, 3000)
+    assert.equal(host.select(selectIsRolling), false)
+  })
+}
