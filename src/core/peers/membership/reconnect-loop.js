@@ -3,6 +3,7 @@
 
 import { rejectOnAbort } from '#core/foundation/common/abort.js'
 import { runWithRetry } from '#core/foundation/common/retry.js'
+import { computeBackoffMs } from '#core/foundation/common/timers.js'
 import { openSetupChannel } from '#core/link/handshake/setup-channel.js'
 
 import { discoverDevices } from './discover-devices.js'
@@ -67,7 +68,7 @@ export async function runReconnectLoop ({
     const openedAtUs = clock.getMonotonicUs()
     await waitForEvent(signal, openConnection.onClose)
     shortCount = clock.getMonotonicUs() - openedAtUs < SHORT_CONNECTION_US ? shortCount + 1 : 0
-    const delayMs = RETRY_BACKOFF.minMs * 2 ** Math.max(0, shortCount - TOLERATED_SHORT_COUNT)
-    openConnection = await connectDevice(Math.min(delayMs, RETRY_BACKOFF.maxMs))
+    const delayMs = computeBackoffMs(Math.max(0, shortCount - TOLERATED_SHORT_COUNT), RETRY_BACKOFF)
+    openConnection = await connectDevice(delayMs)
   }
 }
