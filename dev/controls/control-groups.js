@@ -7,7 +7,7 @@ import { CAMERA_CONTROLS } from './camera-controls.js'
 import { CLOCK_CONTROLS } from './clock-controls.jsx'
 import { LINK_CONTROLS } from './link-controls.js'
 import { POWER_CONTROLS } from './power-controls.js'
-import { SOUND_CONTROLS } from './sound-controls.js'
+import { AUDIO_CONTROLS } from './audio-controls.js'
 import { STORAGE_CONTROLS } from './storage-controls.js'
 import { STORE_CONTROLS } from './store-controls.js'
 import { VOICE_CONTROLS } from './voice-controls.js'
@@ -17,7 +17,7 @@ export const CONTROL_GROUPS = [
   STORE_CONTROLS,
   LINK_CONTROLS,
   CAMERA_CONTROLS,
-  SOUND_CONTROLS,
+  AUDIO_CONTROLS,
   VOICE_CONTROLS,
   POWER_CONTROLS,
   CLOCK_CONTROLS,

@@ -14,7 +14,7 @@ export function PhoneGrid () {
   const [selectedNumber, setSelectedNumber] = useState(1)
   const selectedPhone = phones.find(({ number }) => number === selectedNumber) ?? phones[0]
 
-  const observeArea = useCallback((element) => {
+  const subscribeToAreaSize = useCallback((element) => {
     const observer = new ResizeObserver(([{ contentRect: { width, height } }]) =>
       setArea({ width, height, isNarrow: isWindowNarrow() }))
     observer.observe(element)
@@ -26,7 +26,7 @@ export function PhoneGrid () {
     : { scale: computeGridScale(phones, area), bezelWidth: BEZEL_WIDTH }
 
   return (
-    <main ref={observeArea} className='phone-grid' style={{ gap: CARD_GAP }}>
+    <main ref={subscribeToAreaSize} className='phone-grid' style={{ gap: CARD_GAP }}>
       {area?.isNarrow && (
         <nav className='phone-tabs' aria-label='Phone to show'>
           {phones.map((phone) => (

@@ -4,7 +4,7 @@ import { createRoot } from 'react-dom/client'
 
 import { App } from '#src/app.jsx'
 
-import { observeApp } from './app-observer.js'
+import { subscribeToApp } from './app-subscriptions.js'
 import { connectPhone } from './phone-connection.js'
 import { createStandInServices } from './services.js'
 import { SimulatedSafeArea } from './simulated-safe-area.jsx'
@@ -17,7 +17,7 @@ async function startApp (simulator) {
   const [services] = await Promise.all([createStandInServices(phone), ...fontPromises])
 
   function handleReady (app) {
-    observeApp({ phone, runtime: app.runtime })
+    subscribeToApp({ phone, runtime: app.runtime })
     window.app = app
     phone.setIndicators({ isReady: true })
   }

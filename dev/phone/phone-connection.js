@@ -26,7 +26,7 @@ function createControls ({ store, getPhone, setValues, disposer }) {
     onValuesChange,
     setValue: (name, value) => setValues({ [name]: value }),
     /** Calls `listener` with the current value, and with each later one. */
-    watchValue (name, listener) {
+    subscribeToValue (name, listener) {
       listener(getValue(name))
       return onChange(name, listener)
     }

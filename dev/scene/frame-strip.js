@@ -23,14 +23,14 @@ export function drawFrameStrip (context, { slot, sceneUs }) {
 }
 
 /**
- * Returns `{ slot, sceneMs }`, or null if the picture has no valid strip.
+ * Returns `{ slot, sceneMs }`, or null if the image has no valid strip.
  *
- * @param {{ width: number, height: number, getLuma: (x: number, y: number) => number }} picture Luma is 0 to 255.
+ * @param {{ width: number, height: number, getLuma: (x: number, y: number) => number }} image Luma is 0 to 255.
  */
-export function decodeFrameStrip (picture) {
-  const cellSize = getCellSize(picture)
+export function decodeFrameStrip (image) {
+  const cellSize = getCellSize(image)
   const bits = Array.from({ length: CELL_COUNT }, (_, index) =>
-    Number(picture.getLuma(Math.floor((index + 0.5) * cellSize), Math.floor(picture.height - cellSize / 2)) > 112))
+    Number(image.getLuma(Math.floor((index + 0.5) * cellSize), Math.floor(image.height - cellSize / 2)) > 112))
   const { checksum, ...fields } = Object.fromEntries(
     Object.entries(FIELD_BIT_COUNTS).map(([name, count]) => [name, parseInt(bits.splice(0, count).join(''), 2)])
   )

@@ -6,7 +6,7 @@ const GRAVITY_M_PER_S2 = 9.81
 
 export function createMotion ({ controls }) {
   function GravitySensor ({ onGravity }) {
-    useEffect(() => controls.watchValue('tiltDegrees', (degrees) => {
+    useEffect(() => controls.subscribeToValue('tiltDegrees', (degrees) => {
       const radians = degrees * Math.PI / 180
       onGravity({ x: GRAVITY_M_PER_S2 * Math.sin(radians), y: -GRAVITY_M_PER_S2 * Math.cos(radians), z: 0 })
     }), [onGravity])

@@ -8,7 +8,7 @@ import { waitUntil } from '#test/support/wait-until.js'
 
 import { createEditorDriver } from './support/editor-driver.js'
 import { openSimulator } from './support/simulator.js'
-import { measureSoundOffsetMs } from './support/sound-sync.js'
+import { measureAudioOffsetMs } from './support/audio-sync.js'
 import { exportTake } from './support/take-driver.js'
 import { measureMicrophoneGains, probeStreams, readFrameStrips } from './support/video-probe.js'
 
@@ -70,7 +70,7 @@ function assertSound (path, expectedGains) {
       gains.every((gain, slotIndex) => Math.abs(gain - actualGains[slotIndex]) < 0.15),
       `segment ${index} gains ${actualGains}`
     )
-    const offsetMs = measureSoundOffsetMs(path, { ...range, sceneMs: strips[firstFrame].sceneMs })
+    const offsetMs = measureAudioOffsetMs(path, { ...range, sceneMs: strips[firstFrame].sceneMs })
     assert.ok(Math.abs(offsetMs) <= FRAME_MS / 2, `segment ${index} offsetMs ${offsetMs}`)
   })
 }

@@ -10,11 +10,11 @@ import { TOOL_LABELS } from '#views/texts/monitoring-texts.js'
 import { assertControlLayout, measureGap, readControlBoxes } from './support/layout-check.js'
 import { openSimulator } from './support/simulator.js'
 import { recordSegment } from './support/take-driver.js'
-import { decodePixels, readBarColours, setWebcamColourBars } from './support/test-picture.js'
+import { decodePixels, readBarColours, setWebcamColourBars } from './support/colour-bars.js'
 
 const BARS = [[255, 255, 255], [170, 110, 70], [104, 104, 104], [50, 80, 160]]
 const SCOPES_LABEL = 'Histogram, Waveform, RGB parade'
-const PICTURE_TIMEOUT_MS = 30_000
+const VIDEO_TIMEOUT_MS = 30_000
 
 let simulator, phone
 
@@ -43,7 +43,7 @@ async function changeMonitorPanel ({ toolLabels = [], lutName }) {
 /** Skips the white bar, which the Rec.709 looks compress. */
 async function waitForBars (expectedColours) {
   const canvas = getByRole('img', 'Monitored picture').locator('canvas')
-  for (const deadlineMs = Date.now() + PICTURE_TIMEOUT_MS; ;) {
+  for (const deadlineMs = Date.now() + VIDEO_TIMEOUT_MS; ;) {
     const colours = await readBarColours(canvas, { barCount: BARS.length, yFraction: 0.5 })
     try {
       return [1, 2, 3].forEach((index) => assertColour(colours[index], expectedColours[index], 6))
@@ -96,9 +96,9 @@ test('Skia loads only when a tool needs it, and the grid and the level do not', 
 
   const viewfinder = await readBox(phone.screen.locator('canvas'))
   const [column, row] = await Promise.all((await getByRole('img', 'Grid of thirds').locator('div').all()).map(readBox))
-  const pictureHeight = viewfinder.width * 9 / 16
+  const videoHeight = viewfinder.width * 9 / 16
   assert.ok(Math.abs(column.left - viewfinder.left - viewfinder.width / 3) <= 1)
-  assert.ok(Math.abs(row.top - viewfinder.top - (viewfinder.height / 2 - pictureHeight / 6)) <= 1)
+  assert.ok(Math.abs(row.top - viewfinder.top - (viewfinder.height / 2 - videoHeight / 6)) <= 1)
   assert.equal(await isCanvasKitLoaded(), false)
 
   await changeMonitorPanel({ toolLabels: ['Grid', 'Level'], lutName: 'Swap' })

@@ -58,7 +58,7 @@ export function createVirtualTime () {
     advanceClock: (durationMs) => runTimers(trueUs + Math.round(durationMs * 1000), () => false),
 
     /** Time stands still until `promise` settles, so it must not wait on a timer of this timeline. Returns `promise`. */
-    trackIo (promise) {
+    pauseDuringIo (promise) {
       const removePromise = () => pendingIo.delete(promise)
       pendingIo.add(promise)
       promise.then(removePromise, removePromise)

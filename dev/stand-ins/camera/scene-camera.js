@@ -11,7 +11,7 @@ import { buildCapabilities, computePhotoSize, USB_MICROPHONE } from './camera-pr
 import { createProgressReader } from './encoder-faults.js'
 import { startFileRecording } from './file-recording.js'
 import { createSensorClient } from './sensor-client.js'
-import { orientSize } from './sensor/picture.js'
+import { orientSize } from './sensor/frame-renderer.js'
 import { createVideoFileClient } from './video-file/video-file-client.js'
 import { createWebcam } from './webcam.js'
 

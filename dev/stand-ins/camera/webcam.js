@@ -19,14 +19,14 @@ export function createWebcam ({ phone, getSensor }) {
     tracks = stream.getTracks()
     const entries = tracks.map((track) => [track.kind, new MediaStreamTrackProcessor({ track }).readable])
     const { audio, video } = Object.fromEntries(entries)
-    await getSensor().setWebcamSound(transfer(audio, [audio]))
+    await getSensor().setWebcamAudio(transfer(audio, [audio]))
     // One frame at a time: a transferred stream can clone its first frame, and never closes the original.
     video.pipeTo(new WritableStream({ write: (frame) => getSensor().setWebcamFrame(transfer(frame, [frame])) }))
   }
 
   async function closeWebcam () {
     for (const track of tracks.splice(0)) track.stop()
-    await getSensor().setWebcamSound(null)
+    await getSensor().setWebcamAudio(null)
   }
 
   function handleFailure (error) {

@@ -4,7 +4,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { scheduleInterval, waitForDelay } from '#core/foundation/common/timers.js'
 import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/foundation/services/camera.js'
 
-import { decodePhrase, encodePhrase } from './phrase-sound.js'
+import { decodePhrase, encodePhrase } from './phrase-audio.js'
 
 const CHUNK_US = 50_000
 

@@ -30,8 +30,8 @@ export async function createPersistedMediaStore ({ database, controls }) {
     files: await loadFiles(database),
     onFileChange: (...change) => saveFileChange(database, ...change)
   })
-  controls.watchValue('freeBytes', mediaStore.setFreeBytes)
-  controls.watchValue('isDriveMounted', mediaStore.setDriveMounted)
-  controls.watchValue('isWriteFailing', mediaStore.setWriteFailing)
+  controls.subscribeToValue('freeBytes', mediaStore.setFreeBytes)
+  controls.subscribeToValue('isDriveMounted', mediaStore.setDriveMounted)
+  controls.subscribeToValue('isWriteFailing', mediaStore.setWriteFailing)
   return mediaStore
 }

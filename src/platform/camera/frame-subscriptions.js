@@ -38,8 +38,8 @@ export function createFrameSubscriptions ({ frameSource, clock, logger, isPrevie
         const buffer = frame.getNativeBuffer()
         const { width, height, orientation } = frame
         const rotationDegrees = ROTATION_DEGREES[orientation]
-        const picture = { width, height, rotationDegrees, isPreviewMirrored: isPreviewMirrored() }
-        await new Promise((resolve) => listener({ ...picture, nativeBuffer: buffer.pointer, release: resolve }))
+        const geometry = { width, height, rotationDegrees, isPreviewMirrored: isPreviewMirrored() }
+        await new Promise((resolve) => listener({ ...geometry, nativeBuffer: buffer.pointer, release: resolve }))
           .finally(() => buffer.release())
       }))
     }

@@ -12,7 +12,7 @@ const SCAN_INTERVAL_MS = 5000
 export function addRecordingIndexes ({ camera, transcoderModule, mediaStore, crypto, clock, logger }) {
   let recording = null
 
-  function trackRecording (path) {
+  function startIndexing (path) {
     const indexer = createMp4Indexer({ mediaStore, path })
     const queue = createSerialQueue()
     const runStep = (step) =>
@@ -31,7 +31,7 @@ export function addRecordingIndexes ({ camera, transcoderModule, mediaStore, cry
 
     async startRecording (options) {
       const start = await camera.startRecording(options)
-      recording = trackRecording(options.path)
+      recording = startIndexing(options.path)
       return start
     },
 

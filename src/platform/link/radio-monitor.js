@@ -8,7 +8,7 @@ import { scheduleInterval } from '#core/foundation/common/timers.js'
 const POLL_INTERVAL_MS = 2000
 const BLUETOOTH_STATES = { PoweredOn: 'on', PoweredOff: 'off', Unauthorized: 'denied', Unsupported: 'unsupported' }
 
-function createObservedValue (value) {
+function createSubscribableValue (value) {
   const change = createEmitter()
 
   return {
@@ -23,8 +23,8 @@ function createObservedValue (value) {
 }
 
 export function createRadioMonitor ({ getBleManager, wifiModule, permissions, clock, system, logger }) {
-  const radioState = createObservedValue({ bluetooth: 'unknown', wifi: 'unknown' })
-  const networkInfo = createObservedValue(null)
+  const radioState = createSubscribableValue({ bluetooth: 'unknown', wifi: 'unknown' })
+  const networkInfo = createSubscribableValue(null)
   let bluetoothState = 'unknown'
   let grants = null
   let hasRequestedPermissions = false

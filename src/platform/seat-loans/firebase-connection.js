@@ -30,7 +30,7 @@ export async function openFirebaseConnection ({ emulators, ...options }) {
 
   return {
     callFunction: async (name, request) => (await httpsCallable(functions, name)(request)).data,
-    watchDocument: (path, observer) => onSnapshot(doc(firestore, path), observer),
+    subscribeToDocument: (path, observer) => onSnapshot(doc(firestore, path), observer),
     close: () => deleteApp(app)
   }
 }

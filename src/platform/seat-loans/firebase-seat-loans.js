@@ -44,19 +44,19 @@ export function createFirebaseSeatLoans ({ loadSettings }) {
     cancelSeatLoan: (request) => callFunction('cancelSeatLoan', request),
 
     subscribeLoans ({ codes, onLoan, onError }) {
-      let isWatching = true
+      let isSubscribed = true
       const observer = {
-        next: (snapshot) => { if (isWatching && snapshot.exists()) onLoan(convertLoanSnapshot(snapshot)) },
+        next: (snapshot) => { if (isSubscribed && snapshot.exists()) onLoan(convertLoanSnapshot(snapshot)) },
         // Closing the connection ends each listener with an error.
-        error: (error) => { if (isWatching) onError(error) }
+        error: (error) => { if (isSubscribed) onError(error) }
       }
       const connectionPromise = openConnection().then((connection) => {
-        for (const code of codes) connection.watchDocument(`${LOAN_COLLECTION}/${code}`, observer)
+        for (const code of codes) connection.subscribeToDocument(`${LOAN_COLLECTION}/${code}`, observer)
         return connection
       }).catch(observer.error)
 
       return () => {
-        isWatching = false
+        isSubscribed = false
         connectionPromise.then((connection) => connection?.close()).catch(onError)
       }
     }

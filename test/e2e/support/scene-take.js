@@ -3,10 +3,10 @@
 
 import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 import { decodeFrameStrip, drawFrameStrip } from '#dev/scene/frame-strip.js'
-import { renderSceneSound, SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
+import { renderSceneAudio, SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-audio.js'
 import { drawScene, getPhoneAngle } from '#dev/scene/scene.js'
 import { openMp4Writer } from '#dev/stand-ins/camera/sensor/mp4-writer.js'
-import { createContext } from '#dev/stand-ins/camera/sensor/picture.js'
+import { createContext } from '#dev/stand-ins/camera/sensor/frame-renderer.js'
 
 const getPhoneWindow = (phoneNumber) => window.frames[`phone-${phoneNumber}`]
 
@@ -20,13 +20,13 @@ export async function storeTake (phoneNumber, take) {
       { fps: take.fps, appendBytes: (bytes) => mediaStore.append(proxyPath, bytes) }
     )
     const sampleCount = Math.round(durationMs / 1000 * SCENE_SAMPLE_RATE_HZ)
-    await writer.addSound(renderSceneSound({ angle, startSceneUs: offsetMs * 1000, sampleCount }), 0)
+    await writer.addAudio(renderSceneAudio({ angle, startSceneUs: offsetMs * 1000, sampleCount }), 0)
     for (let frame = 0; frame <= convertUsToFrame(durationMs * 1000, take.fps); frame++) {
       const clipUs = convertFrameToUs(frame, take.fps)
       const sceneUs = offsetMs * 1000 + clipUs
       drawScene(context, { angle, sceneUs, lensZoom: 1, gradeColor: (color) => color })
       drawFrameStrip(context, { slot, sceneUs })
-      await writer.addPicture(context.canvas, clipUs, clipUs + 1)
+      await writer.addVideoFrame(context.canvas, clipUs, clipUs + 1)
     }
     await writer.finalize()
     await transcoder.remuxProxy({ path: proxyPath, sizeBytes: await mediaStore.getSizeBytes(proxyPath) })

@@ -3,7 +3,7 @@
 import { execFileSync } from 'node:child_process'
 
 import { decodeFrameStrip } from '#dev/scene/frame-strip.js'
-import { HUM_AMPLITUDE } from '#dev/scene/scene-sound.js'
+import { HUM_AMPLITUDE } from '#dev/scene/scene-audio.js'
 import { getPhoneAngle } from '#dev/scene/scene.js'
 
 const DECODED_LONG_EDGE_PX = 320
@@ -31,17 +31,17 @@ export function readFrameStrips (path) {
 }
 
 /** Returns the left channel from `startSeconds` to `endSeconds`. */
-export function decodeSound (path, { startSeconds, endSeconds, sampleRateHz }) {
+export function decodeAudio (path, { startSeconds, endSeconds, sampleRateHz }) {
   const bytes = runTool('ffmpeg', ['-i', path, '-af', 'pan=mono|c0=c0', '-ar', sampleRateHz, '-f', 'f32le', '-'])
   return new Float32Array(new Uint8Array(bytes).buffer).subarray(startSeconds * sampleRateHz, endSeconds * sampleRateHz)
 }
 
 /**
- * Returns the gain with which the microphone of each of phones 1 to 4 is in the sound, from its hum: about 1 for a
+ * Returns the gain with which the microphone of each of phones 1 to 4 is in the audio, from its hum: about 1 for a
  * microphone at full level, and about 0 for an absent one. The range should be 0.3 s or longer.
  */
 export function measureMicrophoneGains (path, { startSeconds, endSeconds }) {
-  const samples = decodeSound(path, { startSeconds, endSeconds, sampleRateHz: HUM_SAMPLE_RATE_HZ })
+  const samples = decodeAudio(path, { startSeconds, endSeconds, sampleRateHz: HUM_SAMPLE_RATE_HZ })
     .map((sample, index, { length }) => sample * (1 - Math.cos(2 * Math.PI * index / length)))
 
   return [1, 2, 3, 4].map((phoneNumber) => {

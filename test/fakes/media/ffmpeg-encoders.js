@@ -33,7 +33,7 @@ export function createFfmpegEncoders ({ device, phone, time, clip }) {
     if (!jpegPromises.has(key)) {
       const source = buildFootageSource({ clip, cameraNumber: device.number, width, height, frameRate: 30 })
       const outputArguments = splitArguments(`-vf ${source.filter} -s ${key} -frames:v 1 -q:v 8 -f mjpeg -`)
-      jpegPromises.set(key, time.trackIo(runTool('ffmpeg', [...source.inputArguments, ...outputArguments])))
+      jpegPromises.set(key, time.pauseDuringIo(runTool('ffmpeg', [...source.inputArguments, ...outputArguments])))
     }
     return jpegPromises.get(key)
   }
@@ -54,17 +54,17 @@ export function createFfmpegEncoders ({ device, phone, time, clip }) {
   return {
     encodeJpeg,
     createMovieWriter: (options) => createMovieWriter({ device, phone, time, clip, appendBytes }, options),
-    probeVideo: (filePath) => time.trackIo(probeVideo(filePath)),
+    probeVideo: (filePath) => time.pauseDuringIo(probeVideo(filePath)),
     /** ffmpeg writes neither HEIF nor DNG, so every photo holds a JPEG. */
     writePhoto: async (path, size) => appendBytes(path, await encodeJpeg(size)),
 
     async decodeAudio ({ path, startSample, sampleCount }) {
-      const samples = await time.trackIo(decodeSource(path, startSample, sampleCount))
+      const samples = await time.pauseDuringIo(decodeSource(path, startSample, sampleCount))
       return [0, 1].map((channelIndex) => samples.filter((_, index) => index % 2 === channelIndex))
     },
 
     async renderJob ({ job, signal, reportProgress }) {
-      const bytes = await time.trackIo(renderBytes(job))
+      const bytes = await time.pauseDuringIo(renderBytes(job))
       const getOffset = (stepIndex) => Math.round(bytes.length * stepIndex / JOB_STEP_COUNT)
       for (let stepIndex = 0; stepIndex < JOB_STEP_COUNT; stepIndex++) {
         await waitForDelay(device.clock, 1000 * job.video.frameCount / JOB_FRAMES_PER_SECOND / JOB_STEP_COUNT)

@@ -93,7 +93,7 @@ export function createMovieWriter ({ device, phone, time, clip, appendBytes }, {
   }
 
   const abort = () => { encoder?.child.kill('SIGKILL') }
-  const trackWrite = (promise) => time.trackIo(promise.catch((error) => {
+  const waitForWrite = (promise) => time.pauseDuringIo(promise.catch((error) => {
     abort()
     throw error
   }))
@@ -101,7 +101,7 @@ export function createMovieWriter ({ device, phone, time, clip, appendBytes }, {
   return {
     abort,
     stopProxy () { isProxyActive = false },
-    async finish () { if (encoder && !encoder.child.killed) await trackWrite(finishFiles()) },
+    async finish () { if (encoder && !encoder.child.killed) await waitForWrite(finishFiles()) },
 
     /** A dropped frame is stored as a copy of the frame before it, which is what a player shows for it. */
     async appendFrame (capturedAtUs) {
@@ -115,7 +115,7 @@ export function createMovieWriter ({ device, phone, time, clip, appendBytes }, {
       const capturedAtTrueUs = device.clock.convertLocalToTrueUs(capturedAtUs)
       label = drawFrameLabel({ cameraNumber: device.number, capturedAtTrueUs, fps: format.fps })
       encodeFrame()
-      await trackWrite(writeFragments(frameCount / format.fps - FRAGMENT_LATENCY_SECONDS))
+      await waitForWrite(writeFragments(frameCount / format.fps - FRAGMENT_LATENCY_SECONDS))
     }
   }
 }

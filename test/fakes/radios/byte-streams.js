@@ -39,7 +39,7 @@ export function createLoopbackStreams ({ time }) {
     remoteSocket.on('data', handleChunk).on('end', () => handleChunk(null)).on('close', () => progress.emit('idle'))
     return function sendChunk (chunk) {
       if (!socket.writable) return
-      if (pendingByteCount === 0) time.trackIo(once(progress, 'idle'))
+      if (pendingByteCount === 0) time.pauseDuringIo(once(progress, 'idle'))
       pendingByteCount += chunk?.length ?? 1
       if (chunk) socket.write(chunk)
       else socket.end()
@@ -48,7 +48,7 @@ export function createLoopbackStreams ({ time }) {
 
   return {
     async openStream (receivers) {
-      const sockets = await time.trackIo(openSocketPair())
+      const sockets = await time.pauseDuringIo(openSocketPair())
       for (const socket of sockets) openSockets.add(socket.on('close', () => openSockets.delete(socket)))
       return sockets.map((socket, index) => createSender(socket, sockets[1 - index], receivers[1 - index]))
     },

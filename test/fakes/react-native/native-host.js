@@ -31,7 +31,7 @@ export function createNativeHost ({ device, time }) {
   }
 
   /** Queues `task` on the app's JavaScript thread. Tasks run in order, and take no virtual time. */
-  const postTask = (task) => { time.trackIo(waitForNextTask().then(() => runTask(task))) }
+  const postTask = (task) => { time.pauseDuringIo(waitForNextTask().then(() => runTask(task))) }
 
   const bridge = createRealmBridge({ global, postTask, isRunning: () => isRunning })
 

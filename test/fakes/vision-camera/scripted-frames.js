@@ -7,14 +7,14 @@ import { scheduleInterval } from '#core/foundation/common/timers.js'
 export const FRAME_LATENCY_US = 60_000
 
 /** `phone.openResources` shows a leak, and a second disposal throws. */
-function trackResource (phone, resource, methodName = 'dispose') {
+function registerResource (phone, resource, methodName = 'dispose') {
   phone.openResources.add(resource)
   return Object.assign(resource, { [methodName]: () => assert.ok(phone.openResources.delete(resource)) })
 }
 
 function createImage (context, width, height) {
   const { host, phone } = context
-  return host.createHybridObject('Image', trackResource(phone, {
+  return host.createHybridObject('Image', registerResource(phone, {
     width,
     height,
     resizeAsync: async (newWidth, newHeight) => createImage(context, newWidth, newHeight),
@@ -32,12 +32,12 @@ export function startFrameDelivery ({ host, phone, clock }, output, onFrame) {
   scheduleInterval(clock, () => {
     if (!phone.isStreaming() || phone.session.outputs.frame !== output) return
     const timestampUs = clock.getMonotonicUs() - FRAME_LATENCY_US + phone.sensorClockOffsetUs
-    onFrame(host.createHybridObject('Frame', trackResource(phone, {
+    onFrame(host.createHybridObject('Frame', registerResource(phone, {
       ...output.options.targetResolution,
       // Seconds in HybridFrame.swift, nanoseconds in HybridFrame.kt.
       timestamp: phone.platform === 'ios' ? timestampUs / 1e6 : timestampUs * 1e3,
       orientation: output.outputOrientation === 'up' ? 'left' : 'up',
-      getNativeBuffer: () => trackResource(phone, { pointer: 0x1000n }, 'release')
+      getNativeBuffer: () => registerResource(phone, { pointer: 0x1000n }, 'release')
     })))
   }, 1000 / 30)
 }

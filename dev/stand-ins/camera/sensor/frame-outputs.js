@@ -3,31 +3,31 @@
 
 import { transfer } from 'comlink'
 
-import { createContext, encodeJpeg, resizeCanvas } from './picture.js'
+import { createContext, encodeJpeg, resizeCanvas } from './frame-renderer.js'
 
 function createViewOutput ({ canvas }) {
   const context = canvas.getContext('2d', { alpha: false })
-  return function drawView (picture) {
-    resizeCanvas(canvas, picture)
-    context.drawImage(picture, 0, 0)
+  return function drawView (image) {
+    resizeCanvas(canvas, image)
+    context.drawImage(image, 0, 0)
   }
 }
 
 function createPreviewOutput ({ maxEdgePx, quality }, listener) {
   const context = createContext(1, 1)
 
-  return async function sendPreview (picture, capturedAtUs) {
-    const scale = Math.min(1, maxEdgePx / Math.max(picture.width, picture.height))
-    const size = { width: Math.round(picture.width * scale), height: Math.round(picture.height * scale) }
+  return async function sendPreview (image, capturedAtUs) {
+    const scale = Math.min(1, maxEdgePx / Math.max(image.width, image.height))
+    const size = { width: Math.round(image.width * scale), height: Math.round(image.height * scale) }
     resizeCanvas(context.canvas, size)
-    context.drawImage(picture, 0, 0, size.width, size.height)
+    context.drawImage(image, 0, 0, size.width, size.height)
     await listener({ jpegBytes: await encodeJpeg(context.canvas, quality), ...size, capturedAtUs })
   }
 }
 
 function createMonitorOutput (options, listener) {
-  return async function sendBitmap (picture) {
-    const bitmap = await createImageBitmap(picture)
+  return async function sendBitmap (image) {
+    const bitmap = await createImageBitmap(image)
     await listener(transfer(bitmap, [bitmap]))
   }
 }
@@ -40,14 +40,14 @@ export function createFrameOutput (options, listener) {
   let lastIntervalIndex = null
 
   return {
-    /** Calls `getPicture` only if a frame is due at `options.fps`. */
-    async deliverFrame (getPicture, capturedAtUs) {
+    /** Calls `getImage` only if a frame is due at `options.fps`. */
+    async deliverFrame (getImage, capturedAtUs) {
       const intervalIndex = Math.floor(capturedAtUs * options.fps / 1e6)
       if (isBusy || intervalIndex === lastIntervalIndex) return
       lastIntervalIndex = intervalIndex
       isBusy = true
       try {
-        await sendFrame(getPicture(), capturedAtUs)
+        await sendFrame(getImage(), capturedAtUs)
       } finally {
         isBusy = false
       }

@@ -5,7 +5,7 @@ import {
 } from 'mediabunny'
 
 import { convertFrameToUs, convertUsToFrame, getExactFps } from '#core/foundation/timecode/frame-rate.js'
-import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
+import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-audio.js'
 import { createFragmentedFormat, VIDEO_ENCODING } from '#dev/stand-ins/transcoder/media-io.js'
 
 async function addSample (source, sample) {
@@ -28,12 +28,12 @@ export async function openMp4Writer ({ fps, appendBytes }) {
 
   return {
     /** Adds `canvas` as every frame of this file that begins from `startUs` up to `endUs`, which converts the rate. */
-    async addPicture (canvas, startUs, endUs) {
+    async addVideoFrame (canvas, startUs, endUs) {
       for (let frame = convertUsToFrame(startUs - 1, fps) + 1; convertFrameToUs(frame, fps) < endUs; frame++) {
         await addSample(videoSource, new VideoSample(canvas, { timestamp: frame / frameRate, duration: 1 / frameRate }))
       }
     },
-    addSound: (data, startUs) => addSample(audioSource, new AudioSample({
+    addAudio: (data, startUs) => addSample(audioSource, new AudioSample({
       data, format: 'f32', numberOfChannels: 1, sampleRate: SCENE_SAMPLE_RATE_HZ, timestamp: startUs / 1e6
     })),
     finalize: () => output.finalize(),

@@ -1,7 +1,7 @@
 // One recording inside the sensor: which frames and samples belong to it, and the files that they go to.
 
 import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
-import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
+import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-audio.js'
 
 import { openMp4Writer } from './mp4-writer.js'
 
@@ -22,9 +22,9 @@ export function createSensorRecording ({ startAtUs, isLandscape, files }, sink) 
   let writtenFrameCount = 0
   let droppedFrameCount = 0
   let stopAtUs = Infinity
-  let isPictureComplete = false
+  let isVideoComplete = false
   let pendingChunks = []
-  let soundEndUs = -Infinity
+  let audioEndUs = -Infinity
 
   async function openFiles ({ width, height }, frameIndex, capturedAtUs) {
     firstFrameUs = capturedAtUs
@@ -34,17 +34,17 @@ export function createSensorRecording ({ startAtUs, isLandscape, files }, sink) 
     sink.handleStart({ firstFrameUs, width, height, fps })
   }
 
-  // Sound is held back until the picture covers it, so that both tracks end together.
-  async function writeSound () {
+  // Audio is held back until the video covers it, so that both tracks end together.
+  async function writeAudio () {
     const endUs = firstFrameUs + durationUs
-    const dueChunks = pendingChunks.filter((chunk) => isPictureComplete || chunk.endUs <= endUs)
+    const dueChunks = pendingChunks.filter((chunk) => isVideoComplete || chunk.endUs <= endUs)
     pendingChunks = pendingChunks.slice(dueChunks.length)
     for (const chunk of dueChunks) {
       const startUs = Math.max(chunk.startUs, firstFrameUs)
       const range = [startUs, endUs].map((instantUs) => Math.max(0, convertUsToSamples(instantUs - chunk.startUs)))
       const samples = chunk.samples.slice(...range)
       if (samples.length === 0) continue
-      await Promise.all(writers.map((writer) => writer.addSound(samples, startUs - firstFrameUs)))
+      await Promise.all(writers.map((writer) => writer.addAudio(samples, startUs - firstFrameUs)))
     }
   }
 
@@ -57,26 +57,26 @@ export function createSensorRecording ({ startAtUs, isLandscape, files }, sink) 
 
     /** Returns the canvas from `renderFrame()` if the frame was recorded. */
     async addFrame ({ frameIndex, capturedAtUs, isLost, renderFrame }) {
-      isPictureComplete ||= capturedAtUs >= stopAtUs
-      if (isPictureComplete || isLost || capturedAtUs < startAtUs) return null
+      isVideoComplete ||= capturedAtUs >= stopAtUs
+      if (isVideoComplete || isLost || capturedAtUs < startAtUs) return null
       const canvas = renderFrame()
       if (firstFrameUs === null) await openFiles(canvas, frameIndex, capturedAtUs)
       const startUs = convertFrameToUs(frameIndex - firstFrameIndex, fps)
       durationUs = convertFrameToUs(frameIndex + 1 - firstFrameIndex, fps)
       droppedFrameCount = frameIndex - firstFrameIndex - writtenFrameCount++
-      await Promise.all(writers.map((writer) => writer.addPicture(canvas, startUs, durationUs)))
+      await Promise.all(writers.map((writer) => writer.addVideoFrame(canvas, startUs, durationUs)))
       return canvas
     },
 
-    addSound (chunk) {
-      soundEndUs = chunk.endUs
+    addAudio (chunk) {
+      audioEndUs = chunk.endUs
       if (chunk.endUs > startAtUs) pendingChunks.push(chunk)
     },
 
-    /** Writes the pending sound, and returns true once the recording has ended. */
+    /** Writes the pending audio, and returns true once the recording has ended. */
     async advance () {
-      if (firstFrameUs !== null) await writeSound()
-      if (!isPictureComplete || soundEndUs < firstFrameUs + durationUs) return false
+      if (firstFrameUs !== null) await writeAudio()
+      if (!isVideoComplete || audioEndUs < firstFrameUs + durationUs) return false
       Promise.all(writers.map((writer) => writer.finalize()))
         .then(() => resolve({ durationUs, droppedFrameCount }), reject)
       return true

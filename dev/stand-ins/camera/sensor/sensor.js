@@ -1,17 +1,17 @@
-// The simulated image sensor and microphone. Frames and sound lie on fixed grids of the phone's clock, and each shows
+// The simulated image sensor and microphone. Frames and audio lie on fixed grids of the phone's clock, and each shows
 // the scene at exactly its own instant, so a busy machine delays a recording without changing it.
 
 import { AUDIO_LEVEL_INTERVAL_MS } from '#core/foundation/services/camera.js'
 import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
-import { renderSceneSound, SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
+import { renderSceneAudio, SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-audio.js'
 import { getPhoneAngle } from '#dev/scene/scene.js'
 import { isFrameLost } from '#dev/stand-ins/camera/encoder-faults.js'
 import { convertLocalToSceneUs } from '#dev/stand-ins/skewed-clock.js'
 
 import { createFrameOutput } from './frame-outputs.js'
-import { createPictureRenderer } from './picture.js'
+import { createFrameRenderer } from './frame-renderer.js'
 import { createSensorRecording } from './sensor-recording.js'
-import { SOUND_CONVERTERS } from './sound-outputs.js'
+import { AUDIO_CONVERTERS } from './audio-outputs.js'
 import { createVideoFileSource } from './video-file-source.js'
 import { createWebcamReader } from './webcam-reader.js'
 
@@ -28,7 +28,7 @@ export function createSensor ({ phoneNumber, timing }) {
   const webcam = createWebcamReader()
   const videoFile = createVideoFileSource()
   const getSourceFrame = () => videoFile.getFrame() ?? webcam.getFrame()
-  const renderer = createPictureRenderer({ state, angle, getSourceFrame })
+  const renderer = createFrameRenderer({ state, angle, getSourceFrame })
   const frameOriginUs = timing.offsetUs + timing.framePhaseUs
   const outputs = new Map()
   let recording = null
@@ -46,16 +46,16 @@ export function createSensor ({ phoneNumber, timing }) {
     return renderer.renderFrame({ sceneUs, destination, isLandscape: (recording ?? state).isLandscape })
   }
 
-  async function captureSound (fromUs, toUs) {
+  async function captureAudio (fromUs, toUs) {
     for (let startUs = fromUs - fromUs % CHUNK_US; startUs + CHUNK_US <= toUs; startUs += CHUNK_US) {
       const startSceneUs = convertLocalToSceneUs(startUs, timing)
       const samples = webcam.readSamples(CHUNK_SAMPLE_COUNT) ??
         await videoFile.readSamples(startSceneUs, CHUNK_SAMPLE_COUNT) ??
-        renderSceneSound({ angle, startSceneUs, sampleCount: CHUNK_SAMPLE_COUNT })
+        renderSceneAudio({ angle, startSceneUs, sampleCount: CHUNK_SAMPLE_COUNT })
       if (state.isMicrophoneInterrupted) samples.fill(0)
       const chunk = { samples, startUs, endUs: startUs + CHUNK_US }
-      recording?.addSound(chunk)
-      for (const output of outputs.values()) output.deliverSound?.(chunk)
+      recording?.addAudio(chunk)
+      for (const output of outputs.values()) output.deliverAudio?.(chunk)
     }
   }
 
@@ -72,14 +72,14 @@ export function createSensor ({ phoneNumber, timing }) {
       })
     }
     if (firstIndex > lastIndex) return
-    let picture = state.settings.colour === 'SDR' ? recordedCanvas : null
-    const getPicture = () => (picture ??= renderFrame(lastIndex, 'monitor'))
-    for (const output of outputs.values()) output.deliverFrame?.(getPicture, getFrameUs(lastIndex))
+    let image = state.settings.colour === 'SDR' ? recordedCanvas : null
+    const getImage = () => (image ??= renderFrame(lastIndex, 'monitor'))
+    for (const output of outputs.values()) output.deliverFrame?.(getImage, getFrameUs(lastIndex))
   }
 
   async function captureInterval (fromUs, toUs) {
     try {
-      await captureSound(fromUs, toUs)
+      await captureAudio(fromUs, toUs)
       await captureFrames(fromUs, toUs)
       if (await recording?.advance()) recording = null
     } catch (error) {
@@ -121,13 +121,13 @@ export function createSensor ({ phoneNumber, timing }) {
       if (state.isRunning && !isLoopActive) runCaptureLoop()
     },
     addOutput (id, options, listener) {
-      const convertSound = SOUND_CONVERTERS[options.kind]
-      const deliverSound = (chunk) => listener(convertSound(chunk))
-      outputs.set(id, convertSound ? { deliverSound } : createFrameOutput(options, listener))
+      const convertAudio = AUDIO_CONVERTERS[options.kind]
+      const deliverAudio = (chunk) => listener(convertAudio(chunk))
+      outputs.set(id, convertAudio ? { deliverAudio } : createFrameOutput(options, listener))
     },
     removeOutput: (id) => outputs.delete(id),
     setVideoFile: videoFile.setFile,
-    setWebcamSound: webcam.setSoundStream,
+    setWebcamAudio: webcam.setAudioStream,
     setWebcamFrame: webcam.setFrame,
     renderPhoto: (size) => renderer.renderPhoto({ ...size, sceneUs: convertLocalToSceneUs(getNowUs(), timing) }),
     /** See `createSensorRecording`. Resolves with the duration when the recording has ended. */

@@ -1,13 +1,13 @@
-// Holds the newest frame and the unread sound of the webcam's streams.
+// Holds the newest frame and the unread audio of the webcam's streams.
 
 import { VideoSample } from 'mediabunny'
 
-import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
+import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-audio.js'
 
 const MAX_BUFFERED_SAMPLE_COUNT = SCENE_SAMPLE_RATE_HZ / 4
 
 export function createWebcamReader () {
-  let soundStream = null
+  let audioStream = null
   let frame = null
   let bufferedSamples = []
 
@@ -16,7 +16,7 @@ export function createWebcamReader () {
     frame = nextFrame
   }
 
-  function keepSound (audioData) {
+  function keepAudio (audioData) {
     const samples = new Float32Array(audioData.numberOfFrames)
     audioData.copyTo(samples, { planeIndex: 0, format: 'f32-planar' })
     const step = audioData.sampleRate / SCENE_SAMPLE_RATE_HZ
@@ -27,26 +27,26 @@ export function createWebcamReader () {
     audioData.close()
   }
 
-  async function readSound (stream) {
+  async function readAudio (stream) {
     for await (const audioData of stream) {
-      if (stream !== soundStream) return audioData.close()
-      keepSound(audioData)
+      if (stream !== audioStream) return audioData.close()
+      keepAudio(audioData)
     }
   }
 
   return {
     /** Null closes the webcam. */
-    setSoundStream (stream) {
-      soundStream = stream
+    setAudioStream (stream) {
+      audioStream = stream
       keepFrame(null)
       bufferedSamples = []
-      if (stream) readSound(stream)
+      if (stream) readAudio(stream)
     },
-    setFrame: (nextFrame) => soundStream ? keepFrame(new VideoSample(nextFrame)) : nextFrame.close(),
+    setFrame: (nextFrame) => audioStream ? keepFrame(new VideoSample(nextFrame)) : nextFrame.close(),
     getFrame: () => frame,
     /** Returns null without a webcam, and silence until `sampleCount` samples are buffered. */
     readSamples (sampleCount) {
-      if (!soundStream) return null
+      if (!audioStream) return null
       const samples = new Float32Array(sampleCount)
       if (bufferedSamples.length >= sampleCount) samples.set(bufferedSamples.splice(0, sampleCount))
       return samples

@@ -2,7 +2,7 @@
 
 import { ALL_FORMATS, AudioSampleSink, BlobSource, Input, VideoSampleSink } from 'mediabunny'
 
-import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
+import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-audio.js'
 
 import { createSampleCursor } from './sample-cursor.js'
 

@@ -42,7 +42,7 @@ function applyDefocus (context, focus) {
 }
 
 /** The sensor's `state` is read at each call. Files are always SDR; only monitoring shows Log or HLG. */
-export function createPictureRenderer ({ state, angle, getSourceFrame }) {
+export function createFrameRenderer ({ state, angle, getSourceFrame }) {
   const contexts = { file: createContext(1, 1), monitor: createContext(1, 1) }
   let grades = {}
 
@@ -54,7 +54,7 @@ export function createPictureRenderer ({ state, angle, getSourceFrame }) {
     return grades[destination]
   }
 
-  function drawPicture (context, sceneUs, destination) {
+  function drawFrame (context, sceneUs, destination) {
     const { lensId, focus } = state.settings
     const grade = getColorGrade(destination)
     if (getSourceFrame()) drawSourceFrame(context, getSourceFrame(), grade)
@@ -67,13 +67,13 @@ export function createPictureRenderer ({ state, angle, getSourceFrame }) {
     renderFrame ({ sceneUs, isLandscape, destination }) {
       const context = contexts[destination]
       resizeCanvas(context.canvas, orientSize(FRAME_SIZE, isLandscape))
-      drawPicture(context, sceneUs, destination)
+      drawFrame(context, sceneUs, destination)
       drawFrameStrip(context, { slot: state.slot, sceneUs })
       return context.canvas
     },
     renderPhoto ({ sceneUs, width, height }) {
       const context = createContext(width, height)
-      drawPicture(context, sceneUs, 'file')
+      drawFrame(context, sceneUs, 'file')
       return encodeJpeg(context.canvas, 0.9)
     }
   }

@@ -1,19 +1,19 @@
-// Measures how far a file's sound is from its picture, by finding that sound in the scene's own.
+// Measures how far a file's audio is from its video, by finding that audio in the scene's own.
 
-import { renderSceneSound, SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
+import { renderSceneAudio, SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-audio.js'
 import { getPhoneAngle } from '#dev/scene/scene.js'
 
-import { decodeSound } from './video-probe.js'
+import { decodeAudio } from './video-probe.js'
 
 const SEARCH_RANGE_MS = 500
 const SAMPLE_STEP = 8
 
-/** Returns the scene time of the sound at `startSeconds`, less `sceneMs`, the scene time of the picture there. */
-export function measureSoundOffsetMs (path, { startSeconds, endSeconds, sceneMs }) {
+/** Returns the scene time of the audio at `startSeconds`, less `sceneMs`, the scene time of the video there. */
+export function measureAudioOffsetMs (path, { startSeconds, endSeconds, sceneMs }) {
   const samplesPerMs = SCENE_SAMPLE_RATE_HZ / 1000
-  const samples = decodeSound(path, { startSeconds, endSeconds, sampleRateHz: SCENE_SAMPLE_RATE_HZ })
+  const samples = decodeAudio(path, { startSeconds, endSeconds, sampleRateHz: SCENE_SAMPLE_RATE_HZ })
   const lagCount = 2 * SEARCH_RANGE_MS * samplesPerMs
-  const reference = renderSceneSound({
+  const reference = renderSceneAudio({
     angle: getPhoneAngle(1),
     startSceneUs: (sceneMs - SEARCH_RANGE_MS) * 1000,
     sampleCount: samples.length + lagCount

@@ -1,4 +1,4 @@
-// Typed text as 16 kHz sound, and back. Each character is a burst of tone that starts with its code, so a transcript
+// Typed text as 16 kHz audio, and back. Each character is a burst of tone that starts with its code, so a transcript
 // holds exactly the part of a phrase that the app passed to the recogniser.
 
 import { createDataView } from '#core/foundation/common/bytes.js'

@@ -1,8 +1,8 @@
-// Converts a chunk of the microphone's sound for the level and sample subscriptions.
+// Converts a chunk of the microphone's audio for the level and sample subscriptions.
 
 import { clampValue } from '#core/foundation/common/numbers.js'
 import { convertToDbfs, MICROPHONE_SAMPLE_RATE_HZ } from '#core/foundation/services/camera.js'
-import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-sound.js'
+import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-audio.js'
 
 const DECIMATION_FACTOR = SCENE_SAMPLE_RATE_HZ / MICROPHONE_SAMPLE_RATE_HZ
 
@@ -24,4 +24,4 @@ function convertToPcm ({ samples, startUs }) {
   return { pcmBytes: new Uint8Array(pcmSamples.buffer), capturedAtUs: startUs }
 }
 
-export const SOUND_CONVERTERS = { level: measureLevel, samples: convertToPcm }
+export const AUDIO_CONVERTERS = { level: measureLevel, samples: convertToPcm }

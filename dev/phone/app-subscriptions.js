@@ -26,15 +26,15 @@ function selectGuideStep (state) {
   return STEPS_BY_TAKE_STATUS[newestTake?.status] ?? 'roll'
 }
 
-export function observeApp ({ phone, runtime: { store, services } }) {
-  function watchSelector (selector, listener) {
+export function subscribeToApp ({ phone, runtime: { store, services } }) {
+  function subscribeToValue (selector, listener) {
     listener(selector(store.getState()))
     subscribeToSelector(store, selector, listener)
   }
 
-  watchSelector(selectCameraSlot, services.camera.setSlot)
-  watchSelector(selectIsRolling, (isRolling) => phone.setIndicators({ isRolling }))
-  watchSelector(selectTier, (tier) => phone.setIndicators({ tier }))
-  watchSelector(selectVoice, ({ isListening }) => phone.setIndicators({ isListening }))
-  watchSelector(selectGuideStep, (guideStep) => phone.setIndicators({ guideStep }))
+  subscribeToValue(selectCameraSlot, services.camera.setSlot)
+  subscribeToValue(selectIsRolling, (isRolling) => phone.setIndicators({ isRolling }))
+  subscribeToValue(selectTier, (tier) => phone.setIndicators({ tier }))
+  subscribeToValue(selectVoice, ({ isListening }) => phone.setIndicators({ isListening }))
+  subscribeToValue(selectGuideStep, (guideStep) => phone.setIndicators({ guideStep }))
 }

@@ -11,7 +11,7 @@ const HARMONIC_GAINS = [0.16, 0.1, 0.08, 0.04, 0.015]
 const VOICE_WAVETABLE = Float32Array.from({ length: 2048 }, (_, index) => HARMONIC_GAINS
   .reduce((sum, gain, harmonic) => sum + gain * Math.sin(2 * Math.PI * (harmonic + 1) * index / 2048), 0))
 
-export function renderSceneSound ({ angle, startSceneUs, sampleCount }) {
+export function renderSceneAudio ({ angle, startSceneUs, sampleCount }) {
   const samples = new Float32Array(sampleCount)
   for (let index = 0; index < sampleCount; index++) {
     const sceneSeconds = startSceneUs / 1e6 + index / SCENE_SAMPLE_RATE_HZ

@@ -1,6 +1,6 @@
 import { ToggleInput } from './inputs.jsx'
 
-export const SOUND_CONTROLS = {
+export const AUDIO_CONTROLS = {
   title: 'Sound output',
   getDefaults: () => ({ hasHeadphones: false, hasSecondOutput: false }),
   controls: [
