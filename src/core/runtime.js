@@ -155,14 +155,11 @@ export function createRuntime ({ services: deviceServices }) {
   const takeRecovery = createTakeRecoveryController({
     store,
     clock,
-    crypto,
     logger,
     mediaStore,
-    transcoder,
     notices,
     format: takeCollection.format,
     createTake: takes.createTake,
-    takeWriter: takes.writers.collection,
     isTakeDeleted: takes.isTakeDeleted
   })
   const vault = createVaultController({
@@ -198,6 +195,7 @@ export function createRuntime ({ services: deviceServices }) {
     hub,
     commands: transferCommands,
     library: recordings.library,
+    onTakeRebuilt: takeRecovery.onTakeRebuilt,
     takeWriter: takes.writers.collection,
     flushTake: takes.flushTake,
     isTakeDeleted: takes.isTakeDeleted

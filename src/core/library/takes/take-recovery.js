@@ -1,71 +1,32 @@
 // Rebuilds each take whose files exist while its record is unreadable or absent. Its backup restores everything. If it
-// has none, the session creates the record from the journal, and this adds the proxies that are in its directory.
+// has none, the session creates the record from the journal, and transfers/unidentified-clips.js adds the proxies.
 
-import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { createEmitter } from '#core/foundation/common/emitter.js'
 import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
-import { createUuid, UUID_PATTERN } from '#core/foundation/common/uuid.js'
+import { UUID_PATTERN } from '#core/foundation/common/uuid.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
-import { getClipPaths } from '#core/library/transfers/incoming-clips.js'
 
 import { BACKUP_DIRECTORY, createTakeBackups, getBackupPath } from './take-backup.js'
-import { isCameraComplete, TAKES_DIRECTORY } from './take.js'
-import { selectAllTakes, selectTakeById, selectTakeEntities, takesSlice } from './takes-slice.js'
+import { TAKES_DIRECTORY } from './take.js'
+import { selectTakeById, selectTakeEntities, takesSlice } from './takes-slice.js'
 
-const PROXY_PATH_PATTERN = /\/[0-9a-f]{32}\.mp4$/
-
-/** `takeWriter` is the writer of a take's `collection` part. */
 export function createTakeRecoveryController ({
-  store, clock, crypto, logger, mediaStore, transcoder, notices, format, createTake, takeWriter, isTakeDeleted
+  store, clock, logger, mediaStore, notices, format, createTake, isTakeDeleted
 }) {
   const disposer = createDisposer()
+  const rebuild = createEmitter()
   const backups = createTakeBackups({ store, clock, logger, mediaStore, format })
   const unrecordedFilesByTakeId = new Map()
   const removeFile = (path) => removeWorkingFile({ logger, mediaStore }, path)
 
-  /** A proxy's name is a hash, so its camera and placement are unknown until the cameras send their clips again. */
-  async function addUnidentifiedClip (takeId, camera, { path, sizeBytes }) {
-    const { durationUs, width, height } = await transcoder.probeMedia(path)
-    const identity = { id: createUuid(crypto), slot: camera.slot, deviceId: camera.deviceId, isUnidentified: true }
-    const files = { fullFilePath: '', proxyPath: path, proxyBytesReceived: sizeBytes, proxyBytesTotal: sizeBytes }
-    const timing = { offsetMs: 0, skewPpm: 0, isAligned: false, durationMs: durationUs / 1000 }
-    const clip = { ...identity, ...files, ...timing, width, height, hasExternalMic: false }
-    await takeWriter.putClip(takeId, { camera, clip })
-  }
-
-  async function completeRebuiltTake (take, files) {
-    notices.showNotice('takes/rebuilt', { number: take.number })
-    const localDeviceId = selectLocalDeviceId(store.getState())
-    const knownPaths =
-      take.clips.map((clip) => clip.proxyPath ?? getClipPaths({ crypto, localDeviceId, take, clip }).proxyPath)
-    const unknownFiles = files.filter(({ path }) => PROXY_PATH_PATTERN.test(path) && !knownPaths.includes(path))
-    if (unknownFiles.length === 0) return
-    for (const { deviceId } of take.cameras) takeWriter.requestResend(take.id, { deviceId, sourceTakeId: take.id })
-    for (const [index, file] of unknownFiles.entries()) {
-      await addUnidentifiedClip(take.id, take.cameras[index % take.cameras.length], file)
-        .catch((error) => logger.warn(`path ${file.path} was not added to its take`, error))
-    }
-  }
-
-  /** Unidentified clips go once the cameras have sent a replacement for each. */
-  async function removeReplacedClips (take) {
-    const unidentifiedClips = take.clips.filter(({ isUnidentified }) => isUnidentified)
-    const replacementCount = take.clips.filter((clip) => !clip.isUnidentified && !clip.sourceTakeId).length
-    const isCollected = take.cameras.every((camera) => isCameraComplete(take, camera))
-    if (!isCollected || replacementCount < unidentifiedClips.length) return
-    await Promise.all(unidentifiedClips.map(async (clip) => {
-      const usesFile = ({ clips }) => clips.some(({ proxyPath }) => proxyPath === clip.proxyPath)
-      const isStored = await takeWriter.removeClip(take.id, { clip })
-      if (isStored && !selectAllTakes(store.getState()).some(usesFile)) await removeFile(clip.proxyPath)
-    }))
-  }
-
   function handleTake (take, previousTake) {
     backups.scheduleBackup(take, previousTake)
-    if (!take) return
-    const files = unrecordedFilesByTakeId.get(take.id)
-    if (unrecordedFilesByTakeId.delete(take.id)) completeRebuiltTake(take, files)
-    else removeReplacedClips(take)
+    const files = unrecordedFilesByTakeId.get(take?.id)
+    if (!files) return
+    unrecordedFilesByTakeId.delete(take.id)
+    notices.showNotice('takes/rebuilt', { number: take.number })
+    rebuild.emit(take, files)
   }
 
   async function recoverDirectory (takeId, files) {
@@ -84,6 +45,8 @@ export function createTakeRecoveryController ({
   }
 
   return {
+    /** Calls its listener with `(take, files)` when a take whose files had no record gets one. */
+    onTakeRebuilt: rebuild.subscribe,
     dispose: disposer.dispose,
 
     async initialize () {

@@ -4,6 +4,8 @@
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createEmitter } from '#core/foundation/common/emitter.js'
+import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
+import { selectTakeEntities } from '#core/library/takes/takes-slice.js'
 
 import { createClipAssigner } from './clip-assigner.js'
 import { createClipListClient } from './clip-list-client.js'
@@ -15,6 +17,7 @@ import { createProxyTranscoder } from './proxy-transcoder.js'
 import { createSpaceReclaimer } from './space-reclaimer.js'
 import { createTransferEvents } from './transfer-events.js'
 import { transfersSlice } from './transfers-slice.js'
+import { createUnidentifiedClips } from './unidentified-clips.js'
 
 /** The `onCommand` and `sendCommand` of `hub`, which also reach this device itself. */
 export function createTransferCommands ({ store, hub }) {
@@ -34,10 +37,13 @@ export function createTransferCommands ({ store, hub }) {
 /** `takeWriter` is the writer of a take's `collection` part. */
 export function createTransfersController ({
   store, clock, crypto, logger, mediaStore, notifications, transcoder, hub, commands, library, takeWriter, flushTake,
-  isTakeDeleted
+  isTakeDeleted, onTakeRebuilt
 }) {
   const disposer = createDisposer()
   const notification = createEmitter()
+  const unidentifiedClips = createUnidentifiedClips({ store, crypto, logger, mediaStore, transcoder, takeWriter })
+  // A take is rebuilt from its backup before this controller is initialized.
+  disposer.add(onTakeRebuilt(unidentifiedClips.addUnlistedProxies))
 
   function updateTransport ({ deviceId }) {
     const transport = hub.getPeer(deviceId)?.transport ?? null
@@ -53,7 +59,8 @@ export function createTransfersController ({
       disposer.add(
         hub.onPeerConnected(updateTransport),
         hub.onPeerLost(updateTransport),
-        hub.onTransportChange(updateTransport)
+        hub.onTransportChange(updateTransport),
+        subscribeToEntities(store, selectTakeEntities, (take) => take && unidentifiedClips.removeReplacedClips(take))
       )
       const assigner = createClipAssigner({ store, takeWriter })
       const progress = createProgressMonitor({ store, clock, crypto, logger, mediaStore })
