@@ -5,7 +5,9 @@ import { mkdir } from 'node:fs/promises'
 import { combineSlices, configureStore } from '@reduxjs/toolkit'
 
 import { createDevicesController } from '#core/device/devices/devices-controller.js'
-import { devicesSlice, selectDeviceById, selectTrustedDevices } from '#core/device/devices/devices-slice.js'
+import {
+  devicesSlice, selectDeviceById, selectLocalDeviceId, selectTrustedDevices
+} from '#core/device/devices/devices-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createNoticesController } from '#core/foundation/notices/notices-controller.js'
 import { noticesSlice, selectNotices } from '#core/foundation/notices/notices-slice.js'
@@ -57,9 +59,13 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
   const getDeviceName = (deviceId) => selectDeviceById(store.getState(), deviceId).name
   const listCatalogs = () =>
     catalogs.listCatalogs().filter(({ deviceId }) => selectDeviceById(store.getState(), deviceId))
+  const getLocalDeviceId = () => selectLocalDeviceId(store.getState())
   const imports = createImportController({
-    clock, fileStore, logger, hub, receiver, library, listCatalogs, getDeviceName
+    clock, fileStore, logger, hub, receiver, library, listCatalogs, getDeviceName, getLocalDeviceId
   })
+  const scanLibrary = () => library.scanEntries().catch(reportError)
+  // A phone is told which copies exist now, not which existed at the last scan.
+  hub.onPeerConnected(scanLibrary)
   const monitor = createEndpointMonitor({
     clock, crypto, logger, hub, devices, transports: [...transports, typedTransport]
   })
@@ -100,7 +106,7 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
       removeAddress: (address) => typedTransport.removeAddress(address).catch(reportError),
       importGroups: (groupIds) => imports.importGroups(groupIds).catch(reportError),
       stopImport: (groupId) => imports.stopImport(groupId).catch(reportError),
-      scanLibrary: () => library.scanEntries().catch(reportError),
+      scanLibrary,
 
       async deletePhone (deviceId) {
         await devices.deleteTrustedDevice(deviceId)

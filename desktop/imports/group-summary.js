@@ -1,6 +1,8 @@
 // A group as the page shows it.
 
 import { sumValues } from '#core/foundation/common/numbers.js'
+import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
+import { measureCoverage } from '#core/library/takes/take-coverage.js'
 import { hasCurrentTimelines } from '#desktop/library/import-library.js'
 
 import { isGroupComplete } from './import-groups.js'
@@ -58,6 +60,19 @@ function findUnreadableVideo (sources) {
   return file ? { code: 'import/unreadable-video', params: { name: file.fileName } } : null
 }
 
+/** The cameras whose recordings are all known, and cover less than the host's take. */
+function listCoverageGaps ({ host, sources }) {
+  if (!host) return []
+  const { cameras, frameCount, fps, clipPlacements = [] } = host.edit
+  const placeClip = ({ id, clip }) => ({ ...clip, ...clipPlacements.find((placement) => placement.id === id) })
+  return cameras.flatMap(({ slot, deviceId }) => {
+    const { files = [], recordings = [], isMissing } = sources.find((source) => source.deviceId === deviceId) ?? {}
+    const clips = [...files.map(({ recording }) => recording), ...recordings].map(placeClip)
+    const coverage = measureCoverage(clips, convertFrameToUs(frameCount, fps) / 1000)
+    return isMissing || coverage.extent === 'full' ? [] : { slot, ...coverage }
+  })
+}
+
 export function summarizeGroup ({ group, hub, imports }) {
   const { header, entry, host, sources } = group
   const isRequested = entry?.manifest.isRequested ?? false
@@ -75,6 +90,7 @@ export function summarizeGroup ({ group, hub, imports }) {
     // A file that the user has moved away is not new.
     isNew: !isRequested && sourceSummaries.some(({ status }) => status === 'available' || status === 'missing'),
     isComplete: isGroupComplete(group) && hasCurrentTimelines(entry) && entry.absentFileNames.size === 0,
+    coverageGaps: listCoverageGaps(group),
     hasTimelines: Object.keys(entry?.manifest.timelines ?? {}).length > 0,
     host: host && { deviceId: host.deviceId, deviceName: host.deviceName },
     absentEditStatus: getAbsentEditStatus(group),

@@ -1,5 +1,5 @@
-// Everything about an imported group except its downloads: the host's newest edit, the timelines, and telling each
-// phone which recordings now have a copy. Every step starts from the stored state, so a failed one is just repeated.
+// Keeps the host's edit and the timelines of each imported group current. Every step starts from the stored state, so a
+// failed one is just repeated.
 
 import { isDeepStrictEqual } from 'node:util'
 
@@ -13,23 +13,8 @@ import { isGroupComplete } from './import-groups.js'
 const RETRY_BACKOFF = { minMs: 5000, maxMs: 5000 }
 
 /** `enqueueTask` orders its writes with the user's requests. */
-export function createGroupSync ({ clock, logger, hub, library, listGroups, enqueueTask }) {
+export function createGroupSync ({ clock, logger, library, listGroups, enqueueTask }) {
   const problemsByGroupId = new Map()
-  // Catalog objects, so a phone that still reports no copy in its next catalog is told again.
-  const confirmedRecordings = new WeakSet()
-
-  function confirmCopies ({ absentFileNames }, { deviceId, files, catalogRecordings }) {
-    if (!hub.getPeer(deviceId)) return
-    const storedIds = new Set(
-      files.filter(({ fileName }) => !absentFileNames.has(fileName)).map((file) => file.recording.id)
-    )
-    for (const recording of catalogRecordings) {
-      if (recording.hasCopy || !storedIds.has(recording.id) || confirmedRecordings.has(recording)) continue
-      confirmedRecordings.add(recording)
-      hub.sendCommand(deviceId, 'desktop/confirm-copy', { recordingId: recording.id })
-        .catch(() => confirmedRecordings.delete(recording))
-    }
-  }
 
   /** Returns the function that makes the group's next write, or null if it is up to date. */
   function findNextWrite (group) {
@@ -70,7 +55,6 @@ export function createGroupSync ({ clock, logger, hub, library, listGroups, enqu
 
     syncGroups () {
       for (const group of listImportedGroups()) {
-        for (const source of group.sources) confirmCopies(group.entry, source)
         if (problemsByGroupId.has(group.header.id) && !findNextWrite(group)) problemsByGroupId.delete(group.header.id)
       }
       scheduler.requestUpdate()

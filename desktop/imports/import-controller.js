@@ -4,6 +4,7 @@
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 
+import { createCopyReporter } from './copy-reporter.js'
 import { createDownloadQueue } from './download-queue.js'
 import { createGroupSync } from './group-sync.js'
 import { buildGroups } from './import-groups.js'
@@ -12,13 +13,19 @@ import { createRateMeter } from './rate-meter.js'
 const TICK_INTERVAL_MS = 500
 
 export function createImportController ({
-  clock, fileStore, logger, hub, receiver, library, listCatalogs, getDeviceName
+  clock, fileStore, logger, hub, receiver, library, listCatalogs, getDeviceName, getLocalDeviceId
 }) {
   const { enqueueTask } = createSerialQueue()
   const queuesByDeviceId = new Map()
 
   const listGroups = () => buildGroups({ entries: library.listEntries(), catalogs: listCatalogs(), getDeviceName })
-  const groupSync = createGroupSync({ clock, logger, hub, library, listGroups, enqueueTask })
+  const groupSync = createGroupSync({ clock, logger, library, listGroups, enqueueTask })
+  const reportCopies = createCopyReporter({ hub, library, listCatalogs, getLocalDeviceId })
+
+  function syncLibrary () {
+    reportCopies()
+    groupSync.syncGroups()
+  }
 
   function listJobs (deviceId) {
     const requestedGroups = listGroups().filter(({ entry }) => entry?.manifest.isRequested)
@@ -38,7 +45,7 @@ export function createImportController ({
         receiver,
         library,
         listJobs: () => listJobs(deviceId),
-        onImported: groupSync.syncGroups
+        onImported: syncLibrary
       })
       queuesByDeviceId.set(deviceId, { ...queue, ...createRateMeter(clock) })
     }
@@ -47,7 +54,7 @@ export function createImportController ({
 
   function reconcileImports () {
     for (const { deviceId } of hub.listPeers()) getQueue(deviceId).requestUpdate()
-    groupSync.syncGroups()
+    syncLibrary()
   }
 
   const cancelTicks = scheduleInterval(clock, () => {

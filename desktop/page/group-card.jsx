@@ -10,6 +10,7 @@ import { Badge } from '#views/components/common/badge.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { getCardStyle, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
+import { formatGaps } from '#views/texts/coverage-texts.js'
 
 import { CompanionAlert } from './companion-alert.jsx'
 import { runAction } from './companion-api.js'
@@ -19,7 +20,7 @@ import { SourceRow } from './source-row.jsx'
 export function GroupCard ({ group, isSelected, onToggle }) {
   const styles = useStyles()
   const colors = useColors()
-  const { id, directory, isRequested, isComplete, hasTimelines, problem, sources } = group
+  const { id, directory, isRequested, isComplete, hasTimelines, problem, sources, coverageGaps } = group
   const title = formatGroupTitle(group)
   const CheckIcon = isSelected ? SquareCheck : Square
 
@@ -46,7 +47,8 @@ export function GroupCard ({ group, isSelected, onToggle }) {
             <AppText color='textSecondary'>{formatGroupDetails(group)}</AppText>
           </View>
         </Pressable>
-        {isComplete && <Badge label='Imported and verified' icon={Check} />}
+        {isComplete && coverageGaps.length === 0 && <Badge label='Imported and verified' icon={Check} />}
+        {isComplete && coverageGaps.length > 0 && <Badge label='Imported, with gaps' tone='warning' />}
         {isRequested && !isComplete && (
           <Button label='Stop' aria-label={`Stop importing ${title}`} onPress={() => runAction('stopImport', id)} />
         )}
@@ -54,6 +56,7 @@ export function GroupCard ({ group, isSelected, onToggle }) {
       {sources.map((source) => (
         <SourceRow key={source.deviceId} source={source} onRetry={() => runAction('importGroups', [id])} />
       ))}
+      {coverageGaps.length > 0 && <AppText color='warning'>{formatGaps(coverageGaps)}</AppText>}
       {listMissingPartTexts(group).map((text) => <AlertBox key={text.title} tone='warning' {...text} />)}
       {problem && <CompanionAlert problem={problem} />}
       {directory && (

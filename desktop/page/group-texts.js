@@ -2,7 +2,7 @@
 
 import { quoteName } from '#views/texts/device-labels.js'
 import {
-  formatBytes, formatCount, formatDate, formatDateTime, formatDuration, formatTimeLeft
+  formatBytes, formatCount, formatDate, formatDateTime, formatDuration, formatTimeLeft, joinDetails
 } from '#views/texts/format.js'
 
 const STATUS_LABELS = {
@@ -18,7 +18,6 @@ const STATUS_LABELS = {
 }
 
 const listFormat = new Intl.ListFormat('en')
-const joinDetails = (...details) => details.filter(Boolean).join(' · ')
 
 export const formatGroupTitle = ({ number }) => number === null ? 'Photos' : `Take ${number}`
 

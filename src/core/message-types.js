@@ -1,6 +1,7 @@
 // The one table of messages that peers exchange. A type that is absent here is ignored.
 
 import { CLOCK_EVIDENCE_MESSAGE_TYPES } from './device/clock-evidence/clock-series.js'
+import { COPY_MESSAGE_TYPES } from './library/copies/copy-message-types.js'
 import { TRANSFER_MESSAGE_TYPES } from './library/transfers/transfer-message-types.js'
 import { VAULT_MESSAGE_TYPES } from './library/vault/vault-sync.js'
 import { wrapTransferMessageTypes } from './library/vault/vault-transfers.js'
@@ -27,6 +28,7 @@ export const MESSAGE_TYPES = {
   ...VAULT_MESSAGE_TYPES,
   ...wrapTransferMessageTypes(TRANSFER_MESSAGE_TYPES),
   ...requireCapability('audio-levels', AUDIO_LEVEL_MESSAGE_TYPES),
+  ...requireCapability('copy-reports', COPY_MESSAGE_TYPES),
   ...requireCapability('group-photo', VOICE_MESSAGE_TYPES),
   ...requireCapability('mixer', MIXER_MESSAGE_TYPES),
   ...requireCapability('previews', PREVIEW_MESSAGE_TYPES)

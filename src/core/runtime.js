@@ -17,6 +17,7 @@ import { createEditorController } from './editing/editor/editor-controller.js'
 import { createExportController } from './editing/export/export-controller.js'
 import { createNoticesController } from './foundation/notices/notices-controller.js'
 import { createRecordStore } from './foundation/storage/record-store.js'
+import { createCopiesController } from './library/copies/copies-controller.js'
 import { createDesktopAccessController } from './library/desktop-access/desktop-access-controller.js'
 import { selectClipFields } from './library/takes/clip-fields.js'
 import { createTakePlacementController } from './library/takes/take-placement.js'
@@ -200,6 +201,16 @@ export function createRuntime ({ services: deviceServices }) {
     flushTake: takes.flushTake,
     isTakeDeleted: takes.isTakeDeleted
   })
+  const copies = createCopiesController({
+    store,
+    clock,
+    logger,
+    recordStore,
+    hub,
+    commands: transferCommands,
+    library: recordings.library,
+    takeWriter: takes.writers.copies
+  })
   const desktopAccess = createDesktopAccessController({
     store, clock, crypto, logger, mediaStore, wifi: services.link.wifi, devices, wakeLock, library: recordings.library
   })
@@ -294,6 +305,7 @@ export function createRuntime ({ services: deviceServices }) {
     photos,
     takeRecovery,
     transfers,
+    copies,
     session,
     recordingPlacement,
     takePlacement,

@@ -89,7 +89,8 @@ test('check 7: re-switch a range, delete a segment, then undo restores the segme
   assert.deepEqual(await editor.listSegments(), expectedSegments)
 
   await seekToFrame(30, 75)
-  await phone.pressButton('Delete')
+  // A double tap removes one segment.
+  await phone.getButton('Delete').dblclick()
   assert.deepEqual(
     await editor.listSegments(),
     ['Camera 1, 0:00 to 0:01', 'Camera 1, 0:01 to 0:01', 'Camera 3, 0:01 to 0:02']
@@ -228,6 +229,9 @@ test('with the photo library denied, the export can still be saved to Files and 
   await phone.setControls({ isPhotoLibraryDenied: true })
   await phone.pressButton('Export')
   await phone.waitForText('Tallycut cannot add to your photo library')
+  await phone.pressButton('Close')
+  await phone.waitForText('Discard this video?')
+  await phone.pressButton('Keep')
   for (const label of ['Save to Files', 'Share']) {
     const [download] = await Promise.all([simulator.page.waitForEvent('download'), phone.pressButton(label)])
     assert.equal(download.suggestedFilename(), `Tallycut-Take-${take.number}.mp4`)

@@ -125,3 +125,20 @@ test('a recording plays, and deleting it warns that it is the only copy', async 
   await lead.waitForText('2 files')
   assert.equal(await countFiles(lead, 'recordings'), 2)
 })
+
+test('"Delete all imported" takes two taps, and a selection takes one confirmation', async () => {
+  const camera = simulator.phones[1]
+  await camera.evaluateApp(({ runtime: { store, controllers } }) => controllers.recordings.library
+    .addCopy(store.getState().recordings.ids[0], { location: 'desktop', deviceId: crypto.randomUUID() }))
+  await camera.openRoute('Recordings')
+  await camera.pressButton(/^Delete all imported/)
+  await camera.waitForText('A computer has a verified copy')
+  await camera.pressButton('Delete recording')
+  await camera.waitForText('2 files')
+
+  for (const label of ['Select', 'Select all', 'Delete 2']) await camera.pressButton(label)
+  await camera.waitForText('For each of them, this is the only full-quality copy.')
+  await camera.pressButton('Delete files')
+  await camera.waitForText('No recordings yet')
+  assert.equal(await countFiles(camera, 'recordings'), 0)
+})

@@ -5,9 +5,11 @@ import { AppText } from '#views/components/common/app-text.jsx'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 
+/** A page hides it with the navigation option `isTabBarHidden`. */
 export function TabBar ({ state, descriptors, navigation, insets, icons }) {
   const styles = useStyles()
   const colors = useColors()
+  if (descriptors[state.routes[state.index].key].options.isTabBarHidden) return null
 
   return (
     <View

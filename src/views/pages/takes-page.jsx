@@ -1,41 +1,79 @@
 import Film from 'lucide-react-native/icons/film'
-import { useCallback, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectTakeById, selectTakesNewestFirst } from '#core/library/takes/takes-slice.js'
+import { sumTakeBytes } from '#core/library/copies/copy-selectors.js'
+import { selectTakesNewestFirst } from '#core/library/takes/takes-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Screen, TAB_SCREEN_EDGES } from '#views/components/common/screen.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
-import { PageList } from '#views/components/lists/page-list.jsx'
-import { DeleteTakeDialog } from '#views/components/takes/delete-take-dialog.jsx'
+import { DayList } from '#views/components/lists/day-list.jsx'
+import { SelectButton, SelectionBar } from '#views/components/lists/selection-controls.jsx'
+import { DeleteTakesDialog } from '#views/components/takes/delete-takes-dialog.jsx'
 import { TakeRow } from '#views/components/takes/take-row.jsx'
-import { SPACING } from '#views/styles/tokens.js'
+import { useSelection } from '#views/hooks/use-selection.js'
+import { MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.js'
+import { formatBytes, formatCount, joinDetails } from '#views/texts/format.js'
+
+const summarizeTakes = (takes) => joinDetails(formatCount(takes.length, 'take'), formatBytes(sumTakeBytes(takes)))
 
 export function TakesPage ({ navigation }) {
   const takes = useSelector(selectTakesNewestFirst)
-  const [takeIdToDelete, setTakeIdToDelete] = useState(null)
-  const takeToDelete = useSelector((state) => selectTakeById(state, takeIdToDelete))
+  const selection = useSelection(useMemo(() => takes.filter(({ isStopped }) => isStopped), [takes]))
+  const { isSelecting, toggleItem, stopSelecting } = selection
+  const [idsToDelete, setIdsToDelete] = useState([])
+  const takesToDelete = takes.filter(({ id }) => idsToDelete.includes(id))
   const openTake = useCallback((takeId) => navigation.navigate('Editor', { takeId }), [navigation])
+  const requestDelete = useCallback((takeId) => setIdsToDelete([takeId]), [])
+  const requestDeleteSelected = () => setIdsToDelete(selection.selectedItems.map(({ id }) => id))
+  useLayoutEffect(() => navigation.setOptions({ isTabBarHidden: isSelecting }), [navigation, isSelecting])
 
   return (
-    <Screen edges={TAB_SCREEN_EDGES} isScrollable={false}>
-      <PageList
+    <Screen
+      edges={isSelecting ? undefined : TAB_SCREEN_EDGES}
+      isScrollable={false}
+      footer={isSelecting && <SelectionBar selection={selection} onDelete={requestDeleteSelected} />}
+    >
+      <View style={styles.header}>
+        <AppText role='heading' variant='title'>Takes</AppText>
+        <SelectButton selection={selection} />
+      </View>
+      <DayList
         data={takes}
-        renderItem={({ item }) => <TakeRow take={item} onOpen={openTake} onDelete={setTakeIdToDelete} />}
-        ListHeaderComponent={<AppText role='heading' variant='title' style={styles.title}>Takes</AppText>}
+        summarizeItems={summarizeTakes}
+        renderItem={({ item }) => (
+          <TakeRow
+            take={item}
+            selectionPosition={selection.getPosition(item.id)}
+            onOpen={openTake}
+            onToggle={toggleItem}
+            onDelete={requestDelete}
+          />
+        )}
         ListEmptyComponent={(
           <StatusMessage icon={Film} message='No takes yet — record with a Deck or Lead to collect takes here.'>
             <Button label='Start a shoot' onPress={() => navigation.navigate('Shoot')} />
           </StatusMessage>
         )}
       />
-      {takeToDelete && <DeleteTakeDialog take={takeToDelete} onClose={() => setTakeIdToDelete(null)} />}
+      {takesToDelete.length > 0 && (
+        <DeleteTakesDialog takes={takesToDelete} onDelete={stopSelecting} onClose={() => setIdsToDelete([])} />
+      )}
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  title: { marginBottom: SPACING.md }
+  header: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.md
+  }
 })

@@ -6,6 +6,7 @@ const CAPABILITIES = {
   previews: { label: 'live previews', effect: 'It still records, and can go on air.' },
   mixer: { label: 'listening in the Mixer', effect: 'Recorded sound is not affected.' },
   'audio-levels': { label: 'sound levels', effect: 'Meters and Auto cannot follow its sound.' },
+  'copy-reports': { label: 'checking its copies', effect: 'Deleting cannot confirm what it still holds.' },
   'group-photo': { label: 'photos by voice', effect: 'It skips the photo command.' }
 }
 

@@ -40,11 +40,32 @@ export const formatFps = (fps) => fps === 23.976 ? '23.98' : String(fps)
 
 export const formatCount = (count, singular, plural = `${singular}s`) => `${count} ${count === 1 ? singular : plural}`
 
+/** `camera 2`, or `cameras 1, 2 and 4`. */
+export function formatNumbered (noun, numbers) {
+  const sortedNumbers = [...new Set(numbers)].sort((left, right) => left - right)
+  const lastNumber = sortedNumbers.pop()
+  return sortedNumbers.length > 0 ? `${noun}s ${sortedNumbers.join(', ')} and ${lastNumber}` : `${noun} ${lastNumber}`
+}
+
+export const joinDetails = (...details) => details.filter(Boolean).join(' · ')
+
 const dateFormat = new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'short', day: 'numeric' })
 const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' })
 const preciseTimeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit', second: '2-digit' })
 
 /** `instant` is an ISO 8601 string or milliseconds since the Unix epoch. */
 export const formatDate = (instant) => dateFormat.format(new Date(instant))
-export const formatDateTime = (instant) => `${formatDate(instant)}, ${timeFormat.format(new Date(instant))}`
+export const formatTime = (instant) => timeFormat.format(new Date(instant))
+export const formatDateTime = (instant) => `${formatDate(instant)}, ${formatTime(instant)}`
 export const formatTimestamp = (instant) => `${formatDate(instant)}, ${preciseTimeFormat.format(new Date(instant))}`
+
+/** Equal for two instants of one local day. */
+export const getDayKey = (instant) => new Date(instant).toDateString()
+
+/** `Today`, `Yesterday` or the date. */
+export function formatDay (instant, nowMs) {
+  const yesterday = new Date(nowMs)
+  yesterday.setDate(yesterday.getDate() - 1)
+  const namesByKey = { [getDayKey(nowMs)]: 'Today', [getDayKey(yesterday)]: 'Yesterday' }
+  return namesByKey[getDayKey(instant)] ?? formatDate(instant)
+}

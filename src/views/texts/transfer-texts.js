@@ -1,3 +1,5 @@
+import { formatGaps } from './coverage-texts.js'
+
 const getDelayTexts = (slot) => ({
   recording: { tone: 'info', title: `Camera ${slot} sends after this take`, message: 'Its recording comes first.' },
   overheated: { title: `Camera ${slot} is too hot`, message: 'It makes its copy once it has cooled down.' },
@@ -53,6 +55,11 @@ export const TRANSFER_TEXTS = {
     tone: 'info',
     title: `Take ${number} is ready to edit`,
     message: 'All its copies have arrived.'
+  }),
+  'transfers/incomplete': ({ number, hasVideo, gaps = [] }) => ({
+    tone: 'warning',
+    title: `Take ${number} ${hasVideo ? 'is ready, with gaps' : 'has no video'}`,
+    message: hasVideo ? `${formatGaps(gaps)}.` : 'No camera recorded any of it.'
   }),
   'transfers/shoot-closed': {
     tone: 'warning',

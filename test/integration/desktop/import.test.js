@@ -7,6 +7,7 @@ import { fileURLToPath } from 'node:url'
 
 import { createDesktopRig } from '#test/support/desktop-rig.js'
 import { waitUntil } from '#test/support/wait-until.js'
+import { formatGaps } from '#views/texts/coverage-texts.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 import { readXmeml } from '#test/support/timelines/xmeml-reader.js'
 
@@ -105,6 +106,16 @@ describe('import', { concurrency: true }, () => {
     assert.equal(fileURLToPath(url), join(rig.outputDirectory, name, `${name}_Cam-3_Phone-3.mp4`))
     await rig.assertIdentical(cameras[1], recordings[1], join(name, `${name}_Cam-3_Phone-3.mp4`))
     assert.equal(rig.appendedBytes, recordings[0].sizeBytes + recordings[1].sizeBytes)
+  })
+
+  test('a take whose cameras recorded half or none of it is imported with those gaps', async (context) => {
+    const rig = await createDesktopRig(context)
+    const { host, cameras, take } = await addShoot(rig, { frameCount: 500, durationMs: 20_000 })
+    await host.controllers.takes.writers.collection.removeClip(take.id, { clip: take.clips[1] })
+    for (const phone of [host, cameras[0]]) await rig.pairPhone(phone)
+    await rig.importAll()
+    await rig.waitForCompletion()
+    assert.equal(formatGaps(getGroup(rig).coverageGaps), 'Camera 1 has 0:10 of 0:20. Camera 2 has no video')
   })
 
   test('phones come one by one across restarts, and the timelines follow', async (context) => {

@@ -37,7 +37,8 @@ test('the handshake offers exactly the capabilities that message types require',
 })
 
 test('a camera is sent no message of a feature that it lacks, and still records the take', async (context) => {
-  for (const [camera, expectedCapabilities] of [[{}, ['group-photo', 'mixer', 'previews']], [BASIC_DEVICE, []]]) {
+  const usedCapabilities = ['copy-reports', 'group-photo', 'mixer', 'previews']
+  for (const [camera, expectedCapabilities] of [[{}, usedCapabilities], [BASIC_DEVICE, []]]) {
     const crypto = createRecordingCrypto()
     const shoot = await setUpVoiceShoot(context, {
       host: { services: { crypto } }, cameras: [camera], remotes: [], delaysMs: [150, null]
@@ -62,7 +63,7 @@ test('the host and its Remote name the camera that lacks a feature, until it is 
     await setUpShoot(context, { hostRole: 'deck', cameras: [{}, BASIC_DEVICE], remotes: [{}], conditions: { lossRate: 0.1 } })
   await time.advanceClock(3000)
   for (const device of [host, remote]) {
-    assert.deepEqual(listNamesByCapability(device), Array(4).fill('Basic'))
+    assert.deepEqual(listNamesByCapability(device), Array(PROTOCOL.capabilities.length).fill('Basic'))
     assert.deepEqual(listLinkStates(device), ['ready', 'unsupported'])
   }
   const connections = host.controllers.linkStatus.listConnections()
@@ -73,7 +74,7 @@ test('the host and its Remote name the camera that lacks a feature, until it is 
   basicCamera.controllers.membership.resumeLastShoot()
   await time.advanceClock(10_000)
   for (const device of [host, remote]) {
-    assert.deepEqual(listNamesByCapability(device), Array(4).fill(''))
+    assert.deepEqual(listNamesByCapability(device), Array(PROTOCOL.capabilities.length).fill(''))
     assert.deepEqual(listLinkStates(device), ['ready', 'ready'])
   }
 })
@@ -81,6 +82,6 @@ test('the host and its Remote name the camera that lacks a feature, until it is 
 test('a Remote names a host that cannot relay a feature', async (context) => {
   const { remote } = await setUpShoot(context, { hostRole: 'deck', host: BASIC_DEVICE, remotes: [{}] })
 
-  assert.deepEqual(listNamesByCapability(remote), Array(4).fill('Basic'))
+  assert.deepEqual(listNamesByCapability(remote), Array(PROTOCOL.capabilities.length).fill('Basic'))
   assert.deepEqual(listLinkStates(remote), ['unsupported'])
 })

@@ -12,7 +12,7 @@ test('the status follows from the clips and the export, and the take survives a 
   assert.equal(getTake().status, 'receiving')
   const { id, soundMode } = await rig.waitUntilReady()
   assert.equal(soundMode, 'mix')
-  await host.controllers.takes.writers.export.markExported(id, '2027-01-08T15:00:00.000Z')
+  await host.controllers.takes.writers.export.markExported(id, { exportedAt: '2027-01-08T15:00:00.000Z' })
   const exportedTake = getTake()
   assert.equal(exportedTake.status, 'exported')
 

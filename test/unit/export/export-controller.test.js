@@ -6,8 +6,10 @@ import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
 import { selectExport } from '#core/editing/export/export-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { decodeUtf8 } from '#core/foundation/common/bytes.js'
+import { applyTakeChanges } from '#core/library/takes/take.js'
 import { createEditorRig } from '#test/support/editor-rig.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
+import { describeStatus } from '#views/components/takes/take-description.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 
 const TAKE = buildReadyTake({ number: 3, edits: [{ type: 'reswitch', startFrame: 50, endFrame: 100, slot: 2 }] })
@@ -108,6 +110,54 @@ test('after a denied permission the video can still be saved, without rendering 
   assert.deepEqual([getExport().problem, getTake().status], [null, 'exported'])
   assert.deepEqual([photoLibrary.files.length, transcoder.calls.length], [1, 1])
 })
+
+test('closing an export that is saved nowhere keeps its file until it is discarded', async () => {
+  const { exporter, services, getExport, runExport, countFiles } = await createExportRig()
+  const describeExport = async () => [getExport().status, getExport().isConfirmingDiscard, await countFiles('exports')]
+  services.photoLibrary.setError(new AppError('photo-library/denied', 'scripted'))
+  await runExport()
+  await exporter.closeExport()
+  assert.deepEqual(await describeExport(), ['finished', true, 1])
+  exporter.keepExport()
+  assert.deepEqual(await describeExport(), ['finished', false, 1])
+  await exporter.discardExport()
+  assert.deepEqual(await describeExport(), ['idle', false, 0])
+})
+
+for (const changes of [{ edits: [] }, { soundMode: 'mix' }, { soundCameraSlot: 2 }, { mixLevels: { 1: 10 } }]) {
+  test(`a change of ${Object.keys(changes)} outdates the export until it is reverted`, async () => {
+    const { takes, getTake, runExport } = await createExportRig()
+    await runExport()
+    await takes.writers.edit.updateEdit(TAKE.id, changes)
+    assert.deepEqual([getTake().status, describeStatus(getTake()).text], ['ready', 'Changed since export'])
+    await takes.writers.edit.updateEdit(TAKE.id, TAKE)
+    assert.equal(describeStatus(getTake()).text, 'Exported')
+  })
+}
+
+test('an edit outdates the export of a version 1 take, which has no signature', () => {
+  const take = { ...TAKE, status: 'exported', exportedAt: '2027-01-08T15:00:00.000Z' }
+  assert.deepEqual([{}, { edits: [] }].map((changes) => applyTakeChanges(take, changes).status), ['exported', 'ready'])
+})
+
+for (const isDuringRender of [false, true]) {
+  test(`an export names an absent camera, whose arrival outdates it (isDuringRender ${isDuringRender})`, async () => {
+    const { exporter, takes, time, getExport, getTake } = await createExportRig()
+    const clip = TAKE.clips[2]
+    const setProxyPath = (proxyPath) => takes.writers.collection.updateClip(TAKE.id, { clip, changes: { proxyPath } })
+    await setProxyPath(null)
+    await takes.continueWithoutCamera({ takeId: TAKE.id, slot: 3 })
+    const completion = exporter.startExport(TAKE.id)
+    if (isDuringRender) await setProxyPath(clip.proxyPath)
+    await time.advanceUntilSettled(completion)
+    if (!isDuringRender) {
+      assert.equal(describeStatus(getTake()).text, 'Exported without camera 3')
+      await setProxyPath(clip.proxyPath)
+    }
+    assert.deepEqual(getExport().gaps.map(({ slot, extent }) => [slot, extent]), [[3, 'none']])
+    assert.equal(describeStatus(getTake()).text, 'Changed since export')
+  })
+}
 
 test('start-up removes the partial file of a killed export', async () => {
   const { exporter, services, countFiles } = await createExportRig()

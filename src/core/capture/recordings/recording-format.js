@@ -12,6 +12,7 @@ import { CODECS, COLOURS } from '#core/foundation/services/camera-settings.js'
 import { CAMERA_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 
 import { AUDIO_GAP_PROPERTIES } from './audio-gaps.js'
+import { COPY_LOCATIONS } from './recording-copies.js'
 
 const FILE_PROPERTIES = {
   id: UUID_SCHEMA,
@@ -22,6 +23,11 @@ const FILE_PROPERTIES = {
   width: COUNT_SCHEMA,
   height: COUNT_SCHEMA,
   hasCopy: BOOLEAN_SCHEMA
+}
+
+const OPTIONAL_FILE_PROPERTIES = {
+  isRebuilt: BOOLEAN_SCHEMA,
+  copies: defineArray(defineObject({ location: defineEnum(COPY_LOCATIONS) }, { deviceId: UUID_SCHEMA }))
 }
 
 export const CLIP_TAKE_SCHEMA = defineObject({
@@ -59,14 +65,16 @@ export const SOLO_TAKE_PROPERTIES = {
 const PHOTO_PROPERTIES = { type: defineLiteral('photo'), format: defineEnum(PHOTO_FORMATS) }
 
 const defineRecording = (properties, optionalProperties) =>
-  defineObject({ ...FILE_PROPERTIES, ...properties }, { isRebuilt: BOOLEAN_SCHEMA, ...optionalProperties })
+  defineObject({ ...FILE_PROPERTIES, ...properties }, { ...OPTIONAL_FILE_PROPERTIES, ...optionalProperties })
 
 export const RECORDING_FORMAT = {
   version: 2,
   // Version 2 added only optional properties.
   migrations: { 1: (data) => data },
   schema: defineVariant('type', [
-    defineRecording(VIDEO_PROPERTIES, { ...TIMING_PROPERTIES, ...AUDIO_GAP_PROPERTIES, ...SOLO_TAKE_PROPERTIES }),
+    defineRecording(VIDEO_PROPERTIES, {
+      ...TIMING_PROPERTIES, ...AUDIO_GAP_PROPERTIES, ...SOLO_TAKE_PROPERTIES, isProxyDeleted: BOOLEAN_SCHEMA
+    }),
     defineRecording(PHOTO_PROPERTIES)
   ])
 }

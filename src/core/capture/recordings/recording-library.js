@@ -3,6 +3,7 @@
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
 
 import { getBackupPath } from './record-backups.js'
+import { buildCopyChanges } from './recording-copies.js'
 import { RECORDING_FORMAT } from './recording-format.js'
 import { getProxyPath, PROXY_DIRECTORY } from './recording.js'
 import { recordingsSlice, selectAllRecordings, selectRecordingById } from './recordings-slice.js'
@@ -18,6 +19,11 @@ export function createRecordingLibrary ({ store, logger, mediaStore, collection 
   async function updateRecording (recordingId, changes) {
     const recording = getRecording(recordingId)
     if (recording) await collection.saveEntity({ ...recording, ...changes })
+  }
+
+  async function updateCopy (recordingId, copy, isStored) {
+    const recording = getRecording(recordingId)
+    if (recording) await updateRecording(recordingId, buildCopyChanges(recording, copy, isStored))
   }
 
   // The next launch removes a file that this leaves behind.
@@ -43,6 +49,8 @@ export function createRecordingLibrary ({ store, logger, mediaStore, collection 
   return {
     getRecording,
     updateRecording,
+    addCopy: (recordingId, copy) => updateCopy(recordingId, copy, true),
+    removeCopy: (recordingId, copy) => updateCopy(recordingId, copy, false),
     discardProxy,
     removeProxyFile,
     addRecording: collection.saveEntity,

@@ -55,9 +55,11 @@ export function createRecordingsController ({
   const saveToPhotoLibrary = createFileAction(async ({ id, path, type, sizeBytes }) => {
     await assertSpareBytes({ store, mediaStore }, sizeBytes, 'recordings/no-space-for-copy')
     await photoLibrary.saveMedia({ path, type })
-    await library.updateRecording(id, { hasCopy: true })
+    await library.addCopy(id, { location: 'photoLibrary' })
     notices.showNotice('recordings/saved')
   })
+
+  const deleteRecording = createFileAction(({ id }) => library.removeRecording(id))
 
   const copier = createPhotoLibraryCopier({ store, library, isAutoSaveAllowed, saveToPhotoLibrary })
   disposer.add(copier.dispose)
@@ -80,10 +82,14 @@ export function createRecordingsController ({
 
     saveToFiles: createFileAction(async (recording) => {
       const { isSaved } = await documentPicker.saveFile(describeFile(recording))
-      if (isSaved) await library.updateRecording(recording.id, { hasCopy: true })
+      if (isSaved) await library.addCopy(recording.id, { location: 'files' })
     }),
 
     shareRecording: createFileAction((recording) => shareSheet.shareFile(describeFile(recording))),
-    deleteRecording: createFileAction(({ id }) => library.removeRecording(id))
+    deleteRecording,
+
+    async deleteRecordings (recordingIds) {
+      for (const recordingId of recordingIds) await deleteRecording(recordingId)
+    }
   }
 }

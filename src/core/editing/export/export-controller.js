@@ -1,5 +1,6 @@
 // Renders a take and hands the file to the photo library, Files and the share sheet. The rendered file is temporary:
-// it is removed after a failure, when the export is closed, and at the next start. Proxies and edits are never touched.
+// it is removed after a failure, when a saved export is closed or any is discarded, and at the next start. Proxies and
+// edits are never touched.
 
 import { assertSpareBytes } from '#core/capture/recordings/recording-space.js'
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
@@ -9,6 +10,8 @@ import { estimateOutputBytes } from '#core/editing/render-plan/render-plan.js'
 import { AppError, logError, serializeError } from '#core/foundation/common/app-error.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { getIsoDate } from '#core/foundation/services/clock.js'
+import { computeExportSignature } from '#core/library/takes/export-signature.js'
+import { listCoverageGaps } from '#core/library/takes/take-coverage.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 
 import { exportSlice, selectExport, selectIsExportBusy } from './export-slice.js'
@@ -73,12 +76,12 @@ export function createExportController ({
 
   // `sendFile` resolves to the state that records where the file now is.
   async function deliverFile (sendFile) {
-    const { status, takeId, file } = getExport()
+    const { status, takeId, file, signature } = getExport()
     if (status !== 'finished') return
-    updateExport({ status: 'delivering', problem: null })
+    updateExport({ status: 'delivering', problem: null, isConfirmingDiscard: false })
     try {
       const changes = await sendFile({ path: file.path, fileName: file.fileName })
-      if (changes) await takeWriter.markExported(takeId, getIsoDate(clock))
+      if (changes) await takeWriter.markExported(takeId, { exportedAt: getIsoDate(clock), signature })
       updateExport({ ...changes, status: 'finished' })
     } catch (error) {
       showProblem('finished', error)
@@ -93,10 +96,18 @@ export function createExportController ({
 
   const cancelExport = () => abortController?.abort()
 
+  async function discardExport () {
+    if (isBusy()) return
+    resetExport()
+    await removeOutput()
+  }
+
   return {
     initialize: removeOutput,
     dispose: cancelExport,
     cancelExport,
+    discardExport,
+    keepExport: () => { updateExport({ isConfirmingDiscard: false }) },
     saveToPhotoLibrary,
     saveToFiles: () =>
       deliverFile(async (file) => (await documentPicker.saveFile(file)).isSaved && { isInFiles: true }),
@@ -107,7 +118,9 @@ export function createExportController ({
       abortController = new AbortController()
       resetExport({ status: 'rendering', takeId })
       try {
-        const file = await renderTake(selectTakeById(store.getState(), takeId), abortController.signal)
+        const take = selectTakeById(store.getState(), takeId)
+        updateExport({ signature: computeExportSignature(take), gaps: listCoverageGaps(take) })
+        const file = await renderTake(take, abortController.signal)
         setRender({ takeId, file })
         updateExport({ status: 'finished', fraction: 1 })
         if (isAutoSaveAllowed(file.path)) await saveToPhotoLibrary()
@@ -117,10 +130,11 @@ export function createExportController ({
       }
     },
 
+    /** A file that is saved nowhere is kept until `discardExport`. */
     async closeExport () {
-      if (isBusy()) return
-      resetExport()
-      await removeOutput()
+      const { status, isInPhotoLibrary, isInFiles } = getExport()
+      if (status === 'finished' && !isInPhotoLibrary && !isInFiles) updateExport({ isConfirmingDiscard: true })
+      else await discardExport()
     }
   }
 }

@@ -9,6 +9,11 @@ const initialState = {
   status: 'idle',
   takeId: null,
   fraction: 0,
+  /** The export signature and the coverage gaps of the take, as it was rendered. */
+  signature: null,
+  gaps: [],
+  /** The user closed an export that is saved nowhere, and has not yet chosen to keep or discard it. */
+  isConfirmingDiscard: false,
   isInPhotoLibrary: false,
   isInFiles: false,
   problem: null

@@ -1,5 +1,5 @@
 // Serves the catalog and the files that it lists, read only through `mediaStore`. The one change that a desktop can
-// make on the phone is to mark a recording as copied.
+// make on the phone is to say whether it holds a copy of a recording.
 
 import { lruMemoize } from '@reduxjs/toolkit'
 
@@ -15,6 +15,8 @@ import { buildCatalog, CATALOG_FORMAT } from './catalog.js'
 
 // A catalog replaces no stored record, and the desktop validates it and tells the user why it is refused.
 const UNCHECKED_CATALOG_FORMAT = { version: CATALOG_FORMAT.version, schema: ANY_SCHEMA }
+
+const describeCopy = ({ deviceId }) => ({ location: 'desktop', deviceId })
 
 export function createCatalogServer ({ store, clock, crypto, mediaStore, hub, library, onFileCopied }) {
   const disposer = createDisposer()
@@ -46,8 +48,8 @@ export function createCatalogServer ({ store, clock, crypto, mediaStore, hub, li
     return { fileId: snapshot.fileId }
   }
 
-  async function confirmCopy ({ body: { recordingId } }) {
-    await library.updateRecording(recordingId, { hasCopy: true })
+  async function confirmCopy ({ peer, body: { recordingId } }) {
+    await library.addCopy(recordingId, describeCopy(peer))
     onFileCopied()
   }
 
@@ -56,7 +58,8 @@ export function createCatalogServer ({ store, clock, crypto, mediaStore, hub, li
     // After this app restarts, a desktop resumes its download before it asks for the catalog.
     hub.onPeerConnected(updateSnapshot),
     hub.onCommand('desktop/get-catalog', updateSnapshot),
-    hub.onCommand('desktop/confirm-copy', confirmCopy)
+    hub.onCommand('desktop/confirm-copy', confirmCopy),
+    hub.onCommand('desktop/retract-copy', ({ peer, body }) => library.removeCopy(body.recordingId, describeCopy(peer)))
   )
   return { dispose: disposer.dispose }
 }

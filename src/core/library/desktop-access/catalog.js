@@ -28,7 +28,7 @@ const CAMERA_SCHEMA = defineObject({
 const PLACEMENT_SCHEMA =
   defineObject({ id: UUID_SCHEMA, ...pickProperties(CLIP_TIMING_PROPERTIES, ['offsetMs', 'skewPpm']) })
 
-/** `clip` is null for a photo. */
+/** `clip` is null for a photo. `importerIds` are the desktops that have confirmed a copy. */
 export const RECORDING_SCHEMA = defineObject({
   id: UUID_SCHEMA,
   createdAt: DATE_SCHEMA,
@@ -36,7 +36,7 @@ export const RECORDING_SCHEMA = defineObject({
   sizeBytes: COUNT_SCHEMA,
   hasCopy: BOOLEAN_SCHEMA,
   clip: defineNullable(CLIP_SCHEMA)
-})
+}, { importerIds: defineArray(UUID_SCHEMA) })
 
 export const EDIT_SCHEMA = defineObject({
   ...pickProperties(TAKE_FORMAT.schema.entries, [
@@ -60,8 +60,9 @@ function describeRecording (recording) {
     recording.type === 'video'
       ? { ...pickDeclared(recording, CLIP_SCHEMA), take: pickDeclared(recording.take, CLIP_TAKE_SCHEMA) }
       : null
+  const importerIds = recording.copies?.flatMap(({ deviceId }) => deviceId ?? [])
   return pickDeclared(
-    { ...recording, clip, extension: recording.path.split('.').pop().toLowerCase() },
+    { ...recording, clip, importerIds, extension: recording.path.split('.').pop().toLowerCase() },
     RECORDING_SCHEMA
   )
 }

@@ -24,7 +24,8 @@ const MESSAGE_TYPES = {
     schema: defineObject({}),
     resultSchema: defineObject({ fileId: SHA256_SCHEMA })
   },
-  'desktop/confirm-copy': { ...COMMAND_TYPE, schema: defineObject({ recordingId: UUID_SCHEMA }) }
+  'desktop/confirm-copy': { ...COMMAND_TYPE, schema: defineObject({ recordingId: UUID_SCHEMA }) },
+  'desktop/retract-copy': { ...COMMAND_TYPE, schema: defineObject({ recordingId: UUID_SCHEMA }) }
 }
 
 export const createDesktopHub = ({ clock, crypto, logger }) =>

@@ -15,6 +15,7 @@ import { TAKE_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 export const TAKE_FPS_SCHEMA = defineEnum(TAKE_FPS_VALUES)
 export const ORIENTATION_SCHEMA = defineEnum(['landscape', 'portrait'])
 export const MARKER_SOURCE_SCHEMA = defineEnum(['voice', 'button', 'watch'])
+export const ORIGINAL_PROPERTIES = { isStored: BOOLEAN_SCHEMA, isImported: BOOLEAN_SCHEMA }
 
 export const EDIT_TYPES = ['cut', 'delete', 'trimStart', 'trimEnd', 'reswitch']
 
@@ -93,5 +94,11 @@ export const TAKE_FORMAT = {
     mixLevels: defineDictionary(NUMBER_SCHEMA),
     cameras: defineArray(CAMERA_SCHEMA),
     clips: defineArray(CLIP_SCHEMA)
-  }, { isStopUnknown: BOOLEAN_SCHEMA, hasRefusedClip: BOOLEAN_SCHEMA, hostClock: HOST_CLOCK_SCHEMA })
+  }, {
+    isStopUnknown: BOOLEAN_SCHEMA,
+    hasRefusedClip: BOOLEAN_SCHEMA,
+    hostClock: HOST_CLOCK_SCHEMA,
+    exportSignature: STRING_SCHEMA,
+    originals: defineDictionary(defineObject(ORIGINAL_PROPERTIES))
+  })
 }

@@ -3,6 +3,7 @@
 
 import { convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
+import { computeExportSignature } from './export-signature.js'
 import { findCamera, isSameClip, isSameProxy, isTakeEditable } from './take.js'
 
 const JOURNAL_CAMERA_FIELDS = ['slot', 'deviceId', 'name', 'wasLost']
@@ -105,10 +106,23 @@ const EDIT_OPERATIONS = {
     ({ markers: updateMatches(take.markers, ({ id }) => id === markerId, { label: label || undefined }) })
 }
 
+const EXPORT_OPERATIONS = {
+  /** `signature` is that of the take when it was rendered, which may have changed since. */
+  markExported: (take, { exportedAt, signature = computeExportSignature(take) }) =>
+    ({ exportedAt, exportSignature: signature })
+}
+
+/** What each camera last reported of its full-quality files. */
+const COPY_OPERATIONS = {
+  setOriginal: ({ originals }, { clipId, isStored, isImported }) =>
+    ({ originals: { ...originals, [clipId]: { isStored, isImported } } })
+}
+
 export const TAKE_OPERATIONS_BY_PART = {
   journal: JOURNAL_OPERATIONS,
   collection: COLLECTION_OPERATIONS,
   placement: PLACEMENT_OPERATIONS,
   edit: EDIT_OPERATIONS,
-  export: { markExported: (take, exportedAt) => ({ exportedAt }) }
+  export: EXPORT_OPERATIONS,
+  copies: COPY_OPERATIONS
 }

@@ -2,6 +2,8 @@
 
 import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
+import { computeExportSignature } from './export-signature.js'
+
 export const TAKES_DIRECTORY = 'takes'
 
 export const getTakeDirectory = (takeId) => `${TAKES_DIRECTORY}/${takeId}`
@@ -14,6 +16,9 @@ export const findCamera = (take, deviceId) => take?.cameras.find((camera) => cam
 export const findClip = (take, clip) => take?.clips.find((other) => isSameClip(other, clip))
 
 export const listCameraClips = (take, deviceId) => take.clips.filter((clip) => clip.deviceId === deviceId)
+
+/** In take time. */
+export const getClipEndMs = ({ offsetMs, durationMs, skewPpm }) => offsetMs + durationMs * (1 + skewPpm / 1e6)
 
 export const isSameProxy = (left, right) => isSameClip(left, right) && left.proxyId === right.proxyId
 
@@ -33,7 +38,7 @@ export const listClipProblems = ({ cameras, clips, hasRefusedClip }) => [
 function deriveStatus (take) {
   if (!take.isStopped) return 'recording'
   if (!take.cameras.every((camera) => camera.isSkipped || isCameraComplete(take, camera))) return 'receiving'
-  return take.exportedAt ? 'exported' : 'ready'
+  return take.exportedAt && take.exportSignature === computeExportSignature(take) ? 'exported' : 'ready'
 }
 
 /** A take that nobody stopped ends with its last clip, switch or marker. */
@@ -42,7 +47,7 @@ function deriveDuration ({ fps, clips, switches, markers }) {
   const frameCount = Math.max(
     (switches.at(-1)?.atFrame ?? 0) + 1,
     convertMsToFrame(markers.at(-1)?.atMs ?? 0) + 1,
-    ...clips.map(({ offsetMs, durationMs, skewPpm }) => convertMsToFrame(offsetMs + durationMs * (1 + skewPpm / 1e6)))
+    ...clips.map((clip) => convertMsToFrame(getClipEndMs(clip)))
   )
   return { frameCount, durationMs: Math.round(convertFrameToUs(frameCount, fps) / 1000) }
 }
@@ -62,7 +67,10 @@ export function applyTakeChanges (take, changes) {
   const nextTake = { ...take, ...changes }
   if (take.isStopped && !nextTake.isStopped) nextTake.cameras = resetCollection(nextTake.cameras)
   if (hasUnalignedStop(nextTake)) Object.assign(nextTake, extendUnalignedStop(nextTake))
-  return { ...nextTake, ...nextTake.isStopUnknown && deriveDuration(nextTake), status: deriveStatus(nextTake) }
+  if (nextTake.isStopUnknown) Object.assign(nextTake, deriveDuration(nextTake))
+  // Format version 1 has no signature, so its export is taken to show the take as it was stored.
+  if (nextTake.exportedAt) nextTake.exportSignature ??= computeExportSignature(take.exportedAt ? take : nextTake)
+  return { ...nextTake, status: deriveStatus(nextTake) }
 }
 
 export const buildTake = (fields) => applyTakeChanges({

@@ -40,6 +40,25 @@ export function createTakesController ({ store, mediaStore, recordStore, collect
     writers.collection.requestResend(take.id, { deviceId: clip.deviceId, sourceTakeId: clip.sourceTakeId ?? take.id })
   ])
 
+  async function deleteTake (takeId) {
+    const take = getTake(takeId)
+    if (!take) return
+    if (!take.isStopped) return notices.showNotice('takes/still-recording')
+    try {
+      // The files go first: that frees space for the tombstone, and a crash leaves a take that can be deleted again.
+      const otherTakes = selectAllTakes(store.getState()).filter(({ id }) => id !== takeId)
+      await removeTakeFiles({ mediaStore, take, otherTakes, isTakeDeleted })
+      highestDeletedNumber = Math.max(highestDeletedNumber, take.number)
+      await recordStore.saveRecord(DELETED_NUMBER_KEY, DELETED_NUMBER_FORMAT, highestDeletedNumber)
+      await Promise.all([
+        recordStore.saveRecord(getTombstoneKey(takeId), TOMBSTONE_FORMAT, true),
+        collection.removeEntity(takeId)
+      ])
+    } catch (error) {
+      notices.reportError(error)
+    }
+  }
+
   return {
     async initialize () {
       await collection.loadEntities()
@@ -72,23 +91,11 @@ export function createTakesController ({ store, mediaStore, recordStore, collect
     /** Says which take a temporary file was rendered from: `{ takeId, file }`, or null once there is no such file. */
     setRender: (render) => { store.dispatch(takesSlice.actions.setRender(render)) },
 
-    async deleteTake (takeId) {
-      const take = getTake(takeId)
-      if (!take) return
-      if (!take.isStopped) return notices.showNotice('takes/still-recording')
-      try {
-        // The files go first: that frees space for the tombstone, and a crash leaves a take that can be deleted again.
-        const otherTakes = selectAllTakes(store.getState()).filter(({ id }) => id !== takeId)
-        await removeTakeFiles({ mediaStore, take, otherTakes, isTakeDeleted })
-        highestDeletedNumber = Math.max(highestDeletedNumber, take.number)
-        await recordStore.saveRecord(DELETED_NUMBER_KEY, DELETED_NUMBER_FORMAT, highestDeletedNumber)
-        await Promise.all([
-          recordStore.saveRecord(getTombstoneKey(takeId), TOMBSTONE_FORMAT, true),
-          collection.removeEntity(takeId)
-        ])
-      } catch (error) {
-        notices.reportError(error)
-      }
+    deleteTake,
+
+    /** One at a time, so that a shared proxy is removed with the last take that uses it. */
+    async deleteTakes (takeIds) {
+      for (const takeId of takeIds) await deleteTake(takeId)
     }
   }
 }

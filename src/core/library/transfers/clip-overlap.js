@@ -4,22 +4,21 @@
 import { selectClockEvidence } from '#core/device/clock-evidence/clock-evidence-slice.js'
 import { placeClip } from '#core/device/clock-evidence/place-clip.js'
 import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
-import { hasUnalignedStop } from '#core/library/takes/take.js'
+import { getClipEndMs, hasUnalignedStop } from '#core/library/takes/take.js'
 import { selectTakesOldestFirst } from '#core/library/takes/takes-slice.js'
 
 // Frame 0 follows Roll by 500 ms, so a clip that ends this soon after Cut reaches no other take.
 const MAX_STOP_DELAY_MS = 400
 
-const getEndMs = ({ offsetMs, durationMs, skewPpm }) => offsetMs + durationMs * (1 + skewPpm / 1e6)
 const getStopMs = (take) => take.isStopped && !take.isStopUnknown && !hasUnalignedStop(take) ? take.durationMs : null
 
 /** `clip` is placed in `take`. True if they share at least one frame. */
 export const isClipInTake = (take, clip) =>
-  Math.min(getEndMs(clip), getStopMs(take) ?? Infinity) - Math.max(clip.offsetMs, 0) >= 1000 / take.fps
+  Math.min(getClipEndMs(clip), getStopMs(take) ?? Infinity) - Math.max(clip.offsetMs, 0) >= 1000 / take.fps
 
 /** `clip` is placed in `take`. False for the usual clip, which is known to end at Cut. */
 export const canOutlastTake = (take, clip) =>
-  clip.isAligned === false || getEndMs(clip) > (getStopMs(take) ?? -Infinity) + MAX_STOP_DELAY_MS
+  clip.isAligned === false || getClipEndMs(clip) > (getStopMs(take) ?? -Infinity) + MAX_STOP_DELAY_MS
 
 /** Without evidence or a common session, only the host's wall clock at each Roll relates two takes. */
 function estimatePlacement ({ sourceTake, take, clip }) {
@@ -53,7 +52,7 @@ export function listLaterPlacements (state, { sourceTake, clip }) {
     if (take.number <= sourceTake.number) continue
     const placement = placeInLaterTake(state, { sourceTake, take, clip })
     placements.push({ take, placement })
-    if (getEndMs({ ...clip, ...placement }) <= 0) break
+    if (getClipEndMs({ ...clip, ...placement }) <= 0) break
   }
   return placements
 }

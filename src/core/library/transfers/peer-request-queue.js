@@ -9,13 +9,16 @@ import { selectTransport, selectTransports } from './transfers-slice.js'
 /**
  * @param {(deviceId: string, signal: AbortSignal) => Promise} options.sendRequest
  * @param {(deviceId: string, error: unknown) => void} [options.onFailure]
+ * @param {(state: object, deviceId: string) => unknown} [options.selectIsReachable] Depends only on the transport.
  */
-export function createPeerRequestQueue ({ store, clock, logger, sendRequest, onFailure }) {
+export function createPeerRequestQueue ({
+  store, clock, logger, sendRequest, onFailure, selectIsReachable = selectTransport
+}) {
   const requestsByDeviceId = new Map()
   const scheduler = createJobScheduler({
     clock,
     logger,
-    listJobs: () => [...requestsByDeviceId.values()].filter(({ key }) => selectTransport(store.getState(), key)),
+    listJobs: () => [...requestsByDeviceId.values()].filter(({ key }) => selectIsReachable(store.getState(), key)),
     async runJob (request, signal) {
       await sendRequest(request.key, signal)
       if (requestsByDeviceId.get(request.key) === request) requestsByDeviceId.delete(request.key)

@@ -3,6 +3,7 @@
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createKeyedTimeouts } from '#core/foundation/common/keyed-timeouts.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { hasVideo, listCoverageGaps } from '#core/library/takes/take-coverage.js'
 import { listClipProblems } from '#core/library/takes/take.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 
@@ -14,6 +15,13 @@ const STALL_DELAY_MS = 10_000
 const findStall = ({ cameras }) => cameras.find(({ isStalled }) => isStalled)?.problem
 
 const listStalledTakeIds = (transfers) => transfers.filter(findStall).map(({ take }) => take.id)
+
+function describeCompletion (take) {
+  const { number } = take
+  const gaps = listCoverageGaps(take)
+  if (gaps.length === 0) return { code: 'transfers/complete', params: { number } }
+  return { code: 'transfers/incomplete', params: { number, gaps, hasVideo: hasVideo(take) } }
+}
 
 export function createTransferEvents ({ store, clock, logger, notifications, onNotification }) {
   const disposer = createDisposer()
@@ -40,10 +48,10 @@ export function createTransferEvents ({ store, clock, logger, notifications, onN
       hasRequestedPermission = true
       notifications.requestPermission().catch((error) => logger.warn('requestPermission failed', error))
     }
-    for (const { take: { id, number } } of previousTransfers) {
+    for (const { take: { id } } of previousTransfers) {
       const take = selectTakeById(store.getState(), id)
       if (!take?.isStopped || selectIncomingTransfer(store.getState(), id)) continue
-      notifyUser(id, listClipProblems(take)[0] ?? { code: 'transfers/complete', params: { number } })
+      notifyUser(id, listClipProblems(take)[0] ?? describeCompletion(take))
     }
     stallTimeouts.setKeys(listStalledTakeIds(transfers))
   }

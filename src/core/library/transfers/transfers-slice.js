@@ -24,6 +24,8 @@ export const transfersSlice = createSlice({
     problems: {},
     /** On a host, by proxy id: `{ receivedBytes, bytesPerSecond }`. */
     progress: {},
+    /** By device id: true once that phone has reported its copies on the current connection. */
+    hasReportedCopies: {},
     /** This phone's recording needs the space of the unfinished downloads. */
     isEvicting: false
   },
@@ -33,6 +35,7 @@ export const transfersSlice = createSlice({
     setDelayReason: createEntryReducer('delayReasons'),
     setProblem: createEntryReducer('problems'),
     setProgress: createEntryReducer('progress'),
+    setHasReportedCopies: createEntryReducer('hasReportedCopies'),
     setEvicting: (transfers, { payload }) => ({ ...transfers, isEvicting: payload })
   }
 })

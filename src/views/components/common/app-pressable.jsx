@@ -18,7 +18,7 @@ function recordPress ({ nativeEvent: { pageX, pageY, timestamp, timeStamp } }) {
 
 /**
  * A Pressable without Android's touch sound, which every microphone on the set would record. `ignoresSecondTap` is for
- * a control that the first half of a double tap can put under the finger.
+ * a control that the first half of a double tap can put under the finger, or whose action must not repeat.
  */
 export function AppPressable ({ ignoresSecondTap, onPress, ...pressableProps }) {
   function handlePress (event) {

@@ -33,7 +33,7 @@ export function EditButtons ({ playback, timeline, isSelecting, onToggleSelectio
       <ButtonRow>
         <Button label='Range' isCompact isSelected={isSelecting} onPress={onToggleSelection} />
         <Button label='Split' isCompact disabled={isSelecting || !canSplit} onPress={() => onEdit('cut')} />
-        <Button label='Delete' isCompact onPress={() => onEdit('delete')} />
+        <Button label='Delete' isCompact ignoresSecondTap onPress={() => onEdit('delete')} />
         <Button label='Trim' isCompact disabled={isSelecting} onPress={openTrimDialog} />
       </ButtonRow>
       {isTrimDialogOpen && (

@@ -6,14 +6,18 @@ import { useSelector } from 'react-redux'
 import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
 import { findProxyClip } from '#core/editing/editor/proxy-errors.js'
 import { selectExport, selectIsExportBusy } from '#core/editing/export/export-slice.js'
+import { computeExportSignature } from '#core/library/takes/export-signature.js'
+import { AlertBox } from '#views/components/common/alert-box.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
+import { Dialog } from '#views/components/common/dialog.jsx'
 import { ProgressBar } from '#views/components/common/progress-bar.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { useKeepAwake } from '#views/hooks/use-keep-awake.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
+import { formatGaps, formatOmissions } from '#views/texts/coverage-texts.js'
 import { formatBytes, formatDuration } from '#views/texts/format.js'
 
 import { ReplaceProxyButton } from './replace-proxy-button.jsx'
@@ -23,12 +27,14 @@ export function ExportSheet ({ take }) {
   const { exporter } = useControllers()
   const exportState = useSelector(selectExport)
   const isBusy = useSelector(selectIsExportBusy)
-  const { status, takeId, fraction, file, problem } = exportState
+  const { status, takeId, fraction, file, problem, gaps, signature, isConfirmingDiscard } = exportState
   useKeepAwake(isBusy)
-  useEffect(() => () => { exporter.closeExport() }, [exporter])
+  // The vault unmounts its take when it locks, and no plaintext export may remain then.
+  useEffect(() => () => { exporter[take.isInVault ? 'discardExport' : 'closeExport']() }, [exporter, take.isInVault])
   if (takeId !== take.id) return null
 
   const { durationUs, video } = selectRenderPlan(take)
+  const isOutdated = status === 'finished' && signature !== computeExportSignature(take)
   const facts = [
     `${video.width}×${video.height}`,
     formatDuration(durationUs / 1000),
@@ -39,6 +45,14 @@ export function ExportSheet ({ take }) {
     <Sheet title={`Export Take ${take.number}`} onClose={isBusy ? undefined : exporter.closeExport}>
       <AppText color='textSecondary'>{facts.filter(Boolean).join(' · ')}</AppText>
       {problem && <ExportProblem take={take} problem={problem} />}
+      {gaps.length > 0 && status !== 'failed' && (
+        <AlertBox
+          tone='warning'
+          title={`This video is made ${formatOmissions(gaps)}`}
+          message={isOutdated ? undefined : `${formatGaps(gaps)}.`}
+        />
+      )}
+      {isOutdated && <AppText color='warning'>The take has changed since this video was made.</AppText>}
       {status === 'rendering' && (
         <>
           <AppText variant='title'>{Math.round(fraction * 100)}%</AppText>
@@ -47,10 +61,21 @@ export function ExportSheet ({ take }) {
           <Button label='Cancel' onPress={() => exporter.cancelExport()} />
         </>
       )}
-      {status === 'failed' && (
+      {(status === 'failed' || isOutdated) && (
         <Button label='Export again' variant='primary' onPress={() => exporter.startExport(take.id)} />
       )}
       {file && <Destinations {...exportState} isInVault={take.isInVault} isBusy={isBusy} />}
+      {isConfirmingDiscard && (
+        <Dialog
+          title='Discard this video?'
+          message='It is not saved to your photo library or to Files. Unless you shared it, this is its only copy.'
+          cancelLabel='Keep'
+          confirmLabel='Discard'
+          isDestructive
+          onConfirm={() => exporter.discardExport()}
+          onCancel={() => exporter.keepExport()}
+        />
+      )}
     </Sheet>
   )
 }

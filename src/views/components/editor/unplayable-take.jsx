@@ -6,7 +6,7 @@ import { selectPlayableClips } from '#core/editing/editor/editor-selectors.js'
 import { selectIncomingTransfer } from '#core/library/transfers/transfer-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
-import { DeleteTakeDialog } from '#views/components/takes/delete-take-dialog.jsx'
+import { DeleteTakesDialog } from '#views/components/takes/delete-takes-dialog.jsx'
 import { CameraTransfers } from '#views/components/transfers/camera-transfers.jsx'
 
 import { HistoryButtons } from './edit-buttons.jsx'
@@ -44,7 +44,7 @@ export function UnplayableTake ({ take }) {
       {reason === 'empty' && (
         <Button label='Delete take' variant='danger' onPress={() => setIsDeleteDialogOpen(true)} />
       )}
-      {isDeleteDialogOpen && <DeleteTakeDialog take={take} onClose={() => setIsDeleteDialogOpen(false)} />}
+      {isDeleteDialogOpen && <DeleteTakesDialog takes={[take]} onClose={() => setIsDeleteDialogOpen(false)} />}
     </>
   )
 }

@@ -5,39 +5,51 @@ import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH, getCardStyle, SPACING } from '#views/styles/tokens.js'
-import { formatDateTime } from '#views/texts/format.js'
 
-/** A take or recording in a list. `action` is a button beside the pressable summary, and `children` go below it. */
-export function MediaSummary ({ title, badges, details, createdAt, action, children, ...pressProps }) {
+import { SelectionMark } from './selection-controls.jsx'
+
+/**
+ * A take or recording in a list. `lines` are `{ text, color }`. `action` is a button beside the pressable summary, and
+ * `children` go below it. With a `selectionPosition` (see `useSelection`), the row is a checkbox and shows neither.
+ */
+export function MediaSummary ({ title, badges, lines, leading, action, selectionPosition, children, ...pressProps }) {
   const styles = useStyles()
+  const isCheckbox = selectionPosition !== undefined
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, selectionPosition > 0 && styles.selected]}>
       <View style={styles.row}>
         <AppPressable
-          role='button'
-          style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+          {...isCheckbox ? { role: 'checkbox', 'aria-checked': selectionPosition > 0 } : { role: 'button' }}
+          style={({ pressed }) => [styles.summary, action && !isCheckbox && styles.beside, pressed && styles.pressed]}
           {...pressProps}
         >
-          <View style={styles.titleRow}>
-            <AppText variant='heading'>{title}</AppText>
-            {badges.map((badge) => <Badge key={badge.label} {...badge} />)}
+          {leading}
+          <View style={styles.text}>
+            <View style={styles.titleRow}>
+              <AppText variant='heading'>{title}</AppText>
+              {badges.map((badge) => <Badge key={badge.label} {...badge} />)}
+            </View>
+            {lines.map(({ text, color = 'textSecondary' }, index) =>
+              Boolean(text) && <AppText key={index} variant='caption' color={color}>{text}</AppText>)}
           </View>
-          <AppText>{details}</AppText>
-          <AppText variant='caption' color='textSecondary'>{formatDateTime(createdAt)}</AppText>
+          {isCheckbox && <SelectionMark position={selectionPosition} />}
         </AppPressable>
-        {action}
+        {!isCheckbox && action}
       </View>
-      {children && <View style={styles.footer}>{children}</View>}
+      {children && !isCheckbox && <View style={styles.footer}>{children}</View>}
     </View>
   )
 }
 
 const useStyles = createStylesHook((colors) => ({
   frame: { ...getCardStyle(colors) },
+  selected: { borderColor: colors.text },
   row: { flexDirection: 'row' },
-  summary: { flex: 1, gap: SPACING.xs, padding: SPACING.md },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  beside: { paddingRight: 0 },
   pressed: { backgroundColor: colors.surfacePressed },
+  text: { flex: 1, gap: SPACING.xs },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: SPACING.xs },
   footer: { gap: SPACING.md, padding: SPACING.md, borderTopWidth: BORDER_WIDTH, borderColor: colors.border }
 }))

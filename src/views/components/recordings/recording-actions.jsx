@@ -8,10 +8,9 @@ import { useSelector } from 'react-redux'
 import { selectCanSaveToPhotoLibrary } from '#core/library/vault/vault-items.js'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
-import { Dialog } from '#views/components/common/dialog.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
-import { getDeleteWarning } from './recording-description.js'
+import { DeleteRecordingsDialog } from './delete-recordings-dialog.jsx'
 
 const PHOTO_LIBRARY_ACTION = { name: 'saveToPhotoLibrary', label: 'Save to Photos', icon: Images }
 const FILE_ACTIONS = [
@@ -26,10 +25,8 @@ export function RecordingActions ({ recording }) {
   const canSaveToPhotoLibrary = useSelector((state) => selectCanSaveToPhotoLibrary(state, recording))
   const copyActions = canSaveToPhotoLibrary ? [PHOTO_LIBRARY_ACTION, ...FILE_ACTIONS] : FILE_ACTIONS
   const isBusy = busyActionName !== null
-  const noun = recording.type === 'photo' ? 'photo' : 'recording'
 
   async function runAction (name) {
-    setIsConfirming(false)
     setBusyActionName(name)
     await recordings[name](recording.id)
     setBusyActionName(null)
@@ -49,16 +46,7 @@ export function RecordingActions ({ recording }) {
         ))}
         <Button label='Delete' icon={Trash2} variant='danger' disabled={isBusy} onPress={() => setIsConfirming(true)} />
       </ButtonRow>
-      {isConfirming && (
-        <Dialog
-          title={`Delete this ${noun}?`}
-          message={getDeleteWarning(recording)}
-          confirmLabel={`Delete ${noun}`}
-          isDestructive
-          onConfirm={() => runAction('deleteRecording')}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <DeleteRecordingsDialog recordings={[recording]} onClose={() => setIsConfirming(false)} />}
     </>
   )
 }

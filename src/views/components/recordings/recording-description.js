@@ -1,9 +1,11 @@
 // A Recording in the user's words. Only `describeRecording` depends on its `type`.
 
+import { listCopyLocations } from '#core/capture/recordings/recording-copies.js'
+import { sumValues } from '#core/foundation/common/numbers.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
-import { VAULT_BADGE } from '#views/components/vault/vault-badge.jsx'
 import { formatColour } from '#views/texts/camera-labels.js'
-import { formatBytes, formatDuration, formatFps } from '#views/texts/format.js'
+import { quoteName } from '#views/texts/device-labels.js'
+import { formatBytes, formatDuration, formatFps, joinDetails } from '#views/texts/format.js'
 
 const STATUS_BADGES = {
   recording: { label: 'Recording', tone: 'tally' },
@@ -16,39 +18,52 @@ function describePhoto ({ format, width, height, sizeBytes }) {
   return { title: 'Photo', details: details.filter(Boolean).join(' · ') }
 }
 
-function formatVideoTitle ({ take: { number, hostDeviceId, slot }, isRebuilt }) {
+function formatTakeName ({ take: { number, hostDeviceId, slot }, isRebuilt }) {
   if (isRebuilt && number === 0) return 'Video'
   return hostDeviceId || (isRebuilt && slot) ? `Take ${number}, camera ${slot}` : `Solo take ${number}`
 }
 
-function describeVideo (recording) {
+const formatHost = ({ name, number }) => `${name ? quoteName(name) : 'a forgotten host'}${number ? ` (${number})` : ''}`
+
+function describeVideo (recording, { partNumber, host } = {}) {
   const { status, durationMs, width, height, fps, colour, sizeBytes, isRebuilt } = recording
-  if (isRebuilt && width === 0) return { title: formatVideoTitle(recording), details: formatBytes(sizeBytes) }
+  const title = [formatTakeName(recording), partNumber && `part ${partNumber}`, host && `for ${formatHost(host)}`]
+    .filter(Boolean).join(', ')
+  if (isRebuilt && width === 0) return { title, details: formatBytes(sizeBytes) }
   const shortEdgePx = Math.min(width, height)
   const formatText = `${shortEdgePx === 2160 ? '4K' : `${shortEdgePx}p`} ${formatFps(fps)} ${formatColour(colour)}`
   const fileDetails = status === 'complete' ? [formatText, formatBytes(sizeBytes)] : []
   return {
-    title: formatVideoTitle(recording),
+    title,
     // Rounded, so that a take that stopped at 3:00 and began a frame late is not listed as 2:59.
     details: [formatDuration(Math.round(durationMs / 1000) * 1000), ...fileDetails].join(' · ')
   }
 }
 
-export const describeRecording = (recording) =>
-  recording.type === 'photo' ? describePhoto(recording) : describeVideo(recording)
+/** `label` is the result of `selectRecordingLabel`. */
+export const describeRecording = (recording, label) =>
+  recording.type === 'photo' ? describePhoto(recording) : describeVideo(recording, label)
 
-export const listBadges = ({ status, path, isProxyNeeded, hasCopy, isInVault, isRebuilt }) => [
+export const listBadges = ({ status, path, isProxyNeeded, isRebuilt }) => [
   STATUS_BADGES[status],
   isRebuilt && { label: 'Found in storage' },
-  isInVault && VAULT_BADGE,
   isProxyNeeded && status !== 'recording' && { label: 'Copy not sent', tone: 'warning' },
-  getPathVolume(path) === 'ssd' && { label: 'SSD' },
-  hasCopy && { label: 'Saved' }
+  getPathVolume(path) === 'ssd' && { label: 'SSD' }
 ].filter(Boolean)
 
-export const getDeleteWarning = ({ hasCopy, isProxyNeeded }) => [
-  hasCopy
-    ? 'The copy that you saved elsewhere stays there.'
-    : 'This is the only full-quality copy. It cannot be brought back.',
-  isProxyNeeded && 'Its 1080p copy has not reached the Lead or Deck, so the take will lose this angle.'
-].filter(Boolean).join('\n\n')
+const COPY_LABELS = {
+  desktop: 'Imported to a computer',
+  photoLibrary: 'Saved to Photos',
+  files: 'Saved to Files',
+  unknown: 'Saved elsewhere'
+}
+
+/** Where its other full-quality copies are. */
+export function formatCopies (recording) {
+  if (recording.status === 'recording') return null
+  const locations = listCopyLocations(recording)
+  const labels = Object.entries(COPY_LABELS).flatMap(([location, label]) => locations.includes(location) ? label : [])
+  return joinDetails(...labels) || 'Not imported or saved'
+}
+
+export const formatTotalSize = (recordings) => formatBytes(sumValues(recordings, ({ sizeBytes }) => sizeBytes))

@@ -1,15 +1,19 @@
 import { memo } from 'react'
 import { useSelector } from 'react-redux'
 
+import { selectRecordingLabel } from '#core/capture/recordings/recording-labels.js'
 import { selectIsRecording, selectRepairProblem } from '#core/capture/recordings/recordings-slice.js'
 import { selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
+import { isSameJson } from '#core/foundation/common/json.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+import { VAULT_BADGE } from '#views/components/vault/vault-badge.jsx'
 import { VaultGuard } from '#views/components/vault/vault-guard.jsx'
+import { formatTime, joinDetails } from '#views/texts/format.js'
 
 import { RecordingActions } from './recording-actions.jsx'
-import { describeRecording, listBadges } from './recording-description.js'
+import { describeRecording, formatCopies, listBadges } from './recording-description.js'
 import { RecordingPlayer } from './recording-player.jsx'
 
 const STATUS_PROBLEM_CODES = {
@@ -24,14 +28,22 @@ function selectPlaybackProblemCode (state, { type, path, status }) {
   return STATUS_PROBLEM_CODES[status] ?? (type === 'video' && selectIsRecording(state) ? 'camera/busy' : null)
 }
 
-export const RecordingRow = memo(function RecordingRow ({ recording, isExpanded, onExpand }) {
+export const RecordingRow = memo(function RecordingRow ({
+  recording, isExpanded, selectionPosition, onExpand, onToggle
+}) {
+  const { id, createdAt, isInVault } = recording
+  const label = useSelector((state) => selectRecordingLabel(state, id), isSameJson)
+  const { title, details } = describeRecording(recording, label)
+  const pressProps = selectionPosition === undefined
+    ? { 'aria-expanded': isExpanded, onPress: () => onExpand(isExpanded ? null : id) }
+    : { selectionPosition, onPress: () => onToggle(id) }
+
   return (
     <MediaSummary
-      {...describeRecording(recording)}
-      badges={listBadges(recording)}
-      createdAt={recording.createdAt}
-      aria-expanded={isExpanded}
-      onPress={() => onExpand(isExpanded ? null : recording.id)}
+      title={title}
+      badges={[...listBadges(recording), ...isInVault ? [VAULT_BADGE] : []]}
+      lines={[{ text: details, color: 'text' }, { text: joinDetails(formatTime(createdAt), formatCopies(recording)) }]}
+      {...pressProps}
     >
       {isExpanded && <RecordingDetail recording={recording} />}
     </MediaSummary>

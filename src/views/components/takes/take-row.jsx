@@ -8,40 +8,39 @@ import { Button } from '#views/components/common/button.jsx'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
 import { CameraTransfers } from '#views/components/transfers/camera-transfers.jsx'
 import { VAULT_BADGE } from '#views/components/vault/vault-badge.jsx'
-import { formatCount, formatDuration, formatTimeLeft } from '#views/texts/format.js'
 
 import { ClipProblems } from './clip-problems.jsx'
+import { CoverageChart } from './coverage-chart.jsx'
 import { SwipeToDelete } from './swipe-to-delete.jsx'
+import { describeStatus, formatContents, formatOriginals, formatTimeAndSize } from './take-description.js'
 
-const STATUS_BADGES = {
-  recording: { label: 'Recording', tone: 'tally' },
-  receiving: { label: 'Receiving', tone: 'warning' },
-  ready: { label: 'Ready' },
-  exported: { label: 'Exported' }
-}
-
-export const TakeRow = memo(function TakeRow ({ take, onOpen, onDelete }) {
+export const TakeRow = memo(function TakeRow ({ take, selectionPosition, onOpen, onToggle, onDelete }) {
   const transfer = useSelector((state) => selectIncomingTransfer(state, take.id))
   // A browser reports a click at the end of a drag.
   const isSwipeRef = useRef(false)
   const resetSwipe = () => { isSwipeRef.current = false }
   const requestDelete = () => onDelete(take.id)
   const deleteLabel = `Delete take ${take.number}`
-  const cameraCount = new Set(take.cameras.map(({ slot }) => slot)).size
   const clipProblems = listClipProblems(take)
-  const details = [
-    take.isStopped && formatDuration(take.durationMs),
-    formatCount(cameraCount, 'camera'),
-    formatTimeLeft(transfer?.secondsLeft)
-  ]
+  const title = `Take ${take.number}`
+  const status = describeStatus(take, transfer)
+  const badges = take.isInVault ? [VAULT_BADGE] : []
+  const details = [formatContents(take), formatTimeAndSize(take), formatOriginals(take)].filter(Boolean)
+  const summaryProps = {
+    title,
+    badges,
+    lines: [...details.map((text) => ({ text })), status],
+    leading: <CoverageChart take={take} />,
+    'aria-label': [`${title} ${status.text}`, ...badges.map(({ label }) => label), ...details].join(', ')
+  }
+  if (selectionPosition !== undefined) {
+    return <MediaSummary {...summaryProps} selectionPosition={selectionPosition} onPress={() => onToggle(take.id)} />
+  }
 
   return (
     <SwipeToDelete onSwipeStart={() => { isSwipeRef.current = true }} onDelete={requestDelete}>
       <MediaSummary
-        title={`Take ${take.number}`}
-        badges={[STATUS_BADGES[take.status], take.isInVault && VAULT_BADGE].filter(Boolean)}
-        details={details.filter(Boolean).join(' · ')}
-        createdAt={take.createdAt}
+        {...summaryProps}
         action={<Button label={deleteLabel} icon={Trash2} variant='plain' isIconOnly onPress={requestDelete} />}
         onPointerDown={resetSwipe}
         onTouchStart={resetSwipe}

@@ -1,0 +1,37 @@
+// Tells each connected phone which of its recordings the library holds, wherever its catalog says otherwise.
+
+function indexFiles (entries) {
+  const [listedIds, storedIds] = [new Set(), new Set()]
+  for (const { manifest, absentFileNames } of entries) {
+    for (const { fileName, recording } of manifest.files) {
+      listedIds.add(recording.id)
+      if (!absentFileNames.has(fileName)) storedIds.add(recording.id)
+    }
+  }
+  return { listedIds, storedIds }
+}
+
+function findCorrection ({ id, hasCopy }, { listedIds, storedIds }, isConfirmed) {
+  if (storedIds.has(id)) return isConfirmed ? null : 'desktop/confirm-copy'
+  // A recording of format version 1 has no `importerIds`, so only the manifest shows whose copy `hasCopy` means.
+  return isConfirmed ?? (hasCopy && listedIds.has(id)) ? 'desktop/retract-copy' : null
+}
+
+export function createCopyReporter ({ hub, library, listCatalogs, getLocalDeviceId }) {
+  // What was sent since a catalog was read. Its objects are the keys, so the next catalog replaces these entries.
+  const isConfirmedByRecording = new WeakMap()
+
+  return function reportCopies () {
+    const fileIndex = indexFiles(library.listEntries())
+    for (const { deviceId, catalog } of listCatalogs().filter(({ deviceId }) => hub.getPeer(deviceId))) {
+      for (const recording of catalog.recordings) {
+        const isConfirmed = isConfirmedByRecording.get(recording) ?? recording.importerIds?.includes(getLocalDeviceId())
+        const type = findCorrection(recording, fileIndex, isConfirmed)
+        if (!type) continue
+        isConfirmedByRecording.set(recording, type === 'desktop/confirm-copy')
+        hub.sendCommand(deviceId, type, { recordingId: recording.id })
+          .catch(() => isConfirmedByRecording.delete(recording))
+      }
+    }
+  }
+}

@@ -1,0 +1,23 @@
+// The command with which a camera and a host tell each other which files they still hold. docs/copies.md describes it.
+
+import { PHONE_ROLES } from '#core/foundation/common/roles.js'
+import { BOOLEAN_SCHEMA, defineArray, defineObject, UUID_SCHEMA } from '#core/foundation/common/schema.js'
+import { ORIGINAL_PROPERTIES } from '#core/library/takes/take-format.js'
+
+export const MAX_REPORTED_COUNT = 16
+
+const REPORT_SCHEMA = defineObject({
+  originals: defineArray(defineObject({ id: UUID_SCHEMA, ...ORIGINAL_PROPERTIES }), MAX_REPORTED_COUNT),
+  proxies: defineArray(defineObject({ id: UUID_SCHEMA, isStored: BOOLEAN_SCHEMA }), MAX_REPORTED_COUNT)
+})
+
+export const COPY_MESSAGE_TYPES = {
+  'copies/exchange': {
+    channel: 'control',
+    senders: PHONE_ROLES,
+    isCommand: true,
+    maxBodyBytes: 8000,
+    schema: defineObject({ ...REPORT_SCHEMA.entries, needsFullReport: BOOLEAN_SCHEMA }),
+    resultSchema: REPORT_SCHEMA
+  }
+}

@@ -1,0 +1,38 @@
+import { useSelector } from 'react-redux'
+
+import { isSameJson } from '#core/foundation/common/json.js'
+import { selectTakeCopies } from '#core/library/copies/copy-selectors.js'
+import { Dialog } from '#views/components/common/dialog.jsx'
+import { CopyLines } from '#views/components/lists/copy-lines.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
+import { getCodeText } from '#views/texts/code-texts.js'
+import { listTakeCopyLines } from '#views/texts/copy-texts.js'
+
+export function DeleteTakesDialog ({ takes, onDelete, onClose }) {
+  const { deleteTakes } = useControllers().takes
+  const lines = useSelector((state) => listTakeCopyLines(selectTakeCopies(state, takes), takes.length), isSameJson)
+  if (takes.some(({ isStopped }) => !isStopped)) {
+    return <Dialog {...getCodeText({ code: 'takes/still-recording' })} cancelLabel='OK' onCancel={onClose} />
+  }
+
+  function confirmDeletion () {
+    deleteTakes(takes.map(({ id }) => id))
+    onDelete?.()
+    onClose()
+  }
+
+  return (
+    <Dialog
+      title={takes.length === 1 ? `Delete take ${takes[0].number}?` : `Delete ${takes.length} takes?`}
+      message={takes.length === 1
+        ? 'Its edit and 1080p copies are removed for good. Import it first to keep the cut on a computer.'
+        : 'Their edits and 1080p copies are removed for good. Import them first to keep the cuts on a computer.'}
+      confirmLabel='Delete'
+      isDestructive
+      onConfirm={confirmDeletion}
+      onCancel={onClose}
+    >
+      <CopyLines lines={lines} />
+    </Dialog>
+  )
+}

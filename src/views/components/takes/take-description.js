@@ -1,0 +1,48 @@
+// A Take in the user's words.
+
+import { sumValues } from '#core/foundation/common/numbers.js'
+import { getOriginal, sumTakeBytes } from '#core/library/copies/copy-selectors.js'
+import { hasVideo, listCoverageGaps, listSlotCoverages } from '#core/library/takes/take-coverage.js'
+import { formatGaps, formatOmissions } from '#views/texts/coverage-texts.js'
+import {
+  formatBytes, formatCount, formatDuration, formatNumbered, formatTime, formatTimeLeft, joinDetails
+} from '#views/texts/format.js'
+
+/** Returns `{ text, color }`. `transfer` is the take's entry in `selectIncomingTransfers`, if it has one. */
+export function describeStatus (take, transfer) {
+  if (take.status === 'recording') return { text: 'Recording', color: 'text' }
+  if (take.status === 'receiving') {
+    const fraction = transfer ? sumValues(transfer.cameras, (camera) => camera.fraction) / transfer.cameras.length : 0
+    const text = joinDetails('Receiving', `${Math.floor(fraction * 100)}%`, formatTimeLeft(transfer?.secondsLeft))
+    return { text, color: 'warning' }
+  }
+  if (!hasVideo(take)) return { text: transfer ? 'No video yet' : 'No video', color: 'warning' }
+  const gaps = listCoverageGaps(take)
+  const label = take.status === 'exported' ? 'Exported' : take.exportedAt ? 'Changed since export' : 'Ready'
+  if (gaps.length === 0) return { text: label, color: 'text' }
+  const text = take.status === 'exported' ? `${label} ${formatOmissions(gaps)}` : `${label}. ${formatGaps(gaps)}`
+  return { text, color: 'warning' }
+}
+
+export function formatContents (take) {
+  const coverages = listSlotCoverages(take)
+  const cameras = formatCount(coverages.length, 'camera')
+  if (!take.isStopped) return cameras
+  const videoCount = coverages.filter(({ extent }) => extent !== 'none').length
+  const share = videoCount < coverages.length ? `${videoCount} of ${cameras}` : cameras
+  return joinDetails(formatDuration(take.durationMs), share)
+}
+
+export const formatTimeAndSize = (take) =>
+  joinDetails(formatTime(take.createdAt), take.isStopped && formatBytes(sumTakeBytes([take])))
+
+/** What the cameras have reported of the take's full-quality files, or null if there is nothing to say. */
+export function formatOriginals (take) {
+  const originals = take.clips.map(({ id, slot }) => ({ slot, ...getOriginal(take, id) }))
+  const deletedSlots = originals.filter(({ isStored, isImported }) => !isStored && !isImported).map(({ slot }) => slot)
+  if (deletedSlots.length > 0) return `Original deleted on ${formatNumbered('camera', deletedSlots)}`
+  const importedCount = originals.filter(({ isImported }) => isImported).length
+  if (importedCount === 0) return null
+  if (importedCount === originals.length) return 'Originals imported'
+  return `${importedCount} of ${originals.length} originals imported`
+}

@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { listSlotCoverages, measureCoverage } from '#core/library/takes/take-coverage.js'
+import { buildReadyTake } from '#test/support/editor-takes.js'
+import { createRecordingRig } from '#test/support/recording-rig.js'
+import { describeStatus, formatContents } from '#views/components/takes/take-description.js'
+import { describeArrival } from '#views/texts/arrival-texts.js'
+import { getCodeText } from '#views/texts/code-texts.js'
+import { formatCoverage } from '#views/texts/coverage-texts.js'
+
+test('coverage tolerates a late start and an early stop, counts overlaps once and reports any inner gap', () => {
+  for (const [spans, expectedResult] of [
+    [[[900, 9100]], ['full', 8200]],
+    [[[4000, 12_000], [-500, 6000]], ['full', 10_000]],
+    [[[0, 5000], [5200, 10_000]], ['partial', 9800]],
+    [[[1100, 10_000]], ['partial', 8900]],
+    [[[10_000, 12_000]], ['none', 0]]
+  ]) {
+    const clips = spans.map(([offsetMs, endMs]) => ({ offsetMs, durationMs: endMs - offsetMs, skewPpm: 0 }))
+    const { extent, coveredMs } = measureCoverage(clips, 10_000)
+    assert.deepEqual([extent, coveredMs], expectedResult)
+  }
+})
+
+test('a camera that stopped halfway is named in Arrivals, Takes and the notification', async (context) => {
+  const { host, cameras, time, ...rig } = await createRecordingRig(context, { cameras: [{}, {}] })
+  const notifications = []
+  host.controllers.transfers.onNotification((notification) => notifications.push(getCodeText(notification)))
+  await rig.startTake(10_500)
+  await cameras[1].controllers.session.stopLocalRecording()
+  await time.advanceClock(10_000)
+  await rig.stopTake()
+  const take = await rig.waitUntilReady()
+
+  assert.deepEqual(listSlotCoverages(take).map(formatCoverage), ['Done', '0:10 of 0:20'])
+  assert.equal(describeArrival(take).detail, 'Camera 2 has 0:10 of 0:20')
+  assert.equal(describeStatus(take).text, 'Ready. Camera 2 has 0:10 of 0:20')
+  assert.deepEqual(
+    notifications.map(({ title, message }) => [title, message]),
+    [['Take 1 is ready, with gaps', 'Camera 2 has 0:10 of 0:20.']]
+  )
+})
+
+test('a camera or a whole take without a clip is said to have no video', () => {
+  const take = buildReadyTake()
+  const [partialTake, emptyTake] = [2, 0].map((clipCount) => ({ ...take, clips: take.clips.slice(0, clipCount) }))
+  assert.deepEqual([describeArrival(take).detail, formatContents(take)], ['100% arrived', '0:10 · 3 cameras'])
+  assert.deepEqual(
+    [describeArrival(partialTake).detail, formatContents(partialTake)],
+    ['Camera 3 has no video', '0:10 · 2 of 3 cameras']
+  )
+  assert.equal(describeArrival(emptyTake).title, 'Take 1 has no video')
+  assert.equal(describeStatus(emptyTake).text, 'No video')
+})
