@@ -31,7 +31,7 @@ export const TakeRow = memo(function TakeRow ({ take, selectionPosition, onOpen,
     badges,
     lines: [...details.map((text) => ({ text })), status],
     leading: <CoverageChart take={take} />,
-    'aria-label': [`${title} ${status.text}`, ...badges.map(({ label }) => label), ...details].join(', ')
+    'aria-label': [[title, status.text, ...badges.map(({ label }) => label)].join(' '), ...details].join(', ')
   }
   if (selectionPosition !== undefined) {
     return <MediaSummary {...summaryProps} selectionPosition={selectionPosition} onPress={() => onToggle(take.id)} />
