@@ -24,6 +24,9 @@ const DEVICE_MODELS = {
 export const getDeviceKind = ({ model }) => DEVICE_MODELS[model].kind
 export const getDeviceName = (phone) => `${getDeviceKind(phone) === 'tablet' ? 'Tablet' : 'Phone'} ${phone.number}`
 
+export const findModelBySize = ({ width, height }) =>
+  Object.keys(DEVICE_MODELS).find((model) => DEVICE_MODELS[model].size[0] === Math.min(width, height))
+
 export function getScreenMetrics (model, isLandscape) {
   const { size: [shortEdge, longEdge], portraitInsets, landscapeInsets } = DEVICE_MODELS[model]
   return isLandscape

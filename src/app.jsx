@@ -7,8 +7,6 @@ import { Provider } from 'react-redux'
 
 import { createRuntime } from '#core/runtime.js'
 import { RenderErrorFallback } from '#views/components/app/render-error-fallback.jsx'
-import { SheetOverlayContext } from '#views/components/common/sheet.jsx'
-import { NoticeOverlay } from '#views/components/notices/notice-overlay.jsx'
 import { TransferNotifier } from '#views/components/transfers/transfer-notifier.jsx'
 import { RuntimeContext } from '#views/hooks/use-runtime.js'
 import { RootNavigator } from '#views/navigation/root-navigator.jsx'
@@ -48,7 +46,6 @@ export function App ({ services, onReady }) {
 function LoadedApp ({ runtimePromise, onReady }) {
   const runtime = use(runtimePromise)
   const navigationRef = useRef(null)
-  const noticeOverlay = <NoticeOverlay navigationRef={navigationRef} />
   const logRenderError = (error) => runtime.services.logger.error('render failed', error)
 
   useEffect(() => { onReady?.({ runtime, navigationRef }) }, [onReady, runtime])
@@ -57,10 +54,7 @@ function LoadedApp ({ runtimePromise, onReady }) {
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
         <ErrorBoundary FallbackComponent={RenderErrorFallback} onError={logRenderError}>
-          <SheetOverlayContext value={noticeOverlay}>
-            <RootNavigator navigationRef={navigationRef} />
-          </SheetOverlayContext>
-          {noticeOverlay}
+          <RootNavigator navigationRef={navigationRef} />
           <TransferNotifier />
         </ErrorBoundary>
       </Provider>

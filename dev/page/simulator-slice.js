@@ -48,6 +48,7 @@ export const simulatorSlice = createSlice({
       state.panel = null
     },
     restartApp: (state, { payload: phoneNumber }) => relaunchApp(selectPhone(state, phoneNumber)),
+    setModel (state, { payload: { phoneNumber, model } }) { selectPhone(state, phoneNumber).model = model },
     setControls (state, { payload: { phoneNumber, values } }) {
       const phone = selectPhone(state, phoneNumber)
       for (const [name, value] of Object.entries(values)) {

@@ -112,6 +112,8 @@ describe('the Camera screen', () => {
 
   test('photo mode takes a photo in the chosen aspect', async () => {
     await phone.pressButton('Close')
+    const frame = await phone.screen.getByRole('img', { name: '1:1 frame' }).boundingBox()
+    assert.ok(frame.width > 100 && Math.abs(frame.width - frame.height) < 1, `the frame is ${frame.width}×${frame.height}`)
     await phone.pressButton('Take a photo')
     await simulator.page.getByRole('button', { name: 'Photo library (1)' }).waitFor()
     const { width, height } = Object.values((await phone.getState()).recordings.entities).find(({ type }) => type === 'photo')

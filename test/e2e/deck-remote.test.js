@@ -97,6 +97,16 @@ describe('a Deck with two cameras and a Remote', () => {
     }
   })
 
+  test('the Editor silences the live microphones until it is closed', async () => {
+    for (const name of ['Mixer', 'Unmute camera 1', 'Close']) await deck.pressButton(name)
+    await waitForSound(deck, { left: true, right: false })
+    await deck.pressButton('Edit take 1')
+    await waitForSound(deck, { left: false, right: false })
+    await deck.pressButton('Back')
+    await waitForSound(deck, { left: true, right: false })
+    for (const name of ['Mixer', 'Mute camera 1', 'Close']) await deck.pressButton(name)
+  })
+
   test('a Roll while the Deck is away shows "Not confirmed", and does not fire when it returns', async () => {
     await camera.setControls({ batteryPct: 9 })
     await remote.waitForText('Camera 2 has 9% battery')

@@ -104,6 +104,7 @@ test('Skia loads only when a tool needs it, and the grid and the level do not', 
   await changeMonitorPanel({ toolLabels: ['Grid', 'Level'], lutName: 'Swap' })
   await waitForBars(BARS.map(swapRedAndBlue))
   assert.equal(await isCanvasKitLoaded(), true)
+  await phone.waitForText('LUT Swap')
 })
 
 test('Log is shown through the Rec.709 look by default', async () => {
@@ -126,6 +127,18 @@ test('a recording made with every tool on has the same pixels as one made with n
   assert.equal(plainPixels.length, 20 * 4 * 640 * 320)
   assertColour(plainPixels.subarray(4 * 240), BARS[1], 6)
   assert.ok(monitoredPixels.equals(plainPixels), 'the decoded frames differ')
+})
+
+test('a tap on the picture moves the loupe while the Monitor panel stays open', async () => {
+  await phone.evaluateApp(({ runtime: { controllers: { monitoring } } }) => {
+    monitoring.moveLoupe = (position) => { window.loupePosition = position }
+  })
+  await phone.pressButton('Monitor')
+  await getByRole('switch', 'Loupe').hover()
+  await getByRole('group', 'Viewfinder').click()
+  const { x, y } = await phone.getFrame().evaluate(() => window.loupePosition)
+  assert.ok(Math.hypot(x - 0.5, y - 0.5) < 0.05, `the loupe moved to ${x}, ${y}`)
+  await phone.pressButton('Close')
 })
 
 test('the scopes and the legend cover no control, on the Camera screen or the Lead', async () => {

@@ -109,7 +109,7 @@ test('a fifth camera is refused on both screens, and that phone still joins as a
   const { phones, setUpShoot } = await startSimulator(context, [{}, ...Array(3).fill({ deniedPermission: 'camera' }), {}])
   const [host, joiner] = [phones[0], phones[4]]
   await setUpShoot({ roles: ['lead', 'camera', 'camera', 'camera'] })
-  await host.pressButton('Add a device')
+  for (const name of ['Shoot setup', 'Add a device']) await host.pressButton(name)
   await host.waitForText('4 of 4 cameras')
 
   await openJoinScreen(joiner, /^Camera/)

@@ -6,6 +6,7 @@ import { after, before, describe, test } from 'node:test'
 import { convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
 import { assertControlLayout, measureGap, readControlBoxes } from './support/layout-check.js'
+import { assertPanelLayouts, LIVE_SCREENS } from './support/live-layout.js'
 import { installRenderRecorder } from './support/render-recorder.js'
 import { openSimulator } from './support/simulator.js'
 import { assertFrameSlots, exportTake, getTake, recordSegment } from './support/take-driver.js'
@@ -62,6 +63,9 @@ describe('the live switcher', () => {
   test('a switch is recorded at the frame of the touch-down while JavaScript is busy, and is red in the next paint', async () => {
     await lead.pressButton('Roll')
     await getTally(lead).waitFor()
+    await lead.pressButton('Preview 2, Guest')
+    await getTally(lead).waitFor({ state: 'detached' })
+    await lead.pressButton('Close preview 2')
     const button = lead.getButton('Camera 2, Guest, rec')
     await button.evaluate((element) => {
       window.touchResult = new Promise((resolve) => window.addEventListener('mousedown', ({ timeStamp }) => {
@@ -102,7 +106,7 @@ describe('the live switcher', () => {
 
   test('the export changes angle on exactly the recorded frames', async () => {
     await recordSegment(lead, 300_000)
-    await lead.pressButton('Cut')
+    for (const name of ['Mixer', 'Cut']) await lead.pressButton(name)
     await lead.pressButton('Edit take 1')
     await exportTake({ simulator, phone: lead, outputPath: EXPORT_PATH })
 
@@ -139,6 +143,9 @@ test('the switcher fits a 360 dp phone and a tablet, on both sides and in both o
         }
       }
     }
-    await lead.pressButton('Back')
+    // A sample of test/long/live-layout.test.js.
+    await lead.pressButton('Roll')
+    await assertPanelLayouts(lead, { screen: LIVE_SCREENS.lead, fontScales: [2] })
+    for (const name of ['Back', 'Stop and leave']) await lead.pressButton(name)
   }
 })

@@ -65,9 +65,10 @@ test('a take continues without camera 3, whose copy joins it later', async () =>
   await startTake()
   await thirdCamera.setControls({ isOutOfRange: true })
   await lead.pressButton('Cut')
-  await lead.pressButton('Continue without camera 3')
-  await lead.screen.getByRole('button', { name: 'Edit take 2' }).waitFor()
+  for (const name of [/^Status: Keep camera 3/, 'Continue without camera 3']) await lead.pressButton(name)
   await lead.waitForText('A copy is missing')
+  await lead.pressButton('Close')
+  await lead.screen.getByRole('button', { name: 'Edit take 2' }).waitFor()
 
   await thirdCamera.evaluateApp(({ runtime }) => runtime.controllers.session.stopLocalRecording())
   await thirdCamera.waitForText('Reconnecting')

@@ -115,4 +115,14 @@ describe('voice and the watch', () => {
     const { number, isStopped, markers } = await getTake(lead)
     assert.deepEqual([number, isStopped, markers.map(({ source }) => source)], [2, true, ['watch']])
   })
+
+  test('a take that rolls behind another page shows REC and Cut there, and Shoot setup turns voice off', async () => {
+    await lead.openRoute('Editor', { takeId: (await getTake(lead)).id })
+    await speakPhrase('action')
+    await lead.screen.getByRole('group', { name: 'Rolling take' }).getByText(/^REC /).waitFor()
+    for (const name of ['Cut', 'Back', 'Shoot setup']) await lead.pressButton(name)
+    await lead.getButton('Roll').waitFor()
+    await lead.screen.getByRole('switch', { name: 'Voice commands', checked: true }).click()
+    await lead.getFrame().waitForFunction(() => !window.app.runtime.store.getState().voice.isListening)
+  })
 })

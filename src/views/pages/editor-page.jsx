@@ -13,10 +13,12 @@ import { ExportSheet } from '#views/components/editor/export-sheet.jsx'
 import { UnplayableTake } from '#views/components/editor/unplayable-take.jsx'
 import { usePlayback } from '#views/components/editor/use-playback.js'
 import { VaultGuard } from '#views/components/vault/vault-guard.jsx'
+import { useMixerSuspension } from '#views/hooks/use-mixer-suspension.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatFrameDuration } from '#views/texts/format.js'
 
 export function EditorPage ({ route }) {
+  useMixerSuspension()
   const take = useSelector((state) => selectTakeById(state, route.params.takeId))
   if (take && isTakeEditable(take) && selectTimeline(take).frameCount > 0) {
     return (

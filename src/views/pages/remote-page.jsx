@@ -3,62 +3,63 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectHost } from '#core/peers/membership/membership-slice.js'
-import { Screen } from '#views/components/common/screen.jsx'
+import { Button } from '#views/components/common/button.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { CameraList } from '#views/components/role-screen/camera-list.jsx'
 import { ConsoleLayout } from '#views/components/role-screen/console-layout.jsx'
 import { HostBadge } from '#views/components/role-screen/host-badge.jsx'
-import { JoinButton } from '#views/components/role-screen/join-button.jsx'
+import { LiveScreen } from '#views/components/role-screen/live-screen.jsx'
 import { MarkButton } from '#views/components/role-screen/mark-button.jsx'
-import { RoleGuard } from '#views/components/role-screen/role-guard.jsx'
-import { RunningTimecode } from '#views/components/role-screen/running-timecode.jsx'
-import { ShootAlerts } from '#views/components/role-screen/shoot-alerts.jsx'
 import { TakeButton } from '#views/components/role-screen/take-button.jsx'
-import { SegmentStrip } from '#views/components/switcher/segment-strip.jsx'
+import { StatusLine } from '#views/components/status-line/status-line.jsx'
+import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
+import { useIsTablet } from '#views/hooks/use-is-tablet.js'
 import { SPACING } from '#views/styles/tokens.js'
 
-export function RemotePage () {
+const JOIN_MESSAGE = 'Join a Lead Camera or a Deck to control it from here.'
+
+export function RemotePage ({ navigation }) {
   const hasHost = useSelector((state) => selectHost(state) !== null)
 
   return (
-    <Screen scheme='dark' isScrollable={false}>
-      <RoleGuard role='remote' />
-      <ConsoleLayout
-        roleText='REMOTE'
-        panel={
-          <View style={styles.panel}>
-            <ShootAlerts />
-            <SegmentStrip />
-            {hasHost && <RunningTimecode isLarge />}
-            <View style={styles.buttons}>
-              <TakeButton disabled={!hasHost} style={styles.button} />
-              <MarkButton style={styles.button} />
-            </View>
-          </View>
-        }
-      >
+    <LiveScreen role='remote'>
+      <ConsoleLayout roleText='REMOTE' badge={<HostBadge />} bar={<RemoteControls hasHost={hasHost} />}>
         <ScrollView contentContainerStyle={styles.list}>
-          <HostBadge />
           {hasHost
-            ? <CameraList />
+            ? <CameraList rowStyle={styles.cameraRow} />
             : (
-              <StatusMessage
-                icon={Radio}
-                title='Not in a shoot'
-                message='Join a Lead Camera or a Deck to control it from here.'
-              >
-                <JoinButton variant='primary' />
+              <StatusMessage icon={Radio} title='Not in a shoot' message={JOIN_MESSAGE}>
+                <Button label='Join a shoot' variant='primary' onPress={() => navigation.navigate('JoinPairing')} />
               </StatusMessage>
               )}
         </ScrollView>
       </ConsoleLayout>
-    </Screen>
+    </LiveScreen>
+  )
+}
+
+function RemoteControls ({ hasHost }) {
+  const isLandscape = useIsLandscape()
+  const isTablet = useIsTablet()
+  const phoneButtonHeight = isLandscape ? 64 : 80
+  const buttonStyle = { flex: 1, minHeight: isTablet ? 128 : phoneButtonHeight }
+
+  return (
+    <>
+      {!isLandscape && <StatusLine isLarge />}
+      <View style={[styles.buttons, isLandscape && styles.landscapeButtons]}>
+        <TakeButton disabled={!hasHost} style={buttonStyle} />
+        {isLandscape && <StatusLine isLarge={isTablet} style={styles.statusLine} />}
+        <MarkButton style={buttonStyle} />
+      </View>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: SPACING.sm },
-  panel: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm },
-  buttons: { flexDirection: 'row', gap: SPACING.xl },
-  button: { flex: 1, minHeight: 80 }
+  list: { flexGrow: 1, gap: SPACING.xs },
+  cameraRow: { flexGrow: 1, maxHeight: 128 },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl },
+  landscapeButtons: { gap: SPACING.sm },
+  statusLine: { flex: 3 }
 })

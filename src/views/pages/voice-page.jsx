@@ -7,13 +7,11 @@ import { AppText } from '#views/components/common/app-text.jsx'
 import { OptionGroup } from '#views/components/common/option-group.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
 import { Section } from '#views/components/common/section.jsx'
-import { ToggleRow } from '#views/components/common/toggle-row.jsx'
-import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+import { VoiceToggle } from '#views/components/voice/voice-toggle.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 
 const LANGUAGE_OPTIONS = Object.entries(VOICE_LANGUAGES).map(([value, { name }]) => ({ value, label: name }))
-const UNSUPPORTED_PROBLEM = { code: 'voice/unsupported' }
 const COMMAND_TEXTS = {
   start: 'Rolls a take',
   stop: 'Stops the take',
@@ -23,19 +21,11 @@ const COMMAND_TEXTS = {
 
 export function VoicePage () {
   const { voice } = useControllers()
-  const { isEnabled, isSupported, locale, problem } = useSelector(selectVoice)
-  const shownProblem = isSupported ? problem : UNSUPPORTED_PROBLEM
+  const { isSupported, locale } = useSelector(selectVoice)
 
   return (
     <Screen title='Voice commands'>
-      <ToggleRow
-        title='Listen during a shoot'
-        description='Works offline. No sound is sent to a server.'
-        value={isEnabled}
-        disabled={!isSupported}
-        onChange={(value) => voice.setEnabled(value)}
-      />
-      {shownProblem && <ProblemAlert problem={shownProblem} />}
+      <VoiceToggle title='Listen during a shoot' description='Works offline. No sound is sent to a server.' />
       <Section title='Language'>
         <OptionGroup
           label='Language'

@@ -54,8 +54,14 @@ export const BORDER_WIDTH = 1
 export const MIN_TARGET_SIZE = 48
 export const DOUBLE_TAP_MS = 500
 export const MAX_CONTENT_WIDTH = 640
+export const PANEL_WIDTH = 336
 export const PRESSED_OPACITY = 0.65
 export const DISABLED_OPACITY = 0.45
+
+/** The space of a panel beside the picture or the Deck's buttons. */
+export const SIDE_PANEL_STYLE = { width: '54%', minWidth: 272, maxWidth: PANEL_WIDTH }
+/** The space above the status line for the segments, the arrivals or a level meter. */
+export const STRIP_STYLE = { height: 16, justifyContent: 'center', marginBottom: 2 }
 
 export const getCardStyle = (colors) =>
   ({ borderWidth: BORDER_WIDTH, borderColor: colors.border, backgroundColor: colors.surfaceRaised })

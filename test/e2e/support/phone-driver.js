@@ -43,6 +43,12 @@ export function createPhoneDriver ({ page, phoneNumber, waitUntilReady }) {
     waitForText: (text) => screen.getByText(text).filter({ visible: true }).first().waitFor(),
     openRoute: (...route) => evaluateApp(({ navigationRef }, route) => navigationRef.current.navigate(...route), route),
 
+    /** Gives the running app the screen of another `model`. */
+    async resizeScreen ({ model, isLandscape }) {
+      await dispatchAction('setModel', { phoneNumber, model })
+      await setControls({ isLandscape })
+    },
+
     /** Kills the app without warning and waits until it has started again. */
     async restartApp () {
       await dispatchAction('restartApp', phoneNumber)

@@ -26,3 +26,19 @@ test('a Remote starts its host’s next shoot in silence', async (context) => {
   await time.advanceClock(10_000)
   assert.deepEqual([remote.select(selectMixerChannels)[0].linkState, listPlayingSlots(remote)], ['ready', []])
 })
+
+test('a suspension keeps the mix, which stays paused if the headphones were pulled meanwhile', async (context) => {
+  const { host, mixer } = await setUpMixerShoot(context)
+  host.services.audioOutputs.setOutputs({ hasHeadphones: true })
+  mixer.setEnabled(1, true)
+  const [endFirst, endSecond] = [mixer.suspendMonitoring(), mixer.suspendMonitoring()]
+  endFirst()
+  assert.deepEqual(listPlayingSlots(host), [])
+  endSecond()
+  assert.deepEqual(listPlayingSlots(host), [1])
+
+  const endThird = mixer.suspendMonitoring()
+  host.services.audioOutputs.setOutputs({ hasHeadphones: false })
+  endThird()
+  assert.deepEqual(listPlayingSlots(host), [])
+})

@@ -8,7 +8,7 @@ import { selectHost, selectRole } from '#core/peers/membership/membership-slice.
 import { selectCameras, selectSharedState } from '#core/shoot/session/session-selectors.js'
 
 import { subscribeToBluetoothSlots } from './bluetooth-slots.js'
-import { selectHasMixer, selectMixerChannels, selectPlayingChannels } from './mixer-selectors.js'
+import { selectActiveChannels, selectHasMixer, selectMixerChannels, selectPlayingChannels } from './mixer-selectors.js'
 import { MAX_VOLUME, mixerSlice, selectMixer } from './mixer-slice.js'
 import { createMonitorPlayer } from './monitor-player.js'
 import { startMonitorStreams } from './monitor-streams.js'
@@ -53,7 +53,7 @@ export function createMixerController ({ store, audio, audioOutputs, cameraServi
   }
 
   function pauseMonitoring () {
-    if (selectPlayingChannels(store.getState()).length === 0) return
+    if (selectActiveChannels(store.getState()).length === 0) return
     player.closeOutputs()
     updateMixer({ isPaused: true })
   }
@@ -84,6 +84,9 @@ export function createMixerController ({ store, audio, audioOutputs, cameraServi
     }
   }
 
+  const addSuspensions = (count) =>
+    updateMixer({ suspensionCount: selectMixer(store.getState()).suspensionCount + count })
+
   function handleShootChange () {
     store.dispatch(mixerSlice.actions.resetMix())
     if (selectHasMixer(store.getState())) refreshOutputs()
@@ -96,6 +99,12 @@ export function createMixerController ({ store, audio, audioOutputs, cameraServi
     /** Null returns to the mix. */
     setSoloSlot: (soloSlot) => updateMixer(soloSlot === null ? { soloSlot } : { soloSlot, isPaused: false }),
     resumeMonitoring: () => updateMixer({ isPaused: false }),
+
+    /** Silences the microphones without changing the mix. Returns the function that ends the suspension. */
+    suspendMonitoring () {
+      addSuspensions(1)
+      return () => addSuspensions(-1)
+    },
 
     initialize () {
       const streams = startMonitorStreams({ store, cameraService, clock, hub, onChunk: player.playChunk })

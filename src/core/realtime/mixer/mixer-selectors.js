@@ -10,6 +10,7 @@ import { MAX_VOLUME, selectMixer } from './mixer-slice.js'
 
 // `own` reaches the stereo graph only when it has no second output.
 const PAN_BY_ROUTE = { left: -1, right: 1, own: 0 }
+const NO_CHANNELS = []
 const PAUSED_PROBLEM = { code: 'mixer/paused', params: {} }
 
 export const selectHasMixer = (state) => ['lead', 'deck', 'remote'].includes(selectRole(state))
@@ -50,11 +51,15 @@ export const selectMixerChannels = createSelector(
 
 const selectCanPlay = (state) => selectHasMixer(state) && !selectNeedsHeadphones(state) && !selectMixer(state).isPaused
 
-/** The channels that this device plays, and so the only ones whose audio it asks for. */
-export const selectPlayingChannels = createSelector(
+/** The channels that play unless monitoring is suspended. */
+export const selectActiveChannels = createSelector(
   [selectMixerChannels, selectCanPlay],
   (channels, canPlay) => channels.filter(({ isSelected, gain }) => canPlay && isSelected && gain > 0)
 )
+
+/** The channels that this device plays, and so the only ones whose audio it asks for. */
+export const selectPlayingChannels = (state) =>
+  selectMixer(state).suspensionCount > 0 ? NO_CHANNELS : selectActiveChannels(state)
 
 export const selectMixerProblem = (state) =>
   selectMixer(state).isPaused && selectMixerChannels(state).some(({ isSelected }) => isSelected) ? PAUSED_PROBLEM : null

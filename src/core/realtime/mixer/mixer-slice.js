@@ -20,7 +20,9 @@ export const mixerSlice = createSlice({
     ...INITIAL_MIX,
     outputs: { hasHeadphones: false, secondOutputs: [] },
     /** The slots whose audio would have to cross a Bluetooth link. */
-    bluetoothSlots: []
+    bluetoothSlots: [],
+    /** The number of open players of recorded audio. The live microphones are silent while there is one. */
+    suspensionCount: 0
   },
   reducers: {
     updateMixer: (state, { payload }) => ({ ...state, ...payload }),

@@ -1,8 +1,11 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive'
 import { useSelector } from 'react-redux'
 
 import {
   selectCameraSettings, selectFreeBytes, selectIsStorageLow, selectMinutesLeft
 } from '#core/capture/camera/camera-slice.js'
+import { selectLutById } from '#core/capture/luts/luts-slice.js'
+import { NO_LUT_ID, selectActiveLutId } from '#core/capture/monitoring/monitoring-slice.js'
 import { selectPhotoConstraints, selectPhotoMegapixels } from '#core/capture/photos/photos-slice.js'
 import { LOW_STORAGE_BYTES, selectDeviceStatus } from '#core/device/device-status/device-status-slice.js'
 import { selectLocalSlot, selectRole } from '#core/peers/membership/membership-slice.js'
@@ -32,13 +35,20 @@ function selectStorageText (state, isCompact) {
   const prefix = selectCameraSettings(state).destination === 'ssd' ? 'SSD ' : ''
   if (freeBytes === null) return prefix ? 'No SSD' : null
   const timeText = formatMinutes(selectMinutesLeft(state))
-  return prefix + (isCompact ? `${timeText} space` : `${formatBytes(freeBytes)} · ${timeText}`)
+  return prefix + (isCompact ? timeText : `${formatBytes(freeBytes)} · ${timeText}`)
+}
+
+function selectLutText (state) {
+  const lutId = selectActiveLutId(state)
+  return lutId === NO_LUT_ID ? null : `LUT ${selectLutById(state, lutId)?.name ?? 'Rec.709'}`
 }
 
 function VideoStorageBadge ({ isCompact }) {
   const storageText = useSelector((state) => selectStorageText(state, isCompact))
   const isStorageLow = useSelector(selectIsStorageLow)
-  return storageText && <Badge label={storageText} tone={isStorageLow ? 'warning' : 'text'} />
+  return storageText && (
+    <Badge label={storageText} icon={isCompact && HardDrive} tone={isStorageLow ? 'warning' : 'text'} />
+  )
 }
 
 /** Photos go to internal storage, whatever the destination of takes. */
@@ -49,10 +59,11 @@ function PhotoStorageBadge () {
   )
 }
 
-/** Role, recording format and the storage left; unless `isCompact`, also the manual settings. */
+/** Role, recording format, storage left and active LUT; unless `isCompact`, also the manual settings. */
 export function CameraBadges ({ isPhotoMode, isCompact }) {
   const roleText = useSelector(selectRoleText)
   const formatText = useSelector(isPhotoMode ? selectPhotoFormatText : selectFormatText)
+  const lutText = useSelector(selectLutText)
   const manualText = formatManualSettings(useSelector(selectCameraSettings))
 
   return (
@@ -60,6 +71,7 @@ export function CameraBadges ({ isPhotoMode, isCompact }) {
       <Badge label={roleText} />
       <Badge label={formatText} />
       {isPhotoMode ? <PhotoStorageBadge /> : <VideoStorageBadge isCompact={isCompact} />}
+      {lutText && <Badge label={isCompact ? 'LUT' : lutText} />}
       <VaultBadge />
       <VoiceBadge />
       {!isCompact && manualText !== '' && <Badge label={manualText} />}

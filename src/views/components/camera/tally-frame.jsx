@@ -8,6 +8,9 @@ import { SPACING } from '#views/styles/tokens.js'
 
 export const TALLY_FRAME_WIDTH = 8
 
+const ON_AIR_VARIANTS = { small: 'caption', medium: 'heading', large: 'display' }
+const STOPPED_VARIANTS = { ...ON_AIR_VARIANTS, large: 'title' }
+
 const selectIsStopped = (state) => selectLocalCameraState(state)?.state === 'stopped'
 
 /** The red frame around the screen of the phone that is on air. */
@@ -16,8 +19,8 @@ export function TallyFrame () {
   return useSelector(selectIsTallyOn) && <View style={[StyleSheet.absoluteFill, styles.frame]} />
 }
 
-/** ON AIR, or NOT RECORDING. `isLarge` makes them readable across a room. */
-export function TallyLabel ({ isLarge }) {
+/** ON AIR, or NOT RECORDING. `size` is `small`, `medium` or `large`, which is readable across a room. */
+export function TallyLabel ({ size }) {
   const styles = useStyles()
   const isTallyOn = useSelector(selectIsTallyOn)
   const isStopped = useSelector(selectIsStopped)
@@ -25,10 +28,10 @@ export function TallyLabel ({ isLarge }) {
   return (isTallyOn || isStopped) && (
     <AppText
       role='status'
-      variant={isLarge && !isStopped ? 'display' : 'title'}
+      variant={(isStopped ? STOPPED_VARIANTS : ON_AIR_VARIANTS)[size]}
       color='onTally'
       allowFontScaling={false}
-      style={[styles.label, isStopped && styles.stoppedLabel]}
+      style={[styles.label, size === 'small' && styles.smallLabel, isStopped && styles.stoppedLabel]}
     >
       {isStopped ? 'Not recording' : 'On air'}
     </AppText>
@@ -37,6 +40,7 @@ export function TallyLabel ({ isLarge }) {
 
 const useStyles = createStylesHook((colors) => ({
   frame: { borderWidth: TALLY_FRAME_WIDTH, borderColor: colors.tally, pointerEvents: 'none' },
+  smallLabel: { paddingHorizontal: SPACING.xs },
   stoppedLabel: { backgroundColor: colors.warning },
   label: {
     alignSelf: 'flex-start',

@@ -1,98 +1,105 @@
-import { View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { StyleSheet, View } from 'react-native'
 
+import { useOpenPanel } from '#views/components/panel/panel-provider.jsx'
+import { StatusPanel } from '#views/components/status-line/status-panel.jsx'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
-import { createStylesHook } from '#views/styles/theme.js'
-import { SPACING } from '#views/styles/tokens.js'
+import { useIsPortraitPhone, useIsTablet } from '#views/hooks/use-is-tablet.js'
+import { useLayoutSize } from '#views/hooks/use-layout-size.js'
+import { PANEL_WIDTH, SIDE_PANEL_STYLE, SPACING, STRIP_STYLE } from '#views/styles/tokens.js'
 
-import { TALLY_FRAME_WIDTH, TallyFrame } from './tally-frame.jsx'
-
-const EDGE_PADDING = TALLY_FRAME_WIDTH + SPACING.xs
+import { ViewfinderStage } from './viewfinder-stage.jsx'
 
 /**
- * Lays controls over the picture, clear of the notch and the home bar. `rail` is on the thumb's `side`: beside the
- * picture in landscape, over its lower part in portrait. `shutter` replaces it, and is centred in portrait. `heading`
- * and `overlay` share the space that is left, above `strip` and `bar`.
+ * The layout of the Lead and the Camera. `switcher`, or else `shutter`, is on the thumb's `side`. A panel takes its
+ * space from the picture, so no control moves. On a tablet with a switcher, panels have a permanent space above it.
+ * One tree serves both orientations, so a rotation remounts neither the preview nor the panel.
  */
 export function ViewfinderLayout ({
-  side = 'right', video, toolbar, badges, previews, heading, overlay, rail, shutter, strip, bar
+  side = 'right', toolbar, badges, previews, switcher, shutter, strip, bar, ...stageProps
 }) {
-  const styles = useStyles()
-  const insets = useSafeAreaInsets()
   const isLandscape = useIsLandscape()
-  const getPadding = (edge) => Math.max(insets[edge], EDGE_PADDING)
+  const isTablet = useIsTablet()
+  const isPortraitPhone = useIsPortraitPhone()
+  const panel = useOpenPanel({ isPhotoMode: stageProps.isPhotoMode })
+  const [headerSize, handleHeaderLayout] = useLayoutSize()
+  const hasDock = isTablet && Boolean(switcher)
+  const isStageCompact = Boolean(panel) && !isTablet
+  const isLandscapePhone = isLandscape && !isTablet
   const rowStyle = side === 'left' ? styles.mirroredRow : styles.row
-  const paddingTop = getPadding('top')
-  const paddingBottom = getPadding('bottom')
-  const stagePadding = {
-    paddingLeft: isLandscape && side === 'left' ? SPACING.sm : getPadding('left'),
-    paddingRight: isLandscape && side === 'right' ? SPACING.sm : getPadding('right')
-  }
-  const railPadding = {
-    paddingTop,
-    paddingBottom,
-    [side === 'left' ? 'paddingLeft' : 'paddingRight']: getPadding(side)
-  }
-  const previewRow = previews && (
-    <View style={[styles.previews, isLandscape && styles.landscapePreviews]}>{previews}</View>
+  const previewRow = previews && !isStageCompact && (
+    <View style={[styles.previews, isLandscapePhone && styles.headerPreviews]}>{previews}</View>
   )
 
   return (
-    <View style={[styles.fill, rowStyle]}>
-      <View style={styles.stage}>
-        {video}
-        <View style={[styles.controls, styles.row, stagePadding, { paddingTop }]}>
-          {isLandscape && <View style={styles.toolbar}>{toolbar}</View>}
-          <View style={styles.controls}>
-            <View style={styles.header}>
-              {isLandscape ? previewRow : <View style={[styles.toolbar, styles.row]}>{toolbar}</View>}
-              <View style={[styles.badges, !previews && styles.fullBadges]}>{badges}</View>
-            </View>
-            {!isLandscape && previewRow}
-            <View style={[styles.controls, styles.body, rowStyle]}>
-              <View style={[styles.controls, styles.overlayColumn]}>
-                {heading}
-                <View style={[styles.controls, isLandscape ? styles.landscapeOverlay : styles.overlay]}>{overlay}</View>
+    <View style={[styles.area, rowStyle]}>
+      <View style={styles.fill}>
+        <View style={[styles.area, rowStyle]}>
+          {isLandscape && <View style={styles.group}>{toolbar}</View>}
+          <View style={styles.area}>
+            {!(isLandscape && isStageCompact) && (
+              <View style={styles.header} onLayout={handleHeaderLayout}>
+                {!isLandscape && <View style={[styles.group, styles.row]}>{toolbar}</View>}
+                {isLandscapePhone && previewRow}
+                <View style={[styles.badges, !previews && styles.fullBadges]}>{badges}</View>
               </View>
-              {!isLandscape && rail}
+            )}
+            {!isLandscapePhone && previewRow}
+            <View style={[styles.area, rowStyle]}>
+              <View style={[styles.area, !isPortraitPhone && (side === 'left' ? styles.row : styles.mirroredRow)]}>
+                <ViewfinderStage
+                  isCompact={isStageCompact}
+                  topOverflow={previews || panel ? 0 : headerSize.height + SPACING.sm}
+                  {...stageProps}
+                />
+                {panel && !hasDock && (
+                  <View style={isPortraitPhone ? styles.lowerPanel : SIDE_PANEL_STYLE}>{panel}</View>
+                )}
+              </View>
+              {isPortraitPhone && switcher && <View style={styles.lowerSwitcher}>{switcher}</View>}
             </View>
-            {!isLandscape && shutter && <View style={styles.shutter}>{shutter}</View>}
           </View>
         </View>
-        <View style={[styles.strip, stagePadding]}>{strip}</View>
-        <View style={[styles.bar, stagePadding, { paddingBottom }]}>{bar}</View>
+        <View style={STRIP_STYLE}>{strip}</View>
+        {bar}
       </View>
-      {isLandscape && <View style={[styles.railColumn, railPadding]}>{rail || shutter}</View>}
-      <TallyFrame />
+      {!isPortraitPhone && (
+        <View style={[styles.group, styles.sideColumn, hasDock && styles.dock]}>
+          {hasDock && (panel ?? <StatusPanel />)}
+          {switcher || shutter}
+        </View>
+      )}
     </View>
   )
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
+  area: { flex: 1, gap: SPACING.sm },
+  group: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
   mirroredRow: { flexDirection: 'row-reverse' },
-  stage: { flex: 1, backgroundColor: colors.letterbox },
-  controls: { flex: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
-  toolbar: { gap: SPACING.sm },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.sm },
+  header: {
+    zIndex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none'
+  },
   badges: {
     flex: 1,
     minWidth: 96,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    gap: SPACING.xs
+    gap: SPACING.xs,
+    pointerEvents: 'none'
   },
-  fullBadges: { minWidth: 200 },
-  previews: { maxWidth: 640, flexDirection: 'row', gap: SPACING.sm },
-  landscapePreviews: { width: '62%', minWidth: 304 },
-  body: { alignItems: 'flex-end' },
-  overlayColumn: { alignSelf: 'stretch' },
-  overlay: { maxWidth: 360, justifyContent: 'flex-end' },
-  landscapeOverlay: { flexDirection: 'row', alignItems: 'flex-end' },
-  shutter: { alignSelf: 'center' },
-  strip: { minHeight: SPACING.sm + SPACING.xs, justifyContent: 'flex-end' },
-  bar: { gap: SPACING.sm, paddingTop: SPACING.sm, backgroundColor: colors.surfaceOverlay },
-  railColumn: { justifyContent: 'center', paddingLeft: SPACING.sm, paddingRight: SPACING.sm }
-}))
+  fullBadges: { minWidth: 160 },
+  previews: { flexDirection: 'row', gap: SPACING.sm },
+  headerPreviews: { width: '58%', minWidth: 280 },
+  lowerPanel: { flex: 1.6 },
+  lowerSwitcher: { justifyContent: 'flex-end' },
+  sideColumn: { justifyContent: 'center' },
+  dock: { width: PANEL_WIDTH }
+})

@@ -4,7 +4,7 @@ import { Bar } from 'react-native-progress'
 import { useColors } from '#views/styles/theme.js'
 
 /** `fraction` runs from 0 to 1. */
-export function ProgressBar ({ label, fraction, style }) {
+export function ProgressBar ({ label, fraction, color, style }) {
   const colors = useColors()
 
   return (
@@ -24,7 +24,7 @@ export function ProgressBar ({ label, fraction, style }) {
         animated={false}
         borderWidth={0}
         borderRadius={0}
-        color={colors.text}
+        color={color ?? colors.text}
         unfilledColor={colors.border}
       />
     </View>

@@ -2,35 +2,38 @@ import { useIsFocused } from '@react-navigation/native'
 import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
+import { NoticeBar } from '#views/components/notices/notice-bar.jsx'
+import { RollingBar } from '#views/components/role-screen/rolling-bar.jsx'
 import { SchemeContext, useScheme } from '#views/styles/theme.js'
 import { COLORS_BY_SCHEME, MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.js'
 
 import { ScreenHeader } from './screen-header.jsx'
-import { SheetProvider } from './sheet-provider.jsx'
 
 export const TAB_SCREEN_EDGES = ['top', 'left', 'right']
 
 /**
  * The root of every page. `title` adds a header with Back. `edges` are the safe-area insets to apply. The content is a
- * scrolling column unless `isScrollable` is false, and `footer` stays below it.
+ * scrolling column unless `isScrollable` is false, and `footer` stays below it. Unless `hasStatusLine`, the page makes
+ * room for a rolling take's bar and for notices.
  */
-export function Screen ({ title, headerAction, scheme, edges, isScrollable = true, footer, children }) {
+export function Screen ({ title, headerAction, scheme, edges, isScrollable = true, hasStatusLine, footer, children }) {
   const inheritedScheme = useScheme()
   const isFocused = useIsFocused()
+  const hasBars = isFocused && !hasStatusLine
   const shownScheme = scheme ?? inheritedScheme
 
   return (
     <SchemeContext value={shownScheme}>
-      <SheetProvider>
-        <SafeAreaView edges={edges} style={[styles.fill, { backgroundColor: COLORS_BY_SCHEME[shownScheme].surface }]}>
-          {isFocused && <StatusBar barStyle={shownScheme === 'dark' ? 'light-content' : 'dark-content'} />}
-          <KeyboardAvoidingView behavior='padding' enabled={isScrollable} style={styles.fill}>
-            {title !== undefined && <ScreenHeader title={title} action={headerAction} />}
-            {isScrollable ? <ScrollingColumn>{children}</ScrollingColumn> : children}
-            {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
-          </KeyboardAvoidingView>
-        </SafeAreaView>
-      </SheetProvider>
+      <SafeAreaView edges={edges} style={[styles.fill, { backgroundColor: COLORS_BY_SCHEME[shownScheme].surface }]}>
+        {isFocused && <StatusBar barStyle={shownScheme === 'dark' ? 'light-content' : 'dark-content'} />}
+        <KeyboardAvoidingView behavior='padding' enabled={isScrollable} style={styles.fill}>
+          {title !== undefined && <ScreenHeader title={title} action={headerAction} />}
+          {hasBars && <RollingBar />}
+          {isScrollable ? <ScrollingColumn>{children}</ScrollingColumn> : children}
+          {hasBars && <NoticeBar />}
+          {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        </KeyboardAvoidingView>
+      </SafeAreaView>
     </SchemeContext>
   )
 }

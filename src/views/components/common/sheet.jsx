@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
-import { createContext, use } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { NoticeBar } from '#views/components/notices/notice-bar.jsx'
+import { RollingBar } from '#views/components/role-screen/rolling-bar.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH, MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.js'
 
@@ -12,42 +13,37 @@ import { AppPressable } from './app-pressable.jsx'
 import { AppText } from './app-text.jsx'
 import { Button } from './button.jsx'
 import { ModalLayer } from './modal-layer.jsx'
-import { SheetProvider } from './sheet-provider.jsx'
 
-/** An element that every sheet draws above itself, because a sheet covers the rest of the app. */
-export const SheetOverlayContext = createContext(null)
+/** Shared with `Panel`. By default the library is one accessibility element, and its pan gesture defeats sliders. */
+export const BOTTOM_SHEET_PROPS = {
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+  enableContentPanningGesture: false,
+  backgroundComponent: null
+}
 
-/**
- * A bottom sheet, shown while it is mounted. Without `onClose` the user cannot dismiss it. `isPanel` keeps the picture
- * behind it visible, for controls that change that picture.
- */
-export function Sheet ({ title, isPanel, onClose, children }) {
+/** A modal bottom sheet, shown while it is mounted. Without `onClose` the user cannot dismiss it. */
+export function Sheet ({ title, onClose, children }) {
   const styles = useStyles()
-  const overlay = use(SheetOverlayContext)
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
-  const isSidePanel = isPanel && width > height
-  const margin = Math.max(insets.left, insets.right, (width - MAX_CONTENT_WIDTH) / 2)
-  const margins = isSidePanel ? { marginLeft: insets.left, marginRight: width / 2 } : { marginHorizontal: margin }
+  const marginHorizontal = Math.max(insets.left, insets.right, (width - MAX_CONTENT_WIDTH) / 2)
   // After a rotation the library ignores a new position that is 0 or equals the old one, and stops halfway.
   const topGap = width > height ? SPACING.sm : SPACING.md
-  const maxHeight = isPanel && !isSidePanel ? height / 2 : height - insets.top - topGap
+  const maxHeight = height - insets.top - topGap
 
   return (
     <ModalLayer onRequestClose={() => onClose?.()}>
-      <GestureHandlerRootView style={[styles.root, !isPanel && styles.backdrop]}>
+      <GestureHandlerRootView style={styles.backdrop}>
         <AppPressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
+          {...BOTTOM_SHEET_PROPS}
           topInset={insets.top}
           maxDynamicContentSize={maxHeight}
           enablePanDownToClose={Boolean(onClose)}
-          enableContentPanningGesture={false}
-          backgroundComponent={null}
           handleComponent={SheetHandle}
-          style={[styles.sheet, margins]}
+          style={[styles.sheet, { marginHorizontal }]}
           onClose={onClose}
         >
           <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps='handled'>
@@ -56,14 +52,12 @@ export function Sheet ({ title, isPanel, onClose, children }) {
                 <AppText role='heading' variant='heading' style={styles.title}>{title}</AppText>
                 {onClose && <Button label='Close' icon={X} variant='plain' isIconOnly onPress={onClose} />}
               </View>
+              <RollingBar />
             </View>
-            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>
-              {/* A sheet that opens from this one covers it, and does not replace it. */}
-              <SheetProvider>{children}</SheetProvider>
-            </View>
+            <NoticeBar />
+            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>{children}</View>
           </BottomSheetScrollView>
         </BottomSheet>
-        {overlay}
       </GestureHandlerRootView>
     </ModalLayer>
   )
@@ -75,8 +69,7 @@ function SheetHandle () {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  root: { flex: 1 },
-  backdrop: { backgroundColor: colors.backdrop },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   sheet: { borderTopWidth: BORDER_WIDTH, borderColor: colors.border, backgroundColor: colors.surface },
   handle: { alignItems: 'center', paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   dragIndicator: { width: 32, height: 4, backgroundColor: colors.border },

@@ -3,10 +3,15 @@ import { View } from 'react-native'
 import { findAtOutputFrame, hasSlotVideo } from '#core/editing/editor/timeline.js'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
+import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, getCardStyle, SPACING } from '#views/styles/tokens.js'
+import { abbreviateName } from '#views/texts/camera-names.js'
 
 import { usePlaybackValue } from './use-playback.js'
+
+// A button's gap, padding and swatch.
+const NAME_INSET = 3 * SPACING.sm + SPACING.xs
 
 /** The camera chosen at the playhead is outlined, and one with no picture in the rest of that segment is dashed. */
 export function AngleButtons ({ cameras, playback, timeline, onSelect }) {
@@ -14,9 +19,11 @@ export function AngleButtons ({ cameras, playback, timeline, onSelect }) {
   const colors = useColors()
   const span = usePlaybackValue(playback, ({ frame }) => findAtOutputFrame(timeline.spans, frame))
   const lastFrame = findAtOutputFrame(timeline.segments, span.outputStartFrame).outputEndFrame - 1
+  const [{ width }, handleLayout] = useLayoutSize()
+  const nameOptions = { names: cameras.map(({ name }) => name), width: width / cameras.length - NAME_INSET }
 
   return (
-    <View style={styles.row}>
+    <View style={styles.row} onLayout={handleLayout}>
       {cameras.map(({ slot, name }) => {
         const hasVideo = hasSlotVideo(timeline, slot, span.outputStartFrame, lastFrame)
         const color = hasVideo ? 'text' : 'textSecondary'
@@ -38,7 +45,7 @@ export function AngleButtons ({ cameras, playback, timeline, onSelect }) {
             <View style={styles.caption}>
               <View style={[styles.swatch, { backgroundColor: colors.slotColors[slot - 1] }]} />
               <AppText variant='label' color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
-                {hasVideo ? name : 'None'}
+                {hasVideo ? abbreviateName({ name, ...nameOptions }) : 'None'}
               </AppText>
             </View>
           </AppPressable>

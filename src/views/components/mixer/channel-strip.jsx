@@ -44,26 +44,28 @@ export function ChannelStrip ({ channel }) {
       <View style={styles.header}>
         <SlotChip slot={slot} />
         <View style={styles.title}>
-          <AppText variant='button' numberOfLines={1}>{name}</AppText>
-          <AppText variant='caption' color={warningText ? 'warning' : 'textSecondary'}>
+          <AppText variant='button' maxFontSizeMultiplier={1.3}>{name}</AppText>
+          <AppText variant='caption' color={warningText ? 'warning' : 'textSecondary'} maxFontSizeMultiplier={1.3}>
             {warningText ?? getMixText(channel)}
           </AppText>
         </View>
-        <Button
-          label={muteLabel}
-          aria-label={`${muteLabel} camera ${slot}`}
-          variant={enabled ? 'primary' : 'secondary'}
-          isCompact
-          style={styles.muteButton}
-          onPress={() => mixer.setEnabled(slot, !enabled)}
-        />
-        <Button
-          label='Solo'
-          aria-label={`Solo camera ${slot}`}
-          isCompact
-          isSelected={isSolo}
-          onPress={() => mixer.setSoloSlot(isSolo ? null : slot)}
-        />
+        <View style={styles.buttons}>
+          <Button
+            label={muteLabel}
+            aria-label={`${muteLabel} camera ${slot}`}
+            variant={enabled ? 'primary' : 'secondary'}
+            isCompact
+            style={styles.muteButton}
+            onPress={() => mixer.setEnabled(slot, !enabled)}
+          />
+          <Button
+            label='Solo'
+            aria-label={`Solo camera ${slot}`}
+            isCompact
+            isSelected={isSolo}
+            onPress={() => mixer.setSoloSlot(isSolo ? null : slot)}
+          />
+        </View>
       </View>
       <LevelMeter slot={slot} color={colors.slotColors[slot - 1]} style={styles.meter} />
       <View style={styles.controls}>
@@ -99,10 +101,11 @@ export function ChannelStrip ({ channel }) {
 
 const useStyles = createStylesHook((colors) => ({
   strip: { gap: SPACING.sm, paddingTop: SPACING.md, borderTopWidth: BORDER_WIDTH, borderColor: colors.border },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
-  muteButton: { minWidth: 80 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  title: { flexGrow: 100, flexBasis: 80 },
+  buttons: { flexGrow: 1, flexDirection: 'row', gap: SPACING.xs },
+  muteButton: { flexGrow: 1, minWidth: 72 },
   meter: { height: SPACING.sm, backgroundColor: colors.surfaceRaised },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  control: { flexGrow: 1, flexBasis: 224 }
+  control: { flexGrow: 1, flexBasis: 200 }
 }))

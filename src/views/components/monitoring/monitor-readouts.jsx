@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux'
 import { selectMonitoringProblem, selectMonitoringTools, selectScopeNames } from '#core/capture/monitoring/monitoring-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
-import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { createStylesHook } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
@@ -17,17 +16,16 @@ import { MonitorCanvas } from './monitor-canvas.jsx'
 const SCOPE_WIDTH = 112
 const SCOPE_HEIGHT = 56
 
-/** The scopes and the legend. They are laid out among the viewfinder's controls, and shrink rather than cover one. */
+/** The scopes and the legend. They shrink to fit the viewfinder, so they never cover a control. */
 export function MonitorReadouts () {
   const styles = useStyles()
-  const isLandscape = useIsLandscape()
   const scopeNames = useSelector(selectScopeNames)
   const hasLegend = useSelector((state) => selectMonitoringTools(state).falseColour)
   const problem = useSelector(selectMonitoringProblem)
   if (scopeNames.length === 0 && !hasLegend && !problem) return null
 
   return (
-    <View style={[styles.readouts, isLandscape ? styles.landscapeReadouts : styles.portraitReadouts]}>
+    <View style={styles.readouts}>
       {problem && <Badge role='status' label={getCodeText(problem).title} tone='warning' />}
       {hasLegend && !problem && <FalseColourLegend isCompact />}
       {scopeNames.length > 0 && <Scopes labels={scopeNames.map((name) => TOOL_LABELS[name])} />}
@@ -63,9 +61,7 @@ function Scopes ({ labels }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  readouts: { flexShrink: 1, alignItems: 'flex-start', gap: SPACING.xs, overflow: 'hidden', pointerEvents: 'none' },
-  portraitReadouts: { marginBottom: 'auto' },
-  landscapeReadouts: { flexShrink: 2, maxHeight: '100%' },
+  readouts: { maxHeight: '100%', flexShrink: 1, alignItems: 'flex-start', gap: SPACING.xs, overflow: 'hidden' },
   scopes: { maxWidth: '100%', flexShrink: 1, backgroundColor: colors.surfaceRaised },
   canvas: { height: SCOPE_HEIGHT, flexShrink: 1, overflow: 'hidden' },
   labels: { flexDirection: 'row', gap: SPACING.xs },

@@ -12,7 +12,7 @@ import { LevelIndicator } from './level-indicator.jsx'
 import { MonitorCanvas } from './monitor-canvas.jsx'
 
 const ASPECT_RATIOS = { landscape: 16 / 9, portrait: 9 / 16 }
-const ORIENTATION_POLL_INTERVAL_MS = 200
+export const ORIENTATION_POLL_INTERVAL_MS = 200
 
 /** The monitoring tools that lie on the picture. With none of them on, nothing is mounted. */
 export function VideoTools () {

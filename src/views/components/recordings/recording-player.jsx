@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native'
 import { serializeError } from '#core/foundation/common/app-error.js'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { useMediaUri } from '#views/hooks/use-media-uri.js'
+import { useMixerSuspension } from '#views/hooks/use-mixer-suspension.js'
 import { useServices } from '#views/hooks/use-runtime.js'
 import { useColors } from '#views/styles/theme.js'
 
@@ -22,6 +23,7 @@ export function RecordingPlayer ({ recording: { type, path, width, height } }) {
   const aspectRatio = width / height || DEFAULT_ASPECT_RATIO
   const reportError = (error) => setProblem(serializeError(error, failureCode))
   const uri = useMediaUri(path, reportError)
+  useMixerSuspension()
 
   if (problem) return <ProblemAlert problem={problem} />
 

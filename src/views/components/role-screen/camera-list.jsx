@@ -2,7 +2,9 @@ import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectHasHostLeft } from '#core/peers/membership/membership-slice.js'
-import { isCameraUsable, selectCameraStates, selectHasHostContact } from '#core/shoot/session/camera-state.js'
+import {
+  isCameraUsable, selectCameraStates, selectHasHostContact, selectLocalCameraState
+} from '#core/shoot/session/camera-state.js'
 import { selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
@@ -12,11 +14,9 @@ import { createStylesHook } from '#views/styles/theme.js'
 import { getCardStyle, SPACING } from '#views/styles/tokens.js'
 import { formatCameraStatus } from './camera-status-text.js'
 
-/** The host's cameras, on a Remote. Without the host their status is unknown, so none is shown. */
-export function CameraList () {
-  const styles = useStyles()
+/** The host's cameras. Without the host their status is unknown, so none is shown. */
+export function CameraList ({ rowStyle }) {
   const cameras = useSelector(selectCameraStates)
-  const onAirSlot = useSelector((state) => selectIsRolling(state) ? selectOnAirSlot(state) : null)
   const isHostConnected = useSelector(selectHasHostContact)
   const hasHostLeft = useSelector(selectHasHostLeft)
 
@@ -28,23 +28,38 @@ export function CameraList () {
   }
   if (cameras.length === 0) return <StatusMessage title='No cameras yet' message='Add a camera on the host.' />
 
-  return cameras.map((camera) => (
-    <View key={camera.slot} style={styles.row}>
+  return cameras.map((camera) => <CameraRow key={camera.slot} camera={camera} style={rowStyle} />)
+}
+
+export function LocalCameraRow () {
+  const camera = useSelector(selectLocalCameraState)
+  return camera && <CameraRow camera={camera} />
+}
+
+function CameraRow ({ camera, style }) {
+  const styles = useStyles()
+  const isSelected = useSelector((state) =>
+    selectIsRolling(state) && selectHasHostContact(state) && selectOnAirSlot(state) === camera.slot)
+
+  return (
+    <View style={[styles.row, style]}>
       <View style={styles.header}>
         <SlotChip slot={camera.slot} />
-        <AppText variant='heading' numberOfLines={1} style={styles.name}>{camera.name}</AppText>
-        {camera.slot === onAirSlot && <Badge label='ON AIR' tone={isCameraUsable(camera) ? 'tally' : 'warning'} />}
+        <AppText variant='heading' numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.name}>
+          {camera.name}
+        </AppText>
+        {isSelected && <Badge label='ON AIR' tone={isCameraUsable(camera) ? 'tally' : 'warning'} />}
       </View>
-      <AppText variant='caption' color={isCameraUsable(camera) ? 'textSecondary' : 'warning'}>
+      <AppText variant='caption' color={isCameraUsable(camera) ? 'textSecondary' : 'warning'} maxFontSizeMultiplier={1.3}>
         {formatCameraStatus(camera)}
       </AppText>
     </View>
-  ))
+  )
 }
 
 // Four rows fit a small phone, and a switch does not change their height.
 const useStyles = createStylesHook((colors) => ({
-  row: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, ...getCardStyle(colors) },
+  row: { justifyContent: 'center', paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs, ...getCardStyle(colors) },
   header: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { flex: 1 }
 }))

@@ -1,44 +1,76 @@
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { Badge } from '#views/components/common/badge.jsx'
+import { MixerPanel } from '#views/components/mixer/mixer-panel.jsx'
+import { useOpenPanel } from '#views/components/panel/panel-provider.jsx'
+import { SegmentStrip } from '#views/components/switcher/segment-strip.jsx'
 import { VoiceBadge } from '#views/components/voice/voice-badge.jsx'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
-import { SPACING } from '#views/styles/tokens.js'
+import { useIsTablet } from '#views/hooks/use-is-tablet.js'
+import { createStylesHook } from '#views/styles/theme.js'
+import { BORDER_WIDTH, SIDE_PANEL_STYLE, SPACING, STRIP_STYLE } from '#views/styles/tokens.js'
+
 import { AddDeviceButton } from './add-device-button.jsx'
 import { ShootToolbar } from './shoot-toolbar.jsx'
 
-/** The screens without a picture. `children` fill the space; `panel` is below them, or beside them in landscape. */
-export function ConsoleLayout ({ roleText, panel, children }) {
+const DOCK_STYLES = {
+  portrait: { list: { height: '30%', minHeight: 136 }, panel: { flex: 1.7 }, tablet: { flex: 1, flexDirection: 'row' } },
+  landscape: { list: { width: '36%', minWidth: 224 }, panel: SIDE_PANEL_STYLE, tablet: { width: '47%' } }
+}
+
+/**
+ * The layout of the Deck and the Remote. The dock is below `children`, or beside them in landscape. On a phone it holds
+ * the open panel, or else `list`. On a tablet it holds both, and its panel is the mixer unless another is open.
+ */
+export function ConsoleLayout ({ roleText, badge, list, bar, children }) {
+  const styles = useStyles()
   const isLandscape = useIsLandscape()
-  const header = (
-    <View style={styles.header}>
-      <ShootToolbar />
-      <AddDeviceButton isIconOnly />
-      <View style={styles.badges}>
-        <Badge label={roleText} />
-        <VoiceBadge />
-      </View>
-    </View>
-  )
+  const isTablet = useIsTablet()
+  const panel = useOpenPanel() ?? (isTablet && <MixerPanel />)
+  const phoneDockKind = panel ? 'panel' : 'list'
+  const dockStyle = DOCK_STYLES[isLandscape ? 'landscape' : 'portrait'][isTablet ? 'tablet' : phoneDockKind]
+  const hasSideToolbar = isLandscape && !isTablet
+  const toolbar = <><ShootToolbar /><AddDeviceButton /></>
+  const badges = <><Badge label={roleText} /><VoiceBadge />{badge}</>
 
   return (
-    <View style={[styles.container, isLandscape && styles.landscapeContainer]}>
-      {!isLandscape && header}
-      <View style={styles.main}>{children}</View>
-      <View style={[styles.panel, isLandscape && styles.landscapePanel]}>
-        {isLandscape && header}
-        {panel}
+    <>
+      <View style={[styles.area, hasSideToolbar && styles.row]}>
+        <View style={[styles.group, !hasSideToolbar && styles.header]}>
+          {toolbar}
+          {!hasSideToolbar && <View style={[styles.badges, styles.headerBadges]}>{badges}</View>}
+        </View>
+        <View style={[styles.area, isLandscape && styles.row]}>
+          <View style={[styles.area, styles.main]}>
+            {hasSideToolbar && !list && <View style={styles.badges}>{badges}</View>}
+            {children}
+          </View>
+          {(panel || list) && (
+            <View style={[styles.group, dockStyle]}>
+              {hasSideToolbar && !panel && <View style={styles.badges}>{badges}</View>}
+              {list && (isTablet || !panel) && (
+                <ScrollView style={styles.list} contentContainerStyle={styles.listContent}>{list}</ScrollView>
+              )}
+              {panel && <View style={styles.panel}>{panel}</View>}
+            </View>
+          )}
+        </View>
       </View>
-    </View>
+      <View style={STRIP_STYLE}><SegmentStrip /></View>
+      {bar}
+    </>
   )
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-  landscapeContainer: { flexDirection: 'row-reverse', gap: SPACING.md, paddingHorizontal: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  badges: { flex: 1, flexDirection: 'row-reverse', flexWrap: 'wrap', columnGap: SPACING.xs },
-  main: { flex: 1, gap: SPACING.sm },
-  panel: { maxHeight: '55%', gap: SPACING.sm },
-  landscapePanel: { width: 312, maxHeight: '100%' }
-})
+const useStyles = createStylesHook((colors) => ({
+  area: { flex: 1, gap: SPACING.sm },
+  group: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  headerBadges: { flex: 1, flexDirection: 'row-reverse' },
+  main: { minHeight: 144 },
+  list: { flex: 1, borderWidth: BORDER_WIDTH, borderColor: colors.border },
+  listContent: { padding: SPACING.sm },
+  panel: { flex: 2.3 }
+}))

@@ -17,19 +17,18 @@ import { formatDuration } from '#views/texts/format.js'
 const TIMECODE_INTERVAL_MS = 75
 const ELAPSED_INTERVAL_MS = 200
 const LIMIT_WARNING_MS = 30_000
+const CAPTION_PROPS = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
 const INACTIVE_TEXTS = { starting: 'Starting', stopped: 'NOT RECORDING', unknown: 'No contact' }
 
-/** The shared timecode, above the elapsed time or the next take's number. A tick renders one text only. */
-export function RunningTimecode ({ isLarge, style }) {
+/** The shared timecode, with the elapsed time or the next take's number. A tick renders one text only. */
+export function RunningTimecode ({ isLarge }) {
   const styles = useStyles()
   const isRolling = useSelector(selectIsRolling)
 
   return (
-    <View role='timer' aria-label='Timecode' style={[styles.container, style]}>
-      <TimecodeText style={isLarge && styles.largeTimecode} />
-      <View style={styles.status}>
-        {isRolling ? <RecordingIndicator /> : <NextTakeText />}
-      </View>
+    <View role='timer' aria-label='Timecode' style={[styles.container, !isLarge && styles.row]}>
+      <TimecodeText style={isLarge ? styles.largeTimecode : styles.timecode} />
+      {isRolling ? <RecordingIndicator /> : <NextTakeText />}
     </View>
   )
 }
@@ -47,13 +46,13 @@ function TimecodeText ({ style }) {
 }
 
 /** REC and its time show only while frames are known to be written. */
-function RecordingIndicator () {
+export function RecordingIndicator () {
   const styles = useStyles()
   const state = useSelector(selectIndicatorState)
-  if (state === 'recording') return <><View style={styles.recordingDot} /><ElapsedText /></>
+  if (state === 'recording') return <View style={styles.status}><View style={styles.dot} /><ElapsedText /></View>
 
   return (
-    <AppText variant='caption' color={state === 'starting' ? 'text' : 'warning'} maxFontSizeMultiplier={1.2}>
+    <AppText {...CAPTION_PROPS} color={state === 'starting' ? 'text' : 'warning'}>
       {INACTIVE_TEXTS[state]}
     </AppText>
   )
@@ -66,7 +65,7 @@ function ElapsedText () {
   const isNearLimit = limitMs !== null && limitMs - elapsedMs <= LIMIT_WARNING_MS
 
   return (
-    <AppText variant='caption' color={isNearLimit ? 'warning' : 'text'} maxFontSizeMultiplier={1.2}>
+    <AppText {...CAPTION_PROPS} color={isNearLimit ? 'warning' : 'text'}>
       {limitMs === null ? `REC ${formatDuration(elapsedMs)}` : `REC ${formatDuration(limitMs - elapsedMs)} left`}
     </AppText>
   )
@@ -77,15 +76,17 @@ function NextTakeText () {
   const limitMs = useSelector(selectTakeLimitMs)
 
   return (
-    <AppText variant='caption' color='textSecondary' maxFontSizeMultiplier={1.2}>
+    <AppText {...CAPTION_PROPS} color='textSecondary'>
       {limitMs === null ? `Take ${takeNumber}` : `Take ${takeNumber} · ${formatDuration(limitMs)} max`}
     </AppText>
   )
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { alignItems: 'center', justifyContent: 'center' },
+  container: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  timecode: { flexShrink: 0, fontSize: 16, lineHeight: 20 },
   largeTimecode: { fontSize: 40, lineHeight: 48 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  recordingDot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.tally }
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.tally }
 }))

@@ -5,10 +5,10 @@ import { useSelector } from 'react-redux'
 
 import { selectIsHost } from '#core/peers/membership/membership-slice.js'
 import { Button } from '#views/components/common/button.jsx'
-import { SheetButton } from '#views/components/common/sheet-button.jsx'
+import { PanelButton } from '#views/components/panel/panel-button.jsx'
 import { MixerButton } from '#views/components/mixer/mixer-button.jsx'
-import { HostSheet } from './host-sheet.jsx'
-import { MemberSheet } from './member-sheet.jsx'
+import { HostPanel } from './host-panel.jsx'
+import { MemberPanel } from './member-panel.jsx'
 
 /** The icon buttons that every role screen has. The parent lays them out. */
 export function ShootToolbar () {
@@ -18,7 +18,7 @@ export function ShootToolbar () {
   return (
     <>
       <Button label='Back' icon={ChevronLeft} isIconOnly ignoresSecondTap onPress={() => navigation.goBack()} />
-      <SheetButton label='Shoot setup' icon={TabletSmartphone} isIconOnly sheet={isHost ? HostSheet : MemberSheet} />
+      <PanelButton label='Shoot setup' icon={TabletSmartphone} isIconOnly panel={isHost ? HostPanel : MemberPanel} />
       <MixerButton />
     </>
   )

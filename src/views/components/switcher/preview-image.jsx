@@ -12,7 +12,6 @@ import { createStylesHook } from '#views/styles/theme.js'
 
 // Each frame is drawn over its predecessors, which cover the time that it takes to decode.
 const RETAINED_FRAME_COUNT = 2
-const STATE_TEXTS = { stopped: 'NOT RECORDING', unknown: 'Reconnecting' }
 
 /** One camera's live picture, fitted. A frame renders this component only. */
 export function PreviewImage ({ camera, isEnlarged }) {
@@ -40,22 +39,23 @@ export function PreviewImage ({ camera, isEnlarged }) {
       {frames.map(({ key, source }) => (
         <Image key={key} source={source} resizeMode='contain' fadeDuration={0} style={StyleSheet.absoluteFill} />
       ))}
-      {(!isLive || camera.state === 'stopped') && <StaleOverlay camera={camera} />}
+      {(!isLive || camera.state === 'stopped') && <StaleOverlay camera={camera} isEnlarged={isEnlarged} />}
     </View>
   )
 }
 
-function StaleOverlay ({ camera }) {
+function StaleOverlay ({ camera, isEnlarged }) {
   const styles = useStyles()
   const isLeadOverheated =
     useSelector((state) => selectCameras(state).some((other) => other.isLocal && isOverheated(other)))
   const staleText = isLeadOverheated || isOverheated(camera) ? 'Too hot' : 'Not live'
   const connectedText = useIsCapabilityMissing(camera, 'previews') ? 'Needs update' : staleText
+  const stateTexts = { stopped: isEnlarged ? 'NOT RECORDING' : 'NOT REC', unknown: 'Reconnecting' }
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <AppText variant='caption' color='warning' maxFontSizeMultiplier={1}>
-        {camera.reason === 'left' ? 'Left' : STATE_TEXTS[camera.state] ?? connectedText}
+        {camera.reason === 'left' ? 'Left' : stateTexts[camera.state] ?? connectedText}
       </AppText>
     </View>
   )

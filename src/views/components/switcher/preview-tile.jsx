@@ -7,12 +7,15 @@ import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { LevelMeter } from '#views/components/role-screen/level-meter.jsx'
+import { useCameraName } from '#views/hooks/use-camera-name.js'
+import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { useSlotCamera } from '#views/hooks/use-slot-camera.js'
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH, PRESSED_OPACITY, SPACING } from '#views/styles/tokens.js'
 
 import { PreviewImage } from './preview-image.jsx'
 
+const NAME_WIDTH_FRACTION = 0.85
 const CAPTION_PROPS = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1 }
 
 /** A small preview. While `isEnlarged`, its picture is in the viewfinder instead. */
@@ -20,6 +23,8 @@ export function PreviewTile ({ slot, isEnlarged, onPress }) {
   const styles = useStyles()
   const camera = useSlotCamera(slot)
   const isSelected = useSelector((state) => selectIsRolling(state) && selectOnAirSlot(state) === slot)
+  const [{ width }, handleLayout] = useLayoutSize()
+  const name = useCameraName(camera, width * NAME_WIDTH_FRACTION)
   if (!camera) return <View style={styles.cell} />
 
   const isOnAir = isSelected && isCameraUsable(camera)
@@ -31,13 +36,14 @@ export function PreviewTile ({ slot, isEnlarged, onPress }) {
       aria-label={`Preview ${slot}, ${camera.name}${isOnAir ? ', on air' : ''}`}
       aria-expanded={isEnlarged}
       style={({ pressed }) => [styles.cell, styles.tile, pressed && styles.pressed]}
+      onLayout={handleLayout}
       onPress={onPress}
     >
       {isEnlarged
         ? <AppText {...CAPTION_PROPS} color='textSecondary'>Enlarged</AppText>
         : <PreviewImage camera={camera} />}
       <SlotChip slot={slot} style={styles.chip} />
-      <AppText {...CAPTION_PROPS} style={[styles.caption, styles.name]}>{camera.name}</AppText>
+      <AppText {...CAPTION_PROPS} style={[styles.caption, styles.name]}>{name}</AppText>
       {isConnected && camera.batteryPct !== null && (
         <AppText {...CAPTION_PROPS} style={[styles.caption, styles.battery]}>{camera.batteryPct}%</AppText>
       )}
@@ -55,7 +61,7 @@ const useStyles = createStylesHook((colors) => ({
   tallyBorder: { margin: -3, borderWidth: 3, borderColor: colors.tally },
   chip: { position: 'absolute', top: 0, left: 0, width: 18, height: 18 },
   caption: { position: 'absolute', paddingHorizontal: SPACING.xs, fontSize: 11, backgroundColor: colors.backdrop },
-  name: { bottom: 0, left: 0, maxWidth: '85%' },
+  name: { bottom: 0, left: 0, maxWidth: `${NAME_WIDTH_FRACTION * 100}%` },
   battery: { top: 0, right: 0 },
   meter: { position: 'absolute', top: 20, right: SPACING.xs, bottom: SPACING.xs }
 }))

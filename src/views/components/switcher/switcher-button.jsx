@@ -2,20 +2,25 @@ import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { clampValue } from '#core/foundation/common/numbers.js'
 import { isCameraUsable } from '#core/shoot/session/camera-state.js'
 import { selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { getShortStateText, listCameraResources } from '#views/components/role-screen/camera-status-text.js'
 import { LevelMeter } from '#views/components/role-screen/level-meter.jsx'
+import { useCameraName } from '#views/hooks/use-camera-name.js'
 import { useIsCapabilityMissing } from '#views/hooks/use-is-capability-missing.js'
+import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useSlotCamera } from '#views/hooks/use-slot-camera.js'
 import { useTouchDown } from '#views/hooks/use-touch-down.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
-import { getCardStyle, SPACING } from '#views/styles/tokens.js'
+import { BORDER_WIDTH, getCardStyle, SPACING } from '#views/styles/tokens.js'
 
 const MIN_BUTTON_SIZE = 64
+const MIN_DETAILS_SIZE = 110
+const TEXT_INSET = 2 * (SPACING.xs + BORDER_WIDTH)
 
 function getStatusText ({ camera, isSelected, isRolling }) {
   if (!camera) return 'empty'
@@ -27,7 +32,7 @@ function getStatusText ({ camera, isSelected, isRolling }) {
  * One slot's button. It switches as the touch lands. An empty one opens pairing; during a take it must be held, so that
  * a stray tap never hides the switcher.
  */
-export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
+export function SwitcherButton ({ slot, style }) {
   const styles = useStyles()
   const colors = useColors()
   const navigation = useNavigation()
@@ -37,6 +42,10 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
   const lacksLevels = useIsCapabilityMissing(camera, 'audio-levels')
   const isSelected = useSelector((state) => selectOnAirSlot(state) === slot)
   const isRolling = useSelector(selectIsRolling)
+  const [{ width, height }, handleLayout] = useLayoutSize()
+  const name = useCameraName(camera, width - TEXT_INSET)
+  const numberSize = clampValue(Math.round(height * 0.4) - 20, 28, 120)
+  const hasDetails = Math.min(width, height) >= MIN_DETAILS_SIZE
 
   const isConnected = Boolean(camera) && camera.state !== 'unknown'
   const hasFault = isConnected && !isCameraUsable(camera)
@@ -70,6 +79,7 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
         isSelected && isRolling && styles.onAirBorder,
         style
       ]}
+      onLayout={handleLayout}
       {...(camera ? touchDownProps : pairingProps)}
     >
       <View style={[styles.swatch, { backgroundColor: isConnected ? colors.slotColors[slot - 1] : colors.border }]} />
@@ -81,7 +91,7 @@ export function SwitcherButton ({ slot, numberSize, hasDetails, style }) {
       >
         {slot}
       </AppText>
-      <AppText {...captionProps} color={color} style={styles.text}>{camera?.name ?? emptyText}</AppText>
+      <AppText {...captionProps} color={color} style={styles.text}>{name ?? emptyText}</AppText>
       <AppText {...captionProps} variant='label' color={hasFault ? 'warning' : captionProps.color} style={styles.text}>
         {statusText}
       </AppText>

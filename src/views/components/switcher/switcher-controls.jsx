@@ -1,22 +1,25 @@
 import { StyleSheet, View } from 'react-native'
 
-import { RunningTimecode } from '#views/components/role-screen/running-timecode.jsx'
 import { TakeButton } from '#views/components/role-screen/take-button.jsx'
+import { StatusLine } from '#views/components/status-line/status-line.jsx'
+import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { SPACING } from '#views/styles/tokens.js'
 
 import { SwitcherActions } from './switcher-actions.jsx'
 
 /**
  * The bar of the Lead and the Deck. Cut is in the corner farthest from the switching thumb, and Mark in the nearest.
- * `isStacked` puts the timecode above the buttons.
+ * The status line is between them, or above them in portrait.
  */
-export function SwitcherControls ({ side, isStacked }) {
+export function SwitcherControls ({ side }) {
+  const isLandscape = useIsLandscape()
+
   return (
     <>
-      {isStacked && <RunningTimecode />}
+      {!isLandscape && <StatusLine />}
       <View style={[styles.row, side === 'left' && styles.mirrored]}>
-        <TakeButton style={styles.takeButton} />
-        <View style={styles.centre}>{!isStacked && <RunningTimecode />}</View>
+        <TakeButton style={[styles.takeButton, isLandscape && styles.landscapeTakeButton]} />
+        <View style={styles.centre}>{isLandscape && <StatusLine />}</View>
         <SwitcherActions />
       </View>
     </>
@@ -24,8 +27,9 @@ export function SwitcherControls ({ side, isStacked }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   mirrored: { flexDirection: 'row-reverse' },
-  takeButton: { width: 96, minWidth: 76, flexShrink: 1 },
-  centre: { flexGrow: 1 }
+  takeButton: { width: '28%', minWidth: 76 },
+  landscapeTakeButton: { width: '15%' },
+  centre: { flex: 1 }
 })

@@ -1,25 +1,31 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import { clampValue } from '#core/foundation/common/numbers.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
+import { useIsTablet } from '#views/hooks/use-is-tablet.js'
 import { SPACING } from '#views/styles/tokens.js'
 
 import { SwitcherButton } from './switcher-button.jsx'
+import { SwitcherGrid } from './switcher-grid.jsx'
 
-const TABLET_MIN_EDGE = 600
+const MIN_HEIGHT = 288
+const MAX_HEIGHT = 376
 
-/** The Lead's column of buttons. It never grows beyond a thumb's reach. */
+/** The Lead's buttons, within a thumb's reach: a column on a phone, and a grid in the corner of a tablet. */
 export function SwitcherRail () {
   const { width, height } = useWindowDimensions()
-  const isTablet = Math.min(width, height) >= TABLET_MIN_EDGE
+  if (useIsTablet()) return <View style={styles.tabletGrid}><SwitcherGrid /></View>
 
+  // It depends on the window alone, so the buttons stay under the thumb when a panel opens.
+  const railHeight = width > height ? '100%' : clampValue(height * 0.45, MIN_HEIGHT, MAX_HEIGHT)
   return (
-    <View role='group' aria-label='Switcher' style={[styles.rail, isTablet && styles.tabletRail]}>
-      {SLOTS.map((slot) => <SwitcherButton key={slot} slot={slot} numberSize={isTablet ? 44 : 28} />)}
+    <View role='group' aria-label='Switcher' style={[styles.rail, { height: railHeight }]}>
+      {SLOTS.map((slot) => <SwitcherButton key={slot} slot={slot} />)}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  rail: { width: 88, height: '100%', maxHeight: 376, gap: SPACING.sm },
-  tabletRail: { width: 120, maxHeight: 480 }
+  rail: { width: 88, maxHeight: MAX_HEIGHT, gap: SPACING.sm },
+  tabletGrid: { height: 272 }
 })

@@ -11,13 +11,15 @@ import { getCodeText } from '#views/texts/code-texts.js'
 
 import { OpenShootButton } from './open-shoot-button.jsx'
 
+const COMPACT_PROPS = { variant: 'caption', maxFontSizeMultiplier: 1.3 }
+
 function listProblemTexts (cameras) {
   const texts = cameras.filter(({ problem }) => problem).map(({ problem }) => getCodeText(problem))
   return [...new Map(texts.map((text) => [text.title, text])).values()]
 }
 
 /**
- * Each camera's progress for one take. Problems come first, so that a short tray shows them without scrolling.
+ * Each camera's progress for one take. Problems and their buttons come first, so that a short list shows them.
  * `isCompact` leaves out the advice, and offers to skip only a stalled camera.
  */
 export function CameraTransfers ({ transfer: { take, cameras }, isCompact }) {
@@ -29,7 +31,7 @@ export function CameraTransfers ({ transfer: { take, cameras }, isCompact }) {
     <View style={{ gap: isCompact ? SPACING.xs : SPACING.sm }}>
       {listProblemTexts(cameras).map(({ title, message, tone }) => (
         <View key={title} aria-live='polite'>
-          <AppText variant={isCompact ? 'caption' : 'body'} color={tone === 'info' ? 'textSecondary' : 'warning'}>
+          <AppText {...isCompact && COMPACT_PROPS} color={tone === 'info' ? 'textSecondary' : 'warning'}>
             {title}
           </AppText>
           {!isCompact && <AppText variant='caption' color='textSecondary'>{message}</AppText>}
@@ -37,6 +39,14 @@ export function CameraTransfers ({ transfer: { take, cameras }, isCompact }) {
       ))}
       {isWaitingForShoot({ cameras }) && <OpenShootButton take={take} />}
       <TransferUnlockButton isCompact />
+      {[...new Set(skippableCameras.map(({ slot }) => slot))].map((slot) => (
+        <Button
+          key={slot}
+          label={`Continue without camera ${slot}`}
+          isCompact
+          onPress={() => takes.continueWithoutCamera({ takeId: take.id, slot })}
+        />
+      ))}
       <View style={styles.bars}>
         {cameras.map(({ deviceId, slot, fraction, isComplete, isReceived }) => (
           <View key={deviceId} style={styles.row}>
@@ -48,14 +58,6 @@ export function CameraTransfers ({ transfer: { take, cameras }, isCompact }) {
           </View>
         ))}
       </View>
-      {[...new Set(skippableCameras.map(({ slot }) => slot))].map((slot) => (
-        <Button
-          key={slot}
-          label={`Continue without camera ${slot}`}
-          isCompact
-          onPress={() => takes.continueWithoutCamera({ takeId: take.id, slot })}
-        />
-      ))}
     </View>
   )
 }

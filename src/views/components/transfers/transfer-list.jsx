@@ -2,52 +2,38 @@ import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { isTakeEditable, listClipProblems } from '#core/library/takes/take.js'
-import { selectTakeById } from '#core/library/takes/takes-slice.js'
-import { selectIncomingTransfers } from '#core/library/transfers/transfer-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { SPACING } from '#views/styles/tokens.js'
-import { getCodeText } from '#views/texts/code-texts.js'
+import { describeArrival } from '#views/texts/arrival-texts.js'
 import { formatTimeLeft } from '#views/texts/format.js'
 
+import { selectArrivals } from './arrival-selectors.js'
 import { CameraTransfers } from './camera-transfers.jsx'
+import { useReadyTake } from './last-take-provider.jsx'
 
-function describeArrival (take, transfers) {
-  if (transfers.some((transfer) => transfer.take.id === take.id)) return 'A copy is missing'
-  const [problem] = listClipProblems(take)
-  return problem ? getCodeText(problem).title : '100% arrived'
-}
+const CAPTION_PROPS = { variant: 'caption', color: 'textSecondary', maxFontSizeMultiplier: 1.3 }
 
-/** The last take once it can be edited, then each take that is still receiving, newest first. */
-export function TransferList ({ lastTakeId }) {
-  const navigation = useNavigation()
-  const lastTake = useSelector((state) => selectTakeById(state, lastTakeId))
-  const transfers = useSelector(selectIncomingTransfers)
+/** The arrivals: the last take once it can be edited, then each take that is still receiving, newest first. */
+export function TransferList () {
+  const readyTake = useReadyTake()
+  const arrivals = useSelector(selectArrivals)
 
   return (
-    <View style={styles.list}>
-      {lastTake && isTakeEditable(lastTake) && (
-        <View style={styles.header}>
-          <View style={styles.title}>
-            <AppText variant='button'>Take {lastTake.number} is ready</AppText>
-            <AppText variant='caption' color='textSecondary'>
-              {describeArrival(lastTake, transfers)}
-            </AppText>
-          </View>
-          <Button
-            label='Edit'
-            aria-label={`Edit take ${lastTake.number}`}
-            variant='primary'
-            onPress={() => navigation.navigate('Editor', { takeId: lastTake.id })}
-          />
+    <View role='group' aria-label='Arrivals' style={styles.list}>
+      {(readyTake || arrivals.length === 0) && (
+        <View style={styles.transfer}>
+          <AppText {...CAPTION_PROPS} variant='label'>Arrivals</AppText>
+          {readyTake
+            ? <ReadyTake take={readyTake} />
+            : <AppText {...CAPTION_PROPS}>Each camera’s copy arrives here after Cut.</AppText>}
         </View>
       )}
-      {transfers.filter(({ take }) => !isTakeEditable(take)).reverse().map((transfer) => (
+      {arrivals.map((transfer) => (
         <View key={transfer.take.id} style={styles.transfer}>
           <View style={styles.header}>
-            <AppText variant='label' color='textSecondary' style={styles.title}>Take {transfer.take.number}</AppText>
-            <AppText variant='caption' color='textSecondary'>{formatTimeLeft(transfer.secondsLeft)}</AppText>
+            <AppText {...CAPTION_PROPS} variant='label'>Arriving: take {transfer.take.number}</AppText>
+            <AppText {...CAPTION_PROPS}>{formatTimeLeft(transfer.secondsLeft)}</AppText>
           </View>
           <CameraTransfers transfer={transfer} isCompact />
         </View>
@@ -56,9 +42,36 @@ export function TransferList ({ lastTakeId }) {
   )
 }
 
+function ReadyTake ({ take }) {
+  const navigation = useNavigation()
+  const { title, detail, tone } = describeArrival(take)
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.title}>
+        <AppText variant='button' maxFontSizeMultiplier={1.3}>{title}</AppText>
+        <AppText {...CAPTION_PROPS} color={tone === 'warning' ? 'warning' : 'textSecondary'}>{detail}</AppText>
+      </View>
+      <Button
+        label='Edit'
+        aria-label={`Edit take ${take.number}`}
+        variant='primary'
+        isCompact
+        onPress={() => navigation.navigate('Editor', { takeId: take.id })}
+      />
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
   list: { gap: SPACING.md },
   transfer: { gap: SPACING.xs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm
+  },
   title: { flex: 1 }
 })

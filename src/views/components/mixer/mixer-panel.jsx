@@ -5,7 +5,7 @@ import { selectMixerChannels, selectNeedsHeadphones } from '#core/realtime/mixer
 import { selectMixer } from '#core/realtime/mixer/mixer-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
-import { Sheet } from '#views/components/common/sheet.jsx'
+import { Panel } from '#views/components/panel/panel.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { CapabilityAlerts } from '#views/components/link/capability-alerts.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
@@ -15,11 +15,11 @@ import { ChannelStrip } from './channel-strip.jsx'
 
 const EMPTY_MESSAGE = 'Each camera in the shoot appears here. Start in Shoot setup.'
 
-export function MixerSheet ({ onClose }) {
+export function MixerPanel ({ onClose }) {
   const channels = useSelector(selectMixerChannels)
 
   return (
-    <Sheet title='Mixer' onClose={onClose}>
+    <Panel title='Mixer' onClose={onClose}>
       {channels.length === 0
         ? <StatusMessage icon={MicOff} title='No microphones yet' message={EMPTY_MESSAGE} />
         : <OutputStatus />}
@@ -28,7 +28,7 @@ export function MixerSheet ({ onClose }) {
       )}
       <CapabilityAlerts capability='mixer' />
       {channels.map((channel) => <ChannelStrip key={channel.slot} channel={channel} />)}
-    </Sheet>
+    </Panel>
   )
 }
 

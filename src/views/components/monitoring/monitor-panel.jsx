@@ -10,7 +10,7 @@ import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { OptionGroup } from '#views/components/common/option-group.jsx'
 import { Section } from '#views/components/common/section.jsx'
-import { Sheet } from '#views/components/common/sheet.jsx'
+import { Panel } from '#views/components/panel/panel.jsx'
 import { SliderField } from '#views/components/common/slider-field.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
@@ -18,13 +18,13 @@ import { TOOL_LABELS } from '#views/texts/monitoring-texts.js'
 
 import { FalseColourLegend } from './false-colour-legend.jsx'
 
-export function MonitorSheet ({ onClose }) {
+export function MonitorPanel ({ onClose }) {
   const { monitoring } = useControllers()
   const { tools, zebraIre } = useSelector(selectMonitoringSettings)
   const problem = useSelector(selectMonitoringProblem)
 
   return (
-    <Sheet title='Monitor' isPanel onClose={onClose}>
+    <Panel title='Monitor' onClose={onClose}>
       {problem && <ProblemAlert problem={problem} />}
       <Section title='Focus and framing'>
         <ToolButtons names={['loupe', 'peaking', 'grid', 'level']} />
@@ -45,7 +45,7 @@ export function MonitorSheet ({ onClose }) {
         {tools.falseColour && <FalseColourLegend />}
       </Section>
       <LutSection />
-    </Sheet>
+    </Panel>
   )
 }
 

@@ -6,7 +6,7 @@ import { selectCameraPreferences } from '#core/capture/camera/camera-slice.js'
 import { BUILT_IN_MICROPHONE_ID } from '#core/foundation/services/camera-settings.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
-import { Sheet } from '#views/components/common/sheet.jsx'
+import { Panel } from '#views/components/panel/panel.jsx'
 import { LocalLevelMeter } from '#views/components/role-screen/level-meter.jsx'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useColors } from '#views/styles/theme.js'
@@ -25,7 +25,7 @@ function useMicrophones () {
   return microphones
 }
 
-export function MicrophoneSheet ({ onClose }) {
+export function MicrophonePanel ({ onClose }) {
   const colors = useColors()
   const { camera } = useControllers()
   const microphones = useMicrophones()
@@ -33,7 +33,7 @@ export function MicrophoneSheet ({ onClose }) {
   const activeId = microphones.some(({ id }) => id === micId) ? micId : BUILT_IN_MICROPHONE_ID
 
   return (
-    <Sheet title='Microphone' isPanel onClose={onClose}>
+    <Panel title='Microphone' onClose={onClose}>
       <LocalLevelMeter />
       {microphones.map(({ id, name, kind }) => (
         <ListRow
@@ -49,6 +49,6 @@ export function MicrophoneSheet ({ onClose }) {
       <AppText variant='caption' color='textSecondary'>
         A microphone appears here when you plug it in or connect it.
       </AppText>
-    </Sheet>
+    </Panel>
   )
 }

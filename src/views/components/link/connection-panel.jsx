@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 import { selectIsHost } from '#core/peers/membership/membership-slice.js'
 import { selectRouteKind } from '#core/peers/route/route-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
-import { Sheet } from '#views/components/common/sheet.jsx'
+import { Panel } from '#views/components/panel/panel.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { usePolledValue } from '#views/hooks/use-polled-value.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
@@ -19,14 +19,14 @@ const ROUTE_KIND_TEXTS = {
   group: 'Using a Wi-Fi network made by an Android phone in this shoot. No router is needed.'
 }
 
-export function ConnectionSheet ({ onClose }) {
+export function ConnectionPanel ({ onClose }) {
   const { linkStatus } = useControllers()
   const connections = usePolledValue(linkStatus.listConnections, REFRESH_INTERVAL_MS)
   const routeKind = useSelector(selectRouteKind)
   const nextStep = useSelector(selectIsHost) ? 'Add a device' : 'Join a shoot'
 
   return (
-    <Sheet title='Connections' onClose={onClose}>
+    <Panel title='Connections' onClose={onClose}>
       {connections.length === 0 && (
         <StatusMessage icon={Unplug} title='No connections yet' message={`Choose “${nextStep}” to connect one.`} />
       )}
@@ -34,6 +34,6 @@ export function ConnectionSheet ({ onClose }) {
       {routeKind && connections.some(({ stats }) => stats?.transport === 'wifi') && (
         <AppText variant='caption' color='textSecondary'>{ROUTE_KIND_TEXTS[routeKind]}</AppText>
       )}
-    </Sheet>
+    </Panel>
   )
 }

@@ -9,15 +9,16 @@ import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
 import { Section } from '#views/components/common/section.jsx'
-import { SheetButton } from '#views/components/common/sheet-button.jsx'
-import { Sheet } from '#views/components/common/sheet.jsx'
-import { ConnectionSheet } from '#views/components/link/connection-sheet.jsx'
+import { PanelButton } from '#views/components/panel/panel-button.jsx'
+import { Panel } from '#views/components/panel/panel.jsx'
+import { ConnectionPanel } from '#views/components/link/connection-panel.jsx'
 import { SwitcherSettings } from '#views/components/switcher/switcher-settings.jsx'
+import { VoiceToggle } from '#views/components/voice/voice-toggle.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatFps } from '#views/texts/format.js'
 import { MemberRow } from './member-row.jsx'
 
-export function HostSheet ({ onClose }) {
+export function HostPanel ({ onClose }) {
   const navigation = useNavigation()
   const { session } = useControllers()
   const members = useSelector(selectMembers)
@@ -30,10 +31,10 @@ export function HostSheet ({ onClose }) {
   }
 
   return (
-    <Sheet title='Shoot setup' onClose={onClose}>
+    <Panel title='Shoot setup' onClose={onClose}>
       <ButtonRow>
         <Button label='Add a device' icon={Plus} variant='primary' onPress={handleAddDevice} />
-        <SheetButton label='Connections' sheet={ConnectionSheet} />
+        <PanelButton label='Connections' panel={ConnectionPanel} isNested />
       </ButtonRow>
       {members.length > 0 && (
         <Section title='In this shoot'>
@@ -48,7 +49,8 @@ export function HostSheet ({ onClose }) {
         disabled={isRolling}
         onChange={(value) => session.setTakeFps(value)}
       />
+      <VoiceToggle />
       <SwitcherSettings />
-    </Sheet>
+    </Panel>
   )
 }

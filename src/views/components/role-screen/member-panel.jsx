@@ -8,9 +8,10 @@ import { AppText } from '#views/components/common/app-text.jsx'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
-import { SheetButton } from '#views/components/common/sheet-button.jsx'
-import { Sheet } from '#views/components/common/sheet.jsx'
-import { ConnectionSheet } from '#views/components/link/connection-sheet.jsx'
+import { PanelButton } from '#views/components/panel/panel-button.jsx'
+import { Panel } from '#views/components/panel/panel.jsx'
+import { ConnectionPanel } from '#views/components/link/connection-panel.jsx'
+import { VoiceToggle } from '#views/components/voice/voice-toggle.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { ROLE_LABELS } from '#views/texts/device-labels.js'
 import { CONNECTION_TEXTS } from './camera-status-text.js'
@@ -20,7 +21,7 @@ import { selectLeaveWarning } from './leave-warning.js'
 const describeHost = ({ role, connection }) => `Hosting as ${ROLE_LABELS[role]} · ${CONNECTION_TEXTS[connection]}`
 
 /** The shoot as a camera or Remote sees it. */
-export function MemberSheet ({ onClose }) {
+export function MemberPanel ({ onClose }) {
   const navigation = useNavigation()
   const { membership } = useControllers()
   const host = useSelector(selectHost)
@@ -41,18 +42,19 @@ export function MemberSheet ({ onClose }) {
   }
 
   return (
-    <Sheet title='Shoot setup' onClose={onClose}>
+    <Panel title='Shoot setup' onClose={onClose}>
       {host
         ? <ListRow title={host.name} description={describeHost(host)} />
         : <AppText color='textSecondary'>This device is not in a shoot. Join a Lead Camera or a Deck nearby.</AppText>}
       {isRecording && <AppText color='textSecondary'>Stop recording before you join or leave a shoot.</AppText>}
       <ButtonRow>
-        {host && <SheetButton label='Connections' sheet={ConnectionSheet} />}
+        {host && <PanelButton label='Connections' panel={ConnectionPanel} isNested />}
         {host
           ? <Button label='Leave the shoot' disabled={isRecording} onPress={handleLeave} />
           : <Button label='Find a shoot' variant='primary' disabled={isRecording} onPress={handleJoin} />}
       </ButtonRow>
+      <VoiceToggle />
       {isConfirming && <LeaveDialog warning={warning} onConfirm={leaveHost} onCancel={() => setIsConfirming(false)} />}
-    </Sheet>
+    </Panel>
   )
 }

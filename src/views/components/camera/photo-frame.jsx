@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native'
+
+import { ORIENTATION_POLL_INTERVAL_MS } from '#views/components/monitoring/video-tools.jsx'
+import { useLayoutSize } from '#views/hooks/use-layout-size.js'
+import { usePolledValue } from '#views/hooks/use-polled-value.js'
+import { useServices } from '#views/hooks/use-runtime.js'
+import { createStylesHook } from '#views/styles/theme.js'
+import { BORDER_WIDTH } from '#views/styles/tokens.js'
+
+import { computePhotoFrame } from './photo-frame-geometry.js'
+
+/** Outlines what a photo of `aspect` holds, and dims the rest of `children`. Without `aspect` they fill the parent. */
+export function PhotoFrame ({ aspect, children }) {
+  const styles = useStyles()
+  const { camera } = useServices()
+  const [availableSize, handleLayout] = useLayoutSize()
+  const orientation = usePolledValue(() => aspect && camera.getOrientation(), ORIENTATION_POLL_INTERVAL_MS)
+  const geometry = aspect && orientation && computePhotoFrame({ aspect, orientation, availableSize })
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.centred]} onLayout={handleLayout}>
+      {/* A view that is flattened in one mode only would re-parent the native preview. */}
+      <View collapsable={false} style={geometry?.bounds ?? StyleSheet.absoluteFill}>
+        {children}
+        {geometry && (
+          <View style={[StyleSheet.absoluteFill, styles.overlay, orientation === 'landscape' && styles.row]}>
+            <View style={styles.mask} />
+            <View role='img' aria-label={`${aspect} frame`} style={[styles.frame, geometry.frame]} />
+            <View style={styles.mask} />
+          </View>
+        )}
+      </View>
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  overlay: { pointerEvents: 'none' },
+  row: { flexDirection: 'row' },
+  mask: { flex: 1, backgroundColor: colors.backdrop },
+  frame: { borderWidth: BORDER_WIDTH, borderColor: colors.text }
+}))

@@ -1,0 +1,31 @@
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { TALLY_FRAME_WIDTH } from '#views/components/camera/tally-frame.jsx'
+import { Screen } from '#views/components/common/screen.jsx'
+import { PanelProvider } from '#views/components/panel/panel-provider.jsx'
+import { LastTakeProvider } from '#views/components/transfers/last-take-provider.jsx'
+import { SPACING } from '#views/styles/tokens.js'
+
+import { RoleGuard } from './role-guard.jsx'
+
+const MIN_EDGE_PADDING = TALLY_FRAME_WIDTH + SPACING.xs
+
+/** The root of the Lead, Camera, Deck and Remote pages. `children` stay clear of the notch, the home bar and `frame`. */
+export function LiveScreen ({ role, frame, children }) {
+  const { top, right, bottom, left } = useSafeAreaInsets()
+  const [paddingTop, paddingRight, paddingBottom, paddingLeft] =
+    [top, right, bottom, left].map((inset) => Math.max(inset, MIN_EDGE_PADDING))
+
+  return (
+    <Screen scheme='dark' edges={[]} isScrollable={false} hasStatusLine>
+      <PanelProvider>
+        <LastTakeProvider>
+          <RoleGuard role={role} />
+          <View style={{ flex: 1, paddingTop, paddingRight, paddingBottom, paddingLeft }}>{children}</View>
+          {frame}
+        </LastTakeProvider>
+      </PanelProvider>
+    </Screen>
+  )
+}

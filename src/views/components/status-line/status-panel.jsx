@@ -1,0 +1,44 @@
+import { useSelector } from 'react-redux'
+
+import { selectIsHost, selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
+import { CameraRetryButton } from '#views/components/camera/camera-problem.jsx'
+import { Section } from '#views/components/common/section.jsx'
+import { WifiAlert } from '#views/components/link/wifi-alert.jsx'
+import { NoticeActionButton } from '#views/components/notices/notice-action-button.jsx'
+import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+import { Panel } from '#views/components/panel/panel.jsx'
+import { CameraList, LocalCameraRow } from '#views/components/role-screen/camera-list.jsx'
+import { TransferList } from '#views/components/transfers/transfer-list.jsx'
+
+import { selectLineItems } from './status-selectors.js'
+
+/** Each problem with its cure, a host's arrivals, and the cameras. What the status line shows comes first. */
+export function StatusPanel ({ onClose }) {
+  const items = useSelector(selectLineItems)
+  const isHost = useSelector(selectIsHost)
+  const isRolling = useSelector(selectIsRolling)
+  const isCamera = useSelector((state) => selectRole(state) === 'camera')
+  const areArrivalsFirst = items.length === 0 ? !isRolling : items[0].kind === 'transfer'
+
+  return (
+    <Panel title='Status' onClose={onClose}>
+      {isHost && areArrivalsFirst && <TransferList />}
+      {items.map((item) => item.kind !== 'transfer' && <StatusAlert key={item.id} item={item} />)}
+      {isHost && !areArrivalsFirst && <TransferList />}
+      {isCamera ? <LocalCameraRow /> : <Section title='Cameras'><CameraList /></Section>}
+    </Panel>
+  )
+}
+
+function StatusAlert ({ item }) {
+  if (item.canRetry) return <WifiAlert problem={item} />
+  const isLocalOutage = item.params?.isLocal &&
+    ['session/camera-not-ready', 'session/camera-interrupted'].includes(item.code)
+
+  return (
+    <ProblemAlert problem={item}>
+      {isLocalOutage ? <CameraRetryButton /> : <NoticeActionButton notice={item} />}
+    </ProblemAlert>
+  )
+}

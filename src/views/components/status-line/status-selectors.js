@@ -1,0 +1,80 @@
+// The contents of the status line.
+
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+
+import { sumValues } from '#core/foundation/common/numbers.js'
+import { selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectStatusItems } from '#core/realtime/problems/problem-selectors.js'
+import { selectCameraStates, selectLocalCameraState } from '#core/shoot/session/camera-state.js'
+import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
+import { getStateText, listCameraResources } from '#views/components/role-screen/camera-status-text.js'
+import { selectSendingText } from '#views/components/role-screen/sending-text.js'
+import { selectArrivals } from '#views/components/transfers/arrival-selectors.js'
+import { describeArrival } from '#views/texts/arrival-texts.js'
+import { getCodeText } from '#views/texts/code-texts.js'
+import { formatMinutes, formatTimeLeft } from '#views/texts/format.js'
+
+const joinParts = (...parts) => parts.filter(Boolean).join(' · ')
+const isUrgent = (item) => item.kind === 'notice' || (getCodeText(item).tone ?? 'error') === 'error'
+
+function listStalledTransfers (arrivals) {
+  const items = arrivals.flatMap(({ cameras }) => cameras).filter(({ isStalled }) => isStalled)
+    .map(({ problem }) => ({ ...problem, id: `${problem.code} ${problem.params.slot}`, kind: 'transfer' }))
+  return [...new Map(items.map((item) => [item.id, item])).values()]
+}
+
+/**
+ * `selectStatusItems` and the stalled transfers, whose `kind` is `transfer`. These come last during a take. Between
+ * takes they come before the warnings, and replace "Camera N is not connected".
+ */
+export const selectLineItems = createSelector(
+  [selectStatusItems, selectArrivals, selectIsRolling],
+  (items, arrivals, isRolling) => {
+    const transfers = listStalledTransfers(arrivals)
+    if (isRolling || transfers.length === 0) return [...items, ...transfers]
+
+    const isReplaced = ({ code, params }) =>
+      code === 'session/camera-disconnected' && transfers.some((transfer) => transfer.params.slot === params.slot)
+    return [...items.filter(isUrgent), ...transfers, ...items.filter((item) => !isUrgent(item) && !isReplaced(item))]
+  }
+)
+
+function describeProgress ({ take, cameras, secondsLeft }) {
+  const awaitedCameras = cameras.filter(({ isSkipped }) => !isSkipped)
+  const fraction = sumValues(awaitedCameras, (camera) => camera.fraction) / Math.max(1, awaitedCameras.length)
+  return joinParts(`Take ${take.number} is arriving`, `${Math.floor(fraction * 100)}%`, formatTimeLeft(secondsLeft))
+}
+
+function describeCameras (cameras, countedState) {
+  if (cameras.length === 0) return 'No cameras yet'
+  const [fullestCamera] = cameras
+    .filter(({ state, minutesLeft }) => state !== 'unknown' && minutesLeft !== null)
+    .sort((left, right) => left.minutesLeft - right.minutesLeft)
+  return joinParts(
+    `${cameras.filter(({ state }) => state === countedState).length} ${countedState}`,
+    fullestCamera && `${formatMinutes(fullestCamera.minutesLeft)} of space on camera\u00a0${fullestCamera.slot}`
+  )
+}
+
+const describeReadyTake = weakMapMemoize((take) => {
+  const { title, detail, tone } = describeArrival(take)
+  return { title: joinParts(title, detail), tone }
+})
+
+function selectCameraSummary (state) {
+  const sendingText = !selectIsRolling(state) && selectSendingText(state)
+  if (sendingText) return { title: sendingText, tone: 'warning' }
+  const camera = selectLocalCameraState(state)
+  return { title: joinParts(getStateText(camera), listCameraResources(camera)[0]), tone: 'neutral' }
+}
+
+/** The line's `{ title, tone }` while it has no item. `readyTake` is the host's last take if it is editable, or null. */
+export function selectSummary (state, readyTake) {
+  if (selectRole(state) === null) return { title: '', tone: 'neutral' }
+  if (selectRole(state) === 'camera') return selectCameraSummary(state)
+  const isRolling = selectIsRolling(state)
+  const [arrival] = selectArrivals(state)
+  if (arrival && !isRolling) return { title: describeProgress(arrival), tone: 'info' }
+  if (readyTake && !isRolling) return describeReadyTake(readyTake)
+  return { title: describeCameras(selectCameraStates(state), isRolling ? 'recording' : 'ready'), tone: 'neutral' }
+}

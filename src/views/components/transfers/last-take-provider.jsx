@@ -1,0 +1,28 @@
+import { createContext, use, useState } from 'react'
+import { useSelector } from 'react-redux'
+
+import { isTakeEditable } from '#core/library/takes/take.js'
+import { selectTakeById, selectTakesNewestFirst } from '#core/library/takes/takes-slice.js'
+import { selectIsHost } from '#core/peers/membership/membership-slice.js'
+import { selectCurrentTake } from '#core/shoot/session/session-selectors.js'
+
+const LastTakeIdContext = createContext(null)
+
+const selectReceivingTakeId = (state) => selectTakesNewestFirst(state).find(({ status }) => status === 'receiving')?.id
+
+/** The shoot's last take. Before the first Roll it is the take whose transfers the shoot was opened to finish. */
+export function LastTakeProvider ({ children }) {
+  const [resumedTakeId] = useState(useSelector(selectReceivingTakeId))
+  const lastTakeId = useSelector((state) => selectCurrentTake(state)?.id ?? resumedTakeId)
+  return <LastTakeIdContext value={lastTakeId}>{children}</LastTakeIdContext>
+}
+
+/** Returns the host's last take once it can be edited, or null. */
+export function useReadyTake () {
+  const takeId = use(LastTakeIdContext)
+
+  return useSelector((state) => {
+    const take = selectIsHost(state) && selectTakeById(state, takeId)
+    return take && isTakeEditable(take) ? take : null
+  })
+}

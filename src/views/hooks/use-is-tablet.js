@@ -1,0 +1,16 @@
+import { useWindowDimensions } from 'react-native'
+
+import { useIsLandscape } from './use-is-landscape.js'
+
+const MIN_TABLET_EDGE = 700
+
+export function useIsTablet () {
+  const { width, height } = useWindowDimensions()
+  return Math.min(width, height) >= MIN_TABLET_EDGE
+}
+
+/** The one window shape that has no room for a column beside the picture. */
+export function useIsPortraitPhone () {
+  const isLandscape = useIsLandscape()
+  return !useIsTablet() && !isLandscape
+}
