@@ -12,9 +12,8 @@ import { selectSendingText } from '#views/components/role-screen/sending-text.js
 import { selectArrivals } from '#views/components/transfers/arrival-selectors.js'
 import { describeArrival } from '#views/texts/arrival-texts.js'
 import { getCodeText } from '#views/texts/code-texts.js'
-import { formatMinutes, formatTimeLeft } from '#views/texts/format.js'
+import { formatMinutes, formatTimeLeft, joinDetails } from '#views/texts/format.js'
 
-const joinParts = (...parts) => parts.filter(Boolean).join(' · ')
 const isUrgent = (item) => item.kind === 'notice' || (getCodeText(item).tone ?? 'error') === 'error'
 
 function listStalledTransfers (arrivals) {
@@ -42,7 +41,7 @@ export const selectLineItems = createSelector(
 function describeProgress ({ take, cameras, secondsLeft }) {
   const awaitedCameras = cameras.filter(({ isSkipped }) => !isSkipped)
   const fraction = sumValues(awaitedCameras, (camera) => camera.fraction) / Math.max(1, awaitedCameras.length)
-  return joinParts(`Take ${take.number} is arriving`, `${Math.floor(fraction * 100)}%`, formatTimeLeft(secondsLeft))
+  return joinDetails(`Take ${take.number} is arriving`, `${Math.floor(fraction * 100)}%`, formatTimeLeft(secondsLeft))
 }
 
 function describeCameras (cameras, countedState) {
@@ -50,7 +49,7 @@ function describeCameras (cameras, countedState) {
   const [fullestCamera] = cameras
     .filter(({ state, minutesLeft }) => state !== 'unknown' && minutesLeft !== null)
     .sort((left, right) => left.minutesLeft - right.minutesLeft)
-  return joinParts(
+  return joinDetails(
     `${cameras.filter(({ state }) => state === countedState).length} ${countedState}`,
     fullestCamera && `${formatMinutes(fullestCamera.minutesLeft)} of space on camera\u00a0${fullestCamera.slot}`
   )
@@ -58,14 +57,14 @@ function describeCameras (cameras, countedState) {
 
 const describeReadyTake = weakMapMemoize((take) => {
   const { title, detail, tone } = describeArrival(take)
-  return { title: joinParts(title, detail), tone }
+  return { title: joinDetails(title, detail), tone }
 })
 
 function selectCameraSummary (state) {
   const sendingText = !selectIsRolling(state) && selectSendingText(state)
   if (sendingText) return { title: sendingText, tone: 'warning' }
   const camera = selectLocalCameraState(state)
-  return { title: joinParts(getStateText(camera), listCameraResources(camera)[0]), tone: 'neutral' }
+  return { title: joinDetails(getStateText(camera), listCameraResources(camera)[0]), tone: 'neutral' }
 }
 
 /** The line's `{ title, tone }` while it has no item. `readyTake` is the host's last take if it is editable, or null. */

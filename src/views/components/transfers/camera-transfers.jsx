@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import { listSlotCoverages } from '#core/library/takes/take-coverage.js'
 import { isWaitingForShoot } from '#core/library/transfers/transfer-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
@@ -8,6 +9,7 @@ import { TransferUnlockButton } from '#views/components/vault/transfer-unlock-bu
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'
+import { formatCoverage } from '#views/texts/coverage-texts.js'
 
 import { OpenShootButton } from './open-shoot-button.jsx'
 
@@ -48,16 +50,29 @@ export function CameraTransfers ({ transfer: { take, cameras }, isCompact }) {
         />
       ))}
       <View style={styles.bars}>
-        {cameras.map(({ deviceId, slot, fraction, isComplete, isReceived }) => (
-          <View key={deviceId} style={styles.row}>
-            <AppText variant='caption'>{slot}</AppText>
-            <ProgressBar label={`Take ${take.number}, camera ${slot}`} fraction={fraction} style={styles.bar} />
-            <AppText variant='caption' color='textSecondary' style={styles.value}>
-              {isReceived ? (isComplete ? 'Done' : 'Checking') : `${Math.floor(fraction * 100)}%`}
-            </AppText>
-          </View>
-        ))}
+        {cameras.map((camera) => <CameraProgress key={camera.deviceId} take={take} camera={camera} />)}
       </View>
+    </View>
+  )
+}
+
+/** A camera that has sent everything shows how much of the take that covers. */
+function describeProgress (take, { slot, fraction, isComplete, isReceived }) {
+  if (!isComplete) return { fraction, text: isReceived ? 'Checking' : `${Math.floor(fraction * 100)}%` }
+  const coverage = listSlotCoverages(take).find((other) => other.slot === slot)
+  const hasGap = coverage.extent !== 'full'
+  const coveredFraction = hasGap ? coverage.coveredMs / Math.max(1, take.durationMs) : 1
+  return { fraction: coveredFraction, text: formatCoverage(coverage), hasGap }
+}
+
+function CameraProgress ({ take, camera }) {
+  const { fraction, text, hasGap } = describeProgress(take, camera)
+
+  return (
+    <View style={styles.row}>
+      <AppText variant='caption'>{camera.slot}</AppText>
+      <ProgressBar label={`Take ${take.number}, camera ${camera.slot}`} fraction={fraction} style={styles.bar} />
+      <AppText variant='caption' color={hasGap ? 'warning' : 'textSecondary'} style={styles.value}>{text}</AppText>
     </View>
   )
 }
