@@ -15,16 +15,11 @@ async function recordTake (rig, host, runDuringTake = () => {}) {
   return host.select(selectAllTakes)[0]
 }
 
-test('a camera or Remote that sends a host’s message or requests a file is disconnected, and is not obeyed', async () => {
+test('a camera or Remote that sends a host’s message is disconnected, and is not obeyed', async () => {
   const rig = createPairingRig()
-  const [host, otherCamera, ...senders] = await rig.createShoot('deck', 'camera', 'camera', 'remote')
+  const [host, ...senders] = await rig.createShoot('deck', 'camera', 'remote')
   const take = await recordTake(rig, host)
-  const otherClip = take.clips.find(({ deviceId }) => deviceId === otherCamera.id)
-  const messages = {
-    'session/release': { takeId: take.id },
-    'preview/request': { format: null },
-    'file/request': { fileId: otherClip.proxyPath, requestId: 1, offset: 0, limitOffset: 1000 }
-  }
+  const messages = { 'session/release': { takeId: take.id }, 'preview/request': { format: null } }
   const deliveredTypes = []
 
   for (const [type, body] of Object.entries(messages)) {
@@ -38,6 +33,23 @@ test('a camera or Remote that sends a host’s message or requests a file is dis
     }
   }
   assert.deepEqual(deliveredTypes, [])
+})
+
+test('a camera or Remote that requests another camera’s proxy gets none of it', async () => {
+  const rig = createPairingRig()
+  const [host, otherCamera, ...senders] = await rig.createShoot('deck', 'camera', 'camera', 'remote')
+  const take = await recordTake(rig, host)
+  const { proxyId, proxyPath } = take.clips.find(({ deviceId }) => deviceId === otherCamera.id)
+
+  for (const sender of senders) {
+    const answerTypes = []
+    for (const type of ['file/chunk', 'file/error']) sender.hub.onMessage(type, () => answerTypes.push(type))
+    for (const fileId of [proxyId, proxyPath]) {
+      sender.hub.sendMessage(host.id, 'file/request', { fileId, requestId: 1, offset: 0, limitOffset: 1000 })
+    }
+    await rig.time.advanceClock(1000)
+    assert.deepEqual(answerTypes, ['file/error', 'file/error'])
+  }
 })
 
 test('a camera that pairs during a take records a clip of it, and deleting its Device keeps the take', async () => {
