@@ -2,11 +2,8 @@
 // the direction opposite to the app's Rec.709 looks.
 
 import { encodeRec709 } from '#core/foundation/colour/rec709-lut.js'
-import { computeShutterUs } from '#core/foundation/services/camera-settings.js'
 
-// The scene is lit for ISO 400 at 1/60 s and 5600 K.
-const CORRECT_EXPOSURE = 400 * 1e6 / 60
-const SCENE_KELVIN = 5600
+export const SCENE_KELVIN = 5600
 const HLG_REFERENCE_WHITE = 0.265
 
 const TO_REC_709 = [[1, 0, 0], [0, 1, 0], [0, 0, 1]]
@@ -32,18 +29,12 @@ const COLOR_SPACES = {
   Log2: { matrix: TO_APPLE_WIDE_GAMUT, encode: encodeAppleLog }
 }
 
-function computeChannelGains (settings) {
-  const exposure = settings.iso === 'auto' ? 1 : settings.iso * computeShutterUs(settings) / CORRECT_EXPOSURE
-  if (settings.wbKelvin === 'auto') return [exposure, exposure, exposure]
-  const warmth = (settings.wbKelvin / SCENE_KELVIN) ** 0.8
-  return [exposure * warmth, exposure * 2 ** (-settings.tint / 200), exposure / warmth]
-}
-
-/** Converts Rec.709 colours to those that a camera with `settings` gives. */
-export function createColorGrade (settings) {
-  const { matrix, encode } = COLOR_SPACES[settings.colour]
-  const gains = computeChannelGains(settings)
-  const isIdentity = settings.colour === 'SDR' && gains.every((gain) => gain === 1)
+/** Converts Rec.709 colours to those that a camera gives. An `exposureGain` of 1 is the correct exposure. */
+export function createColorGrade ({ colour, exposureGain = 1, wbKelvin = SCENE_KELVIN, tint = 0 }) {
+  const { matrix, encode } = COLOR_SPACES[colour]
+  const warmth = (wbKelvin / SCENE_KELVIN) ** 0.8
+  const gains = [warmth, 2 ** (-tint / 200), 1 / warmth].map((gain) => gain * exposureGain)
+  const isIdentity = colour === 'SDR' && gains.every((gain) => gain === 1)
   const gradedColors = new Map()
 
   /** Changes RGBA bytes in place. */

@@ -44,10 +44,13 @@ function drawTable ({ fillRectangle, drawLine, drawGroup }) {
 }
 
 /** The wall moves and grows by other amounts than the table, which gives each camera position its parallax. */
-export function drawFrontView (painter, sceneSeconds, { x, y, zoom }) {
+export function drawFrontBackground (painter, sceneSeconds, { x, y, zoom }) {
   const wallZoom = Math.sqrt(zoom)
   const wallTransform = { x: -1.7 * x * wallZoom, y: -y * wallZoom, scale: wallZoom }
   painter.drawGroup(wallTransform, () => drawWall(painter, sceneSeconds))
+}
+
+export function drawFrontForeground (painter, sceneSeconds, { x, y, zoom }) {
   painter.drawGroup({ x: -x * zoom, y: -y * zoom, scale: zoom }, () => {
     for (const speakerIndex of SPEAKER_INDICES) drawSpeaker(painter, speakerIndex, sceneSeconds)
     drawTable(painter)

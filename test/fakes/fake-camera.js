@@ -5,25 +5,34 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { encodeUtf8 } from '#core/foundation/common/bytes.js'
 import { createEmitter } from '#core/foundation/common/emitter.js'
 import {
-  assertPhotoSupported, BUILT_IN_MICROPHONE, findLens, findVideoFormat, FORMAT_KEYS, RESOLUTIONS, resolveCameraSettings
+  assertPhotoSupported, BUILT_IN_MICROPHONE, findLens, findVideoFormat, FIXED_KEYS, RESOLUTIONS, resolveCameraSettings
 } from '#core/foundation/services/camera-settings.js'
 import { CAMERA_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 
+import { createFakeMeter, DEFAULT_LIGHT } from './fake-camera-meter.js'
 import { startFakeRecording } from './fake-camera-recording.js'
 import { FAKE_PROXY_BYTES_PER_SECOND } from './fake-transcoder.js'
 
 const STREAM_NAMES = ['PreviewFrames', 'MonitorFrames', 'AudioLevel', 'AudioSamples']
 
-export const createFakeCapabilities = ({ supportsLiveProxy = true, fpsValues = CAMERA_FPS_VALUES } = {}) => ({
+/** Any other option replaces that property of the lens. */
+export const createFakeCapabilities = ({
+  supportsLiveProxy = true, fpsValues = CAMERA_FPS_VALUES, resolutions = RESOLUTIONS, colours = ['SDR'], ...lensFields
+} = {}) => ({
   lenses: [{
     id: 'wide',
     kind: 'wide',
-    videoFormats: RESOLUTIONS.flatMap((resolution) =>
-      fpsValues.map((fps) => ({ resolution, fps, colour: 'SDR', codec: 'HEVC', supportsLiveProxy }))),
+    videoFormats: resolutions.flatMap((resolution) => colours.flatMap((colour) =>
+      fpsValues.map((fps) => ({ resolution, fps, colour, codec: 'HEVC', supportsLiveProxy })))),
     photoFormats: ['HEIF', 'JPEG'].map((format) => ({ format, mp: 12, isAvailableWhileRecording: true })),
     manualExposure: { minIso: 50, maxIso: 3200, minShutterUs: 125, maxShutterUs: 1e6 },
     supportsManualWhiteBalance: true,
-    supportsManualFocus: true
+    supportsManualFocus: true,
+    supportsLock: true,
+    supportsMeteringPoint: true,
+    maxZoom: 8,
+    exposureBias: { min: -3, max: 3, step: 1 / 3 },
+    ...lensFields
   }]
 })
 
@@ -38,12 +47,16 @@ export function createFakeCamera ({
   const state = {
     settings: null,
     startDelayMs,
+    /** How the device is held. */
     orientation: 'landscape',
+    /** What the automatic controls find. */
+    light: DEFAULT_LIGHT,
     permissions,
     /** Null, `dropping` or `stalled`. */
     encoderFault: null,
     startError: null
   }
+  const meter = createFakeMeter({ clock, state })
   let microphones = [BUILT_IN_MICROPHONE]
   let requestedMicId = null
   let isInterrupted = false
@@ -52,6 +65,8 @@ export function createFakeCamera ({
 
   const isRecording = () => Boolean(recording?.isActive())
   const getLens = () => findLens(capabilities, state.settings.lensId)
+  const getOrientation = () =>
+    state.settings && state.settings.orientation !== 'auto' ? state.settings.orientation : state.orientation
 
   function assertAvailable ({ needsOpen }) {
     if (needsOpen && !state.settings) throw new AppError('camera/not-open', 'the camera is closed')
@@ -60,17 +75,18 @@ export function createFakeCamera ({
 
   async function applySettings (settings) {
     const nextSettings = resolveCameraSettings({ settings, capabilities, microphones })
-    if (isRecording() && FORMAT_KEYS.some((key) => nextSettings[key] !== state.settings[key])) {
+    if (isRecording() && FIXED_KEYS.some((key) => nextSettings[key] !== state.settings[key])) {
       throw new AppError('camera/busy', 'the format cannot change during a recording')
     }
     requestedMicId = settings.micId
+    meter.applySettings(nextSettings)
     state.settings = nextSettings
     return nextSettings
   }
 
   function getFormat () {
     const edges = state.settings.resolution === '4K' ? [3840, 2160] : [1920, 1080]
-    const [width, height] = state.orientation === 'landscape' ? edges : edges.reverse()
+    const [width, height] = getOrientation() === 'landscape' ? edges : edges.reverse()
     return { width, height, fps: state.settings.fps }
   }
 
@@ -85,7 +101,7 @@ export function createFakeCamera ({
     requestPermissions: async () => state.permissions,
     getCapabilities: async () => capabilities,
     listMicrophones: async () => microphones,
-    getOrientation: () => state.orientation,
+    getOrientation,
     configure: applySettings,
     onEvent: events.subscribe,
     getRecordingProgress: () => recording?.getProgress() ?? null,
@@ -94,6 +110,11 @@ export function createFakeCamera ({
     async open (settings) {
       assertAvailable({ needsOpen: false })
       return applySettings(settings)
+    },
+
+    async readMetering () {
+      assertAvailable({ needsOpen: true })
+      return meter.readMetering()
     },
 
     async close () {

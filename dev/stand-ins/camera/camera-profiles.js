@@ -29,7 +29,11 @@ const createHighEndLens = (kind) => ({
   photoFormats: listPhotoFormats({ format: ['HEIF', 'JPEG', 'RAW'], mp: kind === 'wide' ? [12, 48] : [12] }),
   manualExposure: { minIso: 50, maxIso: 6400, minShutterUs: 125, maxShutterUs: 1e6 },
   supportsManualWhiteBalance: true,
-  supportsManualFocus: true
+  supportsManualFocus: true,
+  supportsLock: true,
+  supportsMeteringPoint: true,
+  maxZoom: 8,
+  exposureBias: { min: -8, max: 8, step: 1 / 3 }
 })
 
 const createBasicLens = (kind) => ({
@@ -42,7 +46,11 @@ const createBasicLens = (kind) => ({
   photoFormats: listPhotoFormats({ format: ['JPEG'], mp: [12] }),
   manualExposure: kind === 'wide' ? { minIso: 100, maxIso: 1600, minShutterUs: 250, maxShutterUs: 125_000 } : null,
   supportsManualWhiteBalance: false,
-  supportsManualFocus: false
+  supportsManualFocus: false,
+  supportsLock: true,
+  supportsMeteringPoint: kind === 'wide',
+  maxZoom: 4,
+  exposureBias: { min: -2, max: 2, step: 1 / 2 }
 })
 
 const LENSES_BY_PROFILE = {

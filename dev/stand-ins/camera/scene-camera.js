@@ -3,7 +3,7 @@
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createEmitter } from '#core/foundation/common/emitter.js'
 import {
-  assertPhotoSupported, BUILT_IN_MICROPHONE, findLens, findVideoFormat, FORMAT_KEYS, resolveCameraSettings
+  assertPhotoSupported, BUILT_IN_MICROPHONE, findLens, findVideoFormat, FIXED_KEYS, resolveCameraSettings
 } from '#core/foundation/services/camera-settings.js'
 
 import { createCameraOutputs } from './camera-outputs.jsx'
@@ -34,7 +34,9 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
   const getLens = () => findLens(getCapabilities(), settings.lensId)
   const listMicrophones = () =>
     [BUILT_IN_MICROPHONE, ...(controls.getValue('hasUsbMicrophone') ? [USB_MICROPHONE] : [])]
-  const isLandscape = () => recording?.isLandscape ?? controls.getValue('isLandscape')
+  const isNextRecordingLandscape = () =>
+    settings && settings.orientation !== 'auto' ? settings.orientation === 'landscape' : controls.getValue('isLandscape')
+  const isLandscape = () => recording?.isLandscape ?? isNextRecordingLandscape()
 
   function findInterruptionReason () {
     if (controls.getValue('isInBackground')) return 'background'
@@ -54,8 +56,14 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
     const previousReason = interruptionReason
     interruptionReason = settings && findInterruptionReason()
     const isRunning = Boolean(settings) && !interruptionReason
-    const controlValues = controls.getValues(['isLandscape', 'encoderFault'])
-    updateState({ isRunning, slot, ...controlValues, ...(settings && { settings }) })
+    updateState({
+      isRunning,
+      slot,
+      encoderFault: controls.getValue('encoderFault'),
+      isLandscape: isNextRecordingLandscape(),
+      isSideways: isNextRecordingLandscape() !== controls.getValue('isLandscape'),
+      ...(settings && { settings })
+    })
     webcam.setEnabled(isRunning && controls.getValue('usesWebcam'))
     videoFileClient.selectFile(settings && controls.getValue('videoFile'))
     if (!settings || Boolean(interruptionReason) === Boolean(previousReason)) return
@@ -82,7 +90,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
   function applySettings (requested) {
     const capabilities = getCapabilities()
     const applied = resolveCameraSettings({ settings: requested, capabilities, microphones: listMicrophones() })
-    const changedKey = recording && FORMAT_KEYS.find((key) => applied[key] !== settings?.[key])
+    const changedKey = recording && FIXED_KEYS.find((key) => applied[key] !== settings?.[key])
     if (changedKey) throw new AppError('camera/busy', `${changedKey} cannot change during a recording`)
     settings = applied
     requestedMicId = requested.micId
@@ -101,6 +109,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
     getCapabilities: async () => getCapabilities(),
     listMicrophones: async () => listMicrophones(),
     getOrientation: () => isLandscape() ? 'landscape' : 'portrait',
+    getPreviewTransform: () => ({ rotationDegrees: 0, isMirrored: false }),
     getRecordingProgress: () => recording?.getProgress?.() ?? null,
     stopLiveProxy: () => recording?.stopLiveProxy(),
     async requestPermissions () {
@@ -117,6 +126,10 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
     async configure (requested) {
       assertOpen()
       return applySettings(requested)
+    },
+    async readMetering () {
+      assertRunning()
+      return getSensor().readMetering()
     },
     async close () {
       await recording?.interruptRecording()

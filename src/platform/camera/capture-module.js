@@ -10,9 +10,15 @@
  * `listMicrophones` lists the external inputs, and `selectMicrophone` takes any other id as the built-in one.
  * A started microphone emits `captureMicrophoneState` ({ isInterrupted }) about once a second.
  *
+ * camera-controls.js builds the arguments of `applyControls` and `setMeteringTarget`. `readMetering` gives `isSettled`
+ * and, as far as the camera reports them, `iso`, `shutterUs`, `focus`, and either `kelvin` and `tint` (iOS) or the red,
+ * green and blue `gains` (Android).
+ *
  * @typedef {object} NativeCamera An element of the result of `listCameras`.
  * @property {string} id vision-camera's id of the device.
- * @property {string} kind As in Lens, like `manualExposure`, `supportsManualWhiteBalance` and `supportsManualFocus`.
+ * @property {string} kind As in Lens, like `manualExposure`, `exposureBias` and the `supports…` properties.
+ * @property {number} maxZoomRatio
+ * @property {number} sensorRotationDegrees The clockwise rotation that makes a frame upright on the unrotated device.
  * @property {{ height: number, minFps: number, maxFps: number, colour: string, pixelFormat?: string }[]} videoModes
  *   `pixelFormat` is a FourCC, on iOS.
  * @property {string[]} codecs FourCCs of the codecs that this camera can record.
@@ -29,6 +35,8 @@ export const CAPTURE_MODULE = {
   methods: {
     listCameras: [],
     applyControls: ['controls'],
+    setMeteringTarget: ['target'],
+    readMetering: ['cameraId'],
     recordVideo: ['options'],
     scheduleStop: ['stopAtUs'],
     stopLiveProxy: [],

@@ -1,6 +1,7 @@
 // Turns the phone's cameras into lenses and their capabilities. Only a combination that one sensor mode and an encoder
 // both support is listed.
 
+import { clampValue } from '#core/foundation/common/numbers.js'
 import { COLOURS } from '#core/foundation/services/camera-settings.js'
 import { CAMERA_FPS_VALUES, MAX_TAKE_FPS } from '#core/foundation/timecode/frame-rate.js'
 
@@ -16,6 +17,8 @@ export const CODEC_FOURCCS = {
 }
 
 const LENS_KINDS = ['wide', 'ultraWide', 'telephoto', 'front', 'external']
+// Beyond this a digital zoom has too few pixels for video.
+const MAX_ZOOM = 8
 const MIN_48_MP_PIXEL_COUNT = 45e6
 // From the smallest buffers to the largest. Android reports no pixel format.
 const HEVC_PIXEL_FORMATS = [undefined, '420v', 'x420', 'x422']
@@ -49,12 +52,27 @@ export function listLensSources ({ cameras, platform }) {
 function listZoomSources ({ lens, camera }) {
   return (camera.zoomRatios ?? []).map((zoomRatio) => {
     const kind = zoomRatio < 1 ? 'ultraWide' : 'telephoto'
-    return { lens: { ...lens, id: `${lens.id}-${kind}`, kind }, camera, zoomRatio }
+    const maxZoom = computeMaxZoom(camera, zoomRatio)
+    return { lens: { ...lens, id: `${lens.id}-${kind}`, kind, maxZoom }, camera, zoomRatio }
   })
 }
 
+const computeMaxZoom = ({ maxZoomRatio }, zoomRatio) => clampValue(maxZoomRatio / zoomRatio, 1, MAX_ZOOM)
+
+function describeControls (camera) {
+  const { supportsManualWhiteBalance, supportsManualFocus, supportsLock, supportsMeteringPoint } = camera
+  return {
+    manualExposure: camera.manualExposure ?? null,
+    exposureBias: camera.exposureBias ?? null,
+    maxZoom: computeMaxZoom(camera, 1),
+    supportsManualWhiteBalance,
+    supportsManualFocus,
+    supportsLock,
+    supportsMeteringPoint
+  }
+}
+
 function describeLens (camera, platform) {
-  const { id, kind, manualExposure = null, supportsManualWhiteBalance, supportsManualFocus } = camera
   const formats = ALL_VIDEO_FORMATS.filter((format) => findVideoMode(camera, format))
   // The fastest format shows what the encoder sustains; a recording and its proxy must fit in that together.
   const maxPixelRate = Math.max(...formats.map(computePixelRate))
@@ -68,7 +86,7 @@ function describeLens (camera, platform) {
     ...listPhotoFormats('JPEG', camera.photoPixelCount),
     ...listPhotoFormats('RAW', camera.rawPixelCount)
   ]
-  return { id, kind, videoFormats, photoFormats, manualExposure, supportsManualWhiteBalance, supportsManualFocus }
+  return { id: camera.id, kind: camera.kind, videoFormats, photoFormats, ...describeControls(camera) }
 }
 
 const computePixelRate = ({ resolution, fps }) => VIDEO_SIZES[resolution].width * VIDEO_SIZES[resolution].height * fps

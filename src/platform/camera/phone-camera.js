@@ -6,7 +6,7 @@ import { createElement } from 'react'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createEmitter } from '#core/foundation/common/emitter.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
-import { assertPhotoSupported, FORMAT_KEYS } from '#core/foundation/services/camera-settings.js'
+import { assertPhotoSupported, FIXED_KEYS, FORMAT_KEYS } from '#core/foundation/services/camera-settings.js'
 
 import { createCameraAccess } from './camera-access.js'
 import { createCaptureSession } from './capture-session.js'
@@ -14,7 +14,7 @@ import { createFrameSource } from './frame-source.js'
 import { createFrameSubscriptions } from './frame-subscriptions.js'
 import { createInterruptions } from './interruptions.js'
 import { createMicrophone } from './microphone.js'
-import { createOrientationSource } from './orientation-source.js'
+import { classifyOrientation, createOrientationSource } from './orientation-source.js'
 import { createPhotoCapture } from './photo-capture.js'
 import { createRecorder } from './recorder.js'
 import { createSessionOutputs } from './session-outputs.js'
@@ -38,7 +38,9 @@ export function createPhoneCamera (dependencies) {
   })
   const captureSession = createCaptureSession({ ...context, subscribeSession: interruptions.subscribeSession })
   const orientationSource = createOrientationSource({ ...context, onChange: updateOrientation })
-  const { previewOutput, ...outputs } = createSessionOutputs({ ...context, captureSession, orientationSource })
+  const { previewOutput, ...outputs } = createSessionOutputs({
+    ...context, captureSession, orientationSource, onRelock: () => runWhileOpen(() => outputs.applyControls(setup))
+  })
   const photoCapture = createPhotoCapture({ ...context, outputs, assertRunning })
   let setup = null
 
@@ -50,6 +52,8 @@ export function createPhoneCamera (dependencies) {
   const beginInOrder = async (task) => (await enqueueTask(() => ({ result: task() }))).result
   const runWhileOpen = (task) => enqueueTask(() => setup && task())
     .catch((error) => logger.warn('a camera update failed', error))
+
+  const isPreviewMirrored = () => setup?.source.lens.kind === 'front'
 
   function assertOpen () {
     if (!setup) throw new AppError('camera/not-open', 'the camera is not open')
@@ -67,7 +71,7 @@ export function createPhoneCamera (dependencies) {
 
   function handleInterruptionEnd () {
     // CameraX clears the zoom and the Camera2 options when its camera closes.
-    runWhileOpen(() => outputs.applyControls(setup))
+    runWhileOpen(() => outputs.restoreControls(setup))
     events.emit({ type: 'interruptionEnded' })
   }
 
@@ -84,11 +88,17 @@ export function createPhoneCamera (dependencies) {
     runWhileOpen(() => recorder.isActive() || outputs.applyOrientation(setup))
   }
 
+  async function updateOutputs (nextSetup) {
+    if (!recorder.isActive()) await outputs.applyOrientation(nextSetup)
+    await outputs.applyControls(nextSetup)
+  }
+
   async function applySettings (requestedSettings) {
     const nextSetup = await access.resolveSetup(requestedSettings, await microphone.listMicrophones())
-    const changedKey = FORMAT_KEYS.find((key) => nextSetup.settings[key] !== setup?.settings[key])
+    const isChanged = (key) => nextSetup.settings[key] !== setup?.settings[key]
+    const changedKey = FIXED_KEYS.find(isChanged)
     if (changedKey && recorder.isActive()) throw new AppError('camera/busy', `${changedKey} is fixed while recording`)
-    const applySetup = changedKey ? outputs.bindVideoOutput : outputs.applyControls
+    const applySetup = FORMAT_KEYS.some(isChanged) ? outputs.bindVideoOutput : updateOutputs
     try {
       await applySetup(nextSetup)
       await microphone.selectInput(requestedSettings.micId)
@@ -133,9 +143,15 @@ export function createPhoneCamera (dependencies) {
   captureModule.addEventListener('captureMicrophonesChanged', () => runWhileOpen(microphone.refreshInput))
 
   return {
-    ...createFrameSubscriptions({ ...context, isPreviewMirrored: () => setup?.source.lens.kind === 'front' }),
+    ...createFrameSubscriptions({ ...context, isPreviewMirrored }),
     capturePhoto,
     Preview: ({ style }) => createElement(NativePreviewView, { style, previewOutput, resizeMode: 'contain' }),
+    getPreviewTransform: () =>
+      ({ rotationDegrees: setup ? outputs.getPreviewRotationDegrees(setup) : 0, isMirrored: isPreviewMirrored() }),
+    readMetering: () => beginInOrder(() => {
+      assertRunning()
+      return outputs.readMetering(setup)
+    }),
     requestPermissions: access.requestPermissions,
     getCapabilities: () => enqueueTask(access.getCapabilities),
     listMicrophones: microphone.listMicrophones,
@@ -155,9 +171,8 @@ export function createPhoneCamera (dependencies) {
         const { width, height } = dependencies.getWindowSize()
         return width > height ? 'landscape' : 'portrait'
       }
-      const orientation = recorder.isActive() ? outputs.getVideoOrientation() : orientationSource.getOrientation()
-      const isQuarterTurn = orientation === 'left' || orientation === 'right'
-      return isQuarterTurn === !setup.source.camera.isNaturallyLandscape ? 'landscape' : 'portrait'
+      const orientation = recorder.isActive() ? outputs.getVideoOrientation() : orientationSource.getOrientation(setup)
+      return classifyOrientation(orientation, setup.source.camera)
     },
     startRecording: (options) => beginInOrder(() => {
       assertRunning()

@@ -1,10 +1,8 @@
-// Translates settings into the options of vision-camera and of the capture module.
+// Translates settings into the options of vision-camera.
 
-import { computeShutterUs } from '#core/foundation/services/camera-settings.js'
 import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
 
 import { findVideoMode, VIDEO_SIZES } from './lenses.js'
-import { computeColorCorrection } from './white-balance.js'
 
 const COLOR_SPACES = { SDR: 'srgb', HLG: 'hlg-bt2020', Log: 'apple-log', Log2: 'apple-log-2' }
 const PIXEL_FORMATS = { '420v': 'yuv-420-8-bit-video', x420: 'yuv-420-10-bit-video', x422: 'yuv-422-10-bit-video' }
@@ -53,17 +51,4 @@ export function buildPhotoOutputOptions ({ format, mp, isExposureManual }) {
     quality: 0.95,
     qualityPrioritization: mp === 48 ? 'quality' : standardPrioritization
   }
-}
-
-/** Returns the argument of `applyControls`, in which an absent control is automatic. */
-export function buildControls ({ source: { camera: { id: cameraId, colorCalibrations }, zoomRatio }, settings }) {
-  const { iso, wbKelvin: kelvin, tint, focus, fps } = settings
-  const controls = { cameraId, zoomRatio }
-  if (iso !== 'auto') controls.exposure = { iso, shutterUs: computeShutterUs(settings), frameDurationUs: 1e6 / fps }
-  if (focus !== 'auto') controls.focus = focus
-  if (kelvin !== 'auto') {
-    const light = { kelvin, tint }
-    controls.whiteBalance = colorCalibrations ? computeColorCorrection({ ...light, colorCalibrations }) : light
-  }
-  return controls
 }

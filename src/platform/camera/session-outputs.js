@@ -3,21 +3,25 @@
 
 import { AppError } from '#core/foundation/common/app-error.js'
 
+import { createCameraControls } from './camera-controls.js'
 import { isHighSpeedSession, VIDEO_SIZES } from './lenses.js'
-import { buildControls, buildVideoConstraints, isResolutionApplied } from './session-options.js'
+import { computeRotationDegrees } from './orientation-source.js'
+import { buildVideoConstraints, isResolutionApplied } from './session-options.js'
 
 export function createSessionOutputs ({
-  cameraFactory, captureModule, captureSession, frameSource, orientationSource, platform
+  cameraFactory, captureModule, captureSession, clock, frameSource, orientationSource, platform, onRelock
 }) {
   const previewOutput = cameraFactory.createPreviewOutput()
   let deviceFactory = null
   let videoOutput = null
   let orientedOutputs = []
 
-  const applyControls = (setup) => captureModule.applyControls(buildControls(setup))
+  const getRotationDegrees = ({ source: { camera } }, orientation = videoOutput.outputOrientation) =>
+    computeRotationDegrees({ platform, camera, orientation })
+  const controls = createCameraControls({ captureModule, clock, getRotationDegrees, onRelock })
 
-  function orientOutputs () {
-    for (const output of orientedOutputs) output.outputOrientation = orientationSource.getOrientation()
+  function orientOutputs (setup) {
+    for (const output of orientedOutputs) output.outputOrientation = orientationSource.getOrientation(setup)
   }
 
   async function buildConnection ({ camera }, outputs, constraints) {
@@ -30,9 +34,9 @@ export function createSessionOutputs ({
 
   async function bindConnection (connection, setup) {
     orientedOutputs = connection.outputs.map(({ output }) => output).filter((output) => output !== previewOutput)
-    orientOutputs()
+    orientOutputs(setup)
     await captureSession.runConnection(connection)
-    await applyControls(setup)
+    await controls.restoreControls(setup)
   }
 
   async function bindVideoOutput (setup) {
@@ -58,10 +62,14 @@ export function createSessionOutputs ({
   }
 
   return {
+    ...controls,
     previewOutput,
-    applyControls,
     bindVideoOutput,
     getVideoOrientation: () => videoOutput.outputOrientation,
+
+    /** The preview is upright on the interface, which can differ from the video's orientation. */
+    getPreviewRotationDegrees: (setup) =>
+      (getRotationDegrees(setup, orientationSource.getInterfaceOrientation()) - getRotationDegrees(setup) + 360) % 360,
 
     /** Replaces the video output, because large and RAW photos need another sensor mode. */
     async bindPhotoOutput (setup, options) {
@@ -72,9 +80,10 @@ export function createSessionOutputs ({
 
     /** iOS applies an orientation only in `configure`, which runs on the session's queue. */
     async applyOrientation (setup) {
-      if (videoOutput.outputOrientation === orientationSource.getOrientation()) return
-      if (platform === 'ios') await bindVideoOutput(setup)
-      else orientOutputs()
+      if (videoOutput.outputOrientation === orientationSource.getOrientation(setup)) return
+      if (platform === 'ios') return bindVideoOutput(setup)
+      orientOutputs(setup)
+      await controls.applyControls(setup)
     }
   }
 }

@@ -2,6 +2,7 @@
 // sensor's calibration, as the DNG specification does. Matrices are 3x3, in row-major order.
 
 import { clampValue } from '#core/foundation/common/numbers.js'
+import { KELVIN_RANGE, TINT_RANGE } from '#core/foundation/services/camera-settings.js'
 
 // Keyed by EXIF LightSource value. The other values are close to D55.
 const ILLUMINANT_KELVINS = { 2: 4150, 3: 2856, 14: 4150, 17: 2856, 21: 6504, 22: 7504, 23: 5003, 24: 3200 }
@@ -13,6 +14,7 @@ const XYZ_D50_TO_SRGB = [
   0.0719453, -0.2289914, 1.4052427
 ]
 const AXES = [0, 1, 2]
+const BISECTION_COUNT = 12
 
 const sumOverAxes = (getTerm) => getTerm(0) + getTerm(1) + getTerm(2)
 const transformVector = (matrix, vector) => AXES.map((row) =>
@@ -36,6 +38,30 @@ export function computeColorCorrection ({ kelvin, tint, colorCalibrations }) {
     gains: neutral.map((response) => Math.max(...neutral) / response),
     transform: multiplyMatrices(XYZ_D50_TO_SRGB, interpolateMatrix('forwardMatrix'))
   }
+}
+
+/** Returns the argument in `range` at which the increasing `computeValue` is nearest to `target`. */
+function findByBisection (range, computeValue, target) {
+  let [low, high] = range
+  for (let count = 0; count < BISECTION_COUNT; count++) {
+    const middle = (low + high) / 2
+    if (computeValue(middle) < target) low = middle
+    else high = middle
+  }
+  return (low + high) / 2
+}
+
+const computeWarmth = ([red, , blue]) => red / blue
+const computeMagenta = ([red, green, blue]) => red * blue / green ** 2
+
+/** The inverse of `computeColorCorrection`: returns the `kelvin` and `tint` that give `gains`. */
+export function estimateLight ({ gains, colorCalibrations }) {
+  const computeGains = (kelvin, tint) => computeColorCorrection({ kelvin, tint, colorCalibrations }).gains
+  const findKelvin = (tint) =>
+    findByBisection(KELVIN_RANGE, (kelvin) => computeWarmth(computeGains(kelvin, tint)), computeWarmth(gains))
+  const tint =
+    findByBisection(TINT_RANGE, (value) => computeMagenta(computeGains(findKelvin(value), value)), computeMagenta(gains))
+  return { kelvin: findKelvin(tint), tint }
 }
 
 /** Returns the light's XYZ. A positive `tint` describes greener light, so the correction adds magenta. */

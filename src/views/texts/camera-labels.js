@@ -1,5 +1,7 @@
 // Camera settings in the user's words.
 
+import { isManualValue } from '#core/foundation/services/camera-settings.js'
+
 const LENS_TEXTS = {
   wide: 'Wide',
   ultraWide: 'Ultra wide',
@@ -24,9 +26,9 @@ export const formatShutter = ({ shutterMode, shutter }) =>
 export function formatManualSettings (settings) {
   const { iso, wbKelvin, focus } = settings
   return [
-    iso !== 'auto' && `ISO ${iso} ${formatShutter(settings)}`,
-    wbKelvin !== 'auto' && `${wbKelvin}K`,
-    focus !== 'auto' && 'MF'
+    isManualValue(iso) && `ISO ${iso} ${formatShutter(settings)}`,
+    isManualValue(wbKelvin) && `${wbKelvin}K`,
+    isManualValue(focus) && 'MF'
   ]
     .filter(Boolean)
     .join(' ')

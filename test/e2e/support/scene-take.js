@@ -24,7 +24,9 @@ export async function storeTake (phoneNumber, take) {
     for (let frame = 0; frame <= convertUsToFrame(durationMs * 1000, take.fps); frame++) {
       const clipUs = convertFrameToUs(frame, take.fps)
       const sceneUs = offsetMs * 1000 + clipUs
-      drawScene(context, { angle, sceneUs, lensZoom: 1, gradeColor: (color) => color })
+      for (const layer of ['background', 'foreground']) {
+        drawScene(context, { angle, layer, sceneUs, lensZoom: 1, gradeColor: (color) => color })
+      }
       drawFrameStrip(context, { slot, sceneUs })
       await writer.addVideoFrame(context.canvas, clipUs, clipUs + 1)
     }

@@ -3,9 +3,13 @@
 const CONTROLS = {
   manualExposure: { minIso: 55, maxIso: 5280, minShutterUs: 15, maxShutterUs: 500_000 },
   supportsManualWhiteBalance: true,
-  supportsManualFocus: true
+  supportsManualFocus: true,
+  supportsMeteringPoint: true
 }
-const NO_CONTROLS = { supportsManualWhiteBalance: false, supportsManualFocus: false }
+const NO_CONTROLS = { supportsManualWhiteBalance: false, supportsManualFocus: false, supportsMeteringPoint: true }
+const IOS_CAMERA = { maxZoomRatio: 16, exposureBias: { min: -8, max: 8, step: 1 / 3 } }
+const ANDROID_CAMERA = { maxZoomRatio: 20, exposureBias: { min: -2, max: 2, step: 1 / 6 } }
+const ANY_CAMERA = { codecs: ['hvc1'], supportsLock: true, sensorRotationDegrees: 90 }
 const MAIN_PHOTOS = { photoPixelCount: 8064 * 6048, rawPixelCount: 4032 * 3024 }
 const FRONT_PHOTOS = { photoPixelCount: 4032 * 3024, rawPixelCount: 0 }
 // What a video output lists while it is connected to a 4:2:2 format. No iPhone format suits ProRes 4444 (Apple's TN3104).
@@ -39,7 +43,7 @@ export const PHONE_CAMERAS = {
         ...listIosModes(2160, 60, '420v', ['SDR'])
       ]
     }
-  ].map((camera) => ({ codecs: ['hvc1'], ...camera })),
+  ].map((camera) => ({ ...ANY_CAMERA, ...IOS_CAMERA, ...camera })),
   android: [
     {
       id: '0',
@@ -56,5 +60,7 @@ export const PHONE_CAMERAS = {
     },
     { id: '1', kind: 'front', ...NO_CONTROLS, ...FRONT_PHOTOS, videoModes: listAndroidModes(1080, 'SDR', [30]) },
     { id: 'depth', kind: 'wide', ...NO_CONTROLS, photoPixelCount: 0, rawPixelCount: 0, videoModes: [] }
-  ].map((camera) => ({ ...camera, codecs: ['hvc1'] }))
+  ].map((camera) => (
+    { ...ANY_CAMERA, ...ANDROID_CAMERA, ...camera, ...camera.kind === 'front' && { sensorRotationDegrees: 270 } }
+  ))
 }

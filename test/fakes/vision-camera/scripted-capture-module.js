@@ -4,6 +4,7 @@ import assert from 'node:assert/strict'
 
 import { CAPTURE_MODULE } from '#platform/camera/capture-module.js'
 
+import { createScriptedControls } from './scripted-controls.js'
 import { createScriptedMicrophone } from './scripted-microphone.js'
 import { createScriptedRecorder } from './scripted-recorder.js'
 
@@ -33,8 +34,8 @@ export function installCaptureModule (processContext) {
   phone.emitCaptureEvent = host.registerAppModule(CAPTURE_MODULE, {
     ...createScriptedRecorder(context),
     ...createScriptedMicrophone(context),
+    ...createScriptedControls(context),
     savePhoto,
-    listCameras,
-    applyControls (controls) { phone.controls = controls }
+    listCameras
   }).emitEvent
 }

@@ -31,7 +31,7 @@ export function createScriptedSession ({ host, phone, clock }) {
     if (isRunning === session.isRunning) return
     session.isRunning = isRunning
     // CameraX clears the Camera2 options of a camera that closes.
-    if (!isRunning && !isIos) phone.controls = null
+    if (!isRunning && !isIos) phone.controls = phone.meteringTarget = null
     emitters[isRunning ? 'Started' : 'Stopped'].emit()
   }
 
@@ -88,7 +88,7 @@ export function createScriptedSession ({ host, phone, clock }) {
       session.outputs = Object.fromEntries(outputs.map((output) => [output.kind, output]))
       session.config = session.outputs.video && resolveConstraints(phone, connection)
       session.options = options
-      phone.controls = null
+      phone.controls = phone.meteringTarget = null
       if (!isIos && session.config?.selectedFPS > 60) assert.deepEqual(Object.keys(session.outputs), ['preview', 'video'])
       openCamera()
     },

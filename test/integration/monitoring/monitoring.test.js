@@ -28,7 +28,7 @@ for (const colour of ['HLG', 'Log', 'Log2']) {
     rig.setCameraColour(colour)
     assert.equal(rig.device.select(selectIsPictureProcessed), true)
     await rig.subscribeOutput()
-    const { gradePixels } = createColorGrade(rig.device.getState().camera.settings)
+    const { gradePixels } = createColorGrade({ colour: rig.device.getState().camera.settings.colour })
     for (const sceneColour of [ORANGE, [104, 104, 104], [60, 140, 90], [50, 80, 160], [30, 30, 30]]) {
       assertColour(await rig.readShownColour(gradePixels(Uint8ClampedArray.from(sceneColour))), sceneColour, LOOK_TOLERANCE)
     }

@@ -9,6 +9,8 @@ const MANUAL_SETTINGS = {
   ...SETTINGS, fps: 24, iso: 800, shutterMode: 'angle', shutter: 90, wbKelvin: 3200, tint: 5, focus: 0.25
 }
 
+const NEUTRAL_CONTROLS = { exposureBias: 0, isExposureLocked: false, isWhiteBalanceLocked: false, isFocusLocked: false }
+
 const listValues = (items, key) => [...new Set(items.map((item) => item[key]))]
 
 testOnPhone('ios', 'capabilities hold only what one sensor format and an encoder support together', async ({ camera }) => {
@@ -28,7 +30,7 @@ testOnPhone('android', 'capabilities have no fractional rate, and a lens can be 
   assert.deepEqual(listValues(lenses, 'kind'), ['wide', 'ultraWide', 'telephoto', 'front'])
   assert.deepEqual(listValues(lenses[0].videoFormats, 'fps'), [24, 30, 60, 120])
   await camera.open({ ...SETTINGS, lensId: lenses[1].id })
-  assert.deepEqual(phone.controls, { cameraId: '0', zoomRatio: 0.6 })
+  assert.deepEqual(phone.controls, { ...NEUTRAL_CONTROLS, cameraId: '0', zoomRatio: 0.6 })
 })
 
 testOnPhone('ios', 'the exact rate, colour and codec reach the recording', async ({ camera, phone, ...rig }) => {
@@ -54,7 +56,8 @@ testOnPhone('ios', 'manual controls reach the camera without a new session confi
   await camera.open(MANUAL_SETTINGS)
   const { config } = phone.session
   const exposure = { iso: 800, shutterUs: 1e6 / 96, frameDurationUs: 1e6 / 24 }
-  const controls = { cameraId: 'back', zoomRatio: 1, exposure, whiteBalance: { kelvin: 3200, tint: 5 } }
+  const controls =
+    { ...NEUTRAL_CONTROLS, cameraId: 'back', zoomRatio: 1, exposure, whiteBalance: { kelvin: 3200, tint: 5 } }
   assert.deepEqual(phone.controls, { ...controls, focus: 0.25 })
   await camera.configure({ ...MANUAL_SETTINGS, focus: 'auto' })
   assert.deepEqual(phone.controls, controls)

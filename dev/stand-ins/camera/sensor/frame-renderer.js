@@ -1,12 +1,17 @@
-// Draws what the camera sees at one instant: the scene, the webcam or a video file, through the manual settings.
+// Draws what the camera sees at one instant: the scene, the webcam or a video file, through its settings.
 
-import { createColorGrade } from '#dev/scene/color-grade.js'
+import { createColorGrade, SCENE_KELVIN } from '#dev/scene/color-grade.js'
 import { drawFrameStrip } from '#dev/scene/frame-strip.js'
 import { drawScene } from '#dev/scene/scene.js'
 
+import { createLightMeter, FOCUS_BY_LAYER } from './light-meter.js'
+
 const FRAME_SIZE = [640, 360]
 const LENS_ZOOMS = { wide: 1, ultraWide: 0.7, telephoto: 1.6, front: 1.15 }
-const SUBJECT_FOCUS = 0.5
+// Each pixel is one metering spot.
+const SPOT_GRID_SIZE = [32, 18]
+// The background is sharp at the foreground's focus too, so an ordinary frame needs no blur.
+const DEPTH_OF_FIELD_BY_LAYER = { background: 0.31, foreground: 0 }
 const MAX_BLUR_FRACTION = 0.02
 
 export const createContext = (width, height) =>
@@ -25,44 +30,87 @@ export async function encodeJpeg (canvas, quality) {
   return new Uint8Array(await blob.arrayBuffer())
 }
 
-function drawSourceFrame (context, frame, grade) {
+function drawSourceFrame (context, frame, zoom) {
   const { width, height } = context.canvas
-  frame.drawWithFit(context, { fit: 'cover' })
-  if (grade.isIdentity) return
-  const imageData = context.getImageData(0, 0, width, height)
-  grade.gradePixels(imageData.data)
-  context.putImageData(imageData, 0, 0)
+  const scale = zoom * Math.max(width / frame.displayWidth, height / frame.displayHeight)
+  const [drawnWidth, drawnHeight] = [scale * frame.displayWidth, scale * frame.displayHeight]
+  frame.draw(context, (width - drawnWidth) / 2, (height - drawnHeight) / 2, drawnWidth, drawnHeight)
 }
 
-function applyDefocus (context, focus) {
-  const blurPx = Math.abs(focus - SUBJECT_FOCUS) * MAX_BLUR_FRACTION * context.canvas.width
-  context.filter = `blur(${blurPx}px)`
-  context.drawImage(context.canvas, 0, 0)
-  context.filter = 'none'
+function gradeCanvas (context, grade) {
+  if (grade.isIdentity) return
+  const imageData = context.getImageData(0, 0, context.canvas.width, context.canvas.height)
+  grade.gradePixels(imageData.data)
+  context.putImageData(imageData, 0, 0)
 }
 
 /** The sensor's `state` is read at each call. Files are always SDR; only monitoring shows Log or HLG. */
 export function createFrameRenderer ({ state, angle, getSourceFrame }) {
   const contexts = { file: createContext(1, 1), monitor: createContext(1, 1) }
-  let grades = {}
+  const layerContext = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true })
+  const lightMeter = createLightMeter(angle)
+  const grades = {}
+
+  const computeValues = () => lightMeter.computeValues(state.settings, getSourceFrame() ? SCENE_KELVIN : angle.kelvin)
 
   function getColorGrade (destination) {
-    const { settings } = state
-    if (grades.settings !== settings) {
-      grades = { settings, file: createColorGrade({ ...settings, colour: 'SDR' }), monitor: createColorGrade(settings) }
-    }
+    const { exposureGain, wbKelvin, tint } = computeValues()
+    const options = { colour: destination === 'file' ? 'SDR' : state.settings.colour, exposureGain, wbKelvin, tint }
+    const key = JSON.stringify(options)
+    if (grades[destination]?.key !== key) grades[destination] = { key, ...createColorGrade(options) }
     return grades[destination]
   }
 
+  /** A webcam's or a file's frame is all foreground. */
+  function drawLayer (context, { layer, sceneUs, grade }) {
+    const { settings: { lensId, zoom }, isSideways } = state
+    if (!getSourceFrame()) {
+      const lensZoom = LENS_ZOOMS[lensId] * zoom
+      drawScene(context, { angle, layer, sceneUs, lensZoom, isSideways, gradeColor: grade.gradeColor })
+    } else if (layer === 'foreground') {
+      drawSourceFrame(context, getSourceFrame(), zoom)
+      gradeCanvas(context, grade)
+    }
+  }
+
+  function renderLayer (size, options) {
+    resizeCanvas(layerContext.canvas, size)
+    layerContext.clearRect(0, 0, size.width, size.height)
+    drawLayer(layerContext, options)
+    return layerContext
+  }
+
   function drawFrame (context, sceneUs, destination) {
-    const { lensId, focus } = state.settings
-    const grade = getColorGrade(destination)
-    if (getSourceFrame()) drawSourceFrame(context, getSourceFrame(), grade)
-    else drawScene(context, { angle, sceneUs, lensZoom: LENS_ZOOMS[lensId], gradeColor: grade.gradeColor })
-    if (focus !== 'auto') applyDefocus(context, focus)
+    const { focus } = computeValues()
+    for (const [layer, layerFocus] of Object.entries(FOCUS_BY_LAYER)) {
+      const options = { layer, sceneUs, grade: getColorGrade(destination) }
+      const defocus = Math.abs(focus - layerFocus) - DEPTH_OF_FIELD_BY_LAYER[layer]
+      if (defocus > 0) {
+        context.filter = `blur(${defocus * MAX_BLUR_FRACTION * context.canvas.width}px)`
+        context.drawImage(renderLayer(context.canvas, options).canvas, 0, 0)
+        context.filter = 'none'
+      } else {
+        drawLayer(context, options)
+      }
+    }
+  }
+
+  function sampleSpot (point, sceneUs) {
+    const size = orientSize(SPOT_GRID_SIZE, state.isLandscape)
+    const [x, y] = [Math.round(point.x * (size.width - 1)), Math.round(point.y * (size.height - 1))]
+    const readPixel = (layer) =>
+      renderLayer(size, { layer, sceneUs, grade: createColorGrade({ colour: 'SDR' }) }).getImageData(x, y, 1, 1).data
+    const layer = readPixel('foreground')[3] > 0 ? 'foreground' : 'background'
+    const [red, green, blue] = readPixel(layer)
+    return { layer, level: (red + green + blue) / 3 }
   }
 
   return {
+    applySettings: (sceneUs) => lightMeter.meterScene(state.settings, (point) => sampleSpot(point, sceneUs)),
+    readMetering () {
+      const { exposureGain, ...metering } = computeValues()
+      return metering
+    },
     /** Returns a canvas that the next call for the same `destination`, `file` or `monitor`, overwrites. */
     renderFrame ({ sceneUs, isLandscape, destination }) {
       const context = contexts[destination]

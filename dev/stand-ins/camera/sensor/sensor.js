@@ -22,7 +22,7 @@ const MAX_MONITOR_FPS = 30
 const MAX_BACKLOG_US = 20e6
 
 export function createSensor ({ phoneNumber, timing }) {
-  // Set by `updateState`: isRunning, settings, isLandscape, isMicrophoneInterrupted, slot and clockReading.
+  // Set by `updateState`: isRunning, settings, isLandscape, isSideways, isMicrophoneInterrupted, slot and clockReading.
   const state = { isRunning: false, slot: 0 }
   const angle = getPhoneAngle(phoneNumber)
   const webcam = createWebcamReader()
@@ -118,6 +118,7 @@ export function createSensor ({ phoneNumber, timing }) {
       const previousReading = state.clockReading
       Object.assign(state, changes)
       if (state.clockReading.skippedMs !== previousReading?.skippedMs) skipEndUs = state.clockReading.localUs
+      if (changes.settings) renderer.applySettings(convertLocalToSceneUs(getNowUs(), timing))
       if (state.isRunning && !isLoopActive) runCaptureLoop()
     },
     addOutput (id, options, listener) {
@@ -125,6 +126,7 @@ export function createSensor ({ phoneNumber, timing }) {
       const deliverAudio = (chunk) => listener(convertAudio(chunk))
       outputs.set(id, convertAudio ? { deliverAudio } : createFrameOutput(options, listener))
     },
+    readMetering: renderer.readMetering,
     removeOutput: (id) => outputs.delete(id),
     setVideoFile: videoFile.setFile,
     setWebcamAudio: webcam.setAudioStream,

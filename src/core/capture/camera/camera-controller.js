@@ -4,14 +4,14 @@ import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { findSchemaViolation } from '#core/foundation/common/schema.js'
-import { FORMAT_KEYS } from '#core/foundation/services/camera-settings.js'
+import { FIXED_KEYS } from '#core/foundation/services/camera-settings.js'
 import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
 
 import { createCameraLifecycle } from './camera-lifecycle.js'
 import { CAMERA_SETTINGS_FORMAT } from './camera-preferences.js'
 import { cameraSlice, selectCamera, selectCameraPreferences } from './camera-slice.js'
 
-const KEYS_LOCKED_WHILE_RECORDING = [...FORMAT_KEYS, 'destination']
+const KEYS_LOCKED_WHILE_RECORDING = [...FIXED_KEYS, 'destination']
 
 export function createCameraController ({
   store, cameraService, clock, logger, mediaStore, system, recordStore, notices, deviceStatus

@@ -10,13 +10,29 @@ import { clampValue } from '#core/foundation/common/numbers.js'
  * @property {number} fps One of CAMERA_FPS_VALUES; 29.97 means exactly 30000/1001.
  * @property {'SDR' | 'HLG' | 'Log' | 'Log2'} colour
  * @property {string} codec One of CODECS.
- * @property {number | 'auto'} iso `auto` is automatic exposure, which also overrides `shutter`.
+ * @property {'auto' | 'landscape' | 'portrait'} orientation `auto` follows the way the device is held.
+ * @property {number} zoom 1 is the lens's whole view.
+ * @property {number} exposureBias In stops. Manual exposure ignores it.
+ * @property {{ x: number, y: number } | null} meteringPoint Where automatic exposure and focus measure, from 0 to 1 from
+ *   the top left of the upright, unmirrored frame. Null is the camera's own choice.
+ * @property {number | ControlMode} iso A mode also overrides `shutter`.
  * @property {'speed' | 'angle'} shutterMode
  * @property {number} shutter As a speed, the reciprocal of seconds (50 is 1/50 s); as an angle, degrees.
- * @property {number | 'auto'} wbKelvin 2000 to 10000. `auto` also overrides `tint`.
+ * @property {number | ControlMode} wbKelvin 2000 to 10000. A mode also overrides `tint`.
  * @property {number} tint -150 (green) to 150 (magenta).
- * @property {number | 'auto'} focus 0 (nearest) to 1 (farthest).
+ * @property {number | ControlMode} focus 0 (nearest) to 1 (farthest).
  * @property {string} micId
+ *
+ * @typedef {'auto' | 'locked'} ControlMode `locked` keeps the value that `auto` had reached. A camera that restarts or
+ *   changes its format meters once more, and locks again.
+ *
+ * @typedef {object} Metering The values in use, automatic or not. Each is null where the camera does not report it.
+ * @property {number | null} iso
+ * @property {number | null} shutterUs
+ * @property {number | null} wbKelvin
+ * @property {number | null} tint
+ * @property {number | null} focus
+ * @property {boolean} isSettled No automatic control is still searching.
  *
  * @typedef {{ format: 'HEIF' | 'JPEG' | 'RAW', mp: 12 | 48, aspect: '4:3' | '3:2' | '16:9' | '1:1' }} PhotoSettings
  *   `aspect` is a centred crop of the `mp` picture. A RAW file (DNG) always holds the whole sensor. `mp` is nominal:
@@ -33,6 +49,10 @@ import { clampValue } from '#core/foundation/common/numbers.js'
  * @property {{ minIso: number, maxIso: number, minShutterUs: number, maxShutterUs: number } | null} manualExposure
  * @property {boolean} supportsManualWhiteBalance
  * @property {boolean} supportsManualFocus
+ * @property {boolean} supportsLock
+ * @property {boolean} supportsMeteringPoint
+ * @property {number} maxZoom
+ * @property {{ min: number, max: number, step: number } | null} exposureBias Both limits are multiples of `step`.
  */
 
 export const RESOLUTIONS = ['1080p', '4K']
@@ -40,6 +60,9 @@ export const COLOURS = ['SDR', 'HLG', 'Log', 'Log2']
 export const CODECS = [
   'HEVC', 'ProRes422Proxy', 'ProRes422LT', 'ProRes422', 'ProRes422HQ', 'ProRes4444', 'ProRes4444XQ'
 ]
+export const ORIENTATION_MODES = ['auto', 'landscape', 'portrait']
+export const KELVIN_RANGE = [2000, 10_000]
+export const TINT_RANGE = [-150, 150]
 export const PHOTO_EXTENSIONS = { HEIF: 'heic', JPEG: 'jpg', RAW: 'dng' }
 export const BUILT_IN_MICROPHONE_ID = 'built-in'
 export const BUILT_IN_MICROPHONE = { id: BUILT_IN_MICROPHONE_ID, name: 'Built-in microphone', kind: 'builtIn' }
@@ -50,8 +73,21 @@ export const getOriginalPhotoPath = (path, format) =>
 
 const VIDEO_FORMAT_KEYS = ['resolution', 'fps', 'colour', 'codec']
 
-/** The settings that cannot change during a recording. */
 export const FORMAT_KEYS = ['lensId', ...VIDEO_FORMAT_KEYS]
+
+/** The settings that cannot change during a recording. */
+export const FIXED_KEYS = [...FORMAT_KEYS, 'orientation']
+
+/** The settings whose value is a number or a ControlMode. */
+export const MODE_KEYS = ['iso', 'wbKelvin', 'focus']
+
+export const isManualValue = (value) => typeof value === 'number'
+
+/** Returns the changes that put those of `keys` which are in `fromMode` into `toMode`. */
+export const replaceMode = (settings, { keys = MODE_KEYS, fromMode, toMode }) =>
+  Object.fromEntries(keys.filter((key) => settings[key] === fromMode).map((key) => [key, toMode]))
+
+export const releaseLocks = (settings, keys) => replaceMode(settings, { keys, fromMode: 'locked', toMode: 'auto' })
 
 /** ProRes needs the QuickTime container. */
 export const getRecordingExtension = ({ codec }) => codec === 'HEVC' ? 'mp4' : 'mov'
@@ -64,6 +100,10 @@ export const findVideoFormat = (lens, settings) =>
 
 export const computeShutterUs = ({ shutterMode, shutter, fps }) =>
   shutterMode === 'angle' ? 1e6 * shutter / (360 * fps) : 1e6 / shutter
+
+/** The inverse of `computeShutterUs`. */
+export const convertUsToShutter = (shutterUs, { shutterMode, fps }) =>
+  Number((shutterMode === 'angle' ? shutterUs * 360 * fps / 1e6 : 1e6 / shutterUs).toFixed(3))
 
 /**
  * Returns the settings that a camera applies for `settings`: an absent lens or microphone becomes the default one, a
@@ -81,19 +121,29 @@ export function resolveCameraSettings ({ settings, capabilities, microphones }) 
     ...settings,
     ...resolveExposure(settings, lens.manualExposure),
     lensId: lens.id,
-    wbKelvin: lens.supportsManualWhiteBalance ? settings.wbKelvin : 'auto',
-    focus: lens.supportsManualFocus ? settings.focus : 'auto',
+    zoom: clampValue(settings.zoom, 1, lens.maxZoom),
+    exposureBias: resolveExposureBias(settings.exposureBias, lens.exposureBias),
+    meteringPoint: lens.supportsMeteringPoint ? settings.meteringPoint : null,
+    wbKelvin: resolveManualValue(settings.wbKelvin, lens.supportsManualWhiteBalance),
+    focus: resolveManualValue(settings.focus, lens.supportsManualFocus),
+    ...!lens.supportsLock && releaseLocks(settings),
     micId: microphones.some(({ id }) => id === settings.micId) ? settings.micId : BUILT_IN_MICROPHONE_ID
   }
 }
 
+const resolveManualValue = (value, isSupported) => isManualValue(value) && !isSupported ? 'auto' : value
+
+export function resolveExposureBias (bias, limits) {
+  if (!limits) return 0
+  const { min, max, step } = limits
+  return Number((Math.round(clampValue(bias, min, max) / step) * step).toFixed(2))
+}
+
 function resolveExposure (settings, limits) {
-  if (!limits || settings.iso === 'auto') return { iso: 'auto' }
-  const requestedUs = computeShutterUs(settings)
+  if (!limits || !isManualValue(settings.iso)) return { iso: resolveManualValue(settings.iso, false) }
   const maxShutterUs = Math.min(limits.maxShutterUs, 1e6 / settings.fps)
-  const scale = clampValue(requestedUs, limits.minShutterUs, maxShutterUs) / requestedUs
-  const shutter = settings.shutterMode === 'angle' ? settings.shutter * scale : settings.shutter / scale
-  return { iso: clampValue(settings.iso, limits.minIso, limits.maxIso), shutter: Number(shutter.toFixed(3)) }
+  const shutterUs = clampValue(computeShutterUs(settings), limits.minShutterUs, maxShutterUs)
+  return { iso: clampValue(settings.iso, limits.minIso, limits.maxIso), shutter: convertUsToShutter(shutterUs, settings) }
 }
 
 /** Throws the error with which `capturePhoto` refuses `settings`, if any. */

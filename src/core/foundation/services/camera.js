@@ -10,13 +10,16 @@
  *
  * @typedef {object} Camera
  * @property {(props: { style?: object }) => object} Preview Component that shows the whole picture, fitted.
+ * @property {() => { rotationDegrees: 0 | 90 | 180 | 270, isMirrored: boolean }} getPreviewTransform `Preview` shows the
+ *   upright frame turned clockwise by this, as under a rotation lock, and then flipped from left to right.
  * @property {() => Promise<{ camera: boolean, microphone: boolean }>} requestPermissions Prompts if it still can.
  * @property {() => Promise<CameraCapabilities>} getCapabilities Also answers while closed.
  * @property {() => Promise<Microphone[]>} listMicrophones The built-in one first. Complete only while open.
  * @property {(settings: CameraSettings) => Promise<CameraSettings>} open Needs both permissions. Resolves with the
  *   settings that are really applied (see `resolveCameraSettings`). When already open, it acts as `configure`.
  * @property {(settings: CameraSettings) => Promise<CameraSettings>} configure Takes whole settings, not changes. During
- *   a recording, a change of a FORMAT_KEYS value rejects with `camera/busy`. A rejection keeps the previous settings.
+ *   a recording, a change of a FIXED_KEYS value rejects with `camera/busy`. A rejection keeps the previous settings.
+ * @property {() => Promise<Metering>} readMetering Rejects while the camera is closed or interrupted.
  * @property {() => Promise<void>} close Idempotent. Finishes a recording first, as `recordingEnded` with `interrupted`.
  * @property {() => 'landscape' | 'portrait'} getOrientation Of a recording that starts now. Fixed during a recording.
  * @property {(options: RecordingOptions) => Promise<RecordingStart>} startRecording Resolves at the first frame. After

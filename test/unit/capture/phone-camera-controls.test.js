@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { computeColorCorrection, estimateLight } from '#platform/camera/white-balance.js'
+import { SRGB_CALIBRATION } from '#test/fakes/vision-camera/phone-cameras.js'
+import { SCRIPTED_LIGHT } from '#test/fakes/vision-camera/scripted-controls.js'
+import { SETTINGS } from '#test/support/camera-contract/contract-rig.js'
+
+import { testOnPhone } from './phone-test.js'
+
+const POINT_SETTINGS = { ...SETTINGS, meteringPoint: { x: 0.25, y: 0.125 } }
+
+// The fake's landscape is the library's `left`: a turn anticlockwise on iOS, and clockwise on Android.
+const POINT_CASES = [
+  ['ios', 'back', false, { x: 0.125, y: 0.75 }],
+  ['ios', 'back', true, { x: 0.25, y: 0.125 }],
+  ['ios', 'front', true, { x: 0.75, y: 0.875 }],
+  ['android', '0', false, { x: 0.125, y: 0.75 }],
+  ['android', '0', true, { x: 0.75, y: 0.875 }],
+  ['android', '1', false, { x: 0.875, y: 0.25 }]
+]
+
+for (const [platform, lensId, isLandscape, expectedPoint] of POINT_CASES) {
+  const name = `lens ${lensId} in ${isLandscape ? 'landscape' : 'portrait'} meters at the point of its sensor`
+  testOnPhone(platform, name, async ({ camera, phone, setControls }) => {
+    setControls({ isLandscape })
+    await camera.open({ ...POINT_SETTINGS, lensId })
+    assert.deepEqual(phone.meteringTarget.point, expectedPoint)
+  })
+}
+
+for (const platform of ['ios', 'android']) {
+  testOnPhone(platform, 'a zoom restarts neither the session nor the focus search', async ({ camera, phone }) => {
+    await camera.open(POINT_SETTINGS)
+    const { meteringTarget, session: { config } } = phone
+    await camera.configure({ ...POINT_SETTINGS, zoom: 2.5 })
+    assert.equal(phone.controls.zoomRatio, 2.5)
+    assert.ok(phone.meteringTarget === meteringTarget && phone.session.config === config)
+  })
+
+  testOnPhone(platform, 'a new format meters before it locks again', async ({ camera, phone, waitUntil }) => {
+    const settings = { ...POINT_SETTINGS, iso: 'locked', focus: 'locked' }
+    const listLocks = () => [phone.controls.isExposureLocked, phone.meteringTarget.isFocusLocked]
+    await camera.open(POINT_SETTINGS)
+    await camera.configure(settings)
+    assert.deepEqual(listLocks(), [true, true])
+    await camera.configure({ ...settings, fps: 24 })
+    assert.deepEqual(listLocks(), [false, false])
+    await waitUntil(() => listLocks().every(Boolean))
+  })
+
+  testOnPhone(platform, 'the automatic white balance is read in kelvin', async ({ camera, waitUntil }) => {
+    await camera.open(SETTINGS)
+    await waitUntil(async () => (await camera.readMetering()).isSettled)
+    const { wbKelvin, tint } = await camera.readMetering()
+    assert.ok(Math.abs(wbKelvin - SCRIPTED_LIGHT.kelvin) <= 3, `wbKelvin is ${wbKelvin}`)
+    assert.equal(tint, SCRIPTED_LIGHT.tint)
+  })
+
+  testOnPhone(platform, 'under a rotation lock the preview is turned against the video', async ({ camera, ...rig }) => {
+    rig.setControls({ isLandscape: true, isRotationLocked: true })
+    await camera.open(SETTINGS)
+    assert.deepEqual(camera.getPreviewTransform(), { rotationDegrees: platform === 'ios' ? 90 : 270, isMirrored: false })
+  })
+}
+
+testOnPhone('android', 'a lens that is a zoom ratio zooms from there to the limit', async ({ camera, phone }) => {
+  const { zoom } = await camera.open({ ...SETTINGS, lensId: '0-telephoto', zoom: 8 })
+  assert.deepEqual([zoom, phone.controls.zoomRatio], [4, 20])
+})
+
+test('the light that is estimated from gains gives those gains again', () => {
+  const colorCalibrations = [SRGB_CALIBRATION]
+  for (const kelvin of [2700, 3200, 4300, 5600, 7500, 9500]) {
+    for (const tint of [-60, 0, 30]) {
+      const { gains } = computeColorCorrection({ kelvin, tint, colorCalibrations })
+      const light = estimateLight({ gains, colorCalibrations })
+      const isNear = Math.abs(light.kelvin / kelvin - 1) < 0.005 && Math.abs(light.tint - tint) < 1
+      assert.ok(isNear, `${kelvin} K and tint ${tint} are estimated as ${light.kelvin} K and ${light.tint}`)
+    }
+  }
+})
