@@ -11,13 +11,14 @@ import { TransferNotifier } from '#views/components/transfers/transfer-notifier.
 import { RuntimeContext } from '#views/hooks/use-runtime.js'
 import { RootNavigator } from '#views/navigation/root-navigator.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
+import { getBackgroundText } from '#views/texts/background-texts.js'
 
 // Android can remount the root view in a running process, and a recording must outlive that.
 const runtimePromises = new WeakMap()
 
 function loadRuntime (services) {
   if (!runtimePromises.has(services)) {
-    const runtime = createRuntime({ services })
+    const runtime = createRuntime({ services, getBackgroundText })
     runtimePromises.set(services, runtime.initialize().then(() => runtime))
   }
   return runtimePromises.get(services)

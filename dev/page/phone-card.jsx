@@ -7,7 +7,7 @@ import { useSimulator } from './simulator-context.js'
 /** One device: its controls, and its screen with the notch and the home bar drawn over the app. */
 export function PhoneCard ({ phone, scale, bezelWidth, isHidden }) {
   const { actions } = useSimulator()
-  const { number: phoneNumber, model, controls, launchCount } = phone
+  const { number: phoneNumber, model, controls, launchCount, indicators: { backgroundText } } = phone
   const { width, height } = getBodySize(phone, bezelWidth)
   const name = getDeviceName(phone)
 
@@ -31,6 +31,7 @@ export function PhoneCard ({ phone, scale, bezelWidth, isHidden }) {
           {controls.isInBackground && (
             <div className='phone-cover'>
               <p>Tallycut is in the background.</p>
+              {backgroundText && <p role='status'><b>{backgroundText.title}</b><br />{backgroundText.body}</p>}
               <button onClick={() => actions.setControls({ phoneNumber, values: { isInBackground: false } })}>
                 Return to the app
               </button>

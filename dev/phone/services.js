@@ -50,7 +50,7 @@ export async function createStandInServices (phone) {
     audioOutputs: createAudioOutputs({ audio, phone }),
     billing: createStoreBilling({ billingModule, system, logger: consoleLogger }),
     biometrics: createBiometrics({ secretStore, isEnrolled: hasScreenLock, showPrompt: showBiometricPrompt }),
-    camera: createSceneCamera({ phone, clock, timing, mediaStore }),
+    camera: createSceneCamera({ phone, clock, timing, mediaStore, system }),
     clock,
     crypto,
     deviceStatus: createDeviceStatus({ controls }),

@@ -2,6 +2,8 @@
 
 import { createLogger } from '#core/foundation/logging/logger.js'
 
+import { createBackgroundTask } from './background-task.js'
+
 export const consoleLogger = createLogger({
   output: {
     warn: (...args) => console.info(`[${window.name}]`, ...args),
@@ -13,12 +15,21 @@ export const createHaptics = ({ phone }) => ({
   triggerFeedback: (kind) => phone.showActivity(`Haptic: ${kind}`)
 })
 
-export const createSystem = ({ phone: { name, kind, controls, showActivity, setIndicators } }) => ({
-  getDeviceInfo: () => ({ platform: 'ios', kind, name }),
-  isInForeground: () => !controls.getValue('isInBackground'),
-  onForegroundChange: (listener) => controls.onChange('isInBackground', (isInBackground) => listener(!isInBackground)),
-  async openAppSettings () { showActivity('System settings: use More controls') },
-  setKeepAwake: (isKeptAwake) => setIndicators({ isKeptAwake }),
-  setScreenPrivate: (isPrivate) => showActivity(`${isPrivate ? 'Hidden' : 'Shown'} in the app switcher`),
-  setOrientationLocked: (isLocked) => showActivity(isLocked ? 'Rotation locked' : 'Rotation unlocked')
-})
+export function createSystem ({ phone: { name, kind, controls, showActivity, setIndicators } }) {
+  const platform = controls.getValue('platform')
+  const isInForeground = () => !controls.getValue('isInBackground')
+  const onTaskChange = (task) => setIndicators({ backgroundText: task?.text ?? null })
+  const { updateSuspension, ...backgroundTask } = createBackgroundTask({ platform, isInForeground, onTaskChange })
+  controls.onChange('isInBackground', updateSuspension)
+
+  return {
+    ...backgroundTask,
+    isInForeground,
+    getDeviceInfo: () => ({ platform, kind, name }),
+    onForegroundChange: (listener) => controls.onChange('isInBackground', () => listener(isInForeground())),
+    async openAppSettings () { showActivity('System settings: use More controls') },
+    setKeepAwake: (isKeptAwake) => setIndicators({ isKeptAwake }),
+    setScreenPrivate: (isPrivate) => showActivity(`${isPrivate ? 'Hidden' : 'Shown'} in the app switcher`),
+    setOrientationLocked: (isLocked) => showActivity(isLocked ? 'Rotation locked' : 'Rotation unlocked')
+  }
+}

@@ -39,6 +39,7 @@ import { createRouteController } from './peers/route/route-controller.js'
 import { createWakeLockController } from './peers/wake-lock/wake-lock-controller.js'
 import { createAudioLevelsController } from './realtime/audio-levels/audio-levels-controller.js'
 import { createAutoSwitchController } from './realtime/auto-switch/auto-switch-controller.js'
+import { createBackgroundController } from './realtime/background/background-controller.js'
 import { createDiagnosticsController } from './realtime/diagnostics/diagnostics-controller.js'
 import { createMixerController } from './realtime/mixer/mixer-controller.js'
 import { createPreviewsController } from './realtime/previews/previews-controller.js'
@@ -50,7 +51,8 @@ import { selectCameras, selectIsRolling, selectRollingTake } from './shoot/sessi
 import { createSwitcherSettingsController } from './shoot/switcher/switcher-settings-controller.js'
 import { createStore } from './store.js'
 
-export function createRuntime ({ services: deviceServices }) {
+/** `getBackgroundText` gives the words of Android's notification, which must not depend on a mounted view. */
+export function createRuntime ({ services: deviceServices, getBackgroundText }) {
   const {
     billing, clock, crypto, encryptedStore, keyValueStore, link, logger, protocol = PROTOCOL, seatLoans, secretStore,
     system
@@ -279,6 +281,9 @@ export function createRuntime ({ services: deviceServices }) {
   })
   const watch = createWatchController({ store, clock, watchService: services.watch, notices, session })
   const noticeExpiry = createNoticeExpiryController({ store, clock, system, notices })
+  const background = createBackgroundController({
+    store, clock, logger, notifications: services.notifications, system, getStatusText: getBackgroundText
+  })
   const diagnostics = createDiagnosticsController({
     store, clock, keyValueStore, logger, mediaStore, shareSheet, system, hub, clockSync, notices, linkStatus
   })
@@ -320,6 +325,7 @@ export function createRuntime ({ services: deviceServices }) {
     voice,
     watch,
     noticeExpiry,
+    background,
     diagnostics
   }
 

@@ -6,7 +6,8 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage'
 import { CameraRoll } from '@react-native-camera-roll/camera-roll'
 import * as picker from '@react-native-documents/picker'
 import {
-  AppState, Dimensions, Linking, NativeEventEmitter, NativeModules, PermissionsAndroid, Platform
+  AppRegistry, AppState, Dimensions, Linking, NativeEventEmitter, NativeModules, PermissionsAndroid, Platform,
+  requireNativeComponent
 } from 'react-native'
 import { AudioContext, AudioManager } from 'react-native-audio-api'
 import { BleManager } from 'react-native-ble-plx'
@@ -33,6 +34,7 @@ import { CAPTURE_MODULE } from './camera/capture-module.js'
 import { addRecordingIndexes } from './camera/indexed-recordings.js'
 import { createPhoneCamera } from './camera/phone-camera.js'
 import { shareMicrophone } from './camera/shared-microphone.js'
+import { VIDEO_STREAM_MODULE, VIEWFINDER_VIEW_NAME } from './camera/video-stream-module.js'
 import { createKeychainBiometrics } from './keychain/keychain-biometrics.js'
 import { createKeychainSecretStore } from './keychain/keychain-secret-store.js'
 import { KEYSTORE_MODULE } from './keychain/keystore-module.js'
@@ -54,6 +56,7 @@ import { FILES_MODULE } from './storage/files-module.js'
 import { createKeyValueStore } from './storage/key-value-store.js'
 import { createMediaStore } from './storage/media-store.js'
 import { removeTemporaryFiles } from './storage/temporary-files.js'
+import { BACKGROUND_MODULE } from './system/background-module.js'
 import { SYSTEM_MODULE } from './system/system-module.js'
 import { createClock, createDeviceStatus, createHaptics, createSystem } from './system/system-services.js'
 import { createPhoneTranscoder } from './transcoder/phone-transcoder.js'
@@ -72,7 +75,12 @@ export function createPlatformServices ({ billingModule } = {}) {
   const permissionQueue = createSerialQueue()
 
   const clock = createClock({ systemModule })
-  const system = createSystem({ systemModule, reactNative: { AppState, Dimensions, Linking, Platform }, logger })
+  const system = createSystem({
+    systemModule,
+    backgroundModule: loadNativeModule(BACKGROUND_MODULE),
+    reactNative: { AppRegistry, AppState, Dimensions, Linking, Platform },
+    logger
+  })
   const crypto = createCryptoService({ library: QuickCrypto, base64: { fromByteArray, toByteArray } })
   const outputsModule = loadNativeModule(AUDIO_OUTPUTS_MODULE)
   const audioOutputs = createPhoneAudioOutputs({ outputsModule, crypto, logger })
@@ -89,13 +97,16 @@ export function createPlatformServices ({ billingModule } = {}) {
     frameThreads,
     worklets,
     captureModule: microphone.createClient(),
+    streamModule: loadNativeModule(VIDEO_STREAM_MODULE),
+    Viewfinder: platform === 'android' ? requireNativeComponent(VIEWFINDER_VIEW_NAME) : null,
     getWindowSize: () => Dimensions.get('window'),
     permissionQueue,
     platform,
     clock,
     crypto,
     logger,
-    mediaStore
+    mediaStore,
+    system
   })
   removeTemporaryFiles({ fileSystem, logger })
 

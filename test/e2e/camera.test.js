@@ -93,6 +93,19 @@ describe('the Camera screen', () => {
     await phone.getButton('Record').waitFor()
   })
 
+  test('an Android phone records on in the background, under a notification', async () => {
+    await phone.setControls({ platform: 'android' })
+    await phone.restartApp()
+    for (const name of [/^Camera/, 'Record']) await phone.pressButton(name)
+    await recordSegment(phone, 500_000)
+    await phone.setControls({ isInBackground: true })
+    await recordSegment(phone, 2_000_000)
+    await simulator.page.locator('.phone-cover').getByText('Recording', { exact: true }).waitFor()
+    await phone.setControls({ isInBackground: false })
+    await phone.pressButton('Stop recording')
+    await phone.getButton('Record').waitFor()
+  })
+
   test('a basic phone is offered only what it has', async () => {
     await phone.setControls({ cameraProfile: 'basic' })
     await phone.restartApp()

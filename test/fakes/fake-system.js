@@ -2,6 +2,7 @@
 
 import { createEmitter } from '#core/foundation/common/emitter.js'
 import { createLogger } from '#core/foundation/logging/logger.js'
+import { createBackgroundTask } from '#dev/stand-ins/background-task.js'
 
 export function createFakeLogger () {
   const warnings = []
@@ -34,10 +35,21 @@ export function createFakeHaptics () {
 export function createFakeSystem ({ name = 'Phone', kind = 'phone', platform = 'ios' } = {}) {
   const foregroundChange = createEmitter()
   const state = {
-    isInForeground: true, isKeptAwake: false, isOrientationLocked: false, isScreenPrivate: false, settingsOpenCount: 0
+    isInForeground: true,
+    /** The running background task. */
+    task: null,
+    isKeptAwake: false,
+    isOrientationLocked: false,
+    isScreenPrivate: false,
+    settingsOpenCount: 0
   }
 
+  const { updateSuspension, ...backgroundTask } = createBackgroundTask({
+    platform, isInForeground: () => state.isInForeground, onTaskChange (task) { state.task = task }
+  })
+
   return {
+    ...backgroundTask,
     getDeviceInfo: () => ({ name, kind, platform }),
     isInForeground: () => state.isInForeground,
     onForegroundChange: foregroundChange.subscribe,
@@ -48,8 +60,10 @@ export function createFakeSystem ({ name = 'Phone', kind = 'phone', platform = '
 
     // Test controls.
     state,
-    setForeground (isInForeground) {
+    setForeground (isInForeground, { endsTask = false } = {}) {
       state.isInForeground = isInForeground
+      if (endsTask) backgroundTask.setBackgroundTask(null)
+      updateSuspension()
       foregroundChange.emit(isInForeground)
     }
   }

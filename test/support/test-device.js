@@ -5,11 +5,13 @@ import { selectNotices } from '#core/foundation/notices/notices-slice.js'
 import { selectProblems } from '#core/realtime/problems/problem-selectors.js'
 import { createRuntime } from '#core/runtime.js'
 import { createProcessServices } from '#test/fakes/fake-services.js'
+import { getBackgroundText } from '#views/texts/background-texts.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 
 export function createTestDevice ({ name, services, cameraOptions, transcoderOptions }) {
   let appProcess = null
   let isAsleep = false
+  let unsubscribeSuspension = null
   let shownNotices = []
 
   function recordNotices (notices, previousNotices) {
@@ -41,7 +43,7 @@ export function createTestDevice ({ name, services, cameraOptions, transcoderOpt
       appProcess = createProcessServices(services, { cameraOptions, transcoderOptions })
       services.camera = appProcess.services.camera
       services.transcoder = appProcess.services.transcoder
-      device.runtime = createRuntime({ services: appProcess.services })
+      device.runtime = createRuntime({ services: appProcess.services, getBackgroundText })
       device.controllers = device.runtime.controllers
       shownNotices = []
       subscribeToSelector(device.runtime.store, selectNotices, recordNotices)
@@ -68,18 +70,29 @@ export function createTestDevice ({ name, services, cameraOptions, transcoderOpt
       return device.startApp()
     },
 
+    /** Until `wakeDevice`, the screen is off or another app is in front. The device sleeps once it is suspended. */
+    hideApp () {
+      const { system } = services
+      system.setForeground(false)
+      if (system.isSuspended()) device.sleepDevice()
+      else unsubscribeSuspension = system.onSuspensionChange(() => queueMicrotask(device.sleepDevice))
+    },
+
     /** Until `wakeDevice` or `startApp` the app has no camera, link or timer. Both clocks keep running. */
     sleepDevice () {
       if (isAsleep) return
       isAsleep = true
-      services.system.setForeground(false)
+      services.system.setForeground(false, { endsTask: true })
       if (appProcess) services.camera.beginInterruption('background')
       services.link.setSuspended(true)
       services.clock.suspendTimeouts()
     },
 
     wakeDevice () {
-      if (!isAsleep) return
+      const wasHidden = unsubscribeSuspension !== null
+      unsubscribeSuspension?.()
+      unsubscribeSuspension = null
+      if (!isAsleep) return wasHidden && services.system.setForeground(true)
       isAsleep = false
       services.clock.resumeTimeouts()
       services.link.setSuspended(false)

@@ -17,7 +17,7 @@ import { createWebcam } from './webcam.js'
 
 const PERMISSION_ERROR_CODES = { camera: 'camera/permission-denied', microphone: 'camera/microphone-denied' }
 
-export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
+export function createSceneCamera ({ phone, clock, timing, mediaStore, system }) {
   const { controls } = phone
   const events = createEmitter()
   const { getSensor, addOutput, updateState } = createSensorClient({ phone, clock, timing })
@@ -39,7 +39,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
   const isLandscape = () => recording?.isLandscape ?? isNextRecordingLandscape()
 
   function findInterruptionReason () {
-    if (controls.getValue('isInBackground')) return 'background'
+    if (system.isSuspended()) return 'background'
     return controls.getValue('isCameraInUse') ? 'inUse' : null
   }
 
@@ -98,7 +98,8 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore }) {
     return applied
   }
 
-  controls.onValuesChange(['isLandscape', 'isInBackground', 'isCameraInUse', 'usesWebcam', 'videoFile'], updateSensor)
+  controls.onValuesChange(['isLandscape', 'isCameraInUse', 'usesWebcam', 'videoFile'], updateSensor)
+  system.onSuspensionChange(updateSensor)
   controls.onChange('isMicrophoneInUse', updateMicrophoneInterruption)
   controls.onChange('encoderFault', updateSensor)
   controls.onChange('hasUsbMicrophone', handleMicrophoneChange)

@@ -20,7 +20,8 @@
  * @property {number} maxZoomRatio
  * @property {number} sensorRotationDegrees The clockwise rotation that makes a frame upright on the unrotated device.
  * @property {{ height: number, minFps: number, maxFps: number, colour: string, pixelFormat?: string }[]} videoModes
- *   `pixelFormat` is a FourCC, on iOS.
+ *   `pixelFormat` is a FourCC, on iOS. Android adds `hasPreviewStream`, whether the camera can run a second stream
+ *   beside it, and `hasProxyCapacity`, whether the encoder has room for a live proxy.
  * @property {string[]} codecs FourCCs of the codecs that this camera can record.
  * @property {number} photoPixelCount Of the largest photo.
  * @property {number} rawPixelCount 0 without RAW.

@@ -1,12 +1,9 @@
-// Hands camera frames to JavaScript on demand. The frame output is a stream apart from the recorder's, and a frame that
+// Hands iOS's frames to JavaScript on demand. The frame output is a stream apart from the recorder's, and a frame that
 // nobody is waiting for is dropped on the camera's thread, so neither a queue nor busy JavaScript delays a recording.
 
 import { VIDEO_SIZES } from './lenses.js'
 
-const TIMESTAMP_UNITS_US = { ios: 1e6, android: 1e-3 }
-const MAX_FRAME_AGE_US = 1e6
-
-export function createFrameSource ({ visionCamera, frameThreads, worklets, platform, clock }) {
+export function createFrameSource ({ visionCamera, frameThreads, worklets, clock }) {
   const { createSynchronizable, scheduleOnRN } = worklets
   const isFrameRequested = createSynchronizable(false)
   const consumers = []
@@ -26,8 +23,8 @@ export function createFrameSource ({ visionCamera, frameThreads, worklets, platf
   function createOutput () {
     const output = visionCamera.VisionCamera.createFrameOutput({
       targetResolution: VIDEO_SIZES['1080p'],
-      // Android's native format cannot be read by the CPU, and the 8-bit `yuv` would convert Log on iOS.
-      pixelFormat: platform === 'ios' ? 'native' : 'yuv',
+      // The 8-bit `yuv` would convert Log.
+      pixelFormat: 'native',
       enablePreviewSizedOutputBuffers: true,
       enablePhysicalBufferRotation: false,
       enableCameraMatrixDelivery: false,
@@ -53,14 +50,8 @@ export function createFrameSource ({ visionCamera, frameThreads, worklets, platf
     })
   }
 
-  // iOS stamps frames on the clock of touch events, which pauses in sleep.
-  // An Android sensor that reports no timestamp source counts uptime, which is not local time.
-  function readCaptureTimeUs (frame) {
-    const nowUs = clock.getMonotonicUs()
-    const frameUs = Math.round(frame.timestamp * TIMESTAMP_UNITS_US[platform])
-    const timestampUs = platform === 'ios' ? clock.convertEventTimestampToUs(frameUs / 1000) : frameUs
-    return Math.abs(nowUs - timestampUs) <= MAX_FRAME_AGE_US ? timestampUs : nowUs
-  }
+  // A timestamp is in seconds on the clock of touch events, which pauses in sleep.
+  const readCaptureTimeUs = (frame) => clock.convertEventTimestampToUs(Math.round(frame.timestamp * 1e6) / 1000)
 
   return {
     processNextFrame,

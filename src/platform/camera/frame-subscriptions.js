@@ -3,10 +3,7 @@
 
 import { waitForDelay } from '#core/foundation/common/timers.js'
 
-// A frame's `orientation` is how its pixels are turned, so the correction is the inverse.
-const ROTATION_DEGREES = { up: 0, left: 90, down: 180, right: 270 }
-
-export function createFrameSubscriptions ({ frameSource, clock, logger, isPreviewMirrored }) {
+export function createFrameSubscriptions ({ pipeline, clock, logger, isPreviewMirrored }) {
   function repeatUntilUnsubscribed (deliverFrame) {
     const subscription = { isActive: true }
     async function runLoop () {
@@ -26,31 +23,16 @@ export function createFrameSubscriptions ({ frameSource, clock, logger, isPrevie
         dueAtUs = Math.max(dueAtUs + 1e6 / options.fps, nowUs)
         if (dueAtUs > nowUs) await waitForDelay(clock, (dueAtUs - nowUs) / 1000)
         if (!subscription.isActive) return
-        const { image, capturedAtUs } = await frameSource.captureImage()
-        const frame = await encodePreview(image, options).finally(() => image.dispose())
-        if (subscription.isActive) listener({ ...frame, capturedAtUs })
+        const frame = await pipeline.captureJpeg(options)
+        if (subscription.isActive) listener(frame)
       })
     },
 
     subscribeMonitorFrames (listener) {
-      return repeatUntilUnsubscribed((subscription) => frameSource.processNextFrame(async (frame) => {
-        if (!subscription.isActive) return
-        const buffer = frame.getNativeBuffer()
-        const { width, height, orientation } = frame
-        const rotationDegrees = ROTATION_DEGREES[orientation]
-        const geometry = { width, height, rotationDegrees, isPreviewMirrored: isPreviewMirrored() }
-        await new Promise((resolve) => listener({ ...geometry, nativeBuffer: buffer.pointer, release: resolve }))
-          .finally(() => buffer.release())
-      }))
+      return repeatUntilUnsubscribed((subscription) => pipeline.processNextBuffer((frame) => new Promise((resolve) => {
+        if (subscription.isActive) listener({ ...frame, isPreviewMirrored: isPreviewMirrored(), release: resolve })
+        else resolve()
+      })))
     }
   }
-}
-
-async function encodePreview (image, { maxEdgePx, quality }) {
-  const scale = Math.min(1, maxEdgePx / Math.max(image.width, image.height))
-  const [width, height] = [Math.round(image.width * scale), Math.round(image.height * scale)]
-  const smallImage = await image.resizeAsync(width, height)
-  const encoding = smallImage.toEncodedImageDataAsync('jpg', Math.round(quality * 100))
-  const { buffer } = await encoding.finally(() => smallImage.dispose())
-  return { jpegBytes: new Uint8Array(buffer), width, height }
 }

@@ -16,6 +16,7 @@ const REASONS = {
 
 export function createInterruptions ({ platform, clock, logger, onBegin, onEnd, onRestart }) {
   let isInterrupted = false
+  let hasEncoderFailed = false
   let cancelRestarts = null
 
   function beginInterruption (reason) {
@@ -32,13 +33,20 @@ export function createInterruptions ({ platform, clock, logger, onBegin, onEnd, 
   function scheduleRestarts (intervalMs, needsRestart) {
     stopRestarts()
     cancelRestarts = scheduleInterval(clock, () => {
-      if (!needsRestart()) return endInterruption()
+      if (!hasEncoderFailed && !needsRestart()) return endInterruption()
       beginInterruption()
       onRestart()
     }, intervalMs)
   }
 
+  function handleFailure () {
+    scheduleRestarts(RESTART_INTERVAL_MS, () => true)
+    beginInterruption()
+  }
+
   function endInterruption () {
+    // A camera without an encoder opens as usual.
+    if (hasEncoderFailed) return
     stopRestarts()
     if (!isInterrupted) return
     isInterrupted = false
@@ -53,8 +61,7 @@ export function createInterruptions ({ platform, clock, logger, onBegin, onEnd, 
       session.addOnStartedListener(endInterruption),
       session.addOnErrorListener((error) => {
         logger.warn('the camera session failed', error)
-        scheduleRestarts(RESTART_INTERVAL_MS, () => true)
-        beginInterruption()
+        handleFailure()
       })
     ]
     if (platform === 'android') {
@@ -70,9 +77,13 @@ export function createInterruptions ({ platform, clock, logger, onBegin, onEnd, 
   return {
     subscribeSession,
     isInterrupted: () => isInterrupted,
+    setEncoderState ({ hasFailed }) {
+      hasEncoderFailed = hasFailed
+      if (hasFailed) handleFailure()
+    },
     reset () {
       stopRestarts()
-      isInterrupted = false
+      isInterrupted = hasEncoderFailed = false
     }
   }
 }

@@ -27,8 +27,14 @@ const PRORES_PIXEL_FORMATS = ['x422']
 const ALL_VIDEO_FORMATS = Object.keys(VIDEO_SIZES).flatMap((resolution) => CAMERA_FPS_VALUES.flatMap((fps) =>
   COLOURS.flatMap((colour) => Object.keys(CODEC_FOURCCS).map((codec) => ({ resolution, fps, colour, codec })))))
 
-/** Android's high-speed session has no frame output and ignores manual controls. */
+/** Android's high-speed session ignores manual controls. */
 export const isHighSpeedSession = ({ platform, fps }) => platform === 'android' && fps > MAX_TAKE_FPS
+
+/** The pipeline of video-stream-module.js for a format. OpenGL has 8-bit surfaces, and no high-speed input. */
+export function getAndroidPipelineKind ({ fps, colour }) {
+  if (fps > MAX_TAKE_FPS) return 'highSpeed'
+  return colour === 'SDR' ? 'opengl' : 'direct'
+}
 
 export function findVideoMode (camera, { resolution, fps, colour, codec }) {
   if (!camera.codecs.includes(CODEC_FOURCCS[codec])) return undefined
@@ -72,15 +78,26 @@ function describeControls (camera) {
   }
 }
 
-function describeLens (camera, platform) {
-  const formats = ALL_VIDEO_FORMATS.filter((format) => findVideoMode(camera, format))
+function describeIosFormats (formats) {
   // The fastest format shows what the encoder sustains; a recording and its proxy must fit in that together.
   const maxPixelRate = Math.max(...formats.map(computePixelRate))
-  const videoFormats = formats.map((format) => {
+  return formats.map((format) => {
     const proxyPixelRate = computePixelRate({ resolution: '1080p', fps: Math.min(format.fps, MAX_TAKE_FPS) })
     const hasCapacity = computePixelRate(format) + proxyPixelRate <= maxPixelRate
-    return { ...format, supportsLiveProxy: platform === 'ios' && format.colour === 'SDR' && hasCapacity }
+    return { ...format, supportsLiveProxy: format.colour === 'SDR' && hasCapacity }
   })
+}
+
+// Without OpenGL there is no live proxy, and the viewfinder needs a second stream.
+const describeAndroidFormats = (formats, camera) => formats.flatMap((format) => {
+  const { hasPreviewStream, hasProxyCapacity } = findVideoMode(camera, format)
+  const usesOpenGl = getAndroidPipelineKind(format) === 'opengl'
+  return usesOpenGl || hasPreviewStream ? { ...format, supportsLiveProxy: usesOpenGl && hasProxyCapacity } : []
+})
+
+function describeLens (camera, platform) {
+  const formats = ALL_VIDEO_FORMATS.filter((format) => findVideoMode(camera, format))
+  const videoFormats = platform === 'ios' ? describeIosFormats(formats) : describeAndroidFormats(formats, camera)
   const photoFormats = [
     ...listPhotoFormats('HEIF', camera.photoPixelCount),
     ...listPhotoFormats('JPEG', camera.photoPixelCount),

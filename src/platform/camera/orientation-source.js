@@ -9,7 +9,7 @@ const INTERFACE_POLL_INTERVAL_MS = 500
 
 // How far the device is turned anticlockwise. The library's `left` is AVFoundation's `landscapeRight`, but Android's
 // ROTATION_270, which is the opposite turn.
-const DEVICE_ROTATION_DEGREES = {
+export const DEVICE_ROTATION_DEGREES = {
   ios: { up: 0, left: 90, down: 180, right: 270 },
   android: { up: 0, right: 90, down: 180, left: 270 }
 }
@@ -27,7 +27,7 @@ export function computeRotationDegrees ({ platform, camera, orientation }) {
   return camera.sensorRotationDegrees + direction * DEVICE_ROTATION_DEGREES[platform][orientation]
 }
 
-export function createOrientationSource ({ cameraFactory, clock, onChange }) {
+export function createOrientationSource ({ cameraFactory, clock, system, onChange }) {
   const latestOrientationByAxis = { natural: 'up', turned: 'left' }
   let managers = []
   let cancelPolling = null
@@ -50,6 +50,8 @@ export function createOrientationSource ({ cameraFactory, clock, onChange }) {
       managers = ['device', 'interface'].map((source) => cameraFactory.createOrientationManager(source))
       const [deviceManager, interfaceManager] = managers
       const readInterfaceOrientation = () => interfaceManager.startOrientationUpdates((reportedOrientation) => {
+        // Outside the foreground, Android's display has the orientation of the lock screen or of another app.
+        if (orientation && !system.isInForeground()) return
         const shouldApply = interfaceOrientation ? reportedOrientation !== interfaceOrientation : !orientation
         interfaceOrientation = reportedOrientation
         if (shouldApply) setOrientation(reportedOrientation)

@@ -1,18 +1,17 @@
 // The `camera` service on a phone: vision-camera runs the session, and the capture module records it. Calls that change
 // the session run one at a time, in the order in which they were made.
 
-import { createElement } from 'react'
-
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createEmitter } from '#core/foundation/common/emitter.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { assertPhotoSupported, FIXED_KEYS, FORMAT_KEYS } from '#core/foundation/services/camera-settings.js'
 
+import { createAndroidPipeline } from './android-pipeline.js'
 import { createCameraAccess } from './camera-access.js'
 import { createCaptureSession } from './capture-session.js'
-import { createFrameSource } from './frame-source.js'
 import { createFrameSubscriptions } from './frame-subscriptions.js'
 import { createInterruptions } from './interruptions.js'
+import { createIosPipeline } from './ios-pipeline.js'
 import { createMicrophone } from './microphone.js'
 import { classifyOrientation, createOrientationSource } from './orientation-source.js'
 import { createPhotoCapture } from './photo-capture.js'
@@ -22,14 +21,16 @@ import { createSessionOutputs } from './session-outputs.js'
 /**
  * @param {object} dependencies The libraries `visionCamera`, `worklets` and `frameThreads` (the `provider` of
  *   react-native-vision-camera-worklets), `captureModule`, `permissionQueue`, `platform`, `getWindowSize`, and the
- *   services `clock`, `crypto`, `logger` and `mediaStore`.
+ *   services `clock`, `crypto`, `logger`, `mediaStore` and `system`. On Android also `streamModule` and `Viewfinder`.
  */
 export function createPhoneCamera (dependencies) {
-  const { visionCamera: { VisionCamera: cameraFactory, NativePreviewView }, captureModule, logger } = dependencies
+  const { visionCamera: { VisionCamera: cameraFactory }, captureModule, logger } = dependencies
   const events = createEmitter()
   const queue = createSerialQueue()
-  const frameSource = createFrameSource(dependencies)
-  const context = { ...dependencies, cameraFactory, frameSource, emitEvent: events.emit }
+  const pipeline = dependencies.platform === 'ios'
+    ? createIosPipeline(dependencies)
+    : createAndroidPipeline({ ...dependencies, onFallback: rebindVideoOutput, onEncoderState: handleEncoderState })
+  const context = { ...dependencies, cameraFactory, pipeline, emitEvent: events.emit }
   const access = createCameraAccess(context)
   const microphone = createMicrophone(context)
   const recorder = createRecorder({ ...context, onEnd: updateOrientation })
@@ -84,6 +85,22 @@ export function createPhoneCamera (dependencies) {
     })
   }
 
+  function rebindVideoOutput () {
+    runWhileOpen(async () => {
+      await recorder.interruptRecording()
+      await outputs.bindVideoOutput(setup)
+    })
+  }
+
+  function handleEncoderState (state) {
+    if (setup) interruptions.setEncoderState(state)
+  }
+
+  function handleStartError (error) {
+    if (error.code === 'camera/recording-failed') pipeline.handleStartFailure?.()
+    throw error
+  }
+
   function updateOrientation () {
     runWhileOpen(() => recorder.isActive() || outputs.applyOrientation(setup))
   }
@@ -127,6 +144,7 @@ export function createPhoneCamera (dependencies) {
     setup = null
     orientationSource.stop()
     interruptions.reset()
+    pipeline.reset?.()
     await Promise.all([captureSession.stop(), microphone.stop()])
   }
 
@@ -134,7 +152,7 @@ export function createPhoneCamera (dependencies) {
     const { result } = await enqueueTask(async () => {
       assertRunning()
       assertPhotoSupported({ lens: setup.source.lens, settings, isRecording: recorder.isActive() })
-      if (recorder.isActive()) return { result: photoCapture.captureVideoFrame({ path, settings, setup }) }
+      if (recorder.isActive()) return { result: photoCapture.captureVideoFrame({ path, settings }) }
       return { result: await photoCapture.captureStill({ path, settings, setup }) }
     })
     return result
@@ -145,7 +163,7 @@ export function createPhoneCamera (dependencies) {
   return {
     ...createFrameSubscriptions({ ...context, isPreviewMirrored }),
     capturePhoto,
-    Preview: ({ style }) => createElement(NativePreviewView, { style, previewOutput, resizeMode: 'contain' }),
+    Preview: ({ style }) => pipeline.createViewfinder({ style, previewOutput }),
     getPreviewTransform: () =>
       ({ rotationDegrees: setup ? outputs.getPreviewRotationDegrees(setup) : 0, isMirrored: isPreviewMirrored() }),
     readMetering: () => beginInOrder(() => {
@@ -176,7 +194,7 @@ export function createPhoneCamera (dependencies) {
     },
     startRecording: (options) => beginInOrder(() => {
       assertRunning()
-      return recorder.startRecording(options, setup)
+      return recorder.startRecording(options, setup).catch(handleStartError)
     }),
     stopRecording: (options) => beginInOrder(() => recorder.stopRecording(options)),
     stopLiveProxy () { runWhileOpen(captureModule.stopLiveProxy) }

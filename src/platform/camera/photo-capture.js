@@ -1,12 +1,10 @@
 // Photos. Between recordings the session changes to the sensor's photo mode for one exposure; during a recording the
 // photo is a video frame, so the recording's streams are never touched.
 
-import { AppError } from '#core/foundation/common/app-error.js'
 import { applyTimeout, waitForDelay } from '#core/foundation/common/timers.js'
 import { getOriginalPhotoPath } from '#core/foundation/services/camera-settings.js'
 import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
 
-import { isHighSpeedSession } from './lenses.js'
 import { buildPhotoOutputOptions } from './session-options.js'
 
 const SENSOR_ASPECT = '4:3'
@@ -14,7 +12,7 @@ const METERING_DELAY_MS = 400
 const CAPTURE_TIMEOUT_MS = 10_000
 
 export function createPhotoCapture ({
-  captureModule, frameSource, outputs, assertRunning, mediaStore, platform, clock
+  captureModule, pipeline, outputs, assertRunning, mediaStore, platform, clock
 }) {
   /** `captureFile` resolves with a temporary file in `sourceFormat`. */
   async function writePhoto ({ path, settings: { format, aspect }, captureFile, sourceFormat, needsEncoding }) {
@@ -30,17 +28,9 @@ export function createPhotoCapture ({
     }
   }
 
-  async function captureFrameFile () {
-    const { image } = await frameSource.captureImage()
-    return image.saveToTemporaryFileAsync('jpg', 100).finally(() => image.dispose())
-  }
-
   return {
-    async captureVideoFrame ({ path, settings, setup }) {
-      const { fps } = setup.settings
-      if (isHighSpeedSession({ platform, fps })) throw new AppError('camera/busy', `fps ${fps} has no frame output`)
-      return writePhoto({ path, settings, captureFile: captureFrameFile, sourceFormat: 'JPEG', needsEncoding: true })
-    },
+    captureVideoFrame: ({ path, settings }) =>
+      writePhoto({ path, settings, captureFile: pipeline.captureFile, sourceFormat: 'JPEG', needsEncoding: true }),
 
     async captureStill ({ path, settings, setup }) {
       // CameraX has no HEIF output.

@@ -5,6 +5,7 @@ import { findVideoFormat } from '#core/foundation/services/camera-settings.js'
 import { STORAGE_END_REASONS } from '#core/foundation/services/camera.js'
 import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
+import { PROXY_ENCODING } from '#platform/transcoder/proxy-job.js'
 
 import { CODEC_FOURCCS } from './lenses.js'
 
@@ -14,7 +15,7 @@ function buildNativeOptions ({ path, proxyPath, proxyFps, startAtUs }, { source,
   const options = { path, startAtUs, codec: CODEC_FOURCCS[settings.codec], frameDurationUs: 1e6 / settings.fps }
   if (!proxyPath || !findVideoFormat(source.lens, settings).supportsLiveProxy) return options
   const { numerator, denominator } = getFrameRate(proxyFps)
-  return { ...options, proxy: { path: proxyPath, numerator, denominator } }
+  return { ...options, proxy: { path: proxyPath, numerator, denominator, ...PROXY_ENCODING } }
 }
 
 export function createRecorder ({ captureModule, mediaStore, clock, logger, emitEvent, onEnd }) {

@@ -4,12 +4,12 @@
 import { AppError } from '#core/foundation/common/app-error.js'
 
 import { createCameraControls } from './camera-controls.js'
-import { isHighSpeedSession, VIDEO_SIZES } from './lenses.js'
+import { VIDEO_SIZES } from './lenses.js'
 import { computeRotationDegrees } from './orientation-source.js'
 import { buildVideoConstraints, isResolutionApplied } from './session-options.js'
 
 export function createSessionOutputs ({
-  cameraFactory, captureModule, captureSession, clock, frameSource, orientationSource, platform, onRelock
+  cameraFactory, captureModule, captureSession, clock, orientationSource, pipeline, platform, onRelock
 }) {
   const previewOutput = cameraFactory.createPreviewOutput()
   let deviceFactory = null
@@ -20,26 +20,30 @@ export function createSessionOutputs ({
     computeRotationDegrees({ platform, camera, orientation })
   const controls = createCameraControls({ captureModule, clock, getRotationDegrees, onRelock })
 
-  function orientOutputs (setup) {
-    for (const output of orientedOutputs) output.outputOrientation = orientationSource.getOrientation(setup)
+  async function orientOutputs (setup) {
+    const orientation = orientationSource.getOrientation(setup)
+    for (const output of orientedOutputs) output.outputOrientation = orientation
+    await pipeline.setOrientation?.(orientation)
   }
 
   async function buildConnection ({ camera }, outputs, constraints) {
     deviceFactory ??= await cameraFactory.createDeviceFactory()
     const input = deviceFactory.getCameraForId(camera.id)
     if (!input) throw new AppError('camera/unavailable', `camera ${camera.id} is not connected`)
-    const unmirroredOutputs = outputs.map((output) => ({ output, mirrorMode: 'off' }))
-    return { input, constraints, outputs: [{ output: previewOutput, mirrorMode: 'auto' }, ...unmirroredOutputs] }
+    const configureOutput = (output) => ({ output, mirrorMode: output === previewOutput ? 'auto' : 'off' })
+    return { input, constraints, outputs: outputs.map(configureOutput) }
   }
 
   async function bindConnection (connection, setup) {
     orientedOutputs = connection.outputs.map(({ output }) => output).filter((output) => output !== previewOutput)
-    orientOutputs(setup)
+    await orientOutputs(setup)
     await captureSession.runConnection(connection)
     await controls.restoreControls(setup)
   }
 
-  async function bindVideoOutput (setup) {
+  const bindVideoOutput = (setup) => pipeline.bindVideoStream(setup, (streams) => connectVideoOutputs(setup, streams))
+
+  async function connectVideoOutputs (setup, { hasPreview, frameOutputs }) {
     const { source, settings } = setup
     const createDowngradeError = (format) =>
       new AppError('camera/format-unsupported', `lens ${settings.lensId} changes the format to ${format}`)
@@ -49,8 +53,7 @@ export function createSessionOutputs ({
     // iOS takes the size from an output that is not connected too, so a change of format replaces no output there.
     if (!videoOutput || platform === 'android') videoOutput = sizedOutput
 
-    const hasFrameOutput = !isHighSpeedSession({ platform, fps: settings.fps })
-    const outputs = hasFrameOutput ? [videoOutput, frameSource.getOutput()] : [videoOutput]
+    const outputs = [...hasPreview ? [previewOutput] : [], videoOutput, ...frameOutputs]
     const { constraints, isSatisfiedBy } = buildVideoConstraints({ camera: source.camera, settings, sizedOutput })
     const connection = await buildConnection(source, outputs, constraints)
     const config = await cameraFactory.resolveConstraints(connection.input, connection.outputs, constraints)
@@ -74,7 +77,8 @@ export function createSessionOutputs ({
     /** Replaces the video output, because large and RAW photos need another sensor mode. */
     async bindPhotoOutput (setup, options) {
       const photoOutput = cameraFactory.createPhotoOutput(options)
-      await bindConnection(await buildConnection(setup.source, [photoOutput], [{ resolutionBias: photoOutput }]), setup)
+      const constraints = [{ resolutionBias: photoOutput }]
+      await bindConnection(await buildConnection(setup.source, [previewOutput, photoOutput], constraints), setup)
       return photoOutput
     },
 
@@ -82,7 +86,7 @@ export function createSessionOutputs ({
     async applyOrientation (setup) {
       if (videoOutput.outputOrientation === orientationSource.getOrientation(setup)) return
       if (platform === 'ios') return bindVideoOutput(setup)
-      orientOutputs(setup)
+      await orientOutputs(setup)
       await controls.applyControls(setup)
     }
   }

@@ -1,8 +1,8 @@
 // The plaintext media that exists outside the `mediaStore`: a photo that the camera library is writing, and
 // the copy that a file dialog reads. A crash leaves them behind, so each launch removes them.
 
-// vision-camera and nitro-image use a UUID as the name on iOS, and these prefixes on Android.
-const PHOTO_NAME_PATTERN = /^(VisionCamera_.*|nitro_image_.*|[0-9A-F-]{36}\.(jpe?g|heic|dng))$/
+// The name is a UUID on iOS, and has one of these prefixes on Android.
+const PHOTO_NAME_PATTERN = /^((VisionCamera|TallycutFrame|nitro_image)_.*|[0-9A-F-]{36}\.(jpe?g|heic|dng))$/
 
 export const getStagingDirectory = (fileSystem) => `${fileSystem.CachesDirectoryPath}/outgoing`
 

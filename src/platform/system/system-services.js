@@ -1,5 +1,7 @@
 // The `clock`, `deviceStatus`, `haptics` and `system` services on a phone.
 
+import { createBackgroundService } from './background-service.js'
+
 const HAPTIC_TYPES = {
   selection: 'selection',
   impact: 'impactHeavy',
@@ -33,12 +35,23 @@ export const createHaptics = ({ hapticFeedback }) => ({
     hapticFeedback.trigger(HAPTIC_TYPES[kind], { ignoreAndroidSystemSettings: kind === 'impact' })
 })
 
-export function createSystem ({ systemModule, reactNative: { AppState, Dimensions, Linking, Platform }, logger }) {
+export function createSystem ({ systemModule, backgroundModule = null, reactNative, logger }) {
+  const { AppState, Dimensions, Linking, Platform } = reactNative
   let isKeptAwake = false
   let isScreenPrivate = false
 
   // `inactive` is a system prompt or Control Centre over the app, which keeps running.
   const isInForeground = () => AppState.currentState !== 'background'
+
+  function onForegroundChange (listener) {
+    let wasInForeground = isInForeground()
+    const subscription = AppState.addEventListener('change', () => {
+      if (wasInForeground === isInForeground()) return
+      wasInForeground = !wasInForeground
+      listener(wasInForeground)
+    })
+    return () => subscription.remove()
+  }
 
   function applyKeepAwake () {
     systemModule.setKeepAwake(isKeptAwake).catch((error) => logger.warn(`setKeepAwake(${isKeptAwake}) failed`, error))
@@ -57,7 +70,9 @@ export function createSystem ({ systemModule, reactNative: { AppState, Dimension
   })
 
   return {
+    ...createBackgroundService({ backgroundModule, reactNative, isInForeground, onForegroundChange, logger }),
     isInForeground,
+    onForegroundChange,
     openAppSettings: () => Linking.openSettings(),
 
     getDeviceInfo () {
@@ -65,16 +80,6 @@ export function createSystem ({ systemModule, reactNative: { AppState, Dimension
       const kind = Math.min(width, height) >= 600 ? 'tablet' : 'phone'
       const iosName = kind === 'tablet' ? 'iPad' : 'iPhone'
       return { platform: Platform.OS, kind, name: Platform.OS === 'ios' ? iosName : Platform.constants.Model }
-    },
-
-    onForegroundChange (listener) {
-      let wasInForeground = isInForeground()
-      const subscription = AppState.addEventListener('change', () => {
-        if (wasInForeground === isInForeground()) return
-        wasInForeground = !wasInForeground
-        listener(wasInForeground)
-      })
-      return () => subscription.remove()
     },
 
     setKeepAwake (isEnabled) {

@@ -64,10 +64,10 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
     const jobId = nextJobId++
     const createError = (code, cause) => new AppError(code, `outputPath ${job.outputPath} was not finished`, { cause })
     const cancelJob = () => transcoderModule.cancelJob(jobId).catch((error) => logger.error('cancelJob failed', error))
-    let wasInBackground = !system.isInForeground()
+    let wasSuspended = system.isSuspended()
     const subscriptions = [
       subscribeAbort(signal, cancelJob),
-      system.onForegroundChange(() => { wasInBackground = true }),
+      system.onSuspensionChange(() => { wasSuspended = true }),
       transcoderModule.addEventListener('transcoderProgress', (event) =>
         event.jobId === jobId && onProgress?.(event.fraction))
     ]
@@ -75,7 +75,7 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
       if (!signal?.aborted) await transcoderModule.renderFile(jobId, JSON.stringify(job))
     } catch (error) {
       // A codec that the system takes away fails in the same ways as one that is given a damaged file.
-      const isInterrupted = wasInBackground && error.code !== 'storage/full'
+      const isInterrupted = wasSuspended && error.code !== 'storage/full'
       const sourcePaths = listSourcePaths(job)
       if (!signal?.aborted) {
         throw isInterrupted ? createError('transcoder/interrupted', error) : attributeError(error, sourcePaths)

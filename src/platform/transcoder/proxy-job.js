@@ -6,6 +6,9 @@ import { fitRectangle, OUTPUT_SIZES } from '#core/editing/render-plan/render-pla
 import { buildRec709Lut } from '#core/foundation/colour/rec709-lut.js'
 import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
+/** Of live proxies too. */
+export const PROXY_ENCODING = { bitsPerSecond: 8 * PROXY_BYTES_PER_SECOND, keyFrameIntervalSeconds: 1 }
+
 /** `source` is the result of `probeMedia` for `path`. */
 export function buildProxyJob ({ crypto, path, source, fps, colour }) {
   const { numerator, denominator } = getFrameRate(fps)
@@ -21,8 +24,7 @@ export function buildProxyJob ({ crypto, path, source, fps, colour }) {
       ...size,
       frameRate: { numerator, denominator },
       frameCount,
-      bitsPerSecond: 8 * PROXY_BYTES_PER_SECOND,
-      keyFrameIntervalSeconds: 1,
+      ...PROXY_ENCODING,
       items: [{ path, outputStartFrame: 0, sourceStartFrame: 0, frameCount, rectangle: fitRectangle(source, size) }]
     },
     audio: { ...audio, fadeSampleCount: 0, tracks: [[audioItem]] },

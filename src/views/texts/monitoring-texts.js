@@ -48,7 +48,7 @@ export const MONITORING_TEXTS = {
   'monitoring/no-frames': {
     tone: 'warning',
     title: 'Monitoring paused',
-    message: 'The camera gives these tools no picture. Try 60 fps or less. Recording is not affected.'
+    message: 'The camera gives these tools no picture. Recording is not affected.'
   },
   'monitoring/failed': {
     tone: 'warning',

@@ -2,7 +2,7 @@
 
 import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createNodeCrypto } from '#test/fakes/fake-crypto.js'
-import { createFakeLogger } from '#test/fakes/fake-system.js'
+import { createFakeLogger, createFakeSystem } from '#test/fakes/fake-system.js'
 import { createAdapterHost } from '#test/fakes/system/adapter-host.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
 
@@ -12,6 +12,7 @@ import { createMediaHardware } from './media-hardware.js'
 /** Every permission but `phone.deniedPermission` is granted. */
 export function createAdapterRig ({
   platform,
+  model,
   time = createVirtualTime(),
   number = 1,
   mediaStore = createMemoryMediaStore(),
@@ -23,7 +24,7 @@ export function createAdapterRig ({
     getStatus: (name) => name === phone.deniedPermission ? 'denied' : 'authorized',
     requestPermission: async (name) => name !== phone.deniedPermission
   }
-  const device = { platform, number, clock, permissions, resolveMediaPath }
+  const device = { platform, model, number, clock, permissions, resolveMediaPath }
   const host = {
     ...createAdapterHost(device),
     device,
@@ -35,6 +36,8 @@ export function createAdapterRig ({
   const phone = createMediaHardware(device, { createEncoders: (phone) => createEncoders({ device, phone, time, mediaStore }) })
   phone.install(host)
 
-  const services = { clock, crypto: createNodeCrypto(), logger: createFakeLogger(), mediaStore }
+  const system = createFakeSystem({ platform })
+  host.activity.subscribe((state) => system.setForeground(state === 'active'))
+  const services = { clock, crypto: createNodeCrypto(), logger: createFakeLogger(), mediaStore, system }
   return { host, phone, services, time, loadNativeModule: host.loadNativeModule }
 }

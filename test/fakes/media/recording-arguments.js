@@ -30,7 +30,8 @@ export function buildRecordingArguments ({ device, clip, container, format, prox
   const filters = [
     `[0:v]${source.filter}[footage]`,
     `[1:v]scale=${Math.max(width, height) / 2}:-1:flags=neighbor[label]`,
-    `[footage][label]overlay=0:H-h:shortest=1${isStoredRotated ? ',transpose=cclock' : ''}${proxy ? ',split[copy]' : ''}[video]`
+    `[footage][label]overlay=0:H-h:shortest=1${proxy ? ',split[copy]' : ''}[upright]`,
+    `[upright]${isStoredRotated ? 'transpose=cclock' : 'null'}[video]`
   ]
   const audioOptions = `-map 2:a -af ${PRIMING_FILTER},pan=stereo|c0=c0|c1=c0 -c:a aac -aac_coder fast -flush_packets 1`
   const outputs = [`-map [video] ${buildCodecOptions(format)} ${audioOptions} -b:a 256k

@@ -2,8 +2,8 @@
 //
 // A timer fires on the first display frame after it is due (JavaTimerManager.kt `TimerFrameCallback`, and
 // ObjCTimerRegistry.mm `createTimerForNextFrame`). JavaTimerManager removes its frame callback in `onHostPause` and
-// restores it in `onHostResume`, so on Android no timer fires while the activity is paused, even under a system dialog.
-// Events and promises are still delivered.
+// restores it in `onHostResume`, so on Android no timer fires while the activity is paused, even under a system dialog,
+// unless a headless task is active. Events and promises are still delivered.
 
 const FRAME_DURATION_US = 16_667
 const SCHEDULER_PRIORITIES = { Immediate: 1, UserBlocking: 2, Normal: 3, Low: 4, Idle: 5 }
@@ -22,8 +22,9 @@ export function installTimers (host) {
   const timers = new Map()
   const overdueTimerIds = []
   let timerCount = 0
+  let hasHeadlessTask = false
 
-  const isSuspended = () => host.device.platform === 'android' && host.activity.getState() !== 'active'
+  const isSuspended = () => host.device.platform === 'android' && host.activity.getState() !== 'active' && !hasHeadlessTask
 
   function scheduleTimer (timerId) {
     const timer = timers.get(timerId)
@@ -50,9 +51,19 @@ export function installTimers (host) {
     timers.delete(timerId)
   }
 
-  host.activity.subscribe(() => {
+  function fireOverdueTimers () {
     for (const timerId of overdueTimerIds.splice(0)) scheduleFrame(host, () => fireTimer(timerId))
-  })
+  }
+
+  // HeadlessJsTaskContext.kt. AppRegistryImpl.js finishes a task that is not registered, or whose promise resolves.
+  host.startHeadlessTask = (taskKey) => {
+    hasHeadlessTask = true
+    fireOverdueTimers()
+    host.postTask(() => host.global.RN$AppRegistry.startHeadlessTask(1, taskKey, null))
+  }
+  host.registerModule('HeadlessJsTaskSupport', { notifyTaskFinished () { hasHeadlessTask = false } })
+  host.activity.subscribeService((types) => { hasHeadlessTask &&= types !== null })
+  host.activity.subscribe(fireOverdueTimers)
 
   const setTimeout = createTimerFunction(false)
   Object.assign(host.global, {

@@ -9,6 +9,7 @@ import { installFileModules } from './file-modules.js'
 import { createSimulatedDestinations } from './simulated-destinations.js'
 import { createSimulatedDeviceStatus } from './simulated-device-status.js'
 import { createSimulatedDisk } from './simulated-disk.js'
+import { createSimulatedForegroundService } from './simulated-foreground-service.js'
 import { createSimulatedKeystore } from './simulated-keystore.js'
 import { createSimulatedNotifications } from './simulated-notifications.js'
 import { showSystemDialog } from './system-dialog.js'
@@ -29,6 +30,7 @@ export function createPhoneSystem ({ time }) {
     const parts = {
       radio,
       deviceStatus: createSimulatedDeviceStatus(context),
+      foregroundService: createSimulatedForegroundService(context),
       keystore: createSimulatedKeystore(context),
       notifications: createSimulatedNotifications(context),
       destinations: createSimulatedDestinations({

@@ -1,4 +1,6 @@
-// What `listCameras` reports on a high-end iPhone and on a high-end Android phone.
+// What `listCameras` reports on a high-end iPhone and on each kind of Android phone.
+
+import { listAndroidModes } from './android-models.js'
 
 const CONTROLS = {
   manualExposure: { minIso: 55, maxIso: 5280, minShutterUs: 15, maxShutterUs: 500_000 },
@@ -24,10 +26,10 @@ export const SRGB_CALIBRATION = {
 
 const listIosModes = (height, maxFps, pixelFormat, colours) =>
   colours.map((colour) => ({ height, minFps: 1, maxFps, pixelFormat, colour }))
-const listAndroidModes = (height, colour, rates) => rates.map((fps) => ({ height, minFps: fps, maxFps: fps, colour }))
 
-export const PHONE_CAMERAS = {
-  ios: [
+/** `hardware` is a value of ANDROID_MODELS. */
+export const CAMERA_LIST_FACTORIES = {
+  ios: () => [
     { id: 'front', kind: 'front', ...NO_CONTROLS, ...FRONT_PHOTOS, videoModes: listIosModes(1080, 60, '420v', ['SDR']) },
     {
       id: 'back',
@@ -44,7 +46,7 @@ export const PHONE_CAMERAS = {
       ]
     }
   ].map((camera) => ({ ...ANY_CAMERA, ...IOS_CAMERA, ...camera })),
-  android: [
+  android: (hardware) => [
     {
       id: '0',
       kind: 'wide',
@@ -52,13 +54,9 @@ export const PHONE_CAMERAS = {
       ...MAIN_PHOTOS,
       zoomRatios: [0.6, 5],
       colorCalibrations: [SRGB_CALIBRATION],
-      videoModes: [
-        ...listAndroidModes(1080, 'SDR', [15, 24, 30, 60, 120]),
-        ...listAndroidModes(1080, 'HLG', [30]),
-        ...listAndroidModes(2160, 'SDR', [24, 30])
-      ]
+      videoModes: listAndroidModes(hardware)
     },
-    { id: '1', kind: 'front', ...NO_CONTROLS, ...FRONT_PHOTOS, videoModes: listAndroidModes(1080, 'SDR', [30]) },
+    { id: '1', kind: 'front', ...NO_CONTROLS, ...FRONT_PHOTOS, videoModes: listAndroidModes(hardware, [[1080, 'SDR', [30]]]) },
     { id: 'depth', kind: 'wide', ...NO_CONTROLS, photoPixelCount: 0, rawPixelCount: 0, videoModes: [] }
   ].map((camera) => (
     { ...ANY_CAMERA, ...ANDROID_CAMERA, ...camera, ...camera.kind === 'front' && { sensorRotationDegrees: 270 } }

@@ -34,8 +34,6 @@ export function installCameraFactory (context) {
     }
   }))
 
-  host.registerView('PreviewView', (view) => {
-    phone.previewViews.add(view)
-    return { unmount: () => phone.previewViews.delete(view) }
-  })
+  // On Android that view owns the preview's surface (HybridPreviewView.kt), so frames would stop when it is detached.
+  if (phone.platform === 'ios') host.registerView('PreviewView', phone.addPreviewView)
 }

@@ -34,8 +34,8 @@ export function startFrameDelivery ({ host, phone, clock }, output, onFrame) {
     const timestampUs = clock.getMonotonicUs() - FRAME_LATENCY_US + phone.sensorClockOffsetUs
     onFrame(host.createHybridObject('Frame', registerResource(phone, {
       ...output.options.targetResolution,
-      // Seconds in HybridFrame.swift, nanoseconds in HybridFrame.kt.
-      timestamp: phone.platform === 'ios' ? timestampUs / 1e6 : timestampUs * 1e3,
+      // Seconds, in HybridFrame.swift.
+      timestamp: timestampUs / 1e6,
       orientation: output.outputOrientation === 'up' ? 'left' : 'up',
       getNativeBuffer: () => registerResource(phone, { pointer: 0x1000n }, 'release')
     })))

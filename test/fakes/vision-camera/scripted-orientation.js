@@ -1,8 +1,10 @@
 // vision-camera's orientation managers, after Hybrid{Device,Interface}OrientationManager in Swift and Kotlin.
 
 export function createScriptedOrientationManager ({ host, phone }, source) {
-  const getHeldOrientation = () => phone.isLandscape ? 'left' : 'up'
-  const getInterfaceOrientation = () => phone.isRotationLocked ? 'up' : getHeldOrientation()
+  const getHeldOrientation = () => phone.isLandscape ? phone.landscapeOrientation : 'up'
+  // Android's manager reads the display, which a portrait lock screen or launcher turns.
+  const showsLauncher = () => phone.platform === 'android' && host.activity.getState() === 'background'
+  const getInterfaceOrientation = () => phone.isRotationLocked || showsLauncher() ? 'up' : getHeldOrientation()
   // Neither platform's accelerometer gives an orientation for a phone that points at the floor. On iOS that is any tilt
   // at which gravity is largest along the z axis.
   const getDeviceOrientation = () => phone.isPointingDown ? undefined : getHeldOrientation()

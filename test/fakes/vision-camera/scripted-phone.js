@@ -5,6 +5,7 @@ import assert from 'node:assert/strict'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { CAPTURE_MODULE } from '#platform/camera/capture-module.js'
 import { createPhoneCamera } from '#platform/camera/phone-camera.js'
+import { VIDEO_STREAM_MODULE, VIEWFINDER_VIEW_NAME } from '#platform/camera/video-stream-module.js'
 import { createAdapterRig } from '#test/fakes/media/adapter-rig.js'
 import { getDisplay } from '#test/fakes/react-native/display.js'
 
@@ -32,14 +33,16 @@ export const createCameraAdapter = (rig) => createPhoneCamera({
   ...createCameraLibraries(rig),
   ...rig.services,
   captureModule: rig.loadNativeModule(CAPTURE_MODULE),
+  streamModule: rig.loadNativeModule(VIDEO_STREAM_MODULE),
+  Viewfinder: VIEWFINDER_VIEW_NAME,
   getWindowSize: () => getDisplay(rig.phone),
   permissionQueue: createSerialQueue(),
   platform: rig.phone.platform
 })
 
 /** Runs `scenario(device)` to its end, and then checks that the closed camera holds nothing. */
-export async function runOnScriptedPhone (platform, scenario) {
-  const rig = createAdapterRig({ platform })
+export async function runOnScriptedPhone (platform, scenario, { model } = {}) {
+  const rig = createAdapterRig({ platform, model })
   const { host, phone, services, time } = rig
   const camera = createCameraAdapter(rig)
 

@@ -19,6 +19,7 @@ export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
     if (!video || (isIos && !video.options.enablePersistentRecorder)) {
       throw new AppError('camera/not-open', 'the video output is not connected')
     }
+    if (!isIos && !phone.videoStream) throw new Error('the camera has no video encoder')
     const sides = Object.values(video.currentResolution)
     const [width, height] = isOutputPortrait(video) ? sides.reverse() : sides
     return { width, height, codec, fps: config.selectedFPS, colour: config.mode.colour }
@@ -32,7 +33,7 @@ export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
 
   async function writeFrames (recording, { startAtUs, frameDurationUs }, { width, height }) {
     const { timeline, writer } = recording
-    const { config } = phone.session
+    const { session: { config }, videoStream } = phone
     let lastFrameUs = Infinity
     // The sensor runs freely, so its frames fall on a grid that no start time moves.
     let frameIndex = Math.ceil((clock.getMonotonicUs() - FRAME_LATENCY_US - phone.sensorPhaseUs) / frameDurationUs)
@@ -40,6 +41,8 @@ export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
     for (; clock.getMonotonicUs() < recording.finishAtUs; frameIndex++) {
       const capturedAtUs = Math.round(phone.sensorPhaseUs + frameIndex * frameDurationUs)
       await waitForDelay(clock, (capturedAtUs + FRAME_LATENCY_US - clock.getMonotonicUs()) / 1000)
+      if (phone.videoStream !== videoStream) throw new Error('the camera released the video surface')
+      if (videoStream?.usesOpenGl && phone.openGlFault === 'stalled') continue
       if (!timeline.acceptsFrame(capturedAtUs)) continue
       if (capturedAtUs > lastFrameUs + FRAME_TIMEOUT_US) {
         throw new AppError('camera/recording-failed', `no frame followed capturedAtUs ${lastFrameUs}`)
@@ -79,8 +82,9 @@ export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
 
     async recordVideo (options) {
       const format = readVideoFormat(options)
-      // Android makes its proxies after the stop.
-      const proxy = isIos ? options.proxy : undefined
+      const canWriteProxy = isIos || (phone.videoStream.usesOpenGl && phone.session.config.mode.hasProxyCapacity)
+      if (options.proxy && !canWriteProxy) emitEvent('captureProxyFailed', { message: 'the proxy encoder did not start' })
+      const proxy = canWriteProxy ? options.proxy : undefined
       const timeline = createRecordingTimeline(options)
       const writer = phone.encoders.createMovieWriter({ path: options.path, proxy, format, onProxyError: handleProxyError })
       phone.recording = { ...options, proxy }

@@ -1,10 +1,9 @@
 // vision-camera 5.2.3's CameraSession, after HybridCameraSession.swift and HybridCameraSession.kt. "Thread" numbers are
 // those of github.com/margelo/react-native-vision-camera/issues.
 
-import assert from 'node:assert/strict'
-
 import { createEmitter } from '#core/foundation/common/emitter.js'
 
+import { areStreamsSupported } from './camerax-streams.js'
 import { resolveConstraints } from './scripted-constraints.js'
 
 const LISTENER_NAMES = ['Started', 'Stopped', 'Error', 'InterruptionStarted', 'InterruptionEnded']
@@ -23,7 +22,7 @@ export function createScriptedSession ({ host, phone, clock }) {
   const abortProcess = (message) => host.reportCrash(new Error(message))
 
   function getInterruptionReason () {
-    if (host.activity.getState() === 'background') return 'video-device-not-available-in-background'
+    if (!host.activity.hasAccess('camera')) return 'video-device-not-available-in-background'
     return phone.isCameraInUse ? 'video-device-in-use-by-another-client' : null
   }
 
@@ -47,7 +46,18 @@ export function createScriptedSession ({ host, phone, clock }) {
   }
 
   // `startRunning` blocks until the camera runs, while Android's `start` only moves a lifecycle.
-  const openCamera = () => isIos ? updateState() : clock.scheduleTimeout(updateState, ANDROID_OPEN_LATENCY_MS)
+  function openCamera () {
+    if (isIos) return updateState()
+    // VideoCapture.java requests its surface when a started lifecycle attaches it.
+    if (isActive && !isDestroyed && session.outputs.video) phone.startVideoStream()
+    clock.scheduleTimeout(updateState, ANDROID_OPEN_LATENCY_MS)
+  }
+
+  function assertAndroidStreams ({ mode }, outputKinds) {
+    if (!areStreamsSupported(phone.androidHardware, mode, outputKinds)) throw new Error('No supported surface combination')
+    // HighSpeedVideoSessionConfig.kt refuses the resolution selector that the other pipelines give the preview.
+    if (mode.maxFps > 60 && phone.pipelineKind !== 'highSpeed') throw new Error('a high-speed preview has a selector')
+  }
 
   // AVFoundation attaches and detaches outputs after `commitConfiguration` has returned (thread 4086). The races that
   // follow abort only some runs on a phone, and every run here.
@@ -81,15 +91,17 @@ export function createScriptedSession ({ host, phone, clock }) {
       if (!isIos) {
         // Android unbinds the previous outputs before it tries the new ones.
         session.outputs = {}
+        phone.videoStream = null
         setRunning(false)
       }
       if (connection && phone.configureErrors.length > 0) throw phone.configureErrors.shift()
       if (isIos) commitIosOutputs(outputs)
-      session.outputs = Object.fromEntries(outputs.map((output) => [output.kind, output]))
-      session.config = session.outputs.video && resolveConstraints(phone, connection)
+      const outputsByKind = Object.fromEntries(outputs.map((output) => [output.kind, output]))
+      session.config = outputsByKind.video && resolveConstraints(phone, connection)
+      if (!isIos && session.config) assertAndroidStreams(session.config, Object.keys(outputsByKind))
+      session.outputs = outputsByKind
       session.options = options
       phone.controls = phone.meteringTarget = null
-      if (!isIos && session.config?.selectedFPS > 60) assert.deepEqual(Object.keys(session.outputs), ['preview', 'video'])
       openCamera()
     },
     async start () {
@@ -113,6 +125,7 @@ export function createScriptedSession ({ host, phone, clock }) {
   }
 
   host.activity.subscribe(updateState)
+  host.activity.subscribeService(() => { if (session.isRunning) updateState() })
   host.onExit(phone.subscribeControl('isCameraInUse', updateState))
   // CustomLifecycle.kt: `onHostDestroy` destroys the session's lifecycle, and a later `start` does nothing.
   if (!isIos) host.onExit(phone.subscribeActivityDestruction(destroyLifecycle))

@@ -56,6 +56,7 @@ const OUT_OF_CONTACT = { isOutOfContact: true }
  * `restartsApp` marks a control that takes effect in a new process.
  */
 export const CONTROL_FAULTS = {
+  platform: null,
   usesWebcam: null,
   cameraProfile: null,
   maxLiveFps: null,
@@ -68,7 +69,7 @@ export const CONTROL_FAULTS = {
   isInBackground: {
     setValue ({ services }, value) {
       services.system.setForeground(!value)
-      setInterruption(services, value && 'background')
+      setInterruption(services, services.system.isSuspended() && 'background')
     },
     effects: { true: { reason: 'background' } }
   },

@@ -8,8 +8,11 @@ private val DRIVER_FACTORIES = mapOf<String, (Json) -> Driver>(
     "AudioTimeline" to ::createAudioTimelineDriver,
     "CaptureTimes" to { createCaptureTimesDriver() },
     "FragmentWriter" to ::createFragmentWriterDriver,
+    "FrameGeometry" to { createFrameGeometryDriver() },
     "FrameRate" to ::createFrameRateDriver,
     "HevcBitRate" to { createBitRateDriver() },
+    "ProxyQueue" to ::createProxyQueueDriver,
+    "ProxyTimeline" to ::createProxyTimelineDriver,
     "RecordingTimeline" to ::createRecordingDriver,
     "SampleRing" to { createRingDriver() },
 )

@@ -1,4 +1,3 @@
-import app.tallycut.logic.FrameRate
 import app.tallycut.logic.RecordingTimeline
 import app.tallycut.logic.computeChunkTimeUs
 import app.tallycut.logic.computeFrameTimeUs
@@ -28,9 +27,10 @@ fun createRecordingDriver(setup: Json): Driver {
 }
 
 fun createFrameRateDriver(setup: Json): Driver {
-    val frameRate = FrameRate(setup["numerator"].int, setup["denominator"].int)
+    val frameRate = parseFrameRate(setup)
     return mapOf(
         "convertFrameToUs" to { frameRate.convertFrameToUs(it["frameIndex"].int) },
+        "convertUsToFrame" to { frameRate.convertUsToFrame(it["elapsedUs"].long) },
         "computeMidpointUs" to { frameRate.computeMidpointUs(it["frameIndex"].int) },
     )
 }

@@ -70,12 +70,12 @@ export function createScreenDriver ({ time, getApp, assertNoFaults }) {
   }
 
   /** Resolves with the true times of the touch, `{ downUs, upUs }`. `dragX` moves the finger before it lifts. */
-  async function pressElement (role, name, { dragX, ...options } = {}) {
+  async function pressElement (role, name, { dragX, holdMs = TOUCH_DURATION_MS, ...options } = {}) {
     const point = await waitForTouchPoint(role, name, options)
     const downUs = time.getTrueUs()
     const touch = startTouch({ ...getApp(), point })
     if (dragX) touch.move({ x: point.x + dragX, y: point.y })
-    await time.advanceClock(TOUCH_DURATION_MS)
+    await time.advanceClock(holdMs)
     touch.end()
     await time.advanceClock(0)
     return { downUs, upUs: time.getTrueUs() }

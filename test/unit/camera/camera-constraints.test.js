@@ -48,3 +48,12 @@ test('the rate of the take overrides the resolution, but not a high-speed rate',
   assert.deepEqual([resolution, fps], ['1080p', 60])
   assert.equal(constrainChoice(FORMATS, { resolution: '1080p', fps: 240 }, 60).settings.fps, 240)
 })
+
+test('the default stays SDR on any lens that has it, at the cost of resolution or rate', () => {
+  const { settings, options } = constrainChoice([FORMATS[0], { ...FORMATS[3], colour: 'HLG' }], {})
+  assert.deepEqual([settings.resolution, settings.colour, options.resolution], ['1080p', 'SDR', ['1080p']])
+
+  fc.assert(fc.property(fc.array(formatArbitrary), formatArbitrary, (videoFormats, format) => {
+    assert.equal(constrainChoice([...videoFormats, { ...format, colour: 'SDR' }], {}).settings.colour, 'SDR')
+  }), { seed: 1, numRuns: 300 })
+})

@@ -10,7 +10,7 @@ import { testOnPhone } from './phone-test.js'
 
 const POINT_SETTINGS = { ...SETTINGS, meteringPoint: { x: 0.25, y: 0.125 } }
 
-// The fake's landscape is the library's `left`: a turn anticlockwise on iOS, and clockwise on Android.
+// The library's `left` is a turn anticlockwise on iOS, and clockwise on Android.
 const POINT_CASES = [
   ['ios', 'back', false, { x: 0.125, y: 0.75 }],
   ['ios', 'back', true, { x: 0.25, y: 0.125 }],
@@ -23,7 +23,7 @@ const POINT_CASES = [
 for (const [platform, lensId, isLandscape, expectedPoint] of POINT_CASES) {
   const name = `lens ${lensId} in ${isLandscape ? 'landscape' : 'portrait'} meters at the point of its sensor`
   testOnPhone(platform, name, async ({ camera, phone, setControls }) => {
-    setControls({ isLandscape })
+    setControls({ isLandscape, landscapeOrientation: 'left' })
     await camera.open({ ...POINT_SETTINGS, lensId })
     assert.deepEqual(phone.meteringTarget.point, expectedPoint)
   })
@@ -58,7 +58,7 @@ for (const platform of ['ios', 'android']) {
   })
 
   testOnPhone(platform, 'under a rotation lock the preview is turned against the video', async ({ camera, ...rig }) => {
-    rig.setControls({ isLandscape: true, isRotationLocked: true })
+    rig.setControls({ isLandscape: true, landscapeOrientation: 'left', isRotationLocked: true })
     await camera.open(SETTINGS)
     assert.deepEqual(camera.getPreviewTransform(), { rotationDegrees: platform === 'ios' ? 90 : 270, isMirrored: false })
   })

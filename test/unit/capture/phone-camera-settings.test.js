@@ -46,7 +46,9 @@ testOnPhone('ios', 'the exact rate, colour and codec reach the recording', async
 testOnPhone('ios', 'a live proxy has the rate of the take', async ({ camera, phone, ...rig }) => {
   await camera.open({ ...SETTINGS, fps: 120 })
   await rig.startRecording({ proxyPath: 'contract/proxy.mp4', proxyFps: 29.97 })
-  assert.deepEqual(phone.recording.proxy, { path: 'contract/proxy.mp4', numerator: 30000, denominator: 1001 })
+  assert.deepEqual(phone.recording.proxy, {
+    path: 'contract/proxy.mp4', numerator: 30000, denominator: 1001, bitsPerSecond: 8e6, keyFrameIntervalSeconds: 1
+  })
   phone.emitCaptureEvent('captureProxyFailed', { message: 'the proxy encoder is behind at frameIndex 7' })
   await rig.waitUntil(() => rig.events.length > 0)
   assert.deepEqual(rig.events, [{ type: 'liveProxyFailed' }])

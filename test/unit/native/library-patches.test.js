@@ -49,3 +49,9 @@ test('react-native-encrypted-storage on Android rejects on a keystore failure, a
     assert.match(method, /openPreferences\(promise\).*catch \(SecurityException ex\) \{\s*promise\.reject/s, methodName)
   }
 })
+
+test('vision-camera on Android takes the preview’s surface from the app, and not from a view', () => {
+  const source = readLibraryFile(
+    'react-native-vision-camera/android/src/main/java/com/margelo/nitro/camera/hybrids/outputs/HybridPreviewOutput.kt')
+  assert.match(extractBlock(source, 'override fun createUseCase('), /surfaceProvider = AppHooks\.previewSurfaceProvider/)
+})

@@ -47,8 +47,8 @@ const MUTATIONS = {
   'TallycutAudioOutputs.swift': [['-> NSNumber', '-> Double', /ends in "-> Double"/]],
   'TallycutCaptureModule.kt': [
     ['stopAtUs: Double', 'stopAtUs: Long', /scheduleStop takes Long/],
-    ['= promise.resolve(null)', '= encoderHandler.post { promise.resolve(null) }', /stopLiveProxy returns unknown/],
-    ['= promise.resolve(null)', '= promise.resolve(null)\n        .let { true }', /stopLiveProxy returns unknown/]
+    ['promise.settleWith { router.select', 'encoderHandler.post { router.select', /selectMicrophone returns unknown/],
+    ['selectInput(microphoneId) }', 'selectInput(microphoneId) }\n        .let { true }', /selectMicrophone returns unknown/]
   ],
   'TallycutAudioOutputsModule.kt': [['(handle: Double): Double', '(handle: Double): Long', /returns Long/]],
   'ModuleException.kt': [['body: () -> Any?) {', 'body: () -> Any?): Boolean {', /returns Boolean/]]

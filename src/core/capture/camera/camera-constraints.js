@@ -19,6 +19,17 @@ function filterByTakeFps (formats, takeFps) {
 }
 
 /**
+ * Returns the formats whose `key` may be chosen. A resolution must have the preferred colour. A rate may also fall back
+ * to SDR, because a phone's highest rates have nothing else.
+ */
+function filterByColour (formats, key, preferredColour) {
+  const colours = COLOURS.filter((colour) => formats.some((format) => format.colour === colour))
+  const colour = selectValue('colour', colours, preferredColour)
+  const allowedColours = { resolution: [colour], fps: [colour, 'SDR'] }[key] ?? colours
+  return formats.filter((format) => allowedColours.includes(format.colour))
+}
+
+/**
  * @param {object} options
  * @param {object} options.preferences The CameraSettings that the user chose.
  * @param {object} options.capabilities With at least one lens.
@@ -33,7 +44,8 @@ export function constrainCameraSettings ({ preferences, capabilities, takeFps })
   let formats = takeFps === null ? lens.videoFormats : filterByTakeFps(lens.videoFormats, takeFps)
 
   for (const [key, values] of Object.entries(VALUES_BY_KEY)) {
-    options[key] = values.filter((value) => formats.some((format) => format[key] === value))
+    const candidates = filterByColour(formats, key, preferences.colour)
+    options[key] = values.filter((value) => candidates.some((format) => format[key] === value))
     settings[key] = selectValue(key, options[key], preferences[key])
     formats = formats.filter((format) => format[key] === settings[key])
   }

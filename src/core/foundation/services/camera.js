@@ -41,8 +41,7 @@
  *   width: number, height: number, capturedAtUs: number }) => void) => () => void} subscribePreviewFrames Upright
  *   frames; `quality` is 0 to 1. Frames are dropped rather than queued, so they never delay a recording.
  * @property {(listener: (frame: MonitorFrame) => void) => () => void} subscribeMonitorFrames For Skia monitoring, and
- *   for scopes, which draw the frame on a small surface and read it back. Android delivers neither these nor preview
- *   frames above 60 fps, and takes no photo during such a recording.
+ *   for scopes, which draw the frame on a small surface and read it back. They arrive only in the foreground.
  * @property {(listener: (level: { rmsDbfs: number, peakDbfs: number }) => void) => () => void} subscribeAudioLevel One
  *   level for each AUDIO_LEVEL_INTERVAL_MS of sound, from SILENCE_DBFS to 0.
  * @property {(listener: (chunk: { pcmBytes: Uint8Array, capturedAtUs: number }) => void) => () => void}
@@ -80,7 +79,7 @@
  *   continues over silence. The change happened up to `delayMs` earlier. A camera opens as uninterrupted.
  *
  * @typedef {object} MonitorFrame A frame of about 1080p in the recording's own transfer function, without a copy.
- *   Call `release` promptly: until then no other monitor or preview frame arrives.
+ *   Call `release` promptly: until then no other monitor frame arrives, and on iOS no preview frame.
  * @property {unknown} nativeBuffer The argument of `Skia.Image.MakeImageFromNativeBuffer`.
  * @property {number} width Before rotation.
  * @property {number} height

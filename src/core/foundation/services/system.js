@@ -29,6 +29,13 @@
  *   getDeviceInfo `name` is the default device name.
  * @property {() => boolean} isInForeground
  * @property {(listener: (isInForeground: boolean) => void) => () => void} onForegroundChange
+ * @property {() => boolean} supportsBackgroundTask True on Android.
+ * @property {(task: { usesCamera: boolean, usesLink: boolean, text: { title: string, body: string } } | null) => void}
+ *   setBackgroundTask Where supported, keeps the app running outside the foreground, under a notification with `text`.
+ *   A task starts, or gains the camera, only once the app is in the foreground. `usesCamera` needs its permissions.
+ * @property {() => boolean} isSuspended Outside the foreground without a running task: timers, the camera, codecs and
+ *   the link can stop at any time.
+ * @property {(listener: (isSuspended: boolean) => void) => () => void} onSuspensionChange
  * @property {() => Promise<void>} openAppSettings Opens this app's page in the system settings.
  * @property {(isEnabled: boolean) => void} setKeepAwake Keeps the screen on.
  * @property {(isLocked: boolean) => void} setOrientationLocked Holds every screen in the exact present orientation.

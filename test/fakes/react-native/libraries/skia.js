@@ -1,5 +1,6 @@
 // react-native-skia's JSI API on CanvasKit. Every camera buffer reads as one grey pixel.
 
+import { GPU_BUFFER_POINTER } from '#test/fakes/vision-camera/scripted-video-stream.js'
 import { loadHeadlessSkia } from '#test/support/headless-skia.js'
 
 import { createNoOpMethods } from '../no-op-methods.js'
@@ -9,7 +10,13 @@ const GREY_BITMAP = { width: 1, height: 1, pixels: Uint8Array.of(128, 128, 128, 
 
 export function registerSkia (host) {
   const Image = Object.create(Skia.Image)
-  Image.MakeImageFromNativeBuffer = () => Skia.Image.MakeImageFromNativeBuffer(GREY_BITMAP)
+  Image.MakeImageFromNativeBuffer = (pointer) => {
+    // CameraX's own YUV buffers cannot be sampled by the GPU (vision-camera's thread 4023).
+    if (host.device.platform === 'android' && pointer !== GPU_BUFFER_POINTER) {
+      host.reportCrash(new Error(`pointer ${pointer} is not a buffer that the GPU can sample`))
+    }
+    return Skia.Image.MakeImageFromNativeBuffer(GREY_BITMAP)
+  }
 
   host.registerView('SkiaPictureView', () => ({}))
   host.registerModule('RNSkiaModule', {

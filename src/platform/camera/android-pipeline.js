@@ -1,0 +1,84 @@
+// How frames reach the recorder, the viewfinder and JavaScript on Android. OpenGL distributes one stream where it can.
+// After it fails, the camera uses the encoder's own surface until it is closed.
+
+import { createElement } from 'react'
+
+import { AppError } from '#core/foundation/common/app-error.js'
+import { applyTimeout } from '#core/foundation/common/timers.js'
+
+import { findVideoMode, getAndroidPipelineKind } from './lenses.js'
+import { DEVICE_ROTATION_DEGREES } from './orientation-source.js'
+
+// CameraX asks for no surface while the app has no activity.
+const STREAM_STATE_TIMEOUT_MS = 3000
+
+/**
+ * Has the members of `createIosPipeline`, plus `setOrientation`, `reset` and `handleStartFailure`. `onFallback` asks for
+ * the video output to be bound again.
+ */
+export function createAndroidPipeline ({
+  streamModule, Viewfinder, clock, crypto, logger, system, onFallback, onEncoderState
+}) {
+  let isOpenGlUsable = true
+  let kind = null
+  let resolveStreamState = null
+
+  function abandonOpenGl () {
+    isOpenGlUsable = false
+    if (!resolveStreamState) onFallback()
+  }
+
+  streamModule.addEventListener('videoStreamState', (state) => {
+    if (state.failedStage) logger.warn(`stage ${state.failedStage} of the video stream failed: ${state.message}`)
+    if (state.failedStage === 'opengl') abandonOpenGl()
+    else onEncoderState({ hasFailed: state.failedStage === 'encoder' })
+    resolveStreamState?.(state)
+  })
+
+  async function bindVideoStream (setup, bindOutputs) {
+    const { source: { camera }, settings } = setup
+    kind = getAndroidPipelineKind(settings)
+    if (kind === 'opengl' && !isOpenGlUsable) kind = 'direct'
+    await streamModule.setPipeline(kind)
+
+    const nextState = new Promise((resolve) => { resolveStreamState = resolve })
+    const waitForState = () =>
+      applyTimeout(nextState, { clock, timeoutMs: STREAM_STATE_TIMEOUT_MS, createError: Error }).catch(() => ({}))
+    const hasPreview = kind !== 'opengl' && findVideoMode(camera, settings).hasPreviewStream
+    const { failedStage, message } = await bindOutputs({ hasPreview, frameOutputs: [] })
+      .then(waitForState)
+      .finally(() => { resolveStreamState = null })
+
+    if (failedStage === 'opengl') return bindVideoStream(setup, bindOutputs)
+    if (failedStage) throw new AppError('camera/unavailable', `the video encoder did not start: ${message}`)
+    logger.info('video pipeline', { kind })
+  }
+
+  // Frames keep coming with the screen off, when nobody sees what is drawn from them.
+  const waitForForeground = () => new Promise((resolve) => {
+    const unsubscribe = system.onForegroundChange(() => resolve(unsubscribe()))
+  })
+
+  return {
+    bindVideoStream,
+    createViewfinder: ({ style }) => createElement(Viewfinder, { style }),
+    setOrientation: (orientation) => streamModule.setDeviceRotation(DEVICE_ROTATION_DEGREES.android[orientation]),
+    reset () { isOpenGlUsable = true },
+    /** A driver or an encoder can also accept OpenGL's frames and deliver none. */
+    handleStartFailure () { if (kind === 'opengl') abandonOpenGl() },
+
+    captureFile: () => streamModule.saveFrame(),
+
+    async captureJpeg ({ maxEdgePx, quality }) {
+      const { jpegBase64, ...frame } = await streamModule.encodeFrame(maxEdgePx, Math.round(quality * 100))
+      return { ...frame, jpegBytes: crypto.decodeBase64(jpegBase64) }
+    },
+
+    async processNextBuffer (processBuffer) {
+      if (!system.isInForeground()) await waitForForeground()
+      const { frameId, pointer, ...geometry } = await streamModule.acquireFrame()
+      await processBuffer({ ...geometry, nativeBuffer: BigInt(pointer) })
+        .finally(() => streamModule.releaseFrame(frameId))
+    }
+  }
+}
