@@ -60,15 +60,19 @@ function findUnreadableVideo (sources) {
   return file ? { code: 'import/unreadable-video', params: { name: file.fileName } } : null
 }
 
+const getEditDurationMs = ({ frameCount, fps }) => convertFrameToUs(frameCount, fps) / 1000
+const findLastEndMs = (recordings) =>
+  recordings.reduce((endMs, { clip }) => Math.max(endMs, clip ? clip.offsetMs + clip.durationMs : 0), 0)
+
 /** The cameras whose recordings are all known, and cover less than the host's take. */
 function listCoverageGaps ({ host, sources }) {
   if (!host) return []
-  const { cameras, frameCount, fps, clipPlacements = [] } = host.edit
+  const { cameras, clipPlacements = [] } = host.edit
   const placeClip = ({ id, clip }) => ({ ...clip, ...clipPlacements.find((placement) => placement.id === id) })
   return cameras.flatMap(({ slot, deviceId }) => {
     const { files = [], recordings = [], isMissing } = sources.find((source) => source.deviceId === deviceId) ?? {}
     const clips = [...files.map(({ recording }) => recording), ...recordings].map(placeClip)
-    const coverage = measureCoverage(clips, convertFrameToUs(frameCount, fps) / 1000)
+    const coverage = measureCoverage(clips, getEditDurationMs(host.edit))
     return isMissing || coverage.extent === 'full' ? [] : { slot, ...coverage }
   })
 }
@@ -84,7 +88,7 @@ export function summarizeGroup ({ group, hub, imports }) {
 
   return {
     ...header,
-    durationMs: recordings.reduce((endMs, { clip }) => Math.max(endMs, clip ? clip.offsetMs + clip.durationMs : 0), 0),
+    durationMs: host ? getEditDurationMs(host.edit) : findLastEndMs(recordings),
     directory: entry?.directory ?? null,
     isRequested,
     // A file that the user has moved away is not new.

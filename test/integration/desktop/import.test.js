@@ -116,6 +116,7 @@ describe('import', { concurrency: true }, () => {
     await rig.importAll()
     await rig.waitForCompletion()
     assert.equal(formatGaps(getGroup(rig).coverageGaps), 'Camera 1 has 0:10 of 0:20. Camera 2 has no video')
+    assert.equal(getGroup(rig).durationMs, 20_000)
   })
 
   test('phones come one by one across restarts, and the timelines follow', async (context) => {
