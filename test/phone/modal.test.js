@@ -1,4 +1,5 @@
-// Leaving the app locks the vault, which unmounts the Editor together with whatever it shows.
+// Sheets, dialogs and panels must never leave the screen dead. Leaving the app locks the vault, which unmounts the
+// Editor together with whatever it shows.
 
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
@@ -56,3 +57,17 @@ test("android keeps a vault take's export sheet while its file picker covers the
   await phone.waitForText('Saved to Files')
   assert.equal(phone.system.destinations.savedDocuments.length, 1)
 })
+
+for (const platform of ['ios', 'android']) {
+  test(`${platform} rolls and cuts while a panel is open, and Back closes the panel before the role`, async (context) => {
+    const { phone, time } = await startPhone(context, { platform, tier: 'pro' })
+    for (const name of [/^Lead Camera/, 'Shoot setup', 'Roll', 'Connections']) await phone.pressButton(name)
+    await time.advanceClock(1500)
+    await phone.pressButton('Cut')
+    await phone.waitForElement('button', 'Edit take 1')
+    await phone.waitForText('No connections yet')
+
+    await (platform === 'android' ? phone.pressBack() : phone.pressButton('Back'))
+    await phone.pressElement('radio', 'Left')
+  })
+}
