@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     pointerEvents: 'none'
   },
-  fullBadges: { minWidth: 160 },
+  fullBadges: { minWidth: 184 },
   previews: { flexDirection: 'row', gap: SPACING.sm },
   headerPreviews: { width: '58%', minWidth: 280 },
   lowerPanel: { flex: 1.6 },

@@ -8,6 +8,9 @@ import { selectSwitcherSettings } from '#core/shoot/switcher/switcher-settings-s
 import { useNoticeAction } from '#views/components/notices/notice-action-button.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
+// A longer label would leave the line no room for its text. The status panel has every action.
+const MAX_LABEL_LENGTH = 12
+
 const selectCanJoin = (state) => selectRole(state) === 'camera' && !selectHost(state) && !selectIsRolling(state)
 
 // With the switcher shown, its empty buttons open pairing.
@@ -26,7 +29,7 @@ export function useStatusAction ({ item, readyTake }) {
   const createLink = (label, ...route) => ({ label, onPress: () => navigation.navigate(...route) })
   const itemAction = useNoticeAction(item)
 
-  if (itemAction) return itemAction
+  if (itemAction && itemAction.label.length <= MAX_LABEL_LENGTH) return itemAction
   if (hasLockedTransfer) return { label: 'Unlock to send', onPress: () => vault.unlockVault() }
   if (readyTake && isLead) {
     const link = createLink(item ? 'Edit take' : 'Edit', 'Editor', { takeId: readyTake.id })

@@ -19,7 +19,7 @@ import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, getCardStyle, SPACING } from '#views/styles/tokens.js'
 
 const MIN_BUTTON_SIZE = 64
-const MIN_DETAILS_SIZE = 110
+const MIN_DETAILS_SIZE = { width: 128, height: 110 }
 const TEXT_INSET = 2 * (SPACING.xs + BORDER_WIDTH)
 
 function getStatusText ({ camera, isSelected, isRolling }) {
@@ -45,7 +45,7 @@ export function SwitcherButton ({ slot, style }) {
   const [{ width, height }, handleLayout] = useLayoutSize()
   const name = useCameraName(camera, width - TEXT_INSET)
   const numberSize = clampValue(Math.round(height * 0.4) - 20, 28, 120)
-  const hasDetails = Math.min(width, height) >= MIN_DETAILS_SIZE
+  const hasDetails = width >= MIN_DETAILS_SIZE.width && height >= MIN_DETAILS_SIZE.height
 
   const isConnected = Boolean(camera) && camera.state !== 'unknown'
   const hasFault = isConnected && !isCameraUsable(camera)

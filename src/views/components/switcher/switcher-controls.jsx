@@ -29,7 +29,7 @@ export function SwitcherControls ({ side }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   mirrored: { flexDirection: 'row-reverse' },
-  takeButton: { width: '28%', minWidth: 76 },
+  takeButton: { width: '28%', minWidth: 76, paddingHorizontal: 0 },
   landscapeTakeButton: { width: '15%' },
   centre: { flex: 1 }
 })

@@ -70,9 +70,9 @@ function CameraProgress ({ take, camera }) {
 
   return (
     <View style={styles.row}>
-      <AppText variant='caption'>{camera.slot}</AppText>
+      <AppText {...COMPACT_PROPS}>{camera.slot}</AppText>
       <ProgressBar label={`Take ${take.number}, camera ${camera.slot}`} fraction={fraction} style={styles.bar} />
-      <AppText variant='caption' color={hasGap ? 'warning' : 'textSecondary'} style={styles.value}>{text}</AppText>
+      <AppText {...COMPACT_PROPS} color={hasGap ? 'warning' : 'textSecondary'} style={styles.value}>{text}</AppText>
     </View>
   )
 }
