@@ -103,7 +103,8 @@ describe('the Camera screen', () => {
     await simulator.page.locator('.phone-cover').getByText('Recording', { exact: true }).waitFor()
     await phone.setControls({ isInBackground: false })
     await phone.pressButton('Stop recording')
-    await phone.getButton('Record').waitFor()
+    await phone.getFrame().waitForFunction(() => Object.values(window.app.runtime.store.getState().recordings.entities)
+      .every(({ status }) => status === 'complete'))
   })
 
   test('a basic phone is offered only what it has', async () => {
