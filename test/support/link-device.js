@@ -15,7 +15,7 @@ import { createFakeLogger } from '#test/fakes/fake-system.js'
 export function createLinkDevice (options) {
   const { clock, crypto, role, keyPair = createKeyPair(crypto), logger = createFakeLogger() } = options
   const messageTypes = { ...CLOCK_MESSAGE_TYPES, ...FILE_MESSAGE_TYPES, ...options.messageTypes }
-  const hub = createPeerHub({ clock, crypto, logger, messageTypes })
+  const hub = createPeerHub({ clock, crypto, logger, messageTypes, windowAllocator: options.windowAllocator })
 
   return {
     ...options,

@@ -47,6 +47,17 @@ for (const { maxLatencyMs, ...options } of LOAD_CASES) {
   })
 }
 
+test('three cameras on 40 Mbit/s need under 100 frames for each megabyte, acknowledgements included', async () => {
+  const { wifi, time, measureLoad } = await setUpLoad({ cameraCount: 3, bytesPerSecond: 5e6, delayMs: 2 })
+  await time.advanceClock(6000)
+  let frameCount = 0
+  wifi.onBytes(() => { frameCount++ })
+  const { bytesPerSecond, latencyP95Ms } = await measureLoad({ warmUpMs: 0, durationMs: 4000 })
+  const framesPerMB = frameCount / (4 * bytesPerSecond / 1e6)
+  assert.ok(framesPerMB < 100 && bytesPerSecond > 4.5e6, `framesPerMB ${framesPerMB}, bytesPerSecond ${bytesPerSecond}`)
+  assert.ok(latencyP95Ms < 15, `latencyP95Ms ${latencyP95Ms}`)
+})
+
 test('the window follows a fall in the rate and a rise in the delay', async () => {
   const { time, wifi, measureLoad } = await setUpLoad({ bytesPerSecond: 10e6 })
   await time.advanceClock(1000)

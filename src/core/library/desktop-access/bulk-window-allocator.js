@@ -14,6 +14,7 @@ export const BULK_WINDOW_ALLOCATOR = {
 
     return {
       recordDelivery: (byteCount, nowUs) => rate.recordDelivery(byteCount, nowUs, roundTrip.getSmoothedUs()),
+      isChannelShared: () => false,
       getWindowBytes: () =>
         Math.round(clampValue(rate.getBytesPerUs() * WINDOW_DURATION_US, MIN_WINDOW_BYTES, MAX_WINDOW_BYTES))
     }

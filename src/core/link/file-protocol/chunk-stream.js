@@ -8,7 +8,7 @@ import { canCarryMedia } from '#core/link/peer-hub/connection-selection.js'
 
 export const CREDIT_BYTES = 4 * 1024 * 1024
 const CREDIT_STEP_BYTES = CREDIT_BYTES / 4
-const BLOCK_BYTES = 240 * 1024
+const BLOCK_BYTES = 360 * 1024
 const POLL_INTERVAL_MS = 500
 // This many chunks of an earlier request suggest that the newer request was lost.
 const STALE_CHUNK_COUNT = 8

@@ -1,7 +1,6 @@
 import { PEER_ROLES, PHONE_ROLES } from '#core/foundation/common/roles.js'
 import { COUNT_SCHEMA, defineObject, defineString, SHA256_SCHEMA } from '#core/foundation/common/schema.js'
-
-export const MAX_CHUNK_BYTES = 62 * 1024
+import { MAX_CHUNK_BYTES } from '#core/link/peer-hub/chunk-plan.js'
 
 const FILE_ID_SCHEMA = defineString(128)
 // A transfer outlives the roles in which it began. The sender's `resolveSource` decides which peer may have a file.

@@ -3,19 +3,15 @@
 
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { clampValue } from '#core/foundation/common/numbers.js'
-import { readExactRange } from '#core/foundation/services/media-store.js'
+import { createBlockReader } from './block-reader.js'
 import { createFileHasher } from './file-hasher.js'
-import { MAX_CHUNK_BYTES } from './file-message-types.js'
-
-const MIN_CHUNK_BYTES = 8 * 1024
-const CHUNKS_PER_WINDOW = 5
 
 export function createOutgoingFile ({ hub, clock, crypto, mediaStore, deviceId, fileId, resolveSource }) {
   let hasher = null
+  let reader = null
   let requestId = null
   let pendingRequest = null
   let offset = 0
-  let chunkBytes = MIN_CHUNK_BYTES
   // idle → serving → idle, until closed.
   let phase = 'idle'
 
@@ -26,24 +22,24 @@ export function createOutgoingFile ({ hub, clock, crypto, mediaStore, deviceId, 
     const isComplete = await source.isComplete()
     const sizeBytes = await mediaStore.getSizeBytes(source.path)
     if (isComplete && sizeBytes === null) throw new AppError('storage/not-found', `path ${source.path} does not exist`)
-    return { path: source.path, isComplete, sizeBytes: sizeBytes ?? 0 }
+    return { ...source, isComplete, sizeBytes: sizeBytes ?? 0 }
   }
 
-  function sendChunks (bytes, { isComplete, sizeBytes }) {
-    let start = 0
-    do {
-      const payload = bytes.subarray(start, start += chunkBytes)
-      const body = { fileId, requestId, offset, sizeBytes }
-      offset += payload.length
-      if (isComplete && offset >= sizeBytes) body.sha256 = hasher.getSha256()
-      hub.sendMessage(deviceId, 'file/chunk', body, payload)
-    } while (start < bytes.length)
+  function sendChunk (payload, { isComplete, sizeBytes, onProgress }) {
+    const body = { fileId, requestId, offset, sizeBytes }
+    offset += payload.length
+    if (isComplete && offset >= sizeBytes) body.sha256 = hasher.getSha256()
+    hub.sendMessage(deviceId, 'file/chunk', body, payload)
+    onProgress?.(offset)
   }
 
   async function serveRequest ({ peer, body: request }) {
     if (request.requestId !== requestId) {
       ({ requestId, offset } = request)
-      if (!hasher || offset === 0) hasher = createFileHasher({ clock, crypto, mediaStore })
+      if (!hasher || offset === 0) {
+        hasher = createFileHasher({ clock, crypto, mediaStore })
+        reader = createBlockReader(mediaStore)
+      }
     }
     const isSuperseded = () =>
       phase === 'closed' || (pendingRequest !== null && pendingRequest.body.requestId !== requestId)
@@ -52,15 +48,12 @@ export function createOutgoingFile ({ hub, clock, crypto, mediaStore, deviceId, 
     const endOffset = Math.min(sizeBytes, request.limitOffset)
     await hasher.hashStoredBytes({ path, endOffset: Math.min(offset, sizeBytes), isCancelled: isSuperseded })
 
-    // The next block is read while the hub still sends the previous one.
     while (!isSuperseded()) {
-      const length = clampValue(endOffset - offset, 0, CHUNKS_PER_WINDOW * chunkBytes)
-      const bytes = await readExactRange(mediaStore, path, offset, length)
-      if (length > 0) hasher.hashBlock(offset, bytes)
-      const windowBytes = await hub.waitForFileQueue(deviceId)
-      if (windowBytes === 0 || isSuperseded()) return
-      chunkBytes = clampValue(Math.floor(windowBytes / CHUNKS_PER_WINDOW), MIN_CHUNK_BYTES, MAX_CHUNK_BYTES)
-      sendChunks(bytes, source)
+      const bytes = await reader.readBlock(source, offset)
+      if (bytes.length > 0) hasher.hashBlock(offset, bytes)
+      const chunkBytes = await hub.waitForFileCapacity(deviceId)
+      if (chunkBytes === 0 || isSuperseded()) return
+      sendChunk(bytes.subarray(0, clampValue(endOffset - offset, 0, chunkBytes)), source)
       if (offset >= endOffset || pendingRequest) return
     }
   }

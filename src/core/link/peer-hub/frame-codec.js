@@ -11,6 +11,7 @@ export const MAX_CONTENT_BYTES = 65_400
 
 const FLAG_ACK_REQUESTED = 1
 const FLAG_HAS_ECHO = 2
+const FLAG_CHANNEL_SHARED = 4
 
 const encoderBytes = new Uint8Array(HEADER_BYTES + MAX_CONTENT_BYTES)
 const encoderView = createDataView(encoderBytes)
@@ -25,7 +26,8 @@ export const createViolationError = (message, cause) => new AppError('link/proto
 export function encodeFrame (header, message) {
   const bytes = encoderBytes.subarray(0, HEADER_BYTES + (message?.contentBytes ?? 0))
   const view = encoderView
-  view.setUint8(0, (header.isAckRequested ? FLAG_ACK_REQUESTED : 0) | (header.echoUs === null ? 0 : FLAG_HAS_ECHO))
+  view.setUint8(0, (header.isAckRequested ? FLAG_ACK_REQUESTED : 0) | (header.echoUs === null ? 0 : FLAG_HAS_ECHO) |
+    (header.isChannelShared ? FLAG_CHANNEL_SHARED : 0))
   view.setUint32(1, header.epoch)
   view.setUint16(5, header.connectionNumber)
   view.setUint32(7, header.sentAtUs)
@@ -59,6 +61,7 @@ export function decodeFrame (bytes) {
   }
   return {
     isAckRequested: (bytes[0] & FLAG_ACK_REQUESTED) !== 0,
+    isChannelShared: (bytes[0] & FLAG_CHANNEL_SHARED) !== 0,
     epoch: view.getUint32(1),
     connectionNumber: view.getUint16(5),
     sentAtUs: view.getUint32(7),

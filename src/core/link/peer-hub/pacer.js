@@ -1,8 +1,6 @@
 // Spreads a window's file chunks over the round trip. Sent in one burst they delay their own acknowledgements on a
 // half-duplex channel, which then idles for a round trip after every burst.
 
-// Above 1, so that the window and not the pacer limits the rate.
-const PACING_GAIN = 1.4
 // Timers are no finer than this, so a chunk may leave this early.
 const TIMER_RESOLUTION_US = 1000
 
@@ -30,10 +28,10 @@ export function createPacer ({ clock, roundTrip, onReady }) {
       return false
     },
 
-    recordChunk (windowFraction) {
+    recordChunk (windowFraction, pacingGain) {
       // Capped, because a radio stall inflates the smoothed value just when the sender should catch up.
       const roundTripUs = Math.min(roundTrip.getSmoothedUs(), roundTrip.getBaseUs() + roundTrip.getQueueBudgetUs())
-      debtUs += Math.min(1, windowFraction) * roundTripUs / PACING_GAIN
+      debtUs += Math.min(1, windowFraction) * roundTripUs / pacingGain
     },
 
     /** The sender has stopped for another reason than `canSend`. */

@@ -38,6 +38,7 @@ export function createPeerConnection ({
     hasSentSinceTick = true
     secureConnection.send(encodeFrame({
       isAckRequested,
+      isChannelShared: flow.isChannelShared(nowUs),
       epoch: localIdentity.epoch,
       connectionNumber: localIdentity.connectionNumber,
       sentAtUs: nowUs,

@@ -127,8 +127,8 @@ export function createPeerHub ({
     sendCommand: commandSender.sendCommand,
     onCommand: commandReceiver.onCommand,
 
-    /** Resolves to the peer's window in bytes once no file message is queued, or to 0 if files cannot be sent. */
-    waitForFileQueue: async (deviceId) => getMediaScheduler(deviceId)?.waitForFileQueue() ?? 0,
+    /** Resolves to the size of the next file chunk once the window admits it, or to 0 if files cannot be sent. */
+    waitForFileCapacity: async (deviceId) => getMediaScheduler(deviceId)?.waitForFileCapacity() ?? 0,
     /** Returns `{ drained, resume }`, or undefined for an absent peer. See send-scheduler.js. */
     pauseFiles: (deviceId) => getActiveConnection(deviceId)?.scheduler.pauseFiles(),
 

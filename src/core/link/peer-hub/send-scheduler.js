@@ -13,7 +13,7 @@ export function createSendScheduler ({ clock, roundTrip, transmitFrame }) {
   const queue = createSendQueue()
   const sendWindow = createSendWindow({ clock, roundTrip, transmitFrame })
   const pacer = createPacer({ clock, roundTrip, onReady: flushQueue })
-  const fileQueueWaiters = []
+  const fileWaiters = []
   let controlBytesSinceMedia = 0
   let filePause = null
   let isDisposed = false
@@ -24,21 +24,23 @@ export function createSendScheduler ({ clock, roundTrip, transmitFrame }) {
       isPaced = !filePause && queue.hasFileMessages() && !pacer.canSend(nowUs)
       const message = queue.dequeueMessage(nowUs, filePause !== null || isPaced)
       if (!message) break
-      if (message.channel === 'file') pacer.recordChunk(message.contentBytes / sendWindow.getWindowBytes())
+      if (message.channel === 'file') {
+        pacer.recordChunk(message.contentBytes / sendWindow.getWindowBytes(), sendWindow.getChunkPlan().pacingGain)
+      }
       controlBytesSinceMedia = 0
       sendWindow.transmitMessage(message)
     }
     if (!isPaced) pacer.recordIdle()
   }
 
-  function releaseFileQueueWaiters (windowBytes) {
-    while (fileQueueWaiters.length > 0) fileQueueWaiters.shift()(windowBytes)
+  function releaseFileWaiters (chunkBytes) {
+    while (fileWaiters.length > 0) fileWaiters.shift()(chunkBytes)
   }
 
   function flushQueue (nowUs = clock.getMonotonicUs()) {
-    if (isDisposed) return
+    if (isDisposed) return releaseFileWaiters(0)
     transmitQueuedMessages(nowUs)
-    if (!queue.hasFileMessages()) releaseFileQueueWaiters(sendWindow.getWindowBytes())
+    if (!queue.hasFileMessages() && sendWindow.isOpen()) releaseFileWaiters(sendWindow.getChunkPlan().chunkBytes)
     if (sendWindow.isDrained()) filePause?.resolveDrained()
     else if (filePause || !sendWindow.isOpen()) sendWindow.ensureAck()
   }
@@ -65,11 +67,11 @@ export function createSendScheduler ({ clock, roundTrip, transmitFrame }) {
       return hasAdvanced
     },
 
-    /** Resolves to the window once no file message is queued, or to 0 when the connection closes. */
-    async waitForFileQueue () {
-      if (!queue.hasFileMessages()) return sendWindow.getWindowBytes()
-      return new Promise((resolve) => fileQueueWaiters.push(resolve))
-    },
+    /** Resolves to the size of the next file chunk once the window admits it, or to 0 when the connection closes. */
+    waitForFileCapacity: () => new Promise((resolve) => {
+      fileWaiters.push(resolve)
+      flushQueue()
+    }),
 
     /** Holds file messages back until `resume()` or the next pause. `drained` resolves once none is in flight. */
     pauseFiles () {
@@ -89,7 +91,7 @@ export function createSendScheduler ({ clock, roundTrip, transmitFrame }) {
       isDisposed = true
       sendWindow.dispose()
       pacer.dispose()
-      releaseFileQueueWaiters(0)
+      releaseFileWaiters(0)
     }
   }
 }

@@ -2,11 +2,11 @@
 // arrive in order, so acknowledging one also releases the window that lost frames before it were holding.
 
 import { clampValue } from '#core/foundation/common/numbers.js'
+import { planChunks } from './chunk-plan.js'
 import { createViolationError } from './frame-codec.js'
 import { MAX_WINDOW_BYTES, MIN_WINDOW_BYTES } from './window-allocator.js'
 
 export const MIN_ACK_INTERVAL_BYTES = MIN_WINDOW_BYTES / 2
-const ACKS_PER_WINDOW = 6
 const MIN_PROBE_TIMEOUT_MS = 50
 
 export function createSendWindow ({ clock, roundTrip, transmitFrame }) {
@@ -14,6 +14,7 @@ export function createSendWindow ({ clock, roundTrip, transmitFrame }) {
   let ackedBytes = 0
   let ackRequestedBytes = 0
   let windowBytes = MIN_WINDOW_BYTES
+  let chunkPlan = planChunks({ windowBytes, isChannelShared: false })
   let cancelProbeTimer = null
   let isDisposed = false
 
@@ -39,6 +40,7 @@ export function createSendWindow ({ clock, roundTrip, transmitFrame }) {
     getSentBytes: () => sentBytes,
     getInFlightBytes: () => sentBytes - ackedBytes,
     getWindowBytes: () => windowBytes,
+    getChunkPlan: () => chunkPlan,
     /** One message may overshoot the window, so a message of any size can be sent. */
     isOpen: () => sentBytes - ackedBytes < windowBytes,
     /** No more is in flight than a few control messages. */
@@ -46,7 +48,7 @@ export function createSendWindow ({ clock, roundTrip, transmitFrame }) {
 
     transmitMessage (message) {
       sentBytes += message.contentBytes
-      const intervalBytes = Math.max(MIN_ACK_INTERVAL_BYTES, windowBytes / ACKS_PER_WINDOW)
+      const intervalBytes = Math.max(MIN_ACK_INTERVAL_BYTES, chunkPlan.ackIntervalBytes)
       const isAckRequested = sentBytes - Math.max(ackRequestedBytes, ackedBytes) >= intervalBytes
       if (isAckRequested) ackRequestedBytes = sentBytes
       transmitFrame(message, isAckRequested)
@@ -67,6 +69,7 @@ export function createSendWindow ({ clock, roundTrip, transmitFrame }) {
       }
       ackedBytes += newlyAckedBytes
       windowBytes = clampValue(frame.windowBytes, MIN_WINDOW_BYTES, MAX_WINDOW_BYTES)
+      chunkPlan = planChunks({ windowBytes, isChannelShared: frame.isChannelShared })
       return newlyAckedBytes > 0
     },
 

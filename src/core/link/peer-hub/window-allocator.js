@@ -33,6 +33,8 @@ export function createWindowAllocator () {
         lastDeliveryUsByFlow.set(flow, nowUs)
       },
 
+      isChannelShared: (nowUs) => countActiveFlows(nowUs) > 1,
+
       getWindowBytes (nowUs) {
         const pathBytes = rate.getBytesPerUs() * roundTrip.getBaseUs()
         const windowBytes = roundTrip.isDraining(nowUs)

@@ -12,6 +12,8 @@ export const SOCKETS_MODULE = {
     // On iOS it rejects while there is no network path, unless `endpoint.waitsForPath` is set.
     connectSocket: ['socketId', 'endpoint'],
     // Resolves with { data, receivedAtUs }, or null at the end of the stream. Concurrent reads complete in order.
+    // `data` is one whole frame of stream-framing.js, however many TCP segments carried it. Of a frame that is too
+    // large, it is only the header.
     readSocket: ['socketId'],
     // Resolves when the system has accepted the bytes. Concurrent writes are transmitted in order.
     writeSocket: ['socketId', 'data'],
