@@ -105,7 +105,7 @@ export function createFakeCamera ({
     configure: applySettings,
     onEvent: events.subscribe,
     getRecordingProgress: () => recording?.getProgress() ?? null,
-    stopLiveProxy: () => recording?.stopLiveProxy(),
+    stopLiveProxy: async () => recording?.stopLiveProxy(),
 
     async open (settings) {
       assertAvailable({ needsOpen: false })

@@ -91,3 +91,7 @@ export async function readFakeMedia (mediaStore, path) {
     })
   }
 }
+
+/** The true capture time of a playable clip's first frame, as its last proxy file gives it. */
+export const readClipStartTrueUs = async (mediaStore, { proxyPath, partialProxy }) =>
+  (await readFakeMedia(mediaStore, proxyPath)).firstFrameTrueUs - 1000 * (partialProxy?.remainderStartMs ?? 0)

@@ -1,9 +1,9 @@
-// The `transcoder` service on virtual time, over the files of fake-media-file.js. A remux leaves the bytes unchanged.
+// The `transcoder` service on virtual time, over the files of fake-media-file.js. A remux adds no index.
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { encodeUtf8 } from '#core/foundation/common/bytes.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
-import { convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
+import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
 import { createFakeMediaWriter, readFakeMedia } from './fake-media-file.js'
 
@@ -35,14 +35,15 @@ export function createFakeTranscoder ({
   }
 
   return {
-    async createProxy ({ sourcePath, proxyPath, fps, signal, onProgress }) {
-      calls.push({ method: 'createProxy', sourcePath, proxyPath, fps })
+    async createProxy ({ sourcePath, proxyPath, fps, startFrame = 0, signal, onProgress }) {
+      calls.push({ method: 'createProxy', sourcePath, proxyPath, fps, startFrame })
       const source = await readFakeMedia(mediaStore, sourcePath)
       const metadata = getProxyMetadata(source, fps)
+      metadata.firstFrameTrueUs += convertFrameToUs(startFrame, fps)
       const writer = createFakeMediaWriter({
         mediaStore, path: proxyPath, metadata, bytesPerSecond: proxyBytesPerSecond
       })
-      const frameCount = Math.max(1, convertUsToFrame(source.durationUs, fps))
+      const frameCount = Math.max(1, convertUsToFrame(source.durationUs, fps) - startFrame)
       for (let endFrame = 0; endFrame < frameCount;) {
         await runStep('createProxy', 1000 / speed, signal)
         endFrame = Math.min(frameCount, endFrame + Math.round(fps))
@@ -52,9 +53,10 @@ export function createFakeTranscoder ({
       await onProxyComplete?.(proxyPath)
     },
 
-    async remuxProxy ({ path }) {
+    async remuxProxy ({ path, sizeBytes }) {
       calls.push({ method: 'remuxProxy', path })
       await runStep('remuxProxy', remuxDelayMs)
+      if (await mediaStore.getSizeBytes(path) > sizeBytes) await mediaStore.truncate(path, sizeBytes)
       await readFakeMedia(mediaStore, path)
     },
 

@@ -5,7 +5,7 @@ import assert from 'node:assert/strict'
 import { selectRecordingsNewestFirst } from '#core/capture/recordings/recordings-slice.js'
 import { selectTakesNewestFirst } from '#core/library/takes/takes-slice.js'
 import { selectIncomingTransfers } from '#core/library/transfers/transfer-selectors.js'
-import { readFakeMedia } from '#test/fakes/fake-media-file.js'
+import { readClipStartTrueUs } from '#test/fakes/fake-media-file.js'
 
 import { createCheckedRig } from './test-rig.js'
 
@@ -62,8 +62,8 @@ export async function createRecordingRig (context, { network, ...options } = {})
 
     /** Compares each clip's offset with the true capture time that its proxy carries. */
     async assertAligned ({ clips }) {
-      const startsMs = await Promise.all(clips.map(async ({ proxyPath, offsetMs }) =>
-        (await readFakeMedia(host.services.mediaStore, proxyPath)).firstFrameTrueUs / 1000 - offsetMs))
+      const startsMs = await Promise.all(clips.map(async (clip) =>
+        await readClipStartTrueUs(host.services.mediaStore, clip) / 1000 - clip.offsetMs))
       const errorMs = Math.max(...startsMs) - Math.min(...startsMs)
       assert.ok(clips.length > 1 && errorMs < MAX_ALIGNMENT_ERROR_MS, `${clips.length} clips differ by ${errorMs} ms`)
     }

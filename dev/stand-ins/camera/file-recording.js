@@ -23,6 +23,7 @@ export function startFileRecording ({ sensor, mediaStore, options, emitEvent, on
   let stop = null
   let hasStarted = false
   let isProxyActive = Boolean(proxyPath)
+  let lastProxyWrite = null
   // After a failed write, later fragments would leave a hole in the file.
   let isFileWritable = true
   let fault = null
@@ -57,7 +58,9 @@ export function startFileRecording ({ sensor, mediaStore, options, emitEvent, on
     },
     async appendBytes (paths, bytes) {
       if (isFileWritable && paths.includes(path)) await mediaStore.append(path, bytes).catch(handleFileError)
-      if (isProxyActive && paths.includes(proxyPath)) await mediaStore.append(proxyPath, bytes).catch(handleProxyError)
+      if (!isProxyActive || !paths.includes(proxyPath)) return
+      lastProxyWrite = mediaStore.append(proxyPath, bytes).catch(handleProxyError)
+      await lastProxyWrite
     }
   }
 
@@ -83,7 +86,10 @@ export function startFileRecording ({ sensor, mediaStore, options, emitEvent, on
       sensor.requestStop(stopAtUs)
       return stop.promise
     },
-    stopLiveProxy () { isProxyActive = false },
+    stopLiveProxy () {
+      isProxyActive = false
+      return lastProxyWrite
+    },
     interruptRecording () {
       abortRecording(new AppError('camera/unavailable', `the recording of ${path} was interrupted`))
       return finishPromise

@@ -112,7 +112,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore, system })
     getOrientation: () => isLandscape() ? 'landscape' : 'portrait',
     getPreviewTransform: () => ({ rotationDegrees: 0, isMirrored: false }),
     getRecordingProgress: () => recording?.getProgress?.() ?? null,
-    stopLiveProxy: () => recording?.stopLiveProxy(),
+    stopLiveProxy: async () => recording?.stopLiveProxy(),
     async requestPermissions () {
       const deniedPermission = controls.getValue('deniedPermission')
       return { camera: deniedPermission !== 'camera', microphone: deniedPermission !== 'microphone' }

@@ -28,11 +28,11 @@ async function readSource ({ mediaStore, path, signal }, readVideo) {
   }
 }
 
-function convertFile ({ mediaStore, sourcePath, outputPath, video, signal, onProgress }) {
+function convertFile ({ mediaStore, sourcePath, outputPath, video, trim, signal, onProgress }) {
   return readSource({ mediaStore, path: sourcePath, signal }, async ({ input }) => {
     const target = createAppendTarget({ mediaStore, path: outputPath })
     const output = new Output({ format: createFragmentedFormat(), target })
-    const conversion = await Conversion.init({ input, output, video })
+    const conversion = await Conversion.init({ input, output, video, trim, audio: { forceTranscode: Boolean(trim) } })
     conversion.onProgress = (fraction) => onProgress?.(fraction)
     signal?.throwIfAborted()
     await conversion.execute().finally(subscribeAbort(signal, () => conversion.cancel()))
@@ -40,12 +40,14 @@ function convertFile ({ mediaStore, sourcePath, outputPath, video, signal, onPro
 }
 
 /** A recording that already has the take's frame rate is encoded as a proxy would be, so its packets are copied. */
-export async function createProxy ({ proxyPath, fps, ...options }) {
+export async function createProxy ({ proxyPath, fps, startFrame = 0, ...options }) {
   const frameRate = getExactFps(fps)
   const { averagePacketRate } = await readSource({ ...options, path: options.sourcePath }, ({ track }) =>
     track.computePacketStats(RATE_SAMPLE_PACKET_COUNT))
-  const video = Math.abs(averagePacketRate - frameRate) < RATE_TOLERANCE_FPS ? {} : { ...VIDEO_ENCODING, frameRate }
-  return convertFile({ ...options, outputPath: proxyPath, video })
+  const trim = startFrame > 0 ? { start: startFrame / frameRate } : undefined
+  const isCopied = !trim && Math.abs(averagePacketRate - frameRate) < RATE_TOLERANCE_FPS
+  const video = isCopied ? {} : { ...VIDEO_ENCODING, frameRate }
+  return convertFile({ ...options, outputPath: proxyPath, video, trim })
 }
 
 export const probeMedia = (options) => readSource(options, async ({ track }) => ({

@@ -197,6 +197,6 @@ export function createPhoneCamera (dependencies) {
       return recorder.startRecording(options, setup).catch(handleStartError)
     }),
     stopRecording: (options) => beginInOrder(() => recorder.stopRecording(options)),
-    stopLiveProxy () { runWhileOpen(captureModule.stopLiveProxy) }
+    stopLiveProxy: () => runWhileOpen(captureModule.stopLiveProxy)
   }
 }

@@ -89,8 +89,8 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
   return {
     probeMedia,
 
-    createProxy: ({ sourcePath: path, proxyPath, fps, colour, ...options }) => writeOutput(proxyPath, async () => {
-      const job = buildProxyJob({ crypto, path, source: await probeMedia(path), fps, colour })
+    createProxy: ({ sourcePath: path, proxyPath, ...options }) => writeOutput(proxyPath, async () => {
+      const job = buildProxyJob({ ...options, crypto, path, source: await probeMedia(path) })
       await renderFile({ ...job, outputPath: proxyPath }, options)
     }),
 

@@ -2,7 +2,7 @@ import Film from 'lucide-react-native/icons/film'
 import { useSelector } from 'react-redux'
 
 import { selectTimeline } from '#core/editing/editor/editor-selectors.js'
-import { isTakeEditable } from '#core/library/takes/take.js'
+import { isTakeEditable, listProxyPaths } from '#core/library/takes/take.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
@@ -25,7 +25,7 @@ export function EditorPage ({ route }) {
       <VaultGuard
         key={take.id}
         isInVault={take.isInVault}
-        paths={take.clips.flatMap(({ proxyPath }) => proxyPath ?? [])}
+        paths={listProxyPaths(take.clips)}
         renderStatus={(status) => <Screen scheme='dark' title={`Take ${take.number}`}>{status}</Screen>}
       >
         <TakeEditor take={take} />

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict'
 
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { selectCameras } from '#core/shoot/session/session-selectors.js'
-import { readFakeMedia } from '#test/fakes/fake-media-file.js'
+import { readClipStartTrueUs } from '#test/fakes/fake-media-file.js'
 
 export const FRAME_MS = 1000 / 30
 
@@ -25,8 +25,8 @@ export const waitForSync = ({ time, host }, camera) => time.advanceUntil(() => h
 
 /** Checks both ends of every clip. The host has no skew, and the other phones have `cameraSkewPpm`. */
 export async function assertClipsAligned ({ host, startTrueUs }, { number, cameraSkewPpm = 0, toleranceMs } = {}) {
-  for (const { deviceId, slot, proxyPath, offsetMs, skewPpm, durationMs, isAligned } of getTake(host, number).clips) {
-    const { firstFrameTrueUs } = await readFakeMedia(host.services.mediaStore, proxyPath)
+  for (const { deviceId, slot, offsetMs, skewPpm, durationMs, isAligned, ...clip } of getTake(host, number).clips) {
+    const firstFrameTrueUs = await readClipStartTrueUs(host.services.mediaStore, clip)
     const trueStartMs = (firstFrameTrueUs - startTrueUs) / 1000
     const trueEndMs = trueStartMs + durationMs / (1 + (deviceId === host.id ? 0 : cameraSkewPpm) / 1e6)
     assertWithin(`the start of slot ${slot}`, offsetMs, trueStartMs, toleranceMs)

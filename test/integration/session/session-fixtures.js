@@ -3,7 +3,7 @@
 import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { selectCameras } from '#core/shoot/session/session-selectors.js'
-import { readFakeMedia } from '#test/fakes/fake-media-file.js'
+import { readClipStartTrueUs } from '#test/fakes/fake-media-file.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
 export async function setUpShoot (context, { conditions, ...options } = {}) {
@@ -45,8 +45,8 @@ export async function collectTake ({ time, host }) {
 
 /** Resolves to the largest distance between a clip's `offsetMs` and the true time of its first frame. */
 export async function measureAlignmentErrorMs ({ host, startTrueUs }, take) {
-  return Math.max(...await Promise.all(take.clips.map(async ({ proxyPath, offsetMs }) => {
-    const { firstFrameTrueUs } = await readFakeMedia(host.services.mediaStore, proxyPath)
+  return Math.max(...await Promise.all(take.clips.map(async ({ offsetMs, ...clip }) => {
+    const firstFrameTrueUs = await readClipStartTrueUs(host.services.mediaStore, clip)
     return Math.abs(offsetMs - (firstFrameTrueUs - startTrueUs) / 1000)
   })))
 }

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { computeFileFingerprint } from '#core/foundation/storage/file-fingerprint.js'
+import { listProxyPaths } from '#core/library/takes/take.js'
 import { selectHasLockedTransfer } from '#core/library/vault/vault-transfers.js'
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
@@ -51,6 +53,23 @@ for (const supportsLiveProxy of [true, false]) {
     await assertOnlyCiphertext(camera, 1)
   })
 }
+
+test('both files of a stopped live proxy are encrypted, and each fingerprint is that of the plaintext', async (context) => {
+  const { time, host, camera, ...rig } = await createVaultShoot(context, { hostRole: 'lead' })
+  await rig.startTake(5000)
+  for (const { services } of [host, camera]) services.camera.failLiveProxy()
+  await time.advanceClock(3000)
+  await rig.stopTake()
+  const { clips } = await rig.waitUntilReady()
+  await time.advanceClock(1000)
+  await assertOnlyCiphertext(camera, 1)
+  await assertOnlyCiphertext(host, 5)
+
+  await camera.controllers.vault.unlockVault()
+  const [{ path, sizeBytes }] = listRecordings(camera)
+  const options = { ...camera.services, mediaStore: getAppMediaStore(camera), path, sizeBytes }
+  assert.deepEqual(clips[1].fingerprint, await computeFileFingerprint(options))
+})
 
 test('a host whose vault is off keeps a marked take out of its photo library, and exports it after an unlock', async (context) => {
   const { time, host, recordTake, waitUntilReady } = await createVaultShoot(context, { hostRole: 'lead' })
@@ -113,8 +132,8 @@ for (const seed of [1, 2, 3, 4, 5, 6, 7, 26]) {
       }
     }
 
-    const { clips: [{ proxyPath }] } = await rig.waitUntilReady()
-    for (const [device, paths] of [[host, [proxyPath]], [camera, listRecordings(camera).map(({ path }) => path)]]) {
+    const { clips } = await rig.waitUntilReady()
+    for (const [device, paths] of [[host, listProxyPaths(clips)], [camera, listRecordings(camera).map(({ path }) => path)]]) {
       await assertOnlyCiphertext(device, paths.length)
       await device.controllers.vault.unlockVault()
       assert.ok((await readFakeMedia(getAppMediaStore(device), paths[0])).durationUs >= 2e6)

@@ -43,7 +43,8 @@ test('a late proxy takes over its segments and reveals no remnant of a deleted o
   await editor.applyEdit(TAKE.id, { type: 'delete', frame: 160 })
   assert.deepEqual(listVideos(), [[1, 50], [1, 150]])
 
-  const changeLateClip = (changes) => takes.writers.collection.updateClip(TAKE.id, { clip: getTake().clips[1], changes })
+  const changeLateClip = (changes) =>
+    takes.writers.collection.updateProxyFile(TAKE.id, { clip: getTake().clips[1], changes })
   const timelineBeforeProgress = getTimeline()
   await changeLateClip({ proxyBytesReceived: 0 })
   assert.equal(getTimeline(), timelineBeforeProgress)

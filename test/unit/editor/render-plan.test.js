@@ -5,6 +5,7 @@ import fc from 'fast-check'
 
 import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
 import { findAtOutputFrame } from '#core/editing/editor/timeline.js'
+import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 
 const buildPlan = (fields) => selectRenderPlan(buildReadyTake(fields))
@@ -24,6 +25,25 @@ function listGains (fields, seconds) {
 test('a slot plays each of its clips, and the lowest slot with a picture fills the gap between them', () => {
   const clips = [{ slot: 4 }, { slot: 2 }, { slot: 3, durationMs: 2000 }, { slot: 3, offsetMs: 6000 }]
   assert.deepEqual(listVideos({ initialSlot: 3, clips }), [[2, 0, 50], [1, 50, 100], [3, 0, 100]])
+})
+
+test('a proxy in two files shows the same frames as one file, and crossfades inside their overlap', () => {
+  const cases = [fc.constantFrom(23.976, 25, 59.94), fc.integer({ min: -900, max: 900 }), fc.integer({ min: -9000, max: 9000 })]
+  fc.assert(fc.property(...cases, (fps, offsetMs, skewPpm) => {
+    const startFrame = 2 * Math.round(fps)
+    const remainderStartMs = convertFrameToUs(startFrame, fps) / 1000
+    const buildClipPlan = (partialProxy) => buildPlan({ fps, clips: [{ slot: 1, offsetMs, skewPpm, partialProxy }] })
+    const listFrames = ({ video }, shift) => video.items.flatMap(({ path, sourceStartFrame, frameCount }) =>
+      Array.from({ length: frameCount }, (_, index) => sourceStartFrame + index + (path === 'partial' ? 0 : shift)))
+    const plan = buildClipPlan({ proxyPath: 'partial', remainderStartMs })
+    assert.deepEqual(listFrames(plan, startFrame), listFrames(buildClipPlan(), 0))
+
+    const items = plan.audio.tracks.flat().sort((left, right) => left.outputStartSample - right.outputStartSample)
+    const index = items.findIndex(({ path }) => path !== 'partial')
+    const [before, after] = items.slice(index - 1)
+    assert.equal(before.outputStartSample + before.sampleCount - after.outputStartSample, plan.audio.fadeSampleCount)
+    assert.ok(Math.abs(after.sourceStartSample - 24_000) < 4000, `sourceStartSample ${after.sourceStartSample}`)
+  }), { seed: 1 })
 })
 
 test('frames that no camera has are left out', () => {

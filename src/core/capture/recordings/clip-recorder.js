@@ -16,6 +16,8 @@ import { startWriteMeter } from './write-meter.js'
 
 const CHECKPOINT_INTERVAL_MS = 10_000
 const FIRST_FRAME_TIMEOUT_MS = 15_000
+// A full-quality file that has lately dropped more frames than this gets the encoder and the GPU for itself.
+const MAX_LIVE_PROXY_DROP_COUNT = 5
 // An instant further ahead comes from a wrong clock estimate, and must not postpone the start or the stop.
 const MAX_SCHEDULE_AHEAD_US = 2e6
 
@@ -36,6 +38,7 @@ export function startClip ({
   const disposer = createDisposer()
   let state = 'configuring'
   let recording = null
+  let hasLiveProxy = false
   let health = INITIAL_FRAME_HEALTH
   let resolveEnd
   const cameraEnd = new Promise((resolve) => { resolveEnd = resolve })
@@ -51,25 +54,28 @@ export function startClip ({
       .then((result) => resolveEnd({ result }), (error) => resolveEnd({ error }))
   }
 
-  function abandonLiveProxy () {
-    if (!library.getRecording(recording.id).proxy) return
-    cameraService.stopLiveProxy()
-    library.discardProxy(recording.id)
+  /** A clip that is stopping closes its live proxy when it is finalized. */
+  async function stopLiveProxy () {
+    if (!hasLiveProxy || state === 'stopping') return
+    hasLiveProxy = false
+    await cameraService.stopLiveProxy()
+    await library.closeLiveProxy(recording.id)
   }
 
   function handleEvent ({ type, reason }) {
-    if (type === 'liveProxyFailed') abandonLiveProxy()
+    if (type === 'liveProxyFailed') stopLiveProxy()
     if (type !== 'recordingEnded') return
     resolveEnd({ error: new AppError('camera/recording-failed', `reason is ${reason}`, { params: { reason } }) })
   }
 
   function handleHealthChange (nextHealth) {
     health = nextHealth
+    if (health.recentDropCount > MAX_LIVE_PROXY_DROP_COUNT) stopLiveProxy()
     onChange()
   }
 
   async function runCamera () {
-    const hasLiveProxy = take.hostDeviceId !== null && selectCanStartLiveProxy(store.getState())
+    hasLiveProxy = take.hostDeviceId !== null && selectCanStartLiveProxy(store.getState())
     const nowUs = clock.getMonotonicUs()
     const startAtUs = Math.max(nowUs, limitInstantUs(timeBase.convertToLocalUs(take.startUs)))
     const settings = selectCameraSettings(store.getState())
@@ -79,7 +85,7 @@ export function startClip ({
     const proxyPath = recording.proxy && getProxyPath(recording.proxy.id)
     const start = cameraService.startRecording({ path: recording.path, proxyPath, proxyFps: take.fps, startAtUs })
     library.addRecording({ ...recording, ...buildTiming(startAtUs) })
-    if (hasLiveProxy) disposer.add(subscribeToSelector(store, selectHasLiveProxyResources, abandonLiveProxy))
+    if (hasLiveProxy) disposer.add(subscribeToSelector(store, selectHasLiveProxyResources, stopLiveProxy))
 
     const { firstFrameUs, width, height, fps } = await start
     cancelStartTimeout()
@@ -120,15 +126,16 @@ export function startClip ({
 }
 
 export function createClipFinalizer ({
-  logger, mediaStore, transcoder, notices, library, recoverRecordings, onRecordingComplete
+  logger, transcoder, notices, library, recoverRecordings, onRecordingComplete
 }) {
-  async function completeRecording ({ recording, result: { durationUs, isProxyComplete } }) {
+  async function completeRecording ({ recording, result: { durationUs } }) {
     await transcoder.indexRecording(recording.path)
-    const liveProxy = isProxyComplete && library.getRecording(recording.id).proxy
+    const fileFields = await library.measureVideo(recording)
+    const liveProxy = library.getRecording(recording.id).proxy
     await library.updateRecording(recording.id, {
       status: 'complete',
       durationMs: durationUs / 1000,
-      sizeBytes: await mediaStore.getSizeBytes(recording.path) ?? 0,
+      ...fileFields,
       proxy: liveProxy ? await library.finalizeProxy(liveProxy) : null
     })
     onRecordingComplete(recording.id)
@@ -136,15 +143,14 @@ export function createClipFinalizer ({
 
   async function finalizeRecording (clip) {
     const { recording, result } = clip
+    if (!result?.isProxyComplete) await library.closeLiveProxy(recording.id)
     if (result) {
       await completeRecording(clip).catch((error) => logger.warn(`path ${recording.path} needs recovery`, error))
     }
     if (library.getRecording(recording.id)?.status === 'recording') {
-      await library.updateRecording(recording.id, { status: 'unrecovered', proxy: null })
+      await library.updateRecording(recording.id, { status: 'unrecovered' })
       await recoverRecordings()
     }
-    const isLiveProxyKept = library.getRecording(recording.id)?.proxy?.id === recording.proxy?.id
-    if (recording.proxy && !isLiveProxyKept) await library.removeProxyFile(getProxyPath(recording.proxy.id))
   }
 
   return {

@@ -17,7 +17,8 @@ const listRecordingPaths = ({ type, path, format }) =>
 const restoreBackup = (backup) => ({
   ...backup,
   status: backup.status === 'recording' ? 'unrecovered' : backup.status,
-  ...backup.type === 'video' && { proxy: null }
+  ...backup.type === 'video' && { proxy: null },
+  ...backup.partialProxy && { partialProxy: { ...backup.partialProxy, isEvicted: true } }
 })
 
 /** @param {(path: string) => object | null} options.findClipFields */

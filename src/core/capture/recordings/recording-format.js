@@ -9,6 +9,7 @@ import {
   defineVariant, NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { CODECS, COLOURS } from '#core/foundation/services/camera-settings.js'
+import { FINGERPRINT_SCHEMA } from '#core/foundation/storage/file-fingerprint.js'
 import { CAMERA_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 
 import { AUDIO_GAP_PROPERTIES } from './audio-gaps.js'
@@ -54,6 +55,13 @@ const VIDEO_PROPERTIES = {
   proxy: defineNullable(defineObject({ id: UUID_SCHEMA, sizeBytes: defineNullable(COUNT_SCHEMA) }))
 }
 
+const TRANSFER_PROPERTIES = {
+  isProxyDeleted: BOOLEAN_SCHEMA,
+  fingerprint: FINGERPRINT_SCHEMA,
+  partialProxy: defineNullable(
+    defineObject({ id: UUID_SCHEMA, sizeBytes: COUNT_SCHEMA, frameCount: COUNT_SCHEMA, isEvicted: BOOLEAN_SCHEMA }))
+}
+
 // A recording without them keeps its stored placement.
 const TIMING_PROPERTIES = { rawTimes: RAW_TIMES_SCHEMA, hostClock: HOST_CLOCK_SCHEMA, ...ALIGNMENT_PROPERTIES }
 
@@ -73,7 +81,7 @@ export const RECORDING_FORMAT = {
   migrations: { 1: (data) => data },
   schema: defineVariant('type', [
     defineRecording(VIDEO_PROPERTIES, {
-      ...TIMING_PROPERTIES, ...AUDIO_GAP_PROPERTIES, ...SOLO_TAKE_PROPERTIES, isProxyDeleted: BOOLEAN_SCHEMA
+      ...TIMING_PROPERTIES, ...AUDIO_GAP_PROPERTIES, ...SOLO_TAKE_PROPERTIES, ...TRANSFER_PROPERTIES
     }),
     defineRecording(PHOTO_PROPERTIES)
   ])

@@ -1,7 +1,10 @@
 // The only writer of Recording records, and the owner of their proxy files.
 
+import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
+import { computeFileFingerprint } from '#core/foundation/storage/file-fingerprint.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
 
+import { hasOpenLiveProxy, measurePartialProxy } from './partial-proxy.js'
 import { getBackupPath } from './record-backups.js'
 import { buildCopyChanges } from './recording-copies.js'
 import { RECORDING_FORMAT } from './recording-format.js'
@@ -13,7 +16,8 @@ export const RECORDING_COLLECTION = {
 }
 
 /** `collection` is the persisted collection of RECORDING_COLLECTION. */
-export function createRecordingLibrary ({ store, logger, mediaStore, collection }) {
+export function createRecordingLibrary ({ store, crypto, logger, mediaStore, collection }) {
+  const closingQueue = createSerialQueue()
   const getRecording = (recordingId) => selectRecordingById(store.getState(), recordingId)
 
   async function updateRecording (recordingId, changes) {
@@ -29,18 +33,45 @@ export function createRecordingLibrary ({ store, logger, mediaStore, collection 
   // The next launch removes a file that this leaves behind.
   const removeProxyFile = (path) => removeWorkingFile({ logger, mediaStore }, path)
 
+  const removeProxyFiles = ({ partialProxy, proxy } = {}) =>
+    Promise.all([partialProxy, proxy].filter(Boolean).map(({ id }) => removeProxyFile(getProxyPath(id))))
+
+  /** Also discards a partial proxy. */
   async function discardProxy (recordingId, changes = {}) {
-    const proxy = getRecording(recordingId)?.proxy
-    await updateRecording(recordingId, { ...changes, proxy: null })
-    if (proxy) await removeProxyFile(getProxyPath(proxy.id))
+    const recording = getRecording(recordingId)
+    await updateRecording(recordingId, { ...recording?.partialProxy && { partialProxy: null }, ...changes, proxy: null })
+    await removeProxyFiles(recording)
   }
 
-  /** An encode cannot continue after a restart, so only a whole proxy is kept. */
+  /** Keeps the record of a partial proxy, so that a host which has its file still needs only the remainder. */
+  function evictProxy (recordingId) {
+    const { partialProxy } = getRecording(recordingId)
+    return discardProxy(recordingId, partialProxy ? { partialProxy: { ...partialProxy, isEvicted: true } } : {})
+  }
+
+  /** Makes a live proxy that nothing writes to any more partial, or discards it. Idempotent, and never rejects. */
+  const closeLiveProxy = (recordingId) => closingQueue.enqueueTask(async () => {
+    const recording = getRecording(recordingId)
+    if (!hasOpenLiveProxy(recording)) return
+    const partialProxy = await measurePartialProxy({ mediaStore, recording })
+      .catch((error) => logger.warn(`proxy ${recording.proxy.id} cannot be kept`, error))
+    if (!hasOpenLiveProxy(getRecording(recordingId))) return
+    await (partialProxy ? updateRecording(recordingId, { proxy: null, partialProxy }) : discardProxy(recordingId))
+  })
+
+  /** A transcode cannot continue after a restart, so only whole proxies and live ones are kept. */
   async function removeIncompleteProxies () {
     const sizeBytesByPath = new Map((await mediaStore.list(PROXY_DIRECTORY)).map((file) => [file.path, file.sizeBytes]))
-    for (const { id, proxy } of selectAllRecordings(store.getState()).filter((recording) => recording.proxy)) {
-      const path = getProxyPath(proxy.id)
-      if (sizeBytesByPath.get(path) === proxy.sizeBytes) sizeBytesByPath.delete(path)
+    const getSizeBytes = ({ id }) => sizeBytesByPath.get(getProxyPath(id)) ?? 0
+    for (const recording of selectAllRecordings(store.getState())) {
+      const { id, partialProxy, proxy } = recording
+      if (partialProxy && !partialProxy.isEvicted) {
+        if (getSizeBytes(partialProxy) >= partialProxy.sizeBytes) sizeBytesByPath.delete(getProxyPath(partialProxy.id))
+        else await updateRecording(id, { partialProxy: { ...partialProxy, isEvicted: true } })
+      }
+      if (!proxy) continue
+      const isKept = hasOpenLiveProxy(recording) || getSizeBytes(proxy) === proxy.sizeBytes
+      if (isKept) sizeBytesByPath.delete(getProxyPath(proxy.id))
       else await updateRecording(id, { proxy: null })
     }
     await Promise.all([...sizeBytesByPath.keys()].map(removeProxyFile))
@@ -52,6 +83,8 @@ export function createRecordingLibrary ({ store, logger, mediaStore, collection 
     addCopy: (recordingId, copy) => updateCopy(recordingId, copy, true),
     removeCopy: (recordingId, copy) => updateCopy(recordingId, copy, false),
     discardProxy,
+    evictProxy,
+    closeLiveProxy,
     removeProxyFile,
     addRecording: collection.saveEntity,
     dispose: collection.dispose,
@@ -62,6 +95,15 @@ export function createRecordingLibrary ({ store, logger, mediaStore, collection 
         if (status === 'recording') await updateRecording(id, { status: 'unrecovered' })
       }
       await removeIncompleteProxies()
+      for (const { id } of selectAllRecordings(store.getState()).filter(hasOpenLiveProxy)) closeLiveProxy(id)
+    },
+
+    /** Resolves to the `sizeBytes` of a finished video, with its `fingerprint` if it was recorded for a host. */
+    async measureVideo ({ path, take }) {
+      const sizeBytes = await mediaStore.getSizeBytes(path) ?? 0
+      const fingerprint = take.hostDeviceId && await computeFileFingerprint({ crypto, mediaStore, path, sizeBytes })
+        .catch((error) => logger.warn(`path ${path} has no fingerprint`, error))
+      return { sizeBytes, ...fingerprint && { fingerprint } }
     },
 
     /** Flushes a finished proxy, and resolves to its completed `proxy` field. */
@@ -72,10 +114,10 @@ export function createRecordingLibrary ({ store, logger, mediaStore, collection 
 
     async removeRecording (recordingId) {
       await mediaStore.remove(getRecording(recordingId).path)
-      const proxy = getRecording(recordingId)?.proxy
+      const recording = getRecording(recordingId)
       await collection.removeEntity(recordingId)
       await removeWorkingFile({ logger, mediaStore }, getBackupPath(recordingId))
-      if (proxy) await removeProxyFile(getProxyPath(proxy.id))
+      await removeProxyFiles(recording)
     }
   }
 }

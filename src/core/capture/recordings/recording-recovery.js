@@ -23,7 +23,7 @@ export function createRecordingRecovery ({ mediaStore, transcoder, notices, libr
     if (sizeBytes === null && getPathVolume(path) === 'ssd') {
       throw new AppError('storage/drive-missing', `path ${path} is not on the mounted drive`)
     }
-    await library.updateRecording(id, { status: 'damaged', sizeBytes: sizeBytes ?? 0, isProxyNeeded: false })
+    await library.discardProxy(id, { status: 'damaged', sizeBytes: sizeBytes ?? 0, isProxyNeeded: false })
     notices.showLongNotice('recordings/damaged')
   }
 
@@ -51,13 +51,14 @@ export function createRecordingRecovery ({ mediaStore, transcoder, notices, libr
     async recoverRecording (recording, { isIndexRequired }) {
       const { id, type, path } = recording
       if (type === 'photo') return recoverPhoto(recording)
+      await library.closeLiveProxy(id)
       const media = await recoverMp4File({ mediaStore, path })
       if (!media) return handleUnreadableFile(recording)
       await transcoder.indexRecording(path).catch((error) => {
         if (isIndexRequired) throw error
       })
       await probeRebuiltVideo(recording)
-      const { durationUs, ...fields } = { ...media, sizeBytes: await mediaStore.getSizeBytes(path) }
+      const { durationUs, ...fields } = { ...media, ...await library.measureVideo(recording) }
       await library.updateRecording(id, { ...fields, status: 'complete', durationMs: durationUs / 1000 })
       onRecordingComplete(id)
     },
@@ -67,8 +68,8 @@ export function createRecordingRecovery ({ mediaStore, transcoder, notices, libr
       const { id, path } = recording
       await transcoder.indexRecording(path)
       await probeRebuiltVideo(recording)
-      const sizeBytes = await mediaStore.getSizeBytes(path)
-      if (sizeBytes > recording.sizeBytes) await library.updateRecording(id, { sizeBytes })
+      const hasGrown = await mediaStore.getSizeBytes(path) > recording.sizeBytes
+      if (hasGrown) await library.updateRecording(id, await library.measureVideo(recording))
     }
   }
 }

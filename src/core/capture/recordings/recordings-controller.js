@@ -20,7 +20,7 @@ export function createRecordingsController ({
   collection, notices, deviceStatus, applyTakeFps, findClipFields, isAutoSaveAllowed
 }) {
   const disposer = createDisposer()
-  const library = createRecordingLibrary({ store, logger, mediaStore, collection })
+  const library = createRecordingLibrary({ store, crypto, logger, mediaStore, collection })
   const onRecordingComplete = (recordingId) => { copier.copyRecording(recordingId) }
   const repair = createRecordingRepair({
     store,
@@ -33,7 +33,7 @@ export function createRecordingsController ({
   })
   const { recoverRecordings } = repair
   const { finalizeClip } =
-    createClipFinalizer({ logger, mediaStore, transcoder, notices, library, recoverRecordings, onRecordingComplete })
+    createClipFinalizer({ logger, transcoder, notices, library, recoverRecordings, onRecordingComplete })
   const takeRecorder = createTakeRecorder({
     store,
     clock,

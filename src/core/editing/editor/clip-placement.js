@@ -3,6 +3,9 @@
 
 import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
+// The two files of a proxy overlap by at least a second. Its start has encoder priming, and its end may lack audio.
+const PROXY_CHANGE_DELAY_MS = 500
+
 /**
  * @typedef {object} Placement
  * @property {object} clip
@@ -14,6 +17,8 @@ import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
  * @property {{ startFrame: number, endFrame: number, sourceOffset: number }[]} sections The clip's take frames, divided
  *   wherever skew reaches half a frame. In a section, the source frame is the take frame plus `sourceOffset`.
  * @property {{ startFrame: number, endFrame: number }[]} audioGaps The take frames on which it had no microphone.
+ * @property {{ path: string, sourceStartFrame: number, endFrame: number }[]} proxyFiles Each is used until the take
+ *   frame `endFrame`, and its first frame is the clip's `sourceStartFrame`.
  */
 
 /** @returns {Placement} */
@@ -31,10 +36,21 @@ export function createPlacement (clip, fps) {
     startFrame,
     endFrame,
     sections: listSections(timing, startFrame, endFrame),
+    proxyFiles: placeProxyFiles(clip, timing, frameMs),
     audioGaps: (clip.audioGaps ?? []).map(({ startMs, endMs }) =>
       ({ startFrame: Math.floor(convertToTakeFrame(startMs)), endFrame: Math.ceil(convertToTakeFrame(endMs)) }))
   }
 }
+
+function placeProxyFiles ({ proxyPath, partialProxy }, timing, frameMs) {
+  const startMs = partialProxy?.remainderStartMs ?? 0
+  const lastFile = { path: proxyPath, sourceStartFrame: Math.round(startMs / frameMs), endFrame: Infinity }
+  if (!partialProxy) return [lastFile]
+  const endFrame = findFirstTakeFrame(timing, Math.round((startMs + PROXY_CHANGE_DELAY_MS) / frameMs))
+  return [{ path: partialProxy.proxyPath, sourceStartFrame: 0, endFrame }, lastFile]
+}
+
+export const getProxyFile = ({ proxyFiles }, takeFrame) => proxyFiles[takeFrame < proxyFiles[0].endFrame ? 0 : 1]
 
 /** Returns the fractional source frame at `takeFrame`. */
 export const getSourcePosition = (placement, takeFrame) => (takeFrame - placement.offsetFrames) / placement.timeScale

@@ -1,8 +1,9 @@
 // Names the camera whose proxy could not be decoded, so that the user can replace it.
 
 import { AppError } from '#core/foundation/common/app-error.js'
+import { listProxyPaths } from '#core/library/takes/take.js'
 
-export const findProxyClip = ({ clips }, path) => clips.find(({ proxyPath }) => proxyPath === path)
+export const findProxyClip = ({ clips }, path) => clips.find((clip) => listProxyPaths([clip]).includes(path))
 
 /** Returns `editor/damaged-proxy` if `error` concerns a proxy of `take`, or else `error` itself. */
 export function attributeProxyError (error, take) {

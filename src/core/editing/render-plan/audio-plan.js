@@ -1,7 +1,7 @@
 // The audio of a render plan. Each item reaches half a fade past its cut, so neighbours crossfade linearly: a cut does
 // not click. Only a mix can exceed full scale, so only a mix is limited.
 
-import { getSourcePosition } from '#core/editing/editor/clip-placement.js'
+import { getProxyFile, getSourcePosition } from '#core/editing/editor/clip-placement.js'
 import { OUTPUT_CHANNEL_COUNT, OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
 import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
@@ -22,10 +22,12 @@ export function buildAudioPlan ({ runs, fps, frameCount, isMix }) {
 
   for (const run of runs) {
     const maxFrameCount = Math.ceil(2 * MAX_DRIFT_SECONDS * fps / Math.abs(run.placement.timeScale - 1))
-    for (let startFrame = run.startFrame; startFrame < run.endFrame; startFrame += maxFrameCount) {
-      const endFrame = Math.min(startFrame + maxFrameCount, run.endFrame)
+    for (let startFrame = run.startFrame; startFrame < run.endFrame;) {
+      const fileEndFrame = getProxyFile(run.placement, startFrame).endFrame
+      const endFrame = Math.min(startFrame + maxFrameCount, fileEndFrame, run.endFrame)
       const item = createItem(run, startFrame, endFrame, samplesPerFrame, sampleCount)
       if (item.sampleCount >= 2 * FADE_SAMPLE_COUNT) items.push(item)
+      startFrame = endFrame
     }
   }
 
@@ -42,6 +44,7 @@ export function buildAudioPlan ({ runs, fps, frameCount, isMix }) {
 
 function createItem (run, startFrame, endFrame, samplesPerFrame, outputSampleCount) {
   const { placement, gain } = run
+  const file = getProxyFile(placement, startFrame)
   const outputOffsetFrames = run.outputStartFrame - run.startFrame
   const middleFrame = (startFrame + endFrame) / 2
   // The output position of the source's first sample.
@@ -59,9 +62,9 @@ function createItem (run, startFrame, endFrame, samplesPerFrame, outputSampleCou
   )
 
   return {
-    path: placement.clip.proxyPath,
+    path: file.path,
     outputStartSample,
-    sourceStartSample: outputStartSample - originSample,
+    sourceStartSample: outputStartSample - originSample - Math.round(file.sourceStartFrame * samplesPerFrame),
     sampleCount: outputEndSample - outputStartSample,
     gain
   }

@@ -1,5 +1,6 @@
 // Builds the render plan (services/transcoder.js) that both playback and export run.
 
+import { getProxyFile } from '#core/editing/editor/clip-placement.js'
 import { listClipRuns } from '#core/editing/editor/clip-runs.js'
 import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
 import { convertFrameToUs, getFrameRate } from '#core/foundation/timecode/frame-rate.js'
@@ -40,16 +41,19 @@ function buildVideoItems (runs, size) {
     let rectangle = rectanglesByClip.get(clip)
     if (!rectangle) rectanglesByClip.set(clip, rectangle = fitRectangle(clip, size))
     let sectionIndex = findFloorIndex(sections, 'startFrame', run.startFrame)
-    for (let frame = run.startFrame; frame < run.endFrame; sectionIndex++) {
-      const { endFrame, sourceOffset } = sections[sectionIndex]
+    for (let frame = run.startFrame; frame < run.endFrame;) {
+      const section = sections[sectionIndex]
+      const file = getProxyFile(run.placement, frame)
+      const endFrame = Math.min(section.endFrame, file.endFrame, run.endFrame)
       items.push({
-        path: clip.proxyPath,
+        path: file.path,
         outputStartFrame: run.outputStartFrame + frame - run.startFrame,
-        sourceStartFrame: frame + sourceOffset,
-        frameCount: Math.min(endFrame, run.endFrame) - frame,
+        sourceStartFrame: frame + section.sourceOffset - file.sourceStartFrame,
+        frameCount: endFrame - frame,
         rectangle
       })
       frame = endFrame
+      if (frame === section.endFrame) sectionIndex++
     }
   }
   return items

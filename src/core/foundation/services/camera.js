@@ -30,7 +30,8 @@
  *   file then) instead of causing `recordingEnded`.
  * @property {() => { lastFrameUs: number, droppedFrameCount: number } | null} getRecordingProgress Null unless a
  *   recording has started. `lastFrameUs` rises about every 200 ms for as long as frames reach the file.
- * @property {() => void} stopLiveProxy Abandons the proxy; the full-quality file continues. No-op without one.
+ * @property {() => Promise<void>} stopLiveProxy Resolves once nothing appends to the proxy, whose last fragment may be
+ *   torn. The full-quality file continues. No-op without one, and never rejects.
  * @property {(options: { path: string, settings: PhotoSettings }) => Promise<{ width: number, height: number }>}
  *   capturePhoto Silent. Never interrupts a recording: during one, only the lens's photo formats that have
  *   `isAvailableWhileRecording` are accepted (else `camera/busy`), and the size is at most that of the video format.

@@ -9,9 +9,9 @@
  * A proxy is a Rec.709 MP4 at the take's frame rate. Its first frame is at time 0, on the same time axis as its sound.
  *
  * @typedef {object} Transcoder
- * @property {(options: { sourcePath: string, proxyPath: string, fps: number, colour: string } & JobOptions) =>
- *   Promise<void>} createProxy Writes a fragmented proxy by appending only, so that it can be sent while it grows.
- *   `colour` is the source's `CameraSettings.colour`.
+ * @property {(options: { sourcePath: string, proxyPath: string, fps: number, colour: string, startFrame?: number } &
+ *   JobOptions) => Promise<void>} createProxy Writes a fragmented proxy by appending only, so that it can be sent while
+ *   it grows. `colour` is the source's `CameraSettings.colour`. The frames before `startFrame`, at `fps`, are left out.
  * @property {(options: { path: string, sizeBytes: number }) => Promise<void>} remuxProxy Turns a fragmented proxy of
  *   `sizeBytes`, in place, into an indexed MP4 that players can seek, and flushes it. It can be repeated after a
  *   success, a rejection or a kill.

@@ -9,6 +9,7 @@ import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineDictionary, defineEnum, defineNullable, defineObject, NUMBER_SCHEMA,
   SLOT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
+import { FINGERPRINT_SCHEMA } from '#core/foundation/storage/file-fingerprint.js'
 import { TAKE_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 
 // A take's journal and messages have these fields too.
@@ -40,14 +41,18 @@ const CAMERA_SCHEMA = defineObject(
   }
 )
 
+const PROXY_FILE_PROPERTIES =
+  { proxyPath: defineNullable(STRING_SCHEMA), proxyBytesReceived: COUNT_SCHEMA, proxyBytesTotal: COUNT_SCHEMA }
+
+const PARTIAL_PROXY_SCHEMA = defineObject(
+  { ...PROXY_FILE_PROPERTIES, proxyId: UUID_SCHEMA, isProxyVerified: BOOLEAN_SCHEMA, remainderStartMs: NUMBER_SCHEMA })
+
 const CLIP_SCHEMA = defineObject({
   id: UUID_SCHEMA,
   slot: SLOT_SCHEMA,
   deviceId: UUID_SCHEMA,
   fullFilePath: STRING_SCHEMA,
-  proxyPath: defineNullable(STRING_SCHEMA),
-  proxyBytesReceived: COUNT_SCHEMA,
-  proxyBytesTotal: COUNT_SCHEMA,
+  ...PROXY_FILE_PROPERTIES,
   offsetMs: NUMBER_SCHEMA,
   skewPpm: NUMBER_SCHEMA,
   durationMs: NUMBER_SCHEMA,
@@ -59,6 +64,8 @@ const CLIP_SCHEMA = defineObject({
   ...ALIGNMENT_PROPERTIES,
   proxyId: defineNullable(UUID_SCHEMA),
   rejectedProxyId: UUID_SCHEMA,
+  partialProxy: defineNullable(PARTIAL_PROXY_SCHEMA),
+  fingerprint: FINGERPRINT_SCHEMA,
   sourceTakeId: UUID_SCHEMA,
   ...AUDIO_GAP_PROPERTIES,
   isUnidentified: BOOLEAN_SCHEMA,

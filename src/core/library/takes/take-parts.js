@@ -4,7 +4,7 @@
 import { convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
 import { computeExportSignature } from './export-signature.js'
-import { findCamera, isSameClip, isSameProxy, isTakeEditable } from './take.js'
+import { findCamera, findProxyFile, isSameClip, isTakeEditable } from './take.js'
 
 const JOURNAL_CAMERA_FIELDS = ['slot', 'deviceId', 'name', 'wasLost']
 const EDIT_FIELDS = ['edits', 'redoEdits', 'soundMode', 'soundCameraSlot', 'mixLevels']
@@ -61,9 +61,14 @@ const COLLECTION_OPERATIONS = {
     }
   },
 
-  /** Has no effect if the proxy of `clip` has been replaced. */
-  updateClip: (take, { clip, changes }) =>
-    ({ clips: updateMatches(take.clips, (other) => isSameProxy(other, clip), changes) }),
+  /** Changes whichever of the clip's proxy files has `proxyId` by now. Has no effect if that one was replaced. */
+  updateProxyFile: (take, { clip, proxyId, changes }) => ({
+    clips: take.clips.map((other) => {
+      const file = isSameClip(other, clip) && findProxyFile(other, proxyId)
+      if (!file) return other
+      return file === other ? { ...other, ...changes } : { ...other, partialProxy: { ...file, ...changes } }
+    })
+  }),
 
   /** `lossReason` says why a clip that the take needed will not arrive. */
   removeClip: ({ clips, cameras }, { clip, lossReason }) => ({

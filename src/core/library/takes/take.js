@@ -20,7 +20,16 @@ export const listCameraClips = (take, deviceId) => take.clips.filter((clip) => c
 /** In take time. */
 export const getClipEndMs = ({ offsetMs, durationMs, skewPpm }) => offsetMs + durationMs * (1 + skewPpm / 1e6)
 
-export const isSameProxy = (left, right) => isSameClip(left, right) && left.proxyId === right.proxyId
+/**
+ * A clip's one or two proxy files, in order. Each has `proxyId`, `proxyPath`, `proxyBytesTotal`, `proxyBytesReceived`
+ * and `isProxyVerified`. Both get their `proxyPath` together.
+ */
+export const listProxyFiles = (clip) => clip.partialProxy ? [clip.partialProxy, clip] : [clip]
+
+/** Accepts an undefined `clip`. */
+export const findProxyFile = (clip, proxyId) => clip && listProxyFiles(clip).find((file) => file.proxyId === proxyId)
+
+export const listProxyPaths = (clips) => clips.flatMap(listProxyFiles).flatMap(({ proxyPath }) => proxyPath ?? [])
 
 /** True once the camera has listed all its clips and each of them is playable. */
 export const isCameraComplete = (take, { deviceId, isClipListFinal = false }) =>

@@ -11,21 +11,11 @@ import { selectClipEntries, selectTakeById } from '#core/library/takes/takes-sli
 
 import { isClipInTake, listLaterPlacements } from './clip-overlap.js'
 import { isReceived } from './incoming-clips.js'
+import { mergeOffer } from './merge-offer.js'
 
 const MAX_CAMERA_CLIP_COUNT = 500
 
 const omitTakeFields = ({ slot, sourceTakeId, offsetMs, skewPpm, isAligned, errorMs, ...fields }) => fields
-
-/** A clip that has fully arrived stays as it is. Any other follows its offer. */
-function mergeOffer ({ knownClip, offer: { take, status, delayReason, ...fields }, deviceId, isLocal }) {
-  const knownFields = knownClip && omitTakeFields(knownClip)
-  if (knownClip && isReceived(knownClip)) return { ...fields, ...knownFields }
-  const clip = { ...knownFields, ...fields, deviceId, proxyPath: null }
-  if (clip.proxyId === clip.rejectedProxyId) Object.assign(clip, { proxyId: null, isProxyComplete: false })
-  if (knownClip?.proxyId !== clip.proxyId) Object.assign(clip, { proxyBytesReceived: 0, isProxyVerified: false })
-  const needsNoDownload = isLocal && clip.isProxyComplete
-  return needsNoDownload ? { ...clip, proxyBytesReceived: clip.proxyBytesTotal, isProxyVerified: true } : clip
-}
 
 export function createClipAssigner ({ store, takeWriter }) {
   /** A stored placement is kept while the clip's times are the same, because take-placement.js improves it. */
@@ -80,7 +70,8 @@ export function createClipAssigner ({ store, takeWriter }) {
     const state = store.getState()
     const knownClips = selectClipEntries(state, { deviceId, id: offer.id }).map((entry) => entry.clip)
     const knownClip = knownClips.find(({ proxyPath }) => proxyPath) ?? knownClips[0]
-    const clip = mergeOffer({ knownClip, offer, deviceId, isLocal: deviceId === selectLocalDeviceId(state) })
+    const isLocal = deviceId === selectLocalDeviceId(state)
+    const clip = mergeOffer({ knownClip: knownClip && omitTakeFields(knownClip), offer, deviceId, isLocal })
     const take = selectTakeById(state, offer.take.id)
     if (!take) return shareClip({ sourceTake: offer.take, clip })
 

@@ -61,6 +61,9 @@ export function createOfferMirror ({ store, clock, assigner, isTakeDeleted, devi
     const entries = selectClipEntries(store.getState(), { deviceId, id })
     const isRejected = entries.some(({ clip }) => clip.rejectedProxyId === offer.proxyId)
     if (isRejected) decisions.rejectedProxyIds.push(offer.proxyId)
+    const isPartialProxyLost =
+      offer.partialProxy?.isEvicted && entries.some(({ clip }) => clip.partialProxy?.isProxyVerified === false)
+    if (isPartialProxyLost && !isRejected) decisions.rejectedProxyIds.push(offer.partialProxy.proxyId)
     const isUndecided = entries.length === 0 && estimatedTakeNumbersById.has(id)
     if (offer.status !== 'complete' || isUndecided || entries.some(({ clip }) => !clip.proxyPath)) return
     decisions.releasedClipIds.push(id)

@@ -3,6 +3,7 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { estimateProxyBytes } from '#core/capture/camera/data-rates.js'
+import { getRemainderStartMs, listStoredProxies } from '#core/capture/recordings/partial-proxy.js'
 import { selectSpareBytes } from '#core/capture/recordings/recording-space.js'
 import { getProxyPath, isProxyComplete } from '#core/capture/recordings/recording.js'
 import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
@@ -24,8 +25,10 @@ export const selectHasUnsentClips = (state, hostDeviceId) => selectUnsentRecordi
   .some(({ status, take }) => status !== 'recording' && take.hostDeviceId === hostDeviceId)
 
 /** Returns why the file that the next step of `recording`'s transfer needs cannot be read, or null. */
-export function selectSourceBlocker (state, { path, proxy }) {
-  if (isProxyComplete(proxy)) return selectReadBlocker(state, getProxyPath(proxy.id))
+export function selectSourceBlocker (state, recording) {
+  const { path, proxy } = recording
+  const blocker = listStoredProxies(recording).map(({ id }) => selectReadBlocker(state, getProxyPath(id))).find(Boolean)
+  if (blocker || isProxyComplete(proxy)) return blocker ?? null
   return getPathVolume(path) === 'ssd' && !selectIsDriveMounted(state) ? 'driveMissing' : selectReadBlocker(state, path)
 }
 
@@ -42,6 +45,16 @@ function selectDelayReason (state, recording) {
   const problem = !recording.proxy && selectTranscodes(state)[recording.id]?.problem
   const failureReason = problem ? (problem.code === 'storage/full' ? 'storageFull' : 'failed') : null
   return selectSourceBlocker(state, recording) ?? (recording.status === 'unrecovered' ? 'repairing' : failureReason)
+}
+
+/** The size of `recording.proxy`, estimated until it is complete. */
+export const selectProxyBytes = (state, recording) =>
+  recording.proxy?.sizeBytes ?? selectTranscodes(state)[recording.id]?.estimatedBytes ??
+  estimateProxyBytes(recording.durationMs - getRemainderStartMs(recording))
+
+function describePartialProxy (recording) {
+  const { id, sizeBytes, isEvicted } = recording.partialProxy
+  return { proxyId: id, proxyBytesTotal: sizeBytes, remainderStartMs: getRemainderStartMs(recording), isEvicted }
 }
 
 /**
@@ -65,8 +78,10 @@ export function selectOffer (state, recording) {
     height,
     hasExternalMic: recording.hasExternalMic,
     proxyId: proxy?.id ?? null,
-    proxyBytesTotal: proxy?.sizeBytes ?? selectTranscodes(state)[id]?.estimatedBytes ?? estimateProxyBytes(durationMs),
+    proxyBytesTotal: selectProxyBytes(state, recording),
     isProxyComplete: isProxyComplete(proxy),
+    ...recording.partialProxy && { partialProxy: describePartialProxy(recording) },
+    ...recording.fingerprint && { fingerprint: recording.fingerprint },
     ...audioGaps && { audioGaps },
     ...rawTimes ? { rawTimes } : recording.isAligned === false && { isAligned: false }
   }

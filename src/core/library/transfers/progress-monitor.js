@@ -6,7 +6,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { isSameJson } from '#core/foundation/common/json.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
-import { findClip, TAKES_DIRECTORY } from '#core/library/takes/take.js'
+import { findClip, findProxyFile, TAKES_DIRECTORY } from '#core/library/takes/take.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 
 import { getClipPaths, selectPendingClips } from './incoming-clips.js'
@@ -21,7 +21,7 @@ const selectOwnGrowingProxies = createSelector([selectPendingClips, selectLocalD
 export function createProgressMonitor ({ store, clock, crypto, logger, mediaStore }) {
   const localDeviceId = selectLocalDeviceId(store.getState())
   const downloadedBytesByProxyId = new Map()
-  /** By proxy id: `{ take, clip, receivedBytes }`, until its published rate has fallen to 0. */
+  /** By proxy id: `{ take, clip, file, receivedBytes }`, until its published rate has fallen to 0. */
   const activeFiles = new Map()
   let downloadedBytes = 0
 
@@ -29,17 +29,17 @@ export function createProgressMonitor ({ store, clock, crypto, logger, mediaStor
   const logFailure = (error) => logger.warn('transfer progress is unavailable', error)
 
   /** `receivedBytes` is 0 once the file is gone. */
-  function setReceivedBytes ({ take, clip }, receivedBytes) {
-    activeFiles.set(clip.proxyId, { take, clip, receivedBytes })
+  function setReceivedBytes ({ take, clip, file }, receivedBytes) {
+    activeFiles.set(file.proxyId, { take, clip, file, receivedBytes })
     if (clip.deviceId === localDeviceId) return
-    downloadedBytes += receivedBytes - (downloadedBytesByProxyId.get(clip.proxyId) ?? 0)
-    if (receivedBytes > 0) downloadedBytesByProxyId.set(clip.proxyId, receivedBytes)
-    else downloadedBytesByProxyId.delete(clip.proxyId)
+    downloadedBytes += receivedBytes - (downloadedBytesByProxyId.get(file.proxyId) ?? 0)
+    if (receivedBytes > 0) downloadedBytesByProxyId.set(file.proxyId, receivedBytes)
+    else downloadedBytesByProxyId.delete(file.proxyId)
   }
 
-  function computeProgress (state, { take, clip, receivedBytes }) {
-    const previous = state.transfers.progress[clip.proxyId]
-    const isVerified = findClip(selectTakeById(state, take.id), clip)?.isProxyVerified
+  function computeProgress (state, { take, clip, file, receivedBytes }) {
+    const previous = state.transfers.progress[file.proxyId]
+    const isVerified = findProxyFile(findClip(selectTakeById(state, take.id), clip), file.proxyId)?.isProxyVerified
     if (receivedBytes === 0) return null
     if (!previous || isVerified || !selectTransport(state, clip.deviceId)) return { receivedBytes, bytesPerSecond: 0 }
     const currentRate = Math.max(0, receivedBytes - previous.receivedBytes) * 1000 / PUBLISH_INTERVAL_MS
@@ -52,9 +52,9 @@ export function createProgressMonitor ({ store, clock, crypto, logger, mediaStor
       setReceivedBytes(entry, await mediaStore.getSizeBytes(getPath(entry)) ?? 0)
     }
     const state = store.getState()
-    store.batchUpdates(() => activeFiles.forEach((file, key) => {
-      if (selectTakeById(state, file.take.id)?.isStopped === false && !file.clip.sourceTakeId) return
-      const value = computeProgress(state, file)
+    store.batchUpdates(() => activeFiles.forEach((entry, key) => {
+      if (selectTakeById(state, entry.take.id)?.isStopped === false && !entry.clip.sourceTakeId) return
+      const value = computeProgress(state, entry)
       if (!value?.bytesPerSecond) activeFiles.delete(key)
       const isChanged = !isSameJson(value, state.transfers.progress[key] ?? null)
       if (isChanged) store.dispatch(transfersSlice.actions.setProgress({ key, value }))
@@ -72,7 +72,7 @@ export function createProgressMonitor ({ store, clock, crypto, logger, mediaStor
     setReceivedBytes,
     /** The total size of the downloads that have not been remuxed. */
     getDownloadedBytes: () => downloadedBytes,
-    hasDownloadedBytes: ({ clip }) => downloadedBytesByProxyId.has(clip.proxyId),
+    hasDownloadedBytes: ({ file }) => downloadedBytesByProxyId.has(file.proxyId),
     /** Measures the downloads of an earlier launch. Never rejects. */
     loadStoredSizes: () => loadStoredSizes().catch(logFailure),
     dispose: scheduleInterval(clock, () => publishProgress().catch(logFailure), PUBLISH_INTERVAL_MS)

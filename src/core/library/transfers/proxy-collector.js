@@ -12,7 +12,7 @@ import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
-import { isSameProxy } from '#core/library/takes/take.js'
+import { findClip, findProxyFile, listProxyFiles } from '#core/library/takes/take.js'
 import { selectClipEntries, selectTakeEntities } from '#core/library/takes/takes-slice.js'
 import { createFileReceiver } from '#core/link/file-protocol/file-receiver.js'
 
@@ -30,13 +30,14 @@ export function createProxyCollector ({
   const localDeviceId = selectLocalDeviceId(store.getState())
 
   const isLocal = (clip) => clip.deviceId === localDeviceId
-  const getPaths = ({ take, clip }) => getClipPaths({ crypto, localDeviceId, take, clip })
+  const getPaths = ({ take, clip, file }) => getClipPaths({ crypto, localDeviceId, take, clip, file })
   const removeFile = (path) => removeWorkingFile({ logger, mediaStore }, path)
   const listEntries = ({ clip }) => selectClipEntries(store.getState(), clip)
-  const isPending = (entry) => listEntries(entry).some(({ clip }) => isSameProxy(clip, entry.clip) && !clip.proxyPath)
+  const isPending = (entry) =>
+    listEntries(entry).some(({ clip }) => findProxyFile(clip, entry.file.proxyId) && !clip.proxyPath)
 
-  const updateClip = (entry, changes) => Promise.all(store.batchUpdates(() =>
-    listEntries(entry).map(({ take }) => takeWriter.updateClip(take.id, { clip: entry.clip, changes }))))
+  const updateFile = ({ clip, file: { proxyId } }, changes) => Promise.all(store.batchUpdates(() =>
+    listEntries({ clip }).map(({ take }) => takeWriter.updateProxyFile(take.id, { clip, proxyId, changes }))))
 
   function setProblem ({ clip }, value) {
     const key = getClipKey(clip)
@@ -50,7 +51,7 @@ export function createProxyCollector ({
   }
 
   async function downloadProxy (job, signal) {
-    const { deviceId, proxyId: fileId } = job.clip
+    const { clip: { deviceId }, file: { proxyId: fileId } } = job
     const path = getPaths(job).fragmentedPath
     function onProgress ({ receivedBytes }) {
       progress.setReceivedBytes(job, receivedBytes)
@@ -58,43 +59,59 @@ export function createProxyCollector ({
     }
     try {
       const { sizeBytes } = await receiver.receiveFile({ deviceId, fileId, path, signal, onProgress })
-      if (!signal.aborted) updateClip(job, { isProxyVerified: true, proxyBytesReceived: sizeBytes })
+      if (!signal.aborted) updateFile(job, { isProxyVerified: true, proxyBytesReceived: sizeBytes })
     } finally {
       if (!isPending(job) || (signal.aborted && selectIsEvicting(store.getState()))) await removeDownload(job)
     }
   }
 
   // After a kill or a failure, the file is already at `proxyPath`.
+  async function remuxFile (entry) {
+    const { fragmentedPath, proxyPath } = getPaths(entry)
+    if (await mediaStore.getSizeBytes(fragmentedPath) !== null) await mediaStore.move(fragmentedPath, proxyPath)
+    progress.setReceivedBytes(entry, 0)
+    await transcoder.remuxProxy({ path: proxyPath, sizeBytes: entry.file.proxyBytesTotal })
+    return { proxyPath, proxyBytesReceived: entry.file.proxyBytesTotal }
+  }
+
+  /** Resolves to the changes that make the clip playable. */
+  async function remuxFiles ({ take, clip }) {
+    const { partialProxy } = clip
+    const partialChanges = partialProxy && await remuxFile({ take, clip, file: partialProxy })
+    const changes = await remuxFile({ take, clip, file: clip })
+    if (partialProxy) changes.partialProxy = { ...partialProxy, ...partialChanges }
+    const { durationUs, width, height } = await transcoder.probeMedia(changes.proxyPath)
+    return { durationMs: (partialProxy?.remainderStartMs ?? 0) + durationUs / 1000, width, height, ...changes }
+  }
+
   async function remuxProxy (job) {
     const { clip } = job
-    const { fragmentedPath, proxyPath } = getPaths(job)
+    const removeFiles = () =>
+      Promise.all(listProxyFiles(clip).map((file) => removeFile(getPaths({ ...job, file }).proxyPath)))
     // A restart would otherwise download a verified proxy again.
     await Promise.all(listEntries(job).map(({ take }) => flushTake(take.id)))
     try {
-      if (await mediaStore.getSizeBytes(fragmentedPath) !== null) await mediaStore.move(fragmentedPath, proxyPath)
-      progress.setReceivedBytes(job, 0)
-      await transcoder.remuxProxy({ path: proxyPath, sizeBytes: clip.proxyBytesTotal })
-      const { durationUs, width, height } = await transcoder.probeMedia(proxyPath)
-      const video = { durationMs: durationUs / 1000, width, height }
-      if (isPending(job)) await updateClip(job, { ...video, proxyPath, proxyBytesReceived: clip.proxyBytesTotal })
-      else await removeFile(proxyPath)
+      const changes = await remuxFiles(job)
+      await (isPending(job) ? updateFile(job, changes) : removeFiles())
     } catch (error) {
       // The camera is asked for a new encode once; a second failure is not the file's fault.
       if (isPending(job) && (error.code !== 'transcoder/damaged-source' || clip.rejectedProxyId)) throw error
-      await removeFile(proxyPath)
-      await updateClip(job, {
-        rejectedProxyId: clip.proxyId, proxyId: null, isProxyComplete: false, isProxyVerified: false
+      await removeFiles()
+      await updateFile(job, {
+        rejectedProxyId: clip.proxyId, proxyId: null, partialProxy: null, isProxyComplete: false, isProxyVerified: false
       })
     }
     setProblem(job, null)
   }
 
-  const buildJob = weakMapMemoize(({ take, clip }) => {
-    const key = `${getClipKey(clip)} ${clip.proxyId}`
-    if (isReceived(clip)) return { key: `remux ${key}`, queueId: 'remux', take, clip, runStep: remuxProxy }
-    if (isLocal(clip) || clip.isProxyVerified) return null
+  const buildJob = weakMapMemoize(({ take, clip, file }) => {
+    if (isReceived(clip)) {
+      const key = `remux ${getClipKey(clip)} ${clip.proxyId}`
+      return { key, queueId: 'remux', take, clip, file: clip, runStep: remuxProxy }
+    }
+    if (isLocal(clip) || file.isProxyVerified) return null
     const queueId = take.isStopped || clip.sourceTakeId ? clip.deviceId : `${clip.deviceId} rolling`
-    return { key: `download ${key}`, queueId, take, clip, runStep: downloadProxy }
+    return { key: `download ${getClipKey(clip)} ${file.proxyId}`, queueId, take, clip, file, runStep: downloadProxy }
   })
 
   function listJobs () {
@@ -106,7 +123,7 @@ export function createProxyCollector ({
 
   /** A downloaded file goes once its clip is replaced or deleted, and storage knows it. */
   function removeObsoleteFiles (take, previousTake) {
-    const isUnchanged = ({ clip }) => take?.clips.some((other) => isSameProxy(other, clip))
+    const isUnchanged = ({ clip, file }) => findProxyFile(findClip(take, clip), file.proxyId)
     for (const entry of previousTake ? listPendingClips(previousTake) : []) {
       if (isLocal(entry.clip) || isUnchanged(entry)) continue
       flushTake(entry.take.id).then((isStored) => isStored && !isPending(entry) && removeDownload(entry))
@@ -116,7 +133,7 @@ export function createProxyCollector ({
   /** Between takes a received proxy is kept, because its remux is due. */
   async function evictDownload (entry) {
     if (isReceived(entry.clip) && !selectIsRecordingInternally(store.getState())) return
-    if (entry.clip.isProxyVerified) await updateClip(entry, { isProxyVerified: false, proxyBytesReceived: 0 })
+    if (entry.file.isProxyVerified) await updateFile(entry, { isProxyVerified: false, proxyBytesReceived: 0 })
     await removeDownload(entry)
   }
 

@@ -19,6 +19,9 @@ import { createPeerRequestQueue } from './peer-request-queue.js'
 import { MAX_LISTED_CLIP_COUNT } from './transfer-message-types.js'
 import { selectCanCarryProxy, selectTranscodes } from './transfers-slice.js'
 
+const findProxy = (recording, proxyId) =>
+  [recording?.partialProxy, recording?.proxy].find((proxy) => proxy?.id === proxyId)
+
 export function createProxyServer ({ store, clock, crypto, logger, mediaStore, hub, commands, library }) {
   const disposer = createDisposer()
   /** `{ log, activity }`. `activity` is what the host was last told, or null if it has not asked. */
@@ -58,7 +61,12 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
   }
 
   const findProxyOwner = (hostDeviceId, proxyId) => selectUnsentRecordings(store.getState())
-    .find(({ proxy, take }) => proxy?.id === proxyId && take.hostDeviceId === hostDeviceId)
+    .find((recording) => findProxy(recording, proxyId) && recording.take.hostDeviceId === hostDeviceId)
+
+  async function rejectProxy (hostDeviceId, proxyId) {
+    const recording = findProxyOwner(hostDeviceId, proxyId)
+    if (isProxyComplete(findProxy(recording, proxyId))) await library.discardProxy(recording.id)
+  }
 
   async function handleListRequest ({ peer: { deviceId }, body }) {
     const { cursor, releasedClipIds, rejectedProxyIds, resendTakeIds } = body
@@ -68,8 +76,7 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
     await Promise.all([
       ...releasedClipIds.map(library.getRecording).filter(isForPeer)
         .map((recording) => setProxyNeeded(recording, false)),
-      ...rejectedProxyIds.map((proxyId) => findProxyOwner(deviceId, proxyId))
-        .filter((recording) => isProxyComplete(recording?.proxy)).map(({ id }) => library.discardProxy(id)),
+      ...rejectedProxyIds.map((proxyId) => rejectProxy(deviceId, proxyId)),
       ...resendTakeIds.flatMap(listTakeRecordings).filter(isForPeer).map((recording) => setProxyNeeded(recording, true))
     ])
     const host = getHost(deviceId)
@@ -82,9 +89,8 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
   function resolveSource ({ peer, fileId }) {
     const recording = findProxyOwner(peer.deviceId, fileId)
     if (!recording) return null
-    const getProxy = () => library.getRecording(recording.id)?.proxy
-    const isComplete = () => getProxy()?.id === fileId && isProxyComplete(getProxy())
-    return { path: getProxyPath(recording.proxy.id), isComplete }
+    const isComplete = () => isProxyComplete(findProxy(library.getRecording(recording.id), fileId))
+    return { path: getProxyPath(fileId), isComplete }
   }
 
   // The host may have restarted, and then knows of no offer.

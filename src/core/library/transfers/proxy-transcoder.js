@@ -1,7 +1,8 @@
-// On a camera: makes each proxy that was not written during its take, oldest first. Every attempt has a new proxy id,
-// so the bytes of two encodes never mix. A Roll aborts the attempt, and it starts again after that take.
+// On a camera: makes each proxy that was not written during its take, or the remainder of a partial one, oldest first.
+// Every attempt has a new proxy id, so the bytes of two encodes never mix. A Roll aborts the attempt until its Cut.
 
 import { estimateProxyBytes } from '#core/capture/camera/data-rates.js'
+import { getRemainderStartFrame, getRemainderStartMs } from '#core/capture/recordings/partial-proxy.js'
 import { assertSpareBytes } from '#core/capture/recordings/recording-space.js'
 import { buildProxy, getProxyPath, isProxyComplete } from '#core/capture/recordings/recording.js'
 import { selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
@@ -32,7 +33,8 @@ export function createProxyTranscoder ({ store, clock, crypto, logger, mediaStor
     return selectUnsentRecordings(state)
       .filter((recording) => recording.status === 'complete' && !isProxyComplete(recording.proxy))
       .filter((recording) => !selectSourceBlocker(state, recording))
-      .map((recording) => ({ key: recording.id, queueId: 'transcoder', recording }))
+      .map((recording) => ({ recording, startFrame: getRemainderStartFrame(recording) }))
+      .map((job) => ({ ...job, key: `${job.recording.id} ${job.startFrame}`, queueId: 'transcoder' }))
   }
 
   /** Extrapolates the final size from the bytes so far, for the host's progress bar. */
@@ -61,19 +63,24 @@ export function createProxyTranscoder ({ store, clock, crypto, logger, mediaStor
     }
   }
 
-  async function runJob ({ recording: { id, path, colour, durationMs, take } }, signal) {
+  async function runJob ({ recording, startFrame }, signal) {
+    const { id, path, colour, take: { fps } } = recording
+    const durationMs = recording.durationMs - getRemainderStartMs(recording)
     await assertSpareBytes({ store, mediaStore }, estimatedBytesById.get(id) ?? estimateProxyBytes(durationMs))
     const proxy = buildProxy(crypto)
     const proxyPath = getProxyPath(proxy.id)
     const { onProgress, stopEstimating } = startEstimating(id, proxyPath)
     try {
       await library.updateRecording(id, { proxy })
-      await transcoder.createProxy({ sourcePath: path, proxyPath, fps: take.fps, colour, signal, onProgress })
+      await transcoder.createProxy({ sourcePath: path, proxyPath, fps, colour, startFrame, signal, onProgress })
       const completeProxy = await library.finalizeProxy(proxy)
-      if (!library.getRecording(id)?.isProxyNeeded) {
-        throw new AppError('transcoder/cancelled', `recording ${id} needs no proxy`)
+      // A recording from format version 1, or one that was rebuilt, has no fingerprint yet.
+      const fileFields = recording.fingerprint ? {} : await library.measureVideo(recording)
+      const current = library.getRecording(id)
+      if (!current?.isProxyNeeded || current.proxy?.id !== proxy.id) {
+        throw new AppError('transcoder/cancelled', `recording ${id} does not need proxy ${proxy.id}`)
       }
-      await library.updateRecording(id, { proxy: completeProxy })
+      await library.updateRecording(id, { ...fileFields, proxy: completeProxy })
       estimatedBytesById.delete(id)
     } catch (error) {
       await library.updateRecording(id, { proxy: null })

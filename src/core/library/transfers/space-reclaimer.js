@@ -5,8 +5,8 @@ import { createSelector } from '@reduxjs/toolkit'
 
 import { selectCameraSettings } from '#core/capture/camera/camera-slice.js'
 import { estimateRecordingBytesPerSecond } from '#core/capture/camera/data-rates.js'
+import { listStoredProxies } from '#core/capture/recordings/partial-proxy.js'
 import { selectIsRecordingInternally, selectWriteBytesPerSecond } from '#core/capture/recordings/recording-space.js'
-import { isProxyComplete } from '#core/capture/recordings/recording.js'
 import {
   deviceStatusSlice, LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectDeviceStatus
 } from '#core/device/device-status/device-status-slice.js'
@@ -27,12 +27,20 @@ const selectFreeBytes = (state) => selectDeviceStatus(state).freeBytes.internal 
 const selectMarginBytes = (state) => EVICTION_MARGIN_SECONDS *
   Math.max(estimateRecordingBytesPerSecond(selectCameraSettings(state)), selectWriteBytesPerSecond(state))
 
-/** A Lead's own proxy is not among them: it becomes part of its take. */
-const selectEvictableRecordings = createSelector([selectUnsentRecordings, selectLocalDeviceId], (recordings, localId) =>
-  recordings.filter(({ proxy, take }) => isProxyComplete(proxy) && take.hostDeviceId !== localId).reverse())
+const sumProxyBytes = (recording) => sumValues(listStoredProxies(recording), ({ sizeBytes }) => sizeBytes)
+const isRolling = ({ status }) => status === 'recording'
 
-const selectUnsentProxyBytes =
-  createSelector([selectEvictableRecordings], (recordings) => sumValues(recordings, ({ proxy }) => proxy.sizeBytes))
+/** A Lead's own proxy of an earlier take is not among them: it becomes part of that take. */
+const selectEvictableRecordings = createSelector([selectUnsentRecordings, selectLocalDeviceId], (recordings, localId) =>
+  recordings.filter((recording) => isRolling(recording) || recording.take.hostDeviceId !== localId)
+    .filter((recording) => sumProxyBytes(recording) > 0).reverse())
+
+// The write meter counts a rolling recording's.
+const selectUnsentProxyBytes = createSelector([selectEvictableRecordings], (recordings) =>
+  sumValues(recordings.filter((recording) => !isRolling(recording)), sumProxyBytes))
+
+const selectHasStoppedLiveProxy = createSelector([selectUnsentRecordings], (recordings) =>
+  recordings.some((recording) => isRolling(recording) && recording.partialProxy))
 
 export function createSpaceReclaimer ({ store, library, getDownloadedBytes }) {
   const disposer = createDisposer()
@@ -48,10 +56,10 @@ export function createSpaceReclaimer ({ store, library, getDownloadedBytes }) {
   function evictProxies (state) {
     const requiredBytes = MIN_RECORDING_BYTES + selectMarginBytes(state)
     let availableBytes = selectFreeBytes(state) + getDownloadedBytes()
-    for (const { id, proxy } of selectEvictableRecordings(state)) {
+    for (const recording of selectEvictableRecordings(state)) {
       if (availableBytes >= requiredBytes) return
-      availableBytes += proxy.sizeBytes
-      library.discardProxy(id)
+      availableBytes += sumProxyBytes(recording)
+      library.evictProxy(recording.id)
     }
   }
 
@@ -66,9 +74,8 @@ export function createSpaceReclaimer ({ store, library, getDownloadedBytes }) {
     if (selectIsRecordingInternally(state)) evictProxies(state)
   }
 
-  for (const selector of [selectFreeBytes, selectIsRecordingInternally, selectCanRecordInternally]) {
-    disposer.add(subscribeToSelector(store, selector, reclaimSpace))
-  }
+  const selectors = [selectFreeBytes, selectIsRecordingInternally, selectCanRecordInternally, selectHasStoppedLiveProxy]
+  for (const selector of selectors) disposer.add(subscribeToSelector(store, selector, reclaimSpace))
   reclaimSpace()
   return { dispose: disposer.dispose }
 }

@@ -8,6 +8,7 @@ import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineEnum, defineNullable, defineNumber, defineObject,
   definePattern, defineString, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
+import { FINGERPRINT_SCHEMA } from '#core/foundation/storage/file-fingerprint.js'
 
 export const MAX_LISTED_CLIP_COUNT = 16
 export const MAX_REQUEST_ID_COUNT = 32
@@ -38,7 +39,18 @@ const OFFER_SCHEMA = defineObject({
   proxyId: defineNullable(UUID_SCHEMA),
   proxyBytesTotal: COUNT_SCHEMA,
   isProxyComplete: BOOLEAN_SCHEMA
-}, { ...AUDIO_GAP_PROPERTIES, rawTimes: RAW_TIMES_SCHEMA, isAligned: BOOLEAN_SCHEMA })
+}, {
+  ...AUDIO_GAP_PROPERTIES,
+  rawTimes: RAW_TIMES_SCHEMA,
+  isAligned: BOOLEAN_SCHEMA,
+  fingerprint: FINGERPRINT_SCHEMA,
+  partialProxy: defineObject({
+    proxyId: UUID_SCHEMA,
+    proxyBytesTotal: COUNT_SCHEMA,
+    remainderStartMs: CLIP_TIMING_PROPERTIES.durationMs,
+    isEvicted: BOOLEAN_SCHEMA
+  })
+})
 
 export const TRANSFER_MESSAGE_TYPES = {
   'transfer/list-clips': {

@@ -5,7 +5,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 import { selectIsRecordingInternally } from '#core/capture/recordings/recording-space.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { sumValues } from '#core/foundation/common/numbers.js'
-import { isCameraComplete, listCameraClips } from '#core/library/takes/take.js'
+import { isCameraComplete, listCameraClips, listProxyFiles } from '#core/library/takes/take.js'
 import { canCarryMedia } from '#core/link/peer-hub/connection-selection.js'
 import { selectIsHost } from '#core/peers/membership/membership-slice.js'
 
@@ -47,9 +47,10 @@ function describeCamera ({ take, camera, transfers, conditions }) {
   const identity = { slot, deviceId, isSkipped }
   if (isCameraComplete(take, camera)) return { ...identity, ...COMPLETE_TRANSFER }
   const clips = listCameraClips(take, deviceId)
-  const totalBytes = sumValues(clips, (clip) => clip.proxyBytesTotal)
+  const files = clips.flatMap(listProxyFiles)
+  const totalBytes = sumValues(files, (file) => file.proxyBytesTotal)
   const receivedBytes =
-    sumValues(clips, (clip) => Math.max(clip.proxyBytesReceived, progress[clip.proxyId]?.receivedBytes ?? 0))
+    sumValues(files, (file) => Math.max(file.proxyBytesReceived, progress[file.proxyId]?.receivedBytes ?? 0))
   const isReceived = Boolean(camera.isClipListFinal) && clips.every(isClipReceived)
   const problem = findProblem({ camera, clips, transfers, conditions, isReceived })
   return {
@@ -58,7 +59,7 @@ function describeCamera ({ take, camera, transfers, conditions }) {
     isReceived,
     fraction: Math.min(MAX_PENDING_FRACTION, receivedBytes / Math.max(1, totalBytes)),
     remainingBytes: Math.max(0, totalBytes - receivedBytes),
-    bytesPerSecond: sumValues(clips, (clip) => progress[clip.proxyId]?.bytesPerSecond ?? 0),
+    bytesPerSecond: sumValues(files, (file) => progress[file.proxyId]?.bytesPerSecond ?? 0),
     problem,
     // Waiting for the end of another take is the normal order of work.
     isStalled: problem !== null && !isSkipped && problem.params.reason !== 'recording'
@@ -85,7 +86,7 @@ const getTransferSelector = weakMapMemoize((take) => {
   return (transfers, conditions) => {
     const inputs = [conditions]
     for (const key of keys) inputs.push(transfers.problems[key], transfers.delayReasons[key])
-    for (const { proxyId } of take.clips) inputs.push(transfers.progress[proxyId])
+    for (const { proxyId } of take.clips.flatMap(listProxyFiles)) inputs.push(transfers.progress[proxyId])
     if (inputs.every((input, index) => input === cache.inputs[index])) return cache.transfer
     const cameras = take.cameras.map((camera) => describeCamera({ take, camera, transfers, conditions }))
       .sort((left, right) => left.slot - right.slot)

@@ -4,7 +4,7 @@
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
-import { isCameraComplete } from '#core/library/takes/take.js'
+import { isCameraComplete, listProxyFiles, listProxyPaths } from '#core/library/takes/take.js'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 
 import { getClipPaths } from './incoming-clips.js'
@@ -25,8 +25,8 @@ export function createUnidentifiedClips ({ store, crypto, logger, mediaStore, tr
 
   async function addUnlistedProxies (take, files) {
     const localDeviceId = selectLocalDeviceId(store.getState())
-    const knownPaths =
-      take.clips.map((clip) => clip.proxyPath ?? getClipPaths({ crypto, localDeviceId, take, clip }).proxyPath)
+    const knownPaths = take.clips.flatMap((clip) => listProxyFiles(clip)
+      .map((file) => file.proxyPath ?? getClipPaths({ crypto, localDeviceId, take, clip, file }).proxyPath))
     const unknownFiles = files.filter(({ path }) => PROXY_PATH_PATTERN.test(path) && !knownPaths.includes(path))
     if (unknownFiles.length === 0) return
     for (const { deviceId } of take.cameras) takeWriter.requestResend(take.id, { deviceId, sourceTakeId: take.id })
@@ -43,7 +43,7 @@ export function createUnidentifiedClips ({ store, crypto, logger, mediaStore, tr
     const isCollected = take.cameras.every((camera) => isCameraComplete(take, camera))
     if (!isCollected || replacementCount < unidentifiedClips.length) return
     await Promise.all(unidentifiedClips.map(async (clip) => {
-      const usesFile = ({ clips }) => clips.some(({ proxyPath }) => proxyPath === clip.proxyPath)
+      const usesFile = ({ clips }) => listProxyPaths(clips).includes(clip.proxyPath)
       const isStored = await takeWriter.removeClip(take.id, { clip })
       if (isStored && !selectAllTakes(store.getState()).some(usesFile)) await removeFile(clip.proxyPath)
     }))

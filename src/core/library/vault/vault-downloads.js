@@ -119,7 +119,8 @@ export function createVaultDownloads ({
         if (wasEncrypted) await mediaStore.remove(getStreamPath(path))
         return result
       } catch (error) {
-        checkedPaths.delete(path)
+        // The clip's other proxy file may be plaintext too.
+        checkedPaths.clear()
         scheduler.requestUpdate()
         throw error
       }

@@ -2,8 +2,10 @@
 
 import { createSelector } from '@reduxjs/toolkit'
 
-import { getProxyPath, isProxyComplete } from '#core/capture/recordings/recording.js'
+import { listStoredProxies } from '#core/capture/recordings/partial-proxy.js'
+import { getProxyPath } from '#core/capture/recordings/recording.js'
 import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
+import { listProxyFiles } from '#core/library/takes/take.js'
 import { selectAllTakes, selectTakeById, selectTakeRender } from '#core/library/takes/takes-slice.js'
 
 import { selectIsVaultEnabled, selectIsVaultUnlocked, selectVault } from './vault-slice.js'
@@ -31,20 +33,21 @@ export const selectVaultTakes = createSelector([selectAllTakes], filterInVault)
 export const selectIsVaultInUse = (state) =>
   selectIsVaultEnabled(state) || selectVaultRecordings(state).length + selectVaultTakes(state).length > 0
 
-function listRecordingItems ({ id, type, path, sizeBytes, proxy, isProxyNeeded }) {
+function listRecordingItems (recording) {
+  const { id, type, status, path, sizeBytes, isProxyNeeded } = recording
   const owner = { type: 'recording', id }
-  return [
-    { path, sizeBytes, owner, isPhoto: type === 'photo', ...isProxyNeeded && { transferStep: 'transcode' } },
-    isProxyComplete(proxy) && { path: getProxyPath(proxy.id), sizeBytes: proxy.sizeBytes, owner, transferStep: 'send' }
-  ].filter(Boolean)
+  const original = { path, sizeBytes, owner, isPhoto: type === 'photo', ...isProxyNeeded && { transferStep: 'transcode' } }
+  const proxies = listStoredProxies(recording)
+    .map((proxy) => ({ path: getProxyPath(proxy.id), sizeBytes: proxy.sizeBytes, owner, transferStep: 'send' }))
+  return status === 'unrecovered' ? proxies : [original, ...proxies]
 }
 
 const selectRecordingItems = createSelector([selectVaultRecordings], (recordings) =>
-  recordings.filter(({ status }) => status === 'complete' || status === 'damaged').flatMap(listRecordingItems))
+  recordings.filter(({ status }) => status !== 'recording').flatMap(listRecordingItems))
 
 const selectTakeItems = createSelector([selectVaultTakes], (takes) => takes.flatMap(({ id, clips }) => clips
-  .filter(({ proxyPath }) => proxyPath)
-  .map((clip) => ({ path: clip.proxyPath, sizeBytes: clip.proxyBytesTotal, owner: { type: 'take', id } }))))
+  .filter(({ proxyPath }) => proxyPath).flatMap(listProxyFiles)
+  .map((file) => ({ path: file.proxyPath, sizeBytes: file.proxyBytesTotal, owner: { type: 'take', id } }))))
 
 export const selectIsTakeInVault = (state, takeId) => Boolean(selectTakeById(state, takeId)?.isInVault)
 

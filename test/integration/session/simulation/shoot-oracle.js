@@ -8,7 +8,7 @@ import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.j
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { selectCurrentTake, selectMarkers, selectSwitches } from '#core/shoot/session/session-selectors.js'
-import { readFakeMedia } from '#test/fakes/fake-media-file.js'
+import { readClipStartTrueUs } from '#test/fakes/fake-media-file.js'
 
 const hashFile = async (mediaStore, path) => createHash('sha256').update(await mediaStore.get(path)).digest('hex')
 const sortBy = (items, key) => [...items].sort((left, right) => left[key] < right[key] ? -1 : 1)
@@ -23,7 +23,7 @@ export function createShootOracle ({ time }) {
     const label = `take ${take.number}, slot ${clip.slot}, clip ${clip.id}`
     const expectedHash = proxyHashes.get(getProxyPath(clip.proxyId))
     assert.equal(await hashFile(mediaStore, clip.proxyPath), expectedHash, `${label}: SHA-256 differs`)
-    const { firstFrameTrueUs } = await readFakeMedia(mediaStore, clip.proxyPath)
+    const firstFrameTrueUs = await readClipStartTrueUs(mediaStore, clip)
     const errorMs = clip.offsetMs - (firstFrameTrueUs - expectedTakes.get(take.id).startTrueUs) / 1000
     assert.ok(Math.abs(errorMs) < 1000 / take.fps, `${label}: offsetMs is off by ${errorMs}`)
   }
