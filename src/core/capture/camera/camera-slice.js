@@ -1,10 +1,11 @@
 // This device's camera. `preferences` is what the user chose, and `settings` is what the camera really applies.
 
-import { createSelector, createSlice } from '@reduxjs/toolkit'
+import { createSlice } from '@reduxjs/toolkit'
 
 import {
   LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectDeviceStatus, selectHasFreeBytes
 } from '#core/device/device-status/device-status-slice.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { BUILT_IN_MICROPHONE_ID } from '#core/foundation/services/camera-settings.js'
 import { selectStoragePolicy } from '#core/foundation/storage/storage-policy-slice.js'
 

@@ -2,6 +2,8 @@
 
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit'
 
+import { createSelector } from '#core/foundation/common/selectors.js'
+
 const adapter = createEntityAdapter({ sortComparer: (left, right) => left.name.localeCompare(right.name) })
 
 export const lutsSlice = createSlice({
@@ -14,6 +16,7 @@ export const lutsSlice = createSlice({
   }
 })
 
-export const { selectAll: selectAllLuts, selectById: selectLutById } = adapter.getSelectors((state) => state.luts)
+export const { selectAll: selectAllLuts, selectById: selectLutById } =
+  adapter.getSelectors((state) => state.luts, { createSelector })
 export const selectIsImportingLut = (state) => state.luts.isImporting
 export const selectLutImportProblem = (state) => state.luts.problem

@@ -1,9 +1,10 @@
 // Which monitoring tools are on. Each camera colour has its own LUT, because a LUT suits one kind of signal.
 
-import { createSelector, createSlice } from '@reduxjs/toolkit'
+import { createSlice } from '@reduxjs/toolkit'
 
 import { selectCameraSettings } from '#core/capture/camera/camera-slice.js'
 import { selectLutById } from '#core/capture/luts/luts-slice.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { SCOPE_FUNCTIONS } from './scopes.js'
 
 const VIDEO_TOOL_NAMES = ['loupe', 'peaking', 'zebras', 'falseColour']

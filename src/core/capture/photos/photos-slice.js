@@ -1,9 +1,10 @@
 // The PhotoSettings that the user chose. The photos themselves are Recordings.
 
-import { createSelector, createSlice } from '@reduxjs/toolkit'
+import { createSlice } from '@reduxjs/toolkit'
 
 import { selectCameraConstraints, selectCameraSettings } from '#core/capture/camera/camera-slice.js'
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 
 import { computeFrameMegapixels, constrainPhotoSettings, DEFAULT_PHOTO_SETTINGS } from './photo-settings.js'
 

@@ -1,6 +1,8 @@
 // This device's full-quality files, and the take that it is recording.
 
-import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit'
+import { createEntityAdapter, createSlice } from '@reduxjs/toolkit'
+
+import { createSelector } from '#core/foundation/common/selectors.js'
 
 const adapter = createEntityAdapter()
 
@@ -25,7 +27,7 @@ export const recordingsSlice = createSlice({
 })
 
 export const { selectAll: selectAllRecordings, selectById: selectRecordingById } =
-  adapter.getSelectors((state) => state.recordings)
+  adapter.getSelectors((state) => state.recordings, { createSelector })
 
 export const selectRecordingsNewestFirst = createSelector([selectAllRecordings], (recordings) =>
   [...recordings].sort((left, right) => left.createdAt < right.createdAt ? 1 : -1))

@@ -2,6 +2,8 @@
 
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit'
 
+import { createSelector } from '#core/foundation/common/selectors.js'
+
 const adapter = createEntityAdapter()
 
 export const clockEvidenceSlice = createSlice({
@@ -11,4 +13,4 @@ export const clockEvidenceSlice = createSlice({
 })
 
 export const { selectAll: selectClockEvidence, selectById: selectClockSeriesById } =
-  adapter.getSelectors((state) => state.clockEvidence)
+  adapter.getSelectors((state) => state.clockEvidence, { createSelector })

@@ -1,6 +1,8 @@
 // This device's tier and seat loans, and the progress of each request to the store or the server.
 
-import { createSelector, createSlice } from '@reduxjs/toolkit'
+import { createSlice } from '@reduxjs/toolkit'
+
+import { createSelector } from '#core/foundation/common/selectors.js'
 
 import { getRemainingMs } from './seat-time.js'
 import { getTierLimits } from './tier-limits.js'

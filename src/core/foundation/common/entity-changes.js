@@ -1,7 +1,6 @@
 // Helpers for slices with many entities, so that work follows the entities that changed.
 
-import { createSelector } from '@reduxjs/toolkit'
-
+import { createSelector } from './selectors.js'
 import { subscribeToSelector } from './store-subscription.js'
 
 /**

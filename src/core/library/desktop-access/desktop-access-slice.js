@@ -1,8 +1,9 @@
 // The Desktop page: where this phone listens, the pairing attempt, and the desktops that are connected.
 
-import { createSelector, createSlice } from '@reduxjs/toolkit'
+import { createSlice } from '@reduxjs/toolkit'
 
 import { selectTrustedDevices } from '#core/device/devices/devices-slice.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 
 const INITIAL_STATE = {
   /** What the user can type in the companion. */

@@ -1,8 +1,9 @@
 // The takes that this device has hosted.
 
-import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit'
+import { createEntityAdapter, createSlice } from '@reduxjs/toolkit'
 
 import { createSortedSelector } from '#core/foundation/common/entity-changes.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 
 import { findClip } from './take.js'
 
@@ -25,7 +26,8 @@ export const takesSlice = createSlice({
   }
 })
 
-export const { selectAll: selectAllTakes, selectById: selectTakeById } = adapter.getSelectors((state) => state.takes)
+export const { selectAll: selectAllTakes, selectById: selectTakeById } =
+  adapter.getSelectors((state) => state.takes, { createSelector })
 
 export const selectTakeRender = (state) => state.takes.render
 

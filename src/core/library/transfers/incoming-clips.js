@@ -1,9 +1,10 @@
 // What a host still has to collect, and where it stores it, as pure functions.
 
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import { weakMapMemoize } from '@reduxjs/toolkit'
 
 import { getProxyPath } from '#core/capture/recordings/recording.js'
 import { encodeHex, encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { getTakeDirectory, isCameraComplete, listProxyFiles } from '#core/library/takes/take.js'
 import { selectTakesOldestFirst } from '#core/library/takes/takes-slice.js'
 

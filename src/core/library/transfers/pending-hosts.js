@@ -1,8 +1,7 @@
 // The other phones that still wait for a proxy from this one.
 
-import { createSelector } from '@reduxjs/toolkit'
-
 import { selectLocalDeviceId, selectTrustedDevices } from '#core/device/devices/devices-slice.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 
 import { selectUnsentRecordings } from './outgoing-clips.js'
 

@@ -1,10 +1,9 @@
 // On a host: keeps the size of each file that is arriving, and publishes those that changed on a timer. So the store
 // changes at most twice a second whatever the link's rate, and a waiting transfer costs nothing.
 
-import { createSelector } from '@reduxjs/toolkit'
-
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { isSameJson } from '#core/foundation/common/json.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { findClip, findProxyFile, TAKES_DIRECTORY } from '#core/library/takes/take.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'

@@ -1,8 +1,6 @@
 // Returns the space of transfers to this phone's recording before it is needed. Unfinished downloads go first, since
 // their cameras still have them. Unsent proxies go last, since each costs a transcode. Minutes left count both as free.
 
-import { createSelector } from '@reduxjs/toolkit'
-
 import { selectCameraSettings } from '#core/capture/camera/camera-slice.js'
 import { estimateRecordingBytesPerSecond } from '#core/capture/camera/data-rates.js'
 import { listStoredProxies } from '#core/capture/recordings/partial-proxy.js'
@@ -13,6 +11,7 @@ import {
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { sumValues } from '#core/foundation/common/numbers.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 
 import { selectUnsentRecordings } from './outgoing-clips.js'

@@ -1,10 +1,11 @@
 // What the screens and notifications show about the proxies that are arriving.
 
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import { weakMapMemoize } from '@reduxjs/toolkit'
 
 import { selectIsRecordingInternally } from '#core/capture/recordings/recording-space.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { sumValues } from '#core/foundation/common/numbers.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { isCameraComplete, listCameraClips, listProxyFiles } from '#core/library/takes/take.js'
 import { canCarryMedia } from '#core/link/peer-hub/connection-selection.js'
 import { selectIsHost } from '#core/peers/membership/membership-slice.js'

@@ -2,11 +2,12 @@
 // can stall, drop or be killed at any byte and resume from there. It is plaintext only for its remux.
 // `<path>.stream.vault` appears by a rename, and while it exists it is the file.
 
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import { weakMapMemoize } from '@reduxjs/toolkit'
 
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { readExactRange } from '#core/foundation/services/media-store.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'

@@ -1,10 +1,9 @@
 // Which files belong to the vault, as pure functions of the records. So no list of them can be stale after a crash.
 
-import { createSelector } from '@reduxjs/toolkit'
-
 import { listStoredProxies } from '#core/capture/recordings/partial-proxy.js'
 import { getProxyPath } from '#core/capture/recordings/recording.js'
 import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { listProxyFiles } from '#core/library/takes/take.js'
 import { selectAllTakes, selectTakeById, selectTakeRender } from '#core/library/takes/takes-slice.js'
 

@@ -1,10 +1,11 @@
 // Which ids of vault takes and recordings each peer has yet to confirm. A record stores the confirmations, so an id is
 // repeated in any later shoot and any roles until the peer has stored it, and never afterwards.
 
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import { weakMapMemoize } from '@reduxjs/toolkit'
 
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { defineArray, defineObject, UUID_SCHEMA } from '#core/foundation/common/schema.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { selectTransports } from '#core/library/transfers/transfers-slice.js'
 
 import { selectVaultRecordings, selectVaultTakes } from './vault-items.js'

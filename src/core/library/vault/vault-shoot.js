@@ -1,13 +1,12 @@
 // Puts a rolling take into the vault if the vault is on at its host or at any of its cameras, and finds the phones that
 // could not protect such a take. The host derives this from its cameras' status, and members mirror the result.
 
-import { createSelector } from '@reduxjs/toolkit'
-
 import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
 import { isSameJson } from '#core/foundation/common/json.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'

@@ -1,8 +1,6 @@
 // The `vault/sync` command. It carries a phone's vault status, and tells a peer which of the takes and recordings that
 // they share are in the vault. A Lead tells its own recordings in the same way.
 
-import { createSelector } from '@reduxjs/toolkit'
-
 import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
@@ -12,6 +10,7 @@ import { PHONE_ROLES } from '#core/foundation/common/roles.js'
 import {
   BOOLEAN_SCHEMA, defineArray, defineEnum, defineNullable, defineObject, defineString, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { findCamera } from '#core/library/takes/take.js'

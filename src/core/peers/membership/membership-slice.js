@@ -1,9 +1,10 @@
 // This device's role, who else is in the shoot, and what is remembered for the next one.
 
-import { createSelector, createSlice } from '@reduxjs/toolkit'
+import { createSlice } from '@reduxjs/toolkit'
 
 import { selectTrustedDevices } from '#core/device/devices/devices-slice.js'
 import { isHostRole } from '#core/foundation/common/roles.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 
 import { filterLastShoot, recordHostedShoot } from './last-shoot.js'
 

@@ -5,10 +5,11 @@
 //
 // A new attempt can start from `open`, `failed` or `paired`.
 
-import { createSelector, createSlice } from '@reduxjs/toolkit'
+import { createSlice } from '@reduxjs/toolkit'
 
 import { selectTrustedDevices } from '#core/device/devices/devices-slice.js'
 import { isHostRole } from '#core/foundation/common/roles.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 
 const INITIAL_STATE = {
   phase: 'closed',

@@ -1,5 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit'
-
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { selectHost, selectMissingCapabilities } from '#core/peers/membership/membership-slice.js'
 import { selectCameras } from '#core/shoot/session/session-selectors.js'
 

@@ -1,7 +1,6 @@
 // Everything that a live screen warns about. A problem is derived from state, so it ends with its cause.
 
-import { createSelector } from '@reduxjs/toolkit'
-
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { selectNotices } from '#core/foundation/notices/notices-slice.js'
 import { selectStoragePolicy } from '#core/foundation/storage/storage-policy-slice.js'
 import { selectHost, selectMembershipProblem, selectRole } from '#core/peers/membership/membership-slice.js'

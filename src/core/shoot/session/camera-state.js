@@ -7,9 +7,8 @@
 //   stopped    A take is rolling without it: a reason of camera-reasons.js, `stoppedLocally` or `unconfirmed`.
 //   unknown    There is no evidence: `noContact` with the camera, `hostLost`, or it `left` the rolling take.
 
-import { createSelector } from '@reduxjs/toolkit'
-
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { selectHost, selectLocalSlot, selectNeedsCamera, selectRole } from '#core/peers/membership/membership-slice.js'
 
 import { getFaultReason } from './camera-reasons.js'

@@ -1,7 +1,5 @@
 // What a camera tells its host about itself. Its own screen reads the same fields, without waiting for the host.
 
-import { createSelector } from '@reduxjs/toolkit'
-
 import {
   selectCamera, selectCameraSettings, selectFreeBytes, selectIsMicrophoneLost, selectIsTakeFpsSupported,
   selectMinutesLeft
@@ -9,6 +7,7 @@ import {
 import { selectRecordingBlocker } from '#core/capture/recordings/recording-policy.js'
 import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
 import { LOW_STORAGE_BYTES, selectDeviceStatus } from '#core/device/device-status/device-status-slice.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 
 import { selectIsLocallyStopped, selectRollingTake } from './session-selectors.js'
 

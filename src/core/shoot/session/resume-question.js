@@ -1,9 +1,8 @@
 // What a phone tells its user when it asks whether to continue an interrupted take.
 
-import { createSelector } from '@reduxjs/toolkit'
-
 import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 
 import { selectInterruption } from './session-selectors.js'
 

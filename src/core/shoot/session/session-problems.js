@@ -1,8 +1,7 @@
 // Derives the shoot's problems from the camera states, as `{ code, params }` lists with the most urgent first.
 
-import { createSelector } from '@reduxjs/toolkit'
-
 import { isOverheated, LOW_STORAGE_BYTES } from '#core/device/device-status/device-status-slice.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { selectStorageShootProblems } from '#core/foundation/storage/storage-policy-slice.js'
 
 import { RESOURCE_REASONS } from './camera-reasons.js'

@@ -1,9 +1,8 @@
 // What screens and controllers read from the session. Each selector means the same on every role.
 
-import { createSelector } from '@reduxjs/toolkit'
-
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { getTierLimits } from '#core/device/entitlement/tier-limits.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { getOnAirSlot, isTakeRolling, listSwitches } from '#core/shoot/journal/take-state.js'
 
 const EMPTY_LIST = Object.freeze([])
