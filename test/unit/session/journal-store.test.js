@@ -6,6 +6,7 @@ import { decodeUtf8, encodeUtf8 } from '#core/foundation/common/bytes.js'
 import { createJournalStore } from '#core/shoot/journal/journal-store.js'
 import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createFakeLogger } from '#test/fakes/fake-system.js'
+import { createVirtualTime } from '#test/fakes/virtual-time.js'
 
 import { createSwitchEvent, START_EVENT, TAKE_ID } from './journal-fixtures.js'
 
@@ -14,15 +15,17 @@ const EVENTS = [START_EVENT, createSwitchEvent(1), createSwitchEvent(2)]
 
 function setUpStore () {
   const mediaStore = createMemoryMediaStore()
+  const time = createVirtualTime()
   const errorCodes = []
   const journalStore = createJournalStore({
+    clock: time.createClock(),
     mediaStore,
     logger: createFakeLogger(),
     notices: { reportError: ({ code }) => errorCodes.push(code) },
     getPath: () => PATH
   })
   const loadJournal = () => journalStore.loadJournal(TAKE_ID)
-  return { mediaStore, errorCodes, journal: journalStore.createJournal(TAKE_ID), loadJournal }
+  return { time, mediaStore, errorCodes, journal: journalStore.createJournal(TAKE_ID), loadJournal }
 }
 
 test('a file cut at any byte keeps its whole lines and accepts the rest again', async () => {
@@ -56,6 +59,20 @@ test('failed writes are reported once, and the next write stores their events', 
 
   assert.deepEqual((await loadJournal()).getTake(), journal.getTake())
   assert.deepEqual(errorCodes, ['storage/full'])
+})
+
+test('unwritten events are part of a loaded journal, and are stored without a further event', async () => {
+  const { time, mediaStore, journal, loadJournal } = setUpStore()
+  mediaStore.setWriteFailing(true)
+  EVENTS.forEach(journal.appendEvent)
+  assert.deepEqual((await loadJournal()).getTake(), journal.getTake())
+  assert.equal(journal.isStored(), false)
+
+  mediaStore.setWriteFailing(false)
+  await time.advanceClock(1000)
+
+  assert.equal(decodeUtf8(await mediaStore.get(PATH)).trim().split('\n').length, EVENTS.length)
+  assert.equal(journal.isStored(), true)
 })
 
 test('a line of another format version is reported and kept', async () => {

@@ -12,6 +12,7 @@ import { buildClipTiming } from './clip-timing.js'
 import { INITIAL_FRAME_HEALTH, startFrameMonitor } from './frame-monitor.js'
 import { selectCanStartLiveProxy, selectHasLiveProxyResources } from './recording-policy.js'
 import { buildRecording, getProxyPath } from './recording.js'
+import { selectAllRecordings } from './recordings-slice.js'
 import { startWriteMeter } from './write-meter.js'
 
 const CHECKPOINT_INTERVAL_MS = 10_000
@@ -44,6 +45,7 @@ export function startClip ({
   const cameraEnd = new Promise((resolve) => { resolveEnd = resolve })
 
   const limitInstantUs = (instantUs) => Math.round(Math.min(instantUs, clock.getMonotonicUs() + MAX_SCHEDULE_AHEAD_US))
+  const isPathUsed = (path) => selectAllRecordings(store.getState()).some((other) => other.path === path)
   const buildTiming = (firstFrameUs) => buildClipTiming({ clock, timeBase, take, firstFrameUs })
 
   function stopClip (stopAtUs) {
@@ -79,7 +81,10 @@ export function startClip ({
     const nowUs = clock.getMonotonicUs()
     const startAtUs = Math.max(nowUs, limitInstantUs(timeBase.convertToLocalUs(take.startUs)))
     const settings = selectCameraSettings(store.getState())
-    recording = buildRecording({ clock, crypto, take, settings, hasLiveProxy })
+    // The names of one camera's clips in one take differ in only 20 random bits.
+    do {
+      recording = buildRecording({ clock, crypto, take, settings, hasLiveProxy })
+    } while (isPathUsed(recording.path))
     const cancelStartTimeout = clock.scheduleTimeout(() => stopClip(nowUs), FIRST_FRAME_TIMEOUT_MS)
     disposer.add(cancelStartTimeout, cameraService.onEvent(handleEvent))
     const proxyPath = recording.proxy && getProxyPath(recording.proxy.id)

@@ -1,5 +1,6 @@
 // The only writer of Recording records, and the owner of their proxy files.
 
+import { runWithRetry } from '#core/foundation/common/retry.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { computeFileFingerprint } from '#core/foundation/storage/file-fingerprint.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
@@ -11,13 +12,16 @@ import { RECORDING_FORMAT } from './recording-format.js'
 import { getProxyPath, PROXY_DIRECTORY } from './recording.js'
 import { recordingsSlice, selectAllRecordings, selectRecordingById } from './recordings-slice.js'
 
+const REMOVAL_BACKOFF = { minMs: 1000, maxMs: 10_000 }
+
 export const RECORDING_COLLECTION = {
   keyPrefix: 'recording/', format: RECORDING_FORMAT, selectById: selectRecordingById, actions: recordingsSlice.actions
 }
 
 /** `collection` is the persisted collection of RECORDING_COLLECTION. */
-export function createRecordingLibrary ({ store, crypto, logger, mediaStore, collection }) {
+export function createRecordingLibrary ({ store, clock, crypto, logger, mediaStore, collection }) {
   const closingQueue = createSerialQueue()
+  const abortController = new AbortController()
   const getRecording = (recordingId) => selectRecordingById(store.getState(), recordingId)
 
   async function updateRecording (recordingId, changes) {
@@ -30,8 +34,14 @@ export function createRecordingLibrary ({ store, crypto, logger, mediaStore, col
     if (recording) await updateRecording(recordingId, buildCopyChanges(recording, copy, isStored))
   }
 
-  // The next launch removes a file that this leaves behind.
-  const removeProxyFile = (path) => removeWorkingFile({ logger, mediaStore }, path)
+  /** Resolves after the first attempt. A failure is retried, because no record leads to the file any more. */
+  function removeProxyFile (path) {
+    const runAttempt = () => mediaStore.remove(path)
+    return runAttempt().catch((error) => {
+      logger.warn(`path ${path} was not removed`, error)
+      runWithRetry({ clock, signal: abortController.signal, backoff: REMOVAL_BACKOFF, runAttempt })
+    })
+  }
 
   const removeProxyFiles = ({ partialProxy, proxy } = {}) =>
     Promise.all([partialProxy, proxy].filter(Boolean).map(({ id }) => removeProxyFile(getProxyPath(id))))
@@ -87,7 +97,11 @@ export function createRecordingLibrary ({ store, crypto, logger, mediaStore, col
     closeLiveProxy,
     removeProxyFile,
     addRecording: collection.saveEntity,
-    dispose: collection.dispose,
+
+    dispose () {
+      abortController.abort()
+      collection.dispose()
+    },
 
     async loadRecordings () {
       await collection.loadEntities()
@@ -104,6 +118,17 @@ export function createRecordingLibrary ({ store, crypto, logger, mediaStore, col
       const fingerprint = take.hostDeviceId && await computeFileFingerprint({ crypto, mediaStore, path, sizeBytes })
         .catch((error) => logger.warn(`path ${path} has no fingerprint`, error))
       return { sizeBytes, ...fingerprint && { fingerprint } }
+    },
+
+    /** As `updateRecording`, but `changes` may have a new `id`. One that is in use is ignored. */
+    async replaceRecording (recordingId, { id = recordingId, ...changes }) {
+      const recording = getRecording(recordingId)
+      if (!recording || getRecording(id)) return updateRecording(recordingId, changes)
+      await Promise.all(store.batchUpdates(() => [
+        removeWorkingFile({ logger, mediaStore }, getBackupPath(recordingId)),
+        collection.removeEntity(recordingId),
+        collection.restoreEntity({ ...recording, ...changes, id })
+      ]))
     },
 
     /** Flushes a finished proxy, and resolves to its completed `proxy` field. */

@@ -1,4 +1,4 @@
-// The rules of a Recording. Its paths hold only this device's own ids and numbers, never a peer's id or name.
+// The rules of a Recording. Its paths hold only numbers and hexadecimal digits, never a peer's text.
 
 import { createUuid } from '#core/foundation/common/uuid.js'
 import {
@@ -17,8 +17,13 @@ export const getProxyPath = (proxyId) => `${PROXY_DIRECTORY}/${proxyId}.mp4`
 export const buildProxy = (crypto) => ({ id: createUuid(crypto), sizeBytes: null })
 export const isProxyComplete = (proxy) => Number.isInteger(proxy?.sizeBytes)
 
-function buildFileFields ({ clock, crypto, directory, nameParts, extension }) {
-  const id = createUuid(crypto)
+// A clip's id, and so its file name, starts like its take's id. The name then tells two hosts' "take 1" apart.
+const getTakeIdPrefix = (takeId) => /^[0-9a-f]{3}/.exec(takeId)?.[0] ?? ''
+
+export const hasTakeIdPrefix = (path, takeId) => path.split('_').pop().startsWith(getTakeIdPrefix(takeId))
+
+function buildFileFields ({ clock, crypto, directory, nameParts, extension, idPrefix = '' }) {
+  const id = idPrefix + createUuid(crypto).slice(idPrefix.length)
   const createdAt = getIsoDate(clock)
   const path = `${directory}/${[createdAt.slice(0, 10), ...nameParts, id.slice(0, 8)].join('_')}.${extension}`
   return { id, createdAt, path, status: 'recording', sizeBytes: 0, width: 0, height: 0, hasCopy: false }
@@ -37,8 +42,9 @@ export function buildRecording ({ clock, crypto, take, settings, hasLiveProxy })
   const directory = VIDEO_DIRECTORIES[settings.destination]
   const nameParts = [`take${number}`, ...hostDeviceId ? [`cam${slot}`] : []]
 
+  const [extension, idPrefix] = [getRecordingExtension(settings), hostDeviceId ? getTakeIdPrefix(takeId) : '']
   return {
-    ...buildFileFields({ clock, crypto, directory, nameParts, extension: getRecordingExtension(settings) }),
+    ...buildFileFields({ clock, crypto, directory, nameParts, extension, idPrefix }),
     type: 'video',
     fps: settings.fps,
     colour: settings.colour,

@@ -20,7 +20,7 @@ export function createRecordingsController ({
   collection, notices, deviceStatus, applyTakeFps, findClipFields, isAutoSaveAllowed
 }) {
   const disposer = createDisposer()
-  const library = createRecordingLibrary({ store, crypto, logger, mediaStore, collection })
+  const library = createRecordingLibrary({ store, clock, crypto, logger, mediaStore, collection })
   const onRecordingComplete = (recordingId) => { copier.copyRecording(recordingId) }
   const repair = createRecordingRepair({
     store,

@@ -9,6 +9,9 @@ const CRYSTAL_SKEW_PRIOR = { skew: 0, skewVariance: 70e-6 ** 2 }
 const FLAT_SKEW_PRIOR = { skew: 0, skewVariance: 1 }
 // Two phones keep their crystals from one boot to the next, but not their temperatures.
 const REBOOT_SKEW_VARIANCE = 2e-6 ** 2
+// In square microseconds. A path this precise needs no other phone.
+const SUFFICIENT_VARIANCE = 3000 ** 2
+const MAX_DEVIATION_COUNT = 3
 
 // It includes the device, so a peer cannot pose as another phone's boot.
 export const getBootKey = ({ deviceId, bootId }) => `${deviceId}/${bootId}`
@@ -73,8 +76,32 @@ const buildGraph = lruMemoize((evidence) => {
 export const findMostPrecise = (estimates) =>
   estimates.reduce((best, estimate) => estimate.variance < (best?.variance ?? Infinity) ? estimate : best, null)
 
+/** Dijkstra's search. `getCost` orders both the nodes and the estimates, which have a `variance` and a `linkCount`. */
+function findCheapestEstimate ({ evidence, instant, bootsByKey, getCost }) {
+  const visitedKeys = new Set()
+  const candidates = [{ key: getBootKey(instant), localUs: instant.localUs, variance: 0, linkCount: 0 }]
+  while (candidates.length > 0) {
+    candidates.sort((left, right) => getCost(right) - getCost(left) || right.variance - left.variance)
+    const { key, localUs, timeUs, variance, linkCount } = candidates.pop()
+    if (!key) return { timeUs, variance }
+    if (visitedKeys.has(key)) continue
+    visitedKeys.add(key)
+    const boot = bootsByKey.get(key)
+    const estimate = boot && { timeUs: localUs - boot.originUs, variance: variance + (boot.errorUs ?? 0) ** 2 }
+    if (estimate?.variance === variance) return estimate
+    if (estimate) candidates.push({ ...estimate, linkCount })
+    for (const link of buildGraph(evidence).get(key)?.filter((other) => !visitedKeys.has(other.key)) ?? []) {
+      const next = link.convertInstant(localUs)
+      if (!Number.isFinite(next.localUs + next.variance)) continue
+      candidates.push({ ...next, key: link.key, variance: variance + next.variance, linkCount: linkCount + 1 })
+    }
+  }
+  return null
+}
+
 /**
- * Of the shortest paths it takes the most precise, so a third phone never overrides what two measured directly.
+ * It takes the most precise path, unless that contradicts the shortest one. So a third phone can refine a brief
+ * contact, but never overrides what two phones measured directly.
  *
  * @param {{ deviceId: string, bootId: string, localUs: number }} instant
  * @param {{ deviceId: string, boots: object[] }} hostClock
@@ -82,26 +109,9 @@ export const findMostPrecise = (estimates) =>
  */
 export function convertToHostClock (evidence, instant, { deviceId, boots }) {
   const bootsByKey = new Map(boots.map((boot) => [getBootKey({ deviceId, ...boot }), boot]))
-  const visitedKeys = new Set()
-  let nodes = [{ key: getBootKey(instant), localUs: instant.localUs, variance: 0 }]
-  while (nodes.length > 0) {
-    const estimates = nodes.filter(({ key }) => bootsByKey.has(key)).map(({ key, localUs, variance }) => {
-      const { originUs, errorUs } = bootsByKey.get(key)
-      return { timeUs: localUs - originUs, variance: variance + (errorUs ?? 0) ** 2 }
-    })
-    if (estimates.length > 0) return findMostPrecise(estimates.filter(({ timeUs }) => Number.isFinite(timeUs)))
-
-    for (const { key } of nodes) visitedKeys.add(key)
-    const nextNodesByKey = new Map()
-    for (const node of nodes) {
-      for (const { key, convertInstant } of buildGraph(evidence).get(node.key) ?? []) {
-        if (visitedKeys.has(key)) continue
-        const { localUs, variance } = convertInstant(node.localUs)
-        const nextNode = { key, localUs, variance: node.variance + variance }
-        if (!(nextNodesByKey.get(key)?.variance <= nextNode.variance)) nextNodesByKey.set(key, nextNode)
-      }
-    }
-    nodes = [...nextNodesByKey.values()]
-  }
-  return null
+  const shortest = findCheapestEstimate({ evidence, instant, bootsByKey, getCost: ({ linkCount }) => linkCount })
+  if (!shortest || shortest.variance <= SUFFICIENT_VARIANCE) return shortest
+  const precise = findCheapestEstimate({ evidence, instant, bootsByKey, getCost: ({ variance }) => variance })
+  const isConsistent = Math.abs(precise.timeUs - shortest.timeUs) <= MAX_DEVIATION_COUNT * Math.sqrt(shortest.variance)
+  return isConsistent ? precise : shortest
 }

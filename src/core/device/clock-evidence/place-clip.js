@@ -27,9 +27,15 @@ function measureClip (evidence, { deviceId, rawTimes: { bootId, firstFrameUs }, 
   }
 }
 
+/** One phone records one clip at a time, so an estimate that overlaps one of its aligned clips is too early. */
+const skipAlignedClips = (offsetMs, { id, deviceId, durationMs }, { clips = [] }) => clips
+  .filter((other) => other.deviceId === deviceId && other.id !== id && other.isAligned)
+  .reduce((startMs, other) =>
+    startMs + durationMs > other.offsetMs ? Math.max(startMs, other.offsetMs + other.durationMs) : startMs, offsetMs)
+
 /** A wrong wall clock must not move a clip out of the take for which it was recorded. */
-function moveIntoTake (offsetMs, clip, take) {
-  if (offsetMs + clip.durationMs <= 0) return 0
+function moveIntoTake (estimatedMs, clip, take) {
+  const offsetMs = skipAlignedClips(estimatedMs + clip.durationMs <= 0 ? 0 : estimatedMs, clip, take)
   const isAfterStop = take.isStopped && !take.isStopUnknown && offsetMs >= take.durationMs
   return isAfterStop ? Math.max(0, take.durationMs - clip.durationMs) : offsetMs
 }

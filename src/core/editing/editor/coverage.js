@@ -9,6 +9,8 @@ import { createPlacement } from './clip-placement.js'
 const MAX_START_DELAY_US = 1_000_000
 const MAX_STOP_SPREAD_US = 125_000
 
+const isUnaligned = ({ clip }) => clip.isAligned === false
+
 /**
  * Returns the ranges of take frames on which at least one camera has video, in order. `placements` holds one clip
  * for each such camera, lowest slot first. `audiblePlacements` are those that have audio there, or all if none has.
@@ -20,6 +22,9 @@ export function buildCoverage ({ clips, fps, frameCount, initialSlot }) {
   const allPlacements = clips
     .map((clip) => createPlacement(clip, fps))
     .sort((left, right) => left.clip.slot - right.clip.slot || left.startFrame - right.startFrame)
+  // One phone's clips overlap only if one of them is unaligned, and that one must not hide the other.
+  const rankedPlacements =
+    [...allPlacements.filter(isUnaligned), ...allPlacements.filter((other) => !isUnaligned(other))]
   const [firstBoundary, lastBoundary] = findUsableRange({ placements: allPlacements, fps, frameCount, initialSlot })
   const clipBoundaries = allPlacements
     .flatMap((placement) => [placement, ...placement.audioGaps])
@@ -29,7 +34,7 @@ export function buildCoverage ({ clips, fps, frameCount, initialSlot }) {
     .sort((left, right) => left - right)
 
   return boundaries.slice(1).flatMap((endFrame, index) => {
-    const placementsBySlot = Object.fromEntries(allPlacements
+    const placementsBySlot = Object.fromEntries(rankedPlacements
       .filter((placement) => placement.startFrame < endFrame && placement.endFrame >= endFrame)
       .map((placement) => [placement.clip.slot, placement]))
     const placements = Object.values(placementsBySlot)

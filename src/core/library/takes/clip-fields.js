@@ -1,18 +1,38 @@
-// What a host's takes know about one of its own recordings, for a file that has lost its record.
+// What a host's take knows about one camera's recordings, for a file that has lost its record.
 
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 
+import { findCamera, listCameraClips } from './take.js'
 import { selectAllTakes } from './takes-slice.js'
 
-/** Returns the Recording fields of the file at `path`, or null if no take lists it. */
+export const MAX_DESCRIBED_CLIP_COUNT = 64
+
+export function describeCameraTake (take, deviceId) {
+  const { id: takeId, number, createdAt, fps, startTC } = take
+  return {
+    take: { id: takeId, number, createdAt, slot: findCamera(take, deviceId).slot, fps, startTC },
+    clips: listCameraClips(take, deviceId)
+      .filter(({ sourceTakeId, isUnidentified }) => !sourceTakeId && !isUnidentified)
+      .slice(-MAX_DESCRIBED_CLIP_COUNT)
+      .map(({ id, fullFilePath, offsetMs, skewPpm, hasExternalMic, rawTimes, proxyPath }) => ({
+        id, fullFilePath, offsetMs, skewPpm, hasExternalMic, isProxyNeeded: !proxyPath, ...rawTimes && { rawTimes }
+      }))
+  }
+}
+
+/** `take` and `clip` come from `describeCameraTake`. Without a clip, nothing says where the file lies in its take. */
+export function buildRecordingFields ({ hostDeviceId, take, clip }) {
+  const { fullFilePath, ...clipFields } = clip ?? { isProxyNeeded: true, isAligned: false }
+  return { ...clipFields, createdAt: take.createdAt, take: { ...take, hostDeviceId } }
+}
+
+/** Returns the Recording fields of this device's own file at `path`, or null if none of its takes lists it. */
 export function selectClipFields (state, path) {
   const hostDeviceId = selectLocalDeviceId(state)
-  for (const { id: takeId, number, createdAt, fps, startTC, clips } of selectAllTakes(state)) {
-    const clip = clips.find(({ deviceId, fullFilePath }) => deviceId === hostDeviceId && fullFilePath === path)
-    if (!clip) continue
-    const { id, slot, offsetMs, skewPpm, hasExternalMic, proxyPath } = clip
-    const take = { id: takeId, number, createdAt, hostDeviceId, slot, fps, startTC }
-    return { id, createdAt, offsetMs, skewPpm, hasExternalMic, take, isProxyNeeded: proxyPath === null }
+  for (const ownTake of selectAllTakes(state).filter((take) => findCamera(take, hostDeviceId))) {
+    const { take, clips } = describeCameraTake(ownTake, hostDeviceId)
+    const clip = clips.find(({ fullFilePath }) => fullFilePath === path)
+    if (clip) return buildRecordingFields({ hostDeviceId, take, clip })
   }
   return null
 }

@@ -103,6 +103,7 @@ export const TAKE_FORMAT = {
     clips: defineArray(CLIP_SCHEMA)
   }, {
     isStopUnknown: BOOLEAN_SCHEMA,
+    limitMs: COUNT_SCHEMA,
     hasRefusedClip: BOOLEAN_SCHEMA,
     hostClock: HOST_CLOCK_SCHEMA,
     exportSignature: STRING_SCHEMA,

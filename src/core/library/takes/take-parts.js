@@ -31,7 +31,8 @@ const JOURNAL_OPERATIONS = {
   updateCameras: (take, cameras) => ({ cameras: mergeCameras(take, cameras) }),
 
   /** `durationUs` is null if nobody stopped the take. A marker keeps its label. */
-  closeTake: (take, { cameras, switches, markers, durationUs, hostClock }) => ({
+  closeTake: (take, { cameras, switches, markers, durationUs, limitMs, hostClock }) => ({
+    ...durationUs === null && limitMs && { limitMs },
     ...hostClock && { hostClock },
     isStopped: true,
     isStopUnknown: durationUs === null,

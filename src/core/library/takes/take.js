@@ -50,14 +50,15 @@ function deriveStatus (take) {
   return take.exportedAt && take.exportSignature === computeExportSignature(take) ? 'exported' : 'ready'
 }
 
-/** A take that nobody stopped ends with its last clip, switch or marker. */
-function deriveDuration ({ fps, clips, switches, markers }) {
+/** A take that nobody stopped ends with its last clip, switch or marker, and at its tier's limit at the latest. */
+function deriveDuration ({ fps, clips, switches, markers, limitMs }) {
   const convertMsToFrame = (takeMs) => convertUsToFrame(Math.round(Math.max(0, takeMs) * 1000), fps)
-  const frameCount = Math.max(
+  const endFrame = Math.max(
     (switches.at(-1)?.atFrame ?? 0) + 1,
     convertMsToFrame(markers.at(-1)?.atMs ?? 0) + 1,
     ...clips.map((clip) => convertMsToFrame(getClipEndMs(clip)))
   )
+  const frameCount = limitMs ? Math.min(endFrame, convertMsToFrame(limitMs)) : endFrame
   return { frameCount, durationMs: Math.round(convertFrameToUs(frameCount, fps) / 1000) }
 }
 

@@ -11,8 +11,8 @@ import { selectAllTakes, selectClipEntries, selectTakeById, selectTakesOldestFir
 
 const TOMBSTONE_FORMAT = { version: 1, schema: defineLiteral(true) }
 const getTombstoneKey = (takeId) => `deleted-take/${takeId}`
-const DELETED_NUMBER_KEY = 'highest-deleted-take-number'
-const DELETED_NUMBER_FORMAT = { version: 1, schema: COUNT_SCHEMA }
+const HIGHEST_NUMBER_KEY = 'highest-take-number'
+const HIGHEST_NUMBER_FORMAT = { version: 1, schema: COUNT_SCHEMA }
 const mapValues = (object, mapValue) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]))
 
@@ -22,7 +22,7 @@ export const TAKE_COLLECTION =
 /** `collection` is the persisted collection of TAKE_COLLECTION. */
 export function createTakesController ({ store, mediaStore, recordStore, collection, notices }) {
   const getTake = (takeId) => selectTakeById(store.getState(), takeId)
-  let highestDeletedNumber = 0
+  let highestNumber = 0
 
   /** An unknown `takeId` changes nothing. */
   const bindOperation = (operation) => (takeId, argument) => {
@@ -30,6 +30,19 @@ export function createTakesController ({ store, mediaStore, recordStore, collect
     return take ? collection.saveEntity(applyTakeChanges(take, operation(take, argument))) : Promise.resolve(false)
   }
   const writers = mapValues(TAKE_OPERATIONS_BY_PART, (operations) => mapValues(operations, bindOperation))
+
+  /** The number outlasts its take's record, whether the user deletes that or it is lost. */
+  function reserveNumber (number) {
+    highestNumber = Math.max(highestNumber, number)
+    return recordStore.saveRecord(HIGHEST_NUMBER_KEY, HIGHEST_NUMBER_FORMAT, highestNumber)
+  }
+
+  async function createTake (fields) {
+    if (getTake(fields.id)) return collection.flushEntity(fields.id)
+    const isStored = await collection.saveEntity(buildTake(fields))
+    if (isStored) reserveNumber(fields.number).catch(notices.reportError)
+    return isStored
+  }
 
   /** Distinguishes a take that the user deleted from one whose record is unreadable or not yet restored. */
   const isTakeDeleted = async (takeId) =>
@@ -48,8 +61,7 @@ export function createTakesController ({ store, mediaStore, recordStore, collect
       // The files go first: that frees space for the tombstone, and a crash leaves a take that can be deleted again.
       const otherTakes = selectAllTakes(store.getState()).filter(({ id }) => id !== takeId)
       await removeTakeFiles({ mediaStore, take, otherTakes, isTakeDeleted })
-      highestDeletedNumber = Math.max(highestDeletedNumber, take.number)
-      await recordStore.saveRecord(DELETED_NUMBER_KEY, DELETED_NUMBER_FORMAT, highestDeletedNumber)
+      await reserveNumber(take.number)
       await Promise.all([
         recordStore.saveRecord(getTombstoneKey(takeId), TOMBSTONE_FORMAT, true),
         collection.removeEntity(takeId)
@@ -62,7 +74,7 @@ export function createTakesController ({ store, mediaStore, recordStore, collect
   return {
     async initialize () {
       await collection.loadEntities()
-      highestDeletedNumber = await recordStore.loadRecord(DELETED_NUMBER_KEY, DELETED_NUMBER_FORMAT) ?? 0
+      highestNumber = await recordStore.loadRecord(HIGHEST_NUMBER_KEY, HIGHEST_NUMBER_FORMAT) ?? 0
     },
     isTakeDeleted,
     dispose: collection.dispose,
@@ -71,13 +83,11 @@ export function createTakesController ({ store, mediaStore, recordStore, collect
     /** For each part in take-parts.js, its operations as `(takeId, argument)`. Each writer goes to one controller. */
     writers,
 
-    createTake: (fields) => getTake(fields.id)
-      ? collection.flushEntity(fields.id)
-      : collection.saveEntity(buildTake(fields)),
+    createTake,
 
     /** A deleted take's number is never used again, because the cameras' files still carry it. */
     getNextTakeNumber: () =>
-      Math.max(highestDeletedNumber, selectTakesOldestFirst(store.getState()).at(-1)?.number ?? 0) + 1,
+      Math.max(highestNumber, selectTakesOldestFirst(store.getState()).at(-1)?.number ?? 0) + 1,
 
     /** The take stops waiting for `slot`. Its proxies are still collected, and join the take when they arrive. */
     continueWithoutCamera: ({ takeId, slot }) => writers.collection.skipCamera(takeId, slot),

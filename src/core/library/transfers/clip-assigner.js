@@ -9,7 +9,7 @@ import { SLOTS } from '#core/foundation/common/slots.js'
 import { findCamera, findClip, listCameraClips } from '#core/library/takes/take.js'
 import { selectClipEntries, selectTakeById } from '#core/library/takes/takes-slice.js'
 
-import { isClipInTake, listLaterPlacements } from './clip-overlap.js'
+import { isClipInTake, listLaterPlacements, mayFollowTake } from './clip-overlap.js'
 import { isReceived } from './incoming-clips.js'
 import { mergeOffer } from './merge-offer.js'
 
@@ -52,7 +52,7 @@ export function createClipAssigner ({ store, takeWriter }) {
     const sourceTakeId = clip.sourceTakeId ?? sourceTake.id
     const placements = listLaterPlacements(store.getState(), { sourceTake, clip })
     const placementsByTake = new Map(placements.map(({ take, placement }) => [take, placement]))
-    const laterEntries = selectClipEntries(store.getState(), clip).filter(({ take }) => take.number > sourceTake.number)
+    const laterEntries = selectClipEntries(store.getState(), clip).filter(({ take }) => mayFollowTake(take, sourceTake))
     let isRefused = false
     for (const take of new Set([...placementsByTake.keys(), ...laterEntries.map((entry) => entry.take)])) {
       const placement = resolvePlacement({ take, clip, computePlacement: () => placementsByTake.get(take) })

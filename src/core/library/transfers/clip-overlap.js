@@ -20,6 +20,9 @@ export const isClipInTake = (take, clip) =>
 export const canOutlastTake = (take, clip) =>
   clip.isAligned === false || getClipEndMs(clip) > (getStopMs(take) ?? -Infinity) + MAX_STOP_DELAY_MS
 
+/** A host that could store nothing of a take uses its number again, and later restores it from a member's copy. */
+export const mayFollowTake = (take, sourceTake) => take.number >= sourceTake.number && take.id !== sourceTake.id
+
 /** Without evidence or a common session, only the host's wall clock at each Roll relates two takes. */
 function estimatePlacement ({ sourceTake, take, clip }) {
   const rollIntervalMs = Date.parse(take.createdAt) - Date.parse(sourceTake.createdAt)
@@ -47,10 +50,11 @@ export function listLaterPlacements (state, { sourceTake, clip }) {
   const placements = []
   if (!canOutlastTake(sourceTake, clip)) return placements
   const takes = selectTakesOldestFirst(state)
-  for (let index = Math.max(0, findFloorIndex(takes, 'number', sourceTake.number)); index < takes.length; index++) {
+  for (let index = findFloorIndex(takes, 'number', sourceTake.number - 1) + 1; index < takes.length; index++) {
     const take = takes[index]
-    if (take.number <= sourceTake.number) continue
+    if (!mayFollowTake(take, sourceTake)) continue
     const placement = placeInLaterTake(state, { sourceTake, take, clip })
+    if (take.number === sourceTake.number && !placement.isAligned) continue
     placements.push({ take, placement })
     if (getClipEndMs({ ...clip, ...placement }) <= 0) break
   }

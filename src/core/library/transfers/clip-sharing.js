@@ -1,10 +1,11 @@
 // On a host: repeats the assignment of stored clips when its inputs change. A clip can so join another take long after
 // its proxy was collected, without its camera.
 
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import { weakMapMemoize } from '@reduxjs/toolkit'
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { findClip } from '#core/library/takes/take.js'
 import { selectClipEntries, selectTakeEntities, selectTakesOldestFirst } from '#core/library/takes/takes-slice.js'
@@ -23,7 +24,8 @@ export function createClipSharing ({ store, assigner }) {
   const disposer = createDisposer()
 
   function reassignClip (clip) {
-    const [entry] = selectClipEntries(store.getState(), clip)
+    const entries = selectClipEntries(store.getState(), clip)
+    const entry = entries.find((other) => !other.clip.sourceTakeId) ?? entries[0]
     if (entry) assigner.shareClip({ sourceTake: entry.take, clip: entry.clip })
   }
 

@@ -1,7 +1,5 @@
 // What a camera owes to its hosts, as pure functions of the state.
 
-import { createSelector } from '@reduxjs/toolkit'
-
 import { estimateProxyBytes } from '#core/capture/camera/data-rates.js'
 import { getRemainderStartMs, listStoredProxies } from '#core/capture/recordings/partial-proxy.js'
 import { selectSpareBytes } from '#core/capture/recordings/recording-space.js'
@@ -9,6 +7,7 @@ import { getProxyPath, isProxyComplete } from '#core/capture/recordings/recordin
 import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
 import { selectDeviceStatus, selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
 import { createSortedSelector } from '#core/foundation/common/entity-changes.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
 import { selectReadBlocker } from '#core/foundation/storage/storage-policy-slice.js'
 
@@ -63,7 +62,8 @@ function describePartialProxy (recording) {
  */
 export function selectOffer (state, recording) {
   const { id, take, status, path, offsetMs, skewPpm, durationMs, width, height, audioGaps, rawTimes, proxy } = recording
-  if (status !== 'damaged' && (!recording.isProxyNeeded || (status === 'recording' && width === 0))) return null
+  const hasNoFrame = status !== 'complete' && width === 0 && !recording.isRebuilt
+  if (status !== 'damaged' && (!recording.isProxyNeeded || hasNoFrame)) return null
   return {
     id,
     take: { id: take.id, number: take.number, createdAt: take.createdAt },

@@ -7,6 +7,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit'
 import { selectIsRecordingInternally } from '#core/capture/recordings/recording-space.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { serializeError } from '#core/foundation/common/app-error.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
@@ -89,7 +90,9 @@ export function createProxyCollector ({
     const removeFiles = () =>
       Promise.all(listProxyFiles(clip).map((file) => removeFile(getPaths({ ...job, file }).proxyPath)))
     // A restart would otherwise download a verified proxy again.
-    await Promise.all(listEntries(job).map(({ take }) => flushTake(take.id)))
+    if ((await Promise.all(listEntries(job).map(({ take }) => flushTake(take.id)))).includes(false)) {
+      throw new AppError('storage/write-failed', `a take of clip ${clip.id} is not stored, so its proxy is not remuxed`)
+    }
     try {
       const changes = await remuxFiles(job)
       await (isPending(job) ? updateFile(job, changes) : removeFiles())

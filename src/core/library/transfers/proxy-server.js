@@ -4,6 +4,7 @@
 import { getProxyPath, isProxyComplete } from '#core/capture/recordings/recording.js'
 import { selectActiveRecording, selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
 import { selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
+import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
 import { isSameJson } from '#core/foundation/common/json.js'
@@ -16,8 +17,9 @@ import {
   selectCameraActivity, selectEncoderBlocker, selectOffer, selectRecordingsOldestFirst, selectUnsentRecordings
 } from './outgoing-clips.js'
 import { createPeerRequestQueue } from './peer-request-queue.js'
+import { createTakeLookup, selectFoundTake, selectHostlessRecordings } from './take-lookup.js'
 import { MAX_LISTED_CLIP_COUNT } from './transfer-message-types.js'
-import { selectCanCarryProxy, selectTranscodes } from './transfers-slice.js'
+import { selectCanCarryProxy, selectTranscodes, selectTransports } from './transfers-slice.js'
 
 const findProxy = (recording, proxyId) =>
   [recording?.partialProxy, recording?.proxy].find((proxy) => proxy?.id === proxyId)
@@ -26,6 +28,7 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
   const disposer = createDisposer()
   /** `{ log, activity }`. `activity` is what the host was last told, or null if it has not asked. */
   const hostsById = new Map()
+  const takeLookup = createTakeLookup({ store, commands, library })
   const changeNotifications = createPeerRequestQueue({
     store,
     clock,
@@ -73,6 +76,8 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
     const isForPeer = (recording) => recording?.take?.hostDeviceId === deviceId
     const listTakeRecordings = (takeId) =>
       selectAllRecordings(store.getState()).filter(({ take }) => take?.id === takeId)
+    // First, or the host would take a clip whose recording is not yet identified for a deleted one.
+    await takeLookup.findTakes(deviceId)
     await Promise.all([
       ...releasedClipIds.map(library.getRecording).filter(isForPeer)
         .map((recording) => setProxyNeeded(recording, false)),
@@ -95,14 +100,27 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
 
   // The host may have restarted, and then knows of no offer.
   function handlePeerConnected ({ deviceId }) {
-    if (hostsById.get(deviceId)?.log.isEmpty() === false) changeNotifications.enqueueRequest(deviceId)
+    takeLookup.resetPeer(deviceId)
+    const hasOffer = hostsById.get(deviceId)?.log.isEmpty() === false
+    if (hasOffer || selectHostlessRecordings(store.getState()).length > 0) changeNotifications.enqueueRequest(deviceId)
+  }
+
+  function announceHostlessRecordings () {
+    const state = store.getState()
+    if (selectHostlessRecordings(state).length === 0) return
+    for (const deviceId of [selectLocalDeviceId(state), ...Object.keys(selectTransports(state))]) {
+      changeNotifications.enqueueRequest(deviceId)
+    }
   }
 
   disposer.add(
     changeNotifications.dispose,
     createFileSender({ hub, clock, crypto, mediaStore, resolveSource }).dispose,
     commands.onCommand('transfer/list-clips', handleListRequest),
+    commands.onCommand('transfer/find-take', ({ peer: { deviceId }, body: { number } }) =>
+      selectFoundTake(store.getState(), { deviceId, number })),
     hub.onPeerConnected(handlePeerConnected),
+    subscribeToSelector(store, selectHostlessRecordings, announceHostlessRecordings),
     subscribeToEntities(store, (state) => state.recordings.entities, (recording, previousRecording) => {
       refreshOffer(recording ?? previousRecording)
       refreshActivities()
@@ -115,5 +133,6 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
     subscribeToSelector(store, selectEncoderBlocker, refreshActivities)
   )
   selectRecordingsOldestFirst(store.getState()).forEach(refreshOffer)
+  announceHostlessRecordings()
   return { dispose: disposer.dispose }
 }

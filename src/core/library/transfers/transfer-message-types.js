@@ -9,6 +9,8 @@ import {
   definePattern, defineString, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { FINGERPRINT_SCHEMA } from '#core/foundation/storage/file-fingerprint.js'
+import { MAX_DESCRIBED_CLIP_COUNT } from '#core/library/takes/clip-fields.js'
+import { TAKE_FPS_SCHEMA } from '#core/library/takes/take-format.js'
 
 export const MAX_LISTED_CLIP_COUNT = 16
 export const MAX_REQUEST_ID_COUNT = 32
@@ -52,7 +54,29 @@ const OFFER_SCHEMA = defineObject({
   })
 })
 
+const FOUND_TAKE_SCHEMA = defineObject({
+  take: defineNullable(defineObject({
+    ...OFFER_SCHEMA.entries.take.entries, slot: SLOT_SCHEMA, fps: TAKE_FPS_SCHEMA, startTC: COUNT_SCHEMA
+  })),
+  clips: defineArray(defineObject({
+    id: UUID_SCHEMA,
+    fullFilePath: defineString(128),
+    offsetMs: CLIP_TIMING_PROPERTIES.offsetMs,
+    skewPpm: CLIP_TIMING_PROPERTIES.skewPpm,
+    hasExternalMic: BOOLEAN_SCHEMA,
+    isProxyNeeded: BOOLEAN_SCHEMA
+  }, { rawTimes: RAW_TIMES_SCHEMA }), MAX_DESCRIBED_CLIP_COUNT)
+})
+
 export const TRANSFER_MESSAGE_TYPES = {
+  'transfer/find-take': {
+    channel: 'control',
+    senders: PHONE_ROLES,
+    isCommand: true,
+    maxBodyBytes: 48_000,
+    schema: defineObject({ number: COUNT_SCHEMA }),
+    resultSchema: FOUND_TAKE_SCHEMA
+  },
   'transfer/list-clips': {
     channel: 'control',
     senders: PHONE_ROLES,

@@ -100,6 +100,7 @@ export function createPeerConnection ({
     agreement,
     canCarryType: (type) => agreedTypes.has(type),
     handshakeHash: secureConnection.handshakeHash,
+    localRole: secureConnection.localRole,
     localIdentity,
     /** Null until the first frame arrives. */
     remoteIdentity: null,

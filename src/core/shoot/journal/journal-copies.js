@@ -12,6 +12,8 @@ export function createJournalCopies ({ clock, logger, mediaStore, notices }) {
   const journals = new Map()
 
   return {
+    dispose: journalStore.dispose,
+
     async loadCopies () {
       const files = await mediaStore.list(DIRECTORY)
       const takeIds = files.flatMap(({ path }) => FILE_NAME_PATTERN.exec(path)?.[1] ?? [])

@@ -10,6 +10,7 @@ import { BATCH_SCHEMA } from './journal-schemas.js'
 import { createJournal } from './journal.js'
 
 const LINE_FORMAT = { version: 1, schema: BATCH_SCHEMA }
+const RETRY_DELAY_MS = 1000
 
 export const getHostJournalPath = (takeId) => `${getTakeDirectory(takeId)}/journal.jsonl`
 
@@ -20,8 +21,10 @@ export function createMemoryJournalStore ({ clock }) {
 }
 
 /** @param {(takeId: string) => string} options.getPath */
-export function createJournalStore ({ clock, logger, mediaStore, notices, getPath }) {
+export function createJournalStore ({ clock, logger, mediaStore, notices, getPath, isTakeDeleted }) {
   const queue = createSerialQueue()
+  /** `{ batches, cancelRetry }` for each journal that has unwritten events. */
+  const backlogsByTakeId = new Map()
 
   function mergeLine (journal, line) {
     try {
@@ -32,50 +35,64 @@ export function createJournalStore ({ clock, logger, mediaStore, notices, getPat
     }
   }
 
-  function openJournal (takeId, storedLines = []) {
-    const pendingBatches = []
-    // loading → writable ⇄ failing. Only the first failure in a row is reported.
-    let status = 'loading'
-
-    async function writePendingBatches () {
-      if (pendingBatches.length === 0) return
-      try {
-        const lines = pendingBatches.map((batch) => `\n${encodeRecord(LINE_FORMAT, batch)}`)
-        await mediaStore.append(getPath(takeId), encodeUtf8(lines.join('')))
-        await mediaStore.flush(getPath(takeId))
-        pendingBatches.splice(0, lines.length)
-        status = 'writable'
-      } catch (error) {
-        if (status !== 'failing') notices.reportError(error)
-        status = 'failing'
-      }
+  async function writePendingBatches (takeId) {
+    const backlog = backlogsByTakeId.get(takeId)
+    if (!backlog) return
+    const isRetry = backlog.cancelRetry !== null
+    if (isRetry && await isTakeDeleted?.(takeId)) return removeBacklog(takeId)
+    backlog.cancelRetry?.()
+    try {
+      const lines = backlog.batches.map((batch) => `\n${encodeRecord(LINE_FORMAT, batch)}`)
+      await mediaStore.append(getPath(takeId), encodeUtf8(lines.join('')))
+      await mediaStore.flush(getPath(takeId))
+      backlog.batches.splice(0, lines.length)
+      backlog.cancelRetry = null
+      if (backlog.batches.length === 0) removeBacklog(takeId)
+    } catch (error) {
+      if (!isRetry) notices.reportError(error)
+      backlog.cancelRetry = clock.scheduleTimeout(() => flushEvents(takeId), RETRY_DELAY_MS)
     }
+  }
 
-    /** Resolves once every event is durable, or after reporting a failure. The next call tries again. */
-    const flushEvents = () => queue.enqueueTask(writePendingBatches)
+  /** Resolves once every event is durable, or after a failure. Only the first failure in a row is reported. */
+  const flushEvents = (takeId) => queue.enqueueTask(() => writePendingBatches(takeId))
+
+  function removeBacklog (takeId) {
+    backlogsByTakeId.get(takeId)?.cancelRetry?.()
+    backlogsByTakeId.delete(takeId)
+  }
+
+  function openJournal (takeId, storedLines = []) {
+    let isLoading = true
 
     function handleBatch (batch) {
-      if (status === 'loading') return
-      pendingBatches.push(batch)
-      flushEvents()
+      if (isLoading) return
+      if (!backlogsByTakeId.has(takeId)) backlogsByTakeId.set(takeId, { batches: [], cancelRetry: null })
+      backlogsByTakeId.get(takeId).batches.push(batch)
+      flushEvents(takeId)
     }
 
     const journal = createJournal({ takeId, clock, onBatch: handleBatch })
     for (const line of storedLines) mergeLine(journal, line)
-    status = 'writable'
-    return { ...journal, flushEvents }
+    for (const batch of backlogsByTakeId.get(takeId)?.batches ?? []) journal.mergeBatch(batch)
+    isLoading = false
+    return { ...journal, flushEvents: () => flushEvents(takeId), isStored: () => !backlogsByTakeId.has(takeId) }
   }
 
   return {
     createJournal: (takeId) => openJournal(takeId),
+    dispose: () => [...backlogsByTakeId.keys()].forEach(removeBacklog),
 
-    /** Resolves to an empty journal if the file is absent. */
+    /** Includes the events that are not written yet. Resolves to an empty journal if the take has none. */
     loadJournal: (takeId) => queue.enqueueTask(async () => {
       const isStored = await mediaStore.getSizeBytes(getPath(takeId)) !== null
       const text = isStored ? decodeUtf8(await mediaStore.get(getPath(takeId))) : ''
       return openJournal(takeId, text.split('\n').filter(Boolean))
     }),
 
-    removeJournal: (takeId) => queue.enqueueTask(() => mediaStore.remove(getPath(takeId))).catch(notices.reportError)
+    removeJournal: (takeId) => queue.enqueueTask(() => {
+      removeBacklog(takeId)
+      return mediaStore.remove(getPath(takeId))
+    }).catch(notices.reportError)
   }
 }

@@ -42,7 +42,8 @@ export function createSessionController ({
     selectValue: selectSessionPreferences,
     createUpdateAction: sessionSlice.actions.updatePreferences
   })
-  const hostJournalStore = createJournalStore({ clock, logger, mediaStore, notices, getPath: getHostJournalPath })
+  const hostJournalStore =
+    createJournalStore({ clock, logger, mediaStore, notices, isTakeDeleted, getPath: getHostJournalPath })
   // A solo take has no record with which a file would be deleted, and the checkpoint is enough to resume it.
   const getJournalStore = (role) => isHostRole(role) ? hostJournalStore : createMemoryJournalStore({ clock })
   const journalCopies = createJournalCopies({ clock, logger, mediaStore, notices })
@@ -109,6 +110,7 @@ export function createSessionController ({
   return {
     async initialize () {
       await preferences.loadState()
+      disposer.add(hostJournalStore.dispose, journalCopies.dispose)
       disposer.add(startSessionEffects({ store, haptics, applyTakeFps: camera.applyTakeFps }), lifecycle.dispose)
       // Stored state that fails to load must not prevent a new shoot.
       await journalCopies.loadCopies().catch(notices.reportError)

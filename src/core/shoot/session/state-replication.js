@@ -2,11 +2,16 @@
 // keeps reporting another revision gets the whole state, so every member converges after any loss. A typical patch is
 // a tenth of the whole state, which on BLE would hold up the tally for 100 ms.
 
+import { createDisposer } from '#core/foundation/common/disposer.js'
 import { parseKnownFields } from '#core/foundation/common/schema.js'
+import { canCarryMedia } from '#core/link/peer-hub/connection-selection.js'
 
 import { SHARED_STATE_SCHEMA } from './session-message-types.js'
 import { selectSharedState } from './session-selectors.js'
 import { sessionSlice } from './session-slice.js'
+
+// On BLE, several reports can cross one state. An answer to each would fill the link and delay every camera's start.
+const BLE_RESEND_REPORT_COUNT = 6
 
 const findChangedFields = (previous, next) => Object.fromEntries(
   Object.entries(next).filter(([key, value]) => key !== 'cameras' && value !== previous?.[key]))
@@ -28,7 +33,10 @@ export function applyStatePatch (shared, patch) {
 }
 
 export function createStatePublisher ({ store, hub }) {
+  const disposer = createDisposer()
   const staleRevisions = new Map()
+  /** By device id, the number of reports since the last whole state on this connection. */
+  const reportCounts = new Map()
   let revision = 0
 
   const getShared = () => selectSharedState(store.getState())
@@ -38,11 +46,20 @@ export function createStatePublisher ({ store, hub }) {
     // A single stale report may have crossed a patch in flight.
     const isStalled = body.revision !== revision && body.revision === staleRevisions.get(peer.deviceId)
     staleRevisions.set(peer.deviceId, body.revision === revision ? undefined : body.revision)
-    if (isStalled || body.revision === null) sendState(peer)
+    const reportCount = (reportCounts.get(peer.deviceId) ?? Infinity) + 1
+    const mayBeInFlight = !canCarryMedia(peer.transport) && reportCount < BLE_RESEND_REPORT_COUNT
+    const isDue = (isStalled || body.revision === null) && !mayBeInFlight
+    reportCounts.set(peer.deviceId, isDue ? 0 : reportCount)
+    if (isDue) sendState(peer)
   }
 
+  disposer.add(
+    hub.onMessage('session/report', handleReport),
+    hub.onPeerConnected(({ deviceId }) => { reportCounts.delete(deviceId) })
+  )
+
   return {
-    dispose: hub.onMessage('session/report', handleReport),
+    dispose: disposer.dispose,
 
     publishState (shared) {
       const patch = createStatePatch(getShared(), shared)

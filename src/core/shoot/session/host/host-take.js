@@ -101,9 +101,7 @@ export function createHostTake ({
     const { status, header } = state
     // An interruption restarts the limit timer, which has then ended the take already.
     if (status === 'idle') return
-    // Members may have recorded up to the limit without their host, so only a solo take ends with its footage.
-    if (header.hostRole !== 'camera') state = { status: 'rolling', header }
-    else if (status === 'interrupted') notices.showLongNotice('session/take-closed', { number: header.number })
+    if (status === 'interrupted') notices.showLongNotice('session/take-closed', { number: header.number })
     stopTake()
   }
 

@@ -78,6 +78,7 @@ export function createPastTakes ({ store, hub, notices, isTakeDeleted, takeRecor
         const canResume = !record || (record.isStopUnknown && isRecording)
         if (journal.getTake() && canResume && adoptTake(journal)) return
         await closeTake(journal)
+        if (!journal.isStored()) return
       }
       hub.sendMessage(deviceId, 'session/release', { takeId })
     }),

@@ -22,6 +22,7 @@ export function createTakeRecords ({ store, createTake, takeWriter }) {
     markers,
     switches: listSwitches(lastSwitch),
     durationUs: stopUs === null ? null : stopUs - header.startUs,
+    limitMs: header.limitMs,
     hostClock: getHostClock({ header, boots })
   })
 
