@@ -14,6 +14,8 @@ const DISCOVERY_INTERVAL_MS = 1000
 const RADIO_STATE = { bluetooth: 'on', wifi: 'on' }
 
 const DEFAULT_CONDITIONS = {
+  /** Of the connections that open from now on. */
+  transport: 'wifi',
   /** One way. A number, or a function of `{ source, destination, bytes }`. */
   delayMs: 2,
   /** Each message takes up to this much longer. */
@@ -27,7 +29,7 @@ const DEFAULT_CONDITIONS = {
 
 const resolveCondition = (condition, message) => typeof condition === 'function' ? condition(message) : condition
 
-export function createFakeNetwork ({ time, random = createSeededRandom(1), transport = 'wifi', ...initialConditions }) {
+export function createFakeNetwork ({ time, random = createSeededRandom(1), ...initialConditions }) {
   const conditions = { ...DEFAULT_CONDITIONS, ...initialConditions }
   const bytesEmitter = createEmitter()
   const nodes = new Map()
@@ -46,7 +48,7 @@ export function createFakeNetwork ({ time, random = createSeededRandom(1), trans
     const isReachable = () => pair.every(isOnline)
     const ends = createFakeConnectionPair({
       time,
-      transport,
+      transport: conditions.transport,
       isReachable,
       clocks: pair.map(({ clock }) => clock),
       getTransitUs (sourceIndex, bytes) {
@@ -64,7 +66,7 @@ export function createFakeNetwork ({ time, random = createSeededRandom(1), trans
   }
 
   function createLink ({ clock }) {
-    const address = `fake-${transport}-${nodes.size + 1}`
+    const address = `fake-${conditions.transport}-${nodes.size + 1}`
     const node = { clock, isInRange: true, isSuspended: false, listener: null, sockets: [], scans: new Set() }
     nodes.set(address, node)
 
