@@ -19,6 +19,7 @@ import { createNoticesController } from './foundation/notices/notices-controller
 import { createRecordStore } from './foundation/storage/record-store.js'
 import { createCopiesController } from './library/copies/copies-controller.js'
 import { createDesktopAccessController } from './library/desktop-access/desktop-access-controller.js'
+import { createProjectsController } from './library/projects/projects-controller.js'
 import { selectClipFields } from './library/takes/clip-fields.js'
 import { createTakePlacementController } from './library/takes/take-placement.js'
 import { createTakeRecoveryController } from './library/takes/take-recovery.js'
@@ -154,6 +155,7 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
   // library
   const takeCollection = createVaultCollection({ store, clock, recordStore, notices, definition: TAKE_COLLECTION })
   const takes = createTakesController({ store, mediaStore, recordStore, collection: takeCollection, notices })
+  const projects = createProjectsController({ store, clock, crypto, recordStore, notices })
   const takePlacement = createTakePlacementController({ store, takeWriter: takes.writers.placement })
   const takeRecovery = createTakeRecoveryController({
     store,
@@ -301,6 +303,7 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
     route,
     linkStatus,
     takes,
+    projects,
     camera,
     luts,
     monitoring,

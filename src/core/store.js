@@ -16,6 +16,7 @@ import { createSubscriptionRunner } from './foundation/common/store-subscription
 import { noticesSlice } from './foundation/notices/notices-slice.js'
 import { storagePolicySlice } from './foundation/storage/storage-policy-slice.js'
 import { desktopAccessSlice } from './library/desktop-access/desktop-access-slice.js'
+import { projectsSlice } from './library/projects/projects-slice.js'
 import { takesSlice } from './library/takes/takes-slice.js'
 import { transfersSlice } from './library/transfers/transfers-slice.js'
 import { vaultSlice } from './library/vault/vault-slice.js'
@@ -44,6 +45,7 @@ const reducer = combineSlices(
   noticesSlice,
   pairingSlice,
   photosSlice,
+  projectsSlice,
   recordingsSlice,
   routeSlice,
   sessionSlice,

@@ -1,11 +1,14 @@
 // The takes, editor and export controllers on fakes, holding one take.
 
+import { randomBytes } from 'node:crypto'
+
 import { createEditorController } from '#core/editing/editor/editor-controller.js'
 import { selectTimeline } from '#core/editing/editor/editor-selectors.js'
 import { createExportController } from '#core/editing/export/export-controller.js'
 import { createNoticesController } from '#core/foundation/notices/notices-controller.js'
 import { createPersistedCollection } from '#core/foundation/storage/persisted-collection.js'
 import { createRecordStore } from '#core/foundation/storage/record-store.js'
+import { createProjectsController } from '#core/library/projects/projects-controller.js'
 import { createTakesController, TAKE_COLLECTION } from '#core/library/takes/takes-controller.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 import { createStore } from '#core/store.js'
@@ -41,7 +44,10 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
   const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: notices.reportError })
   const collection = createPersistedCollection({ store, clock, recordStore, notices, ...TAKE_COLLECTION })
   const takes = createTakesController({ store, mediaStore, recordStore, collection, notices })
+  const crypto = { getRandomBytes: randomBytes }
+  const projects = createProjectsController({ store, clock, crypto, recordStore, notices })
   await takes.initialize()
+  await projects.initialize()
   await takes.createTake(take)
   const getTake = () => selectTakeById(store.getState(), take.id)
   const { audio, documentPicker, logger, photoLibrary, shareSheet, system, transcoder } = services
@@ -51,6 +57,7 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
     services,
     store,
     takes,
+    projects,
     editor: createEditorController({
       store,
       audio,

@@ -1,4 +1,4 @@
-import { formatBytes } from './format.js'
+import { formatBytes, formatFps } from './format.js'
 
 export const EDITOR_TEXTS = {
   'editor/no-picture': ({ slot }) => ({
@@ -6,11 +6,22 @@ export const EDITOR_TEXTS = {
     title: `Camera ${slot} has no picture here`,
     message: 'Choose another camera, or move to a part that it recorded.'
   }),
-  'editor/empty-edit': {
+  'editor/empty-edit': ({ number }) => ({
     tone: 'info',
-    title: 'That would delete the whole video',
-    message: 'Split it or select a range first, then delete that part.'
-  },
+    title: `That would delete the whole of take ${number}`,
+    message: 'Split it or select a shorter range, then delete that part.'
+  }),
+  'projects/take-not-ready': ({ number }) => ({
+    tone: 'info',
+    title: `Take ${number} cannot be joined yet`,
+    message: 'It has no video to edit. Open it to see what it is waiting for, or join the others.'
+  }),
+  'projects/frame-rates-differ': ({ number, fps, otherNumber, otherFps }) => ({
+    tone: 'warning',
+    title: 'These takes have different frame rates',
+    message: `Take ${number} is ${formatFps(fps)} fps and take ${otherNumber} is ${formatFps(otherFps)} fps. ` +
+      'A video has one rate, so choose takes that share it.'
+  }),
   'editor/player-failed': ({ slot }) => ({
     title: `Camera ${slot} cannot play`,
     message: 'Reopen the take, or tap Export to check its copy.'

@@ -9,14 +9,61 @@ import { listAudioSources } from './audio-sources.js'
  * @property {number} endFrame
  * @property {number} outputStartFrame
  * @property {number} gain 1 for video.
+ *
+ * @typedef {object} ClipRuns
+ * @property {number} fps
+ * @property {number} frameCount Output frames.
+ * @property {boolean} isMix
+ * @property {ClipRun[]} videoRuns In order of their start, as `audioRuns` are.
+ * @property {ClipRun[]} audioRuns Those of a mix overlap.
  */
 
 const createRun = ({ startFrame, endFrame, outputStartFrame }, placement, gain) =>
   ({ placement, startFrame, endFrame, outputStartFrame, gain })
 
-/** @returns {{ videoRuns: ClipRun[], audioRuns: ClipRun[] }} In order of their start. The runs of a mix overlap. */
-export const listClipRuns = (timeline, audioSettings) =>
-  ({ videoRuns: listVideoRuns(timeline), audioRuns: listAudioRuns(timeline, audioSettings) })
+/** @returns {ClipRuns} */
+export const listClipRuns = (timeline, audioSettings) => ({
+  fps: timeline.fps,
+  frameCount: timeline.frameCount,
+  isMix: audioSettings.soundMode === 'mix',
+  videoRuns: listVideoRuns(timeline),
+  audioRuns: listAudioRuns(timeline, audioSettings)
+})
+
+/** Lays the ClipRuns of several takes end to end. @returns {ClipRuns} */
+export const joinClipRuns = (takeRuns) => takeRuns.reduce((joined, next) => {
+  const shiftRun = (run) => ({ ...run, outputStartFrame: run.outputStartFrame + joined.frameCount })
+  return {
+    ...joined,
+    frameCount: joined.frameCount + next.frameCount,
+    isMix: joined.isMix || next.isMix,
+    videoRuns: joined.videoRuns.concat(next.videoRuns.map(shiftRun)),
+    audioRuns: joined.audioRuns.concat(next.audioRuns.map(shiftRun))
+  }
+})
+
+/**
+ * Returns the part of `runs` in `range`, moved to output frame 0.
+ *
+ * @param {{ startFrame: number, endFrame: number } | null} range In output frames. Null keeps everything.
+ * @returns {ClipRuns}
+ */
+export function sliceClipRuns (runs, range) {
+  if (!range) return runs
+  function sliceRun (run) {
+    const offset = run.startFrame - run.outputStartFrame
+    const startFrame = Math.max(run.startFrame, range.startFrame + offset)
+    const endFrame = Math.min(run.endFrame, range.endFrame + offset)
+    const outputStartFrame = startFrame - offset - range.startFrame
+    return startFrame < endFrame ? { ...run, startFrame, endFrame, outputStartFrame } : []
+  }
+  return {
+    ...runs,
+    frameCount: Math.max(0, Math.min(range.endFrame, runs.frameCount) - range.startFrame),
+    videoRuns: runs.videoRuns.flatMap(sliceRun),
+    audioRuns: runs.audioRuns.flatMap(sliceRun)
+  }
+}
 
 function listVideoRuns ({ spans }) {
   const runs = []

@@ -1,36 +1,68 @@
-// What the Editor derives from a take. The timeline and the render plan are rebuilt only when their inputs change.
+// What the Editor derives from takes. A timeline and a render plan are rebuilt only when their inputs change.
 
-import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit'
+import { createSelectorCreator, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
 
 import { buildRenderPlan } from '#core/editing/render-plan/render-plan.js'
+import { listPlacedClips } from '#core/library/takes/placed-clips.js'
 
+import { joinClipRuns, listClipRuns } from './clip-runs.js'
+import { joinTimelines } from './joined-timeline.js'
 import { buildTimeline } from './timeline.js'
-
-const MAX_UNDO_STEP_COUNT = 50
-
-export const canUndoEdit = ({ edits, redoEdits }) => edits.length > 0 && redoEdits.length < MAX_UNDO_STEP_COUNT
-export const canRedoEdit = ({ redoEdits }) => redoEdits.length > 0
 
 // One cached result: the default cache would keep the timeline and plan of every take that was ever opened.
 const createSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize })
 const selectFields = (...names) => names.map((name) => (take) => take[name])
 const hasSameItems = (left, right) => left.length === right.length && left.every((item, index) => item === right[index])
+const listPlayableClips = (take) => listPlacedClips(take).filter(({ proxyPath }) => proxyPath)
 
-// The result keeps its identity while another proxy is still arriving.
-export const selectPlayableClips = createSelector(
-  selectFields('clips'),
-  (clips) => clips.filter(({ proxyPath }) => proxyPath),
-  { memoizeOptions: { resultEqualityCheck: hasSameItems } }
-)
+function createTakeSelectors (takeId) {
+  // The result keeps its identity while another proxy is still arriving.
+  const selectClips = createSelector(
+    selectFields('clips', 'clipOffsets'),
+    (clips, clipOffsets) => listPlayableClips({ clips, clipOffsets }),
+    { memoizeOptions: { resultEqualityCheck: hasSameItems } }
+  )
+  const selectTimeline = createSelector(
+    [selectClips, ...selectFields('switches', 'edits', 'fps', 'frameCount', 'initialSlot')],
+    (clips, switches, edits, fps, frameCount, initialSlot) =>
+      buildTimeline({ id: takeId, clips, switches, edits, fps, frameCount, initialSlot })
+  )
+  const selectRuns = createSelector(
+    [selectTimeline, selectClips, ...selectFields('mixLevels', 'soundMode', 'soundCameraSlot')],
+    (timeline, clips, mixLevels, soundMode, soundCameraSlot) =>
+      listClipRuns(timeline, { clips, mixLevels, soundMode, soundCameraSlot })
+  )
+  return { selectClips, selectTimeline, selectRuns }
+}
 
-export const selectTimeline = createSelector(
-  [selectPlayableClips, ...selectFields('switches', 'edits', 'fps', 'frameCount', 'initialSlot')],
-  (clips, switches, edits, fps, frameCount, initialSlot) =>
-    buildTimeline({ clips, switches, edits, fps, frameCount, initialSlot })
-)
+// Holds the takes of the latest composition only.
+let selectorsByTakeId = new Map()
 
-export const selectRenderPlan = createSelector(
-  [selectTimeline, selectPlayableClips, ...selectFields('mixLevels', 'soundMode', 'soundCameraSlot', 'orientation')],
-  (timeline, clips, mixLevels, soundMode, soundCameraSlot, orientation) =>
-    buildRenderPlan({ timeline, orientation, audioSettings: { clips, mixLevels, soundMode, soundCameraSlot } })
-)
+function selectForEachTake (takes, selectorName) {
+  if (takes.some(({ id }) => !selectorsByTakeId.has(id))) {
+    selectorsByTakeId = new Map(takes.map(({ id }) => [id, selectorsByTakeId.get(id) ?? createTakeSelectors(id)]))
+  }
+  return takes.map((take) => selectorsByTakeId.get(take.id)[selectorName](take))
+}
+
+const memoizeByItems = (compute) => lruMemoize(compute, hasSameItems)
+const joinTimelinesOnce = memoizeByItems(joinTimelines)
+const joinClipRunsOnce = memoizeByItems(joinClipRuns)
+const buildRenderPlanOnce = lruMemoize((runs, orientation) => buildRenderPlan({ runs, orientation }))
+
+export const selectJoinedTimeline = (takes) => joinTimelinesOnce(selectForEachTake(takes, 'selectTimeline'))
+export const selectClipRuns = (takes) => joinClipRunsOnce(selectForEachTake(takes, 'selectRuns'))
+export const selectJoinedPlan = (takes) => buildRenderPlanOnce(selectClipRuns(takes), takes[0].orientation)
+
+export const selectPlayableClips = (take) => selectForEachTake([take], 'selectClips')[0]
+export const selectTimeline = (take) => selectForEachTake([take], 'selectTimeline')[0]
+export const selectRenderPlan = (take) => selectJoinedPlan([take])
+
+/**
+ * For lists, which must neither keep a timeline for each take nor evict the Editor's.
+ * Returns the edited `frameCount`, and the `firstSpan` if there is one.
+ */
+export const selectEditSummary = weakMapMemoize((take) => {
+  const { frameCount, spans } = buildTimeline({ ...take, clips: listPlayableClips(take) })
+  return { frameCount, firstSpan: spans[0] }
+})

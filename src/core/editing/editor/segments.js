@@ -1,10 +1,9 @@
 // Turns a take's live switches and later edits into the ranges that remain, each with its chosen slot.
-// All frames are take frames, and ends are exclusive. Nothing restores a removed frame but dropping its edit.
+// All frames are take frames, and ends are exclusive. A removed frame keeps its slot, so `restore` brings that back.
 
-import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
 import { EDIT_TYPES } from '#core/library/takes/take-format.js'
 
-const REMOVED_SLOT = null
+import { createRangeList } from './range-list.js'
 
 /**
  * Adjacent ranges of one slot are one segment unless a `cut` divides them. Of several switches on one frame the last
@@ -18,26 +17,10 @@ export function buildSegments ({ frameCount, initialSlot, switches = [], edits =
   }
   edits.forEach(assertValidEdit)
 
-  const slotChanges = [...switches].sort((left, right) => left.atFrame - right.atFrame)
-  const openingChange = slotChanges.splice(0, findFloorIndex(slotChanges, 'atFrame', 0) + 1).at(-1)
-  slotChanges.unshift({ atFrame: 0, slot: openingChange?.slot ?? initialSlot })
-
-  const cutFrames = new Set()
-  const removals = []
-  for (const edit of edits) {
-    if (edit.type === 'reswitch') assignSlot(slotChanges, edit, edit.slot)
-    else if (edit.type === 'cut') cutFrames.add(edit.startFrame).add(edit.endFrame)
-    else removals.push(edit)
-  }
-  for (const removal of removals) assignSlot(slotChanges, removal, REMOVED_SLOT)
-  for (const atFrame of cutFrames) {
-    const index = findFloorIndex(slotChanges, 'atFrame', atFrame)
-    if (index >= 0) slotChanges.splice(index + 1, 0, { atFrame, slot: slotChanges[index].slot })
-  }
-
-  slotChanges.length = findFloorIndex(slotChanges, 'atFrame', frameCount) + 1
-  slotChanges.push({ atFrame: frameCount, slot: REMOVED_SLOT })
-  return collectSegments(slotChanges, cutFrames)
+  const ranges = createRangeList(frameCount)
+  applySwitches(ranges, initialSlot, switches)
+  for (const edit of edits) applyEdit(ranges, edit)
+  return collectSegments(ranges)
 }
 
 function assertValidEdit (edit, index) {
@@ -46,29 +29,40 @@ function assertValidEdit (edit, index) {
   throw new RangeError(`edits[${index}] ${JSON.stringify(edit)} is not an EditOp`)
 }
 
-function assignSlot (slotChanges, { startFrame, endFrame }, slot) {
-  const atFrame = Math.max(0, startFrame)
-  if (atFrame >= endFrame) return
-  const lastIndex = findFloorIndex(slotChanges, 'atFrame', endFrame)
-  let firstIndex = lastIndex + 1
-  while (firstIndex > 0 && slotChanges[firstIndex - 1].atFrame >= atFrame) firstIndex--
-  const closingChange = { atFrame: endFrame, slot: slotChanges[lastIndex].slot }
-  slotChanges.splice(firstIndex, lastIndex + 1 - firstIndex, { atFrame, slot }, closingChange)
+function applySwitches ({ firstNode, insertBoundary }, initialSlot, switches) {
+  let openingSwitch = { atFrame: -Infinity, slot: initialSlot }
+  for (let index = 0; index < switches.length; index++) {
+    const change = switches[index]
+    if (change.atFrame > 0) insertBoundary(change.atFrame).slot = change.slot
+    else if (change.atFrame >= openingSwitch.atFrame) openingSwitch = change
+  }
+  firstNode.slot = openingSwitch.slot
+  for (let node = firstNode; node.next; node = node.next) node.next.slot ??= node.slot
 }
 
-function collectSegments (slotChanges, cutFrames) {
+function applyEdit ({ insertBoundary }, { type, startFrame, endFrame, slot, switches, replacedCutFrame }) {
+  if (replacedCutFrame !== undefined) insertBoundary(replacedCutFrame).isSplit = false
+  let node = insertBoundary(startFrame)
+  const endNode = insertBoundary(endFrame)
+  if (type === 'cut') {
+    node.isSplit = endNode.isSplit = true
+    return
+  }
+  const slotsByNode = switches && new Map(switches.map((change) => [insertBoundary(change.atFrame), change.slot]))
+  for (; node.startFrame < endNode.startFrame; node = node.next) {
+    if (type === 'reswitch') node.slot = slot = slotsByNode?.get(node) ?? slot
+    else node.isRemoved = type !== 'restore'
+  }
+}
+
+function collectSegments ({ firstNode }) {
   const segments = []
-  let previous = null
-  for (let index = 1; index < slotChanges.length; index++) {
-    const { atFrame: startFrame, slot } = slotChanges[index - 1]
-    const endFrame = slotChanges[index].atFrame
-    if (slot === REMOVED_SLOT || startFrame === endFrame) continue
-    if (previous?.slot === slot && previous.endFrame === startFrame && !cutFrames.has(startFrame)) {
-      previous.endFrame = endFrame
-    } else {
-      previous = { slot, startFrame, endFrame }
-      segments.push(previous)
-    }
+  let segment = null
+  for (let node = firstNode; node.next; node = node.next) {
+    const endFrame = node.next.startFrame
+    if (node.isRemoved) segment = null
+    else if (segment?.slot === node.slot && !node.isSplit) segment.endFrame = endFrame
+    else segments.push(segment = { slot: node.slot, startFrame: node.startFrame, endFrame })
   }
   return segments
 }

@@ -8,11 +8,14 @@ import { buildSegments } from './segments.js'
 
 /**
  * @typedef {object} Timeline
+ * @property {string} takeId
  * @property {number} fps
  * @property {number} frameCount Output frames.
  * @property {number} switchCount Changes of chosen slot.
  * @property {Segment[]} segments
  * @property {Span[]} spans The segments, divided wherever a clip starts or ends.
+ * @property {{ takeId: string, startFrame: number, endFrame: number, outputFrame: number }[]} removals The ranges of
+ *   take frames that edits removed. `outputFrame` follows the range.
  *
  * @typedef {object} Segment
  * @property {number} slot The chosen slot.
@@ -27,18 +30,27 @@ import { buildSegments } from './segments.js'
  */
 
 /** `clips` are those whose media is at hand. @returns {Timeline} */
-export function buildTimeline ({ clips, fps, frameCount, initialSlot, switches, edits }) {
+export function buildTimeline ({ id: takeId, clips, fps, frameCount, initialSlot, switches, edits }) {
   const takeSegments = buildSegments({ frameCount, initialSlot, switches, edits })
   const coverage = buildCoverage({ clips, fps, frameCount, initialSlot: takeSegments[0]?.slot })
   const segments = []
   const spans = []
+  const removals = []
+  let previousEndFrame = 0
   let outputFrame = 0
   let coverageIndex = 0
   let switchCount = 0
   let previousSlot = null
 
+  function addRemoval (endFrame) {
+    if (removals.at(-1)?.outputFrame === outputFrame) removals.at(-1).endFrame = endFrame
+    else removals.push({ takeId, startFrame: previousEndFrame, endFrame, outputFrame })
+  }
+
   for (const segment of takeSegments) {
     const { slot, startFrame, endFrame } = segment
+    if (startFrame > previousEndFrame) addRemoval(startFrame)
+    previousEndFrame = endFrame
     const outputStartFrame = outputFrame
     let span = null
     while (coverage[coverageIndex]?.endFrame <= startFrame) coverageIndex++
@@ -53,7 +65,8 @@ export function buildTimeline ({ clips, fps, frameCount, initialSlot, switches, 
     const isWholeSpan = span.startFrame === startFrame && span.endFrame === endFrame
     segments.push(isWholeSpan ? span : { ...segment, outputStartFrame, outputEndFrame: outputFrame })
   }
-  return { fps, frameCount: outputFrame, switchCount, segments, spans }
+  if (frameCount > previousEndFrame) addRemoval(frameCount)
+  return { takeId, fps, frameCount: outputFrame, switchCount, segments, spans, removals }
 }
 
 function createSpan (segment, range, outputStartFrame) {

@@ -1,7 +1,7 @@
 // Plays a render plan: the audio is the clock, and muted video follows it. The state bypasses the store, so a running
 // playhead repaints only the views that read it.
 
-import { convertToOutputFrame, convertToTakeFrame } from '#core/editing/editor/timeline.js'
+import { mapOutputFrame } from '#core/editing/editor/joined-timeline.js'
 import { getSamplesPerFrame } from '#core/editing/render-plan/audio-plan.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createEmitter } from '#core/foundation/common/emitter.js'
@@ -84,7 +84,7 @@ export function createPlayback ({ audio, clock, logger, system, transcoder, fps,
     /** The playhead keeps its take frame, or moves to the next that remains. Unchanged audio plays on unbroken. */
     loadEdit (edit) {
       const { isPlaying } = state
-      const frame = timeline ? convertToOutputFrame(edit.timeline, convertToTakeFrame(timeline, state.frame)) : 0
+      const frame = timeline ? mapOutputFrame(timeline, edit.timeline, state.frame) : 0
       const canContinue = isPlaying && isSameJson(edit.plan.audio, plan.audio)
       timeline = edit.timeline
       plan = edit.plan

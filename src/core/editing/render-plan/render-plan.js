@@ -1,7 +1,6 @@
 // Builds the render plan (services/transcoder.js) that both playback and export run.
 
 import { getProxyFile } from '#core/editing/editor/clip-placement.js'
-import { listClipRuns } from '#core/editing/editor/clip-runs.js'
 import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
 import { convertFrameToUs, getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
@@ -10,11 +9,10 @@ import { buildAudioPlan } from './audio-plan.js'
 export const OUTPUT_SIZES = { landscape: { width: 1920, height: 1080 }, portrait: { width: 1080, height: 1920 } }
 
 /** @returns {import('#core/foundation/services/transcoder.js').RenderPlan} */
-export function buildRenderPlan ({ timeline, orientation, audioSettings }) {
-  const { fps, frameCount } = timeline
+export function buildRenderPlan ({ runs, orientation }) {
+  const { fps, frameCount, isMix, videoRuns, audioRuns } = runs
   const size = OUTPUT_SIZES[orientation]
   const { numerator, denominator } = getFrameRate(fps)
-  const { videoRuns, audioRuns } = listClipRuns(timeline, audioSettings)
 
   return {
     durationUs: convertFrameToUs(frameCount, fps),
@@ -26,7 +24,7 @@ export function buildRenderPlan ({ timeline, orientation, audioSettings }) {
       keyFrameIntervalSeconds: 2,
       items: buildVideoItems(videoRuns, size)
     },
-    audio: buildAudioPlan({ runs: audioRuns, fps, frameCount, isMix: audioSettings.soundMode === 'mix' })
+    audio: buildAudioPlan({ runs: audioRuns, fps, frameCount, isMix })
   }
 }
 

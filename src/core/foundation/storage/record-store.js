@@ -5,6 +5,8 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { findSchemaViolation, replaceInvalidParts } from '#core/foundation/common/schema.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 
+import { findRecordViolation } from './record-validation.js'
+
 /**
  * @typedef {object} RecordFormat
  * @property {number} version
@@ -15,7 +17,7 @@ import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 
 /** Throws a TypeError for data that `decodeRecord` would refuse, so that it never replaces a readable record. */
 export function encodeRecord (format, data) {
-  const violation = findSchemaViolation(format.schema, data)
+  const violation = findRecordViolation(format.schema, data)
   if (violation) throw new TypeError(`record of formatVersion ${format.version} is invalid: ${violation}`)
   return JSON.stringify({ formatVersion: format.version, data })
 }

@@ -6,6 +6,7 @@ import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineNullable, defineObject, definePattern, SLOT_SCHEMA,
   STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
+import { listPlacedClips } from '#core/library/takes/placed-clips.js'
 import { TAKE_FORMAT } from '#core/library/takes/take-format.js'
 import { CLIP_TIMING_PROPERTIES } from '#core/library/transfers/transfer-message-types.js'
 
@@ -72,8 +73,9 @@ function describeEdit (take) {
     const clips = take.clips.filter((clip) => clip.deviceId === deviceId && !clip.isUnidentified)
     return { slot, deviceId, name, clipIds: isClipListFinal ? clips.map(({ id }) => id) : null }
   })
-  const hasPlacements = take.hostClock || take.clips.some(({ sourceTakeId }) => sourceTakeId)
-  const clipPlacements = hasPlacements ? take.clips.map((clip) => pickDeclared(clip, PLACEMENT_SCHEMA)) : undefined
+  const hasPlacements = take.hostClock || take.clipOffsets || take.clips.some(({ sourceTakeId }) => sourceTakeId)
+  const clipPlacements =
+    hasPlacements ? listPlacedClips(take).map((clip) => pickDeclared(clip, PLACEMENT_SCHEMA)) : undefined
   return pickDeclared({ ...take, cameras, clipPlacements }, EDIT_SCHEMA)
 }
 

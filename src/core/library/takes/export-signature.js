@@ -1,13 +1,19 @@
 // Identifies the state of a take that an export shows, so that a take can tell whether its export is current.
 
+import { listPlacedClips } from './placed-clips.js'
+
 /** Clip positions are rounded to frames, because new clock evidence moves them by less than a viewer can see. */
 export function computeExportSignature (take) {
-  const { fps, frameCount, switches, edits, soundMode, soundCameraSlot, mixLevels, clips } = take
+  const { fps, frameCount, switches, edits, soundMode, soundCameraSlot, mixLevels } = take
+  const clips = listPlacedClips(take)
   return JSON.stringify([
     frameCount,
     switches.length,
-    edits.map(({ type, startFrame, endFrame, slot }) => [type, startFrame, endFrame, slot]),
+    edits.map((edit) => [edit.type, edit.startFrame, edit.endFrame, edit.slot, edit.switches]),
     [soundMode, soundCameraSlot, mixLevels],
     clips.filter(({ proxyPath }) => proxyPath).map(({ id, offsetMs }) => [id, Math.round(offsetMs * fps / 1000)])
   ])
 }
+
+/** For one take, it equals that take's signature. */
+export const computeJoinedSignature = (takes) => takes.map(computeExportSignature).join()

@@ -4,6 +4,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit'
 
 import { sumValues } from '#core/foundation/common/numbers.js'
 
+import { listPlacedClips } from './placed-clips.js'
 import { getClipEndMs, isCameraComplete } from './take.js'
 
 // Cameras never start and stop together, so this much may be absent at each end of a take.
@@ -36,7 +37,7 @@ export const listSlotCoverages = weakMapMemoize((take) =>
   [...new Set(take.cameras.map(({ slot }) => slot))].map((slot) => ({
     slot,
     isPending: take.cameras.some((camera) => camera.slot === slot && !isCameraComplete(take, camera)),
-    ...measureCoverage(take.clips.filter((clip) => clip.slot === slot && clip.proxyPath), take.durationMs)
+    ...measureCoverage(listPlacedClips(take).filter((clip) => clip.slot === slot && clip.proxyPath), take.durationMs)
   })))
 
 export const listCoverageGaps = (take) => listSlotCoverages(take).filter(({ extent }) => extent !== 'full')

@@ -18,11 +18,14 @@ export const ORIENTATION_SCHEMA = defineEnum(['landscape', 'portrait'])
 export const MARKER_SOURCE_SCHEMA = defineEnum(['voice', 'button', 'watch'])
 export const ORIGINAL_PROPERTIES = { isStored: BOOLEAN_SCHEMA, isImported: BOOLEAN_SCHEMA }
 
-export const EDIT_TYPES = ['cut', 'delete', 'trimStart', 'trimEnd', 'reswitch']
+export const EDIT_TYPES = ['cut', 'delete', 'trimStart', 'trimEnd', 'reswitch', 'restore']
+export const MAX_NAME_LENGTH = 80
+
+const SWITCHES_SCHEMA = defineArray(defineObject({ atFrame: COUNT_SCHEMA, slot: SLOT_SCHEMA }))
 
 const EDIT_SCHEMA = defineObject(
   { type: defineEnum(EDIT_TYPES), startFrame: COUNT_SCHEMA, endFrame: COUNT_SCHEMA },
-  { slot: SLOT_SCHEMA }
+  { slot: SLOT_SCHEMA, switches: SWITCHES_SCHEMA, replacedCutFrame: COUNT_SCHEMA, projectStep: COUNT_SCHEMA }
 )
 
 const MARKER_SCHEMA = defineObject(
@@ -92,7 +95,7 @@ export const TAKE_FORMAT = {
     status: defineEnum(['recording', 'receiving', 'ready', 'exported']),
     exportedAt: defineNullable(STRING_SCHEMA),
     initialSlot: SLOT_SCHEMA,
-    switches: defineArray(defineObject({ atFrame: COUNT_SCHEMA, slot: SLOT_SCHEMA })),
+    switches: SWITCHES_SCHEMA,
     edits: defineArray(EDIT_SCHEMA),
     redoEdits: defineArray(EDIT_SCHEMA),
     markers: defineArray(MARKER_SCHEMA),
@@ -102,6 +105,9 @@ export const TAKE_FORMAT = {
     cameras: defineArray(CAMERA_SCHEMA),
     clips: defineArray(CLIP_SCHEMA)
   }, {
+    name: STRING_SCHEMA,
+    isStarred: BOOLEAN_SCHEMA,
+    clipOffsets: defineDictionary(NUMBER_SCHEMA),
     isStopUnknown: BOOLEAN_SCHEMA,
     limitMs: COUNT_SCHEMA,
     hasRefusedClip: BOOLEAN_SCHEMA,

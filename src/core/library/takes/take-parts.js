@@ -1,13 +1,15 @@
 // The parts of a Take, and every operation on each. An operation is `(take, argument)` and returns the fields that
 // change. It copies only its own part's fields from `argument`, so its caller cannot reach another part.
 
+import { normalizeLabel } from '#core/foundation/common/text.js'
 import { convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
 import { computeExportSignature } from './export-signature.js'
+import { MAX_NAME_LENGTH } from './take-format.js'
 import { findCamera, findProxyFile, isSameClip, isTakeEditable } from './take.js'
 
 const JOURNAL_CAMERA_FIELDS = ['slot', 'deviceId', 'name', 'wasLost']
-const EDIT_FIELDS = ['edits', 'redoEdits', 'soundMode', 'soundCameraSlot', 'mixLevels']
+const EDIT_FIELDS = ['edits', 'redoEdits', 'soundMode', 'soundCameraSlot', 'mixLevels', 'clipOffsets']
 
 const pickFields = (object, names) =>
   Object.fromEntries(Object.entries(object).filter(([name]) => names.includes(name)))
@@ -112,6 +114,12 @@ const EDIT_OPERATIONS = {
     ({ markers: updateMatches(take.markers, ({ id }) => id === markerId, { label: label || undefined }) })
 }
 
+const LABEL_OPERATIONS = {
+  /** An empty `name` removes the name. */
+  renameTake: (take, name) => ({ name: normalizeLabel(name, MAX_NAME_LENGTH) || undefined }),
+  setTakeStarred: (take, isStarred) => ({ isStarred })
+}
+
 const EXPORT_OPERATIONS = {
   /** `signature` is that of the take when it was rendered, which may have changed since. */
   markExported: (take, { exportedAt, signature = computeExportSignature(take) }) =>
@@ -129,6 +137,7 @@ export const TAKE_OPERATIONS_BY_PART = {
   collection: COLLECTION_OPERATIONS,
   placement: PLACEMENT_OPERATIONS,
   edit: EDIT_OPERATIONS,
+  label: LABEL_OPERATIONS,
   export: EXPORT_OPERATIONS,
   copies: COPY_OPERATIONS
 }

@@ -82,6 +82,7 @@ export function createTakesController ({ store, mediaStore, recordStore, collect
 
     /** For each part in take-parts.js, its operations as `(takeId, argument)`. Each writer goes to one controller. */
     writers,
+    ...writers.label,
 
     createTake,
 

@@ -2,7 +2,7 @@ import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line'
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line'
 import { useState } from 'react'
 
-import { canRedoEdit, canUndoEdit } from '#core/editing/editor/editor-selectors.js'
+import { listRedoTakes, listUndoTakes } from '#core/editing/editor/edit-history.js'
 import { findAtOutputFrame } from '#core/editing/editor/timeline.js'
 import { formatTimecode } from '#core/foundation/timecode/timecode.js'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
@@ -66,8 +66,8 @@ export function HistoryButtons ({ take }) {
 
   return (
     <ButtonRow>
-      <Button label='Undo' disabled={!canUndoEdit(take)} onPress={() => editor.undoEdit(take.id)} />
-      <Button label='Redo' disabled={!canRedoEdit(take)} onPress={() => editor.redoEdit(take.id)} />
+      <Button label='Undo' disabled={!listUndoTakes({ takes: [take] })[0]} onPress={() => editor.undoEdit(take.id)} />
+      <Button label='Redo' disabled={!listRedoTakes({ takes: [take] })[0]} onPress={() => editor.redoEdit(take.id)} />
     </ButtonRow>
   )
 }
