@@ -10,6 +10,7 @@ import { FILE_MESSAGE_TYPES } from './link/file-protocol/file-message-types.js'
 import { MEMBERSHIP_MESSAGE_TYPES } from './peers/membership/membership-message-types.js'
 import { ROUTE_MESSAGE_TYPES } from './peers/route/route-message-types.js'
 import { AUDIO_LEVEL_MESSAGE_TYPES } from './realtime/audio-levels/audio-level-message-types.js'
+import { CAMERA_CONTROL_MESSAGE_TYPES } from './realtime/camera-control/camera-control-message-types.js'
 import { MIXER_MESSAGE_TYPES } from './realtime/mixer/mixer-message-types.js'
 import { PREVIEW_MESSAGE_TYPES } from './realtime/previews/preview-message-types.js'
 import { VOICE_MESSAGE_TYPES } from './realtime/voice/voice-message-types.js'
@@ -29,6 +30,7 @@ export const MESSAGE_TYPES = {
   ...wrapTransferMessageTypes(TRANSFER_MESSAGE_TYPES),
   ...requireCapability('audio-levels', AUDIO_LEVEL_MESSAGE_TYPES),
   ...requireCapability('copy-reports', COPY_MESSAGE_TYPES),
+  ...requireCapability('camera-control', CAMERA_CONTROL_MESSAGE_TYPES),
   ...requireCapability('group-photo', VOICE_MESSAGE_TYPES),
   ...requireCapability('mixer', MIXER_MESSAGE_TYPES),
   ...requireCapability('previews', PREVIEW_MESSAGE_TYPES)

@@ -41,6 +41,7 @@ import { createWakeLockController } from './peers/wake-lock/wake-lock-controller
 import { createAudioLevelsController } from './realtime/audio-levels/audio-levels-controller.js'
 import { createAutoSwitchController } from './realtime/auto-switch/auto-switch-controller.js'
 import { createBackgroundController } from './realtime/background/background-controller.js'
+import { createCameraControlController } from './realtime/camera-control/camera-control-controller.js'
 import { createDiagnosticsController } from './realtime/diagnostics/diagnostics-controller.js'
 import { createMixerController } from './realtime/mixer/mixer-controller.js'
 import { createPreviewsController } from './realtime/previews/previews-controller.js'
@@ -273,6 +274,9 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
 
   // realtime
   const previews = createPreviewsController({ store, cameraService, clock, hub, clockSync, session })
+  const cameraControl = createCameraControlController({
+    store, cameraService, clock, logger, hub, notices, applyChanges: camera.applyChanges
+  })
   const audioLevels = createAudioLevelsController({ store, cameraService, clock, hub })
   const mixer = createMixerController({
     store, audio: services.audio, audioOutputs: services.audioOutputs, cameraService, clock, hub, notices
@@ -319,6 +323,7 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
     takePlacement,
     switcherSettings,
     previews,
+    cameraControl,
     audioLevels,
     mixer,
     autoSwitch,

@@ -24,6 +24,7 @@ import { membershipSlice } from './peers/membership/membership-slice.js'
 import { pairingSlice } from './peers/pairing/pairing-slice.js'
 import { routeSlice } from './peers/route/route-slice.js'
 import { autoSwitchSlice } from './realtime/auto-switch/auto-switch-slice.js'
+import { cameraControlSlice } from './realtime/camera-control/camera-control-slice.js'
 import { mixerSlice } from './realtime/mixer/mixer-slice.js'
 import { voiceSlice } from './realtime/voice/voice-slice.js'
 import { sessionSlice } from './shoot/session/session-slice.js'
@@ -31,6 +32,7 @@ import { switcherSettingsSlice } from './shoot/switcher/switcher-settings-slice.
 
 const reducer = combineSlices(
   autoSwitchSlice,
+  cameraControlSlice,
   cameraSlice,
   clockEvidenceSlice,
   desktopAccessSlice,

@@ -80,12 +80,18 @@ export const CAMERA_PROBLEM_TEXTS = {
     ['has no sound', `End the call on ${device}, or close the app that is using its microphone.`]),
   'session/camera-microphone-lost': defineWarning((device) => [
     'lost its microphone',
-    `It uses the built-in one. Plug the microphone back into ${device}, or choose the built-in one under Mic.`
+    `It uses the built-in one. Plug the microphone back into ${device}, or choose the built-in one under Adjust.`
+  ]),
+  'session/camera-sideways': defineWarning((device) =>
+    ['is sideways: turn it', `Its shape is fixed. Turn ${device}, or set its shape to Auto under Adjust.`]),
+  'session/camera-resolution-differs': defineWarning((device, { actual, expected, openingSlot }) => [
+    `records ${actual}, camera ${openingSlot} ${expected}`,
+    'Their full-quality files will differ. Set one resolution in Shoot setup on the host.'
   ]),
   'session/camera-orientation-differs': defineWarning((device, { actual, expected, openingSlot }) =>
     [`is in ${actual}`, `The take opens on camera ${openingSlot}, so it will be in ${expected}. Turn ${device}.`]),
   'session/camera-colour-differs': defineWarning((device, { actual, expected, openingSlot }) => [
     `records ${formatColour(actual)}, camera ${openingSlot} ${formatColour(expected)}`,
-    `Their pictures will not match. Change the colour under Pro on ${device}.`
+    'Their pictures will not match. Set one colour in Shoot setup on the host.'
   ])
 }

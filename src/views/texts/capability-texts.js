@@ -7,6 +7,7 @@ const CAPABILITIES = {
   mixer: { label: 'listening in the Mixer', effect: 'Recorded sound is not affected.' },
   'audio-levels': { label: 'sound levels', effect: 'Meters and Auto cannot follow its sound.' },
   'copy-reports': { label: 'checking its copies', effect: 'Deleting cannot confirm what it still holds.' },
+  'camera-control': { label: 'remote camera control', effect: 'Adjust that camera on its own screen.' },
   'group-photo': { label: 'photos by voice', effect: 'It skips the photo command.' }
 }
 

@@ -6,6 +6,7 @@
 // is shown only during a shoot.
 
 import { APP_TEXTS } from './app-texts.js'
+import { CAMERA_CONTROL_TEXTS } from './camera-control-texts.js'
 import { CAMERA_PROBLEM_TEXTS } from './camera-problem-texts.js'
 import { CAMERA_TEXTS } from './camera-texts.js'
 import { CAPABILITY_TEXTS } from './capability-texts.js'
@@ -25,6 +26,7 @@ import { WATCH_TEXTS } from './watch-texts.js'
 
 export const CODE_TEXTS = {
   ...APP_TEXTS,
+  ...CAMERA_CONTROL_TEXTS,
   ...CAMERA_PROBLEM_TEXTS,
   ...CAMERA_TEXTS,
   ...CAPABILITY_TEXTS,

@@ -1,11 +1,14 @@
-// The user's and the host's changes to the camera. No action rejects.
+// The user's and the host's changes to the camera. Only `applyChanges` rejects.
 
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
+import { createDisposer } from '#core/foundation/common/disposer.js'
 import { findSchemaViolation } from '#core/foundation/common/schema.js'
-import { FIXED_KEYS } from '#core/foundation/services/camera-settings.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
+import { FIXED_KEYS, releaseLocks } from '#core/foundation/services/camera-settings.js'
 import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
+import { selectNeedsCamera } from '#core/peers/membership/membership-slice.js'
 
 import { createCameraLifecycle } from './camera-lifecycle.js'
 import { CAMERA_SETTINGS_FORMAT } from './camera-preferences.js'
@@ -13,9 +16,12 @@ import { cameraSlice, selectCamera, selectCameraPreferences } from './camera-sli
 
 const KEYS_LOCKED_WHILE_RECORDING = [...FIXED_KEYS, 'destination']
 
+const resetMetering = (preferences) => ({ meteringPoint: null, ...releaseLocks(preferences) })
+
 export function createCameraController ({
   store, cameraService, clock, logger, mediaStore, system, recordStore, notices, deviceStatus
 }) {
+  const disposer = createDisposer()
   const lifecycle = createCameraLifecycle({ store, cameraService, clock, logger, system, notices })
   const preferences = createPersistedState({
     store,
@@ -46,28 +52,51 @@ export function createCameraController ({
     }
   }
 
+  /** Applies and remembers `changes`. If they are refused, it rejects and the previous settings stay. */
+  async function applyChanges (changes) {
+    const { preferences: previousPreferences, settings } = getCamera()
+    const isNewLens = 'lensId' in changes && changes.lensId !== settings.lensId
+    const lensChanges = isNewLens && { zoom: 1, ...resetMetering(previousPreferences) }
+    if (changes.destination === 'ssd') await assertDriveMounted()
+    assertChangesAllowed(changes)
+    try {
+      await Promise.all([preferences.updateState({ ...lensChanges, ...changes }), lifecycle.applySettings()])
+    } catch (error) {
+      await preferences.updateState(previousPreferences)
+      throw error
+    }
+  }
+
+  // These belong to one set-up. In the next, they would give a sideways or wrongly metered picture.
+  function handleRoleChange (needsCamera) {
+    const previousPreferences = getCamera().preferences
+    const changes = { orientation: 'auto', ...resetMetering(previousPreferences) }
+    const isChanged = Object.entries(changes).some(([key, value]) => value !== previousPreferences[key])
+    if (!needsCamera && isChanged) preferences.updateState(changes)
+  }
+
   return {
+    applyChanges,
     /** Tries again after a denial or a failure. */
     openCamera: lifecycle.refreshCamera,
-    dispose: lifecycle.dispose,
+    dispose: disposer.dispose,
 
     async initialize () {
       await preferences.loadState()
       lifecycle.initialize()
+      disposer.add(lifecycle.dispose, subscribeToSelector(store, selectNeedsCamera, handleRoleChange))
     },
 
-    /** Applies and remembers `changes`. If they are refused, the previous settings stay and a notice says why. */
-    async updateSettings (changes) {
+    /** As `applyChanges`, but a notice says why they were refused. */
+    updateSettings (changes) {
       const attempt = notices.startAttempt('cameraSettings')
-      const previousPreferences = getCamera().preferences
-      try {
-        if (changes.destination === 'ssd') await assertDriveMounted()
-        assertChangesAllowed(changes)
-        await Promise.all([preferences.updateState(changes), lifecycle.applySettings()])
-      } catch (error) {
-        attempt.reportError(error)
-        if (getCamera().preferences !== previousPreferences) await preferences.updateState(previousPreferences)
-      }
+      return applyChanges(changes).catch(attempt.reportError)
+    },
+
+    /** Takes the result of `findHeldOrientation`. */
+    setHeldOrientation (heldOrientation) {
+      if (heldOrientation === getCamera().heldOrientation) return
+      store.dispatch(cameraSlice.actions.updateCamera({ heldOrientation }))
     },
 
     /** Follows the host's rate, or the user's own for null. Resolves once no change of settings is pending. */

@@ -6,6 +6,7 @@ import {
   LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectDeviceStatus, selectHasFreeBytes
 } from '#core/device/device-status/device-status-slice.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
+import { isSameJson } from '#core/foundation/common/json.js'
 import { BUILT_IN_MICROPHONE_ID } from '#core/foundation/services/camera-settings.js'
 import { selectStoragePolicy } from '#core/foundation/storage/storage-policy-slice.js'
 
@@ -25,6 +26,8 @@ export const cameraSlice = createSlice({
     problem: null,
     /** A call or another app has the microphone, so a recording gets silence. */
     isMicrophoneInterrupted: false,
+    /** By gravity, while the orientation is fixed. Null otherwise, and for a device that points down or up. */
+    heldOrientation: null,
     preferences: DEFAULT_CAMERA_SETTINGS,
     settings: DEFAULT_CAMERA_SETTINGS,
     capabilities: null,
@@ -45,11 +48,21 @@ export const selectCameraPreferences = (state) => state.camera.preferences
 export const selectIsMicrophoneLost = ({ camera: { status, preferences, settings } }) =>
   status === 'ready' && preferences.micId !== BUILT_IN_MICROPHONE_ID && settings.micId === BUILT_IN_MICROPHONE_ID
 
+export const selectIsSideways = ({ camera: { heldOrientation, settings: { orientation } } }) =>
+  heldOrientation !== null && orientation !== 'auto' && orientation !== heldOrientation
+
 /** The result of `constrainCameraSettings`, or null until the capabilities are known. */
 export const selectCameraConstraints = createSelector(
   [selectCameraPreferences, (state) => state.camera.capabilities, (state) => state.camera.takeFps],
   (preferences, capabilities, takeFps) =>
     capabilities && constrainCameraSettings({ preferences, capabilities, takeFps })
+)
+
+/** The values that `resolution` and `colour` can take. It is the same object until they change. */
+export const selectFormatOptions = createSelector(
+  [(state) => selectCameraConstraints(state)?.options],
+  (options) => options ? { resolution: options.resolution, colour: options.colour } : null,
+  { memoizeOptions: { resultEqualityCheck: isSameJson } }
 )
 
 /** Every rate of the lens at the current resolution, whatever the host's rate. Requires the capabilities. */

@@ -1,7 +1,6 @@
-// The ISO and shutter values that the pro panel offers: the customary stops that lie within the lens's limits.
+// The exposure values that the control strip offers: the customary stops that lie within the lens's limits.
 
-import { findNearestValue } from '#core/foundation/common/numbers.js'
-import { computeShutterUs } from '#core/foundation/services/camera-settings.js'
+import { computeShutterUs, convertUsToShutter, resolveExposureBias } from '#core/foundation/services/camera-settings.js'
 
 const ISO_STOPS = [
   25, 32, 40, 50, 64, 80, 100, 125, 160, 200, 250, 320, 400, 500, 640, 800, 1000, 1250, 1600, 2000, 2500, 3200, 4000,
@@ -12,6 +11,14 @@ const ISO_STOPS = [
 const SHUTTER_STOPS = {
   angle: [11.25, 22.5, 45, 72, 86.4, 90, 108, 144, 172.8, 180, 216, 270, 360],
   speed: [8000, 4000, 2000, 1000, 500, 480, 250, 240, 200, 120, 100, 96, 60, 50, 48, 30, 25, 24]
+}
+
+const MAX_BIAS = 3
+
+export function listBiasStops (limits) {
+  const [minBias, maxBias] = [Math.max(limits.min, -MAX_BIAS), Math.min(limits.max, MAX_BIAS)]
+  const length = Math.round((maxBias - minBias) / limits.step) + 1
+  return Array.from({ length }, (_, index) => resolveExposureBias(minBias + index * limits.step, limits))
 }
 
 export function listIsoStops ({ minIso, maxIso }) {
@@ -26,10 +33,6 @@ export function listShutterStops ({ shutterMode, fps }, { minShutterUs, maxShutt
   })
 }
 
-/** Returns the changes that select `shutterMode` and keep the exposure time as near as its stops allow. */
-export function convertShutterMode (settings, shutterMode, limits) {
-  const { fps } = settings
-  const shutterUs = computeShutterUs(settings)
-  const exactShutter = shutterMode === 'angle' ? shutterUs * 360 * fps / 1e6 : 1e6 / shutterUs
-  return { shutterMode, shutter: findNearestValue(listShutterStops({ shutterMode, fps }, limits), exactShutter) }
-}
+/** Returns the changes that select `shutterMode` and keep the exposure time. */
+export const convertShutterMode = (settings, shutterMode) =>
+  ({ shutterMode, shutter: convertUsToShutter(computeShutterUs(settings), { ...settings, shutterMode }) })

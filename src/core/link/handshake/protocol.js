@@ -16,7 +16,7 @@ import { createHandshakeError } from './handshake-error.js'
 export const PROTOCOL = {
   minVersion: 2,
   maxVersion: 2,
-  capabilities: ['previews', 'mixer', 'audio-levels', 'group-photo', 'copy-reports']
+  capabilities: ['previews', 'mixer', 'audio-levels', 'group-photo', 'camera-control', 'copy-reports']
 }
 
 /** Returns `{ isPeerNewer }` if the two ranges share no version, and otherwise null. */

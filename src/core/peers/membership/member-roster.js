@@ -2,6 +2,7 @@
 
 import { selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
 import { serializeError } from '#core/foundation/common/app-error.js'
+import { SLOTS } from '#core/foundation/common/slots.js'
 import { normalizeName } from '#core/link/handshake/device-identity.js'
 import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
 import { acceptReconnect } from '#core/link/handshake/reconnect-exchange.js'
@@ -93,6 +94,19 @@ export function createMemberRoster ({ store, crypto, hub, notices, devices }) {
         hub.disconnectPeer(deviceId)
         store.dispatch(releaseMember(deviceId))
       }
+    },
+
+    /** Between takes, gives a camera another slot. A camera that has it gets the vacated one; a Lead keeps its own. */
+    moveCamera (deviceId, slot) {
+      const { members, slotReservations } = store.getState().membership
+      const camera = members.find((member) => member.deviceId === deviceId && member.role === 'camera')
+      const holder = members.find((member) => member.slot === slot)
+      if (!camera || !SLOTS.includes(slot) || holder?.isLocal) return
+      if (slotReservations.length > 0) return notices.showNotice('camera/busy')
+      store.batchUpdates(() => {
+        if (holder) store.dispatch(addMember({ ...holder, slot: camera.slot }))
+        store.dispatch(addMember({ ...camera, slot }))
+      })
     },
 
     renameMember (deviceId, text) {

@@ -142,6 +142,7 @@ export function createMembershipController ({
     joinHost,
     leaveHost: () => hostConnection.leaveHost(),
     removeMember: roster.removeMember,
+    moveCamera: roster.moveCamera,
     renameMember: roster.renameMember,
     reserveSlots: roster.reserveSlots,
 

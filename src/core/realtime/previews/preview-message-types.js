@@ -1,3 +1,4 @@
+import { HOST_ROLES } from '#core/foundation/common/roles.js'
 import {
   defineInteger, defineNullable, defineNumber, defineObject, INSTANT_SCHEMA
 } from '#core/foundation/common/schema.js'
@@ -11,7 +12,7 @@ export const MAX_PREVIEW_BYTES = 60_000
 export const PREVIEW_MESSAGE_TYPES = {
   'preview/request': {
     channel: 'control',
-    senders: ['lead'],
+    senders: HOST_ROLES,
     schema: defineObject({
       format: defineNullable(defineObject({
         maxEdgePx: EDGE_SCHEMA,

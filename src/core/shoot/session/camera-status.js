@@ -1,8 +1,8 @@
 // What a camera tells its host about itself. Its own screen reads the same fields, without waiting for the host.
 
 import {
-  selectCamera, selectCameraSettings, selectFreeBytes, selectIsMicrophoneLost, selectIsTakeFpsSupported,
-  selectMinutesLeft
+  selectCamera, selectCameraSettings, selectFormatOptions, selectFreeBytes, selectIsMicrophoneLost, selectIsSideways,
+  selectIsTakeFpsSupported, selectMinutesLeft
 } from '#core/capture/camera/camera-slice.js'
 import { selectRecordingBlocker } from '#core/capture/recordings/recording-policy.js'
 import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
@@ -23,7 +23,11 @@ export const UNKNOWN_CAMERA_STATUS = {
   minutesLeft: null,
   thermalState: 'nominal',
   orientation: 'landscape',
+  orientationMode: 'auto',
+  isSideways: false,
+  resolution: null,
   colour: null,
+  formatOptions: null,
   isSynced: false,
   isReady: true,
   isFpsSupported: true,
@@ -67,7 +71,11 @@ const FIELD_SELECTORS = {
   storageFreeMB: (state) => convertBytesToMB(selectFreeBytes(state)),
   minutesLeft: (state) => selectFreeBytes(state) === null ? null : selectMinutesLeft(state),
   thermalState: (state) => selectDeviceStatus(state).thermalState,
+  orientationMode: (state) => selectCameraSettings(state).orientation,
+  isSideways: selectIsSideways,
+  resolution: (state) => selectCameraSettings(state).resolution,
   colour: (state) => selectCameraSettings(state).colour,
+  formatOptions: selectFormatOptions,
   isReady: (state) => selectReadinessProblem(state) === null,
   isFpsSupported: selectIsTakeFpsSupported,
   isMicrophoneInterrupted: (state) => selectCamera(state).isMicrophoneInterrupted,

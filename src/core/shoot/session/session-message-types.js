@@ -6,6 +6,7 @@ import {
   defineString, INSTANT_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
+import { ORIENTATION_MODES } from '#core/foundation/services/camera-settings.js'
 import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-format.js'
 import {
   BATCH_SCHEMA, CAMERA_IDENTITY_PROPERTIES, TAKE_SUMMARY_SCHEMA, TIER_SCHEMA, VERSION_VECTOR_SCHEMA
@@ -24,6 +25,9 @@ export const SESSION_SCHEMA = defineObject({
   createdAt: DATE_SCHEMA
 })
 
+const FORMAT_NAME_SCHEMA = defineString(16)
+const FORMAT_NAMES_SCHEMA = defineArray(FORMAT_NAME_SCHEMA, 16)
+
 const CAMERA_STATUS_PROPERTIES = {
   batteryPct: defineNullable(COUNT_SCHEMA),
   isCharging: BOOLEAN_SCHEMA,
@@ -31,7 +35,11 @@ const CAMERA_STATUS_PROPERTIES = {
   minutesLeft: defineNullable(COUNT_SCHEMA),
   thermalState: defineEnum(['nominal', 'fair', 'serious', 'critical']),
   orientation: ORIENTATION_SCHEMA,
-  colour: defineNullable(defineString(16)),
+  orientationMode: defineEnum(ORIENTATION_MODES),
+  isSideways: BOOLEAN_SCHEMA,
+  resolution: defineNullable(FORMAT_NAME_SCHEMA),
+  colour: defineNullable(FORMAT_NAME_SCHEMA),
+  formatOptions: defineNullable(defineObject({ resolution: FORMAT_NAMES_SCHEMA, colour: FORMAT_NAMES_SCHEMA })),
   isSynced: BOOLEAN_SCHEMA,
   isReady: BOOLEAN_SCHEMA,
   isFpsSupported: BOOLEAN_SCHEMA,

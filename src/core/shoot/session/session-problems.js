@@ -111,19 +111,37 @@ export const selectAbsenceProblems = createSelector(
     findCameraProblems(cameras.filter(({ slot }) => isRolling && slot !== onAirSlot), CONTACT_CHECKS, { isRolling })
 )
 
-/** Between takes, the cameras whose picture differs from that of the opening camera. */
+const MISMATCH_CODES = {
+  orientation: 'session/camera-orientation-differs',
+  colour: 'session/camera-colour-differs',
+  resolution: 'session/camera-resolution-differs'
+}
+
+/** The opening camera's value, or else one that every camera has. Undefined if they share none. */
+function findCommonValue (cameras, openingCamera, key) {
+  const values = [openingCamera, ...cameras].map((camera) => camera[key]).concat(openingCamera.formatOptions?.[key] ?? [])
+  return values.find((value) => cameras.every(({ formatOptions }) => formatOptions?.[key]?.includes(value) ?? true))
+}
+
+/**
+ * Between takes, the cameras whose video is sideways or differs from the opening camera's. A difference has the
+ * parameter `fix`: the settings that end it when every camera takes them, or null.
+ */
 export const selectMismatchProblems = createSelector(
   [selectCameraStates, selectOnAirSlot],
   (cameras, openingSlot) => {
     const readyCameras = cameras.filter(({ state }) => state === 'ready')
     const openingCamera = readyCameras.find(({ slot }) => slot === openingSlot)
-    const findMismatches = (code, key) => readyCameras
+    const findMismatches = ([key, code]) => readyCameras
       .filter((camera) => openingCamera && camera[key] !== openingCamera[key])
-      .map((camera) =>
-        createCameraProblem(code, camera, { actual: camera[key], expected: openingCamera[key], openingSlot }))
+      .map((camera) => {
+        const value = findCommonValue(readyCameras, openingCamera, key)
+        const fix = value ? { [key]: value } : null
+        return createCameraProblem(code, camera, { actual: camera[key], expected: openingCamera[key], openingSlot, fix })
+      })
     return [
-      ...findMismatches('session/camera-orientation-differs', 'orientation'),
-      ...findMismatches('session/camera-colour-differs', 'colour')
+      ...findCameraProblems(readyCameras, [['session/camera-sideways', ({ isSideways }) => isSideways]]),
+      ...Object.entries(MISMATCH_CODES).flatMap(findMismatches)
     ]
   }
 )

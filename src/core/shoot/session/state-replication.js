@@ -3,6 +3,7 @@
 // a tenth of the whole state, which on BLE would hold up the tally for 100 ms.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { isSameJson } from '#core/foundation/common/json.js'
 import { parseKnownFields } from '#core/foundation/common/schema.js'
 import { canCarryMedia } from '#core/link/peer-hub/connection-selection.js'
 
@@ -13,8 +14,10 @@ import { sessionSlice } from './session-slice.js'
 // On BLE, several reports can cross one state. An answer to each would fill the link and delay every camera's start.
 const BLE_RESEND_REPORT_COUNT = 6
 
+const isSameValue = (left, right) => left === right || (typeof left === 'object' && isSameJson(left, right))
+
 const findChangedFields = (previous, next) => Object.fromEntries(
-  Object.entries(next).filter(([key, value]) => key !== 'cameras' && value !== previous?.[key]))
+  Object.entries(next).filter(([key, value]) => key !== 'cameras' && !isSameValue(value, previous?.[key])))
 
 const isEmpty = (changes) => Object.keys(changes).length === 0
 

@@ -2,12 +2,13 @@
 // of session time, so it carries on unchanged while the host is out of reach.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { membershipSlice, selectLocalSlot } from '#core/peers/membership/membership-slice.js'
 import { applyTakeSummary } from '#core/shoot/journal/take-summary.js'
 import { createAbsenceMonitor } from '#core/shoot/session/absence-monitor.js'
 import { readCameraStatus } from '#core/shoot/session/camera-status.js'
 import { createLocalTake } from '#core/shoot/session/local-take.js'
 import { createCheckpointWriter, findLongAbsenceStartUs } from '#core/shoot/session/session-checkpoint.js'
-import { selectTakeSummary } from '#core/shoot/session/session-selectors.js'
+import { selectCameras, selectTakeSummary } from '#core/shoot/session/session-selectors.js'
 import { sessionSlice } from '#core/shoot/session/session-slice.js'
 
 import { createMemberActions } from './member-actions.js'
@@ -66,9 +67,17 @@ export function startMemberSession ({
     if (!anchor && hasCamera) memberTake.awaitConfirmation()
   }
 
+  // Between takes the host can move this camera to another slot.
+  function updateLocalSlot () {
+    const localSlot = selectCameras(store.getState()).find(({ isLocal }) => isLocal)?.slot
+    if (!localSlot || localSlot === selectLocalSlot(store.getState())) return
+    store.dispatch(membershipSlice.actions.updateMembership({ localSlot }))
+  }
+
   const handleState = (shared) => store.batchUpdates(() => {
     if (shared.session.id !== current?.sessionId) openSession(shared.session, null)
     store.dispatch(updateSession({ shared }))
+    updateLocalSlot()
     current.memberTake.applyHostState(shared)
   })
 
