@@ -5,6 +5,7 @@ import { after, before, describe, test } from 'node:test'
 
 import { assertControlLayout } from './support/layout-check.js'
 import { openSimulator } from './support/simulator.js'
+import { createStripDriver } from './support/strip-driver.js'
 import { recordSegment } from './support/take-driver.js'
 import { probeStreams } from './support/video-probe.js'
 
@@ -14,15 +15,6 @@ describe('the Camera screen', () => {
   let simulator, phone
   const getOptions = (title) => phone.screen.getByRole('radiogroup', { name: title, exact: true }).getByRole('radio')
   const selectOption = (title, label) => getOptions(title).getByText(label, { exact: true }).click()
-
-  async function dragSliderToEnd (label) {
-    const slider = phone.screen.getByRole('slider', { name: label })
-    await slider.hover()
-    const { x, y, width, height } = await slider.boundingBox()
-    await simulator.page.mouse.down()
-    await simulator.page.mouse.move(x + width, y + height / 2, { steps: 2 })
-    await simulator.page.mouse.up()
-  }
 
   before(async () => {
     simulator = await openSimulator({ phones: [{ model: 'smallPhone', hasUsbMicrophone: true }] })
@@ -42,23 +34,32 @@ describe('the Camera screen', () => {
   })
 
   test('every pro setting and the microphone reach the camera, also after a restart', async () => {
-    const choices = [
-      ['Resolution', '1080p'], ['Frame rate', '25'], ['Colour', 'Log 2'], ['Codec', 'ProRes 422 HQ'], ['Settings group', 'Manual'],
-      ['Exposure', 'Manual'], ['Shutter mode', 'Shutter speed'], ['White balance', 'Manual'], ['Focus', 'Manual']
-    ]
+    const choices = [['Resolution', '1080p'], ['Frame rate', '25'], ['Colour', 'Log 2'], ['Codec', 'ProRes 422 HQ']]
     for (const choice of choices) await selectOption(...choice)
-    for (const label of ['Temperature', 'Tint', 'Near to far']) await dragSliderToEnd(label)
-    await phone.pressButton('Close')
-    await phone.pressButton('Mic')
-    await phone.screen.getByRole('radio', { name: /USB-C or Lightning/ }).click()
+
+    const strip = createStripDriver(simulator, phone)
+    await phone.pressButton('Lens, ISO, shutter, WB, focus')
+    await strip.getCell('Shutter, A 1/60').click()
+    await phone.screen.getByRole('switch', { name: 'Auto Shutter' }).click()
+    await strip.getCell('Shutter, 150°').waitFor()
+    await phone.pressButton('Shutter angle, change to speed')
+    for (const [label, valueText] of [['WB', '10000K'], ['Tint', '+150'], ['Focus', '1.00']]) {
+      await strip.openControl(label)
+      await strip.dragRulerUntil(label, valueText)
+    }
+    for (const [label, option] of [['Mic', 'USB-C microphone'], ['Lens', 'Telephoto']]) {
+      await strip.openControl(label)
+      await selectOption(label, option)
+    }
+    await strip.getCell('Lens, Tele').waitFor()
     await phone.pressButton('Close')
 
     await phone.restartApp()
     await phone.pressButton(/^Camera/)
-    await phone.waitForText('ISO 400 1/50 10000K MF')
+    await phone.waitForText('ISO 400 1/60 10000K MF')
     await phone.waitForText('1080p 25 Log 2')
-    const { codec, tint, focus, micId } = (await phone.getState()).camera.settings
-    assert.deepEqual({ codec, tint, focus }, { codec: 'ProRes422HQ', tint: 150, focus: 1 })
+    const { codec, lensId, tint, focus, micId } = (await phone.getState()).camera.settings
+    assert.deepEqual({ codec, lensId, tint, focus }, { codec: 'ProRes422HQ', lensId: 'telephoto', tint: 150, focus: 1 })
     assert.notEqual(micId, 'built-in')
   })
 

@@ -45,7 +45,7 @@ describe('the live switcher', () => {
   test('a tap on a preview enlarges it without switching', async () => {
     await lead.pressButton('Preview 2, Guest')
     await lead.getFrame().waitForFunction(() => [...document.images].some((image) => image.complete && image.width > 400))
-    await lead.pressButton('Close preview 2')
+    await lead.pressButton('Close')
     await lead.getButton('Camera 1, Phone 1, opens').waitFor()
   })
 
@@ -65,7 +65,7 @@ describe('the live switcher', () => {
     await getTally(lead).waitFor()
     await lead.pressButton('Preview 2, Guest')
     await getTally(lead).waitFor({ state: 'detached' })
-    await lead.pressButton('Close preview 2')
+    await lead.pressButton('Close')
     const button = lead.getButton('Camera 2, Guest, rec')
     await button.evaluate((element) => {
       window.touchResult = new Promise((resolve) => window.addEventListener('mousedown', ({ timeStamp }) => {

@@ -1,3 +1,4 @@
+import { AdjustButton } from '#views/components/camera-control/adjust-button.jsx'
 import { ConsoleLayout } from '#views/components/role-screen/console-layout.jsx'
 import { LiveScreen } from '#views/components/role-screen/live-screen.jsx'
 import { SwitcherControls } from '#views/components/switcher/switcher-controls.jsx'
@@ -7,7 +8,12 @@ import { TransferList } from '#views/components/transfers/transfer-list.jsx'
 export function DeckPage () {
   return (
     <LiveScreen role='deck'>
-      <ConsoleLayout roleText='DECK' list={<TransferList />} bar={<SwitcherControls />}>
+      <ConsoleLayout
+        roleText='DECK'
+        toolbarButton={<AdjustButton isIconOnly />}
+        list={<TransferList />}
+        bar={<SwitcherControls />}
+      >
         <SwitcherGrid />
       </ConsoleLayout>
     </LiveScreen>

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux'
 import { SLOTS } from '#core/foundation/common/slots.js'
 import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { selectSwitcherSettings } from '#core/shoot/switcher/switcher-settings-slice.js'
+import { AdjustButton } from '#views/components/camera-control/adjust-button.jsx'
 import { CameraBadges } from '#views/components/camera/camera-badges.jsx'
 import { CameraBar, CameraToolbar, ShutterColumn } from '#views/components/camera/camera-controls.jsx'
 import { TallyFrame } from '#views/components/camera/tally-frame.jsx'
@@ -13,39 +14,33 @@ import { Button } from '#views/components/common/button.jsx'
 import { LocalLevelMeter } from '#views/components/role-screen/level-meter.jsx'
 import { LiveScreen } from '#views/components/role-screen/live-screen.jsx'
 import { ShootToolbar } from '#views/components/role-screen/shoot-toolbar.jsx'
-import { EnlargedPreview } from '#views/components/switcher/enlarged-preview.jsx'
 import { PreviewTile } from '#views/components/switcher/preview-tile.jsx'
 import { SegmentStrip } from '#views/components/switcher/segment-strip.jsx'
 import { SwitcherControls } from '#views/components/switcher/switcher-controls.jsx'
 import { SwitcherRail } from '#views/components/switcher/switcher-rail.jsx'
 import { ArrivalStrip } from '#views/components/transfers/arrival-strip.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
-import { useSlotCamera } from '#views/hooks/use-slot-camera.js'
 
 const PREVIEW_SLOTS = SLOTS.slice(1)
 
 export function LeadPage () {
   const { switcherSettings } = useControllers()
   const { side, isVisible } = useSelector(selectSwitcherSettings)
-  const [enlargedSlot, setEnlargedSlot] = useState(null)
   const [isPhotoMode, setIsPhotoMode] = useState(false)
-  const enlargedCamera = useSlotCamera(enlargedSlot)
   const modeProps = { isPhotoMode, onPhotoModeChange: setIsPhotoMode }
-  const closePreview = () => setEnlargedSlot(null)
 
   function handleSwitcherToggle () {
-    closePreview()
     setIsPhotoMode(false)
     switcherSettings.updateSettings({ isVisible: !isVisible })
   }
 
   return (
-    <LiveScreen role='lead' frame={!enlargedCamera && <TallyFrame />}>
+    <LiveScreen role='lead' frame={<TallyFrame />}>
       <ViewfinderLayout
         side={side}
         isPhotoMode={isPhotoMode}
         tallySize='medium'
-        remoteVideo={enlargedCamera && <EnlargedPreview camera={enlargedCamera} onClose={closePreview} />}
+        stageButton={isVisible && <AdjustButton isIconOnly />}
         toolbar={
           <>
             <ShootToolbar />
@@ -54,14 +49,7 @@ export function LeadPage () {
           </>
         }
         badges={<CameraBadges isPhotoMode={isPhotoMode} isCompact={isVisible} />}
-        previews={isVisible && PREVIEW_SLOTS.map((slot) => (
-          <PreviewTile
-            key={slot}
-            slot={slot}
-            isEnlarged={slot === enlargedSlot}
-            onPress={() => setEnlargedSlot(slot === enlargedSlot ? null : slot)}
-          />
-        ))}
+        previews={isVisible && PREVIEW_SLOTS.map((slot) => <PreviewTile key={slot} slot={slot} />)}
         switcher={isVisible && <SwitcherRail />}
         shutter={<ShutterColumn {...modeProps} />}
         strip={isVisible ? <TakeStrip /> : <LocalLevelMeter />}

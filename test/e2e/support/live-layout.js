@@ -5,16 +5,16 @@ import assert from 'node:assert/strict'
 const SWITCHER_CONTROLS = [/^(Roll|Cut)$/, /^Mark$/, /^Camera 1,/, /^Camera 2,/, /^Camera 3,/, /^Camera 4,/]
 const CAMERA_SCREEN = {
   controls: [/^(Record|Stop recording)$/],
-  panels: [/^Status: /, 'Shoot setup', 'Connections', 'Pro', 'Monitor', 'Mic']
+  panels: [/^Status: /, 'Shoot setup', 'Connections', 'Pro', 'Monitor', 'Adjust']
 }
 const HOST_PANELS = [/^Status: /, 'Shoot setup', 'Connections', 'Mixer']
 
 /** Each screen's live controls, and the buttons that open its panels when pressed in this order. */
 export const LIVE_SCREENS = {
-  lead: { controls: SWITCHER_CONTROLS, panels: HOST_PANELS },
-  leadCamera: { ...CAMERA_SCREEN, panels: [...CAMERA_SCREEN.panels, 'Mixer'] },
+  lead: { controls: SWITCHER_CONTROLS, panels: [...HOST_PANELS, 'Adjust'] },
+  leadCamera: { ...CAMERA_SCREEN, panels: ['Mixer', ...CAMERA_SCREEN.panels] },
   camera: CAMERA_SCREEN,
-  deck: { controls: SWITCHER_CONTROLS, panels: HOST_PANELS },
+  deck: { controls: SWITCHER_CONTROLS, panels: [...HOST_PANELS, 'Adjust'] },
   remote: { controls: [/^(Roll|Cut)$/, /^Mark$/], panels: HOST_PANELS }
 }
 

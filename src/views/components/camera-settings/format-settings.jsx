@@ -1,22 +1,21 @@
 import { useSelector } from 'react-redux'
 
-import { selectCamera, selectCameraConstraints } from '#core/capture/camera/camera-slice.js'
+import { selectCameraConstraints } from '#core/capture/camera/camera-slice.js'
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
-import { formatCodec, formatColour, formatLens } from '#views/texts/camera-labels.js'
+import { formatCodec, formatColour } from '#views/texts/camera-labels.js'
 
 import { FrameRateSection } from './frame-rate-section.jsx'
 import { PhotoSettings } from './photo-settings.jsx'
 
 const DESTINATION_TEXTS = { internal: 'This device', ssd: 'USB-C SSD' }
 
-/** The lens, and what the files are. Only combinations that the lens has are offered. */
+/** What the files are. Only combinations that the lens has are offered. */
 export function FormatSettings ({ isPhotoMode }) {
   const { camera } = useControllers()
   const { settings, options } = useSelector(selectCameraConstraints)
-  const { lenses } = useSelector(selectCamera).capabilities
   const isRecording = useSelector(selectIsRecording)
   const getSettingProps = (key) => ({
     values: options[key],
@@ -27,13 +26,7 @@ export function FormatSettings ({ isPhotoMode }) {
 
   return (
     <>
-      {isRecording && <AppText color='textSecondary'>The lens and the video format are fixed while recording.</AppText>}
-      <OptionSection
-        title='Lens'
-        {...getSettingProps('lensId')}
-        values={lenses.map(({ id }) => id)}
-        formatValue={(lensId) => formatLens(lenses.find(({ id }) => id === lensId), lenses)}
-      />
+      {isRecording && <AppText color='textSecondary'>The video format is fixed while recording.</AppText>}
       {isPhotoMode && <PhotoSettings />}
       {!isPhotoMode && (
         <>

@@ -8,22 +8,23 @@ import { selectLutById } from '#core/capture/luts/luts-slice.js'
 import { NO_LUT_ID, selectActiveLutId } from '#core/capture/monitoring/monitoring-slice.js'
 import { selectPhotoConstraints, selectPhotoMegapixels } from '#core/capture/photos/photos-slice.js'
 import { LOW_STORAGE_BYTES, selectDeviceStatus } from '#core/device/device-status/device-status-slice.js'
-import { selectLocalSlot, selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectHost, selectLocalSlot, selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectIsAdjustedByHost } from '#core/realtime/camera-control/camera-control-slice.js'
 import { Badge } from '#views/components/common/badge.jsx'
 import { VaultBadge } from '#views/components/vault/vault-badge.jsx'
 import { VoiceBadge } from '#views/components/voice/voice-badge.jsx'
-import { formatColour, formatManualSettings } from '#views/texts/camera-labels.js'
-import { formatBytes, formatFps, formatMinutes } from '#views/texts/format.js'
+import { formatManualSettings, formatVideoFormat } from '#views/texts/camera-labels.js'
+import { formatBytes, formatMinutes } from '#views/texts/format.js'
 
 function selectRoleText (state) {
   if (selectRole(state) === 'lead') return 'LEAD'
   return selectLocalSlot(state) === null ? 'CAMERA' : `CAMERA ${selectLocalSlot(state)}`
 }
 
-function selectFormatText (state) {
-  const { resolution, fps, colour } = selectCameraSettings(state)
-  return `${resolution} ${formatFps(fps)}${colour === 'SDR' ? '' : ` ${formatColour(colour)}`}`
-}
+const selectFormatText = (state) => formatVideoFormat(selectCameraSettings(state))
+
+const selectAdjustmentText = (state) =>
+  selectIsAdjustedByHost(state) ? `${selectHost(state)?.role === 'deck' ? 'DECK' : 'LEAD'} IS ADJUSTING` : null
 
 function selectPhotoFormatText (state) {
   const settings = selectPhotoConstraints(state)?.settings
@@ -63,6 +64,7 @@ function PhotoStorageBadge () {
 export function CameraBadges ({ isPhotoMode, isCompact }) {
   const roleText = useSelector(selectRoleText)
   const formatText = useSelector(isPhotoMode ? selectPhotoFormatText : selectFormatText)
+  const adjustmentText = useSelector(selectAdjustmentText)
   const lutText = useSelector(selectLutText)
   const manualText = formatManualSettings(useSelector(selectCameraSettings))
 
@@ -75,6 +77,7 @@ export function CameraBadges ({ isPhotoMode, isCompact }) {
       <VaultBadge />
       <VoiceBadge />
       {!isCompact && manualText !== '' && <Badge label={manualText} />}
+      {adjustmentText && <Badge role='status' label={adjustmentText} tone='warning' />}
     </>
   )
 }

@@ -8,8 +8,8 @@ import { useSelector } from 'react-redux'
 
 import { selectIsCameraReady } from '#core/capture/camera/camera-slice.js'
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
+import { AdjustButton } from '#views/components/camera-control/adjust-button.jsx'
 import { CameraSettingsPanel } from '#views/components/camera-settings/camera-settings-panel.jsx'
-import { MicrophonePanel } from '#views/components/camera-settings/microphone-panel.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { MonitorPanel } from '#views/components/monitoring/monitor-panel.jsx'
 import { PanelButton } from '#views/components/panel/panel-button.jsx'
@@ -24,11 +24,11 @@ export function CameraBar (modeProps) {
   const toolProps = useToolProps()
   const proButton = <PanelButton label='Pro' panel={CameraSettingsPanel} {...toolProps} />
   const monitorButton = <PanelButton label='Monitor' panel={MonitorPanel} {...toolProps} />
-  const microphoneButton = <PanelButton label='Mic' panel={MicrophonePanel} {...toolProps} />
+  const adjustButton = <AdjustButton {...toolProps} />
 
   if (!useIsPortraitPhone()) {
     return (
-      <View style={styles.row}>{proButton}{monitorButton}{microphoneButton}<StatusLine style={styles.fill} /></View>
+      <View style={styles.row}>{proButton}{monitorButton}{adjustButton}<StatusLine style={styles.fill} /></View>
     )
   }
   return (
@@ -37,7 +37,7 @@ export function CameraBar (modeProps) {
       <View style={[styles.row, styles.denseRow]}>
         <View style={styles.toolPair}>{proButton}{monitorButton}</View>
         {modeProps.isPhotoMode ? <PhotoButton /> : <RecordButton />}
-        <View style={styles.toolPair}>{microphoneButton}<PhotoModeButton {...modeProps} /></View>
+        <View style={styles.toolPair}>{adjustButton}<PhotoModeButton {...modeProps} /></View>
       </View>
     </>
   )

@@ -3,6 +3,8 @@ import { useSelector } from 'react-redux'
 
 import { selectCamera } from '#core/capture/camera/camera-slice.js'
 import { selectPhotoConstraints } from '#core/capture/photos/photos-slice.js'
+import { HeldOrientationSensor } from '#views/components/camera-control/held-orientation-sensor.jsx'
+import { LocalGestures } from '#views/components/camera-control/local-gestures.jsx'
 import { VideoTools } from '#views/components/monitoring/video-tools.jsx'
 import { useServices } from '#views/hooks/use-runtime.js'
 import { useColors } from '#views/styles/theme.js'
@@ -20,6 +22,8 @@ export function CameraVideo ({ isPhotoMode }) {
     <PhotoFrame aspect={isPhotoMode && status === 'ready' ? photoAspect : null}>
       <Preview style={StyleSheet.absoluteFill} />
       {status === 'ready' && <VideoTools />}
+      {status === 'ready' && <LocalGestures />}
+      <HeldOrientationSensor />
       {status === 'opening' && (
         <ActivityIndicator aria-label='Starting the camera' color={colors.text} style={StyleSheet.absoluteFill} />
       )}

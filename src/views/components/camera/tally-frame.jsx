@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsTallyOn, selectLocalCameraState } from '#core/shoot/session/camera-state.js'
+import { useAdjuster } from '#views/components/camera-control/adjuster-provider.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
@@ -13,10 +14,11 @@ const STOPPED_VARIANTS = { ...ON_AIR_VARIANTS, large: 'title' }
 
 const selectIsStopped = (state) => selectLocalCameraState(state)?.state === 'stopped'
 
-/** The red frame around the screen of the phone that is on air. */
+/** The red frame around the screen of the phone that is on air, unless it shows another camera. */
 export function TallyFrame () {
   const styles = useStyles()
-  return useSelector(selectIsTallyOn) && <View style={[StyleSheet.absoluteFill, styles.frame]} />
+  const isOwnVideo = useAdjuster().camera?.isLocal ?? true
+  return useSelector(selectIsTallyOn) && isOwnVideo && <View style={[StyleSheet.absoluteFill, styles.frame]} />
 }
 
 /** ON AIR, or NOT RECORDING. `size` is `small`, `medium` or `large`, which is readable across a room. */

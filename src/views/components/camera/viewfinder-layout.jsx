@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import { useAdjuster } from '#views/components/camera-control/adjuster-provider.jsx'
 import { useOpenPanel } from '#views/components/panel/panel-provider.jsx'
 import { StatusPanel } from '#views/components/status-line/status-panel.jsx'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
@@ -22,11 +23,12 @@ export function ViewfinderLayout ({
   const isPortraitPhone = useIsPortraitPhone()
   const panel = useOpenPanel({ isPhotoMode: stageProps.isPhotoMode })
   const [headerSize, handleHeaderLayout] = useLayoutSize()
+  const isAdjusting = Boolean(useAdjuster().camera)
   const hasDock = isTablet && Boolean(switcher)
   const isStageCompact = Boolean(panel) && !isTablet
   const isLandscapePhone = isLandscape && !isTablet
   const rowStyle = side === 'left' ? styles.mirroredRow : styles.row
-  const previewRow = previews && !isStageCompact && (
+  const previewRow = previews && !isStageCompact && !isAdjusting && (
     <View style={[styles.previews, isLandscapePhone && styles.headerPreviews]}>{previews}</View>
   )
 
@@ -36,7 +38,7 @@ export function ViewfinderLayout ({
         <View style={[styles.area, rowStyle]}>
           {isLandscape && <View style={styles.group}>{toolbar}</View>}
           <View style={styles.area}>
-            {!(isLandscape && isStageCompact) && (
+            {!(isLandscape && (isStageCompact || isAdjusting)) && (
               <View style={styles.header} onLayout={handleHeaderLayout}>
                 {!isLandscape && <View style={[styles.group, styles.row]}>{toolbar}</View>}
                 {isLandscapePhone && previewRow}
@@ -48,7 +50,7 @@ export function ViewfinderLayout ({
               <View style={[styles.area, !isPortraitPhone && (side === 'left' ? styles.row : styles.mirroredRow)]}>
                 <ViewfinderStage
                   isCompact={isStageCompact}
-                  topOverflow={previews || panel ? 0 : headerSize.height + SPACING.sm}
+                  topOverflow={previews || panel || isAdjusting ? 0 : headerSize.height + SPACING.sm}
                   {...stageProps}
                 />
                 {panel && !hasDock && (

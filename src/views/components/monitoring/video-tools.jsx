@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 import { selectIsPictureProcessed, selectMonitoringTools } from '#core/capture/monitoring/monitoring-slice.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { usePolledValue } from '#views/hooks/use-polled-value.js'
-import { useControllers, useServices } from '#views/hooks/use-runtime.js'
+import { useServices } from '#views/hooks/use-runtime.js'
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH } from '#views/styles/tokens.js'
 
@@ -24,14 +24,10 @@ export function VideoTools () {
 function FittedTools ({ tools, isProcessed }) {
   const styles = useStyles()
   const { camera } = useServices()
-  const { monitoring } = useControllers()
   const [stageSize, handleLayout] = useLayoutSize()
   const aspectRatio = ASPECT_RATIOS[usePolledValue(camera.getOrientation, ORIENTATION_POLL_INTERVAL_MS)]
   const width = Math.min(stageSize.width, stageSize.height * aspectRatio)
   const height = width / aspectRatio
-
-  const moveLoupe = ({ nativeEvent: { locationX, locationY } }) =>
-    monitoring.moveLoupe({ x: locationX / width, y: locationY / height })
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.centred]} onLayout={handleLayout}>
@@ -44,11 +40,7 @@ function FittedTools ({ tools, isProcessed }) {
           style={[StyleSheet.absoluteFill, styles.centred, styles.letterbox]}
         />
       )}
-      <View
-        style={[styles.video, { width, height }]}
-        onStartShouldSetResponder={() => tools.loupe}
-        onResponderRelease={moveLoupe}
-      >
+      <View style={{ width, height }}>
         {tools.grid && (
           <View role='img' aria-label='Grid of thirds' style={[StyleSheet.absoluteFill, styles.centred]}>
             <View style={[styles.gridLines, styles.gridColumn, { width: width / 3, height }]} />
@@ -64,7 +56,6 @@ function FittedTools ({ tools, isProcessed }) {
 const useStyles = createStylesHook((colors) => ({
   centred: { alignItems: 'center', justifyContent: 'center' },
   letterbox: { backgroundColor: colors.letterbox },
-  video: { pointerEvents: 'box-only' },
   gridLines: { position: 'absolute', borderColor: colors.text, opacity: 0.6 },
   gridColumn: { borderLeftWidth: BORDER_WIDTH, borderRightWidth: BORDER_WIDTH },
   gridRow: { borderTopWidth: BORDER_WIDTH, borderBottomWidth: BORDER_WIDTH }

@@ -1,5 +1,7 @@
 import { ScrollView, View } from 'react-native'
 
+import { useAdjuster } from '#views/components/camera-control/adjuster-provider.jsx'
+import { CameraAdjuster } from '#views/components/camera-control/camera-adjuster.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { MixerPanel } from '#views/components/mixer/mixer-panel.jsx'
 import { useOpenPanel } from '#views/components/panel/panel-provider.jsx'
@@ -20,17 +22,19 @@ const DOCK_STYLES = {
 
 /**
  * The layout of the Deck and the Remote. The dock is below `children`, or beside them in landscape. On a phone it holds
- * the open panel, or else `list`. On a tablet it holds both, and its panel is the mixer unless another is open.
+ * the open panel, or else `list`. On a tablet it holds both, and its panel is the mixer unless another is open. A
+ * camera that is being adjusted replaces the dock.
  */
-export function ConsoleLayout ({ roleText, badge, list, bar, children }) {
+export function ConsoleLayout ({ roleText, badge, toolbarButton, list, bar, children }) {
   const styles = useStyles()
   const isLandscape = useIsLandscape()
   const isTablet = useIsTablet()
   const panel = useOpenPanel() ?? (isTablet && <MixerPanel />)
+  const { camera } = useAdjuster()
   const phoneDockKind = panel ? 'panel' : 'list'
   const dockStyle = DOCK_STYLES[isLandscape ? 'landscape' : 'portrait'][isTablet ? 'tablet' : phoneDockKind]
   const hasSideToolbar = isLandscape && !isTablet
-  const toolbar = <><ShootToolbar /><AddDeviceButton /></>
+  const toolbar = <><ShootToolbar />{toolbarButton}{!hasSideToolbar && <AddDeviceButton />}</>
   const badges = <><Badge label={roleText} /><VoiceBadge />{badge}</>
 
   return (
@@ -45,7 +49,8 @@ export function ConsoleLayout ({ roleText, badge, list, bar, children }) {
             {hasSideToolbar && !list && <View style={styles.badges}>{badges}</View>}
             {children}
           </View>
-          {(panel || list) && (
+          {camera && <View style={styles.adjuster}><CameraAdjuster camera={camera} /></View>}
+          {!camera && (panel || list) && (
             <View style={[styles.group, dockStyle]}>
               {hasSideToolbar && !panel && <View style={styles.badges}>{badges}</View>}
               {list && (isTablet || !panel) && (
@@ -69,7 +74,8 @@ const useStyles = createStylesHook((colors) => ({
   header: { flexDirection: 'row', alignItems: 'center' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
   headerBadges: { flex: 1, flexDirection: 'row-reverse' },
-  main: { minHeight: 144 },
+  main: { minWidth: 144, minHeight: 144 },
+  adjuster: { flex: 3 },
   list: { flex: 1, borderWidth: BORDER_WIDTH, borderColor: colors.border },
   listContent: { padding: SPACING.sm },
   panel: { flex: 2.3 }

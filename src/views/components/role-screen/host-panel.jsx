@@ -5,6 +5,8 @@ import { useSelector } from 'react-redux'
 import { TAKE_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 import { selectMembers } from '#core/peers/membership/membership-slice.js'
 import { selectIsRolling, selectTakeFps } from '#core/shoot/session/session-selectors.js'
+import { CameraOrder } from '#views/components/camera-control/camera-order.jsx'
+import { RigFormat } from '#views/components/camera-control/rig-format.jsx'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
@@ -41,6 +43,8 @@ export function HostPanel ({ onClose }) {
           {members.map((member) => <MemberRow key={member.deviceId} member={member} />)}
         </Section>
       )}
+      <CameraOrder />
+      <RigFormat />
       <OptionSection
         title={isRolling ? 'Frame rate (fixed until Cut)' : 'Frame rate of every camera'}
         values={TAKE_FPS_VALUES}

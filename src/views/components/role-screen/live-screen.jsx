@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { AdjusterProvider } from '#views/components/camera-control/adjuster-provider.jsx'
 import { TALLY_FRAME_WIDTH } from '#views/components/camera/tally-frame.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
 import { PanelProvider } from '#views/components/panel/panel-provider.jsx'
@@ -22,8 +23,10 @@ export function LiveScreen ({ role, frame, children }) {
       <PanelProvider>
         <LastTakeProvider>
           <RoleGuard role={role} />
-          <View style={{ flex: 1, paddingTop, paddingRight, paddingBottom, paddingLeft }}>{children}</View>
-          {frame}
+          <AdjusterProvider>
+            <View style={{ flex: 1, paddingTop, paddingRight, paddingBottom, paddingLeft }}>{children}</View>
+            {frame}
+          </AdjusterProvider>
         </LastTakeProvider>
       </PanelProvider>
     </Screen>

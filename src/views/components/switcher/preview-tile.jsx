@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux'
 
 import { isCameraUsable } from '#core/shoot/session/camera-state.js'
 import { selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
+import { useAdjuster } from '#views/components/camera-control/adjuster-provider.jsx'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
@@ -18,9 +19,10 @@ import { PreviewImage } from './preview-image.jsx'
 const NAME_WIDTH_FRACTION = 0.85
 const CAPTION_PROPS = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1 }
 
-/** A small preview. While `isEnlarged`, its picture is in the viewfinder instead. */
-export function PreviewTile ({ slot, isEnlarged, onPress }) {
+/** A small preview. A tap opens that camera's controls. */
+export function PreviewTile ({ slot }) {
   const styles = useStyles()
+  const { openCamera } = useAdjuster()
   const camera = useSlotCamera(slot)
   const isSelected = useSelector((state) => selectIsRolling(state) && selectOnAirSlot(state) === slot)
   const [{ width }, handleLayout] = useLayoutSize()
@@ -34,14 +36,11 @@ export function PreviewTile ({ slot, isEnlarged, onPress }) {
     <AppPressable
       role='button'
       aria-label={`Preview ${slot}, ${camera.name}${isOnAir ? ', on air' : ''}`}
-      aria-expanded={isEnlarged}
       style={({ pressed }) => [styles.cell, styles.tile, pressed && styles.pressed]}
       onLayout={handleLayout}
-      onPress={onPress}
+      onPress={() => openCamera(camera.deviceId)}
     >
-      {isEnlarged
-        ? <AppText {...CAPTION_PROPS} color='textSecondary'>Enlarged</AppText>
-        : <PreviewImage camera={camera} />}
+      <PreviewImage camera={camera} />
       <SlotChip slot={slot} style={styles.chip} />
       <AppText {...CAPTION_PROPS} style={[styles.caption, styles.name]}>{name}</AppText>
       {isConnected && camera.batteryPct !== null && (

@@ -1,0 +1,83 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import Undo2 from 'lucide-react-native/icons/undo-2'
+import X from 'lucide-react-native/icons/x'
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectIsHost } from '#core/peers/membership/membership-slice.js'
+import { selectMatchStatus } from '#core/realtime/camera-control/camera-control-slice.js'
+import { selectCameraStates } from '#core/shoot/session/camera-state.js'
+import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
+import { Badge } from '#views/components/common/badge.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { SlotChip } from '#views/components/common/slot-chip.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
+import { SPACING } from '#views/styles/tokens.js'
+import { formatVideoFormat } from '#views/texts/camera-labels.js'
+
+import { useAdjuster } from './adjuster-provider.jsx'
+
+/** Null unless this device hosts another camera than the one in `slot`. */
+function selectNextDeviceId (state, slot) {
+  const others = selectIsHost(state) ? selectCameraStates(state).filter((camera) => camera.slot !== slot) : []
+  return (others.find((camera) => camera.slot > slot) ?? others[0])?.deviceId ?? null
+}
+
+/** Which camera is being adjusted, and Close. With several cameras, a host also has Next camera and Match all. */
+export function AdjusterHeader ({ camera, report, isOnAir }) {
+  const { openCamera, closeCamera } = useAdjuster()
+  const nextDeviceId = useSelector((state) => selectNextDeviceId(state, camera.slot))
+  const isRolling = useSelector(selectIsRolling)
+  const texts = [isOnAir && 'ON AIR', camera.name, report && formatVideoFormat(report.settings)]
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.buttons}>
+        {nextDeviceId && !isRolling && <MatchButtons deviceId={camera.deviceId} />}
+        {nextDeviceId && (
+          <Button label='Next camera' icon={ChevronRight} isIconOnly onPress={() => openCamera(nextDeviceId)} />
+        )}
+        <Button label='Close' icon={X} isIconOnly onPress={closeCamera} />
+      </View>
+      <View style={styles.caption}>
+        <SlotChip slot={camera.slot} />
+        <Badge label={texts.filter(Boolean).join(' · ')} tone={isOnAir ? 'tally' : 'text'} style={styles.badge} />
+      </View>
+    </View>
+  )
+}
+
+function MatchButtons ({ deviceId }) {
+  const { cameraControl } = useControllers()
+  const status = useSelector(selectMatchStatus)
+
+  return (
+    <>
+      {status === 'matched' && (
+        <Button label='Undo match' icon={Undo2} isIconOnly onPress={() => cameraControl.undoMatch()} />
+      )}
+      <Button
+        label='Match all'
+        isCompact
+        isBusy={status === 'busy'}
+        ignoresSecondTap
+        onPress={() => cameraControl.matchCameras(deviceId)}
+      />
+    </>
+  )
+}
+
+// The row is reversed so that in a narrow space it is the caption that wraps.
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: SPACING.xs,
+    padding: SPACING.xs,
+    pointerEvents: 'box-none'
+  },
+  buttons: { flexDirection: 'row', gap: SPACING.xs },
+  caption: { flex: 1, minWidth: 176, flexDirection: 'row', pointerEvents: 'none' },
+  badge: { flexShrink: 1 }
+})
