@@ -1,9 +1,6 @@
 // Operates the control strip and the gestures on the picture.
 
-import { setTimeout as waitForDelay } from 'node:timers/promises'
-
-const POLL_INTERVAL_MS = 100
-const MAX_POLL_COUNT = 300
+const MAX_ATTEMPT_COUNT = 300
 
 export function createStripDriver ({ page }, phone) {
   const getCell = (name) => phone.screen.getByRole('tab', { name, exact: true })
@@ -22,7 +19,7 @@ export function createStripDriver ({ page }, phone) {
     async dragRulerUntil (label, valueText) {
       const ruler = phone.screen.getByRole('slider', { name: label })
       for (let dragCount = 0; await ruler.getAttribute('aria-valuetext') !== valueText; dragCount++) {
-        if (dragCount > MAX_POLL_COUNT) throw new Error(`ruler ${label} does not reach ${valueText}`)
+        if (dragCount > MAX_ATTEMPT_COUNT) throw new Error(`ruler ${label} does not reach ${valueText}`)
         const { x, y, width, height } = await ruler.boundingBox()
         await page.mouse.move(x + width - 2, y + height / 2)
         await page.mouse.down()
@@ -54,29 +51,29 @@ export function createStripDriver ({ page }, phone) {
       }
       await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
       await session.detach()
-    },
-
-    /** Resolves with the first measurement of the adjusted camera's preview that satisfies `predicate`. */
-    async waitForPreview (predicate = Boolean) {
-      let measurement = null
-      for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
-        measurement = await phone.getFrame().evaluate(measurePreview)
-        if (measurement && predicate(measurement)) return measurement
-        await waitForDelay(POLL_INTERVAL_MS)
-      }
-      throw new Error(`preview ${JSON.stringify(measurement)} does not satisfy ${predicate}`)
     }
   }
 }
 
-/** Runs in the phone's frame. Returns the mean `red`, `green` and `blue`, and `edgeCount`, without the frame strip. */
-function measurePreview () {
-  const image = [...document.querySelectorAll('[aria-label^="Adjusting camera"] img')].findLast(({ complete }) => complete)
-  if (!image) return null
+/** Runs in a phone's frame. Returns the mean `red` and `green` of its camera's next frame, and its `edgeCount`. */
+async function measureFrame ({ runtime: { services: { camera } } }) {
+  const { promise, resolve } = Promise.withResolvers()
+  const { jpegBytes } = await promise.finally(camera.subscribePreviewFrames({ maxEdgePx: 320, fps: 15, quality: 0.9 }, resolve))
   const context = new OffscreenCanvas(320, 180).getContext('2d')
-  context.drawImage(image, 0, 0, 320, 180)
+  context.drawImage(await createImageBitmap(new Blob([jpegBytes])), 0, 0)
+  // The rows below hold the frame strip.
   const { data } = context.getImageData(0, 0, 320, 150)
-  const [reds, greens, blues] = [0, 1, 2].map((channel) => data.filter((_, index) => index % 4 === channel))
-  const [red, green, blue] = [reds, greens, blues].map((levels) => levels.reduce((sum, level) => sum + level) / levels.length)
-  return { red, green, blue, edgeCount: greens.filter((level, index) => Math.abs(level - greens[index - 1]) > 48).length }
+  const [reds, greens] = [0, 1].map((channel) => data.filter((_, index) => index % 4 === channel))
+  const [red, green] = [reds, greens].map((levels) => levels.reduce((sum, level) => sum + level) / levels.length)
+  return { red, green, edgeCount: greens.filter((level, index) => Math.abs(level - greens[index - 1]) > 48).length }
+}
+
+/** Resolves with the first measurement of a landscape camera's video that satisfies `predicate`. */
+export async function waitForVideo (phone, predicate = Boolean) {
+  let measurement = null
+  for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
+    measurement = await phone.evaluateApp(measureFrame)
+    if (predicate(measurement)) return measurement
+  }
+  throw new Error(`frame ${JSON.stringify(measurement)} does not satisfy ${predicate}`)
 }
