@@ -90,7 +90,10 @@ test('a take names a recording that was deleted before its copy arrived', async 
   await thirdCamera.setControls(FAST_WIFI)
   await lead.waitForText('A recording of camera 3 is gone')
 
+  await simulator.phones[1].getFrame().waitForFunction(() =>
+    Object.values(window.app.runtime.store.getState().recordings.entities).every(({ isProxyNeeded }) => !isProxyNeeded))
   await lead.pressButton('Back')
+  for (const text of ['Done. You can go', 'Takes 1 to 3 are on']) await simulator.phones[1].waitForText(text)
   await lead.screen.getByRole('tab', { name: 'Editor' }).click()
   await lead.waitForText('It was removed from that phone before its copy arrived.')
   await lead.pressButton('Delete take 3')

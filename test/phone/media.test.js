@@ -1,10 +1,11 @@
 // Capture and audio faults, on the release bundles.
 
 import assert from 'node:assert/strict'
+import { readdir } from 'node:fs/promises'
 import { test } from 'node:test'
 
 import { probeStreams } from '#test/e2e/support/video-probe.js'
-import { readFrameLabels } from '#test/fakes/media/media-readers.js'
+import { readAudio, readFrameLabels } from '#test/fakes/media/media-readers.js'
 
 import { startPhone } from './support/phone-rig.js'
 import { recordLeadTake } from './support/shoot-steps.js'
@@ -70,4 +71,25 @@ test('an iPhone plays a take’s video and audio while its microphone keeps the 
   await phone.waitUntil(() => [...players].some((player) => player.getPositionSeconds() > 0.5))
   assert.ok(playedBuffers.some(({ channels }) => channels.length === 2 && channels[0].some((sample) => sample > 0.05)))
   assert.equal(phone.media.isMicrophoneRunning, true)
+})
+
+test('an iPhone in HLG writes a live proxy, and an export crosses from it to its remainder without a seam', async (context) => {
+  const { phone, time } = await startPhone(context, { platform: 'ios', tier: 'pro' })
+  for (const name of [/^Camera/, /^Pro$/]) await phone.pressButton(name)
+  await phone.pressElement('radio', 'HDR (HLG)')
+  for (const name of ['Close', 'Back', /^Lead Camera/, 'Roll']) await phone.pressButton(name)
+  await time.advanceClock(3200)
+  assert.equal(phone.media.recording.proxy.lut.size, 33)
+  phone.media.emitCaptureEvent('captureProxyFailed', { message: 'the proxy encoder skipped 16 of 80 frames' })
+  await time.advanceClock(200)
+  for (const name of ['Cut', 'Edit take 1', 'Export']) await phone.pressButton(name)
+
+  const { path } = await waitForLibraryVideo(phone, 0)
+  const labels = await readFrameLabels(path)
+  const frames = labels.map(({ capturedAtTrueUs }) => Math.round((capturedAtTrueUs - labels[0].capturedAtTrueUs) * 30 / 1e6))
+  assert.ok(frames.length > 80 && frames.every((frame, index) => frame === index), `frames ${frames}`)
+  const delays = (await readAudio(path)).measureAudioDelays(labels)
+  assert.ok(delays.length > 4 && delays.every(({ delayMs }) => Math.abs(delayMs - delays[0].delayMs) < 2), JSON.stringify(delays))
+  const takeFiles = await readdir(phone.device.resolveMediaPath('takes'), { recursive: true })
+  assert.equal(takeFiles.filter((name) => name.endsWith('.mp4')).length, 2)
 })

@@ -84,7 +84,9 @@ function describeIosFormats (formats) {
   return formats.map((format) => {
     const proxyPixelRate = computePixelRate({ resolution: '1080p', fps: Math.min(format.fps, MAX_TAKE_FPS) })
     const hasCapacity = computePixelRate(format) + proxyPixelRate <= maxPixelRate
-    return { ...format, supportsLiveProxy: format.colour === 'SDR' && hasCapacity }
+    // ProRes has an encoder of its own.
+    const isEncoderIdle = format.codec !== 'HEVC' && format.fps <= MAX_TAKE_FPS
+    return { ...format, supportsLiveProxy: hasCapacity || isEncoderIdle }
   })
 }
 

@@ -124,6 +124,7 @@ export function createPhoneCamera (dependencies) {
       throw error
     }
     setup = nextSetup
+    recorder.prepareRecording(setup)
     return setup.settings
   }
 

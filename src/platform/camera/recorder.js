@@ -5,21 +5,25 @@ import { findVideoFormat } from '#core/foundation/services/camera-settings.js'
 import { STORAGE_END_REASONS } from '#core/foundation/services/camera.js'
 import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
+import { getNativeLut } from '#platform/transcoder/native-lut.js'
 import { PROXY_ENCODING } from '#platform/transcoder/proxy-job.js'
 
 import { CODEC_FOURCCS } from './lenses.js'
 
 const FIRST_FRAME_TIMEOUT_MS = 5000
 
-function buildNativeOptions ({ path, proxyPath, proxyFps, startAtUs }, { source, settings }) {
+function buildNativeOptions ({ path, proxyPath, proxyFps, startAtUs }, { source, settings }, lut) {
   const options = { path, startAtUs, codec: CODEC_FOURCCS[settings.codec], frameDurationUs: 1e6 / settings.fps }
   if (!proxyPath || !findVideoFormat(source.lens, settings).supportsLiveProxy) return options
   const { numerator, denominator } = getFrameRate(proxyFps)
-  return { ...options, proxy: { path: proxyPath, numerator, denominator, ...PROXY_ENCODING } }
+  return { ...options, proxy: { path: proxyPath, numerator, denominator, ...PROXY_ENCODING, ...lut && { lut } } }
 }
 
-export function createRecorder ({ captureModule, mediaStore, clock, logger, emitEvent, onEnd }) {
+export function createRecorder ({ captureModule, mediaStore, clock, crypto, logger, emitEvent, onEnd }) {
   let active = null
+
+  const getProxyLut = ({ source, settings }) =>
+    findVideoFormat(source.lens, settings).supportsLiveProxy ? getNativeLut(crypto, settings.colour) : null
 
   /** Ends the recording now. `code` is the error of its start, if it has no frame yet. */
   function abortRecording (code) {
@@ -40,7 +44,7 @@ export function createRecorder ({ captureModule, mediaStore, clock, logger, emit
     try {
       const result = await captureModule.recordVideo(options)
       if (result) await mediaStore.flush(options.path)
-      const code = recording.abortCode ?? 'camera/not-recording'
+      const code = recording.abortCode ?? (recording.isStopRequested ? 'camera/not-recording' : 'camera/unavailable')
       return result ? { result } : { error: new AppError(code, `path ${options.path} received no frame`) }
     } catch (error) {
       const fallbackCode = 'camera/recording-failed'
@@ -56,7 +60,8 @@ export function createRecorder ({ captureModule, mediaStore, clock, logger, emit
 
   function reportEnd ({ abortCode }, error) {
     if (error) logger.warn('the recording failed', error)
-    const fallbackReason = abortCode === 'camera/unavailable' ? 'interrupted' : 'failed'
+    // Without a fault, only an interruption makes the module close the files by itself.
+    const fallbackReason = (abortCode ? abortCode === 'camera/unavailable' : !error) ? 'interrupted' : 'failed'
     emitEvent({ type: 'recordingEnded', reason: STORAGE_END_REASONS[error?.code] ?? fallbackReason })
   }
 
@@ -78,6 +83,8 @@ export function createRecorder ({ captureModule, mediaStore, clock, logger, emit
 
   return {
     isActive: () => active !== null,
+    /** Builds the live proxy's colour table now, so that Roll does not wait for it. */
+    prepareRecording (setup) { getProxyLut(setup) },
 
     getRecordingProgress: () => active?.isStarted
       ? { lastFrameUs: active.lastFrameUs, droppedFrameCount: active.drops?.droppedFrameCount ?? 0 }
@@ -85,7 +92,7 @@ export function createRecorder ({ captureModule, mediaStore, clock, logger, emit
 
     startRecording: (options, setup) => new Promise((resolve, reject) => {
       if (active) throw new AppError('camera/busy', `path ${options.path} cannot start during another recording`)
-      const nativeOptions = buildNativeOptions(options, setup)
+      const nativeOptions = buildNativeOptions(options, setup, getProxyLut(setup))
       const recording = { isStarted: false, isStopRequested: false, abortCode: null, drops: null }
       active = recording
       const handleStart = (start) => resolve({ ...start, fps: setup.settings.fps })

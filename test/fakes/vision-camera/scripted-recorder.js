@@ -72,13 +72,17 @@ export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
     emitEvent('captureProxyFailed', { message })
   }
 
+  function scheduleStop (stopAtUs) {
+    if (active) active.finishAtUs = active.timeline.requestStop(stopAtUs)
+  }
+
+  // Recorder.swift subscribes to the session's notifications itself.
+  phone.interruptRecorder = () => scheduleStop(clock.getMonotonicUs())
   host.onExit(() => active?.writer.abort())
 
   return {
     stopLiveProxy,
-    scheduleStop (stopAtUs) {
-      if (active) active.finishAtUs = active.timeline.requestStop(stopAtUs)
-    },
+    scheduleStop,
 
     async recordVideo (options) {
       const format = readVideoFormat(options)

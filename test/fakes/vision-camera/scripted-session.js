@@ -39,6 +39,7 @@ export function createScriptedSession ({ host, phone, clock }) {
     const isRequested = isActive && !isDestroyed && Object.keys(session.outputs).length > 0
     const reason = isRequested && getInterruptionReason()
     setRunning(isRequested && !reason && !phone.hasCameraFault)
+    if (isIos && isRequested && !session.isRunning) phone.interruptRecorder()
     if (isRequested && phone.hasCameraFault) emitters.Error.emit(new Error('Encountered a fatal Camera error!'))
     if (Boolean(reason) === isInterrupted) return
     isInterrupted = !isInterrupted

@@ -36,6 +36,14 @@ testOnPhone('android', 'a failed session is restarted until it runs, with its ma
   assert.equal(phone.controls.exposure.iso, 400)
 })
 
+testOnPhone('ios', 'a recording whose files the module closed by itself ends as interrupted', async (rig) => {
+  await rig.camera.open(SETTINGS)
+  await rig.startRecording()
+  rig.phone.interruptRecorder()
+  await rig.waitUntil(() => rig.events.length > 0)
+  assert.deepEqual(rig.events, [{ type: 'recordingEnded', reason: 'interrupted' }])
+})
+
 testOnPhone('ios', 'an interruption names its reason, and rejects a start that has no frame yet', async (rig) => {
   await rig.camera.open(SETTINGS)
   const start = rig.startRecording({ startAtUs: rig.clock.getMonotonicUs() + 500_000 })

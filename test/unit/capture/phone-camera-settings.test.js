@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 
 import { CODECS, findVideoFormat } from '#core/foundation/services/camera-settings.js'
+import { getNativeLut } from '#platform/transcoder/native-lut.js'
 import { assertRejection, SETTINGS } from '#test/support/camera-contract/contract-rig.js'
 
 import { testOnPhone } from './phone-test.js'
@@ -20,7 +21,7 @@ testOnPhone('ios', 'capabilities hold only what one sensor format and an encoder
   assert.deepEqual(listValues(front.videoFormats, 'codec'), ['HEVC'])
   assert.deepEqual([{ resolution: '4K', fps: 120 }, { colour: 'Log', fps: 120 }, { colour: 'Log2' }].filter(findFormat), [])
   const formats = [{ resolution: '4K' }, { fps: 120 }, { resolution: '4K', fps: 60 }, { colour: 'HLG' }, { colour: 'Log' }]
-  assert.deepEqual(formats.map((format) => findFormat(format).supportsLiveProxy), [true, true, false, false, false])
+  assert.deepEqual(formats.map((format) => findFormat(format).supportsLiveProxy), [true, true, false, true, true])
   assert.deepEqual(wide.photoFormats.map(({ format, mp }) => format + mp), ['HEIF12', 'HEIF48', 'JPEG12', 'JPEG48', 'RAW12'])
   assert.equal(front.manualExposure, null)
 })
@@ -40,7 +41,8 @@ testOnPhone('ios', 'the exact rate, colour and codec reach the recording', async
   assert.equal(phone.session.options.allowHapticsAndSystemSoundsPlayback, true)
   assert.equal(camera.Preview({}).props.previewOutput, phone.session.outputs.preview)
   await rig.startRecording({ proxyPath: 'contract/proxy.mp4' })
-  assert.deepEqual([phone.recording.codec, phone.recording.proxy], ['apch', undefined])
+  assert.deepEqual([phone.recording.codec, phone.recording.proxy.lut], ['apch', getNativeLut(rig.crypto, 'Log')])
+  assert.equal(phone.recording.proxy.lut.size, 33)
 })
 
 testOnPhone('ios', 'a live proxy has the rate of the take', async ({ camera, phone, ...rig }) => {

@@ -6,6 +6,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { isRecordingImported } from '#core/capture/recordings/recording-copies.js'
 import { selectRecordingsNewestFirst } from '#core/capture/recordings/recordings-slice.js'
 import { sumValues } from '#core/foundation/common/numbers.js'
+import { listProxyFiles } from '#core/library/takes/take.js'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { getClipKey, selectCanCarryProxy } from '#core/library/transfers/transfers-slice.js'
 
@@ -71,5 +72,5 @@ export const selectImportedRecordings = createSelector([selectRecordingsNewestFi
 /** The size of the proxies that have arrived. One that several of `takes` share counts once. */
 export function sumTakeBytes (takes) {
   const clipsByKey = new Map(takes.flatMap(({ clips }) => clips).map((clip) => [getClipKey(clip), clip]))
-  return sumValues([...clipsByKey.values()], ({ proxyBytesReceived }) => proxyBytesReceived)
+  return sumValues([...clipsByKey.values()].flatMap(listProxyFiles), ({ proxyBytesReceived }) => proxyBytesReceived)
 }

@@ -4,6 +4,7 @@
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { findCamera } from '#core/library/takes/take.js'
 import { selectTakeById, selectTakeEntities } from '#core/library/takes/takes-slice.js'
 
@@ -11,7 +12,7 @@ import { selectPendingTakes } from './incoming-clips.js'
 import { createOfferMirror } from './offer-mirror.js'
 import { createPeerRequestQueue } from './peer-request-queue.js'
 import { MAX_REQUEST_ID_COUNT } from './transfer-message-types.js'
-import { transfersSlice } from './transfers-slice.js'
+import { selectIsEnding, selectTransports, transfersSlice } from './transfers-slice.js'
 
 const NO_DECISIONS = { clipIds: [], releasedClipIds: [], rejectedProxyIds: [], takeIds: [] }
 
@@ -52,10 +53,13 @@ export function createClipListClient ({
     const openTakeIds = [...source.openTakeIds]
     const resendTakeIds = openTakeIds.flatMap(listResendIds).slice(0, MAX_REQUEST_ID_COUNT)
     const body = { cursor: source.cursor, releasedClipIds, rejectedProxyIds, resendTakeIds }
+    if (selectIsEnding(store.getState())) body.isEnding = true
     const page = await commands.sendCommand(deviceId, 'transfer/list-clips', body, { signal })
     await source.mirror.applyPage(page, { isFirstPage: page.cursor.listId !== source.cursor?.listId })
     Object.assign(source, { cursor: page.cursor, isCurrent: !page.hasMore })
     if (page.hasMore) return requestList(deviceId)
+    const value = source.mirror.hasUnreleasedOffers() || null
+    store.dispatch(transfersSlice.actions.setHasUnreleasedClips({ key: deviceId, value }))
 
     const firstOpenNumber = Math.min(page.recordingTakeNumber ?? Infinity, source.mirror.getEstimatedTakeNumber() + 1)
     const finalTakeIds = openTakeIds.filter((id) => source.openTakeIds.has(id) && id !== page.activeTakeId &&
@@ -103,7 +107,10 @@ export function createClipListClient ({
   disposer.add(
     requests.dispose,
     commands.onCommand('transfer/clips-changed', ({ peer }) => requestList(peer.deviceId)),
-    hub.onPeerConnected(({ deviceId }) => { if (sourcesByDeviceId.has(deviceId)) requestList(deviceId) }),
+    hub.onPeerConnected(({ deviceId }) => {
+      if (sourcesByDeviceId.has(deviceId) || selectIsEnding(store.getState())) requestList(deviceId)
+    }),
+    subscribeToSelector(store, selectIsEnding, () => Object.keys(selectTransports(store.getState())).forEach(requestList)),
     subscribeToEntities(store, selectTakeEntities, handleTake)
   )
   for (const take of selectPendingTakes(store.getState())) handleTake(take)

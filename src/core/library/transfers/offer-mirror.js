@@ -72,6 +72,7 @@ export function createOfferMirror ({ store, clock, assigner, isTakeDeleted, devi
 
   return {
     markUnsettled: (id) => unsettledIds.add(id),
+    hasUnreleasedOffers: () => [...offersById.values()].some(({ status }) => status !== 'damaged'),
     hasUnsettledOffers: () => unsettledIds.size > 0,
     /** An offer may still join any take with a higher number. */
     getEstimatedTakeNumber: () =>

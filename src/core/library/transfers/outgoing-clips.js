@@ -20,8 +20,10 @@ export const selectRecordingsOldestFirst =
 export const selectUnsentRecordings = createSelector([selectRecordingsOldestFirst], (recordings) =>
   recordings.filter(({ isProxyNeeded }) => isProxyNeeded))
 
-export const selectHasUnsentClips = (state, hostDeviceId) => selectUnsentRecordings(state)
-  .some(({ status, take }) => status !== 'recording' && take.hostDeviceId === hostDeviceId)
+export const selectUnsentClips = (state, hostDeviceId) => selectUnsentRecordings(state)
+  .filter(({ status, take }) => status !== 'recording' && take.hostDeviceId === hostDeviceId)
+
+export const selectHasUnsentClips = (state, hostDeviceId) => selectUnsentClips(state, hostDeviceId).length > 0
 
 /** Returns why the file that the next step of `recording`'s transfer needs cannot be read, or null. */
 export function selectSourceBlocker (state, recording) {

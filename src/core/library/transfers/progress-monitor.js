@@ -9,10 +9,8 @@ import { findClip, findProxyFile, TAKES_DIRECTORY } from '#core/library/takes/ta
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 
 import { getClipPaths, selectPendingClips } from './incoming-clips.js'
+import { PUBLISH_INTERVAL_MS, smoothRate } from './transfer-rate.js'
 import { selectTransport, transfersSlice } from './transfers-slice.js'
-
-const PUBLISH_INTERVAL_MS = 500
-const RATE_SMOOTHING = 0.25
 
 const selectOwnGrowingProxies = createSelector([selectPendingClips, selectLocalDeviceId], (entries, deviceId) =>
   entries.filter(({ take, clip }) => take.isStopped && clip.deviceId === deviceId && !clip.isProxyComplete))
@@ -41,9 +39,7 @@ export function createProgressMonitor ({ store, clock, crypto, logger, mediaStor
     const isVerified = findProxyFile(findClip(selectTakeById(state, take.id), clip), file.proxyId)?.isProxyVerified
     if (receivedBytes === 0) return null
     if (!previous || isVerified || !selectTransport(state, clip.deviceId)) return { receivedBytes, bytesPerSecond: 0 }
-    const currentRate = Math.max(0, receivedBytes - previous.receivedBytes) * 1000 / PUBLISH_INTERVAL_MS
-    const weight = previous.bytesPerSecond === 0 ? 1 : RATE_SMOOTHING
-    return { receivedBytes, bytesPerSecond: Math.floor(currentRate * weight + previous.bytesPerSecond * (1 - weight)) }
+    return { receivedBytes, bytesPerSecond: smoothRate(previous.bytesPerSecond, receivedBytes - previous.receivedBytes) }
   }
 
   async function publishProgress () {

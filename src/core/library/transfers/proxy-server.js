@@ -19,7 +19,8 @@ import {
 import { createPeerRequestQueue } from './peer-request-queue.js'
 import { createTakeLookup, selectFoundTake, selectHostlessRecordings } from './take-lookup.js'
 import { MAX_LISTED_CLIP_COUNT } from './transfer-message-types.js'
-import { selectCanCarryProxy, selectTranscodes, selectTransports } from './transfers-slice.js'
+import { selectCanCarryProxy, selectTranscodes, selectTransports, transfersSlice } from './transfers-slice.js'
+import { createUploadMonitor } from './upload-monitor.js'
 
 const findProxy = (recording, proxyId) =>
   [recording?.partialProxy, recording?.proxy].find((proxy) => proxy?.id === proxyId)
@@ -29,12 +30,16 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
   /** `{ log, activity }`. `activity` is what the host was last told, or null if it has not asked. */
   const hostsById = new Map()
   const takeLookup = createTakeLookup({ store, commands, library })
+  const uploads = createUploadMonitor({ store, clock })
   const changeNotifications = createPeerRequestQueue({
     store,
     clock,
     logger,
     sendRequest: (deviceId, signal) => commands.sendCommand(deviceId, 'transfer/clips-changed', {}, { signal })
   })
+
+  const setHostEnding = (key, isEnding) =>
+    store.dispatch(transfersSlice.actions.setEnding({ key, value: isEnding || null }))
 
   function getHost (hostDeviceId) {
     if (!hostsById.has(hostDeviceId)) hostsById.set(hostDeviceId, { log: createOfferLog(crypto), activity: null })
@@ -84,6 +89,7 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
       ...rejectedProxyIds.map((proxyId) => rejectProxy(deviceId, proxyId)),
       ...resendTakeIds.flatMap(listTakeRecordings).filter(isForPeer).map((recording) => setProxyNeeded(recording, true))
     ])
+    if (hub.getPeer(deviceId)) setHostEnding(deviceId, body.isEnding)
     const host = getHost(deviceId)
     host.activity = selectCameraActivity(store.getState(), deviceId)
     // On Bluetooth, a long answer would delay Roll and Cut.
@@ -95,7 +101,7 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
     const recording = findProxyOwner(peer.deviceId, fileId)
     if (!recording) return null
     const isComplete = () => isProxyComplete(findProxy(library.getRecording(recording.id), fileId))
-    return { path: getProxyPath(fileId), isComplete }
+    return { path: getProxyPath(fileId), isComplete, onProgress: (offset) => uploads.setSentBytes(fileId, offset) }
   }
 
   // The host may have restarted, and then knows of no offer.
@@ -115,11 +121,13 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
 
   disposer.add(
     changeNotifications.dispose,
+    uploads.dispose,
     createFileSender({ hub, clock, crypto, mediaStore, resolveSource }).dispose,
     commands.onCommand('transfer/list-clips', handleListRequest),
     commands.onCommand('transfer/find-take', ({ peer: { deviceId }, body: { number } }) =>
       selectFoundTake(store.getState(), { deviceId, number })),
     hub.onPeerConnected(handlePeerConnected),
+    hub.onPeerLost(({ deviceId }) => setHostEnding(deviceId, false)),
     subscribeToSelector(store, selectHostlessRecordings, announceHostlessRecordings),
     subscribeToEntities(store, (state) => state.recordings.entities, (recording, previousRecording) => {
       refreshOffer(recording ?? previousRecording)

@@ -87,7 +87,7 @@ export const TRANSFER_MESSAGE_TYPES = {
       releasedClipIds: IDS_SCHEMA,
       rejectedProxyIds: IDS_SCHEMA,
       resendTakeIds: IDS_SCHEMA
-    }),
+    }, { isEnding: BOOLEAN_SCHEMA }),
     resultSchema: defineObject({
       cursor: CURSOR_SCHEMA,
       hasMore: BOOLEAN_SCHEMA,

@@ -11,11 +11,9 @@ import { canCarryMedia } from '#core/link/peer-hub/connection-selection.js'
 import { selectIsHost } from '#core/peers/membership/membership-slice.js'
 
 import { isReceived as isClipReceived, selectPendingTakes } from './incoming-clips.js'
+import { computePendingFraction } from './transfer-rate.js'
 import { selectHasSpaceToDownload } from './transfer-space.js'
 import { getClipKey, selectTransports } from './transfers-slice.js'
-
-// 100 % means playable, and a total can be an estimate.
-const MAX_PENDING_FRACTION = 0.99
 
 const COMPLETE_TRANSFER = {
   isComplete: true, isReceived: true, fraction: 1, remainingBytes: 0, bytesPerSecond: 0, problem: null, isStalled: false
@@ -58,7 +56,7 @@ function describeCamera ({ take, camera, transfers, conditions }) {
     ...identity,
     isComplete: false,
     isReceived,
-    fraction: Math.min(MAX_PENDING_FRACTION, receivedBytes / Math.max(1, totalBytes)),
+    fraction: computePendingFraction(receivedBytes, totalBytes),
     remainingBytes: Math.max(0, totalBytes - receivedBytes),
     bytesPerSecond: sumValues(files, (file) => progress[file.proxyId]?.bytesPerSecond ?? 0),
     problem,

@@ -55,6 +55,12 @@ export function createTransfersController ({
     onNotification: notification.subscribe,
     dispose: disposer.dispose,
 
+    /** On a host: tells its cameras that no take follows, so that each can go once its proxies have arrived. */
+    setShootEnding (isEnding) {
+      const key = selectLocalDeviceId(store.getState())
+      store.dispatch(transfersSlice.actions.setEnding({ key, value: isEnding || null }))
+    },
+
     async initialize () {
       disposer.add(
         hub.onPeerConnected(updateTransport),

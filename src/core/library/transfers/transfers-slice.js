@@ -26,6 +26,12 @@ export const transfersSlice = createSlice({
     progress: {},
     /** By device id: true once that phone has reported its copies on the current connection. */
     hasReportedCopies: {},
+    /** On a host, by device id: true while that camera has a clip that it was not yet told to release. */
+    hasUnreleasedClips: {},
+    /** On a camera: null, or `{ fraction, secondsLeft }` of the proxies that its host lacks. */
+    upload: null,
+    /** By the device id of a host, which may be this one: true while it waits for the last proxies to end its shoot. */
+    isEnding: {},
     /** This phone's recording needs the space of the unfinished downloads. */
     isEvicting: false
   },
@@ -36,6 +42,9 @@ export const transfersSlice = createSlice({
     setProblem: createEntryReducer('problems'),
     setProgress: createEntryReducer('progress'),
     setHasReportedCopies: createEntryReducer('hasReportedCopies'),
+    setHasUnreleasedClips: createEntryReducer('hasUnreleasedClips'),
+    setEnding: createEntryReducer('isEnding'),
+    setUpload: (transfers, { payload }) => ({ ...transfers, upload: payload }),
     setEvicting: (transfers, { payload }) => ({ ...transfers, isEvicting: payload })
   }
 })
@@ -45,6 +54,8 @@ export const getClipKey = ({ deviceId, id }) => `${deviceId} ${id}`
 export const selectTransports = (state) => state.transfers.transports
 export const selectTranscodes = (state) => state.transfers.transcodes
 export const selectDelayReasons = (state) => state.transfers.delayReasons
+export const selectUpload = (state) => state.transfers.upload
+export const selectIsEnding = (state) => Boolean(state.transfers.isEnding[selectLocalDeviceId(state)])
 export const selectIsEvicting = (state) => state.transfers.isEvicting
 
 /** `local` for this device itself, and undefined for one that is not connected. */

@@ -10,7 +10,8 @@ const MAX_OPEN_FILE_COUNT = 64
  * @param {object} options
  * @param {(request: { peer: object, fileId: string }) => { path: string, isComplete: () => boolean } | null}
  *   options.resolveSource Null refuses the request. It may be asynchronous. Until `isComplete()` the file may be absent
- *   or grow, but a byte of one `fileId` never changes.
+ *   or grow, but a byte of one `fileId` never changes. A source's optional `onProgress(offset)` gets the length that
+ *   the receiver confirms in each request.
  */
 export function createFileSender ({ hub, clock, crypto, mediaStore, resolveSource }) {
   const disposer = createDisposer()

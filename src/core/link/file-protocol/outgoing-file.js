@@ -25,12 +25,11 @@ export function createOutgoingFile ({ hub, clock, crypto, mediaStore, deviceId, 
     return { ...source, isComplete, sizeBytes: sizeBytes ?? 0 }
   }
 
-  function sendChunk (payload, { isComplete, sizeBytes, onProgress }) {
+  function sendChunk (payload, { isComplete, sizeBytes }) {
     const body = { fileId, requestId, offset, sizeBytes }
     offset += payload.length
     if (isComplete && offset >= sizeBytes) body.sha256 = hasher.getSha256()
     hub.sendMessage(deviceId, 'file/chunk', body, payload)
-    onProgress?.(offset)
   }
 
   async function serveRequest ({ peer, body: request }) {
@@ -44,7 +43,8 @@ export function createOutgoingFile ({ hub, clock, crypto, mediaStore, deviceId, 
     const isSuperseded = () =>
       phase === 'closed' || (pendingRequest !== null && pendingRequest.body.requestId !== requestId)
     const source = await inspectSource(peer)
-    const { path, sizeBytes } = source
+    const { path, sizeBytes, onProgress } = source
+    onProgress?.(request.offset)
     const endOffset = Math.min(sizeBytes, request.limitOffset)
     await hasher.hashStoredBytes({ path, endOffset: Math.min(offset, sizeBytes), isCancelled: isSuperseded })
 

@@ -9,6 +9,7 @@ import { SPACING } from '#views/styles/tokens.js'
 
 import { CameraProblem } from './camera-problem.jsx'
 import { CameraVideo } from './camera-video.jsx'
+import { DepartureOverlay } from './departure-overlay.jsx'
 import { TallyLabel } from './tally-frame.jsx'
 
 /**
@@ -33,6 +34,7 @@ export function ViewfinderStage ({ isPhotoMode, isCompact, tallySize, topOverflo
         <CameraVideo isPhotoMode={isPhotoMode} />
       </View>
       {camera ? <CameraAdjuster camera={camera}>{camera.isLocal && edges}</CameraAdjuster> : edges}
+      {!camera && !isCompact && !isPhotoMode && <DepartureOverlay topOverflow={topOverflow} />}
       {!camera && !isCompact && <><View style={styles.corner}>{stageButton}</View><CameraProblem /></>}
     </View>
   )

@@ -11,9 +11,10 @@ import { ModalLayer } from './modal-layer.jsx'
 /** The app's one modal question, shown while it is mounted. Without `onConfirm` it has the cancel button only. */
 export function Dialog ({
   title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, onConfirm, onCancel, onRequestClose = onCancel,
-  children
+  isCancelPrimary, children
 }) {
   const styles = useStyles()
+  const confirmVariant = isCancelPrimary ? undefined : 'primary'
 
   return (
     <ModalLayer onRequestClose={onRequestClose}>
@@ -24,11 +25,11 @@ export function Dialog ({
             {Boolean(message) && <AppText color='textSecondary'>{message}</AppText>}
             {children}
             <ButtonRow>
-              <Button label={cancelLabel} onPress={onCancel} />
+              <Button label={cancelLabel} variant={isCancelPrimary ? 'primary' : undefined} onPress={onCancel} />
               {onConfirm && (
                 <Button
                   label={confirmLabel}
-                  variant={isDestructive ? 'danger' : 'primary'}
+                  variant={isDestructive ? 'danger' : confirmVariant}
                   ignoresSecondTap={isDestructive}
                   onPress={onConfirm}
                 />

@@ -1,4 +1,8 @@
+import { useSelector } from 'react-redux'
+
+import { selectIsHost } from '#core/peers/membership/membership-slice.js'
 import { Dialog } from '#views/components/common/dialog.jsx'
+import { EndShootDialog } from './end-shoot-dialog.jsx'
 
 const RECORDING_PROPS =
   {
@@ -7,10 +11,11 @@ const RECORDING_PROPS =
     confirmLabel: 'Stop and leave',
     isDestructive: true
   }
-const TRANSFER_PROPS = { cancelLabel: 'Stay', confirmLabel: 'Leave' }
+const TRANSFER_PROPS = { cancelLabel: 'Stay', confirmLabel: 'Leave', isCancelPrimary: true }
 // The take or transfer has ended while the dialog was open.
 const FINISHED_PROPS = {
   ...TRANSFER_PROPS,
+  isCancelPrimary: false,
   title: 'Leave the shoot?',
   message: 'Nothing is being recorded or sent now.'
 }
@@ -46,5 +51,6 @@ const PROPS_BY_WARNING = {
 }
 
 export function LeaveDialog ({ warning, ...dialogProps }) {
-  return <Dialog {...PROPS_BY_WARNING[warning] ?? FINISHED_PROPS} {...dialogProps} />
+  const Component = useSelector(selectIsHost) && warning !== 'hostTake' ? EndShootDialog : Dialog
+  return <Component {...PROPS_BY_WARNING[warning] ?? FINISHED_PROPS} {...dialogProps} />
 }

@@ -14,12 +14,15 @@ import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { TextInputDialog } from '#views/components/common/text-input-dialog.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
+import { joinDetails } from '#views/texts/format.js'
 import { CONNECTION_TEXTS, formatCameraStatus } from './camera-status-text.js'
+import { selectDepartureText } from './departure-text.js'
 
 export function MemberRow ({ member: { deviceId, slot, name, connection, isLocal } }) {
   const { membership } = useControllers()
   const camera = useSelector((state) => selectCameraStates(state).find((other) => other.deviceId === deviceId))
   const isRolling = useSelector(selectIsRolling)
+  const departureText = useSelector((state) => selectDepartureText(state, { deviceId, slot, isLocal }))
   const [openDialog, setOpenDialog] = useState(null)
   const handleClose = () => setOpenDialog(null)
 
@@ -32,7 +35,9 @@ export function MemberRow ({ member: { deviceId, slot, name, connection, isLocal
     <>
       <ListRow
         title={name}
-        description={camera ? formatCameraStatus(camera) : `Remote · ${CONNECTION_TEXTS[connection]}`}
+        description={camera
+          ? joinDetails(departureText, formatCameraStatus(camera))
+          : `Remote · ${CONNECTION_TEXTS[connection]}`}
         leading={slot !== null && <SlotChip slot={slot} />}
         trailing={
           <View style={styles.actions}>
