@@ -20,13 +20,16 @@ import { createRecordStore } from './foundation/storage/record-store.js'
 import { createCopiesController } from './library/copies/copies-controller.js'
 import { createDesktopAccessController } from './library/desktop-access/desktop-access-controller.js'
 import { createProjectsController } from './library/projects/projects-controller.js'
+import { createLevelsController } from './library/levels/levels-controller.js'
 import { selectClipFields } from './library/takes/clip-fields.js'
 import { createTakePlacementController } from './library/takes/take-placement.js'
 import { createTakeRecoveryController } from './library/takes/take-recovery.js'
 import { createTakesController, TAKE_COLLECTION } from './library/takes/takes-controller.js'
+import { createThumbnailsController } from './library/thumbnails/thumbnails-controller.js'
 import { createTransferCommands, createTransfersController } from './library/transfers/transfers-controller.js'
 import { createVaultCollection } from './library/vault/vault-collection.js'
 import { createVaultController } from './library/vault/vault-controller.js'
+import { selectLockedPaths } from './library/vault/vault-items.js'
 import { createVaultStorage } from './library/vault/vault-storage.js'
 import { wrapTransferCommands } from './library/vault/vault-transfers.js'
 import { createClockSync } from './link/clock/clock-sync.js'
@@ -216,6 +219,10 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
     library: recordings.library,
     takeWriter: takes.writers.copies
   })
+  const levels = createLevelsController({
+    store, logger, mediaStore, transcoder, takeWriter: takes.writers.levels, selectLockedPaths
+  })
+  const thumbnails = createThumbnailsController({ store, logger, transcoder, selectLockedPaths })
   const desktopAccess = createDesktopAccessController({
     store, clock, crypto, logger, mediaStore, wifi: services.link.wifi, devices, wakeLock, library: recordings.library
   })
@@ -318,6 +325,8 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
     takeRecovery,
     transfers,
     copies,
+    levels,
+    thumbnails,
     session,
     recordingPlacement,
     takePlacement,

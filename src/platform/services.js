@@ -59,6 +59,8 @@ import { removeTemporaryFiles } from './storage/temporary-files.js'
 import { BACKGROUND_MODULE } from './system/background-module.js'
 import { SYSTEM_MODULE } from './system/system-module.js'
 import { createClock, createDeviceStatus, createHaptics, createSystem } from './system/system-services.js'
+import { ANALYZER_MODULE } from './transcoder/analyzer-module.js'
+import { createPhoneAnalyzer } from './transcoder/phone-analyzer.js'
 import { createPhoneTranscoder } from './transcoder/phone-transcoder.js'
 import { TRANSCODER_MODULE } from './transcoder/transcoder-module.js'
 import { createPhoneWatch } from './watch/phone-watch.js'
@@ -148,7 +150,10 @@ export function createPlatformServices ({ billingModule } = {}) {
       permissionQueue,
       crypto
     }),
-    transcoder: createPhoneTranscoder({ ...mediaServices, system, platform }),
+    transcoder: {
+      ...createPhoneTranscoder({ ...mediaServices, system, platform }),
+      ...createPhoneAnalyzer({ analyzerModule: loadNativeModule(ANALYZER_MODULE), crypto })
+    },
     videoPlayer: createVideoPlayer({ clock, audio, logger }),
     // Importing this library throws on Android, where its native module is not linked.
     watch: createPhoneWatch({

@@ -5,6 +5,7 @@ import { encodeUtf8 } from '#core/foundation/common/bytes.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
 import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
+import { createFakeAnalyzer } from './fake-analyzer.js'
 import { createFakeMediaWriter, readFakeMedia } from './fake-media-file.js'
 
 export const FAKE_PROXY_BYTES_PER_SECOND = 6000
@@ -26,6 +27,7 @@ export function createFakeTranscoder ({
   indexRecording = async () => {}
 }) {
   const calls = []
+  const analyzerCalls = []
   const errorsByMethod = {}
 
   async function runStep (method, delayMs, signal) {
@@ -34,7 +36,14 @@ export function createFakeTranscoder ({
     if (errorsByMethod[method]) throw errorsByMethod[method]
   }
 
+  function recordCall (method, fields) {
+    analyzerCalls.push({ method, ...fields })
+    if (errorsByMethod[method]) throw errorsByMethod[method]
+  }
+
   return {
+    ...createFakeAnalyzer({ mediaStore, recordCall }),
+
     async createProxy ({ sourcePath, proxyPath, fps, startFrame = 0, signal, onProgress }) {
       calls.push({ method: 'createProxy', sourcePath, proxyPath, fps, startFrame })
       const source = await readFakeMedia(mediaStore, sourcePath)
@@ -79,6 +88,8 @@ export function createFakeTranscoder ({
 
     // Test controls.
     calls,
+    /** Those of `measureLevels` and `createThumbnail`. */
+    analyzerCalls,
     /** `method` rejects with `error` at its next step, until `error` is set to null. */
     setError (method, error) { errorsByMethod[method] = error }
   }

@@ -9,8 +9,10 @@ import { createNoticesController } from '#core/foundation/notices/notices-contro
 import { createPersistedCollection } from '#core/foundation/storage/persisted-collection.js'
 import { createRecordStore } from '#core/foundation/storage/record-store.js'
 import { createProjectsController } from '#core/library/projects/projects-controller.js'
+import { createLevelsController } from '#core/library/levels/levels-controller.js'
 import { createTakesController, TAKE_COLLECTION } from '#core/library/takes/takes-controller.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
+import { selectLockedPaths } from '#core/library/vault/vault-items.js'
 import { createStore } from '#core/store.js'
 import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createFakeAudio } from '#test/fakes/fake-audio.js'
@@ -51,12 +53,16 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
   await takes.createTake(take)
   const getTake = () => selectTakeById(store.getState(), take.id)
   const { audio, documentPicker, logger, photoLibrary, shareSheet, system, transcoder } = services
+  const levels = createLevelsController({
+    store, logger, mediaStore, transcoder, takeWriter: takes.writers.levels, selectLockedPaths
+  })
 
   return {
     time,
     services,
     store,
     takes,
+    levels,
     projects,
     editor: createEditorController({
       store,

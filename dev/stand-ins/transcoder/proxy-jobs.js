@@ -3,30 +3,16 @@
 import { Conversion, Output } from 'mediabunny'
 
 import { subscribeAbort } from '#core/foundation/common/abort.js'
-import { AppError } from '#core/foundation/common/app-error.js'
-import { createDamagedSourceError } from '#core/foundation/services/transcoder.js'
+import { buildBox } from '#core/foundation/mp4/box-writer.js'
+import { LEVELS_BOX_TYPE } from '#core/foundation/mp4/levels-box.js'
+import { OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
 import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
-import { createAppendTarget, createFragmentedFormat, openMediaInput, VIDEO_ENCODING } from './media-io.js'
+import { measureLevels } from './analyzer.js'
+import { createAppendTarget, createFragmentedFormat, VIDEO_ENCODING } from './media-io.js'
+import { readSource } from './read-source.js'
 
 const RATE_SAMPLE_PACKET_COUNT = 30
 const RATE_TOLERANCE_FPS = 0.01
-
-/** Runs `readVideo({ input, track })` on the file's video track, and gives every failure its `transcoder/*` code. */
-async function readSource ({ mediaStore, path, signal }, readVideo) {
-  const input = openMediaInput({ mediaStore, path })
-  let track = null
-  try {
-    track = await input.getPrimaryVideoTrack()
-    if (!track) throw new Error('the file has no video track')
-    return await readVideo({ input, track })
-  } catch (error) {
-    if (signal?.aborted) throw new AppError('transcoder/cancelled', `the job on path ${path} was aborted`)
-    if (!track) throw createDamagedSourceError(path, error)
-    throw error instanceof AppError ? error : new AppError('transcoder/failed', error.message, { cause: error })
-  } finally {
-    input.dispose()
-  }
-}
 
 function convertFile ({ mediaStore, sourcePath, outputPath, video, trim, signal, onProgress }) {
   return readSource({ mediaStore, path: sourcePath, signal }, async ({ input }) => {
@@ -47,7 +33,10 @@ export async function createProxy ({ proxyPath, fps, startFrame = 0, ...options 
   const trim = startFrame > 0 ? { start: startFrame / frameRate } : undefined
   const isCopied = !trim && Math.abs(averagePacketRate - frameRate) < RATE_TOLERANCE_FPS
   const video = isCopied ? {} : { ...VIDEO_ENCODING, frameRate }
-  return convertFile({ ...options, outputPath: proxyPath, video, trim })
+  await convertFile({ ...options, outputPath: proxyPath, video, trim })
+  const proxy = { ...options, path: proxyPath }
+  const sampleCount = Math.round((await probeMedia(proxy)).durationUs * OUTPUT_SAMPLE_RATE_HZ / 1e6)
+  await options.mediaStore.append(proxyPath, buildBox(LEVELS_BOX_TYPE, await measureLevels({ ...proxy, sampleCount })))
 }
 
 export const probeMedia = (options) => readSource(options, async ({ track }) => ({

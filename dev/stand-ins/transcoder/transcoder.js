@@ -2,6 +2,7 @@
 
 import { createPhoneTranscoder } from '#platform/transcoder/phone-transcoder.js'
 
+import { createThumbnail, measureLevels } from './analyzer.js'
 import { decodeAudio } from './decode-audio.js'
 import { exportVideo } from './export-video.js'
 import { createProxy, probeMedia } from './proxy-jobs.js'
@@ -20,6 +21,8 @@ export function createTranscoder ({ mediaStore, crypto }) {
     // Browsers read the duration of a fragmented file, so the simulator's recordings never have an index.
     indexRecording: async () => {},
     createProxy: (options) => createProxy({ mediaStore, ...options }),
+    measureLevels: (options) => measureLevels({ mediaStore, ...options }),
+    createThumbnail: (options) => createThumbnail({ mediaStore, ...options }),
     probeMedia: (path) => probeMedia({ mediaStore, path }),
     decodeAudio: (options) => decodeAudio({ mediaStore, ...options }),
     exportVideo: (options) => exportVideo({ mediaStore, ...options })

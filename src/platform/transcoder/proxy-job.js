@@ -23,6 +23,7 @@ export function buildProxyJob ({ crypto, path, source, fps, colour, startFrame =
 
   return {
     isFragmented: true,
+    hasLevels: true,
     video: {
       ...size,
       frameRate: { numerator, denominator },

@@ -9,6 +9,7 @@
  * @property {object} video As in a RenderPlan, like `audio`. A source may have any frame rate.
  * @property {string} outputPath
  * @property {boolean} isFragmented Append-only, with one fragment for each key frame. Always true on Android.
+ * @property {boolean} [hasLevels] A fragmented output also holds the levels of its audio.
  * @property {{ size: number, rgbaBase64: string }} [lut] Applied to every source: 32-bit floats in .cube order.
  */
 

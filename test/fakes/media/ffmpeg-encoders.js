@@ -5,11 +5,13 @@ import { dirname } from 'node:path'
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
+import { measureSamples } from '#dev/stand-ins/transcoder/level-meter.js'
 
 import { probeVideo, runTool, splitArguments } from './ffmpeg.js'
 import { buildFootageSource } from './footage.js'
 import { decodeInterleavedAudio, mixJobAudio } from './job-audio.js'
 import { encodeJob } from './job-renderer.js'
+import { decodeJpegFrame, insertLevelsBox, splitChannels } from './media-analysis.js'
 import { createMovieWriter } from './movie-writer.js'
 
 // A job's output grows in this many steps, at this speed in virtual time.
@@ -45,10 +47,11 @@ export function createFfmpegEncoders ({ device, phone, time, clip }) {
 
   async function renderBytes (job) {
     const samples = await mixJobAudio(job.audio, decodeSource)
-    return encodeJob({ job, samples, resolveMediaPath }).catch(async (error) => {
+    const bytes = await encodeJob({ job, samples, resolveMediaPath }).catch(async (error) => {
       for (const { path } of job.video.items) await readSource(probeVideo, path)
       throw error
     })
+    return job.hasLevels ? insertLevelsBox(bytes, measureSamples(...splitChannels(samples))) : bytes
   }
 
   return {
@@ -59,9 +62,9 @@ export function createFfmpegEncoders ({ device, phone, time, clip }) {
     writePhoto: async (path, size) => appendBytes(path, await encodeJpeg(size)),
 
     async decodeAudio ({ path, startSample, sampleCount }) {
-      const samples = await time.pauseDuringIo(decodeSource(path, startSample, sampleCount))
-      return [0, 1].map((channelIndex) => samples.filter((_, index) => index % 2 === channelIndex))
+      return splitChannels(await time.pauseDuringIo(decodeSource(path, startSample, sampleCount)))
     },
+    decodeFrame: ({ path, ...options }) => time.pauseDuringIo(readSource(decodeJpegFrame, path, options)),
 
     async renderJob ({ job, signal, reportProgress }) {
       const bytes = await time.pauseDuringIo(renderBytes(job))

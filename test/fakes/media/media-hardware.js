@@ -10,6 +10,7 @@ import { installVideoStreamModule } from '#test/fakes/vision-camera/scripted-vid
 
 import { createAudioSession } from './audio-session.js'
 import { renderRoomAudio } from './room-audio.js'
+import { installAnalyzerModule } from './scripted-analyzer.js'
 import { installAudioApi } from './scripted-audio-api.js'
 import { installAudioOutputsModule } from './scripted-audio-outputs.js'
 import { installSpeechModule } from './scripted-speech.js'
@@ -17,8 +18,8 @@ import { installTranscoderModule } from './scripted-transcoder.js'
 import { installVideoView } from './scripted-video.js'
 
 const INSTALL_FUNCTIONS = [
-  installCameraFactory, installFrameObjects, installCaptureModule, installTranscoderModule, installAudioApi,
-  installAudioOutputsModule, installSpeechModule, installVideoView, installVideoStreamModule
+  installCameraFactory, installFrameObjects, installCaptureModule, installTranscoderModule, installAnalyzerModule,
+  installAudioApi, installAudioOutputsModule, installSpeechModule, installVideoView, installVideoStreamModule
 ]
 
 /** What `setControls` changes. */

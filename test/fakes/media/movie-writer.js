@@ -7,9 +7,12 @@ import { renameSync } from 'node:fs'
 import { extname } from 'node:path'
 import { text } from 'node:stream/consumers'
 
+import { createLevelMeter } from '#dev/stand-ins/transcoder/level-meter.js'
+
 import { runTool, SAMPLE_RATE_HZ } from './ffmpeg.js'
 import { createFragmentReader } from './fragment-reader.js'
 import { drawFrameLabel } from './frame-label.js'
+import { insertLevelsBox } from './media-analysis.js'
 import { buildRecordingArguments } from './recording-arguments.js'
 
 // ffmpeg needs some input past the end of a fragment before it writes that fragment.
@@ -23,6 +26,7 @@ export function createMovieWriter ({ device, phone, time, clip, appendBytes }, {
   // iOS rotates the frames. Android stores the sensor's frames and a rotation.
   const isStoredRotated = device.platform === 'android' && format.height > format.width
   const getFragmentSeconds = (fps) => Math.round(fps) / fps
+  const levelMeter = createLevelMeter()
   let encoder = null
   let label = null
   let frameCount = 0
@@ -38,7 +42,7 @@ export function createMovieWriter ({ device, phone, time, clip, appendBytes }, {
 
   function writeProxy (bytes) {
     try {
-      if (isProxyActive) appendBytes(proxy.path, bytes)
+      if (isProxyActive) appendBytes(proxy.path, insertLevelsBox(bytes, levelMeter.takeBytes()))
     } catch (error) {
       onProxyError(error)
     }
@@ -78,12 +82,14 @@ export function createMovieWriter ({ device, phone, time, clip, appendBytes }, {
     const [startSample, endSample] = [frameCount, ++frameCount].map((index) => Math.round(index * SAMPLE_RATE_HZ / format.fps))
     const capturedAtUs = encoder.firstFrameUs + startSample * 1e6 / SAMPLE_RATE_HZ
     const samples = phone.captureAudio({ capturedAtUs, sampleRateHz: SAMPLE_RATE_HZ, sampleCount: endSample - startSample })
+    if (isProxyActive) levelMeter.addSamples(Float32Array.from(samples, (sample) => sample / 32768))
     encoder.child.stdio[0].write(label)
     encoder.child.stdio[3].write(Buffer.from(samples.buffer))
   }
 
   async function finishFiles () {
     for (const pipeIndex of [0, 3]) encoder.child.stdio[pipeIndex].end()
+    levelMeter.finishBlock()
     await writeFragments(Infinity)
     if (device.platform !== 'ios') return
     // AVAssetWriter turns a finished file into an ordinary movie.

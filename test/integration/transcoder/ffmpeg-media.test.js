@@ -4,7 +4,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { fitRectangle, OUTPUT_SIZES } from '#core/editing/render-plan/render-plan.js'
+import { decodeLevel } from '#core/foundation/audio/level-format.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
+import { readMp4Levels } from '#core/foundation/mp4/levels-box.js'
 import { createFfmpegEncoders } from '#test/fakes/media/ffmpeg-encoders.js'
 import { runTool } from '#test/fakes/media/ffmpeg.js'
 import { readAudio, readFrameLabels } from '#test/fakes/media/media-readers.js'
@@ -39,6 +41,16 @@ async function readMedia (filePath) {
   const delays = audio.measureAudioDelays(labels)
   assert.ok(delays.length >= 3 && delays.every(({ delayMs }) => Math.abs(delayMs) < 2), JSON.stringify(delays))
   return { labels, audio, format: `${formatBytes}`.trim().split('\n').filter((value) => value !== '-90').join(' ') }
+}
+
+/** The levels that the proxy brings must be those of its own decoded audio, after the encoder's priming. */
+async function assertProxyLevels ({ mediaStore, transcoder }) {
+  await transcoder.remuxProxy({ path: proxyPath, sizeBytes: await mediaStore.getSizeBytes(proxyPath) })
+  const bytes = await readMp4Levels({ mediaStore, path: proxyPath })
+  const expectedBytes = await transcoder.measureLevels({ path: proxyPath, sampleCount: 48 * SAMPLES_PER_FRAME })
+  assert.deepEqual([bytes.length, expectedBytes.length], [128, 128])
+  const errorsDb = [...bytes].map((code, index) => Math.abs(decodeLevel(code) - decodeLevel(expectedBytes[index])))
+  assert.ok(Math.max(...errorsDb.slice(4)) <= 1.5, `errorsDb ${errorsDb}`)
 }
 
 function buildPlan (cuts) {
@@ -79,6 +91,7 @@ test('an iPhone and an upright Android phone record, make proxies and export, wi
     )
     assert.deepEqual(proxy.labels, original.labels)
     proxyLabels.push(proxy.labels)
+    await time.advanceUntilSettled(assertProxyLevels(rig))
   }
 
   await iphone.mediaStore.put(otherPath, await android.mediaStore.get(proxyPath))

@@ -34,6 +34,7 @@ test('a proxy is a fragmented 1080p job over the whole source, at the rate of th
   assert.deepEqual(job, {
     outputPath,
     isFragmented: true,
+    hasLevels: true,
     video: {
       width: 1920,
       height: 1080,

@@ -8,6 +8,8 @@ import { join } from 'node:path'
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createMediaStore } from '#platform/storage/media-store.js'
+import { ANALYZER_MODULE } from '#platform/transcoder/analyzer-module.js'
+import { createPhoneAnalyzer } from '#platform/transcoder/phone-analyzer.js'
 import { createPhoneTranscoder } from '#platform/transcoder/phone-transcoder.js'
 import { TRANSCODER_MODULE } from '#platform/transcoder/transcoder-module.js'
 import { createNodeCrypto } from '#test/fakes/fake-crypto.js'
@@ -29,7 +31,10 @@ export async function createDirectoryRig (context, options) {
   const rig = createAdapterRig({ ...options, mediaStore, resolveMediaPath })
   context.after(rig.host.exit)
   const services = { ...rig.services, transcoderModule: rig.loadNativeModule(TRANSCODER_MODULE), system: createFakeSystem() }
-  const transcoder = createPhoneTranscoder({ ...services, platform: options.platform })
+  const transcoder = {
+    ...createPhoneTranscoder({ ...services, platform: options.platform }),
+    ...createPhoneAnalyzer({ ...services, analyzerModule: rig.loadNativeModule(ANALYZER_MODULE) })
+  }
   return { ...rig, ...services, resolveMediaPath, transcoder, volume }
 }
 

@@ -3,6 +3,7 @@ import app.tallycut.logic.AudioMeter
 import app.tallycut.logic.AudioMixer
 import app.tallycut.logic.AudioSource
 import app.tallycut.logic.AudioTimeline
+import app.tallycut.logic.LevelMeter
 import app.tallycut.logic.SampleRing
 import java.nio.FloatBuffer
 
@@ -21,6 +22,15 @@ fun createMeterDriver(): Driver {
     return mapOf(
         "measureLevels" to { call -> meter.measureLevels(call["audio"].samples).map { mapOf("rms" to it.rms, "peak" to it.peak) } },
         "downmixSamples" to { meter.downmixSamples(it["samples"].samples) },
+    )
+}
+
+fun createLevelMeterDriver(): Driver {
+    val meter = LevelMeter()
+    return mapOf(
+        "addSamples" to { call -> repeat(call["repeatCount"].int) { meter.addSamples(call["samples"].samples) } },
+        "finishBlock" to { meter.finishBlock() },
+        "takeBytes" to { meter.takeBytes().map { byte -> byte.toInt() and 0xff } },
     )
 }
 

@@ -11,6 +11,7 @@ private val DRIVER_FACTORIES = mapOf<String, (Json) -> Driver>(
     "FrameGeometry" to { createFrameGeometryDriver() },
     "FrameRate" to ::createFrameRateDriver,
     "HevcBitRate" to { createBitRateDriver() },
+    "LevelMeter" to { createLevelMeterDriver() },
     "ProxyQueue" to ::createProxyQueueDriver,
     "ProxyTimeline" to ::createProxyTimelineDriver,
     "RecordingTimeline" to ::createRecordingDriver,

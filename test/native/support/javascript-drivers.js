@@ -6,7 +6,9 @@ import { decodeAudioWindow, scheduleAudioWindow } from '#core/editing/playback/a
 import { connectLimiter } from '#core/editing/playback/limiter.js'
 import { OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
 import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
+import { createLevelMeter } from '#dev/stand-ins/transcoder/level-meter.js'
 import { createWatchModel } from '#dev/stand-ins/watch/watch-model.js'
+import { splitChannels } from '#test/fakes/media/media-analysis.js'
 import { createRecordingTimeline } from '#test/fakes/native-logic/recording-timeline.js'
 import { createVirtualTime } from '#test/fakes/virtual-time.js'
 
@@ -22,6 +24,18 @@ function createRecordingDriver (setup) {
     takeDropReport: timeline.takeDropReport,
     takeProgressReport: timeline.takeProgressReport,
     finish: timeline.finish
+  }
+}
+
+function createLevelMeterDriver () {
+  const meter = createLevelMeter()
+  return {
+    addSamples ({ samples, repeatCount }) {
+      const channels = splitChannels(samples.map((sample) => sample / 32768))
+      for (let index = 0; index < repeatCount; index++) meter.addSamples(...channels)
+    },
+    finishBlock: meter.finishBlock,
+    takeBytes: () => [...meter.takeBytes()]
   }
 }
 
@@ -72,6 +86,7 @@ function createWatchDriver () {
 const DRIVER_FACTORIES = {
   RecordingTimeline: createRecordingDriver,
   AudioMixer: createMixerDriver,
+  LevelMeter: createLevelMeterDriver,
   FrameRate: createFrameRateDriver,
   WatchState: createWatchDriver
 }

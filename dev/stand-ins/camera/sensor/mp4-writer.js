@@ -4,8 +4,11 @@ import {
   AppendOnlyStreamTarget, AudioSample, AudioSampleSource, Output, Quality, VideoSample, VideoSampleSource
 } from 'mediabunny'
 
+import { buildBox } from '#core/foundation/mp4/box-writer.js'
+import { LEVELS_BOX_TYPE } from '#core/foundation/mp4/levels-box.js'
 import { convertFrameToUs, convertUsToFrame, getExactFps } from '#core/foundation/timecode/frame-rate.js'
 import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-audio.js'
+import { createLevelMeter } from '#dev/stand-ins/transcoder/level-meter.js'
 import { createFragmentedFormat, VIDEO_ENCODING } from '#dev/stand-ins/transcoder/media-io.js'
 
 async function addSample (source, sample) {
@@ -22,6 +25,7 @@ export async function openMp4Writer ({ fps, appendBytes }) {
   const output = new Output({ format: createFragmentedFormat(), target })
   const videoSource = new VideoSampleSource(VIDEO_ENCODING)
   const audioSource = new AudioSampleSource({ codec: 'opus', quality: new Quality({ bitrate: 64_000 }) })
+  const levelMeter = createLevelMeter()
   output.addVideoTrack(videoSource, { frameRate })
   output.addAudioTrack(audioSource)
   await output.start()
@@ -33,10 +37,18 @@ export async function openMp4Writer ({ fps, appendBytes }) {
         await addSample(videoSource, new VideoSample(canvas, { timestamp: frame / frameRate, duration: 1 / frameRate }))
       }
     },
-    addAudio: (data, startUs) => addSample(audioSource, new AudioSample({
-      data, format: 'f32', numberOfChannels: 1, sampleRate: SCENE_SAMPLE_RATE_HZ, timestamp: startUs / 1e6
-    })),
-    finalize: () => output.finalize(),
+    addAudio (data, startUs) {
+      levelMeter.addSamples(data)
+      return addSample(audioSource, new AudioSample({
+        data, format: 'f32', numberOfChannels: 1, sampleRate: SCENE_SAMPLE_RATE_HZ, timestamp: startUs / 1e6
+      }))
+    },
+    // The levels are one box at the end, because boxes between the fragments would shift the offsets in the `mfra`.
+    async finalize () {
+      await output.finalize()
+      levelMeter.finishBlock()
+      await appendBytes(buildBox(LEVELS_BOX_TYPE, levelMeter.takeBytes()))
+    },
     cancel: () => output.cancel()
   }
 }

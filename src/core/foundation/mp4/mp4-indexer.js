@@ -3,9 +3,10 @@
 
 import { concatBytes, encodeUtf8 } from '#core/foundation/common/bytes.js'
 
-import { encodeUint32s, splitUint64 } from './box-writer.js'
+import { buildBox, encodeUint32s, splitUint64 } from './box-writer.js'
 import { createBoxReader, findTopLevelBox } from './boxes.js'
 import { buildIndexedMoov } from './indexed-moov.js'
+import { LEVELS_BOX_TYPE } from './levels-box.js'
 import { createSampleTable } from './sample-table.js'
 import { listTrackRuns } from './track-runs.js'
 import { parseVideoTrack } from './video-index.js'
@@ -21,6 +22,7 @@ export async function isMp4Indexed (file) {
 /** Calls must not overlap. They reject with a RangeError for a malformed file, or with the errors of `mediaStore`. */
 export function createMp4Indexer ({ mediaStore, path }) {
   const tablesByTrackId = new Map()
+  const levelChunks = []
   let movie = null
   let scannedOffset = 0
   let samplesEndOffset = 0
@@ -46,6 +48,8 @@ export function createMp4Indexer ({ mediaStore, path }) {
     for (let box = await reader.readBox(scannedOffset); box; box = await reader.readBox(scannedOffset)) {
       if (box.type === 'moov') addMovie(box, await reader.readBody(box))
       if (box.type === 'moof' && movie) addFragment(box, await reader.readBody(box))
+      // A copy, because the body is a view of a much larger read.
+      if (box.type === LEVELS_BOX_TYPE) levelChunks.push(new Uint8Array(await reader.readBody(box)))
       scannedOffset = box.endOffset
     }
     return sizeBytes
@@ -59,9 +63,10 @@ export function createMp4Indexer ({ mediaStore, path }) {
       throw new RangeError(`the file is cut after offset ${scannedOffset} of sizeBytes ${sizeBytes}`)
     }
     const mdatSize = encodeUint32s(splitUint64(sizeBytes - movie.offset))
+    const levelsBoxes = levelChunks.length > 0 ? [buildBox(LEVELS_BOX_TYPE, ...levelChunks)] : []
     return {
       sizeBytes,
-      moovBytes: buildIndexedMoov({ moovBody: movie.moovBody, tablesByTrackId }),
+      moovBytes: concatBytes(buildIndexedMoov({ moovBody: movie.moovBody, tablesByTrackId }), ...levelsBoxes),
       headerOffset: movie.offset,
       headerBytes: concatBytes(encodeUint32s([LARGE_SIZE_MARKER]), encodeUtf8('mdat'), mdatSize)
     }

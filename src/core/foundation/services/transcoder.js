@@ -7,6 +7,7 @@
  * the caller removes the output. `onProgress` receives a fraction from 0 to 1.
  *
  * A proxy is a Rec.709 MP4 at the take's frame rate. Its first frame is at time 0, on the same time axis as its sound.
+ * It holds the levels of that sound (mp4/levels-box.js), unless an earlier release made it.
  *
  * @typedef {object} Transcoder
  * @property {(options: { sourcePath: string, proxyPath: string, fps: number, colour: string, startFrame?: number } &
@@ -22,6 +23,11 @@
  * @property {(options: { path: string, startSample: number, sampleCount: number }) => Promise<Float32Array[]>}
  *   decodeAudio The left and right channel at OUTPUT_SAMPLE_RATE_HZ, each with its own buffer of exactly `sampleCount`
  *   samples. Mono goes to both channels. Where the file has no sound, the samples are zero.
+ * @property {(options: { path: string, sampleCount: number, signal?: AbortSignal }) => Promise<Uint8Array>}
+ *   measureLevels The levels (audio/level-format.js) of a file's first `sampleCount` samples.
+ * @property {(options: { path: string, atUs: number, longEdgePx: number, isExact: boolean }) => Promise<string>}
+ *   createThumbnail Base64 of an upright JPEG of the frame whose middle is `atUs`, or without `isExact` of the key
+ *   frame at or before it.
  * @property {(options: { plan: RenderPlan, outputPath: string } & JobOptions) => Promise<void>} exportVideo Writes an
  *   indexed Rec.709 H.264 MP4 with one stereo track. It creates the parent directory of `outputPath`.
  *

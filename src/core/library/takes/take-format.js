@@ -71,6 +71,7 @@ const CLIP_SCHEMA = defineObject({
   fingerprint: FINGERPRINT_SCHEMA,
   sourceTakeId: UUID_SCHEMA,
   ...AUDIO_GAP_PROPERTIES,
+  levelsFileBytes: COUNT_SCHEMA,
   isUnidentified: BOOLEAN_SCHEMA,
   isProxyComplete: BOOLEAN_SCHEMA,
   isProxyVerified: BOOLEAN_SCHEMA
@@ -111,6 +112,7 @@ export const TAKE_FORMAT = {
     isStopUnknown: BOOLEAN_SCHEMA,
     limitMs: COUNT_SCHEMA,
     hasRefusedClip: BOOLEAN_SCHEMA,
+    isLoudnessNormalized: BOOLEAN_SCHEMA,
     hostClock: HOST_CLOCK_SCHEMA,
     exportSignature: STRING_SCHEMA,
     originals: defineDictionary(defineObject(ORIGINAL_PROPERTIES))

@@ -105,6 +105,12 @@ const PLACEMENT_OPERATIONS = {
     ({ clips: clips.map((clip, index) => placements[index] ? { ...clip, ...placements[index] } : clip) })
 }
 
+const LEVELS_OPERATIONS = {
+  /** `sizeBytes` is 0 if there is no such file. */
+  setLevelsFile: ({ clips }, { clip, sizeBytes }) =>
+    ({ clips: updateMatches(clips, (other) => isSameClip(other, clip), { levelsFileBytes: sizeBytes }) })
+}
+
 /** What the user changes in the Editor. */
 const EDIT_OPERATIONS = {
   updateEdit: (take, changes) => pickFields(changes, EDIT_FIELDS),
@@ -136,6 +142,7 @@ export const TAKE_OPERATIONS_BY_PART = {
   journal: JOURNAL_OPERATIONS,
   collection: COLLECTION_OPERATIONS,
   placement: PLACEMENT_OPERATIONS,
+  levels: LEVELS_OPERATIONS,
   edit: EDIT_OPERATIONS,
   label: LABEL_OPERATIONS,
   export: EXPORT_OPERATIONS,

@@ -20,6 +20,10 @@ export const listCameraClips = (take, deviceId) => take.clips.filter((clip) => c
 /** In take time. */
 export const getClipEndMs = ({ offsetMs, durationMs, skewPpm }) => offsetMs + durationMs * (1 + skewPpm / 1e6)
 
+/** The time in the clip's audio that is heard at `takeMs`. `audioDelayMs` is how much later than its video it is. */
+export const convertToClipAudioMs = ({ offsetMs, skewPpm, audioDelayMs = 0 }, takeMs) =>
+  (takeMs - offsetMs) / (1 + skewPpm / 1e6) + audioDelayMs
+
 /**
  * A clip's one or two proxy files, in order. Each has `proxyId`, `proxyPath`, `proxyBytesTotal`, `proxyBytesReceived`
  * and `isProxyVerified`. Both get their `proxyPath` together.
@@ -30,6 +34,16 @@ export const listProxyFiles = (clip) => clip.partialProxy ? [clip.partialProxy, 
 export const findProxyFile = (clip, proxyId) => clip && listProxyFiles(clip).find((file) => file.proxyId === proxyId)
 
 export const listProxyPaths = (clips) => clips.flatMap(listProxyFiles).flatMap(({ proxyPath }) => proxyPath ?? [])
+
+/** Where a playable clip with `levelsFileBytes` has its levels. Any other has them in its proxy, or has none yet. */
+export const getLevelsPath = ({ proxyPath }) => `${proxyPath}.levels`
+
+/** The clips' proxies and levels files. */
+export const listClipFilePaths = (clips) =>
+  [...listProxyPaths(clips), ...clips.filter(({ levelsFileBytes }) => levelsFileBytes).map(getLevelsPath)]
+
+/** Whether "Even out the sound" is on. */
+export const isLoudnessNormalized = (take) => take.isLoudnessNormalized ?? true
 
 /** True once the camera has listed all its clips and each of them is playable. */
 export const isCameraComplete = (take, { deviceId, isClipListFinal = false }) =>

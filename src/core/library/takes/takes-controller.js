@@ -6,7 +6,7 @@ import { COUNT_SCHEMA, defineLiteral } from '#core/foundation/common/schema.js'
 import { removeTakeFiles } from './take-files.js'
 import { TAKE_FORMAT } from './take-format.js'
 import { TAKE_OPERATIONS_BY_PART } from './take-parts.js'
-import { applyTakeChanges, buildTake, listProxyPaths } from './take.js'
+import { applyTakeChanges, buildTake, listClipFilePaths } from './take.js'
 import { selectAllTakes, selectClipEntries, selectTakeById, selectTakesOldestFirst, takesSlice } from './takes-slice.js'
 
 const TOMBSTONE_FORMAT = { version: 1, schema: defineLiteral(true) }
@@ -94,7 +94,7 @@ export function createTakesController ({ store, mediaStore, recordStore, collect
     continueWithoutCamera: ({ takeId, slot }) => writers.collection.skipCamera(takeId, slot),
 
     /** Removes a damaged proxy. Each take that used it continues without it, and its camera is asked for a new one. */
-    discardClip: (takeId, clip) => Promise.all(listProxyPaths([clip]).map((path) => mediaStore.remove(path))).then(
+    discardClip: (takeId, clip) => Promise.all(listClipFilePaths([clip]).map((path) => mediaStore.remove(path))).then(
       () => Promise.all(store.batchUpdates(() => selectClipEntries(store.getState(), clip).map(replaceClip))),
       notices.reportError
     ),

@@ -23,7 +23,7 @@ export function createVaultController ({
   store, biometrics, clock, crypto, keyValueStore, logger, system, recordStore, hub, notices, wakeLock, storage,
   recordingCollection, takeCollection, isTakeDeleted, selectCameras, selectRollingTake
 }) {
-  const { keyring, files, downloads, runWithWorkingCopies } = storage
+  const { keyring, files, downloads, thumbnails, runWithWorkingCopies } = storage
   const disposer = createDisposer()
   const collections = {
     recording: recordingCollection,
@@ -143,6 +143,7 @@ export function createVaultController ({
       await encryptor.initialize()
       downloads.initialize()
       await recoveryCodes.loadRecords()
+      await thumbnails.initialize()
     }
   }
 }

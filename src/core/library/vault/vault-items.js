@@ -4,7 +4,7 @@ import { listStoredProxies } from '#core/capture/recordings/partial-proxy.js'
 import { getProxyPath } from '#core/capture/recordings/recording.js'
 import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
-import { listProxyFiles } from '#core/library/takes/take.js'
+import { getLevelsPath, listProxyFiles } from '#core/library/takes/take.js'
 import { selectAllTakes, selectTakeById, selectTakeRender } from '#core/library/takes/takes-slice.js'
 
 import { selectIsVaultEnabled, selectIsVaultUnlocked, selectVault } from './vault-slice.js'
@@ -44,9 +44,14 @@ function listRecordingItems (recording) {
 const selectRecordingItems = createSelector([selectVaultRecordings], (recordings) =>
   recordings.filter(({ status }) => status !== 'recording').flatMap(listRecordingItems))
 
+const listClipFiles = (clip) => [
+  ...listProxyFiles(clip).map((file) => ({ path: file.proxyPath, sizeBytes: file.proxyBytesTotal })),
+  ...clip.levelsFileBytes ? [{ path: getLevelsPath(clip), sizeBytes: clip.levelsFileBytes }] : []
+]
+
 const selectTakeItems = createSelector([selectVaultTakes], (takes) => takes.flatMap(({ id, clips }) => clips
-  .filter(({ proxyPath }) => proxyPath).flatMap(listProxyFiles)
-  .map((file) => ({ path: file.proxyPath, sizeBytes: file.proxyBytesTotal, owner: { type: 'take', id } }))))
+  .filter(({ proxyPath }) => proxyPath).flatMap(listClipFiles)
+  .map((file) => ({ ...file, owner: { type: 'take', id } }))))
 
 export const selectIsTakeInVault = (state, takeId) => Boolean(selectTakeById(state, takeId)?.isInVault)
 

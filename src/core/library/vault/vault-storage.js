@@ -14,6 +14,7 @@ import { selectBlockedPaths, selectIsPhotoLibraryAllowed, selectLockedPaths, sel
 import { getItemPath, isTakeProxyPath } from './vault-paths.js'
 import { selectVault, vaultSlice } from './vault-slice.js'
 import { createVaultSpace } from './vault-space.js'
+import { createVaultThumbnails } from './vault-thumbnails.js'
 
 // Limits encryption to 5 MB/s while this phone records, because the take needs the disk and the JavaScript thread.
 const RECORDING_CHUNK_DELAY_MS = 100
@@ -34,6 +35,7 @@ export function createVaultStorage ({
   const downloads = createVaultDownloads({
     store, clock, crypto, logger, mediaStore, keyring, runExclusively: files.runExclusively, throttleChunk
   })
+  const thumbnails = createVaultThumbnails({ logger, mediaStore, transcoder, files })
 
   /** While the vault is locked, an item allows only its own `transferStep`. */
   const requireAccess = (operation, transferStep) => async (path, ...args) => {
@@ -122,6 +124,10 @@ export function createVaultStorage ({
       // An item's bytes never change, because its encryption may be in progress.
       indexRecording: async (path) => { if (!isItem(path)) await transcoder.indexRecording(path) },
       remuxProxy: (options) => downloads.runOnPlaintext(options.path, () => transcoder.remuxProxy(options)),
+      measureLevels: wrapNativeReader(transcoder, 'measureLevels'),
+      createThumbnail: (options) => isItem(options.path)
+        ? requireAccess(() => thumbnails.createThumbnail(options))(options.path)
+        : transcoder.createThumbnail(options),
       probeMedia: (path) => runWithWorkingCopies({ paths: [path] }, () =>
         downloads.runOnPlaintext(path, () => transcoder.probeMedia(path))),
       decodeAudio: wrapNativeReader(transcoder, 'decodeAudio'),
@@ -143,5 +149,5 @@ export function createVaultStorage ({
     }
   }
 
-  return { wrappedServices, isPhotoLibraryAllowed, keyring, files, downloads, runWithWorkingCopies }
+  return { wrappedServices, isPhotoLibraryAllowed, keyring, files, downloads, thumbnails, runWithWorkingCopies }
 }

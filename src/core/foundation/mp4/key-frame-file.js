@@ -1,0 +1,84 @@
+// Copies one key frame of an MP4 into a small MP4 of its own, with ranged reads. A malformed file throws a RangeError.
+
+import { concatBytes, createDataView } from '#core/foundation/common/bytes.js'
+
+import { buildBox, rebuildBox } from './box-writer.js'
+import { createBoxReader, findBoxes, findTopLevelBox, getBox, getBoxView } from './boxes.js'
+import { buildIndexedMoov } from './indexed-moov.js'
+import { createSampleTable } from './sample-table.js'
+import { listTrackRuns } from './track-runs.js'
+import { isVideoTrack, parseVideoTrack } from './video-index.js'
+
+const BOX_HEADER_BYTES = 8
+
+/** Returns the 32-bit fields of each entry of a table box. */
+const listEntries = (view, fieldCount) => Array.from({ length: view.getUint32(4) }, (_, entryIndex) =>
+  Array.from({ length: fieldCount }, (_, index) => view.getUint32(8 + 4 * (entryIndex * fieldCount + index))))
+
+function findKeyFrameIndex (stbl, atTicks) {
+  let frameCount = 0
+  for (const [count, durationTicks] of listEntries(getBoxView(stbl, 'stts'), 2)) {
+    if (atTicks >= 0) frameCount += Math.min(count, Math.floor(atTicks / durationTicks) + 1)
+    atTicks -= count * durationTicks
+  }
+  // Without this box, every frame is a key frame.
+  const [stss] = findBoxes(stbl, 'stss').map(createDataView)
+  return (stss ? listEntries(stss, 1).flat().findLast((number) => number <= frameCount) : frameCount) - 1
+}
+
+function locateSample (stbl, sampleIndex) {
+  const stsz = getBoxView(stbl, 'stsz')
+  const getSizeBytes = (index) => stsz.getUint32(4) || stsz.getUint32(12 + 4 * index)
+  const [co64] = findBoxes(stbl, 'co64').map(createDataView)
+  const chunkOffsets = co64
+    ? listEntries(co64, 2).map(([high, low]) => high * 2 ** 32 + low)
+    : listEntries(getBoxView(stbl, 'stco'), 1).flat()
+  const sampleCountsByFirstChunk = new Map(listEntries(getBoxView(stbl, 'stsc'), 3))
+  let firstIndex = 0
+  let chunkSampleCount = 0
+  for (const [chunkIndex, chunkOffset] of chunkOffsets.entries()) {
+    chunkSampleCount = sampleCountsByFirstChunk.get(chunkIndex + 1) ?? chunkSampleCount
+    if (sampleIndex < firstIndex + chunkSampleCount) {
+      let offset = chunkOffset
+      for (let index = firstIndex; index < sampleIndex; index++) offset += getSizeBytes(index)
+      return { offset, sizeBytes: getSizeBytes(sampleIndex) }
+    }
+    firstIndex += chunkSampleCount
+  }
+  throw new RangeError(`no chunk holds sampleIndex ${sampleIndex}`)
+}
+
+async function locateFirstFragmentSample (reader, { trackId, defaultsByTrackId }) {
+  const moof = await findTopLevelBox(reader, ['moof'])
+  const run = moof && listTrackRuns({ moofBody: await reader.readBody(moof), moofOffset: moof.offset, defaultsByTrackId })
+    .find((run) => run.trackId === trackId && run.samples.length > 0)
+  if (!run) throw new RangeError('the file has no video fragment')
+  return { offset: run.dataOffset, sizeBytes: run.samples[0].sizeBytes }
+}
+
+const removeEditLists = (moovBody) => rebuildBox('moov', moovBody, {
+  trak: (trak) => rebuildBox('trak', trak, { edts: () => new Uint8Array(0) })
+}).subarray(BOX_HEADER_BYTES)
+
+/** Resolves to a file with the last key frame at or before `atUs`. A file without an index gives its first frame. */
+export async function buildKeyFrameFile ({ mediaStore, path, atUs }) {
+  const reader = createBoxReader({ mediaStore, path, sizeBytes: await mediaStore.getSizeBytes(path) ?? 0 })
+  const ftyp = await reader.readBox(0)
+  const moov = await findTopLevelBox(reader, ['moov'])
+  if (!moov) throw new RangeError('the file has no moov')
+  const moovBody = await reader.readBody(moov)
+  const track = parseVideoTrack(moovBody)
+  const stbl = getBox(findBoxes(moovBody, 'trak').find(isVideoTrack), 'mdia/minf/stbl')
+  const { offset, sizeBytes } = track.frameCount > 0
+    ? locateSample(stbl, findKeyFrameIndex(stbl, atUs * track.timescale / 1e6))
+    : await locateFirstFragmentSample(reader, track)
+
+  const table = createSampleTable()
+  const sample = { durationTicks: track.timescale, offsetTicks: 0, sizeBytes, isSync: true }
+  table.addRun({ dataOffset: ftyp.endOffset + BOX_HEADER_BYTES, durationTicks: track.timescale, samples: [sample] })
+  return concatBytes(
+    await reader.readBytes(0, ftyp.endOffset),
+    buildBox('mdat', await reader.readBytes(offset, sizeBytes)),
+    buildIndexedMoov({ moovBody: removeEditLists(moovBody), tablesByTrackId: new Map([[track.trackId, table]]) })
+  )
+}
