@@ -43,6 +43,7 @@ import { createRouteController } from './peers/route/route-controller.js'
 import { createWakeLockController } from './peers/wake-lock/wake-lock-controller.js'
 import { createAudioLevelsController } from './realtime/audio-levels/audio-levels-controller.js'
 import { createAutoSwitchController } from './realtime/auto-switch/auto-switch-controller.js'
+import { createSpeakerDetector } from './realtime/auto-switch/speaker-detector.js'
 import { createBackgroundController } from './realtime/background/background-controller.js'
 import { createCameraControlController } from './realtime/camera-control/camera-control-controller.js'
 import { createDiagnosticsController } from './realtime/diagnostics/diagnostics-controller.js'
@@ -237,7 +238,8 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
     transcoder,
     notices,
     takeWriter: takes.writers.edit,
-    discardClip: takes.discardClip
+    discardClip: takes.discardClip,
+    createSpeakerDetector
   })
   const exporter = createExportController({
     store,

@@ -13,6 +13,7 @@ import { createLevelsController } from '#core/library/levels/levels-controller.j
 import { createTakesController, TAKE_COLLECTION } from '#core/library/takes/takes-controller.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 import { selectLockedPaths } from '#core/library/vault/vault-items.js'
+import { createSpeakerDetector } from '#core/realtime/auto-switch/speaker-detector.js'
 import { createStore } from '#core/store.js'
 import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createFakeAudio } from '#test/fakes/fake-audio.js'
@@ -73,7 +74,8 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
       transcoder,
       notices,
       takeWriter: takes.writers.edit,
-      discardClip: takes.discardClip
+      discardClip: takes.discardClip,
+      createSpeakerDetector
     }),
     exporter: createExportController({
       store,

@@ -1,9 +1,10 @@
 import Film from 'lucide-react-native/icons/film'
+import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectTimeline } from '#core/editing/editor/editor-selectors.js'
+import { selectJoinedTimeline } from '#core/editing/editor/editor-selectors.js'
+import { selectComposition } from '#core/library/projects/projects-slice.js'
 import { isTakeEditable, listProxyPaths } from '#core/library/takes/take.js'
-import { selectTakeById } from '#core/library/takes/takes-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
@@ -12,55 +13,69 @@ import { EditorWorkspace } from '#views/components/editor/editor-workspace.jsx'
 import { ExportSheet } from '#views/components/editor/export-sheet.jsx'
 import { UnplayableTake } from '#views/components/editor/unplayable-take.jsx'
 import { usePlayback } from '#views/components/editor/use-playback.js'
+import { EmptyProject } from '#views/components/projects/project-takes-sheet.jsx'
 import { VaultGuard } from '#views/components/vault/vault-guard.jsx'
 import { useMixerSuspension } from '#views/hooks/use-mixer-suspension.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatFrameDuration } from '#views/texts/format.js'
+import { getCompositionName } from '#views/texts/take-names.js'
 
-export function EditorPage ({ route }) {
+const isPlayable = ({ takes }) => takes.some(isTakeEditable) && selectJoinedTimeline(takes).frameCount > 0
+
+/** `route.params` has a `takeId` or a `projectId`. */
+export function EditorPage ({ route: { params } }) {
   useMixerSuspension()
-  const take = useSelector((state) => selectTakeById(state, route.params.takeId))
-  if (take && isTakeEditable(take) && selectTimeline(take).frameCount > 0) {
-    return (
-      <VaultGuard
-        key={take.id}
-        isInVault={take.isInVault}
-        paths={listProxyPaths(take.clips)}
-        renderStatus={(status) => <Screen scheme='dark' title={`Take ${take.number}`}>{status}</Screen>}
-      >
-        <TakeEditor take={take} />
-      </VaultGuard>
-    )
+  const composition = useSelector((state) => selectComposition(state, params.projectId ?? params.takeId))
+  const renderStatus = (status) =>
+    <Screen scheme='dark' title={composition ? getCompositionName(composition) : 'Editor'}>{status}</Screen>
+  if (!composition) {
+    return renderStatus(<StatusMessage icon={Film} title='This take was deleted' message='Go back to choose another.' />)
+  }
+  const { id, project, takes } = composition
+  if (!isPlayable(composition)) {
+    return renderStatus(project ? <EmptyProject composition={composition} /> : <UnplayableTake take={takes[0]} />)
   }
 
+  const vaultTakes = takes.filter(({ isInVault }) => isInVault)
+  const vaultPaths = listProxyPaths(vaultTakes.flatMap(({ clips }) => clips))
   return (
-    <Screen scheme='dark' title={take ? `Take ${take.number}` : 'Editor'}>
-      {take
-        ? <UnplayableTake take={take} />
-        : <StatusMessage icon={Film} title='This take was deleted' message='Go back to choose another.' />}
-    </Screen>
+    <VaultGuard key={id} isInVault={vaultTakes.length > 0} paths={vaultPaths} renderStatus={renderStatus}>
+      <CompositionEditor composition={composition} />
+    </VaultGuard>
   )
 }
 
-function TakeEditor ({ take }) {
+function CompositionEditor ({ composition }) {
   const { exporter } = useControllers()
-  const playback = usePlayback(take)
-  const durationText = formatFrameDuration(selectTimeline(take).frameCount, take.fps)
+  const playback = usePlayback(composition)
+  const timeline = selectJoinedTimeline(composition.takes)
+  const durationText = formatFrameDuration(timeline.frameCount, timeline.fps)
+
+  // A selection belongs to one timeline, so any edit, undo or redo ends it.
+  const [selection, setSelection] = useState(null)
+  const anchorFrame = selection?.timeline === timeline ? selection.anchorFrame : null
+  const toggleSelection = () =>
+    setSelection(anchorFrame === null ? { timeline, anchorFrame: playback.getState().frame } : null)
 
   function startExport () {
     playback.pause()
-    exporter.startExport(take.id)
+    exporter.startExport(composition.id)
   }
 
   return (
     <Screen
       scheme='dark'
       isScrollable={false}
-      title={<>Take {take.number} <AppText color='textSecondary'>{durationText}</AppText></>}
+      title={<>{getCompositionName(composition)} <AppText color='textSecondary'>{durationText}</AppText></>}
       headerAction={<Button label='Export' variant='primary' onPress={startExport} />}
     >
-      <EditorWorkspace take={take} playback={playback} />
-      <ExportSheet take={take} />
+      <EditorWorkspace
+        composition={composition}
+        playback={playback}
+        anchorFrame={anchorFrame}
+        onToggleSelection={toggleSelection}
+      />
+      <ExportSheet take={composition.takes[0]} />
     </Screen>
   )
 }

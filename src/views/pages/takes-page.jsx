@@ -11,8 +11,10 @@ import { Screen, TAB_SCREEN_EDGES } from '#views/components/common/screen.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { DayList } from '#views/components/lists/day-list.jsx'
 import { SelectButton, SelectionBar } from '#views/components/lists/selection-controls.jsx'
+import { ProjectList } from '#views/components/projects/project-list.jsx'
 import { DeleteTakesDialog } from '#views/components/takes/delete-takes-dialog.jsx'
 import { TakeRow } from '#views/components/takes/take-row.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
 import { useSelection } from '#views/hooks/use-selection.js'
 import { MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.js'
 import { formatBytes, formatCount, joinDetails } from '#views/texts/format.js'
@@ -26,6 +28,7 @@ export function TakesPage ({ navigation }) {
   const [idsToDelete, setIdsToDelete] = useState([])
   const takesToDelete = takes.filter(({ id }) => idsToDelete.includes(id))
   const openTake = useCallback((takeId) => navigation.navigate('Editor', { takeId }), [navigation])
+  const openProject = useCallback((projectId) => navigation.navigate('Editor', { projectId }), [navigation])
   const requestDelete = useCallback((takeId) => setIdsToDelete([takeId]), [])
   const requestDeleteSelected = () => setIdsToDelete(selection.selectedItems.map(({ id }) => id))
   useLayoutEffect(() => navigation.setOptions({ isTabBarHidden: isSelecting }), [navigation, isSelecting])
@@ -34,7 +37,11 @@ export function TakesPage ({ navigation }) {
     <Screen
       edges={isSelecting ? undefined : TAB_SCREEN_EDGES}
       isScrollable={false}
-      footer={isSelecting && <SelectionBar selection={selection} onDelete={requestDeleteSelected} />}
+      footer={isSelecting && (
+        <SelectionBar selection={selection} onDelete={requestDeleteSelected}>
+          <JoinButton selection={selection} onJoin={openProject} />
+        </SelectionBar>
+      )}
     >
       <View style={styles.header}>
         <AppText role='heading' variant='title'>Takes</AppText>
@@ -52,6 +59,7 @@ export function TakesPage ({ navigation }) {
             onDelete={requestDelete}
           />
         )}
+        ListHeaderComponent={isSelecting ? null : <ProjectList onOpen={openProject} />}
         ListEmptyComponent={(
           <StatusMessage icon={Film} message='No takes yet — record with a Deck or Lead to collect takes here.'>
             <Button label='Start a shoot' onPress={() => navigation.navigate('Shoot')} />
@@ -63,6 +71,25 @@ export function TakesPage ({ navigation }) {
       )}
     </Screen>
   )
+}
+
+/** Joins the selected takes in the order of their selection. */
+function JoinButton ({ selection: { selectedItems, stopSelecting }, onJoin }) {
+  const { projects } = useControllers()
+  const [isJoining, setIsJoining] = useState(false)
+  const count = selectedItems.length
+
+  async function joinTakes () {
+    setIsJoining(true)
+    const projectId = await projects.joinTakes(selectedItems.map(({ id }) => id))
+    setIsJoining(false)
+    if (!projectId) return
+    stopSelecting()
+    onJoin(projectId)
+  }
+
+  const label = count > 1 ? `Join ${count} takes` : 'Join takes'
+  return <Button label={label} variant='primary' disabled={count < 2} isBusy={isJoining} onPress={joinTakes} />
 }
 
 const styles = StyleSheet.create({

@@ -55,6 +55,7 @@ export const MIN_TARGET_SIZE = 48
 export const DOUBLE_TAP_MS = 500
 export const MAX_CONTENT_WIDTH = 640
 export const PANEL_WIDTH = 336
+export const LIST_THUMBNAIL_SIZE = { width: 88, height: 50 }
 export const PRESSED_OPACITY = 0.65
 export const DISABLED_OPACITY = 0.45
 

@@ -11,6 +11,21 @@ export const EDITOR_TEXTS = {
     title: `That would delete the whole of take ${number}`,
     message: 'Split it or select a shorter range, then delete that part.'
   }),
+  'editor/clip-outside-take': {
+    tone: 'info',
+    title: 'The clip cannot move that far',
+    message: 'None of it would be left in the video. Move it the other way.'
+  },
+  'editor/too-few-microphones': {
+    tone: 'info',
+    title: 'Auto cut needs two speakers’ cameras',
+    message: 'It compares their microphones, and does not count the wide camera. Choose None, or switch by hand.'
+  },
+  'editor/no-speech': {
+    tone: 'info',
+    title: 'Auto cut heard nobody speaking',
+    message: 'Your edit is unchanged. Try a longer range, or switch by hand.'
+  },
   'projects/take-not-ready': ({ number }) => ({
     tone: 'info',
     title: `Take ${number} cannot be joined yet`,

@@ -15,6 +15,11 @@ export function formatDuration (durationMs) {
 
 export const formatFrameDuration = (frameCount, fps) => formatDuration(convertFrameToUs(frameCount, fps) / 1000)
 
+/** `0.4 s` below a minute, and `4:12` from there. */
+export const formatFrameLength = (frameCount, fps) => frameCount < 60 * fps
+  ? `${(frameCount / fps).toFixed(frameCount < fps ? 2 : 1)} s`
+  : formatFrameDuration(frameCount, fps)
+
 /** `45 min`, `2 h 10 min`, or `31 h` from ten hours. */
 export function formatMinutes (minuteCount) {
   const hours = Math.floor(minuteCount / 60)

@@ -2,6 +2,7 @@
 
 import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
 
+import { findSpeechOnset } from './speech-onsets.js'
 import { findAtOutputFrame } from './timeline.js'
 
 export const findPreviousCut = ({ segments }, frame) => findAtOutputFrame(segments, frame - 1)?.outputStartFrame ?? 0
@@ -37,3 +38,17 @@ export function findNearestMovableCut (timeline, frame) {
 /** Returns the removed parts that lie just before `frame`, or after it if it is the last. */
 export const listRemovalsAtFrame = ({ removals, frameCount }, frame) =>
   removals.filter(({ outputFrame }) => Math.min(outputFrame, frameCount - 1) === frame)
+
+/**
+ * Returns the output frame of the start of speech that is nearest to `frame`, on the microphone of the camera that
+ * `cut` goes to. Returns null if there is none within `radiusFrames` and the cut's bounds.
+ */
+export function findSpeechFrame ({ timeline, levels, cut, frame, radiusFrames }) {
+  const { startFrame, placements } = findAtOutputFrame(timeline.spans, cut.frame)
+  const offset = startFrame - cut.frame
+  const clips = placements.map(({ clip }) => clip)
+  const takeFrame =
+    findSpeechOnset({ levels, clips, fps: timeline.fps, slot: cut.nextSlot, takeFrame: frame + offset, radiusFrames })
+  const isInBounds = takeFrame !== null && takeFrame - offset >= cut.minFrame && takeFrame - offset <= cut.maxFrame
+  return isInBounds ? takeFrame - offset : null
+}

@@ -7,19 +7,22 @@ import { AppPressable } from './app-pressable.jsx'
 import { AppText } from './app-text.jsx'
 
 const CONTENT_COLORS = { secondary: 'text', primary: 'surface', tally: 'onTally', danger: 'error', plain: 'text' }
+const STACKED_TEXT_PROPS = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1 }
 
 /**
  * `label` is the accessible name, and is drawn unless `isIconOnly`. `icon` is a lucide component. `isSelected` makes
- * the button a toggle. `isCompact` narrows the padding for a row of several buttons.
+ * the button a toggle. `isCompact` narrows the padding for a row of several buttons, and `isStacked` narrows the button
+ * further by putting a small label under the icon.
  */
 export function Button ({
-  label, icon: Icon, variant = 'secondary', isIconOnly, isCompact, isSelected, isBusy, disabled, style,
+  label, icon: Icon, variant = 'secondary', isIconOnly, isCompact, isStacked, isSelected, isBusy, disabled, style,
   ...pressableProps
 }) {
   const styles = useStyles()
   const colors = useColors()
   const shownVariant = isSelected ? 'primary' : variant
   const contentColor = CONTENT_COLORS[shownVariant]
+  const textProps = isStacked ? STACKED_TEXT_PROPS : { variant: 'button', maxFontSizeMultiplier: isCompact ? 1.2 : 2 }
 
   return (
     <AppPressable
@@ -32,6 +35,7 @@ export function Button ({
         styles.button,
         styles[shownVariant],
         (isCompact || isIconOnly) && styles.compact,
+        isStacked && styles.stacked,
         style,
         pressed && styles.pressed,
         disabled && styles.disabled
@@ -40,11 +44,7 @@ export function Button ({
     >
       {isBusy && <ActivityIndicator size='small' color={colors[contentColor]} aria-hidden />}
       {Icon && !isBusy && <Icon size={isIconOnly ? 20 : 16} color={colors[contentColor]} />}
-      {!isIconOnly && (
-        <AppText variant='button' color={contentColor} maxFontSizeMultiplier={isCompact ? 1.2 : 2} style={styles.label}>
-          {label}
-        </AppText>
-      )}
+      {!isIconOnly && <AppText {...textProps} color={contentColor} style={styles.label}>{label}</AppText>}
     </AppPressable>
   )
 }
@@ -67,6 +67,7 @@ const useStyles = createStylesHook((colors) => ({
   danger: { backgroundColor: colors.surfaceRaised, borderColor: colors.error },
   plain: { borderColor: 'transparent' },
   compact: { paddingHorizontal: SPACING.sm },
+  stacked: { flex: 1, flexDirection: 'column', gap: 2, paddingHorizontal: 0 },
   pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1, minWidth: 0, textAlign: 'center' }

@@ -1,51 +1,78 @@
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
-import { findAtOutputFrame, hasSlotVideo } from '#core/editing/editor/timeline.js'
+import { isSlotPending } from '#core/editing/editor/edit-operations.js'
+import { convertToTakeFrame, findAtOutputFrame, hasSlotVideo } from '#core/editing/editor/timeline.js'
+import { getClipThumbnailSource } from '#core/library/thumbnails/thumbnail-sources.js'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
+import { Thumbnail } from '#views/components/common/thumbnail.jsx'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
-import { BORDER_WIDTH, getCardStyle, SPACING } from '#views/styles/tokens.js'
+import { BORDER_WIDTH, FONT_FAMILIES, MIN_TARGET_SIZE, PRESSED_OPACITY, SPACING } from '#views/styles/tokens.js'
 import { abbreviateName } from '#views/texts/camera-names.js'
 
-import { usePlaybackValue } from './use-playback.js'
+import { usePlaybackValue, useSampledFrame } from './use-playback.js'
 
-// A button's gap, padding and swatch.
-const NAME_INSET = 3 * SPACING.sm + SPACING.xs
+const GAP = SPACING.xs
+const NUMBER_WIDTH = 16
+const NAME_PADDING = 2
+const MAX_ROW_HEIGHT = 56
+const TEXT_PROPS = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
 
-/** The camera chosen at the playhead is outlined, and one with no picture in the rest of that segment is dashed. */
-export function AngleButtons ({ cameras, playback, timeline, onSelect }) {
+function getAngleSource (timeline, slot, frame) {
+  const outputFrame = Math.min(frame, timeline.frameCount - 1)
+  const { clip } = findAtOutputFrame(timeline.spans, outputFrame).placements.find((item) => item.clip.slot === slot) ?? {}
+  const takeFrame = convertToTakeFrame(timeline, outputFrame)
+  return clip ? getClipThumbnailSource({ clip, fps: timeline.fps, takeFrame }) : null
+}
+
+/**
+ * Each camera's picture at the playhead, in one row, or as a large grid of `columnCount` columns. The chosen camera is
+ * outlined, and one with no picture in the rest of that segment is dashed.
+ */
+export function AngleButtons ({ take, cameras, playback, timeline, columnCount, style, onSelect }) {
   const styles = useStyles()
-  const colors = useColors()
+  const { slotColors } = useColors()
   const span = usePlaybackValue(playback, ({ frame }) => findAtOutputFrame(timeline.spans, frame))
-  const lastFrame = findAtOutputFrame(timeline.segments, span.outputStartFrame).outputEndFrame - 1
-  const [{ width }, handleLayout] = useLayoutSize()
-  const nameOptions = { names: cameras.map(({ name }) => name), width: width / cameras.length - NAME_INSET }
+  const { frame, isSettled } = useSampledFrame(playback)
+  const segment = findAtOutputFrame(timeline.segments, span.outputStartFrame)
+  const [layout, handleLayout] = useLayoutSize()
+  const width = Math.max(0, Math.floor((layout.width + GAP) / (columnCount ?? cameras.length) - GAP))
+  const height = Math.max(MIN_TARGET_SIZE, Math.round(width * 9 / 16))
+  const size = columnCount ? { width, height } : { flex: 1, height: Math.min(height, MAX_ROW_HEIGHT) }
+  const nameOptions = { names: cameras.map(({ name }) => name), width: width - NUMBER_WIDTH - 4 * NAME_PADDING }
 
   return (
-    <View style={styles.row} onLayout={handleLayout}>
+    <View style={[styles.row, columnCount && styles.grid, style]} onLayout={handleLayout}>
       {cameras.map(({ slot, name }) => {
-        const hasVideo = hasSlotVideo(timeline, slot, span.outputStartFrame, lastFrame)
-        const color = hasVideo ? 'text' : 'textSecondary'
+        const hasVideo = hasSlotVideo(timeline, slot, span.outputStartFrame, segment.outputEndFrame - 1)
+        const [absenceLabel, absenceText] = !hasVideo && isSlotPending(take, slot, { ...span, endFrame: segment.endFrame })
+          ? ['still arriving', 'Arriving']
+          : ['no picture here', 'None']
+        const source = getAngleSource(timeline, slot, frame)
         return (
           <AppPressable
             key={slot}
             role='button'
-            aria-label={`Switch to camera ${slot}, ${hasVideo ? name : 'no picture here'}`}
+            aria-label={`Switch to camera ${slot}, ${hasVideo ? name : absenceLabel}`}
             aria-selected={slot === span.slot}
-            style={({ pressed }) => [
-              styles.button,
-              !hasVideo && styles.missing,
-              slot === span.slot && styles.selected,
-              pressed && styles.pressed
-            ]}
+            style={({ pressed }) => [styles.button, size, pressed && styles.pressed]}
             onPress={() => onSelect(slot)}
           >
-            <AppText variant='title' color={color} maxFontSizeMultiplier={1.2}>{slot}</AppText>
-            <View style={styles.caption}>
-              <View style={[styles.swatch, { backgroundColor: colors.slotColors[slot - 1] }]} />
-              <AppText variant='label' color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
-                {hasVideo ? abbreviateName({ name, ...nameOptions }) : 'None'}
+            {source && (
+              <Thumbnail
+                source={source}
+                size={columnCount ? 'large' : 'small'}
+                isExact={isSettled}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+            <View style={[styles.outline, !hasVideo && styles.missing, slot === span.slot && styles.selected]}>
+              <AppText {...TEXT_PROPS} color='onSlot' style={[styles.number, { backgroundColor: slotColors[slot - 1] }]}>
+                {slot}
+              </AppText>
+              <AppText {...TEXT_PROPS} color={hasVideo ? 'text' : 'textSecondary'} style={styles.name}>
+                {hasVideo ? abbreviateName({ name, ...nameOptions }) : absenceText}
               </AppText>
             </View>
           </AppPressable>
@@ -56,12 +83,20 @@ export function AngleButtons ({ cameras, playback, timeline, onSelect }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1, alignItems: 'center', padding: SPACING.xs - BORDER_WIDTH, ...getCardStyle(colors) },
-  missing: { borderStyle: 'dashed', backgroundColor: colors.surface },
-  selected: { padding: SPACING.xs - 2 * BORDER_WIDTH, borderWidth: 2 * BORDER_WIDTH, borderColor: colors.text },
-  pressed: { backgroundColor: colors.surfacePressed },
-  caption: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  swatch: { width: SPACING.sm, height: SPACING.sm },
-  name: { flexShrink: 1 }
+  row: { flexDirection: 'row', gap: GAP },
+  grid: { flexWrap: 'wrap', alignContent: 'center' },
+  button: { overflow: 'hidden', backgroundColor: colors.surfaceRaised },
+  pressed: { opacity: PRESSED_OPACITY },
+  outline: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    padding: BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border
+  },
+  missing: { borderStyle: 'dashed', borderColor: colors.textSecondary },
+  selected: { padding: 0, borderWidth: 2 * BORDER_WIDTH, borderColor: colors.text },
+  number: { width: NUMBER_WIDTH, textAlign: 'center', fontFamily: FONT_FAMILIES.bold },
+  name: { flexShrink: 1, paddingHorizontal: NAME_PADDING, backgroundColor: colors.surfaceOverlay }
 }))

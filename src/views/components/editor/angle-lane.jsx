@@ -1,62 +1,67 @@
-import { useRef } from 'react'
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import { View } from 'react-native'
-import {
-  GestureDetector, useCompetingGestures, usePanGesture, usePinchGesture, useTapGesture
-} from 'react-native-gesture-handler'
+import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
-import { createStylesHook } from '#views/styles/theme.js'
-import { SPACING } from '#views/styles/tokens.js'
+import { createStylesHook, useColors } from '#views/styles/theme.js'
 
-import { BLOCK_HEIGHT, LaneTile, MARKER_ROW_HEIGHT } from './lane-tile.jsx'
+import { LaneTile } from './lane-tile.jsx'
+import { findHandleCut, useLaneGesture } from './use-lane-gesture.js'
 import { usePlaybackValue, useSharedFrame } from './use-playback.js'
 
 const PLAYHEAD_WIDTH = 2
+const HANDLE_WIDTH = 12
+// Of the lane's width. The playhead's tile and its two neighbours then always cover the lane.
+const TILE_WIDTH_FRACTION = 0.55
 
 /**
- * At `zoom` 1 the whole edit fits, and a drag moves the playhead. Zoomed in, the playhead stays in the middle and a
- * drag moves the lane under it. Only the tiles around the playhead are mounted.
+ * While the whole edit fits, a drag moves the playhead. Zoomed in, the playhead stays in the middle and a drag moves the
+ * lane under it. Only the tiles around the playhead are mounted.
+ *
+ * @param {{ takes, timeline, markers, levels, slots, rows }} props.content `slots` are those that have a waveform.
  */
-export function AngleLane ({ playback, timeline, markers, anchorFrame, zoom, onPinch }) {
+export function AngleLane ({ playback, content, anchorFrame, visibleFrameCount, onPinch, onMoveCut }) {
+  const { timeline, rows } = content
   const styles = useStyles()
   const [{ width }, handleLayout] = useLayoutSize()
-  const frameWidth = width * zoom / timeline.frameCount
-  const isZoomed = zoom > 1
-  const gesture = useLaneGesture({ playback, width, frameWidth, isZoomed, onPinch })
-  const tileIndex = usePlaybackValue(playback, ({ frame }) => Math.floor(frame * zoom / timeline.frameCount))
-  const tileIndexes = [tileIndex - 1, tileIndex, tileIndex + 1]
-    .filter((index) => width > 0 && index >= 0 && index < zoom)
+  const frameWidth = width / visibleFrameCount
+  const isZoomed = visibleFrameCount < timeline.frameCount
+  const isSelecting = anchorFrame !== null
+  const { gesture, cutDrag } =
+    useLaneGesture({ playback, content, width, frameWidth, isZoomed, onPinch, onMoveCut: !isSelecting && onMoveCut })
+  const fixedFrame = cutDrag?.centerFrame ?? null
+  // An even width keeps the waveforms' columns evenly spaced across tiles.
+  const tileWidth = isZoomed ? 2 * Math.ceil(width * TILE_WIDTH_FRACTION / 2) : width
+  const tileIndex = usePlaybackValue(playback, ({ frame }) => Math.floor((fixedFrame ?? frame) * frameWidth / tileWidth))
+  const tileIndexes = (isZoomed ? [tileIndex - 1, tileIndex, tileIndex + 1] : [0])
+    .filter((index) => index >= 0 && index * tileWidth < timeline.frameCount * frameWidth)
 
   const sharedFrame = useSharedFrame(playback)
   const contentStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: isZoomed ? width / 2 - sharedFrame.get() * frameWidth : 0 }]
-  }), [isZoomed, width, frameWidth, sharedFrame])
-  const playheadStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: isZoomed ? width / 2 : Math.min(sharedFrame.get() * frameWidth, width - PLAYHEAD_WIDTH) }]
-  }), [isZoomed, width, frameWidth, sharedFrame])
+    transform: [{ translateX: isZoomed ? width / 2 - (fixedFrame ?? sharedFrame.get()) * frameWidth : 0 }]
+  }), [isZoomed, width, frameWidth, fixedFrame, sharedFrame])
+  const playheadStyle = useAnimatedStyle(() => {
+    const frame = sharedFrame.get()
+    const x = isZoomed ? width / 2 + (frame - (fixedFrame ?? frame)) * frameWidth : frame * frameWidth
+    return { transform: [{ translateX: Math.min(Math.max(0, x - PLAYHEAD_WIDTH / 2), width - PLAYHEAD_WIDTH) }] }
+  }, [isZoomed, width, frameWidth, fixedFrame, sharedFrame])
+  const overlayProps = { frameWidth, style: { top: rows.blockTop - 2, height: rows.blockHeight + 4 } }
+  const selectionFrame = cutDrag?.cut.frame ?? anchorFrame
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        role='group'
-        aria-label='Angles'
-        style={styles.lane}
-        onLayout={handleLayout}
-      >
+      <View role='group' aria-label='Angles' style={[styles.lane, { height: rows.height }]} onLayout={handleLayout}>
         <Animated.View style={[styles.content, contentStyle]}>
           {tileIndexes.map((index) => (
-            <LaneTile
-              key={index}
-              timeline={timeline}
-              markers={markers}
-              index={index}
-              width={width}
-              frameWidth={frameWidth}
-            />
+            // A tile that leaves one side is reused on the other, and a change of zoom reuses all three.
+            <LaneTile key={index % 3} content={content} index={index} width={tileWidth} frameWidth={frameWidth} />
           ))}
-          {anchorFrame !== null && (
-            <Selection sharedFrame={sharedFrame} anchorFrame={anchorFrame} frameWidth={frameWidth} laneWidth={width} />
+          {selectionFrame !== null && (
+            <Selection sharedFrame={sharedFrame} anchorFrame={selectionFrame} laneWidth={width} {...overlayProps} />
+          )}
+          {!isSelecting && (
+            <CutHandle playback={playback} timeline={timeline} isDragged={cutDrag !== null} {...overlayProps} />
           )}
         </Animated.View>
         <Animated.View style={[styles.playhead, playheadStyle]} />
@@ -65,25 +70,21 @@ export function AngleLane ({ playback, timeline, markers, anchorFrame, zoom, onP
   )
 }
 
-function useLaneGesture ({ playback, width, frameWidth, isZoomed, onPinch }) {
-  const dragStartFrameRef = useRef(0)
-  const getFrameAt = (x) => isZoomed ? playback.getState().frame + (x - width / 2) / frameWidth : x / frameWidth
+function CutHandle ({ playback, timeline, isDragged, frameWidth, style }) {
+  const styles = useStyles()
+  const colors = useColors()
+  const frame =
+    usePlaybackValue(playback, (state) => isDragged ? state.frame : findHandleCut(timeline, state, frameWidth)?.frame)
+  const left = frame * frameWidth - HANDLE_WIDTH / 2
 
-  return useCompetingGestures(
-    usePinchGesture({ runOnJS: true, onUpdate: ({ scaleChange }) => onPinch(scaleChange) }),
-    usePanGesture({
-      runOnJS: true,
-      maxPointers: 1,
-      onActivate: () => { dragStartFrameRef.current = playback.getState().frame },
-      onUpdate: ({ x, translationX }) => playback.seekToFrame(
-        isZoomed ? Math.round(dragStartFrameRef.current - translationX / frameWidth) : getFrameAt(x)
-      )
-    }),
-    useTapGesture({ runOnJS: true, onActivate: ({ x }) => playback.seekToFrame(getFrameAt(x)) })
+  return frame !== undefined && (
+    <View role='separator' aria-label='Cut handle' style={[styles.handle, style, { left }]}>
+      <EllipsisVertical aria-hidden size={HANDLE_WIDTH} color={colors.surface} />
+    </View>
   )
 }
 
-function Selection ({ sharedFrame, anchorFrame, frameWidth, laneWidth }) {
+function Selection ({ sharedFrame, anchorFrame, frameWidth, laneWidth, style }) {
   const styles = useStyles()
   const boundsStyle = useAnimatedStyle(() => {
     const playheadX = sharedFrame.get() * frameWidth
@@ -92,13 +93,16 @@ function Selection ({ sharedFrame, anchorFrame, frameWidth, laneWidth }) {
     return { left: Math.min(anchorX, playheadX), width: Math.abs(playheadX - anchorX) + frameWidth }
   }, [sharedFrame, anchorFrame, frameWidth, laneWidth])
 
-  return <Animated.View style={[styles.selection, boundsStyle]}><View style={styles.selectionFill} /></Animated.View>
+  return (
+    <Animated.View style={[styles.selection, style, boundsStyle]}><View style={styles.selectionFill} /></Animated.View>
+  )
 }
 
 const useStyles = createStylesHook((colors) => ({
-  lane: { height: MARKER_ROW_HEIGHT + BLOCK_HEIGHT + SPACING.sm, overflow: 'hidden' },
-  content: { height: MARKER_ROW_HEIGHT + BLOCK_HEIGHT },
-  playhead: { position: 'absolute', top: SPACING.xs, bottom: 0, width: PLAYHEAD_WIDTH, backgroundColor: colors.text },
-  selection: { position: 'absolute', bottom: -2, height: BLOCK_HEIGHT + 4, borderWidth: 2, borderColor: colors.text },
+  lane: { overflow: 'hidden' },
+  content: { flex: 1 },
+  playhead: { position: 'absolute', top: 0, bottom: 0, width: PLAYHEAD_WIDTH, backgroundColor: colors.text },
+  handle: { position: 'absolute', width: HANDLE_WIDTH, justifyContent: 'center', backgroundColor: colors.text },
+  selection: { position: 'absolute', borderWidth: 2, borderColor: colors.text },
   selectionFill: { flex: 1, opacity: 0.3, backgroundColor: colors.text }
 }))

@@ -1,19 +1,24 @@
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line'
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line'
+import Brackets from 'lucide-react-native/icons/brackets'
+import Redo2 from 'lucide-react-native/icons/redo-2'
+import Scissors from 'lucide-react-native/icons/scissors'
+import Trash2 from 'lucide-react-native/icons/trash-2'
+import Undo2 from 'lucide-react-native/icons/undo-2'
 import { useState } from 'react'
 
 import { listRedoTakes, listUndoTakes } from '#core/editing/editor/edit-history.js'
 import { findAtOutputFrame } from '#core/editing/editor/timeline.js'
 import { formatTimecode } from '#core/foundation/timecode/timecode.js'
-import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Dialog } from '#views/components/common/dialog.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
+import { ToolRow } from './tool-row.jsx'
 import { usePlaybackValue } from './use-playback.js'
 
 /** `onEdit` receives the type of an edit at the playhead. */
-export function EditButtons ({ playback, timeline, isSelecting, onToggleSelection, onEdit }) {
+export function EditButtons ({ composition, playback, timeline, isSelecting, onToggleSelection, onEdit }) {
   const [isTrimDialogOpen, setIsTrimDialogOpen] = useState(false)
   const canSplit = usePlaybackValue(playback, ({ frame, isPlaying }) =>
     isPlaying || frame > findAtOutputFrame(timeline.segments, frame).outputStartFrame)
@@ -30,12 +35,19 @@ export function EditButtons ({ playback, timeline, isSelecting, onToggleSelectio
 
   return (
     <>
-      <ButtonRow>
-        <Button label='Range' isCompact isSelected={isSelecting} onPress={onToggleSelection} />
-        <Button label='Split' isCompact disabled={isSelecting || !canSplit} onPress={() => onEdit('cut')} />
-        <Button label='Delete' isCompact ignoresSecondTap onPress={() => onEdit('delete')} />
-        <Button label='Trim' isCompact disabled={isSelecting} onPress={openTrimDialog} />
-      </ButtonRow>
+      <ToolRow>
+        <Button label='Range' icon={Brackets} isStacked isSelected={isSelecting} onPress={onToggleSelection} />
+        <Button
+          label='Split'
+          icon={Scissors}
+          isStacked
+          disabled={isSelecting || !canSplit}
+          onPress={() => onEdit('cut')}
+        />
+        <Button label='Delete' icon={Trash2} isStacked ignoresSecondTap onPress={() => onEdit('delete')} />
+        <Button label='Trim' icon={ArrowLeftToLine} isStacked disabled={isSelecting} onPress={openTrimDialog} />
+        <HistoryButtons composition={composition} />
+      </ToolRow>
       {isTrimDialogOpen && (
         <TrimDialog frame={playback.getState().frame} timeline={timeline} onClose={closeTrimDialog} />
       )}
@@ -43,31 +55,39 @@ export function EditButtons ({ playback, timeline, isSelecting, onToggleSelectio
   )
 }
 
-function TrimDialog ({ frame, timeline: { fps, frameCount }, onClose }) {
+function TrimDialog ({ frame, timeline: { fps, parts }, onClose }) {
+  const { outputStartFrame, outputEndFrame } = findAtOutputFrame(parts, frame)
+
   return (
     <Dialog
       title={`Trim to ${formatTimecode({ frame, fps })}`}
-      message='Remove everything before the playhead, or everything after it.'
+      message='Remove all of this take before the playhead, or all of it after.'
       onCancel={() => onClose()}
     >
-      <Button label='Trim start' icon={ArrowRightToLine} disabled={frame === 0} onPress={() => onClose('trimStart')} />
+      <Button
+        label='Trim start'
+        icon={ArrowRightToLine}
+        disabled={frame === outputStartFrame}
+        onPress={() => onClose('trimStart')}
+      />
       <Button
         label='Trim end'
         icon={ArrowLeftToLine}
-        disabled={frame === frameCount - 1}
+        disabled={frame === outputEndFrame - 1}
         onPress={() => onClose('trimEnd')}
       />
     </Dialog>
   )
 }
 
-export function HistoryButtons ({ take }) {
+export function HistoryButtons ({ composition }) {
   const { editor } = useControllers()
+  const [canUndo, canRedo] = [listUndoTakes, listRedoTakes].map((listTakes) => listTakes(composition).length > 0)
 
   return (
-    <ButtonRow>
-      <Button label='Undo' disabled={!listUndoTakes({ takes: [take] })[0]} onPress={() => editor.undoEdit(take.id)} />
-      <Button label='Redo' disabled={!listRedoTakes({ takes: [take] })[0]} onPress={() => editor.redoEdit(take.id)} />
-    </ButtonRow>
+    <>
+      <Button label='Undo' icon={Undo2} isStacked disabled={!canUndo} onPress={() => editor.undoEdit(composition.id)} />
+      <Button label='Redo' icon={Redo2} isStacked disabled={!canRedo} onPress={() => editor.redoEdit(composition.id)} />
+    </>
   )
 }

@@ -1,95 +1,127 @@
-import { useState } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useMemo } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
-import { selectTimeline } from '#core/editing/editor/editor-selectors.js'
+import { selectJoinedTimeline } from '#core/editing/editor/editor-selectors.js'
+import { findAtOutputFrame } from '#core/editing/editor/timeline.js'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
+import { useIsTablet } from '#views/hooks/use-is-tablet.js'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
+import { useTakeLevels } from '#views/hooks/use-take-levels.js'
 import { SPACING } from '#views/styles/tokens.js'
 
 import { AngleButtons } from './angle-buttons.jsx'
 import { AudioSection } from './audio-section.jsx'
-import { EditButtons, HistoryButtons } from './edit-buttons.jsx'
+import { EditButtons } from './edit-buttons.jsx'
 import { PlaybackVideo } from './playback-video.jsx'
+import { PlayheadBar, SpeedButton } from './playhead-bar.jsx'
+import { TakeButtons } from './take-buttons.jsx'
 import { TimelinePanel } from './timeline-panel.jsx'
 import { TransportBar } from './transport-bar.jsx'
 import { UnalignedClipsNote } from './unaligned-clips-note.jsx'
+import { usePlaybackValue } from './use-playback.js'
 
-// Below this height the controls scroll, so Undo moves above Sound to stay in view.
-const FULL_LAYOUT_HEIGHT = 720
-const RANGE_HINT = 'Move the playhead to the other end of the range, then tap a camera or Delete.'
-
-/** One tree serves both orientations, so a rotation keeps the players and zoom. */
-export function EditorWorkspace ({ take, playback }) {
+/** One tree serves every layout, so a rotation keeps the players and the zoom. */
+export function EditorWorkspace ({ composition, playback, anchorFrame, onToggleSelection }) {
+  const { id, takes } = composition
   const { editor } = useControllers()
   const { haptics } = useServices()
   const isLandscape = useIsLandscape()
-  const isShort = useWindowDimensions().height < FULL_LAYOUT_HEIGHT
-  const timeline = selectTimeline(take)
+  const isTablet = useIsTablet()
+  const timeline = selectJoinedTimeline(takes)
+  const allClips = useMemo(() => ({ clips: takes.flatMap((take) => take.clips) }), [takes])
+  const { levels } = useTakeLevels(allClips)
+  const takeId = usePlaybackValue(playback, ({ frame }) =>
+    findAtOutputFrame(timeline.parts, Math.min(frame, timeline.frameCount - 1)).takeId)
+  const take = takes.find((other) => other.id === takeId)
   // Another phone can take a slot over during a take.
   const cameras = Object.values(Object.fromEntries(take.cameras.map((camera) => [camera.slot, camera])))
+  const isSelecting = anchorFrame !== null
 
-  // A selection belongs to one timeline, so any edit, undo or redo ends it.
-  const [selection, setSelection] = useState(null)
-  const anchorFrame = selection?.timeline === timeline ? selection.anchorFrame : null
-  const toggleSelection = () =>
-    setSelection(anchorFrame === null ? { timeline, anchorFrame: playback.getState().frame } : null)
-
-  function applyEdit (type, slot) {
+  function applyEdit (type, fields) {
     haptics.triggerFeedback('selection')
-    editor.applyEdit(take.id, { type, slot, anchorFrame, frame: playback.getState().frame })
+    editor.applyEdit(id, { type, anchorFrame, frame: playback.getState().frame, ...fields })
   }
 
-  const layout = isLandscape ? landscapeStyles : portraitStyles
-  const transportBar = <TransportBar playback={playback} timeline={timeline} anchorFrame={anchorFrame} />
+  function moveCut ({ frame }, targetFrame) {
+    playback.seekToFrame(targetFrame)
+    applyEdit('moveCut', { frame, offsetFrames: targetFrame - frame })
+  }
+
+  const layout = isTablet ? tabletStyles : isLandscape ? landscapeStyles : portraitStyles
+  const sharedProps = { composition, playback, timeline, anchorFrame }
+  const columnCount = isLandscape && cameras.length > 2 ? 2 : 1
+  const transportBar = <TransportBar {...sharedProps} />
+  const angleButtons = (
+    <AngleButtons
+      {...sharedProps}
+      {...isTablet && { columnCount, style: { width: columnCount === 2 ? '46%' : '27%' } }}
+      take={take}
+      cameras={cameras}
+      onSelect={(slot) => applyEdit('reswitch', { slot })}
+    />
+  )
 
   return (
     <View style={layout.workspace}>
       <View style={layout.viewer}>
-        <PlaybackVideo playback={playback} take={take} hint={anchorFrame !== null && RANGE_HINT} style={layout.video} />
-        <View style={layout.timeline}>
-          {!isLandscape && transportBar}
-          <TimelinePanel take={take} playback={playback} timeline={timeline} anchorFrame={anchorFrame} />
+        <View style={[styles.stage, layout.stage]}>
+          <PlaybackVideo playback={playback} clips={allClips.clips} style={styles.video}>
+            <SpeedButton playback={playback} />
+            <PlayheadBar {...sharedProps} levels={levels} isSelecting={isSelecting} onMoveCut={moveCut} />
+          </PlaybackVideo>
+          {isTablet && angleButtons}
+        </View>
+        <View style={[styles.timeline, layout.timeline]}>
+          {layout === portraitStyles && angleButtons}
+          {layout !== landscapeStyles && transportBar}
+          <TimelinePanel {...sharedProps} levels={levels} onMoveCut={moveCut} />
         </View>
       </View>
       <ScrollView style={layout.controls} contentContainerStyle={styles.controlsContent}>
-        {isLandscape && transportBar}
-        <AngleButtons
-          cameras={cameras}
-          playback={playback}
-          timeline={timeline}
-          onSelect={(slot) => applyEdit('reswitch', slot)}
-        />
-        <UnalignedClipsNote take={take} timeline={timeline} />
-        <EditButtons
-          playback={playback}
-          timeline={timeline}
-          isSelecting={anchorFrame !== null}
-          onToggleSelection={toggleSelection}
-          onEdit={applyEdit}
-        />
-        {isShort && <HistoryButtons take={take} />}
-        <AudioSection take={take} cameras={cameras} />
-        {!isShort && <HistoryButtons take={take} />}
+        {layout === landscapeStyles && <>{angleButtons}{transportBar}</>}
+        <UnalignedClipsNote takes={takes} timeline={timeline} />
+        <View style={styles.tools}>
+          <View style={styles.toolGroup}>
+            <EditButtons
+              {...sharedProps}
+              isSelecting={isSelecting}
+              onToggleSelection={onToggleSelection}
+              onEdit={applyEdit}
+            />
+          </View>
+          <View style={styles.toolGroup}><TakeButtons {...sharedProps} take={take} /></View>
+          <View style={styles.toolGroup}><AudioSection key={take.id} take={take} cameras={cameras} /></View>
+        </View>
       </ScrollView>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  controlsContent: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm }
+  stage: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
+  video: { flex: 1 },
+  timeline: { gap: SPACING.xs, paddingTop: SPACING.xs },
+  controlsContent: { gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, columnGap: SPACING.md },
+  toolGroup: { flexGrow: 1, flexBasis: 304 }
 })
 
 const portraitStyles = StyleSheet.create({
   workspace: { flex: 1 },
   viewer: { flexGrow: 1 },
-  video: { flexGrow: 1, minHeight: 160 },
-  timeline: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  stage: { minHeight: 136 },
+  timeline: { paddingHorizontal: SPACING.sm },
   controls: { flexGrow: 0 }
 })
 
 const landscapeStyles = StyleSheet.create({
   workspace: { flex: 1, flexDirection: 'row' },
-  viewer: { flex: 1, paddingLeft: SPACING.md },
-  video: { flex: 1 },
-  controls: { flexGrow: 0, width: 352 }
+  viewer: { flex: 1, paddingLeft: SPACING.sm },
+  controls: { flexGrow: 0, width: 360 }
+})
+
+const tabletStyles = StyleSheet.create({
+  workspace: { flex: 1, paddingHorizontal: SPACING.sm },
+  viewer: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  controls: { flexGrow: 0 }
 })

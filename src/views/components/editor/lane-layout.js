@@ -1,11 +1,15 @@
 // Lays out one tile of the angle lane. The work is bounded by the tile's width, not by the number of segments: what
 // is narrower than a few points is drawn as part of its neighbour.
 
-import { findAtOutputFrame } from '#core/editing/editor/timeline.js'
+import { convertToTakeFrame, findAtOutputFrame } from '#core/editing/editor/timeline.js'
 import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
+import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
 const MIN_BLOCK_WIDTH = 2
 const MIN_MARKER_SPACING = 8
+const MIN_THUMBNAIL_BLOCK_WIDTH = 24
+const MIN_TICK_SPACING = 64
+const TICK_INTERVALS_SECONDS = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 18_000]
 
 /**
  * Returns `{ range, left, width, isRangeEnd }` for the segments or spans in `ranges`.
@@ -41,4 +45,53 @@ export function layOutMarkers (markers, { startFrame, endFrame, frameWidth }) {
     items.push({ marker, left: (marker.outputFrame - startFrame) * frameWidth, width })
   }
   return items
+}
+
+/** Returns `{ second, left }` for each tick of the ruler. */
+export function layOutTicks ({ fps, frameCount }, { startFrame, endFrame, frameWidth }) {
+  const { numerator, denominator } = getFrameRate(fps)
+  const exactFps = numerator / denominator
+  const intervalSeconds = TICK_INTERVALS_SECONDS.find((seconds) => seconds * exactFps * frameWidth >= MIN_TICK_SPACING)
+  const intervalFrames = intervalSeconds * exactFps
+  const ticks = []
+  for (let index = Math.ceil(startFrame / intervalFrames); index * intervalFrames < Math.min(endFrame, frameCount); index++) {
+    ticks.push({ second: index * intervalSeconds, left: (index * intervalFrames - startFrame) * frameWidth })
+  }
+  return ticks
+}
+
+/**
+ * Returns `{ left, width, clip, takeFrame }` for each thumbnail that starts in the tile. They are spaced from the start
+ * of their segment, so one may reach into the next tile.
+ */
+export function layOutThumbnails (timeline, blocks, { startFrame, endFrame, frameWidth }, thumbnailWidth) {
+  const intervalFrames = thumbnailWidth / frameWidth
+  const thumbnails = []
+  for (const { range: { outputStartFrame, outputEndFrame } } of blocks) {
+    if ((outputEndFrame - outputStartFrame) * frameWidth < MIN_THUMBNAIL_BLOCK_WIDTH) continue
+    const skippedCount = Math.max(0, Math.ceil((startFrame - outputStartFrame) / intervalFrames))
+    let frame = outputStartFrame + skippedCount * intervalFrames
+    for (; frame < Math.min(endFrame, outputEndFrame); frame += intervalFrames) {
+      const frameCount = Math.min(intervalFrames, outputEndFrame - frame)
+      const middleFrame = Math.floor(frame + frameCount / 2)
+      thumbnails.push({
+        left: (frame - startFrame) * frameWidth,
+        // The last point of a segment is the line of its cut.
+        width: Math.max(0, Math.min(thumbnailWidth, (outputEndFrame - frame) * frameWidth - 1)),
+        clip: findAtOutputFrame(timeline.spans, middleFrame).video.clip,
+        takeFrame: convertToTakeFrame(timeline, middleFrame)
+      })
+    }
+  }
+  return thumbnails
+}
+
+/** The top of each row of the lane, and its `height`. The labels are those of markers and of a project's takes. */
+export function layOutRows ({ isTablet, hasLabels }) {
+  const labelTop = 16
+  const blockTop = labelTop + (hasLabels ? 16 : 2)
+  const blockHeight = isTablet ? 76 : 48
+  const waveformTop = blockTop + blockHeight + 4
+  const waveformHeight = isTablet ? 88 : 40
+  return { labelTop, blockTop, blockHeight, waveformTop, waveformHeight, height: waveformTop + waveformHeight }
 }

@@ -2,89 +2,87 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
-import { AppText } from '#views/components/common/app-text.jsx'
+import { getClipThumbnailSource } from '#core/library/thumbnails/thumbnail-sources.js'
+import { Thumbnail } from '#views/components/common/thumbnail.jsx'
 import { useColors } from '#views/styles/theme.js'
-import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
-import { formatFrameDuration } from '#views/texts/format.js'
 
-import { layOutBlocks, layOutMarkers } from './lane-layout.js'
+import { MarkerLabels, RulerLabels, SegmentLabels } from './lane-labels.jsx'
+import { layOutBlocks, layOutMarkers, layOutThumbnails, layOutTicks } from './lane-layout.js'
+import { formatBlockPath, listSlotPaths, listWaveformPaths } from './lane-paths.js'
 
-export const MARKER_ROW_HEIGHT = 16
-export const BLOCK_HEIGHT = 48
-const TILE_HEIGHT = MARKER_ROW_HEIGHT + BLOCK_HEIGHT
-const FALLBACK_STRIP_HEIGHT = 8
-const MARKER_RADIUS = 4
-const MIN_NUMBER_WIDTH = 12
-const MIN_LABEL_WIDTH = 40
-const MAX_LABEL_WIDTH = 160
+const STRIP_HEIGHT = 4
+const UNHEARD_OPACITY = 0.3
+// A marker or a notch reaches this far past the tile's edge.
+const OVERHANG = 6
 
-function formatBlockPath (blocks, height) {
-  return blocks.map(({ left, width, isRangeEnd }) =>
-    `M${left.toFixed(1)} ${TILE_HEIGHT}v${-height}h${(width - (isRangeEnd ? BORDER_WIDTH : 0)).toFixed(1)}v${height}z`
-  ).join('')
-}
-
-const formatMarkerPath = ({ left }) =>
-  `M${left.toFixed(1)} 12l${-MARKER_RADIUS} ${-2 * MARKER_RADIUS}h${2 * MARKER_RADIUS}z`
-
-/** One lane width of segments and markers. A strip under a segment has the colour of its fallback camera. */
-export const LaneTile = memo(function LaneTile ({ timeline, markers, index, width, frameWidth }) {
-  const colors = useColors()
+/**
+ * One section of the lane: the ruler, markers, segments and waveforms. The strip under a segment's thumbnails has the
+ * colour of the camera that is shown, and its number that of the camera that was chosen.
+ */
+export const LaneTile = memo(function LaneTile ({ content, index, width, frameWidth }) {
+  const { timeline, markers, levels, rows } = content
+  const { labelTop, blockTop, blockHeight, height } = rows
+  const { slotColors, ...colors } = useColors()
   const tile = { startFrame: index * width / frameWidth, endFrame: (index + 1) * width / frameWidth, frameWidth }
   const blocks = layOutBlocks(timeline.segments, tile)
-  const fallbackBlocks = layOutBlocks(timeline.spans, tile)
-    .filter(({ range }) => range.video.clip.slot !== range.slot)
+  const fallbackBlocks = layOutBlocks(timeline.spans, tile).filter(({ range }) => range.video.clip.slot !== range.slot)
+  const ticks = layOutTicks(timeline, tile)
   const markerItems = layOutMarkers(markers, tile)
-  const listSlotPaths = (slotBlocks, getSlot, height) => colors.slotColors.map((fill, slotIndex) => ({
-    fill,
-    d: formatBlockPath(slotBlocks.filter(({ range }) => getSlot(range) === slotIndex + 1), height)
-  }))
-  const paths = [
-    ...listSlotPaths(blocks, (segment) => segment.slot, BLOCK_HEIGHT),
-    { fill: colors.surface, d: formatBlockPath(fallbackBlocks, FALLBACK_STRIP_HEIGHT + 2 * BORDER_WIDTH) },
-    ...listSlotPaths(fallbackBlocks, (span) => span.video.clip.slot, FALLBACK_STRIP_HEIGHT),
-    { fill: colors.text, d: markerItems.map(formatMarkerPath).join('') }
+  // A notch can follow the last frame.
+  const notches = layOutMarkers(timeline.removals, { ...tile, endFrame: tile.endFrame + 0.5 })
+  const thumbnailHeight = blockHeight - STRIP_HEIGHT
+  const thumbnailSize = { width: Math.round(thumbnailHeight * 16 / 9), height: thumbnailHeight }
+  const stripTop = blockTop + thumbnailHeight
+  const formatShapes = (items, top, shape) => items.map(({ left }) => `M${left.toFixed(1)} ${top}${shape}`).join('')
+  const filterMarkers = (isTakeStart) => markerItems.filter(({ marker }) => Boolean(marker.isTakeStart) === isTakeStart)
+  const getShownSlot = ({ video }) => video.clip.slot
+
+  const backgroundPaths = [
+    { fill: colors.textSecondary, d: formatShapes(ticks, 2, 'v12h1v-12z') },
+    ...listSlotPaths({ blocks, slotColors, top: blockTop, height: blockHeight }),
+    { fill: colors.surface, d: formatBlockPath(fallbackBlocks, stripTop - 1, 1) },
+    ...listSlotPaths({ blocks: fallbackBlocks, getSlot: getShownSlot, slotColors, top: stripTop, height: STRIP_HEIGHT }),
+    ...(levels ? listWaveformPaths({ ...content, tile }) : []).map(({ slot, isHeard, d }) =>
+      ({ d, stroke: slotColors[slot - 1], strokeWidth: 1.5, strokeOpacity: isHeard ? 1 : UNHEARD_OPACITY }))
   ]
-  const drawingWidth = width + 2 * MARKER_RADIUS
+  const foregroundPaths = [
+    { fill: colors.surface, d: formatShapes(notches, blockTop, `m-2 0v${blockHeight}h4v${-blockHeight}z`) },
+    { fill: colors.text, d: formatShapes(filterMarkers(true), labelTop, `V${height}h1V${labelTop}z`) },
+    { fill: colors.text, d: formatShapes(filterMarkers(false), labelTop + 12, 'l-4 -8h8z') },
+    { fill: colors.warning, stroke: colors.surface, d: formatShapes(notches, blockTop + 9, 'l-6 -11h12z') }
+  ]
 
   return (
-    <View style={[styles.tile, { left: index * width, width }]}>
-      <View aria-hidden style={styles.drawing}>
-        <Svg width={drawingWidth} height={TILE_HEIGHT} viewBox={`${-MARKER_RADIUS} 0 ${drawingWidth} ${TILE_HEIGHT}`}>
-          {paths.map((path, pathIndex) => path.d !== '' && <Path key={pathIndex} {...path} />)}
-        </Svg>
-      </View>
-      {blocks.map((block) => block.width >= MIN_NUMBER_WIDTH && (
-        <SegmentNumber key={block.left} fps={timeline.fps} {...block} />
+    // A thumbnail can reach into the next tile, so earlier tiles lie on top.
+    <View style={[styles.item, { left: index * width, width, height, zIndex: -index }]}>
+      <Drawing paths={backgroundPaths} width={width} height={height} />
+      {layOutThumbnails(timeline, blocks, tile, thumbnailSize.width).map(({ clip, takeFrame, ...bounds }, key) => (
+        <View key={key} aria-hidden style={[styles.thumbnail, { top: blockTop, ...bounds }]}>
+          <Thumbnail source={getClipThumbnailSource({ clip, fps: timeline.fps, takeFrame })} style={thumbnailSize} />
+        </View>
       ))}
-      {markerItems.map((item) => item.width >= MIN_LABEL_WIDTH && <MarkerLabel key={item.marker.id} {...item} />)}
+      <SegmentLabels blocks={blocks} tile={tile} fps={timeline.fps} rows={rows} />
+      <Drawing paths={foregroundPaths} width={width} height={height} />
+      <RulerLabels ticks={ticks} />
+      <MarkerLabels items={markerItems} top={labelTop} />
     </View>
   )
 })
 
-function SegmentNumber ({ range: { slot, outputStartFrame, outputEndFrame }, left, width, fps }) {
-  const [startText, endText] = [outputStartFrame, outputEndFrame].map((frame) => formatFrameDuration(frame, fps))
-  const label = `Camera ${slot}, ${startText} to ${endText}`
+function Drawing ({ paths, width, height }) {
+  const drawingWidth = width + 2 * OVERHANG
 
-  return (
-    <View accessible role='img' aria-label={label} style={[styles.block, { left, width }]}>
-      <AppText variant='button' color='onSlot' maxFontSizeMultiplier={1.2}>{slot}</AppText>
+  return paths.some(({ d }) => d !== '') && (
+    <View aria-hidden style={styles.drawing}>
+      <Svg width={drawingWidth} height={height} viewBox={`${-OVERHANG} 0 ${drawingWidth} ${height}`}>
+        {paths.map((path, pathIndex) => path.d !== '' && <Path key={pathIndex} {...path} />)}
+      </Svg>
     </View>
   )
 }
 
-function MarkerLabel ({ marker, left, width }) {
-  const bounds = { left, width: Math.min(width, MAX_LABEL_WIDTH) }
-  return (
-    <AppText variant='caption' numberOfLines={1} maxFontSizeMultiplier={1} style={[styles.label, bounds]}>
-      {marker.label}
-    </AppText>
-  )
-}
-
 const styles = StyleSheet.create({
-  tile: { position: 'absolute', height: TILE_HEIGHT },
-  drawing: { position: 'absolute', left: -MARKER_RADIUS },
-  block: { position: 'absolute', bottom: 0, height: BLOCK_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  label: { position: 'absolute', paddingHorizontal: SPACING.sm }
+  item: { position: 'absolute' },
+  drawing: { position: 'absolute', left: -OVERHANG, pointerEvents: 'none' },
+  thumbnail: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' }
 })

@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { locateJoinedMarkers } from '#core/editing/editor/joined-timeline.js'
 import { formatTimecode } from '#core/foundation/timecode/timecode.js'
 import { Button } from '#views/components/common/button.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
@@ -16,8 +17,9 @@ const MAX_MARKER_LABEL_LENGTH = 80
 // A sheet is not virtualised, so it opens with this many rows.
 const PAGE_ROW_COUNT = 30
 
-/** Lists the take's markers. A row moves the playhead to its marker, and the button beside it edits the label. */
-export function MarkerSheet ({ take, markers, playback, onClose }) {
+/** Lists the takes' markers. A row moves the playhead to its marker, and the button beside it edits the label. */
+export function MarkerSheet ({ takes, timeline, playback, onClose }) {
+  const markers = locateJoinedMarkers(timeline, takes)
   const { editor } = useControllers()
   const [editedMarker, setEditedMarker] = useState(null)
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT)
@@ -28,7 +30,7 @@ export function MarkerSheet ({ take, markers, playback, onClose }) {
   }
 
   function saveLabel (label) {
-    editor.labelMarker(take.id, editedMarker.id, label)
+    editor.labelMarker(editedMarker.takeId, editedMarker.id, label)
     setEditedMarker(null)
   }
 
@@ -38,11 +40,11 @@ export function MarkerSheet ({ take, markers, playback, onClose }) {
         <StatusMessage icon={Bookmark} message='No markers in this take. Tap Mark while recording to add one.' />
       )}
       {markers.slice(0, rowCount).map((marker, index) => (
-        <View key={marker.id} style={styles.row}>
+        <View key={marker.takeId + marker.id} style={styles.row}>
           <View style={styles.marker}>
             <ListRow
               title={marker.label || `Marker ${index + 1}`}
-              description={formatTimecode({ frame: marker.outputFrame, fps: take.fps })}
+              description={formatTimecode({ frame: marker.outputFrame, fps: timeline.fps })}
               onPress={() => seekToMarker(marker)}
             />
           </View>

@@ -1,23 +1,21 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import { findProxyClip } from '#core/editing/editor/proxy-errors.js'
-import { AppText } from '#views/components/common/app-text.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { useMediaUri } from '#views/hooks/use-media-uri.js'
 import { useServices } from '#views/hooks/use-runtime.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
-import { SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 
 import { usePlaybackValue } from './use-playback.js'
 
-/** The picture at the playhead: a stack of players, of which playback shows one. */
-export function PlaybackVideo ({ playback, take, hint, style }) {
+/** The picture at the playhead: a stack of players, of which playback shows one. `children` lie on its edges. */
+export function PlaybackVideo ({ playback, clips, style, children }) {
   const styles = useStyles()
   const colors = useColors()
   const players = usePlaybackValue(playback, (state) => state.players)
   const visiblePlayer = players.find(({ isVisible }) => isVisible)
-  const failedClip = visiblePlayer?.hasFailed && findProxyClip(take, visiblePlayer.path)
+  const failedClip = visiblePlayer?.hasFailed && findProxyClip({ clips }, visiblePlayer.path)
 
   return (
     <View style={[styles.video, style]}>
@@ -28,7 +26,7 @@ export function PlaybackVideo ({ playback, take, hint, style }) {
           <StatusMessage {...getCodeText({ code: 'editor/player-failed', params: { slot: failedClip.slot } })} />
         </View>
       )}
-      {hint && <AppText variant='caption' aria-live='polite' style={styles.hint}>{hint}</AppText>}
+      {children}
     </View>
   )
 }
@@ -49,13 +47,5 @@ function ProxyPlayer ({ playback, id, path, isVisible }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  video: { justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.letterbox },
-  hint: {
-    position: 'absolute',
-    bottom: 0,
-    width: '100%',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-    backgroundColor: colors.surfaceOverlay
-  }
+  video: { justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.letterbox }
 }))

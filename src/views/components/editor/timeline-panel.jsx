@@ -1,53 +1,82 @@
-import Bookmark from 'lucide-react-native/icons/bookmark'
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
 import ZoomOut from 'lucide-react-native/icons/zoom-out'
 import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { locateMarkers } from '#core/editing/editor/timeline.js'
-import { clampValue } from '#core/foundation/common/numbers.js'
+import { selectClipRuns } from '#core/editing/editor/editor-selectors.js'
+import { locateJoinedMarkers } from '#core/editing/editor/joined-timeline.js'
+import { SLOTS } from '#core/foundation/common/slots.js'
 import { Button } from '#views/components/common/button.jsx'
+import { useIsTablet } from '#views/hooks/use-is-tablet.js'
+import { getTakeName } from '#views/texts/take-names.js'
 
 import { AngleLane } from './angle-lane.jsx'
-import { MarkerSheet } from './marker-sheet.jsx'
-import { Scrubber } from './scrubber.jsx'
+import { layOutRows } from './lane-layout.js'
+import { TimelineOverview } from './timeline-overview.jsx'
 
 const MIN_VISIBLE_SECONDS = 2
+const INITIAL_VISIBLE_SECONDS = 30
 const ZOOM_STEP = 3
 
-export function TimelinePanel ({ take, playback, timeline, anchorFrame }) {
-  const [requestedZoom, setRequestedZoom] = useState(1)
-  const [isMarkerSheetOpen, setIsMarkerSheetOpen] = useState(false)
-  const markers = useMemo(() => locateMarkers(timeline, take.markers), [timeline, take.markers])
-  const maxZoom = Math.max(1, timeline.frameCount / (MIN_VISIBLE_SECONDS * timeline.fps))
-  const zoom = Math.min(requestedZoom, maxZoom)
-  const scaleZoom = (factor) =>
-    setRequestedZoom((previous) => clampValue(Math.min(previous, maxZoom) * factor, 1, maxZoom))
+/** The markers, and in a project also the start of each take, in order. */
+function listLaneMarkers ({ project, takes }, timeline) {
+  const markers = locateJoinedMarkers(timeline, takes)
+  if (!project) return markers
+  return timeline.parts.flatMap(({ takeId, outputStartFrame, outputEndFrame }, index) => {
+    const takeStart = { isTakeStart: true, outputFrame: outputStartFrame, label: getTakeName(takes[index]) }
+    return outputEndFrame > outputStartFrame ? [takeStart, ...markers.filter((marker) => marker.takeId === takeId)] : []
+  })
+}
+
+function buildLaneContent ({ composition, timeline, levels, isTablet }) {
+  const { takes } = composition
+  const { audioRuns } = selectClipRuns(takes)
+  const markers = listLaneMarkers(composition, timeline)
+  const slots = SLOTS.filter((slot) => audioRuns.some(({ placement }) => placement.clip.slot === slot))
+  return { takes, timeline, markers, levels, slots, rows: layOutRows({ isTablet, hasLabels: markers.length > 0 }) }
+}
+
+export function TimelinePanel ({ composition, playback, timeline, levels, ...laneProps }) {
+  const { fps, frameCount } = timeline
+  const isTablet = useIsTablet()
+  const content =
+    useMemo(() => buildLaneContent({ composition, timeline, levels, isTablet }), [composition, timeline, levels, isTablet])
+  const [requestedFrameCount, setRequestedFrameCount] = useState(INITIAL_VISIBLE_SECONDS * fps)
+  const visibleFrameCount = Math.min(requestedFrameCount, frameCount)
+  const scaleZoom = (factor) => setRequestedFrameCount((previousCount) => {
+    const count = Math.max(MIN_VISIBLE_SECONDS * fps, Math.min(previousCount, frameCount) / factor)
+    return count < frameCount ? count : Infinity
+  })
 
   return (
     <View>
       <AngleLane
         playback={playback}
-        timeline={timeline}
-        markers={markers}
-        anchorFrame={anchorFrame}
-        zoom={zoom}
+        content={content}
+        visibleFrameCount={visibleFrameCount}
         onPinch={scaleZoom}
+        {...laneProps}
       />
       <View style={styles.toolbar}>
-        <Scrubber playback={playback} timeline={timeline} />
-        <ToolButton label='Zoom out' icon={ZoomOut} disabled={zoom === 1} onPress={() => scaleZoom(1 / ZOOM_STEP)} />
-        <ToolButton label='Zoom in' icon={ZoomIn} disabled={zoom === maxZoom} onPress={() => scaleZoom(ZOOM_STEP)} />
-        <ToolButton label='Markers' icon={Bookmark} onPress={() => setIsMarkerSheetOpen(true)} />
+        <TimelineOverview playback={playback} timeline={timeline} visibleFrameCount={visibleFrameCount} />
+        <ZoomButton
+          label='Zoom out'
+          icon={ZoomOut}
+          disabled={visibleFrameCount === frameCount}
+          onPress={() => scaleZoom(1 / ZOOM_STEP)}
+        />
+        <ZoomButton
+          label='Zoom in'
+          icon={ZoomIn}
+          disabled={visibleFrameCount <= MIN_VISIBLE_SECONDS * fps}
+          onPress={() => scaleZoom(ZOOM_STEP)}
+        />
       </View>
-      {isMarkerSheetOpen && (
-        <MarkerSheet take={take} markers={markers} playback={playback} onClose={() => setIsMarkerSheetOpen(false)} />
-      )}
     </View>
   )
 }
 
-const ToolButton = (props) => <Button variant='plain' isIconOnly {...props} />
+const ZoomButton = (props) => <Button variant='plain' isIconOnly {...props} />
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row' }

@@ -1,26 +1,33 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import Pause from 'lucide-react-native/icons/pause'
+import Play from 'lucide-react-native/icons/play'
+import SkipBack from 'lucide-react-native/icons/skip-back'
+import SkipForward from 'lucide-react-native/icons/skip-forward'
 import { StyleSheet, View } from 'react-native'
 
+import { findNextCut, findPreviousCut } from '#core/editing/editor/cuts.js'
 import { formatTimecode } from '#core/foundation/timecode/timecode.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
-import { SPACING } from '#views/styles/tokens.js'
-import { formatCount } from '#views/texts/format.js'
+import { formatCount, formatFrameLength } from '#views/texts/format.js'
 
 import { usePlaybackValue } from './use-playback.js'
 
 export function TransportBar ({ playback, timeline, anchorFrame }) {
   const isPlaying = usePlaybackValue(playback, (state) => state.isPlaying)
-  const stepFrame = (frameCount) => playback.seekToFrame(playback.getState().frame + frameCount)
   const togglePlayback = isPlaying ? playback.pause : playback.play
+  const getStepProps = (findFrame) =>
+    ({ variant: 'plain', isIconOnly: true, onPress: () => playback.seekToFrame(findFrame(playback.getState().frame)) })
 
   return (
     <View style={styles.bar}>
       <Readout playback={playback} timeline={timeline} anchorFrame={anchorFrame} />
-      <Button label='Previous frame' icon={ChevronLeft} isIconOnly onPress={() => stepFrame(-1)} />
-      <Button label={isPlaying ? 'Pause' : 'Play'} isCompact style={styles.playButton} onPress={togglePlayback} />
-      <Button label='Next frame' icon={ChevronRight} isIconOnly onPress={() => stepFrame(1)} />
+      <Button label='Previous cut' icon={SkipBack} {...getStepProps((frame) => findPreviousCut(timeline, frame))} />
+      <Button label='Previous frame' icon={ChevronLeft} {...getStepProps((frame) => frame - 1)} />
+      <Button label={isPlaying ? 'Pause' : 'Play'} icon={isPlaying ? Pause : Play} isIconOnly onPress={togglePlayback} />
+      <Button label='Next frame' icon={ChevronRight} {...getStepProps((frame) => frame + 1)} />
+      <Button label='Next cut' icon={SkipForward} {...getStepProps((frame) => findNextCut(timeline, frame))} />
     </View>
   )
 }
@@ -30,18 +37,21 @@ function Readout ({ playback, timeline: { fps, switchCount }, anchorFrame }) {
 
   return (
     <View style={styles.readout}>
-      <AppText variant='timecode' numberOfLines={1} maxFontSizeMultiplier={1}>{formatTimecode({ frame, fps })}</AppText>
+      <AppText variant='heading' numberOfLines={1} maxFontSizeMultiplier={1} style={styles.timecode}>
+        {formatTimecode({ frame, fps })}
+      </AppText>
       <AppText variant='caption' color='textSecondary' numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {anchorFrame === null
           ? formatCount(switchCount, 'switch', 'switches')
-          : `Range ${formatTimecode({ frame: Math.abs(frame - anchorFrame) + 1, fps })}`}
+          : `Range ${formatFrameLength(Math.abs(frame - anchorFrame) + 1, fps)}`}
       </AppText>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  bar: { flexDirection: 'row', alignItems: 'center' },
   readout: { flex: 1 },
-  playButton: { minWidth: 64 }
+  // Fits beside five buttons on a 360 dp screen.
+  timecode: { fontSize: 15, lineHeight: 20 }
 })

@@ -16,10 +16,10 @@ function describeClip (clip, { spans, fps }) {
   return `camera ${clip.slot}, ${startText}–${endText}`
 }
 
-export function UnalignedClipsNote ({ take, timeline }) {
+export function UnalignedClipsNote ({ takes, timeline }) {
   const colors = useColors()
-  const clipTexts = selectPlayableClips(take)
-    .filter(({ isAligned }) => isAligned === false)
+  const clipTexts = takes.flatMap(selectPlayableClips)
+    .filter(({ isAligned, isMoved }) => isAligned === false && !isMoved)
     .flatMap((clip) => describeClip(clip, timeline))
   if (clipTexts.length === 0) return null
 
@@ -27,7 +27,7 @@ export function UnalignedClipsNote ({ take, timeline }) {
     <View style={styles.note}>
       <TriangleAlert aria-hidden size={16} color={colors.warning} />
       <AppText variant='caption' style={styles.text}>
-        May be out of sync: {clipTexts.join('; ')}. The timing is an estimate, so check it before you export.
+        May be out of sync: {clipTexts.join('; ')}. The timing is an estimate, so check it with Sync.
       </AppText>
     </View>
   )

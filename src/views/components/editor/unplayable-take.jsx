@@ -10,6 +10,7 @@ import { DeleteTakesDialog } from '#views/components/takes/delete-takes-dialog.j
 import { CameraTransfers } from '#views/components/transfers/camera-transfers.jsx'
 
 import { HistoryButtons } from './edit-buttons.jsx'
+import { ToolRow } from './tool-row.jsx'
 
 const REASON_TEXTS = {
   recording: { title: 'Still recording', message: 'This take opens once it has stopped and its copies have arrived.' },
@@ -40,7 +41,7 @@ export function UnplayableTake ({ take }) {
     <>
       <StatusMessage icon={Film} {...REASON_TEXTS[reason]} />
       {transfer && <CameraTransfers transfer={transfer} />}
-      {reason === 'removed' && <HistoryButtons take={take} />}
+      {reason === 'removed' && <ToolRow><HistoryButtons composition={{ id: take.id, takes: [take] }} /></ToolRow>}
       {reason === 'empty' && (
         <Button label='Delete take' variant='danger' onPress={() => setIsDeleteDialogOpen(true)} />
       )}

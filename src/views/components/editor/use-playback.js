@@ -1,19 +1,22 @@
-// Connects views to the playback of one take.
+// Connects views to the playback of one composition.
 
 import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react'
 import { useSharedValue } from 'react-native-reanimated'
 import { useSelector } from 'react-redux'
 
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
-import { selectRenderPlan, selectTimeline } from '#core/editing/editor/editor-selectors.js'
-import { useControllers } from '#views/hooks/use-runtime.js'
+import { selectJoinedPlan, selectJoinedTimeline } from '#core/editing/editor/editor-selectors.js'
+import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 
-export function usePlayback (take) {
+const SETTLE_DELAY_MS = 150
+const SAMPLE_INTERVAL_US = 1_000_000
+
+export function usePlayback ({ id, takes }) {
   const { editor } = useControllers()
-  const [playback] = useState(() => editor.createPlayback(take.id))
+  const [playback] = useState(() => editor.createPlayback(id))
   const isRecording = useSelector(selectIsRecording)
-  const timeline = selectTimeline(take)
-  const plan = selectRenderPlan(take)
+  const timeline = selectJoinedTimeline(takes)
+  const plan = selectJoinedPlan(takes)
 
   useLayoutEffect(() => playback.loadEdit({ timeline, plan }), [playback, timeline, plan])
   // It also pauses when this phone starts recording, so that its sound stays out of the new take.
@@ -31,4 +34,33 @@ export function useSharedFrame (playback) {
   const sharedFrame = useSharedValue(playback.getState().frame)
   useEffect(() => playback.subscribe(() => sharedFrame.set(playback.getState().frame)), [playback, sharedFrame])
   return sharedFrame
+}
+
+/** The playhead for views that decode a picture of it: once a second while it moves, and with `isSettled` at rest. */
+export function useSampledFrame (playback) {
+  const { clock } = useServices()
+  const [sample, setSample] = useState({ frame: playback.getState().frame, isSettled: true })
+
+  useEffect(() => {
+    let { frame } = playback.getState()
+    let cancelTimeout = null
+    let nextSampleUs = 0
+    const unsubscribe = playback.subscribe(() => {
+      if (playback.getState().frame === frame) return
+      frame = playback.getState().frame
+      const nowUs = clock.getMonotonicUs()
+      if (cancelTimeout && nowUs >= nextSampleUs) setSample({ frame, isSettled: false })
+      if (!cancelTimeout || nowUs >= nextSampleUs) nextSampleUs = nowUs + SAMPLE_INTERVAL_US
+      cancelTimeout?.()
+      cancelTimeout = clock.scheduleTimeout(() => {
+        cancelTimeout = null
+        setSample({ frame, isSettled: true })
+      }, SETTLE_DELAY_MS)
+    })
+    return () => {
+      unsubscribe()
+      cancelTimeout?.()
+    }
+  }, [playback, clock])
+  return sample
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
-import { createStylesHook } from '#views/styles/theme.js'
+import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, getCardStyle, SPACING } from '#views/styles/tokens.js'
 
 import { SelectionMark } from './selection-controls.jsx'
@@ -12,8 +12,11 @@ import { SelectionMark } from './selection-controls.jsx'
  * A take or recording in a list. `lines` are `{ text, color }`. `action` is a button beside the pressable summary, and
  * `children` go below it. With a `selectionPosition` (see `useSelection`), the row is a checkbox and shows neither.
  */
-export function MediaSummary ({ title, badges, lines, leading, action, selectionPosition, children, ...pressProps }) {
+export function MediaSummary ({
+  title, titleIcon: TitleIcon, badges, lines, leading, action, selectionPosition, children, ...pressProps
+}) {
   const styles = useStyles()
+  const colors = useColors()
   const isCheckbox = selectionPosition !== undefined
 
   return (
@@ -27,7 +30,8 @@ export function MediaSummary ({ title, badges, lines, leading, action, selection
           {leading}
           <View style={styles.text}>
             <View style={styles.titleRow}>
-              <AppText variant='heading'>{title}</AppText>
+              {TitleIcon && <TitleIcon size={16} color={colors.text} />}
+              <AppText variant='heading' numberOfLines={2} style={styles.title}>{title}</AppText>
               {badges.map((badge) => <Badge key={badge.label} {...badge} />)}
             </View>
             {lines.map(({ text, color = 'textSecondary' }, index) =>
@@ -46,10 +50,11 @@ const useStyles = createStylesHook((colors) => ({
   frame: { ...getCardStyle(colors) },
   selected: { borderColor: colors.text },
   row: { flexDirection: 'row' },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.sm },
   beside: { paddingRight: 0 },
   pressed: { backgroundColor: colors.surfacePressed },
   text: { flex: 1, gap: SPACING.xs },
+  title: { flexShrink: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: SPACING.xs },
   footer: { gap: SPACING.md, padding: SPACING.md, borderTopWidth: BORDER_WIDTH, borderColor: colors.border }
 }))

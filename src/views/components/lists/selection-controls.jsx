@@ -12,7 +12,7 @@ export function SelectButton ({ selection: { canSelect, isSelecting, startSelect
   return <Button label={isSelecting ? 'Done' : 'Select'} onPress={isSelecting ? stopSelecting : startSelecting} />
 }
 
-export function SelectionBar ({ selection: { selectedItems, isAllSelected, toggleAll }, onDelete }) {
+export function SelectionBar ({ selection: { selectedItems, isAllSelected, toggleAll }, onDelete, children }) {
   const count = selectedItems.length
   const deleteLabel = count > 0 ? `Delete ${count}` : 'Delete'
 
@@ -20,6 +20,7 @@ export function SelectionBar ({ selection: { selectedItems, isAllSelected, toggl
     <ButtonRow>
       <Button label={isAllSelected ? 'Select none' : 'Select all'} onPress={toggleAll} />
       <Button label={deleteLabel} variant='danger' disabled={count === 0} onPress={onDelete} />
+      {children}
     </ButtonRow>
   )
 }

@@ -6,7 +6,8 @@ import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { usePanels } from '#views/components/panel/panel-provider.jsx'
 import { RunningTimecode } from '#views/components/role-screen/running-timecode.jsx'
-import { useReadyTake } from '#views/components/transfers/last-take-provider.jsx'
+import { useStarProps } from '#views/components/takes/star-button.jsx'
+import { useReadyTake, useStoppedTake } from '#views/components/transfers/last-take-provider.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { useColors } from '#views/styles/theme.js'
 import { FONT_FAMILIES, MIN_TARGET_SIZE, PRESSED_OPACITY, SPACING } from '#views/styles/tokens.js'
@@ -30,6 +31,7 @@ export function StatusLine ({ isLarge, style }) {
   const { notices } = useControllers()
   const { panels, togglePanel } = usePanels()
   const readyTake = useReadyTake()
+  const stoppedTake = useStoppedTake()
   const [item, ...otherItems] = useSelector(selectLineItems)
   const summary = useSelector((state) => selectSummary(state, readyTake), shallowEqual)
   const { label: actionLabel, ...actionProps } = useStatusAction({ item, readyTake }) ?? {}
@@ -51,6 +53,7 @@ export function StatusLine ({ isLarge, style }) {
             <AppText {...TEXT_PROPS} color={color} style={[styles.text, styles.bold]}>+{otherItems.length}</AppText>
           )}
         </LineButton>
+        {stoppedTake && item?.kind !== 'notice' && <StarLink take={stoppedTake} />}
         {actionLabel && (
           <LineButton aria-label={actionLabel} style={item && styles.narrowAction} {...actionProps}>
             <AppText {...TEXT_PROPS} style={[styles.text, styles.bold, styles.link]}>{actionLabel}</AppText>
@@ -64,6 +67,12 @@ export function StatusLine ({ isLarge, style }) {
       </View>
     </View>
   )
+}
+
+function StarLink ({ take }) {
+  const colors = useColors()
+  const { icon: Icon, ...pressableProps } = useStarProps(take)
+  return <LineButton {...pressableProps}><Icon size={16} color={colors.text} /></LineButton>
 }
 
 function LineButton ({ style, ...pressableProps }) {

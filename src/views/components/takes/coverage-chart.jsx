@@ -14,7 +14,7 @@ export function CoverageChart ({ take }) {
     ({ left: formatPercent(startMs), width: formatPercent(endMs - startMs), backgroundColor: slotColors[slot - 1] })
 
   return (
-    <View aria-hidden style={styles.chart}>
+    <View aria-hidden>
       {listSlotCoverages(take).map(({ slot, ranges }) => (
         <View key={slot} style={styles.lane}>
           <AppText variant='caption' color='textSecondary' maxFontSizeMultiplier={1.2}>{slot}</AppText>
@@ -28,7 +28,6 @@ export function CoverageChart ({ take }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  chart: { width: 56 },
   lane: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   track: { flex: 1, height: SPACING.sm, backgroundColor: colors.surfacePressed },
   range: { position: 'absolute', top: 0, bottom: 0 }

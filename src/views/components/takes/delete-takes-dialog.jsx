@@ -2,6 +2,8 @@ import { useSelector } from 'react-redux'
 
 import { isSameJson } from '#core/foundation/common/json.js'
 import { selectTakeCopies } from '#core/library/copies/copy-selectors.js'
+import { selectAllProjects } from '#core/library/projects/projects-slice.js'
+import { AppText } from '#views/components/common/app-text.jsx'
 import { Dialog } from '#views/components/common/dialog.jsx'
 import { CopyLines } from '#views/components/lists/copy-lines.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
@@ -11,6 +13,8 @@ import { listTakeCopyLines } from '#views/texts/copy-texts.js'
 export function DeleteTakesDialog ({ takes, onDelete, onClose }) {
   const { deleteTakes } = useControllers().takes
   const lines = useSelector((state) => listTakeCopyLines(selectTakeCopies(state, takes), takes.length), isSameJson)
+  const projectNames = useSelector(selectAllProjects)
+    .filter(({ takeIds }) => takes.some(({ id }) => takeIds.includes(id))).map(({ name }) => `“${name}”`)
   if (takes.some(({ isStopped }) => !isStopped)) {
     return <Dialog {...getCodeText({ code: 'takes/still-recording' })} cancelLabel='OK' onCancel={onClose} />
   }
@@ -32,6 +36,12 @@ export function DeleteTakesDialog ({ takes, onDelete, onClose }) {
       onConfirm={confirmDeletion}
       onCancel={onClose}
     >
+      {projectNames.length > 0 && (
+        <AppText color='warning'>
+          This also removes video from {projectNames.length === 1 ? 'the project' : 'the projects'}{' '}
+          {projectNames.join(', ')}.
+        </AppText>
+      )}
       <CopyLines lines={lines} />
     </Dialog>
   )

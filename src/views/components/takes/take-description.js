@@ -1,11 +1,13 @@
 // A Take in the user's words.
 
+import { selectEditSummary } from '#core/editing/editor/editor-selectors.js'
 import { sumValues } from '#core/foundation/common/numbers.js'
 import { getOriginal, sumTakeBytes } from '#core/library/copies/copy-selectors.js'
 import { hasVideo, listCoverageGaps, listSlotCoverages } from '#core/library/takes/take-coverage.js'
+import { isTakeEditable } from '#core/library/takes/take.js'
 import { formatGaps, formatOmissions } from '#views/texts/coverage-texts.js'
 import {
-  formatBytes, formatCount, formatDuration, formatNumbered, formatTime, formatTimeLeft, joinDetails
+  formatBytes, formatCount, formatDuration, formatFrameDuration, formatNumbered, formatTime, formatTimeLeft, joinDetails
 } from '#views/texts/format.js'
 
 /** Returns `{ text, color }`. `transfer` is the take's entry in `selectIncomingTransfers`, if it has one. */
@@ -24,13 +26,17 @@ export function describeStatus (take, transfer) {
   return { text, color: 'warning' }
 }
 
+export const formatEditedLength = (takes) =>
+  formatFrameDuration(sumValues(takes, (take) => selectEditSummary(take).frameCount), takes[0].fps)
+
 export function formatContents (take) {
   const coverages = listSlotCoverages(take)
   const cameras = formatCount(coverages.length, 'camera')
   if (!take.isStopped) return cameras
   const videoCount = coverages.filter(({ extent }) => extent !== 'none').length
   const share = videoCount < coverages.length ? `${videoCount} of ${cameras}` : cameras
-  return joinDetails(formatDuration(take.durationMs), share)
+  const hasEdit = isTakeEditable(take) && videoCount > 0
+  return joinDetails(hasEdit ? formatEditedLength([take]) : formatDuration(take.durationMs), share)
 }
 
 export const formatTimeAndSize = (take) =>

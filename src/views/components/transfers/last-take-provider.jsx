@@ -17,12 +17,15 @@ export function LastTakeProvider ({ children }) {
   return <LastTakeIdContext value={lastTakeId}>{children}</LastTakeIdContext>
 }
 
-/** Returns the host's last take once it can be edited, or null. */
-export function useReadyTake () {
+function useLastTake (isMatch) {
   const takeId = use(LastTakeIdContext)
 
   return useSelector((state) => {
     const take = selectIsHost(state) && selectTakeById(state, takeId)
-    return take && isTakeEditable(take) ? take : null
+    return take && isMatch(take) ? take : null
   })
 }
+
+// Each returns the host's last take, or null: once it can be edited, and from its Cut.
+export const useReadyTake = () => useLastTake(isTakeEditable)
+export const useStoppedTake = () => useLastTake(({ isStopped }) => isStopped)

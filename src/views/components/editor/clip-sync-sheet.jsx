@@ -1,0 +1,105 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { selectPlayableClips } from '#core/editing/editor/editor-selectors.js'
+import { convertToTakeFrame, findAtOutputFrame } from '#core/editing/editor/timeline.js'
+import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
+import { findClip } from '#core/library/takes/take.js'
+import { getClipThumbnailSource } from '#core/library/thumbnails/thumbnail-sources.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { ButtonRow } from '#views/components/common/button-row.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { OptionGroup } from '#views/components/common/option-group.jsx'
+import { Sheet } from '#views/components/common/sheet.jsx'
+import { SlotChip } from '#views/components/common/slot-chip.jsx'
+import { Thumbnail } from '#views/components/common/thumbnail.jsx'
+import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
+import { useControllers } from '#views/hooks/use-runtime.js'
+import { SPACING } from '#views/styles/tokens.js'
+import { formatCount, formatDuration } from '#views/texts/format.js'
+
+import { SyncBySoundButton } from './sync-by-sound-button.jsx'
+import { ToolRow } from './tool-row.jsx'
+import { usePlaybackValue } from './use-playback.js'
+
+function describePosition ({ slot, isAligned, isMoved }, movedFrames) {
+  if (isMoved) {
+    const distanceText = formatCount(Math.abs(Number(movedFrames.toFixed(1))), 'frame')
+    return `Camera ${slot} is moved ${distanceText} ${movedFrames < 0 ? 'earlier' : 'later'}.`
+  }
+  return isAligned === false
+    ? `Camera ${slot} may be out of sync: its timing is an estimate. Move it by frames, or sync it by sound.`
+    : `Camera ${slot} is placed by timecode. If it looks early or late, move it by frames.`
+}
+
+/** Moves one clip of `take` against the others, and shows it beside another camera at the playhead. */
+export function ClipSyncSheet ({ take, playback, timeline, onClose }) {
+  const { editor } = useControllers()
+  const clips = selectPlayableClips(take)
+  const frame = usePlaybackValue(playback, (state) => Math.min(state.frame, timeline.frameCount - 1))
+  const { video, placements } = findAtOutputFrame(timeline.spans, frame)
+  const [clipId, setClipId] = useState((clips.find(({ isAligned }) => isAligned === false) ?? video.clip).id)
+  const clip = clips.find(({ id }) => id === clipId) ?? clips[0]
+  const { numerator, denominator } = getFrameRate(take.fps)
+  const frameMs = 1000 * denominator / numerator
+  const secondFrameCount = Math.round(take.fps)
+  const shownClips = placements.map((placement) => placement.clip)
+  const comparedClips = [shownClips.find(({ id }) => id === clip.id), shownClips.find(({ slot }) => slot !== clip.slot)]
+  const options = clips.map(({ id, slot, offsetMs }) => {
+    const hasSiblings = clips.some((other) => other.slot === slot && other.id !== id)
+    return { value: id, label: hasSiblings ? `${slot} from ${formatDuration(offsetMs)}` : `Camera ${slot}` }
+  })
+
+  return (
+    <Sheet title='Sync a clip' onClose={onClose}>
+      <OptionGroup label='Clip' options={options} value={clip.id} onChange={setClipId} />
+      <ClipPictures clips={comparedClips.filter(Boolean)} fps={take.fps} takeFrame={convertToTakeFrame(timeline, frame)} />
+      <ToolRow>
+        {[-secondFrameCount, -5, -1, 1, 5, secondFrameCount].map((frameCount) => (
+          <Button
+            key={frameCount}
+            label={`${frameCount < 0 ? '−' : '+'}${Math.abs(frameCount)}`}
+            aria-label={`${formatCount(Math.abs(frameCount), 'frame')} ${frameCount < 0 ? 'earlier' : 'later'}`}
+            isCompact
+            style={styles.stepButton}
+            onPress={() => editor.moveClip(take.id, clip.id, clip.offsetMs + frameCount * frameMs)}
+          />
+        ))}
+      </ToolRow>
+      <AppText variant='caption' color='textSecondary' aria-live='polite' style={styles.position}>
+        {describePosition(clip, (clip.offsetMs - findClip(take, clip).offsetMs) / frameMs)}
+      </AppText>
+      <ButtonRow>
+        <SyncBySoundButton key={clip.id} take={take} clip={clip} />
+        <Button label='Reset' disabled={!clip.isMoved} onPress={() => editor.moveClip(take.id, clip.id, null)} />
+      </ButtonRow>
+    </Sheet>
+  )
+}
+
+function ClipPictures ({ clips, ...position }) {
+  const height = useIsLandscape() ? 72 : 88
+
+  return (
+    <View aria-hidden style={[styles.pictures, { height }]}>
+      {clips.map((clip) => (
+        <View key={clip.id} style={{ width: height * 16 / 9 }}>
+          <Thumbnail
+            source={getClipThumbnailSource({ clip, ...position })}
+            size='large'
+            isExact
+            style={StyleSheet.absoluteFill}
+          />
+          <SlotChip slot={clip.slot} />
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  pictures: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
+  stepButton: { flex: 1 },
+  // Three lines, so that a shorter text does not move the buttons under the finger.
+  position: { minHeight: 48 }
+})

@@ -1,0 +1,81 @@
+import { View } from 'react-native'
+
+import { findMovableCut, findSpeechFrame, listRemovalsAtFrame } from '#core/editing/editor/cuts.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
+import { createStylesHook } from '#views/styles/theme.js'
+import { SPACING } from '#views/styles/tokens.js'
+import { formatFrameLength } from '#views/texts/format.js'
+
+import { usePlaybackValue } from './use-playback.js'
+
+const RANGE_HINT = 'Move the playhead to the other end of the range, then tap a camera or Delete.'
+const SPEECH_SEARCH_SECONDS = 3
+
+/** On the video's lower edge: the actions for the cut or the notch on which the playhead rests. */
+export function PlayheadBar ({ composition, playback, timeline, levels, isSelecting, onMoveCut }) {
+  const styles = useStyles()
+  const { editor } = useControllers()
+  const frame = usePlaybackValue(playback, (state) => state.isPlaying ? null : state.frame)
+  if (isSelecting) return <AppText variant='caption' aria-live='polite' style={styles.hint}>{RANGE_HINT}</AppText>
+  if (frame === null) return null
+  const cut = findMovableCut(timeline, frame)
+
+  return (
+    <View style={styles.bar}>
+      {cut && <CutButtons timeline={timeline} levels={levels} cut={cut} onMoveCut={onMoveCut} />}
+      {listRemovalsAtFrame(timeline, frame).map((removal, index) => (
+        <OverlayButton
+          key={index}
+          label={`Restore ${formatFrameLength(removal.endFrame - removal.startFrame, timeline.fps)}`}
+          onPress={() => editor.restoreRemoval(composition.id, removal)}
+        />
+      ))}
+    </View>
+  )
+}
+
+function CutButtons ({ timeline, levels, cut, onMoveCut }) {
+  const { frame, minFrame, maxFrame } = cut
+  const radiusFrames = SPEECH_SEARCH_SECONDS * timeline.fps
+  const speechFrame = (levels && findSpeechFrame({ timeline, levels, cut, frame, radiusFrames })) ?? frame
+  const getMoveProps = (targetFrame) => ({
+    disabled: targetFrame === frame || targetFrame < minFrame || targetFrame > maxFrame,
+    onPress: () => onMoveCut(cut, targetFrame)
+  })
+
+  return (
+    <>
+      <OverlayButton label='Cut −1' aria-label='Move the cut one frame earlier' {...getMoveProps(frame - 1)} />
+      <OverlayButton label='To speech' aria-label='Move the cut to speech' {...getMoveProps(speechFrame)} />
+      <OverlayButton label='Cut +1' aria-label='Move the cut one frame later' {...getMoveProps(frame + 1)} />
+    </>
+  )
+}
+
+export function SpeedButton ({ playback }) {
+  const styles = useStyles()
+  const speed = usePlaybackValue(playback, (state) => state.speed)
+  const toggleSpeed = () => playback.setSpeed(speed === 1 ? 2 : 1)
+  return <OverlayButton label={`${speed}×`} aria-label={`Speed ${speed}×`} style={styles.speed} onPress={toggleSpeed} />
+}
+
+function OverlayButton ({ style, ...buttonProps }) {
+  const styles = useStyles()
+  return <Button isCompact style={[styles.button, style]} {...buttonProps} />
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: { position: 'absolute', bottom: SPACING.xs, alignSelf: 'center', flexDirection: 'row', gap: SPACING.xs },
+  button: { backgroundColor: colors.surfaceOverlay },
+  speed: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+  hint: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    backgroundColor: colors.surfaceOverlay
+  }
+}))

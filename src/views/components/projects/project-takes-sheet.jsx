@@ -1,0 +1,116 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down'
+import ArrowUp from 'lucide-react-native/icons/arrow-up'
+import Film from 'lucide-react-native/icons/film'
+import Plus from 'lucide-react-native/icons/plus'
+import X from 'lucide-react-native/icons/x'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { findJoinProblem } from '#core/library/projects/project.js'
+import { selectTakesNewestFirst } from '#core/library/takes/takes-slice.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { Section } from '#views/components/common/section.jsx'
+import { Sheet } from '#views/components/common/sheet.jsx'
+import { StatusMessage } from '#views/components/common/status-message.jsx'
+import { formatEditedLength } from '#views/components/takes/take-description.js'
+import { TakeThumbnail } from '#views/components/takes/take-thumbnail.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
+import { createStylesHook } from '#views/styles/theme.js'
+import { getCardStyle, SPACING } from '#views/styles/tokens.js'
+import { getTakeName } from '#views/texts/take-names.js'
+
+// A sheet is not virtualised, so it offers this many takes at a time.
+const PAGE_ROW_COUNT = 10
+
+export const ProjectTakesSheet = ({ composition, onClose }) =>
+  <Sheet title='Takes in this project' onClose={onClose}><ProjectTakes composition={composition} /></Sheet>
+
+export const EmptyProject = ({ composition }) => (
+  <>
+    <StatusMessage icon={Film} title='This project has no video' message='Add a take, or go back and remove it.' />
+    <ProjectTakes composition={composition} />
+  </>
+)
+
+/** Reorders, removes and adds takes. */
+function ProjectTakes ({ composition: { id, takes } }) {
+  const { projects } = useControllers()
+  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT)
+  const takeIds = takes.map((take) => take.id)
+  const otherTakes = useSelector(selectTakesNewestFirst)
+    .filter((take) => !takeIds.includes(take.id) && take.fps === (takes[0] ?? take).fps && !findJoinProblem([take]))
+
+  /** A null `index` removes the take. */
+  function placeTake (take, index) {
+    const otherIds = takeIds.filter((takeId) => takeId !== take.id)
+    projects.setProjectTakes(id, index === null ? otherIds : [...otherIds.slice(0, index), take.id, ...otherIds.slice(index)])
+  }
+
+  return (
+    <>
+      {takes.length > 0 && (
+        <Section title='In order'>
+          {takes.map((take, index) => (
+            <TakeLine key={take.id} take={take}>
+              <LineButton
+                label={`Move take ${take.number} earlier`}
+                icon={ArrowUp}
+                disabled={index === 0}
+                onPress={() => placeTake(take, index - 1)}
+              />
+              <LineButton
+                label={`Move take ${take.number} later`}
+                icon={ArrowDown}
+                disabled={index === takes.length - 1}
+                onPress={() => placeTake(take, index + 1)}
+              />
+              <LineButton
+                label={`Remove take ${take.number} from the project`}
+                icon={X}
+                disabled={takes.length === 1}
+                ignoresSecondTap
+                onPress={() => placeTake(take, null)}
+              />
+            </TakeLine>
+          ))}
+        </Section>
+      )}
+      {otherTakes.length > 0 && (
+        <Section title='Other takes'>
+          {otherTakes.slice(0, rowCount).map((take) => (
+            <TakeLine key={take.id} take={take}>
+              <LineButton label={`Add take ${take.number}`} icon={Plus} onPress={() => placeTake(take, takes.length)} />
+            </TakeLine>
+          ))}
+          {otherTakes.length > rowCount &&
+            <Button label='Show more' onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />}
+        </Section>
+      )}
+    </>
+  )
+}
+
+const LineButton = (props) => <Button variant='plain' isIconOnly {...props} />
+
+function TakeLine ({ take, children }) {
+  const styles = useStyles()
+
+  return (
+    <View style={styles.line}>
+      <TakeThumbnail take={take} style={styles.thumbnail} />
+      <View style={styles.text}>
+        <AppText variant='button' numberOfLines={2}>{getTakeName(take)}</AppText>
+        <AppText variant='caption' color='textSecondary'>{formatEditedLength([take])}</AppText>
+      </View>
+      {children}
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  line: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.sm, ...getCardStyle(colors) },
+  thumbnail: { width: 64, height: 36 },
+  text: { flex: 1, padding: SPACING.sm }
+}))
