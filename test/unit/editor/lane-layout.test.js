@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { layOutBlocks, layOutMarkers } from '#views/components/editor/lane-layout.js'
+import { layOutBlocks, layOutMarkers, layOutThumbnails, layOutTicks } from '#views/components/editor/lane-layout.js'
 
 const RANGES = Array.from(
   { length: 2000 },
@@ -22,4 +22,16 @@ test('the width of a tile bounds its blocks and markers', () => {
   assert.equal(blocks.length, 160)
   assert.equal(Math.round(blocks.at(-1).left + blocks.at(-1).width), 320)
   assert.equal(layOutMarkers(RANGES.map((range) => ({ outputFrame: range.outputStartFrame })), tile).length, 40)
+})
+
+test('adjacent tiles hold each tick and each thumbnail once', () => {
+  const spans = RANGES.map((range) => ({ ...range, startFrame: range.outputStartFrame + 7, video: { clip: {} } }))
+  const timeline = { fps: 25, frameCount: 200_000, spans }
+  const tiles = [0, 1, 2].map((index) => ({ startFrame: index * 50, endFrame: (index + 1) * 50, frameWidth: 2 }))
+  assert.deepEqual(tiles.flatMap((tile) => layOutTicks(timeline, tile)).map(({ second }) => second), [0, 2, 4])
+  const thumbnails = tiles.flatMap((tile) => layOutThumbnails(timeline, layOutBlocks(spans, tile), tile, 80))
+  assert.deepEqual(
+    thumbnails.map(({ takeFrame, width }) => [takeFrame, width]),
+    [[27, 80], [67, 80], [97, 39], [127, 80], [167, 80]]
+  )
 })

@@ -38,7 +38,7 @@ test('invalid input is refused with the offending value', () => {
 test('unsorted, repeated, reversed and out-of-range input matches a frame-by-frame model', () => {
   const frame = fc.integer({ min: -5, max: 45 })
   const slot = fc.integer({ min: 1, max: 4 })
-  const type = fc.constantFrom('cut', 'reswitch', 'reswitch', 'delete', 'trimStart', 'trimEnd')
+  const type = fc.constantFrom('cut', 'reswitch', 'reswitch', 'delete', 'trimStart', 'trimEnd', 'restore')
   const input = fc.record({
     frameCount: fc.nat(40),
     initialSlot: slot,
@@ -51,8 +51,9 @@ test('unsorted, repeated, reversed and out-of-range input matches a frame-by-fra
     const expectedSlots = Array.from({ length: take.frameCount }, (_, index) => {
       const edits = take.edits
         .filter((edit) => edit.type !== 'cut' && edit.startFrame <= index && index < edit.endFrame)
-      if (edits.some((edit) => edit.type !== 'reswitch')) return null
-      return (edits.at(-1) ?? sortedSwitches.findLast(({ atFrame }) => atFrame <= index))?.slot ?? take.initialSlot
+      if ((edits.findLast(({ type }) => type !== 'reswitch')?.type ?? 'restore') !== 'restore') return null
+      const reswitch = edits.findLast(({ type }) => type === 'reswitch')
+      return (reswitch ?? sortedSwitches.findLast(({ atFrame }) => atFrame <= index))?.slot ?? take.initialSlot
     })
     const actualSlots = Array(take.frameCount).fill(null)
     let previousEndFrame = 0

@@ -101,3 +101,15 @@ test('a player that fails is flagged, and the other angles still play', async ()
   await time.advanceClock(3000)
   assert.ok(!getVisiblePlayer().hasFailed && getVideoError() <= 1)
 })
+
+test('at 2x the edit plays in half the time, and the picture follows the audio clock', async () => {
+  const { playback, time, getVideoError } = await createPlaybackRig(TAKE)
+  const startUs = time.getTrueUs()
+  playback.play()
+  playback.setSpeed(2)
+  while (playback.getState().isPlaying) {
+    assert.ok(getVideoError() <= 2, `videoError ${getVideoError()} at frame ${playback.getState().frame}`)
+    await time.advanceClock(40)
+  }
+  assert.ok(Math.abs(time.getTrueUs() - startUs - 9e6) < 150_000)
+})

@@ -8,6 +8,7 @@ import { OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
 
 import { decodeAudioWindow, scheduleAudioWindow } from './audio-window.js'
 import { connectLimiter } from './limiter.js'
+import { compressChunk } from './time-compression.js'
 
 const WINDOW_SAMPLE_COUNT = OUTPUT_SAMPLE_RATE_HZ
 // Web Audio implementations round a start time differently, so windows crossfade: an abutting join could click.
@@ -16,7 +17,7 @@ const LOOKAHEAD_SAMPLE_COUNT = 2 * OUTPUT_SAMPLE_RATE_HZ
 const START_DELAY_SAMPLE_COUNT = 0.05 * OUTPUT_SAMPLE_RATE_HZ
 const REFILL_INTERVAL_MS = 200
 
-export function startAudioStream ({ audio, clock, decodeAudio, audioPlan, startSample, onError }) {
+export function startAudioStream ({ audio, clock, decodeAudio, audioPlan, startSample, speed, onError }) {
   const disposer = createDisposer()
   /** `acquiring` until `context` exists, then `running`. `stopped` is final. */
   let state = 'acquiring'
@@ -28,7 +29,7 @@ export function startAudioStream ({ audio, clock, decodeAudio, audioPlan, startS
   function getPositionSample () {
     if (state !== 'running') return positionSample
     const audibleSample = (context.currentTime - (context.outputLatency ?? 0)) * OUTPUT_SAMPLE_RATE_HZ - originSample
-    positionSample = clampValue(audibleSample, positionSample, scheduledSample)
+    positionSample = clampValue(audibleSample * speed, positionSample, scheduledSample)
     return positionSample
   }
 
@@ -42,9 +43,10 @@ export function startAudioStream ({ audio, clock, decodeAudio, audioPlan, startS
       windowFadeSampleCount: OVERLAP_SAMPLE_COUNT
     })
     if (state === 'stopped') return
+    const playedChunks = chunks.map((chunk) => compressChunk(chunk, speed))
     const earliestSample = Math.ceil(context.currentTime * OUTPUT_SAMPLE_RATE_HZ) + START_DELAY_SAMPLE_COUNT
-    originSample = Math.max(originSample, earliestSample - scheduledSample)
-    scheduleAudioWindow({ context, destination, chunks, originSample })
+    originSample = Math.max(originSample, earliestSample - Math.floor(scheduledSample / speed))
+    scheduleAudioWindow({ context, destination, chunks: playedChunks, originSample })
     scheduledSample = endSample
   }
 
@@ -58,7 +60,8 @@ export function startAudioStream ({ audio, clock, decodeAudio, audioPlan, startS
 
     while (scheduledSample < audioPlan.sampleCount) {
       if (state === 'stopped') return
-      if (scheduledSample - getPositionSample() < LOOKAHEAD_SAMPLE_COUNT) await scheduleNextWindow(limiter.inputNode)
+      const bufferedSampleCount = (scheduledSample - getPositionSample()) / speed
+      if (bufferedSampleCount < LOOKAHEAD_SAMPLE_COUNT) await scheduleNextWindow(limiter.inputNode)
       else await waitForDelay(clock, REFILL_INTERVAL_MS)
     }
   }

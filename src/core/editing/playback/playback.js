@@ -19,7 +19,7 @@ export function createPlayback ({ audio, clock, logger, system, transcoder, fps,
   const stateChange = createEmitter()
   const streamDisposer = createDisposer()
   const pool = createPlayerPool({ clock, logger, fps, onChange: (players) => updateState({ players }) })
-  let state = { frame: 0, isPlaying: false, players: [] }
+  let state = { frame: 0, isPlaying: false, speed: 1, players: [] }
   let timeline = null
   let plan = null
 
@@ -30,7 +30,7 @@ export function createPlayback ({ audio, clock, logger, system, transcoder, fps,
 
   function showPosition (position, isRunning) {
     if (Math.floor(position) !== state.frame) updateState({ frame: Math.floor(position) })
-    pool.setTarget({ items: plan.video.items, position, isRunning })
+    pool.setTarget({ items: plan.video.items, position, isRunning, speed: state.speed })
   }
 
   function seekToFrame (frame) {
@@ -49,6 +49,7 @@ export function createPlayback ({ audio, clock, logger, system, transcoder, fps,
       clock,
       decodeAudio: transcoder.decodeAudio,
       audioPlan: plan.audio,
+      speed: state.speed,
       startSample: Math.round(state.frame * samplesPerFrame),
       onError (error) {
         pause()
@@ -76,6 +77,11 @@ export function createPlayback ({ audio, clock, logger, system, transcoder, fps,
     pause,
     /** Pauses on `frame`, clamped to the timeline. */
     seekToFrame,
+    /** `speed` is 1 or 2. */
+    setSpeed (speed) {
+      updateState({ speed })
+      if (state.isPlaying) play()
+    },
     getState: () => state,
     subscribe: stateChange.subscribe,
     attachPlayer: pool.attachPlayer,

@@ -11,8 +11,8 @@ const MAX_RATE_CHANGE = 0.3
 
 /**
  * @param {object} options
- * @param {() => { position: number, isRunning: boolean } | null} options.getTarget `position` is a fractional source
- *   frame. Null leaves the player idle.
+ * @param {() => { position: number, isRunning: boolean, speed: number } | null} options.getTarget `position` is a
+ *   fractional source frame. Null leaves the player idle.
  * @param {() => void} options.onAligned The player now shows its target.
  */
 export function createPlayerDriver ({ handle, clock, fps, getTarget, onAligned, onError }) {
@@ -40,15 +40,16 @@ export function createPlayerDriver ({ handle, clock, fps, getTarget, onAligned, 
     const positionSeconds = await handle.getPositionUs() / 1e6
     const target = getTarget()
     if (!target?.isRunning) return
-    const driftSeconds = positionSeconds - target.position * frameSeconds
-    if (Math.abs(driftSeconds) > MAX_DRIFT_SECONDS) {
-      setRate(1)
+    const { position, speed } = target
+    const driftSeconds = positionSeconds - position * frameSeconds
+    if (Math.abs(driftSeconds) > MAX_DRIFT_SECONDS * speed) {
+      setRate(speed)
       // The target moves on during the seek.
-      await seekToFrame(Math.round(target.position + seekDurationSeconds / frameSeconds))
+      await seekToFrame(Math.round(position + speed * seekDurationSeconds / frameSeconds))
     } else if (Math.abs(driftSeconds) > frameSeconds / 2) {
-      setRate(1 - clampValue(driftSeconds / CORRECTION_SECONDS, -MAX_RATE_CHANGE, MAX_RATE_CHANGE))
+      setRate(speed - clampValue(driftSeconds / CORRECTION_SECONDS, -MAX_RATE_CHANGE * speed, MAX_RATE_CHANGE * speed))
     } else {
-      setRate(1)
+      setRate(speed)
     }
   }
 

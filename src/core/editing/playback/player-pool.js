@@ -16,7 +16,7 @@ export function createPlayerPool ({ clock, logger, fps, onChange }) {
   let visiblePlayer = null
   let nextPlayerId = 1
   let publishedJson = '[]'
-  let target = { items: [], position: 0, isRunning: false }
+  let target = { items: [], position: 0, isRunning: false, speed: 1 }
 
   function assignPlayer (item, assignedPlayers) {
     const frameOffset = item.sourceStartFrame - item.outputStartFrame
@@ -30,9 +30,10 @@ export function createPlayerPool ({ clock, logger, fps, onChange }) {
   }
 
   function updatePlayers () {
-    const { items, position } = target
+    const { items, position, speed } = target
+    const prerollFrameCount = PREROLL_SECONDS * speed * fps
     const assignedPlayers = []
-    for (const item of sliceByRange(items, 'outputStartFrame', position, position + PREROLL_SECONDS * fps)) {
+    for (const item of sliceByRange(items, 'outputStartFrame', position, position + prerollFrameCount)) {
       if (assignedPlayers.length < MAX_ACTIVE_PLAYER_COUNT) assignPlayer(item, assignedPlayers)
     }
     activePlayers = assignedPlayers
@@ -56,7 +57,7 @@ export function createPlayerPool ({ clock, logger, fps, onChange }) {
   function getPlayerTarget (player) {
     if (!activePlayers.includes(player)) return null
     const position = target.position + player.frameOffset
-    return { position: Math.max(0, position), isRunning: target.isRunning && position >= 0 }
+    return { position: Math.max(0, position), isRunning: target.isRunning && position >= 0, speed: target.speed }
   }
 
   function changePlayer (playerId, createChanges) {
@@ -74,7 +75,7 @@ export function createPlayerPool ({ clock, logger, fps, onChange }) {
   return {
     reportPlayerError,
 
-    /** `position` is a fractional output frame in the video `items`, and `isRunning` says whether it advances. */
+    /** `position` is a fractional output frame in the video `items`, which advances at `speed` if `isRunning`. */
     setTarget (nextTarget) {
       target = nextTarget
       updatePlayers()
