@@ -239,6 +239,7 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
     notices,
     takeWriter: takes.writers.edit,
     discardClip: takes.discardClip,
+    levels,
     createSpeakerDetector
   })
   const exporter = createExportController({

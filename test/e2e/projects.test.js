@@ -57,7 +57,7 @@ test('a Lead records three takes, and stars the last on the status line', async 
     await simulator.skipAhead(1000)
   }
   await lead.screen.getByRole('switch', { name: 'Star take 3' }).click()
-  for (const phone of simulator.phones) await phone.evaluateApp(({ runtime }) => runtime.controllers.session.leaveRole())
+  await lead.pressButton('Back')
   await lead.screen.getByRole('tab', { name: 'Editor' }).click()
   await lead.screen.getByRole('switch', { name: 'Star take 3', checked: true }).waitFor()
 })

@@ -75,6 +75,7 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
       notices,
       takeWriter: takes.writers.edit,
       discardClip: takes.discardClip,
+      levels,
       createSpeakerDetector
     }),
     exporter: createExportController({

@@ -2,7 +2,7 @@
 // each switch when the speech began.
 
 import { AppError } from '#core/foundation/common/app-error.js'
-import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
+import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
 
 // The detector's sampling interval.
 const STEP_MS = 100
@@ -44,7 +44,7 @@ export async function createAutoCutOperation ({ clips, fps, levels, range, wideS
   if (slots.filter((slot) => slot !== wideSlot).length < 2) {
     throw new AppError('editor/too-few-microphones', `slots ${slots} less wideSlot ${wideSlot} are fewer than 2`)
   }
-  const framesPerMs = 1e6 / convertFrameToUs(1000, fps)
+  const framesPerMs = getExactFps(fps) / 1000
   const startFrame = Math.max(0, range.startFrame - WARM_UP_MS * framesPerMs)
   const endFrame = range.endFrame + LOOKAHEAD_MS * framesPerMs
   const readLoudness = (slot) => levels.readLoudness({ clips, fps, slot, startFrame, endFrame, stepMs: STEP_MS })

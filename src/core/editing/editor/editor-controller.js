@@ -25,7 +25,7 @@ function isClipMoveAllowed ({ take, clipId, clipOffsets }) {
 
 /** `takeWriter` is the writer of a take's `edit` part. */
 export function createEditorController ({
-  store, audio, clock, logger, system, transcoder, notices, takeWriter, discardClip, createSpeakerDetector
+  store, audio, clock, logger, system, transcoder, notices, takeWriter, discardClip, levels, createSpeakerDetector
 }) {
   const getTake = (takeId) => selectTakeById(store.getState(), takeId)
   const getComposition = (compositionId) => selectComposition(store.getState(), compositionId)

@@ -1,6 +1,7 @@
 // Finds where speech starts on a camera's microphone, so that a cut to that camera can snap to it.
 
 import { findNearestValue } from '#core/foundation/common/numbers.js'
+import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
 
 const STEP_MS = 25
 // In blocks of STEP_MS: a pause, the rise, and then the start of a word, most of which is loud. A click is shorter.
@@ -22,7 +23,7 @@ function isOnset (loudness, index) {
 export function findSpeechOnset ({ levels, clips, fps, slot, takeFrame, radiusFrames }) {
   // A second on each side holds the pause and the word.
   const [startFrame, endFrame] = [-1, 1].map((sign) => takeFrame + sign * (radiusFrames + fps))
-  const stepFrames = STEP_MS * fps / 1000
+  const stepFrames = STEP_MS * getExactFps(fps) / 1000
   // A fixed grid gives the same frame from every `takeFrame`.
   const gridFrame = Math.floor(startFrame / stepFrames) * stepFrames
   const loudness = levels.readLoudness({ clips, fps, slot, startFrame: gridFrame, endFrame, stepMs: STEP_MS })

@@ -27,6 +27,7 @@ export function compressChunk (chunk, speed) {
         output[outputEnd + index] = weight * output[outputEnd + index] + (1 - weight) * input[inputEnd + index]
       }
     }
+    for (let index = 0; index < FADE_SAMPLE_COUNT; index++) output[index] *= index / FADE_SAMPLE_COUNT
     return output
   })
   return { ...chunk, channels, outputStartSample: firstGrainIndex * GRAIN_SAMPLE_COUNT }

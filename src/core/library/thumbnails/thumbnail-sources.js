@@ -1,11 +1,7 @@
-// Where the picture of a clip or a take is: `{ path, atMs }`, with `atMs` in the time of that file.
+// Where the picture of a clip is: `{ path, atMs }`, with `atMs` in the time of that file.
 
 import { clampValue } from '#core/foundation/common/numbers.js'
 import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
-import { getClipEndMs } from '#core/library/takes/take.js'
-
-// Exposure and focus have settled by then.
-const POSTER_MS = 1000
 
 /** The middle of the source frame that `takeFrame` shows, or of the nearest one. Null if `clip` has no proxy yet. */
 export function getClipThumbnailSource ({ clip, fps, takeFrame }) {
@@ -17,11 +13,4 @@ export function getClipThumbnailSource ({ clip, fps, takeFrame }) {
   const remainderStartMs = partialProxy?.remainderStartMs ?? 0
   if (atMs < remainderStartMs) return { path: partialProxy.proxyPath, atMs }
   return { path: proxyPath, atMs: atMs - remainderStartMs }
-}
-
-/** The start of the opening camera, or else of any. Null if no proxy has arrived. */
-export function getTakeThumbnailSource ({ clips, fps, initialSlot }) {
-  const playableClips = clips.filter((clip) => clip.proxyPath && getClipEndMs(clip) > 0)
-  const clip = playableClips.find(({ slot }) => slot === initialSlot) ?? playableClips[0]
-  return getClipThumbnailSource({ clip, fps, takeFrame: POSTER_MS * fps / 1000 })
 }

@@ -5,15 +5,18 @@ import { useIsPathLocked, useThumbnail } from '#views/hooks/use-thumbnail.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 
 /** A decorative picture of a video, which fills the size that `style` gives. Its other props are `useThumbnail`'s. */
-export function Thumbnail ({ source, size, isExact, resizeMode = 'cover', style }) {
+export function Thumbnail ({ source, size, isExact, ...frameProps }) {
+  const uri = useThumbnail(source, { size, isExact })
+  return <ThumbnailFrame uri={uri} isLocked={useIsPathLocked(source?.path)} {...frameProps} />
+}
+
+export function ThumbnailFrame ({ uri, isLocked, style, ...imageProps }) {
   const styles = useStyles()
   const colors = useColors()
-  const uri = useThumbnail(source, { size, isExact })
-  const isLocked = useIsPathLocked(source?.path)
 
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      {uri && <Image source={{ uri }} resizeMode={resizeMode} fadeDuration={0} style={StyleSheet.absoluteFill} />}
+      {uri && <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} {...imageProps} />}
       {isLocked && <Lock size={16} color={colors.textSecondary} />}
     </View>
   )

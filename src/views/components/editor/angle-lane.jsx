@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
+import { AppText } from '#views/components/common/app-text.jsx'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 
@@ -14,6 +15,7 @@ const PLAYHEAD_WIDTH = 2
 const HANDLE_WIDTH = 12
 // Of the lane's width. The playhead's tile and its two neighbours then always cover the lane.
 const TILE_WIDTH_FRACTION = 0.55
+const LEVELS_TEXTS = { loading: 'Reading the sound…', failed: 'No waveform. Reopen to try again.' }
 
 /**
  * While the whole edit fits, a drag moves the playhead. Zoomed in, the playhead stays in the middle and a drag moves the
@@ -21,7 +23,7 @@ const TILE_WIDTH_FRACTION = 0.55
  *
  * @param {{ takes, timeline, markers, levels, slots, rows }} props.content `slots` are those that have a waveform.
  */
-export function AngleLane ({ playback, content, anchorFrame, visibleFrameCount, onPinch, onMoveCut }) {
+export function AngleLane ({ playback, content, levelsStatus, anchorFrame, visibleFrameCount, onPinch, onMoveCut }) {
   const { timeline, rows } = content
   const styles = useStyles()
   const [{ width }, handleLayout] = useLayoutSize()
@@ -64,6 +66,11 @@ export function AngleLane ({ playback, content, anchorFrame, visibleFrameCount, 
             <CutHandle playback={playback} timeline={timeline} isDragged={cutDrag !== null} {...overlayProps} />
           )}
         </Animated.View>
+        {levelsStatus in LEVELS_TEXTS && (
+          <AppText variant='caption' color='textSecondary' maxFontSizeMultiplier={1} style={styles.status}>
+            {LEVELS_TEXTS[levelsStatus]}
+          </AppText>
+        )}
         <Animated.View style={[styles.playhead, playheadStyle]} />
       </View>
     </GestureDetector>
@@ -101,6 +108,7 @@ function Selection ({ sharedFrame, anchorFrame, frameWidth, laneWidth, style }) 
 const useStyles = createStylesHook((colors) => ({
   lane: { overflow: 'hidden' },
   content: { flex: 1 },
+  status: { position: 'absolute', bottom: 12, alignSelf: 'center' },
   playhead: { position: 'absolute', top: 0, bottom: 0, width: PLAYHEAD_WIDTH, backgroundColor: colors.text },
   handle: { position: 'absolute', width: HANDLE_WIDTH, justifyContent: 'center', backgroundColor: colors.text },
   selection: { position: 'absolute', borderWidth: 2, borderColor: colors.text },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { selectPlayableClips } from '#core/editing/editor/editor-selectors.js'
 import { convertToTakeFrame, findAtOutputFrame } from '#core/editing/editor/timeline.js'
-import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
+import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
 import { findClip } from '#core/library/takes/take.js'
 import { getClipThumbnailSource } from '#core/library/thumbnails/thumbnail-sources.js'
 import { AppText } from '#views/components/common/app-text.jsx'
@@ -18,7 +18,6 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { formatCount, formatDuration } from '#views/texts/format.js'
 
-import { SyncBySoundButton } from './sync-by-sound-button.jsx'
 import { ToolRow } from './tool-row.jsx'
 import { usePlaybackValue } from './use-playback.js'
 
@@ -40,8 +39,7 @@ export function ClipSyncSheet ({ take, playback, timeline, onClose }) {
   const { video, placements } = findAtOutputFrame(timeline.spans, frame)
   const [clipId, setClipId] = useState((clips.find(({ isAligned }) => isAligned === false) ?? video.clip).id)
   const clip = clips.find(({ id }) => id === clipId) ?? clips[0]
-  const { numerator, denominator } = getFrameRate(take.fps)
-  const frameMs = 1000 * denominator / numerator
+  const frameMs = 1000 / getExactFps(take.fps)
   const secondFrameCount = Math.round(take.fps)
   const shownClips = placements.map((placement) => placement.clip)
   const comparedClips = [shownClips.find(({ id }) => id === clip.id), shownClips.find(({ slot }) => slot !== clip.slot)]
@@ -70,7 +68,6 @@ export function ClipSyncSheet ({ take, playback, timeline, onClose }) {
         {describePosition(clip, (clip.offsetMs - findClip(take, clip).offsetMs) / frameMs)}
       </AppText>
       <ButtonRow>
-        <SyncBySoundButton key={clip.id} take={take} clip={clip} />
         <Button label='Reset' disabled={!clip.isMoved} onPress={() => editor.moveClip(take.id, clip.id, null)} />
       </ButtonRow>
     </Sheet>

@@ -1,4 +1,3 @@
-import { useMemo } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { selectJoinedTimeline } from '#core/editing/editor/editor-selectors.js'
@@ -28,8 +27,8 @@ export function EditorWorkspace ({ composition, playback, anchorFrame, onToggleS
   const isLandscape = useIsLandscape()
   const isTablet = useIsTablet()
   const timeline = selectJoinedTimeline(takes)
-  const allClips = useMemo(() => ({ clips: takes.flatMap((take) => take.clips) }), [takes])
-  const { levels } = useTakeLevels(allClips)
+  const clips = takes.flatMap((take) => take.clips)
+  const { levels, status: levelsStatus } = useTakeLevels({ id, clips })
   const takeId = usePlaybackValue(playback, ({ frame }) =>
     findAtOutputFrame(timeline.parts, Math.min(frame, timeline.frameCount - 1)).takeId)
   const take = takes.find((other) => other.id === takeId)
@@ -65,7 +64,7 @@ export function EditorWorkspace ({ composition, playback, anchorFrame, onToggleS
     <View style={layout.workspace}>
       <View style={layout.viewer}>
         <View style={[styles.stage, layout.stage]}>
-          <PlaybackVideo playback={playback} clips={allClips.clips} style={styles.video}>
+          <PlaybackVideo playback={playback} clips={clips} style={styles.video}>
             <SpeedButton playback={playback} />
             <PlayheadBar {...sharedProps} levels={levels} isSelecting={isSelecting} onMoveCut={moveCut} />
           </PlaybackVideo>
@@ -74,7 +73,7 @@ export function EditorWorkspace ({ composition, playback, anchorFrame, onToggleS
         <View style={[styles.timeline, layout.timeline]}>
           {layout === portraitStyles && angleButtons}
           {layout !== landscapeStyles && transportBar}
-          <TimelinePanel {...sharedProps} levels={levels} onMoveCut={moveCut} />
+          <TimelinePanel {...sharedProps} levels={levels} levelsStatus={levelsStatus} onMoveCut={moveCut} />
         </View>
       </View>
       <ScrollView style={layout.controls} contentContainerStyle={styles.controlsContent}>

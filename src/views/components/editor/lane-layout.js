@@ -3,7 +3,7 @@
 
 import { convertToTakeFrame, findAtOutputFrame } from '#core/editing/editor/timeline.js'
 import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
-import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
+import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
 
 const MIN_BLOCK_WIDTH = 2
 const MIN_MARKER_SPACING = 8
@@ -49,8 +49,7 @@ export function layOutMarkers (markers, { startFrame, endFrame, frameWidth }) {
 
 /** Returns `{ second, left }` for each tick of the ruler. */
 export function layOutTicks ({ fps, frameCount }, { startFrame, endFrame, frameWidth }) {
-  const { numerator, denominator } = getFrameRate(fps)
-  const exactFps = numerator / denominator
+  const exactFps = getExactFps(fps)
   const intervalSeconds = TICK_INTERVALS_SECONDS.find((seconds) => seconds * exactFps * frameWidth >= MIN_TICK_SPACING)
   const intervalFrames = intervalSeconds * exactFps
   const ticks = []

@@ -6,17 +6,16 @@ import { selectIsRecording, selectRepairProblem } from '#core/capture/recordings
 import { selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
 import { isSameJson } from '#core/foundation/common/json.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
-import { Thumbnail } from '#views/components/common/thumbnail.jsx'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { VAULT_BADGE } from '#views/components/vault/vault-badge.jsx'
 import { VaultGuard } from '#views/components/vault/vault-guard.jsx'
-import { LIST_THUMBNAIL_SIZE } from '#views/styles/tokens.js'
 import { formatTime, joinDetails } from '#views/texts/format.js'
 
 import { RecordingActions } from './recording-actions.jsx'
 import { describeRecording, formatCopies, listBadges } from './recording-description.js'
 import { RecordingPlayer } from './recording-player.jsx'
+import { RecordingThumbnail } from './recording-thumbnail.jsx'
 
 const STATUS_PROBLEM_CODES = {
   recording: 'takes/still-recording',
@@ -33,7 +32,7 @@ function selectPlaybackProblemCode (state, { type, path, status }) {
 export const RecordingRow = memo(function RecordingRow ({
   recording, isExpanded, selectionPosition, onExpand, onToggle
 }) {
-  const { id, createdAt, isInVault, path, status } = recording
+  const { id, createdAt, isInVault } = recording
   const label = useSelector((state) => selectRecordingLabel(state, id), isSameJson)
   const { title, details } = describeRecording(recording, label)
   const pressProps = selectionPosition === undefined
@@ -45,7 +44,7 @@ export const RecordingRow = memo(function RecordingRow ({
       title={title}
       badges={[...listBadges(recording), ...isInVault ? [VAULT_BADGE] : []]}
       lines={[{ text: details, color: 'text' }, { text: joinDetails(formatTime(createdAt), formatCopies(recording)) }]}
-      leading={<Thumbnail source={status === 'complete' ? { path, atMs: 0 } : null} style={LIST_THUMBNAIL_SIZE} />}
+      leading={<RecordingThumbnail recording={recording} />}
       {...pressProps}
     >
       {isExpanded && <RecordingDetail recording={recording} />}
