@@ -253,6 +253,7 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
     transcoder,
     notices,
     takeWriter: takes.writers.export,
+    projects,
     setRender: takes.setRender,
     isAutoSaveAllowed: vaultStorage.isPhotoLibraryAllowed
   })

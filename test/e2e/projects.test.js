@@ -40,8 +40,8 @@ async function readExpectedStrips (take, cutFrame) {
     readers.push((frame) => strips[Math.round((frame - offsetMs / frameMs) / (1 + skewPpm / 1e6))])
   }
   // The video starts with camera 1, and ends with whichever camera stopped first.
-  return Array.from({ length: take.frameCount }, (_, frame) => readers[0](frame) && readers[frame < cutFrame ? 0 : 1](frame))
-    .filter(Boolean)
+  const readStrip = (frame) => readers[0](frame) && readers[frame < cutFrame ? 0 : 1](frame)
+  return [...Array(take.frameCount).keys()].map(readStrip).filter(Boolean)
 }
 
 test('a Lead records three takes, and stars the last on the status line', async () => {

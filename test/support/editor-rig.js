@@ -89,6 +89,7 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
       transcoder,
       notices,
       takeWriter: takes.writers.export,
+      projects,
       setRender: takes.setRender,
       isAutoSaveAllowed: () => true
     }),

@@ -29,7 +29,9 @@ export function EditorPage ({ route: { params } }) {
   const renderStatus = (status) =>
     <Screen scheme='dark' title={composition ? getCompositionName(composition) : 'Editor'}>{status}</Screen>
   if (!composition) {
-    return renderStatus(<StatusMessage icon={Film} title='This take was deleted' message='Go back to choose another.' />)
+    return renderStatus(
+      <StatusMessage icon={Film} title='This take was deleted' message='Go back to choose another.' />
+    )
   }
   const { id, project, takes } = composition
   if (!isPlayable(composition)) {
@@ -75,7 +77,7 @@ function CompositionEditor ({ composition }) {
         anchorFrame={anchorFrame}
         onToggleSelection={toggleSelection}
       />
-      <ExportSheet take={composition.takes[0]} />
+      <ExportSheet composition={composition} />
     </Screen>
   )
 }

@@ -94,6 +94,32 @@ test('a host whose vault is off keeps a marked take out of its photo library, an
   assert.deepEqual(paths.map((path) => path.split('.').pop()), ['vault', 'vault', 'vault'])
 })
 
+test('a project with one vault take needs an unlock, and its export stays out of the photo library', async (context) => {
+  const { time, host, camera, recordTake, waitUntilReady } = await createVaultShoot(context, { hostRole: 'lead' })
+  await recordTake(3000)
+  const vaultTake = await waitUntilReady()
+  await camera.controllers.vault.setEnabled(false)
+  await time.advanceClock(2000)
+  await recordTake(3000)
+  const plainTake = await waitUntilReady()
+  assert.deepEqual([vaultTake.isInVault, plainTake.isInVault], [true, undefined])
+  await host.restartApp()
+  const { exporter, projects, vault } = host.controllers
+  const projectId = await projects.joinTakes([plainTake.id, vaultTake.id])
+  await time.advanceUntilSettled(exporter.startExport(projectId))
+  assert.equal(host.getState().export.problem.code, 'vault/locked')
+
+  const libraryFileCount = host.services.photoLibrary.files.length
+  await vault.unlockVault()
+  await time.advanceUntilSettled(exporter.startExport(projectId))
+  assert.equal(host.getState().export.problem, null)
+  await exporter.saveToPhotoLibrary()
+  vault.lockVault()
+  await time.advanceClock(1000)
+  assert.equal(host.services.photoLibrary.files.length, libraryFileCount)
+  assert.deepEqual((await listStoredPaths(host, ['exports'])).map((path) => path.split('.').pop()), ['vault'])
+})
+
 for (const [eventName, closeShoot] of [
   ['a kill', (host) => host.restartApp()], ['leaving the shoot', (host) => host.controllers.membership.leaveRole()]
 ]) {

@@ -104,7 +104,9 @@ test('an invalid edit is refused although the earlier ones are not validated aga
   const { takes, applyEdit, getTake, services } = await createRig()
   await applyEdit('cut', 10)
   const edits = [...getTake().edits, { type: 'cut', startFrame: 5, endFrame: 5, isFade: true }]
-  for (let attempt = 0; attempt < 2; attempt++) assert.equal(await takes.writers.edit.updateEdit(TAKE.id, { edits }), false)
+  for (let attempt = 0; attempt < 2; attempt++) {
+    assert.equal(await takes.writers.edit.updateEdit(TAKE.id, { edits }), false)
+  }
   assert.equal((await createRig(TAKE, services)).getTake().edits.length, 1)
 })
 

@@ -43,7 +43,10 @@ test('a project plays its takes in order, each with its own edit and audio', asy
   )
   const { frameCount, videoRuns } = sliceClipRuns(selectClipRuns(getTakes()), { startFrame: 50, endFrame: 70 })
   assert.equal(frameCount, 20)
-  assert.deepEqual(videoRuns.map((run) => [run.outputStartFrame, run.startFrame, run.endFrame]), [[0, 50, 60], [10, 0, 10]])
+  assert.deepEqual(
+    videoRuns.map((run) => [run.outputStartFrame, run.startFrame, run.endFrame]),
+    [[0, 50, 60], [10, 0, 10]]
+  )
 })
 
 test('a range across two takes is one undo step, and steps keep their order after a restart', async () => {

@@ -60,6 +60,7 @@ export async function createAutoCutOperation ({ clips, fps, levels, range, wideS
   if (switches.length === 0) return null
 
   // A switch just inside the range would leave a flash of the earlier speaker, so it opens the range instead.
-  const openingIndex = Math.max(0, switches.findLastIndex(({ atFrame }) => atFrame < range.startFrame + minShotFrames / 2))
+  const openingEndFrame = range.startFrame + minShotFrames / 2
+  const openingIndex = Math.max(0, switches.findLastIndex(({ atFrame }) => atFrame < openingEndFrame))
   return { type: 'reswitch', ...range, slot: switches[openingIndex].slot, switches: switches.slice(openingIndex + 1) }
 }

@@ -1,18 +1,18 @@
-// Renders a take and hands the file to the photo library, Files and the share sheet. The rendered file is temporary:
+// Renders a take or a project, and hands the file to the photo library, Files and the share sheet. It is temporary:
 // it is removed after a failure, when a saved export is closed or any is discarded, and at the next start. Proxies and
 // edits are never touched.
 
 import { assertSpareBytes } from '#core/capture/recordings/recording-space.js'
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
-import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
+import { selectJoinedPlan } from '#core/editing/editor/editor-selectors.js'
 import { attributeProxyError } from '#core/editing/editor/proxy-errors.js'
 import { estimateOutputBytes } from '#core/editing/render-plan/render-plan.js'
 import { AppError, logError, serializeError } from '#core/foundation/common/app-error.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { getIsoDate } from '#core/foundation/services/clock.js'
-import { computeExportSignature } from '#core/library/takes/export-signature.js'
+import { selectComposition } from '#core/library/projects/projects-slice.js'
+import { computeJoinedSignature } from '#core/library/takes/export-signature.js'
 import { listCoverageGaps } from '#core/library/takes/take-coverage.js'
-import { selectTakeById } from '#core/library/takes/takes-slice.js'
 
 import { exportSlice, selectExport, selectIsExportBusy } from './export-slice.js'
 
@@ -24,7 +24,7 @@ const EXPORT_DIRECTORY = 'exports'
  */
 export function createExportController ({
   store, clock, documentPicker, logger, mediaStore, photoLibrary, shareSheet, transcoder, notices, takeWriter,
-  setRender, isAutoSaveAllowed
+  projects, setRender, isAutoSaveAllowed
 }) {
   const getExport = () => selectExport(store.getState())
   const isBusy = () => selectIsExportBusy(store.getState())
@@ -47,27 +47,27 @@ export function createExportController ({
     if (fraction > getExport().fraction) updateExport({ fraction })
   }
 
-  function assertNotRecording ({ id }) {
+  function assertNotRecording (id) {
     if (!selectIsRecording(store.getState())) return
-    throw new AppError('export/recording', `take ${id} cannot render during a recording`)
+    throw new AppError('export/recording', `composition ${id} cannot render during a recording`)
   }
 
   /** Resolves to the rendered file. A recording needs the encoder, so its start aborts the render. */
-  async function renderTake (take, signal) {
-    const plan = selectRenderPlan(take)
-    if (plan.video.frameCount === 0) throw new AppError('export/no-video', `take ${take.id} has frameCount 0`)
+  async function renderComposition ({ id, project, takes }, signal) {
+    const plan = selectJoinedPlan(takes)
+    if (plan.video.frameCount === 0) throw new AppError('export/no-video', `composition ${id} has frameCount 0`)
     await mediaStore.remove(EXPORT_DIRECTORY)
     await assertSpareBytes({ store, mediaStore }, estimateOutputBytes(plan), 'export/no-space')
-    assertNotRecording(take)
+    assertNotRecording(id)
 
-    const fileName = `Tallycut-Take-${take.number}.mp4`
+    const fileName = project ? `Tallycut-Project-${id.slice(0, 8)}.mp4` : `Tallycut-Take-${takes[0].number}.mp4`
     const path = `${EXPORT_DIRECTORY}/${fileName}`
     const unsubscribe = subscribeToSelector(store, selectIsRecording, cancelExport)
     try {
       await transcoder.exportVideo({ plan, outputPath: path, signal, onProgress: handleProgress })
     } catch (error) {
-      assertNotRecording(take)
-      throw attributeProxyError(error, take)
+      assertNotRecording(id)
+      throw attributeProxyError(error, { clips: takes.flatMap(({ clips }) => clips) })
     } finally {
       unsubscribe()
     }
@@ -81,7 +81,8 @@ export function createExportController ({
     updateExport({ status: 'delivering', problem: null, isConfirmingDiscard: false })
     try {
       const changes = await sendFile({ path: file.path, fileName: file.fileName })
-      if (changes) await takeWriter.markExported(takeId, { exportedAt: getIsoDate(clock), signature })
+      const writer = selectComposition(store.getState(), takeId)?.project ? projects : takeWriter
+      if (changes) await writer.markExported(takeId, { exportedAt: getIsoDate(clock), signature })
       updateExport({ ...changes, status: 'finished' })
     } catch (error) {
       showProblem('finished', error)
@@ -118,10 +119,11 @@ export function createExportController ({
       abortController = new AbortController()
       resetExport({ status: 'rendering', takeId })
       try {
-        const take = selectTakeById(store.getState(), takeId)
-        updateExport({ signature: computeExportSignature(take), gaps: listCoverageGaps(take) })
-        const file = await renderTake(take, abortController.signal)
-        setRender({ takeId, file })
+        const composition = selectComposition(store.getState(), takeId)
+        const { takes } = composition
+        updateExport({ signature: computeJoinedSignature(takes), gaps: takes.flatMap(listCoverageGaps) })
+        const file = await renderComposition(composition, abortController.signal)
+        setRender({ takeIds: takes.map(({ id }) => id), file })
         updateExport({ status: 'finished', fraction: 1 })
         if (isAutoSaveAllowed(file.path)) await saveToPhotoLibrary()
       } catch (error) {

@@ -99,7 +99,7 @@ export function createTakesController ({ store, mediaStore, recordStore, collect
       notices.reportError
     ),
 
-    /** Says which take a temporary file was rendered from: `{ takeId, file }`, or null once there is no such file. */
+    /** Says which takes a temporary file was rendered from: `{ takeIds, file }`, or null once there is no such file. */
     setRender: (render) => { store.dispatch(takesSlice.actions.setRender(render)) },
 
     deleteTake,

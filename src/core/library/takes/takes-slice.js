@@ -13,7 +13,7 @@ const adapter = createEntityAdapter()
 export const takesSlice = createSlice({
   name: 'takes',
   initialState: adapter.getInitialState({
-    /** Null, or `{ takeId, file: { path, fileName, sizeBytes } }`: the one temporary file rendered from a take. */
+    /** Null, or `{ takeIds, file: { path, fileName, sizeBytes } }`: the one temporary file rendered from takes. */
     render: null,
     /** Takes whose files were found at launch without a readable record or backup. */
     unrecordedIds: []

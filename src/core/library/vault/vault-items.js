@@ -55,16 +55,14 @@ const selectTakeItems = createSelector([selectVaultTakes], (takes) => takes.flat
 
 export const selectIsTakeInVault = (state, takeId) => Boolean(selectTakeById(state, takeId)?.isInVault)
 
-function selectVaultRender (state) {
-  const render = selectTakeRender(state)
-  return render && selectIsTakeInVault(state, render.takeId) ? render : null
-}
+// A rendered file is in the vault if any of its takes is.
+const selectRenderOwnerId = (state) => selectTakeRender(state)?.takeIds.find((id) => selectIsTakeInVault(state, id))
 
 /** A Map from path to VaultItem. */
 export const selectVaultItems = createSelector(
-  [selectRecordingItems, selectTakeItems, selectVaultRender],
-  (recordingItems, takeItems, render) => {
-    const renderedItems = render ? [{ ...render.file, owner: { type: 'take', id: render.takeId } }] : []
+  [selectRecordingItems, selectTakeItems, selectTakeRender, selectRenderOwnerId],
+  (recordingItems, takeItems, render, ownerId) => {
+    const renderedItems = ownerId ? [{ ...render.file, owner: { type: 'take', id: ownerId } }] : []
     return new Map([...recordingItems, ...takeItems, ...renderedItems].map((item) => [item.path, item]))
   }
 )

@@ -21,9 +21,9 @@ const TEXT_PROPS = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier
 
 function getAngleSource (timeline, slot, frame) {
   const outputFrame = Math.min(frame, timeline.frameCount - 1)
-  const { clip } = findAtOutputFrame(timeline.spans, outputFrame).placements.find((item) => item.clip.slot === slot) ?? {}
+  const placement = findAtOutputFrame(timeline.spans, outputFrame).placements.find(({ clip }) => clip.slot === slot)
   const takeFrame = convertToTakeFrame(timeline, outputFrame)
-  return clip ? getClipThumbnailSource({ clip, fps: timeline.fps, takeFrame }) : null
+  return getClipThumbnailSource({ clip: placement?.clip, fps: timeline.fps, takeFrame })
 }
 
 /**
@@ -46,9 +46,9 @@ export function AngleButtons ({ take, cameras, playback, timeline, columnCount, 
     <View style={[styles.row, columnCount && styles.grid, style]} onLayout={handleLayout}>
       {cameras.map(({ slot, name }) => {
         const hasVideo = hasSlotVideo(timeline, slot, span.outputStartFrame, segment.outputEndFrame - 1)
-        const [absenceLabel, absenceText] = !hasVideo && isSlotPending(take, slot, { ...span, endFrame: segment.endFrame })
-          ? ['still arriving', 'Arriving']
-          : ['no picture here', 'None']
+        const isPending = !hasVideo && isSlotPending(take, slot, { ...span, endFrame: segment.endFrame })
+        const [absenceLabel, absenceText] = isPending ? ['still arriving', 'Arriving'] : ['no picture here', 'None']
+        const backgroundColor = slotColors[slot - 1]
         const source = getAngleSource(timeline, slot, frame)
         return (
           <AppPressable
@@ -68,9 +68,7 @@ export function AngleButtons ({ take, cameras, playback, timeline, columnCount, 
               />
             )}
             <View style={[styles.outline, !hasVideo && styles.missing, slot === span.slot && styles.selected]}>
-              <AppText {...TEXT_PROPS} color='onSlot' style={[styles.number, { backgroundColor: slotColors[slot - 1] }]}>
-                {slot}
-              </AppText>
+              <AppText {...TEXT_PROPS} color='onSlot' style={[styles.number, { backgroundColor }]}>{slot}</AppText>
               <AppText {...TEXT_PROPS} color={hasVideo ? 'text' : 'textSecondary'} style={styles.name}>
                 {hasVideo ? abbreviateName({ name, ...nameOptions }) : absenceText}
               </AppText>

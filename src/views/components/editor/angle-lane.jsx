@@ -1,4 +1,4 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
+import GripVertical from 'lucide-react-native/icons/grip-vertical'
 import { View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
@@ -18,8 +18,8 @@ const TILE_WIDTH_FRACTION = 0.55
 const LEVELS_TEXTS = { loading: 'Reading the sound…', failed: 'No waveform. Reopen to try again.' }
 
 /**
- * While the whole edit fits, a drag moves the playhead. Zoomed in, the playhead stays in the middle and a drag moves the
- * lane under it. Only the tiles around the playhead are mounted.
+ * While the whole edit fits, a drag moves the playhead. Zoomed in, the playhead stays in the middle and a drag moves
+ * the lane under it. Only the tiles around the playhead are mounted.
  *
  * @param {{ takes, timeline, markers, levels, slots, rows }} props.content `slots` are those that have a waveform.
  */
@@ -35,7 +35,8 @@ export function AngleLane ({ playback, content, levelsStatus, anchorFrame, visib
   const fixedFrame = cutDrag?.centerFrame ?? null
   // An even width keeps the waveforms' columns evenly spaced across tiles.
   const tileWidth = isZoomed ? 2 * Math.ceil(width * TILE_WIDTH_FRACTION / 2) : width
-  const tileIndex = usePlaybackValue(playback, ({ frame }) => Math.floor((fixedFrame ?? frame) * frameWidth / tileWidth))
+  const tileIndex =
+    usePlaybackValue(playback, ({ frame }) => Math.floor((fixedFrame ?? frame) * frameWidth / tileWidth))
   const tileIndexes = (isZoomed ? [tileIndex - 1, tileIndex, tileIndex + 1] : [0])
     .filter((index) => index >= 0 && index * tileWidth < timeline.frameCount * frameWidth)
 
@@ -86,7 +87,7 @@ function CutHandle ({ playback, timeline, isDragged, frameWidth, style }) {
 
   return frame !== undefined && (
     <View role='separator' aria-label='Cut handle' style={[styles.handle, style, { left }]}>
-      <EllipsisVertical aria-hidden size={HANDLE_WIDTH} color={colors.surface} />
+      <GripVertical aria-hidden size={22} strokeWidth={0.5} color={colors.surface} fill={colors.surface} />
     </View>
   )
 }
@@ -110,7 +111,13 @@ const useStyles = createStylesHook((colors) => ({
   content: { flex: 1 },
   status: { position: 'absolute', bottom: 12, alignSelf: 'center' },
   playhead: { position: 'absolute', top: 0, bottom: 0, width: PLAYHEAD_WIDTH, backgroundColor: colors.text },
-  handle: { position: 'absolute', width: HANDLE_WIDTH, justifyContent: 'center', backgroundColor: colors.text },
+  handle: {
+    position: 'absolute',
+    width: HANDLE_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.text
+  },
   selection: { position: 'absolute', borderWidth: 2, borderColor: colors.text },
   selectionFill: { flex: 1, opacity: 0.3, backgroundColor: colors.text }
 }))

@@ -33,7 +33,7 @@ export function AutoCutDialog ({ composition, take, playback, anchorFrame, onClo
   return (
     <Dialog
       title={anchorFrame === null ? `Auto cut take ${take.number}` : 'Auto cut the range'}
-      message='Shows the camera nearest whoever is speaking, in place of the switches there now. One Undo takes it back.'
+      message='Shows the camera nearest whoever is speaking, in place of the switches there now. You can undo it.'
       confirmLabel='Cut by speaker'
       onConfirm={isRunning ? undefined : startAutoCut}
       onCancel={onClose}

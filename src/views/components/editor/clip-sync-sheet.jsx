@@ -37,6 +37,7 @@ export function ClipSyncSheet ({ take, playback, timeline, onClose }) {
   const clips = selectPlayableClips(take)
   const frame = usePlaybackValue(playback, (state) => Math.min(state.frame, timeline.frameCount - 1))
   const { video, placements } = findAtOutputFrame(timeline.spans, frame)
+  const takeFrame = convertToTakeFrame(timeline, frame)
   const [clipId, setClipId] = useState((clips.find(({ isAligned }) => isAligned === false) ?? video.clip).id)
   const clip = clips.find(({ id }) => id === clipId) ?? clips[0]
   const frameMs = 1000 / getExactFps(take.fps)
@@ -51,7 +52,7 @@ export function ClipSyncSheet ({ take, playback, timeline, onClose }) {
   return (
     <Sheet title='Sync a clip' onClose={onClose}>
       <OptionGroup label='Clip' options={options} value={clip.id} onChange={setClipId} />
-      <ClipPictures clips={comparedClips.filter(Boolean)} fps={take.fps} takeFrame={convertToTakeFrame(timeline, frame)} />
+      <ClipPictures clips={comparedClips.filter(Boolean)} fps={take.fps} takeFrame={takeFrame} />
       <ToolRow>
         {[-secondFrameCount, -5, -1, 1, 5, secondFrameCount].map((frameCount) => (
           <Button

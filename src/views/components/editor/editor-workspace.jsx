@@ -53,7 +53,7 @@ export function EditorWorkspace ({ composition, playback, anchorFrame, onToggleS
   const angleButtons = (
     <AngleButtons
       {...sharedProps}
-      {...isTablet && { columnCount, style: { width: columnCount === 2 ? '46%' : '27%' } }}
+      {...isTablet && { columnCount, style: { width: columnCount === 2 ? '46%' : '32%' } }}
       take={take}
       cameras={cameras}
       onSelect={(slot) => applyEdit('reswitch', { slot })}

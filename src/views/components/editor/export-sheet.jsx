@@ -3,10 +3,10 @@ import Share from 'lucide-react-native/icons/share'
 import { useEffect } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
+import { selectJoinedPlan } from '#core/editing/editor/editor-selectors.js'
 import { findProxyClip } from '#core/editing/editor/proxy-errors.js'
 import { selectExport, selectIsExportBusy } from '#core/editing/export/export-slice.js'
-import { computeExportSignature } from '#core/library/takes/export-signature.js'
+import { computeJoinedSignature } from '#core/library/takes/export-signature.js'
 import { AlertBox } from '#views/components/common/alert-box.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
@@ -19,22 +19,25 @@ import { useKeepAwake } from '#views/hooks/use-keep-awake.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatGaps, formatOmissions } from '#views/texts/coverage-texts.js'
 import { formatBytes, formatDuration } from '#views/texts/format.js'
+import { getCompositionName } from '#views/texts/take-names.js'
 
 import { ReplaceProxyButton } from './replace-proxy-button.jsx'
 
-/** The progress and the result of the export of `take`. It cannot be dismissed while the export is busy. */
-export function ExportSheet ({ take }) {
+/** The progress and the result of the export of `composition`. It cannot be dismissed while the export is busy. */
+export function ExportSheet ({ composition }) {
+  const { id, takes } = composition
+  const isInVault = takes.some((take) => take.isInVault)
   const { exporter } = useControllers()
   const exportState = useSelector(selectExport)
   const isBusy = useSelector(selectIsExportBusy)
   const { status, takeId, fraction, file, problem, gaps, signature, isConfirmingDiscard } = exportState
   useKeepAwake(isBusy)
   // The vault unmounts its take when it locks, and no plaintext export may remain then.
-  useEffect(() => () => { exporter[take.isInVault ? 'discardExport' : 'closeExport']() }, [exporter, take.isInVault])
-  if (takeId !== take.id) return null
+  useEffect(() => () => { exporter[isInVault ? 'discardExport' : 'closeExport']() }, [exporter, isInVault])
+  if (takeId !== id) return null
 
-  const { durationUs, video } = selectRenderPlan(take)
-  const isOutdated = status === 'finished' && signature !== computeExportSignature(take)
+  const { durationUs, video } = selectJoinedPlan(takes)
+  const isOutdated = status === 'finished' && signature !== computeJoinedSignature(takes)
   const facts = [
     `${video.width}×${video.height}`,
     formatDuration(durationUs / 1000),
@@ -42,9 +45,9 @@ export function ExportSheet ({ take }) {
   ]
 
   return (
-    <Sheet title={`Export Take ${take.number}`} onClose={isBusy ? undefined : exporter.closeExport}>
+    <Sheet title={`Export ${getCompositionName(composition)}`} onClose={isBusy ? undefined : exporter.closeExport}>
       <AppText color='textSecondary'>{facts.filter(Boolean).join(' · ')}</AppText>
-      {problem && <ExportProblem take={take} problem={problem} />}
+      {problem && <ExportProblem takes={takes} problem={problem} />}
       {gaps.length > 0 && status !== 'failed' && (
         <AlertBox
           tone='warning'
@@ -62,9 +65,9 @@ export function ExportSheet ({ take }) {
         </>
       )}
       {(status === 'failed' || isOutdated) && (
-        <Button label='Export again' variant='primary' onPress={() => exporter.startExport(take.id)} />
+        <Button label='Export again' variant='primary' onPress={() => exporter.startExport(id)} />
       )}
-      {file && <Destinations {...exportState} isInVault={take.isInVault} isBusy={isBusy} />}
+      {file && <Destinations {...exportState} isInVault={isInVault} isBusy={isBusy} />}
       {isConfirmingDiscard && (
         <Dialog
           title='Discard this video?'
@@ -80,9 +83,10 @@ export function ExportSheet ({ take }) {
   )
 }
 
-function ExportProblem ({ take, problem }) {
+function ExportProblem ({ takes, problem }) {
   if (problem.code !== 'editor/damaged-proxy') return <ProblemAlert problem={problem} />
-  const clip = findProxyClip(take, problem.params.path)
+  const take = takes.find((other) => findProxyClip(other, problem.params.path))
+  const clip = take && findProxyClip(take, problem.params.path)
   if (!clip) return <ProblemAlert problem={{ ...problem, code: 'editor/proxy-removed' }} />
   return <ProblemAlert problem={problem}><ReplaceProxyButton takeId={take.id} clip={clip} /></ProblemAlert>
 }

@@ -16,11 +16,12 @@ export const RulerLabels = ({ ticks }) => ticks.map(({ second, left }, index) =>
   </AppText>
 ))
 
-export const MarkerLabels = ({ items, top }) => items.map(({ marker, left, width }, index) => width >= MIN_LABEL_WIDTH && (
-  <AppText key={index} {...TEXT_PROPS} style={[styles.label, { top, left, width: Math.min(width, MAX_LABEL_WIDTH) }]}>
-    {marker.label}
-  </AppText>
-))
+export const MarkerLabels = ({ items, top }) =>
+  items.filter(({ width }) => width >= MIN_LABEL_WIDTH).map(({ marker, left, width }, index) => (
+    <AppText key={index} {...TEXT_PROPS} style={[styles.label, { top, left, width: Math.min(width, MAX_LABEL_WIDTH) }]}>
+      {marker.label}
+    </AppText>
+  ))
 
 /** Each segment's accessible name, and its camera's number where it starts. */
 export function SegmentLabels ({ blocks, tile, fps, rows: { blockTop: top, blockHeight: height } }) {

@@ -52,8 +52,9 @@ export function layOutTicks ({ fps, frameCount }, { startFrame, endFrame, frameW
   const exactFps = getExactFps(fps)
   const intervalSeconds = TICK_INTERVALS_SECONDS.find((seconds) => seconds * exactFps * frameWidth >= MIN_TICK_SPACING)
   const intervalFrames = intervalSeconds * exactFps
+  const endIndex = Math.min(endFrame, frameCount) / intervalFrames
   const ticks = []
-  for (let index = Math.ceil(startFrame / intervalFrames); index * intervalFrames < Math.min(endFrame, frameCount); index++) {
+  for (let index = Math.ceil(startFrame / intervalFrames); index < endIndex; index++) {
     ticks.push({ second: index * intervalSeconds, left: (index * intervalFrames - startFrame) * frameWidth })
   }
   return ticks

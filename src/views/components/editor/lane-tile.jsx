@@ -35,13 +35,13 @@ export const LaneTile = memo(function LaneTile ({ content, index, width, frameWi
   const stripTop = blockTop + thumbnailHeight
   const formatShapes = (items, top, shape) => items.map(({ left }) => `M${left.toFixed(1)} ${top}${shape}`).join('')
   const filterMarkers = (isTakeStart) => markerItems.filter(({ marker }) => Boolean(marker.isTakeStart) === isTakeStart)
-  const getShownSlot = ({ video }) => video.clip.slot
+  const strip = { getSlot: ({ video }) => video.clip.slot, top: stripTop, height: STRIP_HEIGHT }
 
   const backgroundPaths = [
     { fill: colors.textSecondary, d: formatShapes(ticks, 2, 'v12h1v-12z') },
     ...listSlotPaths({ blocks, slotColors, top: blockTop, height: blockHeight }),
     { fill: colors.surface, d: formatBlockPath(fallbackBlocks, stripTop - 1, 1) },
-    ...listSlotPaths({ blocks: fallbackBlocks, getSlot: getShownSlot, slotColors, top: stripTop, height: STRIP_HEIGHT }),
+    ...listSlotPaths({ blocks: fallbackBlocks, slotColors, ...strip }),
     ...(levels ? listWaveformPaths({ ...content, tile }) : []).map(({ slot, isHeard, d }) =>
       ({ d, stroke: slotColors[slot - 1], strokeWidth: 1.5, strokeOpacity: isHeard ? 1 : UNHEARD_OPACITY }))
   ]

@@ -58,7 +58,8 @@ export function SpeedButton ({ playback }) {
   const styles = useStyles()
   const speed = usePlaybackValue(playback, (state) => state.speed)
   const toggleSpeed = () => playback.setSpeed(speed === 1 ? 2 : 1)
-  return <OverlayButton label={`${speed}×`} aria-label={`Speed ${speed}×`} style={styles.speed} onPress={toggleSpeed} />
+  const label = `${speed}×`
+  return <OverlayButton label={label} aria-label={`Speed ${label}`} style={styles.speed} onPress={toggleSpeed} />
 }
 
 function OverlayButton ({ style, ...buttonProps }) {

@@ -39,8 +39,10 @@ function buildLaneContent ({ composition, timeline, levels, isTablet }) {
 export function TimelinePanel ({ composition, playback, timeline, levels, ...laneProps }) {
   const { fps, frameCount } = timeline
   const isTablet = useIsTablet()
-  const content =
-    useMemo(() => buildLaneContent({ composition, timeline, levels, isTablet }), [composition, timeline, levels, isTablet])
+  const content = useMemo(
+    () => buildLaneContent({ composition, timeline, levels, isTablet }),
+    [composition, timeline, levels, isTablet]
+  )
   const [requestedFrameCount, setRequestedFrameCount] = useState(INITIAL_VISIBLE_SECONDS * fps)
   const visibleFrameCount = Math.min(requestedFrameCount, frameCount)
   const scaleZoom = (factor) => setRequestedFrameCount((previousCount) => {

@@ -16,7 +16,9 @@ import { usePlaybackValue } from './use-playback.js'
 
 export function TransportBar ({ playback, timeline, anchorFrame }) {
   const isPlaying = usePlaybackValue(playback, (state) => state.isPlaying)
-  const togglePlayback = isPlaying ? playback.pause : playback.play
+  const playProps = isPlaying
+    ? { label: 'Pause', icon: Pause, onPress: playback.pause }
+    : { label: 'Play', icon: Play, onPress: playback.play }
   const getStepProps = (findFrame) =>
     ({ variant: 'plain', isIconOnly: true, onPress: () => playback.seekToFrame(findFrame(playback.getState().frame)) })
 
@@ -25,7 +27,7 @@ export function TransportBar ({ playback, timeline, anchorFrame }) {
       <Readout playback={playback} timeline={timeline} anchorFrame={anchorFrame} />
       <Button label='Previous cut' icon={SkipBack} {...getStepProps((frame) => findPreviousCut(timeline, frame))} />
       <Button label='Previous frame' icon={ChevronLeft} {...getStepProps((frame) => frame - 1)} />
-      <Button label={isPlaying ? 'Pause' : 'Play'} icon={isPlaying ? Pause : Play} isIconOnly onPress={togglePlayback} />
+      <Button isIconOnly {...playProps} />
       <Button label='Next frame' icon={ChevronRight} {...getStepProps((frame) => frame + 1)} />
       <Button label='Next cut' icon={SkipForward} {...getStepProps((frame) => findNextCut(timeline, frame))} />
     </View>

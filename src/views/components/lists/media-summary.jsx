@@ -53,7 +53,7 @@ const useStyles = createStylesHook((colors) => ({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.sm },
   beside: { paddingRight: 0 },
   pressed: { backgroundColor: colors.surfacePressed },
-  text: { flex: 1, gap: SPACING.xs },
+  text: { flex: 1, gap: SPACING.xs, paddingLeft: SPACING.xs },
   title: { flexShrink: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: SPACING.xs },
   footer: { gap: SPACING.md, padding: SPACING.md, borderTopWidth: BORDER_WIDTH, borderColor: colors.border }

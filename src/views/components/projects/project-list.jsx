@@ -37,7 +37,8 @@ export const ProjectList = memo(function ProjectList ({ onOpen }) {
 function describeStatus ({ exportSignature }, takes) {
   if (takes.length === 0) return { text: 'Its takes were deleted', color: 'warning' }
   if (!exportSignature) return { text: 'Ready', color: 'text' }
-  return { text: exportSignature === computeJoinedSignature(takes) ? 'Exported' : 'Changed since export', color: 'text' }
+  const isCurrent = exportSignature === computeJoinedSignature(takes)
+  return { text: isCurrent ? 'Exported' : 'Changed since export', color: 'text' }
 }
 
 function ProjectRow ({ project, onOpen }) {
@@ -47,6 +48,7 @@ function ProjectRow ({ project, onOpen }) {
   const contentsText = joinDetails(takes.length > 0 && formatEditedLength(takes), formatCount(takes.length, 'take'))
   const status = describeStatus(project, takes)
   const badges = takes.some(({ isInVault }) => isInVault) ? [VAULT_BADGE] : []
+  const removeLabel = `Remove ${project.name}`
   const openDialog = () => setIsDialogOpen(true)
 
   return (
@@ -57,7 +59,7 @@ function ProjectRow ({ project, onOpen }) {
         badges={badges}
         lines={[{ text: contentsText }, status]}
         leading={<TakeThumbnail take={takes[0]} />}
-        action={<Button label={`Remove ${project.name}`} icon={Trash2} variant='plain' isIconOnly onPress={openDialog} />}
+        action={<Button label={removeLabel} icon={Trash2} variant='plain' isIconOnly onPress={openDialog} />}
         onPress={() => onOpen(project.id)}
       />
       {isDialogOpen && (

@@ -44,8 +44,9 @@ function ProjectTakes ({ composition: { id, takes } }) {
 
   /** A null `index` removes the take. */
   function placeTake (take, index) {
-    const otherIds = takeIds.filter((takeId) => takeId !== take.id)
-    projects.setProjectTakes(id, index === null ? otherIds : [...otherIds.slice(0, index), take.id, ...otherIds.slice(index)])
+    const nextIds = takeIds.filter((takeId) => takeId !== take.id)
+    if (index !== null) nextIds.splice(index, 0, take.id)
+    projects.setProjectTakes(id, nextIds)
   }
 
   return (

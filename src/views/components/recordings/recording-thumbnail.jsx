@@ -7,14 +7,13 @@ import { useMediaUri } from '#views/hooks/use-media-uri.js'
 import { useServices } from '#views/hooks/use-runtime.js'
 import { LIST_THUMBNAIL_SIZE } from '#views/styles/tokens.js'
 
-/** A vault file shows a lock, because its picture would need a decrypted copy of the whole full-quality file. */
+/** A vault photo shows a lock, because its picture would need a decrypted copy in storage. */
 export function RecordingThumbnail ({ recording: { type, path, status, isInVault } }) {
-  const isReadable = useSelector((state) => getPathVolume(path) !== 'ssd' || selectIsDriveMounted(state))
-  if (isInVault || !isReadable || status !== 'complete') {
-    return <ThumbnailFrame isLocked={isInVault} style={LIST_THUMBNAIL_SIZE} />
-  }
-  if (type === 'photo') return <PhotoThumbnail path={path} />
-  return <Thumbnail source={{ path, atMs: 0 }} style={LIST_THUMBNAIL_SIZE} />
+  const isMounted = useSelector((state) => getPathVolume(path) !== 'ssd' || selectIsDriveMounted(state))
+  const isReadable = isMounted && status === 'complete'
+  if (isReadable && type === 'video') return <Thumbnail source={{ path, atMs: 0 }} style={LIST_THUMBNAIL_SIZE} />
+  if (isReadable && !isInVault) return <PhotoThumbnail path={path} />
+  return <ThumbnailFrame isLocked={isInVault} style={LIST_THUMBNAIL_SIZE} />
 }
 
 function PhotoThumbnail ({ path }) {
