@@ -144,7 +144,8 @@ for (const isDuringRender of [false, true]) {
   test(`an export names an absent camera, whose arrival outdates it (isDuringRender ${isDuringRender})`, async () => {
     const { exporter, takes, time, getExport, getTake } = await createExportRig()
     const clip = TAKE.clips[2]
-    const setProxyPath = (proxyPath) => takes.writers.collection.updateClip(TAKE.id, { clip, changes: { proxyPath } })
+    const setProxyPath = (proxyPath) =>
+      takes.writers.collection.updateProxyFile(TAKE.id, { clip, changes: { proxyPath } })
     await setProxyPath(null)
     await takes.continueWithoutCamera({ takeId: TAKE.id, slot: 3 })
     const completion = exporter.startExport(TAKE.id)
