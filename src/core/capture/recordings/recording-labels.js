@@ -1,8 +1,7 @@
 // What distinguishes recordings that have the same take number: their host, and their order within one take.
 
-import { createSelector } from '@reduxjs/toolkit'
-
 import { selectLocalDeviceId, selectTrustedDevices } from '#core/device/devices/devices-slice.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 
 import { selectRecordingsNewestFirst } from './recordings-slice.js'
 

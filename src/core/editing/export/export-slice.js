@@ -1,7 +1,8 @@
 // The one export that is running or whose result is on screen.
 
-import { createSelector, createSlice } from '@reduxjs/toolkit'
+import { createSlice } from '@reduxjs/toolkit'
 
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { selectTakeRender } from '#core/library/takes/takes-slice.js'
 
 const initialState = {

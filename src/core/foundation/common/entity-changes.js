@@ -1,7 +1,15 @@
 // Helpers for slices with many entities, so that work follows the entities that changed.
 
+import { lruMemoize } from '@reduxjs/toolkit'
+
 import { createSelector } from './selectors.js'
 import { subscribeToSelector } from './store-subscription.js'
+
+// All subscribers of one slice share a comparison. The cache has room for each slice that one dispatch can change.
+const listChangedIds = lruMemoize((entities, previousEntities) => [
+  ...Object.keys(entities).filter((id) => entities[id] !== previousEntities[id]),
+  ...Object.keys(previousEntities).filter((id) => !entities[id])
+], { maxSize: 4 })
 
 /**
  * Calls `listener(entity, previousEntity)` for each entity that changes. `previousEntity` is undefined for an added
@@ -9,8 +17,7 @@ import { subscribeToSelector } from './store-subscription.js'
  */
 export const subscribeToEntities = (store, selectEntities, listener) =>
   subscribeToSelector(store, selectEntities, (entities, previousEntities) => {
-    for (const id in entities) if (entities[id] !== previousEntities[id]) listener(entities[id], previousEntities[id])
-    for (const id in previousEntities) if (!entities[id]) listener(undefined, previousEntities[id])
+    for (const id of listChangedIds(entities, previousEntities)) listener(entities[id], previousEntities[id])
   })
 
 /** Sorts only when an entity is added or removed, so `compareEntities` must read fields that never change. */

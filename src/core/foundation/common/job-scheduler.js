@@ -58,10 +58,12 @@ export function createJobScheduler ({ clock, logger, backoff = DEFAULT_BACKOFF, 
       retry.cancelTimeout()
       retriesByKey.delete(key)
     }
+    const busyQueueIds = new Set(Array.from(runsByKey.values(), ({ queueId }) => queueId))
     for (const job of jobsByKey.values()) {
       if (job.isRetry && !retriesByKey.has(job.key)) scheduleRetry(job.key)
-      const isQueueBusy = [...runsByKey.values()].some(({ queueId }) => queueId === job.queueId)
-      if (!isQueueBusy && !retriesByKey.get(job.key)?.isWaiting) startJob(job)
+      if (busyQueueIds.has(job.queueId) || retriesByKey.get(job.key)?.isWaiting) continue
+      startJob(job)
+      if (runsByKey.has(job.key)) busyQueueIds.add(job.queueId)
     }
   }
 

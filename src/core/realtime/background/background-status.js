@@ -1,10 +1,9 @@
 // What this device is doing that must continue outside the foreground.
 
-import { createSelector } from '@reduxjs/toolkit'
-
 import { selectIsCameraReady } from '#core/capture/camera/camera-slice.js'
 import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
 import { selectExport, selectIsExportBusy } from '#core/editing/export/export-slice.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { selectDesktopAccess } from '#core/library/desktop-access/desktop-access-slice.js'
 import { selectHasUnsentClips } from '#core/library/transfers/outgoing-clips.js'
 import { selectIsDownloading } from '#core/library/transfers/transfer-selectors.js'

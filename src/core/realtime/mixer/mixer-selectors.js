@@ -1,7 +1,6 @@
 // What the mix means for each camera: whether it is heard, where, and how loud.
 
-import { createSelector } from '@reduxjs/toolkit'
-
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { selectCapabilityCheck, selectRole } from '#core/peers/membership/membership-slice.js'
 import { CAPTURE_REASONS } from '#core/shoot/session/camera-reasons.js'
 import { selectCameraStates } from '#core/shoot/session/camera-state.js'
