@@ -59,6 +59,19 @@ for (const [deviceName, method] of FAULTY_METHODS) {
   })
 }
 
+test('a proxy is not remuxed while its take cannot be stored', async (context) => {
+  const rig = await createPendingTransfer(context)
+  const { keyValueStore, mediaStore, transcoder } = rig.host.services
+  const callCount = transcoder.calls.length
+  keyValueStore.setWriteError(new AppError('storage/write-failed', 'scripted failure'))
+  mediaStore.setFreeBytes(64e9)
+  await rig.time.advanceClock(10_000)
+  assert.deepEqual(transcoder.calls.slice(callCount).filter(({ method }) => method === 'remuxProxy'), [])
+  assert.equal(rig.getTransfer(2).problem.code, 'transfers/failed')
+  keyValueStore.setWriteError(null)
+  await rig.waitUntilReady()
+})
+
 test('a Lead deletes its downloads before its recording needs the space, and repeats them later', async (context) => {
   const { host, camera, time, ...rig } = await createRecordingRig(context, { hostRole: 'lead' })
   host.services.mediaStore.setFreeBytes(32e9)

@@ -59,6 +59,10 @@ export function createRecordingRecovery ({ mediaStore, transcoder, notices, libr
       })
       await probeRebuiltVideo(recording)
       const { durationUs, ...fields } = { ...media, ...await library.measureVideo(recording) }
+      // The first frame was never stored, so `rawTimes` is only the instant at which it was requested.
+      if (recording.rawTimes && recording.width === 0 && !recording.isRebuilt) {
+        Object.assign(fields, { rawTimes: undefined, isAligned: false })
+      }
       await library.updateRecording(id, { ...fields, status: 'complete', durationMs: durationUs / 1000 })
       onRecordingComplete(id)
     },

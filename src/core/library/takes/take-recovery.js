@@ -18,6 +18,8 @@ export function createTakeRecoveryController ({
   const rebuild = createEmitter()
   const backups = createTakeBackups({ store, clock, logger, mediaStore, format })
   const unrecordedFilesByTakeId = new Map()
+  /** Deleted takes that still have files, because another take uses their proxies. */
+  const deletedSourceIds = []
   const removeFile = (path) => removeWorkingFile({ logger, mediaStore }, path)
 
   function handleTake (take, previousTake) {
@@ -26,7 +28,7 @@ export function createTakeRecoveryController ({
     if (!files) return
     unrecordedFilesByTakeId.delete(take.id)
     notices.showNotice('takes/rebuilt', { number: take.number })
-    rebuild.emit(take, files)
+    rebuild.emit(take, files, deletedSourceIds)
   }
 
   async function recoverDirectory (takeId, files) {
@@ -36,6 +38,7 @@ export function createTakeRecoveryController ({
       if (!hasBackup) backups.scheduleBackup(take, take)
     } else if (await isTakeDeleted(takeId)) {
       if (hasBackup) await removeFile(getBackupPath(takeId))
+      deletedSourceIds.push(takeId)
     } else {
       unrecordedFilesByTakeId.set(takeId, files)
       const backup = hasBackup && await backups.loadBackup(takeId)
@@ -45,7 +48,7 @@ export function createTakeRecoveryController ({
   }
 
   return {
-    /** Calls its listener with `(take, files)` when a take whose files had no record gets one. */
+    /** Calls its listener with `(take, files, deletedSourceIds)` when a take whose files had no record gets one. */
     onTakeRebuilt: rebuild.subscribe,
     dispose: disposer.dispose,
 

@@ -1,6 +1,6 @@
 // What the screens and notifications show about the proxies that are arriving.
 
-import { weakMapMemoize } from '@reduxjs/toolkit'
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
 
 import { selectIsRecordingInternally } from '#core/capture/recordings/recording-space.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
@@ -81,18 +81,19 @@ const selectConditions = createSelector(
 /** One selector for each version of a take, so that only the takes whose own entries changed are described again. */
 const getTransferSelector = weakMapMemoize((take) => {
   const keys = [...take.cameras.map(({ deviceId }) => deviceId), ...take.clips.map(getClipKey)]
+  const proxyIds = take.clips.flatMap(listProxyFiles).map(({ proxyId }) => proxyId)
   let cache = { inputs: [] }
-  return (transfers, conditions) => {
+  return lruMemoize((transfers, conditions) => {
     const inputs = [conditions]
     for (const key of keys) inputs.push(transfers.problems[key], transfers.delayReasons[key])
-    for (const { proxyId } of take.clips.flatMap(listProxyFiles)) inputs.push(transfers.progress[proxyId])
+    for (const proxyId of proxyIds) inputs.push(transfers.progress[proxyId])
     if (inputs.every((input, index) => input === cache.inputs[index])) return cache.transfer
     const cameras = take.cameras.map((camera) => describeCamera({ take, camera, transfers, conditions }))
       .sort((left, right) => left.slot - right.slot)
     const secondsLeft = estimateSecondsLeft(cameras.filter(({ isSkipped }) => !isSkipped))
     cache = { inputs, transfer: { take, cameras, secondsLeft } }
     return cache.transfer
-  }
+  })
 })
 
 /**

@@ -23,13 +23,14 @@ export function createUnidentifiedClips ({ store, crypto, logger, mediaStore, tr
     await takeWriter.putClip(takeId, { camera, clip })
   }
 
-  async function addUnlistedProxies (take, files) {
+  async function addUnlistedProxies (take, files, deletedSourceIds) {
     const localDeviceId = selectLocalDeviceId(store.getState())
     const knownPaths = take.clips.flatMap((clip) => listProxyFiles(clip)
       .map((file) => file.proxyPath ?? getClipPaths({ crypto, localDeviceId, take, clip, file }).proxyPath))
     const unknownFiles = files.filter(({ path }) => PROXY_PATH_PATTERN.test(path) && !knownPaths.includes(path))
-    if (unknownFiles.length === 0) return
-    for (const { deviceId } of take.cameras) takeWriter.requestResend(take.id, { deviceId, sourceTakeId: take.id })
+    for (const sourceTakeId of [...deletedSourceIds, ...unknownFiles.length > 0 ? [take.id] : []]) {
+      for (const { deviceId } of take.cameras) takeWriter.requestResend(take.id, { deviceId, sourceTakeId })
+    }
     for (const [index, file] of unknownFiles.entries()) {
       await addUnidentifiedClip(take.id, take.cameras[index % take.cameras.length], file)
         .catch((error) => logger.warn(`path ${file.path} was not added to its take`, error))
