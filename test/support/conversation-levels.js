@@ -3,9 +3,12 @@
 
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 
-const convertToPower = (dbfs) => 10 ** (dbfs / 10)
+export const convertToPower = (dbfs) => 10 ** (dbfs / 10)
 
-/** Returns `{ speakerIndexes, levelsDbfs }` for each interval. With `overlapProbability`, two may share a turn. */
+/**
+ * Returns `{ speakerIndexes, voicesDbfs, levelsDbfs }` for each interval: each voice alone, and each microphone. With
+ * `overlapProbability`, two may share a turn.
+ */
 export function generateConversation ({ seed, speakerCount, durationMs, intervalMs, overlapProbability = 0 }) {
   const random = createSeededRandom(seed)
   const sampleCount = durationMs / intervalMs
@@ -45,6 +48,7 @@ export function generateConversation ({ seed, speakerCount, durationMs, interval
 
   return speakerIndexesBySample.map((speakerIndexes, sampleIndex) => ({
     speakerIndexes,
+    voicesDbfs: speakers.map(({ sourceDbfs }) => sourceDbfs[sampleIndex]),
     levelsDbfs: speakers.map(({ gainDb, noiseDbfs, bleedDb }) => {
       const powers = speakers.map(({ sourceDbfs }, index) => convertToPower(sourceDbfs[sampleIndex] + bleedDb[index]))
       const noisePower = convertToPower(noiseDbfs + random.getNumber(-2, 2))

@@ -1,11 +1,12 @@
 // Finds who is speaking from the cameras' audio levels, sampled every 100 ms.
 //
-// Each sample votes for the microphone that is loudest once gains are cancelled, which rejects bleed. A speaker needs
+// Each sample votes for the microphone that is nearer to the speaker than each of the others. A speaker needs
 // more votes than a cough lasts.
 
-import { createLevelRange } from './level-range.js'
+import { createLevelAligner } from './level-aligner.js'
+import { createMicrophonePair } from './microphone-pair.js'
 
-const SPEECH_ABOVE_FLOOR_DB = 10
+const SPEECH_ABOVE_FLOOR_DB = 8
 const WINDOW_SAMPLE_COUNT = 10
 const SPEAKER_VOTE_COUNT = 7
 const OVERLAP_START_VOTE_COUNT = 6
@@ -14,18 +15,23 @@ const OVERLAP_VOTE_COUNT = 2
 const countVotes = (votes, slot) => votes.filter((vote) => vote === slot).length
 
 export function createSpeakerDetector () {
-  const rangesBySlot = new Map()
+  const aligner = createLevelAligner()
+  const pairsBySlots = {}
   const votes = Array(2 * WINDOW_SAMPLE_COUNT).fill(null)
   let isOverlapping = false
 
-  function findLoudestSlot (levels) {
-    let loudest = { slot: null, normalizedDb: -Infinity }
-    for (const { slot, rmsDbfs } of levels) {
-      if (!rangesBySlot.has(slot)) rangesBySlot.set(slot, createLevelRange(rmsDbfs))
-      const { aboveFloorDb, normalizedDb } = rangesBySlot.get(slot).addSample(rmsDbfs)
-      if (aboveFloorDb >= SPEECH_ABOVE_FLOOR_DB && normalizedDb > loudest.normalizedDb) loudest = { slot, normalizedDb }
-    }
-    return loudest.slot
+  function findNearestSlot (levels) {
+    if (levels.every(({ dbfs, floorDbfs }) => dbfs - floorDbfs < SPEECH_ABOVE_FLOOR_DB)) return null
+    const minMarginsDb = levels.map(() => Infinity)
+    levels.forEach((first, firstIndex) => levels.forEach((second, secondIndex) => {
+      if (first.slot >= second.slot) return
+      const pair = pairsBySlots[`${first.slot} ${second.slot}`] ??= createMicrophonePair()
+      const marginDb = pair.compareLevels(first, second)
+      minMarginsDb[firstIndex] = Math.min(minMarginsDb[firstIndex], marginDb)
+      minMarginsDb[secondIndex] = Math.min(minMarginsDb[secondIndex], -marginDb)
+    }))
+    const bestMarginDb = Math.max(...minMarginsDb)
+    return bestMarginDb > 0 ? levels[minMarginsDb.indexOf(bestMarginDb)].slot : null
   }
 
   return {
@@ -34,8 +40,9 @@ export function createSpeakerDetector () {
      * @returns {{ slots: number[], onsetSampleCount: number }} The speakers, and how many samples ago they began.
      */
     addSample (levels) {
+      const { alignedLevels, delaySampleCount } = aligner.alignLevels(levels)
       votes.shift()
-      votes.push(findLoudestSlot(levels))
+      votes.push(findNearestSlot(alignedLevels))
       const slots = levels.map(({ slot }) => slot)
       const windows = [votes.slice(0, WINDOW_SAMPLE_COUNT), votes.slice(WINDOW_SAMPLE_COUNT)]
 
@@ -45,11 +52,12 @@ export function createSpeakerDetector () {
         : countVotes(votes, slot) >= OVERLAP_START_VOTE_COUNT &&
           windows.every((part) => countVotes(part, slot) >= OVERLAP_VOTE_COUNT))
       isOverlapping = overlappingSlots.length > 1
-      if (isOverlapping) return { slots: overlappingSlots, onsetSampleCount: votes.length }
+      if (isOverlapping) return { slots: overlappingSlots, onsetSampleCount: votes.length + delaySampleCount }
 
       const speakerSlot = slots.find((slot) => countVotes(windows[1], slot) >= SPEAKER_VOTE_COUNT)
       if (!speakerSlot) return { slots: [], onsetSampleCount: 0 }
-      return { slots: [speakerSlot], onsetSampleCount: WINDOW_SAMPLE_COUNT - windows[1].indexOf(speakerSlot) }
+      const onsetSampleCount = WINDOW_SAMPLE_COUNT - windows[1].indexOf(speakerSlot) + delaySampleCount
+      return { slots: [speakerSlot], onsetSampleCount }
     }
   }
 }

@@ -1,0 +1,25 @@
+// Real speech in modelled rooms. The detector's constants were not chosen on these files.
+
+import assert from 'node:assert/strict'
+import { readFileSync } from 'node:fs'
+import { test } from 'node:test'
+
+import { measureSpeakerAccuracy } from '#test/support/speaker-accuracy.js'
+
+import { resolveExternalPath } from './external-data.js'
+
+for (const placement of ['table', 'tripod']) {
+  for (const { gainDb, lag } of [{ gainDb: 0, lag: 0 }, { gainDb: 6, lag: 3 }, { gainDb: -6, lag: 1 }]) {
+    test(`Auto reaches 90%: ${placement}, with slot 2 at ${gainDb} dB and ${lag * 100} ms late`, (context) => {
+      const rows = readFileSync(resolveExternalPath('speaker-levels', `${placement}.csv`), 'utf8')
+        .trim().split('\n').slice(1).map((line) => line.split(',').map(Number))
+      const accuracy = measureSpeakerAccuracy(rows.map(([, expectedSlot, rmsDbfs], index) => ({
+        expectedSlot,
+        levels: [{ slot: 1, rmsDbfs }, { slot: 2, rmsDbfs: rows[Math.max(0, index - lag)][3] + gainDb }]
+      })))
+
+      context.diagnostic(`accuracy ${accuracy.toFixed(3)}`)
+      assert.ok(accuracy >= 0.9, `accuracy ${accuracy}`)
+    })
+  }
+}
