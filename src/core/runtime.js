@@ -284,9 +284,11 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
   const switcherSettings = createSwitcherSettingsController({ store, recordStore, notices })
 
   // realtime
-  const previews = createPreviewsController({ store, cameraService, clock, hub, clockSync, session })
   const cameraControl = createCameraControlController({
     store, cameraService, clock, logger, hub, notices, applyChanges: camera.applyChanges
+  })
+  const previews = createPreviewsController({
+    store, cameraService, clock, hub, clockSync, session, subscribeSignalFrames: monitoring.subscribeSignalFrames
   })
   const audioLevels = createAudioLevelsController({ store, cameraService, clock, hub })
   const mixer = createMixerController({

@@ -2,6 +2,7 @@
 // each voice directly, the room's diffuse reverberation, and noise from the room and from its own preamplifier.
 
 import { sumValues } from '#core/foundation/common/numbers.js'
+import { createLevelBuffer } from '#core/realtime/auto-switch/level-buffer.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 
 import { convertToPower, generateConversation } from './conversation-levels.js'
@@ -68,18 +69,22 @@ export const DELIVERY_MODELS = {
   }
 }
 
-/** Returns `{ expectedSlot, levels }` for every 100 ms, as the host in slot 1 has them. */
+/** Returns `{ expectedSlot, levels }` for every 100 ms, as the host in slot 1 reads them from its buffer. */
 export function deliverLevels (roomSamples, { seed, delivery }) {
   const random = createSeededRandom(`link ${seed}`)
-  const links = roomSamples[0].levelsDbfs.map((_, index) => DELIVERY_MODELS[index === 0 ? 'immediate' : delivery](random))
+  const buffer = createLevelBuffer()
+  const links = roomSamples[0].levelsDbfs.map((_, index) =>
+    ({ nextIndex: 0, getArrivedIndex: DELIVERY_MODELS[index === 0 ? 'immediate' : delivery](random) }))
 
   return Array.from({ length: roomSamples.length / 2 }, (_, sampleIndex) => {
-    const { speakerIndexes } = roomSamples[2 * sampleIndex]
-    const levels = links.map((getArrivedIndex, index) => {
-      const start = 2 * Math.max(0, getArrivedIndex(sampleIndex))
-      const power = sumValues(roomSamples.slice(start, start + 2), ({ levelsDbfs }) => convertToPower(levelsDbfs[index]))
-      return { slot: index + 1, rmsDbfs: Math.round(100 * Math.log10(power / 2)) / 10 }
+    links.forEach((link, index) => {
+      for (const arrivedIndex = link.getArrivedIndex(sampleIndex); link.nextIndex <= arrivedIndex; link.nextIndex++) {
+        const samples = roomSamples.slice(2 * link.nextIndex, 2 * link.nextIndex + 2)
+        const power = sumValues(samples, ({ levelsDbfs }) => convertToPower(levelsDbfs[index])) / samples.length
+        buffer.addLevel({ slot: index + 1, rmsDbfs: Math.round(100 * Math.log10(power)) / 10 })
+      }
     })
-    return { expectedSlot: speakerIndexes.length === 1 ? speakerIndexes[0] + 1 : null, levels }
+    const { speakerIndexes } = roomSamples[2 * sampleIndex]
+    return { expectedSlot: speakerIndexes.length === 1 ? speakerIndexes[0] + 1 : null, levels: buffer.readSamples()[0] }
   })
 }

@@ -4,6 +4,8 @@ import { quoteName } from './device-labels.js'
 
 const CAPABILITIES = {
   previews: { label: 'live previews', effect: 'It still records, and can go on air.' },
+  countdown: { label: 'the countdown', effect: 'It does not show the countdown.' },
+  'remote-switching': { label: 'switching from a Remote', effect: 'Switch on the Lead or Deck.' },
   mixer: { label: 'listening in the Mixer', effect: 'Recorded sound is not affected.' },
   'audio-levels': { label: 'sound levels', effect: 'Meters and Auto cannot follow its sound.' },
   'copy-reports': { label: 'checking its copies', effect: 'Deleting cannot confirm what it still holds.' },

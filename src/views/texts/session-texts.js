@@ -1,7 +1,7 @@
 import { quoteName } from './device-labels.js'
 import { formatCount, formatDuration } from './format.js'
 
-const ACTION_LABELS = { start: 'Roll', stop: 'Cut', marker: 'Mark' }
+const ACTION_LABELS = { start: 'Roll', stop: 'Cut', marker: 'Mark', switch: 'The switch', 'cancel-countdown': 'Cancel' }
 
 function describeLimit ({ limitMs, recordedMs, isLimitLifted }) {
   const isWhole = recordedMs === undefined

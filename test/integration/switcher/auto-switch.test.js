@@ -3,6 +3,8 @@ import { test } from 'node:test'
 
 import { AUDIO_LEVEL_INTERVAL_MS } from '#core/foundation/services/camera.js'
 import { MANUAL_OVERRIDE_MS } from '#core/realtime/auto-switch/auto-switch-controller.js'
+import { selectAutoHoldEndUs } from '#core/realtime/auto-switch/auto-switch-slice.js'
+import { selectCameraStates } from '#core/shoot/session/camera-state.js'
 import { selectOnAirSlot, selectSwitches, selectTakeFps } from '#core/shoot/session/session-selectors.js'
 import { selectSwitcherSettings } from '#core/shoot/switcher/switcher-settings-slice.js'
 import { generateConversation } from '#test/support/conversation-levels.js'
@@ -40,7 +42,7 @@ async function startTake (context, { cameraCount, settings = {}, isAutoEnabled =
     return samples.map((sample, index) => ({ ...sample, slot: switches.findLast(({ atFrame }) => atFrame <= frames[index])?.slot ?? 1 }))
   }
 
-  return { host, playLevels, playConversation }
+  return { host, cameras, playLevels, playConversation }
 }
 
 const computeShare = (samples, predicate) => samples.filter(predicate).length / samples.length
@@ -95,6 +97,20 @@ test('Auto is off by default, and a tap overrides it for ten seconds', async (co
   host.controllers.session.switchAngle({ slot: 1 })
   await playLevels(secondSpeakerLevels, MANUAL_OVERRIDE_MS - 100)
   assert.equal(host.select(selectOnAirSlot), 1)
+  const remainingUs = host.select(selectAutoHoldEndUs) - host.services.clock.getMonotonicUs()
+  assert.equal(Math.round(remainingUs / 100_000), 1)
   await playLevels(secondSpeakerLevels, 300)
-  assert.equal(host.select(selectOnAirSlot), 2)
+  assert.deepEqual([host.select(selectOnAirSlot), host.select(selectAutoHoldEndUs)], [2, null])
+})
+
+test('Auto does not cut to a camera that is still waiting for its first frame', async (context) => {
+  const { host, cameras: [camera], playLevels } = await startTake(context, { cameraCount: 2 })
+  camera.controllers.session.stopLocalRecording()
+  await playLevels([-38, -20], 3000)
+  context.mock.method(camera.services.camera, 'startRecording', () => new Promise(() => {}))
+  camera.controllers.session.startTake()
+  await playLevels([-38, -20], 1500)
+
+  assert.equal(host.select(selectCameraStates)[1].state, 'starting')
+  assert.deepEqual(host.select(selectSwitches), [])
 })

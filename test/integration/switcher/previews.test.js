@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { startPreviewSource } from '#test/support/preview-source.js'
+import { measureProgramPreview } from '#test/support/program-preview.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
 async function startPreview (context, { isEnlarged = false } = {}) {
@@ -33,10 +34,56 @@ test('a preview runs at 15 fps with its age measured on the shared clock, and st
   assert.equal(getFormat(), null)
 })
 
-test('an enlarged preview asks for larger frames', async (context) => {
-  const { getFormat } = await startPreview(context, { isEnlarged: true })
-  assert.equal(getFormat().maxEdgePx, 640)
+test('an enlarged preview gets more pixels and frames than a tile, also on a warm phone', async (context) => {
+  const { time, camera, getFormat } = await startPreview(context, { isEnlarged: true })
+  assert.deepEqual([getFormat().maxEdgePx, getFormat().fps], [720, 30])
+
+  camera.services.deviceStatus.setStatus({ thermalState: 'fair' })
+  await time.advanceClock(3000)
+  assert.deepEqual([getFormat().maxEdgePx, getFormat().fps], [480, 15])
 })
+
+test('a cut shows the tile’s frame at once, and enlarges the stream until the next cut', async (context) => {
+  const { time, host, camera, view, getFormat } = await startPreview(context)
+  await time.advanceClock(1900)
+  const frames = []
+  const unsubscribe = host.controllers.previews
+    .subscribeFrames({ deviceId: camera.id, size: 'large', onFrame: (frame) => frames.push(frame) })
+  assert.deepEqual(frames, [view.frames.at(-1)])
+
+  await time.advanceClock(2000)
+  assert.equal(getFormat().maxEdgePx, 720)
+  assert.ok(frames.length >= 58, `${frames.length} frames`)
+  unsubscribe()
+  await time.advanceClock(100)
+  assert.deepEqual([getFormat().maxEdgePx, view.isLive], [320, true])
+})
+
+test('the Lead’s own tile is fed by its camera', async (context) => {
+  const { time, host } = await startPreview(context)
+  startPreviewSource(host.services)
+  const unsubscribe = host.controllers.previews.subscribeFrames({ deviceId: host.id, onFrame () {} })
+  await time.advanceUntil(() => host.controllers.previews.getLiveFrame(host.id))
+
+  unsubscribe()
+  assert.equal([...host.services.camera.subscribers.PreviewFrames].length, 0)
+})
+
+// At 28 Mbit/s the proxies fit only if the previews yield. At 20 Mbit/s each they never fit, so yielding gains nothing.
+for (const { linkMbps, proxyMbps, minFps, maxLagMs } of [
+  { linkMbps: 40, proxyMbps: 8, minFps: 24, maxLagMs: 2500 },
+  { linkMbps: 28, proxyMbps: 8, minFps: 3, maxLagMs: 2500 },
+  { linkMbps: 40, proxyMbps: 20, minFps: 24, maxLagMs: Infinity }
+]) {
+  test(`three live proxies of ${proxyMbps} Mbit/s share ${linkMbps} Mbit/s with the previews`, async (context) => {
+    const rig = createCheckedRig(context, { delayMs: 2, bytesPerSecond: linkMbps * 1e6 / 8 })
+    const durationMs = linkMbps < 40 ? 20_000 : 6000
+    const result = await measureProgramPreview(rig, { proxyBytesPerSecond: proxyMbps * 1e6 / 8, durationMs })
+
+    context.diagnostic(JSON.stringify(result))
+    assert.ok(result.fps >= minFps && result.ageP95Ms <= 100 && result.maxProxyLagMs <= maxLagMs, JSON.stringify(result))
+  })
+}
 
 test('a preview is not live one second after its last frame, and resumes after the camera returns', async (context) => {
   const { time, camera, view, getFormat } = await startPreview(context)

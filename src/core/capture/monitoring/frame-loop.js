@@ -1,34 +1,53 @@
-// Feeds monitor frames to a renderer. Every frame is released before the camera's callback returns, and rendering takes
-// at most half of the JavaScript thread, which also handles the switcher and the link.
+// Feeds frames to a renderer. Every frame is released before the source's callback returns, and rendering takes at most
+// half of the JavaScript thread, which also handles the switcher and the link.
 
-// Passes every frame at 30 fps despite jitter, and every second one at 60 fps.
-const MIN_FRAME_INTERVAL_US = 25_000
+// A frame may be this early. That passes every frame at 30 fps despite jitter, and every second one at 60 fps.
+const FRAME_JITTER_US = 8333
 const PAUSE_AFTER_ERROR_US = 1_000_000
 const FRAME_TIMEOUT_MS = 1500
 
-/** `onTimeout` is called once for each gap in the frames. Returns the function that stops the loop. */
-export function startFrameLoop ({ cameraService, clock, renderFrame, onTimeout, onError }) {
+/**
+ * Starts once `loadEngine` has resolved. `getLoopCount` returns how many loops share the thread. `onTimeout` is called
+ * once for each gap in the frames. Returns the function that stops the loop.
+ */
+export function startFrameLoop ({
+  clock, loadEngine, subscribeFrames, fps = 30, getLoopCount = () => 1, renderFrame, onTimeout, onError
+}) {
   let dueAtUs = -Infinity
-  let cancelTimeout = clock.scheduleTimeout(onTimeout, FRAME_TIMEOUT_MS)
+  let isStopped = false
+  let cancelTimeout = null
+  let unsubscribe = null
 
-  const unsubscribe = cameraService.subscribeMonitorFrames((frame) => {
+  function restartTimeout () {
+    cancelTimeout?.()
+    cancelTimeout = clock.scheduleTimeout(onTimeout, FRAME_TIMEOUT_MS)
+  }
+
+  function handleFrame (engine, frame) {
     const startUs = clock.getMonotonicUs()
-    cancelTimeout()
     try {
       if (startUs < dueAtUs) return
-      renderFrame(frame)
-      dueAtUs = startUs + Math.max(MIN_FRAME_INTERVAL_US, 2 * (clock.getMonotonicUs() - startUs))
+      renderFrame(engine, frame)
+      const renderUs = clock.getMonotonicUs() - startUs
+      dueAtUs = startUs + Math.max(1e6 / fps - FRAME_JITTER_US, 2 * getLoopCount() * renderUs)
     } catch (error) {
       dueAtUs = startUs + PAUSE_AFTER_ERROR_US
       onError(error)
     } finally {
-      frame.release()
-      cancelTimeout = clock.scheduleTimeout(onTimeout, FRAME_TIMEOUT_MS)
+      frame.release?.()
+      restartTimeout()
     }
-  })
+  }
+
+  loadEngine().then((engine) => {
+    if (isStopped) return
+    restartTimeout()
+    unsubscribe = subscribeFrames((frame) => handleFrame(engine, frame))
+  }).catch((error) => isStopped || onError(error))
 
   return function stopFrameLoop () {
-    unsubscribe()
-    cancelTimeout()
+    isStopped = true
+    unsubscribe?.()
+    cancelTimeout?.()
   }
 }

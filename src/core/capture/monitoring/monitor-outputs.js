@@ -1,86 +1,96 @@
-// Renders the video and the scopes for the views that show them, outside the store. Skia loads, and the camera
-// delivers frames, only while a view is subscribed. When frames stop or fail the views are cleared, so that a frozen
-// frame never hides the live one.
+// Renders the video and the scopes for the views that show them, outside the store. Skia loads, and a source delivers
+// frames, only while a view is subscribed. When frames stop or fail the views are cleared, so that a frozen frame never
+// hides the live one.
 
 import { startFrameLoop } from './frame-loop.js'
-import { createLutCache } from './lut-cache.js'
-import { createMonitorRenderer } from './monitor-renderer.js'
 import {
   monitoringSlice, selectMonitoredColour, selectMonitoringProblem, selectMonitoringSettings, selectScopeNames
 } from './monitoring-slice.js'
 
 const MIN_SCOPES_INTERVAL_US = 90_000
 
-export function createMonitorOutputs ({ store, cameraService, clock, graphics, logger, mediaStore, onLutError }) {
-  const outputs = new Set()
-  let engine = null
-  let stopFrameLoop = null
+export function createMonitorOutputs ({ store, cameraService, clock, logger, loadEngine }) {
+  /** `{ outputs, stopFrameLoop }` by the function that subscribes to their frames. */
+  const groupsBySource = new Map()
+  const subscribeCameraFrames = (listener) => cameraService.subscribeMonitorFrames(listener)
 
-  function setProblemCode (code) {
-    if (selectMonitoringProblem(store.getState())?.code === code) return
+  // A preview states its own problems.
+  function setProblemCode (source, code) {
+    if (source !== subscribeCameraFrames || selectMonitoringProblem(store.getState())?.code === code) return
     store.dispatch(monitoringSlice.actions.setProblem(code ? { code, params: {} } : null))
   }
 
-  function clearOutputs (problemCode) {
-    for (const { listener } of outputs) listener(null)
-    setProblemCode(problemCode)
-  }
-
-  function handleError (error) {
-    logger.warn('monitoring/failed', error)
-    clearOutputs('monitoring/failed')
-  }
-
-  function renderFrame (frame) {
-    const { renderer, lutCache, PictureView } = engine
+  function renderOutputs ({ renderer, lutCache, PictureView }, outputs, sourceFrame) {
     const state = store.getState()
-    const options = { ...selectMonitoringSettings(state), colour: selectMonitoredColour(state) }
+    const colour = sourceFrame.colour ?? selectMonitoredColour(state)
+    const settings = selectMonitoringSettings(state)
     const nowUs = clock.getMonotonicUs()
-    for (const output of outputs) {
-      if (nowUs < output.dueAtUs) continue
+    const dueOutputs = [...outputs].filter(({ dueAtUs }) => nowUs >= dueAtUs)
+    if (dueOutputs.length === 0) return
+
+    renderer.openFrame(sourceFrame, (frame) => dueOutputs.forEach((output) => {
+      const options = { ...settings, colour, tools: { ...settings.tools, ...output.toolOverrides } }
       if (output.kind === 'scopes') output.dueAtUs = nowUs + MIN_SCOPES_INTERVAL_US
       const images = output.kind === 'scopes'
         ? renderer.renderScopes({ frame, options, scopeNames: selectScopeNames(state) })
-        : [renderer.renderVideo({ frame, options, lut: lutCache.getLut(state) })]
+        : [renderer.renderVideo({ frame, options, lut: lutCache.getLut(state, colour) })]
       const picture = renderer.recordImageRow(images, output)
       for (const image of images) image.dispose()
       output.listener({ picture, PictureView })
-    }
-    setProblemCode(undefined)
+    }))
   }
 
-  async function startRendering () {
-    const skia = await graphics.loadSkia()
-    if (outputs.size === 0 || stopFrameLoop) return
-    if (!engine) {
-      const renderer = createMonitorRenderer(skia)
-      const lutCache = createLutCache({ renderer, mediaStore, onError: onLutError })
-      engine = { renderer, lutCache, PictureView: skia.SkiaPictureView }
+  function startGroup (source) {
+    const outputs = new Set()
+
+    function clearOutputs (problemCode) {
+      for (const { listener } of outputs) listener(null)
+      setProblemCode(source, problemCode)
     }
-    const onTimeout = () => clearOutputs('monitoring/no-frames')
-    stopFrameLoop = startFrameLoop({ cameraService, clock, renderFrame, onTimeout, onError: handleError })
+
+    const stopFrameLoop = startFrameLoop({
+      clock,
+      loadEngine,
+      subscribeFrames: source,
+      getLoopCount: () => groupsBySource.size,
+      renderFrame (engine, frame) {
+        renderOutputs(engine, outputs, frame)
+        setProblemCode(source, undefined)
+      },
+      onTimeout: () => clearOutputs('monitoring/no-frames'),
+      onError (error) {
+        logger.warn('monitoring/failed', error)
+        clearOutputs('monitoring/failed')
+      }
+    })
+    groupsBySource.set(source, { outputs, stopFrameLoop })
   }
 
-  function stopRendering () {
+  function stopGroup (source) {
+    const { outputs, stopFrameLoop } = groupsBySource.get(source)
+    groupsBySource.delete(source)
     outputs.clear()
-    stopFrameLoop?.()
-    stopFrameLoop = null
-    setProblemCode(undefined)
+    stopFrameLoop()
+    setProblemCode(source, undefined)
   }
 
   return {
-    dispose: stopRendering,
+    dispose: () => [...groupsBySource.keys()].forEach(stopGroup),
 
     /**
      * @param {{ kind: 'video' | 'scopes', width: number, height: number, gap: number }} view Sizes are in dp.
+     * @param {(listener: Function) => () => void} [view.source] Subscribes to `{ jpegBytes, colour }` frames, which
+     *   replace those of this device's camera.
+     * @param {Record<string, boolean>} [view.toolOverrides]
      * @param {(result: { picture: object, PictureView: Function } | null) => void} listener Owns `picture`, an
      *   SkPicture for the component `PictureView`. Null means that there is nothing to show.
      */
-    subscribeOutput (view, listener) {
+    subscribeOutput ({ source = subscribeCameraFrames, ...view }, listener) {
+      if (!groupsBySource.has(source)) startGroup(source)
+      const { outputs } = groupsBySource.get(source)
       const output = { ...view, listener, dueAtUs: -Infinity }
       outputs.add(output)
-      startRendering().catch(handleError)
-      return () => { if (outputs.delete(output) && outputs.size === 0) stopRendering() }
+      return () => { if (outputs.delete(output) && outputs.size === 0) stopGroup(source) }
     }
   }
 }

@@ -9,8 +9,8 @@ import { SCOPE_FRAME_SIZE, SCOPE_FUNCTIONS } from './scopes.js'
 // Bounds the copy. The loupe and peaking still read the whole frame.
 const MAX_EDGE_PX = 1280
 
-function computeOutputSize ({ width, height, rotationDegrees }) {
-  const scale = Math.min(1, MAX_EDGE_PX / Math.max(width, height))
+function computeOutputSize ({ width, height, rotationDegrees }, maxEdgePx = MAX_EDGE_PX) {
+  const scale = Math.min(1, maxEdgePx / Math.max(width, height))
   const [uprightWidth, uprightHeight] = rotationDegrees % 180 === 0 ? [width, height] : [height, width]
   return { width: Math.round(uprightWidth * scale), height: Math.round(uprightHeight * scale) }
 }
@@ -29,7 +29,7 @@ function runWithTemporaries (task) {
 }
 
 /** Takes the exports of react-native-skia. The caller disposes each image and picture that it is given. */
-export function createMonitorRenderer ({ Skia, AlphaType, ColorType, FilterMode, MipmapMode, TileMode }) {
+export function createMonitorRenderer ({ Skia, AlphaType, ColorType, FilterMode, ImageFormat, MipmapMode, TileMode }) {
   const effectsBySource = new Map()
   const surface = Skia.Surface.MakeOffscreen(MAX_EDGE_PX, MAX_EDGE_PX)
 
@@ -52,7 +52,8 @@ export function createMonitorRenderer ({ Skia, AlphaType, ColorType, FilterMode,
   const drawFrame = ({ filterMode, ...pass }, readSnapshot) => runWithTemporaries((addTemporary) => {
     const createShader = (image) =>
       addTemporary(image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filterMode, MipmapMode.None))
-    const frameShader = createShader(addTemporary(Skia.Image.MakeImageFromNativeBuffer(pass.frame.nativeBuffer)))
+    const { image, nativeBuffer } = pass.frame
+    const frameShader = createShader(image ?? addTemporary(Skia.Image.MakeImageFromNativeBuffer(nativeBuffer)))
     // The effect needs both children, even when it samples only the first.
     const children = [frameShader, pass.lut ? createShader(pass.lut.image) : frameShader]
     const paint = addTemporary(Skia.Paint())
@@ -72,6 +73,27 @@ export function createMonitorRenderer ({ Skia, AlphaType, ColorType, FilterMode,
       }
       return createImage({ ...layout, pixels }, ColorType.RGBA_F16)
     },
+
+    /** Calls `task` with a frame that can be rendered: a camera's as it is, or the decoded `jpegBytes` of a preview. */
+    openFrame: (frame, task) => runWithTemporaries((addTemporary) => {
+      if (!frame.jpegBytes) return task(frame)
+      // A copy, because the native `fromBytes` ignores a view's offset into its buffer.
+      const data = addTemporary(Skia.Data.fromBytes(new Uint8Array(frame.jpegBytes)))
+      const image = addTemporary(Skia.Image.MakeImageFromEncoded(data))
+      if (!image) throw new TypeError(`jpegBytes of length ${frame.jpegBytes.length} is not an image`)
+      return task({ image, width: image.width(), height: image.height(), rotationDegrees: 0 })
+    }),
+
+    /** The upright frame as the recording has it, with no tool, LUT or mirroring. `quality` is 0 to 1. */
+    encodeJpeg: (frame, { colour, maxEdgePx, quality }) => runWithTemporaries((addTemporary) => drawFrame(
+      {
+        frame: { ...frame, isPreviewMirrored: false },
+        options: { colour, tools: {}, zebraIre: 100, loupeTarget: { x: 0, y: 0 } },
+        outputSize: computeOutputSize(frame, maxEdgePx),
+        filterMode: FilterMode.Linear
+      },
+      (snapshot) => addTemporary(snapshot.makeNonTextureImage()).encodeToBytes(ImageFormat.JPEG, Math.round(100 * quality))
+    )),
 
     /** The upright picture with its tools. `lut` has `image`, `size`, `domainMin` and `domainMax`, or is null. */
     renderVideo: ({ frame, options, lut }) => drawFrame(

@@ -7,7 +7,10 @@ import {
 } from '#core/foundation/common/schema.js'
 import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
 
+import { startFrameLoop } from './frame-loop.js'
+import { createLutCache } from './lut-cache.js'
 import { createMonitorOutputs } from './monitor-outputs.js'
+import { createMonitorRenderer } from './monitor-renderer.js'
 import {
   monitoringSlice, NO_LUT_ID, selectMonitoredColour, selectMonitoringSettings, TOOL_NAMES, ZEBRA_IRE_RANGE
 } from './monitoring-slice.js'
@@ -36,24 +39,49 @@ export function createMonitoringController ({
     createUpdateAction: monitoringSlice.actions.updateSettings
   })
   const getSettings = () => selectMonitoringSettings(store.getState())
+  const getColour = () => selectMonitoredColour(store.getState())
+  const setLut = (colour, lutId) => updateState({ lutIdByColour: { ...getSettings().lutIdByColour, [colour]: lutId } })
+  let engine = null
 
-  /** Applies to the camera's current colour. */
-  const setActiveLut = (lutId) =>
-    updateState({ lutIdByColour: { ...getSettings().lutIdByColour, [selectMonitoredColour(store.getState())]: lutId } })
-
-  function handleLutError (error) {
+  function handleLutError (error, colour) {
     notices.reportError(error)
-    setActiveLut(NO_LUT_ID)
+    setLut(colour, NO_LUT_ID)
   }
 
-  const { dispose, subscribeOutput } =
-    createMonitorOutputs({ store, cameraService, clock, graphics, logger, mediaStore, onLutError: handleLutError })
+  async function loadEngine () {
+    const skia = await graphics.loadSkia()
+    if (engine) return engine
+    const renderer = createMonitorRenderer(skia)
+    const lutCache = createLutCache({ renderer, mediaStore, onError: handleLutError })
+    return (engine = { renderer, lutCache, PictureView: skia.SkiaPictureView })
+  }
+
+  /** Like the camera's `subscribePreviewFrames`, but in the recording's own `colour`. Frames can follow `onUnavailable`. */
+  const subscribeSignalFrames = (format, { onFrame, onUnavailable }) => startFrameLoop({
+    clock,
+    loadEngine,
+    fps: format.fps,
+    subscribeFrames: (listener) => cameraService.subscribeMonitorFrames(listener),
+    renderFrame ({ renderer }, frame) {
+      const [colour, capturedAtUs] = [getColour(), clock.getMonotonicUs()]
+      onFrame({ colour, capturedAtUs, jpegBytes: renderer.encodeJpeg(frame, { ...format, colour }) })
+    },
+    onTimeout: onUnavailable,
+    onError (error) {
+      logger.warn('a preview frame was not encoded', error)
+      onUnavailable()
+    }
+  })
+
+  const { dispose, subscribeOutput } = createMonitorOutputs({ store, cameraService, clock, logger, loadEngine })
 
   return {
     dispose,
     subscribeOutput,
+    subscribeSignalFrames,
     initialize: loadState,
-    setActiveLut,
+    /** Applies to the camera's current colour. */
+    setActiveLut: (lutId) => setLut(getColour(), lutId),
     setToolEnabled: (name, isEnabled) => updateState({ tools: { ...getSettings().tools, [name]: isEnabled } }),
     setZebraIre: (ire) =>
       updateState({ zebraIre: clampValue(Math.round(ire), ZEBRA_IRE_RANGE.minimum, ZEBRA_IRE_RANGE.maximum) }),

@@ -7,7 +7,7 @@ import { selectLutById } from '#core/capture/luts/luts-slice.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
 import { SCOPE_FUNCTIONS } from './scopes.js'
 
-const VIDEO_TOOL_NAMES = ['loupe', 'peaking', 'zebras', 'falseColour']
+export const VIDEO_TOOL_NAMES = ['loupe', 'peaking', 'zebras', 'falseColour']
 const SCOPE_NAMES = Object.keys(SCOPE_FUNCTIONS)
 
 export const TOOL_NAMES = [...VIDEO_TOOL_NAMES, ...SCOPE_NAMES, 'grid', 'level']
@@ -39,8 +39,7 @@ export const selectMonitoringProblem = (state) => state.monitoring.problem
 export const selectMonitoredColour = (state) => selectCameraSettings(state).colour
 
 /** NO_LUT_ID, REC_709_LUT_ID or an imported LUT's id. A deleted LUT gives way to the colour's default. */
-export function selectActiveLutId (state) {
-  const colour = selectMonitoredColour(state)
+export function selectActiveLutId (state, colour = selectMonitoredColour(state)) {
   const lutId = selectMonitoringSettings(state).lutIdByColour[colour]
   if (lutId === NO_LUT_ID || selectLutById(state, lutId)) return lutId
   return colour === 'SDR' ? NO_LUT_ID : REC_709_LUT_ID

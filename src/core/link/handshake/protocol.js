@@ -16,7 +16,9 @@ import { createHandshakeError } from './handshake-error.js'
 export const PROTOCOL = {
   minVersion: 2,
   maxVersion: 2,
-  capabilities: ['previews', 'mixer', 'audio-levels', 'group-photo', 'camera-control', 'copy-reports']
+  capabilities: [
+    'previews', 'mixer', 'audio-levels', 'group-photo', 'camera-control', 'copy-reports', 'countdown', 'remote-switching'
+  ]
 }
 
 /** Returns `{ isPeerNewer }` if the two ranges share no version, and otherwise null. */

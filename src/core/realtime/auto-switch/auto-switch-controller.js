@@ -5,26 +5,28 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { selectRole } from '#core/peers/membership/membership-slice.js'
-import { LEVEL_INTERVAL_MS, MAX_LEVEL_AGE_MS } from '#core/realtime/audio-levels/audio-levels-controller.js'
-import { isCameraUsable, selectCameraStates } from '#core/shoot/session/camera-state.js'
+import { LEVEL_INTERVAL_MS } from '#core/realtime/audio-levels/audio-levels-controller.js'
+import { selectCameraStates } from '#core/shoot/session/camera-state.js'
 import { selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
 import { selectSwitcherSettings } from '#core/shoot/switcher/switcher-settings-slice.js'
 
-import { autoSwitchSlice } from './auto-switch-slice.js'
+import { autoSwitchSlice, selectAutoHoldEndUs } from './auto-switch-slice.js'
+import { createLevelBuffer } from './level-buffer.js'
 import { createSpeakerDetector } from './speaker-detector.js'
 
 /** How long a tap or an Undo suspends Auto. */
 export const MANUAL_OVERRIDE_MS = 10_000
-const MAX_LEVEL_AGE_US = MAX_LEVEL_AGE_MS * 1000
+
+const listRecordingSlots = (state) =>
+  selectCameraStates(state).filter((camera) => camera.state === 'recording').map(({ slot }) => slot)
 
 /** Never a camera that does not record. If the one on air has stopped, the wide camera or any other replaces it. */
 function chooseSlot (state, { speakerSlot, wideSlot }) {
-  const cameras = selectCameraStates(state)
-  const usableSlots = cameras.filter(isCameraUsable).map(({ slot }) => slot)
-  if (usableSlots.includes(speakerSlot)) return speakerSlot
-  const hasOnAirStopped = cameras.find(({ slot }) => slot === selectOnAirSlot(state))?.state === 'stopped'
-  if (!hasOnAirStopped) return null
-  return usableSlots.includes(wideSlot) ? wideSlot : usableSlots[0]
+  const recordingSlots = listRecordingSlots(state)
+  if (recordingSlots.includes(speakerSlot)) return speakerSlot
+  const onAirCamera = selectCameraStates(state).find(({ slot }) => slot === selectOnAirSlot(state))
+  if (onAirCamera?.state !== 'stopped') return null
+  return recordingSlots.includes(wideSlot) ? wideSlot : recordingSlots[0]
 }
 
 export function createAutoSwitchController ({ store, clock, audioLevels, session }) {
@@ -32,35 +34,49 @@ export function createAutoSwitchController ({ store, clock, audioLevels, session
 
   function startSwitching () {
     const detector = createSpeakerDetector()
-    const levelsBySlot = new Map()
+    const levelBuffer = createLevelBuffer()
+    let recordingSinceUsBySlot = {}
     let requestedSlot = null
     let earliestSwitchUs = -Infinity
 
-    function handleSample () {
+    function setHoldEndUs (holdEndUs) {
+      if (holdEndUs === selectAutoHoldEndUs(store.getState())) return
+      store.dispatch(autoSwitchSlice.actions.setHoldEndUs(holdEndUs))
+    }
+
+    function handleTick () {
       const state = store.getState()
       const nowUs = clock.getMonotonicUs()
       const { wideSlot, minShotMs } = selectSwitcherSettings(state)
+      recordingSinceUsBySlot = Object.fromEntries(listRecordingSlots(state)
+        .map((slot) => [slot, recordingSinceUsBySlot[slot] ?? nowUs]))
       // The wide camera hears everyone, so it is no speaker's microphone.
-      const { slots, onsetSampleCount } = detector.addSample([...levelsBySlot.values()]
-        .filter(({ slot, receivedAtUs }) => slot !== wideSlot && nowUs - receivedAtUs <= MAX_LEVEL_AGE_US))
+      const { slots, onsetSampleCount } = levelBuffer.readSamples()
+        .map((levels) => detector.addSample(levels.filter(({ slot }) => slot !== wideSlot))).at(-1)
       const slot = chooseSlot(state, { speakerSlot: slots.length > 1 ? wideSlot : slots[0], wideSlot })
 
-      if (!selectIsRolling(state) || session.getElapsedUs() === 0) earliestSwitchUs = nowUs + minShotMs * 1000
+      if (!selectIsRolling(state) || nowUs >= earliestSwitchUs) setHoldEndUs(null)
+      if (!selectIsRolling(state)) earliestSwitchUs = nowUs + minShotMs * 1000
+      if (session.getElapsedUs() === 0) earliestSwitchUs = Math.max(earliestSwitchUs, nowUs + minShotMs * 1000)
       if (!slot || slot === selectOnAirSlot(state) || nowUs < earliestSwitchUs) return
 
       const speechAgeUs = slots.length > 0 ? onsetSampleCount * LEVEL_INTERVAL_MS * 1000 : 0
-      const atLocalUs = Math.max(earliestSwitchUs, nowUs - speechAgeUs)
+      const atLocalUs = Math.max(earliestSwitchUs, recordingSinceUsBySlot[slot], nowUs - speechAgeUs)
       requestedSlot = slot
       if (session.switchAngle({ slot, atLocalUs })) earliestSwitchUs = atLocalUs + minShotMs * 1000
       requestedSlot = null
     }
 
+    function handleOnAirChange (slot) {
+      if (slot === requestedSlot || !selectIsRolling(store.getState())) return
+      earliestSwitchUs = clock.getMonotonicUs() + MANUAL_OVERRIDE_MS * 1000
+      setHoldEndUs(earliestSwitchUs)
+    }
+
     disposer.add(
-      audioLevels.onLevel((level) => levelsBySlot.set(level.slot, { ...level, receivedAtUs: clock.getMonotonicUs() })),
-      scheduleInterval(clock, handleSample, LEVEL_INTERVAL_MS),
-      subscribeToSelector(store, selectOnAirSlot, (slot) => {
-        if (slot !== requestedSlot) earliestSwitchUs = clock.getMonotonicUs() + MANUAL_OVERRIDE_MS * 1000
-      }),
+      audioLevels.onLevel(levelBuffer.addLevel),
+      scheduleInterval(clock, handleTick, LEVEL_INTERVAL_MS),
+      subscribeToSelector(store, selectOnAirSlot, handleOnAirChange),
       subscribeToSelector(store, selectRole, () => setEnabled(false))
     )
   }

@@ -20,11 +20,12 @@ const MAX_INITIAL_FLOOR_DBFS = -45
 
 function describeLevel ({ slot, rmsDbfs }, previous) {
   const dbfs = Math.max(rmsDbfs, MIN_FLOOR_DBFS)
-  if (!previous) return { slot, dbfs, stepDb: 0, floorDbfs: Math.min(dbfs, MAX_INITIAL_FLOOR_DBFS) }
+  if (!previous) return { slot, dbfs, stepDb: 0, repeatCount: 0, floorDbfs: Math.min(dbfs, MAX_INITIAL_FLOOR_DBFS) }
   return {
     slot,
     dbfs,
     stepDb: clampValue(dbfs - previous.dbfs, -MAX_STEP_DB, MAX_STEP_DB),
+    repeatCount: dbfs === previous.dbfs ? previous.repeatCount + 1 : 0,
     floorDbfs: previous.floorDbfs + clampValue(dbfs - previous.floorDbfs, -FLOOR_FALL_DB, FLOOR_RISE_DB)
   }
 }
@@ -57,7 +58,7 @@ export function createLevelAligner () {
   }
 
   return {
-    /** Returns `{ slot, dbfs, stepDb, floorDbfs }` for each microphone, as of `delaySampleCount` samples ago. */
+    /** Returns each microphone's `{ slot, dbfs, stepDb, repeatCount, floorDbfs }` of `delaySampleCount` samples ago. */
     alignLevels (levels) {
       const channels = levels.map(appendLevel)
       const lags = channels.map((channel, index) => index === 0 ? 0 : updateLag(channel, channels[0]))

@@ -7,12 +7,15 @@ import { createDifferenceHistogram } from './difference-histogram.js'
 const FAST_WEIGHT = 0.6
 const SLOW_WEIGHT = 0.3
 const REVERBERATION_WEIGHT = 0.15
-// A level that repeats exactly stands in for one that has not arrived.
-const REPEATED_LEVEL_FACTOR = 0.05
+// A level that repeats exactly, but only briefly, stands in for one that has not arrived.
+const MAX_REPEAT_COUNT = 5
+const REPEATED_LEVEL_FACTOR = 0.02
 const REVERBERATION_STEP_DB = -4
 const MIN_PEAK_DISTANCE_DB = 2
 // One speaker who moves also makes two peaks: close together, and far from any likely gain difference.
-const MIN_PEAK_DISTANCE_RATIO = 0.45
+const MIN_PEAK_DISTANCE_RATIO = 0.35
+// Closer peaks overlap unless the difference is averaged for longer.
+const CLEAR_PEAK_DISTANCE_DB = 8
 const UNCALIBRATED_MARGIN_DB = 1
 
 const updateAverage = (average, value, weight) => average === null ? value : average + weight * (value - average)
@@ -23,6 +26,7 @@ export function createMicrophonePair () {
   let slowDb = null
   let reverberationDb = null
   let gainDb = null
+  let peakDistanceDb = 0
 
   function learnGain (floorDb) {
     const peaks = histogram.findOuterPeaks()
@@ -30,7 +34,9 @@ export function createMicrophonePair () {
     const middleDb = (peaks.lowDb + peaks.highDb) / 2
     const deviationDb = Math.min(Math.abs(middleDb), Math.abs(middleDb - floorDb))
     const minDistanceDb = Math.max(MIN_PEAK_DISTANCE_DB, MIN_PEAK_DISTANCE_RATIO * deviationDb)
-    if (peaks.highDb - peaks.lowDb >= minDistanceDb) gainDb = middleDb
+    if (peaks.highDb - peaks.lowDb < minDistanceDb) return
+    gainDb = middleDb
+    peakDistanceDb = peaks.highDb - peaks.lowDb
   }
 
   return {
@@ -38,7 +44,8 @@ export function createMicrophonePair () {
     compareLevels (first, second) {
       const differenceDb = first.dbfs - second.dbfs
       const floorDb = first.floorDbfs - second.floorDbfs
-      const factor = first.stepDb === 0 || second.stepDb === 0 ? REPEATED_LEVEL_FACTOR : 1
+      const isRepeated = [first, second].some(({ repeatCount }) => repeatCount > 0 && repeatCount <= MAX_REPEAT_COUNT)
+      const factor = isRepeated ? REPEATED_LEVEL_FACTOR : 1
       fastDb = updateAverage(fastDb, differenceDb, factor * FAST_WEIGHT)
       slowDb = updateAverage(slowDb, differenceDb, factor * SLOW_WEIGHT)
       if (Math.max(first.stepDb, second.stepDb) < REVERBERATION_STEP_DB) {
@@ -46,10 +53,10 @@ export function createMicrophonePair () {
       }
       // Until two people have spoken, the evidence is what reaches both microphones alike: noise and reverberation.
       const estimatedGainDb = 0.3 * floorDb + 0.5 * (reverberationDb ?? floorDb)
-      histogram.addValue(slowDb, gainDb ?? estimatedGainDb)
+      if (!isRepeated) histogram.addValue(slowDb, gainDb ?? estimatedGainDb)
       learnGain(floorDb)
 
-      const marginDb = fastDb - (gainDb ?? estimatedGainDb)
+      const marginDb = (peakDistanceDb < CLEAR_PEAK_DISTANCE_DB ? slowDb : fastDb) - (gainDb ?? estimatedGainDb)
       return gainDb === null && Math.abs(marginDb) < UNCALIBRATED_MARGIN_DB ? 0 : marginDb
     }
   }

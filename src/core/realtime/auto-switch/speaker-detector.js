@@ -1,6 +1,6 @@
 // Finds who is speaking from the cameras' audio levels, sampled every 100 ms.
 //
-// Each sample votes for the microphone that is nearer to the speaker than each of the others. A speaker needs
+// Each sample votes for the microphone that is nearest to the speaker, compared pair by pair. A speaker needs
 // more votes than a cough lasts.
 
 import { createLevelAligner } from './level-aligner.js'
@@ -22,16 +22,16 @@ export function createSpeakerDetector () {
 
   function findNearestSlot (levels) {
     if (levels.every(({ dbfs, floorDbfs }) => dbfs - floorDbfs < SPEECH_ABOVE_FLOOR_DB)) return null
-    const minMarginsDb = levels.map(() => Infinity)
+    const scoresDb = levels.map(() => 0)
     levels.forEach((first, firstIndex) => levels.forEach((second, secondIndex) => {
       if (first.slot >= second.slot) return
       const pair = pairsBySlots[`${first.slot} ${second.slot}`] ??= createMicrophonePair()
       const marginDb = pair.compareLevels(first, second)
-      minMarginsDb[firstIndex] = Math.min(minMarginsDb[firstIndex], marginDb)
-      minMarginsDb[secondIndex] = Math.min(minMarginsDb[secondIndex], -marginDb)
+      scoresDb[firstIndex] += marginDb
+      scoresDb[secondIndex] -= marginDb
     }))
-    const bestMarginDb = Math.max(...minMarginsDb)
-    return bestMarginDb > 0 ? levels[minMarginsDb.indexOf(bestMarginDb)].slot : null
+    const bestScoreDb = Math.max(...scoresDb)
+    return bestScoreDb > 0 || levels.length === 1 ? levels[scoresDb.indexOf(bestScoreDb)].slot : null
   }
 
   return {

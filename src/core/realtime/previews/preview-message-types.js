@@ -1,11 +1,12 @@
 import { HOST_ROLES } from '#core/foundation/common/roles.js'
 import {
-  defineInteger, defineNullable, defineNumber, defineObject, INSTANT_SCHEMA
+  defineEnum, defineInteger, defineNullable, defineNumber, defineObject, INSTANT_SCHEMA
 } from '#core/foundation/common/schema.js'
+import { COLOURS } from '#core/foundation/services/camera-settings.js'
 
 const EDGE_SCHEMA = defineInteger(16, 960)
 
-/** A camera stops sending this long after the last request, so a lost Lead costs it nothing. */
+/** A camera stops sending this long after the last request, so a lost host costs it nothing. */
 export const PREVIEW_LEASE_MS = 3500
 export const MAX_PREVIEW_BYTES = 60_000
 
@@ -24,7 +25,7 @@ export const PREVIEW_MESSAGE_TYPES = {
   'preview/frame': {
     channel: 'preview',
     senders: ['camera'],
-    schema: defineObject({ capturedAtUs: INSTANT_SCHEMA }),
+    schema: defineObject({ capturedAtUs: INSTANT_SCHEMA }, { colour: defineEnum(COLOURS) }),
     maxPayloadBytes: MAX_PREVIEW_BYTES
   }
 }

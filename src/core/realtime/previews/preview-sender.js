@@ -6,40 +6,33 @@ import { selectHost, selectRole } from '#core/peers/membership/membership-slice.
 import { MAX_PREVIEW_BYTES, PREVIEW_LEASE_MS } from './preview-message-types.js'
 
 /** Returns the function that stops it. */
-export function startPreviewSender ({ store, cameraService, clock, hub, clockSync }) {
-  const stream = createDisposer()
+export function startPreviewSender ({ store, clock, hub, clockSync, createEncoder }) {
+  const encoder = createEncoder(sendFrame)
   const lease = createDisposer()
-  let streamKey = null
+  let hostDeviceId = null
 
-  function sendFrame (deviceId, { jpegBytes, capturedAtUs }) {
-    // The Lead takes missing frames for congestion, and asks for smaller ones.
+  function sendFrame ({ jpegBytes, capturedAtUs, colour }) {
+    // The host takes missing frames for congestion, and asks for smaller ones.
     if (!clockSync.getStatus().isSynced || jpegBytes.length > MAX_PREVIEW_BYTES) return
-    hub.sendMessage(deviceId, 'preview/frame', { capturedAtUs: clockSync.convertToHostUs(capturedAtUs) }, jpegBytes)
+    const body = { capturedAtUs: clockSync.convertToHostUs(capturedAtUs), colour }
+    hub.sendMessage(hostDeviceId, 'preview/frame', body, jpegBytes)
   }
 
-  function stopStream () {
+  function setFormat (format) {
     lease.dispose()
-    stream.dispose()
-    streamKey = null
+    encoder.setFormat(format)
+    if (format) lease.add(clock.scheduleTimeout(() => setFormat(null), PREVIEW_LEASE_MS))
   }
 
   const unsubscribe = hub.onMessage('preview/request', ({ peer: { deviceId }, body: { format } }) => {
     const state = store.getState()
     if (selectRole(state) !== 'camera' || selectHost(state)?.deviceId !== deviceId) return
-    if (!format) return stopStream()
-
-    const requestKey = JSON.stringify([deviceId, format])
-    if (requestKey !== streamKey) {
-      stopStream()
-      streamKey = requestKey
-      stream.add(cameraService.subscribePreviewFrames(format, (frame) => sendFrame(deviceId, frame)))
-    }
-    lease.dispose()
-    lease.add(clock.scheduleTimeout(stopStream, PREVIEW_LEASE_MS))
+    hostDeviceId = deviceId
+    setFormat(format)
   })
 
   return () => {
     unsubscribe()
-    stopStream()
+    setFormat(null)
   }
 }

@@ -2,7 +2,9 @@
 // cannot start a second take after the Cut, and its "cut" or "mark" cannot reach the next take.
 
 import { isTakeRolling } from '#core/shoot/journal/take-state.js'
-import { selectIsLocallyStopped, selectSharedState, selectTakeState } from '#core/shoot/session/session-selectors.js'
+import {
+  selectIsCountingDown, selectIsLocallyStopped, selectSharedState, selectTakeState
+} from '#core/shoot/session/session-selectors.js'
 
 /** A spoken Roll, Cut or photo that is older than this does nothing. */
 export const MAX_COMMAND_AGE_US = 5_000_000
@@ -14,6 +16,12 @@ function canStartAt (state, spokenAtUs) {
   const take = selectTakeState(state)
   if (isTakeRolling(take)) return selectIsLocallyStopped(state) && isWithinTake(take, spokenAtUs)
   return take === null || spokenAtUs >= take.stopUs
+}
+
+function canStopAt (state, spokenAtUs) {
+  const take = selectTakeState(state)
+  if (selectIsCountingDown(state)) return canStartAt(state, spokenAtUs)
+  return isTakeRolling(take) && isWithinTake(take, spokenAtUs)
 }
 
 /** Returns `runCommand({ command, spokenAtLocalUs })`. */
@@ -33,7 +41,7 @@ export function createCommandRunner ({ store, clock, notices, session, groupPhot
 
     const isInTake = isWithinTake(take, spokenAtUs)
     if (command === 'start' && canStartAt(state, spokenAtUs)) runUnlessExpired(session.startTake)
-    if (command === 'stop' && isInTake && isTakeRolling(take)) runUnlessExpired(session.stopTake)
+    if (command === 'stop' && canStopAt(state, spokenAtUs)) runUnlessExpired(session.stopTake)
     if (command === 'photo') {
       // If another device heard it first, this only reports the outcome.
       if (groupPhoto.isHandled(spokenAtUs)) groupPhoto.requestPhoto(spokenAtUs)

@@ -8,19 +8,18 @@ import { selectHost, selectRole } from '#core/peers/membership/membership-slice.
 import {
   isCameraUsable, selectCameraStates, selectHasHostContact, selectShootState
 } from '#core/shoot/session/camera-state.js'
-import {
-  COMMAND_TIMEOUT_MS, SESSION_COMMAND_TYPES, SESSION_MESSAGE_TYPES
-} from '#core/shoot/session/session-message-types.js'
+import { COMMAND_TIMEOUT_MS, SESSION_MESSAGE_TYPES } from '#core/shoot/session/session-message-types.js'
 import { selectCurrentTake, selectRollingTake, selectSharedState } from '#core/shoot/session/session-selectors.js'
 
 const STATUS_TYPE = 'watch/status'
+const COMMAND_TYPES = ['session/start', 'session/stop', 'session/marker']
 const MAX_REQUEST_LENGTH = 1024
 
 const defineRequest = (type, body) => defineObject({ type: defineLiteral(type), body })
 
 const REQUEST_SCHEMA = defineVariant('type', [
   defineRequest(STATUS_TYPE, defineObject({})),
-  ...SESSION_COMMAND_TYPES.map((type) => defineRequest(type, SESSION_MESSAGE_TYPES[type].schema))
+  ...COMMAND_TYPES.map((type) => defineRequest(type, SESSION_MESSAGE_TYPES[type].schema))
 ])
 
 function parseRequest (requestJson) {

@@ -147,7 +147,7 @@ export function createSessionController ({
     /** Applies a valid link command, or passes it to the host with its own deadline. Requires a role. */
     applyCommand: (command) => getActions().applyCommand(command),
 
-    /** Host only. `atLocalUs` is the local time of the touch. Returns true if the angle changed. */
+    /** `atLocalUs` is the local time of the touch. Returns true if the angle changed, or a Remote asked for that. */
     switchAngle: ({ slot, atLocalUs = clock.getMonotonicUs() }) =>
       getActions()?.switchAngle({ slot, atLocalUs }) ?? false,
     undoSwitch: () => getActions()?.undoSwitch() ?? false,

@@ -72,11 +72,17 @@ const SHARED_PROPERTIES = {
   storageFreeMB: defineNullable(COUNT_SCHEMA)
 }
 
-export const SHARED_STATE_SCHEMA =
-  defineObject({ ...SHARED_PROPERTIES, cameras: defineArray(defineObject(CAMERA_PROPERTIES), SLOTS.length) })
+const OPTIONAL_SHARED_PROPERTIES = { countdownEndUs: defineNullable(INSTANT_SCHEMA) }
 
-const PATCH_SCHEMA =
-  defineObject({ cameras: defineArray(defineObject({}, CAMERA_PROPERTIES), SLOTS.length) }, SHARED_PROPERTIES)
+export const SHARED_STATE_SCHEMA = defineObject(
+  { ...SHARED_PROPERTIES, cameras: defineArray(defineObject(CAMERA_PROPERTIES), SLOTS.length) },
+  OPTIONAL_SHARED_PROPERTIES
+)
+
+const PATCH_SCHEMA = defineObject(
+  { cameras: defineArray(defineObject({}, CAMERA_PROPERTIES), SLOTS.length) },
+  { ...SHARED_PROPERTIES, ...OPTIONAL_SHARED_PROPERTIES }
+)
 
 const JOURNAL_VERSION_PROPERTIES = { takeId: UUID_SCHEMA, versionVector: VERSION_VECTOR_SCHEMA }
 const REPORTED_JOURNAL_SCHEMA = defineObject(JOURNAL_VERSION_PROPERTIES, { summaryVector: VERSION_VECTOR_SCHEMA })
@@ -111,7 +117,17 @@ export const SESSION_MESSAGE_TYPES = {
     markerId: UUID_SCHEMA,
     atUs: INSTANT_SCHEMA,
     source: MARKER_SOURCE_SCHEMA
-  })
+  }),
+  'session/cancel-countdown': {
+    ...defineCommand({ countdownEndUs: INSTANT_SCHEMA }),
+    capability: 'countdown'
+  },
+  // A null `takeId` chooses the next take's opening angle.
+  'session/switch': {
+    ...defineCommand({ takeId: defineNullable(UUID_SCHEMA), slot: SLOT_SCHEMA, atUs: INSTANT_SCHEMA }),
+    senders: ['remote'],
+    capability: 'remote-switching'
+  }
 }
 
 export const SESSION_COMMAND_TYPES =

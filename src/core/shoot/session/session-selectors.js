@@ -3,6 +3,7 @@
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { getTierLimits } from '#core/device/entitlement/tier-limits.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
+import { selectHost } from '#core/peers/membership/membership-slice.js'
 import { getOnAirSlot, isTakeRolling, listSwitches } from '#core/shoot/journal/take-state.js'
 
 const EMPTY_LIST = Object.freeze([])
@@ -18,7 +19,15 @@ export const selectInterruption = (state) => state.session.interruption
 export const selectInterruptedTake = (state) => selectInterruption(state)?.take.header ?? null
 export const selectIsRolling = (state) => isTakeRolling(selectTakeState(state))
 
-/** On a camera or Remote: null, or `{ action: 'start' | 'stop' | 'marker', status: 'pending' | 'unconfirmed' }`. */
+/** The session time at which the countdown reaches zero, or null. The take is rolling for its last half second. */
+export function selectCountdownEndUs (state) {
+  const isHostLost = selectHost(state) !== null && selectHost(state).connection !== 'connected'
+  return isHostLost ? null : selectSharedState(state)?.countdownEndUs ?? null
+}
+
+export const selectIsCountingDown = (state) => selectCountdownEndUs(state) !== null && !selectIsRolling(state)
+
+/** On a camera or Remote: null, or `{ action, status: 'pending' | 'unconfirmed' }` for `session/<action>`. */
 export const selectCommandStatus = (state) => state.session.commandStatus
 
 export function selectSessionState (state) {

@@ -4,7 +4,9 @@ import {
   BOOLEAN_SCHEMA, defineEnum, defineNullable, defineObject, SLOT_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
-import { MIN_SHOT_DURATIONS_MS, selectSwitcherSettings, switcherSettingsSlice } from './switcher-settings-slice.js'
+import {
+  COUNTDOWN_DURATIONS_MS, LEAD_VIEWS, MIN_SHOT_DURATIONS_MS, selectSwitcherSettings, switcherSettingsSlice
+} from './switcher-settings-slice.js'
 
 const SETTINGS_FORMAT = {
   version: 1,
@@ -13,7 +15,7 @@ const SETTINGS_FORMAT = {
     isVisible: BOOLEAN_SCHEMA,
     wideSlot: defineNullable(SLOT_SCHEMA),
     minShotMs: defineEnum(MIN_SHOT_DURATIONS_MS)
-  })
+  }, { view: defineEnum(LEAD_VIEWS), countdownMs: defineEnum(COUNTDOWN_DURATIONS_MS) })
 }
 
 export function createSwitcherSettingsController ({ store, recordStore, notices }) {

@@ -16,6 +16,7 @@ import { createSwitcher } from '#core/shoot/switcher/switcher.js'
 
 import { startClockCorrection } from './clock-correction.js'
 import { createHostActions } from './host-actions.js'
+import { createHostCountdown } from './host-countdown.js'
 import { createHostJournal } from './host-journal.js'
 import { createHostState } from './host-state.js'
 import { createHostTake } from './host-take.js'
@@ -84,8 +85,9 @@ export function startHostSession ({
     switcher,
     checkAbsence
   })
+  const countdown = createHostCountdown({ store, clock, notices, time, hostTake, hostState })
   const actions = createHostActions({
-    store, clock, crypto, sessionId: session.id, time, hostTake, hostJournal, hostState, switcher
+    store, clock, crypto, sessionId: session.id, time, hostTake, hostJournal, hostState, switcher, countdown
   })
 
   // A report that names the interruption was sent after it began, and not queued while this phone slept.
@@ -103,7 +105,7 @@ export function startHostSession ({
 
   // Released in reverse order, so the take stops first.
   disposer.add(time.dispose, disposeAbsenceMonitor, hostJournal.dispose, hostState.dispose)
-  disposer.add(checkpointWriter.dispose, hostTake.stopTake)
+  disposer.add(checkpointWriter.dispose, countdown.dispose, hostTake.stopTake)
   disposer.add(startClockCorrection({
     store,
     clock,

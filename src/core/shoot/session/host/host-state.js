@@ -44,6 +44,7 @@ export function createHostState ({ store, clock, hub, getOrientation, getNextTak
   const statusesByDeviceId = new Map()
   const isSolo = session.role === 'camera'
   let chosenSlot = null
+  let countdownEndUs = null
 
   function listCameraMembers () {
     const state = store.getState()
@@ -81,6 +82,7 @@ export function createHostState ({ store, clock, hub, getOrientation, getNextTak
       fps: isSolo ? Math.min(selectCameraSettings(state).fps, MAX_TAKE_FPS) : fps,
       openingSlot: findOpeningSlot(cameras, chosenSlot),
       nextTakeNumber: isSolo ? soloTakeCount + 1 : getNextTakeNumber(),
+      countdownEndUs,
       interruptedTakeId: selectInterruptedTake(state)?.id ?? null,
       storageFreeMB: isSolo ? null : convertBytesToMB(selectDeviceStatus(state).freeBytes.internal),
       cameras
@@ -110,6 +112,12 @@ export function createHostState ({ store, clock, hub, getOrientation, getNextTak
     listCameraMembers,
     refreshState,
     dispose: disposer.dispose,
+
+    setCountdownEndUs (endUs) {
+      if (endUs === countdownEndUs) return
+      countdownEndUs = endUs
+      refreshState()
+    },
 
     /** Returns true if the opening angle changed. */
     chooseOpeningSlot (slot) {

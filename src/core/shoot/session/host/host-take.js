@@ -21,7 +21,7 @@ import { findStartRefusal } from '#core/shoot/session/start-refusal.js'
 
 import { createTakeHeader, listCameraEvents } from './take-events.js'
 
-const START_DELAY_US = 500_000
+export const START_DELAY_US = 500_000
 const IDLE_STATE = { status: 'idle' }
 
 export function createHostTake ({
@@ -48,8 +48,7 @@ export function createHostTake ({
     if (refusal) throw new AppError(refusal.code, `take number ${shared.nextTakeNumber} is refused`, refusal)
   }
 
-  function startTake () {
-    if (state.status === 'rolling') return
+  function prepareTake () {
     runSteps([hostState.refreshState])
     const shared = selectSharedState(store.getState())
     assertCanStart(shared)
@@ -57,6 +56,12 @@ export function createHostTake ({
     declineResume()
     // Session time must not be corrected under a new take.
     runSteps([time.finishRecovery])
+    return shared
+  }
+
+  function startTake () {
+    if (state.status === 'rolling') return
+    const shared = prepareTake()
     const startUs = time.getNowUs() + START_DELAY_US
     const boot = { bootId: clock.getBootId(), originUs: time.convertToLocalUs(startUs) }
     const recordingDeviceIds = selectRecordingDeviceIds(store.getState())
@@ -185,6 +190,8 @@ export function createHostTake ({
   }
 
   return {
+    /** Throws an AppError if a take would be refused. Otherwise ends an interrupted take, and fixes session time. */
+    prepareTake,
     /** Idempotent. Throws an AppError if the take is refused. */
     startTake: () => store.batchUpdates(startTake),
     /** Idempotent. It declines to resume an interrupted take. */

@@ -1,20 +1,21 @@
-// Roll, Cut and Mark on a camera or Remote, as commands to the host. The host refuses a command after its deadline,
+// A member's Roll, Cut, Mark and switches, as commands to the host. The host refuses a command after its deadline,
 // and the sender waits longer than that, so nothing fires once the user has been told "Not confirmed".
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
-import { selectHasHostLeft, selectHost } from '#core/peers/membership/membership-slice.js'
+import { selectHasHostLeft, selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
 import { COMMAND_DEADLINE_MS, COMMAND_TIMEOUT_MS } from '#core/shoot/session/session-message-types.js'
 import {
-  selectCommandStatus, selectCurrentTake, selectInterruption, selectIsLocallyStopped, selectIsRolling,
-  selectRecordedTake
+  selectCommandStatus, selectCountdownEndUs, selectCurrentTake, selectInterruption, selectIsCountingDown,
+  selectIsLocallyStopped, selectIsRolling, selectRecordedTake, selectRollingTake
 } from '#core/shoot/session/session-selectors.js'
 import { sessionSlice } from '#core/shoot/session/session-slice.js'
 
 const isUnconfirmed = (error) => error.code === 'session/command-expired' || /^link\//.test(error.code)
 
 export function createMemberActions ({
-  store, crypto, hub, hostDeviceId, getSessionId, getTime, stopLocalRecording, restartLocalRecording, resumeTake
+  store, crypto, hub, notices, hostDeviceId, getSessionId, getTime, stopLocalRecording, restartLocalRecording,
+  resumeTake
 }) {
   const updateSession = (changes) => store.dispatch(sessionSlice.actions.updateSession(changes))
   const getTakeId = () => selectCurrentTake(store.getState())?.id ?? null
@@ -52,7 +53,6 @@ export function createMemberActions ({
     resumeTake,
     declineResume: () => isInterrupted() && stopLocalRecording(),
     prepareToLeave: stopLocalRecording,
-    switchAngle: () => false,
     undoSwitch: () => false,
     applyCommand: ({ type, body }) => sendCommand(type.replace('session/', ''), body),
 
@@ -65,6 +65,18 @@ export function createMemberActions ({
     async stopTake () {
       if (isInterrupted() || (selectRecordedTake(store.getState()) && !hub.getPeer(hostDeviceId))) stopLocalRecording()
       else if (selectIsRolling(store.getState())) await sendCommand('stop', { takeId: getTakeId() })
+      else if (selectIsCountingDown(store.getState())) {
+        await sendCommand('cancel-countdown', { countdownEndUs: selectCountdownEndUs(store.getState()) })
+      }
+    },
+
+    /** Returns true if the host was asked. The tally changes when it has switched. */
+    switchAngle ({ slot, atLocalUs }) {
+      if (selectRole(store.getState()) !== 'remote' || !getTime()) return false
+      const takeId = selectRollingTake(store.getState())?.id ?? null
+      sendCommand('switch', { takeId, slot, atUs: getTime().convertToSessionUs(atLocalUs) })
+        .catch(notices.startAttempt('session').reportError)
+      return true
     },
 
     addMarker: ({ source, atLocalUs }) => sendCommand('marker', {

@@ -109,6 +109,7 @@ export function startMemberSession ({
     store,
     crypto,
     hub,
+    notices,
     hostDeviceId,
     getTime,
     getSessionId: () => current.sessionId,

@@ -1,0 +1,46 @@
+// Tells the host when previews should yield to the live proxies. Previews go ahead of files on the link, so they never
+// notice that a proxy is falling behind, which would delay the take after Cut.
+
+import { sumValues } from '#core/foundation/common/numbers.js'
+
+// Proxies grow by one fragment a second, so rates are averaged over several intervals.
+const INTERVAL_COUNT = 4
+// A proxy is behind if, for a whole interval, it lacks more than this share of what one interval adds.
+const MAX_BACKLOG_FRACTION = 0.25
+// Below 1, because an interval can hold one fragment more than the average.
+const MIN_CAPACITY_RATIO = 0.85
+
+const createInterval = () => ({ writtenBytes: 0, receivedBytes: 0, filesById: new Map() })
+
+export function createProxyBacklogMonitor () {
+  // Newest first.
+  let intervals = [createInterval()]
+
+  return {
+    addPreviewBytes (byteCount) { intervals[0].receivedBytes += byteCount },
+
+    addFileChunk ({ body: { fileId, offset, sizeBytes }, payload }) {
+      const [interval, previousInterval] = intervals
+      const file = interval.filesById.get(fileId) ??
+        { sizeBytes, ...previousInterval?.filesById.get(fileId), writtenBytes: 0, backlogBytes: Infinity }
+      const writtenBytes = sizeBytes - file.sizeBytes
+      interval.receivedBytes += payload.length
+      interval.writtenBytes += writtenBytes
+      interval.filesById.set(fileId, {
+        sizeBytes,
+        writtenBytes: file.writtenBytes + writtenBytes,
+        backlogBytes: Math.min(file.backlogBytes, sizeBytes - offset - payload.length)
+      })
+    },
+
+    /** Returns true if a growing file is behind, unless the link could not keep up without any preview either. */
+    completeInterval () {
+      const isBehind = [...intervals[0].filesById.values()]
+        .some(({ writtenBytes, backlogBytes }) => writtenBytes > 0 && backlogBytes > MAX_BACKLOG_FRACTION * writtenBytes)
+      const canKeepUp = sumValues(intervals, ({ receivedBytes }) => receivedBytes) >
+        MIN_CAPACITY_RATIO * sumValues(intervals, ({ writtenBytes }) => writtenBytes)
+      intervals = [createInterval(), ...intervals].slice(0, INTERVAL_COUNT)
+      return isBehind && canKeepUp
+    }
+  }
+}
