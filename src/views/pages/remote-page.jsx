@@ -12,6 +12,7 @@ import { LiveScreen } from '#views/components/role-screen/live-screen.jsx'
 import { MarkButton } from '#views/components/role-screen/mark-button.jsx'
 import { TakeButton } from '#views/components/role-screen/take-button.jsx'
 import { StatusLine } from '#views/components/status-line/status-line.jsx'
+import { RemoteSwitcher } from '#views/components/switcher/remote-switcher.jsx'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { useIsTablet } from '#views/hooks/use-is-tablet.js'
 import { SPACING } from '#views/styles/tokens.js'
@@ -24,9 +25,9 @@ export function RemotePage ({ navigation }) {
   return (
     <LiveScreen role='remote'>
       <ConsoleLayout roleText='REMOTE' badge={<HostBadge />} bar={<RemoteControls hasHost={hasHost} />}>
-        <ScrollView contentContainerStyle={styles.list}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.list}>
           {hasHost
-            ? <CameraList rowStyle={styles.cameraRow} />
+            ? <CameraList renderCameras={(cameras) => <RemoteSwitcher cameras={cameras} />} />
             : (
               <StatusMessage icon={Radio} title='Not in a shoot' message={JOIN_MESSAGE}>
                 <Button label='Join a shoot' variant='primary' onPress={() => navigation.navigate('JoinPairing')} />
@@ -57,8 +58,7 @@ function RemoteControls ({ hasHost }) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: SPACING.xs },
-  cameraRow: { flexGrow: 1, maxHeight: 128 },
+  list: { flexGrow: 1 },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl },
   landscapeButtons: { gap: SPACING.sm },
   statusLine: { flex: 3 }

@@ -10,7 +10,7 @@ import { loadHeadlessSkia, readPicture } from '#test/support/headless-skia.js'
 import { startPreviewSource } from '#test/support/preview-source.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
-const SIZE = { width: 64, height: 36 }
+const SIZE = { width: 256, height: 144 }
 const ORANGE = [170, 110, 70]
 const GREY = [128, 128, 128]
 
@@ -23,21 +23,25 @@ async function setUpLogCamera (context) {
   camera.runtime.store.dispatch(cameraSlice.actions.updateCamera({ settings }))
   const source = (onFrame) => host.controllers.previews.subscribeFrames({ deviceId: camera.id, size: 'large', onFrame })
 
-  /** Returns the bitmap that the Lead shows while `device` films `colour`. */
-  async function renderOutput ({ device, kind, colour }) {
-    let result = null
-    const view = { kind, ...SIZE, gap: 0, ...device === camera && { source } }
-    host.controllers.monitoring.subscribeOutput(view, (nextResult) => { result = nextResult })
+  async function deliverFrames (device, colour) {
     for (let frameIndex = 0; frameIndex < 4; frameIndex++) {
       for (const { listener } of device.services.camera.subscribers.MonitorFrames) {
         listener(createMonitorFrame(SIZE, () => colour))
       }
       await rig.time.advanceClock(100)
     }
+  }
+
+  /** Returns the bitmap that the Lead shows while `device` films `colour`. */
+  async function renderOutput ({ device, kind, colour }) {
+    let result = null
+    const view = { kind, ...SIZE, gap: 0, ...device === camera && { source } }
+    host.controllers.monitoring.subscribeOutput(view, (nextResult) => { result = nextResult })
+    await deliverFrames(device, colour)
     return readPicture(result.picture, SIZE)
   }
 
-  return { time: rig.time, host, camera, settings, source, renderOutput }
+  return { time: rig.time, host, camera, settings, source, deliverFrames, renderOutput }
 }
 
 test('an SDR Lead shows a Log camera with the Rec.709 look', async (context) => {
@@ -57,12 +61,12 @@ test('scopes read another camera’s signal as they read the Lead’s own', asyn
 })
 
 test('without monitor frames, a Log camera sends the system’s frames as SDR until they return', async (context) => {
-  const { time, host, camera, source, renderOutput } = await setUpLogCamera(context)
+  const { time, host, camera, source, deliverFrames } = await setUpLogCamera(context)
   const getColour = () => host.controllers.previews.getLiveFrame(camera.id)?.colour
   startPreviewSource(camera.services)
   source(() => {})
   await time.advanceUntil(() => getColour() === 'SDR')
 
-  await renderOutput({ device: camera, kind: 'video', colour: GREY })
+  await deliverFrames(camera, GREY)
   assert.deepEqual([getColour(), [...camera.services.camera.subscribers.PreviewFrames]], ['Log', []])
 })

@@ -1,5 +1,5 @@
 // Feeds frames to a renderer. Every frame is released before the source's callback returns, and rendering takes at most
-// half of the JavaScript thread, which also handles the switcher and the link.
+// a share of the JavaScript thread, which also handles the switcher and the link.
 
 // A frame may be this early. That passes every frame at 30 fps despite jitter, and every second one at 60 fps.
 const FRAME_JITTER_US = 8333
@@ -7,11 +7,11 @@ const PAUSE_AFTER_ERROR_US = 1_000_000
 const FRAME_TIMEOUT_MS = 1500
 
 /**
- * Starts once `loadEngine` has resolved. `getLoopCount` returns how many loops share the thread. `onTimeout` is called
- * once for each gap in the frames. Returns the function that stops the loop.
+ * Starts once `loadEngine` has resolved. `onTimeout` is called once for each gap in the frames.
+ * Returns the function that stops the loop.
  */
 export function startFrameLoop ({
-  clock, loadEngine, subscribeFrames, fps = 30, getLoopCount = () => 1, renderFrame, onTimeout, onError
+  clock, loadEngine, subscribeFrames, fps = 30, getThreadShare = () => 0.5, renderFrame, onTimeout, onError
 }) {
   let dueAtUs = -Infinity
   let isStopped = false
@@ -29,7 +29,7 @@ export function startFrameLoop ({
       if (startUs < dueAtUs) return
       renderFrame(engine, frame)
       const renderUs = clock.getMonotonicUs() - startUs
-      dueAtUs = startUs + Math.max(1e6 / fps - FRAME_JITTER_US, 2 * getLoopCount() * renderUs)
+      dueAtUs = startUs + Math.max(1e6 / fps - FRAME_JITTER_US, renderUs / getThreadShare())
     } catch (error) {
       dueAtUs = startUs + PAUSE_AFTER_ERROR_US
       onError(error)

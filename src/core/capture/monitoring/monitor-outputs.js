@@ -29,7 +29,7 @@ export function createMonitorOutputs ({ store, cameraService, clock, logger, loa
     if (dueOutputs.length === 0) return
 
     renderer.openFrame(sourceFrame, (frame) => dueOutputs.forEach((output) => {
-      const options = { ...settings, colour, tools: { ...settings.tools, ...output.toolOverrides } }
+      const options = { ...settings, colour, tools: output.isThumbnail ? {} : settings.tools }
       if (output.kind === 'scopes') output.dueAtUs = nowUs + MIN_SCOPES_INTERVAL_US
       const images = output.kind === 'scopes'
         ? renderer.renderScopes({ frame, options, scopeNames: selectScopeNames(state) })
@@ -40,7 +40,7 @@ export function createMonitorOutputs ({ store, cameraService, clock, logger, loa
     }))
   }
 
-  function startGroup (source) {
+  function startGroup (source, { isThumbnail }) {
     const outputs = new Set()
 
     function clearOutputs (problemCode) {
@@ -52,7 +52,7 @@ export function createMonitorOutputs ({ store, cameraService, clock, logger, loa
       clock,
       loadEngine,
       subscribeFrames: source,
-      getLoopCount: () => groupsBySource.size,
+      getThreadShare: () => 0.5 / (isThumbnail ? 2 * groupsBySource.size : Math.min(2, groupsBySource.size)),
       renderFrame (engine, frame) {
         renderOutputs(engine, outputs, frame)
         setProblemCode(source, undefined)
@@ -81,12 +81,12 @@ export function createMonitorOutputs ({ store, cameraService, clock, logger, loa
      * @param {{ kind: 'video' | 'scopes', width: number, height: number, gap: number }} view Sizes are in dp.
      * @param {(listener: Function) => () => void} [view.source] Subscribes to `{ jpegBytes, colour }` frames, which
      *   replace those of this device's camera.
-     * @param {Record<string, boolean>} [view.toolOverrides]
+     * @param {boolean} [view.isThumbnail] It gets the LUT but no tool, and is the first to skip frames.
      * @param {(result: { picture: object, PictureView: Function } | null) => void} listener Owns `picture`, an
      *   SkPicture for the component `PictureView`. Null means that there is nothing to show.
      */
     subscribeOutput ({ source = subscribeCameraFrames, ...view }, listener) {
-      if (!groupsBySource.has(source)) startGroup(source)
+      if (!groupsBySource.has(source)) startGroup(source, view)
       const { outputs } = groupsBySource.get(source)
       const output = { ...view, listener, dueAtUs: -Infinity }
       outputs.add(output)

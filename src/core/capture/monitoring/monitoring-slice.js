@@ -7,7 +7,7 @@ import { selectLutById } from '#core/capture/luts/luts-slice.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
 import { SCOPE_FUNCTIONS } from './scopes.js'
 
-export const VIDEO_TOOL_NAMES = ['loupe', 'peaking', 'zebras', 'falseColour']
+const VIDEO_TOOL_NAMES = ['loupe', 'peaking', 'zebras', 'falseColour']
 const SCOPE_NAMES = Object.keys(SCOPE_FUNCTIONS)
 
 export const TOOL_NAMES = [...VIDEO_TOOL_NAMES, ...SCOPE_NAMES, 'grid', 'level']
@@ -45,8 +45,10 @@ export function selectActiveLutId (state, colour = selectMonitoredColour(state))
   return colour === 'SDR' ? NO_LUT_ID : REC_709_LUT_ID
 }
 
-export const selectIsPictureProcessed = (state) =>
-  selectActiveLutId(state) !== NO_LUT_ID || VIDEO_TOOL_NAMES.some((name) => selectMonitoringTools(state)[name])
+export const selectHasLut = (state, colour) => selectActiveLutId(state, colour) !== NO_LUT_ID
+
+export const selectIsPictureProcessed = (state, colour) =>
+  selectHasLut(state, colour) || VIDEO_TOOL_NAMES.some((name) => selectMonitoringTools(state)[name])
 
 export const selectScopeNames =
   createSelector([selectMonitoringTools], (tools) => SCOPE_NAMES.filter((name) => tools[name]))

@@ -4,7 +4,6 @@
 import { createDifferenceHistogram } from './difference-histogram.js'
 
 // Weights of one sample in the moving averages.
-const FAST_WEIGHT = 0.6
 const SLOW_WEIGHT = 0.3
 const REVERBERATION_WEIGHT = 0.15
 // A level that repeats exactly, but only briefly, stands in for one that has not arrived.
@@ -46,7 +45,7 @@ export function createMicrophonePair () {
       const floorDb = first.floorDbfs - second.floorDbfs
       const isRepeated = [first, second].some(({ repeatCount }) => repeatCount > 0 && repeatCount <= MAX_REPEAT_COUNT)
       const factor = isRepeated ? REPEATED_LEVEL_FACTOR : 1
-      fastDb = updateAverage(fastDb, differenceDb, factor * FAST_WEIGHT)
+      fastDb = updateAverage(fastDb, differenceDb, factor)
       slowDb = updateAverage(slowDb, differenceDb, factor * SLOW_WEIGHT)
       if (Math.max(first.stepDb, second.stepDb) < REVERBERATION_STEP_DB) {
         reverberationDb = updateAverage(reverberationDb, differenceDb, REVERBERATION_WEIGHT)

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { selectHost } from '#core/peers/membership/membership-slice.js'
-import { selectIsLocallyStopped, selectIsRolling } from '#core/shoot/session/session-selectors.js'
+import { selectIsCountingDown, selectIsLocallyStopped, selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { Dialog } from '#views/components/common/dialog.jsx'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useDoubleTapGuard } from '#views/hooks/use-double-tap-guard.js'
@@ -14,13 +14,16 @@ export function RecordButton () {
   const { session } = useControllers()
   const { haptics } = useServices()
   const isRecording = useSelector((state) => selectIsRolling(state) && !selectIsLocallyStopped(state))
+  const isCountingDown = useSelector(selectIsCountingDown)
+  const idleLabel = isCountingDown ? 'Cancel the countdown' : 'Record'
   const isMember = useSelector((state) => selectHost(state) !== null)
   const [isConfirming, setIsConfirming] = useState(false)
   if (isConfirming && !isRecording) setIsConfirming(false)
 
   const handlePress = useDoubleTapGuard(() => {
     haptics.triggerFeedback('success')
-    if (!isRecording) session.startTake()
+    if (isCountingDown) session.stopTake()
+    else if (!isRecording) session.startTake()
     else if (isMember) setIsConfirming(true)
     else session.stopTake()
   })
@@ -28,8 +31,8 @@ export function RecordButton () {
   return (
     <>
       <ShutterButton
-        label={isRecording ? 'Stop recording' : 'Record'}
-        shape={isRecording ? 'stop' : 'record'}
+        label={isRecording ? 'Stop recording' : idleLabel}
+        shape={isRecording || isCountingDown ? 'stop' : 'record'}
         onPress={handlePress}
       />
       {isConfirming && (

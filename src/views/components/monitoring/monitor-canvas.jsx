@@ -14,19 +14,20 @@ function disposePictures (pictures) {
 export function MonitorCanvas (props) {
   const isFocused = useIsFocused()
   const isCameraReady = useSelector(selectIsCameraReady)
-  return isFocused && isCameraReady && props.width > 0 && props.height > 0 && <SubscribedCanvas {...props} />
+  const hasFrames = isCameraReady || Boolean(props.source)
+  return isFocused && hasFrames && props.width > 0 && props.height > 0 && <SubscribedCanvas {...props} />
 }
 
-function SubscribedCanvas ({ kind, label, width, height, gap = 0, style }) {
+function SubscribedCanvas ({ kind, source, isThumbnail, label, width, height, gap = 0, style }) {
   const { monitoring } = useControllers()
   const [result, setResult] = useState(null)
   // Oldest first. React may skip a picture, and the view holds its picture until it is given another.
   const picturesRef = useRef([])
 
-  useEffect(() => monitoring.subscribeOutput({ kind, width, height, gap }, (nextResult) => {
+  useEffect(() => monitoring.subscribeOutput({ kind, source, isThumbnail, width, height, gap }, (nextResult) => {
     if (nextResult) picturesRef.current.push(nextResult.picture)
     setResult(nextResult)
-  }), [monitoring, kind, width, height, gap])
+  }), [monitoring, kind, source, isThumbnail, width, height, gap])
   useEffect(() => {
     if (result) disposePictures(picturesRef.current.splice(0, picturesRef.current.indexOf(result.picture)))
   }, [result])

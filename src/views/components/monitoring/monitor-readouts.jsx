@@ -5,6 +5,7 @@ import { selectMonitoringProblem, selectMonitoringTools, selectScopeNames } from
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
+import { usePreviewSource } from '#views/hooks/use-preview-source.js'
 import { createStylesHook } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'
@@ -16,31 +17,32 @@ import { MonitorCanvas } from './monitor-canvas.jsx'
 const SCOPE_WIDTH = 112
 const SCOPE_HEIGHT = 56
 
-/** The scopes and the legend. They shrink to fit the viewfinder, so they never cover a control. */
-export function MonitorReadouts () {
+/** The scopes and the legend, of this camera or that of `deviceId`. They shrink to fit, so they never cover a control. */
+export function MonitorReadouts ({ deviceId }) {
   const styles = useStyles()
   const scopeNames = useSelector(selectScopeNames)
   const hasLegend = useSelector((state) => selectMonitoringTools(state).falseColour)
-  const problem = useSelector(selectMonitoringProblem)
+  const problem = useSelector((state) => deviceId ? null : selectMonitoringProblem(state))
   if (scopeNames.length === 0 && !hasLegend && !problem) return null
 
   return (
     <View style={styles.readouts}>
       {problem && <Badge role='status' label={getCodeText(problem).title} tone='warning' />}
       {hasLegend && !problem && <FalseColourLegend isCompact />}
-      {scopeNames.length > 0 && <Scopes labels={scopeNames.map((name) => TOOL_LABELS[name])} />}
+      {scopeNames.length > 0 && <Scopes deviceId={deviceId} labels={scopeNames.map((name) => TOOL_LABELS[name])} />}
     </View>
   )
 }
 
-function Scopes ({ labels }) {
+function Scopes ({ deviceId, labels }) {
+  const source = usePreviewSource(deviceId)
   const styles = useStyles()
   const [size, handleLayout] = useLayoutSize()
 
   return (
     <View style={[styles.scopes, { width: labels.length * SCOPE_WIDTH }]}>
       <View style={styles.canvas} onLayout={handleLayout}>
-        <MonitorCanvas kind='scopes' label={labels.join(', ')} gap={SPACING.xs} {...size} />
+        <MonitorCanvas kind='scopes' source={source} label={labels.join(', ')} gap={SPACING.xs} {...size} />
       </View>
       <View aria-hidden style={styles.labels}>
         {labels.map((label) => (

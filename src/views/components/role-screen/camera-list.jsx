@@ -14,8 +14,10 @@ import { createStylesHook } from '#views/styles/theme.js'
 import { getCardStyle, SPACING } from '#views/styles/tokens.js'
 import { formatCameraStatus } from './camera-status-text.js'
 
+const renderRows = (cameras) => cameras.map((camera) => <CameraRow key={camera.slot} camera={camera} />)
+
 /** The host's cameras. Without the host their status is unknown, so none is shown. */
-export function CameraList ({ rowStyle }) {
+export function CameraList ({ renderCameras = renderRows }) {
   const cameras = useSelector(selectCameraStates)
   const isHostConnected = useSelector(selectHasHostContact)
   const hasHostLeft = useSelector(selectHasHostLeft)
@@ -28,7 +30,7 @@ export function CameraList ({ rowStyle }) {
   }
   if (cameras.length === 0) return <StatusMessage title='No cameras yet' message='Add a camera on the host.' />
 
-  return cameras.map((camera) => <CameraRow key={camera.slot} camera={camera} style={rowStyle} />)
+  return renderCameras(cameras)
 }
 
 export function LocalCameraRow () {
@@ -36,13 +38,13 @@ export function LocalCameraRow () {
   return camera && <CameraRow camera={camera} />
 }
 
-function CameraRow ({ camera, style }) {
+function CameraRow ({ camera }) {
   const styles = useStyles()
   const isSelected = useSelector((state) =>
     selectIsRolling(state) && selectHasHostContact(state) && selectOnAirSlot(state) === camera.slot)
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <View style={styles.header}>
         <SlotChip slot={camera.slot} />
         <AppText variant='heading' numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.name}>

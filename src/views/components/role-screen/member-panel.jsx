@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
-import { selectHost } from '#core/peers/membership/membership-slice.js'
+import { selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
@@ -15,6 +15,7 @@ import { VoiceToggle } from '#views/components/voice/voice-toggle.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { ROLE_LABELS } from '#views/texts/device-labels.js'
 import { CONNECTION_TEXTS } from './camera-status-text.js'
+import { CountdownSetting } from './countdown.jsx'
 import { LeaveDialog } from './leave-dialog.jsx'
 import { selectLeaveWarning } from './leave-warning.js'
 
@@ -25,6 +26,7 @@ export function MemberPanel ({ onClose }) {
   const navigation = useNavigation()
   const { membership } = useControllers()
   const host = useSelector(selectHost)
+  const isCamera = useSelector(selectRole) === 'camera'
   const isRecording = useSelector(selectIsRecording)
   const warning = useSelector(selectLeaveWarning)
   const [isConfirming, setIsConfirming] = useState(false)
@@ -53,6 +55,7 @@ export function MemberPanel ({ onClose }) {
           ? <Button label='Leave the shoot' disabled={isRecording} onPress={handleLeave} />
           : <Button label='Find a shoot' variant='primary' disabled={isRecording} onPress={handleJoin} />}
       </ButtonRow>
+      {isCamera && !host && <CountdownSetting />}
       <VoiceToggle />
       {isConfirming && <LeaveDialog warning={warning} onConfirm={leaveHost} onCancel={() => setIsConfirming(false)} />}
     </Panel>

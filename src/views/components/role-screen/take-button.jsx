@@ -2,7 +2,7 @@ import Circle from 'lucide-react-native/icons/circle'
 import Square from 'lucide-react-native/icons/square'
 import { useSelector } from 'react-redux'
 
-import { selectCommandStatus, selectIsRolling } from '#core/shoot/session/session-selectors.js'
+import { selectCommandStatus, selectIsCountingDown, selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useDoubleTapGuard } from '#views/hooks/use-double-tap-guard.js'
@@ -10,24 +10,33 @@ import { useDoubleTapGuard } from '#views/hooks/use-double-tap-guard.js'
 const StartIcon = ({ color }) => <Circle size={12} color={color} fill={color} />
 const StopIcon = ({ color }) => <Square size={12} color={color} fill={color} />
 
-/** Roll, and Cut during a take. */
+const PROPS_BY_PHASE = {
+  idle: { label: 'Roll', icon: StartIcon, variant: 'primary' },
+  countdown: { label: 'Cancel', variant: 'primary' },
+  rolling: { label: 'Cut', icon: StopIcon, variant: 'tally' }
+}
+
+function selectPhase (state) {
+  if (selectIsRolling(state)) return 'rolling'
+  return selectIsCountingDown(state) ? 'countdown' : 'idle'
+}
+
+/** Roll, Cancel during the countdown, and Cut during a take. */
 export function TakeButton (buttonProps) {
   const { session } = useControllers()
   const { haptics } = useServices()
-  const isRolling = useSelector(selectIsRolling)
+  const phase = useSelector(selectPhase)
   const commandStatus = useSelector(selectCommandStatus)
   const handlePress = useDoubleTapGuard(() => {
     haptics.triggerFeedback('success')
-    if (isRolling) session.stopTake()
-    else session.startTake()
+    if (phase === 'idle') session.startTake()
+    else session.stopTake()
   })
 
   return (
     <Button
-      label={isRolling ? 'Cut' : 'Roll'}
-      icon={isRolling ? StopIcon : StartIcon}
-      variant={isRolling ? 'tally' : 'primary'}
-      isBusy={commandStatus?.status === 'pending' && commandStatus.action !== 'marker'}
+      {...PROPS_BY_PHASE[phase]}
+      isBusy={commandStatus?.status === 'pending' && !['marker', 'switch'].includes(commandStatus.action)}
       isCompact
       onPress={handlePress}
       {...buttonProps}

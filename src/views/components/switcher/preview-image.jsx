@@ -1,60 +1,90 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useState } from 'react'
+import { memo, useLayoutEffect, useState } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { selectHasLut, selectIsPictureProcessed } from '#core/capture/monitoring/monitoring-slice.js'
 import { isOverheated } from '#core/device/device-status/device-status-slice.js'
 import { selectCameras } from '#core/shoot/session/session-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
+import { MonitorCanvas } from '#views/components/monitoring/monitor-canvas.jsx'
 import { useIsCapabilityMissing } from '#views/hooks/use-is-capability-missing.js'
+import { useLayoutSize } from '#views/hooks/use-layout-size.js'
+import { usePreviewSource } from '#views/hooks/use-preview-source.js'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { createStylesHook } from '#views/styles/theme.js'
+
+import { fitSize, getAspectRatio } from './video-geometry.js'
 
 // Each frame is drawn over its predecessors, which cover the time that it takes to decode.
 const RETAINED_FRAME_COUNT = 2
 
-/** One camera's live picture, fitted. A frame renders this component only. */
-export function PreviewImage ({ camera, isEnlarged }) {
+/** One camera's live picture, fitted, with the look of its colour. A frame renders this component only. */
+export function PreviewImage ({ camera, isEnlarged, size = isEnlarged ? 'large' : 'small' }) {
   const { previews } = useControllers()
   const { crypto } = useServices()
   const isFocused = useIsFocused()
   const [frames, setFrames] = useState([])
   const [isLive, setIsLive] = useState(false)
+  const [colour, setColour] = useState('SDR')
   const { deviceId } = camera
+  const isProcessed = useSelector((state) =>
+    size === 'large' ? selectIsPictureProcessed(state, colour) : colour !== 'SDR' && selectHasLut(state, colour))
 
-  useEffect(() => {
+  // Before the first paint, so that a cut shows the tile's frame at once.
+  useLayoutEffect(() => {
     if (!isFocused) return
 
-    function handleFrame ({ jpegBytes }) {
-      const source = { uri: `data:image/jpeg;base64,${crypto.encodeBase64(jpegBytes)}` }
+    function handleFrame (frame) {
+      setColour(frame.colour)
+      const source = { uri: `data:image/jpeg;base64,${crypto.encodeBase64(frame.jpegBytes)}` }
       setFrames((previous) =>
         [...previous.slice(-RETAINED_FRAME_COUNT), { key: (previous.at(-1)?.key ?? 0) + 1, source }])
     }
 
-    return previews.subscribeFrames({ deviceId, isEnlarged, onFrame: handleFrame, onLiveChange: setIsLive })
-  }, [crypto, deviceId, isEnlarged, isFocused, previews])
+    return previews.subscribeFrames({ deviceId, size, onFrame: handleFrame, onLiveChange: setIsLive })
+  }, [crypto, deviceId, isFocused, previews, size])
 
   return (
     <View style={StyleSheet.absoluteFill}>
       {frames.map(({ key, source }) => (
         <Image key={key} source={source} resizeMode='contain' fadeDuration={0} style={StyleSheet.absoluteFill} />
       ))}
-      {(!isLive || camera.state === 'stopped') && <StaleOverlay camera={camera} isEnlarged={isEnlarged} />}
+      {isProcessed && <ProcessedVideo camera={camera} isThumbnail={size !== 'large'} />}
+      {(!isLive || camera.state === 'stopped') && <StaleOverlay camera={camera} size={size} />}
     </View>
   )
 }
 
-function StaleOverlay ({ camera, isEnlarged }) {
+const ProcessedVideo = memo(function ProcessedVideo ({ camera, isThumbnail }) {
+  const styles = useStyles()
+  const source = usePreviewSource(camera.deviceId)
+  const [bounds, handleLayout] = useLayoutSize()
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.centred]} onLayout={handleLayout}>
+      <MonitorCanvas
+        kind='video'
+        label={`Monitored picture of camera ${camera.slot}`}
+        source={source}
+        isThumbnail={isThumbnail}
+        {...fitSize(bounds, getAspectRatio(camera))}
+      />
+    </View>
+  )
+})
+
+export function StaleOverlay ({ camera, size }) {
   const styles = useStyles()
   const isLeadOverheated =
     useSelector((state) => selectCameras(state).some((other) => other.isLocal && isOverheated(other)))
   const staleText = isLeadOverheated || isOverheated(camera) ? 'Too hot' : 'Not live'
   const connectedText = useIsCapabilityMissing(camera, 'previews') ? 'Needs update' : staleText
-  const stateTexts = { stopped: isEnlarged ? 'NOT RECORDING' : 'NOT REC', unknown: 'Reconnecting' }
+  const stateTexts = { stopped: size === 'small' ? 'NOT REC' : 'NOT RECORDING', unknown: 'Reconnecting' }
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <AppText variant='caption' color='warning' maxFontSizeMultiplier={1}>
+    <View style={[StyleSheet.absoluteFill, styles.centred, styles.overlay]}>
+      <AppText variant='caption' color='warning' maxFontSizeMultiplier={1} style={styles.text}>
         {camera.reason === 'left' ? 'Left' : stateTexts[camera.state] ?? connectedText}
       </AppText>
     </View>
@@ -62,5 +92,7 @@ function StaleOverlay ({ camera, isEnlarged }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  overlay: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceOverlay }
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  text: { textAlign: 'center' },
+  overlay: { backgroundColor: colors.surfaceOverlay }
 }))

@@ -12,9 +12,8 @@ import { LevelMeter } from '#views/components/role-screen/level-meter.jsx'
 import { useCameraName } from '#views/hooks/use-camera-name.js'
 import { useIsCapabilityMissing } from '#views/hooks/use-is-capability-missing.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
-import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useSlotCamera } from '#views/hooks/use-slot-camera.js'
-import { useTouchDown } from '#views/hooks/use-touch-down.js'
+import { useSwitchProps } from '#views/hooks/use-switch-props.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, getCardStyle, SPACING } from '#views/styles/tokens.js'
 
@@ -36,8 +35,6 @@ export function SwitcherButton ({ slot, style }) {
   const styles = useStyles()
   const colors = useColors()
   const navigation = useNavigation()
-  const { session } = useControllers()
-  const { haptics } = useServices()
   const camera = useSlotCamera(slot)
   const lacksLevels = useIsCapabilityMissing(camera, 'audio-levels')
   const isSelected = useSelector((state) => selectOnAirSlot(state) === slot)
@@ -49,9 +46,7 @@ export function SwitcherButton ({ slot, style }) {
 
   const isConnected = Boolean(camera) && camera.state !== 'unknown'
   const hasFault = isConnected && !isCameraUsable(camera)
-  const touchDownProps = useTouchDown(isConnected, (atLocalUs) => {
-    if (session.switchAngle({ slot, atLocalUs })) haptics.triggerFeedback('impact')
-  })
+  const touchDownProps = useSwitchProps(camera)
   const pairingProps = { [isRolling ? 'onLongPress' : 'onPress']: () => navigation.navigate('HostPairing', { slot }) }
   const [emptyText, emptyLabel] = isRolling ? ['+ Hold', 'hold to add a camera'] : ['+ Add', 'add a camera']
 

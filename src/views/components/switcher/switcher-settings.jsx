@@ -6,6 +6,7 @@ import { MIN_SHOT_DURATIONS_MS, selectSwitcherSettings } from '#core/shoot/switc
 import { AppText } from '#views/components/common/app-text.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
 import { CapabilityAlerts } from '#views/components/link/capability-alerts.jsx'
+import { CountdownSetting } from '#views/components/role-screen/countdown.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 const SIDE_TEXTS = { left: 'Left', right: 'Right' }
@@ -19,6 +20,7 @@ export function SwitcherSettings () {
 
   return (
     <>
+      <CountdownSetting />
       {isLead && (
         <OptionSection
           title='Switcher side'
