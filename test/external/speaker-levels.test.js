@@ -1,4 +1,4 @@
-// Real speech in modelled rooms. The detector's constants were not chosen on these files.
+// Real speech in modelled rooms.
 
 import assert from 'node:assert/strict'
 import { readFileSync } from 'node:fs'

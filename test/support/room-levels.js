@@ -29,7 +29,8 @@ export function generateRoomLevels ({ seed, placement, speakerCount, durationMs 
     pathsDb: indexes.map((index) => getSpeakerIndex(index) === microphoneIndex
       ? random.getNumber(...CONTRAST_RANGES_DB[placement])
       : random.getNumber(-0.3, 0.3)),
-    movementDb: 0
+    movementDb: 0,
+    interferenceDb: 0
   }))
   let reverberantPower = 0
 
@@ -42,9 +43,10 @@ export function generateRoomLevels ({ seed, placement, speakerCount, durationMs 
       microphone.movementDb = 0.99 * microphone.movementDb + drawNormal(0.07)
       const directPower =
         sumValues(indexes, (index) => powers[index] * (convertToPower(pathsDb[index]) - REVERBERANT_FRACTION))
-      // Interference between reflections differs at each microphone, and with each sound.
-      const speechPower =
-        (directPower * convertToPower(microphone.movementDb) + reverberantPower) * convertToPower(drawNormal(1.5))
+      // Interference between reflections differs at each microphone, and with each syllable.
+      microphone.interferenceDb = 0.55 * microphone.interferenceDb + drawNormal(1)
+      const speechPower = (directPower * convertToPower(microphone.movementDb) + reverberantPower) *
+        convertToPower(microphone.interferenceDb)
       return Math.min(0, gainDb + 10 * Math.log10(speechPower + noisePower * convertToPower(drawNormal(1))))
     })
     return { speakerIndexes: speakerIndexes.map(getSpeakerIndex), levelsDbfs }

@@ -41,12 +41,12 @@ async function setUpLogCamera (context) {
     return readPicture(result.picture, SIZE)
   }
 
-  return { time: rig.time, host, camera, settings, source, deliverFrames, renderOutput }
+  return { time: rig.time, host, camera, source, deliverFrames, renderOutput }
 }
 
 test('an SDR Lead shows a Log camera with the Rec.709 look', async (context) => {
-  const { camera, settings, renderOutput } = await setUpLogCamera(context)
-  const colour = createColorGrade(settings).gradePixels(Uint8ClampedArray.from(ORANGE))
+  const { camera, renderOutput } = await setUpLogCamera(context)
+  const colour = createColorGrade({ colour: 'Log' }).gradePixels(Uint8ClampedArray.from(ORANGE))
 
   assertColour(getPixel(await renderOutput({ device: camera, kind: 'video', colour }), 32, 18), ORANGE, 14)
 })

@@ -5,10 +5,10 @@ import { clampValue } from '#core/foundation/common/numbers.js'
 
 const BIN_DB = 0.25
 const MAX_DIFFERENCE_DB = 50
-const KERNEL_RADIUS_BINS = 6
+const KERNEL_RADIUS_BINS = 4
 const ZERO_INDEX = MAX_DIFFERENCE_DB / BIN_DB + KERNEL_RADIUS_BINS
 // In samples. A cough makes no peak.
-const MIN_PEAK_HEIGHT = 6
+const MIN_PEAK_HEIGHT = 4
 const MIN_PEAK_FRACTION = 0.12
 const MAX_PEAK_HEIGHT = 100
 const DECAY = 0.9

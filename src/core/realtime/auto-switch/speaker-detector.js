@@ -12,7 +12,8 @@ const SPEAKER_VOTE_COUNT = 7
 const OVERLAP_START_VOTE_COUNT = 6
 const OVERLAP_VOTE_COUNT = 2
 
-const countVotes = (votes, slot) => votes.filter((vote) => vote === slot).length
+const countVotes = (votes, slot) => votes.filter((vote) => vote?.slot === slot).length
+const countOverlapVotes = (votes, slot) => votes.filter((vote) => vote?.audibleSlots.includes(slot)).length
 
 export function createSpeakerDetector () {
   const aligner = createLevelAligner()
@@ -20,18 +21,22 @@ export function createSpeakerDetector () {
   const votes = Array(2 * WINDOW_SAMPLE_COUNT).fill(null)
   let isOverlapping = false
 
-  function findNearestSlot (levels) {
+  function computeVote (levels) {
     if (levels.every(({ dbfs, floorDbfs }) => dbfs - floorDbfs < SPEECH_ABOVE_FLOOR_DB)) return null
     const scoresDb = levels.map(() => 0)
+    const mixedPairs = []
     levels.forEach((first, firstIndex) => levels.forEach((second, secondIndex) => {
       if (first.slot >= second.slot) return
       const pair = pairsBySlots[`${first.slot} ${second.slot}`] ??= createMicrophonePair()
-      const marginDb = pair.compareLevels(first, second)
+      const { marginDb, isMixed } = pair.compareLevels(first, second)
+      if (isMixed) mixedPairs.push([first.slot, second.slot])
       scoresDb[firstIndex] += marginDb
       scoresDb[secondIndex] -= marginDb
     }))
     const bestScoreDb = Math.max(...scoresDb)
-    return bestScoreDb > 0 || levels.length === 1 ? levels[scoresDb.indexOf(bestScoreDb)].slot : null
+    if (bestScoreDb === 0 && levels.length > 1) return null
+    const { slot } = levels[scoresDb.indexOf(bestScoreDb)]
+    return { slot, audibleSlots: [slot, ...mixedPairs.filter((slots) => slots.includes(slot)).flat()] }
   }
 
   return {
@@ -42,15 +47,15 @@ export function createSpeakerDetector () {
     addSample (levels) {
       const { alignedLevels, delaySampleCount } = aligner.alignLevels(levels)
       votes.shift()
-      votes.push(findNearestSlot(alignedLevels))
+      votes.push(computeVote(alignedLevels))
       const slots = levels.map(({ slot }) => slot)
       const windows = [votes.slice(0, WINDOW_SAMPLE_COUNT), votes.slice(WINDOW_SAMPLE_COUNT)]
 
       // A change of speaker splits one window. Only people who speak together split both.
       const overlappingSlots = slots.filter((slot) => isOverlapping
-        ? countVotes(votes, slot) >= OVERLAP_VOTE_COUNT
-        : countVotes(votes, slot) >= OVERLAP_START_VOTE_COUNT &&
-          windows.every((part) => countVotes(part, slot) >= OVERLAP_VOTE_COUNT))
+        ? countOverlapVotes(votes, slot) >= OVERLAP_VOTE_COUNT
+        : countOverlapVotes(votes, slot) >= OVERLAP_START_VOTE_COUNT &&
+          windows.every((part) => countOverlapVotes(part, slot) >= OVERLAP_VOTE_COUNT))
       isOverlapping = overlappingSlots.length > 1
       if (isOverlapping) return { slots: overlappingSlots, onsetSampleCount: votes.length + delaySampleCount }
 
