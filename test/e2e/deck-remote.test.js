@@ -69,6 +69,10 @@ describe('a Deck with two cameras and a Remote', () => {
 
   test('the Remote rolls, marks and cuts; the Deck switches and shows the arrivals', async () => {
     await remote.waitForText(/Ready · 64%/)
+    for (const slot of [2, 1]) {
+      await remote.pressButton(new RegExp(`^Camera ${slot},`))
+      await deck.getButton(new RegExp(`^Camera ${slot},.*opens`)).waitFor()
+    }
     await camera.setControls({ wifi: 'off' })
     await remote.pressButton('Roll')
     await remote.waitForText(/Recording · 64%/)

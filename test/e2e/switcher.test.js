@@ -60,6 +60,22 @@ describe('the live switcher', () => {
     assert.deepEqual([...names].sort(), ['AppText', 'PreviewImage', 'TimecodeText'])
   })
 
+  test('Grid cuts by picture, On air follows the cut, and a countdown shows on both phones until it is cancelled', async () => {
+    for (const name of ['View: Mine', /^Camera 2,/]) await lead.pressButton(name)
+    await lead.screen.getByRole('group', { name: 'Large picture of camera 2' }).waitFor()
+    for (const name of ['View: On air', 'Picture 1, Phone 1', 'View: Grid', 'Shoot setup']) await lead.pressButton(name)
+    await lead.getButton('Camera 1, Phone 1, opens').waitFor()
+
+    const countdownOptions = lead.screen.getByRole('radiogroup', { name: 'Countdown' })
+    await countdownOptions.getByRole('radio', { name: '10 s' }).click()
+    await lead.pressButton('Roll')
+    await Promise.all([lead, camera].map((phone) => phone.waitForText('Rolling in')))
+    await camera.pressButton('Cancel the countdown')
+    await lead.getButton('Roll').waitFor()
+    await countdownOptions.getByRole('radio', { name: 'Off' }).click()
+    await lead.pressButton('Close')
+  })
+
   test('a switch is recorded at the frame of the touch-down while JavaScript is busy, and is red in the next paint', async () => {
     await lead.pressButton('Roll')
     await getTally(lead).waitFor()

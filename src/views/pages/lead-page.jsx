@@ -2,7 +2,6 @@ import Grid2x2 from 'lucide-react-native/icons/grid-2x2'
 import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
-import { SLOTS } from '#core/foundation/common/slots.js'
 import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { selectSwitcherSettings } from '#core/shoot/switcher/switcher-settings-slice.js'
 import { AdjustButton } from '#views/components/camera-control/adjust-button.jsx'
@@ -14,18 +13,18 @@ import { Button } from '#views/components/common/button.jsx'
 import { LocalLevelMeter } from '#views/components/role-screen/level-meter.jsx'
 import { LiveScreen } from '#views/components/role-screen/live-screen.jsx'
 import { ShootToolbar } from '#views/components/role-screen/shoot-toolbar.jsx'
-import { PreviewTile } from '#views/components/switcher/preview-tile.jsx'
+import { PreviewRow } from '#views/components/switcher/preview-row.jsx'
 import { SegmentStrip } from '#views/components/switcher/segment-strip.jsx'
 import { SwitcherControls } from '#views/components/switcher/switcher-controls.jsx'
 import { SwitcherRail } from '#views/components/switcher/switcher-rail.jsx'
+import { useLeadView, ViewButton } from '#views/components/switcher/view-button.jsx'
 import { ArrivalStrip } from '#views/components/transfers/arrival-strip.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
-
-const PREVIEW_SLOTS = SLOTS.slice(1)
 
 export function LeadPage () {
   const { switcherSettings } = useControllers()
   const { side, isVisible } = useSelector(selectSwitcherSettings)
+  const view = useLeadView()
   const [isPhotoMode, setIsPhotoMode] = useState(false)
   const modeProps = { isPhotoMode, onPhotoModeChange: setIsPhotoMode }
 
@@ -38,18 +37,19 @@ export function LeadPage () {
     <LiveScreen role='lead' frame={<TallyFrame />}>
       <ViewfinderLayout
         side={side}
+        view={view}
         isPhotoMode={isPhotoMode}
         tallySize='medium'
-        stageButton={isVisible && <AdjustButton isIconOnly />}
+        stageButton={isVisible && <AdjustButton isIconOnly isForOnAirCamera={view === 'onAir'} />}
         toolbar={
           <>
             <ShootToolbar />
             <Button label='Switcher' icon={Grid2x2} isIconOnly isSelected={isVisible} onPress={handleSwitcherToggle} />
-            {!isVisible && <CameraToolbar />}
+            {isVisible ? <ViewButton /> : <CameraToolbar />}
           </>
         }
         badges={<CameraBadges isPhotoMode={isPhotoMode} isCompact={isVisible} />}
-        previews={isVisible && PREVIEW_SLOTS.map((slot) => <PreviewTile key={slot} slot={slot} />)}
+        previews={isVisible && view !== 'grid' && <PreviewRow hasLocalTile={view === 'onAir'} />}
         switcher={isVisible && <SwitcherRail />}
         shutter={<ShutterColumn {...modeProps} />}
         strip={isVisible ? <TakeStrip /> : <LocalLevelMeter />}

@@ -7,13 +7,13 @@ import { Button } from '#views/components/common/button.jsx'
 
 import { useAdjuster } from './adjuster-provider.jsx'
 
-const selectDefaultDeviceId = (state) =>
-  (selectLocalCameraState(state) ?? selectCameraStates(state).find(({ slot }) => slot === selectOnAirSlot(state)))?.deviceId
+const selectOnAirCamera = (state) => selectCameraStates(state).find(({ slot }) => slot === selectOnAirSlot(state))
 
-/** Opens and closes the control strip: of this device's camera or, on a Deck, of the one on air. */
-export function AdjustButton ({ isIconOnly, ...buttonProps }) {
+/** Opens and closes the control strip: of this device's camera or, on a Deck or if `isForOnAirCamera`, of the one on air. */
+export function AdjustButton ({ isIconOnly, isForOnAirCamera, ...buttonProps }) {
   const { camera, openCamera, closeCamera } = useAdjuster()
-  const deviceId = useSelector(selectDefaultDeviceId)
+  const deviceId = useSelector((state) =>
+    ((!isForOnAirCamera && selectLocalCameraState(state)) || selectOnAirCamera(state))?.deviceId)
 
   return (
     <Button

@@ -11,8 +11,8 @@ import { useColors } from '#views/styles/theme.js'
 
 import { PhotoFrame } from './photo-frame.jsx'
 
-/** This device's own picture. */
-export function CameraVideo ({ isPhotoMode }) {
+/** This device's own picture. While `isCovered` by another camera's, its tools do not run. */
+export function CameraVideo ({ isPhotoMode, isCovered }) {
   const colors = useColors()
   const { camera: { Preview } } = useServices()
   const status = useSelector((state) => selectCamera(state).status)
@@ -21,8 +21,7 @@ export function CameraVideo ({ isPhotoMode }) {
   return (
     <PhotoFrame aspect={isPhotoMode && status === 'ready' ? photoAspect : null}>
       <Preview style={StyleSheet.absoluteFill} />
-      {status === 'ready' && <VideoTools />}
-      {status === 'ready' && <LocalGestures />}
+      {status === 'ready' && !isCovered && <><VideoTools /><LocalGestures /></>}
       <HeldOrientationSensor />
       {status === 'opening' && (
         <ActivityIndicator aria-label='Starting the camera' color={colors.text} style={StyleSheet.absoluteFill} />

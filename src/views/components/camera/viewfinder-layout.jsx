@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native'
 import { useAdjuster } from '#views/components/camera-control/adjuster-provider.jsx'
 import { useOpenPanel } from '#views/components/panel/panel-provider.jsx'
 import { StatusPanel } from '#views/components/status-line/status-panel.jsx'
+import { useDimming } from '#views/hooks/use-dimming.js'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { useIsPortraitPhone, useIsTablet } from '#views/hooks/use-is-tablet.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
-import { PANEL_WIDTH, SIDE_PANEL_STYLE, SPACING, STRIP_STYLE } from '#views/styles/tokens.js'
+import { DISABLED_OPACITY, PANEL_WIDTH, SIDE_PANEL_STYLE, SPACING, STRIP_STYLE } from '#views/styles/tokens.js'
 
 import { ViewfinderStage } from './viewfinder-stage.jsx'
 
@@ -16,7 +17,7 @@ import { ViewfinderStage } from './viewfinder-stage.jsx'
  * One tree serves both orientations, so a rotation remounts neither the preview nor the panel.
  */
 export function ViewfinderLayout ({
-  side = 'right', toolbar, badges, previews, switcher, shutter, strip, bar, ...stageProps
+  side = 'right', view = 'mine', toolbar, badges, previews, switcher, shutter, strip, bar, ...stageProps
 }) {
   const isLandscape = useIsLandscape()
   const isTablet = useIsTablet()
@@ -24,33 +25,39 @@ export function ViewfinderLayout ({
   const panel = useOpenPanel({ isPhotoMode: stageProps.isPhotoMode })
   const [headerSize, handleHeaderLayout] = useLayoutSize()
   const isAdjusting = Boolean(useAdjuster().camera)
+  const [isDimmed, wakeProps] = useDimming()
+  const dimStyle = isDimmed && styles.dimmed
   const hasDock = isTablet && Boolean(switcher)
   const isStageCompact = Boolean(panel) && !isTablet
   const isLandscapePhone = isLandscape && !isTablet
   const rowStyle = side === 'left' ? styles.mirroredRow : styles.row
+  // The badges describe this device's camera, and give way to the others' pictures where height is scarce.
+  const hasBadges = !isLandscapePhone || view === 'mine'
   const previewRow = previews && !isStageCompact && !isAdjusting && (
-    <View style={[styles.previews, isLandscapePhone && styles.headerPreviews]}>{previews}</View>
+    <View style={[styles.row, isLandscapePhone && (hasBadges ? styles.headerPreviews : styles.fill)]}>{previews}</View>
   )
 
   return (
-    <View style={[styles.area, rowStyle]}>
+    <View style={[styles.area, rowStyle]} {...wakeProps}>
       <View style={styles.fill}>
         <View style={[styles.area, rowStyle]}>
-          {isLandscape && <View style={styles.group}>{toolbar}</View>}
+          {isLandscape && <View style={[isTablet ? styles.group : styles.denseGroup, dimStyle]}>{toolbar}</View>}
           <View style={styles.area}>
-            {!(isLandscape && (isStageCompact || isAdjusting)) && (
-              <View style={styles.header} onLayout={handleHeaderLayout}>
+            {!(isLandscape && (isStageCompact || isAdjusting)) && (hasBadges || previewRow) && (
+              <View style={[styles.header, dimStyle]} onLayout={handleHeaderLayout}>
                 {!isLandscape && <View style={[styles.group, styles.row]}>{toolbar}</View>}
                 {isLandscapePhone && previewRow}
-                <View style={[styles.badges, !previews && styles.fullBadges]}>{badges}</View>
+                {hasBadges && <View style={[styles.badges, !switcher && styles.fullBadges]}>{badges}</View>}
               </View>
             )}
             {!isLandscapePhone && previewRow}
             <View style={[styles.area, rowStyle]}>
               <View style={[styles.area, !isPortraitPhone && (side === 'left' ? styles.row : styles.mirroredRow)]}>
                 <ViewfinderStage
+                  view={view}
+                  isDimmed={isDimmed}
                   isCompact={isStageCompact}
-                  topOverflow={previews || panel || isAdjusting ? 0 : headerSize.height + SPACING.sm}
+                  topOverflow={switcher || panel || isAdjusting ? 0 : headerSize.height + SPACING.sm}
                   {...stageProps}
                 />
                 {panel && !hasDock && (
@@ -61,11 +68,13 @@ export function ViewfinderLayout ({
             </View>
           </View>
         </View>
-        <View style={STRIP_STYLE}>{strip}</View>
-        {bar}
+        <View style={dimStyle}>
+          <View style={STRIP_STYLE}>{strip}</View>
+          {bar}
+        </View>
       </View>
       {!isPortraitPhone && (
-        <View style={[styles.group, styles.sideColumn, hasDock && styles.dock]}>
+        <View style={[styles.group, styles.sideColumn, hasDock && styles.dock, dimStyle]}>
           {hasDock && (panel ?? <StatusPanel />)}
           {switcher || shutter}
         </View>
@@ -78,6 +87,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   area: { flex: 1, gap: SPACING.sm },
   group: { gap: SPACING.sm },
+  denseGroup: { gap: SPACING.xs },
+  dimmed: { opacity: DISABLED_OPACITY },
   row: { flexDirection: 'row' },
   mirroredRow: { flexDirection: 'row-reverse' },
   header: {
@@ -98,7 +109,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none'
   },
   fullBadges: { minWidth: 184 },
-  previews: { flexDirection: 'row', gap: SPACING.sm },
   headerPreviews: { width: '58%', minWidth: 280 },
   lowerPanel: { flex: 1.6 },
   lowerSwitcher: { justifyContent: 'flex-end' },

@@ -8,6 +8,7 @@ import { PanelProvider } from '#views/components/panel/panel-provider.jsx'
 import { LastTakeProvider } from '#views/components/transfers/last-take-provider.jsx'
 import { SPACING } from '#views/styles/tokens.js'
 
+import { Countdown } from './countdown.jsx'
 import { RoleGuard } from './role-guard.jsx'
 
 const MIN_EDGE_PADDING = TALLY_FRAME_WIDTH + SPACING.xs
@@ -26,6 +27,7 @@ export function LiveScreen ({ role, frame, children }) {
           <AdjusterProvider>
             <View style={{ flex: 1, paddingTop, paddingRight, paddingBottom, paddingLeft }}>{children}</View>
             {frame}
+            <Countdown />
           </AdjusterProvider>
         </LastTakeProvider>
       </PanelProvider>

@@ -8,7 +8,7 @@ import { useSwitchProps } from '#views/hooks/use-switch-props.js'
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH, PRESSED_OPACITY } from '#views/styles/tokens.js'
 
-import { PreviewImage, StaleOverlay } from './preview-image.jsx'
+import { StageVideo } from './preview-image.jsx'
 import { useTallyText, VideoFrame } from './video-frame.jsx'
 
 /** Every camera, in `cells`. A picture switches as the touch lands. This device's own picture must be behind its cell. */
@@ -43,9 +43,7 @@ function CameraCell ({ camera, cell }) {
       style={({ pressed }) => [styles.cell, cell, pressed && styles.pressed]}
       {...useSwitchProps(camera)}
     >
-      {camera.isLocal
-        ? camera.state === 'stopped' && <StaleOverlay camera={camera} size='medium' />
-        : <PreviewImage key={camera.deviceId} camera={camera} size='medium' />}
+      <StageVideo key={camera.deviceId} camera={camera} size='medium' />
       <VideoFrame camera={camera} width={cell.width} />
     </AppPressable>
   )

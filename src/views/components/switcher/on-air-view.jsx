@@ -5,30 +5,30 @@ import { useSlotCamera } from '#views/hooks/use-slot-camera.js'
 import { createStylesHook } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
 
-import { PreviewImage } from './preview-image.jsx'
+import { StageVideo } from './preview-image.jsx'
 import { VideoFrame } from './video-frame.jsx'
 import { fitSize, getAspectRatio } from './video-geometry.js'
 
-/** Covers a stage of size `bounds` with the picture of the camera in `slot`. */
+/** The camera in `slot` on a stage of size `bounds`. This device's own picture must be behind it. */
 export function OnAirView ({ slot, bounds }) {
   const styles = useStyles()
   const camera = useSlotCamera(slot)
   const videoSize = fitSize(bounds, getAspectRatio(camera))
 
-  return (
-    <View role='group' aria-label={`Large picture of camera ${slot}`} style={[StyleSheet.absoluteFill, styles.stage]}>
-      {camera && (
-        <View key={camera.deviceId} style={videoSize}>
-          <PreviewImage camera={camera} isEnlarged />
-          <View style={styles.readouts}><MonitorReadouts deviceId={camera.deviceId} /></View>
-          <VideoFrame camera={camera} width={videoSize.width} />
-        </View>
-      )}
+  return camera && (
+    <View style={[StyleSheet.absoluteFill, styles.stage, camera.isLocal ? styles.transparent : styles.letterbox]}>
+      <View key={camera.deviceId} role='group' aria-label={`Large picture of camera ${slot}`} style={videoSize}>
+        <StageVideo camera={camera} size='large' />
+        <View style={styles.readouts}><MonitorReadouts deviceId={camera.isLocal ? undefined : camera.deviceId} /></View>
+        <VideoFrame camera={camera} width={videoSize.width} />
+      </View>
     </View>
   )
 }
 
 const useStyles = createStylesHook((colors) => ({
-  stage: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.letterbox },
-  readouts: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', padding: SPACING.xs }
+  stage: { alignItems: 'center', justifyContent: 'center' },
+  transparent: { pointerEvents: 'none' },
+  letterbox: { backgroundColor: colors.letterbox },
+  readouts: { flex: 1, flexDirection: 'row', padding: SPACING.xs }
 }))

@@ -56,6 +56,12 @@ export function PreviewImage ({ camera, isEnlarged, size = isEnlarged ? 'large' 
   )
 }
 
+/** A camera on the Lead's stage, where the Lead's own picture shows from behind. */
+export function StageVideo (props) {
+  if (!props.camera.isLocal) return <PreviewImage {...props} />
+  return props.camera.state === 'stopped' && <StaleOverlay {...props} />
+}
+
 const ProcessedVideo = memo(function ProcessedVideo ({ camera, isThumbnail }) {
   const styles = useStyles()
   const source = usePreviewSource(camera.deviceId)
@@ -74,7 +80,7 @@ const ProcessedVideo = memo(function ProcessedVideo ({ camera, isThumbnail }) {
   )
 })
 
-export function StaleOverlay ({ camera, size }) {
+function StaleOverlay ({ camera, size }) {
   const styles = useStyles()
   const isLeadOverheated =
     useSelector((state) => selectCameras(state).some((other) => other.isLocal && isOverheated(other)))

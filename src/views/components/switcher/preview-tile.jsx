@@ -9,25 +9,25 @@ import { AppText } from '#views/components/common/app-text.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { LevelMeter } from '#views/components/role-screen/level-meter.jsx'
 import { useCameraName } from '#views/hooks/use-camera-name.js'
-import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { useSlotCamera } from '#views/hooks/use-slot-camera.js'
 import { createStylesHook } from '#views/styles/theme.js'
-import { BORDER_WIDTH, PRESSED_OPACITY, SPACING } from '#views/styles/tokens.js'
+import { BORDER_WIDTH, MIN_TARGET_SIZE, PRESSED_OPACITY, SPACING } from '#views/styles/tokens.js'
 
 import { PreviewImage } from './preview-image.jsx'
 
 const NAME_WIDTH_FRACTION = 0.85
+const MIN_BATTERY_WIDTH = 56
 const CAPTION_PROPS = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1 }
 
 /** A small preview. A tap opens that camera's controls. */
-export function PreviewTile ({ slot }) {
+export function PreviewTile ({ slot, width, height }) {
   const styles = useStyles()
   const { openCamera } = useAdjuster()
   const camera = useSlotCamera(slot)
   const isSelected = useSelector((state) => selectIsRolling(state) && selectOnAirSlot(state) === slot)
-  const [{ width }, handleLayout] = useLayoutSize()
+  const cellStyle = [styles.cell, { width, height }]
   const name = useCameraName(camera, width * NAME_WIDTH_FRACTION)
-  if (!camera) return <View style={styles.cell} />
+  if (!camera) return <View style={cellStyle} />
 
   const isOnAir = isSelected && isCameraUsable(camera)
   const isConnected = camera.state !== 'unknown'
@@ -36,14 +36,13 @@ export function PreviewTile ({ slot }) {
     <AppPressable
       role='button'
       aria-label={`Preview ${slot}, ${camera.name}${isOnAir ? ', on air' : ''}`}
-      style={({ pressed }) => [styles.cell, styles.tile, pressed && styles.pressed]}
-      onLayout={handleLayout}
+      style={({ pressed }) => [cellStyle, styles.tile, pressed && styles.pressed]}
       onPress={() => openCamera(camera.deviceId)}
     >
       <PreviewImage camera={camera} />
       <SlotChip slot={slot} style={styles.chip} />
       <AppText {...CAPTION_PROPS} style={[styles.caption, styles.name]}>{name}</AppText>
-      {isConnected && camera.batteryPct !== null && (
+      {isConnected && camera.batteryPct !== null && width >= MIN_BATTERY_WIDTH && (
         <AppText {...CAPTION_PROPS} style={[styles.caption, styles.battery]}>{camera.batteryPct}%</AppText>
       )}
       {isConnected && <LevelMeter slot={slot} isVertical style={styles.meter} />}
@@ -53,7 +52,7 @@ export function PreviewTile ({ slot }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  cell: { flex: 1, aspectRatio: 16 / 9 },
+  cell: { minWidth: MIN_TARGET_SIZE, flexShrink: 1 },
   tile: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.letterbox },
   pressed: { opacity: PRESSED_OPACITY },
   border: { borderWidth: BORDER_WIDTH, borderColor: colors.border, pointerEvents: 'none' },

@@ -4,6 +4,7 @@ import Video from 'lucide-react-native/icons/video'
 import { useSelector } from 'react-redux'
 
 import { LEAD_VIEWS, selectSwitcherSettings } from '#core/shoot/switcher/switcher-settings-slice.js'
+import { useAdjuster } from '#views/components/camera-control/adjuster-provider.jsx'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { useIsTablet } from '#views/hooks/use-is-tablet.js'
@@ -25,15 +26,16 @@ export function useLeadView () {
 }
 
 /** Names the Lead's view, and changes it to the next. */
-export function ViewButton ({ onPress }) {
+export function ViewButton () {
   const styles = useStyles()
   const colors = useColors()
   const { switcherSettings } = useControllers()
+  const { closeCamera } = useAdjuster()
   const view = useLeadView()
   const { label, Icon } = VIEWS[view]
 
   function handlePress () {
-    onPress?.()
+    closeCamera()
     switcherSettings.updateSettings({ view: LEAD_VIEWS[(LEAD_VIEWS.indexOf(view) + 1) % LEAD_VIEWS.length] })
   }
 
