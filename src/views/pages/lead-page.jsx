@@ -1,4 +1,4 @@
-import Grid2x2 from 'lucide-react-native/icons/grid-2x2'
+import PanelRight from 'lucide-react-native/icons/panel-right'
 import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
@@ -28,7 +28,7 @@ export function LeadPage () {
   const [isPhotoMode, setIsPhotoMode] = useState(false)
   const modeProps = { isPhotoMode, onPhotoModeChange: setIsPhotoMode }
 
-  function handleSwitcherToggle () {
+  function toggleSwitcher () {
     setIsPhotoMode(false)
     switcherSettings.updateSettings({ isVisible: !isVisible })
   }
@@ -44,7 +44,7 @@ export function LeadPage () {
         toolbar={
           <>
             <ShootToolbar />
-            <Button label='Switcher' icon={Grid2x2} isIconOnly isSelected={isVisible} onPress={handleSwitcherToggle} />
+            <Button label='Switcher' icon={PanelRight} isIconOnly isSelected={isVisible} onPress={toggleSwitcher} />
             {isVisible ? <ViewButton /> : <CameraToolbar />}
           </>
         }

@@ -5,8 +5,8 @@ import { sumValues } from '#core/foundation/common/numbers.js'
 import { CONTRAST_RANGES_DB, deliverLevels, DELIVERY_MODELS, generateRoomLevels } from '#test/support/room-levels.js'
 import { measureSpeakerAccuracy } from '#test/support/speaker-accuracy.js'
 
-// The detector's constants were chosen on seeds 1 to 10.
-const UNTUNED_SEEDS = [101, 102, 103, 104]
+// The detector's constants were chosen on seeds 1 to 24.
+const UNTUNED_SEEDS = Array.from({ length: 10 }, (_, index) => 101 + index)
 
 for (const placement of Object.keys(CONTRAST_RANGES_DB)) {
   for (const speakerCount of [2, 3, 4]) {

@@ -92,7 +92,8 @@ export function createMonitorRenderer ({ Skia, AlphaType, ColorType, FilterMode,
         outputSize: computeOutputSize(frame, maxEdgePx),
         filterMode: FilterMode.Linear
       },
-      (snapshot) => addTemporary(snapshot.makeNonTextureImage()).encodeToBytes(ImageFormat.JPEG, Math.round(100 * quality))
+      (snapshot) => addTemporary(snapshot.makeNonTextureImage())
+        .encodeToBytes(ImageFormat.JPEG, Math.round(100 * quality))
     )),
 
     /** The upright picture with its tools. `lut` has `image`, `size`, `domainMin` and `domainMax`, or is null. */

@@ -56,7 +56,7 @@ export function createMonitoringController ({
     return (engine = { renderer, lutCache, PictureView: skia.SkiaPictureView })
   }
 
-  /** Like the camera's `subscribePreviewFrames`, but in the recording's own `colour`. Frames can follow `onUnavailable`. */
+  /** JPEG previews of this camera in the recording's own `colour`. Frames can follow `onUnavailable`. */
   const subscribeSignalFrames = (format, { onFrame, onUnavailable }) => startFrameLoop({
     clock,
     loadEngine,

@@ -17,7 +17,8 @@ export const PROTOCOL = {
   minVersion: 2,
   maxVersion: 2,
   capabilities: [
-    'previews', 'mixer', 'audio-levels', 'group-photo', 'camera-control', 'copy-reports', 'countdown', 'remote-switching'
+    'previews', 'mixer', 'audio-levels', 'group-photo', 'camera-control', 'copy-reports', 'countdown',
+    'remote-switching'
   ]
 }
 

@@ -23,7 +23,7 @@ export function createLevelBuffer () {
       if (levels.push(level) > MAX_LAG_SAMPLE_COUNT + 1) levels.shift()
     },
 
-    /** Call it every LEVEL_INTERVAL_MS. Returns one level of each camera, and further ones while every camera has more. */
+    /** Call it every LEVEL_INTERVAL_MS. Returns one level of each camera, and more while every camera has more. */
     readSamples () {
       const samples = [readSample()]
       while (samples[0].length > 0 && Object.values(queuesBySlot).every(({ levels }) => levels.length > 0)) {

@@ -11,6 +11,8 @@ const WINDOW_SAMPLE_COUNT = 10
 const SPEAKER_VOTE_COUNT = 7
 const OVERLAP_START_VOTE_COUNT = 6
 const OVERLAP_VOTE_COUNT = 2
+// On tripods, one voice alone crosses to the other microphone's side by up to this much.
+const MIN_OVERLAP_MARGIN_DB = 1.5
 
 const countVotes = (votes, slot) => votes.filter((vote) => vote?.slot === slot).length
 const countOverlapVotes = (votes, slot) => votes.filter((vote) => vote?.audibleSlots.includes(slot)).length
@@ -36,6 +38,7 @@ export function createSpeakerDetector () {
     const bestScoreDb = Math.max(...scoresDb)
     if (bestScoreDb === 0 && levels.length > 1) return null
     const { slot } = levels[scoresDb.indexOf(bestScoreDb)]
+    if (bestScoreDb < MIN_OVERLAP_MARGIN_DB * (levels.length - 1)) return { slot, audibleSlots: [] }
     return { slot, audibleSlots: [slot, ...mixedPairs.filter((slots) => slots.includes(slot)).flat()] }
   }
 

@@ -36,7 +36,7 @@ export function createProxyBacklogMonitor () {
     /** Returns true if a growing file is behind, unless the link could not keep up without any preview either. */
     completeInterval () {
       const isBehind = [...intervals[0].filesById.values()]
-        .some(({ writtenBytes, backlogBytes }) => writtenBytes > 0 && backlogBytes > MAX_BACKLOG_FRACTION * writtenBytes)
+        .some((file) => file.writtenBytes > 0 && file.backlogBytes > MAX_BACKLOG_FRACTION * file.writtenBytes)
       const canKeepUp = sumValues(intervals, ({ receivedBytes }) => receivedBytes) >
         MIN_CAPACITY_RATIO * sumValues(intervals, ({ writtenBytes }) => writtenBytes)
       intervals = [createInterval(), ...intervals].slice(0, INTERVAL_COUNT)

@@ -9,7 +9,7 @@ import { useAdjuster } from './adjuster-provider.jsx'
 
 const selectOnAirCamera = (state) => selectCameraStates(state).find(({ slot }) => slot === selectOnAirSlot(state))
 
-/** Opens and closes the control strip: of this device's camera or, on a Deck or if `isForOnAirCamera`, of the one on air. */
+/** Toggles the control strip of this device's camera or, on a Deck or if `isForOnAirCamera`, of the one on air. */
 export function AdjustButton ({ isIconOnly, isForOnAirCamera, ...buttonProps }) {
   const { camera, openCamera, closeCamera } = useAdjuster()
   const deviceId = useSelector((state) =>

@@ -17,7 +17,7 @@ import { MonitorCanvas } from './monitor-canvas.jsx'
 const SCOPE_WIDTH = 112
 const SCOPE_HEIGHT = 56
 
-/** The scopes and the legend, of this camera or that of `deviceId`. They shrink to fit, so they never cover a control. */
+/** The scopes and the legend, of this camera or that of `deviceId`. They shrink to fit, so they cover no control. */
 export function MonitorReadouts ({ deviceId }) {
   const styles = useStyles()
   const scopeNames = useSelector(selectScopeNames)

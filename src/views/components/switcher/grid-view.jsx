@@ -11,7 +11,7 @@ import { BORDER_WIDTH, PRESSED_OPACITY } from '#views/styles/tokens.js'
 import { StageVideo } from './preview-image.jsx'
 import { useTallyText, VideoFrame } from './video-frame.jsx'
 
-/** Every camera, in `cells`. A picture switches as the touch lands. This device's own picture must be behind its cell. */
+/** Every camera, in `cells`. A picture switches as the touch lands. This device's own picture must be behind it. */
 export function GridView ({ cells }) {
   return (
     <View role='group' aria-label='Grid' style={StyleSheet.absoluteFill}>

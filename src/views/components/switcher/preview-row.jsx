@@ -5,14 +5,14 @@ import { clampValue, sumValues } from '#core/foundation/common/numbers.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
 import { selectLocalSlot } from '#core/peers/membership/membership-slice.js'
 import { selectCameras } from '#core/shoot/session/session-selectors.js'
-import { useIsPortraitPhone, useIsTablet } from '#views/hooks/use-is-tablet.js'
+import { useIsTablet } from '#views/hooks/use-is-tablet.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 
 import { PreviewTile } from './preview-tile.jsx'
 import { getAspectRatio } from './video-geometry.js'
 
-const MAX_HEIGHTS = { landscapePhone: 86, portraitPhone: 112, tablet: 160 }
+const MAX_HEIGHTS = { phone: 86, tablet: 160 }
 
 /** An empty slot keeps the space of a tile like the last camera's. */
 const selectAspectRatios = (state, slots) => slots.map((slot) =>
@@ -24,9 +24,8 @@ export function PreviewRow ({ hasLocalTile }) {
   const slots = SLOTS.filter((slot) => hasLocalTile || slot !== localSlot)
   const aspectRatios = useSelector((state) => selectAspectRatios(state, slots), shallowEqual)
   const [{ width }, handleLayout] = useLayoutSize()
-  const phoneKind = useIsPortraitPhone() ? 'portraitPhone' : 'landscapePhone'
   const fittedHeight = (width - SPACING.sm * (slots.length - 1)) / sumValues(aspectRatios, Number)
-  const height = clampValue(Math.floor(fittedHeight), MIN_TARGET_SIZE, MAX_HEIGHTS[useIsTablet() ? 'tablet' : phoneKind])
+  const height = clampValue(Math.floor(fittedHeight), MIN_TARGET_SIZE, MAX_HEIGHTS[useIsTablet() ? 'tablet' : 'phone'])
 
   return (
     <View style={styles.row} onLayout={handleLayout}>

@@ -16,7 +16,7 @@ import { BORDER_WIDTH, MIN_TARGET_SIZE, PRESSED_OPACITY, SPACING } from '#views/
 import { PreviewImage } from './preview-image.jsx'
 
 const NAME_WIDTH_FRACTION = 0.85
-const MIN_BATTERY_WIDTH = 56
+const MIN_CAPTION_WIDTH = 56
 const CAPTION_PROPS = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1 }
 
 /** A small preview. A tap opens that camera's controls. */
@@ -30,6 +30,7 @@ export function PreviewTile ({ slot, width, height }) {
   if (!camera) return <View style={cellStyle} />
 
   const isOnAir = isSelected && isCameraUsable(camera)
+  const hasCaptions = width >= MIN_CAPTION_WIDTH
   const isConnected = camera.state !== 'unknown'
 
   return (
@@ -41,8 +42,8 @@ export function PreviewTile ({ slot, width, height }) {
     >
       <PreviewImage camera={camera} />
       <SlotChip slot={slot} style={styles.chip} />
-      <AppText {...CAPTION_PROPS} style={[styles.caption, styles.name]}>{name}</AppText>
-      {isConnected && camera.batteryPct !== null && width >= MIN_BATTERY_WIDTH && (
+      {hasCaptions && <AppText {...CAPTION_PROPS} style={[styles.caption, styles.name]}>{name}</AppText>}
+      {isConnected && camera.batteryPct !== null && hasCaptions && (
         <AppText {...CAPTION_PROPS} style={[styles.caption, styles.battery]}>{camera.batteryPct}%</AppText>
       )}
       {isConnected && <LevelMeter slot={slot} isVertical style={styles.meter} />}

@@ -63,7 +63,7 @@ function CameraButton ({ camera }) {
       <View style={[styles.swatch, { backgroundColor: colors.slotColors[slot - 1] }]} />
       <AppText variant='display' color={color} allowFontScaling={false} style={styles.number}>{slot}</AppText>
       <View style={styles.texts}>
-        <AppText {...TEXT_PROPS} variant='heading' color={color}>{tallyText ? `${tallyText} · ${name}` : name}</AppText>
+        <AppText {...TEXT_PROPS} variant='heading' color={color}>{tallyText && `${tallyText} · `}{name}</AppText>
         <AppText {...TEXT_PROPS} variant='caption' color={tallyText ? color : statusColor} numberOfLines={2}>
           {formatCameraStatus(camera)}
         </AppText>

@@ -48,6 +48,11 @@ export function createMemberActions ({
     }
   }
 
+  async function sendSwitch (slot, atLocalUs) {
+    const takeId = selectRollingTake(store.getState())?.id ?? null
+    await sendCommand('switch', { takeId, slot, atUs: requireTime().convertToSessionUs(atLocalUs) })
+  }
+
   return {
     stopLocalRecording,
     resumeTake,
@@ -70,12 +75,10 @@ export function createMemberActions ({
       }
     },
 
-    /** Returns true if the host was asked. The tally changes when it has switched. */
+    /** Returns true on a Remote. The tally changes when the host has switched, and a failure becomes a notice. */
     switchAngle ({ slot, atLocalUs }) {
-      if (selectRole(store.getState()) !== 'remote' || !getTime()) return false
-      const takeId = selectRollingTake(store.getState())?.id ?? null
-      sendCommand('switch', { takeId, slot, atUs: getTime().convertToSessionUs(atLocalUs) })
-        .catch(notices.startAttempt('session').reportError)
+      if (selectRole(store.getState()) !== 'remote') return false
+      sendSwitch(slot, atLocalUs).catch(notices.startAttempt('session').reportError)
       return true
     },
 
