@@ -10,8 +10,6 @@ const REVERBERATION_STEP_DB = -4
 const INITIAL_FLOOR_SHARE = 0.4
 const FLOOR_HALF_SHARE_COUNT = 50
 const MIN_PEAK_DISTANCE_DB = 2.5
-const MIN_ONE_SIDED_DISTANCE_DB = 3.5
-const STRADDLE_RATIO = 0.5
 // One speaker who moves also makes two peaks: close together, and far from any likely gain difference.
 const MIN_PEAK_DISTANCE_RATIO = 0.35
 /** Closer peaks overlap, and one of them may be a third speaker's. */
@@ -45,10 +43,7 @@ export function createGainEstimator () {
       const peakDistanceDb = highDb - lowDb
       middleDb = (lowDb + highDb) / 2
       const deviationDb = Math.min(Math.abs(middleDb), Math.abs(middleDb - floorDb))
-      // Two speakers lie on either side of the ambient estimate. One voice's vowels and consonants do not.
-      const isStraddling = Math.abs(middleDb - ambientDb) < STRADDLE_RATIO * peakDistanceDb
-      const minDistanceDb = isStraddling ? MIN_PEAK_DISTANCE_DB : MIN_ONE_SIDED_DISTANCE_DB
-      if (peakDistanceDb < Math.max(minDistanceDb, MIN_PEAK_DISTANCE_RATIO * deviationDb)) middleDb = null
+      if (peakDistanceDb < Math.max(MIN_PEAK_DISTANCE_DB, MIN_PEAK_DISTANCE_RATIO * deviationDb)) middleDb = null
 
       const confidence = Math.min(1, peakDistanceDb / CLEAR_PEAK_DISTANCE_DB)
       return { gainDb: updateAverage(ambientDb, middleDb ?? ambientDb, confidence), peakDistanceDb }

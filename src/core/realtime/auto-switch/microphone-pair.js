@@ -7,7 +7,6 @@ const MEAN_WEIGHT = 0.3
 // A level that repeats exactly, but only briefly, stands in for one that has not arrived.
 const MAX_REPEAT_COUNT = 5
 const REPEATED_LEVEL_WEIGHT = 0.02
-const MIN_MARGIN_DB = 0.3
 // Between two distant peaks, a difference is of two voices at once, unless it is of noise or reverberation.
 const MIXED_PEAK_DISTANCE_DB = 14
 const MIXED_MARGIN_RATIO = 0.25
@@ -23,7 +22,7 @@ export function createMicrophonePair () {
 
   return {
     /**
-     * Takes two aligned levels of speech. `marginDb` is positive if `first` is nearer, and 0 if that is unknown.
+     * Takes two aligned levels of speech. `marginDb` is positive if `first` is nearer.
      * `isMixed` says that the other microphone's speaker is heard too.
      */
     compareLevels (first, second) {
@@ -36,7 +35,7 @@ export function createMicrophonePair () {
       const marginDb = (peakDistanceDb >= CLEAR_PEAK_DISTANCE_DB ? latestDb : meanDb) - gainDb
       const isMixed = peakDistanceDb >= MIXED_PEAK_DISTANCE_DB && [first, second].every(isDirectSpeech) &&
         Math.abs(marginDb) < MIXED_MARGIN_RATIO * peakDistanceDb
-      return { marginDb: Math.abs(marginDb) < MIN_MARGIN_DB ? 0 : marginDb, isMixed }
+      return { marginDb, isMixed }
     }
   }
 }
