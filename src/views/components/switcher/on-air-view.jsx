@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { MonitorReadouts } from '#views/components/monitoring/monitor-readouts.jsx'
 import { useSlotCamera } from '#views/hooks/use-slot-camera.js'
 import { createStylesHook } from '#views/styles/theme.js'
-import { SPACING } from '#views/styles/tokens.js'
+import { MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 
 import { StageVideo } from './preview-image.jsx'
 import { VideoFrame } from './video-frame.jsx'
@@ -19,8 +19,10 @@ export function OnAirView ({ slot, bounds }) {
     <View style={[StyleSheet.absoluteFill, styles.stage, camera.isLocal ? styles.transparent : styles.letterbox]}>
       <View key={camera.deviceId} role='group' aria-label={`Large picture of camera ${slot}`} style={videoSize}>
         <StageVideo camera={camera} size='large' />
-        <View style={styles.readouts}><MonitorReadouts deviceId={camera.isLocal ? undefined : camera.deviceId} /></View>
         <VideoFrame camera={camera} width={videoSize.width} />
+      </View>
+      <View style={[StyleSheet.absoluteFill, styles.readouts]}>
+        <MonitorReadouts key={camera.deviceId} deviceId={camera.isLocal ? undefined : camera.deviceId} />
       </View>
     </View>
   )
@@ -30,5 +32,6 @@ const useStyles = createStylesHook((colors) => ({
   stage: { alignItems: 'center', justifyContent: 'center' },
   transparent: { pointerEvents: 'none' },
   letterbox: { backgroundColor: colors.letterbox },
-  readouts: { flex: 1, flexDirection: 'row', padding: SPACING.xs }
+  // In the stage's corner, clear of an upright picture, the caption and the stage's button.
+  readouts: { right: MIN_TARGET_SIZE + SPACING.sm, bottom: SPACING.xl, pointerEvents: 'none' }
 }))
