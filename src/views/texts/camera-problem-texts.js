@@ -88,8 +88,10 @@ export const CAMERA_PROBLEM_TEXTS = {
     `records ${actual}, camera ${openingSlot} ${expected}`,
     'Their full-quality files will differ. Set one resolution in Shoot setup on the host.'
   ]),
-  'session/camera-orientation-differs': defineWarning((device, { actual, expected, openingSlot }) =>
-    [`is in ${actual}`, `The take opens on camera ${openingSlot}, so it will be in ${expected}. Turn ${device}.`]),
+  'session/camera-orientation-differs': defineWarning((device, { actual, expected, openingSlot }) => [
+    `is in ${actual}, unlike camera ${openingSlot}`,
+    `The take opens on camera ${openingSlot}, so it will be in ${expected}. Turn ${device}.`
+  ]),
   'session/camera-colour-differs': defineWarning((device, { actual, expected, openingSlot }) => [
     `records ${formatColour(actual)}, camera ${openingSlot} ${formatColour(expected)}`,
     'Their pictures will not match. Set one colour in Shoot setup on the host.'

@@ -41,6 +41,13 @@ test('each mismatch has a fix that every camera can apply', async (context) => {
   assert.deepEqual([listMismatches(host), listNoticeTitles(host)], [[], []])
 })
 
+test('the fix for an opening camera that alone is in portrait turns no other', async (context) => {
+  const { host, time } = await createControlRig(context, { cameras: [{}, {}] })
+  host.services.camera.state.orientation = 'portrait'
+  await time.advanceClock(1000)
+  assert.deepEqual(listMismatches(host).map(([, , fix]) => fix), Array(2).fill({ orientation: 'landscape' }))
+})
+
 test('a camera that is held against its fixed shape is named, unless it points down', async (context) => {
   const { host, camera, time, runAction } = await createControlRig(context)
   await runAction('setRigFormat', { orientation: 'landscape' })
@@ -48,7 +55,7 @@ test('a camera that is held against its fixed shape is named, unless it points d
   for (const [gravity, expectedCount] of gravityCases) {
     camera.controllers.camera.setHeldOrientation(findHeldOrientation(gravity, false))
     await time.advanceClock(1000)
-    assert.deepEqual(listMismatches(host), Array(expectedCount).fill(['session/camera-sideways', 2, undefined]))
+    assert.deepEqual(listMismatches(host), Array(expectedCount).fill(['session/camera-sideways', 2, { orientation: 'auto' }]))
   }
 })
 

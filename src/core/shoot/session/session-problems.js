@@ -119,12 +119,16 @@ const MISMATCH_CODES = {
 
 /** The opening camera's value, or else one that every camera has. Undefined if they share none. */
 function findCommonValue (cameras, openingCamera, key) {
-  const values = [openingCamera, ...cameras].map((camera) => camera[key]).concat(openingCamera.formatOptions?.[key] ?? [])
-  return values.find((value) => cameras.every(({ formatOptions }) => formatOptions?.[key]?.includes(value) ?? true))
+  const values = [openingCamera, ...cameras].map((camera) => camera[key])
+  const countCameras = (value) => cameras.filter((camera) => camera[key] === value).length
+  // A camera that takes another orientation may have to be turned, so the most frequent one wins.
+  if (key === 'orientation') return values.reduce((best, value) => countCameras(value) > countCameras(best) ? value : best)
+  return values.concat(openingCamera.formatOptions?.[key] ?? [])
+    .find((value) => cameras.every(({ formatOptions }) => formatOptions?.[key].includes(value)))
 }
 
 /**
- * Between takes, the cameras whose video is sideways or differs from the opening camera's. A difference has the
+ * Between takes, the cameras whose video is sideways or differs from the opening camera's. Each has the
  * parameter `fix`: the settings that end it when every camera takes them, or null.
  */
 export const selectMismatchProblems = createSelector(
@@ -140,7 +144,8 @@ export const selectMismatchProblems = createSelector(
         return createCameraProblem(code, camera, { actual: camera[key], expected: openingCamera[key], openingSlot, fix })
       })
     return [
-      ...findCameraProblems(readyCameras, [['session/camera-sideways', ({ isSideways }) => isSideways]]),
+      ...readyCameras.filter(({ isSideways }) => isSideways)
+        .map((camera) => createCameraProblem('session/camera-sideways', camera, { fix: { orientation: 'auto' } })),
       ...Object.entries(MISMATCH_CODES).flatMap(findMismatches)
     ]
   }

@@ -16,6 +16,7 @@ import { SPACING } from '#views/styles/tokens.js'
 import { formatVideoFormat } from '#views/texts/camera-labels.js'
 
 import { useAdjuster } from './adjuster-provider.jsx'
+import { selectAdjustmentText } from './adjustment-text.js'
 
 /** Null unless this device hosts another camera than the one in `slot`. */
 function selectNextDeviceId (state, slot) {
@@ -28,7 +29,8 @@ export function AdjusterHeader ({ camera, report, isOnAir }) {
   const { openCamera, closeCamera } = useAdjuster()
   const nextDeviceId = useSelector((state) => selectNextDeviceId(state, camera.slot))
   const isRolling = useSelector(selectIsRolling)
-  const texts = [isOnAir && 'ON AIR', camera.name, report && formatVideoFormat(report.settings)]
+  const adjustmentText = useSelector(selectAdjustmentText)
+  const texts = [isOnAir && 'ON AIR', adjustmentText ?? camera.name, report && formatVideoFormat(report.settings)]
 
   return (
     <View style={styles.header}>
@@ -41,7 +43,7 @@ export function AdjusterHeader ({ camera, report, isOnAir }) {
       </View>
       <View style={styles.caption}>
         <SlotChip slot={camera.slot} />
-        <Badge label={texts.filter(Boolean).join(' · ')} tone={isOnAir ? 'tally' : 'text'} style={styles.badge} />
+        <Badge label={texts.filter(Boolean).join(' · ')} tone={isOnAir ? 'tally' : 'text'} style={styles.shrinking} />
       </View>
     </View>
   )
@@ -61,6 +63,7 @@ function MatchButtons ({ deviceId }) {
         isCompact
         isBusy={status === 'busy'}
         ignoresSecondTap
+        style={styles.shrinking}
         onPress={() => cameraControl.matchCameras(deviceId)}
       />
     </>
@@ -77,7 +80,7 @@ const styles = StyleSheet.create({
     padding: SPACING.xs,
     pointerEvents: 'box-none'
   },
-  buttons: { flexDirection: 'row', gap: SPACING.xs },
+  buttons: { maxWidth: '100%', flexDirection: 'row', gap: SPACING.xs },
   caption: { flex: 1, minWidth: 176, flexDirection: 'row', pointerEvents: 'none' },
-  badge: { flexShrink: 1 }
+  shrinking: { flexShrink: 1 }
 })

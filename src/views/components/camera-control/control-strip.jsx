@@ -30,6 +30,7 @@ export function ControlStrip ({ camera, report, hasTwoRows }) {
       key={control.label}
       control={control}
       isSelected={control === selectedControl}
+      minWidth={hasTwoRows ? MIN_TARGET_SIZE : MIN_CELL_WIDTH}
       onPress={() => setSelectedLabel(control === selectedControl ? null : control.label)}
     />
   ))
@@ -47,7 +48,7 @@ export function ControlStrip ({ camera, report, hasTwoRows }) {
   )
 }
 
-function ControlCell ({ control: { label, valueText, isAutomatic }, isSelected, onPress }) {
+function ControlCell ({ control: { label, valueText, isAutomatic }, isSelected, minWidth, onPress }) {
   const styles = useStyles()
   const labelColor = isSelected ? 'surface' : 'textSecondary'
 
@@ -56,7 +57,7 @@ function ControlCell ({ control: { label, valueText, isAutomatic }, isSelected, 
       role='tab'
       aria-label={`${label}, ${valueText}`}
       aria-selected={isSelected}
-      style={({ pressed }) => [styles.cell, isSelected && styles.selected, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.cell, { minWidth }, isSelected && styles.selected, pressed && styles.pressed]}
       onPress={onPress}
     >
       <AppText {...TEXT_PROPS} variant='label' color={labelColor} style={styles.label}>{label}</AppText>
@@ -85,10 +86,10 @@ const useStyles = createStylesHook((colors) => ({
   strip: { backgroundColor: colors.surfaceOverlay },
   growing: { flexGrow: 1 },
   row: { flexDirection: 'row' },
-  cell: { flexGrow: 1, minWidth: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  cell: { flex: 1, height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   selected: { backgroundColor: colors.text },
   pressed: { opacity: PRESSED_OPACITY },
   label: { fontSize: 10, lineHeight: 14 },
-  value: { paddingHorizontal: 1, fontFamily: FONT_FAMILIES.bold, fontSize: 11 },
+  value: { fontFamily: FONT_FAMILIES.bold, fontSize: 11 },
   failure: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.sm }
 }))

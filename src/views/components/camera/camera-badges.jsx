@@ -8,8 +8,9 @@ import { selectLutById } from '#core/capture/luts/luts-slice.js'
 import { NO_LUT_ID, selectActiveLutId } from '#core/capture/monitoring/monitoring-slice.js'
 import { selectPhotoConstraints, selectPhotoMegapixels } from '#core/capture/photos/photos-slice.js'
 import { LOW_STORAGE_BYTES, selectDeviceStatus } from '#core/device/device-status/device-status-slice.js'
-import { selectHost, selectLocalSlot, selectRole } from '#core/peers/membership/membership-slice.js'
-import { selectIsAdjustedByHost } from '#core/realtime/camera-control/camera-control-slice.js'
+import { selectLocalSlot, selectRole } from '#core/peers/membership/membership-slice.js'
+import { useAdjuster } from '#views/components/camera-control/adjuster-provider.jsx'
+import { selectAdjustmentText } from '#views/components/camera-control/adjustment-text.js'
 import { Badge } from '#views/components/common/badge.jsx'
 import { VaultBadge } from '#views/components/vault/vault-badge.jsx'
 import { VoiceBadge } from '#views/components/voice/voice-badge.jsx'
@@ -22,9 +23,6 @@ function selectRoleText (state) {
 }
 
 const selectFormatText = (state) => formatVideoFormat(selectCameraSettings(state))
-
-const selectAdjustmentText = (state) =>
-  selectIsAdjustedByHost(state) ? `${selectHost(state)?.role === 'deck' ? 'DECK' : 'LEAD'} IS ADJUSTING` : null
 
 function selectPhotoFormatText (state) {
   const settings = selectPhotoConstraints(state)?.settings
@@ -67,6 +65,8 @@ export function CameraBadges ({ isPhotoMode, isCompact }) {
   const adjustmentText = useSelector(selectAdjustmentText)
   const lutText = useSelector(selectLutText)
   const manualText = formatManualSettings(useSelector(selectCameraSettings))
+  // The adjusted camera has its own caption, and may be another device's.
+  if (useAdjuster().camera) return null
 
   return (
     <>
