@@ -76,7 +76,7 @@ export function CameraBadges ({ isPhotoMode, isCompact }) {
       {lutText && <Badge label={isCompact ? 'LUT' : lutText} />}
       <VaultBadge />
       <VoiceBadge />
-      {!isCompact && manualText !== '' && <Badge label={manualText} />}
+      {!isCompact && !adjustmentText && manualText !== '' && <Badge label={manualText} />}
       {adjustmentText && <Badge role='status' label={adjustmentText} tone='warning' />}
     </>
   )

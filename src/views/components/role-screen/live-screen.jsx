@@ -23,8 +23,8 @@ export function LiveScreen ({ role, frame, children }) {
     <Screen scheme='dark' edges={[]} isScrollable={false} hasStatusLine>
       <PanelProvider>
         <LastTakeProvider>
-          <RoleGuard role={role} />
           <AdjusterProvider>
+            <RoleGuard role={role} />
             <View style={{ flex: 1, paddingTop, paddingRight, paddingBottom, paddingLeft }}>{children}</View>
             {frame}
             <Countdown />

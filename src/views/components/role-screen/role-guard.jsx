@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 import { useSelector } from 'react-redux'
 
+import { useAdjuster } from '#views/components/camera-control/adjuster-provider.jsx'
 import { usePanels } from '#views/components/panel/panel-provider.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { LeaveDialog } from './leave-dialog.jsx'
@@ -10,12 +11,14 @@ import { ResumeDialog } from './resume-dialog.jsx'
 
 /**
  * Holds `role` for a page. Only the user's own navigation leaves the role, never an unmount, and during a take or a
- * transfer it asks first. Back closes an open panel instead. It also asks whether to resume an interrupted take.
+ * transfer it asks first. Back closes an open panel or control strip instead. It also asks whether to resume an
+ * interrupted take.
  */
 export function RoleGuard ({ role }) {
   const navigation = useNavigation()
   const { membership, session } = useControllers()
   const { panels, closePanel } = usePanels()
+  const { camera, closeCamera } = useAdjuster()
   const warning = useSelector(selectLeaveWarning)
   const [pendingAction, setPendingAction] = useState(null)
 
@@ -30,6 +33,7 @@ export function RoleGuard ({ role }) {
 
   usePreventRemove(true, ({ data: { action } }) => {
     if (action.type === 'GO_BACK' && panels.length > 0) closePanel()
+    else if (action.type === 'GO_BACK' && camera) closeCamera()
     else if (warning) setPendingAction(action)
     else leavePage(action)
   })
