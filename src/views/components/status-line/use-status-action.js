@@ -28,8 +28,10 @@ export function useStatusAction ({ item, readyTake }) {
   const isLead = useSelector((state) => selectRole(state) === 'lead')
   const createLink = (label, ...route) => ({ label, onPress: () => navigation.navigate(...route) })
   const itemAction = useNoticeAction(item)
+  // A mismatch can be intended and last all day, so its fix gives way to Edit. The Status panel still has it.
+  const isFixHidden = item?.params?.fix && readyTake && isLead
 
-  if (itemAction && itemAction.label.length <= MAX_LABEL_LENGTH) return itemAction
+  if (itemAction && !isFixHidden && itemAction.label.length <= MAX_LABEL_LENGTH) return itemAction
   if (hasLockedTransfer) return { label: 'Unlock to send', onPress: () => vault.unlockVault() }
   if (readyTake && isLead) {
     const link = createLink(item ? 'Edit take' : 'Edit', 'Editor', { takeId: readyTake.id })
