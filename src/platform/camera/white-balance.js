@@ -59,8 +59,8 @@ export function estimateLight ({ gains, colorCalibrations }) {
   const computeGains = (kelvin, tint) => computeColorCorrection({ kelvin, tint, colorCalibrations }).gains
   const findKelvin = (tint) =>
     findByBisection(KELVIN_RANGE, (kelvin) => computeWarmth(computeGains(kelvin, tint)), computeWarmth(gains))
-  const tint =
-    findByBisection(TINT_RANGE, (value) => computeMagenta(computeGains(findKelvin(value), value)), computeMagenta(gains))
+  const computeTintMagenta = (tint) => computeMagenta(computeGains(findKelvin(tint), tint))
+  const tint = findByBisection(TINT_RANGE, computeTintMagenta, computeMagenta(gains))
   return { kelvin: findKelvin(tint), tint }
 }
 

@@ -13,8 +13,8 @@ import { clampValue } from '#core/foundation/common/numbers.js'
  * @property {'auto' | 'landscape' | 'portrait'} orientation `auto` follows the way the device is held.
  * @property {number} zoom 1 is the lens's whole view.
  * @property {number} exposureBias In stops. Manual exposure ignores it.
- * @property {{ x: number, y: number } | null} meteringPoint Where automatic exposure and focus measure, from 0 to 1 from
- *   the top left of the upright, unmirrored frame. Null is the camera's own choice.
+ * @property {{ x: number, y: number } | null} meteringPoint Where automatic exposure and focus measure, from 0 to 1
+ *   from the top left of the upright, unmirrored frame. Null is the camera's own choice.
  * @property {number | ControlMode} iso A mode also overrides `shutter`.
  * @property {'speed' | 'angle'} shutterMode
  * @property {number} shutter As a speed, the reciprocal of seconds (50 is 1/50 s); as an angle, degrees.
@@ -143,7 +143,8 @@ function resolveExposure (settings, limits) {
   if (!limits || !isManualValue(settings.iso)) return { iso: resolveManualValue(settings.iso, false) }
   const maxShutterUs = Math.min(limits.maxShutterUs, 1e6 / settings.fps)
   const shutterUs = clampValue(computeShutterUs(settings), limits.minShutterUs, maxShutterUs)
-  return { iso: clampValue(settings.iso, limits.minIso, limits.maxIso), shutter: convertUsToShutter(shutterUs, settings) }
+  const iso = clampValue(settings.iso, limits.minIso, limits.maxIso)
+  return { iso, shutter: convertUsToShutter(shutterUs, settings) }
 }
 
 /** Throws the error with which `capturePhoto` refuses `settings`, if any. */

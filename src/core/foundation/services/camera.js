@@ -10,8 +10,8 @@
  *
  * @typedef {object} Camera
  * @property {(props: { style?: object }) => object} Preview Component that shows the whole picture, fitted.
- * @property {() => { rotationDegrees: 0 | 90 | 180 | 270, isMirrored: boolean }} getPreviewTransform `Preview` shows the
- *   upright frame turned clockwise by this, as under a rotation lock, and then flipped from left to right.
+ * @property {() => { rotationDegrees: 0 | 90 | 180 | 270, isMirrored: boolean }} getPreviewTransform `Preview` shows
+ *   the upright frame turned clockwise by this, as under a rotation lock, and then flipped from left to right.
  * @property {() => Promise<{ camera: boolean, microphone: boolean }>} requestPermissions Prompts if it still can.
  * @property {() => Promise<CameraCapabilities>} getCapabilities Also answers while closed.
  * @property {() => Promise<Microphone[]>} listMicrophones The built-in one first. Complete only while open.

@@ -30,7 +30,8 @@ export function startCommandServer ({ store, clock, hub, runOperation }) {
 
   disposer.add(
     timeout.dispose,
-    ...Object.keys(CAMERA_CONTROL_MESSAGE_TYPES).map((type) => hub.onCommand(type, (event) => handleCommand(type, event)))
+    ...Object.keys(CAMERA_CONTROL_MESSAGE_TYPES)
+      .map((type) => hub.onCommand(type, (event) => handleCommand(type, event)))
   )
   return disposer.dispose
 }

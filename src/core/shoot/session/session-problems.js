@@ -122,7 +122,9 @@ function findCommonValue (cameras, openingCamera, key) {
   const values = [openingCamera, ...cameras].map((camera) => camera[key])
   const countCameras = (value) => cameras.filter((camera) => camera[key] === value).length
   // A camera that takes another orientation may have to be turned, so the most frequent one wins.
-  if (key === 'orientation') return values.reduce((best, value) => countCameras(value) > countCameras(best) ? value : best)
+  if (key === 'orientation') {
+    return values.reduce((best, value) => countCameras(value) > countCameras(best) ? value : best)
+  }
   return values.concat(openingCamera.formatOptions?.[key] ?? [])
     .find((value) => cameras.every(({ formatOptions }) => formatOptions?.[key].includes(value)))
 }
@@ -141,7 +143,8 @@ export const selectMismatchProblems = createSelector(
       .map((camera) => {
         const value = findCommonValue(readyCameras, openingCamera, key)
         const fix = value ? { [key]: value } : null
-        return createCameraProblem(code, camera, { actual: camera[key], expected: openingCamera[key], openingSlot, fix })
+        const params = { actual: camera[key], expected: openingCamera[key], openingSlot, fix }
+        return createCameraProblem(code, camera, params)
       })
     return [
       ...readyCameras.filter(({ isSideways }) => isSideways)

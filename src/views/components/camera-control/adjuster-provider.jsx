@@ -6,7 +6,7 @@ import { usePanels } from '#views/components/panel/panel-provider.jsx'
 
 const AdjusterContext = createContext(null)
 
-/** Returns `{ camera, openCamera(deviceId), closeCamera }`. `camera` is the state of the one being adjusted, or null. */
+/** Returns `{ camera, openCamera(deviceId), closeCamera }`. `camera` is the one being adjusted, or null. */
 export const useAdjuster = () => use(AdjusterContext)
 
 /** Holds the camera that a live screen is adjusting. An open panel hides it until the panel closes. */

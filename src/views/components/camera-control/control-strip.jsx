@@ -51,6 +51,7 @@ export function ControlStrip ({ camera, report, hasTwoRows }) {
 function ControlCell ({ control: { label, valueText, isAutomatic }, isSelected, minWidth, onPress }) {
   const styles = useStyles()
   const labelColor = isSelected ? 'surface' : 'textSecondary'
+  const valueColor = isSelected || isAutomatic ? labelColor : 'text'
 
   return (
     <AppPressable
@@ -61,7 +62,7 @@ function ControlCell ({ control: { label, valueText, isAutomatic }, isSelected, 
       onPress={onPress}
     >
       <AppText {...TEXT_PROPS} variant='label' color={labelColor} style={styles.label}>{label}</AppText>
-      <AppText {...TEXT_PROPS} variant='caption' color={isSelected || isAutomatic ? labelColor : 'text'} style={styles.value}>
+      <AppText {...TEXT_PROPS} variant='caption' color={valueColor} style={styles.value}>
         {valueText}
       </AppText>
     </AppPressable>

@@ -14,8 +14,10 @@ export function HeldOrientationSensor () {
   const { camera } = useControllers()
   const { motion: { GravitySensor } } = useServices()
   const isLandscape = useIsLandscape()
-  const handleGravity =
-    useCallback((gravity) => camera.setHeldOrientation(findHeldOrientation(gravity, isLandscape)), [camera, isLandscape])
+  const handleGravity = useCallback(
+    (gravity) => camera.setHeldOrientation(findHeldOrientation(gravity, isLandscape)),
+    [camera, isLandscape]
+  )
 
   return useSelector(selectIsSensorNeeded) && <GravitySensor onGravity={handleGravity} />
 }

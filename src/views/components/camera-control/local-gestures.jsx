@@ -19,7 +19,8 @@ export function LocalGestures () {
   const hasLoupe = useSelector((state) => selectMonitoringTools(state).loupe)
   const isProcessed = useSelector(selectIsPictureProcessed)
   const orientation = usePolledValue(camera.getOrientation, ORIENTATION_POLL_INTERVAL_MS)
-  const previewDegrees = usePolledValue(() => camera.getPreviewTransform().rotationDegrees, ORIENTATION_POLL_INTERVAL_MS)
+  const previewDegrees =
+    usePolledValue(() => camera.getPreviewTransform().rotationDegrees, ORIENTATION_POLL_INTERVAL_MS)
 
   return (
     <VideoGestures

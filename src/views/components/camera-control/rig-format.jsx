@@ -18,7 +18,9 @@ const SECTIONS = [
 export function RigFormat () {
   const { cameraControl } = useControllers()
   const isRolling = useSelector(selectIsRolling)
-  const cameras = useSelector(selectCameraStates).filter(({ state, formatOptions }) => state !== 'unknown' && formatOptions)
+  const cameras = useSelector(selectCameraStates)
+    .filter(({ state, formatOptions }) => state !== 'unknown' && formatOptions)
+  const isOffered = (key, value) => cameras.some(({ formatOptions }) => formatOptions[key]?.includes(value) ?? true)
 
   return cameras.length > 0 && SECTIONS.map(({ key, statusKey = key, title, values }) => {
     const formatValue = RIG_VALUE_FORMATTERS[key]
@@ -27,7 +29,7 @@ export function RigFormat () {
       <OptionSection
         key={key}
         title={`${title} ${isRolling ? '(fixed until Cut)' : 'of every camera'}`}
-        values={values.filter((value) => cameras.some(({ formatOptions }) => formatOptions[key]?.includes(value) ?? true))}
+        values={values.filter((value) => isOffered(key, value))}
         formatValue={formatValue}
         value={isMixed ? null : cameras[0][statusKey]}
         disabled={isRolling}

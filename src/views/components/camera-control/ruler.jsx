@@ -61,7 +61,8 @@ export function Ruler ({ label, stops, value, valueText, onChange }) {
         {stops.map((_, index) => {
           const left = Math.round(width / 2) + (index - (draggedIndex ?? valueIndex)) * spacing
           const isMajor = index % MAJOR_TICK_INTERVAL === 0
-          return left > 0 && left < width && <View key={index} style={[styles.tick, isMajor && styles.major, { left }]} />
+          if (left <= 0 || left >= width) return null
+          return <View key={index} style={[styles.tick, isMajor && styles.major, { left }]} />
         })}
         <View style={[styles.tick, styles.needle, { left: Math.round(width / 2) - BORDER_WIDTH }]} />
       </View>
@@ -71,7 +72,9 @@ export function Ruler ({ label, stops, value, valueText, onChange }) {
 
 const useStyles = createStylesHook((colors) => ({
   ruler: { flex: 1, height: MIN_TARGET_SIZE, justifyContent: 'center' },
-  tick: { position: 'absolute', width: BORDER_WIDTH, height: 8, backgroundColor: colors.textSecondary, pointerEvents: 'none' },
+  tick: {
+    position: 'absolute', width: BORDER_WIDTH, height: 8, backgroundColor: colors.textSecondary, pointerEvents: 'none'
+  },
   major: { height: 16 },
   needle: { width: NEEDLE_WIDTH, height: 32, backgroundColor: colors.text }
 }))

@@ -1,8 +1,12 @@
 // Describes each cell of the control strip from a camera's report. A cell has a `label` and a `valueText`, and either
 // a `choice` or a `ruler` with `buttons`. Each of those gives the argument of `cameraControl.adjustCamera`.
 
-import { convertShutterMode, listBiasStops, listIsoStops, listShutterStops } from '#core/capture/camera/exposure-stops.js'
-import { convertUsToShutter, isManualValue, KELVIN_RANGE, TINT_RANGE } from '#core/foundation/services/camera-settings.js'
+import {
+  convertShutterMode, listBiasStops, listIsoStops, listShutterStops
+} from '#core/capture/camera/exposure-stops.js'
+import {
+  convertUsToShutter, isManualValue, KELVIN_RANGE, TINT_RANGE
+} from '#core/foundation/services/camera-settings.js'
 import { formatLens, formatShutter, formatSigned, formatZoom, SHAPE_TEXTS } from '#views/texts/camera-labels.js'
 
 const ZOOM_STEPS_PER_DOUBLING = 24
@@ -21,7 +25,8 @@ const FOCUS_STOPS = listRange([0, 100], 1).map((percent) => percent / 100)
 const listZoomStops = (maxZoom) => listRange([0, Math.log2(maxZoom) * ZOOM_STEPS_PER_DOUBLING], 1)
   .map((index) => Math.min(maxZoom, Number((2 ** (index / ZOOM_STEPS_PER_DOUBLING)).toFixed(2))))
 
-const createChoice = (key, value, options) => ({ value, options, getAdjustment: (choice) => ({ changes: { [key]: choice } }) })
+const createChoice = (key, value, options) =>
+  ({ value, options, getAdjustment: (choice) => ({ changes: { [key]: choice } }) })
 
 function describeResettable ({ key, value, valueText, stops, defaultValue }) {
   return {
@@ -87,23 +92,34 @@ const DESCRIBERS_BY_LABEL = {
     key: 'zoom', value, valueText: formatZoom(value), stops: listZoomStops(lens.maxZoom), defaultValue: 1
   }),
   EV: ({ settings: { exposureBias: value }, lens: { exposureBias: limits } }) => describeResettable({
-    key: 'exposureBias', value, valueText: formatSigned(value, 1), stops: limits && listBiasStops(limits), defaultValue: 0
+    key: 'exposureBias',
+    value,
+    valueText: formatSigned(value, 1),
+    stops: limits && listBiasStops(limits),
+    defaultValue: 0
   }),
   ISO: (report) => describeMetered(report, {
     key: 'iso', stops: report.lens.manualExposure && listIsoStops(report.lens.manualExposure), formatValue: String
   }),
   Shutter: describeShutter,
   WB: (report) => describeMetered(report, {
-    key: 'wbKelvin', stops: report.lens.supportsManualWhiteBalance && KELVIN_STOPS, formatValue: (kelvin) => `${kelvin}K`
+    key: 'wbKelvin',
+    stops: report.lens.supportsManualWhiteBalance && KELVIN_STOPS,
+    formatValue: (kelvin) => `${kelvin}K`
   }),
   Tint: (report) => describeMetered(report, {
-    key: 'tint', modeKey: 'wbKelvin', stops: report.lens.supportsManualWhiteBalance && TINT_STOPS, formatValue: formatSigned
+    key: 'tint',
+    modeKey: 'wbKelvin',
+    stops: report.lens.supportsManualWhiteBalance && TINT_STOPS,
+    formatValue: formatSigned
   }),
   Focus: (report) => describeMetered(report, {
     key: 'focus',
     stops: report.lens.supportsManualFocus && FOCUS_STOPS,
     formatValue: (focus) => focus.toFixed(2),
-    buttons: [{ label: 'Centre', disabled: !report.settings.meteringPoint, adjustment: { changes: { meteringPoint: null } } }]
+    buttons: [
+      { label: 'Centre', disabled: !report.settings.meteringPoint, adjustment: { changes: { meteringPoint: null } } }
+    ]
   }),
   Mic: describeMicrophone,
   Shape: describeShape

@@ -16,7 +16,7 @@ export function useNoticeAction (notice) {
   const fix = useSelector(selectIsHost) && notice?.params?.fix
   if (fix) {
     const valueTexts = Object.entries(fix).map(([key, value]) => RIG_VALUE_FORMATTERS[key](value))
-    return { label: `Set all ${valueTexts.join(' ')}`, onPress: () => cameraControl.setRigFormat(fix) }
+    return { label: `All to ${valueTexts.join(' ')}`, onPress: () => cameraControl.setRigFormat(fix) }
   }
 
   const action = notice && getCodeText(notice).action
