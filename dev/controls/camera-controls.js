@@ -16,6 +16,7 @@ export const CAMERA_CONTROLS = {
     encoderFault: null,
     isMicrophoneInUse: false,
     hasUsbMicrophone: false,
+    hasBluetoothMicrophone: false,
     tiltDegrees: 0
   }),
   controls: [
@@ -55,6 +56,7 @@ export const CAMERA_CONTROLS = {
       options: new Map([[null, 'Normal'], ['dropping', 'Drops frames'], ['stalled', 'Stalled']])
     },
     { name: 'hasUsbMicrophone', label: 'USB microphone', Input: ToggleInput },
+    { name: 'hasBluetoothMicrophone', label: 'Bluetooth microphone', Input: ToggleInput },
     { name: 'tiltDegrees', label: 'Tilt', Input: RangeInput, min: -20, max: 20, unit: '°' }
   ]
 }

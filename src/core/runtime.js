@@ -13,8 +13,10 @@ import { createClockEvidenceController } from './device/clock-evidence/clock-evi
 import { createDeviceStatusController } from './device/device-status/device-status-controller.js'
 import { createDevicesController } from './device/devices/devices-controller.js'
 import { createEntitlementController } from './device/entitlement/entitlement-controller.js'
+import { createAudioAlignmentController } from './editing/audio-alignment/audio-alignment-controller.js'
 import { createEditorController } from './editing/editor/editor-controller.js'
 import { createExportController } from './editing/export/export-controller.js'
+import { createLoudnessController } from './editing/loudness/loudness-controller.js'
 import { createNoticesController } from './foundation/notices/notices-controller.js'
 import { createRecordStore } from './foundation/storage/record-store.js'
 import { createCopiesController } from './library/copies/copies-controller.js'
@@ -29,7 +31,7 @@ import { createThumbnailsController } from './library/thumbnails/thumbnails-cont
 import { createTransferCommands, createTransfersController } from './library/transfers/transfers-controller.js'
 import { createVaultCollection } from './library/vault/vault-collection.js'
 import { createVaultController } from './library/vault/vault-controller.js'
-import { selectLockedPaths } from './library/vault/vault-items.js'
+import { selectLockedPaths, selectVaultItems } from './library/vault/vault-items.js'
 import { createVaultStorage } from './library/vault/vault-storage.js'
 import { wrapTransferCommands } from './library/vault/vault-transfers.js'
 import { createClockSync } from './link/clock/clock-sync.js'
@@ -229,6 +231,7 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
   })
 
   // editing
+  const loudness = createLoudnessController({ store, clock, transcoder, notices, loadLevels: levels.loadLevels })
   const editor = createEditorController({
     store,
     audio: services.audio,
@@ -238,9 +241,21 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
     transcoder,
     notices,
     takeWriter: takes.writers.edit,
+    prepareAudioPlan: loudness.prepareAudioPlan,
     discardClip: takes.discardClip,
     levels,
     createSpeakerDetector
+  })
+  const audioAlignment = createAudioAlignmentController({
+    store,
+    clock,
+    logger,
+    transcoder,
+    notices,
+    takeWriter: takes.writers.audioDelay,
+    loadLevels: levels.loadLevels,
+    moveClip: editor.moveClip,
+    canReadInBackground: (path) => !selectVaultItems(store.getState()).has(path)
   })
   const exporter = createExportController({
     store,
@@ -255,6 +270,8 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
     takeWriter: takes.writers.export,
     projects,
     setRender: takes.setRender,
+    prepareAudioPlan: loudness.prepareAudioPlan,
+    correctAudioDelays: audioAlignment.correctTake,
     isAutoSaveAllowed: vaultStorage.isPhotoLibraryAllowed
   })
 
@@ -342,7 +359,9 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
     audioLevels,
     mixer,
     autoSwitch,
+    loudness,
     editor,
+    audioAlignment,
     exporter,
     desktopAccess,
     voice,

@@ -4,6 +4,7 @@ import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
 
 import { buildReadyTake } from '#test/support/editor-takes.js'
+import { measureLoudness } from '#test/support/loudness-meter.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 import { createEditorDriver } from './support/editor-driver.js'
@@ -180,12 +181,37 @@ test('a vertical take exports as 1080×1920, and a mix has each camera at its le
   await selectOption('Mix')
   await phone.pressButton('Mix levels')
   await phone.screen.getByRole('slider', { name: '2 · Phone 2' }).click()
+  await phone.screen.getByRole('switch', { name: /^Even out the sound/ }).click()
   await phone.pressButton('Close')
   const path = await exportOpenTake('vertical-mix')
 
   const { video } = probeStreams(path)
   assert.deepEqual([video.width, video.height], [1080, 1920])
   assertSound(path, Array(3).fill([0, 1 / Math.sqrt(5), 2 / Math.sqrt(5)]))
+})
+
+test('a Bluetooth delay is fixed and can be undone, Sync by sound moves a clip, and the export is at -16 LUFS', async () => {
+  const size = { width: 320, height: 180 }
+  const clips = [{ ...size, slot: 1, hasBluetoothMic: true }, { ...size, slot: 2 }, { ...size, slot: 3 }]
+  await openNewTake({ segmentFrameCount: 40, soundMode: 'mix', clips })
+  await phone.waitForText(/Fixed camera 1’s Bluetooth delay of 180\sms/)
+  await phone.pressButton('Undo fix')
+  await phone.pressButton('Mix levels')
+  await phone.screen.getByRole('switch', { name: /^Fix camera 1’s Bluetooth delay/, checked: false }).click()
+  await phone.pressButton('Close')
+
+  await phone.pressButton(/^Sync/)
+  await selectOption('Camera 3')
+  await phone.pressButton('25 frames later')
+  await phone.pressButton('Sync by sound')
+  await phone.waitForText('The clip moved 1.000 s earlier.')
+  await phone.pressButton('Close')
+
+  const path = await exportOpenTake('even')
+  const { lufs, truePeakDb } = await measureLoudness(path)
+  assert.ok(Math.abs(lufs + 16) <= 1 && truePeakDb <= -1, `lufs ${lufs}, truePeakDb ${truePeakDb}`)
+  const offsetMs = measureAudioOffsetMs(path, { startSeconds: 1, endSeconds: 2, sceneMs: 1000 })
+  assert.ok(Math.abs(offsetMs) <= FRAME_MS / 2, `offsetMs ${offsetMs}`)
 })
 
 test('a full disk, Cancel and a damaged proxy each say what happened and leave no file', async () => {

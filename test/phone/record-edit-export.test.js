@@ -144,7 +144,8 @@ describe('record, edit and export on the release bundles', () => {
     const delays = audio.measureAudioDelays(labels)
     for (const { slot, startFrame, frameCount } of listShots(labels)) {
       const range = { startSeconds: startFrame / FPS, endSeconds: (startFrame + frameCount) / FPS }
-      const gains = audio.measureMicrophoneGains(range).map((gain) => Number(gain.toFixed(1)))
+      // "Even out the sound" raises the microphone that is heard.
+      const gains = audio.measureMicrophoneGains(range).map((gain) => Math.min(1, Number(gain.toFixed(1))))
       assert.deepEqual(gains, [1, 2, 3, 4].map((cameraNumber) => Number(cameraNumber === slot)))
 
       const shotDelays = delays

@@ -2,9 +2,11 @@
 
 import { randomBytes } from 'node:crypto'
 
+import { createAudioAlignmentController } from '#core/editing/audio-alignment/audio-alignment-controller.js'
 import { createEditorController } from '#core/editing/editor/editor-controller.js'
 import { selectTimeline } from '#core/editing/editor/editor-selectors.js'
 import { createExportController } from '#core/editing/export/export-controller.js'
+import { createLoudnessController } from '#core/editing/loudness/loudness-controller.js'
 import { createNoticesController } from '#core/foundation/notices/notices-controller.js'
 import { createPersistedCollection } from '#core/foundation/storage/persisted-collection.js'
 import { createRecordStore } from '#core/foundation/storage/record-store.js'
@@ -57,6 +59,26 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
   const levels = createLevelsController({
     store, logger, mediaStore, transcoder, takeWriter: takes.writers.levels, selectLockedPaths
   })
+  const { loadLevels } = levels
+  const loudness = createLoudnessController({ store, clock, transcoder, notices, loadLevels })
+  const { prepareAudioPlan } = loudness
+  const editor = createEditorController({
+    store,
+    audio,
+    clock,
+    logger,
+    system,
+    transcoder,
+    notices,
+    takeWriter: takes.writers.edit,
+    discardClip: takes.discardClip,
+    levels,
+    createSpeakerDetector,
+    prepareAudioPlan
+  })
+  const audioAlignment = createAudioAlignmentController({
+    store, clock, logger, transcoder, notices, takeWriter: takes.writers.audioDelay, loadLevels, moveClip: editor.moveClip
+  })
 
   return {
     time,
@@ -65,19 +87,9 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
     takes,
     levels,
     projects,
-    editor: createEditorController({
-      store,
-      audio,
-      clock,
-      logger,
-      system,
-      transcoder,
-      notices,
-      takeWriter: takes.writers.edit,
-      discardClip: takes.discardClip,
-      levels,
-      createSpeakerDetector
-    }),
+    loudness,
+    editor,
+    audioAlignment,
     exporter: createExportController({
       store,
       clock,
@@ -91,6 +103,8 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
       takeWriter: takes.writers.export,
       projects,
       setRender: takes.setRender,
+      prepareAudioPlan,
+      correctAudioDelays: audioAlignment.correctTake,
       isAutoSaveAllowed: () => true
     }),
     getTake,

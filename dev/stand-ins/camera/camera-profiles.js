@@ -4,6 +4,8 @@ import { CODECS, COLOURS, RESOLUTIONS } from '#core/foundation/services/camera-s
 import { TAKE_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 
 export const USB_MICROPHONE = { id: 'usb-1', name: 'USB-C microphone', kind: 'usb' }
+export const BLUETOOTH_MICROPHONE = { id: 'bluetooth-1', name: 'Bluetooth microphone', kind: 'bluetooth' }
+export const BLUETOOTH_DELAY_US = 180_000
 
 const SENSOR_SIZES = { 12: [4032, 3024], 48: [8064, 6048] }
 const VIDEO_SIZES = { '1080p': [1920, 1080], '4K': [3840, 2160] }

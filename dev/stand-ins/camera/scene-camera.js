@@ -7,7 +7,9 @@ import {
 } from '#core/foundation/services/camera-settings.js'
 
 import { createCameraOutputs } from './camera-outputs.jsx'
-import { buildCapabilities, computePhotoSize, USB_MICROPHONE } from './camera-profiles.js'
+import {
+  BLUETOOTH_DELAY_US, BLUETOOTH_MICROPHONE, buildCapabilities, computePhotoSize, USB_MICROPHONE
+} from './camera-profiles.js'
 import { createProgressReader } from './encoder-faults.js'
 import { startFileRecording } from './file-recording.js'
 import { createSensorClient } from './sensor-client.js'
@@ -32,8 +34,12 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore, system })
 
   const getCapabilities = () => buildCapabilities(controls.getValues(['cameraProfile', 'hasLiveProxy']))
   const getLens = () => findLens(getCapabilities(), settings.lensId)
-  const listMicrophones = () =>
-    [BUILT_IN_MICROPHONE, ...(controls.getValue('hasUsbMicrophone') ? [USB_MICROPHONE] : [])]
+  const listMicrophones = () => [
+    BUILT_IN_MICROPHONE,
+    ...controls.getValue('hasUsbMicrophone') ? [USB_MICROPHONE] : [],
+    ...controls.getValue('hasBluetoothMicrophone') ? [BLUETOOTH_MICROPHONE] : []
+  ]
+  const getMicrophone = () => listMicrophones().find(({ id }) => id === requestedMicId) ?? BUILT_IN_MICROPHONE
   const isNextRecordingLandscape = () =>
     settings && settings.orientation !== 'auto' ? settings.orientation === 'landscape' : controls.getValue('isLandscape')
   const isLandscape = () => recording?.isLandscape ?? isNextRecordingLandscape()
@@ -60,6 +66,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore, system })
       isRunning,
       slot,
       encoderFault: controls.getValue('encoderFault'),
+      audioDelayUs: getMicrophone() === BLUETOOTH_MICROPHONE ? BLUETOOTH_DELAY_US : 0,
       isLandscape: isNextRecordingLandscape(),
       isSideways: isNextRecordingLandscape() !== controls.getValue('isLandscape'),
       ...(settings && { settings })
@@ -73,9 +80,9 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore, system })
   }
 
   function handleMicrophoneChange () {
-    const microphones = listMicrophones()
-    const microphone = microphones.find(({ id }) => id === requestedMicId) ?? BUILT_IN_MICROPHONE
-    if (settings) events.emit({ type: 'microphoneChanged', microphone, microphones })
+    if (!settings) return
+    updateSensor()
+    events.emit({ type: 'microphoneChanged', microphone: getMicrophone(), microphones: listMicrophones() })
   }
 
   function assertOpen () {
@@ -103,6 +110,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore, system })
   controls.onChange('isMicrophoneInUse', updateMicrophoneInterruption)
   controls.onChange('encoderFault', updateSensor)
   controls.onChange('hasUsbMicrophone', handleMicrophoneChange)
+  controls.onChange('hasBluetoothMicrophone', handleMicrophoneChange)
 
   return {
     ...createCameraOutputs({ addOutput, maxLiveFps: controls.getValue('maxLiveFps') }),

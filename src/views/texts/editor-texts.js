@@ -50,6 +50,23 @@ export const EDITOR_TEXTS = {
     title: 'The damaged copy is removed',
     message: `Export now with the other cameras, or open the shoot with camera ${slot} nearby to get a new copy.`
   }),
+  'editor/measuring': {
+    tone: 'info',
+    title: 'Measuring the sound',
+    message: 'This happens once for an older take. A long one needs a minute or two.'
+  },
+  'editor/no-audio-match': ({ slot }) => ({
+    tone: 'warning',
+    title: `Camera ${slot}’s sound matches no other camera’s`,
+    message: 'The clip was not moved. Find a moment that two cameras saw, and move it by frames.'
+  }),
+  'editor/clip-synced': ({ slot, movedMs }) => ({
+    tone: 'info',
+    title: `Camera ${slot} is in sync`,
+    message: movedMs
+      ? `The clip moved ${(Math.abs(movedMs) / 1000).toFixed(3)} s ${movedMs > 0 ? 'later' : 'earlier'}.`
+      : 'The clip was already in the right position.'
+  }),
   'audio/unavailable': { title: 'Sound is not available', message: 'End any call that is using it, then try again.' },
 
   'export/no-video': {

@@ -5,6 +5,7 @@ import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/fr
 import { decodeFrameStrip, drawFrameStrip } from '#dev/scene/frame-strip.js'
 import { renderSceneAudio, SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-audio.js'
 import { drawScene, getPhoneAngle } from '#dev/scene/scene.js'
+import { BLUETOOTH_DELAY_US } from '#dev/stand-ins/camera/camera-profiles.js'
 import { openMp4Writer } from '#dev/stand-ins/camera/sensor/mp4-writer.js'
 import { createContext } from '#dev/stand-ins/camera/sensor/frame-renderer.js'
 
@@ -13,14 +14,15 @@ const getPhoneWindow = (phoneNumber) => window.frames[`phone-${phoneNumber}`]
 /** Scene time equals take time. */
 export async function storeTake (phoneNumber, take) {
   const { services: { mediaStore, transcoder }, controllers } = getPhoneWindow(phoneNumber).app.runtime
-  for (const { slot, proxyPath, offsetMs, durationMs, width, height } of take.clips) {
+  for (const { slot, proxyPath, offsetMs, durationMs, width, height, hasBluetoothMic } of take.clips) {
     const angle = getPhoneAngle(slot)
     const context = createContext(width, height)
     const writer = await openMp4Writer(
       { fps: take.fps, appendBytes: (bytes) => mediaStore.append(proxyPath, bytes) }
     )
     const sampleCount = Math.round(durationMs / 1000 * SCENE_SAMPLE_RATE_HZ)
-    await writer.addAudio(renderSceneAudio({ angle, startSceneUs: offsetMs * 1000, sampleCount }), 0)
+    const startSceneUs = offsetMs * 1000 - (hasBluetoothMic ? BLUETOOTH_DELAY_US : 0)
+    await writer.addAudio(renderSceneAudio({ angle, startSceneUs, sampleCount }), 0)
     for (let frame = 0; frame <= convertUsToFrame(durationMs * 1000, take.fps); frame++) {
       const clipUs = convertFrameToUs(frame, take.fps)
       const sceneUs = offsetMs * 1000 + clipUs

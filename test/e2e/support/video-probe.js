@@ -38,16 +38,18 @@ export function decodeAudio (path, { startSeconds, endSeconds, sampleRateHz }) {
 
 /**
  * Returns the gain with which the microphone of each of phones 1 to 4 is in the audio, from its hum: about 1 for a
- * microphone at full level, and about 0 for an absent one. The range should be 0.3 s or longer.
+ * microphone at full level, and about 0 for an absent one. The range should be 0.3 s or longer. The boost of
+ * "Even out the sound" is divided out, since without it the squares of the gains add up to at most 1.
  */
 export function measureMicrophoneGains (path, { startSeconds, endSeconds }) {
   const samples = decodeAudio(path, { startSeconds, endSeconds, sampleRateHz: HUM_SAMPLE_RATE_HZ })
     .map((sample, index, { length }) => sample * (1 - Math.cos(2 * Math.PI * index / length)))
 
-  return [1, 2, 3, 4].map((phoneNumber) => {
+  const gains = [1, 2, 3, 4].map((phoneNumber) => {
     const radiansPerSample = 2 * Math.PI * getPhoneAngle(phoneNumber).humHz / HUM_SAMPLE_RATE_HZ
     const correlateWith = (wave) =>
       samples.reduce((sum, sample, index) => sum + sample * wave(radiansPerSample * index), 0)
     return 2 * Math.hypot(correlateWith(Math.sin), correlateWith(Math.cos)) / samples.length / HUM_AMPLITUDE
   })
+  return gains.map((gain) => gain / Math.max(1, Math.hypot(...gains)))
 }

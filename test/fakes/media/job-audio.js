@@ -1,5 +1,7 @@
 // Decodes and mixes the audio of a RenderJob, by the rules in src/core/foundation/services/transcoder.js.
 
+import { getEnvelopeGain } from '#core/editing/playback/gain-points.js'
+
 import { runTool, SAMPLE_RATE_HZ, splitArguments } from './ffmpeg.js'
 
 /** Resolves with interleaved stereo samples on the file's time axis. They are zero where it has no audio. */
@@ -13,7 +15,8 @@ export async function decodeInterleavedAudio (filePath, startSample, sampleCount
 }
 
 /** `decodeSource(path, startSample, sampleCount)` resolves as `decodeInterleavedAudio` does. */
-export async function mixJobAudio ({ tracks, sampleCount, fadeSampleCount, limiterThreshold }, decodeSource) {
+export async function mixJobAudio (audioPlan, decodeSource) {
+  const { tracks, sampleCount, fadeSampleCount, gainPoints = [], limiterThreshold, limiterCeiling = 1 } = audioPlan
   const mix = new Float32Array(2 * sampleCount)
   for (const item of tracks.flat()) {
     const samples = await decodeSource(item.path, item.sourceStartSample, item.sampleCount)
@@ -23,8 +26,9 @@ export async function mixJobAudio ({ tracks, sampleCount, fadeSampleCount, limit
       mix[2 * item.outputStartSample + index] += sample * item.gain * fadeGain
     })
   }
-  const headroom = 1 - limiterThreshold
-  return mix.map((sample) => {
+  const headroom = limiterCeiling - limiterThreshold
+  return mix.map((sum, index) => {
+    const sample = sum * getEnvelopeGain(gainPoints, index >> 1)
     const excess = Math.abs(sample) - limiterThreshold
     return excess > 0 ? Math.sign(sample) * (limiterThreshold + headroom * excess / (headroom + excess)) : sample
   })

@@ -102,6 +102,8 @@ export const CONTROL_FAULTS = {
     setValue: ({ services }, value) => services.camera.setExternalMicrophones(value ? [USB_MICROPHONE] : []),
     effects: { false: { code: 'session/camera-microphone-lost' } }
   },
+  // Its loss is the same fault as that of the USB microphone.
+  hasBluetoothMicrophone: null,
 
   freeBytes: {
     setValue: ({ services }, value) => services.mediaStore.setFreeBytes(value),

@@ -40,7 +40,9 @@ fun createMixerDriver(setup: Json): Driver {
         val path = it["path"].string
         AudioMixer.Item(path, it["outputStartSample"].long, it["sourceStartSample"].long, it["sampleCount"].long, it["gain"].float)
     }
-    val mixer = AudioMixer(items, plan["fadeSampleCount"].int, plan["limiterThreshold"].float)
+    val gainPoints = plan.findValue("gainPoints")?.list.orEmpty().map { AudioMixer.GainPoint(it["sample"].long, it["gain"].float) }
+    val limiterCeiling = plan.findValue("limiterCeiling")?.float ?: 1f
+    val mixer = AudioMixer(items, gainPoints, plan["fadeSampleCount"].int, plan["limiterThreshold"].float, limiterCeiling)
     val readSamples = { path: String, startSample: Long, sampleCount: Int ->
         setup["sources"][path]["audio"].samples.copyOfRange(2 * startSample.toInt(), 2 * (startSample.toInt() + sampleCount))
     }

@@ -48,7 +48,7 @@ export function createSensor ({ phoneNumber, timing }) {
 
   async function captureAudio (fromUs, toUs) {
     for (let startUs = fromUs - fromUs % CHUNK_US; startUs + CHUNK_US <= toUs; startUs += CHUNK_US) {
-      const startSceneUs = convertLocalToSceneUs(startUs, timing)
+      const startSceneUs = convertLocalToSceneUs(startUs, timing) - (state.audioDelayUs ?? 0)
       const samples = webcam.readSamples(CHUNK_SAMPLE_COUNT) ??
         await videoFile.readSamples(startSceneUs, CHUNK_SAMPLE_COUNT) ??
         renderSceneAudio({ angle, startSceneUs, sampleCount: CHUNK_SAMPLE_COUNT })

@@ -8,6 +8,7 @@ import { subscribeToSelector } from '#core/foundation/common/store-subscription.
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 import { subscribeAudioGaps } from './audio-gaps.js'
+import { subscribeBluetoothUse } from './bluetooth-microphone.js'
 import { buildClipTiming } from './clip-timing.js'
 import { INITIAL_FRAME_HEALTH, startFrameMonitor } from './frame-monitor.js'
 import { selectCanStartLiveProxy, selectHasLiveProxyResources } from './recording-policy.js'
@@ -103,10 +104,12 @@ export function startClip ({
     }
     disposer.add(saveCheckpoint, scheduleInterval(clock, saveCheckpoint, CHECKPOINT_INTERVAL_MS))
     const saveAudioGaps = (audioGaps) => library.updateRecording(recording.id, { audioGaps })
+    const saveBluetoothUse = () => library.updateRecording(recording.id, { hasBluetoothMic: true })
     disposer.add(
       startWriteMeter({ store, clock, mediaStore, settings, path: recording.path, proxyPath }),
       startFrameMonitor({ cameraService, clock, onChange: handleHealthChange }),
-      subscribeAudioGaps({ store, cameraService, clock, firstFrameUs, onChange: saveAudioGaps })
+      subscribeAudioGaps({ store, cameraService, clock, firstFrameUs, onChange: saveAudioGaps }),
+      subscribeBluetoothUse({ cameraService, logger, micId: settings.micId, onUse: saveBluetoothUse })
     )
     saveCheckpoint()
     onChange()

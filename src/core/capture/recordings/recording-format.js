@@ -62,6 +62,8 @@ const TRANSFER_PROPERTIES = {
     defineObject({ id: UUID_SCHEMA, sizeBytes: COUNT_SCHEMA, frameCount: COUNT_SCHEMA, isEvicted: BOOLEAN_SCHEMA }))
 }
 
+const AUDIO_PROPERTIES = { ...AUDIO_GAP_PROPERTIES, hasBluetoothMic: BOOLEAN_SCHEMA }
+
 // A recording without them keeps its stored placement.
 const TIMING_PROPERTIES = { rawTimes: RAW_TIMES_SCHEMA, hostClock: HOST_CLOCK_SCHEMA, ...ALIGNMENT_PROPERTIES }
 
@@ -81,7 +83,7 @@ export const RECORDING_FORMAT = {
   migrations: { 1: (data) => data },
   schema: defineVariant('type', [
     defineRecording(VIDEO_PROPERTIES, {
-      ...TIMING_PROPERTIES, ...AUDIO_GAP_PROPERTIES, ...SOLO_TAKE_PROPERTIES, ...TRANSFER_PROPERTIES
+      ...TIMING_PROPERTIES, ...AUDIO_PROPERTIES, ...SOLO_TAKE_PROPERTIES, ...TRANSFER_PROPERTIES
     }),
     defineRecording(PHOTO_PROPERTIES)
   ])

@@ -13,13 +13,15 @@ export function getAudioSlot ({ soundCameraSlot, clips }) {
 
 const findFallback = (placements) => placements.find(({ clip }) => clip.hasExternalMic) ?? placements[0]
 
-function listMixSources ({ mixLevels, clips }, placements) {
+/** The gain on a take's evened-out audio. A mix's levels set its balance, and the highest of them its volume. */
+export const getVolume = ({ soundMode, mixLevels, clips }) =>
+  soundMode === 'mix' ? Math.max(0, ...clips.map(({ slot }) => getMixLevel(mixLevels, slot))) / MAX_MIX_LEVEL : 1
+
+function listMixSources (audioSettings, placements) {
+  const { mixLevels } = audioSettings
   const levels = placements.map(({ clip }) => getMixLevel(mixLevels, clip.slot))
   const totalLevel = Math.hypot(...levels)
-  if (totalLevel === 0) {
-    const highestLevel = Math.max(...clips.map(({ slot }) => getMixLevel(mixLevels, slot)))
-    return [{ placement: findFallback(placements), gain: highestLevel / MAX_MIX_LEVEL }]
-  }
+  if (totalLevel === 0) return [{ placement: findFallback(placements), gain: getVolume(audioSettings) }]
   const unityLevel = Math.max(MAX_MIX_LEVEL, totalLevel)
   return placements.map((placement, index) => ({ placement, gain: levels[index] / unityLevel }))
 }

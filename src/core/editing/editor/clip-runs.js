@@ -1,6 +1,6 @@
 // Joins a timeline's spans into runs: the longest ranges in which one clip is seen, or heard at one gain, unbroken.
 
-import { listAudioSources } from './audio-sources.js'
+import { getVolume, listAudioSources } from './audio-sources.js'
 
 /**
  * @typedef {object} ClipRun
@@ -16,6 +16,8 @@ import { listAudioSources } from './audio-sources.js'
  * @property {boolean} isMix
  * @property {ClipRun[]} videoRuns In order of their start, as `audioRuns` are.
  * @property {ClipRun[]} audioRuns Those of a mix overlap.
+ * @property {{ takeId: string, startFrame: number, endFrame: number, gain: number }[]} normalizedParts The output frames
+ *   of each take whose sound is evened out.
  */
 
 const createRun = ({ startFrame, endFrame, outputStartFrame }, placement, gain) =>
@@ -26,6 +28,9 @@ export const listClipRuns = (timeline, audioSettings) => ({
   fps: timeline.fps,
   frameCount: timeline.frameCount,
   isMix: audioSettings.soundMode === 'mix',
+  normalizedParts: audioSettings.isLoudnessNormalized
+    ? [{ takeId: audioSettings.takeId, startFrame: 0, endFrame: timeline.frameCount, gain: getVolume(audioSettings) }]
+    : [],
   videoRuns: listVideoRuns(timeline),
   audioRuns: listAudioRuns(timeline, audioSettings)
 })
@@ -33,10 +38,13 @@ export const listClipRuns = (timeline, audioSettings) => ({
 /** Lays the ClipRuns of several takes end to end. @returns {ClipRuns} */
 export const joinClipRuns = (takeRuns) => takeRuns.reduce((joined, next) => {
   const shiftRun = (run) => ({ ...run, outputStartFrame: run.outputStartFrame + joined.frameCount })
+  const shiftPart = (part) =>
+    ({ ...part, startFrame: part.startFrame + joined.frameCount, endFrame: part.endFrame + joined.frameCount })
   return {
     ...joined,
     frameCount: joined.frameCount + next.frameCount,
     isMix: joined.isMix || next.isMix,
+    normalizedParts: joined.normalizedParts.concat(next.normalizedParts.map(shiftPart)),
     videoRuns: joined.videoRuns.concat(next.videoRuns.map(shiftRun)),
     audioRuns: joined.audioRuns.concat(next.audioRuns.map(shiftRun))
   }
@@ -57,9 +65,15 @@ export function sliceClipRuns (runs, range) {
     const outputStartFrame = startFrame - offset - range.startFrame
     return startFrame < endFrame ? { ...run, startFrame, endFrame, outputStartFrame } : []
   }
+  const slicePart = (part) => ({
+    ...part,
+    startFrame: Math.max(part.startFrame, range.startFrame) - range.startFrame,
+    endFrame: Math.min(part.endFrame, range.endFrame) - range.startFrame
+  })
   return {
     ...runs,
     frameCount: Math.max(0, Math.min(range.endFrame, runs.frameCount) - range.startFrame),
+    normalizedParts: runs.normalizedParts.map(slicePart).filter(({ startFrame, endFrame }) => startFrame < endFrame),
     videoRuns: runs.videoRuns.flatMap(sliceRun),
     audioRuns: runs.audioRuns.flatMap(sliceRun)
   }

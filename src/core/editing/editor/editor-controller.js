@@ -25,7 +25,8 @@ function isClipMoveAllowed ({ take, clipId, clipOffsets }) {
 
 /** `takeWriter` is the writer of a take's `edit` part. */
 export function createEditorController ({
-  store, audio, clock, logger, system, transcoder, notices, takeWriter, discardClip, levels, createSpeakerDetector
+  store, audio, clock, logger, system, transcoder, notices, takeWriter, discardClip, levels, createSpeakerDetector,
+  prepareAudioPlan
 }) {
   const getTake = (takeId) => selectTakeById(store.getState(), takeId)
   const getComposition = (compositionId) => selectComposition(store.getState(), compositionId)
@@ -109,6 +110,7 @@ export function createEditorController ({
     }),
 
     setSoundMode: (takeId, soundMode) => changeEdit(takeId, () => ({ soundMode })),
+    setLoudnessNormalized: (takeId, isLoudnessNormalized) => changeEdit(takeId, () => ({ isLoudnessNormalized })),
     setSoundSlot: (takeId, soundCameraSlot) => changeEdit(takeId, () => ({ soundCameraSlot })),
     setMixLevel: (takeId, slot, level) =>
       changeEdit(takeId, (take) => ({ mixLevels: { ...take.mixLevels, [slot]: level } })),
@@ -124,6 +126,7 @@ export function createEditorController ({
       logger,
       system,
       transcoder,
+      prepareAudioPlan,
       fps: getComposition(compositionId).takes[0].fps,
       onError (error) {
         const clips = getComposition(compositionId).takes.flatMap((take) => take.clips)

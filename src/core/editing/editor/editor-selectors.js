@@ -4,6 +4,7 @@ import { createSelectorCreator, lruMemoize, weakMapMemoize } from '@reduxjs/tool
 
 import { buildRenderPlan } from '#core/editing/render-plan/render-plan.js'
 import { listPlacedClips } from '#core/library/takes/placed-clips.js'
+import { isLoudnessNormalized } from '#core/library/takes/take.js'
 
 import { joinClipRuns, listClipRuns } from './clip-runs.js'
 import { joinTimelines } from './joined-timeline.js'
@@ -28,9 +29,9 @@ function createTakeSelectors (takeId) {
       buildTimeline({ id: takeId, clips, switches, edits, fps, frameCount, initialSlot })
   )
   const selectRuns = createSelector(
-    [selectTimeline, selectClips, ...selectFields('mixLevels', 'soundMode', 'soundCameraSlot')],
-    (timeline, clips, mixLevels, soundMode, soundCameraSlot) =>
-      listClipRuns(timeline, { clips, mixLevels, soundMode, soundCameraSlot })
+    [selectTimeline, selectClips, ...selectFields('mixLevels', 'soundMode', 'soundCameraSlot'), isLoudnessNormalized],
+    (timeline, clips, mixLevels, soundMode, soundCameraSlot, isLoudnessNormalized) =>
+      listClipRuns(timeline, { takeId, clips, mixLevels, soundMode, soundCameraSlot, isLoudnessNormalized })
   )
   return { selectClips, selectTimeline, selectRuns }
 }

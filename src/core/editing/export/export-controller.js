@@ -4,6 +4,7 @@
 
 import { assertSpareBytes } from '#core/capture/recordings/recording-space.js'
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
+import { listUnmeasuredClips } from '#core/editing/audio-alignment/reference-clips.js'
 import { selectJoinedPlan } from '#core/editing/editor/editor-selectors.js'
 import { attributeProxyError } from '#core/editing/editor/proxy-errors.js'
 import { estimateOutputBytes } from '#core/editing/render-plan/render-plan.js'
@@ -24,7 +25,7 @@ const EXPORT_DIRECTORY = 'exports'
  */
 export function createExportController ({
   store, clock, documentPicker, logger, mediaStore, photoLibrary, shareSheet, transcoder, notices, takeWriter,
-  projects, setRender, isAutoSaveAllowed
+  projects, setRender, isAutoSaveAllowed, prepareAudioPlan, correctAudioDelays
 }) {
   const getExport = () => selectExport(store.getState())
   const isBusy = () => selectIsExportBusy(store.getState())
@@ -64,7 +65,8 @@ export function createExportController ({
     const path = `${EXPORT_DIRECTORY}/${fileName}`
     const unsubscribe = subscribeToSelector(store, selectIsRecording, cancelExport)
     try {
-      await transcoder.exportVideo({ plan, outputPath: path, signal, onProgress: handleProgress })
+      const audio = await prepareAudioPlan(plan.audio, { signal })
+      await transcoder.exportVideo({ plan: { ...plan, audio }, outputPath: path, signal, onProgress: handleProgress })
     } catch (error) {
       assertNotRecording(id)
       throw attributeProxyError(error, { clips: takes.flatMap(({ clips }) => clips) })
@@ -119,6 +121,9 @@ export function createExportController ({
       abortController = new AbortController()
       resetExport({ status: 'rendering', takeId })
       try {
+        for (const take of selectComposition(store.getState(), takeId).takes) {
+          if (listUnmeasuredClips(take).length > 0) await correctAudioDelays(take.id, { signal: abortController.signal })
+        }
         const composition = selectComposition(store.getState(), takeId)
         const { takes } = composition
         updateExport({ signature: computeJoinedSignature(takes), gaps: takes.flatMap(listCoverageGaps) })

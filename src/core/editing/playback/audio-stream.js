@@ -17,10 +17,11 @@ const LOOKAHEAD_SAMPLE_COUNT = 2 * OUTPUT_SAMPLE_RATE_HZ
 const START_DELAY_SAMPLE_COUNT = 0.05 * OUTPUT_SAMPLE_RATE_HZ
 const REFILL_INTERVAL_MS = 200
 
-export function startAudioStream ({ audio, clock, decodeAudio, audioPlan, startSample, speed, onError }) {
+export function startAudioStream ({ audio, clock, decodeAudio, loadAudioPlan, startSample, speed, onError }) {
   const disposer = createDisposer()
   /** `acquiring` until `context` exists, then `running`. `stopped` is final. */
   let state = 'acquiring'
+  let audioPlan = null
   let context = null
   let originSample = -Infinity
   let positionSample = startSample
@@ -51,12 +52,17 @@ export function startAudioStream ({ audio, clock, decodeAudio, audioPlan, startS
   }
 
   async function runStream () {
+    const abortController = new AbortController()
+    disposer.add(() => abortController.abort())
     const lease = await audio.acquireContext()
     if (state === 'stopped') return lease.release()
     state = 'running'
     context = lease.context
+    disposer.add(lease.release)
+    audioPlan = await loadAudioPlan(abortController.signal)
+    if (state === 'stopped') return
     const limiter = connectLimiter(context, audioPlan)
-    disposer.add(lease.release, limiter.disconnect)
+    disposer.add(limiter.disconnect)
 
     while (scheduledSample < audioPlan.sampleCount) {
       if (state === 'stopped') return

@@ -3,6 +3,8 @@
 import { sliceByRange } from '#core/foundation/common/sorted-search.js'
 import { OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
 
+import { sliceGainPoints } from './gain-points.js'
+
 /**
  * Resolves to the part of each audio item that lies in the window of output samples, decoded and with its fades.
  * The window itself fades in and out over `windowFadeSampleCount`.
@@ -24,7 +26,9 @@ export function decodeAudioWindow ({ decodeAudio, audioPlan, startSample, endSam
       applyFades(samples, itemOffset, item.sampleCount, audioPlan.fadeSampleCount)
       applyFades(samples, outputStartSample - startSample, endSample - startSample, windowFadeSampleCount)
     }
-    return { outputStartSample, gain: item.gain, channels }
+    const outputEndSample = outputStartSample + channels[0].length
+    const gainPoints = audioPlan.gainPoints && sliceGainPoints(audioPlan.gainPoints, outputStartSample, outputEndSample)
+    return { outputStartSample, gain: item.gain, gainPoints, channels }
   }))
 }
 
@@ -41,11 +45,15 @@ function applyFades (samples, offset, rangeSampleCount, fadeSampleCount) {
 
 /** Schedules the result of `decodeAudioWindow`. Output sample 0 falls on sample `originSample` of the context. */
 export function scheduleAudioWindow ({ context, destination, chunks, originSample }) {
-  for (const { outputStartSample, gain, channels } of chunks) {
+  for (const { outputStartSample, gain, gainPoints, channels } of chunks) {
     const buffer = context.createBuffer(channels.length, channels[0].length, OUTPUT_SAMPLE_RATE_HZ)
     channels.forEach((samples, channelIndex) => buffer.copyToChannel(samples, channelIndex))
     const gainNode = context.createGain()
-    gainNode.gain.value = gain
+    gainNode.gain.value = gain * (gainPoints?.[0].gain ?? 1)
+    gainPoints?.forEach((point, index) => {
+      const methodName = index === 0 ? 'setValueAtTime' : 'linearRampToValueAtTime'
+      gainNode.gain[methodName](gain * point.gain, (originSample + point.sample) / OUTPUT_SAMPLE_RATE_HZ)
+    })
     gainNode.connect(destination)
     const sourceNode = context.createBufferSource()
     sourceNode.buffer = buffer

@@ -15,7 +15,7 @@ import { createPlayerPool } from './player-pool.js'
 const TICK_INTERVAL_MS = 16
 
 /** It holds nothing but its state while paused. `frame` is an output frame. */
-export function createPlayback ({ audio, clock, logger, system, transcoder, fps, onError }) {
+export function createPlayback ({ audio, clock, logger, system, transcoder, prepareAudioPlan, fps, onError }) {
   const stateChange = createEmitter()
   const streamDisposer = createDisposer()
   const pool = createPlayerPool({ clock, logger, fps, onChange: (players) => updateState({ players }) })
@@ -48,7 +48,7 @@ export function createPlayback ({ audio, clock, logger, system, transcoder, fps,
       audio,
       clock,
       decodeAudio: transcoder.decodeAudio,
-      audioPlan: plan.audio,
+      loadAudioPlan: (signal) => prepareAudioPlan(plan.audio, { signal }),
       speed: state.speed,
       startSample: Math.round(state.frame * samplesPerFrame),
       onError (error) {

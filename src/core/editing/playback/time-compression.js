@@ -30,5 +30,6 @@ export function compressChunk (chunk, speed) {
     for (let index = 0; index < FADE_SAMPLE_COUNT; index++) output[index] *= index / FADE_SAMPLE_COUNT
     return output
   })
-  return { ...chunk, channels, outputStartSample: firstGrainIndex * GRAIN_SAMPLE_COUNT }
+  const gainPoints = chunk.gainPoints?.map(({ sample, gain }) => ({ sample: sample / speed, gain }))
+  return { ...chunk, channels, gainPoints, outputStartSample: firstGrainIndex * GRAIN_SAMPLE_COUNT }
 }

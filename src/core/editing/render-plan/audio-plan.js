@@ -1,5 +1,5 @@
 // The audio of a render plan. Each item reaches half a fade past its cut, so neighbours crossfade linearly: a cut does
-// not click. Only a mix can exceed full scale, so only a mix is limited.
+// not click. Only a mix can exceed full scale, so only a mix is limited until loudness/ raises the gains.
 
 import { getProxyFile, getSourcePosition } from '#core/editing/editor/clip-placement.js'
 import { OUTPUT_CHANNEL_COUNT, OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
@@ -15,7 +15,7 @@ const MIX_LIMITER_THRESHOLD = 0.7
 export const getSamplesPerFrame = ({ numerator, denominator }) => OUTPUT_SAMPLE_RATE_HZ * denominator / numerator
 
 /** `runs` are the `audioRuns` of `listClipRuns`. */
-export function buildAudioPlan ({ runs, fps, frameCount, isMix }) {
+export function buildAudioPlan ({ runs, fps, frameCount, isMix, normalizedParts = [] }) {
   const samplesPerFrame = getSamplesPerFrame(getFrameRate(fps))
   const sampleCount = Math.round(frameCount * samplesPerFrame)
   const items = []
@@ -38,6 +38,11 @@ export function buildAudioPlan ({ runs, fps, frameCount, isMix }) {
     bitsPerSecond: 192_000,
     fadeSampleCount: FADE_SAMPLE_COUNT,
     limiterThreshold: isMix ? MIX_LIMITER_THRESHOLD : 1,
+    ...normalizedParts.length > 0 && {
+      normalizedParts: normalizedParts.map(({ startFrame, endFrame, ...part }) => ({
+        ...part, startSample: Math.round(startFrame * samplesPerFrame), endSample: Math.round(endFrame * samplesPerFrame)
+      }))
+    },
     tracks: assignTracks(items)
   }
 }
@@ -49,7 +54,8 @@ function createItem (run, startFrame, endFrame, samplesPerFrame, outputSampleCou
   const middleFrame = (startFrame + endFrame) / 2
   // The output position of the source's first sample.
   const originFrame = middleFrame + outputOffsetFrames - getSourcePosition(placement, middleFrame)
-  const originSample = Math.round(originFrame * samplesPerFrame)
+  const delaySampleCount = (placement.clip.audioDelayMs ?? 0) * OUTPUT_SAMPLE_RATE_HZ / 1000
+  const originSample = Math.round(originFrame * samplesPerFrame - delaySampleCount)
   const outputStartSample = Math.max(
     Math.round((startFrame + outputOffsetFrames) * samplesPerFrame) - FADE_SAMPLE_COUNT / 2,
     originSample,

@@ -10,7 +10,7 @@ export const OUTPUT_SIZES = { landscape: { width: 1920, height: 1080 }, portrait
 
 /** @returns {import('#core/foundation/services/transcoder.js').RenderPlan} */
 export function buildRenderPlan ({ runs, orientation }) {
-  const { fps, frameCount, isMix, videoRuns, audioRuns } = runs
+  const { fps, frameCount, isMix, normalizedParts, videoRuns, audioRuns } = runs
   const size = OUTPUT_SIZES[orientation]
   const { numerator, denominator } = getFrameRate(fps)
 
@@ -24,7 +24,7 @@ export function buildRenderPlan ({ runs, orientation }) {
       keyFrameIntervalSeconds: 2,
       items: buildVideoItems(videoRuns, size)
     },
-    audio: buildAudioPlan({ runs: audioRuns, fps, frameCount, isMix })
+    audio: buildAudioPlan({ runs: audioRuns, fps, frameCount, isMix, normalizedParts })
   }
 }
 

@@ -35,7 +35,7 @@
  */
 
 /**
- * A render plan: plain JSON in which every number but `gain` and `limiterThreshold` is an integer. Sources always play
+ * A render plan: plain JSON in which every number but the gains and the limiter's is an integer. Sources always play
  * at normal speed, since clip offsets and clock skew are already resolved into items. docs/editor.md has an example.
  *
  * @typedef {object} RenderPlan
@@ -56,10 +56,15 @@
  * @property {number} audio.fadeSampleCount Every item rises linearly from 0 to its `gain` over its first
  *   `fadeSampleCount` samples, and falls to 0 over its last. The two ramps never overlap.
  * @property {AudioItem[][]} audio.tracks Zero to eight tracks. The items of one track are in output order and never
- *   overlap; between them it is silent. The output is the sum of the tracks, limited.
+ *   overlap; between them it is silent. The output is the sum of the tracks, times the envelope, limited.
+ * @property {{ sample: number, gain: number }[]} [audio.gainPoints] The envelope, in ascending order of `sample`. It is
+ *   linear between two points, constant outside them, and 1 without any.
+ * @property {{ takeId: string, startSample: number, endSample: number, gain: number }[]} [audio.normalizedParts] For
+ *   editing/loudness, which turns them into gains. A transcoder ignores them.
  * @property {number} audio.limiterThreshold A fraction of full scale. A sum whose magnitude is above it by `excess`
- *   gets the magnitude `limiterThreshold + headroom * excess / (headroom + excess)`, with `headroom = 1 -
- *   limiterThreshold`.
+ *   gets the magnitude `limiterThreshold + headroom * excess / (headroom + excess)`, with `headroom =
+ *   limiterCeiling - limiterThreshold`.
+ * @property {number} [audio.limiterCeiling] 1 by default.
  *
  * @typedef {object} VideoItem
  * @property {string} path
@@ -74,7 +79,7 @@
  * @property {number} outputStartSample
  * @property {number} sourceStartSample
  * @property {number} sampleCount The range lies inside the source's video; sound that the source lacks is silence.
- * @property {number} gain Linear, from 0 to 1.
+ * @property {number} gain Linear. It can exceed 1.
  */
 
 import { AppError } from '#core/foundation/common/app-error.js'

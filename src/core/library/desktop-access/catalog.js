@@ -26,8 +26,11 @@ const CAMERA_SCHEMA = defineObject({
   clipIds: defineNullable(defineArray(UUID_SCHEMA))
 })
 
-const PLACEMENT_SCHEMA =
-  defineObject({ id: UUID_SCHEMA, ...pickProperties(CLIP_TIMING_PROPERTIES, ['offsetMs', 'skewPpm']) })
+/** `audioDelayMs` is how much later than its video the clip's audio is in the file. */
+const PLACEMENT_SCHEMA = defineObject(
+  { id: UUID_SCHEMA, ...pickProperties(CLIP_TIMING_PROPERTIES, ['offsetMs', 'skewPpm']) },
+  { audioDelayMs: CLIP_TIMING_PROPERTIES.durationMs }
+)
 
 /** `clip` is null for a photo. `importerIds` are the desktops that have confirmed a copy. */
 export const RECORDING_SCHEMA = defineObject({
@@ -73,7 +76,8 @@ function describeEdit (take) {
     const clips = take.clips.filter((clip) => clip.deviceId === deviceId && !clip.isUnidentified)
     return { slot, deviceId, name, clipIds: isClipListFinal ? clips.map(({ id }) => id) : null }
   })
-  const hasPlacements = take.hostClock || take.clipOffsets || take.clips.some(({ sourceTakeId }) => sourceTakeId)
+  const hasPlacements = take.hostClock || take.clipOffsets ||
+    take.clips.some(({ sourceTakeId, audioDelayMs }) => sourceTakeId || audioDelayMs)
   const clipPlacements =
     hasPlacements ? listPlacedClips(take).map((clip) => pickDeclared(clip, PLACEMENT_SCHEMA)) : undefined
   return pickDeclared({ ...take, cameras, clipPlacements }, EDIT_SCHEMA)

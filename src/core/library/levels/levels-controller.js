@@ -62,7 +62,17 @@ export function createLevelsController ({ store, logger, mediaStore, transcoder,
   return {
     dispose: cache.dispose,
 
-    /** Resolves to the levels (take-levels.js) of one take's playable `clips`. Rejects as the transcoder does. */
-    loadLevels: async (clips) => createTakeLevels(clips, await Promise.all(clips.map(loadClipLevels)))
+    /**
+     * Resolves to the levels (take-levels.js) of one take's playable `clips`, without those that cannot be read. It
+     * rejects as the transcoder does if that is all of them, or one of `requiredClips`.
+     */
+    async loadLevels (clips, { requiredClips = [] } = {}) {
+      const results = await Promise.allSettled(clips.map(loadClipLevels))
+      const measuredClips = clips.filter((_, index) => results[index].value)
+      const failure = results.find(({ value }, index) =>
+        !value && (measuredClips.length === 0 || requiredClips.includes(clips[index])))
+      if (failure) throw failure.reason
+      return createTakeLevels(measuredClips, results.flatMap(({ value }) => value ?? []))
+    }
   }
 }

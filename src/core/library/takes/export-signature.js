@@ -10,7 +10,8 @@ export function computeExportSignature (take) {
     frameCount,
     switches.length,
     edits.map((edit) => [edit.type, edit.startFrame, edit.endFrame, edit.slot, edit.switches]),
-    [soundMode, soundCameraSlot, mixLevels],
+    [soundMode, soundCameraSlot, mixLevels, take.isLoudnessNormalized === false],
+    clips.filter(({ audioDelayMs }) => audioDelayMs).map(({ id }) => id),
     clips.filter(({ proxyPath }) => proxyPath).map(({ id, offsetMs }) => [id, Math.round(offsetMs * fps / 1000)])
   ])
 }

@@ -72,6 +72,10 @@ const CLIP_SCHEMA = defineObject({
   sourceTakeId: UUID_SCHEMA,
   ...AUDIO_GAP_PROPERTIES,
   levelsFileBytes: COUNT_SCHEMA,
+  hasBluetoothMic: BOOLEAN_SCHEMA,
+  audioDelayMs: NUMBER_SCHEMA,
+  measuredAudioDelay:
+    defineObject({ delayMs: defineNullable(NUMBER_SCHEMA), referenceCount: COUNT_SCHEMA, isReviewed: BOOLEAN_SCHEMA }),
   isUnidentified: BOOLEAN_SCHEMA,
   isProxyComplete: BOOLEAN_SCHEMA,
   isProxyVerified: BOOLEAN_SCHEMA

@@ -9,7 +9,8 @@ import { MAX_NAME_LENGTH } from './take-format.js'
 import { findCamera, findProxyFile, isSameClip, isTakeEditable } from './take.js'
 
 const JOURNAL_CAMERA_FIELDS = ['slot', 'deviceId', 'name', 'wasLost']
-const EDIT_FIELDS = ['edits', 'redoEdits', 'soundMode', 'soundCameraSlot', 'mixLevels', 'clipOffsets']
+const EDIT_FIELDS =
+  ['edits', 'redoEdits', 'soundMode', 'soundCameraSlot', 'mixLevels', 'isLoudnessNormalized', 'clipOffsets']
 
 const pickFields = (object, names) =>
   Object.fromEntries(Object.entries(object).filter(([name]) => names.includes(name)))
@@ -111,6 +112,23 @@ const LEVELS_OPERATIONS = {
     ({ clips: updateMatches(clips, (other) => isSameClip(other, clip), { levelsFileBytes: sizeBytes }) })
 }
 
+/** The delay of a Bluetooth microphone. `audioDelayMs` is what playback, export and the desktop correct. */
+const AUDIO_DELAY_OPERATIONS = {
+  /** `delayMs` is null if none of `referenceCount` other clips matched. */
+  setMeasuredDelay: ({ clips }, { clip, delayMs, referenceCount }) => ({
+    clips: updateMatches(clips, (other) => isSameClip(other, clip),
+      { audioDelayMs: delayMs ?? 0, measuredAudioDelay: { delayMs, referenceCount, isReviewed: false } })
+  }),
+
+  reviewDelay: ({ clips }, { clip, isApplied }) => ({
+    clips: clips.map((other) => {
+      if (!isSameClip(other, clip) || !other.measuredAudioDelay?.delayMs) return other
+      const measuredAudioDelay = { ...other.measuredAudioDelay, isReviewed: true }
+      return { ...other, measuredAudioDelay, audioDelayMs: isApplied ? measuredAudioDelay.delayMs : 0 }
+    })
+  })
+}
+
 /** What the user changes in the Editor. */
 const EDIT_OPERATIONS = {
   updateEdit: (take, changes) => pickFields(changes, EDIT_FIELDS),
@@ -143,6 +161,7 @@ export const TAKE_OPERATIONS_BY_PART = {
   collection: COLLECTION_OPERATIONS,
   placement: PLACEMENT_OPERATIONS,
   levels: LEVELS_OPERATIONS,
+  audioDelay: AUDIO_DELAY_OPERATIONS,
   edit: EDIT_OPERATIONS,
   label: LABEL_OPERATIONS,
   export: EXPORT_OPERATIONS,

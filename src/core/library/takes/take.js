@@ -24,6 +24,10 @@ export const getClipEndMs = ({ offsetMs, durationMs, skewPpm }) => offsetMs + du
 export const convertToClipAudioMs = ({ offsetMs, skewPpm, audioDelayMs = 0 }, takeMs) =>
   (takeMs - offsetMs) / (1 + skewPpm / 1e6) + audioDelayMs
 
+/** The inverse of `convertToClipAudioMs`. */
+export const convertToTakeMs = ({ offsetMs, skewPpm, audioDelayMs = 0 }, clipAudioMs) =>
+  offsetMs + (clipAudioMs - audioDelayMs) * (1 + skewPpm / 1e6)
+
 /**
  * A clip's one or two proxy files, in order. Each has `proxyId`, `proxyPath`, `proxyBytesTotal`, `proxyBytesReceived`
  * and `isProxyVerified`. Both get their `proxyPath` together.

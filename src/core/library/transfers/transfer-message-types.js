@@ -45,6 +45,7 @@ const OFFER_SCHEMA = defineObject({
   ...AUDIO_GAP_PROPERTIES,
   rawTimes: RAW_TIMES_SCHEMA,
   isAligned: BOOLEAN_SCHEMA,
+  hasBluetoothMic: BOOLEAN_SCHEMA,
   fingerprint: FINGERPRINT_SCHEMA,
   partialProxy: defineObject({
     proxyId: UUID_SCHEMA,

@@ -18,6 +18,7 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { formatCount, formatDuration } from '#views/texts/format.js'
 
+import { SyncBySoundButton } from './sync-by-sound-button.jsx'
 import { ToolRow } from './tool-row.jsx'
 import { usePlaybackValue } from './use-playback.js'
 
@@ -69,6 +70,7 @@ export function ClipSyncSheet ({ take, playback, timeline, onClose }) {
         {describePosition(clip, (clip.offsetMs - findClip(take, clip).offsetMs) / frameMs)}
       </AppText>
       <ButtonRow>
+        <SyncBySoundButton take={take} clip={clip} />
         <Button label='Reset' disabled={!clip.isMoved} onPress={() => editor.moveClip(take.id, clip.id, null)} />
       </ButtonRow>
     </Sheet>
