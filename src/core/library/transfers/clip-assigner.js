@@ -9,7 +9,7 @@ import { SLOTS } from '#core/foundation/common/slots.js'
 import { findCamera, findClip, listCameraClips } from '#core/library/takes/take.js'
 import { selectClipEntries, selectTakeById } from '#core/library/takes/takes-slice.js'
 
-import { isClipInTake, listLaterPlacements, mayFollowTake } from './clip-overlap.js'
+import { isClipInTake, listOtherPlacements } from './clip-overlap.js'
 import { isReceived } from './incoming-clips.js'
 import { mergeOffer } from './merge-offer.js'
 
@@ -50,11 +50,11 @@ export function createClipAssigner ({ store, takeWriter }) {
   /** `clip` is placed in `sourceTake`. `isEstimated` means that more clock evidence could change the result. */
   function shareClip ({ sourceTake, clip }) {
     const sourceTakeId = clip.sourceTakeId ?? sourceTake.id
-    const placements = listLaterPlacements(store.getState(), { sourceTake, clip })
+    const placements = listOtherPlacements(store.getState(), { sourceTake, clip })
     const placementsByTake = new Map(placements.map(({ take, placement }) => [take, placement]))
-    const laterEntries = selectClipEntries(store.getState(), clip).filter(({ take }) => mayFollowTake(take, sourceTake))
+    const otherEntries = selectClipEntries(store.getState(), clip).filter(({ take }) => take.id !== sourceTake.id)
     let isRefused = false
-    for (const take of new Set([...placementsByTake.keys(), ...laterEntries.map((entry) => entry.take)])) {
+    for (const take of new Set([...placementsByTake.keys(), ...otherEntries.map((entry) => entry.take)])) {
       const placement = resolvePlacement({ take, clip, computePlacement: () => placementsByTake.get(take) })
       if (placement && isClipInTake(take, { ...clip, ...placement })) {
         if (!putClip({ take, clip, takeFields: { sourceTakeId, ...placement } })) isRefused = true

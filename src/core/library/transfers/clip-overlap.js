@@ -1,5 +1,5 @@
 // Finds the takes that a recording overlaps. It began after the Roll of its source take, the one that it was recorded
-// for, so only later takes can use it too.
+// for, so normally only later takes can use it too.
 
 import { selectClockEvidence } from '#core/device/clock-evidence/clock-evidence-slice.js'
 import { placeClip } from '#core/device/clock-evidence/place-clip.js'
@@ -20,9 +20,6 @@ export const isClipInTake = (take, clip) =>
 export const canOutlastTake = (take, clip) =>
   clip.isAligned === false || getClipEndMs(clip) > (getStopMs(take) ?? -Infinity) + MAX_STOP_DELAY_MS
 
-/** A host that could store nothing of a take uses its number again, and later restores it from a member's copy. */
-export const mayFollowTake = (take, sourceTake) => take.number >= sourceTake.number && take.id !== sourceTake.id
-
 /** Without evidence or a common session, only the host's wall clock at each Roll relates two takes. */
 function estimatePlacement ({ sourceTake, take, clip }) {
   const rollIntervalMs = Date.parse(take.createdAt) - Date.parse(sourceTake.createdAt)
@@ -42,19 +39,31 @@ const placeInLaterTake = (state, { sourceTake, take, clip }) => placeByRawTimes(
   estimatePlacement({ sourceTake, take, clip: { ...clip, ...placeByRawTimes(state, sourceTake, clip) } })
 
 /**
+ * A host that restarts after a disk fault can use a number again, or resume the take before. Such takes roll at the
+ * same time as the source take, which only clock evidence can show.
+ */
+function listConcurrentPlacements (state, { sourceTake, clip }) {
+  const takes = selectTakesOldestFirst(state)
+  const findIndexAfter = (number) => findFloorIndex(takes, 'number', number) + 1
+  return takes.slice(findIndexAfter(sourceTake.number - 2), findIndexAfter(sourceTake.number))
+    .filter((take) => take.id !== sourceTake.id)
+    .filter((take) => take.number === sourceTake.number || !take.isStopped || getStopMs(take) !== null)
+    .map((take) => ({ take, placement: placeByRawTimes(state, take, clip) }))
+    .filter(({ placement }) => placement?.isAligned)
+}
+
+/**
  * @param {object} options.sourceTake A Take, or the `{ id, number, createdAt }` of one that is not stored.
  * @param {object} options.clip Placed in `sourceTake`.
- * @returns {{ take: object, placement: object }[]} Each later take, up to the first that starts after the clip's end.
+ * @returns {{ take: object, placement: object }[]} Each other take that the clip can overlap.
  */
-export function listLaterPlacements (state, { sourceTake, clip }) {
-  const placements = []
+export function listOtherPlacements (state, { sourceTake, clip }) {
+  const placements = listConcurrentPlacements(state, { sourceTake, clip })
   if (!canOutlastTake(sourceTake, clip)) return placements
   const takes = selectTakesOldestFirst(state)
-  for (let index = findFloorIndex(takes, 'number', sourceTake.number - 1) + 1; index < takes.length; index++) {
+  for (let index = findFloorIndex(takes, 'number', sourceTake.number) + 1; index < takes.length; index++) {
     const take = takes[index]
-    if (!mayFollowTake(take, sourceTake)) continue
     const placement = placeInLaterTake(state, { sourceTake, take, clip })
-    if (take.number === sourceTake.number && !placement.isAligned) continue
     placements.push({ take, placement })
     if (getClipEndMs({ ...clip, ...placement }) <= 0) break
   }
