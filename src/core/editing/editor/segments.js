@@ -11,16 +11,29 @@ import { createRangeList } from './range-list.js'
  *
  * @returns {{ slot: number, startFrame: number, endFrame: number }[]}
  */
-export function buildSegments ({ frameCount, initialSlot, switches = [], edits = [] }) {
+export const buildSegments = ({ edits = [], ...liveTake }) => createSegmentBuilder(liveTake)(edits)
+
+/** Returns `buildSegments` as a function of the edits. It applies only those that its last call lacked, if it can. */
+export function createSegmentBuilder ({ frameCount, initialSlot, switches = [] }) {
   if (!Number.isInteger(frameCount) || frameCount < 0) {
     throw new RangeError(`frameCount ${frameCount} is not a non-negative integer`)
   }
-  edits.forEach(assertValidEdit)
+  let ranges = null
+  let appliedEdits = []
 
-  const ranges = createRangeList(frameCount)
-  applySwitches(ranges, initialSlot, switches)
-  for (const edit of edits) applyEdit(ranges, edit)
-  return collectSegments(ranges)
+  return (edits) => {
+    if (!ranges || appliedEdits.some((edit, index) => edit !== edits[index])) {
+      ranges = createRangeList(frameCount)
+      applySwitches(ranges, initialSlot, switches)
+      appliedEdits = []
+    }
+    for (const edit of edits.slice(appliedEdits.length)) {
+      assertValidEdit(edit, appliedEdits.length)
+      applyEdit(ranges, edit)
+      appliedEdits.push(edit)
+    }
+    return collectSegments(ranges)
+  }
 }
 
 function assertValidEdit (edit, index) {

@@ -30,58 +30,58 @@ import { buildSegments } from './segments.js'
  */
 
 /** `clips` are those whose media is at hand. @returns {Timeline} */
-export function buildTimeline ({ id: takeId, clips, fps, frameCount, initialSlot, switches, edits }) {
-  const takeSegments = buildSegments({ frameCount, initialSlot, switches, edits })
+export function buildTimeline (take, takeSegments = buildSegments(take)) {
+  const { id: takeId, clips, fps, frameCount } = take
   const coverage = buildCoverage({ clips, fps, frameCount, initialSlot: takeSegments[0]?.slot })
-  const segments = []
   const spans = []
-  const removals = []
-  let previousEndFrame = 0
+  const segments = []
   let outputFrame = 0
-  let coverageIndex = 0
-  let switchCount = 0
-  let previousSlot = null
+  let switchCount = -1
+  let previousSegment = null
 
-  function addRemoval (endFrame) {
-    if (removals.at(-1)?.outputFrame === outputFrame) removals.at(-1).endFrame = endFrame
-    else removals.push({ takeId, startFrame: previousEndFrame, endFrame, outputFrame })
-  }
-
-  for (const segment of takeSegments) {
-    const { slot, startFrame, endFrame } = segment
-    if (startFrame > previousEndFrame) addRemoval(startFrame)
-    previousEndFrame = endFrame
-    const outputStartFrame = outputFrame
-    let span = null
-    while (coverage[coverageIndex]?.endFrame <= startFrame) coverageIndex++
-    for (let index = coverageIndex; index < coverage.length && coverage[index].startFrame < endFrame; index++) {
-      span = createSpan(segment, coverage[index], outputFrame)
+  // This loop runs for every segment after every edit, so it calls nothing that it can avoid.
+  for (const range of coverage) {
+    const { startFrame: rangeStartFrame, endFrame: rangeEndFrame, placements, audiblePlacements } = range
+    for (const segment of sliceByRange(takeSegments, 'startFrame', rangeStartFrame, rangeEndFrame - 1)) {
+      let { slot, startFrame, endFrame } = segment
+      const isWhole = startFrame >= rangeStartFrame && endFrame <= rangeEndFrame
+      if (!isWhole) {
+        startFrame = Math.max(startFrame, rangeStartFrame)
+        endFrame = Math.min(endFrame, rangeEndFrame)
+        if (startFrame >= endFrame) continue
+      }
+      const outputStartFrame = outputFrame
+      const outputEndFrame = outputFrame += endFrame - startFrame
+      const video = range.placementsBySlot[slot] ?? placements[0]
+      const span = { slot, startFrame, endFrame, outputStartFrame, outputEndFrame, placements, audiblePlacements, video }
       spans.push(span)
-      outputFrame = span.outputEndFrame
+      if (segment === previousSegment) segments.at(-1).outputEndFrame = outputEndFrame
+      else segments.push(isWhole ? span : { ...segment, outputStartFrame, outputEndFrame })
+      if (slot !== previousSegment?.slot) switchCount++
+      previousSegment = segment
     }
-    if (!span) continue
-    if (previousSlot !== null && previousSlot !== slot) switchCount++
-    previousSlot = slot
-    const isWholeSpan = span.startFrame === startFrame && span.endFrame === endFrame
-    segments.push(isWholeSpan ? span : { ...segment, outputStartFrame, outputEndFrame: outputFrame })
   }
-  if (frameCount > previousEndFrame) addRemoval(frameCount)
-  return { takeId, fps, frameCount: outputFrame, switchCount, segments, spans, removals }
+  const timeline = { takeId, fps, frameCount: outputFrame, switchCount: Math.max(0, switchCount), segments, spans }
+  return { ...timeline, removals: listRemovals(timeline, takeSegments, frameCount) }
 }
 
-function createSpan (segment, range, outputStartFrame) {
-  const startFrame = segment.startFrame > range.startFrame ? segment.startFrame : range.startFrame
-  const endFrame = segment.endFrame < range.endFrame ? segment.endFrame : range.endFrame
-  return {
-    slot: segment.slot,
-    startFrame,
-    endFrame,
-    outputStartFrame,
-    outputEndFrame: outputStartFrame + endFrame - startFrame,
-    placements: range.placements,
-    audiblePlacements: range.audiblePlacements,
-    video: range.placementsBySlot[segment.slot] ?? range.placements[0]
+function listRemovals (timeline, takeSegments, takeFrameCount) {
+  const removals = []
+  let startFrame = 0
+
+  function addRemoval (endFrame) {
+    const outputFrame = convertToOutputFrame(timeline, startFrame)
+    if (removals.at(-1)?.outputFrame === outputFrame) removals.at(-1).endFrame = endFrame
+    else removals.push({ takeId: timeline.takeId, startFrame, endFrame, outputFrame })
   }
+
+  for (let index = 0; index < takeSegments.length; index++) {
+    const segment = takeSegments[index]
+    if (segment.startFrame > startFrame) addRemoval(segment.startFrame)
+    startFrame = segment.endFrame
+  }
+  if (takeFrameCount > startFrame) addRemoval(takeFrameCount)
+  return removals
 }
 
 /** Returns the segment, span or video item of `ranges` that contains `outputFrame`. */
