@@ -18,11 +18,13 @@ const TAKE = buildReadyTake({
 async function createRig (turns = TURNS) {
   const rig = await createEditorRig(TAKE)
   const random = createSeededRandom(3)
+  const syllableGainsDb = Array.from({ length: 200 }, () => random.getNumber(-5, 5))
   for (const { slot, proxyPath, offsetMs, durationMs } of TAKE.clips) {
     const getLoudnessDb = (clipMs) => {
       const takeMs = clipMs + offsetMs
       const turn = turns.find(([, startMs, endMs]) => takeMs >= startMs && takeMs < endMs)
-      return random.getNumber(-1, 1) + (turn ? (turn[0] === slot ? -22 : -36) + 5 * Math.sin(takeMs / 70) : -62)
+      const levelDb = turn ? (turn[0] === slot ? -22 : -36) + syllableGainsDb[Math.floor(takeMs / 200)] : -62
+      return levelDb + random.getNumber(-1, 1)
     }
     await rig.services.mediaStore.put(proxyPath, buildLevelsOnlyProxy(buildLevelBytes({ durationMs, getLoudnessDb })))
   }

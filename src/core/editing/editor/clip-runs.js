@@ -20,9 +20,6 @@ import { getVolume, listAudioSources } from './audio-sources.js'
  *   of each take whose sound is evened out.
  */
 
-const createRun = ({ startFrame, endFrame, outputStartFrame }, placement, gain) =>
-  ({ placement, startFrame, endFrame, outputStartFrame, gain })
-
 /** @returns {ClipRuns} */
 export const listClipRuns = (timeline, audioSettings) => ({
   fps: timeline.fps,
@@ -79,33 +76,39 @@ export function sliceClipRuns (runs, range) {
   }
 }
 
+// These loops run for every span after every edit. Without a JIT, an iterator or a call costs more than their bodies.
+
 function listVideoRuns ({ spans }) {
   const runs = []
   let run = null
-  for (const span of spans) {
-    if (run?.placement === span.video && run.endFrame === span.startFrame) run.endFrame = span.endFrame
-    else runs.push(run = createRun(span, span.video, 1))
+  for (let index = 0; index < spans.length; index++) {
+    const { video: placement, startFrame, endFrame, outputStartFrame } = spans[index]
+    if (run?.placement === placement && run.endFrame === startFrame) run.endFrame = endFrame
+    else runs.push(run = { placement, startFrame, endFrame, outputStartFrame, gain: 1 })
   }
   return runs
 }
 
-function listAudioRuns (timeline, audioSettings) {
+function listAudioRuns ({ spans }, audioSettings) {
+  const isFollowing = audioSettings.soundMode === 'follow'
   const runs = []
-  let openRuns = []
-  let previous = null
-  for (const span of timeline.spans) {
-    const isContiguous = previous?.endFrame === span.startFrame
-    const hasSameSources = isContiguous && previous.placements === span.placements &&
-      (audioSettings.soundMode !== 'follow' || previous.video === span.video)
-    if (!hasSameSources) {
-      openRuns = listAudioSources(audioSettings, span).map(({ placement, gain }) => {
-        let run = isContiguous && openRuns.find((other) => other.placement === placement && other.gain === gain)
-        if (!run) runs.push(run = createRun(span, placement, gain))
-        return run
-      })
+  const lastRunsBySlot = []
+  // The sources change only with the cameras that have audio, and with the shown one if they follow it.
+  let cachedPlacements = null
+  let sourcesByShownSlot = []
+  for (let index = 0; index < spans.length; index++) {
+    const { audiblePlacements, video, startFrame, endFrame, outputStartFrame } = spans[index]
+    if (audiblePlacements !== cachedPlacements) sourcesByShownSlot = []
+    cachedPlacements = audiblePlacements
+    const shownSlot = isFollowing ? video.clip.slot : 0
+    const sources = sourcesByShownSlot[shownSlot] ??= listAudioSources(audioSettings, spans[index])
+    for (let sourceIndex = 0; sourceIndex < sources.length; sourceIndex++) {
+      const { placement, gain } = sources[sourceIndex]
+      const { slot } = placement.clip
+      const run = lastRunsBySlot[slot]
+      if (run?.endFrame === startFrame && run.placement === placement && run.gain === gain) run.endFrame = endFrame
+      else runs.push(lastRunsBySlot[slot] = { placement, startFrame, endFrame, outputStartFrame, gain })
     }
-    for (const run of openRuns) run.endFrame = span.endFrame
-    previous = span
   }
   return runs
 }

@@ -8,6 +8,7 @@ import { isLoudnessNormalized } from '#core/library/takes/take.js'
 
 import { joinClipRuns, listClipRuns } from './clip-runs.js'
 import { joinTimelines } from './joined-timeline.js'
+import { createSegmentBuilder } from './segments.js'
 import { buildTimeline } from './timeline.js'
 
 // One cached result: the default cache would keep the timeline and plan of every take that was ever opened.
@@ -23,10 +24,14 @@ function createTakeSelectors (takeId) {
     (clips, clipOffsets) => listPlayableClips({ clips, clipOffsets }),
     { memoizeOptions: { resultEqualityCheck: hasSameItems } }
   )
+  const selectSegmentBuilder = createSelector(
+    selectFields('frameCount', 'initialSlot', 'switches'),
+    (frameCount, initialSlot, switches) => createSegmentBuilder({ frameCount, initialSlot, switches })
+  )
   const selectTimeline = createSelector(
-    [selectClips, ...selectFields('switches', 'edits', 'fps', 'frameCount', 'initialSlot')],
-    (clips, switches, edits, fps, frameCount, initialSlot) =>
-      buildTimeline({ id: takeId, clips, switches, edits, fps, frameCount, initialSlot })
+    [selectClips, selectSegmentBuilder, ...selectFields('edits', 'fps', 'frameCount')],
+    (clips, buildSegments, edits, fps, frameCount) =>
+      buildTimeline({ id: takeId, clips, fps, frameCount }, buildSegments(edits))
   )
   const selectRuns = createSelector(
     [selectTimeline, selectClips, ...selectFields('mixLevels', 'soundMode', 'soundCameraSlot'), isLoudnessNormalized],

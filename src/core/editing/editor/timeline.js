@@ -42,7 +42,9 @@ export function buildTimeline (take, takeSegments = buildSegments(take)) {
   // This loop runs for every segment after every edit, so it calls nothing that it can avoid.
   for (const range of coverage) {
     const { startFrame: rangeStartFrame, endFrame: rangeEndFrame, placements, audiblePlacements } = range
-    for (const segment of sliceByRange(takeSegments, 'startFrame', rangeStartFrame, rangeEndFrame - 1)) {
+    const rangeSegments = sliceByRange(takeSegments, 'startFrame', rangeStartFrame, rangeEndFrame - 1)
+    for (let index = 0; index < rangeSegments.length; index++) {
+      const segment = rangeSegments[index]
       let { slot, startFrame, endFrame } = segment
       const isWhole = startFrame >= rangeStartFrame && endFrame <= rangeEndFrame
       if (!isWhole) {
@@ -53,7 +55,8 @@ export function buildTimeline (take, takeSegments = buildSegments(take)) {
       const outputStartFrame = outputFrame
       const outputEndFrame = outputFrame += endFrame - startFrame
       const video = range.placementsBySlot[slot] ?? placements[0]
-      const span = { slot, startFrame, endFrame, outputStartFrame, outputEndFrame, placements, audiblePlacements, video }
+      const span =
+        { slot, startFrame, endFrame, outputStartFrame, outputEndFrame, placements, audiblePlacements, video }
       spans.push(span)
       if (segment === previousSegment) segments.at(-1).outputEndFrame = outputEndFrame
       else segments.push(isWhole ? span : { ...segment, outputStartFrame, outputEndFrame })

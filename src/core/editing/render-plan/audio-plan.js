@@ -18,18 +18,6 @@ export const getSamplesPerFrame = ({ numerator, denominator }) => OUTPUT_SAMPLE_
 export function buildAudioPlan ({ runs, fps, frameCount, isMix, normalizedParts = [] }) {
   const samplesPerFrame = getSamplesPerFrame(getFrameRate(fps))
   const sampleCount = Math.round(frameCount * samplesPerFrame)
-  const items = []
-
-  for (const run of runs) {
-    const maxFrameCount = Math.ceil(2 * MAX_DRIFT_SECONDS * fps / Math.abs(run.placement.timeScale - 1))
-    for (let startFrame = run.startFrame; startFrame < run.endFrame;) {
-      const fileEndFrame = getProxyFile(run.placement, startFrame).endFrame
-      const endFrame = Math.min(startFrame + maxFrameCount, fileEndFrame, run.endFrame)
-      const item = createItem(run, startFrame, endFrame, samplesPerFrame, sampleCount)
-      if (item.sampleCount >= 2 * FADE_SAMPLE_COUNT) items.push(item)
-      startFrame = endFrame
-    }
-  }
 
   return {
     sampleRate: OUTPUT_SAMPLE_RATE_HZ,
@@ -43,48 +31,71 @@ export function buildAudioPlan ({ runs, fps, frameCount, isMix, normalizedParts 
         ...part, startSample: Math.round(startFrame * samplesPerFrame), endSample: Math.round(endFrame * samplesPerFrame)
       }))
     },
-    tracks: assignTracks(items)
+    tracks: buildTracks({ runs, fps, samplesPerFrame, sampleCount })
   }
 }
 
-function createItem (run, startFrame, endFrame, samplesPerFrame, outputSampleCount) {
-  const { placement, gain } = run
-  const file = getProxyFile(placement, startFrame)
-  const outputOffsetFrames = run.outputStartFrame - run.startFrame
-  const middleFrame = (startFrame + endFrame) / 2
-  // The output position of the source's first sample.
-  const originFrame = middleFrame + outputOffsetFrames - getSourcePosition(placement, middleFrame)
-  const delaySampleCount = (placement.clip.audioDelayMs ?? 0) * OUTPUT_SAMPLE_RATE_HZ / 1000
-  const originSample = Math.round(originFrame * samplesPerFrame - delaySampleCount)
-  const outputStartSample = Math.max(
-    Math.round((startFrame + outputOffsetFrames) * samplesPerFrame) - FADE_SAMPLE_COUNT / 2,
-    originSample,
-    0
-  )
-  const outputEndSample = Math.min(
-    Math.round((endFrame + outputOffsetFrames) * samplesPerFrame) + FADE_SAMPLE_COUNT / 2,
-    originSample + Math.floor(placement.sourceFrameCount * samplesPerFrame),
-    outputSampleCount
-  )
-
+/** The constants of the proxy file that `placement` uses from `takeFrame`, which hold until `fileEndFrame`. */
+function describeSource ({ placement, takeFrame, fps, samplesPerFrame }) {
+  const { clip, timeScale, sourceFrameCount } = placement
+  const file = getProxyFile(placement, takeFrame)
   return {
+    placement,
     path: file.path,
-    outputStartSample,
-    sourceStartSample: outputStartSample - originSample - Math.round(file.sourceStartFrame * samplesPerFrame),
-    sampleCount: outputEndSample - outputStartSample,
-    gain
+    fileEndFrame: Math.min(file.endFrame, placement.endFrame),
+    fileStartSample: Math.round(file.sourceStartFrame * samplesPerFrame),
+    maxFrameCount: Math.min(sourceFrameCount, Math.ceil(2 * MAX_DRIFT_SECONDS * fps / Math.abs(timeScale - 1))),
+    sourceSampleCount: Math.floor(sourceFrameCount * samplesPerFrame),
+    delaySampleCount: (clip.audioDelayMs ?? 0) * OUTPUT_SAMPLE_RATE_HZ / 1000
   }
 }
 
-function assignTracks (items) {
+// Each item goes on the first track that has ended. This runs after every edit, so the loop makes few calls.
+function buildTracks ({ runs, fps, samplesPerFrame, sampleCount: outputSampleCount }) {
+  const { round } = Math
   const tracks = []
-  const endSamples = []
-  for (const item of items.sort((left, right) => left.outputStartSample - right.outputStartSample)) {
-    let index = 0
-    while (endSamples[index] > item.outputStartSample) index++
-    if (index === tracks.length) tracks.push([])
-    tracks[index].push(item)
-    endSamples[index] = item.outputStartSample + item.sampleCount
+  const trackEndSamples = []
+  const sourcesBySlot = []
+
+  for (let runIndex = 0; runIndex < runs.length; runIndex++) {
+    const { placement, gain, startFrame: runStartFrame, endFrame: runEndFrame, outputStartFrame } = runs[runIndex]
+    const { slot } = placement.clip
+    const outputOffsetFrames = outputStartFrame - runStartFrame
+
+    for (let startFrame = runStartFrame, endFrame; startFrame < runEndFrame; startFrame = endFrame) {
+      let source = sourcesBySlot[slot]
+      if (source?.placement !== placement || startFrame >= source.fileEndFrame) {
+        source = sourcesBySlot[slot] = describeSource({ placement, takeFrame: startFrame, fps, samplesPerFrame })
+      }
+      endFrame = startFrame + source.maxFrameCount
+      if (endFrame > runEndFrame) endFrame = runEndFrame
+      if (endFrame > source.fileEndFrame) endFrame = source.fileEndFrame
+
+      const middleFrame = (startFrame + endFrame) / 2
+      // The output position of the source's first sample.
+      const originFrame = middleFrame + outputOffsetFrames - getSourcePosition(placement, middleFrame)
+      const originSample = round(originFrame * samplesPerFrame - source.delaySampleCount)
+      const sourceEndSample = originSample + source.sourceSampleCount
+      let startSample = round((startFrame + outputOffsetFrames) * samplesPerFrame) - FADE_SAMPLE_COUNT / 2
+      let endSample = round((endFrame + outputOffsetFrames) * samplesPerFrame) + FADE_SAMPLE_COUNT / 2
+      if (startSample < originSample) startSample = originSample
+      if (startSample <= 0) startSample = 0
+      if (endSample > sourceEndSample) endSample = sourceEndSample
+      if (endSample > outputSampleCount) endSample = outputSampleCount
+      if (endSample - startSample < 2 * FADE_SAMPLE_COUNT) continue
+
+      let trackIndex = 0
+      while (trackEndSamples[trackIndex] > startSample) trackIndex++
+      trackEndSamples[trackIndex] = endSample
+      const track = tracks[trackIndex] ??= []
+      track.push({
+        path: source.path,
+        outputStartSample: startSample,
+        sourceStartSample: startSample - originSample - source.fileStartSample,
+        sampleCount: endSample - startSample,
+        gain
+      })
+    }
   }
   return tracks
 }

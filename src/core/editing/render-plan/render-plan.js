@@ -31,27 +31,40 @@ export function buildRenderPlan ({ runs, orientation }) {
 export const estimateOutputBytes = ({ durationUs, video, audio }) =>
   Math.ceil(durationUs / 1e6 * (video.bitsPerSecond + audio.bitsPerSecond) / 8)
 
+/** Where the frames of `placement` come from, from `takeFrame` until its section or its proxy file ends. */
+function describeSource (placement, takeFrame, size) {
+  const { clip, sections } = placement
+  const section = sections[findFloorIndex(sections, 'startFrame', takeFrame)]
+  const file = getProxyFile(placement, takeFrame)
+  return {
+    placement,
+    path: file.path,
+    endFrame: Math.min(section.endFrame, file.endFrame),
+    frameOffset: section.sourceOffset - file.sourceStartFrame,
+    rectangle: fitRectangle(clip, size)
+  }
+}
+
+// This runs after every edit, so a source is described once for all the runs that it serves.
 function buildVideoItems (runs, size) {
   const items = []
-  const rectanglesByClip = new Map()
-  for (const run of runs) {
-    const { clip, sections } = run.placement
-    let rectangle = rectanglesByClip.get(clip)
-    if (!rectangle) rectanglesByClip.set(clip, rectangle = fitRectangle(clip, size))
-    let sectionIndex = findFloorIndex(sections, 'startFrame', run.startFrame)
-    for (let frame = run.startFrame; frame < run.endFrame;) {
-      const section = sections[sectionIndex]
-      const file = getProxyFile(run.placement, frame)
-      const endFrame = Math.min(section.endFrame, file.endFrame, run.endFrame)
+  const sourcesBySlot = []
+  for (let runIndex = 0; runIndex < runs.length; runIndex++) {
+    const { placement, startFrame, endFrame, outputStartFrame } = runs[runIndex]
+    const { slot } = placement.clip
+    for (let frame = startFrame; frame < endFrame;) {
+      let source = sourcesBySlot[slot]
+      if (source?.placement !== placement || frame >= source.endFrame) {
+        source = sourcesBySlot[slot] = describeSource(placement, frame, size)
+      }
       items.push({
-        path: file.path,
-        outputStartFrame: run.outputStartFrame + frame - run.startFrame,
-        sourceStartFrame: frame + section.sourceOffset - file.sourceStartFrame,
-        frameCount: endFrame - frame,
-        rectangle
+        path: source.path,
+        outputStartFrame: outputStartFrame + frame - startFrame,
+        sourceStartFrame: frame + source.frameOffset,
+        frameCount: (source.endFrame < endFrame ? source.endFrame : endFrame) - frame,
+        rectangle: source.rectangle
       })
-      frame = endFrame
-      if (frame === section.endFrame) sectionIndex++
+      frame = source.endFrame
     }
   }
   return items

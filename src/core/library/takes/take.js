@@ -2,7 +2,7 @@
 
 import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
-import { computeExportSignature } from './export-signature.js'
+import { computeExportSignature, isExportCurrent } from './export-signature.js'
 
 export const TAKES_DIRECTORY = 'takes'
 
@@ -65,7 +65,7 @@ export const listClipProblems = ({ cameras, clips, hasRefusedClip }) => [
 function deriveStatus (take) {
   if (!take.isStopped) return 'recording'
   if (!take.cameras.every((camera) => camera.isSkipped || isCameraComplete(take, camera))) return 'receiving'
-  return take.exportedAt && take.exportSignature === computeExportSignature(take) ? 'exported' : 'ready'
+  return take.exportedAt && isExportCurrent(take) ? 'exported' : 'ready'
 }
 
 /** A take that nobody stopped ends with its last clip, switch or marker, and at its tier's limit at the latest. */
