@@ -64,7 +64,8 @@ export function createSpeakerDetector () {
 
       const speakerSlot = slots.find((slot) => countVotes(windows[1], slot) >= SPEAKER_VOTE_COUNT)
       if (!speakerSlot) return { slots: [], onsetSampleCount: 0 }
-      const onsetSampleCount = WINDOW_SAMPLE_COUNT - windows[1].indexOf(speakerSlot) + delaySampleCount
+      const onsetIndex = windows[1].findIndex((vote) => vote?.slot === speakerSlot)
+      const onsetSampleCount = WINDOW_SAMPLE_COUNT - onsetIndex + delaySampleCount
       return { slots: [speakerSlot], onsetSampleCount }
     }
   }
