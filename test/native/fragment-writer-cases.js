@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { test } from 'node:test'
 
+import { readMp4Levels } from '#core/foundation/mp4/levels-box.js'
 import { recoverMp4File } from '#core/foundation/mp4/recover-mp4-file.js'
 import { createTranscoderRig } from '#test/integration/transcoder/transcoder-rig.js'
 
@@ -43,7 +44,7 @@ function assertFrameTimes ({ packets, streams: [stream] }, timesUs) {
 }
 
 export function defineFragmentWriterTests (runCalls) {
-  function writeMovie (context, { codec = 'HEVC Main', timesUs = listFrameTimes(70), ...track }) {
+  function writeMovie (context, { codec = 'HEVC Main', timesUs = listFrameTimes(70), levelCodes = [], ...track }) {
     const directory = fs.mkdtempSync(join(tmpdir(), 'tallycut-fragments-'))
     context.after(() => fs.rmSync(directory, { recursive: true }))
     const path = join(directory, 'movie.mp4')
@@ -55,7 +56,8 @@ export function defineFragmentWriterTests (runCalls) {
       { call: 'create', subject: 'FragmentWriter', path, codecConfig: readCodecConfig(video.path), ...header, ...track },
       ...[
         ...video.packets.map((packet, index) => ({ call: 'appendFrame', ...packet, timeUs: timesUs[index] })),
-        ...audio.packets.map((packet, index) => ({ call: 'appendAudioPacket', ...packet, timeUs: index * AAC_PACKET_US }))
+        ...audio.packets.map((packet, index) => ({ call: 'appendAudioPacket', ...packet, timeUs: index * AAC_PACKET_US })),
+        ...levelCodes.map((code, index) => ({ call: 'appendLevels', code, timeUs: index * 25_000 }))
       ].sort((left, right) => left.timeUs - right.timeUs),
       { call: 'finish', endUs }
     ])
@@ -75,6 +77,21 @@ export function defineFragmentWriterTests (runCalls) {
       assertFrameTimes(rig.runFfprobe(options, STORED_PATH), timesUs)
     })
   }
+
+  test('FragmentWriter stores levels between its fragments, which still decode unchanged', async (context) => {
+    const levelCodes = [...Array(94).keys()]
+    const rig = await createTranscoderRig(context)
+    const frameHashes = []
+    for (const options of [{}, { levelCodes }]) {
+      const bytes = fs.readFileSync(writeMovie(context, options).path)
+      await rig.mediaStore.put(STORED_PATH, bytes)
+      await rig.transcoder.remuxProxy({ path: STORED_PATH, sizeBytes: bytes.length })
+      frameHashes.push(rig.hashFrames(STORED_PATH))
+    }
+    assert.equal(frameHashes[1], frameHashes[0])
+    const levels = await readMp4Levels({ mediaStore: rig.mediaStore, path: STORED_PATH })
+    assert.deepEqual([...levels], levelCodes.flatMap((code) => [code, 0]))
+  })
 
   for (const [codec, { isHevc }] of Object.entries(CODECS)) {
     test(`FragmentWriter stores ${codec} and AAC that decode unchanged, with ffmpeg's own configuration`, (context) => {

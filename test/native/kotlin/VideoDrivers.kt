@@ -54,6 +54,7 @@ fun createFragmentWriterDriver(setup: Json): Driver {
     return mapOf(
         "appendFrame" to { writer.appendFrame(readPacket(it), it["timeUs"].long, it["isKeyFrame"].boolean) },
         "appendAudioPacket" to { writer.appendAudioPacket(readPacket(it)) },
+        "appendLevels" to { writer.appendLevels(byteArrayOf(it["code"].int.toByte(), 0)) },
         "finish" to { writer.finish(it["endUs"].long) },
     )
 }
