@@ -23,6 +23,7 @@ import { ToolRow } from './tool-row.jsx'
 import { usePlaybackValue } from './use-playback.js'
 
 function describePosition ({ slot, isAligned, isMoved }, movedFrames) {
+  if (isMoved && Math.abs(movedFrames) < 0.05) return `Camera ${slot} is at its original position.`
   if (isMoved) {
     const distanceText = formatCount(Math.abs(Number(movedFrames.toFixed(1))), 'frame')
     return `Camera ${slot} is moved ${distanceText} ${movedFrames < 0 ? 'earlier' : 'later'}.`
