@@ -50,9 +50,10 @@ function locateSample (stbl, sampleIndex) {
 
 async function locateFirstFragmentSample (reader, { trackId, defaultsByTrackId }) {
   const moof = await findTopLevelBox(reader, ['moof'])
-  const run = moof && listTrackRuns({ moofBody: await reader.readBody(moof), moofOffset: moof.offset, defaultsByTrackId })
+  if (!moof) throw new RangeError('the file has no fragment')
+  const run = listTrackRuns({ moofBody: await reader.readBody(moof), moofOffset: moof.offset, defaultsByTrackId })
     .find((run) => run.trackId === trackId && run.samples.length > 0)
-  if (!run) throw new RangeError('the file has no video fragment')
+  if (!run) throw new RangeError('the first fragment has no video')
   return { offset: run.dataOffset, sizeBytes: run.samples[0].sizeBytes }
 }
 
