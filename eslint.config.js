@@ -51,7 +51,7 @@ export default [
   ...neostandard({ ignores: resolveIgnoresFromGitignore() }),
   { files: ['**/*.jsx', 'src/views/**/*.js'], ...reactHooks.configs.flat.recommended },
   {
-    files: ['dev/**', 'test/e2e/**', 'test/long/**', 'desktop/page/**'],
+    files: ['dev/**', 'test/e2e/**', 'test/long/e2e/**', 'desktop/page/**'],
     ignores: ['dev/device/**'],
     languageOptions: { globals: globals.browser }
   },

@@ -9,9 +9,10 @@ const CAMERA_SCREEN = {
 }
 const HOST_PANELS = [/^Status: /, 'Shoot setup', 'Connections', 'Mixer']
 
-/** Each screen's live controls, and the buttons that open its panels when pressed in this order. */
+/** Each screen's live controls, and for each panel the button or buttons that open it after the previous one. */
 export const LIVE_SCREENS = {
-  lead: { controls: SWITCHER_CONTROLS, panels: [...HOST_PANELS, 'Adjust'] },
+  // The Lead's Adjust button is on the viewfinder, which has no space for it beside a panel.
+  lead: { controls: SWITCHER_CONTROLS, panels: [...HOST_PANELS, ['Close', 'Adjust']] },
   leadCamera: { ...CAMERA_SCREEN, panels: ['Mixer', ...CAMERA_SCREEN.panels] },
   camera: CAMERA_SCREEN,
   deck: { controls: SWITCHER_CONTROLS, panels: [...HOST_PANELS, 'Adjust'] },
@@ -98,8 +99,9 @@ export const waitForPanels = (phone) => phone.getFrame().waitForFunction(() =>
  * the controls.
  */
 export async function assertPanelLayouts (phone, { screen: { controls, panels }, fontScales, onPanelOpen }) {
-  for (const buttonName of [null, ...panels]) {
-    if (buttonName) await phone.pressButton(buttonName)
+  for (const buttonNames of [[], ...panels].map((entry) => [entry].flat())) {
+    for (const name of buttonNames) await phone.pressButton(name)
+    const buttonName = buttonNames.at(-1) ?? null
     await waitForPanels(phone)
     for (const fontScale of fontScales) {
       await assertLiveControls(phone, { controls, fontScale, description: `panel ${buttonName}` })

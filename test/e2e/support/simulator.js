@@ -44,10 +44,12 @@ function waitForPhones (page) {
  * @param {object} [options] Other keys go to Playwright's `newContext`, such as `viewport` and `colorScheme`.
  * @param {object[]} [options.phones] One entry for each device: its initial control values, and optionally `model`
  *   (`phone`, `smallPhone` or `tablet`).
+ * @param {() => void} [options.initScript] Runs in every frame before its own scripts.
  * @param {() => Promise<{ url: string, close: () => void }>} [options.startServer]
  */
 export async function openSimulator ({
   phones = [{}, {}, {}, {}],
+  initScript,
   startServer = startSimulatorServer,
   ...contextOptions
 } = {}) {
@@ -62,6 +64,7 @@ export async function openSimulator ({
   })
   context.setDefaultTimeout(ACTION_TIMEOUT_MS)
   context.setDefaultNavigationTimeout(START_TIMEOUT_MS)
+  if (initScript) await context.addInitScript(initScript)
   const page = await context.newPage()
   const consoleErrors = collectConsoleErrors(page)
   const waitUntilReady = () => waitForPhones(page)

@@ -4,10 +4,10 @@
 import assert from 'node:assert/strict'
 import { after, before, describe, test } from 'node:test'
 
-import { assertLiveControls } from './support/live-layout.js'
-import { openSimulator } from './support/simulator.js'
-import { createStripDriver, waitForVideo } from './support/strip-driver.js'
-import { getTake } from './support/take-driver.js'
+import { assertLiveControls } from '#test/e2e/support/live-layout.js'
+import { openSimulator } from '#test/e2e/support/simulator.js'
+import { createStripDriver, waitForVideo } from '#test/e2e/support/strip-driver.js'
+import { getTake } from '#test/e2e/support/take-driver.js'
 
 // In the picture of camera 2.
 const FACE_POINT = { x: 0.5, y: 0.45 }

@@ -3,12 +3,11 @@
 import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
 
+import { createEditorDriver } from '#test/e2e/support/editor-driver.js'
+import { openSimulator } from '#test/e2e/support/simulator.js'
+import { exportTake, recordSegment } from '#test/e2e/support/take-driver.js'
+import { readFrameStrips } from '#test/e2e/support/video-probe.js'
 import { waitUntil } from '#test/support/wait-until.js'
-
-import { createEditorDriver } from './support/editor-driver.js'
-import { openSimulator } from './support/simulator.js'
-import { exportTake, recordSegment } from './support/take-driver.js'
-import { readFrameStrips } from './support/video-probe.js'
 
 const OUTPUT_DIRECTORY = 'test-results/projects'
 const SEGMENT_DURATION_US = 800_000
