@@ -5,6 +5,7 @@ import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
 import { selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
 import { selectPairing } from '#core/peers/pairing/pairing-slice.js'
+import { selectCameraStates } from '#core/shoot/session/camera-state.js'
 import { ROLE_OPTIONS } from '#views/components/role-picker/role-options.js'
 
 import { selectPhone } from './simulator-slice.js'
@@ -83,8 +84,17 @@ async function openRoleScreen (simulator, phoneNumber, role) {
   return runtime
 }
 
-/** `roles` has one role for each phone, from phone 1, which is the host. Cameras take their slots in that order. */
+function waitForCameras ({ store }, cameraCount) {
+  const countStartedCameras = (state) => selectCameraStates(state).filter((camera) => camera.state !== 'starting').length
+  return waitForState(store, (state) => countStartedCameras(state) >= cameraCount, `${cameraCount} cameras to start`)
+}
+
+/**
+ * `roles` has one role for each phone, from phone 1, which is the host. Cameras take their slots in that order.
+ * Resolves once no camera is still opening or syncing.
+ */
 export async function setUpShoot (simulator, roles) {
   const [host, ...joiners] = await Promise.all(roles.map((role, index) => openRoleScreen(simulator, index + 1, role)))
   for (const joiner of joiners) await joinHost(host, joiner)
+  await waitForCameras(host, roles.filter((role) => ['lead', 'camera'].includes(role)).length)
 }

@@ -22,7 +22,7 @@ const PERMISSION_ERROR_CODES = { camera: 'camera/permission-denied', microphone:
 export function createSceneCamera ({ phone, clock, timing, mediaStore, system }) {
   const { controls } = phone
   const events = createEmitter()
-  const { getSensor, addOutput, updateState } = createSensorClient({ phone, clock, timing })
+  const { getSensor, addOutput, updateState, waitForSensor } = createSensorClient({ phone, clock, timing })
   const webcam = createWebcam({ phone, getSensor })
   const videoFileClient = createVideoFileClient({ phone, getSensor })
   let settings = null
@@ -130,7 +130,9 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore, system })
       if (deniedPermission) {
         throw new AppError(PERMISSION_ERROR_CODES[deniedPermission], `${deniedPermission} access is denied`)
       }
-      return applySettings(requested)
+      const applied = applySettings(requested)
+      await waitForSensor()
+      return applied
     },
     async configure (requested) {
       assertOpen()

@@ -43,6 +43,8 @@ export function createSensorClient ({ phone, clock, timing }) {
   return {
     getSensor,
     addOutput,
+    /** Resolves once the worker has loaded and handled every earlier message. */
+    waitForSensor: () => getSensor().updateState({}),
     updateState (changes) {
       isRunning = changes.isRunning
       if (isRunning || remoteSensor) getSensor().updateState(changes)
