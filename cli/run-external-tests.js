@@ -1,5 +1,5 @@
 // `npm run test:external -- <directory>`: checks the app against reference files that belong to others, and runs
-// the phones' main journey on the clips in `<directory>/footage`.
+// the phones' main journey on the clips in `<directory>/footage`. The desktop's journey then also checks the DTD.
 
 import { existsSync } from 'node:fs'
 import { availableParallelism } from 'node:os'
@@ -15,7 +15,9 @@ if (!dataDirectory || !existsSync(dataDirectory)) {
 }
 
 const hasPassed = runTestFiles({
-  files: [...findTestFiles('test/external'), 'test/phone/record-edit-export.test.js'],
+  files: [
+    ...findTestFiles('test/external'), 'test/phone/record-edit-export.test.js', 'test/e2e/desktop-import.test.js'
+  ],
   concurrency: availableParallelism(),
   environment: {
     EXTERNAL_DATA_DIRECTORY: resolve(dataDirectory),

@@ -1,7 +1,5 @@
 // The whole companion without its page: the core's devices, hub and file receiver, plus the phones and the imports.
 
-import { mkdir } from 'node:fs/promises'
-
 import { combineSlices, configureStore } from '@reduxjs/toolkit'
 
 import { createDevicesController } from '#core/device/devices/devices-controller.js'
@@ -16,14 +14,13 @@ import { createDesktopHub } from '#core/library/desktop-access/desktop-protocol.
 import { createFileReceiver } from '#core/link/file-protocol/file-receiver.js'
 import { PROTOCOL } from '#core/link/handshake/protocol.js'
 
-import { summarizeGroup, summarizeProgress } from './imports/group-summary.js'
+import { summarizeGroups, summarizeProgress } from './imports/group-summary.js'
 import { createImportController } from './imports/import-controller.js'
-import { createImportLibrary } from './library/import-library.js'
+import { openImportLibrary } from './library/import-library.js'
 import { createCatalogClient } from './phones/catalog-client.js'
 import { createEndpointMonitor } from './phones/endpoint-monitor.js'
 import { createPhonePairing } from './phones/phone-pairing.js'
 import { summarizeEndpoints, summarizePhones } from './phones/phone-summary.js'
-import { convertFileError } from './services/file-store.js'
 import { loadTypedTransport } from './transports/address-transports.js'
 
 // Every capability so far belongs to a shoot.
@@ -34,15 +31,14 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
   const { clock, crypto, fileStore, keyValueStore, logger, secretStore, shell, system } = services
   const store = configureStore({ reducer: combineSlices(devicesSlice, noticesSlice), middleware: () => [] })
   const notices = createNoticesController({ store, logger: services.logger })
-  const reportError = (error) => notices.reportError(convertFileError(error))
+  const library = await openImportLibrary({ fileStore, logger, outputDirectory, onError: notices.reportError })
+  const reportError = (error) => notices.reportError(library.convertWriteError(error))
   const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: reportError })
   const devices = createDevicesController({
     store, clock, crypto, secretStore, system, protocol: COMPANION_PROTOCOL, recordStore, notices
   })
-  const library = createImportLibrary({ fileStore, logger, outputDirectory, onError: reportError })
 
-  await mkdir(outputDirectory, { recursive: true })
-  await Promise.all([devices.initialize(), library.scanEntries()])
+  await devices.initialize()
   const typedTransport = await loadTypedTransport({ clock, recordStore })
 
   const hub = createDesktopHub({ clock, crypto, logger })
@@ -61,7 +57,7 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
     catalogs.listCatalogs().filter(({ deviceId }) => selectDeviceById(store.getState(), deviceId))
   const getLocalDeviceId = () => selectLocalDeviceId(store.getState())
   const imports = createImportController({
-    clock, fileStore, logger, hub, receiver, library, listCatalogs, getDeviceName, getLocalDeviceId
+    clock, crypto, fileStore, logger, hub, receiver, library, listCatalogs, getDeviceName, getLocalDeviceId
   })
   const scanLibrary = () => library.scanEntries().catch(reportError)
   // A phone is told which copies exist now, not which existed at the last scan.
@@ -72,8 +68,13 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
   const { getState: getPairingState, ...pairingActions } =
     createPhonePairing({ clock, crypto, logger, devices, monitor })
 
+  async function importGroups (groupIds) {
+    const attempt = notices.startAttempt('import')
+    await imports.importGroups(groupIds).catch((error) => attempt.reportError(library.convertWriteError(error)))
+  }
+
   async function openGroupDirectory (groupId) {
-    const entry = library.listEntries().find(({ manifest }) => manifest.header.id === groupId)
+    const entry = library.findEntry(groupId)
     if (!entry) return
     await shell.openLocation(entry.directory).catch((cause) => {
       reportError(new AppError('import/open-failed', `directory ${entry.directory}: ${cause.message}`, { cause }))
@@ -84,7 +85,7 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
     /** Everything that the page shows, as JSON values. */
     getState () {
       const endpoints = monitor.listEndpoints()
-      const groups = imports.listGroups().map((group) => summarizeGroup({ group, hub, imports })).reverse()
+      const groups = summarizeGroups({ hub, imports })
       return {
         outputDirectory,
         notices: selectNotices(store.getState()),
@@ -93,19 +94,24 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
         unavailableTransports: monitor.listUnavailableTransports(),
         pairing: getPairingState(),
         groups,
+        directoryImport: imports.getDirectoryImport(),
         progress: summarizeProgress(groups)
       }
     },
 
-    /** Only `addAddress` rejects. Any other failure becomes a notice. */
+    loadThumbnail: imports.loadThumbnail,
+
+    /** Only `addAddress` and `importDirectory` reject. Any other failure becomes a notice. */
     actions: {
       ...pairingActions,
       openGroupDirectory,
       dismissNotice: notices.dismissNotice,
       addAddress: typedTransport.addAddress,
       removeAddress: (address) => typedTransport.removeAddress(address).catch(reportError),
-      importGroups: (groupIds) => imports.importGroups(groupIds).catch(reportError),
+      importGroups,
       stopImport: (groupId) => imports.stopImport(groupId).catch(reportError),
+      importDirectory: imports.importDirectory,
+      stopDirectoryImport: imports.stopDirectoryImport,
       scanLibrary,
 
       async deletePhone (deviceId) {

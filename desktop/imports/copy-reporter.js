@@ -3,9 +3,10 @@
 function indexFiles (entries) {
   const [listedIds, storedIds] = [new Set(), new Set()]
   for (const { manifest, absentFileNames } of entries) {
-    for (const { fileName, recording } of manifest.files) {
+    for (const { fileName, recording, isUnverified } of manifest.files) {
       listedIds.add(recording.id)
-      if (!absentFileNames.has(fileName)) storedIds.add(recording.id)
+      // The phone offers to delete what it is told is imported, so only a verified original counts.
+      if (!absentFileNames.has(fileName) && !isUnverified) storedIds.add(recording.id)
     }
   }
   return { listedIds, storedIds }

@@ -1,65 +1,47 @@
 // Downloads one phone's requested files, one at a time. A failed file never holds up the others, and its bytes stay
 // on disk for the next attempt. A lost connection is no failure: the download waits for the phone.
 
-import { AppError, serializeError } from '#core/foundation/common/app-error.js'
+import { serializeError } from '#core/foundation/common/app-error.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
-import { getPartialPath } from '#desktop/library/import-library.js'
-import { convertFileError } from '#desktop/services/file-store.js'
 
 // These end when the user unlocks the vault, plugs a drive in or frees space, so they are retried without a click.
-const RETRIED_CODES = ['vault/locked', 'storage/drive-missing', 'import/disk-full', 'import/write-failed']
+const RETRIED_CODES =
+  ['vault/locked', 'storage/drive-missing', 'import/disk-full', 'import/write-failed', 'import/directory-moved']
 const RETRY_BACKOFF = { minMs: 2000, maxMs: 2000 }
 // The retried files share one job, and so one delay: however many there are, they take turns.
 const RETRY_JOB_KEY = 'retry'
 // Keeps a run of refusals under the link's limit on messages per second.
 const FAILURE_DELAY_MS = 10
-// Left free for the manifest, the timelines and the system.
-const RESERVED_BYTES = 100e6
 
-/** `listJobs()` returns this phone's `{ group, source, recording }` that are requested and not imported, in order. */
-export function createDownloadQueue ({ clock, fileStore, logger, receiver, library, listJobs, onImported }) {
+/** `listJobs()` returns this phone's DownloadJobs, in order. */
+export function createDownloadQueue ({ clock, logger, convertWriteError, listJobs, onImported }) {
   const problemsById = new Map()
   const receivedBytesById = new Map()
   let activeJob = null
   let lastRun = null
   let transferredBytes = 0
 
-  async function importFile ({ group, source: { deviceId, deviceName }, recording }, signal) {
-    const { id, sizeBytes } = recording
-    const path = getPartialPath(group.entry, id)
-    const storedBytes = await fileStore.getSizeBytes(path) ?? 0
-    receivedBytesById.set(id, storedBytes)
-    const neededBytes = sizeBytes - storedBytes + RESERVED_BYTES - (await fileStore.getFreeBytes(group.entry.directory))
-    if (neededBytes > 0) {
-      throw new AppError('import/disk-full', `${neededBytes} more bytes are needed`, { params: { neededBytes } })
-    }
-
+  async function importFile ({ id, runJob }, signal) {
     function handleProgress ({ receivedBytes }) {
       transferredBytes += Math.max(0, receivedBytes - receivedBytesById.get(id))
       receivedBytesById.set(id, receivedBytes)
       problemsById.delete(id)
     }
-    const result = await receiver.receiveFile({ deviceId, fileId: id, path, signal, onProgress: handleProgress })
-    const file = {
-      deviceId,
-      deviceName,
-      sha256: result.sha256,
-      recording: { ...recording, sizeBytes: result.sizeBytes }
-    }
-    await library.addFile(group.header.id, file)
+    const onStart = (storedBytes) => receivedBytesById.set(id, storedBytes)
+    await runJob({ signal, onStart, onProgress: handleProgress })
     receivedBytesById.delete(id)
   }
 
-  function recordFailure (recordingId, error) {
-    const { code, params } = serializeError(convertFileError(error))
+  function recordFailure (jobId, error) {
+    const { code, params } = serializeError(convertWriteError(error))
     const problem = { code: RETRIED_CODES.includes(params.sourceCode) ? params.sourceCode : code, params }
-    if (problem.code !== problemsById.get(recordingId)?.code) {
-      logger[code === 'app/unexpected' ? 'error' : 'warn'](`recording ${recordingId} was not imported`, error)
+    if (problem.code !== problemsById.get(jobId)?.code) {
+      logger[code === 'app/unexpected' ? 'error' : 'warn'](`file ${jobId} was not imported`, error)
     }
     // Moves it to the end of the map, so that retries take turns.
-    problemsById.delete(recordingId)
-    problemsById.set(recordingId, problem)
+    problemsById.delete(jobId)
+    problemsById.set(jobId, problem)
   }
 
   const listRetriedIds = () =>
@@ -67,8 +49,8 @@ export function createDownloadQueue ({ clock, fileStore, logger, receiver, libra
 
   /** The active job while it is requested, else the first that has not failed, else the next to retry. */
   function selectJob () {
-    const jobsById = new Map(listJobs().map((job) => [job.recording.id, job]))
-    if (activeJob) return jobsById.has(activeJob.recording.id) ? activeJob : null
+    const jobsById = new Map(listJobs().map((job) => [job.id, job]))
+    if (activeJob) return jobsById.has(activeJob.id) ? activeJob : null
     const newId = [...jobsById.keys()].find((id) => !problemsById.has(id))
     const job = jobsById.get(newId ?? listRetriedIds().find((id) => jobsById.has(id)))
     return job && { ...job, key: newId ?? RETRY_JOB_KEY, queueId: 'downloads', isRetry: !newId }
@@ -82,7 +64,7 @@ export function createDownloadQueue ({ clock, fileStore, logger, receiver, libra
       onImported()
     } catch (error) {
       if (signal.aborted) return
-      recordFailure(job.recording.id, error)
+      recordFailure(job.id, error)
       if (job.isRetry) throw error
       await waitForDelay(clock, FAILURE_DELAY_MS)
     } finally {
@@ -98,13 +80,14 @@ export function createDownloadQueue ({ clock, fileStore, logger, receiver, libra
     runJob: (job, signal) => (lastRun = runJob(job, signal))
   })
 
-  const clearProblems = (recordingIds) => recordingIds.forEach((id) => problemsById.delete(id))
+  const clearProblems = (jobIds) => jobIds.forEach((id) => problemsById.delete(id))
 
   return {
     clearProblems,
-    getActiveGroupId: () => activeJob?.group.header.id ?? null,
-    getProblem: (recordingId) => problemsById.get(recordingId) ?? null,
-    getReceivedBytes: (recordingId) => receivedBytesById.get(recordingId) ?? 0,
+    hasActiveJob: () => activeJob !== null,
+    isJobActive: (groupId, jobId) => activeJob?.groupId === groupId && activeJob.id === jobId,
+    getProblem: (jobId) => problemsById.get(jobId) ?? null,
+    getReceivedBytes: (jobId) => receivedBytesById.get(jobId) ?? 0,
     getTransferredBytes: () => transferredBytes,
     /** Starts the next download, and aborts one that is no longer requested. */
     requestUpdate: scheduler.requestUpdate,

@@ -3,51 +3,14 @@
 import { sumValues } from '#core/foundation/common/numbers.js'
 import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
 import { measureCoverage } from '#core/library/takes/take-coverage.js'
-import { hasCurrentTimelines } from '#desktop/library/import-library.js'
+import { findPresentOriginal, listUsedProxyFiles } from '#desktop/library/entry-files.js'
 
 import { isGroupComplete } from './import-groups.js'
+import { computeSecondsLeft, summarizeSource } from './source-summary.js'
 
-const sumSizes = (recordings) => sumValues(recordings, ({ sizeBytes }) => sizeBytes)
-const computeSecondsLeft = (remainingBytes, bytesPerSecond) =>
-  bytesPerSecond > 0 ? Math.ceil(Math.max(0, remainingBytes) / bytesPerSecond) : null
+const STOPPABLE_STATUSES = ['queued', 'importing', 'disconnected', 'failed']
 
-function getSourceStatus ({ group: { header, entry }, source, queue, isConnected, problem }) {
-  if (source.pendingRecordings.length === 0) {
-    if (source.isMissing) return source.isListed ? 'unavailable' : 'missing'
-    return source.files.some(({ fileName }) => entry.absentFileNames.has(fileName)) ? 'moved' : 'imported'
-  }
-  const needsPhone = source.pendingRecordings.length > source.copiesById.size
-  if (!needsPhone) return entry?.manifest.isRequested ? 'queued' : 'available'
-  if (!entry?.manifest.isRequested) return isConnected ? 'available' : 'missing'
-  const isActive = queue.getActiveGroupId() === header.id
-  if (!isConnected) return isActive ? 'disconnected' : 'missing'
-  if (problem) return 'failed'
-  return isActive ? 'importing' : 'queued'
-}
-
-function summarizeSource ({ group, source, hub, imports }) {
-  const { deviceId, deviceName, slot, files, pendingRecordings } = source
-  const queue = imports.getQueue(deviceId)
-  const problem = pendingRecordings.map(({ id }) => queue.getProblem(id)).find(Boolean)
-  const status = getSourceStatus({ group, source, queue, problem, isConnected: hub.getPeer(deviceId) !== null })
-  const importedBytes = sumSizes(files.map(({ recording }) => recording))
-  const totalBytes = importedBytes + sumSizes(pendingRecordings)
-  const receivedBytes = importedBytes + sumValues(pendingRecordings, ({ id }) => queue.getReceivedBytes(id))
-  const bytesPerSecond = status === 'importing' ? queue.getBytesPerSecond() : 0
-
-  return {
-    deviceId,
-    deviceName,
-    slot,
-    status,
-    problem: status === 'failed' ? problem : null,
-    fileCount: files.length + pendingRecordings.length,
-    totalBytes,
-    receivedBytes,
-    bytesPerSecond,
-    secondsLeft: computeSecondsLeft(totalBytes - receivedBytes, bytesPerSecond)
-  }
-}
+const listTransfers = (sourceSummaries) => sourceSummaries.flatMap((source) => [source, source.proxy ?? []].flat())
 
 /** As a source's status, or null if the group has its edit or needs none. */
 function getAbsentEditStatus ({ host, hostDeviceId, isHostListed }) {
@@ -56,67 +19,115 @@ function getAbsentEditStatus ({ host, hostDeviceId, isHostListed }) {
 }
 
 function findUnreadableVideo (sources) {
-  const file = sources.flatMap(({ files }) => files).find(({ recording, media }) => recording.clip && !media)
+  const file = sources
+    .flatMap(({ files, proxies }) => [...files.filter(({ recording }) => recording.clip), ...proxies.files])
+    .find(({ media }) => !media)
   return file ? { code: 'import/unreadable-video', params: { name: file.fileName } } : null
 }
 
 const getEditDurationMs = ({ frameCount, fps }) => convertFrameToUs(frameCount, fps) / 1000
+const listRecordings = ({ files, recordings }) => [...files.map(({ recording }) => recording), ...recordings]
 const findLastEndMs = (recordings) =>
   recordings.reduce((endMs, { clip }) => Math.max(endMs, clip ? clip.offsetMs + clip.durationMs : 0), 0)
 
+/** True if each clip that the camera gave its host is imported, as its original or as its proxy. */
+const hasEveryClip = (entry, { clipIds }) =>
+  clipIds?.every((id) => findPresentOriginal(entry, id) || listUsedProxyFiles(entry, id).length > 0) ?? false
+
 /** The cameras whose recordings are all known, and cover less than the host's take. */
-function listCoverageGaps ({ host, sources }) {
+function listCoverageGaps ({ entry, host, sources }) {
   if (!host) return []
   const { cameras, clipPlacements = [] } = host.edit
   const placeClip = ({ id, clip }) => ({ ...clip, ...clipPlacements.find((placement) => placement.id === id) })
-  return cameras.flatMap(({ slot, deviceId }) => {
-    const { files = [], recordings = [], isMissing } = sources.find((source) => source.deviceId === deviceId) ?? {}
-    const clips = [...files.map(({ recording }) => recording), ...recordings].map(placeClip)
+  return cameras.flatMap((camera) => {
+    const source = sources.find(({ deviceId }) => deviceId === camera.deviceId)
+    if (source?.isMissing && !hasEveryClip(entry, camera)) return []
+    const clips = source ? [...listRecordings(source).map(placeClip), ...source.proxies.usedClips] : []
     const coverage = measureCoverage(clips, getEditDurationMs(host.edit))
-    return isMissing || coverage.extent === 'full' ? [] : { slot, ...coverage }
+    return coverage.extent === 'full' ? [] : { slot: camera.slot, ...coverage }
   })
 }
 
-export function summarizeGroup ({ group, hub, imports }) {
+function summarizeGroup (context) {
+  const { group, imports } = context
   const { header, entry, host, sources } = group
   const isRequested = entry?.manifest.isRequested ?? false
-  const sourceSummaries = sources.map((source) => summarizeSource({ group, source, hub, imports }))
-  const recordings = sources.flatMap(({ files, recordings }) => [
-    ...files.map(({ recording }) => recording),
-    ...recordings
-  ])
+  const sourceSummaries = sources.map((source) => {
+    const camera = host?.edit.cameras.find(({ deviceId }) => deviceId === source.deviceId)
+    const summary = summarizeSource(context, source)
+    return { ...summary, hasEveryClip: summary.status === 'imported' || hasEveryClip(entry, camera ?? {}) }
+  })
+  const statuses = listTransfers(sourceSummaries).map(({ status }) => status)
+  const gainStatus = entry ? imports.getGainStatus(group) : 'current'
+  const isSettled = Boolean(entry) && imports.hasCurrentTimelines(entry) && gainStatus !== 'measuring'
 
   return {
     ...header,
-    durationMs: host ? getEditDurationMs(host.edit) : findLastEndMs(recordings),
+    name: host?.edit.name || null,
+    durationMs: host ? getEditDurationMs(host.edit) : findLastEndMs(sources.flatMap(listRecordings)),
     directory: entry?.directory ?? null,
+    thumbnailId: imports.hasThumbnail(group) ? header.id : null,
     isRequested,
+    canStop: statuses.some((status) => STOPPABLE_STATUSES.includes(status)),
     // A file that the user has moved away is not new.
-    isNew: !isRequested && sourceSummaries.some(({ status }) => status === 'available' || status === 'missing'),
-    isComplete: isGroupComplete(group) && hasCurrentTimelines(entry) && entry.absentFileNames.size === 0,
+    isNew: !isRequested && statuses.some((status) => status === 'available' || status === 'missing'),
+    /** Every angle is in the timelines, as its original or as its proxy. */
+    hasEveryAngle: isSettled && sources.length > 0 && getAbsentEditStatus(group) === null &&
+      sourceSummaries.every((source) => source.hasEveryClip),
+    /** Every original is imported. */
+    isComplete: isSettled && isGroupComplete(group) && sourceSummaries.every(({ status }) => status === 'imported'),
+    usesProxies: sourceSummaries.some(({ proxy }) => proxy?.isUsed),
+    isUnverified: sourceSummaries.some(({ isUnverified }) => isUnverified),
+    gainStatus,
     coverageGaps: listCoverageGaps(group),
     hasTimelines: Object.keys(entry?.manifest.timelines ?? {}).length > 0,
     host: host && { deviceId: host.deviceId, deviceName: host.deviceName },
     absentEditStatus: getAbsentEditStatus(group),
     problem: imports.getGroupProblem(header.id) ?? findUnreadableVideo(sources),
-    sources: sourceSummaries
+    sources: sourceSummaries,
+    takes: null
   }
+}
+
+function summarizeProject ({ group: { header, entry, project }, imports }, summariesById) {
+  const takes = project.takeIds.flatMap((takeId) => summariesById.get(takeId) ?? [])
+  const isSettled = Boolean(entry) && imports.hasCurrentTimelines(entry) && takes.length === project.takeIds.length
+  return {
+    ...summariesById.get(header.id),
+    name: project.name,
+    host: { deviceId: project.deviceId, deviceName: project.deviceName },
+    thumbnailId: takes[0]?.thumbnailId ?? null,
+    isNew: !entry || takes.some(({ isNew }) => isNew),
+    hasEveryAngle: isSettled && takes.every(({ hasEveryAngle }) => hasEveryAngle),
+    isComplete: isSettled && takes.every(({ isComplete }) => isComplete),
+    usesProxies: takes.some(({ usesProxies }) => usesProxies),
+    isUnverified: takes.some(({ isUnverified }) => isUnverified),
+    coverageGaps: takes.flatMap(({ coverageGaps }) => coverageGaps),
+    absentTakeCount: project.takeIds.length - takes.filter(({ hasTimelines }) => hasTimelines).length,
+    takes: takes.map(({ id, number, name }) => ({ id, number, name }))
+  }
+}
+
+/** Newest first. A project has its `takes`, and no sources. */
+export function summarizeGroups ({ hub, imports }) {
+  const contexts = imports.listGroups().reverse().map((group) => ({ group, hub, imports }))
+  const summariesById = new Map(contexts.map((context) => [context.group.header.id, summarizeGroup(context)]))
+  return contexts.map((context) =>
+    context.group.project ? summarizeProject(context, summariesById) : summariesById.get(context.group.header.id))
 }
 
 /** Returns the progress of all running imports, or null. Phones send side by side, so the slowest sets the time. */
 export function summarizeProgress (groupSummaries) {
-  const sources = groupSummaries
-    .flatMap((group) => group.sources)
+  const transfers = listTransfers(groupSummaries.flatMap((group) => group.sources))
     .filter(({ status }) => ['importing', 'queued'].includes(status))
-  const activeSources = sources.filter(({ status }) => status === 'importing')
-  if (activeSources.length === 0) return null
-  const sumRemaining = (sources) =>
-    sumValues(sources, ({ totalBytes, receivedBytes }) => totalBytes - receivedBytes)
+  const activeTransfers = transfers.filter(({ status }) => status === 'importing')
+  if (activeTransfers.length === 0) return null
+  const sumRemaining = (items) => sumValues(items, ({ totalBytes, receivedBytes }) => totalBytes - receivedBytes)
 
   return {
-    remainingBytes: sumRemaining(sources),
-    bytesPerSecond: sumValues(activeSources, ({ bytesPerSecond }) => bytesPerSecond),
-    secondsLeft: Math.max(...activeSources.map(({ deviceId, bytesPerSecond }) =>
-      computeSecondsLeft(sumRemaining(sources.filter((source) => source.deviceId === deviceId)), bytesPerSecond)))
+    remainingBytes: Math.max(0, sumRemaining(transfers)),
+    bytesPerSecond: sumValues(activeTransfers, ({ bytesPerSecond }) => bytesPerSecond),
+    secondsLeft: Math.max(...activeTransfers.map(({ deviceId, bytesPerSecond }) =>
+      computeSecondsLeft(sumRemaining(transfers.filter((other) => other.deviceId === deviceId)), bytesPerSecond)))
   }
 }

@@ -5,8 +5,6 @@ import { isDeepStrictEqual } from 'node:util'
 
 import { serializeError } from '#core/foundation/common/app-error.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
-import { hasCurrentTimelines } from '#desktop/library/import-library.js'
-import { convertFileError } from '#desktop/services/file-store.js'
 
 import { isGroupComplete } from './import-groups.js'
 
@@ -18,17 +16,21 @@ export function createGroupSync ({ clock, logger, library, listGroups, enqueueTa
 
   /** Returns the function that makes the group's next write, or null if it is up to date. */
   function findNextWrite (group) {
-    const { header: { id }, entry, host, sources } = group
-    if (!isDeepStrictEqual(host, entry.manifest.host)) return () => library.saveHostEdit(id, host)
+    const { header: { id }, entry, host, project, sources } = group
+    if (!isDeepStrictEqual([host, project], [entry.manifest.host, entry.manifest.project])) {
+      return () => library.saveTimelineInputs(id, { host, project })
+    }
     const source = entry.manifest.isRequested && sources.find(({ copiesById }) => copiesById.size > 0)
     if (source) {
       const recording = source.pendingRecordings.find((other) => source.copiesById.has(other.id))
-      return () => library.linkFile(id, { ...source.copiesById.get(recording.id), recording })
+      return () => library.linkOriginal(id, { ...source.copiesById.get(recording.id), recording })
     }
-    if (!hasCurrentTimelines(entry)) return () => library.updateTimelines(id)
+    if (!library.hasCurrentTimelines(entry)) return () => library.updateTimelines(id)
     // Without a host's list of clips, only the phones themselves know that nothing is left.
     const isListFinal = host !== null || sources.every(({ isListed }) => isListed)
-    return entry.manifest.isRequested && isListFinal && isGroupComplete(group) ? () => library.clearRequest(id) : null
+    // A project's takes have requests of their own.
+    const isFinished = project !== null || (isListFinal && isGroupComplete(group))
+    return entry.manifest.isRequested && isFinished ? () => library.clearRequest(id) : null
   }
 
   const listImportedGroups = () => listGroups().filter(({ entry }) => entry)
@@ -46,7 +48,7 @@ export function createGroupSync ({ clock, logger, library, listGroups, enqueueTa
     }),
     onFailure ({ key: groupId }, error) {
       if (!error.syscall && !problemsByGroupId.has(groupId)) logger.error(`group ${groupId} was not updated`, error)
-      problemsByGroupId.set(groupId, serializeError(convertFileError(error)))
+      problemsByGroupId.set(groupId, serializeError(library.convertWriteError(error)))
     }
   })
 

@@ -23,9 +23,11 @@ function formatLocalTime (instant) {
   return [date.getHours(), date.getMinutes(), date.getSeconds()].map(padTwoDigits).join('-')
 }
 
-/** `header` is a group's `{ createdAt, number }`. Photos have a null `number`. */
-export const formatGroupName = ({ createdAt, number }) =>
-  joinParts(formatLocalDate(createdAt), number === null ? 'Photos' : `Take-${number}`)
+/** `header` is a group's `{ createdAt, number }`. Photos and a `project` have a null `number`. */
+export function formatGroupName ({ createdAt, number }, project) {
+  if (project) return joinParts(formatLocalDate(createdAt), formatLabel(project.name) || 'Project')
+  return joinParts(formatLocalDate(createdAt), number === null ? 'Photos' : `Take-${number}`)
+}
 
 export function formatRecordingName ({ createdAt, clip }, deviceName) {
   if (!clip) return joinParts(formatLocalDate(createdAt), formatLocalTime(createdAt), formatLabel(deviceName))
@@ -33,13 +35,18 @@ export function formatRecordingName ({ createdAt, clip }, deviceName) {
   return joinParts(formatGroupName(clip.take), hostDeviceId && `Cam-${slot}`, formatLabel(deviceName))
 }
 
+/** `clip` is from `listHostClips`. */
+export const formatProxyName = (clip, { isPartial }) =>
+  joinParts(formatRecordingName({ clip }, clip.camera.name), isPartial ? '1080p-copy-start' : '1080p-copy')
+
 /**
  * Resolves to the first of `stem`, `stem_2`, `stem_3`… (each with `suffix`) that `createEntry(name)` creates.
  * `createEntry` must reject with EEXIST for a name in use, so the file system itself prevents an overwrite.
  */
-async function reserveName ({ stem, suffix = '', createEntry, canReplace }) {
+async function reserveName ({ stem, suffix = '', listedNames = [], createEntry, canReplace }) {
   for (let number = 1; ; number++) {
     const name = joinParts(stem, number > 1 && number) + suffix
+    if (listedNames.includes(name)) continue
     try {
       await createEntry(name)
       return name
@@ -50,9 +57,13 @@ async function reserveName ({ stem, suffix = '', createEntry, canReplace }) {
   }
 }
 
-/** Resolves to the name of a new empty file, or of an existing one that the optional `canReplace(name)` accepts. */
-export const reserveFileName = ({ directory, stem, extension, canReplace }) => reserveName({
+/**
+ * Resolves to the name of a new empty file, or of an existing one that the optional `canReplace(name)` accepts.
+ * `listedNames` are skipped even if their files are absent, because the user may move those back.
+ */
+export const reserveFileName = ({ directory, stem, extension, listedNames, canReplace }) => reserveName({
   stem,
+  listedNames,
   canReplace,
   suffix: `.${extension}`,
   createEntry: (name) => writeFile(join(directory, name), '', { flag: 'wx' })

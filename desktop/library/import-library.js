@@ -1,137 +1,106 @@
 // The output directory: one directory for each group, with its files, timelines and manifest. Changes run one at a
 // time. Nothing is replaced or deleted that the companion did not write itself.
 
-import { copyFile, link, readdir, rename, rm, rmdir } from 'node:fs/promises'
+import { rmdir } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { AppError } from '#core/foundation/common/app-error.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
-import { ignoreMissingPath } from '#desktop/services/file-store.js'
-import { probeMedia } from '#desktop/timelines/probe-media.js'
 
-import { formatGroupName, formatRecordingName, reserveDirectoryName, reserveFileName } from './file-names.js'
-import { buildManifest, readManifest, writeManifest } from './manifest.js'
-import { writeTimelines } from './timeline-files.js'
+import { isFilePresent } from './entry-files.js'
+import { formatGroupName, reserveDirectoryName } from './file-names.js'
+import { hasChangedFiles, readEntries } from './library-scan.js'
+import { buildManifest, saveManifest } from './manifest.js'
+import { createMediaFiles, removeObsoleteDownloads } from './media-files.js'
+import { openOutputDirectory } from './output-directory.js'
+import { computeTimelineKey, writeTimelines } from './timeline-files.js'
 
-/**
- * @typedef {object} LibraryEntry
- * @property {string} directory Absolute.
- * @property {object} manifest
- * @property {Set<string>} absentFileNames Imported files that the user has since moved or deleted.
- */
+/** An absent file stays listed, so that it counts again if the user moves it back. */
+function saveRequest (entry, isRequested) {
+  const markFiles = (files) => files.map(({ isRequested: wasRequested, ...file }) =>
+    isRequested && !isFilePresent(entry, file) ? { ...file, isRequested } : file)
+  const { files, proxyFiles } = entry.manifest
+  return saveManifest(entry, {
+    isRequested,
+    files: markFiles(files),
+    proxyFiles: markFiles(proxyFiles),
+    ...isRequested && { timelineDirectory: null }
+  })
+}
 
-export const getPartialPath = ({ directory }, recordingId) => join(directory, `incomplete-${recordingId}.part`)
-export const hasCurrentTimelines = ({ directory, manifest }) => manifest.timelineDirectory === directory
+/** A file that differs from the phone's stays on disk, unlisted, and the phone's is requested. */
+function verifyOriginal (entry, { recordingId, sha256 }) {
+  const { files } = entry.manifest
+  const index = files.findIndex(({ recording, isUnverified }) => recording.id === recordingId && isUnverified)
+  if (index < 0) return
+  const { isUnverified, ...file } = files[index]
+  return saveManifest(entry, file.sha256 === sha256
+    ? { files: files.with(index, file) }
+    : { files: files.toSpliced(index, 1), isRequested: true, timelineDirectory: null })
+}
 
-export function createImportLibrary ({ fileStore, logger, outputDirectory, onError }) {
+export async function openImportLibrary ({ fileStore, logger, outputDirectory, onError }) {
   const { enqueueTask } = createSerialQueue()
+  const convertWriteError = await openOutputDirectory(outputDirectory)
+  const mediaFiles = createMediaFiles({ fileStore, logger })
   let entriesById = new Map()
 
-  async function readEntry (directory) {
-    const manifest = await readManifest(directory)
-    if (!manifest) return null
-    const absentFileNames = new Set()
-    for (const { fileName, recording } of manifest.files) {
-      // Premiere appends its own metadata to a file, so a longer one still counts.
-      if (await fileStore.getSizeBytes(join(directory, fileName)) < recording.sizeBytes) absentFileNames.add(fileName)
-    }
-    return { directory, manifest, absentFileNames }
-  }
+  const listEntries = () => [...entriesById.values()]
+  const scanEntries = async () => { entriesById = await readEntries({ fileStore, outputDirectory, onError }) }
 
-  async function scanEntries () {
-    const nextEntriesById = new Map()
-    for (const name of await readdir(outputDirectory).catch(ignoreMissingPath) ?? []) {
-      const entry = await readEntry(join(outputDirectory, name)).catch((cause) => {
-        // A volume's own directories, such as its trash, refuse access.
-        if (cause.code === 'EACCES' || cause.code === 'EPERM') return
-        onError(new AppError('import/unreadable-manifest', `directory ${name}: ${cause.message}`, { params: { name } }))
-      })
-      // Of a directory and its copy, the first by name is used.
-      if (entry && !nextEntriesById.has(entry.manifest.header.id)) nextEntriesById.set(entry.manifest.header.id, entry)
-    }
-    entriesById = nextEntriesById
-  }
+  const hasCurrentTimelines = (entry) => entry.manifest.timelineDirectory === entry.directory &&
+    entry.manifest.timelineKey === computeTimelineKey(entry, entriesById)
 
-  async function saveManifest (entry, changes) {
-    const manifest = { ...entry.manifest, ...changes }
-    await writeManifest(entry.directory, manifest)
-    entry.manifest = manifest
-  }
-
-  async function createEntry (header) {
-    const name = await reserveDirectoryName({ directory: outputDirectory, stem: formatGroupName(header) })
+  async function createEntry ({ header, host, project }) {
+    const name = await reserveDirectoryName({ directory: outputDirectory, stem: formatGroupName(header, project) })
     const directory = join(outputDirectory, name)
     const entry = { directory, manifest: buildManifest(header), absentFileNames: new Set() }
-    await saveManifest(entry, { isRequested: true }).catch(async (error) => {
+    await saveManifest(entry, { isRequested: true, host, project }).catch(async (error) => {
       await rmdir(directory)
       throw error
     })
     entriesById.set(header.id, entry)
   }
 
-  async function requestImport (header) {
-    const entry = entriesById.get(header.id)
-    if (!entry) return createEntry(header)
-    const files = entry.manifest.files.filter(({ fileName }) => !entry.absentFileNames.has(fileName))
-    await saveManifest(entry, { files, isRequested: true, timelineDirectory: null })
-    entry.absentFileNames.clear()
-  }
-
-  async function addFile (entry, file) {
-    const { directory, manifest } = entry
-    const { recording, deviceName } = file
-    const path = getPartialPath(entry, recording.id)
-    const media = recording.clip && await probeMedia({ fileStore, path }).catch((error) => {
-      if (error.syscall) throw error
-      logger.warn(`recording ${recording.id} is left out of the timelines`, error)
-      return null
-    })
-    const stem = formatRecordingName(recording, deviceName)
-    const fileName = await reserveFileName({ directory, stem, extension: recording.extension })
-    // The manifest is first. After a crash between the two steps the partial file is whole, and is only verified again.
-    try {
-      await saveManifest(entry, { files: [...manifest.files, { ...file, fileName, media }], timelineDirectory: null })
-      await rename(path, join(directory, fileName))
-    } catch (error) {
-      entry.manifest = manifest
-      await rm(join(directory, fileName))
-      throw error
-    }
-  }
-
-  async function linkFile (entry, { directory, file: { fileName, media, ...file }, recording }) {
-    const [sourcePath, path] = [join(directory, fileName), getPartialPath(entry, recording.id)]
-    // The user may have moved the file since the last scan, and it is then downloaded instead.
-    if (await fileStore.getSizeBytes(sourcePath) < file.recording.sizeBytes) return scanEntries()
-    await rm(path, { force: true })
-    // FAT and exFAT have no hard links.
-    await link(sourcePath, path).catch(() => copyFile(sourcePath, path))
-    await addFile(entry, { ...file, recording: { ...recording, sizeBytes: file.recording.sizeBytes } })
-  }
-
   async function updateTimelines (entry) {
     if (hasCurrentTimelines(entry)) return
-    await saveManifest(entry, { timelines: await writeTimelines(entry), timelineDirectory: entry.directory })
+    await saveManifest(entry, {
+      timelines: await writeTimelines(entry, entriesById),
+      timelineDirectory: entry.directory,
+      timelineKey: computeTimelineKey(entry, entriesById)
+    })
   }
 
   const createEntryTask = (task) => (groupId, ...args) => enqueueTask(() => {
     if (entriesById.has(groupId)) return task(entriesById.get(groupId), ...args)
-    throw new AppError('import/write-failed', `group ${groupId} has no directory`)
+    throw Object.assign(new Error(`group ${groupId} has no directory`), { code: 'ENOENT', syscall: 'open' })
   })
 
+  await scanEntries()
   return {
-    /** @returns {LibraryEntry[]} */
-    listEntries: () => [...entriesById.values()],
+    /** @returns {import('./entry-files.js').LibraryEntry[]} */
+    listEntries,
+    findEntry: (groupId) => entriesById.get(groupId) ?? null,
+    hasCurrentTimelines,
+    convertWriteError,
+    waitForWrites: () => enqueueTask(() => {}),
     /** Reads the output directory again, and so finds what the user renamed, moved or deleted. */
     scanEntries: () => enqueueTask(scanEntries),
-    /** Creates the group's directory if needed. A file that is no longer there counts as not imported again. */
-    requestImport: (header) => enqueueTask(() => requestImport(header)),
-    clearRequest: createEntryTask((entry) => saveManifest(entry, { isRequested: false })),
-    saveHostEdit: createEntryTask((entry, host) => saveManifest(entry, { host, timelineDirectory: null })),
-    /** Gives a verified partial file its final name. */
-    addFile: createEntryTask(addFile),
+    /** Scans only if a known file has gone or come back. */
+    checkFiles: () => enqueueTask(async () => await hasChangedFiles(fileStore, listEntries()) && scanEntries()),
+    /** Creates the group's directory if needed. A file that is no longer there is fetched again. */
+    requestImport: (group) => enqueueTask(() =>
+      entriesById.has(group.header.id) ? saveRequest(entriesById.get(group.header.id), true) : createEntry(group)),
+    clearRequest: createEntryTask((entry) => saveRequest(entry, false)),
+    /** `changes` has the manifest's `host`, `project` or `gains`. */
+    saveTimelineInputs:
+      createEntryTask((entry, changes) => saveManifest(entry, { ...changes, timelineDirectory: null })),
+    saveThumbnail: createEntryTask((entry, thumbnailBase64) => saveManifest(entry, { thumbnailBase64 })),
+    addOriginal: createEntryTask(mediaFiles.addOriginal),
+    addProxyFile: createEntryTask(mediaFiles.addProxyFile),
     /** Adds a recording from the `directory` of another group, with no download. */
-    linkFile: createEntryTask(linkFile),
+    linkOriginal: createEntryTask(async (entry, copy) => await mediaFiles.linkOriginal(entry, copy) || scanEntries()),
+    verifyOriginal: createEntryTask(verifyOriginal),
+    removeObsoleteDownloads: createEntryTask(removeObsoleteDownloads),
     updateTimelines: createEntryTask(updateTimelines)
   }
 }

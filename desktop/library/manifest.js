@@ -11,7 +11,10 @@ import {
   SHA256_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { decodeRecord, encodeRecord } from '#core/foundation/storage/record-store.js'
-import { EDIT_SCHEMA, RECORDING_SCHEMA } from '#core/library/desktop-access/catalog.js'
+import {
+  EDIT_SCHEMA, PROJECT_SCHEMA, PROXY_FILE_PROPERTIES, RECORDING_SCHEMA
+} from '#core/library/desktop-access/catalog-format.js'
+import { CLIP_GAINS_SCHEMA } from '#core/library/desktop-access/desktop-protocol.js'
 import { NAME_SCHEMA } from '#core/link/handshake/device-identity.js'
 import { ignoreMissingPath } from '#desktop/services/file-store.js'
 import { MEDIA_SCHEMA } from '#desktop/timelines/probe-media.js'
@@ -20,11 +23,16 @@ const MANIFEST_FILE_NAME = 'tallycut.json'
 
 const FILE_PROPERTIES = { fileName: definePattern(/^\w[\w.-]*$/), sha256: SHA256_SCHEMA }
 const DEVICE_PROPERTIES = { deviceId: UUID_SCHEMA, deviceName: NAME_SCHEMA }
+/** `media` is null for a photo, and for a video that cannot be read. */
+const MEDIA_FILE_PROPERTIES = { ...FILE_PROPERTIES, media: defineNullable(MEDIA_SCHEMA) }
+/** The file was absent when its group was requested. */
+const REQUEST_PROPERTIES = { isRequested: BOOLEAN_SCHEMA }
+
+const VERSION_2_DEFAULTS = { project: null, proxyFiles: [], gains: null, thumbnailBase64: null, timelineKey: '' }
 
 const MANIFEST_FORMAT = {
   version: 2,
-  // Version 2 added only optional properties.
-  migrations: { 1: (data) => data },
+  migrations: { 1: (data) => ({ ...data, ...VERSION_2_DEFAULTS }) },
   schema: defineObject({
     header: defineObject({
       id: STRING_SCHEMA,
@@ -34,13 +42,19 @@ const MANIFEST_FORMAT = {
     /** True from the user's Import until nothing is missing, or until the user stops it. */
     isRequested: BOOLEAN_SCHEMA,
     host: defineNullable(defineObject({ ...DEVICE_PROPERTIES, edit: EDIT_SCHEMA })),
-    files: defineArray(defineObject({
-      ...FILE_PROPERTIES,
-      ...DEVICE_PROPERTIES,
-      recording: RECORDING_SCHEMA,
-      /** Null for a photo, and for a video that cannot be read. */
-      media: defineNullable(MEDIA_SCHEMA)
-    })),
+    project: defineNullable(defineObject({ ...DEVICE_PROPERTIES, ...PROJECT_SCHEMA.entries })),
+    /** The originals. One with `isUnverified` came from a directory, and only its fingerprint has been compared. */
+    files: defineArray(defineObject(
+      { ...MEDIA_FILE_PROPERTIES, ...DEVICE_PROPERTIES, recording: RECORDING_SCHEMA },
+      { ...REQUEST_PROPERTIES, isUnverified: BOOLEAN_SCHEMA }
+    )),
+    proxyFiles: defineArray(
+      defineObject({ ...MEDIA_FILE_PROPERTIES, ...PROXY_FILE_PROPERTIES, clipId: UUID_SCHEMA }, REQUEST_PROPERTIES)),
+    /** `signature` is the edit's `gainSignature` at the time. */
+    gains: defineNullable(defineObject({ gainsByClipId: CLIP_GAINS_SCHEMA, signature: STRING_SCHEMA })),
+    thumbnailBase64: defineNullable(STRING_SCHEMA),
+    /** The result of `computeTimelineKey` when the timelines were written. */
+    timelineKey: STRING_SCHEMA,
     /** The absolute directory that the timelines refer to, or null while they are out of date. */
     timelineDirectory: defineNullable(STRING_SCHEMA),
     timelines: defineDictionary(defineObject(FILE_PROPERTIES))
@@ -48,7 +62,7 @@ const MANIFEST_FORMAT = {
 }
 
 export const buildManifest = (header) =>
-  ({ header, isRequested: false, host: null, files: [], timelineDirectory: null, timelines: {} })
+  ({ header, isRequested: false, host: null, files: [], timelineDirectory: null, timelines: {}, ...VERSION_2_DEFAULTS })
 
 /** Resolves to null for a directory that has none. Rejects with `storage/unreadable-record`. */
 export async function readManifest (directory) {
@@ -56,5 +70,9 @@ export async function readManifest (directory) {
   return text === null ? null : decodeRecord(MANIFEST_FORMAT, text)
 }
 
-export const writeManifest = (directory, manifest) =>
-  writeFileAtomic(join(directory, MANIFEST_FILE_NAME), encodeRecord(MANIFEST_FORMAT, manifest))
+/** Changes `entry.manifest` once the write has succeeded. */
+export async function saveManifest (entry, changes) {
+  const manifest = { ...entry.manifest, ...changes }
+  await writeFileAtomic(join(entry.directory, MANIFEST_FILE_NAME), encodeRecord(MANIFEST_FORMAT, manifest))
+  entry.manifest = manifest
+}

@@ -7,7 +7,7 @@ import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 
 import { CompanionAlert } from './companion-alert.jsx'
-import { runAction, STOPPED_PROBLEM, useCompanionState } from './companion-api.js'
+import { runAction, useCompanionState } from './companion-api.js'
 import { getCompanionText } from './companion-texts.js'
 import { GroupList } from './group-list.jsx'
 import { PairingDialog } from './pairing-dialog.jsx'
@@ -18,11 +18,11 @@ const MIN_TWO_COLUMN_WIDTH = 860
 export function CompanionPage () {
   const styles = useStyles()
   const isWide = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH
-  const { state, isStopped } = useCompanionState()
+  const { state, problem } = useCompanionState()
   const [selectedDeviceId, setSelectedDeviceId] = useState(null)
 
   if (!state) {
-    const status = isStopped ? getCompanionText(STOPPED_PROBLEM) : { isBusy: true, message: 'Starting' }
+    const status = problem ? getCompanionText(problem) : { isBusy: true, message: 'Starting' }
     return <View role='main' style={styles.page}><StatusMessage {...status} /></View>
   }
 

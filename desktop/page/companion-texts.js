@@ -16,6 +16,10 @@ export const COMPANION_TEXTS = {
     title: 'Tallycut is not running on this computer',
     message: 'Start it again with npm run desktop. Imports continue where they stopped.'
   },
+  'companion/invalid-token': {
+    title: 'This address is incomplete or out of date',
+    message: 'Open the whole address that Tallycut printed when it started. It changes at every start.'
+  },
 
   'phone/invalid-address': { message: 'Type it as the phone shows it, such as 192.168.1.23.' },
   'phone/cable-no-answer': { tone: 'info', title: 'A phone is plugged in', message: OPEN_DESKTOP_STEP },
@@ -57,6 +61,17 @@ export const COMPANION_TEXTS = {
     title: 'Could not write to the import folder',
     message: 'Check that its drive is connected and that you may write to it, then try again. Nothing is lost.'
   },
+  'import/directory-moved': {
+    title: 'The import folder was moved, renamed or deleted',
+    message: 'Put it back, or start Tallycut again with --output and its new path.'
+  },
+  'import/invalid-directory': { message: 'There is nothing at this path. Type the whole path, such as ~/Downloads.' },
+  'import/directory-busy': { message: 'Another folder is being read. Wait for it, or stop it.' },
+  'import/too-many-files': ({ maxCount }) => ({
+    title: `This folder has more than ${maxCount.toLocaleString('en')} items`,
+    message: 'Choose the folder inside it that holds the recordings.'
+  }),
+  'import/unreadable-source': { title: 'A file could not be read', message: 'Check its drive, and add it again.' },
   'import/file-too-large': {
     title: 'The file is too large for this drive',
     message: 'A FAT32 drive holds files up to 4 GB. Choose another drive with --output.'

@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check'
+import Clapperboard from 'lucide-react-native/icons/clapperboard'
 import FolderOpen from 'lucide-react-native/icons/folder-open'
 import Square from 'lucide-react-native/icons/square'
 import SquareCheck from 'lucide-react-native/icons/square-check'
-import { Pressable, View } from 'react-native'
+import { Image, Pressable, View } from 'react-native'
 
 import { AlertBox } from '#views/components/common/alert-box.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
@@ -13,15 +14,31 @@ import { getCardStyle, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 import { formatGaps } from '#views/texts/coverage-texts.js'
 
 import { CompanionAlert } from './companion-alert.jsx'
-import { runAction } from './companion-api.js'
-import { formatGroupDetails, formatGroupTitle, listMissingPartTexts } from './group-texts.js'
+import { formatApiUrl, runAction } from './companion-api.js'
+import {
+  describeImportResult, formatGroupDetails, formatGroupTitle, formatProjectTakes, listGroupNotes
+} from './group-texts.js'
 import { SourceRow } from './source-row.jsx'
+
+function GroupThumbnail ({ thumbnailId, title }) {
+  const styles = useStyles()
+  const colors = useColors()
+  const source = { uri: formatApiUrl('thumbnail', { id: thumbnailId }) }
+
+  return (
+    <View style={styles.thumbnail}>
+      <Clapperboard size={20} color={colors.textSecondary} />
+      {thumbnailId && <Image aria-label={`Picture of ${title}`} source={source} style={styles.image} />}
+    </View>
+  )
+}
 
 export function GroupCard ({ group, isSelected, onToggle }) {
   const styles = useStyles()
   const colors = useColors()
-  const { id, directory, isRequested, isComplete, hasTimelines, problem, sources, coverageGaps } = group
+  const { id, directory, canStop, hasTimelines, problem, sources, takes, coverageGaps, gainStatus } = group
   const title = formatGroupTitle(group)
+  const result = describeImportResult(group)
   const CheckIcon = isSelected ? SquareCheck : Square
 
   // Pressable takes Space only for a button.
@@ -36,28 +53,31 @@ export function GroupCard ({ group, isSelected, onToggle }) {
       <View style={styles.header}>
         <Pressable
           role='checkbox'
+          aria-label={`${title}, ${formatGroupDetails(group)}`}
           aria-checked={isSelected}
           style={styles.toggle}
           onPress={onToggle}
           onKeyDown={handleKeyDown}
         >
-          <CheckIcon size={20} color={colors.text} />
+          <View><CheckIcon size={20} color={colors.text} /></View>
+          {(group.number !== null || takes) && <GroupThumbnail thumbnailId={group.thumbnailId} title={title} />}
           <View style={styles.text}>
             <AppText variant='heading'>{title}</AppText>
             <AppText color='textSecondary'>{formatGroupDetails(group)}</AppText>
           </View>
         </Pressable>
-        {isComplete && coverageGaps.length === 0 && <Badge label='Imported and verified' icon={Check} />}
-        {isComplete && coverageGaps.length > 0 && <Badge label='Imported, with gaps' tone='warning' />}
-        {isRequested && !isComplete && (
+        {result && <Badge label={result.label} tone={result.tone} icon={result.isVerified && Check} />}
+        {canStop && (
           <Button label='Stop' aria-label={`Stop importing ${title}`} onPress={() => runAction('stopImport', id)} />
         )}
       </View>
       {sources.map((source) => (
         <SourceRow key={source.deviceId} source={source} onRetry={() => runAction('importGroups', [id])} />
       ))}
-      {coverageGaps.length > 0 && <AppText color='warning'>{formatGaps(coverageGaps)}</AppText>}
-      {listMissingPartTexts(group).map((text) => <AlertBox key={text.title} tone='warning' {...text} />)}
+      {takes && <AppText>{formatProjectTakes(group)}</AppText>}
+      {!takes && coverageGaps.length > 0 && <AppText color='warning'>{formatGaps(coverageGaps)}</AppText>}
+      {gainStatus === 'measuring' && <AppText color='textSecondary'>Measuring the sound on the phone</AppText>}
+      {listGroupNotes(group).map((note) => <AlertBox key={note.title} {...note} />)}
       {problem && <CompanionAlert problem={problem} />}
       {directory && (
         <View style={styles.footer}>
@@ -77,12 +97,14 @@ const useStyles = createStylesHook((colors) => ({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   toggle: {
     flex: 1,
-    minWidth: 240,
+    minWidth: 280,
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md
   },
+  thumbnail: { width: 96, height: 54, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surface },
+  image: { position: 'absolute', width: '100%', height: '100%' },
   footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1 }
 }))

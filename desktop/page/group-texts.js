@@ -17,43 +17,85 @@ const STATUS_LABELS = {
   unavailable: 'Not on the phone'
 }
 
+const PROXY_STATUS_LABELS = { ...STATUS_LABELS, available: 'On the Lead or Deck', missing: 'Needs the Lead or Deck' }
+
+const GAIN_STEPS = {
+  disconnected: 'Connect the Lead or Deck, and they are updated.',
+  locked: 'Unlock the vault on the Lead or Deck, and they are updated.',
+  failed: 'The Lead or Deck could not measure it. Play the take in its Editor to see why.'
+}
+
 const listFormat = new Intl.ListFormat('en')
 
-export const formatGroupTitle = ({ number }) => number === null ? 'Photos' : `Take ${number}`
+const formatTakeTitle = ({ name, number }) => name ?? `Take ${number}`
 
-export const formatGroupDetails = ({ number, createdAt, durationMs, host }) =>
-  number === null
-    ? formatDate(createdAt)
-    : joinDetails(
-      formatDateTime(createdAt),
-      durationMs > 0 && formatDuration(durationMs),
-      host && `edit from ${quoteName(host.deviceName)}`
-    )
+export const formatGroupTitle = (group) => group.number === null ? group.name ?? 'Photos' : formatTakeTitle(group)
 
-export const formatSourceStatus = ({ status, fileCount, totalBytes }) =>
-  joinDetails(
-    fileCount > 1 && formatCount(fileCount, 'file'),
-    fileCount > 0 && formatBytes(totalBytes),
-    STATUS_LABELS[status]
+export function formatGroupDetails ({ number, name, takes, createdAt, durationMs, host }) {
+  if (number === null && !takes) return formatDate(createdAt)
+  return joinDetails(
+    takes ? 'Project' : name && `Take ${number}`,
+    formatDateTime(createdAt),
+    durationMs > 0 && formatDuration(durationMs),
+    host && `edit from ${quoteName(host.deviceName)}`
   )
+}
+
+export const formatProjectTakes = ({ takes }) => `Plays ${takes.map(formatTakeTitle).join(', then ')}`
+
+/** Returns the props of the group's Badge, or null until every angle is in its timelines. */
+export function describeImportResult ({ hasEveryAngle, isComplete, usesProxies, isUnverified, coverageGaps }) {
+  if (usesProxies) return hasEveryAngle ? { label: 'Imported, with 1080p copies' } : null
+  if (!isComplete) return null
+  if (coverageGaps.length > 0) return { label: 'Imported, with gaps', tone: 'warning' }
+  return isUnverified ? { label: 'All originals imported' } : { label: 'Imported and verified', isVerified: true }
+}
+
+const formatFiles = ({ fileCount, totalBytes }) =>
+  joinDetails(fileCount > 1 && formatCount(fileCount, 'file'), fileCount > 0 && formatBytes(totalBytes))
+
+export const formatSourceStatus = (source) => joinDetails(
+  source.proxy && 'Original',
+  formatFiles(source),
+  source.status === 'imported' && source.isUnverified ? 'From a folder' : STATUS_LABELS[source.status]
+)
+
+export const formatProxyStatus = (proxy) =>
+  joinDetails('1080p copy', formatFiles(proxy), PROXY_STATUS_LABELS[proxy.status])
 
 export const formatProgress = (amount, { bytesPerSecond, secondsLeft }) =>
   joinDetails(amount, bytesPerSecond > 0 && `${formatBytes(bytesPerSecond)}/s`, formatTimeLeft(secondsLeft))
 
-function listParts ({ sources, absentEditStatus }, status) {
-  const cameras = sources.filter((source) => source.status === status)
-    .map(({ slot, deviceName }) => slot ? `camera ${slot} (${quoteName(deviceName)})` : quoteName(deviceName))
+const listCameras = (sources) =>
+  sources.map(({ slot, deviceName }) => slot ? `camera ${slot} (${quoteName(deviceName)})` : quoteName(deviceName))
+
+function listAbsentParts ({ sources, absentEditStatus }, status) {
+  const cameras = listCameras(sources.filter((source) => source.status === status && !source.hasEveryClip))
   return absentEditStatus === status ? [...cameras, 'the edit from the Lead or Deck'] : cameras
 }
 
-/** Returns a `{ title, message }` for each reason why an imported take lacks a part. */
-export function listMissingPartTexts (group) {
-  const nextStep = `Connect each phone when you can${group.isRequested ? '' : ', and import again'}`
+/** Returns the props of an AlertBox for each way in which an imported group is not final. */
+export function listGroupNotes (group) {
+  const { directory, sources, isRequested, hasTimelines, gainStatus, absentTakeCount, isNew } = group
+  const createNote = (tone, heading, parts, message) =>
+    parts.length > 0 && { tone, title: `${heading}: ${listFormat.format(parts)}`, message }
+  const nextStep = `Connect each phone when you can${isRequested ? '' : ', and import again'}`
+
   return [
-    ['missing', 'Still missing', `${nextStep}. The timelines are then updated.`],
-    ['unavailable', 'Not on its phone', 'It may have been deleted there. The timelines use what has been imported.']
-  ].flatMap(([status, heading, message]) => {
-    const parts = listParts(group, status)
-    return group.directory && parts.length > 0 ? { title: `${heading}: ${listFormat.format(parts)}`, message } : []
-  })
+    createNote('warning', 'Still missing', listAbsentParts(group, 'missing'),
+      `${nextStep}. The timelines are then updated.`),
+    createNote('warning', 'Not on its phone', listAbsentParts(group, 'unavailable'),
+      'It may have been deleted there. The timelines use what has been imported.'),
+    createNote('info', 'Using 1080p copies', listCameras(sources.filter(({ proxy }) => proxy?.isUsed)),
+      `${nextStep}, or add its original from a folder. It replaces the copy on the same frames.`),
+    createNote('info', 'Not compared with its phone', listCameras(sources.filter(({ isUnverified }) => isUnverified)),
+      'The file’s length, start and end match the recording. All of it is compared when that phone connects.'),
+    hasTimelines && gainStatus in GAIN_STEPS &&
+      { tone: 'warning', title: 'The sound is not evened out in the timelines', message: GAIN_STEPS[gainStatus] },
+    absentTakeCount > 0 && {
+      tone: 'warning',
+      title: `Not in the timelines yet: ${formatCount(absentTakeCount, 'take')}`,
+      message: isNew ? 'Import the project again.' : 'Each take is added once it is imported.'
+    }
+  ].filter((note) => directory && note)
 }

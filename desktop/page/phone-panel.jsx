@@ -1,16 +1,16 @@
 import X from 'lucide-react-native/icons/x'
-import { useState } from 'react'
 
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
-import { TextField } from '#views/components/common/text-field.jsx'
 
+import { ActionForm } from './action-form.jsx'
 import { CompanionAlert } from './companion-alert.jsx'
 import { runAction } from './companion-api.js'
-import { getCompanionText, OPEN_DESKTOP_STEP } from './companion-texts.js'
+import { OPEN_DESKTOP_STEP } from './companion-texts.js'
+import { DirectoryPanel } from './directory-panel.jsx'
 import { PhoneRow } from './phone-row.jsx'
 
 const UNAVAILABLE_TEXTS = {
@@ -18,33 +18,6 @@ const UNAVAILABLE_TEXTS = {
   adb: 'An Android cable needs adb on this computer, and USB debugging on the phone.',
   mdns: 'This computer cannot search the network. Type the phone’s address.',
   file: 'The address file could not be read. It needs one address on each line.'
-}
-
-function AddressForm () {
-  const [text, setText] = useState('')
-  const [problem, setProblem] = useState(null)
-
-  async function addAddress () {
-    const nextProblem = await runAction('addAddress', text)
-    setProblem(nextProblem)
-    if (!nextProblem) setText('')
-  }
-
-  return (
-    <>
-      <TextField
-        label='Or type the address that it shows'
-        placeholder='192.168.1.23'
-        value={text}
-        maxLength={260}
-        autoCorrect={false}
-        errorText={problem && getCompanionText(problem).message}
-        onChangeText={setText}
-        onSubmitEditing={addAddress}
-      />
-      <Button label='Add address' onPress={addAddress} />
-    </>
-  )
 }
 
 export function PhonePanel ({ state, selectedPhone, onSelectPhone }) {
@@ -65,6 +38,7 @@ export function PhonePanel ({ state, selectedPhone, onSelectPhone }) {
         {endpointCodes.map((code) => <CompanionAlert key={code} problem={{ code }} />)}
         {phones.length === 0 && <StatusMessage isBusy message='Looking for phones' />}
       </Section>
+      {state.groups.some(({ directory }) => directory) && <DirectoryPanel directoryImport={state.directoryImport} />}
       <Section title='Phone not listed?'>
         <AppText color='textSecondary'>{OPEN_DESKTOP_STEP} Connect it by USB cable, or join the same network.</AppText>
         {unavailableTransports.map((name) => (
@@ -87,7 +61,13 @@ export function PhonePanel ({ state, selectedPhone, onSelectPhone }) {
             }
           />
         ))}
-        <AddressForm />
+        <ActionForm
+          actionName='addAddress'
+          label='Or type the address that it shows'
+          placeholder='192.168.1.23'
+          buttonLabel='Add address'
+          maxLength={260}
+        />
       </Section>
     </>
   )

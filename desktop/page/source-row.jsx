@@ -8,25 +8,19 @@ import { SPACING } from '#views/styles/tokens.js'
 import { formatBytes } from '#views/texts/format.js'
 
 import { CompanionAlert } from './companion-alert.jsx'
-import { formatProgress, formatSourceStatus } from './group-texts.js'
+import { formatProgress, formatProxyStatus, formatSourceStatus } from './group-texts.js'
 
-/** One phone's part of a take. */
-export function SourceRow ({ source, onRetry }) {
-  const { deviceName, slot, status, problem, receivedBytes, totalBytes } = source
+function TransferProgress ({ label, transfer, onRetry }) {
+  const { status, problem, receivedBytes, totalBytes } = transfer
   const hasProgress = status === 'importing' || (receivedBytes > 0 && receivedBytes < totalBytes)
 
   return (
-    <View style={styles.source}>
-      <View style={styles.summary}>
-        {slot !== null && <SlotChip slot={slot} />}
-        <AppText numberOfLines={1} style={styles.name}>{deviceName}</AppText>
-        <AppText color='textSecondary'>{formatSourceStatus(source)}</AppText>
-      </View>
+    <>
       {hasProgress && (
         <>
-          <ProgressBar label={`Import from ${deviceName}`} fraction={Math.min(1, receivedBytes / (totalBytes || 1))} />
+          <ProgressBar label={label} fraction={Math.min(1, receivedBytes / (totalBytes || 1))} />
           <AppText variant='caption' color='textSecondary'>
-            {formatProgress(`${formatBytes(receivedBytes)} of ${formatBytes(totalBytes)}`, source)}
+            {formatProgress(`${formatBytes(receivedBytes)} of ${formatBytes(totalBytes)}`, transfer)}
           </AppText>
         </>
       )}
@@ -36,13 +30,35 @@ export function SourceRow ({ source, onRetry }) {
           <Button label='Try again' style={styles.retry} onPress={onRetry} />
         </CompanionAlert>
       )}
+    </>
+  )
+}
+
+/** One phone's part of a take. */
+export function SourceRow ({ source, onRetry }) {
+  const { deviceName, slot, proxy } = source
+
+  return (
+    <View style={styles.source}>
+      <View style={styles.summary}>
+        {slot !== null && <SlotChip slot={slot} />}
+        <AppText numberOfLines={1} style={styles.name}>{deviceName}</AppText>
+        <View style={styles.statuses}>
+          {proxy && <AppText style={styles.status}>{formatProxyStatus(proxy)}</AppText>}
+          <AppText color='textSecondary' style={styles.status}>{formatSourceStatus(source)}</AppText>
+        </View>
+      </View>
+      <TransferProgress label={`Import from ${deviceName}`} transfer={source} onRetry={onRetry} />
+      {proxy && <TransferProgress label={`1080p copy of ${deviceName}`} transfer={proxy} onRetry={onRetry} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   source: { gap: SPACING.sm },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flex: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  name: { flex: 1, minWidth: 120 },
+  statuses: { flexShrink: 1, marginLeft: 'auto' },
+  status: { textAlign: 'right' },
   retry: { alignSelf: 'flex-start' }
 })

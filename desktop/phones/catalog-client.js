@@ -8,7 +8,7 @@ import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { parseKnownFields } from '#core/foundation/common/schema.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { decodeRecord } from '#core/foundation/storage/record-store.js'
-import { CATALOG_FORMAT } from '#core/library/desktop-access/catalog.js'
+import { CATALOG_FORMAT } from '#core/library/desktop-access/catalog-format.js'
 import { convertFileError } from '#desktop/services/file-store.js'
 
 const POLL_INTERVAL_MS = 2000

@@ -1,4 +1,5 @@
-// The page's two calls: `GET /api/state` streams the state, and `POST /api/<action>` runs an action with one argument.
+// The page's calls: `GET /api/state` streams the state, `GET /api/thumbnail?id=` gives a take's JPEG, and
+// `POST /api/<action>` runs an action with one argument.
 
 import { text } from 'node:stream/consumers'
 
@@ -21,6 +22,8 @@ const ARGUMENT_SCHEMAS = new Map(Object.entries({
   removeAddress: TEXT_SCHEMA,
   importGroups: defineArray(TEXT_SCHEMA),
   stopImport: TEXT_SCHEMA,
+  importDirectory: TEXT_SCHEMA,
+  stopDirectoryImport: NULL_SCHEMA,
   openGroupDirectory: TEXT_SCHEMA,
   scanLibrary: NULL_SCHEMA,
   dismissNotice: TEXT_SCHEMA
@@ -58,9 +61,16 @@ async function runAction (companion, actionName, request, response) {
   response.writeHead(200, { 'Content-Type': 'application/json' }).end(JSON.stringify({ problem }))
 }
 
-export async function handleApiRequest (companion, request, response) {
-  const name = request.url.slice('/api/'.length)
+async function sendThumbnail (companion, groupId, response) {
+  const bytes = await companion.loadThumbnail(groupId)
+  if (bytes) response.writeHead(200, { 'Content-Type': 'image/jpeg' }).end(bytes)
+  else response.writeHead(204).end()
+}
+
+export async function handleApiRequest (companion, { path, query }, request, response) {
+  const name = path.slice('/api/'.length)
   if (request.method === 'GET' && name === 'state') streamState(companion, response)
+  else if (request.method === 'GET' && name === 'thumbnail') await sendThumbnail(companion, query.get('id'), response)
   else if (request.method === 'POST' && ARGUMENT_SCHEMAS.has(name)) await runAction(companion, name, request, response)
   else response.writeHead(404).end()
 }

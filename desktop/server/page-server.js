@@ -1,5 +1,7 @@
 // Serves the page on loopback. Another site can link to it, but can neither frame it nor read or call its API.
+// Every account on the computer can reach loopback, so the API also needs the token that the page's address carries.
 
+import { randomBytes, timingSafeEqual } from 'node:crypto'
 import { once } from 'node:events'
 import { readFile } from 'node:fs/promises'
 import { createServer } from 'node:http'
@@ -14,6 +16,7 @@ const SECURITY_HEADERS = new Map(Object.entries({
   // react-native-web writes its styles into a style element.
   'Content-Security-Policy': "default-src 'self'; style-src 'self' 'unsafe-inline'; frame-ancestors 'none'",
   'Cross-Origin-Resource-Policy': 'same-origin',
+  'Referrer-Policy': 'same-origin',
   'X-Content-Type-Options': 'nosniff',
   'Cache-Control': 'no-store'
 }))
@@ -42,22 +45,31 @@ function isSameOrigin ({ method, headers: { host, origin, 'sec-fetch-site': site
   return site === 'same-origin' && (origin === `http://${host}` || (origin === undefined && method === 'GET'))
 }
 
+function hasToken (query, token) {
+  const [bytes, expectedBytes] = [query.get('token') ?? '', token].map((text) => Buffer.from(text))
+  return bytes.length === expectedBytes.length && timingSafeEqual(bytes, expectedBytes)
+}
+
 /** `createCompanion` runs once the port is bound, so a second copy of the program ends before it touches a file. */
 export async function startPageServer ({ createCompanion, logger, port }) {
   const assets = await loadAssets()
+  const token = randomBytes(16).toString('hex')
 
   async function handleRequest (request, response) {
-    const isApiRequest = request.url.startsWith('/api/')
-    const asset = assets.get(request.url)
+    const [path, queryText] = request.url.split('?')
+    const query = new URLSearchParams(queryText)
+    const isApiRequest = path.startsWith('/api/')
+    const asset = assets.get(path)
     response.setHeaders(SECURITY_HEADERS)
     if (!hasOwnHost(request) || (isApiRequest && !isSameOrigin(request))) response.writeHead(403).end()
-    else if (isApiRequest) await handleApiRequest(await companionPromise, request, response)
+    else if (isApiRequest && !hasToken(query, token)) response.writeHead(401).end()
+    else if (isApiRequest) await handleApiRequest(await companionPromise, { path, query }, request, response)
     else if (asset) response.writeHead(200, { 'Content-Type': asset.type }).end(asset.body)
     else response.writeHead(404).end()
   }
 
   const server = createServer((request, response) => handleRequest(request, response).catch((error) => {
-    logger.error(`request ${request.url} failed`, error)
+    logger.error(`request ${request.url.split('?')[0]} failed`, error)
     response.destroy()
   }))
   await once(server.listen(port, LOOPBACK_HOST), 'listening')
@@ -65,7 +77,7 @@ export async function startPageServer ({ createCompanion, logger, port }) {
 
   return {
     companion: await companionPromise,
-    url: `http://${LOOPBACK_HOST}:${server.address().port}`,
+    url: `http://${LOOPBACK_HOST}:${server.address().port}/?token=${token}`,
     close: () => server.close().closeAllConnections()
   }
 }

@@ -1,19 +1,19 @@
-// Writes a Sequence as FCPXML 1.10: one multicam clip with an angle for each camera, and a project that cuts it.
+// Writes a Sequence as FCPXML 1.10: a multicam clip for each take, with its cameras as angles, and a project that
+// cuts them.
 
 import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
 import { formatFileUrl, getFileName } from './file-url.js'
-import { convertFrameCount } from './frame-math.js'
+import { alignToFileFrames } from './track-items.js'
 import { serializeXml } from './xml-document.js'
 
 const SEQUENCE_FORMAT_ID = 'r1'
-const MULTICAM_ID = 'r2'
 // The highest `srcFrameRate` that the DTD lists.
 const MAX_CONFORM_FPS = 60
 
-const getFormatId = (clipIndex) => `r${3 + 2 * clipIndex}`
-const getAssetId = (clipIndex) => `r${4 + 2 * clipIndex}`
-const getAngleId = (slot) => `camera-${slot}`
+const getFormatId = (fileIndex) => `r${2 + 2 * fileIndex}`
+const getAssetId = (fileIndex) => `r${3 + 2 * fileIndex}`
+const getMulticamId = ({ files, takes }, take) => `r${2 + 2 * files.length + takes.indexOf(take)}`
 const getTimecodeFormat = ({ isDropFrame }) => isDropFrame ? 'DF' : 'NDF'
 
 function formatTime (frameCount, fps) {
@@ -24,13 +24,13 @@ function formatTime (frameCount, fps) {
 const buildFormat = (id, { fps, width, height }) =>
   ({ '@id': id, '@frameDuration': formatTime(1, fps), '@width': width, '@height': height })
 
-const buildAsset = ({ path, media: { fps, startFrame, frameCount, audio } }, clipIndex) => ({
-  '@id': getAssetId(clipIndex),
+const buildAsset = ({ path, media: { fps, startFrame, frameCount, audio } }, fileIndex) => ({
+  '@id': getAssetId(fileIndex),
   '@name': getFileName(path),
   '@start': formatTime(startFrame, fps),
   '@duration': formatTime(frameCount, fps),
   '@hasVideo': 1,
-  '@format': getFormatId(clipIndex),
+  '@format': getFormatId(fileIndex),
   '@videoSources': 1,
   ...(audio && {
     '@hasAudio': 1,
@@ -45,82 +45,105 @@ const buildAsset = ({ path, media: { fps, startFrame, frameCount, audio } }, cli
 const buildConformRate = (fps) =>
   ({ '@scaleEnabled': 0, '@srcFrameRate': fps > MAX_CONFORM_FPS ? undefined : Number(fps.toFixed(2)) })
 
-function buildAssetClip ({ fps, clips }, { clip, startFrame, frameCount, sourceStartFrame }) {
-  const { media } = clip
+function buildAssetClip ({ fps, files }, angle, { file, startFrame, frameCount, fileStartFrame }) {
+  const { media } = file
   return {
-    '@ref': getAssetId(clips.indexOf(clip)),
+    '@ref': getAssetId(files.indexOf(file)),
     '@offset': formatTime(startFrame, fps),
-    '@name': getFileName(clip.path),
-    '@start': formatTime(media.startFrame + convertFrameCount(sourceStartFrame, fps, media.fps), media.fps),
+    '@name': getFileName(file.path),
+    '@start': formatTime(media.startFrame + fileStartFrame, media.fps),
     '@duration': formatTime(frameCount, fps),
-    '@format': getFormatId(clips.indexOf(clip)),
+    '@format': getFormatId(files.indexOf(file)),
     '@tcFormat': getTimecodeFormat(media),
+    '@srcEnable': angle.hasVideo ? undefined : 'audio',
     '@audioRole': 'dialogue',
     'conform-rate': media.fps === fps ? undefined : buildConformRate(media.fps)
   }
 }
 
-const buildAngle = (sequence, { slot, name, angleItems }) => ({
-  '@name': `${slot} ${name}`,
-  '@angleID': getAngleId(slot),
-  '#children': angleItems.map((item, index) => {
-    const previous = angleItems[index - 1]
+/** An angle keeps a file's audio and video together, so audio with a delay to correct gets an angle of its own. */
+function listAngles ({ takes }, take) {
+  const angles = take.cameras.flatMap(({ slot, name, angleItems, audioAngleItems }) => {
+    const id = `take-${takes.indexOf(take) + 1}-camera-${slot}`
+    const angle = { id, name: `${slot} ${name}`, slot, items: angleItems, hasVideo: true, hasAudio: !audioAngleItems }
+    const audioAngle = {
+      id: `${id}-audio`, name: `${angle.name} (sound)`, slot, items: audioAngleItems, hasVideo: false, hasAudio: true
+    }
+    return audioAngleItems ? [angle, audioAngle] : angle
+  })
+  return angles.sort((left, right) => right.hasVideo - left.hasVideo)
+}
+
+const buildAngle = (sequence, angle) => ({
+  '@name': angle.name,
+  '@angleID': angle.id,
+  '#children': alignToFileFrames(angle.items, sequence.fps).map((item, index, items) => {
+    const previous = items[index - 1]
     const gapStartFrame = previous ? previous.startFrame + previous.frameCount : 0
     const gap = {
       '@name': 'Gap',
       '@offset': formatTime(gapStartFrame, sequence.fps),
       '@duration': formatTime(item.startFrame - gapStartFrame, sequence.fps)
     }
-    return { gap: item.startFrame > gapStartFrame ? gap : undefined, 'asset-clip': buildAssetClip(sequence, item) }
+    const assetClip = buildAssetClip(sequence, angle, item)
+    return { gap: item.startFrame > gapStartFrame ? gap : undefined, 'asset-clip': assetClip }
   })
 })
 
-function buildSource (cut, { slot }) {
-  const gain = cut.gainsBySlot[slot] ?? 0
-  const [mutedMode, audibleMode] = slot === cut.slot ? ['video', 'all'] : ['none', 'audio']
+function buildSource ({ masterGain }, cut, { id, slot, hasVideo, hasAudio }) {
+  const gain = hasAudio ? masterGain * (cut.gainsBySlot[slot] ?? 0) : 0
+  const [mutedMode, audibleMode] = hasVideo && slot === cut.slot ? ['video', 'all'] : ['none', 'audio']
   const volume = {
     '@role': 'dialogue.dialogue-1',
-    'adjust-volume': { '@amount': `${(20 * Math.log10(gain)).toFixed(2)}dB` }
+    'adjust-volume': { '@amount': `${(20 * Math.log10(gain)).toFixed(3)}dB` }
   }
   return {
-    '@angleID': getAngleId(slot),
+    '@angleID': id,
     '@srcEnable': gain > 0 ? audibleMode : mutedMode,
-    'audio-role-source': gain > 0 && gain < 1 ? volume : undefined
+    'audio-role-source': gain === 0 || gain === 1 ? undefined : volume
   }
 }
 
-const buildMulticamClip = ({ name, fps, startTC, cameras, markers }, cut) => ({
-  '@ref': MULTICAM_ID,
-  '@offset': formatTime(startTC + cut.startFrame, fps),
-  '@name': name,
-  '@start': formatTime(cut.takeStartFrame, fps),
-  '@duration': formatTime(cut.frameCount, fps),
-  'mc-source': cameras.map((camera) => buildSource(cut, camera)),
-  marker: markers
-    .filter(({ frame }) => frame >= cut.startFrame && frame < cut.startFrame + cut.frameCount)
-    .map((marker) => ({
-      '@start': formatTime(cut.takeStartFrame + marker.frame - cut.startFrame, fps),
-      '@duration': formatTime(1, fps),
-      '@value': marker.name
-    }))
-})
+function buildMulticamClips (sequence, take) {
+  const { fps, startTC, markers } = sequence
+  const angles = listAngles(sequence, take)
+  return take.cuts.map((cut) => {
+    const startFrame = take.startFrame + cut.startFrame
+    const cutMarkers = markers.filter(({ frame }) => frame >= startFrame && frame < startFrame + cut.frameCount)
+    return {
+      '@ref': getMulticamId(sequence, take),
+      '@offset': formatTime(startTC + startFrame, fps),
+      '@name': take.name,
+      '@start': formatTime(cut.takeStartFrame, fps),
+      '@duration': formatTime(cut.frameCount, fps),
+      'mc-source': angles.map((angle) => buildSource(sequence, cut, angle)),
+      marker: cutMarkers.map((marker) => ({
+        '@start': formatTime(cut.takeStartFrame + marker.frame - startFrame, fps),
+        '@duration': formatTime(1, fps),
+        '@value': marker.name
+      }))
+    }
+  })
+}
 
 /** @param {import('./sequence.js').Sequence} sequence */
 export function formatFcpxml (sequence) {
-  const { name, fps, clips } = sequence
+  const { name, fps, files, takes } = sequence
   const timing = { '@format': SEQUENCE_FORMAT_ID, '@tcFormat': getTimecodeFormat(getFrameRate(fps)) }
-  const multicam = {
-    ...timing,
-    '@tcStart': '0s',
-    'mc-angle': sequence.cameras.map((camera) => buildAngle(sequence, camera))
-  }
+  const buildMedia = (take) => ({
+    '@id': getMulticamId(sequence, take),
+    '@name': take.name,
+    multicam: {
+      ...timing, '@tcStart': '0s', 'mc-angle': listAngles(sequence, take).map((angle) => buildAngle(sequence, angle))
+    }
+  })
   const projectSequence = {
     ...timing,
     '@tcStart': formatTime(sequence.startTC, fps),
     '@duration': formatTime(sequence.frameCount, fps),
     '@audioLayout': 'stereo',
     '@audioRate': '48k',
-    spine: { 'mc-clip': sequence.cuts.map((cut) => buildMulticamClip(sequence, cut)) }
+    spine: { 'mc-clip': takes.flatMap((take) => buildMulticamClips(sequence, take)) }
   }
 
   return serializeXml('fcpxml', {
@@ -128,10 +151,10 @@ export function formatFcpxml (sequence) {
     resources: {
       format: [
         buildFormat(SEQUENCE_FORMAT_ID, sequence),
-        ...clips.map(({ media }, clipIndex) => buildFormat(getFormatId(clipIndex), media))
+        ...files.map(({ media }, fileIndex) => buildFormat(getFormatId(fileIndex), media))
       ],
-      media: { '@id': MULTICAM_ID, '@name': name, multicam },
-      asset: clips.map(buildAsset)
+      media: takes.map(buildMedia),
+      asset: files.map(buildAsset)
     },
     library: { event: { '@name': name, project: { '@name': name, sequence: projectSequence } } }
   })

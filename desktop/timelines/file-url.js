@@ -2,7 +2,11 @@
 
 const WINDOWS_PATH_PATTERN = /^([a-z]:\\|\\\\)/i
 
-function parsePath (path) {
+/** `\\?\C:\a` is `C:\a`, and `\\?\UNC\server\a` is `\\server\a`. */
+const removeNamespace = (path) => path.replace(/^\\\\[?.]\\(UNC\\)?/i, (prefix, share) => share ? '\\\\' : '')
+
+function parsePath (absolutePath) {
+  const path = removeNamespace(absolutePath)
   const segments = path.split(WINDOWS_PATH_PATTERN.test(path) ? '\\' : '/').filter(Boolean).map(encodeURIComponent)
   const host = path.startsWith('\\\\') ? segments.shift() : ''
   return { host, pathname: `/${segments.join('/')}`, fileName: decodeURIComponent(segments.at(-1)) }

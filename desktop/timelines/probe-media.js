@@ -25,15 +25,19 @@ export const MEDIA_SCHEMA = defineObject({
 const findNearestFps = (measuredFps) => CAMERA_FPS_VALUES.reduce((nearest, fps) =>
   Math.abs(getExactFps(fps) - measuredFps) < Math.abs(getExactFps(nearest) - measuredFps) ? fps : nearest)
 
-/** Rejects for a file without a readable video track. */
-export async function probeMedia ({ fileStore, path }) {
+// A camera can run slow for its first seconds, so the whole file is measured.
+const measureFps = async (video) =>
+  findNearestFps((await video.computeFrameRateMetrics({ targetPacketCount: Infinity })).bestGuessFrameRate)
+
+/** `recordedFps` is the camera's own rate, if it is known. Rejects for a file without a readable video track. */
+export async function probeMedia ({ fileStore, path, recordedFps }) {
   // A failed read-ahead would otherwise end the process. A read that needs those bytes fails by itself.
   const source = new FilePathSource(path, { handleUnhandledError () {} })
   const input = new Input({ source, formats: [MP4, QTFF] })
   try {
     const [video, audio] = await Promise.all([input.getPrimaryVideoTrack(), input.getPrimaryAudioTrack()])
     if (!video) throw new RangeError(`path ${path} has no video track`)
-    const fps = findNearestFps((await video.computeFrameRateMetrics()).bestGuessFrameRate)
+    const fps = recordedFps ?? await measureFps(video)
     const timecode = await readStartTimecode({ fileStore, path })
     // The last frame counts if it is whole to within one tick of the track's time base.
     const durationSeconds = await video.computeDuration() + 1 / await video.getTimeResolution()

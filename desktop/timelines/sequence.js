@@ -1,38 +1,15 @@
-// The one model from which every timeline is written. It is the Editor's own timeline and sound sources, placed on
-// the full-quality files, so a writer makes no editing decision. All frames are whole frames at the take's rate.
+// The one model from which every timeline is written: one take, or a project's takes end to end. A writer makes no
+// editing decision. All frames are whole frames at the takes' rate.
 
-import { buildCoverage } from '#core/editing/editor/coverage.js'
-import { listAudioSources } from '#core/editing/editor/audio-sources.js'
-import { buildTimeline, locateMarkers } from '#core/editing/editor/timeline.js'
-import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
-import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
+import { SLOTS } from '#core/foundation/common/slots.js'
 
-import { convertFrameCount } from './frame-math.js'
+import { buildTakeTracks } from './take-tracks.js'
+
+/** +12 dB, the highest level that xmeml's Audio Levels filter declares. */
+export const MAX_GAIN = 3.98109
 
 /**
- * @typedef {object} Clip One imported file.
- * @property {string} path Absolute.
- * @property {object} media See probe-media.js.
- * @property {number} slot
- * @property {string} cameraName
- * @property {number} offsetMs
- * @property {number} skewPpm
- * @property {boolean} hasExternalMic
- * @property {{ startMs: number, endMs: number }[]} [audioGaps]
- *
- * @typedef {object} Item A range of one clip. It ends wherever clock skew reaches half a frame.
- * @property {Clip} clip
- * @property {number} startFrame On its track.
- * @property {number} frameCount
- * @property {number} sourceStartFrame From the file's first frame.
- * @property {number} [gain] On an audio track. 0 where the microphone is unused.
- *
- * @typedef {object} Cut A range with one picture and one set of gains.
- * @property {number} startFrame In the sequence.
- * @property {number} frameCount
- * @property {number} takeStartFrame
- * @property {number} slot The camera that is seen.
- * @property {Record<number, number>} gainsBySlot The cameras that are heard.
+ * @typedef {import('./track-items.js').Item} Item
  *
  * @typedef {object} Sequence
  * @property {string} name
@@ -41,113 +18,56 @@ import { convertFrameCount } from './frame-math.js'
  * @property {number} frameCount
  * @property {number} width
  * @property {number} height
- * @property {Clip[]} clips
- * @property {{ slot: number, name: string, angleItems: Item[], videoItems: Item[], audioItems: Item[] }[]} cameras
- *   `angleItems` are the unedited recording on take frames. The other two follow the edit.
- * @property {Cut[]} cuts
- * @property {Item[]} cutItems The picture of the edit.
+ * @property {number} masterGain Multiplies every gain. It is below 1 only to keep the highest within MAX_GAIN.
+ * @property {import('./track-items.js').MediaFile[]} files
+ * @property {object[]} takes The results of `buildTakeTracks`, each with its `startFrame` in the sequence.
+ * @property {{ slot: number, videoItems: Item[], audioItems: Item[] }[]} cameras
+ * @property {Item[]} cutItems The video of the edit.
  * @property {{ frame: number, name: string }[]} markers
  */
 
-/** `selectPlacement(range)` gives the clip that the track has in that range, if any. */
-function listItems (ranges, selectPlacement, selectGain) {
-  const items = []
-  for (const range of ranges) {
-    const placement = selectPlacement(range)
-    if (!placement) continue
-    const { clip, sections } = placement
-    const gain = selectGain?.(range)
-    let sectionIndex = findFloorIndex(sections, 'startFrame', range.startFrame)
-    for (let takeFrame = range.startFrame; takeFrame < range.endFrame; sectionIndex++) {
-      const { endFrame, sourceOffset } = sections[sectionIndex]
-      const startFrame = range.outputStartFrame + takeFrame - range.startFrame
-      const frameCount = Math.min(endFrame, range.endFrame) - takeFrame
-      appendItem(items, { clip, startFrame, frameCount, sourceStartFrame: takeFrame + sourceOffset, gain })
-      takeFrame += frameCount
-    }
-  }
-  return items
-}
-
-function appendItem (items, item) {
-  const previous = items.at(-1)
-  const isContinuation = previous?.clip === item.clip && previous.gain === item.gain &&
-    ['startFrame', 'sourceStartFrame'].every((key) => previous[key] + previous.frameCount === item[key])
-  if (isContinuation) previous.frameCount += item.frameCount
-  else items.push(item)
-}
-
-/** A split that the user made stays a cut. A span boundary that changes neither picture nor sound does not. */
-function listCuts (spans, segments) {
-  const segmentStartFrames = new Set(segments.map(({ outputStartFrame }) => outputStartFrame))
-  const cuts = []
-  let previousKey = null
-  for (const { startFrame: takeStartFrame, endFrame, outputStartFrame: startFrame, video, gainsBySlot } of spans) {
-    const { slot } = video.clip
-    const key = JSON.stringify([slot, gainsBySlot, takeStartFrame - startFrame])
-    const frameCount = endFrame - takeStartFrame
-    if (key === previousKey && !segmentStartFrames.has(startFrame)) cuts.at(-1).frameCount += frameCount
-    else cuts.push({ startFrame, frameCount, takeStartFrame, slot, gainsBySlot })
-    previousKey = key
-  }
-  return cuts
-}
-
-const computeGains = (audioSettings, span) =>
-  Object.fromEntries(listAudioSources(audioSettings, span).map(({ placement, gain }) => [placement.clip.slot, gain]))
-
-function buildCamera ({ clips, spans, fps }) {
-  const [{ slot, cameraName: name }] = clips
-  const findPlacement = ({ placements }) => placements.find(({ clip }) => clip.slot === slot)
-  const recordedRanges = buildCoverage({ clips, fps, frameCount: Infinity, initialSlot: slot })
-    .map((range) => ({ ...range, outputStartFrame: range.startFrame }))
-  const audioItems = listItems(spans, findPlacement, ({ gainsBySlot }) => gainsBySlot[slot] ?? 0)
-
-  return {
-    slot,
-    name,
-    angleItems: listItems(recordedRanges, findPlacement),
-    videoItems: listItems(spans, findPlacement),
-    audioItems: audioItems.filter(({ clip }) => clip.media.audio)
-  }
-}
-
 /** 16:9 or 9:16, at the resolution of the largest file. */
-function computeFrameSize (clips, orientation) {
-  const longEdge = Math.max(...clips.flatMap(({ media }) => [media.width, media.height]))
+function computeFrameSize (files, orientation) {
+  const longEdge = Math.max(...files.flatMap(({ media }) => [media.width, media.height]))
   const shortEdge = 2 * Math.round(longEdge * 9 / 32)
   return orientation === 'portrait' ? { width: shortEdge, height: longEdge } : { width: longEdge, height: shortEdge }
 }
 
-/**
- * Where the chosen camera's file is absent, the lowest slot that has one fills in, as in the Editor.
- *
- * @param {{ name: string, edit: object, clips: Clip[] }} take `edit` is as in the catalog.
- * @returns {Sequence}
- */
-export function buildSequence ({ name, edit, clips: importedClips }) {
-  const { fps, startTC } = edit
-  const getDurationMs = (media) => convertFrameToUs(convertFrameCount(media.frameCount, media.fps, fps), fps) / 1000
-  const clips = importedClips.map((clip) => ({ ...clip, durationMs: getDurationMs(clip.media) }))
-  const timeline = buildTimeline({ ...edit, clips })
-  const audioSettings = { ...edit, clips }
-  const spans = timeline.spans.map((span) => ({ ...span, gainsBySlot: computeGains(audioSettings, span) }))
-  const slots = [...new Set(clips.map(({ slot }) => slot))].sort()
-  const markers = timeline.frameCount > 0 ? locateMarkers(timeline, edit.markers) : []
+/** Each of `importedTakes` is an argument of `buildTakeTracks`. @returns {Sequence} */
+export function joinTakes ({ name, startTC, importedTakes }) {
+  const [{ edit: { fps, orientation } }] = importedTakes
+  let frameCount = 0
+  const takes = importedTakes.map(buildTakeTracks).map((take) => {
+    frameCount += take.frameCount
+    return { ...take, startFrame: frameCount - take.frameCount }
+  })
+  const joinItems = (selectItems) => takes.flatMap((take) =>
+    selectItems(take).map((item) => ({ ...item, startFrame: take.startFrame + item.startFrame })))
+  const joinCameraItems = (slot, key) =>
+    joinItems(({ cameras }) => cameras.find((camera) => camera.slot === slot)?.[key] ?? [])
+  const slots = SLOTS.filter((slot) => takes.some(({ cameras }) => cameras.some((camera) => camera.slot === slot)))
+  const files = takes.flatMap((take) => take.files)
+  const highestGain = takes.flatMap(({ cuts }) => cuts)
+    .reduce((highest, { gainsBySlot }) => Math.max(highest, ...Object.values(gainsBySlot)), MAX_GAIN)
 
   return {
     name,
     fps,
     startTC,
-    frameCount: timeline.frameCount,
-    ...computeFrameSize(clips, edit.orientation),
-    clips,
-    cameras: slots.map((slot) => buildCamera({ clips: clips.filter((clip) => clip.slot === slot), spans, fps })),
-    cuts: listCuts(spans, timeline.segments),
-    cutItems: listItems(spans, ({ video }) => video),
-    markers: markers.map(({ outputFrame, label }, index) => ({
-      frame: outputFrame,
-      name: label || `Marker ${index + 1}`
-    }))
+    frameCount,
+    ...computeFrameSize(files, orientation),
+    masterGain: MAX_GAIN / highestGain,
+    files,
+    takes,
+    cameras: slots.map((slot) =>
+      ({ slot, videoItems: joinCameraItems(slot, 'videoItems'), audioItems: joinCameraItems(slot, 'audioItems') })),
+    cutItems: joinItems(({ cutItems }) => cutItems),
+    markers: takes
+      .flatMap((take) =>
+        take.markers.map(({ outputFrame, label }) => ({ frame: take.startFrame + outputFrame, label })))
+      .map(({ frame, label }, index) => ({ frame, name: label || `Marker ${index + 1}` }))
   }
 }
+
+/** @returns {Sequence} */
+export const buildSequence = (take) => joinTakes({ name: take.name, startTC: take.edit.startTC, importedTakes: [take] })

@@ -5,6 +5,7 @@ import { formatTimecode } from '#core/foundation/timecode/timecode.js'
 
 import { getFileName } from './file-url.js'
 import { convertFrameCount } from './frame-math.js'
+import { MAX_GAIN } from './sequence.js'
 import { serializeXml } from './xml-document.js'
 
 const SEQUENCE_SAMPLE_RATE_HZ = 48_000
@@ -20,7 +21,7 @@ const buildFilter = ({ name, effectid, type, mediatype }, parameter) =>
 
 const buildLevelFilter = (gain) => buildFilter(
   { name: 'Audio Levels', effectid: 'audiolevels', type: 'audiolevels', mediatype: 'audio' },
-  { parameterid: 'level', name: 'Level', valuemin: 0, valuemax: 3.98109, value: gain.toFixed(5) }
+  { parameterid: 'level', name: 'Level', valuemin: 0, valuemax: MAX_GAIN, value: gain.toFixed(5) }
 )
 
 const buildScaleFilter = (scale) => buildFilter(
@@ -33,8 +34,8 @@ const buildScaleFilter = (scale) => buildFilter(
  * @param {object} dialect See xmeml-dialects.js.
  */
 export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, childNames }) {
-  const { fps, clips, cameras } = sequence
-  const definedClips = new Set()
+  const { fps, files, cameras, masterGain } = sequence
+  const definedFiles = new Set()
   let itemCount = 0
   let audioTrackCount = 0
 
@@ -53,11 +54,11 @@ export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, c
     })
 
   // Resolve drops the clips of a file that is defined twice, so each later use is a reference.
-  function buildFile (clip) {
-    const reference = { '@id': `file-${clips.indexOf(clip) + 1}` }
-    if (definedClips.has(clip)) return reference
-    definedClips.add(clip)
-    const { path, media } = clip
+  function buildFile (file) {
+    const reference = { '@id': `file-${files.indexOf(file) + 1}` }
+    if (definedFiles.has(file)) return reference
+    definedFiles.add(file)
+    const { path, media } = file
     const audio = media.audio && selectChildren('fileAudio', {
       ...buildSampleFormat(media.audio.sampleRateHz), channelcount: media.audio.channelCount
     })
@@ -72,25 +73,25 @@ export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, c
     })
   }
 
-  const buildClipItem = ({ clip, startFrame, frameCount, sourceStartFrame, gain }, content) =>
+  const buildClipItem = ({ file, startFrame, frameCount, sourceStartFrame, gain }, content) =>
     selectChildren('clipitem', {
       '@id': formatItemId(itemCount++),
-      masterclipid: `masterclip-${clips.indexOf(clip) + 1}`,
-      name: getFileName(clip.path),
+      masterclipid: `masterclip-${files.indexOf(file) + 1}`,
+      name: getFileName(file.path),
       enabled: formatBoolean(gain !== 0),
-      duration: convertFrameCount(clip.media.frameCount, clip.media.fps, fps),
+      duration: convertFrameCount(file.media.frameCount, file.media.fps, fps),
       rate: buildRate(fps),
       start: startFrame,
       end: startFrame + frameCount,
       in: sourceStartFrame,
       out: sourceStartFrame + frameCount,
-      file: buildFile(clip),
+      file: buildFile(file),
       ...content
     })
 
   function buildVideoTrack (items, isEnabled) {
     const clipitem = items.map((item) => {
-      const scale = Math.min(sequence.width / item.clip.media.width, sequence.height / item.clip.media.height)
+      const scale = Math.min(sequence.width / item.file.media.width, sequence.height / item.file.media.height)
       return buildClipItem(item, { filter: needsScaleFilter && scale !== 1 ? buildScaleFilter(scale) : undefined })
     })
     return { clipitem, enabled: formatBoolean(isEnabled), locked: 'FALSE' }
@@ -117,7 +118,7 @@ export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, c
       clipitem: items.map((item, itemIndex) => buildClipItem(item, {
         '@premiereChannelType': isStereo ? 'stereo' : 'mono',
         sourcetrack: { mediatype: 'audio', trackindex: channelIndex + 1 },
-        filter: item.gain > 0 && item.gain < 1 ? buildLevelFilter(item.gain) : undefined,
+        filter: [0, 1].includes(masterGain * item.gain) ? undefined : buildLevelFilter(masterGain * item.gain),
         link: isStereo ? buildStereoLinks(itemIndex) : undefined
       })),
       enabled: 'TRUE',
@@ -127,7 +128,7 @@ export function formatXmeml (sequence, { version, formatUrl, needsScaleFilter, c
   }
 
   function buildMicrophoneTracks ({ audioItems }) {
-    const getChannelCount = ({ clip }) => clip.media.audio.channelCount
+    const getChannelCount = ({ file }) => file.media.audio.channelCount
     return [...new Set(audioItems.map(getChannelCount))].flatMap((channelCount) =>
       buildAudioTracks(audioItems.filter((item) => getChannelCount(item) === channelCount), channelCount))
   }

@@ -1,5 +1,8 @@
 // Finds phones whose Desktop page is open, by DNS-SD. A shoot's listener has the same service type and is left alone.
 
+import { createSocket } from 'node:dgram'
+import { networkInterfaces } from 'node:os'
+
 import createMulticastDns from 'multicast-dns'
 
 import { scheduleInterval } from '#core/foundation/common/timers.js'
@@ -15,14 +18,48 @@ const MAX_ADDRESSES_PER_SERVICE = 4
 
 const isImportService = (name) => name.startsWith(SERVICE_NAME_PREFIX) && name.endsWith(`.${SERVICE_DOMAIN}`)
 
+/** One IPv4 address of each interface in a result of `os.networkInterfaces`. */
+const listInterfaceAddresses = (interfaces) =>
+  Object.values(interfaces).flatMap((addresses) => addresses.find(({ family }) => family === 'IPv4')?.address ?? [])
+
+/** multicast-dns listens on every interface but sends on one, so each query is repeated on each of them in turn. */
+function createQuerySender ({ mdns, socket, listInterfaces }) {
+  const pendingTypesByName = new Map()
+
+  // An interface can go down at any time, and must not hold up the others.
+  const sendOnInterface = (address, name, type) => new Promise((resolve) => {
+    socket.setMulticastInterface(address)
+    mdns.query(name, type, resolve)
+  }).catch(() => {})
+
+  return async function sendQuery (queryName, queryType) {
+    const isSending = pendingTypesByName.size > 0
+    if (pendingTypesByName.size <= MAX_SERVICE_COUNT) pendingTypesByName.set(queryName, queryType)
+    if (isSending) return
+    try {
+      for (const [name, type] of pendingTypesByName) {
+        for (const address of listInterfaceAddresses(listInterfaces())) await sendOnInterface(address, name, type)
+      }
+    } finally {
+      pendingTypesByName.clear()
+    }
+  }
+}
+
 /**
- * @param {{ clock: object, socketOptions: object }} options `socketOptions` go to multicast-dns.
+ * @param {{ clock: object, socketOptions: object, listInterfaces?: Function }} options `socketOptions` go to
+ *   multicast-dns.
  * @returns {import('./transport.js').Transport}
  */
-export function createMdnsTransport ({ clock, socketOptions }) {
-  const mdns = createMulticastDns(socketOptions)
+export function createMdnsTransport ({ clock, socketOptions, listInterfaces = networkInterfaces }) {
+  const { socket = createSocket({ type: 'udp4', reuseAddr: true }) } = socketOptions
+  const mdns = createMulticastDns({ ...socketOptions, socket })
+  const sendToInterfaces = createQuerySender({ mdns, socket, listInterfaces })
   const servicesByName = new Map()
   let socketError = null
+
+  const handleError = (error) => { socketError = error }
+  const sendQuery = (name, type) => sendToInterfaces(name, type).catch(handleError)
 
   function updateService ({ name, ttl, data: { target, port } }, records, sourceAddress) {
     servicesByName.delete(name)
@@ -42,15 +79,16 @@ export function createMdnsTransport ({ clock, socketOptions }) {
     for (const { ttl, data: name } of records.filter(({ type, data }) => type === 'PTR' && isImportService(data))) {
       if (ttl === 0) servicesByName.delete(name)
       // A responder need not add the SRV record to its answer.
-      else if (!serviceRecords.some((record) => record.name === name)) mdns.query(name, 'SRV')
+      else if (!serviceRecords.some((record) => record.name === name)) sendQuery(name, 'SRV')
     }
   }
 
-  const sendQuery = () => mdns.query(SERVICE_DOMAIN, 'PTR')
-  const cancelQueries = scheduleInterval(clock, sendQuery, QUERY_INTERVAL_MS)
+  const queryServices = () => sendQuery(SERVICE_DOMAIN, 'PTR')
+  const cancelQueries = scheduleInterval(clock, queryServices, QUERY_INTERVAL_MS)
   mdns.on('response', handleResponse)
-  mdns.on('error', (error) => { socketError = error })
-  sendQuery()
+  mdns.on('error', handleError)
+  // A socket takes an interface only once it is bound.
+  mdns.on('ready', queryServices)
 
   return {
     name: 'mdns',

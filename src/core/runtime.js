@@ -16,6 +16,7 @@ import { createEntitlementController } from './device/entitlement/entitlement-co
 import { createAudioAlignmentController } from './editing/audio-alignment/audio-alignment-controller.js'
 import { createEditorController } from './editing/editor/editor-controller.js'
 import { createExportController } from './editing/export/export-controller.js'
+import { measureClipGains } from './editing/loudness/clip-gains.js'
 import { createLoudnessController } from './editing/loudness/loudness-controller.js'
 import { createNoticesController } from './foundation/notices/notices-controller.js'
 import { createRecordStore } from './foundation/storage/record-store.js'
@@ -227,7 +228,20 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
   })
   const thumbnails = createThumbnailsController({ store, logger, transcoder, selectLockedPaths })
   const desktopAccess = createDesktopAccessController({
-    store, clock, crypto, logger, mediaStore, wifi: services.link.wifi, devices, wakeLock, library: recordings.library
+    store,
+    clock,
+    crypto,
+    logger,
+    mediaStore,
+    devices,
+    wakeLock,
+    selectLockedPaths,
+    wifi: services.link.wifi,
+    library: recordings.library,
+    loadThumbnail: thumbnails.loadThumbnail,
+    // The same steps as an export. A delay that this corrects changes the take, and the desktop then asks again.
+    measureClipGains: (take) =>
+      audioAlignment.correctTake(take.id).then(() => measureClipGains(take, loudness.prepareAudioPlan))
   })
 
   // editing

@@ -1,15 +1,15 @@
 // Holds the timelines to Apple's DTD and to real exports of Final Cut Pro, Premiere Pro and DaVinci Resolve.
 
 import assert from 'node:assert/strict'
-import { spawnSync } from 'node:child_process'
 import { readFileSync } from 'node:fs'
 import { test } from 'node:test'
-import { pathToFileURL } from 'node:url'
 
 import { buildReadyTake } from '#test/support/editor-takes.js'
+import { validateFcpxml } from '#test/support/timelines/fcpxml-validation.js'
 import { parseFcpxml } from '#test/support/timelines/fcpxml-reader.js'
 import {
   buildLongTake,
+  formatProjectTimelines,
   formatTimelines,
   SPECIAL_NAME,
   TIMELINE_FPS_VALUES
@@ -30,16 +30,6 @@ const MIXED_TAKE = buildReadyTake({
     { slot: 3, media: { fps: 23.976, audio: null } }
   ]
 })
-
-function validateFcpxml (input) {
-  const dtdUrl = pathToFileURL(resolveExternalPath('timelines', 'fcpxml-1.10.dtd')).href
-  const { status, stderr, error } = spawnSync('xmllint', ['--noout', '--nonet', '--dtdvalid', dtdUrl, '-'], {
-    input,
-    encoding: 'utf8'
-  })
-  assert.ifError(error)
-  return { status, stderr }
-}
 
 /** Returns every element path, attribute and order of two siblings in the document. */
 function listStructure (element, parentPath = '') {
@@ -74,6 +64,9 @@ test('the FCPXML is valid against the 1.10 DTD', () => {
   for (const take of [...longTakes, MIXED_TAKE, emptyTake]) {
     assert.deepEqual(validateFcpxml(formatTimelines(take, SPECIAL_NAME)['Final-Cut']), { status: 0, stderr: '' })
   }
+  const correctedTake = buildReadyTake({ soundMode: 'mix', clips: [{ slot: 1, audioDelayMs: 190 }, { slot: 2, gain: 9 }] })
+  const projectText = formatProjectTimelines([correctedTake, emptyTake, buildLongTake(25)])['Final-Cut']
+  assert.deepEqual(validateFcpxml(projectText), { status: 0, stderr: '' })
 })
 
 test('the tests’ FCPXML reader finds the documented cuts in Final Cut’s own multicam exports', () => {

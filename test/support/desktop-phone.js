@@ -12,7 +12,7 @@ import { createTcpConnection } from '#desktop/tcp/tcp-connection.js'
 import { createFakeMediaWriter } from '#test/fakes/fake-media-file.js'
 
 const CLIP_SECONDS = 10
-const SETTINGS = { fps: 25, colour: 'SDR', codec: 'HEVC', micId: 'built-in', destination: 'internal' }
+const SETTINGS = { colour: 'SDR', codec: 'HEVC', micId: 'built-in', destination: 'internal' }
 
 async function createLoopbackWifi () {
   let listener = null
@@ -53,7 +53,7 @@ export async function addDesktopPhone (rig, options) {
   async function addClip ({ take, host, slot = 1, sizeBytes = 10_000, ...fields } = {}) {
     const { id = randomUUID(), number = 1, createdAt = '2027-01-08T12:00:00.000Z', fps = 25 } = take ?? {}
     const clipTake = { id, number, createdAt, fps, slot, startTC: 0, hostDeviceId: host?.id ?? null }
-    const recording = buildRecording({ clock, crypto, take: clipTake, settings: SETTINGS })
+    const recording = buildRecording({ clock, crypto, take: clipTake, settings: { ...SETTINGS, fps } })
     const { path } = recording
     await createFakeMediaWriter({
       mediaStore,

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict'
-import { readFile, writeFile } from 'node:fs/promises'
+import { readFile, rename, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { describe, test } from 'node:test'
 
@@ -101,6 +101,20 @@ describe('import faults', { concurrency: true }, () => {
     await phone.controllers.vault.unlockVault()
     await waitUntil(() => rig.listStatuses().sort().join() === 'failed,imported,imported,imported')
     assert.ok((await readFile(join(rig.outputDirectory, MEDIA_PATH))).equals(plaintext))
+  })
+
+  test('a moved output directory is reported as moved, and the import works once it is back', async (context) => {
+    const { rig, phone } = await setUpImport(context)
+    await rig.pairPhone(phone)
+    await rename(rig.outputDirectory, join(rig.directory, 'moved'))
+    await rig.importAll()
+    assert.deepEqual(rig.getState().notices.map((notice) => getCompanionText(notice).title),
+      ['The import folder was moved, renamed or deleted'])
+
+    await rename(join(rig.directory, 'moved'), rig.outputDirectory)
+    await rig.importAll()
+    await rig.waitForCompletion()
+    assert.deepEqual(rig.getState().notices, [])
   })
 
   test('a catalog with a value that could become a path is refused whole', async (context) => {

@@ -166,6 +166,25 @@ describe('import', { concurrency: true }, () => {
 
     await waitForCut(rig, '1:250')
     await waitUntil(() => getGroup(rig).absentEditStatus === 'unavailable')
+    assert.equal(getGroup(rig).canStop, false)
+  })
+
+  test('a take has its own length, although a camera kept rolling', async (context) => {
+    const rig = await createDesktopRig(context)
+    const { host, cameras } = await addShoot(rig, { frameCount: 50, durationMs: 2000 })
+    for (const phone of [host, ...cameras]) await rig.pairPhone(phone)
+    await waitUntil(() => getGroup(rig)?.host && rig.listStatuses().join() === 'available,available')
+    assert.equal(getGroup(rig).durationMs, 2000)
+  })
+
+  test('a file is declared at the rate that its phone recorded, not at the measured one', async (context) => {
+    const rig = await createDesktopRig(context)
+    const phone = await rig.addPhone()
+    await phone.addClip({ take: { fps: 29.97 }, fps: 30 })
+    await rig.pairPhone(phone)
+    await rig.importAll()
+    await rig.waitForCompletion()
+    assert.match(await readFile(join(getGroup(rig).directory, TIMELINE_NAMES[0]), 'utf8'), /frameDuration="1\/30s"/)
   })
 
   test('solo takes, photos and damaged files import, and only the chosen ones', async (context) => {

@@ -45,10 +45,10 @@ const CASES = [
 const directory = await mkdtemp(join(tmpdir(), 'tallycut-probe-'))
 after(() => rm(directory, { recursive: true }))
 
-async function probeBytes (bytes) {
+async function probeBytes (bytes, recordedFps) {
   const path = join(directory, 'recording')
   await writeFile(path, bytes)
-  return probeMedia({ fileStore: FILE_STORE, path })
+  return probeMedia({ fileStore: FILE_STORE, path, recordedFps })
 }
 
 for (const [description, outputOptions, expectedFields] of CASES) {
@@ -56,5 +56,12 @@ for (const [description, outputOptions, expectedFields] of CASES) {
     assert.deepEqual(await probeBytes(encodeRecording(outputOptions)), { ...EXPECTED_MEDIA, ...expectedFields })
   })
 }
+
+test('a recording that started at 15 fps, or whose sensor ran at 29.98, has its camera’s rate', async () => {
+  for (const timestamps of ['if(lt(N\\,100)\\,N/15\\,100/15+(N-100)/30)', 'N/29.98']) {
+    const options = `-vf settb=1/90000,setpts=${timestamps}/TB -fps_mode passthrough -enc_time_base 1/90000`
+    assert.equal((await probeBytes(encodeRecording(`${H264} ${options} -f mp4`), 30)).fps, 30)
+  }
+})
 
 test('a file that is no video is refused', () => assert.rejects(probeBytes(Buffer.alloc(4096, 7))))

@@ -2,7 +2,7 @@
 
 import assert from 'node:assert/strict'
 import { createSocket } from 'node:dgram'
-import { once } from 'node:events'
+import { EventEmitter, once } from 'node:events'
 import { join } from 'node:path'
 import { describe, test } from 'node:test'
 
@@ -53,6 +53,8 @@ async function pullCableDuringImport ({ rig, phone, daemon }) {
     assert.equal(rig.appendedBytes, recording.sizeBytes)
   }
 }
+
+const LOOPBACK_INTERFACES = { lo: [{ family: 'IPv4', address: '127.0.0.1' }] }
 
 /** Resolves to the multicast-dns options of two sockets that send only to each other. */
 async function openUnicastPair () {
@@ -118,12 +120,37 @@ describe('transports', { concurrency: true }, () => {
       )
     )
 
-    const transport = createMdnsTransport({ ...rig.services, socketOptions })
+    const transport = createMdnsTransport({ ...rig.services, socketOptions, listInterfaces: () => LOOPBACK_INTERFACES })
     await rig.startCompanion([transport])
     await rig.pairPhone(phone, null)
     assert.deepEqual(await transport.listEndpoints(), [{ address: `127.0.0.1:${phone.port}` }])
     responder.removeAllListeners('query').respond([buildPointer(phone.getServiceName(), 0)])
     await waitUntil(async () => (await transport.listEndpoints()).length === 0)
+  })
+
+  test('an mDNS query leaves by every IPv4 interface, also if one of them is down', async (context) => {
+    const usedAddresses = []
+    let currentAddress = null
+    // Like Node's socket, it sends later than the call, on the interface that is set by then.
+    const socket = Object.assign(new EventEmitter(), {
+      close () {},
+      setMulticastInterface (address) {
+        if (address === '127.0.0.3') throw Object.assign(new Error('interface is down'), { code: 'EADDRNOTAVAIL' })
+        currentAddress = address
+      },
+      send: (...args) => setImmediate(() => {
+        usedAddresses.push(currentAddress)
+        args.at(-1)()
+      })
+    })
+    const listInterfaces = () => Object.fromEntries([2, 3, 4].map((index) =>
+      [`en${index}`, [{ family: 'IPv6', address: '::1' }, { family: 'IPv4', address: `127.0.0.${index}` }]]))
+    const socketOptions = { socket, bind: false, multicast: false }
+    const clock = { scheduleTimeout: () => () => {}, getMonotonicUs: () => 0 }
+    context.after(createMdnsTransport({ clock, socketOptions, listInterfaces }).dispose)
+
+    await waitUntil(() => usedAddresses.length >= 2)
+    assert.deepEqual(usedAddresses, ['127.0.0.2', '127.0.0.4'])
   })
 
   test('a malformed address is refused and not stored', async (context) => {

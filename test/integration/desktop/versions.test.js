@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
 
-import { CATALOG_FORMAT } from '#core/library/desktop-access/catalog.js'
+import { CATALOG_FORMAT } from '#core/library/desktop-access/catalog-format.js'
 import { PROTOCOL } from '#core/link/handshake/protocol.js'
 import { getCompanionText } from '#desktop/page/companion-texts.js'
 import { parseCatalog } from '#desktop/phones/catalog-client.js'
@@ -41,7 +41,7 @@ describe('protocol versions', { concurrency: true }, () => {
 
   test('a catalog’s unknown fields are left out', () => {
     const catalog = { recordings: [], edits: [] }
-    const text = JSON.stringify({ formatVersion: CATALOG_FORMAT.version, data: { ...catalog, projects: [] } })
+    const text = JSON.stringify({ formatVersion: CATALOG_FORMAT.version, data: { ...catalog, albums: [] } })
     assert.deepEqual(parseCatalog(text), catalog)
   })
 })

@@ -39,7 +39,8 @@ export function parseFcpxml (text) {
     start: readFrames(element, 'start', format),
     duration: readFrames(element, 'duration', format),
     sources: findAll(element, 'mc-source').map((source) => ({
-      angle: angles.find((angle) => angle.getAttribute('angleID') === source.getAttribute('angleID')),
+      angle: findAll(resolveReference(element, 'ref'), 'multicam/mc-angle')
+        .find((angle) => angle.getAttribute('angleID') === source.getAttribute('angleID')),
       mode: source.getAttribute('srcEnable'),
       gain: 10 ** (parseFloat(findAll(source, 'audio-role-source/adjust-volume')[0]?.getAttribute('amount') ?? 0) / 20)
     }))
@@ -65,7 +66,7 @@ function readAngleItems ({ resolveReference, format }, angle) {
       'a clip leaves its file'
     )
     const url = findAll(asset, 'media-rep')[0].getAttribute('src')
-    return { url, startFrame, frameCount, sourceStartFrame: Math.ceil(fileFrame / rateRatio - 1e-6) + 0 }
+    return { url, startFrame, frameCount, sourceStartFrame: fileFrame / rateRatio }
   })
 }
 

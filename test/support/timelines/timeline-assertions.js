@@ -41,8 +41,8 @@ export function assertSameVideo (played, take, findClip) {
 }
 
 /** At both ends of every item: the same microphones, at the same gains, within half a frame of the Editor's samples. */
-export function assertSameAudio (played, take, findClip) {
-  const { audio, video } = selectRenderPlan(take)
+export function assertSameAudio (played, take, findClip, audio = selectRenderPlan(take).audio) {
+  const { video } = selectRenderPlan(take)
   const samplesPerFrame = getSamplesPerFrame(video.frameRate)
   // The Editor itself lets a sound item drift by 2 ms.
   const toleranceSamples = samplesPerFrame / 2 + 0.0021 * audio.sampleRate

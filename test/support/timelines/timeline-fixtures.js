@@ -1,7 +1,7 @@
 // Timelines of an Editor take whose files are only described, so a take of any length costs nothing.
 
 import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
-import { buildSequence } from '#desktop/timelines/sequence.js'
+import { buildSequence, joinTakes } from '#desktop/timelines/sequence.js'
 import { TIMELINE_FORMATS } from '#desktop/timelines/timeline-formats.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 
@@ -29,17 +29,17 @@ function describeClip ({ fps, cameras }, clip, index) {
   }
 }
 
+const describeTake = (take, name) =>
+  ({ name, edit: take, clips: take.clips.map((clip, index) => describeClip(take, clip, index)) })
+
 /** Returns each format's text by its label. */
-export function formatTimelines (take, name = 'Take-1') {
-  const sequence = buildSequence({
-    name,
-    edit: take,
-    clips: take.clips.map((clip, index) => describeClip(take, clip, index))
-  })
-  return Object.fromEntries(
-    Object.entries(TIMELINE_FORMATS).map(([label, format]) => [label, format.formatSequence(sequence)])
-  )
-}
+const formatSequence = (sequence) => Object.fromEntries(
+  Object.entries(TIMELINE_FORMATS).map(([label, format]) => [label, format.formatSequence(sequence)]))
+
+export const formatTimelines = (take, name = 'Take-1') => formatSequence(buildSequence(describeTake(take, name)))
+
+export const formatProjectTimelines = (takes) => formatSequence(
+  joinTakes({ name: 'Project', startTC: 0, importedTakes: takes.map((take) => describeTake(take, 'Take')) }))
 
 export const createClipFinder = (take) => (url) => take.clips[/clip-(\d+)/.exec(url)[1]]
 

@@ -4,7 +4,8 @@ import { test } from 'node:test'
 import { findMovableCut, findNextCut, findPreviousCut } from '#core/editing/editor/cuts.js'
 import { selectEditSummary, selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
 import { decodeRecord, encodeRecord } from '#core/foundation/storage/record-store.js'
-import { buildCatalog, CATALOG_FORMAT } from '#core/library/desktop-access/catalog.js'
+import { CATALOG_FORMAT } from '#core/library/desktop-access/catalog-format.js'
+import { buildCatalog } from '#core/library/desktop-access/catalog.js'
 import { buildSequence } from '#desktop/timelines/sequence.js'
 import { createEditorRig } from '#test/support/editor-rig.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
@@ -95,7 +96,7 @@ test('the desktop’s sequence shows the Editor’s frames after every kind of e
   const media = { frameCount: 250, fps: 25, width: 1920, height: 1080 }
   const clips = TAKE.clips.map((clip, index) => ({ ...clip, ...edit.clipPlacements[index], media }))
   assert.deepEqual(
-    buildSequence({ edit, clips }).cutItems.map((item) => [item.clip.slot, item.startFrame, item.sourceStartFrame]),
+    buildSequence({ edit, clips }).cutItems.map((item) => [item.file.slot, item.startFrame, item.sourceStartFrame]),
     [[1, 0, 0], [2, 45, 42], [3, 150, 150], [1, 200, 200], [2, 220, 217]]
   )
 })

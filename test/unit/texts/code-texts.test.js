@@ -13,7 +13,7 @@ import { CODE_TEXTS } from '#views/texts/code-texts.js'
 const NON_CODE_PATTERN = /^(application|audio|font|image|text|video|mdia|firebase)\/|^link\/1$/
 const OTHER_MESSAGE_TYPES = [
   'link/command-result', 'link/violation-report', 'desktop/get-catalog', 'desktop/confirm-copy', 'desktop/retract-copy',
-  'watch/status'
+  'desktop/get-thumbnail', 'desktop/get-gains', 'watch/status'
 ]
 
 const CODES_WITHOUT_TEXT = [

@@ -72,6 +72,8 @@ test('URLs are absolute and percent-encoded, with spaces, non-ASCII letters, a d
       'localhost/Users/zo%C3%AB/My%20%231%20%26%20100%25/a.mp4'
     ],
     ['C:\\Mes vidéos\\a.mp4', '/C:/Mes%20vid%C3%A9os/a.mp4', 'localhost/C%3a/Mes%20vid%C3%A9os/a.mp4'],
+    ['\\\\?\\C:\\Takes\\a.mp4', '/C:/Takes/a.mp4', 'localhost/C%3a/Takes/a.mp4'],
+    ['\\\\?\\UNC\\nas\\takes\\a.mp4', 'nas/takes/a.mp4', 'nas/takes/a.mp4'],
     ['\\\\nas\\takes\\a.mp4', 'nas/takes/a.mp4', 'nas/takes/a.mp4']
   ]
   for (const [path, expectedUrl, expectedPremiereUrl] of cases) {

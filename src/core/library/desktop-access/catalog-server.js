@@ -8,26 +8,32 @@ import { encodeHex, encodeUtf8 } from '#core/foundation/common/bytes.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { ANY_SCHEMA } from '#core/foundation/common/schema.js'
 import { encodeRecord } from '#core/foundation/storage/record-store.js'
+import { selectAllProjects } from '#core/library/projects/projects-slice.js'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { createFileSender } from '#core/link/file-protocol/file-sender.js'
 
-import { buildCatalog, CATALOG_FORMAT } from './catalog.js'
+import { CATALOG_FORMAT } from './catalog-format.js'
+import { buildCatalog, listServedProxyFiles } from './catalog.js'
 
 // A catalog replaces no stored record, and the desktop validates it and tells the user why it is refused.
 const UNCHECKED_CATALOG_FORMAT = { version: CATALOG_FORMAT.version, schema: ANY_SCHEMA }
 
 const describeCopy = ({ deviceId }) => ({ location: 'desktop', deviceId })
 
-export function createCatalogServer ({ store, clock, crypto, mediaStore, hub, library, onFileCopied }) {
+export function createCatalogServer ({
+  store, clock, crypto, mediaStore, hub, library, selectThumbnailTakeIds, onFileCopied
+}) {
   const disposer = createDisposer()
   /** The latest requested catalog. Its path is its `fileId`, so a newer one is never read in its place. */
   let snapshot = null
 
-  const createSnapshot = lruMemoize((recordings, takes) => {
-    const catalog = buildCatalog(recordings, takes)
+  const createSnapshot = lruMemoize((recordings, takes, projects, thumbnailTakeIds) => {
+    const catalog = { ...buildCatalog(recordings, takes, projects), thumbnailTakeIds }
     const bytes = encodeUtf8(encodeRecord(UNCHECKED_CATALOG_FORMAT, catalog))
     const recordingIds = new Set(catalog.recordings.map(({ id }) => id))
-    return { bytes, recordingIds, fileId: encodeHex(crypto.computeSha256(bytes)) }
+    const proxyFiles = takes.flatMap(({ isStopped, clips }) => isStopped ? clips.flatMap(listServedProxyFiles) : [])
+    const proxyPathsById = new Map(proxyFiles.map(({ id, path }) => [id, path]))
+    return { bytes, recordingIds, proxyPathsById, fileId: encodeHex(crypto.computeSha256(bytes)) }
   })
 
   const sourceStore = {
@@ -39,12 +45,13 @@ export function createCatalogServer ({ store, clock, crypto, mediaStore, hub, li
 
   function resolveSource ({ fileId }) {
     const recording = snapshot?.recordingIds.has(fileId) ? library.getRecording(fileId) : null
-    const path = fileId === snapshot?.fileId ? fileId : recording?.path
+    const path = fileId === snapshot?.fileId ? fileId : recording?.path ?? snapshot?.proxyPathsById.get(fileId)
     return path ? { path, isComplete: () => true } : null
   }
 
   function updateSnapshot () {
-    snapshot = createSnapshot(selectAllRecordings(store.getState()), selectAllTakes(store.getState()))
+    const selectors = [selectAllRecordings, selectAllTakes, selectAllProjects, selectThumbnailTakeIds]
+    snapshot = createSnapshot(...selectors.map((selector) => selector(store.getState())))
     return { fileId: snapshot.fileId }
   }
 

@@ -11,11 +11,13 @@ import { createCatalogServer } from './catalog-server.js'
 import { desktopAccessSlice, selectPairedDesktops } from './desktop-access-slice.js'
 import { createDesktopAdmission } from './desktop-admission.js'
 import { createDesktopHub, SERVICE_NAME_PREFIX, SOURCE_ROLE } from './desktop-protocol.js'
+import { createTakeDetailsServer } from './take-details-server.js'
 
 const { countCopiedFile, resetAccess, updateAccess } = desktopAccessSlice.actions
 
 export function createDesktopAccessController ({
-  store, clock, crypto, logger, mediaStore, wifi, devices, wakeLock, library
+  store, clock, crypto, logger, mediaStore, wifi, devices, wakeLock, library, loadThumbnail, measureClipGains,
+  selectLockedPaths
 }) {
   const hub = createDesktopHub({ clock, crypto, logger })
   const disposer = createDisposer()
@@ -90,9 +92,14 @@ export function createDesktopAccessController ({
   }
 
   const onFileCopied = () => store.dispatch(countCopiedFile())
+  const { selectThumbnailTakeIds, dispose: disposeTakeDetails } =
+    createTakeDetailsServer({ store, hub, loadThumbnail, measureClipGains, selectLockedPaths })
   disposer.add(
     hub.dispose,
-    createCatalogServer({ store, clock, crypto, mediaStore, hub, library, onFileCopied }).dispose,
+    disposeTakeDetails,
+    createCatalogServer({
+      store, clock, crypto, mediaStore, hub, library, selectThumbnailTakeIds, onFileCopied
+    }).dispose,
     ...[hub.onPeerConnected, hub.onPeerLost, hub.onTransportChange].map((subscribe) => subscribe(publishTransports)),
     subscribeToSelector(store, selectPairedDesktops, disconnectUnpairedPeers),
     closeAccess

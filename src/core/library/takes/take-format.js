@@ -10,7 +10,7 @@ import {
   SLOT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { FINGERPRINT_SCHEMA } from '#core/foundation/storage/file-fingerprint.js'
-import { TAKE_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
+import { CAMERA_FPS_VALUES, TAKE_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 
 // A take's journal and messages have these fields too.
 export const TAKE_FPS_SCHEMA = defineEnum(TAKE_FPS_VALUES)
@@ -69,6 +69,7 @@ const CLIP_SCHEMA = defineObject({
   rejectedProxyId: UUID_SCHEMA,
   partialProxy: defineNullable(PARTIAL_PROXY_SCHEMA),
   fingerprint: FINGERPRINT_SCHEMA,
+  fps: defineEnum(CAMERA_FPS_VALUES),
   sourceTakeId: UUID_SCHEMA,
   ...AUDIO_GAP_PROPERTIES,
   levelsFileBytes: COUNT_SCHEMA,

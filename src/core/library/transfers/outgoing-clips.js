@@ -84,6 +84,7 @@ export function selectOffer (state, recording) {
     isProxyComplete: isProxyComplete(proxy),
     ...recording.partialProxy && { partialProxy: describePartialProxy(recording) },
     ...recording.fingerprint && { fingerprint: recording.fingerprint },
+    ...recording.fingerprint && !recording.isRebuilt && { fps: recording.fps },
     ...recording.hasBluetoothMic && { hasBluetoothMic: true },
     ...audioGaps && { audioGaps },
     ...rawTimes ? { rawTimes } : recording.isAligned === false && { isAligned: false }

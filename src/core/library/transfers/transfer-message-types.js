@@ -9,6 +9,7 @@ import {
   definePattern, defineString, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { FINGERPRINT_SCHEMA } from '#core/foundation/storage/file-fingerprint.js'
+import { CAMERA_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 import { MAX_DESCRIBED_CLIP_COUNT } from '#core/library/takes/clip-fields.js'
 import { TAKE_FPS_SCHEMA } from '#core/library/takes/take-format.js'
 
@@ -47,6 +48,7 @@ const OFFER_SCHEMA = defineObject({
   isAligned: BOOLEAN_SCHEMA,
   hasBluetoothMic: BOOLEAN_SCHEMA,
   fingerprint: FINGERPRINT_SCHEMA,
+  fps: defineEnum(CAMERA_FPS_VALUES),
   partialProxy: defineObject({
     proxyId: UUID_SCHEMA,
     proxyBytesTotal: COUNT_SCHEMA,

@@ -40,25 +40,31 @@ export function createFileReceiver ({ hub, clock, crypto, mediaStore }) {
     }
   }
 
-  /** Returns null, having removed the file, if it does not match the sender's. */
-  async function downloadFile ({ deviceId, fileId, path, signal, onProgress }) {
-    const storedBytes = await mediaStore.getSizeBytes(path) ?? 0
+  async function useChunkStream ({ deviceId, fileId, offset, signal }, readStream) {
     const createRequestId = () => ++requestCount
-    const stream = openChunkStream({ hub, clock, deviceId, fileId, offset: storedBytes, createRequestId })
+    const stream = openChunkStream({ hub, clock, deviceId, fileId, offset, createRequestId })
     const cancelDownload = () => stream.failStream(new AppError('link/cancelled', `fileId ${fileId} was aborted`))
     activeDownloads.set(getKey(deviceId, fileId), { deviceId, stream, cancelDownload })
     const unsubscribeAbort = subscribeAbort(signal, cancelDownload)
     try {
       if (isDisposed) cancelDownload()
       if (!stream.hasFailed()) stream.restartRequest()
-      const result = await storeBlocks({ stream, path, storedBytes, onProgress })
-      await (result ? mediaStore.flush(path) : mediaStore.remove(path))
-      return result
+      return await readStream(stream)
     } finally {
       unsubscribeAbort()
       activeDownloads.delete(getKey(deviceId, fileId))
       stream.close()
     }
+  }
+
+  /** Returns null, having removed the file, if it does not match the sender's. */
+  async function downloadFile ({ deviceId, fileId, path, signal, onProgress }) {
+    const storedBytes = await mediaStore.getSizeBytes(path) ?? 0
+    return useChunkStream({ deviceId, fileId, offset: storedBytes, signal }, async (stream) => {
+      const result = await storeBlocks({ stream, path, storedBytes, onProgress })
+      await (result ? mediaStore.flush(path) : mediaStore.remove(path))
+      return result
+    })
   }
 
   async function runDownload (options, previousRun) {
@@ -107,6 +113,15 @@ export function createFileReceiver ({ hub, clock, crypto, mediaStore }) {
       lastRunsByKey.set(key, run)
       return run
     },
+
+    /**
+     * Resolves to the SHA-256 of a peer's complete file without downloading it, or to null if its length is not
+     * `sizeBytes`. It waits and rejects as `receiveFile` does, and must not overlap a download of the same file.
+     */
+    receiveHash: ({ sizeBytes, ...options }) => useChunkStream({ ...options, offset: sizeBytes }, async (stream) => {
+      const block = await stream.readBlock()
+      return block.sizeBytes === sizeBytes ? block.sha256 ?? null : null
+    }),
 
     dispose () {
       isDisposed = true

@@ -1,0 +1,83 @@
+// One phone's part of a group as the page shows it: its originals, and the host's proxies that stand in for them.
+
+import { sumValues } from '#core/foundation/common/numbers.js'
+import { isFilePresent, isReplacementRequested } from '#desktop/library/entry-files.js'
+
+const sumSizes = (files) => sumValues(files, ({ sizeBytes }) => sizeBytes)
+
+export const computeSecondsLeft = (remainingBytes, bytesPerSecond) =>
+  bytesPerSecond > 0 ? Math.ceil(Math.max(0, remainingBytes) / bytesPerSecond) : null
+
+function getDownloadStatus ({ isRequested, isConnected, isActive, problem }) {
+  if (!isRequested) return isConnected ? 'available' : 'missing'
+  if (!isConnected) return isActive ? 'disconnected' : 'missing'
+  if (problem) return 'failed'
+  return isActive ? 'importing' : 'queued'
+}
+
+/** `settledStatus` is the status if nothing has to be downloaded from `deviceId`, and otherwise null. */
+function summarizeFiles ({ group, hub, imports }, { deviceId, importedFiles, pendingFiles, settledStatus }) {
+  const queue = imports.getQueue(deviceId)
+  const problem = pendingFiles.map(({ id }) => queue.getProblem(id)).find(Boolean)
+  const status = settledStatus ?? getDownloadStatus({
+    problem,
+    isRequested: group.entry?.manifest.isRequested,
+    isConnected: hub.getPeer(deviceId) !== null,
+    isActive: pendingFiles.some(({ id }) => queue.isJobActive(group.header.id, id))
+  })
+  const totalBytes = sumSizes(importedFiles) + sumSizes(pendingFiles)
+  const receivedBytes = sumSizes(importedFiles) + sumValues(pendingFiles, ({ id }) => queue.getReceivedBytes(id))
+  const bytesPerSecond = status === 'importing' ? queue.getBytesPerSecond() : 0
+
+  return {
+    deviceId,
+    status,
+    problem: status === 'failed' ? problem : null,
+    fileCount: importedFiles.length + pendingFiles.length,
+    totalBytes,
+    receivedBytes,
+    bytesPerSecond,
+    secondsLeft: computeSecondsLeft(totalBytes - receivedBytes, bytesPerSecond)
+  }
+}
+
+function getSettledStatus (entry, { files, pendingRecordings, copiesById, isMissing, isListed }) {
+  if (pendingRecordings.length > copiesById.size) return null
+  if (pendingRecordings.length > 0) return entry?.manifest.isRequested ? 'queued' : 'available'
+  const absentFiles = files.filter((file) => !isFilePresent(entry, file))
+  if (isMissing || absentFiles.some((file) => isReplacementRequested(entry, file))) {
+    return isListed ? 'unavailable' : 'missing'
+  }
+  return absentFiles.length > 0 ? 'moved' : 'imported'
+}
+
+function summarizeProxies (context, { files, pendingFiles, usedClips }) {
+  if (files.length + pendingFiles.length === 0) return null
+  const { entry, host } = context.group
+  const storedStatus = files.every((file) => isFilePresent(entry, file)) ? 'imported' : 'moved'
+  const summary = summarizeFiles(context, {
+    deviceId: host.deviceId,
+    importedFiles: files,
+    pendingFiles: pendingFiles.map(({ file }) => file),
+    settledStatus: pendingFiles.length > 0 ? null : storedStatus
+  })
+  return { ...summary, isUsed: usedClips.length > 0 }
+}
+
+/** `context` is `{ group, hub, imports }`. */
+export function summarizeSource (context, source) {
+  const { deviceId, deviceName, slot, files, pendingRecordings } = source
+  const pendingIds = new Set(pendingRecordings.map(({ id }) => id))
+  return {
+    deviceName,
+    slot,
+    ...summarizeFiles(context, {
+      deviceId,
+      importedFiles: files.map(({ recording }) => recording).filter(({ id }) => !pendingIds.has(id)),
+      pendingFiles: pendingRecordings,
+      settledStatus: getSettledStatus(context.group.entry, source)
+    }),
+    isUnverified: files.some(({ isUnverified }) => isUnverified),
+    proxy: summarizeProxies(context, source.proxies)
+  }
+}

@@ -1,0 +1,91 @@
+// Fetches what a phone computes from a take's media, its thumbnail and its gains, and stores both with the import.
+
+import { AppError, serializeError } from '#core/foundation/common/app-error.js'
+import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
+import { listMediaFiles } from '#desktop/library/entry-files.js'
+
+// The phone may first have to measure the levels of every proxy.
+const GAINS_TIMEOUT_MS = 600_000
+
+const hasCurrentGains = ({ entry, host }) =>
+  !host?.edit.gainSignature || host.edit.gainSignature === entry?.manifest.gains?.signature
+
+export function createTakeDetails ({ clock, logger, hub, library, listCatalogs, listGroups, onChange }) {
+  const gainProblemsByGroupId = new Map()
+
+  /** Returns the id of a connected phone that has the take's thumbnail, or undefined. The host's shows the edit. */
+  function findThumbnailDeviceId ({ header, host }) {
+    const deviceIds = listCatalogs()
+      .filter(({ deviceId, catalog }) => hub.getPeer(deviceId) && catalog.thumbnailTakeIds?.includes(header.id))
+      .map(({ deviceId }) => deviceId)
+    return deviceIds.find((deviceId) => deviceId === host?.deviceId) ?? deviceIds[0]
+  }
+
+  async function requestThumbnail (group, signal) {
+    const takeId = group.header.id
+    const { jpegBase64 } =
+      await hub.sendCommand(findThumbnailDeviceId(group), 'desktop/get-thumbnail', { takeId }, { signal })
+    if (!jpegBase64) throw new AppError('file/unavailable', `takeId ${takeId} gave no thumbnail`)
+    return jpegBase64
+  }
+
+  const saveThumbnail = async (group, signal) =>
+    library.saveThumbnail(group.header.id, await requestThumbnail(group, signal))
+
+  async function saveGains ({ header: { id: takeId }, host }, signal) {
+    try {
+      const options = { signal, timeoutMs: GAINS_TIMEOUT_MS }
+      const { gainsByClipId } = await hub.sendCommand(host.deviceId, 'desktop/get-gains', { takeId }, options)
+      if (!gainsByClipId) throw new AppError('vault/locked', `takeId ${takeId} is locked`)
+      await library.saveTimelineInputs(takeId, { gains: { signature: host.edit.gainSignature, gainsByClipId } })
+      gainProblemsByGroupId.delete(takeId)
+      onChange()
+    } catch (error) {
+      if (!signal.aborted) gainProblemsByGroupId.set(takeId, serializeError(error))
+      throw error
+    }
+  }
+
+  function listGroupJobs (group) {
+    const { header, entry: { manifest }, host } = group
+    const needsThumbnail = !manifest.thumbnailBase64 && listMediaFiles(manifest).length > 0
+    const needsGains = !hasCurrentGains(group) && hub.getPeer(host.deviceId)
+    // An unlock makes the thumbnail available. It so changes the key of the gains too, which ends their backoff.
+    const deviceId = (needsThumbnail || needsGains) && findThumbnailDeviceId(group)
+    const createJob = (queueId, saveDetail, signature) =>
+      ({ key: [queueId, header.id, deviceId, signature].join(), queueId, group, saveDetail })
+    return [
+      needsThumbnail && deviceId && createJob('thumbnails', saveThumbnail),
+      needsGains && createJob('gains', saveGains, host.edit.gainSignature)
+    ].filter(Boolean)
+  }
+
+  const { requestUpdate, dispose } = createJobScheduler({
+    clock,
+    logger,
+    listJobs: () => listGroups().filter(({ entry }) => entry).flatMap(listGroupJobs),
+    runJob: ({ group, saveDetail }, signal) => saveDetail(group, signal)
+  })
+
+  return {
+    requestUpdate,
+    dispose,
+    hasThumbnail: (group) => Boolean(group.entry?.manifest.thumbnailBase64 ?? findThumbnailDeviceId(group)),
+
+    /** Returns `current`, `measuring`, `locked`, `failed` or `disconnected`. */
+    getGainStatus (group) {
+      if (hasCurrentGains(group)) return 'current'
+      if (!hub.getPeer(group.host.deviceId)) return 'disconnected'
+      const problem = gainProblemsByGroupId.get(group.header.id)
+      return problem ? (problem.code === 'vault/locked' ? 'locked' : 'failed') : 'measuring'
+    },
+
+    /** Resolves to a JPEG's bytes, or to null. */
+    async loadThumbnail (groupId) {
+      const group = listGroups().find(({ header }) => header.id === groupId)
+      const jpegBase64 = group && (group.entry?.manifest.thumbnailBase64 ?? (findThumbnailDeviceId(group) &&
+        await requestThumbnail(group).catch((error) => logger.warn(`group ${groupId} has no thumbnail`, error))))
+      return jpegBase64 ? Buffer.from(jpegBase64, 'base64') : null
+    }
+  }
+}
