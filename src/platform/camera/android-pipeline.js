@@ -9,7 +9,7 @@ import { applyTimeout } from '#core/foundation/common/timers.js'
 import { findVideoMode, getAndroidPipelineKind } from './lenses.js'
 import { DEVICE_ROTATION_DEGREES } from './orientation-source.js'
 
-// CameraX asks for no surface while the app has no activity.
+// CameraX may ask for no surface while the camera is unavailable.
 const STREAM_STATE_TIMEOUT_MS = 3000
 
 /**

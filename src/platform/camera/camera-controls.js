@@ -33,9 +33,8 @@ function buildControls ({ camera: { id: cameraId, colorCalibrations, maxZoomRati
 }
 
 /** Both systems take `point` in the unrotated frame of the sensor. */
-const buildMeteringTarget = ({ camera }, { meteringPoint, focus }, rotationDegrees) => ({
+const buildMeteringTarget = ({ camera }, { meteringPoint }, rotationDegrees) => ({
   cameraId: camera.id,
-  isFocusLocked: focus === 'locked',
   ...meteringPoint && { point: rotatePoint(meteringPoint, -rotationDegrees) }
 })
 

@@ -1,7 +1,7 @@
 // vision-camera's session, and the order in which it can be changed safely.
 //
 // On iOS an output that enters a second session aborts the app, so one session serves the process. On Android a session
-// ends with its activity, so each opening and each restart makes a new one.
+// ends when the user closes its activity, so each opening and each restart makes a new one.
 
 import { waitForDelay } from '#core/foundation/common/timers.js'
 

@@ -65,7 +65,7 @@ export function createInterruptions ({ platform, clock, logger, onBegin, onEnd, 
       })
     ]
     if (platform === 'android') {
-      // A session whose activity was destroyed reports no error. Its camera only stays closed.
+      // A session whose activity has finished reports no error. Its camera only stays closed.
       const isClosed = () => !session.isRunning
       scheduleRestarts(ANDROID_OPEN_TIMEOUT_MS, isClosed)
       subscriptions.push(session.addOnStoppedListener(() => scheduleRestarts(RESTART_INTERVAL_MS, isClosed)))

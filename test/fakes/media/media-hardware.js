@@ -95,8 +95,8 @@ export function createMediaHardware (device, { createEncoders, maxVideoHeight = 
       controlChange.emit(values)
     },
     subscribeControl: (name, listener) => controlChange.subscribe((values) => { if (name in values) listener() }),
-    /** Android destroys the activity, and the process keeps running. */
-    destroyActivity: activityDestruction.emit,
+    /** Android destroys the activity, and the process keeps running. `isFinishing` is false unless the user closed it. */
+    destroyActivity: ({ isFinishing = true } = {}) => activityDestruction.emit({ isFinishing }),
     subscribeActivityDestruction: activityDestruction.subscribe,
     isStreaming: () => Boolean(phone.session?.isRunning) && !phone.isCameraInUse,
 

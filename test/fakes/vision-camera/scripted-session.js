@@ -1,6 +1,8 @@
 // vision-camera 5.2.3's CameraSession, after HybridCameraSession.swift and HybridCameraSession.kt. "Thread" numbers are
 // those of github.com/margelo/react-native-vision-camera/issues.
 
+import { readFileSync } from 'node:fs'
+
 import { createEmitter } from '#core/foundation/common/emitter.js'
 
 import { areStreamsSupported } from './camerax-streams.js'
@@ -10,6 +12,8 @@ const LISTENER_NAMES = ['Started', 'Stopped', 'Error', 'InterruptionStarted', 'I
 // Neither platform documents these two durations.
 const IOS_COMMIT_LATENCY_US = 100_000
 const ANDROID_OPEN_LATENCY_MS = 150
+const PATCH_URL = new URL('../../../patches/react-native-vision-camera+5.2.3.patch', import.meta.url)
+const IS_LIFECYCLE_PATCHED = readFileSync(PATCH_URL, 'utf8').includes('currentActivity?.isFinishing')
 
 export function createScriptedSession ({ host, phone, clock }) {
   const isIos = phone.platform === 'ios'
@@ -80,6 +84,11 @@ export function createScriptedSession ({ host, phone, clock }) {
     updateState()
   }
 
+  // CustomLifecycle.kt: once `onHostDestroy` has destroyed the session's lifecycle, a later `start` does nothing.
+  function handleActivityDestruction ({ isFinishing }) {
+    if (isFinishing || !IS_LIFECYCLE_PATCHED) destroyLifecycle()
+  }
+
   const session = {
     emitters,
     isRunning: false,
@@ -128,7 +137,6 @@ export function createScriptedSession ({ host, phone, clock }) {
   host.activity.subscribe(updateState)
   host.activity.subscribeService(() => { if (session.isRunning) updateState() })
   host.onExit(phone.subscribeControl('isCameraInUse', updateState))
-  // CustomLifecycle.kt: `onHostDestroy` destroys the session's lifecycle, and a later `start` does nothing.
-  if (!isIos) host.onExit(phone.subscribeActivityDestruction(destroyLifecycle))
+  if (!isIos) host.onExit(phone.subscribeActivityDestruction(handleActivityDestruction))
   return host.createHybridObject('CameraSession', session)
 }

@@ -40,7 +40,7 @@ for (const platform of ['ios', 'android']) {
 
   testOnPhone(platform, 'a new format meters before it locks again', async ({ camera, phone, waitUntil }) => {
     const settings = { ...POINT_SETTINGS, iso: 'locked', focus: 'locked' }
-    const listLocks = () => [phone.controls.isExposureLocked, phone.meteringTarget.isFocusLocked]
+    const listLocks = () => [phone.controls.isExposureLocked, phone.controls.isFocusLocked]
     await camera.open(POINT_SETTINGS)
     await camera.configure(settings)
     assert.deepEqual(listLocks(), [true, true])

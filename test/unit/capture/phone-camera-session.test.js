@@ -61,6 +61,17 @@ for (const platform of ['ios', 'android']) {
   })
 }
 
+testOnPhone('android', 'a recording continues when the system destroys its hidden activity', async (rig) => {
+  await rig.camera.open(SETTINGS)
+  await rig.startRecording()
+  rig.host.activity.setServiceTypes(['camera', 'microphone'])
+  rig.host.activity.setState('background')
+  rig.phone.destroyActivity({ isFinishing: false })
+  await waitForDelay(rig.clock, 12_000)
+  const { durationUs } = await rig.camera.stopRecording({ stopAtUs: rig.clock.getMonotonicUs() })
+  assert.deepEqual([listEventTypes(rig), Math.round(durationUs / 1e6)], [[], 12])
+})
+
 const ACTIVITY_ENDINGS = {
   'while its camera opens': ({ phone }) => phone.destroyActivity(),
   async 'during a recording' (rig) {
