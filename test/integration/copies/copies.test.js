@@ -53,6 +53,17 @@ test('a Lead learns at once that its own original or a camera’s is deleted, an
   assert.deepEqual(listLines(), ['This removes the last known copy of cameras 1 and 2. The originals were deleted.'])
 })
 
+test('a take gets the new fingerprint of an original that is indexed after its clip was released', async (context) => {
+  const rig = await recordTakes(context, 1)
+  const { host, camera } = rig
+  const [{ path, sizeBytes }] = listRecordings(camera)
+  await camera.services.mediaStore.append(path, new Uint8Array(100))
+  await restartDevice(rig, camera)
+
+  const { fingerprint } = host.select(selectTakesOldestFirst)[0].clips.at(-1)
+  assert.deepEqual(fingerprint, { ...listRecordings(camera)[0].fingerprint, sizeBytes: sizeBytes + 100 })
+})
+
 test('copies are presumed without contact, and offline imports and deletions arrive on return', async (context) => {
   const rig = await recordTakes(context, MAX_REPORTED_COUNT + 3)
   const { host, camera } = rig

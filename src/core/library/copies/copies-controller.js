@@ -84,7 +84,8 @@ export function createCopiesController ({ store, clock, logger, recordStore, hub
   async function handleRecording (recording, previousRecording) {
     const { id, take } = recording ?? previousRecording
     if (!take?.hostDeviceId || recording?.isProxyNeeded) return
-    if (recording && previousRecording?.isProxyNeeded === false && recording.copies === previousRecording.copies) return
+    const isUnchanged = (key) => recording[key] === previousRecording[key]
+    if (recording && previousRecording?.isProxyNeeded === false && ['copies', 'fingerprint'].every(isUnchanged)) return
     if (!recording && isRecordingImported(previousRecording)) {
       await reports.saveTombstone(previousRecording)
         .catch((error) => logger.warn(`the tombstone of recording ${id} was not saved`, error))

@@ -2,12 +2,14 @@
 
 import { PHONE_ROLES } from '#core/foundation/common/roles.js'
 import { BOOLEAN_SCHEMA, defineArray, defineObject, UUID_SCHEMA } from '#core/foundation/common/schema.js'
+import { FINGERPRINT_SCHEMA } from '#core/foundation/storage/file-fingerprint.js'
 import { ORIGINAL_PROPERTIES } from '#core/library/takes/take-format.js'
 
 export const MAX_REPORTED_COUNT = 16
 
+const ORIGINAL_SCHEMA = defineObject({ id: UUID_SCHEMA, ...ORIGINAL_PROPERTIES }, { fingerprint: FINGERPRINT_SCHEMA })
 const REPORT_SCHEMA = defineObject({
-  originals: defineArray(defineObject({ id: UUID_SCHEMA, ...ORIGINAL_PROPERTIES }), MAX_REPORTED_COUNT),
+  originals: defineArray(ORIGINAL_SCHEMA, MAX_REPORTED_COUNT),
   proxies: defineArray(defineObject({ id: UUID_SCHEMA, isStored: BOOLEAN_SCHEMA }), MAX_REPORTED_COUNT)
 })
 

@@ -2,7 +2,9 @@
 // and is believed only about its own files.
 
 import { isRecordingImported } from '#core/capture/recordings/recording-copies.js'
+import { isSameJson } from '#core/foundation/common/json.js'
 import { defineLiteral } from '#core/foundation/common/schema.js'
+import { isSameClip } from '#core/library/takes/take.js'
 
 import { getOriginal, selectTakesWithProxy } from './copy-selectors.js'
 
@@ -17,15 +19,21 @@ export function createCopyReports ({ store, recordStore, library, takeWriter }) 
 
   async function describeOriginal (hostDeviceId, id) {
     const recording = findRecording(hostDeviceId, id)
-    if (recording) return { id, isStored: true, isImported: isRecordingImported(recording) }
+    if (recording) {
+      const { fingerprint } = recording
+      return { id, isStored: true, isImported: isRecordingImported(recording), ...fingerprint && { fingerprint } }
+    }
     const tombstone = await recordStore.loadRecord(getTombstoneKey(hostDeviceId, id), TOMBSTONE_FORMAT)
     return { id, isStored: false, isImported: tombstone !== null }
   }
 
   const listTakes = (deviceId, id) => selectTakesWithProxy(store.getState(), { deviceId, id })
 
-  function applyOriginal (deviceId, { id, isStored, isImported }) {
+  function applyOriginal (deviceId, { id, isStored, isImported, fingerprint }) {
     for (const take of listTakes(deviceId, id)) {
+      const clip = take.clips.find((other) => isSameClip(other, { deviceId, id }))
+      const isStale = fingerprint && !isSameJson(fingerprint, clip.fingerprint)
+      if (isStale) takeWriter.setFingerprint(take.id, { clip, fingerprint })
       const original = getOriginal(take, id)
       if (original.isStored === isStored && original.isImported === isImported) continue
       takeWriter.setOriginal(take.id, { clipId: id, isStored, isImported })

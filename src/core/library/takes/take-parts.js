@@ -153,7 +153,11 @@ const EXPORT_OPERATIONS = {
 /** What each camera last reported of its full-quality files. */
 const COPY_OPERATIONS = {
   setOriginal: ({ originals }, { clipId, isStored, isImported }) =>
-    ({ originals: { ...originals, [clipId]: { isStored, isImported } } })
+    ({ originals: { ...originals, [clipId]: { isStored, isImported } } }),
+
+  /** An original changes after its clip was collected if it gets its index late. */
+  setFingerprint: ({ clips }, { clip, fingerprint }) =>
+    ({ clips: updateMatches(clips, (other) => isSameClip(other, clip), { fingerprint }) })
 }
 
 export const TAKE_OPERATIONS_BY_PART = {
