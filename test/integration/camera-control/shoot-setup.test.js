@@ -5,6 +5,7 @@ import { findHeldOrientation } from '#core/capture/camera/held-orientation.js'
 import { selectLocalSlot } from '#core/peers/membership/membership-slice.js'
 import { selectIsTallyOn } from '#core/shoot/session/camera-state.js'
 import { selectMismatchProblems } from '#core/shoot/session/session-problems.js'
+import { selectSummary } from '#views/components/status-line/status-selectors.js'
 
 import { createControlRig, createDeviceOptions, listNoticeTitles, LOG_DEVICE, pickSettings } from './control-rig.js'
 
@@ -20,6 +21,12 @@ test('the shape, resolution and colour of the rig reach every camera and the tak
   assert.deepEqual(listNoticeTitles(rig.host), ['Camera 2 can’t use that colour'])
   await rig.recordTake(1000)
   assert.equal(rig.getTake().orientation, 'portrait')
+})
+
+test('the status line names a camera without a live proxy before Roll', async (context) => {
+  const { host, time } = await createControlRig(context, { cameras: [{}, { cameraOptions: { supportsLiveProxy: false } }] })
+  await time.advanceClock(2000)
+  assert.equal(host.select(selectSummary, null).title, '3 ready · copy after Cut on camera 3')
 })
 
 test('each mismatch has a fix that every camera can apply', async (context) => {

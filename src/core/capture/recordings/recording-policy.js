@@ -34,7 +34,11 @@ export const selectHasLiveProxyResources = (state) =>
   !selectIsBatteryAtMost(state, LIVE_PROXY_BATTERY_PCT) &&
   selectHasFreeBytes(state, LOW_STORAGE_BYTES)
 
-export function selectCanStartLiveProxy (state) {
-  const format = findVideoFormat(selectCameraConstraints(state).lens, selectCameraSettings(state))
-  return Boolean(format?.supportsLiveProxy) && selectHasLiveProxyResources(state)
+/** Whether the current video format has a live proxy. Null until the camera has reported its formats. */
+export function selectSupportsLiveProxy (state) {
+  const lens = selectCameraConstraints(state)?.lens
+  return (lens && findVideoFormat(lens, selectCameraSettings(state))?.supportsLiveProxy) ?? null
 }
+
+export const selectCanStartLiveProxy = (state) =>
+  selectSupportsLiveProxy(state) === true && selectHasLiveProxyResources(state)

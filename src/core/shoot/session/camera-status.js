@@ -4,7 +4,7 @@ import {
   selectCamera, selectCameraSettings, selectFormatOptions, selectFreeBytes, selectIsMicrophoneLost, selectIsSideways,
   selectIsTakeFpsSupported, selectMinutesLeft
 } from '#core/capture/camera/camera-slice.js'
-import { selectRecordingBlocker } from '#core/capture/recordings/recording-policy.js'
+import { selectRecordingBlocker, selectSupportsLiveProxy } from '#core/capture/recordings/recording-policy.js'
 import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
 import { LOW_STORAGE_BYTES, selectDeviceStatus } from '#core/device/device-status/device-status-slice.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
@@ -28,6 +28,7 @@ export const UNKNOWN_CAMERA_STATUS = {
   resolution: null,
   colour: null,
   formatOptions: null,
+  supportsLiveProxy: null,
   isSynced: false,
   isReady: true,
   isFpsSupported: true,
@@ -76,6 +77,7 @@ const FIELD_SELECTORS = {
   resolution: (state) => selectCameraSettings(state).resolution,
   colour: (state) => selectCameraSettings(state).colour,
   formatOptions: selectFormatOptions,
+  supportsLiveProxy: selectSupportsLiveProxy,
   isReady: (state) => selectReadinessProblem(state) === null,
   isFpsSupported: selectIsTakeFpsSupported,
   isMicrophoneInterrupted: (state) => selectCamera(state).isMicrophoneInterrupted,

@@ -40,6 +40,7 @@ const CAMERA_STATUS_PROPERTIES = {
   resolution: defineNullable(FORMAT_NAME_SCHEMA),
   colour: defineNullable(FORMAT_NAME_SCHEMA),
   formatOptions: defineNullable(defineObject({ resolution: FORMAT_NAMES_SCHEMA, colour: FORMAT_NAMES_SCHEMA })),
+  supportsLiveProxy: defineNullable(BOOLEAN_SCHEMA),
   isSynced: BOOLEAN_SCHEMA,
   isReady: BOOLEAN_SCHEMA,
   isFpsSupported: BOOLEAN_SCHEMA,

@@ -8,6 +8,7 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatCodec, formatColour } from '#views/texts/camera-labels.js'
 
 import { FrameRateSection } from './frame-rate-section.jsx'
+import { LiveProxyNote } from './live-proxy-note.jsx'
 import { PhotoSettings } from './photo-settings.jsx'
 
 const DESTINATION_TEXTS = { internal: 'This device', ssd: 'USB-C SSD' }
@@ -30,6 +31,7 @@ export function FormatSettings ({ isPhotoMode }) {
       {isPhotoMode && <PhotoSettings />}
       {!isPhotoMode && (
         <>
+          <LiveProxyNote isLocalOnly />
           <OptionSection title='Resolution' {...getSettingProps('resolution')} />
           <FrameRateSection disabled={isRecording} />
           <OptionSection

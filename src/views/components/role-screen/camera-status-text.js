@@ -28,4 +28,8 @@ export function listCameraResources ({ state, batteryPct, minutesLeft }) {
     .map((text) => text.replaceAll(' ', '\u00a0'))
 }
 
+export const listSlotsWithoutLiveProxy = (cameras) =>
+  cameras.filter(({ state, supportsLiveProxy }) => state !== 'unknown' && supportsLiveProxy === false)
+    .map(({ slot }) => slot)
+
 export const formatCameraStatus = (camera) => [getStateText(camera), ...listCameraResources(camera)].join(' · ')

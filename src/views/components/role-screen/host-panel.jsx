@@ -7,6 +7,7 @@ import { selectMembers } from '#core/peers/membership/membership-slice.js'
 import { selectIsRolling, selectTakeFps } from '#core/shoot/session/session-selectors.js'
 import { CameraOrder } from '#views/components/camera-control/camera-order.jsx'
 import { RigFormat } from '#views/components/camera-control/rig-format.jsx'
+import { LiveProxyNote } from '#views/components/camera-settings/live-proxy-note.jsx'
 import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
@@ -44,6 +45,7 @@ export function HostPanel ({ onClose }) {
         </Section>
       )}
       <CameraOrder />
+      <LiveProxyNote />
       <RigFormat />
       <OptionSection
         title={isRolling ? 'Frame rate (fixed until Cut)' : 'Frame rate of every camera'}

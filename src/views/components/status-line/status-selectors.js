@@ -7,12 +7,14 @@ import { selectRole } from '#core/peers/membership/membership-slice.js'
 import { selectStatusItems } from '#core/realtime/problems/problem-selectors.js'
 import { selectCameraStates, selectLocalCameraState } from '#core/shoot/session/camera-state.js'
 import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
-import { getStateText, listCameraResources } from '#views/components/role-screen/camera-status-text.js'
+import {
+  getStateText, listCameraResources, listSlotsWithoutLiveProxy
+} from '#views/components/role-screen/camera-status-text.js'
 import { selectSendingText } from '#views/components/role-screen/sending-text.js'
 import { selectArrivals } from '#views/components/transfers/arrival-selectors.js'
 import { describeArrival } from '#views/texts/arrival-texts.js'
 import { getCodeText } from '#views/texts/code-texts.js'
-import { formatMinutes, formatTimeLeft, joinDetails } from '#views/texts/format.js'
+import { formatMinutes, formatNumbered, formatTimeLeft, joinDetails } from '#views/texts/format.js'
 
 const isUrgent = (item) => item.kind === 'notice' || (getCodeText(item).tone ?? 'error') === 'error'
 
@@ -49,9 +51,12 @@ function describeCameras (cameras, countedState) {
   const [fullestCamera] = cameras
     .filter(({ state, minutesLeft }) => state !== 'unknown' && minutesLeft !== null)
     .sort((left, right) => left.minutesLeft - right.minutesLeft)
+  const slots = countedState === 'ready' ? listSlotsWithoutLiveProxy(cameras) : []
   return joinDetails(
     `${cameras.filter(({ state }) => state === countedState).length} ${countedState}`,
-    fullestCamera && `${formatMinutes(fullestCamera.minutesLeft)} of space on camera\u00a0${fullestCamera.slot}`
+    slots.length > 0
+      ? `copy after Cut on ${formatNumbered('camera', slots)}`
+      : fullestCamera && `${formatMinutes(fullestCamera.minutesLeft)} of space on camera\u00a0${fullestCamera.slot}`
   )
 }
 
