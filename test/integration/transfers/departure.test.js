@@ -6,6 +6,7 @@ import {
   selectCanEveryoneLeave, selectCanMemberLeave, selectDepartureState, selectSessionRecordings
 } from '#core/shoot/session/departure-selectors.js'
 import { createRecordingRig } from '#test/support/recording-rig.js'
+import { selectSummary, selectVisibleItem } from '#views/components/status-line/status-selectors.js'
 
 /** The second camera has sent half of a proxy that takes 10 s. */
 async function createHalfSentShoot (context) {
@@ -32,6 +33,18 @@ test('a camera knows its percentage and time left, and can go once an ending hos
   await time.advanceClock(10_000)
   assert.deepEqual([listStates(), cameras[1].select(selectUpload)], [['done', 'done'], null])
   assert.deepEqual(cameras[1].select(selectSessionRecordings).map(({ take }) => take.number), [1])
+})
+
+test('a camera’s mismatch does not hide its percentage, and shows again once the copy is sent', async (context) => {
+  const { host, cameras: [, camera], time } = await createHalfSentShoot(context)
+  await camera.controllers.camera.updateSettings({ resolution: '1080p' })
+  await time.advanceClock(1500)
+  assert.equal(camera.select(selectVisibleItem), null)
+  assert.match(camera.select(selectSummary, null).title, /^Sending copy · \d+%/)
+
+  await time.advanceUntil(() => host.select(selectCanEveryoneLeave))
+  await time.advanceClock(1000)
+  assert.equal(camera.select(selectVisibleItem).code, 'session/camera-resolution-differs')
 })
 
 test('a camera whose host left without its copy is not told to go', async (context) => {

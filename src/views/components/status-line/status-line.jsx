@@ -14,7 +14,7 @@ import { FONT_FAMILIES, MIN_TARGET_SIZE, PRESSED_OPACITY, SPACING } from '#views
 import { getCodeText } from '#views/texts/code-texts.js'
 
 import { StatusPanel } from './status-panel.jsx'
-import { selectLineItems, selectSummary } from './status-selectors.js'
+import { selectLineItems, selectSummary, selectVisibleItem } from './status-selectors.js'
 import { useStatusAction } from './use-status-action.js'
 
 // Two rows at the largest scale fit TEXT_HEIGHT, so no text moves a control. The panel has the text at full size.
@@ -32,7 +32,8 @@ export function StatusLine ({ isLarge, style }) {
   const { panels, togglePanel } = usePanels()
   const readyTake = useReadyTake()
   const stoppedTake = useStoppedTake()
-  const [item, ...otherItems] = useSelector(selectLineItems)
+  const item = useSelector(selectVisibleItem)
+  const otherItems = useSelector(selectLineItems).filter((other) => other !== item)
   const summary = useSelector((state) => selectSummary(state, readyTake), shallowEqual)
   const { label: actionLabel, ...actionProps } = useStatusAction({ item, readyTake }) ?? {}
   const { title, tone = 'error' } = item ? getCodeText(item) : summary

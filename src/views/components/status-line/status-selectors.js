@@ -40,6 +40,13 @@ export const selectLineItems = createSelector(
   }
 )
 
+/** The item that the line shows, or null. On a camera, a warning about itself gives way to the progress of its copy. */
+export function selectVisibleItem (state) {
+  const isSending = selectRole(state) === 'camera' && !selectIsRolling(state) && selectSendingText(state) !== null
+  const isCameraWarning = (item) => item.code.startsWith('session/camera-') && !isUrgent(item)
+  return selectLineItems(state).find((item) => !(isSending && isCameraWarning(item))) ?? null
+}
+
 function describeProgress ({ take, cameras, secondsLeft }) {
   const awaitedCameras = cameras.filter(({ isSkipped }) => !isSkipped)
   const fraction = sumValues(awaitedCameras, (camera) => camera.fraction) / Math.max(1, awaitedCameras.length)
