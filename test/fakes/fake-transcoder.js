@@ -30,7 +30,7 @@ export function createFakeTranscoder ({
   const analyzerCalls = []
   const errorsByMethod = {}
 
-  async function runStep (method, delayMs, signal) {
+  async function simulateWork (method, delayMs, signal) {
     await waitForDelay(clock, delayMs)
     if (signal?.aborted) throw new AppError('transcoder/cancelled', `${method} was aborted`)
     if (errorsByMethod[method]) throw errorsByMethod[method]
@@ -54,7 +54,7 @@ export function createFakeTranscoder ({
       })
       const frameCount = Math.max(1, convertUsToFrame(source.durationUs, fps) - startFrame)
       for (let endFrame = 0; endFrame < frameCount;) {
-        await runStep('createProxy', 1000 / speed, signal)
+        await simulateWork('createProxy', 1000 / speed, signal)
         endFrame = Math.min(frameCount, endFrame + Math.round(fps))
         await writer.appendFrames(endFrame)
         onProgress?.(endFrame / frameCount)
@@ -64,7 +64,7 @@ export function createFakeTranscoder ({
 
     async remuxProxy ({ path, sizeBytes }) {
       calls.push({ method: 'remuxProxy', path })
-      await runStep('remuxProxy', remuxDelayMs)
+      await simulateWork('remuxProxy', remuxDelayMs)
       if (await mediaStore.getSizeBytes(path) > sizeBytes) await mediaStore.truncate(path, sizeBytes)
       await readFakeMedia(mediaStore, path)
     },
@@ -77,13 +77,15 @@ export function createFakeTranscoder ({
     },
 
     /** The output holds the plan as JSON. */
-    async exportVideo ({ plan, outputPath, signal, onProgress }) {
+    async exportVideo ({ plan, outputPath, signal, onProgress, runStep = (step) => step(signal) }) {
       calls.push({ method: 'exportVideo', plan, outputPath })
       await mediaStore.put(outputPath, encodeUtf8(JSON.stringify(plan)))
       for (let step = 1; step <= EXPORT_STEP_COUNT; step++) {
-        await runStep('exportVideo', plan.durationUs / 1000 / speed / EXPORT_STEP_COUNT, signal)
+        const delayMs = plan.durationUs / 1000 / speed / EXPORT_STEP_COUNT
+        await runStep((stepSignal) => simulateWork('exportVideo', delayMs, stepSignal), signal)
         onProgress?.(step / EXPORT_STEP_COUNT)
       }
+      return { copiedFrameCount: 0 }
     },
 
     // Test controls.

@@ -1,12 +1,12 @@
 // One recording at a time. Its end is reported exactly once: by a rejected start, by the stop, or by `recordingEnded`.
 
+import { PROXY_ENCODING } from '#core/capture/camera/data-rates.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { findVideoFormat } from '#core/foundation/services/camera-settings.js'
 import { STORAGE_END_REASONS } from '#core/foundation/services/camera.js'
 import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
 import { getNativeLut } from '#platform/transcoder/native-lut.js'
-import { PROXY_ENCODING } from '#platform/transcoder/proxy-job.js'
 
 import { CODEC_FOURCCS } from './lenses.js'
 

@@ -6,7 +6,7 @@ import { assertValidPath } from '#core/foundation/services/media-store.js'
 import { getStagingDirectory } from '#platform/storage/temporary-files.js'
 
 const MIME_TYPES = {
-  mp4: 'video/mp4', mov: 'video/quicktime', jpg: 'image/jpeg', heic: 'image/heic', txt: 'text/plain'
+  mp4: 'video/mp4', m4a: 'audio/mp4', mov: 'video/quicktime', jpg: 'image/jpeg', heic: 'image/heic', txt: 'text/plain'
 }
 
 const getMimeType = (fileName) => MIME_TYPES[fileName.split('.').at(-1)] ?? 'application/octet-stream'

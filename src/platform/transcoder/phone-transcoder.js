@@ -1,9 +1,10 @@
 // The `transcoder` service on a phone. JavaScript reads and writes the MP4 indexes and describes each job; the native
-// module only decodes, draws, mixes and encodes. A job that fails leaves no output.
+// module only decodes, draws, mixes, encodes and copies bytes. A job that fails leaves no output.
 
+import { probeSource } from '#core/editing/export/assembly/video-sources.js'
+import { writeExport } from '#core/editing/export/assembly/write-export.js'
 import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { AppError } from '#core/foundation/common/app-error.js'
-import { probeMp4File } from '#core/foundation/mp4/fragment-scan.js'
 import { createMp4Indexer, isMp4Indexed } from '#core/foundation/mp4/mp4-indexer.js'
 import { OUTPUT_CHANNEL_COUNT } from '#core/foundation/services/audio.js'
 import { assertValidPath } from '#core/foundation/services/media-store.js'
@@ -28,22 +29,7 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
 
   const buildIndex = (path) => createMp4Indexer({ mediaStore, path }).buildIndex()
   const applyIndex = (path, index) => writeIndex({ transcoderModule, mediaStore, crypto }, path, index)
-
-  async function probeMedia (path) {
-    const source =
-      await probeMp4File({ mediaStore, path }).catch((error) => { throw createDamagedSourceError(path, error) })
-    if (!source) throw createDamagedSourceError(path, new Error('the file is missing or has no playable video'))
-    return source
-  }
-
-  async function assertSourcesComplete ({ items, frameRate: { numerator, denominator } }) {
-    for (const path of new Set(items.map((item) => item.path))) {
-      const frameCount = Math.ceil((await probeMedia(path)).durationUs * numerator / (denominator * 1e6))
-      if (items.some((item) => item.path === path && item.sourceStartFrame + item.frameCount > frameCount)) {
-        throw createDamagedSourceError(path, new Error(`the video track ends early, at frameCount ${frameCount}`))
-      }
-    }
-  }
+  const probeMedia = (path) => probeSource({ mediaStore, path })
 
   const diagnoseFailure = (path, error) => CONTRACT_CODE_PATTERN.test(error.code)
     ? error
@@ -52,7 +38,7 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
   async function writeOutput (path, writeFile) {
     try {
       await mediaStore.remove(path)
-      await writeFile()
+      return await writeFile()
     } catch (error) {
       const failure = await diagnoseFailure(path, error)
       await mediaStore.remove(path).catch((cause) => logger.warn(`path ${path} was not removed`, cause))
@@ -86,6 +72,14 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
     if (signal?.aborted) throw createError('transcoder/cancelled')
   }
 
+  // Diagnosed at once, because removing an export's working files would hide a full disk.
+  const diagnoseRejection = (path, promise) => promise.catch(async (error) => { throw await diagnoseFailure(path, error) })
+  const codecs = {
+    encodeTrack: (job, options) => diagnoseRejection(job.outputPath, renderFile(job, options)),
+    appendRanges: (path, ranges) => diagnoseRejection(path, transcoderModule.appendRanges(path, JSON.stringify(ranges))
+      .catch((error) => { throw attributeError(error, ranges.map((range) => range.path)) }))
+  }
+
   return {
     probeMedia,
 
@@ -94,13 +88,7 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
       await renderFile({ ...job, outputPath: proxyPath }, options)
     }),
 
-    exportVideo: ({ plan: { video, audio }, outputPath, ...options }) => writeOutput(outputPath, async () => {
-      await assertSourcesComplete(video)
-      // Media3's own index lacks the sample group without which Apple's players shift the sound.
-      const isFragmented = platform === 'android'
-      await renderFile({ video, audio, outputPath, isFragmented }, options)
-      if (isFragmented) await applyIndex(outputPath, await buildIndex(outputPath))
-    }),
+    exportVideo: (options) => writeOutput(options.outputPath, () => writeExport({ ...options, mediaStore, codecs })),
 
     async remuxProxy ({ path, sizeBytes }) {
       const throwDamagedSource = (error) => { throw createDamagedSourceError(path, error) }

@@ -1,14 +1,11 @@
 // A proxy as a render job with one video item and one audio item, so that native code has a single way to encode.
 
-import { PROXY_BYTES_PER_SECOND } from '#core/capture/camera/data-rates.js'
+import { PROXY_ENCODING } from '#core/capture/camera/data-rates.js'
 import { buildAudioPlan, getSamplesPerFrame } from '#core/editing/render-plan/audio-plan.js'
 import { fitRectangle, OUTPUT_SIZES } from '#core/editing/render-plan/render-plan.js'
 import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
 import { getNativeLut } from './native-lut.js'
-
-/** Of live proxies too. */
-export const PROXY_ENCODING = { bitsPerSecond: 8 * PROXY_BYTES_PER_SECOND, keyFrameIntervalSeconds: 1 }
 
 /** `source` is the result of `probeMedia` for `path`. */
 export function buildProxyJob ({ crypto, path, source, fps, colour, startFrame = 0 }) {
@@ -22,7 +19,6 @@ export function buildProxyJob ({ crypto, path, source, fps, colour, startFrame =
   const lut = getNativeLut(crypto, colour)
 
   return {
-    isFragmented: true,
     hasLevels: true,
     video: {
       ...size,

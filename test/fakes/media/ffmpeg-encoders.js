@@ -17,10 +17,11 @@ import { createMovieWriter } from './movie-writer.js'
 // A job's output grows in this many steps, at this speed in virtual time.
 const JOB_STEP_COUNT = 10
 const JOB_FRAMES_PER_SECOND = 150
+const JOB_SAMPLES_PER_SECOND = 20 * 48_000
 
 /** `clip` is an element of `listFootageClips`, or absent for generated footage. */
 export function createFfmpegEncoders ({ device, phone, time, clip }) {
-  const { resolveMediaPath } = device
+  const { resolveMediaPath, encoderOptions } = device
   const jpegPromises = new Map()
 
   function appendBytes (path, bytes) {
@@ -46,9 +47,9 @@ export function createFfmpegEncoders ({ device, phone, time, clip }) {
   const decodeSource = (...args) => readSource(decodeInterleavedAudio, ...args)
 
   async function renderBytes (job) {
-    const samples = await mixJobAudio(job.audio, decodeSource)
-    const bytes = await encodeJob({ job, samples, resolveMediaPath }).catch(async (error) => {
-      for (const { path } of job.video.items) await readSource(probeVideo, path)
+    const samples = job.audio && await mixJobAudio(job.audio, decodeSource)
+    const bytes = await encodeJob({ job, samples, resolveMediaPath, encoderOptions }).catch(async (error) => {
+      for (const { path } of job.video?.items ?? []) await readSource(probeVideo, path)
       throw error
     })
     return job.hasLevels ? insertLevelsBox(bytes, measureSamples(...splitChannels(samples))) : bytes
@@ -68,9 +69,11 @@ export function createFfmpegEncoders ({ device, phone, time, clip }) {
 
     async renderJob ({ job, signal, reportProgress }) {
       const bytes = await time.pauseDuringIo(renderBytes(job))
+      const durationMs = 1000 *
+        (job.video ? job.video.frameCount / JOB_FRAMES_PER_SECOND : job.audio.sampleCount / JOB_SAMPLES_PER_SECOND)
       const getOffset = (stepIndex) => Math.round(bytes.length * stepIndex / JOB_STEP_COUNT)
       for (let stepIndex = 0; stepIndex < JOB_STEP_COUNT; stepIndex++) {
-        await waitForDelay(device.clock, 1000 * job.video.frameCount / JOB_FRAMES_PER_SECOND / JOB_STEP_COUNT)
+        await waitForDelay(device.clock, durationMs / JOB_STEP_COUNT)
         signal.throwIfAborted()
         appendBytes(job.outputPath, bytes.subarray(getOffset(stepIndex), getOffset(stepIndex + 1)))
         reportProgress((stepIndex + 1) / JOB_STEP_COUNT)

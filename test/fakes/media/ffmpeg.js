@@ -12,9 +12,12 @@ export const FRAGMENTED_MP4 = '-movflags frag_keyframe+empty_moov+default_base_m
 /** Fragments have no edit list, so the AAC encoder's priming replaces the first samples, as in the app's writers. */
 export const PRIMING_FILTER = 'atrim=start_sample=1024'
 
-/** As H264Format.swift and AvcEncoder.kt: Rec.709 without B-frames. */
-export const buildH264Options = (keyFrameIntervalFrames) => `-c:v libx264 -threads 1 -preset ultrafast -tune zerolatency
-  -crf 28 -g ${keyFrameIntervalFrames} -pix_fmt yuv420p ${REC709_TAGS}`
+/**
+ * As H264Format.swift and AvcEncoder.kt: Rec.709 without B-frames. `encoderOptions` stand for another maker's encoder,
+ * which writes other parameter sets.
+ */
+export const buildH264Options = (keyFrameIntervalFrames, encoderOptions = '') => `-c:v libx264 -threads 1
+  -preset ultrafast -tune zerolatency -crf 28 -g ${keyFrameIntervalFrames} -pix_fmt yuv420p ${REC709_TAGS} ${encoderOptions}`
 
 /** Resolves with the bytes of the standard output. */
 export const runTool = (command, args, input) => new Promise((resolve, reject) => {

@@ -21,36 +21,47 @@ function buildVideoFilter ({ items, width, height, frameRate: { numerator, denom
     `scale=${rectangle.width}:${rectangle.height}:flags=bilinear`,
     ...lutPath ? [`lut3d='${lutPath}'`] : [],
     'format=yuv420p',
-    `pad=${width}:${height}:${rectangle.x}:${rectangle.y}`,
+    `crop=${Math.min(width, rectangle.width)}:${Math.min(height, rectangle.height)}:` +
+      `${Math.max(0, -rectangle.x)}:${Math.max(0, -rectangle.y)}`,
+    `pad=${width}:${height}:${Math.max(0, rectangle.x)}:${Math.max(0, rectangle.y)}`,
     `setsar=1[item${index}]`
   ].join(','))
   const labels = items.map((_, index) => `[item${index}]`).join('')
   return `${itemFilters.join(';')};${labels}concat=n=${items.length},settb=${denominator}/${numerator},setpts=N[video]`
 }
 
-/** Resolves with the bytes of the output. `samples` is the job's mixed audio. */
-export async function encodeJob ({ job: { video, audio, lut, isFragmented }, samples, resolveMediaPath }) {
+/** As the phones' decoders do, each item starts at the key frame at or before its first frame. */
+const listVideoInputs = ({ items, frameRate: { numerator, denominator } }, resolveMediaPath) =>
+  items.flatMap(({ path, sourceStartFrame }) => [
+    ...sourceStartFrame > 0 ? ['-noaccurate_seek', '-ss', (sourceStartFrame + 0.25) * denominator / numerator] : [],
+    '-threads', '1', '-an', '-i', resolveMediaPath(path)
+  ])
+
+function listVideoOptions (video, lutPath, encoderOptions) {
   const { numerator, denominator } = video.frameRate
+  const h264Options = buildH264Options(Math.round(numerator / denominator) * video.keyFrameIntervalSeconds, encoderOptions)
+  return [
+    '-filter_complex', buildVideoFilter(video, lutPath),
+    ...splitArguments(`-map [video] -r ${numerator}/${denominator} ${h264Options}`)
+  ]
+}
+
+/** Resolves with the bytes of the output. `samples` is the job's mixed audio, if it has any. */
+export async function encodeJob ({ job: { video, audio, lut }, samples, resolveMediaPath, encoderOptions }) {
   const directory = await mkdtemp(join(tmpdir(), 'tallycut-render-'))
   const [lutPath, outputPath] = ['table.cube', 'output.mp4'].map((name) => join(directory, name))
-  const listInputArguments = ({ path, sourceStartFrame }) => {
-    const seekSeconds = Math.floor(sourceStartFrame * denominator / numerator) - 1
-    return [...seekSeconds > 0 ? ['-ss', seekSeconds] : [], '-threads', '1', '-an', '-i', resolveMediaPath(path)]
-  }
   try {
     if (lut) await writeFile(lutPath, formatCubeFile(lut))
     await runTool('ffmpeg', [
-      ...splitArguments('-copyts -xerror -filter_complex_threads 1'),
-      ...video.items.flatMap(listInputArguments),
-      ...splitArguments(`-f f32le -ar ${audio.sampleRate} -ac ${audio.channelCount} -i pipe:0`),
-      '-filter_complex', buildVideoFilter(video, lut && lutPath),
-      ...splitArguments(`
-        -map [video] -r ${numerator}/${denominator}
-        ${buildH264Options(Math.round(numerator / denominator) * video.keyFrameIntervalSeconds)}
-        -map ${video.items.length}:a -c:a aac -aac_coder fast -b:a ${audio.bitsPerSecond}
-        ${isFragmented ? `-af ${PRIMING_FILTER} ${FRAGMENTED_MP4}` : '-movflags faststart'}`),
+      splitArguments('-copyts -xerror -filter_complex_threads 1'),
+      video && listVideoInputs(video, resolveMediaPath),
+      audio && splitArguments(`-f f32le -ar ${audio.sampleRate} -ac ${audio.channelCount} -i pipe:0`),
+      video && listVideoOptions(video, lut && lutPath, encoderOptions),
+      audio && splitArguments(`-map ${video?.items.length ?? 0}:a -c:a aac -aac_coder fast -b:a ${audio.bitsPerSecond}
+        -af ${PRIMING_FILTER}`),
+      splitArguments(FRAGMENTED_MP4),
       outputPath
-    ], Buffer.from(samples.buffer))
+    ].filter(Boolean).flat(), samples && Buffer.from(samples.buffer))
     return await readFile(outputPath)
   } finally {
     await rm(directory, { recursive: true })

@@ -7,6 +7,8 @@ import { closeSync, openSync, writeSync } from 'node:fs'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { TRANSCODER_MODULE } from '#platform/transcoder/transcoder-module.js'
 
+import { appendFileRanges } from './file-ranges.js'
+
 export function installTranscoderModule ({ host, phone }) {
   const controllersByJobId = new Map()
   const abortJobs = (message) => controllersByJobId.forEach((controller) => controller.abort(new Error(message)))
@@ -14,7 +16,7 @@ export function installTranscoderModule ({ host, phone }) {
   const { emitEvent } = host.registerAppModule(TRANSCODER_MODULE, {
     async renderFile (jobId, jobJson) {
       const job = JSON.parse(jobJson)
-      assert.ok(job.isFragmented || phone.platform === 'ios', 'Android writes only fragmented files')
+      assert.ok(job.video || job.audio, `jobId ${jobId} has no track`)
       const controller = new AbortController()
       controllersByJobId.set(jobId, controller)
       const reportProgress = (fraction) => emitEvent('transcoderProgress', { jobId, fraction })
@@ -27,6 +29,10 @@ export function installTranscoderModule ({ host, phone }) {
     async decodeAudio (path, startSample, sampleCount) {
       const channels = await phone.encoders.decodeAudio({ path, startSample, sampleCount })
       return Buffer.concat(channels.map(({ buffer }) => Buffer.from(buffer))).toString('base64')
+    },
+    appendRanges (outputPath, rangesJson) {
+      host.device.assertFreeSpace?.()
+      appendFileRanges(host.device.resolveMediaPath, outputPath, JSON.parse(rangesJson))
     },
     overwriteBytes (path, offset, bytesBase64) {
       const descriptor = openSync(host.device.resolveMediaPath(path), 'r+')

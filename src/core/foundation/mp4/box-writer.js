@@ -4,6 +4,8 @@ import { concatBytes, createDataView, encodeUtf8 } from '#core/foundation/common
 
 import { listBoxes } from './boxes.js'
 
+const LARGE_SIZE_MARKER = 1
+
 export const splitUint64 = (value) => [Math.floor(value / 2 ** 32), value % 2 ** 32]
 
 export function encodeUint32s (values) {
@@ -18,6 +20,10 @@ export function buildBox (type, ...parts) {
   createDataView(box).setUint32(0, box.length)
   return box
 }
+
+/** The header of a box with a 64-bit size. `sizeBytes` includes the header. */
+export const buildLargeBoxHeader = (type, sizeBytes) =>
+  concatBytes(encodeUint32s([LARGE_SIZE_MARKER]), encodeUtf8(type), encodeUint32s(splitUint64(sizeBytes)))
 
 /** Copies a container box. A child whose type is a key of `replacers` becomes the bytes that its function returns. */
 export const rebuildBox = (type, body, replacers) => buildBox(

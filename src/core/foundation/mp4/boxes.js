@@ -3,7 +3,7 @@
 import { createDataView } from '#core/foundation/common/bytes.js'
 
 const HEADER_BYTES = 8
-const LARGE_HEADER_BYTES = 16
+export const LARGE_HEADER_BYTES = 16
 // Holds a one-second `moof` and the headers after it, so a fragment costs one read.
 const READ_AHEAD_BYTES = 8192
 

@@ -9,8 +9,8 @@ const VERSION_1 = 0x01000000
 const NORMAL_RATE = 0x00010000
 const EMPTY_MEDIA_TIME = -1
 
-/** The track ticks that the fragmented file's own edit list adds to each sample's time. */
-function readEditShiftTicks (trak, movieTimescale) {
+/** The track ticks that a track's own edit list adds to each sample's time. */
+export function readEditShiftTicks (trak, movieTimescale) {
   const [elst] = findBoxes(trak, 'edts').flatMap((edts) => findBoxes(edts, 'elst')).map(createDataView)
   if (!elst) return 0
   const fieldBytes = hasWideFields(elst) ? 8 : 4

@@ -1,42 +1,35 @@
 // Copies one key frame of an MP4 into a small MP4 of its own, with ranged reads. A malformed file throws a RangeError.
 
-import { concatBytes, createDataView } from '#core/foundation/common/bytes.js'
+import { concatBytes } from '#core/foundation/common/bytes.js'
 
 import { buildBox, rebuildBox } from './box-writer.js'
 import { createBoxReader, findBoxes, findTopLevelBox, getBox, getBoxView } from './boxes.js'
 import { buildIndexedMoov } from './indexed-moov.js'
 import { createSampleTable } from './sample-table.js'
+import { listChunkOffsets, listTableEntries } from './table-samples.js'
 import { listTrackRuns } from './track-runs.js'
 import { isVideoTrack, parseVideoTrack } from './video-index.js'
 
 const BOX_HEADER_BYTES = 8
 
-/** Returns the 32-bit fields of each entry of a table box. */
-const listEntries = (view, fieldCount) => Array.from({ length: view.getUint32(4) }, (_, entryIndex) =>
-  Array.from({ length: fieldCount }, (_, index) => view.getUint32(8 + 4 * (entryIndex * fieldCount + index))))
-
 function findKeyFrameIndex (stbl, atTicks) {
   let frameCount = 0
-  for (const [count, durationTicks] of listEntries(getBoxView(stbl, 'stts'), 2)) {
+  for (const [count, durationTicks] of listTableEntries(stbl, 'stts', 2)) {
     if (atTicks >= 0) frameCount += Math.min(count, Math.floor(atTicks / durationTicks) + 1)
     atTicks -= count * durationTicks
   }
   // Without this box, every frame is a key frame.
-  const [stss] = findBoxes(stbl, 'stss').map(createDataView)
-  return (stss ? listEntries(stss, 1).flat().findLast((number) => number <= frameCount) : frameCount) - 1
+  const keyNumbers = listTableEntries(stbl, 'stss', 1)?.flat()
+  return (keyNumbers ? keyNumbers.findLast((number) => number <= frameCount) : frameCount) - 1
 }
 
 function locateSample (stbl, sampleIndex) {
   const stsz = getBoxView(stbl, 'stsz')
   const getSizeBytes = (index) => stsz.getUint32(4) || stsz.getUint32(12 + 4 * index)
-  const [co64] = findBoxes(stbl, 'co64').map(createDataView)
-  const chunkOffsets = co64
-    ? listEntries(co64, 2).map(([high, low]) => high * 2 ** 32 + low)
-    : listEntries(getBoxView(stbl, 'stco'), 1).flat()
-  const sampleCountsByFirstChunk = new Map(listEntries(getBoxView(stbl, 'stsc'), 3))
+  const sampleCountsByFirstChunk = new Map(listTableEntries(stbl, 'stsc', 3))
   let firstIndex = 0
   let chunkSampleCount = 0
-  for (const [chunkIndex, chunkOffset] of chunkOffsets.entries()) {
+  for (const [chunkIndex, chunkOffset] of listChunkOffsets(stbl).entries()) {
     chunkSampleCount = sampleCountsByFirstChunk.get(chunkIndex + 1) ?? chunkSampleCount
     if (sampleIndex < firstIndex + chunkSampleCount) {
       let offset = chunkOffset

@@ -1,17 +1,15 @@
 // Turns a fragmented MP4 into an ordinary one without moving a sample: a full `moov` is appended, and the header of the
 // empty `moov` becomes that of one `mdat` around all the fragments. The file plays before, between and after the steps.
 
-import { concatBytes, encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { concatBytes } from '#core/foundation/common/bytes.js'
 
-import { buildBox, encodeUint32s, splitUint64 } from './box-writer.js'
+import { buildBox, buildLargeBoxHeader } from './box-writer.js'
 import { createBoxReader, findTopLevelBox } from './boxes.js'
 import { buildIndexedMoov } from './indexed-moov.js'
 import { LEVELS_BOX_TYPE } from './levels-box.js'
 import { createSampleTable } from './sample-table.js'
 import { listTrackRuns } from './track-runs.js'
 import { parseVideoTrack } from './video-index.js'
-
-const LARGE_SIZE_MARKER = 1
 
 /** True once both steps have been applied to a file that had `sizeBytes`, which hides its empty `moov`. */
 export async function isMp4Indexed (file) {
@@ -62,13 +60,12 @@ export function createMp4Indexer ({ mediaStore, path }) {
     if (scannedOffset < sizeBytes || samplesEndOffset > sizeBytes) {
       throw new RangeError(`the file is cut after offset ${scannedOffset} of sizeBytes ${sizeBytes}`)
     }
-    const mdatSize = encodeUint32s(splitUint64(sizeBytes - movie.offset))
     const levelsBoxes = levelChunks.length > 0 ? [buildBox(LEVELS_BOX_TYPE, ...levelChunks)] : []
     return {
       sizeBytes,
       moovBytes: concatBytes(buildIndexedMoov({ moovBody: movie.moovBody, tablesByTrackId }), ...levelsBoxes),
       headerOffset: movie.offset,
-      headerBytes: concatBytes(encodeUint32s([LARGE_SIZE_MARKER]), encodeUtf8('mdat'), mdatSize)
+      headerBytes: buildLargeBoxHeader('mdat', sizeBytes - movie.offset)
     }
   }
 

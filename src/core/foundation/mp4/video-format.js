@@ -5,8 +5,8 @@ import { CAMERA_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 
 import { findBoxes } from './boxes.js'
 import { describeVideo, scanFragments } from './fragment-scan.js'
+import { VISUAL_SAMPLE_ENTRY_BYTES } from './video-index.js'
 
-const VISUAL_SAMPLE_ENTRY_BYTES = 78
 // ITU-T H.273.
 const HLG_TRANSFER_CODE = 18
 const PRORES_CODECS_BY_TYPE = {

@@ -5,6 +5,9 @@ import {
 } from './boxes.js'
 import { parseSampleDefaults } from './track-runs.js'
 
+/** The fields of a video sample entry that precede its child boxes. */
+export const VISUAL_SAMPLE_ENTRY_BYTES = 78
+
 export const isVideoTrack = (trakBody) => readHandlerType(trakBody) === 'vide'
 
 /** Returns the video track of a `moov`. `durationTicks` and `frameCount` cover only the samples that it lists. */

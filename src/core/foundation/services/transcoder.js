@@ -28,9 +28,23 @@
  * @property {(options: { path: string, atUs: number, longEdgePx: number, isExact: boolean }) => Promise<string>}
  *   createThumbnail Base64 of an upright JPEG of the frame whose middle is `atUs`, or without `isExact` of the key
  *   frame at or before it.
- * @property {(options: { plan: RenderPlan, outputPath: string } & JobOptions) => Promise<void>} exportVideo Writes an
- *   indexed Rec.709 H.264 MP4 with one stereo track. It creates the parent directory of `outputPath`.
+ * @property {(options: { plan: RenderPlan, outputPath: string, runStep?: RunStep } & JobOptions) =>
+ *   Promise<{ copiedFrameCount: number }>} exportVideo Writes an indexed, interleaved MP4 with one stereo track and,
+ *   unless `plan.video` is null, one Rec.709 H.264 track. It is `writeExport` (editing/export/assembly) on the
+ *   platform's ExportCodecs.
  *
+ * @typedef {(step: (signal: AbortSignal) => Promise<void>, signal: AbortSignal) => Promise<void>} RunStep Runs one
+ *   step of an export until `signal` aborts. It may delay the step, and repeat one that was cancelled or interrupted.
+ *   Two steps can run at a time.
+ *
+ * @typedef {object} ExportCodecs
+ * @property {(job: { video?: object, audio?: object, outputPath: string }, options: JobOptions) => Promise<void>}
+ *   encodeTrack Encodes either part of a RenderPlan as a fragmented MP4 with one track. Video starts with a key frame
+ *   and has no B-frames. The audio encoder's priming replaces the first samples, and audio items may reach outside the
+ *   output.
+ * @property {(outputPath: string, ranges: ByteRange[]) => Promise<void>} appendRanges
+ *
+ * @typedef {{ path: string, offset: number, sizeBytes: number }} ByteRange
  * @typedef {{ signal?: AbortSignal, onProgress?: (fraction: number) => void }} JobOptions
  */
 
@@ -72,7 +86,7 @@
  * @property {number} sourceStartFrame Source frame `n` is the one that is showing at `(n + 0.5) / frameRate`.
  * @property {number} frameCount
  * @property {{ x: number, y: number, width: number, height: number }} rectangle Where the upright source is drawn, in
- *   output pixels: scaled to fit and centred. The rest of the frame is black.
+ *   output pixels: what lies outside the frame is cropped, and the rest of the frame is black.
  *
  * @typedef {object} AudioItem
  * @property {string} path
@@ -84,9 +98,9 @@
 
 import { AppError } from '#core/foundation/common/app-error.js'
 
-/** Returns each source of a RenderPlan once. */
+/** Returns each source of a RenderPlan, or of either part of one, once. */
 export const listSourcePaths = ({ video, audio }) =>
-  [...new Set([...video.items, ...audio.tracks.flat()].map(({ path }) => path))]
+  [...new Set([...video?.items ?? [], ...audio?.tracks.flat() ?? []].map(({ path }) => path))]
 
 export const createDamagedSourceError = (path, cause) =>
   new AppError('transcoder/damaged-source', `path ${path}: ${cause.message}`, { params: { path }, cause })

@@ -1,0 +1,57 @@
+// The audio track of an export, encoded in parts so that an interruption repeats at most one. A packet depends on the
+// audio around it, so each part is encoded with a margin on both sides, and the margins' packets are left out.
+
+import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
+
+// A whole number of AAC packets (1024 samples) and of Opus packets (960), so all parts share one packet grid.
+const MARGIN_SAMPLE_COUNT = 15_360
+// 64 s.
+export const PART_SAMPLE_COUNT = 200 * MARGIN_SAMPLE_COUNT
+// The packets in this range before sample 0 prime the decoder, and the edit list skips them.
+const PRIMING_SAMPLE_COUNT = 2048
+
+/** Returns the plan for a range of the output, which may reach outside it. Items keep their length, for their fades. */
+function sliceAudioPlan ({ tracks, gainPoints = [], normalizedParts, ...format }, startSample, endSample) {
+  const findPointIndex = (sample) => findFloorIndex(gainPoints, 'sample', sample)
+  return {
+    ...format,
+    sampleCount: endSample - startSample,
+    tracks: tracks.map((items) => items
+      .filter((item) => item.outputStartSample < endSample && item.outputStartSample + item.sampleCount > startSample)
+      .map((item) => ({ ...item, outputStartSample: item.outputStartSample - startSample }))),
+    gainPoints: gainPoints.slice(Math.max(0, findPointIndex(startSample)), findPointIndex(endSample) + 2)
+      .map(({ sample, gain }) => ({ sample: sample - startSample, gain }))
+  }
+}
+
+/** `originSample` is the output position of the part's time 0. An audio track's ticks are its samples. */
+function createSpan ({ index, originSample, startSample, endSample }) {
+  const packetTicks = index.startTicks.slice(0, -1)
+  return {
+    index,
+    startIndex: packetTicks.findIndex((ticks) => originSample + ticks >= startSample),
+    endIndex: packetTicks.findLastIndex((ticks) => originSample + ticks < endSample) + 1,
+    getOutputTicks: (packetIndex) => Math.min(originSample + index.startTicks[packetIndex], endSample)
+  }
+}
+
+/** Resolves to a Track with its `spans`. It calls `onProgress(encodedSeconds, totalSeconds)`. */
+export async function encodeAudioTrack ({ audio, encodePart, onProgress }) {
+  const reportSample = (sample) => onProgress(sample / audio.sampleRate, audio.sampleCount / audio.sampleRate)
+  const spans = []
+  let track = null
+  reportSample(0)
+
+  for (let startSample = 0; startSample < audio.sampleCount; startSample += PART_SAMPLE_COUNT) {
+    const endSample = Math.min(startSample + PART_SAMPLE_COUNT, audio.sampleCount)
+    const originSample = startSample - MARGIN_SAMPLE_COUNT
+    const part = await encodePart(
+      { audio: sliceAudioPlan(audio, originSample, endSample + MARGIN_SAMPLE_COUNT) },
+      (fraction) => reportSample(startSample + fraction * (endSample - startSample))
+    )
+    track ??= part.track
+    const firstSample = startSample === 0 ? -PRIMING_SAMPLE_COUNT : startSample
+    spans.push(createSpan({ index: part.index, originSample, startSample: firstSample, endSample }))
+  }
+  return { ...track, spans }
+}
