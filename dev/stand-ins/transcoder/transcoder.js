@@ -1,10 +1,11 @@
 // The `transcoder` service on mediabunny and WebCodecs. `remuxProxy` needs no codec, so it is the phones' own.
 
+import { writeExport } from '#core/editing/export/assembly/write-export.js'
 import { createPhoneTranscoder } from '#platform/transcoder/phone-transcoder.js'
 
 import { createThumbnail, measureLevels } from './analyzer.js'
 import { decodeAudio } from './decode-audio.js'
-import { exportVideo } from './export-video.js'
+import { createExportCodecs } from './export-codecs.js'
 import { createProxy, probeMedia } from './proxy-jobs.js'
 
 export function createTranscoder ({ mediaStore, crypto }) {
@@ -25,6 +26,6 @@ export function createTranscoder ({ mediaStore, crypto }) {
     createThumbnail: (options) => createThumbnail({ mediaStore, ...options }),
     probeMedia: (path) => probeMedia({ mediaStore, path }),
     decodeAudio: (options) => decodeAudio({ mediaStore, ...options }),
-    exportVideo: (options) => exportVideo({ mediaStore, ...options })
+    exportVideo: (options) => writeExport({ mediaStore, codecs: createExportCodecs({ mediaStore }), ...options })
   }
 }

@@ -6,17 +6,16 @@ import { selectJoinedTimeline } from '#core/editing/editor/editor-selectors.js'
 import { selectComposition } from '#core/library/projects/projects-slice.js'
 import { isTakeEditable, listProxyPaths } from '#core/library/takes/take.js'
 import { AppText } from '#views/components/common/app-text.jsx'
-import { Button } from '#views/components/common/button.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { EditorWorkspace } from '#views/components/editor/editor-workspace.jsx'
-import { ExportSheet } from '#views/components/editor/export-sheet.jsx'
 import { UnplayableTake } from '#views/components/editor/unplayable-take.jsx'
 import { usePlayback } from '#views/components/editor/use-playback.js'
+import { ExportButtons } from '#views/components/export/export-buttons.jsx'
+import { ExportSheet } from '#views/components/export/export-sheet.jsx'
 import { EmptyProject } from '#views/components/projects/project-takes-sheet.jsx'
 import { VaultGuard } from '#views/components/vault/vault-guard.jsx'
 import { useMixerSuspension } from '#views/hooks/use-mixer-suspension.js'
-import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatFrameDuration } from '#views/texts/format.js'
 import { getCompositionName } from '#views/texts/take-names.js'
 
@@ -48,7 +47,6 @@ export function EditorPage ({ route: { params } }) {
 }
 
 function CompositionEditor ({ composition }) {
-  const { exporter } = useControllers()
   const playback = usePlayback(composition)
   const timeline = selectJoinedTimeline(composition.takes)
   const durationText = formatFrameDuration(timeline.frameCount, timeline.fps)
@@ -59,17 +57,12 @@ function CompositionEditor ({ composition }) {
   const toggleSelection = () =>
     setSelection(anchorFrame === null ? { timeline, anchorFrame: playback.getState().frame } : null)
 
-  function startExport () {
-    playback.pause()
-    exporter.startExport(composition.id)
-  }
-
   return (
     <Screen
       scheme='dark'
       isScrollable={false}
       title={<>{getCompositionName(composition)} <AppText color='textSecondary'>{durationText}</AppText></>}
-      headerAction={<Button label='Export' variant='primary' onPress={startExport} />}
+      headerAction={<ExportButtons composition={composition} playback={playback} anchorFrame={anchorFrame} />}
     >
       <EditorWorkspace
         composition={composition}

@@ -43,7 +43,8 @@ export function buildRecordingArguments ({ device, clip, container, format, prox
     const rateRatio = numerator / denominator / fps
     filters.push(`[copy]select='gt(floor((n+0.5)*${rateRatio}),floor((n-0.5)*${rateRatio}))',` +
       `settb=${denominator}/${numerator},setpts=N,scale=${width > height ? '1920:1080' : '1080:1920'}[proxy]`)
-    outputs.push(`-map [proxy] ${buildH264Options(Math.round(numerator / denominator))} ${audioOptions} -b:a 192k
+    const videoOptions = buildH264Options(Math.round(numerator / denominator), device.encoderOptions)
+    outputs.push(`-map [proxy] ${videoOptions} ${audioOptions} -b:a 192k
       -r ${numerator}/${denominator} ${FRAGMENTED_MP4} pipe:5`)
   }
   return [

@@ -5,11 +5,18 @@ import { createSlice } from '@reduxjs/toolkit'
 import { createSelector } from '#core/foundation/common/selectors.js'
 import { selectTakeRender } from '#core/library/takes/takes-slice.js'
 
+const NO_CROP_POSITIONS = {}
+
 const initialState = {
-  /** `idle`, `rendering`, `failed`, or, once the file exists, `delivering` or `finished`. */
+  /** `idle`, `choosing`, `rendering`, `failed`, or, once the file exists, `delivering` or `finished`. */
   status: 'idle',
   takeId: null,
+  /** @type {import('./export-plan.js').ExportOptions} */
+  options: {},
   fraction: 0,
+  secondsLeft: null,
+  /** Why rendering waits: `recording`, `interrupted`, `locked`, or null. */
+  pauseReason: null,
   /** The export signature and the coverage gaps of the take, as it was rendered. */
   signature: null,
   gaps: [],
@@ -22,9 +29,10 @@ const initialState = {
 
 export const exportSlice = createSlice({
   name: 'export',
-  initialState,
+  initialState: { ...initialState, cropPositionsById: {} },
   reducers: {
-    resetExport: (state, { payload }) => ({ ...initialState, ...payload }),
+    resetExport: (state, { payload }) => ({ ...state, ...initialState, ...payload }),
+    setCropPositions (state, { payload: { id, cropPositions } }) { state.cropPositionsById[id] = cropPositions },
     updateExport: (state, { payload }) => ({ ...state, ...payload })
   }
 })
@@ -32,5 +40,8 @@ export const exportSlice = createSlice({
 /** The state above, with the rendered `file`: `{ path, fileName, sizeBytes }` or null. */
 export const selectExport = createSelector([(state) => state.export, selectTakeRender], (exportState, render) =>
   ({ ...exportState, file: render?.file ?? null }))
+
+/** Those of the last export of the take or project `id` since the app started. */
+export const selectCropPositions = (state, id) => state.export.cropPositionsById[id] ?? NO_CROP_POSITIONS
 
 export const selectIsExportBusy = (state) => ['rendering', 'delivering'].includes(state.export.status)

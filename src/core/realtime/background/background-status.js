@@ -32,7 +32,7 @@ const selectCameraState = (state) =>
 function selectActivity (state) {
   if (selectIsRolling(state)) return { kind: 'rolling', cameraState: selectCameraState(state) }
   if (selectHasOpenRecording(state)) return { kind: 'saving' }
-  if (selectIsExportBusy(state)) {
+  if (selectIsExportBusy(state) && selectExport(state).pauseReason !== 'locked') {
     return { kind: 'exporting', percent: Math.floor(100 * selectExport(state).fraction / PERCENT_STEP) * PERCENT_STEP }
   }
   if (selectIsDownloading(state)) return { kind: 'receiving' }

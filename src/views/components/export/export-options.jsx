@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { buildExportPlan, EXPORT_SHAPES } from '#core/editing/export/export-plan.js'
+import { selectCropPositions } from '#core/editing/export/export-slice.js'
+import { estimateOutputBytes } from '#core/editing/render-plan/render-plan.js'
+import { isLoudnessNormalized } from '#core/library/takes/take.js'
+import { AppText } from '#views/components/common/app-text.jsx'
+import { Button } from '#views/components/common/button.jsx'
+import { OptionGroup } from '#views/components/common/option-group.jsx'
+import { Section } from '#views/components/common/section.jsx'
+import { ToggleRow } from '#views/components/common/toggle-row.jsx'
+import { useControllers } from '#views/hooks/use-runtime.js'
+import { SPACING } from '#views/styles/tokens.js'
+import { formatOutputSize, SHAPE_LABELS } from '#views/texts/export-texts.js'
+import { formatBytes, formatFrameLength, joinDetails } from '#views/texts/format.js'
+
+import { CropEditor } from './crop-editor.jsx'
+
+/** The choices before an export. `selectedRange` is the Editor's selection, or null. */
+export function ExportOptions ({ composition: { id, takes }, selectedRange }) {
+  const { editor, exporter } = useControllers()
+  const { width, height } = useWindowDimensions()
+  const isLandscape = width > height
+  const [{ orientation, fps }] = takes
+  const [part, setPart] = useState(selectedRange ? 'range' : 'whole')
+  const [shape, setShape] = useState(orientation)
+  const [cropPositions, setCropPositions] = useState(useSelector((state) => selectCropPositions(state, id)))
+  const range = part === 'range' ? selectedRange : null
+  const plan = useMemo(() => buildExportPlan(takes, { range, shape }), [takes, range, shape])
+  const rangeLength = selectedRange && formatFrameLength(selectedRange.endFrame - selectedRange.startFrame, fps)
+  // A phone on its side has no room for the titles.
+  const renderSection = (title, content) => isLandscape ? content : <Section title={title}>{content}</Section>
+
+  return (
+    <View style={isLandscape ? styles.row : styles.column}>
+      <CropEditor
+        takes={takes}
+        range={range}
+        shape={shape}
+        positions={cropPositions}
+        style={isLandscape && styles.half}
+        onChange={(slot, position) => setCropPositions((positions) => ({ ...positions, [slot]: position }))}
+      />
+      <View style={isLandscape ? styles.half : styles.column}>
+        {renderSection('Part', selectedRange
+          ? (
+            <OptionGroup
+              label='Part'
+              options={[{ value: 'whole', label: 'Whole video' }, { value: 'range', label: `Range ${rangeLength}` }]}
+              value={part}
+              onChange={setPart}
+            />
+            )
+          : <AppText color='textSecondary'>Whole video. For a clip, select a range in the Editor first.</AppText>)}
+        {renderSection('Shape', (
+          <OptionGroup
+            label='Shape'
+            options={EXPORT_SHAPES.map((value) => ({ value, label: SHAPE_LABELS[value] }))}
+            value={shape}
+            onChange={setShape}
+          />
+        ))}
+        <ToggleRow
+          title='Even out the sound'
+          value={takes.every(isLoudnessNormalized)}
+          onChange={(isEnabled) => takes.forEach((take) => editor.setLoudnessNormalized(take.id, isEnabled))}
+        />
+        <AppText color='textSecondary'>
+          {joinDetails(formatOutputSize(plan), `about ${formatBytes(estimateOutputBytes(plan))}`)}
+        </AppText>
+        <Button
+          label='Export'
+          variant='primary'
+          ignoresSecondTap
+          onPress={() => exporter.startExport(id, { range, shape, cropPositions })}
+        />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  column: { gap: SPACING.md },
+  half: { flex: 1, gap: SPACING.sm }
+})
