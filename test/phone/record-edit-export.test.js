@@ -3,18 +3,19 @@
 // and stays in test-results/phone/.
 
 import assert from 'node:assert/strict'
-import { copyFile, mkdir, rm } from 'node:fs/promises'
-import { dirname } from 'node:path'
+import { copyFile, mkdir, readdir, rm } from 'node:fs/promises'
+import { dirname, join } from 'node:path'
 import { after, before, describe, test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 
 import { probeStreams } from '#test/e2e/support/video-probe.js'
-import { readAudio, readFrameLabels } from '#test/fakes/media/media-readers.js'
+import { hashKeyFrames, readAudio, readFrameLabels } from '#test/fakes/media/media-readers.js'
 
+import { readChromiumLabels } from './support/chromium-frames.js'
 import { createPhoneRig } from './support/phone-rig.js'
 import { listLaneSlots, pairCamera } from './support/shoot-steps.js'
 
-const EXPORT_PATH = fileURLToPath(new URL('../../test-results/phone/export.mp4', import.meta.url))
+const RESULTS_URL = new URL('../../test-results/phone/', import.meta.url)
 const FPS = 30
 const FRAME_DURATION_US = 1e6 / FPS
 const START_DELAY_US = 500_000
@@ -34,7 +35,18 @@ function listShots (labels) {
   return shots
 }
 
-describe('record, edit and export on the release bundles', () => {
+// Each rig has the x264 options of each phone's encoder. They stand for other makers' parameter sets.
+const RIGS = [
+  { name: 'matching', platforms: ['ios', 'android', 'ios', 'android'], encoderOptions: [] },
+  { name: 'differing', platforms: ['android', 'ios', 'android', 'ios'], encoderOptions: ['', '-coder cabac', '-crf 24', '-refs 2'] }
+]
+
+for (const options of RIGS) {
+  describe(`record, edit and export on the release bundles, with ${options.name} parameter sets`, () => defineTests(options))
+}
+
+function defineTests ({ name, platforms, encoderOptions }) {
+  const exportPath = fileURLToPath(new URL(name === 'matching' ? 'export.mp4' : `export-${name}.mp4`, RESULTS_URL))
   // `switchFrames` is by slot, in take frames.
   const switchFrames = {}
   let rig, lead, cameras, startUs, lastFrame, reswitchFrame, labels
@@ -44,10 +56,12 @@ describe('record, edit and export on the release bundles', () => {
     lead.waitUntil(() => listLaneSlots(lead).join() === slots.join(), { description: `the lane to show ${slots}` })
 
   before(async () => {
-    await rm(EXPORT_PATH, { force: true })
+    await rm(exportPath, { force: true })
     rig = await createPhoneRig()
     const phones = []
-    for (const platform of ['ios', 'android', 'ios', 'android']) phones.push(await rig.addPhone({ platform }))
+    for (const platform of platforms) {
+      phones.push(await rig.addPhone({ platform, encoderOptions: encoderOptions[phones.length] }))
+    }
     ;[lead, ...cameras] = phones
   })
   after(() => rig?.close())
@@ -110,14 +124,14 @@ describe('record, edit and export on the release bundles', () => {
     await lead.waitForText('Saved to your photo library')
     const [libraryItem, ...otherItems] = lead.system.destinations.photoLibraryItems
     assert.deepEqual(otherItems, [])
-    await mkdir(dirname(EXPORT_PATH), { recursive: true })
-    await copyFile(libraryItem.path, EXPORT_PATH)
+    await mkdir(dirname(exportPath), { recursive: true })
+    await copyFile(libraryItem.path, exportPath)
 
-    const { video, audio } = probeStreams(EXPORT_PATH)
+    const { video, audio } = probeStreams(exportPath)
     assert.deepEqual([video.codec_name, video.width, video.height, audio.codec_name], ['h264', 1920, 1080, 'aac'])
     const excessSeconds = audio.duration - video.duration
     assert.ok(Math.abs(excessSeconds) < 1 / FPS, `the audio is ${excessSeconds} s longer than the video`)
-    labels = await readFrameLabels(EXPORT_PATH)
+    labels = await readFrameLabels(exportPath)
   })
 
   test('every cut is on the frame of its tap or edit', () => {
@@ -139,8 +153,27 @@ describe('record, edit and export on the release bundles', () => {
     })
   })
 
+  test('Chromium shows the same frames', async () => {
+    const expectedLabels = labels.map(({ cameraNumber, capturedAtTrueUs }) => [cameraNumber, capturedAtTrueUs])
+    assert.deepEqual(await readChromiumLabels(exportPath, FPS), expectedLabels)
+  })
+
+  test('frames are copied only from the cameras that match the Lead, and Diagnostics has their share', async () => {
+    const takesDirectory = lead.device.resolveMediaPath('takes')
+    const proxyPaths = (await readdir(takesDirectory, { recursive: true })).filter((path) => path.endsWith('.mp4'))
+    const proxyHashes = (await Promise.all(proxyPaths.map((path) => hashKeyFrames(join(takesDirectory, path))))).flat()
+    const copiedSlots = (await hashKeyFrames(exportPath))
+      .flatMap((hash, frame) => hash && proxyHashes.includes(hash) ? labels[frame].cameraNumber : [])
+    assert.deepEqual([...new Set(copiedSlots)].sort(), name === 'matching' ? [1, 2, 3, 4] : [1])
+
+    await lead.startApp()
+    await lead.pressElement('tab', 'Settings')
+    await lead.pressButton(/^Diagnostics/)
+    await lead.waitForText(/copiedFramesPct\D+[1-9]/)
+  })
+
   test('each shot has only its own camera’s audio, within a frame of its video', async () => {
-    const audio = await readAudio(EXPORT_PATH)
+    const audio = await readAudio(exportPath)
     const delays = audio.measureAudioDelays(labels)
     for (const { slot, startFrame, frameCount } of listShots(labels)) {
       const range = { startSeconds: startFrame / FPS, endSeconds: (startFrame + frameCount) / FPS }
@@ -156,4 +189,4 @@ describe('record, edit and export on the release bundles', () => {
       }
     }
   })
-})
+}

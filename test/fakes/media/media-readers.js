@@ -38,6 +38,13 @@ export async function readFrameLabels (filePath, { fps = 30 } = {}) {
   })
 }
 
+/** Resolves with the hash of the stored bytes of each frame that is a key frame, and null for each other frame. */
+export async function hashKeyFrames (filePath) {
+  const args = splitArguments('-select_streams v -show_entries packet=flags,data_hash -show_data_hash md5 -of json')
+  const { packets } = JSON.parse(await runTool('ffprobe', [...args, filePath]))
+  return packets.map((packet) => packet.flags.startsWith('K') ? packet.data_hash : null)
+}
+
 /** The amplitude of `frequencyHz` in `samples`, through a Hann window. */
 function measureAmplitude (samples, frequencyHz) {
   const correlateWith = (wave) => samples.reduce((sum, sample, index) => sum +

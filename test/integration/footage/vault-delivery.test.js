@@ -43,6 +43,27 @@ for (const [caseName, pickerDurationMs, returnDelayMs, isExpectedUnlocked] of [
   })
 }
 
+test('a vault export that the background pauses leaves no plaintext, and finishes after the unlock', async (context) => {
+  const { time, host, recordTake, waitUntilReady } = await createRecordingRig(context, { hostRole: 'lead', cameras: [] })
+  const { exporter, vault } = host.controllers
+  await vault.setEnabled(true)
+  await recordTake(2000)
+  const take = await waitUntilReady()
+  host.controllers.membership.leaveRole()
+  await vault.unlockVault()
+  const completion = exporter.startExport(take.id)
+  await time.advanceUntil(() => host.getState().export.fraction > 0)
+  for (const isInForeground of [false, true]) {
+    host.services.system.setForeground(isInForeground)
+    await time.advanceClock(5000)
+    assert.deepEqual([host.getState().export.pauseReason, await host.services.mediaStore.list('exports')], ['locked', []])
+    await assertOnlyCiphertext(host, 2)
+  }
+  await vault.unlockVault()
+  await time.advanceUntilSettled(completion)
+  assert.equal(host.getState().export.status, 'finished')
+})
+
 test('the app switcher is blank from an unlock or a shown code until the locked app is in front again', async (context) => {
   const { device } = await createVaultRig(context)
   const { system } = device.services

@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { PART_SAMPLE_COUNT } from '#core/editing/export/assembly/audio-track.js'
+import { AppError } from '#core/foundation/common/app-error.js'
+import { findBoxes, getBox, getBoxView, listBoxes } from '#core/foundation/mp4/boxes.js'
+import { FRAGMENTED_MP4, runTool, splitArguments } from '#test/fakes/media/ffmpeg.js'
+
+import { buildPlan, createExportRig, listExpectedFrames, OUTPUT_PATH } from './export-rig.js'
+
+const OTHER_ENCODER = '-coder cabac'
+
+async function assertExport (rig, shots, { copiedFrameCount, expectedFrames = listExpectedFrames(shots), runStep }) {
+  assert.deepEqual(await rig.exportPlan(buildPlan(shots), { runStep }), { copiedFrameCount })
+  assert.deepEqual(await rig.readFrames(), expectedFrames)
+}
+
+test('each shot is copied from its first key frame, into an ordinary interleaved MP4', async (context) => {
+  const rig = await createExportRig(context)
+  await Promise.all([rig.writeProxy(1), rig.writeProxy(2, { options: FRAGMENTED_MP4 })])
+  // The third shot has no key frame, and the last repeats a frame, as a step of clock skew does.
+  const shots = [['1.mp4', 0, 40], ['2.mp4', 59, 45], ['1.mp4', 95, 10], ['2.mp4', 110, 30], ['2.mp4', 139, 41]]
+  await assertExport(rig, shots, { copiedFrameCount: 40 + 44 + 0 + 20 + 30 })
+
+  const bytes = await rig.mediaStore.get(OUTPUT_PATH)
+  assert.deepEqual(listBoxes(bytes).map(({ type }) => type), ['ftyp', 'mdat', 'moov'])
+  const countDescriptions = (trak) => getBoxView(trak, 'mdia/minf/stbl/stsd').getUint32(4)
+  assert.deepEqual(findBoxes(getBox(bytes, 'moov'), 'trak').map(countDescriptions), [1, 1])
+  const { streams, packets } = await rig.probeOutput()
+  assert.deepEqual(streams.map(({ start_time: start, duration }) => [start, duration]), Array(2).fill(['0.000000', '5.538867']))
+  const videoPackets = packets.filter((packet) => packet.codec_type === 'video')
+  assert.ok(videoPackets.every(({ pts }, frame) => pts === 1001 * frame))
+  const times = packets.toSorted((left, right) => left.pos - right.pos).map((packet) => Number(packet.pts_time))
+  assert.ok(times.every((time, index) => Math.abs(time - (times[index - 1] ?? 0)) < 1.1))
+})
+
+for (const [name, options] of [
+  ['other parameter sets', OTHER_ENCODER], ['only another PPS', '-crf 20'], ['B-frames', '-bf 2'], ['another size', '-s 192x64']
+]) {
+  test(`a source with ${name} is encoded`, async (context) => {
+    const rig = await createExportRig(context)
+    await Promise.all([rig.writeProxy(1), rig.writeProxy(2, { options })])
+    await assertExport(rig, [['2.mp4', 0, 40], ['1.mp4', 40, 40], ['2.mp4', 90, 35]], { copiedFrameCount: 20 })
+  })
+}
+
+test('a dropped frame repeats the one before it, and is encoded up to the next key frame', async (context) => {
+  const rig = await createExportRig(context)
+  await rig.writeProxy(1, { filter: "select='not(between(n,40,41))'" })
+  const shots = [['1.mp4', 0, 100]]
+  const expectedFrames = listExpectedFrames(shots).fill([1, 39], 40, 42)
+  await assertExport(rig, shots, { copiedFrameCount: 40 + 38, expectedFrames })
+})
+
+test('an encoder whose parameter sets change between jobs encodes everything in one', async (context) => {
+  const getEncoderOptions = ({ video }) => video?.items[0].sourceStartFrame === 100 ? OTHER_ENCODER : ''
+  const rig = await createExportRig(context, { getEncoderOptions })
+  await rig.writeProxy(1)
+  await assertExport(rig, [['1.mp4', 10, 40], ['1.mp4', 100, 40]], { copiedFrameCount: 0 })
+})
+
+test('a cropped source is encoded, and shows the part inside the frame', async (context) => {
+  const rig = await createExportRig(context)
+  await rig.writeProxy(1)
+  const shots = [['1.mp4', 0, 3, { x: -192, y: -32, width: 288, height: 96 }]]
+  await assertExport(rig, shots, { copiedFrameCount: 0, expectedFrames: [[0, 0x00], [1, 0x11], [2, 0x22]] })
+})
+
+test('every encoding step can be repeated after an interruption, and a failure leaves no working file', async (context) => {
+  const rig = await createExportRig(context)
+  await rig.writeProxy(1)
+  const { encodeTrack } = rig.codecs
+  const interruptedPaths = new Set()
+  rig.codecs.encodeTrack = async (job) => {
+    if (interruptedPaths.has(job.outputPath)) return encodeTrack(job)
+    interruptedPaths.add(job.outputPath)
+    await rig.mediaStore.put(job.outputPath, Uint8Array.of(1))
+    throw new AppError('transcoder/interrupted', 'scripted')
+  }
+  const shots = [['1.mp4', 10, 40], ['1.mp4', 100, 40]]
+  await assert.rejects(rig.exportPlan(buildPlan(shots)), { code: 'transcoder/interrupted' })
+  assert.deepEqual(await rig.mediaStore.list('exports'), [])
+  await assertExport(rig, shots, { copiedFrameCount: 40, runStep: (step) => step().catch(() => step()) })
+})
+
+test('audio alone is sample-exact from its start and across the join of two parts', async (context) => {
+  const rig = await createExportRig(context)
+  const source = 'aevalsrc=0.3*sin(2*PI*(310+3*t)*t):s=48000:c=stereo:d=66'
+  await runTool('ffmpeg', [...splitArguments(`-f lavfi -i ${source} -c:a alac`), rig.resolveMediaPath('1.mp4')])
+  const sampleCount = PART_SAMPLE_COUNT + 48_000
+  const plan = buildPlan([], sampleCount)
+  plan.audio.gainPoints = [{ sample: 0, gain: 1 }, { sample: sampleCount, gain: 2 }]
+  await rig.exportPlan(plan)
+
+  assert.deepEqual((await rig.probeOutput()).streams.map((stream) => [stream.codec_name, stream.duration]), [['aac', '65.000000']])
+  const [samples, sourceSamples] = await Promise.all([OUTPUT_PATH, '1.mp4'].map(rig.readSamples))
+  const maxError = sourceSamples.subarray(0, sampleCount)
+    .reduce((error, sample, index) => Math.max(error, Math.abs(samples[index] - sample * (1 + index / sampleCount))), 0)
+  // A shift of one sample would give 0.05.
+  assert.ok(maxError < 0.02, `maxError ${maxError}`)
+})
