@@ -214,6 +214,37 @@ test('a Bluetooth delay is fixed and can be undone, Sync by sound moves a clip, 
   assert.ok(Math.abs(offsetMs) <= FRAME_MS / 2, `offsetMs ${offsetMs}`)
 })
 
+test('a range exports as a 9:16 clip through the dragged frame, or as audio alone, and the take is unchanged', async () => {
+  const take = await openNewTake({ segmentFrameCount: 12 })
+  const getTake = async () => (await phone.getState()).takes.entities[take.id]
+  const startExport = () => phone.screen.getByRole('button', { name: 'Export', exact: true }).last().click()
+  const initialTake = await getTake()
+  await seekToFrame(9, 36)
+  await phone.screen.getByRole('switch', { name: 'Range' }).click()
+  await seekToFrame(16, 36)
+  await phone.pressButton('Export')
+  await selectOption('9:16')
+  const slider = phone.screen.getByRole('slider', { name: 'Frame of camera 1' })
+  await slider.dragTo(slider, { targetPosition: { x: 2, y: 50 }, steps: 8 })
+  await startExport()
+  await phone.waitForText('Saved to your photo library')
+  const clipPath = 'test-results/editor/clip.mp4'
+  await simulator.downloadLibraryItem(clipPath)
+  const { video } = probeStreams(clipPath)
+  assert.deepEqual([video.width, video.height, video.nb_frames], [1080, 1920, '8'])
+  assert.deepEqual((await phone.getState()).export.options.cropPositions, { 1: 0 })
+
+  for (const label of ['Close', 'Export options']) await phone.pressButton(label)
+  for (const name of ['Whole video', 'Sound only']) await selectOption(name)
+  assert.deepEqual(await getTake(), initialTake)
+  await phone.screen.getByRole('switch', { name: 'Even out the sound' }).click()
+  await waitUntil(async () => (await getTake()).isLoudnessNormalized !== initialTake.isLoudnessNormalized)
+  await startExport()
+  const [download] = await Promise.all([simulator.page.waitForEvent('download'), phone.pressButton('Save to Files')])
+  assert.deepEqual(Object.keys(probeStreams(await download.path())), ['audio'])
+  await phone.pressButton('Close')
+})
+
 test('a full disk, Cancel and a damaged proxy each say what happened and leave no file', async () => {
   const take = await openNewTake({ segmentFrameCount: 100, size: { width: 320, height: 180 } })
   await phone.setControls({ freeBytes: 1e6 })

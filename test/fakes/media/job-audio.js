@@ -19,11 +19,15 @@ export async function mixJobAudio (audioPlan, decodeSource) {
   const { tracks, sampleCount, fadeSampleCount, gainPoints = [], limiterThreshold, limiterCeiling = 1 } = audioPlan
   const mix = new Float32Array(2 * sampleCount)
   for (const item of tracks.flat()) {
-    const samples = await decodeSource(item.path, item.sourceStartSample, item.sampleCount)
+    const startSample = Math.max(0, item.outputStartSample)
+    const endSample = Math.min(sampleCount, item.outputStartSample + item.sampleCount)
+    const itemOffset = startSample - item.outputStartSample
+    const samples = await decodeSource(item.path, item.sourceStartSample + itemOffset, endSample - startSample)
     samples.forEach((sample, index) => {
-      const edgeDistance = Math.min(index >> 1, item.sampleCount - (index >> 1))
+      const position = itemOffset + (index >> 1)
+      const edgeDistance = Math.min(position, item.sampleCount - position)
       const fadeGain = edgeDistance < fadeSampleCount ? edgeDistance / fadeSampleCount : 1
-      mix[2 * item.outputStartSample + index] += sample * item.gain * fadeGain
+      mix[2 * startSample + index] += sample * item.gain * fadeGain
     })
   }
   const headroom = limiterCeiling - limiterThreshold

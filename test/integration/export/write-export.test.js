@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { PART_SAMPLE_COUNT } from '#core/editing/export/assembly/audio-track.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { findBoxes, getBox, getBoxView, listBoxes } from '#core/foundation/mp4/boxes.js'
-import { FRAGMENTED_MP4, runTool, splitArguments } from '#test/fakes/media/ffmpeg.js'
+import { FRAGMENTED_MP4, PRIMING_FILTER, runTool, splitArguments } from '#test/fakes/media/ffmpeg.js'
 
 import { buildPlan, createExportRig, listExpectedFrames, OUTPUT_PATH } from './export-rig.js'
 
@@ -17,7 +17,7 @@ async function assertExport (rig, shots, { copiedFrameCount, expectedFrames = li
 
 test('each shot is copied from its first key frame, into an ordinary interleaved MP4', async (context) => {
   const rig = await createExportRig(context)
-  await Promise.all([rig.writeProxy(1), rig.writeProxy(2, { options: FRAGMENTED_MP4 })])
+  await Promise.all([rig.writeProxy(1), rig.writeProxy(2, { options: `-af ${PRIMING_FILTER} ${FRAGMENTED_MP4}` })])
   // The third shot has no key frame, and the last repeats a frame, as a step of clock skew does.
   const shots = [['1.mp4', 0, 40], ['2.mp4', 59, 45], ['1.mp4', 95, 10], ['2.mp4', 110, 30], ['2.mp4', 139, 41]]
   await assertExport(rig, shots, { copiedFrameCount: 40 + 44 + 0 + 20 + 30 })
@@ -27,7 +27,7 @@ test('each shot is copied from its first key frame, into an ordinary interleaved
   const countDescriptions = (trak) => getBoxView(trak, 'mdia/minf/stbl/stsd').getUint32(4)
   assert.deepEqual(findBoxes(getBox(bytes, 'moov'), 'trak').map(countDescriptions), [1, 1])
   const { streams, packets } = await rig.probeOutput()
-  assert.deepEqual(streams.map(({ start_time: start, duration }) => [start, duration]), Array(2).fill(['0.000000', '5.538867']))
+  assert.deepEqual(streams.map((stream) => [stream.start_pts, stream.duration_ts]), [[0, 166 * 1001], [0, 265_866]])
   const videoPackets = packets.filter((packet) => packet.codec_type === 'video')
   assert.ok(videoPackets.every(({ pts }, frame) => pts === 1001 * frame))
   const times = packets.toSorted((left, right) => left.pos - right.pos).map((packet) => Number(packet.pts_time))
@@ -85,17 +85,19 @@ test('every encoding step can be repeated after an interruption, and a failure l
 
 test('audio alone is sample-exact from its start and across the join of two parts', async (context) => {
   const rig = await createExportRig(context)
-  const source = 'aevalsrc=0.3*sin(2*PI*(310+3*t)*t):s=48000:c=stereo:d=66'
-  await runTool('ffmpeg', [...splitArguments(`-f lavfi -i ${source} -c:a alac`), rig.resolveMediaPath('1.mp4')])
   const sampleCount = PART_SAMPLE_COUNT + 48_000
+  // A quiet sweep, because ffmpeg's AAC encoder distorts a loud pure tone.
+  const sourceSamples = new Float32Array(sampleCount).map((_, index) => 0.02 * Math.sin(0.04 * index + 8e-9 * index ** 2))
+  const sourceArguments = splitArguments('-f f32le -ar 48000 -i pipe:0 -af pan=stereo|c0=c0|c1=c0 -c:a pcm_s16le -f mov')
+  await runTool('ffmpeg', [...sourceArguments, rig.resolveMediaPath('1.mp4')], Buffer.from(sourceSamples.buffer))
   const plan = buildPlan([], sampleCount)
   plan.audio.gainPoints = [{ sample: 0, gain: 1 }, { sample: sampleCount, gain: 2 }]
   await rig.exportPlan(plan)
 
   assert.deepEqual((await rig.probeOutput()).streams.map((stream) => [stream.codec_name, stream.duration]), [['aac', '65.000000']])
-  const [samples, sourceSamples] = await Promise.all([OUTPUT_PATH, '1.mp4'].map(rig.readSamples))
-  const maxError = sourceSamples.subarray(0, sampleCount)
+  const samples = await rig.readSamples(OUTPUT_PATH)
+  const maxError = sourceSamples
     .reduce((error, sample, index) => Math.max(error, Math.abs(samples[index] - sample * (1 + index / sampleCount))), 0)
-  // A shift of one sample would give 0.05.
-  assert.ok(maxError < 0.02, `maxError ${maxError}`)
+  // A shift of one sample would give 0.0035.
+  assert.ok(maxError < 0.002, `maxError ${maxError}`)
 })

@@ -87,7 +87,7 @@ test('a cancelled job keeps its output until the module has stopped, even if it 
     const run = await startJob(context, 'exportVideo', { plan: AUDIO_PLAN, outputPath, signal: abortController.signal })
     abortController.abort()
     assert.equal(run.signal.reason.message, 'jobId 1 was cancelled')
-    assert.equal(await run.mediaStore.getSizeBytes(outputPath), 8)
+    assert.equal(await run.mediaStore.getSizeBytes(run.job.outputPath), 8)
     endJob(run)
     await assertFailure(run, { code: 'transcoder/cancelled' })
   }

@@ -1,15 +1,24 @@
 // Builds the render plan (services/transcoder.js) that both playback and export run.
 
+import { PROXY_ENCODING } from '#core/capture/camera/data-rates.js'
 import { getProxyFile } from '#core/editing/editor/clip-placement.js'
 import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
 import { convertFrameToUs, getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
 import { buildAudioPlan } from './audio-plan.js'
 
-export const OUTPUT_SIZES = { landscape: { width: 1920, height: 1080 }, portrait: { width: 1080, height: 1920 } }
+export const OUTPUT_SIZES = {
+  landscape: { width: 1920, height: 1080 },
+  portrait: { width: 1080, height: 1920 },
+  square: { width: 1080, height: 1080 }
+}
 
-/** @returns {import('#core/foundation/services/transcoder.js').RenderPlan} */
-export function buildRenderPlan ({ runs, orientation }) {
+/**
+ * `orientation` is a key of OUTPUT_SIZES, and `getRectangle(clip, size)` says where a clip is drawn.
+ *
+ * @returns {import('#core/foundation/services/transcoder.js').RenderPlan}
+ */
+export function buildRenderPlan ({ runs, orientation, getRectangle = fitRectangle }) {
   const { fps, frameCount, isMix, normalizedParts, videoRuns, audioRuns } = runs
   const size = OUTPUT_SIZES[orientation]
   const { numerator, denominator } = getFrameRate(fps)
@@ -20,19 +29,18 @@ export function buildRenderPlan ({ runs, orientation }) {
       ...size,
       frameRate: { numerator, denominator },
       frameCount,
-      bitsPerSecond: fps > 30 ? 12_000_000 : 8_000_000,
-      keyFrameIntervalSeconds: 2,
-      items: buildVideoItems(videoRuns, size)
+      ...PROXY_ENCODING,
+      items: buildVideoItems(videoRuns, (clip) => getRectangle(clip, size))
     },
     audio: buildAudioPlan({ runs: audioRuns, fps, frameCount, isMix, normalizedParts })
   }
 }
 
 export const estimateOutputBytes = ({ durationUs, video, audio }) =>
-  Math.ceil(durationUs / 1e6 * (video.bitsPerSecond + audio.bitsPerSecond) / 8)
+  Math.ceil(durationUs / 1e6 * ((video?.bitsPerSecond ?? 0) + audio.bitsPerSecond) / 8)
 
 /** Where the frames of `placement` come from, from `takeFrame` until its section or its proxy file ends. */
-function describeSource (placement, takeFrame, size) {
+function describeSource (placement, takeFrame, getRectangle) {
   const { clip, sections } = placement
   const section = sections[findFloorIndex(sections, 'startFrame', takeFrame)]
   const file = getProxyFile(placement, takeFrame)
@@ -41,12 +49,12 @@ function describeSource (placement, takeFrame, size) {
     path: file.path,
     endFrame: Math.min(section.endFrame, file.endFrame),
     frameOffset: section.sourceOffset - file.sourceStartFrame,
-    rectangle: fitRectangle(clip, size)
+    rectangle: getRectangle(clip)
   }
 }
 
 // This runs after every edit, so a source is described once for all the runs that it serves.
-function buildVideoItems (runs, size) {
+function buildVideoItems (runs, getRectangle) {
   const items = []
   const sourcesBySlot = []
   for (let runIndex = 0; runIndex < runs.length; runIndex++) {
@@ -55,7 +63,7 @@ function buildVideoItems (runs, size) {
     for (let frame = startFrame; frame < endFrame;) {
       let source = sourcesBySlot[slot]
       if (source?.placement !== placement || frame >= source.endFrame) {
-        source = sourcesBySlot[slot] = describeSource(placement, frame, size)
+        source = sourcesBySlot[slot] = describeSource(placement, frame, getRectangle)
       }
       items.push({
         path: source.path,
