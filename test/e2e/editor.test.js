@@ -241,7 +241,8 @@ test('a range exports as a 9:16 clip through the dragged frame, or as audio alon
   await waitUntil(async () => (await getTake()).isLoudnessNormalized !== initialTake.isLoudnessNormalized)
   await startExport()
   const [download] = await Promise.all([simulator.page.waitForEvent('download'), phone.pressButton('Save to Files')])
-  assert.deepEqual(Object.keys(probeStreams(await download.path())), ['audio'])
+  const streams = probeStreams(await download.path())
+  assert.deepEqual([streams.video, streams.audio.duration], [undefined, '1.440000'])
   await phone.pressButton('Close')
 })
 

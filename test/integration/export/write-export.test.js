@@ -86,8 +86,9 @@ test('every encoding step can be repeated after an interruption, and a failure l
 test('audio alone is sample-exact from its start and across the join of two parts', async (context) => {
   const rig = await createExportRig(context)
   const sampleCount = PART_SAMPLE_COUNT + 48_000
-  // A quiet sweep, because ffmpeg's AAC encoder distorts a loud pure tone.
-  const sourceSamples = new Float32Array(sampleCount).map((_, index) => 0.02 * Math.sin(0.04 * index + 8e-9 * index ** 2))
+  // A quiet sweep that fades out, because ffmpeg's AAC encoder distorts a loud pure tone and an abrupt end.
+  const sourceSamples = new Float32Array(sampleCount).map((_, index) =>
+    0.02 * Math.min(1, (sampleCount - index) / 4800) * Math.sin(0.04 * index + 8e-9 * index ** 2))
   const sourceArguments = splitArguments('-f f32le -ar 48000 -i pipe:0 -af pan=stereo|c0=c0|c1=c0 -c:a pcm_s16le -f mov')
   await runTool('ffmpeg', [...sourceArguments, rig.resolveMediaPath('1.mp4')], Buffer.from(sourceSamples.buffer))
   const plan = buildPlan([], sampleCount)

@@ -10,18 +10,32 @@ const SIZE = { width: 480, height: 270 }
 /** Runs in the page. Resolves to the green values of the strip's middle row, for each frame. */
 async function readStripRows ({ base64, fps, width, height }) {
   const video = document.createElement('video')
-  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })
+  const context = new window.OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })
   const waitForEvent = (name) => new Promise((resolve, reject) => {
     video.addEventListener(name, resolve, { once: true })
     video.onerror = () => reject(new Error(video.error.message))
   })
+
+  /** Returns the number of the frame that it drew. */
+  function drawFrame () {
+    const frame = new window.VideoFrame(video)
+    const frameNumber = Math.round(frame.timestamp * fps / 1e6)
+    context.drawImage(frame, 0, 0, width, height)
+    frame.close()
+    return frameNumber
+  }
+
   video.src = URL.createObjectURL(await (await fetch(`data:video/mp4;base64,${base64}`)).blob())
   await waitForEvent('loadeddata')
   const rows = []
   while (rows.length < Math.round(video.duration * fps)) {
     video.currentTime = (rows.length + 0.5) / fps
     await waitForEvent('seeked')
-    context.drawImage(video, 0, 0, width, height)
+    // `seeked` can precede the presentation of the new frame.
+    for (let pollCount = 0; drawFrame() !== rows.length; pollCount++) {
+      if (pollCount === 1000) throw new Error(`frame ${rows.length} was never presented`)
+      await new Promise((resolve) => window.requestAnimationFrame(resolve))
+    }
     rows.push([...context.getImageData(0, height - 3, width, 1).data.filter((_, index) => index % 4 === 1)])
   }
   return rows
