@@ -8,6 +8,7 @@ import { dirname, join } from 'node:path'
 import { after, before, describe, test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 
+import { WRITE_DELAY_MS } from '#core/foundation/logging/log-store.js'
 import { probeStreams } from '#test/e2e/support/video-probe.js'
 import { hashKeyFrames, readAudio, readFrameLabels } from '#test/fakes/media/media-readers.js'
 
@@ -166,6 +167,7 @@ function defineTests ({ name, platforms, encoderOptions }) {
       .flatMap((hash, frame) => hash && proxyHashes.includes(hash) ? labels[frame].cameraNumber : [])
     assert.deepEqual([...new Set(copiedSlots)].sort(), name === 'matching' ? [1, 2, 3, 4] : [1])
 
+    await rig.time.advanceClock(2 * WRITE_DELAY_MS)
     await lead.startApp()
     await lead.pressElement('tab', 'Settings')
     await lead.pressButton(/^Diagnostics/)
