@@ -254,7 +254,8 @@ test('a full disk, Cancel and a damaged proxy each say what happened and leave n
 
   await phone.setControls({ freeBytes: 64e9 })
   await phone.pressButton('Export again')
-  await phone.pressButton('Cancel')
+  // A tap this soon, in the same place, would be ignored as half of a double tap.
+  await phone.screen.getByRole('button', { name: 'Cancel' }).press('Enter')
   await phone.waitForText('Export cancelled')
   assert.deepEqual(await listExportFiles(), [])
 

@@ -18,7 +18,7 @@ export function ExportProgress ({ fraction, secondsLeft, pauseReason, isInVault 
       </AppText>
       <ProgressBar label='Export progress' fraction={fraction} />
       <AppText color='textSecondary' aria-live='polite'>{PAUSE_TEXTS[pauseReason] ?? runningText}</AppText>
-      <Button label='Cancel' onPress={() => exporter.cancelExport()} />
+      <Button label='Cancel' ignoresSecondTap onPress={() => exporter.cancelExport()} />
     </>
   )
 }
