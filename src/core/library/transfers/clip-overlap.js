@@ -45,9 +45,10 @@ const placeInLaterTake = (state, { sourceTake, take, clip }) => placeByRawTimes(
 function listConcurrentPlacements (state, { sourceTake, clip }) {
   const takes = selectTakesOldestFirst(state)
   const findIndexAfter = (number) => findFloorIndex(takes, 'number', number) + 1
-  return takes.slice(findIndexAfter(sourceTake.number - 2), findIndexAfter(sourceTake.number))
+  const lastNumber = sourceTake.number + (canOutlastTake(sourceTake, clip) ? 0 : 1)
+  return takes.slice(findIndexAfter(sourceTake.number - 2), findIndexAfter(lastNumber))
     .filter((take) => take.id !== sourceTake.id)
-    .filter((take) => take.number === sourceTake.number || !take.isStopped || getStopMs(take) !== null)
+    .filter((take) => take.number >= sourceTake.number || !take.isStopped || getStopMs(take) !== null)
     .map((take) => ({ take, placement: placeByRawTimes(state, take, clip) }))
     .filter(({ placement }) => placement?.isAligned)
 }

@@ -20,6 +20,10 @@ const listOutlastingClips = weakMapMemoize((take) =>
 const selectTakesWithOutlastingClips =
   createSelector([selectTakesOldestFirst], (takes) => takes.filter((take) => listOutlastingClips(take).length > 0))
 
+/** This happens if the host lost `nextTake` in a restart, and resumed `take`. */
+const isRollingAtStart = (take, nextTake) => take.sessionId === nextTake.sessionId &&
+  take.hostClock?.sessionUs + take.durationMs * 1000 > nextTake.hostClock?.sessionUs
+
 export function createClipSharing ({ store, assigner }) {
   const disposer = createDisposer()
 
@@ -39,6 +43,10 @@ export function createClipSharing ({ store, assigner }) {
     // A clip that reaches this take from further back also outlasts the takes in between.
     const earlierTakes = selectTakesWithOutlastingClips(store.getState()).filter(({ number }) => number < take.number)
     earlierTakes.slice(-1).forEach(reassignOutlastingClips)
+    const precedingTake = selectTakesOldestFirst(store.getState()).findLast(({ number }) => number < take.number)
+    if (precedingTake && isRollingAtStart(precedingTake, take)) {
+      precedingTake.clips.filter(({ isAligned }) => isAligned).forEach(reassignClip)
+    }
   }
 
   disposer.add(

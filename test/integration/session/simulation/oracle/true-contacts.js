@@ -2,12 +2,15 @@
 
 // With fewer pings, every one may have been delayed in one direction, which no phone can detect.
 const MIN_PRECISE_PING_COUNT = 16
+// A slower ping has waited in a queue on every simulated link, and nothing shows in which direction.
+const MAX_PRECISE_ROUND_TRIP_US = 250_000
 
 export function createTrueContacts ({ time }) {
   const contacts = []
 
   function getUncertaintyUs ({ roundTripsUs }) {
-    if (roundTripsUs.length >= MIN_PRECISE_PING_COUNT) return 0
+    const preciseCount = roundTripsUs.filter((roundTripUs) => roundTripUs < MAX_PRECISE_ROUND_TRIP_US).length
+    if (preciseCount >= MIN_PRECISE_PING_COUNT) return 0
     return roundTripsUs.toSorted((left, right) => left - right)[roundTripsUs.length >> 1] / 2
   }
 
