@@ -90,3 +90,18 @@ test('an iPhone writes a live proxy, and an export crosses from it to its remain
   const takeFiles = await readdir(phone.device.resolveMediaPath('takes'), { recursive: true })
   assert.equal(takeFiles.filter((name) => name.endsWith('.mp4')).length, 2)
 })
+
+test('an iPhone in HLG writes its live proxy through the colour table, and transcodes nothing', async (context) => {
+  const { phone, time } = await startPhone(context, { platform: 'ios', tier: 'pro' })
+  const renderJob = context.mock.method(phone.media.encoders, 'renderJob')
+  for (const name of [/^Lead Camera/, 'Shoot setup']) await phone.pressButton(name)
+  await phone.pressElement('radio', 'HLG')
+  for (const name of ['Close', 'Roll']) await phone.pressButton(name)
+  await time.advanceClock(1400)
+  await phone.pressButton('Cut')
+  await phone.waitForElement('button', 'Edit take 1')
+
+  const { path, proxy } = phone.media.recording
+  const { video } = probeStreams(phone.device.resolveMediaPath(path))
+  assert.deepEqual([video.color_transfer, proxy.lut.size, renderJob.mock.callCount()], ['arib-std-b67', 33, 0])
+})

@@ -5,8 +5,17 @@ import { loadHeadlessSkia } from '#test/support/headless-skia.js'
 
 import { createNoOpMethods } from '../no-op-methods.js'
 
-const { Skia } = await loadHeadlessSkia()
+const { ClipOp, Skia } = await loadHeadlessSkia()
 const GREY_BITMAP = { width: 1, height: 1, pixels: Uint8Array.of(128, 128, 128, 255) }
+
+// CanvasKit runs shaders on the CPU here, and the virtual clock hides that time from the frame loop's limit. So only one
+// pixel of each frame is shaded.
+const Surface = Object.create(Skia.Surface)
+Surface.MakeOffscreen = (width, height) => {
+  const surface = Skia.Surface.MakeOffscreen(width, height)
+  surface.getCanvas().clipRect({ x: 0, y: 0, width: 1, height: 1 }, ClipOp.Intersect, false)
+  return surface
+}
 
 export function registerSkia (host) {
   const Image = Object.create(Skia.Image)
@@ -21,7 +30,7 @@ export function registerSkia (host) {
   host.registerView('SkiaPictureView', () => ({}))
   host.registerModule('RNSkiaModule', {
     install () {
-      host.global.SkiaApi = { ...Skia, Image }
+      host.global.SkiaApi = { ...Skia, Image, Surface }
       host.global.SkiaViewApi = createNoOpMethods('requestRedraw', 'setJsiProperty')
       return true
     }
