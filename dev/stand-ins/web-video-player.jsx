@@ -1,5 +1,7 @@
 // The `videoPlayer` service on a video element.
 
+import { useLayoutEffect, useRef } from 'react'
+
 import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
 // Chromium shows a neighbouring frame after a seek to the start or the middle of a frame.
@@ -27,9 +29,20 @@ function createHandle (video, onError) {
 }
 
 function Player ({ uri, isVisible, onLoad, onError }) {
+  const videoRef = useRef(null)
+  // A removed element would go on loading `uri` after its release.
+  useLayoutEffect(() => {
+    const video = videoRef.current
+    video.src = uri
+    return () => {
+      video.removeAttribute('src')
+      video.load()
+    }
+  }, [uri])
+
   return (
     <video
-      src={uri}
+      ref={videoRef}
       muted
       playsInline
       preload='auto'

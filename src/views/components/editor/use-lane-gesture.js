@@ -1,7 +1,7 @@
 // The lane's gestures. A drag moves the playhead, or the cut whose handle it starts on. The playhead follows a dragged
 // cut, so the video shows the frame that it would land on.
 
-import { useRef, useState } from 'react'
+import { startTransition, useRef, useState } from 'react'
 import { useCompetingGestures, usePanGesture, usePinchGesture, useTapGesture } from 'react-native-gesture-handler'
 
 import { findNearestMovableCut, findSpeechFrame } from '#core/editing/editor/cuts.js'
@@ -65,7 +65,8 @@ export function useLaneGesture ({ playback, content, width, frameWidth, isZoomed
   }
 
   const gesture = useCompetingGestures(
-    usePinchGesture({ runOnJS: true, onUpdate: ({ scaleChange }) => onPinch(scaleChange) }),
+    // A zoom draws every tile again. As a transition, that work yields to the next frame and the next touch.
+    usePinchGesture({ runOnJS: true, onUpdate: ({ scaleChange }) => startTransition(() => onPinch(scaleChange)) }),
     usePanGesture({
       runOnJS: true,
       maxPointers: 1,
