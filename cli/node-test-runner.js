@@ -1,7 +1,9 @@
 // Runs `node --test` on an explicit file list, the one form that works on Node 20 to 24.
 
-import { spawnSync } from 'node:child_process'
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
 import { readdirSync } from 'node:fs'
+import { constants, getPriority, setPriority } from 'node:os'
 import { join } from 'node:path'
 
 // A failed clean-up can leave a socket open, which would otherwise keep its file running for ever.
@@ -16,10 +18,18 @@ export function findTestFiles (directory) {
     .sort()
 }
 
-/** Returns true if every test passed. */
-export function runTestFiles ({ files, concurrency, environment = {}, timeoutMs = FILE_TIMEOUT_MS }) {
+/** Resolves to true if every test passed. The report goes to `stdout`, a value for `spawn`'s `stdio`. */
+export async function runTestFiles ({
+  files, concurrency, environment = {}, timeoutMs = FILE_TIMEOUT_MS, hasLowPriority = false, stdout = 'inherit'
+}) {
+  // Without files, `node --test` would search the whole project.
+  if (files.length === 0) return true
   const args = [
     '--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`, `--test-timeout=${timeoutMs}`, ...files
   ]
-  return spawnSync(process.execPath, args, { stdio: 'inherit', env: { ...process.env, ...environment } }).status === 0
+  const env = { ...process.env, ...environment }
+  const runner = spawn(process.execPath, args, { stdio: ['inherit', stdout, 'inherit'], env })
+  if (hasLowPriority) setPriority(runner.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL))
+  const [exitCode] = await once(runner, 'exit')
+  return exitCode === 0
 }

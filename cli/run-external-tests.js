@@ -14,7 +14,7 @@ if (!dataDirectory || !existsSync(dataDirectory)) {
   process.exit(2)
 }
 
-const hasPassed = runTestFiles({
+const hasPassed = await runTestFiles({
   files: [
     ...findTestFiles('test/external'), 'test/phone/record-edit-export.test.js', 'test/e2e/desktop-import.test.js'
   ],

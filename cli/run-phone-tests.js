@@ -4,7 +4,7 @@ import { availableParallelism } from 'node:os'
 
 import { findTestFiles, PHONE_FILE_TIMEOUT_MS, runTestFiles } from './node-test-runner.js'
 
-const hasPassed = runTestFiles({
+const hasPassed = await runTestFiles({
   files: findTestFiles('test/phone'),
   concurrency: availableParallelism(),
   timeoutMs: PHONE_FILE_TIMEOUT_MS

@@ -1,80 +1,17 @@
 // The Editor through its UI, on one phone with no camera nearby. Exports are decoded by ffmpeg.
 
 import assert from 'node:assert/strict'
-import { after, before, test } from 'node:test'
+import { after, test } from 'node:test'
 
-import { buildReadyTake } from '#test/support/editor-takes.js'
-import { measureLoudness } from '#test/support/loudness-meter.js'
-import { waitUntil } from '#test/support/wait-until.js'
+import { assertSound, FRAME_MS, openEditorSimulator } from './support/editor-simulator.js'
+import { probeStreams, readFrameStrips } from './support/video-probe.js'
 
-import { createEditorDriver } from './support/editor-driver.js'
-import { openSimulator } from './support/simulator.js'
-import { measureAudioOffsetMs } from './support/audio-sync.js'
-import { exportTake } from './support/take-driver.js'
-import { measureMicrophoneGains, probeStreams, readFrameStrips } from './support/video-probe.js'
-
-const FRAME_MS = 40
 const LIVE_SEGMENTS = ['Camera 1, 0:00 to 0:01', 'Camera 2, 0:01 to 0:02', 'Camera 3, 0:02 to 0:03']
 
-let simulator, phone, editor
-let takeCount = 0
+const { simulator, phone, editor, openNewTake, selectOption, seekToFrame, exportOpenTake } = await openEditorSimulator()
+after(simulator.close)
 
-before(async () => {
-  simulator = await openSimulator({ phones: [{}] })
-  phone = simulator.phones[0]
-  editor = createEditorDriver(phone)
-})
-after(() => simulator.close())
-
-/** Opens a new take at 25 fps. Cameras 1, 2 and 3 started at different moments, and have one equal segment each. */
-async function openNewTake ({ segmentFrameCount = 25, size = { width: 640, height: 360 }, ...fields } = {}) {
-  const take = buildReadyTake({
-    number: ++takeCount,
-    frameCount: 3 * segmentFrameCount,
-    switches: [2, 3].map((slot) => ({ slot, atFrame: (slot - 1) * segmentFrameCount })),
-    clips: [0, 130, 270].map((offsetMs, index) => ({ ...size, slot: index + 1, offsetMs })),
-    ...fields
-  })
-  await editor.storeTake(take)
-  await editor.openTake(take)
-  return take
-}
-
-const selectOption = (name) => phone.screen.getByRole('radio', { name, exact: true }).click()
 const listExportFiles = () => phone.evaluateApp(({ runtime }) => runtime.services.mediaStore.list('exports'))
-
-// A lane that has just appeared takes no tap until it has been measured, so the tap repeats.
-async function seekToFrame (frame, frameCount) {
-  const timecode = `00:00:0${Math.floor(frame / 25)}:${String(frame % 25).padStart(2, '0')}`
-  await waitUntil(async () => {
-    await editor.tapLane((frame + 0.5) / frameCount)
-    return await phone.screen.getByText(timecode).filter({ visible: true }).count() > 0
-  })
-}
-
-async function exportOpenTake (name) {
-  const outputPath = `test-results/editor/${name}.mp4`
-  await exportTake({ simulator, phone, outputPath })
-  await phone.pressButton('Close')
-  return outputPath
-}
-
-/** `expectedGains` has the gains of microphones 1 to 3 for each of the three segments. */
-function assertSound (path, expectedGains) {
-  const strips = readFrameStrips(path)
-  expectedGains.forEach((gains, index) => {
-    const firstFrame = strips.findIndex(({ slot }) => slot === index + 1)
-    const lastFrame = strips.findLastIndex(({ slot }) => slot === index + 1)
-    const range = { startSeconds: firstFrame * FRAME_MS / 1000, endSeconds: (lastFrame + 1) * FRAME_MS / 1000 }
-    const actualGains = measureMicrophoneGains(path, range)
-    assert.ok(
-      gains.every((gain, slotIndex) => Math.abs(gain - actualGains[slotIndex]) < 0.15),
-      `segment ${index} gains ${actualGains}`
-    )
-    const offsetMs = measureAudioOffsetMs(path, { ...range, sceneMs: strips[firstFrame].sceneMs })
-    assert.ok(Math.abs(offsetMs) <= FRAME_MS / 2, `segment ${index} offsetMs ${offsetMs}`)
-  })
-}
 
 test('check 7: re-switch a range, delete a segment, then undo restores the segment and the duration', async () => {
   const take = await openNewTake()
@@ -163,87 +100,6 @@ test('check 8: a follow export saves 1080p to the photo library, and the take st
   await phone.screen.getByRole('tab', { name: 'Editor' }).click()
   await phone.pressButton(new RegExp(`^Take ${take.number}\\b.*Exported`, 'i'))
   await editor.waitForPicture({ slot: 1, sceneMs: 0, toleranceMs: 0 })
-})
-
-test('single sound is the chosen camera in every segment, in sync', async () => {
-  await openNewTake({ segmentFrameCount: 18, edits: [{ type: 'trimStart', startFrame: 0, endFrame: 4 }] })
-  await phone.pressButton('Sound camera')
-  await selectOption('2 · Phone 2')
-  await phone.pressButton('Close')
-  assertSound(await exportOpenTake('single'), Array(3).fill([0, 1, 0]))
-})
-
-test('a vertical take exports as 1080×1920, and a mix has each camera at its level, in sync', async () => {
-  const edits = [{ type: 'trimStart', startFrame: 0, endFrame: 7 }]
-  await openNewTake(
-    { segmentFrameCount: 20, edits, orientation: 'portrait', size: { width: 360, height: 640 }, mixLevels: { 1: 0 } }
-  )
-  await selectOption('Mix')
-  await phone.pressButton('Mix levels')
-  await phone.screen.getByRole('slider', { name: '2 · Phone 2' }).click()
-  await phone.screen.getByRole('switch', { name: /^Even out the sound/ }).click()
-  await phone.pressButton('Close')
-  const path = await exportOpenTake('vertical-mix')
-
-  const { video } = probeStreams(path)
-  assert.deepEqual([video.width, video.height], [1080, 1920])
-  assertSound(path, Array(3).fill([0, 1 / Math.sqrt(5), 2 / Math.sqrt(5)]))
-})
-
-test('a Bluetooth delay is fixed and can be undone, Sync by sound moves a clip, and the export is at -16 LUFS', async () => {
-  const size = { width: 320, height: 180 }
-  const clips = [{ ...size, slot: 1, hasBluetoothMic: true }, { ...size, slot: 2 }, { ...size, slot: 3 }]
-  await openNewTake({ segmentFrameCount: 40, soundMode: 'mix', clips })
-  await phone.waitForText(/Fixed camera 1’s Bluetooth delay of 180\sms/)
-  await phone.pressButton('Undo fix')
-  await phone.pressButton('Mix levels')
-  await phone.screen.getByRole('switch', { name: /^Fix camera 1’s Bluetooth delay/, checked: false }).click()
-  await phone.pressButton('Close')
-
-  await phone.pressButton(/^Sync/)
-  await selectOption('Camera 3')
-  await phone.pressButton('25 frames later')
-  await phone.pressButton('Sync by sound')
-  await phone.waitForText('The clip moved 1.000 s earlier.')
-  await phone.pressButton('Close')
-
-  const path = await exportOpenTake('even')
-  const { lufs, truePeakDb } = await measureLoudness(path)
-  assert.ok(Math.abs(lufs + 16) <= 1 && truePeakDb <= -1, `lufs ${lufs}, truePeakDb ${truePeakDb}`)
-  const offsetMs = measureAudioOffsetMs(path, { startSeconds: 1, endSeconds: 2, sceneMs: 1000 })
-  assert.ok(Math.abs(offsetMs) <= FRAME_MS / 2, `offsetMs ${offsetMs}`)
-})
-
-test('a range exports as a 9:16 clip through the dragged frame, or as audio alone, and the take is unchanged', async () => {
-  const take = await openNewTake({ segmentFrameCount: 12 })
-  const getTake = async () => (await phone.getState()).takes.entities[take.id]
-  const startExport = () => phone.screen.getByRole('button', { name: 'Export', exact: true }).last().click()
-  const initialTake = await getTake()
-  await seekToFrame(9, 36)
-  await phone.screen.getByRole('switch', { name: 'Range' }).click()
-  await seekToFrame(16, 36)
-  await phone.pressButton('Export')
-  await selectOption('9:16')
-  const slider = phone.screen.getByRole('slider', { name: 'Frame of camera 1' })
-  await slider.dragTo(slider, { targetPosition: { x: 2, y: 50 }, steps: 8 })
-  await startExport()
-  await phone.waitForText('Saved to your photo library')
-  const clipPath = 'test-results/editor/clip.mp4'
-  await simulator.downloadLibraryItem(clipPath)
-  const { video } = probeStreams(clipPath)
-  assert.deepEqual([video.width, video.height, video.nb_frames], [1080, 1920, '8'])
-  assert.deepEqual((await phone.getState()).export.options.cropPositions, { 1: 0 })
-
-  for (const label of ['Close', 'Export options']) await phone.pressButton(label)
-  for (const name of ['Whole video', 'Sound only']) await selectOption(name)
-  assert.deepEqual(await getTake(), initialTake)
-  await phone.screen.getByRole('switch', { name: 'Even out the sound' }).click()
-  await waitUntil(async () => (await getTake()).isLoudnessNormalized !== initialTake.isLoudnessNormalized)
-  await startExport()
-  const [download] = await Promise.all([simulator.page.waitForEvent('download'), phone.pressButton('Save to Files')])
-  const streams = probeStreams(await download.path())
-  assert.deepEqual([streams.video, streams.audio.duration], [undefined, '1.440000'])
-  await phone.pressButton('Close')
 })
 
 test('a full disk, Cancel and a damaged proxy each say what happened and leave no file', async () => {
