@@ -83,6 +83,11 @@ export const EDITOR_TEXTS = {
     title: 'This phone is recording',
     message: 'Export once the take has stopped.'
   },
+  'export/busy': {
+    tone: 'info',
+    title: 'Another export is still running',
+    message: 'Wait for it to finish, or open that take or project and cancel it.'
+  },
   'transcoder/cancelled': { tone: 'info', title: 'Export cancelled', message: 'No file was saved. Your edit is kept.' },
   'transcoder/damaged-source': {
     title: 'A video file is damaged',

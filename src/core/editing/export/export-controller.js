@@ -5,6 +5,7 @@
 import { assertSpareBytes } from '#core/capture/recordings/recording-space.js'
 import { listUnmeasuredClips } from '#core/editing/audio-alignment/reference-clips.js'
 import { logError, serializeError } from '#core/foundation/common/app-error.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { getIsoDate } from '#core/foundation/services/clock.js'
 import { selectComposition } from '#core/library/projects/projects-slice.js'
 import { computeJoinedSignature } from '#core/library/takes/export-signature.js'
@@ -12,7 +13,7 @@ import { listCoverageGaps } from '#core/library/takes/take-coverage.js'
 
 import { isWholeExport } from './export-plan.js'
 import { createExportRenderer, EXPORT_DIRECTORY } from './export-renderer.js'
-import { exportSlice, selectExport, selectIsExportBusy } from './export-slice.js'
+import { exportSlice, selectExport, selectIsExportBusy, selectOrphanedExportStatus } from './export-slice.js'
 
 /**
  * @param {object} options.takeWriter The writer of a take's `export` part.
@@ -73,9 +74,23 @@ export function createExportController ({
     await removeOutput()
   }
 
+  /** A second request for the running export needs no message. */
+  function refuseExport (takeId) {
+    if (takeId !== getExport().takeId) notices.showNotice('export/busy')
+  }
+
+  // Cancelling changes the status, so a running export is discarded by the second call.
+  const unsubscribe = subscribeToSelector(store, selectOrphanedExportStatus, (status) => {
+    if (status === 'rendering') cancelExport()
+    else if (status) discardExport()
+  })
+
   return {
     initialize: removeOutput,
-    dispose: cancelExport,
+    dispose () {
+      unsubscribe()
+      cancelExport()
+    },
     cancelExport,
     discardExport,
     keepExport: () => { updateExport({ isConfirmingDiscard: false }) },
@@ -86,20 +101,22 @@ export function createExportController ({
 
     /** `takeId` may be a project's id, here and in `startExport`. `options.range` is the Editor's selection. */
     openOptions (takeId, options) {
-      if (isBusy()) return
+      if (isBusy()) return refuseExport(takeId)
       resetExport({ status: 'choosing', takeId, options })
       return removeOutput()
     },
 
     /** @param {import('./export-plan.js').ExportOptions} [options] */
     async startExport (takeId, options = {}) {
-      if (isBusy()) return
+      if (isBusy()) return refuseExport(takeId)
       abortController = new AbortController()
       resetExport({ status: 'rendering', takeId, options })
       const { cropPositions } = options
       if (cropPositions) store.dispatch(exportSlice.actions.setCropPositions({ id: takeId, cropPositions }))
       try {
-        for (const take of selectComposition(store.getState(), takeId).takes) {
+        const sourceTakes = selectComposition(store.getState(), takeId).takes
+        updateExport({ sourceTakeIds: sourceTakes.map(({ id }) => id) })
+        for (const take of sourceTakes) {
           if (listUnmeasuredClips(take).length > 0) await correctAudioDelays(take.id, { signal: abortController.signal })
         }
         const composition = selectComposition(store.getState(), takeId)

@@ -3,7 +3,7 @@
 import { createSlice } from '@reduxjs/toolkit'
 
 import { createSelector } from '#core/foundation/common/selectors.js'
-import { selectTakeRender } from '#core/library/takes/takes-slice.js'
+import { selectTakeById, selectTakeRender } from '#core/library/takes/takes-slice.js'
 
 const NO_CROP_POSITIONS = {}
 
@@ -11,6 +11,8 @@ const initialState = {
   /** `idle`, `choosing`, `rendering`, `failed`, or, once the file exists, `delivering` or `finished`. */
   status: 'idle',
   takeId: null,
+  /** The takes that are rendered: `takeId`, or those of that project. */
+  sourceTakeIds: [],
   /** @type {import('./export-plan.js').ExportOptions} */
   options: {},
   fraction: 0,
@@ -45,3 +47,7 @@ export const selectExport = createSelector([(state) => state.export, selectTakeR
 export const selectCropPositions = (state, id) => state.export.cropPositionsById[id] ?? NO_CROP_POSITIONS
 
 export const selectIsExportBusy = (state) => ['rendering', 'delivering'].includes(state.export.status)
+
+/** The export's status if one of its takes has been deleted, or else null. */
+export const selectOrphanedExportStatus = (state) =>
+  state.export.sourceTakeIds.every((takeId) => selectTakeById(state, takeId)) ? null : state.export.status

@@ -47,9 +47,10 @@ export function createStepRunner ({ store, clock, system, onPause }) {
           if (signal.aborted || reportPause()) attempt.abort()
         })
       } catch (error) {
+        // An aborted step can reject with any code.
+        if (attempt.signal.aborted) continue
         if (!REPEATABLE_CODES.includes(error.code)) throw error
       }
-      if (attempt.signal.aborted) continue
       onPause('interrupted')
       await waitForDelay(clock, RETRY_DELAY_MS)
     }

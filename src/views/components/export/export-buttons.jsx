@@ -2,14 +2,14 @@ import Crop from 'lucide-react-native/icons/crop'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectIsExportBusy } from '#core/editing/export/export-slice.js'
+import { selectExport, selectIsExportBusy } from '#core/editing/export/export-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 /** Export starts the whole video at once. With a range selected from `anchorFrame`, it offers the options instead. */
 export function ExportButtons ({ composition, playback, anchorFrame }) {
   const { exporter } = useControllers()
-  const isBusy = useSelector(selectIsExportBusy)
+  const isBusy = useSelector((state) => selectIsExportBusy(state) && selectExport(state).takeId === composition.id)
 
   function openOptions () {
     playback.pause()
