@@ -28,15 +28,17 @@ export function createTakeLookup ({ store, commands, library }) {
     /** A phone may have restored a take since its last connection. */
     resetPeer: (deviceId) => checkedIdsByDeviceId.delete(deviceId),
 
-    /** Asks once for each recording. */
+    /** Asks again while the phone has no take of that number, because it may yet restore one. */
     async findTakes (hostDeviceId) {
       const checkedIds = checkedIdsByDeviceId.get(hostDeviceId) ?? new Set()
       checkedIdsByDeviceId.set(hostDeviceId, checkedIds)
+      const missingNumbers = new Set()
       for (const { id, path, take: { number, slot } } of selectHostlessRecordings(store.getState())) {
-        if (checkedIds.has(id)) continue
+        if (checkedIds.has(id) || missingNumbers.has(number)) continue
         const { take, clips } = await commands.sendCommand(hostDeviceId, 'transfer/find-take', { number })
         const clip = clips.find(({ fullFilePath }) => fullFilePath === path)
-        checkedIds.add(id)
+        if (take) checkedIds.add(id)
+        else missingNumbers.add(number)
         if (!take || !(clip || (take.slot === slot && hasTakeIdPrefix(path, take.id)))) continue
         await library.replaceRecording(id, buildRecordingFields({ hostDeviceId, take, clip }))
       }

@@ -45,7 +45,7 @@ async function assertTake ({ truth, take, record }) {
 
 export async function assertTakes ({ truth }, host) {
   const [takes, records] = [truth.listTakes(host), host.select(selectAllTakes)]
-  const storedTakes = takes.filter(({ mayLackEvents }) => !mayLackEvents)
+  const storedTakes = takes.filter(({ mayLackEvents, mayLackNumber }) => !mayLackEvents && !mayLackNumber)
   const hasUniqueNumbers = new Set(storedTakes.map(({ number }) => number)).size === storedTakes.length
   assertGuarantee('integrity', hasUniqueNumbers, `${host.name} used a take number twice`)
   for (const { id, number } of records) {

@@ -88,6 +88,8 @@ export function createGroundTruth ({ time, findPhone }) {
       }
     },
 
+    recordLostJournal (take) { take.mayLackNumber ||= take.rollUs >= getUnstoredSinceUs(take.host) },
+
     /** A media file holds neither its clock times nor whether its take is in the vault. */
     recordLostRecord ({ phone, id, path, hasBackup }) {
       const footage = footages.find((other) => other.phone === phone && other.path === path)

@@ -39,6 +39,7 @@ export const RECORD_STEPS = {
     if (copies.every((copy) => copy.isBehind(versionVector))) return
     const { mediaStore } = host.services
     simulation.killApp(host)
+    simulation.truth.recordLostJournal(take)
     await mediaStore.truncate(path, Math.floor(await mediaStore.getSizeBytes(path) * fraction))
     await simulation.startApp(host)
   },
