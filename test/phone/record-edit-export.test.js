@@ -120,8 +120,12 @@ function defineTests ({ name, platforms, encoderOptions }) {
     await lead.waitForText(/^00:00:03:/)
   })
 
-  test('the export reaches the photo library as 1080p H.264 with AAC', async () => {
+  test('the export outlasts the background, and reaches the photo library as 1080p H.264 with AAC', async () => {
     await lead.pressButton('Export')
+    await lead.waitForText(/^[1-9]\d?%/)
+    lead.app.host.activity.setState('background')
+    await rig.time.advanceClock(500)
+    lead.app.host.activity.setState('active')
     await lead.waitForText('Saved to your photo library')
     const [libraryItem, ...otherItems] = lead.system.destinations.photoLibraryItems
     assert.deepEqual(otherItems, [])
@@ -167,7 +171,7 @@ function defineTests ({ name, platforms, encoderOptions }) {
       .flatMap((hash, frame) => hash && proxyHashes.includes(hash) ? labels[frame].cameraNumber : [])
     assert.deepEqual([...new Set(copiedSlots)].sort(), name === 'matching' ? [1, 2, 3, 4] : [1])
 
-    await rig.time.advanceClock(2 * WRITE_DELAY_MS)
+    await rig.time.advanceClock(WRITE_DELAY_MS + 100)
     await lead.startApp()
     await lead.pressElement('tab', 'Settings')
     await lead.pressButton(/^Diagnostics/)

@@ -10,7 +10,7 @@ import { formatFrameLength } from '#views/texts/format.js'
 
 import { usePlaybackValue } from './use-playback.js'
 
-const RANGE_HINT = 'Move the playhead to the other end of the range, then tap a camera or Delete.'
+const RANGE_HINT = 'Move the playhead to the other end of the range, then tap a camera, Delete or Export.'
 const SPEECH_SEARCH_SECONDS = 3
 
 /** On the video's lower edge: the actions for the cut or the notch on which the playhead rests. */
