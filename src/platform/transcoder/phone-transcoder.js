@@ -72,12 +72,12 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
     if (signal?.aborted) throw createError('transcoder/cancelled')
   }
 
-  // Diagnosed at once, because removing an export's working files would hide a full disk.
-  const diagnoseRejection = (path, promise) => promise.catch(async (error) => { throw await diagnoseFailure(path, error) })
   const codecs = {
-    encodeTrack: (job, options) => diagnoseRejection(job.outputPath, renderFile(job, options)),
-    appendRanges: (path, ranges) => diagnoseRejection(path, transcoderModule.appendRanges(path, JSON.stringify(ranges))
-      .catch((error) => { throw attributeError(error, ranges.map((range) => range.path)) }))
+    encodeTrack: (job, options) => writeOutput(job.outputPath, () => renderFile(job, options)),
+    // Diagnosed at once, because removing an export's working files would hide a full disk.
+    appendRanges: (path, ranges) => transcoderModule.appendRanges(path, JSON.stringify(ranges)).catch(async (error) => {
+      throw await diagnoseFailure(path, attributeError(error, ranges.map((range) => range.path)))
+    })
   }
 
   return {

@@ -93,6 +93,16 @@ test('a cancelled job keeps its output until the module has stopped, even if it 
   }
 })
 
+test('a repeated export step starts without the bytes of its interrupted attempt', async (context) => {
+  const runStep = (step) => step().catch(() => step())
+  const run = await startJob(context, 'exportVideo', { plan: AUDIO_PLAN, outputPath, runStep })
+  run.failJob('transcoder/interrupted')
+  const { job, failJob } = await run.waitForJob()
+  assert.deepEqual([job, await run.mediaStore.getSizeBytes(job.outputPath)], [run.job, 8])
+  failJob('transcoder/interrupted')
+  await assertFailure(run, { code: 'transcoder/interrupted' })
+})
+
 test('an aborted signal, a short source or an unreadable one starts no job', async (context) => {
   const damagedSource = { code: 'transcoder/damaged-source', params: { path } }
   const signal = AbortSignal.abort()
