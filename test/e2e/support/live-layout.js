@@ -69,8 +69,11 @@ function inspectScreen () {
   }
   for (const { left, top, width, height } of findVisible('[aria-label=Viewfinder]').map(getBox)) {
     const middle = new DOMRect(left + width / 3, top + height / 3, width / 3, height / 3)
+    // Another camera's video has a centred label only while it is frozen.
     const elements = findVisible('[dir=auto], [role=button], [role=region]')
-      .filter((element) => !element.parentElement.closest('[role=region]') && isOverlapping(getBox(element), middle))
+      .filter((element) => !element.parentElement.closest('[role=region]'))
+      .filter((element) => !/^(Not live|Too hot)$/.test(getName(element)))
+      .filter((element) => isOverlapping(getBox(element), middle))
     defects.push(...elements.map((element) => `"${getName(element)}" is on the middle of the viewfinder`))
   }
   const describeControl = (control) => ({ name: getName(control), isDisabled: control.ariaDisabled === 'true' })

@@ -102,6 +102,10 @@ async function assertContinueInView (phone) {
 describe('a shoot with a Lead', () => {
   test('Roll works beside a panel', () => startTake('lead'))
   testEachSize('the Lead', () => host, (phone) => assertScreenLayouts(phone, LIVE_SCREENS.lead, switchToOtherCamera))
+  test('camera 2 goes on air, which adds its tally', async () => {
+    await host.pressButton(/^Camera 2,/)
+    await camera.waitForText('On air')
+  })
   testEachSize('the Camera', () => camera, (phone) => assertScreenLayouts(phone, LIVE_SCREENS.camera, requestStop))
   testEachSize('the Remote', () => remote, (phone) => assertScreenLayouts(phone, LIVE_SCREENS.remote, () => addMarker(phone)))
 

@@ -41,8 +41,10 @@ export function ViewfinderStage ({ view, isPhotoMode, isCompact, isDimmed, tally
   const isCovered = camera ? !camera.isLocal : onAirSlot !== null && onAirSlot !== localSlot
   const videoStyle = shownView === 'grid' ? cells[localSlot - 1] : [StyleSheet.absoluteFill, { top: -topOverflow }]
   const hasOverlays = !camera && !isCompact && view !== 'grid'
+  // Below a header that overlays the video, the tally would cover the subject's face.
+  const portraitStyle = isCompact ? styles.leftEdge : topOverflow > 0 && styles.bottomStack
   const edges = (
-    <View style={[styles.edges, isLandscape ? !isCompact && styles.bottomEdge : isCompact && styles.leftEdge]}>
+    <View style={[styles.edges, isLandscape ? !isCompact && styles.bottomEdge : portraitStyle]}>
       <View>{!isCovered && <TallyLabel size={isCompact || camera ? 'small' : tallySize} />}</View>
       <MonitorReadouts deviceId={isCovered ? camera?.deviceId : undefined} />
     </View>
@@ -75,5 +77,6 @@ const useStyles = createStylesHook((colors) => ({
   dimmer: { alignItems: 'flex-end', justifyContent: 'flex-end', backgroundColor: colors.surfaceOverlay },
   edges: { flex: 1, justifyContent: 'space-between', gap: SPACING.xs, pointerEvents: 'none' },
   bottomEdge: { flexDirection: 'row', alignItems: 'flex-end' },
+  bottomStack: { justifyContent: 'flex-end' },
   leftEdge: { width: '33%' }
 }))
