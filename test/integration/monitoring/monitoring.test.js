@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { selectAllLuts } from '#core/capture/luts/luts-slice.js'
 import {
-  NO_LUT_ID, REC_709_LUT_ID, selectActiveLutId, selectIsPictureProcessed, selectMonitoringProblem, selectMonitoringSettings
+  NO_LUT_ID, REC_709_LUT_ID, selectActiveLutId, selectIsVideoProcessed, selectMonitoringProblem, selectMonitoringSettings
 } from '#core/capture/monitoring/monitoring-slice.js'
 import { createColorGrade } from '#dev/scene/color-grade.js'
 import { assertColour } from '#test/support/bitmaps.js'
@@ -24,9 +24,9 @@ async function chooseImportedLut (device) {
 for (const colour of ['HLG', 'Log', 'Log2']) {
   test(`the Rec.709 look is on by default for ${colour}, and restores the scene's colours`, async () => {
     const rig = await createMonitoringRig()
-    assert.equal(rig.device.select(selectIsPictureProcessed), false)
+    assert.equal(rig.device.select(selectIsVideoProcessed), false)
     rig.setCameraColour(colour)
-    assert.equal(rig.device.select(selectIsPictureProcessed), true)
+    assert.equal(rig.device.select(selectIsVideoProcessed), true)
     await rig.subscribeOutput()
     const { gradePixels } = createColorGrade({ colour: rig.device.getState().camera.settings.colour })
     for (const sceneColour of [ORANGE, [104, 104, 104], [60, 140, 90], [50, 80, 160], [30, 30, 30]]) {

@@ -47,7 +47,7 @@ export function selectActiveLutId (state, colour = selectMonitoredColour(state))
 
 export const selectHasLut = (state, colour) => selectActiveLutId(state, colour) !== NO_LUT_ID
 
-export const selectIsPictureProcessed = (state, colour) =>
+export const selectIsVideoProcessed = (state, colour) =>
   selectHasLut(state, colour) || VIDEO_TOOL_NAMES.some((name) => selectMonitoringTools(state)[name])
 
 export const selectScopeNames =

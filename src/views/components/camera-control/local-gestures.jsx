@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux'
 
 import { selectCameraConstraints, selectCameraSettings } from '#core/capture/camera/camera-slice.js'
-import { selectIsPictureProcessed, selectMonitoringTools } from '#core/capture/monitoring/monitoring-slice.js'
+import { selectIsVideoProcessed, selectMonitoringTools } from '#core/capture/monitoring/monitoring-slice.js'
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { ORIENTATION_POLL_INTERVAL_MS } from '#views/components/monitoring/video-tools.jsx'
 import { usePolledValue } from '#views/hooks/use-polled-value.js'
@@ -17,7 +17,7 @@ export function LocalGestures () {
   const settings = useSelector(selectCameraSettings)
   const maxZoom = useSelector((state) => selectCameraConstraints(state).lens.maxZoom)
   const hasLoupe = useSelector((state) => selectMonitoringTools(state).loupe)
-  const isProcessed = useSelector(selectIsPictureProcessed)
+  const isProcessed = useSelector(selectIsVideoProcessed)
   const orientation = usePolledValue(camera.getOrientation, ORIENTATION_POLL_INTERVAL_MS)
   const previewDegrees =
     usePolledValue(() => camera.getPreviewTransform().rotationDegrees, ORIENTATION_POLL_INTERVAL_MS)

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectIsPictureProcessed, selectMonitoringTools } from '#core/capture/monitoring/monitoring-slice.js'
+import { selectIsVideoProcessed, selectMonitoringTools } from '#core/capture/monitoring/monitoring-slice.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { usePolledValue } from '#views/hooks/use-polled-value.js'
 import { useServices } from '#views/hooks/use-runtime.js'
@@ -17,7 +17,7 @@ export const ORIENTATION_POLL_INTERVAL_MS = 200
 /** The monitoring tools that lie on the picture. With none of them on, nothing is mounted. */
 export function VideoTools () {
   const tools = useSelector(selectMonitoringTools)
-  const isProcessed = useSelector(selectIsPictureProcessed)
+  const isProcessed = useSelector(selectIsVideoProcessed)
   return (isProcessed || tools.grid || tools.level) && <FittedTools tools={tools} isProcessed={isProcessed} />
 }
 

@@ -3,7 +3,7 @@ import { memo, useLayoutEffect, useState } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectHasLut, selectIsPictureProcessed } from '#core/capture/monitoring/monitoring-slice.js'
+import { selectHasLut, selectIsVideoProcessed } from '#core/capture/monitoring/monitoring-slice.js'
 import { isOverheated } from '#core/device/device-status/device-status-slice.js'
 import { selectCameras } from '#core/shoot/session/session-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
@@ -29,7 +29,7 @@ export function PreviewImage ({ camera, isEnlarged, size = isEnlarged ? 'large' 
   const [colour, setColour] = useState('SDR')
   const { deviceId } = camera
   const isProcessed = useSelector((state) =>
-    size === 'large' ? selectIsPictureProcessed(state, colour) : colour !== 'SDR' && selectHasLut(state, colour))
+    size === 'large' ? selectIsVideoProcessed(state, colour) : colour !== 'SDR' && selectHasLut(state, colour))
 
   // Before the first paint, so that a cut shows the tile's frame at once.
   useLayoutEffect(() => {
