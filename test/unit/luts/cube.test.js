@@ -43,6 +43,11 @@ test('a byte order mark and invalid UTF-8 in the title do no harm', () => {
   assert.deepEqual(lut, { ...parseText(TEXT), title: '\ufffdt\ufffd #2' })
 })
 
+test('repeated or unknown metadata that changes no value is accepted, and the first title is kept', () => {
+  const metadata = ['TITLE "First"', 'TITLE "Second"', 'LUT_3D_SIZE 17', 'VERSION 1.5', 'LUT_NAME "A"', 'Copyright: 2020']
+  assert.deepEqual(parseText([...metadata, TEXT].join('\n')), { ...parseText(TEXT), title: 'First' })
+})
+
 const REFUSALS = {
   'an empty file': ['', /no LUT_3D_SIZE/],
   'a text file': ['Shopping list\n2 lemons\n', /no LUT_3D_SIZE/],
@@ -51,7 +56,7 @@ const REFUSALS = {
   'a size that no memory holds': ['LUT_3D_SIZE 100000', /size is 100000\./],
   'a fractional size': [TEXT.replace('SIZE 17', 'SIZE 17.5'), /size is 17\.5\./],
   'two sizes': [`LUT_3D_SIZE 33\n${TEXT}`, /^Line 2 /],
-  'an unknown keyword': [`# note\r\nLUT_GAIN 2\r\n${TEXT}`, /^Line 2 /],
+  'an unknown keyword that may change the values': [`# note\r\nLUT_GAIN 2\r\n${TEXT}`, /^Line 2 /],
   'a 1D LUT': ['LUT_1D_SIZE 2\n0 0 0\n1 1 1', /is a 1D LUT/],
   'a 1D shaper': [`LUT_1D_SIZE 2\n${TEXT}`, /1D shaper/],
   'an empty domain': [`DOMAIN_MIN 0 1 0\n${TEXT}`, /minimum is not below/],

@@ -39,20 +39,26 @@ const createLineError = (scanner) => createCubeError('invalid-line', { lineNumbe
 const isUtf16 = (bytes) =>
   /^(255,254,|254,255,|[1-9]\d*,0,[1-9]\d*,0$|0,[1-9]\d*,0,[1-9])/.test(bytes.subarray(0, 4).join())
 
+// An unknown keyword is metadata, unless it has a prefix of the format and a number, and so may change the values.
+const isMetadata = (keyword, values) => /^[A-Z][\w-]*:?$/.test(keyword) && !ARGUMENT_COUNTS.has(keyword) &&
+  !(/^(LUT|DOMAIN)_/.test(keyword) && values.some(Number.isFinite))
+
 function readHeader (scanner, text) {
   const header = {}
   while (!scanner.isAtRow()) {
     const line = scanner.readLine()
     if (line === '') break
-    if (/^TITLE\b/i.test(line) && !('TITLE' in header)) {
+    if (/^TITLE\b/i.test(line)) {
       const title = line.slice('TITLE'.length).trim()
-      header.TITLE = /^"(.*)"/s.exec(title)?.[1] ?? title
+      header.TITLE ??= /^"(.*)"/s.exec(title)?.[1] ?? title
       continue
     }
     const [name, ...tokens] = line.split('#', 1)[0].trim().split(/\s+/, 5)
     const keyword = name.toUpperCase()
     const values = tokens.map(Number)
-    if (ARGUMENT_COUNTS.get(keyword) !== values.length || !values.every(Number.isFinite) || keyword in header) {
+    if (isMetadata(keyword, values)) continue
+    const isConflicting = header[keyword]?.some((value, index) => value !== values[index])
+    if (ARGUMENT_COUNTS.get(keyword) !== values.length || !values.every(Number.isFinite) || isConflicting) {
       throw /LUT_[13]D_SIZE/i.test(text) ? createLineError(scanner) : createCubeError('no-size')
     }
     header[keyword] = values
