@@ -1,5 +1,8 @@
+import { createContext, use, useEffect, useState } from 'react'
 import { Modal, Platform, StyleSheet, View } from 'react-native'
 import { FullWindowOverlay } from 'react-native-screens'
+
+const IsParentShownContext = createContext(true)
 
 const claimTouch = () => true
 
@@ -11,9 +14,23 @@ const claimTouch = () => true
  * such state.
  */
 export function ModalLayer ({ onRequestClose, children }) {
+  const isParentShown = use(IsParentShownContext)
   if (Platform.OS !== 'ios') {
     return <Modal transparent statusBarTranslucent onRequestClose={onRequestClose}>{children}</Modal>
   }
+  return isParentShown && <WindowLayer onRequestClose={onRequestClose}>{children}</WindowLayer>
+}
+
+/**
+ * An overlay goes on top of the window when it gets its superview (RNSFullWindowOverlay.mm), and Fabric mounts children
+ * first. A nested layer therefore waits one frame, or it would be drawn beneath this one.
+ */
+function WindowLayer ({ onRequestClose, children }) {
+  const [isShown, setIsShown] = useState(false)
+  useEffect(() => {
+    const requestId = requestAnimationFrame(() => setIsShown(true))
+    return () => cancelAnimationFrame(requestId)
+  }, [])
 
   return (
     <FullWindowOverlay>
@@ -23,7 +40,7 @@ export function ModalLayer ({ onRequestClose, children }) {
         onAccessibilityEscape={onRequestClose}
         onStartShouldSetResponder={claimTouch}
       >
-        {children}
+        <IsParentShownContext value={isShown}>{children}</IsParentShownContext>
       </View>
     </FullWindowOverlay>
   )
