@@ -80,6 +80,21 @@ test('a record that cannot be saved is shown for as long as it is retried', asyn
   assert.deepEqual(listTitles(device), [])
 })
 
+test('a journal that cannot be written is shown until it is, also after another save has succeeded', async (context) => {
+  const { time, host } = await setUpRollingShoot(context, { hostRole: 'deck' })
+  const otherController = new AbortController()
+  host.services.mediaStore.setWriteFailing(true)
+  host.controllers.session.addMarker()
+  await time.advanceClock(100)
+  host.controllers.notices.holdError(new AppError('storage/write-failed', 'scripted'), otherController.signal)
+  otherController.abort()
+  await time.advanceClock(3 * NOTICE_DURATION_MS)
+  assert.deepEqual(listTitles(host), ['Could not save'])
+  host.services.mediaStore.setWriteFailing(false)
+  await time.advanceClock(1500)
+  assert.deepEqual(listTitles(host), [])
+})
+
 test('"left the shoot" lasts until the camera is back, and a notice never hides an outage', async (context) => {
   const { time, host, camera } = await setUpRollingShoot(context)
   await camera.controllers.session.leaveShoot()

@@ -17,11 +17,12 @@ function setUpStore () {
   const mediaStore = createMemoryMediaStore()
   const time = createVirtualTime()
   const errorCodes = []
+  const reportError = ({ code }) => errorCodes.push(code)
   const journalStore = createJournalStore({
     clock: time.createClock(),
     mediaStore,
     logger: createFakeLogger(),
-    notices: { reportError: ({ code }) => errorCodes.push(code) },
+    notices: { reportError, holdError: reportError },
     getPath: () => PATH
   })
   const loadJournal = () => journalStore.loadJournal(TAKE_ID)

@@ -10,6 +10,8 @@ const { addNotice, removeNotice } = noticesSlice.actions
 const getNoticeId = ({ code, params }) => JSON.stringify([code, params])
 
 export function createNoticesController ({ store, logger }) {
+  /** `{ noticeId }` for each failure that is being retried. Several can share one notice. */
+  const holds = new Set()
   const dismissNotice = (noticeId) => { store.dispatch(removeNotice(noticeId)) }
 
   function createReporter (fields) {
@@ -43,7 +45,12 @@ export function createNoticesController ({ store, logger }) {
     /** Shows the failure of something that is being retried, until `signal` aborts. */
     holdError (error, signal) {
       createReporter({ isHeld: true }).reportError(error)
-      subscribeAbort(signal, () => dismissNotice(getNoticeId(serializeError(error))))
+      const hold = { noticeId: getNoticeId(serializeError(error)) }
+      holds.add(hold)
+      subscribeAbort(signal, () => {
+        holds.delete(hold)
+        if (![...holds].some(({ noticeId }) => noticeId === hold.noticeId)) dismissNotice(hold.noticeId)
+      })
     }
   }
 }

@@ -23,7 +23,7 @@ export function createMemoryJournalStore ({ clock }) {
 /** @param {(takeId: string) => string} options.getPath */
 export function createJournalStore ({ clock, logger, mediaStore, notices, getPath, isTakeDeleted }) {
   const queue = createSerialQueue()
-  /** `{ batches, cancelRetry }` for each journal that has unwritten events. */
+  /** `{ batches, cancelRetry, noticeController }` for each journal that has unwritten events. */
   const backlogsByTakeId = new Map()
 
   function mergeLine (journal, line) {
@@ -49,17 +49,22 @@ export function createJournalStore ({ clock, logger, mediaStore, notices, getPat
       backlog.cancelRetry = null
       if (backlog.batches.length === 0) removeBacklog(takeId)
     } catch (error) {
-      if (!isRetry) notices.reportError(error)
+      if (!backlog.noticeController) {
+        backlog.noticeController = new AbortController()
+        notices.holdError(error, backlog.noticeController.signal)
+      }
       backlog.cancelRetry = clock.scheduleTimeout(() => flushEvents(takeId), RETRY_DELAY_MS)
     }
   }
 
-  /** Resolves once every event is durable, or after a failure. Only the first failure in a row is reported. */
+  /** Resolves once every event is durable, or after a failure. A failure is shown until every event is written. */
   const flushEvents = (takeId) => queue.enqueueTask(() => writePendingBatches(takeId))
 
   function removeBacklog (takeId) {
-    backlogsByTakeId.get(takeId)?.cancelRetry?.()
+    const backlog = backlogsByTakeId.get(takeId)
     backlogsByTakeId.delete(takeId)
+    backlog?.cancelRetry?.()
+    backlog?.noticeController?.abort()
   }
 
   function openJournal (takeId, storedLines = []) {
