@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import { AppText } from '#views/components/common/app-text.jsx'
 import { ORIENTATION_POLL_INTERVAL_MS } from '#views/components/monitoring/video-tools.jsx'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { usePolledValue } from '#views/hooks/use-polled-value.js'
@@ -25,7 +26,13 @@ export function PhotoFrame ({ aspect, children }) {
         {geometry && (
           <View style={[StyleSheet.absoluteFill, styles.overlay, orientation === 'landscape' && styles.row]}>
             <View style={styles.mask} />
-            <View role='img' aria-label={`${aspect} frame`} style={[styles.frame, geometry.frame]} />
+            <View role='img' aria-label={`${aspect} frame`} style={[styles.frame, geometry.frame]}>
+              {geometry.exceedsPreview && (
+                <AppText variant='caption' maxFontSizeMultiplier={1.2} style={styles.caption}>
+                  The photo fills this frame
+                </AppText>
+              )}
+            </View>
             <View style={styles.mask} />
           </View>
         )}
@@ -39,5 +46,6 @@ const useStyles = createStylesHook((colors) => ({
   overlay: { pointerEvents: 'none' },
   row: { flexDirection: 'row' },
   mask: { flex: 1, backgroundColor: colors.backdrop },
-  frame: { borderWidth: BORDER_WIDTH, borderColor: colors.text }
+  frame: { justifyContent: 'flex-end', borderWidth: BORDER_WIDTH, borderColor: colors.text },
+  caption: { textAlign: 'center', backgroundColor: colors.surfaceOverlay }
 }))

@@ -33,6 +33,7 @@ export function ViewfinderLayout ({
   const rowStyle = side === 'left' ? styles.mirroredRow : styles.row
   // The badges describe this device's camera, and give way to the others' pictures where height is scarce.
   const hasBadges = !isLandscapePhone || view === 'mine'
+  const hasFullBadges = !switcher || isTablet
   const previewRow = previews && !isStageCompact && !isAdjusting && (
     <View style={[styles.row, isLandscapePhone && (hasBadges ? styles.headerPreviews : styles.fill)]}>{previews}</View>
   )
@@ -47,7 +48,7 @@ export function ViewfinderLayout ({
               <View style={[styles.header, dimStyle]} onLayout={handleHeaderLayout}>
                 {!isLandscape && <View style={[styles.group, styles.row]}>{toolbar}</View>}
                 {isLandscapePhone && previewRow}
-                {hasBadges && <View style={[styles.badges, !switcher && styles.fullBadges]}>{badges}</View>}
+                {hasBadges && <View style={[styles.badges, hasFullBadges && styles.fullBadges]}>{badges}</View>}
               </View>
             )}
             {!isLandscapePhone && previewRow}
