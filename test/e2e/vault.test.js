@@ -81,6 +81,16 @@ test('the vault locks in the background', async () => {
   assert.equal(await locatePhoto().count(), 0)
 })
 
+test('a selection with a vault file can be deleted only after an unlock', async () => {
+  await phone.restartApp()
+  await phone.openRoute('Recordings')
+  for (const name of ['Select', 'Select all', 'Delete 2']) await phone.pressButton(name)
+  await phone.waitForText('Unlock the vault first')
+  assert.equal(await phone.getButton('Delete files').count(), 0)
+  await unlockVault()
+  await phone.getButton('Delete files').waitFor()
+})
+
 test('a vault take opens in the Editor after an unlock, and exports to Files but not to the photo library', async () => {
   await phone.restartApp()
   await simulator.setUpShoot()
