@@ -1,5 +1,6 @@
 // The stand-in for each service of one simulated phone.
 
+import { getPhoneAngle } from '#dev/scene/scene.js'
 import { createAudioOutputs } from '#dev/stand-ins/audio-outputs.js'
 import { createBiometrics, destroyBiometricSecret } from '#dev/stand-ins/biometrics.js'
 import { createSceneCamera } from '#dev/stand-ins/camera/scene-camera.js'
@@ -62,7 +63,7 @@ export async function createStandInServices (phone) {
     link: createPhoneLink({ clock, controls }),
     logger: consoleLogger,
     mediaStore,
-    motion: createMotion({ controls }),
+    motion: createMotion({ controls, isPointingDown: getPhoneAngle(phone.number).isPointingDown }),
     notifications: createNotifications({ phone }),
     photoLibrary: createPhotoLibrary({ mediaStore, isDenied: isLibraryDenied, onSave: saveLibraryItem }),
     protocol: PROTOCOLS_BY_RELEASE[controls.getValue('release')],

@@ -88,9 +88,9 @@ export const CAMERA_PROBLEM_TEXTS = {
     `records ${actual}, camera ${openingSlot} ${expected}`,
     'Their full-quality files will differ. Set one resolution in Shoot setup on the host.'
   ]),
-  'session/camera-orientation-differs': defineWarning((device, { actual, expected, openingSlot }) => [
-    `is in ${actual}, unlike camera ${openingSlot}`,
-    `The take opens on camera ${openingSlot}, so it will be in ${expected}. Turn ${device}.`
+  'session/camera-orientation-differs': defineWarning((device, { actual, expected, openingSlot, fix }) => [
+    fix ? `is in ${actual}, unlike camera ${openingSlot}` : `is in ${actual}: turn it or camera\u00a0${openingSlot}`,
+    `The take opens on camera ${openingSlot}, so it will be in ${expected}. Turn ${device}, or camera ${openingSlot}.`
   ]),
   'session/camera-colour-differs': defineWarning((device, { actual, expected, openingSlot }) => [
     `records ${formatColour(actual)}, camera ${openingSlot} ${formatColour(expected)}`,

@@ -3,6 +3,7 @@ import { test } from 'node:test'
 
 import { findHeldOrientation } from '#core/capture/camera/held-orientation.js'
 import { selectLocalSlot } from '#core/peers/membership/membership-slice.js'
+import { selectIsMismatchAccepted } from '#core/realtime/camera-control/camera-control-slice.js'
 import { selectIsTallyOn } from '#core/shoot/session/camera-state.js'
 import { selectMismatchProblems } from '#core/shoot/session/session-problems.js'
 import { selectSummary } from '#views/components/status-line/status-selectors.js'
@@ -53,6 +54,30 @@ test('the fix for an opening camera that alone is in portrait turns no other', a
   host.services.camera.state.orientation = 'portrait'
   await time.advanceClock(1000)
   assert.deepEqual(listMismatches(host).map(([, , fix]) => fix), Array(2).fill({ orientation: 'landscape' }))
+})
+
+test('no fix makes a camera record sideways', async (context) => {
+  const { host, camera, time } = await createControlRig(context)
+  camera.services.camera.state.orientation = 'portrait'
+  host.controllers.camera.setHeldOrientation('landscape')
+  for (const [heldOrientation, expectedFix] of [['portrait', null], [null, { orientation: 'landscape' }]]) {
+    camera.controllers.camera.setHeldOrientation(heldOrientation)
+    await time.advanceClock(1000)
+    assert.deepEqual(listMismatches(host), [['session/camera-orientation-differs', 2, expectedFix]])
+  }
+})
+
+test('Roll accepts the current mismatches, and none that comes later', async (context) => {
+  const rig = await createControlRig(context, { cameras: [LOG_DEVICE] })
+  const { host, camera, time } = rig
+  camera.services.camera.state.orientation = 'portrait'
+  await time.advanceClock(1000)
+  await rig.recordTake(2000)
+  await camera.controllers.camera.updateSettings({ colour: 'Log' })
+  await time.advanceClock(1000)
+  assert.deepEqual(
+    host.select(selectMismatchProblems).map((problem) => [problem.code, host.select(selectIsMismatchAccepted, problem)]),
+    [['session/camera-orientation-differs', true], ['session/camera-colour-differs', false]])
 })
 
 test('a camera that is held against its fixed shape is named, unless it points down', async (context) => {

@@ -3,6 +3,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { WRITE_PROBE_INTERVAL_MS } from '#core/capture/recordings/write-probe.js'
 import { selectMixerChannels } from '#core/realtime/mixer/mixer-selectors.js'
 import { selectProblems } from '#core/realtime/problems/problem-selectors.js'
 import { selectCameraStates, selectIndicatorState, selectIsTallyOn } from '#core/shoot/session/camera-state.js'
@@ -178,4 +179,30 @@ test('a camera that is out of range does not claim to be sending its copy', asyn
   await shoot.camera.controllers.session.stopTake()
   await shoot.time.advanceClock(1000)
   assert.equal(shoot.camera.select(selectSendingText), 'Copy waiting · move closer')
+})
+
+test('a camera names what its copy waits for', async (context) => {
+  const { time, host, camera } = await setUpShoot(context)
+  const setHeat = (thermalState) => camera.services.deviceStatus.setStatus({ thermalState })
+  setHeat('critical')
+  for (const [action, expectedText] of [
+    ['startTake', null], ['stopTake', 'Copy waiting · let the phone cool'], ['startTake', 'Copy waiting for Cut']
+  ]) {
+    await host.controllers.session[action]()
+    await time.advanceClock(3000)
+    assert.equal(camera.select(selectSendingText), expectedText)
+  }
+})
+
+test('a failing disk is named before Roll, which opens on another camera but still tries it', async (context) => {
+  const { time, host } = await setUpShoot(context)
+  host.services.mediaStore.setWriteFailing(true)
+  await time.advanceClock(WRITE_PROBE_INTERVAL_MS + 2500)
+  assert.deepEqual(listTitles(host), ['Camera 1 not ready: it cannot save video'])
+
+  host.services.mediaStore.setWriteFailing(false)
+  await host.controllers.session.startTake()
+  await time.advanceClock(1000)
+  assert.deepEqual([host.select(selectOnAirSlot), findCameraState(host, host).state], [2, 'recording'])
+  assert.deepEqual(listTitles(host), [])
 })

@@ -122,7 +122,7 @@ export const CONTROL_FAULTS = {
   },
   isWriteFailing: {
     setValue: ({ services }, value) => services.mediaStore.setWriteFailing(value),
-    effects: { true: { reason: 'failed', isLatent: true } }
+    effects: { true: { reason: 'failed' } }
   },
   isPhotoLibraryDenied: {
     setValue: ({ services }, value) =>

@@ -5,6 +5,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectCameraPreferences } from '#core/capture/camera/camera-slice.js'
+import { WRITE_PROBE_INTERVAL_MS } from '#core/capture/recordings/write-probe.js'
 import { selectNeedsCamera } from '#core/peers/membership/membership-slice.js'
 import { NOTICE_DURATION_MS } from '#core/realtime/problems/notice-expiry-controller.js'
 import { selectProblems, selectStatusItems } from '#core/realtime/problems/problem-selectors.js'
@@ -22,6 +23,7 @@ const RECOVERY_TIMEOUT_MS = 30_000
 
 /** Long enough for a take to start and write a fragment, and for the fault's poll or timeout. */
 function getSettleMs ({ name, isOutOfContact, isLatent }) {
+  if (name === 'isWriteFailing') return WRITE_PROBE_INTERVAL_MS + 3500
   return isOutOfContact || isLatent || ['freeBytes', 'isDriveMounted'].includes(name) ? 3500 : 2000
 }
 

@@ -48,9 +48,6 @@ export const selectCameraPreferences = (state) => state.camera.preferences
 export const selectIsMicrophoneLost = ({ camera: { status, preferences, settings } }) =>
   status === 'ready' && preferences.micId !== BUILT_IN_MICROPHONE_ID && settings.micId === BUILT_IN_MICROPHONE_ID
 
-export const selectIsSideways = ({ camera: { heldOrientation, settings: { orientation } } }) =>
-  heldOrientation !== null && orientation !== 'auto' && orientation !== heldOrientation
-
 /** The result of `constrainCameraSettings`, or null until the capabilities are known. */
 export const selectCameraConstraints = createSelector(
   [selectCameraPreferences, (state) => state.camera.capabilities, (state) => state.camera.takeFps],

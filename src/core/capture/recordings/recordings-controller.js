@@ -11,6 +11,7 @@ import { createRecordingRecovery } from './recording-recovery.js'
 import { createRecordingRepair } from './recording-repair.js'
 import { assertSpareBytes } from './recording-space.js'
 import { createTakeRecorder } from './take-recorder.js'
+import { startWriteProbe } from './write-probe.js'
 
 const describeFile = ({ path }) => ({ path, fileName: path.split('/').pop() })
 
@@ -76,6 +77,7 @@ export function createRecordingsController ({
     async initialize () {
       await library.loadRecordings().catch(notices.reportError)
       disposer.add(subscribeRecordBackups({ store, clock, logger, mediaStore, format: collection.format }))
+      disposer.add(startWriteProbe({ store, clock, mediaStore }))
       // Not awaited: scanning a long file takes seconds, and a take that is still rolling must resume first.
       repair.startRepairs()
     },

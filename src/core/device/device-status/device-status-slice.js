@@ -12,6 +12,8 @@ export const deviceStatusSlice = createSlice({
     isCharging: false,
     thermalState: 'nominal',
     freeBytes: { internal: null, ssd: null },
+    /** Whether the last test write to the recording destination failed. */
+    isWriteFailing: false,
     /** Null, or `{ rateKey, bytesPerSecond }` of the latest recording that was long enough to measure. */
     measuredRate: null,
     /** The sizes of the live proxy and of the other proxies that are removed when a recording needs their space. */

@@ -11,7 +11,7 @@ import { createSelector } from '#core/foundation/common/selectors.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
 import { selectReadBlocker } from '#core/foundation/storage/storage-policy-slice.js'
 
-import { selectTranscodes } from './transfers-slice.js'
+import { selectCanCarryProxy, selectTranscodes } from './transfers-slice.js'
 
 export const selectRecordingsOldestFirst =
   createSortedSelector((state) => state.recordings, (left, right) => left.createdAt < right.createdAt ? -1 : 1)
@@ -46,6 +46,14 @@ function selectDelayReason (state, recording) {
   const problem = !recording.proxy && selectTranscodes(state)[recording.id]?.problem
   const failureReason = problem ? (problem.code === 'storage/full' ? 'storageFull' : 'failed') : null
   return selectSourceBlocker(state, recording) ?? (recording.status === 'unrecovered' ? 'repairing' : failureReason)
+}
+
+/** Returns why no unsent clip can be sent to the connected host `hostDeviceId` now, or null. */
+export function selectUploadBlocker (state, hostDeviceId) {
+  const blockers = selectUnsentClips(state, hostDeviceId).map((recording) => selectDelayReason(state, recording) ??
+    (recording.proxy ? null : selectEncoderBlocker(state) ?? 'transcoding'))
+  if (!blockers.includes(null)) return blockers[0] ?? null
+  return selectCanCarryProxy(state, hostDeviceId) ? null : 'noWifi'
 }
 
 /** The size of `recording.proxy`, estimated until it is complete. */

@@ -4,6 +4,7 @@
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectMismatchProblems } from '#core/shoot/session/session-problems.js'
 import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 
 import { createAdjustmentQueue } from './adjustment-queue.js'
@@ -16,6 +17,8 @@ import { createRigActions } from './rig-actions.js'
 const READ_INTERVAL_MS = 500
 
 const { resetCameraControl, setReport, updateCameraControl } = cameraControlSlice.actions
+
+const selectIdleMismatches = (state) => selectIsRolling(state) ? null : selectMismatchProblems(state)
 
 export function createCameraControlController ({ store, cameraService, clock, logger, hub, notices, applyChanges }) {
   const disposer = createDisposer()
@@ -57,6 +60,9 @@ export function createCameraControlController ({ store, cameraService, clock, lo
       disposer.add(
         startCommandServer({ store, clock, hub, runOperation }),
         subscribeToSelector(store, selectRole, () => store.dispatch(resetCameraControl())),
+        subscribeToSelector(store, selectIdleMismatches, (mismatches, acceptedMismatches) => {
+          if (!mismatches) store.dispatch(updateCameraControl({ acceptedMismatches }))
+        }),
         // After a take, an Undo would make the next one differ from it.
         subscribeToSelector(store, selectIsRolling, () => store.dispatch(updateCameraControl({ matchStatus: 'idle' })))
       )

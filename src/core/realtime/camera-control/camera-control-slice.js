@@ -8,6 +8,8 @@ const INITIAL_STATE = {
   failuresByDeviceId: {},
   /** `idle`, `busy`, or `matched` while Match all can be undone. */
   matchStatus: 'idle',
+  /** The mismatch problems with which the last take was rolled. */
+  acceptedMismatches: [],
   isAdjustedByHost: false
 }
 
@@ -28,3 +30,6 @@ export const selectCameraReport = (state, deviceId) => state.cameraControl.repor
 export const selectReportFailure = (state, deviceId) => state.cameraControl.failuresByDeviceId[deviceId] ?? null
 export const selectMatchStatus = (state) => state.cameraControl.matchStatus
 export const selectIsAdjustedByHost = (state) => state.cameraControl.isAdjustedByHost
+
+export const selectIsMismatchAccepted = (state, { code, params }) =>
+  state.cameraControl.acceptedMismatches.some((other) => other.code === code && other.params.slot === params.slot)

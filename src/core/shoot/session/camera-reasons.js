@@ -28,3 +28,6 @@ export const CAPTURE_REASONS = ['background', 'inUse', 'overheated', 'cameraDeni
 /** A problem that this release does not know is `failed`. */
 export const getFaultReason = ({ problemCode, problemReason }) =>
   EVENT_REASONS.includes(problemReason) ? problemReason : REASONS_BY_CODE.get(problemCode) ?? 'failed'
+
+/** A camera whose test write failed keeps `isReady`, so that Roll still tries it. */
+export const isExpectedToRecord = ({ isReady, problemCode }) => isReady && problemCode !== 'storage/write-failed'

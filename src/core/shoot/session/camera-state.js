@@ -11,7 +11,7 @@ import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
 import { selectHost, selectLocalSlot, selectNeedsCamera, selectRole } from '#core/peers/membership/membership-slice.js'
 
-import { getFaultReason } from './camera-reasons.js'
+import { getFaultReason, isExpectedToRecord } from './camera-reasons.js'
 import { selectLocalCameraStatus, UNKNOWN_CAMERA_STATUS } from './camera-status.js'
 import { selectCameras, selectIsRolling, selectOnAirSlot, selectTakeState } from './session-selectors.js'
 import { selectIsStartRefused } from './start-refusal.js'
@@ -21,7 +21,7 @@ const SHOOT_STATE_ORDER = ['recording', 'ready', 'starting', 'unknown']
 const createState = (state, reason = null) => ({ state, reason })
 
 function deriveIdleState (camera, isStartRefused) {
-  if (!camera.isReady) return createState('blocked', getFaultReason(camera))
+  if (!isExpectedToRecord(camera)) return createState('blocked', getFaultReason(camera))
   if (isStartRefused) return createState('blocked', 'refused')
   if (camera.problemCode === 'camera/not-open') return createState('starting', 'opening')
   return camera.isSynced ? createState('ready') : createState('starting', 'syncing')

@@ -1,7 +1,7 @@
 // What a camera tells its host about itself. Its own screen reads the same fields, without waiting for the host.
 
 import {
-  selectCamera, selectCameraSettings, selectFormatOptions, selectFreeBytes, selectIsMicrophoneLost, selectIsSideways,
+  selectCamera, selectCameraSettings, selectFormatOptions, selectFreeBytes, selectIsMicrophoneLost,
   selectIsTakeFpsSupported, selectMinutesLeft
 } from '#core/capture/camera/camera-slice.js'
 import { selectRecordingBlocker, selectSupportsLiveProxy } from '#core/capture/recordings/recording-policy.js'
@@ -12,6 +12,7 @@ import { createSelector } from '#core/foundation/common/selectors.js'
 import { selectIsLocallyStopped, selectRollingTake } from './session-selectors.js'
 
 const OPENING_PROBLEM = { code: 'camera/not-open', params: {} }
+const WRITE_PROBLEM = { code: 'storage/write-failed', params: {} }
 
 export const IDLE_RECORDING_STATUS = { takeId: null, recordingState: 'idle', recentDropCount: 0 }
 
@@ -24,7 +25,7 @@ export const UNKNOWN_CAMERA_STATUS = {
   thermalState: 'nominal',
   orientation: 'landscape',
   orientationMode: 'auto',
-  isSideways: false,
+  heldOrientation: null,
   resolution: null,
   colour: null,
   formatOptions: null,
@@ -51,7 +52,9 @@ const selectReadinessProblem = (state) => selectRecordingBlocker(state) ?? selec
 function selectProblem (state) {
   if (selectIsLocallyStopped(state)) return null
   const openingProblem = selectCamera(state).status === 'ready' ? null : OPENING_PROBLEM
-  return selectReadinessProblem(state) ?? selectActiveRecording(state)?.problem ?? openingProblem
+  const active = selectActiveRecording(state)
+  const writeProblem = !active && selectDeviceStatus(state).isWriteFailing ? WRITE_PROBLEM : null
+  return selectReadinessProblem(state) ?? active?.problem ?? openingProblem ?? writeProblem
 }
 
 function selectRecordingState (state) {
@@ -73,7 +76,7 @@ const FIELD_SELECTORS = {
   minutesLeft: (state) => selectFreeBytes(state) === null ? null : selectMinutesLeft(state),
   thermalState: (state) => selectDeviceStatus(state).thermalState,
   orientationMode: (state) => selectCameraSettings(state).orientation,
-  isSideways: selectIsSideways,
+  heldOrientation: (state) => selectCamera(state).heldOrientation,
   resolution: (state) => selectCameraSettings(state).resolution,
   colour: (state) => selectCameraSettings(state).colour,
   formatOptions: selectFormatOptions,

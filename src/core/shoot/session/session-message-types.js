@@ -36,7 +36,7 @@ const CAMERA_STATUS_PROPERTIES = {
   thermalState: defineEnum(['nominal', 'fair', 'serious', 'critical']),
   orientation: ORIENTATION_SCHEMA,
   orientationMode: defineEnum(ORIENTATION_MODES),
-  isSideways: BOOLEAN_SCHEMA,
+  heldOrientation: defineNullable(ORIENTATION_SCHEMA),
   resolution: defineNullable(FORMAT_NAME_SCHEMA),
   colour: defineNullable(FORMAT_NAME_SCHEMA),
   formatOptions: defineNullable(defineObject({ resolution: FORMAT_NAMES_SCHEMA, colour: FORMAT_NAMES_SCHEMA })),

@@ -117,13 +117,19 @@ const MISMATCH_CODES = {
   resolution: 'session/camera-resolution-differs'
 }
 
+const isSideways = ({ heldOrientation }, orientationMode) =>
+  heldOrientation !== null && orientationMode !== 'auto' && orientationMode !== heldOrientation
+
 /** The opening camera's value, or else one that every camera has. Undefined if they share none. */
 function findCommonValue (cameras, openingCamera, key) {
   const values = [openingCamera, ...cameras].map((camera) => camera[key])
   const countCameras = (value) => cameras.filter((camera) => camera[key] === value).length
   // A camera that takes another orientation may have to be turned, so the most frequent one wins.
   if (key === 'orientation') {
-    return values.reduce((best, value) => countCameras(value) > countCameras(best) ? value : best)
+    const orientation = values.reduce((best, value) => countCameras(value) > countCameras(best) ? value : best)
+    // No setting can turn a phone. `auto` is the fix if all are held alike, and a fixed orientation is sideways.
+    if (!cameras.some((camera) => isSideways(camera, orientation))) return orientation
+    return cameras.every(({ heldOrientation }) => heldOrientation === openingCamera.heldOrientation) ? 'auto' : undefined
   }
   return values.concat(openingCamera.formatOptions?.[key] ?? [])
     .find((value) => cameras.every(({ formatOptions }) => formatOptions?.[key].includes(value)))
@@ -147,7 +153,7 @@ export const selectMismatchProblems = createSelector(
         return createCameraProblem(code, camera, params)
       })
     return [
-      ...readyCameras.filter(({ isSideways }) => isSideways)
+      ...readyCameras.filter((camera) => isSideways(camera, camera.orientationMode))
         .map((camera) => createCameraProblem('session/camera-sideways', camera, { fix: { orientation: 'auto' } })),
       ...Object.entries(MISMATCH_CODES).flatMap(findMismatches)
     ]

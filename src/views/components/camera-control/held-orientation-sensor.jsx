@@ -1,15 +1,12 @@
 import { useCallback } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectCameraSettings } from '#core/capture/camera/camera-slice.js'
 import { findHeldOrientation } from '#core/capture/camera/held-orientation.js'
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 
-const selectIsSensorNeeded = (state) => selectCameraSettings(state).orientation !== 'auto' && !selectIsRecording(state)
-
-/** Between takes, reports how a camera with a fixed orientation is held, so that a sideways one is named. */
+/** Between takes, reports how the camera is held, which decides whether a fixed orientation is sideways. */
 export function HeldOrientationSensor () {
   const { camera } = useControllers()
   const { motion: { GravitySensor } } = useServices()
@@ -19,5 +16,5 @@ export function HeldOrientationSensor () {
     [camera, isLandscape]
   )
 
-  return useSelector(selectIsSensorNeeded) && <GravitySensor onGravity={handleGravity} />
+  return !useSelector(selectIsRecording) && <GravitySensor onGravity={handleGravity} />
 }

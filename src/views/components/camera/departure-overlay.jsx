@@ -9,7 +9,7 @@ import { selectDepartureState, selectSessionRecordings } from '#core/shoot/sessi
 import { AppText } from '#views/components/common/app-text.jsx'
 import { ProgressBar } from '#views/components/common/progress-bar.jsx'
 import { formatTotalSize } from '#views/components/recordings/recording-description.js'
-import { formatUpload } from '#views/components/role-screen/sending-text.js'
+import { selectSendingText } from '#views/components/role-screen/sending-text.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { formatNumbered } from '#views/texts/format.js'
@@ -35,7 +35,7 @@ function selectContent (state) {
   const upload = selectUpload(state)
   const details = selectHasHostLeft(state)
     ? { message: `“${name}” does not have this camera’s copy yet.`, note: 'Tap Last shoot on that phone to send it.' }
-    : { message: formatUpload(upload), fraction: upload?.fraction ?? 0 }
+    : { message: selectSendingText(state, null) ?? 'Saving the recording', fraction: upload?.fraction ?? 0 }
   return { icon: Hourglass, title: 'Stay nearby', ...details }
 }
 

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux'
 
 import { selectHasLockedTransfer } from '#core/library/vault/vault-transfers.js'
 import { selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectIsMismatchAccepted } from '#core/realtime/camera-control/camera-control-slice.js'
 import { selectIsRolling, selectSessionState } from '#core/shoot/session/session-selectors.js'
 import { selectSwitcherSettings } from '#core/shoot/switcher/switcher-settings-slice.js'
 import { useNoticeAction } from '#views/components/notices/notice-action-button.jsx'
@@ -28,8 +29,8 @@ export function useStatusAction ({ item, readyTake }) {
   const isLead = useSelector((state) => selectRole(state) === 'lead')
   const createLink = (label, ...route) => ({ label, onPress: () => navigation.navigate(...route) })
   const itemAction = useNoticeAction(item)
-  // A mismatch can be intended and last all day, so its fix gives way to Edit. The Status panel still has it.
-  const isFixHidden = item?.params?.fix && readyTake && isLead
+  // A mismatch that a take was rolled with may be intended, so its fix gives way to Edit. The Status panel still has it.
+  const isFixHidden = useSelector((state) => item && selectIsMismatchAccepted(state, item)) && readyTake && isLead
 
   if (itemAction && !isFixHidden && itemAction.label.length <= MAX_LABEL_LENGTH) return itemAction
   if (hasLockedTransfer) return { label: 'Unlock to send', onPress: () => vault.unlockVault() }

@@ -11,6 +11,7 @@ import { subscribeToSelector } from '#core/foundation/common/store-subscription.
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { MAX_TAKE_FPS } from '#core/foundation/timecode/frame-rate.js'
 import { selectMembers } from '#core/peers/membership/membership-slice.js'
+import { isExpectedToRecord } from '#core/shoot/session/camera-reasons.js'
 import {
   convertBytesToMB, IDLE_RECORDING_STATUS, readCameraStatus, UNKNOWN_CAMERA_STATUS
 } from '#core/shoot/session/camera-status.js'
@@ -32,7 +33,7 @@ const INPUT_SELECTORS = [
 /** A take opens on the chosen camera, or else on the first, but never on one that cannot record while another can. */
 function findOpeningSlot (cameras, chosenSlot) {
   const connectedCameras = cameras.filter(({ connection }) => connection === 'connected')
-  const readyCameras = connectedCameras.filter(({ isReady, isSilent }) => isReady && !isSilent)
+  const readyCameras = connectedCameras.filter((camera) => isExpectedToRecord(camera) && !camera.isSilent)
   const slots = (readyCameras.length > 0 ? readyCameras : connectedCameras).map(({ slot }) => slot)
   return slots.includes(chosenSlot) ? chosenSlot : slots[0] ?? null
 }
