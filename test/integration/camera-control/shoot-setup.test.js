@@ -73,6 +73,7 @@ test('Roll accepts the current mismatches, and none that comes later', async (co
   camera.services.camera.state.orientation = 'portrait'
   await time.advanceClock(1000)
   await rig.recordTake(2000)
+  await time.advanceClock(2000)
   await camera.controllers.camera.updateSettings({ colour: 'Log' })
   await time.advanceClock(1000)
   assert.deepEqual(
