@@ -54,7 +54,7 @@ export function StatusLine ({ isLarge, style }) {
             <AppText {...TEXT_PROPS} color={color} style={[styles.text, styles.bold]}>+{otherItems.length}</AppText>
           )}
         </LineButton>
-        {stoppedTake && !item && <StarLink take={stoppedTake} />}
+        {stoppedTake && !item && tone !== 'warning' && <StarLink take={stoppedTake} />}
         {actionLabel && (
           <LineButton aria-label={actionLabel} style={item && styles.narrowAction} {...actionProps}>
             <AppText {...TEXT_PROPS} style={[styles.text, styles.bold, styles.link]}>{actionLabel}</AppText>
