@@ -10,6 +10,7 @@ import { renderToStaticMarkup } from 'react-dom/server'
 const require = createRequire(import.meta.url)
 
 const IOS_MODULES = {
+  '#views/hooks/use-runtime.js': { useServices: () => ({}) },
   'react-native': { Platform: { OS: 'ios' }, StyleSheet: {}, View: ({ children }) => children },
   'react-native-screens': { FullWindowOverlay: 'section' }
 }

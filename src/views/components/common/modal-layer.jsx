@@ -2,6 +2,10 @@ import { createContext, use, useEffect, useState } from 'react'
 import { Modal, Platform, StyleSheet, View } from 'react-native'
 import { FullWindowOverlay } from 'react-native-screens'
 
+import { useServices } from '#views/hooks/use-runtime.js'
+
+const NESTED_LAYER_DELAY_MS = 16
+
 const IsParentShownContext = createContext(true)
 
 const claimTouch = () => true
@@ -26,11 +30,9 @@ export function ModalLayer ({ onRequestClose, children }) {
  * first. A nested layer therefore waits one frame, or it would be drawn beneath this one.
  */
 function WindowLayer ({ onRequestClose, children }) {
+  const { clock } = useServices()
   const [isShown, setIsShown] = useState(false)
-  useEffect(() => {
-    const requestId = requestAnimationFrame(() => setIsShown(true))
-    return () => cancelAnimationFrame(requestId)
-  }, [])
+  useEffect(() => clock.scheduleTimeout(() => setIsShown(true), NESTED_LAYER_DELAY_MS), [clock])
 
   return (
     <FullWindowOverlay>
