@@ -23,15 +23,24 @@ import { createPhonePairing } from './phones/phone-pairing.js'
 import { summarizeEndpoints, summarizePhones } from './phones/phone-summary.js'
 import { loadTypedTransport } from './transports/address-transports.js'
 
-// Every capability so far belongs to a shoot.
+// Capabilities apply only between the phones of a shoot.
 const COMPANION_PROTOCOL = { ...PROTOCOL, capabilities: [] }
 
 /** Both directories are absolute. `transports` are used beside the typed addresses, and are disposed with it. */
 export async function startCompanion ({ services, transports, stateDirectory, outputDirectory }) {
   const { clock, crypto, fileStore, keyValueStore, logger, secretStore, shell, system } = services
   const store = configureStore({ reducer: combineSlices(devicesSlice, noticesSlice), middleware: () => [] })
-  const notices = createNoticesController({ store, logger: services.logger })
-  const library = await openImportLibrary({ fileStore, logger, outputDirectory, onError: notices.reportError })
+  const notices = createNoticesController({ store, logger })
+  const library = await openImportLibrary({
+    fileStore,
+    logger,
+    outputDirectory,
+    onError: notices.reportError,
+    onScanned (errors) {
+      const attempt = notices.startAttempt('scan')
+      for (const error of errors) attempt.reportError(error)
+    }
+  })
   const reportError = (error) => notices.reportError(library.convertWriteError(error))
   const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: reportError })
   const devices = createDevicesController({

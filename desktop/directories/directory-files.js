@@ -12,9 +12,9 @@ import { AppError } from '#core/foundation/common/app-error.js'
 const MAX_PATH_COUNT = 50_000
 const BLOCK_BYTES = 1024 * 1024
 
-/** Resolves to the real path of the directory or file that `text` names. */
+/** Resolves to the real path of the directory or file that `text` names. Windows copies a path with quotes. */
 export async function resolveTypedPath (text) {
-  const path = text.trim().replace(/^~(?=$|[\\/])/, homedir)
+  const path = text.trim().replace(/^"(.*)"$/, '$1').replace(/^~(?=$|[\\/])/, homedir)
   const resolvedPath = isAbsolute(path) && await realpath(path).catch(() => null)
   if (resolvedPath) return resolvedPath
   throw new AppError('import/invalid-directory', `path ${JSON.stringify(text)} is relative or does not exist`)

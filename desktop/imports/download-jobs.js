@@ -48,7 +48,7 @@ export function createDownloadJobs ({ fileStore, receiver, library }) {
       groupId: header.id,
       async runJob ({ signal }) {
         const sha256 = await receiver.receiveHash({ deviceId, fileId: id, sizeBytes, signal })
-        await library.verifyOriginal(header.id, { recordingId: id, sha256 })
+        await library.verifyOriginal({ recordingId: id, sha256 })
       }
     }))
 

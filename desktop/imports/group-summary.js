@@ -3,7 +3,7 @@
 import { sumValues } from '#core/foundation/common/numbers.js'
 import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
 import { measureCoverage } from '#core/library/takes/take-coverage.js'
-import { findPresentOriginal, listUsedProxyFiles } from '#desktop/library/entry-files.js'
+import { findPresentOriginal, listAbsentFileNames, listUsedProxyFiles } from '#desktop/library/entry-files.js'
 
 import { isGroupComplete } from './import-groups.js'
 import { computeSecondsLeft, summarizeSource } from './source-summary.js'
@@ -59,6 +59,7 @@ function summarizeGroup (context) {
   })
   const statuses = listTransfers(sourceSummaries).map(({ status }) => status)
   const gainStatus = entry ? imports.getGainStatus(group) : 'current'
+  const timelines = Object.values(entry?.manifest.timelines ?? {})
   const isSettled = Boolean(entry) && imports.hasCurrentTimelines(entry) && gainStatus !== 'measuring'
 
   return {
@@ -80,7 +81,8 @@ function summarizeGroup (context) {
     isUnverified: sourceSummaries.some(({ isUnverified }) => isUnverified),
     gainStatus,
     coverageGaps: listCoverageGaps(group),
-    hasTimelines: Object.keys(entry?.manifest.timelines ?? {}).length > 0,
+    hasTimelines: timelines.length > 0,
+    absentTimelineNames: listAbsentFileNames(entry, timelines),
     host: host && { deviceId: host.deviceId, deviceName: host.deviceName },
     absentEditStatus: getAbsentEditStatus(group),
     problem: imports.getGroupProblem(header.id) ?? findUnreadableVideo(sources),

@@ -77,7 +77,7 @@ export function summarizeSource (context, source) {
       pendingFiles: pendingRecordings,
       settledStatus: getSettledStatus(context.group.entry, source)
     }),
-    isUnverified: files.some(({ isUnverified }) => isUnverified),
+    isUnverified: files.some((file) => file.isUnverified && isFilePresent(context.group.entry, file)),
     proxy: summarizeProxies(context, source.proxies)
   }
 }

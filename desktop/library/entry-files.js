@@ -8,7 +8,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit'
  * @typedef {object} LibraryEntry
  * @property {string} directory Absolute.
  * @property {object} manifest
- * @property {Set<string>} absentFileNames Imported files that the user has since moved or deleted.
+ * @property {Set<string>} absentFileNames Imported files and timelines that the user has since moved or deleted.
  */
 
 export const getPartialPath = ({ directory }, fileId) => join(directory, `incomplete-${fileId}.part`)
@@ -19,6 +19,9 @@ export const getDirectoryCopyPath = (entry, recordingId) => getPartialPath(entry
 export const listMediaFiles = ({ files, proxyFiles }) => [...files, ...proxyFiles]
 
 export const isFilePresent = ({ absentFileNames }, { fileName }) => !absentFileNames.has(fileName)
+
+export const listAbsentFileNames = (entry, files) =>
+  files.filter((file) => !isFilePresent(entry, file)).map(({ fileName }) => fileName)
 
 /** An absent file is fetched again only if its group was imported again without it. */
 export const isReplacementRequested = (entry, file) => Boolean(file.isRequested) && !isFilePresent(entry, file)

@@ -4,11 +4,12 @@
 import { rmdir } from 'node:fs/promises'
 import { join } from 'node:path'
 
+import { AppError } from '#core/foundation/common/app-error.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 
-import { isFilePresent } from './entry-files.js'
+import { findPresentOriginal, isFilePresent } from './entry-files.js'
 import { formatGroupName, reserveDirectoryName } from './file-names.js'
-import { hasChangedFiles, readEntries } from './library-scan.js'
+import { hasChangedFiles, scanOutputDirectory } from './library-scan.js'
 import { buildManifest, saveManifest } from './manifest.js'
 import { createMediaFiles, removeObsoleteDownloads } from './media-files.js'
 import { openOutputDirectory } from './output-directory.js'
@@ -27,25 +28,35 @@ function saveRequest (entry, isRequested) {
   })
 }
 
-/** A file that differs from the phone's stays on disk, unlisted, and the phone's is requested. */
-function verifyOriginal (entry, { recordingId, sha256 }) {
+/** A file that differs from the phone's is reported and stays on disk, unlisted, and the phone's is requested. */
+async function verifyOriginal (entry, { recordingId, sha256 }, onError) {
+  const original = findPresentOriginal(entry, recordingId)
+  if (!original?.isUnverified) return
   const { files } = entry.manifest
-  const index = files.findIndex(({ recording, isUnverified }) => recording.id === recordingId && isUnverified)
-  if (index < 0) return
-  const { isUnverified, ...file } = files[index]
-  return saveManifest(entry, file.sha256 === sha256
-    ? { files: files.with(index, file) }
-    : { files: files.toSpliced(index, 1), isRequested: true, timelineDirectory: null })
+  const index = files.indexOf(original)
+  const { isUnverified, ...file } = original
+  if (file.sha256 === sha256) return saveManifest(entry, { files: files.with(index, file) })
+  await saveManifest(entry, { files: files.toSpliced(index, 1), isRequested: true, timelineDirectory: null })
+  const message = `fileName ${file.fileName} has sha256 ${file.sha256}, expected ${sha256}`
+  onError(new AppError('import/damaged-original', message, { params: { name: file.fileName } }))
 }
 
-export async function openImportLibrary ({ fileStore, logger, outputDirectory, onError }) {
+/** `onScanned` gets the errors of each scan, which replace those of the one before. */
+export async function openImportLibrary ({ fileStore, logger, outputDirectory, onError, onScanned }) {
   const { enqueueTask } = createSerialQueue()
   const convertWriteError = await openOutputDirectory(outputDirectory)
   const mediaFiles = createMediaFiles({ fileStore, logger })
   let entriesById = new Map()
+  let names = []
 
   const listEntries = () => [...entriesById.values()]
-  const scanEntries = async () => { entriesById = await readEntries({ fileStore, outputDirectory, onError }) }
+
+  async function scanEntries () {
+    const scan = await scanOutputDirectory(fileStore, outputDirectory)
+    entriesById = scan.entriesById
+    names = scan.names
+    onScanned(scan.errors.map(convertWriteError))
+  }
 
   const hasCurrentTimelines = (entry) => entry.manifest.timelineDirectory === entry.directory &&
     entry.manifest.timelineKey === computeTimelineKey(entry, entriesById)
@@ -68,6 +79,13 @@ export async function openImportLibrary ({ fileStore, logger, outputDirectory, o
       timelineDirectory: entry.directory,
       timelineKey: computeTimelineKey(entry, entriesById)
     })
+    for (const { fileName } of Object.values(entry.manifest.timelines)) entry.absentFileNames.delete(fileName)
+  }
+
+  async function linkOriginal (entry, copy) {
+    // A verification can unlist the file while this task waits.
+    const isListed = listEntries().some(({ manifest }) => manifest.files.includes(copy.file))
+    if (isListed && !await mediaFiles.linkOriginal(entry, copy)) await scanEntries()
   }
 
   const createEntryTask = (task) => (groupId, ...args) => enqueueTask(() => {
@@ -85,8 +103,10 @@ export async function openImportLibrary ({ fileStore, logger, outputDirectory, o
     waitForWrites: () => enqueueTask(() => {}),
     /** Reads the output directory again, and so finds what the user renamed, moved or deleted. */
     scanEntries: () => enqueueTask(scanEntries),
-    /** Scans only if a known file has gone or come back. */
-    checkFiles: () => enqueueTask(async () => await hasChangedFiles(fileStore, listEntries()) && scanEntries()),
+    /** Scans only if a directory or a known file has gone or come back. */
+    checkFiles: () => enqueueTask(async () => {
+      if (await hasChangedFiles(fileStore, outputDirectory, { entriesById, names })) await scanEntries()
+    }),
     /** Creates the group's directory if needed. A file that is no longer there is fetched again. */
     requestImport: (group) => enqueueTask(() =>
       entriesById.has(group.header.id) ? saveRequest(entriesById.get(group.header.id), true) : createEntry(group)),
@@ -98,8 +118,11 @@ export async function openImportLibrary ({ fileStore, logger, outputDirectory, o
     addOriginal: createEntryTask(mediaFiles.addOriginal),
     addProxyFile: createEntryTask(mediaFiles.addProxyFile),
     /** Adds a recording from the `directory` of another group, with no download. */
-    linkOriginal: createEntryTask(async (entry, copy) => await mediaFiles.linkOriginal(entry, copy) || scanEntries()),
-    verifyOriginal: createEntryTask(verifyOriginal),
+    linkOriginal: createEntryTask(linkOriginal),
+    /** Covers every group that has the recording, so that none gets a damaged file back from another. */
+    verifyOriginal: (recordingHash) => enqueueTask(async () => {
+      for (const entry of listEntries()) await verifyOriginal(entry, recordingHash, onError)
+    }),
     removeObsoleteDownloads: createEntryTask(removeObsoleteDownloads),
     updateTimelines: createEntryTask(updateTimelines)
   }

@@ -25,8 +25,12 @@ const FILE_PROPERTIES = { fileName: definePattern(/^\w[\w.-]*$/), sha256: SHA256
 const DEVICE_PROPERTIES = { deviceId: UUID_SCHEMA, deviceName: NAME_SCHEMA }
 /** `media` is null for a photo, and for a video that cannot be read. */
 const MEDIA_FILE_PROPERTIES = { ...FILE_PROPERTIES, media: defineNullable(MEDIA_SCHEMA) }
-/** The file was absent when its group was requested. */
-const REQUEST_PROPERTIES = { isRequested: BOOLEAN_SCHEMA }
+const OPTIONAL_MEDIA_FILE_PROPERTIES = {
+  /** The file was absent when its group was requested. */
+  isRequested: BOOLEAN_SCHEMA,
+  /** The result of `computeSampleSha256`. */
+  sampleSha256: SHA256_SCHEMA
+}
 
 const VERSION_2_DEFAULTS = { project: null, proxyFiles: [], gains: null, thumbnailBase64: null, timelineKey: '' }
 
@@ -46,10 +50,12 @@ const MANIFEST_FORMAT = {
     /** The originals. One with `isUnverified` came from a directory, and only its fingerprint has been compared. */
     files: defineArray(defineObject(
       { ...MEDIA_FILE_PROPERTIES, ...DEVICE_PROPERTIES, recording: RECORDING_SCHEMA },
-      { ...REQUEST_PROPERTIES, isUnverified: BOOLEAN_SCHEMA }
+      { ...OPTIONAL_MEDIA_FILE_PROPERTIES, isUnverified: BOOLEAN_SCHEMA }
     )),
-    proxyFiles: defineArray(
-      defineObject({ ...MEDIA_FILE_PROPERTIES, ...PROXY_FILE_PROPERTIES, clipId: UUID_SCHEMA }, REQUEST_PROPERTIES)),
+    proxyFiles: defineArray(defineObject(
+      { ...MEDIA_FILE_PROPERTIES, ...PROXY_FILE_PROPERTIES, clipId: UUID_SCHEMA },
+      OPTIONAL_MEDIA_FILE_PROPERTIES
+    )),
     /** `signature` is the edit's `gainSignature` at the time. */
     gains: defineNullable(defineObject({ gainsByClipId: CLIP_GAINS_SCHEMA, signature: STRING_SCHEMA })),
     thumbnailBase64: defineNullable(STRING_SCHEMA),

@@ -6,6 +6,7 @@ import { join } from 'node:path'
 import { probeMedia } from '#desktop/timelines/probe-media.js'
 
 import { findPresentOriginal, getDirectoryCopyPath, getPartialPath, listHostClips } from './entry-files.js'
+import { computeSampleSha256, isFileIntact } from './file-checks.js'
 import { formatProxyName, formatRecordingName, reserveFileName } from './file-names.js'
 import { saveManifest } from './manifest.js'
 
@@ -30,12 +31,13 @@ export function createMediaFiles ({ fileStore, logger }) {
       logger.warn(`path ${path} is left out of the timelines`, error)
       return null
     })
+    const sampleSha256 = await computeSampleSha256(fileStore, path, file)
     const listedNames = otherFiles.map(({ fileName }) => fileName)
     const fileName = await reserveFileName({ directory, stem, extension, listedNames })
     // The manifest is first. After a crash between the two steps the partial file is whole, and is only verified again.
     try {
       const savedEntry = { directory, manifest }
-      const files = [...otherFiles, { ...file, fileName, media }]
+      const files = [...otherFiles, { ...file, fileName, media, sampleSha256 }]
       await saveManifest(savedEntry, { [listName]: files, timelineDirectory: null })
       await rename(path, join(directory, fileName))
       entry.manifest = savedEntry.manifest
@@ -73,7 +75,7 @@ export function createMediaFiles ({ fileStore, logger }) {
   async function linkOriginal (entry, { directory, file: { fileName, media, isRequested, ...file }, recording }) {
     const [sourcePath, path] = [join(directory, fileName), getPartialPath(entry, `link-${recording.id}`)]
     const { sizeBytes } = file.recording
-    if (await fileStore.getSizeBytes(sourcePath) < sizeBytes) return false
+    if (!await isFileIntact(fileStore, sourcePath, file)) return false
     await rm(path, { force: true })
     // FAT and exFAT have no hard links.
     await link(sourcePath, path).catch(() => copyFile(sourcePath, path))

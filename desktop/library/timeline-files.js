@@ -11,6 +11,7 @@ import { ignoreMissingPath } from '#desktop/services/file-store.js'
 import { buildSequence, joinTakes } from '#desktop/timelines/sequence.js'
 import { TIMELINE_FORMATS } from '#desktop/timelines/timeline-formats.js'
 
+import { listAbsentFileNames, listMediaFiles } from './entry-files.js'
 import { formatGroupName, reserveFileName } from './file-names.js'
 import { describeTimelineTake } from './timeline-takes.js'
 
@@ -33,8 +34,9 @@ const listTakeEntries = (project, entriesById) =>
   project.takeIds.map((takeId) => entriesById.get(takeId)).filter((entry) => entry?.manifest.host)
 
 /** Identifies what a group's timelines depend on besides its manifest: a take's absent files, or a project's takes. */
-export function computeTimelineKey ({ manifest: { project }, absentFileNames }, entriesById) {
-  if (!project) return [...absentFileNames].sort().join()
+export function computeTimelineKey (entry, entriesById) {
+  const { project } = entry.manifest
+  if (!project) return listAbsentFileNames(entry, listMediaFiles(entry.manifest)).sort().join()
   return listTakeEntries(project, entriesById)
     .map(({ manifest }) => Object.values(manifest.timelines)[0]?.sha256).join()
 }

@@ -82,6 +82,12 @@ export const COMPANION_TEXTS = {
     title: `The record of the folder ${name} could not be read`,
     message: 'The folder is left as it is. Importing that take again makes a new folder.'
   }),
+  'import/damaged-original': ({ name }) => ({
+    tone: 'warning',
+    title: `${name} differs from the recording on its phone`,
+    message: 'It came from a folder. The phone’s file is imported under a new name. When it has arrived, open the ' +
+      'timeline again in your editing program.'
+  }),
   'import/unreadable-video': ({ name }) => ({
     tone: 'warning',
     title: 'A damaged recording is left out of the timelines',

@@ -39,6 +39,7 @@ export function GroupCard ({ group, isSelected, onToggle }) {
   const { id, directory, canStop, hasTimelines, problem, sources, takes, coverageGaps, gainStatus } = group
   const title = formatGroupTitle(group)
   const result = describeImportResult(group)
+  const hasEveryTimeline = hasTimelines && group.absentTimelineNames.length === 0
   const CheckIcon = isSelected ? SquareCheck : Square
 
   // Pressable takes Space only for a button.
@@ -82,7 +83,7 @@ export function GroupCard ({ group, isSelected, onToggle }) {
       {directory && (
         <View style={styles.footer}>
           <AppText variant='caption' color='textSecondary' style={styles.text}>
-            {hasTimelines && 'With timelines for Final Cut Pro, Premiere Pro and DaVinci Resolve:\n'}{directory}
+            {hasEveryTimeline && 'With timelines for Final Cut Pro, Premiere Pro and DaVinci Resolve:\n'}{directory}
           </AppText>
           <Button label='Open folder' icon={FolderOpen} onPress={() => runAction('openGroupDirectory', id)} />
         </View>

@@ -79,13 +79,16 @@ export function listGroupNotes (group) {
   const { directory, sources, isRequested, hasTimelines, gainStatus, absentTakeCount, isNew } = group
   const createNote = (tone, heading, parts, message) =>
     parts.length > 0 && { tone, title: `${heading}: ${listFormat.format(parts)}`, message }
-  const nextStep = `Connect each phone when you can${isRequested ? '' : ', and import again'}`
+  // A file that the user has moved is fetched only by another import.
+  const needsImport = !isRequested || sources.some(({ status, proxy }) => [status, proxy?.status].includes('moved'))
+  const nextStep = `Connect each phone when you can${needsImport ? ', and import again' : ''}`
 
   return [
     createNote('warning', 'Still missing', listAbsentParts(group, 'missing'),
       `${nextStep}. The timelines are then updated.`),
     createNote('warning', 'Not on its phone', listAbsentParts(group, 'unavailable'),
       'It may have been deleted there. The timelines use what has been imported.'),
+    createNote('warning', STATUS_LABELS.moved, group.absentTimelineNames, 'Import again to write the timelines.'),
     createNote('info', 'Using 1080p copies', listCameras(sources.filter(({ proxy }) => proxy?.isUsed)),
       `${nextStep}, or add its original from a folder. It replaces the copy on the same frames.`),
     createNote('info', 'Not compared with its phone', listCameras(sources.filter(({ isUnverified }) => isUnverified)),

@@ -1,4 +1,4 @@
-// Reads a recording's rate, length, size, sound and start timecode from the file itself. An editing program compares
+// Reads a recording's length, size, audio format and start timecode from the file itself. An editing program compares
 // these with what a timeline declares, and refuses the clip if they differ.
 
 import { FilePathSource, Input, MP4, QTFF } from 'mediabunny'

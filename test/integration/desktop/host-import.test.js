@@ -7,8 +7,10 @@ import { basename, join } from 'node:path'
 import { describe, test } from 'node:test'
 
 import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
-import { selectImportedRecordings } from '#core/library/copies/copy-selectors.js'
 import { describeImportResult, listGroupNotes } from '#desktop/page/group-texts.js'
+import {
+  countImported, getGroup, importDirectory, importFromHost, LARGE_FILE_BYTES, waitForResult
+} from '#test/support/desktop-imports.js'
 import { createDesktopRig } from '#test/support/desktop-rig.js'
 import { addDeckShoot, readTimelineTexts } from '#test/support/desktop-shoot.js'
 import { assertSameAudio, assertSameVideo, TIMELINE_READERS } from '#test/support/timelines/timeline-assertions.js'
@@ -21,12 +23,6 @@ const WIDE_PROXY = 'Cam-1_Wide_1080p-copy 2+100'
 const WIDE_ORIGINAL = 'Cam-1_Wide 2+100'
 const GUEST_PROXY = 'Cam-2_Guest_1080p-copy-start 92+34, Cam-2_Guest_1080p-copy-start 125+13, Cam-2_Guest_1080p-copy 13+101'
 const GUEST_ORIGINAL = 'Cam-2_Guest 92+34, Cam-2_Guest 125+114'
-// Longer than the fingerprint's two samples.
-const LARGE_FILE_BYTES = 2.5e6
-
-const getGroup = (rig) => rig.getState().groups[0]
-const countImported = (phone) => phone.select(selectImportedRecordings).length
-const waitForResult = (rig, label) => waitUntil(() => describeImportResult(getGroup(rig))?.label === label)
 
 /** Waits until all three timelines play these ranges of these files. */
 async function waitForCut (directory, ...expectedItems) {
@@ -36,26 +32,6 @@ async function waitForCut (directory, ...expectedItems) {
     .map(([label, text]) => text && TIMELINE_READERS[label](text).videoItems.map(formatItem).join(', '))
   await waitUntil(async () => (await readCuts()).every((cut) => cut === expectedItems.join(', ')))
     .catch(async () => assert.deepEqual(await readCuts(), Array(3).fill(expectedItems.join(', '))))
-}
-
-async function importFromHost (context, takeFields) {
-  const rig = await createDesktopRig(context)
-  const shoot = await addDeckShoot(rig)
-  const takeParts = await shoot.addTake(takeFields)
-  await rig.pairPhone(shoot.host)
-  await rig.importAll()
-  await waitForResult(rig, 'Imported, with 1080p copies')
-  const sourceDirectory = join(rig.directory, 'SSD')
-  await mkdir(sourceDirectory)
-  return { rig, ...shoot, ...takeParts, sourceDirectory, directory: getGroup(rig).directory }
-}
-
-async function importDirectory (rig, path) {
-  await rig.actions.importDirectory(path)
-  await waitUntil(() => rig.getState().directoryImport.phase !== 'running')
-  const { problem, resultsByOutcome } = rig.getState().directoryImport
-  assert.equal(problem, null)
-  return Object.fromEntries(Object.entries(resultsByOutcome).map(([outcome, { names }]) => [outcome, names.sort()]))
 }
 
 describe('import from the host', { concurrency: true }, () => {
