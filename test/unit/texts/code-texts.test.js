@@ -38,7 +38,8 @@ function readSource (...directories) {
   }).join('\n').replace(/^\s*(\/\/|\/?\*).*| from '.*/gm, '')
 }
 
-const listCodes = (source) => [...new Set(source.match(/(?<=['"])[a-z-]+\/[a-z0-9-]+(?=['"])/g))]
+// A literal that ends in a hyphen is a prefix of codes.
+const listCodes = (source) => [...new Set(source.match(/(?<=['"])[a-z-]+\/[a-z0-9-]*[a-z0-9](?=['"])/g))]
   .filter((code) => !NON_CODE_PATTERN.test(code) && !OTHER_MESSAGE_TYPES.includes(code) && !(code in MESSAGE_TYPES))
 
 /** A code is either written whole, or built from its reason by a template literal that starts with its domain. */
