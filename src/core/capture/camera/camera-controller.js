@@ -67,7 +67,8 @@ export function createCameraController ({
     }
   }
 
-  // These belong to one set-up. In the next, they would give a sideways or wrongly metered picture.
+  // Resets the fixed orientation, the metering point and the locks when the role stops using the camera. They depend on
+  // where the phone stands, so in the next shoot they would give rotated or wrongly metered video.
   function handleRoleChange (needsCamera) {
     const previousPreferences = getCamera().preferences
     const changes = { orientation: 'auto', ...resetMetering(previousPreferences) }

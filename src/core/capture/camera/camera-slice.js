@@ -14,7 +14,8 @@ import { constrainCameraSettings } from './camera-constraints.js'
 import { DEFAULT_CAMERA_SETTINGS } from './camera-preferences.js'
 import { estimateRecordingBytesPerSecond, getRateKey } from './data-rates.js'
 
-// Free space is polled, and ProRes can write MIN_RECORDING_BYTES between two polls.
+// The seconds of video for which space must remain when a recording is stopped. Free space is polled, and ProRes can
+// write MIN_RECORDING_BYTES between two polls.
 const CLOSING_MARGIN_SECONDS = 6
 
 export const cameraSlice = createSlice({
@@ -26,7 +27,10 @@ export const cameraSlice = createSlice({
     problem: null,
     /** A call or another app has the microphone, so a recording gets silence. */
     isMicrophoneInterrupted: false,
-    /** By gravity, while the orientation is fixed. Null otherwise, and for a device that points down or up. */
+    /**
+     * The physical orientation from the gravity sensor. Null if the orientation setting is `auto` or the device is
+     * flat.
+     */
     heldOrientation: null,
     preferences: DEFAULT_CAMERA_SETTINGS,
     settings: DEFAULT_CAMERA_SETTINGS,
@@ -75,7 +79,7 @@ export function selectIsTakeFpsSupported (state) {
   return takeFps === null || (selectCameraConstraints(state)?.options.fps.includes(takeFps) ?? true)
 }
 
-/** Of the chosen destination; null if that is a drive that is not mounted. */
+/** The free bytes on the recording destination, or null if that is a drive that is not mounted. */
 export const selectFreeBytes = (state) => selectDeviceStatus(state).freeBytes[state.camera.settings.destination]
 
 export const selectIsStorageLow = (state) =>
@@ -89,7 +93,7 @@ function selectFileBytesPerSecond (state) {
   return isMeasured ? measuredRate.bytesPerSecond : estimateRecordingBytesPerSecond(settings)
 }
 
-/** The free space that each second of recording uses for good. */
+/** The bytes of storage that one second of recording needs, including the storage policy's `spaceFactor`. */
 export const selectWriteBytesPerSecond = (state) =>
   selectFileBytesPerSecond(state) * selectStoragePolicy(state).spaceFactor
 

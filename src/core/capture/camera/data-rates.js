@@ -1,7 +1,10 @@
 // Nominal data rates, for estimates of storage and transfer size.
 
 export const PROXY_BYTES_PER_SECOND = 8e6 / 8
-/** Of live proxies, transcoded proxies and exports alike, so that an export can copy a proxy's frames. */
+/**
+ * The encoder settings of live proxies, transcoded proxies and exports. They are shared so that an export can copy a
+ * proxy's frames without encoding them again.
+ */
 export const PROXY_ENCODING = { bitsPerSecond: 8 * PROXY_BYTES_PER_SECOND, keyFrameIntervalSeconds: 1 }
 
 // At 1080p and 30 fps.

@@ -1,6 +1,6 @@
 // How a device is held, from the `motion` service's gravity.
 
-// Nearer than this to pointing straight down or up, a picture has no horizon to be sideways against.
+// The minimum angle between the lens axis and the vertical. Below it, gravity does not determine an orientation.
 const MIN_TILT_RADIANS = Math.PI / 6
 
 /** Returns `landscape`, `portrait` or null. Gravity is on the axes of the interface. */

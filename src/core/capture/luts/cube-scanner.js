@@ -10,7 +10,7 @@ export function createCubeScanner (text) {
   const commentPattern = /\s*#[^\r\n]*/y
   let offset = 0
 
-  /** Returns whether there were any. */
+  /** Advances `offset` past comment lines. Returns true if it skipped at least one. */
   function skipComments () {
     const startOffset = commentPattern.lastIndex = offset
     while (commentPattern.test(text)) offset = commentPattern.lastIndex
@@ -52,7 +52,7 @@ export function createCubeScanner (text) {
       return index / 3
     },
 
-    /** Of the line that was read last, from 1. */
+    /** Returns the 1-based number of the line that was read last. */
     getLineNumber () {
       const lineEndPattern = /\r\n?|\n/g
       let lineNumber = 1

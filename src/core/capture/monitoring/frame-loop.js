@@ -1,7 +1,8 @@
 // Feeds frames to a renderer. Every frame is released before the source's callback returns, and rendering takes at most
 // a share of the JavaScript thread, which also handles the switcher and the link.
 
-// A frame may be this early. That passes every frame at 30 fps despite jitter, and every second one at 60 fps.
+// The tolerance by which a frame may precede its due time and still be rendered. It admits every frame of a 30 fps
+// source despite jitter, and every second frame of a 60 fps source.
 const FRAME_JITTER_US = 8333
 const PAUSE_AFTER_ERROR_US = 1_000_000
 const FRAME_TIMEOUT_MS = 1500

@@ -14,7 +14,7 @@ export function createMonitorOutputs ({ store, cameraService, clock, logger, loa
   const groupsBySource = new Map()
   const subscribeCameraFrames = (listener) => cameraService.subscribeMonitorFrames(listener)
 
-  // A preview states its own problems.
+  // Only the local camera's failures go to the store. The view of a remote preview reports its own.
   function setProblemCode (source, code) {
     if (source !== subscribeCameraFrames || selectMonitoringProblem(store.getState())?.code === code) return
     store.dispatch(monitoringSlice.actions.setProblem(code ? { code, params: {} } : null))

@@ -6,7 +6,8 @@ import { getTextureLayout } from '#core/capture/luts/lut-texture.js'
 import { buildShaderSource, buildUniforms } from './monitor-shader.js'
 import { SCOPE_FRAME_SIZE, SCOPE_FUNCTIONS } from './scopes.js'
 
-// Bounds the copy. The loupe and peaking still read the whole frame.
+// The maximum edge of a rendered image, which bounds the cost of the GPU readback. The loupe and peaking still sample
+// the source frame at full resolution.
 const MAX_EDGE_PX = 1280
 
 function computeOutputSize ({ width, height, rotationDegrees }, maxEdgePx = MAX_EDGE_PX) {

@@ -12,7 +12,7 @@ const GRATICULE_LEVEL = 56
 const HISTOGRAM_BIN_COUNT = 64
 const HISTOGRAM_LEVEL = 230
 const PARADE_CHANNEL_WIDTH = FRAME_WIDTH / 4
-// What one pixel of the frame adds to a trace. A single pixel is visible.
+// The 8-bit intensity that one source pixel adds to a trace. It is high enough for a single pixel to be visible.
 const TRACE_LEVEL = 64
 
 /** `rowOffsets` maps an 8-bit level to the byte offset of its row. */

@@ -18,9 +18,11 @@ import { startWriteMeter } from './write-meter.js'
 
 const CHECKPOINT_INTERVAL_MS = 10_000
 const FIRST_FRAME_TIMEOUT_MS = 15_000
-// A full-quality file that has lately dropped more frames than this gets the encoder and the GPU for itself.
+// The limit of `recentDropCount` for the full-quality file. Above it the live proxy is stopped, to free the encoder and
+// the GPU.
 const MAX_LIVE_PROXY_DROP_COUNT = 5
-// An instant further ahead comes from a wrong clock estimate, and must not postpone the start or the stop.
+// The maximum time by which a start or a stop is scheduled ahead. A later instant can only come from a wrong clock
+// estimate, so it is clamped.
 const MAX_SCHEDULE_AHEAD_US = 2e6
 
 /**

@@ -6,7 +6,8 @@ import { scheduleInterval } from '#core/foundation/common/timers.js'
 // Polls are counted instead of time, so a blocked JavaScript thread is not taken for a stall.
 const POLL_INTERVAL_MS = 250
 const STALL_POLL_COUNT = 2
-// A file is written once a second, so a disk that refuses it has failed by then.
+// The number of polls after which a clip that still gets frames counts as verified. A fragment is written once a
+// second, so a write error has been reported by then.
 const VERIFICATION_POLL_COUNT = 6
 const DROP_EXPIRY_POLL_COUNT = 20
 

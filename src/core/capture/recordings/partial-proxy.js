@@ -6,7 +6,7 @@ import { convertFrameToUs, getExactFps } from '#core/foundation/timecode/frame-r
 
 import { getProxyPath, isProxyComplete } from './recording.js'
 
-// A shorter one would save nothing.
+// The minimum duration of a partial proxy. The remainder of a shorter one would start at frame 0, so it is discarded.
 const MIN_KEPT_SECONDS = 2
 
 /** True from the start of a live proxy until it is complete, partial or discarded. */

@@ -22,7 +22,10 @@ export function selectRecordingBlocker (state) {
   return selectIsBatteryAtMost(state, EMPTY_BATTERY_PCT) ? BATTERY_EMPTY : null
 }
 
-/** After a stop for storage, a few freed megabytes would give only another short clip, so the blocker stays. */
+/**
+ * As `selectRecordingBlocker`, with hysteresis: STORAGE_FULL lasts until twice MIN_RECORDING_BYTES is free, so that a
+ * few freed megabytes do not start a series of short clips.
+ */
 export function selectNextBlocker (state, currentBlocker) {
   const isStillFull = currentBlocker === STORAGE_FULL &&
     !selectHasFreeBytes(state, 2 * MIN_RECORDING_BYTES, selectCameraSettings(state).destination)

@@ -15,7 +15,8 @@ import {
 } from './recordings-slice.js'
 
 const RETRY_BACKOFF = { minMs: 1000, maxMs: 10_000 }
-// Seven seconds with RETRY_BACKOFF. A fault that lasts longer is reported, and no longer delays a playable file.
+// The number of failed recoveries that count as transient, which span 7 s with RETRY_BACKOFF. Later attempts complete
+// the file even without its index, and the next failure raises a notice.
 const MAX_TRANSIENT_FAILURE_COUNT = 3
 
 export function createRecordingRepair ({ store, clock, logger, notices, recovery, restoreOrphanedFiles }) {

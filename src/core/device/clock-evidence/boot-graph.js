@@ -7,13 +7,14 @@ import { combineSkews, fitOffset } from './offset-fit.js'
 
 const CRYSTAL_SKEW_PRIOR = { skew: 0, skewVariance: 70e-6 ** 2 }
 const FLAT_SKEW_PRIOR = { skew: 0, skewVariance: 1 }
-// Two phones keep their crystals from one boot to the next, but not their temperatures.
+// The variance added to a skew that was measured in another boot. The oscillators are the same after a reboot, but
+// their temperatures may differ.
 const REBOOT_SKEW_VARIANCE = 2e-6 ** 2
-// In square microseconds. A path this precise needs no other phone.
+// The variance, in square microseconds, up to which the shortest path is used without a search for a more precise one.
 const SUFFICIENT_VARIANCE = 3000 ** 2
 const MAX_DEVIATION_COUNT = 3
 
-// It includes the device, so a peer cannot pose as another phone's boot.
+// The key includes `deviceId`, so a peer that reports another phone's `bootId` cannot replace that phone's samples.
 export const getBootKey = ({ deviceId, bootId }) => `${deviceId}/${bootId}`
 
 const invertSample = (sample) => ({ ...sample, atUs: sample.atUs + sample.offsetUs, offsetUs: -sample.offsetUs })

@@ -12,7 +12,7 @@ export const MAX_SERIES_SAMPLE_COUNT = 48
 /** Keeps one message near 1 KB, for BLE. */
 export const MAX_MESSAGE_SAMPLE_COUNT = 12
 export const MAX_SERIES_COUNT = 128
-/** So that one peer cannot displace the series of the others. */
+/** The maximum number of series from one member, so that a single peer cannot evict those of the others. */
 export const MAX_MEMBER_SERIES_COUNT = 32
 
 const BOOT_SCHEMA = defineObject({ deviceId: UUID_SCHEMA, bootId: UUID_SCHEMA })
@@ -41,7 +41,10 @@ export const CLOCK_EVIDENCE_MESSAGE_TYPES = {
   }
 }
 
-/** Of the two closest samples the less precise goes first, so those on both sides of an outage remain. */
+/**
+ * Returns at most MAX_SERIES_SAMPLE_COUNT samples, sorted by time. It repeatedly removes the less precise of the two
+ * closest samples, which preserves those on both sides of an outage.
+ */
 export function mergeSamples (samples, newSamples) {
   const merged = [...samples, ...newSamples].sort((left, right) => left.atUs - right.atUs)
   while (merged.length > MAX_SERIES_SAMPLE_COUNT) {
@@ -54,7 +57,7 @@ export function mergeSamples (samples, newSamples) {
 
 export const sortNewestFirst = (evidence) => [...evidence].sort((left, right) => right.revision - left.revision)
 
-/** Returns the series that must go now that one of `memberDeviceId` was added, if any. */
+/** Returns the series to evict after one was added for `memberDeviceId`, or undefined if both limits hold. */
 export function findExcessSeries (evidence, memberDeviceId) {
   const sortedSeries = sortNewestFirst(evidence)
   return sortedSeries.filter(({ member }) => member.deviceId === memberDeviceId)[MAX_MEMBER_SERIES_COUNT] ??

@@ -10,7 +10,7 @@ import { waitForDelay } from '#core/foundation/common/timers.js'
 import { selectClockEvidence } from './clock-evidence-slice.js'
 import { MAX_MESSAGE_SAMPLE_COUNT, sortNewestFirst } from './clock-series.js'
 
-// Spreads older series out, so that they delay few pings on a slow link.
+// The delay before each message about an earlier boot or another host, so that these delay few pings on a slow link.
 const BACKLOG_INTERVAL_MS = 1000
 
 /** Returns the function that stops it. */

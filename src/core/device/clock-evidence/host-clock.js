@@ -4,9 +4,11 @@
 import { convertToHostClock, findMostPrecise, getBootKey } from './boot-graph.js'
 import { MAX_CLOCK_TIME_US } from './placement-schemas.js'
 
-// An estimate this precise is never computed again, so finished takes cost nothing when evidence arrives.
+// The error at or below which an estimate is final. It is not recomputed, so new evidence causes no work for such
+// takes.
 const FINAL_ERROR_US = 1000
-// Requiring a real gain bounds the number of times that a record is rewritten.
+// A new estimate replaces the stored one only if its error is below this fraction of the stored error. That bounds how
+// often a record is rewritten.
 const MAX_ERROR_RATIO = 0.8
 const WALL_CLOCK_AGREEMENT_US = 10_000
 

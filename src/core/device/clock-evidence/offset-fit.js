@@ -1,7 +1,7 @@
 // The offset between two clocks at any instant, by locally weighted linear regression of their samples. It therefore
 // interpolates across an outage, and extrapolates with the measured skew beyond the first and last sample.
 
-// How far the skew is expected to wander from a straight line.
+// The standard deviation of the skew around its linear fit (1 ppm). It lowers the weight of distant samples.
 const SKEW_WANDER = 1e-6
 const TIMESTAMP_NOISE_US = 50
 

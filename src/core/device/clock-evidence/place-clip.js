@@ -7,9 +7,10 @@ import { filterAlignedBoots, isBetterEstimate, isFinalEstimate } from './host-cl
 
 /** @typedef {{ offsetMs: number, skewPpm: number, isAligned?: boolean, errorMs?: number | null }} ClipPlacement */
 
-// Over less time, the errors of the two ends would dominate the slope.
+// The minimum interval over which `skewPpm` is measured. Over a shorter one, the errors of its two ends would dominate.
 const MIN_SLOPE_DURATION_US = 60e6
-// The limits of the catalog and the clip list, which no false evidence may exceed.
+// The ranges that the schemas of the catalog and the clip list allow. A placement is clamped to them, so that wrong
+// evidence cannot make either invalid.
 const MAX_OFFSET_MS = 1e10
 const MAX_SKEW_PPM = 10_000
 

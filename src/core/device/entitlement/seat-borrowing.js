@@ -7,7 +7,8 @@ import { createUuid } from '#core/foundation/common/uuid.js'
 import { CODE_LENGTH, findLoanCode } from './loan-rules.js'
 import { advanceSeatTime, createSeatTime, getRemainingMs } from './seat-time.js'
 
-// Timers do not follow the wall clock or the device's sleep.
+// The maximum interval between expiry checks. A single long timer would miss a change of the wall clock and time
+// asleep.
 const CHECK_INTERVAL_MS = 60_000
 
 export function createSeatBorrowing ({ clock, crypto, seatLoans, cache, loadInstallId }) {

@@ -15,7 +15,8 @@ import { selectAllTakes, selectTakeById, selectTakeEntities } from '#core/librar
 import { measureClipLag, SEARCH_MS, searchClipLag } from './clip-lag.js'
 import { listDelayReferences, listSyncReferences, listUnmeasuredClips } from './reference-clips.js'
 
-// A shorter lag is only the distance between the microphones.
+// The minimum lag that counts as Bluetooth delay. A shorter one can be the travel time of sound between the
+// microphones.
 const MIN_DELAY_MS = 15
 const MIN_MOVE_MS = 1
 

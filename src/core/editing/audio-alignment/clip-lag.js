@@ -16,13 +16,15 @@ const MIN_WINDOW_MS = 1000
 const WINDOW_COUNT = 8
 const MAX_FAILURE_COUNT = 4
 const SUFFICIENT_MATCH_COUNT = 3
-// Two speakers can be several metres apart, and sound takes 3 ms for each.
+// The maximum difference between two windows' lags in one cluster. Speakers can be several metres apart, and each metre
+// adds 3 ms.
 const AGREEMENT_MS = 25
 // Speech has little above 12 kHz, so every second sample is enough.
 const SAMPLE_STRIDE = 2
 
 const ENVELOPE_STEP_BLOCK_COUNT = 4
-// 12 dB, so that one edge of digital silence counts no more than a syllable.
+// The limit of one envelope step: 12 dB, in summed half-decibel codes. An edge of digital silence then weighs no more
+// than a syllable.
 const MAX_ENVELOPE_CHANGE = 24 * ENVELOPE_STEP_BLOCK_COUNT
 
 const findLargestCluster = (lagsMs) => lagsMs
@@ -49,8 +51,8 @@ export async function measureClipLag ({ transcoder, levels, clip, reference, exp
       yieldThread
     })
     if (match) lagsMs.push(expectedLagMs + SEARCH_MS - match.lagMs)
-    const isHopeless = lagsMs.length === 0 && index + 1 === MAX_FAILURE_COUNT
-    if (isHopeless || findLargestCluster(lagsMs).length === SUFFICIENT_MATCH_COUNT) break
+    const hasReachedFailureLimit = lagsMs.length === 0 && index + 1 === MAX_FAILURE_COUNT
+    if (hasReachedFailureLimit || findLargestCluster(lagsMs).length === SUFFICIENT_MATCH_COUNT) break
   }
   const cluster = findLargestCluster(lagsMs)
   return cluster.length >= (windowStartsMs.length > 2 ? 2 : 1) ? computePercentile(cluster, 0.5) : null

@@ -9,13 +9,14 @@ const ANALYSIS_RATE_HZ = 8000
 // Over a longer excerpt, the drift between two phones' clocks would blur the peak.
 const EXCERPT_SECONDS = 12
 const MAX_EXCERPT_COUNT = 5
-// Echoes of the true peak lie this near to it.
+// The radius around the highest correlation peak in which other peaks count as its echoes, not as competing matches.
 const ECHO_SECONDS = 0.3
-// Unrelated audio can share one syllable or note. So a peak must beat every other without its best 0.4 s, unless it is
-// as sharp as only the same broadband sound makes it.
+// Unrelated audio can match for the length of one syllable or note. So a peak must still exceed the second-highest one
+// after its best-matching SYLLABLE_SECONDS are subtracted. A peak that meets SHARP_PEAK is exempt, because only the
+// same broadband sound gives one.
 const SYLLABLE_SECONDS = 0.4
-const MIN_REMAINDER_TO_RUNNER_UP = 1.7
-const SHARP_PEAK = { minToRunnerUp: 3, minToRms: 15 }
+const MIN_REMAINDER_TO_SECOND_PEAK = 1.7
+const SHARP_PEAK = { minToSecondPeak: 3, minToRms: 15 }
 
 /** The most that any `spanLength` values add to the correlation at `lag`, in the direction of `sign`. */
 function findLargestContribution ({ reference, values, lag, sign, spanLength }) {
@@ -36,18 +37,18 @@ async function findDistinctLag ({ reference, values, rateHz, yieldThread }) {
   const echoLength = Math.round(Math.min(ECHO_SECONDS * rateHz, values.length / 4))
   const [startIndex, endIndex] = [Math.max(0, index - echoLength), index + echoLength]
   await yieldThread()
-  const runnerUp = Math.max(...[correlations.subarray(0, startIndex), correlations.subarray(endIndex)]
+  const secondPeak = Math.max(...[correlations.subarray(0, startIndex), correlations.subarray(endIndex)]
     .map((others) => findPeak(others).magnitude))
   const neighbours = correlations.subarray(startIndex, endIndex)
   const rms = Math.sqrt(sumValues(neighbours, (value) => value * value) / neighbours.length)
   const lag = firstLag + index
-  if (magnitude > SHARP_PEAK.minToRunnerUp * runnerUp && magnitude > SHARP_PEAK.minToRms * rms) return lag
+  if (magnitude > SHARP_PEAK.minToSecondPeak * secondPeak && magnitude > SHARP_PEAK.minToRms * rms) return lag
 
   await yieldThread()
   const sign = Math.sign(correlations[index])
   const spanLength = Math.round(Math.min(SYLLABLE_SECONDS * rateHz, values.length / 5))
   const remainder = magnitude - findLargestContribution({ reference, values, lag, sign, spanLength })
-  return remainder > MIN_REMAINDER_TO_RUNNER_UP * Math.max(runnerUp, rms) ? lag : null
+  return remainder > MIN_REMAINDER_TO_SECOND_PEAK * Math.max(secondPeak, rms) ? lag : null
 }
 
 /** Resolves to where `samples` start in `referenceSamples`, in samples, or to null. */

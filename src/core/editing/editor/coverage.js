@@ -4,8 +4,8 @@ import { convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
 import { createPlacement } from './clip-placement.js'
 
-// Cameras never start and stop together. Within these bounds the difference is left out, because filling it from
-// another camera would open or close the video with a flash of the wrong angle.
+// The longest start delay of the opening camera, and the widest spread of the cameras' stops, that are trimmed from the
+// take. Filling them from another camera would open or close the video with a few frames of the wrong angle.
 const MAX_START_DELAY_US = 1_000_000
 const MAX_STOP_SPREAD_US = 125_000
 

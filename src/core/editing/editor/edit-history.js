@@ -16,7 +16,10 @@ function listStepTakes ({ project, takes }, getEdit, pickStep) {
 export const listUndoTakes = (composition) => listStepTakes(composition, getUndoEdit, Math.max)
 export const listRedoTakes = (composition) => listStepTakes(composition, getRedoEdit, Math.min)
 
-/** The wall time keeps the steps of two projects that share a take apart. */
+/**
+ * Returns a step above every take's last one. It is at least `wallTimeMs`, so two projects that share a take use
+ * different steps.
+ */
 export const getNextProjectStep = (takes, wallTimeMs) =>
   Math.max(Math.floor(wallTimeMs), ...takes.map(({ edits }) => (edits.at(-1)?.projectStep ?? 0) + 1))
 

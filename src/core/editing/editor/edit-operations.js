@@ -71,7 +71,8 @@ const RANGE_BUILDERS = {
     frame < timeline.frameCount - 1 ? { startFrame: takeFrame + 1, endFrame: take.frameCount } : null
 }
 
-// At a segment's edge the range takes in that segment's frames without video, so a late proxy reveals no remnant.
+// Converts an inclusive range of output frames to take frames. At a segment's edge the result includes that segment's
+// frames without video, so that the edit also covers a proxy that arrives later.
 export function convertToTakeRange (timeline, firstFrame, lastFrame) {
   const first = findAtOutputFrame(timeline.segments, firstFrame)
   const last = findAtOutputFrame(timeline.segments, lastFrame)

@@ -7,7 +7,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
 
 const REPEATABLE_CODES = ['transcoder/cancelled', 'transcoder/interrupted']
-// No event says that the system has a codec again.
+// The delay before an interrupted step is retried. The system sends no event when a codec becomes available again.
 const RETRY_DELAY_MS = 1000
 
 /** `onPause` receives `recording` or `interrupted` when a step has to wait. */

@@ -1,6 +1,6 @@
 // Turns an export's exact progress into whole percent and the time left. Time spent in a pause does not count.
 
-// An earlier estimate would mostly reflect the start of the codecs.
+// The rendering time before `secondsLeft` is first estimated. An earlier estimate would mostly measure codec start-up.
 const MIN_ACTIVE_US = 1_000_000
 
 export function createProgressEstimator (clock) {

@@ -3,12 +3,14 @@
 
 import { ACTIVITY, STEP_SAMPLE_COUNT } from './output-levels.js'
 
-// -2.5 dBFS. The rest of the way to -1 dB is for the overshoot of the proxy's and the export's encoders.
+// The peak amplitude limit, -2.5 dBFS. The 1.5 dB up to -1 dBFS is headroom for the overshoot of the proxy's and the
+// export's encoders.
 export const MAX_PEAK = 0.75
 // After a peak the gain rises by 3 dB a step.
 const RELEASE_FACTOR = 1.41
 
-// In steps. The gain stays up for the reverberation after a word, and is up again for the breath before the next.
+// The timing of the gain reduction in a pause, in steps. `holdCount` delays the fall until a word's reverberation has
+// ended, and `leadCount` completes the rise ahead of the breath before the next word.
 const PAUSE = { minCount: 30, holdCount: 10, fallCount: 10, riseCount: 5, leadCount: 4 }
 
 /** Returns how far each boundary is into a pause, from 0 to 1. Audio without any signal is one pause. */

@@ -12,9 +12,10 @@ const TARGET_LUFS = -16
 const TOLERANCE_DB = 0.1
 const MAX_ITERATION_COUNT = 5
 const MAX_BOOST_DB = 40
-// Audio that is mostly peaks stays under the target, because more gain would only flatten it.
+// The maximum gain added to make up for loudness that the envelope removes. Audio that is mostly peaks stays under the
+// target, because more gain would only compress it.
 const MAX_MAKEUP_DB = 6
-// The least loudness that a decibel of gain is assumed to add.
+// The lower bound of the secant method's slope, in decibels of loudness per decibel of gain.
 const MIN_SLOPE = 0.3
 
 /** The gain that brings a microphone's speech to the target. Without a signal, it is never raised. */

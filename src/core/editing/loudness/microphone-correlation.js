@@ -18,7 +18,8 @@ function computeDotProduct (left, right) {
 
 /** Resolves to `{ clips, product, maxProduct }` for each pair of `clips` in each window. */
 export async function measureClipPairs ({ transcoder, clips, levels, yieldThread }) {
-  // The microphones take turns to choose a window, so that every speaker is among them and none is chosen twice.
+  // Windows are chosen round-robin from each clip's loud windows, so that every speaker is sampled and no window
+  // repeats.
   const startTimesMs = clips.flatMap((clip, clipIndex) => {
     const options = { startMs: 0, endMs: clip.durationMs, windowMs: WINDOW_MS, windowCount: WINDOW_COUNT }
     return listLoudWindows(levels.getClipLevels(clip), options).sort((left, right) => left - right)

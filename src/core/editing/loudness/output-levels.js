@@ -9,7 +9,8 @@ export const STEP_SAMPLE_COUNT = 2 * BLOCK_SAMPLE_COUNT
 /** What the busiest microphone hears in a step. A floor that is not quiet may be a held note, so it is no pause. */
 export const ACTIVITY = { quietFloor: 0, floor: 1, signal: 2 }
 
-// The peaks of uncorrelated microphones can still coincide. The limiter takes the rare ones that exceed this margin.
+// Added to the measured correlation when peaks are summed, because the peaks of uncorrelated microphones can coincide.
+// The limiter handles the rare ones above this prediction.
 const PEAK_CORRELATION_MARGIN = 0.2
 const SLICE_STEP_COUNT = 4000
 const FLOOR_MARGIN_DB = 5

@@ -32,7 +32,7 @@ export function decodeAudioWindow ({ decodeAudio, audioPlan, startSample, endSam
   }))
 }
 
-// `samples` start at `offset` in a range of `rangeSampleCount` samples, whose two ends fade.
+// Applies a linear fade-in and fade-out to a range of `rangeSampleCount` samples, of which `samples` start at `offset`.
 function applyFades (samples, offset, rangeSampleCount, fadeSampleCount) {
   const endIndex = rangeSampleCount - offset
   for (let index = 0; index < Math.min(samples.length, fadeSampleCount - offset); index++) {

@@ -67,7 +67,7 @@ export function createPlayerDriver ({ handle, clock, fps, getTarget, onAligned, 
   return {
     isPausedOnTarget: () => state === 'idle' && pausedFrame === Math.floor(getTarget().position),
 
-    steerPlayer () {
+    alignPlayer () {
       const target = getTarget()
       if (!target?.isRunning) {
         setRate(0)

@@ -40,7 +40,7 @@ export function createPlayerPool ({ clock, logger, fps, onChange }) {
     for (const player of activePlayers) player.isAligned ||= player.hasFailed || player.driver?.isPausedOnTarget()
     if (activePlayers[0]?.isAligned) visiblePlayer = activePlayers[0]
     players = [...new Set([...activePlayers, visiblePlayer, ...players])].filter(Boolean).slice(0, MAX_PLAYER_COUNT)
-    for (const player of players) player.driver?.steerPlayer()
+    for (const player of players) player.driver?.alignPlayer()
     publishPlayers()
   }
 

@@ -12,7 +12,8 @@ const PAGE_COUNT = 20
 const PAGE_ENTRY_COUNT = 25
 export const MAX_ENTRY_COUNT = PAGE_COUNT * PAGE_ENTRY_COUNT
 export const WRITE_DELAY_MS = 5000
-// A retry loop logs a few faults in turn, which would otherwise push everything else out.
+// The number of recent entries that are searched for a duplicate. A retry loop cycles through a few messages, which
+// would otherwise evict the rest of the log.
 const REPEAT_WINDOW_ENTRY_COUNT = 8
 
 const PAGE_FORMAT = {

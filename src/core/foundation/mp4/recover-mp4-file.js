@@ -3,7 +3,8 @@
 import { describeVideo, scanFragments } from './fragment-scan.js'
 import { isAllZero } from './zeroed-box.js'
 
-// A tail longer than both limits is damage inside the file rather than a cut. It is kept for a repair tool.
+// The limits of the unreadable tail that is truncated, in mean fragment sizes and in bytes. A tail above both indicates
+// corruption inside the file, and is kept for a repair tool.
 const MAX_TAIL_FRAGMENT_COUNT = 10
 const MAX_TAIL_BYTES = 64 * 1024 * 1024
 const PROBE_INTERVAL_BYTES = 1024 * 1024

@@ -7,7 +7,7 @@ import { findBoxes, getBoxView, hasWideFields, readUint64 } from './boxes.js'
 const TFHD_FLAGS = { baseOffset: 0x1, description: 0x2, duration: 0x8, size: 0x10, flags: 0x20, isBaseMoof: 0x20000 }
 const TRUN_FLAGS = { dataOffset: 0x1, firstFlags: 0x4, duration: 0x100, size: 0x200, flags: 0x400, timeOffset: 0x800 }
 const NON_SYNC_SAMPLE_FLAG = 0x10000
-// Bounds the work that a damaged count can cause.
+// The maximum sample count of a `trun` box. It bounds the parsing time for a corrupt count.
 const MAX_RUN_SAMPLE_COUNT = 100_000
 
 /**

@@ -5,7 +5,8 @@ import { clampValue } from '#core/foundation/common/numbers.js'
 import { createRateEstimator } from '#core/link/peer-hub/rate-estimator.js'
 import { MAX_WINDOW_BYTES, MIN_WINDOW_BYTES } from '#core/link/peer-hub/window-allocator.js'
 
-// Far above a local round trip, and far below a command's timeout.
+// The window is the bytes delivered in this time, which is far above a local round trip and far below a command
+// timeout.
 const WINDOW_DURATION_US = 500_000
 
 export const BULK_WINDOW_ALLOCATOR = {

@@ -23,7 +23,7 @@ export const listServedProxyFiles = (clip) => listProxyFiles(clip).filter(({ pro
 
 function describeRecording (recording) {
   const { type, take, path, copies, isRebuilt, fps } = recording
-  // The rate of a rebuilt record is itself a guess.
+  // A rebuilt record's `fps` is estimated from its file, so it is omitted.
   const clip = type === 'video' && pickDeclared(
     { ...recording, fps: isRebuilt ? undefined : fps, take: pickDeclared(take, CLIP_SCHEMA.entries.take) }, CLIP_SCHEMA)
   return pickDeclared({

@@ -12,7 +12,8 @@ import { createRequestQueue } from '#core/peers/pairing/request-queue.js'
 
 import { EMPTY_HOST_CODE } from './desktop-protocol.js'
 
-// A companion with another version asks again within 10 s, so the problem ends once it has been updated or closed.
+// How long `versionProblem` stays set. An incompatible companion reconnects within 10 s, so the problem expires only
+// after that companion is updated or closed.
 const MISMATCH_EXPIRY_MS = 15_000
 
 /** Throws for any other peer. Returns null, as the slot of a desktop. */

@@ -28,7 +28,8 @@ function reducePeaks ({ codes, stride }) {
   return { codes: reducedCodes, stride: 1 }
 }
 
-// A long clip is sampled, because its percentiles are as good from a quarter of an hour's values.
+// The maximum number of 100 ms windows in a histogram (15 minutes). A longer clip is subsampled, which barely changes
+// its percentiles.
 const MAX_HISTOGRAM_SAMPLE_COUNT = 9000
 const HISTOGRAM_WINDOW_BLOCK_COUNT = 4
 

@@ -8,8 +8,8 @@ import { sumValues } from '#core/foundation/common/numbers.js'
 
 const FLOOR_FRACTION = 0.1
 const MIN_SIGNAL_LUFS = -55
-// A signal is far above the floor for half a second, as a few words are, or a little above it for much of the time, as
-// music is. A count is of 100 ms windows.
+// The two criteria for `hasSignal`: `minCount` windows of 100 ms far above the noise floor, as with a few words, or
+// `minFraction` of all windows slightly above it, as with music.
 const BRIEF_SIGNAL = { aboveFloorDb: 10, minCount: 5 }
 const SUSTAINED_SIGNAL = { aboveFloorDb: 4, minFraction: 0.2 }
 // The speech level is the mean of a band around the signal's loudest 2%. A clap is above that band, and the voice of

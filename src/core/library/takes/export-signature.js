@@ -17,7 +17,7 @@ export function computeExportSignature (take) {
   ])
 }
 
-/** An edit changes the counts with which a signature starts, so it rarely needs a whole new one. */
+/** Compares the signature's leading counts first. Most edits change them, so the full signature is rarely computed. */
 export const isExportCurrent = (take) =>
   take.exportSignature.startsWith(`[${listCounts(take)},`) && take.exportSignature === computeExportSignature(take)
 

@@ -7,7 +7,7 @@ import { sumValues } from '#core/foundation/common/numbers.js'
 import { listPlacedClips } from './placed-clips.js'
 import { getClipEndMs, isCameraComplete } from './take.js'
 
-// Cameras never start and stop together, so this much may be absent at each end of a take.
+// The maximum gap at each end of a take for coverage to count as `full`. Cameras never start or stop simultaneously.
 const EDGE_TOLERANCE_MS = 1000
 
 /**

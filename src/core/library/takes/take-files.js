@@ -4,7 +4,9 @@ import { getTakeDirectory, listClipFilePaths } from './take.js'
 
 const isJournal = (path) => path.endsWith('.jsonl')
 
-/** A shared proxy stays in its source take's directory, which so lasts until no take needs it. */
+/**
+ * A shared proxy stays in its source take's directory, so that directory is in use while any take has a clip from it.
+ */
 const isDirectoryUsed = (takes, takeId) =>
   takes.some(({ id, clips }) => id === takeId || clips.some(({ sourceTakeId }) => sourceTakeId === takeId))
 

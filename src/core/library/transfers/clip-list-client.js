@@ -70,24 +70,24 @@ export function createClipListClient ({
 
   async function synchronizeSource (deviceId, signal) {
     const source = getSource(deviceId)
-    const decisions = source.isCurrent ? await source.mirror.settleOffers() : NO_DECISIONS
+    const decisions = source.isCurrent ? await source.mirror.reconcileOffers() : NO_DECISIONS
     const hasDecision = decisions.releasedClipIds.length + decisions.rejectedProxyIds.length > 0
     if (hasDecision || source.isListDue || !source.isCurrent) {
       source.isListDue = false
       await readPage(deviceId, decisions, signal).catch((error) => {
         source.isListDue = true
-        decisions.clipIds.forEach(source.mirror.markUnsettled)
+        decisions.clipIds.forEach(source.mirror.markOfferDirty)
         throw error
       })
     }
     if (store.getState().transfers.problems[deviceId]) setProblem(deviceId, null)
-    if (source.mirror.hasUnsettledOffers()) requests.enqueueRequest(deviceId)
+    if (source.mirror.hasDirtyOffers()) requests.enqueueRequest(deviceId)
   }
 
   function handleTake (take, previousTake) {
     const [clips, previousClips] = [new Set(take?.clips), new Set(previousTake?.clips)]
     for (const clip of [...clips, ...previousClips]) {
-      if (!clips.has(clip) || !previousClips.has(clip)) getSource(clip.deviceId).mirror.markUnsettled(clip.id)
+      if (!clips.has(clip) || !previousClips.has(clip)) getSource(clip.deviceId).mirror.markOfferDirty(clip.id)
     }
     const { id, cameras } = take ?? previousTake
     for (const camera of cameras) {
@@ -100,7 +100,7 @@ export function createClipListClient ({
     }
     for (const [deviceId, { mirror }] of sourcesByDeviceId) {
       if (take?.isStopped !== previousTake?.isStopped) mirror.retryWaitingOffers()
-      if (mirror.hasUnsettledOffers()) requests.enqueueRequest(deviceId)
+      if (mirror.hasDirtyOffers()) requests.enqueueRequest(deviceId)
     }
   }
 

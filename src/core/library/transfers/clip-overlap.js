@@ -7,7 +7,7 @@ import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
 import { getClipEndMs, hasUnalignedStop } from '#core/library/takes/take.js'
 import { selectTakesOldestFirst } from '#core/library/takes/takes-slice.js'
 
-// Frame 0 follows Roll by 500 ms, so a clip that ends this soon after Cut reaches no other take.
+// The time after Cut within which a clip's end cannot overlap another take, because frame 0 follows Roll by 500 ms.
 const MAX_STOP_DELAY_MS = 400
 
 const getStopMs = (take) => take.isStopped && !take.isStopUnknown && !hasUnalignedStop(take) ? take.durationMs : null

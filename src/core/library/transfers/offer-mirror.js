@@ -1,12 +1,13 @@
-// On a host: a copy of one camera's offers, and the decision on each. An offer is "unsettled" from a change of itself
-// or of a take that uses it until it has been assigned again, and released or rejected if that is due.
+// On a host: a copy of one camera's offers, and the decision on each. An offer becomes dirty when it or a take that
+// uses it changes. Reconciling it assigns it to its takes again, and releases or rejects it if that is due.
 
 import { selectClipEntries, selectTakeById } from '#core/library/takes/takes-slice.js'
 
 import { MAX_REQUEST_ID_COUNT } from './transfer-message-types.js'
 import { getClipKey, selectDelayReasons, transfersSlice } from './transfers-slice.js'
 
-// A camera lists its clips as soon as it connects, which is before its clock evidence arrives.
+// How long an estimated assignment waits for clock evidence. A camera lists its clips as soon as it connects, which is
+// before its evidence arrives.
 const EVIDENCE_TIMEOUT_MS = 5000
 // Bounds the memory for offers of takes that this host has never had.
 const MAX_UNKNOWN_OFFER_COUNT = 10_000
@@ -14,7 +15,7 @@ const MAX_UNKNOWN_OFFER_COUNT = 10_000
 /** `onEvidenceTimeout()` is called when estimated assignments have waited long enough to be final. */
 export function createOfferMirror ({ store, clock, assigner, isTakeDeleted, deviceId, onEvidenceTimeout }) {
   const offersById = new Map()
-  const unsettledIds = new Set()
+  const dirtyIds = new Set()
   /** Offers that wait for a take to be restored, to stop or to be deleted. */
   const waitingIds = new Set()
   /** Offers whose assignment waits for clock evidence, with the number of their source take. */
@@ -31,14 +32,14 @@ export function createOfferMirror ({ store, clock, assigner, isTakeDeleted, devi
     if (offer) offersById.set(id, offer)
     else offersById.delete(id)
     waitingIds.delete(id)
-    unsettledIds.add(id)
+    dirtyIds.add(id)
     setDelayReason(getClipKey({ deviceId, id }), offer?.delayReason ?? null)
   }
 
   function waitForEvidence ({ id, take }) {
     estimatedTakeNumbersById.set(id, take.number)
     cancelEvidenceTimeout ??= clock.scheduleTimeout(() => {
-      for (const estimatedId of estimatedTakeNumbersById.keys()) unsettledIds.add(estimatedId)
+      for (const estimatedId of estimatedTakeNumbersById.keys()) dirtyIds.add(estimatedId)
       estimatedTakeNumbersById.clear()
       cancelEvidenceTimeout = null
       onEvidenceTimeout()
@@ -54,7 +55,7 @@ export function createOfferMirror ({ store, clock, assigner, isTakeDeleted, devi
     return {}
   })
 
-  async function settleOffer (id, decisions) {
+  async function reconcileOffer (id, decisions) {
     const offer = offersById.get(id)
     if (!offer) return assigner.dropClip({ clip: { deviceId, id }, lossReason: 'missing' })
     if (!await isTakeKnown(offer.take.id) || assignOffer(offer).isRefused) return waitingIds.add(id)
@@ -71,16 +72,16 @@ export function createOfferMirror ({ store, clock, assigner, isTakeDeleted, devi
   }
 
   return {
-    markUnsettled: (id) => unsettledIds.add(id),
+    markOfferDirty: (id) => dirtyIds.add(id),
     hasUnreleasedOffers: () => [...offersById.values()].some(({ status }) => status !== 'damaged'),
-    hasUnsettledOffers: () => unsettledIds.size > 0,
+    hasDirtyOffers: () => dirtyIds.size > 0,
     /** An offer may still join any take with a higher number. */
     getEstimatedTakeNumber: () =>
       [...estimatedTakeNumbersById.values()].reduce((min, next) => Math.min(min, next), Infinity),
     dispose: () => cancelEvidenceTimeout?.(),
 
     retryWaitingOffers () {
-      for (const id of waitingIds) unsettledIds.add(id)
+      for (const id of waitingIds) dirtyIds.add(id)
       waitingIds.clear()
     },
 
@@ -98,13 +99,13 @@ export function createOfferMirror ({ store, clock, assigner, isTakeDeleted, devi
       })
     },
 
-    /** Settles as many offers as one request can carry. `takeIds` must be stored before the clips are released. */
-    async settleOffers () {
-      const clipIds = [...unsettledIds].slice(0, MAX_REQUEST_ID_COUNT)
+    /** Reconciles as many offers as one request can carry. `takeIds` must be stored before the clips are released. */
+    async reconcileOffers () {
+      const clipIds = [...dirtyIds].slice(0, MAX_REQUEST_ID_COUNT)
       const decisions = { clipIds, releasedClipIds: [], rejectedProxyIds: [], takeIds: [] }
       for (const id of clipIds) {
-        unsettledIds.delete(id)
-        await settleOffer(id, decisions)
+        dirtyIds.delete(id)
+        await reconcileOffer(id, decisions)
       }
       return decisions
     }

@@ -81,7 +81,8 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
     const isForPeer = (recording) => recording?.take?.hostDeviceId === deviceId
     const listTakeRecordings = (takeId) =>
       selectAllRecordings(store.getState()).filter(({ take }) => take?.id === takeId)
-    // First, or the host would take a clip whose recording is not yet identified for a deleted one.
+    // This precedes the listing, because the host treats a clip that is not offered as deleted, and a recording is
+    // offered only once its take is known.
     await takeLookup.findTakes(deviceId)
     await Promise.all([
       ...releasedClipIds.map(library.getRecording).filter(isForPeer)
@@ -111,7 +112,7 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
     if (hasOffer || selectHostlessRecordings(store.getState()).length > 0) changeNotifications.enqueueRequest(deviceId)
   }
 
-  function announceHostlessRecordings () {
+  function notifyPeersOfHostlessRecordings () {
     const state = store.getState()
     if (selectHostlessRecordings(state).length === 0) return
     for (const deviceId of [selectLocalDeviceId(state), ...Object.keys(selectTransports(state))]) {
@@ -128,7 +129,7 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
       selectFoundTake(store.getState(), { deviceId, number })),
     hub.onPeerConnected(handlePeerConnected),
     hub.onPeerLost(({ deviceId }) => setHostEnding(deviceId, false)),
-    subscribeToSelector(store, selectHostlessRecordings, announceHostlessRecordings),
+    subscribeToSelector(store, selectHostlessRecordings, notifyPeersOfHostlessRecordings),
     subscribeToEntities(store, (state) => state.recordings.entities, (recording, previousRecording) => {
       refreshOffer(recording ?? previousRecording)
       refreshActivities()
@@ -141,6 +142,6 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
     subscribeToSelector(store, selectEncoderBlocker, refreshActivities)
   )
   selectRecordingsOldestFirst(store.getState()).forEach(refreshOffer)
-  announceHostlessRecordings()
+  notifyPeersOfHostlessRecordings()
   return { dispose: disposer.dispose }
 }

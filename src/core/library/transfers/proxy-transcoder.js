@@ -17,7 +17,7 @@ import { selectEncoderBlocker, selectSourceBlocker, selectUnsentRecordings } fro
 import { transfersSlice } from './transfers-slice.js'
 
 const ESTIMATE_INTERVAL_MS = 1000
-// Each new estimate costs the host a storage write.
+// The minimum relative change for a size estimate to be published. Each published estimate causes a write on the host.
 const MIN_ESTIMATE_CHANGE = 0.05
 
 export function createProxyTranscoder ({ store, clock, crypto, logger, mediaStore, transcoder, library }) {

@@ -18,7 +18,8 @@ import { selectUnsentRecordings } from './outgoing-clips.js'
 import { selectCanRecordInternally } from './transfer-space.js'
 import { selectIsEvicting, transfersSlice } from './transfers-slice.js'
 
-// Covers the recorder's closing margin and several polls of the free space.
+// The seconds of recording by which eviction precedes a storage threshold. It exceeds CLOSING_MARGIN_SECONDS plus
+// several polls of the free space.
 const EVICTION_MARGIN_SECONDS = 15
 
 const selectFreeBytes = (state) => selectDeviceStatus(state).freeBytes.internal ?? Infinity

@@ -43,7 +43,8 @@ export function createTransferEvents ({ store, clock, logger, notifications, onN
   })
 
   function handleTransfers (transfers, previousTransfers) {
-    // The first Cut is when the question makes sense, and when a system prompt disturbs no take.
+    // The notification permission is requested at the first Cut, when transfers begin and a system prompt disturbs no
+    // take.
     if (!hasRequestedPermission && transfers.length > previousTransfers.length && !isRolling()) {
       hasRequestedPermission = true
       notifications.requestPermission().catch((error) => logger.warn('requestPermission failed', error))

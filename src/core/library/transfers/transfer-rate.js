@@ -1,7 +1,8 @@
 // How progress is sampled, on a host and on a camera.
 
 export const PUBLISH_INTERVAL_MS = 500
-// 100 % means playable, and a total can be an estimate.
+// The highest progress of an unfinished transfer. Its total can be an estimate, and 100% is reserved for a playable
+// file.
 const MAX_PENDING_FRACTION = 0.99
 const RATE_SMOOTHING = 0.25
 

@@ -1,4 +1,4 @@
-// The passing state of proxy transfers. Everything that must survive a restart is in Take and Recording records.
+// The transient state of proxy transfers. Everything that must survive a restart is in Take and Recording records.
 
 import { createSlice } from '@reduxjs/toolkit'
 

@@ -5,9 +5,11 @@ import { subscribeToSelector } from '#core/foundation/common/store-subscription.
 
 import { selectVault } from './vault-slice.js'
 
-// Android's passcode screen and file picker can answer just before the app is in the foreground again.
+// How long a lock waits for the app to return to the foreground. Android's passcode screen and file picker can deliver
+// their result just before that.
 export const FOREGROUND_DELAY_MS = 1000
-// Android's file picker and share sheet put the app in the background, so that alone does not mean that the user left.
+// How long the vault stays unlocked in the background while a file picker or share sheet is open. On Android both put
+// the app in the background.
 const DELIVERY_TIMEOUT_MS = 300_000
 
 const selectIsDelivering = (state) => selectVault(state).deliveryCount > 0

@@ -79,7 +79,10 @@ export const selectPlaintextItems = createSelector([selectVaultItems, selectEncr
 export const selectLockedPaths = createSelector([selectVaultItems, selectIsVaultUnlocked], (items, isUnlocked) =>
   new Set(isUnlocked ? [] : items.keys()))
 
-/** The locked paths that a transfer cannot read either. Nobody holds a camera in a shoot, so these must be rare. */
+/**
+ * The locked paths that a transfer cannot read either. Cameras are unattended, so a transfer must rarely need an
+ * unlock.
+ */
 export const selectBlockedPaths = createSelector(
   [selectVaultItems, selectLockedPaths, selectEncryptedPaths, (state) => selectVault(state).retainedPaths],
   (items, lockedPaths, encryptedPaths, retainedPaths) => new Set([...lockedPaths]

@@ -15,7 +15,7 @@ import { selectHost, selectIsHost, selectRole } from '#core/peers/membership/mem
 import { selectIsTakeInVault, selectVaultRecordings } from './vault-items.js'
 import { PLAIN_SHOOT, selectIsNextTakeInVault, selectIsVaultEnabled, selectVault, vaultSlice } from './vault-slice.js'
 
-// Neither platform reports a change of the screen lock.
+// The polling interval of the screen lock's state, for which neither platform has a change event.
 const CHECK_INTERVAL_MS = 5000
 
 const selectIsCheckNeeded = (state) => selectVault(state).shoot.isEnabled && selectRole(state) !== 'remote'

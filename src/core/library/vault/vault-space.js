@@ -13,7 +13,7 @@ import { computeEncryptedBytes } from './encrypted-file.js'
 import { selectPlaintextItems, selectVaultItems, selectVaultRecordings } from './vault-items.js'
 import { getPartialPath, getStreamPath } from './vault-paths.js'
 
-// More than one, because the largest may be on another drive than the mounted one.
+// How many of the largest plaintext items are measured. The largest alone may be on a drive that is not mounted.
 const MAX_MEASURED_FILE_COUNT = 8
 
 function assertFits (path, requiredBytes, freeBytes) {

@@ -23,7 +23,7 @@ import { listTakeEntries, selectUnconfirmedEntries } from './vault-receipts.js'
 import { selectIsVaultEnabled, selectVault, vaultSlice } from './vault-slice.js'
 
 const SYNC_TYPE = 'vault/sync'
-// On Bluetooth, a long command would delay Roll and Cut.
+// The maximum number of ids in one command. On Bluetooth, a longer command would delay Roll and Cut.
 const MAX_ID_COUNT = 8
 const BLOCKER_SCHEMA = defineEnum(['noScreenLock', 'noKey'])
 const DEVICE_SCHEMA =

@@ -7,13 +7,16 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { INITIAL_SAMPLE_COUNT } from './clock-estimator.js'
 
 const PING_INTERVAL_MS = 500
-// Spreads a burst over more than one radio stall.
+// The delay from a pong to the next ping of a burst. It makes a burst last longer than one radio stall, so that a stall
+// cannot delay all its samples.
 const BURST_INTERVAL_MS = 20
 const BURST_RETRY_MS = 200
-// A host that does not answer, or whose clock never settles, holds files back for no more pings than this.
+// The maximum number of pings in one burst. File transfers are paused during a burst, so this bounds the pause when the
+// host sends no pongs or the estimate does not converge.
 const MAX_BURST_PING_COUNT = 40
 const MIN_DRAIN_INTERVAL_US = 1_900_000
-// A drain idles the connection for about two round trips, so this limits its cost to about 1% of the rate.
+// The minimum interval between two drains of the file queue, in round trips. A drain idles the connection for about two
+// round trips, so draining costs about 2% of the throughput at most.
 const DRAIN_INTERVAL_ROUND_TRIP_COUNT = 100
 
 /** Returns the function that stops it. */

@@ -10,8 +10,9 @@ export const INITIAL_SAMPLE_COUNT = 10
 
 const BUCKET_DURATION_US = 8_000_000
 const MAX_BUCKET_COUNT = 128
-// Early buckets are shorter, so that a skew is known soon.
-const MAX_BUCKET_SHARE = 1 / 4
+// A bucket's maximum duration as a fraction of the sampled time. It shortens early buckets, so the skew is known
+// sooner.
+const MAX_BUCKET_FRACTION = 1 / 4
 const MIN_STEP_US = 2000
 const STEP_DEVIATION_COUNT = 4
 const STEP_SAMPLE_COUNT = 2
@@ -45,7 +46,7 @@ export function createClockEstimator () {
   }
 
   function isBucketComplete (localUs) {
-    return localUs - bucketStartUs >= Math.min(BUCKET_DURATION_US, MAX_BUCKET_SHARE * (localUs - buckets[0].lower.atUs))
+    return localUs - bucketStartUs >= Math.min(BUCKET_DURATION_US, MAX_BUCKET_FRACTION * (localUs - buckets[0].lower.atUs))
   }
 
   function acceptBounds (bounds) {

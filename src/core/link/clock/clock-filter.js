@@ -5,11 +5,12 @@ const INITIAL_SKEW_VARIANCE = 100e-6 ** 2
 // The skew is modelled as a random walk of 1 ppm in a minute, which covers a phone that is warming up.
 const SKEW_VARIANCE_PER_US = 1e-6 ** 2 / 60e6
 const TIMESTAMP_NOISE_US = 10
-// The distance from the lowest delay to the one of this rank shows how well the minimum itself is known.
+// The index, in the sorted delays, of the one whose distance from the minimum estimates the noise of that minimum.
 const NOISE_RANK = 3
 const MIN_ASYMMETRY_US = 500
 const RESIDUAL_GAIN = 4
-// A larger error tends to persist over many measurements, so it must not average out as noise would.
+// The error above which a measurement's variance is inflated. Larger errors are correlated across measurements, so the
+// filter must not average them as independent noise.
 const PERSISTENT_ERROR_US = 2000
 
 /** Returns `state` carried forward to `atUs`. */

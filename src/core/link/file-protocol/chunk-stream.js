@@ -10,7 +10,7 @@ export const CREDIT_BYTES = 4 * 1024 * 1024
 const CREDIT_STEP_BYTES = CREDIT_BYTES / 4
 const BLOCK_BYTES = 360 * 1024
 const POLL_INTERVAL_MS = 500
-// This many chunks of an earlier request suggest that the newer request was lost.
+// The current request is sent again after this many chunks with an outdated `requestId`, because it may have been lost.
 const STALE_CHUNK_COUNT = 8
 
 export function openChunkStream ({ hub, clock, deviceId, fileId, offset, createRequestId }) {

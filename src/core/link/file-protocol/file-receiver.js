@@ -8,9 +8,10 @@ import { createViolationError } from '#core/link/peer-hub/frame-codec.js'
 import { CREDIT_BYTES, openChunkStream } from './chunk-stream.js'
 import { createFileHasher } from './file-hasher.js'
 
-// A loss or a cancellation wastes at most one credit for each download. Far more than that, unbroken, is a flood.
+// The limit of consecutive unrequested bytes from one peer, above which it is a protocol violation. A loss or a
+// cancellation wastes at most CREDIT_BYTES for each download.
 const MAX_UNUSED_BYTES = 8 * CREDIT_BYTES
-// Keeps the last flush, for which the user waits, short.
+// The interval between flushes during a download. It shortens the final flush, for which the user waits.
 const FLUSH_INTERVAL_US = 5_000_000
 
 const getKey = (deviceId, fileId) => `${deviceId} ${fileId}`

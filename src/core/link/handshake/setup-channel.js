@@ -15,7 +15,8 @@ const RETRANSMIT_INTERVAL_MS = 500
 const HEARTBEAT_TIMEOUT_MS = 10_000
 const LINGER_TIMEOUT_MS = 2000
 const MAX_UNREAD_FRAME_COUNT = 256
-// More than a peer repeats before its own deadline. A further copy is passed on, and is refused as a replay.
+// How many copies of the peer's last handshake frame are ignored after the setup. It exceeds what a peer sends before
+// its own deadline. A further copy is passed on, and is refused as a replay.
 const MAX_LATE_RETRANSMISSION_COUNT = 256
 
 export function createSetupChannel ({ connection, clock }) {

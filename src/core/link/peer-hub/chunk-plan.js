@@ -7,17 +7,18 @@ export const MAX_CHUNK_BYTES = 62 * 1024
 const MIN_CHUNK_BYTES = 8 * 1024
 const CHUNKS_PER_WINDOW = 5
 const ACKS_PER_WINDOW = 6
-// Above 1, so that the window and not the pacer limits the rate.
+// The pacing rate in windows per round trip. It is above 1, so that the window and not the pacer limits throughput.
 const PACING_GAIN = 1.4
 
 const BATCH_CHUNK_BYTES = 20 * 1024
 const MAX_BATCH_WINDOW_BYTES = 128 * 1024
-// With less, the channel would idle before each acknowledgement unless other senders fill it.
+// The smallest window in which a channel's only sender batches. In a smaller one it would idle before each
+// acknowledgement.
 const MIN_UNSHARED_BATCH_WINDOW_BYTES = 64 * 1024
-// Under half, so that a third chunk can leave while two await their acknowledgement.
+// A batched chunk's maximum fraction of the window. Under 0.5, a third chunk can be sent while two are unacknowledged.
 const MAX_BATCH_CHUNK_FRACTION = 0.48
 const MAX_BATCH_ACK_FRACTION = 0.55
-// Paced any faster, the large chunks of several senders would queue together ahead of a control message.
+// PACING_GAIN for batched chunks. With a higher value, several senders' chunks would queue ahead of a control message.
 const BATCH_PACING_GAIN = 1
 
 /** @returns {{ chunkBytes: number, ackIntervalBytes: number, pacingGain: number }} */

@@ -1,7 +1,7 @@
 // Spreads a window's file chunks over the round trip. Sent in one burst they delay their own acknowledgements on a
 // half-duplex channel, which then idles for a round trip after every burst.
 
-// Timers are no finer than this, so a chunk may leave this early.
+// The resolution of `scheduleTimeout`. A chunk that is due within this time is sent without a timer.
 const TIMER_RESOLUTION_US = 1000
 
 export function createPacer ({ clock, roundTrip, onReady }) {

@@ -5,7 +5,7 @@ import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { findObsoleteConnections, selectActiveConnection } from './connection-selection.js'
 import { createPeerConnection, HEARTBEAT_INTERVAL_MS } from './peer-connection.js'
 
-// One for each transport, and a replacement for each that has not delivered a frame yet.
+// Two connections for each of the three transports: the current one, and a replacement that has delivered no frame yet.
 const MAX_CONNECTIONS_PER_PEER = 6
 
 export function createPeerTable ({ clock, crypto, logger, messageTypes, windowAllocator, listeners }) {

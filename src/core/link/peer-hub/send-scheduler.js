@@ -5,7 +5,8 @@ import { createPacer } from './pacer.js'
 import { createSendQueue } from './send-queue.js'
 import { createSendWindow } from './send-window.js'
 
-// Control messages past this are dropped, as lost ones, rather than queued on a transport that cannot keep up.
+// The limit of unacknowledged control bytes. Above it a control message is dropped, as if lost, instead of being
+// queued.
 const MAX_CONTROL_BACKLOG_BYTES = 128 * 1024
 
 /** `transmitFrame(message, isAckRequested)` writes one frame; `message` is null for a probe. */

@@ -4,7 +4,10 @@
 export const SERVICE_TYPE = '_tallycut._tcp'
 export const PREFERRED_PORT = 28257
 
-/** Of a connection's unsent bytes. Twice the largest window, so only a sender without flow control reaches it. */
+/**
+ * The limit of a connection's unsent bytes. It is twice MAX_WINDOW_BYTES, so only a sender without flow control reaches
+ * it.
+ */
 export const MAX_QUEUED_BYTES = 8 * 1024 * 1024
 /** How long an orderly close waits for those bytes. */
 export const FLUSH_TIMEOUT_MS = 2000

@@ -2,7 +2,8 @@
 
 import { canCarryMedia } from '#core/link/peer-hub/connection-selection.js'
 
-// Above the stalls that are normal on peer-to-peer Wi-Fi, and where a tally starts to look late.
+// The round trip above which a connection is rated `poor`. It exceeds the usual stalls of peer-to-peer Wi-Fi, and is
+// about the delay at which a tally looks late.
 const SLOW_ROUND_TRIP_US = 150_000
 // One frame at 60 fps.
 const MAX_SYNC_ERROR_US = 16_000

@@ -31,7 +31,7 @@ export function createConnectionAcceptor ({
   let advertiser = null
   let pairingListener = null
 
-  // Anybody in range can make up a key or a version, so neither raises a notice unless the key is a known one.
+  // Any device in range can present a new key or version, so an unknown key raises no notice.
   function handleUnpairedPeer (remote) {
     if (devices.isKnown(remote.deviceId)) return roster.handleUnpairedPeer(remote)
     pairingListener?.onRefusal?.({ code: 'pairing/unknown-device', params: { name: remote.name } })

@@ -2,7 +2,8 @@
 
 import { membershipSlice } from './membership-slice.js'
 
-// Longer than the intervals at which a persistent violation or version mismatch is reported.
+// How long a problem stays set after its last report. It exceeds the intervals at which a persistent violation (30 s)
+// or version mismatch (60 s) is reported.
 const PROBLEM_TIMEOUT_MS = 70_000
 
 export function createPeerProblems ({ store, clock }) {

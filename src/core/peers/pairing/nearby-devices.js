@@ -3,7 +3,7 @@
 import { isSameJson } from '#core/foundation/common/json.js'
 import { discoverDevices } from '#core/peers/membership/discover-devices.js'
 
-// Three missed reports.
+// How long a device stays listed after its last discovery report: three report intervals.
 const EXPIRY_TIMEOUT_MS = 6000
 const MAX_DEVICE_COUNT = 32
 

@@ -5,7 +5,8 @@ import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
 import { CONFIRMATION_TIMEOUT_MS } from '#core/link/handshake/pairing-exchange.js'
 import { CONNECT_TIMEOUT_MS } from '#core/link/handshake/setup-channel.js'
 
-// Each attempt gives a relay one chance in a million of matching codes.
+// The limit of failed attempts while a pairing screen is open. In each, a man in the middle has a 1 in 10^6 chance of
+// matching codes.
 const MAX_FAILURE_COUNT = 5
 
 export function createAttemptRunner ({ clock, logger, isHost, updateState, onFailure, onLimitReached }) {

@@ -5,7 +5,7 @@ import { QUEUE_TIMEOUT_MS, refuseRequest } from '#core/link/handshake/key-exchan
 import { HANDSHAKE_TIMEOUT_MS } from '#core/link/handshake/setup-channel.js'
 
 const MAX_QUEUED_COUNT = 4
-// A tap that was meant for one code must not confirm the next one.
+// The delay between two pairing attempts, so that a tap meant for one code cannot confirm the next.
 const ATTEMPT_GAP_MS = 1500
 
 /** `serveRequest(request)` resolves when its attempt has ended, and never rejects. */

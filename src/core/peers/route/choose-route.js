@@ -31,7 +31,7 @@ function listRoutes ({ host, members, group }) {
   ]
 }
 
-function isRuledOut (route, failure) {
+function isExcludedByFailure (route, failure) {
   if (isSameRoute(route, failure.route)) return true
   // The devices had joined, so another band of the same owner would fail in the same way.
   return failure.stage === 'connect' && route.mode?.startsWith('direct') && route.ownerId === failure.route.ownerId
@@ -57,7 +57,7 @@ function chooseFailedRoute (routes, failures) {
  */
 export function chooseRoute ({ host, members, currentRoute, group, failures }) {
   const routes = listRoutes({ host, members, group })
-  const untriedRoutes = routes.filter((route) => !failures.some((failure) => isRuledOut(route, failure)))
+  const untriedRoutes = routes.filter((route) => !failures.some((failure) => isExcludedByFailure(route, failure)))
   if (untriedRoutes.some((route) => isSameRoute(route, currentRoute))) return currentRoute
   return untriedRoutes[0] ?? chooseFailedRoute(routes, failures)
 }

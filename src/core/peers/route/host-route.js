@@ -7,7 +7,8 @@ import { createGroupConnection } from './group-connection.js'
 import { createHostListener } from './host-listener.js'
 import { createRoutePlanner } from './route-planner.js'
 
-// A short drop, above all of the group's owner, must not move everyone to another network.
+// How long a lost member still counts in the route plan. A short disconnection, especially of the group's owner, must
+// not move every device to another network.
 const LOST_MEMBER_TIMEOUT_MS = 15_000
 
 // A Remote is carried around, so a camera makes the better owner.

@@ -7,7 +7,7 @@ const BIN_DB = 0.25
 const MAX_DIFFERENCE_DB = 50
 const KERNEL_RADIUS_BINS = 4
 const ZERO_INDEX = MAX_DIFFERENCE_DB / BIN_DB + KERNEL_RADIUS_BINS
-// In samples. A cough makes no peak.
+// The minimum height of a peak, in 100 ms samples. A sound as short as a cough stays below it.
 const MIN_PEAK_HEIGHT = 4
 const MIN_PEAK_FRACTION = 0.12
 const MAX_PEAK_HEIGHT = 100

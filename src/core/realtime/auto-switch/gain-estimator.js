@@ -10,9 +10,10 @@ const REVERBERATION_STEP_DB = -4
 const INITIAL_FLOOR_SHARE = 0.4
 const FLOOR_HALF_SHARE_COUNT = 50
 const MIN_PEAK_DISTANCE_DB = 2.5
-// One speaker who moves also makes two peaks: close together, and far from any likely gain difference.
+// The minimum ratio of the peaks' distance to their midpoint's deviation from a likely gain difference. Below it, both
+// peaks are attributed to one speaker who moved.
 const MIN_PEAK_DISTANCE_RATIO = 0.35
-/** Closer peaks overlap, and one of them may be a third speaker's. */
+/** The distance from which two peaks are fully trusted. Closer ones overlap, and one may belong to a third speaker. */
 export const CLEAR_PEAK_DISTANCE_DB = 8
 
 export const updateAverage = (average, value, weight) => average === null ? value : average + weight * (value - average)

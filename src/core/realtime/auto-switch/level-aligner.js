@@ -11,7 +11,7 @@ const MAX_STEP_DB = 8
 // Another lag replaces the present one only if its correlation, in dB², is higher by this much.
 const LAG_HYSTERESIS = 100
 
-// Steps for one sample. The noise floor falls at once and rises slowly.
+// The maximum change of the noise floor per sample. It falls quickly and rises slowly.
 const FLOOR_RISE_DB = 0.02
 const FLOOR_FALL_DB = 3
 // A first sample can be speech, or digital silence from a microphone that is starting.

@@ -4,10 +4,11 @@
 import { CLEAR_PEAK_DISTANCE_DB, createGainEstimator, updateAverage } from './gain-estimator.js'
 
 const MEAN_WEIGHT = 0.3
-// A level that repeats exactly, but only briefly, stands in for one that has not arrived.
+// The longest run of identical levels that counts as the jitter buffer's substitute for missing ones.
 const MAX_REPEAT_COUNT = 5
 const REPEATED_LEVEL_WEIGHT = 0.02
-// Between two distant peaks, a difference is of two voices at once, unless it is of noise or reverberation.
+// The thresholds of `isMixed`. A level difference midway between two distant peaks means two simultaneous voices,
+// provided that both levels are direct speech and not noise or reverberation.
 const MIXED_PEAK_DISTANCE_DB = 14
 const MIXED_MARGIN_RATIO = 0.25
 const DIRECT_ABOVE_FLOOR_DB = 12

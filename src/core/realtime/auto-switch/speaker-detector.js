@@ -11,7 +11,8 @@ const WINDOW_SAMPLE_COUNT = 10
 const SPEAKER_VOTE_COUNT = 7
 const OVERLAP_START_VOTE_COUNT = 6
 const OVERLAP_VOTE_COUNT = 2
-// On tripods, one voice alone crosses to the other microphone's side by up to this much.
+// The minimum margin for a vote to count towards overlapping speech. With distant microphones, a single voice can
+// favour the wrong one by up to this much.
 const MIN_OVERLAP_MARGIN_DB = 1.5
 
 const countVotes = (votes, slot) => votes.filter((vote) => vote?.slot === slot).length

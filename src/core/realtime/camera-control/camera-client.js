@@ -8,7 +8,7 @@ import { selectCameraStates } from '#core/shoot/session/camera-state.js'
 
 import { cameraControlSlice, selectCameraReport } from './camera-control-slice.js'
 
-// A change of format, and then a search that does not settle.
+// Covers the slowest operation: a change of format followed by the whole SEARCH_TIMEOUT_MS of camera-operations.js.
 const COMMAND_TIMEOUT_MS = 6000
 
 const REASONS_BY_CODE = {

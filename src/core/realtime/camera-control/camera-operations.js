@@ -10,10 +10,11 @@ import {
 
 import { computeManualChanges, computeManualExposure, listUnmetKeys } from './manual-values.js'
 
-// For a few frames after a change, a camera still reports that it has settled.
+// The delay before `isSettled` is first read. For a few frames after a change, the camera still reports the old value.
 const SEARCH_START_DELAY_MS = 300
 const SEARCH_POLL_INTERVAL_MS = 100
-// Flickering light never settles, so after this long the values are taken as they are.
+// The maximum wait for automatic exposure, white balance and focus to converge, which they never do in flickering
+// light.
 const SEARCH_TIMEOUT_MS = 3000
 const POINT_KEYS = ['iso', 'focus']
 

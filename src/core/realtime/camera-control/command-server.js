@@ -1,4 +1,4 @@
-// On a camera: runs its own host's commands, and shows that the host is at work.
+// On a camera: runs its own host's commands, and sets `isAdjustedByHost` while they keep arriving.
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
@@ -7,7 +7,7 @@ import { selectHost, selectRole } from '#core/peers/membership/membership-slice.
 import { CAMERA_CONTROL_MESSAGE_TYPES } from './camera-control-message-types.js'
 import { cameraControlSlice } from './camera-control-slice.js'
 
-// Several of the reads that an open strip makes.
+// How long `isAdjustedByHost` stays true after a command: five of the intervals at which an open control strip polls.
 const ADJUSTMENT_TIMEOUT_MS = 2500
 
 /** Returns the function that stops it. */

@@ -6,7 +6,7 @@ import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { selectMembers } from '#core/peers/membership/membership-slice.js'
 import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 
-// A Deck with four cameras then logs 48 entries an hour.
+// The interval of the `sync` entries during a take. A Deck with four cameras logs 48 of them an hour.
 const SYNC_INTERVAL_MS = 300_000
 
 /** Returns the function that stops it. */

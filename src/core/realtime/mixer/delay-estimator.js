@@ -6,14 +6,14 @@ import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/foundation/services/camera.js'
 
 export const convertMsToSamples = (durationMs) => Math.round(durationMs * MICROPHONE_SAMPLE_RATE_HZ / 1000)
 
-// How long the earliest arrival waits.
+// The bounds of the playout delay, measured from the chunk with the lowest transit time.
 const MIN_DELAY_SAMPLES = convertMsToSamples(70)
 const MAX_DELAY_SAMPLES = convertMsToSamples(300)
 const PEAK_MARGIN_SAMPLES = convertMsToSamples(15)
 const CLOCK_STEP_SAMPLES = convertMsToSamples(2000)
 const INTERVAL_SAMPLES = convertMsToSamples(1000)
 const INTERVAL_COUNT = 8
-// One stall is not worth a longer delay; stalls in this many intervals are.
+// The number of recent intervals that must contain a stall before the playout delay grows to cover it.
 const RECURRENCE_COUNT = 3
 
 const createInterval = () => ({ sampleCount: 0, minOffset: Infinity, maxOffset: -Infinity })

@@ -6,7 +6,8 @@ import { createDelayEstimator, convertMsToSamples } from './delay-estimator.js'
 
 const FADE_SAMPLES = convertMsToSamples(2)
 const MIN_LEAD_SAMPLES = convertMsToSamples(5)
-// An error below the first is left alone, and one above the second is corrected in one step.
+// Scheduling errors up to MIN_ERROR_SAMPLES are ignored, and those above MAX_ERROR_SAMPLES are corrected in one step.
+// Between them, each block shifts by one sample.
 const MIN_ERROR_SAMPLES = convertMsToSamples(1)
 const MAX_ERROR_SAMPLES = convertMsToSamples(20)
 

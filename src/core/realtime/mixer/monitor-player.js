@@ -2,7 +2,7 @@
 
 import { createJitterBuffer } from './jitter-buffer.js'
 
-// Longer than a jitter buffer's content, so that a muted output closes in silence.
+// The delay from muting an output to closing it. It exceeds the jitter buffer's maximum delay, so no audio is cut off.
 const DRAIN_MS = 500
 
 const getOutputId = ({ secondOutput }) => secondOutput?.id ?? null

@@ -7,7 +7,8 @@ import { sumValues } from '#core/foundation/common/numbers.js'
 const INTERVAL_COUNT = 4
 // A proxy is behind if, for a whole interval, it lacks more than this share of what one interval adds.
 const MAX_BACKLOG_FRACTION = 0.25
-// Below 1, because an interval can hold one fragment more than the average.
+// The ratio of received to written bytes above which the link could carry the proxies without previews. It is below 1,
+// because an interval can hold one fragment more than the average.
 const MIN_CAPACITY_RATIO = 0.85
 
 const createInterval = () => ({ writtenBytes: 0, receivedBytes: 0, filesById: new Map() })
@@ -37,10 +38,10 @@ export function createProxyBacklogMonitor () {
     completeInterval () {
       const isBehind = [...intervals[0].filesById.values()]
         .some((file) => file.writtenBytes > 0 && file.backlogBytes > MAX_BACKLOG_FRACTION * file.writtenBytes)
-      const canKeepUp = sumValues(intervals, ({ receivedBytes }) => receivedBytes) >
+      const hasCapacity = sumValues(intervals, ({ receivedBytes }) => receivedBytes) >
         MIN_CAPACITY_RATIO * sumValues(intervals, ({ writtenBytes }) => writtenBytes)
       intervals = [createInterval(), ...intervals].slice(0, INTERVAL_COUNT)
-      return isBehind && canKeepUp
+      return isBehind && hasCapacity
     }
   }
 }

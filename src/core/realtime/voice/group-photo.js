@@ -11,7 +11,7 @@ import { selectSharedState } from '#core/shoot/session/session-selectors.js'
 
 import { MAX_COMMAND_AGE_US } from './voice-commands.js'
 
-const MAX_REMEMBERED_REQUESTS = 64
+const MAX_HANDLED_REQUEST_COUNT = 64
 const CAMERA_TIMEOUT_MS = MAX_COMMAND_AGE_US / 1000
 // The host answers only after its slowest camera.
 const HOST_TIMEOUT_MS = CAMERA_TIMEOUT_MS + 1000
@@ -56,7 +56,7 @@ export function createGroupPhoto ({ store, clock, logger, hub, notices, session,
       selectNeedsCamera(state) ? captureLocalPhoto() : []
     ]).then((lists) => lists.flat())
     const request = { sessionId: getSessionId(), spokenAtUs, outcomes }
-    handledRequests = [request, ...handledRequests].slice(0, MAX_REMEMBERED_REQUESTS)
+    handledRequests = [request, ...handledRequests].slice(0, MAX_HANDLED_REQUEST_COUNT)
     return outcomes
   }
 

@@ -5,7 +5,7 @@ import { concatBytes, createDataView } from '#core/foundation/common/bytes.js'
 import { PCM_FULL_SCALE } from '#core/foundation/services/audio-outputs.js'
 import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/foundation/services/camera.js'
 
-// Longer than the pause at a comma.
+// The minimum silence on each side of an utterance. It is longer than the pause at a comma.
 const PAUSE_US = 500_000
 const MIN_DURATION_US = 60_000
 const MAX_DURATION_US = 1_200_000

@@ -9,7 +9,7 @@ import { getLimitUs } from '#core/shoot/journal/take-state.js'
 import { selectLocallyStoppedTakeId, selectSharedState, selectTakeLimitMs } from './session-selectors.js'
 import { sessionSlice } from './session-slice.js'
 
-// Session time may be corrected while a timer is pending.
+// The longest single timer towards the take's limit. It is rescheduled because session time may be corrected meanwhile.
 const MAX_LIMIT_TIMER_DELAY_MS = 1000
 // A first frame may be this late without the take counting as incomplete.
 const MAX_START_LOSS_MS = 2000

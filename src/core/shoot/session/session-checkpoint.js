@@ -15,7 +15,8 @@ import {
 } from './session-selectors.js'
 
 const IDLE_SAVE_INTERVAL_MS = 30_000
-// This is the resolution with which the next run knows when the app died.
+// The checkpoint interval during a take, which is also the resolution of the time at which the app is known to have
+// ended.
 const ROLLING_SAVE_INTERVAL_MS = 5000
 const RECORD_KEY = 'session-checkpoint'
 const RECORD_FORMAT = {

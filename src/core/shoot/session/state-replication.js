@@ -11,7 +11,8 @@ import { SHARED_STATE_SCHEMA } from './session-message-types.js'
 import { selectSharedState } from './session-selectors.js'
 import { sessionSlice } from './session-slice.js'
 
-// On BLE, several reports can cross one state. An answer to each would fill the link and delay every camera's start.
+// The minimum number of reports between two whole states on BLE. Several reports can arrive while one state is in
+// flight, and answering each would saturate the link and delay every camera's start.
 const BLE_RESEND_REPORT_COUNT = 6
 
 const isSameValue = (left, right) => left === right || (typeof left === 'object' && isSameJson(left, right))

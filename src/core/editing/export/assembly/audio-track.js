@@ -5,7 +5,7 @@ import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
 
 // A whole number of AAC packets (1024 samples) and of Opus packets (960), so all parts share one packet grid.
 const MARGIN_SAMPLE_COUNT = 15_360
-// 64 s.
+// The length of one encoded part: 64 s.
 export const PART_SAMPLE_COUNT = 200 * MARGIN_SAMPLE_COUNT
 // The packets in this range before sample 0 prime the decoder, and the edit list skips them.
 const PRIMING_SAMPLE_COUNT = 2048

@@ -9,7 +9,7 @@ import { readSampleIndex, readTrack } from '#core/foundation/mp4/track-reader.js
 import { encodeAudioTrack } from './audio-track.js'
 import { encodeVideoTrack, planVideoTrack } from './video-track.js'
 
-// About 16 MB.
+// The number of chunks in one `appendRanges` call: about 16 MB.
 const CHUNKS_PER_COPY = 32
 // The estimated time to encode a frame, to encode a second of audio, and to copy a second of the output.
 const RELATIVE_COSTS = { video: 1, audio: 1, copy: 0.3 }

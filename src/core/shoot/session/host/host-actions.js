@@ -12,7 +12,8 @@ import { createMarkerEvent } from './take-events.js'
 
 const REPLICATION_POLL_INTERVAL_MS = 50
 const MAX_REPLICATION_POLL_COUNT = 30
-// A command's deadline, plus the time that a busy Remote may take to handle a touch.
+// The maximum time by which a Remote's switch is backdated: COMMAND_DEADLINE_MS plus the time that a busy Remote may
+// take to handle a touch.
 const MAX_TOUCH_AGE_US = 5_000_000
 
 function assertCurrent (name, actual, expected) {

@@ -7,7 +7,7 @@ import { selectCountdownMs } from '#core/shoot/switcher/switcher-settings-slice.
 
 import { START_DELAY_US } from './host-take.js'
 
-// A timer that is later than this was suspended with the app, and nobody expects the take any more.
+// The maximum lateness of the start timer. A later one was suspended with the app, so the countdown is cancelled.
 const MAX_TIMER_DELAY_US = 2_000_000
 
 export function createHostCountdown ({ store, clock, notices, time, hostTake, hostState }) {

@@ -20,7 +20,7 @@ export function createHostJournal ({
   let sender = null
 
   const appendEvent = (event) => sender.broadcastBatch(journal.appendEvent(event))
-  const isInformed = (deviceId) => sender?.isInformed(deviceId) ?? true
+  const hasLatestEvent = (deviceId) => sender?.hasLatestEvent(deviceId) ?? true
 
   function setJournal (nextJournal) {
     journal = nextJournal
@@ -83,8 +83,8 @@ export function createHostJournal ({
     },
 
     /** True once the member has reported the result of the last appended event. */
-    isInformed,
-    isReplicated: () => hub.listPeers().every(({ deviceId }) => isInformed(deviceId)),
+    hasLatestEvent,
+    isReplicated: () => hub.listPeers().every(({ deviceId }) => hasLatestEvent(deviceId)),
     flushEvents: async () => { await journal?.flushEvents() },
     dispose: disposer.dispose
   }

@@ -120,7 +120,7 @@ export function startHostSession ({
       ...SESSION_COMMAND_TYPES.map((type) => hub.onCommand(type, ({ body }) => actions.applyCommand({ type, body }))),
       hub.onMessage('session/report', handleReport),
       startTakeCameras({
-        store, hub, reserveSlots, updateCameras: hostTake.updateCameras, isInformed: hostJournal.isInformed
+        store, hub, reserveSlots, updateCameras: hostTake.updateCameras, hasLatestEvent: hostJournal.hasLatestEvent
       })
     )
   } else {

@@ -22,7 +22,8 @@ import { createStatePublisher } from '#core/shoot/session/state-replication.js'
 
 // For the inputs that have no change event, such as a connection falling silent.
 const POLL_INTERVAL_MS = 500
-// The start delay of 500 ms, a first frame up to 900 ms late, and one lost report.
+// How long a camera may stay `starting` before it is `unconfirmed`: the start delay of 500 ms, a first frame up to 900
+// ms late, and one lost report.
 const CONFIRMATION_TIMEOUT_MS = 2000
 // A switch changes none of these.
 const INPUT_SELECTORS = [

@@ -11,7 +11,7 @@ const RESEND_REPORT_COUNT = 3
 
 export function createJournalSender ({ hub, authenticator, journal }) {
   const { takeId } = journal
-  const informedDeviceIds = new Set()
+  const upToDateDeviceIds = new Set()
   /** For each member that lacks more than one batch: `{ versionVector, reportCount }`. */
   const backlogsByDeviceId = new Map()
 
@@ -28,10 +28,10 @@ export function createJournalSender ({ hub, authenticator, journal }) {
 
   return {
     /** True if the member has reported the last event, or a summary that includes it. */
-    isInformed: (deviceId) => informedDeviceIds.has(deviceId),
+    hasLatestEvent: (deviceId) => upToDateDeviceIds.has(deviceId),
 
     broadcastBatch (batch) {
-      informedDeviceIds.clear()
+      upToDateDeviceIds.clear()
       let message = null
       for (const { deviceId } of hub.listPeers()) {
         message ??= createMessage({ batch, hasMore: false })
@@ -42,8 +42,8 @@ export function createJournalSender ({ hub, authenticator, journal }) {
     /** Answers a member's report. `isHistoryDeferred` leaves the link to a camera that is about to record. */
     sendMissingEvents ({ deviceId, versionVector, summaryVector = versionVector, isHistoryDeferred }) {
       const missingEvents = journal.findMissingEvents(versionVector, HISTORY_BATCH_EVENTS)
-      const isInformed = !missingEvents || !journal.findMissingEvents(summaryVector, 1)
-      if (isInformed) informedDeviceIds.add(deviceId)
+      const hasLatestEvent = !missingEvents || !journal.findMissingEvents(summaryVector, 1)
+      if (hasLatestEvent) upToDateDeviceIds.add(deviceId)
       if (!missingEvents?.hasMore) {
         backlogsByDeviceId.delete(deviceId)
         if (missingEvents) sendMessage(deviceId, createMessage(missingEvents))
@@ -53,8 +53,8 @@ export function createJournalSender ({ hub, authenticator, journal }) {
       const backlog = updateBacklog(deviceId, versionVector)
       if (!isHistoryDeferred && backlog.reportCount++ % RESEND_REPORT_COUNT === 0) {
         const message = createMessage(missingEvents)
-        sendMessage(deviceId, isInformed ? message : addSummary(message))
-      } else if (!isInformed) {
+        sendMessage(deviceId, hasLatestEvent ? message : addSummary(message))
+      } else if (!hasLatestEvent) {
         // For a new member this event is `start`, without which a summary is of no use.
         sendMessage(deviceId, addSummary(createMessage(journal.findMissingEvents(versionVector, 1))))
       }

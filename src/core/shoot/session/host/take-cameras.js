@@ -14,7 +14,7 @@ const selectOpenTakeCameras = (state) =>
   (selectIsRolling(state) ? selectTakeState(state) : selectInterruption(state)?.take)?.cameras ?? null
 
 /** Returns the function that stops it. */
-export function startTakeCameras ({ store, hub, reserveSlots, updateCameras, isInformed }) {
+export function startTakeCameras ({ store, hub, reserveSlots, updateCameras, hasLatestEvent }) {
   const disposer = createDisposer()
   const listRecordingIds = () => selectRecordingDeviceIds(store.getState())
   const setRecordingIds = (recordingDeviceIds) =>
@@ -26,7 +26,7 @@ export function startTakeCameras ({ store, hub, reserveSlots, updateCameras, isI
   }
 
   function handleReport ({ peer: { deviceId }, body: { cameraStatus } }) {
-    const hasStopped = !selectOpenTakeCameras(store.getState()) && !cameraStatus?.takeId && isInformed(deviceId)
+    const hasStopped = !selectOpenTakeCameras(store.getState()) && !cameraStatus?.takeId && hasLatestEvent(deviceId)
     if (hasStopped && listRecordingIds().includes(deviceId)) {
       setRecordingIds(listRecordingIds().filter((otherId) => otherId !== deviceId))
     }

@@ -7,7 +7,7 @@ import { convertSessionUsToTimecodeFrame } from '#core/shoot/session/session-tim
 
 /** Phones that hear one word date it within this time of each other. */
 export const VOICE_MERGE_WINDOW_MS = 1000
-// Far above the slowest speech recognition plus a command's deadline.
+// The maximum age of a marker on arrival. It is far above the slowest speech recognition plus COMMAND_DEADLINE_MS.
 const MAX_MARKER_AGE_US = 30e6
 
 const isConnected = ({ connection }) => connection === 'connected'

@@ -5,7 +5,8 @@ import { MAX_ABSENCE_US } from '#core/shoot/session/absence-monitor.js'
 import { selectInterruption } from '#core/shoot/session/session-selectors.js'
 import { sessionSlice } from '#core/shoot/session/session-slice.js'
 
-// Enough to discover a host in range and complete the handshake. The camera records nothing meanwhile.
+// How long a camera waits for its host before it resumes alone. It covers discovery and the handshake, and nothing is
+// recorded meanwhile.
 const HOST_SEARCH_TIMEOUT_MS = 4000
 
 /** @param {() => void} options.resumeTake Called if the host stays out of reach. */
