@@ -2,6 +2,7 @@
 
 import { Suspense, use, useEffect, useRef } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
+import { useColorScheme } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Provider } from 'react-redux'
 
@@ -10,7 +11,7 @@ import { RenderErrorFallback } from '#views/components/app/render-error-fallback
 import { TransferNotifier } from '#views/components/transfers/transfer-notifier.jsx'
 import { RuntimeContext } from '#views/hooks/use-runtime.js'
 import { RootNavigator } from '#views/navigation/root-navigator.jsx'
-import { createStylesHook } from '#views/styles/theme.js'
+import { createStylesHook, SchemeContext } from '#views/styles/theme.js'
 import { getBackgroundText } from '#views/texts/background-texts.js'
 
 // Android can remount the root view in a running process, and a recording must outlive that.
@@ -32,7 +33,12 @@ function loadRuntime (services) {
  * @param {(app: { runtime: object, navigationRef: object }) => void} [props.onReady] Called once stored state is
  *   loaded.
  */
-export function App ({ services, onReady }) {
+export function App (props) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light'
+  return <SchemeContext value={scheme}><AppRoot {...props} /></SchemeContext>
+}
+
+function AppRoot ({ services, onReady }) {
   const styles = useStyles()
 
   return (

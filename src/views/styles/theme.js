@@ -1,16 +1,14 @@
 // The colour scheme in scope. Set-up screens follow the system; anything live sets `dark`.
 
 import { createContext, use } from 'react'
-import { StyleSheet, useColorScheme } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { COLORS_BY_SCHEME } from './tokens.js'
 
-export const SchemeContext = createContext(null)
+/** The app's root provides the system's scheme, so that no other view subscribes to the system. */
+export const SchemeContext = createContext('light')
 
-export function useScheme () {
-  const systemScheme = useColorScheme()
-  return use(SchemeContext) ?? (systemScheme === 'dark' ? 'dark' : 'light')
-}
+export const useScheme = () => use(SchemeContext)
 
 export const useColors = () => COLORS_BY_SCHEME[useScheme()]
 

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { layOutBlocks, layOutMarkers, layOutThumbnails, layOutTicks } from '#views/components/editor/lane-layout.js'
+import {
+  layOutBlocks, layOutMarkers, layOutThumbnails, layOutTicks, layOutTiles
+} from '#views/components/editor/lane-layout.js'
 
 const RANGES = Array.from(
   { length: 2000 },
@@ -34,4 +36,17 @@ test('adjacent tiles hold each tick and each thumbnail once', () => {
     thumbnails.map(({ takeFrame, width }) => [takeFrame, width]),
     [[27, 80], [67, 80], [97, 39], [127, 80], [167, 80]]
   )
+})
+
+test('a pinch draws the tiles at few zoom levels, and scales them to the exact zoom with the lane covered', () => {
+  const options = { laneWidth: 344, isZoomed: true }
+  const drawnFrameWidths = new Set()
+  for (let frameWidth = 1; frameWidth < 4; frameWidth *= 1.01) {
+    const tiles = layOutTiles({ ...options, frameWidth, isPinching: true })
+    drawnFrameWidths.add(tiles.frameWidth)
+    assert.ok(Math.abs(tiles.frameWidth * tiles.scaleX - frameWidth) < 1e-9)
+    assert.ok(tiles.tileWidth * tiles.scaleX >= options.laneWidth / 2, `frameWidth ${frameWidth}`)
+    assert.equal(layOutTiles({ ...options, frameWidth, isPinching: false }).scaleX, 1)
+  }
+  assert.ok(drawnFrameWidths.size <= 7, `${drawnFrameWidths.size} zoom levels`)
 })

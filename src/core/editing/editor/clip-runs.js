@@ -21,16 +21,21 @@ import { getVolume, listAudioSources } from './audio-sources.js'
  */
 
 /** @returns {ClipRuns} */
-export const listClipRuns = (timeline, audioSettings) => ({
-  fps: timeline.fps,
-  frameCount: timeline.frameCount,
-  isMix: audioSettings.soundMode === 'mix',
-  normalizedParts: audioSettings.isLoudnessNormalized
-    ? [{ takeId: audioSettings.takeId, startFrame: 0, endFrame: timeline.frameCount, gain: getVolume(audioSettings) }]
-    : [],
-  videoRuns: listVideoRuns(timeline),
-  audioRuns: listAudioRuns(timeline, audioSettings)
-})
+export function listClipRuns (timeline, audioSettings) {
+  const { takeId, clips, soundMode, isLoudnessNormalized } = audioSettings
+  const { fps, frameCount } = timeline
+  const videoRuns = listVideoRuns(timeline)
+  const isShownClipAlwaysHeard = soundMode === 'follow' && clips.every(({ audioGaps }) => !audioGaps?.length)
+  return {
+    fps,
+    frameCount,
+    isMix: soundMode === 'mix',
+    normalizedParts:
+      isLoudnessNormalized ? [{ takeId, startFrame: 0, endFrame: frameCount, gain: getVolume(audioSettings) }] : [],
+    videoRuns,
+    audioRuns: isShownClipAlwaysHeard ? videoRuns : listAudioRuns(timeline, audioSettings)
+  }
+}
 
 /** Lays the ClipRuns of several takes end to end. @returns {ClipRuns} */
 export const joinClipRuns = (takeRuns) => takeRuns.reduce((joined, next) => {
@@ -89,6 +94,16 @@ function listVideoRuns ({ spans }) {
   return runs
 }
 
+/** The last span that continues the one at `index` with no frame removed and the same cameras audible. */
+function findLastAdjacentIndex (spans, index) {
+  let { audiblePlacements, endFrame } = spans[index]
+  for (let next = spans[index + 1]; next?.startFrame === endFrame; next = spans[++index + 1]) {
+    if (next.audiblePlacements !== audiblePlacements) break
+    endFrame = next.endFrame
+  }
+  return index
+}
+
 function listAudioRuns ({ spans }, audioSettings) {
   const isFollowing = audioSettings.soundMode === 'follow'
   const runs = []
@@ -97,11 +112,13 @@ function listAudioRuns ({ spans }, audioSettings) {
   let cachedPlacements = null
   let sourcesByShownSlot = []
   for (let index = 0; index < spans.length; index++) {
-    const { audiblePlacements, video, startFrame, endFrame, outputStartFrame } = spans[index]
+    const { audiblePlacements, video, startFrame, outputStartFrame } = spans[index]
     if (audiblePlacements !== cachedPlacements) sourcesByShownSlot = []
     cachedPlacements = audiblePlacements
     const shownSlot = isFollowing ? video.clip.slot : 0
     const sources = sourcesByShownSlot[shownSlot] ??= listAudioSources(audioSettings, spans[index])
+    if (!isFollowing) index = findLastAdjacentIndex(spans, index)
+    const { endFrame } = spans[index]
     for (let sourceIndex = 0; sourceIndex < sources.length; sourceIndex++) {
       const { placement, gain } = sources[sourceIndex]
       const { slot } = placement.clip

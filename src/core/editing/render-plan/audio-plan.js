@@ -53,6 +53,8 @@ function describeSource ({ placement, takeFrame, fps, samplesPerFrame }) {
 // Each item goes on the first track that has ended. This runs after every edit, so the loop makes few calls.
 function buildTracks ({ runs, fps, samplesPerFrame, sampleCount: outputSampleCount }) {
   const { round } = Math
+  const marginSampleCount = FADE_SAMPLE_COUNT / 2
+  const minSampleCount = 2 * FADE_SAMPLE_COUNT
   const tracks = []
   const trackEndSamples = []
   const sourcesBySlot = []
@@ -76,13 +78,13 @@ function buildTracks ({ runs, fps, samplesPerFrame, sampleCount: outputSampleCou
       const originFrame = middleFrame + outputOffsetFrames - getSourcePosition(placement, middleFrame)
       const originSample = round(originFrame * samplesPerFrame - source.delaySampleCount)
       const sourceEndSample = originSample + source.sourceSampleCount
-      let startSample = round((startFrame + outputOffsetFrames) * samplesPerFrame) - FADE_SAMPLE_COUNT / 2
-      let endSample = round((endFrame + outputOffsetFrames) * samplesPerFrame) + FADE_SAMPLE_COUNT / 2
+      let startSample = round((startFrame + outputOffsetFrames) * samplesPerFrame) - marginSampleCount
+      let endSample = round((endFrame + outputOffsetFrames) * samplesPerFrame) + marginSampleCount
       if (startSample < originSample) startSample = originSample
       if (startSample <= 0) startSample = 0
       if (endSample > sourceEndSample) endSample = sourceEndSample
       if (endSample > outputSampleCount) endSample = outputSampleCount
-      if (endSample - startSample < 2 * FADE_SAMPLE_COUNT) continue
+      if (endSample - startSample < minSampleCount) continue
 
       let trackIndex = 0
       while (trackEndSamples[trackIndex] > startSample) trackIndex++

@@ -7,14 +7,13 @@ import { AppText } from '#views/components/common/app-text.jsx'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 
+import { layOutTiles } from './lane-layout.js'
 import { LaneTile } from './lane-tile.jsx'
 import { findHandleCut, useLaneGesture } from './use-lane-gesture.js'
 import { usePlaybackValue, useSharedFrame } from './use-playback.js'
 
 const PLAYHEAD_WIDTH = 2
 const HANDLE_WIDTH = 12
-// Of the lane's width. The playhead's tile and its two neighbours then always cover the lane.
-const TILE_WIDTH_FRACTION = 0.55
 const LEVELS_TEXTS = { loading: 'Reading the sound…', failed: 'No waveform. Reopen to try again.' }
 
 /**
@@ -30,15 +29,15 @@ export function AngleLane ({ playback, content, levelsStatus, anchorFrame, visib
   const frameWidth = width / visibleFrameCount
   const isZoomed = visibleFrameCount < timeline.frameCount
   const isSelecting = anchorFrame !== null
-  const { gesture, cutDrag } =
+  const { gesture, cutDrag, isPinching } =
     useLaneGesture({ playback, content, width, frameWidth, isZoomed, onPinch, onMoveCut: !isSelecting && onMoveCut })
   const fixedFrame = cutDrag?.centerFrame ?? null
-  // An even width keeps the waveforms' columns evenly spaced across tiles.
-  const tileWidth = isZoomed ? 2 * Math.ceil(width * TILE_WIDTH_FRACTION / 2) : width
+  const { tileWidth, frameWidth: tileFrameWidth, scaleX } =
+    layOutTiles({ laneWidth: width, frameWidth, isZoomed, isPinching })
   const tileIndex =
-    usePlaybackValue(playback, ({ frame }) => Math.floor((fixedFrame ?? frame) * frameWidth / tileWidth))
+    usePlaybackValue(playback, ({ frame }) => Math.floor((fixedFrame ?? frame) * tileFrameWidth / tileWidth))
   const tileIndexes = (isZoomed ? [tileIndex - 1, tileIndex, tileIndex + 1] : [0])
-    .filter((index) => index >= 0 && index * tileWidth < timeline.frameCount * frameWidth)
+    .filter((index) => index >= 0 && index * tileWidth < timeline.frameCount * tileFrameWidth)
 
   const sharedFrame = useSharedFrame(playback)
   const contentStyle = useAnimatedStyle(() => ({
@@ -56,10 +55,12 @@ export function AngleLane ({ playback, content, levelsStatus, anchorFrame, visib
     <GestureDetector gesture={gesture}>
       <View role='group' aria-label='Angles' style={[styles.lane, { height: rows.height }]} onLayout={handleLayout}>
         <Animated.View style={[styles.content, contentStyle]}>
-          {tileIndexes.map((index) => (
-            // A tile that leaves one side is reused on the other, and a change of zoom reuses all three.
-            <LaneTile key={index % 3} content={content} index={index} width={tileWidth} frameWidth={frameWidth} />
-          ))}
+          <View style={[styles.tiles, { transform: [{ scaleX }] }]}>
+            {tileIndexes.map((index) => (
+              // A tile that leaves one side is reused on the other, and a change of zoom reuses all three.
+              <LaneTile key={index % 3} content={content} index={index} width={tileWidth} frameWidth={tileFrameWidth} />
+            ))}
+          </View>
           {selectionFrame !== null && (
             <Selection sharedFrame={sharedFrame} anchorFrame={selectionFrame} laneWidth={width} {...overlayProps} />
           )}
@@ -109,6 +110,7 @@ function Selection ({ sharedFrame, anchorFrame, frameWidth, laneWidth, style }) 
 const useStyles = createStylesHook((colors) => ({
   lane: { overflow: 'hidden' },
   content: { flex: 1 },
+  tiles: { flex: 1, transformOrigin: 'left' },
   status: { position: 'absolute', bottom: 12, alignSelf: 'center' },
   playhead: { position: 'absolute', top: 0, bottom: 0, width: PLAYHEAD_WIDTH, backgroundColor: colors.text },
   handle: {

@@ -10,6 +10,22 @@ const MIN_MARKER_SPACING = 8
 const MIN_THUMBNAIL_BLOCK_WIDTH = 24
 const MIN_TICK_SPACING = 64
 const TICK_INTERVALS_SECONDS = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 18_000]
+const PINCH_LAYOUT_RATIO = 1.3
+// Of the lane's width. The playhead's tile and its two neighbours then cover the lane, also when a pinch shrinks them.
+const TILE_WIDTH_FRACTION = 0.58
+
+/**
+ * Returns the `tileWidth` and the `frameWidth` at which tiles are drawn, and the `scaleX` that fits them to the lane.
+ * A pinch draws them at fixed zoom levels and scales them in between, so most of its frames draw nothing.
+ */
+export function layOutTiles ({ laneWidth, frameWidth, isZoomed, isPinching }) {
+  if (!isZoomed) return { tileWidth: laneWidth, frameWidth, scaleX: 1 }
+  // An even width keeps the waveforms' columns evenly spaced across tiles.
+  const tileWidth = 2 * Math.ceil(laneWidth * TILE_WIDTH_FRACTION / 2)
+  if (!isPinching) return { tileWidth, frameWidth, scaleX: 1 }
+  const levelFrameWidth = PINCH_LAYOUT_RATIO ** Math.round(Math.log(frameWidth) / Math.log(PINCH_LAYOUT_RATIO))
+  return { tileWidth, frameWidth: levelFrameWidth, scaleX: frameWidth / levelFrameWidth }
+}
 
 /**
  * Returns `{ range, left, width, isRangeEnd }` for the segments or spans in `ranges`.

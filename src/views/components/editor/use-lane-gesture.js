@@ -18,11 +18,12 @@ export function findHandleCut (timeline, { frame, isPlaying }, frameWidth) {
   return cut && (cut.maxFrame - cut.minFrame) * frameWidth >= MIN_TARGET_SIZE ? cut : null
 }
 
-/** Returns the `gesture`, and `cutDrag`: null, or the dragged `cut` and the `centerFrame` at which the lane rests. */
+/** The result's `cutDrag` is null, or has the dragged `cut` and the `centerFrame` at which the lane rests. */
 export function useLaneGesture ({ playback, content, width, frameWidth, isZoomed, onPinch, onMoveCut }) {
   const { timeline, levels, rows } = content
   const { haptics } = useServices()
   const [cutDrag, setCutDrag] = useState(null)
+  const [isPinching, setIsPinching] = useState(false)
   const dragRef = useRef(null)
   const getFrameAt = (x) => isZoomed ? playback.getState().frame + (x - width / 2) / frameWidth : x / frameWidth
   const isNear = (x, frame) => Math.abs(getFrameAt(x) - frame) * frameWidth <= TARGET_RADIUS
@@ -65,8 +66,13 @@ export function useLaneGesture ({ playback, content, width, frameWidth, isZoomed
   }
 
   const gesture = useCompetingGestures(
-    // A zoom draws every tile again. As a transition, that work yields to the next frame and the next touch.
-    usePinchGesture({ runOnJS: true, onUpdate: ({ scaleChange }) => startTransition(() => onPinch(scaleChange)) }),
+    // A new zoom level draws every tile again. As a transition, that work yields to the next frame and the next touch.
+    usePinchGesture({
+      runOnJS: true,
+      onActivate: () => startTransition(() => setIsPinching(true)),
+      onUpdate: ({ scaleChange }) => startTransition(() => onPinch(scaleChange)),
+      onDeactivate: () => startTransition(() => setIsPinching(false))
+    }),
     usePanGesture({
       runOnJS: true,
       maxPointers: 1,
@@ -77,5 +83,5 @@ export function useLaneGesture ({ playback, content, width, frameWidth, isZoomed
     }),
     useTapGesture({ runOnJS: true, onActivate: seekToTap })
   )
-  return { gesture, cutDrag }
+  return { gesture, cutDrag, isPinching }
 }
