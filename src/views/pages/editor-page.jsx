@@ -19,6 +19,9 @@ import { useMixerSuspension } from '#views/hooks/use-mixer-suspension.js'
 import { formatFrameDuration } from '#views/texts/format.js'
 import { getCompositionName } from '#views/texts/take-names.js'
 
+// After a longer name the duration would be cut off with it, so it stands outside the title.
+const MAX_INLINE_NAME_LENGTH = 10
+
 const isPlayable = ({ takes }) => takes.some(isTakeEditable) && selectJoinedTimeline(takes).frameCount > 0
 
 /** `route.params` has a `takeId` or a `projectId`. */
@@ -49,7 +52,9 @@ export function EditorPage ({ route: { params } }) {
 function CompositionEditor ({ composition }) {
   const playback = usePlayback(composition)
   const timeline = selectJoinedTimeline(composition.takes)
-  const durationText = formatFrameDuration(timeline.frameCount, timeline.fps)
+  const name = getCompositionName(composition)
+  const isNameLong = name.length > MAX_INLINE_NAME_LENGTH
+  const duration = <AppText color='textSecondary'>{formatFrameDuration(timeline.frameCount, timeline.fps)}</AppText>
 
   // A selection belongs to one timeline, so any edit, undo or redo ends it.
   const [selection, setSelection] = useState(null)
@@ -61,8 +66,13 @@ function CompositionEditor ({ composition }) {
     <Screen
       scheme='dark'
       isScrollable={false}
-      title={<>{getCompositionName(composition)} <AppText color='textSecondary'>{durationText}</AppText></>}
-      headerAction={<ExportButtons composition={composition} playback={playback} anchorFrame={anchorFrame} />}
+      title={isNameLong ? name : <>{name} {duration}</>}
+      headerAction={(
+        <>
+          {isNameLong && duration}
+          <ExportButtons composition={composition} playback={playback} anchorFrame={anchorFrame} />
+        </>
+      )}
     >
       <EditorWorkspace
         composition={composition}

@@ -4,8 +4,11 @@ import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 
 import { measureAudioOffsetMs } from '#test/e2e/support/audio-sync.js'
+import { createEditorDriver } from '#test/e2e/support/editor-driver.js'
 import { assertSound, FRAME_MS, openEditorSimulator } from '#test/e2e/support/editor-simulator.js'
+import { applyFontScale } from '#test/e2e/support/live-layout.js'
 import { probeStreams } from '#test/e2e/support/video-probe.js'
+import { buildReadyTake } from '#test/support/editor-takes.js'
 import { measureLoudness } from '#test/support/loudness-meter.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
@@ -91,4 +94,40 @@ test('a range exports as a 9:16 clip through the dragged frame, or as audio alon
   const streams = probeStreams(await download.path())
   assert.deepEqual([streams.video, streams.audio.duration], [undefined, '1.440000'])
   await phone.pressButton('Close')
+})
+
+/** Waits until no part of the element is clipped or off the screen. */
+const waitUntilInView = (locator) => waitUntil(() => locator.evaluate((element) => new Promise((resolve) => {
+  const observer = new globalThis.IntersectionObserver(([{ intersectionRatio }]) => {
+    observer.disconnect()
+    resolve(intersectionRatio > 0.99)
+  }, { root: element.ownerDocument })
+  observer.observe(element)
+})))
+
+test('on a small phone, a long name hides neither the duration nor Export, and the cut buttons fit', async () => {
+  const take = buildReadyTake({
+    number: 100,
+    name: 'Episode 12: a long interview about recording with four phones',
+    frameCount: 26,
+    switches: [{ slot: 2, atFrame: 10 }],
+    clips: [1, 2].map((slot) => ({ slot, width: 256, height: 144 }))
+  })
+  await createEditorDriver(phone).storeTake(take)
+  await phone.resizeScreen({ model: 'smallPhone', isLandscape: false })
+  await phone.openRoute('Editor', { takeId: take.id })
+  await waitUntilInView(phone.screen.getByRole('heading', { name: take.name }).locator('..').getByText('0:01'))
+  await phone.pressButton('Export options')
+  await waitUntilInView(phone.getButton('Export').last())
+  await phone.saveScreenshot('test-results/editor/small-export.png')
+  for (const name of ['Close', 'Next cut']) await phone.pressButton(name)
+  await phone.setControls({ isLandscape: true })
+  await applyFontScale(phone, 2)
+  await waitUntilInView(phone.getButton('Move the cut one frame later'))
+  await phone.saveScreenshot('test-results/editor/small-landscape.png')
+
+  const soloTake = { ...buildReadyTake({ number: 101, frameCount: 26, clips: [{ slot: 1 }] }), clips: [take.clips[0]] }
+  await phone.evaluateApp(({ runtime }, take) => runtime.controllers.takes.createTake(take), soloTake)
+  await createEditorDriver(phone).openTake(soloTake)
+  assert.equal(await phone.getButton(/^Switch to camera/).count(), 0)
 })

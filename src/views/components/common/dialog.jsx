@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
@@ -14,12 +15,14 @@ export function Dialog ({
   isCancelPrimary, children
 }) {
   const styles = useStyles()
+  const { top, bottom } = useSafeAreaInsets()
+  const contentStyle = [styles.scrollContent, { paddingVertical: Math.max(SPACING.lg, top, bottom) }]
   const confirmVariant = isCancelPrimary ? undefined : 'primary'
 
   return (
     <ModalLayer onRequestClose={onRequestClose}>
       <KeyboardAvoidingView behavior='padding' style={styles.backdrop}>
-        <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.scrollContent}>
+        <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={contentStyle}>
           <View style={styles.dialog}>
             <AppText role='heading' variant='heading'>{title}</AppText>
             {Boolean(message) && <AppText color='textSecondary'>{message}</AppText>}

@@ -24,7 +24,7 @@ export const BOTTOM_SHEET_PROPS = {
 }
 
 /** A modal bottom sheet, shown while it is mounted. Without `onClose` the user cannot dismiss it. */
-export function Sheet ({ title, onClose, children }) {
+export function Sheet ({ title, titleLineCount, onClose, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
@@ -49,7 +49,9 @@ export function Sheet ({ title, onClose, children }) {
           <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps='handled'>
             <View>
               <View style={styles.header}>
-                <AppText role='heading' variant='heading' style={styles.title}>{title}</AppText>
+                <AppText role='heading' variant='heading' numberOfLines={titleLineCount} style={styles.title}>
+                  {title}
+                </AppText>
                 {onClose && <Button label='Close' icon={X} variant='plain' isIconOnly onPress={onClose} />}
               </View>
               <RollingBar />

@@ -95,6 +95,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   missing: { borderStyle: 'dashed', borderColor: colors.textSecondary },
   selected: { padding: 0, borderWidth: 2 * BORDER_WIDTH, borderColor: colors.text },
-  number: { width: NUMBER_WIDTH, textAlign: 'center', fontFamily: FONT_FAMILIES.bold },
+  number: { flexShrink: 0, width: NUMBER_WIDTH, textAlign: 'center', fontFamily: FONT_FAMILIES.bold },
   name: { flexShrink: 1, paddingHorizontal: NAME_PADDING, backgroundColor: colors.surfaceOverlay }
 }))

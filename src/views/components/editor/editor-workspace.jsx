@@ -50,7 +50,7 @@ export function EditorWorkspace ({ composition, playback, anchorFrame, onToggleS
   const sharedProps = { composition, playback, timeline, anchorFrame }
   const columnCount = isLandscape && cameras.length > 2 ? 2 : 1
   const transportBar = <TransportBar {...sharedProps} />
-  const angleButtons = (
+  const angleButtons = cameras.length > 1 && (
     <AngleButtons
       {...sharedProps}
       {...isTablet && { columnCount, style: { width: columnCount === 2 ? '46%' : '32%' } }}

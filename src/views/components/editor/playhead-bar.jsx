@@ -62,14 +62,24 @@ export function SpeedButton ({ playback }) {
   return <OverlayButton label={label} aria-label={`Speed ${label}`} style={styles.speed} onPress={toggleSpeed} />
 }
 
+// The outer view's background keeps a disabled button, which is translucent, legible on the video.
 function OverlayButton ({ style, ...buttonProps }) {
   const styles = useStyles()
-  return <Button isCompact style={[styles.button, style]} {...buttonProps} />
+  return <View style={[styles.background, style]}><Button isCompact style={styles.button} {...buttonProps} /></View>
 }
 
 const useStyles = createStylesHook((colors) => ({
-  bar: { position: 'absolute', bottom: SPACING.xs, alignSelf: 'center', flexDirection: 'row', gap: SPACING.xs },
-  button: { backgroundColor: colors.surfaceOverlay },
+  bar: {
+    position: 'absolute',
+    bottom: SPACING.xs,
+    width: '100%',
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    pointerEvents: 'box-none'
+  },
+  background: { flexShrink: 1, backgroundColor: colors.surfaceOverlay },
+  button: { flexGrow: 1, backgroundColor: 'transparent' },
   speed: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
   hint: {
     position: 'absolute',

@@ -26,7 +26,7 @@ export function UnalignedClipsNote ({ takes, timeline }) {
   return (
     <View style={styles.note}>
       <TriangleAlert aria-hidden size={16} color={colors.warning} />
-      <AppText variant='caption' style={styles.text}>
+      <AppText variant='caption' maxFontSizeMultiplier={1.2} style={styles.text}>
         May be out of sync: {clipTexts.join('; ')}. The timing is an estimate, so check it with Sync.
       </AppText>
     </View>

@@ -36,7 +36,7 @@ function getHint (shape, isCropped) {
 }
 
 /** One camera's video at a time. For another `shape` than the takes' own, each has a frame at its `positions[slot]`. */
-export function CropEditor ({ takes, range, shape, positions, style, onChange }) {
+export function CropEditor ({ takes, range, shape, positions, maxPreviewHeight, style, onChange }) {
   const styles = useStyles()
   const [layout, handleLayout] = useLayoutSize()
   const [selectedSlot, setSelectedSlot] = useState(null)
@@ -47,7 +47,10 @@ export function CropEditor ({ takes, range, shape, positions, style, onChange })
 
   return (
     <View style={[styles.editor, style]}>
-      <View style={[styles.preview, shape === 'audio' && styles.unused]} onLayout={handleLayout}>
+      <View
+        style={[styles.preview, { maxHeight: maxPreviewHeight }, shape === 'audio' && styles.unused]}
+        onLayout={handleLayout}
+      >
         <Thumbnail source={selected.source} size='large' resizeMode='contain' style={StyleSheet.absoluteFill} />
         {isCropped && layout.width > 0 && (
           <CropFrame
@@ -83,7 +86,7 @@ export function CropEditor ({ takes, range, shape, positions, style, onChange })
 
 const useStyles = createStylesHook((colors) => ({
   editor: { gap: SPACING.sm },
-  preview: { aspectRatio: 16 / 9 },
+  preview: { width: '100%', alignSelf: 'center', aspectRatio: 16 / 9 },
   unused: { opacity: DISABLED_OPACITY },
   cameras: { flexDirection: 'row', gap: SPACING.xs },
   camera: {

@@ -18,6 +18,9 @@ import { formatBytes, formatFrameLength, joinDetails } from '#views/texts/format
 
 import { CropEditor } from './crop-editor.jsx'
 
+// On a shorter screen the titles would push Export out of view.
+const MIN_HEIGHT_FOR_TITLES = 780
+
 /** The choices before an export. `selectedRange` is the Editor's selection, or null. */
 export function ExportOptions ({ composition: { id, takes }, selectedRange }) {
   const { editor, exporter } = useControllers()
@@ -30,20 +33,22 @@ export function ExportOptions ({ composition: { id, takes }, selectedRange }) {
   const range = part === 'range' ? selectedRange : null
   const plan = useMemo(() => buildExportPlan(takes, { range, shape }), [takes, range, shape])
   const rangeLength = selectedRange && formatFrameLength(selectedRange.endFrame - selectedRange.startFrame, fps)
-  // A phone on its side has no room for the titles.
-  const renderSection = (title, content) => isLandscape ? content : <Section title={title}>{content}</Section>
+  const isCompact = isLandscape || height < MIN_HEIGHT_FOR_TITLES
+  const columnStyle = isCompact ? styles.compactColumn : styles.column
+  const renderSection = (title, content) => isCompact ? content : <Section title={title}>{content}</Section>
 
   return (
-    <View style={isLandscape ? styles.row : styles.column}>
+    <View style={isLandscape ? styles.row : columnStyle}>
       <CropEditor
         takes={takes}
         range={range}
         shape={shape}
         positions={cropPositions}
+        maxPreviewHeight={isLandscape ? undefined : height / 4}
         style={isLandscape && styles.half}
         onChange={(slot, position) => setCropPositions((positions) => ({ ...positions, [slot]: position }))}
       />
-      <View style={isLandscape ? styles.half : styles.column}>
+      <View style={isLandscape ? styles.half : columnStyle}>
         {renderSection('Part', selectedRange
           ? (
             <OptionGroup
@@ -84,5 +89,6 @@ export function ExportOptions ({ composition: { id, takes }, selectedRange }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
   column: { gap: SPACING.md },
+  compactColumn: { gap: SPACING.sm },
   half: { flex: 1, gap: SPACING.sm }
 })

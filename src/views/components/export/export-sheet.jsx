@@ -41,7 +41,11 @@ export function ExportSheet ({ composition }) {
 
   const hideSheet = isRecording ? () => setIsHidden(true) : undefined
   return (
-    <Sheet title={`Export ${getCompositionName(composition)}`} onClose={isBusy ? hideSheet : exporter.closeExport}>
+    <Sheet
+      title={`Export ${getCompositionName(composition)}`}
+      titleLineCount={1}
+      onClose={isBusy ? hideSheet : exporter.closeExport}
+    >
       {exportState.status === 'choosing'
         ? <ExportOptions composition={composition} selectedRange={exportState.options.range} />
         : <ExportStatus composition={composition} exportState={exportState} isInVault={isInVault} isBusy={isBusy} />}
