@@ -108,7 +108,8 @@ function Selection ({ sharedFrame, anchorFrame, frameWidth, laneWidth, style }) 
 }
 
 const useStyles = createStylesHook((colors) => ({
-  lane: { overflow: 'hidden' },
+  // The lane is the target of every touch, because a tile can unmount under a finger.
+  lane: { overflow: 'hidden', pointerEvents: 'box-only' },
   content: { flex: 1 },
   tiles: { flex: 1, transformOrigin: 'left' },
   status: { position: 'absolute', bottom: 12, alignSelf: 'center' },
