@@ -17,6 +17,10 @@ function getPoint (view, xFraction = 0.5) {
   return { x: x + xFraction * width, y: y + height / 2 }
 }
 
+/** A `box-only` view receives the touches on its descendants. */
+const isTargetFor = (target, view) => listAncestors(target).includes(view) ||
+  (target.props.pointerEvents === 'box-only' && listAncestors(view).includes(target))
+
 function scrollIntoView (view) {
   for (const scrollView of listAncestors(view).filter(({ component }) => component.contentOffset)) {
     const { contentOffset, commands } = scrollView.component
@@ -61,7 +65,7 @@ export function createScreenDriver ({ time, getApp, assertNoFaults }) {
       if (!view || getApp().host.activity.getState() !== 'active') return null
       const point = getPoint(view, xFraction)
       const target = findTouchTarget(getApp().viewTree.windows.at(-1), point)
-      const isReached = target && listAncestors(target).includes(view)
+      const isReached = target && isTargetFor(target, view)
       const isAtRest = Math.hypot(point.x - previousPoint?.x, point.y - previousPoint?.y) < 1
       previousPoint = point
       if (!isReached) scrollIntoView(view)

@@ -110,6 +110,13 @@ test('follow sound comes from the camera that is really shown', () => {
   assert.deepEqual(listGains(fields, [1, 3, 5]), [{ 0: 1 }, { 1: 1 }, { 0: 1 }])
 })
 
+for (const soundMode of ['single', 'follow']) {
+  test(`${soundMode} sound comes from another camera while a call has the microphone`, () => {
+    const clips = [{ slot: 1, audioGaps: [{ startMs: 2000, endMs: 4000 }] }, { slot: 2 }]
+    assert.deepEqual(listGains({ soundMode, clips }, [1, 3, 5]), [{ 0: 1 }, { 1: 1 }, { 0: 1 }])
+  })
+}
+
 test('a mix keeps the ratio of its levels, and a muted camera is heard only in a gap', () => {
   const fields = {
     soundMode: 'mix',

@@ -55,7 +55,7 @@ export function AngleLane ({ playback, content, levelsStatus, anchorFrame, visib
     <GestureDetector gesture={gesture}>
       <View role='group' aria-label='Angles' style={[styles.lane, { height: rows.height }]} onLayout={handleLayout}>
         <Animated.View style={[styles.content, contentStyle]}>
-          <View style={[styles.tiles, { transform: [{ scaleX }] }]}>
+          <View collapsable={false} style={[styles.tiles, { transform: [{ scaleX }] }]}>
             {tileIndexes.map((index) => (
               // A tile that leaves one side is reused on the other, and a change of zoom reuses all three.
               <LaneTile key={index % 3} content={content} index={index} width={tileWidth} frameWidth={tileFrameWidth} />
