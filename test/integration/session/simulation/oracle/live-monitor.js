@@ -106,7 +106,9 @@ export function createLiveMonitor ({ time, phones, link, truth, findHost }) {
       if (isSpaceLow && !isEncryption && isWritingFrames(phone)) {
         reportViolation('priority', `path ${key} takes the space of its recording`)
       }
-      const mayRestart = diskChangedAtUs !== undefined || phone.hasLostRecord
+      // Deleting a take removes its downloads, which a later take can turn out to need.
+      const isTakeDeleted = truth.takesById.get(path.split('/')[1])?.isDeleted
+      const mayRestart = diskChangedAtUs !== undefined || phone.hasLostRecord || isTakeDeleted
       if (DOWNLOAD_PATTERN.test(path) && sizeBytes < maxSizeBytes && !mayRestart) {
         reportViolation('progress', `the download of path ${key} started again`)
       }
