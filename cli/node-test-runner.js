@@ -6,7 +6,7 @@ import { readdirSync } from 'node:fs'
 import { constants, getPriority, setPriority } from 'node:os'
 import { join } from 'node:path'
 
-// A failed clean-up can leave a socket open, which would otherwise keep its file running for ever.
+// The timeout of one test file. A failed clean-up can leave a socket open, which keeps the process running.
 const FILE_TIMEOUT_MS = 300_000
 // A phone test may first have to build the release bundles.
 export const PHONE_FILE_TIMEOUT_MS = 1_800_000

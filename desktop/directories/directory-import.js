@@ -4,7 +4,7 @@
 import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { AppError, serializeError } from '#core/foundation/common/app-error.js'
+import { AppError, logError, serializeError } from '#core/foundation/common/app-error.js'
 import { computeFileFingerprint } from '#core/foundation/storage/file-fingerprint.js'
 import { findPresentOriginal, getDirectoryCopyPath } from '#desktop/library/entry-files.js'
 import { assertFreeBytes } from '#desktop/library/output-directory.js'
@@ -93,8 +93,9 @@ export function createDirectoryImport ({ crypto, fileStore, logger, library, lis
     } catch (error) {
       state.phase = 'stopped'
       if (signal.aborted) return
-      state.problem = serializeError(library.convertWriteError(error))
-      logger[state.problem.code === 'app/unexpected' ? 'error' : 'warn'](`path ${path} was not imported`, error)
+      const importError = library.convertWriteError(error)
+      state.problem = serializeError(importError)
+      logError(logger, `path ${path} was not imported`, importError)
     }
   }
 

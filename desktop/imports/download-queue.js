@@ -1,7 +1,7 @@
 // Downloads one phone's requested files, one at a time. A failed file never holds up the others, and its bytes stay
 // on disk for the next attempt. A lost connection is no failure: the download waits for the phone.
 
-import { serializeError } from '#core/foundation/common/app-error.js'
+import { logError, serializeError } from '#core/foundation/common/app-error.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
 
@@ -9,9 +9,9 @@ import { waitForDelay } from '#core/foundation/common/timers.js'
 const RETRIED_CODES =
   ['vault/locked', 'storage/drive-missing', 'import/disk-full', 'import/write-failed', 'import/directory-moved']
 const RETRY_BACKOFF = { minMs: 2000, maxMs: 2000 }
-// The retried files share one job, and so one delay: however many there are, they take turns.
+// The scheduler key of every retried file. They share one backoff, and are retried round-robin.
 const RETRY_JOB_KEY = 'retry'
-// Keeps a run of refusals under the link's limit on messages per second.
+// The delay after a failed download. It keeps consecutive refusals below the link's limit on frames per second.
 const FAILURE_DELAY_MS = 10
 
 /** `listJobs()` returns this phone's DownloadJobs, in order. */
@@ -34,12 +34,11 @@ export function createDownloadQueue ({ clock, logger, convertWriteError, listJob
   }
 
   function recordFailure (jobId, error) {
-    const { code, params } = serializeError(convertWriteError(error))
+    const importError = convertWriteError(error)
+    const { code, params } = serializeError(importError)
     const problem = { code: RETRIED_CODES.includes(params.sourceCode) ? params.sourceCode : code, params }
-    if (problem.code !== problemsById.get(jobId)?.code) {
-      logger[code === 'app/unexpected' ? 'error' : 'warn'](`file ${jobId} was not imported`, error)
-    }
-    // Moves it to the end of the map, so that retries take turns.
+    if (problem.code !== problemsById.get(jobId)?.code) logError(logger, `file ${jobId} was not imported`, importError)
+    // Moves the entry to the end of the map, which is the round-robin order of the retries.
     problemsById.delete(jobId)
     problemsById.set(jobId, problem)
   }

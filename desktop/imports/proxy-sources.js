@@ -1,4 +1,4 @@
-// Decides which of a host's proxies a group needs: those of the clips whose original is not at hand.
+// Decides which of a host's proxies a group needs: those of the clips whose original is unavailable.
 
 import {
   findPresentOriginal, isReplacementRequested, listHostClips, listUsedProxyFiles

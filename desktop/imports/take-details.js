@@ -4,7 +4,7 @@ import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
 import { listMediaFiles } from '#desktop/library/entry-files.js'
 
-// The phone may first have to measure the levels of every proxy.
+// The timeout of `desktop/get-gains`. The phone may first have to measure the levels of every proxy.
 const GAINS_TIMEOUT_MS = 600_000
 
 const hasCurrentGains = ({ entry, host }) =>

@@ -1,4 +1,4 @@
-// Questions about the files of one library entry.
+// Paths of, and queries on, the files of one library entry.
 
 import { join } from 'node:path'
 

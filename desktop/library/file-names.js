@@ -3,9 +3,10 @@
 import { mkdir, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
+import { padTwoDigits } from '#core/foundation/common/text.js'
+
 const MAX_LABEL_LENGTH = 32
 
-const padTwoDigits = (value) => String(value).padStart(2, '0')
 const joinParts = (...parts) => parts.filter(Boolean).join('_')
 
 /** `Zoë’s iPhone` gives `Zoes-iPhone`. A name without Latin letters or digits gives an empty label. */

@@ -7,7 +7,7 @@ import { dirname } from 'node:path'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { convertFileError } from '#desktop/services/file-store.js'
 
-// Left free for the manifest, the timelines and the system.
+// The space that an import leaves free for the manifest, the timelines and the operating system.
 const RESERVED_BYTES = 100e6
 
 /** Returns the device number of `path` or of its nearest existing ancestor, or null if there is none. */

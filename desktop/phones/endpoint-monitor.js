@@ -6,9 +6,10 @@ import { SOURCE_ROLE } from '#core/library/desktop-access/desktop-protocol.js'
 import { createPhoneDialer } from './phone-dialer.js'
 
 const POLL_INTERVAL_MS = 1000
-// Each look for an absent adb server starts a process.
+// The polling interval of an unavailable transport. It is longer because each poll of an absent adb server starts a
+// process.
 const UNAVAILABLE_POLL_INTERVAL_MS = 10_000
-// Only an update changes the answer of a phone with another protocol version.
+// The interval between handshakes with a phone of another protocol version, which can succeed only after an update.
 const MISMATCH_POLL_INTERVAL_US = 10_000_000
 
 /**

@@ -6,7 +6,8 @@ import { initiateKeyExchange } from '#core/link/handshake/key-exchange.js'
 import { requestReconnect } from '#core/link/handshake/reconnect-exchange.js'
 import { openSetupChannel } from '#core/link/handshake/setup-channel.js'
 
-// Shorter than TCP's own retries, so that a phone which returns to the network is found soon.
+// The timeout of one connection and handshake. It is shorter than TCP's own, so a phone that returns to the network is
+// found sooner.
 const ATTEMPT_TIMEOUT_MS = 8000
 
 export function createPhoneDialer ({ clock, crypto, devices }) {

@@ -1,6 +1,7 @@
 // The one model from which every timeline is written: one take, or a project's takes end to end. A writer makes no
 // editing decision. All frames are whole frames at the takes' rate.
 
+import { roundToEven } from '#core/foundation/common/numbers.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
 
 import { buildTakeTracks } from './take-tracks.js'
@@ -29,7 +30,7 @@ export const MAX_GAIN = 3.98109
 /** 16:9 or 9:16, at the resolution of the largest file. */
 function computeFrameSize (files, orientation) {
   const longEdge = Math.max(...files.flatMap(({ media }) => [media.width, media.height]))
-  const shortEdge = 2 * Math.round(longEdge * 9 / 32)
+  const shortEdge = roundToEven(longEdge * 9 / 16)
   return orientation === 'portrait' ? { width: shortEdge, height: longEdge } : { width: longEdge, height: shortEdge }
 }
 

@@ -4,7 +4,8 @@ import { warn } from 'firebase-functions/logger'
 
 import { createRefusal } from '../refusal.js'
 
-// Within the 10 s after which the app gives up.
+// The timeout of a request to a store. It is below the app's REQUEST_TIMEOUT_MS of 10 s, so the app receives the
+// refusal.
 export const STORE_TIMEOUT_MS = 8000
 
 export const decodeBase64 = (text) => Buffer.from(text, 'base64')

@@ -1,6 +1,7 @@
 // The one table of messages that peers exchange. A type that is absent here is ignored.
 
 import { CLOCK_EVIDENCE_MESSAGE_TYPES } from './device/clock-evidence/clock-series.js'
+import { mapValues } from './foundation/common/objects.js'
 import { COPY_MESSAGE_TYPES } from './library/copies/copy-message-types.js'
 import { TRANSFER_MESSAGE_TYPES } from './library/transfers/transfer-message-types.js'
 import { VAULT_MESSAGE_TYPES } from './library/vault/vault-sync.js'
@@ -17,7 +18,7 @@ import { VOICE_MESSAGE_TYPES } from './realtime/voice/voice-message-types.js'
 import { SESSION_MESSAGE_TYPES } from './shoot/session/session-message-types.js'
 
 const requireCapability = (capability, messageTypes) =>
-  Object.fromEntries(Object.entries(messageTypes).map(([type, definition]) => [type, { ...definition, capability }]))
+  mapValues(messageTypes, (definition) => ({ ...definition, capability }))
 
 export const MESSAGE_TYPES = {
   ...CLOCK_EVIDENCE_MESSAGE_TYPES,

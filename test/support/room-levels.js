@@ -7,7 +7,7 @@ import { createSeededRandom } from '#test/fakes/seeded-random.js'
 
 import { convertToPower, generateConversation } from './conversation-levels.js'
 
-export const ROOM_INTERVAL_MS = 50
+const ROOM_INTERVAL_MS = 50
 /** How much louder a voice is on its own microphone than on another, in dB. */
 export const CONTRAST_RANGES_DB = { lavalier: [11, 18], table: [4, 7], tripod: [2, 3] }
 // Of the power that a voice has on another speaker's microphone.

@@ -5,7 +5,7 @@ import { Mp4OutputFormat, NullTarget, Output, Quality, VideoSampleSource } from 
 import { renderVideoSamples } from './export-frames.js'
 
 const PART_COUNT = 2
-// A shorter part would not repay the start of its encoder and decoders.
+// The minimum length of a part. In a shorter one, starting the encoder and the decoders costs more time than it saves.
 const MIN_PART_FRAME_COUNT = 60
 
 /** Returns the encoder for the video part of a plan. Its size is that of its first frame, and it scales the others. */

@@ -9,7 +9,7 @@ import {
 
 import { computeColorCorrection, estimateLight } from './white-balance.js'
 
-// A lock on the first frame of a session would keep values that nothing has metered.
+// The delay from a session's start until locked controls are locked again, so that the camera meters first.
 const RELOCK_DELAY_MS = 1500
 
 /** An absent control is automatic, unless it is locked. */

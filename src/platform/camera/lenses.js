@@ -2,22 +2,13 @@
 // both support is listed.
 
 import { clampValue } from '#core/foundation/common/numbers.js'
-import { COLOURS } from '#core/foundation/services/camera-settings.js'
+import { CODEC_FOURCCS, COLOURS } from '#core/foundation/services/camera-settings.js'
 import { CAMERA_FPS_VALUES, MAX_TAKE_FPS } from '#core/foundation/timecode/frame-rate.js'
 
 export const VIDEO_SIZES = { '1080p': { width: 1920, height: 1080 }, '4K': { width: 3840, height: 2160 } }
-export const CODEC_FOURCCS = {
-  HEVC: 'hvc1',
-  ProRes422Proxy: 'apco',
-  ProRes422LT: 'apcs',
-  ProRes422: 'apcn',
-  ProRes422HQ: 'apch',
-  ProRes4444: 'ap4h',
-  ProRes4444XQ: 'ap4x'
-}
 
 const LENS_KINDS = ['wide', 'ultraWide', 'telephoto', 'front', 'external']
-// Beyond this a digital zoom has too few pixels for video.
+// The highest zoom factor that is offered. A stronger digital zoom leaves too few sensor pixels for video.
 const MAX_ZOOM = 8
 const MIN_48_MP_PIXEL_COUNT = 45e6
 // From the smallest buffers to the largest. Android reports no pixel format.

@@ -50,7 +50,7 @@ export function createPhoneCamera (dependencies) {
     throw new AppError('camera/unavailable', `the camera session failed: ${error.message}`, { cause: error })
   })
   /** Begins `task` in its turn, without making later calls wait for its result. */
-  const beginInOrder = async (task) => (await enqueueTask(() => ({ result: task() }))).result
+  const startQueuedTask = async (task) => (await enqueueTask(() => ({ result: task() }))).result
   const runWhileOpen = (task) => enqueueTask(() => setup && task())
     .catch((error) => logger.warn('a camera update failed', error))
 
@@ -167,7 +167,7 @@ export function createPhoneCamera (dependencies) {
     Preview: ({ style }) => pipeline.createViewfinder({ style, previewOutput }),
     getPreviewTransform: () =>
       ({ rotationDegrees: setup ? outputs.getPreviewRotationDegrees(setup) : 0, isMirrored: isPreviewMirrored() }),
-    readMetering: () => beginInOrder(() => {
+    readMetering: () => startQueuedTask(() => {
       assertRunning()
       return outputs.readMetering(setup)
     }),
@@ -193,11 +193,11 @@ export function createPhoneCamera (dependencies) {
       const orientation = recorder.isActive() ? outputs.getVideoOrientation() : orientationSource.getOrientation(setup)
       return classifyOrientation(orientation, setup.source.camera)
     },
-    startRecording: (options) => beginInOrder(() => {
+    startRecording: (options) => startQueuedTask(() => {
       assertRunning()
       return recorder.startRecording(options, setup).catch(handleStartError)
     }),
-    stopRecording: (options) => beginInOrder(() => recorder.stopRecording(options)),
+    stopRecording: (options) => startQueuedTask(() => recorder.stopRecording(options)),
     stopLiveProxy: () => runWhileOpen(captureModule.stopLiveProxy)
   }
 }

@@ -2,13 +2,11 @@
 
 import { PROXY_ENCODING } from '#core/capture/camera/data-rates.js'
 import { AppError } from '#core/foundation/common/app-error.js'
-import { findVideoFormat } from '#core/foundation/services/camera-settings.js'
+import { CODEC_FOURCCS, findVideoFormat } from '#core/foundation/services/camera-settings.js'
 import { STORAGE_END_REASONS } from '#core/foundation/services/camera.js'
 import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
 import { getNativeLut } from '#platform/transcoder/native-lut.js'
-
-import { CODEC_FOURCCS } from './lenses.js'
 
 const FIRST_FRAME_TIMEOUT_MS = 5000
 

@@ -4,7 +4,8 @@
 import { createEmitter } from '#core/foundation/common/emitter.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 
-// Before the first, any foreground service may use the camera and the microphone.
+// The API levels that introduced these service types. Below CAPTURE_TYPES_API_LEVEL, any foreground service may use the
+// camera and the microphone.
 const CAPTURE_TYPES_API_LEVEL = 30
 const MEDIA_PROCESSING_API_LEVEL = 35
 

@@ -1,6 +1,6 @@
 // Indexes a fragmented Android recording. Its empty `moov` states a duration of 0, which the gallery would show.
 
-import { createBoxReader, findTopLevelBox } from '#core/foundation/mp4/boxes.js'
+import { findTopLevelBox, openBoxReader } from '#core/foundation/mp4/boxes.js'
 import { createMp4Indexer } from '#core/foundation/mp4/mp4-indexer.js'
 
 import { writeIndex } from './write-index.js'
@@ -8,7 +8,7 @@ import { writeIndex } from './write-index.js'
 /** `services` are those of `writeIndex`. */
 export async function indexRecording (services, path) {
   const { mediaStore } = services
-  const reader = createBoxReader({ mediaStore, path, sizeBytes: await mediaStore.getSizeBytes(path) ?? 0 })
+  const reader = await openBoxReader({ mediaStore, path })
   const firstBox = await findTopLevelBox(reader, ['moov', 'mdat'])
   if (firstBox?.type !== 'moov') return
 

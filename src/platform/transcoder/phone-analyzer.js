@@ -6,7 +6,8 @@ import { concatBytes } from '#core/foundation/common/bytes.js'
 import { assertValidPath } from '#core/foundation/services/media-store.js'
 import { createDamagedSourceError } from '#core/foundation/services/transcoder.js'
 
-// Two minutes. A native call cannot be cancelled, and each one opens the file again.
+// The samples in one native `measureLevels` call (2 minutes). A longer call would delay cancellation, and a shorter one
+// would open the file more often.
 const CALL_SAMPLE_COUNT = 4800 * BLOCK_SAMPLE_COUNT
 
 async function readSource (path, readFile) {

@@ -1,8 +1,7 @@
 // Quantities in the user's words.
 
+import { padTwoDigits } from '#core/foundation/common/text.js'
 import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
-
-const padTwoDigits = (value) => String(value).padStart(2, '0')
 
 /** `4:12`, or `1:04:12` from one hour. */
 export function formatDuration (durationMs) {

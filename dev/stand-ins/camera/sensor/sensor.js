@@ -18,7 +18,7 @@ import { createWebcamReader } from './webcam-reader.js'
 const CHUNK_US = AUDIO_LEVEL_INTERVAL_MS * 1000
 const CHUNK_SAMPLE_COUNT = SCENE_SAMPLE_RATE_HZ * CHUNK_US / 1e6
 const MAX_MONITOR_FPS = 30
-// Further behind than this, as after a system sleep, the sensor drops frames.
+// The maximum lag of the sensor behind the clock. Beyond it, as after a system sleep, frames are dropped.
 const MAX_BACKLOG_US = 20e6
 
 export function createSensor ({ phoneNumber, timing }) {

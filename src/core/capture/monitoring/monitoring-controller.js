@@ -1,9 +1,10 @@
 // Remembers the monitoring settings, and gives views their video. Nothing here writes media or configures the
 // camera.
 
+import { POINT_SCHEMA } from '#core/capture/camera/camera-preferences.js'
 import { clampValue } from '#core/foundation/common/numbers.js'
 import {
-  BOOLEAN_SCHEMA, defineDictionary, defineInteger, defineNumber, defineObject, STRING_SCHEMA
+  BOOLEAN_SCHEMA, defineDictionary, defineInteger, defineObject, STRING_SCHEMA
 } from '#core/foundation/common/schema.js'
 import { createPersistedState } from '#core/foundation/storage/persisted-state.js'
 
@@ -15,13 +16,12 @@ import {
   monitoringSlice, NO_LUT_ID, selectMonitoredColour, selectMonitoringSettings, TOOL_NAMES, ZEBRA_IRE_RANGE
 } from './monitoring-slice.js'
 
-const FRACTION_SCHEMA = defineNumber(0, 1)
 const SETTINGS_FORMAT = {
   version: 1,
   schema: defineObject({
     tools: defineObject(Object.fromEntries(TOOL_NAMES.map((name) => [name, BOOLEAN_SCHEMA]))),
     zebraIre: defineInteger(ZEBRA_IRE_RANGE.minimum, ZEBRA_IRE_RANGE.maximum),
-    loupeTarget: defineObject({ x: FRACTION_SCHEMA, y: FRACTION_SCHEMA }),
+    loupeTarget: POINT_SCHEMA,
     lutIdByColour: defineDictionary(STRING_SCHEMA)
   })
 }

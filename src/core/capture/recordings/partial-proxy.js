@@ -1,7 +1,7 @@
 // A partial proxy is a live proxy that stopped before its recording did. The remainder is transcoded after Cut. It
 // repeats at least the partial proxy's last second, so the Editor can change files where both have clean audio.
 
-import { scanFragments } from '#core/foundation/mp4/fragment-scan.js'
+import { scanMp4File } from '#core/foundation/mp4/fragment-scan.js'
 import { convertFrameToUs, getExactFps } from '#core/foundation/timecode/frame-rate.js'
 
 import { getProxyPath, isProxyComplete } from './recording.js'
@@ -20,8 +20,7 @@ export const listStoredProxies = ({ partialProxy, proxy }) =>
 /** Resolves to the `partialProxy` field for a live proxy that nothing writes to, or to null if it is too short. */
 export async function measurePartialProxy ({ mediaStore, recording: { proxy: { id }, take: { fps } } }) {
   const path = getProxyPath(id)
-  const { track, video, endOffset } =
-    await scanFragments({ mediaStore, path, sizeBytes: await mediaStore.getSizeBytes(path) ?? 0 })
+  const { track, video, endOffset } = await scanMp4File({ mediaStore, path })
   const frameCount = track ? Math.round(video.durationTicks / track.timescale * getExactFps(fps)) : 0
   if (frameCount < MIN_KEPT_SECONDS * Math.round(fps)) return null
   await mediaStore.flush(path)

@@ -32,6 +32,7 @@ export const { selectAll: selectAllRecordings, selectById: selectRecordingById }
 export const selectRecordingsNewestFirst = createSelector([selectAllRecordings], (recordings) =>
   [...recordings].sort((left, right) => left.createdAt < right.createdAt ? 1 : -1))
 
+export const selectRecordingEntities = (state) => state.recordings.entities
 export const selectRepairProblem = (state, recordingId) => state.recordings.repairProblems[recordingId] ?? null
 export const selectActiveRecording = (state) => state.recordings.active
 export const selectIsRecording = (state) => ['starting', 'recording'].includes(state.recordings.active?.state)

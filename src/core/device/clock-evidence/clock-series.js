@@ -1,7 +1,7 @@
 // A series: what one member measured of one host's clock, within one boot of each. At the member's local time `atUs`,
 // the host's local time was within `errorUs` of `atUs + offsetUs`.
 
-import { HOST_ROLES, MEMBER_ROLES } from '#core/foundation/common/roles.js'
+import { PHONE_ROLES } from '#core/foundation/common/roles.js'
 import {
   COUNT_SCHEMA, defineArray, defineInteger, defineObject, INSTANT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
@@ -11,7 +11,7 @@ import { CLOCK_TIME_SCHEMA, MAX_CLOCK_TIME_US } from './placement-schemas.js'
 export const MAX_SERIES_SAMPLE_COUNT = 48
 /** Keeps one message near 1 KB, for BLE. */
 export const MAX_MESSAGE_SAMPLE_COUNT = 12
-export const MAX_SERIES_COUNT = 128
+const MAX_SERIES_COUNT = 128
 /** The maximum number of series from one member, so that a single peer cannot evict those of the others. */
 export const MAX_MEMBER_SERIES_COUNT = 32
 
@@ -35,7 +35,7 @@ export const CLOCK_EVIDENCE_MESSAGE_TYPES = {
   // The member is the sender, whatever its role is now.
   'clock/evidence': {
     channel: 'control',
-    senders: [...HOST_ROLES, ...MEMBER_ROLES],
+    senders: PHONE_ROLES,
     isCommand: true,
     schema: defineObject({ bootId: UUID_SCHEMA, ...defineSeriesProperties(MAX_MESSAGE_SAMPLE_COUNT) })
   }

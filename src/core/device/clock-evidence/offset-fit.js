@@ -1,6 +1,8 @@
 // The offset between two clocks at any instant, by locally weighted linear regression of their samples. It therefore
 // interpolates across an outage, and extrapolates with the measured skew beyond the first and last sample.
 
+import { sumValues } from '#core/foundation/common/numbers.js'
+
 // The standard deviation of the skew around its linear fit (1 ppm). It lowers the weight of distant samples.
 const SKEW_WANDER = 1e-6
 const TIMESTAMP_NOISE_US = 50
@@ -18,7 +20,7 @@ export function fitOffset (samples, atUs, prior) {
     const variance = (TIMESTAMP_NOISE_US + sample.errorUs / 2) ** 2 + wanderUs ** 2
     return { x: sample.atUs - atUs, y: sample.offsetUs - baseOffsetUs, weight: 1 / variance }
   })
-  const sumWeighted = (getValue) => points.reduce((sum, point) => sum + point.weight * getValue(point), 0)
+  const sumWeighted = (getValue) => sumValues(points, (point) => point.weight * getValue(point))
 
   const totalWeight = sumWeighted(() => 1)
   const meanX = sumWeighted(({ x }) => x) / totalWeight
@@ -35,7 +37,7 @@ export function fitOffset (samples, atUs, prior) {
 
 /** Returns the inverse-variance mean of `{ skew, skewVariance }` estimates. */
 export function combineSkews (estimates) {
-  const skewVariance = 1 / estimates.reduce((sum, estimate) => sum + 1 / estimate.skewVariance, 0)
-  const skew = skewVariance * estimates.reduce((sum, estimate) => sum + estimate.skew / estimate.skewVariance, 0)
+  const skewVariance = 1 / sumValues(estimates, (estimate) => 1 / estimate.skewVariance)
+  const skew = skewVariance * sumValues(estimates, (estimate) => estimate.skew / estimate.skewVariance)
   return { skew, skewVariance }
 }

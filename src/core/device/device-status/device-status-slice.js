@@ -24,6 +24,8 @@ export const deviceStatusSlice = createSlice({
 })
 
 export const selectDeviceStatus = (state) => state.deviceStatus
+/** Unknown free space counts as unlimited. */
+export const selectInternalFreeBytes = (state) => state.deviceStatus.freeBytes.internal ?? Infinity
 export const selectIsDriveMounted = (state) => state.deviceStatus.freeBytes.ssd !== null
 
 /** While this is true, previews and the second encoder stay off. */

@@ -3,7 +3,7 @@
 import { createSelectorCreator, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
 
 import { buildRenderPlan } from '#core/editing/render-plan/render-plan.js'
-import { listPlacedClips } from '#core/library/takes/placed-clips.js'
+import { listPlayableClips } from '#core/library/takes/placed-clips.js'
 import { isLoudnessNormalized } from '#core/library/takes/take.js'
 
 import { joinClipRuns, listClipRuns } from './clip-runs.js'
@@ -15,7 +15,6 @@ import { buildTimeline } from './timeline.js'
 const createSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize })
 const selectFields = (...names) => names.map((name) => (take) => take[name])
 const hasSameItems = (left, right) => left.length === right.length && left.every((item, index) => item === right[index])
-const listPlayableClips = (take) => listPlacedClips(take).filter(({ proxyPath }) => proxyPath)
 
 function createTakeSelectors (takeId) {
   // The result keeps its identity while another proxy is still arriving.

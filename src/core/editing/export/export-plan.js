@@ -3,6 +3,7 @@
 import { sliceClipRuns } from '#core/editing/editor/clip-runs.js'
 import { selectClipRuns } from '#core/editing/editor/editor-selectors.js'
 import { buildRenderPlan, OUTPUT_SIZES } from '#core/editing/render-plan/render-plan.js'
+import { roundToEven } from '#core/foundation/common/numbers.js'
 
 /**
  * @typedef {object} ExportOptions
@@ -15,10 +16,8 @@ import { buildRenderPlan, OUTPUT_SIZES } from '#core/editing/render-plan/render-
 export const EXPORT_SHAPES = ['landscape', 'portrait', 'square', 'audio']
 export const DEFAULT_CROP_POSITION = 0.5
 
-const roundToEven = (value) => 2 * Math.round(value / 2)
-
 /** Where `source` is drawn so that it covers `output`. Even numbers keep the chroma planes aligned. */
-export function computeCoverRectangle (source, output, position = DEFAULT_CROP_POSITION) {
+function computeCoverRectangle (source, output, position = DEFAULT_CROP_POSITION) {
   const scale = Math.max(output.width / source.width, output.height / source.height)
   const [width, height] = [source.width, source.height].map((length) => roundToEven(length * scale))
   const [x, y] = [width - output.width, height - output.height].map((excess) => 0 - roundToEven(excess * position))

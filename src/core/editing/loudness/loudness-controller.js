@@ -6,7 +6,7 @@ import { rejectOnAbort } from '#core/foundation/common/abort.js'
 import { isSameJson } from '#core/foundation/common/json.js'
 import { createTimeSlicer } from '#core/foundation/common/time-slicer.js'
 import { convertMsToSamples } from '#core/library/levels/clip-audio.js'
-import { listPlacedClips } from '#core/library/takes/placed-clips.js'
+import { listPlayableClips } from '#core/library/takes/placed-clips.js'
 import { listProxyPaths } from '#core/library/takes/take.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 
@@ -45,7 +45,7 @@ export function createLoudnessController ({ store, clock, transcoder, notices, l
   /** Resolves to `{ items, itemGains, gainPoints }`, or to null if the part has no audio. */
   async function normalizePart ({ audioPlan, part: { takeId, startSample, endSample, gain }, signal, yieldThread }) {
     const take = selectTakeById(store.getState(), takeId)
-    const clips = take ? listPlacedClips(take).filter(({ proxyPath }) => proxyPath) : []
+    const clips = take ? listPlayableClips(take) : []
     const clipsByPath = new Map(clips.flatMap((clip) => listProxyPaths([clip]).map((path) => [path, clip])))
     const items = audioPlan.tracks.flat().filter(({ path, outputStartSample, sampleCount }) => {
       const middleSample = outputStartSample + sampleCount / 2

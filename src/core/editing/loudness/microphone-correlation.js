@@ -1,7 +1,7 @@
 // Levels cannot tell how loud a mix is: four microphones that hear the same waveform are 6 dB louder together than four
 // that are metres apart. So a few short windows of a take are decoded and compared.
 
-import { sumValues } from '#core/foundation/common/numbers.js'
+import { computeDotProduct, sumValues } from '#core/foundation/common/numbers.js'
 import { decodeClipAudio, listLoudWindows } from '#core/library/levels/clip-audio.js'
 import { convertToClipAudioMs, convertToTakeMs } from '#core/library/takes/take.js'
 
@@ -9,12 +9,6 @@ const WINDOW_MS = 250
 const WINDOW_COUNT = 24
 // A correlation needs no low-pass filter before samples are skipped.
 const SAMPLE_STRIDE = 5
-
-function computeDotProduct (left, right) {
-  let sum = 0
-  for (let index = 0; index < left.length; index++) sum += left[index] * right[index]
-  return sum
-}
 
 /** Resolves to `{ clips, product, maxProduct }` for each pair of `clips` in each window. */
 export async function measureClipPairs ({ transcoder, clips, levels, yieldThread }) {

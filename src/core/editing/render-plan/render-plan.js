@@ -2,6 +2,7 @@
 
 import { PROXY_ENCODING } from '#core/capture/camera/data-rates.js'
 import { getProxyFile } from '#core/editing/editor/clip-placement.js'
+import { roundToEven } from '#core/foundation/common/numbers.js'
 import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
 import { convertFrameToUs, getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
@@ -81,6 +82,6 @@ function buildVideoItems (runs, getRectangle) {
 // Even dimensions keep the margins whole pixels.
 export function fitRectangle (source, output) {
   const scale = Math.min(output.width / source.width, output.height / source.height)
-  const [width, height] = [source.width, source.height].map((length) => 2 * Math.round(length * scale / 2))
+  const [width, height] = [source.width, source.height].map((length) => roundToEven(length * scale))
   return { x: (output.width - width) / 2, y: (output.height - height) / 2, width, height }
 }

@@ -1,12 +1,13 @@
 // RGB gamuts as CIE xy primaries, and the matrix from each to Rec.709. All have a D65 white, so nothing is adapted.
 
+import { computeDotProduct } from '#core/foundation/common/numbers.js'
+
 const D65 = [0.3127, 0.329]
 const REC_709_PRIMARIES = [[0.64, 0.33], [0.3, 0.6], [0.15, 0.06]]
 
 export const REC_2020_PRIMARIES = [[0.708, 0.292], [0.17, 0.797], [0.131, 0.046]]
 export const APPLE_WIDE_GAMUT_PRIMARIES = [[0.725, 0.301], [0.221, 0.814], [0.068, -0.076]]
 
-const computeDotProduct = (left, right) => left[0] * right[0] + left[1] * right[1] + left[2] * right[2]
 const computeCrossProduct = ([a, b, c], [x, y, z]) => [b * z - c * y, c * x - a * z, a * y - b * x]
 const convertToXyz = ([x, y]) => [x / y, 1, (1 - x - y) / y]
 

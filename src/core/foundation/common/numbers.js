@@ -14,3 +14,14 @@ export function computePercentile (values, fraction) {
   const lower = sorted[Math.floor(position)]
   return lower + (sorted[Math.ceil(position)] - lower) * (position % 1)
 }
+
+export const roundToEven = (value) => 2 * Math.round(value / 2)
+
+/** One step of an exponential moving average. A null `average` has no samples yet, and becomes `value`. */
+export const updateAverage = (average, value, weight) => average === null ? value : average + weight * (value - average)
+
+export function computeDotProduct (left, right) {
+  let sum = 0
+  for (let index = 0; index < left.length; index++) sum += left[index] * right[index]
+  return sum
+}

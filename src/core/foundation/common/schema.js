@@ -3,6 +3,7 @@
 
 import * as v from 'valibot'
 
+import { mapValues } from './objects.js'
 import { SLOTS } from './slots.js'
 import { UUID_PATTERN } from './uuid.js'
 
@@ -30,7 +31,7 @@ export const defineDictionary = (valueSchema) => v.record(v.string(), valueSchem
 
 const mergeProperties = (requiredProperties, optionalProperties = {}) => ({
   ...requiredProperties,
-  ...Object.fromEntries(Object.entries(optionalProperties).map(([name, schema]) => [name, v.optional(schema)]))
+  ...mapValues(optionalProperties, (schema) => v.optional(schema))
 })
 
 /** An object with these properties. The result lists their schemas in `entries`. */
@@ -109,8 +110,8 @@ export function replaceInvalidParts (schema, input, fallbackValue) {
   const repairedInput = {
     array: () => input.filter((item) => v.is(schema.item, item)),
     record: () => Object.fromEntries(Object.entries(input).filter(([, item]) => v.is(schema.value, item))),
-    object: () => Object.fromEntries(Object.entries(schema.entries).map(([name, propertySchema]) =>
-      [name, replaceInvalidParts(propertySchema, input[name], fallbackValue?.[name])]))
+    object: () => mapValues(schema.entries, (propertySchema, name) =>
+      replaceInvalidParts(propertySchema, input[name], fallbackValue?.[name]))
   }[schema.type]?.()
   return parseKnownFields(schema, repairedInput).value ?? fallbackValue
 }

@@ -7,3 +7,11 @@ import { createSelectorCreator, lruMemoize, weakMapMemoize } from '@reduxjs/tool
 const memoize = (computeResult, options) => lruMemoize(weakMapMemoize(computeResult, options))
 
 export const createSelector = createSelectorCreator({ memoize, argsMemoize: lruMemoize })
+
+const EMPTY_LIST = []
+
+/** As `items.filter`, but every empty result is the same array, so it notifies no subscriber. */
+export function filterItems (items, predicate) {
+  const matches = items.filter(predicate)
+  return matches.length > 0 ? matches : EMPTY_LIST
+}

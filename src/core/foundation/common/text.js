@@ -7,3 +7,5 @@ const MAX_INPUT_LENGTH = 4096
 /** Returns `text` as one line of at most `maxLength` code points. It may be empty. */
 export const normalizeLabel = (text, maxLength) =>
   Array.from(text.slice(0, MAX_INPUT_LENGTH).replace(SEPARATOR_PATTERN, ' ').trim()).slice(0, maxLength).join('').trim()
+
+export const padTwoDigits = (value) => String(value).padStart(2, '0')

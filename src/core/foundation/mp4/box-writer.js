@@ -5,6 +5,8 @@ import { concatBytes, createDataView, encodeUtf8 } from '#core/foundation/common
 import { listBoxes } from './boxes.js'
 
 const LARGE_SIZE_MARKER = 1
+/** The first field of a full box with version 1 and no flags. */
+export const VERSION_1 = 0x01000000
 
 export const splitUint64 = (value) => [Math.floor(value / 2 ** 32), value % 2 ** 32]
 
@@ -30,3 +32,6 @@ export const rebuildBox = (type, body, replacers) => buildBox(
   type,
   ...listBoxes(body).map((child) => replacers[child.type]?.(child.body) ?? buildBox(child.type, child.body))
 )
+
+/** The replacer with which `rebuildBox` leaves a child out. */
+export const omitBox = () => new Uint8Array(0)

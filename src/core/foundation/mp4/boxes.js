@@ -2,7 +2,7 @@
 
 import { createDataView } from '#core/foundation/common/bytes.js'
 
-const HEADER_BYTES = 8
+export const BOX_HEADER_BYTES = 8
 export const LARGE_HEADER_BYTES = 16
 // Holds a one-second `moof` and the headers after it, so a fragment costs one read.
 const READ_AHEAD_BYTES = 8192
@@ -11,12 +11,12 @@ export const readUint64 = (view, offset) => view.getUint32(offset) * 2 ** 32 + v
 
 /** Returns null for a cut or zeroed header, and for size 0, which marks a box that was still being written. */
 function parseHeader (bytes) {
-  if (bytes.length < HEADER_BYTES || bytes[HEADER_BYTES - 1] === 0) return null
+  if (bytes.length < BOX_HEADER_BYTES || bytes[BOX_HEADER_BYTES - 1] === 0) return null
   const view = createDataView(bytes)
   const isLarge = view.getUint32(0) === 1
-  const headerBytes = isLarge ? LARGE_HEADER_BYTES : HEADER_BYTES
+  const headerBytes = isLarge ? LARGE_HEADER_BYTES : BOX_HEADER_BYTES
   if (bytes.length < headerBytes) return null
-  const sizeBytes = isLarge ? readUint64(view, HEADER_BYTES) : view.getUint32(0)
+  const sizeBytes = isLarge ? readUint64(view, BOX_HEADER_BYTES) : view.getUint32(0)
   return sizeBytes < headerBytes ? null : { type: readFourCc(bytes, 4), headerBytes, sizeBytes }
 }
 
@@ -82,6 +82,10 @@ export function createBoxReader ({ mediaStore, path, sizeBytes }) {
     readBody: ({ bodyOffset, endOffset }) => readBytes(bodyOffset, endOffset - bodyOffset)
   }
 }
+
+/** Resolves to a reader of the file at its current size. An absent file has no boxes. */
+export const openBoxReader = async ({ mediaStore, path }) =>
+  createBoxReader({ mediaStore, path, sizeBytes: await mediaStore.getSizeBytes(path) ?? 0 })
 
 /** Resolves to the first whole top-level box from `startOffset` that has one of `types`, or to null. */
 export async function findTopLevelBox (reader, types, startOffset = 0) {

@@ -2,10 +2,9 @@
 
 import { createDataView } from '#core/foundation/common/bytes.js'
 
-import { buildBox, encodeUint32s, splitUint64 } from './box-writer.js'
+import { buildBox, encodeUint32s, splitUint64, VERSION_1 } from './box-writer.js'
 import { findBoxes, hasWideFields, readTrackTimescale, readUint64 } from './boxes.js'
 
-const VERSION_1 = 0x01000000
 const NORMAL_RATE = 0x00010000
 const EMPTY_MEDIA_TIME = -1
 

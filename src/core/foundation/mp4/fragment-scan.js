@@ -8,9 +8,13 @@ import { isBoxZeroed } from './zeroed-box.js'
 
 /** Resolves to `{ durationUs, width, height }`, or to null if the file is missing or has no whole fragment. */
 export async function probeMp4File ({ mediaStore, path }) {
-  const scan = await scanFragments({ mediaStore, path, sizeBytes: await mediaStore.getSizeBytes(path) ?? 0 })
+  const scan = await scanMp4File({ mediaStore, path })
   return scan.video.durationTicks === 0 ? null : describeVideo(scan)
 }
+
+/** As `scanFragments`, for the file at its current size. An absent file has no fragments. */
+export const scanMp4File = async ({ mediaStore, path }) =>
+  scanFragments({ mediaStore, path, sizeBytes: await mediaStore.getSizeBytes(path) ?? 0 })
 
 export const describeVideo = ({ track: { timescale, width, height }, video: { durationTicks } }) =>
   ({ durationUs: Math.round(durationTicks * 1e6 / timescale), width, height })

@@ -3,17 +3,14 @@
 
 import { concatBytes, createDataView, encodeUtf8 } from '#core/foundation/common/bytes.js'
 
-import { buildBox, encodeUint32s, rebuildBox, splitUint64 } from './box-writer.js'
+import { buildBox, encodeUint32s, omitBox, rebuildBox, splitUint64, VERSION_1 } from './box-writer.js'
 import { findBoxes, getBox, getBoxView, hasWideFields, readFieldAfterDates, readTrackTimescale } from './boxes.js'
 import { buildEditBox } from './edit-list.js'
 import { isVideoTrack } from './video-index.js'
 
-const VERSION_1 = 0x01000000
 const MAX_TIMESCALE = 2 ** 31 - 1
 const ROLL = encodeUtf8('roll')
 const ROLL_DISTANCE_MINUS_ONE = Uint8Array.of(0xff, 0xff)
-
-const omitBox = () => new Uint8Array(0)
 
 const computeGcd = (left, right) => right === 0 ? left : computeGcd(right, left % right)
 

@@ -2,15 +2,13 @@
 
 import { concatBytes } from '#core/foundation/common/bytes.js'
 
-import { buildBox, rebuildBox } from './box-writer.js'
-import { createBoxReader, findBoxes, findTopLevelBox, getBox, getBoxView } from './boxes.js'
+import { buildBox, omitBox, rebuildBox } from './box-writer.js'
+import { BOX_HEADER_BYTES, findBoxes, findTopLevelBox, getBox, getBoxView, openBoxReader } from './boxes.js'
 import { buildIndexedMoov } from './indexed-moov.js'
 import { createSampleTable } from './sample-table.js'
 import { listChunkOffsets, listTableEntries } from './table-samples.js'
 import { listTrackRuns } from './track-runs.js'
 import { isVideoTrack, parseVideoTrack } from './video-index.js'
-
-const BOX_HEADER_BYTES = 8
 
 function findKeyFrameIndex (stbl, atTicks) {
   let frameCount = 0
@@ -51,12 +49,12 @@ async function locateFirstFragmentSample (reader, { trackId, defaultsByTrackId }
 }
 
 const removeEditLists = (moovBody) => rebuildBox('moov', moovBody, {
-  trak: (trak) => rebuildBox('trak', trak, { edts: () => new Uint8Array(0) })
+  trak: (trak) => rebuildBox('trak', trak, { edts: omitBox })
 }).subarray(BOX_HEADER_BYTES)
 
 /** Resolves to a file with the last key frame at or before `atUs`. A file without an index gives its first frame. */
 export async function buildKeyFrameFile ({ mediaStore, path, atUs }) {
-  const reader = createBoxReader({ mediaStore, path, sizeBytes: await mediaStore.getSizeBytes(path) ?? 0 })
+  const reader = await openBoxReader({ mediaStore, path })
   const ftyp = await reader.readBox(0)
   const moov = await findTopLevelBox(reader, ['moov'])
   if (!moov) throw new RangeError('the file has no moov')

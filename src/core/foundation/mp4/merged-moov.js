@@ -2,7 +2,7 @@
 
 import { concatBytes, createDataView } from '#core/foundation/common/bytes.js'
 
-import { buildBox, encodeUint32s, rebuildBox } from './box-writer.js'
+import { buildBox, encodeUint32s, omitBox, rebuildBox } from './box-writer.js'
 import { getBox, hasWideFields } from './boxes.js'
 import { buildIndexedMoov } from './indexed-moov.js'
 
@@ -11,7 +11,7 @@ const replaceField = (type, body, offset, value) =>
 
 const renumberTrack = (trak, trackId) => rebuildBox('trak', trak, {
   tkhd: (body) => replaceField('tkhd', body, hasWideFields(createDataView(body)) ? 20 : 12, trackId),
-  edts: () => new Uint8Array(0)
+  edts: omitBox
 })
 
 /** Each of `tracks` is a Track (track-reader.js), whose sample description is kept, with its `table`. */

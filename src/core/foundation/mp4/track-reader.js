@@ -2,7 +2,7 @@
 // A malformed file throws a RangeError.
 
 import {
-  createBoxReader, findBoxes, findTopLevelBox, getBox, getBoxView, readFieldAfterDates, readHandlerType,
+  findBoxes, findTopLevelBox, getBox, getBoxView, openBoxReader, readFieldAfterDates, readHandlerType,
   readTrackTimescale
 } from './boxes.js'
 import { readEditShiftTicks } from './edit-list.js'
@@ -26,12 +26,9 @@ import { listTrackRuns, parseSampleDefaults } from './track-runs.js'
  * @property {boolean} isReordered Whether the presentation order differs from the decode order.
  */
 
-const openBoxReader = async (mediaStore, path) =>
-  createBoxReader({ mediaStore, path, sizeBytes: await mediaStore.getSizeBytes(path) ?? 0 })
-
 /** `handlerType` is `vide` or `soun`. @returns {Promise<Track>} */
 export async function readTrack ({ mediaStore, path, handlerType }) {
-  const reader = await openBoxReader(mediaStore, path)
+  const reader = await openBoxReader({ mediaStore, path })
   const moov = await findTopLevelBox(reader, ['moov'])
   const moovBody = moov && await reader.readBody(moov)
   const trak = moov && findBoxes(moovBody, 'trak').find((body) => readHandlerType(body) === handlerType)
@@ -61,7 +58,7 @@ export async function readSampleIndex (mediaStore, { path, moovBody, trak, times
   }
 
   visitTableRuns(getBox(trak, 'mdia/minf/stbl'), addRun)
-  const reader = await openBoxReader(mediaStore, path)
+  const reader = await openBoxReader({ mediaStore, path })
   const trackId = readFieldAfterDates(getBoxView(trak, 'tkhd'))
   const defaultsByTrackId = parseSampleDefaults(moovBody)
   const findFragment = (offset) => findTopLevelBox(reader, ['moof'], offset)

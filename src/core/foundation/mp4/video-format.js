@@ -1,22 +1,16 @@
 // Describes a recording from its file alone, in the terms of the camera's settings.
 
 import { createDataView } from '#core/foundation/common/bytes.js'
+import { findNearestValue } from '#core/foundation/common/numbers.js'
+import { CODEC_FOURCCS, CODECS } from '#core/foundation/services/camera-settings.js'
 import { CAMERA_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 
 import { findBoxes } from './boxes.js'
-import { describeVideo, scanFragments } from './fragment-scan.js'
+import { describeVideo, scanMp4File } from './fragment-scan.js'
 import { VISUAL_SAMPLE_ENTRY_BYTES } from './video-index.js'
 
 // ITU-T H.273.
 const HLG_TRANSFER_CODE = 18
-const PRORES_CODECS_BY_TYPE = {
-  apco: 'ProRes422Proxy',
-  apcs: 'ProRes422LT',
-  apcn: 'ProRes422',
-  apch: 'ProRes422HQ',
-  ap4h: 'ProRes4444',
-  ap4x: 'ProRes4444XQ'
-}
 
 function readColour ({ body }) {
   const extensions = body.subarray(VISUAL_SAMPLE_ENTRY_BYTES)
@@ -27,16 +21,15 @@ function readColour ({ body }) {
 
 /** Resolves to null if the file has no whole fragment. `fps` is the camera rate nearest to the file's average. */
 export async function probeVideoFormat ({ mediaStore, path }) {
-  const scan = await scanFragments({ mediaStore, path, sizeBytes: await mediaStore.getSizeBytes(path) ?? 0 })
+  const scan = await scanMp4File({ mediaStore, path })
   if (scan.video.durationTicks === 0) return null
   const { durationUs, width, height } = describeVideo(scan)
-  const measureError = (fps) => Math.abs(fps - scan.video.frameCount * 1e6 / durationUs)
   return {
     durationMs: durationUs / 1000,
     width,
     height,
-    fps: CAMERA_FPS_VALUES.reduce((left, right) => measureError(right) < measureError(left) ? right : left),
-    codec: PRORES_CODECS_BY_TYPE[scan.track.sampleEntry.type] ?? 'HEVC',
+    fps: findNearestValue(CAMERA_FPS_VALUES, scan.video.frameCount * 1e6 / durationUs),
+    codec: CODECS.find((codec) => CODEC_FOURCCS[codec] === scan.track.sampleEntry.type) ?? 'HEVC',
     colour: readColour(scan.track.sampleEntry)
   }
 }

@@ -3,9 +3,8 @@
 
 import { createDataView } from '#core/foundation/common/bytes.js'
 
-import { listBoxes } from './boxes.js'
+import { BOX_HEADER_BYTES, listBoxes } from './boxes.js'
 
-const HEADER_BYTES = 8
 const MIN_ZERO_RUN_BYTES = 4
 // The child that each container's writers put last among those that a reader needs.
 const REQUIRED_CHILD_PATTERNS = {
@@ -20,7 +19,7 @@ function isStructureComplete ({ type, body }) {
   if (type === 'stco' || type === 'co64') return body.length === 8 || view.getUint32(body.length - 4) > 0
   if (!Object.hasOwn(REQUIRED_CHILD_PATTERNS, type)) return true
   const children = listBoxes(body)
-  return children.reduce((sum, child) => sum + HEADER_BYTES + child.body.length, 0) === body.length &&
+  return children.reduce((sum, child) => sum + BOX_HEADER_BYTES + child.body.length, 0) === body.length &&
     children.some((child) => REQUIRED_CHILD_PATTERNS[type].test(child.type)) &&
     children.every(isStructureComplete)
 }
@@ -37,7 +36,7 @@ function doRunsFillBox (runs, { bodyOffset, endOffset }) {
  * @param {object | null} options.samplesBox The latest `mdat`.
  */
 export async function isBoxZeroed ({ reader, box, index, samplesBox, track }) {
-  const bytes = await reader.readBytes(box.endOffset - MIN_ZERO_RUN_BYTES, MIN_ZERO_RUN_BYTES + HEADER_BYTES)
+  const bytes = await reader.readBytes(box.endOffset - MIN_ZERO_RUN_BYTES, MIN_ZERO_RUN_BYTES + BOX_HEADER_BYTES)
   if (!isAllZero(bytes.subarray(MIN_ZERO_RUN_BYTES - 1))) return false
   if (index) {
     const hasValidRuns = box.type === 'moov' || (samplesBox !== null && doRunsFillBox(index.runs, samplesBox))

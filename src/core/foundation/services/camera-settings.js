@@ -57,9 +57,17 @@ import { clampValue } from '#core/foundation/common/numbers.js'
 
 export const RESOLUTIONS = ['1080p', '4K']
 export const COLOURS = ['SDR', 'HLG', 'Log', 'Log2']
-export const CODECS = [
-  'HEVC', 'ProRes422Proxy', 'ProRes422LT', 'ProRes422', 'ProRes422HQ', 'ProRes4444', 'ProRes4444XQ'
-]
+/** The type of each codec's sample entry in an MP4 or QuickTime file. */
+export const CODEC_FOURCCS = {
+  HEVC: 'hvc1',
+  ProRes422Proxy: 'apco',
+  ProRes422LT: 'apcs',
+  ProRes422: 'apcn',
+  ProRes422HQ: 'apch',
+  ProRes4444: 'ap4h',
+  ProRes4444XQ: 'ap4x'
+}
+export const CODECS = Object.keys(CODEC_FOURCCS)
 export const ORIENTATION_MODES = ['auto', 'landscape', 'portrait']
 export const KELVIN_RANGE = [2000, 10_000]
 export const TINT_RANGE = [-150, 150]

@@ -2,7 +2,7 @@
 // to an `unreadable/` key before anything replaces it.
 
 import { AppError } from '#core/foundation/common/app-error.js'
-import { findSchemaViolation, replaceInvalidParts } from '#core/foundation/common/schema.js'
+import { defineLiteral, findSchemaViolation, replaceInvalidParts } from '#core/foundation/common/schema.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 
 import { findRecordViolation } from './record-validation.js'
@@ -14,6 +14,9 @@ import { findRecordViolation } from './record-validation.js'
  * @property {Record<number, (data: unknown) => unknown>} [migrations] Each converts the data of the version that is its
  *   key to the next version.
  */
+
+/** A record whose key alone carries the information: that something was deleted. */
+export const TOMBSTONE_FORMAT = { version: 1, schema: defineLiteral(true) }
 
 /** Throws a TypeError for data that `decodeRecord` would refuse, so that it never replaces a readable record. */
 export function encodeRecord (format, data) {

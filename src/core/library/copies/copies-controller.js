@@ -2,7 +2,7 @@
 // are apart. A restart loses those, so each run asks its peer for a full report, and its answers correct that peer.
 
 import { isRecordingImported } from '#core/capture/recordings/recording-copies.js'
-import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
+import { selectAllRecordings, selectRecordingEntities } from '#core/capture/recordings/recordings-slice.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
@@ -108,7 +108,7 @@ export function createCopiesController ({ store, clock, logger, recordStore, hub
       disposer.add(
         commands.onCommand('copies/exchange', handleReport),
         hub.onPeerConnected(({ deviceId }) => enqueueReport(deviceId)),
-        subscribeToEntities(store, (state) => state.recordings.entities, handleRecording),
+        subscribeToEntities(store, selectRecordingEntities, handleRecording),
         subscribeToEntities(store, selectTakeEntities, handleTake)
       )
       const deviceId = selectLocalDeviceId(store.getState())

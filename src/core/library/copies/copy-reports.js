@@ -3,12 +3,11 @@
 
 import { isRecordingImported } from '#core/capture/recordings/recording-copies.js'
 import { isSameJson } from '#core/foundation/common/json.js'
-import { defineLiteral } from '#core/foundation/common/schema.js'
+import { TOMBSTONE_FORMAT } from '#core/foundation/storage/record-store.js'
 import { isSameClip } from '#core/library/takes/take.js'
 
 import { getOriginal, selectTakesWithProxy } from './copy-selectors.js'
 
-const TOMBSTONE_FORMAT = { version: 1, schema: defineLiteral(true) }
 const getTombstoneKey = (hostDeviceId, recordingId) => `imported-recording/${hostDeviceId}/${recordingId}`
 
 export function createCopyReports ({ store, recordStore, library, takeWriter }) {

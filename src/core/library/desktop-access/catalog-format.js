@@ -2,6 +2,7 @@
 
 import { AUDIO_GAP_PROPERTIES } from '#core/capture/recordings/audio-gaps.js'
 import { CLIP_TAKE_SCHEMA, SOLO_TAKE_PROPERTIES } from '#core/capture/recordings/recording-format.js'
+import { pickProperties } from '#core/foundation/common/objects.js'
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineEnum, defineNullable, defineObject, definePattern,
   NUMBER_SCHEMA, SLOT_SCHEMA, STRING_SCHEMA, UUID_SCHEMA
@@ -11,8 +12,6 @@ import { CAMERA_FPS_VALUES } from '#core/foundation/timecode/frame-rate.js'
 import { TAKE_FORMAT } from '#core/library/takes/take-format.js'
 import { CLIP_TIMING_PROPERTIES } from '#core/library/transfers/transfer-message-types.js'
 
-export const pickProperties = (object, names) =>
-  Object.fromEntries(names.filter((name) => object[name] !== undefined).map((name) => [name, object[name]]))
 export const pickDeclared = (object, schema) => pickProperties(object, Object.keys(schema.entries))
 
 const EXTENSION_SCHEMA = definePattern(/^[a-z0-9]{1,5}$/)

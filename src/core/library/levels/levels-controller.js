@@ -1,12 +1,12 @@
 // Loads the levels of playable clips. A proxy normally holds its own. One that does not is measured by the transcoder
 // when it is first needed, and the result is kept in a file beside it.
 
-import { OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
 import { readMp4Levels } from '#core/foundation/mp4/levels-box.js'
 import { createFileCache } from '#core/foundation/storage/file-cache.js'
 import { getLevelsPath } from '#core/library/takes/take.js'
 import { selectClipEntries } from '#core/library/takes/takes-slice.js'
 
+import { convertMsToSamples } from './clip-audio.js'
 import { buildClipLevels, joinLevelBytes } from './clip-levels.js'
 import { createTakeLevels } from './take-levels.js'
 
@@ -42,7 +42,7 @@ export function createLevelsController ({ store, logger, mediaStore, transcoder,
     async function readFile (path, fileMs) {
       const bytes = await readMp4Levels({ mediaStore, path })
       wasMeasured ||= !bytes
-      const sampleCount = Math.round(fileMs * OUTPUT_SAMPLE_RATE_HZ / 1000)
+      const sampleCount = convertMsToSamples(fileMs)
       return bytes ?? transcoder.measureLevels({ path, sampleCount, signal })
     }
 

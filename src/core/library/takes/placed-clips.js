@@ -7,3 +7,5 @@ const applyOffset = weakMapMemoize((clip, clipOffsets) => ({ ...clip, offsetMs: 
 /** Returns the take's clips where its edit has them. A clip that the user moved has `isMoved`. */
 export const listPlacedClips = ({ clips, clipOffsets = {} }) =>
   clips.map((clip) => Object.hasOwn(clipOffsets, clip.id) ? applyOffset(clip, clipOffsets) : clip)
+
+export const listPlayableClips = (take) => listPlacedClips(take).filter(({ proxyPath }) => proxyPath)

@@ -4,7 +4,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit'
 
 import { sumValues } from '#core/foundation/common/numbers.js'
 
-import { listPlacedClips } from './placed-clips.js'
+import { listPlayableClips } from './placed-clips.js'
 import { getClipEndMs, isCameraComplete } from './take.js'
 
 // The maximum gap at each end of a take for coverage to count as `full`. Cameras never start or stop simultaneously.
@@ -37,7 +37,7 @@ export const listSlotCoverages = weakMapMemoize((take) =>
   [...new Set(take.cameras.map(({ slot }) => slot))].map((slot) => ({
     slot,
     isPending: take.cameras.some((camera) => camera.slot === slot && !isCameraComplete(take, camera)),
-    ...measureCoverage(listPlacedClips(take).filter((clip) => clip.slot === slot && clip.proxyPath), take.durationMs)
+    ...measureCoverage(listPlayableClips(take).filter((clip) => clip.slot === slot), take.durationMs)
   })))
 
 export const listCoverageGaps = (take) => listSlotCoverages(take).filter(({ extent }) => extent !== 'full')

@@ -1,20 +1,19 @@
 // The only writer of Take records. A change is in the store when its call returns; the returned promise resolves to
 // whether it is also in storage, and never rejects.
 
-import { COUNT_SCHEMA, defineLiteral } from '#core/foundation/common/schema.js'
+import { mapValues } from '#core/foundation/common/objects.js'
+import { COUNT_SCHEMA } from '#core/foundation/common/schema.js'
 
+import { TOMBSTONE_FORMAT } from '#core/foundation/storage/record-store.js'
 import { removeTakeFiles } from './take-files.js'
 import { TAKE_FORMAT } from './take-format.js'
 import { TAKE_OPERATIONS_BY_PART } from './take-parts.js'
 import { applyTakeChanges, buildTake, listClipFilePaths } from './take.js'
 import { selectAllTakes, selectClipEntries, selectTakeById, selectTakesOldestFirst, takesSlice } from './takes-slice.js'
 
-const TOMBSTONE_FORMAT = { version: 1, schema: defineLiteral(true) }
 const getTombstoneKey = (takeId) => `deleted-take/${takeId}`
 const HIGHEST_NUMBER_KEY = 'highest-take-number'
 const HIGHEST_NUMBER_FORMAT = { version: 1, schema: COUNT_SCHEMA }
-const mapValues = (object, mapValue) =>
-  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]))
 
 export const TAKE_COLLECTION =
   { keyPrefix: 'take/', format: TAKE_FORMAT, selectById: selectTakeById, actions: takesSlice.actions }

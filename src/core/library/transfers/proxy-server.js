@@ -2,7 +2,9 @@
 // host releases it. The camera never decides which takes a recording belongs to.
 
 import { getProxyPath, isProxyComplete } from '#core/capture/recordings/recording.js'
-import { selectActiveRecording, selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
+import {
+  selectActiveRecording, selectAllRecordings, selectRecordingEntities
+} from '#core/capture/recordings/recordings-slice.js'
 import { selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
@@ -130,7 +132,7 @@ export function createProxyServer ({ store, clock, crypto, logger, mediaStore, h
     hub.onPeerConnected(handlePeerConnected),
     hub.onPeerLost(({ deviceId }) => setHostEnding(deviceId, false)),
     subscribeToSelector(store, selectHostlessRecordings, notifyPeersOfHostlessRecordings),
-    subscribeToEntities(store, (state) => state.recordings.entities, (recording, previousRecording) => {
+    subscribeToEntities(store, selectRecordingEntities, (recording, previousRecording) => {
       refreshOffer(recording ?? previousRecording)
       refreshActivities()
     }),

@@ -1,12 +1,10 @@
 // Returns the space of transfers to this phone's recording before it is needed. Unfinished downloads go first, since
 // their cameras still have them. Unsent proxies go last, since each costs a transcode. Minutes left count both as free.
 
-import { selectCameraSettings } from '#core/capture/camera/camera-slice.js'
-import { estimateRecordingBytesPerSecond } from '#core/capture/camera/data-rates.js'
 import { listStoredProxies } from '#core/capture/recordings/partial-proxy.js'
-import { selectIsRecordingInternally, selectWriteBytesPerSecond } from '#core/capture/recordings/recording-space.js'
+import { selectIsRecordingInternally, selectPeakWriteBytesPerSecond } from '#core/capture/recordings/recording-space.js'
 import {
-  deviceStatusSlice, LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectDeviceStatus
+  deviceStatusSlice, LOW_STORAGE_BYTES, MIN_RECORDING_BYTES, selectDeviceStatus, selectInternalFreeBytes
 } from '#core/device/device-status/device-status-slice.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
@@ -22,10 +20,7 @@ import { selectIsEvicting, transfersSlice } from './transfers-slice.js'
 // several polls of the free space.
 const EVICTION_MARGIN_SECONDS = 15
 
-const selectFreeBytes = (state) => selectDeviceStatus(state).freeBytes.internal ?? Infinity
-
-const selectMarginBytes = (state) => EVICTION_MARGIN_SECONDS *
-  Math.max(estimateRecordingBytesPerSecond(selectCameraSettings(state)), selectWriteBytesPerSecond(state))
+const selectMarginBytes = (state) => EVICTION_MARGIN_SECONDS * selectPeakWriteBytesPerSecond(state)
 
 const sumProxyBytes = (recording) => sumValues(listStoredProxies(recording), ({ sizeBytes }) => sizeBytes)
 const isRolling = ({ status }) => status === 'recording'
@@ -47,7 +42,7 @@ export function createSpaceReclaimer ({ store, library, getDownloadedBytes }) {
 
   /** Once true it stays so until the recording ends, or downloads would fill the freed space again. */
   function selectIsEvictionDue (state) {
-    const freeBytes = selectFreeBytes(state)
+    const freeBytes = selectInternalFreeBytes(state)
     const blocksNextRoll = selectCanRecordInternally(state) && freeBytes < 2 * MIN_RECORDING_BYTES
     if (!selectIsRecordingInternally(state)) return blocksNextRoll
     return selectIsEvicting(state) || freeBytes < LOW_STORAGE_BYTES + selectMarginBytes(state)
@@ -55,7 +50,7 @@ export function createSpaceReclaimer ({ store, library, getDownloadedBytes }) {
 
   function evictProxies (state) {
     const requiredBytes = MIN_RECORDING_BYTES + selectMarginBytes(state)
-    let availableBytes = selectFreeBytes(state) + getDownloadedBytes()
+    let availableBytes = selectInternalFreeBytes(state) + getDownloadedBytes()
     for (const recording of selectEvictableRecordings(state)) {
       if (availableBytes >= requiredBytes) return
       availableBytes += sumProxyBytes(recording)
@@ -74,7 +69,7 @@ export function createSpaceReclaimer ({ store, library, getDownloadedBytes }) {
     if (selectIsRecordingInternally(state)) evictProxies(state)
   }
 
-  const selectors = [selectFreeBytes, selectIsRecordingInternally, selectCanRecordInternally, selectHasStoppedLiveProxy]
+  const selectors = [selectInternalFreeBytes, selectIsRecordingInternally, selectCanRecordInternally, selectHasStoppedLiveProxy]
   for (const selector of selectors) disposer.add(subscribeToSelector(store, selector, reclaimSpace))
   reclaimSpace()
   return { dispose: disposer.dispose }

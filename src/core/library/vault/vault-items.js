@@ -3,7 +3,7 @@
 import { listStoredProxies } from '#core/capture/recordings/partial-proxy.js'
 import { getProxyPath } from '#core/capture/recordings/recording.js'
 import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
-import { createSelector } from '#core/foundation/common/selectors.js'
+import { createSelector, filterItems } from '#core/foundation/common/selectors.js'
 import { getLevelsPath, listProxyFiles } from '#core/library/takes/take.js'
 import { selectAllTakes, selectTakeById, selectTakeRender } from '#core/library/takes/takes-slice.js'
 
@@ -18,13 +18,7 @@ import { selectIsVaultEnabled, selectIsVaultUnlocked, selectVault } from './vaul
  * @property {'transcode' | 'send'} [transferStep] What a pending transfer may do with it while the vault is locked.
  */
 
-// One instance, so that a device without vault items notifies no subscriber.
-const EMPTY_LIST = []
-
-function filterInVault (records) {
-  const vaultRecords = records.filter(({ isInVault }) => isInVault)
-  return vaultRecords.length > 0 ? vaultRecords : EMPTY_LIST
-}
+const filterInVault = (records) => filterItems(records, ({ isInVault }) => isInVault)
 
 export const selectVaultRecordings = createSelector([selectAllRecordings], filterInVault)
 export const selectVaultTakes = createSelector([selectAllTakes], filterInVault)

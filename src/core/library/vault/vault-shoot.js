@@ -1,7 +1,7 @@
 // Puts a rolling take into the vault if the vault is on at its host or at any of its cameras, and finds the phones that
 // could not protect such a take. The host derives this from its cameras' status, and members mirror the result.
 
-import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
+import { selectAllRecordings, selectRecordingEntities } from '#core/capture/recordings/recordings-slice.js'
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
@@ -97,7 +97,7 @@ export function subscribeVaultShoot ({
     () => cancelChecks?.(),
     subscribeToSelector(store, selectShoot, (shoot) => publishField('shoot', shoot)),
     subscribeToSelector(store, selectJoiningTakeId, addTakeToVault),
-    subscribeToEntities(store, (state) => state.recordings.entities, handleRecording),
+    subscribeToEntities(store, selectRecordingEntities, handleRecording),
     subscribeToSelector(store, selectIsCheckNeeded, updateChecks)
   )
   return disposer.dispose

@@ -2,6 +2,7 @@
 // reaches `onMessage` as a valid or an unsupported message, or reaches `onViolation` as an error.
 
 import { AppError } from '#core/foundation/common/app-error.js'
+import { updateAverage } from '#core/foundation/common/numbers.js'
 import { createFloodGuard } from './flood-guard.js'
 import { decodeFrame, encodeFrame, HEADER_BYTES } from './frame-codec.js'
 import { parseMessage, selectAgreedTypes } from './message-validation.js'
@@ -120,7 +121,7 @@ export function createPeerConnection ({
     handleTick () {
       const transferredBytes = scheduler.getAckedBytes() + receivedBytes
       const tickBytesPerSecond = (transferredBytes - transferredBytesAtTick) * 1000 / HEARTBEAT_INTERVAL_MS
-      bytesPerSecond += RATE_SMOOTHING_GAIN * (tickBytesPerSecond - bytesPerSecond)
+      bytesPerSecond = updateAverage(bytesPerSecond, tickBytesPerSecond, RATE_SMOOTHING_GAIN)
       transferredBytesAtTick = transferredBytes
 
       if (!hasSentSinceTick) transmitFrame(null, false)

@@ -1,6 +1,8 @@
 // A connection's smoothed round trip, and its base: the round trip without a queue of ours. A standing queue would hide
 // the base, so each period starts with a few round trips in which the receiver shrinks every window.
 
+import { updateAverage } from '#core/foundation/common/numbers.js'
+
 const SMOOTHING_GAIN = 0.25
 const PERIOD_US = 3_000_000
 const DRAIN_ROUND_TRIP_COUNT = 3
@@ -26,7 +28,7 @@ export function createRoundTripEstimator () {
     isDraining: (nowUs) => nowUs - periodStartUs < getQueueBudgetUs() + DRAIN_ROUND_TRIP_COUNT * getBaseUs(),
 
     addSample (sampleUs, nowUs) {
-      smoothedUs = smoothedUs === null ? sampleUs : smoothedUs + SMOOTHING_GAIN * (sampleUs - smoothedUs)
+      smoothedUs = updateAverage(smoothedUs, sampleUs, SMOOTHING_GAIN)
       // Periods are aligned to the clock, so all of a host's connections drain together.
       const startUs = Math.floor(nowUs / PERIOD_US) * PERIOD_US
       if (startUs !== periodStartUs) {

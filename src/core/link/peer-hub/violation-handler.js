@@ -6,7 +6,7 @@ import { defineObject, defineString } from '#core/foundation/common/schema.js'
 import { createViolationError } from './frame-codec.js'
 import { encodeMessage } from './message-validation.js'
 
-export const MAX_VIOLATION_CLOSE_COUNT = 3
+const MAX_VIOLATION_CLOSE_COUNT = 3
 const REPORT_INTERVAL_US = 30_000_000
 const MAX_DETAIL_LENGTH = 200
 

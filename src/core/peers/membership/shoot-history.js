@@ -2,7 +2,7 @@
 
 import { selectDeviceById, selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { isSameJson } from '#core/foundation/common/json.js'
-import { HOST_ROLES, MEMBER_ROLES } from '#core/foundation/common/roles.js'
+import { HOST_ROLES, PHONE_ROLES } from '#core/foundation/common/roles.js'
 import {
   defineArray, defineDictionary, defineEnum, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
@@ -20,7 +20,7 @@ const RECORD_FORMAT = {
   },
   schema: defineObject({
     lastShoot: defineNullable(defineObject({
-      role: defineEnum([...HOST_ROLES, ...MEMBER_ROLES]),
+      role: defineEnum(PHONE_ROLES),
       host: defineNullable(HOST_SCHEMA),
       cameraIds: defineArray(UUID_SCHEMA),
       remoteIds: defineArray(UUID_SCHEMA)

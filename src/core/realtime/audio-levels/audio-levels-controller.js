@@ -1,9 +1,12 @@
 // Each camera's audio level, ten times a second: from the camera to the host, and on to the Remotes. Levels bypass the
 // store.
 
+import { convertDbToPower, convertPowerToDb } from '#core/foundation/audio/level-format.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createEmitter } from '#core/foundation/common/emitter.js'
+import { sumValues } from '#core/foundation/common/numbers.js'
 import { AUDIO_LEVEL_INTERVAL_MS } from '#core/foundation/services/camera.js'
+import { canCarryMedia } from '#core/link/peer-hub/connection-selection.js'
 import { selectHost, selectLocalSlot, selectMembers } from '#core/peers/membership/membership-slice.js'
 
 export const LEVEL_INTERVAL_MS = 100
@@ -12,9 +15,9 @@ export const MAX_LEVEL_AGE_MS = 500
 const roundToTenth = (value) => Math.round(value * 10) / 10
 
 function combineLevels (levels) {
-  const meanPower = levels.reduce((power, { rmsDbfs }) => power + 10 ** (rmsDbfs / 10), 0) / levels.length
+  const meanPower = sumValues(levels, ({ rmsDbfs }) => convertDbToPower(rmsDbfs)) / levels.length
   return {
-    rmsDbfs: roundToTenth(10 * Math.log10(meanPower)),
+    rmsDbfs: roundToTenth(convertPowerToDb(meanPower)),
     peakDbfs: roundToTenth(Math.max(...levels.map(({ peakDbfs }) => peakDbfs)))
   }
 }
@@ -28,7 +31,7 @@ export function createAudioLevelsController ({ store, cameraService, clock, hub 
     const slotLevel = { slot, ...level }
     levelEvent.emit(slotLevel)
     for (const { deviceId, role, transport } of hub.listPeers()) {
-      if (role === 'remote' && transport !== 'ble') hub.sendMessage(deviceId, 'level/relay', slotLevel)
+      if (role === 'remote' && canCarryMedia(transport)) hub.sendMessage(deviceId, 'level/relay', slotLevel)
     }
   }
 

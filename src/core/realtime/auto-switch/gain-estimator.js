@@ -1,6 +1,7 @@
 // Estimates the gain difference of two microphones. It is the middle between their two speakers' level differences.
 // Until both have spoken, the evidence is what reaches both microphones alike: noise and reverberation.
 
+import { updateAverage } from '#core/foundation/common/numbers.js'
 import { createDifferenceHistogram } from './difference-histogram.js'
 
 const FLOOR_WEIGHT = 0.05
@@ -15,8 +16,6 @@ const MIN_PEAK_DISTANCE_DB = 2.5
 const MIN_PEAK_DISTANCE_RATIO = 0.35
 /** The distance from which two peaks are fully trusted. Closer ones overlap, and one may belong to a third speaker. */
 export const CLEAR_PEAK_DISTANCE_DB = 8
-
-export const updateAverage = (average, value, weight) => average === null ? value : average + weight * (value - average)
 
 export function createGainEstimator () {
   const histogram = createDifferenceHistogram()

@@ -1,7 +1,8 @@
 // Decides which of two microphones is nearer to the speaker. Their level difference is the sum of a constant, from
 // their gains, and a term whose sign depends on who speaks. On tripods the constant is the larger.
 
-import { CLEAR_PEAK_DISTANCE_DB, createGainEstimator, updateAverage } from './gain-estimator.js'
+import { updateAverage } from '#core/foundation/common/numbers.js'
+import { CLEAR_PEAK_DISTANCE_DB, createGainEstimator } from './gain-estimator.js'
 
 const MEAN_WEIGHT = 0.3
 // The longest run of identical levels that counts as the jitter buffer's substitute for missing ones.

@@ -1,5 +1,6 @@
 // A host's changes to every camera at once. Each is refused during a take, where it would show.
 
+import { pickProperties } from '#core/foundation/common/objects.js'
 import { computeShutterUs, isManualValue } from '#core/foundation/services/camera-settings.js'
 import { selectIsHost } from '#core/peers/membership/membership-slice.js'
 import { selectCameraStates } from '#core/shoot/session/camera-state.js'
@@ -35,7 +36,7 @@ export function createRigActions ({ store, notices, client }) {
 
   async function readUndoEntry (attempt, deviceId) {
     const { settings } = (await client.attemptOperation(attempt, deviceId, 'camera-control/read'))?.report ?? {}
-    return settings && { deviceId, changes: Object.fromEntries(MATCHED_KEYS.map((key) => [key, settings[key]])) }
+    return settings && { deviceId, changes: pickProperties(settings, MATCHED_KEYS) }
   }
 
   /** Resolves with whether every camera took the whole look. */

@@ -1,5 +1,7 @@
 // The command words of each language, and the few forms in which a transcript counts as one.
 
+import { mapValues } from '#core/foundation/common/objects.js'
+
 /** By locale. The first word of a command is the one to say; the others are spellings that sound the same. */
 export const VOICE_LANGUAGES = {
   'en-US': {
@@ -35,8 +37,7 @@ const normalizeText = (text) =>
   text.normalize('NFD').replace(DIACRITICS, '').replace(PUNCTUATION, ' ').trim().toLowerCase()
 
 /** Returns `{ start, stop, photo, marker }`: the word to say for each command. */
-export const getCommandWords = (locale) =>
-  Object.fromEntries(Object.entries(VOICE_LANGUAGES[locale].words).map(([command, [word]]) => [command, word]))
+export const getCommandWords = (locale) => mapValues(VOICE_LANGUAGES[locale].words, ([word]) => word)
 
 /** Returns `start`, `stop`, `photo`, `marker` or null. Roll and Cut may follow an "and", and be repeated. */
 export function matchCommand (transcript, locale) {

@@ -1,4 +1,4 @@
-import { HOST_ROLES, MEMBER_ROLES } from '#core/foundation/common/roles.js'
+import { PHONE_ROLES } from '#core/foundation/common/roles.js'
 import { defineArray, defineEnum, defineObject, INSTANT_SCHEMA, UUID_SCHEMA } from '#core/foundation/common/schema.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
 import { NAME_SCHEMA } from '#core/link/handshake/device-identity.js'
@@ -9,7 +9,7 @@ const OUTCOME_SCHEMA =
 export const VOICE_MESSAGE_TYPES = {
   'voice/photo': {
     channel: 'control',
-    senders: [...HOST_ROLES, ...MEMBER_ROLES],
+    senders: PHONE_ROLES,
     schema: defineObject({ sessionId: UUID_SCHEMA, spokenAtUs: INSTANT_SCHEMA }),
     resultSchema: defineObject({ outcomes: defineArray(OUTCOME_SCHEMA, SLOTS.length) }),
     isCommand: true

@@ -1,7 +1,7 @@
 // The record from which a shoot continues after a restart: the role, the session, a time anchor and the open take.
 // Leaving a role removes it, so it is found only after the app was killed.
 
-import { HOST_ROLES, MEMBER_ROLES } from '#core/foundation/common/roles.js'
+import { PHONE_ROLES } from '#core/foundation/common/roles.js'
 import {
   defineArray, defineEnum, defineNullable, defineObject, NUMBER_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
@@ -22,7 +22,7 @@ const RECORD_KEY = 'session-checkpoint'
 const RECORD_FORMAT = {
   version: 2,
   schema: defineObject({
-    role: defineEnum([...HOST_ROLES, ...MEMBER_ROLES]),
+    role: defineEnum(PHONE_ROLES),
     session: SESSION_SCHEMA,
     anchor: TIME_ANCHOR_SCHEMA,
     rollingTake: defineNullable(TAKE_HEADER_SCHEMA),

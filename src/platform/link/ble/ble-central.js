@@ -14,7 +14,7 @@ export function createBleCentral ({ getBleManager, clock, crypto }) {
   const pendingDisconnects = new Map()
 
   function createClient (address) {
-    // The newest go first, because discovery keeps polling the hosts that it found earliest.
+    // Idle clients are closed newest first, because discovery keeps polling the hosts that it found earliest.
     for (const client of [...clients.values()].reverse()) if (clients.size >= MAX_CLIENT_COUNT) client.closeIfIdle()
     const client = createGattClient({
       bleManager: getBleManager(),

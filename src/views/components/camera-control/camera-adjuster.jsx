@@ -15,7 +15,7 @@ import { AdjusterHeader } from './adjuster-header.jsx'
 import { ControlStrip, SINGLE_ROW_WIDTH } from './control-strip.jsx'
 import { VideoGestures } from './video-gestures.jsx'
 
-// Below this, a second row of cells would cover the middle of the picture.
+// The minimum height for two rows of cells. In less, the second row would cover the middle of the video.
 const MIN_TWO_ROW_HEIGHT = 320
 const FRAME_WIDTH = 2
 

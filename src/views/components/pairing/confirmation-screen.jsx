@@ -16,7 +16,7 @@ import { formatCount } from '#views/texts/format.js'
 import { CodeDisplay } from './code-display.jsx'
 import { CountdownBar } from './countdown-bar.jsx'
 
-// Below this, a tall code box would push the time left under the buttons.
+// The minimum window height for the tall code box. In a lower window it would push the countdown under the buttons.
 const MIN_TALL_WINDOW_HEIGHT = 720
 
 function formatRequest ({ name, role }) {

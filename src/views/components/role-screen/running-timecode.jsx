@@ -13,7 +13,7 @@ import { createStylesHook } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { formatDuration } from '#views/texts/format.js'
 
-// Faster than this, the frame digits are a blur that only costs battery.
+// The repaint interval of the timecode. Faster changes of the frame digits are unreadable, and use more battery.
 const TIMECODE_INTERVAL_MS = 75
 const ELAPSED_INTERVAL_MS = 200
 const LIMIT_WARNING_MS = 30_000

@@ -3,6 +3,7 @@
 
 import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { AppError } from '#core/foundation/common/app-error.js'
+import { sumValues } from '#core/foundation/common/numbers.js'
 import { createMp4Assembler } from '#core/foundation/mp4/mp4-assembler.js'
 import { readSampleIndex, readTrack } from '#core/foundation/mp4/track-reader.js'
 
@@ -17,7 +18,7 @@ const RELATIVE_COSTS = { video: 1, audio: 1, copy: 0.3 }
 /** Returns a function for each key of RELATIVE_COSTS, which takes the finished and the total amount of that work. */
 function createProgressReporters (onProgress) {
   const amounts = Object.values(RELATIVE_COSTS).map((cost) => ({ cost, finished: 0, total: 0 }))
-  const sumCosts = (key) => amounts.reduce((sum, amount) => sum + amount.cost * amount[key], 0)
+  const sumCosts = (key) => sumValues(amounts, (amount) => amount.cost * amount[key])
   return Object.fromEntries(Object.keys(RELATIVE_COSTS).map((name, index) => [name, (finished, total) => {
     Object.assign(amounts[index], { finished, total })
     if (finished > 0) onProgress?.(sumCosts('finished') / sumCosts('total'))

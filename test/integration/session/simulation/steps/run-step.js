@@ -10,7 +10,7 @@ import { TAKE_STEPS } from './take-steps.js'
 import { VAULT_STEPS } from './vault-steps.js'
 
 const APP_STEPS = { ...ROLE_STEPS, ...TAKE_STEPS, ...VAULT_STEPS, ...PEER_STEPS }
-export const STEPS = { ...APP_STEPS, ...DEVICE_STEPS, ...RECORD_STEPS }
+const STEPS = { ...APP_STEPS, ...DEVICE_STEPS, ...RECORD_STEPS }
 
 export async function runStep (simulation, { type, delayMs = 0, ...options }) {
   for (const name of ['phone', 'peer'].filter((key) => key in options)) {
