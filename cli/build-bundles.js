@@ -19,6 +19,8 @@ for (const platform of PLATFORMS) {
     .filter((source) => EXCLUDED_SOURCE_PATTERN.test(source))
   if (excludedSources.length > 0) throw new Error(`${bundlePath} contains ${excludedSources.join(', ')}`)
 
-  execFileSync(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath], { stdio: 'inherit' })
+  execFileSync(
+    HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath], { stdio: 'inherit' }
+  )
   console.log(`Compiled ${bundlePath}.hbc`)
 }

@@ -10,7 +10,9 @@ import { findTestFiles, PHONE_FILE_TIMEOUT_MS, runTestFiles } from './node-test-
 const [dataDirectory] = process.argv.slice(2)
 
 if (!dataDirectory || !existsSync(dataDirectory)) {
-  console.error(`usage: npm run test:external -- <directory>; directory ${JSON.stringify(dataDirectory)} does not exist`)
+  console.error(
+    `usage: npm run test:external -- <directory>; directory ${JSON.stringify(dataDirectory)} does not exist`
+  )
   process.exit(2)
 }
 

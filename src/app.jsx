@@ -29,7 +29,8 @@ function loadRuntime (services) {
  * The entry point wraps this in a safe-area provider.
  *
  * @param {object} props
- * @param {object} props.services One object for the life of the process; `src/core/foundation/services/` has the contracts.
+ * @param {object} props.services One object for the life of the process; `src/core/foundation/services/` has the
+ *   contracts.
  * @param {(app: { runtime: object, navigationRef: object }) => void} [props.onReady] Called once stored state is
  *   loaded.
  */

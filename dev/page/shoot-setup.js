@@ -53,7 +53,8 @@ async function confirmCodes (runtimes) {
 
 async function joinHost (host, joiner) {
   const hostDeviceId = selectLocalDevice(host.store.getState()).id
-  const isConnected = (state) => selectHost(state)?.deviceId === hostDeviceId && selectHost(state).connection === 'connected'
+  const isConnected = (state) =>
+    selectHost(state)?.deviceId === hostDeviceId && selectHost(state).connection === 'connected'
   const isHostListed = (state) =>
     selectPairing(state).nearbyDevices.some((device) => device.deviceId === hostDeviceId && device.hostCode)
   if (isConnected(joiner.store.getState())) return
@@ -85,7 +86,8 @@ async function openRoleScreen (simulator, phoneNumber, role) {
 }
 
 function waitForCameras ({ store }, cameraCount) {
-  const countStartedCameras = (state) => selectCameraStates(state).filter((camera) => camera.state !== 'starting').length
+  const countStartedCameras = (state) =>
+    selectCameraStates(state).filter((camera) => camera.state !== 'starting').length
   return waitForState(store, (state) => countStartedCameras(state) >= cameraCount, `${cameraCount} cameras to start`)
 }
 

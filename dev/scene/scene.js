@@ -12,7 +12,9 @@ const TOP_LAYERS = { foreground: drawTopView }
 // automatic white balance makes of each view, so the angles differ until they are matched.
 const ANGLES = [
   { layers: FRONT_LAYERS, x: 0, y: 0, zoom: 1, illuminance: 1, kelvin: 5600, voiceGains: [0.35, 0.35], humHz: 40 },
-  { layers: FRONT_LAYERS, x: -235, y: -25, zoom: 2.2, illuminance: 1.25, kelvin: 6400, voiceGains: [1, 0.12], humHz: 50 },
+  {
+    layers: FRONT_LAYERS, x: -235, y: -25, zoom: 2.2, illuminance: 1.25, kelvin: 6400, voiceGains: [1, 0.12], humHz: 50
+  },
   { layers: FRONT_LAYERS, x: 235, y: -25, zoom: 2.2, illuminance: 0.8, kelvin: 4900, voiceGains: [0.12, 1], humHz: 60 },
   { layers: TOP_LAYERS, isPointingDown: true, illuminance: 0.5, kelvin: 5200, voiceGains: [0.25, 0.25], humHz: 70 }
 ]

@@ -128,11 +128,14 @@ describe('the Camera screen', () => {
   test('photo mode takes a photo in the chosen aspect', async () => {
     await phone.pressButton('Close')
     const frame = await phone.screen.getByRole('img', { name: '1:1 frame' }).boundingBox()
-    assert.ok(frame.width > 100 && Math.abs(frame.width - frame.height) < 1, `the frame is ${frame.width}×${frame.height}`)
+    assert.ok(
+      frame.width > 100 && Math.abs(frame.width - frame.height) < 1, `the frame is ${frame.width}×${frame.height}`
+    )
     await phone.waitForText('The photo fills this frame')
     await phone.pressButton('Take a photo')
     await simulator.page.getByRole('button', { name: 'Photo library (1)' }).waitFor()
-    const { width, height } = Object.values((await phone.getState()).recordings.entities).find(({ type }) => type === 'photo')
+    const { width, height } = Object.values((await phone.getState()).recordings.entities)
+      .find(({ type }) => type === 'photo')
     assert.equal(width, height)
   })
 

@@ -31,7 +31,9 @@ describe('voice and the watch', () => {
   const getSwitch = (phone) => phone.screen.getByRole('switch', { name: 'Listen during a shoot' })
   const pressWatchButton = (name) => watch.getByRole('button', { name }).click()
   const waitForMarkers = (count) =>
-    lead.getFrame().waitForFunction((count) => window.app.runtime.store.getState().session.take.markers.length >= count, count)
+    lead.getFrame().waitForFunction(
+      (count) => window.app.runtime.store.getState().session.take.markers.length >= count, count
+    )
 
   /** Resolves to the take's elapsed time when the phrase began. */
   async function speakPhrase (phrase) {
@@ -89,7 +91,9 @@ describe('voice and the watch', () => {
 
     const { markers, cameras, number } = await getTake(lead)
     assert.deepEqual([number, cameras.length, markers.map(({ source }) => source)], [1, 4, ['voice']])
-    assert.ok(Math.abs(markers[0].atMs - expectedAtMs) < MARKER_TOLERANCE_MS, `atMs ${markers[0].atMs} is not ${expectedAtMs}`)
+    assert.ok(
+      Math.abs(markers[0].atMs - expectedAtMs) < MARKER_TOLERANCE_MS, `atMs ${markers[0].atMs} is not ${expectedAtMs}`
+    )
     assert.deepEqual(blockedUrls, [])
   })
 

@@ -64,7 +64,9 @@ test('the FCPXML is valid against the 1.10 DTD', () => {
   for (const take of [...longTakes, MIXED_TAKE, emptyTake]) {
     assert.deepEqual(validateFcpxml(formatTimelines(take, SPECIAL_NAME)['Final-Cut']), { status: 0, stderr: '' })
   }
-  const correctedTake = buildReadyTake({ soundMode: 'mix', clips: [{ slot: 1, audioDelayMs: 190 }, { slot: 2, gain: 9 }] })
+  const correctedTake = buildReadyTake({
+    soundMode: 'mix', clips: [{ slot: 1, audioDelayMs: 190 }, { slot: 2, gain: 9 }]
+  })
   const projectText = formatProjectTimelines([correctedTake, emptyTake, buildLongTake(25)])['Final-Cut']
   assert.deepEqual(validateFcpxml(projectText), { status: 0, stderr: '' })
 })

@@ -22,7 +22,9 @@ export function createFakeAnalyzer ({ mediaStore, recordCall }) {
 
     async measureLevels ({ path, sampleCount }) {
       recordCall('measureLevels', { path })
-      if (levelsByPath.has(path)) return levelsByPath.get(path).slice(0, 2 * Math.ceil(sampleCount / BLOCK_SAMPLE_COUNT))
+      if (levelsByPath.has(path)) {
+        return levelsByPath.get(path).slice(0, 2 * Math.ceil(sampleCount / BLOCK_SAMPLE_COUNT))
+      }
       return measureSamples(samplesByPath.has(path) ? readSamples({ path, startSample: 0, sampleCount }) : [])
     },
 

@@ -56,7 +56,9 @@ export function startFakeRecording ({
 
   async function writeFragments () {
     stalledFragmentCount = isStalled() ? stalledFragmentCount + 1 : 0
-    if (stalledFragmentCount > MAX_STALLED_FRAGMENT_COUNT) throw new AppError('camera/recording-failed', 'no frame followed')
+    if (stalledFragmentCount > MAX_STALLED_FRAGMENT_COUNT) {
+      throw new AppError('camera/recording-failed', 'no frame followed')
+    }
     if (isStalled()) return
     await writer.appendFrames(countFrames(format.fps))
     await proxyWriter?.appendFrames(countFrames(proxyFps)).catch(failLiveProxy)

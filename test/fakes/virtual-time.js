@@ -57,7 +57,9 @@ export function createVirtualTime () {
     getTrueUs: () => trueUs,
     advanceClock: (durationMs) => runTimers(trueUs + Math.round(durationMs * 1000), () => false),
 
-    /** Time stands still until `promise` settles, so it must not wait on a timer of this timeline. Returns `promise`. */
+    /**
+     * Time stands still until `promise` settles, so it must not wait on a timer of this timeline. Returns `promise`.
+     */
     pauseDuringIo (promise) {
       const removePromise = () => pendingIo.delete(promise)
       pendingIo.add(promise)

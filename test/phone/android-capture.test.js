@@ -15,9 +15,13 @@ const DURING_TAKE = { timeoutMs: 3000 }
 
 const getNotificationTitle = (phone) => phone.system.foregroundService.notification?.title
 const waitForNotification = (phone, title) =>
-  phone.waitUntil(() => getNotificationTitle(phone) === title, { ...DURING_TAKE, description: `the notification ${title}` })
+  phone.waitUntil(() => getNotificationTitle(phone) === title, {
+    ...DURING_TAKE, description: `the notification ${title}`
+  })
 
-/** Records a Lead's take, with the pairing page over its viewfinder for a part. Resolves with `recordVideo`'s options. */
+/**
+ * Records a Lead's take, with the pairing page over its viewfinder for a part. Resolves with `recordVideo`'s options.
+ */
 async function recordBehindPage ({ phone, time }) {
   await phone.pressButton(/^Lead Camera/)
   await phone.waitUntil(phone.media.hasReaderFrames)
@@ -43,7 +47,9 @@ test('an Android Lead records 4K SDR with a live proxy, also while a page covers
   const renderJob = context.mock.method(phone.media.encoders, 'renderJob')
   const { video, proxy } = await recordBehindPage({ phone, time })
 
-  assert.deepEqual([video.codec_name, video.height, video.pix_fmt, video.color_transfer], ['hevc', 2160, 'yuv420p', 'bt709'])
+  assert.deepEqual([video.codec_name, video.height, video.pix_fmt, video.color_transfer], [
+    'hevc', 2160, 'yuv420p', 'bt709'
+  ])
   assert.deepEqual([proxy.numerator, renderJob.mock.callCount()], [30, 0])
 })
 
@@ -65,7 +71,8 @@ test('a paused Android camera records and sends during the take, and a hidden De
   await deck.pressButton(/^Deck/)
   await pairCamera(deck, camera)
   await waitForNotification(camera, 'Ready to record')
-  await camera.waitUntil(() => camera.system.permissions.isGranted('notifications') && camera.system.radio.app.sockets.size > 0)
+  await camera.waitUntil(() =>
+    camera.system.permissions.isGranted('notifications') && camera.system.radio.app.sockets.size > 0)
 
   // Longer than the host's heartbeat timeout.
   camera.app.host.activity.setState('paused')

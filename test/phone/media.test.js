@@ -83,10 +83,12 @@ test('an iPhone writes a live proxy, and an export crosses from it to its remain
 
   const { path } = await waitForLibraryVideo(phone, 0)
   const labels = await readFrameLabels(path)
-  const frames = labels.map(({ capturedAtTrueUs }) => Math.round((capturedAtTrueUs - labels[0].capturedAtTrueUs) * 30 / 1e6))
+  const frames = labels.map(({ capturedAtTrueUs }) =>
+    Math.round((capturedAtTrueUs - labels[0].capturedAtTrueUs) * 30 / 1e6))
   assert.ok(frames.length > 80 && frames.every((frame, index) => frame === index), `frames ${frames}`)
   const delays = (await readAudio(path)).measureAudioDelays(labels)
-  assert.ok(delays.length > 4 && delays.every(({ delayMs }) => Math.abs(delayMs - delays[0].delayMs) < 2), JSON.stringify(delays))
+  assert.ok(delays.length >
+    4 && delays.every(({ delayMs }) => Math.abs(delayMs - delays[0].delayMs) < 2), JSON.stringify(delays))
   const takeFiles = await readdir(phone.device.resolveMediaPath('takes'), { recursive: true })
   assert.equal(takeFiles.filter((name) => name.endsWith('.mp4')).length, 2)
 })

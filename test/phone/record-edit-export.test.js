@@ -39,11 +39,19 @@ function listShots (labels) {
 // Each rig has the x264 options of each phone's encoder. They stand for other makers' parameter sets.
 const RIGS = [
   { name: 'matching', platforms: ['ios', 'android', 'ios', 'android'], encoderOptions: [] },
-  { name: 'differing', platforms: ['android', 'ios', 'android', 'ios'], encoderOptions: ['', '-coder cabac', '-crf 24', '-refs 2'] }
+  {
+    name: 'differing',
+    platforms: ['android', 'ios', 'android', 'ios'],
+    encoderOptions: [
+      '', '-coder cabac', '-crf 24', '-refs 2'
+    ]
+  }
 ]
 
 for (const options of RIGS) {
-  describe(`record, edit and export on the release bundles, with ${options.name} parameter sets`, () => defineTests(options))
+  describe(
+    `record, edit and export on the release bundles, with ${options.name} parameter sets`, () => defineTests(options)
+  )
 }
 
 function defineTests ({ name, platforms, encoderOptions }) {

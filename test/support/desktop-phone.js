@@ -63,7 +63,9 @@ export async function addDesktopPhone (rig, options) {
     }).appendFrames(CLIP_SECONDS * fps)
     const file = { status: 'complete', sizeBytes: await mediaStore.getSizeBytes(path), durationMs: CLIP_SECONDS * 1000 }
     // A photo has none of a video's fields.
-    const { value } = parseKnownFields(RECORDING_FORMAT.schema, { ...recording, ...file, isProxyNeeded: false, ...fields })
+    const { value } = parseKnownFields(RECORDING_FORMAT.schema, {
+      ...recording, ...file, isProxyNeeded: false, ...fields
+    })
     await phone.controllers.recordings.library.addRecording(value)
     return value
   }

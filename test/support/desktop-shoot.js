@@ -33,7 +33,9 @@ export async function addDeckShoot (rig) {
     const path = `takes/${takeId}/${proxyId}.mp4`
     await mediaStore.put(path, await encodeProxy(frameCount))
     const sizeBytes = await mediaStore.getSizeBytes(path)
-    return { proxyId, proxyPath: path, proxyBytesTotal: sizeBytes, proxyBytesReceived: sizeBytes, isProxyVerified: true }
+    return {
+      proxyId, proxyPath: path, proxyBytesTotal: sizeBytes, proxyBytesReceived: sizeBytes, isProxyVerified: true
+    }
   }
 
   /** 250 frames, switched from camera 1 to camera 2 at frame 100. Camera 2's proxy is in two files. */

@@ -77,7 +77,14 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
     prepareAudioPlan
   })
   const audioAlignment = createAudioAlignmentController({
-    store, clock, logger, transcoder, notices, takeWriter: takes.writers.audioDelay, loadLevels, moveClip: editor.moveClip
+    store,
+    clock,
+    logger,
+    transcoder,
+    notices,
+    takeWriter: takes.writers.audioDelay,
+    loadLevels,
+    moveClip: editor.moveClip
   })
 
   return {

@@ -89,7 +89,8 @@ export function generateMusic ({ seed, seconds, rmsDb, getGainDb = () => 0, samp
     const gain = 10 ** ((getGainDb(offset / sampleRateHz) + random.getNumber(-4, 0)) / 20)
     for (let index = 0; index < Math.min(noteLength, samples.length - offset); index++) {
       const wave = Math.sin(radiansPerSample * index)
-      samples[offset + index] += gain * Math.min(1, index / 200) * (1 - index / noteLength) ** 2 * (2 * wave - wave ** 5)
+      samples[offset + index] += gain * Math.min(1, index / 200) * (1 - index / noteLength) ** 2 *
+        (2 * wave - wave ** 5)
     }
   }
   return setRms(samples, rmsDb)

@@ -72,5 +72,7 @@ export function createHandshakeRig ({ seed = 1, ...conditions } = {}) {
     return sides
   }
 
-  return { time, network, createConnectionPair, startSide, startHost, startJoiner, waitForSides, startPairing, runPairing }
+  return {
+    time, network, createConnectionPair, startSide, startHost, startJoiner, waitForSides, startPairing, runPairing
+  }
 }

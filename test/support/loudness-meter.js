@@ -6,7 +6,9 @@ import { promisify } from 'node:util'
 /** Resolves to `{ lufs, truePeakDb }` of a file's audio, or of a range of it. */
 export async function measureLoudness (filePath, [startSeconds, endSeconds] = [0, 1e6]) {
   const filter = `atrim=${startSeconds}:${endSeconds},ebur128=peak=true:framelog=verbose`
-  const { stderr } = await promisify(execFile)('ffmpeg', ['-nostdin', '-i', filePath, '-vn', '-af', filter, '-f', 'null', '-'])
-  const readValue = (name) => Number(stderr.match(new RegExp(`${name}: +(\\S+) (LUFS|dBFS)\\n`))[1].replace('inf', 'Infinity'))
+  const { stderr } =
+    await promisify(execFile)('ffmpeg', ['-nostdin', '-i', filePath, '-vn', '-af', filter, '-f', 'null', '-'])
+  const readValue = (name) =>
+    Number(stderr.match(new RegExp(`${name}: +(\\S+) (LUFS|dBFS)\\n`))[1].replace('inf', 'Infinity'))
   return { lufs: readValue('I'), truePeakDb: readValue('Peak') }
 }

@@ -41,7 +41,9 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore, system })
   ]
   const getMicrophone = () => listMicrophones().find(({ id }) => id === requestedMicId) ?? BUILT_IN_MICROPHONE
   const isNextRecordingLandscape = () =>
-    settings && settings.orientation !== 'auto' ? settings.orientation === 'landscape' : controls.getValue('isLandscape')
+    settings && settings.orientation !== 'auto'
+      ? settings.orientation === 'landscape'
+      : controls.getValue('isLandscape')
   const isLandscape = () => recording?.isLandscape ?? isNextRecordingLandscape()
 
   function findInterruptionReason () {

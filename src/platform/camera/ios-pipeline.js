@@ -30,7 +30,9 @@ export function createIosPipeline (dependencies) {
     /** The next frame's `nativeBuffer` is valid until the promise of `processBuffer` settles. */
     processNextBuffer: (processBuffer) => frameSource.processNextFrame((frame) => {
       const buffer = frame.getNativeBuffer()
-      const geometry = { width: frame.width, height: frame.height, rotationDegrees: ROTATION_DEGREES[frame.orientation] }
+      const geometry = {
+        width: frame.width, height: frame.height, rotationDegrees: ROTATION_DEGREES[frame.orientation]
+      }
       return processBuffer({ ...geometry, nativeBuffer: buffer.pointer }).finally(() => buffer.release())
     })
   }

@@ -5,8 +5,9 @@ import { useControllers, useServices } from './use-runtime.js'
 const LOADING_RESULT = { status: 'loading', levels: null }
 
 /**
- * Returns `{ status, levels }`. `status` is `loading`, `ready` or `failed`, and `levels` (library/levels/take-levels.js)
- * is null unless it is `ready`. When another proxy arrives, the earlier levels stay until its own are loaded.
+ * Returns `{ status, levels }`. `status` is `loading`, `ready` or `failed`, and `levels`
+ * (library/levels/take-levels.js) is null unless it is `ready`. When another proxy arrives, the earlier levels stay
+ * until its own are loaded.
  */
 export function useTakeLevels (take) {
   const controllers = useControllers()

@@ -53,7 +53,9 @@ export const CAMERA_PROBLEM_TEXTS = {
   }),
   'session/on-air-camera-lost': ({ slot, name, reason }) => ({
     title: `Camera ${slot} is on air, but ${reason === 'left' ? 'has left' : 'lost'}`,
-    message: `Switch to another angle.${reason === 'left' ? '' : ` If ${name} is only out of range, it keeps recording.`}`
+    message: reason === 'left'
+      ? 'Switch to another angle.'
+      : `Switch to another angle. If ${name} is only out of range, it keeps recording.`
   }),
   'session/camera-left': defineWarning((device) =>
     ['left the shoot', `The take goes on without it. Join again on ${device} to send what it recorded.`]),

@@ -1,4 +1,6 @@
-import { CODE_LENGTH, CODE_LIFETIME_DAYS, formatLoanCode, MAX_ACTIVE_LOAN_COUNT } from '#core/device/entitlement/loan-rules.js'
+import {
+  CODE_LENGTH, CODE_LIFETIME_DAYS, formatLoanCode, MAX_ACTIVE_LOAN_COUNT
+} from '#core/device/entitlement/loan-rules.js'
 
 import { formatCount, formatDateTime } from './format.js'
 

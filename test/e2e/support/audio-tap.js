@@ -7,7 +7,8 @@ export function installAudioTap () {
       super(options)
       const tapNode = new GainNode(this, { channelCount: 2, channelCountMode: 'explicit' })
       const splitterNode = tapNode.connect(this.createChannelSplitter(2))
-      const analyserNodes = [0, 1].map((index) => splitterNode.connect(new AnalyserNode(this, { fftSize: 8192 }), index))
+      const analyserNodes = [0, 1].map((index) =>
+        splitterNode.connect(new AnalyserNode(this, { fftSize: 8192 }), index))
       // Keeps the analysers running while nothing else is connected.
       const silenceNode = new ConstantSourceNode(this, { offset: 0 })
       silenceNode.connect(tapNode).connect(this.destination)

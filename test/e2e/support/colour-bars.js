@@ -22,7 +22,8 @@ export async function setWebcamColourBars (phone, colours) {
 
 /** Decodes an image or a video, through an FFmpeg `filter`, to RGBA bytes. */
 export const decodePixels = (input, filter) => execFileSync(
-  'ffmpeg', ['-v', 'error', '-i', '-', '-vf', filter, '-pix_fmt', 'rgba', '-f', 'rawvideo', '-'], { input, maxBuffer: 2 ** 30 }
+  'ffmpeg', ['-v', 'error', '-i', '-', '-vf', filter, '-pix_fmt', 'rgba', '-f', 'rawvideo', '-'],
+  { input, maxBuffer: 2 ** 30 }
 )
 
 /** Returns the colour on screen at the middle of each of `barCount` bars of `locator`, at `yFraction` of its height. */

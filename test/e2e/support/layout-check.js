@@ -28,8 +28,11 @@ export async function assertControlLayout (phone) {
   const [width, height] = await phone.getFrame().evaluate(() => [innerWidth, innerHeight])
 
   for (const [index, box] of boxes.entries()) {
-    assert.ok(box.left >= 0 && box.top >= 0 && box.right <= width && box.bottom <= height, `"${box.name}" is off the screen`)
-    assert.ok(!box.isTarget || Math.min(box.width, box.height) >= MIN_TARGET_SIZE, `"${box.name}" is ${box.width}×${box.height}`)
+    assert.ok(box.left >= 0 && box.top >= 0 &&
+      box.right <= width && box.bottom <= height, `"${box.name}" is off the screen`)
+    assert.ok(
+      !box.isTarget || Math.min(box.width, box.height) >= MIN_TARGET_SIZE, `"${box.name}" is ${box.width}×${box.height}`
+    )
     for (const other of boxes.slice(index + 1)) {
       // The status line's targets extend behind its own timecode, which takes no touch.
       const isBehindTimecode = box.isInStatusLine && other.isInStatusLine && !box.isTarget

@@ -63,7 +63,9 @@ function inspectScreen () {
   }
   const statusTexts = findVisible('[aria-label="Status line"] [dir=auto]')
   for (const text of statusTexts) {
-    const overlappedElement = [...statusTexts, ...controls.filter((control) => !control.closest('[aria-label="Status line"]'))]
+    const overlappedElement = [
+      ...statusTexts, ...controls.filter((control) => !control.closest('[aria-label="Status line"]'))
+    ]
       .find((other) => other !== text && isOverlapping(getBox(text), getBox(other)))
     if (overlappedElement) defects.push(`"${getName(text)}" overlaps "${getName(overlappedElement)}"`)
   }
@@ -93,7 +95,8 @@ export async function assertLiveControls (phone, { controls, fontScale = 1, desc
 /** Waits until the content of every panel has slid into its frame. */
 export const waitForPanels = (phone) => phone.getFrame().waitForFunction(() =>
   [...document.querySelectorAll('[role=region]')].every((panel) => {
-    const title = [...panel.querySelectorAll('[role=heading]')].find(({ textContent }) => textContent === panel.ariaLabel)
+    const title = [...panel.querySelectorAll('[role=heading]')].find(({ textContent }) =>
+      textContent === panel.ariaLabel)
     return title.getBoundingClientRect().top - panel.getBoundingClientRect().top < 16
   }))
 

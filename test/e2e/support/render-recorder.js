@@ -6,7 +6,9 @@ export function installRenderRecorder () {
   window.renderedNames = []
 
   function visitFiber (fiber) {
-    if (typeof fiber.type === 'function' && fiber.flags & PERFORMED_WORK_FLAG) window.renderedNames.push(fiber.type.name)
+    if (typeof fiber.type === 'function' && fiber.flags & PERFORMED_WORK_FLAG) {
+      window.renderedNames.push(fiber.type.name)
+    }
     if (fiber.child === fiber.alternate?.child) return
     for (let child = fiber.child; child; child = child.sibling) visitFiber(child)
   }

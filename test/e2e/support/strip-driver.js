@@ -58,7 +58,8 @@ export function createStripDriver ({ page }, phone) {
 /** Runs in a phone's frame. Returns the mean `red` and `green` of its camera's next frame, and its `edgeCount`. */
 async function measureFrame ({ runtime: { services: { camera } } }) {
   const { promise, resolve } = Promise.withResolvers()
-  const { jpegBytes } = await promise.finally(camera.subscribePreviewFrames({ maxEdgePx: 320, fps: 15, quality: 0.9 }, resolve))
+  const { jpegBytes } =
+    await promise.finally(camera.subscribePreviewFrames({ maxEdgePx: 320, fps: 15, quality: 0.9 }, resolve))
   const context = new OffscreenCanvas(320, 180).getContext('2d')
   context.drawImage(await createImageBitmap(new Blob([jpegBytes])), 0, 0)
   // The rows below hold the frame strip.

@@ -33,7 +33,9 @@ export function createAdapterRig ({
     registerView () {},
     setGlobal (name, value) { host.global[name] = value }
   }
-  const phone = createMediaHardware(device, { createEncoders: (phone) => createEncoders({ device, phone, time, mediaStore }) })
+  const phone = createMediaHardware(device, {
+    createEncoders: (phone) => createEncoders({ device, phone, time, mediaStore })
+  })
   phone.install(host)
 
   const system = createFakeSystem({ platform })

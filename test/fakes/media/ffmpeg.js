@@ -22,7 +22,8 @@ export const buildH264Options = (keyFrameIntervalFrames, encoderOptions = '') =>
 /** Resolves with the bytes of the standard output. */
 export const runTool = (command, args, input) => new Promise((resolve, reject) => {
   const options = { encoding: 'buffer', maxBuffer: 2 ** 30 }
-  const child = execFile(command, ['-v', 'error', ...args], options, (error, stdout) => error ? reject(error) : resolve(stdout))
+  const child = execFile(command, ['-v', 'error', ...args], options, (error, stdout) =>
+    error ? reject(error) : resolve(stdout))
   // A tool that fails closes its input early, and its exit status reports that.
   child.stdin.on('error', () => {}).end(input)
 })

@@ -8,7 +8,8 @@ import { probeVideo } from './ffmpeg.js'
 const CLIP_NAME_PATTERN = /\.(mp4|mov|m4v|mkv|webm)$/i
 const CAMERA_COLOURS = ['0x2f6690', '0x3a7d44', '0xb5651d', '0x7b4b94']
 const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084']
-const TONE_MAP_FILTER = 'zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=mobius,zscale=t=bt709:m=bt709:r=tv'
+const TONE_MAP_FILTER =
+  'zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=mobius,zscale=t=bt709:m=bt709:r=tv'
 
 export async function listFootageClips (directory) {
   const filePaths = (await readdir(directory)).filter((name) => CLIP_NAME_PATTERN.test(name)).sort()
@@ -17,11 +18,15 @@ export async function listFootageClips (directory) {
   return Promise.all(filePaths.map(async (filePath) => ({ filePath, ...await probeVideo(filePath) })))
 }
 
-/** Returns an endless ffmpeg input, and the filter that makes it upright Rec.709 of `width` by `height` at `frameRate`. */
+/**
+ * Returns an endless ffmpeg input, and the filter that makes it upright Rec.709 of `width` by `height` at `frameRate`.
+ */
 export function buildFootageSource ({ clip, cameraNumber, width, height, frameRate }) {
   if (!clip) {
     const colour = CAMERA_COLOURS[(cameraNumber - 1) % CAMERA_COLOURS.length]
-    return { inputArguments: ['-f', 'lavfi', '-i', `color=${colour}:s=${width}x${height}:r=${frameRate}`], filter: 'null' }
+    return {
+      inputArguments: ['-f', 'lavfi', '-i', `color=${colour}:s=${width}x${height}:r=${frameRate}`], filter: 'null'
+    }
   }
   const buildCropFilter = (scale) => {
     const size = [width, height].map((sidePx) => 2 * Math.round(sidePx * scale / 2)).join(':')

@@ -1,6 +1,8 @@
 // Divides the MP4 that ffmpeg writes to a pipe into fragments.
 
-/** Returns `readFragment()`, which resolves with the bytes up to the end of the next `mdat`, or with null at the end. */
+/**
+ * Returns `readFragment()`, which resolves with the bytes up to the end of the next `mdat`, or with null at the end.
+ */
 export function createFragmentReader (stream) {
   const fragments = []
   let bytes = Buffer.alloc(0)

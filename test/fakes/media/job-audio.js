@@ -8,7 +8,8 @@ import { runTool, SAMPLE_RATE_HZ, splitArguments } from './ffmpeg.js'
 export async function decodeInterleavedAudio (filePath, startSample, sampleCount) {
   const filter = `aresample=${SAMPLE_RATE_HZ}:async=1:min_hard_comp=0.001:first_pts=0,` +
     `atrim=start_sample=${Math.max(0, startSample)}:end_sample=${Math.max(0, startSample + sampleCount)}`
-  const bytes = await runTool('ffmpeg', ['-copyts', '-i', filePath, ...splitArguments(`-vn -af ${filter} -ac 2 -f f32le -`)])
+  const bytes =
+    await runTool('ffmpeg', ['-copyts', '-i', filePath, ...splitArguments(`-vn -af ${filter} -ac 2 -f f32le -`)])
   const samples = new Float32Array(2 * sampleCount)
   samples.set(new Float32Array(new Uint8Array(bytes).buffer), 2 * Math.min(sampleCount, Math.max(0, -startSample)))
   return samples

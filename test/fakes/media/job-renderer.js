@@ -39,7 +39,8 @@ const listVideoInputs = ({ items, frameRate: { numerator, denominator } }, resol
 
 function listVideoOptions (video, lutPath, encoderOptions) {
   const { numerator, denominator } = video.frameRate
-  const h264Options = buildH264Options(Math.round(numerator / denominator) * video.keyFrameIntervalSeconds, encoderOptions)
+  const h264Options =
+    buildH264Options(Math.round(numerator / denominator) * video.keyFrameIntervalSeconds, encoderOptions)
   return [
     '-filter_complex', buildVideoFilter(video, lutPath),
     ...splitArguments(`-map [video] -r ${numerator}/${denominator} ${h264Options}`)

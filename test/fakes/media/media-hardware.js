@@ -1,4 +1,5 @@
-// One phone's cameras, microphone, codecs and audio outputs, and the native fakes through which an app process uses them.
+// One phone's cameras, microphone, codecs and audio outputs, and the native fakes through which an app process uses
+// them.
 
 import { createEmitter } from '#core/foundation/common/emitter.js'
 import { ANDROID_MODELS } from '#test/fakes/vision-camera/android-models.js'
@@ -95,7 +96,9 @@ export function createMediaHardware (device, { createEncoders, maxVideoHeight = 
       controlChange.emit(values)
     },
     subscribeControl: (name, listener) => controlChange.subscribe((values) => { if (name in values) listener() }),
-    /** Android destroys the activity, and the process keeps running. `isFinishing` is false unless the user closed it. */
+    /**
+     * Android destroys the activity, and the process keeps running. `isFinishing` is false unless the user closed it.
+     */
     destroyActivity: ({ isFinishing = true } = {}) => activityDestruction.emit({ isFinishing }),
     subscribeActivityDestruction: activityDestruction.subscribe,
     isStreaming: () => Boolean(phone.session?.isRunning) && !phone.isCameraInUse,
@@ -120,7 +123,8 @@ export function createMediaHardware (device, { createEncoders, maxVideoHeight = 
       phone.isMicrophoneSilenced = () =>
         phone.isMicrophoneInUse || (platform === 'android' && !host.activity.hasAccess('microphone'))
       // Native timers end with their process.
-      const scheduleTimeout = (callback, delayMs) => clock.scheduleTimeout(() => host.isRunning() && callback(), delayMs)
+      const scheduleTimeout = (callback, delayMs) =>
+        clock.scheduleTimeout(() => host.isRunning() && callback(), delayMs)
       for (const installFake of INSTALL_FUNCTIONS) installFake({ host, phone, clock: { ...clock, scheduleTimeout } })
       host.onExit(phone.subscribeControl('hasUsbMicrophone', () => phone.emitCaptureEvent('captureMicrophonesChanged')))
     }

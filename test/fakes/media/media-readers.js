@@ -22,7 +22,8 @@ export async function readFrameLabels (filePath, { fps = 30 } = {}) {
   const video = await probeVideo(filePath)
   const scale = DECODED_LONG_EDGE_PX / Math.max(video.width, video.height)
   const [width, height] = [video.width, video.height].map((sidePx) => Math.round(sidePx * scale))
-  const outputArguments = splitArguments(`-vf scale=${width}:${height} -fps_mode passthrough -pix_fmt gray -f rawvideo -`)
+  const outputArguments =
+    splitArguments(`-vf scale=${width}:${height} -fps_mode passthrough -pix_fmt gray -f rawvideo -`)
   const lumaBytes = await runTool('ffmpeg', ['-i', filePath, ...outputArguments])
   // A camera in the other orientation is fitted into the middle of the frame.
   const fitScale = Math.min(width / height, height / width)
@@ -31,10 +32,14 @@ export async function readFrameLabels (filePath, { fps = 30 } = {}) {
   return Array.from({ length: lumaBytes.length / (width * height) }, (_, frameIndex) => {
     const strip = sizes.map((size) => {
       const [left, top] = [width - size.width, height - size.height].map((marginPx) => Math.round(marginPx / 2))
-      return decodeFrameStrip({ ...size, getLuma: (x, y) => lumaBytes[(frameIndex * height + top + y) * width + left + x] })
+      return decodeFrameStrip({
+        ...size, getLuma: (x, y) => lumaBytes[(frameIndex * height + top + y) * width + left + x]
+      })
     }).find(Boolean)
     if (!strip) return null
-    return { cameraNumber: strip.slot, frameNumber: getFrameNumber(strip.sceneMs, fps), capturedAtTrueUs: strip.sceneMs * 1000 }
+    return {
+      cameraNumber: strip.slot, frameNumber: getFrameNumber(strip.sceneMs, fps), capturedAtTrueUs: strip.sceneMs * 1000
+    }
   })
 }
 
@@ -61,10 +66,12 @@ function listBeeps (samples) {
     else bursts.push({ startIndex: index, endIndex: index })
   })
   return bursts
-    .filter(({ startIndex, endIndex }) => Math.abs((endIndex - startIndex) / SAMPLE_RATE_HZ - BEEP_DURATION_SECONDS) < 0.002)
+    .filter(({ startIndex, endIndex }) =>
+      Math.abs((endIndex - startIndex) / SAMPLE_RATE_HZ - BEEP_DURATION_SECONDS) < 0.002)
     .map(({ startIndex, endIndex }) => {
       const beep = samples.subarray(startIndex, endIndex)
-      const amplitudes = Array.from({ length: BEEP_PITCH_COUNT }, (_, pitchIndex) => measureAmplitude(beep, getBeepHz(pitchIndex)))
+      const amplitudes = Array.from({ length: BEEP_PITCH_COUNT }, (_, pitchIndex) =>
+        measureAmplitude(beep, getBeepHz(pitchIndex)))
       return { startSeconds: startIndex / SAMPLE_RATE_HZ, pitchIndex: amplitudes.indexOf(Math.max(...amplitudes)) }
     })
 }

@@ -1,5 +1,5 @@
-// Writes a recording and its live proxy with one ffmpeg process. Each fragment reaches its file at a fixed virtual time,
-// however slow the machine is, so a kill always leaves the same file.
+// Writes a recording and its live proxy with one ffmpeg process. Each fragment reaches its file at a fixed virtual
+// time, however slow the machine is, so a kill always leaves the same file.
 
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
@@ -17,7 +17,8 @@ import { buildRecordingArguments } from './recording-arguments.js'
 
 // ffmpeg needs some input past the end of a fragment before it writes that fragment.
 const FRAGMENT_LATENCY_SECONDS = 0.5
-// The first six values of a track's matrix for a clockwise quarter turn, and their offset from the type of a `tkhd` box.
+// The first six values of a track's matrix for a clockwise quarter turn, and their offset from the type of a `tkhd`
+// box.
 const QUARTER_TURN_MATRIX = [0, 0x10000, 0, -0x10000, 0, 0]
 const MATRIX_OFFSET = 44
 
@@ -79,9 +80,12 @@ export function createMovieWriter ({ device, phone, time, clip, appendBytes }, {
   }
 
   function encodeFrame () {
-    const [startSample, endSample] = [frameCount, ++frameCount].map((index) => Math.round(index * SAMPLE_RATE_HZ / format.fps))
+    const [startSample, endSample] = [frameCount, ++frameCount].map((index) =>
+      Math.round(index * SAMPLE_RATE_HZ / format.fps))
     const capturedAtUs = encoder.firstFrameUs + startSample * 1e6 / SAMPLE_RATE_HZ
-    const samples = phone.captureAudio({ capturedAtUs, sampleRateHz: SAMPLE_RATE_HZ, sampleCount: endSample - startSample })
+    const samples = phone.captureAudio({
+      capturedAtUs, sampleRateHz: SAMPLE_RATE_HZ, sampleCount: endSample - startSample
+    })
     if (isProxyActive) levelMeter.addSamples(Float32Array.from(samples, (sample) => sample / 32768))
     encoder.child.stdio[0].write(label)
     encoder.child.stdio[3].write(Buffer.from(samples.buffer))

@@ -17,6 +17,7 @@ export function renderRoomAudio ({ cameraNumber, startTrueUs, sampleRateHz, samp
     const beepIndex = Math.floor(trueSeconds / BEEP_INTERVAL_SECONDS)
     const beepSeconds = trueSeconds - beepIndex * BEEP_INTERVAL_SECONDS
     const beep = beepSeconds < BEEP_DURATION_SECONDS ? Math.sin(2 * Math.PI * getBeepHz(beepIndex) * beepSeconds) : 0
-    return 32767 * (TONE_AMPLITUDE * Math.sin(2 * Math.PI * getToneHz(cameraNumber) * trueSeconds) + BEEP_AMPLITUDE * beep)
+    return 32767 *
+      (TONE_AMPLITUDE * Math.sin(2 * Math.PI * getToneHz(cameraNumber) * trueSeconds) + BEEP_AMPLITUDE * beep)
   })
 }

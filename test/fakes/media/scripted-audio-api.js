@@ -5,7 +5,9 @@ import assert from 'node:assert/strict'
 
 import { createAudioBuffer, createNodeFactories } from './scripted-audio-nodes.js'
 
-const UNUSED_GLOBAL_NAMES = ['createOfflineAudioContext', 'createAudioRecorder', 'createAudioDecoder', 'createAudioFileUtils']
+const UNUSED_GLOBAL_NAMES = [
+  'createOfflineAudioContext', 'createAudioRecorder', 'createAudioDecoder', 'createAudioFileUtils'
+]
 
 export function installAudioApi (context) {
   const { host, phone, clock } = context
@@ -78,11 +80,15 @@ export function installAudioApi (context) {
     activateSession()
   })
   host.onExit(phone.subscribeControl('isMicrophoneInUse', () => {
-    if (phone.isObservingAudioInterruptions) emitEvent('interruption', { type: phone.isMicrophoneInUse ? 'began' : 'ended' })
+    if (phone.isObservingAudioInterruptions) {
+      emitEvent('interruption', { type: phone.isMicrophoneInUse ? 'began' : 'ended' })
+    }
   }))
   host.onExit(phone.subscribeControl('audioOutputs', () => {
     const { hasHeadphones } = phone.audioOutputs
-    emitEvent('routeChange', { reason: hadHeadphones && !hasHeadphones ? 'OldDeviceUnavailable' : 'NewDeviceAvailable' })
+    emitEvent('routeChange', {
+      reason: hadHeadphones && !hasHeadphones ? 'OldDeviceUnavailable' : 'NewDeviceAvailable'
+    })
     hadHeadphones = hasHeadphones
   }))
 }

@@ -7,7 +7,8 @@ import { AUDIO_OUTPUTS_MODULE } from '#platform/audio-outputs/audio-outputs-modu
 export function installAudioOutputsModule ({ host, phone, clock }) {
   // An iOS route has further outputs only in the multi-route category, which the microphone excludes.
   function getOutputs () {
-    const hasSecondOutputs = phone.platform === 'android' || (phone.areSecondOutputsEnabled && !phone.isMicrophoneRunning)
+    const hasSecondOutputs = phone.platform === 'android' ||
+      (phone.areSecondOutputsEnabled && !phone.isMicrophoneRunning)
     return { ...phone.audioOutputs, ...(!hasSecondOutputs && { secondOutputs: [] }) }
   }
 

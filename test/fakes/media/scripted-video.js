@@ -1,5 +1,5 @@
-// react-native-video 6.19.3's view and module, after RCTVideo.swift and ReactExoplayerView.java. A player opens its file
-// with ffprobe and then only keeps time. The patched library never changes the audio session.
+// react-native-video 6.19.3's view and module, after RCTVideo.swift and ReactExoplayerView.java. A player opens its
+// file with ffprobe and then only keeps time. The patched library never changes the audio session.
 
 import { clampValue } from '#core/foundation/common/numbers.js'
 
@@ -17,7 +17,9 @@ export function installVideoView ({ host, phone, clock }) {
     let anchor = { positionSeconds: 0, atUs: 0, rate: 0 }
 
     const getPositionSeconds = () =>
-      clampValue(anchor.positionSeconds + anchor.rate * (clock.getMonotonicUs() - anchor.atUs) / 1e6, 0, durationSeconds)
+      clampValue(
+        anchor.positionSeconds + anchor.rate * (clock.getMonotonicUs() - anchor.atUs) / 1e6, 0, durationSeconds
+      )
     const emitEvent = (name, body) => { if (phone.players.has(player)) view.emitEvent(name, body) }
 
     function setPosition (positionSeconds) {
@@ -53,7 +55,9 @@ export function installVideoView ({ host, phone, clock }) {
         // iOS reports no seek to the current position.
         if (phone.platform === 'ios' && seekTime === getPositionSeconds()) return
         setPosition(seekTime)
-        clock.scheduleTimeout(() => emitEvent('onVideoSeek', { currentTime: getPositionSeconds(), seekTime }), SEEK_LATENCY_MS)
+        clock.scheduleTimeout(
+          () => emitEvent('onVideoSeek', { currentTime: getPositionSeconds(), seekTime }), SEEK_LATENCY_MS
+        )
       }
     }
     phone.players.add(player)

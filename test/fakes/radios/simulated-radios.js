@@ -136,7 +136,9 @@ export function createSimulatedRadios ({ time, ble, wifi, streams = MEMORY_STREA
       host.activity.setState(system.isInForeground() ? 'active' : 'background')
       host.activity.subscribe(handleActivityState)
       phone.install(host)
-      phone.link = createSimulatedLink(host, { clock, system, logger, crypto: createSeededCrypto(medium.createId('seed')) })
+      phone.link = createSimulatedLink(host, {
+        clock, system, logger, crypto: createSeededCrypto(medium.createId('seed'))
+      })
       return phone.link
     }
 

@@ -18,7 +18,9 @@ export function createSocketReceiver ({ clock, measureReadBytes = measureFrameBy
   function completeReads () {
     while (pendingReads.length > 0 && bufferedBytes.length >= measureReadBytes(bufferedBytes)) {
       const byteCount = measureReadBytes(bufferedBytes)
-      pendingReads.shift()({ data: bufferedBytes.toString('base64', 0, byteCount), receivedAtUs: clock.getMonotonicUs() })
+      pendingReads.shift()({
+        data: bufferedBytes.toString('base64', 0, byteCount), receivedAtUs: clock.getMonotonicUs()
+      })
       bufferedBytes = bufferedBytes.subarray(byteCount)
     }
     if (isEnded) for (const resolve of pendingReads.splice(0)) resolve(null)

@@ -11,7 +11,8 @@ export function createAlerts () {
   }
 
   function showAndroidAlert (config, onError, onAction) {
-    const entries = Object.entries(DIALOG_BUTTON_KEYS).map(([name, key]) => [config[name], () => onAction('buttonClicked', key)])
+    const entries = Object.entries(DIALOG_BUTTON_KEYS).map(([name, key]) =>
+      [config[name], () => onAction('buttonClicked', key)])
     callbacksByLabel = new Map(entries)
   }
 

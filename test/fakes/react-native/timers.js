@@ -24,7 +24,8 @@ export function installTimers (host) {
   let timerCount = 0
   let hasHeadlessTask = false
 
-  const isSuspended = () => host.device.platform === 'android' && host.activity.getState() !== 'active' && !hasHeadlessTask
+  const isSuspended = () =>
+    host.device.platform === 'android' && host.activity.getState() !== 'active' && !hasHeadlessTask
 
   function scheduleTimer (timerId) {
     const timer = timers.get(timerId)

@@ -90,7 +90,9 @@ export function createAdapterHost ({ platform, apiLevel }) {
     loadLibrary (entryPoint) {
       if (!libraryFactories.has(entryPoint)) libraryFactories.set(entryPoint, compileLibrary(entryPoint))
       const module = { exports: {} }
-      const externals = { 'react-native': reactNative, 'react-native/Libraries/vendor/emitter/EventEmitter': EventEmitter }
+      const externals = {
+        'react-native': reactNative, 'react-native/Libraries/vendor/emitter/EventEmitter': EventEmitter
+      }
       const requireModule = (name) => externals[name] ?? requirePackage(name)
       libraryFactories.get(entryPoint)(module, module.exports, requireModule, false)
       return module.exports

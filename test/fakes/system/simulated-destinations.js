@@ -17,7 +17,9 @@ function createCameraRollModule ({ platform, disk, permissions, photoLibraryItem
   // RNCCameraRoll.mm asks for add-only access, saves the asset, and rejects because it cannot read the asset back.
   async function saveOnIos (saveItem) {
     const isGranted = await permissions.requestPermission('photoLibrary')
-    if (!isGranted) throw createNativeError('E_PHOTO_LIBRARY_AUTH_DENIED', 'access is denied', { domain: 'RCTErrorDomain' })
+    if (!isGranted) {
+      throw createNativeError('E_PHOTO_LIBRARY_AUTH_DENIED', 'access is denied', { domain: 'RCTErrorDomain' })
+    }
     if (disk.state.freeBytes === 0) {
       throw createNativeError('E_UNABLE_TO_SAVE', 'PHPhotosErrorDomain error 3305', { domain: 'PHPhotosErrorDomain' })
     }
@@ -61,7 +63,9 @@ function createPickerModule ({ platform, disk, showDialog, savedDocuments, state
     async pick () {
       await showPicker()
       const path = state.pickedFilePath
-      return [{ uri: disk.getDocumentUri(path), name: basename(path), size: fs.statSync(path).size, type: null, error: null }]
+      return [
+        { uri: disk.getDocumentUri(path), name: basename(path), size: fs.statSync(path).size, type: null, error: null }
+      ]
     },
 
     async pickDirectory () {

@@ -28,7 +28,8 @@ export function createSimulatedKeystore ({ platform, apiLevel }) {
   const createKeychainModule = () => ({
     isPasscodeAuthAvailable: async () =>
       state.hasScreenLock && (platform === 'ios' || apiLevel >= MIN_PASSCODE_API_LEVEL),
-    getSupportedBiometryType: async () => state.hasScreenLock ? { ios: 'FaceID', android: 'Fingerprint' }[platform] : null,
+    getSupportedBiometryType: async () =>
+      state.hasScreenLock ? { ios: 'FaceID', android: 'Fingerprint' }[platform] : null,
 
     // Android keeps an item outside the keystore, which holds only its key (KeychainModule.kt).
     async hasGenericPasswordForOptions ({ service }) {

@@ -13,7 +13,9 @@ export const ANDROID_MODELS = {
     screenHeight: 1440,
     recordHeight: 2160,
     encoderFps: { 1080: 240, 2160: 60 },
-    sensorModes: [[1080, 'SDR', [15, 24, 30, 60, 120]], [1080, 'HLG', [30]], [2160, 'SDR', [24, 30]], [2160, 'HLG', [30]]]
+    sensorModes: [
+      [1080, 'SDR', [15, 24, 30, 60, 120]], [1080, 'HLG', [30]], [2160, 'SDR', [24, 30]], [2160, 'HLG', [30]]
+    ]
   },
   midRange: {
     hardwareLevel: 'FULL',
@@ -23,10 +25,18 @@ export const ANDROID_MODELS = {
     sensorModes: [[1080, 'SDR', [30, 60]], [2160, 'SDR', [30]]]
   },
   budget: {
-    hardwareLevel: 'LIMITED', screenHeight: 720, recordHeight: 1080, encoderFps: { 1080: 30 }, sensorModes: [[1080, 'SDR', [30]]]
+    hardwareLevel: 'LIMITED',
+    screenHeight: 720,
+    recordHeight: 1080,
+    encoderFps: { 1080: 30 },
+    sensorModes: [[1080, 'SDR', [30]]]
   },
   legacy: {
-    hardwareLevel: 'LEGACY', screenHeight: 720, recordHeight: 1080, encoderFps: { 1080: 30 }, sensorModes: [[1080, 'SDR', [30]]]
+    hardwareLevel: 'LEGACY',
+    screenHeight: 720,
+    recordHeight: 1080,
+    encoderFps: { 1080: 30 },
+    sensorModes: [[1080, 'SDR', [30]]]
   }
 }
 
@@ -37,7 +47,8 @@ export function listAndroidModes (hardware, sensorModes = hardware.sensorModes) 
     .map((mode) => ({
       ...mode,
       hasPreviewStream: areStreamsSupported(hardware, mode, ['video', 'preview']),
-      // The reference of `getSupportedPerformancePoints`: concurrent codecs need the largest size at the sum of the rates.
+      // The reference of `getSupportedPerformancePoints`: concurrent codecs need the largest size at the sum of the
+      // rates.
       hasProxyCapacity: 2 * mode.maxFps <= hardware.encoderFps[mode.height]
     }))
 }

@@ -1,5 +1,5 @@
-// Which streams CameraX binds together, after its GuaranteedConfigurationsUtil.kt. Rows are reduced to their PRIV and YUV
-// streams, and rows that an earlier one then covers are left out. The fake does not model CameraX's stream sharing.
+// Which streams CameraX binds together, after its GuaranteedConfigurationsUtil.kt. Rows are reduced to their PRIV and
+// YUV streams, and rows that an earlier one then covers are left out. The fake does not model CameraX's stream sharing.
 
 const parseRows = (...rows) => rows.map((row) => row.split(', ').map((stream) => stream.split(' ')))
 

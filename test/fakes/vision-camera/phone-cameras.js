@@ -14,7 +14,8 @@ const ANDROID_CAMERA = { maxZoomRatio: 20, exposureBias: { min: -2, max: 2, step
 const ANY_CAMERA = { codecs: ['hvc1'], supportsLock: true, sensorRotationDegrees: 90 }
 const MAIN_PHOTOS = { photoPixelCount: 8064 * 6048, rawPixelCount: 4032 * 3024 }
 const FRONT_PHOTOS = { photoPixelCount: 4032 * 3024, rawPixelCount: 0 }
-// What a video output lists while it is connected to a 4:2:2 format. No iPhone format suits ProRes 4444 (Apple's TN3104).
+// What a video output lists while it is connected to a 4:2:2 format. No iPhone format suits ProRes 4444 (Apple's
+// TN3104).
 const X422_CODECS = ['hvc1', 'apco', 'apcs', 'apcn', 'apch']
 
 /** A sensor with sRGB's primaries: XYZ to linear sRGB, and linear sRGB to XYZ under D50. */
@@ -30,7 +31,9 @@ const listIosModes = (height, maxFps, pixelFormat, colours) =>
 /** `hardware` is a value of ANDROID_MODELS. */
 export const CAMERA_LIST_FACTORIES = {
   ios: () => [
-    { id: 'front', kind: 'front', ...NO_CONTROLS, ...FRONT_PHOTOS, videoModes: listIosModes(1080, 60, '420v', ['SDR']) },
+    {
+      id: 'front', kind: 'front', ...NO_CONTROLS, ...FRONT_PHOTOS, videoModes: listIosModes(1080, 60, '420v', ['SDR'])
+    },
     {
       id: 'back',
       codecs: X422_CODECS,
@@ -56,7 +59,15 @@ export const CAMERA_LIST_FACTORIES = {
       colorCalibrations: [SRGB_CALIBRATION],
       videoModes: listAndroidModes(hardware)
     },
-    { id: '1', kind: 'front', ...NO_CONTROLS, ...FRONT_PHOTOS, videoModes: listAndroidModes(hardware, [[1080, 'SDR', [30]]]) },
+    {
+      id: '1',
+      kind: 'front',
+      ...NO_CONTROLS,
+      ...FRONT_PHOTOS,
+      videoModes: listAndroidModes(
+        hardware, [[1080, 'SDR', [30]]]
+      )
+    },
     { id: 'depth', kind: 'wide', ...NO_CONTROLS, photoPixelCount: 0, rawPixelCount: 0, videoModes: [] }
   ].map((camera) => (
     { ...ANY_CAMERA, ...ANDROID_CAMERA, ...camera, ...camera.kind === 'front' && { sensorRotationDegrees: 270 } }

@@ -18,7 +18,9 @@ export function installCaptureModule (processContext) {
     phone.temporaryFiles.delete(sourceFile)
     const { width, height } = source
     const ratio = encoding ? encoding.aspectRatio ** (width >= height ? 1 : -1) : width / height
-    const size = { width: Math.min(width, Math.round(height * ratio)), height: Math.min(height, Math.round(width / ratio)) }
+    const size = {
+      width: Math.min(width, Math.round(height * ratio)), height: Math.min(height, Math.round(width / ratio))
+    }
     await phone.encoders.writePhoto(path, size)
     phone.lastPhoto = { source, encoding }
     return size

@@ -38,7 +38,9 @@ export function createScriptedMicrophone ({ phone, clock, emitEvent }) {
       phone.isMicrophoneRunning = true
       cancelFunctions = [
         scheduleInterval(clock, deliverChunk, AUDIO_LEVEL_INTERVAL_MS),
-        scheduleInterval(clock, () => emitEvent('captureMicrophoneState', { isInterrupted: phone.isMicrophoneInUse }), 1000)
+        scheduleInterval(
+          clock, () => emitEvent('captureMicrophoneState', { isInterrupted: phone.isMicrophoneInUse }), 1000
+        )
       ]
       phone.audioSession.reportCategoryChange()
     },

@@ -23,7 +23,9 @@ export function createScriptedOrientationManager ({ host, phone }, source) {
       function reportChange () {
         const orientation = readsBeforeRotation ? settledOrientation : getOrientation()
         settledOrientation = getOrientation()
-        if (orientation && orientation !== manager.currentOrientation) onChanged(manager.currentOrientation = orientation)
+        if (orientation && orientation !== manager.currentOrientation) {
+          onChanged(manager.currentOrientation = orientation)
+        }
       }
       manager.stopOrientationUpdates()
       if (source === 'interface') manager.currentOrientation = settledOrientation

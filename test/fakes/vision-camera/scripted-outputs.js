@@ -31,7 +31,9 @@ export function createScriptedOutputs (context) {
 
     createPhotoOutput (options) {
       const { containerFormat: format, targetResolution: { width, height } } = options
-      assert.ok(phone.platform === 'ios' || format !== 'heic', 'PhotoContainerFormat "heic" is not supported on this Device!')
+      assert.ok(
+        phone.platform === 'ios' || format !== 'heic', 'PhotoContainerFormat "heic" is not supported on this Device!'
+      )
       return createOutput('photo', options, {
         async capturePhotoToFile ({ enableShutterSound = true }, callbacks) {
           assert.ok(callbacks && isConnected(this), 'PhotoOutput is not yet connected')
@@ -43,7 +45,9 @@ export function createScriptedOutputs (context) {
             throw error
           }
           const size = isOutputPortrait(this) ? { width: height, height: width } : { width, height }
-          return { filePath: phone.writeTemporaryFile({ format, ...size, enableShutterSound, controls: phone.controls }) }
+          return {
+            filePath: phone.writeTemporaryFile({ format, ...size, enableShutterSound, controls: phone.controls })
+          }
         }
       })
     }

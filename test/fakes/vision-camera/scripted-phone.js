@@ -22,7 +22,8 @@ function createCameraLibraries ({ host, phone, services: { clock } }) {
       createRuntimeForThread: () => ({ setOnFrameCallback: (output, onFrame) => output.setOnFrameCallback(onFrame) })
     },
     worklets: {
-      scheduleOnRN: (callback, argument) => clock.scheduleTimeout(() => callback(argument), phone.javaScriptDelayMs ?? 0),
+      scheduleOnRN: (callback, argument) =>
+        clock.scheduleTimeout(() => callback(argument), phone.javaScriptDelayMs ?? 0),
       createSynchronizable: (value) => ({ getBlocking: () => value, setBlocking (newValue) { value = newValue } })
     }
   }

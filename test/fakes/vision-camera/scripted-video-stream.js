@@ -32,7 +32,8 @@ export function installVideoStreamModule ({ host, phone, clock }) {
     // Media3's GlUtil gives the distributor 8-bit surfaces.
     assert.ok(!usesOpenGl || (colour === 'SDR' && maxFps <= 60), `OpenGL cannot distribute ${colour} at ${maxFps} fps`)
     phone.videoStream = { usesOpenGl }
-    reportState((phone.hasEncoderFault && 'encoder') || (usesOpenGl && phone.openGlFault === 'error' && 'opengl') || null)
+    reportState((phone.hasEncoderFault && 'encoder') ||
+      (usesOpenGl && phone.openGlFault === 'error' && 'opengl') || null)
   }
 
   function describeFrame (maxEdgePx = Infinity) {
@@ -51,7 +52,8 @@ export function installVideoStreamModule ({ host, phone, clock }) {
     setPipeline (kind) { phone.pipelineKind = kind },
     setDeviceRotation (rotationDegrees) { deviceRotationDegrees = rotationDegrees },
     releaseFrame (frameId) { assert.ok(phone.openResources.delete(`frame ${frameId}`)) },
-    saveFrame: () => processNextFrame(() => phone.writeTemporaryFile({ format: 'jpg', ...describeFrame().uprightSize })),
+    saveFrame: () =>
+      processNextFrame(() => phone.writeTemporaryFile({ format: 'jpg', ...describeFrame().uprightSize })),
 
     acquireFrame: () => processNextFrame(() => {
       const { size, rotationDegrees } = describeFrame()

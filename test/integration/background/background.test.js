@@ -7,7 +7,9 @@ import { selectExport } from '#core/editing/export/export-slice.js'
 import { IDLE_TIMEOUTS_MS } from '#core/realtime/background/background-controller.js'
 import { selectResumeQuestion } from '#core/shoot/session/resume-question.js'
 import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
-import { collectTake, listRecordings, setUpRollingShoot, setUpShoot } from '#test/integration/session/session-fixtures.js'
+import {
+  collectTake, listRecordings, setUpRollingShoot, setUpShoot
+} from '#test/integration/session/session-fixtures.js'
 
 const ANDROID = { platform: 'android' }
 
@@ -71,7 +73,8 @@ test('the notification says Recording only while frames are written', async (con
 })
 
 test('a solo camera has a task only for its take, and asks for notifications after it', async (context) => {
-  const { time, host } = await setUpShoot(context, { hostRole: 'camera', host: { ...ANDROID, tier: 'free' }, cameras: [] })
+  const { time, host } =
+    await setUpShoot(context, { hostRole: 'camera', host: { ...ANDROID, tier: 'free' }, cameras: [] })
   const { state: notificationState } = host.services.notifications
   assert.equal(getTask(host), null)
   await host.controllers.session.startTake()
@@ -84,7 +87,9 @@ test('a solo camera has a task only for its take, and asks for notifications aft
   await host.controllers.session.startTake()
   host.hideApp()
   await time.advanceClock(182_000 + IDLE_TIMEOUTS_MS.finishing)
-  assert.deepEqual([host.isAsleep(), listRecordings(host).map(({ status }) => status)], [true, ['complete', 'complete']])
+  assert.deepEqual([host.isAsleep(), listRecordings(host).map(({ status }) => status)], [
+    true, ['complete', 'complete']
+  ])
 })
 
 test('a hidden phone that is left without its shoot gives up its task, and takes it again in front', async (context) => {
@@ -113,5 +118,7 @@ test('an export outside a shoot finishes while the app is hidden', async (contex
   await time.advanceUntil(() => getTask(host))
   host.hideApp()
   await time.advanceUntil(() => host.isAsleep())
-  assert.deepEqual([titles[0], titles.at(-1), host.select(selectExport).isInPhotoLibrary], ['Exporting · 0%', 'Finishing', true])
+  assert.deepEqual([titles[0], titles.at(-1), host.select(selectExport).isInPhotoLibrary], [
+    'Exporting · 0%', 'Finishing', true
+  ])
 })

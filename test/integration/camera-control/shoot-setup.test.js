@@ -25,7 +25,8 @@ test('the shape, resolution and colour of the rig reach every camera and the tak
 })
 
 test('the status line names a camera without a live proxy before Roll', async (context) => {
-  const { host, time } = await createControlRig(context, { cameras: [{}, { cameraOptions: { supportsLiveProxy: false } }] })
+  const { host, time } =
+    await createControlRig(context, { cameras: [{}, { cameraOptions: { supportsLiveProxy: false } }] })
   await time.advanceClock(2000)
   assert.equal(host.select(selectSummary, null).title, '3 ready · copy after Cut on camera 3')
 })
@@ -77,7 +78,8 @@ test('Roll accepts the current mismatches, and none that comes later', async (co
   await camera.controllers.camera.updateSettings({ colour: 'Log' })
   await time.advanceClock(1000)
   assert.deepEqual(
-    host.select(selectMismatchProblems).map((problem) => [problem.code, host.select(selectIsMismatchAccepted, problem)]),
+    host.select(selectMismatchProblems).map((problem) =>
+      [problem.code, host.select(selectIsMismatchAccepted, problem)]),
     [['session/camera-orientation-differs', true], ['session/camera-colour-differs', false]])
 })
 
@@ -88,7 +90,9 @@ test('a camera that is held against its fixed shape is named, unless it points d
   for (const [gravity, expectedCount] of gravityCases) {
     camera.controllers.camera.setHeldOrientation(findHeldOrientation(gravity, false))
     await time.advanceClock(1000)
-    assert.deepEqual(listMismatches(host), Array(expectedCount).fill(['session/camera-sideways', 2, { orientation: 'auto' }]))
+    assert.deepEqual(listMismatches(host), Array(expectedCount).fill([
+      'session/camera-sideways', 2, { orientation: 'auto' }
+    ]))
   }
 })
 

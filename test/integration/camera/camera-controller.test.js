@@ -91,7 +91,8 @@ for (const [code, { changes, prepareDevice }] of Object.entries(REFUSALS)) {
 
 test('cameras follow the rate of the host, and one that lacks it is named before the Roll', async (context) => {
   const capabilities = createFakeCapabilities({ fpsValues: [30, 60] })
-  const { host, cameras, time } = await createRecordingRig(context, { cameras: [{}, { cameraOptions: { capabilities } }] })
+  const { host, cameras, time } =
+    await createRecordingRig(context, { cameras: [{}, { cameraOptions: { capabilities } }] })
   await host.controllers.session.setTakeFps(59.94)
   await time.advanceClock(2000)
 

@@ -19,12 +19,14 @@ process.env.TZ = 'UTC'
 const NAME = '2027-01-08_Take-1'
 const WIDE_FILE_NAME = `${NAME}_Cam-1_Wide.mp4`
 
-const formatNotes = (rig) => listGroupNotes(getGroup(rig)).map(({ title, message }) => `${title}. ${message}`).join('\n')
+const formatNotes = (rig) =>
+  listGroupNotes(getGroup(rig)).map(({ title, message }) => `${title}. ${message}`).join('\n')
 const listNoticeCodes = (rig) => rig.getState().notices.map(({ code }) => code)
 
 describe('changed files', { concurrency: true }, () => {
   test('an original counts with appended metadata, but not once it is overwritten or truncated', async (context) => {
-    const { rig, cameras: [camera], recordings: [{ sizeBytes }], readOriginal, directory } = await importFromHost(context)
+    const { rig, cameras: [camera], recordings: [{ sizeBytes }], readOriginal, directory } =
+      await importFromHost(context)
     const path = join(directory, WIDE_FILE_NAME)
     await rig.pairPhone(camera)
     await waitUntil(() => countImported(camera) === 1)
@@ -43,7 +45,8 @@ describe('changed files', { concurrency: true }, () => {
   })
 
   test('a deleted original asks for another import, and no longer waits for a comparison', async (context) => {
-    const { rig, readOriginal, directory, sourceDirectory } = await importFromHost(context, { sizeBytes: LARGE_FILE_BYTES })
+    const { rig, readOriginal, directory, sourceDirectory } =
+      await importFromHost(context, { sizeBytes: LARGE_FILE_BYTES })
     await writeFile(join(sourceDirectory, 'a'), await readOriginal(0))
     await importDirectory(rig, sourceDirectory)
     assert.match(formatNotes(rig), /when you can, or add.*\nNot compared with its phone/)

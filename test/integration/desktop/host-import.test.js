@@ -21,7 +21,8 @@ process.env.TZ = 'UTC'
 const NAME = '2027-01-08_Take-1'
 const WIDE_PROXY = 'Cam-1_Wide_1080p-copy 2+100'
 const WIDE_ORIGINAL = 'Cam-1_Wide 2+100'
-const GUEST_PROXY = 'Cam-2_Guest_1080p-copy-start 92+34, Cam-2_Guest_1080p-copy-start 125+13, Cam-2_Guest_1080p-copy 13+101'
+const GUEST_PROXY =
+  'Cam-2_Guest_1080p-copy-start 92+34, Cam-2_Guest_1080p-copy-start 125+13, Cam-2_Guest_1080p-copy 13+101'
 const GUEST_ORIGINAL = 'Cam-2_Guest 92+34, Cam-2_Guest 125+114'
 
 /** Waits until all three timelines play these ranges of these files. */
@@ -38,7 +39,8 @@ describe('import from the host', { concurrency: true }, () => {
   test('the host alone gives every angle, and each original replaces its proxy on the same frames', async (context) => {
     const { rig, host, cameras, take, readOriginal, directory, sourceDirectory } = await importFromHost(context)
     await waitForCut(directory, WIDE_PROXY, GUEST_PROXY)
-    const findClip = (url) => url.includes('-start') ? take.clips[1].partialProxy : take.clips[/Cam-(\d)/.exec(url)[1] - 1]
+    const findClip = (url) =>
+      url.includes('-start') ? take.clips[1].partialProxy : take.clips[/Cam-(\d)/.exec(url)[1] - 1]
     for (const [label, text] of Object.entries(await readTimelineTexts(directory))) {
       assertSameVideo(TIMELINE_READERS[label](text), take, findClip)
     }
@@ -182,7 +184,9 @@ describe('import from the host', { concurrency: true }, () => {
       host.services.transcoder.setAudio(proxyPath, Float32Array.from({ length: 480_000 }, getSample))
     }
     const { updateEdit } = host.controllers.takes.writers.edit
-    await updateEdit(id, { clipOffsets: { [clips[0].id]: -1000 }, edits: [{ type: 'trimEnd', startFrame: 130, endFrame: 250 }] })
+    await updateEdit(id, {
+      clipOffsets: { [clips[0].id]: -1000 }, edits: [{ type: 'trimEnd', startFrame: 130, endFrame: 250 }]
+    })
     await rig.pairPhone(host)
     await rig.importAll()
     await waitForResult(rig, 'Imported, with 1080p copies')
@@ -199,13 +203,16 @@ describe('import from the host', { concurrency: true }, () => {
     }
 
     await updateEdit(id, { isLoudnessNormalized: false })
-    await waitUntil(async () => (await readTimelines()).every(({ audioItems }) => audioItems.every(({ gain }) => gain === 1)))
+    await waitUntil(async () =>
+      (await readTimelines()).every(({ audioItems }) => audioItems.every(({ gain }) => gain === 1)))
   })
 
   test('a project imports its takes, and its timelines follow their order, names and originals', async (context) => {
     const rig = await createDesktopRig(context)
     const { host, cameras, addTake } = await addDeckShoot(rig)
-    const takeIds = [(await addTake({ name: 'Intro & <titles>' })).take.id, (await addTake({ number: 2, frameCount: 50 })).take.id]
+    const takeIds = [
+      (await addTake({ name: 'Intro & <titles>' })).take.id, (await addTake({ number: 2, frameCount: 50 })).take.id
+    ]
     const projectId = await host.controllers.projects.joinTakes(takeIds)
     await host.controllers.projects.renameProject(projectId, '../Épisode 1')
     await rig.pairPhone(host)

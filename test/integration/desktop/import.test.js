@@ -192,7 +192,9 @@ describe('import', { concurrency: true }, () => {
     const phone = await rig.addPhone()
     const solo = await phone.addClip({ take: { fps: 240 } })
     const damaged = await phone.addClip({ take: { number: 2 }, status: 'damaged' })
-    const photo = await phone.addClip({ type: 'photo', format: 'HEIF', path: 'photos/a.HEIC', createdAt: '2027-01-09T08:05:00.000Z' })
+    const photo = await phone.addClip({
+      type: 'photo', format: 'HEIF', path: 'photos/a.HEIC', createdAt: '2027-01-09T08:05:00.000Z'
+    })
     const unchosen = await phone.addClip({ take: { number: 3 } })
     await phone.addClip({ take: { number: 4 }, status: 'recording' })
     for (const { path } of [damaged, photo]) await phone.services.mediaStore.put(path, Buffer.from('no boxes'))

@@ -30,7 +30,8 @@ describe('protocol versions', { concurrency: true }, () => {
 
   test('a later phone whose range includes the companion’s version pairs and imports', async (context) => {
     const rig = await createDesktopRig(context)
-    const phone = await rig.addPhone({ services: { protocol: { ...PROTOCOL, maxVersion: 9, capabilities: ['depth'] } } })
+    const phone =
+      await rig.addPhone({ services: { protocol: { ...PROTOCOL, maxVersion: 9, capabilities: ['depth'] } } })
     await phone.addClip()
     await rig.pairPhone(phone)
     await rig.importAll()

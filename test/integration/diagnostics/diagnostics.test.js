@@ -119,7 +119,9 @@ test('the log is shared only on request, and leaves no file behind', async () =>
   await time.advanceClock(WRITE_DELAY_MS)
   assert.deepEqual(shareSheet.files, [])
   await device.controllers.diagnostics.shareLog()
-  assert.match(Buffer.from(shareSheet.files[0].bytes).toString(), /^\S+Z INFO app started\n {4}platform=ios kind=phone\n/)
+  assert.match(
+    Buffer.from(shareSheet.files[0].bytes).toString(), /^\S+Z INFO app started\n {4}platform=ios kind=phone\n/
+  )
 
   shareSheet.setError(new AppError('share/failed', 'no activity'))
   await device.controllers.diagnostics.shareLog()

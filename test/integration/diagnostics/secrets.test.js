@@ -14,7 +14,8 @@ const createFailingAndroid = (...failingGroupOperations) => ({ ...ANDROID, faili
 /** Pairs `camera` again, and returns the host code and the confirmation code. */
 async function collectPairingCodes ({ time, host, pairDevice }, camera) {
   const codes = new Set()
-  host.runtime.store.subscribe(() => codes.add(host.getState().pairing.hostCode).add(host.getState().pairing.attempt?.code))
+  host.runtime.store.subscribe(() =>
+    codes.add(host.getState().pairing.hostCode).add(host.getState().pairing.attempt?.code))
   await camera.controllers.devices.deleteTrustedDevice(host.id)
   await host.controllers.devices.deleteTrustedDevice(camera.id)
   await time.advanceClock(10_000)
@@ -32,7 +33,8 @@ async function collectSeatSecrets ({ controllers: { entitlement }, services: { s
 }
 
 const listStoredKeys = ({ services: { secretStore, encryptedStore, biometrics } }) =>
-  [...secretStore.secrets.values(), ...encryptedStore.items.values(), biometrics.state.secret].join(' ').match(/[\w+/-]{32,}/g)
+  [...secretStore.secrets.values(), ...encryptedStore.items.values(), biometrics.state.secret].join(' ')
+    .match(/[\w+/-]{32,}/g)
 
 for (const [routeName, phones] of [
   ['a Wi-Fi Direct group whose first join fails', [ANDROID, createFailingAndroid('join')]],
@@ -50,11 +52,15 @@ for (const [routeName, phones] of [
     await host.controllers.vault.setEnabled(true)
 
     const [{ ssid, passphrase }] = radios.listGroups()
-    const secrets = [...pairingCodes, ssid, passphrase, ...await collectSeatSecrets(host), ...devices.flatMap(listStoredKeys)]
-    assert.ok(pairingCodes.length >= 2 && secrets.length >= 11 && secrets.every((secret) => secret.length >= 6), `${secrets}`)
+    const secrets = [
+      ...pairingCodes, ssid, passphrase, ...await collectSeatSecrets(host), ...devices.flatMap(listStoredKeys)
+    ]
+    assert.ok(pairingCodes.length >= 2 &&
+      secrets.length >= 11 && secrets.every((secret) => secret.length >= 6), `${secrets}`)
 
     for (const { controllers, services: { logger, keyValueStore, shareSheet } } of devices) {
-      secrets.forEach((secret, index) => logger.warn(`call ${index} with ${secret}`, new Error(`"${secret}" is invalid`)))
+      secrets.forEach((secret, index) =>
+        logger.warn(`call ${index} with ${secret}`, new Error(`"${secret}" is invalid`)))
       await time.advanceClock(WRITE_DELAY_MS)
       await controllers.diagnostics.shareLog()
 

@@ -19,7 +19,9 @@ for (const slot of [1, 2]) {
     await editor.replaceProxy(takeId, damagedClip)
     const { video, audio } = selectRenderPlan(rig.getTake())
     assert.equal(rig.getTake().status, 'ready')
-    assert.deepEqual([...video.items, ...audio.tracks.flat()].map(({ path }) => path), Array(2).fill(otherClip.proxyPath))
+    assert.deepEqual(
+      [...video.items, ...audio.tracks.flat()].map(({ path }) => path), Array(2).fill(otherClip.proxyPath)
+    )
 
     await time.advanceUntil(() => listProxyPaths(rig.getTake()).length === 2)
     await time.advanceClock(1000)

@@ -5,14 +5,18 @@ import { selectEntitlementCache, selectProduct, selectTier } from '#core/device/
 
 import { createEntitlementRig, getOutcomeCode } from './entitlement-rig.js'
 
-for (const [result, expectedTier] of [['purchased', 'pro'], ['cancelled', 'free'], ['pending', 'free'], ['refused', 'free']]) {
+for (const [result, expectedTier] of [
+  ['purchased', 'pro'], ['cancelled', 'free'], ['pending', 'free'], ['refused', 'free']
+]) {
   test(`a ${result} purchase is reported, and leaves the ${expectedTier} tier`, async (context) => {
     const { borrower: device } = await createEntitlementRig(context)
     device.services.billing.script.purchaseResult = result
 
     await device.controllers.entitlement.purchasePro()
 
-    assert.deepEqual([getOutcomeCode(device, 'purchase'), device.select(selectTier)], [`billing/${result}`, expectedTier])
+    assert.deepEqual([getOutcomeCode(device, 'purchase'), device.select(selectTier)], [
+      `billing/${result}`, expectedTier
+    ])
   })
 }
 
@@ -26,7 +30,9 @@ test('an approval ends the pending state, and a refund ends Pro', async (context
   device.services.billing.setTier('free')
   await device.controllers.entitlement.lendSeat(7)
 
-  assert.deepEqual([device.select(selectEntitlementCache).purchaseState, device.select(selectTier)], ['revoked', 'free'])
+  assert.deepEqual(
+    [device.select(selectEntitlementCache).purchaseState, device.select(selectTier)], ['revoked', 'free']
+  )
   assert.equal(getOutcomeCode(device, 'lend'), 'seat-loan/purchase-required')
 })
 

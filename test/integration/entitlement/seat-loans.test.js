@@ -142,7 +142,9 @@ test('neither the install id nor the signed purchase reaches async storage or th
   const [{ installId, signedPurchase }] = server.requests
   const plainText = JSON.stringify([...lender.services.keyValueStore.items, lender.getState()])
 
-  assert.deepEqual([[...lender.services.encryptedStore.items.values()], signedPurchase], [[installId], FAKE_SIGNED_PURCHASE])
+  assert.deepEqual([[...lender.services.encryptedStore.items.values()], signedPurchase], [
+    [installId], FAKE_SIGNED_PURCHASE
+  ])
   for (const secret of [installId, signedPurchase.signedTransaction]) assert.equal(plainText.includes(secret), false)
 })
 

@@ -40,7 +40,8 @@ test('a redeem whose answer was lost does not claim that nothing has changed', a
 test('a code is listed as cancelled only once the server has answered', async (context) => {
   const { server, lender, lendSeat } = await createEntitlementRig(context)
   const code = await lendSeat(7)
-  const getResult = () => [getOutcomeCode(lender, `cancel ${code}`), isLoanCancelled(getEntitlement(lender).lentCodes[0])]
+  const getResult = () =>
+    [getOutcomeCode(lender, `cancel ${code}`), isLoanCancelled(getEntitlement(lender).lentCodes[0])]
   server.network.isRequestLost = true
   await lender.controllers.entitlement.cancelLoan(code)
   assert.deepEqual(getResult(), ['seat-loan/unreachable', false])

@@ -22,7 +22,9 @@ export function buildPlan (shots, audioSampleCount) {
     ({ path, sourceStartFrame, outputStartFrame: (frameCount += count) - count, frameCount: count, rectangle }))
   const sampleCount = audioSampleCount ?? Math.round(frameCount * 1601.6)
   const tracks = [[{ path: '1.mp4', outputStartSample: 0, sourceStartSample: 0, sampleCount, gain: 1 }]]
-  const format = { sampleRate: 48_000, channelCount: 2, bitsPerSecond: 192_000, fadeSampleCount: 0, limiterThreshold: 1 }
+  const format = {
+    sampleRate: 48_000, channelCount: 2, bitsPerSecond: 192_000, fadeSampleCount: 0, limiterThreshold: 1
+  }
   return {
     video: items.length > 0 ? { ...SIZE, frameRate: FRAME_RATE, frameCount, keyFrameIntervalSeconds: 1, items } : null,
     audio: { ...format, sampleCount, tracks }
@@ -37,7 +39,8 @@ export async function createExportRig (context, options) {
   const directory = await mkdtemp(join(tmpdir(), 'tallycut-export-'))
   context.after(() => rm(directory, { recursive: true }))
   const { mediaStore, codecs, resolveMediaPath } = createFfmpegExporter({ directory, ...options })
-  const decodeFile = (path, options) => runTool('ffmpeg', ['-xerror', '-i', resolveMediaPath(path), ...splitArguments(options), '-'])
+  const decodeFile = (path, options) =>
+    runTool('ffmpeg', ['-xerror', '-i', resolveMediaPath(path), ...splitArguments(options), '-'])
 
   return {
     mediaStore,
@@ -59,15 +62,20 @@ export async function createExportRig (context, options) {
     },
 
     async readFrames () {
-      const lumaBytes = await decodeFile(OUTPUT_PATH, '-vf extractplanes=y,crop=96:1:0:16 -fps_mode passthrough -f rawvideo')
+      const lumaBytes =
+        await decodeFile(OUTPUT_PATH, '-vf extractplanes=y,crop=96:1:0:16 -fps_mode passthrough -f rawvideo')
       return Array.from({ length: lumaBytes.length / SIZE.width }, (_, frame) => {
-        const [camera, high, low] = [16, 48, 80].map((x) => Math.round(Math.abs(lumaBytes[frame * SIZE.width + x] - 16) / LUMA_STEP))
+        const [camera, high, low] = [16, 48, 80].map((x) =>
+          Math.round(Math.abs(lumaBytes[frame * SIZE.width + x] - 16) / LUMA_STEP))
         return [camera, 16 * high + low]
       })
     },
 
-    readSamples: async (path) => new Float32Array(new Uint8Array(await decodeFile(path, '-af pan=mono|c0=c0 -f f32le')).buffer),
+    readSamples: async (path) =>
+      new Float32Array(new Uint8Array(await decodeFile(path, '-af pan=mono|c0=c0 -f f32le')).buffer),
     probeOutput: async () =>
-      JSON.parse(await runTool('ffprobe', [...splitArguments('-show_streams -show_packets -of json'), resolveMediaPath(OUTPUT_PATH)]))
+      JSON.parse(await runTool('ffprobe', [
+        ...splitArguments('-show_streams -show_packets -of json'), resolveMediaPath(OUTPUT_PATH)
+      ]))
   }
 }

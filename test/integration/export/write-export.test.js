@@ -35,7 +35,8 @@ test('each shot is copied from its first key frame, into an ordinary interleaved
 })
 
 for (const [name, options] of [
-  ['other parameter sets', OTHER_ENCODER], ['only another PPS', '-crf 20'], ['B-frames', '-bf 2'], ['another size', '-s 192x64']
+  ['other parameter sets', OTHER_ENCODER], ['only another PPS', '-crf 20'], ['B-frames', '-bf 2'],
+  ['another size', '-s 192x64']
 ]) {
   test(`a source with ${name} is encoded`, async (context) => {
     const rig = await createExportRig(context)
@@ -89,13 +90,16 @@ test('audio alone is sample-exact from its start and across the join of two part
   // A quiet sweep that fades out, because ffmpeg's AAC encoder distorts a loud pure tone and an abrupt end.
   const sourceSamples = new Float32Array(sampleCount).map((_, index) =>
     0.02 * Math.min(1, (sampleCount - index) / 4800) * Math.sin(0.04 * index + 8e-9 * index ** 2))
-  const sourceArguments = splitArguments('-f f32le -ar 48000 -i pipe:0 -af pan=stereo|c0=c0|c1=c0 -c:a pcm_s16le -f mov')
+  const sourceArguments =
+    splitArguments('-f f32le -ar 48000 -i pipe:0 -af pan=stereo|c0=c0|c1=c0 -c:a pcm_s16le -f mov')
   await runTool('ffmpeg', [...sourceArguments, rig.resolveMediaPath('1.mp4')], Buffer.from(sourceSamples.buffer))
   const plan = buildPlan([], sampleCount)
   plan.audio.gainPoints = [{ sample: 0, gain: 1 }, { sample: sampleCount, gain: 2 }]
   await rig.exportPlan(plan)
 
-  assert.deepEqual((await rig.probeOutput()).streams.map((stream) => [stream.codec_name, stream.duration]), [['aac', '65.000000']])
+  assert.deepEqual(
+    (await rig.probeOutput()).streams.map((stream) => [stream.codec_name, stream.duration]), [['aac', '65.000000']]
+  )
   const samples = await rig.readSamples(OUTPUT_PATH)
   const maxError = sourceSamples
     .reduce((error, sample, index) => Math.max(error, Math.abs(samples[index] - sample * (1 + index / sampleCount))), 0)

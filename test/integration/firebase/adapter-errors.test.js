@@ -26,7 +26,8 @@ for (const [name, sendResponse, expected] of FAILURES) {
     context.after(() => server.close().closeAllConnections())
     await once(server, 'listening')
     const address = { host: '127.0.0.1', port: server.address().port }
-    const loadSettings = async () => ({ projectId: 'demo-errors', emulators: { functions: address, firestore: address } })
+    const loadSettings = async () =>
+      ({ projectId: 'demo-errors', emulators: { functions: address, firestore: address } })
 
     await assert.rejects(createFirebaseSeatLoans({ loadSettings }).redeemSeatLoan({}), expected)
   })
@@ -34,7 +35,8 @@ for (const [name, sendResponse, expected] of FAILURES) {
 
 test('a build without a project id says so', async () => {
   const seatLoans = createFirebaseSeatLoans({ loadSettings: async () => ({ projectId: '' }) })
-  const listenerError = new Promise((resolve, reject) => seatLoans.subscribeLoans({ codes: [], onLoan: resolve, onError: reject }))
+  const listenerError = new Promise((resolve, reject) =>
+    seatLoans.subscribeLoans({ codes: [], onLoan: resolve, onError: reject }))
 
   await assert.rejects(listenerError, { code: 'seat-loan/not-configured' })
   await assert.rejects(seatLoans.createSeatLoan({}), { code: 'seat-loan/not-configured' })

@@ -32,7 +32,9 @@ test('a cancelled code cannot be redeemed and frees its seat, and a retry change
 test('only the issuer can cancel a code, and only until it is redeemed', async () => {
   const { issuer, issuerRequest, borrowerRequest } = await issueLoan()
   await assert.rejects(cancelSeatLoan(borrowerRequest), buildRefusal('permission-denied', 'not-issuer'))
-  await assert.rejects(cancelSeatLoan({ ...issuerRequest, code: '0'.repeat(12) }), buildRefusal('not-found', 'unknown-code'))
+  await assert.rejects(
+    cancelSeatLoan({ ...issuerRequest, code: '0'.repeat(12) }), buildRefusal('not-found', 'unknown-code')
+  )
   await redeemSeatLoan(borrowerRequest)
   const expectedDocuments = await readIssuedLoans(issuer)
 

@@ -6,7 +6,9 @@ import { DAY_MS, parseLoanCode } from '#core/device/entitlement/loan-rules.js'
 import { getStoreUrl } from '#dev/firebase/emulators.js'
 import { setPurchaseState } from '#dev/stand-ins/store/store-server.js'
 
-import { accessLoans, buildCreateRequest, buildRefusal, createCaller, readIssuedLoans, seatLoans } from './emulator-rig.js'
+import {
+  accessLoans, buildCreateRequest, buildRefusal, createCaller, readIssuedLoans, seatLoans
+} from './emulator-rig.js'
 
 const { createSeatLoan } = seatLoans
 const TOO_MANY_LOANS = buildRefusal('resource-exhausted', 'too-many-loans')
@@ -90,12 +92,15 @@ for (const [name, fields, changePurchase] of INVALID_PURCHASES) {
 
 const INVALID_FIELDS = [
   ...[0, 15, 1.5, '7', null].map((days) => ({ days })),
-  { signedPurchase: null }, { signedPurchase: { store: 'dev' } }, { tier: 'pro' }, { installId: '' }, { requestId: null }
+  { signedPurchase: null }, { signedPurchase: { store: 'dev' } }, { tier: 'pro' }, { installId: '' },
+  { requestId: null }
 ]
 
 for (const fields of INVALID_FIELDS) {
   test(`a request with ${JSON.stringify(fields)} is refused, and nothing is written`, async () => {
-    await assertRefused({ ...await buildCreateRequest(), ...fields }, buildRefusal('invalid-argument', 'invalid-request'))
+    await assertRefused(
+      { ...await buildCreateRequest(), ...fields }, buildRefusal('invalid-argument', 'invalid-request')
+    )
   })
 }
 
@@ -117,7 +122,9 @@ test('a purchase has at most five active loans, on any number of devices, and an
   while (codes.length < 4) codes.push((await createLoan()).loan.code)
 
   const results = await Promise.allSettled([createLoan(), createLoan(), createLoan()])
-  assert.deepEqual(results.flatMap(({ reason }) => reason?.params ?? []), [TOO_MANY_LOANS.params, TOO_MANY_LOANS.params])
+  assert.deepEqual(results.flatMap(({ reason }) => reason?.params ?? []), [
+    TOO_MANY_LOANS.params, TOO_MANY_LOANS.params
+  ])
 
   const lapsedFields = { issuedAt: new Date(Date.now() - 7 * DAY_MS) }
   const runningFields = { issuedAt: new Date(Date.now() - 20 * DAY_MS), expiresAt: new Date(Date.now() + DAY_MS) }

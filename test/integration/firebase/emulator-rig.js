@@ -16,7 +16,8 @@ import { createFirebaseSeatLoans } from '#platform/seat-loans/firebase-seat-loan
 const settings = await waitForEmulators()
 const { host, port } = settings.emulators.firestore
 
-export const testEnvironment = await initializeTestEnvironment({ projectId: settings.projectId, firestore: { host, port } })
+export const testEnvironment =
+  await initializeTestEnvironment({ projectId: settings.projectId, firestore: { host, port } })
 export const seatLoans = createFirebaseSeatLoans({ loadSettings: async () => settings })
 
 // The SDK logs every denied write.

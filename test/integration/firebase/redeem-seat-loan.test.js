@@ -6,7 +6,9 @@ import { test } from 'node:test'
 import { DAY_MS, formatLoanCode } from '#core/device/entitlement/loan-rules.js'
 import { computeHash } from '#functions/requests.js'
 
-import { accessLoans, buildCreateRequest, buildRefusal, createCaller, readIssuedLoans, seatLoans } from './emulator-rig.js'
+import {
+  accessLoans, buildCreateRequest, buildRefusal, createCaller, readIssuedLoans, seatLoans
+} from './emulator-rig.js'
 
 const { createSeatLoan, redeemSeatLoan, subscribeLoans } = seatLoans
 const CODE_USED = buildRefusal('already-exists', 'code-used')
@@ -22,7 +24,8 @@ test('the days count from redemption, and the code may be typed loosely', async 
   const { request } = await issueLoan({ ageMs: 6.9 * DAY_MS })
   const startMs = Date.now()
 
-  const { loan, serverTime } = await redeemSeatLoan({ ...request, code: ` ${formatLoanCode(request.code).toLowerCase()} ` })
+  const { loan, serverTime } =
+    await redeemSeatLoan({ ...request, code: ` ${formatLoanCode(request.code).toLowerCase()} ` })
 
   const redeemedAtMs = Date.parse(loan.expiresAt) - loan.days * DAY_MS
   assert.ok(startMs <= redeemedAtMs && redeemedAtMs <= Date.parse(serverTime), `expiresAt is ${loan.expiresAt}`)
@@ -68,15 +71,21 @@ test("a lapsed code and the issuer's own code are refused, and stay unredeemed",
 
   await assert.rejects(redeemSeatLoan(lapsed.request), buildRefusal('failed-precondition', 'code-lapsed'))
   await assert.rejects(
-    redeemSeatLoan({ ...own.request, installId: own.issuer.installId }), buildRefusal('failed-precondition', 'own-code'))
+    redeemSeatLoan({ ...own.request, installId: own.issuer.installId }), buildRefusal(
+      'failed-precondition', 'own-code'
+    ))
 
   for (const { issuer } of [lapsed, own]) assert.equal((await readIssuedLoans(issuer))[0].redeemedBy, null)
 })
 
 test('an unknown code and a malformed one are refused', async () => {
-  await assert.rejects(redeemSeatLoan({ ...createCaller(), code: '0000-0000-0000' }), buildRefusal('not-found', 'unknown-code'))
+  await assert.rejects(
+    redeemSeatLoan({ ...createCaller(), code: '0000-0000-0000' }), buildRefusal('not-found', 'unknown-code')
+  )
   for (const code of ['', 'ABCD/notes/1', 7, null, 'A'.repeat(100_000)]) {
-    await assert.rejects(redeemSeatLoan({ ...createCaller(), code }), buildRefusal('invalid-argument', 'invalid-request'))
+    await assert.rejects(
+      redeemSeatLoan({ ...createCaller(), code }), buildRefusal('invalid-argument', 'invalid-request')
+    )
   }
 })
 

@@ -25,7 +25,9 @@ for (const [name, firestore] of Object.entries(CLIENTS)) {
   })
 
   test(`${name} may not list loans`, async () => {
-    const queries = [loans, loans.limit(1), loans.where('issuerInstallId', '==', 'issuer'), firestore.collectionGroup('seatLoans')]
+    const queries = [
+      loans, loans.limit(1), loans.where('issuerInstallId', '==', 'issuer'), firestore.collectionGroup('seatLoans')
+    ]
     for (const query of queries) await assertFails(query.get())
   })
 

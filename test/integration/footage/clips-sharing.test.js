@@ -10,15 +10,15 @@ const listProxyPaths = async (host) =>
 const findCameraClip = (take, { id }) => take.clips.find(({ deviceId }) => deviceId === id)
 
 /** Camera 2 leaves range in take 1, and records through its Cut and all of take 2. */
-async function recordTwoTakesOutOfRange (context, { beforeFirstTake, betweenTakes } = {}) {
+async function recordTwoTakesOutOfRange (context, { runBeforeFirstTake, runBetweenTakes } = {}) {
   const rig = await createRecordingRig(context, { hostRole: 'lead' })
-  await beforeFirstTake?.(rig)
+  await runBeforeFirstTake?.(rig)
   await rig.startTake(10_000)
   rig.camera.services.link.setInRange(false)
   await rig.time.advanceClock(10_000)
   await rig.stopTake()
   await rig.time.advanceClock(2000)
-  await betweenTakes?.(rig)
+  await runBetweenTakes?.(rig)
   await rig.time.advanceClock(8000)
   await rig.recordTake(20_000)
   await rig.time.advanceClock(2000)
@@ -55,9 +55,9 @@ const EVENTS_BETWEEN_TAKES = {
   'a new session': startNewSession
 }
 
-for (const [name, betweenTakes] of Object.entries(EVENTS_BETWEEN_TAKES)) {
+for (const [name, runBetweenTakes] of Object.entries(EVENTS_BETWEEN_TAKES)) {
   test(`with ${name} between two takes, both have the camera that recorded out of range`, async (context) => {
-    const rig = await recordTwoTakesOutOfRange(context, { betweenTakes })
+    const rig = await recordTwoTakesOutOfRange(context, { runBetweenTakes })
     await collectSecondTake(rig)
     await rig.time.advanceClock(30_000)
 
@@ -66,7 +66,7 @@ for (const [name, betweenTakes] of Object.entries(EVENTS_BETWEEN_TAKES)) {
   })
 
   test(`with ${name} between two takes, the second has that camera after the first is deleted`, async (context) => {
-    const rig = await recordTwoTakesOutOfRange(context, { betweenTakes })
+    const rig = await recordTwoTakesOutOfRange(context, { runBetweenTakes })
     await rig.host.controllers.takes.deleteTake(rig.getTake(1).id)
     await rig.host.controllers.takes.deleteTake((await collectSecondTake(rig)).id)
     assert.deepEqual(await listFiles(rig.host, 'takes'), [])
@@ -75,11 +75,11 @@ for (const [name, betweenTakes] of Object.entries(EVENTS_BETWEEN_TAKES)) {
 
 for (const isNewSession of [false, true]) {
   test(`a boot with no clock sample gives an unaligned clip, with isNewSession ${isNewSession}`, async (context) => {
-    async function betweenTakes (rig) {
+    async function runBetweenTakes (rig) {
       await rig.camera.rebootDevice({ wallStepMs: 600 })
       if (isNewSession) startNewSession(rig)
     }
-    const rig = await recordTwoTakesOutOfRange(context, { betweenTakes })
+    const rig = await recordTwoTakesOutOfRange(context, { runBetweenTakes })
     await rig.camera.rebootDevice()
     assert.equal(findCameraClip(await collectSecondTake(rig), rig.camera).isAligned, false)
   })
@@ -140,8 +140,8 @@ test('a damaged shared proxy is replaced in both takes', async (context) => {
 })
 
 test('a take that uses a recording from a vault is in the vault too', async (context) => {
-  const beforeFirstTake = ({ camera }) => camera.controllers.vault.setEnabled(true)
-  const rig = await recordTwoTakesOutOfRange(context, { beforeFirstTake })
+  const runBeforeFirstTake = ({ camera }) => camera.controllers.vault.setEnabled(true)
+  const rig = await recordTwoTakesOutOfRange(context, { runBeforeFirstTake })
   await rig.host.controllers.takes.deleteTake(rig.getTake(1).id)
   assert.equal((await collectSecondTake(rig)).isInVault, true)
 })
@@ -168,11 +168,11 @@ for (const [reason, loseRecording] of Object.entries(LOSSES)) {
 }
 
 test('a take with four cameras reports a fifth phone that recorded during it', async (context) => {
-  async function betweenTakes ({ host, camera, addDevice, pairDevice }) {
+  async function runBetweenTakes ({ host, camera, addDevice, pairDevice }) {
     host.controllers.membership.removeMember(camera.id)
     for (let index = 0; index < 3; index++) await pairDevice(host, await addDevice())
   }
-  const rig = await recordTwoTakesOutOfRange(context, { betweenTakes })
+  const rig = await recordTwoTakesOutOfRange(context, { runBetweenTakes })
   rig.host.controllers.membership.removeMember(rig.devices.at(-1).id)
   rig.camera.controllers.membership.leaveHost()
   rig.camera.services.link.setInRange(true)

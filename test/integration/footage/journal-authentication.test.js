@@ -48,7 +48,9 @@ for (const [name, createUpload] of Object.entries(FORGERIES)) {
 
       await host.controllers.session.startTake()
       await time.advanceClock(1500)
-      assert.deepEqual([camera.select(selectCurrentTake).number, camera.services.camera.isRecording()], [nextNumber, true])
+      assert.deepEqual(
+        [camera.select(selectCurrentTake).number, camera.services.camera.isRecording()], [nextNumber, true]
+      )
     }
   })
 }

@@ -60,7 +60,9 @@ for (const [absenceName, absence] of Object.entries(ABSENCES)) {
       const { keptMs, ...question } = getQuestion(device)
       assert.deepEqual(question, { kind, number: 1 })
       assertNearMs(keptMs, 10_000, kind === 'deck' ? 5000 : 1100)
-      assert.deepEqual([device.select(selectIsRolling), listRecordings(device).length], [false, kind === 'deck' ? 0 : 1])
+      assert.deepEqual([device.select(selectIsRolling), listRecordings(device).length], [
+        false, kind === 'deck' ? 0 : 1
+      ])
 
       await device.controllers.session.resumeTake()
       await time.advanceClock(1000)

@@ -75,7 +75,9 @@ test('unknown media on a drive is listed when it is plugged in, and never remove
   const { device, time, recordTake } = await createSoloRig(context)
   const { mediaStore } = device.services
   const { id, path } = await recordTake(2000)
-  const files = { 'renamed.MP4': await mediaStore.get(path), 'short.mp4': Buffer.from('x'), 'notes.txt': Buffer.from('x') }
+  const files = {
+    'renamed.MP4': await mediaStore.get(path), 'short.mp4': Buffer.from('x'), 'notes.txt': Buffer.from('x')
+  }
   await device.controllers.recordings.deleteRecording(id)
   assert.deepEqual(await listFiles(device, BACKUP_DIRECTORY), [])
   await device.controllers.vault.setEnabled(true)

@@ -19,12 +19,16 @@ for (const failureMs of [4000, 60_000]) {
     mediaStore.setWriteFailing(true)
     await rig.stopTake()
     await time.advanceClock(failureMs)
-    assert.deepEqual([listRecordings(camera)[0].status, getProblemCode(camera)], ['unrecovered', 'storage/write-failed'])
+    assert.deepEqual([listRecordings(camera)[0].status, getProblemCode(camera)], [
+      'unrecovered', 'storage/write-failed'
+    ])
     assert.equal(camera.listShownNoticeCodes().includes('recordings/repair-failed'), failureMs > 7000)
 
     mediaStore.setWriteFailing(false)
     const { clips } = await rig.waitUntilReady()
-    assert.deepEqual([clips.map(({ durationMs }) => Math.round(durationMs / 1000)), getProblemCode(camera)], [[5], undefined])
+    assert.deepEqual(
+      [clips.map(({ durationMs }) => Math.round(durationMs / 1000)), getProblemCode(camera)], [[5], undefined]
+    )
   })
 }
 

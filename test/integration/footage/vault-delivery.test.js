@@ -44,7 +44,8 @@ for (const [caseName, pickerDurationMs, returnDelayMs, isExpectedUnlocked] of [
 }
 
 test('a vault export that the background pauses leaves no plaintext, and finishes after the unlock', async (context) => {
-  const { time, host, recordTake, waitUntilReady } = await createRecordingRig(context, { hostRole: 'lead', cameras: [] })
+  const { time, host, recordTake, waitUntilReady } =
+    await createRecordingRig(context, { hostRole: 'lead', cameras: [] })
   const { exporter, vault } = host.controllers
   await vault.setEnabled(true)
   await recordTake(2000)
@@ -56,7 +57,9 @@ test('a vault export that the background pauses leaves no plaintext, and finishe
   for (const isInForeground of [false, true]) {
     host.services.system.setForeground(isInForeground)
     await time.advanceClock(5000)
-    assert.deepEqual([host.getState().export.pauseReason, await host.services.mediaStore.list('exports')], ['locked', []])
+    assert.deepEqual(
+      [host.getState().export.pauseReason, await host.services.mediaStore.list('exports')], ['locked', []]
+    )
     await assertOnlyCiphertext(host, 2)
   }
   await vault.unlockVault()

@@ -29,7 +29,9 @@ test('one code restores every item after each removal of the screen lock, howeve
   const { device, capturePhoto, enterCameraRole } = await createVaultRig(context)
   const code = device.controllers.vault.getRecoveryCode()
   const items = []
-  for (const codeText of [formatCode(code), ` ${formatCode(code, ' – ').toLowerCase().replace(/0/g, 'o').replace(/1/g, 'l')}\n`]) {
+  for (const codeText of [
+    formatCode(code), ` ${formatCode(code, ' – ').toLowerCase().replace(/0/g, 'o').replace(/1/g, 'l')}\n`
+  ]) {
     items.push(await capturePhoto())
     destroySecret(device)
     items.push(await capturePhoto())
@@ -62,7 +64,9 @@ test('a wrong code shows no prompt, and the right one does not replace the promp
   const { vault } = device.controllers
   const { state } = device.services.biometrics
   const code = vault.getRecoveryCode()
-  for (const [codeText, expectedCode] of [['', 'vault/malformed-code'], [`${code}A`, 'vault/malformed-code'], ['A'.repeat(24), 'vault/wrong-code']]) {
+  for (const [codeText, expectedCode] of [
+    ['', 'vault/malformed-code'], [`${code}A`, 'vault/malformed-code'], ['A'.repeat(24), 'vault/wrong-code']
+  ]) {
     assert.equal((await vault.restoreVault(codeText)).problem.code, expectedCode)
     assert.equal((await vault.confirmRecoveryCode(codeText)).problem.code, expectedCode)
   }

@@ -82,7 +82,8 @@ test('a vault turned on out of range reaches a camera that has delivered its cli
     setInRange(otherCamera, isInRange)
     await time.advanceClock(15_000)
   }
-  const bodies = sendCommand.mock.calls.filter((call) => call.arguments[1] === 'vault/sync').map((call) => call.arguments[2])
+  const bodies = sendCommand.mock.calls.filter((call) => call.arguments[1] === 'vault/sync')
+    .map((call) => call.arguments[2])
   assert.ok(bodies.length > 0 && bodies.every(({ ids }) => ids.length === 0), 'a confirmed id was sent again')
 })
 
@@ -106,7 +107,9 @@ test('a Remote cannot put a take into the vault', async (context) => {
   const rig = await createRecordingRig(context, { remotes: [{}] })
   await rig.recordTake(2000)
   const { hub } = rig.devices.at(-1).runtime
-  await rig.time.advanceUntilSettled(hub.sendCommand(rig.host.id, 'vault/sync', { status: null, ids: [rig.getTake().id] }))
+  await rig.time.advanceUntilSettled(hub.sendCommand(rig.host.id, 'vault/sync', {
+    status: null, ids: [rig.getTake().id]
+  }))
   assert.equal(rig.getTake().isInVault, undefined)
 })
 
@@ -168,7 +171,9 @@ test('a download whose remux fails is encrypted until the retry', async (context
   const { readRange } = mediaStore
   await enableVault(rig.host)
   mediaStore.readRange = (path, ...args) =>
-    path.endsWith('.mp4') ? Promise.reject(new AppError('storage/read-failed', 'scripted failure')) : readRange(path, ...args)
+    path.endsWith('.mp4')
+      ? Promise.reject(new AppError('storage/read-failed', 'scripted failure'))
+      : readRange(path, ...args)
   await rig.recordTake(3000)
   await rig.time.advanceUntil(() => Object.keys(rig.host.getState().transfers.problems).length > 0)
   await rig.time.advanceClock(100)
@@ -197,14 +202,17 @@ for (const [reason, setFault] of [
 ]) {
   test(`a camera with ${reason} is named on every phone before Roll, and loses nothing`, async (context) => {
     const rig = await createRecordingRig(context, { cameras: [{}, { name: 'Wide' }], remotes: [{}] })
-    const listProblems = (device) => device.select(selectPreflightProblems).filter(({ code }) => code.startsWith('vault/'))
+    const listProblems = (device) =>
+      device.select(selectPreflightProblems).filter(({ code }) => code.startsWith('vault/'))
     setFault(rig.cameras[1].services, true)
     await rig.time.advanceClock(6000)
     assert.deepEqual(rig.devices.flatMap(listProblems), [])
     await enableVault(rig.camera)
     await rig.time.advanceClock(500)
     for (const device of rig.devices) {
-      assert.deepEqual(listProblems(device), [{ code: 'vault/device-unprotected', params: { slot: 2, name: 'Wide', reason } }])
+      assert.deepEqual(listProblems(device), [
+        { code: 'vault/device-unprotected', params: { slot: 2, name: 'Wide', reason } }
+      ])
     }
 
     await rig.recordTake(2000)

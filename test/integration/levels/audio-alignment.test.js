@@ -47,7 +47,9 @@ test('a Bluetooth delay is corrected by itself, for the audio only, and its undo
   const getAudioLeadMs = () => selectRenderPlan(getTake()).audio.tracks[0][0].sourceStartSample / 48
   assertNear(getAudioLeadMs(), DELAY_MS, 1, 'the audio’s lead')
   assert.equal(selectRenderPlan(getTake()).video.items[0].sourceStartFrame, 0)
-  assertNear(buildCatalog([], [getTake()]).edits[0].clipPlacements[0].audioDelayMs, DELAY_MS, 1, 'the desktop’s audioDelayMs')
+  assertNear(
+    buildCatalog([], [getTake()]).edits[0].clipPlacements[0].audioDelayMs, DELAY_MS, 1, 'the desktop’s audioDelayMs'
+  )
 
   const reviewCorrection = (isApplied) =>
     device.controllers.audioAlignment.reviewCorrection(getTake().id, getTake().clips[0], { isApplied })
@@ -62,14 +64,17 @@ test('a Bluetooth delay is corrected by itself, for the audio only, and its undo
 test('unrelated, Bluetooth and unaligned references correct nothing, and a late camera is tried', async (context) => {
   const rig = await createSoloRig(context)
   const getTake = await addBluetoothTake(
-    rig, [OTHER_SPEECH, ROOM, ROOM, ROOM], [{ slot: 2 }, { slot: 3, hasBluetoothMic: true }, { slot: 4, isAligned: false }])
+    rig, [OTHER_SPEECH, ROOM, ROOM, ROOM], [
+      { slot: 2 }, { slot: 3, hasBluetoothMic: true }, { slot: 4, isAligned: false }
+    ])
   const { id, clips: [clip, reference], cameras } = getTake()
   assert.deepEqual([clip.audioDelayMs, clip.measuredAudioDelay.delayMs], [0, null])
 
   const lateClip = { ...reference, id: id.replace(/.$/, '9'), proxyPath: `takes/${id}/4.mp4`, levelsFileBytes: 0 }
   await rig.device.controllers.takes.writers.collection.putClip(id, { camera: cameras[1], clip: lateClip })
   await rig.time.advanceClock(100)
-  const delaysMs = getTake().clips.filter(({ hasBluetoothMic }) => hasBluetoothMic).map(({ audioDelayMs }) => audioDelayMs)
+  const delaysMs = getTake().clips.filter(({ hasBluetoothMic }) => hasBluetoothMic)
+    .map(({ audioDelayMs }) => audioDelayMs)
   assert.deepEqual(delaysMs.map(Math.round), [DELAY_MS, 0])
 })
 
@@ -84,13 +89,16 @@ test('a vault take is corrected only once it is opened', async (context) => {
 
 test('Sync by sound moves a clip that is minutes out, and leaves one that matches nothing', async () => {
   const take = buildReadyTake({
-    frameCount: 500, clips: [{ slot: 1 }, { slot: 2, offsetMs: 200_000, durationMs: 13_000, isAligned: false }, { slot: 3 }]
+    frameCount: 500,
+    clips: [{ slot: 1 }, { slot: 2, offsetMs: 200_000, durationMs: 13_000, isAligned: false }, { slot: 3 }]
   })
   const { audioAlignment, services, getTake, listNoticeCodes } = await createEditorRig(take)
   for (const [index, samples] of [SPEECH, delayAudio(ROOM, -6543), OTHER_SPEECH].entries()) {
     services.transcoder.setAudio(take.clips[index].proxyPath, samples)
   }
-  for (const [index, expectedOffsetMs, expectedCode] of [[1, 6543, 'editor/clip-synced'], [2, 0, 'editor/no-audio-match']]) {
+  for (const [index, expectedOffsetMs, expectedCode] of [
+    [1, 6543, 'editor/clip-synced'], [2, 0, 'editor/no-audio-match']
+  ]) {
     await audioAlignment.syncClip(take.id, take.clips[index].id)
     assertNear(selectPlayableClips(getTake())[index].offsetMs, expectedOffsetMs, 1, 'offsetMs')
     assert.deepEqual(listNoticeCodes(), [expectedCode])

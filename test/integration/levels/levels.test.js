@@ -52,7 +52,16 @@ test('levels follow a slot’s clips through offsets, an audio delay, a call and
   const { readLoudness } = await loadStoredLevels(context, {
     frameCount: 500,
     clips: [
-      { slot: 1, proxyPath: 'a.mp4', offsetMs: 1500, durationMs: 5000, audioDelayMs: 500, audioGaps: [{ startMs: 4000, endMs: 1e9 }] },
+      {
+        slot: 1,
+        proxyPath: 'a.mp4',
+        offsetMs: 1500,
+        durationMs: 5000,
+        audioDelayMs: 500,
+        audioGaps: [
+          { startMs: 4000, endMs: 1e9 }
+        ]
+      },
       { slot: 1, proxyPath: 'c.mp4', offsetMs: 7000, durationMs: 7000, partialProxy }
     ]
   }, { 'a.mp4': SPEECH_BYTES, 'b.mp4': SPEECH_BYTES, 'c.mp4': SPEECH_BYTES })
@@ -103,7 +112,9 @@ test('the levels of an old vault take are encrypted, and are unreadable while th
   await device.controllers.vault.unlockVault()
   await readLoudness()
   await time.advanceClock(2000)
-  assert.deepEqual((await listStoredPaths(device, ['takes'])).sort(), [`${getLevelsPath(clip)}.vault`, `${clip.proxyPath}.vault`])
+  assert.deepEqual((await listStoredPaths(device, ['takes'])).sort(), [
+    `${getLevelsPath(clip)}.vault`, `${clip.proxyPath}.vault`
+  ])
 
   device.controllers.vault.lockVault()
   await assert.rejects(readLoudness(), { code: 'vault/locked' })

@@ -30,7 +30,8 @@ export async function createLoudnessRig (context, ...takeFields) {
   const { transcoder } = rig.services
   for (const [index, take] of takes.entries()) {
     await rig.takes.createTake(take)
-    take.clips.forEach(({ proxyPath }, clipIndex) => transcoder.setAudio(proxyPath, takeFields[index].microphones[clipIndex]))
+    take.clips.forEach(({ proxyPath }, clipIndex) =>
+      transcoder.setAudio(proxyPath, takeFields[index].microphones[clipIndex]))
   }
   const directory = await mkdtemp(join(tmpdir(), 'tallycut-loudness-'))
   context.after(() => rm(directory, { recursive: true }))
@@ -45,7 +46,9 @@ export async function createLoudnessRig (context, ...takeFields) {
 
   function preparePlan (range = null) {
     const runs = selectClipRuns(takes.map(({ id }) => selectTakeById(rig.store.getState(), id)))
-    return rig.loudness.prepareAudioPlan(buildRenderPlan({ runs: sliceClipRuns(runs, range), orientation: 'landscape' }).audio)
+    return rig.loudness.prepareAudioPlan(
+      buildRenderPlan({ runs: sliceClipRuns(runs, range), orientation: 'landscape' }).audio
+    )
   }
 
   const mixPlan = (plan) => mixJobAudio(plan, decodeSource)

@@ -8,7 +8,8 @@ import { OfflineAudioContext } from 'node-web-audio-api'
 import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import {
-  addReverberation, applyGain, delayAudio, generateMusic, generateNoise, generateSpeech, measureRmsDb, mixAudio, scaleSamples
+  addReverberation, applyGain, delayAudio, generateMusic, generateNoise, generateSpeech, measureRmsDb,
+  mixAudio, scaleSamples
 } from '#test/support/generated-audio.js'
 
 import { assertNear, createLoudnessRig } from './loudness-rig.js'
@@ -20,7 +21,8 @@ const SPEECH = generateSpeech({ seed: 1, seconds, rmsDb: -32 })
 const FIRST_VOICE = generateSpeech({ seed: 2, seconds, rmsDb: -32, isSpeaking: (time) => time < 7.7 })
 const SECOND_VOICE = generateSpeech({ seed: 3, seconds, rmsDb: -32, isSpeaking: (time) => time > 8.5 })
 const ROOM_TONE = generateNoise({ seed: 4, seconds, rmsDb: -66, cutoffHz: 1000 })
-const CLAP = delayAudio(mixAudio(new Float32Array(SPEECH.length), generateNoise({ seed: 5, seconds: 0.01, rmsDb: -10 })), 5015)
+const CLAP =
+  delayAudio(mixAudio(new Float32Array(SPEECH.length), generateNoise({ seed: 5, seconds: 0.01, rmsDb: -10 })), 5015)
 
 const getMaximum = (samples) => samples.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), 0)
 
@@ -51,7 +53,8 @@ test('microphones 18 dB apart are matched, and mix levels then set their balance
   const { editor, takeIds: [takeId] } = rig
   assertNear(await measureHalfDifference(await rig.exportAtTarget()), 0, 1.5, 'the difference in Follow picture')
   await editor.setSoundMode(takeId, 'mix')
-  const getBalance = async () => (await rig.preparePlan()).tracks.flat().map(({ gain }) => gain).reduce((left, right) => left / right)
+  const getBalance = async () =>
+    (await rig.preparePlan()).tracks.flat().map(({ gain }) => gain).reduce((left, right) => left / right)
   const matchedBalance = await getBalance()
   await editor.setMixLevel(takeId, 2, 50)
   assertNear(await getBalance() / matchedBalance, 2, 1e-6, 'the balance at levels 100 and 50')
@@ -63,10 +66,13 @@ test('microphones 18 dB apart are matched, and mix levels then set their balance
 for (const [name, getMicrophone] of Object.entries({
   'side by side': (index) => applyGain(SPEECH, -3 * index),
   'side by side, one of them inverted': (index) => scaleSamples(SPEECH, index === 3 ? -1 : 1),
-  'around a reverberant room': (index) => delayAudio(index % 2 ? addReverberation(SPEECH, { seed: index }) : SPEECH, 7 * index)
+  'around a reverberant room': (index) =>
+    delayAudio(index % 2 ? addReverberation(SPEECH, { seed: index }) : SPEECH, 7 * index)
 })) {
   test(`a mix of four microphones ${name} reaches the target`, async (context) => {
-    await (await createLoudnessRig(context, { soundMode: 'mix', microphones: [0, 1, 2, 3].map(getMicrophone) })).exportAtTarget()
+    await (await createLoudnessRig(context, {
+      soundMode: 'mix', microphones: [0, 1, 2, 3].map(getMicrophone)
+    })).exportAtTarget()
   })
 }
 
@@ -105,11 +111,14 @@ test('a long pause, and a microphone that hears only noise, stay as they were re
 })
 
 test('a range that has only a distant voice reaches the target', async (context) => {
-  await (await createLoudnessRig(context, { microphones: LAPEL_MICROPHONES })).exportAtTarget({ startFrame: 233, endFrame: 371 })
+  await (await createLoudnessRig(context, { microphones: LAPEL_MICROPHONES })).exportAtTarget({
+    startFrame: 233, endFrame: 371
+  })
 })
 
 test('joined takes each reach the target, unless one has it turned off', async (context) => {
-  const [loud, quiet] = [12, -10].map((gainDb) => ({ microphones: [applyGain(SPEECH.subarray(0, 8 * 48_000), gainDb)] }))
+  const [loud, quiet] = [12, -10].map((gainDb) =>
+    ({ microphones: [applyGain(SPEECH.subarray(0, 8 * 48_000), gainDb)] }))
   const rig = await createLoudnessRig(context, loud, quiet)
   assertNear(await measureHalfDifference(await rig.exportAtTarget()), 0, 1, 'the difference between the takes')
   await rig.exportAtTarget({ startFrame: 130, endFrame: 290 })
@@ -121,7 +130,8 @@ test('joined takes each reach the target, unless one has it turned off', async (
 
 test('playback renders the samples that the export has', async (context) => {
   const microphones = [delayAudio(mixAudio(SPEECH, CLAP), -4100).subarray(0, 96_000)]
-  const { editor, exporter, services, time, takeIds: [takeId], ...rig } = await createLoudnessRig(context, { microphones })
+  const { editor, exporter, services, time, takeIds: [takeId], ...rig } =
+    await createLoudnessRig(context, { microphones })
   await time.advanceUntilSettled(exporter.startExport(takeId))
   const { plan } = services.transcoder.calls.find(({ method }) => method === 'exportVideo')
   const expectedSamples = await rig.mixPlan(plan.audio)

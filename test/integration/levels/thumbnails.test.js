@@ -21,7 +21,9 @@ test('the cache shares and bounds thumbnails, and a cancelled request decodes no
   const { mock } = context.mock
     .method(device.services.transcoder, 'createThumbnail', async () => 'A'.repeat(0.3 * MAX_THUMBNAIL_CACHE_BYTES))
   const loadThumbnail = (atMs, signal) => thumbnails.loadThumbnail({ path: 'a.mp4', atMs }, signal)
-  await Promise.all([loadThumbnail(0), loadThumbnail(900), loadThumbnail(1000), loadThumbnail(9000, AbortSignal.abort())])
+  await Promise.all([
+    loadThumbnail(0), loadThumbnail(900), loadThumbnail(1000), loadThumbnail(9000, AbortSignal.abort())
+  ])
   assert.equal(mock.callCount(), 2)
 
   for (const atMs of [2000, 0, 3000]) await loadThumbnail(atMs)

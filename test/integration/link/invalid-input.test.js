@@ -103,7 +103,9 @@ test('unknown fields of the envelope and the body never reach a listener', async
   const { host, sendFrames } = await setUpRawPeer()
   const bodies = []
   host.hub.onMessage('test/control', ({ body }) => { bodies.push(body) })
-  await sendFrames([buildFrame('{"type":"test/control","hops":1,"body":{"value":1,"role":"deck","__proto__":{"a":1}}}')])
+  await sendFrames([
+    buildFrame('{"type":"test/control","hops":1,"body":{"value":1,"role":"deck","__proto__":{"a":1}}}')
+  ])
 
   assert.deepEqual(bodies, [BODY])
 })

@@ -25,7 +25,9 @@ async function connectReleases () {
     rig.time.advanceUntilSettled(sender.hub.sendCommand((sender === later ? current : later).id, type, body))
 
   function assertStillConnected () {
-    assert.deepEqual([current, later].map(({ hub, logger }) => [hub.listPeers().length, logger.warnings]), [[1, []], [1, []]])
+    assert.deepEqual(
+      [current, later].map(({ hub, logger }) => [hub.listPeers().length, logger.warnings]), [[1, []], [1, []]]
+    )
     rig.assertNoErrors()
   }
   return { current, later, runCommand, assertStillConnected }

@@ -60,7 +60,9 @@ test('a camera is sent no message of a feature that it lacks, and still records 
 
 test('the host and its Remote name the camera that lacks a feature, until it is updated', async (context) => {
   const { time, host, remote, cameras: [, basicCamera] } =
-    await setUpShoot(context, { hostRole: 'deck', cameras: [{}, BASIC_DEVICE], remotes: [{}], conditions: { lossRate: 0.1 } })
+    await setUpShoot(context, {
+      hostRole: 'deck', cameras: [{}, BASIC_DEVICE], remotes: [{}], conditions: { lossRate: 0.1 }
+    })
   await time.advanceClock(3000)
   for (const device of [host, remote]) {
     assert.deepEqual(listNamesByCapability(device), Array(PROTOCOL.capabilities.length).fill('Basic'))

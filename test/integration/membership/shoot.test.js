@@ -56,7 +56,8 @@ test('a trusted host cannot open a connection to a camera whose join screen is o
   camera.membership.leaveHost()
   camera.pairing.openPairing()
   const authentication = host.services.link.connect({ address: camera.services.link.address })
-    .then((connection) => host.membership.authenticateConnection({ connection, isInitiator: true, deviceId: camera.id }))
+    .then((connection) =>
+      host.membership.authenticateConnection({ connection, isInitiator: true, deviceId: camera.id }))
 
   await assert.rejects(rig.time.advanceUntilSettled(authentication), { code: 'pairing/not-open' })
 })
@@ -104,7 +105,9 @@ test('a Deck that resumes on the free tier takes one camera, and both sides are 
   await rig.time.advanceClock(15_000)
 
   assert.equal(listMembers(host).length, 1)
-  assert.deepEqual([host, ...cameras].flatMap((phone) => phone.listShownNoticeCodes()), Array(2).fill('pairing/free-limit'))
+  assert.deepEqual(
+    [host, ...cameras].flatMap((phone) => phone.listShownNoticeCodes()), Array(2).fill('pairing/free-limit')
+  )
 })
 
 test('a camera whose stored slot is unreadable has none reserved, and gets one when it returns', async () => {

@@ -29,7 +29,8 @@ test('check 9: all microphones are off, and slot 1 routed left plays only in the
 })
 
 test('a Remote hears its own mix: volume, route, solo and mute', async (context) => {
-  const { time, host, remotes: [remote] } = await setUpMixerShoot(context, { hostRole: 'lead', cameras: [{}, {}], remotes: [{}] })
+  const { time, host, remotes: [remote] } =
+    await setUpMixerShoot(context, { hostRole: 'lead', cameras: [{}, {}], remotes: [{}] })
   const { mixer } = remote.controllers
   const steps = [
     [() => [1, 2].forEach((slot) => mixer.setEnabled(slot, true)), [0.32, 0, 0, 0], [0, 0.32, 0, 0]],
@@ -48,7 +49,9 @@ test('a Remote hears its own mix: volume, route, solo and mute', async (context)
 
   const channels = await renderAudio()
   steps.forEach(([applyStep, ...expectedTones], index) => {
-    assert.deepEqual(channels.map((samples) => measureTones(samples, index * 400 + 250)), expectedTones, String(applyStep))
+    assert.deepEqual(
+      channels.map((samples) => measureTones(samples, index * 400 + 250)), expectedTones, String(applyStep)
+    )
   })
   assert.equal(host.services.audio.leases.size, 0)
 })
@@ -58,7 +61,9 @@ test('skew, jitter, lost chunks, a volume change and mute cause no click', async
   const renderAudio = attachAudioRenderer(host, 6500)
   mixer.setVolume(1, 100)
   mixer.setEnabled(1, true)
-  for (const conditions of [{ delayMs: 15, jitterMs: 20 }, { delayMs: 3 }, { lossRate: 0.1 }, { delayMs: 150 }, { delayMs: 3 }]) {
+  for (const conditions of [
+    { delayMs: 15, jitterMs: 20 }, { delayMs: 3 }, { lossRate: 0.1 }, { delayMs: 150 }, { delayMs: 3 }
+  ]) {
     network.setConditions(conditions)
     await time.advanceClock(1100)
   }

@@ -48,10 +48,12 @@ export function attachAudioRenderer ({ services: { audio, clock } }, durationMs)
 
 /** The amplitude of each slot's tone in the 100 ms from `startMs`, to two decimals. */
 export function measureTones (samples, startMs) {
-  const window = samples.subarray(startMs * OUTPUT_SAMPLE_RATE_HZ / 1000, (startMs + 100) * OUTPUT_SAMPLE_RATE_HZ / 1000)
+  const window =
+    samples.subarray(startMs * OUTPUT_SAMPLE_RATE_HZ / 1000, (startMs + 100) * OUTPUT_SAMPLE_RATE_HZ / 1000)
   return TONES_HZ.map((frequencyHz) => {
     const correlate = (wave) =>
-      window.reduce((sum, sample, index) => sum + sample * wave(2 * Math.PI * frequencyHz * index / OUTPUT_SAMPLE_RATE_HZ), 0)
+      window.reduce((sum, sample, index) =>
+        sum + sample * wave(2 * Math.PI * frequencyHz * index / OUTPUT_SAMPLE_RATE_HZ), 0)
     return Math.round(200 * Math.hypot(correlate(Math.sin), correlate(Math.cos)) / window.length) / 100
   })
 }

@@ -4,7 +4,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { AppError } from '#core/foundation/common/app-error.js'
-import { selectMixerChannels, selectNeedsHeadphones, selectPlayingChannels } from '#core/realtime/mixer/mixer-selectors.js'
+import {
+  selectMixerChannels, selectNeedsHeadphones, selectPlayingChannels
+} from '#core/realtime/mixer/mixer-selectors.js'
 import { selectMixer } from '#core/realtime/mixer/mixer-slice.js'
 
 import { attachAudioRenderer, isSendingAudio, measureTones, setUpMixerShoot } from './mixer-rig.js'
@@ -56,11 +58,14 @@ test('a Lead without headphones asks for them, and asks no camera for sound', as
   mixer.setSoloSlot(2)
   mixer.resumeMonitoring()
   await time.advanceClock(1500)
-  assert.deepEqual([host.select(selectNeedsHeadphones), isSendingAudio(camera), host.services.audio.leases.size], [true, false, 0])
+  assert.deepEqual(
+    [host.select(selectNeedsHeadphones), isSendingAudio(camera), host.services.audio.leases.size], [true, false, 0]
+  )
 })
 
 test('a Lead plays nothing if its headphones were removed without an event', async (context) => {
-  const { time, host: { services: { audio, audioOutputs } }, mixer } = await setUpMixerShoot(context, { hostRole: 'lead' })
+  const { time, host: { services: { audio, audioOutputs } }, mixer } =
+    await setUpMixerShoot(context, { hostRole: 'lead' })
   const listener = context.mock.fn()
   audio.onBlock(listener)
   audioOutputs.setOutputs({ hasHeadphones: true })

@@ -16,13 +16,16 @@ const AUDIO_BYTES_PER_SECOND = 32_000
 function countMediaBytes (devices) {
   const totals = { audio: 0, preview: 0 }
   for (const [type, { channel }] of Object.entries(MESSAGE_TYPES).filter(([, { channel }]) => channel in totals)) {
-    for (const { runtime } of devices) runtime.hub.onMessage(type, ({ payload }) => { totals[channel] += payload.length })
+    for (const { runtime } of devices) {
+      runtime.hub.onMessage(type, ({ payload }) => { totals[channel] += payload.length })
+    }
   }
   return totals
 }
 
 test('a Deck shoot carries no preview bytes, and no audio bytes with monitoring off', async (context) => {
-  const { time, network, devices, host, cameras, mixer } = await setUpMixerShoot(context, { cameras: [{}, {}], remotes: [{}] })
+  const { time, network, devices, host, cameras, mixer } =
+    await setUpMixerShoot(context, { cameras: [{}, {}], remotes: [{}] })
   for (const camera of cameras) startPreviewSource(camera.services)
   const totals = countMediaBytes(devices)
   let wireBytes = 0
@@ -48,7 +51,8 @@ test('a camera sends one stream however many listen, until the last listener sto
   const [hostTotals, listenerTotals, otherTotals] = [host, ...remotes].map((device) => countMediaBytes([device]))
   for (const { controllers } of [host, remotes[0]]) controllers.mixer.setEnabled(1, true)
   await time.advanceClock(10_000)
-  const seconds = [hostTotals, listenerTotals, otherTotals].map(({ audio }) => Math.round(audio / AUDIO_BYTES_PER_SECOND))
+  const seconds = [hostTotals, listenerTotals, otherTotals].map(({ audio }) =>
+    Math.round(audio / AUDIO_BYTES_PER_SECOND))
   assert.deepEqual(seconds, [10, 10, 0])
 
   host.controllers.mixer.setEnabled(1, false)
@@ -95,7 +99,9 @@ test('a chunk for another camera’s slot is ignored, and a malformed one does n
   const blockLengths = []
   host.services.audio.onBlock(({ samples }) => blockLengths.push(samples.length))
   const sendChunk = (camera, byteCount, capturedAtUs) =>
-    camera.runtime.hub.sendMessage(host.id, 'mixer/chunk', { slot: 1, sequence: 0, capturedAtUs }, new Uint8Array(byteCount))
+    camera.runtime.hub.sendMessage(
+      host.id, 'mixer/chunk', { slot: 1, sequence: 0, capturedAtUs }, new Uint8Array(byteCount)
+    )
 
   sendChunk(cameras[1], 800, 0)
   sendChunk(cameras[0], 0, Number.MIN_SAFE_INTEGER)

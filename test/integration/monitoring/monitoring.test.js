@@ -3,7 +3,8 @@ import { test } from 'node:test'
 
 import { selectAllLuts } from '#core/capture/luts/luts-slice.js'
 import {
-  NO_LUT_ID, REC_709_LUT_ID, selectActiveLutId, selectIsVideoProcessed, selectMonitoringProblem, selectMonitoringSettings
+  NO_LUT_ID, REC_709_LUT_ID, selectActiveLutId, selectIsVideoProcessed, selectMonitoringProblem,
+  selectMonitoringSettings
 } from '#core/capture/monitoring/monitoring-slice.js'
 import { createColorGrade } from '#dev/scene/color-grade.js'
 import { assertColour } from '#test/support/bitmaps.js'
@@ -30,7 +31,9 @@ for (const colour of ['HLG', 'Log', 'Log2']) {
     await rig.subscribeOutput()
     const { gradePixels } = createColorGrade({ colour: rig.device.getState().camera.settings.colour })
     for (const sceneColour of [ORANGE, [104, 104, 104], [60, 140, 90], [50, 80, 160], [30, 30, 30]]) {
-      assertColour(await rig.readShownColour(gradePixels(Uint8ClampedArray.from(sceneColour))), sceneColour, LOOK_TOLERANCE)
+      assertColour(
+        await rig.readShownColour(gradePixels(Uint8ClampedArray.from(sceneColour))), sceneColour, LOOK_TOLERANCE
+      )
     }
     await rig.device.controllers.monitoring.setActiveLut(NO_LUT_ID)
     assertColour(await rig.readShownColour(ORANGE), ORANGE, 0)

@@ -4,7 +4,8 @@ import { test } from 'node:test'
 import { FRAME } from '#core/link/handshake/frames.js'
 import { createPairingRig, getPhase, getProblemCode, listMembers, listTrustedIds } from '#test/support/pairing-rig.js'
 
-const listRecordKeys = (phone) => ['devices', 'shoot-history'].filter((key) => phone.services.keyValueStore.items.has(key))
+const listRecordKeys = (phone) =>
+  ['devices', 'shoot-history'].filter((key) => phone.services.keyValueStore.items.has(key))
 
 const FAILURES = [
   ['the host rejects', 'rejected', ({ host }) => host.pairing.rejectCode()],
@@ -15,7 +16,8 @@ const FAILURES = [
   ['the codes differ', 'codes-differ', ({ joiner }) => joiner.pairing.reportCodeMismatch()],
   ['only one side confirms in 60 s', 'timeout', ({ joiner }) => joiner.pairing.confirmCode()],
   ['the link drops', 'link-dropped', ({ joiner }) => joiner.services.link.dropConnections()],
-  ['the joiner leaves range with no close event', 'link-dropped', ({ joiner }) => joiner.services.link.setInRange(false)]
+  ['the joiner leaves range with no close event', 'link-dropped', ({ joiner }) =>
+    joiner.services.link.setInRange(false)]
 ]
 
 for (const [name, reason, causeFailure] of FAILURES) {

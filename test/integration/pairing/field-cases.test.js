@@ -139,7 +139,9 @@ test('Bluetooth off and permission denied are reported, and pairing proceeds onc
 test('a malformed advertisement is not listed, and a name cannot carry control characters', async () => {
   const rig = createPairingRig()
   const joiner = await rig.addPhone('camera')
-  const valid = { deviceId: joiner.id, name: 'A\u202e\nB', kind: 'phone', role: 'deck', hostCode: null, isPairing: false }
+  const valid = {
+    deviceId: joiner.id, name: 'A\u202e\nB', kind: 'phone', role: 'deck', hostCode: null, isPairing: false
+  }
   const invalidFields = [{ deviceId: '../takes' }, { name: 'x'.repeat(41) }, { hostCode: '12' }, { role: 'admin' }]
   const invalidAdvertisements = invalidFields.map((fields) => ({ ...valid, name: 'Invalid', ...fields }))
   for (const advertisement of [valid, null, ...invalidAdvertisements]) {

@@ -28,7 +28,9 @@ test('a photo during a take leaves one unbroken clip', async (context) => {
   const { time, device, recordTake } = await createSoloRig(context)
   time.scheduleTimeout(device.controllers.photos.capturePhoto, 2000)
   await recordTake(4000)
-  assert.deepEqual(listRecordings(device).map(({ type, status }) => `${type} ${status}`), ['video complete', 'photo complete'])
+  assert.deepEqual(listRecordings(device).map(({ type, status }) => `${type} ${status}`), [
+    'video complete', 'photo complete'
+  ])
 })
 
 test('a photo that is refused or fails gives a notice and leaves nothing', async (context) => {
@@ -75,7 +77,9 @@ for (const isVaultEnabled of [false, true]) {
 
     const [{ path, format, status, sizeBytes }] = listRecordings(device)
     assert.deepEqual([format, status, sizeBytes], ['JPEG', 'complete', 100])
-    assert.deepEqual((await listFiles(device, 'photos')).map((file) => file.path), [isVaultEnabled ? `${path}.vault` : path])
+    assert.deepEqual((await listFiles(device, 'photos')).map((file) => file.path), [
+      isVaultEnabled ? `${path}.vault` : path
+    ])
     assert.equal(photoLibrary.files.length, isVaultEnabled ? 0 : 1)
   })
 }

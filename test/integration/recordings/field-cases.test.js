@@ -157,7 +157,8 @@ test('a camera that fails to start keeps trying, and leaves no empty recordings'
 })
 
 test('a camera whose first frame never comes is started again', async (context) => {
-  const { camera, time, ...rig } = await createRecordingRig(context, { cameras: [{ cameraOptions: { startDelayMs: 1e6 } }] })
+  const { camera, time, ...rig } =
+    await createRecordingRig(context, { cameras: [{ cameraOptions: { startDelayMs: 1e6 } }] })
   await rig.startTake(1000)
   camera.services.camera.state.startDelayMs = 0
   await time.advanceClock(16_000)

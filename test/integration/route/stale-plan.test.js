@@ -13,7 +13,9 @@ test('a member ignores a plan that a later one has overtaken, and applies the ne
   const [, , { revision, network }] = mock.calls.findLast((call) => call.arguments[1] === 'route/status').arguments
 
   async function deliverPlanWithoutRoute (planRevision) {
-    const plan = { revision: planRevision, network, route: null, group: null, isGroupActive: false, port: null, retryCount: 0 }
+    const plan = {
+      revision: planRevision, network, route: null, group: null, isGroupActive: false, port: null, retryCount: 0
+    }
     const routeKinds = new Set([camera.select(selectRouteKind)])
     const unsubscribe = camera.runtime.store.subscribe(() => routeKinds.add(camera.select(selectRouteKind)))
     host.runtime.hub.sendMessage(camera.id, 'route/plan', plan)

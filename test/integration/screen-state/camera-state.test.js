@@ -144,7 +144,8 @@ test('problems are ranked: on air, then stopped, then an almost empty battery, t
   cameras[2].services.camera.beginInterruption('background')
   await time.advanceClock(1000)
   assert.deepEqual(listTitles(host), [
-    'Camera 4 stopped: the app is hidden', 'Camera 1 stopped: a call or app has it', 'Camera 3 has 4% battery', 'Camera 2 is hot'
+    'Camera 4 stopped: the app is hidden', 'Camera 1 stopped: a call or app has it',
+    'Camera 3 has 4% battery', 'Camera 2 is hot'
   ])
   assert.deepEqual(listTitles(cameras[0]), ['Camera 2 is hot'])
 })

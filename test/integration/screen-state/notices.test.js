@@ -111,7 +111,9 @@ test('"left the shoot" lasts until the camera is back, and a notice never hides 
   assert.deepEqual(listTitles(host), ['The frame rate is locked'])
 })
 
-for (const [reason, expectedTitle] of [['inUse', 'The take ended with only 0:04 recorded'], ['background', 'Take 1 was never cut']]) {
+for (const [reason, expectedTitle] of [
+  ['inUse', 'The take ended with only 0:04 recorded'], ['background', 'Take 1 was never cut']
+]) {
   test(`a free take that is interrupted (${reason}) until its limit is not reported as 3:00 saved`, async (context) => {
     const { time, device, session } = await setUpSoloCamera(context)
     await session.startTake()
@@ -134,7 +136,9 @@ test('after Pro is bought during a take, its end does not advertise Pro', async 
   device.services.billing.setTier('pro')
   await time.advanceClock(181_000)
   const { message, action } = listTexts(device).find(({ title }) => title === 'The take stopped at 3:00')
-  assert.deepEqual([message, action], ['It is saved. It began before you had Pro. From now on takes have no limit.', undefined])
+  assert.deepEqual([message, action], [
+    'It is saved. It began before you had Pro. From now on takes have no limit.', undefined
+  ])
 })
 
 test('a vault photo is confirmed, and a photo during a take has the size of a frame', async (context) => {
@@ -150,7 +154,9 @@ test('a vault photo is confirmed, and a photo during a take has the size of a fr
 
 test('"cheese" tells the speaker how many cameras took the photo', async (context) => {
   const { cameras, remote, speakPhrase } =
-    await setUpVoiceShoot(context, { hostRole: 'deck', cameras: [{}, {}], remotes: [{}], delaysMs: [null, null, null, 150] })
+    await setUpVoiceShoot(context, {
+      hostRole: 'deck', cameras: [{}, {}], remotes: [{}], delaysMs: [null, null, null, 150]
+    })
   for (const [index, expectedTitle] of ['Photo taken on 2 cameras', 'Photo taken on only 1 camera', 'No photo was taken'].entries()) {
     await speakPhrase('cheese', 3000)
     assert.equal(listTitles(remote)[0], expectedTitle)

@@ -91,7 +91,9 @@ export const CONTROL_FAULTS = {
   deniedPermission: {
     restartsApp: true,
     setValue (target, value) {
-      Object.assign(target.services.camera.state.permissions, { camera: value !== 'camera', microphone: value !== 'microphone' })
+      Object.assign(target.services.camera.state.permissions, {
+        camera: value !== 'camera', microphone: value !== 'microphone'
+      })
       return restartInRole(target)
     },
     effects: { camera: { reason: 'cameraDenied' }, microphone: { reason: 'microphoneDenied' } }
@@ -140,7 +142,9 @@ export const CONTROL_FAULTS = {
     effects: { serious: { code: 'session/camera-hot' }, critical: { code: 'session/camera-hot' } }
   },
 
-  isOutOfRange: { setValue: ({ services }, value) => services.link.setInRange(!value), effects: { true: OUT_OF_CONTACT } },
+  isOutOfRange: {
+    setValue: ({ services }, value) => services.link.setInRange(!value), effects: { true: OUT_OF_CONTACT }
+  },
   bluetooth: {
     setValue: ({ services }, value) => setRadio(services, 'bluetooth', value),
     effects: { off: OUT_OF_CONTACT, denied: OUT_OF_CONTACT }
@@ -160,7 +164,9 @@ export const CONTROL_FAULTS = {
     effects: { older: OUT_OF_CONTACT, newer: OUT_OF_CONTACT }
   },
 
-  wallOffsetMs: { setValue: ({ services }, value, previousValue) => services.clock.stepWallClock(value - previousValue) },
+  wallOffsetMs: {
+    setValue: ({ services }, value, previousValue) => services.clock.stepWallClock(value - previousValue)
+  },
   rebootSceneMs: {
     restartsApp: true,
     normalValue: false,

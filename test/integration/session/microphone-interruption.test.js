@@ -10,7 +10,9 @@ test('a call that takes only the microphone does not end the clip, and both phon
   for (const expectedCodes of [['session/camera-microphone-interrupted'], []]) {
     camera.services.camera.setMicrophoneInterrupted(expectedCodes.length > 0)
     await time.advanceClock(2000)
-    for (const device of [host, camera]) assert.deepEqual(device.select(selectAlerts).map(({ code }) => code), expectedCodes)
+    for (const device of [host, camera]) {
+      assert.deepEqual(device.select(selectAlerts).map(({ code }) => code), expectedCodes)
+    }
   }
   await rig.stopTake()
   assert.equal((await rig.waitUntilReady()).clips.length, 1)

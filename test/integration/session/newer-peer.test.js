@@ -14,7 +14,8 @@ import { collectTake, reconnectCamera, setUpRollingShoot, setUpShoot } from './s
 
 async function readSegmentEvents (device, path, segmentId) {
   const lines = decodeUtf8(await device.services.mediaStore.get(path)).split('\n').filter(Boolean)
-  return lines.map((line) => JSON.parse(line).data).flatMap((batch) => batch.segmentId === segmentId ? batch.events : [])
+  return lines.map((line) => JSON.parse(line).data).flatMap((batch) =>
+    batch.segmentId === segmentId ? batch.events : [])
 }
 
 test('unknown events and fields are stored, relayed and recovered from a copy, and stay out of the Take', async (context) => {

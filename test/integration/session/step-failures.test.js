@@ -110,7 +110,9 @@ test('a Lead whose camera refuses to start is never shown as recording, and the 
     throw new AppError('camera/recording-failed', 'the encoder did not start')
   })
   const states = new Set()
-  subscribeToSelector(host.runtime.store, (state) => selectCameras(state)[0].recordingState, (state) => states.add(state))
+  subscribeToSelector(
+    host.runtime.store, (state) => selectCameras(state)[0].recordingState, (state) => states.add(state)
+  )
 
   await host.controllers.session.startTake()
   await time.advanceClock(3000)

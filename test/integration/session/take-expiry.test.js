@@ -69,7 +69,8 @@ test('a camera that also restarts hours later sends every clip, and records no f
   await resumeHostLater(shoot)
   await host.restartApp()
   const { sendMessage } = host.runtime.hub
-  context.mock.method(host.runtime.hub, 'sendMessage', (...args) => args[1] !== 'session/release' && sendMessage(...args))
+  context.mock.method(host.runtime.hub, 'sendMessage', (...args) =>
+    args[1] !== 'session/release' && sendMessage(...args))
   await camera.startApp()
   await time.advanceClock(10_000)
 

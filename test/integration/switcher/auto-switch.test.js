@@ -39,14 +39,16 @@ async function startTake (context, { cameraCount, settings = {}, isAutoEnabled =
       await playLevels([...levelsDbfs, Math.max(...levelsDbfs)])
     }
     const switches = host.select(selectSwitches)
-    return samples.map((sample, index) => ({ ...sample, slot: switches.findLast(({ atFrame }) => atFrame <= frames[index])?.slot ?? 1 }))
+    return samples.map((sample, index) =>
+      ({ ...sample, slot: switches.findLast(({ atFrame }) => atFrame <= frames[index])?.slot ?? 1 }))
   }
 
   return { host, cameras, playLevels, playConversation }
 }
 
 const computeShare = (samples, predicate) => samples.filter(predicate).length / samples.length
-const generateSamples = (options) => generateConversation({ durationMs: 120_000, intervalMs: AUDIO_LEVEL_INTERVAL_MS, ...options })
+const generateSamples = (options) =>
+  generateConversation({ durationMs: 120_000, intervalMs: AUDIO_LEVEL_INTERVAL_MS, ...options })
 
 for (const speakerCount of [2, 3]) {
   for (const seed of UNTUNED_SEEDS) {
@@ -66,7 +68,9 @@ test('Auto uses the wide camera when several speak, and rarely otherwise', async
   const { playConversation } = await startTake(context, { cameraCount: 3, settings: { wideSlot: 3 } })
   const samples = await playConversation(generateSamples({ seed: 104, speakerCount: 2, overlapProbability: 0.4 }))
   const computeWideShare = (speakerCount) =>
-    computeShare(samples.filter(({ speakerIndexes }) => speakerIndexes.length === speakerCount), ({ slot }) => slot === 3)
+    computeShare(
+      samples.filter(({ speakerIndexes }) => speakerIndexes.length === speakerCount), ({ slot }) => slot === 3
+    )
 
   assert.ok(computeWideShare(2) > 0.6, `wide share ${computeWideShare(2)} while two speak`)
   assert.ok(computeWideShare(1) < 0.1, `wide share ${computeWideShare(1)} while one speaks`)
@@ -78,7 +82,9 @@ test('no shot is shorter than the minimum, which survives a restart', async (con
 
   const frames = host.select(selectSwitches).map(({ atFrame }) => atFrame)
   assert.ok(frames.length >= 3)
-  assert.ok(frames.slice(1).every((frame, index) => frame - frames[index] >= 8 * host.select(selectTakeFps)), `frames ${frames}`)
+  assert.ok(
+    frames.slice(1).every((frame, index) => frame - frames[index] >= 8 * host.select(selectTakeFps)), `frames ${frames}`
+  )
 
   await host.restartApp()
   assert.equal(host.select(selectSwitcherSettings).minShotMs, 8000)

@@ -38,7 +38,9 @@ for (const deviceName of ['host', 'camera', 'remote']) {
     device.controllers.session.stopTake()
     await time.advanceClock(5000)
 
-    for (const { select } of devices) assert.deepEqual([select(selectCurrentTake), select(selectCountdownEndUs)], [null, null])
+    for (const { select } of devices) {
+      assert.deepEqual([select(selectCurrentTake), select(selectCountdownEndUs)], [null, null])
+    }
   })
 }
 
@@ -47,7 +49,9 @@ test('a host that restarts during a countdown starts no take, and remembers its 
   await host.restartApp()
   await time.advanceClock(10_000)
 
-  for (const { select } of devices) assert.deepEqual([select(selectIsRolling), select(selectIsCountingDown)], [false, false])
+  for (const { select } of devices) {
+    assert.deepEqual([select(selectIsRolling), select(selectIsCountingDown)], [false, false])
+  }
   const { countdownMs, view } = host.select(selectSwitcherSettings)
   assert.deepEqual([countdownMs, view], [3000, 'grid'])
 })

@@ -81,7 +81,8 @@ for (const { linkMbps, proxyMbps, minFps, maxLagMs } of [
     const result = await measureProgramPreview(rig, { proxyBytesPerSecond: proxyMbps * 1e6 / 8, durationMs })
 
     context.diagnostic(JSON.stringify(result))
-    assert.ok(result.fps >= minFps && result.ageP95Ms <= 100 && result.maxProxyLagMs <= maxLagMs, JSON.stringify(result))
+    assert.ok(result.fps >= minFps &&
+      result.ageP95Ms <= 100 && result.maxProxyLagMs <= maxLagMs, JSON.stringify(result))
   })
 }
 

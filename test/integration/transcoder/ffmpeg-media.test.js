@@ -23,7 +23,8 @@ async function recordClip (rig) {
   const { clock, mediaStore } = rig
   const camera = createCameraAdapter(rig)
   await camera.open(SETTINGS)
-  const { firstFrameUs } = await camera.startRecording({ path, proxyPath, proxyFps: 30, startAtUs: clock.getMonotonicUs() })
+  const { firstFrameUs } =
+    await camera.startRecording({ path, proxyPath, proxyFps: 30, startAtUs: clock.getMonotonicUs() })
   await waitForDelay(clock, 1500)
   const liveProxyBytes = await mediaStore.getSizeBytes(proxyPath)
   const { isProxyComplete } = await camera.stopRecording({ stopAtUs: firstFrameUs + 1_590_000 })
@@ -56,7 +57,9 @@ async function assertProxyLevels ({ mediaStore, transcoder }) {
 function buildPlan (cuts) {
   const size = OUTPUT_SIZES.landscape
   const items = cuts.map(({ path, sourceSize, sourceStartFrame }, index) =>
-    ({ path, sourceStartFrame, outputStartFrame: 15 * index, frameCount: 15, rectangle: fitRectangle(sourceSize, size) }))
+    ({
+      path, sourceStartFrame, outputStartFrame: 15 * index, frameCount: 15, rectangle: fitRectangle(sourceSize, size)
+    }))
   const frameCount = 15 * cuts.length
   const track = items.map((item) => ({
     path: item.path,
@@ -76,7 +79,9 @@ test('an iPhone and an upright Android phone record, make proxies and export, wi
   const time = createVirtualTime()
   // This Android model has no room for a live proxy.
   const [iphone, android] = await Promise.all(['ios', 'android'].map((platform, index) =>
-    createDirectoryRig(context, { platform, time, model: 'budget', number: index + 1, createEncoders: createFfmpegEncoders })))
+    createDirectoryRig(context, {
+      platform, time, model: 'budget', number: index + 1, createEncoders: createFfmpegEncoders
+    })))
   android.phone.setControls({ isLandscape: false })
   const proxyLabels = []
 
@@ -86,7 +91,8 @@ test('an iPhone and an upright Android phone record, make proxies and export, wi
     assert.deepEqual([original.format, proxy.format], ['hevc 1920 1080 aac', expectedProxyFormat])
     assert.equal(liveProxyBytes > 0, rig === iphone)
     assert.deepEqual(
-      original.labels.map(({ capturedAtTrueUs }) => Math.abs(Math.round((capturedAtTrueUs - firstFrameTrueUs) * 30 / 1e6))),
+      original.labels.map(({ capturedAtTrueUs }) =>
+        Math.abs(Math.round((capturedAtTrueUs - firstFrameTrueUs) * 30 / 1e6))),
       [...Array(48).keys()]
     )
     assert.deepEqual(proxy.labels, original.labels)
@@ -104,6 +110,7 @@ test('an iPhone and an upright Android phone record, make proxies and export, wi
   assert.deepEqual(labels, [...proxyLabels[0].slice(7, 22), ...proxyLabels[1].slice(33)])
   assert.deepEqual([labels[0].cameraNumber, labels[15].cameraNumber], [1, 2])
   const measureGains = (startSeconds) =>
-    audio.measureMicrophoneGains({ startSeconds, endSeconds: startSeconds + 0.5 }).map((gain) => Math.round(10 * gain) / 10)
+    audio.measureMicrophoneGains({ startSeconds, endSeconds: startSeconds + 0.5 }).map((gain) =>
+      Math.round(10 * gain) / 10)
   assert.deepEqual([0, 0.5].map(measureGains), [[1, 0, 0, 0], [0, 1, 0, 0]])
 })

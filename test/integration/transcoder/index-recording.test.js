@@ -34,7 +34,9 @@ for (const [name, putFile] of Object.entries(KILL_POINTS)) {
     const bytes = await mediaStore.get(path)
 
     assert.deepEqual(listBoxes(bytes).map(({ type }) => type), ['ftyp', 'mdat', 'moov'])
-    assert.equal(Number(runFfprobe('-show_streams', path).streams[0].nb_frames), Math.round(durationUs * 30 / 1_001_000))
+    assert.equal(
+      Number(runFfprobe('-show_streams', path).streams[0].nb_frames), Math.round(durationUs * 30 / 1_001_000)
+    )
     assert.equal(hashFrames(path), expectedHashes)
     await transcoder.indexRecording(path)
     assert.deepEqual([await mediaStore.get(path), logger.warnings], [bytes, []])

@@ -13,7 +13,9 @@ const PROXY_OPTIONS = { sourcePath: path, proxyPath: outputPath, fps: 25, colour
 
 const buildPlan = (sourceStartFrame) => ({
   video: { frameRate: { numerator: 30000, denominator: 1001 }, items: [{ path, sourceStartFrame, frameCount: 50 }] },
-  audio: { sampleRate: 48_000, sampleCount: 480, tracks: [[{ path: otherPath, outputStartSample: 0, sampleCount: 480 }]] }
+  audio: {
+    sampleRate: 48_000, sampleCount: 480, tracks: [[{ path: otherPath, outputStartSample: 0, sampleCount: 480 }]]
+  }
 })
 const AUDIO_PLAN = { ...buildPlan(), video: null }
 
@@ -120,7 +122,8 @@ test('a source that fails to decode is named', async (context) => {
 const FAILURE_CONDITIONS = {
   'transcoder/failed': () => {},
   'storage/full': ({ volume }) => { volume.freeBytes = 1e6 },
-  'transcoder/interrupted': ({ system }) => [false, true].forEach((isInForeground) => system.setForeground(isInForeground))
+  'transcoder/interrupted': ({ system }) =>
+    [false, true].forEach((isInForeground) => system.setForeground(isInForeground))
 }
 
 for (const [code, applyCondition] of Object.entries(FAILURE_CONDITIONS)) {
@@ -142,6 +145,7 @@ test('decoded sound is split into channels with their own buffers', async (conte
   const channels = await transcoder.decodeAudio(range)
   assert.deepEqual(channels.map(({ buffer }) => [...new Float32Array(buffer)]), [[0.5, 0.25], [-0.5, -1]])
 
-  transcoderModule.decodeAudio = () => Promise.reject(new AppError('transcoder/damaged-source', `path ${path}: no track`))
+  transcoderModule.decodeAudio = () =>
+    Promise.reject(new AppError('transcoder/damaged-source', `path ${path}: no track`))
   await assert.rejects(transcoder.decodeAudio(range), { code: 'transcoder/damaged-source', params: { path } })
 })

@@ -54,7 +54,9 @@ test('a missing, cut, foreign or unfragmented proxy is a damaged source', async 
   const hugeRun = Buffer.from(FILE)
   hugeRun.writeUInt32BE(2 ** 32 - 1, FILE.indexOf('trun') + 8)
   const unfragmented = encodeRecording('-c:v libx264 -preset ultrafast -f mp4')
-  for (const file of [null, FILE.subarray(0, -1), FILE.subarray(0, lastMdatOffset), Buffer.from('text'), hugeRun, unfragmented]) {
+  for (const file of [
+    null, FILE.subarray(0, -1), FILE.subarray(0, lastMdatOffset), Buffer.from('text'), hugeRun, unfragmented
+  ]) {
     if (file) await mediaStore.put(sourcePath, file)
     const expected = { code: 'transcoder/damaged-source', params: { path: sourcePath } }
     await assert.rejects(transcoder.remuxProxy({ path: sourcePath, sizeBytes: file?.length ?? 1 }), expected)
@@ -65,10 +67,12 @@ const INTERRUPTIONS = {
   'a full disk': ({ volume }) => { volume.freeBytes = 0 },
   'a kill while the index is appended': ({ mediaStore }, context) => {
     const { append } = mediaStore
-    context.mock.method(mediaStore, 'append', (path, bytes) => append(path, bytes.subarray(0, 100)).then(throwKillError))
+    context.mock.method(mediaStore, 'append', (path, bytes) =>
+      append(path, bytes.subarray(0, 100)).then(throwKillError))
     context.mock.method(mediaStore, 'truncate', throwKillError)
   },
-  'a kill between its two writes': (rig, context) => context.mock.method(rig.transcoderModule, 'overwriteBytes', throwKillError)
+  'a kill between its two writes': (rig, context) =>
+    context.mock.method(rig.transcoderModule, 'overwriteBytes', throwKillError)
 }
 
 for (const [name, interruptRemux] of Object.entries(INTERRUPTIONS)) {
@@ -96,7 +100,9 @@ for (const [name, interruptRemux] of Object.entries(INTERRUPTIONS)) {
 async function startIndexedRecording (context) {
   const rig = await createTranscoderRig(context)
   const time = createVirtualTime()
-  const service = { onEvent: createEmitter().subscribe, startRecording: async () => ({}), stopRecording: async () => VIDEO }
+  const service = {
+    onEvent: createEmitter().subscribe, startRecording: async () => ({}), stopRecording: async () => VIDEO
+  }
   const camera = addRecordingIndexes({ ...rig, camera: service, clock: time.createClock() })
   const splitOffset = listFragmentEnds(FILE)[3] - 100
   await camera.startRecording({ path: sourcePath })
@@ -106,7 +112,9 @@ async function startIndexedRecording (context) {
   await time.advanceClock(5000)
   assert.ok(reads.callCount() > 0)
   await rig.mediaStore.append(sourcePath, FILE.subarray(splitOffset))
-  return { ...rig, expectedHashes: rig.hashFrames(sourcePath), stopRecording: () => camera.stopRecording({ stopAtUs: 0 }) }
+  return {
+    ...rig, expectedHashes: rig.hashFrames(sourcePath), stopRecording: () => camera.stopRecording({ stopAtUs: 0 })
+  }
 }
 
 test('a recording that was scanned as it grew is indexed at its stop', async (context) => {

@@ -21,7 +21,8 @@ async function createVideoRig (context, outputOptions) {
 
   async function readThumbnail (options) {
     const jpegBase64 = await rig.transcoder.createThumbnail({ path, longEdgePx: 64, isExact: false, ...options })
-    const pixels = await runTool('ffmpeg', splitArguments('-i - -pix_fmt gray -f rawvideo -'), Buffer.from(jpegBase64, 'base64'))
+    const pixels =
+      await runTool('ffmpeg', splitArguments('-i - -pix_fmt gray -f rawvideo -'), Buffer.from(jpegBase64, 'base64'))
     assert.equal(pixels.length, 64 * 36)
     return Math.round(pixels[0] * 219 / 255 / LUMA_STEP)
   }

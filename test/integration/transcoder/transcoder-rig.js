@@ -30,7 +30,9 @@ export async function createDirectoryRig (context, options) {
   const resolveMediaPath = (path) => join(directory, path)
   const rig = createAdapterRig({ ...options, mediaStore, resolveMediaPath })
   context.after(rig.host.exit)
-  const services = { ...rig.services, transcoderModule: rig.loadNativeModule(TRANSCODER_MODULE), system: createFakeSystem() }
+  const services = {
+    ...rig.services, transcoderModule: rig.loadNativeModule(TRANSCODER_MODULE), system: createFakeSystem()
+  }
   const transcoder = {
     ...createPhoneTranscoder({ ...services, platform: options.platform }),
     ...createPhoneAnalyzer({ ...services, analyzerModule: rig.loadNativeModule(ANALYZER_MODULE) })

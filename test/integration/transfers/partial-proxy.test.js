@@ -21,7 +21,8 @@ async function assertSeamless (host, take) {
   const { video, audio } = selectRenderPlan(take)
   const paths = listProxyPaths(take.clips.slice(0, 1))
   const listOriginsUs = (items, getShiftUs) => Promise.all(items.filter(({ path }) => paths.includes(path))
-    .map(async (item) => (await readFakeMedia(host.services.mediaStore, item.path)).firstFrameTrueUs + getShiftUs(item)))
+    .map(async (item) =>
+      (await readFakeMedia(host.services.mediaStore, item.path)).firstFrameTrueUs + getShiftUs(item)))
   const origins = [
     await listOriginsUs(video.items, (item) => (item.sourceStartFrame - item.outputStartFrame) * 1e6 / 30),
     await listOriginsUs(audio.tracks.flat(), (item) => (item.sourceStartSample - item.outputStartSample) * 1e6 / 48_000)
@@ -71,7 +72,9 @@ for (const [name, causeFault] of Object.entries(FAULTS)) {
     const bytes = await camera.services.mediaStore.get(recording.path)
     assert.deepEqual(fingerprint, { sizeBytes: bytes.length, sha256: computeSha256(bytes) })
     const [{ clipPlacements }] = buildCatalog([], [take]).edits
-    assert.deepEqual(clipPlacements.filter((clip) => clip.id === id).map(({ offsetMs }) => Math.abs(offsetMs) < 5), [true])
+    assert.deepEqual(
+      clipPlacements.filter((clip) => clip.id === id).map(({ offsetMs }) => Math.abs(offsetMs) < 5), [true]
+    )
   })
 }
 
@@ -136,8 +139,10 @@ test('replacing a damaged proxy replaces both of its files with a whole one', as
 test('a fingerprint covers the first and the last MiB of a file of any size', async () => {
   for (const [sizeBytes, tailBytes] of [[5e9, MIB], [MIB + 7, 7]]) {
     const mediaStore = createPatternMediaStore({ file: sizeBytes })
-    const parts = await Promise.all([0, sizeBytes - tailBytes].map((offset) => mediaStore.readRange('file', offset, MIB)))
-    const fingerprint = await computeFileFingerprint({ crypto: createNodeCrypto(), mediaStore, path: 'file', sizeBytes })
+    const parts =
+      await Promise.all([0, sizeBytes - tailBytes].map((offset) => mediaStore.readRange('file', offset, MIB)))
+    const fingerprint =
+      await computeFileFingerprint({ crypto: createNodeCrypto(), mediaStore, path: 'file', sizeBytes })
     assert.deepEqual(fingerprint, { sizeBytes, sha256: computeSha256(...parts) })
   }
 })

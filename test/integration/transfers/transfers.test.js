@@ -87,7 +87,9 @@ test('a host that leaves in mid-transfer is told to open the shoot, which resume
   assert.equal(host.select(selectIsDownloading), true)
   host.controllers.membership.leaveRole()
   await time.advanceClock(15_000)
-  assert.deepEqual([rig.getTransfer().problem.code, host.select(selectIsDownloading)], ['transfers/shoot-closed', false])
+  assert.deepEqual([rig.getTransfer().problem.code, host.select(selectIsDownloading)], [
+    'transfers/shoot-closed', false
+  ])
 
   host.controllers.membership.enterRole('deck')
   await rig.waitUntilReady()

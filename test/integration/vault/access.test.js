@@ -6,7 +6,9 @@ import { selectIsVaultEnabled, selectIsVaultUnlocked } from '#core/library/vault
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { createSoloRig } from '#test/support/recording-rig.js'
 
-import { assertLocked, assertOnlyCiphertext, createVaultRig, getAppMediaStore, listStoredPaths } from './vault-fixtures.js'
+import {
+  assertLocked, assertOnlyCiphertext, createVaultRig, getAppMediaStore, listStoredPaths
+} from './vault-fixtures.js'
 
 const assertReadable = async (device, { path, sizeBytes }) =>
   assert.equal((await getAppMediaStore(device).get(path)).length, sizeBytes)
@@ -16,7 +18,8 @@ test('turning the vault on, opening it and turning it off each need a passed pro
   const { vault } = device.controllers
   const getStatus = () => [device.select(selectIsVaultEnabled), device.select(selectIsVaultUnlocked)]
   for (const [runAction, expectedStatus] of [
-    [() => vault.setEnabled(true), [true, false]], [vault.unlockVault, [true, true]], [() => vault.setEnabled(false), [false, true]]
+    [() => vault.setEnabled(true), [true, false]], [vault.unlockVault, [true, true]],
+    [() => vault.setEnabled(false), [false, true]]
   ]) {
     const previousStatus = getStatus()
     for (const changes of [{ answer: 'fail' }, { answer: 'cancel' }, { answer: 'succeed', isEnrolled: false }]) {
@@ -54,7 +57,8 @@ test('capture needs no prompt, and its files open only between an unlock and the
 
 test('a prompt that is answered after the app has left the foreground does not unlock', async (context) => {
   const { time, device } = await createVaultRig(context)
-  device.services.biometrics.state.answer = new Promise((resolve) => time.scheduleTimeout(() => resolve('succeed'), 500))
+  device.services.biometrics.state.answer = new Promise((resolve) =>
+    time.scheduleTimeout(() => resolve('succeed'), 500))
   time.scheduleTimeout(() => device.services.system.setForeground(false), 100)
   await time.advanceUntilSettled(device.controllers.vault.unlockVault())
   assert.equal(device.select(selectIsVaultUnlocked), false)

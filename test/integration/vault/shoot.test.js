@@ -23,7 +23,8 @@ for (const supportsLiveProxy of [true, false]) {
   const proxyKind = supportsLiveProxy ? 'live' : 'transcoded'
 
   test(`a locked camera and a locked Lead deliver ${proxyKind} proxies with no prompt`, async (context) => {
-    const rig = await createVaultShoot(context, { supportsLiveProxy, hostRole: 'lead', host: describeCamera(supportsLiveProxy) })
+    const rig =
+      await createVaultShoot(context, { supportsLiveProxy, hostRole: 'lead', host: describeCamera(supportsLiveProxy) })
     await rig.host.controllers.vault.setEnabled(true)
     await rig.recordTake(3000)
     await rig.waitUntilReady()
@@ -159,7 +160,9 @@ for (const seed of [1, 2, 3, 4, 5, 6, 7, 26]) {
     }
 
     const { clips } = await rig.waitUntilReady()
-    for (const [device, paths] of [[host, listProxyPaths(clips)], [camera, listRecordings(camera).map(({ path }) => path)]]) {
+    for (const [device, paths] of [
+      [host, listProxyPaths(clips)], [camera, listRecordings(camera).map(({ path }) => path)]
+    ]) {
       await assertOnlyCiphertext(device, paths.length)
       await device.controllers.vault.unlockVault()
       assert.ok((await readFakeMedia(getAppMediaStore(device), paths[0])).durationUs >= 2e6)

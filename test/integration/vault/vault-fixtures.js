@@ -19,7 +19,9 @@ export async function assertOnlyCiphertext (device, expectedCount) {
   const paths = await listStoredPaths(device)
   for (const path of paths) {
     assert.match(path, /\.vault$/)
-    assert.doesNotMatch(Buffer.from(await device.services.mediaStore.get(path)).toString('latin1'), /ftypiso5|"settings"/)
+    assert.doesNotMatch(
+      Buffer.from(await device.services.mediaStore.get(path)).toString('latin1'), /ftypiso5|"settings"/
+    )
   }
   assert.deepEqual([paths.length, device.services.photoLibrary.files], [expectedCount, []])
 }

@@ -23,7 +23,9 @@ test('"cheese" heard by every phone takes one photo on each, and the take is not
 })
 
 test('"cheese" heard only by a Remote reaches the cameras of a Deck', async (context) => {
-  const shoot = await setUpVoiceShoot(context, { hostRole: 'deck', cameras: [{}, {}], remotes: [{}], delaysMs: [null, null, null, 150] })
+  const shoot = await setUpVoiceShoot(context, {
+    hostRole: 'deck', cameras: [{}, {}], remotes: [{}], delaysMs: [null, null, null, 150]
+  })
   await shoot.speakPhrase('cheese', 3000)
   assert.deepEqual(countPhotos(shoot), [0, 1, 1, 0])
 })
@@ -35,5 +37,7 @@ test('a camera that was out of range is named, and takes no photo when it return
   await reconnectCamera(shoot, shoot.camera)
 
   assert.deepEqual(countPhotos(shoot), [1, 0])
-  assert.deepEqual(shoot.host.getState().notices.find(({ code }) => code === 'voice/photo-unconfirmed').params, { name: 'Phone 2' })
+  assert.deepEqual(
+    shoot.host.getState().notices.find(({ code }) => code === 'voice/photo-unconfirmed').params, { name: 'Phone 2' }
+  )
 })

@@ -23,7 +23,9 @@ test('through 75 minutes of talk, only the spoken marks are transcribed, and eac
   store.dispatch(membershipSlice.actions.setRole({ role: 'deck' }))
   updateVoice({ isEnabled: true })
   const onCommand = (command) => commands.push(command)
-  startVoiceListener({ store, clock, speech, system: createFakeSystem(), updateVoice, onCommand, onError: assert.ifError })
+  startVoiceListener({
+    store, clock, speech, system: createFakeSystem(), updateVoice, onCommand, onError: assert.ifError
+  })
 
   for (let minute = 0; minute < MINUTE_COUNT; minute++) {
     speech.speakPhrase(CONVERSATION)
@@ -31,7 +33,8 @@ test('through 75 minutes of talk, only the spoken marks are transcribed, and eac
     const expectedUs = clock.getMonotonicUs()
     speech.speakPhrase('mark')
     await time.advanceClock(3000)
-    const results = commands.splice(0).map(({ command, spokenAtLocalUs }) => [command, Math.abs(spokenAtLocalUs - expectedUs) <= 50_000])
+    const results = commands.splice(0).map(({ command, spokenAtLocalUs }) =>
+      [command, Math.abs(spokenAtLocalUs - expectedUs) <= 50_000])
     assert.deepEqual(results, [['marker', true]], `minute ${minute}`)
   }
   assert.equal(transcribeAudio.mock.callCount(), MINUTE_COUNT)

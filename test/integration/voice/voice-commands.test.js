@@ -55,7 +55,8 @@ test('a command word inside a phrase does nothing', async (context) => {
 
 test('one utterance acts once, whatever has happened when a slow phone reports it', async (context) => {
   for (const slowDelayMs of [900, 1700, 2600, 4000, 8000]) {
-    const { host, time, speakPhrase, listShownNoticeCodes } = await setUpVoiceShoot(context, { delaysMs: [slowDelayMs, 100] })
+    const { host, time, speakPhrase, listShownNoticeCodes } =
+      await setUpVoiceShoot(context, { delaysMs: [slowDelayMs, 100] })
     await speakPhrase('action', 1700)
     await speakPhrase('cut', 22_000)
     assert.equal(host.select(selectSessionState), 'stopped')

@@ -17,7 +17,8 @@ describe('directing from the Lead', () => {
   let simulator, lead, camera, strip
 
   const readSettings = (phone) => phone.evaluateApp(({ runtime }) => runtime.store.getState().camera.settings)
-  const listSettings = async (key) => (await Promise.all(simulator.phones.map(readSettings))).map((settings) => settings[key])
+  const listSettings = async (key) =>
+    (await Promise.all(simulator.phones.map(readSettings))).map((settings) => settings[key])
   const selectOption = (groupName, name) =>
     lead.screen.getByRole('radiogroup', { name: groupName }).getByRole('radio', { name, exact: true }).click()
 

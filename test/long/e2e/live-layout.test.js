@@ -107,7 +107,8 @@ describe('a shoot with a Lead', () => {
     await camera.waitForText('On air')
   })
   testEachSize('the Camera', () => camera, (phone) => assertScreenLayouts(phone, LIVE_SCREENS.camera, requestStop))
-  testEachSize('the Remote', () => remote, (phone) => assertScreenLayouts(phone, LIVE_SCREENS.remote, () => addMarker(phone)))
+  testEachSize('the Remote', () => remote, (phone) =>
+    assertScreenLayouts(phone, LIVE_SCREENS.remote, () => addMarker(phone)))
 
   testEachSize('the Lead without its switcher', () => host, async (phone) => {
     const toggleSwitcher = () => phone.screen.getByRole('switch', { name: 'Switcher' }).click()

@@ -19,7 +19,9 @@ test('a rejection and a timeout each have their message on both screens, and sto
 
   await pickHost(joiner, host)
   await joiner.waitForText('Same code on both screens?')
-  assert.ok(await readCodeFontSize(joiner) > 3 * Math.max(...hostCodeFontSizes), `host codes are ${hostCodeFontSizes} px`)
+  assert.ok(
+    await readCodeFontSize(joiner) > 3 * Math.max(...hostCodeFontSizes), `host codes are ${hostCodeFontSizes} px`
+  )
   await joiner.pressButton('Confirm')
   await host.pressButton('Reject')
   await waitForTextOnAll(phones, 'Pairing was rejected')
@@ -34,7 +36,8 @@ test('a rejection and a timeout each have their message on both screens, and sto
 
 test('a fifth camera is refused on both screens, and that phone still joins as a Remote', async (context) => {
   // A camera without a picture holds its slot all the same, and costs no rendering time.
-  const { phones, setUpShoot } = await startSimulator(context, [{}, ...Array(3).fill({ deniedPermission: 'camera' }), {}])
+  const { phones, setUpShoot } =
+    await startSimulator(context, [{}, ...Array(3).fill({ deniedPermission: 'camera' }), {}])
   const [host, joiner] = [phones[0], phones[4]]
   await setUpShoot({ roles: ['lead', 'camera', 'camera', 'camera'] })
   for (const name of ['Shoot setup', 'Add a device']) await host.pressButton(name)

@@ -126,7 +126,9 @@ test('the controls outside the phones', async (context) => {
     const states = readLoopStates(outputPath)
     const changeCount = states.slice(1).filter(({ isWhite }, index) => isWhite !== states[index].isWhite).length
     const mismatchCount = states.filter(({ isWhite, hasTone }) => isWhite !== hasTone).length
-    assert.ok(changeCount >= 3 && Math.abs(changeCount - states.length / 15) <= 1, `${changeCount} in ${states.length} frames`)
+    assert.ok(
+      changeCount >= 3 && Math.abs(changeCount - states.length / 15) <= 1, `${changeCount} in ${states.length} frames`
+    )
     assert.ok(mismatchCount <= changeCount + 1, `the tone differs from the video in ${mismatchCount} frames`)
   })
 

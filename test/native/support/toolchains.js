@@ -21,7 +21,8 @@ export function runSwiftCommand (commandLine, input) {
 }
 
 const createCallRunner = (runProgram) => (calls) =>
-  runProgram(calls.map((call) => `${JSON.stringify(call)}\n`).join('')).trim().split('\n').map((line) => JSON.parse(line))
+  runProgram(calls.map((call) => `${JSON.stringify(call)}\n`).join('')).trim().split('\n')
+    .map((line) => JSON.parse(line))
 
 export function compileKotlin () {
   const jarPath = `${OUTPUT_DIRECTORY}/driver.jar`

@@ -1,4 +1,5 @@
-// The contract in src/core/foundation/services/camera.js as cases. The phone adapter and the simulator's stand-in both run them.
+// The contract in src/core/foundation/services/camera.js as cases. The phone adapter and the simulator's stand-in both
+// run them.
 
 import { createContractRig } from './contract-rig.js'
 import { CONTROL_CASES } from './control-cases.js'

@@ -26,7 +26,9 @@ export const OUTPUT_CASES = {
     await rig.waitUntil(() => frames.at(-1).width === 180 && frames.at(-1).height === 320)
   },
 
-  async 'the next monitor frame arrives only after the previous one is released' ({ camera, collectValues, waitUntil }) {
+  async 'the next monitor frame arrives only after the previous one is released' ({
+    camera, collectValues, waitUntil
+  }) {
     const frames = collectValues(camera.subscribeMonitorFrames)
     const levels = collectValues(camera.subscribeAudioLevel)
     await camera.open(SETTINGS)

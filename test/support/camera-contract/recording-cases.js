@@ -28,7 +28,9 @@ export const RECORDING_CASES = {
     const stopAtUs = clock.getMonotonicUs() + 1e6
     const { durationUs, droppedFrameCount, isProxyComplete } = await camera.stopRecording({ stopAtUs })
     assert.closeTo(firstFrameUs + durationUs, stopAtUs, FRAME_US + 100)
-    assert.isTrue(Number.isInteger(droppedFrameCount) && droppedFrameCount >= 0, `droppedFrameCount ${droppedFrameCount}`)
+    assert.isTrue(
+      Number.isInteger(droppedFrameCount) && droppedFrameCount >= 0, `droppedFrameCount ${droppedFrameCount}`
+    )
     assert.isBelow(droppedFrameCount, durationUs / FRAME_US)
     assert.isFalse(isProxyComplete)
     assert.isAbove(await mediaStore.getSizeBytes('contract/clip.mp4'), 0)

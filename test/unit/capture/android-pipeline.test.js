@@ -38,7 +38,9 @@ for (const [model, expectedHeight, hasLiveProxy] of [
 ]) {
   async function openWithDefaults ({ camera }) {
     const capabilities = await camera.getCapabilities()
-    const { settings, lens } = constrainCameraSettings({ preferences: DEFAULT_CAMERA_SETTINGS, capabilities, takeFps: 30 })
+    const { settings, lens } = constrainCameraSettings({
+      preferences: DEFAULT_CAMERA_SETTINGS, capabilities, takeFps: 30
+    })
     return findVideoFormat(lens, await camera.open(settings))
   }
 

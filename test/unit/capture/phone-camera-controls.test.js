@@ -60,7 +60,9 @@ for (const platform of ['ios', 'android']) {
   testOnPhone(platform, 'under a rotation lock the preview is turned against the video', async ({ camera, ...rig }) => {
     rig.setControls({ isLandscape: true, landscapeOrientation: 'left', isRotationLocked: true })
     await camera.open(SETTINGS)
-    assert.deepEqual(camera.getPreviewTransform(), { rotationDegrees: platform === 'ios' ? 90 : 270, isMirrored: false })
+    assert.deepEqual(camera.getPreviewTransform(), {
+      rotationDegrees: platform === 'ios' ? 90 : 270, isMirrored: false
+    })
   })
 }
 

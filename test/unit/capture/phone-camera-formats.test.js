@@ -11,7 +11,9 @@ const listLoggedFields = ({ logger }, expectedMessage) =>
   logger.infoEntries.filter(({ message }) => message === expectedMessage).map(({ fields }) => fields)
 
 function removeVideoModes (phone, removedHeight) {
-  for (const camera of phone.cameras) camera.videoModes = camera.videoModes.filter(({ height }) => height !== removedHeight)
+  for (const camera of phone.cameras) {
+    camera.videoModes = camera.videoModes.filter(({ height }) => height !== removedHeight)
+  }
 }
 
 for (const platform of ['ios', 'android']) {
@@ -30,7 +32,8 @@ for (const platform of ['ios', 'android']) {
       await waitForDelay(rig.clock, 700)
     }
     assert.equal((await rig.stopRecording()).droppedFrameCount, 9)
-    const entries = ['frames dropped', 'recording ended with dropped frames'].flatMap((message) => listLoggedFields(rig, message))
+    const entries = ['frames dropped', 'recording ended with dropped frames'].flatMap((message) =>
+      listLoggedFields(rig, message))
     assert.deepEqual(entries.map(({ droppedFrameCount }) => droppedFrameCount), [2, 9])
   })
 }

@@ -7,7 +7,8 @@ import { SETTINGS } from '#test/support/camera-contract/contract-rig.js'
 
 import { testOnPhone } from './phone-test.js'
 
-const VIDEO_OUTPUT_PATH = 'node_modules/react-native-vision-camera/ios/Hybrid Objects/Outputs/HybridCameraVideoFrameOutput.swift'
+const VIDEO_OUTPUT_PATH =
+  'node_modules/react-native-vision-camera/ios/Hybrid Objects/Outputs/HybridCameraVideoFrameOutput.swift'
 
 async function assertOrientation (rig, expectedOrientation) {
   assert.equal(rig.camera.getOrientation(), expectedOrientation)
@@ -60,5 +61,7 @@ for (const platform of ['ios', 'android']) {
 
 test('the patched iOS video output sets the orientation of its connection only in configure', () => {
   const [beforeConfigure, fromConfigure] = readFileSync(VIDEO_OUTPUT_PATH, 'utf8').split('func configure(')
-  assert.deepEqual([beforeConfigure, fromConfigure].map((source) => source.split('.setOrientation(').length - 1), [0, 1])
+  assert.deepEqual(
+    [beforeConfigure, fromConfigure].map((source) => source.split('.setOrientation(').length - 1), [0, 1]
+  )
 })

@@ -30,7 +30,9 @@ test('a positive tint lowers the share of green', () => {
 test('each calibration applies at and beyond its own illuminant', () => {
   const scaleRed = (value, index) => index < 3 ? value / 2 : value
   const tungsten = { ...SRGB_CALIBRATION, illuminant: 17, colorMatrix: SRGB_CALIBRATION.colorMatrix.map(scaleRed) }
-  assertClose(computeCorrection(2500, 0, [SRGB_CALIBRATION, tungsten]).gains, computeCorrection(2500, 0, [tungsten]).gains)
+  assertClose(
+    computeCorrection(2500, 0, [SRGB_CALIBRATION, tungsten]).gains, computeCorrection(2500, 0, [tungsten]).gains
+  )
   assertClose(computeCorrection(9000, 0, [tungsten, SRGB_CALIBRATION]).gains, computeCorrection(9000, 0).gains)
 })
 

@@ -27,7 +27,9 @@ function startRetry ({ successIndex = Infinity, initialDelayMs, onFailure }) {
 test('the delay doubles up to maxMs, and the first success ends the retries', async () => {
   const failureCounts = []
   const { time, abortController, attemptTimesMs, result } =
-    startRetry({ successIndex: 4, initialDelayMs: 50, onFailure: (_, failureCount) => failureCounts.push(failureCount) })
+    startRetry({
+      successIndex: 4, initialDelayMs: 50, onFailure: (_, failureCount) => failureCounts.push(failureCount)
+    })
   await time.advanceClock(10_000)
 
   assert.equal(await result, 'result')

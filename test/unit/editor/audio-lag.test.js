@@ -13,7 +13,8 @@ const SAMPLE_RATES_HZ = [48_000, 16_000, 44_100, 8000]
 const GENERATORS = { speech: generateSpeech, music: generateMusic, noise: generateNoise }
 
 const generateHum = ({ seconds, sampleRateHz }, amplitude) =>
-  new Float32Array(seconds * sampleRateHz).map((_, index) => amplitude * Math.sin(2 * Math.PI * 100 * index / sampleRateHz))
+  new Float32Array(seconds * sampleRateHz).map((_, index) =>
+    amplitude * Math.sin(2 * Math.PI * 100 * index / sampleRateHz))
 
 async function assertLag (options, expectedLagMs) {
   const result = await estimateAudioLag(options)
@@ -29,7 +30,9 @@ for (const [name, generateAudio] of Object.entries(GENERATORS)) {
       const source = generateAudio({ ...options, seed })
       const hum = generateHum(options, 0.05)
       // Held notes leave only their onsets to find, so music needs direct sound that is as strong as the reverberation.
-      const reverberantAudio = mixAudio(addReverberation(source, { seed, sampleRateHz }), name === 'music' ? source : [])
+      const reverberantAudio = mixAudio(addReverberation(source, { seed, sampleRateHz }), name === 'music'
+        ? source
+        : [])
       const room = mixAudio(reverberantAudio, generateNoise({ ...options, seed: `room ${seed}` }), hum)
       const offset = createSeededRandom(seed).getInteger(0, 2 * sampleRateHz)
       await assertLag({
@@ -53,7 +56,9 @@ test('either recording may start first, be the longer one, or overlap the other 
   const sampleRateHz = 8000
   const source = generateSpeech({ seed: 1, seconds: 60, rmsDb: -30, sampleRateHz })
   const sliceSource = (range) => source.subarray(...range.map((seconds) => seconds * sampleRateHz))
-  for (const [referenceRange, range] of [[[2, 8], [0.5, 6]], [[20, 22], [0, 60]], [[28, 60], [0, 32]], [[0, 1], [0, 1]]]) {
+  for (const [referenceRange, range] of [
+    [[2, 8], [0.5, 6]], [[20, 22], [0, 60]], [[28, 60], [0, 32]], [[0, 1], [0, 1]]
+  ]) {
     const options = { referenceSamples: sliceSource(referenceRange), samples: sliceSource(range), sampleRateHz }
     await assertLag(options, 1000 * (range[0] - referenceRange[0]))
   }
@@ -65,7 +70,8 @@ test('silence, too few samples, a steady tone and a loop have no lag', async () 
   const silence = new Float32Array(speech.length)
   const tone = generateHum({ seconds: 4, sampleRateHz }, 0.5)
   for (const [index, [referenceSamples, samples]] of [
-    [speech, silence], [silence, speech], [silence, silence], [speech, speech.subarray(0, 0)], [speech, speech.subarray(0, 99)],
+    [speech, silence], [silence, speech], [silence, silence], [speech, speech.subarray(0, 0)],
+    [speech, speech.subarray(0, 99)],
     [tone, tone], [tone, tone.subarray(1234, 9000)], [Float32Array.of(...speech, ...speech), speech]
   ].entries()) {
     assert.equal(await estimateAudioLag({ referenceSamples, samples, sampleRateHz }), null, `case ${index}`)
@@ -87,5 +93,7 @@ test('it gives the thread up while it works, and stops when aborted', async () =
   }
   const yieldThread = createTimeSlicer({ clock, signal: abortController.signal })
   await assert.rejects(
-    estimateAudioLag({ referenceSamples: samples, samples, sampleRateHz: 48_000, yieldThread }), { code: 'transcoder/cancelled' })
+    estimateAudioLag({ referenceSamples: samples, samples, sampleRateHz: 48_000, yieldThread }), {
+      code: 'transcoder/cancelled'
+    })
 })

@@ -28,7 +28,9 @@ test('a slot plays each of its clips, and the lowest slot with a picture fills t
 })
 
 test('a proxy in two files shows the same frames as one file, and crossfades inside their overlap', () => {
-  const cases = [fc.constantFrom(23.976, 25, 59.94), fc.integer({ min: -900, max: 900 }), fc.integer({ min: -9000, max: 9000 })]
+  const cases = [
+    fc.constantFrom(23.976, 25, 59.94), fc.integer({ min: -900, max: 900 }), fc.integer({ min: -9000, max: 9000 })
+  ]
   fc.assert(fc.property(...cases, (fps, offsetMs, skewPpm) => {
     const startFrame = 2 * Math.round(fps)
     const remainderStartMs = convertFrameToUs(startFrame, fps) / 1000

@@ -26,7 +26,9 @@ for (const store of ['app-store', 'play']) {
   test(`a dev purchase from ${store} passes only where its key is configured`, async () => {
     assert.equal(await verifyPurchase(DEV_STORE_SETTINGS, { store }), '42')
     await assert.rejects(verifyPurchase(OTHER_STORE_SETTINGS, { store }), { details: { reason: 'invalid-purchase' } })
-    await assert.rejects(verifyPurchase({ FUNCTIONS_EMULATOR: 'true' }, { store }), { details: { reason: 'store-not-configured' } })
+    await assert.rejects(verifyPurchase({ FUNCTIONS_EMULATOR: 'true' }, { store }), {
+      details: { reason: 'store-not-configured' }
+    })
   })
 
   for (const [state, reason] of [
@@ -44,7 +46,9 @@ for (const store of ['app-store', 'play']) {
       { APP_STORE_PRIVATE_KEY: '', PLAY_SERVICE_ACCOUNT_KEY: '' },
       { APP_STORE_KEY_ID: 'other', PLAY_SERVICE_ACCOUNT_KEY: accountKey.replace('dev-store@', 'other@') }
     ]) {
-      await assert.rejects(verifyPurchase({ ...DEV_STORE_SETTINGS, ...changes }, { store }), { details: { reason: 'store-not-configured' } })
+      await assert.rejects(verifyPurchase({ ...DEV_STORE_SETTINGS, ...changes }, { store }), {
+        details: { reason: 'store-not-configured' }
+      })
     }
   })
 

@@ -17,7 +17,9 @@ function createAdapter (methods) {
     getSignedPurchase: async () => undefined,
     ...methods
   }
-  return { billingModule, listeners, system, billing: createStoreBilling({ billingModule, system, logger: createFakeLogger() }) }
+  return {
+    billingModule, listeners, system, billing: createStoreBilling({ billingModule, system, logger: createFakeLogger() })
+  }
 }
 
 const FLOWS = [
@@ -34,7 +36,9 @@ for (const { isCompleted, signedPurchase, expected } of FLOWS) {
       getSignedPurchase: async () => signedPurchase
     })
 
-    assert.deepEqual([await billing.purchase(PRO_PRODUCT_ID), await billing.restore()], expected.map((status) => ({ status })))
+    assert.deepEqual(
+      [await billing.purchase(PRO_PRODUCT_ID), await billing.restore()], expected.map((status) => ({ status }))
+    )
   })
 }
 

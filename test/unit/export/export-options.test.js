@@ -12,7 +12,9 @@ test('a vertical clip has the range and each camera’s frame, and changes nothi
 
   const { video, audio } = services.transcoder.calls[0].plan
   assert.deepEqual([video.width, video.height, audio.sampleCount], [1080, 1920, 48_000])
-  assert.deepEqual(video.items.map(({ sourceStartFrame, frameCount, rectangle }) => [sourceStartFrame, frameCount, rectangle]), [
+  assert.deepEqual(video.items.map(({
+    sourceStartFrame, frameCount, rectangle
+  }) => [sourceStartFrame, frameCount, rectangle]), [
     [40, 10, { x: 0, y: 0, width: 3414, height: 1920 }],
     [50, 15, { x: 1080 - 3414, y: 0, width: 3414, height: 1920 }]
   ])

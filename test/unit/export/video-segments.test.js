@@ -13,7 +13,9 @@ const sample = fc.record({
   durationTicks: fc.oneof({ arbitrary: fc.constant(FRAME_TICKS), weight: 9 }, fc.constantFrom(20, 90, 110, 300)),
   isSync: fc.nat(9).map((value) => value === 0)
 })
-const shot = fc.record({ path: fc.constantFrom('a', 'b'), sourceStartFrame: fc.nat(60), frameCount: fc.integer({ min: 1, max: 60 }) })
+const shot = fc.record({
+  path: fc.constantFrom('a', 'b'), sourceStartFrame: fc.nat(60), frameCount: fc.integer({ min: 1, max: 60 })
+})
 
 test('segments show exactly the frames of the plan, and every copy starts at a key frame', () => {
   const arbitraries = [fc.array(sample, { minLength: 150, maxLength: 150 }), fc.array(shot, { minLength: 1 })]
@@ -21,8 +23,10 @@ test('segments show exactly the frames of the plan, and every copy starts at a k
     const startTicks = samples.reduce((ticks, { durationTicks }) => [...ticks, ticks.at(-1) + durationTicks], [0])
     const index = { timescale: 2 * FRAME_TICKS, startTicks, syncFlags: samples.map(({ isSync }) => isSync) }
     let frameCount = 0
-    const items = shots.map((item) => ({ ...item, rectangle: SIZE, outputStartFrame: (frameCount += item.frameCount) - item.frameCount }))
-    const segments = planVideoSegments({ ...SIZE, frameRate: { numerator: 2, denominator: 1 }, items }, new Map([['a', index]]))
+    const items = shots.map((item) =>
+      ({ ...item, rectangle: SIZE, outputStartFrame: (frameCount += item.frameCount) - item.frameCount }))
+    const segments =
+      planVideoSegments({ ...SIZE, frameRate: { numerator: 2, denominator: 1 }, items }, new Map([['a', index]]))
 
     const listSamples = ({ path, sourceStartFrame, frameCount }) => Array.from({ length: frameCount }, (_, offset) =>
       [path, startTicks.findLastIndex((ticks) => ticks <= (sourceStartFrame + offset + 0.5) * FRAME_TICKS)])
@@ -30,7 +34,9 @@ test('segments show exactly the frames of the plan, and every copy starts at a k
     for (const { outputStartFrame, frameCount, items, startIndex } of segments) {
       assert.equal(outputStartFrame, shownSamples.length)
       assert.ok(items ? frameCount <= 40 : index.syncFlags[startIndex])
-      shownSamples.push(...items?.flatMap(listSamples) ?? Array.from({ length: frameCount }, (_, offset) => ['a', startIndex + offset]))
+      shownSamples.push(
+        ...items?.flatMap(listSamples) ?? Array.from({ length: frameCount }, (_, offset) => ['a', startIndex + offset])
+      )
     }
     assert.deepEqual(shownSamples, items.flatMap(listSamples))
   }), { seed: 1, numRuns: 200 })

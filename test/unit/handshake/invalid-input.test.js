@@ -86,7 +86,8 @@ test('a joiner that has confirmed never delivers a command that precedes the hos
 
 test('a camera refuses a slot outside 1 to 4', async () => {
   for (const slot of [0, 5]) {
-    const joiner = await runScriptedHost([[FRAME.nonce, NONCE], [FRAME.confirm, Uint8Array.of(slot)]], { confirms: true })
+    const joiner =
+      await runScriptedHost([[FRAME.nonce, NONCE], [FRAME.confirm, Uint8Array.of(slot)]], { confirms: true })
     assert.equal(joiner.error.code, 'pairing/protocol-error')
   }
 })

@@ -27,7 +27,8 @@ async function runReconnect (options, runHostExchange = acceptRequest) {
   const [joinerEnd, hostEnd] = await rig.createConnectionPair()
   const host = rig.startSide(runHostExchange, hostEnd, { role: 'deck', ...options.host })
   const deviceId = deriveDeviceId(createNodeCrypto(), host.identity.keyPair.publicKey)
-  const runExchange = ({ channel, crypto, identity }) => requestReconnect({ channel, crypto, identity, deviceId, isTrusted })
+  const runExchange = ({ channel, crypto, identity }) =>
+    requestReconnect({ channel, crypto, identity, deviceId, isTrusted })
   const joiner = rig.startSide(runExchange, joinerEnd, { role: 'camera', ...options.joiner })
   await rig.waitForSides(joiner, host)
   await rig.time.advanceClock(100)

@@ -52,7 +52,8 @@ test('messages of 0 and of 65,510 bytes are carried', async () => {
 const INVALID_FRAMES = {
   'a replayed message': (_, sentFrames) => [sentFrames.at(-2)],
   'a replayed message 3': (_, sentFrames) => [sentFrames.find(([type]) => type === FRAME.message3)],
-  'a flood of copies of Confirm': (_, sentFrames) => Array(300).fill(sentFrames.find(([type]) => type === FRAME.confirm)),
+  'a flood of copies of Confirm': (_, sentFrames) =>
+    Array(300).fill(sentFrames.find(([type]) => type === FRAME.confirm)),
   'an altered message': (frame) => [frame.with(9, frame[9] ^ 1)],
   'an altered counter': (frame) => [frame.with(2, 1)],
   'a counter beyond 2^53': (frame) => [frame.with(8, 0xff)],

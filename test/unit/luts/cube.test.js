@@ -44,7 +44,9 @@ test('a byte order mark and invalid UTF-8 in the title do no harm', () => {
 })
 
 test('repeated or unknown metadata that changes no value is accepted, and the first title is kept', () => {
-  const metadata = ['TITLE "First"', 'TITLE "Second"', 'LUT_3D_SIZE 17', 'VERSION 1.5', 'LUT_NAME "A"', 'Copyright: 2020']
+  const metadata = [
+    'TITLE "First"', 'TITLE "Second"', 'LUT_3D_SIZE 17', 'VERSION 1.5', 'LUT_NAME "A"', 'Copyright: 2020'
+  ]
   assert.deepEqual(parseText([...metadata, TEXT].join('\n')), { ...parseText(TEXT), title: 'First' })
 })
 

@@ -10,7 +10,9 @@ const USB_OUTPUT = { id: 'usb', name: 'Interface 3–4' }
 function createAdapter (platform) {
   const { phone, services, loadNativeModule } = createAdapterRig({ platform })
   phone.setControls({ audioOutputs: { hasHeadphones: true, secondOutputs: [USB_OUTPUT] } })
-  return { phone, audioOutputs: createPhoneAudioOutputs({ ...services, outputsModule: loadNativeModule(AUDIO_OUTPUTS_MODULE) }) }
+  return {
+    phone, audioOutputs: createPhoneAudioOutputs({ ...services, outputsModule: loadNativeModule(AUDIO_OUTPUTS_MODULE) })
+  }
 }
 
 test('a block crosses as little-endian floats with its gain, and a reopened output has a new handle', async () => {
@@ -21,7 +23,9 @@ test('a block crosses as little-endian floats with its gain, and a reopened outp
   output.playBlock({ samples: Float32Array.of(0, -32768), startSample: 1200 })
 
   const openOutputs = [...phone.openOutputs].map(([handle, { outputId, blocks }]) => ({ handle, outputId, blocks }))
-  assert.deepEqual(openOutputs, [{ handle: 1, outputId: 'usb', blocks: [{ startSample: 1200, samples: Float32Array.of(0, -0.5) }] }])
+  assert.deepEqual(openOutputs, [
+    { handle: 1, outputId: 'usb', blocks: [{ startSample: 1200, samples: Float32Array.of(0, -0.5) }] }
+  ])
 })
 
 test('an iPhone has second outputs only while they are enabled', async () => {

@@ -13,4 +13,5 @@ test('a camera that points straight down is measured from flat', () => {
   assert.deepEqual(computeTilt({ x: 0.85, y: 0, z: -9.76 }), { isFlat: true, rollDegrees: 0, errorDegrees: 5 })
 })
 
-test('a device without the sensor is not reported as level', () => assert.equal(computeTilt({ x: 0, y: 0, z: 0 }), null))
+test('a device without the sensor is not reported as level', () =>
+  assert.equal(computeTilt({ x: 0, y: 0, z: 0 }), null))

@@ -85,7 +85,9 @@ test('the grey and skin bands hold a grey card and one stop above it on each pub
   for (const [colour, { decodeSignal }] of Object.entries(CAMERA_COLOUR_SPACES)) {
     for (const [name, reflectance] of Object.entries({ black: 0, grey: 0.18, skin: 0.36 })) {
       const { minIre, maxIre } = listFalseColourBands(colour).find((band) => band.name === name)
-      assert.ok(decodeSignal(minIre / 100) <= reflectance && reflectance < decodeSignal(maxIre / 100), `${colour} ${name}`)
+      assert.ok(
+        decodeSignal(minIre / 100) <= reflectance && reflectance < decodeSignal(maxIre / 100), `${colour} ${name}`
+      )
     }
   }
 })

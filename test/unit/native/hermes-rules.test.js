@@ -4,11 +4,15 @@ import { test } from 'node:test'
 import { ESLint } from 'eslint'
 
 const MISSING_EXPRESSIONS = [
-  'new TextDecoder()', 'structuredClone({})', 'AbortSignal.timeout(1)', 'new AbortController().abort(1)', '[].toSorted()',
+  'new TextDecoder()', 'structuredClone({})', 'AbortSignal.timeout(1)', 'new AbortController().abort(1)',
+  '[].toSorted()',
   'Object.groupBy([], String)', 'new Intl.ListFormat()', 'new Map().values().some(Boolean)',
-  'Uint8Array.of(1).with(0, 2)', 'Uint8Array.of(1).toReversed()', 'new ArrayBuffer(1).transfer()', 'new ArrayBuffer(1).resize(0)'
+  'Uint8Array.of(1).with(0, 2)', 'Uint8Array.of(1).toReversed()', 'new ArrayBuffer(1).transfer()',
+  'new ArrayBuffer(1).resize(0)'
 ]
-const SUPPORTED_EXPRESSIONS = ['Object.values({}).some(Boolean)', 'new Map().keys().next()', 'new AbortController().abort()']
+const SUPPORTED_EXPRESSIONS = [
+  'Object.values({}).some(Boolean)', 'new Map().keys().next()', 'new AbortController().abort()'
+]
 
 test('lint rejects what Hermes lacks in every layer of src', async () => {
   const eslint = new ESLint()

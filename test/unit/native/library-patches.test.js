@@ -9,7 +9,9 @@ const readLibraryFile = (path) => readFileSync(`node_modules/${path}`, 'utf8')
 
 const FILE_SYSTEM_IOS = readLibraryFile('@dr.pogodin/react-native-fs/ios/ReactNativeFs.mm')
 const FILE_SYSTEM_ANDROID =
-  readLibraryFile('@dr.pogodin/react-native-fs/android/src/main/java/com/drpogodin/reactnativefs/ReactNativeFsModule.kt')
+  readLibraryFile(
+    '@dr.pogodin/react-native-fs/android/src/main/java/com/drpogodin/reactnativefs/ReactNativeFsModule.kt'
+  )
 const ENCRYPTED_STORAGE_ANDROID = readLibraryFile(
   'react-native-encrypted-storage/android/src/main/java/com/emeraldsanto/encryptedstorage/RNEncryptedStorageModule.java'
 )
@@ -53,5 +55,7 @@ test('react-native-encrypted-storage on Android rejects on a keystore failure, a
 test('vision-camera on Android takes the preview’s surface from the app, and not from a view', () => {
   const source = readLibraryFile(
     'react-native-vision-camera/android/src/main/java/com/margelo/nitro/camera/hybrids/outputs/HybridPreviewOutput.kt')
-  assert.match(extractBlock(source, 'override fun createUseCase('), /surfaceProvider = AppHooks\.previewSurfaceProvider/)
+  assert.match(
+    extractBlock(source, 'override fun createUseCase('), /surfaceProvider = AppHooks\.previewSurfaceProvider/
+  )
 })

@@ -5,7 +5,9 @@ import { pathToFileURL } from 'node:url'
 
 import { XcodeProject } from '@bacons/xcode'
 
-import { parseKotlinMethods, parseObjectiveCMethods, parseSwiftMethods, readSources } from '#test/support/native-sources.js'
+import {
+  parseKotlinMethods, parseObjectiveCMethods, parseSwiftMethods, readSources
+} from '#test/support/native-sources.js'
 
 const swiftSources = readSources('ios/Tallycut', /\.swift$/)
 const objectiveCSources = readSources('ios/Tallycut', /\.m$/)
@@ -22,7 +24,8 @@ const listMatches = (text, pattern) => [...text.matchAll(pattern)].map(([, match
 
 function buildExpectedSignatures ({ methods, syncMethods = {} }, promiseParameters) {
   return mapSignatures([
-    ...Object.entries(methods).map(([name, names]) => ({ name, parameters: [...names, ...promiseParameters], isSync: false })),
+    ...Object.entries(methods).map(([name, names]) =>
+      ({ name, parameters: [...names, ...promiseParameters], isSync: false })),
     ...Object.entries(syncMethods).map(([name, parameters]) => ({ name, parameters, isSync: true }))
   ])
 }
@@ -46,7 +49,9 @@ for (const descriptor of filterByPlatform('android')) {
 
     assert.deepEqual(mapSignatures(methods), buildExpectedSignatures(descriptor, ['promise']))
     for (const eventName of descriptor.events ?? []) {
-      assert.ok(kotlinSources.some(({ text }) => text.includes(`"${eventName}"`)), `event ${eventName} is never emitted`)
+      assert.ok(
+        kotlinSources.some(({ text }) => text.includes(`"${eventName}"`)), `event ${eventName} is never emitted`
+      )
     }
   })
 }
@@ -56,13 +61,16 @@ test('every registered native module has a descriptor, and every descriptor is r
   const objectiveCText = objectiveCSources.map(({ text }) => text).join('')
 
   assert.deepEqual(listMatches(objectiveCText, /RCT_EXTERN_MODULE ?\((\w+)/g), listNames('ios'))
-  assert.deepEqual(listMatches(findText(kotlinSources, 'TallycutPackage.kt'), /"(\w+)" to ::\1Module/g), listNames('android'))
+  assert.deepEqual(
+    listMatches(findText(kotlinSources, 'TallycutPackage.kt'), /"(\w+)" to ::\1Module/g), listNames('android')
+  )
 })
 
 test('every iOS source file is in its Xcode target', () => {
   for (const target of XcodeProject.open('ios/Tallycut.xcodeproj/project.pbxproj').rootObject.props.targets) {
     const listedPaths = target.getSourcesBuildPhase().props.files.map(({ props }) => props.fileRef.props.path)
-    const expectedPaths = readSources(`ios/${target.props.name}`, /\.(swift|m)$/).map(({ path }) => relative('ios', path))
+    const expectedPaths = readSources(`ios/${target.props.name}`, /\.(swift|m)$/).map(({ path }) =>
+      relative('ios', path))
 
     assert.deepEqual(listedPaths.sort(), expectedPaths.sort(), 'run npm run sync:xcode')
   }

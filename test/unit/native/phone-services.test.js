@@ -10,7 +10,12 @@ const CONTRACT_FILE_NAMES = readdirSync(CONTRACT_DIRECTORY).filter((fileName) =>
 const DEVICE_LIBRARIES = ['react-native*', '@react-native*', '@dr.pogodin/*', '@notifee/*', '@shopify/*', 'firebase/*']
 
 const { outputFiles: [bundle] } = await build({
-  entryPoints: ['src/platform/services.js'], bundle: true, write: false, format: 'cjs', external: DEVICE_LIBRARIES, jsx: 'automatic'
+  entryPoints: ['src/platform/services.js'],
+  bundle: true,
+  write: false,
+  format: 'cjs',
+  external: DEVICE_LIBRARIES,
+  jsx: 'automatic'
 })
 
 const convertToCamelCase = (name) => name.replace(/-(.)/g, (_, letter) => letter.toUpperCase())
@@ -26,7 +31,9 @@ const listContracts = () => CONTRACT_FILE_NAMES.flatMap((fileName) => {
 
 /** Returns undefined for an optional member. */
 function readMemberName (declaration) {
-  return declaration.startsWith('{') ? readMemberName(declaration.replace(/\{[^{}]*\}/, '')) : declaration.match(/^[\s*]*(\w+)/)?.[1]
+  return declaration.startsWith('{')
+    ? readMemberName(declaration.replace(/\{[^{}]*\}/, ''))
+    : declaration.match(/^[\s*]*(\w+)/)?.[1]
 }
 
 /** Accepts any property access, call or construction, and never settles. */

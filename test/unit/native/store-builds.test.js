@@ -45,7 +45,9 @@ test("the dev-store command's build setting makes a Release build bundle the dev
   const [, name, value] = /--mode Release .* (\w+)=(\w+)"/.exec(scripts['ios:dev-store'])
   const { status, stdout } = runBundlePhase({ ACTION: 'build', [name]: value })
   assert.equal(status, 0)
-  assert.ok(stdout.includes(`--config ${DEV_CONFIG_PATH} --entry-file ${DEV_ENTRY_PATH} --platform ios --dev false`), stdout)
+  assert.ok(
+    stdout.includes(`--config ${DEV_CONFIG_PATH} --entry-file ${DEV_ENTRY_PATH} --platform ios --dev false`), stdout
+  )
 })
 
 test('an archive bundles index.js, whatever entry file the environment names', () => {

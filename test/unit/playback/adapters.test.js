@@ -22,7 +22,9 @@ function createAudioRig (context, { resumeError } = {}) {
   context.after(() => delete globalThis.AudioEventEmitter)
   const AudioManager = host.loadLibrary(`${AUDIO_API_PATH}/system/AudioManager.js`).default
   function AudioContext ({ sampleRate }) {
-    return Object.assign(host.global.createAudioContext(sampleRate), resumeError && { resume: () => Promise.reject(resumeError) })
+    return Object.assign(host.global.createAudioContext(sampleRate), resumeError && {
+      resume: () => Promise.reject(resumeError)
+    })
   }
   return { audio: createAudio({ ...services, AudioContext, AudioManager }), phone, loadNativeModule }
 }
@@ -56,7 +58,8 @@ for (const [name, startUser] of Object.entries(SESSION_USERS)) {
 }
 
 test('the patched video library neither activates nor deactivates the audio session that the app withholds', () => {
-  const functions = readFileSync(VIDEO_SESSION_MANAGER_PATH, 'utf8').split(' func ').filter((source) => source.includes('.setActive('))
+  const functions = readFileSync(VIDEO_SESSION_MANAGER_PATH, 'utf8').split(' func ').filter((source) =>
+    source.includes('.setActive('))
   assert.equal(functions.length, 2)
   for (const source of functions) assert.match(source, /if isAudioSessionManagementForcedDisabled \|\|.*\{\s+return/)
   assert.match(readFileSync('ios/Tallycut/AppDelegate.swift', 'utf8'), /setIsAudioSessionManagementDisabled\(true\)/)
@@ -72,7 +75,9 @@ test('only the start of an interruption and an unplugged device are reported', a
   const listener = mock.fn()
   const unsubscribe = audio.onInterruption(listener)
   async function emitSystemEvents () {
-    for (const isOn of [true, false]) phone.setControls({ isMicrophoneInUse: isOn, audioOutputs: { hasHeadphones: isOn } })
+    for (const isOn of [true, false]) {
+      phone.setControls({ isMicrophoneInUse: isOn, audioOutputs: { hasHeadphones: isOn } })
+    }
     phone.audioSession.reportCategoryChange()
     await flushMicrotasks()
   }

@@ -29,7 +29,9 @@ function listEvents (addedFields) {
 }
 
 test('unknown fields and event types are relayed unchanged, and do not change the take', () => {
-  const events = [...listEvents({ lens: { focalLengthsMm: [24] } }), { type: 'caption', stopUs: 0 }, { type: 'toString' }]
+  const events = [
+    ...listEvents({ lens: { focalLengthsMm: [24] } }), { type: 'caption', stopUs: 0 }, { type: 'toString' }
+  ]
   const journal = mergeEvents(events)
 
   assert.deepEqual(journal.findMissingEvents([]).batch.events, events)
@@ -47,7 +49,9 @@ test('an unknown event cannot replace the start event', () => {
 })
 
 test('large unknown events are relayed in batches that fit in a message', () => {
-  const events = [START_EVENT, ...[1500, 1500, 1500, 6000, 10].map((count) => ({ type: 'caption', text: 'é'.repeat(count) }))]
+  const events = [
+    START_EVENT, ...[1500, 1500, 1500, 6000, 10].map((count) => ({ type: 'caption', text: 'é'.repeat(count) }))
+  ]
   const journal = mergeEvents(events)
   const batchLengths = []
   for (let eventCount = 0; eventCount < events.length; eventCount += batchLengths.at(-1)) {

@@ -49,10 +49,13 @@ test('a selector, a listener or a plain subscriber that throws is logged, and th
 
 test('an endless dispatch cycle is stopped and its actions are named', () => {
   const { store, addNotice, removeNotice, listErrorMessages } = createTestStore()
-  const unsubscribe = subscribeToSelector(store, selectNoticeCount, (count) => count ? removeNotice('a') : addNotice('a'))
+  const unsubscribe = subscribeToSelector(store, selectNoticeCount, (count) =>
+    count ? removeNotice('a') : addNotice('a'))
 
   addNotice('a')
-  assert.deepEqual(listErrorMessages(), ['subscribers still dispatch notices/addNotice, notices/removeNotice after 100 passes'])
+  assert.deepEqual(listErrorMessages(), [
+    'subscribers still dispatch notices/addNotice, notices/removeNotice after 100 passes'
+  ])
 
   unsubscribe()
   const counts = []

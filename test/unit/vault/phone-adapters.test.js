@@ -22,7 +22,8 @@ function createAdapter (context, options) {
 }
 
 for (const [platform, apiLevel, expectedAccessControl] of [
-  ['ios', 26, 'BiometryAnyOrDevicePasscode'], ['android', 34, 'BiometryAnyOrDevicePasscode'], ['android', 29, 'BiometryAny']
+  ['ios', 26, 'BiometryAnyOrDevicePasscode'], ['android', 34, 'BiometryAnyOrDevicePasscode'],
+  ['android', 29, 'BiometryAny']
 ]) {
   test(`on ${platform} ${apiLevel} the secret is bound to this device and to ${expectedAccessControl}`, async (context) => {
     const { biometrics, getItem } = createAdapter(context, { platform, apiLevel })
@@ -75,7 +76,9 @@ test('a launch removes the temporary photos and the staged share, and nothing el
   const { loadLibrary, temporaryDirectory } = createAdapterPhone(context, { platform: 'ios' })
   const library = loadLibrary('@dr.pogodin/react-native-fs')
   const uuid = '3F2504E0-4F89-41D3-9A0C-0305E82C3301'
-  const photoNames = [`${uuid}.heic`, `${uuid}.jpeg`, `${uuid}.jpg`, `${uuid}.dng`, 'VisionCamera_1.jpg', 'nitro_image_2.jpg']
+  const photoNames = [
+    `${uuid}.heic`, `${uuid}.jpeg`, `${uuid}.jpg`, `${uuid}.dng`, 'VisionCamera_1.jpg', 'nitro_image_2.jpg'
+  ]
   const keptNames = ['VisionCamera_busy.jpg', 'http-cache']
   for (const name of [...photoNames, ...keptNames]) writeFileSync(join(temporaryDirectory, name), '')
   mkdirSync(getStagingDirectory(library))

@@ -9,7 +9,9 @@ import { createSeededRandom } from '#test/fakes/seeded-random.js'
 const SAMPLES_PER_MS = 16
 
 /** `toneRangesMs` are `[startMs, endMs]`. Returns `{ spokenAtMs, durationMs }` for each utterance. */
-function detectUtterances ({ toneRangesMs, amplitude = 8000, noise = 0, hum = 0, chunkMs = 25, isChunkLost = () => false }) {
+function detectUtterances ({
+  toneRangesMs, amplitude = 8000, noise = 0, hum = 0, chunkMs = 25, isChunkLost = () => false
+}) {
   const random = createSeededRandom('noise')
   const utterances = []
   const detector = createUtteranceDetector({
@@ -20,9 +22,12 @@ function detectUtterances ({ toneRangesMs, amplitude = 8000, noise = 0, hum = 0,
     const samples = Int16Array.from({ length: chunkMs * SAMPLES_PER_MS }, (_, index) => {
       const timeMs = startMs + index / SAMPLES_PER_MS
       const isAudible = toneRangesMs.some(([fromMs, toMs]) => timeMs >= fromMs && timeMs < toMs)
-      return isAudible * amplitude * Math.sin(timeMs * 8) + noise * random.getNumber(-0.5, 0.5) + hum * Math.sin(timeMs * Math.PI / 10)
+      return isAudible * amplitude * Math.sin(timeMs * 8) + noise * random.getNumber(-0.5, 0.5) +
+        hum * Math.sin(timeMs * Math.PI / 10)
     })
-    if (!isChunkLost(startMs)) detector.addChunk({ pcmBytes: new Uint8Array(samples.buffer), capturedAtUs: startMs * 1000 })
+    if (!isChunkLost(startMs)) {
+      detector.addChunk({ pcmBytes: new Uint8Array(samples.buffer), capturedAtUs: startMs * 1000 })
+    }
   }
   return utterances
 }
@@ -53,7 +58,9 @@ const IGNORED_CASES = {
   'the last word of a sentence, after a comma': { toneRangesMs: [[1000, 2500], [2850, 3150]] },
   'the first word of a sentence, before a comma': { toneRangesMs: [[1000, 1300], [1650, 3150]] },
   'a word that was under way when listening began': { toneRangesMs: [[0, 300]] },
-  'a word after lost audio': { toneRangesMs: [[1000, 3300]], isChunkLost: (startMs) => startMs >= 1000 && startMs < 3000 }
+  'a word after lost audio': {
+    toneRangesMs: [[1000, 3300]], isChunkLost: (startMs) => startMs >= 1000 && startMs < 3000
+  }
 }
 
 for (const [name, options] of Object.entries(IGNORED_CASES)) {

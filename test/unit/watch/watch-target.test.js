@@ -6,14 +6,19 @@ import { XcodeProject } from '@bacons/xcode'
 import plist from 'plist'
 
 const { targets } = XcodeProject.open('ios/Tallycut.xcodeproj/project.pbxproj').rootObject.props
-const [phoneTarget, watchTarget] = ['Tallycut', 'TallycutWatch'].map((name) => targets.find(({ props }) => props.name === name))
+const [phoneTarget, watchTarget] = ['Tallycut', 'TallycutWatch'].map((name) =>
+  targets.find(({ props }) => props.name === name))
 
 const getSettings = (target, name) =>
-  target.props.buildConfigurationList.props.buildConfigurations.find(({ props }) => props.name === name).props.buildSettings
+  target.props.buildConfigurationList.props.buildConfigurations.find(({ props }) => props.name ===
+    name).props.buildSettings
 
 test('the phone app builds and embeds the watch app', () => {
-  const embedPhase = phoneTarget.props.buildPhases.find(({ props }) => props.dstPath === '$(CONTENTS_FOLDER_PATH)/Watch')
-  assert.deepEqual(embedPhase.props.files.map(({ props }) => props.fileRef.uuid), [watchTarget.props.productReference.uuid])
+  const embedPhase = phoneTarget.props.buildPhases.find(({ props }) =>
+    props.dstPath === '$(CONTENTS_FOLDER_PATH)/Watch')
+  assert.deepEqual(embedPhase.props.files.map(({ props }) => props.fileRef.uuid), [
+    watchTarget.props.productReference.uuid
+  ])
   assert.ok(phoneTarget.props.dependencies.some(({ props }) => props.target === watchTarget))
 })
 

@@ -49,7 +49,9 @@ export function createRecordingLibrary ({ store, clock, crypto, logger, mediaSto
   /** Also discards a partial proxy. */
   async function discardProxy (recordingId, changes = {}) {
     const recording = getRecording(recordingId)
-    await updateRecording(recordingId, { ...recording?.partialProxy && { partialProxy: null }, ...changes, proxy: null })
+    await updateRecording(recordingId, {
+      ...recording?.partialProxy && { partialProxy: null }, ...changes, proxy: null
+    })
     await removeProxyFiles(recording)
   }
 

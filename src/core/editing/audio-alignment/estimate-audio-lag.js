@@ -79,7 +79,9 @@ async function findStartSample ({ referenceSamples, samples, sampleRateHz, yield
 export async function estimateAudioLag ({ referenceSamples, samples, sampleRateHz, yieldThread = () => {} }) {
   if (!(sampleRateHz > 0 && sampleRateHz < Infinity)) throw new RangeError(`sampleRateHz ${sampleRateHz} is invalid`)
   const isSwapped = samples.length > referenceSamples.length
-  const recordings = isSwapped ? { referenceSamples: samples, samples: referenceSamples } : { referenceSamples, samples }
+  const recordings = isSwapped
+    ? { referenceSamples: samples, samples: referenceSamples }
+    : { referenceSamples, samples }
   const startSample = await findStartSample({ ...recordings, sampleRateHz, yieldThread })
   return startSample === null ? null : { lagMs: 1000 * (isSwapped ? 0 - startSample : startSample) / sampleRateHz }
 }

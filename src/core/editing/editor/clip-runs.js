@@ -16,8 +16,8 @@ import { getVolume, listAudioSources } from './audio-sources.js'
  * @property {boolean} isMix
  * @property {ClipRun[]} videoRuns In order of their start, as `audioRuns` are.
  * @property {ClipRun[]} audioRuns Those of a mix overlap.
- * @property {{ takeId: string, startFrame: number, endFrame: number, gain: number }[]} normalizedParts The output frames
- *   of each take whose sound is evened out.
+ * @property {{ takeId: string, startFrame: number, endFrame: number, gain: number }[]} normalizedParts The output
+ *   frames of each take whose sound is evened out.
  */
 
 /** @returns {ClipRuns} */

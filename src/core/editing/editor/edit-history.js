@@ -1,5 +1,6 @@
-// Undo and redo. Each take stores its applied and its undone edits. Edits that are made in a project also carry a rising
-// `projectStep`, which orders them across its takes; a range that spans takes gives each an edit with the same one.
+// Undo and redo. Each take stores its applied and its undone edits. Edits that are made in a project also carry a
+// rising `projectStep`, which orders them across its takes; a range that spans takes gives each an edit with the same
+// one.
 
 const MAX_UNDO_STEP_COUNT = 50
 

@@ -47,13 +47,17 @@ export function divideSelection ({ parts, frameCount }, { frame, anchorFrame = n
       timeline.frameCount > 0 && outputStartFrame <= Math.max(...frames) && outputEndFrame > Math.min(...frames))
     .map(({ takeId, timeline, outputStartFrame }) => {
       const convertFrame = (value) => clampValue(value - outputStartFrame, 0, timeline.frameCount - 1)
-      return { takeId, frame: convertFrame(frame), anchorFrame: anchorFrame === null ? null : convertFrame(anchorFrame) }
+      return {
+        takeId, frame: convertFrame(frame), anchorFrame: anchorFrame === null ? null : convertFrame(anchorFrame)
+      }
     })
 }
 
 const listParts = (timeline) => timeline.parts ?? joinTimelines([timeline]).parts
 
-/** Returns the output frame of `timeline` that shows what `frame` of `previousTimeline` did, or the next that remains. */
+/**
+ * Returns the output frame of `timeline` that shows what `frame` of `previousTimeline` did, or the next that remains.
+ */
 export function mapOutputFrame (previousTimeline, timeline, frame) {
   const previousPart = findAtOutputFrame(listParts(previousTimeline), frame)
   const part = listParts(timeline).find(({ takeId }) => takeId === previousPart.takeId)
@@ -63,6 +67,7 @@ export function mapOutputFrame (previousTimeline, timeline, frame) {
 }
 
 /** Returns the markers of `takes` in order, each with its `takeId` and `outputFrame`. */
-export const locateJoinedMarkers = ({ parts }, takes) => parts.flatMap(({ takeId, timeline, outputStartFrame }, index) =>
-  locateMarkers(timeline, timeline.frameCount > 0 ? takes[index].markers : [])
-    .map((marker) => ({ ...marker, takeId, outputFrame: marker.outputFrame + outputStartFrame })))
+export const locateJoinedMarkers = ({ parts }, takes) =>
+  parts.flatMap(({ takeId, timeline, outputStartFrame }, index) =>
+    locateMarkers(timeline, timeline.frameCount > 0 ? takes[index].markers : [])
+      .map((marker) => ({ ...marker, takeId, outputFrame: marker.outputFrame + outputStartFrame })))

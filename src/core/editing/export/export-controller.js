@@ -117,7 +117,9 @@ export function createExportController ({
         const sourceTakes = selectComposition(store.getState(), takeId).takes
         updateExport({ sourceTakeIds: sourceTakes.map(({ id }) => id) })
         for (const take of sourceTakes) {
-          if (listUnmeasuredClips(take).length > 0) await correctAudioDelays(take.id, { signal: abortController.signal })
+          if (listUnmeasuredClips(take).length > 0) {
+            await correctAudioDelays(take.id, { signal: abortController.signal })
+          }
         }
         const composition = selectComposition(store.getState(), takeId)
         const { takes } = composition

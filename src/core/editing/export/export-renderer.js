@@ -49,7 +49,9 @@ export function createExportRenderer ({
     updateIfChanged({ pauseReason: null })
     try {
       const { runStep } = steps
-      return await transcoder.exportVideo({ plan, outputPath, signal: attempt.signal, runStep, onProgress: handleProgress })
+      return await transcoder.exportVideo({
+        plan, outputPath, signal: attempt.signal, runStep, onProgress: handleProgress
+      })
     } catch (error) {
       if (signal.aborted || !attempt.signal.aborted) throw error
     } finally {

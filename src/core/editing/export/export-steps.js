@@ -1,5 +1,5 @@
-// Runs the steps of an export only while it can have the codecs. A recording needs them, a suspended app loses them, and
-// the system can take them for a call. The step that was running then is repeated afterwards, and no earlier one.
+// Runs the steps of an export only while it can have the codecs. A recording needs them, a suspended app loses them,
+// and the system can take them for a call. The step that was running then is repeated afterwards, and no earlier one.
 
 import { selectActiveRecording } from '#core/capture/recordings/recordings-slice.js'
 import { subscribeAbort } from '#core/foundation/common/abort.js'
@@ -19,7 +19,9 @@ export function createStepRunner ({ store, clock, system, onPause }) {
 
   /** Calls `listener` after each change of the store, the suspension or `signal`, until `promise` settles. */
   function subscribeDuring (promise, signal, listener) {
-    const subscriptions = [store.subscribe(listener), system.onSuspensionChange(listener), subscribeAbort(signal, listener)]
+    const subscriptions = [
+      store.subscribe(listener), system.onSuspensionChange(listener), subscribeAbort(signal, listener)
+    ]
     return promise.finally(() => subscriptions.forEach((unsubscribe) => unsubscribe()))
   }
 

@@ -28,7 +28,9 @@ export function buildAudioPlan ({ runs, fps, frameCount, isMix, normalizedParts 
     limiterThreshold: isMix ? MIX_LIMITER_THRESHOLD : 1,
     ...normalizedParts.length > 0 && {
       normalizedParts: normalizedParts.map(({ startFrame, endFrame, ...part }) => ({
-        ...part, startSample: Math.round(startFrame * samplesPerFrame), endSample: Math.round(endFrame * samplesPerFrame)
+        ...part,
+        startSample: Math.round(startFrame * samplesPerFrame),
+        endSample: Math.round(endFrame * samplesPerFrame)
       }))
     },
     tracks: buildTracks({ runs, fps, samplesPerFrame, sampleCount })

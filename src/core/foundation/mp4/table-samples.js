@@ -12,7 +12,8 @@ export function listTableEntries (stbl, type, fieldCount) {
     Array.from({ length: fieldCount }, (_, index) => view.getUint32(8 + 4 * (entryIndex * fieldCount + index))))
 }
 
-export const listChunkOffsets = (stbl) => listTableEntries(stbl, 'co64', 2)?.map(([high, low]) => high * 2 ** 32 + low) ??
+export const listChunkOffsets = (stbl) =>
+  listTableEntries(stbl, 'co64', 2)?.map(([high, low]) => high * 2 ** 32 + low) ??
   listTableEntries(stbl, 'stco', 1)?.flat() ?? []
 
 /** Returns a function that gives the next value of run-length encoded `entries`, each `[count, value]`. */

@@ -9,8 +9,10 @@ export const convertMsToSamples = (durationMs) => Math.round(durationMs * OUTPUT
 
 // Decibels are added, not powers, so that a knock on the microphone does not outweigh speech.
 function sumLoudnessCodes ({ bytes }, startMs, durationMs) {
+  const startBlock = Math.floor(startMs / BLOCK_MS)
+  const endBlock = startBlock + durationMs / BLOCK_MS
   let sum = 0
-  for (let block = Math.floor(startMs / BLOCK_MS), endBlock = block + durationMs / BLOCK_MS; block < endBlock; block++) {
+  for (let block = startBlock; block < endBlock; block++) {
     sum += bytes[block * BLOCK_BYTES] ?? 0
   }
   return sum

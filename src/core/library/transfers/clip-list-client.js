@@ -110,7 +110,8 @@ export function createClipListClient ({
     hub.onPeerConnected(({ deviceId }) => {
       if (sourcesByDeviceId.has(deviceId) || selectIsEnding(store.getState())) requestList(deviceId)
     }),
-    subscribeToSelector(store, selectIsEnding, () => Object.keys(selectTransports(store.getState())).forEach(requestList)),
+    subscribeToSelector(store, selectIsEnding, () =>
+      Object.keys(selectTransports(store.getState())).forEach(requestList)),
     subscribeToEntities(store, selectTakeEntities, handleTake)
   )
   for (const take of selectPendingTakes(store.getState())) handleTake(take)

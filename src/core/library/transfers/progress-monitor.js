@@ -39,7 +39,9 @@ export function createProgressMonitor ({ store, clock, crypto, logger, mediaStor
     const isVerified = findProxyFile(findClip(selectTakeById(state, take.id), clip), file.proxyId)?.isProxyVerified
     if (receivedBytes === 0) return null
     if (!previous || isVerified || !selectTransport(state, clip.deviceId)) return { receivedBytes, bytesPerSecond: 0 }
-    return { receivedBytes, bytesPerSecond: smoothRate(previous.bytesPerSecond, receivedBytes - previous.receivedBytes) }
+    return {
+      receivedBytes, bytesPerSecond: smoothRate(previous.bytesPerSecond, receivedBytes - previous.receivedBytes)
+    }
   }
 
   async function publishProgress () {

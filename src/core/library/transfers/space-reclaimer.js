@@ -69,7 +69,9 @@ export function createSpaceReclaimer ({ store, library, getDownloadedBytes }) {
     if (selectIsRecordingInternally(state)) evictProxies(state)
   }
 
-  const selectors = [selectInternalFreeBytes, selectIsRecordingInternally, selectCanRecordInternally, selectHasStoppedLiveProxy]
+  const selectors = [
+    selectInternalFreeBytes, selectIsRecordingInternally, selectCanRecordInternally, selectHasStoppedLiveProxy
+  ]
   for (const selector of selectors) disposer.add(subscribeToSelector(store, selector, reclaimSpace))
   reclaimSpace()
   return { dispose: disposer.dispose }

@@ -29,7 +29,9 @@ export const selectIsVaultInUse = (state) =>
 function listRecordingItems (recording) {
   const { id, type, status, path, sizeBytes, isProxyNeeded } = recording
   const owner = { type: 'recording', id }
-  const original = { path, sizeBytes, owner, isPhoto: type === 'photo', ...isProxyNeeded && { transferStep: 'transcode' } }
+  const original = {
+    path, sizeBytes, owner, isPhoto: type === 'photo', ...isProxyNeeded && { transferStep: 'transcode' }
+  }
   const proxies = listStoredProxies(recording)
     .map((proxy) => ({ path: getProxyPath(proxy.id), sizeBytes: proxy.sizeBytes, owner, transferStep: 'send' }))
   return status === 'unrecovered' ? proxies : [original, ...proxies]

@@ -46,7 +46,8 @@ export function createClockEstimator () {
   }
 
   function isBucketComplete (localUs) {
-    return localUs - bucketStartUs >= Math.min(BUCKET_DURATION_US, MAX_BUCKET_FRACTION * (localUs - buckets[0].lower.atUs))
+    return localUs - bucketStartUs >=
+      Math.min(BUCKET_DURATION_US, MAX_BUCKET_FRACTION * (localUs - buckets[0].lower.atUs))
   }
 
   function acceptBounds (bounds) {

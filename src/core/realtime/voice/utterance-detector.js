@@ -44,7 +44,8 @@ function findOnsetUs (frames, trailingFrames) {
 
   const isAbovePause = ({ power }) => power >= peakPower * PAUSE_POWER_RATIO
   const durationUs = lastFrame.endUs - onsetUs
-  const isIsolated = frames[0].startUs <= onsetUs - PAUSE_US && isAbovePause(lastFrame) && !trailingFrames.some(isAbovePause)
+  const isIsolated = frames[0].startUs <= onsetUs - PAUSE_US && isAbovePause(lastFrame) &&
+    !trailingFrames.some(isAbovePause)
   const isWordLength = durationUs >= MIN_DURATION_US && durationUs <= MAX_DURATION_US
   return isIsolated && isWordLength && peakPower >= MIN_PEAK_POWER ? onsetUs : null
 }

@@ -129,7 +129,9 @@ function findCommonValue (cameras, openingCamera, key) {
     const orientation = values.reduce((best, value) => countCameras(value) > countCameras(best) ? value : best)
     // No setting can turn a phone. `auto` is the fix if all are held alike, and a fixed orientation is sideways.
     if (!cameras.some((camera) => isSideways(camera, orientation))) return orientation
-    return cameras.every(({ heldOrientation }) => heldOrientation === openingCamera.heldOrientation) ? 'auto' : undefined
+    return cameras.every(({ heldOrientation }) => heldOrientation === openingCamera.heldOrientation)
+      ? 'auto'
+      : undefined
   }
   return values.concat(openingCamera.formatOptions?.[key] ?? [])
     .find((value) => cameras.every(({ formatOptions }) => formatOptions?.[key].includes(value)))

@@ -65,7 +65,9 @@ function useToolProps () {
 
 function PhotoModeButton ({ isPhotoMode, onPhotoModeChange }) {
   const toolProps = useToolProps()
-  return <Button label='Photo' isSelected={isPhotoMode} onPress={() => onPhotoModeChange(!isPhotoMode)} {...toolProps} />
+  return (
+    <Button label='Photo' isSelected={isPhotoMode} onPress={() => onPhotoModeChange(!isPhotoMode)} {...toolProps} />
+  )
 }
 
 function RecordingsButton () {

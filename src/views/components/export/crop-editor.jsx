@@ -75,7 +75,9 @@ export function CropEditor ({ takes, range, shape, positions, maxPreviewHeight, 
           >
             <Thumbnail source={source} size='small' style={StyleSheet.absoluteFill} />
             <SlotChip slot={slot} />
-            <AppText variant='caption' numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>{name}</AppText>
+            <AppText variant='caption' numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
+              {name}
+            </AppText>
           </AppPressable>
         ))}
       </View>

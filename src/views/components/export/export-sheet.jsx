@@ -62,7 +62,9 @@ function ExportStatus ({ composition: { id, takes }, exportState, isInVault, isB
   return (
     <>
       <AppText color='textSecondary'>
-        {joinDetails(formatOutputSize(plan), formatDuration(plan.durationUs / 1000), file && formatBytes(file.sizeBytes))}
+        {joinDetails(
+          formatOutputSize(plan), formatDuration(plan.durationUs / 1000), file && formatBytes(file.sizeBytes)
+        )}
       </AppText>
       {problem && <ExportProblem takes={takes} problem={problem} />}
       {gaps.length > 0 && status !== 'failed' && (
@@ -77,7 +79,8 @@ function ExportStatus ({ composition: { id, takes }, exportState, isInVault, isB
       {(status === 'failed' || isOutdated) && (
         <Button label='Export again' variant='primary' onPress={() => exporter.startExport(id, options)} />
       )}
-      {file && <ExportDestinations {...exportState} isInVault={isInVault} hasVideo={Boolean(plan.video)} isBusy={isBusy} />}
+      {file &&
+        <ExportDestinations {...exportState} isInVault={isInVault} hasVideo={Boolean(plan.video)} isBusy={isBusy} />}
     </>
   )
 }

@@ -1,7 +1,9 @@
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectMonitoringProblem, selectMonitoringTools, selectScopeNames } from '#core/capture/monitoring/monitoring-slice.js'
+import {
+  selectMonitoringProblem, selectMonitoringTools, selectScopeNames
+} from '#core/capture/monitoring/monitoring-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'

@@ -52,7 +52,9 @@ function CameraRow ({ camera }) {
         </AppText>
         {isSelected && <Badge label='ON AIR' tone={isCameraUsable(camera) ? 'tally' : 'warning'} />}
       </View>
-      <AppText variant='caption' color={isCameraUsable(camera) ? 'textSecondary' : 'warning'} maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant='caption' color={isCameraUsable(camera) ? 'textSecondary' : 'warning'} maxFontSizeMultiplier={1.3}
+      >
         {formatCameraStatus(camera)}
       </AppText>
     </View>

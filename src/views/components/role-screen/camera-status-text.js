@@ -23,7 +23,9 @@ export const getShortStateText = (camera) => SHORT_STATE_TEXTS[camera.state] ?? 
 /** The battery and the storage time that is left. Without contact they are unknown. */
 export function listCameraResources ({ state, batteryPct, minutesLeft }) {
   if (state === 'unknown') return []
-  return [batteryPct !== null && `${batteryPct}% battery`, minutesLeft !== null && `${formatMinutes(minutesLeft)} space`]
+  return [
+    batteryPct !== null && `${batteryPct}% battery`, minutesLeft !== null && `${formatMinutes(minutesLeft)} space`
+  ]
     .filter(Boolean)
     .map((text) => text.replaceAll(' ', '\u00a0'))
 }

@@ -16,7 +16,9 @@ import { AddDeviceButton } from './add-device-button.jsx'
 import { ShootToolbar } from './shoot-toolbar.jsx'
 
 const DOCK_STYLES = {
-  portrait: { list: { height: '30%', minHeight: 136 }, panel: { flex: 1.7 }, tablet: { flex: 1, flexDirection: 'row' } },
+  portrait: {
+    list: { height: '30%', minHeight: 136 }, panel: { flex: 1.7 }, tablet: { flex: 1, flexDirection: 'row' }
+  },
   landscape: { list: { width: '36%', minWidth: 224 }, panel: SIDE_PANEL_STYLE, tablet: { width: '47%' } }
 }
 

@@ -13,7 +13,9 @@ import { RoleGuard } from './role-guard.jsx'
 
 const MIN_EDGE_PADDING = TALLY_FRAME_WIDTH + SPACING.xs
 
-/** The root of the Lead, Camera, Deck and Remote pages. `children` stay clear of the notch, the home bar and `frame`. */
+/**
+ * The root of the Lead, Camera, Deck and Remote pages. `children` stay clear of the notch, the home bar and `frame`.
+ */
 export function LiveScreen ({ role, frame, children }) {
   const { top, right, bottom, left } = useSafeAreaInsets()
   const [paddingTop, paddingRight, paddingBottom, paddingLeft] =

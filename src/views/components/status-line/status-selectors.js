@@ -79,7 +79,9 @@ function selectCameraSummary (state) {
   return { title: joinDetails(getStateText(camera), listCameraResources(camera)[0]), tone: 'neutral' }
 }
 
-/** The line's `{ title, tone }` while it has no item. `readyTake` is the host's last take if it is editable, or null. */
+/**
+ * The line's `{ title, tone }` while it has no item. `readyTake` is the host's last take if it is editable, or null.
+ */
 export function selectSummary (state, readyTake) {
   if (selectRole(state) === null) return { title: '', tone: 'neutral' }
   if (selectRole(state) === 'camera') return selectCameraSummary(state)

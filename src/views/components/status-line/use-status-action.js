@@ -29,7 +29,8 @@ export function useStatusAction ({ item, readyTake }) {
   const isLead = useSelector((state) => selectRole(state) === 'lead')
   const createLink = (label, ...route) => ({ label, onPress: () => navigation.navigate(...route) })
   const itemAction = useNoticeAction(item)
-  // A mismatch that a take was rolled with may be intended, so its fix gives way to Edit. The Status panel still has it.
+  // A mismatch that a take was rolled with may be intended, so its fix gives way to Edit. The Status panel still has
+  // it.
   const isFixHidden = useSelector((state) => item && selectIsMismatchAccepted(state, item)) && readyTake && isLead
 
   if (itemAction && !isFixHidden && itemAction.label.length <= MAX_LABEL_LENGTH) return itemAction

@@ -8,8 +8,8 @@ import { createNoOpMethods } from '../no-op-methods.js'
 const { ClipOp, Skia } = await loadHeadlessSkia()
 const GREY_BITMAP = { width: 1, height: 1, pixels: Uint8Array.of(128, 128, 128, 255) }
 
-// CanvasKit runs shaders on the CPU here, and the virtual clock hides that time from the frame loop's limit. So only one
-// pixel of each frame is shaded.
+// CanvasKit runs shaders on the CPU here, and the virtual clock hides that time from the frame loop's limit. So only
+// one pixel of each frame is shaded.
 const Surface = Object.create(Skia.Surface)
 Surface.MakeOffscreen = (width, height) => {
   const surface = Skia.Surface.MakeOffscreen(width, height)

@@ -32,7 +32,7 @@ async function endFaults (simulation) {
 }
 
 /** Repeated, because a member's copy can make a host resume a take, and a take can join the vault late. */
-async function operatePhones (simulation) {
+async function stopTakesAndUnlockVaults (simulation) {
   for (const phone of simulation.phones) {
     const hasOpenTake = phone.select(selectIsRolling) || phone.select(selectInterruption)
     if (hasOpenTake && !simulation.findHost(phone)?.select(selectIsHost)) {
@@ -47,7 +47,7 @@ async function operatePhones (simulation) {
 /** Resolves once `assertState` does, or rejects with its last violation. */
 async function waitForState (simulation, assertState) {
   for (const [index, delayMs] of CHECK_DELAYS_MS.entries()) {
-    await operatePhones(simulation)
+    await stopTakesAndUnlockVaults(simulation)
     await simulation.time.advanceClock(delayMs)
     simulation.monitor.finishStep()
     try {
@@ -72,7 +72,7 @@ function assertCollected (host) {
 }
 
 /** A member that is in another shoot returns as a Remote, for which a host always has room. */
-async function meetMembers (simulation, host) {
+async function reconnectMembers (simulation, host) {
   if (!host.select(selectIsHost)) await runPhoneStep(simulation, 'enterRole', host, { role: 'deck' })
   await waitForState(simulation, async () => {
     for (const member of [...host.members].filter((phone) => simulation.findHost(phone) !== host)) {
@@ -92,7 +92,7 @@ export async function finishShoot (simulation) {
   await endFaults(simulation)
   const hosts = phones.filter((phone) => truth.listTakes(phone).length > 0)
     .sort((left, right) => right.select(selectIsHost) - left.select(selectIsHost))
-  for (const host of hosts) await meetMembers(simulation, host)
+  for (const host of hosts) await reconnectMembers(simulation, host)
   // Nothing that held at a meeting may have been undone since.
   await waitForState(simulation, async () => {
     for (const host of hosts) await assertTakes(simulation, host)

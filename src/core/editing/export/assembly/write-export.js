@@ -41,7 +41,9 @@ export async function writeExport ({
   let partCount = 0
 
   async function runAbortableStep (step) {
-    if (abortController.signal.aborted) throw new AppError('transcoder/cancelled', `outputPath ${outputPath} was aborted`)
+    if (abortController.signal.aborted) {
+      throw new AppError('transcoder/cancelled', `outputPath ${outputPath} was aborted`)
+    }
     return runStep(step, abortController.signal)
   }
 

@@ -43,7 +43,9 @@ export function createPastTakes ({ store, hub, notices, isTakeDeleted, takeRecor
       if (isTakeRolling(take)) for (const event of listRecordEvents(record, header)) journal.appendEvent(event)
       return
     }
-    if (isTakeRolling(take) && !record?.isStopped) notices.showLongNotice('session/take-closed', { number: header.number })
+    if (isTakeRolling(take) && !record?.isStopped) {
+      notices.showLongNotice('session/take-closed', { number: header.number })
+    }
     takeRecords.createRecord(take)
     await takeRecords.closeRecord(take)
   }
