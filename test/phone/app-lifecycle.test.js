@@ -53,9 +53,9 @@ test('a take that rolls while the camera is still opening has the shape of the s
 for (const platform of ['ios', 'android']) {
   test(`the camera’s panels open, and Skia draws a scope, on ${platform}`, async (context) => {
     const { phone } = await startPhone(context, { platform })
-    for (const name of [/^Camera/, /^Pro/, 'Close', 'Adjust', /^Mic/, 'Close', /^Monitor/]) {
-      await phone.pressButton(name)
-    }
+    for (const name of [/^Camera/, /^Pro/, 'Close', 'Adjust']) await phone.pressButton(name)
+    for (const name of [/^ISO/, /^Mic/]) await phone.pressElement('tab', name)
+    for (const name of ['Close', /^Monitor/]) await phone.pressButton(name)
     await phone.pressElement('switch', /^Waveform/)
     await phone.pressButton('Close')
     await phone.waitUntil(() => phone.listViews('SkiaPictureView').length > 0)

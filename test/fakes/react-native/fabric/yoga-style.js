@@ -11,6 +11,8 @@ export const createYogaNode = () => Yoga.Node.create(config)
 
 const DEFAULT_NODE = createYogaNode()
 const EDGE_NAMES = ['', 'Left', 'Top', 'Right', 'Bottom', 'Start', 'End', 'Horizontal', 'Vertical']
+// The other edges' position props have the edge's own name (propsConversions.h).
+const INSET_PROPS = { '': 'inset', Horizontal: 'insetInline', Vertical: 'insetBlock' }
 const VALUE_PROPS = [
   'aspectRatio', 'flex', 'flexBasis', 'flexGrow', 'flexShrink', 'height', 'maxHeight', 'maxWidth', 'minHeight',
   'minWidth', 'width'
@@ -45,7 +47,7 @@ for (const edgeName of EDGE_NAMES) {
   setters.set(`margin${edgeName}`, (node, value) => node.setMargin(edge, value))
   setters.set(`padding${edgeName}`, (node, value) => node.setPadding(edge, value))
   setters.set(`border${edgeName}Width`, (node, value) => node.setBorder(edge, value))
-  setters.set(edgeName.toLowerCase() || 'inset', (node, value) => node.setPosition(edge, value))
+  setters.set(INSET_PROPS[edgeName] ?? edgeName.toLowerCase(), (node, value) => node.setPosition(edge, value))
 }
 
 const appliedStyles = new WeakMap()
