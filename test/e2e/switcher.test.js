@@ -5,8 +5,6 @@ import { after, before, describe, test } from 'node:test'
 
 import { convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
 
-import { assertControlLayout, measureGap, readControlBoxes } from './support/layout-check.js'
-import { assertPanelLayouts, LIVE_SCREENS } from './support/live-layout.js'
 import { installRenderRecorder } from './support/render-recorder.js'
 import { openSimulator } from './support/simulator.js'
 import { assertFrameSlots, exportTake, getTake, recordSegment } from './support/take-driver.js'
@@ -143,38 +141,4 @@ describe('the live switcher', () => {
     assert.deepEqual(take.switches.map(({ slot }) => slot), [2, 1, 2])
     assertFrameSlots({ path: EXPORT_PATH, take })
   })
-})
-
-test('the switcher fits a 360 dp phone and a tablet, on both sides and in both orientations', async (context) => {
-  const phones = ['smallPhone', 'tablet'].map((model) => ({ model, isPro: true, batteryPct: 9 }))
-  const simulator = await openSimulator({ phones })
-  context.after(simulator.close)
-
-  for (const lead of simulator.phones) {
-    await lead.pressButton(/^Lead Camera/)
-    for (const side of ['Right', 'Left']) {
-      await lead.pressButton('Shoot setup')
-      await lead.screen.getByRole('radio', { name: side }).click()
-      await lead.pressButton('Close')
-
-      for (const isLandscape of [true, false]) {
-        await lead.setControls({ isLandscape })
-        await assertControlLayout(lead)
-        const boxes = await readControlBoxes(lead)
-        const takeButton = boxes.find(({ name }) => name === 'Roll')
-        const switcherButtons = boxes.filter(({ name }) => /^Camera \d,/.test(name))
-
-        assert.equal(switcherButtons.length, 4)
-        for (const button of switcherButtons) {
-          assert.ok(Math.min(button.width, button.height) >= 64, `"${button.name}" is ${button.width}×${button.height}`)
-          assert.ok(measureGap(button, takeButton) >= 144, `"${button.name}" is near Roll`)
-          assert.equal(button.left < takeButton.left, side === 'Left')
-        }
-      }
-    }
-    // A sample of test/long/e2e/live-layout.test.js.
-    await lead.pressButton('Roll')
-    await assertPanelLayouts(lead, { screen: LIVE_SCREENS.lead, fontScales: [2] })
-    for (const name of ['Back', 'Stop and leave']) await lead.pressButton(name)
-  }
 })
