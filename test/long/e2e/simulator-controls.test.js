@@ -21,7 +21,9 @@ test('the controls outside the phones', async (context) => {
 
   await context.test('battery and range reach the Lead', async () => {
     await page.getByRole('slider', { name: 'Battery' }).fill('37')
+    await lead.pressButton(/^Status: /)
     await lead.waitForText('37%')
+    await lead.pressButton('Close')
     await clickButton(card, 'Out of range')
     await lead.screen.getByRole('button', { name: /^Camera 2,.*lost$/ }).waitFor()
     await clickButton(card, 'Out of range')
