@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { selectMinutesLeft } from '#core/capture/camera/camera-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { createSoloRig, listFiles, listRecordings } from '#test/support/recording-rig.js'
@@ -106,4 +107,12 @@ test('a long file that cannot be repaired is kept and reported', async (context)
   assert.equal(listRecordings(device)[0].status, 'damaged')
   assert.equal(await device.services.mediaStore.getSizeBytes(path), 5000)
   assert.ok(device.listShownNoticeCodes().includes('recordings/damaged'))
+})
+
+test('a scene that compresses to almost nothing at most doubles the minutes left', async (context) => {
+  const { device, recordTake } = await createSoloRig(context)
+  const nominalMinutes = device.select(selectMinutesLeft)
+  await recordTake(30_000)
+
+  assert.equal(Math.floor(device.select(selectMinutesLeft) / 2), nominalMinutes)
 })

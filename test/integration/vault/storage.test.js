@@ -75,6 +75,10 @@ test('free space and minutes left leave room for the encrypted copy of a rolling
   const reserveBytes = await mediaStore.freeBytes() - await getAppMediaStore(device).freeBytes()
   assert.equal(reserveBytes, computeEncryptedBytes(await mediaStore.getSizeBytes(listRecordings(device)[0].path)))
   await device.controllers.vault.setEnabled(false)
+  assert.equal(device.select(selectMinutesLeft), vaultMinutes)
+
+  await device.controllers.session.stopTake()
+  await time.advanceClock(3000)
   assert.equal(vaultMinutes, Math.floor(device.select(selectMinutesLeft) / 2))
 })
 
