@@ -67,7 +67,7 @@ export async function writeEmulatorProject () {
     copyFileSync(join(ROOT_DIRECTORY, path), join(directory, path))
   }
 
-  // The last four start together with the first two.
+  // The Firebase CLI also starts hub, logging, eventarc and tasks, so each of them needs a free port.
   const names = ['firestore', 'functions', 'hub', 'logging', 'eventarc', 'tasks']
   const [storePort, websocketPort, ...ports] = await findFreePorts(names.length + 2)
   names.forEach((name, index) => { config.emulators[name] = { host: HOST, port: ports[index] } })

@@ -15,7 +15,7 @@ import { EMULATOR_PROJECT_ID, readEmulatorSettings, readStoreUrl, writeEmulatorP
 const START_TIMEOUT_MS = 300_000
 const POLL_INTERVAL_MS = 200
 const STORE_SCRIPT_PATH = fileURLToPath(new URL('serve-store.js', import.meta.url))
-// Both save look-ups that delay the start on a machine with no network.
+// Disables two network look-ups that delay the start on an offline machine.
 const OFFLINE_ENVIRONMENT = { METADATA_SERVER_DETECTION: 'none', npm_config_offline: 'true' }
 
 const getLogPath = (directory) => join(directory, 'emulators.log')

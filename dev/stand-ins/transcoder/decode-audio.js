@@ -9,7 +9,7 @@ import { openMediaInput } from './media-io.js'
 
 // An Opus decoder needs this much earlier sound before its output is exact.
 const PREROLL_SECONDS = 0.2
-// In the identification header of an Opus stream.
+// The byte offset of the pre-skip field in the identification header of an Opus stream.
 const PRE_SKIP_OFFSET = 10
 
 /** The samples that a decoder discards from its first packet. */

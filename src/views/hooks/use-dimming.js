@@ -8,7 +8,8 @@ import { useServices } from './use-runtime.js'
 
 const DIM_TIMEOUT_MS = 30_000
 
-// A Lead or a solo camera is being watched, and one that has stopped must be noticed.
+// Only a recording member dims. A Lead or a solo camera has an operator, and a stopped camera's warning must be
+// visible.
 const selectCanDim = (state) => selectHost(state) !== null && selectLocalCameraState(state)?.state === 'recording'
 
 /** Returns whether a recording camera has been left untouched, and the props of the view whose touches end that. */

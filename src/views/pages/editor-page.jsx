@@ -19,7 +19,8 @@ import { useMixerSuspension } from '#views/hooks/use-mixer-suspension.js'
 import { formatFrameDuration } from '#views/texts/format.js'
 import { getCompositionName } from '#views/texts/take-names.js'
 
-// After a longer name the duration would be cut off with it, so it stands outside the title.
+// The maximum length of a name that shares the title with the duration. Truncating a longer title would hide the
+// duration, so it moves beside the header's buttons.
 const MAX_INLINE_NAME_LENGTH = 10
 
 const isPlayable = ({ takes }) => takes.some(isTakeEditable) && selectJoinedTimeline(takes).frameCount > 0

@@ -1,4 +1,4 @@
-// The problems of one camera. `title` names the camera and the cause in one line, and `message` gives the cure.
+// The problems of one camera. `title` names the camera and the cause in one line, and `message` gives the advice.
 
 import { formatColour } from './camera-labels.js'
 import { formatCount, formatMinutes } from './format.js'
@@ -22,10 +22,10 @@ const REASON_TEXTS = {
 
 function describeFault (params, verb, { prefix, suffix } = {}) {
   const { slot, reason, isLocal } = params
-  const [cause, cure] = REASON_TEXTS[Object.hasOwn(REASON_TEXTS, reason) ? reason : 'failed'](getDeviceText(params))
+  const [cause, advice] = REASON_TEXTS[Object.hasOwn(REASON_TEXTS, reason) ? reason : 'failed'](getDeviceText(params))
   return {
     title: `Camera ${slot} ${verb}: ${cause}`,
-    message: [prefix, cure, suffix].filter(Boolean).join(' '),
+    message: [prefix, advice, suffix].filter(Boolean).join(' '),
     hasSettingsLink: isLocal && ['cameraDenied', 'microphoneDenied'].includes(reason)
   }
 }

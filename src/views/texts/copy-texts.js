@@ -28,34 +28,34 @@ export function listTakeCopyLines (copies, takeCount) {
   })
 }
 
-// `share` is null for a single recording.
+// `subset` is null for a single recording.
 const FULL_COPY_LINES = [
-  ['none', true, (share) => share
-    ? `For ${share}, this is the only full-quality copy. It cannot be brought back.`
+  ['none', true, (subset) => subset
+    ? `For ${subset}, this is the only full-quality copy. It cannot be brought back.`
     : 'This is the only full-quality copy. It cannot be brought back.'],
-  ['presumed', true, (share) => `${share ? `For ${share}, this` : 'This'} is the last known full-quality copy. ` +
+  ['presumed', true, (subset) => `${subset ? `For ${subset}, this` : 'This'} is the last known full-quality copy. ` +
     'Another was saved outside Tallycut, which cannot check that it is still there.'],
-  ['imported', false, (share) => `A computer has a verified copy${share ? ` of ${share}` : ''}, as of its last check.`]
+  ['imported', false, (subset) => `A computer has a verified copy${subset ? ` of ${subset}` : ''}, as of its last check.`]
 ]
 
 const PROXY_LINES = [
-  ['unsent', true, (share) => share
-    ? `For ${share}, the 1080p copy has not reached the Lead or Deck, so the take will lose that angle.`
+  ['unsent', true, (subset) => subset
+    ? `For ${subset}, the 1080p copy has not reached the Lead or Deck, so the take will lose that angle.`
     : 'Its 1080p copy has not reached the Lead or Deck, so the take will lose this angle.'],
-  ['deleted', false, (share) => `The Lead or Deck no longer has a 1080p copy${share ? ` of ${share}` : ''}.`],
-  ['presumed', false, (share) =>
-    `The Lead or Deck should have a 1080p copy${share ? ` of ${share}` : ''}, but cannot be checked from here.`],
-  ['known', false, (share) => `The Lead or Deck has a 1080p copy${share ? ` of ${share}` : ''}.`]
+  ['deleted', false, (subset) => `The Lead or Deck no longer has a 1080p copy${subset ? ` of ${subset}` : ''}.`],
+  ['presumed', false, (subset) =>
+    `The Lead or Deck should have a 1080p copy${subset ? ` of ${subset}` : ''}, but cannot be checked from here.`],
+  ['known', false, (subset) => `The Lead or Deck has a 1080p copy${subset ? ` of ${subset}` : ''}.`]
 ]
 
 /** `copies` is the result of `selectRecordingCopies`. */
 export function listRecordingCopyLines (copies) {
-  function formatShare ({ length }) {
+  function formatSubset ({ length }) {
     if (copies.length === 1) return null
     return length === copies.length ? 'each of them' : `${length} of them`
   }
   return [
-    ...listLines(FULL_COPY_LINES, copies, 'fullCopyState', formatShare),
-    ...listLines(PROXY_LINES, copies, 'proxyState', formatShare)
+    ...listLines(FULL_COPY_LINES, copies, 'fullCopyState', formatSubset),
+    ...listLines(PROXY_LINES, copies, 'proxyState', formatSubset)
   ].sort((left, right) => right.isWarning - left.isWarning)
 }

@@ -2,15 +2,15 @@
 
 import { formatDuration, formatNumbered } from './format.js'
 
-const formatShare = ({ coveredMs, durationMs }) => `${formatDuration(coveredMs)} of ${formatDuration(durationMs)}`
+const formatCoveredDuration = ({ coveredMs, durationMs }) => `${formatDuration(coveredMs)} of ${formatDuration(durationMs)}`
 
 /** What a camera delivered, once it has nothing more to send. */
 export const formatCoverage = (coverage) =>
-  ({ full: 'Done', none: 'No video' })[coverage.extent] ?? formatShare(coverage)
+  ({ full: 'Done', none: 'No video' })[coverage.extent] ?? formatCoveredDuration(coverage)
 
 function formatGap (gap) {
   const { slot, extent, isPending } = gap
-  if (extent === 'partial') return `Camera ${slot} has ${formatShare(gap)}${isPending ? ' so far' : ''}`
+  if (extent === 'partial') return `Camera ${slot} has ${formatCoveredDuration(gap)}${isPending ? ' so far' : ''}`
   return `Camera ${slot} ${isPending ? 'has not arrived' : 'has no video'}`
 }
 

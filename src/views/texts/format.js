@@ -40,6 +40,11 @@ export function formatBytes (byteCount) {
   return `${value < 10 ? Math.floor(value * 10) / 10 : Math.floor(value)} ${unit}`
 }
 
+export const formatSeconds = (durationMs) => `${durationMs / 1000} s`
+
+/** Rounds down, so that only a complete `fraction` gives `100%`. */
+export const formatPercent = (fraction) => `${Math.floor(fraction * 100)}%`
+
 export const formatFps = (fps) => fps === 23.976 ? '23.98' : String(fps)
 
 export const formatCount = (count, singular, plural = `${singular}s`) => `${count} ${count === 1 ? singular : plural}`

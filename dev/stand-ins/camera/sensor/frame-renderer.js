@@ -10,7 +10,8 @@ const FRAME_SIZE = [640, 360]
 const LENS_ZOOMS = { wide: 1, ultraWide: 0.7, telephoto: 1.6, front: 1.15 }
 // Each pixel is one metering spot.
 const SPOT_GRID_SIZE = [32, 18]
-// The background is sharp at the foreground's focus too, so an ordinary frame needs no blur.
+// The focus error up to which each layer is sharp. The background's covers the default focus, so an ordinary frame
+// needs no blur.
 const DEPTH_OF_FIELD_BY_LAYER = { background: 0.31, foreground: 0 }
 const MAX_BLUR_FRACTION = 0.02
 

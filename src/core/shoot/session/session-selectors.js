@@ -56,6 +56,9 @@ export const selectNextTakeNumber = (state) => selectSharedState(state)?.nextTak
 export const selectOnAirSlot = (state) =>
   selectIsRolling(state) ? getOnAirSlot(selectTakeState(state)) : selectSharedState(state)?.openingSlot ?? null
 
+/** False between takes, when `selectOnAirSlot` gives the opening camera. */
+export const selectIsSlotOnAir = (state, slot) => selectIsRolling(state) && selectOnAirSlot(state) === slot
+
 /** Builds an array after each switch, so only a view that draws every switch should use it. */
 export const selectSwitches = createSelector([(state) => selectTakeState(state)?.lastSwitch ?? null], listSwitches)
 

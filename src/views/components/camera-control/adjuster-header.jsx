@@ -15,6 +15,7 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { formatVideoFormat } from '#views/texts/camera-labels.js'
 
+import { joinDetails } from '#views/texts/format.js'
 import { useAdjuster } from './adjuster-provider.jsx'
 import { selectAdjustmentText } from './adjustment-text.js'
 
@@ -43,7 +44,7 @@ export function AdjusterHeader ({ camera, report, isOnAir }) {
       </View>
       <View style={styles.caption}>
         <SlotChip slot={camera.slot} />
-        <Badge label={texts.filter(Boolean).join(' · ')} tone={isOnAir ? 'tally' : 'text'} style={styles.shrinking} />
+        <Badge label={joinDetails(...texts)} tone={isOnAir ? 'tally' : 'text'} style={styles.shrinking} />
       </View>
     </View>
   )

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 
 import { selectCameraReport } from '#core/realtime/camera-control/camera-control-slice.js'
 import { isCameraUsable } from '#core/shoot/session/camera-state.js'
-import { selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
+import { selectIsSlotOnAir } from '#core/shoot/session/session-selectors.js'
 import { PreviewImage } from '#views/components/switcher/preview-image.jsx'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
@@ -30,7 +30,7 @@ export function CameraAdjuster ({ camera, children }) {
   const isFocused = useIsFocused()
   const [{ width, height }, handleLayout] = useLayoutSize()
   const report = useSelector((state) => selectCameraReport(state, deviceId))
-  const isSelected = useSelector((state) => selectIsRolling(state) && selectOnAirSlot(state) === slot)
+  const isSelected = useSelector((state) => selectIsSlotOnAir(state, slot))
   // This device's own tally is already on the screen.
   const isOnAir = isSelected && isCameraUsable(camera) && !isLocal
 

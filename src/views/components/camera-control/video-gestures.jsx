@@ -6,6 +6,7 @@ import {
 
 import { clampValue } from '#core/foundation/common/numbers.js'
 import { mirrorPoint, rotatePoint } from '#core/foundation/common/points.js'
+import { fitSize } from '#views/components/switcher/video-geometry.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
@@ -23,8 +24,7 @@ export function VideoGestures ({ deviceId, settings, maxZoom, orientation, rotat
   const [isLocking, setIsLocking] = useState(false)
   const zoomRef = useRef(1)
   const aspectRatio = (orientation === 'landscape') === (rotationDegrees % 180 === 0) ? 16 / 9 : 9 / 16
-  const width = Math.min(size.width, size.height * aspectRatio)
-  const height = width / aspectRatio
+  const { width, height } = fitSize(size, aspectRatio)
   const applyMirror = (point) => isMirrored ? mirrorPoint(point) : point
 
   async function handleTouch ({ x, y }, shouldLock) {

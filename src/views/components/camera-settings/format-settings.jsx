@@ -13,7 +13,7 @@ import { PhotoSettings } from './photo-settings.jsx'
 
 const DESTINATION_TEXTS = { internal: 'This device', ssd: 'USB-C SSD' }
 
-/** What the files are. Only combinations that the lens has are offered. */
+/** The format of recordings or photos. Only combinations that the lens supports are offered. */
 export function FormatSettings ({ isPhotoMode }) {
   const { camera } = useControllers()
   const { settings, options } = useSelector(selectCameraConstraints)

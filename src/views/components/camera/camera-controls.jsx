@@ -53,7 +53,7 @@ export function ShutterColumn (modeProps) {
   )
 }
 
-/** The toolbar's share of the controls. */
+/** The Recordings button, which is in the toolbar only on a phone in portrait. */
 export function CameraToolbar () {
   return useIsPortraitPhone() && <RecordingsButton />
 }

@@ -7,6 +7,7 @@ import { Dialog } from '#views/components/common/dialog.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
 import { ProgressBar } from '#views/components/common/progress-bar.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
+import { formatSeconds } from '#views/texts/format.js'
 
 /** Its options start as those of the live Auto. Closing it cancels the work. */
 export function AutoCutDialog ({ composition, take, playback, anchorFrame, onClose }) {
@@ -51,7 +52,7 @@ export function AutoCutDialog ({ composition, take, playback, anchorFrame, onClo
       <OptionSection
         title='Shortest shot'
         values={MIN_SHOT_DURATIONS_MS}
-        formatValue={(durationMs) => `${durationMs / 1000} s`}
+        formatValue={formatSeconds}
         value={minShotMs}
         disabled={isRunning}
         onChange={setMinShotMs}

@@ -11,7 +11,8 @@ const MIN_THUMBNAIL_BLOCK_WIDTH = 24
 const MIN_TICK_SPACING = 64
 const TICK_INTERVALS_SECONDS = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 18_000]
 const PINCH_LAYOUT_RATIO = 1.3
-// Of the lane's width. The playhead's tile and its two neighbours then cover the lane, also when a pinch shrinks them.
+// The width of a tile as a fraction of the lane's width. The playhead's tile and its two neighbours then cover the
+// lane, also while a pinch scales them down.
 const TILE_WIDTH_FRACTION = 0.58
 
 /**

@@ -12,7 +12,7 @@ import { formatBlockPath, listSlotPaths, listWaveformPaths } from './lane-paths.
 
 const STRIP_HEIGHT = 4
 const UNHEARD_OPACITY = 0.3
-// A marker or a notch reaches this far past the tile's edge.
+// The margin of a tile's SVG, in dp. A marker or a notch extends this far past the tile's edge.
 const OVERHANG = 6
 
 /**
@@ -28,7 +28,7 @@ export const LaneTile = memo(function LaneTile ({ content, index, width, frameWi
   const fallbackBlocks = layOutBlocks(timeline.spans, tile).filter(({ range }) => range.video.clip.slot !== range.slot)
   const ticks = layOutTicks(timeline, tile)
   const markerItems = layOutMarkers(markers, tile)
-  // A notch can follow the last frame.
+  // `endFrame` is extended, because a removal's notch can be at the end of the timeline.
   const notches = layOutMarkers(timeline.removals, { ...tile, endFrame: tile.endFrame + 0.5 })
   const thumbnailHeight = blockHeight - STRIP_HEIGHT
   const thumbnailSize = { width: Math.round(thumbnailHeight * 16 / 9), height: thumbnailHeight }

@@ -14,7 +14,7 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 
 const MAX_MARKER_LABEL_LENGTH = 80
-// A sheet is not virtualised, so it opens with this many rows.
+// The number of rows at first, and of those that Show more adds. A sheet is not virtualised.
 const PAGE_ROW_COUNT = 30
 
 /** Lists the takes' markers. A row moves the playhead to its marker, and the button beside it edits the label. */

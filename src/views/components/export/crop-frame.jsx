@@ -16,9 +16,9 @@ export function CropFrame ({ clip, outputSize, previewSize, position, onChange }
   const { x: left, y: top, width, height } = fitRectangle(clip, previewSize)
   const frame = fitRectangle(outputSize, { width, height })
   const isHorizontal = width - frame.width >= height - frame.height
-  const travel = Math.max(1, width - frame.width, height - frame.height)
+  const dragRangePx = Math.max(1, width - frame.width, height - frame.height)
   const moveFrame = (value) => onChange(clampValue(value, 0, 1))
-  const getTouchPosition = ({ x, y }) => (isHorizontal ? x : y) / travel
+  const getTouchPosition = ({ x, y }) => (isHorizontal ? x : y) / dragRangePx
   const touchOffset = useRef(0)
   const gesture = usePanGesture({
     runOnJS: true,

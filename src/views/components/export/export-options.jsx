@@ -18,7 +18,7 @@ import { formatBytes, formatFrameLength, joinDetails } from '#views/texts/format
 
 import { CropEditor } from './crop-editor.jsx'
 
-// On a shorter screen the titles would push Export out of view.
+// The minimum window height for section titles, in dp. In a lower window they would push Export out of view.
 const MIN_HEIGHT_FOR_TITLES = 780
 
 /** The choices before an export. `selectedRange` is the Editor's selection, or null. */

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsVideoProcessed, selectMonitoringTools } from '#core/capture/monitoring/monitoring-slice.js'
+import { fitSize, getAspectRatio } from '#views/components/switcher/video-geometry.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { usePolledValue } from '#views/hooks/use-polled-value.js'
 import { useServices } from '#views/hooks/use-runtime.js'
@@ -11,7 +12,6 @@ import { BORDER_WIDTH } from '#views/styles/tokens.js'
 import { LevelIndicator } from './level-indicator.jsx'
 import { MonitorCanvas } from './monitor-canvas.jsx'
 
-const ASPECT_RATIOS = { landscape: 16 / 9, portrait: 9 / 16 }
 export const ORIENTATION_POLL_INTERVAL_MS = 200
 
 /** The monitoring tools that lie on the picture. With none of them on, nothing is mounted. */
@@ -25,9 +25,8 @@ function FittedTools ({ tools, isProcessed }) {
   const styles = useStyles()
   const { camera } = useServices()
   const [stageSize, handleLayout] = useLayoutSize()
-  const aspectRatio = ASPECT_RATIOS[usePolledValue(camera.getOrientation, ORIENTATION_POLL_INTERVAL_MS)]
-  const width = Math.min(stageSize.width, stageSize.height * aspectRatio)
-  const height = width / aspectRatio
+  const orientation = usePolledValue(camera.getOrientation, ORIENTATION_POLL_INTERVAL_MS)
+  const { width, height } = fitSize(stageSize, getAspectRatio({ orientation }))
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.centred]} onLayout={handleLayout}>

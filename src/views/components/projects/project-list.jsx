@@ -16,7 +16,7 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { formatCount, joinDetails } from '#views/texts/format.js'
 
-// The projects lie above the takes, so they open with few enough rows to leave the newest take in view.
+// The number of projects listed at first. More would push the newest take, which is below them, out of view.
 const INITIAL_ROW_COUNT = 3
 const PAGE_ROW_COUNT = 20
 

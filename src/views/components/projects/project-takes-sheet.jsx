@@ -21,7 +21,7 @@ import { createStylesHook } from '#views/styles/theme.js'
 import { getCardStyle, SPACING } from '#views/styles/tokens.js'
 import { getTakeName } from '#views/texts/take-names.js'
 
-// A sheet is not virtualised, so it offers this many takes at a time.
+// The number of other takes listed at first, and of those that Show more adds. A sheet is not virtualised.
 const PAGE_ROW_COUNT = 10
 
 export const ProjectTakesSheet = ({ composition, onClose }) =>
@@ -43,7 +43,7 @@ function ProjectTakes ({ composition: { id, takes } }) {
     .filter((take) => !takeIds.includes(take.id) && take.fps === (takes[0] ?? take).fps && !findJoinProblem([take]))
 
   /** A null `index` removes the take. */
-  function placeTake (take, index) {
+  function moveTake (take, index) {
     const nextIds = takeIds.filter((takeId) => takeId !== take.id)
     if (index !== null) nextIds.splice(index, 0, take.id)
     projects.setProjectTakes(id, nextIds)
@@ -59,20 +59,20 @@ function ProjectTakes ({ composition: { id, takes } }) {
                 label={`Move take ${take.number} earlier`}
                 icon={ArrowUp}
                 disabled={index === 0}
-                onPress={() => placeTake(take, index - 1)}
+                onPress={() => moveTake(take, index - 1)}
               />
               <LineButton
                 label={`Move take ${take.number} later`}
                 icon={ArrowDown}
                 disabled={index === takes.length - 1}
-                onPress={() => placeTake(take, index + 1)}
+                onPress={() => moveTake(take, index + 1)}
               />
               <LineButton
                 label={`Remove take ${take.number} from the project`}
                 icon={X}
                 disabled={takes.length === 1}
                 ignoresSecondTap
-                onPress={() => placeTake(take, null)}
+                onPress={() => moveTake(take, null)}
               />
             </TakeLine>
           ))}
@@ -82,7 +82,7 @@ function ProjectTakes ({ composition: { id, takes } }) {
         <Section title='Other takes'>
           {otherTakes.slice(0, rowCount).map((take) => (
             <TakeLine key={take.id} take={take}>
-              <LineButton label={`Add take ${take.number}`} icon={Plus} onPress={() => placeTake(take, takes.length)} />
+              <LineButton label={`Add take ${take.number}`} icon={Plus} onPress={() => moveTake(take, takes.length)} />
             </TakeLine>
           ))}
           {otherTakes.length > rowCount &&

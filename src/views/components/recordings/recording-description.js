@@ -15,7 +15,7 @@ const STATUS_BADGES = {
 
 function describePhoto ({ format, width, height, sizeBytes }) {
   const details = [format, width > 0 && `${width} × ${height}`, sizeBytes > 0 && formatBytes(sizeBytes)]
-  return { title: 'Photo', details: details.filter(Boolean).join(' · ') }
+  return { title: 'Photo', details: joinDetails(...details) }
 }
 
 function formatTakeName ({ take: { number, hostDeviceId, slot }, isRebuilt }) {

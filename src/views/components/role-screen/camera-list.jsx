@@ -5,7 +5,7 @@ import { selectHasHostLeft } from '#core/peers/membership/membership-slice.js'
 import {
   isCameraUsable, selectCameraStates, selectHasHostContact, selectLocalCameraState
 } from '#core/shoot/session/camera-state.js'
-import { selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
+import { selectIsSlotOnAir } from '#core/shoot/session/session-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
@@ -40,8 +40,7 @@ export function LocalCameraRow () {
 
 function CameraRow ({ camera }) {
   const styles = useStyles()
-  const isSelected = useSelector((state) =>
-    selectIsRolling(state) && selectHasHostContact(state) && selectOnAirSlot(state) === camera.slot)
+  const isSelected = useSelector((state) => selectHasHostContact(state) && selectIsSlotOnAir(state, camera.slot))
 
   return (
     <View style={styles.row}>

@@ -9,6 +9,7 @@ import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useSecondsLeft } from '#views/hooks/use-seconds-left.js'
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH } from '#views/styles/tokens.js'
+import { formatSeconds } from '#views/texts/format.js'
 
 const SIZE_FRACTION = 0.4
 
@@ -51,7 +52,7 @@ export function CountdownSetting () {
     <OptionSection
       title='Countdown'
       values={COUNTDOWN_DURATIONS_MS}
-      formatValue={(durationMs) => durationMs === 0 ? 'Off' : `${durationMs / 1000} s`}
+      formatValue={(durationMs) => durationMs === 0 ? 'Off' : formatSeconds(durationMs)}
       value={useSelector(selectCountdownMs)}
       onChange={(countdownMs) => switcherSettings.updateSettings({ countdownMs })}
     />

@@ -2,7 +2,7 @@ import { selectHasUnsentClips, selectUploadBlocker } from '#core/library/transfe
 import { selectUpload } from '#core/library/transfers/transfers-slice.js'
 import { selectHasHostLeft, selectHost } from '#core/peers/membership/membership-slice.js'
 import { selectHasHostContact } from '#core/shoot/session/camera-state.js'
-import { formatTimeLeft, joinDetails } from '#views/texts/format.js'
+import { formatPercent, formatTimeLeft, joinDetails } from '#views/texts/format.js'
 
 const BLOCKER_TEXTS = {
   recording: 'Copy waiting for Cut',
@@ -25,6 +25,6 @@ export function selectSendingText (state, advice = 'stay nearby') {
   const blocker = selectUploadBlocker(state, hostDeviceId)
   if (blocker) return joinDetails(BLOCKER_TEXTS[blocker] ?? 'Copy waiting', blocker === 'transcoding' && advice)
   const upload = selectUpload(state)
-  const percentText = upload && `${Math.floor(upload.fraction * 100)}%`
+  const percentText = upload && formatPercent(upload.fraction)
   return joinDetails('Sending copy', percentText, formatTimeLeft(upload?.secondsLeft), advice)
 }

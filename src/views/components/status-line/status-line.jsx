@@ -17,7 +17,7 @@ import { StatusPanel } from './status-panel.jsx'
 import { selectLineItems, selectSummary, selectVisibleItem } from './status-selectors.js'
 import { useStatusAction } from './use-status-action.js'
 
-// Two rows at the largest scale fit TEXT_HEIGHT, so no text moves a control. The panel has the text at full size.
+// Two rows at `maxFontSizeMultiplier` fit TEXT_HEIGHT, so the layout never shifts. The panel has the text at full size.
 const TEXT_PROPS = { variant: 'caption', numberOfLines: 2, maxFontSizeMultiplier: 1.2 }
 const TEXT_HEIGHT = 36
 const COLOR_BY_TONE = { error: 'error', warning: 'warning', info: 'text', neutral: 'textSecondary' }

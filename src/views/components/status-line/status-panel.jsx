@@ -13,7 +13,7 @@ import { TransferList } from '#views/components/transfers/transfer-list.jsx'
 
 import { selectLineItems } from './status-selectors.js'
 
-/** Each problem with its cure, a host's arrivals, and the cameras. What the status line shows comes first. */
+/** Each problem with its advice, a host's arrivals, and the cameras. What the status line shows comes first. */
 export function StatusPanel ({ onClose }) {
   const items = useSelector(selectLineItems)
   const isHost = useSelector(selectIsHost)

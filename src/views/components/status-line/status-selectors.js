@@ -14,7 +14,7 @@ import { selectSendingText } from '#views/components/role-screen/sending-text.js
 import { selectArrivals } from '#views/components/transfers/arrival-selectors.js'
 import { describeArrival } from '#views/texts/arrival-texts.js'
 import { getCodeText } from '#views/texts/code-texts.js'
-import { formatMinutes, formatNumbered, formatTimeLeft, joinDetails } from '#views/texts/format.js'
+import { formatMinutes, formatNumbered, formatPercent, formatTimeLeft, joinDetails } from '#views/texts/format.js'
 
 const isUrgent = (item) => item.kind === 'notice' || (getCodeText(item).tone ?? 'error') === 'error'
 
@@ -50,7 +50,7 @@ export function selectVisibleItem (state) {
 function describeProgress ({ take, cameras, secondsLeft }) {
   const awaitedCameras = cameras.filter(({ isSkipped }) => !isSkipped)
   const fraction = sumValues(awaitedCameras, (camera) => camera.fraction) / Math.max(1, awaitedCameras.length)
-  return joinDetails(`Take ${take.number} is arriving`, `${Math.floor(fraction * 100)}%`, formatTimeLeft(secondsLeft))
+  return joinDetails(`Take ${take.number} is arriving`, formatPercent(fraction), formatTimeLeft(secondsLeft))
 }
 
 function describeCameras (cameras, countedState) {

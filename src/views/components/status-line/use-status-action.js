@@ -9,7 +9,8 @@ import { selectSwitcherSettings } from '#core/shoot/switcher/switcher-settings-s
 import { useNoticeAction } from '#views/components/notices/notice-action-button.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
-// A longer label would leave the line no room for its text. The status panel has every action.
+// The maximum length of the link's label. A longer one would leave no room for the line's text, so only the status
+// panel shows it.
 const MAX_LABEL_LENGTH = 12
 
 const selectCanJoin = (state) => selectRole(state) === 'camera' && !selectHost(state) && !selectIsRolling(state)
@@ -29,8 +30,8 @@ export function useStatusAction ({ item, readyTake }) {
   const isLead = useSelector((state) => selectRole(state) === 'lead')
   const createLink = (label, ...route) => ({ label, onPress: () => navigation.navigate(...route) })
   const itemAction = useNoticeAction(item)
-  // A mismatch that a take was rolled with may be intended, so its fix gives way to Edit. The Status panel still has
-  // it.
+  // A format mismatch that a take was recorded with may be intended, so Edit replaces its fix here. The status panel
+  // still shows the fix.
   const isFixHidden = useSelector((state) => item && selectIsMismatchAccepted(state, item)) && readyTake && isLead
 
   if (itemAction && !isFixHidden && itemAction.label.length <= MAX_LABEL_LENGTH) return itemAction

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { isCameraUsable } from '#core/shoot/session/camera-state.js'
-import { selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
+import { selectIsSlotOnAir } from '#core/shoot/session/session-selectors.js'
 import { useAdjuster } from '#views/components/camera-control/adjuster-provider.jsx'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
@@ -24,7 +24,7 @@ export function PreviewTile ({ slot, width, height }) {
   const styles = useStyles()
   const { openCamera } = useAdjuster()
   const camera = useSlotCamera(slot)
-  const isSelected = useSelector((state) => selectIsRolling(state) && selectOnAirSlot(state) === slot)
+  const isSelected = useSelector((state) => selectIsSlotOnAir(state, slot))
   const cellStyle = [styles.cell, { width, height }]
   const name = useCameraName(camera, width * NAME_WIDTH_FRACTION)
   if (!camera) return <View style={cellStyle} />

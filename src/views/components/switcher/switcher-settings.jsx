@@ -8,6 +8,7 @@ import { OptionSection } from '#views/components/common/option-section.jsx'
 import { CapabilityAlerts } from '#views/components/link/capability-alerts.jsx'
 import { CountdownSetting } from '#views/components/role-screen/countdown.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
+import { formatSeconds } from '#views/texts/format.js'
 
 const SIDE_TEXTS = { left: 'Left', right: 'Right' }
 
@@ -43,7 +44,7 @@ export function SwitcherSettings () {
       <OptionSection
         title='Auto: shortest shot'
         values={MIN_SHOT_DURATIONS_MS}
-        formatValue={(durationMs) => `${durationMs / 1000} s`}
+        formatValue={formatSeconds}
         {...getSettingProps('minShotMs')}
       />
     </>

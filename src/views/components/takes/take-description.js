@@ -7,7 +7,8 @@ import { hasVideo, listCoverageGaps, listSlotCoverages } from '#core/library/tak
 import { isTakeEditable } from '#core/library/takes/take.js'
 import { formatGaps, formatOmissions } from '#views/texts/coverage-texts.js'
 import {
-  formatBytes, formatCount, formatDuration, formatFrameDuration, formatNumbered, formatTime, formatTimeLeft, joinDetails
+  formatBytes, formatCount, formatDuration, formatFrameDuration, formatNumbered, formatPercent, formatTime,
+  formatTimeLeft, joinDetails
 } from '#views/texts/format.js'
 
 /** Returns `{ text, color }`. `transfer` is the take's entry in `selectIncomingTransfers`, if it has one. */
@@ -15,7 +16,7 @@ export function describeStatus (take, transfer) {
   if (take.status === 'recording') return { text: 'Recording', color: 'text' }
   if (take.status === 'receiving') {
     const fraction = transfer ? sumValues(transfer.cameras, (camera) => camera.fraction) / transfer.cameras.length : 0
-    const text = joinDetails('Receiving', `${Math.floor(fraction * 100)}%`, formatTimeLeft(transfer?.secondsLeft))
+    const text = joinDetails('Receiving', formatPercent(fraction), formatTimeLeft(transfer?.secondsLeft))
     return { text, color: 'warning' }
   }
   if (!hasVideo(take)) return { text: transfer ? 'No video yet' : 'No video', color: 'warning' }
@@ -34,9 +35,9 @@ export function formatContents (take) {
   const cameras = formatCount(coverages.length, 'camera')
   if (!take.isStopped) return cameras
   const videoCount = coverages.filter(({ extent }) => extent !== 'none').length
-  const share = videoCount < coverages.length ? `${videoCount} of ${cameras}` : cameras
+  const camerasText = videoCount < coverages.length ? `${videoCount} of ${cameras}` : cameras
   const hasEdit = isTakeEditable(take) && videoCount > 0
-  return joinDetails(hasEdit ? formatEditedLength([take]) : formatDuration(take.durationMs), share)
+  return joinDetails(hasEdit ? formatEditedLength([take]) : formatDuration(take.durationMs), camerasText)
 }
 
 export const formatTimeAndSize = (take) =>

@@ -11,6 +11,7 @@ import { SPACING } from '#views/styles/tokens.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 import { formatCoverage } from '#views/texts/coverage-texts.js'
 
+import { formatPercent } from '#views/texts/format.js'
 import { OpenShootButton } from './open-shoot-button.jsx'
 
 const COMPACT_PROPS = { variant: 'caption', maxFontSizeMultiplier: 1.3 }
@@ -58,7 +59,7 @@ export function CameraTransfers ({ transfer: { take, cameras }, isCompact }) {
 
 /** A camera that has sent everything shows how much of the take that covers. */
 function describeProgress (take, { slot, fraction, isComplete, isReceived }) {
-  if (!isComplete) return { fraction, text: isReceived ? 'Checking' : `${Math.floor(fraction * 100)}%` }
+  if (!isComplete) return { fraction, text: isReceived ? 'Checking' : formatPercent(fraction) }
   const coverage = listSlotCoverages(take).find((other) => other.slot === slot)
   const hasGap = coverage.extent !== 'full'
   const coveredFraction = hasGap ? coverage.coveredMs / Math.max(1, take.durationMs) : 1

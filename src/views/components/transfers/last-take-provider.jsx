@@ -26,6 +26,6 @@ function useLastTake (isMatch) {
   })
 }
 
-// Each returns the host's last take, or null: once it can be edited, and from its Cut.
+// The host's last take, or null until it is editable (`useReadyTake`) or stopped (`useStoppedTake`).
 export const useReadyTake = () => useLastTake(isTakeEditable)
 export const useStoppedTake = () => useLastTake(({ isStopped }) => isStopped)
