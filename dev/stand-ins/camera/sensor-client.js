@@ -46,7 +46,7 @@ export function createSensorClient ({ phone, clock, timing }) {
     /** Resolves once the worker has loaded and handled every earlier message. */
     waitForSensor: () => getSensor().updateState({}),
     updateState (changes) {
-      isRunning = changes.isRunning
+      isRunning = changes.isRunning ?? isRunning
       if (isRunning || remoteSensor) getSensor().updateState(changes)
     }
   }
