@@ -2,7 +2,6 @@
 
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 
-import { sumValues } from '#core/foundation/common/numbers.js'
 import { selectRole } from '#core/peers/membership/membership-slice.js'
 import { selectStatusItems } from '#core/realtime/problems/problem-selectors.js'
 import { selectCameraStates, selectLocalCameraState } from '#core/shoot/session/camera-state.js'
@@ -11,7 +10,7 @@ import {
   getStateText, listCameraResources, listSlotsWithoutLiveProxy
 } from '#views/components/role-screen/camera-status-text.js'
 import { selectSendingText } from '#views/components/role-screen/sending-text.js'
-import { selectArrivals } from '#views/components/transfers/arrival-selectors.js'
+import { computeArrivalFraction, selectArrivals } from '#views/components/transfers/arrival-selectors.js'
 import { describeArrival } from '#views/texts/arrival-texts.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 import { formatMinutes, formatNumbered, formatPercent, formatTimeLeft, joinDetails } from '#views/texts/format.js'
@@ -48,8 +47,7 @@ export function selectVisibleItem (state) {
 }
 
 function describeProgress ({ take, cameras, secondsLeft }) {
-  const awaitedCameras = cameras.filter(({ isSkipped }) => !isSkipped)
-  const fraction = sumValues(awaitedCameras, (camera) => camera.fraction) / Math.max(1, awaitedCameras.length)
+  const fraction = computeArrivalFraction(cameras)
   return joinDetails(`Take ${take.number} is arriving`, formatPercent(fraction), formatTimeLeft(secondsLeft))
 }
 

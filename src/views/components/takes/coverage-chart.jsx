@@ -9,9 +9,9 @@ import { SPACING } from '#views/styles/tokens.js'
 export function CoverageChart ({ take }) {
   const styles = useStyles()
   const { slotColors } = useColors()
-  const convertToPercent = (takeMs) => `${100 * takeMs / take.durationMs}%`
+  const getPercent = (takeMs) => `${100 * takeMs / take.durationMs}%`
   const getRangeStyle = (slot, { startMs, endMs }) =>
-    ({ left: convertToPercent(startMs), width: convertToPercent(endMs - startMs), backgroundColor: slotColors[slot - 1] })
+    ({ left: getPercent(startMs), width: getPercent(endMs - startMs), backgroundColor: slotColors[slot - 1] })
 
   return (
     <View aria-hidden>
