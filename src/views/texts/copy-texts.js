@@ -35,7 +35,8 @@ const FULL_COPY_LINES = [
     : 'This is the only full-quality copy. It cannot be brought back.'],
   ['presumed', true, (subset) => `${subset ? `For ${subset}, this` : 'This'} is the last known full-quality copy. ` +
     'Another was saved outside Tallycut, which cannot check that it is still there.'],
-  ['imported', false, (subset) => `A computer has a verified copy${subset ? ` of ${subset}` : ''}, as of its last check.`]
+  ['imported', false, (subset) =>
+    `A computer has a verified copy${subset ? ` of ${subset}` : ''}, as of its last check.`]
 ]
 
 const PROXY_LINES = [

@@ -2,7 +2,8 @@
 
 import { formatDuration, formatNumbered } from './format.js'
 
-const formatCoveredDuration = ({ coveredMs, durationMs }) => `${formatDuration(coveredMs)} of ${formatDuration(durationMs)}`
+const formatCoveredDuration = ({ coveredMs, durationMs }) =>
+  `${formatDuration(coveredMs)} of ${formatDuration(durationMs)}`
 
 /** What a camera delivered, once it has nothing more to send. */
 export const formatCoverage = (coverage) =>
