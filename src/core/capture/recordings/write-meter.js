@@ -5,7 +5,7 @@ import { deviceStatusSlice } from '#core/device/device-status/device-status-slic
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 
 const SAMPLE_INTERVAL_MS = 2000
-// Five minutes.
+// The length of the measuring window: 5 minutes at SAMPLE_INTERVAL_MS.
 const MAX_SAMPLE_COUNT = 150
 // A file grows by one fragment each second, so a shorter window is less accurate than the nominal rate.
 const MIN_WINDOW_SECONDS = 20
