@@ -51,7 +51,12 @@ export function CropEditor ({ takes, range, shape, positions, maxPreviewHeight, 
         style={[styles.preview, { maxHeight: maxPreviewHeight }, shape === 'audio' && styles.unused]}
         onLayout={handleLayout}
       >
-        <Thumbnail source={selected.source} size='large' resizeMode='contain' style={StyleSheet.absoluteFill} />
+        <Thumbnail
+          source={selected.source}
+          size='large'
+          resizeMode='contain'
+          style={[StyleSheet.absoluteFill, styles.image]}
+        />
         {isCropped && layout.width > 0 && (
           <CropFrame
             clip={selected.clip}
@@ -89,6 +94,7 @@ export function CropEditor ({ takes, range, shape, positions, maxPreviewHeight, 
 const useStyles = createStylesHook((colors) => ({
   editor: { gap: SPACING.sm },
   preview: { width: '100%', alignSelf: 'center', aspectRatio: 16 / 9 },
+  image: { backgroundColor: colors.letterbox },
   unused: { opacity: DISABLED_OPACITY },
   cameras: { flexDirection: 'row', gap: SPACING.xs },
   camera: {
