@@ -27,7 +27,7 @@ const ABORT_LISTENER = { object: 'signal', property: 'addEventListener', message
 
 function restrictImports ({ files, layers, libraries = [], extraPatterns = [] }) {
   const patterns = [
-    { regex: `^#(${layers.join('|')})/`, message: 'Imports run one way; see docs/architecture.md.' },
+    { regex: `^#(${layers.join('|')})/`, message: 'Imports run one way; see docs/developer/architecture.md.' },
     { regex: '(^|/)\\.\\./', message: 'Use a # import to leave the directory, so that the layer rules apply.' },
     ...libraries.map((regex) => ({ regex, message: 'This layer receives its I/O as a parameter.' })),
     ...extraPatterns

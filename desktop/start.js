@@ -1,4 +1,4 @@
-// `npm run desktop`: starts the companion and serves its page. See docs/desktop.md.
+// `npm run desktop`: starts the companion and serves its page. See docs/guide/desktop.md.
 
 import { startCompanion } from './companion.js'
 import { parseOptions, USAGE } from './options.js'

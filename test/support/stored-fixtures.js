@@ -1,4 +1,5 @@
-// Loads what Tallycut 1.0.0 stored, from test/fixtures/version-1/. docs/stored-formats.md says what it holds.
+// Loads what Tallycut 1.0.0 stored on the test rig, from test/fixtures/version-1/. It has an edited take, a deleted
+// one, a vault take, and one that was rolling when both apps were killed.
 
 import { readdirSync, readFileSync, statSync } from 'node:fs'
 import { join, sep } from 'node:path'

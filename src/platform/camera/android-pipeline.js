@@ -1,5 +1,6 @@
 // How frames reach the recorder, the viewfinder and JavaScript on Android. OpenGL distributes one stream where it can.
 // After it fails, the camera uses the encoder's own surface until it is closed.
+// CameraX's own recorder is not used, because its muxer updates the index each second only while that fits in 400 KB.
 
 import { createElement } from 'react'
 

@@ -1,5 +1,9 @@
 // Photos. Between recordings the session changes to the sensor's photo mode for one exposure; during a recording the
 // photo is a video frame, so the recording's streams are never touched.
+//
+// A crop encodes the photo a second time, as does HEIF on Android, where that drops the EXIF data. iOS suppresses the
+// shutter sound only from version 18, and some regions enforce it. A crash before the library returns its file loses
+// the photo.
 
 import { applyTimeout, waitForDelay } from '#core/foundation/common/timers.js'
 import { getOriginalPhotoPath } from '#core/foundation/services/camera-settings.js'

@@ -1,4 +1,5 @@
 // Android's runtime permissions for each radio. iOS prompts by itself on first use, and reports through the radios.
+// A `targetSdk` of 37 also requires ACCESS_LOCAL_NETWORK here.
 
 function listPermissionNames ({ OS: platform, Version: apiLevel }) {
   if (platform !== 'android') return { bluetooth: [], wifi: [] }

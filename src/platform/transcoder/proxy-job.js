@@ -1,4 +1,5 @@
 // A proxy as a render job with one video item and one audio item, so that native code has a single way to encode.
+// AAC priming silences the first 44 ms of a proxy on iOS, and the first 33 ms on Android.
 
 import { PROXY_ENCODING } from '#core/capture/camera/data-rates.js'
 import { buildAudioPlan, getSamplesPerFrame } from '#core/editing/render-plan/audio-plan.js'

@@ -1,4 +1,10 @@
-// Runs the files in test/native/vectors/ in one language. docs/native-tests.md describes their format.
+// Runs the files in test/native/vectors/ in one language. Each has a `subject`, its `languages`, a `setup` and `cases`.
+// A case has a `name` and `steps`, and can override `languages`, `setup` and the numeric `tolerance`. A step has a
+// `call`, its arguments and `expected`, of which only the listed keys are compared. `{ "error": message }` expects a
+// throw.
+//
+// A new subject or call needs a driver in each of its languages: test/native/kotlin/, test/native/swift/ and
+// javascript-drivers.js.
 
 import assert from 'node:assert/strict'
 import { readdirSync, readFileSync } from 'node:fs'

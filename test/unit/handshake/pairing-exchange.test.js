@@ -12,7 +12,7 @@ import { createHandshakeRig } from '#test/support/handshake-rig.js'
 
 const repeatByte = (byte) => new Uint8Array(32).fill(byte)
 
-test('the known answer in docs/security.md is reproduced', () => {
+test('fixed keys and nonces give the known handshake hash and confirmation code', () => {
   const crypto = createNodeCrypto()
   const [joiner, host] = [1, 3].map((staticByte) => createNoiseHandshake({
     crypto: { ...crypto, getRandomBytes: () => repeatByte(staticByte + 1) },

@@ -1,5 +1,6 @@
 // 3D LUTs in the .cube format, in its Adobe and Resolve dialects. A file is read whole and exactly, or refused with a
 // `luts/…` error that names the cause.
+// `LUT_IN_VIDEO_RANGE`, `LUT_OUT_VIDEO_RANGE` and metadata that changes no value are ignored.
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { decodeUtf8 } from '#core/foundation/common/bytes.js'

@@ -1,4 +1,12 @@
-// The stored form of a Recording: one full-quality file on this device. docs/transfers.md describes each field.
+// The stored form of a Recording: one full-quality file on this device. Its `id` is also the id of its clips.
+//
+// - `status` is `unrecovered` while the file waits for its repair or its drive.
+// - `hasCopy` and `copies` describe full-quality copies outside the app. Version 1 has only `hasCopy`.
+// - `isRebuilt` marks a record that was rebuilt from its file.
+// - `take.hostDeviceId` is null for a solo take.
+// - `isProxyNeeded` holds until the host releases the clip. `isProxyDeleted` says that the host then has no proxy of
+//   it.
+// - `proxy.sizeBytes` is null while the proxy is being written.
 
 import { PHOTO_FORMATS } from '#core/capture/photos/photo-settings.js'
 import {

@@ -1,4 +1,4 @@
-// What a placement is derived from, in records and in messages. docs/session.md describes each field.
+// What a placement is derived from, in records and in messages.
 
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineInteger, defineNullable, defineNumber, defineObject, UUID_SCHEMA

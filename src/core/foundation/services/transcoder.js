@@ -50,7 +50,7 @@
 
 /**
  * A render plan: plain JSON in which every number but the gains and the limiter's is an integer. Sources always play
- * at normal speed, since clip offsets and clock skew are already resolved into items. docs/editor.md has an example.
+ * at normal speed, since clip offsets and clock skew are already resolved into items.
  *
  * @typedef {object} RenderPlan
  * @property {number} durationUs

@@ -1,4 +1,8 @@
-// The command with which a camera and a host tell each other which files they still hold. docs/copies.md describes it.
+// The command with which a camera and a host tell each other which files they still hold. It is sent only over Wi-Fi.
+//
+// `originals` are the sender's recordings for the receiver, and `proxies` its proxies of the receiver's recordings. The
+// result describes the counterpart of each. A `fingerprint` replaces the clip's, because a late index changes the file.
+// `needsFullReport` is true in the first request since the app started. Otherwise only changes are sent.
 
 import { PHONE_ROLES } from '#core/foundation/common/roles.js'
 import { BOOLEAN_SCHEMA, defineArray, defineObject, UUID_SCHEMA } from '#core/foundation/common/schema.js'

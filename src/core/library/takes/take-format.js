@@ -1,4 +1,19 @@
-// The stored form of a Take. docs/transfers.md describes each field.
+// The stored form of a Take. take-parts.js gives each field its one writer.
+//
+// - `startTC` is the time of day at frame 0, in frames.
+// - `isStopUnknown` marks a take that was closed without a Cut, so its duration follows its clips.
+// - `status` is `receiving` until every camera is complete or skipped, and `exported` while the take matches its
+//   `exportSignature`.
+// - `edits` apply in order, to take frames with `endFrame` excluded. A `cut` only splits a segment. A `reswitch` from
+//   Auto cut has `switches` inside its range. A moved cut has `replacedCutFrame`, which removes any split at that
+//   frame.
+// - `clipOffsets` are the user's positions, and `originals` the cameras' reports, both by clip id. A clip without a
+//   report is stored and not imported.
+// - A camera `isSkipped` after "Continue without camera", and its proxies still join the take. `lossReason` says why
+//   one of its recordings will not arrive, and `resendTakeIds` is a pending request for new proxies.
+// - A clip is playable once it has a `proxyPath`, and its duration and size are then the proxy's. It has a
+//   `sourceTakeId` if it was recorded for an earlier take. The host never opens `fullFilePath`.
+// - `hasRefusedClip` says that a recording exceeded the take's limit of cameras or of clips.
 
 import { AUDIO_GAP_PROPERTIES } from '#core/capture/recordings/audio-gaps.js'
 import {

@@ -1,5 +1,15 @@
-// The commands with which a host learns of a camera's recordings. docs/transfers.md describes them. "Host" and "camera"
-// are the roles that the two phones had in the take, so a phone in any role may send either command.
+// The commands with which a host learns of a camera's recordings. "Host" and "camera" are the roles that the two phones
+// had in the take, so a phone in any role may send them.
+//
+// - `transfer/list-clips`, from the host, releases clips, rejects damaged proxies, asks again for the released
+//   recordings of `resendTakeIds`, and reads the offers that changed after `cursor`. A null or unknown cursor lists
+//   every offer. After the last page a stopped take has all its clips, unless it is `activeTakeId` or its number is at
+//   least `recordingTakeNumber`, the take whose file the camera still writes.
+// - `transfer/clips-changed`, from the camera, prompts that request.
+// - `transfer/find-take`, from the camera, looks up the take of a file that has lost its record.
+//
+// In an offer, `proxyId` is null until an encode starts, and `proxyBytesTotal` is an estimate until `isProxyComplete`.
+// With a `partialProxy`, those three describe the remainder, which starts at `remainderStartMs` in clip time.
 
 import { AUDIO_GAP_PROPERTIES } from '#core/capture/recordings/audio-gaps.js'
 import { RAW_TIMES_SCHEMA } from '#core/device/clock-evidence/placement-schemas.js'

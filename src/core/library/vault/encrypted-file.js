@@ -1,5 +1,16 @@
-// The vault's file format (docs/vault.md). Writing needs only the public key. The header authenticates the length and
-// each chunk's nonce is its index, so a changed, moved, missing or added byte is detected. One chunk is in memory.
+// The vault's file format. Writing needs only the public key. The header authenticates the length and each chunk's
+// nonce is its index, so a changed, moved, missing or added byte is detected. One chunk is in memory.
+//
+//   Offset  Bytes  Content
+//   0       4      `TCV1`
+//   4       8      Plaintext length, big-endian
+//   12      32     The vault's public key
+//   44      32     An ephemeral public key
+//   76      48     The random file key, encrypted, and its tag
+//   124            Chunks of CHUNK_BYTES, each with a 16-byte tag. The last may be shorter.
+//
+// The cipher is ChaCha20-Poly1305. With P as the first 76 bytes, the file key is encrypted under HMAC-SHA256(key =
+// KEY_LABEL + P, data = the X25519 shared secret), with a zero nonce and P as associated data.
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { concatBytes, createDataView, encodeUtf8 } from '#core/foundation/common/bytes.js'

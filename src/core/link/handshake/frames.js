@@ -1,4 +1,23 @@
-// Frame types, and the two frames that precede any key. docs/security.md gives every layout.
+// Frame types, and the two frames that precede any key. Each frame is one Link message that starts with its type byte.
+// The joiner is the Noise initiator.
+//
+//   Frame     Sender  Bytes after the type
+//   message1  Joiner  maxVersion, minVersion, mode, Noise `e`
+//   status    Host    maxVersion, minVersion, an index in STATUSES
+//   message2  Host    Noise `e, ee, s, es`. Its payload is the commitment when pairing, and then the metadata.
+//   message3  Joiner  Noise `s, se`. Its payload is joinerNonce when pairing or else the intent, and then the metadata.
+//   nonce     Host    Encrypted: hostNonce
+//   confirm   Both    Encrypted: one byte, which is the slot from a host to a camera and otherwise 0
+//   reject    Both    Encrypted: the reason in ASCII
+//   data      Both    Encrypted: one frame of peer-hub/frame-codec.js
+//
+// A pairing is messages 1 to 3, `nonce`, the joiner's `confirm` and the host's. A reconnect is messages 1 to 3 and the
+// host's `confirm`. Nonces are 32 random bytes, and the metadata is UTF-8 JSON with `name`, `kind`, `role` and
+// `protocol`. The intent byte is 0 if the joiner has no record of the host, 1 if its user asked to join, and 2 if it
+// replaces a lost connection. An encrypted body is an 8-byte little-endian counter, the ciphertext and a 16-byte tag.
+//
+// `status` replaces message 2 and is not authenticated, so it changes no record. The first three bytes of `message1`
+// and `status` must keep their meaning in every later version.
 
 import { concatBytes, encodeUtf8 } from '#core/foundation/common/bytes.js'
 import { KEY_BYTES } from '#core/foundation/services/crypto.js'

@@ -1,5 +1,5 @@
-// What this release can speak, and what two releases agree on. docs/protocol.md says which changes need a new version,
-// which need a capability, and which need neither.
+// What this release can speak, and what two releases agree on. docs/developer/link.md says which changes need a new
+// version, which need a capability, and which need neither.
 
 import { createHandshakeError } from './handshake-error.js'
 

@@ -1,6 +1,20 @@
-// The plaintext of one secure message: a fixed header, an optional JSON envelope and an optional binary payload.
-// The header holds absolute values only, so any frame replaces a lost heartbeat, acknowledgement or window update.
-// docs/protocol.md defines each field.
+// The plaintext of one secure message: a fixed header, an optional JSON envelope and an optional binary payload. The
+// header holds absolute values only, so any frame replaces a lost heartbeat, acknowledgement or window update. Its
+// integers are unsigned and big-endian.
+//
+//   Offset  Field             Value
+//   0       flags             1: answer at once. 2: echoUs is valid. 4: several peers send media to the sender.
+//   1       epoch             Random, and new whenever the sender had no other connection to this peer
+//   5       connectionNumber  Counts the sender's connections in this epoch, from 1
+//   7       sentAtUs          The sender's monotonic clock
+//   11      echoUs            The latest sentAtUs received, plus the time since it arrived
+//   15      sentBytes         Envelope and payload bytes sent on this connection, this frame's included
+//   19      ackedBytes        The latest sentBytes received
+//   23      windowBytes       The window that the sender grants to the receiver
+//   27      envelope length   0 for an empty frame, which has no payload either
+//
+// The envelope is `{ type, body }`. A command adds `command: { senderId, number, firstPendingNumber }`, where
+// `senderId` is random for each run of the app and each peer, and `firstPendingNumber` is the lowest unsettled number.
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createDataView, decodeUtf8 } from '#core/foundation/common/bytes.js'

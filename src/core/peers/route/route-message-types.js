@@ -1,4 +1,7 @@
 // A member repeats its status, and the host answers with its plan until the member has the latest revision.
+// A member's `revision` is that of the last plan it received, or 0. `isGroupActive` says that the member, or in a plan
+// the group's owner, has an address in the group. `retryCount` counts the user's retries, and a change of it restarts
+// every member's attempts. `problemCode` says why the member is on BLE.
 
 import { HOST_ROLES, MEMBER_ROLES } from '#core/foundation/common/roles.js'
 import {

@@ -1,3 +1,6 @@
+// Monitor audio is 16 kHz mono 16-bit PCM. A `mixer/request` leases the audio of its `slots` and is repeated each
+// second. A lease that is not renewed ends within 4 s, and an empty list ends it at once.
+
 import { HOST_ROLES } from '#core/foundation/common/roles.js'
 import { COUNT_SCHEMA, defineArray, defineObject, INSTANT_SCHEMA, SLOT_SCHEMA } from '#core/foundation/common/schema.js'
 import { SLOTS } from '#core/foundation/common/slots.js'

@@ -1,5 +1,6 @@
 // Answers the watch. Its Roll, Stop and Mark are the link's own commands, held to the link's schemas and passed on
-// unchanged, so the host enforces their deadline. Every reply carries the status. See docs/voice-and-watch.md.
+// unchanged, so the host enforces their deadline. Every reply has the result of `readStatus` and an `errorCode`, which
+// is null unless the request was refused.
 
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'

@@ -1,5 +1,13 @@
-// The format of a take's journal, on disk and on the link. docs/session.md describes each event. A newer release
-// may add fields to an event, and event types: both are valid here, so they are stored and relayed unchanged.
+// The format of a take's journal, on disk and on the link. A newer release may add fields to an event, and event types:
+// both are valid here, so they are stored and relayed unchanged. A known field keeps its type and its set of values.
+//
+//   start   The first event, and only there.
+//   camera  A camera joined, was renamed or was lost.
+//   switch  Replaces a switch at the same frame.
+//   undo    Removes the last switch if it is at that frame.
+//   marker  There is one marker for each `id`.
+//   clock   The host rebooted, or has a better origin for that boot. It can follow the stop.
+//   stop    `stopUs` is the exclusive end of the take.
 
 import { CLOCK_TIME_SCHEMA, HOST_BOOT_PROPERTIES } from '#core/device/clock-evidence/placement-schemas.js'
 import { HOST_ROLES } from '#core/foundation/common/roles.js'

@@ -1,4 +1,14 @@
-// The session's messages. docs/session.md describes each exchange.
+// The session's messages.
+//
+//   report          What a member holds. Its `revision` is null on connecting. `interruptedTakeId` echoes the shared
+//                   state's, so that a report from before a sleep resumes nothing.
+//   state, patch    The whole shared state, and its changes since `revision - 1`.
+//   events          Events that the receiver lacks. A member acts on the `summary`, or once `hasMore` is false.
+//   events-request  The member holds events that the host lacks.
+//   release         The host has all of the take or has deleted it, so the member may delete its copy.
+//
+// The host refuses a command after its `deadlineUs`. Each command names the take, marker or countdown that it concerns,
+// so a repeat has no effect even after the host restarts.
 
 import { HOST_ROLES, MEMBER_ROLES } from '#core/foundation/common/roles.js'
 import {
