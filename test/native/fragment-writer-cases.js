@@ -8,6 +8,7 @@ import { test } from 'node:test'
 
 import { readMp4Levels } from '#core/foundation/mp4/levels-box.js'
 import { recoverMp4File } from '#core/foundation/mp4/recover-mp4-file.js'
+import { readSampleIndex, readTrack } from '#core/foundation/mp4/track-reader.js'
 import { createTranscoderRig } from '#test/integration/transcoder/transcoder-rig.js'
 
 import {
@@ -44,7 +45,9 @@ function assertFrameTimes ({ packets, streams: [stream] }, timesUs) {
 }
 
 export function defineFragmentWriterTests (runCalls) {
-  function writeMovie (context, { codec = 'HEVC Main', timesUs = listFrameTimes(70), levelCodes = [], ...track }) {
+  function writeMovie (context, {
+    codec = 'HEVC Main', timesUs = listFrameTimes(70), levelCodes = [], hasVideo = true, hasAudio = true, ...track
+  }) {
     const directory = fs.mkdtempSync(join(tmpdir(), 'tallycut-fragments-'))
     context.after(() => fs.rmSync(directory, { recursive: true }))
     const path = join(directory, 'movie.mp4')
@@ -52,11 +55,13 @@ export function defineFragmentWriterTests (runCalls) {
     const video = encodeVideo(directory, { codec, frameCount: timesUs.length, keyFrameInterval: 30 })
     const audio = encodeAudio(directory, endUs)
     const header = { ...CODECS[codec], width: 128, height: 72, rotationDegrees: 0, createdAtMs: Date.parse(CREATED_AT) }
+    const codecConfig = readCodecConfig(video.path)
+    const [videoPackets, audioPackets] = [hasVideo ? video.packets : [], hasAudio ? audio.packets : []]
     const results = runCalls([
-      { call: 'create', subject: 'FragmentWriter', path, codecConfig: readCodecConfig(video.path), ...header, ...track },
+      { call: 'create', subject: 'FragmentWriter', path, codecConfig, hasVideo, hasAudio, ...header, ...track },
       ...[
-        ...video.packets.map((packet, index) => ({ call: 'appendFrame', ...packet, timeUs: timesUs[index] })),
-        ...audio.packets.map((packet, index) => ({ call: 'appendAudioPacket', ...packet, timeUs: index * AAC_PACKET_US })),
+        ...videoPackets.map((packet, index) => ({ call: 'appendFrame', ...packet, timeUs: timesUs[index] })),
+        ...audioPackets.map((packet, index) => ({ call: 'appendAudioPacket', ...packet, timeUs: index * AAC_PACKET_US })),
         ...levelCodes.map((code, index) => ({ call: 'appendLevels', code, timeUs: index * 25_000 }))
       ].sort((left, right) => left.timeUs - right.timeUs),
       { call: 'finish', endUs }
@@ -107,6 +112,27 @@ export function defineFragmentWriterTests (runCalls) {
       assert.deepEqual(runFfprobe(options, path), runFfprobe(options, referencePath))
       assert.deepEqual(packets.flatMap(({ flags }, index) => flags.startsWith('K') ? index : []), [0, 30, 60])
       assert.deepEqual(audioTimes, audio.packets.map((_, index) => 1024 * index))
+    })
+  }
+
+  // An export encodes each of its parts as a file with one track.
+  for (const [kind, options] of Object.entries({ video: { hasAudio: false }, audio: { hasVideo: false } })) {
+    test(`FragmentWriter stores ${kind} as the only track, which ffmpeg and the export read alike`, async (context) => {
+      const { path, [kind]: source } = writeMovie(context, { codec: 'H.264 High', ...options })
+      const { streams, packets } = runFfprobe('-show_streams -show_packets', path)
+      assert.deepEqual(streams.map((stream) => stream.codec_type), [kind])
+      assert.deepEqual(hashFrames(path, kind[0]), hashFrames(source.path, kind[0]))
+      if (kind === 'video') assertFrameTimes({ streams, packets }, listFrameTimes(70))
+      else assert.deepEqual(packets.map(({ pts }) => pts), source.packets.map((_, index) => 1024 * index))
+
+      const { mediaStore } = await createTranscoderRig(context)
+      await mediaStore.put(STORED_PATH, fs.readFileSync(path))
+      const track = await readTrack({ mediaStore, path: STORED_PATH, handlerType: kind === 'video' ? 'vide' : 'soun' })
+      const { offsets, sizes, startTicks, syncFlags } = await readSampleIndex(mediaStore, track)
+      assert.deepEqual(
+        offsets.map((offset, index) => [offset, sizes[index], startTicks[index], syncFlags[index]]),
+        packets.map(({ pos, size, pts, flags }) => [Number(pos), Number(size), pts, flags.startsWith('K')])
+      )
     })
   }
 

@@ -42,12 +42,20 @@ fun createCaptureTimesDriver(): Driver = mapOf(
 
 fun createBitRateDriver(): Driver = mapOf("computeHevcBitRate" to { computeHevcBitRate(it["width"].int, it["height"].int, it["fps"].int) })
 
-fun createFragmentWriterDriver(setup: Json): Driver {
+private fun parseVideoTrack(setup: Json): VideoTrack {
     val codec = VideoCodec(setup["isHevc"].boolean, setup["codecConfig"].list.map { it.int.toByte() }.toByteArray())
     val colorTags = setup.findValue("colorTags")
         ?.let { VideoTrack.ColorTags(it["primaries"].int, it["transfer"].int, it["matrix"].int, isFullRange = false) }
-    val track = VideoTrack(codec, setup["width"].int, setup["height"].int, setup["rotationDegrees"].int, colorTags)
-    val writer = FragmentWriter(File(setup["path"].string).outputStream().channel, MovieHeader(track, 128_000, setup["createdAtMs"].long))
+    return VideoTrack(codec, setup["width"].int, setup["height"].int, setup["rotationDegrees"].int, colorTags)
+}
+
+fun createFragmentWriterDriver(setup: Json): Driver {
+    val header = MovieHeader(
+        video = parseVideoTrack(setup).takeIf { setup["hasVideo"].boolean },
+        audioBitRate = 128_000.takeIf { setup["hasAudio"].boolean },
+        createdAtMs = setup["createdAtMs"].long,
+    )
+    val writer = FragmentWriter(File(setup["path"].string).outputStream().channel, header)
     val readPacket = { call: Json ->
         File(call["path"].string).readBytes().copyOfRange(call["offset"].int, call["offset"].int + call["sizeBytes"].int)
     }
