@@ -3,11 +3,13 @@
 import { AppError } from '#core/foundation/common/app-error.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
 import { createRecordingTimeline } from '#test/fakes/native-logic/recording-timeline.js'
+import { readSwiftSource } from '#test/support/native-sources.js'
 
 import { FRAME_LATENCY_US } from './scripted-frames.js'
 import { isOutputPortrait } from './scripted-outputs.js'
 
 const FRAME_TIMEOUT_US = 3e6
+const IGNORES_MICROPHONE_SESSION = readSwiftSource('Capture/Recorder.swift').includes('!Microphone.shared.ownsSession(')
 
 export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
   const isIos = phone.platform === 'ios'
@@ -78,6 +80,11 @@ export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
 
   // Recorder.swift subscribes to the session's notifications itself.
   phone.interruptRecorder = () => scheduleStop(clock.getMonotonicUs())
+  // A call interrupts the microphone's own AVCaptureSession (Apple's Audio Session Programming Guide, "Responding to
+  // Interruptions"), and a subscription without an object receives the notifications of every session.
+  host.onExit(phone.subscribeControl('isMicrophoneInUse', () => {
+    if (isIos && phone.isMicrophoneInUse && !IGNORES_MICROPHONE_SESSION) phone.interruptRecorder()
+  }))
   host.onExit(() => active?.writer.abort())
 
   return {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 
+import { waitForDelay } from '#core/foundation/common/timers.js'
 import { SETTINGS } from '#test/support/camera-contract/contract-rig.js'
 
 import { testOnPhone } from './phone-test.js'
@@ -18,3 +19,21 @@ testOnPhone('ios', 'each change of a microphone interruption is reported once, a
   await rig.waitUntil(() => states.length > 3)
   assert.deepEqual(states, [true, false, true, true])
 })
+
+for (const platform of ['ios', 'android']) {
+  testOnPhone(platform, 'a call that takes only the microphone does not end the recording', async (rig) => {
+    const { camera, clock, phone } = rig
+    const eventTypes = []
+    await camera.open(SETTINGS)
+    const { firstFrameUs } = await rig.startRecording()
+    camera.onEvent(({ type }) => eventTypes.push(type))
+    for (const isMicrophoneInUse of [true, false]) {
+      phone.setControls({ isMicrophoneInUse })
+      await waitForDelay(clock, 2000)
+    }
+
+    assert.deepEqual(eventTypes, ['microphoneInterruptionChanged', 'microphoneInterruptionChanged'])
+    const { durationUs } = await camera.stopRecording({ stopAtUs: firstFrameUs + 5e6 })
+    assert.equal(Math.round(durationUs / 1e6), 5)
+  })
+}
