@@ -27,7 +27,7 @@ export function createCaptureSession ({ cameraFactory, platform, clock, subscrib
       const mustStop = platform === 'ios' && !areAttached(outputs)
       attachedOutputs = []
       if (mustStop) await session.stop()
-      await session.configure([connection], { allowHapticsAndSystemSoundsPlayback: true })
+      await session.configure([connection])
       attachedOutputs = outputs
       if (mustStop) await waitForDelay(clock, IOS_OUTPUT_ATTACHMENT_DELAY_MS)
       await session.start()

@@ -95,7 +95,7 @@ export function createScriptedSession ({ host, phone, clock }) {
     outputs: {},
     config: null,
 
-    async configure ([connection], options) {
+    async configure ([connection]) {
       const outputs = (connection?.outputs ?? []).map(({ output }) => output)
       if (phone.permissions.getStatus('camera') !== 'authorized') throw new Error('Camera Permission not yet granted!')
       if (!isIos) {
@@ -110,7 +110,6 @@ export function createScriptedSession ({ host, phone, clock }) {
       session.config = outputsByKind.video && resolveConstraints(phone, connection)
       if (!isIos && session.config) assertAndroidStreams(session.config, Object.keys(outputsByKind))
       session.outputs = outputsByKind
-      session.options = options
       phone.controls = phone.meteringTarget = null
       openCamera()
     },

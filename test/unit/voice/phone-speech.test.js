@@ -41,6 +41,12 @@ test('without a camera, listening starts and stops the microphone', async () => 
   assert.deepEqual(getMicrophoneState(), [1, false, false])
 })
 
+test('without a camera, listening on iOS keeps haptics and a stereo Bluetooth output', async () => {
+  const { speech, phone: { audioSession } } = createAdapter()
+  await speech.startListening(() => {})
+  assert.deepEqual([audioSession.areHapticsMuted(), audioSession.prefersHandsFreeProfile()], [false, false])
+})
+
 test('listening neither restarts nor stops the microphone of an open camera', async () => {
   const { speech, time, cameraClient, getMicrophoneState } = createAdapter()
   const listener = mock.fn()
