@@ -39,6 +39,7 @@ export function createSystem ({ systemModule, backgroundModule = null, reactNati
   const { AppState, Dimensions, Linking, Platform } = reactNative
   let isKeptAwake = false
   let isScreenPrivate = false
+  let isOrientationLocked = false
 
   // `inactive` is a system prompt or Control Centre over the app, which keeps running.
   const isInForeground = () => AppState.currentState !== 'background'
@@ -62,10 +63,18 @@ export function createSystem ({ systemModule, backgroundModule = null, reactNati
       .catch((error) => logger.warn(`setScreenPrivate(${isScreenPrivate}) failed`, error))
   }
 
+  // In the background, Android may have no activity, and its display has the lock screen's or another app's orientation.
+  function applyOrientationLock () {
+    if (!isInForeground()) return
+    systemModule.setOrientationLocked(isOrientationLocked)
+      .catch((error) => logger.warn(`setOrientationLocked(${isOrientationLocked}) failed`, error))
+  }
+
   // iOS can reset the idle timer on activation, and Android may have a new activity.
   AppState.addEventListener('change', (appState) => {
     if (appState !== 'active') return
     applyKeepAwake()
+    applyOrientationLock()
     if (isScreenPrivate) applyScreenPrivacy()
   })
 
@@ -93,8 +102,8 @@ export function createSystem ({ systemModule, backgroundModule = null, reactNati
     },
 
     setOrientationLocked (isLocked) {
-      systemModule.setOrientationLocked(isLocked)
-        .catch((error) => logger.warn(`setOrientationLocked(${isLocked}) failed`, error))
+      isOrientationLocked = isLocked
+      applyOrientationLock()
     }
   }
 }

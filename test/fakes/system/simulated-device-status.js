@@ -2,7 +2,7 @@
 
 import { SYSTEM_MODULE } from '#platform/system/system-module.js'
 
-export function createSimulatedDeviceStatus ({ clock }) {
+export function createSimulatedDeviceStatus ({ platform, clock }) {
   let status = { batteryPct: 82, isCharging: false, thermalState: 'nominal' }
   let isKeptAwake = false
   let isOrientationLocked = false
@@ -26,7 +26,11 @@ export function createSimulatedDeviceStatus ({ clock }) {
         getDeviceStatus: () => status,
         setKeepAwake (isEnabled) { isKeptAwake = isEnabled },
         setScreenPrivate (isPrivate) { isScreenPrivate = isPrivate },
-        setOrientationLocked (isLocked) { isOrientationLocked = isLocked }
+        // Android may destroy an activity in the background. `currentActivity` is then null (ReactHostImpl.kt), so the
+        // call is lost.
+        setOrientationLocked (isLocked) {
+          if (platform === 'ios' || host.activity.getState() !== 'background') isOrientationLocked = isLocked
+        }
       })
       host.onExit(() => { isKeptAwake = isOrientationLocked = isScreenPrivate = false })
     }
