@@ -16,7 +16,8 @@ const SEGMENT_DURATION_US = 1_500_000
 // On a busy machine, the simulated cameras finish their files long after Cut.
 const TRANSFER_TIMEOUT_MS = 150_000
 const GAP_PX = 24
-const PALETTE_FILTER = 'split[image][copy];[copy]palettegen=max_colors=128[palette];[image][palette]paletteuse=dither=none'
+const PALETTE_FILTER =
+  'split[image][copy];[copy]palettegen=max_colors=128[palette];[image][palette]paletteuse=dither=none'
 
 const temporaryDirectory = mkdtempSync(join(tmpdir(), 'tallycut-screenshots-'))
 const addressPath = join(temporaryDirectory, 'addresses.txt')
@@ -80,9 +81,10 @@ async function captureCamera ({ phones: [camera] }) {
 
 async function captureLeadShoot ({ phones: [lead], setUpShoot }) {
   await setUpShoot()
-  await recordSwitches(lead, [3, 4, 2])
+  await lead.pressButton(/^Camera 2,/)
   await lead.screen.getByText('Not live').first().waitFor({ state: 'hidden' })
   await captureImage(lead, 'lead')
+  await recordSwitches(lead, [3, 1, 4])
   await stopTake(lead)
   for (const name of ['Edit take 1', 'Next cut']) await lead.pressButton(name)
   await lead.resizeScreen({ model: 'tablet', isLandscape: true })

@@ -1,4 +1,7 @@
 // Places a clip in a take, from its raw times and the clock evidence: takeMs = offsetMs + clipMs * (1 + skewPpm / 1e6).
+//
+// A clip is unaligned if its first-frame time was lost, if its boot never met another phone, or if the host and every
+// phone that knew it rebooted and no camera's wall clock agrees with the host's on the length of the gap.
 
 import { clampValue } from '#core/foundation/common/numbers.js'
 

@@ -1,5 +1,6 @@
 // Aligns clips by their audio. A Bluetooth microphone delivers its audio late, by an amount that the phone is not told.
 // That delay is measured against another camera's microphone, and moves only the clip's audio.
+// The result is short by 3 ms for each metre between the speaker and that reference microphone.
 
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
