@@ -6,7 +6,7 @@
 import { waitForDelay } from '#core/foundation/common/timers.js'
 
 // AVFoundation attaches outputs after `configure` has resolved and does not report when it is done. A start that
-// overlaps the attachment can abort the app.
+// overlaps the attachment can abort the app. The delay is an estimate.
 const IOS_OUTPUT_ATTACHMENT_DELAY_MS = 200
 
 /** `subscribeSession(session)` is called for each session that is put to use, and returns its unsubscribe function. */
