@@ -42,7 +42,8 @@ export async function encodeVideoPart ({ inputs, video, frameSeconds, onFrame })
   await output.start()
   try {
     for await (const sample of renderVideoSamples({ inputs, video, frameSeconds })) {
-      await encoder.add(sample).finally(() => sample.close())
+      const isKeyFrame = video.keyFrameIndexes?.includes(Math.round(sample.timestamp / frameSeconds))
+      await encoder.add(sample, isKeyFrame ? { keyFrame: true } : {}).finally(() => sample.close())
       onFrame()
     }
   } catch (error) {

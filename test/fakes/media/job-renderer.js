@@ -41,8 +41,10 @@ function listVideoOptions (video, lutPath, encoderOptions) {
   const { numerator, denominator } = video.frameRate
   const h264Options =
     buildH264Options(Math.round(numerator / denominator) * video.keyFrameIntervalSeconds, encoderOptions)
+  const keyFrameSeconds = (video.keyFrameIndexes ?? []).map((frameIndex) => frameIndex * denominator / numerator)
   return [
     '-filter_complex', buildVideoFilter(video, lutPath),
+    ...keyFrameSeconds.length > 0 ? ['-forced-idr', '1', '-force_key_frames', keyFrameSeconds.join()] : [],
     ...splitArguments(`-map [video] -r ${numerator}/${denominator} ${h264Options}`)
   ]
 }

@@ -54,10 +54,37 @@ test('a dropped frame repeats the one before it, and is encoded up to the next k
 })
 
 test('an encoder whose parameter sets change between jobs encodes everything in one', async (context) => {
-  const getEncoderOptions = ({ video }) => video?.items[0].sourceStartFrame === 100 ? OTHER_ENCODER : ''
+  const getEncoderOptions = ({ video }) => video?.items.at(-1).sourceStartFrame === 100 ? OTHER_ENCODER : ''
   const rig = await createExportRig(context, { getEncoderOptions })
   await rig.writeProxy(1)
   await assertExport(rig, [['1.mp4', 10, 40], ['1.mp4', 100, 40]], { copiedFrameCount: 0 })
+})
+
+for (const [name, mapIndex, expectedFrameCounts] of [
+  ['one job encodes the frames after several cuts', (index) => index, [1, 46]],
+  ['an encoder that ignores key frame requests gets a job for each cut', () => [], [1, 46, 20, 1, 25]],
+  ['an encoder whose key frames are late gets a job for each cut', (index) => index + 1, [1, 46, 20, 1, 25]]
+]) {
+  test(name, async (context) => {
+    const rig = await createExportRig(context)
+    await rig.writeProxy(1)
+    const { encodeTrack } = rig.codecs
+    const frameCounts = []
+    rig.codecs.encodeTrack = ({ video, ...job }) => {
+      if (!video) return encodeTrack(job)
+      frameCounts.push(video.frameCount)
+      return encodeTrack({ ...job, video: { ...video, keyFrameIndexes: video.keyFrameIndexes?.flatMap(mapIndex) } })
+    }
+    await assertExport(rig, [['1.mp4', 10, 40], ['1.mp4', 119, 20], ['1.mp4', 65, 30]], { copiedFrameCount: 44 })
+    assert.deepEqual(frameCounts, expectedFrameCounts)
+  })
+}
+
+test('a working file stays until the last of its cuts is copied', async (context) => {
+  const rig = await createExportRig(context)
+  await rig.writeProxy(1)
+  const shots = Array.from({ length: 25 }, (_, index) => ['1.mp4', 27 + 30 * (index % 4), 40])
+  await assertExport(rig, shots, { copiedFrameCount: 25 * 37 })
 })
 
 test('a cropped source is encoded, and shows the part inside the frame', async (context) => {

@@ -2,7 +2,7 @@
 
 import { createDataView } from '#core/foundation/common/bytes.js'
 
-import { findBoxes, getBoxView } from './boxes.js'
+import { findBoxes, getBoxView, readUint64 } from './boxes.js'
 
 /** Returns the 32-bit fields of each entry of the table box of `type`, or null if `stbl` has no such box. */
 export function listTableEntries (stbl, type, fieldCount) {
@@ -12,9 +12,12 @@ export function listTableEntries (stbl, type, fieldCount) {
     Array.from({ length: fieldCount }, (_, index) => view.getUint32(8 + 4 * (entryIndex * fieldCount + index))))
 }
 
-export const listChunkOffsets = (stbl) =>
-  listTableEntries(stbl, 'co64', 2)?.map(([high, low]) => high * 2 ** 32 + low) ??
-  listTableEntries(stbl, 'stco', 1)?.flat() ?? []
+export function listChunkOffsets (stbl) {
+  const [co64] = findBoxes(stbl, 'co64').map(createDataView)
+  const [stco] = findBoxes(stbl, 'stco').map(createDataView)
+  return Array.from({ length: (co64 ?? stco)?.getUint32(4) ?? 0 }, (_, index) =>
+    co64 ? readUint64(co64, 8 + 8 * index) : stco.getUint32(8 + 4 * index))
+}
 
 /** Returns a function that gives the next value of run-length encoded `entries`, each `[count, value]`. */
 function createRunLengthReader (entries) {

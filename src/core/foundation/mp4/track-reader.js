@@ -19,10 +19,10 @@ import { listTrackRuns, parseSampleDefaults } from './track-runs.js'
  * @typedef {object} SampleIndex One array for each field, in decode order, which is far smaller than an object each.
  * @property {string} path
  * @property {number} timescale
- * @property {number[]} offsets
- * @property {number[]} sizes
- * @property {boolean[]} syncFlags
- * @property {number[]} startTicks Presentation times. One more element holds the end of the last sample.
+ * @property {Float64Array} offsets
+ * @property {Uint32Array} sizes
+ * @property {Uint8Array} syncFlags
+ * @property {Float64Array} startTicks Presentation times. One more element holds the end of the last sample.
  * @property {boolean} isReordered Whether the presentation order differs from the decode order.
  */
 
@@ -36,22 +36,40 @@ export async function readTrack ({ mediaStore, path, handlerType }) {
   return { path, moovBody, trak, timescale: readTrackTimescale(trak) }
 }
 
-/** @returns {Promise<SampleIndex>} */
-export async function readSampleIndex (mediaStore, { path, moovBody, trak, timescale }) {
+const compactIndex = ({ offsets, sizes, syncFlags, startTicks, ...index }) => ({
+  ...index,
+  offsets: new Float64Array(offsets),
+  sizes: new Uint32Array(sizes),
+  syncFlags: new Uint8Array(syncFlags),
+  startTicks: new Float64Array(startTicks)
+})
+
+/**
+ * The result has each sample whose start passes `isIncluded(ticks)`, and the sample after it, which gives its end.
+ *
+ * @returns {Promise<SampleIndex>}
+ */
+export async function readSampleIndex (mediaStore, { path, moovBody, trak, timescale }, isIncluded = () => true) {
   const index = { path, timescale, offsets: [], sizes: [], syncFlags: [], startTicks: [], isReordered: false }
   const shiftTicks = readEditShiftTicks(trak, readFieldAfterDates(getBoxView(moovBody, 'mvhd')))
   let decodeTicks = 0
   let firstOffsetTicks = null
+  let isPreviousIncluded = false
 
   function addRun ({ dataOffset, startTicks, samples }) {
     decodeTicks = startTicks ?? decodeTicks
     for (const { durationTicks, offsetTicks, sizeBytes, isSync } of samples) {
       firstOffsetTicks ??= offsetTicks
       if (offsetTicks !== firstOffsetTicks) index.isReordered = true
-      index.offsets.push(dataOffset)
-      index.sizes.push(sizeBytes)
-      index.syncFlags.push(isSync)
-      index.startTicks.push(decodeTicks + offsetTicks + shiftTicks)
+      const ticks = decodeTicks + offsetTicks + shiftTicks
+      const isSampleIncluded = isIncluded(ticks)
+      if (isSampleIncluded || isPreviousIncluded) {
+        index.offsets.push(dataOffset)
+        index.sizes.push(sizeBytes)
+        index.syncFlags.push(isSync)
+        index.startTicks.push(ticks)
+      }
+      isPreviousIncluded = isSampleIncluded
       dataOffset += sizeBytes
       decodeTicks += durationTicks
     }
@@ -67,5 +85,5 @@ export async function readSampleIndex (mediaStore, { path, moovBody, trak, times
     runs.filter((run) => run.trackId === trackId).forEach(addRun)
   }
   index.startTicks.push(decodeTicks + firstOffsetTicks + shiftTicks)
-  return index
+  return compactIndex(index)
 }

@@ -61,6 +61,8 @@
  * @property {number} video.frameCount
  * @property {number} video.bitsPerSecond
  * @property {number} video.keyFrameIntervalSeconds
+ * @property {number[]} [video.keyFrameIndexes] Output frames for which a job requests a key frame. An encoder may
+ *   ignore the request, so the caller checks the result.
  * @property {VideoItem[]} video.items In output order, from frame 0 to `frameCount` with no gap or overlap.
  * @property {object} audio
  * @property {number} audio.sampleRate Every sample position is at this rate, whatever the rate of its source.

@@ -4,10 +4,10 @@
 
 import { sliceByRange } from '#core/foundation/common/sorted-search.js'
 
-import { hasSameSize } from './video-sources.js'
+import { convertTicksToFrame, hasSameSize } from './video-sources.js'
 
-// An interruption repeats at most one encoded segment.
-const MAX_ENCODED_SECONDS = 20
+// The most video in one job, which is what an interruption repeats.
+export const MAX_ENCODED_SECONDS = 20
 
 /**
  * @typedef {object} VideoSegment It has either `items`, or `index` and `startIndex`.
@@ -19,9 +19,8 @@ const MAX_ENCODED_SECONDS = 20
  */
 
 /** Returns `{ startFrame, startIndex, frameCount }` for each key frame, with the frames that can be copied after it. */
-function listCopyableGroups ({ startTicks, syncFlags, timescale }, { numerator, denominator }) {
-  // The first frame at whose midpoint a sample has started.
-  const getFrame = (sampleIndex) => Math.ceil(startTicks[sampleIndex] * numerator / (timescale * denominator) - 0.5)
+function listCopyableGroups ({ startTicks, syncFlags, timescale }, frameRate) {
+  const getFrame = (sampleIndex) => convertTicksToFrame(startTicks[sampleIndex], timescale, frameRate)
   const groups = []
   let group = null
   for (let sampleIndex = 0; sampleIndex < syncFlags.length; sampleIndex++) {

@@ -9,6 +9,10 @@ const readSource = (path, readFile) => readFile().catch((error) => { throw creat
 
 export const hasSameSize = (left, right) => left.width === right.width && left.height === right.height
 
+/** The first frame at whose midpoint a sample that starts at `ticks` has started. */
+export const convertTicksToFrame = (ticks, timescale, { numerator, denominator }) =>
+  Math.ceil(ticks * numerator / (timescale * denominator) - 0.5)
+
 /** The transcoder's `probeMedia`. */
 export const probeSource = ({ mediaStore, path }) => readSource(path, async () => {
   const source = await probeMp4File({ mediaStore, path })
@@ -30,14 +34,28 @@ export async function probeVideoSources ({ mediaStore, video: { items, frameRate
   return sources
 }
 
-/** Resolves to a Map from path to SampleIndex, for those of `paths` that have `parameterSets` and no B-frames. */
-export async function indexMatchingSources ({ mediaStore, paths, parameterSets }) {
+/** The result has 1 for each frame of the source at `path` that one of `items` shows. */
+function buildFrameMask (items, path) {
+  const ranges = items.filter((item) => item.path === path)
+    .map(({ sourceStartFrame, frameCount }) => [sourceStartFrame, sourceStartFrame + frameCount])
+  const frameMask = new Uint8Array(ranges.reduce((length, [, endFrame]) => Math.max(length, endFrame), 0))
+  for (const range of ranges) frameMask.fill(1, ...range)
+  return frameMask
+}
+
+/**
+ * Resolves to a Map from path to SampleIndex, for those of `paths` that have `parameterSets` and no B-frames. An index
+ * covers only the frames that `video` shows, so their total size does not depend on the sources' number or length.
+ */
+export async function indexMatchingSources ({ mediaStore, video, paths, parameterSets }) {
   const indexesByPath = new Map()
   for (const path of paths) {
     await readSource(path, async () => {
       const track = await readTrack({ mediaStore, path, handlerType: 'vide' })
       if (readParameterSets(track.moovBody) !== parameterSets) return
-      const index = await readSampleIndex(mediaStore, track)
+      const frameMask = buildFrameMask(video.items, path)
+      const isShown = (ticks) => frameMask[convertTicksToFrame(ticks, track.timescale, video.frameRate)] === 1
+      const index = await readSampleIndex(mediaStore, track, isShown)
       if (!index.isReordered) indexesByPath.set(path, index)
     })
   }

@@ -4,6 +4,7 @@
 import { AppError } from '#core/foundation/common/app-error.js'
 import { readParameterSets } from '#core/foundation/mp4/parameter-sets.js'
 
+import { buildBatchPlan, hasRequestedKeyFrames, listBatches } from './video-batches.js'
 import { planVideoSegments } from './video-segments.js'
 import { hasSameSize, indexMatchingSources, probeVideoSources } from './video-sources.js'
 
@@ -18,7 +19,7 @@ export async function planVideoTrack ({ mediaStore, video, encodePart }) {
   const items = [{ ...item, outputStartFrame: 0, sourceStartFrame: 0, frameCount: 1 }]
   const { track } = await encodePart({ video: { ...video, frameCount: 1, items } })
   const parameterSets = readParameterSets(track.moovBody)
-  const indexesByPath = await indexMatchingSources({ mediaStore, paths, parameterSets })
+  const indexesByPath = await indexMatchingSources({ mediaStore, video, paths, parameterSets })
   return { segments: planVideoSegments(video, indexesByPath), track }
 }
 
@@ -28,16 +29,19 @@ function createCopiedSpan ({ outputStartFrame, frameCount, index, startIndex }, 
 }
 
 /** The samples keep their own times, so a frame that the encoder drops does not move the later ones. */
-function createEncodedSpan ({ outputStartFrame, frameCount }, index, frameTicks) {
-  const { path, startTicks, syncFlags } = index
-  const endIndex = syncFlags.length
-  if (!syncFlags[0] || index.isReordered || endIndex > frameCount) {
-    throw new AppError('transcoder/failed', `path ${path} is not frameCount ${frameCount} in order from a key frame`)
-  }
+function createEncodedSpan ({ outputStartFrame, frameCount }, index, startIndex, frameTicks) {
+  const { startTicks, syncFlags } = index
+  const endIndex = Math.min(startIndex + frameCount, syncFlags.length)
   const getOutputTicks = (sampleIndex) => Math.round(sampleIndex === endIndex
     ? (outputStartFrame + frameCount) * frameTicks
-    : outputStartFrame * frameTicks + startTicks[sampleIndex] - startTicks[0])
-  return { index, startIndex: 0, endIndex, getOutputTicks }
+    : outputStartFrame * frameTicks + startTicks[sampleIndex] - startTicks[startIndex])
+  return { index, startIndex, endIndex, getOutputTicks }
+}
+
+function assertDecodable ({ path, syncFlags, isReordered }, { frameCount }) {
+  if (!syncFlags[0] || isReordered || syncFlags.length > frameCount) {
+    throw new AppError('transcoder/failed', `path ${path} is not frameCount ${frameCount} in order from a key frame`)
+  }
 }
 
 /**
@@ -47,26 +51,32 @@ function createEncodedSpan ({ outputStartFrame, frameCount }, index, frameTicks)
 export async function encodeVideoTrack ({ video, segments, track, encodePart, onProgress }) {
   const totalFrameCount = segments.reduce((count, { items, frameCount }) => items ? count + frameCount : count, 0)
   const getFrameTicks = () => track.timescale * video.frameRate.denominator / video.frameRate.numerator
-  const spans = []
+  const spansBySegment = new Map()
+  let batches = listBatches(segments, video.frameRate)
   let encodedFrameCount = 0
   onProgress(0, totalFrameCount)
 
-  for (const segment of segments) {
-    const { frameCount, items } = segment
-    if (!items) {
-      spans.push(createCopiedSpan(segment, getFrameTicks()))
-      continue
-    }
-    const reportProgress = (fraction) => onProgress(encodedFrameCount + fraction * frameCount, totalFrameCount)
-    const part = await encodePart({ video: { ...video, frameCount, items } }, reportProgress)
+  while (batches.length > 0) {
+    const plan = buildBatchPlan(video, batches[0])
+    const reportProgress = (fraction) => onProgress(encodedFrameCount + fraction * plan.frameCount, totalFrameCount)
+    const part = await encodePart({ video: plan }, reportProgress)
     track ??= part.track
     if (readParameterSets(part.track.moovBody) !== readParameterSets(track.moovBody)) {
       // This encoder's parameter sets vary between jobs, so only a single job gives one sample description.
       const wholeSegment = { outputStartFrame: 0, frameCount: video.frameCount, items: video.items }
       return encodeVideoTrack({ video, segments: [wholeSegment], track: null, encodePart, onProgress })
     }
-    spans.push(createEncodedSpan(segment, part.index, getFrameTicks()))
-    encodedFrameCount += frameCount
+    assertDecodable(part.index, plan)
+    if (!hasRequestedKeyFrames(part.index, plan)) {
+      // Every encoder starts a job with a key frame, so each remaining segment gets a job of its own.
+      batches = batches.flat().map((segment) => [segment])
+      continue
+    }
+    const startIndexes = [0, ...plan.keyFrameIndexes]
+    batches.shift().forEach((segment, segmentIndex) =>
+      spansBySegment.set(segment, createEncodedSpan(segment, part.index, startIndexes[segmentIndex], getFrameTicks())))
+    encodedFrameCount += plan.frameCount
   }
+  const spans = segments.map((segment) => spansBySegment.get(segment) ?? createCopiedSpan(segment, getFrameTicks()))
   return { ...track, spans, encodedFrameCount }
 }

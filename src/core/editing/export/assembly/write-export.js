@@ -72,13 +72,15 @@ export async function writeExport ({
   /** Each working file is removed once it is copied, so an export needs little more space than its output. */
   async function assembleOutput (tracks) {
     const { headerBytes, sampleBytes, takeChunks, buildMoov } = createMp4Assembler(tracks)
+    const lastSpansByPath = new Map(tracks.flatMap(({ spans }) => spans.map((span) => [span.index.path, span])))
     let copiedBytes = 0
     await mediaStore.put(outputPath, headerBytes)
     for (let chunks = takeChunks(CHUNKS_PER_COPY); chunks.length > 0; chunks = takeChunks(CHUNKS_PER_COPY)) {
       const ranges = chunks.flatMap((chunk) => chunk.ranges)
       await runAbortableStep(() => codecs.appendRanges(outputPath, ranges))
-      for (const path of chunks.map(({ finishedSpan }) => finishedSpan?.index.path)) {
-        if (path?.startsWith(partsDirectory)) await mediaStore.remove(path)
+      for (const span of chunks.flatMap(({ finishedSpan }) => finishedSpan ?? [])) {
+        const { path } = span.index
+        if (path.startsWith(partsDirectory) && span === lastSpansByPath.get(path)) await mediaStore.remove(path)
       }
       for (const { sizeBytes } of ranges) copiedBytes += sizeBytes
       reporters.copy(durationSeconds * copiedBytes / sampleBytes, durationSeconds)
