@@ -24,14 +24,14 @@ export function createAndroidPipeline ({
   let kind = null
   let resolveStreamState = null
 
-  function abandonOpenGl () {
+  function disableOpenGl () {
     isOpenGlUsable = false
     if (!resolveStreamState) onFallback()
   }
 
   streamModule.addEventListener('videoStreamState', (state) => {
     if (state.failedStage) logger.warn(`stage ${state.failedStage} of the video stream failed: ${state.message}`)
-    if (state.failedStage === 'opengl') abandonOpenGl()
+    if (state.failedStage === 'opengl') disableOpenGl()
     else onEncoderState({ hasFailed: state.failedStage === 'encoder' })
     resolveStreamState?.(state)
   })
@@ -66,7 +66,7 @@ export function createAndroidPipeline ({
     setOrientation: (orientation) => streamModule.setDeviceRotation(DEVICE_ROTATION_DEGREES.android[orientation]),
     reset () { isOpenGlUsable = true },
     /** A driver or an encoder can also accept OpenGL's frames and deliver none. */
-    handleStartFailure () { if (kind === 'opengl') abandonOpenGl() },
+    handleStartFailure () { if (kind === 'opengl') disableOpenGl() },
 
     captureFile: () => streamModule.saveFrame(),
 

@@ -109,10 +109,10 @@ test('a long file that cannot be repaired is kept and reported', async (context)
   assert.ok(device.listShownNoticeCodes().includes('recordings/damaged'))
 })
 
-test('a scene that compresses to almost nothing at most doubles the minutes left', async (context) => {
+test('a scene that compresses to almost nothing at most quadruples the minutes left', async (context) => {
   const { device, recordTake } = await createSoloRig(context)
   const nominalMinutes = device.select(selectMinutesLeft)
   await recordTake(30_000)
 
-  assert.equal(Math.floor(device.select(selectMinutesLeft) / 2), nominalMinutes)
+  assert.equal(Math.floor(device.select(selectMinutesLeft) / 4), nominalMinutes)
 })

@@ -10,7 +10,7 @@ const MAX_SAMPLE_COUNT = 150
 // A file grows by one fragment each second, so a shorter window is less accurate than the nominal rate.
 const MIN_WINDOW_SECONDS = 20
 // A dark or still scene compresses far below the nominal rate, and says nothing about the rest of the take.
-const MIN_NOMINAL_RATE_FRACTION = 0.5
+const MIN_NOMINAL_RATE_FRACTION = 0.25
 
 /** Publishes `measuredRate` and `liveProxyBytes` in `state.deviceStatus`. Returns the function that stops it. */
 export function startWriteMeter ({ store, clock, mediaStore, settings, path, proxyPath }) {

@@ -10,7 +10,7 @@
 // The host refuses a command after its `deadlineUs`. Each command names the take, marker or countdown that it concerns,
 // so a repeat has no effect even after the host restarts.
 
-import { HOST_ROLES, MEMBER_ROLES } from '#core/foundation/common/roles.js'
+import { HOST_ROLES, MEMBER_ROLES, PHONE_ROLES } from '#core/foundation/common/roles.js'
 import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, DATE_SCHEMA, defineArray, defineEnum, defineNullable, defineObject, definePattern,
   defineString, INSTANT_SCHEMA, SLOT_SCHEMA, UUID_SCHEMA
@@ -114,7 +114,7 @@ export const SESSION_MESSAGE_TYPES = {
     journals: defineArray(REPORTED_JOURNAL_SCHEMA, MAX_REPORTED_JOURNALS),
     cameraStatus: defineNullable(defineObject(CAMERA_STATUS_PROPERTIES))
   }, { interruptedTakeId: UUID_SCHEMA }),
-  'session/events': defineMessage([...HOST_ROLES, ...MEMBER_ROLES], {
+  'session/events': defineMessage(PHONE_ROLES, {
     takeId: UUID_SCHEMA,
     batch: BATCH_SCHEMA,
     hasMore: BOOLEAN_SCHEMA
