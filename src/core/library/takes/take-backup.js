@@ -33,14 +33,18 @@ export function createTakeBackups ({ store, clock, logger, mediaStore, format })
   return {
     dispose: scheduler.dispose,
 
-    /** A new proxy is copied at once. Other changes wait for BACKOFF.minMs, so that a run of edits shares one write. */
+    /**
+     * A new proxy or a late marker is copied at once. Other changes wait for BACKOFF.minMs, so that a run of edits
+     * shares one write.
+     */
     scheduleBackup (take, previousTake) {
       const hasNewProxy = countPlayableClips(take) !== countPlayableClips(previousTake)
       if (take?.isStopped === false && !hasNewProxy) return
       const key = (take ?? previousTake).id
-      const isDelayed = !hasNewProxy && (jobsByTakeId.get(key)?.isRetry ?? true)
+      const isUrgent = hasNewProxy || take?.markers.length > previousTake?.markers.length
+      const isDelayed = !isUrgent && (jobsByTakeId.get(key)?.isRetry ?? true)
       jobsByTakeId.set(key, { key, queueId: 'backups', isRetry: isDelayed })
-      if (hasNewProxy) scheduler.retryJob(key)
+      if (isUrgent) scheduler.retryJob(key)
       else scheduler.requestUpdate()
     },
 
