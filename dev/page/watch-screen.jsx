@@ -16,6 +16,7 @@ const UNAVAILABLE_TEXTS = {
   hostLost: ['Lead or Deck lost', 'Bring your iPhone closer to it. A rolling take goes on.']
 }
 const STATE_CLASS_NAMES = { recording: 'tally', ready: 'secondary', starting: 'secondary' }
+const TAKE_ACTION_LABELS = { start: 'Roll', 'cancel-countdown': 'Cancel', stop: 'Stop' }
 const FEEDBACK_TEXTS = {
   pending: 'Sending…',
   marked: 'Marked',
@@ -28,8 +29,11 @@ export function WatchScreen ({ phoneNumber, delayMs }) {
   const { getApp, sceneClock } = useSimulator()
   const modelRef = useRef(null)
   const [screen, setScreen] = useState({ availability: 'connecting' })
-  const { availability, state, stateText, isCameraMissing, camerasText, elapsedSeconds, feedback } = screen
+  const {
+    availability, state, stateText, isCameraMissing, camerasText, elapsedSeconds, countdownSeconds, feedback
+  } = screen
   const isRolling = elapsedSeconds !== null
+  const takeAction = isRolling ? 'stop' : countdownSeconds === null ? 'start' : 'cancel-countdown'
 
   const deliverMessage = useEffectEvent(async (clock, message) => {
     if (delayMs === Infinity) throw new Error(`phoneNumber ${phoneNumber} is out of range`)
@@ -60,10 +64,10 @@ export function WatchScreen ({ phoneNumber, delayMs }) {
               <span className={STATE_CLASS_NAMES[state] ?? 'warning'}>{stateText}</span>
               <span className={isCameraMissing ? 'warning' : undefined}>{camerasText}</span>
             </header>
-            <b role='timer'>{formatDuration(elapsedSeconds * 1000)}</b>
+            <b role='timer'>{countdownSeconds ?? formatDuration(elapsedSeconds * 1000)}</b>
             <footer>
-              <button className='primary' onClick={() => modelRef.current.sendCommand(isRolling ? 'stop' : 'start')}>
-                {isRolling ? 'Stop' : 'Roll'}
+              <button className='primary' onClick={() => modelRef.current.sendCommand(takeAction)}>
+                {TAKE_ACTION_LABELS[takeAction]}
               </button>
               <button disabled={!isRolling} onClick={() => modelRef.current.sendCommand('marker')}>Mark</button>
             </footer>

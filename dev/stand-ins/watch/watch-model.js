@@ -14,10 +14,11 @@ const STATE_TEXTS = {
   ready: 'Ready', blocked: 'Not ready', starting: 'Starting', recording: '■ REC', stopped: 'NOT REC', unknown: 'Lost'
 }
 
-function describeShoot ({ state, cameraCount, expectedCameraCount }) {
+function describeShoot ({ state, countdownEndUs = null, cameraCount, expectedCameraCount }) {
   const isCameraMissing = cameraCount < expectedCameraCount
   const camerasText = isCameraMissing ? `${cameraCount} of ${expectedCameraCount}` : formatCount(cameraCount, 'camera')
-  return { state, stateText: STATE_TEXTS[state], isCameraMissing, camerasText }
+  const stateText = countdownEndUs === null ? STATE_TEXTS[state] : 'Rolling in'
+  return { state, stateText, isCameraMissing, camerasText }
 }
 
 function describeOutcome (action, reply) {
@@ -62,7 +63,8 @@ export function createWatchModel ({ clock, createId, sendMessage }) {
     return reply
   }
 
-  function createCommandFields (action, takeId) {
+  function createCommandFields (action, { takeId, countdownEndUs }) {
+    if (action === 'cancel-countdown') return { countdownEndUs }
     if (action === 'start') return { previousTakeId: takeId }
     return action === 'stop' ? { takeId } : { takeId, markerId: createId(), atUs: getSessionUs(), source: 'watch' }
   }
@@ -75,17 +77,16 @@ export function createWatchModel ({ clock, createId, sendMessage }) {
       return scheduleInterval(clock, requestStatus, POLL_INTERVAL_MS)
     },
 
-    /** `action` is `start`, `stop` or `marker`. */
+    /** `action` is `start`, `cancel-countdown`, `stop` or `marker`. */
     async sendCommand (action) {
-      // Roll and Stop share a button.
+      // Roll, Cancel and Stop share a button.
       const button = action === 'marker' ? 'marker' : 'toggle'
       if (!status.shoot || clock.getMonotonicUs() < nextTapUsByButton[button]) return
       nextTapUsByButton[button] = clock.getMonotonicUs() + DOUBLE_TAP_US
-      const { sessionId, takeId } = status.shoot
       const body = {
-        sessionId,
+        sessionId: status.shoot.sessionId,
         deadlineUs: getEarliestSessionUs() + DEADLINE_US,
-        ...createCommandFields(action, takeId)
+        ...createCommandFields(action, status.shoot)
       }
       const pendingFeedback = feedback = { kind: 'pending', expiresAtUs: Infinity }
       const kind = describeOutcome(action, await sendRequest(`session/${action}`, body))
@@ -96,6 +97,7 @@ export function createWatchModel ({ clock, createId, sendMessage }) {
     getScreen () {
       const { availability, shoot } = status
       const rollingSinceUs = shoot?.rollingSinceUs ?? null
+      const countdownEndUs = shoot?.countdownEndUs ?? null
       return {
         availability,
         ...shoot && describeShoot(shoot),
@@ -103,6 +105,9 @@ export function createWatchModel ({ clock, createId, sendMessage }) {
         elapsedSeconds: rollingSinceUs === null
           ? null
           : Math.max(0, Math.floor((getSessionUs() - rollingSinceUs) / 1e6)),
+        countdownSeconds: countdownEndUs === null
+          ? null
+          : Math.max(0, Math.ceil((countdownEndUs - getSessionUs()) / 1e6)),
         feedback: clock.getMonotonicUs() < feedback.expiresAtUs ? feedback.kind : null
       }
     }

@@ -50,7 +50,7 @@ for (const { name, key, cameraCount, options } of PHONES) {
     const watch = await connectWatch(shoot, shoot[key])
     await watch.pressButton('start', 3700)
     const { camerasText, ...screen } = watch.getScreen()
-    const header = { state: 'recording', stateText: '■ REC', isCameraMissing: false }
+    const header = { state: 'recording', stateText: '■ REC', isCameraMissing: false, countdownSeconds: null }
     assert.deepEqual(screen, { ...header, availability: 'ready', cameraCount, elapsedSeconds: 3, feedback: null })
     assert.match(camerasText, new RegExp(`^${cameraCount} camera`))
 
@@ -146,3 +146,19 @@ test('an invalid, stale or repeated request changes nothing', async (context) =>
   await sendRequest(host, 'session/marker', markerBody)
   assert.equal(host.select(selectMarkers).length, 1)
 })
+
+for (const key of ['host', 'remote']) {
+  test(`the watch of the ${key} shows the countdown and cancels it`, async (context) => {
+    const shoot = await setUpShoot(context, { remotes: [{}] })
+    await shoot.host.controllers.switcherSettings.updateSettings({ countdownMs: 5000 })
+    const watch = await connectWatch(shoot, shoot[key])
+    const readScreen = ({ stateText, countdownSeconds } = watch.getScreen()) => [stateText, countdownSeconds]
+
+    await watch.pressButton('start', 1600)
+    assert.deepEqual(readScreen(), ['Rolling in', 4])
+    await watch.pressButton('cancel-countdown', 6000)
+    assert.deepEqual(readScreen(), ['Ready', null])
+    await watch.pressButton('start', 7000)
+    assert.deepEqual(readScreen(), ['■ REC', null])
+  })
+}

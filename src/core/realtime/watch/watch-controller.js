@@ -10,10 +10,12 @@ import {
   isCameraUsable, selectCameraStates, selectHasHostContact, selectShootState
 } from '#core/shoot/session/camera-state.js'
 import { COMMAND_TIMEOUT_MS, SESSION_MESSAGE_TYPES } from '#core/shoot/session/session-message-types.js'
-import { selectCurrentTake, selectRollingTake, selectSharedState } from '#core/shoot/session/session-selectors.js'
+import {
+  selectCountdownEndUs, selectCurrentTake, selectIsCountingDown, selectRollingTake, selectSharedState
+} from '#core/shoot/session/session-selectors.js'
 
 const STATUS_TYPE = 'watch/status'
-const COMMAND_TYPES = ['session/start', 'session/stop', 'session/marker']
+const COMMAND_TYPES = ['session/start', 'session/cancel-countdown', 'session/stop', 'session/marker']
 const MAX_REQUEST_LENGTH = 1024
 
 const defineRequest = (type, body) => defineObject({ type: defineLiteral(type), body })
@@ -53,6 +55,7 @@ export function createWatchController ({ store, clock, watchService, notices, se
         sessionUs,
         takeId: selectCurrentTake(state)?.id ?? null,
         rollingSinceUs: selectRollingTake(state)?.startUs ?? null,
+        countdownEndUs: selectIsCountingDown(state) ? selectCountdownEndUs(state) : null,
         state: selectShootState(state),
         cameraCount: selectCameraStates(state).filter(isCameraUsable).length,
         expectedCameraCount: selectCameraStates(state).length
