@@ -54,6 +54,11 @@ export const ROUTE_TEXTS = {
     tone: 'warning',
     hasSettingsLink: !name
   }),
+  'route/host-local-network-denied': {
+    title: 'Allow Local Network on the Lead or Deck',
+    message: `Switch on Local Network for Tallycut in Settings there. ${BLUETOOTH_NOTE}`,
+    tone: 'warning'
+  },
   'route/connect-failed': ({ name, isForwarded }) => ({
     title: `Wi-Fi isn’t getting through to ${getDeviceName(name)}`,
     message: 'Move closer. On both devices, turn off any VPN and allow Local Network for Tallycut in Settings. ' +

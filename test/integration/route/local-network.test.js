@@ -17,6 +17,8 @@ for (const [listenerState, isDeniedListenerWaiting] of [['ready', false], ['wait
       await time.advanceClock(5000)
       const { title, hasSettingsLink } = getCodeText(host.select(selectMainWifiProblem))
       assert.deepEqual([title, hasSettingsLink], ['Allow Local Network on this device', true])
+      const cameraProblem = shoot.cameras[0].select(selectMainWifiProblem)
+      assert.equal(getCodeText(cameraProblem).title, 'Allow Local Network on the Lead or Deck')
     }
 
     host.phone.device.isLocalNetworkDenied = false

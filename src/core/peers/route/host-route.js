@@ -37,7 +37,8 @@ export function createHostRoute ({
       isRolling: isRolling()
     })
     const port = listener.applyRoute(route)
-    return { revision: plan.revision, route, group, isGroupActive, network, port, retryCount }
+    const isLocalNetworkDenied = listener.getProblemCode() === 'route/local-network-denied'
+    return { revision: plan.revision, route, group, isGroupActive, network, port, retryCount, isLocalNetworkDenied }
   }
 
   function reconcileRoute (conditions) {

@@ -40,6 +40,7 @@ export function createMemberRoute ({
   function findProblemCode ({ radioProblemCode, retryCount, isRolling }, { attemptProblemCode, endpoint }) {
     if (radioProblemCode) return radioProblemCode
     if (plan.network?.isWifiOn === false) return 'route/host-wifi-off'
+    if (plan.isLocalNetworkDenied) return 'route/host-local-network-denied'
     if (attemptProblemCode) return attemptProblemCode
     if (plan.revision > 0 && !plan.route) return 'route/unavailable'
     if (plan.route && plan.route.kind !== 'group' && !endpoint && isRolling()) return 'route/after-take'

@@ -56,6 +56,9 @@ export const ROUTE_MESSAGE_TYPES = {
   'route/plan': {
     channel: 'control',
     senders: HOST_ROLES,
-    schema: defineObject({ ...COMMON_PROPERTIES, port: defineNullable(PORT_SCHEMA), retryCount: COUNT_SCHEMA })
+    schema: defineObject(
+      { ...COMMON_PROPERTIES, port: defineNullable(PORT_SCHEMA), retryCount: COUNT_SCHEMA },
+      { isLocalNetworkDenied: BOOLEAN_SCHEMA }
+    )
   }
 }
