@@ -50,3 +50,7 @@ export const selectIsVaultEnabled = (state) => state.vault.settings.isEnabled
 export const selectIsNextTakeInVault = (state) => selectIsVaultEnabled(state) || state.vault.shoot.isEnabled
 export const selectIsVaultShoot = (state) => selectIsNextTakeInVault(state) || state.vault.shoot.takeId !== null
 export const selectIsVaultUnlocked = (state) => state.vault.isUnlocked
+
+/** `records` are Takes or Recordings. */
+export const selectNeedsVaultUnlock = (state, records) =>
+  !selectIsVaultUnlocked(state) && records.some(({ isInVault }) => isInVault)

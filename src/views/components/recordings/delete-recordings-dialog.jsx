@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux'
 
 import { isSameJson } from '#core/foundation/common/json.js'
 import { selectRecordingCopies } from '#core/library/copies/copy-selectors.js'
-import { selectIsVaultUnlocked } from '#core/library/vault/vault-slice.js'
+import { selectNeedsVaultUnlock } from '#core/library/vault/vault-slice.js'
 import { Dialog } from '#views/components/common/dialog.jsx'
 import { CopyLines } from '#views/components/lists/copy-lines.jsx'
 import { UnlockButton } from '#views/components/vault/unlock-button.jsx'
@@ -15,7 +15,7 @@ import { formatTotalSize } from './recording-description.js'
 export function DeleteRecordingsDialog ({ recordings, onDelete, onClose }) {
   const { deleteRecordings } = useControllers().recordings
   const lines = useSelector((state) => listRecordingCopyLines(selectRecordingCopies(state, recordings)), isSameJson)
-  const isLocked = !useSelector(selectIsVaultUnlocked) && recordings.some(({ isInVault }) => isInVault)
+  const isLocked = useSelector((state) => selectNeedsVaultUnlock(state, recordings))
   const noun = recordings.length > 1 ? 'files' : recordings[0].type === 'photo' ? 'photo' : 'recording'
 
   function confirmDeletion () {
