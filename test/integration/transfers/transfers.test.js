@@ -39,6 +39,18 @@ test('a live proxy is sent during the take, and the Lead makes its own with no t
   assert.deepEqual([listTranscodes(camera), camera.services.photoLibrary.files], [[], []])
 })
 
+test('the progress of a camera lost during the take counts the part that it has not offered', async (context) => {
+  const { camera, time, ...rig } = await createRecordingRig(context)
+  await rig.startTake(5000)
+  camera.services.link.setInRange(false)
+  await time.advanceClock(45_000)
+  await rig.stopTake()
+  await time.advanceClock(2000)
+
+  const { fraction } = rig.getTransfer()
+  assert.ok(fraction > 0 && fraction <= 0.11, `fraction is ${fraction}`)
+})
+
 test('without a second encoder, the proxy is sent while it is transcoded, at the rate of the take', async (context) => {
   const cameras = [{ cameraOptions: { supportsLiveProxy: false }, transcoderOptions: { speed: 1 } }]
   const { camera, time, ...rig } = await createRecordingRig(context, { cameras })

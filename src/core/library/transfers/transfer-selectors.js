@@ -2,6 +2,7 @@
 
 import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
 
+import { estimateProxyBytes } from '#core/capture/camera/data-rates.js'
 import { selectIsRecordingInternally } from '#core/capture/recordings/recording-space.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { sumValues } from '#core/foundation/common/numbers.js'
@@ -40,6 +41,12 @@ function findProblem ({ camera: { slot, deviceId, isClipListFinal }, clips, tran
   return failure ? { code: 'transfers/failed', params: { slot } } : null
 }
 
+/** A live proxy that was last offered during the take is assumed to continue until the take's end. */
+function estimateUnofferedBytes ({ durationMs }, { isClipListFinal }, clip) {
+  if (isClipListFinal || !clip?.proxyId || clip.isProxyComplete) return 0
+  return estimateProxyBytes(Math.max(0, durationMs - clip.offsetMs - clip.durationMs))
+}
+
 function describeCamera ({ take, camera, transfers, conditions }) {
   const { progress } = transfers
   const { slot, deviceId, isSkipped = false } = camera
@@ -47,7 +54,8 @@ function describeCamera ({ take, camera, transfers, conditions }) {
   if (isCameraComplete(take, camera)) return { ...identity, ...COMPLETE_TRANSFER }
   const clips = listCameraClips(take, deviceId)
   const files = clips.flatMap(listProxyFiles)
-  const totalBytes = sumValues(files, (file) => file.proxyBytesTotal)
+  const totalBytes = sumValues(files, (file) => file.proxyBytesTotal) +
+    estimateUnofferedBytes(take, camera, clips.at(-1))
   const receivedBytes =
     sumValues(files, (file) => Math.max(file.proxyBytesReceived, progress[file.proxyId]?.receivedBytes ?? 0))
   const isReceived = Boolean(camera.isClipListFinal) && clips.every(isClipReceived)
