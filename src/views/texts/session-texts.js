@@ -60,7 +60,7 @@ export const SESSION_TEXTS = {
       'If this keeps happening, forget that device.'
   }),
   'session/not-confirmed': ({ action }) => ({
-    title: 'Not confirmed',
+    title: `Not confirmed: ${ACTION_LABELS[action]}`,
     message: `${ACTION_LABELS[action]} got no answer, and will not happen later. Move closer and check the take.`
   }),
   'session/not-synced': { title: 'Not connected yet', message: 'Wait for the Lead or Deck, then try again.' },

@@ -157,7 +157,7 @@ test('between takes, a camera in another orientation or colour is named', async 
   camera.services.camera.configure = async () => ({ ...settings, colour: 'HLG' })
   await camera.controllers.camera.updateSettings({ colour: 'HLG' })
   await time.advanceClock(1000)
-  assert.deepEqual(listTitles(host), ['Camera 2 is in portrait, unlike camera 1', 'Camera 2 records HLG, camera 1 SDR'])
+  assert.deepEqual(listTitles(host), ['Camera 2 is in portrait, unlike camera 1', 'Camera 2 records HLG, unlike camera 1'])
 })
 
 test('the Deck and a Remote describe a camera in the same words', async (context) => {

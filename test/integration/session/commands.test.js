@@ -3,6 +3,7 @@ import { test } from 'node:test'
 
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { selectCommandStatus, selectMarkers, selectSessionState } from '#core/shoot/session/session-selectors.js'
+import { getCodeText } from '#views/texts/code-texts.js'
 
 import { collectTake, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
 
@@ -53,6 +54,7 @@ test('a command that arrives after its deadline never fires, and shows "Not conf
   assert.equal(host.select(selectSessionState), 'idle')
   assert.deepEqual(remote.select(selectCommandStatus), { action: 'start', status: 'unconfirmed' })
   assert.deepEqual(remote.listShownNoticeCodes(), ['session/not-confirmed'])
+  assert.equal(getCodeText(remote.getState().notices.at(-1)).title, 'Not confirmed: Roll')
 })
 
 test('a Cut pressed out of range does not fire on reconnecting', async (context) => {
