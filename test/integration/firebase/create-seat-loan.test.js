@@ -127,8 +127,10 @@ test('a purchase has at most five active loans, on any number of devices, and an
   ])
 
   const lapsedFields = { issuedAt: new Date(Date.now() - 7 * DAY_MS) }
-  const runningFields = { issuedAt: new Date(Date.now() - 20 * DAY_MS), expiresAt: new Date(Date.now() + DAY_MS) }
-  for (const fields of [lapsedFields, { expiresAt: new Date() }, runningFields]) {
+  const endedFields = { redeemedBy: 'borrower', expiresAt: new Date() }
+  const runningFields =
+    { ...endedFields, issuedAt: new Date(Date.now() - 20 * DAY_MS), expiresAt: new Date(Date.now() + DAY_MS) }
+  for (const fields of [lapsedFields, endedFields, runningFields]) {
     await accessLoans((loans) => loans.doc(codes.pop()).update(fields))
   }
   await createLoan()
