@@ -137,7 +137,9 @@ test('Cut before frame 0 and Roll straight after it both work', async (context) 
   for (const action of [session.startTake, session.stopTake, session.startTake]) await action()
   await shoot.time.advanceClock(3000)
 
-  assert.equal((await collectTake(shoot)).clips.length, 2)
+  // Camera 2's frame 0 is in the clip that it had started for the first take.
+  const { clips } = await collectTake(shoot)
+  assert.deepEqual(clips.map(({ slot, offsetMs }) => [slot, Math.round(offsetMs)]), [[1, 0], [2, 0], [2, 33]])
   assert.deepEqual(shoot.host.select(selectAllTakes).map(({ frameCount }) => frameCount), [1, 76])
 })
 
