@@ -80,7 +80,8 @@ describe('the live switcher', () => {
     const countdownOptions = lead.screen.getByRole('radiogroup', { name: 'Countdown' })
     await countdownOptions.getByRole('radio', { name: '10 s' }).click()
     await lead.pressButton('Roll')
-    await Promise.all([lead, camera].map((phone) => phone.waitForText('Rolling in')))
+    // After a second of the countdown, the next Roll cannot count as the second half of a double tap.
+    await Promise.all([lead, camera].map((phone) => phone.screen.getByLabel(/^Rolling in \d$/).waitFor()))
     await camera.pressButton('Cancel the countdown')
     await lead.getButton('Roll').waitFor()
     await countdownOptions.getByRole('radio', { name: 'Off' }).click()
