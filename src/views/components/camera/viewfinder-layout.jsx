@@ -111,7 +111,8 @@ const styles = StyleSheet.create({
   },
   fullBadges: { minWidth: 184 },
   headerPreviews: { width: '58%', minWidth: 280 },
-  lowerPanel: { flex: 1.6 },
+  // The minimum keeps a panel usable when large text wraps the badges onto further rows.
+  lowerPanel: { flex: 1.6, minHeight: 176 },
   lowerSwitcher: { justifyContent: 'flex-end' },
   sideColumn: { justifyContent: 'center' },
   dock: { width: PANEL_WIDTH }
