@@ -130,7 +130,7 @@ export function defineFragmentWriterTests (runCalls) {
       const track = await readTrack({ mediaStore, path: STORED_PATH, handlerType: kind === 'video' ? 'vide' : 'soun' })
       const { offsets, sizes, startTicks, syncFlags } = await readSampleIndex(mediaStore, track)
       assert.deepEqual(
-        offsets.map((offset, index) => [offset, sizes[index], startTicks[index], syncFlags[index]]),
+        Array.from(offsets, (offset, index) => [offset, sizes[index], startTicks[index], syncFlags[index] === 1]),
         packets.map(({ pos, size, pts, flags }) => [Number(pos), Number(size), pts, flags.startsWith('K')])
       )
     })
