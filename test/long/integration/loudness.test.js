@@ -12,7 +12,7 @@ import {
   mixAudio, scaleSamples
 } from '#test/support/generated-audio.js'
 
-import { assertNear, createLoudnessRig } from './loudness-rig.js'
+import { assertNear, createLoudnessRig } from '#test/integration/levels/loudness-rig.js'
 
 const seconds = 16
 const HALVES = [[0, 8], [8.5, 16]]

@@ -6,7 +6,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { findBoxes, getBox, getBoxView, listBoxes } from '#core/foundation/mp4/boxes.js'
 import { FRAGMENTED_MP4, PRIMING_FILTER, runTool, splitArguments } from '#test/fakes/media/ffmpeg.js'
 
-import { buildPlan, createExportRig, listExpectedFrames, OUTPUT_PATH } from './export-rig.js'
+import { buildPlan, createExportRig, listExpectedFrames, OUTPUT_PATH } from '#test/integration/export/export-rig.js'
 
 const OTHER_ENCODER = '-coder cabac'
 
