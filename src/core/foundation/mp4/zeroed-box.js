@@ -2,6 +2,7 @@
 // has a valid header, so only its content shows the damage.
 
 import { createDataView } from '#core/foundation/common/bytes.js'
+import { sumValues } from '#core/foundation/common/numbers.js'
 
 import { BOX_HEADER_BYTES, listBoxes } from './boxes.js'
 
@@ -19,7 +20,7 @@ function isStructureComplete ({ type, body }) {
   if (type === 'stco' || type === 'co64') return body.length === 8 || view.getUint32(body.length - 4) > 0
   if (!Object.hasOwn(REQUIRED_CHILD_PATTERNS, type)) return true
   const children = listBoxes(body)
-  return children.reduce((sum, child) => sum + BOX_HEADER_BYTES + child.body.length, 0) === body.length &&
+  return sumValues(children, (child) => BOX_HEADER_BYTES + child.body.length) === body.length &&
     children.some((child) => REQUIRED_CHILD_PATTERNS[type].test(child.type)) &&
     children.every(isStructureComplete)
 }
