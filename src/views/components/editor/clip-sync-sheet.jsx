@@ -54,7 +54,7 @@ export function ClipSyncSheet ({ take, playback, timeline, onClose }) {
   return (
     <Sheet title='Sync a clip' onClose={onClose}>
       <OptionGroup label='Clip' options={options} value={clip.id} onChange={setClipId} />
-      <ClipPictures clips={comparedClips.filter(Boolean)} fps={take.fps} takeFrame={takeFrame} />
+      <ClipThumbnails clips={comparedClips.filter(Boolean)} fps={take.fps} takeFrame={takeFrame} />
       <ToolRow>
         {[-secondFrameCount, -5, -1, 1, 5, secondFrameCount].map((frameCount) => (
           <Button
@@ -78,7 +78,7 @@ export function ClipSyncSheet ({ take, playback, timeline, onClose }) {
   )
 }
 
-function ClipPictures ({ clips, ...position }) {
+function ClipThumbnails ({ clips, ...position }) {
   const height = useIsLandscape() ? 72 : 88
 
   return (

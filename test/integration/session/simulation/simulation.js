@@ -19,10 +19,10 @@ export function createSimulation ({ seed, mutateApp }) {
   const truth = createGroundTruth({ time, findPhone })
   const monitor = createLiveMonitor({ time, phones, link, truth, findHost })
 
-  function observeLaunch (phone) {
+  function handleLaunch (phone) {
     phone.launchCount++
-    truth.observeLaunch(phone)
-    monitor.observeLaunch(phone)
+    truth.handleLaunch(phone)
+    monitor.handleLaunch(phone)
     mutateApp?.(phone)
   }
 
@@ -47,7 +47,7 @@ export function createSimulation ({ seed, mutateApp }) {
       if (knownPhone) return knownPhone
       const random = createSeededRandom(`${seed}/phone ${index}`)
       const phone = await addPhone({ rig, random, index, onFileChange })
-      observeLaunch(phone)
+      handleLaunch(phone)
       return phone
     },
 
@@ -56,7 +56,7 @@ export function createSimulation ({ seed, mutateApp }) {
       phone.conditions.call = null
       // The runtime exists before its initialization has begun.
       const initialization = phone.startApp()
-      observeLaunch(phone)
+      handleLaunch(phone)
       await time.advanceUntilSettled(initialization)
     },
 

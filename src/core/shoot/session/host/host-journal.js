@@ -9,10 +9,10 @@ import { createJournalUploads } from './journal-uploads.js'
 
 /**
  * @param {() => void} options.onMerge A member's copy added events to the current journal.
- * @param {(journal: object) => boolean} options.adoptTake Is offered an earlier take that a member still holds.
+ * @param {(journal: object) => boolean} options.restoreTake Is offered an earlier take that a member still holds.
  */
 export function createHostJournal ({
-  store, hub, notices, authenticator, journalStore, pastTakes, hostDeviceId, onMerge, adoptTake
+  store, hub, notices, authenticator, journalStore, pastTakes, hostDeviceId, onMerge, restoreTake
 }) {
   const disposer = createDisposer()
   const uploads = createJournalUploads({ store, hub, notices, authenticator, hostDeviceId })
@@ -51,7 +51,7 @@ export function createHostJournal ({
         takeId,
         isRecording: cameraStatus?.takeId === takeId && cameraStatus.recordingState !== 'stopped',
         requestEvents: (pastJournal) => uploads.requestEvents({ deviceId, journal: pastJournal, versionVector }),
-        adoptTake
+        restoreTake
       })
     }
   }

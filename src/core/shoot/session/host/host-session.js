@@ -55,9 +55,9 @@ export function startHostSession ({
     pastTakes,
     hostDeviceId,
     onMerge: () => hostTake.applyMergedEvents(),
-    adoptTake (pastJournal) {
+    restoreTake (pastJournal) {
       const take = pastJournal.getTake()
-      return hostTake.adoptTake(pastJournal, take.header.startUs + getLastEventUs(take))
+      return hostTake.restoreTake(pastJournal, take.header.startUs + getLastEventUs(take))
     }
   })
   const hostState = createHostState({ store, clock, hub, getOrientation, getNextTakeNumber, session })
@@ -127,8 +127,8 @@ export function startHostSession ({
     disposer.add(subscribeToSelector(store, selectActiveRecording, handleSoloRecordingChange))
   }
 
-  const isAdopted = journal !== null && hostTake.adoptTake(journal, findLongAbsenceStartUs(checkpoint, time))
-  if (!isAdopted) checkpointWriter.saveCheckpoint()
+  const isRestored = journal !== null && hostTake.restoreTake(journal, findLongAbsenceStartUs(checkpoint, time))
+  if (!isRestored) checkpointWriter.saveCheckpoint()
 
   return { actions, getTime: () => time, dispose: disposer.dispose }
 }

@@ -1,8 +1,8 @@
 // Every transition of the host's take. Each is one function that lists all its effects. The camera comes first, and no
 // store subscriber runs between two steps.
 //
-//   idle → rolling          startTake, adoptTake
-//   idle → interrupted      adoptTake
+//   idle → rolling          startTake, restoreTake
+//   idle → interrupted      restoreTake
 //   rolling → idle          stopTake
 //   rolling → interrupted   interruptTake
 //   interrupted → rolling   resumeTake
@@ -163,15 +163,15 @@ export function createHostTake ({
     ])
   }
 
-  function canAdopt ({ id, sessionId, number, startUs }) {
+  function canRestoreTake ({ id, sessionId, number, startUs }) {
     const shared = selectSharedState(store.getState())
     return state.status === 'idle' && sessionId === shared?.session.id && number >= shared.nextTakeNumber - 1 &&
       startUs > (getTake()?.header.startUs ?? -Infinity) && id !== selectLocallyStoppedTakeId(store.getState())
   }
 
-  function adoptTake (journal, absentSinceUs) {
+  function restoreTake (journal, absentSinceUs) {
     const take = journal.getTake()
-    if (!canAdopt(take.header)) return false
+    if (!canRestoreTake(take.header)) return false
     hostJournal.setJournal(journal)
     if (!isTakeRolling(take)) runSteps([publishTake, () => takeRecords.createRecord(take), updateRecord])
     else if (absentSinceUs === null) continueTake()
@@ -202,7 +202,7 @@ export function createHostTake ({
      * Makes a stored journal the current one. Its take continues if `absentSinceUs` is null, and is otherwise
      * interrupted. Returns false if the host has moved on since that take.
      */
-    adoptTake,
+    restoreTake,
     /** Requires a rolling take. Its record is closed with an unknown stop until it resumes. */
     interruptTake,
     resumeTake,

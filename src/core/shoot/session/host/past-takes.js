@@ -73,12 +73,12 @@ export function createPastTakes ({ store, hub, notices, isTakeDeleted, takeRecor
 
     /** `isRecording` is true if the member still records it. A callback gets the journal, and says if it acted. */
     synchronizeCopy: (request) => enqueueMemberTask(request.takeId, async (journal) => {
-      const { deviceId, takeId, isRecording, requestEvents, adoptTake } = request
+      const { deviceId, takeId, isRecording, requestEvents, restoreTake } = request
       if (!await isTakeDeleted(takeId)) {
         if (requestEvents(journal)) return
         const record = findRecord(takeId)
         const canResume = !record || (record.isStopUnknown && isRecording)
-        if (journal.getTake() && canResume && adoptTake(journal)) return
+        if (journal.getTake() && canResume && restoreTake(journal)) return
         await closeTake(journal)
         if (!journal.isStored()) return
       }

@@ -47,11 +47,11 @@ export function createGroundTruth ({ time, findPhone }) {
     isEncodedProxy: proxies.isEncodedProxy,
     identifyFootage: proxies.identifyFootage,
 
-    observeLaunch (phone) {
+    handleLaunch (phone) {
       const { camera } = phone.services
       const { startRecording } = camera
-      takes.observeLaunch(phone)
-      proxies.observeLaunch(phone)
+      takes.handleLaunch(phone)
+      proxies.handleLaunch(phone)
       phone.runtime.hub.onMessage('clock/pong', (event) => contacts.recordPong(phone, event))
       camera.startRecording = (options) => {
         const take = takes.takesById.get(phone.select(selectActiveRecording).takeId)

@@ -85,7 +85,7 @@ export function createLiveMonitor ({ time, phones, link, truth, findHost }) {
 
   scheduleInterval(time, pollConditions, POLL_INTERVAL_MS)
   return {
-    observeLaunch (phone) {
+    handleLaunch (phone) {
       phone.runtime.hub.onPeerLost((peer) => recordLoss(phone, peer))
       phone.runtime.hub.onViolation(({ peer, isLocalFault }) => {
         const sender = isLocalFault ? phone : phones.find(({ id }) => id === peer.deviceId)

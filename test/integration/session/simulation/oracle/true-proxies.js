@@ -19,7 +19,7 @@ export function createTrueProxies ({ footages }) {
     identifyFootage: (firstFrameUs) =>
       footages.find(({ startUs }) => startUs === firstFrameUs) ?? footagesByRemainderStartUs.get(firstFrameUs),
 
-    observeLaunch (phone) {
+    handleLaunch (phone) {
       const { transcoder } = phone.services
       const { createProxy } = transcoder
       transcoder.createProxy = (options) => {

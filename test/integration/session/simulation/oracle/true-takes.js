@@ -59,7 +59,7 @@ export function createTrueTakes ({ time, findPhone }) {
     findCurrentTake,
     recordCutRequest: (host) => cutRequestsUsByHost.set(host, time.getTrueUs()),
 
-    observeLaunch (phone) {
+    handleLaunch (phone) {
       subscribeToSelector(phone.runtime.store, selectTakeState, (...states) => recordTakeState(phone, ...states))
     },
 
