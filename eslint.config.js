@@ -24,12 +24,15 @@ const DEVICE_LIBRARIES = `^(${[
 const CORE_GROUPS = ['foundation', 'link', 'device', 'peers', 'capture', 'library', 'editing', 'shoot', 'realtime']
 
 const ABORT_LISTENER = { object: 'signal', property: 'addEventListener', message: 'Use foundation/common/abort.js.' }
+const DEFAULT_SELECTOR_CREATOR =
+  { regex: '^@reduxjs/toolkit$', importNames: ['createSelector'], message: 'Use foundation/common/selectors.js.' }
 
 function restrictImports ({ files, layers, libraries = [], extraPatterns = [] }) {
   const patterns = [
     { regex: `^#(${layers.join('|')})/`, message: 'Imports run one way; see docs/developer/architecture.md.' },
     { regex: '(^|/)\\.\\./', message: 'Use a # import to leave the directory, so that the layer rules apply.' },
     ...libraries.map((regex) => ({ regex, message: 'This layer receives its I/O as a parameter.' })),
+    DEFAULT_SELECTOR_CREATOR,
     ...extraPatterns
   ]
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } }

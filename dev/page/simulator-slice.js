@@ -1,7 +1,8 @@
 // The simulator page's state: its phones, their control values, and what is shown beside them.
 
-import { createSelector, createSlice } from '@reduxjs/toolkit'
+import { createSlice } from '@reduxjs/toolkit'
 
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { findControl, getDefaultControls } from '#dev/controls/control-groups.js'
 
 export const DEFAULT_PHONE_NUMBERS = [1, 2, 3, 4]

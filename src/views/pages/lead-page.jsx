@@ -18,7 +18,7 @@ import { SegmentStrip } from '#views/components/switcher/segment-strip.jsx'
 import { SwitcherControls } from '#views/components/switcher/switcher-controls.jsx'
 import { SwitcherRail } from '#views/components/switcher/switcher-rail.jsx'
 import { useLeadView, ViewButton } from '#views/components/switcher/view-button.jsx'
-import { ArrivalStrip } from '#views/components/transfers/arrival-strip.jsx'
+import { TransferStrip } from '#views/components/transfers/transfer-strip.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 export function LeadPage () {
@@ -60,5 +60,5 @@ export function LeadPage () {
 }
 
 function TakeStrip () {
-  return useSelector(selectIsRolling) ? <SegmentStrip /> : <ArrivalStrip />
+  return useSelector(selectIsRolling) ? <SegmentStrip /> : <TransferStrip />
 }

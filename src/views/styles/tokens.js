@@ -61,7 +61,7 @@ export const DISABLED_OPACITY = 0.45
 
 /** The space of a panel beside the picture or the Deck's buttons. */
 export const SIDE_PANEL_STYLE = { width: '54%', minWidth: 272, maxWidth: PANEL_WIDTH }
-/** The space above the status line for the segments, the arrivals or a level meter. */
+/** The space above the status line for the segments, the transfers or a level meter. */
 export const STRIP_STYLE = { height: 16, justifyContent: 'center', marginBottom: 2 }
 
 export const getCardStyle = (colors) =>

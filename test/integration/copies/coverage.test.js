@@ -5,7 +5,7 @@ import { listSlotCoverages, measureCoverage } from '#core/library/takes/take-cov
 import { buildReadyTake } from '#test/support/editor-takes.js'
 import { createRecordingRig } from '#test/support/recording-rig.js'
 import { describeStatus, formatContents } from '#views/components/takes/take-description.js'
-import { describeArrival } from '#views/texts/arrival-texts.js'
+import { describeReadyTake } from '#views/texts/ready-take-text.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 import { formatCoverage } from '#views/texts/coverage-texts.js'
 
@@ -34,7 +34,7 @@ test('a camera that stopped halfway is named in Arrivals, Takes and the notifica
   const take = await rig.waitUntilReady()
 
   assert.deepEqual(listSlotCoverages(take).map(formatCoverage), ['Done', '0:10 of 0:20'])
-  assert.equal(describeArrival(take).detail, 'Camera 2 has 0:10 of 0:20')
+  assert.equal(describeReadyTake(take).detail, 'Camera 2 has 0:10 of 0:20')
   assert.equal(describeStatus(take).text, 'Ready. Camera 2 has 0:10 of 0:20')
   assert.deepEqual(
     notifications.map(({ title, message }) => [title, message]),
@@ -45,11 +45,11 @@ test('a camera that stopped halfway is named in Arrivals, Takes and the notifica
 test('a camera or a whole take without a clip is said to have no video', () => {
   const take = buildReadyTake()
   const [partialTake, emptyTake] = [2, 0].map((clipCount) => ({ ...take, clips: take.clips.slice(0, clipCount) }))
-  assert.deepEqual([describeArrival(take).detail, formatContents(take)], ['100% arrived', '0:10 · 3 cameras'])
+  assert.deepEqual([describeReadyTake(take).detail, formatContents(take)], ['100% arrived', '0:10 · 3 cameras'])
   assert.deepEqual(
-    [describeArrival(partialTake).detail, formatContents(partialTake)],
+    [describeReadyTake(partialTake).detail, formatContents(partialTake)],
     ['Camera 3 has no video', '0:10 · 2 of 3 cameras']
   )
-  assert.equal(describeArrival(emptyTake).title, 'Take 1 has no video')
+  assert.equal(describeReadyTake(emptyTake).title, 'Take 1 has no video')
   assert.equal(describeStatus(emptyTake).text, 'No video')
 })

@@ -1,11 +1,10 @@
 // Which other copies remain when takes or recordings are deleted. A file on another phone is known only while that
 // phone is connected and has reported. Otherwise it is presumed, unless it was reported as deleted.
 
-import { createSelector } from '@reduxjs/toolkit'
-
 import { isRecordingImported } from '#core/capture/recordings/recording-copies.js'
 import { selectRecordingsNewestFirst } from '#core/capture/recordings/recordings-slice.js'
 import { sumValues } from '#core/foundation/common/numbers.js'
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { listProxyFiles } from '#core/library/takes/take.js'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { getClipKey, selectCanCarryProxy } from '#core/library/transfers/transfers-slice.js'

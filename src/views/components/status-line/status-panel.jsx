@@ -13,19 +13,19 @@ import { TransferList } from '#views/components/transfers/transfer-list.jsx'
 
 import { selectLineItems } from './status-selectors.js'
 
-/** Each problem with its advice, a host's arrivals, and the cameras. What the status line shows comes first. */
+/** Each problem with its advice, a host's transfers, and the cameras. What the status line shows comes first. */
 export function StatusPanel ({ onClose }) {
   const items = useSelector(selectLineItems)
   const isHost = useSelector(selectIsHost)
   const isRolling = useSelector(selectIsRolling)
   const isCamera = useSelector((state) => selectRole(state) === 'camera')
-  const areArrivalsFirst = items.length === 0 ? !isRolling : items[0].kind === 'transfer'
+  const areTransfersFirst = items.length === 0 ? !isRolling : items[0].kind === 'transfer'
 
   return (
     <Panel title='Status' onClose={onClose}>
-      {isHost && areArrivalsFirst && <TransferList />}
+      {isHost && areTransfersFirst && <TransferList />}
       {items.map((item) => item.kind !== 'transfer' && <StatusAlert key={item.id} item={item} />)}
-      {isHost && !areArrivalsFirst && <TransferList />}
+      {isHost && !areTransfersFirst && <TransferList />}
       {isCamera ? <LocalCameraRow /> : <Section title='Cameras'><CameraList /></Section>}
     </Panel>
   )

@@ -1,7 +1,8 @@
 // The contents of the status line.
 
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import { weakMapMemoize } from '@reduxjs/toolkit'
 
+import { createSelector } from '#core/foundation/common/selectors.js'
 import { selectRole } from '#core/peers/membership/membership-slice.js'
 import { selectStatusItems } from '#core/realtime/problems/problem-selectors.js'
 import { selectCameraStates, selectLocalCameraState } from '#core/shoot/session/camera-state.js'
@@ -10,15 +11,15 @@ import {
   getStateText, listCameraResources, listSlotsWithoutLiveProxy
 } from '#views/components/role-screen/camera-status-text.js'
 import { selectSendingText } from '#views/components/role-screen/sending-text.js'
-import { computeArrivalFraction, selectArrivals } from '#views/components/transfers/arrival-selectors.js'
-import { describeArrival } from '#views/texts/arrival-texts.js'
+import { computeTransferFraction, selectPendingTransfers } from '#views/components/transfers/pending-transfers.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 import { formatMinutes, formatNumbered, formatPercent, formatTimeLeft, joinDetails } from '#views/texts/format.js'
+import { describeReadyTake } from '#views/texts/ready-take-text.js'
 
 const isUrgent = (item) => item.kind === 'notice' || (getCodeText(item).tone ?? 'error') === 'error'
 
-function listStalledTransfers (arrivals) {
-  const items = arrivals.flatMap(({ cameras }) => cameras).filter(({ isStalled }) => isStalled)
+function listStalledTransfers (transfers) {
+  const items = transfers.flatMap(({ cameras }) => cameras).filter(({ isStalled }) => isStalled)
     .map(({ problem }) => ({ ...problem, id: `${problem.code} ${problem.params.slot}`, kind: 'transfer' }))
   return [...new Map(items.map((item) => [item.id, item])).values()]
 }
@@ -28,9 +29,9 @@ function listStalledTransfers (arrivals) {
  * takes they come before the warnings, and replace "Camera N is not connected".
  */
 export const selectLineItems = createSelector(
-  [selectStatusItems, selectArrivals, selectIsRolling],
-  (items, arrivals, isRolling) => {
-    const transfers = listStalledTransfers(arrivals)
+  [selectStatusItems, selectPendingTransfers, selectIsRolling],
+  (items, pendingTransfers, isRolling) => {
+    const transfers = listStalledTransfers(pendingTransfers)
     if (isRolling || transfers.length === 0) return [...items, ...transfers]
 
     const isReplaced = ({ code, params }) =>
@@ -47,7 +48,7 @@ export function selectVisibleItem (state) {
 }
 
 function describeProgress ({ take, cameras, secondsLeft }) {
-  const fraction = computeArrivalFraction(cameras)
+  const fraction = computeTransferFraction(cameras)
   return joinDetails(`Take ${take.number} is arriving`, formatPercent(fraction), formatTimeLeft(secondsLeft))
 }
 
@@ -65,8 +66,8 @@ function describeCameras (cameras, countedState) {
   )
 }
 
-const describeReadyTake = weakMapMemoize((take) => {
-  const { title, detail, tone } = describeArrival(take)
+const summarizeReadyTake = weakMapMemoize((take) => {
+  const { title, detail, tone } = describeReadyTake(take)
   return { title: joinDetails(title, detail), tone }
 })
 
@@ -84,8 +85,8 @@ export function selectSummary (state, readyTake) {
   if (selectRole(state) === null) return { title: '', tone: 'neutral' }
   if (selectRole(state) === 'camera') return selectCameraSummary(state)
   const isRolling = selectIsRolling(state)
-  const [arrival] = selectArrivals(state)
-  if (arrival && !isRolling) return { title: describeProgress(arrival), tone: 'info' }
-  if (readyTake && !isRolling) return describeReadyTake(readyTake)
+  const [transfer] = selectPendingTransfers(state)
+  if (transfer && !isRolling) return { title: describeProgress(transfer), tone: 'info' }
+  if (readyTake && !isRolling) return summarizeReadyTake(readyTake)
   return { title: describeCameras(selectCameraStates(state), isRolling ? 'recording' : 'ready'), tone: 'neutral' }
 }

@@ -5,7 +5,7 @@ import { sumValues } from '#core/foundation/common/numbers.js'
 import { getOriginal, sumTakeBytes } from '#core/library/copies/copy-selectors.js'
 import { hasVideo, listCoverageGaps, listSlotCoverages } from '#core/library/takes/take-coverage.js'
 import { isTakeEditable } from '#core/library/takes/take.js'
-import { computeArrivalFraction } from '#views/components/transfers/arrival-selectors.js'
+import { computeTransferFraction } from '#views/components/transfers/pending-transfers.js'
 import { formatGaps, formatOmissions } from '#views/texts/coverage-texts.js'
 import {
   formatBytes, formatCount, formatDuration, formatFrameDuration, formatNumbered, formatPercent, formatTime,
@@ -16,7 +16,7 @@ import {
 export function describeStatus (take, transfer) {
   if (take.status === 'recording') return { text: 'Recording', color: 'text' }
   if (take.status === 'receiving') {
-    const fraction = computeArrivalFraction(transfer?.cameras ?? [])
+    const fraction = computeTransferFraction(transfer?.cameras ?? [])
     const text = joinDetails('Receiving', formatPercent(fraction), formatTimeLeft(transfer?.secondsLeft))
     return { text, color: 'warning' }
   }

@@ -5,23 +5,23 @@ import { useSelector } from 'react-redux'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { SPACING } from '#views/styles/tokens.js'
-import { describeArrival } from '#views/texts/arrival-texts.js'
 import { formatTimeLeft } from '#views/texts/format.js'
+import { describeReadyTake } from '#views/texts/ready-take-text.js'
 
-import { selectArrivals } from './arrival-selectors.js'
 import { CameraTransfers } from './camera-transfers.jsx'
 import { useReadyTake } from './last-take-provider.jsx'
+import { selectPendingTransfers } from './pending-transfers.js'
 
 const CAPTION_PROPS = { variant: 'caption', color: 'textSecondary', maxFontSizeMultiplier: 1.3 }
 
-/** The arrivals: the last take once it can be edited, then each take that is still receiving, newest first. */
+/** The last take once it can be edited, then each take that is still receiving, newest first. */
 export function TransferList () {
   const readyTake = useReadyTake()
-  const arrivals = useSelector(selectArrivals)
+  const transfers = useSelector(selectPendingTransfers)
 
   return (
     <View role='group' aria-label='Arrivals' style={styles.list}>
-      {(readyTake || arrivals.length === 0) && (
+      {(readyTake || transfers.length === 0) && (
         <View style={styles.transfer}>
           <AppText {...CAPTION_PROPS} variant='label'>Arrivals</AppText>
           {readyTake
@@ -29,7 +29,7 @@ export function TransferList () {
             : <AppText {...CAPTION_PROPS}>Each camera’s copy arrives here after Cut.</AppText>}
         </View>
       )}
-      {arrivals.map((transfer) => (
+      {transfers.map((transfer) => (
         <View key={transfer.take.id} style={styles.transfer}>
           <View style={styles.header}>
             <AppText {...CAPTION_PROPS} variant='label'>Arriving: take {transfer.take.number}</AppText>
@@ -44,7 +44,7 @@ export function TransferList () {
 
 function ReadyTake ({ take }) {
   const navigation = useNavigation()
-  const { title, detail, tone } = describeArrival(take)
+  const { title, detail, tone } = describeReadyTake(take)
 
   return (
     <View style={styles.header}>

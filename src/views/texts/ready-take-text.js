@@ -7,7 +7,7 @@ import { getCodeText } from './code-texts.js'
 import { formatGaps } from './coverage-texts.js'
 
 /** Returns `{ title, detail, tone }`. */
-export function describeArrival (take) {
+export function describeReadyTake (take) {
   const [problem] = listClipProblems(take)
   const isPending = listSlotCoverages(take).some((coverage) => coverage.isPending)
   const title = `Take ${take.number} ${hasVideo(take) ? 'is ready' : `has no video${isPending ? ' yet' : ''}`}`

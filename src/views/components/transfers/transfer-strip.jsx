@@ -6,12 +6,12 @@ import { ProgressBar } from '#views/components/common/progress-bar.jsx'
 import { useColors } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
 
-import { selectArrivals } from './arrival-selectors.js'
+import { selectPendingTransfers } from './pending-transfers.js'
 
-/** Each camera's progress for the newest take that is arriving, in one row above the status line. */
-export function ArrivalStrip () {
+/** Each camera's progress for the newest take that is receiving, in one row above the status line. */
+export function TransferStrip () {
   const colors = useColors()
-  const transfer = useSelector((state) => selectArrivals(state)[0])
+  const transfer = useSelector((state) => selectPendingTransfers(state)[0])
   if (!transfer) return null
 
   return (
