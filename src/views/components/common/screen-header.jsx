@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '#views/styles/tokens.js'
 
-import { AppText } from './app-text.jsx'
 import { Button } from './button.jsx'
+import { HeaderTitle } from './header-title.jsx'
 
 export function ScreenHeader ({ title, action }) {
   const navigation = useNavigation()
@@ -13,7 +13,7 @@ export function ScreenHeader ({ title, action }) {
   return (
     <View style={styles.header}>
       <Button label='Back' icon={ChevronLeft} variant='plain' isIconOnly onPress={() => navigation.goBack()} />
-      <AppText role='heading' variant='heading' numberOfLines={1} style={styles.title}>{title}</AppText>
+      <HeaderTitle style={styles.title}>{title}</HeaderTitle>
       {action}
     </View>
   )

@@ -3,8 +3,8 @@ import X from 'lucide-react-native/icons/x'
 import { createContext, use } from 'react'
 import { View } from 'react-native'
 
-import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
+import { HeaderTitle } from '#views/components/common/header-title.jsx'
 import { BOTTOM_SHEET_PROPS } from '#views/components/common/sheet.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
@@ -45,14 +45,7 @@ export function Panel ({ title, onClose, children }) {
 
 function PanelHandle () {
   const styles = useStyles()
-
-  return (
-    <View style={styles.handle}>
-      <AppText role='heading' variant='heading' numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {use(TitleContext)}
-      </AppText>
-    </View>
-  )
+  return <View style={styles.handle}><HeaderTitle>{use(TitleContext)}</HeaderTitle></View>
 }
 
 const useStyles = createStylesHook((colors) => ({
