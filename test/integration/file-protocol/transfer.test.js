@@ -47,7 +47,7 @@ test('a file arrives identical through loss, jitter and drops', async () => {
 })
 
 for (const killedRole of ['camera', 'host']) {
-  test(`field case: the ${killedRole} is killed during a file, which resumes at the stored offset`, async () => {
+  test(`the ${killedRole} is killed during a file, which resumes at the stored offset`, async () => {
     const transfer = await setUpTransfer({ sizeBytes: 2e6 })
     const { time, host, camera, receiveFile, getSentBytes } = transfer
     let download = receiveFile()
@@ -81,7 +81,7 @@ function createLargeFileServices ({ role, sizesByPath, storedBytes }) {
 }
 
 for (const exponent of [31, 32]) {
-  test(`field case: a file that crosses 2^${exponent} bytes neither stalls nor ends early`, async () => {
+  test(`a file that crosses 2^${exponent} bytes neither stalls nor ends early`, async () => {
     const [storedBytes, sizeBytes] = [2 ** exponent - 300_000, 2 ** exponent + 300_000]
     const sizesByPath = { [SOURCE_PATH]: sizeBytes, [DESTINATION_PATH]: storedBytes }
     const { time, host, receiveFile } = await setUpTransfer({

@@ -41,7 +41,7 @@ test('heartbeats keep an idle connection open at 10% loss', async () => {
   assert.deepEqual(events, [])
 })
 
-test('field case: a suspended camera, which sends no close event, is lost within 5 s', async () => {
+test('a suspended camera, which sends no close event, is lost within 5 s', async () => {
   const { time, host, camera, connectDevices } = await setUpHubs()
   const events = recordPeerEvents(host)
   camera.links.wifi.setSuspended(true)
@@ -56,7 +56,7 @@ test('field case: a suspended camera, which sends no close event, is lost within
   assert.deepEqual(events, ['lost', 'connected wifi'])
 })
 
-test('field case: a restarted peer replaces all of its old connections, and is announced again', async () => {
+test('a restarted peer replaces all of its old connections, and is announced again', async () => {
   const { time, host, camera, restartDevice, connectDevices } = await setUpHubs({ transports: ['ble', 'wifi'] })
   const events = recordPeerEvents(host)
   restartDevice(camera)
@@ -70,7 +70,7 @@ test('field case: a restarted peer replaces all of its old connections, and is a
   assert.deepEqual(events, ['connected ble'])
 })
 
-test('field case: of two connections that complete at once, both ends keep the same one', async () => {
+test('of two connections that complete at once, both ends keep the same one', async () => {
   for (let seed = 1; seed <= 16; seed++) {
     const { time, random, host, camera, openConnections } = await setUpHubs({ seed, transports: [], lossRate: 0.1 })
     const pairs = [await openConnections(camera, host), await openConnections(camera, host)]

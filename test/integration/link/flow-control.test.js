@@ -116,7 +116,7 @@ test('control messages are dropped, not queued without limit, while nothing is a
   assert.deepEqual(values, [0, 1, 2, 3, 4, 5, 6, 7, 8, 100])
 })
 
-test('field case: acknowledgements stay exact when their 32-bit count passes 2^31 and wraps at 2^32', () => {
+test('acknowledgements stay exact when their 32-bit count passes 2^31 and wraps at 2^32', () => {
   const sendWindow = createSendWindow({ roundTrip: createRoundTripEstimator(), transmitFrame () {} })
   while (sendWindow.getSentBytes() < 2 ** 33) {
     const ackedBytes = sendWindow.getSentBytes() % 2 ** 32

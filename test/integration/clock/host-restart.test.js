@@ -6,7 +6,7 @@ import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
 import { disconnectCamera, setUpRollingShoot } from '../session/session-fixtures.js'
 import {
   assertClipsAligned, assertWithin, FRAME_MS, getTake, getTrueTakeMs, waitForClips, waitForSync
-} from './time-fixtures.js'
+} from './alignment-fixtures.js'
 
 /** Camera 2 is on air when the host reboots. Resolves 10 s after that, with the camera still out of range. */
 async function rebootHostInTake (context, { downtimeMs, wallStepMs }) {

@@ -9,7 +9,7 @@ import { selectPreflightProblems } from '#core/shoot/session/session-problems.js
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { createRecordingRig, listRecordings } from '#test/support/recording-rig.js'
 
-import { assertLocked, assertOnlyCiphertext, getAppMediaStore, listStoredPaths } from '../vault/vault-fixtures.js'
+import { assertLocked, assertOnlyCiphertext, getAppMediaStore, listStoredPaths } from './vault-fixtures.js'
 
 const enableVault = (device) => device.controllers.vault.setEnabled(true)
 const setInRange = (device, isInRange) => device.services.link.setInRange(isInRange)

@@ -7,7 +7,7 @@ import { waitForDelay } from '#core/foundation/common/timers.js'
 import { selectIsVaultUnlocked } from '#core/library/vault/vault-slice.js'
 import { createRecordingRig } from '#test/support/recording-rig.js'
 
-import { assertOnlyCiphertext, createVaultRig } from '../vault/vault-fixtures.js'
+import { assertOnlyCiphertext, createVaultRig } from './vault-fixtures.js'
 
 for (const [caseName, pickerDurationMs, returnDelayMs, isExpectedUnlocked] of [
   ['stays unlocked if the user returns', 20_000, 100, true],

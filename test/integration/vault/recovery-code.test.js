@@ -8,7 +8,7 @@ import { createRecordingRig, listRecordings } from '#test/support/recording-rig.
 import { addFixtureDevice, readPhoneFixture } from '#test/support/stored-fixtures.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
-import { assertOnlyCiphertext, createVaultRig, getAppMediaStore } from '../vault/vault-fixtures.js'
+import { assertOnlyCiphertext, createVaultRig, getAppMediaStore } from './vault-fixtures.js'
 
 const ISSUED_CODE = 'vault/recovery-code-issued'
 

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { selectClockEvidence } from '#core/device/clock-evidence/clock-evidence-slice.js'
 
 import { disconnectCamera, listRecordings, setUpRollingShoot, setUpShoot } from '../session/session-fixtures.js'
-import { assertClipsAligned, assertWithin, getTake, waitForClips, waitForSync } from './time-fixtures.js'
+import { assertClipsAligned, assertWithin, getTake, waitForClips, waitForSync } from './alignment-fixtures.js'
 
 const SMALL_PROXIES = { cameraOptions: { proxyBytesPerSecond: 100 }, transcoderOptions: { proxyBytesPerSecond: 100 } }
 
