@@ -5,6 +5,7 @@ import { createRoot } from 'react-dom/client'
 import { App } from '#src/app.jsx'
 
 import { subscribeToApp } from './app-subscriptions.js'
+import { installFontScale } from './font-scale.js'
 import { connectPhone } from './phone-connection.js'
 import { createStandInServices } from './services.js'
 import { SimulatedSafeArea } from './simulated-safe-area.jsx'
@@ -22,6 +23,7 @@ async function startApp (simulator) {
     phone.setIndicators({ isReady: true })
   }
 
+  installFontScale()
   root.render(
     <SimulatedSafeArea model={phone.model}><App services={services} onReady={handleReady} /></SimulatedSafeArea>
   )

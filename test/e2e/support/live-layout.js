@@ -25,6 +25,9 @@ export const LIVE_SCREENS = {
  */
 export function applyFontScale (phone, fontScale) {
   return phone.getFrame().evaluate(async (fontScale) => {
+    const waitForPaint = () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))
+    window.setFontScale(fontScale)
+    await waitForPaint()
     for (const element of document.querySelectorAll('[dir=auto]')) {
       let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber$'))]
       while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return
@@ -34,7 +37,7 @@ export function applyFontScale (phone, fontScale) {
       const scale = Math.min(fontScale, fiber.memoizedProps.maxFontSizeMultiplier)
       for (const [property, size] of Object.entries(element.baseSizes)) element.style[property] = `${size * scale}px`
     }
-    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))
+    await waitForPaint()
   }, fontScale)
 }
 
