@@ -6,7 +6,7 @@ import { join } from 'node:path'
 
 import { AppError, logError, serializeError } from '#core/foundation/common/app-error.js'
 import { computeFileFingerprint } from '#core/foundation/storage/file-fingerprint.js'
-import { findPresentOriginal, getDirectoryCopyPath } from '#desktop/library/entry-files.js'
+import { findIntactOriginal, getDirectoryCopyPath } from '#desktop/library/entry-files.js'
 import { assertFreeBytes } from '#desktop/library/output-directory.js'
 
 import { copyFileWithHash, listDirectoryFiles, resolveTypedPath } from './directory-files.js'
@@ -24,7 +24,7 @@ export function createDirectoryImport ({ crypto, fileStore, logger, library, lis
 
   function findImportedPath ({ group, recording }) {
     const entry = library.findEntry(group.header.id)
-    const file = findPresentOriginal(entry, recording.id)
+    const file = findIntactOriginal(entry, recording.id)
     return file && join(entry.directory, file.fileName)
   }
 

@@ -1,12 +1,14 @@
 // Tells each connected phone which of its recordings the library holds, wherever its catalog says otherwise.
 
+import { isCheckDue, isFileIntact } from '#desktop/library/entry-files.js'
+
 function indexFiles (entries) {
   const [listedIds, storedIds] = [new Set(), new Set()]
-  for (const { manifest, absentFileNames } of entries) {
-    for (const { fileName, recording, isUnverified } of manifest.files) {
-      listedIds.add(recording.id)
-      // The phone offers to delete what it is told is imported, so only a verified original counts.
-      if (!absentFileNames.has(fileName) && !isUnverified) storedIds.add(recording.id)
+  for (const entry of entries) {
+    for (const file of entry.manifest.files) {
+      listedIds.add(file.recording.id)
+      // The phone offers to delete what it is told is imported, so only a file with the phone's hash counts.
+      if (isFileIntact(entry, file) && !isCheckDue(entry, file) && !file.isUnverified) storedIds.add(file.recording.id)
     }
   }
   return { listedIds, storedIds }

@@ -76,7 +76,8 @@ function summarizeGroup (context) {
     hasEveryAngle: isSettled && sources.length > 0 && getAbsentEditStatus(group) === null &&
       sourceSummaries.every((source) => source.hasEveryClip),
     /** Every original is imported. */
-    isComplete: isSettled && isGroupComplete(group) && sourceSummaries.every(({ status }) => status === 'imported'),
+    isComplete: isSettled && isGroupComplete(group) &&
+      sourceSummaries.every(({ status, isChecking }) => status === 'imported' && !isChecking),
     usesProxies: sourceSummaries.some(({ proxy }) => proxy?.isUsed),
     isUnverified: sourceSummaries.some(({ isUnverified }) => isUnverified),
     gainStatus,

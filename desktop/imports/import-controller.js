@@ -8,6 +8,7 @@ import { createDirectoryImport } from '#desktop/directories/directory-import.js'
 import { createCopyReporter } from './copy-reporter.js'
 import { createDownloadJobs } from './download-jobs.js'
 import { createDownloadQueue } from './download-queue.js'
+import { createFileChecker } from './file-checker.js'
 import { createGroupSync } from './group-sync.js'
 import { buildGroups } from './import-groups.js'
 import { createRateMeter } from './rate-meter.js'
@@ -35,11 +36,13 @@ export function createImportController ({
   const directoryImport =
     createDirectoryImport({ crypto, fileStore, logger, library, listGroups, onImported: reconcileImports })
   const groupSync = createGroupSync({ clock, logger, library, listGroups, enqueueTask })
+  const fileChecker = createFileChecker({ clock, fileStore, logger, library, listCatalogs, onChecked: syncLibrary })
   const reportCopies = createCopyReporter({ hub, library, listCatalogs, getLocalDeviceId })
 
   function syncLibrary () {
     reportCopies()
     groupSync.syncGroups()
+    fileChecker.requestUpdate()
   }
 
   function getQueue (deviceId) {
@@ -69,7 +72,7 @@ export function createImportController ({
     reconcileImports()
   }, TICK_INTERVAL_MS)
 
-  // A connected phone offers to delete what is imported, so it must learn soon that a file has gone.
+  // A connected phone offers to delete what is imported, so it must learn soon that a file has gone or changed.
   let fileCheck = null
   const cancelFileChecks = scheduleInterval(clock, () => {
     if (hub.listPeers().length === 0) return
@@ -111,6 +114,7 @@ export function createImportController ({
       cancelTicks()
       cancelFileChecks()
       takeDetails.dispose()
+      fileChecker.dispose()
       await directoryImport.stopDirectoryImport()
       groupSync.dispose()
       await Promise.all(Array.from(queuesByDeviceId.values(), (queue) => queue.dispose()))

@@ -1,6 +1,8 @@
 // A camera that kept recording out of range has one file for several takes. Its phone lists it under the first, and
 // the host's edit of each other take names it.
 
+import { isFileIntact } from '#desktop/library/entry-files.js'
+
 /**
  * Returns a Map from recording id to `{ source, recording, catalogRecording, copy }`. `catalogRecording` is absent
  * unless a phone lists it, and `copy` is the `{ directory, file }` of an import, or null.
@@ -12,7 +14,7 @@ export function indexRecordings (groups) {
       const updateOrigin = (recording, fields) =>
         originsById.set(recording.id, { source, recording, copy: null, ...originsById.get(recording.id), ...fields })
       for (const recording of source.recordings) updateOrigin(recording, { recording, catalogRecording: recording })
-      for (const file of source.files.filter(({ fileName }) => !entry.absentFileNames.has(fileName))) {
+      for (const file of source.files.filter((other) => isFileIntact(entry, other))) {
         updateOrigin(file.recording, { copy: { directory: entry.directory, file } })
       }
     }

@@ -1,7 +1,7 @@
 // One phone's part of a group as the page shows it: its originals, and the host's proxies that stand in for them.
 
 import { sumValues } from '#core/foundation/common/numbers.js'
-import { isFilePresent, isReplacementRequested } from '#desktop/library/entry-files.js'
+import { isCheckDue, isFileIntact, isFilePresent, isReplacementRequested } from '#desktop/library/entry-files.js'
 
 const sumSizes = (files) => sumValues(files, ({ sizeBytes }) => sizeBytes)
 
@@ -41,25 +41,27 @@ function summarizeFiles ({ group, hub, imports }, { deviceId, importedFiles, pen
   }
 }
 
+function getStoredStatus (entry, files) {
+  if (!files.every((file) => isFilePresent(entry, file))) return 'moved'
+  return files.every((file) => isFileIntact(entry, file)) ? 'imported' : 'modified'
+}
+
 function getSettledStatus (entry, { files, pendingRecordings, copiesById, isMissing, isListed }) {
   if (pendingRecordings.length > copiesById.size) return null
   if (pendingRecordings.length > 0) return entry?.manifest.isRequested ? 'queued' : 'available'
-  const absentFiles = files.filter((file) => !isFilePresent(entry, file))
-  if (isMissing || absentFiles.some((file) => isReplacementRequested(entry, file))) {
-    return isListed ? 'unavailable' : 'missing'
-  }
-  return absentFiles.length > 0 ? 'moved' : 'imported'
+  const isReplacementMissing = files.some((file) => isReplacementRequested(entry, file))
+  if (isMissing || isReplacementMissing) return isListed ? 'unavailable' : 'missing'
+  return getStoredStatus(entry, files)
 }
 
 function summarizeProxies (context, { files, pendingFiles, usedClips }) {
   if (files.length + pendingFiles.length === 0) return null
   const { entry, host } = context.group
-  const storedStatus = files.every((file) => isFilePresent(entry, file)) ? 'imported' : 'moved'
   const summary = summarizeFiles(context, {
     deviceId: host.deviceId,
     importedFiles: files,
     pendingFiles: pendingFiles.map(({ file }) => file),
-    settledStatus: pendingFiles.length > 0 ? null : storedStatus
+    settledStatus: pendingFiles.length > 0 ? null : getStoredStatus(entry, files)
   })
   return { ...summary, isUsed: usedClips.length > 0 }
 }
@@ -78,6 +80,7 @@ export function summarizeSource (context, source) {
       settledStatus: getSettledStatus(context.group.entry, source)
     }),
     isUnverified: files.some((file) => file.isUnverified && isFilePresent(context.group.entry, file)),
+    isChecking: files.some((file) => isCheckDue(context.group.entry, file)),
     proxy: summarizeProxies(context, source.proxies)
   }
 }

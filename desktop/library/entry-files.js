@@ -8,7 +8,8 @@ import { weakMapMemoize } from '@reduxjs/toolkit'
  * @typedef {object} LibraryEntry
  * @property {string} directory Absolute.
  * @property {object} manifest
- * @property {Set<string>} absentFileNames Imported files and timelines that the user has since moved or deleted.
+ * @property {Map<string, string>} stampsByFileName The result of `readFileStamp` for each listed file and timeline that
+ *   is present. The user has moved, deleted or overwritten the others.
  */
 
 export const getPartialPath = ({ directory }, fileId) => join(directory, `incomplete-${fileId}.part`)
@@ -18,17 +19,27 @@ export const getDirectoryCopyPath = (entry, recordingId) => getPartialPath(entry
 /** Originals and proxies. */
 export const listMediaFiles = ({ files, proxyFiles }) => [...files, ...proxyFiles]
 
-export const isFilePresent = ({ absentFileNames }, { fileName }) => !absentFileNames.has(fileName)
+export const isFilePresent = ({ stampsByFileName }, { fileName }) => stampsByFileName.has(fileName)
+
+/** A present file may have been written since its hash was last computed. */
+export const isCheckDue = (entry, file) =>
+  isFilePresent(entry, file) && entry.stampsByFileName.get(file.fileName) !== file.check?.stamp
+
+/** Present, and not known to be modified. A modified file stays in the timelines, but is no copy of its recording. */
+export const isFileIntact = (entry, file) => isFilePresent(entry, file) && file.check?.isHashEqual !== false
 
 export const listAbsentFileNames = (entry, files) =>
   files.filter((file) => !isFilePresent(entry, file)).map(({ fileName }) => fileName)
 
-/** An absent file is fetched again only if its group was imported again without it. */
-export const isReplacementRequested = (entry, file) => Boolean(file.isRequested) && !isFilePresent(entry, file)
+/** An absent or modified file is fetched again only if the user has imported its group again. */
+export const isReplacementRequested = (entry, file) => Boolean(file.isRequested) && !isFileIntact(entry, file)
 
-/** Accepts a null `entry`. */
-export const findPresentOriginal = (entry, recordingId) =>
-  entry?.manifest.files.find((file) => file.recording.id === recordingId && isFilePresent(entry, file))
+const createOriginalFinder = (isMatch) => (entry, recordingId) =>
+  entry?.manifest.files.find((file) => file.recording.id === recordingId && isMatch(entry, file))
+
+// Both accept a null `entry`.
+export const findPresentOriginal = createOriginalFinder(isFilePresent)
+export const findIntactOriginal = createOriginalFinder(isFileIntact)
 
 /**
  * Returns the proxy files that the timelines use for a clip, in order. There are none if its original is present and

@@ -7,18 +7,18 @@ import { join } from 'node:path'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 
-import { findPresentOriginal, isFilePresent } from './entry-files.js'
+import { findPresentOriginal, isFileIntact } from './entry-files.js'
 import { formatGroupName, reserveDirectoryName } from './file-names.js'
-import { hasChangedFiles, scanOutputDirectory } from './library-scan.js'
+import { hasChangedFiles, readEntryStamps, scanOutputDirectory } from './library-scan.js'
 import { buildManifest, saveManifest } from './manifest.js'
-import { createMediaFiles, removeObsoleteDownloads } from './media-files.js'
+import { createMediaFiles, removeObsoleteDownloads, saveFileCheck } from './media-files.js'
 import { openOutputDirectory } from './output-directory.js'
 import { computeTimelineKey, writeTimelines } from './timeline-files.js'
 
 /** An absent file stays listed, so that it counts again if the user moves it back. */
 function saveRequest (entry, isRequested) {
   const markFiles = (files) => files.map(({ isRequested: wasRequested, ...file }) =>
-    isRequested && !isFilePresent(entry, file) ? { ...file, isRequested } : file)
+    isRequested && !isFileIntact(entry, file) ? { ...file, isRequested } : file)
   const { files, proxyFiles } = entry.manifest
   return saveManifest(entry, {
     isRequested,
@@ -64,7 +64,7 @@ export async function openImportLibrary ({ fileStore, logger, outputDirectory, o
   async function createEntry ({ header, host, project }) {
     const name = await reserveDirectoryName({ directory: outputDirectory, stem: formatGroupName(header, project) })
     const directory = join(outputDirectory, name)
-    const entry = { directory, manifest: buildManifest(header), absentFileNames: new Set() }
+    const entry = { directory, manifest: buildManifest(header), stampsByFileName: new Map() }
     await saveManifest(entry, { isRequested: true, host, project }).catch(async (error) => {
       await rmdir(directory)
       throw error
@@ -74,16 +74,14 @@ export async function openImportLibrary ({ fileStore, logger, outputDirectory, o
 
   async function updateTimelines (entry) {
     if (hasCurrentTimelines(entry)) return
-    await saveManifest(entry, {
-      timelines: await writeTimelines(entry, entriesById),
-      timelineDirectory: entry.directory,
-      timelineKey: computeTimelineKey(entry, entriesById)
-    })
-    for (const { fileName } of Object.values(entry.manifest.timelines)) entry.absentFileNames.delete(fileName)
+    const timelineKey = computeTimelineKey(entry, entriesById)
+    const timelines = await writeTimelines(entry, entriesById)
+    entry.stampsByFileName = await readEntryStamps(fileStore, { ...entry, manifest: { ...entry.manifest, timelines } })
+    await saveManifest(entry, { timelines, timelineKey, timelineDirectory: entry.directory })
   }
 
   async function linkOriginal (entry, copy) {
-    // A verification can unlist the file while this task waits.
+    // A verification or a check can replace the file's record while this task waits.
     const isListed = listEntries().some(({ manifest }) => manifest.files.includes(copy.file))
     if (isListed && !await mediaFiles.linkOriginal(entry, copy)) await scanEntries()
   }
@@ -103,11 +101,11 @@ export async function openImportLibrary ({ fileStore, logger, outputDirectory, o
     waitForWrites: () => enqueueTask(() => {}),
     /** Reads the output directory again, and so finds what the user renamed, moved or deleted. */
     scanEntries: () => enqueueTask(scanEntries),
-    /** Scans only if a directory or a known file has gone or come back. */
+    /** Scans only if a directory or a known file has gone, changed or come back. */
     checkFiles: () => enqueueTask(async () => {
       if (await hasChangedFiles(fileStore, outputDirectory, { entriesById, names })) await scanEntries()
     }),
-    /** Creates the group's directory if needed. A file that is no longer there is fetched again. */
+    /** Creates the group's directory if needed. A file that is absent or modified is fetched again. */
     requestImport: (group) => enqueueTask(() =>
       entriesById.has(group.header.id) ? saveRequest(entriesById.get(group.header.id), true) : createEntry(group)),
     clearRequest: createEntryTask((entry) => saveRequest(entry, false)),
@@ -122,6 +120,11 @@ export async function openImportLibrary ({ fileStore, logger, outputDirectory, o
     /** Covers every group that has the recording, so that none gets a damaged file back from another. */
     verifyOriginal: (recordingHash) => enqueueTask(async () => {
       for (const entry of listEntries()) await verifyOriginal(entry, recordingHash, onError)
+    }),
+    saveFileCheck: createEntryTask(async (entry, file, check) => {
+      // The file may have been written again while it was read, and `check` is then already out of date.
+      entry.stampsByFileName = await readEntryStamps(fileStore, entry)
+      await saveFileCheck(entry, file, check)
     }),
     removeObsoleteDownloads: createEntryTask(removeObsoleteDownloads),
     updateTimelines: createEntryTask(updateTimelines)

@@ -7,23 +7,25 @@ import { isDeepStrictEqual } from 'node:util'
 import { AppError } from '#core/foundation/common/app-error.js'
 
 import { listMediaFiles } from './entry-files.js'
-import { isFileIntact } from './file-checks.js'
+import { readFileStamp, readMediaStamp } from './file-checks.js'
 import { readManifest } from './manifest.js'
 
-async function findAbsentFileNames (fileStore, { directory, manifest }) {
-  const absentFileNames = new Set()
+/** Resolves to the `stampsByFileName` of an entry. */
+export async function readEntryStamps (fileStore, { directory, manifest }) {
+  const stampsByFileName = new Map()
+  const addStamp = (fileName, stamp) => stamp && stampsByFileName.set(fileName, stamp)
   for (const file of listMediaFiles(manifest)) {
-    if (!await isFileIntact(fileStore, join(directory, file.fileName), file)) absentFileNames.add(file.fileName)
+    addStamp(file.fileName, await readMediaStamp(fileStore, join(directory, file.fileName), file))
   }
   for (const { fileName } of Object.values(manifest.timelines)) {
-    if (!await fileStore.getSizeBytes(join(directory, fileName))) absentFileNames.add(fileName)
+    addStamp(fileName, await readFileStamp(join(directory, fileName), 1))
   }
-  return absentFileNames
+  return stampsByFileName
 }
 
 async function readEntry (fileStore, directory) {
   const entry = { directory, manifest: await readManifest(directory) }
-  return entry.manifest && { ...entry, absentFileNames: await findAbsentFileNames(fileStore, entry) }
+  return entry.manifest && { ...entry, stampsByFileName: await readEntryStamps(fileStore, entry) }
 }
 
 /**
@@ -50,12 +52,12 @@ export async function scanOutputDirectory (fileStore, outputDirectory) {
   return { entriesById, names, errors }
 }
 
-/** Resolves to true if a directory or a known file has gone or come back since that scan. It reads no manifest. */
+/** Resolves to true if a directory or a known file has gone, changed or come back. It reads no manifest. */
 export async function hasChangedFiles (fileStore, outputDirectory, { entriesById, names }) {
   if (!isDeepStrictEqual(await readdir(outputDirectory).catch(() => []), names)) return true
   for (const entry of entriesById.values()) {
-    const absentFileNames = await findAbsentFileNames(fileStore, entry).catch(() => null)
-    if (!isDeepStrictEqual(absentFileNames, entry.absentFileNames)) return true
+    const stampsByFileName = await readEntryStamps(fileStore, entry).catch(() => null)
+    if (!isDeepStrictEqual(stampsByFileName, entry.stampsByFileName)) return true
   }
   return false
 }

@@ -26,17 +26,19 @@ const DEVICE_PROPERTIES = { deviceId: UUID_SCHEMA, deviceName: NAME_SCHEMA }
 /** `media` is null for a photo, and for a video that cannot be read. */
 const MEDIA_FILE_PROPERTIES = { ...FILE_PROPERTIES, media: defineNullable(MEDIA_SCHEMA) }
 const OPTIONAL_MEDIA_FILE_PROPERTIES = {
-  /** The file was absent when its group was requested. */
+  /** The file was absent or modified when its group was requested. */
   isRequested: BOOLEAN_SCHEMA,
   /** The result of `computeSampleSha256`. */
-  sampleSha256: SHA256_SCHEMA
+  sampleSha256: SHA256_SCHEMA,
+  /** Whether the file had `sha256` when it had this result of `readFileStamp`. Without it, the file is read again. */
+  check: defineObject({ stamp: STRING_SCHEMA, isHashEqual: BOOLEAN_SCHEMA })
 }
 
 const VERSION_2_DEFAULTS = { project: null, proxyFiles: [], gains: null, thumbnailBase64: null, timelineKey: '' }
 
 const MANIFEST_FORMAT = {
-  version: 2,
-  migrations: { 1: (data) => ({ ...data, ...VERSION_2_DEFAULTS }) },
+  version: 3,
+  migrations: { 1: (data) => ({ ...data, ...VERSION_2_DEFAULTS }), 2: (data) => data },
   schema: defineObject({
     header: defineObject({
       id: STRING_SCHEMA,

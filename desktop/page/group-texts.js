@@ -13,6 +13,7 @@ const STATUS_LABELS = {
   failed: 'Paused',
   imported: 'Imported',
   moved: 'No longer in the folder',
+  modified: 'Changed since import',
   missing: 'Not connected',
   unavailable: 'Not on the phone'
 }
@@ -54,11 +55,14 @@ export function describeImportResult ({ hasEveryAngle, isComplete, usesProxies, 
 const formatFiles = ({ fileCount, totalBytes }) =>
   joinDetails(fileCount > 1 && formatCount(fileCount, 'file'), fileCount > 0 && formatBytes(totalBytes))
 
-export const formatSourceStatus = (source) => joinDetails(
-  source.proxy && 'Original',
-  formatFiles(source),
-  source.status === 'imported' && source.isUnverified ? 'From a folder' : STATUS_LABELS[source.status]
-)
+function getSourceLabel ({ status, isChecking, isUnverified }) {
+  if (status !== 'imported') return STATUS_LABELS[status]
+  if (isChecking) return 'Checking'
+  return isUnverified ? 'From a folder' : STATUS_LABELS.imported
+}
+
+export const formatSourceStatus = (source) =>
+  joinDetails(source.proxy && 'Original', formatFiles(source), getSourceLabel(source))
 
 export const formatProxyStatus = (proxy) =>
   joinDetails('1080p copy', formatFiles(proxy), PROXY_STATUS_LABELS[proxy.status])
@@ -79,8 +83,9 @@ export function listGroupNotes (group) {
   const { directory, sources, isRequested, hasTimelines, gainStatus, absentTakeCount, isNew } = group
   const createNote = (tone, heading, parts, message) =>
     parts.length > 0 && { tone, title: `${heading}: ${listFormat.format(parts)}`, message }
+  const listSources = (status) => sources.filter((source) => [source.status, source.proxy?.status].includes(status))
   // A file that the user has moved is fetched only by another import.
-  const needsImport = !isRequested || sources.some(({ status, proxy }) => [status, proxy?.status].includes('moved'))
+  const needsImport = !isRequested || listSources('moved').length > 0
   const nextStep = `Connect each phone when you can${needsImport ? ', and import again' : ''}`
 
   return [
@@ -89,6 +94,9 @@ export function listGroupNotes (group) {
     createNote('warning', 'Not on its phone', listAbsentParts(group, 'unavailable'),
       'It may have been deleted there. The timelines use what has been imported.'),
     createNote('warning', STATUS_LABELS.moved, group.absentTimelineNames, 'Import again to write the timelines.'),
+    createNote('warning', STATUS_LABELS.modified, listCameras(listSources('modified')),
+      'An editing program may have written to the file, or it may be damaged. The timelines still use it, but its ' +
+      'phone does not count it as a copy. Import again to get an exact one beside it.'),
     createNote('info', 'Using 1080p copies', listCameras(sources.filter(({ proxy }) => proxy?.isUsed)),
       `${nextStep}, or add its original from a folder. It replaces the copy on the same frames.`),
     createNote('info', 'Not compared with its phone', listCameras(sources.filter(({ isUnverified }) => isUnverified)),

@@ -31,6 +31,12 @@ export async function createDesktopRig (context) {
     await fileStore.append(path, bytes)
   }
 
+  /** `rig.beforeRead` can observe or delay each read of a file. */
+  async function readRange (path, offset, length) {
+    await rig.beforeRead?.(path, offset)
+    return fileStore.readRange(path, offset, length)
+  }
+
   const rig = {
     directory,
     outputDirectory,
@@ -46,7 +52,7 @@ export async function createDesktopRig (context) {
     async startCompanion (transports = []) {
       await rig.dispose?.()
       const options = {
-        services: { ...services, shell: rig.shell, fileStore: { ...fileStore, append } },
+        services: { ...services, shell: rig.shell, fileStore: { ...fileStore, append, readRange } },
         stateDirectory,
         outputDirectory
       }

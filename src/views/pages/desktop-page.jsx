@@ -28,7 +28,7 @@ export function DesktopPage () {
   const localDevice = useSelector(selectLocalDevice)
   const hasLockedFiles = useSelector(selectLockedPaths).size > 0
   const desktops = useSelector(selectPairedDesktops)
-  const { addresses, problem, blockingProblem, listenerProblem, transportsByDeviceId, copiedFileCount } = access
+  const { addresses, problem, blockingProblem, listenerProblem, transportsByDeviceId, copiedRecordingIds } = access
 
   useEffect(() => {
     desktopAccess.openAccess()
@@ -57,10 +57,10 @@ export function DesktopPage () {
       <AppText color='textSecondary'>
         Keep this screen open while a computer imports. Connect by USB cable, or join the same Wi-Fi network.
       </AppText>
-      {copiedFileCount > 0 && (
+      {copiedRecordingIds.length > 0 && (
         <AlertBox
           tone='info'
-          title={`${formatCount(copiedFileCount, 'file')} imported and verified`}
+          title={`${formatCount(copiedRecordingIds.length, 'file')} imported and verified`}
           message='The originals stay on this device until you delete them in Recordings.'
         />
       )}

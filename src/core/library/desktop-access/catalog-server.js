@@ -21,7 +21,7 @@ const UNCHECKED_CATALOG_FORMAT = { version: CATALOG_FORMAT.version, schema: ANY_
 const describeCopy = ({ deviceId }) => ({ location: 'desktop', deviceId })
 
 export function createCatalogServer ({
-  store, clock, crypto, mediaStore, hub, library, selectThumbnailTakeIds, onFileCopied
+  store, clock, crypto, mediaStore, hub, library, selectThumbnailTakeIds, onCopyChange
 }) {
   const disposer = createDisposer()
   /** The latest requested catalog. Its path is its `fileId`, so a newer one is never read in its place. */
@@ -55,9 +55,9 @@ export function createCatalogServer ({
     return { fileId: snapshot.fileId }
   }
 
-  async function confirmCopy ({ peer, body: { recordingId } }) {
-    await library.addCopy(recordingId, describeCopy(peer))
-    onFileCopied()
+  const createCopyHandler = (isCopied) => async ({ peer, body: { recordingId } }) => {
+    await (isCopied ? library.addCopy : library.removeCopy)(recordingId, describeCopy(peer))
+    onCopyChange({ recordingId, isCopied })
   }
 
   disposer.add(
@@ -65,8 +65,8 @@ export function createCatalogServer ({
     // After this app restarts, a desktop resumes its download before it asks for the catalog.
     hub.onPeerConnected(updateSnapshot),
     hub.onCommand('desktop/get-catalog', updateSnapshot),
-    hub.onCommand('desktop/confirm-copy', confirmCopy),
-    hub.onCommand('desktop/retract-copy', ({ peer, body }) => library.removeCopy(body.recordingId, describeCopy(peer)))
+    hub.onCommand('desktop/confirm-copy', createCopyHandler(true)),
+    hub.onCommand('desktop/retract-copy', createCopyHandler(false))
   )
   return { dispose: disposer.dispose }
 }

@@ -13,7 +13,7 @@ import { createDesktopAdmission } from './desktop-admission.js'
 import { createDesktopHub, SERVICE_NAME_PREFIX, SOURCE_ROLE } from './desktop-protocol.js'
 import { createTakeDetailsServer } from './take-details-server.js'
 
-const { countCopiedFile, resetAccess, updateAccess } = desktopAccessSlice.actions
+const { resetAccess, setRecordingCopied, updateAccess } = desktopAccessSlice.actions
 
 export function createDesktopAccessController ({
   store, clock, crypto, logger, mediaStore, wifi, devices, wakeLock, library, loadThumbnail, measureClipGains,
@@ -91,14 +91,14 @@ export function createDesktopAccessController ({
     startListener()
   }
 
-  const onFileCopied = () => store.dispatch(countCopiedFile())
+  const onCopyChange = (change) => store.dispatch(setRecordingCopied(change))
   const { selectThumbnailTakeIds, dispose: disposeTakeDetails } =
     createTakeDetailsServer({ store, hub, loadThumbnail, measureClipGains, selectLockedPaths })
   disposer.add(
     hub.dispose,
     disposeTakeDetails,
     createCatalogServer({
-      store, clock, crypto, mediaStore, hub, library, selectThumbnailTakeIds, onFileCopied
+      store, clock, crypto, mediaStore, hub, library, selectThumbnailTakeIds, onCopyChange
     }).dispose,
     ...[hub.onPeerConnected, hub.onPeerLost, hub.onTransportChange].map((subscribe) => subscribe(publishTransports)),
     subscribeToSelector(store, selectPairedDesktops, disconnectUnpairedPeers),

@@ -17,7 +17,8 @@ const INITIAL_STATE = {
   problem: null,
   blockingProblem: null,
   transportsByDeviceId: {},
-  copiedFileCount: 0
+  /** The recordings that a desktop has confirmed since the page opened, and has not retracted. */
+  copiedRecordingIds: []
 }
 
 export const desktopAccessSlice = createSlice({
@@ -26,7 +27,11 @@ export const desktopAccessSlice = createSlice({
   reducers: {
     resetAccess: () => INITIAL_STATE,
     updateAccess: (state, { payload }) => ({ ...state, ...payload }),
-    countCopiedFile (state) { state.copiedFileCount++ }
+
+    setRecordingCopied (state, { payload: { recordingId, isCopied } }) {
+      const otherIds = state.copiedRecordingIds.filter((id) => id !== recordingId)
+      state.copiedRecordingIds = isCopied ? [...otherIds, recordingId] : otherIds
+    }
   }
 })
 
