@@ -62,6 +62,7 @@ import { createClock, createDeviceStatus, createHaptics, createSystem } from './
 import { ANALYZER_MODULE } from './transcoder/analyzer-module.js'
 import { createPhoneAnalyzer } from './transcoder/phone-analyzer.js'
 import { createPhoneTranscoder } from './transcoder/phone-transcoder.js'
+import { shareCodecs } from './transcoder/shared-codecs.js'
 import { TRANSCODER_MODULE } from './transcoder/transcoder-module.js'
 import { createPhoneWatch } from './watch/phone-watch.js'
 
@@ -93,7 +94,8 @@ export function createPlatformServices ({ billingModule } = {}) {
     crypto,
     pickDrive: () => pickDrive({ picker, platform })
   })
-  const mediaServices = { transcoderModule: loadNativeModule(TRANSCODER_MODULE), mediaStore, crypto, logger }
+  const { transcoderModule, reserveCodecs } = shareCodecs(loadNativeModule(TRANSCODER_MODULE))
+  const mediaServices = { transcoderModule, mediaStore, crypto, logger }
   const camera = createPhoneCamera({
     visionCamera,
     frameThreads,
@@ -103,6 +105,7 @@ export function createPlatformServices ({ billingModule } = {}) {
     Viewfinder: platform === 'android' ? requireNativeComponent(VIEWFINDER_VIEW_NAME) : null,
     getWindowSize: () => Dimensions.get('window'),
     permissionQueue,
+    reserveCodecs,
     platform,
     clock,
     crypto,

@@ -18,7 +18,7 @@ const STREAM_STATE_TIMEOUT_MS = 3000
  * the video output to be bound again.
  */
 export function createAndroidPipeline ({
-  streamModule, Viewfinder, clock, crypto, logger, system, onFallback, onEncoderState
+  streamModule, Viewfinder, clock, crypto, logger, system, reserveCodecs, onFallback, onEncoderState
 }) {
   let isOpenGlUsable = true
   let kind = null
@@ -32,11 +32,14 @@ export function createAndroidPipeline ({
   streamModule.addEventListener('videoStreamState', (state) => {
     if (state.failedStage) logger.warn(`stage ${state.failedStage} of the video stream failed: ${state.message}`)
     if (state.failedStage === 'opengl') disableOpenGl()
-    else onEncoderState({ hasFailed: state.failedStage === 'encoder' })
+    // `bindVideoStream` reports the failure that it is waiting for only if its second attempt fails too.
+    else if (!state.failedStage || !resolveStreamState) onEncoderState({ hasFailed: Boolean(state.failedStage) })
     resolveStreamState?.(state)
+    resolveStreamState = null
   })
 
-  async function bindVideoStream (setup, bindOutputs) {
+  /** Resolves with the stream's state, whose `failedStage` is never `opengl`. */
+  async function startVideoStream (setup, bindOutputs) {
     const { source: { camera }, settings } = setup
     kind = getAndroidPipelineKind(settings)
     if (kind === 'opengl' && !isOpenGlUsable) kind = 'direct'
@@ -46,12 +49,22 @@ export function createAndroidPipeline ({
     const waitForState = () =>
       applyTimeout(nextState, { clock, timeoutMs: STREAM_STATE_TIMEOUT_MS, createError: Error }).catch(() => ({}))
     const hasPreview = kind !== 'opengl' && findVideoMode(camera, settings).hasPreviewStream
-    const { failedStage, message } = await bindOutputs({ hasPreview, frameOutputs: [] })
+    const state = await bindOutputs({ hasPreview, frameOutputs: [] })
       .then(waitForState)
       .finally(() => { resolveStreamState = null })
 
-    if (failedStage === 'opengl') return bindVideoStream(setup, bindOutputs)
-    if (failedStage) throw new AppError('camera/unavailable', `the video encoder did not start: ${message}`)
+    return state.failedStage === 'opengl' ? startVideoStream(setup, bindOutputs) : state
+  }
+
+  async function bindVideoStream (setup, bindOutputs) {
+    const startStream = () => startVideoStream(setup, bindOutputs)
+    let state = await startStream()
+    // An export or a proxy transcode may hold the hardware that the encoder needs.
+    if (state.failedStage) state = await reserveCodecs(startStream)
+    if (state.failedStage) {
+      onEncoderState({ hasFailed: true })
+      throw new AppError('camera/unavailable', `the video encoder did not start: ${state.message}`)
+    }
     logger.info('video pipeline', { kind })
   }
 

@@ -21,7 +21,8 @@ import { createSessionOutputs } from './session-outputs.js'
 /**
  * @param {object} dependencies The libraries `visionCamera`, `worklets` and `frameThreads` (the `provider` of
  *   react-native-vision-camera-worklets), `captureModule`, `permissionQueue`, `platform`, `getWindowSize`, and the
- *   services `clock`, `crypto`, `logger`, `mediaStore` and `system`. On Android also `streamModule` and `Viewfinder`.
+ *   services `clock`, `crypto`, `logger`, `mediaStore` and `system`. On Android also `streamModule`, `Viewfinder`
+ *   and the `reserveCodecs` of `shareCodecs`.
  */
 export function createPhoneCamera (dependencies) {
   const { visionCamera: { VisionCamera: cameraFactory }, captureModule, logger } = dependencies

@@ -57,9 +57,11 @@ const createProcessState = () => ({
   /** Android: `{ usesOpenGl }` while the camera has an encoder. */
   videoStream: null,
   recording: null,
+  runningVideoJobCount: 0,
   isMicrophoneRunning: false,
   areSamplesEnabled: false,
   areSecondOutputsEnabled: false,
+  areSystemSoundsMuted: false,
   openResources: new Set(),
   openOutputs: new Map(),
   previewViews: new Set(),

@@ -20,8 +20,11 @@ export function installTranscoderModule ({ host, phone }) {
       const controller = new AbortController()
       controllersByJobId.set(jobId, controller)
       const reportProgress = (fraction) => emitEvent('transcoderProgress', { jobId, fraction })
-      await phone.encoders.renderJob({ job, signal: controller.signal, reportProgress })
-        .finally(() => controllersByJobId.delete(jobId))
+      if (job.video) phone.runningVideoJobCount++
+      await phone.encoders.renderJob({ job, signal: controller.signal, reportProgress }).finally(() => {
+        controllersByJobId.delete(jobId)
+        if (job.video) phone.runningVideoJobCount--
+      })
     },
     cancelJob (jobId) {
       controllersByJobId.get(jobId)?.abort(new AppError('transcoder/cancelled', `jobId ${jobId} was cancelled`))

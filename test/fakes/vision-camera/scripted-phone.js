@@ -6,6 +6,8 @@ import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { CAPTURE_MODULE } from '#platform/camera/capture-module.js'
 import { createPhoneCamera } from '#platform/camera/phone-camera.js'
 import { VIDEO_STREAM_MODULE, VIEWFINDER_VIEW_NAME } from '#platform/camera/video-stream-module.js'
+import { shareCodecs } from '#platform/transcoder/shared-codecs.js'
+import { TRANSCODER_MODULE } from '#platform/transcoder/transcoder-module.js'
 import { createAdapterRig } from '#test/fakes/media/adapter-rig.js'
 import { getDisplay } from '#test/fakes/react-native/display.js'
 
@@ -30,7 +32,7 @@ function createCameraLibraries ({ host, phone, services: { clock } }) {
 }
 
 /** `rig` is a result of `createAdapterRig`. */
-export const createCameraAdapter = (rig) => createPhoneCamera({
+const createCameraAdapter = (rig, reserveCodecs) => createPhoneCamera({
   ...createCameraLibraries(rig),
   ...rig.services,
   captureModule: rig.loadNativeModule(CAPTURE_MODULE),
@@ -38,14 +40,16 @@ export const createCameraAdapter = (rig) => createPhoneCamera({
   Viewfinder: VIEWFINDER_VIEW_NAME,
   getWindowSize: () => getDisplay(rig.phone),
   permissionQueue: createSerialQueue(),
-  platform: rig.phone.platform
+  platform: rig.phone.platform,
+  reserveCodecs
 })
 
 /** Runs `scenario(device)` to its end, and then checks that the closed camera holds nothing. */
 export async function runOnScriptedPhone (platform, scenario, { model } = {}) {
   const rig = createAdapterRig({ platform, model })
   const { host, phone, services, time } = rig
-  const camera = createCameraAdapter(rig)
+  const { transcoderModule, reserveCodecs } = shareCodecs(rig.loadNativeModule(TRANSCODER_MODULE))
+  const camera = createCameraAdapter(rig, reserveCodecs)
 
   function setControls (values) {
     if ('freeBytes' in values) services.mediaStore.setFreeBytes(values.freeBytes)
@@ -53,7 +57,7 @@ export async function runOnScriptedPhone (platform, scenario, { model } = {}) {
     phone.setControls(values)
   }
 
-  const result = scenario({ ...services, camera, host, phone, setControls }).finally(camera.close)
+  const result = scenario({ ...services, camera, host, phone, setControls, transcoderModule }).finally(camera.close)
   await time.advanceUntilSettled(result, { timeoutMs: 120_000 })
   await time.advanceClock(1000)
   assert.deepEqual([...phone.openResources, ...phone.temporaryFiles, ...services.logger.errors], [])

@@ -28,11 +28,14 @@ export function installVideoStreamModule ({ host, phone, clock }) {
   /** Called by the session when CameraX requests the video surface. */
   phone.startVideoStream = () => {
     const usesOpenGl = phone.pipelineKind === 'opengl'
-    const { colour, maxFps } = phone.session.config.mode
+    const { colour, maxFps, hasProxyCapacity } = phone.session.config.mode
     // Media3's GlUtil gives the distributor 8-bit surfaces.
     assert.ok(!usesOpenGl || (colour === 'SDR' && maxFps <= 60), `OpenGL cannot distribute ${colour} at ${maxFps} fps`)
     phone.videoStream = { usesOpenGl }
-    reportState((phone.hasEncoderFault && 'encoder') ||
+    // MediaCodec fails with ERROR_INSUFFICIENT_RESOURCE when the hardware has no capacity left. Whether the system then
+    // reclaims another codec of the same app depends on the device (the reference of MediaFormat.KEY_IMPORTANCE).
+    const isOverCapacity = phone.runningVideoJobCount > 0 && !hasProxyCapacity
+    reportState(((phone.hasEncoderFault || isOverCapacity) && 'encoder') ||
       (usesOpenGl && phone.openGlFault === 'error' && 'opengl') || null)
   }
 
