@@ -8,6 +8,7 @@
  * ({ droppedFrameCount, reason }): at most once a second, and once more before it settles. While frames reach the
  * file, it emits `captureProgress` ({ lastFrameUs }) about five times a second.
  * On iOS, an interruption or an error of the capture session acts as `scheduleStop`, and `proxy.lut` is a RenderJob's.
+ * A recording mutes the system's sounds: on iOS unless `needsHaptics` is set, and on Android from version 11.
  * `stopLiveProxy` resolves once nothing appends to the proxy.
  * `listMicrophones` lists the external inputs, and `selectMicrophone` takes any other id as the built-in one.
  * A started microphone emits `captureMicrophoneState` ({ isInterrupted }) about once a second.

@@ -10,8 +10,9 @@ import { getNativeLut } from '#platform/transcoder/native-lut.js'
 
 const FIRST_FRAME_TIMEOUT_MS = 5000
 
-function buildNativeOptions ({ path, proxyPath, proxyFps, startAtUs }, { source, settings }, lut) {
-  const options = { path, startAtUs, codec: CODEC_FOURCCS[settings.codec], frameDurationUs: 1e6 / settings.fps }
+function buildNativeOptions ({ path, proxyPath, proxyFps, startAtUs, needsHaptics }, { source, settings }, lut) {
+  const format = { codec: CODEC_FOURCCS[settings.codec], frameDurationUs: 1e6 / settings.fps }
+  const options = { path, startAtUs, ...format, needsHaptics: Boolean(needsHaptics) }
   if (!proxyPath || !findVideoFormat(source.lens, settings).supportsLiveProxy) return options
   const { numerator, denominator } = getFrameRate(proxyFps)
   return { ...options, proxy: { path: proxyPath, numerator, denominator, ...PROXY_ENCODING, ...lut && { lut } } }

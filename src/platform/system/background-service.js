@@ -4,6 +4,8 @@
 import { createEmitter } from '#core/foundation/common/emitter.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 
+import { BACKGROUND_MODULE } from './background-module.js'
+
 // The API levels that introduced these service types. Below CAPTURE_TYPES_API_LEVEL, any foreground service may use the
 // camera and the microphone.
 const CAPTURE_TYPES_API_LEVEL = 30
@@ -65,7 +67,7 @@ export function createBackgroundService ({
   })
   if (backgroundModule) {
     // The service finishes the task when it ends.
-    AppRegistry.registerHeadlessTask('TallycutBackground', () => () => new Promise(() => {}))
+    AppRegistry.registerHeadlessTask(BACKGROUND_MODULE.name, () => () => new Promise(() => {}))
     backgroundModule.addEventListener('backgroundServiceStopped', () => setRunningTypes(null))
   }
 

@@ -4,7 +4,8 @@
 import { createEmitter } from '#core/foundation/common/emitter.js'
 import { readSwiftSource } from '#test/support/native-sources.js'
 
-const [CONFIGURATION_SOURCE] = readSwiftSource('Common/AudioSessionOwner.swift').match(/func configureSession.*?\n {2}}/s)
+const OWNER_SOURCE = readSwiftSource('Common/AudioSessionOwner.swift')
+const [CONFIGURATION_SOURCE] = OWNER_SOURCE.match(/func configureSession.*?\n {2}}/s)
 
 export function createAudioSession ({ host, phone }) {
   const isIos = phone.platform === 'ios'
@@ -19,9 +20,22 @@ export function createAudioSession ({ host, phone }) {
     subscribeCategoryChange: categoryChange.subscribe,
     reportCategoryChange () { if (isIos) categoryChange.emit() },
 
-    /** iOS mutes haptics while an input runs, unless the session allows them (react-native-haptic-feedback #71). */
-    areHapticsMuted: () => isIos && phone.isMicrophoneRunning &&
-      !CONFIGURATION_SOURCE.includes('setAllowHapticsAndSystemSoundsDuringRecording(true)'),
+    /**
+     * While an input runs, iOS mutes haptics and system sounds, such as those of notifications, unless the session
+     * allows both (Apple's reference for `allowHapticsAndSystemSoundsDuringRecording`).
+     */
+    areHapticsAndSoundsMuted: () => isIos && phone.isMicrophoneRunning &&
+      (phone.areSystemSoundsMuted || !CONFIGURATION_SOURCE.includes('applySystemSoundMuting()')),
+
+    /**
+     * During a call, changing or activating the session fails with `insufficientPriority` (Apple's reference for
+     * AVAudioSession.ErrorCode, and AudioKit #739).
+     */
+    assertActivation () {
+      if (isIos && phone.isMicrophoneInUse && !OWNER_SOURCE.includes('ErrorCode.insufficientPriority')) {
+        throw new Error('Session activation failed (OSStatus error 561017449)')
+      }
+    },
 
     /**
      * Without a preferred input, a session that allows both Bluetooth profiles gives a headset the mono hands-free one

@@ -26,6 +26,9 @@ export function createScriptedMicrophone ({ phone, clock, emitEvent }) {
   function stopMicrophone () {
     for (const cancel of cancelFunctions.splice(0)) cancel()
     phone.isMicrophoneRunning = false
+    // A Bluetooth input that stayed preferred would be silent for the next client, because Android needs its headset to
+    // be the communication device (the reference of AudioManager.setCommunicationDevice).
+    phone.microphoneId = null
   }
 
   return {
@@ -34,6 +37,7 @@ export function createScriptedMicrophone ({ phone, clock, emitEvent }) {
       if (phone.permissions.getStatus('microphone') !== 'authorized') {
         throw new AppError('native/failed', 'the microphone permission is not granted')
       }
+      phone.audioSession.assertActivation()
       stopMicrophone()
       phone.isMicrophoneRunning = true
       cancelFunctions = [

@@ -99,6 +99,8 @@ export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
       const timeline = createRecordingTimeline(options)
       const writer = phone.encoders.createMovieWriter({ path: options.path, proxy, format, onProxyError: handleProxyError })
       phone.recording = { ...options, proxy }
+      // Android's audio restriction leaves haptics on (the reference of CameraDevice.setCameraAudioRestriction).
+      phone.areSystemSoundsMuted = !isIos || !options.needsHaptics
       active = { timeline, writer, finishAtUs: Infinity }
       try {
         await writeFrames(active, options, format).finally(writer.finish)
@@ -107,6 +109,7 @@ export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
       } finally {
         timeline.finish()
         reportDrops(timeline)
+        phone.areSystemSoundsMuted = false
         active = null
       }
     }

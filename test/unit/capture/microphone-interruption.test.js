@@ -36,4 +36,22 @@ for (const platform of ['ios', 'android']) {
     const { durationUs } = await camera.stopRecording({ stopAtUs: firstFrameUs + 5e6 })
     assert.equal(Math.round(durationUs / 1e6), 5)
   })
+
+  testOnPhone(platform, 'a camera opens and records during a call, and reports the lost microphone', async (rig) => {
+    rig.setControls({ isMicrophoneInUse: true })
+    await rig.camera.open(SETTINGS)
+    await rig.startRecording()
+    await rig.waitUntil(() => rig.events.some(({ isInterrupted }) => isInterrupted))
+  })
 }
+
+testOnPhone('ios', 'a recording mutes the system sounds until it ends, unless it needs haptics', async (rig) => {
+  const { areHapticsAndSoundsMuted } = rig.phone.audioSession
+  await rig.camera.open(SETTINGS)
+  for (const needsHaptics of [false, true]) {
+    await rig.startRecording({ needsHaptics })
+    assert.equal(areHapticsAndSoundsMuted(), !needsHaptics)
+    await rig.stopRecording()
+    assert.equal(areHapticsAndSoundsMuted(), false)
+  }
+})

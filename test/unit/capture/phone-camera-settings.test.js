@@ -38,7 +38,7 @@ testOnPhone('ios', 'the exact rate, colour and codec reach the recording', async
   await camera.open({ ...SETTINGS, resolution: '4K', fps: 23.976, colour: 'Log', codec: 'ProRes422HQ' })
   const { mode, selectedFPS } = phone.session.config
   assert.deepEqual([mode.height, mode.colour, mode.pixelFormat, selectedFPS], [2160, 'Log', 'x422', 24000 / 1001])
-  assert.equal(phone.audioSession.areHapticsMuted(), false)
+  assert.equal(phone.audioSession.areHapticsAndSoundsMuted(), false)
   assert.equal(camera.Preview({}).props.previewOutput, phone.session.outputs.preview)
   await rig.startRecording({ proxyPath: 'contract/proxy.mp4' })
   assert.deepEqual([phone.recording.codec, phone.recording.proxy.lut], ['apch', getNativeLut(rig.crypto, 'Log')])

@@ -44,7 +44,7 @@ test('without a camera, listening starts and stops the microphone', async () => 
 test('without a camera, listening on iOS keeps haptics and a stereo Bluetooth output', async () => {
   const { speech, phone: { audioSession } } = createAdapter()
   await speech.startListening(() => {})
-  assert.deepEqual([audioSession.areHapticsMuted(), audioSession.prefersHandsFreeProfile()], [false, false])
+  assert.deepEqual([audioSession.areHapticsAndSoundsMuted(), audioSession.prefersHandsFreeProfile()], [false, false])
 })
 
 test('listening neither restarts nor stops the microphone of an open camera', async () => {

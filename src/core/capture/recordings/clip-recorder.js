@@ -6,6 +6,7 @@ import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
+import { selectRole } from '#core/peers/membership/membership-slice.js'
 
 import { subscribeAudioGaps } from './audio-gaps.js'
 import { subscribeBluetoothUse } from './bluetooth-microphone.js'
@@ -91,7 +92,10 @@ export function startClip ({
     const cancelStartTimeout = clock.scheduleTimeout(() => stopClip(nowUs), FIRST_FRAME_TIMEOUT_MS)
     disposer.add(cancelStartTimeout, cameraService.onEvent(handleEvent))
     const proxyPath = recording.proxy && getProxyPath(recording.proxy.id)
-    const start = cameraService.startRecording({ path: recording.path, proxyPath, proxyFps: take.fps, startAtUs })
+    // A Lead's switcher is used without looking at it.
+    const needsHaptics = selectRole(store.getState()) === 'lead'
+    const start =
+      cameraService.startRecording({ path: recording.path, proxyPath, proxyFps: take.fps, startAtUs, needsHaptics })
     library.addRecording({ ...recording, ...buildTiming(startAtUs) })
     if (hasLiveProxy) disposer.add(subscribeToSelector(store, selectHasLiveProxyResources, stopLiveProxy))
 

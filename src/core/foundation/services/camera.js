@@ -57,6 +57,8 @@
  *   picture. Ignored unless the video format has `supportsLiveProxy`.
  * @property {number} proxyFps The take's rate.
  * @property {number} startAtUs The file starts near this instant, or at once if it has passed.
+ * @property {boolean} [needsHaptics] A recording mutes the phone's notification sounds. iOS can mute them only together
+ *   with haptics, so with this option it mutes neither.
  *
  * @typedef {{ firstFrameUs: number, width: number, height: number, fps: number }} RecordingStart `firstFrameUs` is the
  *   capture time of the file's first frame, from 0.2 s before `startAtUs` to a second after. The size is as displayed.
