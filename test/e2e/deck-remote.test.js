@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict'
 import { after, before, describe, test } from 'node:test'
 
-import { installAudioTap, waitForSound } from './support/audio-tap.js'
+import { installAudioTap, waitForAudio } from './support/audio-tap.js'
 import { assertControlLayout } from './support/layout-check.js'
 import { openSimulator } from './support/simulator.js'
 
@@ -28,7 +28,7 @@ describe('a Deck with two cameras and a Remote', () => {
 
     await selectRoute(deck, 1, 'Left')
     await deck.pressButton('Unmute camera 1')
-    await waitForSound(deck, { left: true, right: false })
+    await waitForAudio(deck, { left: true, right: false })
   })
 
   test('the open mixer moves to the top of a screen that turns', async () => {
@@ -40,28 +40,28 @@ describe('a Deck with two cameras and a Remote', () => {
 
   test('Solo plays one microphone, and Own output says where it plays', async () => {
     await deck.screen.getByRole('switch', { name: 'Solo camera 2' }).click()
-    await waitForSound(deck, { left: false, right: true })
+    await waitForAudio(deck, { left: false, right: true })
     await selectRoute(deck, 2, 'Own output')
     await deck.waitForText('it plays in both ears')
-    await waitForSound(deck, { left: true, right: true })
+    await waitForAudio(deck, { left: true, right: true })
     await deck.setControls({ hasSecondOutput: true })
     await deck.waitForText('Plays alone on USB audio interface')
 
     await deck.pressButton('Mute camera 1')
     await deck.screen.getByRole('switch', { name: 'Solo camera 2' }).click()
-    await waitForSound(deck, { left: false, right: false })
+    await waitForAudio(deck, { left: false, right: false })
     await deck.pressButton('Close')
   })
 
   test('the Remote hears a camera through the Deck, and says so when that camera has only Bluetooth', async () => {
     await remote.pressButton('Mixer')
     await remote.pressButton('Unmute camera 2')
-    await waitForSound(remote, { left: false, right: true })
+    await waitForAudio(remote, { left: false, right: true })
     await camera.setControls({ wifi: 'off' })
     await remote.waitForText('No sound over Bluetooth alone')
-    await waitForSound(remote, { left: false, right: false })
+    await waitForAudio(remote, { left: false, right: false })
     await camera.setControls({ wifi: 'on' })
-    await waitForSound(remote, { left: false, right: true })
+    await waitForAudio(remote, { left: false, right: true })
     for (const name of ['Mute camera 2', 'Close']) await remote.pressButton(name)
   })
 })
@@ -77,8 +77,8 @@ test('a Lead on a 360 dp phone asks for headphones, and falls silent when they a
   await lead.waitForText('Connect headphones to listen')
   assert.equal(await lead.getFrame().evaluate(() => 'readOutputPeaks' in window), false)
   await lead.setControls({ hasHeadphones: true })
-  await waitForSound(lead, { left: true, right: false })
+  await waitForAudio(lead, { left: true, right: false })
   await lead.setControls({ hasHeadphones: false })
-  await waitForSound(lead, { left: false, right: false })
+  await waitForAudio(lead, { left: false, right: false })
   await lead.waitForText('Listening is paused')
 })

@@ -27,7 +27,7 @@ const START_SCRIPT_PATH = fileURLToPath(new URL('../../desktop/start.js', import
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../test-results/desktop-import', import.meta.url))
 const SEGMENT_DURATION_US = 1_000_000
 // Two cameras encode their proxies in software, on a machine that other tests share.
-const ARRIVAL_TIMEOUT_MS = 180_000
+const TRANSFER_TIMEOUT_MS = 180_000
 const MAX_GAIN = 10 ** (12 / 20)
 const { EXTERNAL_DATA_DIRECTORY, FOOTAGE_DIRECTORY } = process.env
 
@@ -143,7 +143,7 @@ describe('desktop import', () => {
       await recordSegment(deck, SEGMENT_DURATION_US)
       await deck.pressButton(buttonName)
     }
-    await waitUntil(async () => (await getTake(deck)).status === 'ready', ARRIVAL_TIMEOUT_MS)
+    await waitUntil(async () => (await getTake(deck)).status === 'ready', TRANSFER_TIMEOUT_MS)
     await deck.evaluateApp(({ runtime }, takeId) => runtime.controllers.takes.writers.edit.updateEdit(takeId,
       { edits: [{ type: 'delete', startFrame: 10, endFrame: 20 }] }), (await getTake(deck)).id)
     take = await getTake(deck)

@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 
-import { assertSound, FRAME_MS, openEditorSimulator } from './support/editor-simulator.js'
+import { assertAudioGains, FRAME_MS, openEditorSimulator } from './support/editor-simulator.js'
 import { probeStreams, readFrameStrips } from './support/video-probe.js'
 
 const LIVE_SEGMENTS = ['Camera 1, 0:00 to 0:01', 'Camera 2, 0:01 to 0:02', 'Camera 3, 0:02 to 0:03']
@@ -22,7 +22,7 @@ test('check 7: re-switch a range, delete a segment, then undo restores the segme
   await seekToFrame(62, 75)
   await phone.pressButton(/^Switch to camera 1/)
   await phone.waitForText('3 switches')
-  await editor.waitForPicture({ slot: 1, sceneMs: 62 * FRAME_MS, toleranceMs: 0 })
+  await editor.waitForVideoFrame({ slot: 1, sceneMs: 62 * FRAME_MS, toleranceMs: 0 })
   const expectedSegments = LIVE_SEGMENTS.toSpliced(2, 0, 'Camera 1, 0:02 to 0:02')
   assert.deepEqual(await editor.listSegments(), expectedSegments)
 
@@ -65,7 +65,7 @@ test('a split, trims, a marker label and the undo history survive a restart', as
 test('playback, frame stepping, the scrubber and a zoomed lane show the picture at the playhead', async () => {
   await openNewTake()
   const waitForFrame = (slot, frame) =>
-    editor.waitForPicture({ slot, sceneMs: frame * FRAME_MS, toleranceMs: FRAME_MS / 2 })
+    editor.waitForVideoFrame({ slot, sceneMs: frame * FRAME_MS, toleranceMs: FRAME_MS / 2 })
   await seekToFrame(24, 75)
   await waitForFrame(1, 24)
   await phone.pressButton('Next frame')
@@ -94,12 +94,12 @@ test('check 8: a follow export saves 1080p to the photo library, and the take st
     readFrameStrips(path).map(({ slot, sceneMs }) => [slot, Math.round(sceneMs / FRAME_MS)]),
     Array.from({ length: 60 }, (_, frame) => [Math.floor(frame / 20) + 1, frame]).toSpliced(20, 5)
   )
-  assertSound(path, [[1, 0, 0], [0, 1, 0], [0, 0, 1]])
+  assertAudioGains(path, [[1, 0, 0], [0, 1, 0], [0, 0, 1]])
 
   await phone.pressButton('Back')
   await phone.screen.getByRole('tab', { name: 'Editor' }).click()
   await phone.pressButton(new RegExp(`^Take ${take.number}\\b.*Exported`, 'i'))
-  await editor.waitForPicture({ slot: 1, sceneMs: 0, toleranceMs: 0 })
+  await editor.waitForVideoFrame({ slot: 1, sceneMs: 0, toleranceMs: 0 })
 })
 
 test('a full disk, Cancel and a damaged proxy each say what happened and leave no file', async () => {
@@ -126,7 +126,7 @@ test('a full disk, Cancel and a damaged proxy each say what happened and leave n
   await phone.pressButton('Replace')
   await phone.waitForText('The damaged copy is removed')
   await phone.pressButton('Close')
-  await editor.waitForPicture({ slot: 2, sceneMs: 130, toleranceMs: 0 })
+  await editor.waitForVideoFrame({ slot: 2, sceneMs: 130, toleranceMs: 0 })
 })
 
 test('a take with no frame left offers Undo, and one with no video can be deleted', async () => {

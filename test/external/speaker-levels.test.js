@@ -9,13 +9,13 @@ import { measureSpeakerAccuracy } from '#test/support/speaker-accuracy.js'
 import { resolveExternalPath } from './external-data.js'
 
 for (const placement of ['table', 'tripod']) {
-  for (const { gainDb, lag } of [{ gainDb: 0, lag: 0 }, { gainDb: 6, lag: 3 }, { gainDb: -6, lag: 1 }]) {
-    test(`Auto reaches 90%: ${placement}, with slot 2 at ${gainDb} dB and ${lag * 100} ms late`, (context) => {
+  for (const { gainDb, lagIntervals } of [{ gainDb: 0, lagIntervals: 0 }, { gainDb: 6, lagIntervals: 3 }, { gainDb: -6, lagIntervals: 1 }]) {
+    test(`Auto reaches 90%: ${placement}, with slot 2 at ${gainDb} dB and ${lagIntervals * 100} ms late`, (context) => {
       const rows = readFileSync(resolveExternalPath('speaker-levels', `${placement}.csv`), 'utf8')
         .trim().split('\n').slice(1).map((line) => line.split(',').map(Number))
       const accuracy = measureSpeakerAccuracy(rows.map(([, expectedSlot, rmsDbfs], index) => ({
         expectedSlot,
-        levels: [{ slot: 1, rmsDbfs }, { slot: 2, rmsDbfs: rows[Math.max(0, index - lag)][3] + gainDb }]
+        levels: [{ slot: 1, rmsDbfs }, { slot: 2, rmsDbfs: rows[Math.max(0, index - lagIntervals)][3] + gainDb }]
       })))
 
       context.diagnostic(`accuracy ${accuracy.toFixed(3)}`)

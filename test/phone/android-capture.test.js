@@ -77,12 +77,12 @@ test('a paused Android camera records and sends during the take, and a hidden De
   // Longer than the host's heartbeat timeout.
   camera.app.host.activity.setState('paused')
   await rig.time.advanceClock(8000)
-  const { upUs: rollUs } = await deck.pressButton('Roll')
+  const { upUs: startUs } = await deck.pressButton('Roll')
   await waitForNotification(camera, 'Recording')
   const initialByteCount = rig.phoneSystem.getTcpByteCount()
   camera.app.host.activity.setState('background')
   await deck.waitUntil(() => rig.phoneSystem.getTcpByteCount() > initialByteCount + 50_000, { timeoutMs: 5000 })
-  const { upUs: cutUs } = await deck.pressButton('Cut', DURING_TAKE)
+  const { upUs: stopUs } = await deck.pressButton('Cut', DURING_TAKE)
 
   for (const name of ['Edit take 1', 'Export']) await deck.pressButton(name)
   deck.app.host.activity.setState('background')
@@ -91,7 +91,7 @@ test('a paused Android camera records and sends during the take, and a hidden De
   await waitForNotification(camera, 'Ready to record')
 
   const frameCount = new Set((await readFrameLabels(path)).map(({ capturedAtTrueUs }) => capturedAtTrueUs)).size
-  const durationSeconds = (cutUs - rollUs) / 1e6 - 0.5
+  const durationSeconds = (stopUs - startUs) / 1e6 - 0.5
   assert.ok(Math.abs(frameCount - 30 * durationSeconds) <= 2, `${frameCount} distinct frames in ${durationSeconds} s`)
   const [gain] = (await readAudio(path)).measureMicrophoneGains({ startSeconds: 0.5, endSeconds: durationSeconds })
   const { lufs } = await measureLoudness(path)

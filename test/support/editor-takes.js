@@ -49,3 +49,6 @@ export function buildReadyTake ({
     ...fields
   })
 }
+
+/** Returns the index in `clips` of the clip whose file `buildReadyTake` put at `path`. */
+export const getClipIndex = (path) => parseInt(path.split('/').at(-1))

@@ -14,6 +14,8 @@ export function scaleSamples (samples, factor) {
   return output
 }
 
+export const measurePeak = (samples) => samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0)
+
 export function measureRmsDb (samples) {
   let sum = 0
   for (let index = 0; index < samples.length; index++) sum += samples[index] ** 2

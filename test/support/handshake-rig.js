@@ -12,7 +12,7 @@ import { connectLinks } from './connect-links.js'
 
 const HOST_CODE = '123456'
 // Longer than the handshake's and the confirmation's timeouts together.
-const SETTLE_TIMEOUT_MS = 80_000
+const HANDSHAKE_TIMEOUT_MS = 80_000
 
 export function createHandshakeRig ({ seed = 1, ...conditions } = {}) {
   const time = createVirtualTime()
@@ -28,7 +28,7 @@ export function createHandshakeRig ({ seed = 1, ...conditions } = {}) {
    * `rewriteFrame(frame)` returns the frames that are sent in place of each outgoing one.
    */
   function startSide (runExchange, connection, options) {
-    const { crypto = createSeededCrypto(`${seed}/${++sideCount}`), role, confirms = true } = options
+    const { crypto = createSeededCrypto(`${seed}/${++sideCount}`), role, shouldConfirm = true } = options
     const { hostCode = HOST_CODE, rewriteFrame = (frame) => [frame] } = options
     const send = (frame) => rewriteFrame(frame).forEach((bytes) => connection.send(bytes))
     const channel = createSetupChannel({ connection: { ...connection, send }, clock })
@@ -38,7 +38,7 @@ export function createHandshakeRig ({ seed = 1, ...conditions } = {}) {
 
     const requestConfirmation = ({ code }) => new Promise((resolve) => {
       Object.assign(side, { code, confirmCode: resolve })
-      if (confirms) resolve()
+      if (shouldConfirm) resolve()
     })
 
     function registerPeer (remote) {
@@ -59,7 +59,7 @@ export function createHandshakeRig ({ seed = 1, ...conditions } = {}) {
   const startJoiner = (connection, options) => startSide(requestPairing, connection, { role: 'camera', ...options })
 
   const waitForSides = (...sides) =>
-    time.advanceUntilSettled(Promise.all(sides.map(({ completion }) => completion)), { timeoutMs: SETTLE_TIMEOUT_MS })
+    time.advanceUntilSettled(Promise.all(sides.map(({ completion }) => completion)), { timeoutMs: HANDSHAKE_TIMEOUT_MS })
 
   async function startPairing (options = {}) {
     const [joinerEnd, hostEnd] = await createConnectionPair()

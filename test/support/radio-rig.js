@@ -9,6 +9,7 @@ import { createTestRig } from './test-rig.js'
 export const IPHONE = { platform: 'ios' }
 export const ANDROID = { platform: 'android' }
 
+export const createFailingAndroid = (...failingGroupOperations) => ({ ...ANDROID, failingGroupOperations })
 export const getTransport = (device, peer) => device.runtime.hub.getPeer(peer.id)?.transport ?? null
 export const listWifiProblemCodes = (device) => device.getState().route.problems.map(({ code }) => code)
 

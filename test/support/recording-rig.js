@@ -14,6 +14,10 @@ const MAX_ALIGNMENT_ERROR_MS = 2
 /** Oldest first. */
 export const listRecordings = (device) => [...device.select(selectRecordingsNewestFirst)].reverse()
 export const listFiles = (device, directory) => device.services.mediaStore.list(directory)
+export const listPartialFiles = async (host) =>
+  (await listFiles(host, 'takes')).filter(({ path }) => path.includes('.part.'))
+export const listTakeVideoPaths = async (host) =>
+  (await listFiles(host, 'takes')).map(({ path }) => path).filter((path) => path.endsWith('.mp4')).sort()
 export const listTranscodes = (device) =>
   device.services.transcoder.calls.filter(({ method }) => method === 'createProxy')
 

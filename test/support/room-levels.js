@@ -57,8 +57,8 @@ export function generateRoomLevels ({ seed, placement, speakerCount, durationMs 
 export const DELIVERY_MODELS = {
   immediate: () => (index) => index,
   late (random) {
-    const lag = random.getInteger(1, 4)
-    return (index) => index - lag - Number(random.getBoolean(0.1))
+    const lagIntervals = random.getInteger(1, 4)
+    return (index) => index - lagIntervals - Number(random.getBoolean(0.1))
   },
   bursty (random) {
     let arrivedIndex = 0

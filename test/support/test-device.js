@@ -8,6 +8,8 @@ import { createProcessServices } from '#test/fakes/fake-services.js'
 import { getBackgroundText } from '#views/texts/background-texts.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 
+export const USB_MICROPHONE = { id: 'usb', name: 'USB microphone', kind: 'usb' }
+
 export function createTestDevice ({ name, services, cameraOptions, transcoderOptions }) {
   let appProcess = null
   let isAsleep = false

@@ -19,15 +19,15 @@ export function measureAudioOffsetMs (path, { startSeconds, endSeconds, sceneMs 
     sampleCount: samples.length + lagCount
   })
 
-  let best = { score: 0, lag: NaN }
-  for (let lag = 0; lag < lagCount; lag += SAMPLE_STEP) {
+  let best = { score: 0, lagSamples: NaN }
+  for (let lagSamples = 0; lagSamples < lagCount; lagSamples += SAMPLE_STEP) {
     let [product, energy] = [0, 0]
     for (let index = 0; index < samples.length; index += SAMPLE_STEP) {
-      product += samples[index] * reference[lag + index]
-      energy += reference[lag + index] ** 2
+      product += samples[index] * reference[lagSamples + index]
+      energy += reference[lagSamples + index] ** 2
     }
     const score = product / Math.sqrt(energy)
-    if (score > best.score) best = { score, lag }
+    if (score > best.score) best = { score, lagSamples }
   }
-  return best.lag / samplesPerMs - SEARCH_RANGE_MS
+  return best.lagSamples / samplesPerMs - SEARCH_RANGE_MS
 }

@@ -26,7 +26,7 @@ export function installAudioTap () {
 }
 
 /** Waits until each ear has a signal, or silence, as `left` and `right` say. */
-export function waitForSound (phone, { left, right }) {
+export function waitForAudio (phone, { left, right }) {
   return phone.getFrame().waitForFunction(
     (hasSignal) => window.readOutputPeaks?.().every((peak, index) => hasSignal[index] ? peak > 1e-3 : peak < 1e-6),
     [left, right]

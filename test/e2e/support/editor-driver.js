@@ -28,7 +28,7 @@ export function createEditorDriver (phone) {
     },
 
     /** Waits until the picture is from `slot`, and within `toleranceMs` of `sceneMs`. */
-    async waitForPicture (expected) {
+    async waitForVideoFrame (expected) {
       await page.waitForFunction(({ module, phoneNumber, slot, sceneMs, toleranceMs }) => {
         const strip = module.readVisibleStrip(phoneNumber)
         return strip?.slot === slot && Math.abs(strip.sceneMs - sceneMs) <= toleranceMs

@@ -55,7 +55,7 @@ export async function openEditorSimulator () {
 }
 
 /** `expectedGains` has the gains of microphones 1 to 3 for each of the three segments. */
-export function assertSound (path, expectedGains) {
+export function assertAudioGains (path, expectedGains) {
   const strips = readFrameStrips(path)
   expectedGains.forEach((gains, index) => {
     const firstFrame = strips.findIndex(({ slot }) => slot === index + 1)

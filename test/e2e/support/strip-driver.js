@@ -28,13 +28,13 @@ export function createStripDriver ({ page }, phone) {
       }
     },
 
-    async tapPicture (point) {
+    async tapPreview (point) {
       const { x, y } = await locatePoint(point)
       await page.mouse.click(x, y)
     },
 
     /** Holds until the screen shows `expectedText`. */
-    async holdPicture (point, expectedText) {
+    async longPressPreview (point, expectedText) {
       const { x, y } = await locatePoint(point)
       await page.mouse.move(x, y)
       await page.mouse.down()

@@ -2,9 +2,12 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectClockEvidence } from '#core/device/clock-evidence/clock-evidence-slice.js'
+import {
+  disconnectCamera, listRecordings, setUpRollingShoot, setUpShoot
+} from '#test/integration/session/session-fixtures.js'
+import { assertNear } from '#test/support/assert-near.js'
 
-import { disconnectCamera, listRecordings, setUpRollingShoot, setUpShoot } from '../session/session-fixtures.js'
-import { assertClipsAligned, assertWithin, getTake, waitForClips, waitForSync } from './alignment-fixtures.js'
+import { assertClipsAligned, getTake, waitForClips, waitForSync } from './alignment-fixtures.js'
 
 const SMALL_PROXIES = { cameraOptions: { proxyBytesPerSecond: 100 }, transcoderOptions: { proxyBytesPerSecond: 100 } }
 
@@ -67,7 +70,7 @@ for (const wallStepMs of [600, 300_000, -300_000]) {
 
     await assertClipsAligned(shoot, { toleranceMs: 2 })
     for (const { id, offsetMs } of listRecordings(camera)) {
-      assertWithin('the recording', offsetMs, getTake(host).clips.find((clip) => clip.id === id).offsetMs, 2)
+      assertNear(offsetMs, getTake(host).clips.find((clip) => clip.id === id).offsetMs, 2, 'offsetMs')
     }
   })
 }

@@ -2,10 +2,11 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
+import { disconnectCamera, setUpRollingShoot } from '#test/integration/session/session-fixtures.js'
+import { assertNear } from '#test/support/assert-near.js'
 
-import { disconnectCamera, setUpRollingShoot } from '../session/session-fixtures.js'
 import {
-  assertClipsAligned, assertWithin, FRAME_MS, getTake, getTrueTakeMs, waitForClips, waitForSync
+  assertClipsAligned, FRAME_MS, getTake, getTrueTakeMs, waitForClips, waitForSync
 } from './alignment-fixtures.js'
 
 /** Camera 2 is on air when the host reboots. Resolves 10 s after that, with the camera still out of range. */
@@ -36,10 +37,10 @@ async function switchMarkAndStop (shoot) {
 function assertEventTimes ({ fps, switches, markers, durationMs }, [switchMs, markerMs, stopMs]) {
   assert.deepEqual(switches.map(({ slot }) => slot), [2, 1])
   const [firstMs, secondMs] = switches.map(({ atFrame }) => convertFrameToUs(atFrame, fps) / 1000 + FRAME_MS / 2)
-  assertWithin('the switch before the reboot', firstMs, 1000)
-  assertWithin('the switch after the reboot', secondMs, switchMs)
-  assertWithin('the marker', markers[0].atMs, markerMs, 2)
-  assertWithin('the stop', durationMs - FRAME_MS / 2, stopMs)
+  assertNear(firstMs, 1000, FRAME_MS, 'atMs of the switch before the reboot')
+  assertNear(secondMs, switchMs, FRAME_MS, 'atMs of the switch after the reboot')
+  assertNear(markers[0].atMs, markerMs, 2, 'atMs of the marker')
+  assertNear(durationMs - FRAME_MS / 2, stopMs, FRAME_MS, 'stopMs')
 }
 
 for (const [downtimeMs, wallStepMs] of [[320_000, -320_000], [20_000, -3_600_000], [5000, 30_000]]) {
@@ -64,7 +65,7 @@ test('a take is corrected after the next has started, and the next keeps its tim
   camera.services.link.setInRange(true)
   await waitForSync(shoot, camera)
   await time.advanceClock(5000)
-  assertWithin('elapsed time', host.controllers.session.getElapsedUs() / 1000, getTrueTakeMs(secondShoot), 0)
+  assertNear(host.controllers.session.getElapsedUs() / 1000, getTrueTakeMs(secondShoot), 0, 'elapsedMs')
   await host.controllers.session.stopTake()
   await time.advanceUntil(() => [1, 2].every((number) => getTake(host, number).status === 'ready'))
 
@@ -94,7 +95,7 @@ test('a camera\'s session time does not jump when it meets a rebooted host', asy
   camera.services.link.setInRange(true)
   await time.advanceUntil(() => camera.runtime.hub.getPeer(shoot.host.id))
   for (let stepIndex = 0; stepIndex < 300; stepIndex++) {
-    assertWithin('elapsed time', camera.controllers.session.getElapsedUs() / 1000, getTrueTakeMs(shoot), 2)
+    assertNear(camera.controllers.session.getElapsedUs() / 1000, getTrueTakeMs(shoot), 2, 'elapsedMs')
     await time.advanceClock(10)
   }
 })

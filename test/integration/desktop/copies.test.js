@@ -3,7 +3,7 @@ import { rename } from 'node:fs/promises'
 import { join } from 'node:path'
 import { describe, test } from 'node:test'
 
-import { selectImportedRecordings } from '#core/library/copies/copy-selectors.js'
+import { countImported } from '#test/support/desktop-imports.js'
 import { createDesktopRig } from '#test/support/desktop-rig.js'
 import { waitUntil } from '#test/support/wait-until.js'
 import { formatCopies } from '#views/components/recordings/recording-description.js'
@@ -21,7 +21,7 @@ describe('the phone learns that an imported copy is gone, and that it is back', 
       const rig = await createDesktopRig(context)
       const phone = await rig.addPhone()
       const { id } = await phone.addClip(fields)
-      const waitForImportedCount = (count) => waitUntil(() => phone.select(selectImportedRecordings).length === count)
+      const waitForImportedCount = (count) => waitUntil(() => countImported(phone) === count)
       await rig.pairPhone(phone)
       await rig.importAll()
       await rig.waitForCompletion()

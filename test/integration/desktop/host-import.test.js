@@ -13,7 +13,9 @@ import {
 } from '#test/support/desktop-imports.js'
 import { createDesktopRig } from '#test/support/desktop-rig.js'
 import { addDeckShoot, readTimelineTexts } from '#test/support/desktop-shoot.js'
-import { assertSameAudio, assertSameVideo, TIMELINE_READERS } from '#test/support/timelines/timeline-assertions.js'
+import {
+  assertSameAudio, assertSameVideo, readTimelines, TIMELINE_READERS
+} from '#test/support/timelines/timeline-assertions.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 process.env.TZ = 'UTC'
@@ -195,16 +197,14 @@ describe('import from the host', { concurrency: true }, () => {
     await waitForCut(directory, 'Cam-1_Wide_1080p-copy 25+100', 'Cam-2_Guest_1080p-copy-start 92+30')
     const take = host.getState().takes.entities[id]
     const audio = await host.controllers.loudness.prepareAudioPlan(selectRenderPlan(take).audio)
-    const readTimelines = async () =>
-      Object.entries(await readTimelineTexts(directory)).map(([label, text]) => TIMELINE_READERS[label](text))
-    for (const played of await readTimelines()) {
+    for (const played of readTimelines(await readTimelineTexts(directory))) {
       assert.ok(played.audioItems[1].gain > 4 * played.audioItems[0].gain)
       assertSameAudio(played, take, (url) => url.includes('Cam-1') ? clips[0] : clips[1].partialProxy, audio)
     }
 
     await updateEdit(id, { isLoudnessNormalized: false })
-    await waitUntil(async () =>
-      (await readTimelines()).every(({ audioItems }) => audioItems.every(({ gain }) => gain === 1)))
+    await waitUntil(async () => readTimelines(await readTimelineTexts(directory))
+      .every(({ audioItems }) => audioItems.every(({ gain }) => gain === 1)))
   })
 
   test('a project imports its takes, and its timelines follow their order, names and originals', async (context) => {

@@ -5,6 +5,7 @@ import { join } from 'node:path'
 import { describe, test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 
+import { getGroup } from '#test/support/desktop-imports.js'
 import { createDesktopRig } from '#test/support/desktop-rig.js'
 import { waitUntil } from '#test/support/wait-until.js'
 import { formatGaps } from '#views/texts/coverage-texts.js'
@@ -20,7 +21,6 @@ const TIMELINE_NAMES = ['Final-Cut.fcpxml', 'Premiere.xml', 'Resolve-Markers.edl
 )
 
 const hasCopy = (phone, { id }) => phone.getState().recordings.entities[id].hasCopy
-const getGroup = (rig) => rig.getState().groups[0]
 
 async function readCut (rig, fileName = TIMELINE_NAMES[1]) {
   const text = await readFile(join(getGroup(rig).directory, fileName), 'utf8').catch(() => '')

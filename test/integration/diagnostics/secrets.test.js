@@ -7,9 +7,7 @@ import { test } from 'node:test'
 import { formatLoanCode } from '#core/device/entitlement/loan-rules.js'
 import { WRITE_DELAY_MS } from '#core/foundation/logging/log-store.js'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
-import { ANDROID, IPHONE, setUpRadioShoot } from '#test/support/radio-rig.js'
-
-const createFailingAndroid = (...failingGroupOperations) => ({ ...ANDROID, failingGroupOperations })
+import { ANDROID, createFailingAndroid, IPHONE, setUpRadioShoot } from '#test/support/radio-rig.js'
 
 /** Pairs `camera` again, and returns the host code and the confirmation code. */
 async function collectPairingCodes ({ time, host, pairDevice }, camera) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
-import { createRecordingRig, listFiles } from '#test/support/recording-rig.js'
+import { createRecordingRig, listTakeVideoPaths } from '#test/support/recording-rig.js'
 
 const listProxyPaths = ({ clips }) => clips.flatMap(({ proxyPath }) => proxyPath ?? []).sort()
 
@@ -26,7 +26,7 @@ for (const slot of [1, 2]) {
     await time.advanceUntil(() => listProxyPaths(rig.getTake()).length === 2)
     await time.advanceClock(1000)
     assert.equal(selectRenderPlan(rig.getTake()).video.items.length, 2)
-    const storedPaths = (await listFiles(host, 'takes')).map(({ path }) => path).filter((path) => path.endsWith('.mp4'))
+    const storedPaths = await listTakeVideoPaths(host)
     assert.deepEqual(storedPaths.sort(), listProxyPaths(rig.getTake()))
   })
 }

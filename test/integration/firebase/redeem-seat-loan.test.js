@@ -54,15 +54,15 @@ test('a retry gets the same loan, and any second redemption fails', async () => 
   assert.deepEqual((await redeemSeatLoan(request)).loan, loan)
 })
 
-test('twenty concurrent redemptions have one winner', async () => {
+test('twenty concurrent redemptions have one redeemer', async () => {
   const { issuer, loan: { code } } = await issueLoan()
   const callers = Array.from({ length: 20 }, createCaller)
 
   const results = await Promise.allSettled(callers.map((caller) => redeemSeatLoan({ ...caller, code })))
 
   assert.deepEqual(results.flatMap(({ reason }) => reason?.params ?? []), Array(19).fill(CODE_USED.params))
-  const winner = callers[results.findIndex(({ status }) => status === 'fulfilled')]
-  assert.equal((await readIssuedLoans(issuer))[0].redeemedBy, computeHash(winner.installId))
+  const redeemer = callers[results.findIndex(({ status }) => status === 'fulfilled')]
+  assert.equal((await readIssuedLoans(issuer))[0].redeemedBy, computeHash(redeemer.installId))
 })
 
 test("a lapsed code and the issuer's own code are refused, and stay unredeemed", async () => {

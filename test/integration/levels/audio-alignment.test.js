@@ -5,12 +5,11 @@ import { selectPlayableClips, selectRenderPlan } from '#core/editing/editor/edit
 import { buildCatalog } from '#core/library/desktop-access/catalog.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 import { createVaultRig } from '#test/integration/vault/vault-fixtures.js'
+import { assertNear } from '#test/support/assert-near.js'
 import { createEditorRig } from '#test/support/editor-rig.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 import { addReverberation, delayAudio, generateSpeech } from '#test/support/generated-audio.js'
 import { createRecordingRig, createSoloRig } from '#test/support/recording-rig.js'
-
-import { assertNear } from './loudness-rig.js'
 
 const SPEECH = generateSpeech({ seed: 1, seconds: 20, rmsDb: -30 })
 const ROOM = addReverberation(SPEECH, { seed: 1 })

@@ -11,12 +11,10 @@ import { buildRenderPlan } from '#core/editing/render-plan/render-plan.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 import { runTool, splitArguments } from '#test/fakes/media/ffmpeg.js'
 import { mixJobAudio } from '#test/fakes/media/job-audio.js'
+import { assertNear } from '#test/support/assert-near.js'
 import { createEditorRig } from '#test/support/editor-rig.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 import { measureLoudness } from '#test/support/loudness-meter.js'
-
-export const assertNear = (actual, expected, tolerance, name) =>
-  assert.ok(Math.abs(actual - expected) <= tolerance, `${name} is ${actual}, not ${expected} ± ${tolerance}`)
 
 /** Each of `takeFields` has `microphones`: the samples of slots 1, 2 and so on. */
 export async function createLoudnessRig (context, ...takeFields) {

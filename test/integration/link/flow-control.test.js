@@ -3,14 +3,12 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { computePercentile } from '#core/foundation/common/numbers.js'
+import { computePercentile, sumValues } from '#core/foundation/common/numbers.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { createRoundTripEstimator } from '#core/link/peer-hub/round-trip-estimator.js'
 import { createSendWindow } from '#core/link/peer-hub/send-window.js'
 
 import { recordValues, setUpHubs, startTransfers } from './hub-fixtures.js'
-
-const sumValues = (values) => values.reduce((total, value) => total + value, 0)
 
 async function setUpLoad (options) {
   const rig = await setUpHubs(options)
@@ -26,7 +24,7 @@ async function setUpLoad (options) {
     const startBytes = listStoredBytes()
     await time.advanceClock(durationMs)
     const rates = listStoredBytes().map((storedBytes, index) => (storedBytes - startBytes[index]) * 1000 / durationMs)
-    return { rates, bytesPerSecond: sumValues(rates), latencyP95Ms: computePercentile(latenciesMs, 0.95) }
+    return { rates, bytesPerSecond: sumValues(rates, Number), latencyP95Ms: computePercentile(latenciesMs, 0.95) }
   }
   return { ...rig, measureLoad }
 }

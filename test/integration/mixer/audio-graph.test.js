@@ -5,9 +5,10 @@ import { test } from 'node:test'
 
 import { OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
 import { selectMixer } from '#core/realtime/mixer/mixer-slice.js'
+import { measurePeak } from '#test/support/generated-audio.js'
 import { TONE_AMPLITUDE } from '#test/support/microphone-source.js'
 
-import { attachAudioRenderer, measurePeak, measureTones, setUpMixerShoot, TONES_HZ } from './mixer-rig.js'
+import { attachAudioRenderer, measureTones, setUpMixerShoot, TONES_HZ } from './mixer-rig.js'
 
 const SILENCE_PEAK = 1e-6
 

@@ -51,11 +51,9 @@ export function measureTones (samples, startMs) {
   const window =
     samples.subarray(startMs * OUTPUT_SAMPLE_RATE_HZ / 1000, (startMs + 100) * OUTPUT_SAMPLE_RATE_HZ / 1000)
   return TONES_HZ.map((frequencyHz) => {
-    const correlate = (wave) =>
+    const computeCorrelation = (wave) =>
       window.reduce((sum, sample, index) =>
         sum + sample * wave(2 * Math.PI * frequencyHz * index / OUTPUT_SAMPLE_RATE_HZ), 0)
-    return Math.round(200 * Math.hypot(correlate(Math.sin), correlate(Math.cos)) / window.length) / 100
+    return Math.round(200 * Math.hypot(computeCorrelation(Math.sin), computeCorrelation(Math.cos)) / window.length) / 100
   })
 }
-
-export const measurePeak = (samples) => samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0)

@@ -7,7 +7,7 @@ import { selectAlerts } from '#core/shoot/session/session-problems.js'
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { createRecordingRig, listRecordings } from '#test/support/recording-rig.js'
 
-const USB_MICROPHONE = { id: 'usb-1', name: 'Lavalier', kind: 'usb' }
+const LAVALIER_MICROPHONE = { id: 'usb-1', name: 'Lavalier', kind: 'usb' }
 
 const listAlertCodes = (host) => host.select(selectAlerts).map(({ code }) => code)
 const listClipSeconds = ({ clips }) => clips.map(({ durationMs }) => Math.round(durationMs / 1000))
@@ -67,15 +67,15 @@ test('a call ends the clip, the host is told, and a new clip starts when the cal
 
 test('an unplugged microphone does not end the clip, and the host is told', async (context) => {
   const { host, camera, time, ...rig } = await createRecordingRig(context)
-  camera.services.camera.setExternalMicrophones([USB_MICROPHONE])
-  await camera.controllers.camera.updateSettings({ micId: USB_MICROPHONE.id })
+  camera.services.camera.setExternalMicrophones([LAVALIER_MICROPHONE])
+  await camera.controllers.camera.updateSettings({ micId: LAVALIER_MICROPHONE.id })
   await rig.startTake(2000)
   camera.services.camera.setExternalMicrophones([])
   await time.advanceClock(2000)
   assert.deepEqual(listAlertCodes(host), ['session/camera-microphone-lost'])
   assert.deepEqual(camera.listProblemTitles(), ['Camera 1 lost its microphone'])
 
-  camera.services.camera.setExternalMicrophones([USB_MICROPHONE])
+  camera.services.camera.setExternalMicrophones([LAVALIER_MICROPHONE])
   await time.advanceClock(2000)
   assert.deepEqual(listAlertCodes(host), [])
   await rig.stopTake()
@@ -128,7 +128,7 @@ test('overheating stops previews and the second encoder, not the recording, and 
   const { host, camera, time, ...rig } = await createRecordingRig(context, { hostRole: 'lead' })
   const { hasLiveProxy, isRecording, subscribers } = camera.services.camera
   host.controllers.previews.subscribeFrames({
-    deviceId: camera.id, isEnlarged: false, onFrame () {}, onLiveChange () {}
+    deviceId: camera.id, size: 'small', onFrame () {}, onLiveChange () {}
   })
   await rig.startTake(3000)
   assert.deepEqual([hasLiveProxy(), subscribers.PreviewFrames.size], [true, 1])

@@ -3,13 +3,13 @@ import { test } from 'node:test'
 
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { selectRouteKind } from '#core/peers/route/route-slice.js'
-import { ANDROID, IPHONE, getTransport, listWifiProblemCodes, setUpRadioShoot } from '#test/support/radio-rig.js'
+import {
+  ANDROID, createFailingAndroid, getTransport, IPHONE, listWifiProblemCodes, setUpRadioShoot
+} from '#test/support/radio-rig.js'
 
 const ISOLATING_ANDROID = { ...ANDROID, isolatesClients: true }
 const IPHONE_ON_ROUTER = { ...IPHONE, isOnRouter: true }
 const IPHONES_ON_ROUTER = [IPHONE_ON_ROUTER, IPHONE_ON_ROUTER]
-
-const createFailingAndroid = (...failingGroupOperations) => ({ ...ANDROID, failingGroupOperations })
 
 function describeRoute ({ host, devices, radios }) {
   const groups = radios.listGroups().map(({ owner, ssid, is5Ghz }) => {

@@ -184,8 +184,8 @@ test('a camera that is out of range does not claim to be sending its copy', asyn
 
 test('a camera names what its copy waits for', async (context) => {
   const { time, host, camera } = await setUpShoot(context)
-  const setHeat = (thermalState) => camera.services.deviceStatus.setStatus({ thermalState })
-  setHeat('critical')
+  const setThermalState = (thermalState) => camera.services.deviceStatus.setStatus({ thermalState })
+  setThermalState('critical')
   for (const [action, expectedText] of [
     ['startTake', null], ['stopTake', 'Copy waiting · let the phone cool'], ['startTake', 'Copy waiting for Cut']
   ]) {

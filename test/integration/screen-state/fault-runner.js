@@ -18,11 +18,11 @@ import { createCameraOracle, findCameraState } from './camera-oracle.js'
 import { CONTROL_FAULTS, loadSimulatorControls } from './simulator-faults.js'
 
 const SEED = process.env.FAULT_SEED ?? 1
-const RESTART_SETTLE_MS = 5000
+const RESTART_DETECTION_MS = 5000
 const RECOVERY_TIMEOUT_MS = 30_000
 
 /** Long enough for a take to start and write a fragment, and for the fault's poll or timeout. */
-function getSettleMs ({ name, isOutOfContact, isLatent }) {
+function getDetectionMs ({ name, isOutOfContact, isLatent }) {
   if (name === 'isWriteFailing') return WRITE_PROBE_INTERVAL_MS + 3500
   return isOutOfContact || isLatent || ['freeBytes', 'isDriveMounted'].includes(name) ? 3500 : 2000
 }
@@ -92,10 +92,10 @@ function createFaultRunner ({ rig, role, random, host, device }) {
     assert.deepEqual(listDeviations(), [])
   }
 
-  async function assertRollMatchesStates (fault, options) {
+  async function assertStartMatchesStates (fault, options) {
     const states = cameras.map((camera) => findCameraState(camera, camera))
     await host.controllers.session.startTake()
-    await oracle.advanceClock(getSettleMs(fault), options)
+    await oracle.advanceClock(getDetectionMs(fault), options)
     for (const [index, camera] of cameras.entries()) {
       if (camera === device && fault.isLatent) continue
       assert.equal(oracle.isWriting(camera), isCameraUsable(states[index]), `${camera.name} was ${states[index].state}`)
@@ -116,9 +116,9 @@ function createFaultRunner ({ rig, role, random, host, device }) {
 
     await oracle.advanceClock(1)
     await fault.setValue(target, fault.value, fault.normalValue)
-    await oracle.advanceClock(fault.restartsApp ? RESTART_SETTLE_MS : getSettleMs(fault), options)
+    await oracle.advanceClock(fault.restartsApp ? RESTART_DETECTION_MS : getDetectionMs(fault), options)
     assertFaultShown(fault)
-    if (!isDuringTake) await assertRollMatchesStates(fault, options)
+    if (!isDuringTake) await assertStartMatchesStates(fault, options)
 
     await fault.setValue(target, fault.normalValue, fault.value)
     await assertRecovery(host.select(selectIsRolling) ? 'recording' : 'ready', options)

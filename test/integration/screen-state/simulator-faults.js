@@ -5,8 +5,7 @@ import { build } from 'esbuild'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { selectRole } from '#core/peers/membership/membership-slice.js'
 import { PROTOCOLS_BY_RELEASE } from '#dev/stand-ins/protocols.js'
-
-const USB_MICROPHONE = { id: 'usb', name: 'USB microphone', kind: 'usb' }
+import { USB_MICROPHONE } from '#test/support/test-device.js'
 
 /** Resolves to `{ name, values, defaultValue }` for each control. Their modules are JSX, so they are bundled first. */
 export async function loadSimulatorControls () {

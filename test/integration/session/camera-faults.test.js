@@ -7,10 +7,10 @@ import { selectSessionState } from '#core/shoot/session/session-selectors.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
 import {
-  collectTake, disconnectCamera, listRecordings, measureAlignmentErrorMs, reconnectCamera, setUpRollingShoot, setUpShoot
+  collectTake, disconnectCamera, isRecording, listRecordings, measureAlignmentErrorMs, reconnectCamera,
+  setUpRollingShoot, setUpShoot
 } from './session-fixtures.js'
 
-const isRecording = (device) => device.services.camera.isRecording()
 const listClipSlots = (take) => take.clips.map(({ slot }) => slot)
 
 test('a lost camera keeps recording one clip, rejoins, and is marked', async (context) => {

@@ -6,9 +6,10 @@ import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { getJournalCopyPath } from '#core/shoot/journal/journal-copies.js'
 import { getHostJournalPath } from '#core/shoot/journal/journal-store.js'
 import { selectCurrentTake, selectSessionState, selectSwitches } from '#core/shoot/session/session-selectors.js'
-import { collectTake, reconnectCamera, setUpRollingShoot } from '#test/integration/session/session-fixtures.js'
 import { addFixtureDevice, readPhoneFixture } from '#test/support/stored-fixtures.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
+
+import { collectTake, reconnectCamera, setUpRollingShoot } from './session-fixtures.js'
 
 function uploadEvent ({ time, host, camera }, { takeId, segmentId = Number.MAX_SAFE_INTEGER, event }) {
   const batch = { segmentId, startIndex: 0, events: [event] }

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectOnAirSlot, selectSwitches } from '#core/shoot/session/session-selectors.js'
-import { listRecordings, setUpRollingShoot } from '#test/integration/session/session-fixtures.js'
+
+import { isRecording, listRecordings, setUpRollingShoot } from './session-fixtures.js'
 
 const SWITCH_COUNT = 2000
 const BLE_CONDITIONS = { transport: 'ble', delayMs: 30, bytesPerSecond: 18 * 1024 }
 
-const isRecording = (device) => device.services.camera.isRecording()
 const countSwitches = (device) => device.select(selectSwitches).length
 
 /** Resolves when the late camera, in slot 3, has started to record. */

@@ -4,11 +4,10 @@ import { test } from 'node:test'
 import { selectAlerts, selectPreflightProblems } from '#core/shoot/session/session-problems.js'
 import { selectCameras, selectSessionState } from '#core/shoot/session/session-selectors.js'
 import { createFakeCapabilities } from '#test/fakes/fake-camera.js'
+import { USB_MICROPHONE } from '#test/support/test-device.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
 import { disconnectCamera, listProblems, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
-
-const USB_MICROPHONE = { id: 'usb', name: 'USB microphone', kind: 'usb' }
 
 const PREFLIGHT_CASES = {
   'session/camera-battery-low': ({ services }) => services.deviceStatus.setStatus({ batteryPct: 12 }),

@@ -3,11 +3,12 @@ import { test } from 'node:test'
 
 import { selectResumeQuestion } from '#core/shoot/session/resume-question.js'
 import { selectCurrentTake, selectIsRolling, selectSessionState } from '#core/shoot/session/session-selectors.js'
-import {
-  collectTake, listRecordings, reconnectCamera, setUpRollingShoot
-} from '#test/integration/session/session-fixtures.js'
+import { assertNear } from '#test/support/assert-near.js'
+
+import { collectTake, isRecording, listRecordings, reconnectCamera, setUpRollingShoot } from './session-fixtures.js'
 
 const MINUTE_MS = 60_000
+const TOLERANCE_MS = 1100
 const SHOOTS = { lead: {}, deck: { hostRole: 'deck' }, solo: { hostRole: 'camera', cameras: [] }, member: {} }
 const ABSENCES = {
   'a restart': { begin: (device) => device.killApp(), end: (device) => device.startApp() },
@@ -15,15 +16,10 @@ const ABSENCES = {
   'the background': { begin: (device) => device.sleepDevice(), end: (device) => device.wakeDevice() }
 }
 
-const isRecording = (device) => device.services.camera.isRecording()
 const getQuestion = (device) => device.select(selectResumeQuestion)
 
-function assertNearMs (actualMs, expectedMs, toleranceMs = 1100) {
-  assert.ok(Math.abs(actualMs - expectedMs) <= toleranceMs, `${actualMs} ms is not about ${expectedMs} ms`)
-}
-
 /** Resolves 10 s into a take, to a device of `kind` that no other phone can reach. */
-async function setUpLoneDevice (context, kind) {
+async function setUpIsolatedDevice (context, kind) {
   const { rig, time, host, camera } = await setUpRollingShoot(context, SHOOTS[kind])
   await time.advanceClock(9000)
   const device = kind === 'member' ? camera : host
@@ -44,7 +40,7 @@ for (const [absenceName, absence] of Object.entries(ABSENCES)) {
     const limitMs = kind === 'member' ? 30 * MINUTE_MS : MINUTE_MS
 
     test(`a lone ${kind} resumes after ${absenceName} of just under ${limitMs} ms`, async (context) => {
-      const { device, runAbsence } = await setUpLoneDevice(context, kind)
+      const { device, runAbsence } = await setUpIsolatedDevice(context, kind)
       await runAbsence(absence, limitMs - 1000)
 
       assert.deepEqual(
@@ -52,14 +48,14 @@ for (const [absenceName, absence] of Object.entries(ABSENCES)) {
     })
 
     test(`a lone ${kind} asks after ${absenceName} of over ${limitMs} ms, until it is answered`, async (context) => {
-      const { time, device, runAbsence } = await setUpLoneDevice(context, kind)
+      const { time, device, runAbsence } = await setUpIsolatedDevice(context, kind)
       const { id } = device.select(selectCurrentTake)
       await runAbsence(absence, limitMs + 5000)
       await runAbsence(ABSENCES['a restart'], 0)
 
       const { keptMs, ...question } = getQuestion(device)
       assert.deepEqual(question, { kind, number: 1 })
-      assertNearMs(keptMs, 10_000, kind === 'deck' ? 5000 : 1100)
+      assertNear(keptMs, 10_000, kind === 'deck' ? 5000 : TOLERANCE_MS, 'keptMs')
       assert.deepEqual([device.select(selectIsRolling), listRecordings(device).length], [
         false, kind === 'deck' ? 0 : 1
       ])
@@ -84,7 +80,7 @@ for (const [absenceName, absence] of Object.entries(ABSENCES)) {
 
       assert.deepEqual([getQuestion(device), device.select(selectIsRolling)], [null, true])
       const take = await collectTake(shoot)
-      assertNearMs(take.durationMs, 85_000)
+      assertNear(take.durationMs, 85_000, TOLERANCE_MS, 'durationMs')
       assert.deepEqual(take.clips.map(({ slot }) => slot), { lead: [1, 1, 2], deck: [1], member: [1, 2, 2] }[kind])
     })
   }
@@ -92,7 +88,7 @@ for (const [absenceName, absence] of Object.entries(ABSENCES)) {
 
 for (const kind of Object.keys(SHOOTS)) {
   test(`a ${kind} that declined neither asks nor records after a restart`, async (context) => {
-    const { time, device, runAbsence } = await setUpLoneDevice(context, kind)
+    const { time, device, runAbsence } = await setUpIsolatedDevice(context, kind)
     await runAbsence(ABSENCES['a restart'], 31 * MINUTE_MS)
     await device.controllers.session.declineResume()
     assert.equal(getQuestion(device), null)
@@ -114,12 +110,12 @@ test('a crashed Lead that is opened after 25 minutes asks, and declined, the tak
 
   await host.startApp()
   await time.advanceClock(15_000)
-  assertNearMs(getQuestion(host).keptMs, 60_000)
+  assertNear(getQuestion(host).keptMs, 60_000, TOLERANCE_MS, 'keptMs')
   assert.deepEqual(rig.devices.map((device) => device.select(selectSessionState)), ['idle', 'idle', 'idle'])
 
   await host.controllers.session.declineResume()
   const take = await collectTake(shoot)
-  assertNearMs(take.durationMs, 70_000)
+  assertNear(take.durationMs, 70_000, TOLERANCE_MS, 'durationMs')
   assert.deepEqual(rig.devices.map((device) => listRecordings(device).length), [1, 1, 0])
 })
 
@@ -151,11 +147,11 @@ test('a declined take stops a camera that turns out to have recorded on, and kee
   await reconnectCamera(shoot, camera)
 
   assert.deepEqual([host, camera].map(isRecording), [false, false])
-  assertNearMs((await collectTake(shoot)).durationMs, listRecordings(camera)[0].durationMs, 34)
+  assertNear((await collectTake(shoot)).durationMs, listRecordings(camera)[0].durationMs, 34, 'durationMs')
 })
 
 test('time in the background counts even if timers run there until the app is killed', async (context) => {
-  const { time, device, runAbsence } = await setUpLoneDevice(context, 'solo')
+  const { time, device, runAbsence } = await setUpIsolatedDevice(context, 'solo')
   device.services.system.setForeground(false)
   device.services.camera.beginInterruption('background')
   await time.advanceClock(2 * MINUTE_MS)

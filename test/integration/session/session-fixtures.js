@@ -22,6 +22,7 @@ export async function setUpRollingShoot (context, options) {
 }
 
 const findCamera = (host, device) => host.select(selectCameras).find(({ deviceId }) => deviceId === device.id)
+export const isRecording = (device) => device.services.camera.isRecording()
 export const listRecordings = (device) => device.select(selectAllRecordings)
 export const listProblems = (device, selector) => device.select(selector).map(({ code, params }) => [code, params.slot])
 

@@ -25,7 +25,7 @@ const SHOOTS = {
   lowSpace: createSteps({ type: 'setDiskFault', phone: 0, fault: 'low', delayMs: 5000 }),
   vault: createSteps({ type: 'setVault', phone: 1, isOn: true, delayMs: 1500 }),
   lostRecord: createSteps({ type: 'truncateRecord', phone: 1, recordType: 'recording', age: 0 }),
-  missedCut: createSteps(
+  missedStop: createSteps(
     { type: 'setInRange', phone: 1, isInRange: false },
     { type: 'stopTake', phone: 0, delayMs: 100 },
     { type: 'startTake', phone: 0, delayMs: 2500 }
@@ -42,7 +42,7 @@ const changeTakeWrites = (part, name, getChanges) => ({ controllers: { takes } }
   wrapMethod(takes.writers[part], name, (write, takeId, value) => write(takeId, { ...value, ...getChanges(value) }))
 
 const MUTATIONS = [
-  ['coverage', 'gives a recording only to its own take', 'missedCut', ({ controllers: { takes } }) =>
+  ['coverage', 'gives a recording only to its own take', 'missedStop', ({ controllers: { takes } }) =>
     wrapMethod(takes.writers.collection, 'putClip', (putClip, id, value) =>
       value.clip.sourceTakeId || putClip(id, value))],
   ['coverage', 'stores a switch to the wrong slot', 'switched',

@@ -4,9 +4,8 @@ import { test } from 'node:test'
 import { buildTimeline } from '#core/editing/editor/timeline.js'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { selectLocalSlot, selectMembershipProblem } from '#core/peers/membership/membership-slice.js'
-import {
-  collectTake, disconnectCamera, reconnectCamera, setUpRollingShoot, setUpShoot
-} from '#test/integration/session/session-fixtures.js'
+
+import { collectTake, disconnectCamera, reconnectCamera, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
 
 const listCameras = (take) => take.cameras.map(({ slot, wasLost }) => [slot, wasLost])
 
@@ -28,11 +27,11 @@ const DEPARTURES = {
   }
 }
 
-for (const [name, depart] of Object.entries(DEPARTURES)) {
+for (const [name, removeCamera] of Object.entries(DEPARTURES)) {
   test(`camera 2 ${name}, a spare joins and the first returns: the edit shows the phone on air`, async (context) => {
     const shoot = await setUpRollingShoot(context)
     const { rig, time, host, camera } = shoot
-    await depart(shoot)
+    await removeCamera(shoot)
     await time.advanceClock(3000)
     const spare = await rig.addDevice()
     await rig.pairDevice(host, spare)

@@ -53,7 +53,7 @@ function selectRecord (device, key) {
 }
 
 /** Leaves out what a launch rightly changes: the time, and the state of what was being recorded. */
-function pickLastingData (key, data) {
+function omitChangingFields (key, data) {
   if (key === 'session-checkpoint') return { role: data.role, rollingTake: data.rollingTake }
   if (data.seat) return { ...data, seat: { code: data.seat.code, expiresAt: data.seat.expiresAt } }
   return data.status === 'recording' ? { id: data.id, createdAt: data.createdAt } : data
@@ -73,7 +73,7 @@ for (const [name, expectedTier] of [['lead', 'pro'], ['camera', 'lent']]) {
 
     for (let launchCount = 0; launchCount < 2; launchCount++) {
       for (const key of Object.keys(fixture.keyValueStore)) {
-        assertContains(selectRecord(device, key), pickLastingData(key, getRecordData(fixture, key)), key)
+        assertContains(selectRecord(device, key), omitChangingFields(key, getRecordData(fixture, key)), key)
       }
       assert.equal(device.select(selectEntitlement).tier, expectedTier)
       assert.ok(!device.listShownNoticeCodes().includes('storage/unreadable-record'))

@@ -5,7 +5,7 @@ import { startPreviewSource } from '#test/support/preview-source.js'
 import { measureProgramPreview } from '#test/support/program-preview.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
-async function startPreview (context, { isEnlarged = false } = {}) {
+async function startPreview (context, { size = 'small' } = {}) {
   const rig = createCheckedRig(context, { delayMs: 5 })
   const { host, cameras: [camera] } = await rig.setUpShoot()
   startPreviewSource(camera.services)
@@ -13,7 +13,7 @@ async function startPreview (context, { isEnlarged = false } = {}) {
   const view = { frames: [], isLive: false }
   const unsubscribe = host.controllers.previews.subscribeFrames({
     deviceId: camera.id,
-    isEnlarged,
+    size,
     onFrame: (frame) => view.frames.push(frame),
     onLiveChange: (isLive) => { view.isLive = isLive }
   })
@@ -35,7 +35,7 @@ test('a preview runs at 15 fps with its age measured on the shared clock, and st
 })
 
 test('an enlarged preview gets more pixels and frames than a tile, also on a warm phone', async (context) => {
-  const { time, camera, getFormat } = await startPreview(context, { isEnlarged: true })
+  const { time, camera, getFormat } = await startPreview(context, { size: 'large' })
   assert.deepEqual([getFormat().maxEdgePx, getFormat().fps], [720, 30])
 
   camera.services.deviceStatus.setStatus({ thermalState: 'fair' })

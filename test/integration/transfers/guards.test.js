@@ -2,7 +2,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { AppError } from '#core/foundation/common/app-error.js'
-import { createRecordingRig, listFiles, listRecordings, listTranscodes } from '#test/support/recording-rig.js'
+import {
+  createRecordingRig, listFiles, listRecordings, listTakeVideoPaths, listTranscodes
+} from '#test/support/recording-rig.js'
 
 const AFTER_STOP_SHOOT = { cameras: [{ cameraOptions: { supportsLiveProxy: false } }] }
 
@@ -11,7 +13,7 @@ test('a Lead takes no proxy bytes while its own recording needs the space', asyn
   host.services.mediaStore.setFreeBytes(3e9)
   await rig.time.advanceClock(2000)
   await rig.startTake(5000)
-  assert.deepEqual((await listFiles(host, 'takes')).filter(({ path }) => path.endsWith('.mp4')), [])
+  assert.deepEqual(await listTakeVideoPaths(host), [])
 
   await rig.stopTake()
   assert.equal((await rig.waitUntilReady()).clips.length, 2)

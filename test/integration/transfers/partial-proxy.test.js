@@ -9,15 +9,15 @@ import { listProxyPaths } from '#core/library/takes/take.js'
 import { createNodeCrypto } from '#test/fakes/fake-crypto.js'
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { createPatternMediaStore } from '#test/fakes/pattern-media-store.js'
-import { createRecordingRig, listFiles, listRecordings, listTranscodes } from '#test/support/recording-rig.js'
+import {
+  createRecordingRig, listFiles, listRecordings, listTakeVideoPaths, listTranscodes
+} from '#test/support/recording-rig.js'
 
 const MIB = 1024 * 1024
 const computeSha256 = (...parts) => createHash('sha256').update(Buffer.concat(parts)).digest('hex')
-const listTakeVideos = async (host) =>
-  (await listFiles(host, 'takes')).map(({ path }) => path).filter((path) => path.endsWith('.mp4')).sort()
 
 /** Every item of the render plan shows, or plays, what its camera captured at that time of the take. */
-async function assertSeamless (host, take) {
+async function assertPlanAligned (host, take) {
   const { video, audio } = selectRenderPlan(take)
   const paths = listProxyPaths(take.clips.slice(0, 1))
   const listOriginsUs = (items, getShiftUs) => Promise.all(items.filter(({ path }) => paths.includes(path))
@@ -28,7 +28,7 @@ async function assertSeamless (host, take) {
     await listOriginsUs(audio.tracks.flat(), (item) => (item.sourceStartSample - item.outputStartSample) * 1e6 / 48_000)
   ]
   for (const [firstUs, secondUs] of origins) assert.ok(Math.abs(firstUs - secondUs) < 1000, `${firstUs}, ${secondUs}`)
-  assert.deepEqual(await listTakeVideos(host), listProxyPaths(take.clips).sort())
+  assert.deepEqual(await listTakeVideoPaths(host), listProxyPaths(take.clips).sort())
 }
 
 const FAULTS = {
@@ -66,7 +66,7 @@ for (const [name, causeFault] of Object.entries(FAULTS)) {
     assert.ok(receivedBytesByFileId[liveProxyId] <= partialProxy.proxyBytesTotal + 8)
     assert.ok(listTranscodes(camera).every(({ startFrame }) => startFrame >= 240))
     assert.equal(Math.round(durationMs), Math.round(recording.durationMs))
-    await assertSeamless(host, take)
+    await assertPlanAligned(host, take)
     assert.deepEqual(await listFiles(camera, 'proxies'), [])
 
     const bytes = await camera.services.mediaStore.get(recording.path)
@@ -99,16 +99,16 @@ const LEAD_ALONE = { hostRole: 'lead', cameras: [] }
 test('a Lead keeps its own partial proxy, and deleting the take removes both files', async (context) => {
   const { host, ...rig } = await recordInterruptedTake(context, LEAD_ALONE)
   await rig.stopTake()
-  await assertSeamless(host, await rig.waitUntilReady())
+  await assertPlanAligned(host, await rig.waitUntilReady())
   await host.controllers.takes.deleteTake(rig.getTake().id)
-  assert.deepEqual([await listTakeVideos(host), await listFiles(host, 'proxies')], [[], []])
+  assert.deepEqual([await listTakeVideoPaths(host), await listFiles(host, 'proxies')], [[], []])
 })
 
 test('a partial proxy yields its space to the recording, and a host that has it needs only the remainder', async (context) => {
   const rig = await recordInterruptedTake(context)
   await rig.evictProxy()
   await rig.stopTake()
-  await assertSeamless(rig.host, await rig.waitUntilReady())
+  await assertPlanAligned(rig.host, await rig.waitUntilReady())
 })
 
 const LOST_PARTIAL_PROXIES = {
@@ -122,7 +122,7 @@ for (const [name, options] of Object.entries(LOST_PARTIAL_PROXIES)) {
     await rig.evictProxy()
     await rig.stopTake()
     const { clips: [clip] } = await rig.waitUntilReady()
-    assert.deepEqual([clip.partialProxy, await listTakeVideos(host)], [null, [clip.proxyPath]])
+    assert.deepEqual([clip.partialProxy, await listTakeVideoPaths(host)], [null, [clip.proxyPath]])
     assert.equal(clip.durationMs, listRecordings(camera)[0].durationMs)
   })
 }
@@ -133,7 +133,7 @@ test('replacing a damaged proxy replaces both of its files with a whole one', as
   const take = await rig.waitUntilReady()
   await host.controllers.takes.discardClip(take.id, take.clips[0])
   await time.advanceUntil(() => rig.getTake().clips[0]?.proxyPath)
-  assert.deepEqual(await listTakeVideos(host), [rig.getTake().clips[0].proxyPath])
+  assert.deepEqual(await listTakeVideoPaths(host), [rig.getTake().clips[0].proxyPath])
 })
 
 test('a fingerprint covers the first and the last MiB of a file of any size', async () => {

@@ -6,11 +6,11 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
 import { selectUnsentRecordings } from '#core/library/transfers/outgoing-clips.js'
 import { selectIncomingTransfers } from '#core/library/transfers/transfer-selectors.js'
-import { createRecordingRig, listFiles, listRecordings, listTranscodes } from '#test/support/recording-rig.js'
+import {
+  createRecordingRig, listFiles, listPartialFiles, listRecordings, listTranscodes
+} from '#test/support/recording-rig.js'
 
 const BASELINE_TAKE_COUNT = 40
-
-const listPartialFiles = async (host) => (await listFiles(host, 'takes')).filter(({ path }) => path.includes('.part.'))
 
 const rejectCall = () => Promise.reject(new AppError('storage/write-failed', 'scripted failure'))
 

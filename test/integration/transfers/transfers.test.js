@@ -2,7 +2,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectIncomingTransfers, selectIsDownloading } from '#core/library/transfers/transfer-selectors.js'
-import { createRecordingRig, listFiles, listRecordings, listTranscodes } from '#test/support/recording-rig.js'
+import {
+  createRecordingRig, listFiles, listPartialFiles, listRecordings, listTranscodes
+} from '#test/support/recording-rig.js'
 
 // A 10 s take is 2 MB, which needs another 10 s on this link.
 const PROXY_OPTIONS = { proxyBytesPerSecond: 200e3 }
@@ -10,8 +12,6 @@ const SLOW_SHOOT = {
   network: { bytesPerSecond: 200e3 },
   cameras: [{ cameraOptions: { supportsLiveProxy: false }, transcoderOptions: PROXY_OPTIONS }]
 }
-
-const listPartialFiles = async (host) => (await listFiles(host, 'takes')).filter(({ path }) => path.includes('.part.'))
 
 async function createHalfSentTake (context) {
   const rig = await createRecordingRig(context, SLOW_SHOOT)

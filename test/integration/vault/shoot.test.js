@@ -9,12 +9,12 @@ import { createSeededRandom } from '#test/fakes/seeded-random.js'
 import { createRecordingRig, listRecordings } from '#test/support/recording-rig.js'
 
 import { assertOnlyCiphertext, getAppMediaStore, listStoredPaths } from './vault-fixtures.js'
-import { killAtWrite } from './write-kills.js'
+import { createKillScheduler } from './write-kills.js'
 
-const describeCamera = (supportsLiveProxy) => ({ cameraOptions: { supportsLiveProxy } })
+const createCameraOptions = (supportsLiveProxy) => ({ cameraOptions: { supportsLiveProxy } })
 
 async function createVaultShoot (context, { supportsLiveProxy = true, ...options } = {}) {
-  const rig = await createRecordingRig(context, { cameras: [describeCamera(supportsLiveProxy)], ...options })
+  const rig = await createRecordingRig(context, { cameras: [createCameraOptions(supportsLiveProxy)], ...options })
   await rig.camera.controllers.vault.setEnabled(true)
   return rig
 }
@@ -24,7 +24,7 @@ for (const supportsLiveProxy of [true, false]) {
 
   test(`a locked camera and a locked Lead deliver ${proxyKind} proxies with no prompt`, async (context) => {
     const rig =
-      await createVaultShoot(context, { supportsLiveProxy, hostRole: 'lead', host: describeCamera(supportsLiveProxy) })
+      await createVaultShoot(context, { supportsLiveProxy, hostRole: 'lead', host: createCameraOptions(supportsLiveProxy) })
     await rig.host.controllers.vault.setEnabled(true)
     await rig.recordTake(3000)
     await rig.waitUntilReady()
@@ -145,11 +145,11 @@ for (const seed of [1, 2, 3, 4, 5, 6, 7, 26]) {
     const rig = await createVaultShoot(context, { supportsLiveProxy: seed % 2 === 0 })
     const { time, host, camera, devices } = rig
     const random = createSeededRandom(seed)
-    const killSchedulers = devices.map(killAtWrite)
+    const killSchedulers = devices.map(createKillScheduler)
     await host.controllers.vault.setEnabled(true)
     await rig.recordTake(3000)
     for (const scheduleKill of killSchedulers) scheduleKill(random.getBytes(1)[0] % 24)
-    for (let round = 0; round < 4; round++) {
+    for (let attempt = 0; attempt < 4; attempt++) {
       await time.advanceClock(5000)
       for (const device of devices.filter(({ isRunning }) => !isRunning())) {
         await device.startApp()

@@ -8,7 +8,7 @@ import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { listRecordings } from '#test/support/recording-rig.js'
 
 import { assertOnlyCiphertext, createVaultRig, getAppMediaStore, listStoredPaths } from './vault-fixtures.js'
-import { killAtWrite } from './write-kills.js'
+import { createKillScheduler } from './write-kills.js'
 
 async function assertPlayable (device, { path, durationMs }) {
   await device.controllers.vault.unlockVault()
@@ -20,7 +20,7 @@ test('a power loss at each write, from the stop to the end of a share, loses not
   let writeIndex = 0
   for (let wasKilled = true; wasKilled; writeIndex++) {
     const { time, device } = await createVaultRig(context)
-    const scheduleKill = killAtWrite(device)
+    const scheduleKill = createKillScheduler(device)
     await device.controllers.vault.unlockVault()
     await device.controllers.session.startTake()
     await time.advanceClock(2900)

@@ -3,7 +3,7 @@
 const WRITE_METHODS = { mediaStore: ['append', 'flush', 'move', 'put', 'remove'], keyValueStore: ['setItem'] }
 
 /** Returns the function that sets how many more writes succeed. */
-export function killAtWrite (device) {
+export function createKillScheduler (device) {
   const { getSizeBytes, truncate } = device.services.mediaStore
   const unflushedPaths = new Set()
   let remainingCount = Infinity

@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict'
 import { after, before, describe, test } from 'node:test'
 
-import { installAudioTap, waitForSound } from '#test/e2e/support/audio-tap.js'
+import { installAudioTap, waitForAudio } from '#test/e2e/support/audio-tap.js'
 import { assertControlLayout } from '#test/e2e/support/layout-check.js'
 import { openSimulator } from '#test/e2e/support/simulator.js'
 import { getTake, recordSegment } from '#test/e2e/support/take-driver.js'
@@ -56,11 +56,11 @@ describe('takes on a Deck with two cameras and a Remote', () => {
 
   test('the Editor silences the live microphones until it is closed', async () => {
     for (const name of ['Mixer', 'Unmute camera 1', 'Close']) await deck.pressButton(name)
-    await waitForSound(deck, { left: true, right: false })
+    await waitForAudio(deck, { left: true, right: false })
     await deck.pressButton('Edit take 1')
-    await waitForSound(deck, { left: false, right: false })
+    await waitForAudio(deck, { left: false, right: false })
     await deck.pressButton('Back')
-    await waitForSound(deck, { left: true, right: false })
+    await waitForAudio(deck, { left: true, right: false })
     for (const name of ['Mixer', 'Mute camera 1', 'Close']) await deck.pressButton(name)
   })
 

@@ -50,10 +50,10 @@ describe('directing from the Lead', () => {
     await camera.waitForText('LEAD IS ADJUSTING')
     const initial = await waitForVideo(camera)
 
-    await strip.tapPicture(WALL_POINT)
+    await strip.tapPreview(WALL_POINT)
     await strip.getCell('Focus, A 0.80').waitFor()
     await waitForVideo(camera, ({ green }) => green > 1.2 * initial.green)
-    await strip.holdPicture(FACE_POINT, 'AE AF LOCK')
+    await strip.longPressPreview(FACE_POINT, 'AE AF LOCK')
     await strip.getCell('Focus, L 0.50').waitFor()
     const locked = await waitForVideo(camera, ({ green }) => green < 1.2 * initial.green)
 

@@ -5,7 +5,7 @@ import { after, test } from 'node:test'
 
 import { measureAudioOffsetMs } from '#test/e2e/support/audio-sync.js'
 import { createEditorDriver } from '#test/e2e/support/editor-driver.js'
-import { assertSound, FRAME_MS, openEditorSimulator } from '#test/e2e/support/editor-simulator.js'
+import { assertAudioGains, FRAME_MS, openEditorSimulator } from '#test/e2e/support/editor-simulator.js'
 import { applyFontScale } from '#test/e2e/support/live-layout.js'
 import { probeStreams } from '#test/e2e/support/video-probe.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
@@ -20,7 +20,7 @@ test('single sound is the chosen camera in every segment, in sync', async () => 
   await phone.pressButton('Sound camera')
   await selectOption('2 · Phone 2')
   await phone.pressButton('Close')
-  assertSound(await exportOpenTake('single'), Array(3).fill([0, 1, 0]))
+  assertAudioGains(await exportOpenTake('single'), Array(3).fill([0, 1, 0]))
 })
 
 test('a vertical take exports as 1080×1920, and a mix has each camera at its level, in sync', async () => {
@@ -37,7 +37,7 @@ test('a vertical take exports as 1080×1920, and a mix has each camera at its le
 
   const { video } = probeStreams(path)
   assert.deepEqual([video.width, video.height], [1080, 1920])
-  assertSound(path, Array(3).fill([0, 1 / Math.sqrt(5), 2 / Math.sqrt(5)]))
+  assertAudioGains(path, Array(3).fill([0, 1 / Math.sqrt(5), 2 / Math.sqrt(5)]))
 })
 
 test('a Bluetooth delay is fixed and can be undone, Sync by sound moves a clip, and the export is at -16 LUFS', async () => {

@@ -7,12 +7,13 @@ import { OfflineAudioContext } from 'node-web-audio-api'
 
 import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
 import { AppError } from '#core/foundation/common/app-error.js'
+import { assertNear } from '#test/support/assert-near.js'
 import {
-  addReverberation, applyGain, delayAudio, generateMusic, generateNoise, generateSpeech, measureRmsDb,
+  addReverberation, applyGain, delayAudio, generateMusic, generateNoise, generateSpeech, measurePeak, measureRmsDb,
   mixAudio, scaleSamples
 } from '#test/support/generated-audio.js'
 
-import { assertNear, createLoudnessRig } from '#test/integration/levels/loudness-rig.js'
+import { createLoudnessRig } from '#test/integration/levels/loudness-rig.js'
 
 const seconds = 16
 const HALVES = [[0, 8], [8.5, 16]]
@@ -23,8 +24,6 @@ const SECOND_VOICE = generateSpeech({ seed: 3, seconds, rmsDb: -32, isSpeaking: 
 const ROOM_TONE = generateNoise({ seed: 4, seconds, rmsDb: -66, cutoffHz: 1000 })
 const CLAP =
   delayAudio(mixAudio(new Float32Array(SPEECH.length), generateNoise({ seed: 5, seconds: 0.01, rmsDb: -10 })), 5015)
-
-const getMaximum = (samples) => samples.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), 0)
 
 /** Each hears the other's speaker 14 dB down. The second is 18 dB less sensitive. */
 const LAPEL_MICROPHONES = [[FIRST_VOICE, SECOND_VOICE, 6], [SECOND_VOICE, FIRST_VOICE, -12]].map(([near, far, gainDb]) =>
@@ -39,7 +38,7 @@ test('quiet speech with a clap reaches the target, and no sample reaches the lim
   const rig = await createLoudnessRig(context, { microphones: [mixAudio(SPEECH, ROOM_TONE, CLAP)] })
   await rig.exportAtTarget()
   const plan = await rig.preparePlan()
-  const peak = getMaximum(await rig.mixPlan({ ...plan, limiterThreshold: Infinity }))
+  const peak = measurePeak(await rig.mixPlan({ ...plan, limiterThreshold: Infinity }))
   assert.ok(peak <= plan.limiterThreshold && plan.tracks[0][0].gain > 3, `peak ${peak}`)
 })
 
@@ -144,7 +143,7 @@ test('playback renders the samples that the export has', async (context) => {
   // The stream starts 50 ms ahead of the context, and fades in.
   const samples = (await services.audio.context.startRendering()).getChannelData(0).slice(2400, 98_400)
   playback.pause()
-  const largestError = getMaximum(samples.map((sample, index) => sample - expectedSamples[2 * index]).subarray(240))
+  const largestError = measurePeak(samples.map((sample, index) => sample - expectedSamples[2 * index]).subarray(240))
   assert.ok(largestError < 0.002 && plan.audio.gainPoints.length > 4, `largestError ${largestError}`)
 })
 

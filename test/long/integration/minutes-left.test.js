@@ -20,7 +20,7 @@ async function startLeadTake (context, { recordingBytesPerSecond, freeBytes, res
   return rig
 }
 
-async function assertMinutesLeftTrue ({ host, time }, shownMinutes) {
+async function assertMinutesLeftAccurate ({ host, time }, shownMinutes) {
   while (host.services.camera.isRecording()) await time.advanceClock(10_000)
   const actualMinutes = listRecordings(host)[0].durationMs / 60_000 - 1
   assert.ok(Math.abs(shownMinutes / actualMinutes - 1) < 0.05, `${shownMinutes} shown, ${actualMinutes} recorded`)
@@ -30,7 +30,7 @@ for (const rateFactor of [0.7, 1.3]) {
   test(`minutes left are within 5% after a minute at ${rateFactor} times the nominal rate`, async (context) => {
     const recordingBytesPerSecond = NOMINAL_BYTES_PER_SECOND * rateFactor
     const rig = await startLeadTake(context, { recordingBytesPerSecond, freeBytes: 16e9 })
-    await assertMinutesLeftTrue(rig, rig.host.select(selectMinutesLeft))
+    await assertMinutesLeftAccurate(rig, rig.host.select(selectMinutesLeft))
   })
 }
 
@@ -39,7 +39,7 @@ test('a Lead with 32 GB and three cameras records for as long as it shows', asyn
   const rig = await startLeadTake(context, options)
   const shownMinutes = rig.host.select(selectMinutesLeft)
   for (const camera of rig.cameras) camera.killApp()
-  await assertMinutesLeftTrue(rig, shownMinutes)
+  await assertMinutesLeftAccurate(rig, shownMinutes)
 })
 
 test('proxies that arrived at their real rate give their space back to the Lead\'s recording', async (context) => {
@@ -50,6 +50,6 @@ test('proxies that arrived at their real rate give their space back to the Lead\
   assert.ok(downloads.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) > 0.07 * options.freeBytes)
   const shownMinutes = rig.host.select(selectMinutesLeft)
   for (const camera of rig.cameras) camera.killApp()
-  await assertMinutesLeftTrue(rig, shownMinutes)
+  await assertMinutesLeftAccurate(rig, shownMinutes)
   assert.ok(listRecordings(rig.host)[0].durationMs / 1000 * options.recordingBytesPerSecond > 1.9e9)
 })

@@ -16,6 +16,10 @@ import { readXmeml } from './xmeml-reader.js'
 
 export const TIMELINE_READERS = { 'Final-Cut': readFcpxml, Premiere: readXmeml, Resolve: readXmeml }
 
+/** `texts` has the text of each timeline, by the labels of `TIMELINE_READERS`. */
+export const readTimelines = (texts) =>
+  Object.entries(TIMELINE_READERS).map(([label, readTimeline]) => readTimeline(texts[label]))
+
 /** Returns `[path, startFrame, frameCount, sourceStartFrame]` for each unbroken run. */
 function listRuns (items) {
   const runs = []

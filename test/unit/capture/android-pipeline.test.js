@@ -11,14 +11,12 @@ import { ANDROID_MODELS } from '#test/fakes/vision-camera/android-models.js'
 import { areStreamsSupported } from '#test/fakes/vision-camera/camerax-streams.js'
 import { assertRejection, SETTINGS } from '#test/support/camera-contract/contract-rig.js'
 
-import { testOnPhone } from './phone-test.js'
+import { listEventTypes, PREVIEW_OPTIONS, testOnPhone } from './phone-test.js'
 
 const PROXY = { proxyPath: 'contract/proxy.mp4' }
-const PREVIEW_OPTIONS = { maxEdgePx: 320, fps: 15, quality: 0.6 }
 const PHOTO = { path: 'contract/photo.jpg', settings: { format: 'JPEG', mp: 12, aspect: '16:9' } }
 
 const listOutputKinds = ({ phone }) => Object.keys(phone.session.outputs)
-const listEventTypes = ({ events }) => events.map(({ type }) => type)
 
 async function waitForPreview (rig) {
   const frames = rig.collectValues((listener) => rig.camera.subscribePreviewFrames(PREVIEW_OPTIONS, listener))

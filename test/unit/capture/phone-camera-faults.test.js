@@ -4,9 +4,8 @@ import { waitForDelay } from '#core/foundation/common/timers.js'
 import { FRAME_LATENCY_US } from '#test/fakes/vision-camera/scripted-frames.js'
 import { assertRejection, SETTINGS } from '#test/support/camera-contract/contract-rig.js'
 
-import { testOnPhone } from './phone-test.js'
+import { PREVIEW_OPTIONS, testOnPhone } from './phone-test.js'
 
-const PREVIEW_OPTIONS = { maxEdgePx: 320, fps: 15, quality: 0.6 }
 const PHOTO = { path: 'contract/photo.jpg', settings: { format: 'JPEG', mp: 12, aspect: '4:3' } }
 
 testOnPhone('android', 'a failed open releases everything, and a failed change restores the format', async (rig) => {

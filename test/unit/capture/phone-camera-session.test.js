@@ -5,11 +5,9 @@ import assert from 'node:assert/strict'
 import { waitForDelay } from '#core/foundation/common/timers.js'
 import { assertRejection, SETTINGS } from '#test/support/camera-contract/contract-rig.js'
 
-import { testOnPhone } from './phone-test.js'
+import { listEventTypes, testOnPhone } from './phone-test.js'
 
 const PHOTO = { path: 'contract/photo.jpg', settings: { format: 'JPEG', mp: 12, aspect: '4:3' } }
-
-const listEventTypes = ({ events }) => events.map(({ type }) => type)
 
 testOnPhone('ios', 'a reopened camera records through its first session', async ({ camera, phone, ...rig }) => {
   await camera.open(SETTINGS)

@@ -10,7 +10,7 @@ import { createNodeCrypto, createSeededCrypto } from '#test/fakes/fake-crypto.js
 const SERVICES = { 'node:crypto': createNodeCrypto(), '@noble': createNobleCrypto() }
 
 // Views into a larger buffer, as frames are.
-const arbitraryBytes = (minLength, maxLength = minLength) =>
+const createBytesArbitrary = (minLength, maxLength = minLength) =>
   fc.uint8Array({ minLength: minLength + 2, maxLength: maxLength + 2 }).map((bytes) => bytes.subarray(1, -1))
 
 for (const [name, crypto] of Object.entries(SERVICES)) {
@@ -43,7 +43,7 @@ for (const [name, crypto] of Object.entries(SERVICES)) {
 }
 
 test('the two implementations agree, and each reverses its own output', () => {
-  const arbitraries = [arbitraryBytes(32), arbitraryBytes(12), arbitraryBytes(0, 200), arbitraryBytes(0, 40)]
+  const arbitraries = [createBytesArbitrary(32), createBytesArbitrary(12), createBytesArbitrary(0, 200), createBytesArbitrary(0, 40)]
 
   fc.assert(fc.property(...arbitraries, (key, nonce, plaintext, associatedData) => {
     const [nodeResults, nobleResults] = Object.values(SERVICES).map((crypto) => {

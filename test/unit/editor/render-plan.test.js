@@ -6,12 +6,11 @@ import fc from 'fast-check'
 import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
 import { findAtOutputFrame } from '#core/editing/editor/timeline.js'
 import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
-import { buildReadyTake } from '#test/support/editor-takes.js'
+import { buildReadyTake, getClipIndex } from '#test/support/editor-takes.js'
 
 const buildPlan = (fields) => selectRenderPlan(buildReadyTake(fields))
-const getClipIndex = ({ path }) => parseInt(path.split('/').at(-1))
 const listVideos = (fields) =>
-  buildPlan(fields).video.items.map((item) => [getClipIndex(item), item.sourceStartFrame, item.frameCount])
+  buildPlan(fields).video.items.map((item) => [getClipIndex(item.path), item.sourceStartFrame, item.frameCount])
 const listItemsAt = ({ tracks }, sample) =>
   tracks.flat().filter((item) => item.outputStartSample <= sample && sample < item.outputStartSample + item.sampleCount)
 
@@ -19,7 +18,8 @@ const listItemsAt = ({ tracks }, sample) =>
 function listGains (fields, seconds) {
   const { audio } = buildPlan(fields)
   return seconds.map((second) =>
-    Object.fromEntries(listItemsAt(audio, second * audio.sampleRate).map((item) => [getClipIndex(item), item.gain])))
+    Object.fromEntries(listItemsAt(audio, second * audio.sampleRate)
+      .map(({ path, gain }) => [getClipIndex(path), gain])))
 }
 
 test('a slot plays each of its clips, and the lowest slot with a picture fills the gap between them', () => {
@@ -157,7 +157,7 @@ test('every plan keeps the guarantees of the transcoder contract, and only a mix
     const { video, audio, audio: { fadeSampleCount } } = plan
     const frameSeconds = video.frameRate.denominator / video.frameRate.numerator
     const getSourceFrameCount = (item) =>
-      Math.round(fields.clips[getClipIndex(item)].durationMs / 1000 / frameSeconds + 1e-9)
+      Math.round(fields.clips[getClipIndex(item.path)].durationMs / 1000 / frameSeconds + 1e-9)
     assert.deepEqual(JSON.parse(JSON.stringify(plan)), plan)
 
     assert.equal(video.items.reduce((endFrame, item) => {

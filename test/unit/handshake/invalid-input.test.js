@@ -44,7 +44,7 @@ async function runScriptedHost (messages, joinerOptions) {
     remotePrefixByteCount: 32,
     completeSetup: (session) => messages.forEach((message) => session.sendMessage(...message))
   }), hostEnd, { role: 'deck' })
-  const joiner = rig.startJoiner(joinerEnd, { confirms: false, ...joinerOptions })
+  const joiner = rig.startJoiner(joinerEnd, { shouldConfirm: false, ...joinerOptions })
   await rig.waitForSides(joiner)
   return joiner
 }
@@ -78,7 +78,7 @@ test('a joiner that has not confirmed refuses a command, and the host’s Confir
 
 test('a joiner that has confirmed never delivers a command that precedes the host’s Confirm', async () => {
   const messages = [[FRAME.nonce, NONCE], [FRAME.data, COMMAND], [FRAME.confirm, Uint8Array.of(2)]]
-  const { admission } = await runScriptedHost(messages, { confirms: true })
+  const { admission } = await runScriptedHost(messages, { shouldConfirm: true })
   const received = []
   admission.connection.onMessage((bytes) => received.push(bytes))
   assert.deepEqual(received, [])
@@ -87,13 +87,13 @@ test('a joiner that has confirmed never delivers a command that precedes the hos
 test('a camera refuses a slot outside 1 to 4', async () => {
   for (const slot of [0, 5]) {
     const joiner =
-      await runScriptedHost([[FRAME.nonce, NONCE], [FRAME.confirm, Uint8Array.of(slot)]], { confirms: true })
+      await runScriptedHost([[FRAME.nonce, NONCE], [FRAME.confirm, Uint8Array.of(slot)]], { shouldConfirm: true })
     assert.equal(joiner.error.code, 'pairing/protocol-error')
   }
 })
 
 test('a host refuses a command until both sides have confirmed', async () => {
-  for (const [hasJoinerConfirmed, confirms] of [[false, false], [false, true], [true, false]]) {
+  for (const [hasJoinerConfirmed, shouldConfirm] of [[false, false], [false, true], [true, false]]) {
     const rig = createHandshakeRig()
     const [joinerEnd, hostEnd] = await rig.createConnectionPair()
     rig.startSide((options) => initiateKeyExchange({
@@ -106,7 +106,7 @@ test('a host refuses a command until both sides have confirmed', async () => {
         session.sendMessage(FRAME.data, COMMAND)
       }
     }), joinerEnd, { role: 'remote' })
-    const host = rig.startHost(hostEnd, { confirms })
+    const host = rig.startHost(hostEnd, { shouldConfirm })
     await rig.waitForSides(host)
 
     assert.match(host.error.message, /^frame type 7 /)

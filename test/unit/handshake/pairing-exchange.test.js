@@ -51,7 +51,7 @@ test('both sides show one code and learn each other’s key, across crypto libra
 for (const sideName of ['joiner', 'host']) {
   test(`neither side completes until the ${sideName} has confirmed too`, async () => {
     const rig = createHandshakeRig()
-    const sides = await rig.startPairing({ [sideName]: { confirms: false } })
+    const sides = await rig.startPairing({ [sideName]: { shouldConfirm: false } })
     await rig.time.advanceClock(59_000)
     assert.deepEqual([sides.joiner.admission, sides.host.admission], [undefined, undefined])
     assert.equal(sides.host.isRegistered, false)
@@ -64,7 +64,7 @@ for (const sideName of ['joiner', 'host']) {
 
 test('a Reject that follows the joiner’s Confirm still ends the attempt', async () => {
   const rig = createHandshakeRig()
-  const { joiner, host } = await rig.startPairing({ host: { confirms: false } })
+  const { joiner, host } = await rig.startPairing({ host: { shouldConfirm: false } })
   await rig.time.advanceClock(1000)
   joiner.channel.abortSetup(createHandshakeError('rejected', 'test'))
   await rig.waitForSides(joiner, host)

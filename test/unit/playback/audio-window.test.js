@@ -8,7 +8,8 @@ import { OfflineAudioContext } from 'node-web-audio-api'
 import { selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
 import { decodeAudioWindow, scheduleAudioWindow } from '#core/editing/playback/audio-window.js'
 import { connectLimiter } from '#core/editing/playback/limiter.js'
-import { buildReadyTake } from '#test/support/editor-takes.js'
+import { buildReadyTake, getClipIndex } from '#test/support/editor-takes.js'
+import { measurePeak } from '#test/support/generated-audio.js'
 
 const TAKE_FIELDS = {
   frameCount: 25,
@@ -33,14 +34,12 @@ async function renderAudio ({ getSample, windowSampleCount = 48_000, windowFadeS
   return (await context.startRendering()).getChannelData(0).slice()
 }
 
-const getMaximum = (samples) => samples.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), 0)
-const getClipIndex = (path) => parseInt(path.split('/').at(-1))
 const getToneSample = (path, sampleIndex) => Math.sin(sampleIndex / 100 + 2 * getClipIndex(path))
 
 for (const soundMode of ['single', 'follow', 'mix']) {
   test(`${soundMode}: switches and a delete do not click`, async () => {
     const samples = await renderAudio({ soundMode, getSample: getToneSample })
-    const largestStep = getMaximum(samples.map((sample, index) => sample - (samples[index - 1] ?? 0)))
+    const largestStep = measurePeak(samples.map((sample, index) => sample - (samples[index - 1] ?? 0)))
     const gainSum = soundMode === 'mix' ? Math.sqrt(3) : 1
     assert.ok(largestStep > 0.001 && largestStep < 0.015 * gainSum, `largestStep ${largestStep}`)
   })
@@ -48,7 +47,7 @@ for (const soundMode of ['single', 'follow', 'mix']) {
 
 for (const soundMode of ['single', 'follow']) {
   test(`${soundMode}: full-scale sources reach full scale and do not clip`, async () => {
-    const peak = getMaximum(await renderAudio({ soundMode, getSample: () => 1 }))
+    const peak = measurePeak(await renderAudio({ soundMode, getSample: () => 1 }))
     assert.ok(Math.abs(peak - 1) < 1e-6, `peak ${peak}`)
   })
 }
@@ -64,7 +63,7 @@ test('a mix of four microphones is as loud as one of them', async () => {
 test('a mix of four identical full-scale sources is rounded off below full scale, with no flat top', async () => {
   const getSample = (path, sampleIndex) => Math.min(1, sampleIndex / 10_000 - 1)
   const samples = await renderAudio({ soundMode: 'mix', clips: FOUR_CLIPS, getSample })
-  assert.ok(getMaximum(samples) < 0.95, `peak ${getMaximum(samples)}`)
+  assert.ok(measurePeak(samples) < 0.95, `peak ${measurePeak(samples)}`)
   for (let index = 500; index < 19_900; index += 100) assert.ok(samples[index + 100] > samples[index], `index ${index}`)
 })
 
@@ -72,6 +71,6 @@ test('overlapping windows that end inside a crossfade join without a seam', asyn
   const options = { soundMode: 'follow', getSample: getToneSample }
   const expectedSamples = await renderAudio(options)
   const samples = await renderAudio({ ...options, windowSampleCount: 1601, windowFadeSampleCount: 240 })
-  const largestError = getMaximum(samples.map((sample, index) => sample - expectedSamples[index]).subarray(240))
+  const largestError = measurePeak(samples.map((sample, index) => sample - expectedSamples[index]).subarray(240))
   assert.ok(largestError < 0.015, `largestError ${largestError}`)
 })

@@ -5,10 +5,8 @@ import { test } from 'node:test'
 
 import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
-import { TIMELINE_READERS } from '#test/support/timelines/timeline-assertions.js'
+import { readTimelines } from '#test/support/timelines/timeline-assertions.js'
 import { createClipFinder, formatProjectTimelines, formatTimelines } from '#test/support/timelines/timeline-fixtures.js'
-
-const readTimelines = (texts) => Object.entries(TIMELINE_READERS).map(([label, readText]) => readText(texts[label]))
 
 for (const [fps, fileFps] of [[29.97, 30], [23.976, 24], [30, 29.97], [25, 30], [59.94, 240]]) {
   test(`a ${fileFps} fps file in a one-hour ${fps} fps take stays within half a frame`, () => {

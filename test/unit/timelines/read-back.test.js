@@ -10,14 +10,11 @@ import { selectTimeline } from '#core/editing/editor/editor-selectors.js'
 import { locateMarkers } from '#core/editing/editor/timeline.js'
 import { getExactFps, getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
-import { assertSameVideo, assertSameAudio, TIMELINE_READERS } from '#test/support/timelines/timeline-assertions.js'
+import { assertSameAudio, assertSameVideo, readTimelines } from '#test/support/timelines/timeline-assertions.js'
 import {
   buildLongTake, createClipFinder, formatTimelines, SPECIAL_NAME, TIMELINE_FPS_VALUES
 } from '#test/support/timelines/timeline-fixtures.js'
 import { findAll, parseXml, readText } from '#test/support/timelines/xml-elements.js'
-
-const readTimelines = (texts) =>
-  Object.entries(TIMELINE_READERS).map(([label, readTimeline]) => readTimeline(texts[label]))
 
 function assertSameAsEditor (take) {
   for (const played of readTimelines(formatTimelines(take))) {

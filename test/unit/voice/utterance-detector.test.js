@@ -33,8 +33,8 @@ function detectUtterances ({
 }
 
 test('an isolated word is found once, with both pauses, at any gain and chunk size, over noise and hum', () => {
-  const integer = (min, max) => fc.integer({ min, max })
-  fc.assert(fc.property(integer(700, 3000), integer(150, 950), integer(100, 12_000), integer(10, 100), (startMs, wordMs, amplitude, chunkMs) => {
+  const createInteger = (min, max) => fc.integer({ min, max })
+  fc.assert(fc.property(createInteger(700, 3000), createInteger(150, 950), createInteger(100, 12_000), createInteger(10, 100), (startMs, wordMs, amplitude, chunkMs) => {
     const toneRangesMs = [[startMs, startMs + wordMs]]
     const utterances = detectUtterances({ toneRangesMs, amplitude, noise: amplitude / 20, hum: amplitude / 2, chunkMs })
 

@@ -59,7 +59,7 @@ export function createPreviewsController ({
      * `size` is `small`, `medium` or `large`. `onFrame` receives `{ jpegBytes, colour, ageMs }`, the age counted from
      * capture, and starts with the live frame if there is one. `onLiveChange` says whether there is; it starts false.
      */
-    subscribeFrames ({ deviceId, isEnlarged, size = isEnlarged ? 'large' : 'small', onFrame, onLiveChange }) {
+    subscribeFrames ({ deviceId, size = 'small', onFrame, onLiveChange }) {
       const subscriber = { size, onFrame, onLiveChange }
       if (subscribers.add(subscriber).size === 1) startAdaptation()
       const unsubscribe = (streamsByDeviceId.get(deviceId) ?? createStream(deviceId)).subscribe(subscriber)

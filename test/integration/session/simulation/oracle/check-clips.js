@@ -55,20 +55,20 @@ function assertUsable ({ take, record, footage, clip, startUs, endUs }) {
 }
 
 /** `stopUs` is null if nothing dates the take's end. */
-export function assertCoverage ({ truth, take, record, clipsByFootage, isDatable, stopUs }) {
-  const nextRollUs = truth.listTakes(take.host).find(({ rollUs }) => rollUs > take.rollUs)?.rollUs ?? Infinity
+export function assertCoverage ({ truth, take, record, clipsByFootage, hasKnownTime, stopUs }) {
+  const nextStartRequestUs = truth.listTakes(take.host).find(({ startRequestUs }) => startRequestUs > take.startRequestUs)?.startRequestUs ?? Infinity
   for (const footage of truth.listFootages()) {
     if (footage.take.host !== take.host || footage.take.isSolo || footage.isDeleted || footage.endUs === null) continue
     const [clip, isOwnTake] = [clipsByFootage.get(footage), footage.take === take]
     // A take that nobody stopped ends with the footage that was recorded for it, or at the next Roll.
     const isOpen = isOwnTake && record.isStopUnknown
-    const openStopUs = Math.min(nextRollUs, isOpen ? Infinity : take.startUs + record.durationMs * 1000)
+    const openStopUs = Math.min(nextStartRequestUs, isOpen ? Infinity : take.startUs + record.durationMs * 1000)
     const [startUs, endUs] = [Math.max(footage.startUs, take.startUs), Math.min(footage.endUs, stopUs ?? openStopUs)]
     const isOverlapping = endUs - startUs > ROUNDING_FRAME_COUNT * take.frameUs
     const hasNoSlot = record.hasRefusedClip && record.cameras.length === SLOT_COUNT && !clip
-    if (hasNoSlot || !(isDatable(footage) ? isOverlapping : isOwnTake)) continue
+    if (hasNoSlot || !(hasKnownTime(footage) ? isOverlapping : isOwnTake)) continue
     assertGuarantee('coverage', clip, `${take.label} lacks ${footage.label}`)
-    if (isDatable(footage) && clip.isAligned) assertUsable({ take, record, footage, clip, startUs, endUs })
+    if (hasKnownTime(footage) && clip.isAligned) assertUsable({ take, record, footage, clip, startUs, endUs })
   }
 }
 
@@ -93,13 +93,13 @@ export function assertAlignment ({ take, clipsByFootage, boots }) {
 }
 
 /** Samples both ends of each interval in which the phone on air was recording. */
-export function assertOnAir ({ take, record, clipsByFootage, isDatable, stopUs }) {
-  if (take.mayLackEvents || !take.switches.every(isDatable)) return
+export function assertOnAir ({ take, record, clipsByFootage, hasKnownTime, stopUs }) {
+  if (take.mayLackEvents || !take.switches.every(hasKnownTime)) return
   const { spans } = buildTimeline(record)
   const marginUs = ROUNDING_FRAME_COUNT * take.frameUs
   const changes = [{ atUs: take.startUs, phone: take.openingPhone }, ...take.switches]
   for (const [index, { atUs, phone }] of changes.entries()) {
-    for (const footage of [...clipsByFootage.keys()].filter((other) => other.phone === phone && isDatable(other))) {
+    for (const footage of [...clipsByFootage.keys()].filter((other) => other.phone === phone && hasKnownTime(other))) {
       const takeEndUs = Math.min(footage.endUs, stopUs ?? take.startUs + record.durationMs * 1000) - MAX_CLOSING_TRIM_US
       const startUs = Math.max(atUs, footage.startUs, take.startUs + MAX_OPENING_TRIM_US) + marginUs
       const endUs = Math.min(changes[index + 1]?.atUs ?? Infinity, takeEndUs) - marginUs

@@ -8,17 +8,17 @@ import { assertAlignment, assertCoverage, assertOnAir, identifyClips, ROUNDING_F
 import { assertGuarantee } from './violation.js'
 
 /** Returns the true time of the Cut at which `record` ends, or null if nothing dates its end. */
-function findStopUs ({ take, record, isDatable }) {
+function findStopUs ({ take, record, hasKnownTime }) {
   if (record.isStopUnknown) {
-    assertGuarantee('integrity', take.cuts.length === 0 || take.mayLackEvents, `${take.label} has lost its Cut`)
+    assertGuarantee('integrity', take.stops.length === 0 || take.mayLackEvents, `${take.label} has lost its stop`)
     return null
   }
   const isAtEnd = ({ atUs }) =>
     Math.abs(Math.max(0, atUs - take.startUs) / take.frameUs - record.frameCount) < ROUNDING_FRAME_COUNT
-  const cut = take.cuts.find(isAtEnd)
-  const message = `${take.label} ends at frame ${record.frameCount}, where nobody cut it`
-  assertGuarantee('integrity', cut || !take.cuts.every(isDatable), message)
-  return cut?.atUs ?? null
+  const stop = take.stops.find(isAtEnd)
+  const message = `${take.label} ends at frame ${record.frameCount}, where no stop was requested`
+  assertGuarantee('integrity', stop || !take.stops.every(hasKnownTime), message)
+  return stop?.atUs ?? null
 }
 
 /** Clock evidence moves the events of a later boot, so only those of the first must be unchanged. */
@@ -36,10 +36,10 @@ function assertEvents ({ take, record }) {
 
 async function assertTake ({ truth, take, record }) {
   const boots = truth.linkBoots(take.bootId, [take.host, ...take.host.members])
-  const isDatable = (item) => boots.hasSample(item) && !item.mayLackTimes && boots.getUncertaintyUs(item) < take.frameUs
-  const stopUs = findStopUs({ take, record, isDatable })
+  const hasKnownTime = (item) => boots.hasSample(item) && !item.mayLackTimes && boots.getUncertaintyUs(item) < take.frameUs
+  const stopUs = findStopUs({ take, record, hasKnownTime })
   const clipsByFootage = await identifyClips({ truth, take, record })
-  const context = { truth, take, record, boots, isDatable, stopUs, clipsByFootage }
+  const context = { truth, take, record, boots, hasKnownTime, stopUs, clipsByFootage }
   for (const assertPart of [assertAlignment, assertCoverage, assertOnAir, assertEvents]) assertPart(context)
 }
 

@@ -34,7 +34,7 @@ export function createGroundTruth ({ time, findPhone }) {
     fragments.push({ sizeBytes, endUs })
     if (phone.conditions.isVaultOn && phone.services.camera.isRecording()) {
       footage.isInOwnVault = true
-      if (take.cuts.length === 0) take.isInVault = true
+      if (take.stops.length === 0) take.isInVault = true
     }
   }
 
@@ -88,7 +88,7 @@ export function createGroundTruth ({ time, findPhone }) {
       }
     },
 
-    recordLostJournal (take) { take.mayLackNumber ||= take.rollUs >= getUnstoredSinceUs(take.host) },
+    recordLostJournal (take) { take.mayLackNumber ||= take.startRequestUs >= getUnstoredSinceUs(take.host) },
 
     /** A media file holds neither its clock times nor whether its take is in the vault. */
     recordLostRecord ({ phone, id, path, hasBackup }) {

@@ -6,14 +6,14 @@ import { selectCameras, selectSwitches, selectTakeState } from '#core/shoot/sess
 
 const START_DELAY_US = 500_000
 // A member's Cut reaches its host within the deadline of its command, or never.
-const MAX_CUT_DELAY_US = 3e6
+const MAX_STOP_DELAY_US = 3e6
 
 const subtractSwitches = (left, right) =>
   left.filter(({ atFrame, slot }) => !right.some((other) => other.atFrame === atFrame && other.slot === slot))
 
 export function createTrueTakes ({ time, findPhone }) {
   const takesById = new Map()
-  const cutRequestsUsByHost = new Map()
+  const stopRequestsUsByHost = new Map()
   const findCurrentTake = (host) => takesById.get(host.select(selectTakeState)?.header.id)
   const readInstant = (host) => ({ atUs: time.getTrueUs(), bootId: host.services.clock.getBootId() })
   const findSlotPhone = (cameras, slot) => findPhone(cameras.find((camera) => camera.slot === slot).deviceId)
@@ -25,14 +25,14 @@ export function createTrueTakes ({ time, findPhone }) {
     label: `take ${number} of ${host.name}`,
     isSolo: hostRole === 'camera',
     frameUs: 1e6 / fps / host.rate,
-    rollUs: time.getTrueUs(),
+    startRequestUs: time.getTrueUs(),
     startUs: time.getTrueUs() + START_DELAY_US,
     bootId: host.services.clock.getBootId(),
     openingPhone: findSlotPhone(cameras, initialSlot),
     switches: [],
     markers: new Map(),
     /** A host that loses its Cut can resume the take and stop it again. */
-    cuts: [],
+    stops: [],
     isInVault: false,
     isDeleted: false,
     /** The host's app ended while it could store nothing, so events that no member had received are gone. */
@@ -45,8 +45,8 @@ export function createTrueTakes ({ time, findPhone }) {
     if (!takesById.has(header.id)) takesById.set(header.id, createTake(host, header))
     const take = takesById.get(header.id)
     const hasStopped = stopUs !== null && previousState?.header.id === header.id && previousState.stopUs === null
-    const isRequested = time.getTrueUs() - cutRequestsUsByHost.get(host) < MAX_CUT_DELAY_US
-    if (hasStopped && isRequested) take.cuts.push(readInstant(host))
+    const isRequested = time.getTrueUs() - stopRequestsUsByHost.get(host) < MAX_STOP_DELAY_US
+    if (hasStopped && isRequested) take.stops.push(readInstant(host))
     if (stopUs === null && host.conditions.isVaultOn) take.isInVault = true
     for (const marker of markers) {
       if (!take.markers.has(marker.id)) take.markers.set(marker.id, { marker, ...readInstant(host) })
@@ -57,7 +57,7 @@ export function createTrueTakes ({ time, findPhone }) {
   return {
     takesById,
     findCurrentTake,
-    recordCutRequest: (host) => cutRequestsUsByHost.set(host, time.getTrueUs()),
+    recordStopRequest: (host) => stopRequestsUsByHost.set(host, time.getTrueUs()),
 
     handleLaunch (phone) {
       subscribeToSelector(phone.runtime.store, selectTakeState, (...states) => recordTakeState(phone, ...states))

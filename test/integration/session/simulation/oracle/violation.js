@@ -29,6 +29,6 @@ export const GUARANTEES = ['coverage', 'alignment', 'roles', 'priority', 'progre
 export const createViolation = (guarantee, message) =>
   Object.assign(new Error(`${guarantee}: ${message}`), { guarantee })
 
-export function assertGuarantee (guarantee, isHeld, message) {
-  if (!isHeld) throw createViolation(guarantee, message)
+export function assertGuarantee (guarantee, isMet, message) {
+  if (!isMet) throw createViolation(guarantee, message)
 }

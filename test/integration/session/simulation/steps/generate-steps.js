@@ -46,12 +46,12 @@ function listChoices ({ phones, findHost, findPhone }, random) {
     createStep('joinHost', joiner, { peer: index, role: random.getBoolean(0.8) ? 'camera' : 'remote' })
   const offAirPhone = findPhone(random.pickItem(host.select(selectCameras)
     .filter(({ slot, connection }) => connection === 'connected' && slot !== host.select(selectOnAirSlot)))?.deviceId)
-  const rollDelayMs = random.pickItem([5, 600, 2500, 2500])
+  const startDelayMs = random.pickItem([5, 600, 2500, 2500])
   const spare = { index: Math.min(phones.length, MAX_PHONE_COUNT - 1) }
   const recordType = random.pickItem(['recording', 'take'])
   return {
     shoot: [
-      [isRolling || !isAwake(host) ? 0 : 20, createStep('startTake', operator, { delayMs: rollDelayMs })],
+      [isRolling || !isAwake(host) ? 0 : 20, createStep('startTake', operator, { delayMs: startDelayMs })],
       [isRolling ? 7 : 0, createStep('stopTake', operator)],
       [isRolling && offAirPhone ? 12 : 1, createStep('switchAngle', host, { peer: (offAirPhone ?? phone).index })],
       [1, createStep('undoSwitch', host)],
@@ -71,8 +71,8 @@ function listChoices ({ phones, findHost, findPhone }, random) {
       [2, createJoin(member, host)],
       [2, createStep('leaveShoot', phone)],
       [1, createStep('removeMember', host, { peer: member.index })],
-      [1, createStep('forgetPeer', host, { peer: member.index })],
-      [1, createStep('forgetPeer', member, { peer: host.index })]
+      [1, createStep('deleteTrustedDevice', host, { peer: member.index })],
+      [1, createStep('deleteTrustedDevice', member, { peer: host.index })]
     ],
     range: [
       [6, createStep('setInRange', phone, { isInRange: false })],

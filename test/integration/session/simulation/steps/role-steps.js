@@ -8,7 +8,7 @@ import { isAwake } from '../simulated-phone.js'
 const PAIRING_TIMEOUT_MS = 1500
 
 async function leaveShoot ({ time, truth }, { phone }) {
-  truth.recordCutRequest(phone)
+  truth.recordStopRequest(phone)
   await time.advanceUntilSettled(phone.controllers.session.leaveShoot())
 }
 
@@ -42,5 +42,5 @@ export const ROLE_STEPS = {
   leaveShoot,
   resumeLastShoot: (_, { phone }) => phone.select(selectRole) || phone.controllers.membership.resumeLastShoot(),
   removeMember: (_, { phone, peer }) => phone.controllers.membership.removeMember(peer.id),
-  forgetPeer: (_, { phone, peer }) => { phone.controllers.devices.deleteTrustedDevice(peer.id) }
+  deleteTrustedDevice: (_, { phone, peer }) => { phone.controllers.devices.deleteTrustedDevice(peer.id) }
 }

@@ -16,7 +16,7 @@ export const pickByAge = (items, age) => items.at(-1 - age % items.length)
 const pressButton = (actionName) => (_, { phone }) => { phone.controllers.session[actionName]() }
 
 const pressStopButton = (actionName) => ({ truth, findHost }, { phone }) => {
-  truth.recordCutRequest(findHost(phone) ?? phone)
+  truth.recordStopRequest(findHost(phone) ?? phone)
   phone.controllers.session[actionName]()
 }
 
