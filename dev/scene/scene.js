@@ -25,7 +25,7 @@ export const getPhoneAngle = (phoneNumber) => ANGLES[(phoneNumber - 1) % ANGLES.
 export function drawScene (context, { angle, layer, sceneUs, lensZoom, isSideways, gradeColor }) {
   const { width, height } = context.canvas
   const painter = createPainter(context, gradeColor)
-  const scale = lensZoom * Math.min(width, height) / 900
+  const scale = lensZoom * Math.max(width, height) / 1600
   const transform = { x: width / 2, y: height / 2, scale, radians: isSideways ? Math.PI / 2 : 0 }
   painter.drawGroup(transform, () => angle.layers[layer]?.(painter, sceneUs / 1e6, angle))
 }

@@ -131,7 +131,12 @@ describe('the Camera screen', () => {
     assert.ok(
       frame.width > 100 && Math.abs(frame.width - frame.height) < 1, `the frame is ${frame.width}×${frame.height}`
     )
-    await phone.waitForText('The photo fills this frame')
+    const preview = phone.screen.getByRole('group', { name: 'Viewfinder' }).locator('canvas').first()
+    await preview.evaluate((canvas) => new Promise(function checkShape (resolve) {
+      if (Math.min(canvas.width, canvas.height) === 480) resolve()
+      else requestAnimationFrame(() => checkShape(resolve))
+    }))
+    assert.equal(await phone.screen.getByText('The photo fills this frame').count(), 0)
     await phone.pressButton('Take a photo')
     await simulator.page.getByRole('button', { name: 'Photo library (1)' }).waitFor()
     const { width, height } = Object.values((await phone.getState()).recordings.entities)

@@ -54,6 +54,7 @@ export function createFakeCamera ({
     permissions,
     /** Null, `dropping` or `stalled`. */
     encoderFault: null,
+    isSensorPreview: false,
     startError: null
   }
   const meter = createFakeMeter({ clock, state })
@@ -112,6 +113,11 @@ export function createFakeCamera ({
       return applySettings(settings)
     },
 
+    async setSensorPreview (isEnabled) {
+      if (!state.settings) throw new AppError('camera/not-open', 'the camera is closed')
+      state.isSensorPreview = isEnabled
+    },
+
     async readMetering () {
       assertAvailable({ needsOpen: true })
       return meter.readMetering()
@@ -120,6 +126,7 @@ export function createFakeCamera ({
     async close () {
       recording?.abortRecording('interrupted')
       state.settings = null
+      state.isSensorPreview = false
     },
 
     async startRecording ({ path, proxyPath, proxyFps, startAtUs }) {

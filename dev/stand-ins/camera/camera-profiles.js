@@ -8,7 +8,7 @@ export const BLUETOOTH_MICROPHONE = { id: 'bluetooth-1', name: 'Bluetooth microp
 export const BLUETOOTH_DELAY_US = 180_000
 
 const SENSOR_SIZES = { 12: [4032, 3024], 48: [8064, 6048] }
-const VIDEO_SIZES = { '1080p': [1920, 1080], '4K': [3840, 2160] }
+const MONITOR_FRAME_SIZE = [1920, 1080]
 
 /** Returns every combination of the values that `choices` lists for each key. */
 const listCombinations = (choices) => Object.entries(choices).reduce(
@@ -67,9 +67,9 @@ export function buildCapabilities ({ cameraProfile, hasLiveProxy }) {
   return { lenses: lenses.map((lens) => ({ ...lens, videoFormats: lens.videoFormats.map(addProxySupport) })) }
 }
 
-/** Returns `[longEdge, shortEdge]`. `videoResolution` is set during a recording, when it limits the size. */
-export function computePhotoSize ({ mp, aspect }, videoResolution) {
-  const [longEdge, shortEdge] = VIDEO_SIZES[videoResolution] ?? SENSOR_SIZES[mp]
+/** Returns `[longEdge, shortEdge]`. */
+export function computePhotoSize ({ mp, aspect }, { isRecording }) {
+  const [longEdge, shortEdge] = isRecording ? MONITOR_FRAME_SIZE : SENSOR_SIZES[mp]
   const [longUnits, shortUnits] = aspect.split(':').map(Number)
   const unitPx = Math.floor(Math.min(longEdge / longUnits, shortEdge / shortUnits))
   return [longUnits * unitPx, shortUnits * unitPx]

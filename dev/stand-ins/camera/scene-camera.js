@@ -140,6 +140,10 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore, system })
       assertOpen()
       return applySettings(requested)
     },
+    async setSensorPreview (isSensorPreview) {
+      assertOpen()
+      updateState({ isSensorPreview })
+    },
     async readMetering () {
       assertRunning()
       return getSensor().readMetering()
@@ -147,6 +151,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore, system })
     async close () {
       await recording?.interruptRecording()
       settings = null
+      updateState({ isSensorPreview: false })
       updateSensor()
     },
     async startRecording ({ path, proxyPath, proxyFps, startAtUs }) {
@@ -175,7 +180,7 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore, system })
     async capturePhoto ({ path, settings: photoSettings }) {
       assertRunning()
       assertPhotoSupported({ lens: getLens(), settings: photoSettings, isRecording: Boolean(recording) })
-      const size = orientSize(computePhotoSize(photoSettings, recording && settings.resolution), isLandscape())
+      const size = orientSize(computePhotoSize(photoSettings, { isRecording: Boolean(recording) }), isLandscape())
       await mediaStore.put(path, await getSensor().renderPhoto(size))
       return size
     },

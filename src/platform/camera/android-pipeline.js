@@ -83,6 +83,13 @@ export function createAndroidPipeline ({
 
     captureFile: () => streamModule.saveFrame(),
 
+    /** The preview stream feeds the frame reader, so there is no frame output. */
+    async prepareSensorStream () {
+      kind = 'sensor'
+      await streamModule.setPipeline(kind)
+      return []
+    },
+
     async captureJpeg ({ maxEdgePx, quality }) {
       const { jpegBase64, ...frame } = await streamModule.encodeFrame(maxEdgePx, Math.round(quality * 100))
       return { ...frame, jpegBytes: crypto.decodeBase64(jpegBase64) }

@@ -13,6 +13,8 @@ export function createIosPipeline (dependencies) {
   return {
     /** `bindOutputs` connects the video output together with those that its argument names. */
     bindVideoStream: (setup, bindOutputs) => bindOutputs({ hasPreview: true, frameOutputs: [frameSource.getOutput()] }),
+    /** Resolves to the frame outputs to connect together with a photo output. */
+    prepareSensorStream: async () => [frameSource.getOutput()],
     createViewfinder: (props) =>
       createElement(dependencies.visionCamera.NativePreviewView, { ...props, resizeMode: 'contain' }),
 

@@ -34,17 +34,18 @@ export function createPhoneCamera (dependencies) {
   const context = { ...dependencies, cameraFactory, pipeline, emitEvent: events.emit }
   const access = createCameraAccess(context)
   const microphone = createMicrophone(context)
-  const recorder = createRecorder({ ...context, onEnd: updateOrientation })
+  const recorder = createRecorder({ ...context, onEnd: updateIdleOutputs })
   const interruptions = createInterruptions({
     ...context, onBegin: handleInterruptionBegin, onEnd: handleInterruptionEnd, onRestart: restartSession
   })
   const captureSession = createCaptureSession({ ...context, subscribeSession: interruptions.subscribeSession })
-  const orientationSource = createOrientationSource({ ...context, onChange: updateOrientation })
+  const orientationSource = createOrientationSource({ ...context, onChange: updateIdleOutputs })
   const { previewOutput, ...outputs } = createSessionOutputs({
     ...context, captureSession, orientationSource, onRelock: () => runWhileOpen(() => outputs.applyControls(setup))
   })
   const photoCapture = createPhotoCapture({ ...context, outputs, assertRunning })
   let setup = null
+  let isSensorPreviewEnabled = false
 
   const enqueueTask = (task) => queue.enqueueTask(task).catch((error) => {
     if (error instanceof AppError && error.code !== 'native/failed') throw error
@@ -82,7 +83,7 @@ export function createPhoneCamera (dependencies) {
       if (!interruptions.isInterrupted()) return
       await recorder.interruptRecording()
       await captureSession.stop()
-      await outputs.bindVideoOutput(setup)
+      await outputs.restoreOutputs(setup)
     })
   }
 
@@ -102,13 +103,48 @@ export function createPhoneCamera (dependencies) {
     throw error
   }
 
-  function updateOrientation () {
-    runWhileOpen(() => recorder.isActive() || outputs.applyOrientation(setup))
+  /** Applies the stream and the orientation, neither of which may change during a recording. */
+  async function applyIdleOutputs (nextSetup) {
+    if (recorder.isActive()) return
+    await outputs.selectStream(nextSetup, { isSensor: isSensorPreviewEnabled })
+    await outputs.applyOrientation(nextSetup)
+  }
+
+  function updateIdleOutputs () {
+    runWhileOpen(() => applyIdleOutputs(setup))
   }
 
   async function updateOutputs (nextSetup) {
-    if (!recorder.isActive()) await outputs.applyOrientation(nextSetup)
+    await applyIdleOutputs(nextSetup)
     await outputs.applyControls(nextSetup)
+  }
+
+  /** The video is bound even for a sensor preview, because only that shows whether the camera has the format. */
+  async function changeFormat (nextSetup) {
+    await outputs.bindVideoOutput(nextSetup)
+    await outputs.selectStream(nextSetup, { isSensor: isSensorPreviewEnabled })
+  }
+
+  async function setSensorPreview (isEnabled) {
+    assertOpen()
+    const wasEnabled = isSensorPreviewEnabled
+    isSensorPreviewEnabled = isEnabled
+    try {
+      await applyIdleOutputs(setup)
+    } catch (error) {
+      isSensorPreviewEnabled = wasEnabled
+      await changeFormat(setup)
+      throw error
+    }
+  }
+
+  async function startRecording (options) {
+    const { result } = await enqueueTask(async () => {
+      assertRunning()
+      await outputs.selectStream(setup, { isSensor: false })
+      return { result: recorder.startRecording(options, setup).catch(handleStartError) }
+    })
+    return result
   }
 
   async function applySettings (requestedSettings) {
@@ -116,7 +152,7 @@ export function createPhoneCamera (dependencies) {
     const isChanged = (key) => nextSetup.settings[key] !== setup?.settings[key]
     const changedKey = FIXED_KEYS.find(isChanged)
     if (changedKey && recorder.isActive()) throw new AppError('camera/busy', `${changedKey} is fixed while recording`)
-    const applySetup = FORMAT_KEYS.some(isChanged) ? outputs.bindVideoOutput : updateOutputs
+    const applySetup = FORMAT_KEYS.some(isChanged) ? changeFormat : updateOutputs
     try {
       await applySetup(nextSetup)
       await microphone.selectInput(requestedSettings.micId)
@@ -144,6 +180,7 @@ export function createPhoneCamera (dependencies) {
   async function closeSession () {
     await recorder.interruptRecording()
     setup = null
+    isSensorPreviewEnabled = false
     orientationSource.stop()
     interruptions.reset()
     pipeline.reset?.()
@@ -165,6 +202,8 @@ export function createPhoneCamera (dependencies) {
   return {
     ...createFrameSubscriptions({ ...context, isPreviewMirrored }),
     capturePhoto,
+    startRecording,
+    setSensorPreview: (isEnabled) => enqueueTask(() => setSensorPreview(isEnabled)),
     Preview: ({ style }) => pipeline.createViewfinder({ style, previewOutput }),
     getPreviewTransform: () =>
       ({ rotationDegrees: setup ? outputs.getPreviewRotationDegrees(setup) : 0, isMirrored: isPreviewMirrored() }),
@@ -194,10 +233,6 @@ export function createPhoneCamera (dependencies) {
       const orientation = recorder.isActive() ? outputs.getVideoOrientation() : orientationSource.getOrientation(setup)
       return classifyOrientation(orientation, setup.source.camera)
     },
-    startRecording: (options) => startQueuedTask(() => {
-      assertRunning()
-      return recorder.startRecording(options, setup).catch(handleStartError)
-    }),
     stopRecording: (options) => startQueuedTask(() => recorder.stopRecording(options)),
     stopLiveProxy: () => runWhileOpen(captureModule.stopLiveProxy)
   }

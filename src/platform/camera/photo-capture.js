@@ -6,12 +6,13 @@
 // the photo.
 
 import { applyTimeout, waitForDelay } from '#core/foundation/common/timers.js'
-import { getOriginalPhotoPath } from '#core/foundation/services/camera-settings.js'
+import {
+  getOriginalPhotoPath, parseAspectRatio, SENSOR_ASPECT_RATIO
+} from '#core/foundation/services/camera-settings.js'
 import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
 
 import { buildPhotoOutputOptions } from './session-options.js'
 
-const SENSOR_ASPECT = '4:3'
 const METERING_DELAY_MS = 400
 const CAPTURE_TIMEOUT_MS = 10_000
 
@@ -20,8 +21,7 @@ export function createPhotoCapture ({
 }) {
   /** `captureFile` resolves with a temporary file in `sourceFormat`. */
   async function writePhoto ({ path, settings: { format, aspect }, captureFile, sourceFormat, needsEncoding }) {
-    const [longSide, shortSide] = aspect.split(':')
-    const encoding = needsEncoding && { encoding: { format, aspectRatio: longSide / shortSide } }
+    const encoding = needsEncoding && { encoding: { format, aspectRatio: parseAspectRatio(aspect) } }
     const createError = () => new Error(`no photo arrived within timeoutMs ${CAPTURE_TIMEOUT_MS}`)
     try {
       const sourceFile = await applyTimeout(captureFile(), { clock, timeoutMs: CAPTURE_TIMEOUT_MS, createError })
@@ -39,7 +39,8 @@ export function createPhotoCapture ({
     async captureStill ({ path, settings, setup }) {
       // CameraX has no HEIF output.
       const format = platform === 'android' && settings.format === 'HEIF' ? 'JPEG' : settings.format
-      const needsEncoding = format !== 'RAW' && (format !== settings.format || settings.aspect !== SENSOR_ASPECT)
+      const isCropped = parseAspectRatio(settings.aspect) !== SENSOR_ASPECT_RATIO
+      const needsEncoding = format !== 'RAW' && (format !== settings.format || isCropped)
       const isExposureManual = platform === 'ios' && setup.settings.iso !== 'auto'
 
       async function captureFile () {
@@ -54,7 +55,7 @@ export function createPhotoCapture ({
       try {
         return await writePhoto({ path, settings, captureFile, sourceFormat: format, needsEncoding })
       } finally {
-        await outputs.bindVideoOutput(setup)
+        await outputs.restoreOutputs(setup)
       }
     }
   }

@@ -6,7 +6,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { createCameraControls } from './camera-controls.js'
 import { VIDEO_SIZES } from './lenses.js'
 import { computeRotationDegrees } from './orientation-source.js'
-import { buildVideoConstraints, isResolutionApplied } from './session-options.js'
+import { buildPhotoOutputOptions, buildVideoConstraints, isResolutionApplied } from './session-options.js'
 
 export function createSessionOutputs ({
   cameraFactory, captureModule, captureSession, clock, orientationSource, pipeline, platform, onRelock
@@ -14,16 +14,19 @@ export function createSessionOutputs ({
   const previewOutput = cameraFactory.createPreviewOutput()
   let deviceFactory = null
   let videoOutput = null
+  let sensorOutput = null
+  let isSensorBound = false
   let orientedOutputs = []
+  let outputOrientation = null
 
-  const getRotationDegrees = ({ source: { camera } }, orientation = videoOutput.outputOrientation) =>
+  const getRotationDegrees = ({ source: { camera } }, orientation = outputOrientation) =>
     computeRotationDegrees({ platform, camera, orientation })
   const controls = createCameraControls({ captureModule, clock, getRotationDegrees, onRelock })
 
   async function orientOutputs (setup) {
-    const orientation = orientationSource.getOrientation(setup)
-    for (const output of orientedOutputs) output.outputOrientation = orientation
-    await pipeline.setOrientation?.(orientation)
+    outputOrientation = orientationSource.getOrientation(setup)
+    for (const output of orientedOutputs) output.outputOrientation = outputOrientation
+    await pipeline.setOrientation?.(outputOrientation)
   }
 
   async function buildConnection ({ camera }, outputs, constraints) {
@@ -41,7 +44,27 @@ export function createSessionOutputs ({
     await controls.restoreControls(setup)
   }
 
-  const bindVideoOutput = (setup) => pipeline.bindVideoStream(setup, (streams) => connectVideoOutputs(setup, streams))
+  async function bindVideoOutput (setup) {
+    await pipeline.bindVideoStream(setup, (streams) => connectVideoOutputs(setup, streams))
+    isSensorBound = false
+  }
+
+  /** Replaces the video output, because large and RAW photos need another sensor mode. */
+  async function connectPhotoOutput (setup, photoOutput, frameOutputs = []) {
+    const outputs = [previewOutput, photoOutput, ...frameOutputs]
+    await bindConnection(await buildConnection(setup.source, outputs, [{ resolutionBias: photoOutput }]), setup)
+    return photoOutput
+  }
+
+  /** Its photo output takes no photo. It only selects the sensor mode that has the whole picture. */
+  async function bindSensorPreview (setup) {
+    isSensorBound = true
+    sensorOutput ??= cameraFactory.createPhotoOutput(buildPhotoOutputOptions({ format: 'JPEG', mp: 12 }))
+    await connectPhotoOutput(setup, sensorOutput, await pipeline.prepareSensorStream())
+  }
+
+  /** Binds the same outputs again, as after a photo. */
+  const restoreOutputs = (setup) => isSensorBound ? bindSensorPreview(setup) : bindVideoOutput(setup)
 
   async function connectVideoOutputs (setup, { hasPreview, frameOutputs }) {
     const { source, settings } = setup
@@ -68,24 +91,23 @@ export function createSessionOutputs ({
     ...controls,
     previewOutput,
     bindVideoOutput,
-    getVideoOrientation: () => videoOutput.outputOrientation,
+    restoreOutputs,
+    bindPhotoOutput: (setup, options) => connectPhotoOutput(setup, cameraFactory.createPhotoOutput(options)),
+    getVideoOrientation: () => outputOrientation,
+
+    /** Changes between the video and the whole sensor, unless the session already has that one. */
+    async selectStream (setup, { isSensor }) {
+      if (isSensor !== isSensorBound) await (isSensor ? bindSensorPreview(setup) : bindVideoOutput(setup))
+    },
 
     /** The preview is upright on the interface, which can differ from the video's orientation. */
     getPreviewRotationDegrees: (setup) =>
       (getRotationDegrees(setup, orientationSource.getInterfaceOrientation()) - getRotationDegrees(setup) + 360) % 360,
 
-    /** Replaces the video output, because large and RAW photos need another sensor mode. */
-    async bindPhotoOutput (setup, options) {
-      const photoOutput = cameraFactory.createPhotoOutput(options)
-      const constraints = [{ resolutionBias: photoOutput }]
-      await bindConnection(await buildConnection(setup.source, [previewOutput, photoOutput], constraints), setup)
-      return photoOutput
-    },
-
     /** iOS applies an orientation only in `configure`, which runs on the session's queue. */
     async applyOrientation (setup) {
-      if (videoOutput.outputOrientation === orientationSource.getOrientation(setup)) return
-      if (platform === 'ios') return bindVideoOutput(setup)
+      if (outputOrientation === orientationSource.getOrientation(setup)) return
+      if (platform === 'ios') return restoreOutputs(setup)
       await orientOutputs(setup)
       await controls.applyControls(setup)
     }

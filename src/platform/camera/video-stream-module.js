@@ -4,6 +4,7 @@
  *   opengl     One stream, drawn for the encoder, the live proxy and the frame reader.
  *   direct     The camera draws on the encoder's surface. The preview output, if connected, feeds the frame reader.
  *   highSpeed  As `direct`, in a high-speed session.
+ *   sensor     No video stream. The preview output is 4:3, and feeds the frame reader.
  *
  * `videoStreamState` ({ failedStage, message }) follows each start of the video stream, and a later failure of OpenGL.
  * `failedStage` is null, `opengl` or `encoder`.

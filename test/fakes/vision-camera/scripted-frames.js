@@ -32,8 +32,11 @@ export function startFrameDelivery ({ host, phone, clock }, output, onFrame) {
   scheduleInterval(clock, () => {
     if (!phone.isStreaming() || phone.session.outputs.frame !== output) return
     const timestampUs = clock.getMonotonicUs() - FRAME_LATENCY_US + phone.sensorClockOffsetUs
+    // A frame has the shape of the device's format, which a connected photo output selects.
+    const { width, height } = phone.session.outputs.photo?.options.targetResolution ?? output.options.targetResolution
     onFrame(host.createHybridObject('Frame', registerResource(phone, {
-      ...output.options.targetResolution,
+      width: output.options.targetResolution.height * width / height,
+      height: output.options.targetResolution.height,
       // Seconds, in HybridFrame.swift.
       timestamp: timestampUs / 1e6,
       orientation: output.outputOrientation === 'up' ? 'left' : 'up',

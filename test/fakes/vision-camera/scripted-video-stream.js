@@ -43,8 +43,10 @@ export function installVideoStreamModule ({ host, phone, clock }) {
     // As a back sensor that is mounted at 90°.
     const rotationDegrees = (450 - deviceRotationDegrees) % 360
     const height = phone.session.outputs.preview ? Math.min(1080, phone.androidHardware.screenHeight) : 1080
-    const longSide = Math.min(height * 16 / 9, maxEdgePx)
-    const size = { width: longSide, height: Math.round(longSide * 9 / 16) }
+    // The aspect ratio strategies of VideoModes.createPreview.
+    const aspectRatio = phone.pipelineKind === 'sensor' ? 4 / 3 : 16 / 9
+    const longSide = Math.min(height * aspectRatio, maxEdgePx)
+    const size = { width: longSide, height: Math.round(longSide / aspectRatio) }
     const uprightSize = rotationDegrees % 180 === 0 ? size : { width: size.height, height: size.width }
     return { rotationDegrees, size, uprightSize }
   }

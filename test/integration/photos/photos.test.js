@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { selectPreviewAspectRatio } from '#core/capture/camera/camera-slice.js'
+import { selectMonitoredColour } from '#core/capture/monitoring/monitoring-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { decodeUtf8 } from '#core/foundation/common/bytes.js'
 import { getOriginalPhotoPath } from '#core/foundation/services/camera-settings.js'
-import { createSoloRig, listFiles, listRecordings } from '#test/support/recording-rig.js'
+import { createFakeCapabilities } from '#test/fakes/fake-camera.js'
+import { createRecordingRig, createSoloRig, listFiles, listRecordings } from '#test/support/recording-rig.js'
 
 test('a photo uses the remembered settings, reaches the photo library and is listed after a restart', async (context) => {
   const { time, device, enterCameraRole } = await createSoloRig(context)
@@ -94,4 +97,30 @@ test('a failed HEIF encode keeps the JPEG original, and says so', async (context
 
   assert.deepEqual(listRecordings(device).map(({ format, sizeBytes }) => [format, sizeBytes]), [['JPEG', 100]])
   assert.ok(device.listShownNoticeCodes().includes('photos/original-kept'))
+})
+
+test('photo mode previews the whole sensor in SDR, except during a take', async (context) => {
+  const { time, device } =
+    await createSoloRig(context, { cameraOptions: { capabilities: createFakeCapabilities({ colours: ['Log'] }) } })
+  async function describePreview () {
+    await time.advanceClock(1000)
+    const { isSensorPreview } = device.services.camera.state
+    return [isSensorPreview, device.select(selectPreviewAspectRatio), device.select(selectMonitoredColour)]
+  }
+
+  device.controllers.camera.setPhotoMode(true)
+  assert.deepEqual(await describePreview(), [true, 4 / 3, 'SDR'])
+  await device.controllers.session.startTake()
+  assert.deepEqual(await describePreview(), [false, 16 / 9, 'Log'])
+  await device.controllers.session.stopTake()
+  assert.deepEqual(await describePreview(), [true, 4 / 3, 'SDR'])
+  device.controllers.camera.setPhotoMode(false)
+  assert.deepEqual(await describePreview(), [false, 16 / 9, 'Log'])
+})
+
+test('in a shoot, photo mode keeps the video stream ready for Roll', async (context) => {
+  const { time, host, camera } = await createRecordingRig(context, { hostRole: 'lead' })
+  for (const device of [host, camera]) device.controllers.camera.setPhotoMode(true)
+  await time.advanceClock(1000)
+  assert.deepEqual([host, camera].map(({ services }) => services.camera.state.isSensorPreview), [false, false])
 })

@@ -146,7 +146,7 @@ test('a vault photo is confirmed, and a photo during a take has the size of a fr
   await vault.setEnabled(true)
   await photos.capturePhoto()
   assert.deepEqual([listTitles(device), device.select(selectPhotoMegapixels)], [['Photo saved in the vault'], 12])
-  await camera.updateSettings({ resolution: '1080p' })
+  await camera.updateSettings({ resolution: '4K' })
   await session.startTake()
   await time.advanceClock(1000)
   assert.equal(device.select(selectPhotoMegapixels), 1.6)

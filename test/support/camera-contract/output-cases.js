@@ -65,6 +65,33 @@ export const OUTPUT_CASES = {
     assert.isAbove(await mediaStore.getSizeBytes('contract/photo.jpg'), 0)
   },
 
+  async 'the sensor preview is 4:3, outlasts a photo and a change of format, and yields to a recording' (rig) {
+    const { camera } = rig
+    const options = { maxEdgePx: 320, fps: 10, quality: 0.5 }
+    const frames = rig.collectValues((listener) => camera.subscribePreviewFrames(options, listener))
+    async function waitForFrameHeight (height) {
+      frames.length = 0
+      await rig.waitUntil(() => frames.length > 1 && frames.at(-1).height === height)
+    }
+
+    await assertRejection(camera.setSensorPreview(true), 'camera/not-open')
+    await camera.open({ ...SETTINGS, fps: 24 })
+    await camera.setSensorPreview(true)
+    await waitForFrameHeight(240)
+    await camera.capturePhoto({ path: 'contract/photo.jpg', settings: { format: 'JPEG', mp: 12, aspect: '1:1' } })
+    await camera.configure(SETTINGS)
+    await waitForFrameHeight(240)
+
+    const { width, height } = await rig.startRecording()
+    assert.equal(width / height, 16 / 9)
+    await waitForFrameHeight(180)
+    await rig.stopRecording()
+    await waitForFrameHeight(240)
+    await camera.close()
+    await camera.open(SETTINGS)
+    await waitForFrameHeight(180)
+  },
+
   async 'a photo never interrupts a recording' ({ camera, events, startRecording, stopRecording }) {
     await camera.open(SETTINGS)
     await startRecording()

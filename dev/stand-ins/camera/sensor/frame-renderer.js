@@ -7,6 +7,7 @@ import { drawScene } from '#dev/scene/scene.js'
 import { createLightMeter, FOCUS_BY_LAYER } from './light-meter.js'
 
 const FRAME_SIZE = [640, 360]
+const SENSOR_SIZE = [640, 480]
 const LENS_ZOOMS = { wide: 1, ultraWide: 0.7, telephoto: 1.6, front: 1.15 }
 // Each pixel is one metering spot.
 const SPOT_GRID_SIZE = [32, 18]
@@ -113,16 +114,22 @@ export function createFrameRenderer ({ state, angle, getSourceFrame }) {
       return metering
     },
     /** Returns a canvas that the next call for the same `destination`, `file` or `monitor`, overwrites. */
-    renderFrame ({ sceneUs, isLandscape, destination }) {
+    renderFrame ({ sceneUs, isLandscape, isWholeSensor, destination }) {
       const context = contexts[destination]
-      resizeCanvas(context.canvas, orientSize(FRAME_SIZE, isLandscape))
-      drawFrame(context, sceneUs, destination)
+      resizeCanvas(context.canvas, orientSize(isWholeSensor ? SENSOR_SIZE : FRAME_SIZE, isLandscape))
+      drawFrame(context, sceneUs, isWholeSensor ? 'file' : destination)
       drawFrameStrip(context, { slot: state.slot, sceneUs })
       return context.canvas
     },
-    renderPhoto ({ sceneUs, width, height }) {
+    /** A centred crop of the sensor's picture, or of a video frame. */
+    renderPhoto ({ sceneUs, width, height, isWholeSensor }) {
+      const source = orientSize(isWholeSensor ? SENSOR_SIZE : FRAME_SIZE, state.isLandscape)
+      const scale = Math.max(width / source.width, height / source.height)
+      const sourceContext = createContext(Math.round(source.width * scale), Math.round(source.height * scale))
+      drawFrame(sourceContext, sceneUs, 'file')
+      const { canvas } = sourceContext
       const context = createContext(width, height)
-      drawFrame(context, sceneUs, 'file')
+      context.drawImage(canvas, (width - canvas.width) / 2, (height - canvas.height) / 2)
       return encodeJpeg(context.canvas, 0.9)
     }
   }

@@ -22,7 +22,8 @@ const MAX_MONITOR_FPS = 30
 const MAX_BACKLOG_US = 20e6
 
 export function createSensor ({ phoneNumber, timing }) {
-  // Set by `updateState`: isRunning, settings, isLandscape, isSideways, isMicrophoneInterrupted, slot and clockReading.
+  // Set by `updateState`: isRunning, settings, isLandscape, isSideways, isSensorPreview, isMicrophoneInterrupted, slot
+  // and clockReading.
   const state = { isRunning: false, slot: 0 }
   const angle = getPhoneAngle(phoneNumber)
   const webcam = createWebcamReader()
@@ -43,7 +44,8 @@ export function createSensor ({ phoneNumber, timing }) {
 
   function renderFrame (frameIndex, destination) {
     const sceneUs = getFrameSceneUs(frameIndex)
-    return renderer.renderFrame({ sceneUs, destination, isLandscape: (recording ?? state).isLandscape })
+    const isWholeSensor = state.isSensorPreview && !recording
+    return renderer.renderFrame({ sceneUs, destination, isWholeSensor, isLandscape: (recording ?? state).isLandscape })
   }
 
   async function captureAudio (fromUs, toUs) {
@@ -131,7 +133,8 @@ export function createSensor ({ phoneNumber, timing }) {
     setVideoFile: videoFile.setFile,
     setWebcamAudio: webcam.setAudioStream,
     setWebcamFrame: webcam.setFrame,
-    renderPhoto: (size) => renderer.renderPhoto({ ...size, sceneUs: convertLocalToSceneUs(getNowUs(), timing) }),
+    renderPhoto: (size) =>
+      renderer.renderPhoto({ ...size, isWholeSensor: !recording, sceneUs: convertLocalToSceneUs(getNowUs(), timing) }),
     /** See `createSensorRecording`. Resolves with the duration when the recording has ended. */
     runRecording (options, sink) {
       recording = createSensorRecording(options, sink)

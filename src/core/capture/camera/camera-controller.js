@@ -94,6 +94,8 @@ export function createCameraController ({
       return applyChanges(changes).catch(attempt.reportError)
     },
 
+    setPhotoMode (isPhotoMode) { store.dispatch(cameraSlice.actions.updateCamera({ isPhotoMode })) },
+
     /** Takes the result of `findHeldOrientation`. */
     setHeldOrientation (heldOrientation) {
       if (heldOrientation === getCamera().heldOrientation) return

@@ -9,6 +9,7 @@ import { subscribeToSelector } from '#core/foundation/common/store-subscription.
 import { selectNeedsCamera } from '#core/peers/membership/membership-slice.js'
 
 import { cameraSlice, selectCamera, selectCameraConstraints } from './camera-slice.js'
+import { subscribeSensorPreview } from './sensor-preview.js'
 
 const REOPEN_BACKOFF = { minMs: 2000, maxMs: 2000 }
 const DENIED_CODES = ['camera/permission-denied', 'camera/microphone-denied']
@@ -53,7 +54,7 @@ export function createCameraLifecycle ({ store, cameraService, clock, logger, sy
 
   async function closeService () {
     requestedSettings = null
-    updateCamera({ status: 'closed', problem: null, isMicrophoneInterrupted: false })
+    updateCamera({ status: 'closed', problem: null, isMicrophoneInterrupted: false, isSensorPreview: false })
     await cameraService.close()
   }
 
@@ -107,7 +108,8 @@ export function createCameraLifecycle ({ store, cameraService, clock, logger, sy
         () => reopenController.abort(),
         cameraService.onEvent(handleEvent),
         system.onForegroundChange(handleForegroundChange),
-        subscribeToSelector(store, selectNeedsCamera, handleRoleChange)
+        subscribeToSelector(store, selectNeedsCamera, handleRoleChange),
+        subscribeSensorPreview({ store, cameraService, queue, notices })
       )
     }
   }

@@ -7,7 +7,9 @@ import {
 } from '#core/device/device-status/device-status-slice.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
 import { isSameJson } from '#core/foundation/common/json.js'
-import { BUILT_IN_MICROPHONE_ID } from '#core/foundation/services/camera-settings.js'
+import {
+  BUILT_IN_MICROPHONE_ID, SENSOR_ASPECT_RATIO, VIDEO_ASPECT_RATIO
+} from '#core/foundation/services/camera-settings.js'
 import { selectStoragePolicy } from '#core/foundation/storage/storage-policy-slice.js'
 
 import { constrainCameraSettings } from './camera-constraints.js'
@@ -32,6 +34,10 @@ export const cameraSlice = createSlice({
      * flat.
      */
     heldOrientation: null,
+    /** The screen shows the photo shutter. */
+    isPhotoMode: false,
+    /** The preview shows the whole sensor instead of the video (sensor-preview.js). */
+    isSensorPreview: false,
     preferences: DEFAULT_CAMERA_SETTINGS,
     settings: DEFAULT_CAMERA_SETTINGS,
     capabilities: null,
@@ -47,6 +53,10 @@ export const selectCamera = (state) => state.camera
 export const selectIsCameraReady = (state) => state.camera.status === 'ready'
 export const selectCameraSettings = (state) => state.camera.settings
 export const selectCameraPreferences = (state) => state.camera.preferences
+
+/** Long side over short side. */
+export const selectPreviewAspectRatio = (state) =>
+  state.camera.isSensorPreview ? SENSOR_ASPECT_RATIO : VIDEO_ASPECT_RATIO
 
 /** The chosen external microphone is unplugged, so the built-in one is in use. */
 export const selectIsMicrophoneLost = ({ camera: { status, preferences, settings } }) =>

@@ -2,7 +2,7 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
-import { selectCameraSettings } from '#core/capture/camera/camera-slice.js'
+import { selectCamera, selectCameraSettings } from '#core/capture/camera/camera-slice.js'
 import { selectLutById } from '#core/capture/luts/luts-slice.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
 import { SCOPE_FUNCTIONS } from './scopes.js'
@@ -36,7 +36,8 @@ export const monitoringSlice = createSlice({
 export const selectMonitoringSettings = (state) => state.monitoring.settings
 export const selectMonitoringTools = (state) => state.monitoring.settings.tools
 export const selectMonitoringProblem = (state) => state.monitoring.problem
-export const selectMonitoredColour = (state) => selectCameraSettings(state).colour
+export const selectMonitoredColour = (state) =>
+  selectCamera(state).isSensorPreview ? 'SDR' : selectCameraSettings(state).colour
 
 /** NO_LUT_ID, REC_709_LUT_ID or an imported LUT's id. A deleted LUT gives way to the colour's default. */
 export function selectActiveLutId (state, colour = selectMonitoredColour(state)) {

@@ -1,12 +1,14 @@
 // PhotoSettings: their stored form, and their fit to a lens, so that no unsupported format is requested or offered.
 
 import { defineEnum, defineObject } from '#core/foundation/common/schema.js'
-import { PHOTO_EXTENSIONS } from '#core/foundation/services/camera-settings.js'
+import { parseAspectRatio, PHOTO_EXTENSIONS } from '#core/foundation/services/camera-settings.js'
 
 export const PHOTO_FORMATS = Object.keys(PHOTO_EXTENSIONS)
 const MEGAPIXEL_COUNTS = [12, 48]
 const ASPECTS = ['4:3', '3:2', '16:9', '1:1']
 const SENSOR_ASPECTS = ['4:3']
+// During a recording, photos come from the 1080p monitoring stream, whatever the file's resolution.
+const FRAME_SHORT_EDGE_PX = 1080
 
 export const DEFAULT_PHOTO_SETTINGS = { format: 'HEIF', mp: 12, aspect: '4:3' }
 
@@ -43,9 +45,6 @@ export function constrainPhotoSettings ({ preferences, lens, isRecording }) {
   return { settings, options }
 }
 
-/** The size of a video frame that is cropped to `aspect`, to one decimal. */
-export function computeFrameMegapixels (resolution, aspect) {
-  const [longSide, shortSide] = aspect.split(':').map(Number)
-  const shortEdgePx = resolution === '4K' ? 2160 : 1080
-  return Math.round(shortEdgePx ** 2 * longSide / shortSide / 1e5) / 10
-}
+/** The size of a photo that is taken during a recording, to one decimal. */
+export const computeFrameMegapixels = (aspect) =>
+  Math.round(FRAME_SHORT_EDGE_PX ** 2 * parseAspectRatio(aspect) / 1e5) / 10

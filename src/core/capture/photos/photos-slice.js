@@ -2,7 +2,7 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
-import { selectCameraConstraints, selectCameraSettings } from '#core/capture/camera/camera-slice.js'
+import { selectCameraConstraints } from '#core/capture/camera/camera-slice.js'
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
 
@@ -22,10 +22,9 @@ export const selectPhotoConstraints = createSelector(
   (preferences, lens, isRecording) => lens ? constrainPhotoSettings({ preferences, lens, isRecording }) : null
 )
 
-/** The size of a photo taken now, or null if there can be none. During a take it is at most that of a video frame. */
+/** The size of a photo taken now, or null if there can be none. */
 export function selectPhotoMegapixels (state) {
   const settings = selectPhotoConstraints(state)?.settings
   if (!settings) return null
-  if (!selectIsRecording(state)) return settings.mp
-  return computeFrameMegapixels(selectCameraSettings(state).resolution, settings.aspect)
+  return selectIsRecording(state) ? computeFrameMegapixels(settings.aspect) : settings.mp
 }

@@ -72,8 +72,17 @@ export const ORIENTATION_MODES = ['auto', 'landscape', 'portrait']
 export const KELVIN_RANGE = [2000, 10_000]
 export const TINT_RANGE = [-150, 150]
 export const PHOTO_EXTENSIONS = { HEIF: 'heic', JPEG: 'jpg', RAW: 'dng' }
+/** Long side over short side. Video is a centred crop of the sensor that keeps its long side. */
+export const SENSOR_ASPECT_RATIO = 4 / 3
+export const VIDEO_ASPECT_RATIO = 16 / 9
 export const BUILT_IN_MICROPHONE_ID = 'built-in'
 export const BUILT_IN_MICROPHONE = { id: BUILT_IN_MICROPHONE_ID, name: 'Built-in microphone', kind: 'builtIn' }
+
+/** `aspect` is that of PhotoSettings, such as '3:2'. */
+export function parseAspectRatio (aspect) {
+  const [longSide, shortSide] = aspect.split(':')
+  return longSide / shortSide
+}
 
 /** Where the uncropped exposure for `path`, in the sensor's `format`, is kept until `path` is whole. */
 export const getOriginalPhotoPath = (path, format) =>

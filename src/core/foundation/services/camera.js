@@ -19,6 +19,9 @@
  *   settings that are really applied (see `resolveCameraSettings`). When already open, it acts as `configure`.
  * @property {(settings: CameraSettings) => Promise<CameraSettings>} configure Takes whole settings, not changes. During
  *   a recording, a change of a FIXED_KEYS value rejects with `camera/busy`. A rejection keeps the previous settings.
+ * @property {(isEnabled: boolean) => Promise<void>} setSensorPreview While enabled and not recording, `Preview` and the
+ *   frames show the whole sensor (SENSOR_ASPECT_RATIO) in SDR, as a photo holds it, instead of the video. A recording
+ *   then starts later, because the session must change. A rejection keeps the previous state; `close` disables it.
  * @property {() => Promise<Metering>} readMetering Rejects while the camera is closed or interrupted.
  * @property {() => Promise<void>} close Idempotent. Finishes a recording first, as `recordingEnded` with `interrupted`.
  * @property {() => 'landscape' | 'portrait'} getOrientation Of a recording that starts now. Fixed during a recording.
@@ -34,7 +37,7 @@
  *   torn. The full-quality file continues. No-op without one, and never rejects.
  * @property {(options: { path: string, settings: PhotoSettings }) => Promise<{ width: number, height: number }>}
  *   capturePhoto Silent. Never interrupts a recording: during one, only the lens's photo formats that have
- *   `isAvailableWhileRecording` are accepted (else `camera/busy`), and the size is at most that of the video format.
+ *   `isAvailableWhileRecording` are accepted (else `camera/busy`), and the photo is cropped from a 1080p frame.
  *   `path` is on internal storage. A fault can leave it partial, beside a whole file at `getOriginalPhotoPath`, which
  *   is in the requested format or JPEG.
  * @property {(listener: (event: CameraEvent) => void) => () => void} onEvent

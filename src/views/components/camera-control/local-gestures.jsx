@@ -1,6 +1,8 @@
 import { useSelector } from 'react-redux'
 
-import { selectCameraConstraints, selectCameraSettings } from '#core/capture/camera/camera-slice.js'
+import {
+  selectCameraConstraints, selectCameraSettings, selectPreviewAspectRatio
+} from '#core/capture/camera/camera-slice.js'
 import { selectIsVideoProcessed, selectMonitoringTools } from '#core/capture/monitoring/monitoring-slice.js'
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { ORIENTATION_POLL_INTERVAL_MS } from '#views/components/monitoring/video-tools.jsx'
@@ -16,6 +18,7 @@ export function LocalGestures () {
   const deviceId = useSelector((state) => selectLocalDevice(state).id)
   const settings = useSelector(selectCameraSettings)
   const maxZoom = useSelector((state) => selectCameraConstraints(state).lens.maxZoom)
+  const landscapeRatio = useSelector(selectPreviewAspectRatio)
   const hasLoupe = useSelector((state) => selectMonitoringTools(state).loupe)
   const isProcessed = useSelector(selectIsVideoProcessed)
   const orientation = usePolledValue(camera.getOrientation, ORIENTATION_POLL_INTERVAL_MS)
@@ -28,6 +31,7 @@ export function LocalGestures () {
       settings={settings}
       maxZoom={maxZoom}
       orientation={orientation}
+      landscapeRatio={landscapeRatio}
       rotationDegrees={isProcessed ? 0 : previewDegrees}
       isMirrored={camera.getPreviewTransform().isMirrored}
       onTap={hasLoupe && ((point) => monitoring.moveLoupe(point))}

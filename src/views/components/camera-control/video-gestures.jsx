@@ -6,7 +6,7 @@ import {
 
 import { clampValue } from '#core/foundation/common/numbers.js'
 import { mirrorPoint, rotatePoint } from '#core/foundation/common/points.js'
-import { fitSize } from '#views/components/switcher/video-geometry.js'
+import { fitSize, getAspectRatio } from '#views/components/switcher/video-geometry.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
@@ -18,13 +18,15 @@ const MAX_TAP_DISTANCE = 16
  * Tap to focus and meter, hold to lock and pinch to zoom, over a video that is fitted in the same parent. The video is
  * the upright frame, turned by `rotationDegrees` and then mirrored. `onTap(point)` replaces what a tap does.
  */
-export function VideoGestures ({ deviceId, settings, maxZoom, orientation, rotationDegrees = 0, isMirrored, onTap }) {
+export function VideoGestures ({
+  deviceId, settings, maxZoom, orientation, landscapeRatio, rotationDegrees = 0, isMirrored, onTap
+}) {
   const { cameraControl } = useControllers()
   const [size, handleLayout] = useLayoutSize()
   const [isLocking, setIsLocking] = useState(false)
   const zoomRef = useRef(1)
-  const aspectRatio = (orientation === 'landscape') === (rotationDegrees % 180 === 0) ? 16 / 9 : 9 / 16
-  const { width, height } = fitSize(size, aspectRatio)
+  const uprightRatio = getAspectRatio({ orientation }, landscapeRatio)
+  const { width, height } = fitSize(size, rotationDegrees % 180 === 0 ? uprightRatio : 1 / uprightRatio)
   const applyMirror = (point) => isMirrored ? mirrorPoint(point) : point
 
   async function handleTouch ({ x, y }, shouldLock) {

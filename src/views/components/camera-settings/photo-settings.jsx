@@ -6,13 +6,6 @@ import { OptionSection } from '#views/components/common/option-section.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
-const FRAMING_TEXTS = {
-  '4:3': 'The photo holds more than the 16:9 preview shows.',
-  '3:2': 'The photo holds a little more than the 16:9 preview shows.',
-  '16:9': 'The photo matches the preview.',
-  '1:1': 'The photo leaves out both ends of the 16:9 preview.'
-}
-
 export function PhotoSettings () {
   const { photos } = useControllers()
   const constraints = useSelector(selectPhotoConstraints)
@@ -32,9 +25,9 @@ export function PhotoSettings () {
         )}
       </OptionSection>
       <OptionSection title='Aspect' {...getSettingProps('aspect')}>
-        <AppText variant='caption' color='textSecondary'>
-          {settings.format === 'RAW' ? 'A RAW file holds the whole sensor.' : FRAMING_TEXTS[settings.aspect]}
-        </AppText>
+        {settings.format === 'RAW' && (
+          <AppText variant='caption' color='textSecondary'>A RAW file holds the whole sensor.</AppText>
+        )}
       </OptionSection>
     </>
   )

@@ -1,3 +1,4 @@
+import { useEffect } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
@@ -6,7 +7,7 @@ import { selectPhotoConstraints } from '#core/capture/photos/photos-slice.js'
 import { HeldOrientationSensor } from '#views/components/camera-control/held-orientation-sensor.jsx'
 import { LocalGestures } from '#views/components/camera-control/local-gestures.jsx'
 import { VideoTools } from '#views/components/monitoring/video-tools.jsx'
-import { useServices } from '#views/hooks/use-runtime.js'
+import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useColors } from '#views/styles/theme.js'
 
 import { PhotoFrame } from './photo-frame.jsx'
@@ -15,8 +16,14 @@ import { PhotoFrame } from './photo-frame.jsx'
 export function CameraVideo ({ isPhotoMode, isCovered }) {
   const colors = useColors()
   const { camera: { Preview } } = useServices()
+  const { setPhotoMode } = useControllers().camera
   const status = useSelector((state) => selectCamera(state).status)
   const photoAspect = useSelector((state) => selectPhotoConstraints(state)?.settings.aspect)
+
+  useEffect(() => {
+    setPhotoMode(isPhotoMode)
+    return () => setPhotoMode(false)
+  }, [setPhotoMode, isPhotoMode])
 
   return (
     <PhotoFrame aspect={isPhotoMode && status === 'ready' ? photoAspect : null}>

@@ -1,23 +1,25 @@
-// The preview is a 16:9 crop of the 4:3 sensor, and a photo is another centred crop of that sensor.
+// The preview and a photo are centred crops of one picture. The preview always has that picture's whole long side.
 
-const SENSOR_RATIO = 4 / 3
-const PREVIEW_RATIO = 16 / 9
+import { parseAspectRatio, SENSOR_ASPECT_RATIO, VIDEO_ASPECT_RATIO } from '#core/foundation/services/camera-settings.js'
 
 /**
  * Returns the sizes of the photo's `frame` and of the `bounds` that hold both it and the preview, as large as
- * `availableSize` allows. `aspect` is long side first, such as '3:2'.
+ * `availableSize` allows. A photo is cropped from the sensor or, while `isRecording`, from a video frame.
  */
-export function computePhotoFrame ({ aspect, orientation, availableSize: { width, height } }) {
-  const [longTerm, shortTerm] = aspect.split(':')
-  const ratio = longTerm / shortTerm
-  const boundsRatio = Math.max(ratio, SENSOR_RATIO)
+export function computePhotoFrame ({ aspect, previewAspectRatio, isRecording, orientation, availableSize }) {
+  const frameAspectRatio = parseAspectRatio(aspect)
+  const sourceAspectRatio = isRecording ? VIDEO_ASPECT_RATIO : SENSOR_ASPECT_RATIO
+  // The ratios of the picture's long side to the short sides of the frame and of the bounds.
+  const cropRatio = Math.max(frameAspectRatio, sourceAspectRatio)
+  const boundsRatio = Math.min(cropRatio, previewAspectRatio)
+
+  const { width, height } = availableSize
   const isPortrait = orientation === 'portrait'
-  const shortSide = isPortrait ? Math.min(width, height / boundsRatio) : Math.min(height, width / boundsRatio)
-  const createSize = (longSide) =>
-    isPortrait ? { width: shortSide, height: longSide } : { width: longSide, height: shortSide }
+  const longSide = isPortrait ? Math.min(height, width * boundsRatio) : Math.min(width, height * boundsRatio)
+  const createSize = (long, short) => isPortrait ? { width: short, height: long } : { width: long, height: short }
   return {
-    bounds: createSize(shortSide * boundsRatio),
-    frame: createSize(shortSide * ratio),
-    exceedsPreview: ratio < PREVIEW_RATIO
+    bounds: createSize(longSide, longSide / boundsRatio),
+    frame: createSize(longSide * (frameAspectRatio / cropRatio), longSide / cropRatio),
+    exceedsPreview: cropRatio < previewAspectRatio
   }
 }

@@ -1,5 +1,8 @@
 import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
 
+import { selectPreviewAspectRatio } from '#core/capture/camera/camera-slice.js'
+import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { ORIENTATION_POLL_INTERVAL_MS } from '#views/components/monitoring/video-tools.jsx'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
@@ -10,13 +13,18 @@ import { BORDER_WIDTH } from '#views/styles/tokens.js'
 
 import { computePhotoFrame } from './photo-frame-geometry.js'
 
+const hasSideMasks = ({ frame, bounds }) => frame.width < bounds.width
+
 /** Outlines what a photo of `aspect` holds, and dims the rest of `children`. Without `aspect` they fill the parent. */
 export function PhotoFrame ({ aspect, children }) {
   const styles = useStyles()
   const { camera } = useServices()
   const [availableSize, handleLayout] = useLayoutSize()
   const orientation = usePolledValue(() => aspect && camera.getOrientation(), ORIENTATION_POLL_INTERVAL_MS)
-  const geometry = aspect && orientation && computePhotoFrame({ aspect, orientation, availableSize })
+  const previewAspectRatio = useSelector(selectPreviewAspectRatio)
+  const isRecording = useSelector(selectIsRecording)
+  const geometry = aspect && orientation &&
+    computePhotoFrame({ aspect, previewAspectRatio, isRecording, orientation, availableSize })
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.centred]} onLayout={handleLayout}>
@@ -24,7 +32,7 @@ export function PhotoFrame ({ aspect, children }) {
       <View collapsable={false} style={geometry?.bounds ?? StyleSheet.absoluteFill}>
         {children}
         {geometry && (
-          <View style={[StyleSheet.absoluteFill, styles.overlay, orientation === 'landscape' && styles.row]}>
+          <View style={[StyleSheet.absoluteFill, styles.overlay, hasSideMasks(geometry) && styles.row]}>
             <View style={styles.mask} />
             <View role='img' aria-label={`${aspect} frame`} style={[styles.frame, geometry.frame]}>
               {geometry.exceedsPreview && (

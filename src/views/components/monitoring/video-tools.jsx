@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { selectPreviewAspectRatio } from '#core/capture/camera/camera-slice.js'
 import { selectIsVideoProcessed, selectMonitoringTools } from '#core/capture/monitoring/monitoring-slice.js'
 import { fitSize, getAspectRatio } from '#views/components/switcher/video-geometry.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
@@ -26,7 +27,7 @@ function FittedTools ({ tools, isProcessed }) {
   const { camera } = useServices()
   const [stageSize, handleLayout] = useLayoutSize()
   const orientation = usePolledValue(camera.getOrientation, ORIENTATION_POLL_INTERVAL_MS)
-  const { width, height } = fitSize(stageSize, getAspectRatio({ orientation }))
+  const { width, height } = fitSize(stageSize, getAspectRatio({ orientation }, useSelector(selectPreviewAspectRatio)))
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.centred]} onLayout={handleLayout}>

@@ -1,6 +1,10 @@
 // The sizes of pictures, from the shape of their camera.
 
-export const getAspectRatio = (camera) => camera?.orientation === 'portrait' ? 9 / 16 : 16 / 9
+import { VIDEO_ASPECT_RATIO } from '#core/foundation/services/camera-settings.js'
+
+/** Width over height. `landscapeRatio` is the picture's long side over its short side. */
+export const getAspectRatio = (camera, landscapeRatio = VIDEO_ASPECT_RATIO) =>
+  camera?.orientation === 'portrait' ? 1 / landscapeRatio : landscapeRatio
 
 /** The largest size with `aspectRatio` that fits in `bounds`. */
 export function fitSize (bounds, aspectRatio) {
