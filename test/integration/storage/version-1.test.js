@@ -188,6 +188,17 @@ const INVALID_SETTINGS = [
   ['voice-settings', { isEnabled: 'yes' }, { isEnabled: false }]
 ]
 
+test('switcher settings that 1.1.0 stored at version 1 open whole, and are saved at version 2', async (context) => {
+  const fixture = readPhoneFixture('lead')
+  const key = 'switcher-settings'
+  const data = { ...getRecordData(fixture, key), view: 'grid', countdownMs: 3000 }
+  fixture.keyValueStore[key] = JSON.stringify({ formatVersion: 1, data })
+  const device = await addFixtureDevice(createCheckedRig(context, RIG_OPTIONS), fixture)
+  await device.controllers.switcherSettings.updateSettings({})
+
+  assert.deepEqual(JSON.parse(device.services.keyValueStore.items.get(key)), { formatVersion: 2, data })
+})
+
 for (const [key, invalidValues, expectedValues] of INVALID_SETTINGS) {
   test(`an invalid ${Object.keys(invalidValues)} in ${key} falls back alone`, async (context) => {
     const fixture = readPhoneFixture('lead')

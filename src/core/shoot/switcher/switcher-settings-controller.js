@@ -9,7 +9,9 @@ import {
 } from './switcher-settings-slice.js'
 
 const SETTINGS_FORMAT = {
-  version: 1,
+  version: 2,
+  // Release 1.1.0 stored `view` and `countdownMs` at version 1. Both are optional, so either form needs no change.
+  migrations: { 1: (settings) => settings },
   schema: defineObject({
     side: defineEnum(['left', 'right']),
     isVisible: BOOLEAN_SCHEMA,
