@@ -137,6 +137,7 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
     photoLibrary,
     shareSheet,
     transcoder,
+    recordStore,
     collection: recordingCollection,
     notices,
     deviceStatus,
@@ -162,7 +163,7 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
 
   // library
   const takeCollection = createVaultCollection({ store, clock, recordStore, notices, definition: TAKE_COLLECTION })
-  const takes = createTakesController({ store, mediaStore, recordStore, collection: takeCollection, notices })
+  const takes = createTakesController({ store, logger, mediaStore, recordStore, collection: takeCollection, notices })
   const projects = createProjectsController({ store, clock, crypto, recordStore, notices })
   const takePlacement = createTakePlacementController({ store, takeWriter: takes.writers.placement })
   const takeRecovery = createTakeRecoveryController({
@@ -364,6 +365,8 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
     takeRecovery,
     transfers,
     copies,
+    // The controllers above react to a deletion, and the session below must not resume a deleted take.
+    interruptedDeletions: { initialize: () => Promise.all([takes.resumeDeletion(), recordings.resumeDeletion()]) },
     levels,
     thumbnails,
     session,

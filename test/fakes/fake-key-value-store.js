@@ -6,6 +6,7 @@ export function createFakeKeyValueStore () {
 
   return {
     getItem: async (key) => items.get(key) ?? null,
+    getItems: async (keys) => keys.map((key) => items.get(key) ?? null),
     getAllKeys: async () => [...items.keys()],
     async setItem (key, value) {
       if (writeError) throw writeError

@@ -48,7 +48,7 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
   const notices = createNoticesController({ store, logger: services.logger })
   const recordStore = createRecordStore({ keyValueStore, clock, onUnreadableRecord: notices.reportError })
   const collection = createPersistedCollection({ store, clock, recordStore, notices, ...TAKE_COLLECTION })
-  const takes = createTakesController({ store, mediaStore, recordStore, collection, notices })
+  const takes = createTakesController({ store, logger: services.logger, mediaStore, recordStore, collection, notices })
   const crypto = { getRandomBytes: randomBytes }
   const projects = createProjectsController({ store, clock, crypto, recordStore, notices })
   await takes.initialize()

@@ -4,6 +4,10 @@ import { throwWriteError } from './phone-database.js'
 
 export const createKeyValueStore = ({ database }) => ({
   getItem: async (key) => await database.get('items', key) ?? null,
+  async getItems (keys) {
+    const { store } = database.transaction('items')
+    return Promise.all(keys.map(async (key) => await store.get(key) ?? null))
+  },
   async setItem (key, value) { await database.put('items', value, key).catch(throwWriteError) },
   removeItem: (key) => database.delete('items', key).catch(throwWriteError),
   getAllKeys: () => database.getAllKeys('items')

@@ -83,6 +83,10 @@ export function createMemoryMediaStore ({ files = new Map(), onFileChange } = {}
     get: (path) => readRange(path, 0, Infinity),
     put: async (path, bytes) => replaceChunks(path, [{ offset: 0, bytes: new Uint8Array(bytes) }]),
     list: async (directory) => listPaths(directory).map((path) => ({ path, sizeBytes: getFileSize(files.get(path)) })),
+    async listDirectories (directory) {
+      const segmentLists = listPaths(directory).map((path) => path.slice(directory.length + 1).split('/'))
+      return [...new Set(segmentLists.filter(({ length }) => length > 1).map(([name]) => name))]
+    },
     getSizeBytes: async (path) => findChunks(path) ? getFileSize(files.get(path)) : null,
     async flush (path) {
       requireChunks(path)

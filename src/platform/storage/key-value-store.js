@@ -11,6 +11,7 @@ export function createKeyValueStore ({ asyncStorage }) {
 
   return {
     getItem: (key) => asyncStorage.getItem(key),
+    getItems: (keys) => asyncStorage.getMany(keys).then((values) => keys.map((key) => values[key] ?? null)),
     getAllKeys: () => asyncStorage.getAllKeys(),
     setItem: (key, value) => asyncStorage.setItem(key, value).catch(convertWriteError(key)),
     removeItem: (key) => asyncStorage.removeItem(key).catch(convertWriteError(key))

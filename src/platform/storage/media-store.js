@@ -47,6 +47,13 @@ export function createMediaStore ({ fileSystem, filesModule, crypto, pickDrive }
     return chunks.length === 1 ? chunks[0] : concatBytes(...chunks)
   }
 
+  const isExistingDirectory = async (path) => Boolean((await filesModule.findFile(path))?.isDirectory)
+
+  async function listDirectories (directory) {
+    const entries = await isExistingDirectory(directory) ? await filesModule.listDirectory(directory) : []
+    return entries.filter(({ isDirectory }) => isDirectory).map(({ name }) => name)
+  }
+
   async function listFiles (directory) {
     const entries = await filesModule.listDirectory(directory)
     const files = await Promise.all(entries.map(({ name, sizeBytes, isDirectory }) => {
@@ -60,8 +67,8 @@ export function createMediaStore ({ fileSystem, filesModule, crypto, pickDrive }
     readRange: defineRead(readRange),
     get: defineRead((path) => readRange(path, 0, Infinity)),
     getSizeBytes: defineRead(async (path) => (await filesModule.findFile(path))?.sizeBytes ?? null),
-    list: defineRead(async (directory) =>
-      (await filesModule.findFile(directory))?.isDirectory ? listFiles(directory) : []),
+    list: defineRead(async (directory) => await isExistingDirectory(directory) ? listFiles(directory) : []),
+    listDirectories: defineRead(listDirectories),
     openUri: defineRead(async (path) => ({ uri: (await requireFile(path)).uri, release () {} })),
     freeBytes: (volume = 'internal') => filesModule.getFreeBytes(volume),
 

@@ -44,10 +44,16 @@ for (const [name, createStore] of Object.entries(STORE_FACTORIES)) {
       assertBytes(await mediaStore.get('takes/b/two'), BYTES.subarray(5, 9))
       assert.deepEqual(await mediaStore.list('takes'), [{ path: 'takes/b/two', sizeBytes: 4 }])
 
+      await mediaStore.remove('takes/a')
+      await mediaStore.put('takes/three', BYTES)
+      await mediaStore.put('takes/b/c/four', BYTES)
+      assert.deepEqual(await mediaStore.listDirectories('takes'), ['b'])
+
       await mediaStore.remove('takes')
       await mediaStore.remove('takes')
       assert.equal(await mediaStore.getSizeBytes('takes/b/two'), null)
       assert.deepEqual(await mediaStore.list('takes'), [])
+      assert.deepEqual(await mediaStore.listDirectories('takes'), [])
     })
 
     test('a put on a full disk keeps the previous file', async (context) => {

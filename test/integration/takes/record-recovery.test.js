@@ -36,6 +36,28 @@ test('a truncated take record is restored whole, with no camera in range', async
   assert.deepEqual([getTake(), host.listShownNoticeCodes()], [expectedTake, []])
 })
 
+test('a restored backup gets the journal events that came after it was written', async (context) => {
+  const { host, time, getTake, ...rig } = await createRecordingRig(context)
+  await rig.startTake(2000)
+  const atLocalUs = host.services.clock.getMonotonicUs()
+  await time.advanceClock(500)
+  await rig.stopTake()
+  const { id } = await rig.waitUntilReady()
+  const { keyValueStore, mediaStore } = host.services
+  const backupPath = `take-backups/${id}.json`
+  const outdatedBackup = await mediaStore.get(backupPath)
+  await host.controllers.session.addMarker({ source: 'voice', atLocalUs })
+  await time.advanceClock(100)
+  const { markers, clips } = getTake()
+  host.killApp()
+  await mediaStore.put(backupPath, outdatedBackup)
+  await keyValueStore.removeItem(`take/${id}`)
+  await host.startApp()
+
+  assert.equal(markers.length, 1)
+  assert.deepEqual([getTake().markers, getTake().clips], JSON.parse(JSON.stringify([markers, clips])))
+})
+
 test('without a backup it is rebuilt from its journal and files, and its cameras then correct it', async (context) => {
   const { host, camera, time, expectedTake, getTake, ...rig } = await truncateTakeRecord(context)
   const listPaths = ({ clips }) => clips.map(({ proxyPath }) => proxyPath).sort()

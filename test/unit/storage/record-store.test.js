@@ -22,7 +22,7 @@ function createFixture () {
     clock: createVirtualTime().createClock(),
     onUnreadableRecord: (error) => reportedCodes.push(error.code)
   })
-  return { items: keyValueStore.items, recordStore, reportedCodes }
+  return { keyValueStore, items: keyValueStore.items, recordStore, reportedCodes }
 }
 
 test('a record is stored with its format version, and the last save wins', async () => {
@@ -60,6 +60,18 @@ for (const [data, expectedMessage] of [
     assert.deepEqual(await recordStore.loadRecord('counter', FORMAT), { count: 1 })
   })
 }
+
+test('a value that cannot be read hides no other record of its batch', async (context) => {
+  const { keyValueStore, recordStore, reportedCodes } = createFixture()
+  for (const count of [1, 2, 3]) await recordStore.saveRecord(`counter/${count}`, FORMAT, { count })
+  const { getItem } = keyValueStore
+  const readItem = (key) => key === 'counter/2' ? Promise.reject(new Error('the row is too large')) : getItem(key)
+  context.mock.method(keyValueStore, 'getItem', readItem)
+  context.mock.method(keyValueStore, 'getItems', (keys) => Promise.all(keys.map(readItem)))
+
+  assert.deepEqual(await recordStore.loadRecords('counter/', FORMAT), [{ count: 1 }, { count: 3 }])
+  assert.deepEqual(reportedCodes, ['storage/unreadable-record'])
+})
 
 test('each earlier version is migrated step by step, and a failed migration hides only its own record', async () => {
   const { items, recordStore, reportedCodes } = createFixture()

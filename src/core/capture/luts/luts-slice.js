@@ -11,7 +11,7 @@ export const lutsSlice = createSlice({
   initialState: adapter.getInitialState({ isImporting: false, problem: null }),
   reducers: {
     setEntities: adapter.setMany,
-    removeEntity: adapter.removeOne,
+    removeEntities: adapter.removeMany,
     updateImport: (luts, { payload }) => ({ ...luts, ...payload })
   }
 })

@@ -4,7 +4,6 @@ import { getOriginalPhotoPath } from '#core/foundation/services/camera-settings.
 import { isValidPath } from '#core/foundation/services/media-store.js'
 
 import { rebuildRecording } from './rebuilt-recording.js'
-import { loadOrphanedBackups } from './record-backups.js'
 import { PHOTO_DIRECTORY, VIDEO_DIRECTORIES } from './recording.js'
 import { selectAllRecordings } from './recordings-slice.js'
 
@@ -21,9 +20,19 @@ const restoreBackup = (backup) => ({
   ...backup.partialProxy && { partialProxy: { ...backup.partialProxy, isEvicted: true } }
 })
 
+/** Resolves to a Map from each media path to the valid backup that lists it and has no Recording in the store. */
+async function loadOrphanedBackups (backups) {
+  const backupsByPath = new Map()
+  for (const id of await backups.listOrphanedIds()) {
+    const backup = await backups.loadBackup(id)
+    if (backup) for (const path of listRecordingPaths(backup)) backupsByPath.set(path, backup)
+  }
+  return backupsByPath
+}
+
 /** @param {(path: string) => object | null} options.findClipFields */
 export async function restoreOrphanedFiles ({
-  store, clock, crypto, logger, mediaStore, collection, findClipFields, volume
+  store, clock, crypto, logger, mediaStore, collection, backups, findClipFields, volume
 }) {
   const listKnownPaths = () => selectAllRecordings(store.getState()).flatMap(listRecordingPaths)
   // Read before and after the listing, so that a file which is deleted or created meanwhile is no orphan.
@@ -33,8 +42,7 @@ export async function restoreOrphanedFiles ({
   const files = listings.flat().filter(({ path, sizeBytes }) => sizeBytes && isValidPath(path) && !knownPaths.has(path))
   if (files.length === 0) return
 
-  const backups = await loadOrphanedBackups({ store, logger, mediaStore, format: collection.format })
-  const backupsByPath = new Map(backups.flatMap((backup) => listRecordingPaths(backup).map((path) => [path, backup])))
+  const backupsByPath = await loadOrphanedBackups(backups)
   for (const file of files) {
     const { path, sizeBytes, recordFields } = file
     if (knownPaths.has(path)) continue

@@ -3,10 +3,8 @@
 import { runWithRetry } from '#core/foundation/common/retry.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { computeFileFingerprint } from '#core/foundation/storage/file-fingerprint.js'
-import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
 
 import { hasOpenLiveProxy, measurePartialProxy } from './partial-proxy.js'
-import { getBackupPath } from './record-backups.js'
 import { buildCopyChanges } from './recording-copies.js'
 import { RECORDING_FORMAT } from './recording-format.js'
 import { getProxyPath, PROXY_DIRECTORY } from './recording.js'
@@ -89,6 +87,13 @@ export function createRecordingLibrary ({ store, clock, crypto, logger, mediaSto
     await Promise.all([...sizeBytesByPath.keys()].map(removeProxyFile))
   }
 
+  /** For recordings whose files are gone. Also removes their proxies. */
+  async function removeRecords (recordingIds) {
+    const recordings = recordingIds.map(getRecording)
+    await collection.removeEntities(recordingIds)
+    await Promise.all(recordings.map(removeProxyFiles))
+  }
+
   return {
     getRecording,
     updateRecording,
@@ -98,6 +103,7 @@ export function createRecordingLibrary ({ store, clock, crypto, logger, mediaSto
     evictProxy,
     closeLiveProxy,
     removeProxyFile,
+    removeRecords,
     addRecording: collection.saveEntity,
 
     dispose () {
@@ -127,7 +133,6 @@ export function createRecordingLibrary ({ store, clock, crypto, logger, mediaSto
       const recording = getRecording(recordingId)
       if (!recording || getRecording(id)) return updateRecording(recordingId, changes)
       await Promise.all(store.batchUpdates(() => [
-        removeWorkingFile({ logger, mediaStore }, getBackupPath(recordingId)),
         collection.removeEntity(recordingId),
         collection.restoreEntity({ ...recording, ...changes, id })
       ]))
@@ -141,10 +146,7 @@ export function createRecordingLibrary ({ store, clock, crypto, logger, mediaSto
 
     async removeRecording (recordingId) {
       await mediaStore.remove(getRecording(recordingId).path)
-      const recording = getRecording(recordingId)
-      await collection.removeEntity(recordingId)
-      await removeWorkingFile({ logger, mediaStore }, getBackupPath(recordingId))
-      await removeProxyFiles(recording)
+      await removeRecords([recordingId])
     }
   }
 }

@@ -1,11 +1,13 @@
 // Records takes, and manages this device's full-quality files. No action rejects.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { createBatchDeleter } from '#core/foundation/storage/batch-deleter.js'
+import { createRecordBackups } from '#core/foundation/storage/record-backups.js'
 
 import { createClipFinalizer, startClip } from './clip-recorder.js'
 import { restoreOrphanedFiles } from './orphaned-files.js'
 import { createPhotoLibraryCopier } from './photo-library-copies.js'
-import { subscribeRecordBackups } from './record-backups.js'
+import { RECORDING_BACKUP_POLICY } from './recording-backup.js'
 import { createRecordingLibrary } from './recording-library.js'
 import { createRecordingRecovery } from './recording-recovery.js'
 import { createRecordingRepair } from './recording-repair.js'
@@ -18,10 +20,13 @@ const describeFile = ({ path }) => ({ path, fileName: path.split('/').pop() })
 /** @param {(path: string) => boolean} options.isAutoSaveAllowed Whether a new file may go to the photo library. */
 export function createRecordingsController ({
   store, cameraService, clock, crypto, documentPicker, logger, mediaStore, photoLibrary, shareSheet, transcoder,
-  collection, notices, deviceStatus, applyTakeFps, findClipFields, isAutoSaveAllowed
+  recordStore, collection, notices, deviceStatus, applyTakeFps, findClipFields, isAutoSaveAllowed
 }) {
   const disposer = createDisposer()
   const library = createRecordingLibrary({ store, clock, crypto, logger, mediaStore, collection })
+  const backups = createRecordBackups({
+    store, clock, logger, mediaStore, format: collection.format, policy: RECORDING_BACKUP_POLICY
+  })
   const onRecordingComplete = (recordingId) => { copier.copyRecording(recordingId) }
   const repair = createRecordingRepair({
     store,
@@ -30,7 +35,7 @@ export function createRecordingsController ({
     notices,
     recovery: createRecordingRecovery({ mediaStore, transcoder, notices, library, onRecordingComplete }),
     restoreOrphanedFiles: (volume) =>
-      restoreOrphanedFiles({ store, clock, crypto, logger, mediaStore, collection, findClipFields, volume })
+      restoreOrphanedFiles({ store, clock, crypto, logger, mediaStore, collection, backups, findClipFields, volume })
   })
   const { recoverRecordings } = repair
   const { finalizeClip } =
@@ -43,14 +48,22 @@ export function createRecordingsController ({
       store, cameraService, clock, crypto, logger, mediaStore, library, applyTakeFps, finalizeClip, ...clipOptions
     })
   })
-  disposer.add(library.dispose, repair.dispose, takeRecorder.dispose)
+  disposer.add(library.dispose, backups.dispose, repair.dispose, takeRecorder.dispose)
+
+  const startAttempt = (recordingId) => notices.startAttempt(`recording ${recordingId}`)
+
+  /** False for an unknown recording, and after a notice for one that is still being written. */
+  function confirmFileClosed (recordingId) {
+    const status = library.getRecording(recordingId)?.status
+    if (status === 'recording') startAttempt(recordingId).showNotice('takes/still-recording')
+    return status !== undefined && status !== 'recording'
+  }
 
   /** Returns an action that runs `task(recording)` on a file that is closed, and reports its failure. */
   const createFileAction = (task) => async (recordingId) => {
-    const recording = library.getRecording(recordingId)
-    const attempt = notices.startAttempt(`recording ${recordingId}`)
-    if (recording?.status === 'recording') attempt.showNotice('takes/still-recording')
-    else if (recording) await task(recording).catch(attempt.reportError)
+    if (!confirmFileClosed(recordingId)) return
+    const attempt = startAttempt(recordingId)
+    await task(library.getRecording(recordingId)).catch(attempt.reportError)
   }
 
   const saveToPhotoLibrary = createFileAction(async ({ id, path, type, sizeBytes }) => {
@@ -60,7 +73,16 @@ export function createRecordingsController ({
     notices.showNotice('recordings/saved')
   })
 
-  const deleteRecording = createFileAction(({ id }) => library.removeRecording(id))
+  async function deleteBatch (recordingIds) {
+    const emptiedIds = []
+    const removeFile = createFileAction(({ id, path }) => mediaStore.remove(path).then(() => emptiedIds.push(id)))
+    for (const recordingId of recordingIds) await removeFile(recordingId)
+    await library.removeRecords(emptiedIds)
+  }
+
+  const { deleteIds, resumeDeletion } = createBatchDeleter({
+    logger, recordStore, key: 'deleting-recordings', confirmDeletable: confirmFileClosed, deleteBatch
+  })
 
   const copier = createPhotoLibraryCopier({ store, library, isAutoSaveAllowed, saveToPhotoLibrary })
   disposer.add(copier.dispose)
@@ -76,7 +98,7 @@ export function createRecordingsController ({
 
     async initialize () {
       await library.loadRecordings().catch(notices.reportError)
-      disposer.add(subscribeRecordBackups({ store, clock, logger, mediaStore, format: collection.format }))
+      backups.startBackups()
       disposer.add(startWriteProbe({ store, clock, mediaStore }))
       // Not awaited: scanning a long file takes seconds, and a take that is still rolling must resume first.
       repair.startRepairs()
@@ -88,10 +110,8 @@ export function createRecordingsController ({
     }),
 
     shareRecording: createFileAction((recording) => shareSheet.shareFile(describeFile(recording))),
-    deleteRecording,
-
-    async deleteRecordings (recordingIds) {
-      for (const recordingId of recordingIds) await deleteRecording(recordingId)
-    }
+    deleteRecording: (recordingId) => deleteIds([recordingId]),
+    deleteRecordings: deleteIds,
+    resumeDeletion
   }
 }

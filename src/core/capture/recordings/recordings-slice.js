@@ -20,7 +20,7 @@ export const recordingsSlice = createSlice({
   }),
   reducers: {
     setEntities: adapter.setMany,
-    removeEntity: adapter.removeOne,
+    removeEntities: adapter.removeMany,
     setRepairProblem (recordings, { payload: { id, problem } }) { recordings.repairProblems[id] = problem },
     setActive: (recordings, { payload }) => ({ ...recordings, active: payload })
   }

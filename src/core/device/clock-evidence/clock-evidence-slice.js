@@ -9,7 +9,7 @@ const adapter = createEntityAdapter()
 export const clockEvidenceSlice = createSlice({
   name: 'clockEvidence',
   initialState: adapter.getInitialState(),
-  reducers: { setEntities: adapter.setMany, removeEntity: adapter.removeOne }
+  reducers: { setEntities: adapter.setMany, removeEntities: adapter.removeMany }
 })
 
 export const { selectAll: selectClockEvidence, selectById: selectClockSeriesById } =

@@ -13,6 +13,8 @@ import { AppError } from '#core/foundation/common/app-error.js'
  * @property {(directory: string) => Promise<{ path: string, sizeBytes: number }[]>} list Files at any depth below
  *   `directory`; empty if it does not exist. A wrapper that stores a finished file in its own form adds
  *   `recordFields`, which that file's record must have.
+ * @property {(directory: string) => Promise<string[]>} listDirectories The names of the directories directly in
+ *   `directory`, possibly with empty ones. Unlike `list`, it makes no native call for each of them.
  * @property {(path: string) => Promise<void>} remove Removes a file or a directory tree. An absent path is no error.
  * @property {(volume?: 'internal' | 'ssd') => Promise<number>} freeBytes Defaults to `internal`.
  * @property {(path: string) => Promise<number | null>} getSizeBytes Null if the file does not exist.

@@ -11,7 +11,7 @@ const RETRY_BACKOFF = { minMs: 5000, maxMs: 5000 }
  * @param {string} options.keyPrefix
  * @param {import('./record-store.js').RecordFormat} options.format
  * @param {(state: object, id: string) => object | undefined} options.selectById
- * @param {{ setEntities: Function, removeEntity: Function }} options.actions The slice's `setMany` and `removeOne`.
+ * @param {{ setEntities: Function, removeEntities: Function }} options.actions The slice's `setMany` and `removeMany`.
  */
 export function createPersistedCollection ({
   store, clock, recordStore, notices, keyPrefix, format, selectById, actions
@@ -55,22 +55,27 @@ export function createPersistedCollection ({
 
   const flushEntity = (id) => writeEntity(id).then(() => true, () => false)
 
-  function commitChange (id, action) {
-    dirtyIds.add(id)
-    store.dispatch(action)
-    return flushEntity(id)
+  function saveEntity (entity) {
+    dirtyIds.add(entity.id)
+    store.dispatch(actions.setEntities([entity]))
+    return flushEntity(entity.id)
   }
 
-  const saveEntity = (entity) => commitChange(entity.id, actions.setEntities([entity]))
+  async function removeEntities (ids) {
+    for (const id of ids) dirtyIds.add(id)
+    store.dispatch(actions.removeEntities(ids))
+    return (await Promise.all(ids.map(flushEntity))).every(Boolean)
+  }
 
-  // `flushEntity`, `saveEntity` and `removeEntity` resolve to whether the record is up to date, and never reject.
+  // The methods that flush, save or remove resolve to whether the records are up to date, and never reject.
   return {
     format,
     flushEntity,
     saveEntity,
     /** Saves an entity that existed before its record was lost. A wrapper must not treat it as a new one. */
     restoreEntity: saveEntity,
-    removeEntity: (id) => commitChange(id, actions.removeEntity(id)),
+    removeEntities,
+    removeEntity: (id) => removeEntities([id]),
     async loadEntities () {
       store.dispatch(actions.setEntities(await recordStore.loadRecords(keyPrefix, format)))
     },

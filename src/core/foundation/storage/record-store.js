@@ -2,10 +2,13 @@
 // to an `unreadable/` key before anything replaces it.
 
 import { AppError } from '#core/foundation/common/app-error.js'
+import { splitIntoBatches } from '#core/foundation/common/batches.js'
 import { defineLiteral, findSchemaViolation, replaceInvalidParts } from '#core/foundation/common/schema.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 
 import { findRecordViolation } from './record-validation.js'
+
+const READ_BATCH_LENGTH = 100
 
 /**
  * @typedef {object} RecordFormat
@@ -46,6 +49,8 @@ function parseRecord (format, text) {
   }
 }
 
+const parseItem = (format, text) => text === null ? { data: null } : parseRecord(format, text)
+
 /** Throws `storage/unreadable-record` for invalid JSON, an unknown format version or a schema violation. */
 export function decodeRecord (format, text) {
   const { data, error } = parseRecord(format, text)
@@ -57,16 +62,24 @@ export function createRecordStore ({ keyValueStore, clock, onUnreadableRecord })
   const queue = createSerialQueue()
   const unreadableKeys = new Set()
 
-  async function readRecord (key, format, fallbackValue = null) {
-    const { data, error } = await keyValueStore.getItem(key).then(
-      (text) => text === null ? { data: null } : parseRecord(format, text),
-      (error) => ({ error })
-    )
+  /** `result` is that of `parseRecord`, or the `{ error }` of a failed read. */
+  function resolveRecord ({ key, format, fallbackValue = null, result: { data, error } }) {
     if (!error) return data
     unreadableKeys.add(key)
     onUnreadableRecord(new AppError('storage/unreadable-record', `key ${key}: ${error.message}`, { cause: error }))
     return fallbackValue && replaceInvalidParts(format.schema, data, fallbackValue)
   }
+
+  async function readRecord (key, format, fallbackValue) {
+    const result = await keyValueStore.getItem(key).then((text) => parseItem(format, text), (error) => ({ error }))
+    return resolveRecord({ key, format, fallbackValue, result })
+  }
+
+  /** After a failure each key is read alone, so that an unreadable value hides no other. */
+  const readRecords = (keys, format) => keyValueStore.getItems(keys).then(
+    (texts) => keys.map((key, index) => resolveRecord({ key, format, result: parseItem(format, texts[index]) })),
+    () => Promise.all(keys.map((key) => readRecord(key, format)))
+  )
 
   async function preserveUnreadableRecord (key) {
     if (!unreadableKeys.has(key)) return
@@ -85,8 +98,9 @@ export function createRecordStore ({ keyValueStore, clock, onUnreadableRecord })
     /** Resolves to the data of every readable record whose key starts with `prefix`. */
     loadRecords: (prefix, format) => queue.enqueueTask(async () => {
       const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix))
-      const records = await Promise.all(keys.map((key) => readRecord(key, format)))
-      return records.filter((record) => record !== null)
+      const batches = splitIntoBatches(keys, READ_BATCH_LENGTH)
+      const records = await Promise.all(batches.map((batch) => readRecords(batch, format)))
+      return records.flat().filter((record) => record !== null)
     }),
 
     saveRecord: (key, format, data) => queue.enqueueTask(async () => {

@@ -9,7 +9,7 @@ const adapter = createEntityAdapter({ sortComparer: (left, right) => right.creat
 export const projectsSlice = createSlice({
   name: 'projects',
   initialState: adapter.getInitialState(),
-  reducers: { setEntities: adapter.setMany, removeEntity: adapter.removeOne }
+  reducers: { setEntities: adapter.setMany, removeEntities: adapter.removeMany }
 })
 
 /** Newest first. */

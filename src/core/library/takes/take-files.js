@@ -1,25 +1,28 @@
-// Removes the files of a deleted take, apart from the proxies that another take uses.
+// Removes the files of deleted takes, apart from the proxies that another take uses.
 
 import { getTakeDirectory, listClipFilePaths } from './take.js'
 
 const isJournal = (path) => path.endsWith('.jsonl')
 
-/**
- * A shared proxy stays in its source take's directory, so that directory is in use while any take has a clip from it.
- */
-const isDirectoryUsed = (takes, takeId) =>
-  takes.some(({ id, clips }) => id === takeId || clips.some(({ sourceTakeId }) => sourceTakeId === takeId))
+/** The ids of the takes in whose directories `take` has files. A shared proxy stays in that of its source take. */
+const listDirectoryIds = ({ id, clips }) => [...clips.flatMap(({ sourceTakeId }) => sourceTakeId ?? []), id]
 
-export async function removeTakeFiles ({ mediaStore, take, otherTakes, isTakeDeleted }) {
-  const usedPaths = new Set(otherTakes.flatMap(({ clips }) => listClipFilePaths(clips)))
-  for (const takeId of new Set([...take.clips.flatMap(({ sourceTakeId }) => sourceTakeId ?? []), take.id])) {
-    if (takeId !== take.id && !await isTakeDeleted(takeId)) continue
-    const directory = getTakeDirectory(takeId)
-    const listUnusedPaths = async () => [
-      ...listClipFilePaths(take.clips).filter((path) => path.startsWith(directory) && !usedPaths.has(path)),
-      ...(await mediaStore.list(directory)).map(({ path }) => path).filter(isJournal)
-    ]
-    const paths = isDirectoryUsed(otherTakes, takeId) ? await listUnusedPaths() : [directory]
-    for (const path of paths) await mediaStore.remove(path)
+/** Returns `removeTakeFiles(take)`. `isTakeDeleted` must be true for each take that is passed to it. */
+export function createTakeFileRemover ({ mediaStore, remainingTakes, isTakeDeleted }) {
+  const usedPaths = new Set(remainingTakes.flatMap(({ clips }) => listClipFilePaths(clips)))
+  const usedDirectoryIds = new Set(remainingTakes.flatMap(listDirectoryIds))
+
+  const listUnusedPaths = async (take, directory) => [
+    ...listClipFilePaths(take.clips).filter((path) => path.startsWith(directory) && !usedPaths.has(path)),
+    ...(await mediaStore.list(directory)).map(({ path }) => path).filter(isJournal)
+  ]
+
+  return async function removeTakeFiles (take) {
+    for (const takeId of new Set(listDirectoryIds(take))) {
+      if (!await isTakeDeleted(takeId)) continue
+      const directory = getTakeDirectory(takeId)
+      const paths = usedDirectoryIds.has(takeId) ? await listUnusedPaths(take, directory) : [directory]
+      for (const path of paths) await mediaStore.remove(path)
+    }
   }
 }

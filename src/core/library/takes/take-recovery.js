@@ -1,14 +1,15 @@
-// Rebuilds each take whose files exist while its record is unreadable or absent. Its backup restores everything. If it
-// has none, the session creates the record from the journal, and transfers/unidentified-clips.js adds the proxies.
+// Rebuilds each take whose files exist while its record is unreadable or absent. Its backup restores the record, and
+// the session then replays its journal over it. If it has no backup, the session creates the record from the journal,
+// and transfers/unidentified-clips.js adds the proxies.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createEmitter } from '#core/foundation/common/emitter.js'
 import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
 import { UUID_PATTERN } from '#core/foundation/common/uuid.js'
-import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
+import { createRecordBackups } from '#core/foundation/storage/record-backups.js'
 
-import { BACKUP_DIRECTORY, createTakeBackups, getBackupPath } from './take-backup.js'
-import { TAKES_DIRECTORY } from './take.js'
+import { TAKE_BACKUP_POLICY } from './take-backup.js'
+import { getTakeDirectory, TAKES_DIRECTORY } from './take.js'
 import { selectTakeById, selectTakeEntities, takesSlice } from './takes-slice.js'
 
 export function createTakeRecoveryController ({
@@ -16,14 +17,13 @@ export function createTakeRecoveryController ({
 }) {
   const disposer = createDisposer()
   const rebuild = createEmitter()
-  const backups = createTakeBackups({ store, clock, logger, mediaStore, format })
+  const backups = createRecordBackups({ store, clock, logger, mediaStore, format, policy: TAKE_BACKUP_POLICY })
   const unrecordedFilesByTakeId = new Map()
   /** Deleted takes that still have files, because another take uses their proxies. */
   const deletedSourceIds = []
-  const removeFile = (path) => removeWorkingFile({ logger, mediaStore }, path)
+  disposer.add(backups.dispose)
 
-  function handleTake (take, previousTake) {
-    backups.scheduleBackup(take, previousTake)
+  function handleTake (take) {
     const files = unrecordedFilesByTakeId.get(take?.id)
     if (!files) return
     unrecordedFilesByTakeId.delete(take.id)
@@ -31,20 +31,19 @@ export function createTakeRecoveryController ({
     rebuild.emit(take, files, deletedSourceIds)
   }
 
-  async function recoverDirectory (takeId, files) {
-    const take = selectTakeById(store.getState(), takeId)
-    const hasBackup = files.some(({ path }) => path === getBackupPath(takeId))
-    if (take) {
-      if (!hasBackup) backups.scheduleBackup(take, take)
-    } else if (await isTakeDeleted(takeId)) {
-      if (hasBackup) await removeFile(getBackupPath(takeId))
+  async function recoverTake (takeId, hasBackup) {
+    if (await isTakeDeleted(takeId)) {
+      if (hasBackup) backups.requestBackupUpdate(takeId)
       deletedSourceIds.push(takeId)
-    } else {
-      unrecordedFilesByTakeId.set(takeId, files)
-      const backup = hasBackup && await backups.loadBackup(takeId)
-      if (backup) await createTake(backup)
-      else store.dispatch(takesSlice.actions.addUnrecordedId(takeId))
+      return
     }
+    const files = await mediaStore.list(getTakeDirectory(takeId))
+    if (files.length === 0 && !hasBackup) return
+    unrecordedFilesByTakeId.set(takeId, files)
+    store.dispatch(takesSlice.actions.addRecoveredId(takeId))
+    const backup = hasBackup && await backups.loadBackup(takeId)
+      .catch((error) => logger.warn(`the backup of takeId ${takeId} was not read`, error))
+    if (backup) await createTake(backup)
   }
 
   return {
@@ -53,13 +52,13 @@ export function createTakeRecoveryController ({
     dispose: disposer.dispose,
 
     async initialize () {
-      disposer.add(backups.dispose, subscribeToEntities(store, selectTakeEntities, handleTake))
-      const filesByTakeId = new Map()
-      for (const file of [...await mediaStore.list(TAKES_DIRECTORY), ...await mediaStore.list(BACKUP_DIRECTORY)]) {
-        const takeId = file.path.split(/[/.]/)[1]
-        if (UUID_PATTERN.test(takeId)) filesByTakeId.set(takeId, [...filesByTakeId.get(takeId) ?? [], file])
+      backups.startBackups()
+      disposer.add(subscribeToEntities(store, selectTakeEntities, handleTake))
+      const directoryIds = await mediaStore.listDirectories(TAKES_DIRECTORY)
+      const backupIds = new Set(await backups.listOrphanedIds())
+      for (const id of new Set([...directoryIds, ...backupIds])) {
+        if (UUID_PATTERN.test(id) && !selectTakeById(store.getState(), id)) await recoverTake(id, backupIds.has(id))
       }
-      for (const [takeId, files] of filesByTakeId) await recoverDirectory(takeId, files)
     }
   }
 }

@@ -4,14 +4,12 @@
 import { mapValues } from '#core/foundation/common/objects.js'
 import { COUNT_SCHEMA } from '#core/foundation/common/schema.js'
 
-import { TOMBSTONE_FORMAT } from '#core/foundation/storage/record-store.js'
-import { removeTakeFiles } from './take-files.js'
+import { createTakeDeletion } from './take-deletion.js'
 import { TAKE_FORMAT } from './take-format.js'
 import { TAKE_OPERATIONS_BY_PART } from './take-parts.js'
 import { applyTakeChanges, buildTake, listClipFilePaths } from './take.js'
-import { selectAllTakes, selectClipEntries, selectTakeById, selectTakesOldestFirst, takesSlice } from './takes-slice.js'
+import { selectClipEntries, selectTakeById, selectTakesOldestFirst, takesSlice } from './takes-slice.js'
 
-const getTombstoneKey = (takeId) => `deleted-take/${takeId}`
 const HIGHEST_NUMBER_KEY = 'highest-take-number'
 const HIGHEST_NUMBER_FORMAT = { version: 1, schema: COUNT_SCHEMA }
 
@@ -19,7 +17,7 @@ export const TAKE_COLLECTION =
   { keyPrefix: 'take/', format: TAKE_FORMAT, selectById: selectTakeById, actions: takesSlice.actions }
 
 /** `collection` is the persisted collection of TAKE_COLLECTION. */
-export function createTakesController ({ store, mediaStore, recordStore, collection, notices }) {
+export function createTakesController ({ store, logger, mediaStore, recordStore, collection, notices }) {
   const getTake = (takeId) => selectTakeById(store.getState(), takeId)
   let highestNumber = 0
 
@@ -43,39 +41,16 @@ export function createTakesController ({ store, mediaStore, recordStore, collect
     return isStored
   }
 
-  /** Distinguishes a take that the user deleted from one whose record is unreadable or not yet restored. */
-  const isTakeDeleted = async (takeId) =>
-    !getTake(takeId) && await recordStore.loadRecord(getTombstoneKey(takeId), TOMBSTONE_FORMAT) !== null
-
   const replaceClip = ({ take, clip }) => Promise.all([
     writers.collection.removeClip(take.id, { clip }),
     writers.collection.requestResend(take.id, { deviceId: clip.deviceId, sourceTakeId: clip.sourceTakeId ?? take.id })
   ])
-
-  async function deleteTake (takeId) {
-    const take = getTake(takeId)
-    if (!take) return
-    if (!take.isStopped) return notices.showNotice('takes/still-recording')
-    try {
-      // The files go first: that frees space for the tombstone, and a crash leaves a take that can be deleted again.
-      const otherTakes = selectAllTakes(store.getState()).filter(({ id }) => id !== takeId)
-      await removeTakeFiles({ mediaStore, take, otherTakes, isTakeDeleted })
-      await reserveNumber(take.number)
-      await Promise.all([
-        recordStore.saveRecord(getTombstoneKey(takeId), TOMBSTONE_FORMAT, true),
-        collection.removeEntity(takeId)
-      ])
-    } catch (error) {
-      notices.reportError(error)
-    }
-  }
 
   return {
     async initialize () {
       await collection.loadEntities()
       highestNumber = await recordStore.loadRecord(HIGHEST_NUMBER_KEY, HIGHEST_NUMBER_FORMAT) ?? 0
     },
-    isTakeDeleted,
     dispose: collection.dispose,
     flushTake: collection.flushEntity,
 
@@ -84,6 +59,7 @@ export function createTakesController ({ store, mediaStore, recordStore, collect
     ...writers.label,
 
     createTake,
+    ...createTakeDeletion({ store, logger, mediaStore, recordStore, collection, notices, reserveNumber }),
 
     /** A deleted take's number is never used again, because the cameras' files still carry it. */
     getNextTakeNumber: () =>
@@ -99,13 +75,6 @@ export function createTakesController ({ store, mediaStore, recordStore, collect
     ),
 
     /** Says which takes a temporary file was rendered from: `{ takeIds, file }`, or null once there is no such file. */
-    setRender: (render) => { store.dispatch(takesSlice.actions.setRender(render)) },
-
-    deleteTake,
-
-    /** One at a time, so that a shared proxy is removed with the last take that uses it. */
-    async deleteTakes (takeIds) {
-      for (const takeId of takeIds) await deleteTake(takeId)
-    }
+    setRender: (render) => { store.dispatch(takesSlice.actions.setRender(render)) }
   }
 }

@@ -15,13 +15,13 @@ export const takesSlice = createSlice({
   initialState: adapter.getInitialState({
     /** Null, or `{ takeIds, file: { path, fileName, sizeBytes } }`: the one temporary file rendered from takes. */
     render: null,
-    /** Takes whose files were found at launch without a readable record or backup. */
-    unrecordedIds: []
+    /** The takes whose files were found at launch without a readable record. */
+    recoveredIds: []
   }),
   reducers: {
     setEntities: adapter.setMany,
-    removeEntity: adapter.removeOne,
-    addUnrecordedId: (takes, { payload }) => { takes.unrecordedIds.push(payload) },
+    removeEntities: adapter.removeMany,
+    addRecoveredId: (takes, { payload }) => { takes.recoveredIds.push(payload) },
     setRender: (takes, { payload }) => ({ ...takes, render: payload })
   }
 })
@@ -33,9 +33,9 @@ export const selectTakeRender = (state) => state.takes.render
 
 export const selectTakeEntities = (state) => state.takes.entities
 
-/** The takes that have no stopped record. */
-export const selectOpenTakeIds = (state) => [...new Set([...state.takes.ids, ...state.takes.unrecordedIds])]
-  .filter((takeId) => !selectTakeById(state, takeId)?.isStopped)
+/** The takes whose record may lack events of their journal: it is absent, restored from a backup, or not stopped. */
+export const selectOutdatedTakeIds = ({ takes: { ids, entities, recoveredIds } }) =>
+  [...new Set([...ids.filter((id) => !entities[id].isStopped), ...recoveredIds])]
 
 export const selectTakesOldestFirst =
   createSortedSelector((state) => state.takes, (left, right) => left.number - right.number)

@@ -118,7 +118,7 @@ export function createSessionController ({
         .catch(notices.reportError)
       lifecycle.start(resumption)
       disposer.add(pastTakes.startClockCorrection())
-      await pastTakes.closeOpenTakes()
+      await pastTakes.replayJournals()
     },
     dispose: disposer.dispose,
 

@@ -5,7 +5,7 @@ import { selectClockEvidence } from '#core/device/clock-evidence/clock-evidence-
 import { listImprovedBoots } from '#core/device/clock-evidence/host-clock.js'
 import { subscribeToPlacementInputs } from '#core/device/clock-evidence/placement-subscription.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
-import { selectAllTakes, selectOpenTakeIds, selectTakeById } from '#core/library/takes/takes-slice.js'
+import { selectAllTakes, selectOutdatedTakeIds, selectTakeById } from '#core/library/takes/takes-slice.js'
 import { listClockCorrections } from '#core/shoot/journal/take-clock.js'
 import { isTakeRolling } from '#core/shoot/journal/take-state.js'
 import { selectCurrentTake, selectInterruptedTake } from '#core/shoot/session/session-selectors.js'
@@ -50,6 +50,13 @@ export function createPastTakes ({ store, hub, notices, isTakeDeleted, takeRecor
     await takeRecords.closeRecord(take)
   }
 
+  /** A stopped journal can have events that came after its take's backup was written. */
+  function replayJournal (journal) {
+    const take = journal.getTake()
+    const hasStoppedJournal = take && !isTakeRolling(take)
+    return hasStoppedJournal && findRecord(journal.takeId) ? takeRecords.closeRecord(take) : closeTake(journal)
+  }
+
   async function correctClock (journal) {
     const evidence = selectClockEvidence(store.getState())
     const events = journal.getTake() ? listClockCorrections(evidence, journal.getTake()) : []
@@ -66,9 +73,9 @@ export function createPastTakes ({ store, hub, notices, isTakeDeleted, takeRecor
       if (record.isStopped && canImprove) enqueueJournalTask(record.id, correctClock)
     }),
 
-    /** Closes each Take record that is open but not current: its last write or the checkpoint was lost. */
-    async closeOpenTakes () {
-      await Promise.all(selectOpenTakeIds(store.getState()).map((id) => enqueueJournalTask(id, closeTake)))
+    /** At launch, updates and closes each Take record that may be behind its journal, apart from the current one. */
+    async replayJournals () {
+      await Promise.all(selectOutdatedTakeIds(store.getState()).map((id) => enqueueJournalTask(id, replayJournal)))
     },
 
     /** `isRecording` is true if the member still records it. A callback gets the journal, and says if it acted. */

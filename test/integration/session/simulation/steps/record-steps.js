@@ -1,13 +1,14 @@
 // Damage to what a phone has stored. Each step kills the app, changes its storage and starts it again.
 
-import { getBackupPath as getRecordingBackupPath } from '#core/capture/recordings/record-backups.js'
-import { getBackupPath as getTakeBackupPath } from '#core/library/takes/take-backup.js'
+import { RECORDING_BACKUP_POLICY } from '#core/capture/recordings/recording-backup.js'
+import { getBackupPath } from '#core/foundation/storage/record-backups.js'
+import { TAKE_BACKUP_POLICY } from '#core/library/takes/take-backup.js'
 import { getJournalCopyPath } from '#core/shoot/journal/journal-copies.js'
 import { createJournalStore, getHostJournalPath } from '#core/shoot/journal/journal-store.js'
 
 import { pickByAge } from './take-steps.js'
 
-const BACKUP_PATH_GETTERS = { recording: getRecordingBackupPath, take: getTakeBackupPath }
+const BACKUP_POLICIES = { recording: RECORDING_BACKUP_POLICY, take: TAKE_BACKUP_POLICY }
 
 const loadJournal = ({ services: { clock, logger, mediaStore }, controllers: { notices } }, getPath, takeId) =>
   createJournalStore({ clock, logger, mediaStore, notices, getPath }).loadJournal(takeId)
@@ -18,7 +19,7 @@ export const RECORD_STEPS = {
     const key = pickByAge([...items.keys()].filter((key) => key.startsWith(`${recordType}/`)), age)
     if (!items.get(key)?.endsWith('}}')) return
     const { id, path } = JSON.parse(items.get(key)).data
-    const backupPath = BACKUP_PATH_GETTERS[recordType](id)
+    const backupPath = getBackupPath(BACKUP_POLICIES[recordType], id)
     simulation.killApp(phone)
     items.set(key, items.get(key).slice(0, 40))
     if (losesBackup) phone.files.delete(backupPath)
