@@ -22,7 +22,7 @@ export function Button ({
   const colors = useColors()
   const shownVariant = isSelected ? 'primary' : variant
   const contentColor = CONTENT_COLORS[shownVariant]
-  const textProps = isStacked ? STACKED_TEXT_PROPS : { variant: 'button', maxFontSizeMultiplier: isCompact ? 1.2 : 2 }
+  const textProps = isStacked ? STACKED_TEXT_PROPS : { variant: 'button', maxFontSizeMultiplier: isCompact ? 1.2 : 1.5 }
 
   return (
     <AppPressable

@@ -22,5 +22,5 @@ export function StatusMessage ({ icon: Icon, isBusy, title, message, children })
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, padding: SPACING.md },
-  text: { maxWidth: 400, textAlign: 'center' }
+  text: { maxWidth: 520, textAlign: 'center' }
 })
