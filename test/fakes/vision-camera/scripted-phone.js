@@ -32,7 +32,7 @@ function createCameraLibraries ({ host, phone, services: { clock } }) {
 }
 
 /** `rig` is a result of `createAdapterRig`. */
-const createCameraAdapter = (rig, reserveCodecs) => createPhoneCamera({
+export const createCameraAdapter = (rig, reserveCodecs) => createPhoneCamera({
   ...createCameraLibraries(rig),
   ...rig.services,
   captureModule: rig.loadNativeModule(CAPTURE_MODULE),
