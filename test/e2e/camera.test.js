@@ -76,8 +76,9 @@ describe('the Camera screen', () => {
     await phone.screen.getByRole('button', { name: 'Record', exact: true }).waitFor()
     await phone.setControls({ isDriveMounted: true })
 
-    const path = await phone.getFrame().waitForFunction(() => Object.values(window.app.runtime.store.getState().recordings.entities)
-      .find(({ status }) => status === 'complete')?.path)
+    const path = await phone.getFrame().waitForFunction(() =>
+      Object.values(window.app.runtime.store.getState().recordings.entities)
+        .find(({ status }) => status === 'complete')?.path)
     await phone.saveMediaFile(await path.jsonValue(), RECORDING_PATH)
     assert.ok(probeStreams(RECORDING_PATH).video.duration >= 1)
   })

@@ -157,7 +157,8 @@ describe('desktop import', () => {
     take = await getTake(deck)
     exportAudio = limitGains(await deck.evaluateApp(({ runtime }, audio) =>
       runtime.controllers.loudness.prepareAudioPlan(audio), selectRenderPlan(take).audio))
-    assert.equal(await page.getByAltText('Picture of Take 1').evaluate((image) => image.decode().then(() => image.naturalWidth)), 256)
+    const thumbnail = page.getByAltText('Picture of Take 1')
+    assert.equal(await thumbnail.evaluate((image) => image.decode().then(() => image.naturalWidth)), 256)
     await page.getByRole('checkbox', { name: /^Take 1/ }).press('Space')
     await clickButton('Import 1 selected')
     await page.getByText('Imported, with 1080p copies').waitFor()

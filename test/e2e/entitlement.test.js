@@ -156,7 +156,7 @@ test('tiers, purchases and seats', { timeout: 300_000 }, async (context) => {
     assert.notDeepEqual(externalUrls, [])
   })
 
-  await context.test('Diagnostics shares the log of that shoot and clears it, and the privacy policy opens', async () => {
+  await context.test('Diagnostics shares and clears that shoot’s log, and the privacy policy opens', async () => {
     await borrower.openRoute('Diagnostics')
     const [download] = await Promise.all([page.waitForEvent('download'), borrower.pressButton('Share log')])
     const report = await readFile(await download.path(), 'utf8')

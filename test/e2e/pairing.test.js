@@ -8,7 +8,7 @@ async function openDevicesAfterRestart (phone) {
   await phone.pressButton(/^Devices/)
 }
 
-test('check 1: the host shows a code, the joiner selects it, both confirm, and each trusts the other', async (context) => {
+test('check 1: the joiner selects the host’s code, both confirm, and each trusts the other', async (context) => {
   const { phones: [host, joiner] } = await startSimulator(context)
   await openPairingScreens(host, joiner, /^Camera/)
   await host.waitForText('Phone 2')

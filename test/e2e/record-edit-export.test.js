@@ -80,7 +80,7 @@ describe('record, edit and export', () => {
     take = await getTake(lead)
   })
 
-  test('the export is 1920×1080 with sound, and plays in the photo library', async () => {
+  test('the export is 1920×1080 with audio, and plays in the photo library', async () => {
     await exportTake({ simulator, phone: lead, outputPath: EXPORT_PATH })
     const { video, audio } = probeStreams(EXPORT_PATH)
     assert.deepEqual([video.codec_name, video.width, video.height], ['h264', 1920, 1080])

@@ -38,7 +38,7 @@ describe('the live switcher', () => {
   })
   after(() => simulator?.close())
 
-  test('before Roll, the Lead names a problem, renames a camera across a rotation and sets its frame rate', async () => {
+  test('before Roll, the Lead names a problem, renames a camera across a rotation and sets its fps', async () => {
     await lead.waitForText('Camera 2 has 9% battery')
     await lead.pressButton('Shoot setup')
     await lead.pressButton('Rename Phone 2')
@@ -54,7 +54,8 @@ describe('the live switcher', () => {
 
   test('a tap on a preview enlarges it without switching', async () => {
     await lead.pressButton('Preview 2, Guest')
-    await lead.getFrame().waitForFunction(() => [...document.images].some((image) => image.complete && image.width > 400))
+    await lead.getFrame().waitForFunction(() =>
+      [...document.images].some((image) => image.complete && image.width > 400))
     await lead.pressButton('Close')
     await lead.getButton('Camera 1, Phone 1, opens').waitFor()
   })
@@ -71,7 +72,7 @@ describe('the live switcher', () => {
     assert.deepEqual(names, expectedNames)
   })
 
-  test('Grid cuts by picture, On air follows the cut, and a countdown shows on both phones until it is cancelled', async () => {
+  test('a Grid tile switches, On air follows, and a countdown shows on both phones until it is cancelled', async () => {
     for (const name of ['View: Mine', /^Camera 2,/]) await lead.pressButton(name)
     await lead.screen.getByRole('group', { name: 'Large picture of camera 2' }).waitFor()
     for (const name of ['View: On air', 'Picture 1, Phone 1', 'View: Grid', 'Shoot setup']) await lead.pressButton(name)
@@ -88,7 +89,7 @@ describe('the live switcher', () => {
     await lead.pressButton('Close')
   })
 
-  test('a switch is recorded at the frame of the touch-down while JavaScript is busy, and is red in the next paint', async () => {
+  test('with JavaScript busy, a switch has the frame of the touch-down, and is red in the next paint', async () => {
     await lead.pressButton('Roll')
     await getTally(lead).waitFor()
     await lead.pressButton('Preview 2, Guest')
@@ -116,7 +117,9 @@ describe('the live switcher', () => {
   })
 
   test('Undo takes a switch back, a tap on an empty slot does nothing, and leaving asks first', async () => {
-    for (const name of [/^Camera 1,/, 'Undo', /^Camera 4,/, 'Mark', 'Back', 'Keep recording']) await lead.pressButton(name)
+    for (const name of [/^Camera 1,/, 'Undo', /^Camera 4,/, 'Mark', 'Back', 'Keep recording']) {
+      await lead.pressButton(name)
+    }
     await lead.screen.getByRole('img', { name: 'The cut so far: 1 switch, 1 marker' }).waitFor()
   })
 

@@ -12,7 +12,8 @@ let simulator, phone
 const locatePhoto = () => phone.screen.getByRole('img', { name: 'Photo', exact: true })
 const locateButton = (name) => phone.screen.getByRole('button', { name })
 const toggleVault = () => phone.screen.getByRole('switch', { name: /^Keep new captures/ }).click()
-const waitForLibraryCount = (count) => simulator.page.getByRole('button', { name: `Photo library (${count})` }).waitFor()
+const waitForLibraryCount = (count) =>
+  simulator.page.getByRole('button', { name: `Photo library (${count})` }).waitFor()
 const waitForEncryptedCount = (count) => phone.getFrame()
   .waitForFunction((count) => window.app.runtime.store.getState().vault.encryptedPaths.length === count, count)
 const answerPrompt = (name) =>
@@ -57,7 +58,7 @@ test('turning the vault on needs a screen lock and a passed biometric check', as
   await phone.pressButton('Back')
 })
 
-test('check 12: with the vault on, a photo is absent from the photo library and opens only after biometric auth', async () => {
+test('check 12: a vault photo is absent from the photo library and opens only after biometric auth', async () => {
   await takePhoto()
   await phone.waitForText(/^Vault$/)
   await waitForEncryptedCount(1)
@@ -91,7 +92,7 @@ test('a selection with a vault file can be deleted only after an unlock', async 
   await phone.getButton('Delete files').waitFor()
 })
 
-test('a vault take opens in the Editor after an unlock, and exports to Files but not to the photo library', async () => {
+test('a vault take opens in the Editor after an unlock, and exports to Files but not the photo library', async () => {
   await phone.restartApp()
   await simulator.setUpShoot()
   await phone.pressButton('Roll')

@@ -58,7 +58,7 @@ describe('voice and the watch', () => {
     assert.equal(await getSwitch(lead).isChecked(), true)
   })
 
-  test('check 4: "mark" adds one Marker at the spoken time, with all network requests but the link\'s blocked', async () => {
+  test('check 4: "mark" adds one Marker at the spoken time, with all requests but the link’s blocked', async () => {
     const blockedUrls = await blockNetwork(simulator)
     await page.getByRole('button', { name: 'Turn voice on for every phone' }).click()
     await simulator.setUpShoot()

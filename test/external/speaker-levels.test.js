@@ -9,7 +9,7 @@ import { measureSpeakerAccuracy } from '#test/support/speaker-accuracy.js'
 import { resolveExternalPath } from './external-data.js'
 
 for (const placement of ['table', 'tripod']) {
-  for (const { gainDb, lagIntervals } of [{ gainDb: 0, lagIntervals: 0 }, { gainDb: 6, lagIntervals: 3 }, { gainDb: -6, lagIntervals: 1 }]) {
+  for (const [gainDb, lagIntervals] of [[0, 0], [6, 3], [-6, 1]]) {
     test(`Auto reaches 90%: ${placement}, with slot 2 at ${gainDb} dB and ${lagIntervals * 100} ms late`, (context) => {
       const rows = readFileSync(resolveExternalPath('speaker-levels', `${placement}.csv`), 'utf8')
         .trim().split('\n').slice(1).map((line) => line.split(',').map(Number))

@@ -1,4 +1,4 @@
-// Holds the timelines to Apple's DTD and to real exports of Final Cut Pro, Premiere Pro and DaVinci Resolve.
+// Checks the timelines against Apple's DTD and real exports of Final Cut Pro, Premiere Pro and DaVinci Resolve.
 
 import assert from 'node:assert/strict'
 import { readFileSync } from 'node:fs'

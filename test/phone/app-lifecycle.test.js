@@ -61,7 +61,7 @@ for (const platform of ['ios', 'android']) {
     await phone.waitUntil(() => phone.listViews('SkiaPictureView').length > 0)
   })
 
-  test(`a Lead's clip is aligned after a restart, and unaligned after a reboot alone, on ${platform}`, async (context) => {
+  test(`${platform}: a Lead's clip is aligned after a restart, but not after an isolated reboot`, async (context) => {
     const { phone, time } = await startPhone(context, { platform, tier: 'pro' })
     for (const name of [/^Lead Camera/, 'Roll']) await phone.pressButton(name)
     for (const restart of [phone.startApp, phone.rebootDevice]) {

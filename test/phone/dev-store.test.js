@@ -35,7 +35,7 @@ for (const platform of PLATFORMS) {
       ['dev/device/index.js', 'dev/device/device-store.js'])
   })
 
-  test(`on ${platform}, Pro from the dev store unlocks Lead, survives a restart and can be refunded`, async (context) => {
+  test(`${platform}: Pro from the dev store unlocks Lead, survives a restart and can be refunded`, async (context) => {
     const { phone, time } = await startPhone(context, { platform, variantName: 'devStore' })
     await openSettingsPage(phone, /^Tallycut Pro/)
     await answerStore(phone, /^Buy Pro/, 'Cancel', /You have not been charged/)

@@ -20,7 +20,7 @@ async function waitForLibraryVideo (phone, index) {
   return { path, ...probeStreams(path).video }
 }
 
-test('an Android recording that a kill ends reaches the gallery with an index of its whole seconds', async (context) => {
+test('a killed Android app’s recording reaches the gallery with an index of its whole seconds', async (context) => {
   const { phone, time } = await startPhone(context, { platform: 'android' })
   await startSoloRecording(phone)
   await time.advanceClock(2200)
@@ -45,7 +45,7 @@ test('an Android take continues in a second indexed clip after its activity is d
   for (const index of [0, 1]) assert.ok((await waitForLibraryVideo(phone, index)).nb_frames >= 10)
 })
 
-test('an iPhone that points down records in landscape, and Diagnostics lists its format and dropped frames', async (context) => {
+test('a flat iPhone records in landscape, and Diagnostics lists its format and dropped frames', async (context) => {
   const { phone, time } = await startPhone(context, { platform: 'ios' })
   phone.media.setControls({ isPointingDown: true })
   await startSoloRecording(phone)
@@ -73,7 +73,7 @@ test('an iPhone plays a take’s video and audio while its microphone keeps the 
   assert.equal(phone.media.isMicrophoneRunning, true)
 })
 
-test('an iPhone writes a live proxy, and an export crosses from it to its remainder without a seam', async (context) => {
+test('an iPhone writes a live proxy, and an export continues into its remainder with no gap', async (context) => {
   const { phone, time } = await startPhone(context, { platform: 'ios', tier: 'pro' })
   for (const name of [/^Lead Camera/, 'Roll']) await phone.pressButton(name)
   await time.advanceClock(3200)

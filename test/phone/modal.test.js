@@ -1,4 +1,4 @@
-// Sheets, dialogs and panels must never leave the screen dead. Leaving the app locks the vault, which unmounts the
+// Sheets, dialogs and panels must never block later touches. Leaving the app locks the vault, which unmounts the
 // Editor together with whatever it shows.
 
 import assert from 'node:assert/strict'
@@ -59,7 +59,7 @@ test("android keeps a vault take's export sheet while its file picker covers the
 })
 
 for (const platform of ['ios', 'android']) {
-  test(`${platform} rolls and cuts while a panel is open, and Back closes the panel before the role`, async (context) => {
+  test(`${platform} rolls and cuts with a panel open, and Back closes the panel before the role`, async (context) => {
     const { phone, time } = await startPhone(context, { platform, tier: 'pro' })
     for (const name of [/^Lead Camera/, 'Shoot setup', 'Roll', 'Connections']) await phone.pressButton(name)
     await time.advanceClock(1500)

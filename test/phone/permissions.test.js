@@ -6,7 +6,7 @@ import { pairCamera } from './support/shoot-steps.js'
 
 const LOCAL_NETWORK_TITLE = 'Allow Local Network on this device'
 
-test('an iPhone Lead that declines Local Network is told, and reaches Wi-Fi once it is allowed', async (context) => {
+test('an iPhone Lead that declines Local Network sees why, and gets Wi-Fi once it is allowed', async (context) => {
   const rig = await createPhoneRig()
   context.after(rig.close)
   const lead = await rig.addPhone({ platform: 'ios', tier: 'pro' })
@@ -22,7 +22,7 @@ test('an iPhone Lead that declines Local Network is told, and reaches Wi-Fi once
   await lead.waitUntil(() => radio.app.sockets.size === 1 && !lead.hasText(LOCAL_NETWORK_TITLE), { timeoutMs: 10_000 })
 })
 
-test('an Android Lead that declines the camera is asked once for each permission, and gets the radios', async (context) => {
+test('an Android Lead that declines the camera is asked once per permission, and gets the radios', async (context) => {
   const { phone, time } = await startPhone(context, { platform: 'android', tier: 'pro' })
   const { permissions, radio } = phone.system
   permissions.declinedNames.add('camera')

@@ -1,4 +1,4 @@
-// Test pictures. A bitmap is `{ width, height, pixels }` with RGBA bytes, and a colour is three levels from 0 to 255.
+// Test images. A bitmap is `{ width, height, pixels }` with RGBA bytes, and a colour is three levels from 0 to 255.
 
 import assert from 'node:assert/strict'
 

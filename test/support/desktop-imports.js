@@ -1,4 +1,4 @@
-// Imports from a host and from a directory in a desktop rig, and reads what the page and the phones then say.
+// Steps that import from a host or a directory in a desktop rig, and selectors for the result on the page and phones.
 
 import assert from 'node:assert/strict'
 import { mkdir } from 'node:fs/promises'
@@ -11,7 +11,7 @@ import { createDesktopRig } from './desktop-rig.js'
 import { addDeckShoot } from './desktop-shoot.js'
 import { waitUntil } from './wait-until.js'
 
-// Longer than the fingerprint's two samples.
+// Larger than the two byte ranges that a fingerprint hashes, so the middle of the file is outside them.
 export const LARGE_FILE_BYTES = 2.5e6
 
 export const getGroup = (rig) => rig.getState().groups[0]

@@ -1,5 +1,5 @@
-// The companion on a temporary directory, with phones on loopback. It runs in real time, so tests that use it run
-// side by side. It has no transport but those that a test gives it.
+// The companion on a temporary directory, with phones on loopback. It runs in real time, so its tests should run
+// concurrently. It has only the transports that a test passes to it.
 
 import assert from 'node:assert/strict'
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises'

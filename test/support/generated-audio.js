@@ -1,4 +1,4 @@
-// Seeded mono audio: speech-like, music and noise, and what a room does to them.
+// Seeded mono audio (synthetic speech, music and noise), with gain, delay and reverberation.
 
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 
@@ -24,7 +24,7 @@ export function measureRmsDb (samples) {
 
 const setRms = (samples, rmsDb) => applyGain(samples, rmsDb - measureRmsDb(samples))
 
-/** The sum has the length of the first. */
+/** The result has the length of `first`. */
 export function mixAudio (first, ...others) {
   const output = first.slice()
   for (const samples of others) {
@@ -33,7 +33,7 @@ export function mixAudio (first, ...others) {
   return output
 }
 
-/** Keeps the length. A negative `delayMs` moves the audio earlier. */
+/** The result has the length of `samples`. A negative `delayMs` moves the audio earlier. */
 export function delayAudio (samples, delayMs, sampleRateHz = DEFAULT_RATE_HZ) {
   const shift = Math.round(delayMs * sampleRateHz / 1000)
   const output = new Float32Array(samples.length)
@@ -52,7 +52,7 @@ function createResonator (frequencyHz, sampleRateHz) {
   }
 }
 
-/** A gliding pulse train through three formants, or a hiss. */
+/** A gliding pulse train through three formants, or white noise for an unvoiced syllable. */
 function renderSyllable (random, sampleRateHz) {
   const samples = createSamples(random.getNumber(0.1, 0.3), sampleRateHz)
   const isVoiced = random.getBoolean(0.8)
@@ -69,7 +69,7 @@ function renderSyllable (random, sampleRateHz) {
   return setRms(samples, random.getNumber(-10, 0) - (isVoiced ? 0 : 10))
 }
 
-/** `rmsDb` is the level if it spoke throughout. `isSpeaking(seconds)` decides for each syllable. */
+/** `rmsDb` is the level of continuous speech. A syllable is silent unless `isSpeaking(startSeconds)` is true. */
 export function generateSpeech ({ seed, seconds, rmsDb, isSpeaking = () => true, sampleRateHz = DEFAULT_RATE_HZ }) {
   const random = createSeededRandom(seed)
   const samples = createSamples(seconds, sampleRateHz)
@@ -81,7 +81,7 @@ export function generateSpeech ({ seed, seconds, rmsDb, isSpeaking = () => true,
   return applyGain(samples, rmsDb + 6.5)
 }
 
-/** Three voices of overlapping notes with harmonics. `getGainDb(seconds)` gives its dynamics. */
+/** Three voices of overlapping notes with harmonics. `getGainDb(seconds)` is the gain of each note. */
 export function generateMusic ({ seed, seconds, rmsDb, getGainDb = () => 0, sampleRateHz = DEFAULT_RATE_HZ }) {
   const random = createSeededRandom(seed)
   const samples = createSamples(seconds, sampleRateHz)
@@ -98,7 +98,7 @@ export function generateMusic ({ seed, seconds, rmsDb, getGainDb = () => 0, samp
   return setRms(samples, rmsDb)
 }
 
-/** With a `cutoffHz`, it is a rumble. */
+/** White noise, low-pass filtered if `cutoffHz` is given. */
 export function generateNoise ({ seed, seconds, rmsDb, cutoffHz = Infinity, sampleRateHz = DEFAULT_RATE_HZ }) {
   const { getFraction } = createSeededRandom(seed)
   const feedback = Math.exp(-2 * Math.PI * cutoffHz / sampleRateHz)

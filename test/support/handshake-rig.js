@@ -58,8 +58,9 @@ export function createHandshakeRig ({ seed = 1, ...conditions } = {}) {
   const startHost = (connection, options) => startSide(runHostExchange, connection, { role: 'deck', ...options })
   const startJoiner = (connection, options) => startSide(requestPairing, connection, { role: 'camera', ...options })
 
-  const waitForSides = (...sides) =>
-    time.advanceUntilSettled(Promise.all(sides.map(({ completion }) => completion)), { timeoutMs: HANDSHAKE_TIMEOUT_MS })
+  const waitForSides = (...sides) => time.advanceUntilSettled(
+    Promise.all(sides.map(({ completion }) => completion)), { timeoutMs: HANDSHAKE_TIMEOUT_MS }
+  )
 
   async function startPairing (options = {}) {
     const [joinerEnd, hostEnd] = await createConnectionPair()

@@ -1,4 +1,4 @@
-// Levels without audio, for long takes. It runs in Node and in the browser.
+// Builds the stored levels of a long take without generating its audio. It runs in Node and in the browser.
 
 import { BLOCK_BYTES, BLOCK_MS, encodeLevel } from '#core/foundation/audio/level-format.js'
 import { concatBytes } from '#core/foundation/common/bytes.js'

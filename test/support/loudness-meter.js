@@ -1,4 +1,4 @@
-// ffmpeg's ebur128 filter, as the independent judge of loudness and true peak.
+// Measures loudness and true peak with ffmpeg's ebur128 filter, independently of the app's own meter.
 
 import { execFile } from 'node:child_process'
 import { promisify } from 'node:util'

@@ -7,10 +7,11 @@ export const CHUNK_SAMPLE_COUNT = MICROPHONE_SAMPLE_RATE_HZ * CHUNK_US / 1e6
 export const TONE_AMPLITUDE = 0.5
 
 /** Returns a `createSamples` for a sine wave. */
-export const createTone = (frequencyHz) => (chunkIndex) => Int16Array.from({ length: CHUNK_SAMPLE_COUNT }, (_, index) => {
-  const seconds = (chunkIndex * CHUNK_SAMPLE_COUNT + index) / MICROPHONE_SAMPLE_RATE_HZ
-  return 32767 * TONE_AMPLITUDE * Math.sin(2 * Math.PI * frequencyHz * seconds)
-})
+export const createTone = (frequencyHz) => (chunkIndex) =>
+  Int16Array.from({ length: CHUNK_SAMPLE_COUNT }, (_, index) => {
+    const seconds = (chunkIndex * CHUNK_SAMPLE_COUNT + index) / MICROPHONE_SAMPLE_RATE_HZ
+    return 32767 * TONE_AMPLITUDE * Math.sin(2 * Math.PI * frequencyHz * seconds)
+  })
 
 /** Chunk `chunkIndex` is captured at `chunkIndex * CHUNK_US` of local time. `createSamples` returns its Int16Array. */
 export function startMicrophoneSource ({ camera, clock }, createSamples) {

@@ -49,7 +49,7 @@ export async function createRecordingRig (context, { network, ...options } = {})
     getTake,
     startTake,
     stopTake,
-    /** Of the oldest take that lacks a proxy. */
+    /** Returns the transfer of `slot` in the oldest take that lacks a proxy. */
     getTransfer: (slot = 1) => host.select(selectIncomingTransfers)[0]?.cameras.find((camera) => camera.slot === slot),
 
     async recordTake (durationMs) {
@@ -57,7 +57,7 @@ export async function createRecordingRig (context, { network, ...options } = {})
       await stopTake()
     },
 
-    /** Also lets the confirmations arrive. */
+    /** Waits a further 100 ms, so that the cameras receive the host's confirmations. */
     async waitUntilReady (number) {
       await time.advanceUntil(() => getTake(number).status === 'ready', { timeoutMs: 120_000 })
       await time.advanceClock(100)

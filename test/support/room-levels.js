@@ -10,7 +10,7 @@ import { convertToPower, generateConversation } from './conversation-levels.js'
 const ROOM_INTERVAL_MS = 50
 /** How much louder a voice is on its own microphone than on another, in dB. */
 export const CONTRAST_RANGES_DB = { lavalier: [11, 18], table: [4, 7], tripod: [2, 3] }
-// Of the power that a voice has on another speaker's microphone.
+// The share of reverberation in the power that a voice has on another speaker's microphone.
 const REVERBERANT_FRACTION = 0.7
 
 /** Returns `{ speakerIndexes, levelsDbfs }` for every ROOM_INTERVAL_MS. */

@@ -24,7 +24,7 @@ export function createTestDevice ({ name, services, cameraOptions, transcoderOpt
 
   const device = {
     name,
-    /** With their test controls. `camera` and `transcoder` are replaced at each start. */
+    /** The fakes, including their test controls. `camera` and `transcoder` are replaced at each start. */
     services,
     id: null,
     runtime: null,

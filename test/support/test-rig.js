@@ -1,4 +1,4 @@
-// Whole runtimes on one virtual timeline, paired through the real handshake and talking with real encryption.
+// Whole runtimes on one virtual timeline, paired through the real handshake and using real encryption.
 //
 //   const rig = createTestRig()
 //   const { host, cameras } = await rig.setUpShoot({ cameras: [{}, { skewPpm: 40 }] })

@@ -16,7 +16,11 @@ export function writeVideoFiles (directory) {
     '-f', 'lavfi', '-i', "color=white:160x90:d=1:r=24,negate=enable='gte(t,0.5)'",
     '-f', 'lavfi', '-i', "aevalsrc='0.5*sin(2*PI*440*t)*lt(t,0.5)':s=44100:d=1",
     '-ac', '2', '-pix_fmt', 'yuv420p', getPath('loop.mov'))
-  runFfmpeg('-i', getPath('loop.mov'), '-c:v', 'prores', getPath('prores.mov'), '-c:v', 'copy', '-c:a', 'ac3', getPath('ac3.mp4'))
+  runFfmpeg(
+    '-i', getPath('loop.mov'),
+    '-c:v', 'prores', getPath('prores.mov'),
+    '-c:v', 'copy', '-c:a', 'ac3', getPath('ac3.mp4')
+  )
 
   const bytes = readFileSync(getPath('loop.mov'))
   writeFileSync(getPath('damaged.mov'), bytes.fill(1, bytes.indexOf('mdat') + 4, bytes.lastIndexOf('moov') - 4))

@@ -27,7 +27,7 @@ function collectTitles ({ services: { system } }) {
   return titles
 }
 
-test('a hidden Android camera records a whole take and sends it, and a hidden iPhone does not record', async (context) => {
+test('a hidden Android camera records and sends a whole take, and a hidden iPhone records none', async (context) => {
   const shoot = await setUpShoot(context, { hostRole: 'deck', host: ANDROID, cameras: [ANDROID, {}] })
   const { time, host, cameras: [camera, iphone] } = shoot
   const [hostTitles, cameraTitles] = [host, camera].map(collectTitles)
@@ -50,7 +50,7 @@ test('a hidden Android camera records a whole take and sends it, and a hidden iP
 })
 
 for (const [platform, isAsked] of [['android', false], ['ios', true]]) {
-  test(`a lone ${platform} Deck that was hidden for two minutes ${isAsked ? 'asks' : 'is still rolling'}`, async (context) => {
+  test(`after two minutes hidden, an isolated ${platform} Deck ${isAsked ? 'asks' : 'records'}`, async (context) => {
     const { time, host, camera } = await setUpRollingShoot(context, { hostRole: 'deck', host: { platform } })
     camera.killApp()
     host.hideApp()
@@ -92,7 +92,7 @@ test('a solo camera has a task only for its take, and asks for notifications aft
   ])
 })
 
-test('a hidden phone that is left without its shoot gives up its task, and takes it again in front', async (context) => {
+test('a hidden phone that loses its shoot ends its task, and restarts it in the foreground', async (context) => {
   const { time, host, camera } = await setUpShoot(context, { cameras: [ANDROID] })
   camera.hideApp()
   host.killApp()

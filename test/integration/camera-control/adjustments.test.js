@@ -24,7 +24,7 @@ for (const [hostRole, targetName] of [['lead', 'host'], ['lead', 'camera'], ['de
   })
 }
 
-test('an open strip follows the light, and the camera says so until it closes', async (context) => {
+test('an open strip follows the light, and the camera reports it until it closes', async (context) => {
   const { host, camera, time } = await createControlRig(context)
   const unsubscribe = host.controllers.cameraControl.subscribeReport(camera.id)
   await time.advanceClock(5000)
@@ -86,7 +86,7 @@ test('a tap during the search of a hold cancels its lock', async (context) => {
   assert.deepEqual(pickSettings(camera, 'iso', 'focus'), ['auto', 'auto'])
 })
 
-test('a camera without manual controls holds its picture with locks, until its role ends', async (context) => {
+test('a camera without manual controls holds its exposure with locks, until its role ends', async (context) => {
   const { camera, time, runAction } = await createControlRig(context, { cameras: [AUTOMATIC_DEVICE] })
   const changes = { orientation: 'portrait', zoom: 2 }
   await runAction('adjustCamera', camera.id, { changes, manualKeys: ['iso', 'wbKelvin'] })

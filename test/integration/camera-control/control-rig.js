@@ -12,7 +12,7 @@ export const LOG_DEVICE = createDeviceOptions({ colours: ['SDR', 'Log'] })
 export const AUTOMATIC_DEVICE =
   createDeviceOptions({ manualExposure: null, supportsManualWhiteBalance: false, supportsManualFocus: false })
 
-/** The values that the device's camera service really has. */
+/** Returns the values that the device's camera service has applied, not those in its store. */
 export const pickSettings = (device, ...keys) => keys.map((key) => device.services.camera.state.settings[key])
 
 export const listNoticeTitles = (device) => device.select(selectNotices).map((notice) => getCodeText(notice).title)

@@ -43,7 +43,7 @@ test('what a camera cannot match is named, and it is still locked and rightly ex
   assert.deepEqual(pickSettings(sunlit, 'iso', 'shutter'), [50, 10.8])
 })
 
-test('a source that cannot measure its white balance says so, and each camera holds its own', async (context) => {
+test('a source that cannot measure its white balance reports it, and each camera locks its own', async (context) => {
   const { host, camera, runAction } = await createControlRig(context, { cameras: [AUTOMATIC_DEVICE] })
   setLight(camera, { wbKelvin: null, tint: null })
   await runAction('matchCameras', camera.id)

@@ -36,7 +36,7 @@ test('a denied permission is asked for again only on the return from the system 
   assert.deepEqual([device.select(selectCamera).status, device.select(selectCamera).problem], ['ready', null])
 })
 
-test('a camera that another app holds opens by itself once it is free', async (context) => {
+test('a camera that another app holds opens automatically once it is free', async (context) => {
   const { device, time } = await createSoloRig(context, {
     prepareDevice: ({ services }) => services.camera.beginInterruption()
   })
@@ -101,7 +101,7 @@ test('cameras follow the rate of the host, and one that lacks it is named before
   assert.deepEqual(problems, [['session/camera-fps-unsupported', 2]])
 })
 
-test('minutes left leave out the live proxy, which yields its space, and the 200 MB floor', async (context) => {
+test('minutes left exclude the live proxy, which can be deleted, and the 200 MB reserve', async (context) => {
   const { camera, time } = await createRecordingRig(context)
   // 4K at 30 fps is 6 MB/s, and a proxy is 1 MB/s.
   camera.services.mediaStore.setFreeBytes(200e6 + 7e6 * 60 * 60)

@@ -11,7 +11,7 @@ import { assertClipsAligned, getTake, waitForClips, waitForSync } from './alignm
 
 const SMALL_PROXIES = { cameraOptions: { proxyBytesPerSecond: 100 }, transcoderOptions: { proxyBytesPerSecond: 100 } }
 
-/** The camera leaves range just after its first sync, so it has not measured its skew. */
+/** The camera leaves range just after its first sync, before it has measured its skew. */
 async function recordOutOfRange (context, { seed, skewPpm, durationMs }) {
   const shoot = await setUpShoot(context, {
     hostRole: 'deck', cameras: [{ skewPpm, ...SMALL_PROXIES }], conditions: { seed, delayMs: 3, jitterMs: 4 }

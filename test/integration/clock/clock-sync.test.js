@@ -89,7 +89,7 @@ test('a camera whose clock paused in sleep is in sync again within 2 s', async (
   assert.deepEqual(syncStates, [true, false, true])
 })
 
-test('a host that does not answer holds files back only briefly, and sync follows once it answers', async () => {
+test('a host that does not answer delays transfers only briefly, and sync follows once it answers', async () => {
   const rig = await setUpClocks({ bytesPerSecond: 200_000 })
   rig.startClient()
   const listStoredBytes = startTransfers(rig)

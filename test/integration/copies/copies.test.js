@@ -81,7 +81,7 @@ test('copies are presumed without contact, and offline imports and deletions arr
   assert.deepEqual(listProxyStates(camera).slice(0, 2), ['deleted', 'known'])
 })
 
-test('deleting several takes removes their files and tells the camera', async (context) => {
+test('deleting several takes removes their files and notifies the camera', async (context) => {
   const { host, camera, time } = await recordTakes(context, 2)
   await host.controllers.takes.deleteTakes(listIds(host.select(selectTakesOldestFirst)))
   await time.advanceClock(500)

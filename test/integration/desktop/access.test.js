@@ -78,7 +78,7 @@ describe('access', { concurrency: true }, () => {
     )
   })
 
-  test('after either side forgets the other they are disconnected, and can pair again', async (context) => {
+  test('after either side deletes the other they are disconnected, and can pair again', async (context) => {
     const rig = await createDesktopRig(context)
     const phone = await rig.addPhone()
     await rig.pairPhone(phone)
@@ -90,7 +90,7 @@ describe('access', { concurrency: true }, () => {
     await rig.pairPhone(phone)
   })
 
-  test('the page is on loopback, and refuses other accounts, sites and host names, and bad arguments', async (context) => {
+  test('the page is on loopback, and refuses other accounts, sites, hosts and bad arguments', async (context) => {
     const rig = await createDesktopRig(context)
     const { url, close } = await startPageServer({ createCompanion: () => rig, logger: rig.services.logger, port: 0 })
     context.after(close)

@@ -1,4 +1,4 @@
-// What the page and the phones say after the user has changed the output directory, or added a damaged file to it.
+// What the page and the phones show after the user has changed the output directory, or added a damaged file to it.
 
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
@@ -85,7 +85,7 @@ describe('changed files', { concurrency: true }, () => {
     await rename(rig.outputDirectory, join(rig.directory, 'moved'))
     await rig.actions.scanLibrary()
     assert.deepEqual(listNoticeCodes(rig), ['import/directory-moved'])
-    // No scan is requested: the companion notices by itself.
+    // No scan is requested: the companion detects the change itself.
     await rename(join(rig.directory, 'moved'), rig.outputDirectory)
     await waitForResult(rig, 'Imported, with 1080p copies')
     assert.deepEqual(listNoticeCodes(rig), [])
@@ -100,8 +100,9 @@ describe('changed files', { concurrency: true }, () => {
   })
 
   test('a damaged file from a directory is named, and replaced in both takes that share it', async (context) => {
-    const { rig, host, cameras: [camera], take: { id: sourceTakeId }, recordings: [recording], readOriginal, sourceDirectory } =
-      await importFromHost(context, { sizeBytes: LARGE_FILE_BYTES })
+    const {
+      rig, host, cameras: [camera], take: { id: sourceTakeId }, recordings: [recording], readOriginal, sourceDirectory
+    } = await importFromHost(context, { sizeBytes: LARGE_FILE_BYTES })
     const take = buildReadyTake({ hostRole: 'deck', clips: [{ slot: 1 }] })
     Object.assign(take, { id: randomUUID(), number: 2, frameCount: 50, durationMs: 2000 })
     Object.assign(take.cameras[0], { deviceId: camera.id })

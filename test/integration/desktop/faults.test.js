@@ -21,7 +21,7 @@ async function setUpImport (context, clipOptions) {
   return { rig, phone, recording }
 }
 
-/** Resolves with a part of the file stored. */
+/** Resolves once the companion has stored a part of the file. */
 async function fillDiskDuringImport (context) {
   const { rig, phone, recording } = await setUpImport(context, { sizeBytes: 6e6 })
   rig.beforeAppend = () => {
@@ -55,7 +55,7 @@ describe('import faults', { concurrency: true }, () => {
     assert.equal(rig.appendedBytes, 0)
   })
 
-  test('a restarted companion continues by itself, and a stopped import keeps its bytes', async (context) => {
+  test('a restarted companion resumes its import, and a stopped import keeps its bytes', async (context) => {
     const { rig, phone, recording } = await fillDiskDuringImport(context)
     await rig.actions.stopImport(rig.getState().groups[0].id)
     assert.deepEqual(rig.listStatuses(), ['available'])

@@ -66,7 +66,7 @@ describe('import from the host', { concurrency: true }, () => {
     assert.deepEqual(await importDirectory(rig, filePath), { alreadyImported: ['IMG 0042.bin'] })
   })
 
-  test('whatever matches nothing is named and left alone, also with an original’s name or length', async (context) => {
+  test('an unmatched file is reported and not changed, also with an original’s name or length', async (context) => {
     const { rig, addTake, recordings, readOriginal, directory, sourceDirectory } = await importFromHost(context)
     const secondTake = await addTake({ number: 2 })
     await waitUntil(() => rig.getState().groups.length === 2)
@@ -124,7 +124,7 @@ describe('import from the host', { concurrency: true }, () => {
 
     const [libraryPath, otherPath] = [join(directory, `${NAME}_Cam-2_Guest.mp4`), join(rig.directory, 'moved')]
     await rename(libraryPath, otherPath)
-    // No scan is requested: the companion notices by itself.
+    // No scan is requested: the companion detects the change itself.
     await waitUntil(() => countImported(cameras[1]) === 0)
     cameras[1].controllers.desktopAccess.closeAccess()
     await cameras[1].controllers.recordings.deleteRecording(recordings[1].id)
@@ -177,7 +177,7 @@ describe('import from the host', { concurrency: true }, () => {
     await waitUntil(() => getGroup(rig).thumbnailId === take.id && getGroup(rig).gainStatus === 'current')
   })
 
-  test('a moved clip, an audio delay and the export’s gains reach the timelines, until it is turned off', async (context) => {
+  test('timelines have a clip’s move and audio delay, and gains while loudness is normalized', async (context) => {
     const rig = await createDesktopRig(context)
     const { host, addTake } = await addDeckShoot(rig)
     const { take: { id, clips } } = await addTake({ clipFields: { audioDelayMs: 190 } })

@@ -12,7 +12,7 @@ import { formatGaps } from '#views/texts/coverage-texts.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 import { readXmeml } from '#test/support/timelines/xmeml-reader.js'
 
-// Names carry the local date.
+// Imported file names contain the local date.
 process.env.TZ = 'UTC'
 
 const NAME = '2027-01-08_Take-1'
@@ -157,7 +157,7 @@ describe('import', { concurrency: true }, () => {
     assert.equal(rig.appendedBytes, recordings[0].sizeBytes + recordings[1].sizeBytes, 'a file was fetched twice')
   })
 
-  test('an edit that its host has deleted is reported as unavailable, and the cameras still import', async (context) => {
+  test('an edit that its host deleted is reported as unavailable, and the cameras still import', async (context) => {
     const rig = await createDesktopRig(context)
     const { host, cameras: [camera], recordings: [{ take }] } = await addShoot(rig)
     await host.controllers.takes.deleteTake(take.id)

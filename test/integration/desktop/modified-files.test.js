@@ -22,7 +22,7 @@ const VERSION_2_LIBRARY_URL = new URL('../../fixtures/version-2/desktop/library'
 const getSource = (rig) => getGroup(rig).sources[0]
 const waitForStatus = (rig, status) => waitUntil(() => getSource(rig).status === status && !getSource(rig).isChecking)
 
-/** Keeps the length. The byte is outside the sampled block in the middle of the file. */
+/** Does not change the file's length. The changed byte is outside the sampled block in the middle of the file. */
 async function invertByte (path) {
   const bytes = await readFile(path)
   bytes[1000] ^= 0xff

@@ -7,7 +7,7 @@ import { createRecordingRig, listTakeVideoPaths } from '#test/support/recording-
 const listProxyPaths = ({ clips }) => clips.flatMap(({ proxyPath }) => proxyPath ?? []).sort()
 
 for (const slot of [1, 2]) {
-  test(`a replaced proxy of slot ${slot} leaves the plan at once, and a new one arrives with the edit kept`, async (context) => {
+  test(`replacing slot ${slot}’s proxy unplans it at once, gets a new one and keeps the edit`, async (context) => {
     const { host, time, ...rig } = await createRecordingRig(context, { hostRole: 'lead' })
     const { editor } = host.controllers
     await rig.recordTake(3000)

@@ -40,7 +40,7 @@ export async function createEntitlementRig (context, borrowerOptions) {
     stepClocks,
     borrowSeat: async (days) => borrower.controllers.entitlement.redeemSeat(await lendSeat(days)),
 
-    /** Lets time pass without running each timer on the way. */
+    /** Advances the clocks in one step, without running each intermediate timer. */
     skipTime (durationMs) {
       serverClock.stepWallClock(durationMs)
       return stepClocks({ wallMs: durationMs, monotonicMs: durationMs })

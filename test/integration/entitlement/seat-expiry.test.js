@@ -56,7 +56,7 @@ test('a seat that expired while the app was closed stays expired if the clock is
   assert.equal(getTier(), 'free')
 })
 
-test('a seat keeps running down after its clock is set back, also while the monotonic clock sleeps', async (context) => {
+test('a seat keeps expiring after its clock is set back, also while the monotonic clock stops', async (context) => {
   const { skipTime, stepClocks, getTier } = await borrowSeatOffline(context, 3)
   await skipTime(2 * DAY_MS)
   await stepClocks({ wallMs: -365 * DAY_MS })
@@ -67,7 +67,7 @@ test('a seat keeps running down after its clock is set back, also while the mono
   assert.equal(getTier(), 'free')
 })
 
-test('a seat returns by itself, with its true time left, once a clock that was set ahead is corrected', async (context) => {
+test('a seat is restored, with its true time left, once a clock that was set ahead is corrected', async (context) => {
   const { server, skipTime, stepClocks, getTier } = await borrowSeatOffline(context, 3)
   await stepClocks({ wallMs: 365 * DAY_MS })
   assert.equal(getTier(), 'free')

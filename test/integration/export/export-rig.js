@@ -51,7 +51,8 @@ export async function createExportRig (context, options) {
     writeProxy (camera, { filter = 'null', options = '' } = {}) {
       const luma = `16+${LUMA_STEP}*if(lt(X,32),${camera},if(lt(X,64),floor(N/16),mod(N,16)))`
       return runTool('ffmpeg', [...splitArguments(`
-        -f lavfi -i color=s=96x32:r=30000/1001,trim=end_frame=180,geq=lum='${luma}':cb=128:cr=128 -f lavfi -i sine=r=48000:d=6
+        -f lavfi -i color=s=96x32:r=30000/1001,trim=end_frame=180,geq=lum='${luma}':cb=128:cr=128
+        -f lavfi -i sine=r=48000:d=6
         -vf ${filter} -fps_mode passthrough ${buildH264Options(30)} ${options}`), resolveMediaPath(`${camera}.mp4`)])
     },
 

@@ -16,7 +16,8 @@ const FAILURES = [
     { code: 'seat-loan/refused', params: { errorCode: 'internal', reason: null } }],
   ['a function that is not deployed', (response) => response.writeHead(404).end(),
     { code: 'seat-loan/refused', params: { errorCode: 'not-found', reason: null } }],
-  ['an exception in the function', (response) => response.writeHead(500).end('{"error":{"message":"INTERNAL","status":"INTERNAL"}}'),
+  ['an exception in the function',
+    (response) => response.writeHead(500).end('{"error":{"message":"INTERNAL","status":"INTERNAL"}}'),
     { code: 'seat-loan/refused', params: { errorCode: 'internal', reason: null } }]
 ]
 
@@ -33,7 +34,7 @@ for (const [name, sendResponse, expected] of FAILURES) {
   })
 }
 
-test('a build without a project id says so', async () => {
+test('a build without a project id reports that it has none', async () => {
   const seatLoans = createFirebaseSeatLoans({ loadSettings: async () => ({ projectId: '' }) })
   const listenerError = new Promise((resolve, reject) =>
     seatLoans.subscribeLoans({ codes: [], onLoan: resolve, onError: reject }))

@@ -31,7 +31,7 @@ function removeAppStoreSignature ({ signedTransaction }) {
   return { signedTransaction: `${Buffer.from(unsignedHeader).toString('base64url')}.${payload}.` }
 }
 
-// A name, the signed fields, and a change that is made after signing.
+// Each case is a name, the signed fields, and a change that is made after signing.
 const INVALID_PURCHASES = [
   ['a forged App Store purchase', {}, forgeAppStoreSignature],
   ['a forged App Store purchase that claims local testing', { environment: 'LocalTesting' }, forgeAppStoreSignature],
@@ -115,7 +115,7 @@ test('only a retry of the same request, concurrent or not, gets the same loan', 
   assert.equal(new Set([...retryCodes, ...otherCodes]).size, 3)
 })
 
-test('a purchase has at most five active loans, on any number of devices, and an ended one makes room', async () => {
+test('a purchase has at most five active loans, on any number of devices; ended ones do not count', async () => {
   const purchaseId = randomUUID()
   const createLoan = async () => createSeatLoan(await buildCreateRequest({ purchaseId }))
   const codes = []

@@ -39,7 +39,7 @@ test('the host learns which cameras used a Bluetooth microphone', async (context
   assert.deepEqual((await rig.waitUntilReady()).clips.map(({ hasBluetoothMic }) => hasBluetoothMic), [true, undefined])
 })
 
-test('a Bluetooth delay is corrected by itself, for the audio only, and its undo lasts', async (context) => {
+test('a Bluetooth delay is corrected automatically, for the audio only, and an undo persists', async (context) => {
   const rig = await createSoloRig(context)
   const { device, time } = rig
   const getTake = await addBluetoothTake(rig, [delayAudio(ROOM, -700)], [{ slot: 2, offsetMs: 700 }])

@@ -16,7 +16,7 @@ const SPEECH_BYTES =
 
 const countMeasurements = (device) => device.services.transcoder.analyzerCalls.length
 
-/** Its proxy holds no levels, as in format version 1. */
+/** The take's proxy holds no levels, as in format version 1. */
 async function createOldTake ({ device, time }) {
   const take = buildReadyTake({ clips: [{ slot: 1 }] })
   const [{ proxyPath }] = take.clips
@@ -47,7 +47,7 @@ async function loadStoredLevels (context, fields, bytesByPath) {
   }
 }
 
-test('levels follow a slot’s clips through offsets, an audio delay, a call and a proxy in two files', async (context) => {
+test('levels follow a slot’s clips through offsets, an audio delay, a call and a two-file proxy', async (context) => {
   const partialProxy = { proxyPath: 'b.mp4', remainderStartMs: 3003 }
   const { readLoudness } = await loadStoredLevels(context, {
     frameCount: 500,
@@ -79,7 +79,8 @@ test('one click in two hours is drawn at every zoom, within a column of its skew
     { 'a.mp4': buildLevelBytes({ durationMs, getLoudnessDb: (clipMs) => clipMs === clickMs ? -8 : -70 }) }
   )
   const clickFrame = (clickMs + 12.5) * (1 + skewPpm / 1e6) / 40
-  fc.assert(fc.property(fc.double({ min: 2, max: 5.5, noNaN: true }), fc.integer({ min: 2, max: 97 }), (exponent, column) => {
+  const arbitraries = [fc.double({ min: 2, max: 5.5, noNaN: true }), fc.integer({ min: 2, max: 97 })]
+  fc.assert(fc.property(...arbitraries, (exponent, column) => {
     const frameCount = 10 ** exponent
     const startFrame = clickFrame - (column + 0.5) * frameCount / 100
     const heights = readPeaks({ startFrame, endFrame: startFrame + frameCount, columnCount: 100 })

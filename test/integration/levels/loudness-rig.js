@@ -51,7 +51,7 @@ export async function createLoudnessRig (context, ...takeFields) {
 
   const mixPlan = (plan) => mixJobAudio(plan, decodeSource)
 
-  /** Resolves to `measureLufs([startSeconds, endSeconds])`, and the measurements of the whole. */
+  /** Resolves to `measureLufs([startSeconds, endSeconds])`, and the measurements of the whole file. */
   async function exportAudio (range) {
     const filePath = join(directory, `${fileCount++}.m4a`)
     const args = splitArguments('-f f32le -ar 48000 -ac 2 -i - -c:a aac -aac_coder fast -b:a 192k')

@@ -56,7 +56,7 @@ test('a suspended camera, which sends no close event, is lost within 5 s', async
   assert.deepEqual(events, ['lost', 'connected wifi'])
 })
 
-test('a restarted peer replaces all of its old connections, and is announced again', async () => {
+test('a restarted peer replaces all of its old connections, and is reported as connected', async () => {
   const { time, host, camera, restartDevice, connectDevices } = await setUpHubs({ transports: ['ble', 'wifi'] })
   const events = recordPeerEvents(host)
   restartDevice(camera)

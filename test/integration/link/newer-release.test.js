@@ -1,4 +1,4 @@
-// A hub whose table of message types is a newer release's, connected to one with today's.
+// A hub whose table of message types is a newer release's, connected to one with this release's.
 
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
@@ -33,7 +33,7 @@ async function connectReleases () {
   return { current, newer, runCommand, assertStillConnected }
 }
 
-test('a command with an unknown type or enum value is answered as unsupported, and an unknown field is stripped', async () => {
+test('a command with an unknown type or enum value is unsupported, and an unknown field is stripped', async () => {
   const { current, newer, runCommand, assertStillConnected } = await connectReleases()
   current.hub.onCommand('test/move', ({ body }) => body)
 

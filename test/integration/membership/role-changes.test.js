@@ -10,7 +10,7 @@ import { listRecordings, setUpRollingShoot } from '#test/integration/session/ses
 import { selectForgetMessage } from '#views/components/devices/forget-message.js'
 import { selectLeaveWarning } from '#views/components/role-screen/leave-warning.js'
 
-// Its proxy takes as long as the take, so it is still pending after Cut.
+// The transcode lasts as long as the take, so the proxy is still pending after Cut.
 const SLOW_CAMERA = { tier: 'pro', cameraOptions: { supportsLiveProxy: false }, transcoderOptions: { speed: 1 } }
 
 const listSlots = (host) => host.select(selectMembers).map(({ deviceId, slot }) => [deviceId, slot])

@@ -62,7 +62,7 @@ test('a trusted host cannot open a connection to a camera whose join screen is o
   await assert.rejects(rig.time.advanceUntilSettled(authentication), { code: 'pairing/not-open' })
 })
 
-test('a removed camera is told and stays out, until its user joins again', async () => {
+test('a removed camera is notified and stays disconnected, until its user joins again', async () => {
   const rig = createPairingRig()
   const [host, camera] = await rig.createShoot('deck', 'camera')
   host.membership.removeMember(camera.id)
@@ -96,7 +96,7 @@ test('the free tier refuses Lead, unless a take that began on Pro is being conti
   for (const camera of cameras) await rig.waitForConnection(camera, host)
 })
 
-test('a Deck that resumes on the free tier takes one camera, and both sides are told about the other', async () => {
+test('a Deck that resumes on the free tier admits one camera, and both sides show the other’s refusal', async () => {
   const rig = createPairingRig()
   const [host, ...cameras] = await rig.createShoot('deck', 'camera', 'camera')
   host.services.billing.setTier('free')

@@ -15,7 +15,7 @@ import { quoteName } from '#views/texts/device-labels.js'
 
 const RECORDED = JSON.parse(readFileSync(new URL('../../fixtures/protocol-1.json', import.meta.url)))
 
-/** Release 1.0.0 tells its user to update that device when the byte after the type exceeds 1. */
+/** Release 1.0.0 prompts its user to update that device when the byte after the type exceeds 1. */
 const assertPromptsUpdate = (frame, type) => assert.deepEqual([frame[0], frame[1] > 1], [type, true])
 
 /** Answers every request with the recorded status. `requests` has the first frame of each connection. */
@@ -32,7 +32,7 @@ function startRecordedHost ({ time, network }, advertisementChanges) {
 }
 
 for (const requestName of ['pairRequest', 'reconnectRequest']) {
-  test(`a host answers protocol 1’s ${requestName} with its own version, and says which to update`, async () => {
+  test(`a host answers protocol 1’s ${requestName} with its version, and names the older device`, async () => {
     const rig = createPairingRig()
     const host = await rig.addPhone('deck')
     host.pairing.openPairing()

@@ -7,7 +7,7 @@ import { selectLocalSlot } from '#core/peers/membership/membership-slice.js'
 import { createTone, startMicrophoneSource } from '#test/support/microphone-source.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
-// None has a zero crossing at every chunk boundary, which would hide a click.
+// No tone has a zero crossing at every chunk boundary, which would hide a click.
 export const TONES_HZ = [310, 490, 730, 1130]
 
 export async function setUpMixerShoot (context, { conditions, ...shootOptions } = {}) {
@@ -54,6 +54,7 @@ export function measureTones (samples, startMs) {
     const computeCorrelation = (wave) =>
       window.reduce((sum, sample, index) =>
         sum + sample * wave(2 * Math.PI * frequencyHz * index / OUTPUT_SAMPLE_RATE_HZ), 0)
-    return Math.round(200 * Math.hypot(computeCorrelation(Math.sin), computeCorrelation(Math.cos)) / window.length) / 100
+    const amplitude = 2 * Math.hypot(computeCorrelation(Math.sin), computeCorrelation(Math.cos)) / window.length
+    return Math.round(100 * amplitude) / 100
   })
 }

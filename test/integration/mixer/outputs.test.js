@@ -53,7 +53,7 @@ test('the audio context is held for exactly as long as a second output is open',
   assert.deepEqual([getOpenCounts(), host.select(selectPlayingChannels)], [[0, 0], []])
 })
 
-test('a Lead without headphones asks for them, and asks no camera for sound', async (context) => {
+test('a Lead without headphones asks for them, and requests no audio from any camera', async (context) => {
   const { time, host, cameras: [camera], mixer } = await setUpMixerShoot(context, { hostRole: 'lead' })
   mixer.setSoloSlot(2)
   mixer.resumeMonitoring()

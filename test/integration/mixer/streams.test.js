@@ -1,4 +1,4 @@
-// Who sends sound to whom, and when.
+// Which device streams audio to which, and when.
 
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
@@ -83,14 +83,14 @@ for (const lostName of ['host', 'remote']) {
   })
 }
 
-test('on Bluetooth alone no sound is requested, and the channel says why', async (context) => {
+test('on Bluetooth alone no audio is requested, and the channel shows why', async (context) => {
   const { time, host, cameras: [camera], mixer } = await setUpMixerShoot(context, { conditions: { transport: 'ble' } })
   mixer.setEnabled(1, true)
   await time.advanceClock(2000)
   assert.deepEqual([isSendingAudio(camera), host.select(selectMixerChannels)[0].linkState], [false, 'bluetooth'])
 })
 
-test('a chunk for another camera’s slot is ignored, and a malformed one does no harm', async (context) => {
+test('a chunk for another camera’s slot is ignored, and a malformed one causes no error', async (context) => {
   const { time, host, cameras, mixer } = await setUpMixerShoot(context, { cameras: [{}, {}] })
   mixer.setEnabled(1, true)
   await time.advanceClock(200)

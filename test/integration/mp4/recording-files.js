@@ -23,7 +23,7 @@ function useTemporaryFile (callback) {
 }
 
 /**
- * Returns a 128x72 file at 29.97 fps with AAC sound, which is delayed by its priming so that both tracks start at 0.
+ * Returns a 128x72 file at 29.97 fps with AAC audio, which is delayed by its priming so that both tracks start at 0.
  */
 export const encodeRecording = (outputOptions) => useTemporaryFile((filePath) => {
   const options = `-v error -f lavfi -i testsrc2=size=128x72:rate=30000/1001 -f lavfi -i sine=sample_rate=48000 -c:a aac

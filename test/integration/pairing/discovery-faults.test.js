@@ -54,7 +54,7 @@ test('a peer that leaves or is renamed while discovery is stopped leaves no stal
   assert.deepEqual(listHostNames(joiner), ['Studio'])
 })
 
-test('a reinstalled peer (same name, new key) retrying every 5 s is named without a notice, and pairs again', async () => {
+test('a peer with its old name and a new key retries every 5 s, is named with no notice, and pairs again', async () => {
   const rig = createPairingRig()
   const [host, camera] = await rig.createShoot('deck', 'camera')
   const restoredRecord = await camera.services.keyValueStore.getItem('devices')
@@ -95,7 +95,7 @@ for (const deletingRole of ['deck', 'camera']) {
   })
 }
 
-test('an emoji name, a right-to-left name and four named iPhone are all listed and can be told apart', async () => {
+test('an emoji name, a right-to-left name and four named iPhone are all listed with distinct labels', async () => {
   const rig = createPairingRig()
   const names = ['👩‍👩‍👧‍👦🎥', 'هاتف سارة', 'iPhone', 'iPhone', 'iPhone', 'iPhone']
   const hosts = []

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { selectNearbyHosts, selectNearbyJoiners } from '#core/peers/pairing/pairing-slice.js'
 import { createPairingRig, getPhase, getProblemCode, listMembers, listTrustedIds } from '#test/support/pairing-rig.js'
 
-test('both screens list each other and show one code, and both confirmations save a trusted Device on each', async () => {
+test('both screens list each other and show one code, and confirming saves a trusted Device on each', async () => {
   const rig = createPairingRig()
   const [host, joiner] = await rig.addPhones('lead', 'camera', 'camera')
   host.pairing.openPairing()
@@ -35,7 +35,7 @@ test('both screens list each other and show one code, and both confirmations sav
   assert.deepEqual([listTrustedIds(host), listTrustedIds(joiner)], [[joiner.id], [host.id]])
 })
 
-test('a second joiner is told to wait, then served with its own 60 s', async () => {
+test('a second joiner is queued, and then served with its own 60 s', async () => {
   const rig = createPairingRig()
   const [host, first, second] = await rig.addPhones('deck', 'camera', 'camera')
   await rig.showCodes(first, host)

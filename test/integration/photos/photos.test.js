@@ -9,7 +9,7 @@ import { getOriginalPhotoPath } from '#core/foundation/services/camera-settings.
 import { createFakeCapabilities } from '#test/fakes/fake-camera.js'
 import { createRecordingRig, createSoloRig, listFiles, listRecordings } from '#test/support/recording-rig.js'
 
-test('a photo uses the remembered settings, reaches the photo library and is listed after a restart', async (context) => {
+test('a photo uses the stored settings, reaches the photo library and is listed after a restart', async (context) => {
   const { time, device, enterCameraRole } = await createSoloRig(context)
   await device.controllers.photos.updateSettings({ format: 'JPEG', mp: 48, aspect: '16:9' })
   await device.controllers.photos.updateSettings({ aspect: '5:4' })
@@ -52,7 +52,7 @@ test('a photo that is refused or fails gives a notice and leaves nothing', async
 })
 
 for (const isWritten of [true, false]) {
-  test(`a kill ${isWritten ? 'after' : 'before'} the file is written leaves ${isWritten ? 'the' : 'no'} photo`, async (context) => {
+  test(`a kill ${isWritten ? 'after the write leaves the' : 'before the write leaves no'} photo`, async (context) => {
     const { time, device } = await createSoloRig(context)
     const { capturePhoto } = device.services.camera
     device.services.camera.capturePhoto = (options) => new Promise(() => isWritten && capturePhoto(options))
@@ -65,7 +65,7 @@ for (const isWritten of [true, false]) {
 }
 
 for (const isVaultEnabled of [false, true]) {
-  test(`a kill during the HEIF encode keeps the JPEG original, with the vault ${isVaultEnabled ? 'on' : 'off'}`, async (context) => {
+  test(`a kill during the HEIF encode keeps the JPEG original: isVaultEnabled ${isVaultEnabled}`, async (context) => {
     const { time, device } = await createSoloRig(context)
     const { camera, mediaStore, photoLibrary } = device.services
     await device.controllers.vault.setEnabled(isVaultEnabled)
@@ -87,7 +87,7 @@ for (const isVaultEnabled of [false, true]) {
   })
 }
 
-test('a failed HEIF encode keeps the JPEG original, and says so', async (context) => {
+test('a failed HEIF encode keeps the JPEG original, and shows a notice', async (context) => {
   const { device } = await createSoloRig(context)
   device.services.camera.capturePhoto = async ({ path }) => {
     await device.services.mediaStore.put(getOriginalPhotoPath(path, 'JPEG'), new Uint8Array(100))

@@ -38,7 +38,7 @@ async function setUpPhones ({ ble, joinerOptions } = {}) {
   return { time, radios, host, joiner, errors, onError, advertise, connectHost, exchangeMessage, waitForClose }
 }
 
-test('connecting to a listed host costs no round trip, however long it has been listed', async () => {
+test('connecting to a listed host needs no round trip, however long it has been listed', async () => {
   const { time, joiner, onError, exchangeMessage } = await setUpPhones({ ble: { roundTripMs: 100 } })
   let address
   joiner.link.discover({ onPeer: (peer) => { address = peer.address }, onError })

@@ -47,7 +47,7 @@ test('a camera killed in the middle of a write keeps its clip and starts a new o
   await rig.assertAligned(take)
 })
 
-test('a call ends the clip, the host is told, and a new clip starts when the call ends', async (context) => {
+test('a call ends the clip, the host is notified, and a new clip starts when the call ends', async (context) => {
   const { host, camera, time, ...rig } = await createRecordingRig(context)
   await rig.startTake(3100)
   camera.services.camera.beginInterruption()
@@ -65,7 +65,7 @@ test('a call ends the clip, the host is told, and a new clip starts when the cal
   await assertPlayable(camera)
 })
 
-test('an unplugged microphone does not end the clip, and the host is told', async (context) => {
+test('an unplugged microphone does not end the clip, and the host is notified', async (context) => {
   const { host, camera, time, ...rig } = await createRecordingRig(context)
   camera.services.camera.setExternalMicrophones([LAVALIER_MICROPHONE])
   await camera.controllers.camera.updateSettings({ micId: LAVALIER_MICROPHONE.id })
@@ -124,7 +124,7 @@ test('a disk that fills between two polls keeps what was recorded', async (conte
   await assertPlayable(camera)
 })
 
-test('overheating stops previews and the second encoder, not the recording, and the host is told', async (context) => {
+test('overheating stops previews and the second encoder, not the recording, and alerts the host', async (context) => {
   const { host, camera, time, ...rig } = await createRecordingRig(context, { hostRole: 'lead' })
   const { hasLiveProxy, isRecording, subscribers } = camera.services.camera
   host.controllers.previews.subscribeFrames({

@@ -24,7 +24,7 @@ const describeMedia = ({ path, type, status, sizeBytes, isInVault, format, fps, 
 
 for (const [fault, damageRecord] of Object.entries(RECORD_FAULTS)) {
   for (const [destination, isInVault] of [['internal', false], ['ssd', false], ['internal', true], ['ssd', true]]) {
-    test(`media with a ${fault} record is listed: destination ${destination}, isInVault ${isInVault}`, async (context) => {
+    test(`media with a ${fault} record is listed: on ${destination}, isInVault ${isInVault}`, async (context) => {
       const prepareDevice = ({ services }) => services.mediaStore.setDriveMounted(true)
       const { device, time, recordTake } = await createSoloRig(context, { prepareDevice })
       await device.controllers.camera.updateSettings({ destination, fps: 25 })

@@ -42,7 +42,7 @@ test('a clip whose last bytes a power loss zeroed reaches its take with the earl
   assert.equal(Math.round((await rig.waitUntilReady()).clips[0].durationMs / 1000), 3)
 })
 
-test('a failed index write delays the gallery copy for a few seconds, and is retried until it succeeds', async (context) => {
+test('a failed index write delays the gallery copy by seconds, and is retried until it succeeds', async (context) => {
   for (const [failureMs, expectedStatus, expectedCopyCount] of [[4000, 'unrecovered', 0], [60_000, 'complete', 1]]) {
     const indexedPaths = new Set()
     let isFailing = true

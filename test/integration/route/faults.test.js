@@ -9,7 +9,7 @@ import { getCodeText } from '#views/texts/code-texts.js'
 const getProblemText = (device, peer) => getCodeText(device.select(selectWifiProblem, peer.id))
 const listWarnings = (device) => device.services.logger.warnings.map(({ message }) => message)
 
-test('a listener and an advertisement that die during a screen lock are created again in the foreground', async () => {
+test('a listener and an advertisement that fail during a screen lock are created again in the foreground', async () => {
   const { host, cameras: [camera], time, advanceToTransport } = await setUpRadioShoot({ phones: [IPHONE, IPHONE] })
   camera.controllers.membership.leaveHost()
   await time.advanceClock(10_000)
@@ -107,7 +107,7 @@ test('an Android camera shows no join prompt while it records', async () => {
   await shoot.advanceToTransport('wifi', shoot.cameras, 30_000)
 })
 
-test('each device says whose Wi-Fi is off, takes still work, and Wi-Fi returns with the switch', async () => {
+test('each device shows whose Wi-Fi is off, takes still work, and Wi-Fi returns with the switch', async () => {
   const shoot = await setUpRadioShoot({ phones: [ANDROID, IPHONE] })
   const { host, cameras: [camera] } = shoot
   for (const [device, expectedCameraCode] of [[camera, 'route/wifi-off'], [host, 'route/host-wifi-off']]) {

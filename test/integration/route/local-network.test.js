@@ -48,8 +48,10 @@ test('four iPhones connect on their first attempt when the peer-to-peer path tak
   assert.deepEqual(shoot.cameras.flatMap(({ services }) => services.logger.warnings), [])
 })
 
-test('a denied phone that is open to a computer says so, and still shows its address', async () => {
-  const shoot = await setUpRadioShoot({ phones: [{ ...DENIED_IPHONE, isOnRouter: true }, { ...IPHONE, isOnRouter: true }] })
+test('a denied phone that is open to a computer shows the problem, and still shows its address', async () => {
+  const shoot = await setUpRadioShoot({
+    phones: [{ ...DENIED_IPHONE, isOnRouter: true }, { ...IPHONE, isOnRouter: true }]
+  })
   const { host: { controllers, getState, phone }, time } = shoot
   controllers.membership.leaveRole()
   controllers.desktopAccess.openAccess()

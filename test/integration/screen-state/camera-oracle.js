@@ -1,4 +1,4 @@
-// Compares what every device says about each camera with what that camera's fake really does.
+// Compares the state that every device shows for each camera with the state of that camera's fake.
 
 import assert from 'node:assert/strict'
 

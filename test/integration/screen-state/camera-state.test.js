@@ -1,4 +1,4 @@
-// What the screens, the watch, the mixer and Auto make of a camera that does not record.
+// How the screens, the watch, the mixer and Auto handle a camera that does not record.
 
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
@@ -38,7 +38,7 @@ const STOP_CASES = {
 }
 
 for (const [cause, injectFault] of Object.entries(STOP_CASES)) {
-  test(`within 1 s every device says that the on-air camera stopped: ${cause}`, async (context) => {
+  test(`within 1 s every device shows that the on-air camera stopped: ${cause}`, async (context) => {
     const { time, host, camera, remote } = await setUpRollingShoot(context, { remotes: [{}] })
     host.controllers.session.switchAngle({ slot: 2 })
     await time.advanceUntil(() => camera.select(selectIsTallyOn))
@@ -96,7 +96,7 @@ test('a take does not open on a camera that cannot record', async (context) => {
   assert.equal(host.select(selectCurrentTake).initialSlot, 1)
 })
 
-test('without its host a camera drops its tally, and a Remote its REC, before the connection times out', async (context) => {
+test('without its host a camera clears its tally, and a Remote its REC, before the link times out', async (context) => {
   const { time, host, camera, remote } = await setUpRollingShoot(context, { remotes: [{}] })
   host.controllers.session.switchAngle({ slot: 2 })
   await time.advanceUntil(() => camera.select(selectIsTallyOn))
@@ -157,7 +157,9 @@ test('between takes, a camera in another orientation or colour is named', async 
   camera.services.camera.configure = async () => ({ ...settings, colour: 'HLG' })
   await camera.controllers.camera.updateSettings({ colour: 'HLG' })
   await time.advanceClock(1000)
-  assert.deepEqual(listTitles(host), ['Camera 2 is in portrait, unlike camera 1', 'Camera 2 records HLG, unlike camera 1'])
+  assert.deepEqual(
+    listTitles(host), ['Camera 2 is in portrait, unlike camera 1', 'Camera 2 records HLG, unlike camera 1']
+  )
 })
 
 test('the Deck and a Remote describe a camera in the same words', async (context) => {

@@ -1,4 +1,4 @@
-// A notice ends by itself, at the next attempt or with its cause, and says only what happened.
+// A notice ends after a timeout, at the next attempt or when its cause ends, and reports only what happened.
 
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
@@ -24,7 +24,7 @@ async function setUpSoloCamera (context) {
   return { time, device, ...device.controllers }
 }
 
-test('a notice ends by itself, and a repeat starts its time again', async (context) => {
+test('a notice expires, and a repeat restarts its timeout', async (context) => {
   const { time, device, notices } = await setUpSoloCamera(context)
   for (let repeatIndex = 0; repeatIndex < 2; repeatIndex++) {
     notices.showNotice('voice/expired')
@@ -80,7 +80,7 @@ test('a record that cannot be saved is shown for as long as it is retried', asyn
   assert.deepEqual(listTitles(device), [])
 })
 
-test('a journal that cannot be written is shown until it is, also after another save has succeeded', async (context) => {
+test('a failed journal write is shown until it succeeds, also after another save has succeeded', async (context) => {
   const { time, host } = await setUpRollingShoot(context, { hostRole: 'deck' })
   const otherController = new AbortController()
   host.services.mediaStore.setWriteFailing(true)
@@ -152,12 +152,13 @@ test('a vault photo is confirmed, and a photo during a take has the size of a fr
   assert.equal(device.select(selectPhotoMegapixels), 1.6)
 })
 
-test('"cheese" tells the speaker how many cameras took the photo', async (context) => {
+test('"cheese" shows the speaker how many cameras took the photo', async (context) => {
   const { cameras, remote, speakPhrase } =
     await setUpVoiceShoot(context, {
       hostRole: 'deck', cameras: [{}, {}], remotes: [{}], delaysMs: [null, null, null, 150]
     })
-  for (const [index, expectedTitle] of ['Photo taken on 2 cameras', 'Photo taken on only 1 camera', 'No photo was taken'].entries()) {
+  const expectedTitles = ['Photo taken on 2 cameras', 'Photo taken on only 1 camera', 'No photo was taken']
+  for (const [index, expectedTitle] of expectedTitles.entries()) {
     await speakPhrase('cheese', 3000)
     assert.equal(listTitles(remote)[0], expectedTitle)
     assert.equal(listTitles(remote).filter((title) => title.endsWith('could not take the photo')).length, index)

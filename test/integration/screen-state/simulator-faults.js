@@ -48,7 +48,7 @@ const OUT_OF_CONTACT = { isOutOfContact: true }
 /**
  * By control name; null if no value is a fault of a shoot. `effects` has, for each value that shows on a screen:
  * - `reason`: why the camera does not record. With `isLatent`, nothing can know that before frames are due.
- * - `code`: the problem of a camera that records on. With `isLatent`, only during a take.
+ * - `code`: the problem of a camera that keeps recording. With `isLatent`, only during a take.
  * - `isOutOfContact`: the device cannot reach the others.
  *
  * Of the other values only the last, which is the most extreme, is applied.

@@ -8,7 +8,8 @@ test('every control of the simulator is listed as a fault or as none', () => {
   assert.deepEqual(Object.keys(CONTROL_FAULTS).sort(), controls.map(({ name }) => name).sort())
   for (const { name } of controls) {
     const faultValues = FAULTS.filter((fault) => fault.name === name).map(({ value }) => String(value))
-    assert.deepEqual(Object.keys(CONTROL_FAULTS[name]?.effects ?? {}).filter((value) => !faultValues.includes(value)), [])
+    const effectValues = Object.keys(CONTROL_FAULTS[name]?.effects ?? {})
+    assert.deepEqual(effectValues.filter((value) => !faultValues.includes(value)), [])
   }
 })
 

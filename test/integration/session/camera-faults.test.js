@@ -24,7 +24,7 @@ test('a lost camera keeps recording one clip, rejoins, and is marked', async (co
   assert.deepEqual(take.cameras.map(({ wasLost }) => wasLost), [false, true])
 })
 
-test('a camera that missed the Roll, or pairs during the take, starts by itself', async (context) => {
+test('a camera that missed the Roll, or pairs during the take, starts automatically', async (context) => {
   const shoot = await setUpShoot(context)
   const { rig, time, host, camera } = shoot
   await disconnectCamera(shoot, camera)
@@ -75,7 +75,7 @@ test('a camera stops when its host has begun a new session, and restores no dele
   assert.equal(camera.controllers.session.getTimecodeFrame(), host.controllers.session.getTimecodeFrame())
 })
 
-test('a camera that reboots out of range starts a new, aligned clip by itself', async (context) => {
+test('a camera that reboots out of range starts a new, aligned clip automatically', async (context) => {
   const shoot = await setUpRollingShoot(context)
   const { time, camera } = shoot
   await disconnectCamera(shoot, camera)
@@ -135,7 +135,7 @@ test('a camera stopped on its own screen stays stopped across a restart, until r
   assert.deepEqual(listClipSlots(await collectTake(shoot)), [1, 2, 2])
 })
 
-test('a camera that gives up on a dead host records until Cut is pressed on it, and is then solo', async (context) => {
+test('a camera that leaves a lost host records until Cut is pressed on it, and is then solo', async (context) => {
   const { time, host, camera } = await setUpRollingShoot(context)
   const { membership, session } = camera.controllers
   host.killApp()

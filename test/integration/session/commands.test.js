@@ -112,7 +112,7 @@ test('one utterance heard by several phones is one marker, but button presses ne
   assert.deepEqual(listMarkerTenths(host.select(selectMarkers)), [6, 26, 46, 48, 50])
 })
 
-test('Mark between takes says to roll first', async (context) => {
+test('Mark between takes shows a notice to roll first', async (context) => {
   const { host } = await setUpShoot(context, { cameras: [] })
   await host.controllers.session.addMarker()
   assert.deepEqual(host.listShownNoticeCodes(), ['session/not-rolling'])

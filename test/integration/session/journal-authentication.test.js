@@ -29,7 +29,7 @@ const FORGERIES = {
 }
 
 for (const [name, createUpload] of Object.entries(FORGERIES)) {
-  test(`${name} that a member makes up changes no take, and the member records the next`, async (context) => {
+  test(`${name} that a member forges changes no take, and the member records the next`, async (context) => {
     const shoot = await setUpRollingShoot(context)
     const { time, host, camera } = shoot
     const upload = createUpload(host.select(selectCurrentTake))

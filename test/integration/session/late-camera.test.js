@@ -42,7 +42,7 @@ test('over BLE a late camera records and shows its tally before it has the histo
   assert.equal(listRecordings(lateCamera).length, 1)
 })
 
-test('a camera that is still catching up resumes after a restart out of range, and stops at Cut', async (context) => {
+test('a camera with a partial journal resumes after a restart out of range, and stops at Cut', async (context) => {
   const { time, host, lateCamera } = await joinLongTake(context)
   await time.advanceClock(1000)
   lateCamera.services.link.setInRange(false)

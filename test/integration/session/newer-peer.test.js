@@ -1,4 +1,4 @@
-// A shoot in which one phone sends what only a newer release knows.
+// A shoot in which one phone sends types and fields that only a newer release defines.
 
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
@@ -18,7 +18,7 @@ async function readSegmentEvents (device, path, segmentId) {
     batch.segmentId === segmentId ? batch.events : [])
 }
 
-test('unknown events and fields are stored, relayed and recovered from a copy, and stay out of the Take', async (context) => {
+test('unknown events and fields are stored, relayed and recovered, but are not in the Take', async (context) => {
   const shoot = await setUpRollingShoot(context)
   const { rig, time, host, camera } = shoot
   const takeId = host.select(selectCurrentTake).id
@@ -56,7 +56,7 @@ test('a member mirrors a shared state and its patches without their unknown fiel
     const key = { 'session/state': 'shared', 'session/patch': 'patch' }[type]
     if (!key) return sendMessage(deviceId, type, body, payload)
     const cameras = body[key].cameras.map((camera) => ({ ...camera, zoomFactor: 2 }))
-    // The schema is relaxed for the send alone, so the member parses with this release's.
+    // The schema is relaxed only for the send, so the member parses with this release's schema.
     const { schema } = SESSION_MESSAGE_TYPES[type]
     SESSION_MESSAGE_TYPES[type].schema = ANY_SCHEMA
     sendMessage(deviceId, type, { ...body, [key]: { ...body[key], cameras, scene: { number: 4 } } })

@@ -130,7 +130,7 @@ test('a silent camera raises an alert only while it is on air, before its connec
   assert.deepEqual(host.select(selectAlerts), [])
 })
 
-test('the host is told when the on-air camera leaves the shoot', async (context) => {
+test('the host is notified when the on-air camera leaves the shoot', async (context) => {
   const { time, host, camera } = await setUpRollingShoot(context)
   host.controllers.session.switchAngle({ slot: 2 })
   await camera.controllers.session.leaveShoot()

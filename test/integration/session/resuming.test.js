@@ -39,7 +39,7 @@ for (const [absenceName, absence] of Object.entries(ABSENCES)) {
   for (const kind of Object.keys(SHOOTS)) {
     const limitMs = kind === 'member' ? 30 * MINUTE_MS : MINUTE_MS
 
-    test(`a lone ${kind} resumes after ${absenceName} of just under ${limitMs} ms`, async (context) => {
+    test(`an isolated ${kind} resumes after ${absenceName} of just under ${limitMs} ms`, async (context) => {
       const { device, runAbsence } = await setUpIsolatedDevice(context, kind)
       await runAbsence(absence, limitMs - 1000)
 
@@ -47,7 +47,7 @@ for (const [absenceName, absence] of Object.entries(ABSENCES)) {
         [getQuestion(device), device.select(selectIsRolling), isRecording(device)], [null, true, kind !== 'deck'])
     })
 
-    test(`a lone ${kind} asks after ${absenceName} of over ${limitMs} ms, until it is answered`, async (context) => {
+    test(`an isolated ${kind} asks after ${absenceName} of over ${limitMs} ms, until answered`, async (context) => {
       const { time, device, runAbsence } = await setUpIsolatedDevice(context, kind)
       const { id } = device.select(selectCurrentTake)
       await runAbsence(absence, limitMs + 5000)
@@ -99,7 +99,7 @@ for (const kind of Object.keys(SHOOTS)) {
   })
 }
 
-test('a crashed Lead that is opened after 25 minutes asks, and declined, the take ends with its footage', async (context) => {
+test('25 minutes after a crash a Lead asks to resume, and a refusal ends the take at its footage', async (context) => {
   const shoot = await setUpRollingShoot(context, { remotes: [{}] })
   const { rig, time, host, camera } = shoot
   await time.advanceClock(59_000)

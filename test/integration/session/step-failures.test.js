@@ -103,7 +103,7 @@ test('a Lead whose recorder throws starts no take on any device, and the next Ro
   await assertTakeIsRecorded(shoot)
 })
 
-test('a Lead whose camera refuses to start is never shown as recording, and the take has no clip of it', async (context) => {
+test('a Lead whose camera fails to start is never shown as recording, and has no clip in the take', async (context) => {
   const shoot = await setUpShoot(context)
   const { time, host } = shoot
   context.mock.method(host.services.camera, 'startRecording', async () => {
@@ -121,7 +121,7 @@ test('a Lead whose camera refuses to start is never shown as recording, and the 
   assert.deepEqual((await collectTake(shoot)).clips.map(({ slot }) => slot), [2])
 })
 
-test('a camera whose recorder throws says so, and its host shows it as unconfirmed', async (context) => {
+test('a camera whose recorder throws shows the error, and its host shows it as unconfirmed', async (context) => {
   const { time, host, camera } = await setUpShoot(context)
   context.mock.method(camera.controllers.recordings, 'startTakeRecording', throwDefect)
 

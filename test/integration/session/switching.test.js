@@ -72,7 +72,7 @@ test('the tally reaches the store and the camera while no disk write completes',
   }
 })
 
-test('the 2,000th switch costs the same as the first, and a returning camera skips to the last', async (context) => {
+test('the 2,000th switch needs the I/O of the first, and a returning camera skips to the last', async (context) => {
   const shoot = await setUpRollingShoot(context, THREE_ANGLES)
   const { rig, time, host, cameras } = shoot
   const { mediaStore, keyValueStore } = host.services
@@ -98,7 +98,7 @@ test('the 2,000th switch costs the same as the first, and a returning camera ski
     costs.push({ ...cost })
   }
 
-  // The frame and the index each gain digits.
+  // The message grows only because its frame number and its index have more digits.
   const maxGrowth = { linkBytes: 6, diskBytes: 6, dispatchCount: 0 }
   for (const key of Object.keys(maxGrowth)) assert.ok(costs.at(-1)[key] <= costs[0][key] + maxGrowth[key], key)
 

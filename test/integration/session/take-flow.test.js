@@ -68,7 +68,7 @@ test('the Take record holds the switches, the markers and aligned clips', async 
   assert.equal(shoot.camera.select(selectNextTakeNumber), 2)
 })
 
-test('a Deck take mixes the sound and has the shape that the opening camera had at Roll', async (context) => {
+test('a Deck take mixes the audio and has the shape that the opening camera had at Roll', async (context) => {
   const shoot = await setUpShoot(context, { hostRole: 'deck', cameras: [{}, {}] })
   const { state: cameraState } = shoot.cameras[1].services.camera
   cameraState.orientation = 'portrait'

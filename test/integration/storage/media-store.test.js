@@ -88,7 +88,7 @@ for (const platform of PLATFORMS) {
     assertBytes(await mediaStore.readRange('ssd/clip.mp4', 2 ** 32 + 1, 8), BYTES.subarray(1, 9))
   })
 
-  test(`${platform} reports a drive that is pulled during a read or an append, and then reads it again`, async (context) => {
+  test(`${platform} reports a drive unplugged during a read or an append, then reads it again`, async (context) => {
     const mediaStore = createPhoneMediaStore(context, platform)
     await mediaStore.selectDrive()
     await mediaStore.put('ssd/clip.mp4', BYTES)

@@ -52,7 +52,7 @@ function selectRecord (device, key) {
   return device.select(SELECTORS_BY_KEY_PREFIX[prefix], id)
 }
 
-/** Leaves out what a launch rightly changes: the time, and the state of what was being recorded. */
+/** Omits the fields that a launch changes: the time, and the state of an unfinished recording. */
 function omitChangingFields (key, data) {
   if (key === 'session-checkpoint') return { role: data.role, rollingTake: data.rollingTake }
   if (data.seat) return { ...data, seat: { code: data.seat.code, expiresAt: data.seat.expiresAt } }

@@ -22,7 +22,7 @@ async function startPreview (context, { size = 'small' } = {}) {
   return { ...rig, host, camera, view, unsubscribe, getFormat }
 }
 
-test('a preview runs at 15 fps with its age measured on the shared clock, and stops when it is hidden', async (context) => {
+test('a preview runs at 15 fps with its age on the shared clock, and stops when it is hidden', async (context) => {
   const { time, view, unsubscribe, getFormat } = await startPreview(context)
   await time.advanceClock(2010)
 
@@ -69,7 +69,7 @@ test('the Lead’s own tile is fed by its camera', async (context) => {
   assert.equal([...host.services.camera.subscribers.PreviewFrames].length, 0)
 })
 
-// At 28 Mbit/s the proxies fit only if the previews yield. At 20 Mbit/s each they never fit, so yielding gains nothing.
+// At 28 Mbit/s the proxies fit only with reduced previews. At 20 Mbit/s each they never fit, so reducing is useless.
 for (const { linkMbps, proxyMbps, minFps, maxLagMs } of [
   { linkMbps: 40, proxyMbps: 8, minFps: 24, maxLagMs: 2500 },
   { linkMbps: 28, proxyMbps: 8, minFps: 3, maxLagMs: 2500 },

@@ -1,4 +1,4 @@
-// From a Log camera's monitor frame to the Lead's picture, through real Skia on both phones.
+// From a Log camera's monitor frame to the Lead's preview, through real Skia on both phones.
 
 import assert from 'node:assert/strict'
 import { test } from 'node:test'

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { listClipProblems } from '#core/library/takes/take.js'
 import { createRecordingRig, listRecordings, listTakeVideoPaths } from '#test/support/recording-rig.js'
 
-/** Resolves once both apps are killed, with the host's record of an edited take cut in half. */
+/** Resolves once both apps are killed, with the host's record of an edited take truncated to half. */
 async function truncateTakeRecord (context) {
   const rig = await createRecordingRig(context, { hostRole: 'lead' })
   const { host, camera, time } = rig

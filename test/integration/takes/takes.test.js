@@ -32,7 +32,7 @@ test('a burst of changes is in the store at once and shares one write', async (c
   assert.deepEqual([await Promise.all(saves), setItem.mock.callCount()], [[true, true, true], 1])
 })
 
-test('a rolling take cannot be deleted; a stopped one goes with its files, for good', async (context) => {
+test('a rolling take cannot be deleted; a stopped one is deleted permanently, with its files', async (context) => {
   const { host, getTake, ...rig } = await createRecordingRig(context)
   await rig.startTake(1000)
   await host.controllers.takes.deleteTake(getTake().id)

@@ -75,9 +75,9 @@ function buildPlan (cuts) {
   }
 }
 
-test('an iPhone and an upright Android phone record, make proxies and export, with exact frames and audio', async (context) => {
+test('an iPhone and a portrait Android record, make proxies and export exact frames and audio', async (context) => {
   const time = createVirtualTime()
-  // This Android model has no room for a live proxy.
+  // This Android model has no encoder capacity for a live proxy.
   const [iphone, android] = await Promise.all(['ios', 'android'].map((platform, index) =>
     createDirectoryRig(context, {
       platform, time, model: 'budget', number: index + 1, createEncoders: createFfmpegEncoders

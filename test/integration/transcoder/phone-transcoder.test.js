@@ -135,7 +135,7 @@ for (const [code, applyCondition] of Object.entries(FAILURE_CONDITIONS)) {
   })
 }
 
-test('decoded sound is split into channels with their own buffers', async (context) => {
+test('decoded audio is split into channels with their own buffers', async (context) => {
   const { transcoder, transcoderModule } = await createTranscoderRig(context)
   const range = { path, startSample: 480, sampleCount: 2 }
   transcoderModule.decodeAudio = async (...args) => {

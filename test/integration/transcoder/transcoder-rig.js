@@ -40,7 +40,7 @@ export async function createDirectoryRig (context, options) {
   return { ...rig, ...services, resolveMediaPath, transcoder, volume }
 }
 
-/** Its encoder leaves each render job for the test to end. */
+/** The rig's encoder leaves each render job pending until the test ends it. */
 export async function createTranscoderRig (context, platform = 'ios') {
   const events = new EventEmitter()
   const createEncoders = ({ mediaStore }) => ({

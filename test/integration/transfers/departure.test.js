@@ -17,7 +17,7 @@ async function createHalfSentShoot (context) {
   return { ...rig, listStates: () => rig.cameras.map((camera) => camera.select(selectDepartureState)) }
 }
 
-test('a camera knows its percentage and time left, and can go once an ending host has its copy', async (context) => {
+test('a camera shows its percentage and time left, and may leave once an ending host has its copy', async (context) => {
   const { host, cameras, time, listStates } = await createHalfSentShoot(context)
   const { fraction, secondsLeft } = cameras[1].select(selectUpload)
   assert.ok(Math.abs(fraction - 0.5) < 0.1 && Math.abs(secondsLeft - 5) <= 2, `${fraction}, ${secondsLeft}`)
@@ -47,7 +47,7 @@ test('a camera’s mismatch does not hide its percentage, and shows again once t
   assert.equal(camera.select(selectVisibleItem).code, 'session/camera-resolution-differs')
 })
 
-test('a camera whose host left without its copy is not told to go', async (context) => {
+test('a camera whose host left without its copy does not show that it may leave', async (context) => {
   const { host, time, listStates } = await createHalfSentShoot(context)
   host.controllers.membership.leaveRole()
   await time.advanceClock(30_000)

@@ -104,7 +104,7 @@ test('a Lead keeps its own partial proxy, and deleting the take removes both fil
   assert.deepEqual([await listTakeVideoPaths(host), await listFiles(host, 'proxies')], [[], []])
 })
 
-test('a partial proxy yields its space to the recording, and a host that has it needs only the remainder', async (context) => {
+test('a partial proxy is deleted to free space, and a host that has it needs only the remainder', async (context) => {
   const rig = await recordInterruptedTake(context)
   await rig.evictProxy()
   await rig.stopTake()
@@ -117,7 +117,7 @@ const LOST_PARTIAL_PROXIES = {
 }
 
 for (const [name, options] of Object.entries(LOST_PARTIAL_PROXIES)) {
-  test(`on ${name}, a partial proxy that yields its space before it arrives is replaced by a whole one`, async (context) => {
+  test(`on ${name}, a partial proxy deleted before it arrives is replaced by a whole one`, async (context) => {
     const { host, camera, ...rig } = await recordInterruptedTake(context, options)
     await rig.evictProxy()
     await rig.stopTake()

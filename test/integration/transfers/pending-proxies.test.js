@@ -121,7 +121,7 @@ test('a transcode that outgrows its estimate stops at the reserve, and waits unt
   await time.advanceUntil(() => listRecordings(camera)[0].proxy?.sizeBytes, { timeoutMs: 120_000 })
 })
 
-test('a take whose recording awaits its repair says so', async (context) => {
+test('a take whose recording awaits its repair shows that reason', async (context) => {
   const { host, camera, time, ...rig } = await createPendingTransfer(context)
   context.mock.method(camera.services.mediaStore, 'readRange', rejectCall)
   await camera.controllers.recordings.library.discardProxy(listRecordings(camera)[0].id, { status: 'unrecovered' })

@@ -1,4 +1,4 @@
-// A remux moves a proxy and rewrites it in place, so a power loss must already find its bytes and its verification.
+// A remux moves a proxy and rewrites it in place, so its bytes and its verification must be flushed before it starts.
 
 import assert from 'node:assert/strict'
 import { test } from 'node:test'

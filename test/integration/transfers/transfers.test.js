@@ -94,7 +94,7 @@ for (const [name, causeDisruption] of Object.entries(DISRUPTIONS)) {
   })
 }
 
-test('a host that leaves in mid-transfer is told to open the shoot, which resumes the transfer', async (context) => {
+test('a host that leaves in mid-transfer is prompted to open the shoot, which resumes it', async (context) => {
   const { host, time, ...rig } = await createHalfSentTake(context)
   assert.equal(host.select(selectIsDownloading), true)
   host.controllers.membership.leaveRole()
@@ -129,7 +129,7 @@ test('a camera killed while transcoding makes a proxy with a new id, and no stal
   assert.deepEqual([await listPartialFiles(host), await listFiles(camera, 'proxies')], [[], []])
 })
 
-test('progress has a time left, and costs no storage write and at most three store updates a second', async (context) => {
+test('progress has a time left, writes no storage, and updates the store at most 3 times a second', async (context) => {
   const { host, time } = await createHalfSentTake(context)
   const { secondsLeft } = host.select(selectIncomingTransfers)[0]
   assert.ok(secondsLeft >= 4 && secondsLeft <= 7, `secondsLeft is ${secondsLeft}`)
@@ -195,7 +195,7 @@ test('a take continues without a camera that is out of range, and its proxy join
   await rig.assertAligned(rig.getTake())
 })
 
-test('deleting a take in mid-transfer removes its proxies on both devices, and keeps the full file', async (context) => {
+test('deleting a take in mid-transfer removes its proxies on both devices, and keeps the original', async (context) => {
   const { host, camera, time, getTake } = await createHalfSentTake(context)
   await host.controllers.takes.deleteTake(getTake().id)
   await time.advanceClock(3000)

@@ -64,7 +64,7 @@ test('a prompt that is answered after the app has left the foreground does not u
   assert.equal(device.select(selectIsVaultUnlocked), false)
 })
 
-test('an item goes only to Files and the share sheet, after an unlock, and deleting it leaves no file', async (context) => {
+test('an item goes only to Files or the share sheet, after an unlock, and a delete leaves no file', async (context) => {
   const { device, capturePhoto } = await createVaultRig(context)
   const { recordings, vault } = device.controllers
   const { documentPicker, shareSheet } = device.services

@@ -43,7 +43,7 @@ for (const [caseName, pickerDurationMs, returnDelayMs, isExpectedUnlocked] of [
   })
 }
 
-test('a vault export that the background pauses leaves no plaintext, and finishes after the unlock', async (context) => {
+test('a vault export paused in the background leaves no plaintext, and finishes after the unlock', async (context) => {
   const { time, host, recordTake, waitUntilReady } =
     await createRecordingRig(context, { hostRole: 'lead', cameras: [] })
   const { exporter, vault } = host.controllers
@@ -67,7 +67,7 @@ test('a vault export that the background pauses leaves no plaintext, and finishe
   assert.equal(host.getState().export.status, 'finished')
 })
 
-test('the app switcher is blank from an unlock or a shown code until the locked app is in front again', async (context) => {
+test('the app switcher is blank from an unlock or a shown code until the app returns, locked', async (context) => {
   const { device } = await createVaultRig(context)
   const { system } = device.services
   for (const actionName of ['showRecoveryCode', 'unlockVault']) {

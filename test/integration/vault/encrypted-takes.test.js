@@ -30,7 +30,9 @@ async function assertEncryptedAndPlayable ({ time, devices, host, getTake }) {
 
 for (const ownerName of ['host', 'camera']) {
   for (const isMidTake of [false, true]) {
-    test(`a ${ownerName}'s vault, turned on ${isMidTake ? 'during' : 'before'} a take, encrypts it on every phone`, async (context) => {
+    const timing = isMidTake ? 'during' : 'before'
+
+    test(`a ${ownerName}'s vault, turned on ${timing} a take, encrypts it on every phone`, async (context) => {
       const cameras = [{}, { cameraOptions: { supportsLiveProxy: false } }]
       const rig = await createRecordingRig(context, { hostRole: 'lead', cameras })
       if (!isMidTake) await enableVault(rig[ownerName])
@@ -59,7 +61,7 @@ test("neither a Remote's vault nor one that is on only between takes encrypts a 
   for (const device of [rig.host, rig.camera]) assert.equal((await listPlaintextPaths(device)).length, 2)
 })
 
-test('a vault turned on out of range reaches a camera that has delivered its clip, left and restarted', async (context) => {
+test('a vault turned on out of range reaches a camera that sent its clip, left and restarted', async (context) => {
   const rig = await createRecordingRig(context, { cameras: [{}, {}] })
   const { time, host, cameras: [vaultCamera, otherCamera] } = rig
   await rig.startTake(2000)
@@ -88,7 +90,9 @@ test('a vault turned on out of range reaches a camera that has delivered its cli
 })
 
 for (const isDeletedFirst of [false, true]) {
-  test(`an absent camera encrypts a take that its host deleted ${isDeletedFirst ? 'before' : 'after'} it joined the vault`, async (context) => {
+  const timing = isDeletedFirst ? 'before' : 'after'
+
+  test(`an absent camera encrypts a take that its host deleted ${timing} it joined the vault`, async (context) => {
     const rig = await createRecordingRig(context, { cameras: [{}, {}] })
     await rig.startTake(2000)
     for (const camera of rig.cameras) setInRange(camera, false)
@@ -127,7 +131,9 @@ test('a recording that serves a plain take and a vault take is encrypted', async
 })
 
 for (const isHostRestarted of [false, true]) {
-  test(`a download that drops after Cut is encrypted on both phones, and resumes${isHostRestarted ? ' after a host restart' : ''}`, async (context) => {
+  const outcome = isHostRestarted ? 'resumes after a host restart' : 'resumes'
+
+  test(`a download that drops after Cut is encrypted on both phones, and ${outcome}`, async (context) => {
     const rig = await createRecordingRig(context)
     const { time, host, camera, devices } = rig
     for (const device of devices) await enableVault(device)
@@ -153,7 +159,7 @@ for (const isHostRestarted of [false, true]) {
   })
 }
 
-test('a recording is encrypted while the next take delays its transcode, which then needs no prompt', async (context) => {
+test('a recording is encrypted while the next take delays its transcode, which needs no prompt', async (context) => {
   const rig = await createRecordingRig(context, { cameras: [{ cameraOptions: { supportsLiveProxy: false } }] })
   await enableVault(rig.camera)
   await rig.recordTake(20_000)
@@ -183,7 +189,7 @@ test('a download whose remux fails is encrypted until the retry', async (context
   await assertEncryptedAndPlayable(rig)
 })
 
-test('a take that joins the vault without room for its encrypted copy keeps recording', async (context) => {
+test('a take that joins the vault without space for its encrypted copy keeps recording', async (context) => {
   const rig = await createRecordingRig(context)
   const { mediaStore } = rig.camera.services
   const { getSizeBytes } = mediaStore

@@ -45,7 +45,7 @@ test('one code restores every item after each removal of the screen lock, howeve
   for (const item of items) assert.equal((await readFile(device, item)).length, item.sizeBytes)
 })
 
-test('an unlock that replaces the destroyed key leaves the earlier code valid, and then both restore all', async (context) => {
+test('the old code stays valid after an unlock replaces the key, and then both codes restore all', async (context) => {
   const { device, capturePhoto } = await createVaultRig(context)
   const { vault } = device.controllers
   const [codes, items] = [[vault.getRecoveryCode()], [await capturePhoto()]]
@@ -112,7 +112,7 @@ test('a version 1 vault gets its code at the next unlock', async (context) => {
   await assertRestorable(device, device.controllers.vault.getRecoveryCode(), items)
 })
 
-test('a key that was made without the user moves behind the prompt, and gets its code, at the next unlock', async (context) => {
+test('a key created without a prompt gets its prompt and its recovery code at the next unlock', async (context) => {
   const { host, camera, recordTake, waitUntilReady } = await createRecordingRig(context)
   const listSecrets = () => [...camera.services.secretStore.secrets.values()].filter((secret) => secret.length >= 32)
   const previousSecrets = listSecrets()

@@ -23,8 +23,9 @@ for (const supportsLiveProxy of [true, false]) {
   const proxyKind = supportsLiveProxy ? 'live' : 'transcoded'
 
   test(`a locked camera and a locked Lead deliver ${proxyKind} proxies with no prompt`, async (context) => {
-    const rig =
-      await createVaultShoot(context, { supportsLiveProxy, hostRole: 'lead', host: createCameraOptions(supportsLiveProxy) })
+    const rig = await createVaultShoot(context, {
+      supportsLiveProxy, hostRole: 'lead', host: createCameraOptions(supportsLiveProxy)
+    })
     await rig.host.controllers.vault.setEnabled(true)
     await rig.recordTake(3000)
     await rig.waitUntilReady()
@@ -55,7 +56,7 @@ for (const supportsLiveProxy of [true, false]) {
   })
 }
 
-test('both files of a stopped live proxy are encrypted, and each fingerprint is that of the plaintext', async (context) => {
+test('both files of a stopped live proxy are encrypted, each with its plaintext’s fingerprint', async (context) => {
   const { time, host, camera, ...rig } = await createVaultShoot(context, { hostRole: 'lead' })
   await rig.startTake(5000)
   for (const { services } of [host, camera]) services.camera.failLiveProxy()
@@ -72,7 +73,7 @@ test('both files of a stopped live proxy are encrypted, and each fingerprint is 
   assert.deepEqual(clips[1].fingerprint, await computeFileFingerprint(options))
 })
 
-test('a host whose vault is off keeps a marked take out of its photo library, and exports it after an unlock', async (context) => {
+test('a host with its vault off exports a vault take after an unlock, never to the photo library', async (context) => {
   const { time, host, recordTake, waitUntilReady } = await createVaultShoot(context, { hostRole: 'lead' })
   await recordTake(3000)
   const take = await waitUntilReady()
@@ -95,7 +96,7 @@ test('a host whose vault is off keeps a marked take out of its photo library, an
   assert.deepEqual(paths.map((path) => path.split('.').pop()), ['vault', 'vault', 'vault'])
 })
 
-test('a project with one vault take needs an unlock, and its export stays out of the photo library', async (context) => {
+test('a project with one vault take needs an unlock, and is not exported to the photo library', async (context) => {
   const { time, host, camera, recordTake, waitUntilReady } = await createVaultShoot(context, { hostRole: 'lead' })
   await recordTake(3000)
   const vaultTake = await waitUntilReady()
@@ -124,7 +125,7 @@ test('a project with one vault take needs an unlock, and its export stays out of
 for (const [eventName, closeShoot] of [
   ['a kill', (host) => host.restartApp()], ['leaving the shoot', (host) => host.controllers.membership.leaveRole()]
 ]) {
-  test(`a host keeps room to remux an unfinished download, and only its ciphertext after ${eventName}`, async (context) => {
+  test(`a host reserves space to remux a download, and keeps only ciphertext after ${eventName}`, async (context) => {
     const { time, host, camera, startTake, stopTake } = await createVaultShoot(context)
     await startTake(4000)
     camera.killApp()

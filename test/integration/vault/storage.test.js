@@ -16,7 +16,7 @@ async function assertPlayable (device, { path, durationMs }) {
   assert.equal(Math.round(durationUs / 1000), Math.round(durationMs))
 }
 
-test('a power loss at each write, from the stop to the end of a share, loses nothing and leaves no plaintext', async (context) => {
+test('a power loss at any write from the stop through a share leaves every item and no plaintext', async (context) => {
   let writeIndex = 0
   for (let wasKilled = true; wasKilled; writeIndex++) {
     const { time, device } = await createVaultRig(context)
@@ -45,7 +45,7 @@ test('a power loss at each write, from the stop to the end of a share, loses not
   assert.ok(writeIndex > 12, `only ${writeIndex} writes were tried`)
 })
 
-test('an encrypted copy survives a drive that lost its rename but kept the removal of the plaintext', async (context) => {
+test('an encrypted copy survives a drive that lost its rename but kept the plaintext’s removal', async (context) => {
   const { device, recordTake } = await createVaultRig(context)
   const recording = await recordTake(2000)
   await device.services.mediaStore.move(`${recording.path}.vault`, `${recording.path}.vault.part`)
@@ -66,7 +66,7 @@ test('a tampered file is reported as a damaged source, and leaves no working cop
   await assertOnlyCiphertext(device, 1)
 })
 
-test('free space and minutes left leave room for the encrypted copy of a rolling take', async (context) => {
+test('free space and minutes left reserve space for the encrypted copy of a rolling take', async (context) => {
   const { time, device } = await createVaultRig(context)
   const vaultMinutes = device.select(selectMinutesLeft)
   await device.controllers.session.startTake()

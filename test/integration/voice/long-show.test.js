@@ -12,7 +12,7 @@ import { createVirtualTime } from '#test/fakes/virtual-time.js'
 const MINUTE_COUNT = 75
 const CONVERSATION = "so let's cut to the chase, thanks, Mark, and ".repeat(13)
 
-test('through 75 minutes of talk, only the spoken marks are transcribed, and each is dated within a chunk', async (context) => {
+test('in 75 minutes of speech only the marks are transcribed, each with its time within a chunk', async (context) => {
   const time = createVirtualTime()
   const clock = time.createClock({ skewPpm: 50 })
   const speech = createFakeSpeech({ clock })

@@ -86,7 +86,7 @@ test('a "mark" that is recognised after Cut is still dated when it was spoken', 
   assertMarkers(host.select(selectAllTakes)[0].markers, [2000])
 })
 
-test('an "action" that is recognised after 5 s does not roll, and says so', async (context) => {
+test('an "action" that is recognised after 5 s does not roll, and shows a notice', async (context) => {
   const { host, speakPhrase, listShownNoticeCodes } = await setUpVoiceShoot(context, { delaysMs: [6000, null] })
   await speakPhrase('action', 8000)
   assert.equal(host.select(selectSessionState), 'idle')

@@ -16,7 +16,7 @@ async function setUpLead (context, delayMs = 150) {
   return { ...shoot, getStatus, speech: shoot.host.services.speech }
 }
 
-test('a device listens only while voice is on, it has a role and the app is in front', async (context) => {
+test('a device listens only while voice is on, it has a role and the app is in the foreground', async (context) => {
   const { host, time, speakPhrase, getStatus } = await setUpLead(context)
   assert.equal(getStatus(), 'on listening')
   host.services.system.setForeground(false)
@@ -90,7 +90,7 @@ test('a missing model is named, and listening starts once it is installed', asyn
   assert.equal(getStatus(), 'on listening')
 })
 
-test('a recogniser that never answers costs one utterance', async (context) => {
+test('a recogniser that never answers loses only one utterance', async (context) => {
   const { host, speech, speakPhrase, getStatus } = await setUpLead(context)
   context.mock.method(speech, 'transcribeAudio', () => new Promise(() => {}), { times: 1 })
   await speakPhrase('action', 12_000)

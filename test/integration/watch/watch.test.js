@@ -102,7 +102,7 @@ test('a refused Roll shows on the watch, and its reason on the phone', async (co
   assert.deepEqual([watch.getScreen().feedback, shoot.host.listShownNoticeCodes()], ['refused', ['session/no-cameras']])
 })
 
-test('the watch follows a lost camera, a lost host, an unreachable phone and a phone without a role', async (context) => {
+test('the watch shows a lost camera, a lost host, an unreachable phone and a phone with no role', async (context) => {
   const shoot = await setUpShoot(context)
   const { time, host, camera } = shoot
   const hostWatch = await connectWatch(shoot, host)
@@ -133,11 +133,14 @@ test('an invalid, stale or repeated request changes nothing', async (context) =>
   for (const json of [undefined, 7, '{', 'null', ' '.repeat(2000) + JSON.stringify({ type: 'session/stop', body })]) {
     assert.equal((await sendJson(host, json)).errorCode, 'watch/invalid-request')
   }
-  for (const [type, invalidBody] of [['session/release', { takeId }], ['session/stop', { sessionId, takeId }], ['session/marker', body]]) {
+  for (const [type, invalidBody] of [
+    ['session/release', { takeId }], ['session/stop', { sessionId, takeId }], ['session/marker', body]
+  ]) {
     assert.equal((await sendRequest(host, type, invalidBody)).errorCode, 'watch/invalid-request')
   }
   for (const changes of [{ sessionId: randomUUID() }, { takeId: randomUUID() }, { deadlineUs: sessionUs + 60e6 }]) {
-    assert.equal((await sendRequest(host, 'session/stop', { ...body, ...changes })).errorCode, 'session/command-expired')
+    const { errorCode } = await sendRequest(host, 'session/stop', { ...body, ...changes })
+    assert.equal(errorCode, 'session/command-expired')
   }
   assert.equal(host.select(selectSessionState), 'rolling')
 

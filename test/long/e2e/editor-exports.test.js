@@ -15,7 +15,7 @@ import { waitUntil } from '#test/support/wait-until.js'
 const { simulator, phone, openNewTake, selectOption, seekToFrame, exportOpenTake } = await openEditorSimulator()
 after(simulator.close)
 
-test('single sound is the chosen camera in every segment, in sync', async () => {
+test('single audio is the chosen camera in every segment, in sync', async () => {
   await openNewTake({ segmentFrameCount: 18, edits: [{ type: 'trimStart', startFrame: 0, endFrame: 4 }] })
   await phone.pressButton('Sound camera')
   await selectOption('2 · Phone 2')
@@ -40,7 +40,7 @@ test('a vertical take exports as 1080×1920, and a mix has each camera at its le
   assertAudioGains(path, Array(3).fill([0, 1 / Math.sqrt(5), 2 / Math.sqrt(5)]))
 })
 
-test('a Bluetooth delay is fixed and can be undone, Sync by sound moves a clip, and the export is at -16 LUFS', async () => {
+test('a Bluetooth delay’s correction can be undone, Sync by sound moves a clip, and exports are -16 LUFS', async () => {
   const size = { width: 320, height: 180 }
   const clips = [{ ...size, slot: 1, hasBluetoothMic: true }, { ...size, slot: 2 }, { ...size, slot: 3 }]
   await openNewTake({ segmentFrameCount: 40, soundMode: 'mix', clips })
@@ -64,7 +64,7 @@ test('a Bluetooth delay is fixed and can be undone, Sync by sound moves a clip, 
   assert.ok(Math.abs(offsetMs) <= FRAME_MS / 2, `offsetMs ${offsetMs}`)
 })
 
-test('a range exports as a 9:16 clip through the dragged frame, or as audio alone, and the take is unchanged', async () => {
+test('a range exports as a 9:16 clip with the dragged crop, or as audio, and the take is unchanged', async () => {
   const take = await openNewTake({ segmentFrameCount: 12 })
   const getTake = async () => (await phone.getState()).takes.entities[take.id]
   const startExport = () => phone.screen.getByRole('button', { name: 'Export', exact: true }).last().click()

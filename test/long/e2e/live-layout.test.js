@@ -14,7 +14,7 @@ const SIZES = ['smallPhone', 'tablet'].flatMap((model) => [false, true].map((isL
 const FONT_SCALES = [1, 2]
 const LONG_NAME = 'Interview guest by the far window of the second studio'.padEnd(MAX_NAME_LENGTH, 'W')
   .slice(0, MAX_NAME_LENGTH).trim()
-// The pictures are all but paused.
+// The previews run at a minimal frame rate.
 const FAULTY_PHONE = { model: 'smallPhone', maxLiveFps: 0.2, batteryPct: 9, thermalState: 'serious' }
 // It has the longest title, a link and Dismiss.
 const LONGEST_NOTICE = { code: 'pairing/not-paired', params: { name: LONG_NAME, isHost: true } }

@@ -35,7 +35,7 @@ test('a rejection and a timeout each have their message on both screens, and sto
 })
 
 test('a fifth camera is refused on both screens, and that phone still joins as a Remote', async (context) => {
-  // A camera without a picture holds its slot all the same, and costs no rendering time.
+  // A camera without video still occupies its slot, and needs no rendering time.
   const { phones, setUpShoot } =
     await startSimulator(context, [{}, ...Array(3).fill({ deniedPermission: 'camera' }), {}])
   const [host, joiner] = [phones[0], phones[4]]

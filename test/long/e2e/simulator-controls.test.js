@@ -110,7 +110,7 @@ test('the controls outside the phones', async (context) => {
     assert.equal(await page.getByRole('combobox', { name: 'Picture' }).locator(':checked').textContent(), 'Webcam')
   })
 
-  await context.test("a video file is recorded in a loop with its sound, and core's indexer indexes the proxy", async () => {
+  await context.test('a video file is recorded in a loop with its audio, and core indexes the proxy', async () => {
     await chooseVideoFile('loop.mov')
     await page.getByRole('option', { name: 'loop.mov' }).waitFor({ state: 'attached' })
     await lead.pressButton('Roll')

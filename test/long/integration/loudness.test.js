@@ -26,8 +26,8 @@ const CLAP =
   delayAudio(mixAudio(new Float32Array(SPEECH.length), generateNoise({ seed: 5, seconds: 0.01, rmsDb: -10 })), 5015)
 
 /** Each hears the other's speaker 14 dB down. The second is 18 dB less sensitive. */
-const LAPEL_MICROPHONES = [[FIRST_VOICE, SECOND_VOICE, 6], [SECOND_VOICE, FIRST_VOICE, -12]].map(([near, far, gainDb]) =>
-  applyGain(mixAudio(near, delayAudio(applyGain(far, -14), 6), ROOM_TONE), gainDb))
+const LAPEL_MICROPHONES = [[FIRST_VOICE, SECOND_VOICE, 6], [SECOND_VOICE, FIRST_VOICE, -12]]
+  .map(([near, far, gainDb]) => applyGain(mixAudio(near, delayAudio(applyGain(far, -14), 6), ROOM_TONE), gainDb))
 
 async function measureHalfDifference ({ measureLufs }) {
   const [firstLufs, secondLufs] = await Promise.all(HALVES.map(measureLufs))

@@ -94,7 +94,7 @@ test('a cropped source is encoded, and shows the part inside the frame', async (
   await assertExport(rig, shots, { copiedFrameCount: 0, expectedFrames: [[0, 0x00], [1, 0x11], [2, 0x22]] })
 })
 
-test('every encoding step can be repeated after an interruption, and a failure leaves no working file', async (context) => {
+test('each encoding step can repeat after an interruption, and a failure leaves no temporary file', async (context) => {
   const rig = await createExportRig(context)
   await rig.writeProxy(1)
   const { encodeTrack } = rig.codecs

@@ -1,4 +1,4 @@
-// What a case of the camera contract works with. The cases run in Node and in the browser, so they use chai.
+// The rig that each case of the camera contract receives. The cases run in Node and in the browser, so they use chai.
 
 import { assert } from 'chai'
 

@@ -1,4 +1,4 @@
-// Frames, sound and photos.
+// Frames, audio and photos.
 
 import { assert } from 'chai'
 

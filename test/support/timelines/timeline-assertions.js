@@ -48,7 +48,7 @@ export function assertSameVideo (played, take, findClip) {
 export function assertSameAudio (played, take, findClip, audio = selectRenderPlan(take).audio) {
   const { video } = selectRenderPlan(take)
   const samplesPerFrame = getSamplesPerFrame(video.frameRate)
-  // The Editor itself lets a sound item drift by 2 ms.
+  // The Editor itself lets an audio item drift by 2 ms.
   const toleranceSamples = samplesPerFrame / 2 + 0.0021 * audio.sampleRate
   const frames = [...played.audioItems, ...played.videoItems].flatMap((item) => [
     item.startFrame,

@@ -62,14 +62,14 @@ for (const [model, expectedHeight, hasLiveProxy] of [
   }, { model })
 }
 
-testOnPhone('android', 'an encoder without room at 4K still has it at 1080p and 30 fps', async ({ camera }) => {
+testOnPhone('android', 'an encoder without capacity at 4K still has it at 1080p and 30 fps', async ({ camera }) => {
   const { lenses: [{ videoFormats }] } = await camera.getCapabilities()
   const formats = videoFormats.filter(({ supportsLiveProxy }) => supportsLiveProxy)
   assert.deepEqual(formats.map(({ resolution, fps }) => [resolution, fps]), [['1080p', 30]])
 }, { model: 'midRange' })
 
 for (const format of [{ resolution: '4K', colour: 'HLG' }, { fps: 120 }]) {
-  testOnPhone('android', `${Object.values(format).join(' ')} uses the encoder’s surface, and has frames`, async (rig) => {
+  testOnPhone('android', `${Object.values(format).join(' ')} uses the encoder surface and has frames`, async (rig) => {
     await rig.camera.open({ ...SETTINGS, ...format })
     await rig.startRecording(PROXY)
     await waitForPreview(rig)
@@ -79,7 +79,7 @@ for (const format of [{ resolution: '4K', colour: 'HLG' }, { fps: 120 }]) {
   })
 }
 
-testOnPhone('android', 'after OpenGL fails in a recording, the next is direct until the camera reopens', async (rig) => {
+testOnPhone('android', 'after OpenGL fails in a recording, later ones are direct until a reopen', async (rig) => {
   await rig.camera.open({ ...SETTINGS, iso: 400 })
   await rig.startRecording()
   rig.setControls({ openGlFault: 'error' })
@@ -120,7 +120,7 @@ testOnPhone('android', 'an open camera is interrupted for as long as its encoder
   await rig.startRecording()
 })
 
-testOnPhone('android', 'with the screen off a camera keeps its orientation and previews, and pauses its scopes', async (rig) => {
+testOnPhone('android', 'with the screen off, orientation and previews continue and scopes pause', async (rig) => {
   await rig.camera.open(SETTINGS)
   rig.host.activity.setServiceTypes(['camera', 'microphone'])
   rig.host.activity.setState('background')

@@ -5,7 +5,7 @@ import { SETTINGS } from '#test/support/camera-contract/contract-rig.js'
 
 import { testOnPhone } from './phone-test.js'
 
-testOnPhone('ios', 'each change of a microphone interruption is reported once, and again after reopening', async (rig) => {
+testOnPhone('ios', 'a microphone interruption’s start or end is reported once, and after a reopen', async (rig) => {
   const { camera, phone } = rig
   const states = []
   const emitState = (isInterrupted) => phone.emitCaptureEvent('captureMicrophoneState', { isInterrupted })

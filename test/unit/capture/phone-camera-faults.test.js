@@ -20,7 +20,7 @@ testOnPhone('android', 'a failed open releases everything, and a failed change r
   assert.equal((await rig.startRecording()).height, 1080)
 })
 
-testOnPhone('android', 'a failed session is restarted until it runs, with its manual controls', async ({ phone, ...rig }) => {
+testOnPhone('android', 'a failed session is retried, and keeps its manual controls', async ({ phone, ...rig }) => {
   await rig.camera.open({ ...SETTINGS, iso: 400 })
   await rig.startRecording()
   phone.hasCameraFault = true
@@ -62,7 +62,7 @@ testOnPhone('android', 'a start times out if the camera delivers no frame', asyn
   assert.deepEqual(rig.events, [])
 })
 
-testOnPhone('ios', 'a start waits for a photo, and a failed photo restores the video output', async ({ camera, ...rig }) => {
+testOnPhone('ios', 'a start awaits a photo, and a failed one restores the video output', async ({ camera, ...rig }) => {
   await camera.open(SETTINGS)
   await assertRejection(camera.capturePhoto({ ...PHOTO, path: 'ssd/photo.jpg' }), 'storage/drive-missing')
   const [photo, start] = await Promise.all([camera.capturePhoto(PHOTO), rig.startRecording()])

@@ -17,14 +17,14 @@ function removeVideoModes (phone, removedHeight) {
 }
 
 for (const platform of ['ios', 'android']) {
-  testOnPhone(platform, 'a resolution that the library lowers is refused, and the previous one records', async (rig) => {
+  testOnPhone(platform, 'a resolution that the library lowers is refused, and the old one records', async (rig) => {
     await rig.camera.open({ ...SETTINGS, fps: 60 })
     removeVideoModes(rig.phone, 2160)
     await assertRejection(rig.camera.configure({ ...SETTINGS, resolution: '4K' }), 'camera/format-unsupported')
     assert.deepEqual([(await rig.startRecording()).height, rig.phone.session.config.selectedFPS], [1080, 60])
   })
 
-  testOnPhone(platform, 'dropped frames are in the result, and in the log when they begin and at the end', async (rig) => {
+  testOnPhone(platform, 'dropped frames are in the result, and logged at their start and at the stop', async (rig) => {
     await rig.camera.open(SETTINGS)
     await rig.startRecording()
     for (const pendingDropCount of [2, 3, 4]) {
@@ -44,7 +44,7 @@ testOnPhone('ios', 'a resolution that the library raises is refused', async ({ c
   await assertRejection(camera.configure(SETTINGS), 'camera/format-unsupported')
 })
 
-testOnPhone('ios', 'a lens offers the codecs that its connected output lists, once the permission allows', async (rig) => {
+testOnPhone('ios', 'a lens offers the codecs of its connected output, once it has the permission', async (rig) => {
   const listCodecs = async () => (await rig.camera.getCapabilities()).lenses
     .map(({ videoFormats }) => [...new Set(videoFormats.map(({ codec }) => codec))])
   rig.phone.cameras[1].codecs = ['hvc1', 'apcn']

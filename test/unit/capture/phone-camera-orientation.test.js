@@ -36,7 +36,7 @@ for (const platform of ['ios', 'android']) {
     }
   })
 
-  testOnPhone(platform, 'under a rotation lock a camera keeps its last held orientation when it is tilted', async (rig) => {
+  testOnPhone(platform, 'under a rotation lock a tilted camera keeps its last orientation', async (rig) => {
     rig.setControls({ isRotationLocked: true })
     await rig.camera.open(SETTINGS)
     await assertOrientation(rig, 'landscape')
@@ -44,7 +44,7 @@ for (const platform of ['ios', 'android']) {
     await assertOrientation(rig, 'landscape')
   })
 
-  testOnPhone(platform, 'a turn keeps the manual controls, and one during a recording waits for its end', async (rig) => {
+  testOnPhone(platform, 'a rotation keeps the manual controls, and waits for a recording to end', async (rig) => {
     await rig.camera.open({ ...SETTINGS, iso: 400 })
     const start = rig.startRecording()
     rig.setControls({ isLandscape: false })

@@ -1,4 +1,4 @@
-// The life of the camera's session. The fake session crashes the test where a phone can abort the app.
+// The lifecycle of the camera's session. The fake session crashes the test where a phone can abort the app.
 
 import assert from 'node:assert/strict'
 
@@ -29,14 +29,14 @@ testOnPhone('ios', 'a change of format or lens replaces no output and does not s
   assert.deepEqual([stops.length, (await rig.startRecording()).height], [0, 2160])
 })
 
-testOnPhone('ios', 'a photo replaces outputs only while the session is stopped, and is no interruption', async (rig) => {
+testOnPhone('ios', 'a photo replaces outputs only on a stopped session, and is no interruption', async (rig) => {
   await rig.camera.open(SETTINGS)
   const stops = rig.collectValues(rig.phone.session.emitters.Stopped.subscribe)
   await rig.camera.capturePhoto(PHOTO)
   assert.deepEqual([stops.length, rig.phone.isStreaming(), rig.events], [2, true, []])
 })
 
-testOnPhone('ios', 'a photo fails if its session is interrupted before the exposure', async ({ camera, phone, ...rig }) => {
+testOnPhone('ios', 'a photo fails if an interruption precedes the exposure', async ({ camera, phone, ...rig }) => {
   await camera.open(SETTINGS)
   const photo = camera.capturePhoto(PHOTO)
   await rig.waitUntil(() => phone.session.outputs.photo && phone.isStreaming())

@@ -14,19 +14,24 @@ const NEUTRAL_CONTROLS = { exposureBias: 0, isExposureLocked: false, isWhiteBala
 
 const listValues = (items, key) => [...new Set(items.map((item) => item[key]))]
 
-testOnPhone('ios', 'capabilities hold only what one sensor format and an encoder support together', async ({ camera }) => {
+testOnPhone('ios', 'capabilities list only what one sensor format and an encoder both support', async ({ camera }) => {
   const { lenses: [wide, front] } = await camera.getCapabilities()
   const findFormat = (format) => findVideoFormat(wide, { ...SETTINGS, ...format })
   assert.deepEqual(listValues(wide.videoFormats, 'codec'), CODECS.filter((codec) => !codec.includes('4444')))
   assert.deepEqual(listValues(front.videoFormats, 'codec'), ['HEVC'])
-  assert.deepEqual([{ resolution: '4K', fps: 120 }, { colour: 'Log', fps: 120 }, { colour: 'Log2' }].filter(findFormat), [])
-  const formats = [{ resolution: '4K' }, { fps: 120 }, { resolution: '4K', fps: 60 }, { colour: 'HLG' }, { colour: 'Log' }]
+  const unsupportedFormats = [{ resolution: '4K', fps: 120 }, { colour: 'Log', fps: 120 }, { colour: 'Log2' }]
+  assert.deepEqual(unsupportedFormats.filter(findFormat), [])
+  const formats = [
+    { resolution: '4K' }, { fps: 120 }, { resolution: '4K', fps: 60 }, { colour: 'HLG' }, { colour: 'Log' }
+  ]
   assert.deepEqual(formats.map((format) => findFormat(format).supportsLiveProxy), [true, true, false, true, true])
-  assert.deepEqual(wide.photoFormats.map(({ format, mp }) => format + mp), ['HEIF12', 'HEIF48', 'JPEG12', 'JPEG48', 'RAW12'])
+  assert.deepEqual(
+    wide.photoFormats.map(({ format, mp }) => format + mp), ['HEIF12', 'HEIF48', 'JPEG12', 'JPEG48', 'RAW12']
+  )
   assert.equal(front.manualExposure, null)
 })
 
-testOnPhone('android', 'capabilities have no fractional rate, and a lens can be a zoom ratio', async ({ camera, phone }) => {
+testOnPhone('android', 'no frame rate is fractional, and a lens can be a zoom ratio', async ({ camera, phone }) => {
   const { lenses } = await camera.getCapabilities()
   assert.deepEqual(listValues(lenses, 'kind'), ['wide', 'ultraWide', 'telephoto', 'front'])
   assert.deepEqual(listValues(lenses[0].videoFormats, 'fps'), [24, 30, 60, 120])
@@ -56,7 +61,7 @@ testOnPhone('ios', 'a live proxy has the rate of the take', async ({ camera, pho
   assert.deepEqual(rig.events, [{ type: 'liveProxyFailed' }])
 })
 
-testOnPhone('ios', 'manual controls reach the camera without a new session configuration', async ({ camera, phone }) => {
+testOnPhone('ios', 'manual controls apply without a new session configuration', async ({ camera, phone }) => {
   await camera.open(MANUAL_SETTINGS)
   const { config } = phone.session
   const exposure = { iso: 800, shutterUs: 1e6 / 96, frameDurationUs: 1e6 / 24 }
@@ -68,7 +73,7 @@ testOnPhone('ios', 'manual controls reach the camera without a new session confi
   assert.equal(phone.session.config, config)
 })
 
-testOnPhone('android', 'white balance becomes gains, and a high-speed session is automatic', async ({ camera, phone }) => {
+testOnPhone('android', 'white balance is gains, or automatic in a high-speed session', async ({ camera, phone }) => {
   await camera.open(MANUAL_SETTINGS)
   assert.deepEqual(Object.keys(phone.controls.whiteBalance), ['gains', 'transform'])
   const { iso, wbKelvin, focus } = await camera.configure({ ...MANUAL_SETTINGS, fps: 120 })
@@ -93,12 +98,16 @@ testOnPhone('android', 'attaching a microphone does not select it', async ({ cam
 const PHOTO_CASES = [
   ['ios', { format: 'HEIF', mp: 48, aspect: '4:3' }, { container: 'heic', width: 8064, height: 6048 }],
   ['ios', { format: 'RAW', mp: 12, aspect: '1:1' }, { container: 'dng', width: 4032, height: 3024 }],
-  ['ios', { format: 'JPEG', mp: 12, aspect: '3:2' }, { container: 'jpeg', encodedAs: 'JPEG', width: 4032, height: 2688 }],
-  ['android', { format: 'HEIF', mp: 12, aspect: '4:3' }, { container: 'jpeg', encodedAs: 'HEIF', width: 4032, height: 3024 }]
+  ['ios', { format: 'JPEG', mp: 12, aspect: '3:2' },
+    { container: 'jpeg', encodedAs: 'JPEG', width: 4032, height: 2688 }],
+  ['android', { format: 'HEIF', mp: 12, aspect: '4:3' },
+    { container: 'jpeg', encodedAs: 'HEIF', width: 4032, height: 3024 }]
 ]
 
 for (const [platform, settings, { container, encodedAs, ...expectedSize }] of PHOTO_CASES) {
-  testOnPhone(platform, `a ${Object.values(settings).join(' ')} photo is silent and manual`, async ({ camera, phone }) => {
+  const photoName = Object.values(settings).join(' ')
+
+  testOnPhone(platform, `a ${photoName} photo is silent and manual`, async ({ camera, phone }) => {
     await camera.open(MANUAL_SETTINGS)
     assert.deepEqual(await camera.capturePhoto({ path: 'contract/photo', settings }), expectedSize)
     const { source: { format, enableShutterSound, controls }, encoding } = phone.lastPhoto

@@ -39,7 +39,7 @@ function createSimulation ({ seed = 1, intervalMs = 500, skewPpm = 40, ...overri
     estimator,
     addSample,
     getErrorBoundUs: () => estimator.getErrorBoundUs(nowUs),
-    /** Each returns the largest error. */
+    /** This and `skipOutage` return the largest error. */
     addSamples: (sampleCount) => Math.max(...Array.from({ length: sampleCount }, () => addSample())),
     skipOutage (durationSeconds) {
       nowUs += durationSeconds * 1e6

@@ -43,7 +43,9 @@ for (const [name, crypto] of Object.entries(SERVICES)) {
 }
 
 test('the two implementations agree, and each reverses its own output', () => {
-  const arbitraries = [createBytesArbitrary(32), createBytesArbitrary(12), createBytesArbitrary(0, 200), createBytesArbitrary(0, 40)]
+  const arbitraries = [
+    createBytesArbitrary(32), createBytesArbitrary(12), createBytesArbitrary(0, 200), createBytesArbitrary(0, 40)
+  ]
 
   fc.assert(fc.property(...arbitraries, (key, nonce, plaintext, associatedData) => {
     const [nodeResults, nobleResults] = Object.values(SERVICES).map((crypto) => {

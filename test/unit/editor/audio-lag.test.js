@@ -79,7 +79,7 @@ test('silence, too few samples, a steady tone and a loop have no lag', async () 
   await assert.rejects(estimateAudioLag({ referenceSamples: speech, samples: speech }), /sampleRateHz undefined/)
 })
 
-test('it gives the thread up while it works, and stops when aborted', async () => {
+test('the estimate yields to the event loop, and stops when aborted', async () => {
   const samples = generateSpeech({ seed: 1, seconds: 2, rmsDb: -30 })
   const abortController = new AbortController()
   let nowUs = 0

@@ -27,7 +27,7 @@ test('switchCount counts changes of angle, not splits', async () => {
   assert.deepEqual([getTimeline().segments.length, getTimeline().switchCount], [4, 2])
 })
 
-test('a delete of every frame and a re-switch to a camera without a picture are refused', async () => {
+test('a delete of every frame and a re-switch to a camera without video are refused', async () => {
   const rig = await createEditorRig(buildReadyTake({ clips: [{ slot: 1 }, { slot: 2, durationMs: 2000 }] }))
   await rig.editor.applyEdit(TAKE.id, { type: 'delete', frame: 10 })
   assert.deepEqual(rig.listNoticeCodes(), ['editor/empty-edit'])
@@ -52,7 +52,7 @@ test('a late proxy takes over its segments and reveals no remnant of a deleted o
   assert.deepEqual(listVideos(), [[1, 50], [2, 150]])
 })
 
-test('sound settings and marker labels are saved', async () => {
+test('audio settings and marker labels are saved', async () => {
   const { editor, services } = await createEditorRig(TAKE)
   await editor.setSoundMode(TAKE.id, 'mix')
   await editor.setSoundSlot(TAKE.id, 3)

@@ -78,7 +78,7 @@ test('a range that holds a whole take deletes nothing from any take', async () =
   assert.deepEqual([listNoticeCodes(), getTakes().flatMap(({ edits }) => edits)], [['editor/empty-edit'], []])
 })
 
-test('after a reorder the playhead stays on its picture', async () => {
+test('after a reorder the playhead stays on the same source frame', async () => {
   const { projects, id, getTakes } = await createProjectRig()
   const previousTimeline = selectJoinedTimeline(getTakes())
   await projects.setProjectTakes(id, [FIRST_ID, SECOND_ID])

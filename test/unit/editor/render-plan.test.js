@@ -22,7 +22,7 @@ function listGains (fields, seconds) {
       .map(({ path, gain }) => [getClipIndex(path), gain])))
 }
 
-test('a slot plays each of its clips, and the lowest slot with a picture fills the gap between them', () => {
+test('a slot plays each of its clips, and the lowest slot with video fills the gap between them', () => {
   const clips = [{ slot: 4 }, { slot: 2 }, { slot: 3, durationMs: 2000 }, { slot: 3, offsetMs: 6000 }]
   assert.deepEqual(listVideos({ initialSlot: 3, clips }), [[2, 0, 50], [1, 50, 100], [3, 0, 100]])
 })
@@ -76,7 +76,7 @@ test('a vertical take is 1080×1920, and a landscape angle is fitted into it', (
 })
 
 for (const fps of [23.976, 25, 29.97, 59.94]) {
-  test(`76 minutes at ${fps} fps with 50 ppm of skew keep picture within half a frame and sound within 2 ms`, () => {
+  test(`76 minutes at ${fps} fps with 50 ppm of skew keep video within half a frame and audio within 2 ms`, () => {
     const clips = [{ slot: 1, offsetMs: -123.4, skewPpm: 50, durationMs: 5e6 }]
     const { video, audio } = buildPlan({ fps, frameCount: Math.round(76 * 60 * fps), clips })
     const frameSeconds = video.frameRate.denominator / video.frameRate.numerator
@@ -93,17 +93,17 @@ for (const fps of [23.976, 25, 29.97, 59.94]) {
   })
 }
 
-test('single sound prefers the choice, then an external microphone, and fills a gap from another camera', () => {
+test('single audio prefers the choice, then an external microphone, and fills a gap from another camera', () => {
   const clips = [{ slot: 1 }, { slot: 2, hasExternalMic: true, durationMs: 4000 }, { slot: 3 }]
   assert.deepEqual(listGains({ clips }, [1, 5]), [{ 1: 1 }, { 0: 1 }])
   assert.deepEqual(listGains({ clips, soundCameraSlot: 3 }, [1, 5]), [{ 2: 1 }, { 2: 1 }])
 })
 
-test('single sound is one unbroken item across switches', () => {
+test('single audio is one unbroken item across switches', () => {
   assert.equal(buildPlan({ switches: [{ atFrame: 50, slot: 2 }] }).audio.tracks.flat().length, 1)
 })
 
-test('follow sound comes from the camera that is really shown', () => {
+test('follow audio comes from the camera that is really shown', () => {
   const fields = {
     soundMode: 'follow',
     switches: [{ atFrame: 50, slot: 2 }],
@@ -113,7 +113,7 @@ test('follow sound comes from the camera that is really shown', () => {
 })
 
 for (const soundMode of ['single', 'follow']) {
-  test(`${soundMode} sound comes from another camera while a call has the microphone`, () => {
+  test(`${soundMode} audio comes from another camera while a call has the microphone`, () => {
     const clips = [{ slot: 1, audioGaps: [{ startMs: 2000, endMs: 4000 }] }, { slot: 2 }]
     assert.deepEqual(listGains({ soundMode, clips }, [1, 3, 5]), [{ 0: 1 }, { 1: 1 }, { 0: 1 }])
   })

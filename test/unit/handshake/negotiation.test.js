@@ -88,7 +88,7 @@ for (const [exchangeName, runExchange] of Object.entries(EXCHANGES)) {
     }
   })
 
-  test(`${exchangeName} without a shared version tells each side which is newer`, async () => {
+  test(`${exchangeName} without a shared version reports on each side which is newer`, async () => {
     const protocol = { ...PROTOCOL, minVersion: PROTOCOL.maxVersion + 1, maxVersion: PROTOCOL.maxVersion + 2 }
     for (const [newerSide, olderSide] of [['joiner', 'host'], ['host', 'joiner']]) {
       const sides = await runExchange({ [newerSide]: { identity: { protocol } } })

@@ -38,7 +38,7 @@ test('numbers may have a sign, an exponent, or no leading zero', () => {
   assert.deepEqual([...parseText(TEXT.replace(FIRST_ROW, '+1 -2.5E-1 .5')).table.subarray(0, 3)], [1, -0.25, 0.5])
 })
 
-test('a byte order mark and invalid UTF-8 in the title do no harm', () => {
+test('a byte order mark and invalid UTF-8 in the title are accepted', () => {
   const lut = parseCube(Buffer.from(`\xef\xbb\xbfTITLE "\xe9t\xe9 #2" # note\n${TEXT}`, 'latin1'))
   assert.deepEqual(lut, { ...parseText(TEXT), title: '\ufffdt\ufffd #2' })
 })

@@ -59,7 +59,7 @@ test('recurring stalls lengthen the delay, which shrinks again after them', () =
 })
 
 for (const stepMs of [-1e7, 1e7]) {
-  test(`sound continues when the camera's clock steps by ${stepMs} ms`, () => {
+  test(`audio continues when the camera's clock steps by ${stepMs} ms`, () => {
     assertDelays(
       measureDelays({ durationMs: 10_000, getClockStepMs: (captureMs) => captureMs > 5000 ? stepMs : 0 }), 96, 98
     )

@@ -1,4 +1,4 @@
-// Each scope on known pictures, from the camera's frame to the scope's image.
+// Each scope on known images, from the camera's frame to the scope's image.
 
 import assert from 'node:assert/strict'
 import { test } from 'node:test'

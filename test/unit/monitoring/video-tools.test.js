@@ -1,4 +1,4 @@
-// Each picture tool on a known picture, through the real shader.
+// Each video tool on a known image, through the real shader.
 
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
@@ -29,7 +29,7 @@ function createLut (cubeOptions) {
   return { ...cube, image: renderer.createLutImage(cube.size, encodeLutTexture(cube)) }
 }
 
-test('with no tool the picture is the frame', () => assert.deepEqual(renderFrame(POSITIONS), POSITIONS.nativeBuffer))
+test('with no tool the output equals the frame', () => assert.deepEqual(renderFrame(POSITIONS), POSITIONS.nativeBuffer))
 
 test('a frame is turned upright, and mirrored if the preview is', () => {
   for (const [overrides, expectedWidth, expectedTopLeft] of [

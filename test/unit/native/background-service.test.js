@@ -55,7 +55,7 @@ for (const [apiLevel, task, expectedTypes] of [
   })
 }
 
-test('in the background only the notification changes, and the start and the types wait for the foreground', async () => {
+test('in the background only the notification changes; the start and the types wait for the foreground', async () => {
   const rig = createRig()
   await rig.setActivityState('background')
   await rig.setTask(LINK_TASK)

@@ -1,4 +1,4 @@
-// The native fakes behave as the patched libraries do. These tests hold the installed native source to that, so an
+// The native fakes behave as the patched libraries do. These tests check the installed native source, so an
 // upgrade cannot drop a patch unnoticed.
 
 import assert from 'node:assert/strict'

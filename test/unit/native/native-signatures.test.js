@@ -48,7 +48,8 @@ const MUTATIONS = {
   'TallycutCaptureModule.kt': [
     ['stopAtUs: Double', 'stopAtUs: Long', /scheduleStop takes Long/],
     ['promise.settleWith { router.select', 'encoderHandler.post { router.select', /selectMicrophone returns unknown/],
-    ['selectInput(microphoneId) }', 'selectInput(microphoneId) }\n        .let { true }', /selectMicrophone returns unknown/]
+    ['selectInput(microphoneId) }', 'selectInput(microphoneId) }\n        .let { true }',
+      /selectMicrophone returns unknown/]
   ],
   'TallycutAudioOutputsModule.kt': [['(handle: Double): Double', '(handle: Double): Long', /returns Long/]],
   'ModuleException.kt': [['body: () -> Any?) {', 'body: () -> Any?): Boolean {', /returns Boolean/]]

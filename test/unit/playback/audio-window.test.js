@@ -19,7 +19,7 @@ const TAKE_FIELDS = {
 }
 const FOUR_CLIPS = [1, 2, 3, 4].map((slot) => ({ slot }))
 
-/** `getSample(path, sampleIndex)` gives the sound of each source. Resolves to the left channel. */
+/** `getSample(path, sampleIndex)` returns the audio of each source. Resolves to the left channel. */
 async function renderAudio ({ getSample, windowSampleCount = 48_000, windowFadeSampleCount = 0, ...fields }) {
   const audioPlan = selectRenderPlan(buildReadyTake({ ...TAKE_FIELDS, ...fields })).audio
   const context = new OfflineAudioContext(2, audioPlan.sampleCount, audioPlan.sampleRate)
@@ -67,7 +67,7 @@ test('a mix of four identical full-scale sources is rounded off below full scale
   for (let index = 500; index < 19_900; index += 100) assert.ok(samples[index + 100] > samples[index], `index ${index}`)
 })
 
-test('overlapping windows that end inside a crossfade join without a seam', async () => {
+test('overlapping windows that end inside a crossfade join without a discontinuity', async () => {
   const options = { soundMode: 'follow', getSample: getToneSample }
   const expectedSamples = await renderAudio(options)
   const samples = await renderAudio({ ...options, windowSampleCount: 1601, windowFadeSampleCount: 240 })

@@ -55,7 +55,7 @@ export async function createPlaybackRig (take) {
     applyEdit: (command) =>
       rig.editor.applyEdit(take.id, { frame: playback.getState().frame, ...command }).then(loadEdit),
 
-    /** Frames between the visible picture and the plan's picture at the playhead; Infinity for the wrong file. */
+    /** Frames between the visible frame and the plan's frame at the playhead; Infinity for the wrong file. */
     getVideoError () {
       const { frame, players } = playback.getState()
       const item = findAtOutputFrame(selectRenderPlan(rig.getTake()).video.items, frame)

@@ -14,7 +14,7 @@ const TAKE = buildReadyTake({
   edits: [{ type: 'delete', startFrame: 250, endFrame: 300 }]
 })
 
-test('across switches and a delete, the picture stays within a frame of the audio clock', async () => {
+test('across switches and a delete, the video stays within a frame of the audio clock', async () => {
   const { playback, time, services, getVideoError } = await createPlaybackRig(TAKE)
   const startUs = time.getTrueUs()
   playback.play()
@@ -43,7 +43,7 @@ test('after fast scrubbing, and after each step, exactly the frame at the playhe
   }
 })
 
-test('a re-switch during playback keeps unchanged sound running, and a delete keeps the take frame', async () => {
+test('a re-switch during playback keeps unchanged audio running, and a delete keeps the take frame', async () => {
   const { playback, time, services, applyEdit, getVideoError } = await createPlaybackRig(TAKE)
   playback.seekToFrame(260)
   playback.play()
@@ -83,7 +83,7 @@ test('an audio interruption and the background each pause playback', async () =>
   assert.deepEqual(audio.counts, { acquired: 3, released: 3 })
 })
 
-test('sound that cannot be decoded pauses playback and names the camera', async () => {
+test('audio that cannot be decoded pauses playback and names the camera', async () => {
   const { playback, time, store, decoder } = await createPlaybackRig(TAKE)
   decoder.error = new AppError('transcoder/damaged-source', 'scripted', { params: { path: TAKE.clips[0].proxyPath } })
   playback.play()
@@ -102,7 +102,7 @@ test('a player that fails is flagged, and the other angles still play', async ()
   assert.ok(!getVisiblePlayer().hasFailed && getVideoError() <= 1)
 })
 
-test('at 2x the edit plays in half the time, and the picture follows the audio clock', async () => {
+test('at 2x the edit plays in half the time, and the video follows the audio clock', async () => {
   const { playback, time, getVideoError } = await createPlaybackRig(TAKE)
   const startUs = time.getTrueUs()
   playback.play()

@@ -6,7 +6,7 @@ import { buildReadyTake } from '#test/support/editor-takes.js'
 
 const MARKER = { id: 'marker', atMs: 1000, source: 'button' }
 const TAKE = buildReadyTake({ markers: [{ ...MARKER, label: 'Applause' }] })
-// A field of every part, as a caller that reaches beyond its own part would pass.
+// One field of every part of a take, as a caller that wrote outside its own part would pass.
 const FOREIGN_FIELDS = { clips: [], exportedAt: '2027-01-08T15:00:00.000Z', frameCount: 1, soundMode: 'mix' }
 
 for (const [skewPpm, expectedDurationMs] of [[100, 4_002_400], [-100, 4_001_600]]) {

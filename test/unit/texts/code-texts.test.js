@@ -1,4 +1,4 @@
-// Holds the `domain/reason` codes in the JavaScript and native sources and the tables of user text together.
+// Checks that the `domain/reason` codes in the JavaScript and native sources match the tables of user text.
 
 import assert from 'node:assert/strict'
 import { readdirSync, readFileSync } from 'node:fs'

@@ -31,7 +31,7 @@ function readEdlMarkers (text, { fps, startTC }) {
 }
 
 for (const fps of TIMELINE_FPS_VALUES) {
-  test(`at ${fps} fps, 80 minutes with 50 ppm of skew have the Editor's frames and sound in every sound mode`, () => {
+  test(`at ${fps} fps, 80 minutes with 50 ppm of skew have the Editor's frames and audio in every audio mode`, () => {
     for (const soundMode of ['single', 'follow', 'mix']) {
       assertSameAsEditor(buildLongTake(fps, { soundMode, mixLevels: { 1: 100, 2: 60, 3: 0 } }))
     }
@@ -64,7 +64,7 @@ for (const fps of TIMELINE_FPS_VALUES) {
   })
 }
 
-test('random takes have the Editor’s frames and sound', () => {
+test('random takes have the Editor’s frames and audio', () => {
   const frame = fc.integer({ min: 0, max: 600 })
   const slot = fc.integer({ min: 1, max: 4 })
   const clip = fc.record({
@@ -129,7 +129,7 @@ test('xmeml has one synced track for each camera, and the cut above them', () =>
   }
 })
 
-test('for Premiere, each clip of a stereo microphone links its two channels, and the picture is progressive', () => {
+test('for Premiere, each clip of a stereo microphone links its two channels, and the video is progressive', () => {
   const media = { audio: { channelCount: 2, sampleRateHz: 48_000 } }
   const clips = [{ slot: 1 }, { slot: 2, media }, { slot: 3, media }]
   const take = buildReadyTake({ clips, soundMode: 'follow', switches: [{ atFrame: 100, slot: 2 }] })

@@ -25,7 +25,7 @@ for (const [platform, apiLevel, expectedAccessControl] of [
   ['ios', 26, 'BiometryAnyOrDevicePasscode'], ['android', 34, 'BiometryAnyOrDevicePasscode'],
   ['android', 29, 'BiometryAny']
 ]) {
-  test(`on ${platform} ${apiLevel} the secret is bound to this device and to ${expectedAccessControl}`, async (context) => {
+  test(`on ${platform} ${apiLevel} the secret needs this device and ${expectedAccessControl}`, async (context) => {
     const { biometrics, getItem } = createAdapter(context, { platform, apiLevel })
     assert.deepEqual([await biometrics.hasSecret(), await biometrics.readSecret()], [false, null])
     await biometrics.replaceSecret('secret')

@@ -17,7 +17,9 @@ function createAdapter (platform = 'ios') {
   const speech = createPhoneSpeech({
     speechModule: loadNativeModule(SPEECH_MODULE),
     captureModule: createClient(),
-    reactNative: { Platform: { OS: platform }, PermissionsAndroid: { PERMISSIONS: { RECORD_AUDIO: 'audio' }, request } },
+    reactNative: {
+      Platform: { OS: platform }, PermissionsAndroid: { PERMISSIONS: { RECORD_AUDIO: 'audio' }, request }
+    },
     permissionQueue: createSerialQueue(),
     crypto
   })

@@ -33,8 +33,8 @@ function detectUtterances ({
 }
 
 test('an isolated word is found once, with both pauses, at any gain and chunk size, over noise and hum', () => {
-  const createInteger = (min, max) => fc.integer({ min, max })
-  fc.assert(fc.property(createInteger(700, 3000), createInteger(150, 950), createInteger(100, 12_000), createInteger(10, 100), (startMs, wordMs, amplitude, chunkMs) => {
+  const arbitraries = [[700, 3000], [150, 950], [100, 12_000], [10, 100]].map(([min, max]) => fc.integer({ min, max }))
+  fc.assert(fc.property(...arbitraries, (startMs, wordMs, amplitude, chunkMs) => {
     const toneRangesMs = [[startMs, startMs + wordMs]]
     const utterances = detectUtterances({ toneRangesMs, amplitude, noise: amplitude / 20, hum: amplitude / 2, chunkMs })
 

@@ -18,7 +18,10 @@ test('every word of every language matches its own command, in any case and punc
 })
 
 test('a word inside a phrase, a longer word and a word of another language match nothing', () => {
-  for (const transcript of ["let's cut to the chase", 'thanks, Mark', 'cut it', 'and', 'and Mark', 'Mark, Mark', 'cut, action', "Mark's", 'market', 'corten', '']) {
+  for (const transcript of [
+    "let's cut to the chase", 'thanks, Mark', 'cut it', 'and', 'and Mark', 'Mark, Mark', 'cut, action', "Mark's",
+    'market', 'corten', ''
+  ]) {
     assert.equal(matchCommand(transcript, 'en-US'), null, transcript)
   }
 })

@@ -1,5 +1,5 @@
-// Ends a simulated shoot: every fault passes, the takes stop, and each host meets its former members again. Nothing
-// here restarts an app, so the product has to retry by itself.
+// Ends a simulated shoot: clears every fault, stops the takes, and reconnects each host to its former members.
+// Nothing here restarts an app, so recovery depends on the app's own retries.
 
 import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
 import { selectPendingTakes } from '#core/library/transfers/incoming-clips.js'
@@ -71,7 +71,7 @@ function assertCollected (host) {
   }
 }
 
-/** A member that is in another shoot returns as a Remote, for which a host always has room. */
+/** A member that is in another shoot returns as a Remote, which needs no slot. */
 async function reconnectMembers (simulation, host) {
   if (!host.select(selectIsHost)) await runPhoneStep(simulation, 'enterRole', host, { role: 'deck' })
   await waitForState(simulation, async () => {
@@ -93,7 +93,7 @@ export async function finishShoot (simulation) {
   const hosts = phones.filter((phone) => truth.listTakes(phone).length > 0)
     .sort((left, right) => right.select(selectIsHost) - left.select(selectIsHost))
   for (const host of hosts) await reconnectMembers(simulation, host)
-  // Nothing that held at a meeting may have been undone since.
+  // Every guarantee that held after a reconnection must still hold.
   await waitForState(simulation, async () => {
     for (const host of hosts) await assertTakes(simulation, host)
     for (const phone of phones) await assertPhone(simulation, phone, () => true)

@@ -54,9 +54,10 @@ function assertUsable ({ take, record, footage, clip, startUs, endUs }) {
   assertGuarantee('coverage', missingFrameCount <= ROUNDING_FRAME_COUNT, message)
 }
 
-/** `stopUs` is null if nothing dates the take's end. */
+/** `stopUs` is null if the true time of the take's end is unknown. */
 export function assertCoverage ({ truth, take, record, clipsByFootage, hasKnownTime, stopUs }) {
-  const nextStartRequestUs = truth.listTakes(take.host).find(({ startRequestUs }) => startRequestUs > take.startRequestUs)?.startRequestUs ?? Infinity
+  const nextTake = truth.listTakes(take.host).find(({ startRequestUs }) => startRequestUs > take.startRequestUs)
+  const nextStartRequestUs = nextTake?.startRequestUs ?? Infinity
   for (const footage of truth.listFootages()) {
     if (footage.take.host !== take.host || footage.take.isSolo || footage.isDeleted || footage.endUs === null) continue
     const [clip, isOwnTake] = [clipsByFootage.get(footage), footage.take === take]
@@ -79,7 +80,7 @@ export function assertAlignment ({ take, clipsByFootage, boots }) {
     const hasSample = boots.hasSample(footage) && !footage.mayLackTimes
     assertGuarantee('alignment', isAligned !== false || !hasSample, `${label} is unaligned despite a sample`)
     if (isAligned === false) continue
-    // A take runs on its host's crystal, and a file on its camera's.
+    // Take time runs at the rate of the host's clock, and file time at that of the camera's.
     const convertToTakeUs = (fileUs) => (footage.startUs + fileUs / footage.phone.rate - take.startUs) * take.host.rate
     for (const fileUs of [0, durationMs * 1000]) {
       const errorUs = offsetMs * 1000 + fileUs * (1 + skewPpm / 1e6) - convertToTakeUs(fileUs)

@@ -25,7 +25,7 @@ async function assertListed (phone, { path, label, startUs, endUs, maxEndUs }) {
   }
 }
 
-/** `isKnown(take)` says whether the phone has met that take's host since, and so can know that it is in the vault. */
+/** `isKnown(take)` is true if the phone has reconnected to the take's host, and so has received its vault flag. */
 export async function assertPhone ({ truth }, phone, isKnown) {
   for (const footage of truth.listFootages()) {
     if (footage.phone === phone && !footage.isDeleted && footage.endUs !== null) await assertListed(phone, footage)

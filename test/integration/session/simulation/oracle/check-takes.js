@@ -1,4 +1,4 @@
-// Checks every take of one host, once it has met its cameras again.
+// Checks every take of one host, once it has reconnected to its cameras.
 
 import { isDeepStrictEqual } from 'node:util'
 
@@ -7,7 +7,7 @@ import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { assertAlignment, assertCoverage, assertOnAir, identifyClips, ROUNDING_FRAME_COUNT } from './check-clips.js'
 import { assertGuarantee } from './violation.js'
 
-/** Returns the true time of the Cut at which `record` ends, or null if nothing dates its end. */
+/** Returns the true time of the Cut at which `record` ends, or null if that time is unknown. */
 function findStopUs ({ take, record, hasKnownTime }) {
   if (record.isStopUnknown) {
     assertGuarantee('integrity', take.stops.length === 0 || take.mayLackEvents, `${take.label} has lost its stop`)
@@ -36,7 +36,8 @@ function assertEvents ({ take, record }) {
 
 async function assertTake ({ truth, take, record }) {
   const boots = truth.linkBoots(take.bootId, [take.host, ...take.host.members])
-  const hasKnownTime = (item) => boots.hasSample(item) && !item.mayLackTimes && boots.getUncertaintyUs(item) < take.frameUs
+  const hasKnownTime = (item) =>
+    boots.hasSample(item) && !item.mayLackTimes && boots.getUncertaintyUs(item) < take.frameUs
   const stopUs = findStopUs({ take, record, hasKnownTime })
   const clipsByFootage = await identifyClips({ truth, take, record })
   const context = { truth, take, record, boots, hasKnownTime, stopUs, clipsByFootage }

@@ -20,7 +20,7 @@ export function createGroundTruth ({ time, findPhone }) {
   const contacts = createTrueContacts({ time })
   const writeFaultsByPhone = new Map()
 
-  /** Returns the instant since which `phone` may have been unable to store what it learned. */
+  /** Returns the instant since which `phone` may have been unable to store its state. */
   function getUnstoredSinceUs (phone) {
     const { startUs, endUs } = writeFaultsByPhone.get(phone) ?? {}
     return (time.getTrueUs() - RETRY_DELAY_US < endUs ? startUs : time.getTrueUs()) - WRITE_DELAY_US
@@ -75,7 +75,7 @@ export function createGroundTruth ({ time, findPhone }) {
       else if (fault) fault.endUs = Math.min(fault.endUs, time.getTrueUs())
     },
 
-    /** Whatever the app could not store yet is physically lost. */
+    /** Data that the app had not stored yet is lost, and the oracle accepts that. */
     recordKill (phone) {
       const sinceUs = getUnstoredSinceUs(phone)
       const hasWriteFault = sinceUs < time.getTrueUs() - WRITE_DELAY_US

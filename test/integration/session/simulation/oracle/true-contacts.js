@@ -1,4 +1,4 @@
-// Which boots exchanged clock samples, and how much those samples can reveal.
+// Which boots exchanged clock samples, and the uncertainty of those samples.
 
 // With fewer pings, every one may have been delayed in one direction, which no phone can detect.
 const MIN_PRECISE_PING_COUNT = 16

@@ -1,4 +1,4 @@
-// When each take really rolled and stopped, and what its host accepted in between. It reads what the host's screen
+// When each take really started and stopped, and what its host accepted in between. It reads what the host's screen
 // showed at that instant, and never a stored record.
 
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'

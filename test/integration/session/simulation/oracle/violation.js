@@ -22,7 +22,7 @@
 // - A clip whose record and backup are both lost may be unaligned and lose its vault flag. An unaligned clip is only in
 //   the take for which it was recorded.
 // - A download may start again after the user deletes its take.
-// - A take that nobody cut need not include footage from after the next Roll, and a fifth phone gets no slot.
+// - A take that nobody stopped need not include footage from after the next Roll, and a fifth phone gets no slot.
 
 export const GUARANTEES = ['coverage', 'alignment', 'roles', 'priority', 'progress', 'integrity', 'vault']
 

@@ -20,7 +20,7 @@ function setDiskFault ({ time, truth }, { phone, fault }) {
   truth.recordWriteFault(phone, Boolean(errorCode) || fault === 'failingFiles')
 }
 
-/** `call` is what the call takes, `camera` or `microphone`. Null ends it. */
+/** `call` is the device that the call interrupts, `camera` or `microphone`. Null ends the call. */
 function setCall (_, { phone, call }) {
   if (!isAwake(phone) || call === phone.conditions.call) return
   const { camera } = phone.services

@@ -14,7 +14,7 @@ const MAX_PHONE_COUNT = 5
 // Short delays put a fault inside a write or a round trip; long ones let heartbeats time out.
 const MAX_DELAYS_MS = [10, 10, 100, 100, 300, 500, 1000, 1500, 2000, 7000]
 const MAX_WALL_STEPS_MS = [0, 1000, 400_000, 100_000_000]
-// Each shoot uses only this many groups of choices beside the first, so that their faults meet more often.
+// Each shoot uses only this many groups of choices beside the first, so that their faults coincide more often.
 const GROUP_COUNT = 4
 
 const createStep = (type, phone, options) => ({ type, phone: phone.index, ...options })

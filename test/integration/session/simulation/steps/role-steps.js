@@ -17,7 +17,7 @@ async function enterRole (simulation, { phone, role }) {
   phone.controllers.membership.enterRole(role)
 }
 
-/** Pairs the phones if they are not paired. Like a user, it gives up if the link or the host refuses. */
+/** Pairs the phones if they are not paired. It does not retry if the link or the host refuses. */
 async function joinHost (simulation, { phone, peer: host, role }) {
   if (phone === host || !isAwake(host) || !host.select(selectIsHost)) return
   const pair = [host, phone]
