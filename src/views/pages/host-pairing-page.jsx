@@ -32,7 +32,7 @@ export function HostPairingPage () {
       <PairingProblems>
         {!pairingState.problem && <AppText role='heading' variant='title'>On the other device</AppText>}
         <AppText color='textSecondary'>
-          Open Camera or Remote, tap Join a shoot, and pick this host. Both screens then show one code to confirm.
+          Open Camera or Remote, tap Join a shoot, and pick this host. A new device then shows a code to confirm.
         </AppText>
         <ListRow
           title={localDevice.name}

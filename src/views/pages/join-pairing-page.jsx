@@ -40,8 +40,7 @@ export function JoinPairingPage () {
           )}
         </Section>
         <AppText color='textSecondary'>
-          The code to confirm comes next. The host lists this device as {quoteName(localDevice.name)},
-          {' '}{formatShortId(localDevice.id)}.
+          The host lists this device as {quoteName(localDevice.name)}, {formatShortId(localDevice.id)}.
         </AppText>
       </PairingProblems>
     </Screen>

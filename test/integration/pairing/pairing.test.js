@@ -138,3 +138,41 @@ test('no plaintext appears on the link, and no private key is stored outside the
   assert.match(privateKey, /^[0-9a-f]{64}$/)
   assert.equal(JSON.stringify([host.getState(), [...host.services.keyValueStore.items]]).includes(privateKey), false)
 })
+
+for (const role of ['camera', 'remote']) {
+  test(`a paired ${role} that picks the host finishes the pairing screen on both`, async () => {
+    const rig = createPairingRig()
+    const [host, joiner] = await rig.createShoot('lead', role)
+    joiner.membership.leaveHost()
+    await rig.time.advanceClock(3000)
+    for (const phone of [host, joiner]) phone.pairing.openPairing()
+    await rig.time.advanceClock(1500)
+    await rig.pickHost(joiner, host)
+    await rig.waitForPhase('paired', joiner, host)
+  })
+}
+
+test('a camera that joins from Last shoot finishes the host’s pairing screen only if it takes its slot', async () => {
+  for (const [slot, expectedPhase] of [[3, 'paired'], [null, 'open']]) {
+    const rig = createPairingRig()
+    const [host, camera] = await rig.createShoot('lead', 'camera')
+    camera.membership.leaveRole()
+    await rig.time.advanceClock(3000)
+    host.pairing.openPairing({ slot })
+    camera.membership.resumeLastShoot()
+    await rig.waitForConnection(camera, host)
+    assert.equal(getPhase(host), expectedPhase)
+  }
+})
+
+test('a paired camera that joins does not end the comparison of another device’s code', async () => {
+  const rig = createPairingRig()
+  const [host, camera] = await rig.createShoot('lead', 'camera')
+  const joiner = await rig.addPhone('remote')
+  camera.membership.leaveHost()
+  host.pairing.openPairing({ slot: 2 })
+  await rig.showCodes(joiner, host)
+  await rig.pickHost(camera, host)
+  await rig.waitForPhase('paired', camera)
+  assert.equal(getPhase(host), 'confirming')
+})

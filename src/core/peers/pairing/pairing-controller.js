@@ -6,7 +6,7 @@ import { serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { createHostCode } from '#core/link/handshake/pairing-codes.js'
-import { selectHost, selectIsHost, selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectHost, selectIsHost, selectMembers, selectRole } from '#core/peers/membership/membership-slice.js'
 
 import { subscribeNearbyDevices } from './nearby-devices.js'
 import { createAttemptRunner } from './pairing-attempt.js'
@@ -59,6 +59,16 @@ export function createPairingController ({
     return { runner, identity, updateState }
   }
 
+  // A paired device joins without an attempt. The screen was opened for it if it picked this host on its own join
+  // screen, or took the requested slot.
+  function handleMemberConnected ({ deviceId }) {
+    const { phase, slot, nearbyDevices } = getPairing()
+    const member = selectMembers(store.getState()).find((other) => other.deviceId === deviceId)
+    const isOnJoinScreen = nearbyDevices.some((device) => device.deviceId === deviceId && device.isPairing)
+    const isExpected = isOnJoinScreen || (slot !== null && member?.slot === slot)
+    if (isExpected && ['open', 'failed'].includes(phase)) opening.updateState({ phase: 'paired', problem: null })
+  }
+
   function listenForJoiners ({ runner, identity, updateState }) {
     hostCode ??= createHostCode(crypto)
     const queue = createRequestQueue({
@@ -67,7 +77,7 @@ export function createPairingController ({
         runner.runAttempt(createHostSteps({ crypto, hub, devices, membership, identity, hostCode, request })),
       onCountChange: (queuedCount) => updateState({ queuedCount })
     })
-    disposer.add(queue.closeQueue)
+    disposer.add(queue.closeQueue, hub.onPeerConnected(handleMemberConnected))
     return { hostCode, onRequest: queue.addRequest, onRefusal: (problem) => updateState({ problem }) }
   }
 

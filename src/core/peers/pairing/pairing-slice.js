@@ -3,7 +3,7 @@
 //   closed → open → connecting → (queued) → confirming → confirmed → paired
 //                        └───────────┴───────────┴────────────┴────→ failed
 //
-// A new attempt can start from `open`, `failed` or `paired`.
+// A new attempt can start from `open`, `failed` or `paired`. A device that is already paired skips the confirmation.
 
 import { createSlice } from '@reduxjs/toolkit'
 

@@ -13,7 +13,7 @@ import { formatSpokenCode, HostCode } from './code-display.jsx'
 function getHostHint ({ hostCode, isTrusted, versionMismatch }) {
   if (versionMismatch) return formatUpdateHint(versionMismatch)
   if (isTrusted) return 'Paired: no code needed'
-  return hostCode ? null : 'Open Add a device on it first'
+  return hostCode ? 'The code to confirm comes next' : 'Open Add a device on it first'
 }
 
 export function HostRow ({ host }) {
@@ -21,7 +21,7 @@ export function HostRow ({ host }) {
   const { deviceId, name, role, hostCode } = host
   const otherPendingHosts = useSelector(selectPendingHosts).filter((other) => other.deviceId !== deviceId)
   const [isConfirming, setIsConfirming] = useState(false)
-  const lines = [`${ROLE_LABELS[role]} · ${formatShortId(deviceId)}`, getHostHint(host)].filter(Boolean)
+  const lines = [`${ROLE_LABELS[role]} · ${formatShortId(deviceId)}`, getHostHint(host)]
   const spokenCode = hostCode && `host code ${formatSpokenCode(hostCode)}`
 
   function chooseHost () {
