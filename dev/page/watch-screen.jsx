@@ -10,7 +10,7 @@ import { useSimulator } from './simulator-context.js'
 const REDRAW_INTERVAL_MS = 100
 const WATCH_TIMING = { offsetUs: 3_141_592_653, skewPpm: -27 }
 const UNAVAILABLE_TEXTS = {
-  connecting: ['Connecting', 'Looking for your iPhone.'],
+  connecting: ['Connecting', 'Waiting for your iPhone and its shoot.'],
   unreachable: ['iPhone unreachable', 'Move closer and open Tallycut on it. A rolling take goes on.'],
   noShoot: ['Not in a shoot', 'Start or join one on your iPhone.'],
   hostLost: ['Lead or Deck lost', 'Bring your iPhone closer to it. A rolling take goes on.']

@@ -165,3 +165,25 @@ for (const key of ['host', 'remote']) {
     assert.deepEqual(readScreen(), ['■ REC', null])
   })
 }
+
+test('the watch says connecting, and never host lost, from joining a host until the first sync', async (context) => {
+  const { time, host, remote } = await setUpShoot(context, { remotes: [{}] })
+  remote.controllers.membership.leaveHost()
+  await time.advanceClock(1000)
+  remote.controllers.membership.joinHost(host.id)
+  const availabilities = new Set()
+  for (let elapsedMs = 0; elapsedMs < 5000; elapsedMs += 20) {
+    availabilities.add((await sendRequest(remote, 'watch/status', {})).availability)
+    await time.advanceClock(20)
+  }
+  assert.deepEqual([...availabilities], ['connecting', 'ready'])
+})
+
+test('the watch of a member is not in a shoot once the host has ended it', async (context) => {
+  const { time, host, camera, remote } = await setUpShoot(context, { remotes: [{}] })
+  host.controllers.session.leaveShoot()
+  await time.advanceClock(5000)
+  for (const phone of [camera, remote]) {
+    assert.equal((await sendRequest(phone, 'watch/status', {})).availability, 'noShoot')
+  }
+})

@@ -5,7 +5,7 @@
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { defineLiteral, defineObject, defineVariant, findSchemaViolation } from '#core/foundation/common/schema.js'
-import { selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
+import { selectHasHostLeft, selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
 import {
   isCameraUsable, selectCameraStates, selectHasHostContact, selectShootState
 } from '#core/shoot/session/camera-state.js'
@@ -44,10 +44,12 @@ export function createWatchController ({ store, clock, watchService, notices, se
     const state = store.getState()
     const role = selectRole(state)
     const host = selectHost(state)
-    if (role === null || (role === 'remote' && !host)) return { availability: 'noShoot' }
+    if (role === null || (role === 'remote' && !host) || selectHasHostLeft(state)) return { availability: 'noShoot' }
+    if (host?.connection === 'connecting') return { availability: 'connecting' }
+    if (!selectHasHostContact(state)) return { availability: 'hostLost' }
     const sessionId = selectSharedState(state)?.session.id
     const sessionUs = session.convertToSessionUs(clock.getMonotonicUs())
-    if (!sessionId || sessionUs === null || !selectHasHostContact(state)) return { availability: 'hostLost' }
+    if (!sessionId || sessionUs === null) return { availability: 'connecting' }
     return {
       availability: 'ready',
       shoot: {
