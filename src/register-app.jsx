@@ -8,7 +8,7 @@ import { logUncaughtErrors } from '#platform/system/uncaught-errors.js'
 import { App } from './app.jsx'
 
 export function registerApp (services) {
-  logUncaughtErrors({ globals: globalThis, clock: services.clock, logger: services.logger })
+  logUncaughtErrors({ globals: globalThis, logger: services.logger })
 
   function PhoneApp () {
     return <SafeAreaProvider initialMetrics={initialWindowMetrics}><App services={services} /></SafeAreaProvider>

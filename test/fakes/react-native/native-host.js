@@ -21,12 +21,21 @@ export function createNativeHost ({ device, time }) {
 
   const reportCrash = (error) => { crashes.push(error) }
 
-  /** An exception that reaches native code ends a release build. */
+  // Native code passes a task's exception to `ErrorUtils.reportFatalError`. If that is missing or throws, a release
+  // build ends (react-native 0.86: ReactInstance.cpp, and `JsErrorHandler::handleError`).
+  function handleTaskError (error) {
+    try {
+      global.ErrorUtils.reportFatalError(error)
+    } catch {
+      reportCrash(error)
+    }
+  }
+
   function runTask (task) {
     try {
       if (isRunning) task()
     } catch (error) {
-      reportCrash(error)
+      handleTaskError(error)
     }
   }
 

@@ -3,6 +3,7 @@ import { test } from 'node:test'
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { MAX_ENTRY_COUNT, WRITE_DELAY_MS } from '#core/foundation/logging/log-store.js'
+import { selectLocalCameraState } from '#core/shoot/session/camera-state.js'
 import { logUncaughtErrors } from '#platform/system/uncaught-errors.js'
 import { collectTake, setUpRollingShoot, setUpShoot } from '#test/integration/session/session-fixtures.js'
 import { createTestRig } from '#test/support/test-rig.js'
@@ -94,23 +95,28 @@ test('a damaged record of the log raises no notice', async () => {
   assert.match(listTexts(device).join(), /part of the diagnostics log was not loaded/)
 })
 
-test('an uncaught exception is stored before the default handler ends the process', async () => {
-  const { time, device, clock, logger, restartApp } = await setUpDevice()
-  let handleError = device.killApp
+test('an uncaught exception and an unhandled rejection are stored, and the take goes on', async (context) => {
+  const { time, host } = await setUpRollingShoot(context)
+  const { logger } = host.services
+  let handleError = host.killApp
   let rejectionTracker = null
-  const ErrorUtils = { getGlobalHandler: () => handleError, setGlobalHandler (handler) { handleError = handler } }
+  const ErrorUtils = { setGlobalHandler (handler) { handleError = handler } }
   const HermesInternal = { enablePromiseRejectionTracker (options) { rejectionTracker = options } }
-  logUncaughtErrors({ globals: { ErrorUtils, HermesInternal }, clock, logger })
+  logUncaughtErrors({ globals: { ErrorUtils, HermesInternal }, logger })
 
   rejectionTracker.onUnhandled(1, new RangeError('slot is 5'))
   handleError(new TypeError('take is undefined'), true)
-  await time.advanceUntil(() => !device.isRunning())
-  await restartApp()
+  await time.advanceClock(WRITE_DELAY_MS)
+  assert.ok(host.isRunning())
+  assert.equal(host.select(selectLocalCameraState).state, 'recording')
+  assert.equal(logger.errors.splice(0).length, 2)
 
-  const faults = listEntries(device).filter(({ level }) => level !== 'info')
-  assert.deepEqual(faults.map(({ level, text }) => [level, ...text.split('\n').slice(0, 2)]), [
-    ['error', 'unhandled rejection', 'RangeError: slot is 5'],
-    ['fatal', 'uncaught exception', 'TypeError: take is undefined']
+  await host.restartApp()
+  await time.advanceClock(0)
+  const errors = listEntries(host).filter(({ level }) => level === 'error')
+  assert.deepEqual(errors.map(({ text }) => text.split('\n').slice(0, 2)), [
+    ['unhandled rejection', 'RangeError: slot is 5'],
+    ['uncaught exception', 'TypeError: take is undefined']
   ])
 })
 

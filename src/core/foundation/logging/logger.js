@@ -16,8 +16,8 @@ export function createLogger ({ output }) {
     // The caller may be saving a recording, so a value that cannot be formatted must not interrupt it.
     try {
       const entry = { level, text: formatEntryText(parts, secrets) }
-      if (listener) return listener(entry)
-      if (pendingEntries.length < MAX_PENDING_ENTRY_COUNT) pendingEntries.push(entry)
+      if (listener) listener(entry)
+      else if (pendingEntries.length < MAX_PENDING_ENTRY_COUNT) pendingEntries.push(entry)
     } catch (error) {
       output.error(`an entry of level ${level} was not logged`, error)
     }
@@ -35,8 +35,6 @@ export function createLogger ({ output }) {
       output.error(message, error)
       emitEntry('error', { message, error, includesStack: true })
     },
-
-    async fatal (message, error) { await emitEntry('fatal', { message, error, includesStack: true }) },
 
     addSecrets (...values) {
       secrets = [...new Set([...values, ...secrets])].filter(Boolean).slice(0, MAX_SECRET_COUNT)

@@ -7,11 +7,9 @@
  *   as an applied format. Never called for each frame or packet.
  * @property {(message: string, error?: unknown) => void} warn An expected fault, such as a dropped connection.
  * @property {(message: string, error?: unknown) => void} error A defect in the app.
- * @property {(message: string, error: unknown) => Promise<void>} fatal A defect that is about to end the process.
- *   Resolves once the listener has stored it.
  * @property {(...values: string[]) => void} addSecrets Masks secrets whose form the app does not choose.
- * @property {(listener: (entry: { level: string, text: string }) => Promise<void> | void) => () => void} onEntry Sets
- *   the only listener.
+ * @property {(listener: (entry: { level: string, text: string }) => void) => () => void} onEntry Sets the only
+ *   listener.
  */
 
 /**

@@ -26,8 +26,8 @@ export function createDiagnosticsController ({
 
   async function storeEntry (entry) {
     await logStore.appendEntry(entry)
-    // The process is about to end, or can be suspended before a timer fires.
-    if (entry.level === 'fatal' || !system.isInForeground()) await logStore.flushEntries()
+    // In the background, the process can be suspended before the write timer fires.
+    if (!system.isInForeground()) await logStore.flushEntries()
   }
 
   disposer.add(logStore.dispose, logger.onEntry(storeEntry))
@@ -40,7 +40,7 @@ export function createDiagnosticsController ({
   )
 
   return {
-    /** `{ id, loggedAt, level: 'info' | 'warning' | 'error' | 'fatal', text, repeatCount }`, oldest first. */
+    /** `{ id, loggedAt, level: 'info' | 'warning' | 'error', text, repeatCount }`, oldest first. */
     getEntries: logStore.getEntries,
     subscribeEntries: logStore.onChange,
     clearLog: () => logStore.clearEntries().catch(notices.reportError),

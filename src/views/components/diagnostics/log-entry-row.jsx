@@ -10,6 +10,7 @@ import { formatTimestamp } from '#views/texts/format.js'
 const LEVEL_BADGES = {
   warning: { label: 'Warning', tone: 'warning' },
   error: { label: 'Error', tone: 'error' },
+  // Only in entries that an earlier release stored.
   fatal: { label: 'Crash', tone: 'error' }
 }
 
