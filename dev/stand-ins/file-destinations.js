@@ -39,6 +39,8 @@ function pickFile () {
 
 export const createShareSheet = ({ mediaStore }) => ({
   shareFile: (options) => downloadFile(mediaStore, options),
+  // A download leaves no copy.
+  removeSharedCopy: async () => {},
   shareText: async (text) => downloadUri(`data:text/plain;charset=utf-8,${encodeURIComponent(text)}`, 'shared.txt')
 })
 

@@ -18,9 +18,18 @@ export function createFakePhotoLibrary ({ mediaStore }) {
   return { saveMedia: receiveFile, ...testControls }
 }
 
+/** Keeps the last shared copy, as file-dialogs.js does on Android. */
 export function createFakeShareSheet ({ mediaStore }) {
   const { receiveFile, testControls } = createFileDestination(mediaStore)
-  return { shareFile: receiveFile, ...testControls }
+  let hasSharedCopy = false
+
+  return {
+    shareFile: (options) => receiveFile(options).then(() => { hasSharedCopy = true }),
+    async removeSharedCopy () { hasSharedCopy = false },
+
+    ...testControls,
+    hasSharedCopy: () => hasSharedCopy
+  }
 }
 
 export function createFakeDocumentPicker ({ mediaStore }) {

@@ -47,7 +47,7 @@ export function createFileDialogs ({ share, picker, fileSystem, mediaStore, cryp
       throw error
     } finally {
       release()
-      // An Android app reads a shared file after the sheet closes, so that copy stays until the next one replaces it.
+      // An Android app reads a shared file after the sheet closes, so that copy stays.
       if (platform === 'ios') await clearStagingDirectory()
     }
   }
@@ -77,5 +77,8 @@ export function createFileDialogs ({ share, picker, fileSystem, mediaStore, cryp
     return { name, sizeBytes: size, readBytes: () => runDialog('documents/read-failed', readFile) }
   })
 
-  return { shareSheet: { shareFile, shareText }, documentPicker: { saveFile, pickFile } }
+  return {
+    shareSheet: { shareFile, shareText, removeSharedCopy: clearStagingDirectory },
+    documentPicker: { saveFile, pickFile }
+  }
 }

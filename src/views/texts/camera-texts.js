@@ -1,5 +1,6 @@
 const REPAIR_REASONS = {
   'storage/full': 'Storage is full. Free up some space.',
+  'vault/no-space': 'It needs as much free space as its own size.',
   'storage/drive-missing': 'It is on another SSD. Plug that one in.',
   'storage/write-failed': 'Its file could not be written.'
 }

@@ -2,6 +2,13 @@ import { RECOVERY_CODE_LENGTH } from '#core/library/vault/recovery-codes.js'
 
 import { formatBytes } from './format.js'
 
+function describeEncryptionFailure ({ reason, requiredBytes = 0 }) {
+  if (reason === 'vault/no-space') return `It needs ${formatBytes(requiredBytes)} free. Free up some space.`
+  if (reason === 'storage/full') return 'Storage is full. Free up some space.'
+  if (reason === 'vault/key-missing') return 'The vault could not make its key. If this lasts, restart the device.'
+  return 'Its encrypted copy could not be written.'
+}
+
 export const VAULT_TEXTS = {
   'biometrics/not-enrolled': {
     title: 'The vault needs a screen lock',
@@ -19,7 +26,13 @@ export const VAULT_TEXTS = {
   },
   'vault/no-space': ({ requiredBytes = 0 }) => ({
     title: 'The vault needs more space',
-    message: `It needs ${formatBytes(requiredBytes)} free to encrypt or open a file. The file is safe.`
+    message: `It needs ${formatBytes(requiredBytes)} free to open a file. The file is safe.`
+  }),
+  'vault/not-encrypted': (params) => ({
+    tone: 'warning',
+    title: 'A vault file is not encrypted yet',
+    message: `${describeEncryptionFailure(params)} The file is kept out of your photo library, and Tallycut keeps ` +
+      'trying.'
   }),
   'vault/settings-unreadable': {
     tone: 'warning',

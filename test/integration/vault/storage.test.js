@@ -93,7 +93,8 @@ test('a failed encryption keeps the take, is reported once and is retried', asyn
   mediaStore.flush = flush
   mediaStore.setFreeBytes(recording.sizeBytes)
   await time.advanceClock(10_000)
-  assert.deepEqual(device.listShownNoticeCodes(), ['storage/write-failed', 'vault/no-space'])
+  assert.deepEqual(device.listShownNoticeCodes(), ['vault/not-encrypted', 'vault/not-encrypted'])
+  assert.equal(device.getState().vault.problem.params.reason, 'vault/no-space')
   assert.deepEqual(await listStoredPaths(device), [recording.path])
 
   mediaStore.setFreeBytes(1e9)

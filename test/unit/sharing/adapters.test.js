@@ -44,6 +44,8 @@ for (const platform of PLATFORMS) {
     const expectedItems = [[1, 2], [3]].map((bytes) => ({ name: FILE.fileName, type: 'video/mp4', bytes }))
     assert.deepEqual(readItems(destinations.sharedItems), expectedItems)
     assert.equal(existsSync(join(disk.cacheDirectory, 'outgoing', FILE.fileName)), platform === 'android')
+    await shareSheet.removeSharedCopy()
+    assert.equal(existsSync(join(disk.cacheDirectory, 'outgoing')), false)
     await assert.rejects(shareSheet.shareFile({ ...FILE, fileName: '../a.mp4' }), { code: 'share/failed' })
   })
 

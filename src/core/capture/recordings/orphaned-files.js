@@ -54,6 +54,8 @@ export async function restoreOrphanedFiles ({
     logger.info('recording restored', { volume, hasBackup: Boolean(backup) })
     // An unknown file on a drive may be another phone's, so only an internal one is stored as a new capture would be.
     const saveEntity = !backup && volume === 'internal' ? collection.saveEntity : collection.restoreEntity
-    await saveEntity(recordFields ? { ...recording, ...recordFields, status: 'complete', sizeBytes } : recording)
+    // A wrapper stores only finished files, and those whose repair has failed.
+    const status = backup?.status === 'unrecovered' ? backup.status : 'complete'
+    await saveEntity(recordFields ? { ...recording, ...recordFields, status, sizeBytes } : recording)
   }
 }

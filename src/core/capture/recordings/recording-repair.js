@@ -5,6 +5,7 @@ import { selectIsDriveMounted } from '#core/device/device-status/device-status-s
 import { serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
+import { isSameJson } from '#core/foundation/common/json.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
@@ -27,13 +28,15 @@ export function createRecordingRepair ({ store, clock, logger, notices, recovery
   const unscannedVolumes = new Set()
 
   const isMounted = (volume) => volume === 'internal' || selectIsDriveMounted(store.getState())
-  const listRecordings = (status) => selectAllRecordings(store.getState())
-    .filter((recording) => recording.status === status && isMounted(getPathVolume(recording.path)))
-  const listUnverifiedVideos = () => listRecordings('complete').filter(({ id, type, path }) =>
-    type === 'video' && !verifiedIds.has(id) && !selectReadBlocker(store.getState(), path))
+  const isReadable = ({ path }) => isMounted(getPathVolume(path)) && !selectReadBlocker(store.getState(), path)
+  const listRecordings = (status) =>
+    selectAllRecordings(store.getState()).filter((recording) => recording.status === status && isReadable(recording))
+  const listUnverifiedVideos = () =>
+    listRecordings('complete').filter(({ id, type }) => type === 'video' && !verifiedIds.has(id))
+  const isFailurePersistent = (id) => (failureCountsById.get(id) ?? 0) >= MAX_TRANSIENT_FAILURE_COUNT
 
   function setProblem (id, problem) {
-    if (problem?.code === selectRepairProblem(store.getState(), id)?.code) return
+    if (isSameJson(problem, selectRepairProblem(store.getState(), id))) return
     store.dispatch(recordingsSlice.actions.setRepairProblem({ id, problem }))
   }
 
@@ -44,15 +47,13 @@ export function createRecordingRepair ({ store, clock, logger, notices, recovery
       if (recording?.status === status) await step(recording)
       setProblem(id, null)
     } catch (error) {
-      setProblem(id, serializeError(error))
+      setProblem(id, { code: serializeError(error).code, isPersistent: isFailurePersistent(id) })
       throw error
     }
   }
 
-  const recoverRecording = (listed) => recoveryQueue.enqueueTask(() => runStep(listed, (recording) => {
-    const isIndexRequired = (failureCountsById.get(recording.id) ?? 0) < MAX_TRANSIENT_FAILURE_COUNT
-    return recovery.recoverRecording(recording, { isIndexRequired })
-  }))
+  const recoverRecording = (listed) => recoveryQueue.enqueueTask(() => runStep(listed, (recording) =>
+    recovery.recoverRecording(recording, { isIndexRequired: !isFailurePersistent(recording.id) })))
 
   /** One job for all files, so a long library costs one pass. A file that fails delays no other. */
   async function verifyVideos (signal) {

@@ -15,7 +15,7 @@ export const recordingsSlice = createSlice({
      * `stopped` (no storage, drive or battery).
      */
     active: null,
-    /** By recording id: why its latest repair or index write failed, or null. */
+    /** By recording id: `{ code, isPersistent }` if its latest repair or index write failed, or null. */
     repairProblems: {}
   }),
   reducers: {
@@ -33,6 +33,7 @@ export const selectRecordingsNewestFirst = createSelector([selectAllRecordings],
   [...recordings].sort((left, right) => left.createdAt < right.createdAt ? 1 : -1))
 
 export const selectRecordingEntities = (state) => state.recordings.entities
-export const selectRepairProblem = (state, recordingId) => state.recordings.repairProblems[recordingId] ?? null
+export const selectRepairProblems = (state) => state.recordings.repairProblems
+export const selectRepairProblem = (state, recordingId) => selectRepairProblems(state)[recordingId] ?? null
 export const selectActiveRecording = (state) => state.recordings.active
 export const selectIsRecording = (state) => ['starting', 'recording'].includes(state.recordings.active?.state)

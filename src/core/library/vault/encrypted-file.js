@@ -68,10 +68,10 @@ export function assertNotAborted (signal, path) {
 
 /**
  * Encrypts the first `sizeBytes` of `sourcePath` into the new file `outputPath`, and resolves to its new file key.
- * `throttleChunk()` is awaited between chunks.
+ * `source` has the `readRange` that reads `sourcePath`. `throttleChunk()` is awaited between chunks.
  */
 export async function writeEncryptedFile ({
-  mediaStore, crypto, publicKey, sourcePath, sizeBytes, outputPath, signal, throttleChunk
+  mediaStore, crypto, publicKey, source = mediaStore, sourcePath, sizeBytes, outputPath, signal, throttleChunk
 }) {
   const fileKey = crypto.getRandomBytes(KEY_BYTES)
   // Reused, because an allocation for each chunk is the largest cost after the cipher.
@@ -80,7 +80,7 @@ export async function writeEncryptedFile ({
   for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
     if (offset > 0) await throttleChunk?.()
     assertNotAborted(signal, sourcePath)
-    const plaintext = await readExactRange(mediaStore, sourcePath, offset, Math.min(CHUNK_BYTES, sizeBytes - offset))
+    const plaintext = await readExactRange(source, sourcePath, offset, Math.min(CHUNK_BYTES, sizeBytes - offset))
     const output = buffer.subarray(0, plaintext.length + TAG_BYTES)
     const ciphertext = crypto.encrypt({ ...getChunkParameters(fileKey, offset / CHUNK_BYTES), plaintext, output })
     await mediaStore.append(outputPath, ciphertext)

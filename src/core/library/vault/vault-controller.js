@@ -23,14 +23,14 @@ export function createVaultController ({
   store, biometrics, clock, crypto, keyValueStore, logger, system, recordStore, hub, notices, wakeLock, storage,
   recordingCollection, takeCollection, isTakeDeleted, selectCameras, selectRollingTake
 }) {
-  const { keyring, files, downloads, thumbnails, runWithWorkingCopies } = storage
+  const { keyring, files, downloads, thumbnails, sharedCopy, runWithWorkingCopies } = storage
   const disposer = createDisposer()
   const collections = {
     recording: recordingCollection,
     take: takeCollection,
     deletedTake: createVaultCollection({ store, clock, recordStore, notices, definition: DELETED_TAKE_COLLECTION })
   }
-  const encryptor = createVaultEncryptor({ store, clock, logger, notices, wakeLock, keyring, files, collections })
+  const encryptor = createVaultEncryptor({ store, clock, logger, notices, wakeLock, files, collections })
   const settings = createVaultSettings({ store, clock, keyValueStore, logger, notices })
   const recoveryCodes = createRecoveryCodes({ store, crypto, logger, recordStore, keyring })
   const authenticateUser = createVaultAuthenticator({ store, notices, keyring, settings, recoveryCodes })
@@ -136,6 +136,7 @@ export function createVaultController ({
         encryptor.dispose,
         downloads.dispose,
         collections.deletedTake.dispose,
+        sharedCopy.subscribeRemoval(),
         subscribeAutoLock({ store, clock, system, lockVault }),
         subscribeVaultShoot({ store, biometrics, clock, keyring, collections, selectCameras, selectRollingTake }),
         subscribeVaultSync({ store, clock, logger, hub, collections, isTakeDeleted })

@@ -2,7 +2,7 @@
 // key of a file that a transfer still needs stays in memory until that transfer ends.
 
 import { selectIsDriveMounted } from '#core/device/device-status/device-status-slice.js'
-import { AppError, serializeError } from '#core/foundation/common/app-error.js'
+import { AppError, logError, serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
 import { isSameJson } from '#core/foundation/common/json.js'
@@ -16,7 +16,7 @@ import { selectIsVaultUnlocked, selectVault, selectVaultSettings, vaultSlice } f
 // The file is being deleted, or is on a drive that is not plugged in.
 const ABSENT_FILE_CODES = ['storage/not-found', 'storage/drive-missing']
 
-export function createVaultEncryptor ({ store, clock, logger, notices, wakeLock, keyring, files, collections }) {
+export function createVaultEncryptor ({ store, clock, logger, notices, wakeLock, files, collections }) {
   const disposer = createDisposer()
   const getVault = () => selectVault(store.getState())
   const updateVault = (changes) => store.dispatch(vaultSlice.actions.updateVault(changes))
@@ -52,10 +52,14 @@ export function createVaultEncryptor ({ store, clock, logger, notices, wakeLock,
       const wasInterrupted = storedPaths.has(isEncrypted ? path : getPartialPath(path))
       if (wasInterrupted ? await files.reconcileFile(path) : isEncrypted) encryptedPaths.push(path)
     }
+    const isLocated = (path) => storedPaths.has(path) || encryptedPaths.includes(path)
     await retainTransferKeys(encryptedPaths)
+    const unlocatedPaths = getVault().unlocatedPaths.filter((path) => !isLocated(path))
+    if (unlocatedPaths.length < getVault().unlocatedPaths.length) updateVault({ unlocatedPaths })
   }
 
-  const listJobs = () => selectPlaintextItems(store.getState()).filter(({ path }) => isMounted(path))
+  const listJobs = () => selectPlaintextItems(store.getState())
+    .filter(({ path, repairState }) => isMounted(path) && repairState !== 'pending')
     .map(({ path, owner, isPhoto }) => ({ key: path, queueId: isPhoto ? 'photo' : 'video', path, owner }))
 
   async function runJob ({ path, owner }, signal) {
@@ -63,17 +67,18 @@ export function createVaultEncryptor ({ store, clock, logger, notices, wakeLock,
     if (!await collections[owner.type].flushEntity(owner.id)) {
       throw new AppError('storage/write-failed', `the ${owner.type} of path ${path} is not stored`)
     }
-    const getKey = () => keyring.getEncryptionKey(selectVaultSettings(store.getState()).publicKey)
     // The system suspends the app when the screen goes off.
-    await files.encryptFile({ path, getKey, signal }).finally(wakeLock.acquireLock())
+    await files.encryptFile({ path, signal }).finally(wakeLock.acquireLock())
     updateEncryptedPaths([path])
   }
 
   function reportFailure (error) {
-    const problem = serializeError(error)
-    if (ABSENT_FILE_CODES.includes(problem.code) || problem.code === getVault().problem?.code) return
+    const { code: reason, params } = serializeError(error)
+    if (ABSENT_FILE_CODES.includes(reason) || reason === getVault().problem?.params.reason) return
+    const problem = { code: 'vault/not-encrypted', params: { ...params, reason } }
+    logError(logger, reason, error)
     updateVault({ problem })
-    notices.reportError(error)
+    notices.showNotice(problem.code, problem.params)
   }
 
   const scheduler =
@@ -88,6 +93,8 @@ export function createVaultEncryptor ({ store, clock, logger, notices, wakeLock,
   return {
     dispose: disposer.dispose,
     async initialize () {
+      const paths = [...selectVaultItems(store.getState()).keys()]
+      updateVault({ unlocatedPaths: paths.filter((path) => getPathVolume(path) === 'ssd') })
       await refreshFiles()
       disposer.add(
         scheduler.dispose,

@@ -13,8 +13,10 @@ import { getEncryptedPath, getPartialPath, listStoredPaths } from './vault-paths
 
 const MAX_READER_COUNT = 8
 
-/** `mediaStore` is the device's own. */
-export function createVaultFiles ({ crypto, logger, mediaStore, keyring, space, isItem, throttleChunk }) {
+/** `mediaStore` is the device's own. `getEncryptionKey()` resolves as the keyring's method of that name does. */
+export function createVaultFiles ({
+  crypto, logger, mediaStore, keyring, space, isItem, getEncryptionKey, throttleChunk
+}) {
   const entriesByPath = new Map()
   const removalFailure = createEmitter()
   const readersByPath = new Map()
@@ -62,29 +64,57 @@ export function createVaultFiles ({ crypto, logger, mediaStore, keyring, space, 
     return sizeBytes
   }
 
-  /** Leaves no copy if `key` was destroyed meanwhile, as when the screen lock is removed while the app is suspended. */
-  async function writeEncryptedCopy ({ path, key: { publicKey, isUsable }, signal }) {
+  const readRange = (path, offset, length) => runExclusively(path, async () => await isEncrypted(path)
+    ? (await openReader(path)).readRange(offset, length)
+    : mediaStore.readRange(path, offset, length))
+
+  /**
+   * Encrypts the first `measureSource()` bytes that `source` has at `path`, and makes the result the item. Resolves to
+   * false, and changes nothing, if the key was destroyed meanwhile, as when the screen lock is removed.
+   */
+  async function writeEncryptedCopy ({ path, source, measureSource, signal }) {
+    const { publicKey, isUsable } = await getEncryptionKey()
     const outputPath = getPartialPath(path)
-    const sizeBytes = await measurePlaintext(path)
+    const sizeBytes = await measureSource()
     try {
       await mediaStore.remove(outputPath)
       await space.assertEncryptedCopyFits(path, computeEncryptedBytes(sizeBytes))
       const fileKey = await writeEncryptedFile({
-        mediaStore, crypto, publicKey, sourcePath: path, sizeBytes, outputPath, signal, throttleChunk
+        mediaStore, crypto, publicKey, source, sourcePath: path, sizeBytes, outputPath, signal, throttleChunk
       })
       await mediaStore.flush(outputPath)
-      if (!await isUsable()) return
+      if (!await isUsable()) return false
       await runExclusively(path, async () => {
-        if (await mediaStore.getSizeBytes(outputPath) !== computeEncryptedBytes(await measurePlaintext(path))) {
+        if (await mediaStore.getSizeBytes(outputPath) !== computeEncryptedBytes(await measureSource())) {
           throw new AppError('storage/write-failed', `outputPath ${outputPath} does not hold all of path ${path}`)
         }
         assertNotAborted(signal, path)
         await mediaStore.move(outputPath, getEncryptedPath(path))
+        readersByPath.delete(path)
         retainedKeysByPath.set(path, fileKey)
       })
+      return true
     } finally {
       await removeWorkingFile({ logger, mediaStore }, outputPath)
     }
+  }
+
+  /** Runs `task` unless `path` is encrypted, and resolves to whether it ran. */
+  const changePlaintext = (path, task) => runExclusively(path, async () => {
+    if (await isEncrypted(path)) return false
+    await task()
+    return true
+  })
+
+  /** An encrypted file is copied under a new file key, because its header authenticates its length. */
+  async function truncateFile (path, sizeBytes) {
+    async function measureSource () {
+      if (await isEncrypted(path)) return sizeBytes
+      throw new AppError('storage/not-found', `path ${path} was removed during its truncation`)
+    }
+    if (await changePlaintext(path, () => mediaStore.truncate(path, sizeBytes))) return
+    if (await writeEncryptedCopy({ path, source: { readRange }, measureSource })) return
+    throw new AppError('vault/key-lost', `the key was destroyed during the truncation of path ${path}`)
   }
 
   async function writeWorkingCopy (path, signal) {
@@ -103,16 +133,20 @@ export function createVaultFiles ({ crypto, logger, mediaStore, keyring, space, 
   }
 
   return {
+    changePlaintext,
+    readRange,
     reconcileFile,
+    truncateFile,
     runExclusively,
     listStoredFiles: (directory) => mediaStore.list(directory),
 
     /** Drops every decrypted chunk, and every file key that is not retained. */
     closeReaders: () => readersByPath.clear(),
 
-    /** Retains the new file's key. `getKey` resolves to a result of the keyring's `getEncryptionKey`. */
-    async encryptFile ({ path, getKey, signal }) {
-      while (!await reconcileFile(path)) await writeEncryptedCopy({ path, key: await getKey(), signal })
+    /** Retains the new file's key. */
+    async encryptFile ({ path, signal }) {
+      const measureSource = () => measurePlaintext(path)
+      while (!await reconcileFile(path)) await writeEncryptedCopy({ path, source: mediaStore, measureSource, signal })
     },
 
     async retainFileKey (path) { retainedKeysByPath.set(path, (await openReader(path)).fileKey) },
@@ -142,10 +176,6 @@ export function createVaultFiles ({ crypto, logger, mediaStore, keyring, space, 
     }),
     /** Calls `listener(path)` for a working copy whose removal failed. */
     onRemovalFailure: removalFailure.subscribe,
-
-    readRange: (path, offset, length) => runExclusively(path, async () => await isEncrypted(path)
-      ? (await openReader(path)).readRange(offset, length)
-      : mediaStore.readRange(path, offset, length)),
 
     getSizeBytes: (path) => runExclusively(path, async () => {
       const encryptedBytes = await mediaStore.getSizeBytes(getEncryptedPath(path))

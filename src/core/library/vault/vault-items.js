@@ -2,7 +2,7 @@
 
 import { listStoredProxies } from '#core/capture/recordings/partial-proxy.js'
 import { getProxyPath } from '#core/capture/recordings/recording.js'
-import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
+import { selectAllRecordings, selectRepairProblems } from '#core/capture/recordings/recordings-slice.js'
 import { createSelector, filterItems } from '#core/foundation/common/selectors.js'
 import { getLevelsPath, listProxyFiles } from '#core/library/takes/take.js'
 import { selectAllTakes, selectTakeById, selectTakeRender } from '#core/library/takes/takes-slice.js'
@@ -10,12 +10,15 @@ import { selectAllTakes, selectTakeById, selectTakeRender } from '#core/library/
 import { selectIsVaultEnabled, selectIsVaultUnlocked, selectVault } from './vault-slice.js'
 
 /**
- * @typedef {object} VaultItem A finished file of a photo or take that is in the vault.
+ * @typedef {object} VaultItem A closed file of a photo or take that is in the vault.
  * @property {string} path The path that the rest of the app uses.
  * @property {number} sizeBytes
  * @property {boolean} [isPhoto]
+ * @property {'pending' | 'failing'} [repairState] Set while the video is unrecovered. A `pending` repair may still
+ *   change the plaintext, so the encryption waits for it. A `failing` one no longer delays the encryption.
  * @property {{ type: 'recording' | 'take', id: string }} owner The record that makes it an item.
  * @property {'transcode' | 'send'} [transferStep] What a pending transfer may do with it while the vault is locked.
+ *   `send` allows ranged reads, which a repair needs too.
  */
 
 const filterInVault = (records) => filterItems(records, ({ isInVault }) => isInVault)
@@ -26,7 +29,7 @@ export const selectVaultTakes = createSelector([selectAllTakes], filterInVault)
 export const selectIsVaultInUse = (state) =>
   selectIsVaultEnabled(state) || selectVaultRecordings(state).length + selectVaultTakes(state).length > 0
 
-function listRecordingItems (recording) {
+function listRecordingItems (recording, repairProblem) {
   const { id, type, status, path, sizeBytes, isProxyNeeded } = recording
   const owner = { type: 'recording', id }
   const original = {
@@ -34,11 +37,16 @@ function listRecordingItems (recording) {
   }
   const proxies = listStoredProxies(recording)
     .map((proxy) => ({ path: getProxyPath(proxy.id), sizeBytes: proxy.sizeBytes, owner, transferStep: 'send' }))
-  return status === 'unrecovered' ? proxies : [original, ...proxies]
+  if (status !== 'unrecovered') return [original, ...proxies]
+  // The recovery of a photo can change its path.
+  if (type === 'photo') return []
+  const repairState = repairProblem?.isPersistent ? 'failing' : 'pending'
+  return [{ ...original, repairState, transferStep: 'send' }, ...proxies]
 }
 
-const selectRecordingItems = createSelector([selectVaultRecordings], (recordings) =>
-  recordings.filter(({ status }) => status !== 'recording').flatMap(listRecordingItems))
+const selectRecordingItems = createSelector([selectVaultRecordings, selectRepairProblems], (recordings, problems) =>
+  recordings.filter(({ status }) => status !== 'recording')
+    .flatMap((recording) => listRecordingItems(recording, problems[recording.id])))
 
 const listClipFiles = (clip) => [
   ...listProxyFiles(clip).map((file) => ({ path: file.proxyPath, sizeBytes: file.proxyBytesTotal })),
@@ -65,11 +73,23 @@ export const selectVaultItems = createSelector(
 
 const selectEncryptedPaths = createSelector([(state) => selectVault(state).encryptedPaths], (paths) => new Set(paths))
 
-/** The items that have no encrypted copy yet, largest first. */
-export const selectPlaintextItems = createSelector([selectVaultItems, selectEncryptedPaths], (items, encryptedPaths) =>
-  [...items.values()]
-    .filter(({ path, sizeBytes }) => sizeBytes > 0 && !encryptedPaths.has(path))
-    .sort((left, right) => right.sizeBytes - left.sizeBytes))
+/** The items that have no encrypted copy yet, largest first. An unrecovered file's `sizeBytes` is not known. */
+export const selectPlaintextItems = createSelector(
+  [selectVaultItems, selectEncryptedPaths, (state) => selectVault(state).unlocatedPaths],
+  (items, encryptedPaths, unlocatedPaths) => [...items.values()]
+    .filter(({ path }) => !encryptedPaths.has(path))
+    .filter(({ path, sizeBytes, repairState }) => repairState || (sizeBytes > 0 && !unlocatedPaths.includes(path)))
+    .sort((left, right) => right.sizeBytes - left.sizeBytes)
+)
+
+/** The Set of ids of the vault's recordings and takes that have a file in plaintext, working copies aside. */
+export const selectUnencryptedOwnerIds = createSelector(
+  [selectPlaintextItems, selectVaultItems, selectVaultRecordings],
+  (plaintextItems, items, recordings) => new Set([
+    ...plaintextItems.map(({ owner }) => owner.id),
+    ...recordings.filter(({ path }) => !items.has(path)).map(({ id }) => id)
+  ])
+)
 
 /** The Set of paths that the user cannot open until the vault is unlocked, whether or not they are encrypted yet. */
 export const selectLockedPaths = createSelector([selectVaultItems, selectIsVaultUnlocked], (items, isUnlocked) =>

@@ -35,6 +35,8 @@ export const vaultSlice = createSlice({
     retainedPaths: [],
     /** The paths that are known to have a whole encrypted copy. */
     encryptedPaths: [],
+    /** The paths on a drive that has not been plugged in since the launch. Whether they are encrypted is unknown. */
+    unlocatedPaths: [],
     /** Why the last encryption failed. */
     problem: null
   },

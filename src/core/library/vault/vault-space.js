@@ -10,7 +10,7 @@ import { getPathVolume } from '#core/foundation/services/media-store.js'
 import { getClipPaths, selectPendingClips } from '#core/library/transfers/incoming-clips.js'
 
 import { computeEncryptedBytes } from './encrypted-file.js'
-import { selectPlaintextItems, selectVaultItems, selectVaultRecordings } from './vault-items.js'
+import { selectPlaintextItems, selectVaultRecordings } from './vault-items.js'
 import { getPartialPath, getStreamPath } from './vault-paths.js'
 
 // How many of the largest plaintext items are measured. The largest alone may be on a drive that is not mounted.
@@ -32,14 +32,16 @@ export function createVaultSpace ({ store, crypto, mediaStore }) {
 
   async function getFreeBytes (volume = 'internal') {
     const state = store.getState()
-    const items = selectVaultItems(state)
-    const unfinishedRecordings = selectVaultRecordings(state).filter(({ path }) => !items.has(path))
+    const unfinishedRecordings =
+      selectVaultRecordings(state).filter(({ status }) => status === 'recording' || status === 'unrecovered')
     const localDeviceId = selectLocalDeviceId(state)
     const downloads = selectPendingClips(state)
       .filter(({ take }) => take.isInVault)
       .map((entry) => ({ path: getStreamPath(getClipPaths({ crypto, localDeviceId, ...entry }).fragmentedPath) }))
     const isOnVolume = ({ path }) => getPathVolume(path) === volume
-    const largestItems = selectPlaintextItems(state).filter(isOnVolume).slice(0, MAX_MEASURED_FILE_COUNT)
+    const largestItems = selectPlaintextItems(state)
+      .filter((item) => !item.repairState && isOnVolume(item))
+      .slice(0, MAX_MEASURED_FILE_COUNT)
     const files = [...unfinishedRecordings, ...downloads, ...largestItems].filter(isOnVolume)
     const [freeBytes, ...copies] = await Promise.all([mediaStore.freeBytes(volume), ...files.map(measureCopy)])
     const availableBytes = freeBytes + sumValues(copies, ({ writtenBytes }) => writtenBytes)

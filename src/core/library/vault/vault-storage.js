@@ -12,7 +12,8 @@ import { createVaultDownloads } from './vault-downloads.js'
 import { createVaultFiles } from './vault-files.js'
 import { selectBlockedPaths, selectIsPhotoLibraryAllowed, selectLockedPaths, selectVaultItems } from './vault-items.js'
 import { getItemPath, isTakeProxyPath } from './vault-paths.js'
-import { selectVault, vaultSlice } from './vault-slice.js'
+import { createSharedCopyRemover } from './vault-shared-copy.js'
+import { selectVault, selectVaultSettings, vaultSlice } from './vault-slice.js'
 import { createVaultSpace } from './vault-space.js'
 import { createVaultThumbnails } from './vault-thumbnails.js'
 
@@ -31,11 +32,14 @@ export function createVaultStorage ({
 
   const keyring = createKeyring({ biometrics, crypto, encryptedStore, secretStore })
   const space = createVaultSpace({ store, crypto, mediaStore })
-  const files = createVaultFiles({ crypto, logger, mediaStore, keyring, space, isItem, throttleChunk })
+  const getEncryptionKey = () => keyring.getEncryptionKey(selectVaultSettings(store.getState()).publicKey)
+  const files =
+    createVaultFiles({ crypto, logger, mediaStore, keyring, space, isItem, getEncryptionKey, throttleChunk })
   const downloads = createVaultDownloads({
     store, clock, crypto, logger, mediaStore, keyring, runExclusively: files.runExclusively, throttleChunk
   })
   const thumbnails = createVaultThumbnails({ logger, mediaStore, transcoder, files })
+  const sharedCopy = createSharedCopyRemover({ store, clock, logger, shareSheet, isItem })
 
   /** While the vault is locked, an item allows only its own `transferStep`. */
   const requireAccess = (operation, transferStep) => async (path, ...args) => {
@@ -104,7 +108,16 @@ export function createVaultStorage ({
     changeDeliveryCount(1)
     return deliverFile(file).finally(() => changeDeliveryCount(-1))
   }
-  const shareFile = wrapNativeReader(shareSheet, 'shareFile')
+  const shareFile = system.getDeviceInfo().platform === 'android'
+    ? wrapDelivery(wrapNativeReader(sharedCopy, 'shareFile'))
+    : wrapNativeReader(shareSheet, 'shareFile')
+
+  /** An item's bytes change only during its pending repair, because otherwise its encryption may be in progress. */
+  async function indexRecording (path) {
+    const writeIndex = () => transcoder.indexRecording(path)
+    if (!isItem(path)) await writeIndex()
+    else if (getItem(path).repairState === 'pending') await files.changePlaintext(path, writeIndex)
+  }
 
   async function saveMedia (media) {
     if (isPhotoLibraryAllowed(media.path)) return photoLibrary.saveMedia(media)
@@ -114,15 +127,12 @@ export function createVaultStorage ({
   const wrappedServices = {
     documentPicker: { ...documentPicker, saveFile: wrapDelivery(wrapNativeReader(documentPicker, 'saveFile')) },
     photoLibrary: { ...photoLibrary, saveMedia },
-    shareSheet: {
-      ...shareSheet, shareFile: system.getDeviceInfo().platform === 'android' ? wrapDelivery(shareFile) : shareFile
-    },
+    shareSheet: { ...shareSheet, shareFile },
     transcoder: {
       ...transcoder,
       createProxy: wrapNativeReader(transcoder, 'createProxy', ({ sourcePath }) =>
         ({ paths: [sourcePath], transferStep: 'transcode' })),
-      // An item's bytes never change, because its encryption may be in progress.
-      indexRecording: async (path) => { if (!isItem(path)) await transcoder.indexRecording(path) },
+      indexRecording,
       remuxProxy: (options) => downloads.runOnPlaintext(options.path, () => transcoder.remuxProxy(options)),
       measureLevels: wrapNativeReader(transcoder, 'measureLevels'),
       createThumbnail: (options) => isItem(options.path)
@@ -140,7 +150,8 @@ export function createVaultStorage ({
       getSizeBytes: routeMethod('getSizeBytes', files.getSizeBytes),
       openUri: routeMethod('openUri', openUri),
       append: routeMethod('append'),
-      flush: routeMethod('flush'),
+      flush: routeMethod('flush', async (path) => { await files.changePlaintext(path, () => mediaStore.flush(path)) }),
+      truncate: routeMethod('truncate', requireAccess(files.truncateFile, 'send')),
       move: (path, destinationPath) =>
         runWithWorkingCopies({ paths: [path], transferStep: 'send' }, () => downloads.move(path, destinationPath)),
       list: listFiles,
@@ -149,5 +160,7 @@ export function createVaultStorage ({
     }
   }
 
-  return { wrappedServices, isPhotoLibraryAllowed, keyring, files, downloads, thumbnails, runWithWorkingCopies }
+  return {
+    wrappedServices, isPhotoLibraryAllowed, keyring, files, downloads, thumbnails, sharedCopy, runWithWorkingCopies
+  }
 }

@@ -11,7 +11,7 @@ import { Dialog } from '#views/components/common/dialog.jsx'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
 import { formatEditedLength } from '#views/components/takes/take-description.js'
 import { TakeThumbnail } from '#views/components/takes/take-thumbnail.jsx'
-import { VAULT_BADGE } from '#views/components/vault/vault-badge.jsx'
+import { useVaultBadges } from '#views/components/vault/vault-badge.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { formatCount, joinDetails } from '#views/texts/format.js'
@@ -47,7 +47,7 @@ function ProjectRow ({ project, onOpen }) {
   const [isDialogOpen, setIsDialogOpen] = useState(false)
   const contentsText = joinDetails(takes.length > 0 && formatEditedLength(takes), formatCount(takes.length, 'take'))
   const status = describeStatus(project, takes)
-  const badges = takes.some(({ isInVault }) => isInVault) ? [VAULT_BADGE] : []
+  const badges = useVaultBadges(takes)
   const removeLabel = `Remove ${project.name}`
   const openDialog = () => setIsDialogOpen(true)
 

@@ -8,7 +8,7 @@ import { isSameJson } from '#core/foundation/common/json.js'
 import { getPathVolume } from '#core/foundation/services/media-store.js'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
-import { VAULT_BADGE } from '#views/components/vault/vault-badge.jsx'
+import { useVaultBadges } from '#views/components/vault/vault-badge.jsx'
 import { VaultGuard } from '#views/components/vault/vault-guard.jsx'
 import { formatTime, joinDetails } from '#views/texts/format.js'
 
@@ -32,7 +32,8 @@ function selectPlaybackProblemCode (state, { type, path, status }) {
 export const RecordingRow = memo(function RecordingRow ({
   recording, isExpanded, selectionPosition, onExpand, onToggle
 }) {
-  const { id, createdAt, isInVault } = recording
+  const { id, createdAt } = recording
+  const vaultBadges = useVaultBadges([recording])
   const label = useSelector((state) => selectRecordingLabel(state, id), isSameJson)
   const { title, details } = describeRecording(recording, label)
   const pressProps = selectionPosition === undefined
@@ -42,7 +43,7 @@ export const RecordingRow = memo(function RecordingRow ({
   return (
     <MediaSummary
       title={title}
-      badges={[...listBadges(recording), ...isInVault ? [VAULT_BADGE] : []]}
+      badges={[...listBadges(recording), ...vaultBadges]}
       lines={[{ text: details, color: 'text' }, { text: joinDetails(formatTime(createdAt), formatCopies(recording)) }]}
       leading={<RecordingThumbnail recording={recording} />}
       {...pressProps}

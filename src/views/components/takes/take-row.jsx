@@ -9,7 +9,7 @@ import { selectIncomingTransfer } from '#core/library/transfers/transfer-selecto
 import { Button } from '#views/components/common/button.jsx'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
 import { CameraTransfers } from '#views/components/transfers/camera-transfers.jsx'
-import { VAULT_BADGE } from '#views/components/vault/vault-badge.jsx'
+import { useVaultBadges } from '#views/components/vault/vault-badge.jsx'
 import { SPACING } from '#views/styles/tokens.js'
 import { joinDetails } from '#views/texts/format.js'
 import { getTakeName } from '#views/texts/take-names.js'
@@ -31,7 +31,7 @@ export const TakeRow = memo(function TakeRow ({ take, selectionPosition, onOpen,
   const clipProblems = listClipProblems(take)
   const title = getTakeName(take)
   const status = describeStatus(take, transfer)
-  const badges = take.isInVault ? [VAULT_BADGE] : []
+  const badges = useVaultBadges([take])
   const contentsText = joinDetails(take.name && `Take ${take.number}`, formatContents(take))
   const details = [contentsText, formatTimeAndSize(take), formatOriginals(take)].filter(Boolean)
   const summaryProps = {
