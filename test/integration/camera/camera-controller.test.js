@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectCamera, selectCameraSettings, selectMinutesLeft } from '#core/capture/camera/camera-slice.js'
+import {
+  selectCamera, selectCameraSettings, selectLensFpsValues, selectMinutesLeft
+} from '#core/capture/camera/camera-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { selectPreflightProblems } from '#core/shoot/session/session-problems.js'
 import { createFakeCapabilities } from '#test/fakes/fake-camera.js'
@@ -111,4 +113,10 @@ test('minutes left exclude the live proxy, which can be deleted, and the 200 MB 
   camera.controllers.membership.leaveHost()
   await time.advanceClock(2000)
   assert.equal(camera.select(selectMinutesLeft), 70)
+})
+
+test('a Lead is offered every rate of its lens, whatever the rate of its shoot', async (context) => {
+  const capabilities = createFakeCapabilities({ fpsValues: [25, 30, 120] })
+  const { host } = await createRecordingRig(context, { hostRole: 'lead', host: { cameraOptions: { capabilities } } })
+  assert.deepEqual([host.select(selectCamera).takeFps, host.select(selectLensFpsValues)], [30, [25, 30, 120]])
 })

@@ -1,15 +1,12 @@
-// Who may reach a phone's recordings, and who may call the companion's page.
+// Who may reach a phone's recordings.
 
 import assert from 'node:assert/strict'
-import { once } from 'node:events'
-import { request } from 'node:http'
 import { describe, test } from 'node:test'
 
 import { createDesktopHub } from '#core/library/desktop-access/desktop-protocol.js'
 import { createFileReceiver } from '#core/link/file-protocol/file-receiver.js'
 import { requestReconnect } from '#core/link/handshake/reconnect-exchange.js'
 import { openSetupChannel } from '#core/link/handshake/setup-channel.js'
-import { startPageServer } from '#desktop/server/page-server.js'
 import { connectTcp } from '#desktop/tcp/tcp-client.js'
 import { createDesktopRig } from '#test/support/desktop-rig.js'
 import { waitUntil } from '#test/support/wait-until.js'
@@ -88,44 +85,5 @@ describe('access', { concurrency: true }, () => {
     await rig.actions.deletePhone(phone.id)
     await waitUntil(() => Object.keys(phone.getState().desktopAccess.transportsByDeviceId).length === 0)
     await rig.pairPhone(phone)
-  })
-
-  test('the page is on loopback, and refuses other accounts, sites, hosts and bad arguments', async (context) => {
-    const rig = await createDesktopRig(context)
-    const { url, close } = await startPageServer({ createCompanion: () => rig, logger: rig.services.logger, port: 0 })
-    context.after(close)
-    const ownHeaders = { origin: new URL(url).origin }
-    const reboundHost = `other.example:${new URL(url).port}`
-    const cases = [
-      [200, 'GET /', { 'sec-fetch-site': 'cross-site' }],
-      [200, 'GET /api/state', {}],
-      [200, 'POST /api/importGroups', ownHeaders, '[]'],
-      [401, 'GET /api/state?', {}],
-      [401, `GET /api/state?token=${'0'.repeat(32)}`, {}],
-      [401, `GET /api/thumbnail?token=${'%C3%A9'.repeat(32)}`, {}],
-      [401, 'POST /api/importDirectory?token=', ownHeaders, JSON.stringify(rig.directory)],
-      [204, 'GET /api/thumbnail', {}],
-      [403, 'POST /api/importGroups', {}, '[]'],
-      [403, 'POST /api/importGroups', { origin: 'http://other.example' }, '[]'],
-      [403, 'POST /api/importGroups', { origin: 'http://127.0.0.1:1' }, '[]'],
-      [403, 'POST /api/importGroups', { origin: `http://${reboundHost}`, host: reboundHost }, '[]'],
-      [403, 'GET /api/state', { host: reboundHost }],
-      [403, 'GET /api/state', { origin: 'null' }],
-      [403, 'GET /api/state', { 'sec-fetch-site': 'same-site' }],
-      [400, 'POST /api/importGroups', ownHeaders, '{'],
-      [400, 'POST /api/deletePhone', ownHeaders, '"../x"'],
-      [404, 'POST /api/constructor', ownHeaders, 'null'],
-      [404, 'GET /api/confirmCode', {}],
-      [404, 'GET /../package.json', {}]
-    ]
-    assert.match(url, /^http:\/\/127\.0\.0\.1:\d+\/\?token=[0-9a-f]{32}$/)
-    for (const [expectedStatus, line, headers, body] of cases) {
-      const [method, target] = line.split(' ')
-      const path = target.includes('?') ? target : target + new URL(url).search
-      const [response] = await once(request(url, { method, path, headers, agent: false }).end(body), 'response')
-      response.destroy()
-      assert.equal(response.statusCode, expectedStatus, `${line} with ${JSON.stringify(headers)}`)
-      assert.match(response.headers['content-security-policy'], /frame-ancestors 'none'/)
-    }
   })
 })

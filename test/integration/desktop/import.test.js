@@ -76,7 +76,7 @@ describe('import', { concurrency: true }, () => {
   test('a placement that the host improves after the import reaches the timelines', async (context) => {
     const rig = await createDesktopRig(context)
     const { host, cameras, take } =
-      await addShoot(rig, { hostClock: { deviceId: crypto.randomUUID(), sessionUs: 0, boots: [] } })
+      await addShoot(rig, { hostClock: { deviceId: randomUUID(), sessionUs: 0, boots: [] } })
     for (const phone of [host, ...cameras]) await rig.pairPhone(phone)
     await rig.importAll()
     await waitForCut(rig, '1:100 2:150')

@@ -6,6 +6,8 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { after, test } from 'node:test'
 
+import { UnsupportedInputFormatError } from 'mediabunny'
+
 import { FILE_STORE } from '#desktop/services/file-store.js'
 import { probeMedia } from '#desktop/timelines/probe-media.js'
 import { encodeRecording } from '#test/integration/mp4/recording-files.js'
@@ -64,4 +66,5 @@ test('a recording that started at 15 fps, or whose sensor ran at 29.98, has its 
   }
 })
 
-test('a file that is no video is refused', () => assert.rejects(probeBytes(Buffer.alloc(4096, 7))))
+test('a file that is no video is refused', () =>
+  assert.rejects(probeBytes(Buffer.alloc(4096, 7)), UnsupportedInputFormatError))

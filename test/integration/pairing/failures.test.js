@@ -138,6 +138,7 @@ test('a drop after all 6 messages leaves both paired, and they reconnect', async
   const rig = createPairingRig()
   const [host, joiner] = await rig.createShoot('deck', 'camera')
   joiner.services.link.dropConnections()
+  assert.equal(joiner.hub.getPeer(host.id), null)
   await rig.waitForConnection(joiner, host)
   assert.deepEqual([host, joiner].flatMap(listTrustedIds), [joiner.id, host.id])
 })

@@ -203,3 +203,17 @@ test('a clip stores the skew of its camera', async (context) => {
   const { skewPpm } = (await rig.waitUntilReady()).clips[0]
   assert.ok(Math.abs(skewPpm - 50) < 2, `skewPpm is ${skewPpm}`)
 })
+
+test('a call that takes only the microphone does not end the clip, and both phones show it', async (context) => {
+  const { host, camera, time, ...rig } = await createRecordingRig(context)
+  await rig.startTake(2000)
+  for (const expectedCodes of [['session/camera-microphone-interrupted'], []]) {
+    camera.services.camera.setMicrophoneInterrupted(expectedCodes.length > 0)
+    await time.advanceClock(2000)
+    for (const device of [host, camera]) {
+      assert.deepEqual(listAlertCodes(device), expectedCodes)
+    }
+  }
+  await rig.stopTake()
+  assert.equal((await rig.waitUntilReady()).clips.length, 1)
+})

@@ -7,7 +7,6 @@ import { selectPhotoMegapixels } from '#core/capture/photos/photos-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { NOTICE_DURATION_MS } from '#core/realtime/problems/notice-expiry-controller.js'
 import { selectStatusItems } from '#core/realtime/problems/problem-selectors.js'
-import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { setUpRollingShoot, setUpShoot } from '#test/integration/session/session-fixtures.js'
 import { setUpVoiceShoot } from '#test/integration/voice/voice-fixtures.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
@@ -165,13 +164,3 @@ test('"cheese" shows the speaker how many cameras took the photo', async (contex
     cameras[index]?.services.camera.beginInterruption()
   }
 })
-
-for (const phrase of ['and cut', 'cut, cut']) {
-  test(`"${phrase}" stops the take`, async (context) => {
-    const { host, speakPhrase } = await setUpVoiceShoot(context, { cameras: [], delaysMs: [150] })
-    await speakPhrase('and action', 3000)
-    assert.equal(host.select(selectIsRolling), true)
-    await speakPhrase(phrase, 3000)
-    assert.equal(host.select(selectIsRolling), false)
-  })
-}

@@ -183,3 +183,12 @@ test('a solo camera numbers its own takes, saves them to the photo library and c
   assert.equal(device.services.photoLibrary.files.length, 2)
   assert.deepEqual([device.select(selectAllTakes), await device.services.mediaStore.list('takes')], [[], []])
 })
+
+test('the orientation is locked on the devices that record, and only until Cut', async (context) => {
+  const shoot = await setUpRollingShoot(context, { remotes: [{}] })
+  const listLocks = () => shoot.rig.devices.map(({ services }) => services.system.state.isOrientationLocked)
+  assert.deepEqual(listLocks(), [true, true, false])
+
+  await collectTake(shoot)
+  assert.deepEqual(listLocks(), [false, false, false])
+})

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
-import { selectMarkers, selectSessionState } from '#core/shoot/session/session-selectors.js'
+import { selectIsRolling, selectMarkers, selectSessionState } from '#core/shoot/session/session-selectors.js'
 
 import { setUpVoiceShoot } from './voice-fixtures.js'
 
@@ -92,3 +92,13 @@ test('an "action" that is recognised after 5 s does not roll, and shows a notice
   assert.equal(host.select(selectSessionState), 'idle')
   assert.deepEqual(listShownNoticeCodes(), ['voice/expired'])
 })
+
+for (const phrase of ['and cut', 'cut, cut']) {
+  test(`"${phrase}" stops the take`, async (context) => {
+    const { host, speakPhrase } = await setUpVoiceShoot(context, { cameras: [], delaysMs: [150] })
+    await speakPhrase('and action', 3000)
+    assert.equal(host.select(selectIsRolling), true)
+    await speakPhrase(phrase, 3000)
+    assert.equal(host.select(selectIsRolling), false)
+  })
+}

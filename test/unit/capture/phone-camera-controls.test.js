@@ -1,8 +1,5 @@
 import assert from 'node:assert/strict'
-import { test } from 'node:test'
 
-import { computeColorCorrection, estimateLight } from '#platform/camera/white-balance.js'
-import { SRGB_CALIBRATION } from '#test/fakes/vision-camera/phone-cameras.js'
 import { SCRIPTED_LIGHT } from '#test/fakes/vision-camera/scripted-controls.js'
 import { SETTINGS } from '#test/support/camera-contract/contract-rig.js'
 
@@ -69,16 +66,4 @@ for (const platform of ['ios', 'android']) {
 testOnPhone('android', 'a lens that is a zoom ratio zooms from there to the limit', async ({ camera, phone }) => {
   const { zoom } = await camera.open({ ...SETTINGS, lensId: '0-telephoto', zoom: 8 })
   assert.deepEqual([zoom, phone.controls.zoomRatio], [4, 20])
-})
-
-test('the light that is estimated from gains gives those gains again', () => {
-  const colorCalibrations = [SRGB_CALIBRATION]
-  for (const kelvin of [2700, 3200, 4300, 5600, 7500, 9500]) {
-    for (const tint of [-60, 0, 30]) {
-      const { gains } = computeColorCorrection({ kelvin, tint, colorCalibrations })
-      const light = estimateLight({ gains, colorCalibrations })
-      const isNear = Math.abs(light.kelvin / kelvin - 1) < 0.005 && Math.abs(light.tint - tint) < 1
-      assert.ok(isNear, `${kelvin} K and tint ${tint} are estimated as ${light.kelvin} K and ${light.tint}`)
-    }
-  }
 })

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { computeColorCorrection } from '#platform/camera/white-balance.js'
+import { computeColorCorrection, estimateLight } from '#platform/camera/white-balance.js'
 import { SRGB_CALIBRATION } from '#test/fakes/vision-camera/phone-cameras.js'
 
 const computeCorrection = (kelvin, tint, colorCalibrations = [SRGB_CALIBRATION]) =>
@@ -39,5 +39,17 @@ test('each calibration applies at and beyond its own illuminant', () => {
 test('the corners of the range give finite gains of at least 1', () => {
   for (const [kelvin, tint] of [[2000, -150], [2000, 150], [10000, -150], [10000, 150]]) {
     assert.ok(computeCorrection(kelvin, tint).gains.every((gain) => gain >= 1 && Number.isFinite(gain)))
+  }
+})
+
+test('the light that is estimated from gains gives those gains again', () => {
+  const colorCalibrations = [SRGB_CALIBRATION]
+  for (const kelvin of [2700, 3200, 4300, 5600, 7500, 9500]) {
+    for (const tint of [-60, 0, 30]) {
+      const { gains } = computeColorCorrection({ kelvin, tint, colorCalibrations })
+      const light = estimateLight({ gains, colorCalibrations })
+      const isNear = Math.abs(light.kelvin / kelvin - 1) < 0.005 && Math.abs(light.tint - tint) < 1
+      assert.ok(isNear, `${kelvin} K and tint ${tint} are estimated as ${light.kelvin} K and ${light.tint}`)
+    }
   }
 })

@@ -59,3 +59,20 @@ test('vision-camera on Android takes the preview’s surface from the app, and n
     extractBlock(source, 'override fun createUseCase('), /surfaceProvider = AppHooks\.previewSurfaceProvider/
   )
 })
+
+test('react-native-video neither activates nor deactivates an audio session that the app manages', () => {
+  const functions = readLibraryFile('react-native-video/ios/Video/AudioSessionManager.swift').split(' func ')
+    .filter((source) => source.includes('.setActive('))
+  assert.equal(functions.length, 2)
+  for (const source of functions) assert.match(source, /if isAudioSessionManagementForcedDisabled \|\|.*\{\s+return/)
+  assert.match(readFileSync('ios/Tallycut/AppDelegate.swift', 'utf8'), /setIsAudioSessionManagementDisabled\(true\)/)
+})
+
+test('vision-camera on iOS sets the orientation of its video connection only in configure', () => {
+  const [beforeConfigure, fromConfigure] = readLibraryFile(
+    'react-native-vision-camera/ios/Hybrid Objects/Outputs/HybridCameraVideoFrameOutput.swift'
+  ).split('func configure(')
+  assert.deepEqual(
+    [beforeConfigure, fromConfigure].map((source) => source.split('.setOrientation(').length - 1), [0, 1]
+  )
+})
