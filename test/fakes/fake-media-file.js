@@ -30,8 +30,8 @@ function encodeHeader (metadata) {
   const { width, height, fps } = metadata
   const timescale = getFrameRate(fps).numerator
   const sampleEntry = encodeBox('hvc1', 0, 1, 0, 0, 0, 0, width << 16 | height, Buffer.alloc(50))
-  const sampleTable = encodeBox('stbl', encodeBox('stsd', 0, 1, sampleEntry), encodeBox('stts', 0, 0), encodeBox('stsc', 0, 0),
-    encodeBox('stsz', 0, 0, 0), encodeBox('stco', 0, 0))
+  const sampleTable = encodeBox('stbl', encodeBox('stsd', 0, 1, sampleEntry), encodeBox('stts', 0, 0),
+    encodeBox('stsc', 0, 0), encodeBox('stsz', 0, 0, 0), encodeBox('stco', 0, 0))
   const track = encodeBox('trak',
     encodeBox('tkhd', 3, 0, 0, 1, 0, 0, 0, 0, 0, 0, ...IDENTITY_MATRIX, width << 16, height << 16),
     encodeBox('mdia', encodeBox('mdhd', 0, 0, 0, timescale, 0, 0), encodeBox('hdlr', 0, 0, 'vide', 0, 0, 0, 0),

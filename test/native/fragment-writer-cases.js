@@ -24,7 +24,8 @@ const STORED_PATH = 'takes/recording.mp4'
 /** `stallsUs` maps a frame's index to the extra time before it. */
 function listFrameTimes (frameCount, stallsUs = {}) {
   let delayUs = 0
-  return Array.from({ length: frameCount }, (_, index) => Math.round(index * FRAME_US) + (delayUs += stallsUs[index] ?? 0))
+  return Array.from({ length: frameCount }, (_, index) =>
+    Math.round(index * FRAME_US) + (delayUs += stallsUs[index] ?? 0))
 }
 
 const TIMINGS = {
@@ -61,7 +62,8 @@ export function defineFragmentWriterTests (runCalls) {
       { call: 'create', subject: 'FragmentWriter', path, codecConfig, hasVideo, hasAudio, ...header, ...track },
       ...[
         ...videoPackets.map((packet, index) => ({ call: 'appendFrame', ...packet, timeUs: timesUs[index] })),
-        ...audioPackets.map((packet, index) => ({ call: 'appendAudioPacket', ...packet, timeUs: index * AAC_PACKET_US })),
+        ...audioPackets.map((packet, index) =>
+          ({ call: 'appendAudioPacket', ...packet, timeUs: index * AAC_PACKET_US })),
         ...levelCodes.map((code, index) => ({ call: 'appendLevels', code, timeUs: index * 25_000 }))
       ].sort((left, right) => left.timeUs - right.timeUs),
       { call: 'finish', endUs }

@@ -18,7 +18,7 @@ export function createPhoneAudioOutputs ({ outputsModule, crypto, logger }) {
 
       return {
         getPositionSample: () => outputsModule.getPositionSample(handle),
-        // Blocks crossfade, so a gain for each block changes smoothly.
+        // The gain is constant within a block. Consecutive blocks crossfade, so a change causes no click.
         setLevels ({ gain }) { sampleGain = gain / PCM_FULL_SCALE },
         playBlock ({ samples, startSample }) {
           const samplesBase64 =

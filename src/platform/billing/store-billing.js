@@ -8,7 +8,7 @@ import { PRO_PRODUCT_ID } from '#core/foundation/services/billing.js'
 /** @returns {import('#core/foundation/services/billing.js').Billing} */
 export function createStoreBilling ({ billingModule, system, logger }) {
   const entitlementChange = createEmitter()
-  // In order, so that an older answer never follows a newer one.
+  // Queries run one at a time, so that an older result is never emitted after a newer one.
   const queue = createSerialQueue()
 
   const queryPurchase = () => queue.enqueueTask(async () => {

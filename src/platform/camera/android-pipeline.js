@@ -10,12 +10,12 @@ import { applyTimeout } from '#core/foundation/common/timers.js'
 import { findVideoMode, getAndroidPipelineKind } from './lenses.js'
 import { DEVICE_ROTATION_DEGREES } from './orientation-source.js'
 
-// CameraX may ask for no surface while the camera is unavailable.
+// The maximum wait for `videoStreamState`, which does not follow while CameraX cannot open the camera.
 const STREAM_STATE_TIMEOUT_MS = 3000
 
 /**
- * Has the members of `createIosPipeline`, plus `setOrientation`, `reset` and `handleStartFailure`. `onFallback` asks for
- * the video output to be bound again.
+ * Has the members of `createIosPipeline`, plus `setOrientation`, `reset` and `handleStartFailure`. `onFallback` asks
+ * for the video output to be bound again.
  */
 export function createAndroidPipeline ({
   streamModule, Viewfinder, clock, crypto, logger, system, reserveCodecs, onFallback, onEncoderState
@@ -68,7 +68,7 @@ export function createAndroidPipeline ({
     logger.info('video pipeline', { kind })
   }
 
-  // Frames keep coming with the screen off, when nobody sees what is drawn from them.
+  // The camera also delivers frames while the screen is off. Monitoring waits, because its output would not be visible.
   const waitForForeground = () => new Promise((resolve) => {
     const unsubscribe = system.onForegroundChange(() => resolve(unsubscribe()))
   })

@@ -14,7 +14,7 @@ export function createCameraAccess ({ cameraFactory, captureModule, permissionQu
   const hasMicrophonePermission = () => cameraFactory.microphonePermissionStatus === 'authorized'
 
   async function loadSources () {
-    // Without the permission iOS does not reveal RAW support, so that answer is not kept.
+    // Without the permission iOS does not report RAW or ProRes support, so that result is not cached.
     const isComplete = hasCameraPermission()
     const sources = cachedSources ?? listLensSources({ cameras: await captureModule.listCameras(), platform })
     if (isComplete && sources.length > 0) cachedSources = sources

@@ -1,4 +1,4 @@
-// Zoom, exposure, white balance and focus: what the capture module is told, and what it measures.
+// Zoom, exposure, white balance and focus: builds the capture module's controls, and converts its metered values.
 
 import { isSameJson } from '#core/foundation/common/json.js'
 import { clampValue } from '#core/foundation/common/numbers.js'

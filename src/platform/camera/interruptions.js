@@ -45,7 +45,7 @@ export function createInterruptions ({ platform, clock, logger, onBegin, onEnd, 
   }
 
   function endInterruption () {
-    // A camera without an encoder opens as usual.
+    // Android's session also starts without an encoder, so its start does not end an encoder failure.
     if (hasEncoderFailed) return
     stopRestarts()
     if (!isInterrupted) return

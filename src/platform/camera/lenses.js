@@ -70,7 +70,7 @@ function describeControls (camera) {
 }
 
 function describeIosFormats (formats) {
-  // The fastest format shows what the encoder sustains; a recording and its proxy must fit in that together.
+  // The highest pixel rate of any format is taken as the encoder's limit for a recording and its proxy together.
   const maxPixelRate = Math.max(...formats.map(computePixelRate))
   return formats.map((format) => {
     const proxyPixelRate = computePixelRate({ resolution: '1080p', fps: Math.min(format.fps, MAX_TAKE_FPS) })

@@ -4,7 +4,7 @@ import { createEmitter } from '#core/foundation/common/emitter.js'
 import { BUILT_IN_MICROPHONE } from '#core/foundation/services/camera-settings.js'
 import { convertToDbfs } from '#core/foundation/services/camera.js'
 
-// Native code notices a lost microphone up to this long after its last sample.
+// The maximum delay from the microphone's last sample to the native report of its interruption.
 const MAX_DETECTION_DELAY_MS = 1000
 
 const joinIds = (microphones) => microphones.map(({ id }) => id).join('\n')

@@ -1,5 +1,6 @@
-// Which way up the phone is held. The accelerometer is right under a rotation lock, but reports nothing while the phone
-// is tilted far down or up. So the interface's orientation is the starting value, and the latest change of either wins.
+// The device's physical orientation. The accelerometer is right under a rotation lock, but reports nothing while the
+// phone is tilted far down or up. So the interface's orientation is the starting value, and the latest change of either
+// wins.
 
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 

@@ -51,7 +51,7 @@ export function createPhoneCamera (dependencies) {
     if (error instanceof AppError && error.code !== 'native/failed') throw error
     throw new AppError('camera/unavailable', `the camera session failed: ${error.message}`, { cause: error })
   })
-  /** Begins `task` in its turn, without making later calls wait for its result. */
+  /** Starts `task` in queue order. Later tasks do not wait for its promise. */
   const startQueuedTask = async (task) => (await enqueueTask(() => ({ result: task() }))).result
   const runWhileOpen = (task) => enqueueTask(() => setup && task())
     .catch((error) => logger.warn('a camera update failed', error))

@@ -51,7 +51,7 @@ export function createRecorder ({ captureModule, mediaStore, clock, crypto, logg
     } finally {
       cancelTimeout()
       unsubscribe()
-      if (recording.drops) logger.info('recording ended with dropped frames', recording.drops)
+      if (recording.dropReport) logger.info('recording ended with dropped frames', recording.dropReport)
       active = null
       onEnd()
     }
@@ -71,9 +71,9 @@ export function createRecorder ({ captureModule, mediaStore, clock, crypto, logg
 
   // A recording that fails or is killed has no result to log. The count is cumulative and the log is bounded, so it
   // gets only the first report and the last.
-  captureModule.addEventListener('captureFramesDropped', (drops) => {
-    if (!active?.drops) logger.info('frames dropped', drops)
-    if (active) active.drops = drops
+  captureModule.addEventListener('captureFramesDropped', (dropReport) => {
+    if (!active?.dropReport) logger.info('frames dropped', dropReport)
+    if (active) active.dropReport = dropReport
   })
 
   captureModule.addEventListener('captureProgress', ({ lastFrameUs }) => {
@@ -86,13 +86,13 @@ export function createRecorder ({ captureModule, mediaStore, clock, crypto, logg
     prepareRecording (setup) { getProxyLut(setup) },
 
     getRecordingProgress: () => active?.isStarted
-      ? { lastFrameUs: active.lastFrameUs, droppedFrameCount: active.drops?.droppedFrameCount ?? 0 }
+      ? { lastFrameUs: active.lastFrameUs, droppedFrameCount: active.dropReport?.droppedFrameCount ?? 0 }
       : null,
 
     startRecording: (options, setup) => new Promise((resolve, reject) => {
       if (active) throw new AppError('camera/busy', `path ${options.path} cannot start during another recording`)
       const nativeOptions = buildNativeOptions(options, setup, getProxyLut(setup))
-      const recording = { isStarted: false, isStopRequested: false, abortCode: null, drops: null }
+      const recording = { isStarted: false, isStopRequested: false, abortCode: null, dropReport: null }
       active = recording
       const handleStart = (start) => resolve({ ...start, fps: setup.settings.fps })
       recording.outcome = runRecording(recording, nativeOptions, handleStart)

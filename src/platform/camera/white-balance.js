@@ -51,16 +51,17 @@ function findByBisection (range, computeValue, target) {
   return (low + high) / 2
 }
 
-const computeWarmth = ([red, , blue]) => red / blue
-const computeMagenta = ([red, green, blue]) => red * blue / green ** 2
+const computeRedBlueRatio = ([red, , blue]) => red / blue
+const computeMagentaGreenRatio = ([red, green, blue]) => red * blue / green ** 2
 
 /** The inverse of `computeColorCorrection`: returns the `kelvin` and `tint` that give `gains`. */
 export function estimateLight ({ gains, colorCalibrations }) {
   const computeGains = (kelvin, tint) => computeColorCorrection({ kelvin, tint, colorCalibrations }).gains
-  const findKelvin = (tint) =>
-    findByBisection(KELVIN_RANGE, (kelvin) => computeWarmth(computeGains(kelvin, tint)), computeWarmth(gains))
-  const computeTintMagenta = (tint) => computeMagenta(computeGains(findKelvin(tint), tint))
-  const tint = findByBisection(TINT_RANGE, computeTintMagenta, computeMagenta(gains))
+  const findKelvin = (tint) => findByBisection(
+    KELVIN_RANGE, (kelvin) => computeRedBlueRatio(computeGains(kelvin, tint)), computeRedBlueRatio(gains)
+  )
+  const computeRatioAtTint = (tint) => computeMagentaGreenRatio(computeGains(findKelvin(tint), tint))
+  const tint = findByBisection(TINT_RANGE, computeRatioAtTint, computeMagentaGreenRatio(gains))
   return { kelvin: findKelvin(tint), tint }
 }
 

@@ -23,7 +23,8 @@ export function createLinkPermissions ({ reactNative: { Platform, PermissionsAnd
 
     async requestPermissions () {
       const permissions = [...new Set([...listPermissions('bluetooth'), ...listPermissions('wifi')])]
-      if (permissions.length > 0) await permissionQueue.enqueueTask(() => PermissionsAndroid.requestMultiple(permissions))
+      if (permissions.length === 0) return
+      await permissionQueue.enqueueTask(() => PermissionsAndroid.requestMultiple(permissions))
     }
   }
 }

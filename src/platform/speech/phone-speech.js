@@ -1,4 +1,4 @@
-// The `speech` service on the TallycutSpeech module. The sound comes from the capture module's microphone, so the
+// The `speech` service on the TallycutSpeech module. The audio comes from the capture module's microphone, so the
 // recogniser never competes with a recording for the input.
 
 import { AppError } from '#core/foundation/common/app-error.js'

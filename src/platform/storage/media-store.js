@@ -4,7 +4,8 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { concatBytes } from '#core/foundation/common/bytes.js'
 import { assertValidPath, getPathVolume } from '#core/foundation/services/media-store.js'
 
-// react-native-fs gives a full disk no error code, so a write that fails with this little space left counts as one.
+// react-native-fs has no error code for a full disk. A write that fails with fewer free bytes than this is
+// `storage/full`.
 const FULL_DISK_MARGIN_BYTES = 16e6
 
 export function createMediaStore ({ fileSystem, filesModule, crypto, pickDrive }) {

@@ -63,7 +63,8 @@ export function createSystem ({ systemModule, backgroundModule = null, reactNati
       .catch((error) => logger.warn(`setScreenPrivate(${isScreenPrivate}) failed`, error))
   }
 
-  // In the background, Android may have no activity, and its display has the lock screen's or another app's orientation.
+  // In the background, Android may have no activity, and its display has the lock screen's or another app's
+  // orientation.
   function applyOrientationLock () {
     if (!isInForeground()) return
     systemModule.setOrientationLocked(isOrientationLocked)

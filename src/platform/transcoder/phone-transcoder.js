@@ -60,7 +60,7 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
     try {
       if (!signal?.aborted) await transcoderModule.renderFile(jobId, JSON.stringify(job))
     } catch (error) {
-      // A codec that the system takes away fails in the same ways as one that is given a damaged file.
+      // A reclaimed codec fails with the same errors as a damaged source, so a suspension during the job decides.
       const isInterrupted = wasSuspended && error.code !== 'storage/full'
       const sourcePaths = listSourcePaths(job)
       if (!signal?.aborted) {
@@ -74,7 +74,7 @@ export function createPhoneTranscoder ({ transcoderModule, mediaStore, crypto, s
 
   const codecs = {
     encodeTrack: (job, options) => writeOutput(job.outputPath, () => renderFile(job, options)),
-    // Diagnosed at once, because removing an export's working files would hide a full disk.
+    // The free space is read before the export removes its working files, after which a full disk is undetectable.
     appendRanges: (path, ranges) => transcoderModule.appendRanges(path, JSON.stringify(ranges)).catch(async (error) => {
       throw await diagnoseFailure(path, attributeError(error, ranges.map((range) => range.path)))
     })

@@ -44,7 +44,7 @@ export function createAudioSession ({ host, phone }) {
     prefersHandsFreeProfile: () => isIos && phone.isMicrophoneRunning && !phone.microphoneId &&
       !CONFIGURATION_SOURCE.includes('applyPreferredInput()'),
 
-    /** For a library. On a phone the microphone or the second outputs fall silent with no error; here the test fails. */
+    /** Called by a library's fake. On a phone another category silences the microphone or the second outputs. */
     setCategory (category) {
       if (!isIos || category === getRequiredCategory()) return
       host.reportCrash(new Error(`a library replaced audio session category ${getRequiredCategory()} with ${category}`))

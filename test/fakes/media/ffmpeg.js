@@ -17,7 +17,8 @@ export const PRIMING_FILTER = 'atrim=start_sample=1024'
  * which writes other parameter sets.
  */
 export const buildH264Options = (keyFrameIntervalFrames, encoderOptions = '') => `-c:v libx264 -threads 1
-  -preset ultrafast -tune zerolatency -crf 28 -g ${keyFrameIntervalFrames} -pix_fmt yuv420p ${REC709_TAGS} ${encoderOptions}`
+  -preset ultrafast -tune zerolatency -crf 28 -g ${keyFrameIntervalFrames} -pix_fmt yuv420p
+  ${REC709_TAGS} ${encoderOptions}`
 
 /** Resolves with the bytes of the standard output. */
 export const runTool = (command, args, input) => new Promise((resolve, reject) => {

@@ -52,8 +52,9 @@ export async function hashKeyFrames (filePath) {
 
 /** The amplitude of `frequencyHz` in `samples`, through a Hann window. */
 function measureAmplitude (samples, frequencyHz) {
-  const correlateWith = (wave) => samples.reduce((sum, sample, index) => sum +
-    sample * (1 - Math.cos(2 * Math.PI * index / samples.length)) * wave(2 * Math.PI * frequencyHz * index / SAMPLE_RATE_HZ), 0)
+  const computeWindow = (index) => 1 - Math.cos(2 * Math.PI * index / samples.length)
+  const correlateWith = (wave) => samples.reduce((sum, sample, index) =>
+    sum + sample * computeWindow(index) * wave(2 * Math.PI * frequencyHz * index / SAMPLE_RATE_HZ), 0)
   return 2 * Math.hypot(correlateWith(Math.sin), correlateWith(Math.cos)) / samples.length
 }
 

@@ -51,7 +51,8 @@ export function buildRecordingArguments ({ device, clip, container, format, prox
     ...splitArguments('-v error -filter_complex_threads 1'),
     ...source.inputArguments,
     ...splitArguments(`
-      ${LIVE_INPUT} -f rawvideo -pix_fmt gray -s ${LABEL_SIZE.width}x${LABEL_SIZE.height} -framerate ${frameRate} -i pipe:0
+      ${LIVE_INPUT} -f rawvideo -pix_fmt gray -s ${LABEL_SIZE.width}x${LABEL_SIZE.height}
+      -framerate ${frameRate} -i pipe:0
       ${LIVE_INPUT} -f s16le -ar ${SAMPLE_RATE_HZ} -ac 1 -i pipe:3
       -filter_complex ${filters.join(';')} ${outputs.join(' ')}`)
   ]

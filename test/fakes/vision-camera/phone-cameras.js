@@ -64,9 +64,7 @@ export const CAMERA_LIST_FACTORIES = {
       kind: 'front',
       ...NO_CONTROLS,
       ...FRONT_PHOTOS,
-      videoModes: listAndroidModes(
-        hardware, [[1080, 'SDR', [30]]]
-      )
+      videoModes: listAndroidModes(hardware, [[1080, 'SDR', [30]]])
     },
     { id: 'depth', kind: 'wide', ...NO_CONTROLS, photoPixelCount: 0, rawPixelCount: 0, videoModes: [] }
   ].map((camera) => (

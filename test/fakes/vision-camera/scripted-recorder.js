@@ -57,7 +57,9 @@ export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
         continue
       }
       await writer.appendFrame(capturedAtUs)
-      if (timeline.getFirstFrameUs() === null) emitEvent('captureFirstFrame', { firstFrameUs: capturedAtUs, width, height })
+      if (timeline.getFirstFrameUs() === null) {
+        emitEvent('captureFirstFrame', { firstFrameUs: capturedAtUs, width, height })
+      }
       timeline.addFrame(lastFrameUs = capturedAtUs)
       reportDrops(timeline)
       if (timeline.takeProgressReport() !== null) emitEvent('captureProgress', { lastFrameUs })
@@ -94,10 +96,13 @@ export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
     async recordVideo (options) {
       const format = readVideoFormat(options)
       const canWriteProxy = isIos || (phone.videoStream.usesOpenGl && phone.session.config.mode.hasProxyCapacity)
-      if (options.proxy && !canWriteProxy) emitEvent('captureProxyFailed', { message: 'the proxy encoder did not start' })
+      if (options.proxy && !canWriteProxy) {
+        emitEvent('captureProxyFailed', { message: 'the proxy encoder did not start' })
+      }
       const proxy = canWriteProxy ? options.proxy : undefined
       const timeline = createRecordingTimeline(options)
-      const writer = phone.encoders.createMovieWriter({ path: options.path, proxy, format, onProxyError: handleProxyError })
+      const writer =
+        phone.encoders.createMovieWriter({ path: options.path, proxy, format, onProxyError: handleProxyError })
       phone.recording = { ...options, proxy }
       // Android's audio restriction leaves haptics on (the reference of CameraDevice.setCameraAudioRestriction).
       phone.areSystemSoundsMuted = !isIos || !options.needsHaptics

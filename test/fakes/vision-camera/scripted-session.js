@@ -59,7 +59,9 @@ export function createScriptedSession ({ host, phone, clock }) {
   }
 
   function assertAndroidStreams ({ mode }, outputKinds) {
-    if (!areStreamsSupported(phone.androidHardware, mode, outputKinds)) throw new Error('No supported surface combination')
+    if (!areStreamsSupported(phone.androidHardware, mode, outputKinds)) {
+      throw new Error('No supported surface combination')
+    }
     // HighSpeedVideoSessionConfig.kt refuses the resolution selector that the other pipelines give the preview.
     if (mode.maxFps > 60 && phone.pipelineKind !== 'highSpeed') throw new Error('a high-speed preview has a selector')
   }

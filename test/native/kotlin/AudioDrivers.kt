@@ -20,7 +20,9 @@ fun createAudioTimelineDriver(setup: Json): Driver {
 fun createMeterDriver(): Driver {
     val meter = AudioMeter()
     return mapOf(
-        "measureLevels" to { call -> meter.measureLevels(call["audio"].samples).map { mapOf("rms" to it.rms, "peak" to it.peak) } },
+        "measureLevels" to { call ->
+            meter.measureLevels(call["audio"].samples).map { mapOf("rms" to it.rms, "peak" to it.peak) }
+        },
         "downmixSamples" to { meter.downmixSamples(it["samples"].samples) },
     )
 }
@@ -38,15 +40,30 @@ fun createMixerDriver(setup: Json): Driver {
     val plan = setup["plan"]
     val items = plan["tracks"].list.flatMap { it.list }.map {
         val path = it["path"].string
-        AudioMixer.Item(path, it["outputStartSample"].long, it["sourceStartSample"].long, it["sampleCount"].long, it["gain"].float)
+        AudioMixer.Item(
+            path,
+            it["outputStartSample"].long,
+            it["sourceStartSample"].long,
+            it["sampleCount"].long,
+            it["gain"].float,
+        )
     }
-    val gainPoints = plan.findValue("gainPoints")?.list.orEmpty().map { AudioMixer.GainPoint(it["sample"].long, it["gain"].float) }
+    val gainPoints = plan.findValue("gainPoints")?.list.orEmpty().map {
+        AudioMixer.GainPoint(it["sample"].long, it["gain"].float)
+    }
     val limiterCeiling = plan.findValue("limiterCeiling")?.float ?: 1f
-    val mixer = AudioMixer(items, gainPoints, plan["fadeSampleCount"].int, plan["limiterThreshold"].float, limiterCeiling)
+    val mixer =
+        AudioMixer(items, gainPoints, plan["fadeSampleCount"].int, plan["limiterThreshold"].float, limiterCeiling)
     val readSamples = { path: String, startSample: Long, sampleCount: Int ->
-        setup["sources"][path]["audio"].samples.copyOfRange(2 * startSample.toInt(), 2 * (startSample.toInt() + sampleCount))
+        setup["sources"][path]["audio"].samples.copyOfRange(
+            2 * startSample.toInt(),
+            2 * (startSample.toInt() + sampleCount),
+        )
     }
-    return mapOf("mixSamples" to { mapOf("audio" to mixer.mixSamples(it["startSample"].long, it["endSample"].long, readSamples)) })
+    return mapOf(
+        "mixSamples" to
+            { mapOf("audio" to mixer.mixSamples(it["startSample"].long, it["endSample"].long, readSamples)) },
+    )
 }
 
 private class ListDecoder(private val chunks: List<AudioSource.Chunk>) : AudioSource.Decoder {
@@ -64,11 +81,15 @@ private class ListDecoder(private val chunks: List<AudioSource.Chunk>) : AudioSo
 }
 
 fun createSourceDriver(setup: Json): Driver {
-    val decoder = ListDecoder(setup["chunks"].list.map { AudioSource.Chunk(it["startSample"].long, it["audio"].samples) })
+    val decoder =
+        ListDecoder(setup["chunks"].list.map { AudioSource.Chunk(it["startSample"].long, it["audio"].samples) })
     val source = AudioSource(decoder)
     return mapOf(
         "readSamples" to {
-            mapOf("audio" to source.readSamples(it["startSample"].long, it["sampleCount"].int), "seekCount" to decoder.seekCount)
+            mapOf(
+                "audio" to source.readSamples(it["startSample"].long, it["sampleCount"].int),
+                "seekCount" to decoder.seekCount,
+            )
         },
     )
 }
@@ -81,7 +102,10 @@ fun createRingDriver(): Driver {
             ring.mixSamples(samples, call["startSample"].long, call["gain"].float)
         },
         "takeSamples" to {
-            mapOf("samples" to FloatArray(it["sampleCount"].int).also(ring::takeSamples).toList(), "positionSample" to ring.positionSample)
+            mapOf(
+                "samples" to FloatArray(it["sampleCount"].int).also(ring::takeSamples).toList(),
+                "positionSample" to ring.positionSample,
+            )
         },
     )
 }

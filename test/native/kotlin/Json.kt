@@ -1,4 +1,7 @@
-/** A JSON value. Kotlin's standard library has no parser, and this one reads only the tests' input, which has no escapes. */
+/**
+ * A JSON value. Kotlin's standard library has no parser, and this one reads only the tests' input, which has no
+ * escapes.
+ */
 class Json(private val value: Any?) {
     val string get() = value as String
     val long get() = string.toLong()

@@ -12,7 +12,8 @@ fun createRecordingDriver(setup: Json): Driver {
     val timeline = RecordingTimeline(setup["frameDurationUs"].long)
     return mapOf(
         "acceptsFrame" to { timeline.acceptsFrame(it["capturedAtUs"].long) },
-        "addFrames" to { call -> mapOf("audio" to call["timesUs"].list.flatMap { timeline.addFrame(it.long).toList() }) },
+        "addFrames" to
+            { call -> mapOf("audio" to call["timesUs"].list.flatMap { timeline.addFrame(it.long).toList() }) },
         "addChunk" to { mapOf("audio" to timeline.addChunk(parseChunk(it))) },
         "requestStop" to { timeline.requestStop(it["atUs"].long) },
         "getFirstFrameUs" to { timeline.firstFrameUs },
@@ -37,10 +38,15 @@ fun createFrameRateDriver(setup: Json): Driver {
 
 fun createCaptureTimesDriver(): Driver = mapOf(
     "computeFrameTimeUs" to { computeFrameTimeUs(it["timestampUs"].long, it["uptimeUs"].long, it["nowUs"].long) },
-    "computeChunkTimeUs" to { computeChunkTimeUs(it.findValue("timestampUs")?.long, it["frameCount"].int, it["nowUs"].long) },
+    "computeChunkTimeUs" to
+        { computeChunkTimeUs(it.findValue("timestampUs")?.long, it["frameCount"].int, it["nowUs"].long) },
 )
 
-fun createBitRateDriver(): Driver = mapOf("computeHevcBitRate" to { computeHevcBitRate(it["width"].int, it["height"].int, it["fps"].int) })
+fun createBitRateDriver(): Driver = mapOf(
+    "computeHevcBitRate" to {
+        computeHevcBitRate(it["width"].int, it["height"].int, it["fps"].int)
+    },
+)
 
 private fun parseVideoTrack(setup: Json): VideoTrack {
     val codec = VideoCodec(setup["isHevc"].boolean, setup["codecConfig"].list.map { it.int.toByte() }.toByteArray())
@@ -57,7 +63,8 @@ fun createFragmentWriterDriver(setup: Json): Driver {
     )
     val writer = FragmentWriter(File(setup["path"].string).outputStream().channel, header)
     val readPacket = { call: Json ->
-        File(call["path"].string).readBytes().copyOfRange(call["offset"].int, call["offset"].int + call["sizeBytes"].int)
+        File(call["path"].string).readBytes()
+            .copyOfRange(call["offset"].int, call["offset"].int + call["sizeBytes"].int)
     }
     return mapOf(
         "appendFrame" to { writer.appendFrame(readPacket(it), it["timeUs"].long, it["isKeyFrame"].boolean) },

@@ -41,8 +41,9 @@ function createLevelMeterDriver () {
 
 const createMixerDriver = ({ plan, sources }) => ({
   async mixSamples ({ startSample, endSample }) {
-    const decodeAudio = (range) => [0, 1].map((channel) => Float32Array.from({ length: range.sampleCount }, (_, index) =>
-      sources[range.path].audio[2 * (range.startSample + index) + channel] / FULL_SCALE))
+    const decodeAudio = (range) => [0, 1].map((channel) =>
+      Float32Array.from({ length: range.sampleCount }, (_, index) =>
+        sources[range.path].audio[2 * (range.startSample + index) + channel] / FULL_SCALE))
     const chunks = await decodeAudioWindow({ decodeAudio, audioPlan: plan, startSample, endSample })
     const context = new OfflineAudioContext(2, endSample - startSample, OUTPUT_SAMPLE_RATE_HZ)
     const { inputNode } = connectLimiter(context, plan)

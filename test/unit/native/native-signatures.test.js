@@ -33,6 +33,10 @@ test('only AudioSessionOwner changes the audio session', () => {
   assert.deepEqual(writers.map(({ fileName }) => fileName), ['AudioSessionOwner.swift'])
 })
 
+test('no line of native code exceeds 120 columns', () => {
+  assert.deepEqual(SOURCES.filter(({ text }) => /^.{121}/m.test(text)).map(({ fileName }) => fileName), [])
+})
+
 const MUTATIONS = {
   'TallycutCapture.swift': [
     ['@objc(TallycutCapture)', '@objc', /no subclass of RCTEventEmitter/],

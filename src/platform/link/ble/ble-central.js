@@ -6,7 +6,8 @@ import { convertToLinkError } from '#platform/link/link-error.js'
 
 import { createGattClient } from './gatt-client.js'
 
-// Android allows about seven GATT links in all, including those on which it is the peripheral.
+// The maximum number of GATT links before idle ones are closed. Android allows about seven in all, including those on
+// which it is the peripheral.
 const MAX_CLIENT_COUNT = 3
 
 export function createBleCentral ({ getBleManager, clock, crypto }) {

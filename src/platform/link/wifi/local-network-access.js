@@ -21,7 +21,7 @@ export function subscribeLocalNetworkAccess ({
   }
 
   function probeAccess () {
-    // Browsing takes radio time from the connections.
+    // A Bonjour browser lowers the throughput of open connections, so allowed access is not probed while there are any.
     if (isDenied === false && hasConnections()) return
     localNetworkModule.isAccessDenied(SERVICE_TYPE, includesPeerToPeer, PROBE_TIMEOUT_MS)
       .then(handleResult, (error) => logger.warn('the Local Network probe failed', error))

@@ -29,7 +29,7 @@ export function createWifiGroups ({ wifiModule, groupModule, radioMonitor, clock
     await radioMonitor.refreshState()
   }
 
-  // Screen casting is a Wi-Fi Direct group too.
+  // Screen casting also uses a Wi-Fi Direct group, so only a group with the app's SSID is removed.
   async function leaveAppGroup () {
     const ssid = await groupModule?.getGroupSsid()
     if (!ssid || isAppGroupSsid(ssid)) await leaveCurrentGroup()
@@ -57,7 +57,7 @@ export function createWifiGroups ({ wifiModule, groupModule, radioMonitor, clock
     throw createTimeoutError('group formation', FORMATION_TIMEOUT_MS)
   }
 
-  // No API gives the hotspot's address, so it is the one that appears.
+  // No API returns the hotspot's address, so it is found by comparing the addresses before and after the start.
   async function startHotspot ({ signal }) {
     const listAddresses = async () => (await wifiModule.getNetworkInfo()).addresses.map(({ ipAddress }) => ipAddress)
     const previousAddresses = await listAddresses()

@@ -80,7 +80,8 @@ export function createWifiSockets ({ socketsModule, localNetworkModule, radioMon
 
     async connect ({ endpoint, signal }) {
       const socketId = createUuid(crypto)
-      // The attempt itself brings up a peer-to-peer path, which takes seconds. An address has its path already.
+      // Connecting by name sets up a peer-to-peer path, which takes seconds. A path to an IP address exists or fails at
+      // once.
       const options = { serviceType: SERVICE_TYPE, waitsForPath: Boolean(endpoint.serviceName) }
       try {
         await rejectOnAbort(socketsModule.connectSocket(socketId, { ...endpoint, ...options }), signal)
