@@ -16,9 +16,10 @@ export function createGroupSync ({ clock, logger, library, listGroups, enqueueTa
 
   /** Returns the function that makes the group's next write, or null if it is up to date. */
   function findNextWrite (group) {
-    const { header: { id }, entry, host, project, sources } = group
+    const { header: { id }, entry, host, project, sources, hasDeletedTake } = group
     if (!isDeepStrictEqual([host, project], [entry.manifest.host, entry.manifest.project])) {
-      return () => library.saveTimelineInputs(id, { host, project })
+      // A take may be deleted only to free the phone's storage. The timelines that have it are unlisted, and so kept.
+      return () => library.saveTimelineInputs(id, { host, project, ...hasDeletedTake && { timelines: {} } })
     }
     const source = entry.manifest.isRequested && sources.find(({ copiesById }) => copiesById.size > 0)
     if (source) {

@@ -13,7 +13,8 @@ import { indexRecordings, listSharedRecordings } from './shared-recordings.js'
  * @property {string | null} hostDeviceId As the cameras know it. Null for a solo take and for photos.
  * @property {{ deviceId: string, deviceName: string, edit: object } | null} host The newest edit, saved or not.
  * @property {object | null} project As in the manifest. A project has no sources.
- * @property {boolean} isHostListed The phone of `hostDeviceId` has sent its catalog.
+ * @property {boolean} [hasDeletedTake] The host has deleted a take that the manifest's project has.
+ * @property {boolean} isHostListed The catalog of `hostDeviceId` is current.
  * @property {Source[]} sources In slot order.
  *
  * @typedef {object} Source One phone's part of a group.
@@ -26,7 +27,7 @@ import { indexRecordings, listSharedRecordings } from './shared-recordings.js'
  * @property {object[]} pendingRecordings Those of `recordings` that have not been imported.
  * @property {Map<string, object>} copiesById `{ directory, file }` of each pending recording that another group has.
  * @property {import('./proxy-sources.js').SourceProxies} proxies
- * @property {boolean} isListed The phone has sent its catalog.
+ * @property {boolean} isListed The phone's catalog is current.
  * @property {boolean} isMissing The host knows of a clip that is neither imported nor listed by a phone.
  */
 
@@ -103,11 +104,13 @@ export function buildGroups ({ entries, catalogs, getDeviceName, canDownload }) 
     for (const project of catalog.projects ?? []) {
       const group = findOrAddGroup({ id: project.id, createdAt: project.createdAt, number: null })
       group.project = { ...project, deviceId, deviceName: getDeviceName(deviceId) }
+      group.hasDeletedTake =
+        group.entry?.manifest.project?.takeIds.some((takeId) => !catalog.edits.some(({ id }) => id === takeId))
     }
   }
 
   const groups = [...groupsById.values()]
-  const listedDeviceIds = catalogs.map(({ deviceId }) => deviceId)
+  const listedDeviceIds = catalogs.filter(({ isCurrent }) => isCurrent).map(({ deviceId }) => deviceId)
   const originsById = indexRecordings(groups)
   for (const group of groups) {
     completeSources(group, { listedDeviceIds, originsById, canDownload })

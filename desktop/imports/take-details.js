@@ -6,6 +6,8 @@ import { listMediaFiles } from '#desktop/library/entry-files.js'
 
 // The timeout of `desktop/get-gains`. The phone may first have to measure the levels of every proxy.
 const GAINS_TIMEOUT_MS = 600_000
+// The timeout of `desktop/get-thumbnail`. The page requests every visible take's at once, and does not ask again.
+const THUMBNAIL_TIMEOUT_MS = 120_000
 
 const hasCurrentGains = ({ entry, host }) =>
   !host?.edit.gainSignature || host.edit.gainSignature === entry?.manifest.gains?.signature
@@ -23,8 +25,9 @@ export function createTakeDetails ({ clock, logger, hub, library, listCatalogs, 
 
   async function requestThumbnail (group, signal) {
     const takeId = group.header.id
+    const options = { signal, timeoutMs: THUMBNAIL_TIMEOUT_MS }
     const { jpegBase64 } =
-      await hub.sendCommand(findThumbnailDeviceId(group), 'desktop/get-thumbnail', { takeId }, { signal })
+      await hub.sendCommand(findThumbnailDeviceId(group), 'desktop/get-thumbnail', { takeId }, options)
     if (!jpegBase64) throw new AppError('file/unavailable', `takeId ${takeId} gave no thumbnail`)
     return jpegBase64
   }

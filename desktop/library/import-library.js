@@ -109,7 +109,7 @@ export async function openImportLibrary ({ fileStore, logger, outputDirectory, o
     requestImport: (group) => enqueueTask(() =>
       entriesById.has(group.header.id) ? saveRequest(entriesById.get(group.header.id), true) : createEntry(group)),
     clearRequest: createEntryTask((entry) => saveRequest(entry, false)),
-    /** `changes` has the manifest's `host`, `project` or `gains`. */
+    /** `changes` has the manifest's `host`, `project`, `gains` or `timelines`. */
     saveTimelineInputs:
       createEntryTask((entry, changes) => saveManifest(entry, { ...changes, timelineDirectory: null })),
     saveThumbnail: createEntryTask((entry, thumbnailBase64) => saveManifest(entry, { thumbnailBase64 })),

@@ -43,6 +43,7 @@ export const COMPANION_TEXTS = {
   'phone/catalog-too-large': { title: 'The phone has too many takes to list', message: 'Delete old takes on it.' },
 
   'pairing/unreachable': { title: 'The phone did not answer', message: `${OPEN_DESKTOP_STEP} Then click Pair again.` },
+  'pairing/link-dropped': { title: 'The connection dropped', message: `${OPEN_DESKTOP_STEP} Then click Pair again.` },
   'pairing/not-open': { title: 'The phone has stopped pairing', message: 'Tap Start again on it, then click Pair.' },
   'pairing/busy': { title: 'The phone is pairing with another computer', message: 'Click Pair when it has finished.' },
   'pairing/rejected': { title: 'Pairing was rejected', message: 'Nothing was saved. To try again, click Pair.' },

@@ -55,8 +55,9 @@ export function describeImportResult ({ hasEveryAngle, isComplete, usesProxies, 
 const formatFiles = ({ fileCount, totalBytes }) =>
   joinDetails(fileCount > 1 && formatCount(fileCount, 'file'), fileCount > 0 && formatBytes(totalBytes))
 
-function getSourceLabel ({ status, isChecking, isUnverified }) {
+function getSourceLabel ({ status, fileCount, isChecking, isUnverified }) {
   if (status !== 'imported') return STATUS_LABELS[status]
+  if (fileCount === 0) return 'No recording'
   if (isChecking) return 'Checking'
   return isUnverified ? 'From a folder' : STATUS_LABELS.imported
 }

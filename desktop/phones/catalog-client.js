@@ -15,6 +15,8 @@ const POLL_INTERVAL_MS = 2000
 const MAX_CATALOG_BYTES = 64e6
 // The phone has gone, or its catalog changed during the download. The next poll starts again.
 const TRANSIENT_ERROR_CODES = ['link/cancelled', 'link/command-timeout', 'file/unavailable', 'file/source-failed']
+// `fileId` is that of the last download, and `catalogFileId` that of the last one that could be parsed.
+const INITIAL_PHONE = { fileId: null, catalogFileId: null, catalog: null, isCurrent: false, problem: null }
 
 export function createCatalogClient ({ clock, fileStore, logger, hub, receiver, stateDirectory, onChange }) {
   const phonesById = new Map()
@@ -35,7 +37,7 @@ export function createCatalogClient ({ clock, fileStore, logger, hub, receiver, 
   }
 
   function refreshCatalog ({ deviceId }) {
-    if (!phonesById.has(deviceId)) phonesById.set(deviceId, { deviceId, fileId: null, catalog: null, problem: null })
+    if (!phonesById.has(deviceId)) phonesById.set(deviceId, { ...INITIAL_PHONE, deviceId })
     const phone = phonesById.get(deviceId)
     if (!phone.abortController) phone.request = requestCatalog(phone)
   }
@@ -45,11 +47,14 @@ export function createCatalogClient ({ clock, fileStore, logger, hub, receiver, 
     const { signal } = phone.abortController = new AbortController()
     try {
       const { fileId } = await hub.sendCommand(deviceId, 'desktop/get-catalog', {}, { signal })
-      if (fileId === phone.fileId) return
-      const text = await downloadCatalog(phone, fileId)
-      phone.fileId = fileId
-      Object.assign(phone, { catalog: parseCatalog(text), problem: null })
-      onChange()
+      const isChanged = fileId !== phone.fileId
+      if (isChanged) {
+        const text = await downloadCatalog(phone, fileId)
+        Object.assign(phone, { fileId, isCurrent: false })
+        Object.assign(phone, { catalog: parseCatalog(text), catalogFileId: fileId, problem: null })
+      }
+      phone.isCurrent = phone.catalogFileId === fileId && !signal.aborted
+      if (isChanged) onChange()
     } catch (error) {
       if (TRANSIENT_ERROR_CODES.includes(error.code)) return
       if (!phone.problem) logger.warn(`the catalog of device ${deviceId} is unavailable`, error)
@@ -61,10 +66,17 @@ export function createCatalogClient ({ clock, fileStore, logger, hub, receiver, 
 
   const cancelPolling = scheduleInterval(clock, () => hub.listPeers().forEach(refreshCatalog), POLL_INTERVAL_MS)
   const unsubscribe = hub.onPeerConnected(refreshCatalog)
-  hub.onPeerLost(({ deviceId }) => phonesById.get(deviceId)?.abortController?.abort())
+  hub.onPeerLost(({ deviceId }) => {
+    const phone = phonesById.get(deviceId)
+    phone?.abortController?.abort()
+    if (phone) phone.isCurrent = false
+  })
 
   return {
-    /** Returns `{ deviceId, catalog }` for each phone that has sent one. */
+    /**
+     * Returns `{ deviceId, catalog, isCurrent }` for each phone that has sent one. `isCurrent` means that the phone has
+     * confirmed it on its present connection. Only then does it show what the phone does not have.
+     */
     listCatalogs: () => [...phonesById.values()].filter(({ catalog }) => catalog),
     getProblem: (deviceId) => phonesById.get(deviceId)?.problem ?? null,
 
