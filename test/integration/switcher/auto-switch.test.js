@@ -76,6 +76,13 @@ test('Auto uses the wide camera when several speak, and rarely otherwise', async
   assert.ok(computeWideShare(1) < 0.1, `wide share ${computeWideShare(1)} while one speaks`)
 })
 
+test('a wide camera that is left from a larger shoot does not stop Auto between two cameras', async (context) => {
+  const { host, playLevels } = await startTake(context, { cameraCount: 2, settings: { wideSlot: 1 } })
+  await playLevels([-38, -20], 5000)
+  await playLevels([-20, -38], 5000)
+  assert.deepEqual(host.select(selectSwitches).map(({ slot }) => slot), [2, 1])
+})
+
 test('no shot is shorter than the minimum, which survives a restart', async (context) => {
   const { host, playConversation } = await startTake(context, { cameraCount: 2, settings: { minShotMs: 8000 } })
   await playConversation(generateSamples({ seed: 105, speakerCount: 2, durationMs: 60_000 }))

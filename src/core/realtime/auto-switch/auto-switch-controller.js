@@ -20,6 +20,9 @@ export const MANUAL_OVERRIDE_MS = 10_000
 const listRecordingSlots = (state) =>
   selectCameraStates(state).filter((camera) => camera.state === 'recording').map(({ slot }) => slot)
 
+/** The setting outlives its shoot. With two cameras it would leave one speaker, and Auto would never leave that one. */
+const selectWideSlot = (state) => selectCameraStates(state).length > 2 ? selectSwitcherSettings(state).wideSlot : null
+
 /** Never a camera that does not record. If the one on air has stopped, the wide camera or any other replaces it. */
 function chooseSlot (state, { speakerSlot, wideSlot }) {
   const recordingSlots = listRecordingSlots(state)
@@ -47,7 +50,8 @@ export function createAutoSwitchController ({ store, clock, audioLevels, session
     function handleTick () {
       const state = store.getState()
       const nowUs = clock.getMonotonicUs()
-      const { wideSlot, minShotMs } = selectSwitcherSettings(state)
+      const { minShotMs } = selectSwitcherSettings(state)
+      const wideSlot = selectWideSlot(state)
       recordingSinceUsBySlot = Object.fromEntries(listRecordingSlots(state)
         .map((slot) => [slot, recordingSinceUsBySlot[slot] ?? nowUs]))
       // The wide camera hears everyone, so it is no speaker's microphone.
