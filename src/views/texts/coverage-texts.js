@@ -15,7 +15,7 @@ function formatGap (gap) {
   return `Camera ${slot} ${isPending ? 'has not arrived' : 'has no video'}`
 }
 
-export const formatGaps = (gaps) => gaps.map(formatGap).join('. ')
+export const formatGaps = (gaps) => [...new Set(gaps.map(formatGap))].join('. ')
 
 /** `without camera 2 and part of cameras 3 and 4` */
 export function formatOmissions (gaps) {

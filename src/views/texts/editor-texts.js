@@ -19,7 +19,7 @@ export const EDITOR_TEXTS = {
   'editor/too-few-microphones': {
     tone: 'info',
     title: 'Auto cut needs two speakers’ cameras',
-    message: 'It compares their microphones, and does not count the wide camera. Choose None, or switch by hand.'
+    message: 'It compares their microphones, and has only one here besides any wide camera. Switch by hand.'
   },
   'editor/no-speech': {
     tone: 'info',
@@ -29,7 +29,7 @@ export const EDITOR_TEXTS = {
   'projects/take-not-ready': ({ number }) => ({
     tone: 'info',
     title: `Take ${number} cannot be joined yet`,
-    message: 'It has no video to edit. Open it to see what it is waiting for, or join the others.'
+    message: 'Its copies have not all arrived, or it has no video. Open it to see which, or join the others.'
   }),
   'projects/frame-rates-differ': ({ number, fps, otherNumber, otherFps }) => ({
     tone: 'warning',

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { computeJoinedSignature } from '#core/library/takes/export-signature.js'
 import { listSlotCoverages, measureCoverage } from '#core/library/takes/take-coverage.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 import { createRecordingRig } from '#test/support/recording-rig.js'
-import { describeStatus, formatContents } from '#views/components/takes/take-description.js'
+import { describeProjectStatus, describeStatus, formatContents } from '#views/components/takes/take-description.js'
 import { describeReadyTake } from '#views/texts/ready-take-text.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 import { formatCoverage } from '#views/texts/coverage-texts.js'
@@ -52,4 +53,13 @@ test('a camera or a whole take without a clip is said to have no video', () => {
   )
   assert.equal(describeReadyTake(emptyTake).title, 'Take 1 has no video')
   assert.equal(describeStatus(emptyTake).text, 'No video')
+})
+
+test('a project names the cameras that its takes lack, before and after its export', () => {
+  const take = buildReadyTake()
+  const takes = [take, { ...take, number: 2, clips: take.clips.slice(0, 2) }]
+  assert.deepEqual([{}, { exportSignature: computeJoinedSignature(takes) }, { exportSignature: '[]' }]
+    .map((project) => describeProjectStatus(project, takes).text),
+  ['Ready. Camera 3 has no video', 'Exported without camera 3', 'Changed since export. Camera 3 has no video'])
+  assert.deepEqual(describeProjectStatus({}, [take]), { text: 'Ready', color: 'text' })
 })

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectAllProjects, selectComposition } from '#core/library/projects/projects-slice.js'
-import { computeJoinedSignature } from '#core/library/takes/export-signature.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Dialog } from '#views/components/common/dialog.jsx'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
-import { formatEditedLength } from '#views/components/takes/take-description.js'
+import { describeProjectStatus, formatEditedLength } from '#views/components/takes/take-description.js'
 import { TakeThumbnail } from '#views/components/takes/take-thumbnail.jsx'
 import { useVaultBadges } from '#views/components/vault/vault-badge.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
@@ -34,19 +33,12 @@ export const ProjectList = memo(function ProjectList ({ onOpen }) {
   )
 })
 
-function describeStatus ({ exportSignature }, takes) {
-  if (takes.length === 0) return { text: 'Its takes were deleted', color: 'warning' }
-  if (!exportSignature) return { text: 'Ready', color: 'text' }
-  const isCurrent = exportSignature === computeJoinedSignature(takes)
-  return { text: isCurrent ? 'Exported' : 'Changed since export', color: 'text' }
-}
-
 function ProjectRow ({ project, onOpen }) {
   const { projects } = useControllers()
   const takes = useSelector((state) => selectComposition(state, project.id))?.takes ?? []
   const [isDialogOpen, setIsDialogOpen] = useState(false)
   const contentsText = joinDetails(takes.length > 0 && formatEditedLength(takes), formatCount(takes.length, 'take'))
-  const status = describeStatus(project, takes)
+  const status = describeProjectStatus(project, takes)
   const badges = useVaultBadges(takes)
   const removeLabel = `Remove ${project.name}`
   const openDialog = () => setIsDialogOpen(true)

@@ -3,6 +3,7 @@
 import { selectEditSummary } from '#core/editing/editor/editor-selectors.js'
 import { sumValues } from '#core/foundation/common/numbers.js'
 import { getOriginal, sumTakeBytes } from '#core/library/copies/copy-selectors.js'
+import { computeJoinedSignature } from '#core/library/takes/export-signature.js'
 import { hasVideo, listCoverageGaps, listSlotCoverages } from '#core/library/takes/take-coverage.js'
 import { isTakeEditable } from '#core/library/takes/take.js'
 import { computeTransferFraction } from '#views/components/transfers/pending-transfers.js'
@@ -11,6 +12,13 @@ import {
   formatBytes, formatCount, formatDuration, formatFrameDuration, formatNumbered, formatPercent, formatTime,
   formatTimeLeft, joinDetails
 } from '#views/texts/format.js'
+
+function describeExportStatus (takes, { wasExported, isCurrent }) {
+  const gaps = takes.flatMap(listCoverageGaps)
+  const label = isCurrent ? 'Exported' : wasExported ? 'Changed since export' : 'Ready'
+  if (gaps.length === 0) return { text: label, color: 'text' }
+  return { text: isCurrent ? `${label} ${formatOmissions(gaps)}` : `${label}. ${formatGaps(gaps)}`, color: 'warning' }
+}
 
 /** Returns `{ text, color }`. `transfer` is the take's entry in `selectIncomingTransfers`, if it has one. */
 export function describeStatus (take, transfer) {
@@ -21,11 +29,14 @@ export function describeStatus (take, transfer) {
     return { text, color: 'warning' }
   }
   if (!hasVideo(take)) return { text: transfer ? 'No video yet' : 'No video', color: 'warning' }
-  const gaps = listCoverageGaps(take)
-  const label = take.status === 'exported' ? 'Exported' : take.exportedAt ? 'Changed since export' : 'Ready'
-  if (gaps.length === 0) return { text: label, color: 'text' }
-  const text = take.status === 'exported' ? `${label} ${formatOmissions(gaps)}` : `${label}. ${formatGaps(gaps)}`
-  return { text, color: 'warning' }
+  return describeExportStatus([take], { wasExported: take.exportedAt, isCurrent: take.status === 'exported' })
+}
+
+/** As `describeStatus`. `takes` are those of `project` that remain. */
+export function describeProjectStatus ({ exportSignature }, takes) {
+  if (takes.length === 0) return { text: 'Its takes were deleted', color: 'warning' }
+  const isCurrent = Boolean(exportSignature) && exportSignature === computeJoinedSignature(takes)
+  return describeExportStatus(takes, { wasExported: exportSignature, isCurrent })
 }
 
 export const formatEditedLength = (takes) =>
