@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { DOUBLE_TAP_MS } from '#views/styles/tokens.js'
+
 import { startPhone } from './support/phone-rig.js'
 import { listLaneSlots } from './support/shoot-steps.js'
 
@@ -33,7 +35,7 @@ for (const platform of ['android', 'ios']) {
     for (const name of ['Cut', 'Edit take 1']) await phone.pressButton(name)
     await phone.waitUntil(() => listLaneSlots(phone).length === 1)
     await phone.pressButton('Back')
-    await phone.waitForElement('button', 'Roll')
+    await time.advanceClock(DOUBLE_TAP_MS)
     await phone.pressButton('Back')
     await phone.pressElement('tab', 'Settings')
     await phone.pressButton(/^Diagnostics/)
