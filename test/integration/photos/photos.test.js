@@ -51,6 +51,27 @@ test('a photo that is refused or fails gives a notice and leaves nothing', async
   assert.deepEqual([listRecordings(device), await listFiles(device, 'photos')], [[], []])
 })
 
+test('a photo that was not written is not reported as kept, even if its record cannot be removed', async (context) => {
+  const { device } = await createSoloRig(context)
+  const { mediaStore } = device.services
+  mediaStore.put = mediaStore.remove = () => Promise.reject(new AppError('storage/write-failed', 'scripted failure'))
+  await device.controllers.photos.capturePhoto()
+  assert.deepEqual(device.listShownNoticeCodes(), ['storage/write-failed'])
+})
+
+test('a photo whose size cannot be read at first is completed', async (context) => {
+  const { device } = await createSoloRig(context)
+  const { mediaStore } = device.services
+  const { getSizeBytes } = mediaStore
+  mediaStore.getSizeBytes = async (path) => {
+    if (!path.startsWith('photos/')) return getSizeBytes(path)
+    mediaStore.getSizeBytes = getSizeBytes
+    throw new AppError('storage/read-failed', 'scripted failure')
+  }
+  const id = await device.controllers.photos.capturePhoto()
+  assert.deepEqual(listRecordings(device).map((photo) => [photo.id, photo.status]), [[id, 'complete']])
+})
+
 for (const isWritten of [true, false]) {
   test(`a kill ${isWritten ? 'after the write leaves the' : 'before the write leaves no'} photo`, async (context) => {
     const { time, device } = await createSoloRig(context)

@@ -37,6 +37,16 @@ export function createPhotosController ({
     return constraints.settings
   }
 
+  /** Resolves if the whole photo is at `path` despite `error`. */
+  async function recoverPhoto ({ id, path }, error) {
+    await library.updateRecording(id, { status: 'unrecovered' })
+    await recoverRecordings()
+    const photo = library.getRecording(id)
+    if (photo?.status !== 'complete') throw error
+    if (photo.path === path) return
+    throw new AppError('photos/original-kept', `photo ${id} was not encoded: ${error.message}`, { cause: error })
+  }
+
   async function writePhoto (attempt) {
     const settings = getCaptureSettings()
     const { id, path, ...fields } = buildPhoto({ clock, crypto, format: settings.format })
@@ -45,14 +55,11 @@ export function createPhotosController ({
     try {
       const { width, height } = await cameraService.capturePhoto({ path, settings })
       await library.updateRecording(id, { width, height })
+      await library.updateRecording(id, { status: 'complete', sizeBytes: await mediaStore.getSizeBytes(path) })
+      onRecordingComplete(id)
     } catch (error) {
-      await library.updateRecording(id, { status: 'unrecovered' })
-      await recoverRecordings()
-      if (!library.getRecording(id)) throw error
-      throw new AppError('photos/original-kept', `photo ${id} was not encoded: ${error.message}`, { cause: error })
+      await recoverPhoto({ id, path }, error)
     }
-    await library.updateRecording(id, { status: 'complete', sizeBytes: await mediaStore.getSizeBytes(path) })
-    onRecordingComplete(id)
     // Any other photo is confirmed by its copy to the photo library.
     if (!isAutoSaveAllowed(path)) attempt.showNotice('photos/saved-privately')
     return id
