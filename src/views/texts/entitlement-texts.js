@@ -2,7 +2,7 @@ import {
   CODE_LENGTH, CODE_LIFETIME_DAYS, formatLoanCode, MAX_ACTIVE_LOAN_COUNT
 } from '#core/device/entitlement/loan-rules.js'
 
-import { formatCount, formatDateTime } from './format.js'
+import { formatCount, formatDateTime, formatMinutes } from './format.js'
 
 const RESTORE_ADVICE = 'Open Settings › Tallycut Pro and tap Restore purchase, then try again.'
 
@@ -66,8 +66,13 @@ export const ENTITLEMENT_TEXTS = {
   }),
   'seat-loan/expired': ({ expiresAt }) => ({
     tone: 'warning',
-    title: `Your borrowed seat ended on ${formatDateTime(expiresAt)}`,
-    message: 'Your recordings are kept.'
+    title: 'Your borrowed seat has ended',
+    message: `It ended on ${formatDateTime(expiresAt)}. Your recordings are kept, and no take is stopped.`
+  }),
+  'seat-loan/ending': ({ minutesLeft }) => ({
+    tone: 'warning',
+    title: `Your borrowed seat ends in ${formatMinutes(minutesLeft)}`,
+    message: 'A take that starts before then runs to its end. Later takes are limited to one camera and 3:00.'
   }),
   'seat-loan/refused': ({ errorCode, reason }) => {
     const [title, advice] = REFUSAL_TEXTS.get(reason) ?? OTHER_REFUSAL_TEXT

@@ -23,11 +23,11 @@ export const SESSION_TEXTS = {
   'session/no-cameras': { tone: 'info', title: 'No camera is connected', message: 'Add one, or bring one closer.' },
   'session/lead-locked': {
     title: 'Lead Camera needs Pro',
-    message: 'Your recordings are kept. Get Pro in Settings, or shoot with the Deck and one camera.'
+    message: 'Recordings are kept. Get Pro on the Lead’s phone, or shoot with the Deck and one camera.'
   },
   'session/camera-limit': ({ maxCameraCount }) => ({
     title: `The free tier records ${formatCount(maxCameraCount, 'camera')}`,
-    message: 'Remove the other cameras, or get Pro in Settings.'
+    message: 'Remove the other cameras, or get Pro on the phone that runs the shoot.'
   }),
   'session/host-storage-full': ({ role }) => ({
     title: `The ${role === 'deck' ? 'Deck' : 'Lead'} has under 200 MB free`,

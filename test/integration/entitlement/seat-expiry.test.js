@@ -3,6 +3,8 @@ import { test } from 'node:test'
 
 import { selectIsExpiryUnverified, selectTier } from '#core/device/entitlement/entitlement-slice.js'
 import { DAY_MS } from '#core/device/entitlement/loan-rules.js'
+import { selectAllTakes } from '#core/library/takes/takes-slice.js'
+import { selectProblems } from '#core/realtime/problems/problem-selectors.js'
 import { selectSessionState } from '#core/shoot/session/session-selectors.js'
 import { collectTake, listRecordings } from '#test/integration/session/session-fixtures.js'
 
@@ -121,6 +123,55 @@ test('a shoot makes no loan request, and an expiry during it keeps the take and 
   await host.controllers.session.startTake()
 
   assert.deepEqual([clips.length, listRecordings(host).length], [2, 1])
-  assert.deepEqual(host.listShownNoticeCodes(), ['session/lead-locked'])
+  assert.deepEqual(host.listShownNoticeCodes(), ['seat-loan/expired', 'session/lead-locked'])
   assert.equal(server.requests.length, requestCount)
 })
+
+test('between takes, a host is warned in the last half hour of its seat', async (context) => {
+  const { time, borrower, skipTime } = await borrowSeatOffline(context, 1)
+  const listProblems = () => borrower.select(selectProblems).map(({ code, params }) => [code, params.minutesLeft])
+  borrower.controllers.membership.enterRole('lead')
+  await skipTime(DAY_MS - 31 * 60_000)
+  await time.advanceClock(2000)
+  assert.deepEqual(listProblems(), [])
+
+  await time.advanceClock(60_000)
+  assert.deepEqual(listProblems(), [['seat-loan/ending', 30]])
+  await borrower.controllers.session.startTake()
+  await time.advanceClock(2000)
+  assert.deepEqual(listProblems(), [])
+})
+
+test('a seat that ended while the app was closed is reported once, at the next launch', async (context) => {
+  const { borrower } = await borrowSeatOffline(context, 1)
+  borrower.services.clock.stepMonotonicClock(2 * DAY_MS * 1000)
+  for (const expectedCodes of [['seat-loan/expired'], []]) {
+    await borrower.restartApp()
+    assert.deepEqual(borrower.listShownNoticeCodes(), expectedCodes)
+  }
+})
+
+for (const role of ['lead', 'deck']) {
+  test(`after its seat has ended, a ${role} still collects every camera’s copy, but cannot roll`, async (context) => {
+    const rig = await borrowSeatOffline(context, 1)
+    const { time, borrower: host } = rig
+    const cameraOptions = { supportsLiveProxy: false }
+    const cameras = [await rig.addDevice({ cameraOptions }), await rig.addDevice({ cameraOptions })]
+    const getTake = () => host.select(selectAllTakes)[0]
+    host.controllers.membership.enterRole(role)
+    for (const camera of cameras) await rig.pairDevice(host, camera)
+    await time.advanceClock(5000)
+    await host.controllers.session.startTake()
+    await time.advanceClock(30_000)
+    await host.controllers.session.stopTake()
+    await time.advanceUntil(() => getTake().isStopped)
+    await rig.skipTime(DAY_MS)
+    await host.restartApp()
+    assert.deepEqual([rig.getTier(), getTake().status], ['free', 'receiving'])
+
+    host.controllers.membership.reopenShoot({ role, cameras: getTake().cameras })
+    await time.advanceUntil(() => getTake().status === 'ready', { timeoutMs: 120_000 })
+    await host.controllers.session.startTake()
+    assert.equal(host.listShownNoticeCodes().at(-1), role === 'lead' ? 'session/lead-locked' : 'session/camera-limit')
+  })
+}

@@ -2,9 +2,10 @@
 // neither. The server is contacted only by the loan actions, and to verify an expiry that the wall clock disputes.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
+import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 
 import { createEntitlementCache } from './entitlement-cache.js'
-import { selectIsExpiryUnverified } from './entitlement-slice.js'
+import { selectIsExpiryUnverified, selectTier } from './entitlement-slice.js'
 import { createInstallIdLoader } from './install-id.js'
 import { isLoanActive } from './loan-rules.js'
 import { createProPurchase } from './pro-purchase.js'
@@ -36,6 +37,11 @@ export function createEntitlementController ({
     if (isDisputed) verifySeat()
   }
 
+  function handleTierChange (tier, previousTier) {
+    if (previousTier !== 'lent' || tier !== 'free') return
+    notices.showLongNotice('seat-loan/expired', { expiresAt: cache.getValue().seat.expiresAt })
+  }
+
   function handleLoan (loan) {
     if (loan.code === cache.getValue().seat?.code) borrowing.updateLoan(loan)
     else lending.updateLoan(loan)
@@ -58,6 +64,7 @@ export function createEntitlementController ({
 
     async initialize () {
       await cache.loadState()
+      disposer.add(subscribeToSelector(store, selectTier, handleTierChange))
       checkExpiries()
       disposer.add(
         borrowing.stopChecking,

@@ -7,6 +7,7 @@ import { createSelector } from '#core/foundation/common/selectors.js'
 import { getRemainingMs } from './seat-time.js'
 import { getTierLimits } from './tier-limits.js'
 
+const SEAT_WARNING_MINUTES = 30
 const IDLE_REQUEST = { isBusy: false, outcome: null }
 
 export const entitlementSlice = createSlice({
@@ -55,3 +56,9 @@ export function selectIsExpiryUnverified (state) {
   const { seat } = selectEntitlementCache(state)
   return selectTier(state) === 'free' && seat !== null && seat.verifiedAt < seat.expiresAt
 }
+
+/** The warning that a borrowed seat is about to end, or null. */
+export const selectSeatEndingProblem = createSelector([selectTier, selectEntitlementCache], (tier, { seat }) => {
+  const minutesLeft = tier === 'lent' ? Math.ceil(getRemainingMs(seat) / 60_000) : Infinity
+  return minutesLeft <= SEAT_WARNING_MINUTES ? { code: 'seat-loan/ending', params: { minutesLeft } } : null
+})

@@ -59,10 +59,10 @@ export function createMembershipController ({
     const pairedCameras = cameras.filter(({ deviceId }) => selectDeviceById(state, deviceId)?.trusted)
     const cameraIds = pairedCameras.map(({ deviceId }) => deviceId)
     const isLastShoot = lastShoot?.role === role && cameraIds.every((id) => lastShoot.cameraIds.includes(id))
-    if (isLastShoot) return startShoot(lastShoot)
+    if (isLastShoot) return startShoot({ ...lastShoot, ignoresTier: true })
     const slots = Object.fromEntries(pairedCameras.map(({ deviceId, slot }) => [deviceId, slot]))
     store.dispatch(updateMembership({ slots: { ...state.membership.slots, ...slots } }))
-    return startShoot({ role, cameraIds })
+    return startShoot({ role, cameraIds, ignoresTier: true })
   }
 
   function joinHost (deviceId) {
@@ -137,7 +137,10 @@ export function createMembershipController ({
       return lastShoot.role
     },
 
-    /** Hosts again for a take's `cameras`, each `{ deviceId, slot }`: as the last shoot if that includes them all. */
+    /**
+     * Hosts again for a take's `cameras`, each `{ deviceId, slot }`: as the last shoot if that includes them all. They
+     * are admitted on any tier, so that their proxies can arrive. The tier still decides whether a take can start.
+     */
     reopenShoot,
     joinHost,
     leaveHost: () => hostConnection.leaveHost(),

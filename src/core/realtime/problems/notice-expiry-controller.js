@@ -24,7 +24,7 @@ const END_CONDITIONS = [
   [selectIsRolling, ['session/limit-reached', 'session/take-closed', 'session/not-rolling']],
   [selectSessionState, ['session/not-confirmed', 'session/fps-locked', 'camera/busy']],
   [selectHasHostContact, ['session/not-synced']],
-  [(state) => selectTier(state) !== 'free', ['session/limit-reached', 'membership/lead-locked']],
+  [(state) => selectTier(state) !== 'free', ['session/limit-reached', 'membership/lead-locked', 'seat-loan/expired']],
   [(state) => state.pairing.phase === 'paired', ['pairing/not-paired', 'pairing/removed']]
 ]
 

@@ -1,5 +1,6 @@
 // Everything that a live screen warns about. A problem is derived from state, so it ends with its cause.
 
+import { selectSeatEndingProblem } from '#core/device/entitlement/entitlement-slice.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
 import { selectNotices } from '#core/foundation/notices/notices-slice.js'
 import { selectStoragePolicy } from '#core/foundation/storage/storage-policy-slice.js'
@@ -12,6 +13,7 @@ import { selectHasHostContact } from '#core/shoot/session/camera-state.js'
 import {
   selectAbsenceProblems, selectAlerts, selectMismatchProblems, selectPreflightProblems
 } from '#core/shoot/session/session-problems.js'
+import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 
 import { selectCapabilityProblems } from './capability-problems.js'
 
@@ -25,6 +27,10 @@ const isOutage = ({ code }) => OUTAGE_CODES.includes(code)
 const selectHostLostProblem = createSelector([selectHost, selectHasHostContact], (host, hasContact) =>
   hasContact ? null : { code: 'session/host-lost', params: { name: host.name, role: host.role } })
 
+// Only the host's tier counts, and only when a take starts.
+const selectTierProblem = (state) =>
+  selectHost(state) || selectRole(state) === 'remote' || selectIsRolling(state) ? null : selectSeatEndingProblem(state)
+
 /** In order of urgency. Each gives a problem, a list of problems or null. */
 const SOURCE_SELECTORS = [
   selectAlerts,
@@ -36,7 +42,8 @@ const SOURCE_SELECTORS = [
   selectMixerProblem,
   (state) => selectVoice(state).isEnabled ? selectVoice(state).problem : null,
   (state) => selectIsAutoEnabled(state) ? selectCapabilityProblems(state, 'audio-levels') : null,
-  selectMismatchProblems
+  selectMismatchProblems,
+  selectTierProblem
 ]
 
 /** `{ code, params }` for each problem, the worst first. A Camera omits the problems of other cameras. */

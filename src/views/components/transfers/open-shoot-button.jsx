@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
-import { useSelector } from 'react-redux'
 
-import { selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { ROLE_OPTIONS } from '#views/components/role-picker/role-options.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
-/** Hosts again, so that the cameras of `take` can reconnect. A Deck collects for a Lead whose Pro has ended. */
+/** Hosts again, so that the cameras of `take` can reconnect. */
 export function OpenShootButton ({ take }) {
   const navigation = useNavigation()
   const { membership } = useControllers()
-  const { canLead } = useSelector(selectTierLimits)
-  const role = canLead ? take.hostRole : 'deck'
+  const role = take.hostRole
 
   function openShoot () {
     membership.reopenShoot({ role, cameras: take.cameras })
