@@ -14,3 +14,9 @@ export function useIsPortraitPhone () {
   const isLandscape = useIsLandscape()
   return !useIsTablet() && !isLandscape
 }
+
+/** The one window shape that has no room for controls under a picture. */
+export function useIsLandscapePhone () {
+  const isLandscape = useIsLandscape()
+  return !useIsTablet() && isLandscape
+}

@@ -5,7 +5,6 @@ import { useSelector } from 'react-redux'
 import { selectJoinedTimeline } from '#core/editing/editor/editor-selectors.js'
 import { selectComposition } from '#core/library/projects/projects-slice.js'
 import { isTakeEditable, listProxyPaths } from '#core/library/takes/take.js'
-import { AppText } from '#views/components/common/app-text.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { EditorWorkspace } from '#views/components/editor/editor-workspace.jsx'
@@ -15,13 +14,10 @@ import { ExportButtons } from '#views/components/export/export-buttons.jsx'
 import { ExportSheet } from '#views/components/export/export-sheet.jsx'
 import { EmptyProject } from '#views/components/projects/project-takes-sheet.jsx'
 import { VaultGuard } from '#views/components/vault/vault-guard.jsx'
+import { useIsLandscapePhone } from '#views/hooks/use-is-tablet.js'
 import { useMixerSuspension } from '#views/hooks/use-mixer-suspension.js'
 import { formatFrameDuration } from '#views/texts/format.js'
 import { getCompositionName } from '#views/texts/take-names.js'
-
-// The maximum length of a name that shares the title with the duration. Truncating a longer title would hide the
-// duration, so it moves beside the header's buttons.
-const MAX_INLINE_NAME_LENGTH = 10
 
 const isPlayable = ({ takes }) => takes.some(isTakeEditable) && selectJoinedTimeline(takes).frameCount > 0
 
@@ -51,11 +47,11 @@ export function EditorPage ({ route: { params } }) {
 }
 
 function CompositionEditor ({ composition }) {
+  // On a small phone in portrait, a notice with space of its own would leave none for the tools. In landscape the
+  // picture is too narrow to hold one.
+  const hasNoticeOnVideo = !useIsLandscapePhone()
   const playback = usePlayback(composition)
   const timeline = selectJoinedTimeline(composition.takes)
-  const name = getCompositionName(composition)
-  const isNameLong = name.length > MAX_INLINE_NAME_LENGTH
-  const duration = <AppText color='textSecondary'>{formatFrameDuration(timeline.frameCount, timeline.fps)}</AppText>
 
   // A selection belongs to one timeline, so any edit, undo or redo ends it.
   const [selection, setSelection] = useState(null)
@@ -67,18 +63,16 @@ function CompositionEditor ({ composition }) {
     <Screen
       scheme='dark'
       isScrollable={false}
-      title={isNameLong ? name : <>{name} {duration}</>}
-      headerAction={(
-        <>
-          {isNameLong && duration}
-          <ExportButtons composition={composition} playback={playback} anchorFrame={anchorFrame} />
-        </>
-      )}
+      hasOwnNoticeBar={hasNoticeOnVideo}
+      title={getCompositionName(composition)}
+      titleDetail={formatFrameDuration(timeline.frameCount, timeline.fps)}
+      headerAction={<ExportButtons composition={composition} playback={playback} anchorFrame={anchorFrame} />}
     >
       <EditorWorkspace
         composition={composition}
         playback={playback}
         anchorFrame={anchorFrame}
+        hasNoticeBar={hasNoticeOnVideo}
         onToggleSelection={toggleSelection}
       />
       <ExportSheet composition={composition} />

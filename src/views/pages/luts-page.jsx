@@ -8,14 +8,22 @@ import { Screen } from '#views/components/common/screen.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { PageList } from '#views/components/lists/page-list.jsx'
 import { LutRow } from '#views/components/luts/lut-row.jsx'
-import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+import { AlertBar } from '#views/components/notices/alert-bar.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 export function LutsPage () {
+  const { importLut, dismissProblem } = useControllers().luts
   const luts = useSelector(selectAllLuts)
+  const isImporting = useSelector(selectIsImportingLut)
+  const problem = useSelector(selectLutImportProblem)
+  useEffect(() => dismissProblem, [dismissProblem])
 
   return (
-    <Screen title='LUTs' isScrollable={false} footer={<ImportControls />}>
+    <Screen
+      title='LUTs'
+      isScrollable={false}
+      footer={<Button label='Import a LUT' variant='primary' isBusy={isImporting} onPress={() => importLut()} />}
+    >
       <PageList
         data={luts}
         renderItem={({ item }) => <LutRow lut={item} />}
@@ -28,20 +36,7 @@ export function LutsPage () {
           />
         )}
       />
+      {problem && <AlertBar problem={problem} onDismiss={() => dismissProblem()} />}
     </Screen>
-  )
-}
-
-function ImportControls () {
-  const { luts } = useControllers()
-  const isImporting = useSelector(selectIsImportingLut)
-  const problem = useSelector(selectLutImportProblem)
-  useEffect(() => luts.dismissProblem, [luts])
-
-  return (
-    <>
-      {problem && <ProblemAlert problem={problem} onDismiss={() => luts.dismissProblem()} />}
-      <Button label='Import a LUT' variant='primary' isBusy={isImporting} onPress={() => luts.importLut()} />
-    </>
   )
 }

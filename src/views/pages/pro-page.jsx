@@ -1,8 +1,11 @@
 import Check from 'lucide-react-native/icons/check'
 import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
 
+import { selectTier } from '#core/device/entitlement/entitlement-slice.js'
 import { MAX_LOAN_DAYS } from '#core/device/entitlement/loan-rules.js'
 import { AppText } from '#views/components/common/app-text.jsx'
+import { Columns } from '#views/components/common/columns.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { PurchaseControls } from '#views/components/entitlement/purchase-controls.jsx'
@@ -20,21 +23,23 @@ const PRO_FEATURES = [
 
 export function ProPage () {
   const colors = useColors()
+  const tier = useSelector(selectTier)
 
   return (
     <Screen title='Tallycut Pro'>
-      <SwitcherIllustration />
-      <PurchaseControls />
-      <AppText>See every angle and tap to switch. Only the phone that runs the shoot needs Pro.</AppText>
+      {tier === 'free' && <SwitcherIllustration />}
+      <Columns>
+        <Section title='Pro includes'>
+          {PRO_FEATURES.map((feature) => (
+            <View key={feature} style={styles.feature}>
+              <Check size={TEXT_VARIANTS.body.lineHeight} color={colors.text} />
+              <AppText style={styles.featureText}>{feature}</AppText>
+            </View>
+          ))}
+        </Section>
+        <PurchaseControls />
+      </Columns>
       <TierStatus />
-      <Section title='Pro includes'>
-        {PRO_FEATURES.map((feature) => (
-          <View key={feature} style={styles.feature}>
-            <Check size={TEXT_VARIANTS.body.lineHeight} color={colors.text} />
-            <AppText style={styles.featureText}>{feature}</AppText>
-          </View>
-        ))}
-      </Section>
     </Screen>
   )
 }

@@ -51,10 +51,9 @@ export function RecordingsPage () {
         ListHeaderComponent={recordings.length > 0 && (
           <View style={styles.header}>
             <StorageSummary recordings={recordings} />
-            {importedRecordings.length > 0 && (
+            {importedRecordings.length > 0 && !selection.isSelecting && (
               <Button
                 label={`Delete all imported (${formatTotalSize(importedRecordings)})`}
-                disabled={selection.isSelecting}
                 onPress={() => setDeleteScope('imported')}
               />
             )}

@@ -1,57 +1,37 @@
-import { AppText } from '#views/components/common/app-text.jsx'
+import { Columns } from '#views/components/common/columns.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
-import { Screen, TAB_SCREEN_EDGES } from '#views/components/common/screen.jsx'
 import { Section } from '#views/components/common/section.jsx'
-import { ProSettingsSection } from '#views/components/entitlement/pro-settings-section.jsx'
+import { TabScreen } from '#views/components/common/tab-screen.jsx'
+import { ProSettingsRow } from '#views/components/entitlement/pro-settings-row.jsx'
 import { VaultSettingsRow } from '#views/components/vault/vault-settings-row.jsx'
 import { VoiceSettingsRow } from '#views/components/voice/voice-settings-row.jsx'
 
 export function SettingsPage ({ navigation }) {
+  const getLinkProps = (routeName) => ({ onPress: () => navigation.navigate(routeName) })
+
   return (
-    <Screen edges={TAB_SCREEN_EDGES}>
-      <AppText role='heading' variant='title'>Settings</AppText>
-      <ProSettingsSection />
-      <Section title='Shooting'>
-        <VoiceSettingsRow onPress={() => navigation.navigate('Voice')} />
-        <ListRow
-          title='LUTs'
-          description='Import .cube files to preview a look while you film.'
-          onPress={() => navigation.navigate('Luts')}
-        />
-      </Section>
-      <Section title='This device'>
-        <ListRow
-          title='Devices'
-          description='This device’s name, and the devices paired with it.'
-          onPress={() => navigation.navigate('Devices')}
-        />
-        <ListRow
-          title='Recordings'
-          description='The full-quality files on this device.'
-          onPress={() => navigation.navigate('Recordings')}
-        />
-        <VaultSettingsRow onPress={() => navigation.navigate('Vault')} />
-        <ListRow
-          title='Desktop'
-          description='Pair a computer, and import full-quality files to it.'
-          onPress={() => navigation.navigate('Desktop')}
-        />
-      </Section>
-      <Section title='About'>
-        <ListRow
-          title='Diagnostics'
-          description='A log of errors, connections and formats, to share when something goes wrong.'
-          onPress={() => navigation.navigate('Diagnostics')}
-        />
-        <ListRow
-          title='Privacy policy'
-          description='What stays on this device, and what leaves it.'
-          onPress={() => navigation.navigate('Privacy')}
-        />
-      </Section>
-      <AppText variant='caption' color='textSecondary'>
-        No sign-up and no tracking. Your recordings stay on your devices.
-      </AppText>
-    </Screen>
+    <TabScreen title='Settings'>
+      <Columns>
+        <Section title='Pro and seats'>
+          <ProSettingsRow {...getLinkProps('Pro')} />
+          <ListRow title='Lend a seat' {...getLinkProps('LendSeat')} />
+          <ListRow title='Redeem a seat' {...getLinkProps('RedeemSeat')} />
+        </Section>
+        <Section title='Shooting'>
+          <VoiceSettingsRow {...getLinkProps('Voice')} />
+          <ListRow title='LUTs' {...getLinkProps('Luts')} />
+        </Section>
+        <Section title='This device'>
+          <ListRow title='Devices' {...getLinkProps('Devices')} />
+          <ListRow title='Recordings' {...getLinkProps('Recordings')} />
+          <VaultSettingsRow {...getLinkProps('Vault')} />
+          <ListRow title='Desktop' {...getLinkProps('Desktop')} />
+        </Section>
+        <Section title='About'>
+          <ListRow title='Diagnostics' {...getLinkProps('Diagnostics')} />
+          <ListRow title='Privacy policy' {...getLinkProps('Privacy')} />
+        </Section>
+      </Columns>
+    </TabScreen>
   )
 }

@@ -1,21 +1,25 @@
 import Lock from 'lucide-react-native/icons/lock'
 import { useState } from 'react'
+import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
-import { selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
+import { selectTier, selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
 import { isWaitingForShoot, selectIncomingTransfers } from '#core/library/transfers/transfer-selectors.js'
 import { selectLastShoot } from '#core/peers/membership/membership-slice.js'
 import { Badge } from '#views/components/common/badge.jsx'
+import { Columns } from '#views/components/common/columns.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
-import { Screen, TAB_SCREEN_EDGES } from '#views/components/common/screen.jsx'
 import { Section } from '#views/components/common/section.jsx'
+import { TabScreen } from '#views/components/common/tab-screen.jsx'
+import { TallyMark } from '#views/components/common/tally-mark.jsx'
 import { ROLE_OPTIONS } from '#views/components/role-picker/role-options.js'
 import { SetupGuide } from '#views/components/role-picker/setup-guide.jsx'
-import { ShootHeader } from '#views/components/role-picker/shoot-header.jsx'
 import { UpgradeDialog } from '#views/components/role-picker/upgrade-dialog.jsx'
 import { PendingHostList } from '#views/components/transfers/pending-host-list.jsx'
+import { useIsTablet } from '#views/hooks/use-is-tablet.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
+import { SPACING } from '#views/styles/tokens.js'
 import { formatCount } from '#views/texts/format.js'
 
 function formatShootTitle ({ role, hostName, cameraCount }) {
@@ -34,6 +38,8 @@ function selectLastShootText (state) {
 export function ShootPage ({ navigation }) {
   const { membership } = useControllers()
   const { canLead } = useSelector(selectTierLimits)
+  const tierLabel = useSelector(selectTier) === 'free' ? 'FREE' : 'PRO'
+  const isTablet = useIsTablet()
   const lastShoot = useSelector(selectLastShoot)
   const lastShootText = useSelector(selectLastShootText)
   const deviceKind = useSelector((state) => selectLocalDevice(state).kind)
@@ -47,9 +53,7 @@ export function ShootPage ({ navigation }) {
   }
 
   return (
-    <Screen edges={TAB_SCREEN_EDGES}>
-      <ShootHeader />
-      {!lastShoot && <SetupGuide canLead={canLead} />}
+    <TabScreen title='Tallycut' titleMark={<TallyMark />} headerAction={<Badge label={tierLabel} />}>
       {lastShoot && (
         <Section title='Last shoot'>
           <ListRow
@@ -61,17 +65,26 @@ export function ShootPage ({ navigation }) {
       )}
       <PendingHostList />
       <Section title={`Use this ${deviceKind} as`}>
-        {Object.entries(ROLE_OPTIONS).map(([role, { title, description }]) => (
-          <ListRow
-            key={role}
-            title={title}
-            description={description}
-            trailing={isLocked(role) && <Badge label='PRO' icon={Lock} />}
-            onPress={() => openRole(role)}
-          />
-        ))}
+        <Columns gap={SPACING.sm}>
+          {Object.entries(ROLE_OPTIONS).map(([role, { title, description }]) => (
+            <ListRow
+              key={role}
+              title={title}
+              description={description}
+              trailing={isLocked(role) && <Badge label='PRO' icon={Lock} />}
+              style={[styles.role, isTablet && styles.tabletRole]}
+              onPress={() => openRole(role)}
+            />
+          ))}
+        </Columns>
       </Section>
+      {!lastShoot && <SetupGuide canLead={canLead} />}
       {isUpgradeOpen && <UpgradeDialog onClose={() => setIsUpgradeOpen(false)} />}
-    </Screen>
+    </TabScreen>
   )
 }
+
+const styles = StyleSheet.create({
+  role: { flexGrow: 1 },
+  tabletRole: { minHeight: 160 }
+})

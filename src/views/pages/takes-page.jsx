@@ -1,14 +1,12 @@
 import Film from 'lucide-react-native/icons/film'
 import { useCallback, useLayoutEffect, useMemo, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { sumTakeBytes } from '#core/library/copies/copy-selectors.js'
 import { selectTakesNewestFirst } from '#core/library/takes/takes-slice.js'
-import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
-import { Screen, TAB_SCREEN_EDGES } from '#views/components/common/screen.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
+import { TabScreen } from '#views/components/common/tab-screen.jsx'
 import { DayList } from '#views/components/lists/day-list.jsx'
 import { SelectButton, SelectionBar } from '#views/components/lists/selection-controls.jsx'
 import { ProjectList } from '#views/components/projects/project-list.jsx'
@@ -16,7 +14,6 @@ import { DeleteTakesDialog } from '#views/components/takes/delete-takes-dialog.j
 import { TakeRow } from '#views/components/takes/take-row.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { useSelection } from '#views/hooks/use-selection.js'
-import { MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.js'
 import { formatBytes, formatCount, joinDetails } from '#views/texts/format.js'
 
 const summarizeTakes = (takes) => joinDetails(formatCount(takes.length, 'take'), formatBytes(sumTakeBytes(takes)))
@@ -34,8 +31,10 @@ export function TakesPage ({ navigation }) {
   useLayoutEffect(() => navigation.setOptions({ isTabBarHidden: isSelecting }), [navigation, isSelecting])
 
   return (
-    <Screen
-      edges={isSelecting ? undefined : TAB_SCREEN_EDGES}
+    <TabScreen
+      title='Takes'
+      headerAction={<SelectButton selection={selection} />}
+      isTabBarHidden={isSelecting}
       isScrollable={false}
       footer={isSelecting && (
         <SelectionBar selection={selection} onDelete={requestDeleteSelected}>
@@ -43,10 +42,6 @@ export function TakesPage ({ navigation }) {
         </SelectionBar>
       )}
     >
-      <View style={styles.header}>
-        <AppText role='heading' variant='title'>Takes</AppText>
-        <SelectButton selection={selection} />
-      </View>
       <DayList
         data={takes}
         summarizeItems={summarizeTakes}
@@ -69,7 +64,7 @@ export function TakesPage ({ navigation }) {
       {takesToDelete.length > 0 && (
         <DeleteTakesDialog takes={takesToDelete} onDelete={stopSelecting} onClose={() => setIdsToDelete([])} />
       )}
-    </Screen>
+    </TabScreen>
   )
 }
 
@@ -91,16 +86,3 @@ function JoinButton ({ selection: { selectedItems, stopSelecting }, onJoin }) {
   const label = count > 1 ? `Join ${count} takes` : 'Join takes'
   return <Button label={label} variant='primary' disabled={count < 2} isBusy={isJoining} onPress={joinTakes} />
 }
-
-const styles = StyleSheet.create({
-  header: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingTop: SPACING.md,
-    paddingHorizontal: SPACING.md
-  }
-})

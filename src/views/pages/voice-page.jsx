@@ -52,7 +52,7 @@ export function VoicePage () {
 }
 
 const styles = StyleSheet.create({
-  command: { flexDirection: 'row', gap: SPACING.sm },
-  word: { flex: 1 },
-  effect: { flex: 2 }
+  command: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  word: { minWidth: 104 },
+  effect: { flexGrow: 1, flexBasis: 192 }
 })

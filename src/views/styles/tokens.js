@@ -53,12 +53,23 @@ export const SPACING = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 }
 export const BORDER_WIDTH = 1
 export const MIN_TARGET_SIZE = 48
 export const DOUBLE_TAP_MS = 500
+/** The largest font scale of a title that does not scroll with the content. */
+export const MAX_HEADER_FONT_SCALE = 1.3
 export const MAX_CONTENT_WIDTH = 640
 export const PANEL_WIDTH = 336
 export const LIST_THUMBNAIL_SIZE = { width: 88, height: 50 }
 export const PRESSED_OPACITY = 0.65
 export const DISABLED_OPACITY = 0.45
 
+/** The centred column of a page's content. */
+export const PAGE_COLUMN_STYLE = {
+  flexGrow: 1,
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+  padding: SPACING.md,
+  paddingTop: SPACING.sm
+}
 /** The space of a panel beside the picture or the Deck's buttons. */
 export const SIDE_PANEL_STYLE = { width: '54%', minWidth: 272, maxWidth: PANEL_WIDTH }
 /** The space above the status line for the segments, the transfers or a level meter. */

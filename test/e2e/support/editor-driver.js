@@ -20,7 +20,7 @@ export function createEditorDriver (phone) {
     },
     /** The accessible name of each segment that is wide enough to show its number. */
     listSegments: () => lane.getByRole('img').evaluateAll((elements) => elements.map((element) => element.ariaLabel)),
-    getTitle: () => screen.getByRole('heading', { name: /^Take/ }).innerText(),
+    getTitle: async () => (await screen.getByRole('heading', { name: /^Take/ }).innerText()).replace('\n', ' '),
 
     async tapLane (fraction) {
       const { x, y, width, height } = await lane.boundingBox()

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useIsLandscapePhone } from '#views/hooks/use-is-tablet.js'
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 
@@ -9,37 +10,54 @@ import { ButtonRow } from './button-row.jsx'
 import { Button } from './button.jsx'
 import { ModalLayer } from './modal-layer.jsx'
 
-/** The app's one modal question, shown while it is mounted. Without `onConfirm` it has the cancel button only. */
+/**
+ * The app's one modal question, shown while it is mounted. Without `onConfirm` it has the cancel button only. Its
+ * buttons stay in view while the rest scrolls, so a warning belongs at the top.
+ */
 export function Dialog ({
   title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, onConfirm, onCancel, onRequestClose = onCancel,
   isCancelPrimary, children
 }) {
   const styles = useStyles()
-  const { top, bottom } = useSafeAreaInsets()
-  const contentStyle = [styles.scrollContent, { paddingVertical: Math.max(SPACING.lg, top, bottom) }]
+  const { top, right, bottom, left } = useSafeAreaInsets()
+  const margins = {
+    paddingTop: Math.max(SPACING.sm, top),
+    paddingBottom: Math.max(SPACING.sm, bottom),
+    paddingHorizontal: Math.max(SPACING.md, left, right)
+  }
+  const gap = useIsLandscapePhone() ? SPACING.sm : SPACING.md
   const confirmVariant = isCancelPrimary ? undefined : 'primary'
 
   return (
     <ModalLayer onRequestClose={onRequestClose}>
       <KeyboardAvoidingView behavior='padding' style={styles.backdrop}>
-        <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={contentStyle}>
+        <View style={[styles.frame, margins]}>
           <View style={styles.dialog}>
-            <AppText role='heading' variant='heading'>{title}</AppText>
-            {Boolean(message) && <AppText color='textSecondary'>{message}</AppText>}
-            {children}
-            <ButtonRow>
-              <Button label={cancelLabel} variant={isCancelPrimary ? 'primary' : undefined} onPress={onCancel} />
-              {onConfirm && (
-                <Button
-                  label={confirmLabel}
-                  variant={isDestructive ? 'danger' : confirmVariant}
-                  ignoresSecondTap={isDestructive}
-                  onPress={onConfirm}
-                />
-              )}
-            </ButtonRow>
+            <ScrollView
+              keyboardShouldPersistTaps='handled'
+              persistentScrollbar
+              style={styles.scrollArea}
+              contentContainerStyle={[styles.content, { gap }]}
+            >
+              <AppText role='heading' variant='heading'>{title}</AppText>
+              {Boolean(message) && <AppText color='textSecondary'>{message}</AppText>}
+              {children}
+            </ScrollView>
+            <View style={styles.buttons}>
+              <ButtonRow>
+                <Button label={cancelLabel} variant={isCancelPrimary ? 'primary' : undefined} onPress={onCancel} />
+                {onConfirm && (
+                  <Button
+                    label={confirmLabel}
+                    variant={isDestructive ? 'danger' : confirmVariant}
+                    ignoresSecondTap={isDestructive}
+                    onPress={onConfirm}
+                  />
+                )}
+              </ButtonRow>
+            </View>
           </View>
-        </ScrollView>
+        </View>
       </KeyboardAvoidingView>
     </ModalLayer>
   )
@@ -47,14 +65,16 @@ export function Dialog ({
 
 const useStyles = createStylesHook((colors) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   dialog: {
+    flexShrink: 1,
     width: '100%',
-    maxWidth: 440,
-    gap: SPACING.md,
-    padding: SPACING.lg,
+    maxWidth: 560,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
     backgroundColor: colors.surface
-  }
+  },
+  scrollArea: { flexGrow: 0 },
+  content: { padding: SPACING.md, paddingBottom: SPACING.sm },
+  buttons: { padding: SPACING.md, paddingTop: SPACING.sm }
 }))

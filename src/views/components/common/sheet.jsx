@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { NoticeBar } from '#views/components/notices/notice-bar.jsx'
 import { RollingBar } from '#views/components/role-screen/rolling-bar.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
-import { BORDER_WIDTH, MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.js'
+import { BORDER_WIDTH, MAX_CONTENT_WIDTH, MAX_HEADER_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 
 import { AppPressable } from './app-pressable.jsx'
 import { AppText } from './app-text.jsx'
@@ -24,14 +24,15 @@ export const BOTTOM_SHEET_PROPS = {
 }
 
 /** A modal bottom sheet, shown while it is mounted. Without `onClose` the user cannot dismiss it. */
-export function Sheet ({ title, titleLineCount, onClose, children }) {
+export function Sheet ({ title, onClose, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
   const marginHorizontal = Math.max(insets.left, insets.right, (width - MAX_CONTENT_WIDTH) / 2)
-  // After a rotation the library ignores a new position that is 0 or equals the old one, and stops halfway.
-  const topGap = width > height ? SPACING.sm : SPACING.md
-  const maxHeight = height - insets.top - topGap
+  // The gap above the sheet must be positive and differ between orientations: after a rotation the library ignores a
+  // new position that is 0 or equals the old one, and stops halfway. The content uses it too, to fit a low window.
+  const gap = width > height ? SPACING.sm : SPACING.md
+  const maxHeight = height - insets.top - gap
 
   return (
     <ModalLayer onRequestClose={() => onClose?.()}>
@@ -49,7 +50,12 @@ export function Sheet ({ title, titleLineCount, onClose, children }) {
           <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps='handled'>
             <View>
               <View style={styles.header}>
-                <AppText role='heading' variant='heading' numberOfLines={titleLineCount} style={styles.title}>
+                <AppText
+                  role='heading'
+                  variant='heading'
+                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                  style={styles.title}
+                >
                   {title}
                 </AppText>
                 {onClose && <Button label='Close' icon={X} variant='plain' isIconOnly onPress={onClose} />}
@@ -57,7 +63,7 @@ export function Sheet ({ title, titleLineCount, onClose, children }) {
               <RollingBar />
             </View>
             <NoticeBar />
-            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>{children}</View>
+            <View style={[styles.content, { gap, paddingBottom: insets.bottom + gap }]}>{children}</View>
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
@@ -76,12 +82,12 @@ const useStyles = createStylesHook((colors) => ({
   handle: { alignItems: 'center', paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   dragIndicator: { width: 32, height: 4, backgroundColor: colors.border },
   header: {
-    minHeight: 48,
+    minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.md,
     backgroundColor: colors.surface
   },
   title: { flex: 1 },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.md }
+  content: { paddingHorizontal: SPACING.md }
 }))

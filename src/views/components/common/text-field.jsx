@@ -14,6 +14,7 @@ export function TextField ({ label, errorText, ...inputProps }) {
       <AppText variant='label' color='textSecondary'>{label}</AppText>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textSecondary}
         style={[styles.input, errorText && styles.invalid]}
         {...inputProps}

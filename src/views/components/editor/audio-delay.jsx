@@ -2,36 +2,31 @@
 
 import Bluetooth from 'lucide-react-native/icons/bluetooth'
 import X from 'lucide-react-native/icons/x'
-import { StyleSheet, View } from 'react-native'
 
 import { listUnmeasuredClips } from '#core/editing/audio-alignment/reference-clips.js'
-import { AppText } from '#views/components/common/app-text.jsx'
+import { selectPlayableClips } from '#core/editing/editor/editor-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
 import { ToggleRow } from '#views/components/common/toggle-row.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
-import { useColors } from '#views/styles/theme.js'
-import { SPACING } from '#views/styles/tokens.js'
+
+import { EditorNote } from './editor-note.jsx'
 
 const formatDelay = ({ measuredAudioDelay }) => `${Math.round(measuredAudioDelay.delayMs)}\u00a0ms`
 
 /** Reports one correction at a time, until the user keeps or undoes it. */
-export function AudioDelayNote ({ takeId, clips }) {
+export function AudioDelayNote ({ take }) {
   const { audioAlignment } = useControllers()
-  const colors = useColors()
-  const clip = clips.find(({ audioDelayMs, measuredAudioDelay }) => audioDelayMs && !measuredAudioDelay.isReviewed)
+  const clip = selectPlayableClips(take)
+    .find(({ audioDelayMs, measuredAudioDelay }) => audioDelayMs && !measuredAudioDelay.isReviewed)
   if (!clip) return null
-  const reviewCorrection = (isApplied) => audioAlignment.reviewCorrection(takeId, clip, { isApplied })
+  const reviewCorrection = (isApplied) => audioAlignment.reviewCorrection(take.id, clip, { isApplied })
 
   return (
-    <View role='status' style={styles.note}>
-      <Bluetooth aria-hidden size={16} color={colors.text} />
-      <AppText variant='caption' style={styles.text}>
-        Fixed camera {clip.slot}’s Bluetooth delay of {formatDelay(clip)}.
-      </AppText>
+    <EditorNote icon={Bluetooth} text={`Fixed camera ${clip.slot}’s Bluetooth delay of ${formatDelay(clip)}.`}>
       <Button label='Undo fix' isCompact onPress={() => reviewCorrection(false)} />
       <Button label='Keep fix' icon={X} variant='plain' isIconOnly onPress={() => reviewCorrection(true)} />
-    </View>
+    </EditorNote>
   )
 }
 
@@ -56,8 +51,3 @@ export function AudioDelayRow ({ take, clip }) {
     />
   )
 }
-
-const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  text: { flex: 1 }
-})

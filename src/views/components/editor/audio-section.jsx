@@ -8,7 +8,6 @@ import { OptionGroup } from '#views/components/common/option-group.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 
-import { AudioDelayNote } from './audio-delay.jsx'
 import { AudioSheet } from './audio-sheet.jsx'
 
 const MODE_OPTIONS = [
@@ -32,31 +31,27 @@ export function AudioSection ({ take, cameras }) {
   }, [audioAlignment, takeId, clips.length])
 
   return (
-    <View style={styles.section}>
-      <AudioDelayNote takeId={takeId} clips={clips} />
-      <View style={styles.row}>
-        <View style={styles.modes}>
-          <OptionGroup
-            label='Sound'
-            options={MODE_OPTIONS}
-            value={soundMode}
-            onChange={(mode) => editor.setSoundMode(takeId, mode)}
-          />
-        </View>
-        <Button
-          label={SHEET_BUTTON_LABELS[soundMode]}
-          icon={SlidersHorizontal}
-          isIconOnly
-          onPress={() => setIsSheetOpen(true)}
+    <View style={styles.row}>
+      <View style={styles.modes}>
+        <OptionGroup
+          label='Sound'
+          options={MODE_OPTIONS}
+          value={soundMode}
+          onChange={(mode) => editor.setSoundMode(takeId, mode)}
         />
       </View>
+      <Button
+        label={SHEET_BUTTON_LABELS[soundMode]}
+        icon={SlidersHorizontal}
+        isIconOnly
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && <AudioSheet take={take} clips={clips} cameras={cameras} onClose={() => setIsSheetOpen(false)} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.sm },
   row: { flexDirection: 'row', gap: SPACING.sm },
   modes: { flex: 1 }
 })

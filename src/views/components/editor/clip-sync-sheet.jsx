@@ -13,9 +13,9 @@ import { OptionGroup } from '#views/components/common/option-group.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { Thumbnail } from '#views/components/common/thumbnail.jsx'
-import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
+import { useIsLandscapePhone } from '#views/hooks/use-is-tablet.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
-import { SPACING } from '#views/styles/tokens.js'
+import { SPACING, TEXT_VARIANTS } from '#views/styles/tokens.js'
 import { formatCount, formatDuration } from '#views/texts/format.js'
 
 import { SyncBySoundButton } from './sync-by-sound-button.jsx'
@@ -36,6 +36,7 @@ function describePosition ({ slot, isAligned, isMoved }, movedFrames) {
 /** Moves one clip of `take` against the others, and shows it beside another camera at the playhead. */
 export function ClipSyncSheet ({ take, playback, timeline, onClose }) {
   const { editor } = useControllers()
+  const isLandscapePhone = useIsLandscapePhone()
   const clips = selectPlayableClips(take)
   const frame = usePlaybackValue(playback, (state) => Math.min(state.frame, timeline.frameCount - 1))
   const { video, placements } = findAtOutputFrame(timeline.spans, frame)
@@ -54,7 +55,22 @@ export function ClipSyncSheet ({ take, playback, timeline, onClose }) {
   return (
     <Sheet title='Sync a clip' onClose={onClose}>
       <OptionGroup label='Clip' options={options} value={clip.id} onChange={setClipId} />
-      <ClipThumbnails clips={comparedClips.filter(Boolean)} fps={take.fps} takeFrame={takeFrame} />
+      <View style={isLandscapePhone ? styles.row : styles.column}>
+        <ClipThumbnails
+          clips={comparedClips.filter(Boolean)}
+          fps={take.fps}
+          takeFrame={takeFrame}
+          style={isLandscapePhone && styles.fill}
+        />
+        <AppText
+          variant='caption'
+          color='textSecondary'
+          aria-live='polite'
+          style={isLandscapePhone ? styles.fill : styles.position}
+        >
+          {describePosition(clip, (clip.offsetMs - findClip(take, clip).offsetMs) / frameMs)}
+        </AppText>
+      </View>
       <ToolRow>
         {[-secondFrameCount, -5, -1, 1, 5, secondFrameCount].map((frameCount) => (
           <Button
@@ -62,14 +78,11 @@ export function ClipSyncSheet ({ take, playback, timeline, onClose }) {
             label={`${frameCount < 0 ? '−' : '+'}${Math.abs(frameCount)}`}
             aria-label={`${formatCount(Math.abs(frameCount), 'frame')} ${frameCount < 0 ? 'earlier' : 'later'}`}
             isCompact
-            style={styles.stepButton}
+            style={styles.fill}
             onPress={() => editor.moveClip(take.id, clip.id, clip.offsetMs + frameCount * frameMs)}
           />
         ))}
       </ToolRow>
-      <AppText variant='caption' color='textSecondary' aria-live='polite' style={styles.position}>
-        {describePosition(clip, (clip.offsetMs - findClip(take, clip).offsetMs) / frameMs)}
-      </AppText>
       <ButtonRow>
         <SyncBySoundButton take={take} clip={clip} />
         <Button label='Reset' disabled={!clip.isMoved} onPress={() => editor.moveClip(take.id, clip.id, null)} />
@@ -78,13 +91,11 @@ export function ClipSyncSheet ({ take, playback, timeline, onClose }) {
   )
 }
 
-function ClipThumbnails ({ clips, ...position }) {
-  const height = useIsLandscape() ? 72 : 88
-
+function ClipThumbnails ({ clips, style, ...position }) {
   return (
-    <View aria-hidden style={[styles.pictures, { height }]}>
+    <View aria-hidden style={[styles.thumbnails, style]}>
       {clips.map((clip) => (
-        <View key={clip.id} style={{ width: height * 16 / 9 }}>
+        <View key={clip.id} style={styles.thumbnail}>
           <Thumbnail
             source={getClipThumbnailSource({ clip, ...position })}
             size='large'
@@ -99,8 +110,11 @@ function ClipThumbnails ({ clips, ...position }) {
 }
 
 const styles = StyleSheet.create({
-  pictures: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
-  stepButton: { flex: 1 },
-  // Three lines, so that a shorter text does not move the buttons under the finger.
-  position: { minHeight: 48 }
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  column: { gap: SPACING.sm },
+  fill: { flex: 1 },
+  thumbnails: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
+  thumbnail: { width: '49%', aspectRatio: 16 / 9 },
+  // The height of two lines, so that the thumbnails do not move when a step shortens the text.
+  position: { minHeight: 2 * TEXT_VARIANTS.caption.lineHeight }
 })

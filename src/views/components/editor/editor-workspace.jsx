@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { selectJoinedTimeline } from '#core/editing/editor/editor-selectors.js'
 import { findAtOutputFrame } from '#core/editing/editor/timeline.js'
+import { NoticeBar } from '#views/components/notices/notice-bar.jsx'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { useIsTablet } from '#views/hooks/use-is-tablet.js'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
@@ -9,6 +10,7 @@ import { useTakeLevels } from '#views/hooks/use-take-levels.js'
 import { SPACING } from '#views/styles/tokens.js'
 
 import { AngleButtons } from './angle-buttons.jsx'
+import { AudioDelayNote } from './audio-delay.jsx'
 import { AudioSection } from './audio-section.jsx'
 import { EditButtons } from './edit-buttons.jsx'
 import { PlaybackVideo } from './playback-video.jsx'
@@ -20,7 +22,7 @@ import { UnalignedClipsNote } from './unaligned-clips-note.jsx'
 import { usePlaybackValue } from './use-playback.js'
 
 /** One tree serves every layout, so a rotation keeps the players and the zoom. */
-export function EditorWorkspace ({ composition, playback, anchorFrame, onToggleSelection }) {
+export function EditorWorkspace ({ composition, playback, anchorFrame, hasNoticeBar, onToggleSelection }) {
   const { id, takes } = composition
   const { editor } = useControllers()
   const { haptics } = useServices()
@@ -46,14 +48,13 @@ export function EditorWorkspace ({ composition, playback, anchorFrame, onToggleS
     applyEdit('moveCut', { frame, offsetFrames: targetFrame - frame })
   }
 
-  const layout = isTablet ? tabletStyles : isLandscape ? landscapeStyles : portraitStyles
+  const layout = isLandscape ? (isTablet ? landscapeTabletStyles : landscapeStyles) : portraitStyles
   const sharedProps = { composition, playback, timeline, anchorFrame }
-  const columnCount = isLandscape && cameras.length > 2 ? 2 : 1
   const transportBar = <TransportBar {...sharedProps} />
   const angleButtons = cameras.length > 1 && (
     <AngleButtons
       {...sharedProps}
-      {...isTablet && { columnCount, style: { width: columnCount === 2 ? '46%' : '32%' } }}
+      isGrid={layout === landscapeTabletStyles}
       take={take}
       cameras={cameras}
       onSelect={(slot) => applyEdit('reswitch', { slot })}
@@ -67,8 +68,9 @@ export function EditorWorkspace ({ composition, playback, anchorFrame, onToggleS
           <PlaybackVideo playback={playback} clips={clips} style={styles.video}>
             <SpeedButton playback={playback} />
             <PlayheadBar {...sharedProps} levels={levels} isSelecting={isSelecting} onMoveCut={moveCut} />
+            {hasNoticeBar && <NoticeBar style={styles.notice} />}
           </PlaybackVideo>
-          {isTablet && angleButtons}
+          {layout === landscapeTabletStyles && angleButtons}
         </View>
         <View style={[styles.timeline, layout.timeline]}>
           {layout === portraitStyles && angleButtons}
@@ -79,6 +81,7 @@ export function EditorWorkspace ({ composition, playback, anchorFrame, onToggleS
       <ScrollView style={layout.controls} contentContainerStyle={styles.controlsContent}>
         {layout === landscapeStyles && <>{angleButtons}{transportBar}</>}
         <UnalignedClipsNote takes={takes} timeline={timeline} />
+        <AudioDelayNote take={take} />
         <View style={styles.tools}>
           <View style={styles.toolGroup}>
             <EditButtons
@@ -99,6 +102,7 @@ export function EditorWorkspace ({ composition, playback, anchorFrame, onToggleS
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
   video: { flex: 1 },
+  notice: { position: 'absolute', top: 0, width: '100%', maxHeight: '100%', marginVertical: 0 },
   timeline: { gap: SPACING.xs, paddingTop: SPACING.xs },
   controlsContent: { gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
   tools: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, columnGap: SPACING.md },
@@ -108,7 +112,7 @@ const styles = StyleSheet.create({
 const portraitStyles = StyleSheet.create({
   workspace: { flex: 1 },
   viewer: { flexGrow: 1 },
-  stage: { minHeight: 136 },
+  stage: { minHeight: 112 },
   timeline: { paddingHorizontal: SPACING.sm },
   controls: { flexGrow: 0 }
 })
@@ -119,7 +123,7 @@ const landscapeStyles = StyleSheet.create({
   controls: { flexGrow: 0, width: 360 }
 })
 
-const tabletStyles = StyleSheet.create({
+const landscapeTabletStyles = StyleSheet.create({
   workspace: { flex: 1, paddingHorizontal: SPACING.sm },
   viewer: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   controls: { flexGrow: 0 }

@@ -104,11 +104,9 @@ export function layOutThumbnails (timeline, blocks, { startFrame, endFrame, fram
 }
 
 /** The top of each row of the lane, and its `height`. The labels are those of markers and of a project's takes. */
-export function layOutRows ({ isTablet, hasLabels }) {
+export function layOutRows ({ blockHeight, waveformHeight, hasLabels }) {
   const labelTop = 16
   const blockTop = labelTop + (hasLabels ? 16 : 2)
-  const blockHeight = isTablet ? 76 : 48
   const waveformTop = blockTop + blockHeight + 4
-  const waveformHeight = isTablet ? 88 : 40
   return { labelTop, blockTop, blockHeight, waveformTop, waveformHeight, height: waveformTop + waveformHeight }
 }

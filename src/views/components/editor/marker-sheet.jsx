@@ -1,17 +1,15 @@
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 import { locateJoinedMarkers } from '#core/editing/editor/joined-timeline.js'
 import { formatTimecode } from '#core/foundation/timecode/timecode.js'
 import { Button } from '#views/components/common/button.jsx'
-import { ListRow } from '#views/components/common/list-row.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { TextInputDialog } from '#views/components/common/text-input-dialog.jsx'
+import { MediaSummary } from '#views/components/lists/media-summary.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
-import { SPACING } from '#views/styles/tokens.js'
 
 const MAX_MARKER_LABEL_LENGTH = 80
 // The number of rows at first, and of those that Show more adds. A sheet is not virtualised.
@@ -40,21 +38,21 @@ export function MarkerSheet ({ takes, timeline, playback, onClose }) {
         <StatusMessage icon={Bookmark} message='No markers in this take. Tap Mark while recording to add one.' />
       )}
       {markers.slice(0, rowCount).map((marker, index) => (
-        <View key={marker.takeId + marker.id} style={styles.row}>
-          <View style={styles.marker}>
-            <ListRow
-              title={marker.label || `Marker ${index + 1}`}
-              description={formatTimecode({ frame: marker.outputFrame, fps: timeline.fps })}
-              onPress={() => seekToMarker(marker)}
+        <MediaSummary
+          key={marker.takeId + marker.id}
+          title={marker.label || `Marker ${index + 1}`}
+          lines={[{ text: formatTimecode({ frame: marker.outputFrame, fps: timeline.fps }) }]}
+          action={(
+            <Button
+              label={`Label marker ${index + 1}`}
+              icon={Pencil}
+              variant='plain'
+              isIconOnly
+              onPress={() => setEditedMarker(marker)}
             />
-          </View>
-          <Button
-            label={`Label marker ${index + 1}`}
-            icon={Pencil}
-            isIconOnly
-            onPress={() => setEditedMarker(marker)}
-          />
-        </View>
+          )}
+          onPress={() => seekToMarker(marker)}
+        />
       ))}
       {markers.length > rowCount && <Button label='Show more' onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />}
       {editedMarker && (
@@ -70,8 +68,3 @@ export function MarkerSheet ({ takes, timeline, playback, onClose }) {
     </Sheet>
   )
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  marker: { flex: 1 }
-})

@@ -10,7 +10,7 @@ import { formatFrameLength } from '#views/texts/format.js'
 
 import { usePlaybackValue } from './use-playback.js'
 
-const RANGE_HINT = 'Move the playhead to the other end of the range, then tap a camera, Delete or Export.'
+const RANGE_HINT = 'Move to the range’s other end, then tap a camera, Delete or Export.'
 const SPEECH_SEARCH_SECONDS = 3
 
 /** On the video's lower edge: the actions for the cut or the notch on which the playhead rests. */
@@ -18,7 +18,11 @@ export function PlayheadBar ({ composition, playback, timeline, levels, isSelect
   const styles = useStyles()
   const { editor } = useControllers()
   const frame = usePlaybackValue(playback, (state) => state.isPlaying ? null : state.frame)
-  if (isSelecting) return <AppText variant='caption' aria-live='polite' style={styles.hint}>{RANGE_HINT}</AppText>
+  if (isSelecting) {
+    return (
+      <AppText variant='caption' aria-live='polite' maxFontSizeMultiplier={1.2} style={styles.hint}>{RANGE_HINT}</AppText>
+    )
+  }
   if (frame === null) return null
   const cut = findMovableCut(timeline, frame)
 
@@ -85,7 +89,7 @@ const useStyles = createStylesHook((colors) => ({
     position: 'absolute',
     bottom: 0,
     width: '100%',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     backgroundColor: colors.surfaceOverlay
   }

@@ -1,7 +1,7 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
 import ZoomOut from 'lucide-react-native/icons/zoom-out'
 import { useMemo, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { selectClipRuns } from '#core/editing/editor/editor-selectors.js'
 import { locateJoinedMarkers } from '#core/editing/editor/joined-timeline.js'
@@ -17,6 +17,13 @@ import { TimelineOverview } from './timeline-overview.jsx'
 const MIN_VISIBLE_SECONDS = 2
 const INITIAL_VISIBLE_SECONDS = 30
 const ZOOM_STEP = 3
+// In dp, largest first. Each leaves the rest of its window enough height for the picture and every tool.
+const LANE_SIZES = [
+  { isTablet: true, minWindowHeight: 1000, blockHeight: 112, waveformHeight: 144 },
+  { isTablet: true, minWindowHeight: 0, blockHeight: 76, waveformHeight: 72 },
+  { isTablet: false, minWindowHeight: 700, blockHeight: 48, waveformHeight: 40 },
+  { isTablet: false, minWindowHeight: 0, blockHeight: 40, waveformHeight: 28 }
+]
 
 /** The markers, and in a project also the start of each take, in order. */
 function listLaneMarkers ({ project, takes }, timeline) {
@@ -28,20 +35,22 @@ function listLaneMarkers ({ project, takes }, timeline) {
   })
 }
 
-function buildLaneContent ({ composition, timeline, levels, isTablet }) {
+function buildLaneContent ({ composition, timeline, levels, laneSize }) {
   const { takes } = composition
   const { audioRuns } = selectClipRuns(takes)
   const markers = listLaneMarkers(composition, timeline)
   const slots = SLOTS.filter((slot) => audioRuns.some(({ placement }) => placement.clip.slot === slot))
-  return { takes, timeline, markers, levels, slots, rows: layOutRows({ isTablet, hasLabels: markers.length > 0 }) }
+  return { takes, timeline, markers, levels, slots, rows: layOutRows({ ...laneSize, hasLabels: markers.length > 0 }) }
 }
 
 export function TimelinePanel ({ composition, playback, timeline, levels, ...laneProps }) {
   const { fps, frameCount } = timeline
   const isTablet = useIsTablet()
+  const { height } = useWindowDimensions()
+  const laneSize = LANE_SIZES.find((size) => size.isTablet === isTablet && height >= size.minWindowHeight)
   const content = useMemo(
-    () => buildLaneContent({ composition, timeline, levels, isTablet }),
-    [composition, timeline, levels, isTablet]
+    () => buildLaneContent({ composition, timeline, levels, laneSize }),
+    [composition, timeline, levels, laneSize]
   )
   const [requestedFrameCount, setRequestedFrameCount] = useState(INITIAL_VISIBLE_SECONDS * fps)
   const visibleFrameCount = Math.min(requestedFrameCount, frameCount)

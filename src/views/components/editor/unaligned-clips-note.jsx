@@ -1,11 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { StyleSheet, View } from 'react-native'
 
 import { selectPlayableClips } from '#core/editing/editor/editor-selectors.js'
-import { AppText } from '#views/components/common/app-text.jsx'
-import { useColors } from '#views/styles/theme.js'
-import { SPACING } from '#views/styles/tokens.js'
 import { formatFrameDuration } from '#views/texts/format.js'
+
+import { EditorNote } from './editor-note.jsx'
 
 /** Returns the clip's camera and its range in the edit, or nothing if the edit has removed that range. */
 function describeClip (clip, { spans, fps }) {
@@ -17,23 +15,11 @@ function describeClip (clip, { spans, fps }) {
 }
 
 export function UnalignedClipsNote ({ takes, timeline }) {
-  const colors = useColors()
   const clipTexts = takes.flatMap(selectPlayableClips)
     .filter(({ isAligned, isMoved }) => isAligned === false && !isMoved)
     .flatMap((clip) => describeClip(clip, timeline))
   if (clipTexts.length === 0) return null
 
-  return (
-    <View style={styles.note}>
-      <TriangleAlert aria-hidden size={16} color={colors.warning} />
-      <AppText variant='caption' maxFontSizeMultiplier={1.2} style={styles.text}>
-        May be out of sync: {clipTexts.join('; ')}. The timing is an estimate, so check it with Sync.
-      </AppText>
-    </View>
-  )
+  const text = `May be out of sync: ${clipTexts.join('; ')}. Check it with Sync.`
+  return <EditorNote icon={TriangleAlert} iconColor='warning' text={text} />
 }
-
-const styles = StyleSheet.create({
-  note: { flexDirection: 'row', gap: SPACING.sm },
-  text: { flex: 1 }
-})

@@ -14,10 +14,7 @@ import { ToolRow } from './tool-row.jsx'
 
 const REASON_TEXTS = {
   recording: { title: 'Still recording', message: 'This take opens once it has stopped and its copies have arrived.' },
-  receiving: {
-    title: 'Waiting for the copies',
-    message: 'Keep the cameras nearby. This take opens once they have arrived.'
-  },
+  receiving: { title: 'Waiting for the copies', message: 'This take opens once they have arrived.' },
   removed: { title: 'Nothing is left of this take', message: 'Undo brings the deleted parts back.' },
   empty: {
     title: 'No video in this take',

@@ -19,13 +19,13 @@ export function LendForm ({ lentCodes }) {
 
   return (
     <>
-      <AppText color='textSecondary'>
-        A code gives one device Pro, and you keep yours. It works once, within {CODE_LIFETIME_DAYS} days, and the loan
-        starts when it is redeemed. You can lend {MAX_ACTIVE_LOAN_COUNT} seats at a time.
-      </AppText>
       <DayStepper days={days} disabled={isBusy} onChange={setDays} />
       <Button label='Create code' variant='primary' isBusy={isBusy} onPress={() => entitlement.lendSeat(days)} />
       {outcome && !isOutcomeStale && <ProblemAlert problem={outcome} />}
+      <AppText variant='caption' color='textSecondary'>
+        A code gives one device Pro from when it is redeemed, and you keep yours. It works once,
+        within {CODE_LIFETIME_DAYS} days. You can lend {MAX_ACTIVE_LOAN_COUNT} seats at a time.
+      </AppText>
     </>
   )
 }

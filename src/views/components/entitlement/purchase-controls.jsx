@@ -49,7 +49,11 @@ export function PurchaseControls () {
         )}
         <Button label='Restore purchase' isBusy={restore.isBusy} disabled={purchase.isBusy} onPress={restorePurchase} />
       </ButtonRow>
-      {canBuy && <AppText variant='caption' color='textSecondary'>One payment. No subscription or account.</AppText>}
+      {canBuy && (
+        <AppText variant='caption' color='textSecondary'>
+          One payment. No subscription or account. Only the phone that runs the shoot needs Pro.
+        </AppText>
+      )}
     </>
   )
 }

@@ -1,15 +1,16 @@
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import Svg, { Circle, Path, Rect } from 'react-native-svg'
 
 import { SLOTS } from '#core/foundation/common/slots.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
-import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { createStylesHook, SchemeContext, useColors } from '#views/styles/theme.js'
 import { getCardStyle, SPACING } from '#views/styles/tokens.js'
 
 const LABEL = 'The Lead Camera’s switcher: four live previews above four numbered buttons, with camera 2 on air'
 const ON_AIR_SLOT = 2
+// In dp. In a lower window, the large picture would push the price out of view.
+const MIN_WINDOW_HEIGHT_FOR_PROGRAM = 700
 // Each camera's crop of one scene: wide, each speaker, and both.
 const VIEW_BOXES = ['0 0 160 90', '18 20 64 36', '78 22 64 36', '24 16 112 63']
 
@@ -34,11 +35,11 @@ function ScenePreview ({ slot, style }) {
 
 function SwitcherPanel () {
   const styles = useStyles()
-  const isLandscape = useIsLandscape()
+  const hasProgram = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_PROGRAM
 
   return (
     <View accessible role='img' aria-label={LABEL} style={styles.panel}>
-      {!isLandscape && <ScenePreview slot={ON_AIR_SLOT} style={styles.program} />}
+      {hasProgram && <ScenePreview slot={ON_AIR_SLOT} style={styles.program} />}
       <View aria-hidden style={styles.row}>
         {SLOTS.map((slot) => (
           <View key={slot} style={styles.column}>

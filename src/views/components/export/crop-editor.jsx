@@ -30,11 +30,6 @@ function listShownCameras (takes, range) {
   return Object.values(camerasBySlot)
 }
 
-function getHint (shape, isCropped) {
-  if (shape === 'audio') return 'The file has no picture.'
-  return isCropped ? 'Drag each camera’s frame once.' : 'The whole picture is kept.'
-}
-
 /** One camera's video at a time. For another `shape` than the takes' own, each has a frame at its `positions[slot]`. */
 export function CropEditor ({ takes, range, shape, positions, maxPreviewHeight, style, onChange }) {
   const styles = useStyles()
@@ -67,26 +62,35 @@ export function CropEditor ({ takes, range, shape, positions, maxPreviewHeight, 
           />
         )}
       </View>
-      <View role='radiogroup' aria-label='Camera' style={styles.cameras}>
-        {cameras.map(({ clip: { slot }, name, source }) => (
-          <AppPressable
-            key={slot}
-            role='radio'
-            aria-label={`Camera ${slot}, ${name}`}
-            aria-checked={slot === selected.clip.slot}
-            style={({ pressed }) =>
-              [styles.camera, slot === selected.clip.slot && styles.selected, pressed && styles.pressed]}
-            onPress={() => setSelectedSlot(slot)}
-          >
-            <Thumbnail source={source} size='small' style={StyleSheet.absoluteFill} />
-            <SlotChip slot={slot} />
-            <AppText variant='caption' numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
-              {name}
-            </AppText>
-          </AppPressable>
-        ))}
-      </View>
-      <AppText color='textSecondary'>{getHint(shape, isCropped)}</AppText>
+      {isCropped && (
+        <>
+          <CameraPicker cameras={cameras} selectedSlot={selected.clip.slot} onSelect={setSelectedSlot} />
+          <AppText color='textSecondary'>Drag each camera’s frame once.</AppText>
+        </>
+      )}
+    </View>
+  )
+}
+
+function CameraPicker ({ cameras, selectedSlot, onSelect }) {
+  const styles = useStyles()
+
+  return (
+    <View role='radiogroup' aria-label='Camera' style={styles.cameras}>
+      {cameras.map(({ clip: { slot }, name, source }) => (
+        <AppPressable
+          key={slot}
+          role='radio'
+          aria-label={`Camera ${slot}, ${name}`}
+          aria-checked={slot === selectedSlot}
+          style={({ pressed }) => [styles.camera, slot === selectedSlot && styles.selected, pressed && styles.pressed]}
+          onPress={() => onSelect(slot)}
+        >
+          <Thumbnail source={source} size='small' style={StyleSheet.absoluteFill} />
+          <SlotChip slot={slot} />
+          <AppText variant='caption' numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>{name}</AppText>
+        </AppPressable>
+      ))}
     </View>
   )
 }
@@ -99,7 +103,7 @@ const useStyles = createStylesHook((colors) => ({
   cameras: { flexDirection: 'row', gap: SPACING.xs },
   camera: {
     flex: 1,
-    maxWidth: '25%',
+    maxWidth: 96,
     height: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -31,6 +31,7 @@ export function ExportButtons ({ composition, playback, anchorFrame }) {
       <Button
         label='Export'
         variant='primary'
+        isCompact
         isBusy={isBusy}
         onPress={anchorFrame === null ? startExport : openOptions}
       />

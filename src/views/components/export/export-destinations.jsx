@@ -20,10 +20,10 @@ export function ExportDestinations ({ isInPhotoLibrary, isInFiles, isConfirmingD
         {destinationText ? `Saved to ${destinationText}` : unsavedText}
       </AppText>
       {hasVideo && isInVault && <AppText color='textSecondary'>A vault take stays out of your photo library.</AppText>}
-      {hasVideo && !isInPhotoLibrary && !isInVault && (
-        <Button label='Save to photo library' disabled={isBusy} onPress={() => exporter.saveToPhotoLibrary()} />
-      )}
       <ButtonRow>
+        {hasVideo && !isInPhotoLibrary && !isInVault && (
+          <Button label='Save to photo library' disabled={isBusy} onPress={() => exporter.saveToPhotoLibrary()} />
+        )}
         <Button label='Save to Files' icon={FolderDown} disabled={isBusy} onPress={() => exporter.saveToFiles()} />
         <Button label='Share' icon={Share} variant='primary' disabled={isBusy} onPress={() => exporter.shareExport()} />
       </ButtonRow>

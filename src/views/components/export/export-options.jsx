@@ -11,6 +11,7 @@ import { Button } from '#views/components/common/button.jsx'
 import { OptionGroup } from '#views/components/common/option-group.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { ToggleRow } from '#views/components/common/toggle-row.jsx'
+import { useIsLandscapePhone } from '#views/hooks/use-is-tablet.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { formatOutputSize, SHAPE_LABELS } from '#views/texts/export-texts.js'
@@ -20,12 +21,13 @@ import { CropEditor } from './crop-editor.jsx'
 
 // The minimum window height for section titles, in dp. In a lower window they would push Export out of view.
 const MIN_HEIGHT_FOR_TITLES = 780
+const MAX_PREVIEW_HEIGHT_FRACTION = 0.26
 
 /** The choices before an export. `selectedRange` is the Editor's selection, or null. */
 export function ExportOptions ({ composition: { id, takes }, selectedRange }) {
   const { editor, exporter } = useControllers()
-  const { width, height } = useWindowDimensions()
-  const isLandscape = width > height
+  const { height } = useWindowDimensions()
+  const isLandscapePhone = useIsLandscapePhone()
   const [{ orientation, fps }] = takes
   const [part, setPart] = useState(selectedRange ? 'range' : 'whole')
   const [shape, setShape] = useState(orientation)
@@ -33,32 +35,30 @@ export function ExportOptions ({ composition: { id, takes }, selectedRange }) {
   const range = part === 'range' ? selectedRange : null
   const plan = useMemo(() => buildExportPlan(takes, { range, shape }), [takes, range, shape])
   const rangeLength = selectedRange && formatFrameLength(selectedRange.endFrame - selectedRange.startFrame, fps)
-  const isCompact = isLandscape || height < MIN_HEIGHT_FOR_TITLES
+  const isCompact = height < MIN_HEIGHT_FOR_TITLES
   const columnStyle = isCompact ? styles.compactColumn : styles.column
   const renderSection = (title, content) => isCompact ? content : <Section title={title}>{content}</Section>
 
   return (
-    <View style={isLandscape ? styles.row : columnStyle}>
+    <View style={isLandscapePhone ? styles.row : columnStyle}>
       <CropEditor
         takes={takes}
         range={range}
         shape={shape}
         positions={cropPositions}
-        maxPreviewHeight={isLandscape ? undefined : height / 4}
-        style={isLandscape && styles.half}
+        maxPreviewHeight={isLandscapePhone ? undefined : height * MAX_PREVIEW_HEIGHT_FRACTION}
+        style={isLandscapePhone && styles.half}
         onChange={(slot, position) => setCropPositions((positions) => ({ ...positions, [slot]: position }))}
       />
-      <View style={isLandscape ? styles.half : columnStyle}>
-        {renderSection('Part', selectedRange
-          ? (
-            <OptionGroup
-              label='Part'
-              options={[{ value: 'whole', label: 'Whole video' }, { value: 'range', label: `Range ${rangeLength}` }]}
-              value={part}
-              onChange={setPart}
-            />
-            )
-          : <AppText color='textSecondary'>Whole video. For a clip, select a range in the Editor first.</AppText>)}
+      <View style={isLandscapePhone ? styles.half : columnStyle}>
+        {selectedRange && renderSection('Part', (
+          <OptionGroup
+            label='Part'
+            options={[{ value: 'whole', label: 'Whole video' }, { value: 'range', label: `Range ${rangeLength}` }]}
+            value={part}
+            onChange={setPart}
+          />
+        ))}
         {renderSection('Shape', (
           <OptionGroup
             label='Shape'

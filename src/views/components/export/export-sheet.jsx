@@ -15,7 +15,6 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatGaps, formatOmissions } from '#views/texts/coverage-texts.js'
 import { formatOutputSize } from '#views/texts/export-texts.js'
 import { formatBytes, formatDuration, joinDetails } from '#views/texts/format.js'
-import { getCompositionName } from '#views/texts/take-names.js'
 
 import { ExportDestinations } from './export-destinations.jsx'
 import { ExportOptions } from './export-options.jsx'
@@ -41,11 +40,7 @@ export function ExportSheet ({ composition }) {
 
   const hideSheet = isRecording ? () => setIsHidden(true) : undefined
   return (
-    <Sheet
-      title={`Export ${getCompositionName(composition)}`}
-      titleLineCount={1}
-      onClose={isBusy ? hideSheet : exporter.closeExport}
-    >
+    <Sheet title='Export' onClose={isBusy ? hideSheet : exporter.closeExport}>
       {exportState.status === 'choosing'
         ? <ExportOptions composition={composition} selectedRange={exportState.options.range} />
         : <ExportStatus composition={composition} exportState={exportState} isInVault={isInVault} isBusy={isBusy} />}

@@ -1,7 +1,7 @@
 import { memo } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 
-import { MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.js'
+import { PAGE_COLUMN_STYLE, SPACING } from '#views/styles/tokens.js'
 
 const Separator = memo(function Separator () {
   return <View style={styles.separator} />
@@ -14,13 +14,12 @@ export function PageList (listProps) {
       windowSize={5}
       maxToRenderPerBatch={3}
       ItemSeparatorComponent={Separator}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={PAGE_COLUMN_STYLE}
       {...listProps}
     />
   )
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', padding: SPACING.md },
   separator: { height: SPACING.sm }
 })

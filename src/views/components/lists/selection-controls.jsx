@@ -9,7 +9,8 @@ import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 /** `selection` is the result of `useSelection`. */
 export function SelectButton ({ selection: { canSelect, isSelecting, startSelecting, stopSelecting } }) {
   if (!canSelect) return null
-  return <Button label={isSelecting ? 'Done' : 'Select'} onPress={isSelecting ? stopSelecting : startSelecting} />
+  const [label, onPress] = isSelecting ? ['Done', stopSelecting] : ['Select', startSelecting]
+  return <Button label={label} isCompact onPress={onPress} />
 }
 
 export function SelectionBar ({ selection: { selectedItems, isAllSelected, toggleAll }, onDelete, children }) {

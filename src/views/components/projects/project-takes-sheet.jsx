@@ -16,6 +16,7 @@ import { Sheet } from '#views/components/common/sheet.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { formatEditedLength } from '#views/components/takes/take-description.js'
 import { TakeThumbnail } from '#views/components/takes/take-thumbnail.jsx'
+import { useIsLargeText } from '#views/hooks/use-is-large-text.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { createStylesHook } from '#views/styles/theme.js'
 import { getCardStyle, SPACING } from '#views/styles/tokens.js'
@@ -97,21 +98,25 @@ const LineButton = (props) => <Button variant='plain' isIconOnly {...props} />
 
 function TakeLine ({ take, children }) {
   const styles = useStyles()
+  const isLargeText = useIsLargeText()
 
   return (
     <View style={styles.line}>
-      <TakeThumbnail take={take} style={styles.thumbnail} />
-      <View style={styles.text}>
+      {!isLargeText && <TakeThumbnail take={take} style={styles.thumbnail} />}
+      <View style={[styles.text, isLargeText && styles.largeText]}>
         <AppText variant='button' numberOfLines={2}>{getTakeName(take)}</AppText>
         <AppText variant='caption' color='textSecondary'>{formatEditedLength([take])}</AppText>
       </View>
-      {children}
+      <View style={styles.buttons}>{children}</View>
     </View>
   )
 }
 
 const useStyles = createStylesHook((colors) => ({
-  line: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.sm, ...getCardStyle(colors) },
-  thumbnail: { width: 64, height: 36 },
-  text: { flex: 1, padding: SPACING.sm }
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', ...getCardStyle(colors) },
+  thumbnail: { width: 64, height: 36, marginLeft: SPACING.sm },
+  text: { flexGrow: 1, flexBasis: 0, padding: SPACING.sm },
+  // On a phone in portrait, this width leaves room for one button. Three wrap to a line of their own.
+  largeText: { flexBasis: 256 },
+  buttons: { flexDirection: 'row', marginLeft: 'auto' }
 }))

@@ -33,8 +33,8 @@ export function DeleteRecordingsDialog ({ recordings, onDelete, onClose }) {
       onConfirm={isLocked ? undefined : confirmDeletion}
       onCancel={onClose}
     >
-      <CopyLines lines={lines} />
       {isLocked && <UnlockButton />}
+      <CopyLines lines={lines} />
     </Dialog>
   )
 }

@@ -13,9 +13,8 @@ const STATUS_BADGES = {
   damaged: { label: 'Damaged', tone: 'error' }
 }
 
-function describePhoto ({ format, width, height, sizeBytes }) {
-  const details = [format, width > 0 && `${width} × ${height}`, sizeBytes > 0 && formatBytes(sizeBytes)]
-  return { title: 'Photo', details: joinDetails(...details) }
+function describePhoto ({ format, width, height }) {
+  return { title: 'Photo', details: joinDetails(format, width > 0 && `${width} × ${height}`) }
 }
 
 function formatTakeName ({ take: { number, hostDeviceId, slot }, isRebuilt }) {
@@ -26,18 +25,15 @@ function formatTakeName ({ take: { number, hostDeviceId, slot }, isRebuilt }) {
 const formatHost = ({ name, number }) => `${name ? quoteName(name) : 'a forgotten host'}${number ? ` (${number})` : ''}`
 
 function describeVideo (recording, { partNumber, host } = {}) {
-  const { status, durationMs, width, height, fps, colour, sizeBytes, isRebuilt } = recording
+  const { status, durationMs, width, height, fps, colour, isRebuilt } = recording
   const title = [formatTakeName(recording), partNumber && `part ${partNumber}`, host && `for ${formatHost(host)}`]
     .filter(Boolean).join(', ')
-  if (isRebuilt && width === 0) return { title, details: formatBytes(sizeBytes) }
+  if (isRebuilt && width === 0) return { title }
   const shortEdgePx = Math.min(width, height)
   const formatText = `${shortEdgePx === 2160 ? '4K' : `${shortEdgePx}p`} ${formatFps(fps)} ${formatColour(colour)}`
-  const fileDetails = status === 'complete' ? [formatText, formatBytes(sizeBytes)] : []
-  return {
-    title,
-    // Rounded, so that a take that stopped at 3:00 and began a frame late is not listed as 2:59.
-    details: [formatDuration(Math.round(durationMs / 1000) * 1000), ...fileDetails].join(' · ')
-  }
+  // Rounded, so that a take that stopped at 3:00 and began a frame late is not listed as 2:59.
+  const durationText = formatDuration(Math.round(durationMs / 1000) * 1000)
+  return { title, details: joinDetails(durationText, status === 'complete' && formatText) }
 }
 
 /** `label` is the result of `selectRecordingLabel`. */

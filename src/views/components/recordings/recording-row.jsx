@@ -10,7 +10,7 @@ import { MediaSummary } from '#views/components/lists/media-summary.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { useVaultBadges } from '#views/components/vault/vault-badge.jsx'
 import { VaultGuard } from '#views/components/vault/vault-guard.jsx'
-import { formatTime, joinDetails } from '#views/texts/format.js'
+import { formatBytes, formatTime, joinDetails } from '#views/texts/format.js'
 
 import { RecordingActions } from './recording-actions.jsx'
 import { describeRecording, formatCopies, listBadges } from './recording-description.js'
@@ -32,7 +32,7 @@ function selectPlaybackProblemCode (state, { type, path, status }) {
 export const RecordingRow = memo(function RecordingRow ({
   recording, isExpanded, selectionPosition, onExpand, onToggle
 }) {
-  const { id, createdAt } = recording
+  const { id, createdAt, sizeBytes } = recording
   const vaultBadges = useVaultBadges([recording])
   const label = useSelector((state) => selectRecordingLabel(state, id), isSameJson)
   const { title, details } = describeRecording(recording, label)
@@ -44,7 +44,11 @@ export const RecordingRow = memo(function RecordingRow ({
     <MediaSummary
       title={title}
       badges={[...listBadges(recording), ...vaultBadges]}
-      lines={[{ text: details, color: 'text' }, { text: joinDetails(formatTime(createdAt), formatCopies(recording)) }]}
+      lines={[
+        { text: details, color: 'text' },
+        { text: joinDetails(formatTime(createdAt), sizeBytes > 0 && formatBytes(sizeBytes)) },
+        { text: formatCopies(recording) }
+      ]}
       leading={<RecordingThumbnail recording={recording} />}
       {...pressProps}
     >

@@ -5,5 +5,5 @@ const FREE_TEXT = 'Choose Deck (or Lead Camera, with Pro) on the one you hold, a
 
 /** What to choose on each phone, for a user who has no shoot to resume. */
 export function SetupGuide ({ canLead }) {
-  return <AppText>Every phone needs this app. {canLead ? PRO_TEXT : FREE_TEXT}</AppText>
+  return <AppText color='textSecondary'>Every phone needs this app. {canLead ? PRO_TEXT : FREE_TEXT}</AppText>
 }

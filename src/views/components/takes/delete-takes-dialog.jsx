@@ -32,22 +32,24 @@ export function DeleteTakesDialog ({ takes, onDelete, onClose }) {
   return (
     <Dialog
       title={takes.length === 1 ? `Delete take ${takes[0].number}?` : `Delete ${takes.length} takes?`}
-      message={takes.length === 1
-        ? 'Its edit and 1080p copies are removed for good. Import it first to keep the cut on a computer.'
-        : 'Their edits and 1080p copies are removed for good. Import them first to keep the cuts on a computer.'}
       confirmLabel='Delete'
       isDestructive
       onConfirm={isLocked ? undefined : confirmDeletion}
       onCancel={onClose}
     >
       {isLocked && <UnlockButton />}
+      <CopyLines lines={lines} />
       {projectNames.length > 0 && (
         <AppText color='warning'>
           This also removes video from {projectNames.length === 1 ? 'the project' : 'the projects'}{' '}
           {projectNames.join(', ')}.
         </AppText>
       )}
-      <CopyLines lines={lines} />
+      <AppText color='textSecondary'>
+        {takes.length === 1
+          ? 'Its edit and 1080p copies are removed for good. Import it first to keep the cut on a computer.'
+          : 'Their edits and 1080p copies are removed for good. Import them first to keep the cuts on a computer.'}
+      </AppText>
     </Dialog>
   )
 }

@@ -42,7 +42,7 @@ export const TakeRow = memo(function TakeRow ({ take, selectionPosition, onOpen,
     leading: (
       <View style={styles.leading}>
         <TakeThumbnail take={take} />
-        {listCoverageGaps(take).length > 0 && <CoverageChart take={take} />}
+        {!transfer && listCoverageGaps(take).length > 0 && <CoverageChart take={take} />}
       </View>
     ),
     'aria-label': [[title, status.text, ...badges.map(({ label }) => label)].join(' '), ...details].join(', ')

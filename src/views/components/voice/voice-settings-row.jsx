@@ -6,6 +6,6 @@ import { ListRow } from '#views/components/common/list-row.jsx'
 
 export function VoiceSettingsRow ({ onPress }) {
   const { isEnabled, locale } = useSelector(selectVoice)
-  const description = isEnabled ? `On, in ${VOICE_LANGUAGES[locale].name}.` : 'Off. Roll, cut and mark hands-free.'
+  const description = isEnabled ? `On, in ${VOICE_LANGUAGES[locale].name}` : 'Off'
   return <ListRow title='Voice commands' description={description} onPress={onPress} />
 }

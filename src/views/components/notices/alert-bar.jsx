@@ -1,0 +1,23 @@
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
+
+import { MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.js'
+
+import { ProblemAlert } from './problem-alert.jsx'
+
+const MAX_WINDOW_FRACTION = 0.3
+
+/** A ProblemAlert outside a page's scrolling content. A long one scrolls, so that the content keeps its space. */
+export function AlertBar ({ style, ...alertProps }) {
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION
+
+  return (
+    <ScrollView persistentScrollbar style={[styles.bar, { maxHeight }, style]} contentContainerStyle={styles.content}>
+      <ProblemAlert {...alertProps} />
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0, marginVertical: SPACING.sm },
+  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: SPACING.md }
+})
