@@ -32,13 +32,18 @@ export const encodeRecording = (outputOptions) => useTemporaryFile((filePath) =>
   return readFileSync(filePath)
 })
 
-/** Decodes every frame of both tracks. */
+const formatPackets = (packets = [], type) =>
+  packets.flatMap((packet) => packet.codec_type === type ? `${packet.pts_time},${packet.size}` : [])
+
+/** Decodes every frame of both tracks. `videoPackets` has a `time,size` line for each packet. */
 export const probeRecording = (bytes) => useTemporaryFile((filePath) => {
   writeFileSync(filePath, bytes)
-  const options = '-v error -count_frames -show_entries stream=codec_type,nb_read_frames -of json'
-  const { status, stdout, stderr } = spawnSync('ffprobe', [...options.split(' '), filePath], { encoding: 'utf8' })
-  const video = JSON.parse(stdout).streams?.find((stream) => stream.codec_type === 'video')
-  return { status, errorOutput: stderr, frameCount: Number(video?.nb_read_frames) }
+  const entries = 'stream=codec_type,nb_read_frames:packet=codec_type,pts_time,size'
+  const args = ['-v', 'error', '-count_frames', '-show_entries', entries, '-of', 'json', filePath]
+  const { status, stdout, stderr } = spawnSync('ffprobe', args, { encoding: 'utf8' })
+  const { streams, packets } = JSON.parse(stdout)
+  const frameCount = Number(streams?.find((stream) => stream.codec_type === 'video')?.nb_read_frames)
+  return { status, errorOutput: stderr, frameCount, videoPackets: formatPackets(packets, 'video') }
 })
 
 /** Returns each track's packets as `time,size` lines, and ffprobe's errors. It decodes nothing. */
@@ -46,9 +51,8 @@ export const listPackets = (bytes) => useTemporaryFile((filePath) => {
   writeFileSync(filePath, bytes)
   const options = '-v error -nofind_stream_info -fflags noparse -show_entries packet=codec_type,pts_time,size -of json'
   const { stdout, stderr } = spawnSync('ffprobe', [...options.split(' '), filePath], { encoding: 'utf8' })
-  const listLines = (type) => (JSON.parse(stdout).packets ?? [])
-    .flatMap((packet) => packet.codec_type === type ? `${packet.pts_time},${packet.size}` : [])
-  return { video: listLines('video'), audio: listLines('audio'), errorOutput: stderr }
+  const { packets } = JSON.parse(stdout)
+  return { video: formatPackets(packets, 'video'), audio: formatPackets(packets, 'audio'), errorOutput: stderr }
 })
 
 export async function recoverBytes (bytes) {

@@ -29,33 +29,39 @@ const FILES = {
 }
 
 for (const [name, file] of Object.entries(FILES)) {
-  test(`${name}: a file cut at 100 seeded offsets keeps every whole fragment and decodes without error`, async () => {
+  const { video: allPackets } = listPackets(file)
+  const probesByKey = new Map()
+
+  /** Runs ffprobe once for each length of `recoveredFile`, and once more if that length also occurs with zeros. */
+  function assertPlayable (recoveredFile, frameCount, message) {
+    const key = `${recoveredFile.length} ${recoveredFile.equals(file.subarray(0, recoveredFile.length))}`
+    if (!probesByKey.has(key)) probesByKey.set(key, probeRecording(recoveredFile))
+    const expectedProbe = { status: 0, errorOutput: '', frameCount, videoPackets: allPackets.slice(0, frameCount) }
+    assert.deepEqual(probesByKey.get(key), expectedProbe, message)
+  }
+
+  test(`${name}: a file truncated at 100 seeded offsets keeps every whole fragment, and decodes`, async () => {
     const random = createSeededRandom(name)
     const fragmentEnds = listFragmentEnds(file)
     assert.equal(fragmentEnds.length, FRAGMENT_COUNT)
-    const probesBySize = new Map()
 
-    for (let cutIndex = 0; cutIndex < 100; cutIndex++) {
-      const cutOffset = random.getInteger(0, file.length)
-      const fragmentCount = fragmentEnds.filter((endOffset) => endOffset <= cutOffset).length
-      const { result, recoveredFile } = await recoverBytes(file.subarray(0, cutOffset))
+    for (let caseIndex = 0; caseIndex < 100; caseIndex++) {
+      const truncationOffset = random.getInteger(0, file.length)
+      const fragmentCount = fragmentEnds.filter((endOffset) => endOffset <= truncationOffset).length
+      const { result, recoveredFile } = await recoverBytes(file.subarray(0, truncationOffset))
       if (fragmentCount === 0) {
-        assert.deepEqual([result, recoveredFile.length], [null, cutOffset])
+        assert.deepEqual([result, recoveredFile.length], [null, truncationOffset])
         continue
       }
       const sizeBytes = recoveredFile.length
       assert.deepEqual(result, { durationUs: fragmentCount * FRAGMENT_US, width: 128, height: 72, sizeBytes })
       assert.ok(recoveredFile.equals(file.subarray(0, sizeBytes)))
-      if (!probesBySize.has(sizeBytes)) probesBySize.set(sizeBytes, probeRecording(recoveredFile))
-      const expectedProbe = { status: 0, errorOutput: '', frameCount: fragmentCount * FRAMES_PER_FRAGMENT }
-      assert.deepEqual(probesBySize.get(sizeBytes), expectedProbe)
+      assertPlayable(recoveredFile, fragmentCount * FRAMES_PER_FRAGMENT, `truncationOffset ${truncationOffset}`)
     }
   })
 
   test(`${name}: a file that a power loss zeroed from 300 seeded offsets keeps its intact fragments`, async () => {
     const random = createSeededRandom(name)
-    const { video: expectedPackets } = listPackets(file)
-    const probedKeys = new Set()
 
     for (let caseIndex = 0; caseIndex < 300; caseIndex++) {
       const { offset, endOffset } = random.pickItem(listBoxes(file))
@@ -71,17 +77,13 @@ for (const [name, file] of Object.entries(FILES)) {
       const frameCount = Math.max(1, fragmentCount) * FRAMES_PER_FRAGMENT
       const message = `zeroOffset ${zeroOffset}`
       assert.equal(result.durationUs, frameCount / FRAMES_PER_FRAGMENT * FRAGMENT_US, message)
-      const probeKey = `${recoveredFile.length} ${isIntact(recoveredFile.length)}`
-      if (probedKeys.has(probeKey)) continue
-      probedKeys.add(probeKey)
-      assert.deepEqual(listPackets(recoveredFile).video, expectedPackets.slice(0, frameCount), message)
-      assert.deepEqual(probeRecording(recoveredFile), { status: 0, errorOutput: '', frameCount }, message)
+      assertPlayable(recoveredFile, frameCount, message)
       assert.deepEqual((await recoverBytes(recoveredFile)).result, result, message)
     }
   })
 }
 
-test('ffprobe reports errors in a cut file that was not recovered', () => {
+test('ffprobe reports errors in a truncated file that was not recovered', () => {
   assert.notEqual(probeRecording(androidFile.subarray(0, -3000)).errorOutput, '')
 })
 
