@@ -47,7 +47,8 @@ function inspectScreen () {
     [...document.querySelectorAll(selector)].filter((element) => element.checkVisibility())
   const getBox = (element) => element.getBoundingClientRect()
   const getName = (element) => element.ariaLabel ?? element.textContent
-  const isOverlapping = (first, second) => Math.max(first.left, second.left) < Math.min(first.right, second.right) - 1 &&
+  const isOverlapping = (first, second) =>
+    Math.max(first.left, second.left) < Math.min(first.right, second.right) - 1 &&
     Math.max(first.top, second.top) < Math.min(first.bottom, second.bottom) - 1
   const controls = findVisible('[role=button], [role=switch]')
     .filter((element) => !element.closest('[role=region], [aria-label=Arrivals]') || element.ariaLabel === 'Close')

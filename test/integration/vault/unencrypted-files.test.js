@@ -108,7 +108,7 @@ test('an encrypted take on an unplugged drive is not counted as plaintext after 
   assert.deepEqual(device.select(selectPlaintextItems), [])
 })
 
-test('Android’s shared copy is removed once the vault is locked and its receiver has had 5 minutes', async (context) => {
+test('Android’s shared copy is removed once the vault locks and its receiver has had 5 minutes', async (context) => {
   const { time, device, capturePhoto } = await createVaultRig(context, { platform: 'android' })
   const { vault, recordings } = device.controllers
   const { shareSheet } = device.services

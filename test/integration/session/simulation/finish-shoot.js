@@ -12,13 +12,13 @@ import { selectInterruption, selectIsRolling } from '#core/shoot/session/session
 import { assertPhone } from './oracle/check-phone.js'
 import { assertTakes } from './oracle/check-takes.js'
 import { assertGuarantee } from './oracle/violation.js'
+import { isConnected } from './simulated-phone.js'
 import { runStep } from './steps/run-step.js'
 
 // Their sum exceeds the longest backoff of a retry.
 const CHECK_DELAYS_MS = [700, 700, 1000, 1000, 2000, 3000, 5000, 10_000, 20_000, 40_000]
 
 const runPhoneStep = (simulation, type, { index }, options) => runStep(simulation, { type, phone: index, ...options })
-const isConnected = (host, member) => host.runtime.hub.getPeer(member.id) && member.runtime.hub.getPeer(host.id)
 
 async function endFaults (simulation) {
   await runStep(simulation, { type: 'setLink', profile: 'fast' })

@@ -6,7 +6,7 @@ import { selectIncomingTransfers } from '#core/library/transfers/transfer-select
 import { selectIsHost, selectNeedsCamera } from '#core/peers/membership/membership-slice.js'
 import { selectLocallyStoppedTakeId, selectRollingTake } from '#core/shoot/session/session-selectors.js'
 
-import { isAwake } from '../simulated-phone.js'
+import { isAwake, isConnected } from '../simulated-phone.js'
 import { getRawSizeBytes, listPlaintextFiles } from './raw-files.js'
 import { createViolation } from './violation.js'
 
@@ -27,7 +27,6 @@ export function createLiveMonitor ({ time, phones, link, truth, findHost }) {
 
   const reportViolation = (guarantee, message) => { violation ??= createViolation(guarantee, message) }
   const canReach = (...pair) => link.isSteady() && pair.every((phone) => isAwake(phone) && phone.conditions.isInRange)
-  const isConnected = (phone, host) => phone.runtime.hub.getPeer(host.id) && host.runtime.hub.getPeer(phone.id)
   const isWritingFrames = (phone) =>
     phone.services.camera.isRecording() && truth.findFootage(phone, phone.recordingPath).fragments.length > 0
 
