@@ -8,7 +8,8 @@ import { test } from 'node:test'
 
 import { readMp4Levels } from '#core/foundation/mp4/levels-box.js'
 import { recoverMp4File } from '#core/foundation/mp4/recover-mp4-file.js'
-import { readSampleIndex, readTrack } from '#core/foundation/mp4/track-reader.js'
+import { openSampleReader } from '#core/foundation/mp4/sample-reader.js'
+import { readTrack } from '#core/foundation/mp4/track-reader.js'
 import { createTranscoderRig } from '#test/integration/transcoder/transcoder-rig.js'
 
 import {
@@ -130,9 +131,11 @@ export function defineFragmentWriterTests (runCalls) {
       const { mediaStore } = await createTranscoderRig(context)
       await mediaStore.put(STORED_PATH, fs.readFileSync(path))
       const track = await readTrack({ mediaStore, path: STORED_PATH, handlerType: kind === 'video' ? 'vide' : 'soun' })
-      const { offsets, sizes, startTicks, syncFlags } = await readSampleIndex(mediaStore, track)
+      const readBlock = await openSampleReader(mediaStore, track)
+      const samples = []
+      for (let block; (block = await readBlock()).length > 0;) samples.push(...block)
       assert.deepEqual(
-        Array.from(offsets, (offset, index) => [offset, sizes[index], startTicks[index], syncFlags[index] === 1]),
+        samples.map(({ offset, sizeBytes, startTicks, isSync }) => [offset, sizeBytes, startTicks, isSync]),
         packets.map(({ pos, size, pts, flags }) => [Number(pos), Number(size), pts, flags.startsWith('K')])
       )
     })

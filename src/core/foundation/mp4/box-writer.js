@@ -1,8 +1,9 @@
 // Encodes ISO base media boxes.
 
 import { concatBytes, createDataView, encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { sumValues } from '#core/foundation/common/numbers.js'
 
-import { listBoxes } from './boxes.js'
+import { BOX_HEADER_BYTES, listBoxes } from './boxes.js'
 
 const LARGE_SIZE_MARKER = 1
 /** The first field of a full box with version 1 and no flags. */
@@ -17,21 +18,23 @@ export function encodeUint32s (values) {
   return bytes
 }
 
-export function buildBox (type, ...parts) {
-  const box = concatBytes(new Uint8Array(4), encodeUtf8(type), ...parts)
-  createDataView(box).setUint32(0, box.length)
-  return box
-}
+/** Returns a box as a list of byte arrays, which copies none of `parts`. */
+export const listBoxParts = (type, parts) =>
+  [encodeUint32s([BOX_HEADER_BYTES + sumValues(parts, ({ length }) => length)]), encodeUtf8(type), ...parts]
+
+export const buildBox = (type, ...parts) => concatBytes(...listBoxParts(type, parts))
 
 /** The header of a box with a 64-bit size. `sizeBytes` includes the header. */
 export const buildLargeBoxHeader = (type, sizeBytes) =>
   concatBytes(encodeUint32s([LARGE_SIZE_MARKER]), encodeUtf8(type), encodeUint32s(splitUint64(sizeBytes)))
 
-/** Copies a container box. A child whose type is a key of `replacers` becomes the bytes that its function returns. */
-export const rebuildBox = (type, body, replacers) => buildBox(
-  type,
-  ...listBoxes(body).map((child) => replacers[child.type]?.(child.body) ?? buildBox(child.type, child.body))
+/**
+ * Returns the parts of a container box. A child whose type is a key of `replacers` becomes the bytes or the parts that
+ * its function returns.
+ */
+export const rebuildBox = (type, body, replacers) => listBoxParts(
+  type, listBoxes(body).flatMap((child) => replacers[child.type]?.(child.body) ?? buildBox(child.type, child.body))
 )
 
 /** The replacer with which `rebuildBox` leaves a child out. */
-export const omitBox = () => new Uint8Array(0)
+export const omitBox = () => []

@@ -70,9 +70,10 @@ export function createBoxReader ({ mediaStore, path, sizeBytes }) {
   }
 
   return {
+    sizeBytes,
     readBytes,
 
-    /** Returns the top-level box at `offset`, or null unless all of it is in the file. */
+    /** Returns the box at `offset`, or null unless all of it is in the file. */
     async readBox (offset) {
       const header = offset < sizeBytes ? parseHeader(await readBytes(offset, LARGE_HEADER_BYTES)) : null
       if (!header || offset + header.sizeBytes > sizeBytes) return null

@@ -1,9 +1,9 @@
 // Builds an ordinary `moov` from the empty one of a fragmented file and its tracks' sample tables. Every sample keeps
 // its time.
 
-import { concatBytes, createDataView, encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { createDataView, encodeUtf8 } from '#core/foundation/common/bytes.js'
 
-import { buildBox, encodeUint32s, omitBox, rebuildBox, splitUint64, VERSION_1 } from './box-writer.js'
+import { buildBox, encodeUint32s, listBoxParts, omitBox, rebuildBox, splitUint64, VERSION_1 } from './box-writer.js'
 import { findBoxes, getBox, getBoxView, hasWideFields, readFieldAfterDates, readTrackTimescale } from './boxes.js'
 import { buildEditBox } from './edit-list.js'
 import { isVideoTrack } from './video-index.js'
@@ -18,7 +18,7 @@ const computeGcd = (left, right) => right === 0 ? left : computeGcd(right, left 
 const computeMovieTimescale = (traks) => traks.map(readTrackTimescale)
   .reduce((left, right) => Math.min(left * right / computeGcd(left, right), MAX_TIMESCALE))
 
-/** `tablesByTrackId` has no entry for a track without samples, which is left out. */
+/** Returns the box's parts. `tablesByTrackId` has no entry for a track without samples, which is left out. */
 export function buildIndexedMoov ({ moovBody, tablesByTrackId }) {
   const sourceMovieTimescale = readFieldAfterDates(getBoxView(moovBody, 'mvhd'))
   const findTable = (trak) => tablesByTrackId.get(readFieldAfterDates(getBoxView(trak, 'tkhd')))
@@ -36,11 +36,12 @@ export function buildIndexedMoov ({ moovBody, tablesByTrackId }) {
 }
 
 function buildTrack (trak, table, { editBox, movieTicks }) {
-  const mediaBoxes = isVideoTrack(trak) ? [table.buildSyncSampleBox()] : buildRollGroup(table.totals.sampleCount)
-  const stbl = (body) => buildBox('stbl', buildBox('stsd', getBox(body, 'stsd')), ...table.buildBoxes(), ...mediaBoxes)
+  const mediaParts = isVideoTrack(trak) ? table.listSyncSampleParts() : buildRollGroup(table.totals.sampleCount)
+  const stbl = (body) =>
+    listBoxParts('stbl', [buildBox('stsd', getBox(body, 'stsd')), ...table.listTableParts(), ...mediaParts])
 
   return rebuildBox('trak', trak, {
-    tkhd: (body) => concatBytes(buildHeader('tkhd', body, movieTicks), editBox),
+    tkhd: (body) => [buildHeader('tkhd', body, movieTicks), editBox],
     edts: omitBox,
     mdia: (mdia) => rebuildBox('mdia', mdia, {
       mdhd: (body) => buildHeader('mdhd', body, table.totals.durationTicks),

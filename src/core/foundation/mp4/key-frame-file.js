@@ -3,38 +3,41 @@
 import { concatBytes } from '#core/foundation/common/bytes.js'
 
 import { buildBox, omitBox, rebuildBox } from './box-writer.js'
-import { BOX_HEADER_BYTES, findBoxes, findTopLevelBox, getBox, getBoxView, openBoxReader } from './boxes.js'
+import { BOX_HEADER_BYTES, findTopLevelBox, openBoxReader } from './boxes.js'
 import { buildIndexedMoov } from './indexed-moov.js'
 import { createSampleTable } from './sample-table.js'
-import { listChunkOffsets, listTableEntries } from './table-samples.js'
+import { openTables } from './table-reader.js'
+import { readTrack } from './track-reader.js'
 import { listTrackRuns } from './track-runs.js'
-import { isVideoTrack, parseVideoTrack } from './video-index.js'
+import { parseVideoTrack } from './video-index.js'
 
-function findKeyFrameIndex (stbl, atTicks) {
+async function findKeyFrameIndex ({ stts, stss }, atTicks) {
+  await stts.loadEntries()
   let frameCount = 0
-  for (const [count, durationTicks] of listTableEntries(stbl, 'stts', 2)) {
-    if (atTicks >= 0) frameCount += Math.min(count, Math.floor(atTicks / durationTicks) + 1)
+  for (let entryIndex = 0; entryIndex < stts.entryCount && atTicks >= 0; entryIndex++) {
+    const count = stts.readField(entryIndex)
+    const durationTicks = stts.readField(entryIndex, 1)
+    frameCount += Math.min(count, Math.floor(atTicks / durationTicks) + 1)
     atTicks -= count * durationTicks
   }
   // Without this box, every frame is a key frame.
-  const keyNumbers = listTableEntries(stbl, 'stss', 1)?.flat()
-  return (keyNumbers ? keyNumbers.findLast((number) => number <= frameCount) : frameCount) - 1
+  if (!stss) return frameCount - 1
+  await stss.loadEntries()
+  for (let entryIndex = stss.entryCount - 1; entryIndex >= 0; entryIndex--) {
+    if (stss.readField(entryIndex) <= frameCount) return stss.readField(entryIndex) - 1
+  }
+  throw new RangeError(`no key frame is within the first frameCount ${frameCount}`)
 }
 
-function locateSample (stbl, sampleIndex) {
-  const stsz = getBoxView(stbl, 'stsz')
-  const getSizeBytes = (index) => stsz.getUint32(4) || stsz.getUint32(12 + 4 * index)
-  const sampleCountsByFirstChunk = new Map(listTableEntries(stbl, 'stsc', 3))
+async function locateSample ({ stsz, chunks }, sampleIndex) {
+  await chunks.loadChunks()
   let firstIndex = 0
-  let chunkSampleCount = 0
-  for (const [chunkIndex, chunkOffset] of listChunkOffsets(stbl).entries()) {
-    chunkSampleCount = sampleCountsByFirstChunk.get(chunkIndex + 1) ?? chunkSampleCount
-    if (sampleIndex < firstIndex + chunkSampleCount) {
-      let offset = chunkOffset
-      for (let index = firstIndex; index < sampleIndex; index++) offset += getSizeBytes(index)
-      return { offset, sizeBytes: getSizeBytes(sampleIndex) }
-    }
-    firstIndex += chunkSampleCount
+  for (let chunk; (chunk = chunks.readChunk()); firstIndex += chunk.sampleCount) {
+    if (sampleIndex >= firstIndex + chunk.sampleCount) continue
+    await stsz.loadEntries(firstIndex, chunk.sampleCount)
+    let offset = chunk.dataOffset
+    for (let index = firstIndex; index < sampleIndex; index++) offset += stsz.readField(index)
+    return { offset, sizeBytes: stsz.readField(sampleIndex) }
   }
   throw new RangeError(`no chunk holds sampleIndex ${sampleIndex}`)
 }
@@ -48,21 +51,19 @@ async function locateFirstFragmentSample (reader, { trackId, defaultsByTrackId }
   return { offset: run.dataOffset, sizeBytes: run.samples[0].sizeBytes }
 }
 
-const removeEditLists = (moovBody) => rebuildBox('moov', moovBody, {
+const removeEditLists = (moovBody) => concatBytes(...rebuildBox('moov', moovBody, {
   trak: (trak) => rebuildBox('trak', trak, { edts: omitBox })
-}).subarray(BOX_HEADER_BYTES)
+})).subarray(BOX_HEADER_BYTES)
 
 /** Resolves to a file with the last key frame at or before `atUs`. A file without an index gives its first frame. */
 export async function buildKeyFrameFile ({ mediaStore, path, atUs }) {
   const reader = await openBoxReader({ mediaStore, path })
   const ftyp = await reader.readBox(0)
-  const moov = await findTopLevelBox(reader, ['moov'])
-  if (!moov) throw new RangeError('the file has no moov')
-  const moovBody = await reader.readBody(moov)
+  const { moovBody, tableBoxes } = await readTrack({ mediaStore, path, handlerType: 'vide' })
   const track = parseVideoTrack(moovBody)
-  const stbl = getBox(findBoxes(moovBody, 'trak').find(isVideoTrack), 'mdia/minf/stbl')
-  const { offset, sizeBytes } = track.frameCount > 0
-    ? locateSample(stbl, findKeyFrameIndex(stbl, atUs * track.timescale / 1e6))
+  const tables = await openTables(reader, tableBoxes)
+  const { offset, sizeBytes } = tables.stsz.entryCount > 0
+    ? await locateSample(tables, await findKeyFrameIndex(tables, atUs * track.timescale / 1e6))
     : await locateFirstFragmentSample(reader, track)
 
   const table = createSampleTable()
@@ -71,6 +72,6 @@ export async function buildKeyFrameFile ({ mediaStore, path, atUs }) {
   return concatBytes(
     await reader.readBytes(0, ftyp.endOffset),
     buildBox('mdat', await reader.readBytes(offset, sizeBytes)),
-    buildIndexedMoov({ moovBody: removeEditLists(moovBody), tablesByTrackId: new Map([[track.trackId, table]]) })
+    ...buildIndexedMoov({ moovBody: removeEditLists(moovBody), tablesByTrackId: new Map([[track.trackId, table]]) })
   )
 }

@@ -14,14 +14,14 @@ const renumberTrack = (trak, trackId) => rebuildBox('trak', trak, {
   edts: omitBox
 })
 
-/** Each of `tracks` is a Track (track-reader.js), whose sample description is kept, with its `table`. */
+/** Returns the box's parts. Each of `tracks` is a Track (track-reader.js) with its new `table`. */
 export function buildMergedMoov (tracks) {
   const mvhd = getBox(tracks[0].moovBody, 'mvhd')
   return buildIndexedMoov({
     moovBody: concatBytes(
       // The last field is the next track id.
       replaceField('mvhd', mvhd, mvhd.length - 4, tracks.length + 1),
-      ...tracks.map(({ trak }, index) => renumberTrack(trak, index + 1))
+      ...tracks.flatMap(({ trak }, index) => renumberTrack(trak, index + 1))
     ),
     tablesByTrackId: new Map(tracks.map(({ table }, index) => [index + 1, table]))
   })

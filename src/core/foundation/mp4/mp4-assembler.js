@@ -1,7 +1,8 @@
 // Lays out an ordinary MP4 whose samples are in other files: `ftyp`, one `mdat` in which the tracks alternate about
-// each second, and `moov`. It reads and writes nothing, so no sample passes through JavaScript.
+// each second, and `moov`. It reads only sample indexes, a block at a time, so no sample passes through JavaScript.
 
 import { concatBytes, encodeUtf8 } from '#core/foundation/common/bytes.js'
+import { sumValues } from '#core/foundation/common/numbers.js'
 
 import { buildBox, buildLargeBoxHeader, encodeUint32s } from './box-writer.js'
 import { LARGE_HEADER_BYTES } from './boxes.js'
@@ -9,62 +10,75 @@ import { buildMergedMoov } from './merged-moov.js'
 import { createSampleTable } from './sample-table.js'
 import { isVideoTrack } from './video-index.js'
 
+// The number of samples in one read of an index.
+const BLOCK_SAMPLE_COUNT = 256
+
 /**
  * @typedef {object} SampleSpan Consecutive samples of one file.
- * @property {import('./track-reader.js').SampleIndex} index
+ * @property {import('./sample-index.js').SampleIndex} index
  * @property {number} startIndex
  * @property {number} endIndex
- * @property {(sampleIndex: number) => number} getOutputTicks When a sample starts in the output track. For `endIndex`,
- *   when the span ends.
+ * @property {number} startTicks When the span starts in the output track.
+ * @property {(sample: object, sampleIndex: number) => number} getEndTicks When a sample ends in the output track.
  *
  * @typedef {object} Chunk
  * @property {import('#core/foundation/services/transcoder.js').ByteRange[]} ranges
  * @property {SampleSpan | null} finishedSpan The span whose last chunk this is.
  */
 
-function sumSampleBytes (spans) {
+const readBlock = ({ index, endIndex }, startIndex) =>
+  index.readSamples(startIndex, Math.min(endIndex, startIndex + BLOCK_SAMPLE_COUNT))
+
+async function sumSampleBytes (spans) {
   let totalBytes = 0
-  for (const { index, startIndex, endIndex } of spans) {
-    for (let sampleIndex = startIndex; sampleIndex < endIndex; sampleIndex++) totalBytes += index.sizes[sampleIndex]
+  for (const span of spans) {
+    for (let sampleIndex = span.startIndex; sampleIndex < span.endIndex; sampleIndex += BLOCK_SAMPLE_COUNT) {
+      totalBytes += sumValues(await readBlock(span, sampleIndex), ({ sizeBytes }) => sizeBytes)
+    }
   }
   return totalBytes
 }
 
 function createTrackCursor ({ spans, timescale, table }) {
   let spanIndex = 0
-  let sampleIndex = spans[0].startIndex
+  let { startIndex: sampleIndex, startTicks: nextTicks } = spans[0]
+  let block = []
 
-  /** Adds up to one second of samples to the table, at `dataOffset` of the output. @returns {Chunk} */
-  function takeChunk (dataOffset) {
+  /** Adds up to one second of samples to the table, at `dataOffset` of the output. @returns {Promise<Chunk>} */
+  async function takeChunk (dataOffset) {
     const span = spans[spanIndex]
-    const { index: { path, offsets, sizes, syncFlags }, endIndex, getOutputTicks } = span
-    const run = { dataOffset, startTicks: getOutputTicks(sampleIndex), durationTicks: 0, samples: [] }
+    const run = { dataOffset, startTicks: nextTicks, durationTicks: 0, samples: [] }
     const ranges = []
-    for (let range; sampleIndex < endIndex && run.durationTicks < timescale; sampleIndex++) {
-      const sizeBytes = sizes[sampleIndex]
-      const durationTicks = getOutputTicks(sampleIndex + 1) - run.startTicks - run.durationTicks
-      run.samples.push({ durationTicks, offsetTicks: 0, sizeBytes, isSync: syncFlags[sampleIndex] })
+    for (let range; sampleIndex < span.endIndex && run.durationTicks < timescale; sampleIndex++) {
+      const blockIndex = (sampleIndex - span.startIndex) % BLOCK_SAMPLE_COUNT
+      if (blockIndex === 0) block = await readBlock(span, sampleIndex)
+      const { offset, sizeBytes, isSync } = block[blockIndex]
+      const durationTicks = span.getEndTicks(block[blockIndex], sampleIndex) - nextTicks
+      run.samples.push({ durationTicks, offsetTicks: 0, sizeBytes, isSync })
       run.durationTicks += durationTicks
-      if (range && range.offset + range.sizeBytes === offsets[sampleIndex]) range.sizeBytes += sizeBytes
-      else ranges.push(range = { path, offset: offsets[sampleIndex], sizeBytes })
+      nextTicks += durationTicks
+      if (range && range.offset + range.sizeBytes === offset) range.sizeBytes += sizeBytes
+      else ranges.push(range = { path: span.index.path, offset, sizeBytes })
     }
     table.addRun(run)
-    if (sampleIndex < endIndex) return { ranges, finishedSpan: null }
-    sampleIndex = spans[++spanIndex]?.startIndex
+    if (sampleIndex < span.endIndex) return { ranges, finishedSpan: null }
+    const nextSpan = spans[++spanIndex]
+    sampleIndex = nextSpan?.startIndex
+    nextTicks = nextSpan?.startTicks ?? Infinity
     return { ranges, finishedSpan: span }
   }
 
-  return { takeChunk, getNextSeconds: () => (spans[spanIndex]?.getOutputTicks(sampleIndex) ?? Infinity) / timescale }
+  return { takeChunk, getNextSeconds: () => nextTicks / timescale }
 }
 
 /**
  * Each of `sourceTracks` is a Track (track-reader.js), which gives the sample description, with its `spans`. The file
- * is `headerBytes`, then the ranges of `takeChunks` until it returns none, then `buildMoov()`.
+ * is `headerBytes`, then the ranges of `takeChunks` until it returns none, then the byte arrays of `listMoovParts()`.
  */
-export function createMp4Assembler (sourceTracks) {
+export async function createMp4Assembler (sourceTracks) {
   const tracks = sourceTracks.map((track) => ({ ...track, table: createSampleTable() }))
   const cursors = tracks.map(createTrackCursor)
-  const sampleBytes = sumSampleBytes(tracks.flatMap(({ spans }) => spans))
+  const sampleBytes = await sumSampleBytes(tracks.flatMap(({ spans }) => spans))
   const brand = tracks.some(({ trak }) => isVideoTrack(trak)) ? 'mp42' : 'M4A '
   const headerBytes = concatBytes(
     buildBox('ftyp', encodeUtf8(brand), encodeUint32s([0]), encodeUtf8(`${brand}isomiso2`)),
@@ -72,18 +86,18 @@ export function createMp4Assembler (sourceTracks) {
   )
   let dataOffset = headerBytes.length
 
-  /** @returns {Chunk[]} */
-  function takeChunks (maxChunkCount) {
+  /** @returns {Promise<Chunk[]>} */
+  async function takeChunks (maxChunkCount) {
     const chunks = []
     while (chunks.length < maxChunkCount) {
       const cursor = cursors.reduce((left, right) => right.getNextSeconds() < left.getNextSeconds() ? right : left)
       if (cursor.getNextSeconds() === Infinity) break
-      const chunk = cursor.takeChunk(dataOffset)
+      const chunk = await cursor.takeChunk(dataOffset)
       for (const { sizeBytes } of chunk.ranges) dataOffset += sizeBytes
       chunks.push(chunk)
     }
     return chunks
   }
 
-  return { headerBytes, sampleBytes, takeChunks, buildMoov: () => buildMergedMoov(tracks) }
+  return { headerBytes, sampleBytes, takeChunks, listMoovParts: () => buildMergedMoov(tracks) }
 }

@@ -63,7 +63,7 @@ export function createMp4Indexer ({ mediaStore, path }) {
     const levelsBoxes = levelChunks.length > 0 ? [buildBox(LEVELS_BOX_TYPE, ...levelChunks)] : []
     return {
       sizeBytes,
-      moovBytes: concatBytes(buildIndexedMoov({ moovBody: movie.moovBody, tablesByTrackId }), ...levelsBoxes),
+      moovBytes: concatBytes(...buildIndexedMoov({ moovBody: movie.moovBody, tablesByTrackId }), ...levelsBoxes),
       headerOffset: movie.offset,
       headerBytes: buildLargeBoxHeader('mdat', sizeBytes - movie.offset)
     }

@@ -1,61 +1,62 @@
-// The samples that an `stbl` lists (ISO/IEC 14496-12, 8.6 and 8.7). A malformed box throws a RangeError.
+// The samples that the tables of an `stbl` list. A malformed table throws a RangeError.
 
-import { createDataView } from '#core/foundation/common/bytes.js'
+// The most samples, and the most chunks, that one call returns. Each uses at most one entry of a table.
+const MAX_COUNT = 128
 
-import { findBoxes, getBoxView, readUint64 } from './boxes.js'
-
-/** Returns the 32-bit fields of each entry of the table box of `type`, or null if `stbl` has no such box. */
-export function listTableEntries (stbl, type, fieldCount) {
-  const [view] = findBoxes(stbl, type).map(createDataView)
-  if (!view) return null
-  return Array.from({ length: view.getUint32(4) }, (_, entryIndex) =>
-    Array.from({ length: fieldCount }, (_, index) => view.getUint32(8 + 4 * (entryIndex * fieldCount + index))))
-}
-
-export function listChunkOffsets (stbl) {
-  const [co64] = findBoxes(stbl, 'co64').map(createDataView)
-  const [stco] = findBoxes(stbl, 'stco').map(createDataView)
-  return Array.from({ length: (co64 ?? stco)?.getUint32(4) ?? 0 }, (_, index) =>
-    co64 ? readUint64(co64, 8 + 8 * index) : stco.getUint32(8 + 4 * index))
-}
-
-/** Returns a function that gives the next value of run-length encoded `entries`, each `[count, value]`. */
-function createRunLengthReader (entries) {
-  let entryIndex = -1
-  let remainingCount = 0
-  return function readValue () {
-    while (remainingCount === 0) {
-      if (++entryIndex === entries.length) throw new RangeError(`a table of ${entries.length} entries ends early`)
-      remainingCount = entries[entryIndex][0]
+/** Reads a run-length encoded table, whose entries are `count, value`. */
+function createRunLengthReader (table) {
+  let entryIndex = 0
+  let usedCount = 0
+  return {
+    // One more for the current entry, which may be used up.
+    loadValues: () => table.loadEntries(entryIndex, MAX_COUNT + 1),
+    readValue () {
+      for (; usedCount === table.readField(entryIndex); entryIndex++) usedCount = 0
+      if (entryIndex === table.entryCount) throw new RangeError(`a table of entryCount ${entryIndex} ends early`)
+      usedCount++
+      return table.readField(entryIndex, 1)
     }
-    remainingCount--
-    return entries[entryIndex][1]
   }
 }
 
-/** Calls `onRun({ dataOffset, samples })` for each chunk, with the `samples` of a TrackRun (track-runs.js). */
-export function visitTableRuns (stbl, onRun) {
-  const stsz = getBoxView(stbl, 'stsz')
-  const readDuration = createRunLengthReader(listTableEntries(stbl, 'stts', 2) ?? [])
-  const readTimeOffset = createRunLengthReader(listTableEntries(stbl, 'ctts', 2) ?? [[Infinity, 0]])
-  // Without this box, every sample is a sync sample.
-  const syncEntries = listTableEntries(stbl, 'stss', 1)
-  const syncNumbers = syncEntries && new Set(syncEntries.flat())
-  const sampleCountsByFirstChunk = new Map(listTableEntries(stbl, 'stsc', 3))
-  let chunkSampleCount = 0
+/**
+ * Each call to the result resolves to the next runs, as `{ dataOffset, samples }` of a TrackRun (track-runs.js). After
+ * the last there are none. The argument is the result of `openTables`.
+ */
+export function createTableRunReader ({ stts, ctts, stss, stsz, chunks }) {
+  const durations = createRunLengthReader(stts)
+  const timeOffsets = ctts && createRunLengthReader(ctts)
+  let syncEntryIndex = 0
   let sampleIndex = 0
+  // What is still unread of the current chunk.
+  let chunk = null
 
-  listChunkOffsets(stbl).forEach((dataOffset, chunkIndex) => {
-    chunkSampleCount = sampleCountsByFirstChunk.get(chunkIndex + 1) ?? chunkSampleCount
-    const samples = []
-    for (; samples.length < chunkSampleCount; sampleIndex++) {
-      samples.push({
-        durationTicks: readDuration(),
-        offsetTicks: readTimeOffset() | 0,
-        sizeBytes: stsz.getUint32(4) || stsz.getUint32(12 + 4 * sampleIndex),
-        isSync: syncNumbers?.has(sampleIndex + 1) ?? true
-      })
+  function readSample () {
+    const sizeBytes = stsz.readField(sampleIndex++)
+    if (sizeBytes === null) throw new RangeError(`stsz ends early, at entryCount ${stsz.entryCount}`)
+    // Without `stss`, every sample is a sync sample.
+    const isSync = !stss || stss.readField(syncEntryIndex) === sampleIndex
+    if (isSync) syncEntryIndex++
+    chunk.dataOffset += sizeBytes
+    chunk.sampleCount--
+    return { durationTicks: durations.readValue(), offsetTicks: timeOffsets?.readValue() | 0, sizeBytes, isSync }
+  }
+
+  return async function readRuns () {
+    await chunks.loadChunks(MAX_COUNT)
+    await stsz.loadEntries(sampleIndex, MAX_COUNT)
+    await stss?.loadEntries(syncEntryIndex, MAX_COUNT)
+    await durations.loadValues()
+    await timeOffsets?.loadValues()
+    const endIndex = sampleIndex + MAX_COUNT
+    const runs = []
+    while (sampleIndex < endIndex && runs.length < MAX_COUNT) {
+      if (!chunk?.sampleCount) chunk = chunks.readChunk()
+      if (!chunk) break
+      const run = { dataOffset: chunk.dataOffset, samples: [] }
+      while (chunk.sampleCount > 0 && sampleIndex < endIndex) run.samples.push(readSample())
+      runs.push(run)
     }
-    onRun({ dataOffset, samples })
-  })
+    return runs
+  }
 }

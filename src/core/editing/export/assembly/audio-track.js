@@ -25,13 +25,15 @@ function sliceAudioPlan ({ tracks, gainPoints = [], normalizedParts, ...format }
 }
 
 /** `originSample` is the output position of the part's time 0. An audio track's ticks are its samples. */
-function createSpan ({ index, originSample, startSample, endSample }) {
-  const packetTicks = index.startTicks.slice(0, -1)
+async function createSpan ({ part: { index, sampleCount }, originSample, startSample, endSample }) {
+  const packets = await index.readSamples(0, sampleCount)
+  const startIndex = packets.findIndex(({ startTicks }) => originSample + startTicks >= startSample)
   return {
     index,
-    startIndex: packetTicks.findIndex((ticks) => originSample + ticks >= startSample),
-    endIndex: packetTicks.findLastIndex((ticks) => originSample + ticks < endSample) + 1,
-    getOutputTicks: (packetIndex) => Math.min(originSample + index.startTicks[packetIndex], endSample)
+    startIndex,
+    endIndex: packets.findLastIndex(({ startTicks }) => originSample + startTicks < endSample) + 1,
+    startTicks: originSample + packets[startIndex].startTicks,
+    getEndTicks: ({ endTicks }) => Math.min(originSample + endTicks, endSample)
   }
 }
 
@@ -51,7 +53,7 @@ export async function encodeAudioTrack ({ audio, encodePart, onProgress }) {
     )
     track ??= part.track
     const firstSample = startSample === 0 ? -PRIMING_SAMPLE_COUNT : startSample
-    spans.push(createSpan({ index: part.index, originSample, startSample: firstSample, endSample }))
+    spans.push(await createSpan({ part, originSample, startSample: firstSample, endSample }))
   }
   return { ...track, spans }
 }

@@ -30,6 +30,6 @@ export function buildBatchPlan (video, batch) {
   return plan
 }
 
-/** Whether `index`, the SampleIndex of the encoded `plan`, can be cut at the start of each segment. */
-export const hasRequestedKeyFrames = ({ syncFlags }, { frameCount, keyFrameIndexes }) =>
-  keyFrameIndexes.every((frameIndex) => syncFlags.length === frameCount && syncFlags[frameIndex])
+/** Whether the encoded `plan`, which has `sampleCount` samples and starts with `samples`, can be cut at each segment. */
+export const hasRequestedKeyFrames = ({ samples, sampleCount }, { frameCount, keyFrameIndexes }) =>
+  keyFrameIndexes.every((frameIndex) => sampleCount === frameCount && samples[frameIndex].isSync)

@@ -4,7 +4,7 @@
 
 import { sliceByRange } from '#core/foundation/common/sorted-search.js'
 
-import { convertTicksToFrame, hasSameSize } from './video-sources.js'
+import { hasSameSize } from './video-sources.js'
 
 // The most video in one job, which is what an interruption repeats.
 export const MAX_ENCODED_SECONDS = 20
@@ -14,31 +14,14 @@ export const MAX_ENCODED_SECONDS = 20
  * @property {number} outputStartFrame
  * @property {number} frameCount
  * @property {import('#core/foundation/services/transcoder.js').VideoItem[]} [items] To encode, from output frame 0.
- * @property {import('#core/foundation/mp4/track-reader.js').SampleIndex} [index] Of the source to copy from.
+ * @property {import('#core/foundation/mp4/sample-index.js').SampleIndex} [index] Of the source to copy from.
  * @property {number} [startIndex]
  */
 
-/** Returns `{ startFrame, startIndex, frameCount }` for each key frame, with the frames that can be copied after it. */
-function listCopyableGroups ({ startTicks, syncFlags, timescale }, frameRate) {
-  const getFrame = (sampleIndex) => convertTicksToFrame(startTicks[sampleIndex], timescale, frameRate)
-  const groups = []
-  let group = null
-  for (let sampleIndex = 0; sampleIndex < syncFlags.length; sampleIndex++) {
-    const frame = getFrame(sampleIndex)
-    const isShown = getFrame(sampleIndex + 1) > frame
-    if (!isShown) group = null
-    else if (syncFlags[sampleIndex]) groups.push(group = { startFrame: frame, startIndex: sampleIndex, frameCount: 1 })
-    else if (group && frame === group.startFrame + group.frameCount) group.frameCount++
-    else group = null
-  }
-  return groups
-}
-
-/** `indexesByPath` has the SampleIndex of each source that matches the output. @returns {VideoSegment[]} */
-export function planVideoSegments (video, indexesByPath) {
+/** `sourcesByPath` is the result of `scanVideoSources`. @returns {VideoSegment[]} */
+export function planVideoSegments (video, sourcesByPath) {
   const { frameRate } = video
   const maxFrameCount = MAX_ENCODED_SECONDS * Math.round(frameRate.numerator / frameRate.denominator)
-  const groupsByPath = new Map([...indexesByPath].map(([path, index]) => [path, listCopyableGroups(index, frameRate)]))
   const segments = []
   let outputFrame = 0
 
@@ -59,13 +42,12 @@ export function planVideoSegments (video, indexesByPath) {
   for (const item of video.items) {
     const { path, sourceStartFrame, rectangle } = item
     const sourceEndFrame = sourceStartFrame + item.frameCount
-    const groups = (hasSameSize(rectangle, video) && groupsByPath.get(path)) || []
-    for (const group of sliceByRange(groups, 'startFrame', sourceStartFrame, sourceEndFrame - 1)) {
-      if (group.startFrame < sourceStartFrame) continue
-      addEncodedFrames(item, item.outputStartFrame + group.startFrame - sourceStartFrame)
-      const frameCount = Math.min(group.frameCount, sourceEndFrame - group.startFrame)
-      const index = indexesByPath.get(path)
-      segments.push({ outputStartFrame: outputFrame, frameCount, index, startIndex: group.startIndex })
+    const { index, copyableRuns = [] } = (hasSameSize(rectangle, video) && sourcesByPath.get(path)) || {}
+    for (const run of sliceByRange(copyableRuns, 'startFrame', sourceStartFrame, sourceEndFrame - 1)) {
+      if (run.startFrame < sourceStartFrame) continue
+      addEncodedFrames(item, item.outputStartFrame + run.startFrame - sourceStartFrame)
+      const frameCount = Math.min(run.frameCount, sourceEndFrame - run.startFrame)
+      segments.push({ outputStartFrame: outputFrame, frameCount, index, startIndex: run.startIndex })
       outputFrame += frameCount
     }
     addEncodedFrames(item, item.outputStartFrame + item.frameCount)

@@ -1,17 +1,17 @@
-// Finds the sources of an export whose frames can be copied into it.
+// Checks the sources of an export, and finds the frames that can be copied into it.
 
 import { probeMp4File } from '#core/foundation/mp4/fragment-scan.js'
 import { readParameterSets } from '#core/foundation/mp4/parameter-sets.js'
-import { readSampleIndex, readTrack } from '#core/foundation/mp4/track-reader.js'
+import { openSampleReader } from '#core/foundation/mp4/sample-reader.js'
+import { readTrack } from '#core/foundation/mp4/track-reader.js'
+import { parseVideoTrack } from '#core/foundation/mp4/video-index.js'
 import { createDamagedSourceError } from '#core/foundation/services/transcoder.js'
+
+import { createRunFinder } from './copyable-runs.js'
 
 const readSource = (path, readFile) => readFile().catch((error) => { throw createDamagedSourceError(path, error) })
 
 export const hasSameSize = (left, right) => left.width === right.width && left.height === right.height
-
-/** The first frame at whose midpoint a sample that starts at `ticks` has started. */
-export const convertTicksToFrame = (ticks, timescale, { numerator, denominator }) =>
-  Math.ceil(ticks * numerator / (timescale * denominator) - 0.5)
 
 /** The transcoder's `probeMedia`. */
 export const probeSource = ({ mediaStore, path }) => readSource(path, async () => {
@@ -20,44 +20,53 @@ export const probeSource = ({ mediaStore, path }) => readSource(path, async () =
   return source
 })
 
-/** Resolves to `{ path, width, height }` for each source. Rejects unless each has all the frames of its items. */
-export async function probeVideoSources ({ mediaStore, video: { items, frameRate: { numerator, denominator } } }) {
+/** Resolves to `{ track, width, height, parameterSets }` for each source of `video`. */
+export async function readVideoSources ({ mediaStore, video: { items } }) {
   const sources = []
   for (const path of new Set(items.map((item) => item.path))) {
-    const { durationUs, width, height } = await probeSource({ mediaStore, path })
-    const frameCount = Math.ceil(durationUs * numerator / (denominator * 1e6))
-    if (items.some((item) => item.path === path && item.sourceStartFrame + item.frameCount > frameCount)) {
-      throw createDamagedSourceError(path, new Error(`the video track ends early, at frameCount ${frameCount}`))
-    }
-    sources.push({ path, width, height })
+    sources.push(await readSource(path, async () => {
+      const track = await readTrack({ mediaStore, path, handlerType: 'vide' })
+      const { width, height } = parseVideoTrack(track.moovBody)
+      return { track, width, height, parameterSets: readParameterSets(track.moovBody) }
+    }))
   }
   return sources
 }
 
-/** The result has 1 for each frame of the source at `path` that one of `items` shows. */
-function buildFrameMask (items, path) {
-  const ranges = items.filter((item) => item.path === path)
-    .map(({ sourceStartFrame, frameCount }) => [sourceStartFrame, sourceStartFrame + frameCount])
-  const frameMask = new Uint8Array(ranges.reduce((length, [, endFrame]) => Math.max(length, endFrame), 0))
-  for (const range of ranges) frameMask.fill(1, ...range)
-  return frameMask
+/**
+ * Resolves to the CopyableRuns of a source, whose samples it adds to `index`. There are none without an `index`, or with
+ * B-frames. It rejects unless the source has all the frames of its items.
+ */
+async function scanSource ({ mediaStore, video: { items: allItems, frameRate }, track, index }) {
+  const { path, timescale } = track
+  const items = allItems.filter((item) => item.path === path)
+  const { copyableRuns, addSample } = createRunFinder({ items, timescale, frameRate })
+  const endFrame = items.reduce((frame, item) => Math.max(frame, item.sourceStartFrame + item.frameCount), 0)
+  const readBlock = await readSource(path, () => openSampleReader(mediaStore, track))
+  let isCopyable = Boolean(index)
+  for (let frameCount = 0; frameCount <= endFrame;) {
+    const samples = await readSource(path, readBlock)
+    if (samples.length === 0) {
+      if (frameCount === endFrame) break
+      throw createDamagedSourceError(path, new Error(`the video track ends early, at frameCount ${frameCount}`))
+    }
+    const endTicks = samples.reduce((ticks, sample) => Math.max(ticks, sample.endTicks), 0)
+    frameCount = Math.max(frameCount, Math.ceil(endTicks * frameRate.numerator / (timescale * frameRate.denominator)))
+    isCopyable &&= !samples.some(({ isReordered }) => isReordered)
+    if (isCopyable) await index.appendSamples(samples.filter(addSample))
+  }
+  return isCopyable ? copyableRuns : []
 }
 
 /**
- * Resolves to a Map from path to SampleIndex, for those of `paths` that have `parameterSets` and no B-frames. An index
- * covers only the frames that `video` shows, so their total size does not depend on the sources' number or length.
+ * Resolves to a Map from each source's path to `{ index, copyableRuns }`. Only a source with `parameterSets` has runs.
+ * `createIndex(path)` returns an empty SampleIndex.
  */
-export async function indexMatchingSources ({ mediaStore, video, paths, parameterSets }) {
-  const indexesByPath = new Map()
-  for (const path of paths) {
-    await readSource(path, async () => {
-      const track = await readTrack({ mediaStore, path, handlerType: 'vide' })
-      if (readParameterSets(track.moovBody) !== parameterSets) return
-      const frameMask = buildFrameMask(video.items, path)
-      const isShown = (ticks) => frameMask[convertTicksToFrame(ticks, track.timescale, video.frameRate)] === 1
-      const index = await readSampleIndex(mediaStore, track, isShown)
-      if (!index.isReordered) indexesByPath.set(path, index)
-    })
+export async function scanVideoSources ({ mediaStore, video, sources, parameterSets, createIndex }) {
+  const sourcesByPath = new Map()
+  for (const { track, ...source } of sources) {
+    const index = hasSameSize(source, video) && source.parameterSets === parameterSets ? createIndex(track.path) : null
+    sourcesByPath.set(track.path, { index, copyableRuns: await scanSource({ mediaStore, video, track, index }) })
   }
-  return indexesByPath
+  return sourcesByPath
 }

@@ -6,40 +6,49 @@ import { readParameterSets } from '#core/foundation/mp4/parameter-sets.js'
 
 import { buildBatchPlan, hasRequestedKeyFrames, listBatches } from './video-batches.js'
 import { planVideoSegments } from './video-segments.js'
-import { hasSameSize, indexMatchingSources, probeVideoSources } from './video-sources.js'
+import { hasSameSize, readVideoSources, scanVideoSources } from './video-sources.js'
 
 /** Resolves to `{ segments, track }`. `track` is the encoder's, or null if no source has the output's size. */
-export async function planVideoTrack ({ mediaStore, video, encodePart }) {
-  const sources = await probeVideoSources({ mediaStore, video })
-  const paths = sources.filter((source) => hasSameSize(source, video)).map(({ path }) => path)
-  const item = video.items.find(({ path }) => paths.includes(path))
-  if (!item) return { segments: planVideoSegments(video, new Map()), track: null }
-
+export async function planVideoTrack ({ mediaStore, video, encodePart, createIndex }) {
+  const sources = await readVideoSources({ mediaStore, video })
+  const path = sources.find((source) => hasSameSize(source, video))?.track.path
+  const item = video.items.find((item) => item.path === path)
   // An encoder reveals its parameter sets only by encoding a frame.
   const items = [{ ...item, outputStartFrame: 0, sourceStartFrame: 0, frameCount: 1 }]
-  const { track } = await encodePart({ video: { ...video, frameCount: 1, items } })
-  const parameterSets = readParameterSets(track.moovBody)
-  const indexesByPath = await indexMatchingSources({ mediaStore, video, paths, parameterSets })
-  return { segments: planVideoSegments(video, indexesByPath), track }
+  const track = item ? (await encodePart({ video: { ...video, frameCount: 1, items } })).track : null
+  const parameterSets = track && readParameterSets(track.moovBody)
+  const sourcesByPath = await scanVideoSources({ mediaStore, video, sources, parameterSets, createIndex })
+  return { segments: planVideoSegments(video, sourcesByPath), track }
 }
 
 function createCopiedSpan ({ outputStartFrame, frameCount, index, startIndex }, frameTicks) {
-  const getOutputTicks = (sampleIndex) => Math.round((outputStartFrame + sampleIndex - startIndex) * frameTicks)
-  return { index, startIndex, endIndex: startIndex + frameCount, getOutputTicks }
+  return {
+    index,
+    startIndex,
+    endIndex: startIndex + frameCount,
+    startTicks: Math.round(outputStartFrame * frameTicks),
+    getEndTicks: (_, sampleIndex) => Math.round((outputStartFrame + sampleIndex + 1 - startIndex) * frameTicks)
+  }
 }
 
 /** The samples keep their own times, so a frame that the encoder drops does not move the later ones. */
-function createEncodedSpan ({ outputStartFrame, frameCount }, index, startIndex, frameTicks) {
-  const { startTicks, syncFlags } = index
-  const endIndex = Math.min(startIndex + frameCount, syncFlags.length)
-  const getOutputTicks = (sampleIndex) => Math.round(sampleIndex === endIndex
-    ? (outputStartFrame + frameCount) * frameTicks
-    : outputStartFrame * frameTicks + startTicks[sampleIndex] - startTicks[startIndex])
-  return { index, startIndex, endIndex, getOutputTicks }
+function createEncodedSpan ({ outputStartFrame, frameCount }, { index, samples, sampleCount }, startIndex, frameTicks) {
+  const endIndex = Math.min(startIndex + frameCount, sampleCount)
+  const shiftTicks = outputStartFrame * frameTicks - samples[startIndex].startTicks
+  const getEndTicks = ({ endTicks }, sampleIndex) =>
+    Math.round(sampleIndex + 1 === endIndex ? (outputStartFrame + frameCount) * frameTicks : endTicks + shiftTicks)
+  return { index, startIndex, endIndex, startTicks: Math.round(outputStartFrame * frameTicks), getEndTicks }
 }
 
-function assertDecodable ({ path, syncFlags, isReordered }, { frameCount }) {
-  if (!syncFlags[0] || isReordered || syncFlags.length > frameCount) {
+/** Encodes `plan`, and adds to the result the `samples` up to the last one that must be a key frame. */
+async function encodeBatch (plan, encodePart, onProgress) {
+  const part = await encodePart({ video: plan }, onProgress)
+  const samples = await part.index.readSamples(0, Math.min(part.sampleCount, (plan.keyFrameIndexes.at(-1) ?? 0) + 1))
+  return { ...part, samples }
+}
+
+function assertDecodable ({ index: { path }, samples, sampleCount, isReordered }, { frameCount }) {
+  if (!samples[0]?.isSync || isReordered || sampleCount > frameCount) {
     throw new AppError('transcoder/failed', `path ${path} is not frameCount ${frameCount} in order from a key frame`)
   }
 }
@@ -59,22 +68,22 @@ export async function encodeVideoTrack ({ video, segments, track, encodePart, on
   while (batches.length > 0) {
     const plan = buildBatchPlan(video, batches[0])
     const reportProgress = (fraction) => onProgress(encodedFrameCount + fraction * plan.frameCount, totalFrameCount)
-    const part = await encodePart({ video: plan }, reportProgress)
+    const part = await encodeBatch(plan, encodePart, reportProgress)
     track ??= part.track
     if (readParameterSets(part.track.moovBody) !== readParameterSets(track.moovBody)) {
       // This encoder's parameter sets vary between jobs, so only a single job gives one sample description.
       const wholeSegment = { outputStartFrame: 0, frameCount: video.frameCount, items: video.items }
       return encodeVideoTrack({ video, segments: [wholeSegment], track: null, encodePart, onProgress })
     }
-    assertDecodable(part.index, plan)
-    if (!hasRequestedKeyFrames(part.index, plan)) {
+    assertDecodable(part, plan)
+    if (!hasRequestedKeyFrames(part, plan)) {
       // Every encoder starts a job with a key frame, so each remaining segment gets a job of its own.
       batches = batches.flat().map((segment) => [segment])
       continue
     }
     const startIndexes = [0, ...plan.keyFrameIndexes]
     batches.shift().forEach((segment, segmentIndex) =>
-      spansBySegment.set(segment, createEncodedSpan(segment, part.index, startIndexes[segmentIndex], getFrameTicks())))
+      spansBySegment.set(segment, createEncodedSpan(segment, part, startIndexes[segmentIndex], getFrameTicks())))
     encodedFrameCount += plan.frameCount
   }
   const spans = segments.map((segment) => spansBySegment.get(segment) ?? createCopiedSpan(segment, getFrameTicks()))

@@ -3,15 +3,20 @@
 
 import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { AppError } from '#core/foundation/common/app-error.js'
+import { concatBytes } from '#core/foundation/common/bytes.js'
 import { sumValues } from '#core/foundation/common/numbers.js'
 import { createMp4Assembler } from '#core/foundation/mp4/mp4-assembler.js'
-import { readSampleIndex, readTrack } from '#core/foundation/mp4/track-reader.js'
+import { createSampleIndex } from '#core/foundation/mp4/sample-index.js'
+import { openSampleReader } from '#core/foundation/mp4/sample-reader.js'
+import { readTrack } from '#core/foundation/mp4/track-reader.js'
 
 import { encodeAudioTrack } from './audio-track.js'
 import { encodeVideoTrack, planVideoTrack } from './video-track.js'
 
 // The number of chunks in one `appendRanges` call: about 16 MB.
 const CHUNKS_PER_COPY = 32
+// The number of the `moov`'s byte arrays in one `append` call: at most about 64 KB.
+const MOOV_PARTS_PER_WRITE = 16
 // The estimated time to encode a frame, to encode a second of audio, and to copy a second of the output.
 const RELATIVE_COSTS = { video: 1, audio: 1, copy: 0.3 }
 
@@ -38,7 +43,9 @@ export async function writeExport ({
   const abortController = new AbortController()
   const reporters = createProgressReporters(onProgress)
   const durationSeconds = audio.sampleCount / audio.sampleRate
-  let partCount = 0
+  let workingFileCount = 0
+  const createWorkingPath = (extension) => `${partsDirectory}/${workingFileCount++}.${extension}`
+  const createIndex = (path) => createSampleIndex({ mediaStore, path, indexPath: createWorkingPath('index') })
 
   async function runAbortableStep (step) {
     if (abortController.signal.aborted) {
@@ -47,17 +54,25 @@ export async function writeExport ({
     return runStep(step, abortController.signal)
   }
 
+  /** Resolves to `{ track, index, sampleCount, isReordered }`. */
   async function encodePart (job, onProgress) {
-    const path = `${partsDirectory}/${partCount++}.mp4`
+    const path = createWorkingPath('mp4')
     await runAbortableStep((signal) => codecs.encodeTrack({ ...job, outputPath: path }, { signal, onProgress }))
     onProgress?.(1)
     const track = await readTrack({ mediaStore, path, handlerType: job.video ? 'vide' : 'soun' })
-    return { track, index: await readSampleIndex(mediaStore, track) }
+    const part = { track, index: createIndex(path), sampleCount: 0, isReordered: false }
+    const readBlock = await openSampleReader(mediaStore, track)
+    for (let samples; (samples = await readBlock()).length > 0;) {
+      await part.index.appendSamples(samples)
+      part.sampleCount += samples.length
+      part.isReordered ||= samples.some(({ isReordered }) => isReordered)
+    }
+    return part
   }
 
   /** The video and audio encoders run side by side. If one fails, the other has stopped before this rejects. */
   async function encodeTracks () {
-    const videoPlan = video && await planVideoTrack({ mediaStore, video, encodePart })
+    const videoPlan = video && await planVideoTrack({ mediaStore, video, encodePart, createIndex })
     const tasks = [
       ...video ? [encodeVideoTrack({ video, ...videoPlan, encodePart, onProgress: reporters.video })] : [],
       encodeAudioTrack({ audio, encodePart, onProgress: reporters.audio })
@@ -71,11 +86,11 @@ export async function writeExport ({
 
   /** Each working file is removed once it is copied, so an export needs little more space than its output. */
   async function assembleOutput (tracks) {
-    const { headerBytes, sampleBytes, takeChunks, buildMoov } = createMp4Assembler(tracks)
+    const { headerBytes, sampleBytes, takeChunks, listMoovParts } = await createMp4Assembler(tracks)
     const lastSpansByPath = new Map(tracks.flatMap(({ spans }) => spans.map((span) => [span.index.path, span])))
     let copiedBytes = 0
     await mediaStore.put(outputPath, headerBytes)
-    for (let chunks = takeChunks(CHUNKS_PER_COPY); chunks.length > 0; chunks = takeChunks(CHUNKS_PER_COPY)) {
+    for (let chunks; (chunks = await takeChunks(CHUNKS_PER_COPY)).length > 0;) {
       const ranges = chunks.flatMap((chunk) => chunk.ranges)
       await runAbortableStep(() => codecs.appendRanges(outputPath, ranges))
       for (const span of chunks.flatMap(({ finishedSpan }) => finishedSpan ?? [])) {
@@ -85,7 +100,10 @@ export async function writeExport ({
       for (const { sizeBytes } of ranges) copiedBytes += sizeBytes
       reporters.copy(durationSeconds * copiedBytes / sampleBytes, durationSeconds)
     }
-    await mediaStore.append(outputPath, buildMoov())
+    const moovParts = listMoovParts()
+    for (let partIndex = 0; partIndex < moovParts.length; partIndex += MOOV_PARTS_PER_WRITE) {
+      await mediaStore.append(outputPath, concatBytes(...moovParts.slice(partIndex, partIndex + MOOV_PARTS_PER_WRITE)))
+    }
   }
 
   const unsubscribe = subscribeAbort(signal, () => abortController.abort())
