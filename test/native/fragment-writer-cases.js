@@ -131,9 +131,9 @@ export function defineFragmentWriterTests (runCalls) {
       const { mediaStore } = await createTranscoderRig(context)
       await mediaStore.put(STORED_PATH, fs.readFileSync(path))
       const track = await readTrack({ mediaStore, path: STORED_PATH, handlerType: kind === 'video' ? 'vide' : 'soun' })
-      const readBlock = await openSampleReader(mediaStore, track)
       const samples = []
-      for (let block; (block = await readBlock()).length > 0;) samples.push(...block)
+      const readSamples = await openSampleReader(mediaStore, track, (sample) => samples.push({ ...sample }))
+      while (await readSamples()) continue
       assert.deepEqual(
         samples.map(({ offset, sizeBytes, startTicks, isSync }) => [offset, sizeBytes, startTicks, isSync]),
         packets.map(({ pos, size, pts, flags }) => [Number(pos), Number(size), pts, flags.startsWith('K')])

@@ -1,7 +1,7 @@
 // The transcoder module's `appendRanges`, after ByteRange.swift and ByteRange.kt.
 
 import assert from 'node:assert/strict'
-import { appendFileSync, closeSync, existsSync, openSync, readSync } from 'node:fs'
+import { closeSync, existsSync, openSync, readSync, writeSync } from 'node:fs'
 
 import { AppError } from '#core/foundation/common/app-error.js'
 
@@ -10,13 +10,17 @@ const rangeBuffer = Buffer.alloc(8 * 2 ** 20)
 
 export function appendFileRanges (resolveMediaPath, outputPath, ranges) {
   assert.ok(existsSync(resolveMediaPath(outputPath)), `outputPath ${outputPath} does not exist`)
-  for (const { path, offset, sizeBytes } of ranges) {
-    const descriptor = openSync(resolveMediaPath(path))
-    const byteCount = readSync(descriptor, rangeBuffer, 0, sizeBytes, offset)
-    closeSync(descriptor)
-    if (byteCount < sizeBytes) {
-      throw new AppError('transcoder/damaged-source', `path ${path}: offset ${offset} lacks sizeBytes ${sizeBytes}`)
+  const outputDescriptor = openSync(resolveMediaPath(outputPath), 'a')
+  const descriptorsByPath = new Map()
+  try {
+    for (const { path, offset, sizeBytes } of ranges) {
+      if (!descriptorsByPath.has(path)) descriptorsByPath.set(path, openSync(resolveMediaPath(path)))
+      if (readSync(descriptorsByPath.get(path), rangeBuffer, 0, sizeBytes, offset) < sizeBytes) {
+        throw new AppError('transcoder/damaged-source', `path ${path}: offset ${offset} lacks sizeBytes ${sizeBytes}`)
+      }
+      writeSync(outputDescriptor, rangeBuffer, 0, sizeBytes)
     }
-    appendFileSync(resolveMediaPath(outputPath), rangeBuffer.subarray(0, sizeBytes))
+  } finally {
+    for (const descriptor of [outputDescriptor, ...descriptorsByPath.values()]) closeSync(descriptor)
   }
 }

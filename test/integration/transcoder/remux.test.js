@@ -44,7 +44,7 @@ for (const [name, file] of Object.entries(LAYOUTS)) {
 
 test('a chunk beyond 4 GB keeps its offset', () => {
   const table = createSampleTable()
-  table.addRun({ dataOffset: 5e9, durationTicks: 1, samples: [{ durationTicks: 1, sizeBytes: 9, isSync: true }] })
+  table.addRun({ dataOffset: 5e9, samples: [{ durationTicks: 1, sizeBytes: 9, isSync: true }] })
   assert.equal(getBoxView(Buffer.concat(table.listTableParts()), 'co64').getBigUint64(8), 5_000_000_000n)
 })
 

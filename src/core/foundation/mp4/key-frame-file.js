@@ -68,7 +68,7 @@ export async function buildKeyFrameFile ({ mediaStore, path, atUs }) {
 
   const table = createSampleTable()
   const sample = { durationTicks: track.timescale, offsetTicks: 0, sizeBytes, isSync: true }
-  table.addRun({ dataOffset: ftyp.endOffset + BOX_HEADER_BYTES, durationTicks: track.timescale, samples: [sample] })
+  table.addRun({ dataOffset: ftyp.endOffset + BOX_HEADER_BYTES, samples: [sample] })
   return concatBytes(
     await reader.readBytes(0, ftyp.endOffset),
     buildBox('mdat', await reader.readBytes(offset, sizeBytes)),

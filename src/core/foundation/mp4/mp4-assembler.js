@@ -2,19 +2,16 @@
 // each second, and `moov`. It reads only sample indexes, a block at a time, so no sample passes through JavaScript.
 
 import { concatBytes, encodeUtf8 } from '#core/foundation/common/bytes.js'
-import { sumValues } from '#core/foundation/common/numbers.js'
 
 import { buildBox, buildLargeBoxHeader, encodeUint32s } from './box-writer.js'
 import { LARGE_HEADER_BYTES } from './boxes.js'
 import { buildMergedMoov } from './merged-moov.js'
+import { BLOCK_SAMPLE_COUNT } from './sample-index.js'
 import { createSampleTable } from './sample-table.js'
 import { isVideoTrack } from './video-index.js'
 
-// The number of samples in one read of an index.
-const BLOCK_SAMPLE_COUNT = 256
-
 /**
- * @typedef {object} SampleSpan Consecutive samples of one file.
+ * @typedef {object} SampleSpan One or more consecutive samples of one file.
  * @property {import('./sample-index.js').SampleIndex} index
  * @property {number} startIndex
  * @property {number} endIndex
@@ -26,41 +23,47 @@ const BLOCK_SAMPLE_COUNT = 256
  * @property {SampleSpan | null} finishedSpan The span whose last chunk this is.
  */
 
-const readBlock = ({ index, endIndex }, startIndex) =>
-  index.readSamples(startIndex, Math.min(endIndex, startIndex + BLOCK_SAMPLE_COUNT))
+const getBlockEndIndex = (span, startIndex) => Math.min(span.endIndex, startIndex + BLOCK_SAMPLE_COUNT)
 
 async function sumSampleBytes (spans) {
   let totalBytes = 0
   for (const span of spans) {
-    for (let sampleIndex = span.startIndex; sampleIndex < span.endIndex; sampleIndex += BLOCK_SAMPLE_COUNT) {
-      totalBytes += sumValues(await readBlock(span, sampleIndex), ({ sizeBytes }) => sizeBytes)
+    for (let sampleIndex = span.startIndex; sampleIndex < span.endIndex;) {
+      const endIndex = getBlockEndIndex(span, sampleIndex)
+      const getSample = await span.index.loadSamples(sampleIndex, endIndex)
+      while (sampleIndex < endIndex) totalBytes += getSample(sampleIndex++).sizeBytes
     }
   }
   return totalBytes
 }
 
 function createTrackCursor ({ spans, timescale, table }) {
+  const tableSample = { durationTicks: 0, sizeBytes: 0, isSync: false }
   let spanIndex = 0
   let { startIndex: sampleIndex, startTicks: nextTicks } = spans[0]
-  let block = []
+  let getSample = null
 
   /** Adds up to one second of samples to the table, at `dataOffset` of the output. @returns {Promise<Chunk>} */
   async function takeChunk (dataOffset) {
     const span = spans[spanIndex]
-    const run = { dataOffset, startTicks: nextTicks, durationTicks: 0, samples: [] }
+    const startTicks = nextTicks
     const ranges = []
-    for (let range; sampleIndex < span.endIndex && run.durationTicks < timescale; sampleIndex++) {
-      const blockIndex = (sampleIndex - span.startIndex) % BLOCK_SAMPLE_COUNT
-      if (blockIndex === 0) block = await readBlock(span, sampleIndex)
-      const { offset, sizeBytes, isSync } = block[blockIndex]
-      const durationTicks = span.getEndTicks(block[blockIndex], sampleIndex) - nextTicks
-      run.samples.push({ durationTicks, offsetTicks: 0, sizeBytes, isSync })
-      run.durationTicks += durationTicks
-      nextTicks += durationTicks
+    table.startChunk({ dataOffset, startTicks })
+    for (let range; sampleIndex < span.endIndex && nextTicks - startTicks < timescale; sampleIndex++) {
+      if ((sampleIndex - span.startIndex) % BLOCK_SAMPLE_COUNT === 0) {
+        getSample = await span.index.loadSamples(sampleIndex, getBlockEndIndex(span, sampleIndex))
+      }
+      const sample = getSample(sampleIndex)
+      const { offset, sizeBytes } = sample
+      tableSample.durationTicks = span.getEndTicks(sample, sampleIndex) - nextTicks
+      tableSample.sizeBytes = sizeBytes
+      tableSample.isSync = sample.isSync
+      table.addSample(tableSample)
+      nextTicks += tableSample.durationTicks
       if (range && range.offset + range.sizeBytes === offset) range.sizeBytes += sizeBytes
       else ranges.push(range = { path: span.index.path, offset, sizeBytes })
     }
-    table.addRun(run)
+    table.endChunk()
     if (sampleIndex < span.endIndex) return { ranges, finishedSpan: null }
     const nextSpan = spans[++spanIndex]
     sampleIndex = nextSpan?.startIndex

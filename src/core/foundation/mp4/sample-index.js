@@ -6,47 +6,67 @@ import { readExactRange } from '#core/foundation/services/media-store.js'
 // The byte offset of each field in a sample's record.
 const FIELDS = { offset: 0, startTicks: 8, endTicks: 16, sizeBytes: 24, isSync: 28 }
 const RECORD_BYTES = 29
+/** The number of samples in one write. A caller should read no more at a time. */
+export const BLOCK_SAMPLE_COUNT = 1024
 
 /**
  * @typedef {object} SampleIndex
  * @property {string} path Of the file that holds the samples.
- * @property {(samples: import('./sample-reader.js').Sample[]) => Promise<void>} appendSamples
- * @property {(startIndex: number, endIndex: number) => Promise<object[]>} readSamples Samples without `isReordered`.
+ * @property {number} sampleCount
+ * @property {(startIndex: number, endIndex: number) => Promise<(sampleIndex: number) => object>} loadSamples The result
+ *   gives any of those Samples (sample-reader.js), without `isReordered`.
  */
 
-/** The file at `indexPath` must not exist yet, and the caller removes it. @returns {SampleIndex} */
-export function createSampleIndex ({ mediaStore, path, indexPath }) {
-  async function appendSamples (samples) {
-    if (samples.length === 0) return
-    const bytes = new Uint8Array(RECORD_BYTES * samples.length)
-    const view = createDataView(bytes)
-    samples.forEach(({ offset, startTicks, endTicks, sizeBytes, isSync }, sampleIndex) => {
-      const recordOffset = RECORD_BYTES * sampleIndex
+function createSampleIndex ({ mediaStore, path, indexPath, sampleCount }) {
+  async function loadSamples (startIndex, endIndex) {
+    const byteCount = RECORD_BYTES * (endIndex - startIndex)
+    const view = createDataView(await readExactRange(mediaStore, indexPath, RECORD_BYTES * startIndex, byteCount))
+    const sample = { offset: 0, sizeBytes: 0, isSync: false, startTicks: 0, endTicks: 0 }
+    return function getSample (sampleIndex) {
+      const recordOffset = RECORD_BYTES * (sampleIndex - startIndex)
+      sample.offset = view.getFloat64(recordOffset + FIELDS.offset)
+      sample.startTicks = view.getFloat64(recordOffset + FIELDS.startTicks)
+      sample.endTicks = view.getFloat64(recordOffset + FIELDS.endTicks)
+      sample.sizeBytes = view.getUint32(recordOffset + FIELDS.sizeBytes)
+      sample.isSync = view.getUint8(recordOffset + FIELDS.isSync) === 1
+      return sample
+    }
+  }
+
+  return { path, sampleCount, loadSamples }
+}
+
+/** The file at `indexPath` must not exist yet, and the caller removes it. */
+export function createIndexWriter ({ mediaStore, path, indexPath }) {
+  const fullBlocks = []
+  let view = null
+  let sampleCount = 0
+
+  /** Stores the blocks that `addSample` has filled. */
+  async function writeBlocks () {
+    while (fullBlocks.length > 0) await mediaStore.append(indexPath, fullBlocks.shift())
+  }
+
+  return {
+    writeBlocks,
+
+    addSample ({ offset, startTicks, endTicks, sizeBytes, isSync }) {
+      const recordOffset = RECORD_BYTES * (sampleCount++ % BLOCK_SAMPLE_COUNT)
+      if (recordOffset === 0) view = new DataView(new ArrayBuffer(RECORD_BYTES * BLOCK_SAMPLE_COUNT))
       view.setFloat64(recordOffset + FIELDS.offset, offset)
       view.setFloat64(recordOffset + FIELDS.startTicks, startTicks)
       view.setFloat64(recordOffset + FIELDS.endTicks, endTicks)
       view.setUint32(recordOffset + FIELDS.sizeBytes, sizeBytes)
       view.setUint8(recordOffset + FIELDS.isSync, isSync ? 1 : 0)
-    })
-    await mediaStore.append(indexPath, bytes)
-  }
+      if (sampleCount % BLOCK_SAMPLE_COUNT === 0) fullBlocks.push(new Uint8Array(view.buffer))
+    },
 
-  async function readSamples (startIndex, endIndex) {
-    const bytes =
-      await readExactRange(mediaStore, indexPath, RECORD_BYTES * startIndex, RECORD_BYTES * (endIndex - startIndex))
-    const view = createDataView(bytes)
-    const samples = []
-    for (let recordOffset = 0; recordOffset < bytes.length; recordOffset += RECORD_BYTES) {
-      samples.push({
-        offset: view.getFloat64(recordOffset + FIELDS.offset),
-        startTicks: view.getFloat64(recordOffset + FIELDS.startTicks),
-        endTicks: view.getFloat64(recordOffset + FIELDS.endTicks),
-        sizeBytes: view.getUint32(recordOffset + FIELDS.sizeBytes),
-        isSync: view.getUint8(recordOffset + FIELDS.isSync) === 1
-      })
+    /** @returns {Promise<SampleIndex>} */
+    async finishIndex () {
+      const byteCount = RECORD_BYTES * (sampleCount % BLOCK_SAMPLE_COUNT)
+      if (byteCount > 0) fullBlocks.push(new Uint8Array(view.buffer, 0, byteCount))
+      await writeBlocks()
+      return createSampleIndex({ mediaStore, path, indexPath, sampleCount })
     }
-    return samples
   }
-
-  return { path, appendSamples, readSamples }
 }

@@ -4,14 +4,11 @@
 import { findTopLevelBox, getBoxView, openBoxReader, readFieldAfterDates } from './boxes.js'
 import { readEditShiftTicks } from './edit-list.js'
 import { openTables } from './table-reader.js'
-import { createTableRunReader } from './table-samples.js'
+import { createTableSampleReader } from './table-samples.js'
 import { listTrackRuns, parseSampleDefaults } from './track-runs.js'
 
-// The least number of samples in a block that is not the last.
-const BLOCK_SAMPLE_COUNT = 127
-
 /**
- * @typedef {object} Sample
+ * @typedef {object} Sample One object is reused for all, because a long file has too many for an object each.
  * @property {number} offset
  * @property {number} sizeBytes
  * @property {boolean} isSync
@@ -21,57 +18,64 @@ const BLOCK_SAMPLE_COUNT = 127
  */
 
 /**
- * Each call to the result resolves to the next block of Samples, in decode order, and at the end to an empty one. A
- * sample whose bytes are past the end of the file is left out.
+ * Each call to the result passes the next Samples to `onSample`, in decode order, and resolves to false after the last.
+ * A sample whose bytes are past the end of the file is left out.
  *
  * @param {import('./track-reader.js').Track} track
  */
-export async function openSampleReader (mediaStore, { path, moovBody, trak, tableBoxes }) {
+export async function openSampleReader (mediaStore, { path, moovBody, trak, tableBoxes }, onSample) {
   const reader = await openBoxReader({ mediaStore, path })
-  const readTableRuns = createTableRunReader(await openTables(reader, tableBoxes))
+  const readTableSamples = createTableSampleReader(await openTables(reader, tableBoxes), addSample)
   const shiftTicks = readEditShiftTicks(trak, readFieldAfterDates(getBoxView(moovBody, 'mvhd')))
   const trackId = readFieldAfterDates(getBoxView(trak, 'tkhd'))
   const defaultsByTrackId = parseSampleDefaults(moovBody)
-  let pendingSamples = []
+  // It is reported when the next one is read, because a gap before a fragment changes its `endTicks`.
+  const sample = { offset: 0, sizeBytes: 0, isSync: false, startTicks: 0, endTicks: 0, isReordered: false }
+  let isSamplePending = false
   let fragmentOffset = 0
   let decodeTicks = 0
   let firstOffsetTicks = null
 
-  function addRun ({ dataOffset: offset, startTicks: runTicks, samples }) {
-    const gapTicks = (runTicks ?? decodeTicks) - decodeTicks
-    if (pendingSamples.length > 0) pendingSamples[pendingSamples.length - 1].endTicks += gapTicks
+  function reportSample () {
+    if (isSamplePending) onSample(sample)
+    isSamplePending = false
+  }
+
+  function addSample ({ durationTicks, offsetTicks, sizeBytes, isSync }, offset) {
+    reportSample()
+    firstOffsetTicks ??= offsetTicks
+    sample.offset = offset
+    sample.sizeBytes = sizeBytes
+    sample.isSync = isSync
+    sample.startTicks = decodeTicks + offsetTicks + shiftTicks
+    sample.endTicks = sample.startTicks + durationTicks
+    sample.isReordered = offsetTicks !== firstOffsetTicks
+    isSamplePending = offset + sizeBytes <= reader.sizeBytes
+    decodeTicks += durationTicks
+  }
+
+  function addRun ({ dataOffset, startTicks, samples }) {
+    const gapTicks = (startTicks ?? decodeTicks) - decodeTicks
+    sample.endTicks += gapTicks
     decodeTicks += gapTicks
-    for (const { durationTicks, offsetTicks, sizeBytes, isSync } of samples) {
-      if (offset + sizeBytes > reader.sizeBytes) return
-      firstOffsetTicks ??= offsetTicks
-      const startTicks = decodeTicks + offsetTicks + shiftTicks
-      const isReordered = offsetTicks !== firstOffsetTicks
-      pendingSamples.push({ offset, sizeBytes, isSync, startTicks, endTicks: startTicks + durationTicks, isReordered })
-      offset += sizeBytes
-      decodeTicks += durationTicks
+    for (const runSample of samples) {
+      addSample(runSample, dataOffset)
+      dataOffset += runSample.sizeBytes
     }
   }
 
-  /** Resolves to null after the last fragment. */
-  async function readRuns () {
-    const tableRuns = await readTableRuns()
-    if (tableRuns.length > 0) return tableRuns
+  async function readFragmentSamples () {
     const moof = await findTopLevelBox(reader, ['moof'], fragmentOffset)
-    if (!moof) return null
+    if (!moof) return false
     fragmentOffset = moof.endOffset
-    return listTrackRuns({ moofBody: await reader.readBody(moof), moofOffset: moof.offset, defaultsByTrackId })
-      .filter((run) => run.trackId === trackId)
+    const runs = listTrackRuns({ moofBody: await reader.readBody(moof), moofOffset: moof.offset, defaultsByTrackId })
+    runs.filter((run) => run.trackId === trackId).forEach(addRun)
+    return true
   }
 
-  return async function readBlock () {
-    while (pendingSamples.length <= BLOCK_SAMPLE_COUNT) {
-      const runs = await readRuns()
-      if (!runs) return pendingSamples.splice(0)
-      runs.forEach(addRun)
-    }
-    // The last sample stays pending, because the next run can change its `endTicks`.
-    const block = pendingSamples
-    pendingSamples = [block.pop()]
-    return block
+  return async function readSamples () {
+    const hasMore = (fragmentOffset === 0 && await readTableSamples()) || await readFragmentSamples()
+    if (!hasMore) reportSample()
+    return hasMore
   }
 }

@@ -26,11 +26,11 @@ function createTableWriter (type) {
   }
 
   return {
-    /** `otherFields` is null for a table with one field in each entry. */
-    addEntry (firstField, otherFields = null) {
+    addEntry (firstField, secondField = null, thirdField = null) {
       entryCount++
       addField(firstField)
-      otherFields?.forEach(addField)
+      if (secondField !== null) addField(secondField)
+      if (thirdField !== null) addField(thirdField)
     },
     /** `headerFields` precede the entry count. `lastEntry` is added to this box only. */
     listParts: ({ headerFields = [0], lastEntry = [] } = {}) => listBoxParts(type, [
@@ -50,7 +50,7 @@ function createRunLengthWriter (type) {
 
   function addValue (value) {
     if (count > 0 && value !== lastValue) {
-      writer.addEntry(count, [lastValue])
+      writer.addEntry(count, lastValue)
       count = 0
     }
     lastValue = value
@@ -74,6 +74,7 @@ export function createSampleTable () {
   // `startTicks` is the first sample's decode time, and `firstOffsetTicks` its composition offset.
   const totals = { sampleCount: 0, durationTicks: 0, startTicks: 0, firstOffsetTicks: 0 }
   let chunkCount = 0
+  let chunkStartIndex = 0
   let chunkSampleCount = null
   let hasTimeOffsets = false
 
@@ -85,35 +86,43 @@ export function createSampleTable () {
     totals.durationTicks += gapTicks
   }
 
-  function addChunk (dataOffset, sampleCount) {
-    const [highField, lowField] = splitUint64(dataOffset)
-    co64.addEntry(highField, [lowField])
+  function startChunk ({ dataOffset, startTicks = null }) {
+    if (totals.sampleCount === 0) totals.startTicks = startTicks ?? 0
+    else if (startTicks !== null) moveEndTo(startTicks)
+    co64.addEntry(...splitUint64(dataOffset))
+    chunkStartIndex = totals.sampleCount
+  }
+
+  function addSample ({ durationTicks, offsetTicks = 0, sizeBytes, isSync }) {
+    if (totals.sampleCount++ === 0) totals.firstOffsetTicks = offsetTicks
+    totals.durationTicks += durationTicks
+    hasTimeOffsets ||= offsetTicks !== 0
+    stsz.addEntry(sizeBytes)
+    stts.addValue(durationTicks)
+    ctts.addValue(offsetTicks)
+    if (isSync) stss.addEntry(totals.sampleCount)
+  }
+
+  function endChunk () {
+    const sampleCount = totals.sampleCount - chunkStartIndex
     chunkCount++
-    if (sampleCount !== chunkSampleCount) stsc.addEntry(chunkCount, [sampleCount, 1])
+    if (sampleCount !== chunkSampleCount) stsc.addEntry(chunkCount, sampleCount, 1)
     chunkSampleCount = sampleCount
   }
 
   return {
     totals,
+    // The steps of `addRun`, for a caller that has no list of samples. A chunk needs at least one sample.
+    startChunk,
+    addSample,
+    endChunk,
 
     /** @param {import('./track-runs.js').TrackRun} run */
-    addRun ({ dataOffset, startTicks = null, durationTicks, samples }) {
-      if (samples.length === 0) return
-      if (totals.sampleCount === 0) {
-        Object.assign(totals, { startTicks: startTicks ?? 0, firstOffsetTicks: samples[0].offsetTicks })
-      } else if (startTicks !== null) {
-        moveEndTo(startTicks)
-      }
-      addChunk(dataOffset, samples.length)
-      totals.durationTicks += durationTicks
-      for (const sample of samples) {
-        stsz.addEntry(sample.sizeBytes)
-        stts.addValue(sample.durationTicks)
-        ctts.addValue(sample.offsetTicks)
-        hasTimeOffsets ||= Boolean(sample.offsetTicks)
-        totals.sampleCount++
-        if (sample.isSync) stss.addEntry(totals.sampleCount)
-      }
+    addRun (run) {
+      if (run.samples.length === 0) return
+      startChunk(run)
+      for (const sample of run.samples) addSample(sample)
+      endChunk()
     },
 
     listSyncSampleParts: () => stss.listParts(),

@@ -1,18 +1,19 @@
-// Reads the table boxes of an `stbl` (ISO/IEC 14496-12, 8.6 and 8.7) through a window, so that memory does not grow with
-// the file's length. A malformed box throws a RangeError.
+// Reads the table boxes of an `stbl` (ISO/IEC 14496-12, 8.6 and 8.7) through a window, so that memory does not grow
+// with the file's length. A malformed box throws a RangeError.
 
 import { createDataView } from '#core/foundation/common/bytes.js'
 
 // The number of 32-bit fields in an entry.
 const FIELD_COUNTS = { stts: 2, ctts: 2, stss: 1, stsc: 3, stsz: 1, stco: 1, co64: 2 }
 // The least number of entries in one read.
-const WINDOW_ENTRY_COUNT = 2048
+const WINDOW_ENTRY_COUNT = 4096
 
 /**
  * @typedef {object} Table
  * @property {number} entryCount
  * @property {(entryIndex?: number, count?: number) => Promise<void>} loadEntries By default, all of them.
- * @property {(entryIndex: number, fieldIndex?: number) => number | null} readField Of a loaded entry. Null past the last.
+ * @property {(entryIndex: number, fieldIndex?: number) => number | null} readField Of a loaded entry. Null past the
+ *   last.
  */
 
 async function openTable (reader, { type, bodyOffset, endOffset }) {
@@ -44,9 +45,9 @@ async function openTable (reader, { type, bodyOffset, endOffset }) {
 }
 
 function createChunkReader (stsc, offsetTable, hasWideOffsets) {
+  const chunk = { dataOffset: 0, sampleCount: 0 }
   let chunkIndex = 0
   let entryIndex = 0
-  let sampleCount = 0
   return {
     /** Makes the next `count` chunks readable; by default, all of them. */
     async loadChunks (count) {
@@ -54,13 +55,13 @@ function createChunkReader (stsc, offsetTable, hasWideOffsets) {
       await offsetTable.loadEntries(chunkIndex, count)
     },
 
-    /** Returns the next chunk's `{ dataOffset, sampleCount }`, or null after the last. */
+    /** Returns the next chunk's `{ dataOffset, sampleCount }` in a reused object, or null after the last. */
     readChunk () {
       const firstField = offsetTable.readField(chunkIndex)
       if (firstField === null) return null
-      const dataOffset = hasWideOffsets ? firstField * 2 ** 32 + offsetTable.readField(chunkIndex, 1) : firstField
-      if (stsc.readField(entryIndex) === ++chunkIndex) sampleCount = stsc.readField(entryIndex++, 1)
-      return { dataOffset, sampleCount }
+      chunk.dataOffset = hasWideOffsets ? firstField * 2 ** 32 + offsetTable.readField(chunkIndex, 1) : firstField
+      if (stsc.readField(entryIndex) === ++chunkIndex) chunk.sampleCount = stsc.readField(entryIndex++, 1)
+      return chunk
     }
   }
 }

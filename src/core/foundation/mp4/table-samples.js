@@ -1,7 +1,7 @@
 // The samples that the tables of an `stbl` list. A malformed table throws a RangeError.
 
-// The most samples, and the most chunks, that one call returns. Each uses at most one entry of a table.
-const MAX_COUNT = 128
+// The most samples, and the most chunks, that one call reads. Each uses at most one entry of a table.
+const MAX_COUNT = 1024
 
 /** Reads a run-length encoded table, whose entries are `count, value`. */
 function createRunLengthReader (table) {
@@ -20,43 +20,46 @@ function createRunLengthReader (table) {
 }
 
 /**
- * Each call to the result resolves to the next runs, as `{ dataOffset, samples }` of a TrackRun (track-runs.js). After
- * the last there are none. The argument is the result of `openTables`.
+ * Each call to the result passes the next samples to `onSample(sample, offset)`, and resolves to false once there are
+ * none. `sample` is as in a TrackRun (track-runs.js), and is reused. The first argument is the result of `openTables`.
  */
-export function createTableRunReader ({ stts, ctts, stss, stsz, chunks }) {
+export function createTableSampleReader ({ stts, ctts, stss, stsz, chunks }, onSample) {
   const durations = createRunLengthReader(stts)
   const timeOffsets = ctts && createRunLengthReader(ctts)
+  const sample = { durationTicks: 0, offsetTicks: 0, sizeBytes: 0, isSync: false }
   let syncEntryIndex = 0
   let sampleIndex = 0
-  // What is still unread of the current chunk.
-  let chunk = null
+  let offset = 0
+  let remainingCount = 0
 
   function readSample () {
-    const sizeBytes = stsz.readField(sampleIndex++)
-    if (sizeBytes === null) throw new RangeError(`stsz ends early, at entryCount ${stsz.entryCount}`)
+    sample.sizeBytes = stsz.readField(sampleIndex++)
+    if (sample.sizeBytes === null) throw new RangeError(`stsz ends early, at entryCount ${stsz.entryCount}`)
+    sample.durationTicks = durations.readValue()
+    sample.offsetTicks = timeOffsets?.readValue() | 0
     // Without `stss`, every sample is a sync sample.
-    const isSync = !stss || stss.readField(syncEntryIndex) === sampleIndex
-    if (isSync) syncEntryIndex++
-    chunk.dataOffset += sizeBytes
-    chunk.sampleCount--
-    return { durationTicks: durations.readValue(), offsetTicks: timeOffsets?.readValue() | 0, sizeBytes, isSync }
+    sample.isSync = !stss || stss.readField(syncEntryIndex) === sampleIndex
+    if (sample.isSync) syncEntryIndex++
+    onSample(sample, offset)
+    offset += sample.sizeBytes
+    remainingCount--
   }
 
-  return async function readRuns () {
+  return async function readSamples () {
     await chunks.loadChunks(MAX_COUNT)
     await stsz.loadEntries(sampleIndex, MAX_COUNT)
     await stss?.loadEntries(syncEntryIndex, MAX_COUNT)
     await durations.loadValues()
     await timeOffsets?.loadValues()
-    const endIndex = sampleIndex + MAX_COUNT
-    const runs = []
-    while (sampleIndex < endIndex && runs.length < MAX_COUNT) {
-      if (!chunk?.sampleCount) chunk = chunks.readChunk()
-      if (!chunk) break
-      const run = { dataOffset: chunk.dataOffset, samples: [] }
-      while (chunk.sampleCount > 0 && sampleIndex < endIndex) run.samples.push(readSample())
-      runs.push(run)
+    for (let count = 0; count < MAX_COUNT; count++) {
+      if (remainingCount === 0) {
+        const chunk = chunks.readChunk()
+        if (!chunk) return count > 0
+        offset = chunk.dataOffset
+        remainingCount = chunk.sampleCount
+      }
+      if (remainingCount > 0) readSample()
     }
-    return runs
+    return true
   }
 }

@@ -1,5 +1,5 @@
-// Reads what a file's `moov` says about one track, except the tables, whose size grows with its length. A malformed file
-// throws a RangeError.
+// Reads what a file's `moov` says about one track, except the tables, whose size grows with its length. A malformed
+// file throws a RangeError.
 
 import { concatBytes } from '#core/foundation/common/bytes.js'
 

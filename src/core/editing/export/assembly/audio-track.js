@@ -1,6 +1,7 @@
 // The audio track of an export, encoded in parts so that an interruption repeats at most one. A packet depends on the
 // audio around it, so each part is encoded with a margin on both sides, and the margins' packets are left out.
 
+import { AppError } from '#core/foundation/common/app-error.js'
 import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
 
 // A whole number of AAC packets (1024 samples) and of Opus packets (960), so all parts share one packet grid.
@@ -24,17 +25,22 @@ function sliceAudioPlan ({ tracks, gainPoints = [], normalizedParts, ...format }
   }
 }
 
+// A closure in `createSpan` would keep the part's loaded packets in memory.
+const createEndTicksGetter = (originSample, endSample) => ({ endTicks }) => Math.min(originSample + endTicks, endSample)
+
 /** `originSample` is the output position of the part's time 0. An audio track's ticks are its samples. */
-async function createSpan ({ part: { index, sampleCount }, originSample, startSample, endSample }) {
-  const packets = await index.readSamples(0, sampleCount)
-  const startIndex = packets.findIndex(({ startTicks }) => originSample + startTicks >= startSample)
-  return {
-    index,
-    startIndex,
-    endIndex: packets.findLastIndex(({ startTicks }) => originSample + startTicks < endSample) + 1,
-    startTicks: originSample + packets[startIndex].startTicks,
-    getEndTicks: ({ endTicks }) => Math.min(originSample + endTicks, endSample)
+async function createSpan ({ index, originSample, startSample, endSample }) {
+  const getPacket = await index.loadSamples(0, index.sampleCount)
+  const getStartSample = (packetIndex) => originSample + getPacket(packetIndex).startTicks
+  let startIndex = 0
+  let endIndex = index.sampleCount
+  while (startIndex < endIndex && getStartSample(startIndex) < startSample) startIndex++
+  while (startIndex < endIndex && getStartSample(endIndex - 1) >= endSample) endIndex--
+  if (startIndex === endIndex) {
+    throw new AppError('transcoder/failed', `path ${index.path} has no packet after startSample ${startSample}`)
   }
+  const getEndTicks = createEndTicksGetter(originSample, endSample)
+  return { index, startIndex, endIndex, startTicks: getStartSample(startIndex), getEndTicks }
 }
 
 /** Resolves to a Track with its `spans`. It calls `onProgress(encodedSeconds, totalSeconds)`. */
@@ -53,7 +59,7 @@ export async function encodeAudioTrack ({ audio, encodePart, onProgress }) {
     )
     track ??= part.track
     const firstSample = startSample === 0 ? -PRIMING_SAMPLE_COUNT : startSample
-    spans.push(await createSpan({ part, originSample, startSample: firstSample, endSample }))
+    spans.push(await createSpan({ index: part.index, originSample, startSample: firstSample, endSample }))
   }
   return { ...track, spans }
 }

@@ -1,8 +1,8 @@
 // Finds the samples of one source that an export can copy, in one pass that keeps nothing for a sample.
 
 /**
- * @typedef {object} CopyableRun Consecutive samples from a key frame on, exactly one for each frame. The first key frame
- *   of each item starts a run.
+ * @typedef {object} CopyableRun Consecutive samples from a key frame on, exactly one for each frame. The first key
+ *   frame of each item starts a run.
  * @property {number} startFrame In the source.
  * @property {number} frameCount
  * @property {number} startIndex The first sample's index among those of all runs.

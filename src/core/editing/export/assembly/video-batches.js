@@ -30,6 +30,6 @@ export function buildBatchPlan (video, batch) {
   return plan
 }
 
-/** Whether the encoded `plan`, which has `sampleCount` samples and starts with `samples`, can be cut at each segment. */
-export const hasRequestedKeyFrames = ({ samples, sampleCount }, { frameCount, keyFrameIndexes }) =>
-  keyFrameIndexes.every((frameIndex) => sampleCount === frameCount && samples[frameIndex].isSync)
+/** Whether the encoded `plan` can be cut at the start of each segment. */
+export const hasRequestedKeyFrames = ({ index, getSample }, { frameCount, keyFrameIndexes }) =>
+  keyFrameIndexes.every((frameIndex) => index.sampleCount === frameCount && getSample(frameIndex).isSync)

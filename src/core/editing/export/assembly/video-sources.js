@@ -34,39 +34,41 @@ export async function readVideoSources ({ mediaStore, video: { items } }) {
 }
 
 /**
- * Resolves to the CopyableRuns of a source, whose samples it adds to `index`. There are none without an `index`, or with
- * B-frames. It rejects unless the source has all the frames of its items.
+ * Resolves to `{ index, copyableRuns }`, or to null without an index `writer` or with B-frames. It rejects unless the
+ * source has all the frames of its items.
  */
-async function scanSource ({ mediaStore, video: { items: allItems, frameRate }, track, index }) {
+async function scanSource ({ mediaStore, video: { items: allItems, frameRate }, track, writer }) {
   const { path, timescale } = track
   const items = allItems.filter((item) => item.path === path)
-  const { copyableRuns, addSample } = createRunFinder({ items, timescale, frameRate })
   const endFrame = items.reduce((frame, item) => Math.max(frame, item.sourceStartFrame + item.frameCount), 0)
-  const readBlock = await readSource(path, () => openSampleReader(mediaStore, track))
-  let isCopyable = Boolean(index)
-  for (let frameCount = 0; frameCount <= endFrame;) {
-    const samples = await readSource(path, readBlock)
-    if (samples.length === 0) {
-      if (frameCount === endFrame) break
-      throw createDamagedSourceError(path, new Error(`the video track ends early, at frameCount ${frameCount}`))
-    }
-    const endTicks = samples.reduce((ticks, sample) => Math.max(ticks, sample.endTicks), 0)
-    frameCount = Math.max(frameCount, Math.ceil(endTicks * frameRate.numerator / (timescale * frameRate.denominator)))
-    isCopyable &&= !samples.some(({ isReordered }) => isReordered)
-    if (isCopyable) await index.appendSamples(samples.filter(addSample))
+  const runFinder = createRunFinder({ items, timescale, frameRate })
+  let isCopyable = Boolean(writer)
+  let endTicks = 0
+  const getFrameCount = () => Math.ceil(endTicks * frameRate.numerator / (timescale * frameRate.denominator))
+
+  const readSamples = await readSource(path, () => openSampleReader(mediaStore, track, (sample) => {
+    endTicks = Math.max(endTicks, sample.endTicks)
+    isCopyable &&= !sample.isReordered
+    if (isCopyable && runFinder.addSample(sample)) writer.addSample(sample)
+  }))
+  while (getFrameCount() <= endFrame && await readSource(path, readSamples)) await writer?.writeBlocks()
+  if (getFrameCount() < endFrame) {
+    throw createDamagedSourceError(path, new Error(`the video track ends early, at frameCount ${getFrameCount()}`))
   }
-  return isCopyable ? copyableRuns : []
+  return isCopyable ? { index: await writer.finishIndex(), copyableRuns: runFinder.copyableRuns } : null
 }
 
 /**
- * Resolves to a Map from each source's path to `{ index, copyableRuns }`. Only a source with `parameterSets` has runs.
- * `createIndex(path)` returns an empty SampleIndex.
+ * Resolves to a Map from each source's path to the result of `scanSource`. Only a source with `parameterSets` can be
+ * copied. `createWriter(path)` returns the writer of a new SampleIndex.
  */
-export async function scanVideoSources ({ mediaStore, video, sources, parameterSets, createIndex }) {
+export async function scanVideoSources ({ mediaStore, video, sources, parameterSets, createWriter }) {
   const sourcesByPath = new Map()
-  for (const { track, ...source } of sources) {
-    const index = hasSameSize(source, video) && source.parameterSets === parameterSets ? createIndex(track.path) : null
-    sourcesByPath.set(track.path, { index, copyableRuns: await scanSource({ mediaStore, video, track, index }) })
+  for (const source of sources) {
+    const { track } = source
+    const isMatching = hasSameSize(source, video) && source.parameterSets === parameterSets
+    const writer = isMatching ? createWriter(track.path) : null
+    sourcesByPath.set(track.path, await scanSource({ mediaStore, video, track, writer }))
   }
   return sourcesByPath
 }

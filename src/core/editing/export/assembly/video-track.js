@@ -9,7 +9,7 @@ import { planVideoSegments } from './video-segments.js'
 import { hasSameSize, readVideoSources, scanVideoSources } from './video-sources.js'
 
 /** Resolves to `{ segments, track }`. `track` is the encoder's, or null if no source has the output's size. */
-export async function planVideoTrack ({ mediaStore, video, encodePart, createIndex }) {
+export async function planVideoTrack ({ mediaStore, video, encodePart, createWriter }) {
   const sources = await readVideoSources({ mediaStore, video })
   const path = sources.find((source) => hasSameSize(source, video))?.track.path
   const item = video.items.find((item) => item.path === path)
@@ -17,7 +17,7 @@ export async function planVideoTrack ({ mediaStore, video, encodePart, createInd
   const items = [{ ...item, outputStartFrame: 0, sourceStartFrame: 0, frameCount: 1 }]
   const track = item ? (await encodePart({ video: { ...video, frameCount: 1, items } })).track : null
   const parameterSets = track && readParameterSets(track.moovBody)
-  const sourcesByPath = await scanVideoSources({ mediaStore, video, sources, parameterSets, createIndex })
+  const sourcesByPath = await scanVideoSources({ mediaStore, video, sources, parameterSets, createWriter })
   return { segments: planVideoSegments(video, sourcesByPath), track }
 }
 
@@ -32,23 +32,23 @@ function createCopiedSpan ({ outputStartFrame, frameCount, index, startIndex }, 
 }
 
 /** The samples keep their own times, so a frame that the encoder drops does not move the later ones. */
-function createEncodedSpan ({ outputStartFrame, frameCount }, { index, samples, sampleCount }, startIndex, frameTicks) {
-  const endIndex = Math.min(startIndex + frameCount, sampleCount)
-  const shiftTicks = outputStartFrame * frameTicks - samples[startIndex].startTicks
+function createEncodedSpan ({ outputStartFrame, frameCount }, { index, getSample }, startIndex, frameTicks) {
+  const endIndex = Math.min(startIndex + frameCount, index.sampleCount)
+  const shiftTicks = outputStartFrame * frameTicks - getSample(startIndex).startTicks
   const getEndTicks = ({ endTicks }, sampleIndex) =>
     Math.round(sampleIndex + 1 === endIndex ? (outputStartFrame + frameCount) * frameTicks : endTicks + shiftTicks)
   return { index, startIndex, endIndex, startTicks: Math.round(outputStartFrame * frameTicks), getEndTicks }
 }
 
-/** Encodes `plan`, and adds to the result the `samples` up to the last one that must be a key frame. */
+/** Encodes `plan`. The result also has `getSample`, for the samples up to the last one that must be a key frame. */
 async function encodeBatch (plan, encodePart, onProgress) {
   const part = await encodePart({ video: plan }, onProgress)
-  const samples = await part.index.readSamples(0, Math.min(part.sampleCount, (plan.keyFrameIndexes.at(-1) ?? 0) + 1))
-  return { ...part, samples }
+  const endIndex = Math.min(part.index.sampleCount, (plan.keyFrameIndexes.at(-1) ?? 0) + 1)
+  return { ...part, getSample: await part.index.loadSamples(0, endIndex) }
 }
 
-function assertDecodable ({ index: { path }, samples, sampleCount, isReordered }, { frameCount }) {
-  if (!samples[0]?.isSync || isReordered || sampleCount > frameCount) {
+function assertDecodable ({ index: { path, sampleCount }, getSample, isReordered }, { frameCount }) {
+  if (sampleCount === 0 || sampleCount > frameCount || isReordered || !getSample(0).isSync) {
     throw new AppError('transcoder/failed', `path ${path} is not frameCount ${frameCount} in order from a key frame`)
   }
 }

@@ -6,7 +6,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { concatBytes } from '#core/foundation/common/bytes.js'
 import { sumValues } from '#core/foundation/common/numbers.js'
 import { createMp4Assembler } from '#core/foundation/mp4/mp4-assembler.js'
-import { createSampleIndex } from '#core/foundation/mp4/sample-index.js'
+import { createIndexWriter } from '#core/foundation/mp4/sample-index.js'
 import { openSampleReader } from '#core/foundation/mp4/sample-reader.js'
 import { readTrack } from '#core/foundation/mp4/track-reader.js'
 
@@ -45,7 +45,7 @@ export async function writeExport ({
   const durationSeconds = audio.sampleCount / audio.sampleRate
   let workingFileCount = 0
   const createWorkingPath = (extension) => `${partsDirectory}/${workingFileCount++}.${extension}`
-  const createIndex = (path) => createSampleIndex({ mediaStore, path, indexPath: createWorkingPath('index') })
+  const createWriter = (path) => createIndexWriter({ mediaStore, path, indexPath: createWorkingPath('index') })
 
   async function runAbortableStep (step) {
     if (abortController.signal.aborted) {
@@ -54,25 +54,25 @@ export async function writeExport ({
     return runStep(step, abortController.signal)
   }
 
-  /** Resolves to `{ track, index, sampleCount, isReordered }`. */
+  /** Resolves to `{ track, index, isReordered }`. */
   async function encodePart (job, onProgress) {
     const path = createWorkingPath('mp4')
     await runAbortableStep((signal) => codecs.encodeTrack({ ...job, outputPath: path }, { signal, onProgress }))
     onProgress?.(1)
     const track = await readTrack({ mediaStore, path, handlerType: job.video ? 'vide' : 'soun' })
-    const part = { track, index: createIndex(path), sampleCount: 0, isReordered: false }
-    const readBlock = await openSampleReader(mediaStore, track)
-    for (let samples; (samples = await readBlock()).length > 0;) {
-      await part.index.appendSamples(samples)
-      part.sampleCount += samples.length
-      part.isReordered ||= samples.some(({ isReordered }) => isReordered)
-    }
-    return part
+    const writer = createWriter(path)
+    let isReordered = false
+    const readSamples = await openSampleReader(mediaStore, track, (sample) => {
+      isReordered ||= sample.isReordered
+      writer.addSample(sample)
+    })
+    while (await readSamples()) await writer.writeBlocks()
+    return { track, index: await writer.finishIndex(), isReordered }
   }
 
   /** The video and audio encoders run side by side. If one fails, the other has stopped before this rejects. */
   async function encodeTracks () {
-    const videoPlan = video && await planVideoTrack({ mediaStore, video, encodePart, createIndex })
+    const videoPlan = video && await planVideoTrack({ mediaStore, video, encodePart, createWriter })
     const tasks = [
       ...video ? [encodeVideoTrack({ video, ...videoPlan, encodePart, onProgress: reporters.video })] : [],
       encodeAudioTrack({ audio, encodePart, onProgress: reporters.audio })
