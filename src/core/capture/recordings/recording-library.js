@@ -19,7 +19,8 @@ export const RECORDING_COLLECTION = {
 /** `collection` is the persisted collection of RECORDING_COLLECTION. */
 export function createRecordingLibrary ({ store, clock, crypto, logger, mediaStore, collection }) {
   const closingQueue = createSerialQueue()
-  const abortController = new AbortController()
+  const retryControllersByPath = new Map()
+  let isDisposed = false
   const getRecording = (recordingId) => selectRecordingById(store.getState(), recordingId)
 
   async function updateRecording (recordingId, changes) {
@@ -37,7 +38,11 @@ export function createRecordingLibrary ({ store, clock, crypto, logger, mediaSto
     const runAttempt = () => mediaStore.remove(path)
     return runAttempt().catch((error) => {
       logger.warn(`path ${path} was not removed`, error)
-      runWithRetry({ clock, signal: abortController.signal, backoff: REMOVAL_BACKOFF, runAttempt })
+      if (isDisposed || retryControllersByPath.has(path)) return
+      const retryController = new AbortController()
+      retryControllersByPath.set(path, retryController)
+      runWithRetry({ clock, signal: retryController.signal, backoff: REMOVAL_BACKOFF, runAttempt })
+        .then(() => retryControllersByPath.delete(path))
     })
   }
 
@@ -107,7 +112,8 @@ export function createRecordingLibrary ({ store, clock, crypto, logger, mediaSto
     addRecording: collection.saveEntity,
 
     dispose () {
-      abortController.abort()
+      isDisposed = true
+      for (const retryController of retryControllersByPath.values()) retryController.abort()
       collection.dispose()
     },
 
