@@ -3,7 +3,10 @@
 import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
 
+import { listCoverageGaps } from '#core/library/takes/take-coverage.js'
+
 import { openSimulator } from './support/simulator.js'
+import { getTake, recordSegment } from './support/take-driver.js'
 
 const FAST_WIFI = { wifiBitsPerSecond: 100e6 }
 const SLOW_WIFI = { wifiBitsPerSecond: 0.25e6 }
@@ -23,7 +26,16 @@ async function startTake () {
   await lead.pressButton('Roll')
   await thirdCamera.getFrame()
     .waitForFunction(() => window.app.runtime.store.getState().recordings.active?.state === 'recording')
-  await lead.getFrame().waitForFunction(() => window.app.runtime.controllers.session.getElapsedUs() > 3e6)
+  await recordSegment(lead, 3e6)
+}
+
+/** Resolves once the Lead says that every copy of its newest take has arrived. */
+async function waitForArrival () {
+  await lead.getFrame().waitForFunction(() => Object.values(window.app.runtime.store.getState().takes.entities)
+    .every(({ clips }) => clips.filter(({ proxyPath }) => proxyPath).length === 3))
+  // A camera that a busy machine starts over a second late is named in place of the percentage.
+  const hasGap = listCoverageGaps(await getTake(lead)).length > 0
+  await lead.waitForText(hasGap ? /is ready · Camera \d has/ : '100% arrived')
 }
 
 async function swipeLeft (row) {
@@ -48,14 +60,17 @@ test('check 6: "Keep camera 3 nearby" shows while it is out of range, then the t
   await thirdCamera.setControls(SLOW_WIFI)
   await lead.pressButton('Cut')
   const partialProgress = locateProgress('Take 1, camera 3', ':not([aria-valuenow="0"], [aria-valuenow="100"])')
-  await partialProgress.waitFor()
-
-  await thirdCamera.setControls({ isOutOfRange: true })
+  // One task of the page sees the progress and breaks the link, so the transfer cannot finish between the two.
+  await lead.getFrame().waitForFunction(() => {
+    const percent = Number(document.querySelector('[aria-label="Take 1, camera 3"]')?.ariaValueNow)
+    if (percent > 0) window.parent.simulator.actions.setControls({ phoneNumber: 3, values: { isOutOfRange: true } })
+    return percent > 0
+  })
   await lead.screen.getByText('Keep camera 3 nearby', { exact: true }).waitFor()
   assert.equal(await partialProgress.count(), 1)
 
   await thirdCamera.setControls({ isOutOfRange: false, ...FAST_WIFI })
-  await lead.waitForText('100% arrived')
+  await waitForArrival()
   const [{ status, clips }] = Object.values((await lead.getState()).takes.entities)
   assert.deepEqual([status, ...clips.map((clip) => clip.proxyBytesReceived / clip.proxyBytesTotal)], ['ready', 1, 1, 1])
   await simulator.page.getByText('Take 1 is ready to edit').waitFor()
@@ -77,7 +92,7 @@ test('a take continues without camera 3, whose copy joins it later', async () =>
   await thirdCamera.pressButton('Leave')
   await thirdCamera.pressButton(/^1 copy is waiting for .*Phone 1/)
   await thirdCamera.setControls({ isOutOfRange: false })
-  await lead.waitForText('100% arrived')
+  await waitForArrival()
 })
 
 test('a take names a recording that was deleted before its copy arrived', async () => {
