@@ -75,7 +75,8 @@ export const CAMERA_TEXTS = {
     title: 'This recording cannot be played here',
     message: 'Save it to Files and open it on a computer.'
   },
-  'recordings/saved': { tone: 'info', title: 'Saved to your photo library' },
+  'recordings/saved': ({ type }) =>
+    ({ tone: 'info', title: `${type === 'photo' ? 'Photo' : 'Video'} saved to your photo library` }),
   'recordings/no-space-for-copy': {
     tone: 'warning',
     title: 'No room for a copy in your photo library',

@@ -7,9 +7,10 @@ import { WRITE_PROBE_INTERVAL_MS } from '#core/capture/recordings/write-probe.js
 import { selectMixerChannels } from '#core/realtime/mixer/mixer-selectors.js'
 import { selectProblems } from '#core/realtime/problems/problem-selectors.js'
 import { selectCameraStates, selectIndicatorState, selectIsTallyOn } from '#core/shoot/session/camera-state.js'
-import { selectCurrentTake, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
+import { selectCurrentTake, selectNextTakeNumber, selectOnAirSlot } from '#core/shoot/session/session-selectors.js'
 import { disconnectCamera, setUpRollingShoot, setUpShoot } from '#test/integration/session/session-fixtures.js'
 import { formatCameraStatus, getShortStateText } from '#views/components/role-screen/camera-status-text.js'
+import { selectLostCameraNote } from '#views/components/role-screen/leave-warning.js'
 import { selectSendingText } from '#views/components/role-screen/sending-text.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 
@@ -173,7 +174,7 @@ test('the Deck and a Remote describe a camera in the same words', async (context
   await host.restartApp()
   host.controllers.membership.resumeLastShoot()
   await time.advanceClock(10_000)
-  assert.deepEqual(listTexts(), ['Lost', 'Lost'])
+  assert.deepEqual(listTexts(), ['Waiting', 'Waiting'])
 })
 
 test('a camera that is out of range does not claim to be sending its copy', async (context) => {
@@ -208,4 +209,34 @@ test('a failing disk is named before Roll, which opens on another camera but sti
   await time.advanceClock(1000)
   assert.deepEqual([host.select(selectOnAirSlot), findCameraState(host, host).state], [2, 'recording'])
   assert.deepEqual(listTitles(host), [])
+})
+
+test('a camera that Last shoot expects is waiting, and is lost only once it has connected', async (context) => {
+  const shoot = await setUpShoot(context)
+  const { time, host, camera } = shoot
+  const readStateText = () => getShortStateText(host.select(selectCameraStates)[1])
+  for (const { controllers } of [camera, host]) controllers.membership.leaveRole()
+  host.controllers.membership.resumeLastShoot()
+  await time.advanceClock(1000)
+  assert.equal(readStateText(), 'waiting')
+
+  camera.controllers.membership.resumeLastShoot()
+  await time.advanceUntil(() => readStateText() === 'ready')
+  await disconnectCamera(shoot, camera)
+  assert.equal(readStateText(), 'lost')
+})
+
+test('a member has no take number before its host has sent one', async (context) => {
+  const { time, remote } = await setUpShoot(context, { remotes: [{}] })
+  remote.controllers.membership.leaveRole()
+  remote.controllers.membership.resumeLastShoot()
+  assert.equal(remote.select(selectNextTakeNumber), null)
+  await time.advanceUntil(() => remote.select(selectNextTakeNumber) === 1)
+})
+
+test('a host that is about to leave a take names the cameras that its Cut cannot reach', async (context) => {
+  const shoot = await setUpRollingShoot(context, { cameras: [{}, {}] })
+  assert.equal(shoot.host.select(selectLostCameraNote), null)
+  await disconnectCamera(shoot, shoot.cameras[1])
+  assert.equal(shoot.host.select(selectLostCameraNote), 'Camera 3 cannot be reached: stop it on its own screen.')
 })

@@ -164,3 +164,24 @@ test('"cheese" shows the speaker how many cameras took the photo', async (contex
     cameras[index]?.services.camera.beginInterruption()
   }
 })
+
+test('“ended the shoot” ends when the shoot is opened again, and when the Remote leaves it', async (context) => {
+  for (const endCause of [({ host }) => host.resumeLastShoot(), ({ remote }) => remote.leaveHost()]) {
+    const { time, host, remote } = await setUpShoot(context, { remotes: [{}] })
+    host.controllers.session.leaveShoot()
+    await time.advanceClock(2000)
+    await remote.controllers.session.startTake()
+    assert.deepEqual(remote.listNoticeCodes(), ['membership/shoot-ended'])
+
+    endCause({ host: host.controllers.membership, remote: remote.controllers.membership })
+    await time.advanceClock(NOTICE_DURATION_MS / 2)
+    assert.deepEqual(listTitles(remote), [])
+  }
+})
+
+test('a photo that is saved during a take is called a photo', async (context) => {
+  const { time, host } = await setUpRollingShoot(context)
+  await host.controllers.photos.capturePhoto()
+  await time.advanceClock(1000)
+  assert.deepEqual(listTitles(host), ['Photo saved to your photo library'])
+})

@@ -70,7 +70,7 @@ export function createRecordingsController ({
     await assertSpareBytes({ store, mediaStore }, sizeBytes, 'recordings/no-space-for-copy')
     await photoLibrary.saveMedia({ path, type })
     await library.addCopy(id, { location: 'photoLibrary' })
-    notices.showNotice('recordings/saved')
+    notices.showNotice('recordings/saved', { type })
   })
 
   async function deleteBatch (recordingIds) {

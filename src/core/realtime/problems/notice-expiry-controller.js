@@ -6,6 +6,7 @@ import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createKeyedTimeouts } from '#core/foundation/common/keyed-timeouts.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { selectNotices } from '#core/foundation/notices/notices-slice.js'
+import { selectHasHostLeft } from '#core/peers/membership/membership-slice.js'
 import { selectHasHostContact } from '#core/shoot/session/camera-state.js'
 import { selectIsRolling, selectSessionState } from '#core/shoot/session/session-selectors.js'
 import { selectIsStartRefused } from '#core/shoot/session/start-refusal.js'
@@ -23,6 +24,7 @@ const END_CONDITIONS = [
   [selectIsDriveMounted, ['storage/drive-missing']],
   [selectIsRolling, ['session/limit-reached', 'session/take-closed', 'session/not-rolling']],
   [selectSessionState, ['session/not-confirmed', 'session/fps-locked', 'camera/busy']],
+  [(state) => !selectHasHostLeft(state), ['membership/shoot-ended']],
   [selectHasHostContact, ['session/not-synced']],
   [(state) => selectTier(state) !== 'free', ['session/limit-reached', 'membership/lead-locked', 'seat-loan/expired']],
   [(state) => state.pairing.phase === 'paired', ['pairing/not-paired', 'pairing/removed']]

@@ -50,7 +50,7 @@ export function selectTakeLimitMs (state) {
 }
 
 export const selectHostInterruptedTakeId = (state) => selectSharedState(state)?.interruptedTakeId ?? null
-export const selectNextTakeNumber = (state) => selectSharedState(state)?.nextTakeNumber ?? 1
+export const selectNextTakeNumber = (state) => selectSharedState(state)?.nextTakeNumber ?? null
 
 /** The slot on air, or between takes the next take's opening angle. Null without a camera. */
 export const selectOnAirSlot = (state) =>

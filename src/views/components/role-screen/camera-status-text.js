@@ -15,7 +15,11 @@ const STATE_TEXTS = {
 const REASON_TEXTS = { syncing: 'Syncing', left: 'Left', hostLost: 'Unknown' }
 const SHORT_STATE_TEXTS = { recording: 'rec', stopped: 'not rec', blocked: 'unready' }
 
-export const getStateText = ({ state, reason }) => REASON_TEXTS[reason] ?? STATE_TEXTS[state]
+export function getStateText ({ state, reason, connection }) {
+  // Last shoot lists a camera before its first contact.
+  if (reason === 'noContact' && connection === 'connecting') return 'Waiting'
+  return REASON_TEXTS[reason] ?? STATE_TEXTS[state]
+}
 
 /** Fits a switcher button. */
 export const getShortStateText = (camera) => SHORT_STATE_TEXTS[camera.state] ?? getStateText(camera).toLowerCase()

@@ -1,7 +1,11 @@
 import { selectHasUnsentClips } from '#core/library/transfers/outgoing-clips.js'
 import { selectIsDownloading } from '#core/library/transfers/transfer-selectors.js'
 import { selectHost, selectIsHost, selectRole } from '#core/peers/membership/membership-slice.js'
-import { selectIsLocallyStopped, selectIsRolling } from '#core/shoot/session/session-selectors.js'
+import { selectCameraStates } from '#core/shoot/session/camera-state.js'
+import {
+  selectIsLocallyStopped, selectIsRolling, selectRecordingDeviceIds
+} from '#core/shoot/session/session-selectors.js'
+import { formatNumbered } from '#views/texts/format.js'
 
 /** What leaving the shoot or the role would interrupt, or null. */
 export function selectLeaveWarning (state) {
@@ -14,4 +18,14 @@ export function selectLeaveWarning (state) {
     return host.connection === 'connected' ? 'upload' : 'pendingUpload'
   }
   return selectIsDownloading(state) ? 'download' : null
+}
+
+/** On a host during a take: what to do about the cameras that would miss its Cut, or null. */
+export function selectLostCameraNote (state) {
+  const isMissed = ({ deviceId, reason }) =>
+    reason === 'noContact' && selectRecordingDeviceIds(state).includes(deviceId)
+  const slots = selectCameraStates(state).filter(isMissed).map(({ slot }) => slot)
+  if (slots.length === 0) return null
+  const pronoun = slots.length > 1 ? 'each' : 'it'
+  return `${formatNumbered('Camera', slots)} cannot be reached: stop ${pronoun} on its own screen.`
 }

@@ -3,10 +3,11 @@ import { useEffect, useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { useAdjuster } from '#views/components/camera-control/adjuster-provider.jsx'
+import { AppText } from '#views/components/common/app-text.jsx'
 import { usePanels } from '#views/components/panel/panel-provider.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { LeaveDialog } from './leave-dialog.jsx'
-import { selectLeaveWarning } from './leave-warning.js'
+import { selectLeaveWarning, selectLostCameraNote } from './leave-warning.js'
 import { ResumeDialog } from './resume-dialog.jsx'
 
 /**
@@ -20,6 +21,7 @@ export function RoleGuard ({ role }) {
   const { panels, closePanel } = usePanels()
   const { camera, closeCamera } = useAdjuster()
   const warning = useSelector(selectLeaveWarning)
+  const lostCameraNote = useSelector(selectLostCameraNote)
   const [pendingAction, setPendingAction] = useState(null)
 
   useEffect(() => { membership.enterRole(role) }, [membership, role])
@@ -41,10 +43,8 @@ export function RoleGuard ({ role }) {
   if (!pendingAction) return <ResumeDialog />
 
   return (
-    <LeaveDialog
-      warning={warning}
-      onConfirm={() => leavePage(pendingAction)}
-      onCancel={() => setPendingAction(null)}
-    />
+    <LeaveDialog warning={warning} onConfirm={() => leavePage(pendingAction)} onCancel={() => setPendingAction(null)}>
+      {lostCameraNote && <AppText color='warning'>{lostCameraNote}</AppText>}
+    </LeaveDialog>
   )
 }

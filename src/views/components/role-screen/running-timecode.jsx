@@ -20,6 +20,8 @@ const LIMIT_WARNING_MS = 30_000
 const CAPTION_PROPS = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
 const INACTIVE_TEXTS = { starting: 'Starting', stopped: 'NOT RECORDING', unknown: 'No contact' }
 
+const floorToSecondMs = (durationUs) => durationUs === null ? null : Math.floor(durationUs / 1e6) * 1000
+
 /** The shared timecode, with the elapsed time or the next take's number. A tick renders one text only. */
 export function RunningTimecode ({ isLarge }) {
   const styles = useStyles()
@@ -61,7 +63,9 @@ export function RecordingIndicator () {
 function ElapsedText () {
   const { session } = useControllers()
   const limitMs = useSelector(selectTakeLimitMs)
-  const elapsedMs = usePolledValue(() => Math.floor((session.getElapsedUs() ?? 0) / 1e6) * 1000, ELAPSED_INTERVAL_MS)
+  const elapsedMs = usePolledValue(() => floorToSecondMs(session.getElapsedUs()), ELAPSED_INTERVAL_MS)
+  // A device that joins during a take learns that it is rolling before its clock is in sync.
+  if (elapsedMs === null) return <AppText {...CAPTION_PROPS}>REC</AppText>
   const isNearLimit = limitMs !== null && limitMs - elapsedMs <= LIMIT_WARNING_MS
 
   return (
@@ -75,7 +79,7 @@ function NextTakeText () {
   const takeNumber = useSelector(selectNextTakeNumber)
   const limitMs = useSelector(selectTakeLimitMs)
 
-  return (
+  return takeNumber !== null && (
     <AppText {...CAPTION_PROPS} color='textSecondary'>
       {limitMs === null ? `Take ${takeNumber}` : `Take ${takeNumber} · ${formatDuration(limitMs)} max`}
     </AppText>
