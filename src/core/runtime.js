@@ -289,6 +289,7 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
     setRender: takes.setRender,
     prepareAudioPlan: loudness.prepareAudioPlan,
     correctAudioDelays: audioAlignment.correctTake,
+    createPartCache: vaultStorage.createPartCache,
     isAutoSaveAllowed: vaultStorage.isPhotoLibraryAllowed
   })
 

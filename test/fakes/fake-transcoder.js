@@ -1,5 +1,7 @@
 // The `transcoder` service on virtual time, over the files of fake-media-file.js. A remux adds no index.
 
+import assert from 'node:assert/strict'
+
 import { AppError } from '#core/foundation/common/app-error.js'
 import { encodeUtf8 } from '#core/foundation/common/bytes.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
@@ -27,6 +29,7 @@ export function createFakeTranscoder ({
   indexRecording = async () => {}
 }) {
   const calls = []
+  const encodedPartKeys = []
   const analyzerCalls = []
   const errorsByMethod = {}
 
@@ -77,12 +80,22 @@ export function createFakeTranscoder ({
     },
 
     /** The output holds the plan as JSON. */
-    async exportVideo ({ plan, outputPath, signal, onProgress, runStep = (step) => step(signal) }) {
+    /** Each step is a part, which `encodedPartKeys` lists whenever it is encoded. */
+    async exportVideo ({ plan, outputPath, partCache, signal, onProgress, runStep = (step) => step(signal) }) {
       calls.push({ method: 'exportVideo', plan, outputPath })
-      await mediaStore.put(outputPath, encodeUtf8(JSON.stringify(plan)))
+      const planBytes = encodeUtf8(JSON.stringify(plan))
+      const delayMs = plan.durationUs / 1000 / speed / EXPORT_STEP_COUNT
+      await mediaStore.put(outputPath, planBytes)
       for (let step = 1; step <= EXPORT_STEP_COUNT; step++) {
-        const delayMs = plan.durationUs / 1000 / speed / EXPORT_STEP_COUNT
-        await runStep((stepSignal) => simulateWork('exportVideo', delayMs, stepSignal), signal)
+        const entry = { key: String(step), path: `${outputPath}.part`, signal }
+        if (await partCache?.restorePart(entry)) {
+          assert.deepEqual(await mediaStore.get(entry.path), planBytes)
+          await mediaStore.remove(entry.path)
+        } else {
+          await runStep((stepSignal) => simulateWork('exportVideo', delayMs, stepSignal), signal)
+          encodedPartKeys.push(entry.key)
+          await partCache?.storePart({ ...entry, path: outputPath })
+        }
         onProgress?.(step / EXPORT_STEP_COUNT)
       }
       return { copiedFrameCount: 0 }
@@ -90,6 +103,7 @@ export function createFakeTranscoder ({
 
     // Test controls.
     calls,
+    encodedPartKeys,
     /** Those of `measureLevels` and `createThumbnail`. */
     analyzerCalls,
     /** `method` rejects with `error` at its next step, until `error` is set to null. */

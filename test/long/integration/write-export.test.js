@@ -10,8 +10,10 @@ import { buildPlan, createExportRig, listExpectedFrames, OUTPUT_PATH } from '#te
 
 const OTHER_ENCODER = '-coder cabac'
 
-async function assertExport (rig, shots, { copiedFrameCount, expectedFrames = listExpectedFrames(shots), runStep }) {
-  assert.deepEqual(await rig.exportPlan(buildPlan(shots), { runStep }), { copiedFrameCount })
+async function assertExport (rig, shots, {
+  copiedFrameCount, expectedFrames = listExpectedFrames(shots), ...options
+}) {
+  assert.deepEqual(await rig.exportPlan(buildPlan(shots), options), { copiedFrameCount })
   assert.deepEqual(await rig.readFrames(), expectedFrames)
 }
 
@@ -109,6 +111,21 @@ test('each encoding step can repeat after an interruption, and a failure leaves 
   await assert.rejects(rig.exportPlan(buildPlan(shots)), { code: 'transcoder/interrupted' })
   assert.deepEqual(await rig.mediaStore.list('exports'), [])
   await assertExport(rig, shots, { copiedFrameCount: 40, runStep: (step) => step().catch(() => step()) })
+})
+
+test('a second attempt encodes none of the parts that the first one cached', async (context) => {
+  const rig = await createExportRig(context)
+  await rig.writeProxy(1)
+  const bytesByKey = new Map()
+  const partCache = {
+    storePart: async ({ key, path }) => { bytesByKey.set(key, await rig.mediaStore.get(path)) },
+    restorePart: async ({ key, path }) =>
+      bytesByKey.has(key) && rig.mediaStore.put(path, bytesByKey.get(key)).then(() => true)
+  }
+  const shots = [['1.mp4', 10, 40], ['1.mp4', 100, 40]]
+  await rig.exportPlan(buildPlan(shots), { partCache })
+  rig.codecs.encodeTrack = ({ outputPath }) => assert.fail(`outputPath ${outputPath} was encoded again`)
+  await assertExport(rig, shots, { copiedFrameCount: 40, partCache })
 })
 
 test('audio alone is sample-exact from its start and across the join of two parts', async (context) => {

@@ -21,14 +21,23 @@ import { exportSlice, selectExport, selectIsExportBusy, selectOrphanedExportStat
  */
 export function createExportController ({
   store, clock, documentPicker, logger, mediaStore, photoLibrary, shareSheet, system, transcoder, notices, takeWriter,
-  projects, setRender, isAutoSaveAllowed, prepareAudioPlan, correctAudioDelays, selectLockedPaths
+  projects, setRender, isAutoSaveAllowed, prepareAudioPlan, correctAudioDelays, selectLockedPaths, createPartCache
 }) {
   const getExport = () => selectExport(store.getState())
   const isBusy = () => selectIsExportBusy(store.getState())
   const updateExport = (changes) => store.dispatch(exportSlice.actions.updateExport(changes))
   const removeOutput = () => mediaStore.remove(EXPORT_DIRECTORY).catch(notices.reportError)
   const renderFile = createExportRenderer({
-    store, clock, logger, mediaStore, system, transcoder, prepareAudioPlan, selectLockedPaths, updateExport
+    store,
+    clock,
+    logger,
+    mediaStore,
+    system,
+    transcoder,
+    prepareAudioPlan,
+    selectLockedPaths,
+    createPartCache,
+    updateExport
   })
   let abortController = null
 

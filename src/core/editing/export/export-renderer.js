@@ -14,10 +14,12 @@ import { createStepRunner } from './export-steps.js'
 import { createProgressEstimator } from './progress-estimator.js'
 
 export const EXPORT_DIRECTORY = 'exports'
+const CACHE_DIRECTORY = `${EXPORT_DIRECTORY}/cache`
 
 /** Returns `renderFile({ composition, options, signal })`, which resolves to `{ path, fileName, sizeBytes }`. */
 export function createExportRenderer ({
-  store, clock, logger, mediaStore, system, transcoder, prepareAudioPlan, selectLockedPaths, updateExport
+  store, clock, logger, mediaStore, system, transcoder, prepareAudioPlan, selectLockedPaths, createPartCache,
+  updateExport
 }) {
   const getExport = () => selectExport(store.getState())
   const steps = createStepRunner({ store, clock, system, onPause: handlePause })
@@ -36,8 +38,9 @@ export function createExportRenderer ({
     if (!steps.getPauseReason()) updateIfChanged({ ...estimator.addProgress(fraction), pauseReason: null })
   }
 
-  /** The working files are plaintext, so they do not wait out a pause with locked sources: the export starts again. */
-  async function writeFile ({ plan, outputPath, signal }) {
+  /** Working files are plaintext, so a pause with locked sources ends the attempt. The next one reads `partCache`. */
+  async function writeFile (options) {
+    const { plan, outputPath, signal } = options
     const sourcePaths = listSourcePaths(plan)
     const isLocked = () => sourcePaths.some((path) => selectLockedPaths(store.getState()).has(path))
     const attempt = new AbortController()
@@ -45,22 +48,19 @@ export function createExportRenderer ({
       subscribeAbort(signal, () => attempt.abort()),
       store.subscribe(() => getExport().pauseReason && isLocked() && attempt.abort())
     ]
-    estimator = createProgressEstimator(clock)
     updateIfChanged({ pauseReason: null })
     try {
       const { runStep } = steps
-      return await transcoder.exportVideo({
-        plan, outputPath, signal: attempt.signal, runStep, onProgress: handleProgress
-      })
+      return await transcoder.exportVideo({ ...options, signal: attempt.signal, runStep, onProgress: handleProgress })
     } catch (error) {
       if (signal.aborted || !attempt.signal.aborted) throw error
     } finally {
       for (const unsubscribe of subscriptions) unsubscribe()
     }
-    await mediaStore.remove(EXPORT_DIRECTORY)
-    updateExport({ pauseReason: 'locked', fraction: 0, secondsLeft: null })
+    await mediaStore.remove(outputPath)
+    handlePause('locked')
     await steps.waitUntil(() => !isLocked(), signal)
-    return writeFile({ plan, outputPath, signal })
+    return writeFile(options)
   }
 
   return async function renderFile ({ composition, options, signal }) {
@@ -68,7 +68,9 @@ export function createExportRenderer ({
     const plan = buildExportPlan(takes, options)
     if (plan.durationUs === 0) throw new AppError('export/no-video', `composition ${id} has durationUs 0`)
     await mediaStore.remove(EXPORT_DIRECTORY)
-    await assertSpareBytes({ store, mediaStore }, estimateOutputBytes(plan), 'export/no-space')
+    const assertSpace = (extraBytes) =>
+      assertSpareBytes({ store, mediaStore }, estimateOutputBytes(plan) + extraBytes, 'export/no-space')
+    await assertSpace(0)
     if (selectIsRecording(store.getState())) {
       throw new AppError('export/recording', `composition ${id} cannot start to render during a recording`)
     }
@@ -77,7 +79,10 @@ export function createExportRenderer ({
     const path = `${EXPORT_DIRECTORY}/${fileName}`
     try {
       const audio = await steps.runStep((signal) => prepareAudioPlan(plan.audio, { signal }), signal)
-      const { copiedFrameCount } = await writeFile({ plan: { ...plan, audio }, outputPath: path, signal })
+      const partCache = createPartCache({ sourcePaths: listSourcePaths(plan), directory: CACHE_DIRECTORY, assertSpace })
+      estimator = createProgressEstimator(clock)
+      const { copiedFrameCount } = await writeFile({ plan: { ...plan, audio }, outputPath: path, partCache, signal })
+      await mediaStore.remove(CACHE_DIRECTORY)
       const frameCount = plan.video?.frameCount ?? 0
       const copiedFramesPct = Math.round(100 * copiedFrameCount / Math.max(1, frameCount))
       logger.info('export rendered', { frameCount, copiedFramesPct })

@@ -28,14 +28,20 @@
  * @property {(options: { path: string, atUs: number, longEdgePx: number, isExact: boolean }) => Promise<string>}
  *   createThumbnail Base64 of an upright JPEG of the frame whose middle is `atUs`, or without `isExact` of the key
  *   frame at or before it.
- * @property {(options: { plan: RenderPlan, outputPath: string, runStep?: RunStep } & JobOptions) =>
- *   Promise<{ copiedFrameCount: number }>} exportVideo Writes an indexed, interleaved MP4 with one stereo track and,
- *   unless `plan.video` is null, one Rec.709 H.264 track. It is `writeExport` (editing/export/assembly) on the
- *   platform's ExportCodecs.
+ * @property {(options: { plan: RenderPlan, outputPath: string, runStep?: RunStep, partCache?: PartCache } &
+ *   JobOptions) => Promise<{ copiedFrameCount: number }>} exportVideo Writes an indexed, interleaved MP4 with one
+ *   stereo track and, unless `plan.video` is null, one Rec.709 H.264 track. It is `writeExport`
+ *   (editing/export/assembly) on the platform's ExportCodecs.
  *
- * @typedef {(step: (signal: AbortSignal) => Promise<void>, signal: AbortSignal) => Promise<void>} RunStep Runs one
- *   step of an export until `signal` aborts. It may delay the step, and repeat one that was cancelled or interrupted.
+ * @typedef {(step: (signal: AbortSignal) => Promise<*>, signal: AbortSignal) => Promise<*>} RunStep Runs one step of
+ *   an export until `signal` aborts. It may delay the step, and repeat one that was cancelled or interrupted.
  *   Two steps can run at a time.
+ *
+ * @typedef {object} PartCache Keeps the result of each `encodeTrack` job for a later attempt at the same export. A
+ *   call rejects only after its `signal` aborts.
+ * @property {(entry: { key: string, path: string, signal: AbortSignal }) => Promise<void>} storePart It may skip one.
+ * @property {(entry: { key: string, path: string, signal: AbortSignal }) => Promise<boolean>} restorePart Writes the
+ *   new file `path`, or resolves to false.
  *
  * @typedef {object} ExportCodecs
  * @property {(job: { video?: object, audio?: object, outputPath: string }, options: JobOptions) => Promise<void>}

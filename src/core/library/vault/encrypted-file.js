@@ -144,3 +144,12 @@ export async function openEncryptedFile ({ mediaStore, crypto, path, getPrivateK
 
   return { sizeBytes, fileKey, readRange }
 }
+
+/** Appends the plaintext to the new file `path`. `openFile()` resolves to a result of `openEncryptedFile`. */
+export async function writeDecryptedFile ({ mediaStore, openFile, path, signal }) {
+  const { sizeBytes } = await openFile()
+  for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
+    assertNotAborted(signal, path)
+    await mediaStore.append(path, await (await openFile()).readRange(offset, CHUNK_BYTES))
+  }
+}

@@ -7,7 +7,8 @@ import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
 
 import {
-  assertNotAborted, CHUNK_BYTES, computeEncryptedBytes, computePlaintextBytes, openEncryptedFile, writeEncryptedFile
+  assertNotAborted, computeEncryptedBytes, computePlaintextBytes, openEncryptedFile, writeDecryptedFile,
+  writeEncryptedFile
 } from './encrypted-file.js'
 import { getEncryptedPath, getPartialPath, listStoredPaths } from './vault-paths.js'
 
@@ -122,10 +123,7 @@ export function createVaultFiles ({
       await mediaStore.remove(path)
       const { sizeBytes } = await openReader(path)
       await space.assertWorkingCopyFits(path, sizeBytes)
-      for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
-        assertNotAborted(signal, path)
-        await mediaStore.append(path, await (await openReader(path)).readRange(offset, CHUNK_BYTES))
-      }
+      await writeDecryptedFile({ mediaStore, openFile: () => openReader(path), path, signal })
     } catch (error) {
       await mediaStore.remove(path).catch(() => removalFailure.emit(path))
       throw error

@@ -11,6 +11,7 @@ import { createKeyring, createLockedError } from './keyring.js'
 import { createVaultDownloads } from './vault-downloads.js'
 import { createVaultFiles } from './vault-files.js'
 import { selectBlockedPaths, selectIsPhotoLibraryAllowed, selectLockedPaths, selectVaultItems } from './vault-items.js'
+import { createVaultPartCache } from './vault-part-cache.js'
 import { getItemPath, isTakeProxyPath } from './vault-paths.js'
 import { createSharedCopyRemover } from './vault-shared-copy.js'
 import { selectVault, selectVaultSettings, vaultSlice } from './vault-slice.js'
@@ -20,7 +21,7 @@ import { createVaultThumbnails } from './vault-thumbnails.js'
 // Limits encryption to 5 MB/s while this phone records, because the take needs the disk and the JavaScript thread.
 const RECORDING_CHUNK_DELAY_MS = 100
 
-/** Features get `wrappedServices` and `isPhotoLibraryAllowed`. The others are for the vault's controller. */
+/** Features get `wrappedServices`, `isPhotoLibraryAllowed` and `createPartCache`. The rest is for the controller. */
 export function createVaultStorage ({
   store, biometrics, clock, crypto, documentPicker, encryptedStore, logger, mediaStore, photoLibrary, secretStore,
   shareSheet, system, transcoder
@@ -124,6 +125,11 @@ export function createVaultStorage ({
     throw new AppError('vault/no-photo-library', `path ${media.path} or its take is in the vault`)
   }
 
+  /** Returns null unless one of `sourcePaths` can be locked. */
+  const createPartCache = ({ sourcePaths, ...options }) => sourcePaths.some(isItem)
+    ? createVaultPartCache({ crypto, logger, mediaStore, keyring, getEncryptionKey, throttleChunk, ...options })
+    : null
+
   const wrappedServices = {
     documentPicker: { ...documentPicker, saveFile: wrapDelivery(wrapNativeReader(documentPicker, 'saveFile')) },
     photoLibrary: { ...photoLibrary, saveMedia },
@@ -161,6 +167,14 @@ export function createVaultStorage ({
   }
 
   return {
-    wrappedServices, isPhotoLibraryAllowed, keyring, files, downloads, thumbnails, sharedCopy, runWithWorkingCopies
+    wrappedServices,
+    isPhotoLibraryAllowed,
+    createPartCache,
+    keyring,
+    files,
+    downloads,
+    thumbnails,
+    sharedCopy,
+    runWithWorkingCopies
   }
 }

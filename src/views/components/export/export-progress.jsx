@@ -8,7 +8,7 @@ import { formatTimeLeft, joinDetails } from '#views/texts/format.js'
 export function ExportProgress ({ fraction, secondsLeft, pauseReason, isInVault }) {
   const { exporter } = useControllers()
   const runningText = isInVault
-    ? 'Keep Tallycut on screen, because leaving it locks the vault.'
+    ? 'If you leave Tallycut, the vault locks, and the export may wait until you unlock it.'
     : 'If you leave Tallycut or take a call, the export carries on from where it was.'
 
   return (

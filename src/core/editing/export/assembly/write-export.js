@@ -37,7 +37,8 @@ function createProgressReporters (onProgress) {
  * @param {import('#core/foundation/services/transcoder.js').ExportCodecs} options.codecs
  */
 export async function writeExport ({
-  mediaStore, codecs, plan: { video, audio }, outputPath, signal, onProgress, runStep = (step, signal) => step(signal)
+  mediaStore, codecs, plan: { video, audio }, outputPath, partCache, signal, onProgress,
+  runStep = (step, signal) => step(signal)
 }) {
   const partsDirectory = `${outputPath}.parts`
   const abortController = new AbortController()
@@ -57,7 +58,12 @@ export async function writeExport ({
   /** Resolves to `{ track, index, isReordered }`. */
   async function encodePart (job, onProgress) {
     const path = createWorkingPath('mp4')
-    await runAbortableStep((signal) => codecs.encodeTrack({ ...job, outputPath: path }, { signal, onProgress }))
+    const runCacheStep = (methodName) =>
+      partCache && runAbortableStep((signal) => partCache[methodName]({ key: JSON.stringify(job), path, signal }))
+    if (!await runCacheStep('restorePart')) {
+      await runAbortableStep((signal) => codecs.encodeTrack({ ...job, outputPath: path }, { signal, onProgress }))
+      await runCacheStep('storePart')
+    }
     onProgress?.(1)
     const track = await readTrack({ mediaStore, path, handlerType: job.video ? 'vide' : 'soun' })
     const writer = createWriter(path)
