@@ -3,15 +3,9 @@
 import { mkdir, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { padTwoDigits } from '#core/foundation/common/text.js'
-
-const MAX_LABEL_LENGTH = 32
+import { formatFileLabel, padTwoDigits } from '#core/foundation/common/text.js'
 
 const joinParts = (...parts) => parts.filter(Boolean).join('_')
-
-/** `Zoë’s iPhone` gives `Zoes-iPhone`. A name without Latin letters or digits gives an empty label. */
-const formatLabel = (name) => (name.normalize('NFKD').replace(/[\p{M}'’]/gu, '').match(/[A-Za-z0-9]+/g) ?? [])
-  .join('-').slice(0, MAX_LABEL_LENGTH)
 
 /** The date in this computer's time zone, as `2027-01-08`. */
 export function formatLocalDate (instant) {
@@ -26,14 +20,14 @@ function formatLocalTime (instant) {
 
 /** `header` is a group's `{ createdAt, number }`. Photos and a `project` have a null `number`. */
 export function formatGroupName ({ createdAt, number }, project) {
-  if (project) return joinParts(formatLocalDate(createdAt), formatLabel(project.name) || 'Project')
+  if (project) return joinParts(formatLocalDate(createdAt), formatFileLabel(project.name) || 'Project')
   return joinParts(formatLocalDate(createdAt), number === null ? 'Photos' : `Take-${number}`)
 }
 
 export function formatRecordingName ({ createdAt, clip }, deviceName) {
-  if (!clip) return joinParts(formatLocalDate(createdAt), formatLocalTime(createdAt), formatLabel(deviceName))
+  if (!clip) return joinParts(formatLocalDate(createdAt), formatLocalTime(createdAt), formatFileLabel(deviceName))
   const { hostDeviceId, slot } = clip.take
-  return joinParts(formatGroupName(clip.take), hostDeviceId && `Cam-${slot}`, formatLabel(deviceName))
+  return joinParts(formatGroupName(clip.take), hostDeviceId && `Cam-${slot}`, formatFileLabel(deviceName))
 }
 
 /** `clip` is from `listHostClips`. */

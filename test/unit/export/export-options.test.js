@@ -23,6 +23,16 @@ test('a vertical clip has the range and each camera’s frame, and changes nothi
   assert.deepEqual(selectCropPositions(store.getState(), TAKE.id), cropPositions)
 })
 
+for (const [name, expectedFileName] of [
+  ['Zoë’s ../intro #2', 'Tallycut-Take-3-Zoes-intro-2.mp4'], ['対談', 'Tallycut-Take-3.mp4']
+]) {
+  test(`a take named ${name} is exported as ${expectedFileName}`, async () => {
+    const { runExport, getExport } = await createExportRig({ ...TAKE, name })
+    await runExport()
+    assert.equal(getExport().file.fileName, expectedFileName)
+  })
+}
+
 test('a square export is centred by default', async () => {
   const { services, runExport } = await createExportRig()
   await runExport({ shape: 'square' })

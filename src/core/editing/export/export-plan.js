@@ -4,6 +4,7 @@ import { sliceClipRuns } from '#core/editing/editor/clip-runs.js'
 import { selectClipRuns } from '#core/editing/editor/editor-selectors.js'
 import { buildRenderPlan, OUTPUT_SIZES } from '#core/editing/render-plan/render-plan.js'
 import { roundToEven } from '#core/foundation/common/numbers.js'
+import { formatFileLabel } from '#core/foundation/common/text.js'
 
 /**
  * @typedef {object} ExportOptions
@@ -37,8 +38,10 @@ export function buildExportPlan (takes, { range = null, shape = takes[0].orienta
   return buildRenderPlan({ runs, orientation: shape, getRectangle })
 }
 
-export function getExportFileName ({ id, project, takes }, options) {
-  const baseName = project ? `Tallycut-Project-${id.slice(0, 8)}` : `Tallycut-Take-${takes[0].number}`
-  if (options.shape === 'audio') return `${baseName}${options.range ? '-Clip' : ''}.m4a`
-  return `${baseName}${isWholeExport(takes, options) ? '' : '-Clip'}.mp4`
+export function getExportFileName ({ project, takes }, options) {
+  const label = formatFileLabel((project ?? takes[0]).name ?? '')
+  const nameParts = project ? [label || 'Project'] : [`Take-${takes[0].number}`, label]
+  const isAudio = options.shape === 'audio'
+  const isClip = isAudio ? options.range : !isWholeExport(takes, options)
+  return `${['Tallycut', ...nameParts, isClip && 'Clip'].filter(Boolean).join('-')}.${isAudio ? 'm4a' : 'mp4'}`
 }
