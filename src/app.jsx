@@ -2,7 +2,6 @@
 
 import { Suspense, use, useEffect, useRef } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
-import { useColorScheme } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Provider } from 'react-redux'
 
@@ -11,7 +10,7 @@ import { RenderErrorFallback } from '#views/components/app/render-error-fallback
 import { TransferNotifier } from '#views/components/transfers/transfer-notifier.jsx'
 import { RuntimeContext } from '#views/hooks/use-runtime.js'
 import { RootNavigator } from '#views/navigation/root-navigator.jsx'
-import { createStylesHook, SchemeContext } from '#views/styles/theme.js'
+import { createStylesHook, SchemeContext, useSystemScheme } from '#views/styles/theme.js'
 import { getBackgroundText } from '#views/texts/background-texts.js'
 
 // Android can remount the root view in a running process, and a recording must outlive that.
@@ -35,8 +34,7 @@ function loadRuntime (services) {
  *   loaded.
  */
 export function App (props) {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light'
-  return <SchemeContext value={scheme}><AppRoot {...props} /></SchemeContext>
+  return <SchemeContext value={useSystemScheme()}><AppRoot {...props} /></SchemeContext>
 }
 
 function AppRoot ({ services, onReady }) {

@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native'
 
 import { AppText } from '#views/components/common/app-text.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
+import { TallyMark } from '#views/components/common/tally-mark.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 
@@ -27,21 +28,24 @@ export function CompanionPage () {
   }
 
   const selectedPhone = state.phones.find(({ deviceId, isPaired }) => isPaired && deviceId === selectedDeviceId)
+  // In a narrow window the phones are above the takes, and fill it until there is a take to show.
+  const hasGroupList = isWide || state.groups.length > 0
+  const panelStyle = isWide ? styles.sidePanel : hasGroupList && styles.topPanel
 
   return (
     <View style={[styles.page, isWide && styles.columns]}>
-      <ScrollView style={isWide ? styles.sidePanel : styles.topPanel} contentContainerStyle={styles.panelContent}>
+      <ScrollView style={panelStyle} contentContainerStyle={styles.panelContent}>
         <View style={styles.header}>
           <AppText role='heading' variant='title'>Tallycut</AppText>
-          <View style={styles.tallyMark} />
-          <AppText color='textSecondary'>desktop</AppText>
+          <TallyMark />
+          <AppText color='textSecondary' style={styles.edition}>desktop</AppText>
         </View>
         {state.notices.map((notice) => (
           <CompanionAlert key={notice.id} problem={notice} onDismiss={() => runAction('dismissNotice', notice.id)} />
         ))}
         <PhonePanel state={state} selectedPhone={selectedPhone} onSelectPhone={setSelectedDeviceId} />
       </ScrollView>
-      <GroupList state={state} selectedPhone={selectedPhone} />
+      {hasGroupList && <GroupList state={state} selectedPhone={selectedPhone} />}
       <PairingDialog pairing={state.pairing} />
     </View>
   )
@@ -60,5 +64,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   panelContent: { gap: SPACING.lg, padding: SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  tallyMark: { width: 8, height: 8, marginRight: SPACING.xs, backgroundColor: colors.tally }
+  edition: { marginLeft: SPACING.xs }
 }))

@@ -64,7 +64,7 @@ export function GroupCard ({ group, isSelected, onToggle }) {
           {(group.number !== null || takes) && <GroupThumbnail thumbnailId={group.thumbnailId} title={title} />}
           <View style={styles.text}>
             <AppText variant='heading'>{title}</AppText>
-            <AppText color='textSecondary'>{formatGroupDetails(group)}</AppText>
+            <AppText variant='caption' color='textSecondary'>{formatGroupDetails(group)}</AppText>
           </View>
         </Pressable>
         {result && <Badge label={result.label} tone={result.tone} icon={result.isVerified && Check} />}
@@ -97,8 +97,9 @@ const useStyles = createStylesHook((colors) => ({
   selected: { borderColor: colors.text },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   toggle: {
-    flex: 1,
-    minWidth: 280,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 400,
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

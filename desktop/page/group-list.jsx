@@ -59,14 +59,18 @@ export function GroupList ({ state: { groups: allGroups, phones, progress, outpu
             Imports go to {outputDirectory}
           </AppText>
         </View>
-        <Button label='Select all new' disabled={newIds.length === 0} onPress={() => setCheckedIds(newIds)} />
-        <Button
-          label={selectedIds.length > 0 ? `Import ${selectedIds.length} selected` : 'Import'}
-          icon={Download}
-          variant='primary'
-          disabled={selectedIds.length === 0}
-          onPress={importSelection}
-        />
+        {groups.length > 0 && (
+          <View style={styles.buttons}>
+            <Button label='Select all new' disabled={newIds.length === 0} onPress={() => setCheckedIds(newIds)} />
+            <Button
+              label={selectedIds.length > 0 ? `Import ${selectedIds.length} selected` : 'Import'}
+              icon={Download}
+              variant='primary'
+              disabled={selectedIds.length === 0}
+              onPress={importSelection}
+            />
+          </View>
+        )}
       </View>
     </View>
   )
@@ -75,7 +79,7 @@ export function GroupList ({ state: { groups: allGroups, phones, progress, outpu
 const useStyles = createStylesHook((colors) => ({
   main: { flex: 1 },
   list: { flexGrow: 1, width: '100%', maxWidth: 960, alignSelf: 'center', padding: SPACING.lg },
-  listHeader: { marginVertical: SPACING.sm },
+  listHeader: { marginBottom: SPACING.sm },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -86,5 +90,6 @@ const useStyles = createStylesHook((colors) => ({
     borderTopWidth: BORDER_WIDTH,
     borderColor: colors.border
   },
-  footerText: { flex: 1, minWidth: 240 }
+  footerText: { flex: 1, minWidth: 320 },
+  buttons: { flexDirection: 'row', gap: SPACING.sm, marginLeft: 'auto' }
 }))

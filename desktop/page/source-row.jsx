@@ -57,7 +57,7 @@ export function SourceRow ({ source, onRetry }) {
 const styles = StyleSheet.create({
   source: { gap: SPACING.sm },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  name: { flex: 1, minWidth: 120 },
+  name: { flexGrow: 1, flexShrink: 1 },
   statuses: { flexShrink: 1, marginLeft: 'auto' },
   status: { textAlign: 'right' },
   retry: { alignSelf: 'flex-start' }

@@ -1,12 +1,14 @@
 // The colour scheme in scope. Set-up screens follow the system; anything live sets `dark`.
 
 import { createContext, use } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useColorScheme } from 'react-native'
 
 import { COLORS_BY_SCHEME } from './tokens.js'
 
-/** The app's root provides the system's scheme, so that no other view subscribes to the system. */
+/** Each root provides `useSystemScheme()`, so that no other view subscribes to the system. */
 export const SchemeContext = createContext('light')
+
+export const useSystemScheme = () => useColorScheme() === 'dark' ? 'dark' : 'light'
 
 export const useScheme = () => use(SchemeContext)
 
