@@ -6,19 +6,12 @@ import { test } from 'node:test'
 
 import { DAY_MS } from '#core/device/entitlement/loan-rules.js'
 import { FIREBASE_SETTINGS_PATH } from '#dev/firebase/settings-path.js'
-import { buildCreateRequest, createCaller, seatLoans } from '#test/integration/firebase/emulator-rig.js'
 
+import { openFromTab, redeemCode, warmUpFunctions } from './support/seat-driver.js'
 import { openSimulator } from './support/simulator.js'
 import { recordSegment } from './support/take-driver.js'
 
 const CODE_PATTERN = /^\w{4}-\w{4}-\w{4}$/
-
-// On a busy machine the emulator's first start of a function can take longer than the app's timeout.
-async function warmUpFunctions () {
-  const { loan: { code } } = await seatLoans.createSeatLoan(await buildCreateRequest())
-  await seatLoans.redeemSeatLoan({ ...createCaller(), code })
-  await assert.rejects(seatLoans.cancelSeatLoan({ ...createCaller(), code }))
-}
 
 /**
  * Resolves once the first lent code has been stored twice: from the call's answer, and then from the listener. The
@@ -31,18 +24,6 @@ const waitForFirstSnapshot = (phone) => phone.evaluateApp(({ runtime: { store } 
     if (loan && versions.add(loan).size === 2) resolve()
   })
 }))
-
-async function openFromTab (phone, tabName, rowTitle) {
-  await phone.evaluateApp(({ navigationRef }) => navigationRef.current.navigate('Home', undefined, { pop: true }))
-  await phone.screen.getByRole('tab', { name: tabName }).click()
-  await phone.pressButton(new RegExp(`^${rowTitle}`))
-}
-
-async function redeemCode (phone, code) {
-  await openFromTab(phone, 'Settings', 'Redeem a seat')
-  await phone.screen.getByLabel('Seat code').fill(code)
-  await phone.pressButton('Redeem')
-}
 
 test('tiers, purchases and seats', { timeout: 300_000 }, async (context) => {
   await warmUpFunctions()

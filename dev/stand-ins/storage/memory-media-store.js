@@ -94,7 +94,8 @@ export function createMemoryMediaStore ({ files = new Map(), onFileChange } = {}
     },
     async selectDrive () { assertMounted('ssd') },
     async remove (path) {
-      await Promise.all([path, ...listPaths(path)].map((filePath) => replaceChunks(filePath, null)))
+      const filePaths = [path, ...listPaths(path)].filter((filePath) => files.has(filePath))
+      await Promise.all(filePaths.map((filePath) => replaceChunks(filePath, null)))
     },
     async freeBytes (volume = 'internal') {
       assertMounted(volume)

@@ -28,12 +28,10 @@ function formatShootTitle ({ role, hostName, cameraCount }) {
   return `${ROLE_OPTIONS[role].title} with ${hostName ?? members}`
 }
 
-function selectLastShootText (state) {
-  const isWaiting = !state.membership.lastShoot?.host &&
-    selectIncomingTransfers(state).some((transfer) =>
-      transfer.take.status === 'receiving' && isWaitingForShoot(transfer))
-  return isWaiting ? 'Copies are waiting. Open this on each device to get them.' : 'Reconnects on its own.'
-}
+const WAITING_TEXT = 'Copies are waiting. Open this on each device to get them.'
+
+const selectHasWaitingProxies = (state) => !state.membership.lastShoot?.host &&
+  selectIncomingTransfers(state).some((transfer) => transfer.take.status === 'receiving' && isWaitingForShoot(transfer))
 
 export function ShootPage ({ navigation }) {
   const { membership } = useControllers()
@@ -41,14 +39,16 @@ export function ShootPage ({ navigation }) {
   const tierLabel = useSelector(selectTier) === 'free' ? 'FREE' : 'PRO'
   const isTablet = useIsTablet()
   const lastShoot = useSelector(selectLastShoot)
-  const lastShootText = useSelector(selectLastShootText)
+  const hasWaitingProxies = useSelector(selectHasWaitingProxies)
   const deviceKind = useSelector((state) => selectLocalDevice(state).kind)
   const [isUpgradeOpen, setIsUpgradeOpen] = useState(false)
   const isLocked = (role) => role === 'lead' && !canLead
 
   function openRole (role, { isResumed } = {}) {
-    if (isLocked(role)) return setIsUpgradeOpen(true)
-    if (isResumed) membership.resumeLastShoot()
+    // The proxies of a take can be collected after Pro has ended.
+    const ignoresTier = isResumed && hasWaitingProxies
+    if (isLocked(role) && !ignoresTier) return setIsUpgradeOpen(true)
+    if (isResumed) membership.resumeLastShoot({ ignoresTier })
     navigation.navigate(ROLE_OPTIONS[role].routeName)
   }
 
@@ -58,7 +58,7 @@ export function ShootPage ({ navigation }) {
         <Section title='Last shoot'>
           <ListRow
             title={formatShootTitle(lastShoot)}
-            description={lastShootText}
+            description={hasWaitingProxies ? WAITING_TEXT : 'Reconnects on its own.'}
             onPress={() => openRole(lastShoot.role, { isResumed: true })}
           />
         </Section>

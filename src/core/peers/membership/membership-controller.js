@@ -125,7 +125,7 @@ export function createMembershipController ({
     },
     dispose: disposer.dispose,
 
-    /** Returns whether the device now has `role`. `ignoresTier` continues a take that started before an expiry. */
+    /** Returns whether the device now has `role`. `ignoresTier` finishes a take that started before an expiry. */
     enterRole: (role, { ignoresTier } = {}) => startShoot({ role, ignoresTier }),
     leaveRole: () => changeRole(null),
 
