@@ -1,4 +1,4 @@
-// The cost of launching with, and deleting, a large library, in store changes and storage calls.
+// The cost of a large library, counted in store changes, recomputations and storage calls.
 
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
@@ -7,8 +7,12 @@ import { buildPhoto } from '#core/capture/recordings/recording.js'
 import { selectAllRecordings, selectRecordingEntities } from '#core/capture/recordings/recordings-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
-import { listProxyPaths } from '#core/library/takes/take.js'
-import { selectAllTakes, selectTakeEntities } from '#core/library/takes/takes-slice.js'
+import { createUuid } from '#core/foundation/common/uuid.js'
+import { findClip, listProxyPaths } from '#core/library/takes/take.js'
+import { selectAllTakes, selectClipEntries, selectTakeEntities } from '#core/library/takes/takes-slice.js'
+import { selectIncomingTransfers } from '#core/library/transfers/transfer-selectors.js'
+import { selectVaultItems } from '#core/library/vault/vault-items.js'
+import { createSeededRandom } from '#test/fakes/seeded-random.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 import { listFiles } from '#test/support/recording-rig.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
@@ -36,10 +40,10 @@ const COLLECTIONS = {
   }
 }
 
-async function createLibrary (context, type, entityCount = ENTITY_COUNT) {
-  const { buildEntity, listPaths } = COLLECTIONS[type]
+async function createLibrary (context, type, { entityCount = ENTITY_COUNT, ...options } = {}) {
+  const { buildEntity, listPaths } = { ...COLLECTIONS[type], ...options }
   const { time, addDevice } = createCheckedRig(context)
-  const device = await addDevice()
+  const device = await addDevice({ tier: 'pro' })
   const { keyValueStore, mediaStore } = device.services
   const entities = Array.from({ length: entityCount }, (_, index) => buildEntity(device.services, index))
   for (const data of entities) {
@@ -83,7 +87,8 @@ for (const [type, collection] of Object.entries(COLLECTIONS)) {
 
   test(`after a kill at any write of a deletion, each ${type} is either whole or gone`, async (context) => {
     for (let writeIndex = 0, isKilled = true; isKilled; writeIndex++) {
-      const { time, device, keyValueStore, mediaStore, entities, ids } = await createLibrary(context, type, 3)
+      const { time, device, keyValueStore, mediaStore, entities, ids } =
+        await createLibrary(context, type, { entityCount: 3 })
       let remainingWriteCount = writeIndex
       const writeMethods = [[keyValueStore, 'setItem'], [keyValueStore, 'removeItem'], [mediaStore, 'remove']]
       for (const [service, name] of writeMethods) {
@@ -104,7 +109,7 @@ for (const [type, collection] of Object.entries(COLLECTIONS)) {
   })
 
   test(`a ${type} whose files cannot be removed stays, and the others of its batch go`, async (context) => {
-    const { device, mediaStore, entities, ids } = await createLibrary(context, type, 3)
+    const { device, mediaStore, entities, ids } = await createLibrary(context, type, { entityCount: 3 })
     const { remove } = mediaStore
     const [failingPath] = listPaths(entities[1])
     const error = new AppError('storage/write-failed', `path ${failingPath} cannot be removed`)
@@ -117,3 +122,67 @@ for (const [type, collection] of Object.entries(COLLECTIONS)) {
     assert.deepEqual(device.select(selectAll), [entities[1]])
   })
 }
+
+function buildPendingTake (services, index) {
+  const id = createUuid(services.crypto)
+  const pendingClip = { id, slot: 2, proxyId: id, proxyPath: null, proxyBytesReceived: 0 }
+  return buildReadyTake({ number: index + 1, clips: [{ slot: 1 }, pendingClip] })
+}
+
+test('a launch measures the downloads of pending takes without listing every take', async (context) => {
+  const { device, mediaStore } = await createLibrary(context, 'take', { entityCount: 3, buildEntity: buildPendingTake })
+  const list = context.mock.method(mediaStore, 'list')
+  await device.restartApp()
+  assert.ok(list.mock.calls.every((call) => call.arguments[0] !== 'takes'))
+})
+
+test('Roll describes no pending transfer again', async (context) => {
+  const { time, device } = await createLibrary(context, 'take', { entityCount: 3, buildEntity: buildPendingTake })
+  device.controllers.membership.enterRole('lead')
+  await time.advanceClock(2000)
+  const transfers = device.select(selectIncomingTransfers)
+  await device.controllers.session.startTake()
+  await time.advanceClock(2000)
+
+  assert.deepEqual([transfers.length, device.select(selectAllRecordings).length], [3, 1])
+  assert.equal(device.select(selectIncomingTransfers), transfers)
+})
+
+test('an edit of a vault take does not list the files of the vault again', async (context) => {
+  const buildEntity = (services, index) => buildReadyTake({ number: index + 1, isInVault: true })
+  const { device, ids } = await createLibrary(context, 'take', { entityCount: 3, buildEntity })
+  const items = device.select(selectVaultItems)
+  await device.controllers.takes.writers.edit.updateEdit(ids[0], { soundMode: 'mix' })
+
+  assert.equal(items.size, 9)
+  assert.equal(device.select(selectVaultItems), items)
+})
+
+test('finding the takes of a clip reads only those takes and the ones that changed', () => {
+  const random = createSeededRandom(1)
+  const pickClip = () => ({ deviceId: random.pickItem(['a', 'b']), id: `clip-${random.getInteger(0, ENTITY_COUNT)}` })
+  const readIds = new Set()
+
+  function buildObservedTake (number) {
+    const [id, clips] = [`take-${number}`, [pickClip(), pickClip()]]
+    return [id, { id, number, get clips () { return readIds.add(id) && clips } }]
+  }
+  const buildState = (entities) => ({ takes: { ids: Object.keys(entities), entities } })
+  let entities = Object.fromEntries(Array.from({ length: ENTITY_COUNT }, (_, number) => buildObservedTake(number)))
+  selectClipEntries(buildState(entities), pickClip())
+
+  for (let step = 0; step < 200; step++) {
+    const [changedId, take] = buildObservedTake(random.getInteger(0, ENTITY_COUNT))
+    entities = { ...entities, [changedId]: take }
+    if (step % 3 === 0) delete entities[changedId]
+    const clip = pickClip()
+    const takes = Object.values(entities).sort((left, right) => left.number - right.number)
+    const expectedTakes = takes.filter((other) => findClip(other, clip))
+    const maxReadCount = 1 + takes.filter(({ clips }) => clips.some(({ id }) => id === clip.id)).length
+    readIds.clear()
+    const entries = selectClipEntries(buildState(entities), clip)
+
+    assert.ok(readIds.size <= maxReadCount, `step ${step} read ${readIds.size} takes`)
+    assert.deepEqual(entries.map((entry) => entry.take), expectedTakes)
+  }
+})

@@ -26,8 +26,9 @@ export const recordingsSlice = createSlice({
   }
 })
 
-export const { selectAll: selectAllRecordings, selectById: selectRecordingById } =
-  adapter.getSelectors((state) => state.recordings, { createSelector })
+export const { selectAll: selectAllRecordings } = adapter.getSelectors((state) => state.recordings, { createSelector })
+
+export const selectRecordingById = (state, recordingId) => state.recordings.entities[recordingId]
 
 export const selectRecordingsNewestFirst = createSelector([selectAllRecordings], (recordings) =>
   [...recordings].sort((left, right) => left.createdAt < right.createdAt ? 1 : -1))

@@ -31,3 +31,32 @@ export function createSortedSelector (selectSlice, compareEntities) {
     return sortedIdsByIds.get(ids).map((id) => entities[id])
   })
 }
+
+/**
+ * Returns `selectEntitiesByKey(state, key)`, which lists the entities for which `listKeys(entity)` has `key`. Its index
+ * is updated from the entities that changed since the previous call.
+ */
+export function createIndexSelector (selectEntities, listKeys) {
+  const idsByKey = new Map()
+  let indexedEntities = {}
+
+  function updateIndex (entities) {
+    for (const id of listChangedIds(entities, indexedEntities)) {
+      for (const key of indexedEntities[id] ? listKeys(indexedEntities[id]) : []) {
+        const remainingIds = idsByKey.get(key)?.filter((otherId) => otherId !== id)
+        if (remainingIds?.length > 0) idsByKey.set(key, remainingIds)
+        else idsByKey.delete(key)
+      }
+      for (const key of new Set(entities[id] && listKeys(entities[id]))) {
+        idsByKey.set(key, [...idsByKey.get(key) ?? [], id])
+      }
+    }
+    indexedEntities = entities
+  }
+
+  return (state, key) => {
+    const entities = selectEntities(state)
+    if (entities !== indexedEntities) updateIndex(entities)
+    return idsByKey.get(key)?.map((id) => entities[id]) ?? []
+  }
+}

@@ -8,10 +8,17 @@ const memoize = (computeResult, options) => lruMemoize(weakMapMemoize(computeRes
 
 export const createSelector = createSelectorCreator({ memoize, argsMemoize: lruMemoize })
 
+export const hasSameItems = (left, right) =>
+  left.length === right.length && left.every((item, index) => item === right[index])
+
+// The last result can be another store's when one process has several, so all empty results share this array.
 const EMPTY_LIST = []
 
-/** As `items.filter`, but every empty result is the same array, so it notifies no subscriber. */
-export function filterItems (items, predicate) {
-  const matches = items.filter(predicate)
-  return matches.length > 0 ? matches : EMPTY_LIST
+/** As `createSelector`, for a list. A result with the previous items is the previous array, and notifies nobody. */
+export function createListSelector (inputSelectors, computeList) {
+  function computeSharedList (...inputs) {
+    const items = computeList(...inputs)
+    return items.length > 0 ? items : EMPTY_LIST
+  }
+  return createSelector(inputSelectors, computeSharedList, { memoizeOptions: { resultEqualityCheck: hasSameItems } })
 }

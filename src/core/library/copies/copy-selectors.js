@@ -6,7 +6,7 @@ import { selectRecordingsNewestFirst } from '#core/capture/recordings/recordings
 import { sumValues } from '#core/foundation/common/numbers.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
 import { listProxyFiles } from '#core/library/takes/take.js'
-import { selectAllTakes } from '#core/library/takes/takes-slice.js'
+import { selectClipEntries } from '#core/library/takes/takes-slice.js'
 import { getClipKey, selectCanCarryProxy } from '#core/library/transfers/transfers-slice.js'
 
 const UNREPORTED_ORIGINAL = { isStored: true, isImported: false }
@@ -14,18 +14,9 @@ const UNREPORTED_ORIGINAL = { isStored: true, isImported: false }
 /** What the camera last reported of the full-quality file of a clip. */
 export const getOriginal = (take, clipId) => take.originals?.[clipId] ?? UNREPORTED_ORIGINAL
 
-const selectTakesByClipKey = createSelector([selectAllTakes], (takes) => {
-  const takesByClipKey = new Map()
-  for (const take of takes) {
-    for (const key of take.clips.filter(({ proxyPath }) => proxyPath).map(getClipKey)) {
-      takesByClipKey.set(key, [...takesByClipKey.get(key) ?? [], take])
-    }
-  }
-  return takesByClipKey
-})
-
 /** The takes that hold a playable proxy of the recording `{ deviceId, id }`. */
-export const selectTakesWithProxy = (state, clip) => selectTakesByClipKey(state).get(getClipKey(clip)) ?? []
+export const selectTakesWithProxy = (state, recording) =>
+  selectClipEntries(state, recording).filter(({ clip }) => clip.proxyPath).map(({ take }) => take)
 
 const selectPeerCopyState = (state, deviceId) =>
   state.transfers.hasReportedCopies[deviceId] && selectCanCarryProxy(state, deviceId) ? 'known' : 'presumed'

@@ -2,7 +2,7 @@
 
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit'
 
-import { createSortedSelector } from '#core/foundation/common/entity-changes.js'
+import { createIndexSelector, createSortedSelector } from '#core/foundation/common/entity-changes.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
 
 import { findClip } from './take.js'
@@ -26,8 +26,9 @@ export const takesSlice = createSlice({
   }
 })
 
-export const { selectAll: selectAllTakes, selectById: selectTakeById } =
-  adapter.getSelectors((state) => state.takes, { createSelector })
+export const { selectAll: selectAllTakes } = adapter.getSelectors((state) => state.takes, { createSelector })
+
+export const selectTakeById = (state, takeId) => state.takes.entities[takeId]
 
 export const selectTakeRender = (state) => state.takes.render
 
@@ -37,11 +38,14 @@ export const selectTakeEntities = (state) => state.takes.entities
 export const selectOutdatedTakeIds = ({ takes: { ids, entities, recoveredIds } }) =>
   [...new Set([...ids.filter((id) => !entities[id].isStopped), ...recoveredIds])]
 
-export const selectTakesOldestFirst =
-  createSortedSelector((state) => state.takes, (left, right) => left.number - right.number)
+const compareTakes = (left, right) => left.number - right.number
+
+export const selectTakesOldestFirst = createSortedSelector((state) => state.takes, compareTakes)
 
 export const selectTakesNewestFirst = createSelector([selectTakesOldestFirst], (takes) => [...takes].reverse())
 
+const selectTakesByClipId = createIndexSelector(selectTakeEntities, ({ clips }) => clips.map(({ id }) => id))
+
 /** Returns `{ take, clip }` for each take that uses the recording `{ deviceId, id }`, oldest first. */
-export const selectClipEntries = (state, recording) => selectTakesOldestFirst(state)
-  .filter((take) => findClip(take, recording)).map((take) => ({ take, clip: findClip(take, recording) }))
+export const selectClipEntries = (state, recording) => selectTakesByClipId(state, recording.id).sort(compareTakes)
+  .map((take) => ({ take, clip: findClip(take, recording) })).filter(({ clip }) => clip)

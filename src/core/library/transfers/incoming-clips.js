@@ -4,7 +4,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit'
 
 import { getProxyPath } from '#core/capture/recordings/recording.js'
 import { encodeHex, encodeUtf8 } from '#core/foundation/common/bytes.js'
-import { createSelector } from '#core/foundation/common/selectors.js'
+import { createListSelector } from '#core/foundation/common/selectors.js'
 import { getTakeDirectory, isCameraComplete, listProxyFiles } from '#core/library/takes/take.js'
 import { selectTakesOldestFirst } from '#core/library/takes/takes-slice.js'
 
@@ -12,7 +12,7 @@ const isTakePending = weakMapMemoize((take) => !take.cameras.every((camera) => i
 
 /** Oldest first. Includes a rolling take, and a ready one that continued without a camera. */
 export const selectPendingTakes =
-  createSelector([selectTakesOldestFirst], (takes) => takes.filter((take) => isTakePending(take)))
+  createListSelector([selectTakesOldestFirst], (takes) => takes.filter((take) => isTakePending(take)))
 
 /** `{ take, clip, file }` for each proxy file that exists on its camera and is not playable yet. */
 export const listPendingClips = weakMapMemoize((take) => take.clips.filter((clip) => !clip.proxyPath)
@@ -20,7 +20,7 @@ export const listPendingClips = weakMapMemoize((take) => take.clips.filter((clip
 
 /** A recording that several takes use has an entry for each. */
 export const selectPendingClips =
-  createSelector([selectPendingTakes], (takes) => takes.flatMap((take) => listPendingClips(take)))
+  createListSelector([selectPendingTakes], (takes) => takes.flatMap((take) => listPendingClips(take)))
 
 /** A complete proxy comes with the clip's final timing, so nothing more is needed from the camera. */
 export const isReceived = (clip) =>

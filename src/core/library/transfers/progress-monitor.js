@@ -5,7 +5,7 @@ import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { isSameJson } from '#core/foundation/common/json.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
-import { findClip, findProxyFile, TAKES_DIRECTORY } from '#core/library/takes/take.js'
+import { findClip, findProxyFile } from '#core/library/takes/take.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 
 import { getClipPaths, selectPendingClips } from './incoming-clips.js'
@@ -59,10 +59,9 @@ export function createProgressMonitor ({ store, clock, crypto, logger, mediaStor
   }
 
   async function loadStoredSizes () {
-    const entries = selectPendingClips(store.getState())
-    const files = entries.length > 0 ? await mediaStore.list(TAKES_DIRECTORY) : []
-    const sizeBytesByPath = new Map(files.map(({ path, sizeBytes }) => [path, sizeBytes]))
-    for (const entry of entries) setReceivedBytes(entry, sizeBytesByPath.get(getPath(entry)) ?? 0)
+    const entries = selectPendingClips(store.getState()).filter(({ clip }) => clip.deviceId !== localDeviceId)
+    await Promise.all(entries.map(async (entry) =>
+      setReceivedBytes(entry, await mediaStore.getSizeBytes(getPath(entry)) ?? 0)))
   }
 
   return {

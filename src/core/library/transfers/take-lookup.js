@@ -3,13 +3,13 @@
 
 import { hasTakeIdPrefix } from '#core/capture/recordings/recording.js'
 import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
-import { createSelector, filterItems } from '#core/foundation/common/selectors.js'
+import { createListSelector } from '#core/foundation/common/selectors.js'
 import { buildRecordingFields, describeCameraTake } from '#core/library/takes/clip-fields.js'
 import { findCamera } from '#core/library/takes/take.js'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 
-export const selectHostlessRecordings = createSelector([selectAllRecordings], (recordings) =>
-  filterItems(recordings, ({ isRebuilt, take }) => isRebuilt && take?.slot && !take.hostDeviceId))
+export const selectHostlessRecordings = createListSelector([selectAllRecordings], (recordings) =>
+  recordings.filter(({ isRebuilt, take }) => isRebuilt && take?.slot && !take.hostDeviceId))
 
 /** On a host: the result of `transfer/find-take`. */
 export function selectFoundTake (state, { deviceId, number }) {

@@ -49,7 +49,8 @@ export function createTransferEvents ({ store, clock, logger, notifications, onN
       hasRequestedPermission = true
       notifications.requestPermission().catch((error) => logger.warn('requestPermission failed', error))
     }
-    for (const { take: { id } } of previousTransfers) {
+    const unchangedTransfers = new Set(transfers)
+    for (const { take: { id } } of previousTransfers.filter((transfer) => !unchangedTransfers.has(transfer))) {
       const take = selectTakeById(store.getState(), id)
       if (!take?.isStopped || selectIncomingTransfer(store.getState(), id)) continue
       notifyUser(id, listClipProblems(take)[0] ?? describeCompletion(take))

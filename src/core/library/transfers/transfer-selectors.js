@@ -6,7 +6,7 @@ import { estimateProxyBytes } from '#core/capture/camera/data-rates.js'
 import { selectIsRecordingInternally } from '#core/capture/recordings/recording-space.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { sumValues } from '#core/foundation/common/numbers.js'
-import { createSelector } from '#core/foundation/common/selectors.js'
+import { createListSelector, createSelector, hasSameItems } from '#core/foundation/common/selectors.js'
 import { isCameraComplete, listCameraClips, listProxyFiles } from '#core/library/takes/take.js'
 import { canCarryMedia } from '#core/link/peer-hub/connection-selection.js'
 import { selectIsHost } from '#core/peers/membership/membership-slice.js'
@@ -86,16 +86,24 @@ const selectConditions = createSelector(
     ({ transports, localDeviceId, hasSpace, isHost, isRecording })
 )
 
-/** One selector for each version of a take, so that only the takes whose own entries changed are described again. */
+/**
+ * One selector for each version of a take. It describes the take again only if a value that its incomplete cameras
+ * depend on has changed.
+ */
 const getTransferSelector = weakMapMemoize((take) => {
-  const keys = [...take.cameras.map(({ deviceId }) => deviceId), ...take.clips.map(getClipKey)]
-  const proxyIds = take.clips.flatMap(listProxyFiles).map(({ proxyId }) => proxyId)
+  const deviceIds = take.cameras.filter((camera) => !isCameraComplete(take, camera)).map(({ deviceId }) => deviceId)
+  const clips = deviceIds.flatMap((deviceId) => listCameraClips(take, deviceId))
+  const keys = [...deviceIds, ...clips.map(getClipKey)]
+  const proxyIds = clips.flatMap(listProxyFiles).map(({ proxyId }) => proxyId)
+  const awaitsRemux = clips.some((clip) => !clip.proxyPath && isClipReceived(clip))
   let cache = { inputs: [] }
   return lruMemoize((transfers, conditions) => {
-    const inputs = [conditions]
+    const { transports, localDeviceId, hasSpace, isHost, isRecording } = conditions
+    const inputs = [localDeviceId, hasSpace, isHost, awaitsRemux && isRecording]
+    for (const deviceId of deviceIds) inputs.push(transports[deviceId])
     for (const key of keys) inputs.push(transfers.problems[key], transfers.delayReasons[key])
     for (const proxyId of proxyIds) inputs.push(transfers.progress[proxyId])
-    if (inputs.every((input, index) => input === cache.inputs[index])) return cache.transfer
+    if (hasSameItems(inputs, cache.inputs)) return cache.transfer
     const cameras = take.cameras.map((camera) => describeCamera({ take, camera, transfers, conditions }))
       .sort((left, right) => left.slot - right.slot)
     const secondsLeft = estimateSecondsLeft(cameras.filter(({ isSkipped }) => !isSkipped))
@@ -109,7 +117,7 @@ const getTransferSelector = weakMapMemoize((take) => {
  * isSkipped, isReceived, isComplete, fraction, problem, isStalled }`; it is received before its remux and complete
  * after it. `secondsLeft` is null while it is unknown.
  */
-export const selectIncomingTransfers = createSelector(
+export const selectIncomingTransfers = createListSelector(
   [selectPendingTakes, (state) => state.transfers, selectConditions],
   (takes, transfers, conditions) =>
     takes.filter(({ isStopped }) => isStopped).map((take) => getTransferSelector(take)(transfers, conditions))

@@ -1,9 +1,11 @@
 // Which files belong to the vault, as pure functions of the records. So no list of them can be stale after a crash.
 
+import { weakMapMemoize } from '@reduxjs/toolkit'
+
 import { listStoredProxies } from '#core/capture/recordings/partial-proxy.js'
 import { getProxyPath } from '#core/capture/recordings/recording.js'
 import { selectAllRecordings, selectRepairProblems } from '#core/capture/recordings/recordings-slice.js'
-import { createSelector, filterItems } from '#core/foundation/common/selectors.js'
+import { createListSelector, createSelector } from '#core/foundation/common/selectors.js'
 import { getLevelsPath, listProxyFiles } from '#core/library/takes/take.js'
 import { selectAllTakes, selectTakeById, selectTakeRender } from '#core/library/takes/takes-slice.js'
 
@@ -21,15 +23,16 @@ import { selectIsVaultEnabled, selectIsVaultUnlocked, selectVault } from './vaul
  *   `send` allows ranged reads, which a repair needs too.
  */
 
-const filterInVault = (records) => filterItems(records, ({ isInVault }) => isInVault)
+const filterInVault = (records) => records.filter(({ isInVault }) => isInVault)
 
-export const selectVaultRecordings = createSelector([selectAllRecordings], filterInVault)
-export const selectVaultTakes = createSelector([selectAllTakes], filterInVault)
+export const selectVaultRecordings = createListSelector([selectAllRecordings], filterInVault)
+export const selectVaultTakes = createListSelector([selectAllTakes], filterInVault)
 
 export const selectIsVaultInUse = (state) =>
   selectIsVaultEnabled(state) || selectVaultRecordings(state).length + selectVaultTakes(state).length > 0
 
-function listRecordingItems (recording, repairProblem) {
+// Items are memoized, so a change that leaves every file as it was recomputes nothing that is derived from them.
+const listRecordingItems = weakMapMemoize((recording, repairProblem) => {
   const { id, type, status, path, sizeBytes, isProxyNeeded } = recording
   const owner = { type: 'recording', id }
   const original = {
@@ -42,9 +45,9 @@ function listRecordingItems (recording, repairProblem) {
   if (type === 'photo') return []
   const repairState = repairProblem?.isPersistent ? 'failing' : 'pending'
   return [{ ...original, repairState, transferStep: 'send' }, ...proxies]
-}
+})
 
-const selectRecordingItems = createSelector([selectVaultRecordings, selectRepairProblems], (recordings, problems) =>
+const selectRecordingItems = createListSelector([selectVaultRecordings, selectRepairProblems], (recordings, problems) =>
   recordings.filter(({ status }) => status !== 'recording')
     .flatMap((recording) => listRecordingItems(recording, problems[recording.id])))
 
@@ -53,9 +56,11 @@ const listClipFiles = (clip) => [
   ...clip.levelsFileBytes ? [{ path: getLevelsPath(clip), sizeBytes: clip.levelsFileBytes }] : []
 ]
 
-const selectTakeItems = createSelector([selectVaultTakes], (takes) => takes.flatMap(({ id, clips }) => clips
-  .filter(({ proxyPath }) => proxyPath).flatMap(listClipFiles)
-  .map((file) => ({ ...file, owner: { type: 'take', id } }))))
+const listTakeItems = weakMapMemoize((clips, id) => clips.filter(({ proxyPath }) => proxyPath).flatMap(listClipFiles)
+  .map((file) => ({ ...file, owner: { type: 'take', id } })))
+
+const selectTakeItems =
+  createListSelector([selectVaultTakes], (takes) => takes.flatMap(({ id, clips }) => listTakeItems(clips, id)))
 
 export const selectIsTakeInVault = (state, takeId) => Boolean(selectTakeById(state, takeId)?.isInVault)
 
