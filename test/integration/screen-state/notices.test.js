@@ -185,3 +185,23 @@ test('a photo that is saved during a take is called a photo', async (context) =>
   await time.advanceClock(1000)
   assert.deepEqual(listTitles(host), ['Photo saved to your photo library'])
 })
+
+const LEAD_FAULTS = {
+  'its storage is full': ({ mediaStore }) => mediaStore.setFreeBytes(150e6),
+  'its battery is empty': ({ deviceStatus }) => deviceStatus.setStatus({ batteryPct: 1, isCharging: false })
+}
+
+for (const [cause, injectFault] of Object.entries(LEAD_FAULTS)) {
+  test(`a member whose Roll the Lead refuses because ${cause} names the Lead`, async (context) => {
+    const { time, host, camera, remote } = await setUpShoot(context, { remotes: [{}] })
+    injectFault(host.services)
+    await time.advanceClock(6000)
+    for (const member of [camera, remote]) {
+      member.controllers.session.startTake()
+      await time.advanceClock(500)
+      const [{ title, message }] = listTexts(member)
+      assert.equal(title, `Camera 1 not ready: ${cause}`)
+      assert.match(message, /Phone 1/)
+    }
+  })
+}

@@ -5,6 +5,7 @@ import { createSlice } from '@reduxjs/toolkit'
 import { selectTrustedDevices } from '#core/device/devices/devices-slice.js'
 import { isHostRole } from '#core/foundation/common/roles.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
+import { LEAD_SLOT } from '#core/foundation/common/slots.js'
 
 import { filterLastShoot, recordHostedShoot } from './last-shoot.js'
 
@@ -42,7 +43,7 @@ export const membershipSlice = createSlice({
     updateMembership: (state, { payload }) => ({ ...state, ...payload }),
 
     setRole: (state, { payload: { role, members = [] } }) =>
-      ({ ...state, ...NO_SHOOT, role, members, localSlot: role === 'lead' ? 1 : null }),
+      ({ ...state, ...NO_SHOOT, role, members, localSlot: role === 'lead' ? LEAD_SLOT : null }),
 
     setHost (state, { payload: { deviceId, name, role, slot = null } }) {
       const connection = state.host?.deviceId === deviceId ? state.host.connection : 'connecting'

@@ -6,6 +6,7 @@ import { HOST_ROLES, PHONE_ROLES } from '#core/foundation/common/roles.js'
 import {
   defineArray, defineDictionary, defineEnum, defineNullable, defineObject, SLOT_SCHEMA, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
+import { LEAD_SLOT } from '#core/foundation/common/slots.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { NAME_SCHEMA } from '#core/link/handshake/device-identity.js'
 
@@ -49,7 +50,7 @@ export async function persistShootHistory ({ store, recordStore, notices }) {
 export function listInitialMembers (state, { role, cameraIds }) {
   const { slots, labels } = state.membership
   const createMember = ({ id, name }, fields) => ({ deviceId: id, name: labels[id] ?? name, ...fields })
-  const lead = createMember(selectLocalDevice(state), { role, slot: 1, connection: 'connected', isLocal: true })
+  const lead = createMember(selectLocalDevice(state), { role, slot: LEAD_SLOT, connection: 'connected', isLocal: true })
   const cameras = cameraIds
     .map((deviceId) => selectDeviceById(state, deviceId))
     .filter((device) => device?.trusted && slots[device.id])

@@ -2,16 +2,28 @@
 // and the sender waits longer than that, so nothing fires once the user has been told "Not confirmed".
 
 import { AppError } from '#core/foundation/common/app-error.js'
+import { LEAD_SLOT } from '#core/foundation/common/slots.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
 import { selectHasHostLeft, selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
+import { getFaultReason } from '#core/shoot/session/camera-reasons.js'
 import { COMMAND_DEADLINE_MS, COMMAND_TIMEOUT_MS } from '#core/shoot/session/session-message-types.js'
 import {
   selectCommandStatus, selectCountdownEndUs, selectCurrentTake, selectInterruption, selectIsCountingDown,
   selectIsLocallyStopped, selectIsRolling, selectRecordedTake, selectRollingTake
 } from '#core/shoot/session/session-selectors.js'
 import { sessionSlice } from '#core/shoot/session/session-slice.js'
+import { getNotReadyCode } from '#core/shoot/session/start-refusal.js'
 
 const isUnconfirmed = (error) => error.code === 'session/command-expired' || /^link\//.test(error.code)
+
+// These codes describe the device that throws them, which for a command is the Lead.
+const isLeadFault = ({ code }) => code === 'session/recording-not-started' || /^recordings\//.test(code)
+
+function createLeadFaultError (cause, name) {
+  const reason = getFaultReason({ problemCode: cause.code })
+  const params = { slot: LEAD_SLOT, name, reason }
+  return new AppError(getNotReadyCode(reason), `the Lead cannot record: ${cause.code}`, { params, cause })
+}
 
 export function createMemberActions ({
   store, crypto, hub, notices, hostDeviceId, getSessionId, getTime, stopLocalRecording, restartLocalRecording,
@@ -39,6 +51,7 @@ export function createMemberActions ({
     try {
       await hub.sendCommand(hostDeviceId, `session/${action}`, body, { timeoutMs: COMMAND_TIMEOUT_MS })
     } catch (error) {
+      if (isLeadFault(error)) throw createLeadFaultError(error, selectHost(store.getState())?.name)
       if (!isUnconfirmed(error)) throw error
       finalStatus = { action, status: 'unconfirmed' }
       throw new AppError('session/not-confirmed', `action ${action} failed`, { params: { action }, cause: error })
