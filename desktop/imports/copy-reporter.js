@@ -17,7 +17,8 @@ function indexFiles (entries) {
 function findCorrection ({ id, hasCopy }, { listedIds, storedIds }, isConfirmed) {
   if (storedIds.has(id)) return isConfirmed ? null : 'desktop/confirm-copy'
   // A recording of format version 1 has no `importerIds`, so only the manifest shows whose copy `hasCopy` means.
-  return isConfirmed ?? (hasCopy && listedIds.has(id)) ? 'desktop/retract-copy' : null
+  const isCountedByPhone = isConfirmed ?? (hasCopy && listedIds.has(id))
+  return isCountedByPhone ? 'desktop/retract-copy' : null
 }
 
 export function createCopyReporter ({ hub, library, listCatalogs, getLocalDeviceId }) {

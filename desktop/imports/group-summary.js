@@ -60,7 +60,7 @@ function summarizeGroup (context) {
   const statuses = listTransfers(sourceSummaries).map(({ status }) => status)
   const gainStatus = entry ? imports.getGainStatus(group) : 'current'
   const timelines = Object.values(entry?.manifest.timelines ?? {})
-  const isSettled = Boolean(entry) && imports.hasCurrentTimelines(entry) && gainStatus !== 'measuring'
+  const isUpToDate = Boolean(entry) && imports.hasCurrentTimelines(entry) && gainStatus !== 'measuring'
 
   return {
     ...header,
@@ -73,10 +73,10 @@ function summarizeGroup (context) {
     // A file that the user has moved away is not new.
     isNew: !isRequested && statuses.some((status) => status === 'available' || status === 'missing'),
     /** Every angle is in the timelines, as its original or as its proxy. */
-    hasEveryAngle: isSettled && sources.length > 0 && getAbsentEditStatus(group) === null &&
+    hasEveryAngle: isUpToDate && sources.length > 0 && getAbsentEditStatus(group) === null &&
       sourceSummaries.every((source) => source.hasEveryClip),
     /** Every original is imported. */
-    isComplete: isSettled && isGroupComplete(group) &&
+    isComplete: isUpToDate && isGroupComplete(group) &&
       sourceSummaries.every(({ status, isChecking }) => status === 'imported' && !isChecking),
     usesProxies: sourceSummaries.some(({ proxy }) => proxy?.isUsed),
     isUnverified: sourceSummaries.some(({ isUnverified }) => isUnverified),
@@ -94,15 +94,15 @@ function summarizeGroup (context) {
 
 function summarizeProject ({ group: { header, entry, project }, imports }, summariesById) {
   const takes = project.takeIds.flatMap((takeId) => summariesById.get(takeId) ?? [])
-  const isSettled = Boolean(entry) && imports.hasCurrentTimelines(entry) && takes.length === project.takeIds.length
+  const isUpToDate = Boolean(entry) && imports.hasCurrentTimelines(entry) && takes.length === project.takeIds.length
   return {
     ...summariesById.get(header.id),
     name: project.name,
     host: { deviceId: project.deviceId, deviceName: project.deviceName },
     thumbnailId: takes[0]?.thumbnailId ?? null,
     isNew: !entry || takes.some(({ isNew }) => isNew),
-    hasEveryAngle: isSettled && takes.every(({ hasEveryAngle }) => hasEveryAngle),
-    isComplete: isSettled && takes.every(({ isComplete }) => isComplete),
+    hasEveryAngle: isUpToDate && takes.every(({ hasEveryAngle }) => hasEveryAngle),
+    isComplete: isUpToDate && takes.every(({ isComplete }) => isComplete),
     usesProxies: takes.some(({ usesProxies }) => usesProxies),
     isUnverified: takes.some(({ isUnverified }) => isUnverified),
     coverageGaps: takes.flatMap(({ coverageGaps }) => coverageGaps),

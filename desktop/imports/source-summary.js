@@ -15,11 +15,11 @@ function getDownloadStatus ({ isRequested, isConnected, isActive, problem }) {
   return isActive ? 'importing' : 'queued'
 }
 
-/** `settledStatus` is the status if nothing has to be downloaded from `deviceId`, and otherwise null. */
-function summarizeFiles ({ group, hub, imports }, { deviceId, importedFiles, pendingFiles, settledStatus }) {
+/** `idleStatus` is the status if nothing has to be downloaded from `deviceId`, and otherwise null. */
+function summarizeFiles ({ group, hub, imports }, { deviceId, importedFiles, pendingFiles, idleStatus }) {
   const queue = imports.getQueue(deviceId)
   const problem = pendingFiles.map(({ id }) => queue.getProblem(id)).find(Boolean)
-  const status = settledStatus ?? getDownloadStatus({
+  const status = idleStatus ?? getDownloadStatus({
     problem,
     isRequested: group.entry?.manifest.isRequested,
     isConnected: hub.getPeer(deviceId) !== null,
@@ -46,7 +46,7 @@ function getStoredStatus (entry, files) {
   return files.every((file) => isFileIntact(entry, file)) ? 'imported' : 'modified'
 }
 
-function getSettledStatus (entry, { files, pendingRecordings, copiesById, isMissing, isListed }) {
+function getIdleStatus (entry, { files, pendingRecordings, copiesById, isMissing, isListed }) {
   if (pendingRecordings.length > copiesById.size) return null
   if (pendingRecordings.length > 0) return entry?.manifest.isRequested ? 'queued' : 'available'
   const isReplacementMissing = files.some((file) => isReplacementRequested(entry, file))
@@ -61,7 +61,7 @@ function summarizeProxies (context, { files, pendingFiles, usedClips }) {
     deviceId: host.deviceId,
     importedFiles: files,
     pendingFiles: pendingFiles.map(({ file }) => file),
-    settledStatus: pendingFiles.length > 0 ? null : getStoredStatus(entry, files)
+    idleStatus: pendingFiles.length > 0 ? null : getStoredStatus(entry, files)
   })
   return { ...summary, isUsed: usedClips.length > 0 }
 }
@@ -77,7 +77,7 @@ export function summarizeSource (context, source) {
       deviceId,
       importedFiles: files.map(({ recording }) => recording).filter(({ id }) => !pendingIds.has(id)),
       pendingFiles: pendingRecordings,
-      settledStatus: getSettledStatus(context.group.entry, source)
+      idleStatus: getIdleStatus(context.group.entry, source)
     }),
     isUnverified: files.some((file) => file.isUnverified && isFilePresent(context.group.entry, file)),
     isChecking: files.some((file) => isCheckDue(context.group.entry, file)),

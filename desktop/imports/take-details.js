@@ -53,7 +53,7 @@ export function createTakeDetails ({ clock, logger, hub, library, listCatalogs, 
     const { header, entry: { manifest }, host } = group
     const needsThumbnail = !manifest.thumbnailBase64 && listMediaFiles(manifest).length > 0
     const needsGains = !hasCurrentGains(group) && hub.getPeer(host.deviceId)
-    // An unlock makes the thumbnail available. It so changes the key of the gains too, which ends their backoff.
+    // `deviceId` appears when the vault is unlocked. It is in the gains' key too, so an unlock also ends their backoff.
     const deviceId = (needsThumbnail || needsGains) && findThumbnailDeviceId(group)
     const createJob = (queueId, saveDetail, signature) =>
       ({ key: [queueId, header.id, deviceId, signature].join(), queueId, group, saveDetail })

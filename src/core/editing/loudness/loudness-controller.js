@@ -23,15 +23,15 @@ export function createLoudnessController ({ store, clock, transcoder, notices, l
   const clipPairsByTakeId = new Map()
   let latest = { audioPlan: null }
 
-  async function loadHeardLevels ({ clips, heardClips, signal, yieldThread }) {
-    const cameraClips = clips.filter(({ deviceId }) => heardClips.some((clip) => clip.deviceId === deviceId))
+  async function loadAudibleLevels ({ clips, audibleClips, signal, yieldThread }) {
+    const cameraClips = clips.filter(({ deviceId }) => audibleClips.some((clip) => clip.deviceId === deviceId))
     const cancelNotice = clock.scheduleTimeout(() => notices.showNotice('editor/measuring'), MEASURING_NOTICE_DELAY_MS)
-    return rejectOnAbort(loadLevels(cameraClips, { requiredClips: heardClips }), signal)
+    return rejectOnAbort(loadLevels(cameraClips, { requiredClips: audibleClips }), signal)
       .finally(cancelNotice).finally(yieldThread)
   }
 
-  async function measureMixCorrelation ({ take, heardClips, levels, yieldThread }) {
-    const clips = heardClips.filter((clip) => levels.getProfile(clip).hasSignal)
+  async function measureMixCorrelation ({ take, audibleClips, levels, yieldThread }) {
+    const clips = audibleClips.filter((clip) => levels.getProfile(clip).hasSignal)
     if (take.soundMode !== 'mix' || clips.length < 2) return null
     const timings = clips.map((clip) => [clip.proxyPath, clip.offsetMs, clip.skewPpm, clip.audioDelayMs])
     if (!isSameJson(timings, clipPairsByTakeId.get(take.id)?.timings)) {
@@ -52,9 +52,9 @@ export function createLoudnessController ({ store, clock, transcoder, notices, l
       return middleSample >= startSample && middleSample < endSample && clipsByPath.has(path)
     })
     if (items.length === 0) return null
-    const heardClips = clips.filter((clip) => items.some(({ path }) => clipsByPath.get(path) === clip))
-    const levels = await loadHeardLevels({ clips, heardClips, signal, yieldThread })
-    if (heardClips.every((clip) => levels.getClipLevels(clip).blockCount === 0)) return null
+    const audibleClips = clips.filter((clip) => items.some(({ path }) => clipsByPath.get(path) === clip))
+    const levels = await loadAudibleLevels({ clips, audibleClips, signal, yieldThread })
+    if (audibleClips.every((clip) => levels.getClipLevels(clip).blockCount === 0)) return null
 
     const sources = items.map((item) => {
       const clip = clipsByPath.get(item.path)
@@ -62,7 +62,7 @@ export function createLoudnessController ({ store, clock, transcoder, notices, l
       const clipStartSample = convertMsToSamples(fileStartMs) + item.sourceStartSample
       return { item, clipStartSample, levels: levels.getClipLevels(clip), profile: levels.getProfile(clip) }
     })
-    const correlation = await measureMixCorrelation({ take, heardClips, levels, yieldThread })
+    const correlation = await measureMixCorrelation({ take, audibleClips, levels, yieldThread })
     const { itemGains, envelopeGains } =
       await computeLoudnessGains({ sources, startSample, endSample, correlation, yieldThread })
     const marginSampleCount = audioPlan.fadeSampleCount / 2

@@ -6,7 +6,7 @@ import {
 
 export const STEP_SAMPLE_COUNT = 2 * BLOCK_SAMPLE_COUNT
 
-/** What the busiest microphone hears in a step. A floor that is not quiet may be a held note, so it is no pause. */
+/** The highest activity of any microphone in a step. Only `quietFloor` is a pause, as `floor` may be a held note. */
 export const ACTIVITY = { quietFloor: 0, floor: 1, signal: 2 }
 
 // Added to the measured correlation when peaks are summed, because the peaks of uncorrelated microphones can coincide.
@@ -41,7 +41,7 @@ function addSource (output, mixSums, { item, clipStartSample, levels: { bytes },
   const floorPower = convertDbToPower(floorLufs + FLOOR_MARGIN_DB)
   const startPosition = (item.outputStartSample - startSample) / STEP_SAMPLE_COUNT
   const endPosition = startPosition + item.sampleCount / STEP_SAMPLE_COUNT
-  // A step overlaps three blocks: this much of the third, the rest of the first, and all of the second.
+  // A step overlaps three blocks. With f the fraction of `originBlock`, their weights are 1 - f, 1 and f.
   const originBlock = (clipStartSample - item.outputStartSample + startSample) / BLOCK_SAMPLE_COUNT
   const thirdFraction = originBlock - Math.floor(originBlock)
   const { firstStep, endStep } = steps

@@ -22,8 +22,8 @@ export const canOutlastTake = (take, clip) =>
 
 /** Without evidence or a common session, only the host's wall clock at each Roll relates two takes. */
 function estimatePlacement ({ sourceTake, take, clip }) {
-  const rollIntervalMs = Date.parse(take.createdAt) - Date.parse(sourceTake.createdAt)
-  const intervalMs = Math.max(rollIntervalMs, (getStopMs(sourceTake) ?? 0) + MAX_STOP_DELAY_MS)
+  const startIntervalMs = Date.parse(take.createdAt) - Date.parse(sourceTake.createdAt)
+  const intervalMs = Math.max(startIntervalMs, (getStopMs(sourceTake) ?? 0) + MAX_STOP_DELAY_MS)
   return { offsetMs: clip.offsetMs - intervalMs, skewPpm: clip.skewPpm, isAligned: false, errorMs: null }
 }
 

@@ -6,8 +6,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit'
 
 import { selectIsRecordingInternally } from '#core/capture/recordings/recording-space.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
-import { serializeError } from '#core/foundation/common/app-error.js'
-import { AppError } from '#core/foundation/common/app-error.js'
+import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToEntities } from '#core/foundation/common/entity-changes.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
@@ -124,7 +123,7 @@ export function createProxyCollector ({
       .filter((job) => job && (job.runStep === remuxProxy ? canRemux : canDownload))
   }
 
-  /** A downloaded file goes once its clip is replaced or deleted, and storage knows it. */
+  /** Removes the download of a replaced or deleted clip, after the take that no longer lists it has been stored. */
   function removeObsoleteFiles (take, previousTake) {
     const isUnchanged = ({ clip, file }) => findProxyFile(findClip(take, clip), file.proxyId)
     for (const entry of previousTake ? listPendingClips(previousTake) : []) {

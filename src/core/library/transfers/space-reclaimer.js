@@ -25,12 +25,12 @@ const selectMarginBytes = (state) => EVICTION_MARGIN_SECONDS * selectPeakWriteBy
 const sumProxyBytes = (recording) => sumValues(listStoredProxies(recording), ({ sizeBytes }) => sizeBytes)
 const isRolling = ({ status }) => status === 'recording'
 
-/** A Lead's own proxy of an earlier take is not among them: it becomes part of that take. */
+/** Newest first. A Lead's own proxy of an earlier take is left out, because that file becomes part of its take. */
 const selectEvictableRecordings = createSelector([selectUnsentRecordings, selectLocalDeviceId], (recordings, localId) =>
   recordings.filter((recording) => isRolling(recording) || recording.take.hostDeviceId !== localId)
     .filter((recording) => sumProxyBytes(recording) > 0).reverse())
 
-// The write meter counts a rolling recording's.
+// A rolling recording's proxy is left out, because the write meter already counts its bytes.
 const selectUnsentProxyBytes = createSelector([selectEvictableRecordings], (recordings) =>
   sumValues(recordings.filter((recording) => !isRolling(recording)), sumProxyBytes))
 
@@ -43,8 +43,8 @@ export function createSpaceReclaimer ({ store, library, getDownloadedBytes }) {
   /** Once true it stays so until the recording ends, or downloads would fill the freed space again. */
   function selectIsEvictionDue (state) {
     const freeBytes = selectInternalFreeBytes(state)
-    const blocksNextRoll = selectCanRecordInternally(state) && freeBytes < 2 * MIN_RECORDING_BYTES
-    if (!selectIsRecordingInternally(state)) return blocksNextRoll
+    const blocksNextTake = selectCanRecordInternally(state) && freeBytes < 2 * MIN_RECORDING_BYTES
+    if (!selectIsRecordingInternally(state)) return blocksNextTake
     return selectIsEvicting(state) || freeBytes < LOW_STORAGE_BYTES + selectMarginBytes(state)
   }
 

@@ -9,10 +9,11 @@ import { selectProxyBytes, selectUnsentClips } from './outgoing-clips.js'
 import { computePendingFraction, PUBLISH_INTERVAL_MS, smoothRate } from './transfer-rate.js'
 import { selectUpload, transfersSlice } from './transfers-slice.js'
 
+// The number of publishing intervals without a confirmed byte after which the rate counts as 0.
 const MAX_IDLE_INTERVAL_COUNT = 6
 
 export function createUploadMonitor ({ store, clock }) {
-  /** As the host has confirmed them. */
+  /** The offset that the host last requested, which is the length that it has stored. */
   const sentBytesByProxyId = new Map()
   /** Includes the recordings that were released while others waited, so that the percentage does not start again. */
   const totalBytesById = new Map()
