@@ -43,6 +43,26 @@ function limitGains (audio) {
   return { ...audio, tracks: audio.tracks.map((items) => items.map((item) => ({ ...item, gain: factor * item.gain }))) }
 }
 
+/**
+ * Runs in a camera's frame. Its desktop connections stop sending before the end of its recording, so the import is
+ * unfinished however late the test turns the Wi-Fi off.
+ */
+function installSendLimit ({ runtime: { services: { link: { wifi } }, store } }) {
+  const [{ sizeBytes }] = Object.values(store.getState().recordings.entities)
+  const { listen } = wifi
+  window.remainingSendBytes = 0.9 * sizeBytes
+
+  const limitConnection = (connection) => ({
+    ...connection,
+    send (bytes) {
+      window.remainingSendBytes -= bytes.length
+      if (window.remainingSendBytes >= 0) connection.send(bytes)
+    }
+  })
+  wifi.listen = (options) =>
+    listen({ ...options, onConnection: (connection) => options.onConnection(limitConnection(connection)) })
+}
+
 describe('desktop import', () => {
   let temporaryDirectory, simulator, companion, page, deck, cameras, take, exportAudio
 
@@ -93,7 +113,6 @@ describe('desktop import', () => {
     assert.equal(desktopCode, phoneCode)
     await clickButton('Confirm')
     await phone.pressButton('Confirm')
-    await phone.waitForText('Connected over the network')
   }
 
   before(async () => {
@@ -153,6 +172,7 @@ describe('desktop import', () => {
   test('the Deck alone gives a thumbnail, a copy of each angle and the timelines', async () => {
     await page.getByText('No takes yet').waitFor()
     await pairPhone(deck)
+    await deck.waitForText('Connected over the network')
     // Clock evidence may have moved the clips since Cut.
     take = await getTake(deck)
     exportAudio = limitGains(await deck.evaluateApp(({ runtime }, audio) =>
@@ -169,12 +189,16 @@ describe('desktop import', () => {
   test('camera 1 replaces its copy, with a rate and time left, across a lost connection', async () => {
     const [camera] = cameras
     await camera.setControls({ wifiBitsPerSecond: 100_000 })
-    await pairPhone(camera)
-    await page.getByText(/KB of .+ · .+B\/s · .+ left$/).waitFor()
+    await camera.evaluateApp(installSendLimit)
+    // The rate is shown only while bytes arrive, so this wait starts before they do.
+    const isRateShown = () => /KB of .+ · .+B\/s · .+ left$/m.test(document.body.innerText)
+    await Promise.all([page.waitForFunction(isRateShown, null, { timeout: TRANSFER_TIMEOUT_MS }), pairPhone(camera)])
     await camera.setControls({ wifi: 'off' })
     await page.getByText('The phone is disconnected').waitFor()
+    await camera.evaluateApp(() => { window.remainingSendBytes = Infinity })
     await camera.setControls({ wifi: 'on', wifiBitsPerSecond: 100e6 })
     await page.getByText(/^Using 1080p copies: camera 2 /).waitFor()
+    await camera.waitForText('Connected over the network')
     await camera.waitForText('1 file imported and verified')
     await assertTimelines([2])
   })
