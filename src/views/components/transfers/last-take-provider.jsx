@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native'
 import { createContext, use, useState } from 'react'
 import { useSelector } from 'react-redux'
 
@@ -10,9 +11,13 @@ const LastTakeIdContext = createContext(null)
 
 const selectReceivingTakeId = (state) => selectTakesNewestFirst(state).find(({ status }) => status === 'receiving')?.id
 
-/** The shoot's last take. Before the first Roll it is the take whose transfers the shoot was opened to finish. */
+/**
+ * The shoot's last take. Before the first Roll it is the take whose transfers the shoot was opened to finish: the
+ * route's `takeId`, or else the newest one that is receiving.
+ */
 export function LastTakeProvider ({ children }) {
-  const [resumedTakeId] = useState(useSelector(selectReceivingTakeId))
+  const [receivingTakeId] = useState(useSelector(selectReceivingTakeId))
+  const resumedTakeId = useRoute().params?.takeId ?? receivingTakeId
   const lastTakeId = useSelector((state) => selectCurrentTake(state)?.id ?? resumedTakeId)
   return <LastTakeIdContext value={lastTakeId}>{children}</LastTakeIdContext>
 }

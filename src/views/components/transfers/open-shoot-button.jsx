@@ -12,7 +12,7 @@ export function OpenShootButton ({ take }) {
 
   function openShoot () {
     membership.reopenShoot({ role, cameras: take.cameras })
-    navigation.navigate(ROLE_OPTIONS[role].routeName)
+    navigation.navigate(ROLE_OPTIONS[role].routeName, { takeId: take.id })
   }
 
   return <Button label='Open the shoot' variant='primary' isCompact onPress={openShoot} />
