@@ -20,7 +20,8 @@ const summarizeTakes = (takes) => joinDetails(formatCount(takes.length, 'take'),
 
 export function TakesPage ({ navigation }) {
   const takes = useSelector(selectTakesNewestFirst)
-  const selection = useSelection(useMemo(() => takes.filter(({ isStopped }) => isStopped), [takes]))
+  // Oldest first, because Select all gives a project its playing order.
+  const selection = useSelection(useMemo(() => takes.filter(({ isStopped }) => isStopped).reverse(), [takes]))
   const { isSelecting, toggleItem, stopSelecting } = selection
   const [idsToDelete, setIdsToDelete] = useState([])
   const takesToDelete = takes.filter(({ id }) => idsToDelete.includes(id))
