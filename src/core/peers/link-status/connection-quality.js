@@ -5,7 +5,7 @@ import { canCarryMedia } from '#core/link/peer-hub/connection-selection.js'
 // The round trip above which a connection is rated `poor`. It exceeds the usual stalls of peer-to-peer Wi-Fi, and is
 // about the delay at which a tally looks late.
 const SLOW_ROUND_TRIP_US = 150_000
-// One frame at 60 fps.
+// The sync error bound above which a connection is rated `poor`: one frame at 60 fps.
 const MAX_SYNC_ERROR_US = 16_000
 
 const createAssessment = (quality, code) => ({ quality, problem: { code, params: {} } })

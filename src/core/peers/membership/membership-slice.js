@@ -92,6 +92,9 @@ export const membershipSlice = createSlice({
   }
 })
 
+/** For a member, a host or a camera of the shared state. */
+export const isConnected = (peer) => peer?.connection === 'connected'
+
 export const selectRole = (state) => state.membership.role
 export const selectIsHost = (state) => isHostRole(selectRole(state))
 export const selectNeedsCamera = (state) => ['camera', 'lead'].includes(selectRole(state))

@@ -12,7 +12,7 @@ const RETRY_BACKOFF = { minMs: 250, maxMs: 5000 }
 // A connection that closes within this time counts as a failure, once TOLERATED_SHORT_COUNT in a row have done so.
 const SHORT_CONNECTION_US = 2_000_000
 const TOLERATED_SHORT_COUNT = 3
-// A device that advertises no shared version is still contacted this often, so that its own screen reports it.
+// The interval between connections to a device with no common protocol version, which let it show the mismatch too.
 const MISMATCH_INTERVAL_US = 60_000_000
 
 /** Resolves to the value that `subscribe` reports, or to undefined once `signal` aborts. Then it unsubscribes. */

@@ -38,7 +38,8 @@ function isExcludedByFailure (route, failure) {
 }
 
 function chooseFailedRoute (routes, failures) {
-  // A router that isolates its clients never recovers, while the cause of any other failure may pass.
+  // The route that connected most members wins. The fractions break ties: a shared network comes last, because a router
+  // that isolates its clients never recovers, and a group that could not be created comes before it.
   const getScore = ({ route, stage, connectedCount }) =>
     connectedCount - (route.kind === 'shared-network' ? 0.5 : 0) - (stage === 'create' ? 0.25 : 0)
   const candidates = failures.filter((failure) => routes.some((route) => isSameRoute(route, failure.route)))

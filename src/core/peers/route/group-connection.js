@@ -8,7 +8,7 @@ import { createGroupCredentials } from './group-credentials.js'
 import { createRouteGoal } from './route-goal.js'
 import { isOnLink } from './subnet.js'
 
-// iOS reports a join before association and DHCP, which take 8 to 14 s.
+// The timeout for an IP address after a join. iOS reports the join before association and DHCP, which take 8 to 14 s.
 const ADDRESS_TIMEOUT_MS = 18_000
 const TOLERATED_FAILURE_COUNT = 1
 const DENIED_CODE = 'link/join-denied'

@@ -8,6 +8,7 @@ import { findReachableAddress, partitionAddresses } from './subnet.js'
 
 // A first peer-to-peer connection takes up to 20 s.
 const CONNECT_TIMEOUT_MS = 25_000
+// How long attempts may fail before `route/connect-failed` is reported.
 const TOLERATED_DURATION_MS = 20_000
 
 /** Returns where the host listens on the plan's route, or null when this device has no path to it. */

@@ -20,7 +20,7 @@ export const MANUAL_OVERRIDE_MS = 10_000
 const listRecordingSlots = (state) =>
   selectCameraStates(state).filter((camera) => camera.state === 'recording').map(({ slot }) => slot)
 
-/** The setting outlives its shoot. With two cameras it would leave one speaker, and Auto would never leave that one. */
+/** Null with under three cameras: `wideSlot` is kept from earlier shoots, and would leave only one speaker's slot. */
 const selectWideSlot = (state) => selectCameraStates(state).length > 2 ? selectSwitcherSettings(state).wideSlot : null
 
 /** Never a camera that does not record. If the one on air has stopped, the wide camera or any other replaces it. */
@@ -54,7 +54,7 @@ export function createAutoSwitchController ({ store, clock, audioLevels, session
       const wideSlot = selectWideSlot(state)
       recordingSinceUsBySlot = Object.fromEntries(listRecordingSlots(state)
         .map((slot) => [slot, recordingSinceUsBySlot[slot] ?? nowUs]))
-      // The wide camera hears everyone, so it is no speaker's microphone.
+      // The wide camera's microphone picks up every speaker, so its level is excluded.
       const { slots, onsetSampleCount } = levelBuffer.readSamples()
         .map((levels) => detector.addSample(levels.filter(({ slot }) => slot !== wideSlot))).at(-1)
       const slot = chooseSlot(state, { speakerSlot: slots.length > 1 ? wideSlot : slots[0], wideSlot })

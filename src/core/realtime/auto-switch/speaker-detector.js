@@ -1,7 +1,7 @@
 // Finds who is speaking from the cameras' audio levels, sampled every 100 ms.
 //
-// Each sample votes for the microphone that is nearest to the speaker, compared pair by pair. A speaker needs
-// more votes than a cough lasts.
+// Each sample votes for the microphone that is nearest to the speaker, compared pair by pair. A speaker is reported
+// only after enough votes that a cough cannot be one.
 
 import { createLevelAligner } from './level-aligner.js'
 import { createMicrophonePair } from './microphone-pair.js'
@@ -55,7 +55,7 @@ export function createSpeakerDetector () {
       const slots = levels.map(({ slot }) => slot)
       const windows = [votes.slice(0, WINDOW_SAMPLE_COUNT), votes.slice(WINDOW_SAMPLE_COUNT)]
 
-      // A change of speaker splits one window. Only people who speak together split both.
+      // A change of speaker divides the votes of one window. Only simultaneous speech divides those of both.
       const overlappingSlots = slots.filter((slot) => isOverlapping
         ? countOverlapVotes(votes, slot) >= OVERLAP_VOTE_COUNT
         : countOverlapVotes(votes, slot) >= OVERLAP_START_VOTE_COUNT &&

@@ -9,7 +9,7 @@ import { selectHasUnsentClips } from '#core/library/transfers/outgoing-clips.js'
 import { selectIsDownloading } from '#core/library/transfers/transfer-selectors.js'
 import { selectTranscodes } from '#core/library/transfers/transfers-slice.js'
 import {
-  selectHasHostLeft, selectHost, selectIsHost, selectMembers, selectNeedsCamera
+  isConnected, selectHasHostLeft, selectHost, selectIsHost, selectMembers, selectNeedsCamera
 } from '#core/peers/membership/membership-slice.js'
 import { selectLocalCameraState, selectShootState } from '#core/shoot/session/camera-state.js'
 import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
@@ -17,11 +17,10 @@ import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 // Android discards a notification's updates above a few a second.
 const PERCENT_STEP = 5
 
-const isConnected = (peer) => peer?.connection === 'connected' && !peer.isLocal
 const selectIsInShoot = (state) => selectIsHost(state) || (selectHost(state) !== null && !selectHasHostLeft(state))
 const selectHasDesktop = (state) => Object.keys(selectDesktopAccess(state).transportsByDeviceId).length > 0
 const selectHasPeer = (state) =>
-  selectIsHost(state) ? selectMembers(state).some(isConnected) : isConnected(selectHost(state))
+  [selectHost(state), ...selectMembers(state)].some((peer) => isConnected(peer) && !peer.isLocal)
 const selectHasOpenRecording =
   createSelector([selectAllRecordings], (recordings) => recordings.some(({ status }) => status === 'recording'))
 

@@ -2,7 +2,7 @@
 
 import { isOverheated } from '#core/device/device-status/device-status-slice.js'
 
-// Best first. The last rate still keeps a frame under one second old.
+// In descending quality. Even at the last format's `fps`, the newest frame is under one second old.
 const FORMATS = [
   { maxEdgePx: 720, fps: 30, quality: 0.5 },
   { maxEdgePx: 640, fps: 20, quality: 0.45 },

@@ -12,7 +12,7 @@ export function startPreviewSender ({ store, clock, hub, clockSync, createEncode
   let hostDeviceId = null
 
   function sendFrame ({ jpegBytes, capturedAtUs, colour }) {
-    // The host takes missing frames for congestion, and asks for smaller ones.
+    // The host counts a dropped frame as congestion, and requests a smaller format.
     if (!clockSync.getStatus().isSynced || jpegBytes.length > MAX_PREVIEW_BYTES) return
     const body = { capturedAtUs: clockSync.convertToHostUs(capturedAtUs), colour }
     hub.sendMessage(hostDeviceId, 'preview/frame', body, jpegBytes)

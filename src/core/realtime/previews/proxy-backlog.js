@@ -5,7 +5,7 @@ import { sumValues } from '#core/foundation/common/numbers.js'
 
 // Proxies grow by one fragment a second, so rates are averaged over several intervals.
 const INTERVAL_COUNT = 4
-// A proxy is behind if, for a whole interval, it lacks more than this share of what one interval adds.
+// The ratio of a proxy's smallest backlog in an interval to the bytes written in it, above which it is behind.
 const MAX_BACKLOG_FRACTION = 0.25
 // The ratio of received to written bytes above which the link could carry the proxies without previews. It is below 1,
 // because an interval can hold one fragment more than the average.

@@ -18,11 +18,11 @@ import {
 import { SLOTS } from '#core/foundation/common/slots.js'
 import { MARKER_SOURCE_SCHEMA, ORIENTATION_SCHEMA, TAKE_FPS_SCHEMA } from '#core/library/takes/take-format.js'
 
-/** Keeps one batch small enough for BLE. */
+/** The maximum number of events in one batch, which BLE must be able to carry. */
 export const MAX_BATCH_EVENTS = 50
-/** Keeps a batch within one message, whatever a newer release has added to its events. */
+/** The maximum JSON size of a batch's events. It fits one message, whatever fields a newer release adds. */
 export const MAX_BATCH_BYTES = 8192
-/** One for each run of the host during a take. */
+/** The maximum number of segments in a journal. Each run of the host's app during a take adds one. */
 export const MAX_SEGMENTS = 128
 
 export const TIER_SCHEMA = defineEnum(['free', 'pro', 'lent'])

@@ -29,7 +29,7 @@ export function createJournal ({ takeId, clock, onBatch }) {
   const findSegment = (segmentId) => segments.find(({ id }) => id === segmentId)
   const getSegmentLength = (segmentId) => findSegment(segmentId)?.events.length ?? 0
 
-  /** Checks what no schema can state. */
+  /** Checks what depends on the journal: one start event, a stop after it, and room for the host's own segment. */
   function assertValidEvents (segmentId, events) {
     const header = take?.header ?? (events[0].type === 'start' ? events[0].take : null)
     const isValidEvent = ({ type, stopUs }) => type !== 'start' && (type !== 'stop' || stopUs > header.startUs)
@@ -91,7 +91,7 @@ export function createJournal ({ takeId, clock, onBatch }) {
 
     /** Host only. Returns the batch. */
     appendEvent (event) {
-      // The wall time tells this segment apart from a lost one that only a camera still holds.
+      // The id includes the wall time, so it differs from that of a segment which the host lost and a camera holds.
       ownSegmentId ??= take ? Math.max(segments.at(-1).id + 1, Math.floor(clock.getWallTimeMs())) : 0
       const batch = { segmentId: ownSegmentId, startIndex: getSegmentLength(ownSegmentId), events: [event] }
       mergeBatch(batch)

@@ -14,7 +14,7 @@ export const getHostClock = ({ header, boots = listHeaderBoots(header) }) =>
 export const listClockCorrections = (evidence, { header, boots }) =>
   listImprovedBoots(evidence, { deviceId: header.hostDeviceId, boots }).map((boot) => ({ type: 'clock', boot }))
 
-/** Returns, for each of `events`, how much later it happened than it says, by the last origin of its boot. */
+/** Returns the time to add to each of `events`: its boot's origin when it was written, minus the latest origin. */
 export function listEventCorrectionsUs (events) {
   const originsUsByBootId = new Map()
   let currentBootId = null

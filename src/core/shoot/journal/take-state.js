@@ -11,7 +11,7 @@ import { listEventCorrectionsUs, listHeaderBoots } from './take-clock.js'
  * @property {object} header The `take` of the start event. It never changes, and may have unknown fields.
  * @property {{ deviceId: string, slot: number, name: string, wasLost: boolean }[]} cameras
  * @property {{ atFrame: number, slot: number, previous: object | null } | null} lastSwitch
- * @property {number} [onAirSlot] Stands for the switches on a member that has only the take's summary.
+ * @property {number} [onAirSlot] Replaces `lastSwitch` on a member that has only the take's summary.
  * @property {{ id: string, atMs: number, source: string }[]} markers
  * @property {{ bootId: string, originUs: number, errorUs: number | null }[]} boots The host's, since Roll.
  * @property {number | null} stopUs Session time. Null while the take is rolling.

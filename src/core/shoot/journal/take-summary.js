@@ -1,4 +1,4 @@
-// The present of a take without its history. A member acts on it while its copy of the journal is still catching up.
+// A take's current cameras, on-air slot and stop time. A member acts on these while its journal copy is incomplete.
 
 import { getOnAirSlot } from './take-state.js'
 

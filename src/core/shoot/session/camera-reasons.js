@@ -17,7 +17,7 @@ const REASONS_BY_CODE = new Map(Object.entries({
   'camera/stalled': 'stalled'
 }))
 
-// The reasons of the camera service's events that say more than their code.
+// The `problemReason` values of camera service events that are more specific than their `problemCode`.
 const EVENT_REASONS = ['background', 'inUse', 'overheated', 'storageFull', 'driveRemoved']
 
 export const RESOURCE_REASONS = Object.values(RESOURCE_REASONS_BY_CODE)

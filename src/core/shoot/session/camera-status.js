@@ -16,7 +16,7 @@ const WRITE_PROBLEM = { code: 'storage/write-failed', params: {} }
 
 export const IDLE_RECORDING_STATUS = { takeId: null, recordingState: 'idle', recentDropCount: 0 }
 
-/** Stands for a camera whose first report has not arrived. */
+/** The status of a camera whose first report has not arrived. */
 export const UNKNOWN_CAMERA_STATUS = {
   batteryPct: null,
   isCharging: false,

@@ -11,7 +11,7 @@ import { sessionSlice } from './session-slice.js'
 
 // The longest single timer towards the take's limit. It is rescheduled because session time may be corrected meanwhile.
 const MAX_LIMIT_TIMER_DELAY_MS = 1000
-// A first frame may be this late without the take counting as incomplete.
+// The maximum duration that a recording may lack, for a late first frame, and still count as the whole take.
 const MAX_START_LOSS_MS = 2000
 
 /** How much of a take that has reached its limit is in this device's files. An open file ends at the limit. */

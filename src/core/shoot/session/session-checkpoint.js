@@ -15,8 +15,7 @@ import {
 } from './session-selectors.js'
 
 const IDLE_SAVE_INTERVAL_MS = 30_000
-// The checkpoint interval during a take, which is also the resolution of the time at which the app is known to have
-// ended.
+// The checkpoint interval during a take. After a kill, the time of the kill is known to within this interval.
 const ROLLING_SAVE_INTERVAL_MS = 5000
 const RECORD_KEY = 'session-checkpoint'
 const RECORD_FORMAT = {

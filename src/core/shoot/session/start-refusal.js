@@ -2,16 +2,15 @@
 
 import { MIN_RECORDING_BYTES } from '#core/device/device-status/device-status-slice.js'
 import { getTierLimits } from '#core/device/entitlement/tier-limits.js'
+import { isConnected } from '#core/peers/membership/membership-slice.js'
 
 import { getFaultReason, RESOURCE_REASONS } from './camera-reasons.js'
 import { selectSharedState } from './session-selectors.js'
 
-const listConnected = (cameras) => cameras.filter(({ connection }) => connection === 'connected')
-
 /** Returns the refusal that no single camera causes, or null. */
 export function findShootRefusal ({ session, tier, storageFreeMB, cameras }) {
   const { canLead, maxCameraCount } = getTierLimits(tier)
-  const cameraCount = listConnected(cameras).length
+  const cameraCount = cameras.filter(isConnected).length
   if (session.role === 'lead' && !canLead) return { code: 'session/lead-locked', params: {} }
   if (cameraCount > maxCameraCount) return { code: 'session/camera-limit', params: { maxCameraCount } }
   if (cameraCount === 0) return { code: 'session/no-cameras', params: {} }
@@ -24,7 +23,7 @@ export const getNotReadyCode = (reason) =>
 
 /** Returns the reason why the host cannot start a take, or null. One member's problem never blocks the others. */
 export function findStartRefusal (shared) {
-  const cameras = listConnected(shared.cameras)
+  const cameras = shared.cameras.filter(isConnected)
   const shootRefusal = findShootRefusal(shared)
   if (shootRefusal || cameras.some(({ isReady }) => isReady)) return shootRefusal
   const [{ slot, name }] = cameras

@@ -10,7 +10,7 @@ import { createKeyedTimeouts } from '#core/foundation/common/keyed-timeouts.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { MAX_TAKE_FPS } from '#core/foundation/timecode/frame-rate.js'
-import { selectMembers } from '#core/peers/membership/membership-slice.js'
+import { isConnected, selectMembers } from '#core/peers/membership/membership-slice.js'
 import { isExpectedToRecord } from '#core/shoot/session/camera-reasons.js'
 import {
   convertBytesToMB, IDLE_RECORDING_STATUS, readCameraStatus, UNKNOWN_CAMERA_STATUS
@@ -20,12 +20,12 @@ import {
 } from '#core/shoot/session/session-selectors.js'
 import { createStatePublisher } from '#core/shoot/session/state-replication.js'
 
-// For the inputs that have no change event, such as a connection falling silent.
+// The interval at which the state is rebuilt, for inputs without a change event, such as missed heartbeats.
 const POLL_INTERVAL_MS = 500
 // How long a camera may stay `starting` before it is `unconfirmed`: the start delay of 500 ms, a first frame up to 900
 // ms late, and one lost report.
 const CONFIRMATION_TIMEOUT_MS = 2000
-// A switch changes none of these.
+// The state is rebuilt when one of these changes. A switch changes none, so it causes no rebuild.
 const INPUT_SELECTORS = [
   selectMembers, selectTier, selectSessionPreferences, selectRollingTake, selectDeviceStatus, selectCamera,
   selectActiveRecording, selectInterruptedTake
@@ -33,7 +33,7 @@ const INPUT_SELECTORS = [
 
 /** A take opens on the chosen camera, or else on the first, but never on one that cannot record while another can. */
 function findOpeningSlot (cameras, chosenSlot) {
-  const connectedCameras = cameras.filter(({ connection }) => connection === 'connected')
+  const connectedCameras = cameras.filter(isConnected)
   const readyCameras = connectedCameras.filter((camera) => isExpectedToRecord(camera) && !camera.isSilent)
   const slots = (readyCameras.length > 0 ? readyCameras : connectedCameras).map(({ slot }) => slot)
   return slots.includes(chosenSlot) ? chosenSlot : slots[0] ?? null

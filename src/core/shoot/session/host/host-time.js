@@ -44,7 +44,7 @@ export function createHostTime ({ clock, clockSync, session, anchor }) {
       anchoredClock.setAnchor((localUs) => localUs - originUs, 0)
     },
 
-    /** Makes the current origin final, whatever it rests on. */
+    /** Sets the current boot's `errorUs` to 0, so that later clock evidence no longer corrects its origin. */
     finishRecovery () { boots = [{ ...getCurrentBoot(), errorUs: 0 }] },
     dispose: clockSync.stop
   }

@@ -4,7 +4,7 @@
 import { isSameJson } from '#core/foundation/common/json.js'
 import { createTakeSummary } from '#core/shoot/journal/take-summary.js'
 
-// About 1.3 KB of switches, so a batch delays a tally on BLE only briefly.
+// The maximum number of events in a batch of history: about 1.3 KB, which delays a tally on BLE only briefly.
 const HISTORY_BATCH_EVENTS = 16
 // A batch of history counts as lost after this many reports without it.
 const RESEND_REPORT_COUNT = 3

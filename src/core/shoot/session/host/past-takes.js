@@ -78,7 +78,10 @@ export function createPastTakes ({ store, hub, notices, isTakeDeleted, takeRecor
       await Promise.all(selectOutdatedTakeIds(store.getState()).map((id) => enqueueJournalTask(id, replayJournal)))
     },
 
-    /** `isRecording` is true if the member still records it. A callback gets the journal, and says if it acted. */
+    /**
+     * `isRecording` is true if the member still records the take. `requestEvents(journal)` and `restoreTake(journal)`
+     * return true if they did so, and the member then keeps its copy.
+     */
     synchronizeCopy: (request) => enqueueMemberTask(request.takeId, async (journal) => {
       const { deviceId, takeId, isRecording, requestEvents, restoreTake } = request
       if (!await isTakeDeleted(takeId)) {

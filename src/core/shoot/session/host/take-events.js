@@ -3,14 +3,13 @@
 import { getTierLimits } from '#core/device/entitlement/tier-limits.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { clampValue } from '#core/foundation/common/numbers.js'
+import { isConnected } from '#core/peers/membership/membership-slice.js'
 import { convertSessionUsToTimecodeFrame } from '#core/shoot/session/session-timecode.js'
 
 /** Phones that hear one word date it within this time of each other. */
 export const VOICE_MERGE_WINDOW_MS = 1000
 // The maximum age of a marker on arrival. It is far above the slowest speech recognition plus COMMAND_DEADLINE_MS.
 const MAX_MARKER_AGE_US = 30e6
-
-const isConnected = ({ connection }) => connection === 'connected'
 
 const isSameUtterance = (left, right) =>
   left.source === 'voice' && right.source === 'voice' && Math.abs(left.atMs - right.atMs) < VOICE_MERGE_WINDOW_MS
