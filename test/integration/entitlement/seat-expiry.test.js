@@ -8,7 +8,7 @@ import { selectProblems } from '#core/realtime/problems/problem-selectors.js'
 import { selectSessionState } from '#core/shoot/session/session-selectors.js'
 import { collectTake, listRecordings } from '#test/integration/session/session-fixtures.js'
 
-import { createEntitlementRig, getEntitlement } from './entitlement-rig.js'
+import { createEntitlementRig, getEntitlement, getOutcomeCode } from './entitlement-rig.js'
 
 async function borrowSeatOffline (context, days, borrowerOptions) {
   const rig = await createEntitlementRig(context, borrowerOptions)
@@ -125,6 +125,13 @@ test('a shoot makes no loan request, and an expiry during it keeps the take and 
   assert.deepEqual([clips.length, listRecordings(host).length], [2, 1])
   assert.deepEqual(host.listShownNoticeCodes(), ['seat-loan/expired', 'session/lead-locked'])
   assert.equal(server.requests.length, requestCount)
+})
+
+test('the Redeem screen no longer confirms a seat that has ended', async (context) => {
+  const { borrower, skipTime } = await borrowSeatOffline(context, 1)
+  assert.equal(getOutcomeCode(borrower, 'redeem'), 'seat-loan/redeemed')
+  await skipTime(DAY_MS)
+  assert.equal(getOutcomeCode(borrower, 'redeem'), undefined)
 })
 
 test('between takes, a host is warned in the last half hour of its seat', async (context) => {

@@ -39,6 +39,7 @@ export function createEntitlementController ({
 
   function handleTierChange (tier, previousTier) {
     if (previousTier !== 'lent' || tier !== 'free') return
+    requests.clearOutcome('redeem')
     notices.showLongNotice('seat-loan/expired', { expiresAt: cache.getValue().seat.expiresAt })
   }
 
