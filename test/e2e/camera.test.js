@@ -138,6 +138,12 @@ describe('the Camera screen', () => {
       else requestAnimationFrame(() => checkShape(resolve))
     }))
     assert.equal(await phone.screen.getByText('The photo fills this frame').count(), 0)
+    const setGrid = (isOn) =>
+      phone.evaluateApp(({ runtime }, isOn) => runtime.controllers.monitoring.setToolEnabled('grid', isOn), isOn)
+    await setGrid(true)
+    const column = await phone.screen.getByRole('img', { name: 'Grid of thirds' }).locator('div').first().boundingBox()
+    assert.ok(Math.abs(3 * column.width - frame.width) < 2 && Math.abs(column.height - frame.height) < 2)
+    await setGrid(false)
     await phone.pressButton('Take a photo')
     await simulator.page.getByRole('button', { name: 'Photo library (1)' }).waitFor()
     const { width, height } = Object.values((await phone.getState()).recordings.entities)

@@ -113,9 +113,10 @@ export function createFakeCamera ({
       return applySettings(settings)
     },
 
-    async setSensorPreview (isEnabled) {
+    async setSensorPreview (settings) {
       if (!state.settings) throw new AppError('camera/not-open', 'the camera is closed')
-      state.isSensorPreview = isEnabled
+      if (settings) assertPhotoSupported({ lens: getLens(), settings, isRecording: false })
+      state.isSensorPreview = settings !== null
     },
 
     async readMetering () {

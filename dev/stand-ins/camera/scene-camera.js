@@ -140,9 +140,9 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore, system })
       assertOpen()
       return applySettings(requested)
     },
-    async setSensorPreview (isSensorPreview) {
+    async setSensorPreview (photoSettings) {
       assertOpen()
-      updateState({ isSensorPreview })
+      updateState({ isSensorPreview: photoSettings !== null })
     },
     async readMetering () {
       assertRunning()

@@ -4,7 +4,9 @@
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createEmitter } from '#core/foundation/common/emitter.js'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
-import { assertPhotoSupported, FIXED_KEYS, FORMAT_KEYS } from '#core/foundation/services/camera-settings.js'
+import {
+  assertPhotoSupported, findPhotoFormat, FIXED_KEYS, FORMAT_KEYS
+} from '#core/foundation/services/camera-settings.js'
 
 import { createAndroidPipeline } from './android-pipeline.js'
 import { createCameraAccess } from './camera-access.js'
@@ -45,7 +47,8 @@ export function createPhoneCamera (dependencies) {
   })
   const photoCapture = createPhotoCapture({ ...context, outputs, assertRunning })
   let setup = null
-  let isSensorPreviewEnabled = false
+  /** The argument of the last `setSensorPreview`. */
+  let previewPhotoSettings = null
 
   const enqueueTask = (task) => queue.enqueueTask(task).catch((error) => {
     if (error instanceof AppError && error.code !== 'native/failed') throw error
@@ -106,7 +109,7 @@ export function createPhoneCamera (dependencies) {
   /** Applies the stream and the orientation, neither of which may change during a recording. */
   async function applyIdleOutputs (nextSetup) {
     if (recorder.isActive()) return
-    await outputs.selectStream(nextSetup, { isSensor: isSensorPreviewEnabled })
+    await outputs.selectStream(nextSetup, previewPhotoSettings)
     await outputs.applyOrientation(nextSetup)
   }
 
@@ -122,17 +125,20 @@ export function createPhoneCamera (dependencies) {
   /** The video is bound even for a sensor preview, because only that shows whether the camera has the format. */
   async function changeFormat (nextSetup) {
     await outputs.bindVideoOutput(nextSetup)
-    await outputs.selectStream(nextSetup, { isSensor: isSensorPreviewEnabled })
+    // The new lens may lack the photo format. The caller then chooses another.
+    const hasPhotoFormat = previewPhotoSettings && findPhotoFormat(nextSetup.source.lens, previewPhotoSettings)
+    if (hasPhotoFormat) await outputs.selectStream(nextSetup, previewPhotoSettings)
+    else previewPhotoSettings = null
   }
 
-  async function setSensorPreview (isEnabled) {
+  async function setSensorPreview (photoSettings) {
     assertOpen()
-    const wasEnabled = isSensorPreviewEnabled
-    isSensorPreviewEnabled = isEnabled
+    const previousSettings = previewPhotoSettings
+    previewPhotoSettings = photoSettings
     try {
       await applyIdleOutputs(setup)
     } catch (error) {
-      isSensorPreviewEnabled = wasEnabled
+      previewPhotoSettings = previousSettings
       await changeFormat(setup)
       throw error
     }
@@ -141,7 +147,7 @@ export function createPhoneCamera (dependencies) {
   async function startRecording (options) {
     const { result } = await enqueueTask(async () => {
       assertRunning()
-      await outputs.selectStream(setup, { isSensor: false })
+      await outputs.selectStream(setup, null)
       return { result: recorder.startRecording(options, setup).catch(handleStartError) }
     })
     return result
@@ -180,7 +186,7 @@ export function createPhoneCamera (dependencies) {
   async function closeSession () {
     await recorder.interruptRecording()
     setup = null
-    isSensorPreviewEnabled = false
+    previewPhotoSettings = null
     orientationSource.stop()
     interruptions.reset()
     pipeline.reset?.()
@@ -203,7 +209,7 @@ export function createPhoneCamera (dependencies) {
     ...createFrameSubscriptions({ ...context, isPreviewMirrored }),
     capturePhoto,
     startRecording,
-    setSensorPreview: (isEnabled) => enqueueTask(() => setSensorPreview(isEnabled)),
+    setSensorPreview: (photoSettings) => enqueueTask(() => setSensorPreview(photoSettings)),
     Preview: ({ style }) => pipeline.createViewfinder({ style, previewOutput }),
     getPreviewTransform: () =>
       ({ rotationDegrees: setup ? outputs.getPreviewRotationDegrees(setup) : 0, isMirrored: isPreviewMirrored() }),

@@ -1,4 +1,5 @@
-// Photos. Between recordings the session changes to the sensor's photo mode for one exposure; during a recording the
+// Photos. The sensor preview takes one without a change of the session, so its locks hold. Otherwise, between
+// recordings, the session changes to the sensor's photo mode for one exposure and meters again. During a recording the
 // photo is a video frame, so the recording's streams are never touched.
 //
 // A crop encodes the photo a second time, as does HEIF on Android, where that drops the EXIF data. iOS suppresses the
@@ -11,7 +12,7 @@ import {
 } from '#core/foundation/services/camera-settings.js'
 import { diagnoseWriteFailure } from '#platform/storage/write-failure.js'
 
-import { buildPhotoOutputOptions } from './session-options.js'
+import { getCaptureFormat } from './session-options.js'
 
 const METERING_DELAY_MS = 400
 const CAPTURE_TIMEOUT_MS = 10_000
@@ -37,16 +38,14 @@ export function createPhotoCapture ({
       writePhoto({ path, settings, captureFile: pipeline.captureFile, sourceFormat: 'JPEG', needsEncoding: true }),
 
     async captureStill ({ path, settings, setup }) {
-      // CameraX has no HEIF output.
-      const format = platform === 'android' && settings.format === 'HEIF' ? 'JPEG' : settings.format
+      const format = getCaptureFormat(platform, settings.format)
       const isCropped = parseAspectRatio(settings.aspect) !== SENSOR_ASPECT_RATIO
       const needsEncoding = format !== 'RAW' && (format !== settings.format || isCropped)
-      const isExposureManual = platform === 'ios' && setup.settings.iso !== 'auto'
+      const boundOutput = outputs.findPhotoOutput(setup, settings)
 
       async function captureFile () {
-        const options = buildPhotoOutputOptions({ format, mp: settings.mp, isExposureManual })
-        const photoOutput = await outputs.bindPhotoOutput(setup, options)
-        await waitForDelay(clock, METERING_DELAY_MS)
+        const photoOutput = boundOutput ?? await outputs.bindPhotoOutput(setup, settings)
+        if (!boundOutput) await waitForDelay(clock, METERING_DELAY_MS)
         // On iOS a capture from a session that has stopped in the meantime can abort the app.
         assertRunning()
         return (await photoOutput.capturePhotoToFile({ enableShutterSound: false }, {})).filePath
@@ -55,7 +54,7 @@ export function createPhotoCapture ({
       try {
         return await writePhoto({ path, settings, captureFile, sourceFormat: format, needsEncoding })
       } finally {
-        await outputs.restoreOutputs(setup)
+        if (!boundOutput) await outputs.restoreOutputs(setup)
       }
     }
   }

@@ -42,12 +42,16 @@ export function isResolutionApplied ({ platform, settings, size }) {
   return platform === 'ios' ? longSide === width && shortSide === height : longSide >= width && shortSide >= height
 }
 
-export function buildPhotoOutputOptions ({ format, mp, isExposureManual }) {
+/** The format in which the camera delivers a photo of `format`. CameraX has no HEIF output. */
+export const getCaptureFormat = (platform, format) => platform === 'android' && format === 'HEIF' ? 'JPEG' : format
+
+export function buildPhotoOutputOptions ({ platform, photoSettings: { format, mp }, cameraSettings }) {
+  const isExposureManual = platform === 'ios' && cameraSettings.iso !== 'auto'
   // 48 MP needs `quality`. Above `speed`, iOS may fuse frames at an exposure of its own choice.
   const standardPrioritization = isExposureManual ? 'speed' : 'balanced'
   return {
     targetResolution: PHOTO_SIZES[mp],
-    containerFormat: PHOTO_CONTAINERS[format],
+    containerFormat: PHOTO_CONTAINERS[getCaptureFormat(platform, format)],
     quality: 0.95,
     qualityPrioritization: mp === 48 ? 'quality' : standardPrioritization
   }

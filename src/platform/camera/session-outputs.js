@@ -2,6 +2,7 @@
 // applied settings.
 
 import { AppError } from '#core/foundation/common/app-error.js'
+import { isSameJson } from '#core/foundation/common/json.js'
 
 import { createCameraControls } from './camera-controls.js'
 import { VIDEO_SIZES } from './lenses.js'
@@ -14,8 +15,8 @@ export function createSessionOutputs ({
   const previewOutput = cameraFactory.createPreviewOutput()
   let deviceFactory = null
   let videoOutput = null
-  let sensorOutput = null
-  let isSensorBound = false
+  /** `{ options, photoOutput }` while the session shows the whole sensor, and null while it has the video. */
+  let sensorPreview = null
   let orientedOutputs = []
   let outputOrientation = null
 
@@ -46,7 +47,7 @@ export function createSessionOutputs ({
 
   async function bindVideoOutput (setup) {
     await pipeline.bindVideoStream(setup, (streams) => connectVideoOutputs(setup, streams))
-    isSensorBound = false
+    sensorPreview = null
   }
 
   /** Replaces the video output, because large and RAW photos need another sensor mode. */
@@ -56,15 +57,15 @@ export function createSessionOutputs ({
     return photoOutput
   }
 
-  /** Its photo output takes no photo. It only selects the sensor mode that has the whole picture. */
-  async function bindSensorPreview (setup) {
-    isSensorBound = true
-    sensorOutput ??= cameraFactory.createPhotoOutput(buildPhotoOutputOptions({ format: 'JPEG', mp: 12 }))
-    await connectPhotoOutput(setup, sensorOutput, await pipeline.prepareSensorStream())
-  }
+  const buildPhotoOptions = ({ settings: cameraSettings }, photoSettings) =>
+    photoSettings && buildPhotoOutputOptions({ platform, photoSettings, cameraSettings })
+  const isStreamBound = (options) => isSameJson(options, sensorPreview?.options ?? null)
 
-  /** Binds the same outputs again, as after a photo. */
-  const restoreOutputs = (setup) => isSensorBound ? bindSensorPreview(setup) : bindVideoOutput(setup)
+  /** Binds the current stream again, as after a photo that needed another output. */
+  async function restoreOutputs (setup) {
+    if (!sensorPreview) return bindVideoOutput(setup)
+    await connectPhotoOutput(setup, sensorPreview.photoOutput, await pipeline.prepareSensorStream())
+  }
 
   async function connectVideoOutputs (setup, { hasPreview, frameOutputs }) {
     const { source, settings } = setup
@@ -92,12 +93,22 @@ export function createSessionOutputs ({
     previewOutput,
     bindVideoOutput,
     restoreOutputs,
-    bindPhotoOutput: (setup, options) => connectPhotoOutput(setup, cameraFactory.createPhotoOutput(options)),
     getVideoOrientation: () => outputOrientation,
 
-    /** Changes between the video and the whole sensor, unless the session already has that one. */
-    async selectStream (setup, { isSensor }) {
-      if (isSensor !== isSensorBound) await (isSensor ? bindSensorPreview(setup) : bindVideoOutput(setup))
+    bindPhotoOutput: (setup, photoSettings) =>
+      connectPhotoOutput(setup, cameraFactory.createPhotoOutput(buildPhotoOptions(setup, photoSettings))),
+
+    /** The sensor preview's photo output if it takes photos of `photoSettings`, or null. */
+    findPhotoOutput: (setup, photoSettings) =>
+      isStreamBound(buildPhotoOptions(setup, photoSettings)) ? sensorPreview.photoOutput : null,
+
+    /** Binds the sensor preview for `photoSettings`, or the video for null, unless the session already has it. */
+    async selectStream (setup, photoSettings) {
+      const options = buildPhotoOptions(setup, photoSettings)
+      if (isStreamBound(options)) return
+      if (!options) return bindVideoOutput(setup)
+      sensorPreview = { options, photoOutput: cameraFactory.createPhotoOutput(options) }
+      await restoreOutputs(setup)
     },
 
     /** The preview is upright on the interface, which can differ from the video's orientation. */

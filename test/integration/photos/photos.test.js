@@ -139,6 +139,18 @@ test('photo mode previews the whole sensor in SDR, except during a take', async 
   assert.deepEqual(await describePreview(), [false, 16 / 9, 'Log'])
 })
 
+test('the sensor preview follows a change to a lens with other photo formats', async (context) => {
+  const createLens = (id, format) =>
+    createFakeCapabilities({ id, photoFormats: [{ format, mp: 12, isAvailableWhileRecording: true }] }).lenses[0]
+  const capabilities = { lenses: [createLens('wide', 'HEIF'), createLens('front', 'JPEG')] }
+  const { time, device } = await createSoloRig(context, { cameraOptions: { capabilities } })
+  device.controllers.camera.setPhotoMode(true)
+  await time.advanceClock(100)
+  await device.controllers.camera.updateSettings({ lensId: 'front' })
+  await time.advanceClock(100)
+  assert.deepEqual([device.services.camera.state.isSensorPreview, device.listShownNoticeCodes()], [true, []])
+})
+
 test('in a shoot, photo mode keeps the video stream ready for Roll', async (context) => {
   const { time, host, camera } = await createRecordingRig(context, { hostRole: 'lead' })
   for (const device of [host, camera]) device.controllers.camera.setPhotoMode(true)

@@ -67,6 +67,7 @@ export const OUTPUT_CASES = {
 
   async 'the sensor preview is 4:3, outlasts a photo and a change of format, and yields to a recording' (rig) {
     const { camera } = rig
+    const settings = { format: 'JPEG', mp: 12, aspect: '1:1' }
     const options = { maxEdgePx: 320, fps: 10, quality: 0.5 }
     const frames = rig.collectValues((listener) => camera.subscribePreviewFrames(options, listener))
     async function waitForFrameHeight (height) {
@@ -74,11 +75,13 @@ export const OUTPUT_CASES = {
       await rig.waitUntil(() => frames.length > 1 && frames.at(-1).height === height)
     }
 
-    await assertRejection(camera.setSensorPreview(true), 'camera/not-open')
+    await assertRejection(camera.setSensorPreview(settings), 'camera/not-open')
     await camera.open({ ...SETTINGS, fps: 24 })
-    await camera.setSensorPreview(true)
+    await camera.setSensorPreview(settings)
     await waitForFrameHeight(240)
-    await camera.capturePhoto({ path: 'contract/photo.jpg', settings: { format: 'JPEG', mp: 12, aspect: '1:1' } })
+    await camera.capturePhoto({ path: 'contract/photo.jpg', settings })
+    await camera.capturePhoto({ path: 'contract/photo.dng', settings: { ...settings, format: 'RAW' } })
+    await waitForFrameHeight(240)
     await camera.configure(SETTINGS)
     await waitForFrameHeight(240)
 

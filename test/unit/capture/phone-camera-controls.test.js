@@ -35,6 +35,18 @@ for (const platform of ['ios', 'android']) {
     assert.ok(phone.meteringTarget === meteringTarget && phone.session.config === config)
   })
 
+  testOnPhone(platform, 'a photo from the sensor preview keeps the locks and the session', async (rig) => {
+    const settings = { format: 'HEIF', mp: 12, aspect: '1:1' }
+    await rig.camera.open(POINT_SETTINGS)
+    await rig.camera.setSensorPreview(settings)
+    await rig.camera.configure({ ...POINT_SETTINGS, iso: 'locked', focus: 'locked' })
+    await rig.waitUntil(() => rig.phone.isStreaming() && rig.phone.controls.isExposureLocked)
+    const { outputs } = rig.phone.session
+    await rig.camera.capturePhoto({ path: 'contract/photo', settings })
+    const { isExposureLocked, isFocusLocked } = rig.phone.lastPhoto.source.controls
+    assert.deepEqual([isExposureLocked, isFocusLocked, rig.phone.session.outputs === outputs], [true, true, true])
+  })
+
   testOnPhone(platform, 'a new format meters before it locks again', async ({ camera, phone, waitUntil }) => {
     const settings = { ...POINT_SETTINGS, iso: 'locked', focus: 'locked' }
     const listLocks = () => [phone.controls.isExposureLocked, phone.controls.isFocusLocked]

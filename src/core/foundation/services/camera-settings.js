@@ -164,9 +164,12 @@ function resolveExposure (settings, limits) {
   return { iso, shutter: convertUsToShutter(shutterUs, settings) }
 }
 
+export const findPhotoFormat = (lens, { format, mp }) =>
+  lens.photoFormats.find((other) => other.format === format && other.mp === mp)
+
 /** Throws the error with which `capturePhoto` refuses `settings`, if any. */
 export function assertPhotoSupported ({ lens, settings: { format, mp }, isRecording }) {
-  const photoFormat = lens.photoFormats.find((other) => other.format === format && other.mp === mp)
+  const photoFormat = findPhotoFormat(lens, { format, mp })
   if (!photoFormat) throw new AppError('camera/format-unsupported', `lens ${lens.id} has no ${mp} MP ${format} format`)
   if (isRecording && !photoFormat.isAvailableWhileRecording) {
     throw new AppError('camera/busy', `a ${mp} MP ${format} photo would interrupt the recording`)

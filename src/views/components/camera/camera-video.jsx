@@ -27,11 +27,15 @@ export function CameraVideo ({ isPhotoMode, isCovered }) {
 
   return (
     <PhotoFrame aspect={isPhotoMode && status === 'ready' ? photoAspect : null}>
-      <Preview style={StyleSheet.absoluteFill} />
-      {status === 'ready' && !isCovered && <><VideoTools /><LocalGestures /></>}
-      <HeldOrientationSensor />
-      {status === 'opening' && (
-        <ActivityIndicator aria-label='Starting the camera' color={colors.text} style={StyleSheet.absoluteFill} />
+      {(frameSize) => (
+        <>
+          <Preview style={StyleSheet.absoluteFill} />
+          {status === 'ready' && !isCovered && <><VideoTools gridSize={frameSize} /><LocalGestures /></>}
+          <HeldOrientationSensor />
+          {status === 'opening' && (
+            <ActivityIndicator aria-label='Starting the camera' color={colors.text} style={StyleSheet.absoluteFill} />
+          )}
+        </>
       )}
     </PhotoFrame>
   )

@@ -15,7 +15,10 @@ import { computePhotoFrame } from './photo-frame-geometry.js'
 
 const hasSideMasks = ({ frame, bounds }) => frame.width < bounds.width
 
-/** Outlines what a photo of `aspect` holds, and dims the rest of `children`. Without `aspect` they fill the parent. */
+/**
+ * Outlines what a photo of `aspect` holds, and dims the rest of the picture, which `children(frameSize)` renders.
+ * Without `aspect` the picture fills the parent, and `frameSize` is undefined.
+ */
 export function PhotoFrame ({ aspect, children }) {
   const styles = useStyles()
   const { camera } = useServices()
@@ -30,7 +33,7 @@ export function PhotoFrame ({ aspect, children }) {
     <View style={[StyleSheet.absoluteFill, styles.centred]} onLayout={handleLayout}>
       {/* A view that is flattened in one mode only would re-parent the native preview. */}
       <View collapsable={false} style={geometry?.bounds ?? StyleSheet.absoluteFill}>
-        {children}
+        {children(geometry?.frame)}
         {geometry && (
           <View style={[StyleSheet.absoluteFill, styles.overlay, hasSideMasks(geometry) && styles.row]}>
             <View style={styles.mask} />

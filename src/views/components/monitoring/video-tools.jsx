@@ -15,19 +15,24 @@ import { MonitorCanvas } from './monitor-canvas.jsx'
 
 export const ORIENTATION_POLL_INTERVAL_MS = 200
 
-/** The monitoring tools that lie on the picture. With none of them on, nothing is mounted. */
-export function VideoTools () {
+/**
+ * The monitoring tools that lie on the picture. With none of them on, nothing is mounted. The grid divides a centred
+ * area of `gridSize`, or else the whole picture.
+ */
+export function VideoTools ({ gridSize }) {
   const tools = useSelector(selectMonitoringTools)
   const isProcessed = useSelector(selectIsVideoProcessed)
-  return (isProcessed || tools.grid || tools.level) && <FittedTools tools={tools} isProcessed={isProcessed} />
+  const hasTools = isProcessed || tools.grid || tools.level
+  return hasTools && <FittedTools tools={tools} isProcessed={isProcessed} gridSize={gridSize} />
 }
 
-function FittedTools ({ tools, isProcessed }) {
+function FittedTools ({ tools, isProcessed, gridSize }) {
   const styles = useStyles()
   const { camera } = useServices()
   const [stageSize, handleLayout] = useLayoutSize()
   const orientation = usePolledValue(camera.getOrientation, ORIENTATION_POLL_INTERVAL_MS)
   const { width, height } = fitSize(stageSize, getAspectRatio({ orientation }, useSelector(selectPreviewAspectRatio)))
+  const grid = gridSize ?? { width, height }
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.centred]} onLayout={handleLayout}>
@@ -43,8 +48,8 @@ function FittedTools ({ tools, isProcessed }) {
       <View style={{ width, height }}>
         {tools.grid && (
           <View role='img' aria-label='Grid of thirds' style={[StyleSheet.absoluteFill, styles.centred]}>
-            <View style={[styles.gridLines, styles.gridColumn, { width: width / 3, height }]} />
-            <View style={[styles.gridLines, styles.gridRow, { width, height: height / 3 }]} />
+            <View style={[styles.gridLines, styles.gridColumn, { ...grid, width: grid.width / 3 }]} />
+            <View style={[styles.gridLines, styles.gridRow, { ...grid, height: grid.height / 3 }]} />
           </View>
         )}
         {tools.level && <LevelIndicator />}
