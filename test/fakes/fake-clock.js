@@ -3,12 +3,11 @@
 const START_WALL_TIME_MS = Date.UTC(2027, 0, 8, 14, 2, 31)
 
 export function createFakeClock ({
-  getTrueUs, scheduleTimeout, createBootId, offsetUs = 0, skewPpm = 0, wallOffsetMs = 0
+  getTrueUs, scheduleTimeout, createBootId, offsetUs = 0, skewPpm = 0, wallOffsetMs = 0, bootId = createBootId()
 }) {
   const rate = 1 + skewPpm / 1e6
   const convertTrueToLocalUs = (instantUs) => Math.floor(offsetUs + instantUs * rate)
   const getMonotonicUs = () => convertTrueToLocalUs(getTrueUs())
-  let bootId = createBootId()
   let generation = 0
   /** The timeouts that became due while suspended, or null while running. */
   let overdueTimeouts = null
