@@ -4,6 +4,7 @@ import { quoteName } from '#views/texts/device-labels.js'
 import {
   formatBytes, formatCount, formatDate, formatDateTime, formatDuration, formatTimeLeft, joinDetails
 } from '#views/texts/format.js'
+import { getTakeName } from '#views/texts/take-names.js'
 
 const STATUS_LABELS = {
   available: 'On the phone',
@@ -28,9 +29,7 @@ const GAIN_STEPS = {
 
 const listFormat = new Intl.ListFormat('en')
 
-const formatTakeTitle = ({ name, number }) => name ?? `Take ${number}`
-
-export const formatGroupTitle = (group) => group.number === null ? group.name ?? 'Photos' : formatTakeTitle(group)
+export const formatGroupTitle = (group) => group.number === null ? group.name ?? 'Photos' : getTakeName(group)
 
 export function formatGroupDetails ({ number, name, takes, createdAt, durationMs, host }) {
   if (number === null && !takes) return formatDate(createdAt)
@@ -42,7 +41,7 @@ export function formatGroupDetails ({ number, name, takes, createdAt, durationMs
   )
 }
 
-export const formatProjectTakes = ({ takes }) => `Plays ${takes.map(formatTakeTitle).join(', then ')}`
+export const formatProjectTakes = ({ takes }) => `Plays ${takes.map(getTakeName).join(', then ')}`
 
 /** Returns the props of the group's Badge, or null until every angle is in its timelines. */
 export function describeImportResult ({ hasEveryAngle, isComplete, usesProxies, isUnverified, coverageGaps }) {

@@ -9,13 +9,13 @@ export function useIsTablet () {
   return Math.min(width, height) >= MIN_TABLET_EDGE
 }
 
-/** The one window shape that has no room for a column beside the picture. */
+/** The one window shape that has no room for a column beside the video. */
 export function useIsPortraitPhone () {
   const isLandscape = useIsLandscape()
   return !useIsTablet() && !isLandscape
 }
 
-/** The one window shape that has no room for controls under a picture. */
+/** The one window shape that has no room for controls under the video. */
 export function useIsLandscapePhone () {
   const isLandscape = useIsLandscape()
   return !useIsTablet() && isLandscape

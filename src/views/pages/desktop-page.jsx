@@ -78,9 +78,12 @@ export function DesktopPage () {
       </Section>
       <Section title='This device'>
         <ListRow title={localDevice.name} description={formatShortId(localDevice.id)} />
-        {addresses.map((address) => (
-          <ListRow key={address} title={address} description='Type this if the computer does not list this device.' />
-        ))}
+        {addresses.map((address) => <ListRow key={address} title={address} />)}
+        {addresses.length > 0 && (
+          <AppText variant='caption' color='textSecondary'>
+            Type the address on a computer that does not list this device.
+          </AppText>
+        )}
         {addresses.length === 0 && (
           <ListRow title='No network address' description='Join the computer’s Wi-Fi network, or use a cable.' />
         )}

@@ -48,7 +48,7 @@ export function EditorPage ({ route: { params } }) {
 
 function CompositionEditor ({ composition }) {
   // On a small phone in portrait, a notice with space of its own would leave none for the tools. In landscape the
-  // picture is too narrow to hold one.
+  // video is too narrow to hold one.
   const hasNoticeOnVideo = !useIsLandscapePhone()
   const playback = usePlayback(composition)
   const timeline = selectJoinedTimeline(composition.takes)

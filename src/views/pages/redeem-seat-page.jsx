@@ -7,9 +7,9 @@ import { selectEntitlementCache, selectTier } from '#core/device/entitlement/ent
 import { formatLoanCode } from '#core/device/entitlement/loan-rules.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
+import { CodeField } from '#views/components/common/code-field.jsx'
 import { Screen } from '#views/components/common/screen.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
-import { TextField } from '#views/components/common/text-field.jsx'
 import { useRequest } from '#views/components/entitlement/entitlement-hooks.js'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
@@ -52,15 +52,11 @@ export function RedeemSeatPage ({ navigation }) {
   return (
     <Screen title={TITLE}>
       <AppText color={tier === 'free' ? 'textSecondary' : 'warning'}>{INTRODUCTIONS_BY_TIER[tier]}</AppText>
-      <TextField
+      <CodeField
         label='Seat code'
         placeholder='XXXX-XXXX-XXXX'
         value={codeText}
         errorText={isMalformed && getCodeText(outcome).message}
-        autoCapitalize='characters'
-        autoComplete='off'
-        autoCorrect={false}
-        enterKeyHint='go'
         readOnly={isBusy}
         onChangeText={handleChange}
         onSubmitEditing={handleSubmit}

@@ -28,8 +28,7 @@ export function VaultPage ({ navigation }) {
       {isRecoveryCodeShown && <RecoveryCodeSteps />}
       <ToggleRow
         title='Keep new captures in the vault'
-        description={'Photos and takes are encrypted, stay out of your photo library, and open with your face, ' +
-          'fingerprint or passcode.'}
+        description='Encrypted, and never in your photo library.'
         value={settings.isEnabled}
         disabled={isAuthenticating}
         onChange={(value) => vault.setEnabled(value)}
@@ -69,11 +68,11 @@ function VaultOverview ({ navigation }) {
           {isUnlocked ? <Button label='Lock now' icon={Lock} onPress={() => vault.lockVault()} /> : <UnlockButton />}
         </Section>
       )}
-      <AppText color='textSecondary'>
-        The vault locks when you leave Tallycut, and you can shoot while it is locked. If it is on at any phone that
-        films or hosts a take, they all encrypt that take. Turning it off leaves its items in it.
+      <AppText variant='caption' color='textSecondary'>
+        It opens with your face, fingerprint or passcode, and locks when you leave Tallycut. You can shoot while it is
+        locked. If it is on at any phone in a take, they all encrypt that take. Turning it off leaves its items in it.
       </AppText>
-      <AppText color='textSecondary'>
+      <AppText variant='caption' color='textSecondary'>
         Its key and recovery code work on this device only. Save what you need to Files before you remove Tallycut.
       </AppText>
     </>

@@ -32,8 +32,8 @@ function getAngleSource (timeline, slot, frame) {
 }
 
 /**
- * Each camera's picture at the playhead, in one row, or with `isGrid` in two rows that fit the height of its parent.
- * The chosen camera is outlined, and one with no picture in the rest of that segment is dashed.
+ * Each camera's frame at the playhead, in one row, or with `isGrid` in two rows that fit the parent's height.
+ * The chosen camera is outlined, and one with no video in the rest of that segment is dashed.
  */
 export function AngleButtons ({ take, cameras, playback, timeline, isGrid, onSelect }) {
   const styles = useStyles()

@@ -9,10 +9,10 @@ import { Sheet } from '#views/components/common/sheet.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
 import { TextInputDialog } from '#views/components/common/text-input-dialog.jsx'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
+import { PagedRows } from '#views/components/lists/paged-rows.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 const MAX_MARKER_LABEL_LENGTH = 80
-// The number of rows at first, and of those that Show more adds. A sheet is not virtualised.
 const PAGE_ROW_COUNT = 30
 
 /** Lists the takes' markers. A row moves the playhead to its marker, and the button beside it edits the label. */
@@ -20,7 +20,6 @@ export function MarkerSheet ({ takes, timeline, playback, onClose }) {
   const markers = locateJoinedMarkers(timeline, takes)
   const { editor } = useControllers()
   const [editedMarker, setEditedMarker] = useState(null)
-  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT)
 
   function seekToMarker (marker) {
     playback.seekToFrame(marker.outputFrame)
@@ -32,29 +31,30 @@ export function MarkerSheet ({ takes, timeline, playback, onClose }) {
     setEditedMarker(null)
   }
 
+  const renderMarker = (marker, index) => (
+    <MediaSummary
+      key={marker.takeId + marker.id}
+      title={marker.label || `Marker ${index + 1}`}
+      lines={[{ text: formatTimecode({ frame: marker.outputFrame, fps: timeline.fps }) }]}
+      action={(
+        <Button
+          label={`Label marker ${index + 1}`}
+          icon={Pencil}
+          variant='plain'
+          isIconOnly
+          onPress={() => setEditedMarker(marker)}
+        />
+      )}
+      onPress={() => seekToMarker(marker)}
+    />
+  )
+
   return (
     <Sheet title='Markers' onClose={onClose}>
       {markers.length === 0 && (
         <StatusMessage icon={Bookmark} message='No markers in this take. Tap Mark while recording to add one.' />
       )}
-      {markers.slice(0, rowCount).map((marker, index) => (
-        <MediaSummary
-          key={marker.takeId + marker.id}
-          title={marker.label || `Marker ${index + 1}`}
-          lines={[{ text: formatTimecode({ frame: marker.outputFrame, fps: timeline.fps }) }]}
-          action={(
-            <Button
-              label={`Label marker ${index + 1}`}
-              icon={Pencil}
-              variant='plain'
-              isIconOnly
-              onPress={() => setEditedMarker(marker)}
-            />
-          )}
-          onPress={() => seekToMarker(marker)}
-        />
-      ))}
-      {markers.length > rowCount && <Button label='Show more' onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />}
+      <PagedRows items={markers} pageCount={PAGE_ROW_COUNT} renderItem={renderMarker} />
       {editedMarker && (
         <TextInputDialog
           title='Label this marker'

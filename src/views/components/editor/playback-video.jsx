@@ -9,7 +9,7 @@ import { getCodeText } from '#views/texts/code-texts.js'
 
 import { usePlaybackValue } from './use-playback.js'
 
-/** The picture at the playhead: a stack of players, of which playback shows one. `children` lie on its edges. */
+/** The video at the playhead: a stack of players, of which playback shows one. `children` lie on its edges. */
 export function PlaybackVideo ({ playback, clips, style, children }) {
   const styles = useStyles()
   const colors = useColors()

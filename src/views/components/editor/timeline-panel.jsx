@@ -17,7 +17,7 @@ import { TimelineOverview } from './timeline-overview.jsx'
 const MIN_VISIBLE_SECONDS = 2
 const INITIAL_VISIBLE_SECONDS = 30
 const ZOOM_STEP = 3
-// In dp, largest first. Each leaves the rest of its window enough height for the picture and every tool.
+// In dp, largest first. Each leaves the rest of its window enough height for the video and every tool.
 const LANE_SIZES = [
   { isTablet: true, minWindowHeight: 1000, blockHeight: 112, waveformHeight: 144 },
   { isTablet: true, minWindowHeight: 0, blockHeight: 76, waveformHeight: 72 },

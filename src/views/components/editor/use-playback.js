@@ -19,7 +19,7 @@ export function usePlayback ({ id, takes }) {
   const plan = selectJoinedPlan(takes)
 
   useLayoutEffect(() => playback.loadEdit({ timeline, plan }), [playback, timeline, plan])
-  // It also pauses when this phone starts recording, so that its sound stays out of the new take.
+  // It also pauses when this phone starts recording, so that its audio stays out of the new take.
   useEffect(() => playback.pause, [playback, isRecording])
   return playback
 }
@@ -36,7 +36,10 @@ export function useSharedFrame (playback) {
   return sharedFrame
 }
 
-/** The playhead for views that decode a picture of it: once a second while it moves, and with `isSettled` at rest. */
+/**
+ * Returns `{ frame, isSettled }` for views that decode a thumbnail of the playhead's frame. It updates once a second
+ * while the playhead moves, and with `isSettled` once it has stopped.
+ */
 export function useSampledFrame (playback) {
   const { clock } = useServices()
   const [sample, setSample] = useState({ frame: playback.getState().frame, isSettled: true })

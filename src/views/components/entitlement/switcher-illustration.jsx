@@ -9,7 +9,7 @@ import { getCardStyle, SPACING } from '#views/styles/tokens.js'
 
 const LABEL = 'The Lead Camera’s switcher: four live previews above four numbered buttons, with camera 2 on air'
 const ON_AIR_SLOT = 2
-// In dp. In a lower window, the large picture would push the price out of view.
+// In dp. In a lower window, the large preview would push the price out of view.
 const MIN_WINDOW_HEIGHT_FOR_PROGRAM = 700
 // Each camera's crop of one scene: wide, each speaker, and both.
 const VIEW_BOXES = ['0 0 160 90', '18 20 64 36', '78 22 64 36', '24 16 112 63']

@@ -3,7 +3,7 @@ import { Button } from '#views/components/common/button.jsx'
 import { ProgressBar } from '#views/components/common/progress-bar.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { PAUSE_TEXTS } from '#views/texts/export-texts.js'
-import { formatTimeLeft, joinDetails } from '#views/texts/format.js'
+import { formatPercent, formatTimeLeft, joinDetails } from '#views/texts/format.js'
 
 export function ExportProgress ({ fraction, secondsLeft, pauseReason, isInVault }) {
   const { exporter } = useControllers()
@@ -14,7 +14,7 @@ export function ExportProgress ({ fraction, secondsLeft, pauseReason, isInVault 
   return (
     <>
       <AppText variant='title'>
-        {joinDetails(`${Math.round(fraction * 100)}%`, pauseReason ? 'Paused' : formatTimeLeft(secondsLeft))}
+        {joinDetails(formatPercent(fraction), pauseReason ? 'Paused' : formatTimeLeft(secondsLeft))}
       </AppText>
       <ProgressBar label='Export progress' fraction={fraction} />
       <AppText color='textSecondary' aria-live='polite'>{PAUSE_TEXTS[pauseReason] ?? runningText}</AppText>

@@ -31,7 +31,12 @@ export function DayList ({ data, summarizeItems, renderItem, ...listProps }) {
   const renderWithHeading = ({ item, index }) => (
     <>
       {itemsByFirstId.has(item.id) && (
-        <AppText role='heading' variant='label' color='textSecondary' style={index > 0 ? styles.later : styles.first}>
+        <AppText
+          role='heading'
+          variant='label'
+          color='textSecondary'
+          style={[styles.heading, index > 0 && styles.spaced]}
+        >
           {formatDay(item.createdAt, clock.getWallTimeMs())} · {summarizeItems(itemsByFirstId.get(item.id))}
         </AppText>
       )}
@@ -43,6 +48,6 @@ export function DayList ({ data, summarizeItems, renderItem, ...listProps }) {
 }
 
 const styles = StyleSheet.create({
-  first: { marginBottom: SPACING.sm },
-  later: { marginTop: SPACING.md, marginBottom: SPACING.sm }
+  heading: { marginBottom: SPACING.sm },
+  spaced: { marginTop: SPACING.md }
 })

@@ -8,6 +8,7 @@ import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Dialog } from '#views/components/common/dialog.jsx'
 import { MediaSummary } from '#views/components/lists/media-summary.jsx'
+import { PagedRows } from '#views/components/lists/paged-rows.jsx'
 import { describeProjectStatus, formatEditedLength } from '#views/components/takes/take-description.js'
 import { TakeThumbnail } from '#views/components/takes/take-thumbnail.jsx'
 import { useVaultBadges } from '#views/components/vault/vault-badge.jsx'
@@ -21,14 +22,17 @@ const PAGE_ROW_COUNT = 20
 
 export const ProjectList = memo(function ProjectList ({ onOpen }) {
   const projects = useSelector(selectAllProjects)
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT)
 
   return projects.length > 0 && (
     <View style={styles.list}>
       <AppText role='heading' variant='label' color='textSecondary'>{formatCount(projects.length, 'project')}</AppText>
-      {projects.slice(0, rowCount).map((project) => <ProjectRow key={project.id} project={project} onOpen={onOpen} />)}
-      {projects.length > rowCount &&
-        <Button label='Show more projects' onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />}
+      <PagedRows
+        items={projects}
+        initialCount={INITIAL_ROW_COUNT}
+        pageCount={PAGE_ROW_COUNT}
+        moreLabel='Show more projects'
+        renderItem={(project) => <ProjectRow key={project.id} project={project} onOpen={onOpen} />}
+      />
     </View>
   )
 })

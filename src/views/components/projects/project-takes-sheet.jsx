@@ -3,7 +3,6 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import Film from 'lucide-react-native/icons/film'
 import Plus from 'lucide-react-native/icons/plus'
 import X from 'lucide-react-native/icons/x'
-import { useState } from 'react'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
@@ -14,6 +13,7 @@ import { Button } from '#views/components/common/button.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { Sheet } from '#views/components/common/sheet.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
+import { PagedRows } from '#views/components/lists/paged-rows.jsx'
 import { formatEditedLength } from '#views/components/takes/take-description.js'
 import { TakeThumbnail } from '#views/components/takes/take-thumbnail.jsx'
 import { useIsLargeText } from '#views/hooks/use-is-large-text.js'
@@ -22,7 +22,6 @@ import { createStylesHook } from '#views/styles/theme.js'
 import { getCardStyle, SPACING } from '#views/styles/tokens.js'
 import { getTakeName } from '#views/texts/take-names.js'
 
-// The number of other takes listed at first, and of those that Show more adds. A sheet is not virtualised.
 const PAGE_ROW_COUNT = 10
 
 export const ProjectTakesSheet = ({ composition, onClose }) =>
@@ -38,7 +37,6 @@ export const EmptyProject = ({ composition }) => (
 /** Reorders, removes and adds takes. */
 function ProjectTakes ({ composition: { id, takes } }) {
   const { projects } = useControllers()
-  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT)
   const takeIds = takes.map((take) => take.id)
   const otherTakes = useSelector(selectTakesNewestFirst)
     .filter((take) => !takeIds.includes(take.id) && take.fps === (takes[0] ?? take).fps && !findJoinProblem([take]))
@@ -49,6 +47,12 @@ function ProjectTakes ({ composition: { id, takes } }) {
     if (index !== null) nextIds.splice(index, 0, take.id)
     projects.setProjectTakes(id, nextIds)
   }
+
+  const renderOtherTake = (take) => (
+    <TakeLine key={take.id} take={take}>
+      <LineButton label={`Add take ${take.number}`} icon={Plus} onPress={() => moveTake(take, takes.length)} />
+    </TakeLine>
+  )
 
   return (
     <>
@@ -81,13 +85,7 @@ function ProjectTakes ({ composition: { id, takes } }) {
       )}
       {otherTakes.length > 0 && (
         <Section title='Other takes'>
-          {otherTakes.slice(0, rowCount).map((take) => (
-            <TakeLine key={take.id} take={take}>
-              <LineButton label={`Add take ${take.number}`} icon={Plus} onPress={() => moveTake(take, takes.length)} />
-            </TakeLine>
-          ))}
-          {otherTakes.length > rowCount &&
-            <Button label='Show more' onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />}
+          <PagedRows items={otherTakes} pageCount={PAGE_ROW_COUNT} renderItem={renderOtherTake} />
         </Section>
       )}
     </>

@@ -7,7 +7,7 @@ import { useMediaUri } from '#views/hooks/use-media-uri.js'
 import { useServices } from '#views/hooks/use-runtime.js'
 import { LIST_THUMBNAIL_SIZE } from '#views/styles/tokens.js'
 
-/** A vault photo shows a lock, because its picture would need a decrypted copy in storage. */
+/** A vault photo shows a lock, because its thumbnail would need a decrypted copy in storage. */
 export function RecordingThumbnail ({ recording: { type, path, status, isInVault } }) {
   const isMounted = useSelector((state) => getPathVolume(path) !== 'ssd' || selectIsDriveMounted(state))
   const isReadable = isMounted && status === 'complete'

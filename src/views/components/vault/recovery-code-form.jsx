@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { Keyboard } from 'react-native'
 
 import { Button } from '#views/components/common/button.jsx'
-import { TextField } from '#views/components/common/text-field.jsx'
+import { CodeField } from '#views/components/common/code-field.jsx'
 import { getCodeText } from '#views/texts/code-texts.js'
 
 /** `onSubmit(text)` resolves to `{ problem }`, which is shown beside the field. */
@@ -23,16 +23,11 @@ export function RecoveryCodeForm ({ submitLabel, onSubmit }) {
 
   return (
     <>
-      <TextField
+      <CodeField
         label='Recovery code'
         placeholder='XXXX-XXXX-XXXX-XXXX-XXXX-XXXX'
         value={codeText}
         errorText={problem && getCodeText(problem).message}
-        autoCapitalize='characters'
-        autoComplete='off'
-        autoCorrect={false}
-        spellCheck={false}
-        enterKeyHint='go'
         readOnly={isBusy}
         onChangeText={handleChange}
         onSubmitEditing={handleSubmit}
