@@ -53,8 +53,8 @@ export const SPACING = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 }
 export const BORDER_WIDTH = 1
 export const MIN_TARGET_SIZE = 48
 export const DOUBLE_TAP_MS = 500
-/** The largest font scale of a title that does not scroll with the content. */
-export const MAX_HEADER_FONT_SCALE = 1.3
+/** The largest font scale of a title or an alert that does not scroll with the content. */
+export const MAX_PINNED_FONT_SCALE = 1.3
 export const MAX_CONTENT_WIDTH = 640
 export const PANEL_WIDTH = 336
 export const LIST_THUMBNAIL_SIZE = { width: 88, height: 50 }

@@ -79,8 +79,11 @@ export function listHomeScenes (phone) {
   const callController = (...call) =>
     phone.evaluateApp(({ runtime }, [name, action, ...args]) => runtime.controllers[name][action](...args), call)
   // A key press is never taken for the second half of a double tap.
-  const pressButtons = async (...names) => { for (const name of names) await phone.getButton(name).last().press('Enter') }
-  const clickControl = (role, name) => phone.screen.getByRole(role, { name }).first().click()
+  async function pressButtons (...names) {
+    for (const name of names) await phone.getButton(name).last().press('Enter')
+  }
+  // Playwright's own click would scroll the frame of a sheet that is still sliding in.
+  const clickControl = (role, name) => phone.screen.getByRole(role, { name }).first().dispatchEvent('click')
   const openRoutes = (...routes) => phone.evaluateApp(({ navigationRef }, routes) =>
     navigationRef.current.reset({ routes }), routes)
   const openTab = (screen) => openRoutes({ name: 'Home', params: { screen } })
@@ -148,7 +151,9 @@ export function listHomeScenes (phone) {
     createButtonScene('markers sheet, empty', ['Markers']),
     createScene('Editor, with notes', [() => openTake(UNALIGNED_TAKE)], ['Play', 'Undo fix', 'Split']),
     createButtonScene('sound sheet, Bluetooth', ['Sound camera']),
-    createScene('Editor, on a cut', [() => openTake(NAMED_TAKE), () => pressButtons('Next cut')], ['Play', 'Sound camera']),
+    createScene('Editor, on a cut', [
+      () => openTake(NAMED_TAKE), () => pressButtons('Next cut')
+    ], ['Play', 'Sound camera']),
     createScene('Editor, with a notice', [
       () => callController('notices', 'showNotice', 'editor/too-few-microphones')
     ], ['Dismiss', /^Switch to camera 1/, 'Play', 'Split']),
@@ -164,7 +169,9 @@ export function listHomeScenes (phone) {
     createScene('Editor, range', [
       () => pressButtons('Close'), () => clickControl('switch', 'Range'), () => pressButtons('Next cut')
     ]),
-    createScene('export options, range', [() => pressButtons('Export'), () => clickControl('radio', '9:16')], ['Export']),
+    createScene('export options, range', [
+      () => pressButtons('Export'), () => clickControl('radio', '9:16')
+    ], ['Export']),
     createScene('export, rendering', [
       () => updateExport({ status: 'rendering', fraction: 0.42, secondsLeft: 4000 })
     ], ['Cancel']),

@@ -1,6 +1,6 @@
 // Finds the layout defects of the page, sheet or dialog that is on top. Unlike a live screen, these may scroll.
 
-/** Runs in the phone's frame. `userTexts` are the names that a user typed, which may be cut short or broken anywhere. */
+/** Runs in the phone's frame. `userTexts` are the names that a user typed, which may be truncated. */
 function inspectTopLayer (userTexts) {
   const MIN_TARGET_SIZE = 47.9
   const MIN_VISIBLE_CHARACTER_COUNT = 8
@@ -33,13 +33,15 @@ function inspectTopLayer (userTexts) {
     defects.push(...listBrokenWords(element).map(([word]) => `"${word}" is broken across lines`))
   }
   for (const control of findVisible('[role=button], [role=switch], [role=radio], [role=checkbox], [role=tab]')) {
-    const { left, right, width, height } = control.getBoundingClientRect()
+    const { left, top, right, width, height } = control.getBoundingClientRect()
     const name = control.ariaLabel ?? control.textContent
     if (Math.min(width, height) < MIN_TARGET_SIZE) defects.push(`"${name}" is ${width}×${height}`)
-    if (left < -1 || right > innerWidth + 1) defects.push(`"${name}" leaves the screen`)
+    const isAboveScreen = name === 'Close' && top < 0
+    if (left < -1 || right > innerWidth + 1 || isAboveScreen) defects.push(`"${name}" leaves the screen`)
   }
   for (const element of findVisible('div')) {
-    const isScrolling = element.scrollHeight > element.clientHeight + 1 && getComputedStyle(element).overflowY === 'auto'
+    const isScrolling =
+      element.scrollHeight > element.clientHeight + 1 && getComputedStyle(element).overflowY === 'auto'
     const isAlert = element.firstElementChild?.firstElementChild?.role === 'alert'
     if (isScrolling && !isAlert && element.clientHeight < MIN_SCROLL_AREA_HEIGHT) {
       defects.push(`"${element.textContent.slice(0, 20)}…" scrolls in a height of ${element.clientHeight}`)
@@ -54,8 +56,8 @@ function inspectTopLayer (userTexts) {
 
 /** Waits until no heading or button has moved for several frames, as they do while a sheet slides. */
 export const waitForLayout = (phone) => phone.getFrame().evaluate(async () => {
-  const readTops = () =>
-    [...document.querySelectorAll('[role=heading], [role=button]')].map((item) => item.getBoundingClientRect().top).join()
+  const readTops = () => [...document.querySelectorAll('[role=heading], [role=button]')]
+    .map((item) => item.getBoundingClientRect().top).join()
   for (let tops = readTops(), stillFrameCount = 0; stillFrameCount < 3;) {
     await new Promise((resolve) => requestAnimationFrame(resolve))
     stillFrameCount = tops === (tops = readTops()) ? stillFrameCount + 1 : 0

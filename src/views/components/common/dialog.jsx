@@ -1,7 +1,9 @@
+import { useState } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useIsLandscapePhone } from '#views/hooks/use-is-tablet.js'
+import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
 
@@ -26,6 +28,9 @@ export function Dialog ({
     paddingHorizontal: Math.max(SPACING.md, left, right)
   }
   const gap = useIsLandscapePhone() ? SPACING.sm : SPACING.md
+  const [scrollAreaSize, handleLayout] = useLayoutSize()
+  const [contentHeight, setContentHeight] = useState(0)
+  const isScrolling = scrollAreaSize.height > 0 && contentHeight > scrollAreaSize.height + 1
   const confirmVariant = isCancelPrimary ? undefined : 'primary'
 
   return (
@@ -38,12 +43,14 @@ export function Dialog ({
               persistentScrollbar
               style={styles.scrollArea}
               contentContainerStyle={[styles.content, { gap }]}
+              onLayout={handleLayout}
+              onContentSizeChange={(_, height) => setContentHeight(height)}
             >
               <AppText role='heading' variant='heading'>{title}</AppText>
               {Boolean(message) && <AppText color='textSecondary'>{message}</AppText>}
               {children}
             </ScrollView>
-            <View style={styles.buttons}>
+            <View style={[styles.buttons, isScrolling && styles.divided]}>
               <ButtonRow>
                 <Button label={cancelLabel} variant={isCancelPrimary ? 'primary' : undefined} onPress={onCancel} />
                 {onConfirm && (
@@ -71,10 +78,12 @@ const useStyles = createStylesHook((colors) => ({
     width: '100%',
     maxWidth: 560,
     borderWidth: BORDER_WIDTH,
-    borderColor: colors.border,
+    borderColor: colors.textSecondary,
     backgroundColor: colors.surface
   },
   scrollArea: { flexGrow: 0 },
   content: { padding: SPACING.md, paddingBottom: SPACING.sm },
-  buttons: { padding: SPACING.md, paddingTop: SPACING.sm }
+  buttons: { padding: SPACING.md, paddingTop: SPACING.sm, borderTopWidth: BORDER_WIDTH, borderColor: 'transparent' },
+  // The line shows that the content continues under the buttons.
+  divided: { borderColor: colors.textSecondary }
 }))

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import { StyleSheet, View } from 'react-native'
 
-import { MAX_HEADER_FONT_SCALE, SPACING } from '#views/styles/tokens.js'
+import { MAX_PINNED_FONT_SCALE, SPACING } from '#views/styles/tokens.js'
 
 import { AppText } from './app-text.jsx'
 import { Button } from './button.jsx'
 
-const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE }
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE }
 
 /** `detail` follows the title, or goes under a title that fills the line. */
 export function ScreenHeader ({ title, detail, action }) {

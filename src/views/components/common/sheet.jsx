@@ -7,7 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { NoticeBar } from '#views/components/notices/notice-bar.jsx'
 import { RollingBar } from '#views/components/role-screen/rolling-bar.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
-import { BORDER_WIDTH, MAX_CONTENT_WIDTH, MAX_HEADER_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
+import {
+  BORDER_WIDTH, MAX_CONTENT_WIDTH, MAX_PINNED_FONT_SCALE, MIN_TARGET_SIZE, SPACING
+} from '#views/styles/tokens.js'
 
 import { AppPressable } from './app-pressable.jsx'
 import { AppText } from './app-text.jsx'
@@ -53,7 +55,7 @@ export function Sheet ({ title, onClose, children }) {
                 <AppText
                   role='heading'
                   variant='heading'
-                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                  maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
                   style={styles.title}
                 >
                   {title}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { MAX_CONTENT_WIDTH, MAX_HEADER_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
+import { MAX_CONTENT_WIDTH, MAX_PINNED_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 
 import { AppText } from './app-text.jsx'
 import { Screen } from './screen.jsx'
@@ -11,7 +11,7 @@ const EDGES_ABOVE_TAB_BAR = ['top', 'left', 'right']
 export function TabScreen ({ title, titleMark, headerAction, isTabBarHidden, ...screenProps }) {
   const header = (
     <View style={styles.header}>
-      <AppText role='heading' variant='title' maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>{title}</AppText>
+      <AppText role='heading' variant='title' maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>{title}</AppText>
       {titleMark}
       <View style={styles.action}>{headerAction}</View>
     </View>

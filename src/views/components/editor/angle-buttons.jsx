@@ -45,7 +45,8 @@ export function AngleButtons ({ take, cameras, playback, timeline, isGrid, onSel
   const isTablet = useIsTablet()
   const columnCount = isGrid ? Math.ceil(cameras.length / GRID_ROW_COUNT) : cameras.length
   const width = divideLength(layout.width, columnCount)
-  const maxHeight = isGrid ? divideLength(layout.height, GRID_ROW_COUNT) : MAX_ROW_HEIGHTS[isTablet ? 'tablet' : 'phone']
+  const maxRowHeight = MAX_ROW_HEIGHTS[isTablet ? 'tablet' : 'phone']
+  const maxHeight = isGrid ? divideLength(layout.height, GRID_ROW_COUNT) : maxRowHeight
   const height = Math.max(MIN_TARGET_SIZE, Math.min(Math.round(width * 9 / 16), maxHeight))
   const size = isGrid ? { width, height } : { flex: 1, height }
   const nameOptions = { names: cameras.map(({ name }) => name), width: width - NUMBER_WIDTH - 4 * NAME_PADDING }

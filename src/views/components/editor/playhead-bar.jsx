@@ -20,7 +20,9 @@ export function PlayheadBar ({ composition, playback, timeline, levels, isSelect
   const frame = usePlaybackValue(playback, (state) => state.isPlaying ? null : state.frame)
   if (isSelecting) {
     return (
-      <AppText variant='caption' aria-live='polite' maxFontSizeMultiplier={1.2} style={styles.hint}>{RANGE_HINT}</AppText>
+      <AppText variant='caption' aria-live='polite' maxFontSizeMultiplier={1.2} style={styles.hint}>
+        {RANGE_HINT}
+      </AppText>
     )
   }
   if (frame === null) return null

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 
-import { MAX_CONTENT_WIDTH, SPACING } from '#views/styles/tokens.js'
+import { MaxFontScaleContext } from '#views/components/common/app-text.jsx'
+import { MAX_CONTENT_WIDTH, MAX_PINNED_FONT_SCALE, SPACING } from '#views/styles/tokens.js'
 
 import { ProblemAlert } from './problem-alert.jsx'
 
@@ -12,7 +13,7 @@ export function AlertBar ({ style, ...alertProps }) {
 
   return (
     <ScrollView persistentScrollbar style={[styles.bar, { maxHeight }, style]} contentContainerStyle={styles.content}>
-      <ProblemAlert {...alertProps} />
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}><ProblemAlert {...alertProps} /></MaxFontScaleContext>
     </ScrollView>
   )
 }
