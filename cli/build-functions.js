@@ -6,11 +6,10 @@ import { join } from 'node:path'
 
 import { build } from 'esbuild'
 
+import { exitWithUsageError } from './command-arguments.js'
+
 const [packageDirectory] = process.argv.slice(2)
-if (!packageDirectory) {
-  console.error('usage: node cli/build-functions.js <package directory>')
-  process.exit(2)
-}
+if (!packageDirectory) exitWithUsageError('usage: node cli/build-functions.js <package directory>')
 
 const { main, dependencies } = JSON.parse(readFileSync('functions/package.json', 'utf8'))
 

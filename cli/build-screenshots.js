@@ -12,6 +12,8 @@ import { startSimulatorServer } from '#test/e2e/support/simulator-server.js'
 import { openSimulator } from '#test/e2e/support/simulator.js'
 import { recordSegment } from '#test/e2e/support/take-driver.js'
 
+import { parseNames } from './command-arguments.js'
+
 const SEGMENT_DURATION_US = 1_500_000
 // On a busy machine, the simulated cameras finish their files long after Cut.
 const TRANSFER_TIMEOUT_MS = 150_000
@@ -22,6 +24,7 @@ const PALETTE_FILTER =
 const temporaryDirectory = mkdtempSync(join(tmpdir(), 'tallycut-screenshots-'))
 const addressPath = join(temporaryDirectory, 'addresses.txt')
 let screenPaths = []
+process.on('exit', () => rmSync(temporaryDirectory, { recursive: true }))
 
 function addScreenPath () {
   screenPaths.push(join(temporaryDirectory, `${screenPaths.length}.png`))
@@ -138,14 +141,10 @@ const SCENES = {
   deck: { captureScene: captureDeckShoot, phones: [{ model: 'tablet', isLandscape: true }, ...LANDSCAPE_PHONES] }
 }
 
-const sceneNames = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SCENES)
 const onAddressesChange = (addresses) => addresses.length > 0 && writeFileSync(addressPath, addresses.join('\n'))
+const sceneNames = parseNames({ noun: 'scene', names: process.argv.slice(2), knownNames: Object.keys(SCENES) })
 
-try {
-  for (const { captureScene, phones } of sceneNames.map((name) => SCENES[name])) {
-    const simulator = await openSimulator({ phones, startServer: () => startSimulatorServer({ onAddressesChange }) })
-    await captureScene(simulator).finally(simulator.close)
-  }
-} finally {
-  rmSync(temporaryDirectory, { recursive: true })
+for (const { captureScene, phones } of sceneNames.map((name) => SCENES[name])) {
+  const simulator = await openSimulator({ phones, startServer: () => startSimulatorServer({ onAddressesChange }) })
+  await captureScene(simulator).finally(simulator.close)
 }

@@ -5,16 +5,13 @@ import { existsSync } from 'node:fs'
 import { availableParallelism } from 'node:os'
 import { resolve } from 'node:path'
 
+import { exitWithUsageError } from './command-arguments.js'
 import { findTestFiles, PHONE_FILE_TIMEOUT_MS, runTestFiles } from './node-test-runner.js'
 
 const [dataDirectory] = process.argv.slice(2)
 
-if (!dataDirectory || !existsSync(dataDirectory)) {
-  console.error(
-    `usage: npm run test:external -- <directory>; directory ${JSON.stringify(dataDirectory)} does not exist`
-  )
-  process.exit(2)
-}
+if (!dataDirectory) exitWithUsageError('usage: npm run test:external -- <directory>')
+if (!existsSync(dataDirectory)) exitWithUsageError(`directory ${JSON.stringify(dataDirectory)} does not exist`)
 
 const hasPassed = await runTestFiles({
   files: [

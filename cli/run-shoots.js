@@ -6,8 +6,10 @@ import { once } from 'node:events'
 import { availableParallelism } from 'node:os'
 import { parseArgs } from 'node:util'
 
+import { exitWithUsageError } from './command-arguments.js'
+
 const WORKER_PATH = 'test/integration/session/simulation/shoot-worker.js'
-const REPORT_INTERVAL = 250
+const SHOOTS_PER_REPORT = 250
 
 const defineOption = (defaultValue) => ({ type: 'string', default: String(defaultValue) })
 const { values } = parseArgs({
@@ -20,9 +22,8 @@ const { values } = parseArgs({
 })
 
 const [shootCount, firstSeed, jobCount] = ['count', 'first-seed', 'jobs'].map((name) => {
-  if (/^[1-9]\d{0,8}$/.test(values[name])) return Number(values[name])
-  console.error(`--${name} ${values[name]} is not a positive integer`)
-  return process.exit(2)
+  if (!/^[1-9]\d{0,8}$/.test(values[name])) exitWithUsageError(`--${name} ${values[name]} is not a positive integer`)
+  return Number(values[name])
 })
 
 const totals = { shootCount: 0 }
@@ -30,7 +31,7 @@ const failedSeeds = []
 let nextSeed = firstSeed
 
 async function runWorker () {
-  // Redux Toolkit's development checks and frequent collections only add time.
+  // Redux Toolkit's development checks and frequent garbage collections only add time.
   const worker = fork(WORKER_PATH, {
     env: { ...process.env, NODE_ENV: 'production' },
     execArgv: ['--max-semi-space-size=64', '--single-threaded-gc']
@@ -47,7 +48,7 @@ async function runWorker () {
       failedSeeds.push(seed)
       console.log(failure)
     }
-    if (++totals.shootCount % REPORT_INTERVAL === 0) console.log(`${totals.shootCount} of ${shootCount} shoots`)
+    if (++totals.shootCount % SHOOTS_PER_REPORT === 0) console.log(`${totals.shootCount} of ${shootCount} shoots`)
   }
   worker.disconnect()
 }

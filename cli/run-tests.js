@@ -7,21 +7,17 @@ import { join, sep } from 'node:path'
 
 import { startEmulators } from '#dev/firebase/emulators.js'
 
+import { parseNames } from './command-arguments.js'
 import { findTestFiles, runTestFiles } from './node-test-runner.js'
 
 const DEFAULT_SUITES = ['unit', 'integration', 'e2e']
 const KNOWN_SUITES = [...DEFAULT_SUITES, 'long']
 const LONG_FILE_TIMEOUT_MS = 1_200_000
 
-const suites = process.argv.length > 2 ? process.argv.slice(2) : DEFAULT_SUITES
-const unknownSuite = suites.find((suite) => !KNOWN_SUITES.includes(suite))
+const suites =
+  parseNames({ noun: 'suite', names: process.argv.slice(2), knownNames: KNOWN_SUITES, defaultNames: DEFAULT_SUITES })
 
-if (unknownSuite) {
-  console.error(`suite "${unknownSuite}" is not one of ${KNOWN_SUITES.join(', ')}`)
-  process.exit(2)
-}
-
-// They start while the first tests run, and stop when this process exits.
+// The emulators start while the first tests run, and stop when this process exits.
 if (suites.some((suite) => ['integration', 'e2e'].includes(suite))) await startEmulators()
 
 const files = suites.flatMap((suite) => findTestFiles(`test/${suite}`))
