@@ -6,10 +6,11 @@ import { getPathVolume } from '#core/foundation/services/media-store.js'
 
 import { selectIsRecordingInternally, selectSpareBytes } from './recording-space.js'
 
-const NEGLIGIBLE_SPARE_FRACTION = 0.01
+// The largest fraction of the spare bytes that a copy may use during a take. A larger copy is postponed.
+const MAX_SPARE_FRACTION = 0.01
 
 const selectMustPostponeCopy = (state, sizeBytes) =>
-  selectIsRecordingInternally(state) && sizeBytes > selectSpareBytes(state) * NEGLIGIBLE_SPARE_FRACTION
+  selectIsRecordingInternally(state) && sizeBytes > selectSpareBytes(state) * MAX_SPARE_FRACTION
 
 export function createPhotoLibraryCopier ({ store, library, isAutoSaveAllowed, saveToPhotoLibrary }) {
   const postponedIds = new Set()

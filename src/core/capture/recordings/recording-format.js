@@ -4,8 +4,8 @@
 // - `hasCopy` and `copies` describe full-quality copies outside the app. Version 1 has only `hasCopy`.
 // - `isRebuilt` marks a record that was rebuilt from its file.
 // - `take.hostDeviceId` is null for a solo take.
-// - `isProxyNeeded` holds until the host releases the clip. `isProxyDeleted` says that the host then has no proxy of
-//   it.
+// - `isProxyNeeded` holds until the host releases the clip. `isProxyDeleted` is true once that host has deleted its
+//   proxy of the clip.
 // - `proxy.sizeBytes` is null while the proxy is being written.
 
 import { PHOTO_FORMATS } from '#core/capture/photos/photo-settings.js'

@@ -10,6 +10,7 @@ import { getPathVolume } from '#core/foundation/services/media-store.js'
 
 import { applyVideoFormat } from './rebuilt-recording.js'
 
+// An upper bound on the duration of one fragment, which is nominally 1 s.
 const MAX_FRAGMENT_SECONDS = 2
 
 export function createRecordingRecovery ({ mediaStore, transcoder, notices, library, onRecordingComplete }) {

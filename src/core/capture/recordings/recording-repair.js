@@ -72,10 +72,11 @@ export function createRecordingRepair ({ store, clock, logger, notices, recovery
     const shouldVerify = !selectIsRecording(store.getState()) && listUnverifiedVideos().length > 0
     return [
       ...[...unscannedVolumes].filter(isMounted)
-        .map((volume) => ({ key: `scan ${volume}`, queueId: 'scan', run: () => scanVolume(volume) })),
-      ...listRecordings('unrecovered').map((recording) =>
-        ({ key: `recover ${recording.id}`, queueId: 'recover', recording, run: () => recoverRecording(recording) })),
-      ...shouldVerify ? [{ key: 'verify', queueId: 'verify', run: verifyVideos }] : []
+        .map((volume) => ({ key: `scan ${volume}`, queueId: 'scan', runTask: () => scanVolume(volume) })),
+      ...listRecordings('unrecovered').map((recording) => ({
+        key: `recover ${recording.id}`, queueId: 'recover', recording, runTask: () => recoverRecording(recording)
+      })),
+      ...shouldVerify ? [{ key: 'verify', queueId: 'verify', runTask: verifyVideos }] : []
     ]
   }
 
@@ -89,7 +90,7 @@ export function createRecordingRepair ({ store, clock, logger, notices, recovery
     notices.showNotice('recordings/repair-failed', { reason })
   }
 
-  const runJob = (job, signal) => job.run(signal)
+  const runJob = (job, signal) => job.runTask(signal)
   const scheduler =
     createJobScheduler({ clock, logger, backoff: RETRY_BACKOFF, listJobs, runJob, onFailure: handleFailure })
 

@@ -9,6 +9,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 
 import { selectActiveRecording } from './recordings-slice.js'
 
+// During a take, the recording time for which space is kept free.
 const RESERVED_RECORDING_SECONDS = 600
 const IDLE_RESERVE_BYTES = 2 * MIN_RECORDING_BYTES
 

@@ -45,7 +45,8 @@ export function createTakeRecorder ({ store, clock, deviceStatus, startClip }) {
     clip.stopClip(stopAtUs)
   }
 
-  // A fault that ended one clip usually ends the next one too, so it counts until that clip has outlasted it.
+  // A fault that ended one clip usually ends the next one too, so `request.problem` is reported until the new clip's
+  // health `isVerified`.
   function findClipProblem () {
     const { isStalled, isVerified } = clip.getHealth()
     if (isStalled) return STALLED_PROBLEM
