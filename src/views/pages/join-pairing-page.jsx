@@ -28,8 +28,7 @@ export function JoinPairingPage () {
   return (
     <Screen title={TITLE}>
       <PairingProblems>
-        {!pairingState.problem && <AppText role='heading' variant='title'>Pick your host</AppText>}
-        <Section title='Nearby hosts'>
+        <Section title='Pick your host'>
           {hosts.map((host) => <HostRow key={host.deviceId} host={host} />)}
           {hosts.length === 0 && (
             <StatusMessage
@@ -39,8 +38,8 @@ export function JoinPairingPage () {
             />
           )}
         </Section>
-        <AppText color='textSecondary'>
-          The host lists this device as {quoteName(localDevice.name)}, {formatShortId(localDevice.id)}.
+        <AppText variant='caption' color='textSecondary'>
+          This device: {quoteName(localDevice.name)}, {formatShortId(localDevice.id)}
         </AppText>
       </PairingProblems>
     </Screen>

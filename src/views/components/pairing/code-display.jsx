@@ -10,10 +10,8 @@ const formatGroupedCode = (code) => `${code.slice(0, 3)}\u00a0${code.slice(3)}`
 
 /** Small, because it only tells hosts apart and must not be taken for the code to confirm. */
 export function HostCode ({ code, ...viewProps }) {
-  const styles = useStyles()
-
   return (
-    <View style={styles.hostCode} {...viewProps}>
+    <View {...viewProps}>
       <AppText variant='caption' color='textSecondary'>Host code</AppText>
       <AppText>{formatGroupedCode(code)}</AppText>
     </View>
@@ -33,6 +31,5 @@ export function CodeDisplay ({ label, code, isTall }) {
 
 const useStyles = createStylesHook((colors) => ({
   box: { alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.md, ...getCardStyle(colors) },
-  hostCode: { alignItems: 'flex-end' },
   tall: { minHeight: 160 }
 }))

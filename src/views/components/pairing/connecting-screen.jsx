@@ -15,11 +15,7 @@ export function ConnectingScreen ({ title, pairingState: { phase, attempt } }) {
   return (
     <Screen title={title} footer={<Button label='Cancel' onPress={() => pairing.cancelAttempt()} />}>
       {phase === 'queued' && (
-        <StatusMessage
-          isBusy
-          title='Waiting for your turn'
-          message={`${hostName} pairs one device at a time. Stay on this screen, and the code will appear.`}
-        />
+        <StatusMessage isBusy title='Waiting for your turn' message='The host pairs one device at a time.' />
       )}
       {phase === 'connecting' && (
         <StatusMessage isBusy title={`Connecting to ${hostName}`} message='A first connection can take 20 seconds.'>
