@@ -13,6 +13,7 @@ test('check 1: the joiner selects the host’s code, both confirm, and each trus
   await openPairingScreens(host, joiner, /^Camera/)
   await host.waitForText('Phone 2')
   await confirmPairing(joiner, host)
+  await joiner.pressButton('Shoot setup')
   await joiner.waitForText('Phone 1')
 
   for (const [phone, otherName] of [[host, 'Phone 2'], [joiner, 'Phone 1']]) {

@@ -127,7 +127,7 @@ describe('the live switcher', () => {
     await camera.setControls({ bluetooth: 'off', wifi: 'off' })
     await lead.screen.getByRole('alert').getByText(/Camera 2.*on air/).waitFor()
     assert.equal(await lead.getButton('Camera 2, Guest, lost').isDisabled(), true)
-    await lead.waitForText('Reconnecting')
+    await lead.getButton(/^Preview 2,/).getByText('Lost').waitFor()
     await lead.pressButton(/^Camera 1,/)
 
     await camera.setControls({ bluetooth: 'on', wifi: 'on' })

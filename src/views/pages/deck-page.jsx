@@ -11,7 +11,7 @@ export function DeckPage () {
       <ConsoleLayout
         roleText='DECK'
         toolbarButton={<AdjustButton isIconOnly />}
-        list={<TransferList />}
+        list={<TransferList hasEmptyState />}
         bar={<SwitcherControls />}
       >
         <SwitcherGrid />

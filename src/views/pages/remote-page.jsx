@@ -12,24 +12,22 @@ import { LiveScreen } from '#views/components/role-screen/live-screen.jsx'
 import { MarkButton } from '#views/components/role-screen/mark-button.jsx'
 import { TakeButton } from '#views/components/role-screen/take-button.jsx'
 import { StatusLine } from '#views/components/status-line/status-line.jsx'
-import { RemoteSwitcher } from '#views/components/switcher/remote-switcher.jsx'
+import { SwitcherGrid } from '#views/components/switcher/switcher-grid.jsx'
 import { useIsLandscape } from '#views/hooks/use-is-landscape.js'
 import { useIsTablet } from '#views/hooks/use-is-tablet.js'
 import { SPACING } from '#views/styles/tokens.js'
-
-const JOIN_MESSAGE = 'Join a Lead Camera or a Deck to control it from here.'
 
 export function RemotePage ({ navigation }) {
   const hasHost = useSelector((state) => selectHost(state) !== null)
 
   return (
     <LiveScreen role='remote'>
-      <ConsoleLayout roleText='REMOTE' badge={<HostBadge />} bar={<RemoteControls hasHost={hasHost} />}>
+      <ConsoleLayout roleText='REMOTE' badge={<HostBadge />} bar={hasHost ? <RemoteControls /> : <StatusLine />}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.list}>
           {hasHost
-            ? <CameraList renderCameras={(cameras) => <RemoteSwitcher cameras={cameras} />} />
+            ? <CameraList><SwitcherGrid /></CameraList>
             : (
-              <StatusMessage icon={Radio} title='Not in a shoot' message={JOIN_MESSAGE}>
+              <StatusMessage icon={Radio} title='Not in a shoot'>
                 <Button label='Join a shoot' variant='primary' onPress={() => navigation.navigate('JoinPairing')} />
               </StatusMessage>
               )}
@@ -39,7 +37,7 @@ export function RemotePage ({ navigation }) {
   )
 }
 
-function RemoteControls ({ hasHost }) {
+function RemoteControls () {
   const isLandscape = useIsLandscape()
   const isTablet = useIsTablet()
   const phoneButtonHeight = isLandscape ? 64 : 80
@@ -49,7 +47,7 @@ function RemoteControls ({ hasHost }) {
     <>
       {!isLandscape && <StatusLine isLarge />}
       <View style={[styles.buttons, isLandscape && styles.landscapeButtons]}>
-        <TakeButton disabled={!hasHost} style={buttonStyle} />
+        <TakeButton style={buttonStyle} />
         {isLandscape && <StatusLine isLarge={isTablet} style={styles.statusLine} />}
         <MarkButton style={buttonStyle} />
       </View>

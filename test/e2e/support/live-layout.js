@@ -2,6 +2,8 @@
 
 import assert from 'node:assert/strict'
 
+import { listLayoutDefects } from './page-layout.js'
+
 const SWITCHER_CONTROLS = [/^(Roll|Cut)$/, /^Mark$/, /^Camera 1,/, /^Camera 2,/, /^Camera 3,/, /^Camera 4,/]
 const CAMERA_SCREEN = {
   controls: [/^(Record|Stop recording)$/],
@@ -106,15 +108,18 @@ export const waitForPanels = (phone) => phone.getFrame().waitForFunction(() =>
 
 /**
  * Checks `screen`, an entry of LIVE_SCREENS, without a panel and with each one. `onPanelOpen(buttonName)` operates
- * the controls.
+ * the controls. `userTexts` are the device names, which may be truncated.
  */
-export async function assertPanelLayouts (phone, { screen: { controls, panels }, fontScales, onPanelOpen }) {
+export async function assertPanelLayouts (phone, { screen, fontScales, userTexts = [], onPanelOpen }) {
+  const { controls, panels } = screen
   for (const buttonNames of [[], ...panels].map((entry) => [entry].flat())) {
     for (const name of buttonNames) await phone.pressButton(name)
     const buttonName = buttonNames.at(-1) ?? null
     await waitForPanels(phone)
     for (const fontScale of fontScales) {
       await assertLiveControls(phone, { controls, fontScale, description: `panel ${buttonName}` })
+      const defects = await listLayoutDefects(phone, { userTexts })
+      assert.ok(defects.length === 0, `panel ${buttonName} at font scale ${fontScale}: ${defects.join('; ')}`)
     }
     if (!buttonName) continue
     await onPanelOpen?.(buttonName)

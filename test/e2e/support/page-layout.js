@@ -1,4 +1,4 @@
-// Finds the layout defects of the page, sheet or dialog that is on top. Unlike a live screen, these may scroll.
+// Finds the layout defects of the page, sheet or dialog that is on top, scrolled out of view or not.
 
 /** Runs in the phone's frame. `userTexts` are the names that a user typed, which may be truncated. */
 function inspectTopLayer (userTexts) {
@@ -6,11 +6,19 @@ function inspectTopLayer (userTexts) {
   const MIN_VISIBLE_CHARACTER_COUNT = 8
   const MIN_SCROLL_AREA_HEIGHT = 88
   const MAX_VIDEO_MARGIN_HEIGHT = 96
+  const CAMERA_LABEL_SELECTOR =
+    '[role=radiogroup][aria-label=Camera], [aria-label^="Switch to camera"], [aria-label^="Preview "]'
   const layer = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body
   const findVisible = (selector) => [...layer.querySelectorAll(selector)]
     .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true], [aria-label=Angles]'))
   const isUserText = (text) => userTexts.some((userText) => text.includes(userText.slice(0, 3)))
   const defects = []
+
+  // A camera's control strip scrolls sideways.
+  function isOffScreen (element) {
+    const { left, right } = element.getBoundingClientRect()
+    return (left < -1 || right > innerWidth + 1) && !element.closest('[aria-label="Camera controls"]')
+  }
 
   function listBrokenWords (element) {
     const textNodes = [...element.childNodes].filter(({ nodeType }) => nodeType === Node.TEXT_NODE)
@@ -24,20 +32,19 @@ function inspectTopLayer (userTexts) {
 
   for (const element of findVisible('div[dir=auto], h1[dir=auto], h2[dir=auto]')) {
     const { textContent: text, scrollWidth, clientWidth, scrollHeight, clientHeight } = element
-    const { left, right } = element.getBoundingClientRect()
     const visibleFraction = Math.min(clientWidth / (scrollWidth - 1), clientHeight / (scrollHeight - 2), 1)
     const isLegible = isUserText(text) && visibleFraction * text.length >= MIN_VISIBLE_CHARACTER_COUNT
-    const isCameraLabel = element.closest('[role=radiogroup][aria-label=Camera], [aria-label^="Switch to camera"]')
+    const isCameraLabel = element.closest(CAMERA_LABEL_SELECTOR)
     if (text && visibleFraction < 1 && !isLegible && !isCameraLabel) defects.push(`"${text}" is truncated`)
-    if (left < -1 || right > innerWidth + 1) defects.push(`"${text}" leaves the screen`)
+    if (isOffScreen(element)) defects.push(`"${text}" leaves the screen`)
     defects.push(...listBrokenWords(element).map(([word]) => `"${word}" is broken across lines`))
   }
   for (const control of findVisible('[role=button], [role=switch], [role=radio], [role=checkbox], [role=tab]')) {
-    const { left, top, right, width, height } = control.getBoundingClientRect()
+    const { top, width, height } = control.getBoundingClientRect()
     const name = control.ariaLabel ?? control.textContent
     if (Math.min(width, height) < MIN_TARGET_SIZE) defects.push(`"${name}" is ${width}×${height}`)
     const isAboveScreen = name === 'Close' && top < 0
-    if (left < -1 || right > innerWidth + 1 || isAboveScreen) defects.push(`"${name}" leaves the screen`)
+    if (isOffScreen(control) || isAboveScreen) defects.push(`"${name}" leaves the screen`)
   }
   for (const element of findVisible('div')) {
     const isScrolling =

@@ -21,14 +21,14 @@ describe('takes on a Deck with two cameras and a Remote', () => {
   after(() => simulator?.close())
 
   test('the Remote rolls, marks and cuts; the Deck switches and shows the arrivals', async () => {
-    await remote.waitForText(/Ready · 64%/)
+    await remote.getButton(/^Camera 2,.*, ready$/).getByText(/^64%/).waitFor()
     for (const slot of [2, 1]) {
       await remote.pressButton(new RegExp(`^Camera ${slot},`))
       await deck.getButton(new RegExp(`^Camera ${slot},.*opens`)).waitFor()
     }
     await camera.setControls({ wifi: 'off' })
     await remote.pressButton('Roll')
-    await remote.waitForText(/Recording · 64%/)
+    await remote.getButton(/^Camera 2,.*, rec$/).getByText(/^64%/).waitFor()
     await deck.pressButton(/^Camera 2, Phone 3, rec/)
     await camera.screen.getByRole('status').getByText('On air').waitFor()
     await remote.pressButton('Mark')
@@ -73,7 +73,7 @@ describe('takes on a Deck with two cameras and a Remote', () => {
     await remote.waitForText('Looking for the host')
     assert.equal(await remote.screen.getByText('9%').count(), 0)
     await remote.setControls({ isOutOfRange: false })
-    await remote.waitForText(/· 9%/)
+    await remote.getButton(/^Camera 2,/).getByText(/^9%/).waitFor()
     assert.equal((await getTake(deck)).number, 1)
   })
 

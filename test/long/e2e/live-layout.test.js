@@ -36,15 +36,23 @@ function testEachSize (title, getPhone, runTest) {
   }
 }
 
+/** Only the small phone in landscape has too narrow a status line for a link on one row. */
+async function assertLinkUnwrapped (phone) {
+  const isWrapped = await phone.screen.getByRole('group', { name: 'Status line' }).getByText('Pair again')
+    .evaluate((text) => innerHeight > 360 && text.clientHeight > 1.5 * parseFloat(getComputedStyle(text).lineHeight))
+  assert.equal(isWrapped, false, 'the link of the status line wraps')
+}
+
 async function assertScreenLayouts (phone, screen, onPanelOpen) {
   await phone.screen.getByRole('alert').getByRole('button', { name: /^Status: .* more$/ }).waitFor()
-  await assertPanelLayouts(phone, { screen, fontScales: FONT_SCALES, onPanelOpen })
+  await assertPanelLayouts(phone, { screen, fontScales: FONT_SCALES, userTexts: [LONG_NAME], onPanelOpen })
 
   const noticeId = await phone.evaluateApp(({ runtime: { controllers, store } }, { code, params }) => {
     controllers.notices.showNotice(code, params)
     return store.getState().notices.at(-1).id
   }, LONGEST_NOTICE)
   await assertLiveControls(phone, { controls: [...screen.controls, /^Pair again$/, /^Dismiss$/], fontScale: 2 })
+  await assertLinkUnwrapped(phone)
   await phone.evaluateApp(({ runtime }, noticeId) => runtime.controllers.notices.dismissNotice(noticeId), noticeId)
 }
 
@@ -102,6 +110,12 @@ async function assertContinueInView (phone) {
 describe('a shoot with a Lead', () => {
   test('Roll works beside a panel', () => startTake('lead'))
   testEachSize('the Lead', () => host, (phone) => assertScreenLayouts(phone, LIVE_SCREENS.lead, switchToOtherCamera))
+  test('a tablet in portrait gives the Lead\'s picture its whole width', async () => {
+    await host.resizeScreen({ model: 'tablet', isLandscape: false })
+    const widthFraction = await host.screen.getByRole('group', { name: 'Viewfinder' })
+      .evaluate(({ clientWidth }) => clientWidth / innerWidth)
+    assert.ok(widthFraction > 0.9, `widthFraction is ${widthFraction}`)
+  })
   test('camera 2 goes on air, which adds its tally', async () => {
     await host.pressButton(/^Camera 2,/)
     await camera.waitForText('On air')

@@ -14,8 +14,8 @@ import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { formatVideoFormat } from '#views/texts/camera-labels.js'
-
 import { joinDetails } from '#views/texts/format.js'
+
 import { useAdjuster } from './adjuster-provider.jsx'
 import { selectAdjustmentText } from './adjustment-text.js'
 
@@ -31,7 +31,9 @@ export function AdjusterHeader ({ camera, report, isOnAir }) {
   const nextDeviceId = useSelector((state) => selectNextDeviceId(state, camera.slot))
   const isRolling = useSelector(selectIsRolling)
   const adjustmentText = useSelector(selectAdjustmentText)
-  const texts = [isOnAir && 'ON AIR', adjustmentText ?? camera.name, report && formatVideoFormat(report.settings)]
+  const formatText = report && formatVideoFormat(report.settings)
+  // The name comes last, because a long caption is truncated at its end.
+  const texts = [isOnAir && 'ON AIR', ...adjustmentText ? [adjustmentText] : [formatText, camera.name]]
 
   return (
     <View style={styles.header}>

@@ -68,7 +68,7 @@ export function CameraAdjuster ({ camera, children }) {
 const useStyles = createStylesHook((colors) => ({
   adjuster: { flex: 1, pointerEvents: 'box-none' },
   video: { backgroundColor: colors.letterbox },
-  content: { flex: 1, pointerEvents: 'none' },
+  content: { flex: 1, overflow: 'hidden', pointerEvents: 'none' },
   frame: { borderWidth: FRAME_WIDTH, borderStyle: 'dashed', borderColor: colors.text, pointerEvents: 'none' },
   tallyFrame: { borderStyle: 'solid', borderColor: colors.tally }
 }))

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
@@ -19,7 +19,9 @@ export function ControlEditor ({ camera, control: { label, valueText, choice, ru
     return (
       <>
         {hasLevelMeter && <LevelMeter slot={camera.slot} />}
-        <OptionGroup label={label} {...inputProps} onChange={handleChange} />
+        <ScrollView alwaysBounceVertical={false} style={styles.options}>
+          <OptionGroup label={label} {...inputProps} onChange={handleChange} />
+        </ScrollView>
       </>
     )
   }
@@ -50,6 +52,7 @@ export function ControlEditor ({ camera, control: { label, valueText, choice, ru
 }
 
 const styles = StyleSheet.create({
+  options: { flexGrow: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   note: { flex: 1, textAlign: 'center' }
 })

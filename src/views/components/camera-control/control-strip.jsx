@@ -39,7 +39,7 @@ export function ControlStrip ({ camera, report, hasTwoRows }) {
   return (
     <View style={styles.strip}>
       {selectedControl && <ControlEditor key={selectedLabel} camera={camera} control={selectedControl} />}
-      <ScrollView horizontal contentContainerStyle={styles.growing}>
+      <ScrollView horizontal style={styles.cells} contentContainerStyle={styles.growing}>
         <View role='tablist' aria-label='Camera controls' style={styles.growing}>
           {rows.map((row, index) => <View key={index} style={styles.row}>{row}</View>)}
         </View>
@@ -84,7 +84,9 @@ function ReportFailure ({ camera }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  strip: { backgroundColor: colors.surfaceOverlay },
+  // A long list of options shrinks and scrolls, and the cells keep their height.
+  strip: { flexShrink: 1, backgroundColor: colors.surfaceOverlay },
+  cells: { flexGrow: 0, flexShrink: 0 },
   growing: { flexGrow: 1 },
   row: { flexDirection: 'row' },
   cell: { flex: 1, height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },

@@ -9,12 +9,11 @@ import { formatCodec, formatColour } from '#views/texts/camera-labels.js'
 
 import { FrameRateSection } from './frame-rate-section.jsx'
 import { LiveProxyNote } from './live-proxy-note.jsx'
-import { PhotoSettings } from './photo-settings.jsx'
 
 const DESTINATION_TEXTS = { internal: 'This device', ssd: 'USB-C SSD' }
 
-/** The format of recordings or photos. Only combinations that the lens supports are offered. */
-export function FormatSettings ({ isPhotoMode }) {
+/** The format of recordings. Only combinations that the lens supports are offered. */
+export function FormatSettings () {
   const { camera } = useControllers()
   const { settings, options } = useSelector(selectCameraConstraints)
   const isRecording = useSelector(selectIsRecording)
@@ -27,27 +26,22 @@ export function FormatSettings ({ isPhotoMode }) {
 
   return (
     <>
-      {isRecording && <AppText color='textSecondary'>The video format is fixed while recording.</AppText>}
-      {isPhotoMode && <PhotoSettings />}
-      {!isPhotoMode && (
-        <>
-          <LiveProxyNote isLocalOnly />
-          <OptionSection title='Resolution' {...getSettingProps('resolution')} />
-          <FrameRateSection disabled={isRecording} />
-          <OptionSection
-            title='Colour'
-            formatValue={(colour) => colour === 'HLG' ? 'HDR (HLG)' : formatColour(colour)}
-            {...getSettingProps('colour')}
-          />
-          <OptionSection title='Codec' formatValue={formatCodec} {...getSettingProps('codec')} />
-          <OptionSection
-            title='Record to'
-            {...getSettingProps('destination')}
-            values={Object.keys(DESTINATION_TEXTS)}
-            formatValue={(destination) => DESTINATION_TEXTS[destination]}
-          />
-        </>
-      )}
+      {isRecording && <AppText variant='caption' color='textSecondary'>Fixed while recording</AppText>}
+      <LiveProxyNote isLocalOnly />
+      <OptionSection title='Resolution' {...getSettingProps('resolution')} />
+      <FrameRateSection disabled={isRecording} />
+      <OptionSection
+        title='Colour'
+        formatValue={(colour) => colour === 'HLG' ? 'HDR (HLG)' : formatColour(colour)}
+        {...getSettingProps('colour')}
+      />
+      <OptionSection title='Codec' formatValue={formatCodec} {...getSettingProps('codec')} />
+      <OptionSection
+        title='Record to'
+        {...getSettingProps('destination')}
+        values={Object.keys(DESTINATION_TEXTS)}
+        formatValue={(destination) => DESTINATION_TEXTS[destination]}
+      />
     </>
   )
 }

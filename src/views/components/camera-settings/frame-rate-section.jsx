@@ -32,8 +32,7 @@ export function FrameRateSection ({ disabled }) {
     >
       {takeFps !== null && (
         <AppText variant='caption' color='textSecondary'>
-          The shoot runs at {formatFps(takeFps)} fps.{' '}
-          {isLead ? 'A rate up to 60 sets every camera.' : 'The host sets that in Shoot setup.'}
+          {isLead ? 'A rate up to 60 sets every camera.' : `The host has set ${formatFps(takeFps)} fps.`}
         </AppText>
       )}
     </OptionSection>

@@ -17,6 +17,8 @@ import { VoiceBadge } from '#views/components/voice/voice-badge.jsx'
 import { formatManualSettings, formatVideoFormat } from '#views/texts/camera-labels.js'
 import { formatBytes, formatMinutes } from '#views/texts/format.js'
 
+const LUT_BADGE_STYLE = { maxWidth: 160 }
+
 function selectRoleText (state) {
   if (selectRole(state) === 'lead') return 'LEAD'
   return selectLocalSlot(state) === null ? 'CAMERA' : `CAMERA ${selectLocalSlot(state)}`
@@ -73,7 +75,7 @@ export function CameraBadges ({ isPhotoMode, isCompact }) {
       <Badge label={roleText} />
       <Badge label={formatText} />
       {isPhotoMode ? <PhotoStorageBadge /> : <VideoStorageBadge isCompact={isCompact} />}
-      {lutText && <Badge label={isCompact ? 'LUT' : lutText} />}
+      {lutText && <Badge label={isCompact ? 'LUT' : lutText} style={LUT_BADGE_STYLE} />}
       <VaultBadge />
       <VoiceBadge />
       {!isCompact && !adjustmentText && manualText !== '' && <Badge label={manualText} />}

@@ -13,7 +13,7 @@ import { ViewfinderStage } from './viewfinder-stage.jsx'
 
 /**
  * The layout of the Lead and the Camera. `switcher`, or else `shutter`, is on the thumb's `side`. A panel takes its
- * space from the picture, so no control moves. On a tablet with a switcher, panels have a permanent space above it.
+ * space from the picture, so no control moves. On a tablet, the switcher and the panel share a permanent dock instead.
  * One tree serves both orientations, so a rotation remounts neither the preview nor the panel.
  */
 export function ViewfinderLayout ({
@@ -41,7 +41,7 @@ export function ViewfinderLayout ({
   return (
     <View style={[styles.area, rowStyle]} {...wakeProps}>
       <View style={styles.fill}>
-        <View style={[styles.area, rowStyle]}>
+        <View style={[styles.area, isLandscape && rowStyle]}>
           {isLandscape && <View style={[isTablet ? styles.group : styles.denseGroup, dimStyle]}>{toolbar}</View>}
           <View style={styles.area}>
             {!(isLandscape && (isStageCompact || isAdjusting)) && (hasBadges || previewRow) && (
@@ -68,18 +68,19 @@ export function ViewfinderLayout ({
               {isPortraitPhone && switcher && <View style={styles.lowerSwitcher}>{switcher}</View>}
             </View>
           </View>
+          {hasDock && (
+            <View style={[styles.group, isLandscape ? styles.sideDock : [styles.lowerDock, rowStyle], dimStyle]}>
+              {panel ?? <StatusPanel />}
+              <View style={isLandscape ? styles.sideDockSwitcher : styles.lowerDockSwitcher}>{switcher}</View>
+            </View>
+          )}
         </View>
         <View style={dimStyle}>
           <View style={STRIP_STYLE}>{strip}</View>
           {bar}
         </View>
       </View>
-      {!isPortraitPhone && (
-        <View style={[styles.group, styles.sideColumn, hasDock && styles.dock, dimStyle]}>
-          {hasDock && (panel ?? <StatusPanel />)}
-          {switcher || shutter}
-        </View>
-      )}
+      {!isPortraitPhone && !hasDock && <View style={[styles.sideColumn, dimStyle]}>{switcher || shutter}</View>}
     </View>
   )
 }
@@ -115,5 +116,8 @@ const styles = StyleSheet.create({
   lowerPanel: { flex: 1.6, minHeight: 176 },
   lowerSwitcher: { justifyContent: 'flex-end' },
   sideColumn: { justifyContent: 'center' },
-  dock: { width: PANEL_WIDTH }
+  sideDock: { width: PANEL_WIDTH },
+  sideDockSwitcher: { height: 248 },
+  lowerDock: { height: 320 },
+  lowerDockSwitcher: { width: PANEL_WIDTH }
 })

@@ -1,4 +1,3 @@
-import Unplug from 'lucide-react-native/icons/unplug'
 import { useSelector } from 'react-redux'
 
 import { selectIsHost } from '#core/peers/membership/membership-slice.js'
@@ -14,9 +13,9 @@ import { ConnectionCard } from './connection-card.jsx'
 const REFRESH_INTERVAL_MS = 1000
 
 const ROUTE_KIND_TEXTS = {
-  'shared-network': 'Using the Wi-Fi network that these devices share.',
-  'peer-to-peer': 'Using direct Wi-Fi between the devices. No router is needed.',
-  group: 'Using a Wi-Fi network made by an Android phone in this shoot. No router is needed.'
+  'shared-network': 'On a shared Wi-Fi network',
+  'peer-to-peer': 'On direct Wi-Fi, with no router',
+  group: 'On an Android phone’s own Wi-Fi, with no router'
 }
 
 export function ConnectionPanel ({ onClose }) {
@@ -28,7 +27,7 @@ export function ConnectionPanel ({ onClose }) {
   return (
     <Panel title='Connections' onClose={onClose}>
       {connections.length === 0 && (
-        <StatusMessage icon={Unplug} title='No connections yet' message={`Choose “${nextStep}” to connect one.`} />
+        <StatusMessage title='No connections yet' message={`Choose “${nextStep}” to connect one.`} />
       )}
       {connections.map((connection) => <ConnectionCard key={connection.deviceId} {...connection} />)}
       {routeKind && connections.some(({ stats }) => stats?.transport === 'wifi') && (

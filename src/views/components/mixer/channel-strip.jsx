@@ -5,7 +5,7 @@ import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { OptionGroup } from '#views/components/common/option-group.jsx'
 import { SliderField } from '#views/components/common/slider-field.jsx'
-import { SlotChip } from '#views/components/common/slot-chip.jsx'
+import { DeviceSummary } from '#views/components/role-screen/device-summary.jsx'
 import { LevelMeter } from '#views/components/role-screen/level-meter.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
@@ -35,38 +35,18 @@ export function ChannelStrip ({ channel }) {
   const styles = useStyles()
   const colors = useColors()
   const { mixer } = useControllers()
-  const { slot, name, enabled, volume, route, isSolo, secondOutput } = channel
+  const { slot, name, volume, route, secondOutput } = channel
   const warningText = getWarningText(channel)
-  const muteLabel = enabled ? 'Mute' : 'Unmute'
 
   return (
     <View role='group' aria-label={`Microphone ${slot}`} style={styles.strip}>
-      <View style={styles.header}>
-        <SlotChip slot={slot} />
-        <View style={styles.title}>
-          <AppText variant='button' maxFontSizeMultiplier={1.3}>{name}</AppText>
-          <AppText variant='caption' color={warningText ? 'warning' : 'textSecondary'} maxFontSizeMultiplier={1.3}>
-            {warningText ?? getMixText(channel)}
-          </AppText>
-        </View>
-        <View style={styles.buttons}>
-          <Button
-            label={muteLabel}
-            aria-label={`${muteLabel} camera ${slot}`}
-            variant={enabled ? 'primary' : 'secondary'}
-            isCompact
-            style={styles.muteButton}
-            onPress={() => mixer.setEnabled(slot, !enabled)}
-          />
-          <Button
-            label='Solo'
-            aria-label={`Solo camera ${slot}`}
-            isCompact
-            isSelected={isSolo}
-            onPress={() => mixer.setSoloSlot(isSolo ? null : slot)}
-          />
-        </View>
-      </View>
+      <DeviceSummary
+        slot={slot}
+        name={name}
+        detail={warningText ?? getMixText(channel)}
+        isWarning={Boolean(warningText)}
+        action={<MuteButtons channel={channel} />}
+      />
       <LevelMeter slot={slot} color={colors.slotColors[slot - 1]} style={styles.meter} />
       <View style={styles.controls}>
         <View style={styles.control}>
@@ -99,12 +79,35 @@ export function ChannelStrip ({ channel }) {
   )
 }
 
+function MuteButtons ({ channel: { slot, enabled, isSolo } }) {
+  const styles = useStyles()
+  const { mixer } = useControllers()
+  const muteLabel = enabled ? 'Mute' : 'Unmute'
+
+  return (
+    <>
+      <Button
+        label={muteLabel}
+        aria-label={`${muteLabel} camera ${slot}`}
+        variant={enabled ? 'primary' : 'secondary'}
+        isCompact
+        style={styles.muteButton}
+        onPress={() => mixer.setEnabled(slot, !enabled)}
+      />
+      <Button
+        label='Solo'
+        aria-label={`Solo camera ${slot}`}
+        isCompact
+        isSelected={isSolo}
+        onPress={() => mixer.setSoloSlot(isSolo ? null : slot)}
+      />
+    </>
+  )
+}
+
 const useStyles = createStylesHook((colors) => ({
-  strip: { gap: SPACING.sm, paddingTop: SPACING.md, borderTopWidth: BORDER_WIDTH, borderColor: colors.border },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  title: { flexGrow: 100, flexBasis: 80 },
-  buttons: { flexGrow: 1, flexDirection: 'row', gap: SPACING.xs },
-  muteButton: { flexGrow: 1, minWidth: 72 },
+  strip: { gap: SPACING.sm, paddingTop: SPACING.sm, borderTopWidth: BORDER_WIDTH, borderColor: colors.border },
+  muteButton: { flexGrow: 1, minWidth: 80, marginRight: SPACING.xs },
   meter: { height: SPACING.sm, backgroundColor: colors.surfaceRaised },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   control: { flexGrow: 1, flexBasis: 200 }

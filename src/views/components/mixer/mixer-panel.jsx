@@ -1,4 +1,3 @@
-import MicOff from 'lucide-react-native/icons/mic-off'
 import { useSelector } from 'react-redux'
 
 import { selectMixerChannels, selectNeedsHeadphones } from '#core/realtime/mixer/mixer-selectors.js'
@@ -13,15 +12,13 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 
 import { ChannelStrip } from './channel-strip.jsx'
 
-const EMPTY_MESSAGE = 'Each camera in the shoot appears here. Start in Shoot setup.'
-
 export function MixerPanel ({ onClose }) {
   const channels = useSelector(selectMixerChannels)
 
   return (
     <Panel title='Mixer' onClose={onClose}>
       {channels.length === 0
-        ? <StatusMessage icon={MicOff} title='No microphones yet' message={EMPTY_MESSAGE} />
+        ? <StatusMessage title='No microphones yet' message='Start in Shoot setup.' />
         : <OutputStatus />}
       {channels.some(({ linkState }) => linkState === 'bluetooth') && (
         <ProblemAlert problem={{ code: 'mixer/bluetooth-only' }} />
@@ -48,11 +45,9 @@ function OutputStatus () {
       </ProblemAlert>
     )
   }
-  return (
-    <AppText color='textSecondary'>
-      {outputs.hasHeadphones
-        ? 'Plays in your headphones. Recordings are not affected.'
-        : 'Plays on the speaker, which the cameras may pick up.'}
+  return !outputs.hasHeadphones && (
+    <AppText variant='caption' color='textSecondary' maxFontSizeMultiplier={1.3}>
+      Cameras may pick up the speaker.
     </AppText>
   )
 }

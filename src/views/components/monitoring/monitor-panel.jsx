@@ -28,7 +28,9 @@ export function MonitorPanel ({ onClose }) {
       {problem && <ProblemAlert problem={problem} />}
       <Section title='Focus and framing'>
         <ToolButtons names={['loupe', 'peaking', 'grid', 'level']} />
-        {tools.loupe && <AppText color='textSecondary'>Tap the picture to move the loupe.</AppText>}
+        {tools.loupe && (
+          <AppText variant='caption' color='textSecondary'>Tap the picture to move the loupe.</AppText>
+        )}
       </Section>
       <Section title='Exposure'>
         <ToolButtons names={['histogram', 'waveform', 'parade']} />
@@ -71,23 +73,22 @@ function ToolButtons ({ names }) {
 function LutSection () {
   const { monitoring } = useControllers()
   const activeLutId = useSelector(selectActiveLutId)
+  const luts = useSelector(selectAllLuts)
   const options = [
     { value: NO_LUT_ID, label: 'None' },
     ...(useSelector(selectMonitoredColour) === 'SDR' ? [] : [{ value: REC_709_LUT_ID, label: 'Rec.709' }]),
-    ...useSelector(selectAllLuts).map(({ id, name }) => ({ value: id, label: name }))
+    ...luts.map(({ id, name }) => ({ value: id, label: name }))
   ]
 
   return (
-    <Section title='LUT'>
+    <Section title='LUT · not recorded'>
       <OptionGroup
         label='LUT'
         options={options}
         value={activeLutId}
         onChange={(lutId) => monitoring.setActiveLut(lutId)}
       />
-      <AppText color='textSecondary'>
-        Nothing here is recorded. The exposure tools measure the picture before the LUT. Import LUTs in Settings.
-      </AppText>
+      {luts.length === 0 && <AppText variant='caption' color='textSecondary'>Import LUTs in Settings.</AppText>}
     </Section>
   )
 }

@@ -16,16 +16,14 @@ import { AddDeviceButton } from './add-device-button.jsx'
 import { ShootToolbar } from './shoot-toolbar.jsx'
 
 const DOCK_STYLES = {
-  portrait: {
-    list: { height: '30%', minHeight: 136 }, panel: { flex: 1.7 }, tablet: { flex: 1, flexDirection: 'row' }
-  },
+  portrait: { list: { height: '30%', minHeight: 136 }, panel: { flex: 1.7 }, tablet: { flex: 1.2 } },
   landscape: { list: { width: '36%', minWidth: 224 }, panel: SIDE_PANEL_STYLE, tablet: { width: '47%' } }
 }
 
 /**
  * The layout of the Deck and the Remote. The dock is below `children`, or beside them in landscape. On a phone it holds
- * the open panel, or else `list`. On a tablet it holds both, and its panel is the mixer unless another is open. A
- * camera that is being adjusted replaces the dock.
+ * the open panel, or else `list`. On a tablet it holds both: the panel, which is the mixer unless another is open,
+ * has the height that `list` leaves. A camera that is being adjusted replaces the dock.
  */
 export function ConsoleLayout ({ roleText, badge, toolbarButton, list, bar, children }) {
   const styles = useStyles()
@@ -55,10 +53,12 @@ export function ConsoleLayout ({ roleText, badge, toolbarButton, list, bar, chil
           {!camera && (panel || list) && (
             <View style={[styles.group, dockStyle]}>
               {hasSideToolbar && !panel && <View style={styles.badges}>{badges}</View>}
+              {panel}
               {list && (isTablet || !panel) && (
-                <ScrollView style={styles.list} contentContainerStyle={styles.listContent}>{list}</ScrollView>
+                <ScrollView style={[styles.list, panel && styles.listUnderPanel]}>
+                  <View style={styles.listContent}>{list}</View>
+                </ScrollView>
               )}
-              {panel && <View style={styles.panel}>{panel}</View>}
             </View>
           )}
         </View>
@@ -78,7 +78,7 @@ const useStyles = createStylesHook((colors) => ({
   headerBadges: { flex: 1, flexDirection: 'row-reverse' },
   main: { minWidth: 144, minHeight: 144 },
   adjuster: { flex: 3 },
-  list: { flex: 1, borderWidth: BORDER_WIDTH, borderColor: colors.border },
-  listContent: { padding: SPACING.sm },
-  panel: { flex: 2.3 }
+  list: { borderWidth: BORDER_WIDTH, borderColor: colors.border },
+  listUnderPanel: { flexGrow: 0, maxHeight: '45%' },
+  listContent: { padding: SPACING.sm }
 }))

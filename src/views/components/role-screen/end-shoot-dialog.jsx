@@ -1,17 +1,15 @@
 import { useEffect } from 'react'
-import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsEnding } from '#core/library/transfers/transfers-slice.js'
 import { selectMembers } from '#core/peers/membership/membership-slice.js'
 import { selectCanEveryoneLeave } from '#core/shoot/session/departure-selectors.js'
-import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Dialog } from '#views/components/common/dialog.jsx'
-import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
-import { SPACING } from '#views/styles/tokens.js'
+
 import { selectDepartureText } from './departure-text.js'
+import { DeviceSummary } from './device-summary.jsx'
 
 const ENDING_PROPS = {
   title: 'Ending the shoot',
@@ -20,14 +18,7 @@ const ENDING_PROPS = {
 
 function DepartureRow ({ member }) {
   const text = useSelector((state) => selectDepartureText(state, member))
-
-  return text && (
-    <View style={styles.row}>
-      <SlotChip slot={member.slot} />
-      <AppText numberOfLines={1} style={styles.name}>{member.name}</AppText>
-      <AppText variant='caption' color='textSecondary'>{text}</AppText>
-    </View>
-  )
+  return text && <DeviceSummary slot={member.slot} name={member.name} detail={text} />
 }
 
 /** A host's question before it leaves between takes. It shows who can go, and can wait for the last copy. */
@@ -50,8 +41,3 @@ export function EndShootDialog (dialogProps) {
     </Dialog>
   )
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  name: { flex: 1, minWidth: 64 }
-})

@@ -8,24 +8,18 @@ import { selectCameras } from '#core/shoot/session/session-selectors.js'
 import { Badge } from '#views/components/common/badge.jsx'
 
 function selectStatusText (state) {
+  if (!selectHost(state)) return null
   if (selectHasHostLeft(state)) return 'Shoot ended'
   if (!selectHasHostContact(state)) return selectHost(state).connection === 'connecting' ? 'Connecting' : 'Reconnecting'
   if (selectLocalSlot(state) === null) return 'Connected'
   return selectCameras(state).find(({ slot }) => slot === selectLocalSlot(state))?.isSynced ? 'In sync' : 'Syncing'
 }
 
-/** Who is hosting, on a camera or Remote in a shoot. */
+/** The state of a camera's or Remote's link to its host, which Shoot setup names. */
 export function HostBadge () {
-  const host = useSelector(selectHost)
   const statusText = useSelector(selectStatusText)
   const isConnected = useSelector(selectHasHostContact)
-  if (!host) return null
-
-  return (
-    <Badge
-      label={`${statusText} · ${host.name}`}
-      icon={isConnected ? Link : Unlink}
-      tone={isConnected ? 'text' : 'warning'}
-    />
+  return statusText && (
+    <Badge label={statusText} icon={isConnected ? Link : Unlink} tone={isConnected ? 'text' : 'warning'} />
   )
 }

@@ -5,21 +5,21 @@ import { useSelector } from 'react-redux'
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
 import { selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
-import { ButtonRow } from '#views/components/common/button-row.jsx'
 import { Button } from '#views/components/common/button.jsx'
-import { ListRow } from '#views/components/common/list-row.jsx'
 import { PanelButton } from '#views/components/panel/panel-button.jsx'
 import { Panel } from '#views/components/panel/panel.jsx'
 import { ConnectionPanel } from '#views/components/link/connection-panel.jsx'
 import { VoiceToggle } from '#views/components/voice/voice-toggle.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { ROLE_LABELS } from '#views/texts/device-labels.js'
+
 import { CONNECTION_TEXTS } from './camera-status-text.js'
 import { CountdownSetting } from './countdown.jsx'
+import { DeviceCard } from './device-summary.jsx'
 import { LeaveDialog } from './leave-dialog.jsx'
 import { selectLeaveWarning } from './leave-warning.js'
 
-const describeHost = ({ role, connection }) => `Hosting as ${ROLE_LABELS[role]} · ${CONNECTION_TEXTS[connection]}`
+const describeHost = ({ role, connection }) => `${ROLE_LABELS[role]} · ${CONNECTION_TEXTS[connection]}`
 
 /** The shoot as a camera or Remote sees it. */
 export function MemberPanel ({ onClose }) {
@@ -45,17 +45,19 @@ export function MemberPanel ({ onClose }) {
 
   return (
     <Panel title='Shoot setup' onClose={onClose}>
-      {host
-        ? <ListRow title={host.name} description={describeHost(host)} />
-        : <AppText color='textSecondary'>This device is not in a shoot. Join a Lead Camera or a Deck nearby.</AppText>}
-      {isRecording && <AppText color='textSecondary'>Stop recording before you join or leave a shoot.</AppText>}
-      <ButtonRow>
-        {host && <PanelButton label='Connections' panel={ConnectionPanel} isNested />}
-        {host
-          ? <Button label='Leave the shoot' disabled={isRecording} onPress={handleLeave} />
-          : <Button label='Find a shoot' variant='primary' disabled={isRecording} onPress={handleJoin} />}
-      </ButtonRow>
-      {isCamera && !host && <CountdownSetting />}
+      {host && (
+        <DeviceCard name={host.name} detail={describeHost(host)}>
+          <PanelButton label='Connections' panel={ConnectionPanel} isCompact isNested />
+        </DeviceCard>
+      )}
+      {isRecording && (
+        <AppText variant='caption' color='textSecondary'>
+          {host ? 'Stop recording to leave the shoot.' : 'Stop recording to join a shoot.'}
+        </AppText>
+      )}
+      {!isRecording && host && <Button label='Leave the shoot' isCompact onPress={handleLeave} />}
+      {!isRecording && !host && <Button label='Join a shoot' variant='primary' isCompact onPress={handleJoin} />}
+      {!isRecording && !host && isCamera && <CountdownSetting />}
       <VoiceToggle />
       {isConfirming && <LeaveDialog warning={warning} onConfirm={leaveHost} onCancel={() => setIsConfirming(false)} />}
     </Panel>

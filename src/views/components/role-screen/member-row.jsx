@@ -1,23 +1,30 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down'
+import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import Pencil from 'lucide-react-native/icons/pencil'
 import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { SLOTS } from '#core/foundation/common/slots.js'
 import { MAX_NAME_LENGTH } from '#core/link/handshake/device-identity.js'
+import { selectLocalSlot } from '#core/peers/membership/membership-slice.js'
 import { selectCameraStates } from '#core/shoot/session/camera-state.js'
 import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { Button } from '#views/components/common/button.jsx'
 import { Dialog } from '#views/components/common/dialog.jsx'
-import { ListRow } from '#views/components/common/list-row.jsx'
-import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { TextInputDialog } from '#views/components/common/text-input-dialog.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
-import { SPACING } from '#views/styles/tokens.js'
+import { quoteName } from '#views/texts/device-labels.js'
 import { joinDetails } from '#views/texts/format.js'
-import { CONNECTION_TEXTS, formatCameraStatus } from './camera-status-text.js'
-import { selectDepartureText } from './departure-text.js'
 
+import { CONNECTION_TEXTS, getStateText } from './camera-status-text.js'
+import { selectDepartureText } from './departure-text.js'
+import { DeviceCard } from './device-summary.jsx'
+
+const MOVES = [{ direction: 'up', icon: ArrowUp, offset: -1 }, { direction: 'down', icon: ArrowDown, offset: 1 }]
+const ACTION_PROPS = { variant: 'plain', isIconOnly: true }
+
+/** A member in the host's Shoot setup. A camera cannot be moved or removed during a take, and a Lead never can. */
 export function MemberRow ({ member: { deviceId, slot, name, connection, isLocal } }) {
   const { membership } = useControllers()
   const camera = useSelector((state) => selectCameraStates(state).find((other) => other.deviceId === deviceId))
@@ -25,6 +32,8 @@ export function MemberRow ({ member: { deviceId, slot, name, connection, isLocal
   const departureText = useSelector((state) => selectDepartureText(state, { deviceId, slot, isLocal }))
   const [openDialog, setOpenDialog] = useState(null)
   const handleClose = () => setOpenDialog(null)
+  const isFixed = isLocal || (slot !== null && isRolling)
+  const statusTexts = camera ? [getStateText(camera), departureText] : ['Remote', CONNECTION_TEXTS[connection]]
 
   function handleRename (newName) {
     handleClose()
@@ -33,31 +42,18 @@ export function MemberRow ({ member: { deviceId, slot, name, connection, isLocal
 
   return (
     <>
-      <ListRow
-        title={name}
-        description={camera
-          ? joinDetails(departureText, formatCameraStatus(camera))
-          : `Remote · ${CONNECTION_TEXTS[connection]}`}
-        leading={slot !== null && <SlotChip slot={slot} />}
-        trailing={
-          <View style={styles.actions}>
-            <Button
-              label={`Rename ${name}`}
-              icon={Pencil}
-              variant='plain'
-              isIconOnly
-              onPress={() => setOpenDialog('rename')}
-            />
-            {!isLocal && !(camera && isRolling) && (
-              <Button
-                label={`Remove ${name}`}
-                icon={X}
-                variant='plain'
-                isIconOnly
-                onPress={() => setOpenDialog('remove')}
-              />
+      <DeviceCard
+        slot={slot}
+        name={name}
+        detail={joinDetails(...statusTexts)}
+        action={
+          <>
+            {!isFixed && slot !== null && <MoveButtons deviceId={deviceId} slot={slot} name={name} />}
+            <Button {...ACTION_PROPS} label={`Rename ${name}`} icon={Pencil} onPress={() => setOpenDialog('rename')} />
+            {!isFixed && (
+              <Button {...ACTION_PROPS} label={`Remove ${name}`} icon={X} onPress={() => setOpenDialog('remove')} />
             )}
-          </View>
+          </>
         }
       />
       {openDialog === 'rename' && (
@@ -73,7 +69,7 @@ export function MemberRow ({ member: { deviceId, slot, name, connection, isLocal
       )}
       {openDialog === 'remove' && (
         <Dialog
-          title={`Remove “${name}” from this shoot?`}
+          title={`Remove ${quoteName(name)}?`}
           message='Its recordings stay on it. Copies that it has not sent yet arrive when it joins again.'
           confirmLabel='Remove'
           isDestructive
@@ -85,6 +81,18 @@ export function MemberRow ({ member: { deviceId, slot, name, connection, isLocal
   )
 }
 
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', margin: -SPACING.sm }
-})
+function MoveButtons ({ deviceId, slot, name }) {
+  const { membership } = useControllers()
+  const localSlot = useSelector(selectLocalSlot)
+
+  return MOVES.map(({ direction, icon, offset }) => (
+    <Button
+      key={direction}
+      {...ACTION_PROPS}
+      label={`Move ${name} ${direction}`}
+      icon={icon}
+      disabled={!SLOTS.includes(slot + offset) || slot + offset === localSlot}
+      onPress={() => membership.moveCamera(deviceId, slot + offset)}
+    />
+  ))
+}

@@ -8,6 +8,7 @@ import { usePanels } from '#views/components/panel/panel-provider.jsx'
 import { RunningTimecode } from '#views/components/role-screen/running-timecode.jsx'
 import { useStarProps } from '#views/components/takes/star-button.jsx'
 import { useReadyTake, useStoppedTake } from '#views/components/transfers/last-take-provider.jsx'
+import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { useColors } from '#views/styles/theme.js'
 import { FONT_FAMILIES, MIN_TARGET_SIZE, PRESSED_OPACITY, SPACING } from '#views/styles/tokens.js'
@@ -17,9 +18,11 @@ import { StatusPanel } from './status-panel.jsx'
 import { selectLineItems, selectSummary, selectVisibleItem } from './status-selectors.js'
 import { useStatusAction } from './use-status-action.js'
 
-// Two rows at `maxFontSizeMultiplier` fit TEXT_HEIGHT, so the layout never shifts. The panel has the text at full size.
-const TEXT_PROPS = { variant: 'caption', numberOfLines: 2, maxFontSizeMultiplier: 1.2 }
+// Two rows at MAX_FONT_SCALE fit TEXT_HEIGHT, so the layout never shifts. The status panel shows the text larger.
+const MAX_FONT_SCALE = 1.2
 const TEXT_HEIGHT = 36
+// In a narrower line, the link wraps onto two rows to leave the width to a problem's title.
+const MIN_SINGLE_ROW_LINK_WIDTH = 300
 const COLOR_BY_TONE = { error: 'error', warning: 'warning', info: 'text', neutral: 'textSecondary' }
 
 /**
@@ -38,9 +41,13 @@ export function StatusLine ({ isLarge, style }) {
   const { label: actionLabel, ...actionProps } = useStatusAction({ item, readyTake }) ?? {}
   const { title, tone = 'error' } = item ? getCodeText(item) : summary
   const color = COLOR_BY_TONE[tone]
+  const [{ width }, handleLayout] = useLayoutSize()
+  const isCrowded = Boolean(item && actionLabel)
+  const linkStyle = isCrowded && width < MIN_SINGLE_ROW_LINK_WIDTH && styles.narrowLink
+  const textProps = { variant: 'caption', numberOfLines: 2, maxFontSizeMultiplier: isCrowded ? 1 : MAX_FONT_SCALE }
 
   return (
-    <View role='group' aria-label='Status line' style={style}>
+    <View role='group' aria-label='Status line' style={style} onLayout={handleLayout}>
       <RunningTimecode isLarge={isLarge} />
       <View role={item ? 'alert' : undefined} aria-live={item ? 'assertive' : 'off'} style={styles.line}>
         <LineButton
@@ -49,15 +56,15 @@ export function StatusLine ({ isLarge, style }) {
           style={styles.shrinking}
           onPress={() => togglePanel(StatusPanel)}
         >
-          <AppText {...TEXT_PROPS} color={color} style={[styles.text, styles.shrinking]}>{title}</AppText>
+          <AppText {...textProps} color={color} style={[styles.text, styles.shrinking]}>{title}</AppText>
           {otherItems.length > 0 && (
-            <AppText {...TEXT_PROPS} color={color} style={[styles.text, styles.bold]}>+{otherItems.length}</AppText>
+            <AppText {...textProps} color={color} style={[styles.text, styles.bold]}>+{otherItems.length}</AppText>
           )}
         </LineButton>
         {stoppedTake && !item && tone !== 'warning' && <StarLink take={stoppedTake} />}
         {actionLabel && (
-          <LineButton aria-label={actionLabel} style={item && styles.narrowAction} {...actionProps}>
-            <AppText {...TEXT_PROPS} style={[styles.text, styles.bold, styles.link]}>{actionLabel}</AppText>
+          <LineButton aria-label={actionLabel} style={linkStyle} {...actionProps}>
+            <AppText {...textProps} style={[styles.text, styles.bold, styles.link]}>{actionLabel}</AppText>
           </LineButton>
         )}
         {item?.kind === 'notice' && (
@@ -95,7 +102,7 @@ const styles = StyleSheet.create({
   },
   pressed: { opacity: PRESSED_OPACITY },
   shrinking: { flexShrink: 1 },
-  narrowAction: { maxWidth: 72 },
+  narrowLink: { maxWidth: 64 },
   text: { lineHeight: 15, textAlign: 'center' },
   bold: { flexShrink: 0, fontFamily: FONT_FAMILIES.bold },
   link: { flexShrink: 1, textDecorationLine: 'underline' }

@@ -86,7 +86,7 @@ function StaleOverlay ({ camera, size }) {
     useSelector((state) => selectCameras(state).some((other) => other.isLocal && isOverheated(other)))
   const staleText = isLeadOverheated || isOverheated(camera) ? 'Too hot' : 'Not live'
   const connectedText = useIsCapabilityMissing(camera, 'previews') ? 'Needs update' : staleText
-  const stateTexts = { stopped: size === 'small' ? 'NOT REC' : 'NOT RECORDING', unknown: 'Reconnecting' }
+  const stateTexts = { stopped: size === 'small' ? 'NOT REC' : 'NOT RECORDING', unknown: 'Lost' }
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.centred, styles.overlay]}>

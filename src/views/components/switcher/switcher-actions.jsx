@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectAutoHoldEndUs, selectIsAutoEnabled } from '#core/realtime/auto-switch/auto-switch-slice.js'
-import { selectCanUndoSwitch } from '#core/shoot/session/session-selectors.js'
+import { selectCanUndoSwitch, selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { MarkButton } from '#views/components/role-screen/mark-button.jsx'
@@ -10,14 +10,15 @@ import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useSecondsLeft } from '#views/hooks/use-seconds-left.js'
 import { SPACING } from '#views/styles/tokens.js'
 
-/** Undo, Auto and Mark, for the Lead and the Deck. The parent lays them out. */
+/** Auto, Mark and, during a take, Undo, for the Lead and the Deck. The parent lays them out. */
 export function SwitcherActions () {
   const { session } = useControllers()
   const canUndo = useSelector(selectCanUndoSwitch)
+  const isRolling = useSelector(selectIsRolling)
 
   return (
     <>
-      <Button label='Undo' isCompact disabled={!canUndo} onPress={() => session.undoSwitch()} />
+      {isRolling && <Button label='Undo' isCompact disabled={!canUndo} onPress={() => session.undoSwitch()} />}
       <AutoButton />
       <MarkButton />
     </>

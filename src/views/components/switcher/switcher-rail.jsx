@@ -11,10 +11,10 @@ import { SwitcherGrid } from './switcher-grid.jsx'
 const MIN_HEIGHT = 288
 const MAX_HEIGHT = 376
 
-/** The Lead's buttons, within a thumb's reach: a column on a phone, and a grid in the corner of a tablet. */
+/** The Lead's buttons, within a thumb's reach: a column on a phone, and a grid in a tablet's dock. */
 export function SwitcherRail () {
   const { width, height } = useWindowDimensions()
-  if (useIsTablet()) return <View style={styles.tabletGrid}><SwitcherGrid /></View>
+  if (useIsTablet()) return <SwitcherGrid />
 
   // It depends on the window alone, so the buttons stay under the thumb when a panel opens.
   const railHeight = width > height ? '100%' : clampValue(height * 0.45, MIN_HEIGHT, MAX_HEIGHT)
@@ -26,6 +26,5 @@ export function SwitcherRail () {
 }
 
 const styles = StyleSheet.create({
-  rail: { width: 88, maxHeight: MAX_HEIGHT, gap: SPACING.sm },
-  tabletGrid: { height: 272 }
+  rail: { width: 88, maxHeight: MAX_HEIGHT, gap: SPACING.sm }
 })

@@ -6,7 +6,6 @@ import { MIN_SHOT_DURATIONS_MS, selectSwitcherSettings } from '#core/shoot/switc
 import { AppText } from '#views/components/common/app-text.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
 import { CapabilityAlerts } from '#views/components/link/capability-alerts.jsx'
-import { CountdownSetting } from '#views/components/role-screen/countdown.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatSeconds } from '#views/texts/format.js'
 
@@ -21,7 +20,6 @@ export function SwitcherSettings () {
 
   return (
     <>
-      <CountdownSetting />
       {isLead && (
         <OptionSection
           title='Switcher side'
@@ -36,9 +34,7 @@ export function SwitcherSettings () {
         formatValue={(slot) => String(slot ?? 'None')}
         {...getSettingProps('wideSlot')}
       >
-        <AppText variant='caption' color='textSecondary'>
-          Auto switches to the camera nearest whoever is speaking, and to the wide camera when several speak.
-        </AppText>
+        <AppText variant='caption' color='textSecondary'>Used when several people speak.</AppText>
         <CapabilityAlerts capability='audio-levels' />
       </OptionSection>
       <OptionSection

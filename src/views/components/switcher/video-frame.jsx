@@ -6,7 +6,8 @@ import { selectIsRolling, selectOnAirSlot } from '#core/shoot/session/session-se
 import { Badge } from '#views/components/common/badge.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
-import { BORDER_WIDTH } from '#views/styles/tokens.js'
+import { BORDER_WIDTH, SPACING } from '#views/styles/tokens.js'
+import { joinDetails } from '#views/texts/format.js'
 
 const MIN_FULL_CAPTION_WIDTH = 176
 
@@ -21,12 +22,14 @@ export function VideoFrame ({ camera, width }) {
   const styles = useStyles()
   const tallyText = useTallyText(camera)
   const isOnAir = tallyText === 'ON AIR'
-  const texts = [(!tallyText || width >= MIN_FULL_CAPTION_WIDTH) && camera.name, tallyText].filter(Boolean)
+  const isTallyOnly = Boolean(tallyText) && width < MIN_FULL_CAPTION_WIDTH
+  // The tally comes first, because a long caption is truncated at its end.
+  const caption = joinDetails(tallyText, !isTallyOnly && camera.name)
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.frame, isOnAir && styles.tallyFrame]}>
+    <View style={[StyleSheet.absoluteFill, styles.frame, isOnAir && styles.tallyFrame, isTallyOnly && styles.wrap]}>
       <SlotChip slot={camera.slot} style={styles.chip} />
-      <Badge label={texts.join(' · ')} tone={isOnAir ? 'tally' : 'text'} style={styles.name} />
+      <Badge label={caption} tone={isOnAir ? 'tally' : 'text'} style={styles.name} />
     </View>
   )
 }
@@ -35,11 +38,13 @@ const useStyles = createStylesHook((colors) => ({
   frame: {
     flexDirection: 'row',
     alignItems: 'flex-end',
+    alignContent: 'flex-end',
     borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
     pointerEvents: 'none'
   },
   tallyFrame: { borderWidth: 3, borderColor: colors.tally },
+  wrap: { flexWrap: 'wrap' },
   chip: { height: 24 },
-  name: { flexShrink: 1 }
+  name: { flexShrink: 1, paddingHorizontal: SPACING.xs }
 }))

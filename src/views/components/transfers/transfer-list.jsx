@@ -14,10 +14,14 @@ import { selectPendingTransfers } from './pending-transfers.js'
 
 const CAPTION_PROPS = { variant: 'caption', color: 'textSecondary', maxFontSizeMultiplier: 1.3 }
 
-/** The last take once it can be edited, then each take that is still receiving, newest first. */
-export function TransferList () {
+/**
+ * The last take once it can be edited, then each take that is still receiving, newest first. Without either it shows
+ * nothing, unless `hasEmptyState`.
+ */
+export function TransferList ({ hasEmptyState }) {
   const readyTake = useReadyTake()
   const transfers = useSelector(selectPendingTransfers)
+  if (!readyTake && transfers.length === 0 && !hasEmptyState) return null
 
   return (
     <View role='group' aria-label='Arrivals' style={styles.list}>
