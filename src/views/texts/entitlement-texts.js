@@ -67,7 +67,7 @@ export const ENTITLEMENT_TEXTS = {
   'seat-loan/expired': ({ expiresAt }) => ({
     tone: 'warning',
     title: 'Your borrowed seat has ended',
-    message: `It ended on ${formatDateTime(expiresAt)}. Your recordings are kept, and no take is stopped.`
+    message: `It ended on ${formatDateTime(expiresAt)}. Recordings are kept, and a rolling take runs to its end.`
   }),
   'seat-loan/ending': ({ minutesLeft }) => ({
     tone: 'warning',

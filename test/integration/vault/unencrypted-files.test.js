@@ -11,6 +11,7 @@ import { createRecordingRig, listRecordings } from '#test/support/recording-rig.
 import { getCodeText } from '#views/texts/code-texts.js'
 
 import { assertOnlyCiphertext, createVaultRig, getAppMediaStore, listStoredPaths } from './vault-fixtures.js'
+import { createKillScheduler } from './write-kills.js'
 
 const TORN_TAIL = Uint8Array.of(0, 0, 1, 0, 0x6d, 0x6f)
 
@@ -21,7 +22,8 @@ const listUnencryptedIds = (device) => [...device.select(selectUnencryptedOwnerI
 async function failClipAndRepair (device) {
   const { camera, mediaStore } = device.services
   const path = camera.getRecordingPath()
-  mediaStore.truncate = rejectWrite
+  const { truncate } = mediaStore
+  mediaStore.truncate = (otherPath, sizeBytes) => otherPath === path ? rejectWrite() : truncate(otherPath, sizeBytes)
   await mediaStore.append(path, TORN_TAIL)
   camera.beginInterruption()
   return path
@@ -67,6 +69,39 @@ test('after a restart, an encrypted clip is kept, and its repair waits for the u
   await time.advanceClock(1000)
   assert.equal(listRecordings(device)[0].status, 'complete')
   await assertOnlyCiphertext(device, 1)
+  await readFakeMedia(getAppMediaStore(device), path)
+})
+
+test('a power loss at each write of the repair of an encrypted clip loses nothing', async (context) => {
+  let writeIndex = 0
+  for (let wasKilled = true; wasKilled; writeIndex++) {
+    const { time, device, path } = await createFailedClip(context)
+    const scheduleKill = createKillScheduler(device)
+    await time.advanceClock(9000)
+    scheduleKill(writeIndex)
+    await time.advanceClock(10_000)
+    wasKilled = !device.isRunning()
+    scheduleKill(Infinity)
+    await device.restartApp()
+    await device.controllers.vault.unlockVault()
+    await time.advanceClock(2000)
+
+    assert.equal(listRecordings(device)[0].status, 'complete', `writeIndex ${writeIndex}`)
+    await assertOnlyCiphertext(device, 1)
+    await readFakeMedia(getAppMediaStore(device), path)
+  }
+  assert.ok(writeIndex > 4, `only ${writeIndex} writes were tried`)
+})
+
+test('an encrypted clip that lost its record is restored from the backup and repaired', async (context) => {
+  const { time, device, path } = await createFailedClip(context)
+  await time.advanceClock(9000)
+  await device.services.keyValueStore.removeItem(`recording/${listRecordings(device)[0].id}`)
+  await device.restartApp()
+  await time.advanceClock(1000)
+  await device.controllers.vault.unlockVault()
+  await time.advanceClock(2000)
+  assert.equal(listRecordings(device)[0].status, 'complete')
   await readFakeMedia(getAppMediaStore(device), path)
 })
 

@@ -1,5 +1,5 @@
 // Wraps a persisted collection, and is the only writer of its records' `isInVault` and `vaultReceipts`. A record that
-// is created while the vault is on is in it. Its feature keeps both fields as it keeps any that it does not change.
+// is created while the vault is on gets `isInVault`. Other features preserve both fields when they update it.
 
 import {
   BOOLEAN_SCHEMA, defineArray, defineObject, defineVariant, STRING_SCHEMA

@@ -23,7 +23,7 @@ export function createVaultEncryptor ({ store, clock, logger, notices, wakeLock,
   const isTransferSource = (path) => Boolean(selectVaultItems(store.getState()).get(path)?.transferStep)
   const isMounted = (path) => getPathVolume(path) === 'internal' || selectIsDriveMounted(store.getState())
 
-  /** Also drops the paths that are no longer items, because each export of a take has the same path. */
+  /** Also drops the paths that are no longer items: a later export of a take reuses its path, and is plaintext. */
   function updateEncryptedPaths (addedPaths = []) {
     const items = selectVaultItems(store.getState())
     const { encryptedPaths, retainedPaths } = getVault()
@@ -34,7 +34,7 @@ export function createVaultEncryptor ({ store, clock, logger, notices, wakeLock,
     if (!isSameJson(changes, { encryptedPaths, retainedPaths })) updateVault(changes)
   }
 
-  /** A key that is unavailable now makes its transfer ask for the unlock. */
+  /** Keeps the file keys of pending transfers in memory. A transfer whose key cannot be read waits for an unlock. */
   async function retainTransferKeys (encryptedPaths) {
     await Promise.allSettled(encryptedPaths.filter(isTransferSource).map(files.retainFileKey))
     updateEncryptedPaths(encryptedPaths)
@@ -104,7 +104,7 @@ export function createVaultEncryptor ({ store, clock, logger, notices, wakeLock,
         subscribeToSelector(store, selectVaultSettings, scheduler.retryJobs),
         subscribeToSelector(store, selectIsVaultUnlocked, (isUnlocked) =>
           isUnlocked && retainTransferKeys(getVault().encryptedPaths)),
-        // Its job removes the plaintext of a file that is already encrypted.
+        // Listing the path as plaintext again schedules its job, which finds the encrypted file and removes the copy.
         files.onRemovalFailure((path) =>
           updateVault({ encryptedPaths: getVault().encryptedPaths.filter((otherPath) => otherPath !== path) }))
       )

@@ -21,7 +21,7 @@ export function createVaultFiles ({
   const entriesByPath = new Map()
   const removalFailure = createEmitter()
   const readersByPath = new Map()
-  /** These outlast a lock, so that a transfer needs no prompt. */
+  /** File keys that stay in memory while the vault is locked, so that a transfer or a repair needs no prompt. */
   const retainedKeysByPath = new Map()
   const isStored = async (path) => await mediaStore.getSizeBytes(path) !== null
   const isEncrypted = (path) => isStored(getEncryptedPath(path))

@@ -51,7 +51,10 @@ export function subscribeVaultShoot ({
     if (!isSameJson(value, getVault()[name])) store.dispatch(vaultSlice.actions.updateVault({ [name]: value }))
   }
 
-  /** A host's take joins once its record exists. A camera that missed a Cut must not apply `shoot.isEnabled` to it. */
+  /**
+   * The id of the rolling take if it belongs in the vault, or null. A host waits for the take's record. A camera
+   * ignores `shoot.isEnabled`, because it may have missed a Cut and still be recording an earlier take.
+   */
   function selectJoiningTakeId (state) {
     const [takeId, { shoot }] = [selectRollingTakeId(state), selectVault(state)]
     const isJoining = selectIsHost(state)

@@ -1,6 +1,6 @@
 // The `vault/sync` command. It carries a phone's vault status, and tells a peer which of the takes and recordings that
-// they share are in the vault. A Lead tells its own recordings in the same way.
-// It has no capability, because a phone that ignored it would keep plaintext.
+// they share are in the vault. A Lead applies the same step to its own recordings, without a message.
+// It is not an optional capability of the protocol, because a phone that ignored it would keep plaintext.
 
 import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
 import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'

@@ -41,7 +41,7 @@ export function createCameraOperations ({ store, cameraService, clock, applyChan
     }
   }
 
-  /** A value that a later change has replaced is not unmet. */
+  /** Resolves to the keys that the camera did not apply, except those that a later change has replaced. */
   async function requestChanges (changes) {
     await applyChanges(changes)
     const { preferences, settings } = getCamera()
@@ -65,7 +65,7 @@ export function createCameraOperations ({ store, cameraService, clock, applyChan
     return [...unmetKeys, ...await requestChanges(locks)]
   }
 
-  /** A control that cannot take the given value is locked at its own. */
+  /** Applies another camera's values. A control without a manual mode is locked at its own metered value. */
   async function matchLook ({ colour, wbKelvin, tint, shutterMode, shutterUs: targetShutterUs }) {
     if (selectIsRecording(store.getState())) throw new AppError('camera/busy', 'a recording camera cannot be matched')
     const whiteBalance = wbKelvin === null ? {} : { wbKelvin, tint: tint ?? 0 }

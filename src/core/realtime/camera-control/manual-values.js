@@ -1,4 +1,4 @@
-// Turns what a camera has metered into settings that hold the picture.
+// Turns what a camera has metered into settings that keep the same exposure, white balance and focus.
 
 import { clampValue } from '#core/foundation/common/numbers.js'
 import { convertUsToShutter, isManualValue } from '#core/foundation/services/camera-settings.js'
@@ -18,7 +18,7 @@ export function listUnmetKeys (changes, settings) {
 
 /**
  * Returns the manual `iso` and `shutter` that are as bright as `metering`, or null if there are none. The shutter is
- * `targetShutterUs` unless no ISO can make up for it: another shutter is better than a ruined exposure.
+ * `targetShutterUs` unless the ISO range then leaves an error above MAX_EXPOSURE_ERROR_STOPS.
  */
 export function computeManualExposure ({ settings, metering: { iso, shutterUs }, lens, targetShutterUs }) {
   if (!lens.manualExposure || iso === null || shutterUs === null) return null

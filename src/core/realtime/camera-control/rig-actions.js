@@ -1,4 +1,4 @@
-// A host's changes to every camera at once. Each is refused during a take, where it would show.
+// A host's changes to every camera at once. Each is refused during a take, because it would be visible in the video.
 
 import { pickProperties } from '#core/foundation/common/objects.js'
 import { computeShutterUs, isManualValue } from '#core/foundation/services/camera-settings.js'
