@@ -8,7 +8,7 @@ export const CAMERA_CONTROLS = {
     // Null, or the `{ id, name }` of the file in the phone's database.
     videoFile: null,
     cameraProfile: phoneNumber === 4 ? 'basic' : 'highEnd',
-    // Showing four live pictures costs about as much as encoding them, so a small machine shows every second frame.
+    // Drawing four viewfinders takes about as much CPU as encoding them, so up to 4 cores draw every second frame.
     maxLiveFps: navigator.hardwareConcurrency > 4 ? 30 : 15,
     hasLiveProxy: true,
     deniedPermission: null,

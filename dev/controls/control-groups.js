@@ -3,11 +3,11 @@
 // A group is `{ title, getDefaults(phoneNumber), controls: [{ name, label, Input, restartsApp? }] }`.
 
 import { APP_CONTROLS } from './app-controls.js'
+import { AUDIO_CONTROLS } from './audio-controls.js'
 import { CAMERA_CONTROLS } from './camera-controls.js'
 import { CLOCK_CONTROLS } from './clock-controls.jsx'
 import { LINK_CONTROLS } from './link-controls.js'
 import { POWER_CONTROLS } from './power-controls.js'
-import { AUDIO_CONTROLS } from './audio-controls.js'
 import { STORAGE_CONTROLS } from './storage-controls.js'
 import { STORE_CONTROLS } from './store-controls.js'
 import { VOICE_CONTROLS } from './voice-controls.js'

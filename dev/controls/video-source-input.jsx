@@ -4,13 +4,14 @@ import { useRef } from 'react'
 import { useSelector } from 'react-redux'
 
 import { useSimulator } from '#dev/page/simulator-context.js'
+import { selectPhone } from '#dev/page/phone-selectors.js'
 import { saveVideoFile } from '#dev/stand-ins/camera/video-file/video-file-storage.js'
 
 import { SelectInput } from './inputs.jsx'
 
 export function VideoSourceInput ({ control, phoneNumber }) {
   const { actions } = useSimulator()
-  const { controls, indicators } = useSelector(({ phones }) => phones.find(({ number }) => number === phoneNumber))
+  const { controls, indicators } = useSelector((state) => selectPhone(state, phoneNumber))
   const fileInputRef = useRef(null)
   const { usesWebcam, videoFile } = controls
   const problem = indicators.videoFileProblem
@@ -36,7 +37,7 @@ export function VideoSourceInput ({ control, phoneNumber }) {
     const [file] = target.files
     target.value = ''
     try {
-      // Nothing else on the page needs the decoder.
+      // Imported on demand, because nothing else on the page needs mediabunny.
       const { openVideoFile } = await import('#dev/stand-ins/camera/video-file/video-file-reader.js')
       const reader = await openVideoFile(file)
       await reader.readFrame(0).then((frame) => frame.close()).finally(reader.close)

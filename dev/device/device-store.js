@@ -4,7 +4,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 
 const DISPLAY_PRICE = '$0.00'
 const PURCHASE_KEY = 'purchase'
-// Nothing signed this, so no deployment of the functions lends a seat for it.
+// It has no signature, so `createSeatLoan` refuses it in every deployment.
 const UNSIGNED_PURCHASE = { store: 'app-store', signedTransaction: 'dev-store' }
 
 export function createDeviceStore ({ asyncStorage, Alert }) {

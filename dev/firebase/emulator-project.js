@@ -14,6 +14,9 @@ import { SECRET_NAMES } from '#functions/secret-names.js'
 // The Firebase tools never contact a real service for a project id that starts with `demo-`.
 export const EMULATOR_PROJECT_ID = 'demo-tallycut'
 
+/** serve-store.js prints this line. `emulators:exec` starts that script only once every emulator is ready. */
+export const READY_LOG_LINE = 'The dev store is listening'
+
 const ROOT_DIRECTORY = fileURLToPath(new URL('../../', import.meta.url))
 // Inside the repository, so that the functions resolve their dependencies.
 const RUNS_DIRECTORY = join(ROOT_DIRECTORY, 'build', 'emulators')

@@ -9,7 +9,9 @@ import { stripVTControlCharacters } from 'node:util'
 
 import spawn from 'cross-spawn'
 
-import { EMULATOR_PROJECT_ID, readEmulatorSettings, readStoreUrl, writeEmulatorProject } from './emulator-project.js'
+import {
+  EMULATOR_PROJECT_ID, readEmulatorSettings, readStoreUrl, READY_LOG_LINE, writeEmulatorProject
+} from './emulator-project.js'
 
 // The first start also downloads the Firestore emulator.
 const START_TIMEOUT_MS = 300_000
@@ -59,7 +61,7 @@ export async function waitForEmulators () {
 
   for (let elapsedMs = 0; elapsedMs < START_TIMEOUT_MS; elapsedMs += POLL_INTERVAL_MS) {
     const log = stripVTControlCharacters(readFileSync(logPath, 'utf8'))
-    const [startupLog, runningLog] = log.split('The dev store is listening')
+    const [startupLog, runningLog] = log.split(READY_LOG_LINE)
     const [failure] = startupLog.match(/(?<=^Error: ).*|Failed to load function.*/m) ?? []
     if (failure) throw new Error(`${failure}; the log is ${logPath}`)
     if (runningLog !== undefined) return readEmulatorSettings(directory)

@@ -3,6 +3,8 @@
 
 import { startStoreServer } from '#dev/stand-ins/store/store-server.js'
 
+import { READY_LOG_LINE } from './emulator-project.js'
+
 const { close } = await startStoreServer(Number(process.argv[2]))
 process.stdin.on('end', close).resume()
-console.log('The dev store is listening')
+console.log(READY_LOG_LINE)

@@ -7,7 +7,7 @@ const UNCONFIGURED_SETTINGS = { projectId: '' }
 
 export async function serveFirebaseSettings (request, response, next) {
   if (request.url !== FIREBASE_SETTINGS_PATH) return next()
-  // Whoever started the emulators reports their failure.
+  // The process that started the emulators already logs their failure.
   const settings = await waitForEmulators().catch(() => UNCONFIGURED_SETTINGS)
   response.writeHead(200, { 'Content-Type': 'application/json', 'Cache-Control': 'no-store' })
   response.end(JSON.stringify(settings))

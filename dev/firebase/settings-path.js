@@ -1,2 +1,2 @@
-/** Where the simulator's server gives the emulators' settings. */
+/** The URL path at which the simulator's server returns the emulators' settings as JSON. */
 export const FIREBASE_SETTINGS_PATH = '/firebase-settings'

@@ -4,9 +4,10 @@ import { CONTROL_GROUPS } from '#dev/controls/control-groups.js'
 import { getDeviceName } from '#dev/device-models.js'
 
 import { ConfirmButton } from './confirm-button.jsx'
+import { selectPhone } from './phone-selectors.js'
 import { SidePanel } from './side-panel.jsx'
 import { useSimulator } from './simulator-context.js'
-import { DEFAULT_PHONE_NUMBERS, selectPhone } from './simulator-slice.js'
+import { DEFAULT_PHONE_NUMBERS } from './simulator-slice.js'
 
 export function ControlsPanel ({ phoneNumber }) {
   const { actions, removePhone } = useSimulator()

@@ -2,8 +2,9 @@ import { useActionState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { isWindowNarrow } from './phone-layout.js'
+import { selectPhone, selectPhones } from './phone-selectors.js'
 import { useSimulator } from './simulator-context.js'
-import { DEFAULT_PHONE_NUMBERS, selectPhone, selectPhones } from './simulator-slice.js'
+import { DEFAULT_PHONE_NUMBERS } from './simulator-slice.js'
 
 const GUIDE_STEPS = {
   pair: {
@@ -26,7 +27,7 @@ const GUIDE_STEPS = {
 
 const REACHABLE_CONTROLS = { isOutOfRange: false, isInBackground: false, bluetooth: 'on' }
 
-/** Names the next step of the main job, as phone 1 goes through it. */
+/** Shows the next step from pairing to export, which is derived from the state of phone 1. */
 export function GuideBar () {
   const { actions, setUpShoot } = useSimulator()
   const currentStep = useSelector((state) => selectPhone(state, 1)?.indicators.guideStep ?? 'pair')

@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux'
 
 import { formatBytes } from '#views/texts/format.js'
 
+import { selectLibraryItems } from './phone-selectors.js'
 import { SidePanel } from './side-panel.jsx'
-import { selectLibraryItems } from './simulator-slice.js'
 
 export function LibraryPanel () {
   const items = useSelector(selectLibraryItems)

@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux'
 
 import { getDeviceName } from '#dev/device-models.js'
 
-import { selectPhones } from './simulator-slice.js'
+import { selectPhones } from './phone-selectors.js'
 
 /** The system notifications that the phones are showing. */
 export function NotificationList () {

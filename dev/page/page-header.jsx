@@ -3,8 +3,9 @@ import { useTransition } from 'react'
 import { useSelector } from 'react-redux'
 
 import { ConfirmButton } from './confirm-button.jsx'
+import { selectLibraryItems, selectPhones } from './phone-selectors.js'
 import { useSimulator } from './simulator-context.js'
-import { MAX_PHONE_COUNT, selectLibraryItems, selectPhones } from './simulator-slice.js'
+import { MAX_PHONE_COUNT } from './simulator-slice.js'
 
 const SKIP_SECONDS = 30
 
@@ -20,13 +21,17 @@ function AddButton ({ model, label }) {
   )
 }
 
+function PanelButton ({ type, children }) {
+  const { actions } = useSimulator()
+  const isOpen = useSelector((state) => state.panel?.type === type)
+
+  return <button aria-expanded={isOpen} onClick={() => actions.showPanel(isOpen ? null : { type })}>{children}</button>
+}
+
 export function PageHeader () {
-  const { actions, sceneClock, resetAll } = useSimulator()
+  const { sceneClock, resetSimulator } = useSimulator()
   const [isSkipping, startSkip] = useTransition()
   const itemCount = useSelector((state) => selectLibraryItems(state).length)
-  const isLibraryOpen = useSelector((state) => state.panel?.type === 'library')
-  const isVoiceOpen = useSelector((state) => state.panel?.type === 'voiceWatch')
-  const toggleLibrary = () => actions.showPanel(isLibraryOpen ? null : { type: 'library' })
 
   return (
     <header className='page-header'>
@@ -40,16 +45,9 @@ export function PageHeader () {
       >
         <FastForward />Skip {SKIP_SECONDS} s
       </button>
-      <button
-        aria-expanded={isVoiceOpen}
-        onClick={() => actions.showPanel(isVoiceOpen ? null : { type: 'voiceWatch' })}
-      >
-        <Watch />Voice and watch
-      </button>
-      <button aria-expanded={isLibraryOpen} onClick={toggleLibrary}>
-        <Images />Photo library ({itemCount})
-      </button>
-      <ConfirmButton label='Reset' question='Reset the simulator?' onConfirm={resetAll}>
+      <PanelButton type='voiceWatch'><Watch />Voice and watch</PanelButton>
+      <PanelButton type='library'><Images />Photo library ({itemCount})</PanelButton>
+      <ConfirmButton label='Reset' question='Reset the simulator?' onConfirm={resetSimulator}>
         Every phone loses its paired devices, takes and photo library.
       </ConfirmButton>
     </header>

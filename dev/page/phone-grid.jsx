@@ -5,7 +5,7 @@ import { getDeviceName } from '#dev/device-models.js'
 
 import { PhoneCard } from './phone-card.jsx'
 import { BEZEL_WIDTH, CARD_GAP, computeGridScale, getBodySize, isWindowNarrow } from './phone-layout.js'
-import { selectPhones } from './simulator-slice.js'
+import { selectPhones } from './phone-selectors.js'
 
 /** Shows every phone at one scale, or in a narrow window one phone at full size while the others keep running. */
 export function PhoneGrid () {

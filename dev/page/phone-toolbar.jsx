@@ -12,10 +12,10 @@ function ToolbarButton ({ Icon, label, shortLabel = label, ...props }) {
   return <button aria-label={label} title={label} {...props}><Icon /><span>{shortLabel}</span></button>
 }
 
-function describePhone ({ controls, indicators }) {
+function formatPhoneStatus ({ controls, indicators }) {
   if (!indicators.isReady) return 'Starting…'
-  const facts = [TIER_LABELS[indicators.tier], `${controls.batteryPct}%`, indicators.isKeptAwake && 'Awake']
-  return indicators.activity ?? facts.filter(Boolean).join(' · ')
+  const statusParts = [TIER_LABELS[indicators.tier], `${controls.batteryPct}%`, indicators.isKeptAwake && 'Awake']
+  return indicators.activity ?? statusParts.filter(Boolean).join(' · ')
 }
 
 export function PhoneToolbar ({ phone }) {
@@ -31,7 +31,7 @@ export function PhoneToolbar ({ phone }) {
       data-row-count={controls.isLandscape ? 1 : 2}
       style={{ height: getToolbarHeight(phone) }}
     >
-      <h2>{getDeviceName(phone)} <span>{describePhone(phone)}</span></h2>
+      <h2>{getDeviceName(phone)} <span>{formatPhoneStatus(phone)}</span></h2>
       <div className='phone-buttons'>
         <ToolbarButton Icon={RotateCwSquare} label='Rotate' onClick={() => toggleControl('isLandscape')} />
         <ToolbarButton

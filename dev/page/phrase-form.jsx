@@ -1,8 +1,9 @@
 import { useSelector } from 'react-redux'
 
 import { getDeviceName } from '#dev/device-models.js'
+
+import { selectPhones } from './phone-selectors.js'
 import { useSimulator } from './simulator-context.js'
-import { selectPhones } from './simulator-slice.js'
 
 const MAX_PHRASE_LENGTH = 80
 

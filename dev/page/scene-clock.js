@@ -23,7 +23,7 @@ export function createSceneClock () {
     getSceneUs: () => Math.round((loadedAtMs + performance.now() + stored.skippedMs) * 1000),
     getWallTimeMs: () => Date.now() + stored.skippedMs,
     getSkippedMs: () => stored.skippedMs,
-    /** Fires whenever time has advanced without the browser's timers following it. */
+    /** Fires when `setTimeout` callbacks may be overdue: at each step of a skip, and while the tab is hidden. */
     onTick: tick.subscribe,
 
     async skipAhead (durationMs) {

@@ -8,7 +8,7 @@ import { selectPairing } from '#core/peers/pairing/pairing-slice.js'
 import { selectCameraStates } from '#core/shoot/session/camera-state.js'
 import { ROLE_OPTIONS } from '#views/components/role-picker/role-options.js'
 
-import { selectPhone } from './simulator-slice.js'
+import { selectPhone } from './phone-selectors.js'
 
 const STEP_TIMEOUT_MS = 20_000
 
@@ -44,7 +44,7 @@ async function waitForPhase ({ store }, expectedPhase) {
 
 async function confirmCodes (runtimes) {
   const isConfirming = (state) => selectPairing(state).phase === 'confirming'
-  const states = await Promise.all(runtimes.map(({ store }) => waitForState(store, isConfirming, 'the code')))
+  const states = await Promise.all(runtimes.map(({ store }) => waitForState(store, isConfirming, 'a pairing code')))
   const [hostCode, joinerCode] = states.map((state) => selectPairing(state).attempt.code)
   if (hostCode !== joinerCode) throw new Error(`host code ${hostCode} differs from joiner code ${joinerCode}`)
   for (const { controllers } of runtimes) controllers.pairing.confirmCode()

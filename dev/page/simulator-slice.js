@@ -2,8 +2,9 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
-import { createSelector } from '#core/foundation/common/selectors.js'
 import { findControl, getDefaultControls } from '#dev/controls/control-groups.js'
+
+import { selectPhone } from './phone-selectors.js'
 
 export const DEFAULT_PHONE_NUMBERS = [1, 2, 3, 4]
 export const MAX_PHONE_COUNT = 8
@@ -13,18 +14,10 @@ export const createPhone = ({ number, model = 'phone', controls }) => ({
   model,
   controls: { ...getDefaultControls(number), ...controls },
   launchCount: 0,
-  // Set by the running app: isReady, isRolling, isListening, guideStep, isKeptAwake, activity, notification,
-  // libraryItems, videoFileProblem.
+  // Set by the running app: isReady, isRolling, isListening, tier, guideStep, isKeptAwake, activity, backgroundText,
+  // notification, libraryItems and videoFileProblem.
   indicators: {}
 })
-
-export const selectPhones = (state) => state.phones
-export const selectPhone = (state, phoneNumber) => state.phones.find(({ number }) => number === phoneNumber)
-
-/** The photo library items of every phone, newest first. */
-export const selectLibraryItems = createSelector(selectPhones, (phones) => phones
-  .flatMap(({ indicators }) => indicators.libraryItems ?? [])
-  .sort((left, right) => right.savedAtMs - left.savedAtMs))
 
 function relaunchApp (phone) {
   phone.launchCount++

@@ -5,9 +5,10 @@ import { bindActionCreators, configureStore } from '@reduxjs/toolkit'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { deletePhoneDatabase } from '#dev/stand-ins/storage/phone-database.js'
 
+import { selectPhones } from './phone-selectors.js'
 import { createSceneClock } from './scene-clock.js'
 import { setUpShoot } from './shoot-setup.js'
-import { createPhone, DEFAULT_PHONE_NUMBERS, selectPhones, simulatorSlice } from './simulator-slice.js'
+import { createPhone, DEFAULT_PHONE_NUMBERS, simulatorSlice } from './simulator-slice.js'
 import { CLOCK_STORAGE_KEY, PHONES_STORAGE_KEY } from './storage-keys.js'
 
 const DEFAULT_PHONES = DEFAULT_PHONE_NUMBERS.map((number) => ({ number }))
@@ -45,7 +46,7 @@ export function createSimulator () {
     getApp,
     setUpShoot: (roles) => setUpShoot({ store, getApp }, roles),
 
-    async resetAll () {
+    async resetSimulator () {
       await Promise.all(selectPhones(store.getState()).map(({ number }) => removePhone(number)))
       for (const key of [PHONES_STORAGE_KEY, CLOCK_STORAGE_KEY]) localStorage.removeItem(key)
       location.reload()

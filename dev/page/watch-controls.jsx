@@ -4,18 +4,19 @@ import { useSelector } from 'react-redux'
 import { SelectInput } from '#dev/controls/inputs.jsx'
 import { getDeviceName } from '#dev/device-models.js'
 
-import { selectPhones } from './simulator-slice.js'
+import { selectPhones } from './phone-selectors.js'
 import { WatchScreen } from './watch-screen.jsx'
 
+const DEFAULT_DELAY_MS = 40
 const DELAY_CONTROL = {
   label: 'Watch link',
-  options: new Map([[40, 'Good'], [700, 'Slow'], [Infinity, 'Out of range']])
+  options: new Map([[DEFAULT_DELAY_MS, 'Good'], [700, 'Slow'], [Infinity, 'Out of range']])
 }
 
 export function WatchControls () {
   const phones = useSelector(selectPhones)
   const [phoneNumber, setPhoneNumber] = useState(1)
-  const [delayMs, setDelayMs] = useState(40)
+  const [delayMs, setDelayMs] = useState(DEFAULT_DELAY_MS)
   const phoneControl = {
     label: 'Paired with',
     options: new Map(phones.map((phone) => [phone.number, getDeviceName(phone)]))

@@ -44,7 +44,7 @@ export function WatchScreen ({ phoneNumber, delayMs }) {
   })
 
   useEffect(() => {
-    // Its timers need not follow a skip, so it takes no tick subscription.
+    // The watch's timers need not fire early when time is skipped, so this clock does not subscribe to `onTick`.
     const clock = createSkewedClock({ sceneClock: { ...sceneClock, onTick: () => {} }, timing: WATCH_TIMING })
     const sendMessage = (message) => deliverMessage(clock, message)
     const model = modelRef.current = createWatchModel({ clock, createId: () => crypto.randomUUID(), sendMessage })

@@ -10,7 +10,7 @@ import { selectIsRolling, selectSwitches } from '#core/shoot/session/session-sel
 
 const STEPS_BY_TAKE_STATUS = { receiving: 'collect', ready: 'edit', exported: 'play' }
 
-// A camera that restarted during a take records before it has reached its host again.
+// A camera that restarted during a take has no local slot until it reconnects, so its recording's slot is used.
 function selectCameraSlot (state) {
   const isOfActiveTake = ({ take }) => take && take.id === selectActiveRecording(state)?.takeId
   return selectLocalSlot(state) ?? selectAllRecordings(state).find(isOfActiveTake)?.take.slot

@@ -1,10 +1,13 @@
-// A frame's view of its phone on the simulator page. Its subscriptions end when the frame unloads.
+// Gives a phone's iframe access to its controls and indicators in the simulator page's store. Its subscriptions end
+// when the iframe unloads.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { getDeviceKind, getDeviceName } from '#dev/device-models.js'
+import { selectPhone } from '#dev/page/phone-selectors.js'
 
 const ACTIVITY_DURATION_MS = 1500
+const FAILURE_DURATION_MS = 8000
 
 function createControls ({ store, getPhone, setValues, disposer }) {
   const getValue = (name) => getPhone().controls[name]
@@ -35,10 +38,17 @@ function createControls ({ store, getPhone, setValues, disposer }) {
 
 export function connectPhone ({ simulator: { store, actions, sceneClock }, phoneNumber }) {
   const disposer = createDisposer()
-  const findPhone = () => store.getState().phones.find(({ number }) => number === phoneNumber)
+  const findPhone = () => selectPhone(store.getState(), phoneNumber)
   const initialPhone = findPhone()
   const setIndicators = (values) => { actions.setIndicators({ phoneNumber, values }) }
   let activityTimer
+
+  /** Shows `text` beside the phone's name for `durationMs`. */
+  function showText (text, durationMs) {
+    clearTimeout(activityTimer)
+    setIndicators({ activity: text })
+    activityTimer = setTimeout(setIndicators, durationMs, { activity: null })
+  }
 
   window.addEventListener('pagehide', disposer.dispose)
 
@@ -56,11 +66,7 @@ export function connectPhone ({ simulator: { store, actions, sceneClock }, phone
     }),
     sceneClock: { ...sceneClock, onTick: (listener) => disposer.add(sceneClock.onTick(listener)) },
     setIndicators,
-    /** Shows `text` briefly beside the phone's name. */
-    showActivity (text, durationMs = ACTIVITY_DURATION_MS) {
-      clearTimeout(activityTimer)
-      setIndicators({ activity: text })
-      activityTimer = setTimeout(setIndicators, durationMs, { activity: null })
-    }
+    showActivity: (text) => showText(text, ACTIVITY_DURATION_MS),
+    showFailure: (text) => showText(text, FAILURE_DURATION_MS)
   }
 }

@@ -1,4 +1,4 @@
-// Runs deliveries in the order of scheduling, each at its due time or after the one before it.
+// A FIFO queue of delayed callbacks. Each runs at its `dueUs`, but never before those that were scheduled earlier.
 
 // A shorter timeout would only add the timer's own granularity to the delay.
 const TIMER_RESOLUTION_MS = 1
@@ -11,14 +11,14 @@ export function createDeliveryQueue ({ clock }) {
     cancelTimeout = null
     while (deliveries.length > 0 && !cancelTimeout) {
       const remainingMs = (deliveries[0].dueUs - clock.getMonotonicUs()) / 1000
-      if (remainingMs < TIMER_RESOLUTION_MS) deliveries.shift().deliver()
+      if (remainingMs < TIMER_RESOLUTION_MS) deliveries.shift().callback()
       else cancelTimeout = clock.scheduleTimeout(runDueDeliveries, remainingMs)
     }
   }
 
   return {
-    scheduleDelivery (dueUs, deliver) {
-      deliveries.push({ dueUs, deliver })
+    scheduleDelivery (dueUs, callback) {
+      deliveries.push({ dueUs, callback })
       if (!cancelTimeout) runDueDeliveries()
     },
     cancelDeliveries: () => cancelTimeout?.()

@@ -93,7 +93,7 @@ function attachSocket ({ medium, socket, onBridgePortChange }) {
   socket.on('error', () => socket.terminate())
   socket.on('close', () => {
     updateBridge(null)
-    device.remove()
+    device.removeDevice()
   })
 }
 

@@ -1,5 +1,5 @@
-// The radio space between simulated devices: who discovers whom, and when each message arrives. Leaving the range or
-// losing Wi-Fi drops messages without a close event, as on a phone, so the app's heartbeats have to find it.
+// Simulates discovery, bandwidth and delay between devices. As on a phone, leaving the range or losing Wi-Fi drops
+// messages without a close event, so only the app's heartbeat timeout detects it.
 
 import { randomUUID } from 'node:crypto'
 
@@ -104,7 +104,7 @@ export function createRadioMedium ({ clock }) {
     return {
       handleMessage: (message) => messageHandlers[message.type](device, message),
       forwardData: (id, data) => forwardData(device, id, data),
-      remove () {
+      removeDevice () {
         stopScanning()
         devices.delete(device)
         dropConnections(device, () => true)

@@ -19,8 +19,8 @@ export const HEADER_BYTES = 12
  * @typedef {object} LinkConditions
  * @property {boolean} isOutOfRange
  * @property {'on' | 'off' | 'denied'} bluetooth
- * @property {'on' | 'lost' | 'denied' | 'off'} wifi With `lost` the radio is on, and it carries nothing. So it is with
- *   `denied`, which stands for iOS's Local Network permission.
+ * @property {'on' | 'lost' | 'denied' | 'off'} wifi With `lost` or `denied` the radio is on and drops every message.
+ *   `denied` simulates a denied Local Network permission on iOS.
  * @property {number} wifiBitsPerSecond
  * @property {number} delayMs Added to each message that this device sends or receives.
  */

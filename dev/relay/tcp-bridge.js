@@ -46,6 +46,6 @@ export function startTcpBridge ({ medium, clock, serviceName, onListening }) {
 
   return () => {
     abortController.abort()
-    device.remove()
+    device.removeDevice()
   }
 }

@@ -1,5 +1,5 @@
-// What a camera's exposure, white balance and colour setting do to the scene. The curves are the published ones, in
-// the direction opposite to the app's Rec.709 looks.
+// Applies a camera's exposure, white balance and colour setting to the scene. The transfer functions are the published
+// encoding ones, which the app's Rec.709 looks invert.
 
 import { encodeRec709 } from '#core/foundation/colour/rec709-lut.js'
 
@@ -23,17 +23,17 @@ const encodeAppleLog = (linear) => linear < 0.01
   : 0.08550479 * Math.log2(linear + 0.00964052) + 0.69336945
 
 const COLOR_SPACES = {
-  SDR: { matrix: TO_REC_709, encode: encodeRec709 },
-  HLG: { matrix: TO_REC_2020, encode: encodeHlg },
-  Log: { matrix: TO_REC_2020, encode: encodeAppleLog },
-  Log2: { matrix: TO_APPLE_WIDE_GAMUT, encode: encodeAppleLog }
+  SDR: { matrix: TO_REC_709, encodeSignal: encodeRec709 },
+  HLG: { matrix: TO_REC_2020, encodeSignal: encodeHlg },
+  Log: { matrix: TO_REC_2020, encodeSignal: encodeAppleLog },
+  Log2: { matrix: TO_APPLE_WIDE_GAMUT, encodeSignal: encodeAppleLog }
 }
 
 /** Converts Rec.709 colours to those that a camera gives. An `exposureGain` of 1 is the correct exposure. */
 export function createColorGrade ({ colour, exposureGain = 1, wbKelvin = SCENE_KELVIN, tint = 0 }) {
-  const { matrix, encode } = COLOR_SPACES[colour]
-  const warmth = (wbKelvin / SCENE_KELVIN) ** 0.8
-  const gains = [warmth, 2 ** (-tint / 200), 1 / warmth].map((gain) => gain * exposureGain)
+  const { matrix, encodeSignal } = COLOR_SPACES[colour]
+  const redGain = (wbKelvin / SCENE_KELVIN) ** 0.8
+  const gains = [redGain, 2 ** (-tint / 200), 1 / redGain].map((gain) => gain * exposureGain)
   const isIdentity = colour === 'SDR' && gains.every((gain) => gain === 1)
   const gradedColors = new Map()
 
@@ -45,7 +45,7 @@ export function createColorGrade ({ colour, exposureGain = 1, wbKelvin = SCENE_K
       const blue = gains[2] * LINEAR_LEVELS[pixels[offset + 2]]
       for (let channel = 0; channel < 3; channel++) {
         const row = matrix[channel]
-        pixels[offset + channel] = 255 * encode(row[0] * red + row[1] * green + row[2] * blue)
+        pixels[offset + channel] = 255 * encodeSignal(row[0] * red + row[1] * green + row[2] * blue)
       }
     }
     return pixels

@@ -1,4 +1,4 @@
-// Who speaks when. Picture and sound both derive from these pure functions of scene time, so every camera agrees.
+// The speakers' turns and syllables as a pure function of scene time. Every camera's video and audio derive from it.
 
 export const SPEAKER_INDICES = [0, 1]
 

@@ -2,7 +2,7 @@
 // camera's slot, the scene's true time and a checksum. It survives compression and scaling.
 
 const FIELD_BIT_COUNTS = { slot: 3, sceneMs: 29, checksum: 8 }
-const CELL_COUNT = 40
+const CELL_COUNT = Object.values(FIELD_BIT_COUNTS).reduce((sum, bitCount) => sum + bitCount)
 const CELLS_PER_LONG_EDGE = 80
 
 const computeChecksum = ({ slot, sceneMs }) => (sceneMs * 8 + slot + 85) % 251

@@ -43,7 +43,7 @@ function drawTable ({ fillRectangle, drawLine, drawGroup }) {
   }
 }
 
-/** The wall moves and grows by other amounts than the table, which gives each camera position its parallax. */
+/** The wall has another translation and scale than the table, which gives each camera position its parallax. */
 export function drawFrontBackground (painter, sceneSeconds, { x, y, zoom }) {
   const wallZoom = Math.sqrt(zoom)
   const wallTransform = { x: -1.7 * x * wallZoom, y: -y * wallZoom, scale: wallZoom }

@@ -8,8 +8,8 @@ const FRONT_LAYERS = { background: drawFrontBackground, foreground: drawFrontFor
 const TOP_LAYERS = { foreground: drawTopView }
 
 // `voiceGains` is how loud each speaker is at this camera's microphone. `humHz` is a faint steady tone
-// by which tests tell the microphones apart. `illuminance` is relative to the first angle's, and `kelvin` is what
-// automatic white balance makes of each view, so the angles differ until they are matched.
+// by which tests tell the microphones apart. `illuminance` is relative to the first angle's, and `kelvin` is the result
+// of automatic white balance, so the angles differ until Match all is used.
 const ANGLES = [
   { layers: FRONT_LAYERS, x: 0, y: 0, zoom: 1, illuminance: 1, kelvin: 5600, voiceGains: [0.35, 0.35], humHz: 40 },
   {

@@ -12,7 +12,7 @@ const MOUTH_COLOR = '#5e2622'
 const BLINK_PERIOD_SECONDS = 3.7
 
 /** Returns how far the speaker's hand is raised, from 0 to 1. It follows the recent loudness. */
-export function getGesture (speakerIndex, sceneSeconds) {
+export function getHandHeight (speakerIndex, sceneSeconds) {
   const delaysSeconds = Array.from({ length: 16 }, (_, index) => index / 32)
   return delaysSeconds.reduce((sum, delay) => sum + getSpeech(speakerIndex, sceneSeconds - delay).loudness, 0) / 10
 }
@@ -37,7 +37,7 @@ function drawHead ({ fillRectangle, fillEllipse, drawLine }, speakerIndex, scene
 
 export function drawSpeaker (painter, speakerIndex, sceneSeconds) {
   const { x, isMirrored, skin, shirt } = SPEAKERS[speakerIndex]
-  const handY = 215 - 110 * getGesture(speakerIndex, sceneSeconds)
+  const handY = 215 - 110 * getHandHeight(speakerIndex, sceneSeconds)
   const sway = Math.sin(1.3 * sceneSeconds + 2 * speakerIndex)
 
   painter.drawGroup({ x, y: 40, isMirrored }, () => {

@@ -1,17 +1,17 @@
 // The same table from above, with a turntable that makes every frame differ from the last.
 
-import { getGesture, SPEAKERS } from './speakers.js'
+import { getHandHeight, SPEAKERS } from './speakers.js'
 
 const TURNTABLE_RADIANS_PER_SECOND = 2 * Math.PI * (100 / 3) / 60
 
 function drawSpeakerFromAbove ({ fillRectangle, fillEllipse, drawLine }, speakerIndex, sceneSeconds) {
   const { skin, hair, shirt } = SPEAKERS[speakerIndex]
-  const gesture = getGesture(speakerIndex, sceneSeconds)
+  const handHeight = getHandHeight(speakerIndex, sceneSeconds)
   fillRectangle('#ece7dc', -70, 170, 130, 170)
   for (let y = 200; y < 320; y += 26) drawLine('#a8a197', 5, [-48, y], [38, y])
   fillEllipse('#ece7dc', -180, 250, 34)
   fillEllipse('#4a2e1c', -180, 250, 26)
-  for (const [shoulderX, handX, handY] of [[-115, -105, 175], [115, 135 + 60 * gesture, 175 - 30 * gesture]]) {
+  for (const [shoulderX, handX, handY] of [[-115, -105, 175], [115, 135 + 60 * handHeight, 175 - 30 * handHeight]]) {
     drawLine(shirt, 54, [shoulderX, 10], [1.25 * shoulderX, 90], [handX, handY - 20])
     fillEllipse(skin, handX, handY + 12, 25, 30)
   }

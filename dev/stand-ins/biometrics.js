@@ -5,7 +5,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 const SECRET_NAME = 'biometrics'
 const ERROR_CODES = { fail: 'biometrics/failed', cancel: 'biometrics/cancelled' }
 
-/** What Android does when its screen lock is removed. */
+/** Deletes the secret, as Android does when its screen lock is removed. */
 export const destroyBiometricSecret = (secretStore) => secretStore.setSecret(SECRET_NAME, null)
 
 export function createBiometrics ({ secretStore, isEnrolled, showPrompt }) {
@@ -21,7 +21,7 @@ export function createBiometrics ({ secretStore, isEnrolled, showPrompt }) {
       assertEnrolled()
       const secret = await secretStore.getSecret(SECRET_NAME)
       const errorCode = secret && ERROR_CODES[await showPrompt()]
-      if (errorCode) throw new AppError(errorCode, 'the prompt was not passed')
+      if (errorCode) throw new AppError(errorCode, `showPrompt ended with ${errorCode}`)
       return secret
     },
 

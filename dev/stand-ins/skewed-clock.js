@@ -24,7 +24,7 @@ export function createSkewedClock ({ sceneClock, timing, getWallOffsetMs = () =>
     timer.callback()
   }
 
-  // A microtask each, so that one callback that throws does not stop the other phones' timers.
+  // Each timer runs in its own microtask, so a callback that throws does not stop the other phones' timers.
   sceneClock.onTick(() => {
     const sortedTimers = [...timers].sort((left, right) => left.dueUs - right.dueUs)
     for (const timer of sortedTimers) queueMicrotask(() => checkTimer(timer))

@@ -1,4 +1,4 @@
-// A sheet of the phone's system. Like a real one, it is drawn over the app and outside it.
+// A modal sheet of the phone's operating system. Like a real one, it covers the app and is outside its React tree.
 
 const SHEET_STYLE = `box-sizing: border-box; width: 100%; max-width: 420px; margin: auto auto 0; padding: 8px 20px 32px;
   border: 0; border-radius: 16px 16px 0 0; font: 15px system-ui, sans-serif`
@@ -29,6 +29,6 @@ export function showSystemSheet ({ name, title, message, answerLabels }) {
 export const showBiometricPrompt = () => showSystemSheet({
   name: 'Biometric check',
   title: 'unlock your Tallycut vault',
-  message: 'This stands in for a face, a fingerprint or the passcode. The phone’s “Screen lock” control removes them.',
+  message: 'This stands in for a face, a fingerprint or the passcode. The “Screen lock” control removes them.',
   answerLabels: { succeed: 'Recognise me', fail: 'Fail the check', cancel: 'Cancel' }
 })

@@ -2,7 +2,7 @@
 
 import { useLayoutEffect, useRef } from 'react'
 
-import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
+import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
 
 // Chromium shows a neighbouring frame after a seek to the start or the middle of a frame.
 const SEEK_BIAS_FRAMES = 0.25
@@ -13,9 +13,8 @@ function createHandle (video, onError) {
     getPositionUs: async () => Math.round(video.currentTime * 1e6),
 
     seekToFrame: (frame, fps) => new Promise((resolve) => {
-      const { numerator, denominator } = getFrameRate(fps)
       video.addEventListener('seeked', resolve, { once: true })
-      video.currentTime = (frame + SEEK_BIAS_FRAMES) * denominator / numerator
+      video.currentTime = (frame + SEEK_BIAS_FRAMES) / getExactFps(fps)
     }),
 
     setRate (rate) {

@@ -19,17 +19,17 @@ function listFiles ({ path, fps, proxyPath, proxyFps }) {
 /** `onFinish` is called once nothing writes to the files any more, before any promise settles or event is emitted. */
 export function startFileRecording ({ sensor, mediaStore, options, emitEvent, onFinish }) {
   const { path, proxyPath, startAtUs, isLandscape } = options
-  const start = Promise.withResolvers()
-  let stop = null
+  const startResolvers = Promise.withResolvers()
+  let stopResolvers = null
   let hasStarted = false
   let isProxyActive = Boolean(proxyPath)
   let lastProxyWrite = null
   // After a failed write, later fragments would leave a hole in the file.
   let isFileWritable = true
-  let fault = null
+  let firstError = null
 
   function abortRecording (error) {
-    fault ??= error.code in END_REASONS
+    firstError ??= error.code in END_REASONS
       ? error
       : new AppError('camera/recording-failed', error.message, { cause: error })
     sensor.requestStop(0)
@@ -53,8 +53,8 @@ export function startFileRecording ({ sensor, mediaStore, options, emitEvent, on
 
   const sink = {
     handleStart (recordingStart) {
-      hasStarted = !fault
-      if (hasStarted) start.resolve(recordingStart)
+      hasStarted = !firstError
+      if (hasStarted) startResolvers.resolve(recordingStart)
     },
     async appendBytes (paths, bytes) {
       if (isFileWritable && paths.includes(path)) await mediaStore.append(path, bytes).catch(handleFileError)
@@ -68,23 +68,24 @@ export function startFileRecording ({ sensor, mediaStore, options, emitEvent, on
     assertWritable().catch(handleFileError)
     const result = await sensor.runRecording({ startAtUs, isLandscape, files: listFiles(options) }, proxy(sink))
       .catch(abortRecording)
-    const error = fault ?? (hasStarted ? null : new AppError('camera/not-recording', 'stopped before the first frame'))
+    const error = firstError ??
+      (hasStarted ? null : new AppError('camera/not-recording', 'stopped before the first frame'))
     onFinish()
-    if (!error) return stop.resolve({ ...result, isProxyComplete: isProxyActive })
-    start.reject(error)
-    stop?.reject(error)
-    if (hasStarted && !stop) emitEvent({ type: 'recordingEnded', reason: END_REASONS[error.code] ?? 'failed' })
+    if (!error) return stopResolvers.resolve({ ...result, isProxyComplete: isProxyActive })
+    startResolvers.reject(error)
+    stopResolvers?.reject(error)
+    if (hasStarted && !stopResolvers) emitEvent({ type: 'recordingEnded', reason: END_REASONS[error.code] ?? 'failed' })
   }
 
   const finishPromise = runRecording()
 
   return {
     isLandscape,
-    startPromise: start.promise,
+    startPromise: startResolvers.promise,
     requestStop (stopAtUs) {
-      stop ??= Promise.withResolvers()
+      stopResolvers ??= Promise.withResolvers()
       sensor.requestStop(stopAtUs)
-      return stop.promise
+      return stopResolvers.promise
     },
     stopLiveProxy () {
       isProxyActive = false

@@ -1,4 +1,4 @@
-// The `camera` service on a simulated sensor. The phone's controls stand for its hardware and its operating system.
+// The `camera` service on a simulated sensor. The phone's controls simulate its hardware and operating system.
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createEmitter } from '#core/foundation/common/emitter.js'
@@ -107,12 +107,10 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore, system })
     return applied
   }
 
-  controls.onValuesChange(['isLandscape', 'isCameraInUse', 'usesWebcam', 'videoFile'], updateSensor)
+  controls.onValuesChange(['isLandscape', 'isCameraInUse', 'usesWebcam', 'videoFile', 'encoderFault'], updateSensor)
   system.onSuspensionChange(updateSensor)
   controls.onChange('isMicrophoneInUse', updateMicrophoneInterruption)
-  controls.onChange('encoderFault', updateSensor)
-  controls.onChange('hasUsbMicrophone', handleMicrophoneChange)
-  controls.onChange('hasBluetoothMicrophone', handleMicrophoneChange)
+  controls.onValuesChange(['hasUsbMicrophone', 'hasBluetoothMicrophone'], handleMicrophoneChange)
 
   return {
     ...createCameraOutputs({ addOutput, maxLiveFps: controls.getValue('maxLiveFps') }),

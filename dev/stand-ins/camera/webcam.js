@@ -4,7 +4,6 @@ import { transfer } from 'comlink'
 
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 
-const FAILURE_DURATION_MS = 8000
 const FAILURE_TEXTS = {
   NotAllowedError: 'Allow the webcam in the browser',
   NotFoundError: 'No webcam or microphone found'
@@ -30,7 +29,7 @@ export function createWebcam ({ phone, getSensor }) {
   }
 
   function handleFailure (error) {
-    phone.showActivity(FAILURE_TEXTS[error.name] ?? `Webcam unavailable (${error.name})`, FAILURE_DURATION_MS)
+    phone.showFailure(FAILURE_TEXTS[error.name] ?? `Webcam unavailable (${error.name})`)
     phone.controls.setValue('usesWebcam', false)
   }
 

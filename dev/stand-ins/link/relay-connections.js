@@ -68,12 +68,12 @@ export function createRelayConnections ({ clock, sendData, getAcceptor }) {
     },
     handleData (buffer) {
       const header = new DataView(buffer)
-      // Both times are truncated, so 1 ms less never dates a message before its arrival.
+      // `Date.now()` is truncated at both readings. Subtracting 1 ms keeps `receivedAtUs` from preceding the arrival.
       const ageMs = Math.max(0, Date.now() - header.getFloat64(ARRIVAL_TIME_OFFSET) - 1)
       receivedAtUs = Math.max(receivedAtUs, clock.getMonotonicUs() - 1000 * ageMs)
       endpoints.get(header.getUint32(0))?.deliverMessage(new Uint8Array(buffer, HEADER_BYTES), receivedAtUs)
     },
-    dropAll () {
+    dropConnections () {
       for (const id of [...attempts.keys(), ...endpoints.keys()]) handleClose({ id, isLost: true })
     }
   }

@@ -68,7 +68,7 @@ export function createRelayLink ({ openSocket, clock, conditions }) {
       messageHandlers[message.type](message)
     }
     socket.onclose = () => {
-      connections.dropAll()
+      connections.dropConnections()
       clock.scheduleTimeout(connectSocket, RECONNECT_DELAY_MS)
     }
   }
@@ -85,7 +85,8 @@ export function createRelayLink ({ openSocket, clock, conditions }) {
   }
 
   const reportLocalNetwork = () => wifiListener?.onLocalNetworkChange?.({ isDenied: conditions.wifi === 'denied' })
-  const rejectWith = (code) => async () => { throw new AppError(code, 'the simulated radio has no Wi-Fi Direct') }
+  const createUnsupportedMethod = (code) =>
+    async () => { throw new AppError(code, 'the simulated radio has no Wi-Fi Direct') }
 
   const wifi = {
     getNetworkInfo: () => ({ ...WIFI_HARDWARE, isWifiOn: getRadioState().wifi === 'on', addresses }),
@@ -102,8 +103,8 @@ export function createRelayLink ({ openSocket, clock, conditions }) {
       if (conditions.wifi === 'denied') throw new AppError('link/local-network-denied', 'conditions.wifi is denied')
       return connections.connect({ transport: 'wifi', target: endpoint.serviceName, signal })
     },
-    createGroup: rejectWith('link/group-failed'),
-    joinGroup: rejectWith('link/join-failed'),
+    createGroup: createUnsupportedMethod('link/group-failed'),
+    joinGroup: createUnsupportedMethod('link/join-failed'),
     leaveGroup () {}
   }
 

@@ -6,17 +6,17 @@ import { throwWriteError } from './phone-database.js'
 export async function openLibraryStorage ({ database, phone }) {
   let libraryItems = []
 
-  function listItem ({ blob, ...fields }) {
+  function publishItem ({ blob, ...fields }) {
     const item = { ...fields, deviceName: phone.name, sizeBytes: blob.size, url: URL.createObjectURL(blob) }
     libraryItems = [...libraryItems, item]
     phone.setIndicators({ libraryItems })
   }
 
-  for (const record of await database.getAll('photoLibrary')) listItem(record)
+  for (const record of await database.getAll('photoLibrary')) publishItem(record)
 
   return async function saveItem (item) {
     const record = { ...item, savedAtMs: Date.now() }
     await database.put('photoLibrary', record, crypto.randomUUID()).catch(throwWriteError)
-    listItem(record)
+    publishItem(record)
   }
 }

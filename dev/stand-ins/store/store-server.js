@@ -1,6 +1,6 @@
 // The dev store's servers, on loopback. Apple's paths, token and error codes follow index.js of
 // @apple/app-store-server-library, Google's token follows gtoken/ of google-auth-library, and its purchase follows
-// `purchases.products.get` of @googleapis/androidpublisher. Every purchase stands until `setPurchaseState` changes it.
+// `purchases.products.get` of @googleapis/androidpublisher. A purchase is valid until `setPurchaseState` changes it.
 
 import { verify } from 'node:crypto'
 import { once } from 'node:events'

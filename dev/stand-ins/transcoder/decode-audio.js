@@ -5,9 +5,10 @@ import { BufferTarget, EncodedAudioPacketSource, EncodedPacketSink, Mp4OutputFor
 
 import { OUTPUT_CHANNEL_COUNT, OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
 import { createDamagedSourceError } from '#core/foundation/services/transcoder.js'
+
 import { openMediaInput } from './media-io.js'
 
-// An Opus decoder needs this much earlier sound before its output is exact.
+// The audio that is decoded and discarded before a range, because an Opus decoder's state takes that long to converge.
 const PREROLL_SECONDS = 0.2
 // The byte offset of the pre-skip field in the identification header of an Opus stream.
 const PRE_SKIP_OFFSET = 10

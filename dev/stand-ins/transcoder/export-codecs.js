@@ -9,9 +9,10 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { concatBytes } from '#core/foundation/common/bytes.js'
 import { readExactRange } from '#core/foundation/services/media-store.js'
 import { listSourcePaths } from '#core/foundation/services/transcoder.js'
+
 import { readAudioSamples } from './decode-audio.js'
 import { encodeVideoPart, splitVideoPlan } from './export-parts.js'
-import { createFragmentedFormat, openMediaInput } from './media-io.js'
+import { convertToTranscoderError, createFragmentedFormat, openMediaInput } from './media-io.js'
 
 const AUDIO_WINDOW_SECONDS = 20
 // The look-ahead of libopus at 48 kHz. As on a phone, the encoder's priming replaces the first samples.
@@ -68,7 +69,7 @@ export const createExportCodecs = ({ mediaStore }) => ({
       await mediaStore.put(outputPath, new Uint8Array(output.target.buffer))
     } catch (error) {
       if (output.state === 'started') await output.cancel()
-      throw error instanceof AppError ? error : new AppError('transcoder/failed', error.message, { cause: error })
+      throw convertToTranscoderError(error)
     } finally {
       for (const input of inputs.values()) input.dispose()
     }

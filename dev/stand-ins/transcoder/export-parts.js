@@ -1,4 +1,4 @@
-// Encodes a render plan's picture as consecutive parts side by side, because one software encoder uses about one core.
+// Encodes a render plan's video as consecutive parts in parallel, because one software encoder uses about one core.
 
 import { Mp4OutputFormat, NullTarget, Output, Quality, VideoSampleSource } from 'mediabunny'
 

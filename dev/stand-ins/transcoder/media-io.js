@@ -9,6 +9,9 @@ const WRITE_BUFFER_BYTES = 128 * 1024
 /** How recordings and proxies are encoded. The bitrate suits the stand-in camera's 360p. */
 export const VIDEO_ENCODING = { codec: 'avc', quality: new Quality({ bitrate: 1e6 }), keyFrameInterval: 1 }
 
+export const convertToTranscoderError = (error) =>
+  error instanceof AppError ? error : new AppError('transcoder/failed', error.message, { cause: error })
+
 /** The caller disposes the returned Input. */
 export function openMediaInput ({ mediaStore, path }) {
   const source = new CustomSource({
@@ -23,7 +26,7 @@ export function openMediaInput ({ mediaStore, path }) {
   return new Input({ source, formats: [MP4, QTFF] })
 }
 
-/** For a format that never seeks. Unbuffered, an indexed MP4 would take one database transaction for each sample. */
+/** A target for a format that never seeks. It buffers writes, because each append is one database transaction. */
 export function createAppendTarget ({ mediaStore, path }) {
   const stream = new WritableStream({ write: ({ data }) => mediaStore.append(path, data) })
   return new StreamTarget(stream, { chunked: true, chunkSize: WRITE_BUFFER_BYTES })

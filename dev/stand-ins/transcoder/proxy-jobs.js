@@ -7,6 +7,7 @@ import { buildBox } from '#core/foundation/mp4/box-writer.js'
 import { LEVELS_BOX_TYPE } from '#core/foundation/mp4/levels-box.js'
 import { OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
 import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
+
 import { measureLevels } from './analyzer.js'
 import { createAppendTarget, createFragmentedFormat, VIDEO_ENCODING } from './media-io.js'
 import { readSource } from './read-source.js'

@@ -1,7 +1,7 @@
 import { AppError } from '#core/foundation/common/app-error.js'
 import { createDamagedSourceError } from '#core/foundation/services/transcoder.js'
 
-import { openMediaInput } from './media-io.js'
+import { convertToTranscoderError, openMediaInput } from './media-io.js'
 
 /** Runs `readVideo({ input, track })` on the file's video track, and gives every failure its `transcoder/*` code. */
 export async function readSource ({ mediaStore, path, signal }, readVideo) {
@@ -14,7 +14,7 @@ export async function readSource ({ mediaStore, path, signal }, readVideo) {
   } catch (error) {
     if (signal?.aborted) throw new AppError('transcoder/cancelled', `the job on path ${path} was aborted`)
     if (!track) throw createDamagedSourceError(path, error)
-    throw error instanceof AppError ? error : new AppError('transcoder/failed', error.message, { cause: error })
+    throw convertToTranscoderError(error)
   } finally {
     input.dispose()
   }

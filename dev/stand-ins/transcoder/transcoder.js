@@ -1,4 +1,4 @@
-// The `transcoder` service on mediabunny and WebCodecs. `remuxProxy` needs no codec, so it is the phones' own.
+// The `transcoder` service on mediabunny and WebCodecs. `remuxProxy` needs no codec, so it is the phone adapter's.
 
 import { writeExport } from '#core/editing/export/assembly/write-export.js'
 import { createPhoneTranscoder } from '#platform/transcoder/phone-transcoder.js'

@@ -70,6 +70,6 @@ test('turning a radio off closes its connections, and removing the device closes
   const listClosedIds = () => host.listMessages('close').map(({ id }) => id)
   camera.setConditions({ bluetooth: 'off' })
   assert.deepEqual(listClosedIds(), [BLE_ID])
-  camera.remove()
+  camera.removeDevice()
   assert.deepEqual(listClosedIds(), [BLE_ID, WIFI_ID])
 })

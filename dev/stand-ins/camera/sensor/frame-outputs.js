@@ -1,5 +1,5 @@
-// Where monitored frames go: the Preview component's canvas, JPEG previews and monitor frames. An output that is still
-// busy with its last frame skips the next.
+// The outputs of live frames: the Preview component's canvas, JPEG previews and monitor frames. An output drops a frame
+// while it is still sending the previous one.
 
 import { transfer } from 'comlink'
 

@@ -1,4 +1,4 @@
-// The simulated camera's automatic exposure, white balance and focus. It settles at once.
+// The simulated camera's automatic exposure, white balance and focus. They converge without delay.
 
 import { clampValue } from '#core/foundation/common/numbers.js'
 import { computeShutterUs, isManualValue } from '#core/foundation/services/camera-settings.js'

@@ -31,7 +31,7 @@ export async function openMp4Writer ({ fps, appendBytes }) {
   await output.start()
 
   return {
-    /** Adds `canvas` as every frame of this file that begins from `startUs` up to `endUs`, which converts the rate. */
+    /** Converts the frame rate: adds `canvas` once for each frame of this file that starts in [`startUs`, `endUs`). */
     async addVideoFrame (canvas, startUs, endUs) {
       for (let frame = convertUsToFrame(startUs - 1, fps) + 1; convertFrameToUs(frame, fps) < endUs; frame++) {
         await addSample(videoSource, new VideoSample(canvas, { timestamp: frame / frameRate, duration: 1 / frameRate }))

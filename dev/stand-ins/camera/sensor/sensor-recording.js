@@ -34,7 +34,7 @@ export function createSensorRecording ({ startAtUs, isLandscape, files }, sink) 
     sink.handleStart({ firstFrameUs, width, height, fps })
   }
 
-  // Audio is held back until the video covers it, so that both tracks end together.
+  // Audio stays in `pendingChunks` until the video covers it, so that both tracks end together.
   async function writeAudio () {
     const endUs = firstFrameUs + durationUs
     const dueChunks = pendingChunks.filter((chunk) => isVideoComplete || chunk.endUs <= endUs)
@@ -73,8 +73,8 @@ export function createSensorRecording ({ startAtUs, isLandscape, files }, sink) 
       if (chunk.endUs > startAtUs) pendingChunks.push(chunk)
     },
 
-    /** Writes the pending audio, and returns true once the recording has ended. */
-    async advance () {
+    /** Writes the pending audio. Once both tracks are complete, it finalizes the files and returns true. */
+    async flushFiles () {
       if (firstFrameUs !== null) await writeAudio()
       if (!isVideoComplete || audioEndUs < firstFrameUs + durationUs) return false
       Promise.all(writers.map((writer) => writer.finalize()))
@@ -82,7 +82,7 @@ export function createSensorRecording ({ startAtUs, isLandscape, files }, sink) 
       return true
     },
 
-    async fail (error) {
+    async abortRecording (error) {
       await Promise.allSettled(writers.map((writer) => writer.cancel()))
       reject(error)
     }

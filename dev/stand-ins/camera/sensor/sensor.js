@@ -1,5 +1,5 @@
-// The simulated image sensor and microphone. Frames and audio lie on fixed grids of the phone's clock, and each shows
-// the scene at exactly its own instant, so a busy machine delays a recording without changing it.
+// The simulated image sensor and microphone. Frames and audio chunks have fixed timestamps on the phone's clock, and
+// each is rendered for its own timestamp, so a busy machine delays a recording without changing it.
 
 import { AUDIO_LEVEL_INTERVAL_MS } from '#core/foundation/services/camera.js'
 import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/frame-rate.js'
@@ -8,10 +8,10 @@ import { getPhoneAngle } from '#dev/scene/scene.js'
 import { isFrameLost } from '#dev/stand-ins/camera/encoder-faults.js'
 import { convertLocalToSceneUs } from '#dev/stand-ins/skewed-clock.js'
 
+import { AUDIO_CONVERTERS } from './audio-outputs.js'
 import { createFrameOutput } from './frame-outputs.js'
 import { createFrameRenderer } from './frame-renderer.js'
 import { createSensorRecording } from './sensor-recording.js'
-import { AUDIO_CONVERTERS } from './audio-outputs.js'
 import { createVideoFileSource } from './video-file-source.js'
 import { createWebcamReader } from './webcam-reader.js'
 
@@ -22,8 +22,8 @@ const MAX_MONITOR_FPS = 30
 const MAX_BACKLOG_US = 20e6
 
 export function createSensor ({ phoneNumber, timing }) {
-  // Set by `updateState`: isRunning, settings, isLandscape, isSideways, isSensorPreview, isMicrophoneInterrupted, slot
-  // and clockReading.
+  // Set by `updateState`: isRunning, settings, isLandscape, isSideways, isSensorPreview, isMicrophoneInterrupted, slot,
+  // encoderFault, audioDelayUs and clockReading.
   const state = { isRunning: false, slot: 0 }
   const angle = getPhoneAngle(phoneNumber)
   const webcam = createWebcamReader()
@@ -83,15 +83,18 @@ export function createSensor ({ phoneNumber, timing }) {
     try {
       await captureAudio(fromUs, toUs)
       await captureFrames(fromUs, toUs)
-      if (await recording?.advance()) recording = null
+      if (await recording?.flushFiles()) recording = null
     } catch (error) {
       if (!recording) throw error
-      await recording.fail(error)
+      await recording.abortRecording(error)
       recording = null
     }
   }
 
-  /** Passes over skipped time, except around a recording's first and last frame, so its duration stays exact. */
+  /**
+   * Returns the next interval to capture. It omits skipped time and any backlog above MAX_BACKLOG_US, except around a
+   * recording's first and last frame, so the recording's duration stays exact.
+   */
   function chooseInterval (capturedUntilUs) {
     const nowUs = Math.max(getNowUs(), capturedUntilUs)
     const gapEndUs = Math.max(skipEndUs, nowUs - MAX_BACKLOG_US)
@@ -103,9 +106,9 @@ export function createSensor ({ phoneNumber, timing }) {
   async function runCaptureLoop () {
     isLoopActive = true
     let capturedUntilUs = getNowUs()
-    const isNeeded = () => state.isRunning || recording
+    const shouldCapture = () => state.isRunning || recording
 
-    while (isNeeded()) {
+    while (shouldCapture()) {
       const { fromUs, toUs } = chooseInterval(capturedUntilUs)
       await captureInterval(fromUs, toUs)
       capturedUntilUs = toUs

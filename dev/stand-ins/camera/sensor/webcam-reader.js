@@ -11,12 +11,12 @@ export function createWebcamReader () {
   let frame = null
   let bufferedSamples = []
 
-  function keepFrame (nextFrame) {
+  function replaceFrame (nextFrame) {
     frame?.close()
     frame = nextFrame
   }
 
-  function keepAudio (audioData) {
+  function bufferAudio (audioData) {
     const samples = new Float32Array(audioData.numberOfFrames)
     audioData.copyTo(samples, { planeIndex: 0, format: 'f32-planar' })
     const step = audioData.sampleRate / SCENE_SAMPLE_RATE_HZ
@@ -30,7 +30,7 @@ export function createWebcamReader () {
   async function readAudio (stream) {
     for await (const audioData of stream) {
       if (stream !== audioStream) return audioData.close()
-      keepAudio(audioData)
+      bufferAudio(audioData)
     }
   }
 
@@ -38,11 +38,11 @@ export function createWebcamReader () {
     /** Null closes the webcam. */
     setAudioStream (stream) {
       audioStream = stream
-      keepFrame(null)
+      replaceFrame(null)
       bufferedSamples = []
       if (stream) readAudio(stream)
     },
-    setFrame: (nextFrame) => audioStream ? keepFrame(new VideoSample(nextFrame)) : nextFrame.close(),
+    setFrame: (nextFrame) => audioStream ? replaceFrame(new VideoSample(nextFrame)) : nextFrame.close(),
     getFrame: () => frame,
     /** Returns null without a webcam, and silence until `sampleCount` samples are buffered. */
     readSamples (sampleCount) {

@@ -6,15 +6,13 @@ import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 
 import { loadVideoFile } from './video-file-storage.js'
 
-const FAILURE_DURATION_MS = 8000
-
 export function createVideoFileClient ({ phone, getSensor }) {
   const queue = createSerialQueue()
   let currentFile = null
 
   function handleFailure (videoFile, message) {
     if (videoFile !== currentFile) return
-    phone.showActivity('The video file failed: see More controls', FAILURE_DURATION_MS)
+    phone.showFailure('The video file failed: see More controls')
     phone.setIndicators({ videoFileProblem: { fileName: videoFile.name, message } })
     phone.controls.setValue('videoFile', null)
   }
