@@ -18,13 +18,16 @@ export const selectHasMixer = (state) => ['lead', 'deck', 'remote'].includes(sel
 export const selectNeedsHeadphones = (state) =>
   selectRole(state) === 'lead' && !selectMixer(state).outputs.hasHeadphones
 
+const selectCanPlay = (state) => selectHasMixer(state) && !selectNeedsHeadphones(state) && !selectMixer(state).isPaused
+
 /**
- * For each camera, its MonitorMix with `name`, `isSolo`, `isSelected` (the mix includes it), `gain`, `pan`,
- * `secondOutput` (or null), `cameraState`, `hasAudio` and `linkState`: `ready`, `bluetooth`, `unsupported` or `lost`.
+ * For each camera, its MonitorMix with `name`, `isSolo`, `isSelected` (the mix includes it), `canPlay` (this device
+ * has an output for it), `gain`, `pan`, `secondOutput` (or null), `cameraState`, `hasAudio` and `linkState`: `ready`,
+ * `bluetooth`, `unsupported` or `lost`.
  */
 export const selectMixerChannels = createSelector(
-  [selectMixer, selectCameraStates, selectCapabilityCheck],
-  ({ mixes, soloSlot, outputs, bluetoothSlots }, cameras, isMissing) => {
+  [selectMixer, selectCameraStates, selectCapabilityCheck, selectCanPlay],
+  ({ mixes, soloSlot, outputs, bluetoothSlots }, cameras, isMissing, canPlay) => {
     const freeOutputs = [...outputs.secondOutputs]
 
     return cameras.map(({ deviceId, slot, name, state, reason, isMicrophoneInterrupted }) => {
@@ -36,6 +39,7 @@ export const selectMixerChannels = createSelector(
         name,
         isSolo: slot === soloSlot,
         isSelected: soloSlot === null ? mix.enabled : slot === soloSlot,
+        canPlay,
         gain: (mix.volume / MAX_VOLUME) ** 2,
         pan: PAN_BY_ROUTE[mix.route],
         // A muted microphone keeps its output, so that muting one never moves another.
@@ -48,13 +52,9 @@ export const selectMixerChannels = createSelector(
   }
 )
 
-const selectCanPlay = (state) => selectHasMixer(state) && !selectNeedsHeadphones(state) && !selectMixer(state).isPaused
-
 /** The channels that play unless monitoring is suspended. */
-export const selectActiveChannels = createSelector(
-  [selectMixerChannels, selectCanPlay],
-  (channels, canPlay) => channels.filter(({ isSelected, gain }) => canPlay && isSelected && gain > 0)
-)
+export const selectActiveChannels = createSelector([selectMixerChannels], (channels) =>
+  channels.filter(({ canPlay, isSelected, gain }) => canPlay && isSelected && gain > 0))
 
 /** The channels that this device plays, and so the only ones whose audio it asks for. */
 export const selectPlayingChannels = (state) =>

@@ -18,7 +18,8 @@ const ROUTE_OPTIONS = [
 ]
 const LINK_PROBLEM_TEXTS = { lost: 'Not connected', bluetooth: 'Bluetooth only', unsupported: 'Needs update' }
 
-function getMixText ({ enabled, isSolo, isSelected }) {
+function getMixText ({ enabled, isSolo, isSelected, canPlay }) {
+  if (isSelected && !canPlay) return 'Paused'
   if (isSelected) return isSolo ? 'On, alone' : 'On'
   return enabled ? 'Off during solo' : 'Off'
 }

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux'
 
-import { selectMixerChannels, selectNeedsHeadphones } from '#core/realtime/mixer/mixer-selectors.js'
+import { selectMixerChannels, selectMixerProblem, selectNeedsHeadphones } from '#core/realtime/mixer/mixer-selectors.js'
 import { selectMixer } from '#core/realtime/mixer/mixer-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
@@ -32,12 +32,13 @@ export function MixerPanel ({ onClose }) {
 function OutputStatus () {
   const { mixer } = useControllers()
   const needsHeadphones = useSelector(selectNeedsHeadphones)
-  const { isPaused, outputs } = useSelector(selectMixer)
+  const { outputs } = useSelector(selectMixer)
+  const problem = useSelector(selectMixerProblem)
 
   if (needsHeadphones) return <ProblemAlert problem={{ code: 'mixer/headphones-needed' }} />
-  if (isPaused) {
+  if (problem) {
     return (
-      <ProblemAlert problem={{ code: 'mixer/paused' }}>
+      <ProblemAlert problem={problem}>
         <Button
           label={outputs.hasHeadphones ? 'Resume' : 'Resume on the speaker'}
           onPress={() => mixer.resumeMonitoring()}
