@@ -82,8 +82,14 @@ describe('the live switcher', () => {
     await countdownOptions.getByRole('radio', { name: '10 s' }).click()
     await lead.pressButton('Roll')
     // After a second of the countdown, the next Roll cannot count as the second half of a double tap.
-    await Promise.all([lead, camera].map((phone) => phone.screen.getByLabel(/^Rolling in \d$/).waitFor()))
-    await camera.pressButton('Cancel the countdown')
+    // The page presses Cancel in the task that sees both counts, so a slow test process cannot outlast the countdown.
+    await camera.getFrame().waitForFunction(() => {
+      const isCounting = ({ document }) => /^Rolling in \d$/
+        .test(document.querySelector('[aria-label^="Rolling in"]')?.ariaLabel)
+      if (![window, window.parent.frames['phone-1']].every(isCounting)) return false
+      document.querySelector('[aria-label="Cancel the countdown"]').click()
+      return true
+    })
     await lead.getButton('Roll').waitFor()
     await countdownOptions.getByRole('radio', { name: 'Off' }).click()
     await lead.pressButton('Close')
@@ -117,9 +123,14 @@ describe('the live switcher', () => {
   })
 
   test('Undo takes a switch back, a tap on an empty slot does nothing, and leaving asks first', async () => {
-    for (const name of [/^Camera 1,/, 'Undo', /^Camera 4,/, 'Mark', 'Back', 'Keep recording']) {
-      await lead.pressButton(name)
-    }
+    // The page presses both, because Undo expires after 5 s, which two of Playwright's clicks can take under load.
+    await lead.getButton(/^Camera 1,/).evaluate(async (switchButton, undoButton) => {
+      switchButton.click()
+      await new Promise((resolve) => requestAnimationFrame(resolve))
+      if (!switchButton.ariaLabel.endsWith('on air')) throw new Error(`switchButton is "${switchButton.ariaLabel}"`)
+      undoButton.click()
+    }, await lead.getButton('Undo').elementHandle())
+    for (const name of [/^Camera 4,/, 'Mark', 'Back', 'Keep recording']) await lead.pressButton(name)
     await lead.screen.getByRole('img', { name: 'The cut so far: 1 switch, 1 marker' }).waitFor()
   })
 
