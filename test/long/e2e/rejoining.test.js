@@ -34,3 +34,12 @@ test('a paired Remote joins a take without a code, and shows no time or take num
   const captions = await remote.getFrame().evaluate(() => [...window.captions])
   assert.deepEqual(captions.filter((caption) => /^Take|^REC 0:0[01]$/.test(caption)), [])
 })
+
+test('a member’s Shoot setup says that its host ended the shoot, and not that it is lost', async (context) => {
+  const simulator = await startSimulator(context)
+  const [deck, remote] = simulator.phones
+  await simulator.setUpShoot({ roles: ['deck', 'remote'] })
+  await remote.pressButton('Shoot setup')
+  await deck.pressButton('Back')
+  await remote.waitForText('Deck · Shoot ended')
+})

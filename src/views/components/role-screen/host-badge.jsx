@@ -7,7 +7,7 @@ import { selectHasHostContact } from '#core/shoot/session/camera-state.js'
 import { selectCameras } from '#core/shoot/session/session-selectors.js'
 import { Badge } from '#views/components/common/badge.jsx'
 
-function selectStatusText (state) {
+export function selectHostStatusText (state) {
   if (!selectHost(state)) return null
   if (selectHasHostLeft(state)) return 'Shoot ended'
   if (!selectHasHostContact(state)) return selectHost(state).connection === 'connecting' ? 'Connecting' : 'Reconnecting'
@@ -17,7 +17,7 @@ function selectStatusText (state) {
 
 /** The state of a camera's or Remote's link to its host, which Shoot setup names. */
 export function HostBadge () {
-  const statusText = useSelector(selectStatusText)
+  const statusText = useSelector(selectHostStatusText)
   const isConnected = useSelector(selectHasHostContact)
   return statusText && (
     <Badge label={statusText} icon={isConnected ? Link : Unlink} tone={isConnected ? 'text' : 'warning'} />

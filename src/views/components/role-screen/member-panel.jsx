@@ -13,19 +13,18 @@ import { VoiceToggle } from '#views/components/voice/voice-toggle.jsx'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { ROLE_LABELS } from '#views/texts/device-labels.js'
 
-import { CONNECTION_TEXTS } from './camera-status-text.js'
 import { CountdownSetting } from './countdown.jsx'
 import { DeviceCard } from './device-summary.jsx'
+import { selectHostStatusText } from './host-badge.jsx'
 import { LeaveDialog } from './leave-dialog.jsx'
 import { selectLeaveWarning } from './leave-warning.js'
-
-const describeHost = ({ role, connection }) => `${ROLE_LABELS[role]} · ${CONNECTION_TEXTS[connection]}`
 
 /** The shoot as a camera or Remote sees it. */
 export function MemberPanel ({ onClose }) {
   const navigation = useNavigation()
   const { membership } = useControllers()
   const host = useSelector(selectHost)
+  const hostStatusText = useSelector(selectHostStatusText)
   const isCamera = useSelector(selectRole) === 'camera'
   const isRecording = useSelector(selectIsRecording)
   const warning = useSelector(selectLeaveWarning)
@@ -46,7 +45,7 @@ export function MemberPanel ({ onClose }) {
   return (
     <Panel title='Shoot setup' onClose={onClose}>
       {host && (
-        <DeviceCard name={host.name} detail={describeHost(host)}>
+        <DeviceCard name={host.name} detail={`${ROLE_LABELS[host.role]} · ${hostStatusText}`}>
           <PanelButton label='Connections' panel={ConnectionPanel} isCompact isNested />
         </DeviceCard>
       )}

@@ -70,7 +70,9 @@ export function MemberRow ({ member: { deviceId, slot, name, connection, isLocal
       {openDialog === 'remove' && (
         <Dialog
           title={`Remove ${quoteName(name)}?`}
-          message='Its recordings stay on it. Copies that it has not sent yet arrive when it joins again.'
+          message={slot === null
+            ? 'It stays paired, so it can join again without a code.'
+            : 'Its recordings stay on it. Copies that it has not sent yet arrive when it joins again.'}
           confirmLabel='Remove'
           isDestructive
           onConfirm={() => membership.removeMember(deviceId)}
