@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux'
 
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
+import { PagedRows } from '#views/components/lists/paged-rows.jsx'
 import { SPACING } from '#views/styles/tokens.js'
 import { formatTimeLeft } from '#views/texts/format.js'
 import { describeReadyTake } from '#views/texts/ready-take-text.js'
@@ -12,6 +13,7 @@ import { CameraTransfers } from './camera-transfers.jsx'
 import { useReadyTake } from './last-take-provider.jsx'
 import { selectPendingTransfers } from './pending-transfers.js'
 
+const PAGE_ROW_COUNT = 5
 const CAPTION_PROPS = { variant: 'caption', color: 'textSecondary', maxFontSizeMultiplier: 1.3 }
 
 /**
@@ -33,18 +35,25 @@ export function TransferList ({ hasEmptyState }) {
             : <AppText {...CAPTION_PROPS}>Each camera’s copy arrives here after Cut.</AppText>}
         </View>
       )}
-      {transfers.map((transfer) => (
-        <View key={transfer.take.id} style={styles.transfer}>
-          <View style={styles.header}>
-            <AppText {...CAPTION_PROPS} variant='label'>Arriving: take {transfer.take.number}</AppText>
-            <AppText {...CAPTION_PROPS}>{formatTimeLeft(transfer.secondsLeft)}</AppText>
-          </View>
-          <CameraTransfers transfer={transfer} isCompact />
-        </View>
-      ))}
+      <PagedRows
+        items={transfers}
+        pageCount={PAGE_ROW_COUNT}
+        moreLabel='Show older takes'
+        renderItem={renderTransfer}
+      />
     </View>
   )
 }
+
+const renderTransfer = (transfer) => (
+  <View key={transfer.take.id} style={styles.transfer}>
+    <View style={styles.header}>
+      <AppText {...CAPTION_PROPS} variant='label'>Arriving: take {transfer.take.number}</AppText>
+      <AppText {...CAPTION_PROPS}>{formatTimeLeft(transfer.secondsLeft)}</AppText>
+    </View>
+    <CameraTransfers transfer={transfer} isCompact />
+  </View>
+)
 
 function ReadyTake ({ take }) {
   const navigation = useNavigation()
