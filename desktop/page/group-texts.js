@@ -89,6 +89,9 @@ export function listGroupNotes (group) {
   const nextStep = `Connect each phone when you can${needsImport ? ', and import again' : ''}`
 
   return [
+    // A manifest names a phone only after its first complete file, or in the host's edit.
+    !group.takes && sources.length === 0 &&
+      { tone: 'warning', title: 'Nothing is imported yet', message: `${nextStep}. The import then continues.` },
     createNote('warning', 'Still missing', listAbsentParts(group, 'missing'),
       `${nextStep}. The timelines are then updated.`),
     createNote('warning', 'Not on its phone', listAbsentParts(group, 'unavailable'),

@@ -4,6 +4,7 @@ import { join } from 'node:path'
 import { describe, test } from 'node:test'
 
 import { getCompanionText } from '#desktop/page/companion-texts.js'
+import { listGroupNotes } from '#desktop/page/group-texts.js'
 import { createDesktopRig } from '#test/support/desktop-rig.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
@@ -65,6 +66,17 @@ describe('import faults', { concurrency: true }, () => {
     await waitUntil(() => rig.listStatuses().includes('imported'))
     await rig.assertIdentical(phone, recording, MEDIA_PATH)
     assert.equal(rig.appendedBytes, recording.sizeBytes)
+  })
+
+  test('a restarted companion says that a take has no file yet, until its phone connects', async (context) => {
+    const { rig, phone } = await fillDiskDuringImport(context)
+    const listNoteTitles = () => listGroupNotes(rig.getState().groups[0]).map(({ title }) => title)
+    assert.deepEqual(listNoteTitles(), [])
+
+    await phone.controllers.desktopAccess.closeAccess()
+    await rig.startCompanion()
+    await waitUntil(() => rig.getState().groups.length > 0)
+    assert.deepEqual(listNoteTitles(), ['Nothing is imported yet'])
   })
 
   test('a damaged partial file fails the hash check and is fetched again', async (context) => {
