@@ -7,6 +7,7 @@ import { computePercentile, sumValues } from '#core/foundation/common/numbers.js
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { createRoundTripEstimator } from '#core/link/peer-hub/round-trip-estimator.js'
 import { createSendWindow } from '#core/link/peer-hub/send-window.js'
+import { createSeededRandom } from '#test/fakes/seeded-random.js'
 
 import { recordValues, setUpHubs, startTransfers } from './hub-fixtures.js'
 
@@ -44,6 +45,41 @@ for (const { maxLatencyMs, ...options } of LOAD_CASES) {
     assert.ok(latencyP95Ms < maxLatencyMs, `latencyP95Ms ${latencyP95Ms}`)
   })
 }
+
+/** Resolves to the goodput, as a fraction of the rate, and the p95 queueing delay of each of `linkCount` links. */
+async function measureSeededLinks ({ linkCount, bytesPerSecondRange, delayRangeMs, cameraCountRange }) {
+  const random = createSeededRandom(1)
+  const results = []
+  while (results.length < linkCount) {
+    const link = {
+      bytesPerSecond: random.getNumber(...bytesPerSecondRange),
+      delayMs: random.getNumber(...delayRangeMs),
+      cameraCount: random.getInteger(...cameraCountRange)
+    }
+    const { measureLoad } = await setUpLoad(link)
+    const { bytesPerSecond, latencyP95Ms } = await measureLoad({ warmUpMs: 2000 })
+    const goodputFraction = bytesPerSecond / link.bytesPerSecond
+    results.push({ ...link, goodputFraction, queueDelayMs: latencyP95Ms - link.delayMs })
+  }
+  return results
+}
+
+test('cameras fill a channel so slow that each has about the minimum window', async () => {
+  const results = await measureSeededLinks({
+    linkCount: 8, bytesPerSecondRange: [0.5e6, 1.2e6], delayRangeMs: [2, 10], cameraCountRange: [1, 4]
+  })
+  const fractions = results.map(({ goodputFraction }) => goodputFraction)
+  assert.ok(sumValues(fractions, Number) / fractions.length > 0.93, `goodput fractions ${fractions}`)
+  assert.ok(Math.min(...fractions) > 0.85, `goodput fractions ${fractions}`)
+})
+
+test('several cameras fill a long path with a queue of less than two thirds of its round trip', async () => {
+  const results = await measureSeededLinks({
+    linkCount: 4, bytesPerSecondRange: [3e6, 6e6], delayRangeMs: [15, 30], cameraCountRange: [3, 4]
+  })
+  assert.deepEqual(results.filter(({ goodputFraction }) => goodputFraction < 0.9), [])
+  assert.deepEqual(results.filter(({ delayMs, queueDelayMs }) => queueDelayMs > 2 / 3 * 2 * delayMs), [])
+})
 
 test('three cameras on 40 Mbit/s need under 100 frames for each megabyte, acknowledgements included', async () => {
   const { wifi, time, measureLoad } = await setUpLoad({ cameraCount: 3, bytesPerSecond: 5e6, delayMs: 2 })

@@ -3,7 +3,7 @@
 import { clampValue } from '#core/foundation/common/numbers.js'
 import { readExactRange } from '#core/foundation/services/media-store.js'
 
-// The size of one read: a multiple of both BATCH_CHUNK_BYTES and MAX_CHUNK_BYTES in chunk-plan.js.
+// The size of one read: a multiple of both the batched and the maximum chunk size in chunk-plan.js.
 const BLOCK_BYTES = 620 * 1024
 
 export function createBlockReader (mediaStore) {

@@ -7,6 +7,9 @@ const SMOOTHING_GAIN = 0.25
 const PERIOD_US = 3_000_000
 const DRAIN_ROUND_TRIP_COUNT = 3
 const MIN_QUEUE_BUDGET_US = 15_000
+// The base from which a path counts as long. It is above MIN_QUEUE_BUDGET_US, because under load the base of a short
+// path can reach that value.
+const LONG_PATH_BASE_US = 20_000
 
 export function createRoundTripEstimator () {
   let smoothedUs = null
@@ -16,15 +19,17 @@ export function createRoundTripEstimator () {
 
   // The minimum of the smoothed value, not of single samples, so that the path's usual jitter is part of the base.
   const getBaseUs = () => smoothedUs === null ? 0 : Math.min(periodMinimumUs, previousMinimumUs)
-  // On a long path the budget is the base itself, so that the window still doubles in each round trip.
-  const getQueueBudgetUs = () => Math.max(MIN_QUEUE_BUDGET_US, getBaseUs())
+  // On a long path a single flow needs a queue of one base round trip to keep the channel full. The bursts of several
+  // flows interleave, so together they need only that queue divided by the square root of their count.
+  const getQueueBudgetUs = (flowCount = 1) => Math.max(MIN_QUEUE_BUDGET_US, getBaseUs() / Math.sqrt(flowCount))
 
   return {
     /** Null before the first sample. */
     getSmoothedUs: () => smoothedUs,
     getBaseUs,
-    /** The delay that media may add to the base. */
+    /** The delay that the media of `flowCount` senders may add to the base. */
     getQueueBudgetUs,
+    isLongPath: () => getBaseUs() >= LONG_PATH_BASE_US,
     isDraining: (nowUs) => nowUs - periodStartUs < getQueueBudgetUs() + DRAIN_ROUND_TRIP_COUNT * getBaseUs(),
 
     addSample (sampleUs, nowUs) {

@@ -14,7 +14,7 @@ export function createSendWindow ({ clock, roundTrip, transmitFrame }) {
   let ackedBytes = 0
   let ackRequestedBytes = 0
   let windowBytes = MIN_WINDOW_BYTES
-  let chunkPlan = planChunks({ windowBytes, isChannelShared: false })
+  let chunkPlan = planChunks({ windowBytes, isChannelShared: false, isLongPath: false })
   let cancelProbeTimer = null
   let isDisposed = false
 
@@ -69,7 +69,8 @@ export function createSendWindow ({ clock, roundTrip, transmitFrame }) {
       }
       ackedBytes += newlyAckedBytes
       windowBytes = clampValue(frame.windowBytes, MIN_WINDOW_BYTES, MAX_WINDOW_BYTES)
-      chunkPlan = planChunks({ windowBytes, isChannelShared: frame.isChannelShared })
+      const { isChannelShared } = frame
+      chunkPlan = planChunks({ windowBytes, isChannelShared, isLongPath: roundTrip.isLongPath() })
       return newlyAckedBytes > 0
     },
 

@@ -37,9 +37,9 @@ export function createWindowAllocator () {
 
       getWindowBytes (nowUs) {
         const pathBytes = rate.getBytesPerUs() * roundTrip.getBaseUs()
-        const windowBytes = roundTrip.isDraining(nowUs)
-          ? DRAIN_WINDOW_GAIN * pathBytes
-          : pathBytes + totalRate.getBytesPerUs() * roundTrip.getQueueBudgetUs() / countActiveFlows(nowUs)
+        const flowCount = countActiveFlows(nowUs)
+        const queueBytes = totalRate.getBytesPerUs() * roundTrip.getQueueBudgetUs(flowCount) / flowCount
+        const windowBytes = roundTrip.isDraining(nowUs) ? DRAIN_WINDOW_GAIN * pathBytes : pathBytes + queueBytes
         return Math.round(clampValue(windowBytes, MIN_WINDOW_BYTES, MAX_WINDOW_BYTES))
       }
     }
