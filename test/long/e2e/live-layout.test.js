@@ -160,4 +160,9 @@ describe('a shoot with a Deck', () => {
 
   test('Cut works beside a panel', stopTakeWithoutCamera)
   testEachSize('the Deck\'s list shows "Continue without camera 1"', () => host, assertContinueInView)
+  test('a tablet\'s Status panel does not repeat the Deck\'s arrivals', async () => {
+    await host.pressButton(/^Status: /)
+    await waitForPanels(host)
+    assert.equal(await host.screen.getByRole('group', { name: 'Arrivals' }).count(), 1)
+  })
 })

@@ -26,14 +26,14 @@ function selectNextDeviceId (state, slot) {
 }
 
 /** Which camera is being adjusted, and Close. With several cameras, a host also has Next camera and Match all. */
-export function AdjusterHeader ({ camera, report, isOnAir }) {
+export function AdjusterHeader ({ camera, report, isOnAir, hasName }) {
   const { openCamera, closeCamera } = useAdjuster()
   const nextDeviceId = useSelector((state) => selectNextDeviceId(state, camera.slot))
   const isRolling = useSelector(selectIsRolling)
   const adjustmentText = useSelector(selectAdjustmentText)
-  const formatText = report && formatVideoFormat(report.settings)
   // The name comes last, because a long caption is truncated at its end.
-  const texts = [isOnAir && 'ON AIR', ...adjustmentText ? [adjustmentText] : [formatText, camera.name]]
+  const cameraText = joinDetails(report && formatVideoFormat(report.settings), hasName && camera.name)
+  const caption = joinDetails(isOnAir && 'ON AIR', adjustmentText ?? cameraText)
 
   return (
     <View style={styles.header}>
@@ -44,9 +44,9 @@ export function AdjusterHeader ({ camera, report, isOnAir }) {
         )}
         <Button label='Close' icon={X} isIconOnly onPress={closeCamera} />
       </View>
-      <View style={styles.caption}>
+      <View style={[styles.caption, hasName && styles.truncatedCaption]}>
         <SlotChip slot={camera.slot} />
-        <Badge label={joinDetails(...texts)} tone={isOnAir ? 'tally' : 'text'} style={styles.shrinking} />
+        {caption !== '' && <Badge label={caption} tone={isOnAir ? 'tally' : 'text'} style={styles.shrinking} />}
       </View>
     </View>
   )
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none'
   },
   buttons: { maxWidth: '100%', flexDirection: 'row', gap: SPACING.xs },
-  caption: { flex: 1, minWidth: 176, flexDirection: 'row', pointerEvents: 'none' },
+  caption: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', pointerEvents: 'none' },
+  truncatedCaption: { flexBasis: 0, minWidth: 176 },
   shrinking: { flexShrink: 1 }
 })

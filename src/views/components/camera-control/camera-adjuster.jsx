@@ -17,6 +17,8 @@ import { VideoGestures } from './video-gestures.jsx'
 
 // The minimum height for two rows of cells. In less, the second row would cover the middle of the video.
 const MIN_TWO_ROW_HEIGHT = 320
+// The minimum width for the camera's name beside the buttons. In less, the caption would wrap onto the subject's face.
+const MIN_NAME_WIDTH = 440
 const FRAME_WIDTH = 2
 
 /**
@@ -53,7 +55,7 @@ export function CameraAdjuster ({ camera, children }) {
           )}
         </View>
       )}
-      <AdjusterHeader camera={camera} report={report} isOnAir={isOnAir} />
+      <AdjusterHeader camera={camera} report={report} isOnAir={isOnAir} hasName={width >= MIN_NAME_WIDTH} />
       <View style={styles.content}>{children}</View>
       <ControlStrip
         camera={camera}

@@ -10,6 +10,7 @@ import { AppText } from '#views/components/common/app-text.jsx'
 import { ProgressBar } from '#views/components/common/progress-bar.jsx'
 import { formatTotalSize } from '#views/components/recordings/recording-description.js'
 import { selectSendingText } from '#views/components/role-screen/sending-text.js'
+import { useIsLargeText } from '#views/hooks/use-is-large-text.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { formatNumbered } from '#views/texts/format.js'
@@ -42,6 +43,7 @@ function selectContent (state) {
 /** Covers a camera's picture once its host has ended the shoot. */
 export function DepartureOverlay ({ topOverflow }) {
   const [styles, colors] = [useStyles(), useColors()]
+  const isLargeText = useIsLargeText()
   const content = useSelector(selectContent, shallowEqual)
   if (!content) return null
   const { icon: Icon, title, message, note, fraction } = content
@@ -52,7 +54,7 @@ export function DepartureOverlay ({ topOverflow }) {
       style={[StyleSheet.absoluteFill, styles.overlay, { top: -topOverflow }]}
       contentContainerStyle={[styles.content, { paddingTop: topOverflow }]}
     >
-      <Icon size={40} color={colors.text} />
+      {!isLargeText && <Icon size={40} color={colors.text} />}
       <AppText role='heading' variant='title' style={styles.text}>{title}</AppText>
       <AppText style={styles.text}>{message}</AppText>
       {note && <AppText variant='caption' color='textSecondary' style={styles.text}>{note}</AppText>}

@@ -2,19 +2,14 @@ import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '#views/components/common/app-text.jsx'
 import { ProgressBar } from '#views/components/common/progress-bar.jsx'
-import { usePolledValue } from '#views/hooks/use-polled-value.js'
 import { useServices } from '#views/hooks/use-runtime.js'
+import { useSecondsLeft } from '#views/hooks/use-seconds-left.js'
 import { SPACING } from '#views/styles/tokens.js'
 import { formatCount } from '#views/texts/format.js'
 
-const REFRESH_INTERVAL_MS = 250
-
 export function CountdownBar ({ expiresAtUs, durationMs }) {
   const { clock } = useServices()
-  const secondsLeft = usePolledValue(
-    () => Math.max(0, Math.ceil((expiresAtUs - clock.getMonotonicUs()) / 1e6)),
-    REFRESH_INTERVAL_MS
-  )
+  const secondsLeft = useSecondsLeft(expiresAtUs, () => clock.getMonotonicUs())
 
   return (
     <View style={styles.row}>

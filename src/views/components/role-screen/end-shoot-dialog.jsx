@@ -34,10 +34,10 @@ export function EndShootDialog (dialogProps) {
 
   return (
     <Dialog {...dialogProps} {...isEnding && ENDING_PROPS}>
-      {members.map((member) => <DepartureRow key={member.deviceId} member={member} />)}
       {!isEnding && !canEveryoneLeave && (
-        <Button label='End after the last copy' onPress={() => transfers.setShootEnding(true)} />
+        <Button label='End after the last copy' isCompact onPress={() => transfers.setShootEnding(true)} />
       )}
+      {members.map((member) => <DepartureRow key={member.deviceId} member={member} />)}
     </Dialog>
   )
 }

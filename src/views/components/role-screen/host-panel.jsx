@@ -30,10 +30,12 @@ export function HostPanel ({ onClose }) {
   return (
     <Panel title='Shoot setup' onClose={onClose}>
       <Button label='Add a device' icon={Plus} variant='primary' isCompact onPress={handleAddDevice} />
-      <Section title='In this shoot'>
-        {members.map((member) => <MemberRow key={member.deviceId} member={member} />)}
-        <PanelButton label='Connections' panel={ConnectionPanel} isCompact isNested />
-      </Section>
+      {members.length > 0 && (
+        <Section title='In this shoot'>
+          {members.map((member) => <MemberRow key={member.deviceId} member={member} />)}
+          <PanelButton label='Connections' panel={ConnectionPanel} isCompact isNested />
+        </Section>
+      )}
       {!isRolling && <><RigFormat /><CountdownSetting /></>}
       <VoiceToggle />
       <SwitcherSettings />

@@ -42,8 +42,9 @@ export function StatusLine ({ isLarge, style }) {
   const { title, tone = 'error' } = item ? getCodeText(item) : summary
   const color = COLOR_BY_TONE[tone]
   const [{ width }, handleLayout] = useLayoutSize()
-  const isCrowded = Boolean(item && actionLabel)
-  const linkStyle = isCrowded && width < MIN_SINGLE_ROW_LINK_WIDTH && styles.narrowLink
+  const isNarrow = width < MIN_SINGLE_ROW_LINK_WIDTH
+  const isCrowded = Boolean(actionLabel) && (Boolean(item) || isNarrow)
+  const linkStyle = item && isNarrow && styles.narrowLink
   const textProps = { variant: 'caption', numberOfLines: 2, maxFontSizeMultiplier: isCrowded ? 1 : MAX_FONT_SCALE }
 
   return (

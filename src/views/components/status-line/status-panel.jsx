@@ -10,6 +10,7 @@ import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
 import { Panel } from '#views/components/panel/panel.jsx'
 import { CameraList, LocalCameraRow } from '#views/components/role-screen/camera-list.jsx'
 import { TransferList } from '#views/components/transfers/transfer-list.jsx'
+import { useIsTablet } from '#views/hooks/use-is-tablet.js'
 
 import { selectLineItems } from './status-selectors.js'
 
@@ -18,15 +19,18 @@ export function StatusPanel ({ onClose }) {
   const items = useSelector(selectLineItems)
   const isHost = useSelector(selectIsHost)
   const isRolling = useSelector(selectIsRolling)
-  const isCamera = useSelector((state) => selectRole(state) === 'camera')
+  const role = useSelector(selectRole)
+  const isTablet = useIsTablet()
+  // A tablet's Deck shows the transfers under the panel.
+  const hasTransfers = isHost && !(role === 'deck' && isTablet)
   const areTransfersFirst = items.length === 0 ? !isRolling : items[0].kind === 'transfer'
 
   return (
     <Panel title='Status' onClose={onClose}>
-      {isHost && areTransfersFirst && <TransferList />}
+      {hasTransfers && areTransfersFirst && <TransferList />}
       {items.map((item) => item.kind !== 'transfer' && <StatusAlert key={item.id} item={item} />)}
-      {isHost && !areTransfersFirst && <TransferList />}
-      {isCamera ? <LocalCameraRow /> : <Section title='Cameras'><CameraList /></Section>}
+      {hasTransfers && !areTransfersFirst && <TransferList />}
+      {role === 'camera' ? <LocalCameraRow /> : <Section title='Cameras'><CameraList /></Section>}
     </Panel>
   )
 }
