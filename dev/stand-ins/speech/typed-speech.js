@@ -3,14 +3,13 @@
 import { AppError } from '#core/foundation/common/app-error.js'
 import { scheduleInterval, waitForDelay } from '#core/foundation/common/timers.js'
 import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/foundation/services/camera.js'
+import { convertUsToSamples } from '#dev/stand-ins/sample-count.js'
 
 import { decodePhrase, encodePhrase } from './phrase-audio.js'
 
 const CHUNK_US = 50_000
 
 export const DEFAULT_SPEECH_CONDITIONS = { speechErrorCode: null, recognitionDelayMs: 150 }
-
-const convertUsToSamples = (durationUs) => Math.round(durationUs * MICROPHONE_SAMPLE_RATE_HZ / 1e6)
 
 /** `getConditions` returns the current values of DEFAULT_SPEECH_CONDITIONS. */
 export function createTypedSpeech ({ clock, getConditions }) {
@@ -22,10 +21,10 @@ export function createTypedSpeech ({ clock, getConditions }) {
   }
 
   function renderChunk (capturedAtUs) {
-    const chunk = new Int16Array(convertUsToSamples(CHUNK_US))
+    const chunk = new Int16Array(convertUsToSamples(CHUNK_US, MICROPHONE_SAMPLE_RATE_HZ))
     phrases = phrases.filter(({ endUs }) => endUs > capturedAtUs)
     for (const { startUs, samples } of phrases) {
-      const offset = convertUsToSamples(startUs - capturedAtUs)
+      const offset = convertUsToSamples(startUs - capturedAtUs, MICROPHONE_SAMPLE_RATE_HZ)
       if (offset < chunk.length) {
         chunk.set(samples.subarray(Math.max(0, -offset), chunk.length - offset), Math.max(0, offset))
       }

@@ -7,6 +7,7 @@ import { buildBox } from '#core/foundation/mp4/box-writer.js'
 import { LEVELS_BOX_TYPE } from '#core/foundation/mp4/levels-box.js'
 import { OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
 import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
+import { convertUsToSamples } from '#dev/stand-ins/sample-count.js'
 
 import { measureLevels } from './analyzer.js'
 import { createAppendTarget, createFragmentedFormat, VIDEO_ENCODING } from './media-io.js'
@@ -36,7 +37,7 @@ export async function createProxy ({ proxyPath, fps, startFrame = 0, ...options 
   const video = isCopied ? {} : { ...VIDEO_ENCODING, frameRate }
   await convertFile({ ...options, outputPath: proxyPath, video, trim })
   const proxy = { ...options, path: proxyPath }
-  const sampleCount = Math.round((await probeMedia(proxy)).durationUs * OUTPUT_SAMPLE_RATE_HZ / 1e6)
+  const sampleCount = convertUsToSamples((await probeMedia(proxy)).durationUs, OUTPUT_SAMPLE_RATE_HZ)
   await options.mediaStore.append(proxyPath, buildBox(LEVELS_BOX_TYPE, await measureLevels({ ...proxy, sampleCount })))
 }
 

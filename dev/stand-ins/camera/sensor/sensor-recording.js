@@ -2,10 +2,9 @@
 
 import { convertFrameToUs } from '#core/foundation/timecode/frame-rate.js'
 import { SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-audio.js'
+import { convertUsToSamples } from '#dev/stand-ins/sample-count.js'
 
 import { openMp4Writer } from './mp4-writer.js'
-
-const convertUsToSamples = (durationUs) => Math.round(durationUs * SCENE_SAMPLE_RATE_HZ / 1e6)
 
 /**
  * @param {object} options `files` is a list of `{ fps, paths }`, the full-quality one first. The paths of one entry
@@ -41,7 +40,8 @@ export function createSensorRecording ({ startAtUs, isLandscape, files }, sink) 
     pendingChunks = pendingChunks.slice(dueChunks.length)
     for (const chunk of dueChunks) {
       const startUs = Math.max(chunk.startUs, firstFrameUs)
-      const range = [startUs, endUs].map((instantUs) => Math.max(0, convertUsToSamples(instantUs - chunk.startUs)))
+      const range = [startUs, endUs]
+        .map((instantUs) => Math.max(0, convertUsToSamples(instantUs - chunk.startUs, SCENE_SAMPLE_RATE_HZ)))
       const samples = chunk.samples.slice(...range)
       if (samples.length === 0) continue
       await Promise.all(writers.map((writer) => writer.addAudio(samples, startUs - firstFrameUs)))

@@ -6,6 +6,7 @@ import { convertFrameToUs, convertUsToFrame } from '#core/foundation/timecode/fr
 import { renderSceneAudio, SCENE_SAMPLE_RATE_HZ } from '#dev/scene/scene-audio.js'
 import { getPhoneAngle } from '#dev/scene/scene.js'
 import { isFrameLost } from '#dev/stand-ins/camera/encoder-faults.js'
+import { convertUsToSamples } from '#dev/stand-ins/sample-count.js'
 import { convertLocalToSceneUs } from '#dev/stand-ins/skewed-clock.js'
 
 import { AUDIO_CONVERTERS } from './audio-outputs.js'
@@ -16,7 +17,7 @@ import { createVideoFileSource } from './video-file-source.js'
 import { createWebcamReader } from './webcam-reader.js'
 
 const CHUNK_US = AUDIO_LEVEL_INTERVAL_MS * 1000
-const CHUNK_SAMPLE_COUNT = SCENE_SAMPLE_RATE_HZ * CHUNK_US / 1e6
+const CHUNK_SAMPLE_COUNT = convertUsToSamples(CHUNK_US, SCENE_SAMPLE_RATE_HZ)
 const MAX_MONITOR_FPS = 30
 // The maximum lag of the sensor behind the clock. Beyond it, as after a system sleep, frames are dropped.
 const MAX_BACKLOG_US = 20e6

@@ -1,0 +1,1 @@
+export const convertUsToSamples = (durationUs, sampleRateHz) => Math.round(durationUs * sampleRateHz / 1e6)
