@@ -5,6 +5,7 @@ import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
 
 import { combineSkews, fitOffset } from './offset-fit.js'
 
+// The skew between two phones before any sample: the tolerance of their oscillators, and an uninformative prior.
 const CRYSTAL_SKEW_PRIOR = { skew: 0, skewVariance: 70e-6 ** 2 }
 const FLAT_SKEW_PRIOR = { skew: 0, skewVariance: 1 }
 // The variance added to a skew that was measured in another boot. The oscillators are the same after a reboot, but
@@ -12,6 +13,7 @@ const FLAT_SKEW_PRIOR = { skew: 0, skewVariance: 1 }
 const REBOOT_SKEW_VARIANCE = 2e-6 ** 2
 // The variance, in square microseconds, up to which the shortest path is used without a search for a more precise one.
 const SUFFICIENT_VARIANCE = 3000 ** 2
+// The largest difference between the most precise path and the shortest one, in standard deviations of the shortest.
 const MAX_DEVIATION_COUNT = 3
 
 // The key includes `deviceId`, so a peer that reports another phone's `bootId` cannot replace that phone's samples.
@@ -65,9 +67,10 @@ const buildGraph = lruMemoize((evidence) => {
     linksByKey.get(edge.toKey).push({
       key: edge.fromKey,
       convertInstant (toUs) {
-        const roughUs = toUs - edge.samples.at(-1).offsetUs
-        const { offsetUs, offsetVariance, skew } = fitEdge(roughUs)
-        return { localUs: roughUs + (toUs - roughUs - offsetUs) / (1 + skew), variance: offsetVariance }
+        const approximateUs = toUs - edge.samples.at(-1).offsetUs
+        const { offsetUs, offsetVariance, skew } = fitEdge(approximateUs)
+        const localUs = approximateUs + (toUs - approximateUs - offsetUs) / (1 + skew)
+        return { localUs, variance: offsetVariance }
       }
     })
   }

@@ -18,7 +18,7 @@ export function createClockEvidenceController ({ store, clock, logger, recordSto
     store,
     clock,
     recordStore,
-    // The user can do nothing about it, and the write is retried.
+    // A failed write is logged and not shown, because it is retried and the user cannot act on it.
     notices: { holdError: (error) => logger.warn('clock evidence was not stored', error) },
     keyPrefix: 'clock-series/',
     format: CLOCK_SERIES_FORMAT,

@@ -1,13 +1,17 @@
 // Reduces a member's pings to one sample for each window, from the fastest message of each direction. The first ping
 // of a contact is a sample by itself and the windows then double, so even a brief contact leaves evidence.
 
-import { computeMidpoint, createBounds, intersectBounds } from '#core/link/clock/offset-bounds.js'
+import { computeMidpoint, createBounds, hasNegativeDelay, intersectBounds } from '#core/link/clock/offset-bounds.js'
 
 import { MAX_CLOCK_TIME_US } from './placement-schemas.js'
 
 const MIN_WINDOW_MS = 250
 const MAX_WINDOW_MS = 16_000
+// A contact is a run of pongs between the same two boots. It ends at an interval of this length between two pongs.
 const CONTACT_TIMEOUT_US = 5e6
+// The limit of each field of one ping's sample. It leaves a margin, so that a window's combined sample is a valid
+// CLOCK_TIME_SCHEMA value too.
+const MAX_SAMPLE_VALUE_US = MAX_CLOCK_TIME_US / 4
 
 function convertBoundsToSample (bounds, skew) {
   const { atUs, offsetUs, delayUs } = computeMidpoint(bounds, skew)
@@ -35,8 +39,8 @@ export function startClockSampler ({ clock, clockSync, onSample }) {
   const unsubscribe = clockSync.onPong(({ hostDeviceId, hostBootId, ...times }) => {
     const bounds = createBounds(times)
     const sample = convertBoundsToSample(bounds, 0)
-    if (computeMidpoint(bounds, 0).delayUs < -1) return
-    if (Object.values(sample).some((valueUs) => Math.abs(valueUs) > MAX_CLOCK_TIME_US / 4)) return
+    if (hasNegativeDelay(computeMidpoint(bounds, 0))) return
+    if (Object.values(sample).some((valueUs) => Math.abs(valueUs) > MAX_SAMPLE_VALUE_US)) return
 
     const isSameContact = contact?.bootId === clock.getBootId() && contact.host.deviceId === hostDeviceId &&
       contact.host.bootId === hostBootId && times.localReceivedUs - contact.lastPongUs < CONTACT_TIMEOUT_US

@@ -9,7 +9,7 @@ import {
 import { CLOCK_TIME_SCHEMA, MAX_CLOCK_TIME_US } from './placement-schemas.js'
 
 export const MAX_SERIES_SAMPLE_COUNT = 48
-/** Keeps one message near 1 KB, for BLE. */
+/** The maximum number of samples in one message. It keeps the message near 1 KB, for BLE. */
 export const MAX_MESSAGE_SAMPLE_COUNT = 12
 const MAX_SERIES_COUNT = 128
 /** The maximum number of series from one member, so that a single peer cannot evict those of the others. */

@@ -4,12 +4,12 @@
 import { convertToHostClock, findMostPrecise, getBootKey } from './boot-graph.js'
 import { MAX_CLOCK_TIME_US } from './placement-schemas.js'
 
-// The error at or below which an estimate is final. It is not recomputed, so new evidence causes no work for such
-// takes.
+// The error at or below which an estimate is final, and is no longer recomputed when evidence arrives.
 const FINAL_ERROR_US = 1000
 // A new estimate replaces the stored one only if its error is below this fraction of the stored error. That bounds how
 // often a record is rewritten.
 const MAX_ERROR_RATIO = 0.8
+// The largest difference between two phones' wall-clock estimates of an origin at which they confirm each other.
 const WALL_CLOCK_AGREEMENT_US = 10_000
 
 /** `errorUs` is null for an estimate that rests on the wall clock. */

@@ -4,7 +4,7 @@ import {
   BOOLEAN_SCHEMA, COUNT_SCHEMA, defineArray, defineInteger, defineNullable, defineNumber, defineObject, UUID_SCHEMA
 } from '#core/foundation/common/schema.js'
 
-/** About 70 years, so that a sum of three is still a safe integer. */
+/** The largest magnitude of a time or an offset: about 70 years, so that a sum of three is still a safe integer. */
 export const MAX_CLOCK_TIME_US = 2 ** 51
 export const CLOCK_TIME_SCHEMA = defineInteger(-MAX_CLOCK_TIME_US, MAX_CLOCK_TIME_US)
 

@@ -37,6 +37,6 @@ export function selectIsBatteryAtMost (state, thresholdPct) {
   return batteryPct !== null && batteryPct <= thresholdPct && !isCharging
 }
 
-/** Unknown free space counts as enough, for the same reason. */
+/** Unknown free space counts as enough: a failed measurement must not stop a take. */
 export const selectHasFreeBytes = (state, byteCount, volume = 'internal') =>
   (state.deviceStatus.freeBytes[volume] ?? Infinity) >= byteCount

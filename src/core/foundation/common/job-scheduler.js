@@ -75,7 +75,7 @@ export function createJobScheduler ({ clock, logger, backoff = DEFAULT_BACKOFF, 
   return {
     requestUpdate,
 
-    /** Ends every backoff, for when the cause of the failures may be gone. */
+    /** Retries every failed job at once and resets its backoff. Call it when the cause may be resolved. */
     retryJobs () {
       for (const { cancelTimeout } of retriesByKey.values()) cancelTimeout()
       retriesByKey.clear()

@@ -23,7 +23,7 @@ export const createSubscriptionRunner = ({ logger }) => (createBaseStore) => (re
       subscriber.listener?.()
       subscriber.isFailing = false
     } catch (error) {
-      // A selector that throws does so at every dispatch.
+      // Only the first of consecutive failures is logged, because a selector that throws does so at every dispatch.
       if (!subscriber.isFailing) logger.error(`a store subscriber failed after action ${actionTypes.at(-1)}`, error)
       subscriber.isFailing = true
     }

@@ -18,7 +18,7 @@ export function formatEntryText ({ message, fields = {}, error, includesStack = 
   function formatString (value) {
     const text = secrets.reduce((result, secret) => result.replaceAll(secret, MASK), String(value))
     if (text.length <= MAX_STRING_LENGTH) return redactText(text)
-    // The cut is at a space, because the start of a secret could pass for a word.
+    // The text is truncated at a space, because the prefix of a secret could match an allowed pattern.
     return redactText(text.slice(0, text.lastIndexOf(' ', MAX_STRING_LENGTH) + 1)) + MASK
   }
 

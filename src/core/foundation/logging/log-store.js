@@ -62,7 +62,7 @@ export function createLogStore ({ clock, keyValueStore, onLoadError }) {
     change.emit()
   }
 
-  // New entries continue the stored ids, so they wait for this.
+  // `appendEntry` waits for this promise, because a new entry's id follows the highest stored one.
   const loadPromise = queue.enqueueTask(async () => {
     const pages = await recordStore.loadRecords(KEY_PREFIX, PAGE_FORMAT)
     entries = pages.sort(([left], [right]) => left.id - right.id).flat()

@@ -5,14 +5,14 @@ import { CODECS } from '#core/foundation/services/camera-settings.js'
 
 export const MASK = '[…]'
 
-// Pairing and host codes have six digits.
+// Tokens that are too short to be a six-digit pairing or host code, negative error numbers, and frame sizes.
 const SHORT_TOKEN_PATTERN = /^(.{1,5}|-\d{5}|\d{3,4}x\d{3,4})$/
 const TOKEN_PATTERN = /[\w+/-]+/g
 // A code shown in groups, a list of bytes, or an address, each of which counts as one token.
 const DIGIT_SEQUENCE_PATTERN = /\b\d(?:(?:, |[\s,.:])?\d){5,}\b/g
 const HEX_SEQUENCE_PATTERN = /\b[\da-f]{2}(?:[ :][\da-f]{2}){5,}\b/gi
 
-// A 32-byte key has 43 characters in base 64.
+// The longest token that can be an identifier. A 32-byte key has 43 characters in base 64.
 const MAX_IDENTIFIER_LENGTH = 42
 const IDENTIFIER_PATTERNS = [
   /^[A-Z]*[a-z]+([A-Z]+[a-z]+)*[A-Z]*$/,

@@ -10,6 +10,7 @@ const PING_INTERVAL_MS = 500
 // The delay from a pong to the next ping of a burst. It makes a burst last longer than one radio stall, so that a stall
 // cannot delay all its samples.
 const BURST_INTERVAL_MS = 20
+// The delay from a ping of a burst to the next one, if no pong arrives.
 const BURST_RETRY_MS = 200
 // The maximum number of pings in one burst. File transfers are paused during a burst, so this bounds the pause when the
 // host sends no pongs or the estimate does not converge.

@@ -4,15 +4,16 @@
 import { clampValue, computePercentile } from '#core/foundation/common/numbers.js'
 
 import { filterMidpoints, predictState } from './clock-filter.js'
-import { computeMidpoint, createBounds, intersectBounds } from './offset-bounds.js'
+import { computeMidpoint, createBounds, hasNegativeDelay, intersectBounds } from './offset-bounds.js'
 
 export const INITIAL_SAMPLE_COUNT = 10
 
 const BUCKET_DURATION_US = 8_000_000
 const MAX_BUCKET_COUNT = 128
-// A bucket's maximum duration as a fraction of the sampled time. It shortens early buckets, so the skew is known
-// sooner.
+// A bucket's maximum duration as a fraction of the sampled time. Short early buckets give the skew sooner.
 const MAX_BUCKET_FRACTION = 1 / 4
+// A sample suggests a clock step if its residual exceeds MIN_STEP_US plus STEP_DEVIATION_COUNT standard deviations.
+// STEP_SAMPLE_COUNT such samples that agree with each other restart the estimate.
 const MIN_STEP_US = 2000
 const STEP_DEVIATION_COUNT = 4
 const STEP_SAMPLE_COUNT = 2
@@ -35,7 +36,7 @@ export function createClockEstimator () {
     return STEP_DEVIATION_COUNT * Math.sqrt(predictState(model, localUs).offsetVariance)
   }
 
-  // Extra delay can move a sample's midpoint by that delay and no further.
+  // Queueing shifts a sample's midpoint by at most its excess delay, so the tolerance includes that delay.
   function contradictsModel (bounds) {
     const midpoint = getMidpoint(bounds)
     const toleranceUs = MIN_STEP_US + STEP_DEVIATION_COUNT * model.noiseUs + getUncertaintyUs(midpoint.atUs)
@@ -64,7 +65,7 @@ export function createClockEstimator () {
     const midpoints = buckets.map(getMidpoint)
     model = filterMidpoints(midpoints, skewPrior)
 
-    // Neither the median nor the filter may leave the bounds that the newest samples prove.
+    // The offset, whether the median or the filter's, is clamped to the bounds of the newest samples.
     const correctionUs = isInitial ? computePercentile(midpoints.map(getResidualUs), 0.5) : 0
     const { lower, upper } = isInitial ? buckets.reduce(mergeBounds) : buckets.at(-1)
     model.offsetUs += clampValue(correctionUs, getResidualUs(lower), getResidualUs(upper))
@@ -85,7 +86,7 @@ export function createClockEstimator () {
     addSample (sample) {
       const bounds = createBounds(sample)
       const { delayUs } = getMidpoint(bounds)
-      if (!Number.isFinite(delayUs) || delayUs < -1) return
+      if (!Number.isFinite(delayUs) || hasNegativeDelay({ delayUs })) return
       if (sampleCount > 0 && contradictsModel(bounds)) return handleStepCandidate(bounds)
       // A slow sample fits the old offset and the new one alike, so only a faster one refutes a candidate.
       const excessUs = delayUs - model.minDelayUs
@@ -94,15 +95,15 @@ export function createClockEstimator () {
       acceptBounds(bounds)
     },
 
-    /** The identity until the first sample. */
+    /** Returns `localUs` unchanged until the first sample. */
     convertToHostUs: (localUs) => Math.round(localUs + getOffsetUs(localUs)),
     convertToLocalUs: (hostUs) => Math.round(model.atUs + (hostUs - model.offsetUs - model.atUs) / (1 + model.skew)),
     getSkewPpm: () => model.skew * 1e6,
 
-    /** False until the initial samples are in, and from a suspected step until it is refuted or measured again. */
+    /** False during the initial samples, and from a suspected step until it is refuted or measured again. */
     isSettled: () => sampleCount >= INITIAL_SAMPLE_COUNT && stepCandidates.length === 0,
 
-    /** Includes the one-way delay, because no ping can reveal how asymmetric the path is. Null before the median. */
+    /** Includes the one-way delay, as no ping measures the path's asymmetry. Null during the initial samples. */
     getErrorBoundUs (localUs) {
       if (sampleCount < INITIAL_SAMPLE_COUNT) return null
       return Math.ceil(Math.abs(model.minDelayUs) + getUncertaintyUs(localUs))

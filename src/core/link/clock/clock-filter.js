@@ -1,5 +1,5 @@
-// A Kalman filter of offset and skew. A measurement counts by how close its delay is to the path's minimum, because
-// only the excess can be one-sided. Queues, stalls and a spell on BLE therefore barely move the estimate.
+// A Kalman filter of offset and skew. A measurement's variance grows with its delay above the path's minimum, because
+// only that excess can be one-sided. Queues, stalls and a period on BLE therefore barely move the estimate.
 
 const INITIAL_SKEW_VARIANCE = 100e-6 ** 2
 // The skew is modelled as a random walk of 1 ppm in a minute, which covers a phone that is warming up.
@@ -7,7 +7,9 @@ const SKEW_VARIANCE_PER_US = 1e-6 ** 2 / 60e6
 const TIMESTAMP_NOISE_US = 10
 // The index, in the sorted delays, of the one whose distance from the minimum estimates the noise of that minimum.
 const NOISE_RANK = 3
+// The lower limit of the estimated one-sided part of a measurement's excess delay.
 const MIN_ASYMMETRY_US = 500
+// The factor from a residual that the prediction's uncertainty does not explain to that estimate.
 const RESIDUAL_GAIN = 4
 // The error above which a measurement's variance is inflated. Larger errors are correlated across measurements, so the
 // filter must not average them as independent noise.

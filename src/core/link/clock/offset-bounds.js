@@ -18,6 +18,9 @@ export function intersectBounds (first, second, skew) {
   }
 }
 
+/** Whether a round trip is negative, as when a clock stepped during it. Rounding can cause up to 1 µs of that. */
+export const hasNegativeDelay = ({ delayUs }) => delayUs < -1
+
 /** The offset at `atUs` is within `delayUs`, the mean one-way delay, of `offsetUs`. */
 export function computeMidpoint ({ upper, lower }, skew) {
   return {

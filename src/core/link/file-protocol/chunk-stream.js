@@ -7,7 +7,9 @@ import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { canCarryMedia } from '#core/link/peer-hub/connection-selection.js'
 
 export const CREDIT_BYTES = 4 * 1024 * 1024
+// The smallest increase of `limitOffset` for which a request is sent before the next poll.
 const CREDIT_STEP_BYTES = CREDIT_BYTES / 4
+// The buffered size at which `readBlock` resolves, and so the usual size of one write to storage.
 const BLOCK_BYTES = 360 * 1024
 const POLL_INTERVAL_MS = 500
 // The current request is sent again after this many chunks with an outdated `requestId`, because it may have been lost.

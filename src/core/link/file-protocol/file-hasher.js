@@ -2,7 +2,7 @@
 // flat memory and without holding the thread for more than a few milliseconds.
 
 import { encodeHex } from '#core/foundation/common/bytes.js'
-import { waitForDelay } from '#core/foundation/common/timers.js'
+import { createTimeSlicer } from '#core/foundation/common/time-slicer.js'
 import { readExactRange } from '#core/foundation/services/media-store.js'
 
 const READ_BYTES = 256 * 1024
@@ -13,7 +13,7 @@ export function createFileHasher ({ clock, crypto, mediaStore }) {
   let hashedBytes = 0
   let sha256 = null
 
-  /** Skips whatever part of `bytes` it has seen. `offset` must not be past the hashed length. */
+  /** Skips the part of `bytes` that is already hashed. `offset` must not be past the hashed length. */
   function hashBlock (offset, bytes) {
     if (offset + bytes.length <= hashedBytes) return
     hash.update(bytes.subarray(hashedBytes - offset))
@@ -26,12 +26,10 @@ export function createFileHasher ({ clock, crypto, mediaStore }) {
 
     /** Returns early once `isCancelled()`. */
     async hashStoredBytes ({ path, endOffset, isCancelled }) {
-      let yieldedAtUs = clock.getMonotonicUs()
+      const yieldThread = createTimeSlicer({ clock, sliceUs: YIELD_INTERVAL_US })
       for (let offset = hashedBytes; offset < endOffset && !isCancelled(); offset += READ_BYTES) {
         hashBlock(offset, await readExactRange(mediaStore, path, offset, Math.min(READ_BYTES, endOffset - offset)))
-        if (clock.getMonotonicUs() - yieldedAtUs < YIELD_INTERVAL_US) continue
-        await waitForDelay(clock, 0)
-        yieldedAtUs = clock.getMonotonicUs()
+        await yieldThread()
       }
     }
   }

@@ -1,14 +1,13 @@
 // The receiver pulls a file, which may still be growing, but no byte of one `fileId` ever changes. A `file/request`
 // with a new `requestId` moves the sender to `offset`, and one with the same id only raises `limitOffset`. The last
-// chunk has the `sha256` of the whole file. If that differs, the receiver deletes its copy and downloads once more from
-// 0.
+// chunk has the `sha256` of the whole file. On a mismatch, the receiver deletes its copy and downloads it once more.
 
 import { PEER_ROLES, PHONE_ROLES } from '#core/foundation/common/roles.js'
 import { COUNT_SCHEMA, defineObject, defineString, SHA256_SCHEMA } from '#core/foundation/common/schema.js'
 import { MAX_CHUNK_BYTES } from '#core/link/peer-hub/chunk-plan.js'
 
 const FILE_ID_SCHEMA = defineString(128)
-// A transfer outlives the roles in which it began. The sender's `resolveSource` decides which peer may have a file.
+// A transfer continues after either device changes its role. The sender's `resolveSource` authorizes each request.
 const RECEIVER_ROLES = PEER_ROLES
 const SENDER_ROLES = PHONE_ROLES
 

@@ -71,7 +71,7 @@ export function createFileReceiver ({ hub, clock, crypto, mediaStore }) {
   async function runDownload (options, previousRun) {
     // An aborted run may still be writing. Its outcome belongs to its own caller.
     await Promise.allSettled([previousRun])
-    // A power loss can leave a damaged tail, so a mismatch is first answered with a download from the start.
+    // A power loss can corrupt the end of the stored file, so after a mismatch it is downloaded again from offset 0.
     const result = await downloadFile(options) ?? await downloadFile(options)
     if (result) return result
     throw new AppError('file/hash-mismatch', `fileId ${options.fileId} differs from its sender's length or SHA-256`)

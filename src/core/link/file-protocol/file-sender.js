@@ -3,7 +3,8 @@
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { createOutgoingFile } from './outgoing-file.js'
 
-// A file's state outlives a drop, so that resuming does not hash it again. The least recently requested is evicted.
+// The number of files whose hash state is kept, also across a reconnect, so that resuming does not hash them again.
+// Above it, the least recently requested file is evicted.
 const MAX_OPEN_FILE_COUNT = 64
 
 /**

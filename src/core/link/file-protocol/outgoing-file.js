@@ -1,5 +1,5 @@
-// Answers one peer's requests for one file. It has no timers: each request makes it look at the file again, send up to
-// the request's limit, and always answer with at least one chunk, which tells the receiver what it may have lost.
+// Answers one peer's requests for one file. It has no timers: for each request it reads the file's size again and sends
+// up to `limitOffset`. It always sends at least one chunk, from whose offset the receiver detects lost chunks.
 
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { clampValue } from '#core/foundation/common/numbers.js'
@@ -18,7 +18,7 @@ export function createOutgoingFile ({ hub, clock, crypto, mediaStore, deviceId, 
   async function inspectSource (peer) {
     const source = await resolveSource({ peer, fileId })
     if (!source) throw new AppError('file/unavailable', `fileId ${JSON.stringify(fileId)} is refused to ${deviceId}`)
-    // In this order, so that the size of a complete file is final.
+    // `isComplete` is read before the size, so that the size of a complete file is final.
     const isComplete = await source.isComplete()
     const sizeBytes = await mediaStore.getSizeBytes(source.path)
     if (isComplete && sizeBytes === null) throw new AppError('storage/not-found', `path ${source.path} does not exist`)

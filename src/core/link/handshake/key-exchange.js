@@ -18,6 +18,7 @@ import { negotiateProtocol, PROTOCOL } from './protocol.js'
 import { HANDSHAKE_TIMEOUT_MS } from './setup-channel.js'
 import { createSetupSession } from './setup-session.js'
 
+/** The longest that a joiner waits for message 2 after the status `queued`. */
 export const QUEUE_TIMEOUT_MS = 300_000
 
 const VERSION_SCHEMA = defineInteger(1, 255)

@@ -11,7 +11,7 @@ function formatCode (bytes) {
   return String(value % 10 ** CODE_DIGIT_COUNT).padStart(CODE_DIGIT_COUNT, '0')
 }
 
-/** The host code is public. It tells hosts apart and proves nothing. */
+/** The host code is public. It distinguishes hosts in a list, and authenticates nothing. */
 export const createHostCode = (crypto) => formatCode(crypto.getRandomBytes(CODE_SOURCE_BYTES))
 
 export const computeCommitment = (crypto, hostNonce) =>

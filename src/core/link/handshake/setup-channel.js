@@ -8,7 +8,7 @@ import { areBytesEqual } from '#core/foundation/common/bytes.js'
 import { connectWithTimeout } from '#core/link/transport/connection.js'
 import { createHandshakeError, createProtocolError } from './handshake-error.js'
 
-// A first connection between two phones can take 20 s.
+// The timeout of `link.connect`. The first connection between two phones can take 20 s.
 export const CONNECT_TIMEOUT_MS = 30_000
 export const HANDSHAKE_TIMEOUT_MS = 15_000
 const RETRANSMIT_INTERVAL_MS = 500

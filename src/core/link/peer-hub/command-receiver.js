@@ -9,7 +9,7 @@ import { createViolationError, MAX_CONTENT_BYTES } from './frame-codec.js'
 
 export const COMMAND_RESULT_TYPE = 'link/command-result'
 
-/** A command's number exceeds its sender's oldest unsettled one by less than this. */
+/** The exclusive limit of `number - firstPendingNumber`. It bounds the results that are kept for one sender. */
 export const MAX_COMMAND_SPAN = 1024
 
 /** The answer to a command. The hub adds it to the table of message types. */

@@ -31,7 +31,7 @@ export function createCommandSender ({ clock, crypto, messageTypes, getActiveCon
       const params = { capability: messageTypes[type].capability }
       return command.settleCommand(new AppError('link/capability-missing', `peer cannot run ${type}`, { params }))
     }
-    // A command can outlast the role in which it was sent, and the peer would count it as a violation.
+    // The local role may have changed to one that cannot send this type, which the peer would treat as a violation.
     if (messageTypes[type].senders?.includes(connection.localRole) === false) return command.abortCommand()
     const delayMs = computeBackoffMs(attemptIndex, RETRY_BACKOFF) + connection.getStats().roundTripUs / 1000
     command.cancelRetry = clock.scheduleTimeout(() => transmitCommand(deviceId, command, attemptIndex + 1), delayMs)

@@ -6,7 +6,7 @@ const TRANSPORT_RANKS = { ble: 0, wifi: 1, usb: 2 }
 
 export const canCarryMedia = (transport) => transport !== 'ble'
 
-/** Returns the newest responsive connection on the fastest transport. While none responds, the choice stands. */
+/** Returns the newest responsive connection on the fastest transport, or the current one if none responds. */
 export function selectActiveConnection (connections, activeConnection) {
   const responsive = connections.filter((connection) => connection.isResponsive())
   if (responsive.length === 0) return connections.includes(activeConnection) ? activeConnection : connections.at(-1)

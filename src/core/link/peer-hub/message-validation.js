@@ -1,4 +1,4 @@
-// Holds messages to the table of message types, on sending and on receipt. What a later release adds is no violation:
+// Validates outgoing and incoming messages against the table of types. What a later release adds is no violation:
 // an unknown field is stripped, and a message with an unknown type or enum value is marked as unsupported.
 
 import { encodeUtf8 } from '#core/foundation/common/bytes.js'
@@ -11,7 +11,7 @@ import { createViolationError, MAX_CONTENT_BYTES } from './frame-codec.js'
  * @typedef {object} MessageType
  * @property {'control' | 'audio' | 'preview' | 'file'} channel
  * @property {string[]} [senders] Roles that may send it. Absent only where every role may.
- * @property {string} [capability] It travels only between devices that both have this.
+ * @property {string} [capability] The message is sent only if both devices have this capability.
  * @property {object} schema Schema of the body.
  * @property {number} [maxBodyBytes] Of the body as UTF-8 JSON. Defaults to 16 KiB.
  * @property {number} [maxPayloadBytes] Defaults to 0.
@@ -20,6 +20,7 @@ import { createViolationError, MAX_CONTENT_BYTES } from './frame-codec.js'
  */
 
 const DEFAULT_MAX_BODY_BYTES = 16 * 1024
+// The allowance for the envelope's JSON outside its body: `type`, `command` and the keys.
 const ENVELOPE_OVERHEAD_BYTES = 256
 
 const ENVELOPE_SCHEMA = defineObject({ type: defineString(64), body: ANY_SCHEMA }, {

@@ -5,9 +5,10 @@
 const TIMER_RESOLUTION_US = 1000
 
 export function createPacer ({ clock, roundTrip, onReady }) {
-  let debtUs = 0
+  // The time from `updatedAtUs` until the next chunk is due. It is negative when that chunk is overdue.
+  let delayUs = 0
   let updatedAtUs = 0
-  let isLimiting = false
+  let isPacerLimited = false
   let cancelTimer = null
 
   function handleTimer () {
@@ -16,26 +17,26 @@ export function createPacer ({ clock, roundTrip, onReady }) {
   }
 
   return {
-    /** If it returns false, `onReady` follows. */
+    /** Whether a chunk is due. If not, `onReady` is called when it is. */
     canSend (nowUs) {
-      debtUs -= Math.max(0, nowUs - updatedAtUs)
+      delayUs -= Math.max(0, nowUs - updatedAtUs)
       updatedAtUs = nowUs
-      // Time lost to a late timer is made up. Time in which something else held the sender back is not.
-      if (!isLimiting) debtUs = Math.max(0, debtUs)
-      if (debtUs <= TIMER_RESOLUTION_US) return true
-      isLimiting = true
-      cancelTimer ??= clock.scheduleTimeout(handleTimer, debtUs / 1000)
+      // A negative delay is kept only after a late timer. After an idle period or a full window it would be a burst.
+      if (!isPacerLimited) delayUs = Math.max(0, delayUs)
+      if (delayUs <= TIMER_RESOLUTION_US) return true
+      isPacerLimited = true
+      cancelTimer ??= clock.scheduleTimeout(handleTimer, delayUs / 1000)
       return false
     },
 
     recordChunk (windowFraction, pacingGain) {
-      // Capped, because a radio stall inflates the smoothed value just when the sender should catch up.
+      // A radio stall inflates the smoothed round trip. Without this cap, the pacing rate would fall after each stall.
       const roundTripUs = Math.min(roundTrip.getSmoothedUs(), roundTrip.getBaseUs() + roundTrip.getQueueBudgetUs())
-      debtUs += Math.min(1, windowFraction) * roundTripUs / pacingGain
+      delayUs += Math.min(1, windowFraction) * roundTripUs / pacingGain
     },
 
-    /** The sender has stopped for another reason than `canSend`. */
-    recordIdle () { isLimiting = false },
+    /** Call when the sender stops because its queue is empty or paused, or its window is full. */
+    recordIdle () { isPacerLimited = false },
     dispose: () => cancelTimer?.()
   }
 }

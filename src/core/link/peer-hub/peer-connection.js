@@ -11,7 +11,8 @@ import { createSendScheduler } from './send-scheduler.js'
 import { MIN_ACK_INTERVAL_BYTES } from './send-window.js'
 
 export const HEARTBEAT_INTERVAL_MS = 500
-// Counted in ticks, not in time, so that a stall of this device's own thread never counts against the peer.
+// The heartbeat intervals without a frame after which a connection is unresponsive, and after which it is closed. They
+// are tick counts and not durations, so that a stall of this device's own thread cannot cause a timeout.
 const UNRESPONSIVE_TICK_COUNT = 4
 const TIMEOUT_TICK_COUNT = 10
 const RATE_SMOOTHING_GAIN = 0.3
@@ -64,7 +65,7 @@ export function createPeerConnection ({
     if (channel !== 'control') flow.recordDelivery(bytes.length - HEADER_BYTES, nowUs)
     if (frame.isAckRequested) transmitFrame(null, false)
 
-    // The rate of file data and of its acknowledgements is the link's own, so only other frames are rationed.
+    // The window already limits the rate of file data and of acknowledgements, so only other frames are rate-limited.
     const isAck = scheduler.handleFrame(frame, nowUs) && !message
     const isFileData = channel === 'file' && frame.payload.length >= MIN_ACK_INTERVAL_BYTES
     if (!isAck && !isFileData) floodGuard.chargeFrame(frame)
@@ -77,7 +78,7 @@ export function createPeerConnection ({
     try {
       frame = acceptFrame(bytes)
     } catch (error) {
-      // An invalid frame does not make the connection responsive, but a timeout would start a reconnect loop.
+      // An invalid frame prevents the timeout, which would start a reconnect loop, but does not restore responsiveness.
       idleTickCount = Math.min(idleTickCount, UNRESPONSIVE_TICK_COUNT)
       return listeners.onViolation(connection, error)
     }

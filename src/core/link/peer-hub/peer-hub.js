@@ -100,7 +100,7 @@ export function createPeerHub ({
   return {
     /** Takes over an authenticated and admitted SecureConnection. */
     attachConnection,
-    /** An optional `finalMessage`, `{ type, body }`, goes out on every transport, as Wi-Fi may end first. */
+    /** An optional `finalMessage`, `{ type, body }`, is sent on every transport, as Wi-Fi may close first. */
     disconnectPeer,
     listPeers,
     getPeer: (deviceId) => getActiveConnection(deviceId)?.peer ?? null,

@@ -24,7 +24,7 @@ export function createPeerTable ({ clock, crypto, logger, messageTypes, windowAl
     return entry
   }
 
-  // The entry is updated before anything is closed or announced, so listeners see one consistent change.
+  // The entry is updated before any connection is closed or any listener is called, so each sees a consistent state.
   function updateEntry (entry, removedConnections) {
     const previousPeer = entry.activeConnection?.peer
     const previousEpoch = entry.remoteEpoch

@@ -1,5 +1,5 @@
-// A connection's smoothed round trip, and its base: the round trip without a queue of ours. A standing queue would hide
-// the base, so each period starts with a few round trips in which the receiver shrinks every window.
+// A connection's smoothed round trip, and its base: the round trip without this app's own queueing delay. A standing
+// queue would inflate the base, so each period starts with a drain: a few round trips in which every window is reduced.
 
 import { updateAverage } from '#core/foundation/common/numbers.js'
 

@@ -1,12 +1,11 @@
 // The sending half of a connection. Control messages leave at once. Media waits here until the peer's window admits
-// it, so the queues below, which cannot be reordered, stay short.
+// it, so the queues of the socket and the radio, which cannot be reordered, stay short.
 
 import { createPacer } from './pacer.js'
 import { createSendQueue } from './send-queue.js'
 import { createSendWindow } from './send-window.js'
 
-// The limit of unacknowledged control bytes. Above it a control message is dropped, as if lost, instead of being
-// queued.
+// The limit of unacknowledged control bytes. Above it a control message is dropped, as if the link had lost it.
 const MAX_CONTROL_BACKLOG_BYTES = 128 * 1024
 
 /** `transmitFrame(message, isAckRequested)` writes one frame; `message` is null for a probe. */
@@ -74,7 +73,7 @@ export function createSendScheduler ({ clock, roundTrip, transmitFrame }) {
       flushQueue()
     }),
 
-    /** Holds file messages back until `resume()` or the next pause. `drained` resolves once none is in flight. */
+    /** Pauses file messages until `resume()` of the latest pause. `drained` resolves once none is in flight. */
     pauseFiles () {
       const pause = filePause = {}
       const drained = new Promise((resolve) => { pause.resolveDrained = resolve })

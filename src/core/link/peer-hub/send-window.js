@@ -6,6 +6,7 @@ import { planChunks } from './chunk-plan.js'
 import { createViolationError } from './frame-codec.js'
 import { MAX_WINDOW_BYTES, MIN_WINDOW_BYTES } from './window-allocator.js'
 
+// The fewest bytes between two acknowledgement requests, so that control messages alone seldom cause one.
 export const MIN_ACK_INTERVAL_BYTES = MIN_WINDOW_BYTES / 2
 const MIN_PROBE_TIMEOUT_MS = 50
 
@@ -43,7 +44,7 @@ export function createSendWindow ({ clock, roundTrip, transmitFrame }) {
     getChunkPlan: () => chunkPlan,
     /** One message may overshoot the window, so a message of any size can be sent. */
     isOpen: () => sentBytes - ackedBytes < windowBytes,
-    /** No more is in flight than a few control messages. */
+    /** Whether the bytes in flight are too few to have requested an acknowledgement. */
     isDrained: () => sentBytes - ackedBytes < MIN_ACK_INTERVAL_BYTES,
 
     transmitMessage (message) {

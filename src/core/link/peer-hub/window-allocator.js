@@ -8,7 +8,9 @@ import { createRateEstimator } from './rate-estimator.js'
 export const MIN_WINDOW_BYTES = 8 * 1024
 export const MAX_WINDOW_BYTES = 4 * 1024 * 1024
 
+// The time after its last delivery for which a flow counts as active, and so has a share of the queue budget.
 const ACTIVE_TIMEOUT_US = 500_000
+// The window during a drain, as a fraction of the bandwidth-delay product. Under 1, the channel's queue empties.
 const DRAIN_WINDOW_GAIN = 0.75
 
 export function createWindowAllocator () {

@@ -4,10 +4,7 @@
 export const SERVICE_TYPE = '_tallycut._tcp'
 export const PREFERRED_PORT = 28257
 
-/**
- * The limit of a connection's unsent bytes. It is twice MAX_WINDOW_BYTES, so only a sender without flow control reaches
- * it.
- */
+/** The limit of a connection's unsent bytes. It is twice MAX_WINDOW_BYTES, so flow control never reaches it. */
 export const MAX_QUEUED_BYTES = 8 * 1024 * 1024
-/** How long an orderly close waits for those bytes. */
+/** The longest that an orderly close waits for the unsent bytes to be written. */
 export const FLUSH_TIMEOUT_MS = 2000
