@@ -22,7 +22,8 @@ import { createStylesHook } from '#views/styles/theme.js'
 import { getCardStyle, SPACING } from '#views/styles/tokens.js'
 import { getTakeName } from '#views/texts/take-names.js'
 
-const PAGE_ROW_COUNT = 10
+const PROJECT_PAGE_ROW_COUNT = 30
+const OTHER_PAGE_ROW_COUNT = 10
 
 export const ProjectTakesSheet = ({ composition, onClose }) =>
   <Sheet title='Takes in this project' onClose={onClose}><ProjectTakes composition={composition} /></Sheet>
@@ -48,6 +49,30 @@ function ProjectTakes ({ composition: { id, takes } }) {
     projects.setProjectTakes(id, nextIds)
   }
 
+  const renderProjectTake = (take, index) => (
+    <TakeLine key={take.id} take={take}>
+      <LineButton
+        label={`Move take ${take.number} earlier`}
+        icon={ArrowUp}
+        disabled={index === 0}
+        onPress={() => moveTake(take, index - 1)}
+      />
+      <LineButton
+        label={`Move take ${take.number} later`}
+        icon={ArrowDown}
+        disabled={index === takes.length - 1}
+        onPress={() => moveTake(take, index + 1)}
+      />
+      <LineButton
+        label={`Remove take ${take.number} from the project`}
+        icon={X}
+        disabled={takes.length === 1}
+        ignoresSecondTap
+        onPress={() => moveTake(take, null)}
+      />
+    </TakeLine>
+  )
+
   const renderOtherTake = (take) => (
     <TakeLine key={take.id} take={take}>
       <LineButton label={`Add take ${take.number}`} icon={Plus} onPress={() => moveTake(take, takes.length)} />
@@ -58,34 +83,12 @@ function ProjectTakes ({ composition: { id, takes } }) {
     <>
       {takes.length > 0 && (
         <Section title='In order'>
-          {takes.map((take, index) => (
-            <TakeLine key={take.id} take={take}>
-              <LineButton
-                label={`Move take ${take.number} earlier`}
-                icon={ArrowUp}
-                disabled={index === 0}
-                onPress={() => moveTake(take, index - 1)}
-              />
-              <LineButton
-                label={`Move take ${take.number} later`}
-                icon={ArrowDown}
-                disabled={index === takes.length - 1}
-                onPress={() => moveTake(take, index + 1)}
-              />
-              <LineButton
-                label={`Remove take ${take.number} from the project`}
-                icon={X}
-                disabled={takes.length === 1}
-                ignoresSecondTap
-                onPress={() => moveTake(take, null)}
-              />
-            </TakeLine>
-          ))}
+          <PagedRows items={takes} pageCount={PROJECT_PAGE_ROW_COUNT} renderItem={renderProjectTake} />
         </Section>
       )}
       {otherTakes.length > 0 && (
         <Section title='Other takes'>
-          <PagedRows items={otherTakes} pageCount={PAGE_ROW_COUNT} renderItem={renderOtherTake} />
+          <PagedRows items={otherTakes} pageCount={OTHER_PAGE_ROW_COUNT} renderItem={renderOtherTake} />
         </Section>
       )}
     </>
