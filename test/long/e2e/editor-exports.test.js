@@ -1,6 +1,7 @@
 // The export's audio modes, shapes and ranges through the Editor's UI. Exports are decoded by ffmpeg.
 
 import assert from 'node:assert/strict'
+import { readFile } from 'node:fs/promises'
 import { after, test } from 'node:test'
 
 import { measureAudioOffsetMs } from '#test/e2e/support/audio-sync.js'
@@ -8,6 +9,7 @@ import { createEditorDriver } from '#test/e2e/support/editor-driver.js'
 import { assertAudioGains, FRAME_MS, openEditorSimulator } from '#test/e2e/support/editor-simulator.js'
 import { applyFontScale } from '#test/e2e/support/live-layout.js'
 import { probeStreams } from '#test/e2e/support/video-probe.js'
+import { assertNear } from '#test/support/assert-near.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 import { measureLoudness } from '#test/support/loudness-meter.js'
 import { waitUntil } from '#test/support/wait-until.js'
@@ -62,6 +64,23 @@ test('a Bluetooth delay’s correction can be undone, Sync by sound moves a clip
   assert.ok(Math.abs(lufs + 16) <= 1 && truePeakDb <= -1, `lufs ${lufs}, truePeakDb ${truePeakDb}`)
   const offsetMs = measureAudioOffsetMs(path, { startSeconds: 1, endSeconds: 2, sceneMs: 1000 })
   assert.ok(Math.abs(offsetMs) <= FRAME_MS / 2, `offsetMs ${offsetMs}`)
+})
+
+test('a range that starts inside a word is -16 LUFS, without a peak at its start', async () => {
+  const take = await openNewTake({ segmentFrameCount: 15, size: { width: 320, height: 180 }, soundMode: 'mix' })
+  const path = 'test-results/editor/range.m4a'
+  await phone.evaluateApp(({ runtime }, id) =>
+    runtime.controllers.exporter.startExport(id, { range: { startFrame: 22, endFrame: 42 }, shape: 'audio' }), take.id)
+  const [download] = await Promise.all([simulator.page.waitForEvent('download'), phone.pressButton('Save to Files')])
+  await download.saveAs(path)
+  await phone.pressButton('Close')
+
+  const { lufs, truePeakDb } = await measureLoudness(path)
+  assert.ok(Math.abs(lufs + 16) <= 1 && truePeakDb <= -1, `lufs ${lufs}, truePeakDb ${truePeakDb}`)
+  const chromiumSeconds = await simulator.page.evaluate(async (bytes) =>
+    (await new globalThis.OfflineAudioContext(2, 1, 48_000).decodeAudioData(Uint8Array.from(bytes).buffer)).duration,
+  [...await readFile(path)])
+  assertNear(chromiumSeconds, 0.8, 0.02, 'chromiumSeconds')
 })
 
 test('a range exports as a 9:16 clip with the dragged crop, or as audio, and the take is unchanged', async () => {

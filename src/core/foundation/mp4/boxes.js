@@ -51,6 +51,9 @@ export const getBoxView = (parentBody, typePath) => createDataView(getBox(parent
 /** For example `vide`, `soun` or `tmcd`. */
 export const readHandlerType = (trakBody) => readFourCc(getBox(trakBody, 'mdia/hdlr'), 8)
 
+/** Returns `{ type, body }` for each sample description of a track. */
+export const listSampleEntries = (trakBody) => listBoxes(getBox(trakBody, 'mdia/minf/stbl/stsd').subarray(8))
+
 /** Version 1 of `mvhd`, `tkhd` and `mdhd` widens two dates and the duration to 64 bits. */
 export const hasWideFields = (view) => view.getUint8(0) === 1
 

@@ -1,7 +1,7 @@
 // What the index boxes (`moov` and `moof`) say about the video track. A malformed box throws a RangeError.
 
 import {
-  findBoxes, getBox, getBoxView, hasWideFields, listBoxes, readFieldAfterDates, readHandlerType, readTrackTimescale
+  findBoxes, getBoxView, hasWideFields, listSampleEntries, readFieldAfterDates, readHandlerType, readTrackTimescale
 } from './boxes.js'
 import { parseSampleDefaults } from './track-runs.js'
 
@@ -16,7 +16,7 @@ export function parseVideoTrack (moovBody) {
   if (!trak) throw new RangeError('moov has no video track')
   const tkhd = getBoxView(trak, 'tkhd')
   const stts = getBoxView(trak, 'mdia/minf/stbl/stts')
-  const [sampleEntry] = listBoxes(getBox(trak, 'mdia/minf/stbl/stsd').subarray(8))
+  const [sampleEntry] = listSampleEntries(trak)
   if (!sampleEntry) throw new RangeError('stsd has no sample entry')
   return {
     trackId: readFieldAfterDates(tkhd),

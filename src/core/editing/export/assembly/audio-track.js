@@ -3,13 +3,15 @@
 
 import { AppError } from '#core/foundation/common/app-error.js'
 import { findFloorIndex } from '#core/foundation/common/sorted-search.js'
+import { listSampleEntries } from '#core/foundation/mp4/boxes.js'
 
 // A whole number of AAC packets (1024 samples) and of Opus packets (960), so all parts share one packet grid.
 const MARGIN_SAMPLE_COUNT = 15_360
 // The length of one encoded part: 64 s.
 export const PART_SAMPLE_COUNT = 200 * MARGIN_SAMPLE_COUNT
-// The packets in this range before sample 0 prime the decoder, and the edit list skips them.
-const PRIMING_SAMPLE_COUNT = 2048
+// By sample entry type: the packets in this range before sample 0 prime the decoder, and the edit list skips them. Opus
+// predicts each packet's energy from the previous one, so a decoder that starts inside the margin's silence overshoots.
+const PRIMING_SAMPLE_COUNTS = { mp4a: 2048, Opus: MARGIN_SAMPLE_COUNT }
 
 /** Returns the plan for a range of the output, which may reach outside it. Items keep their length, for their fades. */
 function sliceAudioPlan ({ tracks, gainPoints = [], normalizedParts, ...format }, startSample, endSample) {
@@ -58,7 +60,7 @@ export async function encodeAudioTrack ({ audio, encodePart, onProgress }) {
       (fraction) => reportSample(startSample + fraction * (endSample - startSample))
     )
     track ??= part.track
-    const firstSample = startSample === 0 ? -PRIMING_SAMPLE_COUNT : startSample
+    const firstSample = startSample === 0 ? -PRIMING_SAMPLE_COUNTS[listSampleEntries(track.trak)[0].type] : startSample
     spans.push(await createSpan({ index: part.index, originSample, startSample: firstSample, endSample }))
   }
   return { ...track, spans }
