@@ -113,6 +113,17 @@ test('each encoding step can repeat after an interruption, and a failure leaves 
   await assertExport(rig, shots, { copiedFrameCount: 40, runStep: (step) => step().catch(() => step()) })
 })
 
+test('a copy that fails half way is repeated without its first bytes', async (context) => {
+  const rig = await createExportRig(context)
+  await rig.writeProxy(1)
+  const { appendRanges } = rig.codecs
+  context.mock.method(rig.codecs, 'appendRanges', async (path, ranges) => {
+    await appendRanges(path, ranges.slice(0, 1))
+    throw new AppError('storage/full', 'scripted')
+  }, { times: 1 })
+  await assertExport(rig, [['1.mp4', 10, 40]], { copiedFrameCount: 20, runStep: (step) => step().catch(() => step()) })
+})
+
 test('a second attempt encodes none of the parts that the first one cached', async (context) => {
   const rig = await createExportRig(context)
   await rig.writeProxy(1)

@@ -98,7 +98,11 @@ export async function writeExport ({
     await mediaStore.put(outputPath, headerBytes)
     for (let chunks; (chunks = await takeChunks(CHUNKS_PER_COPY)).length > 0;) {
       const ranges = chunks.flatMap((chunk) => chunk.ranges)
-      await runAbortableStep(() => codecs.appendRanges(outputPath, ranges))
+      await runAbortableStep(async () => {
+        // An earlier attempt at this step may have appended some of its bytes.
+        await mediaStore.truncate(outputPath, headerBytes.length + copiedBytes)
+        await codecs.appendRanges(outputPath, ranges)
+      })
       for (const span of chunks.flatMap(({ finishedSpan }) => finishedSpan ?? [])) {
         const { path } = span.index
         if (path.startsWith(partsDirectory) && span === lastSpansByPath.get(path)) await mediaStore.remove(path)
