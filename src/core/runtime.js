@@ -288,7 +288,7 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
     projects,
     setRender: takes.setRender,
     prepareAudioPlan: loudness.prepareAudioPlan,
-    correctAudioDelays: audioAlignment.correctTake,
+    measureAudioDelays: audioAlignment.measureDelays,
     createPartCache: vaultStorage.createPartCache,
     isAutoSaveAllowed: vaultStorage.isPhotoLibraryAllowed
   })

@@ -114,7 +114,7 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
       projects,
       setRender: takes.setRender,
       prepareAudioPlan,
-      correctAudioDelays: audioAlignment.correctTake,
+      measureAudioDelays: audioAlignment.measureDelays,
       isAutoSaveAllowed: () => true
     }),
     getTake,

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectPlayableClips, selectRenderPlan } from '#core/editing/editor/editor-selectors.js'
+import { AppError } from '#core/foundation/common/app-error.js'
 import { buildCatalog } from '#core/library/desktop-access/catalog.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
 import { createVaultRig } from '#test/integration/vault/vault-fixtures.js'
@@ -85,6 +86,28 @@ test('a vault take is corrected only once it is opened', async (context) => {
   await rig.time.advanceUntilSettled(rig.device.controllers.audioAlignment.correctTake(getTake().id))
   assertNear(getTake().clips[0].audioDelayMs, DELAY_MS, 1, 'audioDelayMs')
 })
+
+for (const [name, setInterrupted] of [
+  ['the background', ({ system }, isInterrupted) => system.setForeground(!isInterrupted)],
+  ['a call', ({ transcoder }, isInterrupted) =>
+    transcoder.setError('measureLevels', isInterrupted ? new AppError('transcoder/interrupted', 'scripted') : null)]
+]) {
+  test(`an export has the Bluetooth correction although ${name} interrupts its measurement`, async (context) => {
+    const rig = await createVaultRig(context)
+    const { time, device: { controllers: { exporter, vault }, services } } = rig
+    await vault.unlockVault()
+    const getTake = await addBluetoothTake(rig, [ROOM])
+    const completion = exporter.startExport(getTake().id)
+    for (const isInterrupted of [true, false]) {
+      setInterrupted(services, isInterrupted)
+      await time.advanceClock(5000)
+    }
+    await vault.unlockVault()
+    await time.advanceUntilSettled(completion)
+    const { plan } = services.transcoder.calls.findLast(({ method }) => method === 'exportVideo')
+    assertNear(plan.audio.tracks[0][0].sourceStartSample / 48, DELAY_MS, 1, 'the audio’s lead')
+  })
+}
 
 test('Sync by sound moves a clip that is minutes out, and leaves one that matches nothing', async () => {
   const take = buildReadyTake({

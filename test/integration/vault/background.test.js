@@ -7,7 +7,7 @@ import { waitForDelay } from '#core/foundation/common/timers.js'
 import { selectIsVaultUnlocked } from '#core/library/vault/vault-slice.js'
 import { createRecordingRig } from '#test/support/recording-rig.js'
 
-import { assertOnlyCiphertext, createVaultRig } from './vault-fixtures.js'
+import { assertOnlyCiphertext, createVaultRig, listStoredPaths } from './vault-fixtures.js'
 
 for (const [caseName, pickerDurationMs, returnDelayMs, isExpectedUnlocked] of [
   ['stays unlocked if the user returns', 20_000, 100, true],
@@ -43,7 +43,7 @@ for (const [caseName, pickerDurationMs, returnDelayMs, isExpectedUnlocked] of [
   })
 }
 
-test('a vault export paused in the background leaves no plaintext, and continues after the unlock', async (context) => {
+async function recordUnlockedTake (context) {
   const { time, host, recordTake, waitUntilReady } =
     await createRecordingRig(context, { hostRole: 'lead', cameras: [] })
   const { exporter, vault } = host.controllers
@@ -52,6 +52,35 @@ test('a vault export paused in the background leaves no plaintext, and continues
   const take = await waitUntilReady()
   host.controllers.membership.leaveRole()
   await vault.unlockVault()
+  return { time, host, exporter, vault, take }
+}
+
+for (const [stepName, isPlanPrepared] of [['reads its levels', false], ['decrypts its sources', true]]) {
+  test(`a vault export that is locked while it ${stepName} continues after the unlock`, async (context) => {
+    const { time, host, exporter, vault, take } = await recordUnlockedTake(context)
+    const { clock, mediaStore, system } = host.services
+    if (isPlanPrepared) await time.advanceUntilSettled(exporter.startExport(take.id))
+    await time.advanceClock(100)
+    const { readRange } = mediaStore
+    const { mock } = context.mock.method(mediaStore, 'readRange', (...args) =>
+      waitForDelay(clock, 100).then(() => readRange(...args)))
+    const completion = exporter.startExport(take.id)
+    await time.advanceUntil(() => mock.callCount() > 0)
+    for (const isInForeground of [false, true]) {
+      system.setForeground(isInForeground)
+      await time.advanceClock(5000)
+    }
+    const { status, pauseReason } = host.getState().export
+    assert.deepEqual([status, pauseReason], ['rendering', 'locked'])
+    assert.deepEqual((await listStoredPaths(host)).filter((path) => !path.endsWith('.vault')), [])
+    await vault.unlockVault()
+    await time.advanceUntilSettled(completion)
+    assert.equal(host.getState().export.status, 'finished')
+  })
+}
+
+test('a vault export paused in the background leaves no plaintext, and continues after the unlock', async (context) => {
+  const { time, host, exporter, vault, take } = await recordUnlockedTake(context)
   const completion = exporter.startExport(take.id)
   await time.advanceUntil(() => host.getState().export.fraction > 0)
   for (const isInForeground of [false, true]) {

@@ -68,6 +68,22 @@ for (const [name, injectFault, code, params = {}] of [
   })
 }
 
+test('a disk that refuses every write gives one message, which a retry ends', async () => {
+  const rig = await createExportRig()
+  const { mediaStore } = rig.services
+  const completion = rig.exporter.startExport(TAKE.id)
+  await rig.time.advanceUntil(() => rig.getExport().fraction > 0)
+  mediaStore.setWriteFailing(true)
+  failTranscoder(new AppError('storage/write-failed', 'scripted'))(rig)
+  await rig.time.advanceUntilSettled(completion)
+  assert.deepEqual([rig.getExport().problem.code, rig.listNoticeCodes()], ['storage/write-failed', []])
+
+  mediaStore.setWriteFailing(false)
+  failTranscoder(null)(rig)
+  await rig.runExport()
+  assert.deepEqual([rig.getExport().problem, rig.listNoticeCodes()], [null, []])
+})
+
 for (const [code, take, prepareRig] of [
   ['export/no-space', TAKE, ({ services }) => services.mediaStore.setFreeBytes(5e6)],
   ['export/recording', TAKE, setRecording({ state: 'recording' })],
@@ -131,6 +147,7 @@ for (const isDuringRender of [false, true]) {
     await setProxyPath(null)
     await takes.continueWithoutCamera({ takeId: TAKE.id, slot: 3 })
     const completion = exporter.startExport(TAKE.id)
+    await time.advanceUntil(() => getExport().fraction > 0)
     if (isDuringRender) await setProxyPath(clip.proxyPath)
     await time.advanceUntilSettled(completion)
     if (!isDuringRender) {

@@ -61,6 +61,8 @@ export function createAudioAlignmentController ({
 
   return {
     dispose: disposer.dispose,
+    /** As `correctTake`, but rejects as the transcoder does. */
+    measureDelays,
 
     initialize () {
       const runJob = ({ key }, signal) => measureDelays(key, signal)

@@ -3,10 +3,10 @@
 // edits are never touched.
 
 import { assertSpareBytes } from '#core/capture/recordings/recording-space.js'
-import { listUnmeasuredClips } from '#core/editing/audio-alignment/reference-clips.js'
 import { logError, serializeError } from '#core/foundation/common/app-error.js'
 import { subscribeToSelector } from '#core/foundation/common/store-subscription.js'
 import { getIsoDate } from '#core/foundation/services/clock.js'
+import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
 import { selectComposition } from '#core/library/projects/projects-slice.js'
 import { computeJoinedSignature } from '#core/library/takes/export-signature.js'
 import { listCoverageGaps } from '#core/library/takes/take-coverage.js'
@@ -21,13 +21,13 @@ import { exportSlice, selectExport, selectIsExportBusy, selectOrphanedExportStat
  */
 export function createExportController ({
   store, clock, documentPicker, logger, mediaStore, photoLibrary, shareSheet, system, transcoder, notices, takeWriter,
-  projects, setRender, isAutoSaveAllowed, prepareAudioPlan, correctAudioDelays, selectLockedPaths, createPartCache
+  projects, setRender, isAutoSaveAllowed, prepareAudioPlan, measureAudioDelays, selectLockedPaths, createPartCache
 }) {
   const getExport = () => selectExport(store.getState())
   const isBusy = () => selectIsExportBusy(store.getState())
   const updateExport = (changes) => store.dispatch(exportSlice.actions.updateExport(changes))
-  const removeOutput = () => mediaStore.remove(EXPORT_DIRECTORY).catch(notices.reportError)
-  const renderFile = createExportRenderer({
+  const removeOutput = () => removeWorkingFile({ logger, mediaStore }, EXPORT_DIRECTORY)
+  const { prepareTakes, renderFile } = createExportRenderer({
     store,
     clock,
     logger,
@@ -35,6 +35,7 @@ export function createExportController ({
     system,
     transcoder,
     prepareAudioPlan,
+    measureAudioDelays,
     selectLockedPaths,
     createPartCache,
     updateExport
@@ -125,11 +126,7 @@ export function createExportController ({
       try {
         const sourceTakes = selectComposition(store.getState(), takeId).takes
         updateExport({ sourceTakeIds: sourceTakes.map(({ id }) => id) })
-        for (const take of sourceTakes) {
-          if (listUnmeasuredClips(take).length > 0) {
-            await correctAudioDelays(take.id, { signal: abortController.signal })
-          }
-        }
+        await prepareTakes(sourceTakes, { signal: abortController.signal })
         const composition = selectComposition(store.getState(), takeId)
         const { takes } = composition
         updateExport({ signature: computeJoinedSignature(takes), gaps: takes.flatMap(listCoverageGaps) })
