@@ -115,6 +115,7 @@ export function createFakeCamera ({
 
     async setSensorPreview (settings) {
       if (!state.settings) throw new AppError('camera/not-open', 'the camera is closed')
+      state.isSensorPreview = false
       if (settings) assertPhotoSupported({ lens: getLens(), settings, isRecording: false })
       state.isSensorPreview = settings !== null
     },
@@ -158,7 +159,7 @@ export function createFakeCamera ({
 
     async capturePhoto ({ path, settings }) {
       assertAvailable({ needsOpen: true })
-      assertPhotoSupported({ lens: getLens(), settings, isRecording: isRecording() })
+      assertPhotoSupported({ lens: getLens(), settings, zoom: state.settings.zoom, isRecording: isRecording() })
       await mediaStore.put(path, encodeUtf8(JSON.stringify({ path, settings })))
       return { width: 4032, height: 3024 }
     },

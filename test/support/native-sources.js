@@ -12,6 +12,10 @@ export function readSources (directory, pattern) {
 /** `path` is relative to ios/Tallycut. */
 export const readSwiftSource = (path) => readFileSync(new URL(`../../ios/Tallycut/${path}`, import.meta.url), 'utf8')
 
+/** `path` is relative to the package app.tallycut. */
+export const readKotlinSource = (path) =>
+  readFileSync(new URL(`../../android/app/src/main/java/app/tallycut/${path}`, import.meta.url), 'utf8')
+
 /** Returns `{ name, labels, parameters, types, isSync }` for each method that an RCT_EXTERN_MODULE file exports. */
 export function parseObjectiveCMethods (text) {
   return text.split(/(?=RCT_EXTERN_\w*METHOD\()/).slice(1).map((declaration) => {

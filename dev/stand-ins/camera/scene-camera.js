@@ -177,7 +177,8 @@ export function createSceneCamera ({ phone, clock, timing, mediaStore, system })
     },
     async capturePhoto ({ path, settings: photoSettings }) {
       assertRunning()
-      assertPhotoSupported({ lens: getLens(), settings: photoSettings, isRecording: Boolean(recording) })
+      const { zoom } = settings
+      assertPhotoSupported({ lens: getLens(), settings: photoSettings, zoom, isRecording: Boolean(recording) })
       const size = orientSize(computePhotoSize(photoSettings, { isRecording: Boolean(recording) }), isLandscape())
       await mediaStore.put(path, await getSensor().renderPhoto(size))
       return size

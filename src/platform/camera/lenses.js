@@ -2,7 +2,7 @@
 // both support is listed.
 
 import { clampValue } from '#core/foundation/common/numbers.js'
-import { CODEC_FOURCCS, COLOURS } from '#core/foundation/services/camera-settings.js'
+import { CODEC_FOURCCS, COLOURS, requiresWholeSensor } from '#core/foundation/services/camera-settings.js'
 import { CAMERA_FPS_VALUES, MAX_TAKE_FPS } from '#core/foundation/timecode/frame-rate.js'
 
 export const VIDEO_SIZES = { '1080p': { width: 1920, height: 1080 }, '4K': { width: 3840, height: 2160 } }
@@ -45,12 +45,14 @@ export function listLensSources ({ cameras, platform }) {
   return LENS_KINDS.flatMap((kind) => [...sources, ...zoomSources].find(({ lens }) => lens.kind === kind) ?? [])
 }
 
-// Many Android phones expose their other back lenses only as zoom ratios of the main camera.
+// Many Android phones expose their other back lenses only as zoom ratios of the main camera. A RAW stream stays on
+// the main sensor at any ratio.
 function listZoomSources ({ lens, camera }) {
+  const photoFormats = lens.photoFormats.filter(({ format }) => !requiresWholeSensor(format))
   return (camera.zoomRatios ?? []).map((zoomRatio) => {
     const kind = zoomRatio < 1 ? 'ultraWide' : 'telephoto'
     const maxZoom = computeMaxZoom(camera, zoomRatio)
-    return { lens: { ...lens, id: `${lens.id}-${kind}`, kind, maxZoom }, camera, zoomRatio }
+    return { lens: { ...lens, id: `${lens.id}-${kind}`, kind, maxZoom, photoFormats }, camera, zoomRatio }
   })
 }
 

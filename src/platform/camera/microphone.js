@@ -52,10 +52,13 @@ export function createMicrophone ({ captureModule, crypto, logger, emitEvent }) 
     selectInput,
     refreshInput: () => selectInput(selection.requestedId),
     start: () => captureModule.startMicrophone(),
-    stop () {
+    async stop () {
       selection = null
       wasInterrupted = false
-      return captureModule.stopMicrophone()
+      // Voice commands may keep the microphone running, and a Bluetooth input would keep its headset in call mode.
+      await captureModule.selectMicrophone(BUILT_IN_MICROPHONE.id)
+        .catch((error) => logger.warn('the built-in microphone was not selected', error))
+      await captureModule.stopMicrophone()
     },
     subscribeAudioLevel: levels.subscribe,
     subscribeAudioSamples (listener) {

@@ -86,14 +86,14 @@ export function createPhoneCamera (dependencies) {
       if (!interruptions.isInterrupted()) return
       await recorder.interruptRecording()
       await captureSession.stop()
-      await outputs.restoreOutputs(setup)
+      await bindOutputs(setup)
     })
   }
 
   function rebindVideoOutput () {
     runWhileOpen(async () => {
       await recorder.interruptRecording()
-      await outputs.bindVideoOutput(setup)
+      await bindOutputs(setup)
     })
   }
 
@@ -122,8 +122,8 @@ export function createPhoneCamera (dependencies) {
     await outputs.applyControls(nextSetup)
   }
 
-  /** The video is bound even for a sensor preview, because only that shows whether the camera has the format. */
-  async function changeFormat (nextSetup) {
+  /** The video is bound even for a sensor preview, because only that checks the format and the encoder. */
+  async function bindOutputs (nextSetup) {
     await outputs.bindVideoOutput(nextSetup)
     // The new lens may lack the photo format. The caller then chooses another.
     const hasPhotoFormat = previewPhotoSettings && findPhotoFormat(nextSetup.source.lens, previewPhotoSettings)
@@ -133,13 +133,12 @@ export function createPhoneCamera (dependencies) {
 
   async function setSensorPreview (photoSettings) {
     assertOpen()
-    const previousSettings = previewPhotoSettings
     previewPhotoSettings = photoSettings
     try {
       await applyIdleOutputs(setup)
     } catch (error) {
-      previewPhotoSettings = previousSettings
-      await changeFormat(setup)
+      previewPhotoSettings = null
+      await bindOutputs(setup)
       throw error
     }
   }
@@ -158,7 +157,7 @@ export function createPhoneCamera (dependencies) {
     const isChanged = (key) => nextSetup.settings[key] !== setup?.settings[key]
     const changedKey = FIXED_KEYS.find(isChanged)
     if (changedKey && recorder.isActive()) throw new AppError('camera/busy', `${changedKey} is fixed while recording`)
-    const applySetup = FORMAT_KEYS.some(isChanged) ? changeFormat : updateOutputs
+    const applySetup = FORMAT_KEYS.some(isChanged) ? bindOutputs : updateOutputs
     try {
       await applySetup(nextSetup)
       await microphone.selectInput(requestedSettings.micId)
@@ -196,7 +195,8 @@ export function createPhoneCamera (dependencies) {
   async function capturePhoto ({ path, settings }) {
     const { result } = await enqueueTask(async () => {
       assertRunning()
-      assertPhotoSupported({ lens: setup.source.lens, settings, isRecording: recorder.isActive() })
+      const { source: { lens }, settings: { zoom } } = setup
+      assertPhotoSupported({ lens, settings, zoom, isRecording: recorder.isActive() })
       if (recorder.isActive()) return { result: photoCapture.captureVideoFrame({ path, settings }) }
       return { result: await photoCapture.captureStill({ path, settings, setup }) }
     })

@@ -46,8 +46,8 @@ export function createSessionOutputs ({
   }
 
   async function bindVideoOutput (setup) {
-    await pipeline.bindVideoStream(setup, (streams) => connectVideoOutputs(setup, streams))
     sensorPreview = null
+    await pipeline.bindVideoStream(setup, (streams) => connectVideoOutputs(setup, streams))
   }
 
   /** Replaces the video output, because large and RAW photos need another sensor mode. */

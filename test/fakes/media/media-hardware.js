@@ -45,6 +45,7 @@ const createDefaultControls = ({ platform, isLandscape = true }) => ({
   /** A phone call. */
   isMicrophoneInUse: false,
   hasUsbMicrophone: false,
+  hasBluetoothMicrophone: false,
   audioOutputs: { hasHeadphones: false, secondOutputs: [] },
   isSpeechSupported: true,
   /** The results of the coming `transcribeAudio` calls. */

@@ -7,6 +7,14 @@ import { startFrameDelivery } from './scripted-frames.js'
 /** On iOS the patched library applies `outputOrientation` only in `configure`. Android applies it at once. */
 export const isOutputPortrait = (output) => (output.connectionOrientation ?? output.outputOrientation) === 'up'
 
+// On iOS a Bayer RAW capture raises an exception unless `videoZoomFactor` is 1 (the rules of AVCapturePhotoOutput's
+// `capturePhotoWithSettings:delegate:`). With a RAW stream, an Android logical camera keeps its default physical camera
+// at any zoom ratio (the reference of REQUEST_AVAILABLE_CAPABILITIES_LOGICAL_MULTI_CAMERA).
+function assertUnzoomed ({ host, phone }) {
+  const { zoomRatio } = phone.controls
+  if (zoomRatio !== 1) host.reportCrash(new Error(`a RAW photo was captured at zoomRatio ${zoomRatio}`))
+}
+
 export function createScriptedOutputs (context) {
   const { host, phone } = context
   const createOutput = (kind, options, members = {}) =>
@@ -44,6 +52,7 @@ export function createScriptedOutputs (context) {
             if (phone.platform === 'ios') host.reportCrash(error)
             throw error
           }
+          if (format === 'dng') assertUnzoomed(context)
           const size = isOutputPortrait(this) ? { width: height, height: width } : { width, height }
           return {
             filePath: phone.writeTemporaryFile({ format, ...size, enableShutterSound, controls: phone.controls })

@@ -3,17 +3,30 @@
 import { AppError } from '#core/foundation/common/app-error.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
 import { createRecordingTimeline } from '#test/fakes/native-logic/recording-timeline.js'
-import { readSwiftSource } from '#test/support/native-sources.js'
+import { readKotlinSource, readSwiftSource } from '#test/support/native-sources.js'
 
 import { FRAME_LATENCY_US } from './scripted-frames.js'
 import { isOutputPortrait } from './scripted-outputs.js'
 
 const FRAME_TIMEOUT_US = 3e6
 const IGNORES_MICROPHONE_SESSION = readSwiftSource('Capture/Recorder.swift').includes('!Microphone.shared.ownsSession(')
+const ANDROID_RECORDING_SOURCE = readKotlinSource('capture/Recording.kt')
+const MUTES_NEW_CAMERA_DEVICE = readKotlinSource('capture/Metering.kt').includes('SystemSounds.updateCameraDevice(')
 
 export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
   const isIos = phone.platform === 'ios'
   let active = null
+
+  // Android's audio restriction leaves haptics on, and belongs to an open CameraDevice (the reference of
+  // `setCameraAudioRestriction`). The module gets that device from the capture callback that `applyControls` installs.
+  // For a camera that is still opening, that callback is taken to follow the first frame, because Camera2 does not
+  // order a request's result and its buffers.
+  function setSystemSoundsMuted (isMuted) {
+    const hasDevice = phone.controls && (phone.session?.isRunning || MUTES_NEW_CAMERA_DEVICE)
+    const isAppliedOnAndroid =
+      ANDROID_RECORDING_SOURCE.includes(`SystemSounds.setMuted(${isMuted})`) && (!isMuted || hasDevice)
+    if (isIos || isAppliedOnAndroid) phone.areSystemSoundsMuted = isMuted
+  }
 
   function readVideoFormat ({ codec }) {
     const { outputs: { video } = {}, config } = phone.session ?? {}
@@ -104,8 +117,7 @@ export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
       const writer =
         phone.encoders.createMovieWriter({ path: options.path, proxy, format, onProxyError: handleProxyError })
       phone.recording = { ...options, proxy }
-      // Android's audio restriction leaves haptics on (the reference of CameraDevice.setCameraAudioRestriction).
-      phone.areSystemSoundsMuted = !isIos || !options.needsHaptics
+      setSystemSoundsMuted(!isIos || !options.needsHaptics)
       active = { timeline, writer, finishAtUs: Infinity }
       try {
         await writeFrames(active, options, format).finally(writer.finish)
@@ -114,7 +126,7 @@ export function createScriptedRecorder ({ host, phone, clock, emitEvent }) {
       } finally {
         timeline.finish()
         reportDrops(timeline)
-        phone.areSystemSoundsMuted = false
+        setSystemSoundsMuted(false)
         active = null
       }
     }

@@ -3,6 +3,7 @@ import { test } from 'node:test'
 
 import { selectPreviewAspectRatio } from '#core/capture/camera/camera-slice.js'
 import { selectMonitoredColour } from '#core/capture/monitoring/monitoring-slice.js'
+import { selectPhotoConstraints } from '#core/capture/photos/photos-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { decodeUtf8 } from '#core/foundation/common/bytes.js'
 import { getOriginalPhotoPath } from '#core/foundation/services/camera-settings.js'
@@ -149,6 +150,29 @@ test('the sensor preview follows a change to a lens with other photo formats', a
   await device.controllers.camera.updateSettings({ lensId: 'front' })
   await time.advanceClock(100)
   assert.deepEqual([device.services.camera.state.isSensorPreview, device.listShownNoticeCodes()], [true, []])
+})
+
+test('after a sensor preview fails, the preview is described as the video', async (context) => {
+  const { time, device } = await createSoloRig(context)
+  device.controllers.camera.setPhotoMode(true)
+  await time.advanceClock(100)
+  context.mock.method(device.services.camera, 'setSensorPreview', async () => {
+    throw new AppError('camera/unavailable', 'scripted failure')
+  })
+  device.controllers.camera.setPhotoMode(false)
+  await time.advanceClock(100)
+  assert.equal(device.select(selectPreviewAspectRatio), 16 / 9)
+})
+
+test('RAW gives way to another format while the lens is zoomed', async (context) => {
+  const photoFormats = ['HEIF', 'RAW'].map((format) => ({ format, mp: 12, isAvailableWhileRecording: false }))
+  const capabilities = createFakeCapabilities({ photoFormats })
+  const { device } = await createSoloRig(context, { cameraOptions: { capabilities } })
+  await device.controllers.photos.updateSettings({ format: 'RAW' })
+  for (const [zoom, expectedFormat] of [[2, 'HEIF'], [1, 'RAW']]) {
+    await device.controllers.camera.updateSettings({ zoom })
+    assert.equal(device.select(selectPhotoConstraints).settings.format, expectedFormat)
+  }
 })
 
 test('in a shoot, photo mode keeps the video stream ready for Roll', async (context) => {

@@ -95,6 +95,14 @@ export const OUTPUT_CASES = {
     await waitForFrameHeight(180)
   },
 
+  async 'a RAW photo is refused while the lens is zoomed' ({ camera }) {
+    const photo = { path: 'contract/photo.dng', settings: { format: 'RAW', mp: 12, aspect: '4:3' } }
+    await camera.open({ ...SETTINGS, zoom: 2 })
+    await assertRejection(camera.capturePhoto(photo), 'camera/format-unsupported')
+    await camera.configure(SETTINGS)
+    await camera.capturePhoto(photo)
+  },
+
   async 'a photo never interrupts a recording' ({ camera, events, startRecording, stopRecording }) {
     await camera.open(SETTINGS)
     await startRecording()

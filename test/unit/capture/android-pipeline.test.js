@@ -120,6 +120,31 @@ testOnPhone('android', 'an open camera is interrupted for as long as its encoder
   await rig.startRecording()
 })
 
+for (const [name, actAfterFault] of [
+  ['a recording', (rig) => assertRejection(rig.startRecording(), 'camera/unavailable')],
+  ['the end of photo mode', (rig) => assertRejection(rig.camera.setSensorPreview(null), 'camera/unavailable')]
+]) {
+  testOnPhone('android', `a sensor preview recovers from an encoder that did not start for ${name}`, async (rig) => {
+    await rig.camera.open(SETTINGS)
+    await rig.camera.setSensorPreview(PHOTO.settings)
+    rig.setControls({ hasEncoderFault: true })
+    await actAfterFault(rig)
+    rig.setControls({ hasEncoderFault: false })
+    await rig.waitUntil(() => listEventTypes(rig).includes('interruptionEnded'))
+    await rig.waitUntil(rig.phone.isStreaming)
+
+    assert.equal(listOutputKinds(rig).includes('photo'), name === 'a recording')
+    await rig.camera.capturePhoto(PHOTO)
+    assert.equal((await rig.startRecording()).height, 1080)
+  })
+}
+
+testOnPhone('android', 'a lens that is a zoom ratio of the main camera has no RAW', async ({ camera }) => {
+  const { lenses } = await camera.getCapabilities()
+  const rawLenses = lenses.filter(({ photoFormats }) => photoFormats.some(({ format }) => format === 'RAW'))
+  assert.deepEqual(rawLenses.map(({ id }) => id), ['0'])
+})
+
 testOnPhone('android', 'with the screen off, orientation and previews continue and scopes pause', async (rig) => {
   await rig.camera.open(SETTINGS)
   rig.host.activity.setServiceTypes(['camera', 'microphone'])

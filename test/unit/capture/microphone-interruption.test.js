@@ -55,3 +55,13 @@ testOnPhone('ios', 'a recording mutes the system sounds until it ends, unless it
     assert.equal(areHapticsAndSoundsMuted(), false)
   }
 })
+
+testOnPhone('android', 'a recording mutes the system sounds until it ends, even if it needs haptics', async (rig) => {
+  await rig.camera.open(SETTINGS)
+  for (const needsHaptics of [false, true]) {
+    await rig.startRecording({ needsHaptics })
+    assert.equal(rig.phone.areSystemSoundsMuted, true)
+    await rig.stopRecording()
+    assert.equal(rig.phone.areSystemSoundsMuted, false)
+  }
+})

@@ -7,9 +7,12 @@ import { shareMicrophone } from '#platform/camera/shared-microphone.js'
 import { createPhoneSpeech } from '#platform/speech/phone-speech.js'
 import { SPEECH_MODULE } from '#platform/speech/speech-module.js'
 import { createAdapterRig } from '#test/fakes/media/adapter-rig.js'
+import { createCameraAdapter } from '#test/fakes/vision-camera/scripted-phone.js'
+import { SETTINGS } from '#test/support/camera-contract/contract-rig.js'
 
 function createAdapter (platform = 'ios') {
-  const { phone, services: { clock, crypto }, time, loadNativeModule } = createAdapterRig({ platform })
+  const rig = createAdapterRig({ platform })
+  const { phone, services: { clock, crypto }, time, loadNativeModule } = rig
   const captureModule = loadNativeModule(CAPTURE_MODULE)
   const { mock: startMock } = mock.method(captureModule, 'startMicrophone')
   const request = mock.fn()
@@ -24,7 +27,11 @@ function createAdapter (platform = 'ios') {
     crypto
   })
   const getMicrophoneState = () => [startMock.callCount(), phone.isMicrophoneRunning, phone.areSamplesEnabled]
-  return { speech, phone, clock, time, request, startMock, getMicrophoneState, cameraClient: createClient() }
+  const cameraClient = createClient()
+  const createCamera = () => createCameraAdapter({
+    ...rig, loadNativeModule: (module) => module === CAPTURE_MODULE ? cameraClient : loadNativeModule(module)
+  })
+  return { speech, phone, clock, time, request, startMock, getMicrophoneState, cameraClient, createCamera }
 }
 
 test('without a camera, listening starts and stops the microphone', async () => {
@@ -63,6 +70,34 @@ test('listening neither restarts nor stops the microphone of an open camera', as
   await cameraClient.stopMicrophone()
   assert.deepEqual(getMicrophoneState(), [1, true, true])
 })
+
+for (const platform of ['ios', 'android']) {
+  test(`${platform}: listening receives audio, and not from the Bluetooth microphone of a closed camera`, async () => {
+    const { speech, phone, time, cameraClient } = createAdapter(platform)
+    const listener = mock.fn()
+    phone.setControls({ hasBluetoothMicrophone: true })
+    await cameraClient.startMicrophone()
+    const [{ id }] = await cameraClient.listMicrophones()
+    await cameraClient.selectMicrophone(id)
+    await cameraClient.stopMicrophone()
+
+    await speech.startListening(listener)
+    await time.advanceClock(100)
+    assert.deepEqual([listener.mock.callCount(), phone.microphoneId], [2, null])
+  })
+
+  test(`${platform}: a camera that closes while listening continues releases its Bluetooth microphone`, async () => {
+    const { speech, phone, time, createCamera } = createAdapter(platform)
+    const camera = createCamera()
+    phone.setControls({ hasBluetoothMicrophone: true })
+    await time.advanceUntilSettled(camera.open({ ...SETTINGS, micId: 'bluetooth-audio' }))
+    await speech.startListening(() => {})
+    assert.equal(phone.microphoneId, 'bluetooth-audio')
+
+    await time.advanceUntilSettled(camera.close())
+    assert.deepEqual([phone.isMicrophoneRunning, phone.microphoneId], [true, SETTINGS.micId])
+  })
+}
 
 test('after speech fails to start the microphone, the camera still starts it', async () => {
   const { speech, startMock, cameraClient, getMicrophoneState } = createAdapter()

@@ -20,8 +20,13 @@ export function subscribeSensorPreview ({ store, cameraService, queue, notices }
   async function applySensorPreview () {
     if (!selectIsCameraReady(store.getState())) return
     const settings = selectPreviewSettings(store.getState())
-    await cameraService.setSensorPreview(settings)
-    store.dispatch(cameraSlice.actions.updateCamera({ isSensorPreview: settings !== null }))
+    let isSensorPreview = false
+    try {
+      await cameraService.setSensorPreview(settings)
+      isSensorPreview = settings !== null
+    } finally {
+      store.dispatch(cameraSlice.actions.updateCamera({ isSensorPreview }))
+    }
   }
 
   // Deferred by a microtask, so that a change of the lens reaches `queue` before the photo format of that lens.

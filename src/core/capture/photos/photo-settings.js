@@ -1,7 +1,7 @@
 // PhotoSettings: their stored form, and their fit to a lens, so that no unsupported format is requested or offered.
 
 import { defineEnum, defineObject } from '#core/foundation/common/schema.js'
-import { parseAspectRatio, PHOTO_EXTENSIONS } from '#core/foundation/services/camera-settings.js'
+import { parseAspectRatio, PHOTO_EXTENSIONS, requiresWholeSensor } from '#core/foundation/services/camera-settings.js'
 
 export const PHOTO_FORMATS = Object.keys(PHOTO_EXTENSIONS)
 const MEGAPIXEL_COUNTS = [12, 48]
@@ -22,13 +22,14 @@ export const PHOTO_SETTINGS_FORMAT = {
 }
 
 /**
- * Narrows the options in the order format, mp, aspect. A RAW file always holds the whole sensor.
+ * Narrows the options in the order format, mp, aspect.
  *
  * @returns {{ settings: object, options: { format: string[], mp: number[], aspect: string[] } } | null} Null if `lens`
  *   can take no photo now.
  */
-export function constrainPhotoSettings ({ preferences, lens, isRecording }) {
-  const formats = lens.photoFormats.filter(({ isAvailableWhileRecording }) => isAvailableWhileRecording || !isRecording)
+export function constrainPhotoSettings ({ preferences, lens, isRecording, isZoomed }) {
+  const formats = lens.photoFormats.filter(({ format, isAvailableWhileRecording }) =>
+    (isAvailableWhileRecording || !isRecording) && !(isZoomed && requiresWholeSensor(format)))
   if (formats.length === 0) return null
   const settings = {}
   const options = {}
@@ -41,7 +42,7 @@ export function constrainPhotoSettings ({ preferences, lens, isRecording }) {
   constrainKey('format', PHOTO_FORMATS.filter((format) => formats.some((other) => other.format === format)))
   constrainKey('mp', MEGAPIXEL_COUNTS.filter((mp) =>
     formats.some((other) => other.format === settings.format && other.mp === mp)))
-  constrainKey('aspect', settings.format === 'RAW' ? SENSOR_ASPECTS : ASPECTS)
+  constrainKey('aspect', requiresWholeSensor(settings.format) ? SENSOR_ASPECTS : ASPECTS)
   return { settings, options }
 }
 

@@ -167,11 +167,17 @@ function resolveExposure (settings, limits) {
 export const findPhotoFormat = (lens, { format, mp }) =>
   lens.photoFormats.find((other) => other.format === format && other.mp === mp)
 
+/** A RAW file holds the whole sensor, so it cannot have a zoomed viewfinder's framing, and iOS aborts the capture. */
+export const requiresWholeSensor = (format) => format === 'RAW'
+
 /** Throws the error with which `capturePhoto` refuses `settings`, if any. */
-export function assertPhotoSupported ({ lens, settings: { format, mp }, isRecording }) {
+export function assertPhotoSupported ({ lens, settings: { format, mp }, zoom, isRecording }) {
   const photoFormat = findPhotoFormat(lens, { format, mp })
   if (!photoFormat) throw new AppError('camera/format-unsupported', `lens ${lens.id} has no ${mp} MP ${format} format`)
   if (isRecording && !photoFormat.isAvailableWhileRecording) {
     throw new AppError('camera/busy', `a ${mp} MP ${format} photo would interrupt the recording`)
+  }
+  if (zoom > 1 && requiresWholeSensor(format)) {
+    throw new AppError('camera/format-unsupported', `a ${format} photo cannot be taken at zoom ${zoom}`)
   }
 }

@@ -21,8 +21,8 @@
  *   a recording, a change of a FIXED_KEYS value rejects with `camera/busy`. A rejection keeps the previous settings.
  * @property {(settings: PhotoSettings | null) => Promise<void>} setSensorPreview Between recordings, `Preview` and the
  *   frames then show the whole sensor (SENSOR_ASPECT_RATIO) in SDR, and a photo with `settings` is taken without delay.
- *   A recording starts later, because the session must change. A rejection keeps the previous state. Null, `close` and
- *   a change to a lens that lacks the photo format return to the video.
+ *   A recording starts later, because the session must change. Null, a rejection, `close` and a change to a
+ *   lens that lacks the photo format return to the video.
  * @property {() => Promise<Metering>} readMetering Rejects while the camera is closed or interrupted.
  * @property {() => Promise<void>} close Idempotent. Finishes a recording first, as `recordingEnded` with `interrupted`.
  * @property {() => 'landscape' | 'portrait'} getOrientation Of a recording that starts now. Fixed during a recording.

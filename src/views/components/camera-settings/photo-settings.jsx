@@ -1,6 +1,8 @@
 import { useSelector } from 'react-redux'
 
-import { selectPhotoConstraints, selectPhotoMegapixels } from '#core/capture/photos/photos-slice.js'
+import {
+  selectIsRawExcludedByZoom, selectPhotoConstraints, selectPhotoMegapixels
+} from '#core/capture/photos/photos-slice.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { OptionSection } from '#views/components/common/option-section.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
@@ -10,6 +12,7 @@ export function PhotoSettings () {
   const { photos } = useControllers()
   const constraints = useSelector(selectPhotoConstraints)
   const megapixels = useSelector(selectPhotoMegapixels)
+  const isRawExcludedByZoom = useSelector(selectIsRawExcludedByZoom)
   if (!constraints) return <ProblemAlert problem={{ code: 'photos/unavailable' }} />
 
   const { settings, options } = constraints
@@ -18,7 +21,9 @@ export function PhotoSettings () {
 
   return (
     <>
-      <OptionSection title='Photo format' {...getSettingProps('format')} />
+      <OptionSection title='Photo format' {...getSettingProps('format')}>
+        {isRawExcludedByZoom && <AppText variant='caption' color='textSecondary'>RAW needs a zoom of 1.0×.</AppText>}
+      </OptionSection>
       <OptionSection title='Size' formatValue={(mp) => `${mp} MP`} {...getSettingProps('mp')}>
         {megapixels !== settings.mp && (
           <AppText variant='caption' color='warning'>During this take a photo has {megapixels} MP.</AppText>
