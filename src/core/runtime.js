@@ -289,6 +289,7 @@ export function createRuntime ({ services: deviceServices, getBackgroundText }) 
     setRender: takes.setRender,
     prepareAudioPlan: loudness.prepareAudioPlan,
     measureAudioDelays: audioAlignment.measureDelays,
+    assertUnlocked: vaultStorage.assertUnlocked,
     createPartCache: vaultStorage.createPartCache,
     isAutoSaveAllowed: vaultStorage.isPhotoLibraryAllowed
   })

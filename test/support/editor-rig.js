@@ -98,6 +98,7 @@ export async function createEditorRig (take, { keyValueStore = createFakeKeyValu
     editor,
     audioAlignment,
     exporter: createExportController({
+      assertUnlocked: () => {},
       createPartCache: () => null,
       store,
       clock,

@@ -21,7 +21,8 @@ import { exportSlice, selectExport, selectIsExportBusy, selectOrphanedExportStat
  */
 export function createExportController ({
   store, clock, documentPicker, logger, mediaStore, photoLibrary, shareSheet, system, transcoder, notices, takeWriter,
-  projects, setRender, isAutoSaveAllowed, prepareAudioPlan, measureAudioDelays, selectLockedPaths, createPartCache
+  projects, setRender, isAutoSaveAllowed, prepareAudioPlan, measureAudioDelays, selectLockedPaths, assertUnlocked,
+  createPartCache
 }) {
   const getExport = () => selectExport(store.getState())
   const isBusy = () => selectIsExportBusy(store.getState())
@@ -37,6 +38,7 @@ export function createExportController ({
     prepareAudioPlan,
     measureAudioDelays,
     selectLockedPaths,
+    assertUnlocked,
     createPartCache,
     updateExport
   })

@@ -9,7 +9,6 @@ import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
 import { listProxyPaths } from '#core/library/takes/take.js'
-import { createLockedError } from '#core/library/vault/keyring.js'
 
 import { buildExportPlan, getExportFileName } from './export-plan.js'
 import { selectExport } from './export-slice.js'
@@ -23,7 +22,7 @@ const listTakePaths = (takes) => listProxyPaths(takes.flatMap(({ clips }) => cli
 
 export function createExportRenderer ({
   store, clock, logger, mediaStore, system, transcoder, prepareAudioPlan, measureAudioDelays, selectLockedPaths,
-  createPartCache, updateExport
+  assertUnlocked, createPartCache, updateExport
 }) {
   const getExport = () => selectExport(store.getState())
   const isLocked = (paths) => paths.some((path) => selectLockedPaths(store.getState()).has(path))
@@ -44,8 +43,8 @@ export function createExportRenderer ({
   }
 
   /**
-   * Runs `task(signal)`, and runs it again after the unlock if the vault locks `paths`. Working files are plaintext, so
-   * a pause with locked `paths` aborts it.
+   * Runs `task(signal)`, and runs it again after the unlock if it fails while `paths` are locked. Working files are
+   * plaintext, so a pause with locked `paths` aborts it.
    */
   async function runWhileUnlocked (task, { paths, signal }) {
     while (true) {
@@ -57,8 +56,7 @@ export function createExportRenderer ({
       try {
         return await task(attempt.signal)
       } catch (error) {
-        const isCausedByLock = attempt.signal.aborted || (error.code === 'vault/locked' && isLocked(paths))
-        if (signal.aborted || !isCausedByLock) throw error
+        if (signal.aborted || !(attempt.signal.aborted || isLocked(paths))) throw error
       } finally {
         for (const unsubscribe of subscriptions) unsubscribe()
       }
@@ -81,7 +79,7 @@ export function createExportRenderer ({
     if (selectIsRecording(store.getState())) {
       throw new AppError('export/recording', 'an export cannot start during a recording')
     }
-    if (isLocked(paths)) throw createLockedError(`the export of paths ${paths}`)
+    assertUnlocked(paths)
     for (const { id } of takes.filter((take) => listUnmeasuredClips(take).length > 0)) {
       await runPreparation((signal) => measureAudioDelays(id, signal), { paths, signal }).catch((error) => {
         if (signal.aborted) throw error

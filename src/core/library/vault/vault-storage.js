@@ -21,7 +21,7 @@ import { createVaultThumbnails } from './vault-thumbnails.js'
 // Limits encryption to 5 MB/s while this phone records, because the take needs the disk and the JavaScript thread.
 const RECORDING_CHUNK_DELAY_MS = 100
 
-/** Features get `wrappedServices`, `isPhotoLibraryAllowed` and `createPartCache`. The rest is for the controller. */
+/** Features get the first four properties of the result. The others are for the vault's controller. */
 export function createVaultStorage ({
   store, biometrics, clock, crypto, documentPicker, encryptedStore, logger, mediaStore, photoLibrary, secretStore,
   shareSheet, system, transcoder
@@ -125,6 +125,11 @@ export function createVaultStorage ({
     throw new AppError('vault/no-photo-library', `path ${media.path} or its take is in the vault`)
   }
 
+  function assertUnlocked (paths) {
+    const lockedPath = paths.find((path) => selectLockedPaths(store.getState()).has(path))
+    if (lockedPath) throw createLockedError(`path ${lockedPath}`)
+  }
+
   /** Returns null unless one of `sourcePaths` can be locked. */
   const createPartCache = ({ sourcePaths, ...options }) => sourcePaths.some(isItem)
     ? createVaultPartCache({ crypto, logger, mediaStore, keyring, getEncryptionKey, throttleChunk, ...options })
@@ -169,6 +174,7 @@ export function createVaultStorage ({
   return {
     wrappedServices,
     isPhotoLibraryAllowed,
+    assertUnlocked,
     createPartCache,
     keyring,
     files,
