@@ -53,7 +53,7 @@ function listChoices ({ phones, findHost, findPhone }, random) {
     shoot: [
       [isRolling || !isAwake(host) ? 0 : 20, createStep('startTake', operator, { delayMs: startDelayMs })],
       [isRolling ? 7 : 0, createStep('stopTake', operator)],
-      [isRolling && offAirPhone ? 12 : 1, createStep('switchAngle', host, { peer: (offAirPhone ?? phone).index })],
+      [isRolling && offAirPhone ? 20 : 1, createStep('switchAngle', host, { peer: (offAirPhone ?? phone).index })],
       [1, createStep('undoSwitch', host)],
       [isRolling ? 3 : 0, createStep('addMarker', phone)],
       [1, createStep('stopLocalRecording', member)],
