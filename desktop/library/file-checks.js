@@ -9,6 +9,8 @@ import { ignoreMissingPath } from '#desktop/services/file-store.js'
 const SAMPLE_BYTES = 64 * 1024
 const BLOCK_BYTES = 4 * 1024 * 1024
 
+export const computeSha256 = (content) => createHash('sha256').update(content).digest('hex')
+
 const getImportedBytes = (file) => (file.recording ?? file).sizeBytes
 
 /**
@@ -23,8 +25,7 @@ export async function readFileStamp (path, minSizeBytes = 0) {
 /** Hashes a block from the middle of the imported length, which is media data. `file` is as in the manifest. */
 export async function computeSampleSha256 (fileStore, path, file) {
   const offset = Math.floor(getImportedBytes(file) / 2)
-  const bytes = await fileStore.readRange(path, offset, Math.min(SAMPLE_BYTES, offset))
-  return createHash('sha256').update(bytes).digest('hex')
+  return computeSha256(await fileStore.readRange(path, offset, Math.min(SAMPLE_BYTES, offset)))
 }
 
 /** Hashes the imported length only, because Premiere appends its own metadata to a file. */

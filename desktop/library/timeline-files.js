@@ -1,7 +1,6 @@
 // Writes a group's timelines. One is replaced only while it is exactly what the companion last wrote: a timeline that
 // the user changed is kept, and the new one gets another name.
 
-import { createHash } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
@@ -12,10 +11,9 @@ import { buildSequence, joinTakes } from '#desktop/timelines/sequence.js'
 import { TIMELINE_FORMATS } from '#desktop/timelines/timeline-formats.js'
 
 import { listAbsentFileNames, listMediaFiles } from './entry-files.js'
+import { computeSha256 } from './file-checks.js'
 import { formatGroupName, reserveFileName } from './file-names.js'
 import { describeTimelineTake } from './timeline-takes.js'
-
-const computeSha256 = (content) => createHash('sha256').update(content).digest('hex')
 
 async function writeTimeline ({ directory, stem, extension, text, previous }) {
   const sha256 = computeSha256(text)

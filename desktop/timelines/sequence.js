@@ -3,6 +3,7 @@
 
 import { roundToEven } from '#core/foundation/common/numbers.js'
 import { SLOTS } from '#core/foundation/common/slots.js'
+import { VIDEO_ASPECT_RATIO } from '#core/foundation/services/camera-settings.js'
 
 import { buildTakeTracks } from './take-tracks.js'
 
@@ -30,7 +31,7 @@ export const MAX_GAIN = 3.98109
 /** 16:9 or 9:16, at the resolution of the largest file. */
 function computeFrameSize (files, orientation) {
   const longEdge = Math.max(...files.flatMap(({ media }) => [media.width, media.height]))
-  const shortEdge = roundToEven(longEdge * 9 / 16)
+  const shortEdge = roundToEven(longEdge / VIDEO_ASPECT_RATIO)
   return orientation === 'portrait' ? { width: shortEdge, height: longEdge } : { width: longEdge, height: shortEdge }
 }
 

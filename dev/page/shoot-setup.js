@@ -3,7 +3,7 @@
 
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { selectTierLimits } from '#core/device/entitlement/entitlement-slice.js'
-import { selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
+import { isConnected, selectHost, selectRole } from '#core/peers/membership/membership-slice.js'
 import { selectPairing } from '#core/peers/pairing/pairing-slice.js'
 import { selectCameraStates } from '#core/shoot/session/camera-state.js'
 import { ROLE_OPTIONS } from '#views/components/role-picker/role-options.js'
@@ -53,11 +53,11 @@ async function confirmCodes (runtimes) {
 
 async function joinHost (host, joiner) {
   const hostDeviceId = selectLocalDevice(host.store.getState()).id
-  const isConnected = (state) =>
-    selectHost(state)?.deviceId === hostDeviceId && selectHost(state).connection === 'connected'
+  const hasJoined = (state) =>
+    selectHost(state)?.deviceId === hostDeviceId && isConnected(selectHost(state))
   const isHostListed = (state) =>
     selectPairing(state).nearbyDevices.some((device) => device.deviceId === hostDeviceId && device.hostCode)
-  if (isConnected(joiner.store.getState())) return
+  if (hasJoined(joiner.store.getState())) return
 
   try {
     for (const { controllers } of [host, joiner]) controllers.pairing.openPairing()
@@ -65,7 +65,7 @@ async function joinHost (host, joiner) {
     joiner.controllers.pairing.chooseHost(hostDeviceId)
     // Devices that already trust each other join without a code.
     if ((await waitForPhase(joiner, 'confirming')).phase === 'confirming') await confirmCodes([host, joiner])
-    await waitForState(joiner.store, isConnected, 'the connection to the host')
+    await waitForState(joiner.store, hasJoined, 'the connection to the host')
   } finally {
     for (const { controllers } of [host, joiner]) controllers.pairing.closePairing()
   }

@@ -3,6 +3,7 @@
 import { createSelectorCreator, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
 
 import { buildRenderPlan } from '#core/editing/render-plan/render-plan.js'
+import { hasSameItems } from '#core/foundation/common/selectors.js'
 import { listPlayableClips } from '#core/library/takes/placed-clips.js'
 import { isLoudnessNormalized } from '#core/library/takes/take.js'
 
@@ -14,7 +15,6 @@ import { buildTimeline } from './timeline.js'
 // One cached result: the default cache would keep the timeline and plan of every take that was ever opened.
 const createSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize })
 const selectFields = (...names) => names.map((name) => (take) => take[name])
-const hasSameItems = (left, right) => left.length === right.length && left.every((item, index) => item === right[index])
 
 function createTakeSelectors (takeId) {
   // The result keeps its identity while another proxy is still arriving.

@@ -10,7 +10,7 @@ import { createHandshakeError } from '#core/link/handshake/handshake-error.js'
 import { receiveRequest, refuseRequest } from '#core/link/handshake/key-exchange.js'
 import { createSetupChannel } from '#core/link/handshake/setup-channel.js'
 
-import { selectIsHost, selectMembers, selectRole } from './membership-slice.js'
+import { isConnected, selectIsHost, selectMembers, selectRole } from './membership-slice.js'
 
 const MAX_PENDING_CHANNEL_COUNT = 16
 
@@ -39,7 +39,7 @@ export function createConnectionAcceptor ({
 
   function handleVersionMismatch (problem) {
     if (pairingListener?.onRefusal) return pairingListener.onRefusal(problem)
-    const isCameraMissing = selectMembers(store.getState()).some(({ connection }) => connection !== 'connected')
+    const isCameraMissing = !selectMembers(store.getState()).every(isConnected)
     if (isCameraMissing) peerProblems.reportProblem(problem.code, problem)
   }
 

@@ -1,6 +1,7 @@
 // Chooses the size and rate of one camera's preview from its largest view, from how its frames arrive, and from heat.
 
 import { isOverheated } from '#core/device/device-status/device-status-slice.js'
+import { isConnected } from '#core/peers/membership/membership-slice.js'
 
 // In descending quality. Even at the last format's `fps`, the newest frame is under one second old.
 const FORMATS = [
@@ -54,7 +55,7 @@ export function createPreviewFormatSelector () {
 
     /** `devices` are the camera and the Lead. Returns null without a view, or if either is lost or too hot. */
     selectFormat ({ sizes, devices }) {
-      const isLost = devices.some(({ connection }) => connection !== 'connected')
+      const isLost = !devices.every(isConnected)
       // The silence before a drop says nothing about the next connection.
       if (isLost || sizes.length === 0) linkIndex = 0
       const isWarm = devices.some(({ thermalState }) => thermalState === 'fair')

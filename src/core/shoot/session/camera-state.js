@@ -9,7 +9,9 @@
 
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
-import { selectHost, selectLocalSlot, selectNeedsCamera, selectRole } from '#core/peers/membership/membership-slice.js'
+import {
+  isConnected, selectHost, selectLocalSlot, selectNeedsCamera, selectRole
+} from '#core/peers/membership/membership-slice.js'
 
 import { getFaultReason, isExpectedToRecord } from './camera-reasons.js'
 import { selectLocalCameraStatus, UNKNOWN_CAMERA_STATUS } from './camera-status.js'
@@ -41,7 +43,7 @@ function deriveState (camera, { isRolling, isStartRefused, hasHostContact }) {
   if (!camera.isLocal) {
     if (!hasHostContact) return createState('unknown', 'hostLost')
     if (camera.connection === 'left') return createState('unknown', 'left')
-    if (camera.connection !== 'connected' || camera.isSilent) return createState('unknown', 'noContact')
+    if (!isConnected(camera) || camera.isSilent) return createState('unknown', 'noContact')
   }
   if (isRolling) return deriveRollingState(camera)
   return deriveIdleState(camera, isStartRefused || !hasHostContact)
@@ -50,7 +52,7 @@ function deriveState (camera, { isRolling, isStartRefused, hasHostContact }) {
 /** False on a member whose host is not connected or has missed its heartbeats. */
 export function selectHasHostContact (state) {
   const host = selectHost(state)
-  return !host || (host.connection === 'connected' && !state.session.isHostSilent)
+  return !host || (isConnected(host) && !state.session.isHostSilent)
 }
 
 /** This device's own evidence replaces the host's copy of it, which may be late or absent. */

@@ -52,18 +52,10 @@ export function createSessionController ({
     createSoloTakeRecords({ store, library: recordings.library, updatePreferences: preferences.updateState })
   const pastTakes = createPastTakes({ store, hub, notices, isTakeDeleted, takeRecords, journalStore: hostJournalStore })
 
+  const roleDependencies =
+    { store, clock, crypto, logger, system, getOrientation, recordStore, hub, clockSync, notices, recordings }
   const startHost = ({ role, hostDeviceId, checkpoint, journal }) => startHostSession({
-    store,
-    clock,
-    crypto,
-    logger,
-    system,
-    getOrientation,
-    recordStore,
-    hub,
-    clockSync,
-    notices,
-    recordings,
+    ...roleDependencies,
     getNextTakeNumber,
     pastTakes,
     reserveSlots: membership.reserveSlots,
@@ -75,23 +67,8 @@ export function createSessionController ({
     checkpoint,
     journal
   })
-  const startMember = ({ role, hostDeviceId, checkpoint }) => startMemberSession({
-    store,
-    clock,
-    crypto,
-    logger,
-    system,
-    getOrientation,
-    recordStore,
-    hub,
-    clockSync,
-    notices,
-    recordings,
-    journalCopies,
-    role,
-    hostDeviceId,
-    checkpoint
-  })
+  const startMember = ({ role, hostDeviceId, checkpoint }) =>
+    startMemberSession({ ...roleDependencies, journalCopies, role, hostDeviceId, checkpoint })
   const lifecycle = createSessionLifecycle({ store, startHost, startMember })
 
   const getActions = () => lifecycle.getActiveSession()?.actions

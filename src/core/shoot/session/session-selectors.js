@@ -3,7 +3,7 @@
 import { selectLocalDevice } from '#core/device/devices/devices-slice.js'
 import { getTierLimits } from '#core/device/entitlement/tier-limits.js'
 import { createSelector } from '#core/foundation/common/selectors.js'
-import { selectHost } from '#core/peers/membership/membership-slice.js'
+import { isConnected, selectHost } from '#core/peers/membership/membership-slice.js'
 import { getOnAirSlot, isTakeRolling, listSwitches } from '#core/shoot/journal/take-state.js'
 
 const EMPTY_LIST = Object.freeze([])
@@ -21,7 +21,7 @@ export const selectIsRolling = (state) => isTakeRolling(selectTakeState(state))
 
 /** The session time at which the countdown reaches zero, or null. The take is rolling for its last half second. */
 export function selectCountdownEndUs (state) {
-  const isHostLost = selectHost(state) !== null && selectHost(state).connection !== 'connected'
+  const isHostLost = selectHost(state) !== null && !isConnected(selectHost(state))
   return isHostLost ? null : selectSharedState(state)?.countdownEndUs ?? null
 }
 

@@ -44,7 +44,7 @@ export function CameraAdjuster ({ camera, children }) {
     <View role='group' aria-label={`Adjusting camera ${slot}`} style={styles.adjuster} onLayout={handleLayout}>
       {!isLocal && (
         <View key={deviceId} style={[StyleSheet.absoluteFill, styles.video]}>
-          <PreviewImage camera={camera} isEnlarged />
+          <PreviewImage camera={camera} size='large' />
           {report && (
             <VideoGestures
               deviceId={deviceId}

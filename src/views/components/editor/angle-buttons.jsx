@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { isSlotPending } from '#core/editing/editor/edit-operations.js'
 import { convertToTakeFrame, findAtOutputFrame, hasSlotVideo } from '#core/editing/editor/timeline.js'
+import { VIDEO_ASPECT_RATIO } from '#core/foundation/services/camera-settings.js'
 import { getClipThumbnailSource } from '#core/library/thumbnails/thumbnail-sources.js'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
@@ -47,7 +48,7 @@ export function AngleButtons ({ take, cameras, playback, timeline, isGrid, onSel
   const width = divideLength(layout.width, columnCount)
   const maxRowHeight = MAX_ROW_HEIGHTS[isTablet ? 'tablet' : 'phone']
   const maxHeight = isGrid ? divideLength(layout.height, GRID_ROW_COUNT) : maxRowHeight
-  const height = Math.max(MIN_TARGET_SIZE, Math.min(Math.round(width * 9 / 16), maxHeight))
+  const height = Math.max(MIN_TARGET_SIZE, Math.min(Math.round(width / VIDEO_ASPECT_RATIO), maxHeight))
   const size = isGrid ? { width, height } : { flex: 1, height }
   const nameOptions = { names: cameras.map(({ name }) => name), width: width - NUMBER_WIDTH - 4 * NAME_PADDING }
 

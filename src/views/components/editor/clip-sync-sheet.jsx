@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { selectPlayableClips } from '#core/editing/editor/editor-selectors.js'
 import { convertToTakeFrame, findAtOutputFrame } from '#core/editing/editor/timeline.js'
+import { VIDEO_ASPECT_RATIO } from '#core/foundation/services/camera-settings.js'
 import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
 import { findClip } from '#core/library/takes/take.js'
 import { getClipThumbnailSource } from '#core/library/thumbnails/thumbnail-sources.js'
@@ -114,7 +115,7 @@ const styles = StyleSheet.create({
   column: { gap: SPACING.sm },
   fill: { flex: 1 },
   thumbnails: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
-  thumbnail: { width: '49%', aspectRatio: 16 / 9 },
+  thumbnail: { width: '49%', aspectRatio: VIDEO_ASPECT_RATIO },
   // The height of two lines, so that the thumbnails do not move when a step shortens the text.
   position: { minHeight: 2 * TEXT_VARIANTS.caption.lineHeight }
 })

@@ -2,6 +2,7 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
+import { VIDEO_ASPECT_RATIO } from '#core/foundation/services/camera-settings.js'
 import { getClipThumbnailSource } from '#core/library/thumbnails/thumbnail-sources.js'
 import { Thumbnail } from '#views/components/common/thumbnail.jsx'
 import { useColors } from '#views/styles/theme.js'
@@ -31,7 +32,7 @@ export const LaneTile = memo(function LaneTile ({ content, index, width, frameWi
   // `endFrame` is extended, because a removal's notch can be at the end of the timeline.
   const notches = layOutMarkers(timeline.removals, { ...tile, endFrame: tile.endFrame + 0.5 })
   const thumbnailHeight = blockHeight - STRIP_HEIGHT
-  const thumbnailSize = { width: Math.round(thumbnailHeight * 16 / 9), height: thumbnailHeight }
+  const thumbnailSize = { width: Math.round(thumbnailHeight * VIDEO_ASPECT_RATIO), height: thumbnailHeight }
   const stripTop = blockTop + thumbnailHeight
   const formatShapes = (items, top, shape) => items.map(({ left }) => `M${left.toFixed(1)} ${top}${shape}`).join('')
   const filterMarkers = (isTakeStart) => markerItems.filter(({ marker }) => Boolean(marker.isTakeStart) === isTakeStart)

@@ -2,6 +2,7 @@ import { useWindowDimensions, View } from 'react-native'
 import Svg, { Circle, Path, Rect } from 'react-native-svg'
 
 import { SLOTS } from '#core/foundation/common/slots.js'
+import { VIDEO_ASPECT_RATIO } from '#core/foundation/services/camera-settings.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { SlotChip } from '#views/components/common/slot-chip.jsx'
 import { createStylesHook, SchemeContext, useColors } from '#views/styles/theme.js'
@@ -66,7 +67,7 @@ const useStyles = createStylesHook((colors) => ({
   panel: { ...getCardStyle(colors), gap: SPACING.sm, padding: SPACING.sm, backgroundColor: colors.surface },
   row: { flexDirection: 'row', gap: SPACING.sm },
   column: { flex: 1, gap: SPACING.xs },
-  preview: { ...getCardStyle(colors), aspectRatio: 16 / 9, overflow: 'hidden' },
+  preview: { ...getCardStyle(colors), aspectRatio: VIDEO_ASPECT_RATIO, overflow: 'hidden' },
   program: { aspectRatio: 2.4 },
   onAirFrame: { borderColor: colors.tally },
   button: { ...getCardStyle(colors), alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },

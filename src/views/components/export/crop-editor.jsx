@@ -5,6 +5,7 @@ import { sliceClipRuns } from '#core/editing/editor/clip-runs.js'
 import { selectClipRuns } from '#core/editing/editor/editor-selectors.js'
 import { DEFAULT_CROP_POSITION } from '#core/editing/export/export-plan.js'
 import { OUTPUT_SIZES } from '#core/editing/render-plan/render-plan.js'
+import { VIDEO_ASPECT_RATIO } from '#core/foundation/services/camera-settings.js'
 import { getClipThumbnailSource } from '#core/library/thumbnails/thumbnail-sources.js'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
@@ -97,7 +98,7 @@ function CameraPicker ({ cameras, selectedSlot, onSelect }) {
 
 const useStyles = createStylesHook((colors) => ({
   editor: { gap: SPACING.sm },
-  preview: { width: '100%', alignSelf: 'center', aspectRatio: 16 / 9 },
+  preview: { width: '100%', alignSelf: 'center', aspectRatio: VIDEO_ASPECT_RATIO },
   image: { backgroundColor: colors.letterbox },
   unused: { opacity: DISABLED_OPACITY },
   cameras: { flexDirection: 'row', gap: SPACING.xs },

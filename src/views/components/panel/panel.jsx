@@ -3,11 +3,11 @@ import X from 'lucide-react-native/icons/x'
 import { createContext, use } from 'react'
 import { View } from 'react-native'
 
+import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
-import { HeaderTitle } from '#views/components/common/header-title.jsx'
 import { BOTTOM_SHEET_PROPS } from '#views/components/common/sheet.jsx'
 import { createStylesHook } from '#views/styles/theme.js'
-import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
+import { BORDER_WIDTH, MAX_PINNED_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from '#views/styles/tokens.js'
 
 // After a resize the library ignores a new position of 0, which 100% would give.
 const SNAP_POINTS = ['99.9%']
@@ -45,7 +45,13 @@ export function Panel ({ title, onClose, children }) {
 
 function PanelHandle () {
   const styles = useStyles()
-  return <View style={styles.handle}><HeaderTitle>{use(TitleContext)}</HeaderTitle></View>
+  return (
+    <View style={styles.handle}>
+      <AppText role='heading' variant='heading' numberOfLines={1} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+        {use(TitleContext)}
+      </AppText>
+    </View>
+  )
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -1,6 +1,6 @@
 // A camera's state in the user's words. `camera` is an entry of `selectCameraStates`.
 
-import { formatMinutes } from '#views/texts/format.js'
+import { formatMinutes, joinDetails } from '#views/texts/format.js'
 
 export const CONNECTION_TEXTS = { connecting: 'Connecting', connected: 'Connected', lost: 'Lost' }
 
@@ -38,4 +38,4 @@ export const listSlotsWithoutLiveProxy = (cameras) =>
   cameras.filter(({ state, supportsLiveProxy }) => state !== 'unknown' && supportsLiveProxy === false)
     .map(({ slot }) => slot)
 
-export const formatCameraStatus = (camera) => [getStateText(camera), ...listCameraResources(camera)].join(' · ')
+export const formatCameraStatus = (camera) => joinDetails(getStateText(camera), ...listCameraResources(camera))

@@ -1,6 +1,6 @@
 import { selectHasUnsentClips } from '#core/library/transfers/outgoing-clips.js'
 import { selectIsDownloading } from '#core/library/transfers/transfer-selectors.js'
-import { selectHost, selectIsHost, selectRole } from '#core/peers/membership/membership-slice.js'
+import { isConnected, selectHost, selectIsHost, selectRole } from '#core/peers/membership/membership-slice.js'
 import { selectCameraStates } from '#core/shoot/session/camera-state.js'
 import {
   selectIsLocallyStopped, selectIsRolling, selectRecordingDeviceIds
@@ -15,7 +15,7 @@ export function selectLeaveWarning (state) {
     return selectIsHost(state) ? 'hostTake' : 'soloTake'
   }
   if (host && selectHasUnsentClips(state, host.deviceId)) {
-    return host.connection === 'connected' ? 'upload' : 'pendingUpload'
+    return isConnected(host) ? 'upload' : 'pendingUpload'
   }
   return selectIsDownloading(state) ? 'download' : null
 }

@@ -20,7 +20,7 @@ import { fitSize, getAspectRatio } from './video-geometry.js'
 const RETAINED_FRAME_COUNT = 2
 
 /** One camera's live picture, fitted, with the look of its colour. A frame renders this component only. */
-export function PreviewImage ({ camera, isEnlarged, size = isEnlarged ? 'large' : 'small' }) {
+export function PreviewImage ({ camera, size = 'small' }) {
   const { previews } = useControllers()
   const { crypto } = useServices()
   const isFocused = useIsFocused()

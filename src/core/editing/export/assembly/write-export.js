@@ -3,6 +3,7 @@
 
 import { subscribeAbort } from '#core/foundation/common/abort.js'
 import { AppError } from '#core/foundation/common/app-error.js'
+import { splitIntoBatches } from '#core/foundation/common/batches.js'
 import { concatBytes } from '#core/foundation/common/bytes.js'
 import { sumValues } from '#core/foundation/common/numbers.js'
 import { createMp4Assembler } from '#core/foundation/mp4/mp4-assembler.js'
@@ -110,9 +111,8 @@ export async function writeExport ({
       for (const { sizeBytes } of ranges) copiedBytes += sizeBytes
       reporters.copy(durationSeconds * copiedBytes / sampleBytes, durationSeconds)
     }
-    const moovParts = listMoovParts()
-    for (let partIndex = 0; partIndex < moovParts.length; partIndex += MOOV_PARTS_PER_WRITE) {
-      await mediaStore.append(outputPath, concatBytes(...moovParts.slice(partIndex, partIndex + MOOV_PARTS_PER_WRITE)))
+    for (const moovParts of splitIntoBatches(listMoovParts(), MOOV_PARTS_PER_WRITE)) {
+      await mediaStore.append(outputPath, concatBytes(...moovParts))
     }
   }
 

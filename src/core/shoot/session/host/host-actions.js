@@ -5,6 +5,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { clampValue } from '#core/foundation/common/numbers.js'
 import { waitForDelay } from '#core/foundation/common/timers.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
+import { isConnected } from '#core/peers/membership/membership-slice.js'
 import { isTakeRolling } from '#core/shoot/journal/take-state.js'
 import { selectCameras, selectCountdownEndUs } from '#core/shoot/session/session-selectors.js'
 
@@ -34,7 +35,7 @@ export function createHostActions ({
 
   function switchAngle (slot, touchUs) {
     const camera = selectCameras(store.getState()).find((other) => other.slot === slot)
-    if (camera?.connection !== 'connected') return false
+    if (!isConnected(camera)) return false
     if (!isTakeRolling(getTake())) return hostState.chooseOpeningSlot(slot)
     return switcher.switchAngle({ slot, touchUs, nowUs: time.getNowUs() })
   }

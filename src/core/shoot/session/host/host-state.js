@@ -68,7 +68,7 @@ export function createHostState ({ store, clock, hub, getOrientation, getNextTak
 
   function markUnconfirmedCameras (cameras) {
     startTimeouts.setKeys(cameras
-      .filter(({ connection, recordingState }) => connection === 'connected' && recordingState === 'starting')
+      .filter((camera) => isConnected(camera) && camera.recordingState === 'starting')
       .map(({ deviceId }) => deviceId))
     return cameras.map((camera) =>
       startTimeouts.hasExpired(camera.deviceId) ? { ...camera, recordingState: 'unconfirmed' } : camera)
