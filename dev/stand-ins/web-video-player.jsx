@@ -4,7 +4,7 @@ import { useLayoutEffect, useRef } from 'react'
 
 import { getExactFps } from '#core/foundation/timecode/frame-rate.js'
 
-// Chromium shows a neighbouring frame after a seek to the start or the middle of a frame.
+// The position within a frame to seek to. Chromium shows a neighbouring frame after a seek to its start or middle.
 const SEEK_BIAS_FRAMES = 0.25
 const VIDEO_STYLE = { position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: 'contain' }
 

@@ -30,7 +30,7 @@ async function startTake () {
 }
 
 /** Resolves once the Lead says that every copy of its newest take has arrived. */
-async function waitForArrival () {
+async function waitForTransfers () {
   await lead.getFrame().waitForFunction(() => Object.values(window.app.runtime.store.getState().takes.entities)
     .every(({ clips }) => clips.filter(({ proxyPath }) => proxyPath).length === 3))
   // A camera that a busy machine starts over a second late is named in place of the percentage.
@@ -70,7 +70,7 @@ test('check 6: "Keep camera 3 nearby" shows while it is out of range, then the t
   assert.equal(await partialProgress.count(), 1)
 
   await thirdCamera.setControls({ isOutOfRange: false, ...FAST_WIFI })
-  await waitForArrival()
+  await waitForTransfers()
   const [{ status, clips }] = Object.values((await lead.getState()).takes.entities)
   assert.deepEqual([status, ...clips.map((clip) => clip.proxyBytesReceived / clip.proxyBytesTotal)], ['ready', 1, 1, 1])
   await simulator.page.getByText('Take 1 is ready to edit').waitFor()
@@ -92,7 +92,7 @@ test('a take continues without camera 3, whose copy joins it later', async () =>
   await thirdCamera.pressButton('Leave')
   await thirdCamera.pressButton(/^1 copy is waiting for .*Phone 1/)
   await thirdCamera.setControls({ isOutOfRange: false })
-  await waitForArrival()
+  await waitForTransfers()
 })
 
 test('a take names a recording that was deleted before its copy arrived', async () => {

@@ -8,11 +8,7 @@ import { buildReadyTake } from '#test/support/editor-takes.js'
 import { validateFcpxml } from '#test/support/timelines/fcpxml-validation.js'
 import { parseFcpxml } from '#test/support/timelines/fcpxml-reader.js'
 import {
-  buildLongTake,
-  formatProjectTimelines,
-  formatTimelines,
-  SPECIAL_NAME,
-  TIMELINE_FPS_VALUES
+  buildLongTimelineTake, formatProjectTimelines, formatTimelines, SPECIAL_NAME, TIMELINE_FPS_VALUES
 } from '#test/support/timelines/timeline-fixtures.js'
 import { listChildren, parseXml } from '#test/support/timelines/xml-elements.js'
 
@@ -58,7 +54,7 @@ test('the DTD check accepts and refuses the real exports as their manifest says'
 
 test('the FCPXML is valid against the 1.10 DTD', () => {
   const longTakes = TIMELINE_FPS_VALUES.flatMap((fps) =>
-    ['single', 'follow', 'mix'].map((soundMode) => buildLongTake(fps, { soundMode }))
+    ['single', 'follow', 'mix'].map((soundMode) => buildLongTimelineTake(fps, { soundMode }))
   )
   const emptyTake = buildReadyTake({ edits: [{ type: 'delete', startFrame: 0, endFrame: 250 }] })
   for (const take of [...longTakes, MIXED_TAKE, emptyTake]) {
@@ -67,7 +63,7 @@ test('the FCPXML is valid against the 1.10 DTD', () => {
   const correctedTake = buildReadyTake({
     soundMode: 'mix', clips: [{ slot: 1, audioDelayMs: 190 }, { slot: 2, gain: 9 }]
   })
-  const projectText = formatProjectTimelines([correctedTake, emptyTake, buildLongTake(25)])['Final-Cut']
+  const projectText = formatProjectTimelines([correctedTake, emptyTake, buildLongTimelineTake(25)])['Final-Cut']
   assert.deepEqual(validateFcpxml(projectText), { status: 0, stderr: '' })
 })
 
@@ -94,7 +90,7 @@ const STRUCTURE_CASES = [
 
 for (const [label, exportNames, exceptionPattern] of STRUCTURE_CASES) {
   test(`every element, attribute and element order of the ${label} timeline occurs in a real export`, () => {
-    for (const take of [buildLongTake(23.976), MIXED_TAKE]) {
+    for (const take of [buildLongTimelineTake(23.976), MIXED_TAKE]) {
       const unknownStructure = listUnknownStructure(formatTimelines(take)[label], exportNames)
       assert.deepEqual(unknownStructure.filter((entry) => take !== MIXED_TAKE || !exceptionPattern.test(entry)), [])
     }
@@ -107,7 +103,7 @@ test('the marker EDL has the lines and columns of Resolve’s own', () => {
       .replace(/(TITLE: |\|M:)[^|\n]*/g, '$1')
       .replace(/\|D:\d+/g, '|D:')
       .replace(/\d/g, '0')
-  const lines = maskValues(formatTimelines(buildLongTake(25))['Resolve-Markers']).split('\n')
+  const lines = maskValues(formatTimelines(buildLongTimelineTake(25))['Resolve-Markers']).split('\n')
   const expectedLines = maskValues(readExport('resolve-markers.edl').replaceAll('ColorRed', 'ColorBlue')).split('\n')
   assert.equal(lines.length, 9)
   assert.deepEqual(lines, expectedLines.slice(0, lines.length))

@@ -10,7 +10,7 @@ const K_WEIGHTING_STAGES = [
 ]
 const LOUDNESS_OFFSET_DB = -0.691
 
-// Hann-windowed sinc filters that give the three points between the two middle samples of the history.
+// The length of each Hann-windowed sinc filter. They give the three points between the history's two middle samples.
 const TAP_COUNT = 12
 const INTERPOLATION_FILTERS = [0.25, 0.5, 0.75].map((phase) => Float64Array.from({ length: TAP_COUNT }, (_, tap) => {
   const radians = Math.PI * (tap - (TAP_COUNT / 2 - 1) - phase)

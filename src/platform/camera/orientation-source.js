@@ -4,8 +4,8 @@
 
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 
-// On iOS the library reads the interface's orientation when the device turns, which can be before the interface does.
-// Its reports would then be one turn behind. Restarting its updates makes it read again.
+// The interval at which the library's orientation updates are restarted on iOS, which makes it read the interface's
+// orientation again. It otherwise reads that only when the device rotates, which can be before the interface does.
 const INTERFACE_POLL_INTERVAL_MS = 500
 
 // How far the device is turned anticlockwise. The library's `left` is AVFoundation's `landscapeRight`, but Android's

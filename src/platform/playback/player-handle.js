@@ -4,7 +4,7 @@ import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
 // AVPlayer shows the frame that contains a position, and ExoPlayer the first frame that starts at or after it.
 const SEEK_BIAS_FRAMES = { ios: 0.25, android: -0.25 }
-// `onSeek` does not fire for a seek to the current position.
+// The longest wait for `onSeek`, which does not fire for a seek to the current position.
 const SEEK_TIMEOUT_MS = 500
 
 /** `getControls` returns the ref of the view, `setRate` changes its props, and its `onSeek` calls `handleSeek`. */

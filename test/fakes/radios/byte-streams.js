@@ -10,7 +10,7 @@ const SOCKET_OPTIONS = { allowHalfOpen: true, noDelay: true }
 
 export const MEMORY_STREAMS = { openStream: async (receivers) => receivers.toReversed() }
 
-async function openSocketPair () {
+async function openSimulatedSocketPair () {
   const server = createServer(SOCKET_OPTIONS).listen(0, LOOPBACK_ADDRESS)
   await once(server, 'listening')
   const socket = connect({ ...SOCKET_OPTIONS, host: LOOPBACK_ADDRESS, port: server.address().port })
@@ -48,7 +48,7 @@ export function createLoopbackStreams ({ time }) {
 
   return {
     async openStream (receivers) {
-      const sockets = await time.pauseDuringIo(openSocketPair())
+      const sockets = await time.pauseDuringIo(openSimulatedSocketPair())
       for (const socket of sockets) openSockets.add(socket.on('close', () => openSockets.delete(socket)))
       return sockets.map((socket, index) => createSender(socket, sockets[1 - index], receivers[1 - index]))
     },

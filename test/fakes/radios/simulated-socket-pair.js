@@ -27,7 +27,7 @@ function createSocket ({ medium, isReachable, receiver, sendChunk }) {
 }
 
 /** Resolves with a socket for each of the two `apps`. */
-export async function openSocketPair ({ medium, apps, isReachable }) {
+export async function openSimulatedSocketPair ({ medium, apps, isReachable }) {
   const receivers = apps.map(({ clock }) => createSocketReceiver({ clock }))
   const senders = await medium.streams.openStream(receivers.map(({ receiveChunk }) => receiveChunk))
   return receivers.map((receiver, index) => createSocket({ medium, isReachable, receiver, sendChunk: senders[index] }))

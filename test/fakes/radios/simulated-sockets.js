@@ -5,7 +5,7 @@ import { createNativeError } from '#test/fakes/system/native-error.js'
 
 import { hasLocalNetworkAccess, promptForLocalNetwork } from './simulated-local-network.js'
 import { isWifiReachable, listNetworks } from './simulated-network.js'
-import { openSocketPair } from './simulated-socket-pair.js'
+import { openSimulatedSocketPair } from './simulated-socket-pair.js'
 
 const SYN_RETRY_DELAY_MS = 1000
 
@@ -66,7 +66,7 @@ export function createSimulatedSocketsModule ({ medium, app }) {
       if (!isConnecting()) throw new Error(`socket ${socketId} was closed`)
 
       const { remoteApp, isReachable } = findPath(endpoint)
-      const [localSocket, remoteSocket] = await openSocketPair({ medium, apps: [app, remoteApp], isReachable })
+      const [localSocket, remoteSocket] = await openSimulatedSocketPair({ medium, apps: [app, remoteApp], isReachable })
       const remoteSocketId = medium.createId('socket')
       remoteApp.sockets.set(remoteSocketId, remoteSocket)
       remoteApp.emitEvent('socketAccepted', { socketId: remoteSocketId, isLoopback: false })

@@ -6,7 +6,7 @@ import { BACKGROUND_MODULE } from '#platform/system/background-module.js'
 
 const MANIFEST = readFileSync(new URL('../../../android/app/src/main/AndroidManifest.xml', import.meta.url), 'utf8')
 const DECLARED_TYPES = MANIFEST.match(/foregroundServiceType="(.*?)"/)[1].split('|')
-// "Foreground service timeouts".
+// The running time after which Android stops a time-limited service (its guide "Foreground service timeouts").
 const TIME_LIMIT_MS = 6 * 3600_000
 const TIME_LIMIT_API_LEVEL = 35
 const TYPE_RULES = {

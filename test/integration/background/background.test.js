@@ -7,9 +7,8 @@ import { selectExport } from '#core/editing/export/export-slice.js'
 import { IDLE_TIMEOUTS_MS } from '#core/realtime/background/background-controller.js'
 import { selectResumeQuestion } from '#core/shoot/session/resume-question.js'
 import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
-import {
-  collectTake, listRecordings, setUpRollingShoot, setUpShoot
-} from '#test/integration/session/session-fixtures.js'
+import { collectTake, setUpRollingShoot, setUpShoot } from '#test/integration/session/session-fixtures.js'
+import { listRecordings } from '#test/support/recording-rig.js'
 
 const ANDROID = { platform: 'android' }
 

@@ -2,10 +2,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectClockEvidence } from '#core/device/clock-evidence/clock-evidence-slice.js'
-import {
-  disconnectCamera, listRecordings, setUpRollingShoot, setUpShoot
-} from '#test/integration/session/session-fixtures.js'
+import { disconnectCamera, setUpRollingShoot, setUpShoot } from '#test/integration/session/session-fixtures.js'
 import { assertNear } from '#test/support/assert-near.js'
+import { listRecordings } from '#test/support/recording-rig.js'
 
 import { assertClipsAligned, getTake, waitForClips, waitForSync } from './alignment-fixtures.js'
 

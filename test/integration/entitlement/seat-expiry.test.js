@@ -6,7 +6,8 @@ import { DAY_MS } from '#core/device/entitlement/loan-rules.js'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { selectProblems } from '#core/realtime/problems/problem-selectors.js'
 import { selectSessionState } from '#core/shoot/session/session-selectors.js'
-import { collectTake, listRecordings } from '#test/integration/session/session-fixtures.js'
+import { collectTake } from '#test/integration/session/session-fixtures.js'
+import { listRecordings } from '#test/support/recording-rig.js'
 
 import { createEntitlementRig, getEntitlement, getOutcomeCode } from './entitlement-rig.js'
 

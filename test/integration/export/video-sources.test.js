@@ -5,7 +5,7 @@ import { readVideoSources, scanVideoSources } from '#core/editing/export/assembl
 import { createIndexWriter } from '#core/foundation/mp4/sample-index.js'
 import { FRAGMENTED_MP4, PRIMING_FILTER, runTool, splitArguments } from '#test/fakes/media/ffmpeg.js'
 
-import { buildPlan, createExportRig, OUTPUT_PATH } from './export-rig.js'
+import { buildPlan, createAssemblyRig, OUTPUT_PATH } from './assembly-rig.js'
 
 const path = '1.mp4'
 const PROXY_FRAME_COUNT = 180
@@ -19,7 +19,7 @@ async function scanShots (mediaStore, shots) {
 }
 
 test("a source's index has only the frames that its shots copy, in one run for each", async (context) => {
-  const { mediaStore, writeProxy } = await createExportRig(context)
+  const { mediaStore, writeProxy } = await createAssemblyRig(context)
   await writeProxy(1)
   const { index, copyableRuns } = await scanShots(mediaStore, [[path, 100, 2], [path, 119, 33], [path, 29, 3]])
 
@@ -38,7 +38,7 @@ for (const [name, options] of [
   ['a leading moov', '-movflags faststart'], ['fragments', `-af ${PRIMING_FILTER} ${FRAGMENTED_MP4}`]
 ]) {
   test(`a cut source with ${name} is damaged only if a shot needs its missing frames`, async (context) => {
-    const { mediaStore, writeProxy } = await createExportRig(context)
+    const { mediaStore, writeProxy } = await createAssemblyRig(context)
     await writeProxy(1, { options })
     await mediaStore.truncate(path, Math.round(0.7 * await mediaStore.getSizeBytes(path)))
 
@@ -50,7 +50,7 @@ for (const [name, options] of [
 }
 
 test('a long source is exported whole, and no read or write grows with its length', async (context) => {
-  const { mediaStore, writeProxy, resolveMediaPath, exportPlan } = await createExportRig(context)
+  const { mediaStore, writeProxy, resolveMediaPath, exportPlan } = await createAssemblyRig(context)
   const loopCount = 120
   await writeProxy(1)
   await runTool('ffmpeg', [

@@ -6,7 +6,7 @@ import fc from 'fast-check'
 import { AppError } from '#core/foundation/common/app-error.js'
 import { getLevelsPath } from '#core/library/takes/take.js'
 import { selectTakeById } from '#core/library/takes/takes-slice.js'
-import { createVaultRig, listStoredPaths } from '#test/integration/vault/vault-fixtures.js'
+import { createVaultRig, listMediaPaths } from '#test/integration/vault/vault-fixtures.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 import { buildLevelBytes, buildLevelsOnlyProxy } from '#test/support/level-fixtures.js'
 import { createSoloRig } from '#test/support/recording-rig.js'
@@ -102,7 +102,7 @@ test('an old take is measured once, and its levels are removed with it', async (
   const measurementCount = countMeasurements(device)
   assert.deepEqual([await readLoudness(), countMeasurements(device)], [[-70, -70, -30, -30], measurementCount])
   await device.controllers.takes.discardClip(take.id, device.select((state) => selectTakeById(state, take.id)).clips[0])
-  assert.deepEqual(await listStoredPaths(device, ['takes']), [])
+  assert.deepEqual(await listMediaPaths(device, ['takes']), [])
 })
 
 test('the levels of an old vault take are encrypted, and are unreadable while the vault is locked', async (context) => {
@@ -113,7 +113,7 @@ test('the levels of an old vault take are encrypted, and are unreadable while th
   await device.controllers.vault.unlockVault()
   await readLoudness()
   await time.advanceClock(2000)
-  assert.deepEqual((await listStoredPaths(device, ['takes'])).sort(), [
+  assert.deepEqual((await listMediaPaths(device, ['takes'])).sort(), [
     `${getLevelsPath(clip)}.vault`, `${clip.proxyPath}.vault`
   ])
 

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { getClipThumbnailSource } from '#core/library/thumbnails/thumbnail-sources.js'
 import { MAX_THUMBNAIL_CACHE_BYTES } from '#core/library/thumbnails/thumbnails-controller.js'
-import { assertOnlyCiphertext, createVaultRig, listStoredPaths } from '#test/integration/vault/vault-fixtures.js'
+import { assertOnlyCiphertext, createVaultRig, listMediaPaths } from '#test/integration/vault/vault-fixtures.js'
 import { createSoloRig } from '#test/support/recording-rig.js'
 
 test('a take frame is found in the right file of its clip', () => {
@@ -45,12 +45,12 @@ test('a vault video has a thumbnail only while unlocked, and only one frame of i
   assert.match(await thumbnails.loadThumbnail(request), /^data:image\/jpeg;base64,./)
   const [[keyFramePath, bytes], ...otherWrites] = mock.calls.map((call) => call.arguments)
   assert.ok(bytes.length < sizeBytes / 20 && otherWrites.length === 0, `${bytes.length} of ${sizeBytes} bytes`)
-  assert.deepEqual(await listStoredPaths(device, ['key-frames']), [])
+  assert.deepEqual(await listMediaPaths(device, ['key-frames']), [])
   await assertOnlyCiphertext(device, 1)
 
   vault.lockVault()
   assert.equal(thumbnails.findThumbnail(request), null)
   await device.services.mediaStore.put(keyFramePath, bytes)
   await device.restartApp()
-  assert.deepEqual(await listStoredPaths(device, ['key-frames']), [])
+  assert.deepEqual(await listMediaPaths(device, ['key-frames']), [])
 })

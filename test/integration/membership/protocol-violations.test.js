@@ -5,9 +5,8 @@ import { test } from 'node:test'
 
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { selectProblems } from '#core/realtime/problems/problem-selectors.js'
-import {
-  collectTake, listRecordings, setUpRollingShoot, setUpShoot
-} from '#test/integration/session/session-fixtures.js'
+import { collectTake, setUpRollingShoot, setUpShoot } from '#test/integration/session/session-fixtures.js'
+import { listRecordings } from '#test/support/recording-rig.js'
 
 const VIOLATION_CODE = 'link/protocol-violation'
 const findViolation = (device) => device.select(selectProblems).find(({ code }) => code === VIOLATION_CODE)

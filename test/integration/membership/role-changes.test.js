@@ -6,8 +6,9 @@ import { test } from 'node:test'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { selectPendingHosts } from '#core/library/transfers/pending-hosts.js'
 import { selectLastShoot, selectMembers, selectMembershipProblem } from '#core/peers/membership/membership-slice.js'
-import { listRecordings, setUpRollingShoot } from '#test/integration/session/session-fixtures.js'
-import { selectForgetMessage } from '#views/components/devices/forget-message.js'
+import { setUpRollingShoot } from '#test/integration/session/session-fixtures.js'
+import { listRecordings } from '#test/support/recording-rig.js'
+import { selectUnpairMessage } from '#views/components/devices/unpair-message.js'
 import { selectLeaveWarning } from '#views/components/role-screen/leave-warning.js'
 
 // The transcode lasts as long as the take, so the proxy is still pending after Cut.
@@ -58,8 +59,8 @@ test('with a pending proxy, leaving and Forget warn, and the host stays listed u
   host.services.link.setInRange(false)
   await time.advanceClock(7000)
   assert.equal(camera.select(selectLeaveWarning), 'pendingUpload')
-  assert.match(camera.select(selectForgetMessage, host.id), /^1 copy is waiting for .*Phone 1/)
-  assert.match(host.select(selectForgetMessage, camera.id), /^A take here still waits/)
+  assert.match(camera.select(selectUnpairMessage, host.id), /^1 copy is waiting for .*Phone 1/)
+  assert.match(host.select(selectUnpairMessage, camera.id), /^A take here still waits/)
 
   await camera.controllers.devices.deleteTrustedDevice(host.id)
   const otherHost = await rig.addDevice()

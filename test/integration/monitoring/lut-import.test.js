@@ -6,7 +6,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { buildCubeText } from '#test/support/cube-files.js'
 import { createTestRig } from '#test/support/test-rig.js'
 
-import { importFile } from './monitoring-rig.js'
+import { importLutFile } from './monitoring-rig.js'
 
 async function assertNothingImported (device, expectedCode) {
   assert.equal(device.select(selectLutImportProblem)?.code, expectedCode)
@@ -17,7 +17,7 @@ async function assertNothingImported (device, expectedCode) {
 
 test('an imported LUT survives a restart, and deleting it removes its file', async () => {
   const device = await createTestRig().addDevice()
-  await importFile(device, 'Teal.CUBE')
+  await importLutFile(device, 'Teal.CUBE')
   await device.restartApp()
   const [lut] = device.select(selectAllLuts)
   assert.deepEqual([lut.name, lut.size, lut.swatchColours[3]], ['Teal', 17, '#8296c2'])
@@ -30,8 +30,8 @@ test('an imported LUT survives a restart, and deleting it removes its file', asy
 test('a name and a title are only labels, and a repeated name replaces nothing', async () => {
   const device = await createTestRig().addDevice()
   const text = buildCubeText({ header: [`TITLE "../<b>\u202e${'x'.repeat(1e5)}"`] })
-  await importFile(device, '../../takes.cube', text)
-  await importFile(device, '../../takes.cube', text)
+  await importLutFile(device, '../../takes.cube', text)
+  await importLutFile(device, '../../takes.cube', text)
   const luts = device.select(selectAllLuts)
   assert.deepEqual(luts.map(({ name }) => name), ['../../takes', '../../takes (2)'])
   assert.equal(luts[0].title, '../<b> '.padEnd(80, 'x'))
@@ -57,9 +57,9 @@ test('an invalid file, a full disk and a cancelled dialog each leave nothing beh
   const device = await createTestRig().addDevice()
   await device.controllers.luts.importLut()
   await assertNothingImported(device)
-  await importFile(device, 'notes.cube', 'Buy gaffer tape')
+  await importLutFile(device, 'notes.cube', 'Buy gaffer tape')
   await assertNothingImported(device, 'luts/no-size')
   device.services.mediaStore.setFreeBytes(1000)
-  await importFile(device, 'Teal.cube')
+  await importLutFile(device, 'Teal.cube')
   await assertNothingImported(device, 'storage/full')
 })

@@ -10,7 +10,7 @@ import { createTestRig } from '#test/support/test-rig.js'
 
 const SIZE = { width: 16, height: 9 }
 
-export function importFile (device, name, text = buildCubeText()) {
+export function importLutFile (device, name, text = buildCubeText()) {
   device.services.documentPicker.setPickedFile({ name, bytes: Buffer.from(text) })
   return device.controllers.luts.importLut()
 }

@@ -9,14 +9,14 @@ import {
 import { createColorGrade } from '#dev/scene/color-grade.js'
 import { assertColour } from '#test/support/bitmaps.js'
 
-import { createMonitoringRig, importFile } from './monitoring-rig.js'
+import { createMonitoringRig, importLutFile } from './monitoring-rig.js'
 
 const ORANGE = [170, 110, 70]
 // The gamut matrix amplifies the error of an 8-bit Log signal and of a 33-point table.
 const LOOK_TOLERANCE = 6
 
 async function chooseImportedLut (device) {
-  await importFile(device, 'Swap.cube')
+  await importLutFile(device, 'Swap.cube')
   const [lut] = device.select(selectAllLuts)
   await device.controllers.monitoring.setActiveLut(lut.id)
   return lut

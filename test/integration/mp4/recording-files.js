@@ -62,7 +62,7 @@ export async function recoverBytes (bytes) {
   return { result, recoveredFile: Buffer.from(await file.mediaStore.get(file.path)) }
 }
 
-export function listBoxes (file) {
+export function listTopLevelBoxes (file) {
   const boxes = []
   for (let offset = 0; offset < file.length; offset = boxes.at(-1).endOffset) {
     const endOffset = offset + file.readUInt32BE(offset)
@@ -73,7 +73,7 @@ export function listBoxes (file) {
 
 /** Rewrites each `index mdat` pair whose index is one of `movedTypes` in AVAssetWriter's order, `wide mdat index`. */
 export function moveIndexesAfterSamples (file, movedTypes) {
-  const boxes = listBoxes(file)
+  const boxes = listTopLevelBoxes(file)
   const copyBox = ({ offset, endOffset }) => Buffer.from(file.subarray(offset, endOffset))
   const indexBoxes = boxes.filter(({ type }) => type === 'moov' || type === 'moof')
   return boxes.filter(({ type }) => type === 'mdat').reduce((output, mdat, fragmentIndex) => {
@@ -87,7 +87,8 @@ export function moveIndexesAfterSamples (file, movedTypes) {
 
 /** Returns, for each fragment, the offset by which both its index and its samples are written. */
 export function listFragmentEnds (file) {
-  const listEnds = (pattern) => listBoxes(file).filter(({ type }) => pattern.test(type)).map((box) => box.endOffset)
+  const listEnds = (pattern) =>
+    listTopLevelBoxes(file).filter(({ type }) => pattern.test(type)).map((box) => box.endOffset)
   const indexEnds = listEnds(/moov|moof/).slice(-FRAGMENT_COUNT)
   return listEnds(/mdat/).map((endOffset, fragmentIndex) => Math.max(endOffset, indexEnds[fragmentIndex]))
 }

@@ -6,7 +6,7 @@ import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-stor
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 
 import {
-  encodeRecording, FRAGMENT_COUNT, FRAMES_PER_FRAGMENT, listBoxes, listFragmentEnds, listPackets,
+  encodeRecording, FRAGMENT_COUNT, FRAMES_PER_FRAGMENT, listFragmentEnds, listPackets, listTopLevelBoxes,
   moveIndexesAfterSamples, probeRecording, recoverBytes
 } from './recording-files.js'
 
@@ -64,7 +64,7 @@ for (const [name, file] of Object.entries(FILES)) {
     const random = createSeededRandom(name)
 
     for (let caseIndex = 0; caseIndex < 300; caseIndex++) {
-      const { offset, endOffset } = random.pickItem(listBoxes(file))
+      const { offset, endOffset } = random.pickItem(listTopLevelBoxes(file))
       const zeroOffset = random.pickItem([
         random.getInteger(offset, endOffset), offset + random.getInteger(0, 8), endOffset - random.getInteger(4, 12)
       ])
@@ -131,7 +131,7 @@ function createSparseStore ({ chunks, sizeBytes }) {
 
 test('a file that crosses 2^32 bytes is recovered without reading its samples', async () => {
   const file = FILES.proxy
-  const firstMdat = listBoxes(file).find(({ type }) => type === 'mdat')
+  const firstMdat = listTopLevelBoxes(file).find(({ type }) => type === 'mdat')
   const largeHeader = Buffer.from('000000016d6461740000000200000000', 'hex')
   const remainder = { offset: firstMdat.offset + 2 ** 33, bytes: file.subarray(firstMdat.endOffset, -1) }
   const mediaStore = createSparseStore({
@@ -140,13 +140,13 @@ test('a file that crosses 2^32 bytes is recovered without reading its samples', 
   })
   const { durationUs } = await recoverMp4File({ mediaStore, path: PATH })
   assert.equal(durationUs, (FRAGMENT_COUNT - 1) * FRAGMENT_US)
-  const lastMoof = listBoxes(file).at(-2)
+  const lastMoof = listTopLevelBoxes(file).at(-2)
   assert.equal(await mediaStore.getSizeBytes(), remainder.offset + lastMoof.offset - firstMdat.endOffset)
   assert.ok(mediaStore.readByteCount < 100_000)
 })
 
 test('a zeroed box is removed with any length of zeros after it, but not if data follows them', async () => {
-  const lastMoof = listBoxes(androidFile).at(-2)
+  const lastMoof = listTopLevelBoxes(androidFile).at(-2)
   const head = { offset: 0, bytes: androidFile.subarray(0, lastMoof.offset + 60) }
   const laterData = { offset: 5e8, bytes: Buffer.alloc(2e6, 1) }
   for (const [chunks, expectedBytes] of [[[head], lastMoof.offset], [[head, laterData], 1e9]]) {

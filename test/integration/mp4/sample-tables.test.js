@@ -11,7 +11,7 @@ import { createIndexWriter } from '#core/foundation/mp4/sample-index.js'
 import { openSampleReader } from '#core/foundation/mp4/sample-reader.js'
 import { readTrack } from '#core/foundation/mp4/track-reader.js'
 import { runTool, splitArguments } from '#test/fakes/media/ffmpeg.js'
-import { createExportRig } from '#test/integration/export/export-rig.js'
+import { createAssemblyRig } from '#test/integration/export/assembly-rig.js'
 
 import { writeTableFile } from './table-file.js'
 
@@ -65,7 +65,7 @@ async function assembleFile ({ mediaStore, codecs }, track, outputPath) {
 
 for (const [name, { getFields, getChunk, isReordered = false }] of Object.entries(LAYOUTS)) {
   test(`a track with ${name} gives the samples that ffprobe lists`, async (context) => {
-    const rig = await createExportRig(context)
+    const rig = await createAssemblyRig(context)
     const { mediaStore, resolveMediaPath } = rig
     const buildSample = (_, index) => ({
       durationTicks: 1001, offsetTicks: 0, sizeBytes: 8 + index % 13, isSync: index % 30 === 0, ...getFields?.(index)

@@ -4,11 +4,11 @@ import { test } from 'node:test'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { selectResumeQuestion } from '#core/shoot/session/resume-question.js'
 import { selectSessionState } from '#core/shoot/session/session-selectors.js'
+import { listRecordings } from '#test/support/recording-rig.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
 import {
-  collectTake, disconnectCamera, isRecording, listRecordings, measureAlignmentErrorMs, reconnectCamera,
-  setUpRollingShoot, setUpShoot
+  collectTake, disconnectCamera, isRecording, measureAlignmentErrorMs, reconnectCamera, setUpRollingShoot, setUpShoot
 } from './session-fixtures.js'
 
 const listClipSlots = (take) => take.clips.map(({ slot }) => slot)

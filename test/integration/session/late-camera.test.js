@@ -2,8 +2,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectOnAirSlot, selectSwitches } from '#core/shoot/session/session-selectors.js'
+import { listRecordings } from '#test/support/recording-rig.js'
 
-import { isRecording, listRecordings, setUpRollingShoot } from './session-fixtures.js'
+import { isRecording, setUpRollingShoot } from './session-fixtures.js'
 
 const SWITCH_COUNT = 2000
 const BLE_CONDITIONS = { transport: 'ble', delayMs: 30, bytesPerSecond: 18 * 1024 }

@@ -4,8 +4,9 @@ import { test } from 'node:test'
 import { selectResumeQuestion } from '#core/shoot/session/resume-question.js'
 import { selectCurrentTake, selectIsRolling, selectSessionState } from '#core/shoot/session/session-selectors.js'
 import { assertNear } from '#test/support/assert-near.js'
+import { listRecordings } from '#test/support/recording-rig.js'
 
-import { collectTake, isRecording, listRecordings, reconnectCamera, setUpRollingShoot } from './session-fixtures.js'
+import { collectTake, isRecording, reconnectCamera, setUpRollingShoot } from './session-fixtures.js'
 
 const MINUTE_MS = 60_000
 const TOLERANCE_MS = 1100

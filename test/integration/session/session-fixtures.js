@@ -1,6 +1,5 @@
 // Steps that the session tests share.
 
-import { selectAllRecordings } from '#core/capture/recordings/recordings-slice.js'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { selectCameras } from '#core/shoot/session/session-selectors.js'
 import { readClipStartTrueUs } from '#test/fakes/fake-media-file.js'
@@ -23,7 +22,6 @@ export async function setUpRollingShoot (context, options) {
 
 const findCamera = (host, device) => host.select(selectCameras).find(({ deviceId }) => deviceId === device.id)
 export const isRecording = (device) => device.services.camera.isRecording()
-export const listRecordings = (device) => device.select(selectAllRecordings)
 export const listProblems = (device, selector) => device.select(selector).map(({ code, params }) => [code, params.slot])
 
 export async function disconnectCamera ({ time, host }, camera) {

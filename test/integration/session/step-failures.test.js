@@ -9,9 +9,10 @@ import { subscribeToSelector } from '#core/foundation/common/store-subscription.
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { selectAlerts } from '#core/shoot/session/session-problems.js'
 import { selectCameras, selectIsRolling, selectSessionState } from '#core/shoot/session/session-selectors.js'
+import { listRecordings } from '#test/support/recording-rig.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
-import { collectTake, listProblems, listRecordings, setUpShoot } from './session-fixtures.js'
+import { collectTake, listProblems, setUpShoot } from './session-fixtures.js'
 
 const DEFECT = new TypeError('injected defect')
 

@@ -4,8 +4,9 @@ import { test } from 'node:test'
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
 import { selectResumeQuestion } from '#core/shoot/session/resume-question.js'
 import { selectSessionState } from '#core/shoot/session/session-selectors.js'
+import { listRecordings } from '#test/support/recording-rig.js'
 
-import { collectTake, listRecordings, reconnectCamera, setUpRollingShoot } from './session-fixtures.js'
+import { collectTake, reconnectCamera, setUpRollingShoot } from './session-fixtures.js'
 
 const ABSENCE_MS = 3 * 3600_000
 

@@ -9,11 +9,10 @@ import {
   selectCameras, selectCurrentTake, selectMarkers, selectNextTakeNumber, selectSessionState, selectSharedState,
   selectSwitches, selectTakeFps, selectTakeState
 } from '#core/shoot/session/session-selectors.js'
+import { listRecordings } from '#test/support/recording-rig.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
-import {
-  collectTake, listRecordings, measureAlignmentErrorMs, setUpRollingShoot, setUpShoot
-} from './session-fixtures.js'
+import { collectTake, measureAlignmentErrorMs, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
 
 test('a take starts 500 ms after Roll, at the time of day, on every device', async (context) => {
   const { rig, time, host } = await setUpShoot(context, { remotes: [{}] })

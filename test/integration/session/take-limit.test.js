@@ -2,9 +2,10 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectSessionState, selectTakeLimitMs } from '#core/shoot/session/session-selectors.js'
+import { listRecordings } from '#test/support/recording-rig.js'
 import { createCheckedRig } from '#test/support/test-rig.js'
 
-import { collectTake, listRecordings, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
+import { collectTake, setUpRollingShoot, setUpShoot } from './session-fixtures.js'
 
 const FREE_DECK = { hostRole: 'deck', host: { tier: 'free' }, cameras: [{ tier: 'pro' }] }
 

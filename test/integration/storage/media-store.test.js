@@ -3,7 +3,7 @@ import { describe, test } from 'node:test'
 
 import { createMemoryMediaStore } from '#dev/stand-ins/storage/memory-media-store.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
-import { createAdapterPhone, createPhoneStorage, PLATFORMS } from '#test/support/adapter-rig.js'
+import { createAdapterPhone, createPhoneStorage, PLATFORMS } from '#test/support/adapter-phone.js'
 
 const BYTES = createSeededRandom(1).getBytes(10_000)
 

@@ -7,7 +7,7 @@ import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { createSoloRig } from '#test/support/recording-rig.js'
 
 import {
-  assertLocked, assertOnlyCiphertext, createVaultRig, getAppMediaStore, listStoredPaths
+  assertLocked, assertOnlyCiphertext, createVaultRig, getAppMediaStore, listMediaPaths
 } from './vault-fixtures.js'
 
 const assertReadable = async (device, { path, sizeBytes }) =>
@@ -90,7 +90,7 @@ test('a working copy lasts until its last user releases it', async (context) => 
   const { release } = await getAppMediaStore(device).openUri(path)
   release()
   await time.advanceClock(10)
-  assert.deepEqual([results, await listStoredPaths(device)], [[undefined], [`${path}.vault`, path]])
+  assert.deepEqual([results, await listMediaPaths(device)], [[undefined], [`${path}.vault`, path]])
   releaseCopies()
   await time.advanceClock(10)
   await assertOnlyCiphertext(device, 1)

@@ -7,7 +7,7 @@ import { waitForDelay } from '#core/foundation/common/timers.js'
 import { selectIsVaultUnlocked } from '#core/library/vault/vault-slice.js'
 import { createRecordingRig } from '#test/support/recording-rig.js'
 
-import { assertOnlyCiphertext, createVaultRig, listStoredPaths } from './vault-fixtures.js'
+import { assertOnlyCiphertext, createVaultRig, listMediaPaths } from './vault-fixtures.js'
 
 for (const [caseName, pickerDurationMs, returnDelayMs, isExpectedUnlocked] of [
   ['stays unlocked if the user returns', 20_000, 100, true],
@@ -72,7 +72,7 @@ for (const [stepName, isPlanPrepared] of [['reads its levels', false], ['decrypt
     }
     const { status, pauseReason } = host.getState().export
     assert.deepEqual([status, pauseReason], ['rendering', 'locked'])
-    assert.deepEqual((await listStoredPaths(host)).filter((path) => !path.endsWith('.vault')), [])
+    assert.deepEqual((await listMediaPaths(host)).filter((path) => !path.endsWith('.vault')), [])
     await vault.unlockVault()
     await time.advanceUntilSettled(completion)
     assert.equal(host.getState().export.status, 'finished')

@@ -9,12 +9,12 @@ import { selectPreflightProblems } from '#core/shoot/session/session-problems.js
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { createRecordingRig, listRecordings } from '#test/support/recording-rig.js'
 
-import { assertLocked, assertOnlyCiphertext, getAppMediaStore, listStoredPaths } from './vault-fixtures.js'
+import { assertLocked, assertOnlyCiphertext, getAppMediaStore, listMediaPaths } from './vault-fixtures.js'
 
 const enableVault = (device) => device.controllers.vault.setEnabled(true)
 const setInRange = (device, isInRange) => device.services.link.setInRange(isInRange)
 const countPrompts = (devices) => devices.reduce((sum, { services }) => sum + services.biometrics.state.promptCount, 0)
-const listPlaintextPaths = async (device) => (await listStoredPaths(device)).filter((path) => !path.endsWith('.vault'))
+const listPlaintextPaths = async (device) => (await listMediaPaths(device)).filter((path) => !path.endsWith('.vault'))
 
 async function assertEncryptedAndPlayable ({ time, devices, host, getTake }) {
   await time.advanceClock(2000)

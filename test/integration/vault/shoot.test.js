@@ -8,7 +8,7 @@ import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { createSeededRandom } from '#test/fakes/seeded-random.js'
 import { createRecordingRig, listRecordings } from '#test/support/recording-rig.js'
 
-import { assertOnlyCiphertext, getAppMediaStore, listStoredPaths } from './vault-fixtures.js'
+import { assertOnlyCiphertext, getAppMediaStore, listMediaPaths } from './vault-fixtures.js'
 import { createKillScheduler } from './write-kills.js'
 
 const createCameraOptions = (supportsLiveProxy) => ({ cameraOptions: { supportsLiveProxy } })
@@ -92,7 +92,7 @@ test('a host with its vault off exports a vault take after an unlock, never to t
   await exporter.shareExport()
   await time.advanceClock(10)
   assert.deepEqual([photoLibrary, documentPicker, shareSheet].map(({ files }) => files.length), [0, 1, 1])
-  const paths = await listStoredPaths(host, ['takes', 'exports'])
+  const paths = await listMediaPaths(host, ['takes', 'exports'])
   assert.deepEqual(paths.map((path) => path.split('.').pop()), ['vault', 'vault', 'vault'])
 })
 
@@ -119,7 +119,7 @@ test('a project with one vault take needs an unlock, and is not exported to the 
   vault.lockVault()
   await time.advanceClock(1000)
   assert.equal(host.services.photoLibrary.files.length, libraryFileCount)
-  assert.deepEqual((await listStoredPaths(host, ['exports'])).map((path) => path.split('.').pop()), ['vault'])
+  assert.deepEqual((await listMediaPaths(host, ['exports'])).map((path) => path.split('.').pop()), ['vault'])
 })
 
 for (const [eventName, closeShoot] of [
@@ -133,7 +133,7 @@ for (const [eventName, closeShoot] of [
     await time.advanceClock(1000)
     const { mediaStore } = host.services
     const reserveBytes = await mediaStore.freeBytes() - await getAppMediaStore(host).freeBytes()
-    assert.ok(reserveBytes > await mediaStore.getSizeBytes((await listStoredPaths(host))[0]))
+    assert.ok(reserveBytes > await mediaStore.getSizeBytes((await listMediaPaths(host))[0]))
     await closeShoot(host)
     await time.advanceClock(100)
     await assertOnlyCiphertext(host, 1)

@@ -7,7 +7,7 @@ import { computeEncryptedBytes } from '#core/library/vault/encrypted-file.js'
 import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { listRecordings } from '#test/support/recording-rig.js'
 
-import { assertOnlyCiphertext, createVaultRig, getAppMediaStore, listStoredPaths } from './vault-fixtures.js'
+import { assertOnlyCiphertext, createVaultRig, getAppMediaStore, listMediaPaths } from './vault-fixtures.js'
 import { createKillScheduler } from './write-kills.js'
 
 async function assertPlayable (device, { path, durationMs }) {
@@ -95,7 +95,7 @@ test('a failed encryption keeps the take, is reported once and is retried', asyn
   await time.advanceClock(10_000)
   assert.deepEqual(device.listShownNoticeCodes(), ['vault/not-encrypted', 'vault/not-encrypted'])
   assert.equal(device.getState().vault.problem.params.reason, 'vault/no-space')
-  assert.deepEqual(await listStoredPaths(device), [recording.path])
+  assert.deepEqual(await listMediaPaths(device), [recording.path])
 
   mediaStore.setFreeBytes(1e9)
   await time.advanceClock(60_000)
@@ -114,6 +114,6 @@ test('a take on a pulled drive is repaired and encrypted when the drive returns'
     await time.advanceClock(4000)
   }
   const [recording] = listRecordings(device)
-  assert.deepEqual(await listStoredPaths(device, ['ssd']), [`${recording.path}.vault`])
+  assert.deepEqual(await listMediaPaths(device, ['ssd']), [`${recording.path}.vault`])
   await assertPlayable(device, recording)
 })

@@ -10,7 +10,7 @@ import { readFakeMedia } from '#test/fakes/fake-media-file.js'
 import { createRecordingRig, listRecordings } from '#test/support/recording-rig.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 
-import { assertOnlyCiphertext, createVaultRig, getAppMediaStore, listStoredPaths } from './vault-fixtures.js'
+import { assertOnlyCiphertext, createVaultRig, getAppMediaStore, listMediaPaths } from './vault-fixtures.js'
 import { createKillScheduler } from './write-kills.js'
 
 const TORN_TAIL = Uint8Array.of(0, 0, 1, 0, 0x6d, 0x6f)
@@ -41,7 +41,7 @@ async function createFailedClip (context, options) {
 test('a clip whose file cannot be truncated is encrypted, and then repaired without plaintext', async (context) => {
   const { time, device, path } = await createFailedClip(context)
   await time.advanceClock(2000)
-  assert.deepEqual(await listStoredPaths(device), [path])
+  assert.deepEqual(await listMediaPaths(device), [path])
   assert.deepEqual(listUnencryptedIds(device), [listRecordings(device)[0].id])
 
   await time.advanceClock(7000)

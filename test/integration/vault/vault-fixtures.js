@@ -9,14 +9,14 @@ const MEDIA_DIRECTORIES = ['exports', 'photos', 'proxies', 'recordings', 'takes'
 export const getAppMediaStore = (device) => device.runtime.services.mediaStore
 export const assertLocked = (promise) => assert.rejects(promise, { code: 'vault/locked' })
 
-export async function listStoredPaths (device, directories = MEDIA_DIRECTORIES) {
+export async function listMediaPaths (device, directories = MEDIA_DIRECTORIES) {
   const listings = await Promise.all(directories.map((directory) => listFiles(device, directory)))
   return listings.flat().map(({ path }) => path).filter((path) => !path.endsWith('journal.jsonl'))
 }
 
 /** Asserts that the disk has `expectedCount` media files, and that none holds what the fake camera writes. */
 export async function assertOnlyCiphertext (device, expectedCount) {
-  const paths = await listStoredPaths(device)
+  const paths = await listMediaPaths(device)
   for (const path of paths) {
     assert.match(path, /\.vault$/)
     assert.doesNotMatch(

@@ -6,7 +6,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { findBoxes, getBox, getBoxView, listBoxes } from '#core/foundation/mp4/boxes.js'
 import { FRAGMENTED_MP4, PRIMING_FILTER, runTool, splitArguments } from '#test/fakes/media/ffmpeg.js'
 
-import { buildPlan, createExportRig, listExpectedFrames, OUTPUT_PATH } from '#test/integration/export/export-rig.js'
+import { buildPlan, createAssemblyRig, listExpectedFrames, OUTPUT_PATH } from '#test/integration/export/assembly-rig.js'
 
 const OTHER_ENCODER = '-coder cabac'
 
@@ -18,7 +18,7 @@ async function assertExport (rig, shots, {
 }
 
 test('each shot is copied from its first key frame, into an ordinary interleaved MP4', async (context) => {
-  const rig = await createExportRig(context)
+  const rig = await createAssemblyRig(context)
   await Promise.all([rig.writeProxy(1), rig.writeProxy(2, { options: `-af ${PRIMING_FILTER} ${FRAGMENTED_MP4}` })])
   // The third shot has no key frame, and the last repeats a frame, as a step of clock skew does.
   const shots = [['1.mp4', 0, 40], ['2.mp4', 59, 45], ['1.mp4', 95, 10], ['2.mp4', 110, 30], ['2.mp4', 139, 41]]
@@ -41,14 +41,14 @@ for (const [name, options] of [
   ['another size', '-s 192x64']
 ]) {
   test(`a source with ${name} is encoded`, async (context) => {
-    const rig = await createExportRig(context)
+    const rig = await createAssemblyRig(context)
     await Promise.all([rig.writeProxy(1), rig.writeProxy(2, { options })])
     await assertExport(rig, [['2.mp4', 0, 40], ['1.mp4', 40, 40], ['2.mp4', 90, 35]], { copiedFrameCount: 20 })
   })
 }
 
 test('a dropped frame repeats the one before it, and is encoded up to the next key frame', async (context) => {
-  const rig = await createExportRig(context)
+  const rig = await createAssemblyRig(context)
   await rig.writeProxy(1, { filter: "select='not(between(n,40,41))'" })
   const shots = [['1.mp4', 0, 100]]
   const expectedFrames = listExpectedFrames(shots).fill([1, 39], 40, 42)
@@ -57,7 +57,7 @@ test('a dropped frame repeats the one before it, and is encoded up to the next k
 
 test('an encoder whose parameter sets change between jobs encodes everything in one', async (context) => {
   const getEncoderOptions = ({ video }) => video?.items.at(-1).sourceStartFrame === 100 ? OTHER_ENCODER : ''
-  const rig = await createExportRig(context, { getEncoderOptions })
+  const rig = await createAssemblyRig(context, { getEncoderOptions })
   await rig.writeProxy(1)
   await assertExport(rig, [['1.mp4', 10, 40], ['1.mp4', 100, 40]], { copiedFrameCount: 0 })
 })
@@ -68,7 +68,7 @@ for (const [name, mapIndex, expectedFrameCounts] of [
   ['an encoder whose key frames are late gets a job for each cut', (index) => index + 1, [1, 46, 20, 1, 25]]
 ]) {
   test(name, async (context) => {
-    const rig = await createExportRig(context)
+    const rig = await createAssemblyRig(context)
     await rig.writeProxy(1)
     const { encodeTrack } = rig.codecs
     const frameCounts = []
@@ -83,21 +83,21 @@ for (const [name, mapIndex, expectedFrameCounts] of [
 }
 
 test('a working file stays until the last of its cuts is copied', async (context) => {
-  const rig = await createExportRig(context)
+  const rig = await createAssemblyRig(context)
   await rig.writeProxy(1)
   const shots = Array.from({ length: 25 }, (_, index) => ['1.mp4', 27 + 30 * (index % 4), 40])
   await assertExport(rig, shots, { copiedFrameCount: 25 * 37 })
 })
 
 test('a cropped source is encoded, and shows the part inside the frame', async (context) => {
-  const rig = await createExportRig(context)
+  const rig = await createAssemblyRig(context)
   await rig.writeProxy(1)
   const shots = [['1.mp4', 0, 3, { x: -192, y: -32, width: 288, height: 96 }]]
   await assertExport(rig, shots, { copiedFrameCount: 0, expectedFrames: [[0, 0x00], [1, 0x11], [2, 0x22]] })
 })
 
 test('each encoding step can repeat after an interruption, and a failure leaves no temporary file', async (context) => {
-  const rig = await createExportRig(context)
+  const rig = await createAssemblyRig(context)
   await rig.writeProxy(1)
   const { encodeTrack } = rig.codecs
   const interruptedPaths = new Set()
@@ -114,7 +114,7 @@ test('each encoding step can repeat after an interruption, and a failure leaves 
 })
 
 test('a copy that fails half way is repeated without its first bytes', async (context) => {
-  const rig = await createExportRig(context)
+  const rig = await createAssemblyRig(context)
   await rig.writeProxy(1)
   const { appendRanges } = rig.codecs
   context.mock.method(rig.codecs, 'appendRanges', async (path, ranges) => {
@@ -125,7 +125,7 @@ test('a copy that fails half way is repeated without its first bytes', async (co
 })
 
 test('a second attempt encodes none of the parts that the first one cached', async (context) => {
-  const rig = await createExportRig(context)
+  const rig = await createAssemblyRig(context)
   await rig.writeProxy(1)
   const bytesByKey = new Map()
   const partCache = {
@@ -140,7 +140,7 @@ test('a second attempt encodes none of the parts that the first one cached', asy
 })
 
 test('audio alone is sample-exact from its start and across the join of two parts', async (context) => {
-  const rig = await createExportRig(context)
+  const rig = await createAssemblyRig(context)
   const sampleCount = PART_SAMPLE_COUNT + 48_000
   // A quiet sweep that fades out, because ffmpeg's AAC encoder distorts a loud pure tone and an abrupt end.
   const sourceSamples = new Float32Array(sampleCount).map((_, index) =>

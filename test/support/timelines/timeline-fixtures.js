@@ -44,7 +44,7 @@ export const formatProjectTimelines = (takes) => formatSequence(
 export const createClipFinder = (take) => (url) => take.clips[/clip-(\d+)/.exec(url)[1]]
 
 /** 80 minutes on four cameras at ±50 ppm, with a restart, every kind of edit, and cuts around minute 75. */
-export function buildLongTake (fps, fields) {
+export function buildLongTimelineTake (fps, fields) {
   const getFrame = (minutes) => Math.round(minutes * 60 * fps)
   const buildEdit = (type, start, end, slot) => ({ type, startFrame: getFrame(start), endFrame: getFrame(end), slot })
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { createKeychainSecretStore } from '#platform/keychain/keychain-secret-store.js'
-import { createAdapterPhone, PLATFORMS } from '#test/support/adapter-rig.js'
+import { createAdapterPhone, PLATFORMS } from '#test/support/adapter-phone.js'
 
 function createAdapter (context, platform, overrides) {
   const { keystore, loadLibrary } = createAdapterPhone(context, { platform })

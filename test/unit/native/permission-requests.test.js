@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { createLinkPermissions } from '#platform/link/link-permissions.js'
 import { createNotifeeNotifications } from '#platform/notifications/notifee-notifications.js'
-import { createAdapterPhone } from '#test/support/adapter-rig.js'
+import { createAdapterPhone } from '#test/support/adapter-phone.js'
 
 /** Two adapters request at once on Android. `getQueue` gives each its `permissionQueue`. */
 async function requestConcurrently (context, getQueue) {

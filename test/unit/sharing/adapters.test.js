@@ -7,7 +7,7 @@ import { test } from 'node:test'
 
 import { createFileDialogs } from '#platform/sharing/file-dialogs.js'
 import { createPhotoLibrary } from '#platform/sharing/photo-library.js'
-import { createAdapterPhone, createPhoneStorage, PLATFORMS } from '#test/support/adapter-rig.js'
+import { createAdapterPhone, createPhoneStorage, PLATFORMS } from '#test/support/adapter-phone.js'
 
 const FILE = { path: 'exports/a.mp4', fileName: 'Take 3.mp4', type: 'video' }
 

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { createInstallIdLoader } from '#core/device/entitlement/install-id.js'
 import { createEncryptedStore } from '#platform/storage/encrypted-store.js'
 import { createNodeCrypto } from '#test/fakes/fake-crypto.js'
-import { createAdapterPhone, PLATFORMS } from '#test/support/adapter-rig.js'
+import { createAdapterPhone, PLATFORMS } from '#test/support/adapter-phone.js'
 
 function createAdapter (context, platform) {
   const { keystore, loadLibrary } = createAdapterPhone(context, { platform })

@@ -5,7 +5,7 @@ import { test } from 'node:test'
 
 import { getStagingDirectory, removeTemporaryFiles } from '#platform/storage/temporary-files.js'
 import { createFakeLogger } from '#test/fakes/fake-system.js'
-import { createAdapterPhone } from '#test/support/adapter-rig.js'
+import { createAdapterPhone } from '#test/support/adapter-phone.js'
 
 test('a launch removes the temporary photos and the staged share, and nothing else', async (context) => {
   const { loadLibrary, temporaryDirectory } = createAdapterPhone(context, { platform: 'ios' })

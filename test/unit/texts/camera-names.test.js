@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { abbreviateName } from '#views/texts/camera-names.js'
 
-// Ten characters.
+// The width of ten characters, in dp.
 const WIDTH = 78
 
 test('names that would be truncated to the same text keep the part that differs', () => {

@@ -7,10 +7,7 @@ import { formatRecordingName } from '#desktop/library/file-names.js'
 import { buildReadyTake } from '#test/support/editor-takes.js'
 import { assertSameVideo, TIMELINE_READERS } from '#test/support/timelines/timeline-assertions.js'
 import {
-  buildLongTake,
-  createClipFinder,
-  formatTimelines,
-  SPECIAL_NAME
+  buildLongTimelineTake, createClipFinder, formatTimelines, SPECIAL_NAME
 } from '#test/support/timelines/timeline-fixtures.js'
 import { findAll, parseXml, readNumber, readText } from '#test/support/timelines/xml-elements.js'
 
@@ -84,7 +81,7 @@ test('URLs are absolute and percent-encoded, with spaces, non-ASCII letters, a d
 })
 
 test('an xmeml file is defined once, then referenced', () => {
-  const texts = formatTimelines(buildLongTake(25))
+  const texts = formatTimelines(buildLongTimelineTake(25))
   for (const text of [texts.Premiere, texts.Resolve]) {
     assert.deepEqual(
       listDefinedFiles(text).map((file) => file.getAttribute('id')),

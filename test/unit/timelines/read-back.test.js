@@ -12,7 +12,7 @@ import { getExactFps, getFrameRate } from '#core/foundation/timecode/frame-rate.
 import { buildReadyTake } from '#test/support/editor-takes.js'
 import { assertSameAudio, assertSameVideo, readTimelines } from '#test/support/timelines/timeline-assertions.js'
 import {
-  buildLongTake, createClipFinder, formatTimelines, SPECIAL_NAME, TIMELINE_FPS_VALUES
+  buildLongTimelineTake, createClipFinder, formatTimelines, SPECIAL_NAME, TIMELINE_FPS_VALUES
 } from '#test/support/timelines/timeline-fixtures.js'
 import { findAll, parseXml, readText } from '#test/support/timelines/xml-elements.js'
 
@@ -33,12 +33,12 @@ function readEdlMarkers (text, { fps, startTC }) {
 for (const fps of TIMELINE_FPS_VALUES) {
   test(`at ${fps} fps, 80 minutes with 50 ppm of skew have the Editor's frames and audio in every audio mode`, () => {
     for (const soundMode of ['single', 'follow', 'mix']) {
-      assertSameAsEditor(buildLongTake(fps, { soundMode, mixLevels: { 1: 100, 2: 60, 3: 0 } }))
+      assertSameAsEditor(buildLongTimelineTake(fps, { soundMode, mixLevels: { 1: 100, 2: 60, 3: 0 } }))
     }
   })
 
   test(`at ${fps} fps, a skewed camera is within half a frame of true time at both ends of each piece`, () => {
-    const take = buildLongTake(fps, { edits: [], switches: [{ atFrame: 100, slot: 2 }] })
+    const take = buildLongTimelineTake(fps, { edits: [], switches: [{ atFrame: 100, slot: 2 }] })
     const { offsetMs, skewPpm } = take.clips[1]
     for (const { videoItems } of readTimelines(formatTimelines(take))) {
       const items = videoItems.filter(({ url }) => createClipFinder(take)(url).slot === 2)
@@ -53,7 +53,7 @@ for (const fps of TIMELINE_FPS_VALUES) {
   })
 
   test(`at ${fps} fps, markers are on the Editor's frames, and Resolve has them in an EDL`, () => {
-    const take = buildLongTake(fps)
+    const take = buildLongTimelineTake(fps)
     const texts = formatTimelines(take)
     const expectedMarkers = locateMarkers(selectTimeline(take), take.markers)
       .map(({ outputFrame, label = 'Marker 1' }) => ({ frame: outputFrame, name: label }))

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { createSerialQueue } from '#core/foundation/common/serial-queue.js'
 import { createNotifeeNotifications } from '#platform/notifications/notifee-notifications.js'
-import { createAdapterPhone } from '#test/support/adapter-rig.js'
+import { createAdapterPhone } from '#test/support/adapter-phone.js'
 
 const NOTIFICATION = { id: 'take-1', title: 'Title', body: 'Body', isQuiet: true }
 

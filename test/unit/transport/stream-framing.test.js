@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import fc from 'fast-check'
 
 import { concatBytes } from '#core/foundation/common/bytes.js'
-import { createStreamConnection, encodeFrame } from '#core/link/transport/stream-framing.js'
+import { createStreamConnection, encodeStreamFrame } from '#core/link/transport/stream-framing.js'
 
 function createReceiver ({ isListening = true } = {}) {
   const messages = []
@@ -23,7 +23,7 @@ test('messages survive any division of the stream into chunks', () => {
   const chunkSizesArbitrary = fc.array(fc.integer({ min: 1, max: 60 }), { minLength: 1 })
   fc.assert(fc.property(messagesArbitrary, chunkSizesArbitrary, (expectedMessages, chunkSizes) => {
     const { deliverChunk, messages } = createReceiver()
-    const stream = concatBytes(...expectedMessages.map(encodeFrame))
+    const stream = concatBytes(...expectedMessages.map(encodeStreamFrame))
     for (let offset = 0, index = 0; offset < stream.length; index++) {
       deliverChunk(stream.subarray(offset, offset += chunkSizes[index % chunkSizes.length]), 0)
     }
@@ -33,7 +33,7 @@ test('messages survive any division of the stream into chunks', () => {
 
 test('a message inside one chunk is not copied', () => {
   const { deliverChunk, messages } = createReceiver()
-  const frame = encodeFrame(new Uint8Array(1000))
+  const frame = encodeStreamFrame(new Uint8Array(1000))
   deliverChunk(frame, 0)
   assert.equal(messages[0].buffer, frame.buffer)
 })
@@ -41,7 +41,7 @@ test('a message inside one chunk is not copied', () => {
 test('an oversized length closes the connection, and later bytes are ignored', () => {
   const { deliverChunk, messages, closeCodes } = createReceiver()
   deliverChunk(Uint8Array.of(0, 1, 0, 0), 0)
-  deliverChunk(encodeFrame(Uint8Array.of(1)), 0)
+  deliverChunk(encodeStreamFrame(Uint8Array.of(1)), 0)
   assert.deepEqual(closeCodes, ['link/message-too-large'])
   assert.deepEqual(messages, [])
 })

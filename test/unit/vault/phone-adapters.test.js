@@ -5,7 +5,7 @@ import { test } from 'node:test'
 
 import { createKeychainBiometrics } from '#platform/keychain/keychain-biometrics.js'
 import { KEYSTORE_MODULE } from '#platform/keychain/keystore-module.js'
-import { createAdapterPhone } from '#test/support/adapter-rig.js'
+import { createAdapterPhone } from '#test/support/adapter-phone.js'
 
 function createAdapter (context, options) {
   const phone = createAdapterPhone(context, options)

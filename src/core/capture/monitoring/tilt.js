@@ -1,6 +1,6 @@
 // What the level shows for a direction of gravity.
 
-// Beyond this pitch the camera points at the floor or the ceiling, where a roll has no meaning.
+// The pitch above which the camera points at the floor or the ceiling, where the roll angle is undefined.
 const MAX_HORIZON_PITCH_DEGREES = 75
 
 const computeAngleDegrees = (y, x) => Math.round(Math.atan2(y, x) * 180 / Math.PI) || 0

@@ -9,7 +9,7 @@ export const CODE_LIFETIME_DAYS = 7
 export const MAX_ACTIVE_LOAN_COUNT = 5
 export const LOAN_COLLECTION = 'seatLoans'
 
-// Twelve characters hold 60 bits.
+// The number of characters in a seat code, which encode 60 bits.
 export const CODE_LENGTH = 12
 export const CODE_PATTERN = createCodePattern(CODE_LENGTH)
 const FORMATTED_CODE_PATTERN = /(?:^|\s)(\w{4}-\w{4}-\w{4})(?![\w-])/

@@ -7,7 +7,7 @@ import { getIsoDate } from '#core/foundation/services/clock.js'
 import { entitlementSlice } from './entitlement-slice.js'
 import { DAY_MS } from './loan-rules.js'
 
-// `billing` reports an approval, but not that a pending purchase was declined.
+// The age at which a pending purchase is cleared, because `billing` reports an approval but not a decline.
 const PENDING_TIMEOUT_MS = 3 * DAY_MS
 
 export function createProPurchase ({ store, billing, clock, cache, requests }) {

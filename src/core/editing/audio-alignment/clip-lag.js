@@ -19,7 +19,7 @@ const SUFFICIENT_MATCH_COUNT = 3
 // The maximum difference between two windows' lags in one cluster. Speakers can be several metres apart, and each metre
 // adds 3 ms.
 const AGREEMENT_MS = 25
-// Speech has little above 12 kHz, so every second sample is enough.
+// The decimation factor of the correlated audio. Speech has little energy above 12 kHz.
 const SAMPLE_STRIDE = 2
 
 const ENVELOPE_STEP_BLOCK_COUNT = 4

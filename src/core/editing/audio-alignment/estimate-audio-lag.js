@@ -6,7 +6,7 @@ import { crossCorrelate, findPeak } from './cross-correlation.js'
 import { decimateAudio, whitenAudio } from './whiten-audio.js'
 
 const ANALYSIS_RATE_HZ = 8000
-// Over a longer excerpt, the drift between two phones' clocks would blur the peak.
+// The maximum length of a correlated excerpt. In a longer one, the drift between two clocks would widen the peak.
 const EXCERPT_SECONDS = 12
 const MAX_EXCERPT_COUNT = 5
 // The radius around the highest correlation peak in which other peaks count as its echoes, not as competing matches.

@@ -6,7 +6,7 @@ import { ACTIVITY, STEP_SAMPLE_COUNT } from './output-levels.js'
 // The peak amplitude limit, -2.5 dBFS. The 1.5 dB up to -1 dBFS is headroom for the overshoot of the proxy's and the
 // export's encoders.
 export const MAX_PEAK = 0.75
-// After a peak the gain rises by 3 dB a step.
+// The largest increase of the gain from one step to the next: 3 dB.
 const RELEASE_FACTOR = 1.41
 
 // The timing of the gain reduction in a pause, in steps. `holdCount` delays the fall until a word's reverberation has

@@ -14,7 +14,7 @@ import { listGainPoints, MAX_PEAK } from './gain-envelope.js'
 import { computeLoudnessGains, computeMicrophoneGain } from './loudness-gains.js'
 import { computeCorrelation, measureClipPairs } from './microphone-correlation.js'
 
-// -1.5 dBFS.
+// The limiter's maximum output amplitude: -1.5 dBFS.
 const LIMITER_CEILING = 0.84
 const MEASURING_NOTICE_DELAY_MS = 1500
 

@@ -11,7 +11,8 @@ import { connectLimiter } from './limiter.js'
 import { compressChunk } from './time-compression.js'
 
 const WINDOW_SAMPLE_COUNT = OUTPUT_SAMPLE_RATE_HZ
-// Web Audio implementations round a start time differently, so windows crossfade: an abutting join could click.
+// The length of the crossfade between two windows. Web Audio implementations round a start time differently, so a join
+// without one could click.
 const OVERLAP_SAMPLE_COUNT = 240
 const LOOKAHEAD_SAMPLE_COUNT = 2 * OUTPUT_SAMPLE_RATE_HZ
 const START_DELAY_SAMPLE_COUNT = 0.05 * OUTPUT_SAMPLE_RATE_HZ

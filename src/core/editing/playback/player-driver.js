@@ -1,4 +1,4 @@
-// Steers one video player towards a target source frame: by exact seeks while paused, and while playing by small
+// Aligns one video player with a target source frame: by exact seeks while paused, and while playing by small
 // changes of rate, because a seek stalls the video.
 
 import { clampValue } from '#core/foundation/common/numbers.js'

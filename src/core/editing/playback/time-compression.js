@@ -1,7 +1,7 @@
 // Speeds audio up without changing its pitch: it keeps one grain in every `speed`, and crossfades each join. Grains lie
 // on a grid of output samples, so chunks that were in step, or that crossfaded, still are and do.
 
-// 30 ms is shorter than a syllable and longer than a period of any voice.
+// The length of a grain: 30 ms, which is shorter than a syllable and longer than the pitch period of any voice.
 const GRAIN_SAMPLE_COUNT = 1440
 const FADE_SAMPLE_COUNT = 240
 

@@ -5,11 +5,11 @@ import { getProxyFile, getSourcePosition } from '#core/editing/editor/clip-place
 import { OUTPUT_CHANNEL_COUNT, OUTPUT_SAMPLE_RATE_HZ } from '#core/foundation/services/audio.js'
 import { getFrameRate } from '#core/foundation/timecode/frame-rate.js'
 
-// 10 ms, which is shorter than a frame at every take rate.
+// The length of an item's fade-in and fade-out: 10 ms, which is shorter than a frame at every take rate.
 const FADE_SAMPLE_COUNT = 480
 // An item is aligned at its middle, and is short enough for clock skew to move its ends by no more than this.
 const MAX_DRIFT_SECONDS = 0.002
-// About -3 dBFS.
+// The amplitude above which a mix is limited: about -3 dBFS.
 const MIX_LIMITER_THRESHOLD = 0.7
 
 export const getSamplesPerFrame = ({ numerator, denominator }) => OUTPUT_SAMPLE_RATE_HZ * denominator / numerator

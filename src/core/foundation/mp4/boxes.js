@@ -4,7 +4,7 @@ import { createDataView } from '#core/foundation/common/bytes.js'
 
 export const BOX_HEADER_BYTES = 8
 export const LARGE_HEADER_BYTES = 16
-// Holds a one-second `moof` and the headers after it, so a fragment costs one read.
+// The minimum size of a read. It covers a one-second `moof` and the headers after it, so a fragment costs one read.
 const READ_AHEAD_BYTES = 8192
 
 export const readUint64 = (view, offset) => view.getUint32(offset) * 2 ** 32 + view.getUint32(offset + 4)

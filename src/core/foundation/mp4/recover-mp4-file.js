@@ -31,12 +31,12 @@ export async function recoverMp4File ({ mediaStore, path }) {
   const tailBytes = sizeBytes - endOffset
   const maxTailBytes = Math.max(MAX_TAIL_BYTES, MAX_TAIL_FRAGMENT_COUNT * endOffset / fragmentCount)
   // Players refuse a file with a damaged box, and a repair tool has no use for the zeros after it.
-  const isCut = tailBytes <= maxTailBytes
+  const shouldTruncate = tailBytes <= maxTailBytes
     ? tailBytes > 0
     : damagedBox && await hasOnlyZeros({ mediaStore, path, startOffset: damagedBox.endOffset, endOffset: sizeBytes })
-  if (isCut) {
+  if (shouldTruncate) {
     await mediaStore.truncate(path, endOffset)
     await mediaStore.flush(path)
   }
-  return { ...describeVideo({ track, video }), sizeBytes: isCut ? endOffset : sizeBytes }
+  return { ...describeVideo({ track, video }), sizeBytes: shouldTruncate ? endOffset : sizeBytes }
 }

@@ -1,7 +1,7 @@
 // The samples that the tables of an `stbl` list. A malformed table throws a RangeError.
 
 // The most samples, and the most chunks, that one call reads. Each uses at most one entry of a table.
-const MAX_COUNT = 1024
+const BATCH_LENGTH = 1024
 
 /** Reads a run-length encoded table, whose entries are `count, value`. */
 function createRunLengthReader (table) {
@@ -9,7 +9,7 @@ function createRunLengthReader (table) {
   let usedCount = 0
   return {
     // One more for the current entry, which may be used up.
-    loadValues: () => table.loadEntries(entryIndex, MAX_COUNT + 1),
+    loadValues: () => table.loadEntries(entryIndex, BATCH_LENGTH + 1),
     readValue () {
       for (; usedCount === table.readField(entryIndex); entryIndex++) usedCount = 0
       if (entryIndex === table.entryCount) throw new RangeError(`a table of entryCount ${entryIndex} ends early`)
@@ -46,12 +46,12 @@ export function createTableSampleReader ({ stts, ctts, stss, stsz, chunks }, onS
   }
 
   return async function readSamples () {
-    await chunks.loadChunks(MAX_COUNT)
-    await stsz.loadEntries(sampleIndex, MAX_COUNT)
-    await stss?.loadEntries(syncEntryIndex, MAX_COUNT)
+    await chunks.loadChunks(BATCH_LENGTH)
+    await stsz.loadEntries(sampleIndex, BATCH_LENGTH)
+    await stss?.loadEntries(syncEntryIndex, BATCH_LENGTH)
     await durations.loadValues()
     await timeOffsets?.loadValues()
-    for (let count = 0; count < MAX_COUNT; count++) {
+    for (let count = 0; count < BATCH_LENGTH; count++) {
       if (remainingCount === 0) {
         const chunk = chunks.readChunk()
         if (!chunk) return count > 0

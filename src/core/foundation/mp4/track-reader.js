@@ -8,7 +8,7 @@ import { findBoxes, findTopLevelBox, openBoxReader, readHandlerType, readTrackTi
 
 // The boxes that contain a track's tables.
 const CONTAINER_TYPES = ['trak', 'mdia', 'minf', 'stbl']
-// Long enough for the header of any table, which then has no entries.
+// The size of the zeroed body that replaces a table. It covers any table's header, whose entry count is then 0.
 const EMPTY_TABLE_BYTES = 12
 
 /**

@@ -16,7 +16,7 @@ export const SERVICE_NAME_PREFIX = 'import-'
 /** A desktop chooses a phone by its address, so the handshake needs no host code. */
 export const EMPTY_HOST_CODE = ''
 
-/** In base64 characters. A command's result must fit in one frame. */
+/** The maximum length of a thumbnail in base64 characters. A command's result must fit in one frame. */
 export const MAX_THUMBNAIL_LENGTH = 64_000
 export const CLIP_GAINS_SCHEMA = defineDictionary(defineNumber(0))
 

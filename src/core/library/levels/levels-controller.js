@@ -10,7 +10,7 @@ import { convertMsToSamples } from './clip-audio.js'
 import { buildClipLevels, joinLevelBytes } from './clip-levels.js'
 import { createTakeLevels } from './take-levels.js'
 
-// About 28 hours of audio.
+// The size limit of the cache, which is the levels of about 28 hours of audio.
 const MAX_CACHE_BYTES = 8e6
 
 /** `takeWriter` is the writer of a take's `levels` part. */

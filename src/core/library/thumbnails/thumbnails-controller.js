@@ -7,7 +7,7 @@ import { createFileCache } from '#core/foundation/storage/file-cache.js'
 export const MAX_THUMBNAIL_CACHE_BYTES = 6e6
 
 const LONG_EDGES_PX = { small: 256, large: 640 }
-// Recordings and proxies have a key frame about this often.
+// The nominal interval between key frames in recordings and proxies.
 const KEY_FRAME_INTERVAL_MS = 1000
 
 /**

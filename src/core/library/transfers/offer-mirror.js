@@ -9,7 +9,7 @@ import { getClipKey, selectDelayReasons, transfersSlice } from './transfers-slic
 // How long an estimated assignment waits for clock evidence. A camera lists its clips as soon as it connects, which is
 // before its evidence arrives.
 const EVIDENCE_TIMEOUT_MS = 5000
-// Bounds the memory for offers of takes that this host has never had.
+// The maximum number of offers that are kept in memory for takes that this host has never had.
 const MAX_UNKNOWN_OFFER_COUNT = 10_000
 
 /** `onEvidenceTimeout()` is called when estimated assignments have waited long enough to be final. */

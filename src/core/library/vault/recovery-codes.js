@@ -12,7 +12,8 @@ import { createUuid } from '#core/foundation/common/uuid.js'
 import { vaultSlice } from './vault-slice.js'
 import { unwrapSecret, wrapSecret } from './wrapped-secret.js'
 
-// 120 random bits cannot be searched, so one HMAC is enough to derive a key.
+// The number of characters. They encode 120 random bits, which resist a brute-force search, so one HMAC derives the
+// key.
 export const RECOVERY_CODE_LENGTH = 24
 
 const LABEL = encodeUtf8('tallycut vault recovery code')

@@ -18,7 +18,8 @@ import { selectVault, selectVaultSettings, vaultSlice } from './vault-slice.js'
 import { createVaultSpace } from './vault-space.js'
 import { createVaultThumbnails } from './vault-thumbnails.js'
 
-// Limits encryption to 5 MB/s while this phone records, because the take needs the disk and the JavaScript thread.
+// The delay between two chunks while this phone records. It limits encryption to 5 MB/s, because the take needs the
+// disk and the JavaScript thread.
 const RECORDING_CHUNK_DELAY_MS = 100
 
 /** Features get the first four properties of the result. The others are for the vault's controller. */

@@ -6,8 +6,8 @@
 import { clampValue } from '#core/foundation/common/numbers.js'
 
 export const MAX_CHUNK_BYTES = 62 * 1024
-// It is under MIN_WINDOW_BYTES, so that every window admits two chunks. With one, the channel would idle while the
-// acknowledgement returns. With smaller chunks, their headers would cost more goodput than that.
+// The smallest chunk size. It is under MIN_WINDOW_BYTES, so every window admits two chunks and the channel does not
+// idle during an acknowledgement. Smaller chunks would lose more goodput to their headers.
 const MIN_CHUNK_BYTES = 5 * 1024
 const CHUNKS_PER_WINDOW = 5
 // In a window that is too small for CHUNKS_PER_WINDOW chunks of the preferred size, a chunk keeps that size up to this

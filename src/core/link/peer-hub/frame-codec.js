@@ -20,7 +20,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { createDataView, decodeUtf8 } from '#core/foundation/common/bytes.js'
 
 export const HEADER_BYTES = 29
-/** Envelope and payload together. */
+/** The maximum size of a frame's envelope and payload together. */
 export const MAX_CONTENT_BYTES = 65_400
 
 const FLAG_ACK_REQUESTED = 1

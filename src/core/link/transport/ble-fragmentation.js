@@ -6,7 +6,7 @@ import { concatBytes } from '#core/foundation/common/bytes.js'
 import { createMessageSizeError } from './connection.js'
 
 const ATT_HEADER_BYTES = 3
-// Android 14 negotiates an MTU of 517, yet refuses longer values.
+// The maximum length of a GATT value. Android 14 negotiates an MTU of 517, but rejects a value longer than this.
 const MAX_ATTRIBUTE_BYTES = 512
 const FIRST_FLAG = 0x80
 const LAST_FLAG = 0x40

@@ -7,7 +7,7 @@ import { createConnection, createMessageSizeError, MAX_MESSAGE_BYTES } from './c
 
 const HEADER_BYTES = 4
 
-export function encodeFrame (message) {
+export function encodeStreamFrame (message) {
   const frame = new Uint8Array(HEADER_BYTES + message.length)
   createDataView(frame).setUint32(0, message.length)
   frame.set(message, HEADER_BYTES)
@@ -53,7 +53,7 @@ function createFrameDecoder () {
  */
 export function createStreamConnection ({ transport, writeChunk, closeTransport }) {
   const { decodeChunk } = createFrameDecoder()
-  const writeMessage = (bytes) => writeChunk(encodeFrame(bytes))
+  const writeMessage = (bytes) => writeChunk(encodeStreamFrame(bytes))
   const { connection, deliverMessage, closeConnection } = createConnection({ transport, writeMessage, closeTransport })
   let isCorrupt = false
 

@@ -17,7 +17,7 @@ export function createRouteGoal ({ clock, logger, maxRetryDelayMs, finalErrorCod
       clock,
       signal: goal.abortController.signal,
       backoff: { minMs: MIN_RETRY_DELAY_MS, maxMs: maxRetryDelayMs },
-      // A goal that is met and lost again at once must not spin.
+      // A goal that is met and lost again at once must not cause a busy loop.
       initialDelayMs: (startUs - lastAttemptUs) / 1000 < MIN_RETRY_DELAY_MS ? MIN_RETRY_DELAY_MS : 0,
       async runAttempt (signal) {
         lastAttemptUs = clock.getMonotonicUs()

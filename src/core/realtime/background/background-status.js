@@ -14,7 +14,7 @@ import {
 import { selectLocalCameraState, selectShootState } from '#core/shoot/session/camera-state.js'
 import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 
-// Android discards a notification's updates above a few a second.
+// The granularity of the notification's percentage. Android discards updates above a rate of a few per second.
 const PERCENT_STEP = 5
 
 const selectIsInShoot = (state) => selectIsHost(state) || (selectHost(state) !== null && !selectHasHostLeft(state))

@@ -8,7 +8,8 @@ import { selectCameraStates } from '#core/shoot/session/camera-state.js'
 
 import { cameraControlSlice, selectCameraReport } from './camera-control-slice.js'
 
-// Covers the slowest operation: a change of format followed by the whole SEARCH_TIMEOUT_MS of camera-operations.js.
+// The timeout of a camera command. It exceeds the slowest operation: a change of format followed by the whole
+// SEARCH_TIMEOUT_MS of camera-operations.js.
 const COMMAND_TIMEOUT_MS = 6000
 
 const REASONS_BY_CODE = {

@@ -4,14 +4,14 @@
 import { clampValue } from '#core/foundation/common/numbers.js'
 import { MICROPHONE_SAMPLE_RATE_HZ } from '#core/foundation/services/camera.js'
 
-export const convertMsToSamples = (durationMs) => Math.round(durationMs * MICROPHONE_SAMPLE_RATE_HZ / 1000)
+export const convertMsToMonitorSamples = (durationMs) => Math.round(durationMs * MICROPHONE_SAMPLE_RATE_HZ / 1000)
 
 // The bounds of the playout delay, measured from the chunk with the lowest transit time.
-const MIN_DELAY_SAMPLES = convertMsToSamples(70)
-const MAX_DELAY_SAMPLES = convertMsToSamples(300)
-const PEAK_MARGIN_SAMPLES = convertMsToSamples(15)
-const CLOCK_STEP_SAMPLES = convertMsToSamples(2000)
-const INTERVAL_SAMPLES = convertMsToSamples(1000)
+const MIN_DELAY_SAMPLES = convertMsToMonitorSamples(70)
+const MAX_DELAY_SAMPLES = convertMsToMonitorSamples(300)
+const PEAK_MARGIN_SAMPLES = convertMsToMonitorSamples(15)
+const CLOCK_STEP_SAMPLES = convertMsToMonitorSamples(2000)
+const INTERVAL_SAMPLES = convertMsToMonitorSamples(1000)
 const INTERVAL_COUNT = 8
 // The number of recent intervals that must contain a stall before the playout delay grows to cover it.
 const RECURRENCE_COUNT = 3

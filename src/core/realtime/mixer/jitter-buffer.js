@@ -2,14 +2,14 @@
 // one before it by exactly that fade: consecutive blocks add up to the original audio, and neither a gap nor a shift
 // by one sample, which is how skew is absorbed, can click. JavaScript touches only the samples of the fades.
 
-import { createDelayEstimator, convertMsToSamples } from './delay-estimator.js'
+import { convertMsToMonitorSamples, createDelayEstimator } from './delay-estimator.js'
 
-const FADE_SAMPLES = convertMsToSamples(2)
-const MIN_LEAD_SAMPLES = convertMsToSamples(5)
+const FADE_SAMPLES = convertMsToMonitorSamples(2)
+const MIN_LEAD_SAMPLES = convertMsToMonitorSamples(5)
 // Scheduling errors up to MIN_ERROR_SAMPLES are ignored, and those above MAX_ERROR_SAMPLES are corrected in one step.
 // Between them, each block shifts by one sample.
-const MIN_ERROR_SAMPLES = convertMsToSamples(1)
-const MAX_ERROR_SAMPLES = convertMsToSamples(20)
+const MIN_ERROR_SAMPLES = convertMsToMonitorSamples(1)
+const MAX_ERROR_SAMPLES = convertMsToMonitorSamples(20)
 
 function applyFades (samples) {
   for (let index = 0; index < FADE_SAMPLES; index++) {
@@ -45,7 +45,7 @@ export function createJitterBuffer ({ output }) {
     /** Drops a chunk that is late, or whose position is already taken because the delay has shrunk. */
     addChunk (chunk) {
       const positionSample = output.getPositionSample()
-      const captureSample = convertMsToSamples(chunk.capturedAtUs / 1000)
+      const captureSample = convertMsToMonitorSamples(chunk.capturedAtUs / 1000)
       const offset = delayEstimator.estimateOffset(positionSample - captureSample, chunk.pcmBytes.length >> 1)
       const targetSample = captureSample + offset
       const errorSamples = targetSample - FADE_SAMPLES - tail.startSample

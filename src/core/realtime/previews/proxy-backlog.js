@@ -3,7 +3,7 @@
 
 import { sumValues } from '#core/foundation/common/numbers.js'
 
-// Proxies grow by one fragment a second, so rates are averaged over several intervals.
+// The number of intervals over which rates are averaged, because a proxy grows by only one fragment a second.
 const INTERVAL_COUNT = 4
 // The ratio of a proxy's smallest backlog in an interval to the bytes written in it, above which it is behind.
 const MAX_BACKLOG_FRACTION = 0.25

@@ -5,9 +5,9 @@ import { selectActiveRecording } from '#core/capture/recordings/recordings-slice
 
 import { selectInterruption, selectRollingTake } from './session-selectors.js'
 
-/** After a shorter absence, any device continues its take without asking. */
+/** The absence below which any device continues its take without a prompt. */
 export const SHORT_ABSENCE_US = 60e6
-/** After a shorter absence, a member that cannot reach its host assumes that the take is still rolling. */
+/** The absence below which a member that cannot reach its host assumes that the take is still rolling. */
 export const MAX_ABSENCE_US = 30 * 60e6
 
 /** @param {(sinceUs: number) => void} options.onLongAbsence The app was suspended for SHORT_ABSENCE_US. */

@@ -9,7 +9,7 @@ import { createSupervisor } from '#platform/link/supervisor.js'
 import { NOTIFY_UUID, PACKET_TYPES, SERVICE_UUID, WRITE_UUID } from './gatt-profile.js'
 import { createGattSession } from './gatt-session.js'
 
-// Eight hexadecimal digits, which is what iOS advertises beside a 128-bit UUID.
+// The size of the advertised token: eight hexadecimal digits, which iOS can advertise beside a 128-bit UUID.
 const TOKEN_BYTES = 4
 const MAX_CHANNELS_PER_CENTRAL = 4
 const RETRY_DELAY_MS = 3000

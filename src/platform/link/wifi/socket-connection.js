@@ -6,8 +6,8 @@ import { createStreamConnection } from '#core/link/transport/stream-framing.js'
 import { FLUSH_TIMEOUT_MS, MAX_QUEUED_BYTES } from '#core/link/transport/tcp-service.js'
 import { convertToLinkError } from '#platform/link/link-error.js'
 
-// Reads wait in the native module, so it stamps arrivals while JavaScript is busy. Once all have completed, the socket
-// is no longer read and TCP slows the sender.
+// The number of reads that wait in the native module, so that it timestamps received bytes while JavaScript is busy.
+// Once all have completed, the socket is no longer read and TCP slows the sender.
 const CONCURRENT_READ_COUNT = 16
 
 export function createSocketConnection ({ socketsModule, socketId, transport, clock, crypto, logger }) {

@@ -30,7 +30,7 @@ export function Dialog ({
   const gap = useIsLandscapePhone() ? SPACING.sm : SPACING.md
   const [scrollAreaSize, handleLayout] = useLayoutSize()
   const [contentHeight, setContentHeight] = useState(0)
-  const isScrolling = scrollAreaSize.height > 0 && contentHeight > scrollAreaSize.height + 1
+  const isOverflowing = scrollAreaSize.height > 0 && contentHeight > scrollAreaSize.height + 1
   const confirmVariant = isCancelPrimary ? undefined : 'primary'
 
   return (
@@ -50,7 +50,7 @@ export function Dialog ({
               {Boolean(message) && <AppText color='textSecondary'>{message}</AppText>}
               {children}
             </ScrollView>
-            <View style={[styles.buttons, isScrolling && styles.divided]}>
+            <View style={[styles.buttons, isOverflowing && styles.divided]}>
               <ButtonRow>
                 <Button label={cancelLabel} variant={isCancelPrimary ? 'primary' : undefined} onPress={onCancel} />
                 {onConfirm && (

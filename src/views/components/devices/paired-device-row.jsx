@@ -9,11 +9,11 @@ import { useControllers } from '#views/hooks/use-runtime.js'
 import { formatShortId, KIND_LABELS, quoteName } from '#views/texts/device-labels.js'
 import { formatDate } from '#views/texts/format.js'
 
-import { selectForgetMessage } from './forget-message.js'
+import { selectUnpairMessage } from './unpair-message.js'
 
 export function PairedDeviceRow ({ device: { id, name, kind, pairedAt, trusted } }) {
   const { devices } = useControllers()
-  const forgetMessage = useSelector((state) => selectForgetMessage(state, id))
+  const unpairMessage = useSelector((state) => selectUnpairMessage(state, id))
   const [isDialogOpen, setIsDialogOpen] = useState(false)
   const status = trusted ? `Trusted since ${formatDate(pairedAt)}` : 'Pair again in your next shoot'
 
@@ -29,7 +29,7 @@ export function PairedDeviceRow ({ device: { id, name, kind, pairedAt, trusted }
       {isDialogOpen && (
         <Dialog
           title={`Forget ${quoteName(name)}?`}
-          message={forgetMessage}
+          message={unpairMessage}
           confirmLabel='Forget'
           isDestructive
           onConfirm={() => devices.deleteTrustedDevice(id)}

@@ -16,7 +16,7 @@ import { createStylesHook } from '#views/styles/theme.js'
 
 import { fitSize, getAspectRatio } from './video-geometry.js'
 
-// Each frame is drawn over its predecessors, which cover the time that it takes to decode.
+// The number of earlier frames that stay mounted under a new one, and are visible while it is decoded.
 const RETAINED_FRAME_COUNT = 2
 
 /** One camera's live picture, fitted, with the look of its colour. A frame renders this component only. */

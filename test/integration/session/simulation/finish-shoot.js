@@ -12,7 +12,7 @@ import { selectInterruption, selectIsRolling } from '#core/shoot/session/session
 import { assertPhone } from './oracle/check-phone.js'
 import { assertTakes } from './oracle/check-takes.js'
 import { assertGuarantee } from './oracle/violation.js'
-import { isConnected } from './simulated-phone.js'
+import { arePeersConnected } from './simulated-phone.js'
 import { runStep } from './steps/run-step.js'
 
 // Their sum exceeds the longest backoff of a retry.
@@ -79,7 +79,7 @@ async function reconnectMembers (simulation, host) {
       await runPhoneStep(simulation, 'joinHost', member, { peer: host.index, role: 'remote' })
     }
     for (const member of host.members) {
-      assertGuarantee('roles', isConnected(host, member), `${member.name} cannot join ${host.name}`)
+      assertGuarantee('roles', arePeersConnected(host, member), `${member.name} cannot join ${host.name}`)
     }
     assertCollected(host)
     await assertTakes(simulation, host)

@@ -8,7 +8,8 @@ import { createScaledMediaStore } from '#test/fakes/scaled-media-store.js'
 const NOMINAL_BYTES_PER_SECOND = 6e6
 
 export const isAwake = (phone) => phone.isRunning() && !phone.isAsleep()
-export const isConnected = (phone, peer) => phone.runtime.hub.getPeer(peer.id) && peer.runtime.hub.getPeer(phone.id)
+export const arePeersConnected = (phone, peer) =>
+  phone.runtime.hub.getPeer(peer.id) && peer.runtime.hub.getPeer(phone.id)
 
 /** Makes each record write take time, so that a kill can fall between any two. */
 function delayRecordWrites ({ services: { clock, keyValueStore } }, delayMs) {

@@ -6,14 +6,14 @@ import { createTestRig } from '#test/support/test-rig.js'
 
 import { createGroundTruth } from './oracle/ground-truth.js'
 import { createLiveMonitor } from './oracle/live-monitor.js'
-import { createSimulatedLink } from './simulated-link.js'
+import { createLinkConditions } from './link-conditions.js'
 import { addPhone } from './simulated-phone.js'
 
 /** `mutateApp(phone)` is called at each launch, and may add a defect to it. */
 export function createSimulation ({ seed, mutateApp }) {
   const rig = createTestRig({ seed })
   const { time, devices: phones } = rig
-  const link = createSimulatedLink({ rig, random: createSeededRandom(`${seed}/link`) })
+  const link = createLinkConditions({ rig, random: createSeededRandom(`${seed}/link`) })
   const findPhone = (deviceId) => phones.find(({ id }) => id === deviceId)
   const findHost = (phone) => findPhone(phone.select(selectHost)?.deviceId)
   const truth = createGroundTruth({ time, findPhone })

@@ -6,7 +6,7 @@ import { clampValue } from '#core/foundation/common/numbers.js'
 import { isConnected } from '#core/peers/membership/membership-slice.js'
 import { convertSessionUsToTimecodeFrame } from '#core/shoot/session/session-timecode.js'
 
-/** Phones that hear one word date it within this time of each other. */
+/** The time difference below which two voice markers count as one utterance that several phones recognised. */
 export const VOICE_MERGE_WINDOW_MS = 1000
 // The maximum age of a marker on arrival. It is far above the slowest speech recognition plus COMMAND_DEADLINE_MS.
 const MAX_MARKER_AGE_US = 30e6

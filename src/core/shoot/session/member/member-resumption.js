@@ -26,7 +26,7 @@ export function createMemberResumption ({ store, clock, time, resumeTake }) {
     },
 
     /** Called when the host does not know either whether the take goes on. */
-    askUser () {
+    showPrompt () {
       const interruption = selectInterruption(store.getState())
       if (interruption?.isAsked === false) setInterruption({ ...interruption, isAsked: true })
     },

@@ -118,7 +118,7 @@ export function createMemberTake ({ store, clock, time, localTake, checkpointWri
     /** Called with the host's shared state, once it is in the store. */
     applyHostState ({ cameras, interruptedTakeId }) {
       if (cameras.some(({ takeId }) => takeId === unconfirmedTakeId)) unconfirmedTakeId = null
-      if (interruptedTakeId === getInterruptedTakeId()) resumption.askUser()
+      if (interruptedTakeId === getInterruptedTakeId()) resumption.showPrompt()
       applyJournal()
     },
 

@@ -6,7 +6,7 @@ import { selectIncomingTransfers } from '#core/library/transfers/transfer-select
 import { selectIsHost, selectNeedsCamera } from '#core/peers/membership/membership-slice.js'
 import { selectLocallyStoppedTakeId, selectRollingTake } from '#core/shoot/session/session-selectors.js'
 
-import { isAwake, isConnected } from '../simulated-phone.js'
+import { arePeersConnected, isAwake } from '../simulated-phone.js'
 import { getRawSizeBytes, listPlaintextFiles } from './raw-files.js'
 import { createViolation } from './violation.js'
 
@@ -33,7 +33,7 @@ export function createLiveMonitor ({ time, phones, link, truth, findHost }) {
   function * listShootConditions (phone) {
     const host = phone.select(selectIsHost) ? phone : findHost(phone)
     if (!host?.select(selectIsHost) || (host !== phone && !canReach(phone, host))) return
-    if (host !== phone && !isConnected(phone, host)) return yield ['roles', `is not connected to ${host.name}`]
+    if (host !== phone && !arePeersConnected(phone, host)) return yield ['roles', `is not connected to ${host.name}`]
     const take = host.select(selectRollingTake)
     const canRecord = phone.select(selectNeedsCamera) && phone.conditions.call !== 'camera' &&
       [null, 'low'].includes(phone.conditions.diskFault) && phone.select(selectLocallyStoppedTakeId) !== take?.id

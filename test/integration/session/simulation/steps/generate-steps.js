@@ -5,7 +5,7 @@ import {
   selectCameras, selectInterruption, selectIsRolling, selectOnAirSlot
 } from '#core/shoot/session/session-selectors.js'
 
-import { LINK_PROFILES } from '../simulated-link.js'
+import { LINK_PROFILES } from '../link-conditions.js'
 import { isAwake } from '../simulated-phone.js'
 import { DISK_FAULTS } from './device-steps.js'
 

@@ -11,7 +11,7 @@ export const LINK_PROFILES = {
   bluetooth: { ...FAST_LINK, transport: 'ble', delayMs: 15, jitterMs: 30, bytesPerSecond: 20_000 }
 }
 
-export function createSimulatedLink ({ rig: { time, network, devices }, random }) {
+export function createLinkConditions ({ rig: { time, network, devices }, random }) {
   let profile = 'fast'
   let cancelFlap = null
 

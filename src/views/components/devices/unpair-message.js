@@ -3,7 +3,7 @@ import { selectIncomingTransfers } from '#core/library/transfers/transfer-select
 import { formatPendingHost } from '#views/components/transfers/pending-host-text.js'
 
 /** The Forget dialog's message, which starts with any transfer that is pending in either direction. */
-export function selectForgetMessage (state, deviceId) {
+export function selectUnpairMessage (state, deviceId) {
   const pendingHost = selectPendingHosts(state).find((host) => host.deviceId === deviceId)
   const hasIncomingTransfer = selectIncomingTransfers(state)
     .some(({ cameras }) => cameras.some((camera) => camera.deviceId === deviceId && !camera.isReceived))

@@ -1,4 +1,4 @@
-// Phones with the native fakes of the phone suite but no bundle, for tests of single adapters.
+// A phone with the native fakes of the phone suite but no bundle, for tests of single adapters.
 
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
@@ -14,28 +14,21 @@ import { createVirtualTime } from '#test/fakes/virtual-time.js'
 
 export const PLATFORMS = ['ios', 'android']
 
-export function createAdapterRig (context) {
+/** Returns the members of an adapter host and the controls of its fakes. */
+export function createAdapterPhone (context, { platform, apiLevel = 36, dialogDurationMs = 0 }) {
   const time = createVirtualTime()
   const phoneSystem = createPhoneSystem({ time })
   context.after(phoneSystem.close)
-
-  /** Returns the members of an adapter host and the controls of its fakes. */
-  function addPhone ({ platform, apiLevel = 36, dialogDurationMs = 0 }) {
-    // The space makes a path differ from its URI.
-    const directory = mkdtempSync(join(tmpdir(), 'tallycut phone-'))
-    const device = { platform, apiLevel, directory, clock: time.createClock() }
-    const controls = phoneSystem.addDevice(device)
-    const host = createAdapterHost(device)
-    context.after(() => rmSync(directory, { recursive: true }))
-    controls.radio.device.dialogDurationMs = dialogDurationMs
-    controls.install(host)
-    return { ...device, ...controls, ...host, time }
-  }
-
-  return { ...phoneSystem, addPhone, time }
+  // The space makes a path differ from its URI.
+  const directory = mkdtempSync(join(tmpdir(), 'tallycut phone-'))
+  const device = { platform, apiLevel, directory, clock: time.createClock() }
+  const controls = phoneSystem.addDevice(device)
+  const host = createAdapterHost(device)
+  context.after(() => rmSync(directory, { recursive: true }))
+  controls.radio.device.dialogDurationMs = dialogDurationMs
+  controls.install(host)
+  return { ...device, ...controls, ...host, time }
 }
-
-export const createAdapterPhone = (context, options) => createAdapterRig(context).addPhone(options)
 
 /** Returns the phone's `mediaStore` with the libraries and services that it was built from. */
 export function createPhoneStorage ({ platform, loadLibrary, loadNativeModule }) {

@@ -10,8 +10,8 @@ import { buildH264Options, runTool, splitArguments } from '#test/fakes/media/ffm
 import { createFfmpegExporter } from '#test/support/ffmpeg-exporter.js'
 
 export const OUTPUT_PATH = 'exports/video.mp4'
-export const SIZE = { width: 96, height: 32 }
 
+const SIZE = { width: 96, height: 32 }
 const FRAME_RATE = { numerator: 30_000, denominator: 1001 }
 const LUMA_STEP = 12
 
@@ -35,7 +35,7 @@ export function buildPlan (shots, audioSampleCount) {
 export const listExpectedFrames = (shots) => shots.flatMap(([path, startFrame, frameCount]) =>
   Array.from({ length: frameCount }, (_, offset) => [parseInt(path), startFrame + offset]))
 
-export async function createExportRig (context, options) {
+export async function createAssemblyRig (context, options) {
   const directory = await mkdtemp(join(tmpdir(), 'tallycut-export-'))
   context.after(() => rm(directory, { recursive: true }))
   const { mediaStore, codecs, resolveMediaPath } = createFfmpegExporter({ directory, ...options })
