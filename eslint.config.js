@@ -1,5 +1,5 @@
-// Standard style plus the layer rules: views → core, platform → core, desktop → core, dev → src, and the
-// order of core's groups.
+// Standard style in 120 columns, plus the layer rules: views → core, platform → core, desktop → core, dev → src, and
+// the order of core's groups.
 
 import { builtinModules } from 'node:module'
 
@@ -19,6 +19,9 @@ const DEVICE_LIBRARIES = `^(${[
   '@notifee/.*',
   'firebase'
 ].join('|')})(/|$)`
+
+// A literal such as a key or a hash, which has no space at which to wrap it.
+const UNBREAKABLE_LITERAL = '[\\w+/=-]{100,}'
 
 // A group imports only itself and the groups before it.
 const CORE_GROUPS = ['foundation', 'link', 'device', 'peers', 'capture', 'library', 'editing', 'shoot', 'realtime']
@@ -52,6 +55,7 @@ const restrictGroupImports = (group, allowedGroups) => restrictCoreImports([`src
 
 export default [
   ...neostandard({ ignores: resolveIgnoresFromGitignore() }),
+  { rules: { '@stylistic/max-len': ['error', { code: 120, ignoreUrls: true, ignorePattern: UNBREAKABLE_LITERAL }] } },
   { files: ['**/*.jsx', 'src/views/**/*.js'], ...reactHooks.configs.flat.recommended },
   {
     files: ['dev/**', 'test/e2e/**', 'test/long/e2e/**', 'desktop/page/**'],
@@ -75,13 +79,17 @@ export default [
   }),
   restrictImports({ files: ['desktop/**'], layers: ['src', 'platform', 'dev', 'test', 'bench'] }),
   restrictImports({ files: ['dev/**'], layers: ['test', 'bench'] }),
-  { files: ['index.js', 'dev/device/*.js', 'src/**/*.{js,jsx}'], rules: createHermesRules({ restrictedProperties: [ABORT_LISTENER] }) },
+  {
+    files: ['index.js', 'dev/device/*.js', 'src/**/*.{js,jsx}'],
+    rules: createHermesRules({ restrictedProperties: [ABORT_LISTENER] })
+  },
   {
     // Core runs under a virtual clock, so it reads no ambient time, randomness or I/O.
     files: ['src/core/**'],
     rules: createHermesRules({
       restrictedGlobals: ['setTimeout', 'setInterval', 'setImmediate', 'performance', 'console', 'fetch'],
-      restrictedProperties: [{ object: 'Date', property: 'now' }, { object: 'Math', property: 'random' }, ABORT_LISTENER]
+      restrictedProperties:
+        [{ object: 'Date', property: 'now' }, { object: 'Math', property: 'random' }, ABORT_LISTENER]
     })
   }
 ]

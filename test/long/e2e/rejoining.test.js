@@ -13,7 +13,7 @@ function installCaptionRecorder () {
   }).observe(document.body, { subtree: true, childList: true, characterData: true })
 }
 
-test('a paired Remote joins a take without a code, and shows no time or take number that is untrue', async (context) => {
+test('a paired Remote joins a take without a code, and shows no wrong time or take number', async (context) => {
   const simulator = await startSimulator(context)
   const [lead, remote] = simulator.phones
   await simulator.setUpShoot({ roles: ['lead', 'remote'] })

@@ -58,7 +58,7 @@ test('a borrowed seat ends', { timeout: 300_000 }, async (context) => {
     await lead.pressButton('Not now')
   })
 
-  await context.test('setting the clock back does not restore it, but the server does if the clock was wrong', async () => {
+  await context.test('a clock set back does not restore it, but the server does if the clock was wrong', async () => {
     await setWallOffset(lead, 0)
     await openFromTab(lead, 'Settings', 'Tallycut Pro')
     await lead.waitForText('Your borrowed seat has ended')
