@@ -1,4 +1,4 @@
-// Downloads one phone's requested files, one at a time. A failed file never holds up the others, and its bytes stay
+// Downloads one phone's requested files, one at a time. A failed file never blocks the others, and its bytes stay
 // on disk for the next attempt. A lost connection is no failure: the download waits for the phone.
 
 import { logError, serializeError } from '#core/foundation/common/app-error.js'

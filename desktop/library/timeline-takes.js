@@ -1,4 +1,4 @@
-// Chooses the file that stands for each clip of an imported take: its original if that is present, else its proxy.
+// Chooses the source file of each clip of an imported take: its original if that is present, else its proxy.
 
 import { join } from 'node:path'
 

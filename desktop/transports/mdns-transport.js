@@ -26,7 +26,7 @@ const listInterfaceAddresses = (interfaces) =>
 function createQuerySender ({ mdns, socket, listInterfaces }) {
   const pendingTypesByName = new Map()
 
-  // An interface can go down at any time, and must not hold up the others.
+  // An interface can go down at any time, and must not block the others.
   const sendOnInterface = (address, name, type) => new Promise((resolve) => {
     socket.setMulticastInterface(address)
     mdns.query(name, type, resolve)

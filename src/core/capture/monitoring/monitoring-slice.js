@@ -39,7 +39,7 @@ export const selectMonitoringProblem = (state) => state.monitoring.problem
 export const selectMonitoredColour = (state) =>
   selectCamera(state).isSensorPreview ? 'SDR' : selectCameraSettings(state).colour
 
-/** NO_LUT_ID, REC_709_LUT_ID or an imported LUT's id. A deleted LUT gives way to the colour's default. */
+/** NO_LUT_ID, REC_709_LUT_ID or an imported LUT's id. A deleted LUT falls back to the colour's default. */
 export function selectActiveLutId (state, colour = selectMonitoredColour(state)) {
   const lutId = selectMonitoringSettings(state).lutIdByColour[colour]
   if (lutId === NO_LUT_ID || selectLutById(state, lutId)) return lutId

@@ -12,7 +12,7 @@ const TARGET_LUFS = -16
 const TOLERANCE_DB = 0.1
 const MAX_ITERATION_COUNT = 5
 const MAX_BOOST_DB = 40
-// The maximum gain added to make up for loudness that the envelope removes. Audio that is mostly peaks stays under the
+// The maximum gain that compensates for loudness that the envelope removes. Audio that is mostly peaks stays under the
 // target, because more gain would only compress it.
 const MAX_MAKEUP_DB = 6
 // The lower bound of the secant method's slope, in decibels of loudness per decibel of gain.

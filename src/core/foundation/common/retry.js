@@ -12,7 +12,7 @@ import { computeBackoffMs } from './timers.js'
  * @param {{ minMs: number, maxMs: number }} options.backoff The delay doubles from `minMs` after each failure.
  * @param {number} [options.initialDelayMs] Without it, the first attempt starts synchronously.
  * @param {(signal: AbortSignal) => Promise<unknown>} options.runAttempt
- * @param {(error: unknown, failureCount: number) => void} [options.onFailure] To give up, abort `signal` in it.
+ * @param {(error: unknown, failureCount: number) => void} [options.onFailure] To stop retrying, abort `signal` in it.
  */
 export function runWithRetry ({ clock, signal, backoff, initialDelayMs, runAttempt, onFailure }) {
   return new Promise((resolve, reject) => {

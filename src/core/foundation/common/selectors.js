@@ -14,7 +14,7 @@ export const hasSameItems = (left, right) =>
 // The last result can be another store's when one process has several, so all empty results share this array.
 const EMPTY_LIST = []
 
-/** As `createSelector`, for a list. A result with the previous items is the previous array, and notifies nobody. */
+/** As `createSelector`, for a list. If its items are unchanged, it returns the previous array. */
 export function createListSelector (inputSelectors, computeList) {
   function computeSharedList (...inputs) {
     const items = computeList(...inputs)

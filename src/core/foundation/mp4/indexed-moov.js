@@ -50,7 +50,7 @@ function buildTrack (trak, table, { editBox, movieTicks }) {
   })
 }
 
-// Without this group and an edit list, Apple's readers assume 2112 samples of AAC priming and play the sound early.
+// Without this group and an edit list, Apple's readers assume 2112 samples of AAC priming and play the audio early.
 const buildRollGroup = (sampleCount) => [
   buildBox('sgpd', encodeUint32s([VERSION_1]), ROLL, encodeUint32s([2, 1]), ROLL_DISTANCE_MINUS_ONE),
   buildBox('sbgp', encodeUint32s([0]), ROLL, encodeUint32s([1, sampleCount, 1]))

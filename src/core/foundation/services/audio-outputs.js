@@ -1,5 +1,5 @@
 /**
- * The `audioOutputs` service: where the `audio` service's sound goes, and the outputs that can play beside it.
+ * The `audioOutputs` service: where the `audio` service's audio plays, and the outputs that can play beside it.
  *
  * @typedef {object} AudioOutputs
  * @property {() => Promise<OutputState>} getOutputs
@@ -7,7 +7,7 @@
  * @property {(isEnabled: boolean) => Promise<void>} setSecondOutputsEnabled iOS lists second outputs only while this
  *   is on and the microphone is not running. It never changes the audio session of a running microphone.
  * @property {(outputId: string) => Promise<SampleOutput>} openSecondOutput Rejects with `audio/unavailable`. An output
- *   that is unplugged falls silent; its sound never moves to another one.
+ *   that is unplugged falls silent; its audio never moves to another one.
  *
  * @typedef {object} OutputState
  * @property {boolean} hasHeadphones The `audio` service plays on a wired, USB or Bluetooth device.

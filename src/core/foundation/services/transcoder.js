@@ -6,7 +6,7 @@
  * as it does in the background), `transcoder/failed`, `storage/full`. After a rejection nothing more is written, and
  * the caller removes the output. `onProgress` receives a fraction from 0 to 1.
  *
- * A proxy is a Rec.709 MP4 at the take's frame rate. Its first frame is at time 0, on the same time axis as its sound.
+ * A proxy is a Rec.709 MP4 at the take's frame rate. Its first frame is at time 0, on the same time axis as its audio.
  * It holds the levels of that sound (mp4/levels-box.js), unless an earlier release made it.
  *
  * @typedef {object} Transcoder

@@ -1,4 +1,4 @@
-// What a microphone heard during a take, from the distribution of its loudness. Speech and music rise above the
+// What a microphone recorded during a take, from the distribution of its loudness. Speech and music rise above the
 // microphone's own floor. Noise and hum stay at it, however loud they are.
 
 import {
@@ -19,7 +19,7 @@ const SPEECH_BAND_DB = { below: 10, above: 3 }
 
 /**
  * @typedef {object} MicrophoneProfile
- * @property {boolean} hasSignal False if it heard only silence or steady noise.
+ * @property {boolean} hasSignal False if it recorded only silence or steady noise.
  * @property {number} speechLufs Without a signal, the loudness of the noise.
  * @property {number} floorLufs
  */

@@ -1,4 +1,4 @@
-// On a host: reads each camera's changed offers, and decides when a take has heard of all that camera's clips. A
+// On a host: reads each camera's changed offers, and decides when a take lists all of that camera's clips. A
 // request also releases the clips that are stored and playable here, which lets the camera delete their proxies.
 
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'

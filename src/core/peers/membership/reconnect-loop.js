@@ -32,7 +32,7 @@ async function waitForEvent (signal, subscribe) {
  * @param {object} options
  * @param {object} [options.connection] An open connection. The first attempt starts when it closes.
  * @param {(channel: object) => Promise<object>} options.authenticateChannel Resolves to the secure connection.
- * @param {(error: Error) => void} options.onError An attempt failed. Abort `signal` to give up.
+ * @param {(error: Error) => void} options.onError An attempt failed. Abort `signal` to stop retrying.
  */
 export async function runReconnectLoop ({
   link, clock, protocol, deviceId, connection, signal, authenticateChannel, onError

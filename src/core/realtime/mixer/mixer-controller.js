@@ -25,7 +25,7 @@ export function createMixerController ({ store, audio, audioOutputs, cameraServi
 
   async function openOutput (outputId) {
     const stereoOutput = await openStereoOutput({ audio })
-    // iOS announces no change while the audio session is inactive.
+    // iOS reports no change while the audio session is inactive.
     await refreshOutputs()
     return outputId === null ? stereoOutput : openSecondOutput(outputId, stereoOutput)
   }

@@ -78,7 +78,7 @@ const SHARED_PROPERTIES = {
   fps: TAKE_FPS_SCHEMA,
   openingSlot: defineNullable(SLOT_SCHEMA),
   nextTakeNumber: COUNT_SCHEMA,
-  // The host was away from this take, and does not know whether it goes on.
+  // The host was away from this take, and does not know whether it continues.
   interruptedTakeId: defineNullable(UUID_SCHEMA),
   storageFreeMB: defineNullable(COUNT_SCHEMA)
 }

@@ -1,6 +1,6 @@
-// Replicates the host's shared state. A change goes out at once as a patch on the previous revision, and a member that
+// Replicates the host's shared state. A change is sent at once as a patch on the previous revision, and a member that
 // keeps reporting another revision gets the whole state, so every member converges after any loss. A typical patch is
-// a tenth of the whole state, which on BLE would hold up the tally for 100 ms.
+// a tenth of the whole state, which on BLE would delay the tally by 100 ms.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { isSameJson } from '#core/foundation/common/json.js'

@@ -31,7 +31,7 @@ export function ViewfinderLayout ({
   const isStageCompact = Boolean(panel) && !isTablet
   const isLandscapePhone = isLandscape && !isTablet
   const rowStyle = side === 'left' ? styles.mirroredRow : styles.row
-  // The badges describe this device's camera, and give way to the others' pictures where height is scarce.
+  // The badges describe this device's camera, so a low window hides them while it shows the other cameras.
   const hasBadges = !isLandscapePhone || view === 'mine'
   const hasFullBadges = !switcher || isTablet
   const previewRow = previews && !isStageCompact && !isAdjusting && (

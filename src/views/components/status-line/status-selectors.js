@@ -40,7 +40,7 @@ export const selectLineItems = createSelector(
   }
 )
 
-/** The item that the line shows, or null. On a camera, a warning about itself gives way to the progress of its copy. */
+/** The item that the line shows, or null. On a camera, its upload progress takes priority over its own warning. */
 export function selectVisibleItem (state) {
   const isSending = selectRole(state) === 'camera' && !selectIsRolling(state) && selectSendingText(state) !== null
   const isCameraWarning = (item) => item.code.startsWith('session/camera-') && !isUrgent(item)

@@ -25,7 +25,7 @@ export function createMemberResumption ({ store, clock, time, resumeTake }) {
       if (!isAsked) cancelHostSearch = clock.scheduleTimeout(resumeTake, HOST_SEARCH_TIMEOUT_MS)
     },
 
-    /** Called when the host does not know either whether the take goes on. */
+    /** Called when the host does not know either whether the take continues. */
     showPrompt () {
       const interruption = selectInterruption(store.getState())
       if (interruption?.isAsked === false) setInterruption({ ...interruption, isAsked: true })

@@ -1,5 +1,5 @@
 // Builds the session of a camera or Remote that has a host. It acts on its own copy of the journal and its own estimate
-// of session time, so it carries on unchanged while the host is out of reach.
+// of session time, so it continues unchanged while the host is unreachable.
 
 import { createDisposer } from '#core/foundation/common/disposer.js'
 import { membershipSlice, selectLocalSlot } from '#core/peers/membership/membership-slice.js'
