@@ -7,6 +7,7 @@ import { Provider } from 'react-redux'
 
 import { createRuntime } from '#core/runtime.js'
 import { RenderErrorFallback } from '#views/components/app/render-error-fallback.jsx'
+import { RootErrorFallback } from '#views/components/app/root-error-fallback.jsx'
 import { TransferNotifier } from '#views/components/transfers/transfer-notifier.jsx'
 import { RuntimeContext } from '#views/hooks/use-runtime.js'
 import { RootNavigator } from '#views/navigation/root-navigator.jsx'
@@ -24,8 +25,34 @@ function loadRuntime (services) {
   return runtimePromises.get(services)
 }
 
+const createErrorLogger = ({ logger }) => (error) => logger.error('render failed', error)
+
 /**
- * The entry point wraps this in a safe-area provider.
+ * The entry point's outermost component. React Native ends a release build, and with it any recording, on a rendering
+ * error that no boundary catches, whatever the global handler does (`onUncaughtError` in ErrorHandlers.js).
+ */
+export function RootErrorBoundary ({ services, children }) {
+  const logRenderError = createErrorLogger(services)
+
+  function renderFallback ({ resetErrorBoundary }) {
+    async function leaveShoot () {
+      const { controllers } = await loadRuntime(services)
+      await controllers.session.leaveShoot()
+      resetErrorBoundary()
+    }
+    return <RootErrorFallback onRetry={() => resetErrorBoundary()} onLeave={leaveShoot} />
+  }
+
+  // The outer boundary catches an error in the fallback, and renders nothing.
+  return (
+    <ErrorBoundary fallback={null} onError={logRenderError}>
+      <ErrorBoundary fallbackRender={renderFallback} onError={logRenderError}>{children}</ErrorBoundary>
+    </ErrorBoundary>
+  )
+}
+
+/**
+ * The entry point wraps this in a safe-area provider, and that in RootErrorBoundary.
  *
  * @param {object} props
  * @param {object} props.services One object for the life of the process; `src/core/foundation/services/` has the
@@ -52,14 +79,13 @@ function AppRoot ({ services, onReady }) {
 function LoadedApp ({ runtimePromise, onReady }) {
   const runtime = use(runtimePromise)
   const navigationRef = useRef(null)
-  const logRenderError = (error) => runtime.services.logger.error('render failed', error)
 
   useEffect(() => { onReady?.({ runtime, navigationRef }) }, [onReady, runtime])
 
   return (
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
-        <ErrorBoundary FallbackComponent={RenderErrorFallback} onError={logRenderError}>
+        <ErrorBoundary FallbackComponent={RenderErrorFallback} onError={createErrorLogger(runtime.services)}>
           <RootNavigator navigationRef={navigationRef} />
           <TransferNotifier />
         </ErrorBoundary>

@@ -5,13 +5,17 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { logUncaughtErrors } from '#platform/system/uncaught-errors.js'
 
-import { App } from './app.jsx'
+import { App, RootErrorBoundary } from './app.jsx'
 
 export function registerApp (services) {
   logUncaughtErrors({ globals: globalThis, logger: services.logger })
 
   function PhoneApp () {
-    return <SafeAreaProvider initialMetrics={initialWindowMetrics}><App services={services} /></SafeAreaProvider>
+    return (
+      <RootErrorBoundary services={services}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}><App services={services} /></SafeAreaProvider>
+      </RootErrorBoundary>
+    )
   }
 
   AppRegistry.registerComponent('Tallycut', () => PhoneApp)

@@ -2,7 +2,7 @@
 
 import { createRoot } from 'react-dom/client'
 
-import { App } from '#src/app.jsx'
+import { App, RootErrorBoundary } from '#src/app.jsx'
 
 import { subscribeToApp } from './app-subscriptions.js'
 import { installFontScale } from './font-scale.js'
@@ -18,14 +18,17 @@ async function startApp (simulator) {
   const [services] = await Promise.all([createStandInServices(phone), ...fontPromises])
 
   function handleReady (app) {
-    subscribeToApp({ phone, runtime: app.runtime })
+    // A reset of RootErrorBoundary mounts the app again, on the same runtime.
+    if (!window.app) subscribeToApp({ phone, runtime: app.runtime })
     window.app = app
     phone.setIndicators({ isReady: true })
   }
 
   installFontScale()
   root.render(
-    <SimulatedSafeArea model={phone.model}><App services={services} onReady={handleReady} /></SimulatedSafeArea>
+    <RootErrorBoundary services={services}>
+      <SimulatedSafeArea model={phone.model}><App services={services} onReady={handleReady} /></SimulatedSafeArea>
+    </RootErrorBoundary>
   )
 }
 

@@ -42,3 +42,24 @@ for (const platform of ['android', 'ios']) {
     for (const name of Object.keys(ERROR_SOURCES)) await phone.waitForText(new RegExp(`TypeError: the ${name} failed`))
   })
 }
+
+test('a take records through a rendering error in the outermost component', async (context) => {
+  const { phone, time } = await startPhone(context, { platform: 'ios', tier: 'pro', isLandscape: false })
+  const { host, logs, viewTree } = phone.app
+  for (const name of [/^Lead Camera/, 'Roll']) await phone.pressButton(name)
+  await phone.waitForText('REC 0:01')
+
+  // SafeAreaProvider reads the event's insets in a state updater, which React runs while it renders.
+  const provider = [...host.mountedViews.keys()].map(viewTree.findView)
+    .find(({ name }) => name === 'RNCSafeAreaProvider')
+  provider.emitEvent('onInsetsChange', { insets: null, frame: null })
+  await time.advanceClock(2000)
+  assert.deepEqual(host.crashes, [])
+  const errorLogs = logs.splice(0).filter(({ level }) => level === 'error')
+  assert.ok(errorLogs.length > 0 && errorLogs.every(({ message }) => /null/.test(message)))
+
+  await phone.pressButton('Try again')
+  await phone.waitForText('REC 0:04')
+  for (const name of ['Cut', 'Edit take 1']) await phone.pressButton(name)
+  await phone.waitUntil(() => listLaneSlots(phone).length === 1)
+})

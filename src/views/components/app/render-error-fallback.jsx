@@ -11,6 +11,18 @@ import { LeaveDialog } from '#views/components/role-screen/leave-dialog.jsx'
 import { selectLeaveWarning } from '#views/components/role-screen/leave-warning.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
+export function RenderErrorMessage ({ children }) {
+  return (
+    <StatusMessage
+      icon={TriangleAlert}
+      title='This screen could not be shown'
+      message='Any recording is still running, and your takes are kept.'
+    >
+      {children}
+    </StatusMessage>
+  )
+}
+
 /** A reset reopens the held role's page, which can throw again, so the role can also be left from here. */
 export function RenderErrorFallback ({ resetErrorBoundary }) {
   const { session } = useControllers()
@@ -27,14 +39,10 @@ export function RenderErrorFallback ({ resetErrorBoundary }) {
   return (
     <SafeAreaView style={styles.container}>
       <ScrollView contentContainerStyle={styles.content}>
-        <StatusMessage
-          icon={TriangleAlert}
-          title='This screen could not be shown'
-          message='Any recording is still running, and your takes are kept.'
-        >
+        <RenderErrorMessage>
           <Button label='Go back' variant='primary' onPress={() => resetErrorBoundary()} />
           {role && <Button label='Leave the shoot' onPress={warning ? () => setIsDialogOpen(true) : leaveShoot} />}
-        </StatusMessage>
+        </RenderErrorMessage>
       </ScrollView>
       {isDialogOpen && <LeaveDialog warning={warning} onConfirm={leaveShoot} onCancel={() => setIsDialogOpen(false)} />}
     </SafeAreaView>
