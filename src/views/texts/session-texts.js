@@ -2,6 +2,9 @@ import { quoteName } from './device-labels.js'
 import { formatCount, formatDuration } from './format.js'
 
 const ACTION_LABELS = { start: 'Roll', stop: 'Cut', marker: 'Mark', switch: 'The switch', 'cancel-countdown': 'Cancel' }
+const EARLY_END_CAUSES = {
+  storageFull: 'storage was full', driveRemoved: 'the SSD was unplugged', batteryEmpty: 'the battery was empty'
+}
 
 function describeLimit ({ limitMs, recordedMs, isLimitLifted }) {
   const isWhole = recordedMs === undefined
@@ -45,9 +48,13 @@ export const SESSION_TEXTS = {
   'session/host-lost': ({ name, role }) => ({
     tone: 'warning',
     title: `No contact with the ${role === 'deck' ? 'Deck' : 'Lead'}`,
-    message: `Move closer to ${name}, and keep Tallycut open on both. Cameras that are recording go on.`
+    message: `Move closer to ${quoteName(name)}, and keep Tallycut open on both. Cameras that are recording go on.`
   }),
   'session/limit-reached': describeLimit,
+  'session/take-ended-early': ({ number, reason }) => ({
+    title: `Take ${number} ended early: ${EARLY_END_CAUSES[reason] ?? 'the camera stopped'}`,
+    message: 'What it recorded until then is kept. Press record to start a new take.'
+  }),
   'session/take-closed': ({ number }) => ({
     tone: 'warning',
     title: `Take ${number} was never cut`,

@@ -3,8 +3,11 @@ import { test } from 'node:test'
 
 import { selectMinutesLeft } from '#core/capture/camera/camera-slice.js'
 import { AppError } from '#core/foundation/common/app-error.js'
+import { NOTICE_DURATION_MS } from '#core/realtime/problems/notice-expiry-controller.js'
+import { selectStatusItems } from '#core/realtime/problems/problem-selectors.js'
 import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { createSoloRig, listFiles, listRecordings } from '#test/support/recording-rig.js'
+import { getCodeText } from '#views/texts/code-texts.js'
 
 test('a solo take goes to the photo library, gets no proxy, and survives a restart', async (context) => {
   const { device, recordTake } = await createSoloRig(context)
@@ -79,9 +82,37 @@ test('a full disk ends a solo take, and no copy is attempted', async (context) =
 
   assert.equal(device.select(selectIsRolling), false)
   assert.equal(listRecordings(device)[0].status, 'complete')
-  assert.deepEqual(device.listShownNoticeCodes(), ['recordings/no-space-for-copy'])
+  assert.deepEqual(device.listShownNoticeCodes(), ['session/take-ended-early', 'recordings/no-space-for-copy'])
   assert.deepEqual(device.listProblemTitles(), ['Camera 1 not ready: its storage is full'])
 })
+
+const TRANSIENT_FAULTS = {
+  'the SSD was unplugged': ({ mediaStore }, isActive) => mediaStore.setDriveMounted(!isActive),
+  'storage was full': ({ mediaStore }, isActive) => mediaStore.setFreeBytes(isActive ? 150e6 : 64e9),
+  'the battery was empty': ({ deviceStatus }, isActive) => deviceStatus.setStatus({ batteryPct: isActive ? 1 : 50 })
+}
+
+for (const [cause, setFault] of Object.entries(TRANSIENT_FAULTS)) {
+  test(`a solo take that ended because ${cause} still says so once the fault is over`, async (context) => {
+    const { device, time } = await createSoloRig(context)
+    const listTitles = () => device.select(selectStatusItems).map((item) => getCodeText(item).title)
+    if (cause.includes('SSD')) {
+      setFault(device.services, false)
+      await device.controllers.camera.updateSettings({ destination: 'ssd' })
+    }
+    await device.controllers.session.startTake()
+    await time.advanceClock(3000)
+    setFault(device.services, true)
+    await time.advanceUntil(() => !device.select(selectIsRolling))
+    setFault(device.services, false)
+    await time.advanceClock(2 * NOTICE_DURATION_MS)
+    assert.deepEqual(listTitles(), [`Take 1 ended early: ${cause}`])
+
+    await device.controllers.session.startTake()
+    await time.advanceClock(1000)
+    assert.deepEqual(listTitles(), [])
+  })
+}
 
 test('a solo take that a kill cut short is repaired and saved at the next launch', async (context) => {
   const { device, time } = await createSoloRig(context)

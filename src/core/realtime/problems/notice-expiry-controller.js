@@ -22,7 +22,9 @@ const END_CONDITIONS = [
     'session/camera-not-ready'
   ]],
   [selectIsDriveMounted, ['storage/drive-missing']],
-  [selectIsRolling, ['session/limit-reached', 'session/take-closed', 'session/not-rolling']],
+  [selectIsRolling, [
+    'session/limit-reached', 'session/take-closed', 'session/take-ended-early', 'session/not-rolling'
+  ]],
   [selectSessionState, ['session/not-confirmed', 'session/fps-locked', 'camera/busy']],
   [(state) => !selectHasHostLeft(state), ['membership/shoot-ended']],
   [selectHasHostContact, ['session/not-synced']],

@@ -7,6 +7,7 @@ import { subscribeToSelector } from '#core/foundation/common/store-subscription.
 import { createUuid } from '#core/foundation/common/uuid.js'
 import { getLastEventUs } from '#core/shoot/journal/take-state.js'
 import { createAbsenceMonitor } from '#core/shoot/session/absence-monitor.js'
+import { getFaultReason } from '#core/shoot/session/camera-reasons.js'
 import { createLocalTake } from '#core/shoot/session/local-take.js'
 import { createCheckpointWriter, findLongAbsenceStartUs } from '#core/shoot/session/session-checkpoint.js'
 import { SESSION_COMMAND_TYPES } from '#core/shoot/session/session-message-types.js'
@@ -97,8 +98,15 @@ export function startHostSession ({
     if (isRecorded && interruptedTakeId === takeId) hostTake.resumeTake()
   }
 
+  // The camera's problem ends with its cause, such as a loose drive cable, so a notice reports the end of the take.
+  function stopSoloTake ({ code }) {
+    const { number } = hostTake.getTake().header
+    notices.showLongNotice('session/take-ended-early', { number, reason: getFaultReason({ problemCode: code }) })
+    hostTake.stopTake()
+  }
+
   function handleSoloRecordingChange (activeRecording) {
-    if (activeRecording?.state === 'stopped') hostTake.stopTake()
+    if (activeRecording?.state === 'stopped') stopSoloTake(activeRecording.problem)
     // A new Recording gets the markers so far.
     else if (activeRecording?.state === 'recording') hostTake.updateTake()
   }
