@@ -102,3 +102,27 @@ test('a camera that was stopped on its own screen warns of its proxy, and not of
   await time.advanceClock(7000)
   assert.equal(camera.select(selectLeaveWarning), 'pendingUpload')
 })
+
+test('a camera warns of its proxy while its file is still being closed', async (context) => {
+  const { time, camera } = await setUpRollingShoot(context, { cameras: [SLOW_CAMERA] })
+  camera.services.link.setInRange(false)
+  await time.advanceClock(7000)
+  camera.controllers.session.stopLocalRecording()
+  assert.deepEqual(listRecordings(camera).map(({ status }) => status), ['recording'])
+  assert.equal(camera.select(selectLeaveWarning), 'pendingUpload')
+})
+
+test('a host warns of a proxy on a camera that is out of range, but not in a later session', async (context) => {
+  const { time, host, camera } = await setUpRollingShoot(context)
+  camera.services.link.setInRange(false)
+  await time.advanceClock(7000)
+  await host.controllers.session.stopTake()
+  await time.advanceClock(3000)
+  assert.equal(host.select(selectLeaveWarning), 'pendingDownload')
+
+  host.controllers.membership.leaveRole()
+  await time.advanceClock(1000)
+  host.controllers.membership.enterRole('lead')
+  await time.advanceClock(1000)
+  assert.equal(host.select(selectLeaveWarning), null)
+})

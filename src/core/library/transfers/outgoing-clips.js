@@ -25,6 +25,10 @@ export const selectUnsentClips = (state, hostDeviceId) => selectUnsentRecordings
 
 export const selectHasUnsentClips = (state, hostDeviceId) => selectUnsentClips(state, hostDeviceId).length > 0
 
+/** Unlike `selectHasUnsentClips`, it also counts a recording whose file is still open. */
+export const selectHasUnsentRecordings = (state, hostDeviceId) =>
+  selectUnsentRecordings(state).some(({ take }) => take.hostDeviceId === hostDeviceId)
+
 /** Returns why the file that the next step of `recording`'s transfer needs cannot be read, or null. */
 export function selectSourceBlocker (state, recording) {
   const { path, proxy } = recording

@@ -1,12 +1,13 @@
 // Who can leave a shoot. A camera can once the host has verified and released each of its proxies.
 
 import { selectAllRecordings, selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
+import { selectLocalDeviceId } from '#core/device/devices/devices-slice.js'
 import { sumValues } from '#core/foundation/common/numbers.js'
-import { selectUnsentRecordings } from '#core/library/transfers/outgoing-clips.js'
+import { selectHasUnsentRecordings } from '#core/library/transfers/outgoing-clips.js'
 import { selectIncomingTransfers } from '#core/library/transfers/transfer-selectors.js'
 import { selectHasHostLeft, selectHost, selectMembers } from '#core/peers/membership/membership-slice.js'
 
-import { selectIsRolling } from './session-selectors.js'
+import { selectIsRolling, selectSharedState } from './session-selectors.js'
 
 const listPendingTransfers = (state, deviceId) => selectIncomingTransfers(state)
   .flatMap(({ cameras }) => cameras).filter((camera) => camera.deviceId === deviceId && !camera.isComplete)
@@ -24,11 +25,17 @@ export const selectCanMemberLeave = (state, deviceId) => !selectIsRolling(state)
 export const selectCanEveryoneLeave = (state) =>
   selectMembers(state).every(({ deviceId, isLocal }) => isLocal || selectCanMemberLeave(state, deviceId))
 
+/** On a host: whether a take of this session lacks a proxy that is on another phone. */
+export const selectIsSessionProxyMissing = (state) => selectIncomingTransfers(state)
+  .filter(({ take }) => take.sessionId === selectSharedState(state)?.session.id)
+  .flatMap(({ cameras }) => cameras)
+  .some(({ deviceId, isReceived }) => !isReceived && deviceId !== selectLocalDeviceId(state))
+
 /** On a camera: null until its host ends the shoot, then `waiting` while that host lacks a proxy, then `done`. */
 export function selectDepartureState (state) {
   const hostDeviceId = selectHost(state)?.deviceId
   if (!(selectHasHostLeft(state) || state.transfers.isEnding[hostDeviceId]) || selectIsRecording(state)) return null
-  return selectUnsentRecordings(state).some(({ take }) => take.hostDeviceId === hostDeviceId) ? 'waiting' : 'done'
+  return selectHasUnsentRecordings(state, hostDeviceId) ? 'waiting' : 'done'
 }
 
 /** On a camera: its recordings of the host's latest session. */

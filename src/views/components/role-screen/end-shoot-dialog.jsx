@@ -22,7 +22,7 @@ function DepartureRow ({ member }) {
 }
 
 /** A host's question before it leaves between takes. It shows who can go, and can wait for the last copy. */
-export function EndShootDialog (dialogProps) {
+export function EndShootDialog ({ children, ...dialogProps }) {
   const { onConfirm } = dialogProps
   const { transfers } = useControllers()
   const members = useSelector(selectMembers)
@@ -34,6 +34,7 @@ export function EndShootDialog (dialogProps) {
 
   return (
     <Dialog {...dialogProps} {...isEnding && ENDING_PROPS}>
+      {children}
       {!isEnding && !canEveryoneLeave && (
         <Button label='End after the last copy' isCompact onPress={() => transfers.setShootEnding(true)} />
       )}

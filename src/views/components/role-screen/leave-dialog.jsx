@@ -38,6 +38,11 @@ const PROPS_BY_WARNING = {
     message: 'Leaving pauses them, and nothing is lost. ' +
       'They go on when you open the shoot again with the cameras nearby.'
   },
+  pendingDownload: {
+    ...TRANSFER_PROPS,
+    title: 'A camera’s copy has not arrived',
+    message: 'Nothing is lost. It comes when you open the shoot with that camera nearby.'
+  },
   upload: {
     ...TRANSFER_PROPS,
     title: 'This camera is still sending its copy',

@@ -1,7 +1,8 @@
-import { selectHasUnsentClips } from '#core/library/transfers/outgoing-clips.js'
+import { selectHasUnsentRecordings } from '#core/library/transfers/outgoing-clips.js'
 import { selectIsDownloading } from '#core/library/transfers/transfer-selectors.js'
 import { isConnected, selectHost, selectIsHost, selectRole } from '#core/peers/membership/membership-slice.js'
 import { selectCameraStates } from '#core/shoot/session/camera-state.js'
+import { selectIsSessionProxyMissing } from '#core/shoot/session/departure-selectors.js'
 import {
   selectIsLocallyStopped, selectIsRolling, selectRecordingDeviceIds
 } from '#core/shoot/session/session-selectors.js'
@@ -14,13 +15,12 @@ export function selectLeaveWarning (state) {
     if (host) return 'memberTake'
     return selectIsHost(state) ? 'hostTake' : 'soloTake'
   }
-  if (host && selectHasUnsentClips(state, host.deviceId)) {
-    return isConnected(host) ? 'upload' : 'pendingUpload'
-  }
-  return selectIsDownloading(state) ? 'download' : null
+  if (host && selectHasUnsentRecordings(state, host.deviceId)) return isConnected(host) ? 'upload' : 'pendingUpload'
+  if (selectIsDownloading(state)) return 'download'
+  return selectIsSessionProxyMissing(state) ? 'pendingDownload' : null
 }
 
-/** On a host during a take: what to do about the cameras that would miss its Cut, or null. */
+/** On a host: what to do about the cameras that missed its Cut or would miss it, or null. */
 export function selectLostCameraNote (state) {
   const isMissed = ({ deviceId, reason }) =>
     reason === 'noContact' && selectRecordingDeviceIds(state).includes(deviceId)
