@@ -1,9 +1,10 @@
 // The problems of one camera. `title` names the camera and the cause in one line, and `message` gives the advice.
 
 import { formatColour } from './camera-labels.js'
+import { quoteName } from './device-labels.js'
 import { formatCount, formatMinutes } from './format.js'
 
-const getDeviceText = ({ name, isLocal }) => isLocal ? 'this phone' : name
+const getDeviceText = ({ name, isLocal }) => isLocal ? 'this phone' : quoteName(name)
 
 const REASON_TEXTS = {
   storageFull: (device) => ['its storage is full', `Free up space on ${device}.`],
@@ -17,7 +18,10 @@ const REASON_TEXTS = {
   unavailable: (device) => ['it is not available', `Close any other app that uses the camera of ${device}.`],
   stalled: (device) => ['its picture froze', `If it keeps happening, restart Tallycut on ${device}.`],
   failed: (device) => ['it cannot save video', `If it keeps happening, check the storage of ${device} and restart it.`],
-  stoppedLocally: (device) => ['Stop was pressed on it', `Press record on ${device} to start it again.`]
+  stoppedLocally: (device) => [
+    'someone told it to',
+    `It was stopped on ${device} alone, by a button or by voice. Press record there to start it again.`
+  ]
 }
 
 function describeFault (params, verb, { prefix, suffix } = {}) {
@@ -55,7 +59,7 @@ export const CAMERA_PROBLEM_TEXTS = {
     title: `Camera ${slot} is on air, but ${reason === 'left' ? 'has left' : 'lost'}`,
     message: reason === 'left'
       ? 'Switch to another angle.'
-      : `Switch to another angle. If ${name} is only out of range, it keeps recording.`
+      : `Switch to another angle. If ${quoteName(name)} is only out of range, it keeps recording.`
   }),
   'session/camera-left': defineWarning((device) =>
     ['left the shoot', `The take goes on without it. Join again on ${device} to send what it recorded.`]),

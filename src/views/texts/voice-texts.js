@@ -1,3 +1,4 @@
+import { quoteName } from './device-labels.js'
 import { formatCount } from './format.js'
 
 const MODEL_INSTRUCTIONS = {
@@ -40,12 +41,12 @@ export const VOICE_TEXTS = {
       },
   'voice/photo-failed': ({ name }) => ({
     tone: 'warning',
-    title: `${name} could not take the photo`,
+    title: `${quoteName(name)} could not take the photo`,
     message: 'Its screen says why.'
   }),
   'voice/photo-unconfirmed': ({ name }) => ({
     tone: 'warning',
-    title: `${name} did not confirm the photo`,
+    title: `${quoteName(name)} did not confirm the photo`,
     message: 'Bring it closer, then say the word again.'
   })
 }

@@ -35,7 +35,7 @@ const STOP_CASES = {
   'a call or app has it': ({ services }) => services.camera.beginInterruption('inUse'),
   'it is too hot': ({ services }) => services.camera.beginInterruption('overheated'),
   'its picture froze': ({ services }) => { services.camera.state.encoderFault = 'stalled' },
-  'Stop was pressed on it': ({ controllers }) => controllers.session.stopLocalRecording()
+  'someone told it to': ({ controllers }) => controllers.session.stopLocalRecording()
 }
 
 for (const [cause, injectFault] of Object.entries(STOP_CASES)) {

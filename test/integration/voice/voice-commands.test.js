@@ -2,7 +2,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
+import { selectProblems } from '#core/realtime/problems/problem-selectors.js'
 import { selectIsRolling, selectMarkers, selectSessionState } from '#core/shoot/session/session-selectors.js'
+import { getCodeText } from '#views/texts/code-texts.js'
 
 import { setUpVoiceShoot } from './voice-fixtures.js'
 
@@ -102,3 +104,19 @@ for (const phrase of ['and cut', 'cut, cut']) {
     assert.equal(host.select(selectIsRolling), false)
   })
 }
+
+test('a camera that heard "cut" out of range names no button press, and starts again on "action"', async (context) => {
+  const { time, host, camera, speakPhrase } = await setUpVoiceShoot(context, { delaysMs: [null, 150] })
+  await speakPhrase('action')
+  camera.services.link.setInRange(false)
+  await time.advanceClock(7000)
+  await speakPhrase('cut')
+  camera.services.link.setInRange(true)
+  await time.advanceUntil(() => host.listProblemTitles()[0]?.includes('stopped'))
+
+  const { title, message } = getCodeText(host.select(selectProblems)[0])
+  assert.equal(title, 'Camera 2 stopped: someone told it to')
+  assert.match(message, /^It was stopped on “\u2068.+\u2069” alone, by a button or by voice\./)
+  await speakPhrase('action')
+  assert.deepEqual(host.listProblemTitles(), [])
+})

@@ -13,21 +13,22 @@ import { selectSendingText } from '#views/components/role-screen/sending-text.js
 import { useIsLargeText } from '#views/hooks/use-is-large-text.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { SPACING } from '#views/styles/tokens.js'
+import { quoteName } from '#views/texts/device-labels.js'
 import { formatNumbered } from '#views/texts/format.js'
 
 function describeDeliveredTakes (recordings, hostName) {
   const delivered = recordings.filter(({ status, isProxyDeleted }) => status === 'complete' && !isProxyDeleted)
   const numbers = [...new Set(delivered.map(({ take }) => take.number))].sort((left, right) => left - right)
-  if (numbers.length === 0) return `“${hostName}” is waiting for nothing from this phone.`
+  if (numbers.length === 0) return `${hostName} is waiting for nothing from this phone.`
   const isRange = numbers.length > 2 && numbers.at(-1) - numbers[0] === numbers.length - 1
   const takesText = isRange ? `Takes ${numbers[0]} to ${numbers.at(-1)}` : formatNumbered('Take', numbers)
-  return `${takesText} ${numbers.length === 1 ? 'is' : 'are'} on “${hostName}”.`
+  return `${takesText} ${numbers.length === 1 ? 'is' : 'are'} on ${hostName}.`
 }
 
 function selectContent (state) {
   const departureState = selectDepartureState(state)
   if (!departureState) return null
-  const { name } = selectHost(state)
+  const name = quoteName(selectHost(state).name)
   if (departureState === 'done') {
     const recordings = selectSessionRecordings(state)
     const note = recordings.length > 0 && `The full-quality files (${formatTotalSize(recordings)}) stay on this phone.`
@@ -35,7 +36,7 @@ function selectContent (state) {
   }
   const upload = selectUpload(state)
   const details = selectHasHostLeft(state)
-    ? { message: `“${name}” does not have this camera’s copy yet.`, note: 'Tap Last shoot on that phone to send it.' }
+    ? { message: `${name} does not have this camera’s copy yet.`, note: 'Tap Last shoot on that phone to send it.' }
     : { message: selectSendingText(state, null) ?? 'Saving the recording', fraction: upload?.fraction ?? 0 }
   return { icon: Hourglass, title: 'Stay nearby', ...details }
 }
