@@ -41,7 +41,8 @@ function RemoteControls () {
   const isLandscape = useIsLandscape()
   const isTablet = useIsTablet()
   const phoneButtonHeight = isLandscape ? 64 : 80
-  const buttonStyle = { flex: 1, minHeight: isTablet ? 128 : phoneButtonHeight }
+  // The basis exceeds TakeButton's padding and border, which MarkButton's container lacks, so both get one width.
+  const buttonStyle = { flexGrow: 1, flexBasis: SPACING.lg, minHeight: isTablet ? 128 : phoneButtonHeight }
 
   return (
     <>

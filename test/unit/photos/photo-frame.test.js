@@ -2,15 +2,14 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { SENSOR_ASPECT_RATIO, VIDEO_ASPECT_RATIO } from '#core/foundation/services/camera-settings.js'
-import { computePhotoFrame } from '#views/components/camera/photo-frame-geometry.js'
+import { computePhotoFrame, isFrameBeyondPreview } from '#views/components/camera/photo-frame-geometry.js'
 
 const formatSize = ({ width, height }) => `${Math.round(width)}x${Math.round(height)}`
 
 function describeFrame (aspect, options) {
   const availableSize = { width: 1440, height: 1440 }
-  const { frame, bounds, exceedsPreview } =
-    computePhotoFrame({ aspect, availableSize, orientation: 'landscape', ...options })
-  return [formatSize(frame), formatSize(bounds), exceedsPreview]
+  const { frame, bounds } = computePhotoFrame({ aspect, availableSize, orientation: 'landscape', ...options })
+  return [formatSize(frame), formatSize(bounds), isFrameBeyondPreview({ aspect, ...options })]
 }
 
 test('every photo lies inside the sensor preview', () => {

@@ -75,12 +75,15 @@ export function createSessionController ({
   const convertToSessionUs = (localUs) => lifecycle.getActiveSession()?.getTime()?.convertToSessionUs(localUs) ?? null
   const getNowUs = () => convertToSessionUs(clock.getMonotonicUs())
 
+  /** The guarded action resolves to false if it was refused. */
   const guardAction = (action) => async (options) => {
     const attempt = notices.startAttempt('session')
     try {
       await action(options)
+      return true
     } catch (error) {
       attempt.reportError(error)
+      return false
     }
   }
 
@@ -114,7 +117,10 @@ export function createSessionController ({
       membership.leaveRole()
     }),
 
-    /** `atLocalUs` is the local time of the press or of the spoken word. One from before Cut counts after it too. */
+    /**
+     * `atLocalUs` is the local time of the press or of the spoken word. One from before Cut counts after it too.
+     * Resolves to true once the host has the marker.
+     */
     addMarker: guardAction(({ source = 'button', atLocalUs = clock.getMonotonicUs() } = {}) => {
       assertValid('source', MARKER_SOURCE_SCHEMA, source)
       if (!selectCurrentTake(store.getState())) throw new AppError('session/not-rolling', 'no take is rolling')

@@ -13,6 +13,8 @@ import { useAdjuster } from './adjuster-provider.jsx'
 const SQUARE_SIZE = 56
 const LABEL_WIDTH = 112
 const VISIBLE_DURATION_MS = 2000
+// At a larger `point.y` the label is above the square, away from the scopes and the control strip at the bottom edge.
+const MAX_LABEL_BELOW_Y = 1 / 3
 
 /** Marks `point` of its parent: for a moment after it changes, and throughout an adjustment. */
 export function MeteringReticle ({ point, settings: { iso, focus }, isLocking }) {
@@ -27,8 +29,9 @@ export function MeteringReticle ({ point, settings: { iso, focus }, isLocking })
   useEffect(() => clock.scheduleTimeout(() => setExpiredSignature(signature), VISIBLE_DURATION_MS), [clock, signature])
   if (!point || (!camera && signature === expiredSignature)) return null
 
+  const position = { left: `${point.x * 100}%`, top: `${point.y * 100}%` }
   return (
-    <View style={[styles.reticle, { left: `${point.x * 100}%`, top: `${point.y * 100}%` }]}>
+    <View style={[styles.reticle, position, point.y > MAX_LABEL_BELOW_Y && styles.labelAbove]}>
       <View style={styles.square}><View style={styles.innerSquare} /></View>
       {label !== '' && <AppText variant='caption' allowFontScaling={false} style={styles.label}>{label}</AppText>}
     </View>
@@ -40,10 +43,12 @@ const useStyles = createStylesHook((colors) => ({
   reticle: {
     position: 'absolute',
     width: LABEL_WIDTH,
+    height: SQUARE_SIZE,
     alignItems: 'center',
     marginTop: -SQUARE_SIZE / 2,
     marginLeft: -LABEL_WIDTH / 2
   },
+  labelAbove: { flexDirection: 'column-reverse' },
   square: { width: SQUARE_SIZE, height: SQUARE_SIZE, borderWidth: BORDER_WIDTH, borderColor: colors.backdrop },
   innerSquare: { flex: 1, borderWidth: BORDER_WIDTH, borderColor: colors.text },
   label: { paddingHorizontal: SPACING.xs, backgroundColor: colors.surfaceOverlay }

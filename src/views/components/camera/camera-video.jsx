@@ -3,14 +3,13 @@ import { ActivityIndicator, StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectCamera } from '#core/capture/camera/camera-slice.js'
-import { selectPhotoConstraints } from '#core/capture/photos/photos-slice.js'
 import { HeldOrientationSensor } from '#views/components/camera-control/held-orientation-sensor.jsx'
 import { LocalGestures } from '#views/components/camera-control/local-gestures.jsx'
 import { VideoTools } from '#views/components/monitoring/video-tools.jsx'
 import { useControllers, useServices } from '#views/hooks/use-runtime.js'
 import { useColors } from '#views/styles/theme.js'
 
-import { PhotoFrame } from './photo-frame.jsx'
+import { PhotoFrame, selectFrameAspect } from './photo-frame.jsx'
 
 /** This device's own picture. While `isCovered` by another camera's, its tools do not run. */
 export function CameraVideo ({ isPhotoMode, isCovered }) {
@@ -18,7 +17,7 @@ export function CameraVideo ({ isPhotoMode, isCovered }) {
   const { camera: { Preview } } = useServices()
   const { setPhotoMode } = useControllers().camera
   const status = useSelector((state) => selectCamera(state).status)
-  const photoAspect = useSelector((state) => selectPhotoConstraints(state)?.settings.aspect)
+  const photoAspect = useSelector(selectFrameAspect)
 
   useEffect(() => {
     setPhotoMode(isPhotoMode)
@@ -26,7 +25,7 @@ export function CameraVideo ({ isPhotoMode, isCovered }) {
   }, [setPhotoMode, isPhotoMode])
 
   return (
-    <PhotoFrame aspect={isPhotoMode && status === 'ready' ? photoAspect : null}>
+    <PhotoFrame aspect={isPhotoMode ? photoAspect : null}>
       {(frameSize) => (
         <>
           <Preview style={StyleSheet.absoluteFill} />

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectPreviewAspectRatio } from '#core/capture/camera/camera-slice.js'
+import { selectCamera, selectPreviewAspectRatio } from '#core/capture/camera/camera-slice.js'
+import { selectPhotoConstraints } from '#core/capture/photos/photos-slice.js'
 import { selectIsRecording } from '#core/capture/recordings/recordings-slice.js'
-import { AppText } from '#views/components/common/app-text.jsx'
+import { Badge } from '#views/components/common/badge.jsx'
 import { ORIENTATION_POLL_INTERVAL_MS } from '#views/components/monitoring/video-tools.jsx'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { usePolledValue } from '#views/hooks/use-polled-value.js'
@@ -11,9 +12,22 @@ import { useServices } from '#views/hooks/use-runtime.js'
 import { createStylesHook } from '#views/styles/theme.js'
 import { BORDER_WIDTH } from '#views/styles/tokens.js'
 
-import { computePhotoFrame } from './photo-frame-geometry.js'
+import { computePhotoFrame, isFrameBeyondPreview } from './photo-frame-geometry.js'
 
 const hasSideMasks = ({ frame, bounds }) => frame.width < bounds.width
+
+/** The aspect that photo mode outlines, or null while the camera has no picture. */
+export const selectFrameAspect = (state) =>
+  selectCamera(state).status === 'ready' ? selectPhotoConstraints(state)?.settings.aspect ?? null : null
+
+/** Explains a frame that extends beyond the picture. The stage lays it out with its other labels. */
+export function PhotoFrameCaption () {
+  const aspect = useSelector(selectFrameAspect)
+  const previewAspectRatio = useSelector(selectPreviewAspectRatio)
+  const isRecording = useSelector(selectIsRecording)
+  return aspect !== null && isFrameBeyondPreview({ aspect, previewAspectRatio, isRecording }) &&
+    <Badge label='The photo fills this frame' />
+}
 
 /**
  * Outlines what a photo of `aspect` holds, and dims the rest of the picture, which `children(frameSize)` renders.
@@ -37,13 +51,7 @@ export function PhotoFrame ({ aspect, children }) {
         {geometry && (
           <View style={[StyleSheet.absoluteFill, styles.overlay, hasSideMasks(geometry) && styles.row]}>
             <View style={styles.mask} />
-            <View role='img' aria-label={`${aspect} frame`} style={[styles.frame, geometry.frame]}>
-              {geometry.exceedsPreview && (
-                <AppText variant='caption' maxFontSizeMultiplier={1.2} style={styles.caption}>
-                  The photo fills this frame
-                </AppText>
-              )}
-            </View>
+            <View role='img' aria-label={`${aspect} frame`} style={[styles.frame, geometry.frame]} />
             <View style={styles.mask} />
           </View>
         )}
@@ -57,6 +65,5 @@ const useStyles = createStylesHook((colors) => ({
   overlay: { pointerEvents: 'none' },
   row: { flexDirection: 'row' },
   mask: { flex: 1, backgroundColor: colors.backdrop },
-  frame: { justifyContent: 'flex-end', borderWidth: BORDER_WIDTH, borderColor: colors.text },
-  caption: { textAlign: 'center', backgroundColor: colors.surfaceOverlay }
+  frame: { borderWidth: BORDER_WIDTH, borderColor: colors.text }
 }))

@@ -18,6 +18,7 @@ import { SPACING } from '#views/styles/tokens.js'
 import { CameraProblem } from './camera-problem.jsx'
 import { CameraVideo } from './camera-video.jsx'
 import { DepartureOverlay } from './departure-overlay.jsx'
+import { PhotoFrameCaption } from './photo-frame.jsx'
 import { TallyLabel } from './tally-frame.jsx'
 
 /** The grid is upright only if every camera is. */
@@ -45,7 +46,10 @@ export function ViewfinderStage ({ view, isPhotoMode, isCompact, isDimmed, tally
   const portraitStyle = isCompact ? styles.leftEdge : topOverflow > 0 && styles.bottomStack
   const edges = (
     <View style={[styles.edges, isLandscape ? !isCompact && styles.bottomEdge : portraitStyle]}>
-      <View>{!isCovered && <TallyLabel size={isCompact || camera ? 'small' : tallySize} />}</View>
+      <View style={styles.labels}>
+        {!isCovered && <TallyLabel size={isCompact || camera ? 'small' : tallySize} />}
+        {hasOverlays && isPhotoMode && <PhotoFrameCaption />}
+      </View>
       <MonitorReadouts deviceId={isCovered ? camera?.deviceId : undefined} />
     </View>
   )
@@ -76,6 +80,7 @@ const useStyles = createStylesHook((colors) => ({
   video: { position: 'absolute', backgroundColor: colors.letterbox },
   dimmer: { alignItems: 'flex-end', justifyContent: 'flex-end', backgroundColor: colors.surfaceOverlay },
   edges: { flex: 1, justifyContent: 'space-between', gap: SPACING.xs, pointerEvents: 'none' },
+  labels: { alignItems: 'flex-start', gap: SPACING.xs },
   bottomEdge: { flexDirection: 'row', alignItems: 'flex-end' },
   bottomStack: { justifyContent: 'flex-end' },
   leftEdge: { width: '33%' }

@@ -15,7 +15,7 @@ import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { useSlotCamera } from '#views/hooks/use-slot-camera.js'
 import { useSwitchProps } from '#views/hooks/use-switch-props.js'
 import { createStylesHook, useColors } from '#views/styles/theme.js'
-import { getCardStyle, SPACING, TEXT_VARIANTS } from '#views/styles/tokens.js'
+import { BORDER_WIDTH, getCardStyle, SPACING, TEXT_VARIANTS } from '#views/styles/tokens.js'
 import { joinDetails } from '#views/texts/format.js'
 
 import { computeButtonLayout, ROW_NUMBER_WIDTH } from './switcher-button-layout.js'
@@ -62,6 +62,7 @@ function CameraButton ({ slot, camera, layout }) {
     <AppPressable
       role='button'
       aria-label={`Camera ${slot}, ${camera.name}, ${statusText}`}
+      aria-selected={isSelected && isRolling}
       accessibilityHint={joinDetails(...details)}
       style={({ pressed }) => [
         styles.button,
@@ -70,7 +71,7 @@ function CameraButton ({ slot, camera, layout }) {
         pressed && styles.pressed,
         tallyText && (isRolling ? styles.onAir : styles.opening),
         hasFault && styles.fault,
-        isSelected && isRolling && styles.onAirBorder
+        isSelected && isRolling && !tallyText && styles.onAirBorder
       ]}
       {...useSwitchProps(camera)}
     >
@@ -141,8 +142,9 @@ const useStyles = createStylesHook((colors) => ({
   pressed: { backgroundColor: colors.surfacePressed },
   fault: { borderColor: colors.warning },
   opening: { borderColor: colors.text, backgroundColor: colors.text },
-  onAir: { backgroundColor: colors.tally },
-  onAirBorder: { borderColor: colors.tally },
+  onAir: { borderColor: colors.tally, backgroundColor: colors.tally },
+  // For an on-air camera that is stopped or lost. The wider border replaces the padding, so the text keeps its width.
+  onAirBorder: { paddingHorizontal: BORDER_WIDTH, borderWidth: SPACING.xs, borderColor: colors.tally },
   swatch: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, width: 10, height: 10 },
   column: { alignSelf: 'stretch', alignItems: 'center' },
   row: { flexDirection: 'row', alignItems: 'center' },
