@@ -90,16 +90,20 @@ export const CAMERA_PROBLEM_TEXTS = {
   ]),
   'session/camera-sideways': defineWarning((device) =>
     ['is sideways: turn it', `Its shape is fixed. Turn ${device}, or set its shape to Auto under Adjust.`]),
-  'session/camera-resolution-differs': defineWarning((device, { actual, openingSlot }) => [
-    `records ${actual}, unlike camera ${openingSlot}`,
+  'session/camera-resolution-differs': defineWarning((device, { actual, referenceSlot }) => [
+    `records ${actual}, unlike camera ${referenceSlot}`,
     'Their full-quality files will differ. Set one resolution in Shoot setup on the host.'
   ]),
-  'session/camera-orientation-differs': defineWarning((device, { actual, expected, openingSlot, fix }) => [
-    fix ? `is in ${actual}, unlike camera ${openingSlot}` : `is in ${actual}: turn it or camera\u00a0${openingSlot}`,
-    `The take opens on camera ${openingSlot}, so it will be in ${expected}. Turn ${device}, or camera ${openingSlot}.`
-  ]),
-  'session/camera-colour-differs': defineWarning((device, { actual, openingSlot }) => [
-    `records ${formatColour(actual)}, unlike camera ${openingSlot}`,
+  'session/camera-orientation-differs': defineWarning((device, params) => {
+    const { actual, referenceSlot, openingSlot, openingValue, fix } = params
+    return [
+      `is in ${actual}${fix ? `, unlike camera ${referenceSlot}` : `: turn it or camera\u00a0${referenceSlot}`}`,
+      `The take opens on camera ${openingSlot}, so it will be in ${openingValue}. ` +
+        `Turn ${device}, or camera ${referenceSlot}.`
+    ]
+  }),
+  'session/camera-colour-differs': defineWarning((device, { actual, referenceSlot }) => [
+    `records ${formatColour(actual)}, unlike camera ${referenceSlot}`,
     'Their pictures will not match. Set one colour in Shoot setup on the host.'
   ])
 }

@@ -7,6 +7,7 @@ import { selectIsMismatchAccepted } from '#core/realtime/camera-control/camera-c
 import { selectIsTallyOn } from '#core/shoot/session/camera-state.js'
 import { selectMismatchProblems } from '#core/shoot/session/session-problems.js'
 import { selectSummary } from '#views/components/status-line/status-selectors.js'
+import { getCodeText } from '#views/texts/code-texts.js'
 
 import { createControlRig, createDeviceOptions, listNoticeTitles, LOG_DEVICE, pickSettings } from './control-rig.js'
 
@@ -54,8 +55,22 @@ test('the fix for an opening camera that alone is in portrait turns no other', a
   const { host, time } = await createControlRig(context, { cameras: [{}, {}] })
   host.services.camera.state.orientation = 'portrait'
   await time.advanceClock(1000)
-  assert.deepEqual(listMismatches(host).map(([, , fix]) => fix), Array(2).fill({ orientation: 'landscape' }))
+  assert.deepEqual(listMismatches(host), [['session/camera-orientation-differs', 1, { orientation: 'landscape' }]])
+  assert.match(
+    getCodeText(host.select(selectMismatchProblems)[0]).message,
+    /opens on camera 1, so it will be in portrait\. Turn this phone, or camera 2\.$/
+  )
 })
+
+for (const cameraCount of [1, 3]) {
+  test(`an opening camera that alone records Log is the one named (cameraCount ${cameraCount})`, async (context) => {
+    const { host, time } = await createControlRig(context, { host: LOG_DEVICE, cameras: Array(cameraCount).fill({}) })
+    await host.controllers.camera.updateSettings({ colour: 'Log' })
+    await time.advanceClock(1000)
+    assert.deepEqual(listMismatches(host), [['session/camera-colour-differs', 1, { colour: 'SDR' }]])
+    assert.deepEqual(host.listProblemTitles(), ['Camera 1 records Log, unlike camera 2'])
+  })
+}
 
 test('no fix makes a camera record sideways', async (context) => {
   const { host, camera, time } = await createControlRig(context)

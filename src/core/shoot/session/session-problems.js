@@ -120,25 +120,46 @@ const MISMATCH_CODES = {
 const isSideways = ({ heldOrientation }, orientationMode) =>
   heldOrientation !== null && orientationMode !== 'auto' && orientationMode !== heldOrientation
 
+/** The camera whose value of `key` is the most frequent. In a tie it is the earliest one in `candidates`. */
+function findMajorityCamera (cameras, candidates, key) {
+  const countCameras = (camera) => cameras.filter((other) => other[key] === camera[key]).length
+  return candidates.reduce((best, camera) => countCameras(camera) > countCameras(best) ? camera : best)
+}
+
 /** The opening camera's value, or else one that every camera has. Undefined if they share none. */
 function findCommonValue (cameras, openingCamera, key) {
-  const values = [openingCamera, ...cameras].map((camera) => camera[key])
-  const countCameras = (value) => cameras.filter((camera) => camera[key] === value).length
+  const candidates = [openingCamera, ...cameras]
   // A camera that takes another orientation may have to be turned, so the most frequent one wins.
   if (key === 'orientation') {
-    const orientation = values.reduce((best, value) => countCameras(value) > countCameras(best) ? value : best)
+    const { orientation } = findMajorityCamera(cameras, candidates, key)
     // No setting can turn a phone. `auto` is the fix if all are held alike, and a fixed orientation is sideways.
     if (!cameras.some((camera) => isSideways(camera, orientation))) return orientation
     return cameras.every(({ heldOrientation }) => heldOrientation === openingCamera.heldOrientation)
       ? 'auto'
       : undefined
   }
-  return values.concat(openingCamera.formatOptions?.[key] ?? [])
+  return candidates.map((camera) => camera[key]).concat(openingCamera.formatOptions?.[key] ?? [])
     .find((value) => cameras.every(({ formatOptions }) => formatOptions?.[key].includes(value)))
 }
 
+/** The cameras outside the majority. In a tie, those that the fix changes, or else those unlike the opening camera. */
+function findMismatches (cameras, openingCamera, [key, code]) {
+  const value = findCommonValue(cameras, openingCamera, key)
+  const candidates = [openingCamera, ...cameras]
+  const referenceCamera =
+    findMajorityCamera(cameras, [...candidates.filter((camera) => camera[key] === value), ...candidates], key)
+  const params = {
+    referenceSlot: referenceCamera.slot,
+    openingSlot: openingCamera.slot,
+    openingValue: openingCamera[key],
+    fix: value ? { [key]: value } : null
+  }
+  return cameras.filter((camera) => camera[key] !== referenceCamera[key])
+    .map((camera) => createCameraProblem(code, camera, { ...params, actual: camera[key] }))
+}
+
 /**
- * Between takes, the cameras whose video is sideways or differs from the opening camera's. Each has the
+ * Between takes, the cameras whose video is sideways or differs from that of the others. Each has the
  * parameter `fix`: the settings that end it when every camera takes them, or null.
  */
 export const selectMismatchProblems = createSelector(
@@ -146,18 +167,11 @@ export const selectMismatchProblems = createSelector(
   (cameras, openingSlot) => {
     const readyCameras = cameras.filter(({ state }) => state === 'ready')
     const openingCamera = readyCameras.find(({ slot }) => slot === openingSlot)
-    const findMismatches = ([key, code]) => readyCameras
-      .filter((camera) => openingCamera && camera[key] !== openingCamera[key])
-      .map((camera) => {
-        const value = findCommonValue(readyCameras, openingCamera, key)
-        const fix = value ? { [key]: value } : null
-        const params = { actual: camera[key], expected: openingCamera[key], openingSlot, fix }
-        return createCameraProblem(code, camera, params)
-      })
     return [
       ...readyCameras.filter((camera) => isSideways(camera, camera.orientationMode))
         .map((camera) => createCameraProblem('session/camera-sideways', camera, { fix: { orientation: 'auto' } })),
-      ...Object.entries(MISMATCH_CODES).flatMap(findMismatches)
+      ...Object.entries(MISMATCH_CODES)
+        .flatMap((entry) => openingCamera ? findMismatches(readyCameras, openingCamera, entry) : [])
     ]
   }
 )
