@@ -108,7 +108,7 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
       }
     },
 
-    loadThumbnail: imports.loadThumbnail,
+    findThumbnail: imports.findThumbnail,
 
     /** Only `addAddress` and `importDirectory` reject. Any other failure becomes a notice. */
     actions: {
@@ -117,6 +117,7 @@ export async function startCompanion ({ services, transports, stateDirectory, ou
       dismissNotice: notices.dismissNotice,
       addAddress: typedTransport.addAddress,
       removeAddress: (address) => typedTransport.removeAddress(address).catch(reportError),
+      requestThumbnail: imports.requestThumbnail,
       importGroups,
       stopImport: (groupId) => imports.stopImport(groupId).catch(reportError),
       importDirectory: imports.importDirectory,

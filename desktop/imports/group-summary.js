@@ -68,6 +68,7 @@ function summarizeGroup (context) {
     durationMs: host ? getEditDurationMs(host.edit) : findLastEndMs(sources.flatMap(listRecordings)),
     directory: entry?.directory ?? null,
     thumbnailId: imports.hasThumbnail(group) ? header.id : null,
+    isThumbnailLoaded: imports.isThumbnailLoaded(group),
     isRequested,
     canStop: statuses.some((status) => STOPPABLE_STATUSES.includes(status)),
     // A file that the user has moved away is not new.
@@ -100,6 +101,7 @@ function summarizeProject ({ group: { header, entry, project }, imports }, summa
     name: project.name,
     host: { deviceId: project.deviceId, deviceName: project.deviceName },
     thumbnailId: takes[0]?.thumbnailId ?? null,
+    isThumbnailLoaded: takes[0]?.isThumbnailLoaded ?? false,
     isNew: !entry || takes.some(({ isNew }) => isNew),
     hasEveryAngle: isUpToDate && takes.every(({ hasEveryAngle }) => hasEveryAngle),
     isComplete: isUpToDate && takes.every(({ isComplete }) => isComplete),

@@ -90,7 +90,9 @@ export function createImportController ({
     hasCurrentTimelines: library.hasCurrentTimelines,
     getGainStatus: takeDetails.getGainStatus,
     hasThumbnail: takeDetails.hasThumbnail,
-    loadThumbnail: takeDetails.loadThumbnail,
+    isThumbnailLoaded: takeDetails.isThumbnailLoaded,
+    requestThumbnail: takeDetails.requestThumbnail,
+    findThumbnail: takeDetails.findThumbnail,
 
     /** A project brings its takes. Also tries each failed file of these groups again. */
     importGroups: (groupIds) => enqueueTask(async () => {

@@ -1,4 +1,5 @@
 // Fetches what a phone computes from a take's media, its thumbnail and its gains, and stores both with the import.
+// The thumbnail of a take that is not imported is fetched when the page requests it, and is kept only in memory.
 
 import { AppError, serializeError } from '#core/foundation/common/app-error.js'
 import { createJobScheduler } from '#core/foundation/common/job-scheduler.js'
@@ -6,7 +7,7 @@ import { listMediaFiles } from '#desktop/library/entry-files.js'
 
 // The timeout of `desktop/get-gains`. The phone may first have to measure the levels of every proxy.
 const GAINS_TIMEOUT_MS = 600_000
-// The timeout of `desktop/get-thumbnail`. The page requests every visible take's at once, and does not ask again.
+// The timeout of `desktop/get-thumbnail`. The phone may first have to decrypt the file.
 const THUMBNAIL_TIMEOUT_MS = 120_000
 
 const hasCurrentGains = ({ entry, host }) =>
@@ -14,6 +15,8 @@ const hasCurrentGains = ({ entry, host }) =>
 
 export function createTakeDetails ({ clock, logger, hub, library, listCatalogs, listGroups, onChange }) {
   const gainProblemsByGroupId = new Map()
+  // Each thumbnail that the page has requested: its base64, or null until it arrives.
+  const requestedThumbnailsByGroupId = new Map()
 
   /** Returns the id of a connected phone that has the take's thumbnail, or undefined. The host's shows the edit. */
   function findThumbnailDeviceId ({ header, host }) {
@@ -23,7 +26,11 @@ export function createTakeDetails ({ clock, logger, hub, library, listCatalogs, 
     return deviceIds.find((deviceId) => deviceId === host?.deviceId) ?? deviceIds[0]
   }
 
-  async function requestThumbnail (group, signal) {
+  /** A thumbnail in memory is given only while a phone offers it, so a vault that locks withdraws it. */
+  const findThumbnailBase64 = (group) => group.entry?.manifest.thumbnailBase64 ||
+    (findThumbnailDeviceId(group) && requestedThumbnailsByGroupId.get(group.header.id))
+
+  async function fetchThumbnail (group, signal) {
     const takeId = group.header.id
     const options = { signal, timeoutMs: THUMBNAIL_TIMEOUT_MS }
     const { jpegBase64 } =
@@ -33,7 +40,10 @@ export function createTakeDetails ({ clock, logger, hub, library, listCatalogs, 
   }
 
   const saveThumbnail = async (group, signal) =>
-    library.saveThumbnail(group.header.id, await requestThumbnail(group, signal))
+    library.saveThumbnail(group.header.id, await fetchThumbnail(group, signal))
+
+  const cacheThumbnail = async (group, signal) =>
+    requestedThumbnailsByGroupId.set(group.header.id, await fetchThumbnail(group, signal))
 
   async function saveGains ({ header: { id: takeId }, host }, signal) {
     try {
@@ -50,15 +60,18 @@ export function createTakeDetails ({ clock, logger, hub, library, listCatalogs, 
   }
 
   function listGroupJobs (group) {
-    const { header, entry: { manifest }, host } = group
-    const needsThumbnail = !manifest.thumbnailBase64 && listMediaFiles(manifest).length > 0
-    const needsGains = !hasCurrentGains(group) && hub.getPeer(host.deviceId)
+    const { header, entry, host } = group
+    const isThumbnailStored = Boolean(entry?.manifest.thumbnailBase64)
+    const shouldSaveThumbnail = entry && !isThumbnailStored && listMediaFiles(entry.manifest).length > 0
+    const needsThumbnail =
+      shouldSaveThumbnail || (!isThumbnailStored && requestedThumbnailsByGroupId.get(header.id) === null)
+    const needsGains = entry && !hasCurrentGains(group) && hub.getPeer(host.deviceId)
     // `deviceId` appears when the vault is unlocked. It is in the gains' key too, so an unlock also ends their backoff.
     const deviceId = (needsThumbnail || needsGains) && findThumbnailDeviceId(group)
     const createJob = (queueId, saveDetail, signature) =>
       ({ key: [queueId, header.id, deviceId, signature].join(), queueId, group, saveDetail })
     return [
-      needsThumbnail && deviceId && createJob('thumbnails', saveThumbnail),
+      needsThumbnail && deviceId && createJob('thumbnails', shouldSaveThumbnail ? saveThumbnail : cacheThumbnail),
       needsGains && createJob('gains', saveGains, host.edit.gainSignature)
     ].filter(Boolean)
   }
@@ -66,7 +79,7 @@ export function createTakeDetails ({ clock, logger, hub, library, listCatalogs, 
   const { requestUpdate, dispose } = createJobScheduler({
     clock,
     logger,
-    listJobs: () => listGroups().filter(({ entry }) => entry).flatMap(listGroupJobs),
+    listJobs: () => listGroups().flatMap(listGroupJobs),
     runJob: ({ group, saveDetail }, signal) => saveDetail(group, signal)
   })
 
@@ -74,6 +87,7 @@ export function createTakeDetails ({ clock, logger, hub, library, listCatalogs, 
     requestUpdate,
     dispose,
     hasThumbnail: (group) => Boolean(group.entry?.manifest.thumbnailBase64 ?? findThumbnailDeviceId(group)),
+    isThumbnailLoaded: (group) => Boolean(findThumbnailBase64(group)),
 
     /** Returns `current`, `measuring`, `locked`, `failed` or `disconnected`. */
     getGainStatus (group) {
@@ -83,11 +97,18 @@ export function createTakeDetails ({ clock, logger, hub, library, listCatalogs, 
       return problem ? (problem.code === 'vault/locked' ? 'locked' : 'failed') : 'measuring'
     },
 
-    /** Resolves to a JPEG's bytes, or to null. */
-    async loadThumbnail (groupId) {
+    requestThumbnail (groupId) {
+      if (!requestedThumbnailsByGroupId.has(groupId)) requestedThumbnailsByGroupId.set(groupId, null)
+      requestUpdate()
+    },
+
+    /**
+     * Returns a JPEG's bytes, or null. It never waits for a phone: a browser has six connections to the page's server,
+     * so pending images would hold up every action.
+     */
+    findThumbnail (groupId) {
       const group = listGroups().find(({ header }) => header.id === groupId)
-      const jpegBase64 = group && (group.entry?.manifest.thumbnailBase64 ?? (findThumbnailDeviceId(group) &&
-        await requestThumbnail(group).catch((error) => logger.warn(`group ${groupId} has no thumbnail`, error))))
+      const jpegBase64 = group && findThumbnailBase64(group)
       return jpegBase64 ? Buffer.from(jpegBase64, 'base64') : null
     }
   }

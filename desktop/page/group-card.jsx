@@ -3,6 +3,7 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard'
 import FolderOpen from 'lucide-react-native/icons/folder-open'
 import Square from 'lucide-react-native/icons/square'
 import SquareCheck from 'lucide-react-native/icons/square-check'
+import { useEffect } from 'react'
 import { Image, Pressable, View } from 'react-native'
 
 import { AlertBox } from '#views/components/common/alert-box.jsx'
@@ -20,15 +21,16 @@ import {
 } from './group-texts.js'
 import { SourceRow } from './source-row.jsx'
 
-function GroupThumbnail ({ thumbnailId, title }) {
+function GroupThumbnail ({ group: { thumbnailId, isThumbnailLoaded }, title }) {
   const styles = useStyles()
   const colors = useColors()
   const source = { uri: formatApiUrl('thumbnail', { id: thumbnailId }) }
+  useEffect(() => { if (thumbnailId) runAction('requestThumbnail', thumbnailId) }, [thumbnailId])
 
   return (
     <View style={styles.thumbnail}>
       <Clapperboard size={20} color={colors.textSecondary} />
-      {thumbnailId && <Image aria-label={`Picture of ${title}`} source={source} style={styles.image} />}
+      {isThumbnailLoaded && <Image aria-label={`Picture of ${title}`} source={source} style={styles.image} />}
     </View>
   )
 }
@@ -61,7 +63,7 @@ export function GroupCard ({ group, isSelected, onToggle }) {
           onKeyDown={handleKeyDown}
         >
           <View><CheckIcon size={20} color={colors.text} /></View>
-          {(group.number !== null || takes) && <GroupThumbnail thumbnailId={group.thumbnailId} title={title} />}
+          {(group.number !== null || takes) && <GroupThumbnail group={group} title={title} />}
           <View style={styles.text}>
             <AppText variant='heading'>{title}</AppText>
             <AppText variant='caption' color='textSecondary'>{formatGroupDetails(group)}</AppText>

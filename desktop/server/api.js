@@ -20,6 +20,7 @@ const ARGUMENT_SCHEMAS = new Map(Object.entries({
   deletePhone: UUID_SCHEMA,
   addAddress: TEXT_SCHEMA,
   removeAddress: TEXT_SCHEMA,
+  requestThumbnail: TEXT_SCHEMA,
   importGroups: defineArray(TEXT_SCHEMA),
   stopImport: TEXT_SCHEMA,
   importDirectory: TEXT_SCHEMA,
@@ -61,8 +62,8 @@ async function runAction (companion, actionName, request, response) {
   response.writeHead(200, { 'Content-Type': 'application/json' }).end(JSON.stringify({ problem }))
 }
 
-async function sendThumbnail (companion, groupId, response) {
-  const bytes = await companion.loadThumbnail(groupId)
+function sendThumbnail (companion, groupId, response) {
+  const bytes = companion.findThumbnail(groupId)
   if (bytes) response.writeHead(200, { 'Content-Type': 'image/jpeg' }).end(bytes)
   else response.writeHead(204).end()
 }
@@ -70,7 +71,7 @@ async function sendThumbnail (companion, groupId, response) {
 export async function handleApiRequest (companion, { path, query }, request, response) {
   const name = path.slice('/api/'.length)
   if (request.method === 'GET' && name === 'state') streamState(companion, response)
-  else if (request.method === 'GET' && name === 'thumbnail') await sendThumbnail(companion, query.get('id'), response)
+  else if (request.method === 'GET' && name === 'thumbnail') sendThumbnail(companion, query.get('id'), response)
   else if (request.method === 'POST' && ARGUMENT_SCHEMAS.has(name)) await runAction(companion, name, request, response)
   else response.writeHead(404).end()
 }
