@@ -55,11 +55,20 @@ test('a camera or a whole take without a clip is said to have no video', () => {
   assert.equal(describeStatus(emptyTake).text, 'No video')
 })
 
-test('a project names the cameras that its takes lack, before and after its export', () => {
+test('a project names the cameras that each of its takes lacks, before and after its export', () => {
   const take = buildReadyTake()
   const takes = [take, { ...take, number: 2, clips: take.clips.slice(0, 2) }]
   assert.deepEqual([{}, { exportSignature: computeJoinedSignature(takes) }, { exportSignature: '[]' }]
     .map((project) => describeProjectStatus(project, takes).text),
-  ['Ready. Camera 3 has no video', 'Exported without camera 3', 'Changed since export. Camera 3 has no video'])
+  [
+    'Ready. Camera 3 of take 2 has no video',
+    'Exported without camera 3 of take 2',
+    'Changed since export. Camera 3 of take 2 has no video'
+  ])
+  const otherTakes = [...takes, { ...take, number: 5, clips: take.clips.slice(0, 1) }]
+  assert.equal(
+    describeProjectStatus({ exportSignature: computeJoinedSignature(otherTakes) }, otherTakes).text,
+    'Exported without camera 3 of take 2 and cameras 2 and 3 of take 5'
+  )
   assert.deepEqual(describeProjectStatus({}, [take]), { text: 'Ready', color: 'text' })
 })

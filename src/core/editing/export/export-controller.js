@@ -9,7 +9,7 @@ import { getIsoDate } from '#core/foundation/services/clock.js'
 import { removeWorkingFile } from '#core/foundation/storage/working-files.js'
 import { selectComposition } from '#core/library/projects/projects-slice.js'
 import { computeJoinedSignature } from '#core/library/takes/export-signature.js'
-import { listCoverageGaps } from '#core/library/takes/take-coverage.js'
+import { listJoinedCoverageGaps } from '#core/library/takes/take-coverage.js'
 
 import { isWholeExport } from './export-plan.js'
 import { createExportRenderer, EXPORT_DIRECTORY } from './export-renderer.js'
@@ -131,7 +131,7 @@ export function createExportController ({
         await prepareTakes(sourceTakes, { signal: abortController.signal })
         const composition = selectComposition(store.getState(), takeId)
         const { takes } = composition
-        updateExport({ signature: computeJoinedSignature(takes), gaps: takes.flatMap(listCoverageGaps) })
+        updateExport({ signature: computeJoinedSignature(takes), gaps: listJoinedCoverageGaps(takes) })
         const file = await renderFile({ composition, options, signal: abortController.signal })
         setRender({ takeIds: takes.map(({ id }) => id), file })
         updateExport({ status: 'finished', fraction: 1, pauseReason: null })

@@ -42,4 +42,8 @@ export const listSlotCoverages = weakMapMemoize((take) =>
 
 export const listCoverageGaps = (take) => listSlotCoverages(take).filter(({ extent }) => extent !== 'full')
 
+/** The gaps of takes that play as one. If there are several takes, each gap has its `takeNumber`. */
+export const listJoinedCoverageGaps = (takes) => takes.flatMap((take) =>
+  listCoverageGaps(take).map((gap) => takes.length > 1 ? { ...gap, takeNumber: take.number } : gap))
+
 export const hasVideo = (take) => listSlotCoverages(take).some(({ extent }) => extent !== 'none')

@@ -4,7 +4,7 @@ import { selectEditSummary } from '#core/editing/editor/editor-selectors.js'
 import { sumValues } from '#core/foundation/common/numbers.js'
 import { getOriginal, sumTakeBytes } from '#core/library/copies/copy-selectors.js'
 import { computeJoinedSignature } from '#core/library/takes/export-signature.js'
-import { hasVideo, listCoverageGaps, listSlotCoverages } from '#core/library/takes/take-coverage.js'
+import { hasVideo, listJoinedCoverageGaps, listSlotCoverages } from '#core/library/takes/take-coverage.js'
 import { isTakeEditable } from '#core/library/takes/take.js'
 import { computeTransferFraction } from '#views/components/transfers/pending-transfers.js'
 import { formatGaps, formatOmissions } from '#views/texts/coverage-texts.js'
@@ -14,7 +14,7 @@ import {
 } from '#views/texts/format.js'
 
 function describeExportStatus (takes, { wasExported, isCurrent }) {
-  const gaps = takes.flatMap(listCoverageGaps)
+  const gaps = listJoinedCoverageGaps(takes)
   const label = isCurrent ? 'Exported' : wasExported ? 'Changed since export' : 'Ready'
   if (gaps.length === 0) return { text: label, color: 'text' }
   return { text: isCurrent ? `${label} ${formatOmissions(gaps)}` : `${label}. ${formatGaps(gaps)}`, color: 'warning' }
