@@ -7,7 +7,7 @@ import { listPlacedClips } from '#core/library/takes/placed-clips.js'
 
 import { createPlacement } from './clip-placement.js'
 import { findMovableCut } from './cuts.js'
-import { convertToTakeFrame, findAtOutputFrame, hasSlotVideo } from './timeline.js'
+import { convertToTakeFrame, findAtOutputFrame, findSlotClip } from './timeline.js'
 
 /**
  * @typedef {object} EditCommand
@@ -31,7 +31,7 @@ const RANGE_BUILDERS = {
   reswitch ({ take, timeline, segment, frame, selection, slot }) {
     const [firstFrame, lastFrame] = selection ?? [frame, segment.outputEndFrame - 1]
     const range = convertToTakeRange(timeline, firstFrame, lastFrame)
-    if (!hasSlotVideo(timeline, slot, firstFrame, lastFrame) && !isSlotPending(take, slot, range)) {
+    if (!findSlotClip(timeline, slot, firstFrame, lastFrame) && !isSlotPending(take, slot, range)) {
       const message = `slot ${slot} has no clip in output frames ${firstFrame} to ${lastFrame}`
       throw new AppError('editor/no-picture', message, { params: { slot } })
     }

@@ -91,10 +91,12 @@ function listRemovals (timeline, takeSegments, takeFrameCount) {
 export const findAtOutputFrame = (ranges, outputFrame) =>
   ranges[findFloorIndex(ranges, 'outputStartFrame', outputFrame)]
 
-/** True if `slot` has video on any output frame from `firstFrame` to `lastFrame`. */
-export const hasSlotVideo = ({ spans }, slot, firstFrame, lastFrame) =>
-  sliceByRange(spans, 'outputStartFrame', firstFrame, lastFrame)
-    .some(({ placements }) => placements.some(({ clip }) => clip.slot === slot))
+/** Returns the first clip of `slot` with video on any output frame from `firstFrame` to `lastFrame`, or undefined. */
+export function findSlotClip ({ spans }, slot, firstFrame, lastFrame) {
+  const findPlacement = ({ placements }) => placements.find(({ clip }) => clip.slot === slot)
+  const span = sliceByRange(spans, 'outputStartFrame', firstFrame, lastFrame).find(findPlacement)
+  return span && findPlacement(span).clip
+}
 
 export function convertToTakeFrame ({ spans }, outputFrame) {
   const span = findAtOutputFrame(spans, outputFrame)

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
 import { isSlotPending } from '#core/editing/editor/edit-operations.js'
-import { convertToTakeFrame, findAtOutputFrame, hasSlotVideo } from '#core/editing/editor/timeline.js'
+import { findAtOutputFrame, findSlotClip } from '#core/editing/editor/timeline.js'
 import { VIDEO_ASPECT_RATIO } from '#core/foundation/services/camera-settings.js'
-import { getClipThumbnailSource } from '#core/library/thumbnails/thumbnail-sources.js'
 import { AppPressable } from '#views/components/common/app-pressable.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Thumbnail } from '#views/components/common/thumbnail.jsx'
@@ -13,6 +12,7 @@ import { createStylesHook, useColors } from '#views/styles/theme.js'
 import { BORDER_WIDTH, FONT_FAMILIES, MIN_TARGET_SIZE, PRESSED_OPACITY, SPACING } from '#views/styles/tokens.js'
 import { abbreviateName } from '#views/texts/camera-names.js'
 
+import { getAngleSource } from './angle-sources.js'
 import { usePlaybackValue, useSampledFrame } from './use-playback.js'
 
 const GAP = SPACING.xs
@@ -24,13 +24,6 @@ const GRID_COLUMN_WIDTH_PERCENT = 24
 const TEXT_PROPS = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
 
 const divideLength = (length, count) => Math.max(0, Math.floor((length + GAP) / count - GAP))
-
-function getAngleSource (timeline, slot, frame) {
-  const outputFrame = Math.min(frame, timeline.frameCount - 1)
-  const placement = findAtOutputFrame(timeline.spans, outputFrame).placements.find(({ clip }) => clip.slot === slot)
-  const takeFrame = convertToTakeFrame(timeline, outputFrame)
-  return getClipThumbnailSource({ clip: placement?.clip, fps: timeline.fps, takeFrame })
-}
 
 /**
  * Each camera's frame at the playhead, in one row, or with `isGrid` in two rows that fit the parent's height.
@@ -53,7 +46,7 @@ export function AngleButtons ({ take, cameras, playback, timeline, isGrid, onSel
   const nameOptions = { names: cameras.map(({ name }) => name), width: width - NUMBER_WIDTH - 4 * NAME_PADDING }
 
   const buttons = cameras.map(({ slot, name }) => {
-    const hasVideo = hasSlotVideo(timeline, slot, span.outputStartFrame, segment.outputEndFrame - 1)
+    const hasVideo = Boolean(findSlotClip(timeline, slot, span.outputStartFrame, segment.outputEndFrame - 1))
     const isPending = !hasVideo && isSlotPending(take, slot, { ...span, endFrame: segment.endFrame })
     const [absenceLabel, absenceText] = isPending ? ['still arriving', 'Arriving'] : ['no picture here', 'None']
     const backgroundColor = slotColors[slot - 1]
