@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectTier } from '#core/device/entitlement/entitlement-slice.js'
+import { selectEntitlement } from '#core/device/entitlement/entitlement-slice.js'
 import { MAX_LOAN_DAYS } from '#core/device/entitlement/loan-rules.js'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Columns } from '#views/components/common/columns.jsx'
@@ -23,11 +23,13 @@ const PRO_FEATURES = [
 
 export function ProPage () {
   const colors = useColors()
-  const tier = useSelector(selectTier)
+  const { tier, expiresAt } = useSelector(selectEntitlement)
+  // Whoever has Pro, or had a seat, opens this page for their plan. Anyone else opens it for the price.
+  const isPlanFirst = tier !== 'free' || expiresAt !== null
 
   return (
     <Screen title='Tallycut Pro'>
-      {tier === 'free' && <SwitcherIllustration />}
+      {isPlanFirst ? <TierStatus /> : <SwitcherIllustration />}
       <Columns>
         <Section title='Pro includes'>
           {PRO_FEATURES.map((feature) => (
@@ -39,7 +41,7 @@ export function ProPage () {
         </Section>
         <PurchaseControls />
       </Columns>
-      <TierStatus />
+      {!isPlanFirst && <TierStatus />}
     </Screen>
   )
 }

@@ -55,7 +55,9 @@ test('the old code stays valid after an unlock replaces the key, and then both c
   codes.push(vault.getRecoveryCode())
   items.push(await capturePhoto())
   assert.notEqual(codes[0], codes[1])
+  assert.ok(device.listNoticeCodes().includes('vault/key-lost'))
   await vault.restoreVault(codes[0])
+  assert.equal(device.listNoticeCodes().includes('vault/key-lost'), false)
   for (const code of codes) await assertRestorable(device, code, items)
 })
 

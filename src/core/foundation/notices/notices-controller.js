@@ -13,6 +13,8 @@ export function createNoticesController ({ store, logger }) {
   /** `{ noticeId }` for each failure that is being retried. Several can share one notice. */
   const holds = new Set()
   const dismissNotice = (noticeId) => { store.dispatch(removeNotice(noticeId)) }
+  const dismissMatchingNotices = (isMatch) =>
+    selectNotices(store.getState()).filter(isMatch).forEach(({ id }) => dismissNotice(id))
 
   function createReporter (fields) {
     function showNotice (code, params = {}) {
@@ -33,12 +35,13 @@ export function createNoticesController ({ store, logger }) {
   return {
     ...createReporter(),
     dismissNotice,
+    withdrawNotices: (code) => dismissMatchingNotices((notice) => notice.code === code),
     /** For an important event that comes unprompted, when the user may be in front of the camera. */
     showLongNotice: createReporter({ isLong: true }).showNotice,
 
     /** Ends the notices of the previous attempt at `action`. Returns `{ showNotice, reportError }` for this one. */
     startAttempt (action) {
-      for (const notice of selectNotices(store.getState())) if (notice.action === action) dismissNotice(notice.id)
+      dismissMatchingNotices((notice) => notice.action === action)
       return createReporter({ action })
     },
 

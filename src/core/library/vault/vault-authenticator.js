@@ -36,6 +36,7 @@ export function createVaultAuthenticator ({ store, notices, keyring, settings, r
       await recoveryCodes.linkCode(restoredCode, { isConfirmed: true })
     }
     recoveryCodes.unlockLinkedKeys()
+    if (restoredCode) notices.withdrawNotices('vault/key-lost')
     const hadCode = recoveryCodes.getCurrentCode() !== null
     // The items open without these two steps, and the next unlock repeats them.
     try {

@@ -8,6 +8,7 @@ import { Button } from '#views/components/common/button.jsx'
 import { ListRow } from '#views/components/common/list-row.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { ProblemAlert } from '#views/components/notices/problem-alert.jsx'
+import { useNoticeWithdrawal } from '#views/components/notices/use-notice-withdrawal.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 
 import { useLoanListener, useRequest } from './entitlement-hooks.js'
@@ -21,12 +22,13 @@ export function TierStatus () {
   const isExpiryUnverified = useSelector(selectIsExpiryUnverified)
   const { isBusy, outcome } = useRequest('verify')
   useLoanListener(tier === 'lent' ? [seat] : [])
+  const hasSeatEnded = tier === 'free' && seat !== null
+  useNoticeWithdrawal(hasSeatEnded && 'seat-loan/expired')
 
   return (
     <Section title='Your plan'>
-      <ListRow {...getTierText({ tier, expiresAt })} />
       {tier === 'free' && purchaseState === 'revoked' && <ProblemAlert problem={{ code: 'billing/revoked' }} />}
-      {tier === 'free' && seat && (
+      {hasSeatEnded && (
         <ProblemAlert problem={{ code: 'seat-loan/expired', params: { expiresAt } }}>
           {isExpiryUnverified && (
             <>
@@ -37,6 +39,7 @@ export function TierStatus () {
         </ProblemAlert>
       )}
       {isExpiryUnverified && outcome && <ProblemAlert problem={outcome} />}
+      <ListRow {...getTierText({ tier, expiresAt })} />
     </Section>
   )
 }

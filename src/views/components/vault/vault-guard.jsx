@@ -7,6 +7,7 @@ import { serializeError } from '#core/foundation/common/app-error.js'
 import { selectIsVaultUnlocked } from '#core/library/vault/vault-slice.js'
 import { Button } from '#views/components/common/button.jsx'
 import { StatusMessage } from '#views/components/common/status-message.jsx'
+import { useNoticeWithdrawal } from '#views/components/notices/use-notice-withdrawal.js'
 import { useControllers } from '#views/hooks/use-runtime.js'
 import { getCodeText } from '#views/texts/code-texts.js'
 
@@ -34,6 +35,7 @@ function WorkingCopies ({ paths, renderStatus, children }) {
   useEffect(() => vault.retainWorkingCopies(JSON.parse(pathsJson), (error) => {
     setResult({ problem: error && serializeError(error) })
   }), [vault, pathsJson, isRetryPending])
+  useNoticeWithdrawal(result?.problem?.code)
 
   if (!result) return renderStatus(<StatusMessage isBusy title='Decrypting' message='A long take needs a moment.' />)
   if (!result.problem) return children
