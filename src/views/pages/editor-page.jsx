@@ -14,7 +14,6 @@ import { ExportButtons } from '#views/components/export/export-buttons.jsx'
 import { ExportSheet } from '#views/components/export/export-sheet.jsx'
 import { EmptyProject } from '#views/components/projects/project-takes-sheet.jsx'
 import { VaultGuard } from '#views/components/vault/vault-guard.jsx'
-import { useIsLandscapePhone } from '#views/hooks/use-is-tablet.js'
 import { useMixerSuspension } from '#views/hooks/use-mixer-suspension.js'
 import { formatFrameDuration } from '#views/texts/format.js'
 import { getCompositionName } from '#views/texts/take-names.js'
@@ -47,9 +46,6 @@ export function EditorPage ({ route: { params } }) {
 }
 
 function CompositionEditor ({ composition }) {
-  // On a small phone in portrait, a notice with space of its own would leave none for the tools. In landscape the
-  // video is too narrow to hold one.
-  const hasNoticeOnVideo = !useIsLandscapePhone()
   const playback = usePlayback(composition)
   const timeline = selectJoinedTimeline(composition.takes)
 
@@ -63,7 +59,7 @@ function CompositionEditor ({ composition }) {
     <Screen
       scheme='dark'
       isScrollable={false}
-      hasOwnNoticeBar={hasNoticeOnVideo}
+      hasOwnNoticeBar
       title={getCompositionName(composition)}
       titleDetail={formatFrameDuration(timeline.frameCount, timeline.fps)}
       headerAction={<ExportButtons composition={composition} playback={playback} anchorFrame={anchorFrame} />}
@@ -72,7 +68,6 @@ function CompositionEditor ({ composition }) {
         composition={composition}
         playback={playback}
         anchorFrame={anchorFrame}
-        hasNoticeBar={hasNoticeOnVideo}
         onToggleSelection={toggleSelection}
       />
       <ExportSheet composition={composition} />

@@ -12,6 +12,7 @@ const DEVICE_NAME = 'Interview guest by the far studio window'.slice(0, MAX_DEVI
 export const USER_TEXTS = [TITLE, DEVICE_NAME]
 
 const DATE = '2027-01-08T14:02:31.000Z'
+const SEAT_EXPIRY_DATE = '2099-12-28T12:00:00.000Z'
 const CLIP_SIZE = { width: 320, height: 180 }
 const formatId = (digit) => `${digit}`.repeat(8) + '-0000-4000-8000-000000000000'
 
@@ -67,11 +68,20 @@ const LUTS = [TITLE, 'Warm'].map((name, index) =>
   ({ id: formatId(index + 1), name, title: DEVICE_NAME, size: 33, swatchColours: Array(6).fill('gray') }))
 
 const LOANS = [['ABCDEFGHJKMN', null], ['PQRSTVWXYZ23', formatId(1)]].map(([code, redeemedBy]) =>
-  ({ code, days: 14, issuedAt: '2099-12-20T12:00:00Z', redeemedBy, expiresAt: redeemedBy && '2099-12-28T12:00:00Z' }))
+  ({ code, days: 14, issuedAt: '2099-12-20T12:00:00.000Z', redeemedBy, expiresAt: redeemedBy && SEAT_EXPIRY_DATE }))
+
+const SEAT = {
+  code: LOANS[0].code,
+  requestId: formatId(1),
+  expiresAt: SEAT_EXPIRY_DATE,
+  verifiedAt: DATE,
+  wallTimeMs: Date.now(),
+  monotonicUs: 0
+}
 
 /**
- * Returns `{ name, open, mainButtons }` for each scene. They run in order, and `open` starts on the previous scene.
- * `mainButtons` must need no scrolling at the default text size.
+ * Returns `{ name, open, mainButtons, pinnedButtons }` for each scene. They run in order, and `open` starts on the
+ * previous scene. `mainButtons` must need no scrolling at the default text size, and `pinnedButtons` with large text.
  */
 export function listHomeScenes (phone) {
   const dispatchAction = (type, payload) =>
@@ -93,6 +103,9 @@ export function listHomeScenes (phone) {
   const dismissNotices = () => phone.evaluateApp(({ runtime: { controllers, store } }) => {
     for (const { id } of store.getState().notices) controllers.notices.dismissNotice(id)
   })
+  const setSeat = (estimatedAt) => dispatchAction('entitlement/updateCache', {
+    purchaseState: 'none', lentCodes: [], seat: { ...SEAT, estimatedAt }
+  })
   const answerPrompt = () => phone.pressButton('Recognise me')
 
   async function fillPhone () {
@@ -112,8 +125,8 @@ export function listHomeScenes (phone) {
     })
   }
 
-  const createScene = (name, steps, mainButtons) =>
-    ({ name, mainButtons, async open () { for (const step of steps) await step() } })
+  const createScene = (name, steps, mainButtons, pinnedButtons) =>
+    ({ name, mainButtons, pinnedButtons, async open () { for (const step of steps) await step() } })
   const createPageScene = (name, routeName, mainButtons) => createScene(name, [() => openPage(routeName)], mainButtons)
   const createButtonScene = (name, buttonNames, mainButtons) =>
     createScene(name, [() => pressButtons(...buttonNames)], mainButtons)
@@ -165,13 +178,13 @@ export function listHomeScenes (phone) {
     createButtonScene('rename dialog', ['Close', 'Rename'], ['Save']),
     createButtonScene('sound sheet', ['Cancel', 'Sound camera']),
     createScene('mix sheet', [() => callController('editor', 'setSoundMode', NAMED_TAKE.id, 'mix')]),
-    createButtonScene('export options', ['Close', 'Export options'], ['Export']),
+    createScene('export options', [() => pressButtons('Close', 'Export options')], ['Export'], ['Export']),
     createScene('Editor, range', [
       () => pressButtons('Close'), () => clickControl('switch', 'Range'), () => pressButtons('Next cut')
     ]),
     createScene('export options, range', [
       () => pressButtons('Export'), () => clickControl('radio', '9:16')
-    ], ['Export']),
+    ], ['Export'], ['Export']),
     createScene('export, rendering', [
       () => updateExport({ status: 'rendering', fraction: 0.42, secondsLeft: 4000 })
     ], ['Cancel']),
@@ -238,6 +251,10 @@ export function listHomeScenes (phone) {
     ], ['Done']),
     createScene('Settings, with a notice', [
       () => openTab('Settings'), () => callController('notices', 'showNotice', 'vault/key-lost')
-    ])
+    ]),
+    createScene('Pro, borrowed', [
+      dismissNotices, () => phone.setControls({ isPro: false }), () => setSeat(DATE), () => openPage('Pro')
+    ]),
+    createScene('Pro, seat ended', [() => setSeat(SEAT_EXPIRY_DATE)], ['Check with the server'])
   ]
 }

@@ -6,6 +6,7 @@ function inspectTopLayer (userTexts) {
   const MIN_VISIBLE_CHARACTER_COUNT = 8
   const MIN_SCROLL_AREA_HEIGHT = 88
   const MAX_VIDEO_MARGIN_HEIGHT = 96
+  const MIN_VIDEO_HEIGHT = 80
   const CAMERA_LABEL_SELECTOR =
     '[role=radiogroup][aria-label=Camera], [aria-label^="Switch to camera"], [aria-label^="Preview "]'
   const layer = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body
@@ -57,6 +58,7 @@ function inspectTopLayer (userTexts) {
   for (const { clientWidth, clientHeight, videoWidth, videoHeight } of findVisible('video')) {
     const marginHeight = clientHeight - clientWidth * videoHeight / videoWidth
     if (marginHeight > MAX_VIDEO_MARGIN_HEIGHT) defects.push(`the video has black margins of ${marginHeight}`)
+    if (clientHeight < MIN_VIDEO_HEIGHT) defects.push(`the video has a height of ${clientHeight}`)
   }
   return [...new Set(defects)]
 }

@@ -21,7 +21,7 @@ const simulator = await openSimulator({ phones: [{ model: 'smallPhone', isPro: f
 const [phone] = simulator.phones
 after(simulator.close)
 
-for (const { name, open, mainButtons } of listHomeScenes(phone)) {
+for (const { name, open, mainButtons, pinnedButtons } of listHomeScenes(phone)) {
   test(name, async () => {
     await open()
     const defects = []
@@ -30,7 +30,7 @@ for (const { name, open, mainButtons } of listHomeScenes(phone)) {
       for (const fontScale of fontScales) {
         await applyFontScale(phone, fontScale)
         await waitForLayout(phone)
-        const options = { userTexts: USER_TEXTS, buttonNames: fontScale === 1 ? mainButtons : [] }
+        const options = { userTexts: USER_TEXTS, buttonNames: fontScale === 1 ? mainButtons : pinnedButtons }
         const label = `${model}, ${isLandscape ? 'landscape' : 'portrait'}, fontScale ${fontScale}`
         defects.push(...(await listLayoutDefects(phone, options)).map((defect) => `${label}: ${defect}`))
       }

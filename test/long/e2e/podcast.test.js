@@ -58,3 +58,20 @@ test('Select all joins the takes in the order of their recording', async () => {
   const { projects, takes } = await deck.getState()
   assert.deepEqual(projects.entities[projects.ids[0]].takeIds.map((id) => takes.entities[id].number), [1, 2])
 })
+
+test('a take that starts during an export lets the Deck close the sheet, and the export goes on', async () => {
+  for (const phone of simulator.phones) await phone.restartApp()
+  await simulator.setUpShoot({ roles: ['deck', 'camera'] })
+  const [takeId] = (await deck.getState()).takes.ids
+  await deck.openRoute('Editor', { takeId })
+  // The export then waits, however fast the machine is.
+  await deck.evaluateApp(({ runtime }) => { runtime.services.system.isSuspended = () => true })
+  await deck.pressButton('Export')
+  await deck.getButton('Cancel').waitFor()
+  assert.equal(await deck.getButton('Close').count(), 0)
+
+  await camera.pressButton('Record')
+  for (const name of ['Close', 'Back']) await deck.pressButton(name)
+  await deck.screen.getByRole('group', { name: 'Switcher' }).waitFor()
+  assert.equal((await deck.getState()).export.status, 'rendering')
+})

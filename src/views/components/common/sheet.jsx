@@ -1,5 +1,6 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
+import { createContext, use } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -25,8 +26,14 @@ export const BOTTOM_SHEET_PROPS = {
   backgroundComponent: null
 }
 
-/** A modal bottom sheet, shown while it is mounted. Without `onClose` the user cannot dismiss it. */
-export function Sheet ({ title, onClose, children }) {
+// The library takes the footer as a component, and would remount a new one at each render.
+const FooterContext = createContext(null)
+
+/**
+ * A modal bottom sheet, shown while it is mounted. Without `onClose` the user cannot dismiss it. `footer` stays in view
+ * while the content scrolls.
+ */
+export function Sheet ({ title, footer, onClose, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
@@ -35,39 +42,47 @@ export function Sheet ({ title, onClose, children }) {
   // new position that is 0 or equals the old one, and stops halfway. The content uses it too, to fit a low window.
   const gap = width > height ? SPACING.sm : SPACING.md
   const maxHeight = height - insets.top - gap
+  const paddingBottom = footer ? 0 : insets.bottom + gap
 
   return (
     <ModalLayer onRequestClose={() => onClose?.()}>
       <GestureHandlerRootView style={styles.backdrop}>
         <AppPressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <BottomSheet
-          {...BOTTOM_SHEET_PROPS}
-          topInset={insets.top}
-          maxDynamicContentSize={maxHeight}
-          enablePanDownToClose={Boolean(onClose)}
-          handleComponent={SheetHandle}
-          style={[styles.sheet, { marginHorizontal }]}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps='handled'>
-            <View>
-              <View style={styles.header}>
-                <AppText
-                  role='heading'
-                  variant='heading'
-                  maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-                  style={styles.title}
-                >
-                  {title}
-                </AppText>
-                {onClose && <Button label='Close' icon={X} variant='plain' isIconOnly onPress={onClose} />}
+        <FooterContext value={footer}>
+          <BottomSheet
+            {...BOTTOM_SHEET_PROPS}
+            topInset={insets.top}
+            maxDynamicContentSize={maxHeight}
+            enablePanDownToClose={Boolean(onClose)}
+            handleComponent={SheetHandle}
+            footerComponent={footer ? SheetFooter : undefined}
+            style={[styles.sheet, { marginHorizontal }]}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView
+              stickyHeaderIndices={[0]}
+              keyboardShouldPersistTaps='handled'
+              enableFooterMarginAdjustment={Boolean(footer)}
+            >
+              <View>
+                <View style={styles.header}>
+                  <AppText
+                    role='heading'
+                    variant='heading'
+                    maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                    style={styles.title}
+                  >
+                    {title}
+                  </AppText>
+                  {onClose && <Button label='Close' icon={X} variant='plain' isIconOnly onPress={onClose} />}
+                </View>
+                <RollingBar />
               </View>
-              <RollingBar />
-            </View>
-            <NoticeBar />
-            <View style={[styles.content, { gap, paddingBottom: insets.bottom + gap }]}>{children}</View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+              <NoticeBar />
+              <View style={[styles.content, { gap, paddingBottom }]}>{children}</View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </FooterContext>
       </GestureHandlerRootView>
     </ModalLayer>
   )
@@ -76,6 +91,16 @@ export function Sheet ({ title, onClose, children }) {
 function SheetHandle () {
   const styles = useStyles()
   return <View style={styles.handle}><View style={styles.dragIndicator} /></View>
+}
+
+function SheetFooter (props) {
+  const styles = useStyles()
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.sm
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={[styles.footer, { paddingBottom }]}>{use(FooterContext)}</View>
+    </BottomSheetFooter>
+  )
 }
 
 const useStyles = createStylesHook((colors) => ({
@@ -91,5 +116,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface
   },
   title: { flex: 1 },
-  content: { paddingHorizontal: SPACING.md }
+  content: { paddingHorizontal: SPACING.md },
+  footer: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, backgroundColor: colors.surface }
 }))

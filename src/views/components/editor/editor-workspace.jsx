@@ -21,8 +21,11 @@ import { TransportBar } from './transport-bar.jsx'
 import { UnalignedClipsNote } from './unaligned-clips-note.jsx'
 import { usePlaybackValue } from './use-playback.js'
 
-/** One tree serves every layout, so a rotation keeps the players and the zoom. */
-export function EditorWorkspace ({ composition, playback, anchorFrame, hasNoticeBar, onToggleSelection }) {
+/**
+ * One tree serves every layout, so a rotation keeps the players and the zoom. A notice lies on the video, because a
+ * small phone has no other space for it. In landscape that video is too narrow, so it goes under the tools.
+ */
+export function EditorWorkspace ({ composition, playback, anchorFrame, onToggleSelection }) {
   const { id, takes } = composition
   const { editor } = useControllers()
   const { haptics } = useServices()
@@ -68,7 +71,7 @@ export function EditorWorkspace ({ composition, playback, anchorFrame, hasNotice
           <PlaybackVideo playback={playback} clips={clips} style={styles.video}>
             <SpeedButton playback={playback} />
             <PlayheadBar {...sharedProps} levels={levels} isSelecting={isSelecting} onMoveCut={moveCut} />
-            {hasNoticeBar && <NoticeBar style={styles.notice} />}
+            {layout !== landscapeStyles && <NoticeBar style={styles.notice} />}
           </PlaybackVideo>
           {layout === landscapeTabletStyles && angleButtons}
         </View>
@@ -78,23 +81,26 @@ export function EditorWorkspace ({ composition, playback, anchorFrame, hasNotice
           <TimelinePanel {...sharedProps} levels={levels} levelsStatus={levelsStatus} onMoveCut={moveCut} />
         </View>
       </View>
-      <ScrollView style={layout.controls} contentContainerStyle={styles.controlsContent}>
-        {layout === landscapeStyles && <>{angleButtons}{transportBar}</>}
-        <UnalignedClipsNote takes={takes} timeline={timeline} />
-        <AudioDelayNote take={take} />
-        <View style={styles.tools}>
-          <View style={styles.toolGroup}>
-            <EditButtons
-              {...sharedProps}
-              isSelecting={isSelecting}
-              onToggleSelection={onToggleSelection}
-              onEdit={applyEdit}
-            />
+      <View style={layout.controls}>
+        <ScrollView style={styles.toolScroller} contentContainerStyle={styles.controlsContent}>
+          {layout === landscapeStyles && <>{angleButtons}{transportBar}</>}
+          <UnalignedClipsNote takes={takes} timeline={timeline} />
+          <AudioDelayNote take={take} />
+          <View style={styles.tools}>
+            <View style={styles.toolGroup}>
+              <EditButtons
+                {...sharedProps}
+                isSelecting={isSelecting}
+                onToggleSelection={onToggleSelection}
+                onEdit={applyEdit}
+              />
+            </View>
+            <View style={styles.toolGroup}><TakeButtons {...sharedProps} take={take} /></View>
+            <View style={styles.toolGroup}><AudioSection key={take.id} take={take} cameras={cameras} /></View>
           </View>
-          <View style={styles.toolGroup}><TakeButtons {...sharedProps} take={take} /></View>
-          <View style={styles.toolGroup}><AudioSection key={take.id} take={take} cameras={cameras} /></View>
-        </View>
-      </ScrollView>
+        </ScrollView>
+        {layout === landscapeStyles && <NoticeBar style={styles.sideNotice} />}
+      </View>
     </View>
   )
 }
@@ -103,7 +109,9 @@ const styles = StyleSheet.create({
   stage: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
   video: { flex: 1 },
   notice: { position: 'absolute', top: 0, width: '100%', maxHeight: '100%', marginVertical: 0 },
+  sideNotice: { marginVertical: SPACING.xs },
   timeline: { gap: SPACING.xs, paddingTop: SPACING.xs },
+  toolScroller: { flexGrow: 0 },
   controlsContent: { gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
   tools: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, columnGap: SPACING.md },
   toolGroup: { flexGrow: 1, flexBasis: 304 }
@@ -114,17 +122,17 @@ const portraitStyles = StyleSheet.create({
   viewer: { flexGrow: 1 },
   stage: { minHeight: 112 },
   timeline: { paddingHorizontal: SPACING.sm },
-  controls: { flexGrow: 0 }
+  controls: { flexShrink: 1 }
 })
 
 const landscapeStyles = StyleSheet.create({
   workspace: { flex: 1, flexDirection: 'row' },
   viewer: { flex: 1, paddingLeft: SPACING.sm },
-  controls: { flexGrow: 0, width: 360 }
+  controls: { width: 360, justifyContent: 'space-between' }
 })
 
 const landscapeTabletStyles = StyleSheet.create({
   workspace: { flex: 1, paddingHorizontal: SPACING.sm },
   viewer: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-  controls: { flexGrow: 0 }
+  controls: { flexShrink: 1 }
 })

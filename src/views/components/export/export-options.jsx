@@ -7,7 +7,6 @@ import { selectCropPositions } from '#core/editing/export/export-slice.js'
 import { estimateOutputBytes } from '#core/editing/render-plan/render-plan.js'
 import { isLoudnessNormalized } from '#core/library/takes/take.js'
 import { AppText } from '#views/components/common/app-text.jsx'
-import { Button } from '#views/components/common/button.jsx'
 import { OptionGroup } from '#views/components/common/option-group.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { ToggleRow } from '#views/components/common/toggle-row.jsx'
@@ -19,20 +18,26 @@ import { formatBytes, formatFrameLength, joinDetails } from '#views/texts/format
 
 import { CropEditor } from './crop-editor.jsx'
 
-// The minimum window height for section titles, in dp. In a lower window they would push Export out of view.
+// The minimum window height for section titles, in dp. In a lower window they would push the last options out of view.
 const MIN_HEIGHT_FOR_TITLES = 780
 const MAX_PREVIEW_HEIGHT_FRACTION = 0.26
 
+/** The state of `ExportOptions`: `options` for `startExport`, and the setter of each. */
+export function useExportChoices ({ id, takes }, selectedRange) {
+  const [part, setPart] = useState(selectedRange ? 'range' : 'whole')
+  const [shape, setShape] = useState(takes[0].orientation)
+  const [cropPositions, setCropPositions] = useState(useSelector((state) => selectCropPositions(state, id)))
+  const options = { range: part === 'range' ? selectedRange : null, shape, cropPositions }
+  return { options, part, setPart, setShape, setCropPositions }
+}
+
 /** The choices before an export. `selectedRange` is the Editor's selection, or null. */
-export function ExportOptions ({ composition: { id, takes }, selectedRange }) {
-  const { editor, exporter } = useControllers()
+export function ExportOptions ({ takes, selectedRange, choices }) {
+  const { options: { range, shape, cropPositions }, part, setPart, setShape, setCropPositions } = choices
+  const { editor } = useControllers()
   const { height } = useWindowDimensions()
   const isLandscapePhone = useIsLandscapePhone()
-  const [{ orientation, fps }] = takes
-  const [part, setPart] = useState(selectedRange ? 'range' : 'whole')
-  const [shape, setShape] = useState(orientation)
-  const [cropPositions, setCropPositions] = useState(useSelector((state) => selectCropPositions(state, id)))
-  const range = part === 'range' ? selectedRange : null
+  const [{ fps }] = takes
   const plan = useMemo(() => buildExportPlan(takes, { range, shape }), [takes, range, shape])
   const rangeLength = selectedRange && formatFrameLength(selectedRange.endFrame - selectedRange.startFrame, fps)
   const isCompact = height < MIN_HEIGHT_FOR_TITLES
@@ -75,12 +80,6 @@ export function ExportOptions ({ composition: { id, takes }, selectedRange }) {
         <AppText color='textSecondary'>
           {joinDetails(formatOutputSize(plan), `about ${formatBytes(estimateOutputBytes(plan))}`)}
         </AppText>
-        <Button
-          label='Export'
-          variant='primary'
-          ignoresSecondTap
-          onPress={() => exporter.startExport(id, { range, shape, cropPositions })}
-        />
       </View>
     </View>
   )

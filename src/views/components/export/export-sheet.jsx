@@ -5,6 +5,7 @@ import { findProxyClip } from '#core/editing/editor/proxy-errors.js'
 import { buildExportPlan } from '#core/editing/export/export-plan.js'
 import { selectExport, selectIsExportBusy } from '#core/editing/export/export-slice.js'
 import { computeJoinedSignature } from '#core/library/takes/export-signature.js'
+import { selectIsRolling } from '#core/shoot/session/session-selectors.js'
 import { AlertBox } from '#views/components/common/alert-box.jsx'
 import { AppText } from '#views/components/common/app-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
@@ -17,7 +18,7 @@ import { formatOutputSize } from '#views/texts/export-texts.js'
 import { formatBytes, formatDuration, joinDetails } from '#views/texts/format.js'
 
 import { ExportDestinations } from './export-destinations.jsx'
-import { ExportOptions } from './export-options.jsx'
+import { ExportOptions, useExportChoices } from './export-options.jsx'
 import { ExportProgress } from './export-progress.jsx'
 import { ReplaceProxyButton } from './replace-proxy-button.jsx'
 
@@ -30,20 +31,39 @@ export function ExportSheet ({ composition }) {
   const { exporter } = useControllers()
   const exportState = useSelector(selectExport)
   const isBusy = useSelector(selectIsExportBusy)
-  const isRecording = exportState.pauseReason === 'recording'
+  // A Deck or a Remote records nothing, so its export does not pause for a take.
+  const isRolling = useSelector(selectIsRolling) || exportState.pauseReason === 'recording'
   const [isHidden, setIsHidden] = useState(false)
-  if (isHidden && !isRecording) setIsHidden(false)
+  if (isHidden && !isRolling) setIsHidden(false)
   useKeepAwake(isBusy)
   // The vault unmounts its take when it locks, and no plaintext export may remain then.
   useEffect(() => () => { exporter[isInVault ? 'discardExport' : 'closeExport']() }, [exporter, isInVault])
   if (exportState.takeId !== composition.id || isHidden) return null
 
-  const hideSheet = isRecording ? () => setIsHidden(true) : undefined
+  const hideSheet = isRolling ? () => setIsHidden(true) : undefined
+  const onClose = isBusy ? hideSheet : exporter.closeExport
+  return <OpenExportSheet {...{ composition, exportState, isInVault, isBusy, onClose }} />
+}
+
+function OpenExportSheet ({ onClose, ...statusProps }) {
+  const { composition, exportState: { status, options } } = statusProps
+  const { startExport } = useControllers().exporter
+  const choices = useExportChoices(composition, options.range)
+  const isChoosing = status === 'choosing'
+  const footer = isChoosing && (
+    <Button
+      label='Export'
+      variant='primary'
+      ignoresSecondTap
+      onPress={() => startExport(composition.id, choices.options)}
+    />
+  )
+
   return (
-    <Sheet title='Export' onClose={isBusy ? hideSheet : exporter.closeExport}>
-      {exportState.status === 'choosing'
-        ? <ExportOptions composition={composition} selectedRange={exportState.options.range} />
-        : <ExportStatus composition={composition} exportState={exportState} isInVault={isInVault} isBusy={isBusy} />}
+    <Sheet title='Export' footer={footer} onClose={onClose}>
+      {isChoosing
+        ? <ExportOptions takes={composition.takes} selectedRange={options.range} choices={choices} />
+        : <ExportStatus {...statusProps} />}
     </Sheet>
   )
 }
