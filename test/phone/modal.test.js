@@ -71,3 +71,13 @@ for (const platform of ['ios', 'android']) {
     await phone.pressElement('radio', 'Left')
   })
 }
+
+for (const platform of ['ios', 'android']) {
+  test(`${platform} starts an export from the footer of its options`, async (context) => {
+    const { phone } = await openVaultTake(context, platform)
+    await phone.pressButton('Export options')
+    await phone.waitForText('Even out the sound')
+    await phone.pressButton('Export')
+    await phone.waitForElement('button', 'Save to Files')
+  })
+}
