@@ -71,6 +71,13 @@ export function subscribeVaultShoot ({
     }
   }
 
+  /** A clip can still be open after its take has stopped, and its remaining frames must not stay in plaintext. */
+  function addOpenClipsToVault (isEnabled) {
+    for (const { id, take, status } of isEnabled ? selectAllRecordings(store.getState()) : []) {
+      if (take && status === 'recording') collections.recording.addToVault(id)
+    }
+  }
+
   function handleRecording (recording, previousRecording) {
     if (previousRecording || !recording.take) return
     const state = store.getState()
@@ -100,6 +107,7 @@ export function subscribeVaultShoot ({
     () => cancelChecks?.(),
     subscribeToSelector(store, selectShoot, (shoot) => publishField('shoot', shoot)),
     subscribeToSelector(store, selectJoiningTakeId, addTakeToVault),
+    subscribeToSelector(store, selectIsVaultEnabled, addOpenClipsToVault),
     subscribeToEntities(store, selectRecordingEntities, handleRecording),
     subscribeToSelector(store, selectIsCheckNeeded, updateChecks)
   )
