@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectAllTakes } from '#core/library/takes/takes-slice.js'
+import { sendForbiddenMessage } from '#test/support/forbidden-message.js'
 import { createPairingRig } from '#test/support/pairing-rig.js'
 
 async function recordTake (rig, host, runDuringTake = () => {}) {
@@ -25,7 +26,7 @@ test('a camera or Remote that sends a host’s message is disconnected, and is n
   for (const [type, body] of Object.entries(messages)) {
     host.hub.onMessage(type, () => deliveredTypes.push(type))
     for (const sender of senders) {
-      sender.hub.sendMessage(host.id, type, body)
+      sendForbiddenMessage(sender.hub, host.id, type, body)
       await rig.time.advanceUntil(() => host.hub.getPeer(sender.id) === null, { timeoutMs: 100 })
       assert.match(host.services.logger.warnings.at(-1).error.message, /may not send/)
       await rig.time.advanceClock(1000)

@@ -6,6 +6,7 @@ import { test } from 'node:test'
 import { scheduleInterval } from '#core/foundation/common/timers.js'
 import { selectProblems } from '#core/realtime/problems/problem-selectors.js'
 import { collectTake, setUpRollingShoot, setUpShoot } from '#test/integration/session/session-fixtures.js'
+import { sendForbiddenMessage } from '#test/support/forbidden-message.js'
 import { listRecordings } from '#test/support/recording-rig.js'
 
 const VIOLATION_CODE = 'link/protocol-violation'
@@ -25,7 +26,7 @@ for (const [senderName, receiverName, type, body] of [
     const shoot = await setUpRollingShoot(context)
     const { time, camera, [senderName]: sender, [receiverName]: receiver } = shoot
     const counter = countLosses(receiver)
-    const sendViolation = () => sender.runtime.hub.sendMessage(receiver.id, type, body)
+    const sendViolation = () => sendForbiddenMessage(sender.runtime.hub, receiver.id, type, body)
     const cancelViolations = scheduleInterval(sender.services.clock, sendViolation, 100)
     await time.advanceClock(80_000)
 

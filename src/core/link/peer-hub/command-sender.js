@@ -6,8 +6,9 @@ import { parseKnownFields } from '#core/foundation/common/schema.js'
 import { computeBackoffMs } from '#core/foundation/common/timers.js'
 import { createUuid } from '#core/foundation/common/uuid.js'
 import { MAX_COMMAND_SPAN } from './command-receiver.js'
+import { canCarryMedia } from './connection-selection.js'
 import { createViolationError } from './frame-codec.js'
-import { encodeMessage } from './message-validation.js'
+import { canSendType, encodeMessage } from './message-validation.js'
 
 const DEFAULT_TIMEOUT_MS = 10_000
 const RETRY_BACKOFF = { minMs: 100, maxMs: 1000 }
@@ -32,10 +33,15 @@ export function createCommandSender ({ clock, crypto, messageTypes, getActiveCon
       return command.settleCommand(new AppError('link/capability-missing', `peer cannot run ${type}`, { params }))
     }
     // The local role may have changed to one that cannot send this type, which the peer would treat as a violation.
-    if (messageTypes[type].senders?.includes(connection.localRole) === false) return command.abortCommand()
+    if (!canSendType(messageTypes[type], connection.localRole)) return command.abortCommand()
     const delayMs = computeBackoffMs(attemptIndex, RETRY_BACKOFF) + connection.getStats().roundTripUs / 1000
     command.cancelRetry = clock.scheduleTimeout(() => transmitCommand(deviceId, command, attemptIndex + 1), delayMs)
-    connection.scheduler.sendMessage(command.message)
+    const { peer, scheduler } = connection
+    // On BLE a copy that is still unacknowledged is queued, and each further copy would lengthen that queue.
+    const isQueued = attemptIndex > 0 && !canCarryMedia(peer.transport) && scheduler.getAckedBytes() < command.endBytes
+    if (isQueued) return
+    scheduler.sendMessage(command.message)
+    command.endBytes = scheduler.getSentBytes()
   }
 
   function sendCommand (deviceId, type, body = {}, { timeoutMs = DEFAULT_TIMEOUT_MS, signal } = {}) {

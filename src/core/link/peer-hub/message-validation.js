@@ -31,6 +31,8 @@ const ENVELOPE_SCHEMA = defineObject({ type: defineString(64), body: ANY_SCHEMA 
 export const selectAgreedTypes = (messageTypes, { capabilities }) =>
   new Map(Object.entries(messageTypes).filter(([, { capability }]) => !capability || capabilities.includes(capability)))
 
+export const canSendType = (messageType, role) => messageType?.senders?.includes(role) ?? true
+
 function findFrameViolation (messageType, { command, envelopeByteCount, payload }) {
   const { isCommand = false, maxBodyBytes = DEFAULT_MAX_BODY_BYTES, maxPayloadBytes = 0 } = messageType
   const payloadBytes = payload?.length ?? 0
@@ -65,8 +67,8 @@ export function parseMessage (agreedTypes, { envelope, envelopeByteCount, payloa
   const messageType = agreedTypes.get(type)
   if (!messageType) return { type, command, channel: 'control', isSupported: false }
 
-  const { channel, senders, schema } = messageType
-  if (senders && !senders.includes(role)) throw createViolationError(`role ${role} may not send type ${type}`)
+  const { channel, schema } = messageType
+  if (!canSendType(messageType, role)) throw createViolationError(`role ${role} may not send type ${type}`)
   const createError = (violation) => createViolationError(`message of type ${type} is invalid: ${violation}`)
   const frameViolation = findFrameViolation(messageType, { command, envelopeByteCount, payload })
   if (frameViolation) throw createError(frameViolation)

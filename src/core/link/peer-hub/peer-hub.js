@@ -5,7 +5,7 @@ import { createEmitter } from '#core/foundation/common/emitter.js'
 import { COMMAND_MESSAGE_TYPES, COMMAND_RESULT_TYPE, createCommandReceiver } from './command-receiver.js'
 import { createCommandSender } from './command-sender.js'
 import { canCarryMedia } from './connection-selection.js'
-import { encodeMessage } from './message-validation.js'
+import { canSendType, encodeMessage } from './message-validation.js'
 import { createPeerTable } from './peer-table.js'
 import { createViolationHandler, VIOLATION_MESSAGE_TYPES, VIOLATION_REPORT_TYPE } from './violation-handler.js'
 import { createWindowAllocator } from './window-allocator.js'
@@ -75,7 +75,7 @@ export function createPeerHub ({
 
   function sendMessage (deviceId, type, body = {}, payload) {
     const connection = getActiveConnection(deviceId)
-    if (!connection) return
+    if (!connection || !canSendType(messageTypes[type], connection.localRole)) return
     try {
       const message = encodeMessage(messageTypes, { type, body }, payload)
       const scheduler = message.channel === 'control' ? connection.scheduler : getMediaScheduler(deviceId)
@@ -116,8 +116,13 @@ export function createPeerHub ({
     /** Fires with `{ peer, isLocalFault }` on both devices. See violation-handler.js. */
     onViolation: (listener) => subscribeSafely(violation, listener),
 
-    /** Best effort, and never throws. Skips an absent peer, one without the type's capability, and media on BLE. */
+    /**
+     * Best effort, and never throws. Skips an absent peer, one without the type's capability, media on BLE, and a type
+     * that the local role may not send, because an asynchronous task can outlast the role that started it.
+     */
     sendMessage,
+    /** Whether the latest message of `type` to this peer is unacknowledged, so that no reply can reflect it yet. */
+    isInFlight: (deviceId, type) => getActiveConnection(deviceId)?.scheduler.isInFlight(type) ?? false,
     onMessage: (type, listener) => subscribeSafely(messageEvents.get(type), listener),
 
     /**

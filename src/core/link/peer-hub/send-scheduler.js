@@ -47,6 +47,7 @@ export function createSendScheduler ({ clock, roundTrip, transmitFrame }) {
 
   return {
     getSentBytes: sendWindow.getSentBytes,
+    isInFlight: sendWindow.isInFlight,
     getAckedBytes: () => sendWindow.getSentBytes() - sendWindow.getInFlightBytes(),
 
     sendMessage (message) {

@@ -11,6 +11,8 @@ export const MIN_ACK_INTERVAL_BYTES = MIN_WINDOW_BYTES / 2
 const MIN_PROBE_TIMEOUT_MS = 50
 
 export function createSendWindow ({ clock, roundTrip, transmitFrame }) {
+  /** The value of `sentBytes` after the latest message of each type. */
+  const endBytesByType = new Map()
   let sentBytes = 0
   let ackedBytes = 0
   let ackRequestedBytes = 0
@@ -40,6 +42,7 @@ export function createSendWindow ({ clock, roundTrip, transmitFrame }) {
   return {
     getSentBytes: () => sentBytes,
     getInFlightBytes: () => sentBytes - ackedBytes,
+    isInFlight: (type) => endBytesByType.get(type) > ackedBytes,
     getWindowBytes: () => windowBytes,
     getChunkPlan: () => chunkPlan,
     /** One message may overshoot the window, so a message of any size can be sent. */
@@ -49,6 +52,7 @@ export function createSendWindow ({ clock, roundTrip, transmitFrame }) {
 
     transmitMessage (message) {
       sentBytes += message.contentBytes
+      endBytesByType.set(message.type, sentBytes)
       const intervalBytes = Math.max(MIN_ACK_INTERVAL_BYTES, chunkPlan.ackIntervalBytes)
       const isAckRequested = sentBytes - Math.max(ackRequestedBytes, ackedBytes) >= intervalBytes
       if (isAckRequested) ackRequestedBytes = sentBytes

@@ -2,7 +2,6 @@
 // keeps reporting another revision gets the whole state, so every member converges after any loss. A typical patch is
 // a tenth of the whole state, which on BLE would delay the tally by 100 ms.
 
-import { createDisposer } from '#core/foundation/common/disposer.js'
 import { isSameJson } from '#core/foundation/common/json.js'
 import { parseKnownFields } from '#core/foundation/common/schema.js'
 import { canCarryMedia } from '#core/link/peer-hub/connection-selection.js'
@@ -10,10 +9,6 @@ import { canCarryMedia } from '#core/link/peer-hub/connection-selection.js'
 import { SHARED_STATE_SCHEMA } from './session-message-types.js'
 import { selectSharedState } from './session-selectors.js'
 import { sessionSlice } from './session-slice.js'
-
-// The minimum number of reports between two whole states on BLE. Several reports can arrive while one state is in
-// flight, and answering each would saturate the link and delay every camera's start.
-const BLE_RESEND_REPORT_COUNT = 6
 
 const isSameValue = (left, right) => left === right || (typeof left === 'object' && isSameJson(left, right))
 
@@ -37,10 +32,7 @@ export function applyStatePatch (shared, patch) {
 }
 
 export function createStatePublisher ({ store, hub }) {
-  const disposer = createDisposer()
   const staleRevisions = new Map()
-  /** By device id, the number of reports since the last whole state on this connection. */
-  const reportCounts = new Map()
   let revision = 0
 
   const getShared = () => selectSharedState(store.getState())
@@ -50,20 +42,16 @@ export function createStatePublisher ({ store, hub }) {
     // A single stale report may have crossed a patch in flight.
     const isStalled = body.revision !== revision && body.revision === staleRevisions.get(peer.deviceId)
     staleRevisions.set(peer.deviceId, body.revision === revision ? undefined : body.revision)
-    const reportCount = (reportCounts.get(peer.deviceId) ?? Infinity) + 1
-    const mayBeInFlight = !canCarryMedia(peer.transport) && reportCount < BLE_RESEND_REPORT_COUNT
-    const isDue = (isStalled || body.revision === null) && !mayBeInFlight
-    reportCounts.set(peer.deviceId, isDue ? 0 : reportCount)
-    if (isDue) sendState(peer)
+    if (!isStalled && body.revision !== null) return
+    // On BLE several reports can arrive while their answer is queued. Answering each would saturate the link, and delay
+    // every camera's start.
+    const answerTypes = body.revision === null ? ['session/state'] : ['session/state', 'session/patch']
+    const isQueued = !canCarryMedia(peer.transport) && answerTypes.some((type) => hub.isInFlight(peer.deviceId, type))
+    if (!isQueued) sendState(peer)
   }
 
-  disposer.add(
-    hub.onMessage('session/report', handleReport),
-    hub.onPeerConnected(({ deviceId }) => { reportCounts.delete(deviceId) })
-  )
-
   return {
-    dispose: disposer.dispose,
+    dispose: hub.onMessage('session/report', handleReport),
 
     publishState (shared) {
       const patch = createStatePatch(getShared(), shared)

@@ -2,6 +2,7 @@
 
 import { selectIsHost, selectMembershipProblem } from '#core/peers/membership/membership-slice.js'
 import { selectCurrentTake } from '#core/shoot/session/session-selectors.js'
+import { sendForbiddenMessage } from '#test/support/forbidden-message.js'
 
 import { assertGuarantee } from '../oracle/violation.js'
 
@@ -36,7 +37,7 @@ export const PEER_STEPS = {
     hub.onPeerConnected(unsubscribe)
     hub.onViolation(() => { hasArrived = true })
     phone.hasViolatedProtocol = true
-    hub.sendMessage(host.id, 'membership/end', {})
+    sendForbiddenMessage(hub, host.id, 'membership/end', {})
     await waitUntil(() => hasArrived, DELIVERY_TIMEOUT_MS)
     const isNamed = host.select(selectMembershipProblem)?.code === 'link/protocol-violation'
     assertGuarantee('roles', isNamed || !hasArrived || !link.isSteady(), `${host.name} does not name a violation`)
