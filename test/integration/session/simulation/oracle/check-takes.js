@@ -25,8 +25,13 @@ function findStopUs ({ take, record, hasKnownTime }) {
 function assertEvents ({ take, record }) {
   if (take.mayLackEvents) return
   const hasItem = (items, expected) => items.some((item) => isDeepStrictEqual(item, expected))
-  const hasSwitches =
-    take.switches.every(({ bootId, entry }) => bootId !== take.bootId || hasItem(record.switches, entry))
+  // A frame has one switch, and every switch before frame 0 counts as that frame. So a later boot's switch, which is
+  // dated to within a frame, can replace one of the first boot.
+  const isReplaced = ({ atFrame }) => record.switches.some((other) => other.atFrame === atFrame) &&
+    take.switches.some(({ bootId, atUs }) =>
+      bootId !== take.bootId && atUs < take.startUs + (atFrame + 2) * take.frameUs)
+  const hasSwitches = take.switches
+    .every(({ bootId, entry }) => bootId !== take.bootId || hasItem(record.switches, entry) || isReplaced(entry))
   const hasMarkers = [...take.markers.values()].every(({ bootId, marker }) =>
     bootId === take.bootId ? hasItem(record.markers, marker) : record.markers.some(({ id }) => id === marker.id))
   const message = `${take.label} has other events than its host accepted`

@@ -17,7 +17,7 @@ export function createGroundTruth ({ time, findPhone }) {
   /** One for each file that a camera opened. `fragments` is empty until it has a frame on disk. */
   const footages = []
   const proxies = createTrueProxies({ footages })
-  const contacts = createTrueContacts({ time })
+  const contacts = createTrueContacts({ time, findPhone })
   const writeFaultsByPhone = new Map()
 
   /** Returns the instant since which `phone` may have been unable to store its state. */

@@ -7,6 +7,7 @@ import { selectIsHost, selectNeedsCamera } from '#core/peers/membership/membersh
 import { selectLocallyStoppedTakeId, selectRollingTake } from '#core/shoot/session/session-selectors.js'
 
 import { arePeersConnected, isAwake } from '../simulated-phone.js'
+import { FREE_BYTES_BY_FAULT } from '../steps/device-steps.js'
 import { getRawSizeBytes, listPlaintextFiles } from './raw-files.js'
 import { createViolation } from './violation.js'
 
@@ -103,7 +104,9 @@ export function createLiveMonitor ({ time, phones, link, truth, findHost }) {
       const isSpaceLow = diskFault === 'low' && time.getTrueUs() - diskChangedAtUs > FREE_SPACE_DELAY_US
       const isEncryption = path.includes('.vault') && !(DOWNLOAD_PATTERN.test(path) && maxSizeBytes > 0)
       if (isSpaceLow && !isEncryption && isWritingFrames(phone)) {
-        reportViolation('priority', `path ${key} takes the space of its recording`)
+        // A file that was deleted or encrypted since the fault may have freed space, which the app may then use.
+        phone.services.mediaStore.freeBytes().then((freeBytes) => freeBytes <= FREE_BYTES_BY_FAULT.low &&
+          reportViolation('priority', `path ${key} takes the space of its recording`))
       }
       // Deleting a take removes its downloads, which a later take can turn out to need.
       const isTakeDeleted = truth.takesById.get(path.split('/')[1])?.isDeleted

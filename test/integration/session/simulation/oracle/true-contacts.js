@@ -5,7 +5,7 @@ const MIN_PRECISE_PING_COUNT = 16
 // A slower ping has waited in a queue on every simulated link, and nothing shows in which direction.
 const MAX_PRECISE_ROUND_TRIP_US = 250_000
 
-export function createTrueContacts ({ time }) {
+export function createTrueContacts ({ time, findPhone }) {
   const contacts = []
 
   function getUncertaintyUs ({ roundTripsUs }) {
@@ -14,14 +14,29 @@ export function createTrueContacts ({ time }) {
     return roundTripsUs.toSorted((left, right) => left - right)[roundTripsUs.length >> 1] / 2
   }
 
+  /**
+   * The drift between `instantUs` and the first contact of `bootId`. It is unknown to the phones, unless they have
+   * exchanged pings for long enough to measure their skew.
+   */
+  function getUnknownDriftUs (bootId, instantUs) {
+    const first = contacts.find(({ bootIds }) => bootIds.includes(bootId))
+    if (!first || first.atUs <= instantUs) return 0
+    const skewErrors = contacts.filter(({ phones }) => phones.every((phone) => first.phones.includes(phone)))
+      .map(({ atUs, lastAtUs, roundTripsUs }) => Math.min(...roundTripsUs) / (lastAtUs - atUs))
+    return (first.atUs - instantUs) * Math.min(Math.abs(first.phones[0].rate - first.phones[1].rate), ...skewErrors)
+  }
+
   return {
-    recordPong (phone, { body: { hostBootId, localSentUs }, receivedAtUs }) {
+    recordPong (phone, { peer, body: { hostBootId, localSentUs }, receivedAtUs }) {
       const key = `${phone.name} ${phone.launchCount} ${hostBootId}`
       if (!contacts.some((contact) => contact.key === key)) {
         const bootIds = [phone.services.clock.getBootId(), hostBootId]
-        contacts.push({ key, phone, bootIds, atUs: time.getTrueUs(), roundTripsUs: [], isStored: true })
+        const phones = [phone, findPhone(peer.deviceId)]
+        contacts.push({ key, phone, phones, bootIds, atUs: time.getTrueUs(), roundTripsUs: [], isStored: true })
       }
-      contacts.find((contact) => contact.key === key).roundTripsUs.push(receivedAtUs - localSentUs)
+      const contact = contacts.find((other) => other.key === key)
+      contact.lastAtUs = time.getTrueUs()
+      contact.roundTripsUs.push(receivedAtUs - localSentUs)
     },
 
     discardContacts (phone, sinceUs) {
@@ -46,7 +61,9 @@ export function createTrueContacts ({ time }) {
       const maxUncertaintyUs = contacts.reduce((sum, contact) => sum + getUncertaintyUs(contact), 0)
       return {
         hasSample: ({ bootId }) => uncertaintiesUs.has(bootId),
-        getUncertaintyUs: ({ bootId }) => uncertaintiesUs.get(bootId) ?? maxUncertaintyUs
+        /** Takes an event, with `atUs`, or footage, with `startUs`. */
+        getUncertaintyUs: ({ bootId, atUs, startUs }) => (uncertaintiesUs.get(bootId) ?? maxUncertaintyUs) +
+          (bootId === rootBootId ? 0 : getUnknownDriftUs(bootId, atUs ?? startUs))
       }
     }
   }

@@ -17,6 +17,7 @@
 // The oracle accepts the loss of what no phone can know:
 //
 // - Two boots that exchanged fewer than 16 pings under 250 ms may be off by a further half of their median round trip.
+// - What precedes a boot's first ping may be off by the drift until that ping, unless the phones measured their skew.
 // - An app that ends within 0.2 s of an event, or within 5.5 s of a disk fault that covered it, may lose that clock
 //   sample, first-frame time or take number. After a disk fault, a host may also lose switches, markers and its Cut.
 // - A clip whose record and backup are both lost may be unaligned and lose its vault flag. An unaligned clip is only in

@@ -5,7 +5,7 @@ import { AppError } from '#core/foundation/common/app-error.js'
 import { isAwake } from '../simulated-phone.js'
 
 // Under 1 GB a phone records but must download nothing, and under 200 MB it refuses to record.
-const FREE_BYTES_BY_FAULT = { low: 900e6, almostFull: 150e6, full: 0 }
+export const FREE_BYTES_BY_FAULT = { low: 900e6, almostFull: 150e6, full: 0 }
 export const DISK_FAULTS = [...Object.keys(FREE_BYTES_BY_FAULT), 'failingFiles', 'failing']
 
 /** A null `fault` repairs the disk. */
