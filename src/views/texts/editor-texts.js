@@ -26,6 +26,11 @@ export const EDITOR_TEXTS = {
     title: 'Auto cut heard nobody speaking',
     message: 'Your edit is unchanged. Try a longer range, or switch by hand.'
   },
+  'editor/no-speech-onset': ({ slot }) => ({
+    tone: 'info',
+    title: 'No speech starts near this cut',
+    message: `Camera ${slot} heard nobody begin here. Drag the cut instead.`
+  }),
   'projects/take-not-ready': ({ number }) => ({
     tone: 'info',
     title: `Take ${number} cannot be joined yet`,

@@ -124,6 +124,16 @@ const waitUntilInView = (locator) => waitUntil(() => locator.evaluate((element) 
   observer.observe(element)
 })))
 
+test('To speech shows a notice, and leaves the cut, if no speech starts within the cut’s bounds', async () => {
+  const switches = [{ slot: 2, atFrame: 1 }, { slot: 3, atFrame: 2 }]
+  const take = await openNewTake({ segmentFrameCount: 10, size: { width: 320, height: 180 }, switches })
+  await phone.pressButton('Next cut')
+  await phone.pressButton('Move the cut to speech')
+
+  await phone.waitForText('No speech starts near this cut')
+  assert.deepEqual((await phone.getState()).takes.entities[take.id].edits, [])
+})
+
 test('on a small phone, a long name hides neither the duration nor Export, and the cut buttons fit', async () => {
   const take = buildReadyTake({
     number: 100,

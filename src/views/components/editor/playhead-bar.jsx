@@ -43,18 +43,22 @@ export function PlayheadBar ({ composition, playback, timeline, levels, isSelect
 }
 
 function CutButtons ({ timeline, levels, cut, onMoveCut }) {
+  const { notices } = useControllers()
   const { frame, minFrame, maxFrame } = cut
   const radiusFrames = SPEECH_SEARCH_SECONDS * timeline.fps
-  const speechFrame = (levels && findSpeechFrame({ timeline, levels, cut, frame, radiusFrames })) ?? frame
+  const speechFrame = levels ? findSpeechFrame({ timeline, levels, cut, frame, radiusFrames }) : frame
   const getMoveProps = (targetFrame) => ({
     disabled: targetFrame === frame || targetFrame < minFrame || targetFrame > maxFrame,
     onPress: () => onMoveCut(cut, targetFrame)
   })
+  const speechProps = speechFrame === null
+    ? { onPress: () => notices.showNotice('editor/no-speech-onset', { slot: cut.nextSlot }) }
+    : getMoveProps(speechFrame)
 
   return (
     <>
       <OverlayButton label='Cut −1' aria-label='Move the cut one frame earlier' {...getMoveProps(frame - 1)} />
-      <OverlayButton label='To speech' aria-label='Move the cut to speech' {...getMoveProps(speechFrame)} />
+      <OverlayButton label='To speech' aria-label='Move the cut to speech' {...speechProps} />
       <OverlayButton label='Cut +1' aria-label='Move the cut one frame later' {...getMoveProps(frame + 1)} />
     </>
   )
