@@ -54,6 +54,12 @@ export function EditorWorkspace ({ composition, playback, anchorFrame, onToggleS
   const layout = isLandscape ? (isTablet ? landscapeTabletStyles : landscapeStyles) : portraitStyles
   const sharedProps = { composition, playback, timeline, anchorFrame }
   const transportBar = <TransportBar {...sharedProps} />
+  const videoControls = (
+    <>
+      <SpeedButton playback={playback} />
+      <PlayheadBar {...sharedProps} levels={levels} isSelecting={isSelecting} onMoveCut={moveCut} />
+    </>
+  )
   const angleButtons = cameras.length > 1 && (
     <AngleButtons
       {...sharedProps}
@@ -68,9 +74,7 @@ export function EditorWorkspace ({ composition, playback, anchorFrame, onToggleS
     <View style={layout.workspace}>
       <View style={layout.viewer}>
         <View style={[styles.stage, layout.stage]}>
-          <PlaybackVideo playback={playback} clips={clips} style={styles.video}>
-            <SpeedButton playback={playback} />
-            <PlayheadBar {...sharedProps} levels={levels} isSelecting={isSelecting} onMoveCut={moveCut} />
+          <PlaybackVideo playback={playback} clips={clips} style={styles.video} controls={videoControls}>
             {layout !== landscapeStyles && <NoticeBar style={styles.notice} />}
           </PlaybackVideo>
           {layout === landscapeTabletStyles && angleButtons}

@@ -9,8 +9,11 @@ import { getCodeText } from '#views/texts/code-texts.js'
 
 import { usePlaybackValue } from './use-playback.js'
 
-/** The video at the playhead: a stack of players, of which playback shows one. `children` lie on its edges. */
-export function PlaybackVideo ({ playback, clips, style, children }) {
+/**
+ * The video at the playhead: a stack of players, of which playback shows one. `controls` lie on its edges, except while
+ * a failure's message needs that space, and `children` lie above both.
+ */
+export function PlaybackVideo ({ playback, clips, style, controls, children }) {
   const styles = useStyles()
   const colors = useColors()
   const players = usePlaybackValue(playback, (state) => state.players)
@@ -26,6 +29,7 @@ export function PlaybackVideo ({ playback, clips, style, children }) {
           <StatusMessage {...getCodeText({ code: 'editor/player-failed', params: { slot: failedClip.slot } })} />
         </View>
       )}
+      {!failedClip && controls}
       {children}
     </View>
   )
