@@ -5,6 +5,8 @@ const MIN_PRECISE_PING_COUNT = 16
 // A slower ping has waited in a queue on every simulated link, and nothing shows in which direction.
 const MAX_PRECISE_ROUND_TRIP_US = 250_000
 
+const getPreciseStartUs = ({ firstPreciseAtUs, atUs }) => firstPreciseAtUs ?? atUs
+
 export function createTrueContacts ({ time, findPhone }) {
   const contacts = []
 
@@ -15,15 +17,16 @@ export function createTrueContacts ({ time, findPhone }) {
   }
 
   /**
-   * The drift between `instantUs` and the first contact of `bootId`. It is unknown to the phones, unless they have
-   * exchanged pings for long enough to measure their skew.
+   * The drift between `instantUs` and the first precise ping of `bootId`. It is unknown to the phones, unless they have
+   * exchanged precise pings for long enough to measure their skew.
    */
   function getUnknownDriftUs (bootId, instantUs) {
     const first = contacts.find(({ bootIds }) => bootIds.includes(bootId))
-    if (!first || first.atUs <= instantUs) return 0
+    if (!first || getPreciseStartUs(first) <= instantUs) return 0
     const skewErrors = contacts.filter(({ phones }) => phones.every((phone) => first.phones.includes(phone)))
-      .map(({ atUs, lastAtUs, roundTripsUs }) => Math.min(...roundTripsUs) / (lastAtUs - atUs))
-    return (first.atUs - instantUs) * Math.min(Math.abs(first.phones[0].rate - first.phones[1].rate), ...skewErrors)
+      .map((contact) => Math.min(...contact.roundTripsUs) / (contact.lastAtUs - getPreciseStartUs(contact)))
+    const trueSkew = Math.abs(first.phones[0].rate - first.phones[1].rate)
+    return (getPreciseStartUs(first) - instantUs) * Math.min(trueSkew, ...skewErrors)
   }
 
   return {
@@ -37,6 +40,7 @@ export function createTrueContacts ({ time, findPhone }) {
       const contact = contacts.find((other) => other.key === key)
       contact.lastAtUs = time.getTrueUs()
       contact.roundTripsUs.push(receivedAtUs - localSentUs)
+      if (contact.roundTripsUs.at(-1) < MAX_PRECISE_ROUND_TRIP_US) contact.firstPreciseAtUs ??= contact.lastAtUs
     },
 
     discardContacts (phone, sinceUs) {
