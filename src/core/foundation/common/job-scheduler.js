@@ -8,8 +8,8 @@ const DEFAULT_BACKOFF = { minMs: 1000, maxMs: 60_000 }
 /**
  * @param {object} options
  * @param {{ minMs: number, maxMs: number }} [options.backoff]
- * @param {() => { key: string, queueId: string }[]} options.listJobs In order of priority. Each queue runs one job at
- *   a time, and skips a job that is waiting for its retry.
+ * @param {() => { key: string, queueId: string, isRetry?: boolean }[]} options.listJobs In order of priority. Each
+ *   queue runs one job at a time, and skips a job that is waiting for its retry. `isRetry` delays the first run too.
  * @param {(job: object, signal: AbortSignal) => Promise<void>} options.runJob A job that succeeds must leave the list,
  *   or it runs again at once.
  * @param {(job: object, error: unknown) => void} [options.onFailure]
@@ -60,6 +60,7 @@ export function createJobScheduler ({ clock, logger, backoff = DEFAULT_BACKOFF, 
     }
     const busyQueueIds = new Set(Array.from(runsByKey.values(), ({ queueId }) => queueId))
     for (const job of jobsByKey.values()) {
+      if (job.isRetry && !retriesByKey.has(job.key)) scheduleRetry(job.key)
       if (busyQueueIds.has(job.queueId) || retriesByKey.get(job.key)?.isWaiting) continue
       startJob(job)
       if (runsByKey.has(job.key)) busyQueueIds.add(job.queueId)
