@@ -23,6 +23,7 @@ async function pairCamera (lead, camera) {
   await camera.waitForText('In sync')
 }
 
+const isUrlReadable = (url) => fetch(url).then(({ ok }) => ok, () => false)
 const getLane = (phone) => phone.screen.getByRole('group', { name: 'Angles' })
 const getSegment = (phone, slot) => getLane(phone).getByRole('img', { name: `Camera ${slot},` })
 
@@ -110,8 +111,11 @@ describe('record, edit and export', () => {
   })
 
   test('restarting the app, then the page, keeps the devices, the take, its edit and its video', async () => {
+    const libraryUrl = await simulator.page.locator('video').getAttribute('src')
     for (const restart of [lead.restartApp, simulator.reloadPage]) {
       await restart()
+      // The library's panel was playing this URL, and may still request it.
+      if (restart === lead.restartApp) assert.ok(await simulator.page.evaluate(isUrlReadable, libraryUrl))
       await lead.screen.getByRole('tab', { name: 'Settings' }).click()
       await lead.pressButton(/^Devices/)
       for (const { number } of cameras) await lead.waitForText(`Phone ${number}`)

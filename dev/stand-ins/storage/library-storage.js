@@ -7,7 +7,9 @@ export async function openLibraryStorage ({ database, phone }) {
   let libraryItems = []
 
   function publishItem ({ blob, ...fields }) {
-    const item = { ...fields, deviceName: phone.name, sizeBytes: blob.size, url: URL.createObjectURL(blob) }
+    // The page creates the URL, because one from this frame is revoked at a restart, while the panel may be playing it.
+    const url = window.parent.URL.createObjectURL(blob)
+    const item = { ...fields, deviceName: phone.name, sizeBytes: blob.size, url }
     libraryItems = [...libraryItems, item]
     phone.setIndicators({ libraryItems })
   }

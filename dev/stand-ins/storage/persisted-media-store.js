@@ -3,10 +3,6 @@
 import { createMemoryMediaStore } from './memory-media-store.js'
 import { throwWriteError } from './phone-database.js'
 
-// The delay between a URI's release and its revocation. A removed video element can still have a range request in
-// flight, which Chromium logs as an error if its object URL is gone.
-const REVOKE_DELAY_MS = 5000
-
 async function loadFiles (database) {
   const { store } = database.transaction('mediaChunks')
   const [keys, chunks] = await Promise.all([store.getAllKeys(), store.getAll()])
@@ -37,11 +33,5 @@ export async function createPersistedMediaStore ({ database, controls }) {
   controls.subscribeToValue('freeBytes', mediaStore.setFreeBytes)
   controls.subscribeToValue('isDriveMounted', mediaStore.setDriveMounted)
   controls.subscribeToValue('isWriteFailing', mediaStore.setWriteFailing)
-
-  async function openUri (path) {
-    const { uri, release } = await mediaStore.openUri(path)
-    return { uri, release () { setTimeout(release, REVOKE_DELAY_MS) } }
-  }
-
-  return { ...mediaStore, openUri }
+  return mediaStore
 }

@@ -5,7 +5,7 @@ import { dirname } from 'node:path'
 
 const FULL_SIZE_VIEWPORT = { width: 2600, height: 2000 }
 
-export function createPhoneDriver ({ page, phoneNumber, waitUntilReady, unloadDocument }) {
+export function createPhoneDriver ({ page, phoneNumber, waitUntilReady }) {
   const frameName = `phone-${phoneNumber}`
   const iframe = page.locator(`iframe[name="${frameName}"]`)
   const screen = iframe.contentFrame()
@@ -50,7 +50,10 @@ export function createPhoneDriver ({ page, phoneNumber, waitUntilReady, unloadDo
     },
 
     /** Kills the app without warning and waits until it has started again. */
-    restartApp: () => unloadDocument(() => dispatchAction('restartApp', phoneNumber).then(waitUntilReady)),
+    async restartApp () {
+      await dispatchAction('restartApp', phoneNumber)
+      await waitUntilReady()
+    },
 
     /** Copies a file from the phone's `mediaStore` to `outputPath`. */
     async saveMediaFile (path, outputPath) {

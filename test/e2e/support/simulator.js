@@ -21,26 +21,12 @@ function createStorageState (origin, phones) {
   return { cookies: [], origins: [{ origin, localStorage }] }
 }
 
-/**
- * `consoleErrors` collects the page's console errors and uncaught exceptions. `unloadDocument(task)` runs a task that
- * unloads the page or a phone's frame. That revokes its object URLs, so a video's request in flight fails harmlessly.
- */
+/** Returns an array that collects the page's console errors and uncaught exceptions. */
 function collectConsoleErrors (page) {
   const consoleErrors = []
-  let unloadCount = 0
-  page.on('console', (message) => {
-    const isCausedByUnload = unloadCount > 0 && message.text().endsWith('net::ERR_FILE_NOT_FOUND')
-    if (message.type() !== 'error' || isCausedByUnload) return
-    consoleErrors.push(`${message.text()} (${message.location().url})`)
-  })
+  page.on('console', (message) => { if (message.type() === 'error') consoleErrors.push(message.text()) })
   page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message))
-
-  function unloadDocument (task) {
-    unloadCount++
-    return task().finally(() => unloadCount--)
-  }
-
-  return { consoleErrors, unloadDocument }
+  return consoleErrors
 }
 
 /** Waits until every phone's app has started. An uncaught exception rejects at once. */
@@ -80,11 +66,11 @@ export async function openSimulator ({
   context.setDefaultNavigationTimeout(START_TIMEOUT_MS)
   if (initScript) await context.addInitScript(initScript)
   const page = await context.newPage()
-  const { consoleErrors, unloadDocument } = collectConsoleErrors(page)
+  const consoleErrors = collectConsoleErrors(page)
   const waitUntilReady = () => waitForPhones(page)
 
   async function close () {
-    await unloadDocument(() => browser.close())
+    await browser.close()
     server.close()
     assert.ok(consoleErrors.length === 0, `console errors:\n${[...new Set(consoleErrors)].join('\n')}`)
   }
@@ -99,8 +85,7 @@ export async function openSimulator ({
   return {
     url: server.url,
     page,
-    phones: phones.map((_, index) =>
-      createPhoneDriver({ page, phoneNumber: index + 1, waitUntilReady, unloadDocument })),
+    phones: phones.map((_, index) => createPhoneDriver({ page, phoneNumber: index + 1, waitUntilReady })),
     consoleErrors,
     close,
     /** Opens each phone's role screen and pairs it with phone 1. By default a Lead and its cameras. */
@@ -119,6 +104,9 @@ export async function openSimulator ({
       await download.saveAs(outputPath)
       await page.getByRole('button', { name: 'Close panel' }).click()
     },
-    reloadPage: () => unloadDocument(() => page.reload().then(waitUntilReady))
+    async reloadPage () {
+      await page.reload()
+      await waitUntilReady()
+    }
   }
 }
